@@ -1,0 +1,158 @@
+// Lint rules, and who may import what.
+
+import js from '@eslint/js';
+import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
+import { importX } from 'eslint-plugin-import-x';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import tseslint from 'typescript-eslint';
+
+const ban = (regex, message, allowTypeImports = false) => ({
+  regex,
+  message,
+  allowTypeImports,
+});
+const folders = (...names) => `^(\\.\\./)+(${names.join('|')})(/|$)`;
+
+const PRODUCT_BANS = [
+  ban('^\\..*/(dev|test|bench)/', 'An entry point hands stand-ins in.'),
+  ban(
+    `^@shiftline/(?!shared/)|${folders('server', 'mobile', 'portal', 'shared')}`,
+    'A package imports only @shiftline/shared.'
+  ),
+];
+const SERVICE_BANS = [
+  ban('^(express|socket\\.io)$', 'Services know nothing of the transport.'),
+  ban(
+    '^(\\.\\./){2,}(routes|middleware|live|jobs|commands)/',
+    'Services import only downward.'
+  ),
+];
+const NO_WORKFLOWS = ban(
+  folders('workflows'),
+  'Workflows call subjects, not the reverse.'
+);
+const onlySubjects = (...names) =>
+  ban(
+    `^\\.\\./(?!(\\.\\.|${names.join('|')})/)[^/]+/`,
+    `This layer may import only ${names.join(', ')}.`
+  );
+
+const imports = (files, ...bans) => ({
+  files: [files],
+  rules: {
+    '@typescript-eslint/no-restricted-imports': [
+      'error',
+      { patterns: [...PRODUCT_BANS, ...bans] },
+    ],
+  },
+});
+const services = (subjects, ...bans) =>
+  imports(
+    `packages/server/src/services/${subjects}/**`,
+    ...SERVICE_BANS,
+    ...bans
+  );
+const clients = (folder, ...bans) =>
+  imports(`packages/{mobile,portal}/src/${folder}/**/*.{ts,tsx}`, ...bans);
+
+export default defineConfig(
+  globalIgnores([
+    '**/dist/',
+    'packages/mobile/{android,ios}/',
+    '**/test-results/',
+    '**/playwright-report/',
+  ]),
+  js.configs.recommended,
+  tseslint.configs.strict,
+  {
+    plugins: { 'import-x': importX },
+    settings: {
+      'import-x/extensions': ['.ts', '.tsx'],
+      'import-x/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },
+      'import-x/ignore': ['node_modules'],
+      'import-x/resolver-next': [createTypeScriptImportResolver()],
+    },
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      'import-x/no-duplicates': 'error',
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+    },
+  },
+  { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },
+  {
+    files: ['packages/mobile/**/*.js', '**/*.cjs'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
+    files: ['packages/server/src/**/*.ts'],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-misused-promises': 'error',
+    },
+  },
+  {
+    files: ['packages/{mobile,portal}/**/*.{ts,tsx}', 'dev/**/*.tsx'],
+    plugins: { 'react-hooks': reactHooks },
+    rules: {
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+    },
+  },
+
+  imports('packages/*/{src/**/*.{ts,tsx},App.tsx,index.js}'),
+  imports(
+    'packages/shared/src/**',
+    ban('^(react|node:|typeorm|express)', 'shared runs everywhere.')
+  ),
+  imports(
+    'packages/server/src/db/**',
+    ban(
+      folders('services', 'routes', 'live', 'jobs'),
+      'db is the lowest layer.'
+    )
+  ),
+  imports(
+    'packages/server/src/{routes,live,jobs}/**',
+    ban(folders('db'), 'Go through a service.')
+  ),
+  services('*', NO_WORKFLOWS),
+  services('workflows'),
+  services('seats', onlySubjects('notifications', 'activity', 'organisations')),
+  services('{notifications,activity}', onlySubjects('mail', 'organisations')),
+  clients(
+    'screens',
+    ban(
+      `${folders('services')}|^@tanstack/`,
+      'Screens reach data through hooks.',
+      true
+    )
+  ),
+  clients(
+    'components',
+    ban(
+      `${folders('services', 'screens')}|^@tanstack/`,
+      'Components take data as props.',
+      true
+    )
+  ),
+  clients(
+    '{hooks,services}',
+    ban(folders('screens'), 'Screens import hooks, not the reverse.')
+  ),
+
+  {
+    files: ['**/test/**'],
+    languageOptions: { globals: globals.jest },
+    rules: {
+      '@typescript-eslint/no-non-null-assertion': 'off',
+      '@typescript-eslint/no-require-imports': 'off',
+    },
+  }
+);

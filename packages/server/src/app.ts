@@ -1,0 +1,37 @@
+// Builds the Express app from the route table. It doesn't listen.
+
+import express, { type Express } from 'express';
+import { strictTransportSecurity, xContentTypeOptions } from 'helmet';
+import { logRequests } from './middleware/logRequests';
+import { replyWithError } from './middleware/replyWithError';
+import { servePortal } from './middleware/servePortal';
+import { routeTable } from './routes';
+import type { Context } from './services/context';
+import { notFound } from './services/refusal';
+
+export function createApp(ctx: Context, portalDirectory?: string): Express {
+  const app = express();
+  app.disable('x-powered-by');
+  app.disable('etag');
+  app.set('trust proxy', ctx.settings.TRUST_PROXY ?? false);
+  app.use(
+    logRequests(ctx.log),
+    xContentTypeOptions(),
+    strictTransportSecurity()
+  );
+
+  for (const { endpoint, serve } of routeTable) {
+    app[endpoint.method](endpoint.path, (request, response) =>
+      serve(ctx, request, response)
+    );
+  }
+
+  if (portalDirectory) {
+    const withMaps = Boolean(ctx.settings.GOOGLE_MAPS_API_KEY);
+    app.use('/portal', servePortal(portalDirectory, withMaps));
+    app.get('/', (_request, response) => response.redirect('/portal/'));
+  }
+  app.use((_request, _response, next) => next(notFound('Address')));
+  app.use(replyWithError(ctx));
+  return app;
+}

@@ -1,0 +1,54 @@
+// Connects to PostgreSQL and brings its schema up to date.
+
+import pg from 'pg';
+import { DataSource } from 'typeorm';
+import { entities } from './entities';
+import { CreateTables } from './migrations/1799366400000-CreateTables';
+import { CountSeats } from './migrations/1799366400001-CountSeats';
+
+const POOL_SIZE = 16;
+const MIGRATION_LOCK = 5_100_510;
+
+const types = new pg.TypeOverrides();
+// As a Date, a calendar date would shift with the server's timezone.
+types.setTypeParser(pg.types.builtins.DATE, String);
+types.setTypeParser(pg.types.builtins.INT8, Number);
+
+export const createDataSource = (url: string): DataSource =>
+  new DataSource({
+    type: 'postgres',
+    driver: pg,
+    url,
+    entities,
+    migrations: [CreateTables, CountSeats],
+    // Selects gen_random_uuid(), which PostgreSQL 13 and later have built in.
+    uuidExtension: 'pgcrypto',
+    installExtensions: false,
+    applicationName: 'shiftline',
+    poolSize: POOL_SIZE,
+    connectTimeoutMS: 10_000,
+    // Compiling a query takes longer than any of ours takes to run.
+    extra: {
+      types,
+      options: '-c jit=off',
+      keepAlive: true,
+      idleTimeoutMillis: 300_000,
+    },
+  });
+
+/** Servers that start together take turns under the lock. */
+export async function openDatabase(url: string): Promise<DataSource> {
+  const dataSource = await createDataSource(url).initialize();
+  try {
+    await dataSource.transaction(async lockHolder => {
+      await lockHolder.query('SELECT pg_advisory_xact_lock($1)', [
+        MIGRATION_LOCK,
+      ]);
+      await dataSource.runMigrations({ transaction: 'all' });
+    });
+    return dataSource;
+  } catch (error) {
+    await dataSource.destroy();
+    throw error;
+  }
+}

@@ -1,0 +1,60 @@
+import {
+  directionSchema,
+  type Direction,
+} from '@shiftline/shared/contracts/fields';
+import {
+  tripStatusSchema,
+  type TripStatus,
+} from '@shiftline/shared/contracts/trips';
+import {
+  Check,
+  Column,
+  Entity,
+  Index,
+  PrimaryGeneratedColumn,
+  Unique,
+} from 'typeorm';
+import { EnumColumn, InstantColumn, ReferenceColumn } from '../columns';
+
+@Entity('trips')
+@Unique('trips_slot', ['id', 'orgId', 'shiftDate', 'direction'])
+@Index('trips_by_departure', ['orgId', 'departAt'])
+@Index('trips_by_route', ['routeId', 'departAt'])
+@Index('trips_by_driver', ['driverId', 'departAt'])
+@Index('trips_by_vehicle', ['vehicleId', 'departAt'])
+@Index('trips_one_running', ['driverId'], {
+  unique: true,
+  where: `status = 'started'`,
+})
+@Index('trips_once_per_timetable_date', ['timetableId', 'timetableDate'], {
+  unique: true,
+})
+@Check('trips_not_oversold', '"seatsTaken" BETWEEN 0 AND capacity')
+export class TripEntity {
+  @PrimaryGeneratedColumn('uuid') id!: string;
+  @ReferenceColumn('organisations') orgId!: string;
+  @ReferenceColumn('routes') routeId!: string;
+  @ReferenceColumn('vehicles') vehicleId!: string;
+  @ReferenceColumn('users') driverId!: string;
+  @EnumColumn('direction', directionSchema.options) direction!: Direction;
+  @InstantColumn() departAt!: Date;
+  /** When it is due at its last stop. */
+  @InstantColumn() finishAt!: Date;
+  @Column('date') shiftDate!: string;
+  @EnumColumn('trip_status', tripStatusSchema.options, { default: 'scheduled' })
+  status!: TripStatus;
+  @InstantColumn({ nullable: true }) startedAt!: Date | null;
+  @InstantColumn({ nullable: true }) endedAt!: Date | null;
+  @Column('text', { select: false }) qrSecret!: string;
+  @Column('int', { default: 1 }) qrVersion!: number;
+  /** The vehicle's, copied here so that a check can guard it. */
+  @Column('int') capacity!: number;
+  /** Bookings that aren't cancelled. A trigger keeps it; never write it. */
+  @Column({ type: 'int', default: 0, update: false }) seatsTaken!: number;
+  /** Rises when its stop times change, so a booking in flight can tell. */
+  @Column('int', { default: 0 }) revision!: number;
+  @ReferenceColumn('timetables', { nullable: true, onDelete: 'SET NULL' })
+  timetableId!: string | null;
+  @Column('date', { nullable: true }) timetableDate!: string | null;
+  @Column('boolean', { default: false }) editedByHand!: boolean;
+}

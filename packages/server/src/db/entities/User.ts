@@ -1,0 +1,30 @@
+import { roleSchema, type Role } from '@shiftline/shared/contracts/fields';
+import { Check, Column, Entity, Index, PrimaryGeneratedColumn } from 'typeorm';
+import { EnumColumn, InstantColumn, ReferenceColumn } from '../columns';
+
+@Entity('users')
+@Index('users_email', ['email'], { unique: true })
+@Index('users_by_name', ['orgId', 'fullName'])
+@Index('users_by_role', ['orgId', 'role'])
+@Index('users_by_route', ['routeId'])
+@Index('users_by_manager', ['managerId'])
+@Check('users_email_folded', 'email = lower(btrim(email))')
+export class UserEntity {
+  @PrimaryGeneratedColumn('uuid') id!: string;
+  @ReferenceColumn('organisations') orgId!: string;
+  @EnumColumn('role', roleSchema.options) role!: Role;
+  @Column('text') fullName!: string;
+  @Column('text') email!: string;
+  @ReferenceColumn('routes', { nullable: true }) routeId!: string | null;
+  @ReferenceColumn('users', { nullable: true }) managerId!: string | null;
+  @Column('float8', { nullable: true, select: false }) homeLat!: number | null;
+  @Column('float8', { nullable: true, select: false }) homeLng!: number | null;
+  @ReferenceColumn('stops', { nullable: true }) homeStopId!: string | null;
+  @Column('text', { nullable: true, select: false }) pushToken!: string | null;
+  @Column('boolean', { default: true }) active!: boolean;
+  @Column('boolean', { default: false }) noMailbox!: boolean;
+  @Column('text', { nullable: true, select: false }) passwordHash!:
+    string | null;
+  @Column('boolean', { default: false }) mustChangePassword!: boolean;
+  @InstantColumn({ nullable: true }) lastSignInAt!: Date | null;
+}

@@ -1,0 +1,16 @@
+import { Check, Column, Entity, Index, PrimaryGeneratedColumn } from 'typeorm';
+import { InstantColumn, ReferenceColumn } from '../columns';
+
+@Entity('vehicles')
+@Index('vehicles_plate', ['orgId', 'plate'], {
+  unique: true,
+  where: '"archivedAt" IS NULL',
+})
+@Check('vehicles_capacity', 'capacity BETWEEN 1 AND 80')
+export class VehicleEntity {
+  @PrimaryGeneratedColumn('uuid') id!: string;
+  @ReferenceColumn('organisations') orgId!: string;
+  @Column('text') plate!: string;
+  @Column('int') capacity!: number;
+  @InstantColumn({ nullable: true }) archivedAt!: Date | null;
+}

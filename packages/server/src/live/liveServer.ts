@@ -1,0 +1,65 @@
+// Sends events to signed-in sockets on any server process. A socket hears what
+// is addressed to its user and can't ask for more.
+
+import type { Server as HttpServer } from 'node:http';
+import { createAdapter } from '@socket.io/postgres-adapter';
+import type { Logger } from 'pino';
+import { Server } from 'socket.io';
+import { readAccessToken } from '../services/accounts/accessTokens';
+import { requireStanding } from '../services/accounts/standing';
+import type { Context, Publish } from '../services/context';
+import { createFanOutPool } from './fanOutPool';
+
+const userRoom = (id: string) => `user:${id}`;
+const adminRoom = (orgId: string) => `admins:${orgId}`;
+
+export function createLiveServer(databaseUrl: string, log: Logger) {
+  const pool = createFanOutPool(databaseUrl, log);
+  const io = new Server({
+    transports: ['websocket'],
+    serveClient: false,
+    // Clients send nothing but their token.
+    maxHttpBufferSize: 4096,
+  });
+  io.adapter(
+    createAdapter(pool, {
+      errorHandler: err => log.warn({ err }, 'event fan-out failed'),
+    })
+  );
+
+  const publish: Publish = ({ userIds = [], adminsOf }, name, data) => {
+    const rooms = userIds.map(userRoom);
+    if (adminsOf) rooms.push(adminRoom(adminsOf));
+    // With no room named, socket.io would send to everyone.
+    if (rooms.length === 0) return;
+    io.to(rooms).emit(name as string, data);
+    if (name === 'session:ended') io.in(rooms).disconnectSockets();
+  };
+
+  function attach(httpServer: HttpServer, ctx: Context) {
+    io.use((socket, next) => {
+      const admit = async () => {
+        const caller = await readAccessToken(
+          ctx,
+          String(socket.handshake.auth.token)
+        );
+        await requireStanding(ctx, caller);
+        await socket.join(userRoom(caller.id));
+        if (caller.role === 'admin') await socket.join(adminRoom(caller.orgId));
+      };
+      admit().then(
+        () => next(),
+        () => next(new Error('Sign in to continue'))
+      );
+    });
+    io.attach(httpServer);
+  }
+
+  /** Closes the HTTP server too, once its open requests are answered. */
+  async function close() {
+    await io.close();
+    await pool.end();
+  }
+
+  return { publish, attach, close };
+}

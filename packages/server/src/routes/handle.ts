@@ -1,0 +1,79 @@
+// Joins a contract to the service that answers it.
+
+import { promisify } from 'node:util';
+import type {
+  BodyOf,
+  Endpoint,
+  ParamsOf,
+  QueryOf,
+  ReplyOf,
+} from '@shiftline/shared/contracts/endpoint';
+import { SERVER_TIME_HEADER } from '@shiftline/shared/contracts/refusal';
+import express, { type Request, type Response } from 'express';
+import { authorise } from '../middleware/authorise';
+import { validate, validateIds } from '../middleware/validate';
+import type { Caller, Context, Sendable } from '../services/context';
+
+export interface Call<E extends Endpoint> {
+  ctx: Context;
+  caller: E['roles'] extends 'public' ? undefined : Caller;
+  params: ParamsOf<E>;
+  query: QueryOf<E>;
+  body: BodyOf<E>;
+  /** For cookies, uploads and downloads. A download sends its own reply. */
+  request: Request;
+  response: Response;
+}
+
+export interface Route {
+  endpoint: Endpoint;
+  serve(ctx: Context, request: Request, response: Response): Promise<void>;
+}
+
+type Answer<E> = Promise<
+  E extends { reply: unknown } ? Sendable<ReplyOf<E>> : unknown
+>;
+
+const readJson = promisify(express.json({ limit: '1mb' }));
+
+export function handle<E extends Endpoint>(
+  endpoint: E,
+  answer: (call: Call<E>) => Answer<E>
+): Route {
+  const {
+    roles,
+    query,
+    body,
+    reply,
+    download,
+    status = reply ? 200 : 204,
+  } = endpoint;
+  return {
+    endpoint,
+    async serve(ctx, request, response) {
+      const caller =
+        roles === 'public' ? undefined : await authorise(ctx, request, roles);
+      response.locals.userId = caller?.id;
+      if (body) await readJson(request, response);
+
+      response.setHeader('Cache-Control', 'no-store');
+      response.setHeader(SERVER_TIME_HEADER, ctx.clock.now().getTime());
+      const result = await answer({
+        ctx,
+        caller,
+        params: validateIds(request.params),
+        query: query && validate(query, request.query),
+        body: body && validate(body, request.body ?? {}),
+        request,
+        response,
+      } as Call<E>);
+
+      if (reply) response.status(status).json(result);
+      else if (!download) response.status(status).end();
+    },
+  };
+}
+
+export const asList = async <Item>(items: Promise<Item[]>) => ({
+  items: await items,
+});

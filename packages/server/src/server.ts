@@ -1,0 +1,30 @@
+// The production entry point.
+
+import { fileURLToPath } from 'node:url';
+import { runCommand } from './commands/runCommand';
+import { createLogger } from './config/logger';
+import { readSettings, settingsSchema } from './config/settings';
+import { createSmtpMailer } from './services/mail/smtpMailer';
+import { startServer } from './startServer';
+
+runCommand(async () => {
+  const settings = readSettings(settingsSchema, process.env);
+  const log = createLogger(settings.LOG_LEVEL);
+  const server = await startServer({
+    settings,
+    log,
+    clock: { now: () => new Date() },
+    mailer: createSmtpMailer(settings),
+    portalDirectory: fileURLToPath(
+      new URL('../../portal/dist', import.meta.url)
+    ),
+  });
+  log.info({ port: server.port }, 'listening');
+
+  const signal = await new Promise(resolve => {
+    process.once('SIGTERM', resolve).once('SIGINT', resolve);
+  });
+  log.info({ signal }, 'stopping');
+  await server.stop();
+  process.exit(0);
+});

@@ -1,0 +1,70 @@
+// Puts the parts together and listens. An entry point hands in the outside.
+
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { createApp } from './app';
+import { openDatabase } from './db/dataSource';
+import { allJobs } from './jobs';
+import { startJobs, type Job } from './jobs/scheduler';
+import { createLiveServer } from './live/liveServer';
+import type { Context } from './services/context';
+
+const SHUTDOWN_GRACE_MS = 10_000;
+// Longer than a proxy's usual 60 s, so that the proxy closes first.
+const KEEP_ALIVE_MS = 75_000;
+
+export interface ServerParts extends Omit<Context, 'db' | 'publish'> {
+  portalDirectory?: string;
+  jobs?: readonly Job[];
+}
+
+export interface RunningServer {
+  ctx: Context;
+  port: number;
+  /** Answers open requests and finishes running sweeps first. */
+  stop(): Promise<void>;
+}
+
+export async function startServer({
+  portalDirectory,
+  jobs = allJobs,
+  ...parts
+}: ServerParts): Promise<RunningServer> {
+  const { DATABASE_URL, PORT, HOST } = parts.settings;
+  const dataSource = await openDatabase(DATABASE_URL);
+  const live = createLiveServer(DATABASE_URL, parts.log);
+  const ctx: Context = {
+    ...parts,
+    db: dataSource.manager,
+    publish: live.publish,
+  };
+
+  const httpServer = createServer(
+    { keepAliveTimeout: KEEP_ALIVE_MS },
+    createApp(ctx, portalDirectory)
+  );
+  live.attach(httpServer, ctx);
+  await once(
+    httpServer.listen({ port: PORT, host: HOST, backlog: 4096 }),
+    'listening'
+  );
+  const stopJobs = startJobs(ctx, jobs);
+
+  return {
+    ctx,
+    port: (httpServer.address() as AddressInfo).port,
+    async stop() {
+      const idle = setInterval(() => httpServer.closeIdleConnections(), 50);
+      const grace = setTimeout(
+        () => httpServer.closeAllConnections(),
+        SHUTDOWN_GRACE_MS
+      );
+      await stopJobs();
+      await live.close();
+      clearInterval(idle);
+      clearTimeout(grace);
+      await dataSource.destroy();
+    },
+  };
+}

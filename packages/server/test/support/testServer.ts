@@ -1,0 +1,137 @@
+// The real server on a throw-away database, with a clock and a mailer that the
+// test controls. Every reply is checked against its contract.
+
+import { fillPath, type Endpoint } from '@shiftline/shared/contracts/endpoint';
+import { refusalSchema } from '@shiftline/shared/contracts/refusal';
+import { io } from 'socket.io-client';
+import supertest from 'supertest';
+import { afterAll, beforeEach, expect, onTestFinished } from 'vitest';
+import { createThrowAwayDatabase } from '../../../../dev/database';
+import { createLogger } from '../../src/config/logger';
+import { readSettings, settingsSchema } from '../../src/config/settings';
+import { allJobs } from '../../src/jobs';
+import { signAccessToken } from '../../src/services/accounts/accessTokens';
+import type { Caller, Mail } from '../../src/services/context';
+import { startServer } from '../../src/startServer';
+import { testEnvironment } from './environment';
+
+/** Tuesday 12 January 2027, 03:00 in Berlin. Each test starts here. */
+export const START = new Date('2027-01-12T02:00:00Z');
+
+function createClock() {
+  let now = START;
+  return {
+    now: () => now,
+    set: (time: Date | string) => void (now = new Date(time)),
+    advance: (ms: number) => void (now = new Date(now.getTime() + ms)),
+  };
+}
+
+/** Call once, at the top of a test file. */
+export async function startTestServer() {
+  const database = await createThrowAwayDatabase();
+  const clock = createClock();
+  const logLines: string[] = [];
+  const mailer = {
+    sent: [] as Mail[],
+    down: false,
+    async send(mail: Mail) {
+      if (mailer.down) throw new Error('SMTP is down');
+      mailer.sent.push(mail);
+    },
+  };
+  const { ctx, port, stop } = await startServer({
+    settings: readSettings(settingsSchema, testEnvironment(database.url)),
+    log: createLogger('info', { write: line => logLines.push(line) }),
+    clock,
+    mailer,
+    jobs: [],
+  });
+  const url = `http://127.0.0.1:${port}`;
+
+  beforeEach(() => {
+    clock.set(START);
+    Object.assign(mailer, { sent: [], down: false });
+  });
+  afterAll(async () => {
+    await stop();
+    await database.drop();
+  });
+
+  const tokenOf = async (who: Caller | string) =>
+    typeof who === 'string' ? who : signAccessToken(ctx, who);
+
+  /** `who` is a user, an access token or nobody. */
+  async function call(
+    who: Caller | string | null,
+    endpoint: Endpoint,
+    input: {
+      params?: Record<string, string>;
+      query?: object;
+      body?: object;
+      file?: { name: string; content: Buffer };
+    } = {}
+  ) {
+    const token = who && (await tokenOf(who));
+    const request = supertest(url)[endpoint.method](
+      fillPath(endpoint.path, input.params)
+    );
+    if (token) request.auth(token, { type: 'bearer' });
+    if (input.file) request.attach('file', input.file.content, input.file.name);
+    if (input.body) request.send(input.body);
+    if (endpoint.download) request.responseType('blob');
+
+    const reply = await request.query(input.query ?? {});
+    const { status, headers } = reply;
+    const body =
+      endpoint.download && !reply.ok ? JSON.parse(reply.body) : reply.body;
+    expect(
+      status,
+      logLines.findLast(line => line.includes('"err"'))
+    ).not.toBe(500);
+    const contract = reply.ok ? endpoint.reply : refusalSchema;
+    if (contract) expect(body).toEqual(contract.parse(body));
+    return { status, headers, body };
+  }
+
+  /** The body of a call that has to succeed. */
+  async function ok(...request: Parameters<typeof call>) {
+    const { status, body } = await call(...request);
+    expect(status, body?.message).toBeLessThan(300);
+    return body;
+  }
+
+  /** Opens a socket for this test, and returns the growing list of its events. */
+  async function listen(who: Caller | string) {
+    const socket = io(url, {
+      transports: ['websocket'],
+      forceNew: true,
+      auth: { token: await tokenOf(who) },
+    });
+    onTestFinished(() => void socket.close());
+    const events = [];
+    socket.onAny((name, data) => events.push({ name, data }));
+    await new Promise((resolve, reject) => {
+      socket.once('connect', () => resolve(null)).once('connect_error', reject);
+    });
+    return { events, socket };
+  }
+
+  async function runJobs() {
+    for (const job of allJobs) await job.run(ctx);
+  }
+
+  return {
+    ctx,
+    db: ctx.db,
+    database,
+    url,
+    clock,
+    mailer,
+    logLines,
+    call,
+    ok,
+    listen,
+    runJobs,
+  };
+}

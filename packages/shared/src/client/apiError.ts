@@ -1,0 +1,54 @@
+// Sorts every failed call into a refusal or a missing connection.
+
+import { isAxiosError } from 'axios';
+import { refusalSchema, type RefusalBody } from '../contracts/refusal';
+
+const NO_CONNECTION: RefusalBody = {
+  code: 'no_connection',
+  message: 'No connection',
+};
+
+export class ApiError extends Error {
+  /** 0 when our server didn't answer. */
+  readonly status: number;
+  readonly code: string;
+  readonly fields: Record<string, string>;
+  readonly details: unknown;
+
+  constructor(status: number, body: RefusalBody) {
+    super(body.message);
+    this.status = status;
+    this.code = body.code;
+    this.fields = body.fields ?? {};
+    this.details = body.details;
+  }
+}
+
+export const noConnection = (): ApiError => new ApiError(0, NO_CONNECTION);
+
+export const hasCode = (error: unknown, code: string): error is ApiError =>
+  error instanceof ApiError && error.code === code;
+
+export const isNoConnection = (error: unknown): boolean =>
+  hasCode(error, NO_CONNECTION.code);
+
+/** The server understood and said no, so trying again changes nothing. */
+export const isRefusal = (error: unknown): error is ApiError =>
+  error instanceof ApiError && error.status >= 400 && error.status < 500;
+
+export const isUnauthorised = (error: unknown): boolean =>
+  isRefusal(error) && error.status === 401;
+
+const isJsonBlob = (data: unknown): data is Blob =>
+  data instanceof Blob && data.type.startsWith('application/json');
+
+/** A reply in another shape came from a proxy or a Wi-Fi sign-in page. */
+export async function toApiError(error: unknown): Promise<unknown> {
+  if (!isAxiosError(error)) return error;
+  if (!error.response) return noConnection();
+  const { status, data } = error.response;
+  const body = refusalSchema.safeParse(
+    isJsonBlob(data) ? await new Response(data).json() : data
+  );
+  return body.success ? new ApiError(status, body.data) : noConnection();
+}

@@ -1,0 +1,124 @@
+// Signing in and out, and passwords.
+
+import { z } from 'zod';
+import { endpoint, EVERYONE } from './endpoint';
+import { emailSchema } from './fields';
+import { accountSchema } from './me';
+
+export const CODE_LENGTH = 6;
+export const MIN_PASSWORD_LENGTH = 10;
+
+const typedPassword = z
+  .string('Enter your password')
+  .min(1, 'Enter your password')
+  .max(200, 'Use at most 200 characters');
+
+export const passwordSignInSchema = z.object({
+  email: emailSchema,
+  password: typedPassword,
+});
+
+export const codeSignInSchema = z.object({
+  email: emailSchema,
+  code: z
+    .string('Enter the 6 digits from the email')
+    .overwrite(code => code.replace(/\s/g, ''))
+    .regex(/^\d{6}$/, 'Enter the 6 digits from the email'),
+});
+
+export const credentialsSchema = z
+  .object({ ...passwordSignInSchema.shape, ...codeSignInSchema.shape })
+  .partial({ password: true, code: true })
+  .refine(
+    ({ password, code }) => (password === undefined) !== (code === undefined),
+    'Give either a password or a code'
+  );
+export type Credentials = z.infer<typeof credentialsSchema>;
+
+export const newPasswordSchema = z.object({
+  password: z
+    .string('Enter a password')
+    .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters`)
+    .max(200, 'Use at most 200 characters'),
+});
+
+const refreshTokenSchema = z.object({
+  refreshToken: z.string().min(1).max(500),
+});
+
+export const tokensSchema = refreshTokenSchema.extend({
+  accessToken: z.string(),
+});
+export type Tokens = z.infer<typeof tokensSchema>;
+
+const portalSessionSchema = z.object({
+  accessToken: z.string(),
+  user: accountSchema,
+});
+
+export const authApi = {
+  requestCode: endpoint({
+    method: 'post',
+    path: '/auth/code',
+    summary: 'Email a one-time code. The reply is the same for any address',
+    roles: 'public',
+    body: z.object({ email: emailSchema }),
+    status: 202,
+  }),
+  signIn: endpoint({
+    method: 'post',
+    path: '/auth/login',
+    summary: 'Sign in with a password or a code',
+    roles: 'public',
+    body: credentialsSchema,
+    reply: tokensSchema.extend({ user: accountSchema }),
+  }),
+  refresh: endpoint({
+    method: 'post',
+    path: '/auth/refresh',
+    summary: 'Trade a refresh token for new tokens. 401 ends the sign-in',
+    roles: 'public',
+    body: refreshTokenSchema,
+    reply: tokensSchema,
+  }),
+  signOut: endpoint({
+    method: 'post',
+    path: '/auth/logout',
+    summary: 'End the sign-in that a refresh token belongs to',
+    roles: 'public',
+    body: refreshTokenSchema,
+  }),
+  setPassword: endpoint({
+    method: 'put',
+    path: '/me/password',
+    summary: 'Set your password, which ends your other sign-ins',
+    roles: EVERYONE,
+    body: newPasswordSchema,
+    reply: accountSchema,
+  }),
+};
+
+/** The same, with the refresh token in an httpOnly cookie. Admins only. */
+export const portalAuthApi = {
+  signIn: endpoint({
+    method: 'post',
+    path: '/auth/portal/login',
+    summary: 'Sign in to the portal',
+    roles: 'public',
+    body: credentialsSchema,
+    reply: portalSessionSchema,
+  }),
+  refresh: endpoint({
+    method: 'post',
+    path: '/auth/portal/refresh',
+    summary: 'Renew the portal’s access token from its cookie',
+    roles: 'public',
+    reply: portalSessionSchema,
+  }),
+  signOut: endpoint({
+    method: 'post',
+    path: '/auth/portal/logout',
+    summary: 'Sign out of the portal',
+    roles: 'public',
+  }),
+};

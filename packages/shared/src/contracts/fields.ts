@@ -1,0 +1,70 @@
+// The small schemas that records and requests are made of.
+
+import { z } from 'zod';
+
+export const roleSchema = z.enum(['rider', 'driver', 'manager', 'admin']);
+export type Role = z.infer<typeof roleSchema>;
+
+export const directionSchema = z.enum(['to_work', 'to_home']);
+export type Direction = z.infer<typeof directionSchema>;
+
+export const idSchema = z.guid('Choose one').toLowerCase();
+
+/** ISO 8601 text. The marker lets the server put a Date in its place. */
+export type Instant = string & { readonly isInstant?: true };
+
+const inThisCentury = (text: string) => text.startsWith('20');
+const YEAR_MESSAGE = 'Use a year from 2000 to 2099';
+
+export const instantSchema: z.ZodType<Instant, string> = z.iso
+  .datetime({
+    offset: true,
+    abort: true,
+    error: 'Use a time such as 2027-01-18T04:10:00Z',
+  })
+  .refine(inThisCentury, YEAR_MESSAGE);
+
+/** A calendar date in the organisation's timezone. */
+export const dateSchema = z.iso
+  .date({ abort: true, error: 'Use a date such as 2027-01-18' })
+  .refine(inThisCentury, YEAR_MESSAGE);
+
+export const monthSchema = z
+  .string()
+  .regex(/^20\d\d-(0[1-9]|1[0-2])$/, 'Use a month such as 2027-01');
+
+/** A clock time in the organisation's timezone. Seconds are dropped. */
+export const clockTimeSchema = z
+  .string('Use a time such as 05:10')
+  .regex(/^([01]\d|2[0-3]):[0-5]\d(:[0-5]\d)?$/, 'Use a time such as 05:10')
+  .overwrite(time => time.slice(0, 5));
+
+export const emailSchema = z
+  .string('Enter an email address')
+  .trim()
+  .toLowerCase()
+  .max(254, 'Use at most 254 characters')
+  .check(z.email('Enter an email address such as name@company.example'));
+
+/** Typed text, which may be empty. PostgreSQL can't store NUL or half a pair. */
+export const optionalText = (maxLength: number) =>
+  z
+    .string('Fill this in')
+    .trim()
+    .normalize()
+    .max(maxLength, `Use at most ${maxLength} characters`)
+    .refine(
+      text => !/[\0\ud800-\udfff]/u.test(text),
+      'Remove the unreadable characters'
+    );
+
+export const requiredText = (maxLength: number) =>
+  optionalText(maxLength).min(1, 'Fill this in');
+
+const LAT_MESSAGE = 'Use a latitude from -90 to 90';
+const LNG_MESSAGE = 'Use a longitude from -180 to 180';
+export const latSchema = z.number(LAT_MESSAGE).min(-90).max(90);
+export const lngSchema = z.number(LNG_MESSAGE).min(-180).max(180);
+
+export const listOf = <Item extends z.ZodType>(item: Item) =>
+  z.object({ items: z.array(item) });

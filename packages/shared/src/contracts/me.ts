@@ -1,0 +1,88 @@
+// The signed-in person's own account.
+
+import { z } from 'zod';
+import { endpoint, EVERYONE, RIDERS } from './endpoint';
+import {
+  clockTimeSchema,
+  idSchema,
+  latSchema,
+  listOf,
+  lngSchema,
+  roleSchema,
+} from './fields';
+import { routeSchema } from './routes';
+
+export const organisationSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  timezone: z.string(),
+  bookingCutoffMin: z.number().int(),
+  cancelCutoffMin: z.number().int(),
+  /** A trip home that leaves before this time ends the previous day's shift. */
+  nightShiftEndsBy: clockTimeSchema,
+  positionRetentionDays: z.number().int(),
+});
+export type Organisation = z.infer<typeof organisationSchema>;
+
+export const accountSchema = z.object({
+  id: idSchema,
+  orgId: idSchema,
+  role: roleSchema,
+  fullName: z.string(),
+  email: z.string(),
+  routeId: idSchema.nullable(),
+  managerId: idSchema.nullable(),
+  managerName: z.string().nullable(),
+  homeLat: latSchema.nullable(),
+  homeLng: lngSchema.nullable(),
+  homeStopId: idSchema.nullable(),
+  active: z.boolean(),
+  hasPassword: z.boolean(),
+  mustChangePassword: z.boolean(),
+  organisation: organisationSchema,
+  /** Whom to ask for a route or for help. */
+  transportAdmin: z
+    .object({ fullName: z.string(), email: z.string() })
+    .nullable(),
+});
+export type Account = z.infer<typeof accountSchema>;
+
+export const homeSchema = z.object({
+  homeLat: latSchema,
+  homeLng: lngSchema,
+  /** The nearest stop when left out. */
+  homeStopId: idSchema.nullish(),
+});
+export type Home = z.infer<typeof homeSchema>;
+
+export const meApi = {
+  get: endpoint({
+    method: 'get',
+    path: '/me',
+    summary: 'Your account and your organisation’s settings',
+    roles: EVERYONE,
+    reply: accountSchema,
+  }),
+  routes: endpoint({
+    method: 'get',
+    path: '/me/routes',
+    summary: 'Your assigned route and its pair, the one to work first',
+    roles: RIDERS,
+    reply: listOf(routeSchema),
+  }),
+  saveHome: endpoint({
+    method: 'put',
+    path: '/me/home',
+    summary: 'Save your home point and home stop',
+    roles: RIDERS,
+    body: homeSchema,
+    reply: accountSchema,
+  }),
+  removeHome: endpoint({
+    method: 'delete',
+    path: '/me/home',
+    summary: 'Remove your home point. The home stop stays',
+    roles: RIDERS,
+    reply: accountSchema,
+  }),
+};

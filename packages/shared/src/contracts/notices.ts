@@ -1,0 +1,95 @@
+// What each kind of notification says. A payload holds every fact that its
+// text needs, so it reads the same after the trip or request has changed.
+
+import { z } from 'zod';
+import {
+  clockTimeSchema,
+  dateSchema,
+  directionSchema,
+  idSchema,
+  instantSchema,
+} from './fields';
+
+const tripFactsSchema = z.object({
+  tripId: idSchema,
+  /** Null for a driver, whose pickup is the first stop. */
+  bookingId: idSchema.nullable(),
+  routeName: z.string(),
+  direction: directionSchema,
+  departAt: instantSchema,
+  plate: z.string(),
+  pickupAt: instantSchema,
+  stopName: z.string(),
+  meetingPoint: z.string().nullable(),
+});
+export type TripFacts = z.infer<typeof tripFactsSchema>;
+
+const tripChangeSchema = z.object({
+  /** `departAt` and `pickupAt` hold instants. `place` has no values. */
+  field: z.enum([
+    'departAt',
+    'pickupAt',
+    'driver',
+    'vehicle',
+    'stop',
+    'dropOff',
+    'meetingPoint',
+    'place',
+  ]),
+  from: z.string().nullable(),
+  to: z.string().nullable(),
+});
+export type TripChange = z.infer<typeof tripChangeSchema>;
+
+/** One cause tells a person once: their earliest trip, and the later ones. */
+const tripNoticeSchema = tripFactsSchema.extend({
+  laterPickups: z.array(instantSchema),
+});
+
+const requestFactsSchema = z.object({
+  requestId: idSchema,
+  riderName: z.string(),
+  date: dateSchema,
+  desiredTime: clockTimeSchema,
+  direction: directionSchema,
+  stopName: z.string(),
+  reason: z.string(),
+  note: z.string().nullable(),
+});
+export type RequestFacts = z.infer<typeof requestFactsSchema>;
+
+const notice = <Kind extends string, Payload extends z.ZodType>(
+  kind: Kind,
+  payload: Payload
+) => z.object({ kind: z.literal(kind), payload });
+
+export const noticeSchema = z.discriminatedUnion('kind', [
+  notice('trip_assigned', tripNoticeSchema),
+  notice(
+    'trip_changed',
+    tripNoticeSchema.extend({ changes: z.array(tripChangeSchema) })
+  ),
+  notice(
+    'trip_cancelled',
+    // With `tripRuns` the bus still goes, but without this rider or driver.
+    tripNoticeSchema.extend({ tripRuns: z.boolean() })
+  ),
+  notice('request_submitted', requestFactsSchema),
+  notice(
+    'request_approved',
+    requestFactsSchema.extend({ seat: tripFactsSchema.nullable() })
+  ),
+  notice('request_declined', requestFactsSchema),
+  notice(
+    'announcement',
+    z.object({ message: z.string(), tripId: idSchema.nullable() })
+  ),
+]);
+export type Notice = z.infer<typeof noticeSchema>;
+export type NoticeKind = Notice['kind'];
+
+export const notificationSchema = z.intersection(
+  noticeSchema,
+  z.object({ id: idSchema, sentAt: instantSchema, read: z.boolean() })
+);
+export type NotificationRecord = z.infer<typeof notificationSchema>;

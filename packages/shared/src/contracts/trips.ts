@@ -1,0 +1,62 @@
+// Trips as riders and drivers list them.
+
+import { z } from 'zod';
+import { endpoint, EVERYONE } from './endpoint';
+import {
+  dateSchema,
+  directionSchema,
+  idSchema,
+  instantSchema,
+  listOf,
+} from './fields';
+
+export const tripStatusSchema = z.enum([
+  'scheduled',
+  'started',
+  'completed',
+  'cancelled',
+]);
+export type TripStatus = z.infer<typeof tripStatusSchema>;
+
+export const tripSchema = z.object({
+  id: idSchema,
+  routeId: idSchema,
+  routeName: z.string(),
+  direction: directionSchema,
+  vehicleId: idSchema,
+  plate: z.string(),
+  driverId: idSchema,
+  departAt: instantSchema,
+  /** When it is due at its last stop. */
+  finishAt: instantSchema,
+  shiftDate: dateSchema,
+  status: tripStatusSchema,
+  startedAt: instantSchema.nullable(),
+  endedAt: instantSchema.nullable(),
+  capacity: z.number().int(),
+  /** Every booking that wasn't cancelled. */
+  seatsTaken: z.number().int(),
+  seatsLeft: z.number().int(),
+});
+export type Trip = z.infer<typeof tripSchema>;
+
+export const MAX_TRIP_LIST_DAYS = 62;
+
+export const tripsApi = {
+  list: endpoint({
+    method: 'get',
+    path: '/trips',
+    summary:
+      'Trips by departure: on a rider’s routes, a driver’s own, or all for an admin. Today and the next 7 days by default',
+    roles: EVERYONE,
+    query: z.object({ from: dateSchema.optional(), to: dateSchema.optional() }),
+    reply: listOf(tripSchema),
+  }),
+  get: endpoint({
+    method: 'get',
+    path: '/trips/:id',
+    summary: 'One trip that you can list or have had a seat on',
+    roles: EVERYONE,
+    reply: tripSchema,
+  }),
+};

@@ -1,0 +1,43 @@
+// What a screen asks of a map, whichever map view draws it.
+
+import type { Point } from '../rules/geo';
+import type { ColourScheme } from './tokens';
+
+export interface SceneLine {
+  id: string;
+  points: Point[];
+  colour: string;
+}
+
+export interface SceneMarker {
+  id: string;
+  /** A small ring, a teardrop, or a bus that glides to each new point. */
+  kind: 'stop' | 'pin' | 'bus';
+  point: Point;
+  colour: string;
+  /** What a screen reader calls it. */
+  name: string;
+  /** Shown in a pill beside it. */
+  label?: string;
+  heading?: number | null;
+  onPress?: () => void;
+  /** Makes the marker draggable. */
+  onDragEnd?: (point: Point) => void;
+}
+
+export interface MapScene {
+  scheme: ColourScheme;
+  lines: SceneLine[];
+  markers: SceneMarker[];
+  /**
+   * The camera moves to show these whenever their values change. Null leaves
+   * it where the user put it.
+   */
+  focus: Point[] | null;
+  /** Pixels at the edges that a header or a sheet covers. */
+  covered?: { top: number; bottom: number };
+  /** A picture only: it can't be panned or zoomed. */
+  still?: boolean;
+  onUserPan?: () => void;
+  onPress?: (point: Point) => void;
+}

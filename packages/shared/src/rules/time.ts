@@ -1,0 +1,64 @@
+// Moves between instants and an organisation's calendar. Dates are YYYY-MM-DD
+// text throughout, so the zone of the phone or server never plays a part.
+
+import moment from 'moment-timezone';
+
+export type Time = Date | string | number;
+
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+const DATE = 'YYYY-MM-DD';
+
+export const millis = (time: Time): number => new Date(time).getTime();
+
+export const addMinutes = (time: Time, minutes: number): Date =>
+  new Date(millis(time) + minutes * MINUTE_MS);
+
+export const isTimezone = (name: string): boolean =>
+  moment.tz.zone(name) !== null;
+
+export const timezoneNames = (): string[] => moment.tz.names();
+
+export const formatInZone = (time: Time, timezone: string, pattern: string) =>
+  moment.tz(millis(time), timezone).format(pattern);
+
+export const localDate = (time: Time, timezone: string): string =>
+  formatInZone(time, timezone, DATE);
+
+/** "05:10" */
+export const localTime = (time: Time, timezone: string): string =>
+  formatInZone(time, timezone, 'HH:mm');
+
+/** A time that summer time skips moves forward; a repeated one is the first. */
+export const instantAt = (
+  date: string,
+  clockTime: string,
+  timezone: string
+): Date =>
+  moment.tz(`${date} ${clockTime}`, `${DATE} HH:mm`, timezone).toDate();
+
+/** From the start of `from` up to, but not including, the day after `to`. */
+export const spanOfDates = (from: string, to: string, timezone: string) => ({
+  start: instantAt(from, '00:00', timezone),
+  end: instantAt(addDays(to, 1), '00:00', timezone),
+});
+
+export const addDays = (date: string, days: number): string =>
+  new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
+
+export const daysBetween = (from: string, to: string): number =>
+  (Date.parse(to) - Date.parse(from)) / DAY_MS;
+
+export const addMonths = (month: string, months: number): string =>
+  moment.utc(month, 'YYYY-MM').add(months, 'months').format('YYYY-MM');
+
+/** Monday is 1 and Sunday is 7. */
+export const weekdayOf = (date: string): number =>
+  new Date(date).getUTCDay() || 7;
+
+/** "Tue 12 Jan" unless another pattern is given. */
+export const formatDate = (date: string, pattern = 'ddd D MMM'): string =>
+  moment.utc(date, DATE).format(pattern);

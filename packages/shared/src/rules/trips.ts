@@ -1,0 +1,96 @@
+// When a trip can be booked, cancelled and started, and which shift it serves.
+
+import type { Direction } from '../contracts/fields';
+import type { Organisation } from '../contracts/me';
+import type { TripStatus } from '../contracts/trips';
+import {
+  addDays,
+  addMinutes,
+  DAY_MS,
+  localDate,
+  localTime,
+  millis,
+  type Time,
+} from './time';
+
+export const BOOKING_WINDOW_DAYS = 7;
+export const START_OPENS_MIN = 30;
+export const AUTO_CLOSE_AFTER_MIN = 6 * 60;
+/** How long past its last stop a trip that nobody started or ended counts. */
+export const OVERDUE_AFTER_MIN = 60;
+
+export const DIRECTION_NAMES: Record<Direction, string> = {
+  to_work: 'To work',
+  to_home: 'To home',
+};
+
+const NEXT_STATUSES: Record<TripStatus, TripStatus[]> = {
+  scheduled: ['started', 'cancelled'],
+  started: ['completed'],
+  completed: [],
+  cancelled: [],
+};
+
+export const canBecome = (from: TripStatus, to: TripStatus): boolean =>
+  NEXT_STATUSES[from].includes(to);
+
+export const isOpenStatus = (status: TripStatus): boolean =>
+  NEXT_STATUSES[status].length > 0;
+
+export const timeAtStop = (departAt: Time, stop: { offsetMin: number }): Date =>
+  addMinutes(departAt, stop.offsetMin);
+
+export const bookingOpensAt = (departAt: Time): Date =>
+  new Date(millis(departAt) - BOOKING_WINDOW_DAYS * DAY_MS);
+
+export const bookingClosesAt = (
+  departAt: Time,
+  { bookingCutoffMin }: Pick<Organisation, 'bookingCutoffMin'>
+): Date => addMinutes(departAt, -bookingCutoffMin);
+
+export const cancellingClosesAt = (
+  departAt: Time,
+  { cancelCutoffMin }: Pick<Organisation, 'cancelCutoffMin'>
+): Date => addMinutes(departAt, -cancelCutoffMin);
+
+export const startOpensAt = (departAt: Time): Date =>
+  addMinutes(departAt, -START_OPENS_MIN);
+
+/** True from the very moment itself: at exactly 30 minutes it is closed. */
+export const hasReached = (now: Time, moment: Time): boolean =>
+  millis(now) >= millis(moment);
+
+export const isOverdue = (finishAt: Time, now: Time): boolean =>
+  hasReached(now, addMinutes(finishAt, OVERDUE_AFTER_MIN));
+
+export type Availability =
+  'open' | 'full' | 'closed' | 'not_open_yet' | 'cancelled';
+
+/** Whether a rider could take a seat now. */
+export function availabilityOf(
+  trip: { status: TripStatus; departAt: Time; seatsLeft: number },
+  settings: Pick<Organisation, 'bookingCutoffMin'>,
+  now: Time
+): Availability {
+  if (trip.status === 'cancelled') return 'cancelled';
+  if (trip.status !== 'scheduled') return 'closed';
+  if (hasReached(now, bookingClosesAt(trip.departAt, settings)))
+    return 'closed';
+  if (!hasReached(now, bookingOpensAt(trip.departAt))) return 'not_open_yet';
+  return trip.seatsLeft > 0 ? 'open' : 'full';
+}
+
+/** A morning trip home ends the night shift that began the day before. */
+export function defaultShiftDate(
+  departAt: Time,
+  direction: Direction,
+  {
+    timezone,
+    nightShiftEndsBy,
+  }: Pick<Organisation, 'timezone' | 'nightShiftEndsBy'>
+): string {
+  const date = localDate(departAt, timezone);
+  const endsNightShift =
+    direction === 'to_home' && localTime(departAt, timezone) < nightShiftEndsBy;
+  return endsNightShift ? addDays(date, -1) : date;
+}

@@ -1,0 +1,15 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: [
+      'packages/{shared,server,portal}/test/**/*.test.ts',
+      'test/{operations,release}/**/*.test.ts',
+    ],
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    expect: { poll: { timeout: 15_000 } },
+    // Far from every organisation in the tests, to show up any use of it.
+    env: { TZ: 'America/Los_Angeles' },
+  },
+});
