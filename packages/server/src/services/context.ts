@@ -70,23 +70,30 @@ const MAX_ATTEMPTS = 3;
 
 /**
  * Locks are taken in one order: users, requests, trips by id, then bookings.
- * Should two workflows still deadlock, the one PostgreSQL ends runs again.
+ * Should two writers still deadlock, the one PostgreSQL ends runs again.
  */
-export async function inTransaction<Result>(
-  ctx: Context,
-  work: (tx: Tx) => Promise<Result>
+export async function retryDeadlocks<Result>(
+  work: () => Promise<Result>
 ): Promise<Result> {
   for (let attempt = 1; ; attempt++) {
-    const events: Parameters<Publish>[] = [];
-    const publish: Publish = (...event) => void events.push(event);
     try {
-      const result = await ctx.db.transaction(db =>
-        work({ ...ctx, db, publish, inTransaction: true })
-      );
-      for (const event of events) ctx.publish(...event);
-      return result;
+      return await work();
     } catch (error) {
       if (!isDeadlock(error) || attempt === MAX_ATTEMPTS) throw error;
     }
   }
 }
+
+export const inTransaction = <Result>(
+  ctx: Context,
+  work: (tx: Tx) => Promise<Result>
+): Promise<Result> =>
+  retryDeadlocks(async () => {
+    const events: Parameters<Publish>[] = [];
+    const publish: Publish = (...event) => void events.push(event);
+    const result = await ctx.db.transaction(db =>
+      work({ ...ctx, db, publish, inTransaction: true })
+    );
+    for (const event of events) ctx.publish(...event);
+    return result;
+  });

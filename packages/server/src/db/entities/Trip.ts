@@ -57,4 +57,5 @@ export class TripEntity {
   timetableId!: string | null;
   @Column('date', { nullable: true }) timetableDate!: string | null;
   @Column('boolean', { default: false }) editedByHand!: boolean;
+  @Column('boolean', { default: false }) cancelledByHand!: boolean;
 }

@@ -1,20 +1,11 @@
 // Notes who changed what, in the transaction of the change.
 
+import type { ActivitySubject } from '@shiftline/shared/contracts/admin/activity';
 import { ActivityEntity } from '../../db/entities/Activity';
 import type { Caller, Tx } from '../context';
 
 export interface ActivityEntry {
-  subject:
-    | 'trip'
-    | 'booking'
-    | 'request'
-    | 'route'
-    | 'vehicle'
-    | 'user'
-    | 'timetable'
-    | 'import'
-    | 'announcement'
-    | 'settings';
+  subject: ActivitySubject;
   subjectId?: string;
   /** In the past tense, without the actor: "Cancelled North line 05:00". */
   summary: string;

@@ -1,0 +1,17 @@
+import { routesApi } from '@shiftline/shared/contracts/routes';
+import { tripsApi } from '@shiftline/shared/contracts/trips';
+import { readRoute } from '../services/routes/readRoutes';
+import { listTrips, readTrip } from '../services/trips/readTrips';
+import { asList, handle } from './handle';
+
+export const tripRoutes = [
+  handle(tripsApi.list, ({ ctx, caller, query }) =>
+    asList(listTrips(ctx, caller, query))
+  ),
+  handle(tripsApi.get, ({ ctx, caller, params }) =>
+    readTrip(ctx, caller, params.id)
+  ),
+  handle(routesApi.get, ({ ctx, caller, params }) =>
+    readRoute(ctx, caller, params.id)
+  ),
+];

@@ -1,0 +1,124 @@
+// What riders do with their own seats: book, switch, change stop and cancel.
+
+import type {
+  Booking,
+  SeatChoice,
+  SeatOutcome,
+} from '@shiftline/shared/contracts/bookings';
+import { cancellingClosesAt, hasReached } from '@shiftline/shared/rules/trips';
+import { inTransaction, type Caller, type Context, type Tx } from '../context';
+import { readOrganisation } from '../organisations/readOrganisation';
+import { conflict, notFound, Refusal } from '../refusal';
+import { placeBooking } from '../seats/placeBookings';
+import { releaseBookings } from '../seats/releaseBookings';
+import { queueBooking } from './bookingQueue';
+import { readBooking } from './readBookings';
+
+const SETTLED_MESSAGES = {
+  attended: 'You have already checked in on this trip',
+  no_show: 'This trip is over',
+  cancelled: 'This booking was cancelled',
+};
+
+export const bookSeat = (
+  ctx: Context,
+  { id, orgId }: Caller,
+  choice: SeatChoice
+): Promise<Booking> => queueBooking(ctx, orgId, { ...choice, riderId: id });
+
+export const bookSeats = (
+  ctx: Context,
+  caller: Caller,
+  choices: SeatChoice[]
+): Promise<SeatOutcome[]> =>
+  Promise.all(
+    choices.map(async choice => {
+      const { tripId } = choice;
+      try {
+        return {
+          tripId,
+          booking: await bookSeat(ctx, caller, choice),
+          refusal: null,
+        };
+      } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+        return { tripId, booking: null, refusal: error.body };
+      }
+    })
+  );
+
+async function readOwnBooking(tx: Tx, caller: Caller, id: string) {
+  const booking = await readBooking(tx, caller, id);
+  if (booking.riderId !== caller.id) throw notFound('Booking');
+  return booking;
+}
+
+function requireBooked({ status }: Booking) {
+  if (status !== 'booked')
+    throw conflict('booking_settled', SETTLED_MESSAGES[status]);
+}
+
+async function requireBeforeCutoff(
+  tx: Tx,
+  caller: Caller,
+  booking: Booking,
+  action: string
+) {
+  const settings = await readOrganisation(tx, caller);
+  if (
+    !hasReached(tx.clock.now(), cancellingClosesAt(booking.departAt, settings))
+  )
+    return;
+  throw conflict(
+    'cancelling_closed',
+    `${action} closes ${settings.cancelCutoffMin} minutes before departure`
+  );
+}
+
+export const cancelOwnBooking = (
+  ctx: Context,
+  caller: Caller,
+  id: string
+): Promise<Booking> =>
+  inTransaction(ctx, async tx => {
+    const booking = await readOwnBooking(tx, caller, id);
+    if (booking.status === 'booked') {
+      await requireBeforeCutoff(tx, caller, booking, 'Cancelling');
+      await releaseBookings(tx, caller, { bookingIds: [id] }, 'rider');
+    }
+    // Read again: a check-in may have got to the booking first.
+    const result = await readBooking(tx, caller, id);
+    if (result.status !== 'cancelled') requireBooked(result);
+    return result;
+  });
+
+export const changeOwnBooking = (
+  ctx: Context,
+  caller: Caller,
+  id: string,
+  change: Partial<SeatChoice>
+): Promise<Booking> =>
+  inTransaction(ctx, async tx => {
+    const booking = await readOwnBooking(tx, caller, id);
+    const {
+      tripId = booking.tripId,
+      stopId = booking.stopId,
+      dropOffStopId = booking.dropOffStopId,
+    } = change;
+    requireBooked(booking);
+    if (
+      tripId === booking.tripId &&
+      stopId === booking.stopId &&
+      dropOffStopId === booking.dropOffStopId
+    )
+      return booking;
+
+    await requireBeforeCutoff(tx, caller, booking, 'Changing a booking');
+    await placeBooking(
+      tx,
+      caller,
+      { riderId: caller.id, tripId, stopId, dropOffStopId, replaces: id },
+      { source: 'self' }
+    );
+    return readBooking(tx, caller, id);
+  });

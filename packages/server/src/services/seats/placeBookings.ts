@@ -1,0 +1,139 @@
+// Places or moves one booking or many, for riders, imports, approvals and
+// admins alike.
+
+import type {
+  BookingSource,
+  SeatChoice,
+} from '@shiftline/shared/contracts/bookings';
+import { queryRows } from '../../db/sql';
+import type { Caller, Context, Tx } from '../context';
+import { lockTrips } from './lockTrips';
+import { judgeAndWrite, type Verdict } from './placementStatement';
+import { seatRefusal, type SeatRefusalCode } from './seatRefusals';
+
+export interface SeatWish extends SeatChoice {
+  riderId: string;
+  /**
+   * The rider's booked seat in the same direction and shift date. It takes the
+   * wished trip and stops and keeps its id, or stays as it is if refused.
+   * Needs a transaction.
+   */
+  replaces?: string;
+}
+
+interface PlacementTerms {
+  /** `self` is bound by the rider's route, the window and the cut-off. */
+  source: BookingSource;
+  /** A moved booking keeps the source it had. */
+  keepSource?: boolean;
+}
+
+export interface Seated {
+  outcome: 'placed' | 'moved' | 'unchanged';
+  bookingId: string;
+}
+export type Placement = Seated | { outcome: 'refused'; code: SeatRefusalCode };
+
+type Tenant = Pick<Caller, 'orgId'>;
+
+const isTx = (ctx: Context): ctx is Tx => 'inTransaction' in ctx;
+
+/** A move touches the trip it leaves too, so both are locked in one order. */
+async function lockMoves(
+  ctx: Context,
+  tenant: Tenant,
+  wishes: readonly SeatWish[]
+) {
+  const bookingIds = wishes.flatMap(({ replaces }) => replaces ?? []);
+  if (bookingIds.length === 0) return;
+  if (!isTx(ctx)) throw new Error('Moving a booking needs a transaction');
+  await queryRows(ctx.db, 'SELECT FROM users WHERE id = ANY($1) FOR SHARE', [
+    [...new Set(wishes.map(({ riderId }) => riderId))],
+  ]);
+  const left = await queryRows<{ tripId: string }>(
+    ctx.db,
+    'SELECT DISTINCT "tripId" FROM bookings WHERE id = ANY($1)',
+    [bookingIds]
+  );
+  await lockTrips(
+    ctx,
+    tenant,
+    [...wishes, ...left].map(({ tripId }) => tripId)
+  );
+}
+
+function toPlacement({ outcome, bookingId }: Verdict): Placement | undefined {
+  if (outcome === 'raced') return undefined;
+  return outcome === 'placed' || outcome === 'moved' || outcome === 'unchanged'
+    ? { outcome, bookingId }
+    : { outcome: 'refused', code: outcome };
+}
+
+/** One placement for each wish, in order. Earlier wishes get the last seats. */
+export async function placeBookings(
+  ctx: Context,
+  tenant: Tenant,
+  wishes: readonly SeatWish[],
+  { source, keepSource = false }: PlacementTerms
+): Promise<Placement[]> {
+  await lockMoves(ctx, tenant, wishes);
+  const placements = new Array<Placement>(wishes.length);
+  const touched = new Set<string>();
+
+  let open = wishes.map(
+    ({ riderId, tripId, stopId, dropOffStopId, replaces }, index) => ({
+      index,
+      riderId,
+      tripId,
+      stopId,
+      dropOffStopId,
+      replaces,
+    })
+  );
+  while (open.length > 0) {
+    const verdicts = await judgeAndWrite(ctx.db, [
+      tenant.orgId,
+      JSON.stringify(open),
+      ctx.clock.now(),
+      source,
+      keepSource,
+    ]);
+    const seatsFreed = verdicts.some(({ outcome }) => outcome === 'moved');
+    for (const verdict of verdicts) {
+      const { index, outcome, driverId } = verdict;
+      const placement = toPlacement(verdict);
+      if (!placement || (outcome === 'trip_full' && seatsFreed)) continue;
+      placements[index] = placement;
+      if (outcome !== 'placed' && outcome !== 'moved') continue;
+      touched.add(driverId);
+      const wish = wishes[index];
+      if (wish && source !== 'self') touched.add(wish.riderId);
+    }
+    open = open.filter(({ index }) => !placements[index]);
+  }
+
+  if (touched.size > 0)
+    ctx.publish(
+      { userIds: [...touched], adminsOf: tenant.orgId },
+      'trips:changed',
+      null
+    );
+  return placements;
+}
+
+export function seatedOrThrow(placement: Placement | undefined): Seated {
+  if (!placement) throw new Error('A wish got no placement');
+  if (placement.outcome === 'refused') throw seatRefusal(placement.code);
+  return placement;
+}
+
+/** Throws the refusal. */
+export async function placeBooking(
+  ctx: Context,
+  tenant: Tenant,
+  wish: SeatWish,
+  terms: PlacementTerms
+): Promise<Seated> {
+  const [placement] = await placeBookings(ctx, tenant, [wish], terms);
+  return seatedOrThrow(placement);
+}

@@ -1,0 +1,71 @@
+// Cancels booked seats. A rider who is on board keeps theirs.
+
+import { OVERDUE_AFTER_MIN } from '@shiftline/shared/rules/trips';
+import { addMinutes } from '@shiftline/shared/rules/time';
+import { Any, MoreThan, type FindOptionsWhere } from 'typeorm';
+import { BookingEntity, type CancelCause } from '../../db/entities/Booking';
+import type { Caller, Tx } from '../context';
+import { lockTrips } from './lockTrips';
+
+/** `riderIds` means those riders' coming seats. */
+export type SeatFilter =
+  { bookingIds: string[] } | { tripIds: string[] } | { riderIds: string[] };
+
+export type ReleasedSeat = Pick<BookingEntity, 'id' | 'riderId' | 'tripId'>;
+
+function conditionOf(
+  filter: SeatFilter,
+  now: Date
+): FindOptionsWhere<BookingEntity> {
+  if ('bookingIds' in filter) return { id: Any(filter.bookingIds) };
+  if ('tripIds' in filter) return { tripId: Any(filter.tripIds) };
+  return {
+    riderId: Any(filter.riderIds),
+    arriveAt: MoreThan(addMinutes(now, -OVERDUE_AFTER_MIN)),
+  };
+}
+
+export async function releaseBookings(
+  tx: Tx,
+  { orgId }: Pick<Caller, 'orgId'>,
+  filter: SeatFilter,
+  cause: CancelCause
+): Promise<ReleasedSeat[]> {
+  const now = tx.clock.now();
+  const where = {
+    ...conditionOf(filter, now),
+    orgId,
+    status: 'booked' as const,
+  };
+  const tripIds =
+    'tripIds' in filter
+      ? filter.tripIds
+      : (
+          await tx.db.find(BookingEntity, {
+            select: { id: true, tripId: true },
+            where,
+          })
+        ).map(({ tripId }) => tripId);
+  const trips = await lockTrips(tx, { orgId }, tripIds);
+
+  const { raw: released }: { raw: ReleasedSeat[] } = await tx.db
+    .createQueryBuilder()
+    .update(BookingEntity)
+    .set({ status: 'cancelled', cancelledAt: now, cancelCause: cause })
+    .where(where)
+    .returning(['id', 'riderId', 'tripId'])
+    .execute();
+
+  if (released.length > 0) {
+    const userIds = new Set([
+      ...released.map(({ riderId }) => riderId),
+      ...trips.map(({ driverId }) => driverId),
+    ]);
+    tx.publish(
+      { userIds: [...userIds], adminsOf: orgId },
+      'trips:changed',
+      null
+    );
+  }
+  return released;
+}
