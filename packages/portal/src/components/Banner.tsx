@@ -1,0 +1,40 @@
+// A tinted line that points something out, with an optional way to act on it.
+
+import { Box, Group, Paper, Text } from '@mantine/core';
+import { CircleAlert, CircleCheck, Info, TriangleAlert } from 'lucide-react';
+import type { ReactNode } from 'react';
+import type { Tone } from '../theme/theme';
+
+const ICONS = {
+  accent: Info,
+  neutral: Info,
+  good: CircleCheck,
+  warning: TriangleAlert,
+  bad: CircleAlert,
+};
+
+interface BannerProps {
+  tone: Tone;
+  action?: ReactNode;
+  children: ReactNode;
+}
+
+export function Banner({ tone, action, children }: BannerProps) {
+  const Icon = ICONS[tone];
+  return (
+    <Paper
+      role={tone === 'bad' ? 'alert' : 'status'}
+      bg={`var(--mantine-color-${tone}-light)`}
+      radius="md"
+      px="md"
+    >
+      <Group gap="sm" wrap="nowrap">
+        <Icon size={18} color={`var(--mantine-color-${tone}-text)`} />
+        <Text component="div" size="sm" flex={1} miw={0} py="sm">
+          {children}
+        </Text>
+        {action && <Box flex="none">{action}</Box>}
+      </Group>
+    </Paper>
+  );
+}

@@ -1,0 +1,67 @@
+// Says what will happen before it happens.
+
+import { Button, Stack } from '@mantine/core';
+import { useState, type ReactNode } from 'react';
+import { Banner } from './Banner';
+import { Dialog, DialogActions, type DialogProps } from './Dialog';
+import { FailureBanner } from './FailureBanner';
+
+interface ConfirmDialogProps extends DialogProps {
+  confirmLabel: string;
+  cancelLabel?: string;
+  /** The dialog closes once this has succeeded. */
+  onConfirm: () => unknown;
+  danger?: boolean;
+  /** Why it can't be done, or `true` when the content already says so. */
+  blocked?: ReactNode;
+  /** What will happen isn't known yet. */
+  loading?: boolean;
+}
+
+export function ConfirmDialog({
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  onConfirm,
+  danger,
+  blocked,
+  loading,
+  children,
+  ...dialog
+}: ConfirmDialogProps) {
+  const [working, setWorking] = useState(false);
+  const [failure, setFailure] = useState<unknown>(null);
+
+  async function confirm() {
+    setWorking(true);
+    setFailure(null);
+    try {
+      await onConfirm();
+      dialog.onClose();
+    } catch (error) {
+      setFailure(error);
+    } finally {
+      setWorking(false);
+    }
+  }
+
+  return (
+    <Dialog {...dialog}>
+      <Stack gap="sm">{children}</Stack>
+      {blocked && blocked !== true && <Banner tone="warning">{blocked}</Banner>}
+      <FailureBanner error={failure} />
+      <DialogActions>
+        <Button variant="default" data-autofocus onClick={dialog.onClose}>
+          {cancelLabel}
+        </Button>
+        <Button
+          color={danger ? 'bad' : undefined}
+          disabled={Boolean(blocked)}
+          loading={working || loading}
+          onClick={confirm}
+        >
+          {confirmLabel}
+        </Button>
+      </DialogActions>
+    </Dialog>
+  );
+}

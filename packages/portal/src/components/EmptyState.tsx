@@ -1,0 +1,39 @@
+// Fills a place that has nothing to show, and says what to do next.
+
+import { Box, Stack, Text, ThemeIcon } from '@mantine/core';
+import type { LucideIcon } from 'lucide-react';
+import type { ReactNode } from 'react';
+import type { Tone } from '../theme/theme';
+
+interface EmptyStateProps {
+  icon: LucideIcon;
+  title: string;
+  tone?: Tone;
+  action?: ReactNode;
+  children?: ReactNode;
+}
+
+export function EmptyState({
+  icon: Icon,
+  title,
+  tone = 'accent',
+  action,
+  children,
+}: EmptyStateProps) {
+  return (
+    <Stack align="center" justify="center" ta="center" gap={4} p="xl" flex={1}>
+      <ThemeIcon variant="light" color={tone} size={56} radius="lg" mb="xs">
+        <Icon size={26} />
+      </ThemeIcon>
+      <Text size="lg" fw={700}>
+        {title}
+      </Text>
+      {children && (
+        <Text component="div" size="sm" c="dimmed" maw={400}>
+          {children}
+        </Text>
+      )}
+      {action && <Box mt="sm">{action}</Box>}
+    </Stack>
+  );
+}

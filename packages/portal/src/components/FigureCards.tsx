@@ -1,0 +1,35 @@
+// A row of headline figures.
+
+import { Paper, SimpleGrid, Text } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { formatNumber } from '../helpers/words';
+import type { Tone } from '../theme/theme';
+
+interface Figure {
+  label: string;
+  value: ReactNode;
+  tone?: Tone;
+  hint?: ReactNode;
+}
+
+export function FigureCards({ figures }: { figures: Figure[] }) {
+  return (
+    <SimpleGrid cols={{ base: 2, sm: figures.length }} spacing="sm">
+      {figures.map(({ label, value, tone, hint }) => (
+        <Paper key={label} role="group" aria-label={label} p="md">
+          <Text size="xs" c="dimmed">
+            {label}
+          </Text>
+          <Text component="div" fz={28} fw={700} lh={1.25} lts={-0.4} c={tone}>
+            {typeof value === 'number' ? formatNumber(value) : value}
+          </Text>
+          {hint && (
+            <Text size="xs" c="dimmed">
+              {hint}
+            </Text>
+          )}
+        </Paper>
+      ))}
+    </SimpleGrid>
+  );
+}

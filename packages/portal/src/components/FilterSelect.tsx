@@ -1,0 +1,38 @@
+// Narrows a list to one of a few values.
+
+import { Select } from '@mantine/core';
+
+interface FilterSelectProps<Value extends string> {
+  label: string;
+  /** What it says while nothing is chosen. The label unless given. */
+  placeholder?: string;
+  options: Record<Value, string>;
+  value: NoInfer<Value> | null | undefined;
+  onChange: (value: NoInfer<Value> | null) => void;
+}
+
+export function FilterSelect<Value extends string>({
+  label,
+  placeholder = label,
+  options,
+  value,
+  onChange,
+}: FilterSelectProps<Value>) {
+  return (
+    <Select
+      aria-label={label}
+      placeholder={placeholder}
+      w={156}
+      clearable
+      allowDeselect
+      clearSectionMode="clear"
+      clearButtonProps={{ 'aria-label': 'Clear' }}
+      data={Object.entries<string>(options).map(([key, name]) => ({
+        value: key,
+        label: name,
+      }))}
+      value={value ?? null}
+      onChange={chosen => onChange(chosen as Value | null)}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+// A card with a map on it, drawn by whichever map view was handed in.
+
+import { Paper } from '@mantine/core';
+import type { MapScene } from '@shiftline/shared/look/mapScene';
+import { useMapView } from '../context/MapViewContext';
+import { useScheme } from '../theme/usePalette';
+import classes from './MapPanel.module.css';
+
+interface MapPanelProps extends Omit<MapScene, 'scheme'> {
+  label: string;
+  /** It stretches with its row unless given. */
+  height?: number | string;
+}
+
+export function MapPanel({ label, height, ...scene }: MapPanelProps) {
+  const MapView = useMapView();
+  const scheme = useScheme();
+  return (
+    <Paper
+      component="section"
+      aria-label={label}
+      className={classes.panel}
+      h={height}
+      mih={height ?? 320}
+      data-no-print
+    >
+      <div className={classes.canvas}>
+        <MapView {...scene} scheme={scheme} />
+      </div>
+    </Paper>
+  );
+}

@@ -1,0 +1,98 @@
+// A list that the server searches, sorts and pages, with all of its states.
+
+import { Box, Button, Group, Stack } from '@mantine/core';
+import type { Page, PageQuery } from '@shiftline/shared/contracts/paging';
+import { SearchX } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { EmptyState } from './EmptyState';
+import { Pager } from './Pager';
+import { Panel } from './Panel';
+import { PlainTable, type TableProps } from './PlainTable';
+import { QueryView, type Loadable } from './QueryView';
+import { SearchField } from './SearchField';
+
+interface PagedTableProps<Row, Sort extends string> extends TableProps<
+  Row,
+  NoInfer<Sort>
+> {
+  list: {
+    query: PageQuery<Sort>;
+    set: (change: Partial<PageQuery<NoInfer<Sort>>>) => void;
+    result: Loadable<Page<Row>> & { isPlaceholderData?: boolean };
+  };
+  /** Without it there is no search field. */
+  searchLabel?: string;
+  filters?: ReactNode;
+  actions?: ReactNode;
+  empty: ReactNode;
+}
+
+export function PagedTable<Row extends object, Sort extends string>({
+  list: { query, set, result },
+  searchLabel,
+  filters,
+  actions,
+  empty,
+  ...table
+}: PagedTableProps<Row, Sort>) {
+  const noMatch = (
+    <EmptyState
+      icon={SearchX}
+      tone="neutral"
+      title={`Nothing matches “${query.search}”`}
+      action={
+        <Button variant="light" onClick={() => set({ search: '' })}>
+          Clear search
+        </Button>
+      }
+    >
+      Check the spelling, or try fewer words.
+    </EmptyState>
+  );
+
+  return (
+    <Panel flex={1} display="flex">
+      <Stack gap="xs" flex={1} miw={0}>
+        {(searchLabel || filters || actions) && (
+          <Group gap="xs" data-no-print>
+            {searchLabel && (
+              <SearchField
+                label={searchLabel}
+                value={query.search ?? ''}
+                onChange={search => set({ search })}
+              />
+            )}
+            {filters}
+            {actions && (
+              <Group gap="xs" ml="auto">
+                {actions}
+              </Group>
+            )}
+          </Group>
+        )}
+        <QueryView query={result}>
+          {({ items, total }) => {
+            if (total === 0) return query.search ? noMatch : empty;
+            return (
+              <>
+                <Box flex={1} aria-busy={result.isPlaceholderData}>
+                  <PlainTable
+                    {...table}
+                    rows={items}
+                    sorting={{ ...query, onChange: set }}
+                  />
+                </Box>
+                <Pager
+                  page={query.page}
+                  pageSize={query.pageSize}
+                  total={total}
+                  onChange={page => set({ page })}
+                />
+              </>
+            );
+          }}
+        </QueryView>
+      </Stack>
+    </Panel>
+  );
+}

@@ -1,0 +1,125 @@
+// A table of the rows it is given, with optional sorting and selection.
+
+import { Checkbox, Table } from '@mantine/core';
+import type { Key, MouseEvent } from 'react';
+import { ColumnHeading, type Column, type Sorting } from './ColumnHeading';
+import classes from './PlainTable.module.css';
+
+export type { Column };
+
+interface Selection<Row> {
+  rows: Row[];
+  onChange: (rows: Row[]) => void;
+  /** Completes "Select …" for a screen reader. */
+  nameOf: (row: Row) => string;
+  canSelect?: (row: Row) => boolean;
+}
+
+export interface TableProps<Row, Sort extends string> {
+  label: string;
+  columns: Column<Row, Sort>[];
+  /** The row's `id` unless given. */
+  rowKey?: (row: Row) => Key;
+  /** A shortcut for the pointer: the row also needs a link or a button. */
+  onRowClick?: (row: Row) => void;
+  selection?: Selection<Row>;
+}
+
+interface PlainTableProps<Row, Sort extends string> extends TableProps<
+  Row,
+  Sort
+> {
+  rows: readonly Row[];
+  sorting?: Sorting<Sort>;
+}
+
+const idOf = (row: object) =>
+  'id' in row ? String(row.id) : JSON.stringify(row);
+
+/** False for its own controls, and for menus and dialogs that they opened. */
+const isOnRowItself = ({ target, currentTarget }: MouseEvent) =>
+  target instanceof Element &&
+  currentTarget.contains(target) &&
+  !target.closest('a, button, input, label');
+
+export function PlainTable<Row extends object, Sort extends string = string>({
+  label,
+  rows,
+  columns,
+  rowKey = idOf,
+  onRowClick,
+  selection,
+  sorting,
+}: PlainTableProps<Row, Sort>) {
+  const selectedKeys = new Set(selection?.rows.map(rowKey));
+  const isSelected = (row: Row) => selectedKeys.has(rowKey(row));
+  const selectable = rows.filter(row => selection?.canSelect?.(row) ?? true);
+  const allSelected = selectable.length > 0 && selectable.every(isSelected);
+
+  function select(changed: Row[], selected: boolean) {
+    const keys = new Set(changed.map(rowKey));
+    const others = selection?.rows.filter(row => !keys.has(rowKey(row))) ?? [];
+    selection?.onChange(selected ? [...others, ...changed] : others);
+  }
+
+  return (
+    <div className={classes.scroller}>
+      <Table aria-label={label} className={classes.table}>
+        <Table.Thead>
+          <Table.Tr>
+            {selection && (
+              <Table.Th className={classes.tick} data-no-print>
+                <label>
+                  <Checkbox
+                    aria-label="Select all on this page"
+                    checked={allSelected}
+                    indeterminate={!allSelected && selectable.some(isSelected)}
+                    onChange={() => select(selectable, !allSelected)}
+                  />
+                </label>
+              </Table.Th>
+            )}
+            {columns.map(column => (
+              <ColumnHeading
+                key={column.title}
+                column={column}
+                sorting={sorting}
+              />
+            ))}
+          </Table.Tr>
+        </Table.Thead>
+        <Table.Tbody>
+          {rows.map(row => (
+            <Table.Tr
+              key={rowKey(row)}
+              mod={{
+                clickable: Boolean(onRowClick),
+                selected: isSelected(row),
+              }}
+              onClick={event => isOnRowItself(event) && onRowClick?.(row)}
+            >
+              {selection && (
+                <Table.Td className={classes.tick} data-no-print>
+                  {selectable.includes(row) && (
+                    <label>
+                      <Checkbox
+                        aria-label={`Select ${selection.nameOf(row)}`}
+                        checked={isSelected(row)}
+                        onChange={() => select([row], !isSelected(row))}
+                      />
+                    </label>
+                  )}
+                </Table.Td>
+              )}
+              {columns.map(({ title, align, render }) => (
+                <Table.Td key={title} ta={align}>
+                  {render(row)}
+                </Table.Td>
+              ))}
+            </Table.Tr>
+          ))}
+        </Table.Tbody>
+      </Table>
+    </div>
+  );
+}

@@ -1,0 +1,40 @@
+// A search field that reports once the typing pauses.
+
+import { TextInput } from '@mantine/core';
+import { useDebouncedCallback } from '@mantine/hooks';
+import { Search } from 'lucide-react';
+import { useState } from 'react';
+
+export const SEARCH_PAUSE_MS = 200;
+
+interface SearchFieldProps {
+  label: string;
+  value: string;
+  onChange: (value: string) => void;
+}
+
+export function SearchField({ label, value, onChange }: SearchFieldProps) {
+  // While it has the focus, what was typed is ahead of the address.
+  const [typed, setTyped] = useState<string | null>(null);
+  const report = useDebouncedCallback(onChange, SEARCH_PAUSE_MS);
+  return (
+    <TextInput
+      type="search"
+      aria-label={label}
+      placeholder={label}
+      leftSection={<Search size={16} />}
+      maxLength={100}
+      flex="1 1 12rem"
+      maw={320}
+      value={typed ?? value}
+      onChange={({ currentTarget }) => {
+        setTyped(currentTarget.value);
+        report(currentTarget.value);
+      }}
+      onBlur={() => {
+        report.flush();
+        setTyped(null);
+      }}
+    />
+  );
+}

@@ -1,0 +1,28 @@
+// A status in a word or two, on its tone's tint.
+
+import { Badge } from '@mantine/core';
+import type { ReactNode } from 'react';
+import type { Tone } from '../theme/theme';
+
+interface StatusPillProps {
+  tone: Tone;
+  children: ReactNode;
+}
+
+export function StatusPill({ tone, children }: StatusPillProps) {
+  return (
+    <Badge
+      component="span"
+      variant="light"
+      color={tone}
+      h={24}
+      fz={12}
+      fw={600}
+      tt="none"
+      lts={0}
+      miw="max-content"
+    >
+      {children}
+    </Badge>
+  );
+}

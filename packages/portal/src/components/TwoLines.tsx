@@ -1,0 +1,36 @@
+// A table cell with a name, which may open something, over a quieter detail.
+
+import { Anchor, Text } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { Link } from 'react-router';
+import classes from './TwoLines.module.css';
+
+interface TwoLinesProps {
+  primary: ReactNode;
+  secondary?: ReactNode;
+  to?: string;
+  onClick?: () => void;
+}
+
+function Name({ primary, to, onClick }: TwoLinesProps) {
+  const name = { className: classes.name, children: primary };
+  if (to) return <Anchor component={Link} to={to} {...name} />;
+  if (onClick)
+    return (
+      <Anchor component="button" type="button" onClick={onClick} {...name} />
+    );
+  return <div {...name} />;
+}
+
+export function TwoLines(props: TwoLinesProps) {
+  return (
+    <div className={classes.cell}>
+      <Name {...props} />
+      {props.secondary && (
+        <Text component="div" size="xs" c="dimmed">
+          {props.secondary}
+        </Text>
+      )}
+    </div>
+  );
+}

@@ -1,0 +1,65 @@
+// Reads and changes server data through a contract's endpoint.
+
+import type {
+  Endpoint,
+  InputOf,
+  ReplyOf,
+} from '@shiftline/shared/contracts/endpoint';
+import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
+import { toastDone, toastFailure } from '../helpers/toast';
+import { api } from '../services/api';
+import { refreshQueries } from '../services/queryClient';
+
+export type Input<E extends Endpoint> =
+  unknown extends InputOf<E> ? undefined : InputOf<E>;
+
+// The client's argument list depends on E, which is still open here.
+const call = api.call as <E extends Endpoint>(
+  endpoint: E,
+  input: Input<E>
+) => Promise<ReplyOf<E>>;
+
+interface QueryOptions {
+  enabled?: boolean;
+  refetchInterval?: number | false;
+  /** Shows the last answer while a changed input loads. */
+  keepPrevious?: boolean;
+}
+
+export function useApiQuery<E extends Endpoint>(
+  endpoint: E,
+  input: Input<E>,
+  { keepPrevious, ...options }: QueryOptions = {}
+) {
+  return useQuery<ReplyOf<E>>({
+    queryKey: [endpoint.method, endpoint.path, input],
+    queryFn: () => call(endpoint, input),
+    ...(keepPrevious && { placeholderData: keepPreviousData }),
+    ...options,
+  });
+}
+
+interface MutationOptions<E extends Endpoint> {
+  /** The toast that confirms it. */
+  done?: string | ((reply: ReplyOf<E>) => string);
+}
+
+export function useApiMutation<E extends Endpoint>(
+  endpoint: E,
+  { done }: MutationOptions<E> = {}
+) {
+  const mutation = useMutation({
+    mutationFn: (input: Input<E>) => call(endpoint, input),
+    onSuccess(reply) {
+      if (done) toastDone(typeof done === 'string' ? done : done(reply));
+    },
+    // A refusal often means that the page was out of date.
+    onSettled: () => void refreshQueries(),
+  });
+  return {
+    ...mutation,
+    /** For a button with no form or dialog to show a refusal in. */
+    run: (input: Input<E>, onDone?: (reply: ReplyOf<E>) => void) =>
+      void mutation.mutateAsync(input).then(onDone, toastFailure),
+  };
+}

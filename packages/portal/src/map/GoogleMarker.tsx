@@ -1,0 +1,55 @@
+// A stop, pin or bus on Google's map. These are classic markers: the advanced
+// kind needs a map id from the Cloud console on top of the key.
+
+import type { SceneMarker } from '@shiftline/shared/look/mapScene';
+import { palettes, type ColourScheme } from '@shiftline/shared/look/tokens';
+import { Marker, useMap } from '@vis.gl/react-google-maps';
+import classes from './GoogleMarker.module.css';
+import { markerImage } from './markerImage';
+import { useGlide } from './useGlide';
+
+const LAYERS = { stop: 1, pin: 2, bus: 3 };
+const LABEL_GAP_PX = 12;
+
+interface GoogleMarkerProps {
+  marker: SceneMarker;
+  scheme: ColourScheme;
+}
+
+export function GoogleMarker({ marker, scheme }: GoogleMarkerProps) {
+  const { kind, point, name, label, onPress, onDragEnd } = marker;
+  const position = useGlide(point, kind === 'bus');
+  // `google` exists only once the map does.
+  if (!useMap()) return null;
+
+  const palette = palettes[scheme];
+  const { url, size, anchorY } = markerImage(marker, palette);
+  return (
+    <Marker
+      position={position}
+      title={name}
+      zIndex={LAYERS[kind]}
+      optimized={false}
+      icon={{
+        url,
+        anchor: new google.maps.Point(size / 2, anchorY),
+        labelOrigin: new google.maps.Point(size / 2, -LABEL_GAP_PX),
+      }}
+      label={
+        label
+          ? {
+              text: label,
+              className: classes.label,
+              color: palette.text,
+              fontFamily: 'var(--mantine-font-family)',
+              fontSize: '12px',
+              fontWeight: '600',
+            }
+          : null
+      }
+      draggable={Boolean(onDragEnd)}
+      onClick={onPress}
+      onDragEnd={({ latLng }) => latLng && onDragEnd?.(latLng.toJSON())}
+    />
+  );
+}

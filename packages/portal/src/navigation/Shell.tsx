@@ -1,0 +1,66 @@
+// The side menu and the page beside it. On a narrow screen the menu is a drawer.
+
+import { Burger, Drawer } from '@mantine/core';
+import { useDidUpdate, useDisclosure } from '@mantine/hooks';
+import { useRef } from 'react';
+import { Outlet, useLocation } from 'react-router';
+import { Banner } from '../components/Banner';
+import { Brand } from '../components/Brand';
+import { useAccount } from '../context/SessionContext';
+import { useLiveRefresh } from '../hooks/useLive';
+import { useSession } from '../hooks/useSession';
+import classes from './Shell.module.css';
+import { SideMenu } from './SideMenu';
+
+export function Shell() {
+  useLiveRefresh();
+  const { organisation } = useAccount();
+  const { reachable } = useSession();
+  const [drawerOpen, drawer] = useDisclosure();
+  const main = useRef<HTMLElement>(null);
+
+  // A new page starts at its top, for the eye and for the keyboard.
+  const { pathname } = useLocation();
+  useDidUpdate(() => {
+    window.scrollTo(0, 0);
+    if (!main.current?.contains(document.activeElement))
+      main.current?.focus({ preventScroll: true });
+  }, [pathname]);
+
+  return (
+    <div className={classes.shell}>
+      <a href="#page" className={classes.skip} data-no-print>
+        Skip to the page
+      </a>
+      <header className={classes.side} data-no-print>
+        <SideMenu />
+      </header>
+      <header className={classes.top} data-no-print>
+        <Burger
+          aria-label="Open the menu"
+          size="sm"
+          w={44}
+          h={44}
+          p={13}
+          onClick={drawer.open}
+        />
+        <Brand caption={organisation.name} />
+      </header>
+      <Drawer.Root opened={drawerOpen} onClose={drawer.close} size={260}>
+        <Drawer.Overlay />
+        <Drawer.Content aria-label="Menu" radius={0}>
+          <SideMenu onNavigate={drawer.close} />
+        </Drawer.Content>
+      </Drawer.Root>
+      <main id="page" ref={main} tabIndex={-1} className={classes.page}>
+        {!reachable && (
+          <Banner tone="warning">
+            <b>Offline.</b> This page may be out of date, and changes can’t be
+            saved until the server answers again.
+          </Banner>
+        )}
+        <Outlet />
+      </main>
+    </div>
+  );
+}

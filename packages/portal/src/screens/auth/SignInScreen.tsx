@@ -1,0 +1,81 @@
+// Signing in with a password, or asking for a code by email.
+
+import { Button, PasswordInput, Stack, Text, TextInput } from '@mantine/core';
+import {
+  authApi,
+  passwordSignInSchema,
+} from '@shiftline/shared/contracts/auth';
+import { useState } from 'react';
+import { Banner } from '../../components/Banner';
+import { FailureBanner } from '../../components/FailureBanner';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useSession } from '../../hooks/useSession';
+import { AuthLayout } from './AuthLayout';
+import { CodeScreen } from './CodeScreen';
+
+export function SignInScreen() {
+  const { signIn, requestCode, endedByServer } = useSession();
+  const [codeSentTo, setCodeSentTo] = useState<string | null>(null);
+  const form = useSchemaForm({
+    schema: passwordSignInSchema,
+    initialValues: { email: '', password: '' },
+    onSubmit: signIn,
+  });
+  const codeRequest = useSchemaForm({
+    schema: authApi.requestCode.body,
+    initialValues: {},
+    toInput: form.getValues,
+    async onSubmit({ email }) {
+      await requestCode(email);
+      setCodeSentTo(email);
+    },
+  });
+
+  if (codeSentTo)
+    return <CodeScreen email={codeSentTo} onBack={() => setCodeSentTo(null)} />;
+
+  return (
+    <AuthLayout title="Sign in" lead="Run your organisation’s shuttles.">
+      <form noValidate onSubmit={form.submit} onInput={codeRequest.clearErrors}>
+        <Stack>
+          {endedByServer && (
+            <Banner tone="accent">
+              You were signed out. Sign in to carry on.
+            </Banner>
+          )}
+          <TextInput
+            label="Work email"
+            type="email"
+            autoComplete="username"
+            autoFocus
+            {...form.getInputProps('email')}
+            error={form.errors.email ?? codeRequest.errors.email}
+          />
+          <PasswordInput
+            label="Password"
+            autoComplete="current-password"
+            aria-invalid={Boolean(form.errors.password)}
+            {...form.getInputProps('password')}
+          />
+          <FailureBanner error={codeRequest.refusal ?? form.refusal} />
+          <Stack gap="xs">
+            <Button type="submit" loading={form.saving}>
+              Sign in
+            </Button>
+            <Button
+              variant="light"
+              loading={codeRequest.saving}
+              onClick={codeRequest.submit}
+            >
+              Email me a code instead
+            </Button>
+          </Stack>
+          <Text size="xs" c="dimmed">
+            New here, or forgot your password? Sign in with a code. Riders,
+            drivers and managers use the phone app.
+          </Text>
+        </Stack>
+      </form>
+    </AuthLayout>
+  );
+}

@@ -1,0 +1,3 @@
+export function SetupChecklist() {
+  return null;
+}

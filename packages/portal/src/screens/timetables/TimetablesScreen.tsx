@@ -1,0 +1,3 @@
+export function TimetablesScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DriversScreen() {
+  return null;
+}

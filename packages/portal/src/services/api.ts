@@ -1,0 +1,53 @@
+// The portal's API client, and the sign-in that it carries.
+
+import {
+  createApiClient,
+  type ApiClient,
+} from '@shiftline/shared/client/apiClient';
+import { createLiveConnection } from '@shiftline/shared/client/liveConnection';
+import {
+  portalAuthApi,
+  type Credentials,
+} from '@shiftline/shared/contracts/auth';
+import type { ReplyOf } from '@shiftline/shared/contracts/endpoint';
+import { queryClient } from './queryClient';
+import { sessionStore } from './sessionStore';
+
+function begin({ accessToken, user }: ReplyOf<typeof portalAuthApi.signIn>) {
+  // Tabs share the cookie, so another admin may have signed in beside this one.
+  const previous = sessionStore.read().account;
+  if (previous && previous.id !== user.id) queryClient.clear();
+  sessionStore.update({ accessToken, account: user, endedByServer: false });
+}
+
+function end(endedByServer: boolean) {
+  sessionStore.update({ accessToken: null, account: null, endedByServer });
+  queryClient.clear();
+}
+
+export const api: ApiClient = createApiClient({
+  baseUrl: window.location.origin,
+  tokens: {
+    current: () => sessionStore.read().accessToken,
+    renew: async () => begin(await api.call(portalAuthApi.refresh)),
+    onRefused() {
+      const { account } = sessionStore.read();
+      if (account !== null) end(account !== undefined);
+    },
+  },
+  onReachable(reachable) {
+    if (reachable !== sessionStore.read().reachable)
+      sessionStore.update({ reachable });
+  },
+});
+
+export const live = createLiveConnection(api);
+
+export async function signIn(credentials: Credentials): Promise<void> {
+  begin(await api.call(portalAuthApi.signIn, { body: credentials }));
+}
+
+export async function signOut(): Promise<void> {
+  await api.call(portalAuthApi.signOut);
+  end(false);
+}

@@ -1,0 +1,76 @@
+/* The page itself, and Mantine's parts in our sizes. */
+
+body {
+  background: var(--colour-page);
+}
+
+h1,
+h2 {
+  letter-spacing: -0.015em;
+}
+
+.lucide {
+  flex: none;
+}
+
+.mantine-Button-root {
+  --button-height-sm: 2.75rem;
+  --button-height-xs: 2.25rem;
+  --button-padding-x-sm: 1rem;
+}
+
+.mantine-Button-root[data-variant='default'] {
+  border-color: transparent;
+}
+
+.mantine-Input-wrapper {
+  --input-height-sm: 2.75rem;
+}
+
+.mantine-Input-input:focus,
+.mantine-Input-input:focus-within {
+  box-shadow: 0 0 0 1px var(--input-bd);
+}
+
+.mantine-InputWrapper-label {
+  margin-bottom: 0.25rem;
+  font-size: var(--mantine-font-size-xs);
+  font-weight: 600;
+}
+
+.mantine-InputWrapper-description,
+.mantine-InputWrapper-error {
+  font-size: var(--mantine-font-size-xs);
+  line-height: 1.4;
+}
+
+.mantine-SegmentedControl-label {
+  padding: 0.45rem 1rem;
+  font-weight: 600;
+}
+
+.mantine-Menu-item,
+.mantine-Select-option {
+  min-height: 2.75rem;
+  border-radius: var(--mantine-radius-sm);
+}
+
+.mantine-Notification-root {
+  border: 1px solid var(--colour-line);
+}
+
+@media (pointer: coarse) {
+  .mantine-Button-root {
+    --button-height-xs: 2.75rem;
+  }
+}
+
+@media print {
+  body {
+    background: none;
+  }
+
+  [data-no-print] {
+    display: none !important;
+  }
+}

@@ -1,0 +1,76 @@
+// Mantine in Shiftline's measures. Its colours come from cssVariables.ts.
+
+import { colorsTuple, createTheme, rem } from '@mantine/core';
+import { lightPalette, radius, space } from '@shiftline/shared/look/tokens';
+
+/** Each is also a Mantine colour: `color="bad"`, `c="warning"`. */
+export type Tone = 'accent' | 'good' | 'warning' | 'bad' | 'neutral';
+
+const heading = (size: number) => ({ fontSize: rem(size), lineHeight: '1.25' });
+
+export const theme = createTheme({
+  fontFamily: "'Inter Variable', system-ui, sans-serif",
+  fontSizes: {
+    xs: rem(13),
+    sm: rem(14),
+    md: rem(15),
+    lg: rem(17),
+    xl: rem(22),
+  },
+  headings: {
+    fontWeight: '700',
+    sizes: { h1: heading(22), h2: heading(17), h3: heading(15) },
+  },
+  spacing: {
+    xs: rem(space.sm),
+    sm: rem(space.md),
+    md: rem(space.lg),
+    lg: rem(space.xl),
+    xl: rem(space.xxl),
+  },
+  radius: {
+    xs: rem(5),
+    sm: rem(radius.sm),
+    md: rem(radius.md),
+    lg: rem(radius.lg),
+    xl: rem(radius.xl),
+  },
+  defaultRadius: 'md',
+  colors: {
+    accent: colorsTuple(lightPalette.accentFill),
+    good: colorsTuple(lightPalette.good),
+    warning: colorsTuple(lightPalette.warning),
+    bad: colorsTuple(lightPalette.bad),
+    neutral: colorsTuple(lightPalette.muted),
+  } satisfies Record<Tone, unknown>,
+  primaryColor: 'accent',
+  cursorType: 'pointer',
+  respectReducedMotion: true,
+  components: {
+    ActionIcon: {
+      defaultProps: { variant: 'subtle', color: 'neutral', size: 44 },
+    },
+    Checkbox: { defaultProps: { radius: 'xs' } },
+    InputWrapper: {
+      defaultProps: {
+        inputWrapperOrder: ['label', 'input', 'error', 'description'],
+      },
+    },
+    Menu: { defaultProps: { shadow: 'md', position: 'bottom-end' } },
+    Paper: { defaultProps: { radius: 'lg' } },
+    SegmentedControl: { defaultProps: { withItemsBorders: false } },
+    Select: {
+      defaultProps: {
+        allowDeselect: false,
+        checkIconPosition: 'right',
+        comboboxProps: { shadow: 'md' },
+      },
+    },
+    Tooltip: {
+      defaultProps: {
+        radius: 'sm',
+        events: { hover: true, focus: true, touch: true },
+      },
+    },
+  },
+});

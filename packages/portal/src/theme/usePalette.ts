@@ -1,0 +1,9 @@
+// The current scheme's colours, for what CSS can't reach: maps and charts.
+
+import { useComputedColorScheme } from '@mantine/core';
+import { palettes, type Palette } from '@shiftline/shared/look/tokens';
+
+export const useScheme = () =>
+  useComputedColorScheme('light', { getInitialValueInEffect: false });
+
+export const usePalette = (): Palette => palettes[useScheme()];

@@ -1,0 +1,10 @@
+// A route or vehicle that has been used is archived, not deleted.
+
+import { z } from 'zod';
+
+export const shelfSchema = z.enum(['active', 'archived']).default('active');
+
+export const removalSchema = z.object({
+  outcome: z.enum(['archived', 'deleted']),
+});
+export type Removal = z.infer<typeof removalSchema>;

@@ -1,0 +1,163 @@
+// Routes and their stops, as admins set them up.
+
+import { z } from 'zod';
+import { ADMINS, endpoint } from '../endpoint';
+import {
+  directionSchema,
+  idSchema,
+  latSchema,
+  lngSchema,
+  optionalText,
+  requiredText,
+} from '../fields';
+import { pageOf, pageQuery } from '../paging';
+import { routeSchema } from '../routes';
+import { removalSchema, shelfSchema } from './archive';
+
+export const MAX_STOPS = 60;
+const MAX_OFFSET_MIN = 360;
+
+const stopInputSchema = z.object({
+  /** Names a stop that the route already has. */
+  id: idSchema.optional(),
+  name: requiredText(100),
+  lat: latSchema,
+  lng: lngSchema,
+  offsetMin: z
+    .int(`Use whole minutes from 0 to ${MAX_OFFSET_MIN}`)
+    .min(0)
+    .max(MAX_OFFSET_MIN),
+  meetingPoint: optionalText(200).nullish(),
+  /** By default the last stop to work, and the first stop home. */
+  atWorkplace: z.boolean().optional(),
+  /** Stops that this edit removes, and whose riders move here. */
+  replaces: z.array(idSchema).max(MAX_STOPS).optional(),
+});
+export type StopInput = z.infer<typeof stopInputSchema>;
+
+const stopsSchema = z
+  .array(stopInputSchema, 'Add at least two stops')
+  .min(2, 'Add at least two stops')
+  .max(MAX_STOPS, { error: `Use at most ${MAX_STOPS} stops`, abort: true })
+  .superRefine((stops, context) => {
+    stops.forEach(({ id, name, offsetMin }, index) => {
+      const earlier = stops.slice(0, index);
+      const refuse = (field: keyof StopInput, message: string) =>
+        context.addIssue({ code: 'custom', path: [index, field], message });
+      if (offsetMin < (earlier.at(-1)?.offsetMin ?? 0))
+        refuse('offsetMin', 'Can’t be earlier than the stop before');
+      if (earlier.some(stop => stop.name.toLowerCase() === name.toLowerCase()))
+        refuse('name', 'Another stop on this route has this name');
+      if (id && earlier.some(stop => stop.id === id))
+        refuse('id', 'This stop is listed twice');
+    });
+  });
+
+export const routeInputSchema = z.object({
+  name: requiredText(100),
+  direction: directionSchema,
+  pairedRouteId: idSchema.nullish(),
+  /** In driving order. */
+  stops: stopsSchema,
+});
+export type RouteInput = z.infer<typeof routeInputSchema>;
+
+const routeChangeSchema = routeInputSchema.omit({ direction: true }).partial();
+export type RouteChange = z.infer<typeof routeChangeSchema>;
+
+const routeSummarySchema = routeSchema
+  .pick({ id: true, name: true, direction: true, pairedRouteId: true })
+  .extend({
+    pairedRouteName: z.string().nullable(),
+    stopNames: z.array(z.string()),
+    durationMin: z.number().int(),
+    /** Active people assigned to it or to its pair. */
+    riderCount: z.number().int(),
+    comingTrips: z.number().int(),
+    archived: z.boolean(),
+  });
+export type RouteSummary = z.infer<typeof routeSummarySchema>;
+
+const adminRouteSchema = routeSchema.extend({
+  ...routeSummarySchema.shape,
+  /** Who would have to move if a stop were removed. */
+  stopUse: z.array(
+    z.object({
+      stopId: idSchema,
+      seats: z.number().int(),
+      homes: z.number().int(),
+    })
+  ),
+});
+export type AdminRoute = z.infer<typeof adminRouteSchema>;
+
+export const adminRoutesApi = {
+  list: endpoint({
+    method: 'get',
+    path: '/admin/routes',
+    summary: 'Routes, searched by their name or a stop’s',
+    roles: ADMINS,
+    query: pageQuery([
+      'name',
+      'durationMin',
+      'riderCount',
+      'comingTrips',
+    ]).extend({ direction: directionSchema.optional(), status: shelfSchema }),
+    reply: pageOf(routeSummarySchema),
+  }),
+  get: endpoint({
+    method: 'get',
+    path: '/admin/routes/:id',
+    summary: 'A route with its stops, and who relies on them',
+    roles: ADMINS,
+    reply: adminRouteSchema,
+  }),
+  create: endpoint({
+    method: 'post',
+    path: '/admin/routes',
+    summary: 'Add a route with its stops',
+    roles: ADMINS,
+    body: routeInputSchema,
+    reply: adminRouteSchema,
+    status: 201,
+  }),
+  createReturn: endpoint({
+    method: 'post',
+    path: '/admin/routes/:id/return',
+    summary: 'Add this route’s pair: the same stops the other way round',
+    roles: ADMINS,
+    reply: adminRouteSchema,
+    status: 201,
+  }),
+  update: endpoint({
+    method: 'patch',
+    path: '/admin/routes/:id',
+    summary:
+      'Change a route. `stops` replaces the list. Coming trips follow, and their riders are told',
+    roles: ADMINS,
+    body: routeChangeSchema,
+    reply: adminRouteSchema,
+  }),
+  previewUpdate: endpoint({
+    method: 'post',
+    path: '/admin/routes/:id/preview',
+    summary: 'How many people a change would notify. Changes nothing',
+    roles: ADMINS,
+    body: routeChangeSchema,
+    reply: z.object({ peopleTold: z.number().int() }),
+  }),
+  remove: endpoint({
+    method: 'delete',
+    path: '/admin/routes/:id',
+    summary: 'Delete a route, or archive it if it has been used',
+    roles: ADMINS,
+    reply: removalSchema,
+  }),
+  restore: endpoint({
+    method: 'post',
+    path: '/admin/routes/:id/restore',
+    summary: 'Bring an archived route back',
+    roles: ADMINS,
+    reply: adminRouteSchema,
+  }),
+};

@@ -1,0 +1,186 @@
+// Accounts, as admins manage them. No reply here holds a home point.
+
+import { z } from 'zod';
+import { ADMINS, endpoint } from '../endpoint';
+import {
+  directionSchema,
+  emailSchema,
+  idSchema,
+  instantSchema,
+  requiredText,
+  roleSchema,
+} from '../fields';
+import { MAX_PAGE_SIZE, pageOf, pageQuery } from '../paging';
+
+export const userInputSchema = z.object({
+  fullName: requiredText(120),
+  email: emailSchema,
+  role: roleSchema,
+  /** The route, manager and home stop are kept for riders and managers only. */
+  routeId: idSchema.nullish(),
+  managerId: idSchema.nullish(),
+  /** Left out with a new route, it is picked anew. */
+  homeStopId: idSchema.nullish(),
+  /** Sends this person no mail: they sign in with a temporary password. */
+  noMailbox: z.boolean().optional(),
+});
+export type UserInput = z.infer<typeof userInputSchema>;
+
+const userChangeSchema = userInputSchema
+  .extend({ active: z.boolean() })
+  .partial();
+export type UserChange = z.infer<typeof userChangeSchema>;
+
+export const assignmentSchema = userInputSchema
+  .pick({ routeId: true, managerId: true })
+  .extend({ userIds: z.array(idSchema).min(1).max(MAX_PAGE_SIZE) });
+export type Assignment = z.infer<typeof assignmentSchema>;
+
+const userSchema = z.object({
+  id: idSchema,
+  orgId: idSchema,
+  role: roleSchema,
+  fullName: z.string(),
+  email: z.string(),
+  routeId: idSchema.nullable(),
+  routeName: z.string().nullable(),
+  managerId: idSchema.nullable(),
+  managerName: z.string().nullable(),
+  homeStopId: idSchema.nullable(),
+  homeStopName: z.string().nullable(),
+  active: z.boolean(),
+  noMailbox: z.boolean(),
+  mustChangePassword: z.boolean(),
+  lastSignInAt: instantSchema.nullable(),
+});
+export type User = z.infer<typeof userSchema>;
+
+const driverSchema = userSchema.extend({
+  comingTrips: z.number().int(),
+  nextDepartAt: instantSchema.nullable(),
+  nextRouteName: z.string().nullable(),
+  driving: z.boolean(),
+});
+export type Driver = z.infer<typeof driverSchema>;
+
+const plannedTripSchema = z.object({
+  tripId: idSchema,
+  routeName: z.string(),
+  direction: directionSchema,
+  departAt: instantSchema,
+});
+
+const heldSeatSchema = plannedTripSchema.extend({
+  bookingId: idSchema,
+  riderName: z.string(),
+  stopName: z.string(),
+});
+export type HeldSeat = z.infer<typeof heldSeatSchema>;
+
+const commitmentsSchema = z.object({
+  seats: z.array(heldSeatSchema),
+  openRequests: z.number().int(),
+  trips: z.array(
+    plannedTripSchema.extend({
+      plate: z.string(),
+      seatsTaken: z.number().int(),
+    })
+  ),
+  timetables: z.number().int(),
+  team: z.array(z.object({ id: idSchema, fullName: z.string() })),
+});
+export type Commitments = z.infer<typeof commitmentsSchema>;
+
+/** Future seats that people keep on a route which is no longer theirs. */
+const seatsLeftBehind = z.array(heldSeatSchema);
+
+const statusFilter = z.enum(['active', 'invited', 'deactivated']).optional();
+
+export const usersApi = {
+  list: endpoint({
+    method: 'get',
+    path: '/admin/users',
+    summary: 'People, searched by name or email',
+    roles: ADMINS,
+    query: pageQuery([
+      'fullName',
+      'role',
+      'routeName',
+      'managerName',
+      'lastSignInAt',
+    ]).extend({
+      /** `passenger` is anyone who can hold a seat: riders and managers. */
+      role: z.enum([...roleSchema.options, 'passenger']).optional(),
+      /** `invited` is active, and has never signed in. */
+      status: statusFilter,
+      /** Either route of a pair finds the people of both. */
+      routeId: z.union([idSchema, z.literal('none')]).optional(),
+      managerId: idSchema.optional(),
+    }),
+    reply: pageOf(userSchema),
+  }),
+  drivers: endpoint({
+    method: 'get',
+    path: '/admin/drivers',
+    summary: 'Drivers, with what they drive next',
+    roles: ADMINS,
+    query: pageQuery(['fullName', 'nextDepartAt', 'comingTrips']).extend({
+      status: statusFilter,
+    }),
+    reply: pageOf(driverSchema),
+  }),
+  get: endpoint({
+    method: 'get',
+    path: '/admin/users/:id',
+    summary: 'One person',
+    roles: ADMINS,
+    reply: userSchema,
+  }),
+  commitments: endpoint({
+    method: 'get',
+    path: '/admin/users/:id/commitments',
+    summary: 'Their future seats, open requests, trips to drive and team',
+    roles: ADMINS,
+    reply: commitmentsSchema,
+  }),
+  create: endpoint({
+    method: 'post',
+    path: '/admin/users',
+    summary: 'Add a person and email their invitation',
+    roles: ADMINS,
+    body: userInputSchema,
+    reply: userSchema,
+    status: 201,
+  }),
+  update: endpoint({
+    method: 'patch',
+    path: '/admin/users/:id',
+    summary:
+      'Change a person. `active: false` signs them out, releases their future seats and withdraws their requests',
+    roles: ADMINS,
+    body: userChangeSchema,
+    reply: userSchema.extend({ seatsLeftBehind }),
+  }),
+  assign: endpoint({
+    method: 'patch',
+    path: '/admin/users',
+    summary: 'Give many people a route or a manager. Skips drivers and admins',
+    roles: ADMINS,
+    body: assignmentSchema,
+    reply: z.object({ assigned: z.number().int(), seatsLeftBehind }),
+  }),
+  invite: endpoint({
+    method: 'post',
+    path: '/admin/users/:id/invitation',
+    summary: 'Email the invitation again',
+    roles: ADMINS,
+    status: 202,
+  }),
+  issuePassword: endpoint({
+    method: 'post',
+    path: '/admin/users/:id/temporary-password',
+    summary: 'Issue a password that must be changed, and end their sign-ins',
+    roles: ADMINS,
+    reply: z.object({ password: z.string() }),
+  }),
+};

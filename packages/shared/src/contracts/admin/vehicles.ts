@@ -1,0 +1,78 @@
+// The organisation's vehicles.
+
+import { z } from 'zod';
+import { ADMINS, endpoint } from '../endpoint';
+import { idSchema, instantSchema, requiredText } from '../fields';
+import { pageOf, pageQuery } from '../paging';
+import { removalSchema, shelfSchema } from './archive';
+
+export const MAX_SEATS = 80;
+
+export const vehicleInputSchema = z.object({
+  plate: requiredText(40),
+  capacity: z.int(`Use 1 to ${MAX_SEATS} seats`).min(1).max(MAX_SEATS),
+});
+export type VehicleInput = z.infer<typeof vehicleInputSchema>;
+
+const vehicleSchema = z.object({
+  id: idSchema,
+  orgId: idSchema,
+  plate: z.string(),
+  capacity: z.number().int(),
+  archived: z.boolean(),
+  comingTrips: z.number().int(),
+  nextDepartAt: instantSchema.nullable(),
+});
+export type Vehicle = z.infer<typeof vehicleSchema>;
+
+export const vehiclesApi = {
+  list: endpoint({
+    method: 'get',
+    path: '/admin/vehicles',
+    summary: 'Vehicles, searched by plate',
+    roles: ADMINS,
+    query: pageQuery(['plate', 'capacity', 'comingTrips']).extend({
+      status: shelfSchema,
+    }),
+    reply: pageOf(vehicleSchema),
+  }),
+  get: endpoint({
+    method: 'get',
+    path: '/admin/vehicles/:id',
+    summary: 'One vehicle',
+    roles: ADMINS,
+    reply: vehicleSchema,
+  }),
+  create: endpoint({
+    method: 'post',
+    path: '/admin/vehicles',
+    summary: 'Add a vehicle',
+    roles: ADMINS,
+    body: vehicleInputSchema,
+    reply: vehicleSchema,
+    status: 201,
+  }),
+  update: endpoint({
+    method: 'patch',
+    path: '/admin/vehicles/:id',
+    summary:
+      'Change a vehicle and its coming trips. Refused if one has more riders than seats',
+    roles: ADMINS,
+    body: vehicleInputSchema.partial(),
+    reply: vehicleSchema,
+  }),
+  remove: endpoint({
+    method: 'delete',
+    path: '/admin/vehicles/:id',
+    summary: 'Delete a vehicle, or archive it if it has been used',
+    roles: ADMINS,
+    reply: removalSchema,
+  }),
+  restore: endpoint({
+    method: 'post',
+    path: '/admin/vehicles/:id/restore',
+    summary: 'Bring an archived vehicle back',
+    roles: ADMINS,
+    reply: vehicleSchema,
+  }),
+};
