@@ -1,0 +1,11 @@
+// A mail as the local inbox keeps it.
+
+export interface Letter {
+  id: string;
+  to: string;
+  from: string;
+  subject: string;
+  text: string;
+  html: string;
+  receivedAt: string;
+}

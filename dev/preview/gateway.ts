@@ -1,0 +1,73 @@
+// One address for the pages and the API, since the server allows no other
+// origin. What the pages don't answer goes on to the server.
+
+import { once } from 'node:events';
+import { request as send, type IncomingMessage, type Server } from 'node:http';
+import { connect, type AddressInfo, type Server as NetServer } from 'node:net';
+import { pipeline, type Duplex } from 'node:stream';
+import express, { type RequestHandler } from 'express';
+
+export const LOOPBACK = '127.0.0.1';
+
+/** Asked for each request, which waits while the server restarts. */
+type ApiPort = () => Promise<number>;
+
+/** The portal has one page, whatever the address says. */
+const portalPage: RequestHandler = (request, _response, next) => {
+  if (request.headers.accept?.includes('text/html'))
+    request.url = '/portal/index.html';
+  next();
+};
+
+const forwardTo =
+  (apiPort: ApiPort): RequestHandler =>
+  async (request, response) => {
+    const { method, headers, originalUrl: path } = request;
+    const onward = send(
+      { host: LOOPBACK, port: await apiPort(), method, path, headers },
+      reply => {
+        response.writeHead(reply.statusCode ?? 502, reply.headers);
+        pipeline(reply, response, error => error && onward.destroy());
+      }
+    );
+    request.pipe(onward).on('error', () => response.destroy());
+  };
+
+function forwardSocket(request: IncomingMessage, socket: Duplex, port: number) {
+  const onward = connect(port, LOOPBACK);
+  const headers = Object.entries(request.headers).map(
+    ([name, value]) => `${name}: ${value}\r\n`
+  );
+  onward.write(`GET ${request.url} HTTP/1.1\r\n${headers.join('')}\r\n`);
+  pipeline(socket, onward, socket, () => onward.destroy());
+}
+
+export function attachGateway(
+  server: Server,
+  pages: RequestHandler[],
+  apiPort: ApiPort
+): void {
+  server.on(
+    'request',
+    express().get('/portal/{*page}', portalPage).use(pages, forwardTo(apiPort))
+  );
+  server.on('upgrade', (request, socket) => {
+    // Vite's own socket for reloading shares the address.
+    if (!request.url?.startsWith('/socket.io/')) return;
+    socket.on('error', () => socket.destroy());
+    apiPort().then(
+      port => forwardSocket(request, socket, port),
+      () => socket.destroy()
+    );
+  });
+}
+
+/** Resolves to the port. Port 0 takes any that is free. */
+export async function listen(
+  server: NetServer,
+  port = 0,
+  host = LOOPBACK
+): Promise<number> {
+  await once(server.listen(port, host), 'listening');
+  return (server.address() as AddressInfo).port;
+}

@@ -1,0 +1,14 @@
+// Shiftline's colours as CSS variables: `var(--accentTint)`.
+
+import type { CSSProperties } from 'react';
+import { palettes, type ColourScheme } from '@shiftline/shared/look/tokens';
+
+export const paletteStyle = (scheme: ColourScheme): CSSProperties => ({
+  colorScheme: scheme,
+  ...Object.fromEntries(
+    Object.entries(palettes[scheme]).map(([name, colour]) => [
+      `--${name}`,
+      colour,
+    ])
+  ),
+});

@@ -1,0 +1,53 @@
+// Drives the signed-in driver's running trip along the town's roads.
+
+import type { ApiClient } from '@shiftline/shared/client/apiClient';
+import { routesApi } from '@shiftline/shared/contracts/routes';
+import { tripsApi } from '@shiftline/shared/contracts/trips';
+import { addDays, localDate } from '@shiftline/shared/rules/time';
+import { TOWN_TIMEZONE } from '../../town/grid';
+import { planJourney, type Whereabouts } from '../../town/journey';
+import { storageOf } from './storage';
+import { switches } from './switches';
+
+/** Metres a second. The server refuses positions that no bus could reach. */
+const FAST_SPEED = 35;
+const MAX_FAST_FACTOR = 8;
+/** Long enough at each stop for the server to hear of it twice. */
+const FAST_FACTOR_AT_STOPS = 1.5;
+const BOARDING_S = 5;
+
+/** Moves the bus on by some seconds, and says where that leaves it. */
+export type Drive = (seconds: number) => Whereabouts;
+
+const kept = storageOf('system');
+
+function paceFactor(speed: number) {
+  const { gps } = switches.get();
+  if (gps === 'parked') return 0;
+  if (gps !== 'fast') return 1;
+  return speed
+    ? Math.min(FAST_SPEED / speed, MAX_FAST_FACTOR)
+    : FAST_FACTOR_AT_STOPS;
+}
+
+export async function takeTheWheel(api: ApiClient): Promise<Drive | null> {
+  const today = localDate(api.clock.now(), TOWN_TIMEZONE);
+  const query = { from: addDays(today, -1), to: addDays(today, 1) };
+  const { items } = await api.call(tripsApi.list, { query });
+  const trip = items.find(({ status }) => status === 'started');
+  if (!trip) return null;
+
+  const { stops } = await api.call(routesApi.get, {
+    params: { id: trip.routeId },
+  });
+  const journey = planJourney(stops);
+  const key = `driven/${trip.id}`;
+  let driven = Number(kept.getItem(key) ?? -BOARDING_S);
+
+  return seconds => {
+    for (let left = seconds; left > 0; left--)
+      driven += Math.min(left, 1) * paceFactor(journey(driven).speed);
+    kept.setItem(key, String(driven));
+    return journey(driven);
+  };
+}

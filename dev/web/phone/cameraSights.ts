@@ -1,0 +1,60 @@
+// What the camera can be pointed at. Each sight gives pixels, never a payload.
+
+import { createStore } from '../../../packages/mobile/src/helpers/createStore';
+
+const SMALLEST_CODE_PX = 150;
+
+export interface Sight {
+  look(): Promise<HTMLImageElement | ImageBitmap | null>;
+  close?(): void;
+}
+
+/** The address of a picture held up to the camera. */
+export const heldPicture = createStore<string | null>(null);
+
+/** A large square drawing that nothing covers. */
+function isOnShow(drawing: SVGSVGElement) {
+  const { x, y, width, height } = drawing.getBoundingClientRect();
+  if (width < SMALLEST_CODE_PX || Math.abs(width - height) > 1) return false;
+  const top = drawing.ownerDocument.elementFromPoint(
+    x + width / 2,
+    y + height / 2
+  );
+  return drawing.parentElement?.contains(top);
+}
+
+function pictureOnOtherPhone() {
+  const drawing = [...parent.document.querySelectorAll('iframe')]
+    .filter(frame => frame !== frameElement)
+    .flatMap(frame => [
+      ...(frame.contentDocument?.querySelectorAll('svg') ?? []),
+    ])
+    .find(isOnShow);
+  const markup = drawing && new XMLSerializer().serializeToString(drawing);
+  return markup && `data:image/svg+xml,${encodeURIComponent(markup)}`;
+}
+
+export async function lookNearby(): Promise<Sight> {
+  return {
+    async look() {
+      const src = heldPicture.get() ?? pictureOnOtherPhone();
+      if (!src) return null;
+      const image = Object.assign(new Image(), { src });
+      await image.decode();
+      return image;
+    },
+  };
+}
+
+export async function openWebcam(): Promise<Sight> {
+  const srcObject = await navigator.mediaDevices.getUserMedia({ video: true });
+  const video = Object.assign(document.createElement('video'), {
+    srcObject,
+    muted: true,
+  });
+  await video.play();
+  return {
+    look: () => createImageBitmap(video),
+    close: () => srcObject.getTracks().forEach(track => track.stop()),
+  };
+}

@@ -1,0 +1,208 @@
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+  -webkit-font-smoothing: antialiased;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+* {
+  scrollbar-width: none;
+}
+
+/* A phone draws no ring inside a field. The app marks the focused one. */
+input,
+textarea {
+  outline: none;
+}
+
+/* A page can't set env(safe-area-inset-*), so pad whatever asks for them. */
+[style*='safe-area-inset-top'] {
+  padding: 48px 0 26px !important;
+}
+
+.status-bar,
+.home-bar {
+  position: fixed;
+  z-index: 100000;
+  pointer-events: none;
+}
+
+.status-bar {
+  inset: 18px 28px auto 34px;
+  display: flex;
+  align-items: center;
+  gap: 6px;
+
+  &::before {
+    content: attr(data-time);
+    flex: 1;
+    font:
+      15px Inter-SemiBold,
+      sans-serif;
+  }
+}
+
+.home-bar {
+  inset: auto 33% 8px;
+  height: 5px;
+  border-radius: 3px;
+  background: currentColor;
+}
+
+.tray-banner {
+  position: fixed;
+  z-index: 100001;
+  top: 48px;
+  left: 10px;
+  width: calc(100% - 20px);
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  padding: 13px 14px;
+  border: 0;
+  border-radius: 22px;
+  color-scheme: light dark;
+  background: light-dark(#fff, #343943);
+  box-shadow: 0 8px 32px #0004;
+  color: light-dark(#0e1116, #f4f6f9);
+  font:
+    14px/19px Inter-Regular,
+    sans-serif;
+  text-align: left;
+  cursor: pointer;
+  animation: drop-in 6s both;
+
+  img {
+    width: 38px;
+  }
+  span::before {
+    content: attr(data-title);
+    display: block;
+    font-family: Inter-SemiBold, sans-serif;
+  }
+  span::after {
+    content: attr(data-body);
+  }
+}
+
+@keyframes drop-in {
+  0%,
+  100% {
+    translate: 0 calc(-100% - 80px);
+  }
+  5%,
+  95% {
+    translate: 0;
+  }
+}
+
+.camera {
+  position: absolute;
+  inset: 0;
+  background: #0b0d11 radial-gradient(closest-side, #333945, #0b0d11 130%);
+
+  &[data-torch='true'] {
+    filter: brightness(1.5);
+  }
+  canvas {
+    width: 100%;
+    height: 100%;
+    object-fit: cover;
+  }
+  &[data-source='nearby'] canvas {
+    object-fit: contain;
+    scale: 0.54;
+    rotate: -3deg;
+  }
+}
+
+.picker {
+  width: 308px;
+  max-width: calc(100% - 48px);
+  padding: 20px;
+  border: 0;
+  border-radius: 22px;
+  outline: none;
+  background: var(--card);
+  color: var(--text);
+  font:
+    15px Inter-Medium,
+    sans-serif;
+  font-variant-numeric: tabular-nums;
+
+  &::backdrop {
+    background: #0007;
+  }
+  small {
+    color: var(--muted);
+    font-size: 13px;
+  }
+  h2 {
+    margin: 4px 0;
+    font:
+      30px Inter-Bold,
+      sans-serif;
+  }
+  button {
+    height: 44px;
+    padding: 0;
+    border: 0;
+    border-radius: 12px;
+    background: none;
+    color: inherit;
+    font: inherit;
+    cursor: pointer;
+
+    &:hover:enabled {
+      background: var(--inset);
+    }
+    &:disabled {
+      opacity: 0.3;
+      cursor: default;
+    }
+  }
+  button[aria-pressed='true']:enabled,
+  footer button:last-child:enabled {
+    background: var(--accentFill);
+    color: var(--onFill);
+  }
+  .month-heading {
+    display: grid;
+    grid-template-columns: 1fr 44px 44px;
+    align-items: center;
+  }
+  .choices {
+    display: grid;
+  }
+  .days {
+    grid-template-columns: repeat(7, 1fr);
+    line-height: 28px;
+    text-align: center;
+  }
+  .clock {
+    grid-template-columns: repeat(6, 1fr);
+
+    small {
+      grid-column: 1 / -1;
+      margin: 10px 0 4px;
+    }
+  }
+  footer {
+    display: grid;
+    grid-template-columns: 1fr 1fr;
+    gap: 8px;
+    margin-top: 14px;
+
+    button {
+      background: var(--inset);
+      font-family: Inter-SemiBold, sans-serif;
+    }
+  }
+}

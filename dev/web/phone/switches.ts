@@ -1,0 +1,56 @@
+// What a phone's settings and surroundings would decide. The demo page and the
+// tests flip these, and they outlast a reload.
+
+import { createStore } from '../../../packages/mobile/src/helpers/createStore';
+import { storageOf } from './storage';
+
+/** `unasked` becomes `granted` when the app prompts. */
+type Permission = 'granted' | 'denied' | 'unasked';
+
+export interface Switches {
+  /** `silent` says connected, but nothing answers. */
+  network: 'online' | 'offline' | 'silent';
+  inFront: boolean;
+  /** `manual` repeats the last fix that it was given. */
+  gps: 'timetable' | 'fast' | 'parked' | 'lost' | 'manual';
+  /** `nearby` sees a picture held up to it, or the phone beside it. */
+  camera: 'nearby' | 'webcam' | 'missing';
+  locationPermission: Permission;
+  cameraPermission: Permission;
+  trayPermission: Permission;
+  secureStoreFails: boolean;
+  push: 'polling' | 'socket';
+}
+
+const DEFAULTS: Switches = {
+  network: 'online',
+  inFront: true,
+  gps: 'timetable',
+  camera: 'nearby',
+  locationPermission: 'granted',
+  cameraPermission: 'granted',
+  trayPermission: 'granted',
+  secureStoreFails: false,
+  push: 'socket',
+};
+
+const kept = storageOf('system');
+
+export const switches = createStore<Switches>({
+  ...DEFAULTS,
+  ...JSON.parse(kept.getItem('switches') ?? '{}'),
+});
+
+export function flip(changes: Partial<Switches>): void {
+  switches.set({ ...switches.get(), ...changes });
+  kept.setItem('switches', JSON.stringify(switches.get()));
+}
+
+export function onFlip(name: keyof Switches, listener: () => void): () => void {
+  let last = switches.get()[name];
+  return switches.subscribe(() => {
+    if (last === switches.get()[name]) return;
+    last = switches.get()[name];
+    listener();
+  });
+}

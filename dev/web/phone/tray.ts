@@ -1,0 +1,36 @@
+// Stands in for the system's notification tray.
+
+import type {
+  Tray,
+  TrayNotice,
+} from '../../../packages/mobile/src/device/types';
+import { createStore } from '../../../packages/mobile/src/helpers/createStore';
+import { flip } from './switches';
+import { askFor, isAllowed } from './usage';
+
+/** Oldest first. */
+export const trayNotices = createStore<TrayNotice[]>([]);
+
+const tapHandlers = new Set<(data: Record<string, string>) => void>();
+
+const allBut = (id: string) =>
+  trayNotices.get().filter(notice => notice.id !== id);
+
+export function tapNotice({ id, data = {} }: TrayNotice): void {
+  trayNotices.set(allBut(id));
+  flip({ inFront: true });
+  tapHandlers.forEach(handler => handler(data));
+}
+
+export const tray: Tray = {
+  requestPermission: () => askFor('tray'),
+  async show(notice) {
+    if (isAllowed('tray')) trayNotices.set([...allBut(notice.id), notice]);
+    return isAllowed('tray');
+  },
+  dismiss: async id => trayNotices.set(id ? allBut(id) : []),
+  onTap(handler) {
+    tapHandlers.add(handler);
+    return () => void tapHandlers.delete(handler);
+  },
+};
