@@ -1,9 +1,16 @@
 // Every route of the API.
 
 import { activityRoutes } from './admin/activity';
+import { announcementRoutes } from './admin/announcements';
+import { adminBookingRoutes } from './admin/bookings';
+import { timetableRoutes } from './admin/timetables';
+import { adminTripRoutes } from './admin/trips';
+import { authRoutes } from './auth';
+import { boardingRoutes } from './boarding';
 import { bookingRoutes } from './bookings';
 import { meRoutes } from './me';
 import { systemRoutes } from './system';
+import { trackingRoutes } from './tracking';
 import { tripRoutes } from './trips';
 
 const parameterCount = (path: string) => path.split(':').length;
@@ -11,9 +18,16 @@ const parameterCount = (path: string) => path.split(':').length;
 /** Fixed paths come first, so that an `:id` never swallows one. */
 export const routeTable = [
   ...activityRoutes,
+  ...announcementRoutes,
+  ...adminBookingRoutes,
+  ...timetableRoutes,
+  ...adminTripRoutes,
+  ...authRoutes,
+  ...boardingRoutes,
   ...bookingRoutes,
   ...meRoutes,
   ...systemRoutes,
+  ...trackingRoutes,
   ...tripRoutes,
 ].sort(
   (a, b) => parameterCount(a.endpoint.path) - parameterCount(b.endpoint.path)

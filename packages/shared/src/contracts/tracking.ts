@@ -36,6 +36,8 @@ export const tripProgressSchema = z.object({
   status: tripStatusSchema,
   /** The last live fix. Null unless the trip is running. */
   position: fixSchema.nullable(),
+  /** When that fix was taken, but never later than the server received it. */
+  lastSeenAt: instantSchema.nullable(),
   /** How much of the route's line lies behind the bus, from 0 to 1. */
   travelledShare: z.number(),
   stops: z.array(stopProgressSchema),

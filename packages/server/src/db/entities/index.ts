@@ -1,25 +1,50 @@
 import { ActivityEntity } from './Activity';
+import { AllowanceEntity } from './Allowance';
 import { BookingEntity } from './Booking';
+import { ClosureEntity } from './Closure';
+import { ExtraRequestEntity } from './ExtraRequest';
+import { ImportJobEntity } from './ImportJob';
+import { ImportRowEntity } from './ImportRow';
 import { NotificationEntity } from './Notification';
 import { OrganisationEntity } from './Organisation';
+import { QueuedMailEntity } from './QueuedMail';
 import { RouteEntity } from './Route';
+import { RouteModelEntity } from './RouteModel';
+import { SignInEntity, RefreshTokenEntity } from './SignIn';
+import { SignInCodeEntity } from './SignInCode';
 import { SocketAttachmentEntity } from './SocketAttachment';
 import { StopEntity } from './Stop';
 import { TimetableEntity } from './Timetable';
 import { TripEntity } from './Trip';
+import { TripStopTimeEntity } from './TripStopTime';
+import { TripTrackEntity } from './TripTrack';
 import { UserEntity } from './User';
 import { VehicleEntity } from './Vehicle';
+import { VehiclePositionEntity } from './VehiclePosition';
 
 export const entities = [
   ActivityEntity,
+  AllowanceEntity,
   BookingEntity,
+  ClosureEntity,
+  ExtraRequestEntity,
+  ImportJobEntity,
+  ImportRowEntity,
   NotificationEntity,
   OrganisationEntity,
+  QueuedMailEntity,
   RouteEntity,
+  RouteModelEntity,
+  SignInEntity,
+  RefreshTokenEntity,
+  SignInCodeEntity,
   SocketAttachmentEntity,
   StopEntity,
   TimetableEntity,
   TripEntity,
+  TripStopTimeEntity,
+  TripTrackEntity,
   UserEntity,
   VehicleEntity,
+  VehiclePositionEntity,
 ];

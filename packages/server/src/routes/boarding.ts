@@ -1,0 +1,32 @@
+import { boardingApi } from '@shiftline/shared/contracts/boarding';
+import { setAttendance } from '../services/boarding/attendance';
+import { checkIn } from '../services/boarding/checkIn';
+import { listPassengers } from '../services/boarding/passengers';
+import { issueCode } from '../services/boarding/qrCodes';
+import { endTrip, startTrip } from '../services/workflows/runTrip';
+import { asList, handle } from './handle';
+
+export const boardingRoutes = [
+  handle(boardingApi.start, ({ ctx, caller, params }) =>
+    startTrip(ctx, caller, params.id)
+  ),
+  handle(boardingApi.end, ({ ctx, caller, params, body }) =>
+    endTrip(ctx, caller, params.id, body.at)
+  ),
+  handle(boardingApi.passengers, ({ ctx, caller, params }) =>
+    asList(listPassengers(ctx, caller, params.id))
+  ),
+  handle(boardingApi.setAttendance, ({ ctx, caller, params, body }) =>
+    setAttendance(ctx, caller, {
+      tripId: params.id,
+      bookingId: params.bookingId,
+      ...body,
+    })
+  ),
+  handle(boardingApi.qr, ({ ctx, caller, params }) =>
+    issueCode(ctx, caller, params.id)
+  ),
+  handle(boardingApi.checkIn, ({ ctx, caller, body }) =>
+    checkIn(ctx, caller, body)
+  ),
+];

@@ -1,0 +1,123 @@
+// What is known about a route, and that knowledge laid out along its stops.
+// A leg runs from one stop to the next.
+
+import {
+  decodeLine,
+  encodeLine,
+  type Point,
+} from '@shiftline/shared/rules/geo';
+import { measureLine, type Line } from './line';
+import { indexAt, valueAt } from './statistics';
+
+const ARRIVES_WITHIN_M = 40;
+const LEAVES_BEYOND_M = 60;
+/** Buses park around the first and last stops, not on them. */
+export const TERMINAL_RADIUS_M = 100;
+
+export interface PlannedStop extends Point {
+  offsetMin: number;
+}
+
+export interface Departure {
+  /** Unix time, in hours. */
+  hour: number;
+  /** Hours since local midnight. */
+  hourOfDay: number;
+  weekend: boolean;
+}
+
+/** One trip's times over one leg, in seconds after its scheduled departure. */
+export interface Passage extends Departure {
+  arrived: number;
+  /** At even steps, from leaving this stop to arriving at the next. */
+  times: number[];
+}
+
+export interface LegModel {
+  /** The latest traces between the two stops, encoded. */
+  traces: string[];
+  /** The road that they agree on, encoded. */
+  road: string;
+  passages: Passage[];
+}
+
+/** By the places of the leg's two stops, so a moved stop finds nothing. */
+export type RouteModel = Record<string, LegModel>;
+
+/** Distances are metres from the start of the route. */
+export interface Leg {
+  key: string;
+  from: PlannedStop;
+  to: PlannedStop;
+  via: Point[];
+  line: Line;
+  start: number;
+  leaveAt: number;
+  arriveAt: number;
+  end: number;
+  passages: Passage[];
+}
+
+export interface Course {
+  stops: readonly PlannedStop[];
+  stopDistances: number[];
+  legs: Leg[];
+}
+
+export function layCourse(
+  stops: readonly PlannedStop[],
+  model: RouteModel
+): Course {
+  const legs: Leg[] = [];
+  for (const [index, to] of stops.entries()) {
+    const from = stops[index - 1];
+    if (!from) continue;
+    const key = encodeLine([from, to]);
+    const { road = '', passages = [] } = model[key] ?? {};
+    const via = decodeLine(road);
+    const line = measureLine([from, ...via, to]);
+    const start = legs.at(-1)?.end ?? 0;
+    const end = start + line.length;
+    const margin = (metres: number) => Math.min(metres, line.length / 3);
+    const leaveAt =
+      start + margin(index === 1 ? TERMINAL_RADIUS_M : LEAVES_BEYOND_M);
+    const arriveAt = end - margin(ARRIVES_WITHIN_M);
+    legs.push({
+      key,
+      from,
+      to,
+      via,
+      line,
+      start,
+      leaveAt,
+      arriveAt,
+      end,
+      passages,
+    });
+  }
+  return { stops, stopDistances: [0, ...legs.map(leg => leg.end)], legs };
+}
+
+/**
+ * A place counts in stops: 1.5 is halfway from the second stop to the third.
+ * Unlike a distance, it keeps its meaning when the road is learned anew.
+ */
+export const placeAt = (course: Course, metres: number): number =>
+  indexAt(course.stopDistances, metres);
+
+export const metresAt = (course: Course, place: number): number =>
+  valueAt(course.stopDistances, place);
+
+export const shareAt = (course: Course, place: number): number =>
+  metresAt(course, place) / (course.legs.at(-1)?.end ?? 1);
+
+export const plannedSeconds = (stop: PlannedStop): number =>
+  stop.offsetMin * 60;
+
+/** Through every stop in order. Null while nothing is known of the road. */
+export function learnedLineOf({ stops, legs }: Course): string | null {
+  if (legs.every(leg => leg.via.length === 0)) return null;
+  return encodeLine(
+    stops.flatMap((stop, index) => [stop, ...(legs[index]?.via ?? [])])
+  );
+}

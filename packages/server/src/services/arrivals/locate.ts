@@ -1,0 +1,146 @@
+// Decides where on its route a bus is. Telling a rider that the bus has gone
+// is the worst mistake, so going beyond a stop takes evidence: a sighting
+// near it, or a stretch of driving along the route behind it.
+
+import { metresBetween, type Point } from '@shiftline/shared/rules/geo';
+import { metresAt, placeAt, plannedSeconds, type Course } from './course';
+import { projectionsOf, type Projection } from './line';
+import {
+  JITTER_M,
+  LONG_SILENCE_S,
+  type Hunch,
+  type Run,
+  type Sighting,
+} from './run';
+import { indexAt, leastBy } from './statistics';
+
+const NEAR_M = 100;
+const CONVINCING_M = 300;
+/** How much longer than the straight line a road can be expected to be. */
+export const WINDING = 1.4;
+const UNSEEN_SPEED_MPS = 20;
+// In metres to the side of the line, for each metre along it.
+const SURPRISE_PRICE = 0.1;
+const REVERSING_PRICE = 0.4;
+const EARLIEST_DEPARTURE_S = -120;
+
+interface Step {
+  from: Sighting;
+  to: Sighting;
+  moved: number;
+}
+
+export interface Location {
+  /** Metres along the route, or null for a bus that isn't in service. */
+  along: number | null;
+  /** `waiting` is at the first stop; `skipped` is past stops it didn't visit. */
+  how: 'waiting' | 'drove' | 'skipped';
+  hunch: Hunch | null;
+}
+
+const priceFrom =
+  (previous: number, { moved }: Step) =>
+  ({ along, off }: Projection) =>
+    off +
+    SURPRISE_PRICE * Math.abs(along - previous - moved) +
+    REVERSING_PRICE * Math.max(0, previous - along);
+
+function mayHavePassed(stop: Point, { from, to, moved }: Step): boolean {
+  const [before, after] = [metresBetween(from, stop), metresBetween(to, stop)];
+  const silence = to.t - from.t;
+  const unseen = silence > LONG_SILENCE_S ? silence * UNSEEN_SPEED_MPS : 0;
+  const stillAhead = before ** 2 > moved ** 2 + after ** 2;
+  const reach = stillAhead ? 0 : WINDING * moved + 2 * NEAR_M;
+  return before + after <= Math.max(reach, unseen);
+}
+
+function followHunch(
+  course: Course,
+  { hunch }: Run,
+  step: Step,
+  candidates: Projection[]
+): Hunch | null {
+  const previous = hunch && metresAt(course, hunch.place);
+  const best = leastBy(
+    candidates,
+    previous === null || !hunch?.fits
+      ? ({ along, off }) => off + along * SURPRISE_PRICE ** 2
+      : priceFrom(previous, step)
+  );
+  if (!best) return null;
+
+  const gain = best.along - (previous ?? best.along);
+  const before = hunch?.gained ?? 0;
+  const leapt = Math.abs(gain) > WINDING * step.moved + NEAR_M;
+  const turned = Math.abs(gain) > JITTER_M && gain * before < 0;
+  const gained = leapt ? 0 : gain + (turned ? 0 : before);
+  return {
+    place: placeAt(course, best.along),
+    gained,
+    fits: gained > -JITTER_M && best.off < Math.max(NEAR_M, gained / 2),
+  };
+}
+
+function settle(
+  course: Course,
+  along: number | null,
+  hunch: Hunch | null
+): Location {
+  return hunch?.fits && hunch.gained >= CONVINCING_M
+    ? { along: metresAt(course, hunch.place), how: 'skipped', hunch: null }
+    : { along, how: 'drove', hunch };
+}
+
+/** Never seen at the first stop: on its way there, or Start was tapped late. */
+function join(course: Course, run: Run, step: Step, all: Projection[]) {
+  // No bus in service does better than twice the timetable's speed.
+  const furthest = indexAt(
+    course.stops.map(plannedSeconds),
+    2 * (step.to.t - EARLIEST_DEPARTURE_S)
+  );
+  const limit = metresAt(course, furthest);
+  const possible = all.filter(({ along }) => along < limit);
+  return settle(course, null, followHunch(course, run, step, possible));
+}
+
+export function locate(course: Course, run: Run, to: Sighting): Location {
+  const from = run.last ?? to;
+  const step = { from, to, moved: metresBetween(from, to) };
+  const all = course.legs.flatMap(leg => {
+    // However it lies beside the line, the stop is at least this far off.
+    const furthest = Math.max(leg.start, leg.end - metresBetween(to, leg.to));
+    return projectionsOf(leg.line, to).map(({ along, off }) => ({
+      along: Math.min(leg.start + along, furthest),
+      off,
+      leg,
+    }));
+  });
+  const [first] = course.legs;
+  const atStart = !first || metresBetween(to, first.from) <= first.leaveAt;
+  const waiting: Location = { along: 0, how: 'waiting', hunch: null };
+  if (atStart && !run.visits[0]?.passed) return waiting;
+  if (run.place === null) return join(course, run, step, all);
+
+  const previous = metresAt(course, run.place);
+  const price = priceFrom(previous, step);
+  const lastOpen = course.legs
+    .slice(run.visits.length - 1)
+    .find(leg => !mayHavePassed(leg.to, step));
+  const limit = lastOpen?.end ?? Infinity;
+  const best = leastBy(
+    all.filter(({ leg }) => leg.start < limit),
+    price
+  ) ?? { along: previous, off: Infinity };
+
+  const falseStart =
+    run.visits.length === 1 || run.visits[0]?.arrived === null || to.t < 0;
+  const astray = best.along < previous || best.off > NEAR_M;
+  const finished = run.visits.length === course.stops.length;
+  if (atStart && falseStart && astray && !finished) return waiting;
+
+  const beyond = all.filter(
+    ({ leg, off }) => leg.start >= limit && off < price(best)
+  );
+  const hunch = followHunch(course, run, step, beyond);
+  return settle(course, Math.max(previous, best.along), hunch);
+}

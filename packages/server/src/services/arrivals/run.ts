@@ -1,0 +1,73 @@
+// What the estimator remembers of one trip: plain data that doesn't grow with
+// the number of fixes. Times are seconds after the scheduled departure.
+
+import { metresBetween, type Point } from '@shiftline/shared/rules/geo';
+import {
+  HOUR_MS,
+  localDate,
+  localTime,
+  millis,
+  weekdayOf,
+  type Time,
+} from '@shiftline/shared/rules/time';
+import type { Departure } from './course';
+
+/** Across a longer silence, nobody knows where the bus went or when. */
+export const LONG_SILENCE_S = 120;
+/** A standing receiver wanders about this much. */
+export const JITTER_M = 20;
+
+export interface Sighting extends Point {
+  t: number;
+}
+
+export interface Visit {
+  /** Null for a stop that was skipped, or served during a long silence. */
+  arrived: number | null;
+  left: number | null;
+  passed: boolean;
+}
+
+/** A guess that the bus is beyond a stop at which it was never seen. */
+export interface Hunch {
+  place: number;
+  /** Metres driven along the route since the guess. Negative is against it. */
+  gained: number;
+  /** Whether the bus is close enough to the route for the guess to count. */
+  fits: boolean;
+}
+
+export interface Run {
+  departure: Departure;
+  last: Sighting | null;
+  /** Where and since when the bus has been standing. */
+  rest: Sighting | null;
+  /** Null until the bus is in service. */
+  place: number | null;
+  hunch: Hunch | null;
+  /** One for each stop reached so far. */
+  visits: Visit[];
+}
+
+export function departureOf(departAt: Time, timezone: string): Departure {
+  const [hours = 0, minutes = 0] = localTime(departAt, timezone)
+    .split(':')
+    .map(Number);
+  return {
+    hour: millis(departAt) / HOUR_MS,
+    hourOfDay: hours + minutes / 60,
+    weekend: weekdayOf(localDate(departAt, timezone)) > 5,
+  };
+}
+
+export const beginRun = (departure: Departure): Run => ({
+  departure,
+  last: null,
+  rest: null,
+  place: null,
+  hunch: null,
+  visits: [],
+});
+
+export const hasMoved = (from: Point | null, to: Point): boolean =>
+  !from || metresBetween(from, to) > JITTER_M;

@@ -1,0 +1,49 @@
+// The small numeric tools of the estimator.
+
+export interface Weighted {
+  value: number;
+  weight: number;
+}
+
+export const clamp = (value: number, low: number, high: number): number =>
+  Math.min(high, Math.max(low, value));
+
+export const sumOf = <Item>(
+  items: readonly Item[],
+  measure: (item: Item) => number
+): number => items.reduce((total, item) => total + measure(item), 0);
+
+/** The first of the items that measure least. */
+export function leastBy<Item>(
+  items: readonly Item[],
+  measure: (item: Item) => number
+): Item | undefined {
+  let best: Item | undefined;
+  let least = Infinity;
+  for (const item of items) {
+    const value = measure(item);
+    if (value < least) [best, least] = [item, value];
+  }
+  return best;
+}
+
+/** Reads a list between its entries: 1.5 is halfway from the second to the third. */
+export function valueAt(values: readonly number[], index: number): number {
+  const at = clamp(index, 0, values.length - 1);
+  const before = values[Math.floor(at)] ?? 0;
+  const after = values[Math.ceil(at)] ?? 0;
+  return before + (after - before) * (at % 1);
+}
+
+/** The reverse of `valueAt`: where a rising list first reaches the value. */
+export function indexAt(values: readonly number[], value: number): number {
+  const next = values.findIndex(entry => entry >= value);
+  const [before, after] = [values[next - 1], values[next]];
+  if (after === undefined) return values.length - 1;
+  if (before === undefined) return 0;
+  return next - (after - value) / (after - before);
+}
+
+export const weightedMean = (items: readonly Weighted[]): number =>
+  sumOf(items, ({ value, weight }) => value * weight) /
+  sumOf(items, ({ weight }) => weight);

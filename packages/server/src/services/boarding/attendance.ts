@@ -1,0 +1,110 @@
+// Attendance set by hand. A driver ticks riders and can undo only such a tick;
+// an admin can correct anything, and has the last word.
+
+import type { Passenger } from '@shiftline/shared/contracts/boarding';
+import { millis } from '@shiftline/shared/rules/time';
+import { BookingEntity } from '../../db/entities/Booking';
+import type { TripEntity } from '../../db/entities/Trip';
+import { violates } from '../../db/errors';
+import { inTransaction, type Caller, type Context, type Tx } from '../context';
+import { conflict, found } from '../refusal';
+import { lockTrip } from '../seats/lockTrips';
+import { CLOCK_SKEW_MS } from '../tracking/fixFilters';
+import { publishAttendance, readPassenger } from './passengers';
+import { noteAdminAction, whenTapped } from './crewActions';
+import { requireCrew, requireRunning, scanRefusal } from './tripGuards';
+
+interface Tick {
+  tripId: string;
+  bookingId: string;
+  onBoard: boolean;
+  at?: string;
+}
+
+const wasRunningAt = ({ startedAt, endedAt }: TripEntity, at?: string) =>
+  at &&
+  startedAt &&
+  endedAt &&
+  millis(at) >= millis(startedAt) - CLOCK_SKEW_MS &&
+  millis(at) <= millis(endedAt) + CLOCK_SKEW_MS;
+
+/** Whether the tick changes anything. Throws if it may not. */
+function isChange(caller: Caller, booking: BookingEntity, onBoard: boolean) {
+  const method = booking.checkInMethod;
+  if (booking.status === 'cancelled') throw scanRefusal('not_booked');
+  const agrees = onBoard === (booking.status === 'attended');
+  // An admin who agrees makes it final, unless the rider's own scan says it.
+  if (caller.role === 'admin')
+    return !agrees || (method !== 'admin' && method !== 'scan');
+  if (agrees) return false;
+  if (method === 'admin')
+    throw conflict('admin_decided', 'An admin has set this rider’s attendance');
+  if (method === 'scan')
+    throw conflict(
+      'scanned',
+      'This rider scanned in. Only an admin can undo it'
+    );
+  return true;
+}
+
+async function writeTick(
+  tx: Tx,
+  caller: Caller,
+  trip: TripEntity,
+  booking: BookingEntity,
+  { onBoard, at }: Tick
+) {
+  const isAdmin = caller.role === 'admin';
+  const absent = trip.status === 'completed' ? 'no_show' : 'booked';
+  const checkedInAt = booking.checkedInAt ?? whenTapped(tx, trip, at);
+  const isSigned = onBoard || isAdmin;
+  try {
+    await tx.db.update(BookingEntity, booking.id, {
+      status: onBoard ? 'attended' : absent,
+      checkedInAt: onBoard ? checkedInAt : null,
+      checkInMethod: isSigned ? (isAdmin ? 'admin' : 'driver') : null,
+      checkedInById: isSigned ? caller.id : null,
+    });
+  } catch (error) {
+    if (!violates(error, 'bookings_one_per_direction')) throw error;
+    throw conflict(
+      'double_booked',
+      'This rider has since taken a seat on another trip in this direction'
+    );
+  }
+}
+
+export const setAttendance = (
+  ctx: Context,
+  caller: Caller,
+  tick: Tick
+): Promise<Passenger> =>
+  inTransaction(ctx, async tx => {
+    const { tripId, bookingId, onBoard } = tick;
+    const trip = await lockTrip(tx, caller, tripId);
+    requireCrew(caller, trip);
+    const mayMend = caller.role === 'admin' || wasRunningAt(trip, tick.at);
+    if (trip.status !== 'completed' || !mayMend) requireRunning(trip);
+
+    const booking = found(
+      await tx.db.findOne(BookingEntity, {
+        where: { id: bookingId, tripId },
+        lock: { mode: 'for_no_key_update' },
+      }),
+      'Booking'
+    );
+    if (!isChange(caller, booking, onBoard))
+      return readPassenger(tx, caller, bookingId);
+
+    await writeTick(tx, caller, trip, booking, tick);
+    const passenger = await readPassenger(tx, caller, bookingId);
+    publishAttendance(tx, trip, passenger);
+    const verdict = onBoard ? 'on board' : 'not on board';
+    await noteAdminAction(
+      tx,
+      caller,
+      tripId,
+      name => `Marked ${passenger.fullName} as ${verdict} ${name}`
+    );
+    return passenger;
+  });

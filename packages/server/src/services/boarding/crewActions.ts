@@ -1,0 +1,32 @@
+// What Start, End and a tick by hand have in common.
+
+import { millis } from '@shiftline/shared/rules/time';
+import { recordActivity } from '../activity/recordActivity';
+import { clamp } from '../arrivals/statistics';
+import type { Caller, Context, Tx } from '../context';
+import { nameTrips } from '../dispatch/tripNames';
+
+/** The phone's word on when a queued action was made, kept within the trip. */
+export function whenTapped(
+  { clock }: Context,
+  trip: { startedAt: Date | null },
+  at: string | undefined
+): Date {
+  const now = millis(clock.now());
+  return new Date(clamp(millis(at ?? now), millis(trip.startedAt ?? now), now));
+}
+
+/** `summarise` is given the trip's name. A driver's actions aren't listed. */
+export async function noteAdminAction(
+  tx: Tx,
+  caller: Caller,
+  tripId: string,
+  summarise: (tripName: string) => string
+): Promise<void> {
+  if (caller.role !== 'admin') return;
+  await recordActivity(tx, caller, {
+    subject: 'trip',
+    subjectId: tripId,
+    summary: summarise(await nameTrips(tx, caller, [tripId])),
+  });
+}

@@ -1,0 +1,98 @@
+// Where a trip's bus is and when it reaches each stop, for those who may know.
+
+import {
+  POSITION_STALE_AFTER_MS,
+  type StopProgress,
+  type TripProgress,
+} from '@shiftline/shared/contracts/tracking';
+import { millis } from '@shiftline/shared/rules/time';
+import { timeAtStop } from '@shiftline/shared/rules/trips';
+import { BookingEntity } from '../../db/entities/Booking';
+import type { Caller, Context, Sendable } from '../context';
+import { forbidden, notFound } from '../refusal';
+import { instantAfter } from './track';
+import {
+  readTrackedTrip,
+  readTrackedTrips,
+  type TrackedTrip,
+} from './trackedTrips';
+
+type Stops = Sendable<StopProgress>[];
+
+function finishedStops(times: NonNullable<TrackedTrip['stopTimes']>): Stops {
+  const furthest = times.findLastIndex(({ arrivedAt }) => arrivedAt);
+  return times.map(({ stopId, plannedAt, arrivedAt }, index) => ({
+    stopId,
+    scheduledAt: new Date(plannedAt),
+    estimatedAt: null,
+    arrivedAt: arrivedAt ? new Date(arrivedAt) : null,
+    passed: index <= furthest,
+  }));
+}
+
+export function progressOf(
+  trip: TrackedTrip,
+  now: Date
+): Sendable<TripProgress> {
+  const { departAt, status } = trip;
+  const track = status === 'started' ? trip.track : null;
+  const marker = track?.marker;
+  const lastSeen =
+    marker && Math.min(millis(marker.fix.recordedAt), marker.receivedAt);
+  const isFresh = lastSeen && millis(now) - lastSeen <= POSITION_STALE_AFTER_MS;
+
+  const liveStops = (): Stops =>
+    trip.stops.map((stop, index) => {
+      const { arrived, passed = false } = track?.run.visits[index] ?? {};
+      const estimate = instantAfter(departAt, track?.estimates[index]);
+      const isExpected = isFresh && !passed && estimate;
+      return {
+        stopId: stop.id,
+        scheduledAt: timeAtStop(departAt, stop),
+        estimatedAt: isExpected ? (estimate > now ? estimate : now) : null,
+        arrivedAt: instantAfter(departAt, arrived),
+        passed,
+      };
+    });
+
+  return {
+    tripId: trip.id,
+    status,
+    position: marker?.fix ?? null,
+    lastSeenAt: lastSeen ? new Date(lastSeen) : null,
+    travelledShare: track?.travelledShare ?? 0,
+    stops: trip.stopTimes ? finishedStops(trip.stopTimes) : liveStops(),
+  };
+}
+
+async function requireViewer(ctx: Context, caller: Caller, trip: TrackedTrip) {
+  const { id, role } = caller;
+  if (role === 'admin' || trip.driverId === id || trip.riderIds.includes(id))
+    return;
+  if (role === 'driver') throw notFound('Trip');
+  // Cancelling a trip cancels its seats, and their riders must learn of it.
+  const hadSeat =
+    trip.status !== 'started' &&
+    (await ctx.db.existsBy(BookingEntity, { tripId: trip.id, riderId: id }));
+  if (!hadSeat) throw forbidden('Book a seat to follow this bus', 'not_booked');
+}
+
+export async function readProgress(
+  ctx: Context,
+  caller: Caller,
+  tripId: string
+) {
+  const trip = await readTrackedTrip(ctx, caller, tripId);
+  await requireViewer(ctx, caller, trip);
+  return progressOf(trip, ctx.clock.now());
+}
+
+/** For admins, who may see every trip of their organisation. */
+export async function readProgressOfTrips(
+  ctx: Context,
+  admin: Pick<Caller, 'orgId'>,
+  tripIds: readonly string[]
+) {
+  const trips = await readTrackedTrips(ctx, admin, tripIds);
+  return trips.map(trip => progressOf(trip, ctx.clock.now()));
+}

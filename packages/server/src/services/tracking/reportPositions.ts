@@ -1,0 +1,40 @@
+// Takes a driver's fixes: one read, one write, then the event.
+
+import type { Fix } from '@shiftline/shared/contracts/tracking';
+import { requireCrew, requireRunning } from '../boarding/tripGuards';
+import type { Caller, Context } from '../context';
+import { progressOf } from './readProgress';
+import { courseOf } from './routeModels';
+import { takeFixes } from './takeFixes';
+import { audienceOf, readTrackedTrip } from './trackedTrips';
+import { saveTrack } from './trackStore';
+
+export async function reportPositions(
+  ctx: Context,
+  caller: Caller,
+  tripId: string,
+  fixes: readonly Fix[]
+) {
+  // A write fails only because another succeeded, so this ends.
+  for (;;) {
+    const trip = await readTrackedTrip(ctx, caller, tripId);
+    requireCrew(caller, trip);
+    requireRunning(trip);
+
+    const now = ctx.clock.now();
+    const course = await courseOf(ctx, trip);
+    const { track, trace, moved, refused } = takeFixes(
+      trip,
+      course,
+      fixes,
+      now.getTime()
+    );
+    const isNews = track !== trip.track || trace.length > 0;
+    if (isNews && !(await saveTrack(ctx, trip, track, trace))) continue;
+
+    if (refused.length > 0) ctx.log.debug({ tripId, refused }, 'fixes refused');
+    const progress = progressOf({ ...trip, track }, now);
+    if (moved) ctx.publish(audienceOf(trip), 'trip:position', progress);
+    return progress;
+  }
+}

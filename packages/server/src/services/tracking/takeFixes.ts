@@ -1,0 +1,66 @@
+// Passes fixes through the filters and on to the estimator. It stores nothing.
+
+import type { Fix } from '@shiftline/shared/contracts/tracking';
+import { millis } from '@shiftline/shared/rules/time';
+import { shareAt, type Course } from '../arrivals/course';
+import { follow } from '../arrivals/follow';
+import { predict } from '../arrivals/predict';
+import { beginRun, departureOf } from '../arrivals/run';
+import { addDoubt, FIX_FILTERS } from './fixFilters';
+import { sightingOf, type Track } from './track';
+import type { TrackedTrip } from './trackedTrips';
+
+const unlessUnknown = (reading: number | null | undefined) =>
+  reading == null || reading < 0 ? null : reading;
+
+const tidy = ({ lat, lng, heading, speed, recordedAt }: Fix): Fix => ({
+  lat,
+  lng,
+  heading: unlessUnknown(heading),
+  speed: unlessUnknown(speed),
+  recordedAt: new Date(recordedAt).toISOString(),
+});
+
+export function takeFixes(
+  trip: TrackedTrip,
+  course: Course,
+  fixes: readonly Fix[],
+  now: number
+) {
+  let track: Track = trip.track ?? {
+    marker: null,
+    doubt: null,
+    run: beginRun(departureOf(trip.departAt, trip.timezone)),
+    estimates: [],
+    travelledShare: 0,
+  };
+  const trace: Fix[] = [];
+  const refused = new Set<string>();
+  const inOrder = fixes
+    .map(tidy)
+    .sort((a, b) => millis(a.recordedAt) - millis(b.recordedAt));
+
+  let moved = false;
+  for (const fix of inOrder) {
+    const filter = FIX_FILTERS.find(({ refuses }) =>
+      refuses(fix, { trip, track, now })
+    );
+    if (!filter || filter.keepFor === 'trace') trace.push(fix);
+    if (filter) {
+      refused.add(filter.reason);
+      if (filter.keepFor === 'doubt')
+        track = { ...track, doubt: addDoubt(track.doubt, fix) };
+    } else {
+      const run = follow(course, track.run, sightingOf(fix, trip.departAt));
+      track = { ...track, marker: { fix, receivedAt: now }, doubt: null, run };
+      moved = true;
+    }
+  }
+  if (moved)
+    track = {
+      ...track,
+      estimates: predict(course, track.run).map(Math.round),
+      travelledShare: shareAt(course, track.run.place ?? 0),
+    };
+  return { track, trace, moved, refused: [...refused] };
+}

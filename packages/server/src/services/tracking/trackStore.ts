@@ -1,0 +1,78 @@
+// Stores a trip's track and its raw positions.
+
+import type { Fix } from '@shiftline/shared/contracts/tracking';
+import { isoText, prepared, queryRows } from '../../db/sql';
+import type { Course } from '../arrivals/course';
+import type { Context } from '../context';
+import { takeFixes } from './takeFixes';
+import type { Track } from './track';
+import type { TrackedTrip } from './trackedTrips';
+
+const DELETED_AT_ONCE = 20_000;
+
+// The lock makes a report that races End land wholly before it, or not at all.
+const upsertTrack = prepared(
+  'save-track',
+  `WITH saved AS (
+     INSERT INTO trip_tracks AS k ("tripId", "orgId", revision, track)
+     SELECT id, "orgId", $3::int + 1, $4 FROM trips
+     WHERE id = $1 AND "driverId" = $2 AND status = 'started' FOR SHARE
+     ON CONFLICT ("tripId") DO UPDATE
+     SET revision = excluded.revision, track = excluded.track
+     WHERE k.revision = $3
+     RETURNING "tripId", "orgId"
+   ), traced AS (
+     INSERT INTO vehicle_positions
+       ("tripId", "orgId", lat, lng, heading, speed, "recordedAt")
+     SELECT * FROM saved, json_to_recordset($5) AS fix(lat float8, lng float8,
+       heading float8, speed float8, "recordedAt" timestamptz)
+     ON CONFLICT DO NOTHING
+   )
+   SELECT FROM saved`
+);
+
+/** False if the trip or its track has changed since it was read. */
+export async function saveTrack(
+  { db }: Pick<Context, 'db'>,
+  { id, driverId, revision }: TrackedTrip,
+  track: Track,
+  trace: readonly Fix[] = []
+): Promise<boolean> {
+  const values = [id, driverId, revision, track, JSON.stringify(trace)];
+  return (await upsertTrack(db, values)).length > 0;
+}
+
+/** Works the track out afresh from every stored position, late ones included. */
+export async function replayTrip(
+  { db, clock }: Pick<Context, 'db' | 'clock'>,
+  trip: TrackedTrip,
+  course: Course
+) {
+  const fixes = await queryRows<Fix>(
+    db,
+    `SELECT lat, lng, heading, speed, ${isoText('p', 'recordedAt')}
+     FROM vehicle_positions p WHERE "tripId" = $1`,
+    [trip.id]
+  );
+  const afresh = { ...trip, track: null };
+  return takeFixes(afresh, course, fixes, clock.now().getTime());
+}
+
+/** Deletes raw positions older than their organisation keeps them. */
+export async function deleteOldPositions({ db, clock }: Context) {
+  for (;;) {
+    const deleted = await queryRows(
+      db,
+      `DELETE FROM vehicle_positions WHERE ctid = ANY(ARRAY(
+         SELECT old.ctid FROM organisations o, LATERAL (
+           SELECT ctid FROM vehicle_positions
+           WHERE "orgId" = o.id AND "recordedAt" <
+             $1::timestamptz - o."positionRetentionDays" * interval '24 hours'
+           FOR UPDATE SKIP LOCKED) old
+         LIMIT $2))
+       RETURNING 1`,
+      [clock.now(), DELETED_AT_ONCE]
+    );
+    if (deleted.length < DELETED_AT_ONCE) return;
+  }
+}
