@@ -1,0 +1,122 @@
+// A labelled button, which can be busy, or disabled with its reason.
+
+import type { LucideIcon } from 'lucide-react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useTheme } from '../context/ThemeContext';
+import { heights, radius, space, tones } from '../theme/theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const VARIANTS = {
+  primary: { ink: 'onFill', ground: 'accentFill' },
+  tinted: tones.accent,
+  neutral: { ink: 'text', ground: 'inset' },
+  danger: tones.bad,
+  inverse: { ink: 'page', ground: 'text' },
+  plain: { ink: 'accent', ground: undefined },
+} as const;
+
+const LABELS = {
+  compact: 'strong',
+  regular: 'label',
+  large: 'subheading',
+} as const;
+
+export interface Action {
+  label: string;
+  onPress: () => void;
+}
+
+interface Props extends Action {
+  icon?: LucideIcon;
+  variant?: keyof typeof VARIANTS;
+  size?: keyof typeof heights;
+  busy?: boolean;
+  disabled?: boolean;
+  /** Disables the button, and is shown under it. */
+  disabledReason?: string;
+  /** Takes its share of a ButtonRow. */
+  grow?: boolean;
+  /** For a screen reader, where several buttons share a label. */
+  spokenLabel?: string;
+}
+
+export function Button({
+  label,
+  onPress,
+  icon,
+  variant = 'primary',
+  size = 'regular',
+  busy = false,
+  disabledReason,
+  disabled = Boolean(disabledReason),
+  grow,
+  spokenLabel = label,
+}: Props) {
+  const { colours } = useTheme();
+  const { ink, ground } =
+    disabled && variant !== 'plain' ? tones.neutral : VARIANTS[variant];
+  const colour = disabled ? 'muted' : ink;
+
+  return (
+    <View style={[styles.frame, grow && styles.grow]}>
+      <Touchable
+        aria-label={spokenLabel}
+        aria-busy={busy}
+        disabled={disabled || busy}
+        onPress={onPress}
+        style={[
+          styles.button,
+          size === 'compact' && styles.compact,
+          { minHeight: heights[size] },
+          ground && { backgroundColor: colours[ground] },
+        ]}
+      >
+        <View style={[styles.content, busy && styles.unseen]}>
+          {icon && <Icon icon={icon} colour={colour} />}
+          <Text
+            variant={LABELS[size]}
+            colour={colour}
+            centred
+            style={styles.label}
+          >
+            {label}
+          </Text>
+        </View>
+        {busy && (
+          <ActivityIndicator
+            aria-hidden
+            color={colours[colour]}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+      </Touchable>
+      {disabled && disabledReason ? (
+        <Text variant="secondary" colour="muted" centred>
+          {disabledReason}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { gap: space.sm, maxWidth: '100%' },
+  grow: { flexGrow: 1, minWidth: '42%' },
+  button: {
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.lg - 2,
+  },
+  compact: { paddingHorizontal: space.lg, borderRadius: radius.xl },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+  },
+  label: { flexShrink: 1 },
+  unseen: { opacity: 0 },
+});

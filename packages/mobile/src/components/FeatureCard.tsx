@@ -1,0 +1,114 @@
+// The dark card that leads a screen: one large time, a place, and actions.
+
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useId, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { ThemeScope } from '../context/ThemeContext';
+import { radius, space, themes } from '../theme/theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const { featureFrom, featureTo } = themes.feature.colours;
+
+interface Props extends PropsWithChildren {
+  eyebrow: string;
+  /** A Pill. */
+  status?: ReactNode;
+  time: string;
+  timeNote?: string;
+  icon: LucideIcon;
+  title: string;
+  subtitle?: string | null;
+  onPress?: () => void;
+}
+
+export function FeatureCard({
+  eyebrow,
+  status,
+  time,
+  timeNote,
+  icon,
+  title,
+  subtitle,
+  onPress,
+  children,
+}: Props) {
+  const gradientId = useId();
+  const Summary = onPress ? Touchable : View;
+
+  return (
+    <ThemeScope name="feature">
+      <View style={styles.card}>
+        <View aria-hidden style={StyleSheet.absoluteFill}>
+          <Svg width="100%" height="100%">
+            <Defs>
+              <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="1">
+                <Stop offset="0" stopColor={featureFrom} />
+                <Stop offset="1" stopColor={featureTo} />
+              </LinearGradient>
+            </Defs>
+            <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+          </Svg>
+        </View>
+        <Summary {...(onPress && { onPress })} style={styles.summary}>
+          <View style={styles.top}>
+            <Text variant="section" colour="muted" style={styles.eyebrow}>
+              {eyebrow}
+            </Text>
+            {status}
+          </View>
+          <View style={styles.time}>
+            <Text variant="display" tabular>
+              {time}
+            </Text>
+            <Text variant="secondary" colour="muted">
+              {timeNote}
+            </Text>
+          </View>
+          <View style={styles.place}>
+            <Icon icon={icon} size={22} colour="accent" />
+            <View style={styles.placeText}>
+              <Text variant="strong">{title}</Text>
+              {subtitle ? (
+                <Text variant="secondary" colour="muted">
+                  {subtitle}
+                </Text>
+              ) : null}
+            </View>
+            {onPress && <Icon icon={ChevronRight} size={18} colour="muted" />}
+          </View>
+        </Summary>
+        {children}
+      </View>
+    </ThemeScope>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: space.md,
+    padding: 18,
+    borderRadius: radius.xl,
+    backgroundColor: featureFrom,
+    overflow: 'hidden',
+  },
+  summary: { gap: space.sm },
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.sm,
+  },
+  eyebrow: { flexGrow: 1, flexBasis: 140, letterSpacing: 0.2 },
+  time: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: space.md,
+  },
+  place: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  placeText: { flex: 1 },
+});

@@ -1,0 +1,90 @@
+// A labelled text field. A password can be shown, and long text is counted.
+
+import type { LucideIcon } from 'lucide-react-native';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useState, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { useTheme } from '../context/ThemeContext';
+import { createStyles } from '../theme/createStyles';
+import { fonts, space } from '../theme/theme';
+import { FieldFrame, useFieldStyles, type FieldFrameProps } from './FieldFrame';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export interface FieldProps extends FieldFrameProps, TextInputProps {
+  icon?: LucideIcon;
+  ref?: Ref<TextInput>;
+}
+
+export function Field({ label, error, hint, icon, ...input }: FieldProps) {
+  const { t } = useTranslation();
+  const { scheme, colours } = useTheme();
+  const frame = useFieldStyles();
+  const styles = useStyles();
+  const [focused, setFocused] = useState(false);
+  const [revealed, setRevealed] = useState(false);
+
+  return (
+    <FieldFrame label={label} error={error} hint={hint}>
+      <View
+        style={[frame.box, error ? frame.invalid : focused && frame.focused]}
+      >
+        {icon && <Icon icon={icon} size={18} colour="muted" />}
+        <TextInput
+          aria-label={label}
+          keyboardAppearance={scheme}
+          maxFontSizeMultiplier={2}
+          placeholderTextColor={colours.muted}
+          {...input}
+          secureTextEntry={input.secureTextEntry && !revealed}
+          onFocus={event => {
+            setFocused(true);
+            input.onFocus?.(event);
+          }}
+          onBlur={event => {
+            setFocused(false);
+            input.onBlur?.(event);
+          }}
+          style={[styles.input, input.multiline && styles.tall, input.style]}
+        />
+        {input.secureTextEntry && (
+          <View style={styles.reveal}>
+            <IconButton
+              icon={revealed ? EyeOff : Eye}
+              label={t(revealed ? 'common.hideTyped' : 'common.showTyped')}
+              variant="plain"
+              onPress={() => setRevealed(!revealed)}
+            />
+          </View>
+        )}
+        {input.multiline && input.maxLength !== undefined && (
+          <Text variant="secondary" colour="muted" style={styles.counter}>
+            {`${input.value?.length ?? 0}/${input.maxLength}`}
+          </Text>
+        )}
+      </View>
+    </FieldFrame>
+  );
+}
+
+const useStyles = createStyles(colours => ({
+  input: {
+    flex: 1,
+    alignSelf: 'stretch',
+    minWidth: 0,
+    paddingHorizontal: 0,
+    paddingVertical: space.md,
+    fontFamily: fonts.regular,
+    fontSize: 16,
+    color: colours.text,
+    // The box around it shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  tall: { minHeight: 80, marginBottom: space.xl, textAlignVertical: 'top' },
+  reveal: { marginRight: -space.md },
+  counter: { position: 'absolute', right: space.md, bottom: space.sm },
+}));

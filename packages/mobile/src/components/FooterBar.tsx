@@ -1,0 +1,24 @@
+// A screen's main buttons, held at the bottom within reach of a thumb.
+
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+import { useBottomInset } from '../hooks/useBottomInset';
+import { createStyles } from '../theme/createStyles';
+import { space } from '../theme/theme';
+
+export function FooterBar({ children }: PropsWithChildren) {
+  const styles = useStyles();
+  const paddingBottom = Math.max(useBottomInset(), space.md);
+  return <View style={[styles.bar, { paddingBottom }]}>{children}</View>;
+}
+
+const useStyles = createStyles(colours => ({
+  bar: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingTop: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colours.line,
+    backgroundColor: colours.card,
+  },
+}));

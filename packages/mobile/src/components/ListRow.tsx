@@ -1,0 +1,91 @@
+// One row of a ListCard: a title, lines under it, and something at each end.
+
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { space, type ColourName } from '../theme/theme';
+import { Icon } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props extends AccessibilityProps {
+  title: string;
+  subtitle?: ReactNode;
+  /** A third line. */
+  note?: string | null;
+  icon?: LucideIcon;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** A control of its own at the end, outside the row's tap area. */
+  control?: ReactNode;
+  onPress?: () => void;
+  chevron?: boolean;
+  /** A menu row: a bare icon and a title of regular weight. */
+  plain?: boolean;
+  colour?: ColourName;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  note,
+  icon,
+  leading,
+  trailing,
+  control,
+  onPress,
+  chevron,
+  plain,
+  colour,
+  ...accessibility
+}: Props) {
+  const Body = onPress ? Touchable : View;
+  return (
+    <View style={styles.row}>
+      <Body
+        {...accessibility}
+        {...(onPress && { onPress })}
+        style={styles.body}
+      >
+        {leading}
+        {icon &&
+          (plain ? (
+            <Icon icon={icon} colour={colour ?? 'muted'} />
+          ) : (
+            <IconTile icon={icon} />
+          ))}
+        <View style={styles.text}>
+          <Text variant={plain ? 'body' : 'strong'} colour={colour}>
+            {title}
+          </Text>
+          {[subtitle, note].filter(Boolean).map((line, index) => (
+            <Text key={index} variant="secondary" colour="muted">
+              {line}
+            </Text>
+          ))}
+        </View>
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+        {chevron && <Icon icon={ChevronRight} size={18} colour="faint" />}
+      </Body>
+      {control ? <View style={styles.control}>{control}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: 50,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  text: { flex: 1 },
+  trailing: { maxWidth: '45%' },
+  control: { maxWidth: '45%', paddingRight: space.lg },
+});

@@ -1,0 +1,151 @@
+// A full map under a bottom sheet. The sheet fits its content and drags down
+// to its header; the footer's buttons stay in view either way.
+
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import {
+  useMemo,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyles } from '../theme/createStyles';
+import { heights, radius, space } from '../theme/theme';
+import { FooterBar } from './FooterBar';
+import { GoBackButton } from './GoBackButton';
+import { OfflineBanner } from './OfflineBanner';
+import { SceneMap, type Scene } from './SceneMap';
+
+const HANDLE_HEIGHT = 24;
+const MAX_SHEET_SHARE = 0.64;
+const UNMEASURED = ['15%', `${MAX_SHEET_SHARE * 100}%`];
+
+interface Props extends PropsWithChildren {
+  scene: Omit<Scene, 'covered'>;
+  header: ReactNode;
+  footer?: ReactNode;
+  /** A floating button across from the way back. */
+  mapAction?: ReactNode;
+}
+
+function useHeight() {
+  const [height, setHeight] = useState(0);
+  function measure({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    // A screen under another one may report no height at all.
+    if (layout.height > 0) setHeight(Math.ceil(layout.height));
+  }
+  return [height, measure] as const;
+}
+
+export function MapSheet({
+  scene,
+  header,
+  footer,
+  mapAction,
+  children,
+}: Props) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [stageHeight, measureStage] = useHeight();
+  const [headerHeight, measureHeader] = useHeight();
+  const [contentHeight, measureContent] = useHeight();
+  const [lowered, setLowered] = useState(false);
+
+  const limit = Math.round(stageHeight * MAX_SHEET_SHARE);
+  const open = Math.min(HANDLE_HEIGHT + (contentHeight || limit), limit);
+  const low = Math.min(HANDLE_HEIGHT + headerHeight + space.sm, open - 1);
+  const snapPoints = useMemo(() => [low, open], [low, open]);
+  const covered = {
+    top: insets.top + heights.compact,
+    bottom: lowered ? low : open,
+  };
+  const paddingBottom = space.md + (footer ? 0 : insets.bottom);
+
+  return (
+    <View style={styles.screen}>
+      <View style={styles.stage} onLayout={measureStage}>
+        <View style={StyleSheet.absoluteFill}>
+          <SceneMap {...scene} covered={covered} />
+        </View>
+        <View style={[styles.overlay, { top: insets.top }]}>
+          <OfflineBanner />
+          <View style={styles.mapButtons}>
+            <GoBackButton floating />
+            {mapAction}
+          </View>
+        </View>
+        <BottomSheet
+          index={1}
+          snapPoints={stageHeight ? snapPoints : UNMEASURED}
+          enableDynamicSizing={false}
+          animateOnMount={false}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          handleComponent={Handle}
+          backgroundComponent={Ground}
+          onChange={index => setLowered(index === 0)}
+        >
+          <BottomSheetScrollView>
+            <View
+              style={[styles.content, { paddingBottom }]}
+              onLayout={measureContent}
+            >
+              <View onLayout={measureHeader}>{header}</View>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
+      {footer ? <FooterBar>{footer}</FooterBar> : null}
+    </View>
+  );
+}
+
+function Handle() {
+  const styles = useStyles();
+  return <View style={styles.handle} />;
+}
+
+function Ground({ style }: BottomSheetBackgroundProps) {
+  const styles = useStyles();
+  return <View style={[style, styles.ground]} />;
+}
+
+const useStyles = createStyles(colours => ({
+  screen: { flex: 1, backgroundColor: colours.page },
+  stage: { flex: 1, overflow: 'hidden' },
+  overlay: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    pointerEvents: 'box-none',
+  },
+  mapButtons: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingHorizontal: space.lg,
+    paddingTop: space.sm,
+    pointerEvents: 'box-none',
+  },
+  ground: {
+    borderTopLeftRadius: radius.xl,
+    borderTopRightRadius: radius.xl,
+    backgroundColor: colours.card,
+    boxShadow: `0 -2px 16px ${colours.shadow}`,
+    pointerEvents: 'none',
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 48,
+    height: 4,
+    marginVertical: (HANDLE_HEIGHT - 4) / 2,
+    borderRadius: 2,
+    backgroundColor: colours.line,
+  },
+  content: { gap: space.md, paddingHorizontal: space.lg },
+}));

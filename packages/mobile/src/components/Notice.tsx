@@ -1,0 +1,80 @@
+// A message in a tinted box, with an optional way to act on it.
+
+import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { useTheme } from '../context/ThemeContext';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { radius, space, tones, type Tone } from '../theme/theme';
+import { Button, type Action } from './Button';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const ICONS: Record<Tone, LucideIcon> = {
+  neutral: Info,
+  accent: Info,
+  good: CircleCheck,
+  warning: TriangleAlert,
+  bad: CircleAlert,
+};
+
+export interface NoticeProps {
+  message: string;
+  tone?: Tone;
+  icon?: LucideIcon;
+  action?: Action;
+}
+
+interface Props extends NoticeProps, Pick<ViewProps, 'style'> {
+  /** A screen reader speaks it at once. Failures always are. */
+  announced?: boolean;
+}
+
+export function Notice({
+  message,
+  tone = 'neutral',
+  icon = ICONS[tone],
+  action,
+  announced = tone === 'bad',
+  style,
+}: Props) {
+  const { colours } = useTheme();
+  const { ink, ground } = tones[tone];
+  useAnnouncement(announced ? message : undefined);
+
+  return (
+    <View
+      role={announced ? 'alert' : undefined}
+      style={[styles.box, { backgroundColor: colours[ground] }, style]}
+    >
+      <View style={styles.message}>
+        <Icon icon={icon} colour={ink} />
+        <Text style={styles.text}>{message}</Text>
+      </View>
+      {action && <Button {...action} variant="plain" size="compact" />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    borderRadius: radius.md,
+  },
+  message: {
+    flexGrow: 1,
+    flexBasis: 180,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    padding: space.md,
+    pointerEvents: 'none',
+  },
+  text: { flex: 1, fontSize: 14, lineHeight: 20 },
+});

@@ -1,0 +1,44 @@
+// A short status on a tinted ground.
+
+import type { LucideIcon } from 'lucide-react-native';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../context/ThemeContext';
+import { radius, space, tones, type Tone } from '../theme/theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+interface Props {
+  label: string;
+  tone?: Tone;
+  icon?: LucideIcon;
+  /** Marks something live. */
+  dot?: boolean;
+}
+
+export function Pill({ label, tone = 'neutral', icon, dot }: Props) {
+  const { colours } = useTheme();
+  const { ink, ground } = tones[tone];
+  return (
+    <View style={[styles.pill, { backgroundColor: colours[ground] }]}>
+      {dot && <View style={[styles.dot, { backgroundColor: colours[ink] }]} />}
+      {icon && <Icon icon={icon} size={14} colour={ink} />}
+      <Text variant="caption" colour={ink} style={styles.label}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    maxWidth: '100%',
+    paddingHorizontal: 10,
+    paddingVertical: space.xs,
+    borderRadius: radius.lg,
+  },
+  dot: { width: 8, height: 8, borderRadius: 4 },
+  label: { flexShrink: 1 },
+});

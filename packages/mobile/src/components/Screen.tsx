@@ -1,0 +1,95 @@
+// The frame of a signed-in screen: offline banner, header, scrolling content
+// that pulls to refresh, and a footer.
+
+import {
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import {
+  RefreshControl,
+  ScrollView,
+  StyleSheet,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
+import { useTheme } from '../context/ThemeContext';
+import { useBottomInset } from '../hooks/useBottomInset';
+import { space } from '../theme/theme';
+import { FooterBar } from './FooterBar';
+import { OfflineBanner } from './OfflineBanner';
+import { Page } from './Page';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+interface Props extends ScreenHeaderProps, PropsWithChildren {
+  /** Controls that stay under the header while the content scrolls. */
+  pinned?: ReactNode;
+  footer?: ReactNode;
+  /** The spinner shows until a returned promise settles. */
+  onRefresh?: () => unknown;
+  /** The `dataUpdatedAt` of the screen's main query. */
+  updatedAt?: number;
+  scroll?: ScrollViewProps & { ref?: Ref<ScrollView> };
+}
+
+export function Screen({
+  pinned,
+  footer,
+  onRefresh,
+  updatedAt,
+  scroll,
+  children,
+  ...header
+}: Props) {
+  const { colours } = useTheme();
+  const inset = useBottomInset();
+  const [refreshing, setRefreshing] = useState(false);
+
+  function refresh() {
+    setRefreshing(true);
+    void Promise.resolve(onRefresh?.()).finally(() => setRefreshing(false));
+  }
+
+  return (
+    <Page>
+      <OfflineBanner updatedAt={updatedAt} />
+      <View style={styles.top}>
+        <ScreenHeader {...header} />
+        {pinned}
+      </View>
+      <ScrollView
+        {...scroll}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: space.xl + (footer ? 0 : inset) },
+        ]}
+        refreshControl={
+          onRefresh && (
+            <RefreshControl
+              refreshing={refreshing}
+              onRefresh={refresh}
+              tintColor={colours.muted}
+              colors={[colours.accent]}
+              progressBackgroundColor={colours.card}
+            />
+          )
+        }
+      >
+        {children}
+      </ScrollView>
+      {footer ? <FooterBar>{footer}</FooterBar> : null}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: {
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingTop: space.sm,
+    paddingBottom: space.md,
+  },
+  content: { flexGrow: 1, gap: space.md, paddingHorizontal: space.lg },
+});

@@ -1,0 +1,46 @@
+// A tab's large title, or a smaller one beside the way back.
+
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../theme/theme';
+import { GoBackButton } from './GoBackButton';
+import { Text } from './Text';
+
+export interface ScreenHeaderProps {
+  title: string;
+  /** A quiet line above the title. */
+  eyebrow?: string;
+  back?: boolean;
+  action?: ReactNode;
+}
+
+export function ScreenHeader({
+  title,
+  eyebrow,
+  back,
+  action,
+}: ScreenHeaderProps) {
+  return (
+    <View style={styles.header}>
+      {back && <GoBackButton />}
+      <View style={[styles.text, !back && styles.large]}>
+        {eyebrow ? (
+          <Text variant="secondary" colour="muted">
+            {eyebrow}
+          </Text>
+        ) : null}
+        <Text role="heading" variant={back ? 'heading' : 'title'}>
+          {title}
+        </Text>
+      </View>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  text: { flex: 1 },
+  // Titles stay level from tab to tab, with or without an eyebrow.
+  large: { minHeight: 54, justifyContent: 'flex-end' },
+});

@@ -1,0 +1,51 @@
+// All text: a step of the type scale in a colour of the theme.
+
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { useTheme } from '../context/ThemeContext';
+import { typeScale, type ColourName } from '../theme/theme';
+
+export type TextVariant = keyof typeof typeScale;
+
+/** Large type is legible already, and doubled it wouldn't fit a line. */
+const GROWTH_LIMITS: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  title: 1.4,
+  heading: 1.6,
+};
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  colour?: ColourName;
+  centred?: boolean;
+  /** Figures of one width, for times and counts that line up or tick. */
+  tabular?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  colour = 'text',
+  centred,
+  tabular,
+  style,
+  ...rest
+}: Props) {
+  const { colours } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={GROWTH_LIMITS[variant] ?? 2}
+      {...rest}
+      style={[
+        typeScale[variant],
+        { color: colours[colour] },
+        centred && styles.centred,
+        tabular && styles.tabular,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  centred: { textAlign: 'center' },
+  tabular: { fontVariant: ['tabular-nums'] },
+});

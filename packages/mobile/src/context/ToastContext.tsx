@@ -1,0 +1,72 @@
+// One brief message at a time, floating over whichever screen is open.
+
+import { useEffect, useState, type PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Notice, type NoticeProps } from '../components/Notice';
+import { radius, space, themes } from '../theme/theme';
+import { requiredContext } from './requiredContext';
+import { ThemeScope } from './ThemeContext';
+
+const SHOWN_FOR_MS = 5000;
+const SHOWN_WITH_ACTION_FOR_MS = 10_000;
+/** Clear of the tab bar, and of a screen's own buttons. */
+const LIFT = 88;
+
+const [ToastContext, useToast] =
+  requiredContext<(toast: NoticeProps) => void>('toast');
+
+export { useToast };
+
+export function ToastProvider({ children }: PropsWithChildren) {
+  const insets = useSafeAreaInsets();
+  const [toast, setToast] = useState<NoticeProps | null>(null);
+  const action = toast?.action;
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(
+      () => setToast(null),
+      toast.action ? SHOWN_WITH_ACTION_FOR_MS : SHOWN_FOR_MS
+    );
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  function act() {
+    setToast(null);
+    action?.onPress();
+  }
+
+  return (
+    <ToastContext value={setToast}>
+      {children}
+      {toast && (
+        <View style={[styles.dock, { bottom: insets.bottom + LIFT }]}>
+          <ThemeScope name="feature">
+            <Notice
+              {...toast}
+              action={action && { label: action.label, onPress: act }}
+              announced
+              style={styles.toast}
+            />
+          </ThemeScope>
+        </View>
+      )}
+    </ToastContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  dock: {
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    padding: 2,
+    borderRadius: radius.lg,
+    backgroundColor: themes.feature.colours.card,
+    boxShadow: `0 6px 20px ${themes.light.colours.shadow}`,
+  },
+});

@@ -1,0 +1,12 @@
+// Whether the app is in front. A system prompt over it doesn't count as leaving.
+
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+function subscribe(onChange: () => void) {
+  const subscription = AppState.addEventListener('change', onChange);
+  return () => subscription.remove();
+}
+
+export const useForeground = (): boolean =>
+  useSyncExternalStore(subscribe, () => AppState.currentState !== 'background');

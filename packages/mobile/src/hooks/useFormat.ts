@@ -1,0 +1,43 @@
+// Times and dates in words, always in the organisation's timezone.
+
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  daysBetween,
+  formatDate,
+  localDate,
+  localTime,
+  type Time,
+} from '@shiftline/shared/rules/time';
+import { useAccount } from '../context/SessionContext';
+import { useToday } from './useClock';
+
+const NEAR_DAYS = ['yesterday', 'today', 'tomorrow'] as const;
+
+export type Format = ReturnType<typeof useFormat>;
+
+export function useFormat() {
+  const { t } = useTranslation();
+  const { timezone } = useAccount().organisation;
+  const today = useToday();
+
+  return useMemo(
+    () => ({
+      timezone,
+      /** "05:18" */
+      time: (instant: Time) => localTime(instant, timezone),
+      /** "2027-01-14", which the three below take. */
+      dateOf: (instant: Time) => localDate(instant, timezone),
+      /** "Thu 14 Jan" */
+      day: (date: string) => formatDate(date),
+      /** "Thursday 14 January" */
+      longDay: (date: string) => formatDate(date, 'dddd D MMMM'),
+      /** "Today", "Tomorrow" or "Thu 14 Jan" */
+      relativeDay(date: string): string {
+        const near = NEAR_DAYS[daysBetween(today, date) + 1];
+        return near ? t(`common.${near}`) : formatDate(date);
+      },
+    }),
+    [t, timezone, today]
+  );
+}

@@ -1,0 +1,87 @@
+// Reads server data again whenever it may have changed: on a live event, on
+// coming to the front, and when the connection returns.
+
+import NetInfo from '@react-native-community/netinfo';
+import {
+  focusManager,
+  useQuery,
+  useQueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { meApi } from '@shiftline/shared/contracts/me';
+import { MINUTE_MS, SECOND_MS } from '@shiftline/shared/rules/time';
+import { useLive, useLiveEvent } from '../context/LiveContext';
+import { useSession } from '../context/SessionContext';
+import { queryKeys } from '../services/queryKeys';
+import { useForeground } from './useForeground';
+import { useOffline } from './useOffline';
+
+// Our own calls show whether the server answers, so no other host is asked.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+function useRefreshOnEvents() {
+  const client = useQueryClient();
+  const live = useLive();
+  const refresh =
+    (...roots: QueryKey[]) =>
+    () =>
+      roots.forEach(queryKey => void client.invalidateQueries({ queryKey }));
+  const { bookings, notifications, requests, routes, trips } = queryKeys;
+
+  useLiveEvent('trips:changed', refresh(trips, bookings, routes));
+  useLiveEvent('trip:attendance', refresh(bookings));
+  useLiveEvent('requests:changed', refresh(requests));
+  useLiveEvent('notifications:changed', refresh(notifications));
+  useLiveEvent('account:changed', refresh(...Object.values(queryKeys)));
+  useEffect(
+    () => live.onConnect(() => void client.invalidateQueries()),
+    [live, client]
+  );
+}
+
+function useRefreshOnReturn() {
+  const client = useQueryClient();
+  const { reachable } = useSession();
+  const inFront = useForeground();
+
+  useEffect(() => focusManager.setFocused(inFront), [inFront]);
+
+  useEffect(() => {
+    const catchUp = () =>
+      void client.invalidateQueries(undefined, { cancelRefetch: false });
+    const stopWatchingServer = reachable.subscribe(() => {
+      if (reachable.get()) catchUp();
+    });
+    const stopWatchingNetwork = NetInfo.addEventListener(({ isConnected }) => {
+      if (isConnected === false) reachable.set(false);
+      else if (!reachable.get()) catchUp();
+    });
+    return () => {
+      stopWatchingServer();
+      stopWatchingNetwork();
+    };
+  }, [client, reachable]);
+}
+
+/** While offline this is also the call that notices the server is back. */
+function useRefreshedAccount() {
+  const session = useSession();
+  const offline = useOffline();
+  useQuery({
+    queryKey: queryKeys.account,
+    async queryFn({ signal }) {
+      const account = await session.api.call(meApi.get);
+      if (!signal.aborted) session.updateAccount(account);
+      return account;
+    },
+    refetchInterval: offline ? 10 * SECOND_MS : 10 * MINUTE_MS,
+    notifyOnChangeProps: [],
+  });
+}
+
+export function useFreshData() {
+  useRefreshOnEvents();
+  useRefreshOnReturn();
+  useRefreshedAccount();
+}

@@ -1,0 +1,39 @@
+// Routes with their stops. They seldom change, and an event says when they do.
+
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { meApi } from '@shiftline/shared/contracts/me';
+import { routesApi, type Route } from '@shiftline/shared/contracts/routes';
+import { MINUTE_MS } from '@shiftline/shared/rules/time';
+import { useApi } from '../context/SessionContext';
+import { KEPT_OFFLINE, queryKeys } from '../services/queryKeys';
+
+const MINE_KEY = [...queryKeys.routes, 'mine'];
+
+const SELDOM_CHANGES = {
+  staleTime: 10 * MINUTE_MS,
+  refetchInterval: 10 * MINUTE_MS,
+  meta: KEPT_OFFLINE,
+};
+
+/** The rider's assigned route and its pair. Empty when they have none. */
+export function useMyRoutes() {
+  const api = useApi();
+  return useQuery({
+    queryKey: MINE_KEY,
+    queryFn: async () => (await api.call(meApi.routes)).items,
+    ...SELDOM_CHANGES,
+  });
+}
+
+export function useBusRoute(id = '') {
+  const api = useApi();
+  const mine = useQueryClient().getQueryState<Route[]>(MINE_KEY);
+  return useQuery({
+    queryKey: [...queryKeys.routes, id],
+    queryFn: () => api.call(routesApi.get, { params: { id } }),
+    enabled: id !== '',
+    initialData: () => mine?.data?.find(route => route.id === id),
+    initialDataUpdatedAt: mine?.dataUpdatedAt,
+    ...SELDOM_CHANGES,
+  });
+}

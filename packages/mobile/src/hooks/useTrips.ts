@@ -1,0 +1,30 @@
+// The week's trips: those on a rider's routes, or a driver's own.
+
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { tripsApi, type Trip } from '@shiftline/shared/contracts/trips';
+import { useApi } from '../context/SessionContext';
+import { KEPT_OFFLINE, queryKeys } from '../services/queryKeys';
+
+const LIST_KEY = [...queryKeys.trips, 'list'];
+
+export function useTrips() {
+  const api = useApi();
+  return useQuery({
+    queryKey: LIST_KEY,
+    queryFn: async () => (await api.call(tripsApi.list, { query: {} })).items,
+    meta: KEPT_OFFLINE,
+  });
+}
+
+/** Starts from the list's copy, so it opens at once and without signal. */
+export function useTrip(id: string) {
+  const api = useApi();
+  const list = useQueryClient().getQueryState<Trip[]>(LIST_KEY);
+  return useQuery({
+    queryKey: [...queryKeys.trips, id],
+    queryFn: () => api.call(tripsApi.get, { params: { id } }),
+    initialData: () => list?.data?.find(trip => trip.id === id),
+    initialDataUpdatedAt: list?.dataUpdatedAt,
+    gcTime: 0,
+  });
+}

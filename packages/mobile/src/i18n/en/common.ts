@@ -1,0 +1,54 @@
+// Words that several screens share.
+
+export const common = {
+  back: 'Back',
+  close: 'Close',
+  done: 'Done',
+  cancel: 'Cancel',
+  retry: 'Try again',
+  loading: 'Loading',
+  showTyped: 'Show what you typed',
+  hideTyped: 'Hide what you typed',
+
+  noConnection: 'No connection',
+  checkSignal: 'Check your signal or Wi-Fi, then try again.',
+  loadFailed: 'This didn’t load',
+  unexpected: 'Something went wrong. Try again.',
+  offline: 'Offline',
+  offlineSince: 'Offline, updated {{time}}',
+  offlineSinceDay: 'Offline, updated {{time}} on {{day}}',
+
+  openInMaps: 'Open in maps',
+  mapsFailed: 'No app on this phone can open the map.',
+  noMap: 'This version of the app has no map. Stops and times still work.',
+  scanToBoard: 'Scan to board',
+  yourStop: 'Your stop',
+  metres: '{{value}} m',
+  kilometres: '{{value}} km',
+
+  yesterday: 'Yesterday',
+  today: 'Today',
+  tomorrow: 'Tomorrow',
+
+  tabs: {
+    Home: 'Home',
+    Trips: 'Trips',
+    Approvals: 'Approvals',
+    History: 'History',
+    Profile: 'Profile',
+    Today: 'Today',
+  },
+  direction: { to_work: 'To work', to_home: 'To home' },
+  bookingStatus: {
+    booked: 'Booked',
+    cancelled: 'Cancelled',
+    attended: 'Attended',
+    no_show: 'No-show',
+  },
+  tripStatus: {
+    scheduled: 'Scheduled',
+    started: 'Running',
+    completed: 'Completed',
+    cancelled: 'Cancelled',
+  },
+} as const;

@@ -1,0 +1,76 @@
+// The tab bar, around whichever tabs a role has.
+
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import BusFront from 'lucide-react-native/icons/bus-front';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import History from 'lucide-react-native/icons/history';
+import House from 'lucide-react-native/icons/house';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../components/Icon';
+import { useTheme } from '../context/ThemeContext';
+import { createStyles } from '../theme/createStyles';
+import { fonts } from '../theme/theme';
+import type { TabParams } from './types';
+
+const BAR_HEIGHT = 56;
+
+const ICONS = {
+  Home: House,
+  Trips: CalendarDays,
+  Approvals: ClipboardCheck,
+  History,
+  Today: BusFront,
+  Profile: UserRound,
+};
+
+export const Tab = createBottomTabNavigator<TabParams>();
+
+export function TabsNavigator({ children }: { children: ReactNode }) {
+  const { t } = useTranslation();
+  const { colours } = useTheme();
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+
+  return (
+    <Tab.Navigator
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        title: t(`common.tabs.${route.name}`),
+        tabBarIcon: ({ focused }) => (
+          <Icon
+            icon={ICONS[route.name]}
+            size={24}
+            colour={focused ? 'accent' : 'muted'}
+          />
+        ),
+        tabBarInactiveTintColor: colours.muted,
+        tabBarLabelPosition: 'below-icon',
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: styles.label,
+        tabBarBadgeStyle: styles.badge,
+        tabBarStyle: { height: BAR_HEIGHT + bottom },
+      })}
+    >
+      {children}
+    </Tab.Navigator>
+  );
+}
+
+const useStyles = createStyles(colours => ({
+  label: {
+    fontFamily: fonts.semiBold,
+    fontWeight: 'normal',
+    fontSize: 11,
+    lineHeight: 15,
+  },
+  badge: {
+    fontFamily: fonts.semiBold,
+    fontSize: 11,
+    color: colours.onFill,
+    backgroundColor: colours.accentFill,
+  },
+}));

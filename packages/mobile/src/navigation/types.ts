@@ -1,0 +1,37 @@
+// Every screen's name and parameters.
+
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParams = {
+  Home: undefined;
+  Trips: undefined;
+  Approvals: undefined;
+  History: undefined;
+  Today: undefined;
+  Profile: undefined;
+};
+
+export type StackParams = {
+  SignIn: undefined;
+  Code: { email: string };
+
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Inbox: undefined;
+  Password: undefined;
+
+  TripDetail: { tripId: string };
+  UsualWeek: undefined;
+  LiveTracking: { tripId: string };
+  Scan: undefined;
+  ExtraTrip: { requestId?: string } | undefined;
+  SetHome: undefined;
+
+  DriverTrip: { tripId: string };
+  ShowQr: { tripId: string };
+};
+
+export type StackProps<Name extends keyof StackParams> = NativeStackScreenProps<
+  StackParams,
+  Name
+>;

@@ -1,0 +1,13 @@
+// Small values that belong to the phone and outlive a sign-in. Each has a
+// default, so storage that fails costs nothing but the memory of it.
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+type PreferenceName = 'appearance' | 'clockOffset' | 'locationAgreed';
+
+export const readPreference = (name: PreferenceName): Promise<string | null> =>
+  AsyncStorage.getItem(name).catch(() => null);
+
+export function savePreference(name: PreferenceName, value: string): void {
+  AsyncStorage.setItem(name, value).catch(() => undefined);
+}

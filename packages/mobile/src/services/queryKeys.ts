@@ -1,0 +1,13 @@
+// The roots of all query keys. A live event refreshes everything under a root.
+
+export const queryKeys = {
+  account: ['account'],
+  bookings: ['bookings'],
+  notifications: ['notifications'],
+  requests: ['requests'],
+  routes: ['routes'],
+  trips: ['trips'],
+} as const;
+
+/** As a query's `meta`, saves its data on the phone for use without signal. */
+export const KEPT_OFFLINE = { keptOffline: true };
