@@ -1,11 +1,22 @@
 // Finds out who is calling, and whether their role may.
 
+import { authApi } from '@shiftline/shared/contracts/auth';
 import type { Role } from '@shiftline/shared/contracts/fields';
+import { meApi } from '@shiftline/shared/contracts/me';
 import type { Request } from 'express';
 import { readAccessToken } from '../services/accounts/accessTokens';
-import { requireStanding } from '../services/accounts/standing';
+import {
+  requireOwnPassword,
+  requireStanding,
+} from '../services/accounts/standing';
 import type { Caller, Context } from '../services/context';
 import { forbidden } from '../services/refusal';
+
+const allowsTemporaryPassword = (request: Request) =>
+  [meApi.get, authApi.setPassword].some(
+    ({ method, path }) =>
+      method === request.method.toLowerCase() && path === request.path
+  );
 
 export async function authorise(
   ctx: Context,
@@ -17,5 +28,7 @@ export async function authorise(
   if (!roles.includes(caller.role))
     throw forbidden('Your account can’t do this');
   if (caller.role === 'admin') await requireStanding(ctx, caller);
+  if (caller.mustChangePassword && !allowsTemporaryPassword(request))
+    await requireOwnPassword(ctx, caller);
   return caller;
 }

@@ -10,6 +10,10 @@ const KINDS = noticeSchema.options.map(option => option.shape.kind.value);
 
 @Entity('notifications')
 @Index('notifications_by_user', ['userId', 'sentAt'])
+@Index('notifications_unread', ['userId'], { where: 'NOT read' })
+@Index('notifications_to_mail', ['mailDueAt'], {
+  where: '"mailDueAt" IS NOT NULL',
+})
 export class NotificationEntity {
   @PrimaryGeneratedColumn('uuid') id!: string;
   @ReferenceColumn('organisations') orgId!: string;
@@ -17,5 +21,11 @@ export class NotificationEntity {
   @EnumColumn('notification_kind', KINDS) kind!: NoticeKind;
   @Column('jsonb') payload!: Notice['payload'];
   @InstantColumn() sentAt!: Date;
+  /** Orders those of one instant. */
+  @Column({ type: 'bigint', generated: 'increment' }) seq!: number;
   @Column('boolean', { default: false }) read!: boolean;
+  /** A phone has shown it. */
+  @Column('boolean', { default: false }) acknowledged!: boolean;
+  /** Null once it is acknowledged or has gone to the outbox. */
+  @InstantColumn({ nullable: true }) mailDueAt!: Date | null;
 }

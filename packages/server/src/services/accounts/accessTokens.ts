@@ -7,9 +7,18 @@ import { unauthorised } from '../refusal';
 
 const LIFETIME_S = 15 * 60;
 
+export interface TokenHolder extends Caller {
+  signInId?: string;
+  /** As it stood when the token was signed. */
+  mustChangePassword?: boolean;
+}
+
 type Signer = Pick<Context, 'clock'> & {
   settings: Pick<Context['settings'], 'TOKEN_SECRET'>;
 };
+
+export const signedOut = () =>
+  unauthorised('signed_out', 'Sign in to continue');
 
 // Importing the key costs more than checking a signature.
 const keys = new Map<string, Promise<webcrypto.CryptoKey>>();
@@ -30,10 +39,10 @@ function keyOf({ settings: { TOKEN_SECRET: secret } }: Signer) {
 
 export async function signAccessToken(
   signer: Signer,
-  { id, orgId, role }: Caller
+  { id, orgId, role, signInId, mustChangePassword }: TokenHolder
 ): Promise<string> {
   const now = Math.floor(signer.clock.now().getTime() / 1000);
-  return new SignJWT({ orgId, role })
+  return new SignJWT({ orgId, role, signInId, mustChangePassword })
     .setProtectedHeader({ alg: 'HS256' })
     .setSubject(id)
     .setExpirationTime(now + LIFETIME_S)
@@ -43,19 +52,18 @@ export async function signAccessToken(
 export async function readAccessToken(
   signer: Signer,
   token: string
-): Promise<Caller> {
+): Promise<TokenHolder> {
   try {
-    const { payload } = await jwtVerify<Omit<Caller, 'id'> & { sub: string }>(
-      token,
-      await keyOf(signer),
-      {
-        algorithms: ['HS256'],
-        currentDate: signer.clock.now(),
-      }
-    );
-    return { id: payload.sub, orgId: payload.orgId, role: payload.role };
+    const { payload } = await jwtVerify<
+      Omit<TokenHolder, 'id'> & { sub: string }
+    >(token, await keyOf(signer), {
+      algorithms: ['HS256'],
+      currentDate: signer.clock.now(),
+    });
+    const { sub: id, orgId, role, signInId, mustChangePassword } = payload;
+    return { id, orgId, role, signInId, mustChangePassword };
   } catch (error) {
     if (!(error instanceof errors.JOSEError)) throw error;
-    throw unauthorised('signed_out', 'Sign in to continue');
+    throw signedOut();
   }
 }

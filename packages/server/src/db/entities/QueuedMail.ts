@@ -1,0 +1,21 @@
+// The outbox. A row is deleted once the SMTP server has taken its mail.
+
+import { Column, Entity, Index, PrimaryGeneratedColumn } from 'typeorm';
+import { InstantColumn, ReferenceColumn } from '../columns';
+
+@Entity('queued_mails')
+@Index('queued_mails_by_urgency', ['expiresAt', 'dueAt'])
+export class QueuedMailEntity {
+  @PrimaryGeneratedColumn('uuid') id!: string;
+  @ReferenceColumn('organisations') orgId!: string;
+  @ReferenceColumn('users', { onDelete: 'CASCADE' }) userId!: string;
+  /** Encrypted text when the letter holds a sign-in code. */
+  @Column('jsonb') letter!: object | string;
+  @InstantColumn() dueAt!: Date;
+  @Column('int', { default: 0 }) attempts!: number;
+
+  // It is dropped once it expires, its trip ends or a phone has shown it.
+  @InstantColumn() expiresAt!: Date;
+  @Column('uuid', { nullable: true }) tripId!: string | null;
+  @Column('uuid', { nullable: true }) notificationId!: string | null;
+}

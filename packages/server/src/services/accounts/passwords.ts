@@ -1,0 +1,33 @@
+// Hashes and checks passwords with Argon2id.
+
+import { randomInt, randomUUID } from 'node:crypto';
+import { hash, verify } from '@node-rs/argon2';
+
+// Without the characters that look alike on paper.
+const READABLE = 'abcdefghjkmnpqrstuvwxyz23456789';
+
+// Keyboards differ in how they compose an accented letter.
+const canonical = (password: string) => password.normalize('NFKC');
+
+export const hashPassword = (password: string): Promise<string> =>
+  hash(canonical(password));
+
+let decoyHash: Promise<string> | undefined;
+
+/** Takes as long without a hash as with one. */
+export async function matchesPassword(
+  passwordHash: string | null | undefined,
+  password: string
+): Promise<boolean> {
+  const decoy = await (decoyHash ??= hashPassword(randomUUID()));
+  return verify(passwordHash ?? decoy, canonical(password));
+}
+
+/** Such as `k7mq-x3tp-9wfd`, to be handed over in person. */
+export function makeTemporaryPassword(): string {
+  const group = () =>
+    Array.from({ length: 4 }, () => READABLE[randomInt(READABLE.length)]).join(
+      ''
+    );
+  return [group(), group(), group()].join('-');
+}

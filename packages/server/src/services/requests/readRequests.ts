@@ -1,0 +1,106 @@
+// Reads requests in the shape of their contract.
+
+import type { RequestFacts } from '@shiftline/shared/contracts/notices';
+import type { ExtraRequest } from '@shiftline/shared/contracts/requests';
+import { instantAt } from '@shiftline/shared/rules/time';
+import type { ObjectLiteral, SelectQueryBuilder } from 'typeorm';
+import { ExtraRequestEntity } from '../../db/entities/ExtraRequest';
+import type { Caller, Context } from '../context';
+import { found } from '../refusal';
+
+const OWN_LIST_LENGTH = 50;
+
+export type RequestRow = Omit<
+  ExtraRequest,
+  'desiredAt' | 'createdAt' | 'decidedAt'
+> & {
+  createdAt: Date;
+  decidedAt: Date | null;
+  timezone: string;
+};
+
+export const selectRequests = (
+  { db }: Context,
+  { orgId }: Pick<Caller, 'orgId'>
+) =>
+  db
+    .createQueryBuilder(ExtraRequestEntity, 'request')
+    .innerJoin('organisations', 'org', 'org.id = request.orgId')
+    .innerJoin('users', 'rider', 'rider.id = request.riderId')
+    .innerJoin('stops', 'stop', 'stop.id = request.stopId')
+    .innerJoin('routes', 'route', 'route.id = stop.routeId')
+    .leftJoin('users', 'manager', 'manager.id = request.managerId')
+    .leftJoin('users', 'decider', 'decider.id = request.decidedById')
+    .leftJoin('bookings', 'seat', 'seat.id = request.bookingId')
+    .select(
+      `"request".id, "request"."riderId", "request"."managerId", "request".date,
+       "request".direction, "request"."desiredTime", "request"."stopId",
+       "request".reason, "request".status, "request".note,
+       "request"."createdAt", "request"."decidedAt"`
+    )
+    .addSelect('org.timezone', 'timezone')
+    .addSelect('rider.fullName', 'riderName')
+    .addSelect('manager.fullName', 'managerName')
+    .addSelect('decider.fullName', 'decidedByName')
+    .addSelect('stop.name', 'stopName')
+    .addSelect('route.id', 'routeId')
+    .addSelect('route.name', 'routeName')
+    .addSelect('seat.tripId', 'tripId')
+    .addSelect(
+      `CASE WHEN seat.id IS NOT NULL THEN json_build_object(
+         'id', seat.id, 'status', seat.status, 'pickupAt', seat.pickupAt,
+         'stopName', seat.stopName, 'meetingPoint', seat.meetingPoint) END`,
+      'booking'
+    )
+    .where('request.orgId = :orgId', { orgId });
+
+export const toRequest = ({
+  timezone,
+  booking,
+  ...row
+}: RequestRow): ExtraRequest => ({
+  ...row,
+  desiredAt: instantAt(row.date, row.desiredTime, timezone).toISOString(),
+  createdAt: row.createdAt.toISOString(),
+  decidedAt: row.decidedAt?.toISOString() ?? null,
+  booking: booking && {
+    ...booking,
+    pickupAt: new Date(booking.pickupAt).toISOString(),
+  },
+});
+
+export async function readRequests(
+  selection: SelectQueryBuilder<ObjectLiteral>
+): Promise<ExtraRequest[]> {
+  return (await selection.getRawMany<RequestRow>()).map(toRequest);
+}
+
+export async function readRequest(
+  ctx: Context,
+  caller: Caller,
+  id: string
+): Promise<ExtraRequest> {
+  const [request] = await readRequests(
+    selectRequests(ctx, caller).andWhere({ id })
+  );
+  return found(request, 'Request');
+}
+
+export const listOwnRequests = (ctx: Context, caller: Caller) =>
+  readRequests(
+    selectRequests(ctx, caller)
+      .andWhere({ riderId: caller.id })
+      .orderBy('request.createdAt', 'DESC')
+      .limit(OWN_LIST_LENGTH)
+  );
+
+export const factsOfRequest = (request: ExtraRequest): RequestFacts => ({
+  requestId: request.id,
+  riderName: request.riderName,
+  date: request.date,
+  desiredTime: request.desiredTime,
+  direction: request.direction,
+  stopName: request.stopName,
+  reason: request.reason,
+  note: request.note,
+});
