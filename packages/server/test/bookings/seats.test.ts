@@ -1,4 +1,5 @@
 import { noticeSchema } from '@shiftline/shared/contracts/notices';
+import fc from 'fast-check';
 import { beforeEach, expect, test } from 'vitest';
 import { BookingEntity } from '../../src/db/entities/Booking';
 import { NotificationEntity } from '../../src/db/entities/Notification';
@@ -6,6 +7,7 @@ import { StopEntity } from '../../src/db/entities/Stop';
 import { TripEntity } from '../../src/db/entities/Trip';
 import { UserEntity } from '../../src/db/entities/User';
 import { inTransaction } from '../../src/services/context';
+import { findTrades } from '../../src/services/seats/findTrades';
 import { lockTrip } from '../../src/services/seats/lockTrips';
 import { placeBookings } from '../../src/services/seats/placeBookings';
 import { releaseBookings } from '../../src/services/seats/releaseBookings';
@@ -81,6 +83,40 @@ test('a seat that a move frees goes to another wish of the same call', async () 
     { outcome: 'placed' },
     { outcome: 'moved', bookingId: held.id },
   ]);
+});
+
+test('riders can swap between two full buses', async () => {
+  const later = await site.addTrip(berlin('2027-01-13 13:00'), { capacity: 1 });
+  const early = await site.addBooking(trip, site.rider);
+  const late = await site.addBooking(later, site.manager);
+  const placements = await inTransaction(ctx, tx =>
+    place(tx, [
+      wishOf(site.rider, later, early.id),
+      wishOf(site.manager, trip, late.id),
+    ])
+  );
+
+  expect(placements).toMatchObject([
+    { outcome: 'moved' },
+    { outcome: 'moved' },
+  ]);
+});
+
+test('trades balance on every trip and leave no ring behind', () => {
+  const tripId = fc.constantFrom('a', 'b', 'c', 'd');
+  fc.assert(
+    fc.property(fc.array(fc.record({ from: tripId, to: tripId })), moves => {
+      const trades = findTrades(moves);
+      const rest = moves.filter(move => !trades.includes(move));
+      expect(trades.map(({ from }) => from).sort()).toEqual(
+        trades.map(({ to }) => to).sort()
+      );
+      expect(
+        rest.some(a => rest.some(b => a.from === b.to && a.to === b.from))
+      ).toBe(false);
+    }),
+    { seed: 510 }
+  );
 });
 
 test('admins and imports pass the cut-off, but not the trip’s end', async () => {

@@ -7,6 +7,7 @@ import type {
 } from '@shiftline/shared/contracts/bookings';
 import { queryRows } from '../../db/sql';
 import type { Caller, Context, Tx } from '../context';
+import { findTrades } from './findTrades';
 import { lockTrips } from './lockTrips';
 import { judgeAndWrite, type Verdict } from './placementStatement';
 import { seatRefusal, type SeatRefusalCode } from './seatRefusals';
@@ -35,6 +36,16 @@ export interface Seated {
 export type Placement = Seated | { outcome: 'refused'; code: SeatRefusalCode };
 
 type Tenant = Pick<Caller, 'orgId'>;
+
+const WISH_FIELDS = [
+  'index',
+  'riderId',
+  'tripId',
+  'stopId',
+  'dropOffStopId',
+  'replaces',
+  'trades',
+];
 
 const isTx = (ctx: Context): ctx is Tx => 'inTransaction' in ctx;
 
@@ -79,38 +90,46 @@ export async function placeBookings(
   await lockMoves(ctx, tenant, wishes);
   const placements = new Array<Placement>(wishes.length);
   const touched = new Set<string>();
+  const blockedMoves = new Map<
+    string,
+    { index: number; from: string; to: string }
+  >();
 
-  let open = wishes.map(
-    ({ riderId, tripId, stopId, dropOffStopId, replaces }, index) => ({
-      index,
-      riderId,
-      tripId,
-      stopId,
-      dropOffStopId,
-      replaces,
-    })
-  );
-  while (open.length > 0) {
+  /** Returns the wishes that deserve another round. */
+  async function playRound(indexes: number[], trades?: true) {
+    const round = indexes.map(index => ({ ...wishes[index], index, trades }));
     const verdicts = await judgeAndWrite(ctx.db, [
       tenant.orgId,
-      JSON.stringify(open),
+      JSON.stringify(round, WISH_FIELDS),
       ctx.clock.now(),
       source,
       keepSource,
     ]);
     const seatsFreed = verdicts.some(({ outcome }) => outcome === 'moved');
+    const again = [];
     for (const verdict of verdicts) {
-      const { index, outcome, driverId } = verdict;
+      const { index, outcome, bookingId, heldTripId, tripId } = verdict;
       const placement = toPlacement(verdict);
-      if (!placement || (outcome === 'trip_full' && seatsFreed)) continue;
+      if (!placement || (outcome === 'trip_full' && seatsFreed)) {
+        again.push(index);
+        continue;
+      }
       placements[index] = placement;
-      if (outcome !== 'placed' && outcome !== 'moved') continue;
-      touched.add(driverId);
-      const wish = wishes[index];
-      if (wish && source !== 'self') touched.add(wish.riderId);
+      if (outcome === 'trip_full' && heldTripId)
+        blockedMoves.set(bookingId, { index, from: heldTripId, to: tripId });
+      if (outcome === 'placed' || outcome === 'moved') {
+        blockedMoves.delete(bookingId);
+        touched.add(verdict.driverId);
+        if (source !== 'self') touched.add(verdict.riderId);
+      }
     }
-    open = open.filter(({ index }) => !placements[index]);
+    return again;
   }
+
+  let open = [...wishes.keys()];
+  while (open.length > 0) open = await playRound(open);
+  const trades = findTrades(blockedMoves.values()).map(({ index }) => index);
+  if (trades.length > 0) await playRound(trades, true);
 
   if (touched.size > 0)
     ctx.publish(

@@ -12,7 +12,10 @@ export interface Verdict {
   /** `raced`: another write got in between, so the wish is judged again. */
   outcome: 'placed' | 'moved' | 'unchanged' | 'raced' | SeatRefusalCode;
   bookingId: string;
+  riderId: string;
   driverId: string;
+  tripId: string;
+  heldTripId: string | null;
 }
 
 // Each look-up is lateral with a LIMIT, which pins it to an index. So the one
@@ -22,7 +25,7 @@ export const judgeAndWrite = prepared<Verdict>(
   `WITH wished AS MATERIALIZED (
     SELECT wish.*, rider.*
     FROM json_to_recordset($2) AS wish(index int, "riderId" uuid, "tripId" uuid,
-      "stopId" uuid, "dropOffStopId" uuid, replaces uuid)
+      "stopId" uuid, "dropOffStopId" uuid, replaces uuid, trades boolean)
     LEFT JOIN LATERAL (
       SELECT active AND role IN ('rider', 'manager') AS rides,
         "routeId" AS "ownRouteId"
@@ -33,8 +36,7 @@ export const judgeAndWrite = prepared<Verdict>(
     SELECT wish.index, wish."riderId", wish."tripId", wish."stopId",
       wish."dropOffStopId", trip."shiftDate", trip.direction, trip."driverId",
       coalesce(held.id, gen_random_uuid()) AS "bookingId",
-      held.id IS NOT NULL AS moves,
-      held."tripId" IS DISTINCT FROM trip.id AS "needsSeat",
+      held."tripId" AS "heldTripId", "needsSeat",
       trip.capacity - trip."seatsTaken" AS "seatsLeft",
       stop.name AS "stopName", stop."meetingPoint",
       trip."departAt" + stop."offsetMin" * interval '1 min' AS "pickupAt",
@@ -62,7 +64,7 @@ export const judgeAndWrite = prepared<Verdict>(
         WHEN held.id IS NOT NULL AND held.id IS DISTINCT FROM wish.replaces
           THEN 'already_booked'
         WHEN held.id IS NULL AND wish.replaces IS NOT NULL THEN 'not_movable'
-        WHEN held."tripId" = trip.id OR trip."seatsTaken" < trip.capacity THEN NULL
+        WHEN NOT "needsSeat" OR trip."seatsTaken" < trip.capacity THEN NULL
         -- The last seat went while we waited, perhaps to this very rider.
         WHEN trip."seatsTaken" <> seen."seatsTaken" THEN 'raced'
         ELSE 'trip_full'
@@ -103,6 +105,10 @@ export const judgeAndWrite = prepared<Verdict>(
         AND "shiftDate" = trip."shiftDate" AND direction = trip.direction
         AND status IN ('booked', 'attended') LIMIT 1
     ) held ON true
+    CROSS JOIN LATERAL (
+      SELECT held."tripId" IS DISTINCT FROM trip.id
+        AND wish.trades IS NOT TRUE AS "needsSeat"
+    ) need
   ),
   -- Of a rider's wishes that exclude each other, the later ones wait a round.
   singled AS (
@@ -117,7 +123,7 @@ export const judgeAndWrite = prepared<Verdict>(
       WHEN "needsSeat" AND "seatsLeft" < count(*)
         FILTER (WHERE contends AND "needsSeat")
         OVER (PARTITION BY "tripId" ORDER BY index) THEN 'trip_full'
-      WHEN moves THEN 'moved'
+      WHEN "heldTripId" IS NOT NULL THEN 'moved'
       ELSE 'placed' END AS outcome
     FROM singled
   ),
@@ -141,7 +147,7 @@ export const judgeAndWrite = prepared<Verdict>(
     WHERE held.id = excluded.id AND held.status = 'booked'
     RETURNING id
   )
-  SELECT index, "bookingId", "driverId", CASE
+  SELECT index, "bookingId", "riderId", "driverId", "tripId", "heldTripId", CASE
     WHEN outcome IN ('placed', 'moved')
       AND "bookingId" NOT IN (SELECT id FROM written) THEN 'raced'
     ELSE outcome END AS outcome
