@@ -3,8 +3,13 @@
 import { activityRoutes } from './admin/activity';
 import { announcementRoutes } from './admin/announcements';
 import { adminBookingRoutes } from './admin/bookings';
+import { reportRoutes } from './admin/reports';
+import { adminRouteRoutes } from './admin/routes';
 import { timetableRoutes } from './admin/timetables';
+import { todayRoutes } from './admin/today';
 import { adminTripRoutes } from './admin/trips';
+import { userRoutes } from './admin/users';
+import { vehicleRoutes } from './admin/vehicles';
 import { authRoutes } from './auth';
 import { boardingRoutes } from './boarding';
 import { bookingRoutes } from './bookings';
@@ -20,8 +25,13 @@ export const routeTable = [
   ...activityRoutes,
   ...announcementRoutes,
   ...adminBookingRoutes,
+  ...reportRoutes,
+  ...adminRouteRoutes,
   ...timetableRoutes,
+  ...todayRoutes,
   ...adminTripRoutes,
+  ...userRoutes,
+  ...vehicleRoutes,
   ...authRoutes,
   ...boardingRoutes,
   ...bookingRoutes,

@@ -1,7 +1,8 @@
-import { Column, Entity, PrimaryGeneratedColumn } from 'typeorm';
+import { Column, Entity, Index, PrimaryGeneratedColumn } from 'typeorm';
 import { ReferenceColumn } from '../columns';
 
 @Entity('timetables')
+@Index('timetables_by_organisation', ['orgId'])
 export class TimetableEntity {
   @PrimaryGeneratedColumn('uuid') id!: string;
   @ReferenceColumn('organisations') orgId!: string;
@@ -14,4 +15,8 @@ export class TimetableEntity {
   @Column('int', { array: true }) weekdays!: number[];
   @Column('date') fromDate!: string;
   @Column('date', { nullable: true }) untilDate!: string | null;
+  /** The shift date less the date of departure. Null follows the settings. */
+  @Column('int', { nullable: true }) shiftOffsetDays!: number | null;
+  /** The last date for which its trips have been made. */
+  @Column('date', { nullable: true }) madeUntil!: string | null;
 }

@@ -1,0 +1,13 @@
+import { Column, Entity, Index, PrimaryGeneratedColumn } from 'typeorm';
+import { ReferenceColumn } from '../columns';
+
+@Entity('closures')
+@Index('closures_by_end', ['orgId', 'untilDate'])
+export class ClosureEntity {
+  @PrimaryGeneratedColumn('uuid') id!: string;
+  @ReferenceColumn('organisations') orgId!: string;
+  @Column('text') name!: string;
+  /** Shift dates, both included. */
+  @Column('date') fromDate!: string;
+  @Column('date') untilDate!: string;
+}

@@ -1,0 +1,48 @@
+import {
+  closuresApi,
+  timetablesApi,
+} from '@shiftline/shared/contracts/admin/timetables';
+import { listClosures } from '../../services/timetables/calendar';
+import { listTimetables } from '../../services/timetables/readTimetables';
+import {
+  addClosure,
+  previewClosure,
+  removeClosure,
+} from '../../services/workflows/closures';
+import {
+  previewTimetable,
+  removeTimetable,
+  saveTimetable,
+} from '../../services/workflows/timetables';
+import { handle } from '../handle';
+
+export const timetableRoutes = [
+  handle(timetablesApi.list, ({ ctx, caller, query }) =>
+    listTimetables(ctx, caller, query)
+  ),
+  handle(timetablesApi.create, ({ ctx, caller, body }) =>
+    saveTimetable(ctx, caller, body)
+  ),
+  handle(timetablesApi.update, ({ ctx, caller, params, body }) =>
+    saveTimetable(ctx, caller, body, params.id)
+  ),
+  handle(timetablesApi.remove, ({ ctx, caller, params }) =>
+    removeTimetable(ctx, caller, params.id)
+  ),
+  handle(timetablesApi.preview, ({ ctx, caller, body }) =>
+    previewTimetable(ctx, caller, body)
+  ),
+
+  handle(closuresApi.list, ({ ctx, caller, query }) =>
+    listClosures(ctx, caller, query)
+  ),
+  handle(closuresApi.create, ({ ctx, caller, body }) =>
+    addClosure(ctx, caller, body)
+  ),
+  handle(closuresApi.remove, ({ ctx, caller, params }) =>
+    removeClosure(ctx, caller, params.id)
+  ),
+  handle(closuresApi.preview, ({ ctx, caller, body }) =>
+    previewClosure(ctx, caller, body)
+  ),
+];

@@ -1,0 +1,7 @@
+import { todayApi } from '@shiftline/shared/contracts/admin/today';
+import { readToday } from '../../services/dispatch/today';
+import { handle } from '../handle';
+
+export const todayRoutes = [
+  handle(todayApi.get, ({ ctx, caller }) => readToday(ctx, caller)),
+];

@@ -1,0 +1,44 @@
+import { adminTripsApi } from '@shiftline/shared/contracts/admin/trips';
+import {
+  listAlternatives,
+  readAdminTrip,
+} from '../../services/dispatch/adminTrips';
+import { listAdminTrips } from '../../services/dispatch/listAdminTrips';
+import { overlapsOfTrip } from '../../services/dispatch/overlaps';
+import { reachOfTrips } from '../../services/dispatch/reach';
+import { readTripRecord } from '../../services/dispatch/tripRecord';
+import { addTrip } from '../../services/workflows/addTrip';
+import { cancelTrips } from '../../services/workflows/cancelTrips';
+import { editTrip } from '../../services/workflows/editTrip';
+import { asList, handle } from '../handle';
+
+export const adminTripRoutes = [
+  handle(adminTripsApi.list, ({ ctx, caller, query }) =>
+    listAdminTrips(ctx, caller, query)
+  ),
+  handle(adminTripsApi.get, ({ ctx, caller, params }) =>
+    readTripRecord(ctx, caller, params.id)
+  ),
+  handle(adminTripsApi.create, ({ ctx, caller, body }) =>
+    addTrip(ctx, caller, body)
+  ),
+  handle(adminTripsApi.update, ({ ctx, caller, params, body }) =>
+    editTrip(ctx, caller, params.id, body)
+  ),
+  handle(adminTripsApi.cancel, async ({ ctx, caller, params }) => {
+    await cancelTrips(ctx, caller, [params.id]);
+    return readAdminTrip(ctx, caller, params.id);
+  }),
+  handle(adminTripsApi.cancelMany, ({ ctx, caller, body }) =>
+    cancelTrips(ctx, caller, body.tripIds)
+  ),
+  handle(adminTripsApi.reach, ({ ctx, caller, body }) =>
+    reachOfTrips(ctx, caller, body.tripIds)
+  ),
+  handle(adminTripsApi.overlaps, ({ ctx, caller, query }) =>
+    asList(overlapsOfTrip(ctx, caller, query))
+  ),
+  handle(adminTripsApi.alternatives, ({ ctx, caller, params }) =>
+    asList(listAlternatives(ctx, caller, params.id))
+  ),
+];

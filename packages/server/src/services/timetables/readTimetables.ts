@@ -1,0 +1,81 @@
+// Timetables with the names of their route, bus and driver.
+
+import type {
+  Timetable,
+  TimetableListQuery,
+} from '@shiftline/shared/contracts/admin/timetables';
+import type { Page } from '@shiftline/shared/contracts/paging';
+import { localDate } from '@shiftline/shared/rules/time';
+import { Any, MoreThanOrEqual } from 'typeorm';
+import { RouteEntity } from '../../db/entities/Route';
+import { TimetableEntity } from '../../db/entities/Timetable';
+import { TripEntity } from '../../db/entities/Trip';
+import { UserEntity } from '../../db/entities/User';
+import { VehicleEntity } from '../../db/entities/Vehicle';
+import { whereGiven } from '../../db/filters';
+import { readPage } from '../../db/paging';
+import type { Caller, Context } from '../context';
+import { found } from '../refusal';
+import type { Calendar } from './departures';
+
+type Tenant = Pick<Caller, 'orgId'>;
+
+const selectTimetables = ({ db }: Context, { orgId }: Tenant) =>
+  db
+    .createQueryBuilder(TimetableEntity, 'timetable')
+    .innerJoin(RouteEntity, 'route', 'route.id = timetable.routeId')
+    .innerJoin(VehicleEntity, 'vehicle', 'vehicle.id = timetable.vehicleId')
+    .innerJoin(UserEntity, 'driver', 'driver.id = timetable.driverId')
+    .select(
+      `"timetable".id, "timetable"."routeId", "vehicleId", "driverId",
+       "departTime", weekdays, "fromDate", "untilDate", "shiftOffsetDays",
+       direction, plate, capacity`
+    )
+    .addSelect('route.name', 'routeName')
+    .addSelect('driver.fullName', 'driverName')
+    .addSelect(`driver.active AND driver.role = 'driver'`, 'driverActive')
+    .where({ orgId });
+
+export const readTimetables = (ctx: Context, tenant: Tenant) =>
+  selectTimetables(ctx, tenant).getRawMany<Timetable>();
+
+export const readTimetable = async (ctx: Context, tenant: Tenant, id: string) =>
+  found(
+    await selectTimetables(ctx, tenant).andWhere({ id }).getRawOne<Timetable>(),
+    'Timetable'
+  );
+
+export function listTimetables(
+  ctx: Context,
+  caller: Caller,
+  query: TimetableListQuery
+): Promise<Page<Timetable>> {
+  const builder = selectTimetables(ctx, caller);
+  whereGiven(builder, { routeId: query.routeId });
+  return readPage(builder, query, {
+    search: [
+      'route.name',
+      'vehicle.plate',
+      'driver.fullName',
+      'timetable.departTime',
+    ],
+    sort: {
+      departTime: '(timetable.departTime, route.name)',
+      routeName: '(route.name, timetable.departTime)',
+      driverName: '(driver.fullName, timetable.departTime)',
+      plate: '(vehicle.plate, timetable.departTime)',
+      fromDate: 'timetable.fromDate',
+    },
+  });
+}
+
+/** The trips that these timetables have made from today on, of any status. */
+export const tripsMadeBy = (
+  { db }: Context,
+  timetables: readonly { id: string }[],
+  { now, timezone }: Calendar
+): Promise<TripEntity[]> =>
+  db.findBy(TripEntity, {
+    timetableId: Any(timetables.map(({ id }) => id)),
+    timetableDate: MoreThanOrEqual(localDate(now, timezone)),
+  });

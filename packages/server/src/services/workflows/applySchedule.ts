@@ -1,0 +1,88 @@
+// Carries out, or only describes, what timetables and closures ask of trips.
+
+import type { ScheduleEffect } from '@shiftline/shared/contracts/admin/timetables';
+import { Any } from 'typeorm';
+import { TripEntity } from '../../db/entities/Trip';
+import type { Caller, Sendable, Tx } from '../context';
+import { insertTrips } from '../dispatch/insertTrips';
+import { reachOfTrips } from '../dispatch/reach';
+import { reviseTrips, writeRevisions } from '../dispatch/reviseTrips';
+import { checkRevisions, type Revision } from '../dispatch/revisionChecks';
+import { lockTrips } from '../seats/lockTrips';
+import { tellDrivers } from '../seats/tellOfTrips';
+import { lockCalendar } from '../timetables/calendar';
+import type { Calendar } from '../timetables/departures';
+import { readTimetables, tripsMadeBy } from '../timetables/readTimetables';
+import {
+  planSchedules,
+  type Schedule,
+  type SchedulePlan,
+} from '../timetables/schedulePlan';
+import { callOffTrips } from './cancelTrips';
+
+const idsOf = (revisions: readonly Revision[]) =>
+  revisions.map(({ trip }) => trip.id);
+
+const touchedBy = ({ restore, revise, cancel }: SchedulePlan) => [
+  ...idsOf([...restore, ...revise]),
+  ...cancel.map(({ id }) => id),
+];
+
+/** Throws the refusal that carrying it out would. */
+export async function describePlan(
+  tx: Tx,
+  caller: Caller,
+  plan: SchedulePlan,
+  overlaps: Sendable<ScheduleEffect>['overlaps'] = []
+): Promise<Sendable<ScheduleEffect>> {
+  await checkRevisions(tx, caller, plan.revise);
+  return {
+    added: plan.create.length + plan.restore.length,
+    changed: plan.revise.length,
+    cancelled: plan.cancel.length,
+    untouched: plan.untouched.length,
+    riders: await reachOfTrips(tx, caller, touchedBy(plan)),
+    overlaps,
+  };
+}
+
+/** Brings these timetables' future trips in line with them. */
+export async function applySchedules(
+  tx: Tx,
+  caller: Caller,
+  schedules: readonly Schedule[],
+  calendar: Calendar
+): Promise<void> {
+  // Planned twice, so that only the trips that change are locked against riders.
+  const trips = await tripsMadeBy(tx, schedules, calendar);
+  const outline = planSchedules(schedules, trips, calendar);
+  const locked = await lockTrips(tx, caller, touchedBy(outline));
+  const { cancel, revise, restore } = planSchedules(
+    schedules,
+    locked,
+    calendar
+  );
+
+  await callOffTrips(tx, caller, cancel, { cancelledByHand: false });
+  await reviseTrips(tx, caller, revise);
+  await tx.db.update(
+    TripEntity,
+    { id: Any(idsOf(restore)) },
+    { status: 'scheduled' }
+  );
+  await writeRevisions(tx, caller, restore);
+  const added = [
+    ...(await insertTrips(tx, caller, outline.create)),
+    ...restore.map(({ trip, next }) => ({ ...next, id: trip.id })),
+  ];
+  await tellDrivers(tx, caller, added, { kind: 'trip_assigned' });
+}
+
+/** For after a closure has gone, or the timezone or night shift has changed. */
+export async function applyAllTimetables(
+  tx: Tx,
+  caller: Caller
+): Promise<void> {
+  const calendar = await lockCalendar(tx, caller);
+  await applySchedules(tx, caller, await readTimetables(tx, caller), calendar);
+}

@@ -1,0 +1,77 @@
+// Cancels scheduled trips with their bookings, and tells riders and drivers.
+
+import { canBecome } from '@shiftline/shared/rules/trips';
+import { Any } from 'typeorm';
+import { TripEntity } from '../../db/entities/Trip';
+import { recordActivity } from '../activity/recordActivity';
+import { inTransaction, type Caller, type Context, type Tx } from '../context';
+import { nameTrips } from '../dispatch/tripNames';
+import { conflict, notFound } from '../refusal';
+import { reopenRequestsOfTrips } from '../requests/knockOn';
+import { lockTrips } from '../seats/lockTrips';
+import { releaseBookings } from '../seats/releaseBookings';
+import { tellDrivers, tellRiders } from '../seats/tellOfTrips';
+
+/** The trips have to be scheduled and locked. */
+export async function callOffTrips(
+  tx: Tx,
+  caller: Caller,
+  trips: readonly TripEntity[],
+  { cancelledByHand }: Pick<TripEntity, 'cancelledByHand'>
+): Promise<void> {
+  if (trips.length === 0) return;
+  const tripIds = trips.map(({ id }) => id);
+  await tx.db.update(
+    TripEntity,
+    { id: Any(tripIds) },
+    { status: 'cancelled', cancelledByHand }
+  );
+  const seats = await releaseBookings(tx, caller, { tripIds }, 'trip');
+  await reopenRequestsOfTrips(tx, caller, tripIds);
+
+  const news = { kind: 'trip_cancelled', tripRuns: false } as const;
+  await tellRiders(
+    tx,
+    caller,
+    seats.map(({ id }) => id),
+    news
+  );
+  await tellDrivers(tx, caller, trips, news);
+  tx.publish({ adminsOf: caller.orgId }, 'trips:changed', null);
+}
+
+/** All or none. Those that are cancelled already are passed over. */
+export const cancelTrips = (
+  ctx: Context,
+  caller: Caller,
+  tripIds: readonly string[]
+) =>
+  inTransaction(ctx, async tx => {
+    const locked = await lockTrips(tx, caller, tripIds);
+    if (locked.length < new Set(tripIds).size) throw notFound('Trip');
+    const trips = locked.filter(({ status }) => status !== 'cancelled');
+    const nameAll = (some: TripEntity[]) =>
+      nameTrips(
+        tx,
+        caller,
+        some.map(({ id }) => id)
+      );
+
+    const started = trips.filter(
+      ({ status }) => !canBecome(status, 'cancelled')
+    );
+    if (started.length > 0)
+      throw conflict(
+        'trip_started',
+        `A trip that has started can’t be cancelled: ${await nameAll(started)}`
+      );
+
+    await callOffTrips(tx, caller, trips, { cancelledByHand: true });
+    if (trips.length > 0)
+      await recordActivity(tx, caller, {
+        subject: 'trip',
+        subjectId: trips.length === 1 ? trips[0]?.id : undefined,
+        summary: `Cancelled ${await nameAll(trips)}`,
+      });
+    return { cancelled: trips.length };
+  });

@@ -1,0 +1,342 @@
+import {
+  closuresApi as closures,
+  timetablesApi as timetables,
+} from '@shiftline/shared/contracts/admin/timetables';
+import { adminTripsApi } from '@shiftline/shared/contracts/admin/trips';
+import { DAY_MS, localTime } from '@shiftline/shared/rules/time';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { TripEntity } from '../../src/db/entities/Trip';
+import { timetablesJob } from '../../src/jobs/timetables';
+import { openDesk } from '../dispatch/desk';
+import { berlin } from '../support/site';
+import { startTestServer } from '../support/testServer';
+
+const server = await startTestServer();
+const sweep = () => timetablesJob.run(server.ctx);
+
+let desk, daily;
+beforeEach(async () => {
+  desk = await openDesk(server);
+  daily = {
+    ...desk.crew,
+    departTime: '05:10',
+    weekdays: [1, 2, 3, 4, 5, 6, 7],
+    fromDate: '2027-01-01',
+  };
+});
+
+const tripsWhere = where =>
+  server.db.find(TripEntity, {
+    where: { orgId: desk.org.id, ...where },
+    order: { departAt: 'ASC' },
+  });
+const scheduled = () => tripsWhere({ status: 'scheduled' });
+
+async function tripOn(timetableDate: string, route = desk.toWork) {
+  const [trip, ...more] = await tripsWhere({
+    timetableDate,
+    routeId: route.id,
+  });
+  expect(more).toEqual([]);
+  return { ...trip, stops: route.stops };
+}
+
+describe('making trips', () => {
+  test('saving makes 28 days at once, and the driver hears of it once', async () => {
+    const fields = { ...daily, weekdays: [5, 1, 1] };
+    expect(await desk.ok(timetables.preview, { fields })).toMatchObject({
+      added: 8,
+    });
+    expect(await scheduled()).toEqual([]);
+
+    await desk.ok(timetables.create, fields);
+    const dates = (await scheduled()).map(({ shiftDate }) =>
+      shiftDate.slice(5)
+    );
+    expect(dates.join(' ')).toBe(
+      '01-15 01-18 01-22 01-25 01-29 02-01 02-05 02-08'
+    );
+    expect(await desk.toldTo(desk.driver)).toMatchObject([
+      { kind: 'trip_assigned' },
+    ]);
+    expect(
+      (await desk.ok(timetables.list, { search: 'north 05:10' })).items
+    ).toMatchObject([{ weekdays: [1, 5], plate: 'KT 4821' }]);
+    expect(
+      (await desk.ok(timetables.preview, { fields })).overlaps[0]
+    ).toMatchObject({ driverName: 'Tomas Berger' });
+  });
+
+  test('05:10 stays 05:10 across both changes of the clocks', async () => {
+    await desk.ok(timetables.create, daily);
+    const departures = [];
+    for (const dates of [
+      ['2027-03-27', '2027-03-28'],
+      ['2027-10-30', '2027-10-31'],
+    ]) {
+      server.clock.set(berlin(`${dates[0]} 00:00`));
+      await sweep();
+      for (const date of dates) departures.push((await tripOn(date)).departAt);
+    }
+
+    expect(departures.map(time => localTime(time, 'UTC'))).toEqual([
+      '04:10',
+      '03:10',
+      '03:10',
+      '04:10',
+    ]);
+    for (const time of departures)
+      expect(localTime(time, 'Europe/Berlin')).toBe('05:10');
+  });
+
+  test('sweeps at once add each day once, and leave hand-made changes alone', async () => {
+    const timetable = await desk.ok(timetables.create, daily);
+    const departAt = berlin('2027-01-14 07:00');
+    await desk.ok(adminTripsApi.cancel, undefined, await tripOn('2027-01-15'));
+    await desk.ok(
+      adminTripsApi.update,
+      { departAt },
+      await tripOn('2027-01-14')
+    );
+
+    server.clock.advance(DAY_MS);
+    await Promise.all([sweep(), sweep(), sweep()]);
+    expect(await tripsWhere({})).toHaveLength(30);
+    await desk.ok(
+      timetables.update,
+      { ...daily, departTime: '05:20' },
+      timetable
+    );
+
+    expect(await tripOn('2027-01-14')).toMatchObject({ departAt });
+    expect(await tripOn('2027-01-15')).toMatchObject({ status: 'cancelled' });
+  });
+
+  test('bad fields are named', async () => {
+    const faults = async change =>
+      Object.keys(
+        (await desk.call(timetables.create, { ...daily, ...change })).body
+          .fields
+      );
+    expect(await faults({ departTime: '25:00', weekdays: [] })).toEqual([
+      'departTime',
+      'weekdays',
+    ]);
+    expect(await faults({ untilDate: '2026-12-31' })).toEqual(['untilDate']);
+  });
+});
+
+describe('editing', () => {
+  test('previews, then changes and cancels, and a rider hears of each once', async () => {
+    const timetable = await desk.ok(timetables.create, daily);
+    for (const date of ['2027-01-13', '2027-01-14', '2027-01-16'])
+      await desk.addBooking(await tripOn(date));
+    const fields = { ...daily, departTime: '05:30', weekdays: [1, 2, 3, 4, 5] };
+
+    expect(
+      await desk.ok(timetables.preview, { id: timetable.id, fields })
+    ).toMatchObject({
+      added: 0,
+      changed: 21,
+      cancelled: 8,
+      riders: { people: 1 },
+      overlaps: [],
+    });
+    expect(await desk.toldTo(desk.rider)).toEqual([]);
+
+    await desk.ok(timetables.update, fields, timetable);
+    expect(await scheduled()).toHaveLength(21);
+    expect(
+      (await desk.toldTo(desk.rider)).map(({ kind }) => kind).sort()
+    ).toEqual(['trip_cancelled', 'trip_changed']);
+
+    await desk.ok(
+      timetables.update,
+      { ...daily, departTime: '06:00' },
+      timetable
+    );
+    expect(await tripOn('2027-01-16')).toMatchObject({
+      status: 'scheduled',
+      departAt: berlin('2027-01-16 06:00'),
+      finishAt: berlin('2027-01-16 06:45'),
+    });
+  });
+
+  test('today’s trip still runs when its new time has gone by', async () => {
+    const timetable = await desk.ok(timetables.create, daily);
+    await desk.ok(
+      timetables.update,
+      { ...daily, departTime: '02:30' },
+      timetable
+    );
+
+    expect(await tripOn('2027-01-12')).toMatchObject({
+      status: 'scheduled',
+      departAt: berlin('2027-01-12 05:10'),
+    });
+  });
+
+  test('overselling and double-booking are refused by name', async () => {
+    const timetable = await desk.ok(timetables.create, daily);
+    const trip = await tripOn('2027-01-14');
+    await desk.seatRiders(trip, 'Ana');
+    await desk.addBooking(trip);
+    await desk.addBooking(await desk.addTrip(berlin('2027-01-15 13:00')));
+    const van = await desk.addVehicle(1);
+
+    for (const [code, change] of [
+      ['too_few_seats', { vehicleId: van.id }],
+      ['double_booked', { shiftOffsetDays: 1 }],
+    ]) {
+      const fields = { ...daily, ...change };
+      const refusal = { code, message: expect.stringContaining('Mei Tanaka') };
+      expect(
+        (await desk.call(timetables.preview, { id: timetable.id, fields })).body
+      ).toMatchObject(refusal);
+      expect(
+        (await desk.call(timetables.update, fields, timetable)).body
+      ).toMatchObject(refusal);
+    }
+    expect((await desk.ok(timetables.list)).items).toEqual([timetable]);
+  });
+
+  test('a whole week of seats moves to the next shift date, and to the one before', async () => {
+    const timetable = await desk.ok(timetables.create, daily);
+    const week = [];
+    for (const day of [14, 13, 16, 15])
+      week.push(await desk.addBooking(await tripOn(`2027-01-${day}`)));
+
+    for (const [shiftOffsetDays, shiftDate] of [
+      [1, '2027-01-15'],
+      [-1, '2027-01-13'],
+    ]) {
+      await desk.ok(
+        timetables.update,
+        { ...daily, shiftOffsetDays },
+        timetable
+      );
+      expect(await desk.seatNow(week[0])).toMatchObject({
+        status: 'booked',
+        shiftDate,
+      });
+    }
+  });
+
+  test('removing it cancels its future trips, but for those edited by hand', async () => {
+    const timetable = await desk.ok(timetables.create, daily);
+    const edited = await tripOn('2027-01-14');
+    await desk.ok(
+      adminTripsApi.update,
+      { departAt: berlin('2027-01-14 07:00') },
+      edited
+    );
+
+    expect(
+      await desk.ok(timetables.preview, { id: timetable.id })
+    ).toMatchObject({ cancelled: 28, untouched: 1 });
+    await desk.ok(timetables.remove, undefined, timetable);
+    expect(await scheduled()).toMatchObject([{ id: edited.id }]);
+  });
+});
+
+describe('closures', () => {
+  const holiday = {
+    name: 'Works holiday',
+    fromDate: '2027-01-14',
+    untilDate: '2027-01-14',
+  };
+
+  test('go by shift date, so the night shift still gets home', async () => {
+    await desk.ok(timetables.create, daily);
+    await desk.ok(timetables.create, {
+      ...daily,
+      routeId: desk.toHome.id,
+      departTime: '06:15',
+    });
+    await desk.addBooking(await tripOn('2027-01-14'));
+    await desk.addTrip(berlin('2027-01-14 09:00'));
+
+    expect(await desk.ok(closures.preview, holiday)).toMatchObject({
+      cancelled: 2,
+      untouched: 1,
+      riders: { people: 1 },
+    });
+    const closure = await desk.ok(closures.create, holiday);
+
+    expect(
+      (await tripsWhere({ status: 'cancelled' })).map(
+        ({ departAt }) => departAt
+      )
+    ).toEqual([berlin('2027-01-14 05:10'), berlin('2027-01-15 06:15')]);
+    expect(await desk.toldTo(desk.rider)).toMatchObject([
+      { kind: 'trip_cancelled' },
+    ]);
+    expect((await desk.ok(closures.list)).items).toEqual([closure]);
+  });
+
+  test('removing one brings back its trips as they were, and no others', async () => {
+    const unmade = await desk.ok(closures.create, {
+      ...holiday,
+      fromDate: '2027-01-20',
+      untilDate: '2027-01-20',
+    });
+    await desk.ok(timetables.create, daily);
+    const departAt = berlin('2027-01-15 07:00');
+    await desk.ok(
+      adminTripsApi.update,
+      { departAt },
+      await tripOn('2027-01-15')
+    );
+    await desk.ok(adminTripsApi.cancel, undefined, await tripOn('2027-01-16'));
+    await desk.ok(closures.create, holiday);
+    const week = await desk.ok(closures.create, {
+      ...holiday,
+      untilDate: '2027-01-17',
+    });
+    expect(await scheduled()).toHaveLength(24);
+
+    await desk.ok(closures.remove, undefined, week);
+    await desk.ok(closures.remove, undefined, unmade);
+    expect(await scheduled()).toHaveLength(27);
+    expect(
+      (await tripsWhere({ status: 'cancelled' })).map(
+        ({ shiftDate }) => shiftDate
+      )
+    ).toEqual(['2027-01-14', '2027-01-16']);
+    expect(await tripOn('2027-01-15')).toMatchObject({ departAt });
+  });
+
+  test('one added while a timetable is saved still closes its date', async () => {
+    await Promise.all([
+      desk.ok(timetables.create, daily),
+      desk.ok(closures.create, holiday),
+    ]);
+
+    expect(
+      await tripsWhere({ status: 'scheduled', shiftDate: holiday.fromDate })
+    ).toEqual([]);
+  });
+});
+
+test('another organisation’s timetables and closures are out of reach', async () => {
+  const other = await openDesk(server);
+  const timetable = await desk.ok(timetables.create, daily);
+  const closure = await other.ok(closures.create, {
+    name: 'Refit',
+    fromDate: '2027-01-01',
+    untilDate: '2027-12-31',
+  });
+
+  const replies = await Promise.all([
+    other.call(timetables.create, daily),
+    other.call(timetables.update, { ...daily, ...other.crew }, timetable),
+    other.call(timetables.remove, undefined, timetable),
+    other.call(timetables.preview, { id: timetable.id }),
+    desk.call(closures.remove, undefined, closure),
+  ]);
+  expect(replies.map(({ status }) => status)).toEqual([
+    404, 404, 404, 404, 404,
+  ]);
+  expect((await other.ok(timetables.list)).total).toBe(0);
+  expect(await scheduled()).toHaveLength(29);
+});

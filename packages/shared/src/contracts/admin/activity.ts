@@ -1,0 +1,50 @@
+// Who changed what, and when.
+
+import { z } from 'zod';
+import { ADMINS, endpoint } from '../endpoint';
+import { dateSchema, idSchema, instantSchema } from '../fields';
+import { pageOf, pageQuery } from '../paging';
+
+export const activitySubjectSchema = z.enum([
+  'trip',
+  'booking',
+  'request',
+  'route',
+  'vehicle',
+  'user',
+  'timetable',
+  'import',
+  'announcement',
+  'settings',
+]);
+export type ActivitySubject = z.infer<typeof activitySubjectSchema>;
+
+export const activitySchema = z.object({
+  id: idSchema,
+  at: instantSchema,
+  actorName: z.string(),
+  subject: activitySubjectSchema,
+  /** For a booking, its trip's. */
+  subjectId: idSchema.nullable(),
+  summary: z.string(),
+});
+export type Activity = z.infer<typeof activitySchema>;
+
+const activityQuery = pageQuery(['at', 'actorName', 'subject'], 'desc').extend({
+  subject: activitySubjectSchema.optional(),
+  subjectId: idSchema.optional(),
+  from: dateSchema.optional(),
+  to: dateSchema.optional(),
+});
+export type ActivityQuery = z.infer<typeof activityQuery>;
+
+export const activityApi = {
+  list: endpoint({
+    method: 'get',
+    path: '/admin/activity',
+    summary: 'Admins’ changes, newest first',
+    roles: ADMINS,
+    query: activityQuery,
+    reply: pageOf(activitySchema),
+  }),
+};

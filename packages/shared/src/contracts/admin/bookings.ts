@@ -1,0 +1,46 @@
+// Seats that a transport admin books, moves and releases for riders.
+
+import { z } from 'zod';
+import { bookingSchema, seatChoiceSchema } from '../bookings';
+import { ADMINS, endpoint } from '../endpoint';
+import { idSchema, listOf } from '../fields';
+import { MAX_PAGE_SIZE } from '../paging';
+
+export const riderSeatSchema = seatChoiceSchema.extend({ riderId: idSchema });
+export type RiderSeat = z.infer<typeof riderSeatSchema>;
+
+const bookingIdsSchema = z.object({
+  bookingIds: z.array(idSchema).min(1).max(MAX_PAGE_SIZE),
+});
+
+export const seatMoveSchema = bookingIdsSchema.extend({ tripId: idSchema });
+export type SeatMove = z.infer<typeof seatMoveSchema>;
+
+export const adminBookingsApi = {
+  create: endpoint({
+    method: 'post',
+    path: '/admin/bookings',
+    summary: 'Book a rider on a trip that isn’t over, and tell them',
+    roles: ADMINS,
+    body: riderSeatSchema,
+    reply: bookingSchema,
+    status: 201,
+  }),
+  move: endpoint({
+    method: 'post',
+    path: '/admin/bookings/move',
+    summary:
+      'Move riders to another trip of that direction and shift date, all or none. On another route each gets the stop of the same name, else the nearest',
+    roles: ADMINS,
+    body: seatMoveSchema,
+    reply: listOf(bookingSchema),
+  }),
+  release: endpoint({
+    method: 'post',
+    path: '/admin/bookings/release',
+    summary: 'Cancel riders’ seats and tell them. Safe to repeat',
+    roles: ADMINS,
+    body: bookingIdsSchema,
+    reply: listOf(bookingSchema),
+  }),
+};

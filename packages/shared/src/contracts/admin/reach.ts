@@ -1,0 +1,10 @@
+// Whom a change or a message will reach, shown before it is made.
+
+import { z } from 'zod';
+
+export const reachSchema = z.object({
+  people: z.number().int(),
+  /** The names of those among them whom no mail can reach. */
+  noMailbox: z.array(z.string()),
+});
+export type Reach = z.infer<typeof reachSchema>;

@@ -1,0 +1,174 @@
+// Timetables, which make ordinary trips ahead, and the dates that they skip.
+
+import { z } from 'zod';
+import { ADMINS, endpoint } from '../endpoint';
+import {
+  clockTimeSchema,
+  dateSchema,
+  directionSchema,
+  idSchema,
+  requiredText,
+} from '../fields';
+import { pageOf, pageQuery } from '../paging';
+import { reachSchema } from './reach';
+import { overlapSchema } from './trips';
+
+const datesInOrder = (dates: { fromDate: string; untilDate: string | null }) =>
+  dates.untilDate === null || dates.fromDate <= dates.untilDate;
+const DATES_OUT_OF_ORDER = {
+  path: ['untilDate'],
+  error: 'Use the first day or a later one',
+};
+
+export const timetableFieldsSchema = z
+  .object({
+    routeId: idSchema,
+    vehicleId: idSchema,
+    driverId: idSchema,
+    departTime: clockTimeSchema,
+    /** The days on which the bus leaves. Monday is 1. */
+    weekdays: z
+      .array(z.number().int().min(1).max(7))
+      .min(1, 'Choose at least one day')
+      .max(7)
+      .overwrite(days => [...new Set(days)].sort()),
+    fromDate: dateSchema,
+    untilDate: dateSchema.nullable().default(null),
+    /** The shift date less the date of departure. Null follows the settings. */
+    shiftOffsetDays: z.number().int().min(-1).max(1).nullable().default(null),
+  })
+  .refine(datesInOrder, DATES_OUT_OF_ORDER);
+export type TimetableFields = z.infer<typeof timetableFieldsSchema>;
+
+export const timetableSchema = z.object({
+  ...timetableFieldsSchema.shape,
+  id: idSchema,
+  routeName: z.string(),
+  direction: directionSchema,
+  plate: z.string(),
+  capacity: z.number().int(),
+  driverName: z.string(),
+  driverActive: z.boolean(),
+});
+export type Timetable = z.infer<typeof timetableSchema>;
+
+export const closureFieldsSchema = z
+  .object({
+    name: requiredText(80),
+    /** Shift dates, both included. */
+    fromDate: dateSchema,
+    untilDate: dateSchema,
+  })
+  .refine(datesInOrder, DATES_OUT_OF_ORDER);
+export type ClosureFields = z.infer<typeof closureFieldsSchema>;
+
+export const closureSchema = z.object({
+  ...closureFieldsSchema.shape,
+  id: idSchema,
+});
+export type Closure = z.infer<typeof closureSchema>;
+
+/** What saving would do to future trips. */
+export const scheduleEffectSchema = z.object({
+  added: z.number().int(),
+  changed: z.number().int(),
+  cancelled: z.number().int(),
+  /** Trips added or edited by hand, which stay as they are. */
+  untouched: z.number().int(),
+  riders: reachSchema,
+  overlaps: z.array(overlapSchema),
+});
+export type ScheduleEffect = z.infer<typeof scheduleEffectSchema>;
+
+const timetableListQuery = pageQuery([
+  'departTime',
+  'routeName',
+  'driverName',
+  'plate',
+  'fromDate',
+]).extend({ routeId: idSchema.optional() });
+export type TimetableListQuery = z.infer<typeof timetableListQuery>;
+
+const closureListQuery = pageQuery(['fromDate', 'name'], 'desc');
+export type ClosureListQuery = z.infer<typeof closureListQuery>;
+
+export const timetablesApi = {
+  list: endpoint({
+    method: 'get',
+    path: '/admin/timetables',
+    summary: 'Timetables, searched by route, driver, plate or time',
+    roles: ADMINS,
+    query: timetableListQuery,
+    reply: pageOf(timetableSchema),
+  }),
+  create: endpoint({
+    method: 'post',
+    path: '/admin/timetables',
+    summary: 'Add a timetable, and its trips for the next 28 days',
+    roles: ADMINS,
+    body: timetableFieldsSchema,
+    reply: timetableSchema,
+    status: 201,
+  }),
+  update: endpoint({
+    method: 'put',
+    path: '/admin/timetables/:id',
+    summary:
+      'Change a timetable and its future trips, and tell their riders. Its route stays',
+    roles: ADMINS,
+    body: timetableFieldsSchema,
+    reply: timetableSchema,
+  }),
+  remove: endpoint({
+    method: 'delete',
+    path: '/admin/timetables/:id',
+    summary: 'Remove a timetable and cancel its future trips',
+    roles: ADMINS,
+  }),
+  preview: endpoint({
+    method: 'post',
+    path: '/admin/timetables/preview',
+    summary:
+      'What adding (`fields`), changing (both) or removing (`id`) a timetable would do',
+    roles: ADMINS,
+    body: z.object({
+      id: idSchema.optional(),
+      fields: timetableFieldsSchema.optional(),
+    }),
+    reply: scheduleEffectSchema,
+  }),
+};
+
+export const closuresApi = {
+  list: endpoint({
+    method: 'get',
+    path: '/admin/closures',
+    summary: 'The shift dates that timetables skip',
+    roles: ADMINS,
+    query: closureListQuery,
+    reply: pageOf(closureSchema),
+  }),
+  create: endpoint({
+    method: 'post',
+    path: '/admin/closures',
+    summary: 'Close shift dates, cancel their timetable trips and tell riders',
+    roles: ADMINS,
+    body: closureFieldsSchema,
+    reply: closureSchema,
+    status: 201,
+  }),
+  remove: endpoint({
+    method: 'delete',
+    path: '/admin/closures/:id',
+    summary: 'Remove a closure. Its trips come back, without their bookings',
+    roles: ADMINS,
+  }),
+  preview: endpoint({
+    method: 'post',
+    path: '/admin/closures/preview',
+    summary: 'What adding this closure would do',
+    roles: ADMINS,
+    body: closureFieldsSchema,
+    reply: scheduleEffectSchema,
+  }),
+};

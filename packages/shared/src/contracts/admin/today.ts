@@ -1,0 +1,33 @@
+// What is on the road now and what leaves next.
+
+import { z } from 'zod';
+import { ADMINS, endpoint } from '../endpoint';
+import { routeSchema } from '../routes';
+import { tripProgressSchema } from '../tracking';
+import { adminTripSchema } from './trips';
+
+export const NEVER_RAN_WITHIN_DAYS = 7;
+
+export const todaySchema = z.object({
+  /** Every trip that is running or should be, and the next ones to leave. */
+  trips: z.array(adminTripSchema),
+  /** One for each running trip. */
+  progress: z.array(tripProgressSchema),
+  /** The routes of those trips. */
+  lines: z.array(routeSchema.pick({ id: true, polyline: true })),
+  /** All that leave on today's date, the cancelled aside. */
+  tripsToday: z.number().int(),
+  /** Recent trips that nobody started or cancelled, and that are past by now. */
+  neverRan: z.number().int(),
+});
+export type Today = z.infer<typeof todaySchema>;
+
+export const todayApi = {
+  get: endpoint({
+    method: 'get',
+    path: '/admin/today',
+    summary: 'Running, overdue and next trips, with each bus’s position',
+    roles: ADMINS,
+    reply: todaySchema,
+  }),
+};

@@ -1,0 +1,190 @@
+// Trips as a transport admin lists, adds, changes and cancels them.
+
+import { z } from 'zod';
+import { passengerSchema } from '../boarding';
+import { bookingSourceSchema } from '../bookings';
+import { ADMINS, endpoint } from '../endpoint';
+import { dateSchema, idSchema, instantSchema, listOf } from '../fields';
+import { MAX_PAGE_SIZE, pageOf, pageQuery } from '../paging';
+import { tripSchema, tripStatusSchema } from '../trips';
+import { reachSchema } from './reach';
+
+export const adminTripSchema = tripSchema.extend({
+  driverName: z.string(),
+  /** False when the driver's account has been deactivated since. */
+  driverActive: z.boolean(),
+  /** Riders who have checked in. */
+  onBoard: z.number().int(),
+  timetableId: idSchema.nullable(),
+});
+export type AdminTrip = z.infer<typeof adminTripSchema>;
+
+export const adminPassengerSchema = passengerSchema.extend({
+  email: z.string(),
+  noMailbox: z.boolean(),
+  source: bookingSourceSchema,
+  stopName: z.string(),
+  pickupAt: instantSchema,
+  destinationName: z.string(),
+});
+export type AdminPassenger = z.infer<typeof adminPassengerSchema>;
+
+export const stopTimeSchema = z.object({
+  stopId: idSchema,
+  name: z.string(),
+  scheduledAt: instantSchema,
+  /** When the bus left the first stop, or reached any other. */
+  actualAt: instantSchema.nullable(),
+});
+export type StopTime = z.infer<typeof stopTimeSchema>;
+
+export const tripRecordSchema = adminTripSchema.extend({
+  /** Cancelled bookings too, by pickup time. */
+  passengers: z.array(adminPassengerSchema),
+  stops: z.array(stopTimeSchema),
+});
+export type TripRecord = z.infer<typeof tripRecordSchema>;
+
+export const newTripSchema = z.object({
+  routeId: idSchema,
+  vehicleId: idSchema,
+  driverId: idSchema,
+  departAt: instantSchema,
+  /** Worked out from the departure when left out. */
+  shiftDate: dateSchema.optional(),
+});
+export type NewTrip = z.infer<typeof newTripSchema>;
+
+export const tripEditSchema = newTripSchema
+  .omit({ routeId: true })
+  .extend({
+    /** Riders who make room on a smaller bus. No trip means released. */
+    displaced: z
+      .array(z.object({ bookingId: idSchema, toTripId: idSchema.nullish() }))
+      .max(MAX_PAGE_SIZE)
+      .refine(
+        riders =>
+          new Set(riders.map(rider => rider.bookingId)).size === riders.length,
+        'Name each rider once'
+      ),
+  })
+  .partial();
+export type TripEdit = z.infer<typeof tripEditSchema>;
+
+/** `not_started` is a scheduled trip whose departure has passed. */
+export const tripFilterSchema = z.enum([
+  ...tripStatusSchema.options,
+  'not_started',
+]);
+export type TripFilter = z.infer<typeof tripFilterSchema>;
+
+const tripListQuery = pageQuery([
+  'departAt',
+  'routeName',
+  'driverName',
+  'plate',
+  'seatsTaken',
+  'status',
+]).extend({
+  from: dateSchema.optional(),
+  to: dateSchema.optional(),
+  routeId: idSchema.optional(),
+  driverId: idSchema.optional(),
+  vehicleId: idSchema.optional(),
+  status: tripFilterSchema.optional(),
+});
+export type TripListQuery = z.infer<typeof tripListQuery>;
+
+export const overlapSchema = z.object({
+  tripId: idSchema,
+  routeName: z.string(),
+  departAt: instantSchema,
+  finishAt: instantSchema,
+  /** Set when the driver, or the bus, is what the two trips share. */
+  driverName: z.string().nullable(),
+  plate: z.string().nullable(),
+});
+export type Overlap = z.infer<typeof overlapSchema>;
+
+const overlapQuery = newTripSchema
+  .omit({ shiftDate: true })
+  .extend({ exceptTripId: idSchema.optional() });
+export type OverlapQuery = z.infer<typeof overlapQuery>;
+
+const tripIdsSchema = z.object({
+  tripIds: z.array(idSchema).min(1).max(MAX_PAGE_SIZE),
+});
+
+export const adminTripsApi = {
+  list: endpoint({
+    method: 'get',
+    path: '/admin/trips',
+    summary: 'Trips, searched by route, driver or plate',
+    roles: ADMINS,
+    query: tripListQuery,
+    reply: pageOf(adminTripSchema),
+  }),
+  get: endpoint({
+    method: 'get',
+    path: '/admin/trips/:id',
+    summary: 'A trip with its passengers and its planned and actual stop times',
+    roles: ADMINS,
+    reply: tripRecordSchema,
+  }),
+  create: endpoint({
+    method: 'post',
+    path: '/admin/trips',
+    summary: 'Add a trip, and tell its driver',
+    roles: ADMINS,
+    body: newTripSchema,
+    reply: adminTripSchema,
+    status: 201,
+  }),
+  update: endpoint({
+    method: 'patch',
+    path: '/admin/trips/:id',
+    summary:
+      'Change the time of a scheduled trip, or its driver or bus until it ends. Riders and drivers are told',
+    roles: ADMINS,
+    body: tripEditSchema,
+    reply: adminTripSchema,
+  }),
+  cancel: endpoint({
+    method: 'post',
+    path: '/admin/trips/:id/cancel',
+    summary: 'Cancel a scheduled trip and its bookings. Safe to repeat',
+    roles: ADMINS,
+    reply: adminTripSchema,
+  }),
+  cancelMany: endpoint({
+    method: 'post',
+    path: '/admin/trips/cancel',
+    summary: 'Cancel several scheduled trips, all or none',
+    roles: ADMINS,
+    body: tripIdsSchema,
+    reply: z.object({ cancelled: z.number().int() }),
+  }),
+  reach: endpoint({
+    method: 'post',
+    path: '/admin/trips/reach',
+    summary: 'The riders whom a change to these trips would touch',
+    roles: ADMINS,
+    body: tripIdsSchema,
+    reply: reachSchema,
+  }),
+  overlaps: endpoint({
+    method: 'get',
+    path: '/admin/trip-overlaps',
+    summary: 'Other trips that need this driver or bus at that time',
+    roles: ADMINS,
+    query: overlapQuery,
+    reply: listOf(overlapSchema),
+  }),
+  alternatives: endpoint({
+    method: 'get',
+    path: '/admin/trips/:id/alternatives',
+    summary: 'Trips with free seats that this trip’s riders could move to',
+    roles: ADMINS,
+    reply: listOf(adminTripSchema),
+  }),
+};
