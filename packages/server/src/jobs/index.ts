@@ -1,4 +1,6 @@
 import { cleanUpSignInsJob } from './cleanUpSignIns';
+import { forgetOldImportsJob } from './forgetOldImports';
+import { mailNotificationsJob, cleanUpNotificationsJob } from './notifications';
 import {
   autoCloseJob,
   learningJob,
@@ -10,6 +12,9 @@ import type { Job } from './scheduler';
 
 export const allJobs: Job[] = [
   cleanUpSignInsJob,
+  forgetOldImportsJob,
+  mailNotificationsJob,
+  cleanUpNotificationsJob,
   autoCloseJob,
   learningJob,
   positionRetentionJob,

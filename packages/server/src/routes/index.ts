@@ -3,7 +3,9 @@
 import { activityRoutes } from './admin/activity';
 import { announcementRoutes } from './admin/announcements';
 import { adminBookingRoutes } from './admin/bookings';
+import { importRoutes } from './admin/imports';
 import { reportRoutes } from './admin/reports';
+import { adminRequestRoutes } from './admin/requests';
 import { adminRouteRoutes } from './admin/routes';
 import { timetableRoutes } from './admin/timetables';
 import { todayRoutes } from './admin/today';
@@ -14,6 +16,8 @@ import { authRoutes } from './auth';
 import { boardingRoutes } from './boarding';
 import { bookingRoutes } from './bookings';
 import { meRoutes } from './me';
+import { notificationRoutes } from './notifications';
+import { requestRoutes } from './requests';
 import { systemRoutes } from './system';
 import { trackingRoutes } from './tracking';
 import { tripRoutes } from './trips';
@@ -25,7 +29,9 @@ export const routeTable = [
   ...activityRoutes,
   ...announcementRoutes,
   ...adminBookingRoutes,
+  ...importRoutes,
   ...reportRoutes,
+  ...adminRequestRoutes,
   ...adminRouteRoutes,
   ...timetableRoutes,
   ...todayRoutes,
@@ -36,6 +42,8 @@ export const routeTable = [
   ...boardingRoutes,
   ...bookingRoutes,
   ...meRoutes,
+  ...notificationRoutes,
+  ...requestRoutes,
   ...systemRoutes,
   ...trackingRoutes,
   ...tripRoutes,

@@ -58,13 +58,16 @@ const requestFactsSchema = z.object({
 });
 export type RequestFacts = z.infer<typeof requestFactsSchema>;
 
+/** The seat that a request’s rider gave up for the new one. */
+const exchange = { releasedPickupAt: instantSchema.nullish() };
+
 const notice = <Kind extends string, Payload extends z.ZodType>(
   kind: Kind,
   payload: Payload
 ) => z.object({ kind: z.literal(kind), payload });
 
 export const noticeSchema = z.discriminatedUnion('kind', [
-  notice('trip_assigned', tripNoticeSchema),
+  notice('trip_assigned', tripNoticeSchema.extend(exchange)),
   notice(
     'trip_changed',
     tripNoticeSchema.extend({ changes: z.array(tripChangeSchema) })
@@ -77,7 +80,7 @@ export const noticeSchema = z.discriminatedUnion('kind', [
   notice('request_submitted', requestFactsSchema),
   notice(
     'request_approved',
-    requestFactsSchema.extend({ seat: tripFactsSchema.nullable() })
+    requestFactsSchema.extend({ seat: tripFactsSchema.nullable(), ...exchange })
   ),
   notice('request_declined', requestFactsSchema),
   notice(

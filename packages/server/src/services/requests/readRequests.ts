@@ -8,7 +8,7 @@ import { ExtraRequestEntity } from '../../db/entities/ExtraRequest';
 import type { Caller, Context } from '../context';
 import { found } from '../refusal';
 
-const OWN_LIST_LENGTH = 50;
+export const OWN_LIST_LENGTH = 50;
 
 export type RequestRow = Omit<
   ExtraRequest,

@@ -18,7 +18,7 @@ export const requestListQuerySchema = pageQuery([
   'createdAt',
   'status',
 ]).extend({
-  /** `pending` and `to_schedule` leave out those whose time has gone by. */
+  /** `pending` and `to_schedule` leave out those that can no longer be met. */
   view: z.enum(['all', 'pending', 'to_schedule']).default('all'),
   status: requestStatusSchema.optional(),
 });

@@ -1,0 +1,17 @@
+// The local PushChannel: it asks for news every 30 seconds while the app is open.
+
+import type {
+  PushChannel,
+  PushChannelParts,
+} from '../../packages/mobile/src/device/types';
+import { createTrayPushChannel } from '../../packages/mobile/src/services/trayPushChannel';
+
+const POLL_EVERY_MS = 30_000;
+
+export const createPollingPushChannel = (
+  parts: PushChannelParts
+): PushChannel =>
+  createTrayPushChannel(parts, look => {
+    const timer = setInterval(look, POLL_EVERY_MS);
+    return () => clearInterval(timer);
+  });

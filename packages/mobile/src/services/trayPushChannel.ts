@@ -1,0 +1,113 @@
+// A PushChannel that fetches what no phone has shown, puts it in the tray and
+// acknowledges it. Its maker says when to look.
+
+import { ApiError } from '@shiftline/shared/client/apiError';
+import {
+  notificationSchema,
+  type NotificationRecord,
+} from '@shiftline/shared/contracts/notices';
+import { notificationsApi } from '@shiftline/shared/contracts/notifications';
+import type {
+  PushChannel,
+  PushChannelParts,
+  Unsubscribe,
+} from '../device/types';
+
+const RETRY_AFTER_MS = 15_000;
+
+type RecordHandler = (record: NotificationRecord) => void;
+
+function createCourier(
+  { api, tray, describe }: PushChannelParts,
+  token: string,
+  onArrival: RecordHandler
+) {
+  const arrived = new Set<string>();
+  const shown = new Set<string>();
+  let isRegistered = false;
+  let isStopped = false;
+  let isQueued = false;
+  let lastRound = Promise.resolve();
+  let retry: ReturnType<typeof setTimeout> | undefined;
+
+  async function present(record: NotificationRecord) {
+    const { id } = record;
+    if (isStopped || shown.has(id)) return;
+    if (!arrived.has(id)) onArrival(record);
+    arrived.add(id);
+    // The notice carries its record, so a tap needs no network to find its way.
+    const data = { record: JSON.stringify(record) };
+    if (await tray.show({ id, ...describe(record), data })) shown.add(id);
+  }
+
+  async function deliver() {
+    isQueued = false;
+    if (isStopped) return;
+    const { items } = await api.call(notificationsApi.list, {
+      query: { only: 'unacknowledged' },
+    });
+    for (const record of [...items].reverse()) await present(record);
+    if (isStopped) return;
+
+    // What the tray refused stays unacknowledged, so the server emails it.
+    const ids = items.map(({ id }) => id).filter(id => shown.has(id));
+    if (ids.length > 0)
+      await api.call(notificationsApi.acknowledge, { body: { ids } });
+    if (!isRegistered)
+      await api.call(notificationsApi.registerPushToken, { body: { token } });
+    isRegistered = true;
+  }
+
+  function tryLater(error: unknown) {
+    if (!(error instanceof ApiError))
+      console.warn('A notification wasn’t shown', error);
+    clearTimeout(retry);
+    if (!isStopped) retry = setTimeout(look, RETRY_AFTER_MS);
+  }
+
+  /** One round runs at a time, and a burst of calls adds only one more. */
+  function look() {
+    if (isQueued) return;
+    isQueued = true;
+    lastRound = lastRound.then(deliver).catch(tryLater);
+  }
+
+  function stop() {
+    isStopped = true;
+    clearTimeout(retry);
+  }
+
+  return { look, stop };
+}
+
+export function createTrayPushChannel(
+  parts: PushChannelParts,
+  watch: (look: () => void) => Unsubscribe
+): PushChannel {
+  const handlers = new Set<RecordHandler>();
+  return {
+    register(token) {
+      const courier = createCourier(parts, token, record =>
+        handlers.forEach(handler => handler(record))
+      );
+      const stopWatching = watch(courier.look);
+      courier.look();
+      return () => {
+        stopWatching();
+        courier.stop();
+      };
+    },
+    onMessage(handler) {
+      handlers.add(handler);
+      return () => void handlers.delete(handler);
+    },
+    onOpen: handler =>
+      parts.tray.onTap(({ record }) => {
+        // The app's own local notices carry no record.
+        const { data } = notificationSchema.safeParse(
+          JSON.parse(record ?? 'null')
+        );
+        if (data) handler(data);
+      }),
+  };
+}

@@ -1,0 +1,113 @@
+// Turns a notification into a mail, and says how long that is worth sending.
+
+import type {
+  Notice,
+  RequestFacts,
+  TripFacts,
+} from '@shiftline/shared/contracts/notices';
+import { dayAndTime, describeNotice } from '@shiftline/shared/rules/noticeText';
+import {
+  addMinutes,
+  instantAt,
+  millis,
+  type Time,
+} from '@shiftline/shared/rules/time';
+import { OVERDUE_AFTER_MIN } from '@shiftline/shared/rules/trips';
+import type { OutgoingMail } from '../mail/outbox';
+
+const ANNOUNCEMENT_LASTS_MIN = 24 * 60;
+
+export type UnacknowledgedNotice = Notice & {
+  id: string;
+  userId: string;
+  sentAt: Date;
+  timezone: string;
+  isForAdmin: boolean;
+  /** When the trip that it names is due at its last stop. */
+  finishAt: Date | null;
+};
+
+interface Relevance extends Pick<OutgoingMail, 'expiresAt' | 'tripId'> {
+  /** The time of travel, for the subject line. */
+  at?: string;
+}
+
+function ofTrip(
+  { tripId, pickupAt }: TripFacts,
+  finishAt: Date | null,
+  laterPickups: Time[] = []
+): Relevance {
+  const lastMoment = Math.max(
+    millis(finishAt ?? pickupAt),
+    millis(laterPickups.at(-1) ?? pickupAt)
+  );
+  return {
+    at: pickupAt,
+    expiresAt: addMinutes(lastMoment, OVERDUE_AFTER_MIN),
+    // News of several trips outlasts the first of them.
+    tripId: laterPickups.length === 0 ? tripId : null,
+  };
+}
+
+function ofRequest(
+  { date, desiredTime }: RequestFacts,
+  timezone: string
+): Relevance {
+  const desiredAt = instantAt(date, desiredTime, timezone);
+  return {
+    at: desiredAt.toISOString(),
+    expiresAt: addMinutes(desiredAt, OVERDUE_AFTER_MIN),
+  };
+}
+
+function relevanceOf({
+  kind,
+  payload,
+  sentAt,
+  timezone,
+  finishAt,
+}: UnacknowledgedNotice): Relevance {
+  switch (kind) {
+    case 'trip_assigned':
+    case 'trip_changed':
+    case 'trip_cancelled':
+      return ofTrip(payload, finishAt, payload.laterPickups);
+    case 'request_approved':
+      return payload.seat
+        ? ofTrip(payload.seat, finishAt)
+        : ofRequest(payload, timezone);
+    case 'request_submitted':
+    case 'request_declined':
+      return ofRequest(payload, timezone);
+    case 'announcement':
+      return {
+        tripId: payload.tripId,
+        expiresAt: finishAt
+          ? addMinutes(finishAt, OVERDUE_AFTER_MIN)
+          : addMinutes(sentAt, ANNOUNCEMENT_LASTS_MIN),
+      };
+  }
+}
+
+export function mailOf(notice: UnacknowledgedNotice): OutgoingMail {
+  const { title, body } = describeNotice(notice, notice.timezone);
+  const { at, ...lifetime } = relevanceOf(notice);
+  // Admins have no phone app, and hear only of requests.
+  const ending = notice.isForAdmin
+    ? { link: { label: 'Review requests', path: '/requests' } }
+    : {
+        footnote:
+          'This comes by email because the app on your phone hasn’t shown it.',
+      };
+  return {
+    userId: notice.userId,
+    notificationId: notice.id,
+    ...lifetime,
+    letter: {
+      subject: at ? `${title}: ${dayAndTime(at, notice.timezone)}` : title,
+      heading: title,
+      paragraphs: [body],
+      ...ending,
+    },
+  };
+}

@@ -1,0 +1,127 @@
+// Which trip a request gets. Pure rules; `seatOptions` supplies the facts.
+
+import type { BookingStatus } from '@shiftline/shared/contracts/bookings';
+import type { Direction } from '@shiftline/shared/contracts/fields';
+import type { Outlook, SeatOffer } from '@shiftline/shared/contracts/requests';
+import { HOUR_MS, millis } from '@shiftline/shared/rules/time';
+import { hasReached } from '@shiftline/shared/rules/trips';
+import type { Sendable } from '../context';
+import { conflict } from '../refusal';
+
+export const MATCH_WITHIN_MS = HOUR_MS;
+const REPLACE_WITHIN_MS = 8 * HOUR_MS;
+
+/** A trip that is still open, with the stops that this rider would use. */
+export interface Candidate {
+  tripId: string;
+  routeName: string;
+  plate: string;
+  isOwnRoute: boolean;
+  shiftDate: string;
+  departAt: Date;
+  seatsLeft: number;
+  stopId: string;
+  dropOffStopId: string | null;
+  pickupAt: Date;
+}
+
+export interface HeldSeat {
+  id: string;
+  tripId: string;
+  status: BookingStatus;
+  shiftDate: string;
+  departAt: Date;
+  pickupAt: Date;
+}
+
+export interface SeatOptions {
+  direction: Direction;
+  desiredAt: Date;
+  /** That of a trip that would leave at the desired time. */
+  shiftDate: string;
+  candidates: Candidate[];
+  /** The rider's active seats in this direction around that date. */
+  heldSeats: HeldSeat[];
+}
+
+export const OBSTACLES = {
+  already_rode:
+    'Already travelled in this direction for that shift. Each shift allows one trip each way',
+  pickup_passed: 'The pickup time has passed',
+  already_booked:
+    'Already booked in this direction for that shift, more than 8 hours from this trip',
+  trip_full: 'Trip full',
+};
+type Obstacle = keyof typeof OBSTACLES;
+
+export const refusalFor = (obstacle: Obstacle) =>
+  conflict(obstacle, OBSTACLES[obstacle]);
+
+export const seatHeldOn = ({ heldSeats }: SeatOptions, shiftDate: string) =>
+  heldSeats.find(seat => seat.shiftDate === shiftDate);
+
+const gapBetween = (a: Date, b: Date) => Math.abs(millis(a) - millis(b));
+
+export function obstacleTo(
+  trip: Candidate,
+  options: SeatOptions,
+  now: Date
+): Obstacle | null {
+  const held = seatHeldOn(options, trip.shiftDate);
+  if (held?.status === 'attended') return 'already_rode';
+  if (hasReached(now, trip.pickupAt)) return 'pickup_passed';
+  if (held?.tripId === trip.tripId) return null;
+  if (held && gapBetween(held.departAt, trip.departAt) > REPLACE_WITHIN_MS)
+    return 'already_booked';
+  return trip.seatsLeft > 0 ? null : 'trip_full';
+}
+
+/** Of two buses at one time, the one that the rider is already on comes first. */
+export function nearestFirst({
+  candidates,
+  desiredAt,
+  heldSeats,
+}: SeatOptions): Candidate[] {
+  const gap = ({ pickupAt }: Candidate) => gapBetween(pickupAt, desiredAt);
+  const held = (trip: Candidate) =>
+    Number(heldSeats.some(({ tripId }) => tripId === trip.tripId));
+  return candidates.toSorted((a, b) => gap(a) - gap(b) || held(b) - held(a));
+}
+
+export function matchingTrip(
+  options: SeatOptions,
+  now: Date
+): Candidate | undefined {
+  // Nobody can leave before their work ends, or arrive after it begins.
+  const sign = options.direction === 'to_home' ? 1 : -1;
+  return nearestFirst(options).find(trip => {
+    const slack = sign * (millis(trip.pickupAt) - millis(options.desiredAt));
+    return (
+      trip.isOwnRoute &&
+      slack >= 0 &&
+      slack <= MATCH_WITHIN_MS &&
+      !obstacleTo(trip, options, now)
+    );
+  });
+}
+
+export function offerOf(
+  trip: Candidate,
+  options: SeatOptions
+): Sendable<SeatOffer> {
+  const { tripId, departAt, pickupAt } = trip;
+  const held = seatHeldOn(options, trip.shiftDate);
+  const replacesPickupAt =
+    held && held.tripId !== tripId ? held.pickupAt : null;
+  return { tripId, departAt, pickupAt, replacesPickupAt };
+}
+
+export function outlookOf(options: SeatOptions, now: Date): Sendable<Outlook> {
+  if (hasReached(now, options.desiredAt))
+    return { verdict: 'time_passed', seat: null };
+  const trip = matchingTrip(options, now);
+  if (trip) return { verdict: 'seat', seat: offerOf(trip, options) };
+  const hasRidden =
+    seatHeldOn(options, options.shiftDate)?.status === 'attended';
+  return { verdict: hasRidden ? 'already_rode' : 'no_trip', seat: null };
+}

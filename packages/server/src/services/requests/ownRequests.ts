@@ -1,0 +1,138 @@
+// What a rider does with a request: preview, submit and withdraw it.
+
+import {
+  MAX_REQUEST_DAYS_AHEAD,
+  type Journey,
+  type NewRequest,
+} from '@shiftline/shared/contracts/requests';
+import { stageOf } from '@shiftline/shared/rules/requests';
+import { daysBetween, localDate } from '@shiftline/shared/rules/time';
+import { ExtraRequestEntity } from '../../db/entities/ExtraRequest';
+import { requireStanding } from '../accounts/standing';
+import { inTransaction, type Caller, type Context, type Tx } from '../context';
+import { readOrganisation } from '../organisations/readOrganisation';
+import { conflict, invalid, notFound } from '../refusal';
+import { readOwnRoutes } from '../routes/readRoutes';
+import { seatRefusal } from '../seats/seatRefusals';
+import { approverOf, askApprovers } from './approvers';
+import {
+  alreadySettled,
+  amendRequest,
+  lockRequest,
+  lockRequester,
+} from './lockRequest';
+import { outlookOf, refusalFor } from './matching';
+import {
+  OWN_LIST_LENGTH,
+  readRequest,
+  readRequests,
+  selectRequests,
+} from './readRequests';
+import { seatOptionsFor } from './seatOptions';
+
+async function requireOwnStop(
+  ctx: Context,
+  caller: Caller,
+  { direction, stopId }: Journey
+) {
+  const routes = await readOwnRoutes(ctx, caller);
+  const stops = routes.find(route => route.direction === direction)?.stops;
+  if (!stops)
+    throw conflict(
+      'no_route',
+      'You have no route in this direction. Ask your transport admin for one'
+    );
+  if (!stops.some(({ id }) => id === stopId)) throw seatRefusal('unknown_stop');
+  if (direction === 'to_work' && stops.at(-1)?.id === stopId)
+    throw seatRefusal('last_stop');
+}
+
+export async function previewRequest(
+  ctx: Context,
+  caller: Caller,
+  journey: Journey
+) {
+  const options = await seatOptionsFor(ctx, caller, {
+    ...journey,
+    riderId: caller.id,
+  });
+  await requireOwnStop(ctx, caller, journey);
+  return outlookOf(options, ctx.clock.now());
+}
+
+/** The same request, sent before. Refuses a different one for that moment. */
+async function findRepeat(
+  tx: Tx,
+  caller: Caller,
+  input: NewRequest,
+  today: string
+) {
+  const coming = await readRequests(
+    selectRequests(tx, caller)
+      .andWhere({ riderId: caller.id })
+      .andWhere('request.date >= :today', { today })
+  );
+  const open = coming.filter(request =>
+    ['pending', 'waiting', 'booked'].includes(stageOf(request, tx.clock.now()))
+  );
+  const twin = open.find(
+    ({ date, desiredTime, direction }) =>
+      date === input.date &&
+      desiredTime === input.desiredTime &&
+      direction === input.direction
+  );
+  if (twin?.stopId === input.stopId && twin.reason === input.reason)
+    return twin;
+  if (twin)
+    throw conflict('already_requested', 'You have already asked for this trip');
+  if (open.length >= OWN_LIST_LENGTH)
+    throw conflict(
+      'too_many_requests',
+      `You can have ${OWN_LIST_LENGTH} requests open at a time`
+    );
+  return undefined;
+}
+
+export const submitRequest = (
+  ctx: Context,
+  caller: Caller,
+  input: NewRequest
+) =>
+  inTransaction(ctx, async tx => {
+    await lockRequester(tx, caller.id);
+    await requireStanding(tx, caller);
+    const now = tx.clock.now();
+    const today = localDate(now, (await readOrganisation(tx, caller)).timezone);
+    if (daysBetween(today, input.date) > MAX_REQUEST_DAYS_AHEAD)
+      throw invalid(
+        `Choose a date in the next ${MAX_REQUEST_DAYS_AHEAD} days`,
+        'date'
+      );
+
+    const { verdict } = await previewRequest(tx, caller, input);
+    if (verdict === 'time_passed')
+      throw invalid('That time has passed', 'desiredTime');
+    if (verdict === 'already_rode') throw refusalFor(verdict);
+    const repeat = await findRepeat(tx, caller, input, today);
+    if (repeat) return repeat;
+
+    const { id } = await tx.db.save(ExtraRequestEntity, {
+      ...input,
+      orgId: caller.orgId,
+      riderId: caller.id,
+      managerId: await approverOf(tx, caller.id),
+      createdAt: now,
+    });
+    const request = await readRequest(tx, caller, id);
+    await askApprovers(tx, caller, [request]);
+    return request;
+  });
+
+export const withdrawRequest = (ctx: Context, caller: Caller, id: string) =>
+  inTransaction(ctx, async tx => {
+    const request = await lockRequest(tx, caller, id);
+    if (request.riderId !== caller.id) throw notFound('Request');
+    if (request.status === 'withdrawn') return request;
+    if (request.status !== 'pending') throw alreadySettled(request);
+    return amendRequest(tx, caller, id, { status: 'withdrawn' });
+  });

@@ -1,0 +1,161 @@
+// Gathers, for many journeys at once, the trips that could serve each and the
+// seats that its rider holds.
+
+import type { Journey } from '@shiftline/shared/contracts/requests';
+import type { Route, Stop } from '@shiftline/shared/contracts/routes';
+import {
+  boardingStops,
+  stopsFromOne,
+  twinOf,
+} from '@shiftline/shared/rules/stops';
+import { addMinutes, instantAt } from '@shiftline/shared/rules/time';
+import { defaultShiftDate } from '@shiftline/shared/rules/trips';
+import { Any } from 'typeorm';
+import { StopEntity } from '../../db/entities/Stop';
+import { UserEntity } from '../../db/entities/User';
+import { queryRows } from '../../db/sql';
+import type { Caller, Context } from '../context';
+import { readOrganisation } from '../organisations/readOrganisation';
+import { found } from '../refusal';
+import { findStop, readRoutes } from '../routes/readRoutes';
+import {
+  MATCH_WITHIN_MS,
+  type Candidate,
+  type HeldSeat,
+  type SeatOptions,
+} from './matching';
+
+export type RidersJourney = Journey & { riderId: string };
+
+/** The ways to make a journey: on the rider's route, or one with that stop. */
+function waysToTravel(
+  routes: Route[],
+  rider: UserEntity,
+  named: Stop,
+  { direction }: Journey
+) {
+  const homeStop = findStop(routes, rider.homeStopId);
+  return routes.flatMap(route => {
+    if (route.direction !== direction) return [];
+    const isOwnRoute =
+      rider.routeId !== null &&
+      [route.id, route.pairedRouteId].includes(rider.routeId);
+    // The stop may have been archived since, or the rider given another route.
+    const stop = twinOf(
+      named,
+      direction === 'to_work' ? boardingStops(route) : route.stops
+    );
+    if (!stop || !(isOwnRoute || stop.name === named.name)) return [];
+    const { pickup = stop, dropOff } = stopsFromOne(route, stop, homeStop);
+    return {
+      routeId: route.id,
+      routeName: route.name,
+      isOwnRoute,
+      stopId: pickup.id,
+      offsetMin: pickup.offsetMin,
+      dropOffStopId: dropOff?.id,
+    };
+  });
+}
+
+const SELECT_CANDIDATES = `
+  SELECT way.index, way."routeName", way."isOwnRoute", way."stopId",
+    way."dropOffStopId", t.id AS "tripId", t."shiftDate", t."departAt", v.plate,
+    t.capacity - t."seatsTaken" AS "seatsLeft",
+    t."departAt" + way."offsetMin" * interval '1 min' AS "pickupAt"
+  FROM json_to_recordset($1) AS way(index int, "routeId" uuid, "routeName" text,
+    "isOwnRoute" boolean, "stopId" uuid, "dropOffStopId" uuid, "offsetMin" int,
+    "idealDeparture" timestamptz)
+  JOIN trips t ON t."routeId" = way."routeId" AND t."departAt"
+    BETWEEN way."idealDeparture" - $2::interval
+    AND way."idealDeparture" + $2::interval
+  JOIN vehicles v ON v.id = t."vehicleId"
+  WHERE t.status IN ('scheduled', 'started')
+  ORDER BY t."departAt", v.plate`;
+
+const SELECT_HELD_SEATS = `
+  SELECT journey.index, b.id, b."tripId", b.status, b."shiftDate", b."pickupAt",
+    t."departAt"
+  FROM json_to_recordset($1)
+    AS journey(index int, "riderId" uuid, direction direction, date date)
+  JOIN bookings b USING ("riderId", direction)
+  JOIN trips t ON t.id = b."tripId"
+  WHERE b."shiftDate" BETWEEN journey.date - 2 AND journey.date + 2
+    AND b.status IN ('booked', 'attended')`;
+
+const byId = <Row extends { id: string }>(rows: Row[]) =>
+  new Map(rows.map(row => [row.id, row]));
+
+/** One for each journey, in order. `reachMs` counts from the desired time. */
+export async function readSeatOptions(
+  ctx: Context,
+  { orgId }: Pick<Caller, 'orgId'>,
+  journeys: readonly RidersJourney[],
+  reachMs = MATCH_WITHIN_MS
+): Promise<SeatOptions[]> {
+  if (journeys.length === 0) return [];
+  const { db } = ctx;
+  const among = (key: 'riderId' | 'stopId') => ({
+    orgId,
+    id: Any(journeys.map(journey => journey[key])),
+  });
+  const organisation = await readOrganisation(ctx, { orgId });
+  const routes = await readRoutes(ctx, { orgId });
+  const riders = byId(await db.findBy(UserEntity, among('riderId')));
+  const stops = byId(await db.findBy(StopEntity, among('stopId')));
+
+  const options: SeatOptions[] = [];
+  const ways = journeys.flatMap((journey, index) => {
+    const { date, desiredTime, direction } = journey;
+    const desiredAt = instantAt(date, desiredTime, organisation.timezone);
+    const shiftDate = defaultShiftDate(desiredAt, direction, organisation);
+    options.push({
+      direction,
+      desiredAt,
+      shiftDate,
+      candidates: [],
+      heldSeats: [],
+    });
+
+    const rider = found(riders.get(journey.riderId), 'Rider');
+    const stop = found(stops.get(journey.stopId), 'Stop');
+    return waysToTravel(routes, rider, stop, journey).map(way => ({
+      ...way,
+      index,
+      idealDeparture: addMinutes(desiredAt, -way.offsetMin),
+    }));
+  });
+
+  const candidates = await queryRows<Candidate & { index: number }>(
+    db,
+    SELECT_CANDIDATES,
+    [JSON.stringify(ways), `${reachMs} ms`]
+  );
+  const heldSeats = await queryRows<HeldSeat & { index: number }>(
+    db,
+    SELECT_HELD_SEATS,
+    [
+      JSON.stringify(
+        journeys.map(({ riderId, direction, date }, index) => ({
+          index,
+          riderId,
+          direction,
+          date,
+        }))
+      ),
+    ]
+  );
+  for (const trip of candidates) options[trip.index]?.candidates.push(trip);
+  for (const seat of heldSeats) options[seat.index]?.heldSeats.push(seat);
+  return options;
+}
+
+export async function seatOptionsFor(
+  ctx: Context,
+  caller: Caller,
+  journey: RidersJourney,
+  reachMs?: number
+): Promise<SeatOptions> {
+  const [options] = await readSeatOptions(ctx, caller, [journey], reachMs);
+  return found(options, 'Request');
+}

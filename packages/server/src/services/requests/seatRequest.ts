@@ -1,0 +1,47 @@
+// Books a request's seat, giving up the one that it replaces.
+
+import type { ExtraRequest } from '@shiftline/shared/contracts/requests';
+import type { Caller, Tx } from '../context';
+import { lockTrips } from '../seats/lockTrips';
+import { placeBooking } from '../seats/placeBookings';
+import { releaseBookings } from '../seats/releaseBookings';
+import { seatHeldOn, type Candidate, type SeatOptions } from './matching';
+import { seatOptionsFor } from './seatOptions';
+
+/** Locks the trips in question, then reads them as they are under the lock. */
+export async function lockSeatOptions(
+  tx: Tx,
+  caller: Caller,
+  request: ExtraRequest,
+  reachMs?: number
+): Promise<SeatOptions> {
+  const read = () => seatOptionsFor(tx, caller, request, reachMs);
+  const { candidates, heldSeats } = await read();
+  await lockTrips(
+    tx,
+    caller,
+    [...candidates, ...heldSeats].map(({ tripId }) => tripId)
+  );
+  return read();
+}
+
+export async function seatRequest(
+  tx: Tx,
+  caller: Caller,
+  { riderId }: ExtraRequest,
+  { tripId, stopId, dropOffStopId, shiftDate }: Candidate,
+  options: SeatOptions
+) {
+  const held = seatHeldOn(options, shiftDate);
+  const kept = held?.tripId === tripId ? held : undefined;
+  const released = kept ? undefined : held;
+  if (released)
+    await releaseBookings(tx, caller, { bookingIds: [released.id] }, 'request');
+  const { bookingId } = await placeBooking(
+    tx,
+    caller,
+    { riderId, tripId, stopId, dropOffStopId, replaces: kept?.id },
+    { source: 'request' }
+  );
+  return { link: { tripId, bookingId }, releasedPickupAt: released?.pickupAt };
+}

@@ -1,0 +1,156 @@
+// The words of each notification, the same in the tray, the inbox and mail.
+// Dates are spelled out, since "tomorrow" is wrong by the time it is read.
+
+import type { Direction } from '../contracts/fields';
+import type {
+  Notice,
+  RequestFacts,
+  TripChange,
+  TripFacts,
+} from '../contracts/notices';
+import { formatDate, localDate, localTime } from './time';
+import { DIRECTION_NAMES } from './trips';
+
+const MAX_LATER_NAMED = 4;
+
+export interface NoticeText {
+  title: string;
+  body: string;
+}
+
+const sentences = (...parts: (string | null | undefined | false)[]) =>
+  parts
+    .flatMap(part => (part ? [/[.!?…]”?$/.test(part) ? part : `${part}.`] : []))
+    .join(' ');
+
+const way = (direction: Direction) => DIRECTION_NAMES[direction].toLowerCase();
+
+/** "Wed 13 Jan at 05:18" */
+export const dayAndTime = (instant: string, timezone: string): string =>
+  `${formatDate(localDate(instant, timezone))} at ${localTime(instant, timezone)}`;
+
+const tripText = (trip: TripFacts, timezone: string) =>
+  `${trip.routeName} ${way(trip.direction)}, ${dayAndTime(trip.pickupAt, timezone)} from ${trip.stopName}`;
+
+const boardingText = ({ bookingId, meetingPoint, plate }: TripFacts) =>
+  bookingId
+    ? meetingPoint && `Meeting point: ${meetingPoint}`
+    : `Vehicle ${plate}`;
+
+const requestText = ({
+  direction,
+  date,
+  desiredTime,
+  stopName,
+}: RequestFacts) =>
+  `${DIRECTION_NAMES[direction]}, ${formatDate(date)} at ${desiredTime}, ${stopName}`;
+
+const releaseText = (pickupAt: string | null | undefined, timezone: string) =>
+  pickupAt && `It replaces your ${localTime(pickupAt, timezone)} seat`;
+
+const quoted = (text: string | null) => text && `“${text}”`;
+
+function laterText(lead: string, pickups: string[], timezone: string) {
+  if (pickups.length === 0) return null;
+  const named = pickups
+    .slice(0, MAX_LATER_NAMED)
+    .map(pickup => dayAndTime(pickup, timezone));
+  const rest = pickups.length - named.length;
+  return `${lead}: ${named.join(', ')}${rest > 0 ? ` and ${rest} more` : ''}`;
+}
+
+const CHANGE_NAMES = {
+  departAt: 'Departure',
+  pickupAt: 'Pickup',
+  driver: 'The driver',
+  vehicle: 'The vehicle',
+  stop: 'Your stop',
+  dropOff: 'Your drop-off',
+  meetingPoint: 'The meeting point',
+};
+
+function changeText({ field, from, to }: TripChange, timezone: string) {
+  if (field === 'place') return 'Your stop has moved, so check the map';
+  if (!to) return `${CHANGE_NAMES[field]} was removed`;
+  const show = (value: string) => {
+    if (field === 'meetingPoint') return quoted(value);
+    if (field !== 'departAt' && field !== 'pickupAt') return value;
+    const isSameDay =
+      localDate(from ?? to, timezone) === localDate(to, timezone);
+    return (isSameDay ? localTime : dayAndTime)(value, timezone);
+  };
+  return `${CHANGE_NAMES[field]} is now ${show(to)}${from ? ` (was ${show(from)})` : ''}`;
+}
+
+export function describeNotice(
+  { kind, payload }: Notice,
+  timezone: string
+): NoticeText {
+  switch (kind) {
+    case 'trip_assigned':
+      return {
+        title: payload.bookingId ? 'Seat booked for you' : 'New trip to drive',
+        body: sentences(
+          tripText(payload, timezone),
+          boardingText(payload),
+          releaseText(payload.releasedPickupAt, timezone),
+          laterText('Also', payload.laterPickups, timezone)
+        ),
+      };
+    case 'trip_changed':
+      return {
+        title: 'Trip changed',
+        body: sentences(
+          ...payload.changes.map(change => changeText(change, timezone)),
+          tripText(payload, timezone),
+          laterText('Also changed', payload.laterPickups, timezone)
+        ),
+      };
+    case 'trip_cancelled': {
+      const removal = payload.bookingId
+        ? 'Your seat was cancelled'
+        : 'You no longer drive this trip';
+      return {
+        title: payload.tripRuns ? removal : 'Trip cancelled',
+        body: sentences(
+          tripText(payload, timezone) + (payload.tripRuns ? '' : ', won’t run'),
+          laterText('Also', payload.laterPickups, timezone),
+          payload.bookingId && 'Open Trips in the app to find another bus'
+        ),
+      };
+    }
+    case 'request_submitted':
+      return {
+        title: `${payload.riderName} asks for an extra trip`,
+        body: sentences(requestText(payload), quoted(payload.reason)),
+      };
+    case 'request_approved': {
+      const { seat, releasedPickupAt, note } = payload;
+      return seat
+        ? {
+            title: 'Extra trip approved',
+            body: sentences(
+              `Your seat is booked: ${tripText(seat, timezone)}`,
+              boardingText(seat),
+              releaseText(releasedPickupAt, timezone),
+              quoted(note)
+            ),
+          }
+        : {
+            title: 'Approved, waiting for a bus',
+            body: sentences(
+              requestText(payload),
+              'You have no seat yet. We’ll tell you when the transport admin has found one',
+              quoted(note)
+            ),
+          };
+    }
+    case 'request_declined':
+      return {
+        title: 'Extra trip declined',
+        body: sentences(requestText(payload), quoted(payload.note)),
+      };
+    case 'announcement':
+      return { title: 'From your transport admin', body: payload.message };
+  }
+}
