@@ -2,12 +2,7 @@
 
 import { ApiError, isNoConnection } from '@shiftline/shared/client/apiError';
 
-export const formatNumber = (value: number): string =>
-  value.toLocaleString('en-GB');
-
-/** "1 rider", "1,200 riders" */
-export const countOf = (count: number, one: string, many = `${one}s`): string =>
-  `${formatNumber(count)} ${count === 1 ? one : many}`;
+export { countOf, formatNumber } from '@shiftline/shared/rules/counts';
 
 export function describeFailure(error: unknown): string {
   if (isNoConnection(error))

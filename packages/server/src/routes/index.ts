@@ -7,6 +7,7 @@ import { importRoutes } from './admin/imports';
 import { reportRoutes } from './admin/reports';
 import { adminRequestRoutes } from './admin/requests';
 import { adminRouteRoutes } from './admin/routes';
+import { settingsRoutes } from './admin/settings';
 import { timetableRoutes } from './admin/timetables';
 import { todayRoutes } from './admin/today';
 import { adminTripRoutes } from './admin/trips';
@@ -33,6 +34,7 @@ export const routeTable = [
   ...reportRoutes,
   ...adminRequestRoutes,
   ...adminRouteRoutes,
+  ...settingsRoutes,
   ...timetableRoutes,
   ...todayRoutes,
   ...adminTripRoutes,

@@ -1,18 +1,21 @@
 // The organisation's settings, and how far its set-up has come.
 
 import { z } from 'zod';
-import { isTimezone } from '../../rules/time';
+import { timezoneNames } from '../../rules/time';
 import { ADMINS, endpoint } from '../endpoint';
 import { clockTimeSchema, requiredText } from '../fields';
 import { organisationSchema } from '../me';
+
+/** PostgreSQL would read a short name such as CET without its summer time. */
+export const TIMEZONES = timezoneNames().filter(
+  name => name.includes('/') || name === 'UTC'
+);
 
 const cutoffSchema = z.int('Use whole minutes from 0 to 1440').min(0).max(1440);
 
 export const settingsInputSchema = z.object({
   name: requiredText(120),
-  timezone: z
-    .string('Choose a timezone')
-    .refine(isTimezone, 'Use a timezone such as Europe/Berlin'),
+  timezone: z.enum(TIMEZONES, 'Use a timezone such as Europe/Berlin'),
   bookingCutoffMin: cutoffSchema,
   cancelCutoffMin: cutoffSchema,
   nightShiftEndsBy: clockTimeSchema,

@@ -1,0 +1,13 @@
+import { settingsApi } from '@shiftline/shared/contracts/admin/settings';
+import { readChecklist } from '../../services/setup/checklist';
+import { editSettings } from '../../services/workflows/editSettings';
+import { handle } from '../handle';
+
+export const settingsRoutes = [
+  handle(settingsApi.update, ({ ctx, caller, body }) =>
+    editSettings(ctx, caller, body)
+  ),
+  handle(settingsApi.checklist, ({ ctx, caller }) =>
+    readChecklist(ctx, caller)
+  ),
+];

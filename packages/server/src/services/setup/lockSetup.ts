@@ -1,0 +1,19 @@
+// One organisation's routes, vehicles, people and settings change one
+// transaction at a time. That keeps rules that span rows, such as pairs and the
+// last admin. Take it before any other lock.
+
+import { OrganisationEntity } from '../../db/entities/Organisation';
+import { inTransaction, type Caller, type Context, type Tx } from '../context';
+
+export const lockSetup = (tx: Tx, { orgId }: Pick<Caller, 'orgId'>) =>
+  tx.db.findOneOrFail(OrganisationEntity, {
+    where: { id: orgId },
+    lock: { mode: 'for_no_key_update' },
+  });
+
+export const changeSetup = <Result>(
+  ctx: Context,
+  caller: Caller,
+  work: (tx: Tx, organisation: OrganisationEntity) => Promise<Result>
+): Promise<Result> =>
+  inTransaction(ctx, async tx => work(tx, await lockSetup(tx, caller)));

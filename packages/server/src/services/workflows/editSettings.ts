@@ -1,0 +1,68 @@
+// Changes an organisation's settings, and the timetabled trips that follow them.
+
+import type { SettingsInput } from '@shiftline/shared/contracts/admin/settings';
+import { OrganisationEntity } from '../../db/entities/Organisation';
+import { queryRows } from '../../db/sql';
+import { recordActivity } from '../activity/recordActivity';
+import type { Caller, Context, Tx } from '../context';
+import { readOrganisation } from '../organisations/readOrganisation';
+import { invalid } from '../refusal';
+import { describeChanges } from '../setup/describeChanges';
+import { changeSetup } from '../setup/lockSetup';
+import { applyAllTimetables } from './applySchedule';
+
+const factsOf = (settings: SettingsInput) => ({
+  name: settings.name,
+  timezone: settings.timezone,
+  'booking cut-off': `${settings.bookingCutoffMin} min`,
+  'cancelling cut-off': `${settings.cancelCutoffMin} min`,
+  'end of the night shift': settings.nightShiftEndsBy,
+  'days that positions are kept': settings.positionRetentionDays,
+});
+
+/** Reports work out dates in SQL, and some databases lack a zone's old names. */
+async function refuseUnknownZone({ db }: Tx, timezone: string) {
+  const known = await queryRows(
+    db,
+    'SELECT FROM pg_timezone_names WHERE name = $1',
+    [timezone]
+  );
+  if (known.length === 0)
+    throw invalid(
+      'That name is out of use. Choose another city in the same timezone',
+      'timezone'
+    );
+}
+
+export const editSettings = (
+  ctx: Context,
+  caller: Caller,
+  change: Partial<SettingsInput>
+) =>
+  changeSetup(ctx, caller, async (tx, before) => {
+    const after = { ...before, ...change };
+    const changes = describeChanges(factsOf(before), factsOf(after));
+    if (!changes) return readOrganisation(tx, caller);
+
+    const movesZone = after.timezone !== before.timezone;
+    if (movesZone) await refuseUnknownZone(tx, after.timezone);
+    await tx.db.update(OrganisationEntity, caller.orgId, change);
+    if (movesZone || after.nightShiftEndsBy !== before.nightShiftEndsBy)
+      await applyAllTimetables(tx, caller);
+
+    await recordActivity(tx, caller, {
+      subject: 'settings',
+      summary: `Changed the settings: ${changes}`,
+    });
+    const everyone = await queryRows<{ id: string }>(
+      tx.db,
+      'SELECT id FROM users WHERE "orgId" = $1 AND active',
+      [caller.orgId]
+    );
+    tx.publish(
+      { userIds: everyone.map(({ id }) => id) },
+      'account:changed',
+      null
+    );
+    return readOrganisation(tx, caller);
+  });

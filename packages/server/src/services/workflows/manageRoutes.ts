@@ -1,0 +1,103 @@
+// An admin adds a route or its return, retires one, or brings one back.
+
+import { randomUUID } from 'node:crypto';
+import type { RouteInput } from '@shiftline/shared/contracts/admin/routes';
+import { oppositeOf } from '@shiftline/shared/rules/directions';
+import { RouteEntity } from '../../db/entities/Route';
+import { UserEntity } from '../../db/entities/User';
+import { queryRows } from '../../db/sql';
+import type { Caller, Context, Tx } from '../context';
+import { conflict } from '../refusal';
+import { readAdminRoute } from '../routes/adminRoutes';
+import { planStops, reverseStops } from '../routes/planStops';
+import {
+  lockRoute,
+  noteRouteChange,
+  pairRoutes,
+  refuseTakenName,
+  titleOf,
+  writeStops,
+} from '../routes/writeRoutes';
+import { archiveOrDelete } from '../setup/archive';
+import { hasBeenUsed, refuseIfReliedOn } from '../setup/comingWork';
+import { changeSetup } from '../setup/lockSetup';
+import { resettleRiders } from './resettleRiders';
+import { updateUsers } from './updateUsers';
+
+async function insertRoute(tx: Tx, caller: Caller, input: RouteInput) {
+  const { name, direction, pairedRouteId } = input;
+  const route = { id: randomUUID(), orgId: caller.orgId, name, direction };
+  await refuseTakenName(tx, caller, route);
+  await tx.db.insert(RouteEntity, route);
+  // Stops copied from another route's reply still carry that route's ids.
+  const stops = input.stops.map(({ id, replaces, ...stop }) => stop);
+  await writeStops(tx, caller, planStops({ ...route, stops: [] }, stops));
+  if (pairedRouteId) {
+    await pairRoutes(tx, caller, route, pairedRouteId);
+    await resettleRiders(tx, caller, [pairedRouteId]);
+  }
+  return noteRouteChange(tx, caller, route.id, `Added route ${titleOf(route)}`);
+}
+
+export const addRoute = (ctx: Context, caller: Caller, input: RouteInput) =>
+  changeSetup(ctx, caller, tx => insertRoute(tx, caller, input));
+
+export const addReturnRoute = (ctx: Context, caller: Caller, id: string) =>
+  changeSetup(ctx, caller, async tx => {
+    const route = await lockRoute(tx, caller, id);
+    if (route.pairedRouteId)
+      throw conflict(
+        'already_paired',
+        `${titleOf(route)} already has a return route`
+      );
+    return insertRoute(tx, caller, {
+      name: route.name,
+      direction: oppositeOf(route.direction),
+      pairedRouteId: id,
+      stops: reverseStops(route.stops),
+    });
+  });
+
+async function isNamedInRequests(tx: Tx, routeId: string) {
+  const requests = await queryRows(
+    tx.db,
+    `SELECT FROM extra_requests JOIN stops ON stops.id = "stopId"
+     WHERE "routeId" = $1 LIMIT 1`,
+    [routeId]
+  );
+  return requests.length > 0;
+}
+
+/** Its riders keep the other route of the pair, if there is one. */
+export const removeRoute = (ctx: Context, caller: Caller, id: string) =>
+  changeSetup(ctx, caller, async tx => {
+    const route = await lockRoute(tx, caller, id);
+    const name = titleOf(route);
+    const reliance = { routeId: id };
+    await refuseIfReliedOn(tx, caller, reliance, {
+      name,
+      remedy: 'End its timetables and cancel its trips first.',
+    });
+
+    await pairRoutes(tx, caller, route, null);
+    const riders = await tx.db.findBy(UserEntity, reliance);
+    await updateUsers(
+      tx,
+      caller,
+      riders.map(rider => ({ id: rider.id, routeId: route.pairedRouteId }))
+    );
+    await resettleRiders(tx, caller, [route.pairedRouteId]);
+
+    const used =
+      (await hasBeenUsed(tx, reliance)) || (await isNamedInRequests(tx, id));
+    return archiveOrDelete(tx, caller, { subject: 'route', id, name, used });
+  });
+
+export const restoreRoute = (ctx: Context, caller: Caller, id: string) =>
+  changeSetup(ctx, caller, async tx => {
+    const route = await lockRoute(tx, caller, id);
+    if (!route.archived) return readAdminRoute(tx, caller, id);
+    await refuseTakenName(tx, caller, route);
+    await tx.db.update(RouteEntity, id, { archivedAt: null });
+    return noteRouteChange(tx, caller, id, `Restored route ${titleOf(route)}`);
+  });

@@ -1,0 +1,100 @@
+// An admin adds a person, changes one, or assigns many at once.
+
+import { randomUUID } from 'node:crypto';
+import type {
+  Assignment,
+  User,
+  UserChange,
+  UserInput,
+} from '@shiftline/shared/contracts/admin/users';
+import { countOf } from '@shiftline/shared/rules/counts';
+import { isPassenger } from '@shiftline/shared/rules/roles';
+import { recordActivity } from '../activity/recordActivity';
+import { inTransaction, type Caller, type Context, type Tx } from '../context';
+import { invalid } from '../refusal';
+import { changeSetup } from '../setup/lockSetup';
+import { readSeatsLeftBehind } from '../users/commitments';
+import { describeRevision } from '../users/describeRevision';
+import type { Revision } from '../users/placeUsers';
+import { readUser } from '../users/readUsers';
+import { createUsers } from '../users/writeUsers';
+import { updateUsers } from './updateUsers';
+
+const seatsLeftBy = (tx: Tx, caller: Caller, revisions: Revision[]) =>
+  readSeatsLeftBehind(
+    tx,
+    caller,
+    revisions
+      .filter(({ before, after }) => before.routeId !== after.routeId)
+      .map(({ after }) => after.id)
+  );
+
+export const addUser = (ctx: Context, caller: Caller, input: UserInput) =>
+  inTransaction(ctx, async tx => {
+    const id = randomUUID();
+    await createUsers(tx, caller, [{ ...input, id }]);
+    await recordActivity(tx, caller, {
+      subject: 'user',
+      subjectId: id,
+      summary: `Added ${input.role} ${input.fullName}`,
+    });
+    return readUser(tx, caller, id);
+  });
+
+export const editUser = (
+  ctx: Context,
+  caller: Caller,
+  id: string,
+  change: UserChange
+) =>
+  changeSetup(ctx, caller, async tx => {
+    const before = await readUser(tx, caller, id);
+    const revisions = await updateUsers(tx, caller, [{ ...change, id }]);
+    const after = await readUser(tx, caller, id);
+    const summary = describeRevision(before, after);
+    if (summary)
+      await recordActivity(tx, caller, {
+        subject: 'user',
+        subjectId: id,
+        summary,
+      });
+    return {
+      ...after,
+      seatsLeftBehind: await seatsLeftBy(tx, caller, revisions),
+    };
+  });
+
+function describeAssignment({ routeId, managerId }: Assignment, example: User) {
+  const parts = [
+    routeId !== undefined && `route to ${example.routeName ?? 'none'}`,
+    managerId !== undefined && `manager to ${example.managerName ?? 'none'}`,
+  ];
+  return parts.filter(Boolean).join(' and the ');
+}
+
+export async function assignUsers(
+  ctx: Context,
+  caller: Caller,
+  assignment: Assignment
+) {
+  const { userIds, ...change } = assignment;
+  if (change.routeId === undefined && change.managerId === undefined)
+    throw invalid('Give a route or a manager');
+
+  return inTransaction(ctx, async tx => {
+    const changes = userIds.map(id => ({ ...change, id }));
+    const revisions = await updateUsers(tx, caller, changes);
+    const assigned = revisions.map(({ after }) => after).filter(isPassenger);
+    if (assigned[0]) {
+      const example = await readUser(tx, caller, assigned[0].id);
+      await recordActivity(tx, caller, {
+        subject: 'user',
+        summary: `Set the ${describeAssignment(assignment, example)} for ${countOf(assigned.length, 'person', 'people')}`,
+      });
+    }
+    return {
+      assigned: assigned.length,
+      seatsLeftBehind: await seatsLeftBy(tx, caller, revisions),
+    };
+  });
+}

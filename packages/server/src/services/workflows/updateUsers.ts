@@ -1,0 +1,133 @@
+// Changes any number of people, and carries out all that follows from it.
+
+import type { UserChange } from '@shiftline/shared/contracts/admin/users';
+import type { Role } from '@shiftline/shared/contracts/fields';
+import { isPassenger } from '@shiftline/shared/rules/roles';
+import { Any, IsNull } from 'typeorm';
+import { UserEntity } from '../../db/entities/User';
+import { inviteUsers } from '../accounts/invitations';
+import { endSignIns } from '../accounts/signIns';
+import type { Caller, Tx } from '../context';
+import { conflict, found } from '../refusal';
+import { followManagers } from '../requests/approvers';
+import { withdrawRequestsOf } from '../requests/knockOn';
+import { releaseBookings } from '../seats/releaseBookings';
+import { refuseIfReliedOn } from '../setup/comingWork';
+import { lockSetup } from '../setup/lockSetup';
+import {
+  MANAGED_COLUMNS,
+  placeUsers,
+  type Person,
+  type Revision,
+} from '../users/placeUsers';
+import { lockUsers, revise, writeUsers } from '../users/writeUsers';
+
+type Trait = (person: Person) => boolean;
+
+const is =
+  (role: Role): Trait =>
+  person =>
+    person.role === role;
+const rides: Trait = person => person.active && isPassenger(person);
+const administers: Trait = person => person.active && person.role === 'admin';
+
+const losing = (trait: Trait, revisions: Revision[]) =>
+  revisions.filter(({ before, after }) => trait(before) && !trait(after));
+
+const changing = (fields: readonly (keyof Person)[], revisions: Revision[]) =>
+  revisions.filter(({ before, after }) =>
+    fields.some(field => before[field] !== after[field])
+  );
+
+const idsOf = (revisions: Revision[]) => revisions.map(({ after }) => after.id);
+
+/** Runs after the write, and so judges the batch as a whole. */
+async function refuseLockOut(tx: Tx, caller: Caller, revisions: Revision[]) {
+  const admins = { orgId: caller.orgId, role: 'admin', active: true } as const;
+  if (
+    losing(administers, revisions).length > 0 &&
+    !(await tx.db.existsBy(UserEntity, admins))
+  )
+    throw conflict(
+      'last_admin',
+      'This is the last admin. Make someone else an admin first.'
+    );
+
+  const lostMailbox = idsOf(losing(person => !person.noMailbox, revisions));
+  if (
+    lostMailbox.includes(caller.id) &&
+    (await tx.db.existsBy(UserEntity, {
+      id: caller.id,
+      passwordHash: IsNull(),
+    }))
+  )
+    throw conflict(
+      'own_account',
+      'Set a password first. Without a mailbox you can’t get a code.'
+    );
+}
+
+async function refuseStrandedTrips(
+  tx: Tx,
+  caller: Caller,
+  revisions: Revision[]
+) {
+  for (const { after } of losing(is('driver'), revisions)) {
+    await refuseIfReliedOn(
+      tx,
+      caller,
+      { driverId: after.id },
+      {
+        name: after.fullName,
+        remedy: 'Put another driver in their place before changing their role.',
+      }
+    );
+  }
+}
+
+async function followUp(tx: Tx, caller: Caller, revisions: Revision[]) {
+  const exManagers = idsOf(losing(is('manager'), revisions));
+  await tx.db.update(
+    UserEntity,
+    { managerId: Any(exManagers) },
+    { managerId: null }
+  );
+
+  const riderIds = idsOf(losing(rides, revisions));
+  await withdrawRequestsOf(tx, caller, riderIds);
+  await followManagers(tx, caller);
+  await releaseBookings(tx, caller, { riderIds }, 'deactivation');
+
+  await endSignIns(tx, idsOf(changing(['active', 'role', 'email'], revisions)));
+  await inviteUsers(
+    tx,
+    caller,
+    idsOf(changing(['email', 'noMailbox'], revisions))
+  );
+  const audience = { userIds: idsOf(revisions), adminsOf: caller.orgId };
+  tx.publish(audience, 'account:changed', null);
+}
+
+/** A change that holds only an id still mends a home stop that left the route. */
+export async function updateUsers(
+  tx: Tx,
+  caller: Caller,
+  changes: readonly (UserChange & { id: string })[]
+): Promise<Revision[]> {
+  await lockSetup(tx, caller);
+  const changesById = new Map(changes.map(change => [change.id, change]));
+  const people = await lockUsers(tx, caller, [...changesById.keys()]);
+  const wished = [...changesById].map(([id, change]) =>
+    revise(found(people.get(id), 'User'), change)
+  );
+  const placed = await placeUsers(tx, caller, wished);
+
+  const revisions = changing(MANAGED_COLUMNS, placed);
+  if (revisions.length > 0) {
+    await refuseStrandedTrips(tx, caller, revisions);
+    await writeUsers(tx, caller, revisions);
+    await refuseLockOut(tx, caller, revisions);
+    await followUp(tx, caller, revisions);
+  }
+  return placed;
+}

@@ -1,0 +1,14 @@
+// What each role is called, and which ones ride.
+
+import { RIDERS } from '../contracts/endpoint';
+import type { Role } from '../contracts/fields';
+
+export const ROLE_NAMES: Record<Role, string> = {
+  rider: 'Rider',
+  manager: 'Manager',
+  driver: 'Driver',
+  admin: 'Admin',
+};
+
+export const isPassenger = ({ role }: { role: Role }): boolean =>
+  RIDERS.some(riding => riding === role);
