@@ -44,7 +44,7 @@ function forwardSocket(request: IncomingMessage, socket: Duplex, port: number) {
 
 export function attachGateway(
   server: Server,
-  pages: RequestHandler[],
+  pages: RequestHandler,
   apiPort: ApiPort
 ): void {
   server.on(

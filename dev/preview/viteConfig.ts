@@ -22,7 +22,7 @@ export function viteConfig(): InlineConfig {
     envDir: false,
     root: fromRoot('dev/web'),
     cacheDir: fromRoot('node_modules/.cache/preview'),
-    appType: 'mpa',
+
     logLevel: 'warn',
     clearScreen: false,
     plugins: [worklets, react()],

@@ -12,3 +12,6 @@ export const paletteStyle = (scheme: ColourScheme): CSSProperties => ({
     ])
   ),
 });
+
+export const systemScheme = (): ColourScheme =>
+  matchMedia('(prefers-color-scheme: dark)').matches ? 'dark' : 'light';

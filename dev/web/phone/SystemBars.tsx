@@ -1,18 +1,11 @@
 // The status bar and the home bar, in whichever shade shows on the app.
 
 import { BatteryFull, Navigation, Plane, Wifi } from 'lucide-react';
-import { useSyncExternalStore } from 'react';
 import { localTime } from '@shiftline/shared/rules/time';
 import { TOWN_TIMEZONE } from '../../town/grid';
+import { usePolled } from '../usePolled';
 import { networkTime } from './system';
 import { usage } from './usage';
-
-const LOOK_EVERY_MS = 250;
-
-function everyMoment(listener: () => void) {
-  const timer = setInterval(listener, LOOK_EVERY_MS);
-  return () => clearInterval(timer);
-}
 
 /** react-native-web drops what the app tells StatusBar, so look at the page. */
 function shadeOver(y: number) {
@@ -24,9 +17,6 @@ function shadeOver(y: number) {
   }
   return undefined;
 }
-
-const usePolled = <Value,>(read: () => Value) =>
-  useSyncExternalStore(everyMoment, read);
 
 export function SystemBars() {
   const time = usePolled(() => localTime(networkTime.now(), TOWN_TIMEZONE));

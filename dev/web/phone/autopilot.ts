@@ -15,11 +15,17 @@ const MAX_FAST_FACTOR = 8;
 /** Long enough at each stop for the server to hear of it twice. */
 const FAST_FACTOR_AT_STOPS = 1.5;
 const BOARDING_S = 5;
+/** A skip ends this long before the stop, so that the bus is seen to pull in. */
+const PULLING_IN_S = 20;
 
 /** Moves the bus on by some seconds, and says where that leaves it. */
 export type Drive = (seconds: number) => Whereabouts;
 
 const kept = storageOf('system');
+
+let skipWanted = false;
+
+export const skipToNextStop = (): void => void (skipWanted = true);
 
 function paceFactor(speed: number) {
   const { gps } = switches.get();
@@ -44,7 +50,14 @@ export async function takeTheWheel(api: ApiClient): Promise<Drive | null> {
   const key = `driven/${trip.id}`;
   let driven = Number(kept.getItem(key) ?? -BOARDING_S);
 
+  const approaches = stops.map(
+    ({ offsetMin }) => offsetMin * 60 - PULLING_IN_S
+  );
+  skipWanted = false;
+
   return seconds => {
+    if (skipWanted) driven = approaches.find(at => at > driven) ?? driven;
+    skipWanted = false;
     for (let left = seconds; left > 0; left--)
       driven += Math.min(left, 1) * paceFactor(journey(driven).speed);
     kept.setItem(key, String(driven));

@@ -36,10 +36,12 @@ export const browserDevice: Device = {
   haptics: {
     buzz(kind) {
       usage.buzzes.push(kind);
-      frameElement?.parentElement?.animate(
-        { translate: ['0', '-3px', '3px', '0'] },
-        { duration: 90, iterations: 2 }
-      );
+      frameElement
+        ?.closest('.handset')
+        ?.animate(
+          { translate: ['0', '-3px', '3px', '0'] },
+          { duration: 90, iterations: 2 }
+        );
     },
   },
   keepAwake: {

@@ -1,6 +1,6 @@
 // What the camera can be pointed at. Each sight gives pixels, never a payload.
 
-import { createStore } from '../../../packages/mobile/src/helpers/createStore';
+import { createStore } from '../../../packages/mobile/src/services/store';
 
 const SMALLEST_CODE_PX = 150;
 

@@ -8,7 +8,7 @@ import type {
   LocationReading,
   LocationSource,
 } from '../../../packages/mobile/src/device/types';
-import { createStore } from '../../../packages/mobile/src/helpers/createStore';
+import { createStore } from '../../../packages/mobile/src/services/store';
 import { pointOf } from '../../town/grid';
 import { takeTheWheel, type Drive } from './autopilot';
 import { switches } from './switches';

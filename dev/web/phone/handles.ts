@@ -1,8 +1,9 @@
 // How the demo page and the tests reach into a phone: `window.phone`.
 
+import { skipToNextStop } from './autopilot';
 import { heldPicture } from './cameraSights';
 import { givenFix } from './gps';
-import { storageOf } from './storage';
+
 import { flip, switches } from './switches';
 import { tapNotice, trayNotices } from './tray';
 import { usage } from './usage';
@@ -15,7 +16,7 @@ export const handles = {
   heldPicture,
   trayNotices,
   tapNotice,
-  storageOf,
+  skipToNextStop,
 };
 
 declare global {

@@ -5,6 +5,7 @@ import { App } from '../../../packages/mobile/App';
 import { mount } from '../mount';
 import { browserDevice } from './browserDevice';
 import { handles } from './handles';
+import { Launcher } from './Launcher';
 import { SystemBars } from './SystemBars';
 import { TrayBanner } from './TrayBanner';
 import '../fonts.css';
@@ -15,6 +16,7 @@ window.phone = handles;
 mount(
   <>
     <App device={browserDevice} />
+    <Launcher />
     <SystemBars />
     <TrayBanner />
   </>

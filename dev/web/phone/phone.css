@@ -56,6 +56,26 @@ textarea {
   background: currentColor;
 }
 
+.launcher {
+  position: fixed;
+  z-index: 99999;
+  inset: 0;
+  width: 100%;
+  border: 0;
+  background: #0b1220 linear-gradient(160deg, #0b1220, #35558f);
+  color: #fff;
+  font:
+    14px Inter-Medium,
+    sans-serif;
+  cursor: pointer;
+
+  img {
+    display: block;
+    width: 68px;
+    margin: 0 auto 10px;
+  }
+}
+
 .tray-banner {
   position: fixed;
   z-index: 100001;

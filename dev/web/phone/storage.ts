@@ -1,10 +1,13 @@
-// Phones on one page share the browser's storage, so each keeps to its own
+// Phones on one page share the tab's storage, so each keeps to its own
 // keys. A phone is known by the name of its frame.
 
-const shared = window.localStorage;
+const shared = window.sessionStorage;
 
-export function storageOf(area: 'app' | 'secure' | 'system'): Storage {
-  const prefix = `${window.name || 'phone'}/${area}/`;
+export function storageOf(
+  area: 'app' | 'secure' | 'system',
+  phoneName = window.name || 'phone'
+): Storage {
+  const prefix = `${phoneName}/${area}/`;
   const keys = () => Object.keys(shared).filter(key => key.startsWith(prefix));
   return {
     get length() {

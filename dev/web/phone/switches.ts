@@ -1,7 +1,7 @@
 // What a phone's settings and surroundings would decide. The demo page and the
 // tests flip these, and they outlast a reload.
 
-import { createStore } from '../../../packages/mobile/src/helpers/createStore';
+import { createStore } from '../../../packages/mobile/src/services/store';
 import { storageOf } from './storage';
 
 /** `unasked` becomes `granted` when the app prompts. */

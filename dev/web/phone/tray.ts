@@ -4,7 +4,7 @@ import type {
   Tray,
   TrayNotice,
 } from '../../../packages/mobile/src/device/types';
-import { createStore } from '../../../packages/mobile/src/helpers/createStore';
+import { createStore } from '../../../packages/mobile/src/services/store';
 import { flip } from './switches';
 import { askFor, isAllowed } from './usage';
 

@@ -19,9 +19,10 @@ export async function startPhone(
   await page.addInitScript(
     ({ signIn, switches }) => {
       window.open = link => void window.noteLink(link);
-      if (localStorage.length > 0) return;
-      localStorage['phone/system/switches'] = JSON.stringify(switches);
-      if (signIn) localStorage['phone/secure/signIn'] = JSON.stringify(signIn);
+      if (sessionStorage.length > 0) return;
+      sessionStorage['phone/system/switches'] = JSON.stringify(switches);
+      if (signIn)
+        sessionStorage['phone/secure/signIn'] = JSON.stringify(signIn);
     },
     { signIn, switches: { gps: 'manual', push: 'polling', ...switches } }
   );

@@ -78,7 +78,7 @@ export async function startProduct() {
   });
   attachGateway(
     gateway,
-    [express.static(inject('pages').directory)],
+    express.static(inject('pages').directory),
     async () => port
   );
 

@@ -1,0 +1,12 @@
+// Lets the server's own services write the demo's past.
+
+import { DAY_MS, type Time } from '@shiftline/shared/rules/time';
+import type { Context } from '../../packages/server/src/services/context';
+
+export const asOf = (ctx: Context, time: Time): Context => ({
+  ...ctx,
+  clock: { now: () => new Date(time) },
+});
+
+export const daysAgo = (ctx: Context, days: number): Context =>
+  asOf(ctx, ctx.clock.now().getTime() - days * DAY_MS);

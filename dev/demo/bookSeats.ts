@@ -1,0 +1,126 @@
+// Books the seats that the roster's riders would have taken by now.
+
+import type { Route } from '@shiftline/shared/contracts/routes';
+import { defaultStops } from '@shiftline/shared/rules/stops';
+import {
+  addDays,
+  instantAt,
+  localDate,
+  localTime,
+  millis,
+  weekdayOf,
+} from '@shiftline/shared/rules/time';
+import { BOOKING_WINDOW_DAYS } from '@shiftline/shared/rules/trips';
+import { IsNull, LessThanOrEqual, MoreThanOrEqual, Not } from 'typeorm';
+import { BookingEntity } from '../../packages/server/src/db/entities/Booking';
+import { TripEntity } from '../../packages/server/src/db/entities/Trip';
+import { UserEntity } from '../../packages/server/src/db/entities/User';
+import type { Context } from '../../packages/server/src/services/context';
+import {
+  findStop,
+  readRoutes,
+} from '../../packages/server/src/services/routes/readRoutes';
+import {
+  placeBookings,
+  type SeatWish,
+} from '../../packages/server/src/services/seats/placeBookings';
+import { TOWN_TIMEZONE } from '../town/grid';
+import { asOf } from './asOf';
+import { DEMO_ORG_ID as orgId, emailOf, LOGINS } from './logins';
+import { SHIFTS } from './lines';
+import { ROSTER, type Worker } from './roster';
+
+export type Rider = Worker & UserEntity;
+type Slot = Pick<TripEntity, 'shiftDate' | 'direction'>;
+
+export async function readRiders({ db }: Context): Promise<Rider[]> {
+  const users = await db.findBy(UserEntity, { orgId, active: true });
+  const byEmail = new Map(users.map(user => [user.email, user]));
+  return ROSTER.flatMap(worker => {
+    const user = byEmail.get(emailOf(worker.fullName));
+    return user ? { ...worker, ...user } : [];
+  });
+}
+
+export const usualStops = (rider: UserEntity, route: Route, routes: Route[]) =>
+  defaultStops(route, { stop: findStop(routes, rider.homeStopId) });
+
+/** Empty if the trip isn't on the rider's line. */
+export function wishFor(
+  rider: UserEntity,
+  trip: Pick<TripEntity, 'id' | 'routeId'>,
+  routes: Route[]
+): SeatWish[] {
+  const route = routes.find(({ id }) => id === trip.routeId);
+  if (!route || ![route.id, route.pairedRouteId].includes(rider.routeId))
+    return [];
+  const { pickup = route.stops[0], dropOff } = usualStops(rider, route, routes);
+  if (!pickup) return [];
+  return [
+    {
+      riderId: rider.id,
+      tripId: trip.id,
+      stopId: pickup.id,
+      dropOffStopId: dropOff?.id,
+    },
+  ];
+}
+
+/** The demo's rider holds one workday ahead, which leaves a week to book. */
+function bookedUntil({ id, workdays, booksDaysAhead }: Rider, today: string) {
+  const days =
+    id === LOGINS.rider.id
+      ? [1, 2, 3].find(ahead =>
+          workdays.includes(weekdayOf(addDays(today, ahead)))
+        )
+      : booksDaysAhead;
+  return addDays(today, days ?? BOOKING_WINDOW_DAYS);
+}
+
+const seatKey = (riderId: string, { shiftDate, direction }: Slot) =>
+  [riderId, shiftDate, direction].join();
+
+export async function bookSeats(ctx: Context): Promise<void> {
+  const now = ctx.clock.now();
+  const today = localDate(now, TOWN_TIMEZONE);
+  const riders = await readRiders(ctx);
+  const routes = await readRoutes(ctx, { orgId });
+  const trips = await ctx.db.findBy(TripEntity, {
+    orgId,
+    status: 'scheduled',
+    timetableId: Not(IsNull()),
+    shiftDate: LessThanOrEqual(addDays(today, BOOKING_WINDOW_DAYS)),
+  });
+  const dates = [...new Set(trips.map(trip => trip.shiftDate))].sort();
+  const seats = await ctx.db.find(BookingEntity, {
+    select: { riderId: true, shiftDate: true, direction: true },
+    where: { orgId, shiftDate: MoreThanOrEqual(dates[0] ?? today) },
+  });
+  const settled = new Set(seats.map(seat => seatKey(seat.riderId, seat)));
+
+  function wishesOn(trip: TripEntity, source: 'self' | 'import') {
+    const leaves = localTime(trip.departAt, TOWN_TIMEZONE);
+    return riders
+      .filter(
+        rider =>
+          rider.shift &&
+          SHIFTS[rider.shift][trip.direction] === leaves &&
+          source === (rider.booksDaysAhead ? 'self' : 'import') &&
+          rider.workdays.includes(weekdayOf(trip.shiftDate)) &&
+          trip.shiftDate <= bookedUntil(rider, today) &&
+          !settled.has(seatKey(rider.id, trip))
+      )
+      .flatMap(rider => wishFor(rider, trip, routes));
+  }
+
+  for (const date of dates) {
+    const usually = instantAt(addDays(date, -3), '17:40', TOWN_TIMEZONE);
+    const then = asOf(ctx, Math.min(millis(usually), millis(now)));
+    for (const source of ['import', 'self'] as const) {
+      const wishes = trips
+        .filter(trip => trip.shiftDate === date)
+        .flatMap(trip => wishesOn(trip, source));
+      await placeBookings(then, { orgId }, wishes, { source });
+    }
+  }
+}

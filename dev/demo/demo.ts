@@ -1,0 +1,87 @@
+// Lays the demo out around the present, and keeps it there. Each step adds only
+// what is missing, so whatever was done by hand stays.
+
+import { POSITION_INTERVAL_MS } from '@shiftline/shared/contracts/tracking';
+import { MINUTE_MS } from '@shiftline/shared/rules/time';
+import { LessThan } from 'typeorm';
+import { NotificationEntity } from '../../packages/server/src/db/entities/Notification';
+import { OrganisationEntity } from '../../packages/server/src/db/entities/Organisation';
+import { UserEntity } from '../../packages/server/src/db/entities/User';
+import type { Job } from '../../packages/server/src/jobs/scheduler';
+import { hashPassword } from '../../packages/server/src/services/accounts/passwords';
+import { announce } from '../../packages/server/src/services/announcements/announce';
+import {
+  inTransaction,
+  type Context,
+} from '../../packages/server/src/services/context';
+import { extendTimetables } from '../../packages/server/src/services/timetables/extendTimetables';
+import { daysAgo } from './asOf';
+import { bookSeats } from './bookSeats';
+import { holdRide, offerRide } from './demoRide';
+import { foundSite } from './foundSite';
+import { writeHistory } from './history';
+import { DEMO_ORG_ID as orgId, DEMO_PASSWORD, LOGINS } from './logins';
+import { driveOtherBuses } from './otherBuses';
+import { makeRequests } from './requests';
+
+const HISTORY_DAYS = 32;
+const ANNOUNCEMENT =
+  'Roadworks at Canal Bridge this month. Buses may run a few minutes late, so follow yours on the map.';
+
+async function restoreLogins({ db }: Context) {
+  const passwordHash = await hashPassword(DEMO_PASSWORD);
+  for (const { id, email } of Object.values(LOGINS))
+    await db.update(UserEntity, id, {
+      email,
+      passwordHash,
+      active: true,
+      mustChangePassword: false,
+    });
+}
+
+/** Old news shouldn't arrive as a flood of banners and mail. */
+async function quietenOldNews(ctx: Context) {
+  const olderThan = (days: number) => ({
+    orgId,
+    sentAt: LessThan(daysAgo(ctx, days).clock.now()),
+  });
+  await ctx.db.update(NotificationEntity, olderThan(0.01), {
+    acknowledged: true,
+    mailDueAt: null,
+  });
+  await ctx.db.update(NotificationEntity, olderThan(2), { read: true });
+}
+
+export async function layOutDemo(ctx: Context): Promise<void> {
+  const isNew = !(await ctx.db.existsBy(OrganisationEntity, { id: orgId }));
+  if (isNew) {
+    await inTransaction(daysAgo(ctx, HISTORY_DAYS), foundSite);
+    await announce(daysAgo(ctx, 1), LOGINS.admin, {
+      to: 'everyone',
+      message: ANNOUNCEMENT,
+    });
+  }
+  await restoreLogins(ctx);
+  for (const days of [HISTORY_DAYS, HISTORY_DAYS / 2, 0])
+    await extendTimetables(daysAgo(ctx, days));
+  await bookSeats(ctx);
+  await makeRequests(ctx);
+  await quietenOldNews(ctx);
+  await writeHistory(ctx);
+  await offerRide(ctx);
+  await driveOtherBuses(ctx);
+}
+
+export const demoJobs: Job[] = [
+  {
+    name: 'demo buses',
+    everyMs: POSITION_INTERVAL_MS,
+    run: ctx => writeHistory(ctx).then(() => driveOtherBuses(ctx)),
+  },
+  {
+    name: 'demo ride',
+    everyMs: MINUTE_MS,
+    run: ctx => inTransaction(ctx, holdRide),
+  },
+  { name: 'demo bookings', everyMs: 30 * MINUTE_MS, run: bookSeats },
+];

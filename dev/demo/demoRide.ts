@@ -1,0 +1,150 @@
+// Keeps an extra trip about to leave, with the demo's rider and driver on it.
+
+import type { Route } from '@shiftline/shared/contracts/routes';
+import {
+  addDays,
+  addMinutes,
+  localDate,
+  MINUTE_MS,
+} from '@shiftline/shared/rules/time';
+import { isOverdue } from '@shiftline/shared/rules/trips';
+import { IsNull, LessThanOrEqual } from 'typeorm';
+import { BookingEntity } from '../../packages/server/src/db/entities/Booking';
+import { TripEntity } from '../../packages/server/src/db/entities/Trip';
+import { queryRows } from '../../packages/server/src/db/sql';
+import {
+  inTransaction,
+  type Context,
+  type Tx,
+} from '../../packages/server/src/services/context';
+import { insertTrips } from '../../packages/server/src/services/dispatch/insertTrips';
+import { found } from '../../packages/server/src/services/refusal';
+import { readOwnRoutes } from '../../packages/server/src/services/routes/readRoutes';
+import { placeBookings } from '../../packages/server/src/services/seats/placeBookings';
+import { retimeTrips } from '../../packages/server/src/services/seats/retimeTrips';
+import { endTrip } from '../../packages/server/src/services/workflows/runTrip';
+import { TOWN_TIMEZONE } from '../town/grid';
+import { readRiders, wishFor } from './bookSeats';
+import { DEMO_ORG_ID as orgId, LOGINS, SPARE_BUS_ID } from './logins';
+
+const { rider, driver } = LOGINS;
+const ROUND_TO_MS = 5 * MINUTE_MS;
+const WAITS_MIN = 2;
+const RIDE_LOCK = 5_100_511;
+
+/** A seat of the rider $1 that the demo made up, and so may take back. */
+const MADE_UP_SEAT = `b."riderId" = $1 AND b.source = 'import' AND t."timetableId" IS NOT NULL`;
+
+const nextDeparture = ({ clock }: Context) =>
+  new Date(
+    Math.ceil((clock.now().getTime() + MINUTE_MS) / ROUND_TO_MS) * ROUND_TO_MS
+  );
+
+/** One ride each way is a shift's limit, so a third borrows an earlier shift. */
+async function freeSlot(tx: Tx, routes: Route[], today: string) {
+  const taken = await queryRows<Pick<TripEntity, 'shiftDate' | 'direction'>>(
+    tx.db,
+    `SELECT b."shiftDate", b.direction
+     FROM bookings b JOIN trips t ON t.id = b."tripId"
+     WHERE b."riderId" = $1 AND b.status IN ('booked', 'attended')
+       AND NOT (${MADE_UP_SEAT})`,
+    [rider.id]
+  );
+  for (let shiftDate = today; ; shiftDate = addDays(shiftDate, -1)) {
+    const route = routes.find(
+      ({ direction }) =>
+        !taken.some(
+          seat => seat.shiftDate === shiftDate && seat.direction === direction
+        )
+    );
+    if (route) return { route, shiftDate };
+  }
+}
+
+async function addRide(tx: Tx) {
+  const routes = await readOwnRoutes(tx, rider);
+  if (routes.length === 0) throw new Error(`${rider.fullName} has no route`);
+  const departAt = nextDeparture(tx);
+  const { route, shiftDate } = await freeSlot(
+    tx,
+    routes,
+    localDate(departAt, TOWN_TIMEZONE)
+  );
+  await queryRows(
+    tx.db,
+    `DELETE FROM bookings b USING trips t
+     WHERE t.id = b."tripId" AND ${MADE_UP_SEAT}
+       AND b."shiftDate" = $2 AND b.direction = $3`,
+    [rider.id, shiftDate, route.direction]
+  );
+  const draft = {
+    routeId: route.id,
+    vehicleId: SPARE_BUS_ID,
+    driverId: driver.id,
+    departAt,
+    shiftDate,
+  };
+  const [added] = await insertTrips(tx, { orgId }, [draft]);
+  const trip = { ...draft, ...found(added, 'Route') };
+  const wishes = (await readRiders(tx))
+    .filter(({ id, shift }) => id === rider.id || !shift)
+    .flatMap(passenger => wishFor(passenger, trip, routes));
+  await placeBookings(tx, { orgId }, wishes, { source: 'admin' });
+}
+
+/** Another bus at about the same time would take the ride's place on Home. */
+const clearTheWay = (tx: Tx) =>
+  queryRows(
+    tx.db,
+    `UPDATE bookings b SET status = 'cancelled', "cancelCause" = 'admin',
+       "cancelledAt" = $2, "checkedInAt" = NULL, "checkInMethod" = NULL,
+       "checkedInById" = NULL
+     FROM trips t WHERE t.id = b."tripId" AND ${MADE_UP_SEAT}
+       AND b.status <> 'cancelled' AND t.status IN ('scheduled', 'started')
+       AND t."departAt" < $2::timestamptz + interval '45 min'`,
+    [rider.id, tx.clock.now()]
+  );
+
+/** Puts off a ride that nobody has started. False if there is none. */
+export async function holdRide(tx: Tx): Promise<boolean> {
+  await queryRows(tx.db, 'SELECT pg_advisory_xact_lock($1)', [RIDE_LOCK]);
+  const ride = await tx.db.findOne(TripEntity, {
+    where: {
+      driverId: driver.id,
+      vehicleId: SPARE_BUS_ID,
+      timetableId: IsNull(),
+      status: 'scheduled',
+      editedByHand: false,
+      departAt: LessThanOrEqual(nextDeparture(tx)),
+    },
+    lock: { mode: 'pessimistic_write' },
+  });
+  if (!ride) return false;
+  if (addMinutes(ride.departAt, WAITS_MIN) > tx.clock.now()) return true;
+
+  if (isOverdue(ride.finishAt, tx.clock.now())) {
+    await tx.db.delete(BookingEntity, { tripId: ride.id });
+    await tx.db.delete(TripEntity, ride.id);
+    await addRide(tx);
+  } else {
+    await tx.db.update(TripEntity, ride.id, { departAt: nextDeparture(tx) });
+    await retimeTrips(tx, { orgId }, [ride.id]);
+  }
+  await clearTheWay(tx);
+  return true;
+}
+
+/** Adds a ride unless one is waiting or under way. */
+export async function offerRide(ctx: Context): Promise<void> {
+  const running = await ctx.db.findOneBy(TripEntity, {
+    driverId: driver.id,
+    status: 'started',
+  });
+  if (running && running.finishAt > ctx.clock.now()) return;
+  if (running) await endTrip(ctx, driver, running.id);
+  await inTransaction(ctx, async tx => {
+    if (await holdRide(tx)) return;
+    await addRide(tx);
+    await clearTheWay(tx);
+  });
+}

@@ -1,0 +1,75 @@
+// How a trip goes when nobody real drives it: how late it runs, where it is at
+// any moment, and who turns up.
+
+import type { Route } from '@shiftline/shared/contracts/routes';
+import { millis, SECOND_MS, type Time } from '@shiftline/shared/rules/time';
+import { timeAtStop } from '@shiftline/shared/rules/trips';
+import type { TripEntity } from '../../packages/server/src/db/entities/Trip';
+import { queryRows } from '../../packages/server/src/db/sql';
+import type { Context } from '../../packages/server/src/services/context';
+import { chance } from '../town/grid';
+import { planJourney, type Journey } from '../town/journey';
+
+/** From 0 to 99, and always the same for the booking `b`. */
+export const LUCK = `abs(hashtext(b.id::text) % 100)`;
+
+export type MadeUpRun = ReturnType<typeof makeUpRun>;
+
+function makeUpRun(trip: TripEntity, { stops }: Route) {
+  const departs = millis(trip.departAt);
+  const roll = (die: number) => chance(departs / 1e7, stops[1]?.lng ?? 0, die);
+  const leaves = departs + roll(1) * 80 * SECOND_MS;
+  const heldUp = roll(2) < 0.13;
+  const slowness = heldUp ? 1.1 + roll(3) * 0.2 : 0.97 + roll(3) * 0.07;
+  let journey: Journey | undefined;
+
+  return {
+    trip,
+    stops,
+    /** When it really gets to where the timetable has it at that time. */
+    actually: (planned: Time) =>
+      new Date(leaves + (millis(planned) - departs) * slowness),
+    fixAt(time: Time) {
+      journey ??= planJourney(stops);
+      const place = journey((millis(time) - leaves) / slowness / SECOND_MS);
+      return { ...place, recordedAt: new Date(time).toISOString() };
+    },
+  };
+}
+
+export const makeUpRuns = (trips: TripEntity[], routes: Route[]): MadeUpRun[] =>
+  trips.flatMap(trip =>
+    routes
+      .filter(({ id }) => id === trip.routeId)
+      .map(route => makeUpRun(trip, route))
+  );
+
+/** Checks in nearly everyone at the stops that these buses have reached. */
+export async function boardRiders(
+  ctx: Context,
+  runs: MadeUpRun[]
+): Promise<number> {
+  const calls = runs.flatMap(({ trip, stops, actually }) =>
+    stops.map(stop => ({
+      tripId: trip.id,
+      driverId: trip.driverId,
+      stopId: stop.id,
+      at: actually(timeAtStop(trip.departAt, stop)),
+    }))
+  );
+  const boarded = await queryRows(
+    ctx.db,
+    `UPDATE bookings b SET status = 'attended', "checkedInAt" = at,
+       "checkInMethod" = CASE WHEN ${LUCK} < 94
+         THEN 'scan' ELSE 'driver' END::check_in_method,
+       "checkedInById" = CASE WHEN ${LUCK} < 94
+         THEN "riderId" ELSE "driverId" END
+     FROM json_to_recordset($1)
+       AS call("tripId" uuid, "driverId" uuid, "stopId" uuid, at timestamptz)
+     WHERE (b."tripId", b."stopId") = (call."tripId", call."stopId")
+       AND b.status = 'booked' AND at <= $2 AND ${LUCK} >= 8
+     RETURNING b.id`,
+    [JSON.stringify(calls), ctx.clock.now()]
+  );
+  return boarded.length;
+}

@@ -1,0 +1,67 @@
+// Drives the timetable's buses, so that the portal has a working day to show.
+
+import { addMinutes } from '@shiftline/shared/rules/time';
+import { In, IsNull, LessThan, Not } from 'typeorm';
+import { TripEntity } from '../../packages/server/src/db/entities/Trip';
+import type { Context } from '../../packages/server/src/services/context';
+import { readRoutes } from '../../packages/server/src/services/routes/readRoutes';
+import { reportPositions } from '../../packages/server/src/services/tracking/reportPositions';
+import {
+  endTrip,
+  startTrip,
+} from '../../packages/server/src/services/workflows/runTrip';
+import { asOf } from './asOf';
+import { DEMO_ORG_ID as orgId, LOGINS, RELIEF_DRIVER_ID } from './logins';
+import { boardRiders, makeUpRuns, type MadeUpRun } from './madeUpRuns';
+
+const STARTS_EARLY_MIN = 3;
+/** Enough for a whole demo ride. */
+const KEPT_FREE_MIN = 60;
+const CATCH_UP_STEP_MIN = 0.5;
+
+async function driveOn(ctx: Context, { trip, actually, fixAt }: MadeUpRun) {
+  const driver = { id: trip.driverId, orgId, role: 'driver' } as const;
+  const now = ctx.clock.now();
+  const report = (at: Date) =>
+    reportPositions(asOf(ctx, at), driver, trip.id, [fixAt(at)]);
+
+  if (trip.status === 'scheduled') {
+    const began = addMinutes(trip.departAt, -STARTS_EARLY_MIN);
+    await startTrip(asOf(ctx, began), driver, trip.id);
+    for (let at = began; at < now; at = addMinutes(at, CATCH_UP_STEP_MIN))
+      await report(at);
+  }
+  await report(now);
+  if (now > addMinutes(actually(trip.finishAt), 1))
+    await endTrip(ctx, driver, trip.id);
+}
+
+export async function driveOtherBuses(ctx: Context): Promise<void> {
+  const leavingWithin = (minutes: number) => ({
+    orgId,
+    timetableId: Not(IsNull()),
+    departAt: LessThan(addMinutes(ctx.clock.now(), minutes)),
+  });
+  const relieved = await ctx.db.update(
+    TripEntity,
+    {
+      ...leavingWithin(KEPT_FREE_MIN),
+      driverId: LOGINS.driver.id,
+      status: 'scheduled',
+      editedByHand: false,
+    },
+    { driverId: RELIEF_DRIVER_ID, editedByHand: true }
+  );
+  if (relieved.affected)
+    ctx.publish({ userIds: [LOGINS.driver.id] }, 'trips:changed', null);
+
+  const trips = await ctx.db.findBy(TripEntity, {
+    ...leavingWithin(STARTS_EARLY_MIN),
+    driverId: Not(LOGINS.driver.id),
+    status: In(['scheduled', 'started']),
+  });
+  const runs = makeUpRuns(trips, await readRoutes(ctx, { orgId }));
+  if (await boardRiders(ctx, runs))
+    ctx.publish({ adminsOf: orgId }, 'trips:changed', null);
+  await Promise.all(runs.map(run => driveOn(ctx, run)));
+}

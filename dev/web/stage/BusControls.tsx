@@ -1,0 +1,43 @@
+// How the GPS drives the bus, whichever phone the driver is on.
+
+import { RotateCcw, SkipForward } from 'lucide-react';
+import { Options } from '../Options';
+import { usePolled } from '../usePolled';
+import { askForRide } from './stageApi';
+import type { StagePhone } from './usePhone';
+
+export function BusControls({ phones }: { phones: StagePhone[] }) {
+  const driving = usePolled(() =>
+    phones
+      .map(phone => phone.handles())
+      .find(handles => handles?.usage.watchesRunning)
+  );
+
+  return (
+    <section className="panel">
+      <h2>The bus’s GPS</h2>
+      <Options
+        label="GPS"
+        options={[
+          ['timetable', 'Normal'],
+          ['fast', 'Fast'],
+          ['parked', 'Stuck'],
+          ['lost', 'No fix'],
+        ]}
+        value={phones[0]?.switches?.gps}
+        onChange={gps =>
+          phones.forEach(phone => phone.handles()?.flip({ gps }))
+        }
+      />
+      {driving ? (
+        <button className="action" onClick={driving.skipToNextStop}>
+          <SkipForward size={15} /> Skip to the next stop
+        </button>
+      ) : (
+        <button className="action" onClick={askForRide}>
+          <RotateCcw size={15} /> Line up the next ride
+        </button>
+      )}
+    </section>
+  );
+}

@@ -1,0 +1,53 @@
+// The ways from the demo page to the portal and the mail inbox.
+
+import { ArrowUpRight, LayoutDashboard, Mail } from 'lucide-react';
+import { DEMO_PASSWORD, LOGINS } from '../../demo/logins';
+import { useLetters } from '../mail/useLetters';
+
+export function Doors() {
+  const [latest] = useLetters();
+  const doors = [
+    {
+      href: '/portal/',
+      Icon: LayoutDashboard,
+      title: 'Admin portal',
+      note: `As ${LOGINS.admin.fullName}`,
+    },
+    {
+      href: '/mail/',
+      Icon: Mail,
+      title: 'Mail inbox',
+      note: latest?.subject ?? 'Sign-in codes land here',
+    },
+  ];
+
+  return (
+    <>
+      {doors.map(({ href, Icon, title, note }) => (
+        <a key={href} className="panel door" href={href} target="_blank">
+          <Icon />
+          <span>
+            <b>{title}</b>
+            <small>{note}</small>
+          </span>
+          <ArrowUpRight size={16} />
+        </a>
+      ))}
+      <details className="panel">
+        <summary>Test logins</summary>
+        <dl>
+          {[LOGINS.admin, LOGINS.rider, LOGINS.driver, LOGINS.manager].map(
+            ({ role, email }) => (
+              <div key={role}>
+                <dt>{role}</dt>
+                <dd>{email}</dd>
+              </div>
+            )
+          )}
+          <dt>Password</dt>
+          <dd>{DEMO_PASSWORD}</dd>
+        </dl>
+      </details>
+    </>
+  );
+}

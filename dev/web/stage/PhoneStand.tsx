@@ -1,0 +1,68 @@
+// A phone on the demo page, under its choice of test login.
+
+import { ChevronsUpDown } from 'lucide-react';
+import { useCallback, useState } from 'react';
+import { LOGINS, type Login } from '../../demo/logins';
+import type { StagePhone } from './usePhone';
+
+const SCREEN = { width: 390, height: 820 };
+
+const CHOICES: [label: string, login: Login][] = [
+  ['Rider', LOGINS.rider],
+  ['Driver', LOGINS.driver],
+  ['Manager', LOGINS.manager],
+  ['New rider', LOGINS.newRider],
+];
+
+const loginWith = (id?: string) =>
+  CHOICES.find(([, login]) => login.id === id)?.[1];
+
+export function PhoneStand({ phone }: { phone: StagePhone }) {
+  const { name, user, starts, fault, switchTo } = phone;
+  const [scale, setScale] = useState(1);
+
+  const fitTo = useCallback((glass: HTMLDivElement) => {
+    const observer = new ResizeObserver(() =>
+      setScale(glass.getBoundingClientRect().width / SCREEN.width)
+    );
+    observer.observe(glass);
+    return () => observer.disconnect();
+  }, []);
+
+  return (
+    <div className="stand">
+      <label>
+        <select
+          aria-label={`${name} phone’s login`}
+          value={user?.id ?? ''}
+          onChange={({ target }) => switchTo(loginWith(target.value))}
+        >
+          {CHOICES.map(([label, { id, fullName }]) => (
+            <option key={id} value={id}>
+              {label} · {fullName}
+            </option>
+          ))}
+          {user && !loginWith(user.id) && (
+            <option value={user.id}>{user.fullName}</option>
+          )}
+          <option value="">Signed out</option>
+        </select>
+        <ChevronsUpDown size={15} />
+      </label>
+      {fault && <p role="alert">{fault}</p>}
+      <div className="handset">
+        <div ref={fitTo}>
+          {starts > 0 && (
+            <iframe
+              key={starts}
+              name={name}
+              title={`${name} phone`}
+              src="/phone/"
+              style={{ ...SCREEN, scale }}
+            />
+          )}
+        </div>
+      </div>
+    </div>
+  );
+}

@@ -1,0 +1,45 @@
+// One of the demo page's phones: who is signed in on it, and its switches.
+
+import { useEffect, useEffectEvent, useState } from 'react';
+import type { Account } from '@shiftline/shared/contracts/me';
+import { SIGN_IN_KEY } from '../../../packages/mobile/src/services/signInVault';
+import type { Login } from '../../demo/logins';
+import { storageOf } from '../phone/storage';
+import { usePolled } from '../usePolled';
+import { signInAs } from './stageApi';
+
+export type StagePhone = ReturnType<typeof usePhone>;
+
+export function usePhone(name: string, firstLogin: Login) {
+  const keychain = storageOf('secure', name);
+  const signIn = usePolled(() => keychain.getItem(SIGN_IN_KEY));
+  /** How often it has been switched on. It stays off until it has a sign-in. */
+  const [starts, setStarts] = useState(signIn ? 1 : 0);
+  const [fault, setFault] = useState<string>();
+
+  const handles = () =>
+    document.querySelector<HTMLIFrameElement>(`iframe[name="${name}"]`)
+      ?.contentWindow?.phone;
+
+  async function switchTo(login: Login | undefined) {
+    try {
+      const reply = login && (await signInAs(login));
+      keychain.clear();
+      storageOf('app', name).clear();
+      if (reply) keychain.setItem(SIGN_IN_KEY, JSON.stringify(reply));
+      setFault(undefined);
+    } catch {
+      setFault('That login didn’t work. Run npm run dev again to restore it.');
+    }
+    setStarts(count => count + 1);
+  }
+
+  const switchOn = useEffectEvent(() => signIn ?? switchTo(firstLogin));
+  useEffect(() => void switchOn(), []);
+
+  const user: Account | undefined = signIn
+    ? JSON.parse(signIn).user
+    : undefined;
+  const switches = usePolled(() => handles()?.switches.get());
+  return { name, user, starts, fault, switches, handles, switchTo };
+}
