@@ -7,8 +7,9 @@ import {
   type StopProgress,
   type TripProgress,
 } from '../contracts/tracking';
-import type { TripStatus } from '../contracts/trips';
+import type { Trip, TripStatus } from '../contracts/trips';
 import { addMinutes, millis, MINUTE_MS, type Time } from './time';
+import { AUTO_CLOSE_AFTER_MIN, hasReached } from './trips';
 
 /** This many minutes either side of the timetable still count as on time. */
 const ON_TIME_WITHIN_MIN = 1;
@@ -17,11 +18,11 @@ export const SHARING_ENDS_AFTER_MIN = 10;
 type Stops = Pick<TripProgress, 'stops'>;
 
 export const hasFreshPosition = (
-  { position }: Pick<TripProgress, 'position'>,
+  { lastSeenAt }: Pick<TripProgress, 'lastSeenAt'>,
   now: Time
 ): boolean =>
-  position !== null &&
-  millis(now) - millis(position.recordedAt) <= POSITION_STALE_AFTER_MS;
+  lastSeenAt !== null &&
+  millis(now) - millis(lastSeenAt) <= POSITION_STALE_AFTER_MS;
 
 /** The stop that the bus is at or heading for. It stays on the last one. */
 export const currentStop = ({ stops }: Stops): StopProgress | undefined =>
@@ -34,6 +35,18 @@ export const reachedLastStopAt = ({ stops }: Stops): Instant | null =>
 export function sharingEndsAt(progress: Stops): Date | null {
   const reachedAt = reachedLastStopAt(progress);
   return reachedAt ? addMinutes(reachedAt, SHARING_ENDS_AFTER_MIN) : null;
+}
+
+/** A phone without signal must see these two ends for itself. */
+export function isSharingOver(
+  { startedAt }: Pick<Trip, 'startedAt'>,
+  progress: Stops | undefined,
+  now: Time
+): boolean {
+  return [
+    progress && sharingEndsAt(progress),
+    startedAt && addMinutes(startedAt, AUTO_CLOSE_AFTER_MIN),
+  ].some(end => end && hasReached(now, end));
 }
 
 export const countdownMinutes = (until: Time, now: Time): number =>
@@ -56,7 +69,7 @@ export function punctualityOf(scheduledAt: Time, actualAt: Time): Punctuality {
 
 /** At the bus's current stop. Null, never "on time", with no fresh position. */
 export function tripPunctuality(
-  progress: Pick<TripProgress, 'position' | 'stops'>,
+  progress: Pick<TripProgress, 'lastSeenAt' | 'stops'>,
   now: Time
 ): Punctuality | null {
   const stop = currentStop(progress);
@@ -88,8 +101,8 @@ export function newerProgress(
       ? held
       : incoming;
   const isOlder =
-    held.position &&
-    incoming.position &&
-    millis(incoming.position.recordedAt) < millis(held.position.recordedAt);
+    held.lastSeenAt &&
+    incoming.lastSeenAt &&
+    millis(incoming.lastSeenAt) < millis(held.lastSeenAt);
   return isOlder ? held : incoming;
 }

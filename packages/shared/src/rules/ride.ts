@@ -65,13 +65,13 @@ export function rideStatusOf(
   const onBoard = seat.status === 'attended';
   if (!progress?.position) return untracked(onBoard ? 'on_board' : 'locating');
 
-  const { stops, position } = progress;
+  const { stops } = progress;
   const pickup = stops.find(({ stopId }) => stopId === seat.stopId);
   const destination =
     stops.find(({ stopId }) => stopId === seat.dropOffStopId) ?? stops.at(-1);
   const lastSeenAt = hasFreshPosition(progress, now)
     ? null
-    : position.recordedAt;
+    : progress.lastSeenAt;
 
   if (destination?.passed || destination?.arrivedAt)
     return untracked('arrived', lastSeenAt);

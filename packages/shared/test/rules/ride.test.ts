@@ -30,6 +30,7 @@ function bus(
     tripId: 'trip',
     status: 'started',
     position: { lat: 52.5, lng: 13.4, recordedAt: at(seen) },
+    lastSeenAt: at(seen),
     travelledShare: passed / SCHEDULE.length,
     stops: SCHEDULE.map((time, index) => {
       const due = new Date(Date.parse(at(time)) + lateMin * 60_000).toJSON();

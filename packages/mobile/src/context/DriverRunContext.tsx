@@ -1,0 +1,86 @@
+// What goes on behind all of a driver's screens: their trips, the one that is
+// running, its location sharing, and the ticks that wait for a signal.
+
+import { useQueryClient } from '@tanstack/react-query';
+import {
+  useEffect,
+  useState,
+  useSyncExternalStore,
+  type PropsWithChildren,
+} from 'react';
+import { useDrivenTrips } from '../hooks/useDrivenTrips';
+import { useOffline } from '../hooks/useOffline';
+import { useSharedTrip } from '../hooks/useSharedTrip';
+import type { DriverAction } from '../services/driverOutbox';
+import { createDriverRun } from '../services/driverRun';
+import { useDevice } from './DeviceContext';
+import { requiredContext } from './requiredContext';
+import { useAccount, useApi } from './SessionContext';
+import { useToast } from './ToastContext';
+
+const NO_ACTIONS: readonly DriverAction[] = [];
+
+/** Why the driver is being asked whether to end a trip. */
+type EndQuestion = { tripId: string } & (
+  | { cause: 'tapped' | 'last_stop' }
+  | { cause: 'starting_another'; nextTripId: string }
+);
+
+function useRunState() {
+  const api = useApi();
+  const client = useQueryClient();
+  const device = useDevice();
+  const toast = useToast();
+  const offline = useOffline();
+  const driverId = useAccount().id;
+  const [endQuestion, askToEnd] = useState<EndQuestion | null>(null);
+  const [{ sharing, outbox }] = useState(() =>
+    createDriverRun({
+      driverId,
+      api,
+      client,
+      device,
+      warn: message => toast({ tone: 'bad', message }),
+    })
+  );
+
+  useEffect(() => outbox.open(), [outbox]);
+  useEffect(() => {
+    if (!offline) void outbox.flush();
+  }, [outbox, offline]);
+
+  const restored = useSyncExternalStore(
+    outbox.unsent.subscribe,
+    outbox.unsent.get
+  );
+  const unsent = restored ?? NO_ACTIONS;
+  const trips = useDrivenTrips(unsent);
+  // Until the outbox is read, a trip that looks started may have been ended.
+  const running = restored
+    ? trips.data?.find(({ status }) => status === 'started')
+    : undefined;
+  const { progress, status } = useSharedTrip(sharing, running);
+
+  return {
+    trips,
+    running,
+    progress,
+    sharingStatus: status,
+    askForLocation: sharing.askPermission,
+    outbox,
+    unsent,
+    endQuestion,
+    askToEnd,
+  };
+}
+
+const [DriverRunContext, useDriverRun] =
+  requiredContext<ReturnType<typeof useRunState>>('driver run');
+
+export { useDriverRun };
+
+export const useUnsentCount = (): number => useDriverRun().unsent.length;
+
+export function DriverRunProvider({ children }: PropsWithChildren) {
+  return <DriverRunContext value={useRunState()}>{children}</DriverRunContext>;
+}

@@ -1,0 +1,80 @@
+// A booking's ride as it stands now, with a few words for a pill.
+
+import { useTranslation } from 'react-i18next';
+import type { Booking } from '@shiftline/shared/contracts/bookings';
+import type { TripProgress } from '@shiftline/shared/contracts/tracking';
+import { isActive } from '@shiftline/shared/rules/bookings';
+import {
+  rideStatusOf,
+  type RidePhase,
+  type RideStatus,
+} from '@shiftline/shared/rules/ride';
+import { HOUR_MS, SECOND_MS } from '@shiftline/shared/rules/time';
+import {
+  hasReached,
+  isOpenStatus,
+  startOpensAt,
+} from '@shiftline/shared/rules/trips';
+import { useClockReading, useNow } from './useClock';
+import { useFormat } from './useFormat';
+import { useTripProgress } from './useTripProgress';
+
+const TONES: Partial<Record<RidePhase, 'good' | 'warning'>> = {
+  live: 'good',
+  arriving: 'good',
+  at_stop: 'good',
+  on_board: 'good',
+  last_seen: 'warning',
+  passed: 'warning',
+};
+
+export interface Ride extends RideStatus {
+  progress: TripProgress | undefined;
+  /** "Arriving in 4 min" */
+  headline: string;
+  /** "4 min away". Null until the trip starts. */
+  label: string | null;
+  tone: 'good' | 'warning' | 'neutral';
+}
+
+const canBeRunning = (booking: Booking, now: number) =>
+  isActive(booking) &&
+  isOpenStatus(booking.tripStatus) &&
+  (booking.tripStatus === 'started' ||
+    hasReached(now, startOpensAt(booking.departAt)));
+
+function wordingOf(booking: Booking, { phase, estimate }: RideStatus) {
+  if (phase === 'cancelled' && booking.tripStatus !== 'cancelled')
+    return 'released';
+  if (phase === 'arrived' && booking.status !== 'attended') return 'passed';
+  if (phase === 'live' && !estimate) return 'on_its_way';
+  return phase === 'on_board' && estimate?.minutes ? 'riding' : phase;
+}
+
+export function useRideStatus(booking: Booking | undefined): Ride | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const isWatched = useClockReading(
+    now => booking !== undefined && canBeRunning(booking, now)
+  );
+  const progress = useTripProgress(
+    isWatched ? booking?.tripId : undefined
+  ).data;
+  const now = useNow(progress?.position ? SECOND_MS : HOUR_MS);
+  if (!booking) return null;
+
+  const status = rideStatusOf(booking, progress, now);
+  const wording = wordingOf(booking, status);
+  const values = {
+    minutes: status.estimate?.minutes ?? 0,
+    time: status.lastSeenAt ? format.time(status.lastSeenAt) : '',
+  };
+  return {
+    ...status,
+    progress,
+    headline: t(`ride.headline.${wording}`, values),
+    label:
+      wording === 'before_start' ? null : t(`ride.pill.${wording}`, values),
+    tone: TONES[status.phase] ?? 'neutral',
+  };
+}

@@ -1,0 +1,53 @@
+// Shares the driver's location for as long as their running trip calls for it.
+
+import { useEffect, useSyncExternalStore } from 'react';
+import type { Trip } from '@shiftline/shared/contracts/trips';
+import {
+  isSharingOver,
+  SHARING_ENDS_AFTER_MIN,
+} from '@shiftline/shared/rules/progress';
+import { addMinutes } from '@shiftline/shared/rules/time';
+import type {
+  LocationSharing,
+  SharingState,
+} from '../services/locationSharing';
+import { KEPT_OFFLINE } from '../services/queryKeys';
+import { useClockReading, useHasReached } from './useClock';
+import { useForeground } from './useForeground';
+import { useTripProgress } from './useTripProgress';
+
+export type SharingStatus = SharingState | 'finished';
+
+export function useSharedTrip(
+  sharing: LocationSharing,
+  trip: Trip | undefined
+) {
+  const inFront = useForeground();
+  const state = useSyncExternalStore(
+    sharing.state.subscribe,
+    sharing.state.get
+  );
+  const { data: progress, isFetched } = useTripProgress(trip?.id, KEPT_OFFLINE);
+
+  const isOver = useClockReading(
+    now => trip !== undefined && isSharingOver(trip, progress, now)
+  );
+  // A trip started long ago may be past its last stop: find out before watching.
+  const couldBeOver = useHasReached(
+    addMinutes(trip?.startedAt ?? 0, SHARING_ENDS_AFTER_MIN)
+  );
+  const isHeldBack = isOver || (couldBeOver && !isFetched);
+  const tripId = trip && !isHeldBack ? trip.id : null;
+
+  useEffect(
+    () => sharing.update({ tripId, inFront }),
+    [sharing, tripId, inFront]
+  );
+  useEffect(
+    () => () => sharing.update({ tripId: null, inFront: true }),
+    [sharing]
+  );
+
+  const status: SharingStatus = isOver ? 'finished' : state;
+  return { progress, status };
+}

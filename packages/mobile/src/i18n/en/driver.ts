@@ -1,0 +1,123 @@
+// What a driver reads.
+
+export const driver = {
+  today: {
+    trips_one: 'Trip',
+    trips_other: 'Trips',
+    booked: 'Booked',
+    finish: 'Finish',
+    running: 'Running now',
+    next: 'Next · {{day}}',
+    leavesIn: 'Next · leaves in {{minutes}} min',
+    leavesNow: 'Next · leaves now',
+    overdue: 'Due {{minutes}} min ago',
+    bookedCount: '{{count}} booked',
+    stopCount: '{{count}} stops',
+    from: 'from {{stop}}',
+    onBoardCount: '{{count}} on board',
+    earlier: 'Earlier today',
+    later: 'Later',
+    emptyTitle: 'No trips today',
+    emptyMessage: 'Trips appear here when your transport admin assigns them.',
+    doneTitle: 'That’s all for today',
+  },
+  trip: {
+    title: 'Trip',
+    reassigned: {
+      title: 'This trip is no longer yours',
+      message: 'Your transport admin has given it to another driver.',
+    },
+    cancelled: {
+      title: 'This trip is cancelled',
+      message: 'You don’t need to drive it.',
+    },
+    backToToday: 'Back to Today',
+    headcount: {
+      scheduled: 'booked',
+      started: 'of {{total}} on board',
+      completed: 'of {{total}} checked in',
+    },
+    boardedShare: 'Riders checked in',
+    atStop: 'At this stop now',
+    nextStop: 'Next stop',
+    gettingOffCount: '{{count}} off',
+    boardingAt: 'Boarding at {{stop}}',
+    gettingOffAt: 'Getting off at {{stop}}',
+    nobodyHere: 'Nobody gets on or off here. Tap a stop to see its riders.',
+    allStops: 'Show all {{count}} stops',
+    fewerStops: 'Show fewer stops',
+    showQr: 'Show QR',
+  },
+  passenger: {
+    waiting: 'Waiting',
+    onBoard: 'On board',
+    absent: 'Not checked in',
+    unsent: 'Not sent yet',
+    byHand: 'By hand · {{time}}',
+    tickRefused: '{{name}}: {{reason}}',
+  },
+  start: {
+    action: 'Start trip',
+    opensAt: 'You can start from {{time}}',
+    opensOn: 'You can start from {{time}} on {{day}}',
+  },
+  end: {
+    action: 'End trip',
+    title: {
+      tapped: 'End this trip?',
+      last_stop: 'Last stop. End the trip?',
+      starting_another: '{{trip}} is still running',
+    },
+    missing_one: '1 rider hasn’t checked in and will be marked a no-show.',
+    missing_other:
+      '{{count}} riders haven’t checked in and will be marked no-shows.',
+    unknown: 'Riders who haven’t checked in will be marked no-shows.',
+    nobodyMissing: 'Nobody is left to check in.',
+    confirm: 'End trip now',
+    confirmAndStart: 'End it and start this trip',
+    keepGoing: 'Keep it running',
+    done: 'Trip ended. Location sharing is off.',
+    refused: 'The trip couldn’t be ended: {{reason}}',
+  },
+  unsent_one: '1 change is saved on this phone and goes out with a signal.',
+  unsent_other:
+    '{{count}} changes are saved on this phone and go out with a signal.',
+  sharing: {
+    on: 'Sharing location',
+    locating: 'Finding location',
+    off: 'Not sharing',
+    cure: {
+      denied:
+        'Riders can’t see the bus. Allow location while using the app; it is read only while a trip runs.',
+      no_fix:
+        'The phone has no location fix. Check that location is on, and keep the phone near a window.',
+      no_signal:
+        'No signal, so riders see where the bus last was. Sharing carries on when it’s back.',
+      finished:
+        'Sharing stopped {{minutes}} minutes after the last stop. End the trip to finish.',
+    },
+    allow: 'Allow',
+    pausedTitle: 'Location sharing is paused',
+    pausedBody: 'Riders can’t see the bus. Open Shiftline to carry on.',
+  },
+  qr: {
+    code: 'Check-in code',
+    loading: 'Getting a code',
+    fresh: 'New code in {{seconds}} s',
+    renewing: 'Renewing. This code works for {{seconds}} s more',
+    timeLeft: 'Time left for this code',
+    withdrawn: {
+      title: 'No code without a signal',
+      message:
+        'A new one appears when the signal is back. Until then, tick riders by hand.',
+    },
+    refused: {
+      title: 'This trip isn’t running',
+      message: 'Riders can check in only while you run the trip.',
+    },
+    passengerList: 'Passenger list',
+    nobodyYet: 'Nobody on board yet',
+    waiting: 'Names appear here as riders scan',
+    justNow: 'Checked in just now',
+  },
+} as const;

@@ -1,0 +1,44 @@
+// The two things a driver does to a running trip.
+
+import { useNavigation } from '@react-navigation/native';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { useDriverRun } from '../../context/DriverRunContext';
+
+interface Props {
+  tripId: string;
+  variant: 'primary' | 'inverse';
+}
+
+export function RunningButtons({ tripId, variant }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { askToEnd } = useDriverRun();
+  return (
+    <ButtonRow>
+      <Button
+        label={t('driver.trip.showQr')}
+        icon={QrCode}
+        size="large"
+        variant={variant}
+        grow
+        onPress={() => navigation.navigate('ShowQr', { tripId })}
+      />
+      <View style={styles.end}>
+        <Button
+          label={t('driver.end.action')}
+          size="large"
+          variant="neutral"
+          onPress={() => askToEnd({ tripId, cause: 'tapped' })}
+        />
+      </View>
+    </ButtonRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  end: { minWidth: 116 },
+});

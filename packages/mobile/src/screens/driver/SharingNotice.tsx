@@ -1,0 +1,36 @@
+// Why riders can't see the bus, and how to mend it.
+
+import { useTranslation } from 'react-i18next';
+import { SHARING_ENDS_AFTER_MIN } from '@shiftline/shared/rules/progress';
+import { Notice } from '../../components/Notice';
+import { useDriverRun } from '../../context/DriverRunContext';
+import { useOpenSettings } from '../../hooks/useOpenSettings';
+
+const FAULTS = ['denied', 'no_fix', 'no_signal', 'finished'] as const;
+
+export function SharingNotice() {
+  const { t } = useTranslation();
+  const { sharingStatus, askForLocation } = useDriverRun();
+  const openSettings = useOpenSettings();
+  const fault = FAULTS.find(name => name === sharingStatus);
+  if (!fault) return null;
+
+  // After a firm "no" the system stops prompting, and only Settings will do.
+  const allow = {
+    label: t('driver.sharing.allow'),
+    async onPress() {
+      if (!(await askForLocation())) await openSettings();
+    },
+  };
+
+  return (
+    <Notice
+      announced
+      tone="warning"
+      message={t(`driver.sharing.cure.${fault}`, {
+        minutes: SHARING_ENDS_AFTER_MIN,
+      })}
+      action={fault === 'denied' ? allow : undefined}
+    />
+  );
+}

@@ -1,0 +1,60 @@
+// The code that riders scan. It is on white in both themes, as cameras need.
+
+import X from 'lucide-react-native/icons/x';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { FullScreen } from '../../components/FullScreen';
+import { IconButton } from '../../components/IconButton';
+import { Text } from '../../components/Text';
+import { useDevice } from '../../context/DeviceContext';
+import { useDriverTrip } from '../../hooks/useDriverTrip';
+import { useTripName } from '../../hooks/useTripName';
+import type { StackProps } from '../../navigation/types';
+import { space, themes } from '../../theme/theme';
+import { CodePanel } from './qr/CodePanel';
+import { LatestCheckIn } from './qr/LatestCheckIn';
+
+export function ShowQrScreen({ route, navigation }: StackProps<'ShowQr'>) {
+  const { t } = useTranslation();
+  const { keepAwake } = useDevice();
+  const { tripId } = route.params;
+  const { data: trip, isReassigned } = useDriverTrip(tripId);
+  const nameOf = useTripName();
+  const isOver = isReassigned || trip?.status === 'completed';
+
+  useEffect(() => keepAwake.hold(), [keepAwake]);
+  useEffect(() => {
+    if (isOver) navigation.popTo('DriverTrip', { tripId });
+  }, [isOver, navigation, tripId]);
+
+  return (
+    <FullScreen theme="light" ground={themes.light.colours.card}>
+      <IconButton
+        icon={X}
+        label={t('common.close')}
+        variant="inset"
+        onPress={navigation.goBack}
+      />
+      <View style={styles.body}>
+        <View>
+          <Text role="heading" variant="title" centred>
+            {t('common.scanToBoard')}
+          </Text>
+          <Text colour="muted" centred>
+            {trip && nameOf(trip)}
+          </Text>
+          <CodePanel
+            tripId={tripId}
+            onOpenList={() => navigation.popTo('DriverTrip', { tripId })}
+          />
+        </View>
+        <LatestCheckIn tripId={tripId} />
+      </View>
+    </FullScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flexGrow: 1, justifyContent: 'space-evenly', gap: space.md },
+});

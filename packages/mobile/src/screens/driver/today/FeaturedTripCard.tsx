@@ -1,0 +1,80 @@
+// The trip that is running or comes next, with what to do about it.
+
+import BusFront from 'lucide-react-native/icons/bus-front';
+import { useTranslation } from 'react-i18next';
+import type { Trip } from '@shiftline/shared/contracts/trips';
+import { countCheckedIn } from '@shiftline/shared/rules/passengers';
+import { countdownMinutes } from '@shiftline/shared/rules/progress';
+import { MINUTE_MS } from '@shiftline/shared/rules/time';
+import { FeatureCard } from '../../../components/FeatureCard';
+import { useNow } from '../../../hooks/useClock';
+import { useFormat } from '../../../hooks/useFormat';
+import { usePassengers } from '../../../hooks/usePassengers';
+import { useBusRoute } from '../../../hooks/useRoutes';
+import { RunningButtons } from '../RunningButtons';
+import { SharingPill } from '../SharingPill';
+import { StartButton } from '../StartButton';
+import { TripStatusPill } from '../TripStatusPill';
+
+const COUNT_DOWN_FROM_MIN = 60;
+
+interface Props {
+  trip: Trip;
+  onPress: () => void;
+}
+
+function useWhen({ status, departAt }: Trip): string {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const now = useNow(MINUTE_MS);
+  const minutes = countdownMinutes(departAt, now);
+  const minutesAgo = countdownMinutes(now, departAt);
+
+  if (status === 'started') return t('driver.today.running');
+  if (minutesAgo > 0) return t('driver.today.overdue', { minutes: minutesAgo });
+  if (minutes === 0) return t('driver.today.leavesNow');
+  if (minutes <= COUNT_DOWN_FROM_MIN)
+    return t('driver.today.leavesIn', { minutes });
+  return t('driver.today.next', {
+    day: format.relativeDay(format.dateOf(departAt)),
+  });
+}
+
+export function FeaturedTripCard({ trip, onPress }: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const when = useWhen(trip);
+  // Reading both here also saves them for a start with poor signal.
+  const stops = useBusRoute(trip.routeId).data?.stops;
+  const passengers = usePassengers(trip.id).data;
+  const isRunning = trip.status === 'started';
+
+  const counts = [
+    t('driver.today.bookedCount', { count: trip.seatsTaken }),
+    isRunning && passengers
+      ? t('driver.today.onBoardCount', { count: countCheckedIn(passengers) })
+      : stops && t('driver.today.stopCount', { count: stops.length }),
+  ];
+  const from = stops?.[0] && t('driver.today.from', { stop: stops[0].name });
+
+  return (
+    <FeatureCard
+      eyebrow={when}
+      status={
+        isRunning ? <SharingPill /> : <TripStatusPill status={trip.status} />
+      }
+      time={format.time(trip.departAt)}
+      timeNote={counts.filter(Boolean).join(' · ')}
+      icon={BusFront}
+      title={`${trip.routeName} · ${t(`common.direction.${trip.direction}`)}`}
+      subtitle={[trip.plate, from].filter(Boolean).join(' · ')}
+      onPress={onPress}
+    >
+      {isRunning ? (
+        <RunningButtons tripId={trip.id} variant="inverse" />
+      ) : (
+        <StartButton trip={trip} variant="inverse" />
+      )}
+    </FeatureCard>
+  );
+}

@@ -1,0 +1,62 @@
+// How many are on board, and whether riders can see the bus.
+
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Passenger } from '@shiftline/shared/contracts/boarding';
+import type { TripStatus } from '@shiftline/shared/contracts/trips';
+import { countCheckedIn } from '@shiftline/shared/rules/passengers';
+import { Card } from '../../../components/Card';
+import { ProgressBar } from '../../../components/ProgressBar';
+import { Text } from '../../../components/Text';
+import { space } from '../../../theme/theme';
+import { SharingPill } from '../SharingPill';
+import { TripStatusPill } from '../TripStatusPill';
+
+interface Props {
+  status: TripStatus;
+  passengers: Passenger[];
+}
+
+export function HeadcountCard({ status, passengers }: Props) {
+  const { t } = useTranslation();
+  const total = passengers.length;
+  const checkedIn = countCheckedIn(passengers);
+  const hasRun = status === 'started' || status === 'completed';
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        <Text variant="heading">
+          {hasRun ? checkedIn : total}{' '}
+          <Text colour="muted">
+            {t(`driver.trip.headcount.${hasRun ? status : 'scheduled'}`, {
+              total,
+            })}
+          </Text>
+        </Text>
+        {status === 'started' ? (
+          <SharingPill />
+        ) : (
+          <TripStatusPill status={status} />
+        )}
+      </View>
+      {hasRun && (
+        <ProgressBar
+          share={checkedIn / total}
+          label={t('driver.trip.boardedShare')}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+  },
+});

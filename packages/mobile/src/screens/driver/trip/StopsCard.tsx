@@ -1,0 +1,117 @@
+// The route's stops in order, with who gets on or off at each. While the bus
+// runs, a long route shows only the stops around the chosen one.
+
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Passenger } from '@shiftline/shared/contracts/boarding';
+import type { Route, Stop } from '@shiftline/shared/contracts/routes';
+import type { TripProgress } from '@shiftline/shared/contracts/tracking';
+import type { Trip } from '@shiftline/shared/contracts/trips';
+import {
+  boardingAt,
+  countCheckedIn,
+  leavingAt,
+} from '@shiftline/shared/rules/passengers';
+import {
+  currentStop,
+  hasFreshPosition,
+} from '@shiftline/shared/rules/progress';
+import { timeAtStop } from '@shiftline/shared/rules/trips';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { StopTimeline } from '../../../components/StopTimeline';
+import { useClockReading } from '../../../hooks/useClock';
+import { useFormat } from '../../../hooks/useFormat';
+
+const NEARBY_STOPS = 5;
+
+interface Props {
+  trip: Trip;
+  route: Route;
+  passengers: Passenger[];
+  progress: TripProgress | undefined;
+  chosen: Stop;
+  onChoose: (stop: Stop) => void;
+}
+
+function stopsAround(chosen: Stop, stops: Stop[]): Stop[] {
+  const first = Math.min(
+    Math.max(stops.indexOf(chosen) - 1, 0),
+    stops.length - NEARBY_STOPS
+  );
+  return stops.slice(first, first + NEARBY_STOPS);
+}
+
+export function StopsCard({
+  trip,
+  route,
+  passengers,
+  progress,
+  chosen,
+  onChoose,
+}: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [showsAll, setShowsAll] = useState(false);
+  const isLive = useClockReading(
+    now => progress !== undefined && hasFreshPosition(progress, now)
+  );
+  const current = progress && isLive ? currentStop(progress) : undefined;
+  const busNote = t(
+    current?.arrivedAt ? 'driver.trip.atStop' : 'driver.trip.nextStop'
+  );
+  const folds =
+    trip.status === 'started' && route.stops.length > NEARBY_STOPS + 1;
+  const shown =
+    folds && !showsAll ? stopsAround(chosen, route.stops) : route.stops;
+
+  function countAt({ id }: Stop) {
+    const boarding = boardingAt(id, passengers);
+    const count = leavingAt(id, passengers, route).length;
+    if (boarding.length === 0)
+      return count > 0
+        ? t('driver.trip.gettingOffCount', { count })
+        : undefined;
+    return trip.status === 'scheduled'
+      ? String(boarding.length)
+      : `${countCheckedIn(boarding)}/${boarding.length}`;
+  }
+
+  const rows = shown.map(stop => ({
+    id: stop.id,
+    name: `${stop.name} · ${format.time(timeAtStop(trip.departAt, stop))}`,
+    note: [
+      stop.id === current?.stopId && busNote,
+      stop === chosen && stop.meetingPoint,
+    ]
+      .filter(Boolean)
+      .join(' · '),
+    value: countAt(stop),
+    passed: progress?.stops.find(({ stopId }) => stopId === stop.id)?.passed,
+    highlighted: stop === chosen,
+    onPress: () => onChoose(stop),
+  }));
+
+  return (
+    <Card padded={false} style={styles.card}>
+      <StopTimeline stops={rows} />
+      {folds && (
+        <Button
+          label={
+            showsAll
+              ? t('driver.trip.fewerStops')
+              : t('driver.trip.allStops', { count: route.stops.length })
+          }
+          variant="plain"
+          size="compact"
+          onPress={() => setShowsAll(!showsAll)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 6 },
+});

@@ -1,0 +1,96 @@
+// A check-in, green from edge to edge so the driver reads it at arm's length.
+
+import Check from 'lucide-react-native/icons/check';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Booking } from '@shiftline/shared/contracts/bookings';
+import { Button } from '../../../components/Button';
+import { FullScreen } from '../../../components/FullScreen';
+import { ListCard } from '../../../components/ListCard';
+import { Text } from '../../../components/Text';
+import { useAccount } from '../../../context/SessionContext';
+import { ThemeScope } from '../../../context/ThemeContext';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useFormat } from '../../../hooks/useFormat';
+import { useTripName } from '../../../hooks/useTripName';
+import { space, themes } from '../../../theme/theme';
+
+const { good, card } = themes.light.colours;
+
+interface Props {
+  booking: Booking;
+  onDone: () => void;
+}
+
+export function BoardingPass({ booking, onDone }: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { fullName } = useAccount();
+  const title = t('ride.headline.on_board');
+  const trip = useTripName()(booking);
+  const arrival = t('ride.detail.expected', {
+    time: format.time(booking.arriveAt),
+    stop: booking.destinationName,
+  });
+  useAnnouncement(`${title}. ${trip}`);
+
+  return (
+    <FullScreen theme="feature" ground={good}>
+      <View style={styles.body}>
+        <View aria-hidden style={styles.halo}>
+          <View style={styles.disc}>
+            <Check size={72} color={good} strokeWidth={2.75} />
+          </View>
+        </View>
+        <View role="alert" style={styles.words}>
+          <Text role="heading" variant="title" centred>
+            {title}
+          </Text>
+          <Text variant="subheading" centred>
+            {fullName}
+          </Text>
+          {booking.checkedInAt && (
+            <Text centred>
+              {t('ride.detail.checkedIn', {
+                time: format.time(booking.checkedInAt),
+              })}
+            </Text>
+          )}
+        </View>
+        <ThemeScope name="light">
+          <ListCard>
+            <Fact label={t('ride.pass.trip')} value={trip} />
+            <Fact label={t('ride.pass.bus')} value={booking.plate} />
+            <Fact label={t('ride.pass.arrives')} value={arrival} />
+          </ListCard>
+        </ThemeScope>
+      </View>
+      <Button label={t('common.done')} variant="inverse" onPress={onDone} />
+    </FullScreen>
+  );
+}
+
+function Fact({ label, value }: { label: string; value: string }) {
+  return (
+    <View accessible style={styles.fact}>
+      <Text colour="muted">{label}</Text>
+      <Text variant="strong" style={styles.value}>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flexGrow: 1, justifyContent: 'center', gap: space.xl },
+  halo: {
+    alignSelf: 'center',
+    padding: 18,
+    borderRadius: 84,
+    backgroundColor: themes.feature.colours.inset,
+  },
+  disc: { padding: 30, borderRadius: 66, backgroundColor: card },
+  words: { gap: space.xs },
+  fact: { flexDirection: 'row', gap: space.lg, padding: space.lg },
+  value: { flex: 1, textAlign: 'right' },
+});

@@ -1,0 +1,129 @@
+// Why a scan didn't check the rider in, and what to do about it.
+
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { LucideIcon } from 'lucide-react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Booking } from '@shiftline/shared/contracts/bookings';
+import { Button, type Action } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { useTheme } from '../../../context/ThemeContext';
+import { errorText } from '../../../helpers/errorText';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useToday } from '../../../hooks/useClock';
+import { useFormat } from '../../../hooks/useFormat';
+import { useTripName } from '../../../hooks/useTripName';
+import type { ScanResult } from '../../../services/scanGate';
+import { space, tones, type Tone } from '../../../theme/theme';
+
+interface Props {
+  result: Exclude<ScanResult, { kind: 'checking' | 'boarded' }>;
+  /** The rider's own next seat. */
+  seat: Booking | undefined;
+  onTryAgain: () => void;
+  /** Given when the rider is on this bus already. */
+  onShowPass?: () => void;
+}
+
+interface Verdict {
+  tone: Tone;
+  icon: LucideIcon;
+  title: string;
+  advice?: string;
+  action?: Action;
+}
+
+function useRightBus(seat: Booking | undefined): string {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const nameOf = useTripName();
+  if (!seat) return t('ride.scan.advice.noSeat');
+
+  const date = format.dateOf(seat.departAt);
+  const bus = { plate: seat.plate, trip: nameOf(seat) };
+  return date > today
+    ? t('ride.scan.advice.rightBusOn', { ...bus, day: format.day(date) })
+    : t('ride.scan.advice.rightBus', bus);
+}
+
+function useVerdict({ result, seat, onTryAgain, onShowPass }: Props): Verdict {
+  const { t } = useTranslation();
+  const rightBus = useRightBus(seat);
+
+  if (result.kind === 'foreign')
+    return {
+      tone: 'warning',
+      icon: QrCode,
+      title: t('ride.scan.foreign'),
+      advice: t('ride.scan.advice.currentCode'),
+    };
+  if (result.kind === 'failed')
+    return {
+      tone: 'warning',
+      icon: WifiOff,
+      title: errorText(result.error),
+      advice: t('ride.scan.advice.failed'),
+      action: { label: t('common.retry'), onPress: onTryAgain },
+    };
+  if (result.code === 'already_checked_in')
+    return {
+      tone: 'good',
+      icon: CircleCheck,
+      title: result.reason,
+      advice: t('ride.scan.advice.alreadyIn'),
+      action: onShowPass && {
+        label: t('ride.scan.showPass'),
+        onPress: onShowPass,
+      },
+    };
+
+  const advice: Record<string, string> = {
+    not_booked: rightBus,
+    code_expired: t('ride.scan.advice.currentCode'),
+    trip_not_started: t('ride.scan.advice.notStarted'),
+  };
+  return {
+    tone: 'bad',
+    icon: CircleX,
+    title: result.reason,
+    advice: advice[result.code],
+  };
+}
+
+export function RefusalCard(props: Props) {
+  const { colours } = useTheme();
+  const { tone, icon, title, advice = '', action } = useVerdict(props);
+  const { ink, ground } = tones[tone];
+  useAnnouncement(`${title}. ${advice}`);
+
+  return (
+    <Card
+      role="alert"
+      style={[
+        styles.card,
+        { backgroundColor: colours[ground], borderColor: colours[ink] },
+      ]}
+    >
+      <View style={styles.message}>
+        <Icon icon={icon} size={32} colour={ink} />
+        <View style={styles.text}>
+          <Text variant="heading">{title}</Text>
+          <Text>{advice}</Text>
+        </View>
+      </View>
+      {action && <Button {...action} variant="inverse" />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.md, borderWidth: 1 },
+  message: { flexDirection: 'row', gap: space.md },
+  text: { flex: 1, gap: 2, paddingTop: 2 },
+});

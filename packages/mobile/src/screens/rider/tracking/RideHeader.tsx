@@ -1,0 +1,106 @@
+// The head of the tracking sheet: how things stand, and which bus to look for.
+
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Booking } from '@shiftline/shared/contracts/bookings';
+import { Text } from '../../../components/Text';
+import { useToday } from '../../../hooks/useClock';
+import { useFormat } from '../../../hooks/useFormat';
+import type { Ride } from '../../../hooks/useRideStatus';
+import { createStyles } from '../../../theme/createStyles';
+import { radius, space } from '../../../theme/theme';
+
+/** A longer headline is a sentence, and takes the smaller size. */
+const MAX_LARGE_HEADLINE = 19;
+
+interface Props {
+  booking: Booking;
+  ride: Ride;
+}
+
+function useDetail({ booking, ride: { phase, estimate } }: Props): string {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const { checkedInAt, destinationName, stopName, pickupAt, arriveAt } =
+    booking;
+  const onBoard = booking.status === 'attended';
+  const stop = onBoard ? destinationName : stopName;
+  const time = format.time(estimate?.at ?? (onBoard ? arriveAt : pickupAt));
+
+  if (estimate) return t('ride.detail.expected', { time, stop });
+  if (phase === 'cancelled' || phase === 'passed')
+    return t(`ride.detail.${phase}`);
+  if (phase === 'ended' || phase === 'arrived')
+    return checkedInAt
+      ? t('ride.detail.checkedIn', { time: format.time(checkedInAt) })
+      : t('ride.detail.notCheckedIn');
+  if (onBoard) return t('ride.detail.scheduledArrival', { time, stop });
+  if (phase === 'locating') return t('ride.detail.locating', { time });
+
+  const date = format.dateOf(pickupAt);
+  return date === today
+    ? t('ride.detail.scheduled', { time })
+    : t('ride.detail.scheduledOn', { time, day: format.relativeDay(date) });
+}
+
+export function RideHeader({ booking, ride }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const detail = useDetail({ booking, ride });
+  const punctuality = ride.estimate?.punctuality;
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.text}>
+        <Text
+          role="heading"
+          aria-live="polite"
+          variant="heading"
+          style={ride.headline.length <= MAX_LARGE_HEADLINE && styles.large}
+        >
+          {ride.headline}
+        </Text>
+        <Text colour="muted" style={styles.detail}>
+          {detail}
+          {punctuality && ' · '}
+          {punctuality && (
+            <Text
+              variant="strong"
+              colour={punctuality.verdict === 'on_time' ? 'good' : 'warning'}
+              style={styles.detail}
+            >
+              {t(`ride.punctuality.${punctuality.verdict}`, {
+                minutes: punctuality.minutes,
+              })}
+            </Text>
+          )}
+        </Text>
+      </View>
+      <View style={styles.plate}>
+        <Text variant="strong" centred>
+          {booking.plate}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(colours => ({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.sm,
+  },
+  text: { flexGrow: 1, flexBasis: 220, gap: 2 },
+  large: { fontSize: 26, lineHeight: 32 },
+  detail: { fontSize: 14, lineHeight: 19 },
+  plate: {
+    maxWidth: '100%',
+    paddingHorizontal: 10,
+    paddingVertical: 5,
+    borderRadius: radius.sm,
+    backgroundColor: colours.inset,
+  },
+}));

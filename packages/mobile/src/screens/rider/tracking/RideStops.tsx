@@ -1,0 +1,69 @@
+// The stops from where the bus is to where the rider gets off. Runs of stops
+// that mean nothing to this rider fold into one row.
+
+import { useTranslation } from 'react-i18next';
+import type { Booking } from '@shiftline/shared/contracts/bookings';
+import type { Route, Stop } from '@shiftline/shared/contracts/routes';
+import { timeAtStop } from '@shiftline/shared/rules/trips';
+import {
+  StopTimeline,
+  type TimelineStop,
+} from '../../../components/StopTimeline';
+import { foldBetween } from '../../../helpers/foldBetween';
+import { useFormat } from '../../../hooks/useFormat';
+import type { Ride } from '../../../hooks/useRideStatus';
+
+interface Props {
+  booking: Booking;
+  route: Route;
+  ride: Ride;
+}
+
+export function RideStops({ booking, route, ride }: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const reports = ride.progress?.stops ?? [];
+  const passedCount = reports.filter(({ passed }) => passed).length;
+  const destinationId = booking.dropOffStopId ?? route.stops.at(-1)?.id;
+  const onBoard = booking.status === 'attended';
+  const goalId = onBoard ? destinationId : booking.stopId;
+  const goalNote = onBoard ? t('ride.tracking.getOff') : booking.meetingPoint;
+  const keyIds = [
+    route.stops[passedCount - 1]?.id,
+    route.stops[passedCount]?.id,
+    goalId,
+    destinationId,
+  ];
+  const reportOf = (stop?: Stop) =>
+    reports.find(({ stopId }) => stopId === stop?.id);
+
+  function stopRow(stop: Stop): TimelineStop {
+    const report = reportOf(stop);
+    const isLive = ride.lastSeenAt === null;
+    const isBusHere = isLive && report?.arrivedAt && !report.passed;
+    const busNote = isBusHere ? t('ride.tracking.busHere') : null;
+    const time =
+      (isLive ? report?.estimatedAt : null) ??
+      report?.arrivedAt ??
+      timeAtStop(booking.departAt, stop);
+    return {
+      id: stop.id,
+      name: stop.name,
+      note: (stop.id === goalId && goalNote) || busNote,
+      value: format.time(time),
+      passed: report?.passed,
+      highlighted: stop.id === goalId,
+    };
+  }
+
+  const foldedRow = (stops: Stop[]): TimelineStop => ({
+    id: stops.map(({ id }) => id).join(),
+    name: t('ride.tracking.moreStops', { count: stops.length }),
+    passed: reportOf(stops.at(-1))?.passed,
+  });
+
+  const rows = foldBetween(route.stops, ({ id }) => keyIds.includes(id)).map(
+    row => (Array.isArray(row) ? foldedRow(row) : stopRow(row))
+  );
+  return <StopTimeline stops={rows} />;
+}

@@ -1,0 +1,83 @@
+// Joins a driver's location sharing and outbox to the server and the cache.
+
+import type { QueryClient } from '@tanstack/react-query';
+import type { ApiClient } from '@shiftline/shared/client/apiClient';
+import { boardingApi } from '@shiftline/shared/contracts/boarding';
+import type { Device } from '../device/types';
+import { i18n } from '../i18n/i18n';
+import { createDriverOutbox, type DriverAction } from './driverOutbox';
+import { createLocationSharing } from './locationSharing';
+import { createPositionSender } from './positionSender';
+import { queryKeys } from './queryKeys';
+import { storeDrivenTrip, storePassenger, storeProgress } from './tripCache';
+
+interface RunParts {
+  driverId: string;
+  api: ApiClient;
+  client: QueryClient;
+  device: Device;
+  warn(message: string): void;
+}
+
+export function createDriverRun({
+  driverId,
+  api,
+  client,
+  device,
+  warn,
+}: RunParts) {
+  const rereadTrips = () =>
+    void client.invalidateQueries({ queryKey: queryKeys.trips });
+
+  const sender = createPositionSender({
+    api,
+    onProgress: progress => storeProgress(client, progress),
+  });
+
+  const sharing = createLocationSharing({
+    device,
+    sender,
+    clock: api.clock,
+    pauseNotice: {
+      title: i18n.t('driver.sharing.pausedTitle'),
+      body: i18n.t('driver.sharing.pausedBody'),
+    },
+    onRefused: rereadTrips,
+  });
+
+  async function send(action: DriverAction) {
+    const { tripId: id, at } = action;
+    if (action.kind === 'tick') {
+      const passenger = await api.call(boardingApi.setAttendance, {
+        params: { id, bookingId: action.bookingId },
+        body: { onBoard: action.onBoard, at },
+      });
+      return storePassenger(client, id, passenger);
+    }
+    // The server takes no fixes for a trip that has ended.
+    await sender.flush();
+    const trip = await api.call(boardingApi.end, {
+      params: { id },
+      body: { at },
+    });
+    storeDrivenTrip(client, trip);
+  }
+
+  const outbox = createDriverOutbox({
+    driverId,
+    send,
+    onRefused(action, reason) {
+      rereadTrips();
+      warn(
+        action.kind === 'tick'
+          ? i18n.t('driver.passenger.tickRefused', {
+              name: action.fullName,
+              reason,
+            })
+          : i18n.t('driver.end.refused', { reason })
+      );
+    },
+  });
+
+  return { sharing, outbox };
+}

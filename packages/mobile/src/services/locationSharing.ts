@@ -1,0 +1,114 @@
+// Decides when the driver's location is read: only while their trip runs and
+// the app is in front. This is the app's one watch on location.
+
+import type { ServerClock } from '@shiftline/shared/client/serverClock';
+import type { Device, Unsubscribe } from '../device/types';
+import type { PositionSender } from './positionSender';
+import { createStore, type Store } from './store';
+import { watchFixes } from './watchFixes';
+
+const PAUSE_NOTICE_ID = 'sharing-paused';
+
+export type SharingState =
+  'off' | 'paused' | 'locating' | 'sharing' | 'no_signal' | 'no_fix' | 'denied';
+
+interface SharingParts {
+  device: Pick<Device, 'location' | 'keepAwake' | 'tray'>;
+  clock: ServerClock;
+  sender: PositionSender;
+  pauseNotice: { title: string; body: string };
+  /** The server no longer takes this driver's positions for the trip. */
+  onRefused(): void;
+}
+
+interface Situation {
+  /** The trip to share, or null when there is none. */
+  tripId: string | null;
+  inFront: boolean;
+}
+
+export interface LocationSharing {
+  state: Store<SharingState>;
+  update(situation: Situation): void;
+  /** Prompts if the system still allows it, then tries the watch anew. */
+  askPermission(): Promise<boolean>;
+}
+
+export function createLocationSharing({
+  device: { location, keepAwake, tray },
+  clock,
+  sender,
+  pauseNotice,
+  onRefused,
+}: SharingParts): LocationSharing {
+  const state = createStore<SharingState>('off');
+  let situation: Situation = { tripId: null, inFront: true };
+  let refusedTripId: string | null = null;
+  let hasAsked = false;
+  let prompt: Promise<boolean> | null = null;
+  let stopWatch: Unsubscribe | null = null;
+
+  function startWatch(tripId: string): Unsubscribe {
+    let watching = true;
+    const releaseScreen = keepAwake.hold();
+    const unwatch = watchFixes(location, clock, {
+      onFault: fault => state.set(fault === 'denied' ? 'denied' : 'no_fix'),
+      async onFix(fix) {
+        sender.add(tripId, fix);
+        const outcome = await sender.flush();
+        if (!watching) return;
+        if (outcome !== 'refused')
+          return state.set(outcome === 'sent' ? 'sharing' : 'no_signal');
+        refusedTripId = tripId;
+        settle();
+        onRefused();
+      },
+    });
+    return () => {
+      watching = false;
+      unwatch();
+      releaseScreen();
+    };
+  }
+
+  function settle() {
+    const { tripId, inFront } = situation;
+    const isRunning = tripId !== null && tripId !== refusedTripId;
+    stopWatch?.();
+    stopWatch = null;
+
+    // Android reports its own permission prompt as leaving the app.
+    if (isRunning && !inFront && !prompt) {
+      state.set('paused');
+      void tray.show({ id: PAUSE_NOTICE_ID, ...pauseNotice });
+      return;
+    }
+    void tray.dismiss(PAUSE_NOTICE_ID);
+    state.set(isRunning ? 'locating' : 'off');
+    if (!isRunning || prompt) return;
+    if (hasAsked) stopWatch = startWatch(tripId);
+    else void askPermission();
+  }
+
+  function askPermission() {
+    prompt ??= location
+      .requestPermission()
+      .catch(() => false)
+      .finally(() => {
+        prompt = null;
+        hasAsked = true;
+        settle();
+      });
+    return prompt;
+  }
+
+  return {
+    state,
+    askPermission,
+    update(next) {
+      const { tripId, inFront } = situation;
+      situation = next;
+      if (next.tripId !== tripId || next.inFront !== inFront) settle();
+    },
+  };
+}

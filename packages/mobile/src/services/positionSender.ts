@@ -1,0 +1,65 @@
+// Posts the bus's fixes. Those that find no signal wait, and go with the next.
+
+import type { ApiClient } from '@shiftline/shared/client/apiClient';
+import {
+  MAX_FIXES_PER_POST,
+  trackingApi,
+  type Fix,
+  type TripProgress,
+} from '@shiftline/shared/contracts/tracking';
+import { isFinalRefusal } from '../helpers/isFinalRefusal';
+
+interface SenderParts {
+  api: Pick<ApiClient, 'call'>;
+  onProgress(progress: TripProgress): void;
+}
+
+/** `refused` means that the trip is over, or now someone else's. */
+export type SendOutcome = 'sent' | 'kept' | 'refused';
+
+export interface PositionSender {
+  add(tripId: string, fix: Fix): void;
+  /** Sends all that waits, oldest first. Callers share a send in flight. */
+  flush(): Promise<SendOutcome>;
+}
+
+export function createPositionSender({
+  api,
+  onProgress,
+}: SenderParts): PositionSender {
+  let trail: { tripId: string; fixes: Fix[] } | null = null;
+  let sending: Promise<SendOutcome> | null = null;
+
+  async function sendAll(): Promise<SendOutcome> {
+    while (trail && trail.fixes.length > 0) {
+      const { tripId, fixes } = trail;
+      const body = fixes.slice(0, MAX_FIXES_PER_POST);
+      try {
+        const params = { id: tripId };
+        onProgress(await api.call(trackingApi.report, { params, body }));
+      } catch (error) {
+        if (!isFinalRefusal(error)) return 'kept';
+        // A 400 is about these fixes alone, and mustn't block later ones.
+        if (error.status !== 400 && trail.tripId === tripId) {
+          trail = null;
+          return 'refused';
+        }
+      }
+      fixes.splice(0, body.length);
+    }
+    return 'sent';
+  }
+
+  return {
+    add(tripId, fix) {
+      if (trail?.tripId !== tripId) trail = { tripId, fixes: [] };
+      if (trail.fixes.at(-1) !== fix) trail.fixes.push(fix);
+    },
+    flush() {
+      sending ??= sendAll().finally(() => {
+        sending = null;
+      });
+      return sending;
+    },
+  };
+}

@@ -1,0 +1,69 @@
+// Turns the receiver's irregular readings into one fix every ten seconds.
+
+import type { ServerClock } from '@shiftline/shared/client/serverClock';
+import {
+  POSITION_INTERVAL_MS,
+  type Fix,
+} from '@shiftline/shared/contracts/tracking';
+import type {
+  LocationFault,
+  LocationSource,
+  Unsubscribe,
+} from '../device/types';
+
+/** A receiver at rest may report only every 20 s. This lets it miss one. */
+const FIX_LOST_AFTER_MS = 45_000;
+
+interface FixHandlers {
+  onFix(fix: Fix): void;
+  onFault(fault: LocationFault): void;
+}
+
+export function watchFixes(
+  location: LocationSource,
+  clock: ServerClock,
+  { onFix, onFault }: FixHandlers
+): Unsubscribe {
+  let latest: Fix | null = null;
+  let heardAt = Date.now();
+  let denied = false;
+  let timer = setInterval(beat, POSITION_INTERVAL_MS);
+
+  const isLost = (takenAt: number) => Date.now() - takenAt > FIX_LOST_AFTER_MS;
+
+  // A repeated fix keeps the time it was taken, so it never passes for new.
+  function beat() {
+    if (denied) return;
+    if (isLost(heardAt)) {
+      latest = null;
+      onFault('unavailable');
+    }
+    if (latest) onFix(latest);
+  }
+
+  const unwatch = location.watch(
+    ({ takenAt, ...reading }) => {
+      if (isLost(takenAt)) return;
+      const isFirst = latest === null;
+      const recordedAt = new Date(takenAt + clock.offsetMs()).toISOString();
+      latest = { ...reading, recordedAt };
+      heardAt = takenAt;
+      denied = false;
+      if (!isFirst) return;
+      clearInterval(timer);
+      timer = setInterval(beat, POSITION_INTERVAL_MS);
+      beat();
+    },
+    fault => {
+      denied = fault === 'denied';
+      if (denied) latest = null;
+      // Receivers report brief faults between good readings.
+      if (!latest) onFault(fault);
+    }
+  );
+
+  return () => {
+    clearInterval(timer);
+    unwatch();
+  };
+}
