@@ -1,0 +1,24 @@
+// One sheet of any file format, as text.
+
+import { IMPORT_LIMITS } from '@shiftline/shared/contracts/admin/imports';
+
+/** How far down the header may be. */
+export const HEADER_SEARCH_ROWS = 100;
+
+/** A sheet with more filled rows than this is past the limit for certain. */
+export const MAX_FILLED_ROWS = IMPORT_LIMITS.rows + HEADER_SEARCH_ROWS;
+
+/** Rows and columns count from 0. */
+export interface Grid {
+  /** Null for CSV. */
+  name: string | null;
+  height: number;
+  widthOf(row: number): number;
+  /** `expected` tells what a number without a date or time format stands for. */
+  text(row: number, column: number, expected?: 'date' | 'time'): string;
+}
+
+/** 0 is "A" and 26 is "AA". */
+export const columnLetters = (column: number): string =>
+  (column >= 26 ? columnLetters(Math.floor(column / 26) - 1) : '') +
+  String.fromCharCode(65 + (column % 26));

@@ -1,0 +1,47 @@
+// Opens delimited text as a grid.
+
+import Papa from 'papaparse';
+import { tooManyRows, unreadable } from './faults';
+import { HEADER_SEARCH_ROWS, MAX_FILLED_ROWS, type Grid } from './grid';
+import { tidy } from './text';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+
+const gridOf = (rows: string[][]): Grid => ({
+  name: null,
+  height: rows.length,
+  widthOf: row => rows[row]?.length ?? 0,
+  text: (row, column) => tidy(rows[row]?.[column] ?? ''),
+});
+
+/** A title misleads any guess, so the delimiter is the one that `fit` likes. */
+export function openCsv(content: string, fit: (top: Grid) => number): Grid {
+  // Excel hides a "sep=" line, and numbers the rows without it.
+  const text = content.replace(/\r\n?/g, '\n').replace(/^sep=.\n/i, '');
+  const fits = DELIMITERS.map(delimiter => {
+    const top = { delimiter, preview: HEADER_SEARCH_ROWS, fastMode: false };
+    return fit(gridOf(Papa.parse<string[]>(text, top).data));
+  });
+
+  const rows: string[][] = [];
+  let row = 0;
+  let filled = 0;
+  Papa.parse<string[]>(text, {
+    delimiter: DELIMITERS[fits.indexOf(Math.max(...fits))],
+    fastMode: false,
+    step({ data: cells, errors }) {
+      // A stray quote would swallow the rows after it without a word.
+      if (errors.length > 0 && fits.some(Boolean))
+        throw unreadable(
+          'broken_quotes',
+          `Row ${row + 1} has a quotation mark (") that isn’t closed. Remove it and upload the file again`
+        );
+      if (cells.some(Boolean)) {
+        if (++filled > MAX_FILLED_ROWS) throw tooManyRows();
+        rows[row] = cells;
+      }
+      row++;
+    },
+  });
+  return gridOf(rows);
+}

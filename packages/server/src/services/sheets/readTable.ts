@@ -1,0 +1,82 @@
+// Reads the rows under a header, passing over what isn't part of the table.
+
+import {
+  IMPORT_LIMITS,
+  type Cells,
+  type SheetField,
+} from '@shiftline/shared/contracts/admin/imports';
+import { tooManyRows, unreadable } from './faults';
+import type { Header } from './findHeader';
+import { columnLetters } from './grid';
+
+export interface SheetRow {
+  /** As Excel numbers it. */
+  row: number;
+  /** Empty cells are left out. */
+  cells: Cells;
+}
+
+export interface Table {
+  header: Header;
+  rows: SheetRow[];
+  /** The numbers of rows that hold a subheading, a total or a remark. */
+  notes: number[];
+}
+
+const NOTHING = /^(\p{Pd}+|n\/?a|none|null)$/iu;
+
+const expectedIn = (field: SheetField) =>
+  field === 'date' || field === 'time' ? field : undefined;
+
+function readCells({ grid, row: top, columns }: Header, row: number): Cells {
+  const cells: Cells = {};
+  for (const { field, index, twin } of columns) {
+    const own = grid.text(row, index, expectedIn(field));
+    const other = twin ? grid.text(row, twin, expectedIn(field)) : '';
+    if (own && other && own !== other)
+      throw unreadable(
+        'repeated_column',
+        `Columns ${columnLetters(index)} and ${columnLetters(twin ?? index)} are both headed “${grid.text(top, index)}”, and differ in row ${row + 1}. Rename or remove one of them`
+      );
+    const text = own || other;
+    const isName = field === 'name' || field === 'surname';
+    if (text && (isName || !NOTHING.test(text))) cells[field] = text;
+  }
+  return cells;
+}
+
+/** A name split over two columns becomes one. */
+function joinName({ surname = '', ...cells }: Cells): Cells {
+  const { name = '' } = cells;
+  const isWhole =
+    name.endsWith(` ${surname}`) || name.startsWith(`${surname},`);
+  return { ...cells, name: isWhole ? name : `${name} ${surname}`.trim() };
+}
+
+/** A row that names nobody and fills at most `noteCells` cells is a note. */
+export function readTable(header: Header, noteCells: number): Table {
+  const table: Table = { header, rows: [], notes: [] };
+  const emailColumn = header.columns.find(({ field }) => field === 'email');
+  const emailHeading = header.grid.text(header.row, emailColumn?.index ?? 0);
+
+  for (let row = header.row + 1; row < header.grid.height; row++) {
+    const cells = readCells(header, row);
+    if (!cells.email?.includes('@')) {
+      const filled = new Set(Object.values(cells)).size;
+      if (filled === 0 || cells.email === emailHeading) continue;
+      // A lone name straight under the others is a person who lacks an email.
+      const continues = (table.rows.at(-1)?.row ?? header.row + 1) === row;
+      const isPerson = continues && cells.name && !cells.email;
+      if (filled <= noteCells && !isPerson) {
+        table.notes.push(row + 1);
+        continue;
+      }
+    }
+    if (table.rows.length === IMPORT_LIMITS.rows) throw tooManyRows();
+    table.rows.push({
+      row: row + 1,
+      cells: cells.surname ? joinName(cells) : cells,
+    });
+  }
+  return table;
+}

@@ -1,0 +1,49 @@
+// Evens out the ways in which people type the same thing.
+
+const MAX_CELL_LENGTH = 300;
+const UNTIDY = /[^ -~]| {2}|^ | $/;
+// Joiners stay: Persian and Indic names are spelled with them.
+const INVISIBLE = /(?![\s\u200c\u200d])[\p{Cc}\p{Cf}\p{Cs}]/gu;
+
+/** Composed accents, single plain spaces, and nothing that can't be seen. */
+export function tidy(text: string): string {
+  const plain = UNTIDY.test(text)
+    ? text.replace(INVISIBLE, '').replace(/\s+/g, ' ').trim().normalize()
+    : text;
+  return plain.length > MAX_CELL_LENGTH
+    ? tidy(plain.slice(0, MAX_CELL_LENGTH))
+    : plain;
+}
+
+/** What two spellings of a name share, whatever their case and punctuation. */
+export const nameKey = (text: string): string =>
+  text
+    .normalize('NFKC')
+    // Through capitals, so that ß meets SS. Turkish İ leaves its dot behind.
+    .toUpperCase()
+    .toLowerCase()
+    .replace(/['’`´]|\u0307/g, '')
+    .replace(/[\s\p{P}]+/gu, ' ')
+    .trim()
+    .normalize() || text;
+
+/** For fixed words, where spacing means nothing: "E-mail", "TO_WORK". */
+export const wordKey = (text: string): string =>
+  nameKey(text).replaceAll(' ', '');
+
+/** Sheets repeat few values many times, so each is worked out once. */
+export function remembered<Key, Value>(
+  work: (key: Key) => Value
+): (key: Key) => Value {
+  const known = new Map<Key, { value: Value }>();
+  return key => {
+    let entry = known.get(key);
+    if (!entry) known.set(key, (entry = { value: work(key) }));
+    return entry.value;
+  };
+}
+
+export const allOf = (items: readonly string[]): string => ALL_OF.format(items);
+export const oneOf = (items: readonly string[]): string => ONE_OF.format(items);
+const ALL_OF = new Intl.ListFormat('en-GB');
+const ONE_OF = new Intl.ListFormat('en-GB', { type: 'disjunction' });

@@ -1,0 +1,24 @@
+// Long work in short turns, so that scans and positions get theirs.
+
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
+const TURN_MS = 5;
+const BATCH_SIZE = 2000;
+
+export async function eachInTurns<Item>(
+  items: Iterable<Item>,
+  work: (item: Item) => unknown
+): Promise<void> {
+  let turnEndsAt = performance.now() + TURN_MS;
+  for (const item of items) {
+    work(item);
+    if (performance.now() < turnEndsAt) continue;
+    await nextTurn();
+    turnEndsAt = performance.now() + TURN_MS;
+  }
+}
+
+export function* batchesOf<Item>(items: readonly Item[], size = BATCH_SIZE) {
+  for (let start = 0; start < items.length; start += size)
+    yield items.slice(start, start + size);
+}

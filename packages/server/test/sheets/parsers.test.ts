@@ -1,0 +1,177 @@
+import { addDays, formatDate } from '@shiftline/shared/rules/time';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import {
+  dateReadings,
+  decideDateOrder,
+  parseDate,
+  parseTime,
+} from '../../src/services/sheets/dates';
+import { columnLetters } from '../../src/services/sheets/grid';
+import { nearMatcher } from '../../src/services/sheets/nearMatch';
+import { nameKey, tidy } from '../../src/services/sheets/text';
+
+fc.configureGlobal({ seed: 7, numRuns: 300 });
+
+const anyDate = fc.nat(36_500).map(days => addDays('2000-01-01', days));
+const anyText = fc.string({ unit: 'binary', maxLength: 400 });
+const ORDERED = [
+  ...[
+    'DD/MM/YYYY',
+    'D.M.YY',
+    'D-M-YYYY',
+    'ddd D/M/YYYY',
+    'D. M. YYYY 00:00',
+  ].map(pattern => [pattern, 'day_first']),
+  ...['MM/DD/YYYY', 'M/D/YY', 'M/D/YYYY [12:00:00 AM]'].map(pattern => [
+    pattern,
+    'month_first',
+  ]),
+];
+
+test('a date with the year first or the month in words needs no order', () => {
+  const patterns = fc.constantFrom(
+    'YYYY-MM-DD',
+    'YYYY/M/D',
+    'YYYYMMDD',
+    'YYYY-MM-DD[T00:00:00.000Z]',
+    'D MMM YYYY',
+    'DD-MMM-YY',
+    'DDMMMYYYY',
+    'dddd, Do [of] MMMM YYYY',
+    'MMM. D, YYYY',
+    'YYYY年M月D日'
+  );
+  fc.assert(
+    fc.property(anyDate, patterns, (date, pattern) => {
+      expect(parseDate(formatDate(date, pattern), null)).toBe(date);
+    })
+  );
+});
+
+test('a column is read as it was written, or else asked about', () => {
+  const column = fc.array(anyDate, { minLength: 1, maxLength: 4 });
+  fc.assert(
+    fc.property(
+      column,
+      fc.constantFrom(...ORDERED),
+      (dates, [pattern, meant]) => {
+        const typed = dates.map(date => formatDate(date, pattern));
+        const { dateOrder, dateQuestion } = decideDateOrder(typed);
+        if (dates.some(date => date.slice(8) > '12'))
+          expect(dateOrder).toBe(meant);
+        else expect(dateOrder).toBeNull();
+        const order = dateQuestion ? meant : dateOrder;
+        expect(typed.map(text => parseDate(text, order))).toEqual(dates);
+      }
+    )
+  );
+});
+
+test('a column that points both ways is asked about', () => {
+  expect(decideDateOrder(['18/01/2027', '01/19/2027', '02/03/2027'])).toEqual({
+    dateOrder: null,
+    dateQuestion: {
+      example: '02/03/2027',
+      readings: { day_first: '2027-03-02', month_first: '2027-02-03' },
+    },
+  });
+});
+
+test.each([
+  '31/02/2027',
+  '2027-13-01',
+  '18/01',
+  '18 Jan',
+  'Monday',
+  '18/01/202',
+  '1/2/3/4',
+  '17',
+])('%s is no date', text =>
+  expect(dateReadings(text)).toEqual({ day_first: null, month_first: null })
+);
+
+test('a time is read in every usual spelling', () => {
+  fc.assert(
+    fc.property(fc.nat(23), fc.nat(59), (hour, minute) => {
+      const [hh, mm] = [hour, minute].map(part =>
+        String(part).padStart(2, '0')
+      );
+      const half = `${hour % 12 || 12}:${mm} ${hour < 12 ? 'AM' : 'p.m.'}`;
+      const fraction = ((hour * 60 + minute) / 1440).toFixed(10);
+      for (const text of [
+        `${hour}:${mm}`,
+        `${hh}:${mm}:00`,
+        `${hour}.${mm}`,
+        `${hour}h${mm}`,
+        hh + mm,
+        `${hour}${mm}`,
+        half,
+        fraction,
+        `2027-01-18 ${hh}:${mm}`,
+      ])
+        expect(parseTime(text), text).toBe(`${hh}:${mm}`);
+    })
+  );
+});
+
+test.each(['25:00', '5:60', '13 pm', '5.5', 'early', '2027-01-18T04:10:00Z'])(
+  '%s is no local time',
+  text => expect(parseTime(text)).toBeNull()
+);
+
+test('any text is tidied once and for all, into what PostgreSQL can store', () => {
+  fc.assert(
+    fc.property(
+      anyText,
+      fc.constantFrom('', '\0', '\ud83d', '😀'.repeat(200)),
+      (text, tail) => {
+        const tidied = tidy(text + tail);
+        expect(tidy(tidied)).toBe(tidied);
+        expect(tidied).not.toMatch(/[\0\p{Cs}]/u);
+        expect(() => [
+          parseDate(tidied, null),
+          parseTime(tidied),
+        ]).not.toThrow();
+      }
+    )
+  );
+});
+
+test('names match whatever their case, but different names stay apart', () => {
+  expect(nameKey('GROSSE STRASSE')).toBe(nameKey('Große Straße'));
+  expect(nameKey('İZMİR – KAPI')).toBe(nameKey('İzmir - kapı'));
+  expect(nameKey('Line 1.1')).not.toBe(nameKey('Line 11'));
+});
+
+test('one slip in an email among 15,000 finds its owner', () => {
+  const word = fc.stringMatching(/^[a-z]{6,9}$/);
+  const emails = fc
+    .sample(fc.tuple(word, word), 15_000)
+    .map(([a, b]) => `${a}.${b}@example.test`);
+  const nearest = nearMatcher(emails);
+  fc.assert(
+    fc.property(
+      fc.nat(14_999),
+      fc.nat(24),
+      fc.constantFrom('', '7', '77'),
+      (who, at, slip) => {
+        const email = emails[who];
+        expect(nearest(email.slice(0, at) + slip + email.slice(at + 1))).toBe(
+          email
+        );
+      }
+    )
+  );
+  expect(nearest('0123456789@example.test')).toBeUndefined();
+});
+
+test('letters columns past Z', () => {
+  expect([0, 25, 26, 701, 702].map(columnLetters)).toEqual([
+    'A',
+    'Z',
+    'AA',
+    'ZZ',
+    'AAA',
+  ]);
+});

@@ -1,0 +1,256 @@
+// Shift sheets and lists of people: upload, preview, confirm.
+
+import { z } from 'zod';
+import { ADMINS, endpoint } from '../endpoint';
+import { clockTimeSchema, idSchema, instantSchema, listOf } from '../fields';
+import { pageOf, pageQuery } from '../paging';
+
+export const IMPORT_LIMITS = { uploadMb: 20, unpackedMb: 150, rows: 200_000 };
+export const MAX_ERRORS_LISTED = 5000;
+export const IMPORTS_KEPT_DAYS = 180;
+
+export const FILE_TOO_LARGE = `The file is larger than ${IMPORT_LIMITS.uploadMb} MB. Split it into smaller files`;
+
+export const importKindSchema = z.enum(['shifts', 'people']);
+export type ImportKind = z.infer<typeof importKindSchema>;
+
+/** `uploaded` waits for the order of day and month, `validated` for Confirm. */
+export const importStatusSchema = z.enum([
+  'uploaded',
+  'validated',
+  'applied',
+  'failed',
+]);
+export type ImportStatus = z.infer<typeof importStatusSchema>;
+
+export const dateOrderSchema = z.enum(['day_first', 'month_first']);
+export type DateOrder = z.infer<typeof dateOrderSchema>;
+
+export const rowOutcomeSchema = z.enum([
+  'new',
+  'changed',
+  'unchanged',
+  'error',
+]);
+export type RowOutcome = z.infer<typeof rowOutcomeSchema>;
+
+export const sheetFieldSchema = z.enum([
+  'name',
+  'surname',
+  'email',
+  'role',
+  'date',
+  'direction',
+  'route',
+  'stop',
+  'time',
+  'manager',
+]);
+export type SheetField = z.infer<typeof sheetFieldSchema>;
+
+/** Each kind's columns, as the template and the preview head them. */
+export const SHEET_COLUMNS: Record<
+  ImportKind,
+  { field: SheetField; title: string }[]
+> = {
+  shifts: [
+    { field: 'email', title: 'Employee email' },
+    { field: 'date', title: 'Date' },
+    { field: 'direction', title: 'Direction' },
+    { field: 'route', title: 'Route' },
+    { field: 'stop', title: 'Stop' },
+    { field: 'time', title: 'Departure' },
+  ],
+  people: [
+    { field: 'name', title: 'Name' },
+    { field: 'email', title: 'Email' },
+    { field: 'role', title: 'Role' },
+    { field: 'route', title: 'Route' },
+    { field: 'stop', title: 'Home stop' },
+    { field: 'manager', title: 'Manager' },
+  ],
+};
+
+const cellsSchema = z.partialRecord(sheetFieldSchema, z.string());
+export type Cells = z.infer<typeof cellsSchema>;
+
+const problemSchema = z.object({
+  field: sheetFieldSchema,
+  cause: z.string(),
+  hint: z.string(),
+});
+export type Problem = z.infer<typeof problemSchema>;
+
+const importRowSchema = z.object({
+  /** As Excel numbers it. */
+  row: z.number().int(),
+  cells: cellsSchema,
+  outcome: rowOutcomeSchema,
+  problem: problemSchema.nullable(),
+  /** What a good row does. */
+  note: z.string().nullable(),
+});
+export type ImportRow = z.infer<typeof importRowSchema>;
+
+const rowErrorSchema = z.object({ row: z.number().int(), message: z.string() });
+export type RowError = z.infer<typeof rowErrorSchema>;
+
+const dateQuestionSchema = z.object({
+  /** A date from the file that shows the difference. */
+  example: z.string(),
+  readings: z.record(dateOrderSchema, z.string().nullable()),
+});
+export type DateQuestion = z.infer<typeof dateQuestionSchema>;
+
+const importSummarySchema = z.object({
+  id: idSchema,
+  orgId: idSchema,
+  kind: importKindSchema,
+  fileName: z.string(),
+  status: importStatusSchema,
+  rowCount: z.number().int(),
+  counts: z.record(rowOutcomeSchema, z.number().int()),
+  /** Why a `failed` file couldn't be read. */
+  failure: z.string().nullable(),
+  uploadedAt: instantSchema,
+  uploadedBy: z.string(),
+  appliedAt: instantSchema.nullable(),
+});
+export type ImportSummary = z.infer<typeof importSummarySchema>;
+
+const importJobSchema = importSummarySchema.extend({
+  sheetName: z.string().nullable(),
+  /** The first MAX_ERRORS_LISTED. `counts.error` counts them all. */
+  errors: z.array(rowErrorSchema),
+  /** Parts of the file that were passed over. */
+  remarks: z.array(z.string()),
+  /** Set when the file itself doesn't decide the order of day and month. */
+  dateQuestion: dateQuestionSchema.nullable(),
+  dateOrder: dateOrderSchema.nullable(),
+  /** Riders whose rows match several departures, with a shift picked or not. */
+  ridersWithChoice: z.number().int(),
+  /** Rows that the preview passed and Confirm didn't. */
+  failedSincePreview: z.number().int(),
+});
+export type ImportJob = z.infer<typeof importJobSchema>;
+
+const timesSchema = z.array(clockTimeSchema).max(24 * 60);
+const shiftTimesSchema = z.object({
+  to_work: timesSchema,
+  to_home: timesSchema,
+});
+export type ShiftTimes = z.infer<typeof shiftTimesSchema>;
+
+const riderChoiceSchema = z.object({
+  id: idSchema,
+  fullName: z.string(),
+  email: z.string(),
+  routeNames: z.array(z.string()),
+  /** Rows that still wait for a shift. */
+  openRows: z.number().int(),
+  /** In the order they leave on a shift date, so a morning trip home is last. */
+  departures: shiftTimesSchema,
+  picked: shiftTimesSchema,
+});
+export type RiderChoice = z.infer<typeof riderChoiceSchema>;
+
+export const rowFilterSchema = z.enum([
+  'all',
+  'ready',
+  ...rowOutcomeSchema.options,
+]);
+export type RowFilter = z.infer<typeof rowFilterSchema>;
+
+const kindQuery = z.object({ kind: importKindSchema.default('shifts') });
+
+export const importsApi = {
+  upload: endpoint({
+    method: 'post',
+    path: '/admin/imports',
+    summary: 'Upload a sheet and get its preview. Nothing is applied',
+    roles: ADMINS,
+    upload: true,
+    query: kindQuery.extend({ dateOrder: dateOrderSchema.optional() }),
+    reply: importJobSchema,
+    status: 201,
+  }),
+  list: endpoint({
+    method: 'get',
+    path: '/admin/imports',
+    summary: 'Past imports',
+    roles: ADMINS,
+    query: pageQuery(['uploadedAt', 'fileName', 'rowCount'], 'desc'),
+    reply: pageOf(importSummarySchema),
+  }),
+  template: endpoint({
+    method: 'get',
+    path: '/admin/imports/template',
+    summary: 'An empty sheet that offers the organisation’s routes and stops',
+    roles: ADMINS,
+    query: kindQuery,
+    download: true,
+  }),
+  get: endpoint({
+    method: 'get',
+    path: '/admin/imports/:id',
+    summary: 'An import’s preview or result',
+    roles: ADMINS,
+    reply: importJobSchema,
+  }),
+  rows: endpoint({
+    method: 'get',
+    path: '/admin/imports/:id/rows',
+    summary: 'The rows of an import, and what becomes of each',
+    roles: ADMINS,
+    query: pageQuery(['row', 'email']).extend({
+      show: rowFilterSchema.default('all'),
+    }),
+    reply: pageOf(importRowSchema),
+  }),
+  rejected: endpoint({
+    method: 'get',
+    path: '/admin/imports/:id/rejected',
+    summary: 'The rejected rows with their reasons, to mend and upload again',
+    roles: ADMINS,
+    download: true,
+  }),
+  recheck: endpoint({
+    method: 'post',
+    path: '/admin/imports/:id/check',
+    summary: 'Check a preview again, optionally saying how its dates are meant',
+    roles: ADMINS,
+    body: z.object({ dateOrder: dateOrderSchema.optional() }),
+    reply: importJobSchema,
+  }),
+  choices: endpoint({
+    method: 'get',
+    path: '/admin/imports/:id/shifts',
+    summary: 'The riders whose rows match several departures',
+    roles: ADMINS,
+    reply: listOf(riderChoiceSchema),
+  }),
+  pickShift: endpoint({
+    method: 'post',
+    path: '/admin/imports/:id/shifts',
+    summary: 'Put these riders’ rows without a time on one of these departures',
+    roles: ADMINS,
+    body: z.object({
+      riderIds: z.array(idSchema).min(1, 'Select a rider'),
+      times: shiftTimesSchema.partial(),
+    }),
+    reply: importJobSchema,
+  }),
+  confirm: endpoint({
+    method: 'post',
+    path: '/admin/imports/:id/confirm',
+    summary: 'Apply the good rows. Safe to repeat',
+    roles: ADMINS,
+    reply: importJobSchema,
+  }),
+  discard: endpoint({
+    method: 'delete',
+    path: '/admin/imports/:id',
+    summary: 'Discard an import that wasn’t applied',
+    roles: ADMINS,
+  }),
+};
