@@ -1,0 +1,45 @@
+// Adds up report figures and turns them into rates.
+
+import type { Figures } from '../contracts/admin/reports';
+
+export const noFigures = (): Figures => ({
+  trips: 0,
+  seats: 0,
+  cancelledTrips: 0,
+  booked: 0,
+  attended: 0,
+  noShows: 0,
+  cancelled: 0,
+  timedTrips: 0,
+  punctualTrips: 0,
+});
+
+const NAMES = Object.keys(noFigures()) as (keyof Figures)[];
+
+export function addFigures(sum: Figures, more: Figures): void {
+  for (const name of NAMES) sum[name] += more[name];
+}
+
+/** Adds `more` to the group under `key`, which starts out as `label`. */
+export function addToGroup<Label extends object>(
+  groups: Map<string, Label & Figures>,
+  key: string,
+  label: Label,
+  more: Figures
+): void {
+  const group = groups.get(key) ?? { ...label, ...noFigures() };
+  groups.set(key, group);
+  addFigures(group, more);
+}
+
+/** Null, not zero, where there is nothing to go by. */
+const percent = (part: number, whole: number): number | null =>
+  whole > 0 ? (100 * part) / whole : null;
+
+export const seatUse = ({ booked, seats }: Figures) => percent(booked, seats);
+
+export const noShowRate = ({ noShows, attended }: Figures) =>
+  percent(noShows, attended + noShows);
+
+export const punctualRate = ({ punctualTrips, timedTrips }: Figures) =>
+  percent(punctualTrips, timedTrips);
