@@ -1,0 +1,44 @@
+import {
+  dateOrderSchema,
+  importKindSchema,
+  importStatusSchema,
+  type Cells,
+  type DateOrder,
+  type DateQuestion,
+  type ImportKind,
+  type ImportStatus,
+  type RiderChoice,
+  type RowError,
+  type RowOutcome,
+} from '@shiftline/shared/contracts/admin/imports';
+import { Column, Entity, Index, PrimaryGeneratedColumn } from 'typeorm';
+import { EnumColumn, InstantColumn, ReferenceColumn } from '../columns';
+
+@Entity('import_jobs')
+@Index('import_jobs_by_time', ['orgId', 'uploadedAt'])
+export class ImportJobEntity {
+  @PrimaryGeneratedColumn('uuid') id!: string;
+  @ReferenceColumn('organisations') orgId!: string;
+  @EnumColumn('import_kind', importKindSchema.options) kind!: ImportKind;
+  @Column('text') fileName!: string;
+  @EnumColumn('import_status', importStatusSchema.options)
+  status!: ImportStatus;
+  @Column('text', { nullable: true }) failure!: string | null;
+  @ReferenceColumn('users') uploadedById!: string;
+  @InstantColumn() uploadedAt!: Date;
+  @InstantColumn({ nullable: true }) appliedAt!: Date | null;
+
+  @Column('text', { nullable: true }) sheetName!: string | null;
+  /** Each field's column letters in the file. */
+  @Column('json') columns!: Cells;
+  @Column('json') remarks!: string[];
+  @Column('json', { nullable: true }) dateQuestion!: DateQuestion | null;
+  @EnumColumn('date_order', dateOrderSchema.options, { nullable: true })
+  dateOrder!: DateOrder | null;
+
+  @Column('int') rowCount!: number;
+  @Column('json') counts!: Record<RowOutcome, number>;
+  @Column('json') errors!: RowError[];
+  @Column('json') choices!: RiderChoice[];
+  @Column('int') failedSincePreview!: number;
+}

@@ -1,0 +1,21 @@
+import {
+  rowOutcomeSchema,
+  type Cells,
+  type Problem,
+  type RowOutcome,
+} from '@shiftline/shared/contracts/admin/imports';
+import { Column, Entity, PrimaryColumn } from 'typeorm';
+import { EnumColumn } from '../columns';
+
+/** Without foreign keys: checking one for each row would double an upload's writing. */
+@Entity('import_rows')
+export class ImportRowEntity {
+  @PrimaryColumn('uuid') importId!: string;
+  /** The row's number in the file. */
+  @PrimaryColumn('int') id!: number;
+  @Column('uuid') orgId!: string;
+  @Column('json') cells!: Cells;
+  @EnumColumn('row_outcome', rowOutcomeSchema.options) outcome!: RowOutcome;
+  @Column('json', { nullable: true }) problem!: Problem | null;
+  @Column('text', { nullable: true }) note!: string | null;
+}

@@ -1,0 +1,109 @@
+// Finds, lists and removes imports.
+
+import {
+  IMPORTS_KEPT_DAYS,
+  type ImportJob,
+  type ImportSummary,
+} from '@shiftline/shared/contracts/admin/imports';
+import type { Page, PageQuery } from '@shiftline/shared/contracts/paging';
+import { DAY_MS } from '@shiftline/shared/rules/time';
+import { ImportJobEntity } from '../../db/entities/ImportJob';
+import { UserEntity } from '../../db/entities/User';
+import { readPage } from '../../db/paging';
+import { queryRows } from '../../db/sql';
+import {
+  inTransaction,
+  type Caller,
+  type Context,
+  type Sendable,
+  type Tx,
+} from '../context';
+import { conflict, found } from '../refusal';
+
+type Sort = 'uploadedAt' | 'fileName' | 'rowCount';
+
+const columns = (...names: (keyof ImportJobEntity)[]) =>
+  names.map(name => `job."${name}" AS "${name}"`);
+
+const summaries = ({ db }: Context, { orgId }: Caller) =>
+  db
+    .createQueryBuilder(ImportJobEntity, 'job')
+    .innerJoin(UserEntity, 'uploader', 'uploader.id = job.uploadedById')
+    .select(columns('id', 'orgId', 'kind', 'fileName', 'status', 'failure'))
+    .addSelect(columns('rowCount', 'counts', 'uploadedAt', 'appliedAt'))
+    .addSelect('uploader.fullName', 'uploadedBy')
+    .where({ orgId });
+
+export const listImports = (
+  ctx: Context,
+  caller: Caller,
+  query: PageQuery<Sort>
+): Promise<Page<Sendable<ImportSummary>>> =>
+  readPage(summaries(ctx, caller), query, {
+    search: ['job.fileName', 'uploader.fullName'],
+    sort: {
+      uploadedAt: 'job.uploadedAt',
+      fileName: 'job.fileName',
+      rowCount: 'job.rowCount',
+    },
+  });
+
+export async function readImport(
+  ctx: Context,
+  caller: Caller,
+  id: string
+): Promise<Sendable<ImportJob>> {
+  const job = await summaries(ctx, caller)
+    .addSelect(columns('sheetName', 'errors', 'remarks', 'failedSincePreview'))
+    .addSelect(columns('dateQuestion', 'dateOrder'))
+    .addSelect('json_array_length(job.choices)', 'ridersWithChoice')
+    .andWhere({ id })
+    .getRawOne<Sendable<ImportJob>>();
+  return found(job, 'Import');
+}
+
+export const findImport = async (
+  { db }: Context,
+  { orgId }: Caller,
+  id: string
+) => found(await db.findOneBy(ImportJobEntity, { id, orgId }), 'Import');
+
+/** Whoever changes an import or its rows holds this lock. */
+export const lockImport = async ({ db }: Tx, { orgId }: Caller, id: string) =>
+  found(
+    await db.findOne(ImportJobEntity, {
+      where: { id, orgId },
+      lock: { mode: 'pessimistic_write' },
+    }),
+    'Import'
+  );
+
+const alreadyApplied = () =>
+  conflict('already_applied', 'This import has already been applied');
+
+export function requirePreview({ status, failure }: ImportJobEntity): void {
+  if (status === 'applied') throw alreadyApplied();
+  if (failure) throw conflict('import_failed', failure);
+}
+
+const deleteWhere = ({ db }: Context, condition: string, value: unknown) =>
+  queryRows(
+    db,
+    `WITH gone AS (DELETE FROM import_jobs WHERE ${condition} RETURNING id)
+     DELETE FROM import_rows WHERE "importId" = ANY(ARRAY(SELECT id FROM gone))`,
+    [value]
+  );
+
+export const discardImport = (ctx: Context, caller: Caller, id: string) =>
+  inTransaction(ctx, async tx => {
+    const { status } = await lockImport(tx, caller, id);
+    if (status === 'applied') throw alreadyApplied();
+    await deleteWhere(tx, 'id = $1', id);
+  });
+
+export const forgetOldImports = (ctx: Context) =>
+  deleteWhere(
+    ctx,
+    '"uploadedAt" < $1',
+    new Date(ctx.clock.now().getTime() - IMPORTS_KEPT_DAYS * DAY_MS)
+  );

@@ -1,0 +1,111 @@
+// Turns the cells of a people row into an account. An empty cell changes nothing.
+
+import { randomUUID } from 'node:crypto';
+import type { Cells, Problem } from '@shiftline/shared/contracts/admin/imports';
+import { userInputSchema } from '@shiftline/shared/contracts/admin/users';
+import type { Role } from '@shiftline/shared/contracts/fields';
+import type { Route } from '@shiftline/shared/contracts/routes';
+import { isPassenger, ROLE_NAMES } from '@shiftline/shared/rules/roles';
+import { homeSideStops } from '@shiftline/shared/rules/stops';
+import { oneOf } from '../sheets/text';
+import { parseEmail, parseRole } from '../sheets/words';
+import type { Directory, Person } from './directory';
+import { deactivated, isProblem, missing, problem } from './verdict';
+
+export interface Draft {
+  /** Undefined for someone new. */
+  before: Person | undefined;
+  after: Person;
+}
+
+type Placing = Pick<Person, 'routeId' | 'homeStopId'>;
+
+function roleOf(text: string | undefined, before?: Person): Role | Problem {
+  const role = text ? parseRole(text) : (before?.role ?? 'rider');
+  if (!role) {
+    const hint = `Write ${oneOf(Object.values(ROLE_NAMES))}`;
+    return problem('role', 'Unknown role', hint);
+  }
+  // Any other change releases seats, strands trips or takes the portal away.
+  const isHarmless =
+    !before || before.role === role || [before, { role }].every(isPassenger);
+  return isHarmless
+    ? role
+    : problem(
+        'role',
+        'Role can’t change here',
+        `Their role is ${ROLE_NAMES[before.role]}. Change it under Users`
+      );
+}
+
+const pairOf = (
+  { routes }: Directory,
+  id: string | null | undefined
+): Route[] =>
+  id
+    ? routes.filter(route => [route.id, route.pairedRouteId].includes(id))
+    : [];
+
+function placingOf(
+  directory: Directory,
+  cells: Cells,
+  before?: Placing
+): Placing | Problem {
+  const named = cells.route ? directory.routesNamed(cells.route) : [];
+  if (isProblem(named)) return named;
+  const pair = pairOf(directory, named[0]?.id ?? before?.routeId);
+  const kept = pair.some(({ id }) => id === before?.routeId)
+    ? before
+    : undefined;
+  const routeId = kept?.routeId ?? pair[0]?.id ?? null;
+  const { stop: stopName } = cells;
+  if (!stopName) return { routeId, homeStopId: before?.homeStopId ?? null };
+
+  const found = pair.map(route => directory.stopNamed(route, stopName));
+  const stops = pair
+    .flatMap(homeSideStops)
+    .filter(stop => found.includes(stop));
+  const stop = stops.find(({ id }) => id === before?.homeStopId) ?? stops[0];
+  if (stop) return { routeId, homeStopId: stop.id };
+  if (!found[0])
+    return problem('route', 'No route', 'A home stop needs a route');
+  return isProblem(found[0])
+    ? found[0]
+    : problem('stop', 'Not a home stop', 'This stop is at the workplace');
+}
+
+export function readPerson(
+  directory: Directory,
+  cells: Cells
+): Draft | Problem {
+  const { email: emailRule, fullName: nameRule } = userInputSchema.shape;
+  if (!cells.email) return missing('email');
+  const email = emailRule.safeParse(parseEmail(cells.email)).data;
+  if (!email) {
+    const hint = 'Write it as in name@company.example';
+    return problem('email', 'Not an email address', hint);
+  }
+  const before = directory.peopleByEmail.get(email);
+  if (before && !before.active) return deactivated(before.fullName);
+
+  if (!cells.name && !before) return missing('name');
+  const name = nameRule.safeParse(cells.name ?? before?.fullName);
+  if (!name.success) {
+    const hint = name.error.issues.map(({ message }) => message).join('. ');
+    return problem('name', 'Name not accepted', hint);
+  }
+  const role = roleOf(cells.role, before);
+  if (isProblem(role)) return role;
+  const placing = placingOf(
+    directory,
+    isPassenger({ role }) ? cells : {},
+    before
+  );
+  if (isProblem(placing)) return placing;
+
+  const account = before ?? { id: randomUUID(), active: true, managerId: null };
+  return {
+    before,
+    after: { ...account, ...placing, fullName: name.data, email, role },
+  };
+}

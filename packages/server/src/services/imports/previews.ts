@@ -1,0 +1,128 @@
+// Makes an import's preview, and makes it anew when the admin answers it.
+
+import type {
+  DateOrder,
+  ImportKind,
+  ImportRow,
+  ShiftTimes,
+} from '@shiftline/shared/contracts/admin/imports';
+import { ImportJobEntity } from '../../db/entities/ImportJob';
+import { inTransaction, type Caller, type Context } from '../context';
+import { notFound, Refusal } from '../refusal';
+import type { Upload } from '../sheets/openFile';
+import { readApart } from '../sheets/readApart';
+import type { SheetRow } from '../sheets/readTable';
+import { lockImport, readImport, requirePreview } from './importJobs';
+import { insertRows, readAllRows, saveVerdicts } from './importRows';
+import { planPeople } from './planPeople';
+import { planShifts } from './planShifts';
+import { withPick } from './shiftChoices';
+import { tally } from './tally';
+
+/** The rows' verdicts, and what they make of the job. */
+async function check(
+  ctx: Context,
+  caller: Caller,
+  job: ImportJobEntity,
+  sheetRows: readonly SheetRow[]
+): Promise<{ rows: ImportRow[]; checked: ImportJobEntity }> {
+  const { rows, choices } =
+    job.kind === 'shifts'
+      ? await planShifts(ctx, caller, sheetRows, job)
+      : { ...(await planPeople(ctx, caller, sheetRows)), choices: [] };
+  const status = job.dateQuestion && !job.dateOrder ? 'uploaded' : 'validated';
+  return {
+    rows,
+    checked: { ...job, ...tally(rows, job.columns), choices, status },
+  };
+}
+
+const newJob = (
+  { clock }: Context,
+  caller: Caller,
+  kind: ImportKind,
+  fileName: string
+): ImportJobEntity => ({
+  id: crypto.randomUUID(),
+  orgId: caller.orgId,
+  kind,
+  fileName,
+  status: 'uploaded',
+  failure: null,
+  uploadedById: caller.id,
+  uploadedAt: clock.now(),
+  appliedAt: null,
+  sheetName: null,
+  columns: {},
+  remarks: [],
+  dateQuestion: null,
+  dateOrder: null,
+  ...tally([], {}),
+  choices: [],
+  failedSincePreview: 0,
+});
+
+export async function previewUpload(
+  ctx: Context,
+  caller: Caller,
+  upload: Upload,
+  { kind, dateOrder }: { kind: ImportKind; dateOrder?: DateOrder }
+) {
+  const blank = newJob(ctx, caller, kind, upload.name);
+  const { rows: sheetRows, ...sheet } = await readApart(upload, kind).catch(
+    async (error: unknown) => {
+      if (error instanceof Refusal)
+        await ctx.db.insert(ImportJobEntity, {
+          ...blank,
+          status: 'failed',
+          failure: error.message,
+        });
+      throw error;
+    }
+  );
+
+  const job = { ...blank, ...sheet, dateOrder: dateOrder ?? sheet.dateOrder };
+  const { rows, checked } = await check(ctx, caller, job, sheetRows);
+  await inTransaction(ctx, async tx => {
+    await tx.db.insert(ImportJobEntity, checked);
+    await insertRows(tx, job, rows);
+  });
+  return readImport(ctx, caller, job.id);
+}
+
+const checkAgain = (
+  ctx: Context,
+  caller: Caller,
+  id: string,
+  answer: (job: ImportJobEntity) => Partial<ImportJobEntity>
+) =>
+  inTransaction(ctx, async tx => {
+    const job = await lockImport(tx, caller, id);
+    requirePreview(job);
+    const answered = { ...job, ...answer(job) };
+    const before = await readAllRows(tx, job);
+    const { rows, checked } = await check(tx, caller, answered, before);
+    await saveVerdicts(tx, job, before, rows);
+    await tx.db.update(ImportJobEntity, id, checked);
+    return readImport(tx, caller, id);
+  });
+
+export const recheckImport = (
+  ctx: Context,
+  caller: Caller,
+  id: string,
+  { dateOrder }: { dateOrder?: DateOrder }
+) => checkAgain(ctx, caller, id, () => (dateOrder ? { dateOrder } : {}));
+
+export const pickShift = (
+  ctx: Context,
+  caller: Caller,
+  id: string,
+  { riderIds, times }: { riderIds: string[]; times: Partial<ShiftTimes> }
+) =>
+  checkAgain(ctx, caller, id, ({ choices }) => {
+    const listed = new Set(choices.map(choice => choice.id));
+    if (!riderIds.every(riderId => listed.has(riderId)))
+      throw notFound('Rider');
+    return { choices: withPick(choices, riderIds, times) };
+  });

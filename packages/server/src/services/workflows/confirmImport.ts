@@ -1,0 +1,94 @@
+// Applies the rows that an import's preview showed as ready, in one transaction.
+
+import type { ImportRow } from '@shiftline/shared/contracts/admin/imports';
+import { countOf, formatNumber } from '@shiftline/shared/rules/counts';
+import { ImportJobEntity } from '../../db/entities/ImportJob';
+import { recordActivity } from '../activity/recordActivity';
+import { inTransaction, type Caller, type Context, type Tx } from '../context';
+import { bookShifts } from '../imports/bookShifts';
+import { lockImport, readImport, requirePreview } from '../imports/importJobs';
+import { readAllRows, saveVerdicts } from '../imports/importRows';
+import { planPeople } from '../imports/planPeople';
+import { tally } from '../imports/tally';
+import { isReady } from '../imports/verdict';
+import { conflict } from '../refusal';
+import { lockSetup } from '../setup/lockSetup';
+import { batchesOf } from '../sheets/turns';
+import { createUsers } from '../users/writeUsers';
+import { updateUsers } from './updateUsers';
+
+const PEOPLE_AT_ONCE = 500;
+
+const isManager = ({ role }: { role: string }) => role === 'manager';
+
+async function savePeople(tx: Tx, caller: Caller, ready: readonly ImportRow[]) {
+  await lockSetup(tx, caller);
+  const { rows, drafts } = await planPeople(tx, caller, ready);
+  const added = drafts.flatMap(({ before, after }) => (before ? [] : after));
+  const changed = drafts.flatMap(({ before, after }) => (before ? after : []));
+
+  // Managers first, since others may name them.
+  const promoted = changed
+    .filter(isManager)
+    .map(({ id, role }) => ({ id, role }));
+  await updateUsers(tx, caller, promoted);
+  await createUsers(tx, caller, added.filter(isManager));
+  const others = added.filter(person => !isManager(person));
+  for (const people of batchesOf(others, PEOPLE_AT_ONCE))
+    await createUsers(tx, caller, people);
+  for (const people of batchesOf(changed, PEOPLE_AT_ONCE))
+    await updateUsers(tx, caller, people);
+  return rows;
+}
+
+function summaryOf({ kind, fileName, counts }: ImportJobEntity): string {
+  const added =
+    kind === 'shifts'
+      ? countOf(counts.new, 'new booking')
+      : countOf(counts.new, 'new person', 'new people');
+  return `Imported ${fileName}: ${added}, ${formatNumber(counts.changed)} changed, ${countOf(counts.error, 'row')} skipped`;
+}
+
+async function apply(tx: Tx, caller: Caller, job: ImportJobEntity) {
+  requirePreview(job);
+  if (job.status === 'uploaded')
+    throw conflict(
+      'date_order_needed',
+      `Say whether the day or the month comes first in dates such as ${job.dateQuestion?.example}`
+    );
+
+  const rows = await readAllRows(tx, job);
+  const ready = rows.filter(isReady);
+  const results =
+    job.kind === 'shifts'
+      ? await bookShifts(tx, caller, job, ready)
+      : await savePeople(tx, caller, ready);
+  await saveVerdicts(tx, job, ready, results);
+
+  let next = 0;
+  const final = rows.map(row =>
+    isReady(row) ? (results[next++] ?? row) : row
+  );
+  const applied: ImportJobEntity = {
+    ...job,
+    ...tally(final, job.columns),
+    status: 'applied',
+    appliedAt: tx.clock.now(),
+    choices: [],
+    failedSincePreview: results.filter(({ problem }) => problem).length,
+  };
+  await tx.db.update(ImportJobEntity, job.id, applied);
+  await recordActivity(tx, caller, {
+    subject: 'import',
+    subjectId: job.id,
+    summary: summaryOf(applied),
+  });
+}
+
+/** A second Confirm waits for the first, and gets its result. */
+export const confirmImport = (ctx: Context, caller: Caller, id: string) =>
+  inTransaction(ctx, async tx => {
+    const job = await lockImport(tx, caller, id);
+    if (job.status !== 'applied') await apply(tx, caller, job);
+    return readImport(tx, caller, id);
+  });
