@@ -74,7 +74,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 10,
     padding: space.md,
-    pointerEvents: 'none',
   },
   text: { flex: 1, fontSize: 14, lineHeight: 20 },
 });

@@ -1,7 +1,8 @@
-// One brief message at a time, floating over whichever screen is open.
+// One brief message at a time, floating over whichever screen is open. A tap
+// puts it away.
 
 import { useEffect, useState, type PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Notice, type NoticeProps } from '../components/Notice';
 import { radius, space, themes } from '../theme/theme';
@@ -41,7 +42,12 @@ export function ToastProvider({ children }: PropsWithChildren) {
     <ToastContext value={setToast}>
       {children}
       {toast && (
-        <View style={[styles.dock, { bottom: insets.bottom + LIFT }]}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={() => setToast(null)}
+          style={[styles.dock, { bottom: insets.bottom + LIFT }]}
+        >
           <ThemeScope name="feature">
             <Notice
               {...toast}
@@ -50,7 +56,7 @@ export function ToastProvider({ children }: PropsWithChildren) {
               style={styles.toast}
             />
           </ThemeScope>
-        </View>
+        </Pressable>
       )}
     </ToastContext>
   );
@@ -61,7 +67,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: space.lg,
     right: space.lg,
-    pointerEvents: 'box-none',
   },
   toast: {
     padding: 2,

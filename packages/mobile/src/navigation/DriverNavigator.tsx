@@ -6,6 +6,7 @@ import { InboxScreen } from '../screens/account/InboxScreen';
 import { PasswordScreen } from '../screens/account/PasswordScreen';
 import { DriverTodayScreen } from '../screens/driver/DriverTodayScreen';
 import { DriverTripScreen } from '../screens/driver/DriverTripScreen';
+import { EndTripQuestion } from '../screens/driver/EndTripQuestion';
 import { ShowQrScreen } from '../screens/driver/ShowQrScreen';
 import { Stack, useStackOptions } from './stack';
 import { Tab, TabsNavigator } from './TabsNavigator';
@@ -29,6 +30,7 @@ export function DriverNavigator() {
         <Stack.Screen name="Inbox" component={InboxScreen} />
         <Stack.Screen name="Password" component={PasswordScreen} />
       </Stack.Navigator>
+      <EndTripQuestion />
     </DriverRunProvider>
   );
 }

@@ -2,10 +2,11 @@
 
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Direction } from '@shiftline/shared/contracts/fields';
 
 export type TabParams = {
   Home: undefined;
-  Trips: undefined;
+  Trips: { direction: Direction } | undefined;
   Approvals: undefined;
   History: undefined;
   Today: undefined;

@@ -3,7 +3,8 @@
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-type PreferenceName = 'appearance' | 'clockOffset' | 'locationAgreed';
+type PreferenceName =
+  'appearance' | 'clockOffset' | 'locationAgreed' | 'pushToken' | 'trayAsked';
 
 export const readPreference = (name: PreferenceName): Promise<string | null> =>
   AsyncStorage.getItem(name).catch(() => null);

@@ -38,12 +38,9 @@ function serialize(saved: PersistedClient): string {
   return JSON.stringify({ ...saved, clientState: { queries, mutations: [] } });
 }
 
-export function createUserCache(userId: string): UserCache {
-  const key = `cache:${userId}`;
-  let erased = false;
-
-  // By default react-query holds calls back while offline and sends them later.
-  const client = new QueryClient({
+// By default react-query holds calls back while offline and sends them later.
+export const createQueryClient = () =>
+  new QueryClient({
     defaultOptions: {
       queries: {
         networkMode: 'always',
@@ -55,6 +52,11 @@ export function createUserCache(userId: string): UserCache {
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
+
+export function createUserCache(userId: string): UserCache {
+  const key = `cache:${userId}`;
+  let erased = false;
+  const client = createQueryClient();
 
   const persister = createAsyncStoragePersister({
     key,

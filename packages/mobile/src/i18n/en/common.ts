@@ -19,7 +19,7 @@ export const common = {
   offlineSinceDay: 'Offline, updated {{time}} on {{day}}',
 
   openInMaps: 'Open in maps',
-  mapsFailed: 'No app on this phone can open the map.',
+  linkFailed: 'No app on this phone can open that link.',
   noMap: 'This version of the app has no map. Stops and times still work.',
   scanToBoard: 'Scan to board',
   yourStop: 'Your stop',

@@ -1,0 +1,28 @@
+// A quiet line of small print with an icon.
+
+import type { LucideIcon } from 'lucide-react-native';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../theme/theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export function Footnote({ icon, text }: { icon: LucideIcon; text: string }) {
+  return (
+    <View style={styles.note}>
+      <Icon icon={icon} size={18} colour="muted" />
+      <Text variant="secondary" colour="muted" style={styles.text}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.xs,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,63 @@
+// A rider's choice of where to board and get off, as they edit it.
+
+import type { Booking, SeatChoice } from '@shiftline/shared/contracts/bookings';
+import type { Account } from '@shiftline/shared/contracts/me';
+import type { Route, Stop } from '@shiftline/shared/contracts/routes';
+import type { Point } from '@shiftline/shared/rules/geo';
+import { defaultStops, type StopChoice } from '@shiftline/shared/rules/stops';
+
+export type JourneyEnd = keyof StopChoice;
+
+export interface RiderHome {
+  stop: Stop | undefined;
+  point: Point | undefined;
+}
+
+export const stopWithId = (routes: readonly Route[], id: string | null) =>
+  routes.flatMap(route => route.stops).find(stop => stop.id === id);
+
+export const homeOf = (
+  { homeStopId, homeLat: lat, homeLng: lng }: Account,
+  routes: readonly Route[]
+): RiderHome => ({
+  stop: stopWithId(routes, homeStopId),
+  point: lat === null || lng === null ? undefined : { lat, lng },
+});
+
+/** A seat already held on this route keeps its stops. */
+export const startingStops = (
+  route: Route,
+  home: RiderHome,
+  held?: Booking
+): StopChoice =>
+  held?.routeId === route.id
+    ? {
+        pickup: stopWithId([route], held.stopId),
+        dropOff: stopWithId([route], held.dropOffStopId),
+      }
+    : defaultStops(route, home);
+
+/** Moves one end. The other gives way if the two would be out of order. */
+export function withStop(
+  route: Route,
+  { pickup, dropOff }: StopChoice,
+  end: JourneyEnd,
+  stop: Stop
+): StopChoice {
+  return end === 'pickup'
+    ? {
+        pickup: stop,
+        dropOff: dropOff && dropOff.seq > stop.seq ? dropOff : undefined,
+      }
+    : {
+        pickup: pickup && pickup.seq >= stop.seq ? route.stops[0] : pickup,
+        dropOff: stop,
+      };
+}
+
+/** Undefined until there is a pickup. */
+export const seatChoiceOf = (
+  tripId: string,
+  { pickup, dropOff }: StopChoice
+): SeatChoice | undefined =>
+  pickup && { tripId, stopId: pickup.id, dropOffStopId: dropOff?.id ?? null };

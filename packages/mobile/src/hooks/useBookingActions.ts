@@ -1,0 +1,98 @@
+// Books or moves a seat, and tells the rider how it went.
+
+import { useTranslation } from 'react-i18next';
+import { hasCode } from '@shiftline/shared/client/apiError';
+import type { Booking, SeatChoice } from '@shiftline/shared/contracts/bookings';
+import type { Action } from '../components/Button';
+import { useToast } from '../context/ToastContext';
+import { errorText } from '../helpers/errorText';
+import { useFormat } from './useFormat';
+import { useTakeSeat } from './useSeats';
+import type { TripHome } from './useTripHome';
+
+/** "Tomorrow, pickup 05:18 at Market Square (Outside the pharmacy)" */
+export function useSeatText() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return ({ pickupAt, stopName, meetingPoint }: Booking) =>
+    t('booking.seat', {
+      day: format.relativeDay(format.dateOf(pickupAt)),
+      time: format.time(pickupAt),
+      place: meetingPoint ? `${stopName} (${meetingPoint})` : stopName,
+    });
+}
+
+/** Each action resolves to whether the rider now has the seat. */
+export function useBookingActions() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const toast = useToast();
+  const seatText = useSeatText();
+  const { mutateAsync, isPending } = useTakeSeat();
+
+  function confirm(
+    outcome: 'booked' | 'both' | 'switched' | 'moved',
+    booking: Booking,
+    action?: Action
+  ) {
+    const message = t(`booking.done.${outcome}`, { seat: seatText(booking) });
+    toast({ tone: 'good', message, action });
+  }
+
+  const take = (
+    input: Parameters<typeof mutateAsync>[0],
+    explain = errorText
+  ) =>
+    mutateAsync(input).catch((error: unknown) => {
+      toast({ tone: 'bad', message: explain(error) });
+      return null;
+    });
+
+  async function book(seat: SeatChoice, suggested?: TripHome) {
+    const booking = await take({ seat });
+    const addHome: Action | undefined = suggested?.trip.seatsLeft
+      ? {
+          label: t('booking.done.addHome', {
+            time: format.time(suggested.trip.departAt),
+          }),
+          onPress: () => void book(suggested.seat),
+        }
+      : undefined;
+    if (booking) confirm('booked', booking, addHome);
+    return booking !== null;
+  }
+
+  /** One after the other, so that nobody is left with only a trip home. */
+  async function bookBothWays(seat: SeatChoice, home: SeatChoice) {
+    const booking = await take({ seat });
+    if (!booking) return false;
+    const back = await take({ seat: home }, error =>
+      t('booking.done.onlyOut', { reason: errorText(error) })
+    );
+    if (back) confirm('both', booking);
+    return true;
+  }
+
+  async function move(held: Booking, seat: SeatChoice) {
+    const booking = await take({ seat, held }, error =>
+      hasCode(error, 'trip_full')
+        ? t('booking.done.seatKept', {
+            reason: error.message,
+            time: format.time(held.departAt),
+          })
+        : errorText(error)
+    );
+    if (!booking) return false;
+
+    const { tripId, stopId, dropOffStopId } = held;
+    if (booking.tripId === tripId) confirm('moved', booking);
+    else
+      confirm('switched', booking, {
+        label: t('booking.done.undo'),
+        onPress: () => void move(booking, { tripId, stopId, dropOffStopId }),
+      });
+    return true;
+  }
+
+  return { book, bookBothWays, move, busy: isPending };
+}

@@ -1,0 +1,22 @@
+// Keeps the week's trips and this month's history on the phone, so that they
+// are there without signal even if the rider never opened their tabs.
+
+import { useQuery } from '@tanstack/react-query';
+import { MINUTE_MS } from '@shiftline/shared/rules/time';
+import { useApi } from '../context/SessionContext';
+import { historyQuery, useThisMonth } from './useHistory';
+import { useMyRoutes } from './useRoutes';
+import { weekTripsQuery } from './useTrips';
+
+const UNWATCHED = {
+  staleTime: 30 * MINUTE_MS,
+  refetchInterval: 30 * MINUTE_MS,
+  notifyOnChangeProps: [],
+};
+
+export function useOfflineStock() {
+  const api = useApi();
+  useMyRoutes();
+  useQuery({ ...weekTripsQuery(api), ...UNWATCHED });
+  useQuery({ ...historyQuery(api, useThisMonth()), ...UNWATCHED });
+}

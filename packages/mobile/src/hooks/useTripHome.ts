@@ -1,0 +1,50 @@
+// The trip home to suggest with a trip to work, and the rider's stops on it.
+
+import type { SeatChoice } from '@shiftline/shared/contracts/bookings';
+import type { Stop } from '@shiftline/shared/contracts/routes';
+import type { Trip } from '@shiftline/shared/contracts/trips';
+import { defaultStops } from '@shiftline/shared/rules/stops';
+import { suggestTripHome } from '@shiftline/shared/rules/tripHome';
+import { useAccount, useApi } from '../context/SessionContext';
+import { homeOf, seatChoiceOf } from '../helpers/stopChoice';
+import { useBookings } from './useBookings';
+import { useKnownHistory } from './useHistory';
+import { useMyRoutes } from './useRoutes';
+
+export interface TripHome {
+  trip: Trip;
+  pickup: Stop;
+  seat: SeatChoice;
+}
+
+/** A rider with no home stop is taken back to where they boarded. */
+export type FindTripHome = (
+  outbound: Trip,
+  boardedAt: Stop | undefined
+) => TripHome | undefined;
+
+export function useTripHome(trips: Trip[] = []): FindTripHome {
+  const { clock } = useApi();
+  const account = useAccount();
+  const { data: routes = [] } = useMyRoutes();
+  const { data: current = [] } = useBookings();
+  const past = useKnownHistory().filter(
+    booking => !current.some(({ id }) => id === booking.id)
+  );
+
+  return (outbound, boardedAt) => {
+    const trip = suggestTripHome(outbound, {
+      now: clock.now(),
+      settings: account.organisation,
+      trips,
+      bookings: [...past, ...current],
+    });
+    const route = routes.find(({ id }) => id === trip?.routeId);
+    if (!trip || !route) return undefined;
+
+    const stop = homeOf(account, routes).stop ?? boardedAt;
+    const stops = defaultStops(route, { stop });
+    const seat = seatChoiceOf(trip.id, stops);
+    return seat && stops.pickup && { trip, seat, pickup: stops.pickup };
+  };
+}

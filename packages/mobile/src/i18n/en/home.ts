@@ -1,0 +1,31 @@
+// The rider's Home.
+
+export const home = {
+  greeting: {
+    morning: 'Good morning',
+    afternoon: 'Good afternoon',
+    evening: 'Good evening',
+  },
+  nextTrip: 'Next trip · {{day}} · {{direction}}',
+  pickupAndArrival: 'pickup · arrives {{time}}',
+  destination: {
+    to_work: 'to {{stop}}',
+    to_home: 'get off at {{stop}}',
+  },
+  trackBus: 'Track bus',
+  requestExtra: 'Request extra trip',
+  upcoming: 'Upcoming',
+  journey: {
+    to_work: 'To work · from {{from}}',
+    to_home: 'To home · {{from}} to {{to}}',
+  },
+  tripCancelled: {
+    to_work: '{{day}}: your {{time}} trip to work was cancelled.',
+    to_home: '{{day}}: your {{time}} trip home was cancelled.',
+  },
+  rebook: 'Rebook',
+  empty: {
+    title: 'No upcoming trips',
+    message: 'Book a seat, and your pickup time and place will show here.',
+  },
+} as const;

@@ -1,0 +1,51 @@
+// Profile, and setting the home pickup.
+
+export const profile = {
+  noRoute: 'No route yet',
+  driver: 'Driver',
+  password: 'Password',
+  passwordUnset: 'Not set',
+  appearance: {
+    title: 'Appearance',
+    system: 'System',
+    light: 'Light',
+    dark: 'Dark',
+  },
+  signOut: {
+    title: 'Sign out?',
+    message:
+      'Your trips are removed from this phone until you sign in again, which needs a connection.',
+    unsent_one:
+      '{{count}} change made without signal hasn’t been sent. It waits until you next sign in on this phone.',
+    unsent_other:
+      '{{count}} changes made without signal haven’t been sent. They wait until you next sign in on this phone.',
+    confirm: 'Yes, sign out',
+    stay: 'Stay signed in',
+  },
+  driverPrivacy:
+    'Your location is shared only while your trip runs and this app is open.',
+  home: {
+    title: 'Home pickup',
+    setOnMap: 'Set on map',
+    unset: 'No home stop yet',
+    unsetHint: 'Set one to book in a single tap',
+    distance: '{{distance}} from your home point',
+    privacy:
+      'Your location is read once, while the map is open. Only the pin you save is sent.',
+    remove: 'Remove home point',
+    removeTitle: 'Remove your home point?',
+    removeMessage: 'The pin is deleted. Your home stop stays as it is.',
+    removeConfirm: 'Remove',
+    pin: 'Home',
+    instruction: 'Drag the pin, or tap the map, to where you live.',
+    locate: 'Use my location',
+    locating: 'Finding your location…',
+    denied: 'Location is off for Shiftline, so place the pin yourself.',
+    unavailable: 'Your location isn’t available, so place the pin yourself.',
+    stop: 'Home stop',
+    stopHint: 'Drivers see this stop, never your home point.',
+    placeFirst: 'Place the pin or choose a stop first.',
+    save: 'Save',
+    saved: 'Home pickup saved',
+  },
+} as const;

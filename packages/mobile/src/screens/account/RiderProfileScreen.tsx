@@ -1,0 +1,39 @@
+// A rider's or manager's Profile, with their route and home pickup.
+
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useTranslation } from 'react-i18next';
+import { Footnote } from '../../components/Footnote';
+import { Loaded } from '../../components/Loaded';
+import { Screen } from '../../components/Screen';
+import { SectionTitle } from '../../components/SectionTitle';
+import { useMyRoutes } from '../../hooks/useRoutes';
+import { NoRouteState } from '../rider/NoRouteState';
+import { AccountMenu } from './AccountMenu';
+import { HomePickupCard } from './HomePickupCard';
+import { IdentityCard } from './IdentityCard';
+
+export function RiderProfileScreen() {
+  const { t } = useTranslation();
+  const routes = useMyRoutes();
+  return (
+    <Screen title={t('common.tabs.Profile')} onRefresh={routes.refetch}>
+      <IdentityCard
+        detail={routes.data && (routes.data[0]?.name ?? t('profile.noRoute'))}
+      />
+      <SectionTitle>{t('profile.home.title')}</SectionTitle>
+      <Loaded query={routes}>
+        {mine =>
+          mine.length === 0 ? (
+            <NoRouteState />
+          ) : (
+            <>
+              <HomePickupCard routes={mine} />
+              <Footnote icon={ShieldCheck} text={t('profile.home.privacy')} />
+            </>
+          )
+        }
+      </Loaded>
+      <AccountMenu />
+    </Screen>
+  );
+}

@@ -1,0 +1,168 @@
+// Set on map: one location read, a pin to drag, and the stop that goes with it.
+
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Route, Stop } from '@shiftline/shared/contracts/routes';
+import type { SceneMarker } from '@shiftline/shared/look/mapScene';
+import {
+  metresBetween,
+  nearestTo,
+  type Point,
+} from '@shiftline/shared/rules/geo';
+import { homeSideStops, twinOf } from '@shiftline/shared/rules/stops';
+import { Button } from '../../components/Button';
+import { ChoiceSheet } from '../../components/ChoiceSheet';
+import { IconButton } from '../../components/IconButton';
+import { Loaded } from '../../components/Loaded';
+import { MapSheet } from '../../components/MapSheet';
+import { Notice } from '../../components/Notice';
+import { PickerField } from '../../components/PickerField';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useAccount } from '../../context/SessionContext';
+import { useTheme } from '../../context/ThemeContext';
+import { errorText } from '../../helpers/errorText';
+import { pointOf, routeScene } from '../../helpers/routeScene';
+import { homeOf, type RiderHome } from '../../helpers/stopChoice';
+import { distanceText, dotted } from '../../helpers/words';
+import { useSaveHome } from '../../hooks/useAccountActions';
+import { useFinish } from '../../hooks/useFinish';
+import { useOneLocation } from '../../hooks/useOneLocation';
+import { useMyRoutes } from '../../hooks/useRoutes';
+import { NoRouteState } from '../rider/NoRouteState';
+
+export function SetHomeScreen() {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const routes = useMyRoutes();
+  const mine = routes.data ?? [];
+
+  return mine[0] ? (
+    <HomeEditor route={mine[0]} saved={homeOf(account, mine)} />
+  ) : (
+    <Screen back title={t('profile.home.title')}>
+      <Loaded query={routes}>{() => <NoRouteState />}</Loaded>
+    </Screen>
+  );
+}
+
+/** Moving the pin proposes the nearest stop, until the rider picks another. */
+function useHomeDraft(route: Route, saved: RiderHome) {
+  const here = useOneLocation(saved.point ? 'never' : 'always');
+  const [draft, setDraft] = useState<{ point?: Point; stop?: Stop }>({});
+  const stops = homeSideStops(route);
+  const moved = draft.point ?? here.point;
+  const savedStop = saved.stop && twinOf(saved.stop, stops);
+  const stop = draft.stop ?? (moved ? nearestTo(moved, stops) : savedStop);
+  const pin = moved ?? saved.point ?? stop ?? stops[0];
+
+  return {
+    here,
+    stops,
+    stop,
+    pin: pin && pointOf(pin),
+    isPlaced: Boolean(moved ?? saved.point),
+    place: (point: Point) => setDraft({ point }),
+    pickStop: (stopId: string) =>
+      setDraft({ ...draft, stop: stops.find(({ id }) => id === stopId) }),
+    locate() {
+      setDraft({});
+      void here.locate();
+    },
+  };
+}
+
+function HomeEditor({ route, saved }: { route: Route; saved: RiderHome }) {
+  const { t } = useTranslation();
+  const { colours } = useTheme();
+  const finish = useFinish();
+  const save = useSaveHome();
+  const { here, stops, stop, pin, ...draft } = useHomeDraft(route, saved);
+  const [choosing, setChoosing] = useState(false);
+  if (!pin) return null;
+
+  const distanceTo = (place: Point) =>
+    draft.isPlaced && distanceText(metresBetween(pin, place));
+  const { lines, markers, focus } = routeScene(route, colours);
+  const homePin: SceneMarker = {
+    id: 'home',
+    kind: 'pin',
+    point: pin,
+    colour: colours.pin,
+    name: t('profile.home.pin'),
+    label: t('profile.home.pin'),
+    onDragEnd: draft.place,
+  };
+  // The camera goes to a reading, but never chases the pin under a finger.
+  const anchor = here.point ?? saved.point;
+  const nearby = anchor && nearestTo(anchor, stops);
+
+  const submit = () =>
+    save.mutate(
+      { homeLat: pin.lat, homeLng: pin.lng, homeStopId: stop?.id },
+      { onSuccess: () => finish(t('profile.home.saved')) }
+    );
+
+  return (
+    <MapSheet
+      scene={{
+        lines,
+        markers: [...markers, homePin],
+        focus: nearby ? [anchor, pointOf(nearby)] : focus,
+        onPress: draft.place,
+      }}
+      mapAction={
+        <IconButton
+          icon={LocateFixed}
+          label={t('profile.home.locate')}
+          variant="floating"
+          onPress={draft.locate}
+        />
+      }
+      header={
+        <>
+          <Text role="heading" variant="heading">
+            {t('profile.home.title')}
+          </Text>
+          <Text variant="secondary" colour="muted" aria-live="polite">
+            {t(`profile.home.${here.status ?? 'instruction'}`)}
+          </Text>
+        </>
+      }
+      footer={
+        <>
+          {save.error && <Notice tone="bad" message={errorText(save.error)} />}
+          <Button
+            label={t('profile.home.save')}
+            disabledReason={stop ? undefined : t('profile.home.placeFirst')}
+            busy={save.isPending}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      <PickerField
+        label={t('profile.home.stop')}
+        hint={t('profile.home.stopHint')}
+        icon={MapPin}
+        value={stop && dotted(stop.name, distanceTo(stop))}
+        placeholder={t('booking.chooseStop')}
+        onPress={() => setChoosing(true)}
+      />
+      <ChoiceSheet
+        visible={choosing}
+        title={t('profile.home.stop')}
+        options={stops.map(option => ({
+          value: option.id,
+          label: option.name,
+          note: dotted(distanceTo(option), option.meetingPoint),
+        }))}
+        value={stop?.id}
+        onChoose={draft.pickStop}
+        onClose={() => setChoosing(false)}
+      />
+    </MapSheet>
+  );
+}

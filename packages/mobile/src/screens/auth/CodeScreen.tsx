@@ -1,0 +1,103 @@
+// Takes the emailed code, and signs in as soon as it is complete.
+
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { codeSignInSchema } from '@shiftline/shared/contracts/auth';
+import { SECOND_MS } from '@shiftline/shared/rules/time';
+import { Button } from '../../components/Button';
+import { FormField } from '../../components/FormField';
+import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
+import { errorText } from '../../helpers/errorText';
+import { useRequestCode, useSignIn } from '../../hooks/useAccountActions';
+import { useNow } from '../../hooks/useClock';
+import type { StackProps } from '../../navigation/types';
+import { fonts } from '../../theme/theme';
+import { AuthFrame } from './AuthFrame';
+
+const RESEND_AFTER_S = 30;
+
+export function CodeScreen({ route }: StackProps<'Code'>) {
+  const { email } = route.params;
+  const { t } = useTranslation();
+  const signIn = useSignIn();
+  const requestCode = useRequestCode();
+  const now = useNow();
+  const [sentAt, setSentAt] = useState(now);
+  const form = useForm({
+    resolver: zodResolver(codeSignInSchema),
+    defaultValues: { email, code: '' },
+    reValidateMode: 'onSubmit',
+  });
+  const seconds = RESEND_AFTER_S - (now - sentAt) / SECOND_MS;
+  const failure = signIn.error ?? requestCode.error;
+
+  const submit = form.handleSubmit(credentials => {
+    requestCode.reset();
+    if (!signIn.isPending) signIn.mutate(credentials);
+  });
+
+  function submitIfComplete(code: string) {
+    if (codeSignInSchema.shape.code.safeParse(code).success) void submit();
+  }
+
+  function resend() {
+    signIn.reset();
+    form.reset();
+    requestCode.mutate(email, { onSuccess: () => setSentAt(now) });
+  }
+
+  return (
+    <AuthFrame
+      back
+      title={t('auth.code.title')}
+      message={t('auth.code.sent', { email })}
+    >
+      <FormField
+        control={form.control}
+        name="code"
+        label={t('auth.code.label')}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+        style={styles.digits}
+        onChangeText={submitIfComplete}
+      />
+      {failure && <Notice tone="bad" message={errorText(failure)} />}
+      {requestCode.isSuccess && (
+        <Notice tone="good" announced message={t('auth.code.resent')} />
+      )}
+      <Button
+        label={t('auth.signIn')}
+        busy={signIn.isPending}
+        onPress={submit}
+      />
+      <Button
+        label={
+          seconds > 0
+            ? t('auth.code.resendIn', { seconds })
+            : t('auth.code.resend')
+        }
+        variant="tinted"
+        disabled={seconds > 0}
+        busy={requestCode.isPending}
+        onPress={resend}
+      />
+      <Text variant="secondary" colour="muted" centred>
+        {t('auth.code.help')}
+      </Text>
+    </AuthFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  digits: {
+    fontFamily: fonts.semiBold,
+    fontSize: 28,
+    letterSpacing: 10,
+    textAlign: 'center',
+  },
+});

@@ -1,0 +1,87 @@
+// Home: the next trip first, then what a rider does most, then later trips.
+
+import { useNavigation } from '@react-navigation/native';
+import BusFront from 'lucide-react-native/icons/bus-front';
+import { useTranslation } from 'react-i18next';
+import type { Booking } from '@shiftline/shared/contracts/bookings';
+import { upcomingBookings } from '@shiftline/shared/rules/bookings';
+import type { RidePhase } from '@shiftline/shared/rules/ride';
+import { MINUTE_MS } from '@shiftline/shared/rules/time';
+import { EmptyState } from '../../components/EmptyState';
+import { ListCard } from '../../components/ListCard';
+import { Loaded } from '../../components/Loaded';
+import { Screen } from '../../components/Screen';
+import { SectionTitle } from '../../components/SectionTitle';
+import { useBookings } from '../../hooks/useBookings';
+import { useNow } from '../../hooks/useClock';
+import { useFormat } from '../../hooks/useFormat';
+import { useOfflineStock } from '../../hooks/useOfflineStock';
+import { useRideStatus } from '../../hooks/useRideStatus';
+import { InboxBell } from '../account/InboxBell';
+import { CancelledTripNotice } from './home/CancelledTripNotice';
+import { NextTripCard } from './home/NextTripCard';
+import { Shortcuts } from './home/Shortcuts';
+import { UpcomingRow } from './home/UpcomingRow';
+
+const OVER: (RidePhase | undefined)[] = ['arrived', 'ended', 'cancelled'];
+
+function partOfDay(clockTime: string) {
+  if (clockTime < '03:00' || clockTime >= '18:00') return 'evening';
+  return clockTime < '12:00' ? 'morning' : 'afternoon';
+}
+
+/** A ride gives way as soon as the bus reaches the rider's own destination. */
+function useTripsAhead(bookings: Booking[], now: number) {
+  const upcoming = upcomingBookings(bookings, now);
+  const first = useRideStatus(upcoming[0]);
+  return upcoming.slice(OVER.includes(first?.phase) ? 1 : 0);
+}
+
+export function RiderHomeScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const now = useNow(MINUTE_MS);
+  const query = useBookings();
+  const bookings = query.data ?? [];
+  const [next, ...later] = useTripsAhead(bookings, now);
+  const openTrips = () => navigation.navigate('Tabs', { screen: 'Trips' });
+  useOfflineStock();
+
+  return (
+    <Screen
+      eyebrow={format.longDay(format.dateOf(now))}
+      title={t(`home.greeting.${partOfDay(format.time(now))}`)}
+      action={<InboxBell />}
+      onRefresh={query.refetch}
+      updatedAt={query.dataUpdatedAt}
+    >
+      <CancelledTripNotice bookings={bookings} now={now} />
+      <Loaded query={query}>
+        {() =>
+          next ? (
+            <NextTripCard booking={next} />
+          ) : (
+            <EmptyState
+              icon={BusFront}
+              title={t('home.empty.title')}
+              message={t('home.empty.message')}
+              action={{ label: t('booking.book'), onPress: openTrips }}
+            />
+          )
+        }
+      </Loaded>
+      <Shortcuts onBook={query.data && !next ? undefined : openTrips} />
+      {later.length > 0 && (
+        <>
+          <SectionTitle>{t('home.upcoming')}</SectionTitle>
+          <ListCard>
+            {later.map(booking => (
+              <UpcomingRow key={booking.id} booking={booking} />
+            ))}
+          </ListCard>
+        </>
+      )}
+    </Screen>
+  );
+}

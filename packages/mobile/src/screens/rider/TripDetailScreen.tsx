@@ -1,0 +1,132 @@
+// Trip detail: the route on a map, its stops with times, and the rider's seat.
+
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Booking } from '@shiftline/shared/contracts/bookings';
+import type { Route } from '@shiftline/shared/contracts/routes';
+import type { Trip } from '@shiftline/shared/contracts/trips';
+import { Button } from '../../components/Button';
+import { Loaded } from '../../components/Loaded';
+import { MapSheet } from '../../components/MapSheet';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useTheme } from '../../context/ThemeContext';
+import { allLoaded } from '../../helpers/allLoaded';
+import { routeScene } from '../../helpers/routeScene';
+import { dotted } from '../../helpers/words';
+import { useBookings } from '../../hooks/useBookings';
+import { useFormat } from '../../hooks/useFormat';
+import { useBusRoute, useMyRoutes } from '../../hooks/useRoutes';
+import { useSeatDraft } from '../../hooks/useSeatDraft';
+import { useTrip } from '../../hooks/useTrips';
+import type { StackProps } from '../../navigation/types';
+import { space } from '../../theme/theme';
+import { BookedActions } from './trip/BookedActions';
+import { BookingActions } from './trip/BookingActions';
+import { OfferPill } from './trip/OfferPill';
+import { StopPicker } from './trip/StopPicker';
+
+export function TripDetailScreen({ route }: StackProps<'TripDetail'>) {
+  const { t } = useTranslation();
+  const trip = useTrip(route.params.tripId);
+  const query = allLoaded({
+    trip,
+    route: useBusRoute(trip.data?.routeId),
+    myRoutes: useMyRoutes(),
+    bookings: useBookings(),
+  });
+
+  return query.data ? (
+    <TripSheet key={query.data.trip.id} {...query.data} />
+  ) : (
+    <Screen back title={t('booking.detail.title')}>
+      <Loaded<unknown> query={trip.data ? query : trip} />
+    </Screen>
+  );
+}
+
+interface Props {
+  trip: Trip;
+  route: Route;
+  myRoutes: Route[];
+  bookings: Booking[];
+}
+
+function TripSheet(props: Props) {
+  const { trip, route } = props;
+  const { t } = useTranslation();
+  const { colours } = useTheme();
+  const format = useFormat();
+  const draft = useSeatDraft(props);
+  const { offer, stops, here } = draft;
+
+  const scene = routeScene(route, colours, {
+    pinned: [
+      {
+        stopId: stops.pickup?.id,
+        label: t(stops.dropOff ? 'booking.detail.pickup' : 'common.yourStop'),
+      },
+      { stopId: stops.dropOff?.id, label: t('booking.detail.dropOff') },
+    ],
+    onPressStop: draft.choosable.length > 0 ? draft.choose : undefined,
+  });
+
+  const header = (
+    <View style={styles.header}>
+      <View style={styles.titles}>
+        <Text role="heading" variant="heading">
+          {dotted(
+            format.day(format.dateOf(trip.departAt)),
+            format.time(trip.departAt)
+          )}
+        </Text>
+        <Text variant="secondary" colour="muted">
+          {dotted(
+            trip.routeName,
+            t(`common.direction.${trip.direction}`),
+            trip.plate
+          )}
+        </Text>
+      </View>
+      <OfferPill trip={trip} offer={offer} />
+    </View>
+  );
+
+  const footer =
+    offer.kind === 'booked' ? (
+      <BookedActions trip={trip} booking={offer.held} draft={draft} />
+    ) : (
+      <BookingActions trip={trip} draft={draft} />
+    );
+
+  return (
+    <MapSheet scene={scene} header={header} footer={footer}>
+      {draft.needsPickup &&
+        (here.status && here.status !== 'locating' ? (
+          <Notice announced message={t('booking.detail.noLocation')} />
+        ) : (
+          <Button
+            label={t('booking.detail.nearest')}
+            icon={LocateFixed}
+            variant="tinted"
+            size="compact"
+            busy={here.status === 'locating'}
+            onPress={here.locate}
+          />
+        ))}
+      <StopPicker trip={trip} route={route} draft={draft} />
+    </MapSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.sm,
+  },
+  titles: { flexGrow: 1, flexBasis: 200 },
+});

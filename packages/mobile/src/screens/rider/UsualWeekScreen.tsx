@@ -1,0 +1,124 @@
+// Lists the usual week for the rider to untick, books the rest, and marks each
+// trip that was refused.
+
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { UsualTrip } from '@shiftline/shared/contracts/bookings';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ListCard } from '../../components/ListCard';
+import { Loaded } from '../../components/Loaded';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { allLoaded } from '../../helpers/allLoaded';
+import { errorText } from '../../helpers/errorText';
+import { useFinish } from '../../hooks/useFinish';
+import { useMyRoutes } from '../../hooks/useRoutes';
+import { useTakeSeats, useUsualWeek } from '../../hooks/useSeats';
+import { UsualTripRow } from './week/UsualTripRow';
+
+export function UsualWeekScreen() {
+  const { t } = useTranslation();
+  const finish = useFinish();
+  const usual = useUsualWeek();
+  const query = allLoaded({ usual, routes: useMyRoutes() });
+  const take = useTakeSeats();
+  const [unticked, setUnticked] = useState<string[]>([]);
+  // Booked trips leave the proposal, but the report still lists them.
+  const [sent, setSent] = useState<UsualTrip[]>([]);
+
+  const outcomes = take.data;
+  const listed = outcomes || take.isPending ? sent : (usual.data ?? []);
+  const ticked = listed.filter(
+    ({ trip }) => trip.seatsLeft > 0 && !unticked.includes(trip.id)
+  );
+  const count = ticked.length;
+
+  const toggle = (id: string) =>
+    setUnticked(ids =>
+      ids.includes(id) ? ids.filter(other => other !== id) : [...ids, id]
+    );
+
+  function submit() {
+    setSent(listed);
+    take.mutate(
+      ticked.map(({ trip, ...stops }) => ({ tripId: trip.id, ...stops })),
+      {
+        onSuccess(results) {
+          if (results.every(({ booking }) => booking))
+            finish(t('booking.usual.booked', { count }));
+        },
+      }
+    );
+  }
+
+  const footer = outcomes ? (
+    <>
+      <Notice
+        tone="warning"
+        announced
+        message={t('booking.usual.someFailed', {
+          booked: outcomes.filter(({ booking }) => booking).length,
+          total: outcomes.length,
+        })}
+      />
+      <Button label={t('common.done')} onPress={finish} />
+    </>
+  ) : (
+    <>
+      {take.error && <Notice tone="bad" message={errorText(take.error)} />}
+      <Button
+        label={
+          count ? t('booking.detail.bookTrips', { count }) : t('booking.book')
+        }
+        disabledReason={count ? undefined : t('booking.usual.noneTicked')}
+        busy={take.isPending}
+        onPress={submit}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      back
+      title={t('booking.usual.title')}
+      footer={listed.length > 0 && footer}
+      onRefresh={query.refetch}
+    >
+      <Loaded query={query}>
+        {({ routes }) =>
+          listed.length === 0 ? (
+            <EmptyState
+              icon={CalendarCheck}
+              title={t('booking.usual.empty.title')}
+              message={t('booking.usual.empty.message')}
+            />
+          ) : (
+            <>
+              {!outcomes && (
+                <Text colour="muted">{t('booking.usual.intro')}</Text>
+              )}
+              <ListCard>
+                {listed.map(proposal => (
+                  <UsualTripRow
+                    key={proposal.trip.id}
+                    proposal={proposal}
+                    routes={routes}
+                    ticked={ticked.includes(proposal)}
+                    outcome={outcomes?.find(
+                      ({ tripId }) => tripId === proposal.trip.id
+                    )}
+                    locked={listed === sent}
+                    onToggle={() => toggle(proposal.trip.id)}
+                  />
+                ))}
+              </ListCard>
+            </>
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,117 @@
+// One trip of the week. Its button books or switches at the rider's own stop.
+
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Stop } from '@shiftline/shared/contracts/routes';
+import type { Trip } from '@shiftline/shared/contracts/trips';
+import type { Offer } from '@shiftline/shared/rules/offers';
+import type { StopChoice } from '@shiftline/shared/rules/stops';
+import { timeAtStop } from '@shiftline/shared/rules/trips';
+import { Button } from '../../../components/Button';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { seatChoiceOf } from '../../../helpers/stopChoice';
+import { dotted } from '../../../helpers/words';
+import { useBookingActions } from '../../../hooks/useBookingActions';
+import { useFormat } from '../../../hooks/useFormat';
+import type { FindTripHome } from '../../../hooks/useTripHome';
+import { space } from '../../../theme/theme';
+import { isNearlyFull, OfferPill } from '../trip/OfferPill';
+
+interface Props {
+  trip: Trip;
+  offer: Offer;
+  stops: StopChoice;
+  findTripHome: FindTripHome;
+}
+
+export function TripRow({ trip, offer, stops, findTripHome }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const actions = useBookingActions();
+
+  const { pickup, dropOff } = stops;
+  const { kind } = offer;
+  const hasButton = kind === 'book' || kind === 'switch';
+  const time = format.time(trip.departAt);
+  const day = format.day(format.dateOf(trip.departAt));
+  const at = (stop: Stop) => ({
+    time: format.time(timeAtStop(trip.departAt, stop)),
+  });
+  const open = () => navigation.navigate('TripDetail', { tripId: trip.id });
+
+  function take() {
+    const seat = seatChoiceOf(trip.id, stops);
+    if (!seat) open();
+    else if (offer.kind === 'switch') void actions.move(offer.held, seat);
+    else void actions.book(seat, findTripHome(trip, pickup));
+  }
+
+  return (
+    <View style={styles.row}>
+      <Touchable onPress={open} style={styles.body}>
+        <View style={styles.line}>
+          <Text variant="subheading" tabular>
+            {time}
+          </Text>
+          <View style={styles.facts}>
+            <Text>
+              {pickup
+                ? t('booking.pickupAt', at(pickup))
+                : t('booking.chooseStop')}
+            </Text>
+            <Text
+              variant="secondary"
+              colour={isNearlyFull(trip) ? 'warning' : 'muted'}
+            >
+              {t('booking.seatsLeft', { count: trip.seatsLeft })}
+            </Text>
+            {dropOff && (
+              <Text variant="secondary" colour="muted">
+                {t('booking.arrivesAt', at(dropOff))}
+              </Text>
+            )}
+          </View>
+          {!hasButton && <OfferPill trip={trip} offer={offer} />}
+        </View>
+        {offer.kind === 'booked' && (
+          <Text variant="secondary" colour="muted">
+            {dotted(offer.held.stopName, offer.held.meetingPoint)}
+          </Text>
+        )}
+      </Touchable>
+      {hasButton && (
+        <View style={styles.button}>
+          <Button
+            label={t(`booking.${kind}`)}
+            spokenLabel={t(`booking.spoken.${kind}`, { time, day })}
+            variant={kind === 'book' ? 'tinted' : 'neutral'}
+            size="compact"
+            busy={actions.busy}
+            onPress={take}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  body: {
+    flex: 1,
+    gap: space.xs,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.md,
+  },
+  facts: { flexGrow: 1, flexShrink: 1 },
+  button: { paddingRight: space.lg },
+});

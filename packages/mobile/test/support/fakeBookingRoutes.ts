@@ -1,0 +1,91 @@
+// The fake server's trips and bookings, decided by the shared rules.
+
+import { bookingsApi } from '@shiftline/shared/contracts/bookings';
+import { tripsApi } from '@shiftline/shared/contracts/trips';
+import { localDate, millis } from '@shiftline/shared/rules/time';
+import { availabilityOf } from '@shiftline/shared/rules/trips';
+import { proposeUsualWeek } from '@shiftline/shared/rules/usualWeek';
+import { refuse, type FakeServer } from './fakeServer';
+import type { FakeSite } from './fakeSite';
+
+const withId = (records, id: string) =>
+  records.find(record => record.id === id) ??
+  refuse(404, 'not_found', 'Not found');
+
+const byDeparture = records =>
+  records.toSorted((a, b) => millis(a.departAt) - millis(b.departAt));
+
+export function serveBookings(server: FakeServer, site: FakeSite) {
+  const { trips, bookings } = site;
+  const settings = site.account.organisation;
+
+  function countSeats(tripId: string, change: number) {
+    withId(trips, tripId).seatsTaken += change;
+    withId(trips, tripId).seatsLeft -= change;
+  }
+
+  function takeSeat(tripId: string) {
+    const state = availabilityOf(withId(trips, tripId), settings, server.now());
+    if (state === 'full') refuse(409, 'trip_full', 'Trip full');
+    if (state !== 'open') refuse(409, 'booking_closed', 'Booking has closed');
+    countSeats(tripId, 1);
+  }
+
+  function book(seat) {
+    takeSeat(seat.tripId);
+    return site.addBooking(withId(trips, seat.tripId), seat);
+  }
+
+  server.on(tripsApi.list, () => ({ items: byDeparture(trips) }));
+  server.on(tripsApi.get, ({ params }) => withId(trips, params.id));
+
+  server.on(bookingsApi.list, () => ({
+    items: byDeparture(bookings).map(booking => ({
+      ...booking,
+      tripStatus: withId(trips, booking.tripId).status,
+    })),
+  }));
+  server.on(bookingsApi.create, ({ body }) => book(body));
+  server.on(bookingsApi.createMany, ({ body }) => ({
+    items: body.items.map(seat => {
+      try {
+        return { ...seat, booking: book(seat), refusal: null };
+      } catch ({ code, message }) {
+        return { ...seat, booking: null, refusal: { code, message } };
+      }
+    }),
+  }));
+  server.on(bookingsApi.change, ({ params, body }) => {
+    const booking = withId(bookings, params.id);
+    if (body.tripId && body.tripId !== booking.tripId) {
+      takeSeat(body.tripId);
+      countSeats(booking.tripId, -1);
+    }
+    return Object.assign(booking, site.seatFacts({ ...booking, ...body }));
+  });
+  server.on(bookingsApi.cancel, ({ params }) => {
+    const booking = withId(bookings, params.id);
+    countSeats(booking.tripId, -1);
+    return Object.assign(booking, { status: 'cancelled' });
+  });
+  server.on(bookingsApi.usualWeek, () => ({
+    items: proposeUsualWeek({
+      now: server.now(),
+      routes: [site.toWork, site.toHome],
+      trips: byDeparture(trips),
+      bookings: byDeparture(bookings),
+      settings,
+      homeStop: site.toWork.stops.find(
+        ({ id }) => id === site.account.homeStopId
+      ),
+    }),
+  }));
+  server.on(bookingsApi.history, ({ query }) => ({
+    items: byDeparture(bookings)
+      .filter(({ pickupAt }) => millis(pickupAt) < server.now())
+      .filter(({ pickupAt }) =>
+        localDate(pickupAt, settings.timezone).startsWith(query.month!)
+      )
+      .reverse(),
+  }));
+}

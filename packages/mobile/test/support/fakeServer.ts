@@ -1,0 +1,98 @@
+// An in-memory server behind axios. It holds requests and replies to the
+// shared contracts, so that it can't drift from the real one.
+
+import { act } from '@testing-library/react-native';
+import axios, { AxiosError } from 'axios';
+import { ApiError } from '@shiftline/shared/client/apiError';
+import type {
+  BodyOf,
+  Endpoint,
+  ParamsOf,
+  QueryOf,
+} from '@shiftline/shared/contracts/endpoint';
+import { SERVER_TIME_HEADER } from '@shiftline/shared/contracts/refusal';
+import { openSockets } from './fakeSocket';
+
+interface Input<E extends Endpoint> {
+  params: ParamsOf<E>;
+  query: QueryOf<E>;
+  body: BodyOf<E>;
+}
+
+export type FakeServer = ReturnType<typeof createFakeServer>;
+
+export function refuse(status: number, code: string, message: string): never {
+  throw new ApiError(status, { code, message });
+}
+
+const patternOf = ({ path }: Endpoint) =>
+  new RegExp(`^${path.replace(/:(\w+)/g, '(?<$1>[0-9a-f-]{36})')}$`);
+
+export function createFakeServer() {
+  const handlers = new Map<Endpoint, (input: never) => unknown>();
+  const calls: { endpoint: Endpoint; input: unknown }[] = [];
+
+  const server = {
+    /** `silent` never answers. `lossy` does the work and loses the reply. */
+    network: 'online' as 'online' | 'offline' | 'silent' | 'lossy',
+    /** How far its clock is ahead of the phone's. */
+    aheadMs: 0,
+    accessTokens: new Set<string>(),
+    now: () => Date.now() + server.aheadMs,
+
+    /** Serves a route, in place of any earlier handler. */
+    on<E extends Endpoint>(endpoint: E, handler: (input: Input<E>) => unknown) {
+      handlers.set(endpoint, handler);
+    },
+
+    callsTo: <E extends Endpoint>(endpoint: E) =>
+      calls
+        .filter(call => call.endpoint === endpoint)
+        .map(({ input }) => input as Input<E>),
+
+    /** Sends a live event, or `connect`, to the open sockets. */
+    emit: (name: string, data: unknown = null) =>
+      act(async () => openSockets.forEach(socket => socket.emit(name, data))),
+  };
+
+  async function answer({ method, url, params, data, headers }) {
+    const endpoint = [...handlers.keys()].find(
+      known => known.method === method && patternOf(known).test(url)
+    );
+    if (!endpoint) refuse(404, 'not_found', `No fake for ${method} ${url}`);
+    const token = String(headers.Authorization).replace('Bearer ', '');
+    if (endpoint.roles !== 'public' && !server.accessTokens.has(token))
+      refuse(401, 'unauthorised', 'Sign in again');
+
+    const input = {
+      params: { ...patternOf(endpoint).exec(url)!.groups },
+      query: endpoint.query?.parse(params),
+      body: endpoint.body?.parse(JSON.parse(data)),
+    };
+    calls.push({ endpoint, input });
+    const reply = await handlers.get(endpoint)!(input as never);
+    return endpoint.reply?.parse(JSON.parse(JSON.stringify(reply)));
+  }
+
+  axios.defaults.adapter = async config => {
+    const { network } = server;
+    if (network === 'silent') return new Promise(() => {});
+    if (network === 'offline') throw new AxiosError('Network Error');
+    const { status, data } = await answer(config).then(
+      data => ({ status: 200, data }),
+      error => {
+        if (!(error instanceof ApiError)) console.error(error);
+        const { status = 500, code, message, fields, details } = error;
+        return { status, data: { code, message, fields, details } };
+      }
+    );
+    if (network === 'lossy') throw new AxiosError('Network Error');
+
+    const headers = { [SERVER_TIME_HEADER]: String(server.now()) };
+    const response = { status, statusText: '', data, headers, config };
+    if (status === 200) return response;
+    throw new AxiosError('Refused', undefined, config, null, response);
+  };
+
+  return server;
+}

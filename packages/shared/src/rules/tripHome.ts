@@ -1,0 +1,76 @@
+// Finds the trip home that ends the shift a trip to work begins.
+
+import type { Booking } from '../contracts/bookings';
+import type { Organisation } from '../contracts/me';
+import type { Trip } from '../contracts/trips';
+import { isActive } from './bookings';
+import { seatInShift } from './offers';
+import { HOUR_MS, localTime, millis, type Time } from './time';
+import { availabilityOf } from './trips';
+
+const SHORTEST_STAY_MS = 3 * HOUR_MS;
+const LONGEST_STAY_MS = 14 * HOUR_MS;
+/** Eight hours, and time to change at both ends. */
+const COMMON_STAY_MS = 8.5 * HOUR_MS;
+
+interface RiderTrips {
+  now: Time;
+  settings: Pick<Organisation, 'timezone' | 'bookingCutoffMin'>;
+  trips: readonly Trip[];
+  /** Past ones teach how long this rider stays. */
+  bookings: readonly Booking[];
+}
+
+type Leg = Pick<Trip, 'direction' | 'departAt' | 'finishAt'>;
+
+const stayBetween = (out: Leg, back: Leg) =>
+  millis(back.departAt) - millis(out.finishAt);
+
+const returnsFrom = (out: Leg) => (back: Leg) =>
+  back.direction === 'to_home' &&
+  stayBetween(out, back) >= SHORTEST_STAY_MS &&
+  stayBetween(out, back) <= LONGEST_STAY_MS;
+
+/** The median stay after this same departure. Overtime requests don't count. */
+function usualStay(outbound: Trip, { bookings, settings }: RiderTrips) {
+  const clockTime = (leg: Leg) => localTime(leg.departAt, settings.timezone);
+  const rides = bookings.filter(
+    booking => isActive(booking) && booking.source !== 'request'
+  );
+  const stays = rides
+    .filter(({ direction }) => direction === 'to_work')
+    .filter(out => clockTime(out) === clockTime(outbound))
+    .flatMap(out =>
+      rides.filter(returnsFrom(out)).map(back => stayBetween(out, back))
+    )
+    .sort((a, b) => a - b);
+  return stays[Math.floor((stays.length - 1) / 2)] ?? COMMON_STAY_MS;
+}
+
+/**
+ * The trip may be full, so that the rider learns of it. Another shift's trip
+ * is never offered in its place.
+ */
+export function suggestTripHome(
+  outbound: Trip,
+  rider: RiderTrips
+): Trip | undefined {
+  const { now, settings, trips, bookings } = rider;
+  if (outbound.direction !== 'to_work') return undefined;
+  if (bookings.filter(isActive).some(returnsFrom(outbound))) return undefined;
+
+  const stay = usualStay(outbound, rider);
+  const misfit = (back: Trip) => Math.abs(stayBetween(outbound, back) - stay);
+  const candidates = trips.filter(returnsFrom(outbound));
+  const leastMisfit = Math.min(...candidates.map(misfit));
+  const fitting = candidates
+    .filter(back => misfit(back) === leastMisfit)
+    .filter(back => !seatInShift(back, bookings))
+    // Of two that fit equally, the later can't leave before the shift ends.
+    .sort((a, b) => millis(b.departAt) - millis(a.departAt));
+
+  return (
+    fitting.find(back => availabilityOf(back, settings, now) === 'open') ??
+    fitting.find(back => availabilityOf(back, settings, now) === 'full')
+  );
+}
