@@ -25,8 +25,6 @@ export function FilterSelect<Value extends string>({
       w={156}
       clearable
       allowDeselect
-      clearSectionMode="clear"
-      clearButtonProps={{ 'aria-label': 'Clear' }}
       data={Object.entries<string>(options).map(([key, name]) => ({
         value: key,
         label: name,

@@ -54,8 +54,6 @@ export function SearchPicker<Item extends { id: string }>({
       selectFirstOptionOnChange
       maxLength={100}
       allowDeselect={select.clearable ?? false}
-      clearSectionMode="clear"
-      clearButtonProps={{ 'aria-label': 'Clear' }}
       {...select}
       value={value || null}
       onChange={id => onChange(id, id ? known.get(id) : undefined)}

@@ -57,12 +57,21 @@ export const theme = createTheme({
       },
     },
     Menu: { defaultProps: { shadow: 'md', position: 'bottom-end' } },
+    NumberInput: {
+      defaultProps: {
+        allowDecimal: false,
+        allowNegative: false,
+        hideControls: true,
+      },
+    },
     Paper: { defaultProps: { radius: 'lg' } },
     SegmentedControl: { defaultProps: { withItemsBorders: false } },
     Select: {
       defaultProps: {
         allowDeselect: false,
         checkIconPosition: 'right',
+        clearSectionMode: 'clear',
+        clearButtonProps: { 'aria-label': 'Clear' },
         comboboxProps: { shadow: 'md' },
       },
     },

@@ -1,3 +1,141 @@
+// The organisation's routes, each pair together.
+
+import { Text } from '@mantine/core';
+import {
+  adminRoutesApi,
+  type RouteSummary,
+} from '@shiftline/shared/contracts/admin/routes';
+import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
+import {
+  Archive,
+  ArchiveRestore,
+  Pencil,
+  Route,
+  Trash2,
+  UsersRound,
+} from 'lucide-react';
+import { useState } from 'react';
+import { useNavigate } from 'react-router';
+import { AddButton } from '../../components/AddButton';
+import { EmptyState } from '../../components/EmptyState';
+import { FilterSelect } from '../../components/FilterSelect';
+import { PagedTable } from '../../components/PagedTable';
+import { PageHeader } from '../../components/PageHeader';
+import { RowMenu } from '../../components/RowMenu';
+import { ShelfSwitch } from '../../components/ShelfSwitch';
+import { countOf } from '../../helpers/words';
+import { useApiMutation } from '../../hooks/useApi';
+import { usePagedList } from '../../hooks/usePagedList';
+import { RemoveDialog } from '../setup/RemoveDialog';
+import { ROUTE_COLUMNS, routeTitle } from './routeColumns';
+
 export function RoutesScreen() {
-  return null;
+  const navigate = useNavigate();
+  const list = usePagedList(adminRoutesApi.list);
+  const restore = useApiMutation(adminRoutesApi.restore, {
+    done: route => `${routeTitle(route)} restored`,
+  });
+  const [removing, setRemoving] = useState<RouteSummary | null>(null);
+  const add = () => navigate('/routes/new');
+  const open = ({ id }: RouteSummary) => navigate(`/routes/${id}`);
+
+  const menuOf = (route: RouteSummary) => (
+    <RowMenu
+      label={`Actions for ${routeTitle(route)}`}
+      items={
+        route.archived
+          ? [
+              {
+                label: 'Restore',
+                icon: ArchiveRestore,
+                onClick: () => restore.run({ params: { id: route.id } }),
+              },
+            ]
+          : [
+              { label: 'Edit', icon: Pencil, onClick: () => open(route) },
+              {
+                label: 'Show its riders',
+                icon: UsersRound,
+                onClick: () => navigate(`/users?routeId=${route.id}`),
+              },
+              {
+                label: 'Remove',
+                icon: Trash2,
+                danger: true,
+                onClick: () => setRemoving(route),
+              },
+            ]
+      }
+    />
+  );
+
+  const empty =
+    list.query.status === 'archived' ? (
+      <EmptyState icon={Archive} tone="neutral" title="No archived routes">
+        A route that has had trips comes here when you remove it.
+      </EmptyState>
+    ) : (
+      <EmptyState
+        icon={Route}
+        title="No routes yet"
+        action={
+          <AddButton variant="light" onClick={add}>
+            Add your first route
+          </AddButton>
+        }
+      >
+        Start with the way to work. The way home then takes one click.
+      </EmptyState>
+    );
+
+  return (
+    <>
+      <PageHeader
+        title="Routes"
+        subtitle="A route runs one way. Its riders can book its return too"
+      >
+        <AddButton onClick={add}>Add route</AddButton>
+      </PageHeader>
+      <PagedTable
+        label="Routes"
+        list={list}
+        searchLabel="Search by route or stop"
+        filters={
+          <FilterSelect
+            label="Direction"
+            options={DIRECTION_NAMES}
+            value={list.query.direction}
+            onChange={direction => list.set({ direction })}
+          />
+        }
+        actions={
+          <ShelfSwitch
+            value={list.query.status}
+            onChange={status => list.set({ status })}
+          />
+        }
+        empty={empty}
+        onRowClick={open}
+        columns={[
+          ...ROUTE_COLUMNS,
+          { title: 'Actions', hideTitle: true, width: 60, render: menuOf },
+        ]}
+      />
+      {removing && (
+        <RemoveDialog
+          kind="route"
+          name={routeTitle(removing)}
+          record={removing}
+          onClose={() => setRemoving(null)}
+        >
+          {removing.riderCount > 0 && (
+            <Text>
+              {countOf(removing.riderCount, 'rider')} will be left with{' '}
+              {removing.pairedRouteId ? 'only its return route' : 'no route'}.
+            </Text>
+          )}
+        </RemoveDialog>
+      )}
+    </>
+  );
 }

@@ -1,3 +1,131 @@
+// The organisation's name, clock, cut-offs and how long positions are kept.
+
+import { Button, NumberInput, Select, Stack, TextInput } from '@mantine/core';
+import {
+  settingsApi,
+  settingsInputSchema,
+  TIMEZONES,
+  type SettingsInput,
+} from '@shiftline/shared/contracts/admin/settings';
+import { localTime } from '@shiftline/shared/rules/time';
+import { useState } from 'react';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { FailureBanner } from '../../components/FailureBanner';
+import { PageHeader } from '../../components/PageHeader';
+import { unitOf } from '../../components/unitOf';
+import { UnsavedGuard } from '../../components/UnsavedGuard';
+import { useAccount } from '../../context/SessionContext';
+import { changedFields } from '../../helpers/changedFields';
+import { useApiMutation } from '../../hooks/useApi';
+import { useNow } from '../../hooks/useOrgTime';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { SettingsGroup } from './SettingsGroup';
+
+const ZONE_OPTIONS = TIMEZONES.map(value => ({
+  value,
+  label: value.replaceAll('_', ' '),
+}));
+
 export function OrganisationScreen() {
-  return null;
+  const { id, ...current } = useAccount().organisation;
+  const now = useNow();
+  const update = useApiMutation(settingsApi.update, { done: 'Settings saved' });
+  const [confirming, setConfirming] = useState<Partial<SettingsInput> | null>(
+    null
+  );
+
+  const form = useSchemaForm({
+    schema: settingsInputSchema,
+    initialValues: current,
+    async onSubmit(settings): Promise<void> {
+      const change = changedFields(form.getInitialValues(), settings);
+      if (change.timezone || change.nightShiftEndsBy) setConfirming(change);
+      else await save(change);
+    },
+  });
+
+  async function save(body: Partial<SettingsInput>) {
+    await update.mutateAsync({ body });
+    form.resetDirty();
+  }
+
+  return (
+    <form noValidate onSubmit={form.submit}>
+      <Stack maw={960}>
+        <PageHeader
+          title="Settings"
+          subtitle="These apply to everyone in your organisation"
+        >
+          <Button type="submit" loading={form.saving}>
+            Save settings
+          </Button>
+        </PageHeader>
+        <FailureBanner error={form.refusal} />
+        <SettingsGroup
+          title="Organisation"
+          about="Every time in the app, the portal and the exports is on this clock, wherever the reader is."
+        >
+          <TextInput label="Name" {...form.getInputProps('name')} />
+          <Select
+            label="Timezone"
+            description={`It is ${localTime(now, form.values.timezone)} there now.`}
+            searchable
+            nothingFoundMessage="Try the nearest large city"
+            data={ZONE_OPTIONS}
+            {...form.getInputProps('timezone')}
+          />
+        </SettingsGroup>
+        <SettingsGroup
+          title="Cut-offs"
+          about="Counted back from a trip’s departure. They bind riders, but not admins, imports or approvals."
+        >
+          <NumberInput
+            label="Booking closes"
+            {...unitOf('minutes before')}
+            {...form.getInputProps('bookingCutoffMin')}
+          />
+          <NumberInput
+            label="Cancelling closes"
+            {...unitOf('minutes before')}
+            {...form.getInputProps('cancelCutoffMin')}
+          />
+        </SettingsGroup>
+        <SettingsGroup
+          title="Night shift"
+          about="A rider gets one seat each way per shift. This decides which shift a morning trip home belongs to."
+        >
+          <TextInput
+            label="Night shifts end before"
+            description="A trip home that leaves earlier ends the shift of the day before."
+            placeholder="12:00"
+            {...form.getInputProps('nightShiftEndsBy')}
+          />
+        </SettingsGroup>
+        <SettingsGroup
+          title="Privacy"
+          about="A driver shares their position only while a trip runs. Riders are never tracked."
+        >
+          <NumberInput
+            label="Keep bus positions for"
+            description="Older ones are deleted for good. Arrival times at stops stay."
+            {...unitOf('days')}
+            {...form.getInputProps('positionRetentionDays')}
+          />
+        </SettingsGroup>
+      </Stack>
+      <UnsavedGuard isDirty={form.isDirty} />
+      {confirming && (
+        <ConfirmDialog
+          title="Change coming trips too?"
+          confirmLabel="Save and update trips"
+          onConfirm={() => save(confirming)}
+          onClose={() => setConfirming(null)}
+        >
+          {confirming.timezone
+            ? 'Trips from timetables keep their clock time in the new timezone, and their riders and drivers are told. Trips that you added or edited by hand leave at the same moment as before, so their clock time may change.'
+            : 'Trips home from timetables get their shift date anew. Trips that you added or edited by hand keep theirs.'}
+        </ConfirmDialog>
+      )}
+    </form>
+  );
 }

@@ -1,3 +1,98 @@
+// The drivers, with what each drives next.
+
+import { Text } from '@mantine/core';
+import { usersApi, type Driver } from '@shiftline/shared/contracts/admin/users';
+import { IdCard } from 'lucide-react';
+import { AddButton } from '../../components/AddButton';
+import { EmptyState } from '../../components/EmptyState';
+import { FilterSelect } from '../../components/FilterSelect';
+import { PagedTable } from '../../components/PagedTable';
+import { PageHeader } from '../../components/PageHeader';
+import { StatusPill } from '../../components/StatusPill';
+import { useOrgTime } from '../../hooks/useOrgTime';
+import { usePagedList } from '../../hooks/usePagedList';
+import { ComingTripsLink } from '../setup/ComingTripsLink';
+import { AccountPill, STATUS_FILTERS } from './AccountPill';
+import { useUserTasks } from './useUserTasks';
+
+function statusOf(driver: Driver) {
+  if (!driver.active && driver.comingTrips > 0)
+    return <StatusPill tone="bad">Deactivated with trips</StatusPill>;
+  if (driver.driving) return <StatusPill tone="good">Driving now</StatusPill>;
+  return <AccountPill user={driver} />;
+}
+
 export function DriversScreen() {
-  return null;
+  const list = usePagedList(usersApi.drivers);
+  const tasks = useUserTasks('driver');
+  const { dayAndTime } = useOrgTime();
+
+  const nextTripOf = ({ nextDepartAt, nextRouteName }: Driver) =>
+    nextDepartAt ? (
+      <>
+        <Text lh={1.35}>{dayAndTime(nextDepartAt)}</Text>
+        <Text size="xs" c="dimmed">
+          {nextRouteName}
+        </Text>
+      </>
+    ) : (
+      <Text c="dimmed">Nothing planned</Text>
+    );
+
+  const empty = list.query.status ? (
+    <EmptyState icon={IdCard} tone="neutral" title="No driver has this status">
+      Clear the filter to see them all.
+    </EmptyState>
+  ) : (
+    <EmptyState
+      icon={IdCard}
+      title="No drivers yet"
+      action={
+        <AddButton variant="light" onClick={tasks.add}>
+          Add your first driver
+        </AddButton>
+      }
+    >
+      A driver sees their trips in the phone app, and shows the code that riders
+      scan to board.
+    </EmptyState>
+  );
+
+  return (
+    <>
+      <PageHeader
+        title="Drivers"
+        subtitle="Who drives, and what they drive next"
+      >
+        <AddButton onClick={tasks.add}>Add driver</AddButton>
+      </PageHeader>
+      <PagedTable<Driver, typeof list.query.sort>
+        label="Drivers"
+        list={list}
+        searchLabel="Search by name or email"
+        filters={
+          <FilterSelect
+            label="Status"
+            options={STATUS_FILTERS}
+            value={list.query.status}
+            onChange={status => list.set({ status })}
+          />
+        }
+        empty={empty}
+        onRowClick={tasks.showCommitments}
+        columns={[
+          tasks.nameColumn,
+          { title: 'Next trip', sort: 'nextDepartAt', render: nextTripOf },
+          {
+            title: 'Coming trips',
+            sort: 'comingTrips',
+            render: driver => <ComingTripsLink of="driver" record={driver} />,
+          },
+          { title: 'Status', render: statusOf },
+          tasks.menuColumn,
+        ]}
+      />
+      {tasks.dialog}
+    </>
+  );
 }

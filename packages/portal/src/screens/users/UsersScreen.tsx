@@ -1,3 +1,103 @@
+// Everyone with an account.
+
+import { Button, Text } from '@mantine/core';
+import { usersApi, type User } from '@shiftline/shared/contracts/admin/users';
+import { isPassenger, ROLE_NAMES } from '@shiftline/shared/rules/roles';
+import { FileUp, UsersRound } from 'lucide-react';
+import { useState } from 'react';
+import { Link } from 'react-router';
+import { AddButton } from '../../components/AddButton';
+import { EmptyState } from '../../components/EmptyState';
+import { PagedTable } from '../../components/PagedTable';
+import { PageHeader } from '../../components/PageHeader';
+import { StatusPill } from '../../components/StatusPill';
+import { usePagedList } from '../../hooks/usePagedList';
+import { AccountPill } from './AccountPill';
+import { AssignBar } from './AssignBar';
+import { NO_FILTERS, UserFilters } from './UserFilters';
+import { useUserTasks } from './useUserTasks';
+
+function routeOf(user: User) {
+  if (!isPassenger(user)) return null;
+  if (!user.routeName) return <StatusPill tone="warning">No route</StatusPill>;
+  return (
+    <>
+      <Text lh={1.35}>{user.routeName}</Text>
+      <Text size="xs" c="dimmed">
+        {user.homeStopName ?? 'No home stop yet'}
+      </Text>
+    </>
+  );
+}
+
 export function UsersScreen() {
-  return null;
+  const list = usePagedList(usersApi.list);
+  const tasks = useUserTasks('rider');
+  const [selected, setSelected] = useState<User[]>([]);
+
+  return (
+    <>
+      <PageHeader
+        title="Users"
+        subtitle="Nobody signs up by themselves: every account starts here"
+      >
+        <Button
+          component={Link}
+          to="/import?kind=people"
+          variant="light"
+          leftSection={<FileUp size={16} />}
+        >
+          Import people
+        </Button>
+        <AddButton onClick={tasks.add}>Add user</AddButton>
+      </PageHeader>
+      <PagedTable
+        label="Users"
+        list={list}
+        searchLabel="Search by name or email"
+        filters={<UserFilters query={list.query} onChange={list.set} />}
+        selection={{
+          rows: selected,
+          onChange: users => setSelected(users),
+          nameOf: user => user.fullName,
+          canSelect: isPassenger,
+        }}
+        onRowClick={tasks.edit}
+        empty={
+          <EmptyState
+            icon={UsersRound}
+            tone="neutral"
+            title="Nobody fits these filters"
+            action={
+              <Button variant="light" onClick={() => list.set(NO_FILTERS)}>
+                Show everyone
+              </Button>
+            }
+          />
+        }
+        columns={[
+          tasks.nameColumn,
+          {
+            title: 'Role',
+            sort: 'role',
+            render: ({ role }) => ROLE_NAMES[role],
+          },
+          { title: 'Route', sort: 'routeName', render: routeOf },
+          {
+            title: 'Manager',
+            sort: 'managerName',
+            render: user => user.managerName,
+          },
+          {
+            title: 'Status',
+            sort: 'lastSignInAt',
+            render: user => <AccountPill user={user} />,
+          },
+          tasks.menuColumn,
+        ]}
+      />
+      <AssignBar users={selected} onClear={() => setSelected([])} />
+      {tasks.dialog}
+    </>
+  );
 }

@@ -1,0 +1,11 @@
+// Sending only what was edited keeps another admin's change to the rest.
+
+export const changedFields = <Fields extends object>(
+  before: NoInfer<Partial<Fields>>,
+  after: Fields
+) =>
+  Object.fromEntries(
+    Object.entries(after).filter(
+      ([name, value]) => value !== before[name as keyof Fields]
+    )
+  ) as Partial<Fields>;

@@ -1,0 +1,91 @@
+// Adds or edits a route: its stops in a list, beside the same stops on a map.
+
+import { Button, Stack } from '@mantine/core';
+import type { AdminRoute } from '@shiftline/shared/contracts/admin/routes';
+import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
+import { ArrowLeftRight } from 'lucide-react';
+import { Banner } from '../../components/Banner';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { FailureBanner } from '../../components/FailureBanner';
+import { PageHeader } from '../../components/PageHeader';
+import { UnsavedGuard } from '../../components/UnsavedGuard';
+import { countOf } from '../../helpers/words';
+import { ReturnRouteButton } from './ReturnRouteButton';
+import { RouteDetails } from './RouteDetails';
+import classes from './RouteEditor.module.css';
+import { StopList } from './StopList';
+import { StopsMap } from './StopsMap';
+import { useRouteForm } from './useRouteForm';
+import { useStopEditing } from './useStopEditing';
+
+export const ROUTES_PAGE = { to: '/routes', label: 'Routes' };
+
+const summaryOf = (route: AdminRoute) =>
+  [
+    DIRECTION_NAMES[route.direction],
+    `${route.durationMin} min`,
+    countOf(route.riderCount, 'rider'),
+    countOf(route.comingTrips, 'coming trip'),
+  ].join(' · ');
+
+export function RouteEditor({ route }: { route?: AdminRoute }) {
+  const { form, pending } = useRouteForm(route);
+  const editing = useStopEditing(form);
+  const lacksReturn = route && !route.pairedRouteId && !route.archived;
+
+  return (
+    <form noValidate onSubmit={form.submit}>
+      <Stack>
+        <PageHeader
+          title={route?.name ?? 'New route'}
+          subtitle={route ? summaryOf(route) : 'Its stops, in driving order'}
+          parent={ROUTES_PAGE}
+        >
+          {lacksReturn && !form.isDirty() && (
+            <ReturnRouteButton
+              routeId={route.id}
+              leftSection={<ArrowLeftRight size={16} />}
+            />
+          )}
+          {!route?.archived && (
+            <Button type="submit" loading={form.saving}>
+              Save route
+            </Button>
+          )}
+        </PageHeader>
+        {route?.archived && (
+          <Banner tone="neutral">
+            This route is archived. Restore it from the list to change it.
+          </Banner>
+        )}
+        <FailureBanner error={form.refusal} />
+        <div className={classes.columns}>
+          <Stack miw={0}>
+            <RouteDetails form={form} isNew={!route} />
+            <StopList form={form} editing={editing} stopUse={route?.stopUse} />
+          </Stack>
+          <div className={classes.map}>
+            <StopsMap
+              stops={form.values.stops}
+              editing={editing}
+              saved={route}
+            />
+          </div>
+        </div>
+      </Stack>
+      <UnsavedGuard isDirty={form.isDirty} />
+      {pending && (
+        <ConfirmDialog
+          title={`This changes trips for ${countOf(pending.peopleTold, 'rider')}`}
+          confirmLabel="Save and tell them"
+          cancelLabel="Keep editing"
+          onConfirm={pending.confirm}
+          onClose={pending.cancel}
+        >
+          They keep their seats, and each gets one notice with their new stop,
+          time or meeting point. Trips that are over stay as they were.
+        </ConfirmDialog>
+      )}
+    </form>
+  );
+}

@@ -1,0 +1,88 @@
+// A route's stops as a timeline, in driving order.
+
+import { Input, Text } from '@mantine/core';
+import {
+  MAX_STOPS,
+  type AdminRoute,
+} from '@shiftline/shared/contracts/admin/routes';
+import { useState } from 'react';
+import { AddButton } from '../../components/AddButton';
+import { Panel } from '../../components/Panel';
+import { ReplaceStopDialog } from './ReplaceStopDialog';
+import type { StopDraft } from './routeDraft';
+import classes from './StopList.module.css';
+import { StopRow } from './StopRow';
+import type { RouteForm } from './useRouteForm';
+import type { StopEditing } from './useStopEditing';
+
+interface StopListProps {
+  form: RouteForm;
+  editing: StopEditing;
+  stopUse?: AdminRoute['stopUse'];
+}
+
+export function StopList({ form, editing, stopUse = [] }: StopListProps) {
+  const { stops } = form.values;
+  const [replacing, setReplacing] = useState<StopDraft | null>(null);
+
+  const relianceOn = ({ key, replaces }: StopDraft) =>
+    stopUse
+      .filter(({ stopId }) => stopId === key || replaces.includes(stopId))
+      .reduce(
+        (sum, { seats, homes }) => ({
+          seats: sum.seats + seats,
+          homes: sum.homes + homes,
+        }),
+        { seats: 0, homes: 0 }
+      );
+
+  function remove(stop: StopDraft) {
+    const { seats, homes } = relianceOn(stop);
+    if (seats + homes > 0) setReplacing(stop);
+    else editing.remove(stop);
+  }
+
+  return (
+    <Panel title="Stops">
+      <Text size="xs" c="dimmed" mt={-8}>
+        Click the map to place a stop and drag to move it, or paste its
+        coordinates.
+      </Text>
+      <ol className={classes.list}>
+        {stops.map((stop, index) => (
+          <StopRow
+            key={stop.key}
+            {...{ form, editing, stop, index }}
+            onRemove={() => remove(stop)}
+          />
+        ))}
+      </ol>
+      {form.errors.stops && (
+        <Input.Error role="alert" fz="xs" mb="xs">
+          {form.errors.stops}
+        </Input.Error>
+      )}
+      {stops.length < MAX_STOPS ? (
+        <AddButton
+          variant="light"
+          onClick={() => editing.addAfter(stops.length - 1)}
+        >
+          Add stop
+        </AddButton>
+      ) : (
+        <Text size="sm" c="dimmed">
+          A route can have up to {MAX_STOPS} stops.
+        </Text>
+      )}
+      {replacing && (
+        <ReplaceStopDialog
+          stop={replacing}
+          stops={stops}
+          {...relianceOn(replacing)}
+          onReplace={heirKey => editing.remove(replacing, heirKey)}
+          onClose={() => setReplacing(null)}
+        />
+      )}
+    </Panel>
+  );
+}

@@ -1,0 +1,55 @@
+// The stops on the map, where they can be placed and dragged.
+
+import type { Route } from '@shiftline/shared/contracts/routes';
+import type { SceneMarker } from '@shiftline/shared/look/mapScene';
+import { decodeLine, encodeLine } from '@shiftline/shared/rules/geo';
+import { MapPanel } from '../../components/MapPanel';
+import { usePalette } from '../../theme/usePalette';
+import { pointOf, stopTitle, type StopDraft } from './routeDraft';
+import type { StopEditing } from './useStopEditing';
+
+interface StopsMapProps {
+  stops: StopDraft[];
+  editing: StopEditing;
+  saved?: Route;
+}
+
+export function StopsMap({ stops, editing, saved }: StopsMapProps) {
+  const { accentFill: colour } = usePalette();
+  const markers = stops.flatMap((stop, index): SceneMarker[] => {
+    const point = pointOf(stop);
+    if (!point) return [];
+    const name = stopTitle(stop, index);
+    const isOpen = stop.key === editing.openKey;
+    return [
+      {
+        id: stop.key,
+        kind: isOpen ? 'pin' : 'stop',
+        point,
+        colour,
+        name,
+        label: isOpen ? name : String(index + 1),
+        onPress: () => editing.open(stop.key),
+        onDragEnd(dropped) {
+          editing.place(index, dropped);
+          editing.open(stop.key);
+        },
+      },
+    ];
+  });
+
+  // The road that trips have taught holds for as long as no stop has moved.
+  const straight = markers.map(({ point }) => point);
+  const unmoved = saved && encodeLine(saved.stops) === encodeLine(straight);
+  const points = unmoved ? decodeLine(saved.polyline) : straight;
+
+  return (
+    <MapPanel
+      label="Stops on the map"
+      lines={[{ id: 'route', points, colour }]}
+      markers={markers}
+      focus={editing.framed}
+      onPress={editing.pressMap}
+    />
+  );
+}

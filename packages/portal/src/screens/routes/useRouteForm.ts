@@ -1,0 +1,58 @@
+// The route editor's form, and saving it: at once, or after a confirmation when
+// riders would be told.
+
+import {
+  adminRoutesApi,
+  routeInputSchema,
+  type AdminRoute,
+  type RouteInput,
+} from '@shiftline/shared/contracts/admin/routes';
+import { useState } from 'react';
+import { useNavigate } from 'react-router';
+import { useApiMutation } from '../../hooks/useApi';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { draftOf, inputOf } from './routeDraft';
+
+interface PendingSave {
+  peopleTold: number;
+  confirm: () => Promise<void>;
+  cancel: () => void;
+}
+
+export function useRouteForm(route?: AdminRoute) {
+  const navigate = useNavigate();
+  const create = useApiMutation(adminRoutesApi.create, { done: 'Route added' });
+  const update = useApiMutation(adminRoutesApi.update, { done: 'Route saved' });
+  const preview = useApiMutation(adminRoutesApi.previewUpdate);
+  const [pending, setPending] = useState<PendingSave | null>(null);
+  const [initialValues] = useState(() => draftOf(route));
+
+  const form = useSchemaForm({
+    schema: routeInputSchema,
+    initialValues,
+    toInput: inputOf,
+    onSubmit: (body): Promise<void> =>
+      route ? change(route.id, body) : add(body),
+  });
+
+  async function add(body: RouteInput) {
+    const { id } = await create.mutateAsync({ body });
+    form.resetDirty();
+    await navigate(`/routes/${id}`, { replace: true });
+  }
+
+  async function change(id: string, body: RouteInput) {
+    const input = { params: { id }, body };
+    async function confirm() {
+      form.setInitialValues(draftOf(await update.mutateAsync(input)));
+      form.reset();
+    }
+    const { peopleTold } = await preview.mutateAsync(input);
+    if (peopleTold === 0) await confirm();
+    else setPending({ peopleTold, confirm, cancel: () => setPending(null) });
+  }
+
+  return { form, pending };
+}
+
+export type RouteForm = ReturnType<typeof useRouteForm>['form'];

@@ -1,0 +1,73 @@
+// What the list of stops and the map can both do: choose, add, place, reorder
+// and remove a stop.
+
+import { MAX_STOPS } from '@shiftline/shared/contracts/admin/routes';
+import type { Point } from '@shiftline/shared/rules/geo';
+import { useState } from 'react';
+import { formatCoordinates } from '../../helpers/coordinates';
+import {
+  newStop,
+  pointOf,
+  swapStops,
+  withoutStop,
+  type StopDraft,
+} from './routeDraft';
+import type { RouteForm } from './useRouteForm';
+
+const pointsOf = (stops: StopDraft[]) =>
+  stops.flatMap(stop => pointOf(stop) ?? []);
+
+export function useStopEditing(form: RouteForm) {
+  const { stops } = form.values;
+  const [openKey, open] = useState(stops.find(({ saved }) => !saved)?.key);
+  // The camera follows pasted coordinates, but not clicks and drags on the map.
+  const [framed, setFramed] = useState(pointsOf(stops));
+  const openIndex = stops.findIndex(({ key }) => key === openKey);
+
+  function setStops(next: StopDraft[]) {
+    form.setFieldValue('stops', next);
+    // Errors are kept by position, which has just changed.
+    form.clearErrors();
+  }
+
+  function setCoordinates(index: number, text: string) {
+    form.setFieldValue(`stops.${index}.coordinates`, text);
+    form.clearFieldError(`stops.${index}.lat`);
+    form.clearFieldError(`stops.${index}.lng`);
+  }
+
+  /** It goes after the open stop, or else at the end. */
+  function add(
+    point?: Point,
+    after = openIndex < 0 ? stops.length - 1 : openIndex
+  ) {
+    if (stops.length >= MAX_STOPS) return;
+    const stop = newStop(stops[after], point);
+    const latest = Number(stops[after + 1]?.offsetMin ?? Infinity);
+    const offsetMin = Math.min(Number(stop.offsetMin), latest);
+    setStops(stops.toSpliced(after + 1, 0, { ...stop, offsetMin }));
+    open(stop.key);
+  }
+
+  const place = (index: number, point: Point) =>
+    setCoordinates(index, formatCoordinates(point));
+
+  return {
+    openKey,
+    open,
+    framed,
+    place,
+    setCoordinates,
+    frameAll: () => setFramed(pointsOf(form.getValues().stops)),
+    addAfter: (index: number) => add(undefined, index),
+    pressMap: (point: Point) =>
+      stops[openIndex]?.coordinates === ''
+        ? place(openIndex, point)
+        : add(point),
+    swap: (from: number, to: number) => setStops(swapStops(stops, from, to)),
+    remove: (stop: StopDraft, heirKey?: string) =>
+      setStops(withoutStop(stops, stop, heirKey)),
+  };
+}
+
+export type StopEditing = ReturnType<typeof useStopEditing>;

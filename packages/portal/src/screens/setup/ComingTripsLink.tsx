@@ -1,0 +1,29 @@
+// How many trips lie ahead of a route, vehicle or driver, as a way to them.
+
+import { Anchor, Text } from '@mantine/core';
+import { Link } from 'react-router';
+import { countOf } from '../../helpers/words';
+
+type Owner = 'route' | 'vehicle' | 'driver';
+
+export const comingTripsPath = (of: Owner, id: string) =>
+  `/trips?view=coming&${of}Id=${id}`;
+
+interface ComingTripsLinkProps {
+  of: Owner;
+  record: { id: string; comingTrips: number };
+}
+
+export function ComingTripsLink({ of, record }: ComingTripsLinkProps) {
+  if (record.comingTrips === 0) return <Text c="dimmed">None</Text>;
+  return (
+    <Anchor
+      component={Link}
+      to={comingTripsPath(of, record.id)}
+      inherit
+      fw={600}
+    >
+      {countOf(record.comingTrips, 'trip')}
+    </Anchor>
+  );
+}

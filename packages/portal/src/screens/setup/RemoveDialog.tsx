@@ -1,0 +1,64 @@
+// Removes a route or a vehicle, after saying what becomes of it.
+
+import { Text } from '@mantine/core';
+import { adminRoutesApi } from '@shiftline/shared/contracts/admin/routes';
+import { vehiclesApi } from '@shiftline/shared/contracts/admin/vehicles';
+import type { ReactNode } from 'react';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { useApiMutation } from '../../hooks/useApi';
+import { ComingTripsLink } from './ComingTripsLink';
+
+const KINDS = {
+  route: {
+    endpoint: adminRoutesApi.remove,
+    remedy: 'End its timetables and cancel its trips first.',
+  },
+  vehicle: {
+    endpoint: vehiclesApi.remove,
+    remedy: 'Put another vehicle in its place first.',
+  },
+};
+
+interface RemoveDialogProps {
+  kind: keyof typeof KINDS;
+  name: string;
+  record: { id: string; comingTrips: number };
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+export function RemoveDialog({
+  kind,
+  name,
+  record,
+  onClose,
+  children,
+}: RemoveDialogProps) {
+  const { endpoint, remedy } = KINDS[kind];
+  const remove = useApiMutation(endpoint, {
+    done: ({ outcome }) => `${name} ${outcome}`,
+  });
+  return (
+    <ConfirmDialog
+      title={`Remove ${name}?`}
+      confirmLabel={`Remove ${kind}`}
+      danger
+      blocked={
+        record.comingTrips > 0 && (
+          <>
+            It still has <ComingTripsLink of={kind} record={record} /> to come.{' '}
+            {remedy}
+          </>
+        )
+      }
+      onConfirm={() => remove.mutateAsync({ params: { id: record.id } })}
+      onClose={onClose}
+    >
+      <Text>
+        If it has ever had a trip it is archived: it stays in history and
+        reports, and you can restore it. Otherwise it is deleted.
+      </Text>
+      {children}
+    </ConfirmDialog>
+  );
+}

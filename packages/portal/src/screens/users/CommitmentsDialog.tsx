@@ -1,0 +1,113 @@
+// A person's coming trips and their team, with the ways to hand them on.
+
+import { Button, Text } from '@mantine/core';
+import { usersApi, type User } from '@shiftline/shared/contracts/admin/users';
+import { CalendarDays } from 'lucide-react';
+import { useState } from 'react';
+import { Link } from 'react-router';
+import { Banner } from '../../components/Banner';
+import { Dialog, DialogActions } from '../../components/Dialog';
+import { EmptyState } from '../../components/EmptyState';
+import { QueryView } from '../../components/QueryView';
+import { countOf } from '../../helpers/words';
+import { useApiQuery } from '../../hooks/useApi';
+import { comingTripsPath } from '../setup/ComingTripsLink';
+import { AssignDialog } from './AssignDialog';
+import { TripLines } from './TripLines';
+
+interface CommitmentsDialogProps {
+  user: User;
+  onClose: () => void;
+}
+
+export function CommitmentsDialog({ user, onClose }: CommitmentsDialogProps) {
+  const { id, fullName, active } = user;
+  const commitments = useApiQuery(usersApi.commitments, { params: { id } });
+  const [handingOver, setHandingOver] = useState(false);
+  const { team = [], trips = [] } = commitments.data ?? {};
+  const tone = active ? 'accent' : 'warning';
+  const bannerButton = { variant: 'subtle', size: 'xs', color: tone };
+
+  if (handingOver)
+    return <AssignDialog what="manager" users={team} onClose={onClose} />;
+
+  return (
+    <Dialog
+      title={active ? `Coming up for ${fullName}` : `Left by ${fullName}`}
+      size={560}
+      onClose={onClose}
+    >
+      <QueryView query={commitments}>
+        {({ seats, timetables }) => (
+          <>
+            {team.length > 0 && (
+              <Banner
+                tone={tone}
+                action={
+                  <Button
+                    {...bannerButton}
+                    onClick={() => setHandingOver(true)}
+                  >
+                    Reassign team
+                  </Button>
+                }
+              >
+                <Text
+                  component={Link}
+                  to={`/users?managerId=${id}`}
+                  onClick={onClose}
+                  inherit
+                  fw={600}
+                  td="underline"
+                >
+                  A team of {team.length}
+                </Text>
+                <Text inherit lineClamp={3}>
+                  {team.map(member => member.fullName).join(', ')}
+                </Text>
+              </Banner>
+            )}
+            {timetables > 0 && (
+              <Banner
+                tone={tone}
+                action={
+                  <Button
+                    {...bannerButton}
+                    component={Link}
+                    to={`/timetables?search=${encodeURIComponent(fullName)}`}
+                  >
+                    Open timetables
+                  </Button>
+                }
+              >
+                They are the driver in {countOf(timetables, 'timetable')}.
+              </Banner>
+            )}
+            <TripLines
+              trips={trips}
+              noteOf={trip => `${trip.plate} · ${trip.seatsTaken} booked`}
+            />
+            <TripLines trips={seats} noteOf={seat => seat.stopName} />
+            {trips.length + seats.length + team.length === 0 && (
+              <EmptyState
+                icon={CalendarDays}
+                tone="neutral"
+                title="No coming trips"
+              />
+            )}
+          </>
+        )}
+      </QueryView>
+      <DialogActions>
+        <Button variant="default" data-autofocus onClick={onClose}>
+          Done
+        </Button>
+        {trips.length > 0 && (
+          <Button component={Link} to={comingTripsPath('driver', id)}>
+            {active ? 'Open' : 'Reassign'} {countOf(trips.length, 'trip')}
+          </Button>
+        )}
+      </DialogActions>
+    </Dialog>
+  );
+}

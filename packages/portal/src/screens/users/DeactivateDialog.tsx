@@ -1,0 +1,82 @@
+// Says what deactivating a person does, does it, then lists what they leave.
+
+import { List } from '@mantine/core';
+import {
+  usersApi,
+  type Commitments,
+  type User,
+} from '@shiftline/shared/contracts/admin/users';
+import { useRef, useState } from 'react';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { QueryView } from '../../components/QueryView';
+import { countOf } from '../../helpers/words';
+import { useApiMutation, useApiQuery } from '../../hooks/useApi';
+import { CommitmentsDialog } from './CommitmentsDialog';
+
+const effectsOf = ({ seats, openRequests }: Commitments) => [
+  'They are signed out, and can’t sign in again.',
+  seats.length > 0 &&
+    `Their ${countOf(seats.length, 'coming seat')} will be released.`,
+  openRequests > 0 &&
+    `Their ${countOf(openRequests, 'open request')} will be withdrawn.`,
+];
+
+const looseEndsOf = ({ trips, timetables, team }: Commitments) => [
+  trips.length > 0 &&
+    `${countOf(trips.length, 'coming trip')} will need another driver.`,
+  timetables > 0 &&
+    `${countOf(timetables, 'timetable')} will need another driver.`,
+  team.length > 0 &&
+    `Their team of ${team.length} will need another manager. Until then its requests come to the admins.`,
+];
+
+interface DeactivateDialogProps {
+  user: User;
+  onClose: () => void;
+}
+
+export function DeactivateDialog({ user, onClose }: DeactivateDialogProps) {
+  const params = { id: user.id };
+  const commitments = useApiQuery(usersApi.commitments, { params });
+  const update = useApiMutation(usersApi.update, {
+    done: `${user.fullName} deactivated`,
+  });
+  const leavesWork = useRef(false);
+  const [handingOver, setHandingOver] = useState(false);
+
+  async function deactivate() {
+    await update.mutateAsync({ params, body: { active: false } });
+    leavesWork.current = commitments.data
+      ? looseEndsOf(commitments.data).some(Boolean)
+      : false;
+  }
+
+  if (handingOver)
+    return (
+      <CommitmentsDialog user={{ ...user, active: false }} onClose={onClose} />
+    );
+
+  return (
+    <ConfirmDialog
+      title={`Deactivate ${user.fullName}?`}
+      confirmLabel="Deactivate"
+      danger
+      loading={commitments.isPending}
+      onConfirm={deactivate}
+      onClose={() => (leavesWork.current ? setHandingOver(true) : onClose())}
+    >
+      <QueryView query={commitments}>
+        {ahead => (
+          <List spacing={6}>
+            {[...effectsOf(ahead), ...looseEndsOf(ahead)].map(
+              line => line && <List.Item key={line}>{line}</List.Item>
+            )}
+            <List.Item>
+              Their history stays, and you can reactivate them.
+            </List.Item>
+          </List>
+        )}
+      </QueryView>
+    </ConfirmDialog>
+  );
+}

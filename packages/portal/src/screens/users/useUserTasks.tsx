@@ -1,0 +1,128 @@
+// What an admin can do to one person, from the Users page or the Drivers page.
+
+import { usersApi, type User } from '@shiftline/shared/contracts/admin/users';
+import type { Role } from '@shiftline/shared/contracts/fields';
+import {
+  CalendarDays,
+  KeyRound,
+  Mail,
+  Pencil,
+  UserCheck,
+  UserX,
+} from 'lucide-react';
+import { useState, type ReactNode } from 'react';
+import { RowMenu } from '../../components/RowMenu';
+import { TwoLines } from '../../components/TwoLines';
+import { useAccount } from '../../context/SessionContext';
+import { useAdding } from '../../hooks/useAdding';
+import { useApiMutation } from '../../hooks/useApi';
+import { CommitmentsDialog } from './CommitmentsDialog';
+import { DeactivateDialog } from './DeactivateDialog';
+import { SeatsLeftDialog } from './SeatsLeftDialog';
+import { TemporaryPasswordDialog } from './TemporaryPasswordDialog';
+import { UserDialog } from './UserDialog';
+
+export function useUserTasks(newRole: Role) {
+  const self = useAccount();
+  const adding = useAdding();
+  const [dialog, show] = useState<ReactNode>(null);
+  const close = () => show(null);
+  const invite = useApiMutation(usersApi.invite, { done: 'Invitation sent' });
+  const reactivate = useApiMutation(usersApi.update, {
+    done: ({ fullName }) => `${fullName} can sign in again`,
+  });
+
+  const issuePassword = (user: User) =>
+    show(<TemporaryPasswordDialog user={user} onClose={close} />);
+  const showCommitments = (user: User) =>
+    show(<CommitmentsDialog user={user} onClose={close} />);
+  const deactivate = (user: User) =>
+    show(<DeactivateDialog user={user} onClose={close} />);
+  const edit = (user: User) =>
+    show(
+      <UserDialog
+        user={user}
+        onClose={close}
+        onSaved={(_, seats) =>
+          seats.length > 0 &&
+          show(<SeatsLeftDialog seats={seats} onClose={close} />)
+        }
+      />
+    );
+
+  function menuOf(user: User) {
+    const { active, noMailbox } = user;
+    const params = { id: user.id };
+    return (
+      <RowMenu
+        label={`Actions for ${user.fullName}`}
+        items={[
+          { label: 'Edit', icon: Pencil, onClick: () => edit(user) },
+          user.role !== 'admin' && {
+            label: 'Coming trips',
+            icon: CalendarDays,
+            onClick: () => showCommitments(user),
+          },
+          active &&
+            !noMailbox && {
+              label: 'Send invitation again',
+              icon: Mail,
+              onClick: () => invite.run({ params }),
+            },
+          active &&
+            user.id !== self.id && {
+              label: 'Issue temporary password',
+              icon: KeyRound,
+              onClick: () => issuePassword(user),
+            },
+          active
+            ? {
+                label: 'Deactivate',
+                icon: UserX,
+                danger: true,
+                onClick: () => deactivate(user),
+              }
+            : {
+                label: 'Reactivate',
+                icon: UserCheck,
+                onClick: () =>
+                  reactivate.run({ params, body: { active: true } }),
+              },
+        ]}
+      />
+    );
+  }
+
+  const addDialog = (
+    <UserDialog
+      key="new"
+      newRole={newRole}
+      onClose={adding.close}
+      onSaved={user => user.noMailbox && issuePassword(user)}
+    />
+  );
+
+  return {
+    add: adding.open,
+    edit,
+    showCommitments,
+    dialog: dialog ?? (adding.isOpen && addDialog),
+    nameColumn: {
+      title: 'Name',
+      sort: 'fullName' as const,
+      render: (user: User) => (
+        <TwoLines
+          primary={user.fullName}
+          secondary={user.email + (user.noMailbox ? ' · no mailbox' : '')}
+          onClick={() => edit(user)}
+        />
+      ),
+    },
+    menuColumn: {
+      title: 'Actions',
+      hideTitle: true,
+      width: 60,
+      render: menuOf,
+    },
+  };
+}
