@@ -1,3 +1,137 @@
+// Who changed what, and when.
+
+import { Anchor, Text } from '@mantine/core';
+import {
+  activityApi,
+  type Activity,
+  type ActivitySubject,
+} from '@shiftline/shared/contracts/admin/activity';
+import { ScrollText } from 'lucide-react';
+import { Link } from 'react-router';
+import { EmptyState } from '../../components/EmptyState';
+import { FilterSelect } from '../../components/FilterSelect';
+import { PagedTable } from '../../components/PagedTable';
+import { PageHeader } from '../../components/PageHeader';
+import { StatusPill } from '../../components/StatusPill';
+import { TwoLines } from '../../components/TwoLines';
+import { useOrgTime } from '../../hooks/useOrgTime';
+import { usePagedList } from '../../hooks/usePagedList';
+import { DateField } from '../pickers/DateField';
+
+const SUBJECTS: Record<ActivitySubject, string> = {
+  trip: 'Trips',
+  booking: 'Bookings',
+  request: 'Requests',
+  announcement: 'Announcements',
+  import: 'Imports',
+  route: 'Routes',
+  timetable: 'Timetables',
+  vehicle: 'Vehicles',
+  user: 'Users',
+  settings: 'Settings',
+};
+
+/** Where the subjects that have a page of their own are found. */
+const PAGES: Partial<Record<ActivitySubject, string>> = {
+  trip: '/trips',
+  booking: '/trips',
+  announcement: '/trips',
+  import: '/import',
+  route: '/routes',
+};
+
+function Summary({ subject, subjectId, summary }: Activity) {
+  const page = PAGES[subject];
+  return (
+    <Text size="sm" style={{ overflowWrap: 'anywhere' }}>
+      {page && subjectId ? (
+        <Anchor component={Link} to={`${page}/${subjectId}`} inherit>
+          {summary}
+        </Anchor>
+      ) : (
+        summary
+      )}
+    </Text>
+  );
+}
+
 export function ActivityScreen() {
-  return null;
+  const { time, day } = useOrgTime();
+  const list = usePagedList(activityApi.list);
+  const { subject, from, to } = list.query;
+  const dateFilter = (field: 'from' | 'to', label: string) => (
+    <DateField
+      aria-label={label}
+      placeholder={label}
+      valueFormat="D MMM"
+      miw={132}
+      clearable
+      value={list.query[field] ?? null}
+      onChange={date => list.set({ [field]: date })}
+    />
+  );
+
+  return (
+    <>
+      <PageHeader title="Activity" subtitle="Who changed what, and when" />
+      <PagedTable
+        label="Activity"
+        list={list}
+        searchLabel="Search changes or people"
+        filters={
+          <>
+            <FilterSelect
+              label="Subject"
+              placeholder="Any subject"
+              options={SUBJECTS}
+              value={subject}
+              onChange={chosen => list.set({ subject: chosen })}
+            />
+            {dateFilter('from', 'From')}
+            {dateFilter('to', 'Until')}
+          </>
+        }
+        columns={[
+          {
+            title: 'When',
+            sort: 'at',
+            width: 128,
+            render: ({ at }) => (
+              <TwoLines primary={time(at)} secondary={day(at)} />
+            ),
+          },
+          {
+            title: 'Who',
+            sort: 'actorName',
+            width: 160,
+            render: row => row.actorName,
+          },
+          { title: 'What', render: row => <Summary {...row} /> },
+          {
+            title: 'Subject',
+            sort: 'subject',
+            width: 136,
+            render: row => (
+              <StatusPill tone="neutral">{SUBJECTS[row.subject]}</StatusPill>
+            ),
+          },
+        ]}
+        empty={
+          (subject ?? from ?? to) ? (
+            <EmptyState
+              icon={ScrollText}
+              tone="neutral"
+              title="No changes match"
+            >
+              Try other dates or another subject.
+            </EmptyState>
+          ) : (
+            <EmptyState icon={ScrollText} title="Nothing has changed yet">
+              Every change that an admin makes is listed here.
+            </EmptyState>
+          )
+        }
+      />
+    </>
+  );
 }

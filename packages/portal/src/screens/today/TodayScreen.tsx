@@ -1,3 +1,103 @@
+// The portal's first page: the buses on the road, and what needs attention.
+
+import { Button } from '@mantine/core';
+import { todayApi, type Today } from '@shiftline/shared/contracts/admin/today';
+import { formatInZone } from '@shiftline/shared/rules/time';
+import { Bus, Megaphone, Plus } from 'lucide-react';
+import { useState } from 'react';
+import { Link, useNavigate } from 'react-router';
+import { EmptyState } from '../../components/EmptyState';
+import { PageHeader } from '../../components/PageHeader';
+import { Panel } from '../../components/Panel';
+import { QueryView } from '../../components/QueryView';
+import { useApiQuery } from '../../hooks/useApi';
+import { LIVE_POLL, useLiveProgress } from '../../hooks/useLiveProgress';
+import { useNow, useOrgTime } from '../../hooks/useOrgTime';
+import { AnnounceDialog } from '../announce/AnnounceDialog';
+import { SetupChecklist } from '../setup/SetupChecklist';
+import { AddTripDialog } from '../trips/AddTripDialog';
+import { AttentionList } from './AttentionList';
+import { boardRows } from './boardRows';
+import { FleetMap } from './FleetMap';
+import { TodayFigures } from './TodayFigures';
+import classes from './TodayScreen.module.css';
+import { TripBoard } from './TripBoard';
+
+const CLOCK_STEP_MS = 5000;
+
+function Operations({ today, now }: { today: Today; now: number }) {
+  const navigate = useNavigate();
+  const rows = boardRows(today.trips, useLiveProgress(today.progress), now);
+  return (
+    <>
+      <TodayFigures rows={rows} />
+      <AttentionList rows={rows} neverRan={today.neverRan} />
+      {rows.length > 0 ? (
+        <div className={classes.columns}>
+          <TripBoard rows={rows} tripsToday={today.tripsToday} />
+          <FleetMap
+            rows={rows}
+            lines={today.lines}
+            onPressBus={id => navigate(`/trips/${id}`)}
+          />
+        </div>
+      ) : (
+        <Panel flex={1} display="flex">
+          <EmptyState
+            icon={Bus}
+            title={
+              today.tripsToday > 0 ? 'No more trips today' : 'No trips today'
+            }
+            action={
+              <Button variant="light" component={Link} to="/trips?view=coming">
+                See coming trips
+              </Button>
+            }
+          >
+            Trips appear here on the day, and on a live map once their drivers
+            start them.
+          </EmptyState>
+        </Panel>
+      )}
+    </>
+  );
+}
+
 export function TodayScreen() {
-  return null;
+  const { timezone } = useOrgTime();
+  const now = useNow(CLOCK_STEP_MS);
+  const query = useApiQuery(todayApi.get, undefined, LIVE_POLL);
+  const [dialog, setDialog] = useState<'announce' | 'add'>();
+  const close = () => setDialog(undefined);
+
+  return (
+    <>
+      <PageHeader
+        title="Today"
+        subtitle={`${formatInZone(now, timezone, 'dddd D MMMM · HH:mm')} · ${timezone}`}
+      >
+        <Button
+          variant="light"
+          leftSection={<Megaphone size={16} />}
+          onClick={() => setDialog('announce')}
+        >
+          Announce
+        </Button>
+        <Button
+          leftSection={<Plus size={16} />}
+          onClick={() => setDialog('add')}
+        >
+          Add trip
+        </Button>
+      </PageHeader>
+      <SetupChecklist />
+      <QueryView query={query}>
+        {today => <Operations today={today} now={now} />}
+      </QueryView>
+      {dialog === 'announce' && (
+        <AnnounceDialog trips={query.data?.trips ?? []} onClose={close} />
+      )}
+      {dialog === 'add' && <AddTripDialog onClose={close} />}
+    </>
+  );
 }

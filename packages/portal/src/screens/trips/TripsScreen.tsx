@@ -1,3 +1,141 @@
+// Trips by day or week: add one, open one, or cancel many.
+
+import { Button } from '@mantine/core';
+import type { AdminTrip } from '@shiftline/shared/contracts/admin/trips';
+import { countOf } from '@shiftline/shared/rules/counts';
+import { canBecome, isOpenStatus } from '@shiftline/shared/rules/trips';
+import { Ban, CalendarDays, Pencil, Plus } from 'lucide-react';
+import { useState } from 'react';
+import { Link, useNavigate } from 'react-router';
+import { EmptyState } from '../../components/EmptyState';
+import { PagedTable } from '../../components/PagedTable';
+import { PageHeader } from '../../components/PageHeader';
+import { RowMenu } from '../../components/RowMenu';
+import { useOrgTime } from '../../hooks/useOrgTime';
+import { useTripList } from '../../hooks/useTripList';
+import { useTripNames } from '../../hooks/useTripNames';
+import { AddTripDialog } from './AddTripDialog';
+import { CancelTripsDialog } from './CancelTripsDialog';
+import { EditTripDialog } from './EditTripDialog';
+import { PeriodPicker } from './PeriodPicker';
+import { TripFilters } from './TripFilters';
+import { useTripColumns } from './useTripColumns';
+
+const canCancel = ({ status }: AdminTrip) => canBecome(status, 'cancelled');
+
 export function TripsScreen() {
-  return null;
+  const navigate = useNavigate();
+  const { timezone } = useOrgTime();
+  const { fullName } = useTripNames();
+  const columns = useTripColumns();
+  const list = useTripList();
+  const [tickedIds, setTickedIds] = useState<string[]>([]);
+  const [adding, setAdding] = useState(false);
+  const [editing, setEditing] = useState<AdminTrip>();
+  const [cancelling, setCancelling] = useState<AdminTrip[]>();
+
+  const { date, routeId, status, driverId, vehicleId } = list.query;
+  // Only rows in view count, so that nothing is cancelled unseen.
+  const ticked = (list.result.data?.items ?? []).filter(
+    trip => tickedIds.includes(trip.id) && canCancel(trip)
+  );
+
+  const menuOf = (trip: AdminTrip) =>
+    isOpenStatus(trip.status) && (
+      <RowMenu
+        label={`Actions for ${fullName(trip)}`}
+        items={[
+          {
+            label: 'Change trip',
+            icon: Pencil,
+            onClick: () => setEditing(trip),
+          },
+          canCancel(trip) && {
+            label: 'Cancel trip',
+            icon: Ban,
+            danger: true,
+            onClick: () => setCancelling([trip]),
+          },
+        ]}
+      />
+    );
+
+  const empty =
+    (routeId ?? status ?? driverId ?? vehicleId) ? (
+      <EmptyState icon={CalendarDays} tone="neutral" title="No trips match">
+        Try other dates, or clear a filter.
+      </EmptyState>
+    ) : (
+      <EmptyState
+        icon={CalendarDays}
+        title="No trips in this period"
+        action={
+          <Button variant="light" component={Link} to="/timetables">
+            Open timetables
+          </Button>
+        }
+      >
+        Add a single trip, or let a timetable make them every week.
+      </EmptyState>
+    );
+
+  return (
+    <>
+      <PageHeader title="Trips" subtitle={`All times are in ${timezone}`}>
+        {ticked.length > 0 && (
+          <Button
+            variant="light"
+            color="bad"
+            leftSection={<Ban size={16} />}
+            onClick={() => setCancelling(ticked)}
+          >
+            Cancel {countOf(ticked.length, 'trip')}
+          </Button>
+        )}
+        <Button
+          leftSection={<Plus size={16} />}
+          onClick={() => setAdding(true)}
+        >
+          Add trip
+        </Button>
+      </PageHeader>
+      <PeriodPicker period={list.query} onChange={list.set} />
+      <PagedTable
+        label="Trips"
+        list={list}
+        columns={[
+          ...columns,
+          { title: 'Actions', hideTitle: true, width: 44, render: menuOf },
+        ]}
+        searchLabel="Search route, driver or plate"
+        filters={<TripFilters filters={list.query} onChange={list.set} />}
+        empty={empty}
+        onRowClick={({ id }) => navigate(`/trips/${id}`)}
+        selection={{
+          rows: ticked,
+          onChange: trips => setTickedIds(trips.map(({ id }) => id)),
+          nameOf: fullName,
+          canSelect: canCancel,
+        }}
+      />
+      {adding && (
+        <AddTripDialog
+          suggested={{ date, routeId }}
+          onClose={() => setAdding(false)}
+        />
+      )}
+      {editing && (
+        <EditTripDialog
+          tripId={editing.id}
+          onClose={() => setEditing(undefined)}
+        />
+      )}
+      {cancelling && (
+        <CancelTripsDialog
+          trips={cancelling}
+          onClose={() => setCancelling(undefined)}
+        />
+      )}
+    </>
+  );
 }

@@ -2,6 +2,7 @@
 
 import type { Booking } from '@shiftline/shared/contracts/bookings';
 import type { Route } from '@shiftline/shared/contracts/routes';
+import { listNames } from '@shiftline/shared/rules/names';
 import { boardingStops, twinOf } from '@shiftline/shared/rules/stops';
 import { Any } from 'typeorm';
 import { UserEntity } from '../../db/entities/User';
@@ -16,7 +17,6 @@ import { seatRefusal } from '../seats/seatRefusals';
 import { tellRiders } from '../seats/tellOfTrips';
 import { tripAudience } from '../seats/tripAudience';
 import { differences } from './reviseTrips';
-import { listNames } from './tripNames';
 
 export interface Move {
   booking: Booking;

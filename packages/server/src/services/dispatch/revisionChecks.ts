@@ -1,11 +1,12 @@
 // Refuses a change that would oversell a trip or double-book a rider, naming
 // the riders. The database would refuse it too, but without the names.
 
+import { listNames } from '@shiftline/shared/rules/names';
 import type { TripEntity } from '../../db/entities/Trip';
 import { queryRows } from '../../db/sql';
 import type { Caller, Tx } from '../context';
 import { conflict } from '../refusal';
-import { listNames, nameTrips } from './tripNames';
+import { nameTrips } from './tripNames';
 
 export type TripTerms = Pick<
   TripEntity,

@@ -1,6 +1,7 @@
-// Names trips and people in refusals and in the activity record.
+// Names routes and trips in refusals and in the activity record.
 
 import type { Trip } from '@shiftline/shared/contracts/trips';
+import { listNames } from '@shiftline/shared/rules/names';
 import { formatInZone } from '@shiftline/shared/rules/time';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
 import type { Caller, Context } from '../context';
@@ -8,17 +9,6 @@ import { readOrganisation } from '../organisations/readOrganisation';
 import { readAdminTrips } from './adminTrips';
 
 const MAX_TRIPS_NAMED = 3;
-const MAX_PEOPLE_NAMED = 10;
-
-const english = new Intl.ListFormat('en-GB');
-
-/** "Ana, Ben and 12 more" */
-export function listNames(names: readonly string[], most = MAX_PEOPLE_NAMED) {
-  const rest = names.length - most;
-  return english.format(
-    rest > 0 ? [...names.slice(0, most), `${rest} more`] : names
-  );
-}
 
 /** "North line to work" */
 export const nameRoute = ({

@@ -1,0 +1,24 @@
+// So many out of so many, as a short bar beside the figures.
+
+import { Group, Progress } from '@mantine/core';
+
+interface SeatMeterProps {
+  count: number;
+  outOf: number;
+}
+
+export function SeatMeter({ count, outOf }: SeatMeterProps) {
+  return (
+    <Group gap="xs" wrap="nowrap">
+      <Progress
+        aria-hidden
+        value={outOf && (100 * count) / outOf}
+        size={6}
+        w={56}
+        flex="none"
+        bg="var(--colour-inset)"
+      />
+      {`${count}/${outOf}`}
+    </Group>
+  );
+}

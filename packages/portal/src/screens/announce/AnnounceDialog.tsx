@@ -1,0 +1,125 @@
+// Sends a short message to the riders of a trip or a route, or to everyone.
+
+import { SegmentedControl, Select, Text, Textarea } from '@mantine/core';
+import {
+  announcementsApi,
+  announcementSchema,
+  MAX_ANNOUNCEMENT_LENGTH,
+  type Listeners,
+} from '@shiftline/shared/contracts/admin/announcements';
+import type { Trip } from '@shiftline/shared/contracts/trips';
+import { countOf } from '@shiftline/shared/rules/counts';
+import { FormDialog } from '../../components/FormDialog';
+import { useApiMutation, useApiQuery } from '../../hooks/useApi';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useTripNames } from '../../hooks/useTripNames';
+import { RoutePicker } from '../pickers/RoutePicker';
+import { NoMailboxWarning } from '../trips/NoMailboxWarning';
+
+const AUDIENCES = [
+  { value: 'trip', label: 'A trip' },
+  { value: 'route', label: 'A route' },
+  { value: 'everyone', label: 'Everyone' },
+];
+
+const countPeople = (count: number) => countOf(count, 'person', 'people');
+
+interface AnnounceDialogProps {
+  /** The trips to choose from, and the one to begin with. */
+  trips: Trip[];
+  tripId?: string;
+  onClose: () => void;
+}
+
+function ReachOf({ listeners }: { listeners: Listeners }) {
+  const { data } = useApiQuery(
+    announcementsApi.reach,
+    { body: listeners },
+    { keepPrevious: true }
+  );
+  if (!data) return null;
+  return (
+    <>
+      <Text role="status" size="sm">
+        {data.people === 0 ? (
+          'There is nobody to send this to.'
+        ) : (
+          <>
+            It goes to <b>{countPeople(data.people)}</b> in the app, or by email
+            if their app is closed.
+          </>
+        )}
+      </Text>
+      <NoMailboxWarning names={data.noMailbox} />
+    </>
+  );
+}
+
+export function AnnounceDialog({
+  trips,
+  tripId,
+  onClose,
+}: AnnounceDialogProps) {
+  const { fullName } = useTripNames();
+  const send = useApiMutation(announcementsApi.send, {
+    done: ({ people }) => `Sent to ${countPeople(people)}`,
+  });
+  const form = useSchemaForm({
+    schema: announcementSchema,
+    initialValues: {
+      to: trips.length > 0 ? 'trip' : 'route',
+      tripId: tripId ?? null,
+      routeId: trips.find(({ id }) => id === tripId)?.routeId ?? null,
+      message: '',
+    },
+    onSubmit: body => send.mutateAsync({ body }).then(onClose),
+  });
+  const { to, message } = form.values;
+  const { data: listeners } = announcementsApi.reach.body.safeParse(
+    form.values
+  );
+
+  return (
+    <FormDialog
+      title="Announce"
+      submitLabel="Send"
+      form={form}
+      onClose={onClose}
+    >
+      <SegmentedControl
+        aria-label="Send to"
+        fullWidth
+        data={AUDIENCES}
+        value={to}
+        onChange={chosen => form.setFieldValue('to', chosen)}
+      />
+      {to === 'trip' && (
+        <Select
+          searchable
+          label="Trip"
+          placeholder="Choose a trip"
+          nothingFoundMessage="For a later trip, open it from Trips"
+          data={trips.map(trip => ({
+            value: trip.id,
+            label: `${fullName(trip)} · ${trip.plate}`,
+          }))}
+          {...form.getInputProps('tripId')}
+        />
+      )}
+      {to === 'route' && (
+        <RoutePicker
+          label="Route"
+          description="Riders of both directions are told."
+          {...form.getInputProps('routeId')}
+        />
+      )}
+      <Textarea
+        label="Message"
+        rows={4}
+        description={`${message.length} of ${MAX_ANNOUNCEMENT_LENGTH} characters`}
+        {...form.getInputProps('message')}
+      />
+      {listeners && <ReachOf listeners={listeners} />}
+    </FormDialog>
+  );
+}

@@ -1,0 +1,103 @@
+// Books a rider onto a trip, proposing the stops that suit their home stop.
+
+import { Select, SimpleGrid, Text } from '@mantine/core';
+import {
+  adminBookingsApi,
+  riderSeatSchema,
+} from '@shiftline/shared/contracts/admin/bookings';
+import type { AdminTrip } from '@shiftline/shared/contracts/admin/trips';
+import type { User } from '@shiftline/shared/contracts/admin/users';
+import { routesApi, type Stop } from '@shiftline/shared/contracts/routes';
+import { boardingStops, defaultStops } from '@shiftline/shared/rules/stops';
+import { timeAtStop } from '@shiftline/shared/rules/trips';
+import { useState } from 'react';
+import { FormDialog } from '../../components/FormDialog';
+import { useApiMutation, useApiQuery } from '../../hooks/useApi';
+import { useOrgTime } from '../../hooks/useOrgTime';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { UserPicker } from '../pickers/UserPicker';
+import {
+  namesWithoutMailbox,
+  NoMailboxWarning,
+} from '../trips/NoMailboxWarning';
+
+const BLANK: Record<'riderId' | 'stopId' | 'dropOffStopId', string | null> = {
+  riderId: null,
+  stopId: null,
+  dropOffStopId: null,
+};
+
+interface BookRiderDialogProps {
+  trip: AdminTrip;
+  onClose: () => void;
+}
+
+export function BookRiderDialog({ trip, onClose }: BookRiderDialogProps) {
+  const { time } = useOrgTime();
+  const [rider, setRider] = useState<User>();
+  const { data } = useApiQuery(routesApi.get, { params: { id: trip.routeId } });
+  const route = { direction: trip.direction, stops: data?.stops ?? [] };
+  const book = useApiMutation(adminBookingsApi.create, {
+    done: `Booked ${rider?.fullName}`,
+  });
+  const form = useSchemaForm({
+    schema: riderSeatSchema,
+    initialValues: { ...BLANK, tripId: trip.id },
+    onSubmit: body => book.mutateAsync({ body }).then(onClose),
+  });
+
+  function chooseRider(riderId: string | null, chosen?: User) {
+    const stop = route.stops.find(({ name }) => name === chosen?.homeStopName);
+    const { pickup, dropOff } = defaultStops(route, { stop });
+    setRider(chosen);
+    form.setValues({
+      riderId,
+      stopId: pickup?.id ?? null,
+      dropOffStopId: dropOff?.id ?? null,
+    });
+  }
+
+  const optionsOf = (stops: Stop[]) =>
+    stops.map(stop => ({
+      value: stop.id,
+      label: `${time(timeAtStop(trip.departAt, stop))} ${stop.name}`,
+    }));
+  const pickupIndex = route.stops.findIndex(
+    ({ id }) => id === form.values.stopId
+  );
+
+  return (
+    <FormDialog
+      title="Book a rider"
+      submitLabel="Book seat"
+      size={520}
+      form={form}
+      onClose={onClose}
+    >
+      <UserPicker
+        userRole="passenger"
+        label="Rider"
+        {...form.getInputProps('riderId')}
+        onChange={chooseRider}
+      />
+      <SimpleGrid cols={{ base: 1, xs: 2 }} spacing="sm">
+        <Select
+          label="Pickup"
+          placeholder="Choose a stop"
+          data={optionsOf(boardingStops(route))}
+          {...form.getInputProps('stopId')}
+        />
+        <Select
+          label="Drop-off"
+          placeholder="The last stop"
+          data={optionsOf(route.stops.slice(Math.max(pickupIndex, 0) + 1))}
+          {...form.getInputProps('dropOffStopId')}
+        />
+      </SimpleGrid>
+      <Text size="sm" c="dimmed">
+        The rider will be told. The booking cut-off doesn’t apply to you.
+      </Text>
+      {rider && <NoMailboxWarning names={namesWithoutMailbox([rider])} />}
+    </FormDialog>
+  );
+}

@@ -1,0 +1,23 @@
+// Chooses a calendar date. Its calendar opens on the organisation's today.
+
+import { DatePickerInput, type DatePickerInputProps } from '@mantine/dates';
+import { CalendarDays } from 'lucide-react';
+import { useOrgTime } from '../../hooks/useOrgTime';
+
+export function DateField(props: DatePickerInputProps) {
+  const { today } = useOrgTime();
+  return (
+    <DatePickerInput
+      valueFormat="ddd D MMM YYYY"
+      placeholder="Choose a date"
+      defaultDate={props.value ?? today}
+      weekendDays={[]}
+      leftSection={<CalendarDays size={16} />}
+      leftSectionPointerEvents="none"
+      popoverProps={{ shadow: 'md' }}
+      clearButtonProps={{ 'aria-label': 'Clear' }}
+      ariaLabels={{ previousMonth: 'Previous month', nextMonth: 'Next month' }}
+      {...props}
+    />
+  );
+}

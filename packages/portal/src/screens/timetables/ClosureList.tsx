@@ -1,0 +1,107 @@
+// The dates that timetables skip.
+
+import { ActionIcon, Button, Text } from '@mantine/core';
+import {
+  closuresApi,
+  type Closure,
+} from '@shiftline/shared/contracts/admin/timetables';
+import { countOf } from '@shiftline/shared/rules/counts';
+import { daysBetween, formatDate } from '@shiftline/shared/rules/time';
+import { CalendarOff, Trash2 } from 'lucide-react';
+import { useState } from 'react';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { EmptyState } from '../../components/EmptyState';
+import { PagedTable } from '../../components/PagedTable';
+import { StatusPill } from '../../components/StatusPill';
+import { TwoLines } from '../../components/TwoLines';
+import { useApiMutation } from '../../hooks/useApi';
+import { useOrgTime } from '../../hooks/useOrgTime';
+import { usePagedList } from '../../hooks/usePagedList';
+
+const nameDates = ({ fromDate, untilDate }: Closure) =>
+  [...new Set([fromDate, untilDate])]
+    .map(date => formatDate(date, 'ddd D MMM YYYY'))
+    .join(' to ');
+
+function Timing({ fromDate, untilDate }: Closure) {
+  const { today } = useOrgTime();
+  if (untilDate < today) return <StatusPill tone="neutral">Past</StatusPill>;
+  if (fromDate > today) return <StatusPill tone="accent">Coming</StatusPill>;
+  return <StatusPill tone="warning">Closed now</StatusPill>;
+}
+
+export function ClosureList({ onAdd }: { onAdd: () => void }) {
+  const list = usePagedList(closuresApi.list);
+  const [removing, setRemoving] = useState<Closure>();
+  const remove = useApiMutation(closuresApi.remove, {
+    done: 'Closure removed',
+  });
+
+  return (
+    <>
+      <PagedTable
+        label="Closures"
+        list={list}
+        searchLabel="Search closures"
+        columns={[
+          {
+            title: 'Name',
+            sort: 'name',
+            render: row => (
+              <TwoLines
+                primary={row.name}
+                secondary={countOf(
+                  daysBetween(row.fromDate, row.untilDate) + 1,
+                  'day'
+                )}
+              />
+            ),
+          },
+          { title: 'Shift dates', sort: 'fromDate', render: nameDates },
+          { title: 'Status', render: row => <Timing {...row} /> },
+          {
+            title: 'Actions',
+            hideTitle: true,
+            width: 44,
+            render: row => (
+              <ActionIcon
+                aria-label={`Remove ${row.name}`}
+                onClick={() => setRemoving(row)}
+              >
+                <Trash2 size={18} />
+              </ActionIcon>
+            ),
+          },
+        ]}
+        empty={
+          <EmptyState
+            icon={CalendarOff}
+            title="No closures"
+            action={
+              <Button variant="light" onClick={onAdd}>
+                Add the first one
+              </Button>
+            }
+          >
+            Add holidays and shutdowns, and timetables make no trips for them.
+          </EmptyState>
+        }
+      />
+      {removing && (
+        <ConfirmDialog
+          title={`Remove ${removing.name}?`}
+          confirmLabel="Remove closure"
+          cancelLabel="Keep it"
+          onConfirm={() => remove.mutateAsync({ params: { id: removing.id } })}
+          onClose={() => setRemoving(undefined)}
+        >
+          <Text size="sm">
+            Timetables will run again for <b>{nameDates(removing)}</b>, and
+            their drivers will be told. Riders whose seats were cancelled have
+            to book again.
+          </Text>
+        </ConfirmDialog>
+      )}
+    </>
+  );
+}

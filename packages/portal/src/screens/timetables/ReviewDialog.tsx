@@ -1,0 +1,77 @@
+// Says what a timetable edit or a closure will do to trips, before it does.
+
+import { List, Text } from '@mantine/core';
+import { isRefusal } from '@shiftline/shared/client/apiError';
+import type { ScheduleEffect } from '@shiftline/shared/contracts/admin/timetables';
+import { countOf } from '@shiftline/shared/rules/counts';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { QueryView, type Loadable } from '../../components/QueryView';
+import { NoMailboxWarning } from '../trips/NoMailboxWarning';
+import { OverlapWarning } from '../trips/OverlapWarning';
+
+const OUTCOMES = [
+  ['cancelled', 'will be cancelled'],
+  ['changed', 'will change'],
+  ['added', 'will be added'],
+  ['untouched', 'added or changed by hand will still run as planned'],
+] as const;
+
+interface ReviewDialogProps {
+  title: string;
+  confirmLabel: string;
+  cancelLabel: string;
+  preview: Loadable<ScheduleEffect>;
+  onConfirm: () => unknown;
+  onClose: () => void;
+}
+
+function Effect({ effect }: { effect: ScheduleEffect }) {
+  const outcomes = OUTCOMES.filter(([outcome]) => effect[outcome] > 0);
+  const { people, noMailbox } = effect.riders;
+  if (outcomes.length === 0)
+    return (
+      <Text size="sm">
+        This touches none of the trips that have been made so far.
+      </Text>
+    );
+  return (
+    <>
+      <List size="sm" spacing={4}>
+        {outcomes.map(([outcome, words]) => (
+          <List.Item key={outcome}>
+            <b>{countOf(effect[outcome], 'trip')}</b> {words}.
+          </List.Item>
+        ))}
+      </List>
+      <Text size="sm">
+        {people > 0 ? (
+          <>
+            This touches the seats of <b>{countOf(people, 'rider')}</b>, who
+            will be told.
+          </>
+        ) : (
+          'No rider’s seat is touched.'
+        )}
+      </Text>
+      <NoMailboxWarning names={noMailbox} />
+      <OverlapWarning overlaps={effect.overlaps} />
+    </>
+  );
+}
+
+export function ReviewDialog({ preview, ...dialog }: ReviewDialogProps) {
+  const refusal = isRefusal(preview.error) && preview.error.message;
+  return (
+    <ConfirmDialog
+      {...dialog}
+      danger={Boolean(preview.data?.cancelled)}
+      blocked={refusal || !preview.data}
+    >
+      {!refusal && (
+        <QueryView query={preview}>
+          {effect => <Effect effect={effect} />}
+        </QueryView>
+      )}
+    </ConfirmDialog>
+  );
+}

@@ -1,0 +1,82 @@
+// The few things that most need attention, each with the way to mend it.
+
+import { Button, Stack } from '@mantine/core';
+import { useState } from 'react';
+import { Link } from 'react-router';
+import { Banner } from '../../components/Banner';
+import { AnnounceDialog } from '../announce/AnnounceDialog';
+import { EditTripDialog } from '../trips/EditTripDialog';
+import type { BoardRow } from './boardRows';
+import { useConcerns, type Concern } from './useConcerns';
+
+const SHOWN_AT_FIRST = 3;
+const REMEDY_LOOK = {
+  variant: 'subtle',
+  color: 'warning',
+  size: 'xs',
+  fz: 'sm',
+  mr: -8,
+};
+
+interface AttentionListProps {
+  rows: BoardRow[];
+  neverRan: number;
+}
+
+export function AttentionList({ rows, neverRan }: AttentionListProps) {
+  const concerns = useConcerns(rows, neverRan);
+  const [expanded, setExpanded] = useState(false);
+  const [opened, setOpened] =
+    useState<Extract<Concern['remedy'], { dialog: string }>>();
+  const close = () => setOpened(undefined);
+  const shown = expanded ? concerns : concerns.slice(0, SHOWN_AT_FIRST);
+
+  const buttonFor = (remedy: Concern['remedy']) =>
+    'to' in remedy ? (
+      <Button {...REMEDY_LOOK} component={Link} to={remedy.to}>
+        {remedy.label}
+      </Button>
+    ) : (
+      <Button {...REMEDY_LOOK} onClick={() => setOpened(remedy)}>
+        {remedy.label}
+      </Button>
+    );
+
+  return (
+    <>
+      {concerns.length > 0 && (
+        <Stack component="section" aria-label="Needs attention" gap={6}>
+          {shown.map(({ id, headline, detail, remedy }) => (
+            <Banner key={id} tone="warning" action={buttonFor(remedy)}>
+              <b>{headline}</b> {detail}
+            </Banner>
+          ))}
+          {concerns.length > SHOWN_AT_FIRST && (
+            <Button
+              variant="subtle"
+              size="xs"
+              mr="auto"
+              mb={-8}
+              aria-expanded={expanded}
+              onClick={() => setExpanded(!expanded)}
+            >
+              {expanded
+                ? 'Show fewer'
+                : `Show ${concerns.length - SHOWN_AT_FIRST} more`}
+            </Button>
+          )}
+        </Stack>
+      )}
+      {opened?.dialog === 'edit' && (
+        <EditTripDialog tripId={opened.tripId} onClose={close} />
+      )}
+      {opened?.dialog === 'announce' && (
+        <AnnounceDialog
+          trips={rows.map(({ trip }) => trip)}
+          tripId={opened.tripId}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+// Adds one trip by hand.
+
+import {
+  adminTripsApi,
+  type AdminTrip,
+} from '@shiftline/shared/contracts/admin/trips';
+import { FormDialog } from '../../components/FormDialog';
+import { useApiMutation } from '../../hooks/useApi';
+import { useOrgTime } from '../../hooks/useOrgTime';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useTripNames } from '../../hooks/useTripNames';
+import { RoutePicker } from '../pickers/RoutePicker';
+import { TripFields } from './TripFields';
+import { tripFormSchema, tripOfValues, type TripValues } from './tripForm';
+
+interface AddTripDialogProps {
+  suggested?: Partial<Pick<TripValues, 'routeId' | 'date' | 'time'>>;
+  onAdded?: (trip: AdminTrip) => void;
+  onClose: () => void;
+}
+
+export function AddTripDialog({
+  suggested = {},
+  onAdded,
+  onClose,
+}: AddTripDialogProps) {
+  const { timezone, today } = useOrgTime();
+  const { fullName } = useTripNames();
+  const add = useApiMutation(adminTripsApi.create, {
+    done: trip => `Added ${fullName(trip)}`,
+  });
+  const initialValues: TripValues = {
+    routeId: suggested.routeId ?? '',
+    date: suggested.date ?? today,
+    time: suggested.time ?? '',
+    driverId: '',
+    vehicleId: '',
+    shiftOffsetDays: null,
+  };
+  const form = useSchemaForm({
+    schema: tripFormSchema,
+    initialValues,
+    async onSubmit(values) {
+      const trip = await add.mutateAsync({
+        body: tripOfValues(values, timezone),
+      });
+      onAdded?.(trip);
+      onClose();
+    },
+  });
+
+  return (
+    <FormDialog
+      title="Add a trip"
+      submitLabel="Add trip"
+      size={520}
+      form={form}
+      onClose={onClose}
+    >
+      <RoutePicker label="Route" {...form.getInputProps('routeId')} />
+      <TripFields form={form} />
+    </FormDialog>
+  );
+}

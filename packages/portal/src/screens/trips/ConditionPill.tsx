@@ -1,0 +1,34 @@
+// How a trip is doing, in a word or two.
+
+import type { TripCondition } from '@shiftline/shared/rules/tripCondition';
+import { StatusPill } from '../../components/StatusPill';
+import { useOrgTime } from '../../hooks/useOrgTime';
+import type { Tone } from '../../theme/theme';
+
+export const CONDITIONS: Record<
+  TripCondition['kind'],
+  { name: string; tone: Tone }
+> = {
+  scheduled: { name: 'Scheduled', tone: 'accent' },
+  not_started: { name: 'Not started', tone: 'bad' },
+  running: { name: 'Running', tone: 'good' },
+  on_time: { name: 'On time', tone: 'good' },
+  early: { name: 'min early', tone: 'accent' },
+  late: { name: 'min late', tone: 'warning' },
+  signal_lost: { name: 'No signal', tone: 'neutral' },
+  arrived: { name: 'Arrived', tone: 'good' },
+  completed: { name: 'Completed', tone: 'neutral' },
+  cancelled: { name: 'Cancelled', tone: 'bad' },
+};
+
+export function ConditionPill({ condition }: { condition: TripCondition }) {
+  const { time } = useOrgTime();
+  const { name, tone } = CONDITIONS[condition.kind];
+
+  let label = name;
+  if (condition.kind === 'late' || condition.kind === 'early')
+    label = `${condition.minutes} ${name}`;
+  if (condition.kind === 'signal_lost' && condition.lastSeenAt)
+    label = `Last seen ${time(condition.lastSeenAt)}`;
+  return <StatusPill tone={tone}>{label}</StatusPill>;
+}

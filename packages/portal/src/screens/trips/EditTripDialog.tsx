@@ -1,0 +1,124 @@
+// Changes a trip's time, driver or bus, and makes room when the bus is smaller.
+
+import { Text } from '@mantine/core';
+import {
+  adminTripsApi,
+  type TripEdit,
+  type TripRecord,
+} from '@shiftline/shared/contracts/admin/trips';
+import { vehiclesApi } from '@shiftline/shared/contracts/admin/vehicles';
+import { isActive } from '@shiftline/shared/rules/bookings';
+import { countOf } from '@shiftline/shared/rules/counts';
+import { defaultShiftDate } from '@shiftline/shared/rules/trips';
+import { useState } from 'react';
+import { Dialog } from '../../components/Dialog';
+import { FormDialog } from '../../components/FormDialog';
+import { LoadFailure } from '../../components/LoadFailure';
+import { useAccount } from '../../context/SessionContext';
+import { useApiMutation, useApiQuery } from '../../hooks/useApi';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useTripNames } from '../../hooks/useTripNames';
+import { MakeRoom, type Displaced } from '../passengers/MakeRoom';
+import { namesWithoutMailbox, NoMailboxWarning } from './NoMailboxWarning';
+import { TripFields } from './TripFields';
+import {
+  tripFormSchema,
+  tripOfValues,
+  valuesOfTrip,
+  type TripValues,
+} from './tripForm';
+
+interface EditTripDialogProps {
+  tripId: string;
+  onClose: () => void;
+}
+
+function EditTripForm({
+  trip,
+  onClose,
+}: {
+  trip: TripRecord;
+  onClose: () => void;
+}) {
+  const { organisation } = useAccount();
+  const { shortName } = useTripNames();
+  const [displaced, setDisplaced] = useState<Displaced>([]);
+  const save = useApiMutation(adminTripsApi.update, {
+    done: saved => `Changed ${shortName(saved)}`,
+  });
+  const form = useSchemaForm({
+    schema: tripFormSchema,
+    initialValues: valuesOfTrip(trip, organisation),
+    async onSubmit(values) {
+      await save.mutateAsync({ params: { id: trip.id }, body: editOf(values) });
+      onClose();
+    },
+  });
+  const { data: vehicle } = useApiQuery(vehiclesApi.get, {
+    params: { id: form.values.vehicleId },
+  });
+  const isTooSmall = vehicle && vehicle.capacity < trip.seatsTaken;
+  const riders = trip.passengers.filter(isActive);
+
+  /** Only what was touched, so that a colleague's change isn't undone. */
+  function editOf(values: TripValues): TripEdit {
+    const { departAt, shiftDate, driverId, vehicleId } = tripOfValues(
+      values,
+      organisation.timezone
+    );
+    const moved = form.isDirty('date') || form.isDirty('time');
+    return {
+      ...(moved && { departAt }),
+      ...((moved || form.isDirty('shiftOffsetDays')) && {
+        shiftDate:
+          shiftDate ?? defaultShiftDate(departAt, trip.direction, organisation),
+      }),
+      ...(form.isDirty('driverId') && { driverId }),
+      ...(form.isDirty('vehicleId') && { vehicleId }),
+      ...(isTooSmall && { displaced }),
+    };
+  }
+
+  return (
+    <FormDialog
+      title={`Change ${shortName(trip)}`}
+      submitLabel="Save changes"
+      size={560}
+      form={form}
+      onClose={onClose}
+    >
+      <TripFields form={form} trip={trip} />
+      {isTooSmall && (
+        <MakeRoom
+          trip={trip}
+          vehicle={vehicle}
+          value={displaced}
+          onChange={setDisplaced}
+        />
+      )}
+      <Text size="sm" c="dimmed">
+        {riders.length > 0
+          ? `${countOf(riders.length, 'rider')} and the driver`
+          : 'The driver'}{' '}
+        will be told what changed.
+        {trip.timetableId &&
+          ' Later timetable edits will leave this trip alone.'}
+      </Text>
+      <NoMailboxWarning names={namesWithoutMailbox(riders)} />
+    </FormDialog>
+  );
+}
+
+export function EditTripDialog({ tripId, onClose }: EditTripDialogProps) {
+  const { data, error, refetch } = useApiQuery(adminTripsApi.get, {
+    params: { id: tripId },
+  });
+  if (data) return <EditTripForm trip={data} onClose={onClose} />;
+  return (
+    error && (
+      <Dialog title="Change the trip" onClose={onClose}>
+        <LoadFailure error={error} onRetry={refetch} />
+      </Dialog>
+    )
+  );
+}

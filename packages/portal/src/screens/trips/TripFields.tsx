@@ -1,0 +1,69 @@
+// When a trip leaves and who runs it, with anything odd pointed out.
+
+import { SimpleGrid } from '@mantine/core';
+import { TimeInput } from '@mantine/dates';
+import type { GetInputPropsReturnType } from '@mantine/form';
+import {
+  adminTripsApi,
+  type OverlapQuery,
+} from '@shiftline/shared/contracts/admin/trips';
+import type { Trip } from '@shiftline/shared/contracts/trips';
+import { hasReached } from '@shiftline/shared/rules/trips';
+import { Banner } from '../../components/Banner';
+import { useApiQuery } from '../../hooks/useApi';
+import { useNow, useOrgTime } from '../../hooks/useOrgTime';
+import { DateField } from '../pickers/DateField';
+import { CrewFields } from './CrewFields';
+import { OverlapWarning } from './OverlapWarning';
+import { tripFormSchema, tripOfValues, type TripValues } from './tripForm';
+
+interface TripFieldsProps {
+  form: {
+    values: TripValues;
+    getInputProps: (field: keyof TripValues) => GetInputPropsReturnType;
+    isDirty: (field: keyof TripValues) => boolean;
+  };
+  /** The trip that is being changed. */
+  trip?: Trip;
+}
+
+function Overlaps(query: OverlapQuery) {
+  const { data } = useApiQuery(
+    adminTripsApi.overlaps,
+    { query },
+    { keepPrevious: true }
+  );
+  return <OverlapWarning overlaps={data?.items} />;
+}
+
+export function TripFields({ form, trip }: TripFieldsProps) {
+  const { timezone } = useOrgTime();
+  const now = useNow();
+  const { data: values } = tripFormSchema.safeParse(form.values);
+  const planned = values && tripOfValues(values, timezone);
+  const canMove = trip?.status !== 'started';
+  const isNewTime = !trip || form.isDirty('date') || form.isDirty('time');
+
+  return (
+    <>
+      {canMove && (
+        <SimpleGrid cols={2} spacing="sm">
+          <DateField label="Date" {...form.getInputProps('date')} />
+          <TimeInput label="Leaves at" {...form.getInputProps('time')} />
+        </SimpleGrid>
+      )}
+      <CrewFields
+        inputProps={form.getInputProps}
+        shiftHint={
+          canMove
+            ? 'A rider can hold one seat each way for a shift date.'
+            : undefined
+        }
+      />
+      {planned && isNewTime && hasReached(now, planned.departAt) && (
+        <Banner tone="warning">That time has already passed.</Banner>
+      )}
+      {planned && <Overlaps {...planned} exceptTripId={trip?.id} />}
+    </>
+  );
+}

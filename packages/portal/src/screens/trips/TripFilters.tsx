@@ -1,0 +1,65 @@
+// Narrows the trip list. A driver or vehicle shows once a link has named one.
+
+import type {
+  TripFilter,
+  TripListQuery,
+} from '@shiftline/shared/contracts/admin/trips';
+import { FilterSelect } from '../../components/FilterSelect';
+import type { QueryChange } from '../../hooks/useAddressQuery';
+import { RoutePicker } from '../pickers/RoutePicker';
+import { UserPicker } from '../pickers/UserPicker';
+import { VehiclePicker } from '../pickers/VehiclePicker';
+import { CONDITIONS } from './ConditionPill';
+
+type Filters = Pick<
+  TripListQuery,
+  'routeId' | 'status' | 'driverId' | 'vehicleId'
+>;
+
+const STATUSES: Record<TripFilter, string> = {
+  scheduled: CONDITIONS.scheduled.name,
+  not_started: CONDITIONS.not_started.name,
+  started: CONDITIONS.running.name,
+  completed: CONDITIONS.completed.name,
+  cancelled: CONDITIONS.cancelled.name,
+};
+
+interface TripFiltersProps {
+  filters: Filters;
+  onChange: (change: QueryChange<Filters>) => void;
+}
+
+export function TripFilters({ filters, onChange }: TripFiltersProps) {
+  const picker = (field: Exclude<keyof Filters, 'status'>) => ({
+    w: 210,
+    clearable: true,
+    value: filters[field],
+    onChange: (id: string | null) => onChange({ [field]: id }),
+  });
+  return (
+    <>
+      <RoutePicker
+        aria-label="Route"
+        placeholder="All routes"
+        {...picker('routeId')}
+      />
+      <FilterSelect
+        label="Status"
+        placeholder="Any status"
+        options={STATUSES}
+        value={filters.status}
+        onChange={status => onChange({ status })}
+      />
+      {filters.driverId && (
+        <UserPicker
+          aria-label="Driver"
+          userRole="driver"
+          {...picker('driverId')}
+        />
+      )}
+      {filters.vehicleId && (
+        <VehiclePicker aria-label="Vehicle" {...picker('vehicleId')} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+// The values of the trip form, and how they map to and from a trip.
+
+import { newTripSchema } from '@shiftline/shared/contracts/admin/trips';
+import {
+  clockTimeSchema,
+  dateSchema,
+} from '@shiftline/shared/contracts/fields';
+import type { Organisation } from '@shiftline/shared/contracts/me';
+import type { Trip } from '@shiftline/shared/contracts/trips';
+import {
+  addDays,
+  daysBetween,
+  instantAt,
+  localDate,
+  localTime,
+} from '@shiftline/shared/rules/time';
+import { defaultShiftDate } from '@shiftline/shared/rules/trips';
+import { z } from 'zod';
+
+export const tripFormSchema = newTripSchema
+  .omit({ departAt: true, shiftDate: true })
+  .extend({
+    date: dateSchema,
+    time: clockTimeSchema,
+    /** Null leaves the shift date to the organisation's settings. */
+    shiftOffsetDays: z.number().nullable(),
+  });
+export type TripValues = z.infer<typeof tripFormSchema>;
+
+export function valuesOfTrip(
+  trip: Trip,
+  organisation: Organisation
+): TripValues {
+  const { routeId, vehicleId, driverId, departAt, direction, shiftDate } = trip;
+  const date = localDate(departAt, organisation.timezone);
+  const isUsual =
+    shiftDate === defaultShiftDate(departAt, direction, organisation);
+  return {
+    routeId,
+    vehicleId,
+    driverId,
+    date,
+    time: localTime(departAt, organisation.timezone),
+    shiftOffsetDays: isUsual ? null : daysBetween(date, shiftDate),
+  };
+}
+
+export const tripOfValues = (
+  { date, time, shiftOffsetDays, routeId, vehicleId, driverId }: TripValues,
+  timezone: string
+) => ({
+  routeId,
+  vehicleId,
+  driverId,
+  departAt: instantAt(date, time, timezone).toISOString(),
+  shiftDate:
+    shiftOffsetDays === null ? undefined : addDays(date, shiftOffsetDays),
+});
