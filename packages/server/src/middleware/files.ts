@@ -2,11 +2,14 @@
 
 import { pipeline } from 'node:stream/promises';
 import { promisify } from 'node:util';
-import { IMPORT_LIMITS } from '@shiftline/shared/contracts/admin/imports';
+import {
+  IMPORT_LIMITS,
+  MEGABYTE,
+} from '@shiftline/shared/contracts/admin/imports';
 import type { Request, Response } from 'express';
 import multer from 'multer';
 import { invalid } from '../services/refusal';
-import { MEGABYTE, uploadTooLarge } from '../services/sheets/faults';
+import { uploadTooLarge } from '../services/sheets/faults';
 import type { Upload } from '../services/sheets/openFile';
 import type { Download } from '../services/sheets/output';
 import { tidy } from '../services/sheets/text';

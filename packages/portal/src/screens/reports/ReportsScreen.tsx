@@ -1,3 +1,63 @@
+// Ridership, seat use, no-shows and punctuality for a range, and its files.
+
+import { reportRangeSchema } from '@shiftline/shared/contracts/admin/reports';
+import { ChartColumn } from 'lucide-react';
+import { EmptyState } from '../../components/EmptyState';
+import { PageHeader } from '../../components/PageHeader';
+import { Panel } from '../../components/Panel';
+import { QueryView } from '../../components/QueryView';
+import { useAddressQuery } from '../../hooks/useAddressQuery';
+import { useOrgTime } from '../../hooks/useOrgTime';
+import { useReport } from '../../hooks/useReport';
+import { RoutePicker } from '../pickers/RoutePicker';
+import { ExportMenu } from './ExportMenu';
+import { RangeField } from './RangeField';
+import { lastDays } from './ranges';
+import { ReportCharts } from './ReportCharts';
+import { ReportTotals } from './ReportTotals';
+import { SeatUsePanel } from './SeatUsePanel';
+
 export function ReportsScreen() {
-  return null;
+  const { today } = useOrgTime();
+  const [from, to] = lastDays(today, 28);
+  const { query: range, set } = useAddressQuery(reportRangeSchema, {
+    from,
+    to,
+  });
+  const report = useReport(range);
+
+  return (
+    <>
+      <PageHeader title="Reports" subtitle="By the date each trip departs">
+        <RangeField range={range} today={today} onChange={set} />
+        <RoutePicker
+          aria-label="Route"
+          placeholder="All routes"
+          clearable
+          w={208}
+          value={range.routeId ?? null}
+          onChange={routeId => set({ routeId })}
+        />
+        <ExportMenu range={range} totals={report.data?.totals} />
+      </PageHeader>
+      <QueryView query={report}>
+        {({ totals, days, departures }) =>
+          days.length === 0 ? (
+            <Panel flex={1} display="flex">
+              <EmptyState icon={ChartColumn} title="No trips on these dates">
+                Choose other dates{range.routeId && ' or another route'} to see
+                their figures.
+              </EmptyState>
+            </Panel>
+          ) : (
+            <>
+              <ReportTotals totals={totals} />
+              <ReportCharts range={range} days={days} />
+              <SeatUsePanel departures={departures} />
+            </>
+          )
+        }
+      </QueryView>
+    </>
+  );
 }

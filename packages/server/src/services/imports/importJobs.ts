@@ -54,13 +54,20 @@ export async function readImport(
   id: string
 ): Promise<Sendable<ImportJob>> {
   const job = await summaries(ctx, caller)
-    .addSelect(columns('sheetName', 'errors', 'remarks', 'failedSincePreview'))
+    .addSelect(columns('sheetName', 'remarks', 'failedSincePreview'))
     .addSelect(columns('dateQuestion', 'dateOrder'))
     .addSelect('json_array_length(job.choices)', 'ridersWithChoice')
     .andWhere({ id })
     .getRawOne<Sendable<ImportJob>>();
   return found(job, 'Import');
 }
+
+/** The answer to an upload, a check or a confirmation. */
+export const withErrors = async (
+  ctx: Context,
+  caller: Caller,
+  { id, errors }: ImportJobEntity
+) => ({ ...(await readImport(ctx, caller, id)), errors });
 
 export const findImport = async (
   { db }: Context,

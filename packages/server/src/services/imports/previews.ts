@@ -12,7 +12,7 @@ import { notFound, Refusal } from '../refusal';
 import type { Upload } from '../sheets/openFile';
 import { readApart } from '../sheets/readApart';
 import type { SheetRow } from '../sheets/readTable';
-import { lockImport, readImport, requirePreview } from './importJobs';
+import { lockImport, requirePreview, withErrors } from './importJobs';
 import { insertRows, readAllRows, saveVerdicts } from './importRows';
 import { planPeople } from './planPeople';
 import { planShifts } from './planShifts';
@@ -87,7 +87,7 @@ export async function previewUpload(
     await tx.db.insert(ImportJobEntity, checked);
     await insertRows(tx, job, rows);
   });
-  return readImport(ctx, caller, job.id);
+  return withErrors(ctx, caller, checked);
 }
 
 const checkAgain = (
@@ -104,7 +104,7 @@ const checkAgain = (
     const { rows, checked } = await check(tx, caller, answered, before);
     await saveVerdicts(tx, job, before, rows);
     await tx.db.update(ImportJobEntity, id, checked);
-    return readImport(tx, caller, id);
+    return withErrors(tx, caller, checked);
   });
 
 export const recheckImport = (

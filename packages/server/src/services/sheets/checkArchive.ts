@@ -1,9 +1,12 @@
 // Refuses an .xlsx that is past a limit before the slow work of parsing it.
 
 import type { Readable } from 'node:stream';
-import { IMPORT_LIMITS } from '@shiftline/shared/contracts/admin/imports';
+import {
+  IMPORT_LIMITS,
+  MEGABYTE,
+} from '@shiftline/shared/contracts/admin/imports';
 import yauzl from 'yauzl';
-import { MEGABYTE, tooManyRows, unpacksTooLarge } from './faults';
+import { tooManyRows, unpacksTooLarge } from './faults';
 import { MAX_FILLED_ROWS } from './grid';
 
 /** Rows that only carry formatting don't count. May count a few too few. */

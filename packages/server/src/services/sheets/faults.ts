@@ -7,8 +7,6 @@ import {
 import { formatNumber } from '@shiftline/shared/rules/counts';
 import { Refusal } from '../refusal';
 
-export const MEGABYTE = 1024 * 1024;
-
 export const unreadable = (code: string, message: string) =>
   new Refusal(400, { code, message });
 

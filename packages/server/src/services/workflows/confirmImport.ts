@@ -6,7 +6,7 @@ import { ImportJobEntity } from '../../db/entities/ImportJob';
 import { recordActivity } from '../activity/recordActivity';
 import { inTransaction, type Caller, type Context, type Tx } from '../context';
 import { bookShifts } from '../imports/bookShifts';
-import { lockImport, readImport, requirePreview } from '../imports/importJobs';
+import { lockImport, requirePreview, withErrors } from '../imports/importJobs';
 import { readAllRows, saveVerdicts } from '../imports/importRows';
 import { planPeople } from '../imports/planPeople';
 import { tally } from '../imports/tally';
@@ -83,12 +83,14 @@ async function apply(tx: Tx, caller: Caller, job: ImportJobEntity) {
     subjectId: job.id,
     summary: summaryOf(applied),
   });
+  return applied;
 }
 
 /** A second Confirm waits for the first, and gets its result. */
 export const confirmImport = (ctx: Context, caller: Caller, id: string) =>
   inTransaction(ctx, async tx => {
     const job = await lockImport(tx, caller, id);
-    if (job.status !== 'applied') await apply(tx, caller, job);
-    return readImport(tx, caller, id);
+    const applied =
+      job.status === 'applied' ? job : await apply(tx, caller, job);
+    return withErrors(tx, caller, applied);
   });

@@ -6,6 +6,7 @@ import { clockTimeSchema, idSchema, instantSchema, listOf } from '../fields';
 import { pageOf, pageQuery } from '../paging';
 
 export const IMPORT_LIMITS = { uploadMb: 20, unpackedMb: 150, rows: 200_000 };
+export const MEGABYTE = 1024 * 1024;
 export const MAX_ERRORS_LISTED = 5000;
 export const IMPORTS_KEPT_DAYS = 180;
 
@@ -34,7 +35,7 @@ export const rowOutcomeSchema = z.enum([
 ]);
 export type RowOutcome = z.infer<typeof rowOutcomeSchema>;
 
-export const sheetFieldSchema = z.enum([
+const sheetFieldSchema = z.enum([
   'name',
   'surname',
   'email',
@@ -120,8 +121,6 @@ export type ImportSummary = z.infer<typeof importSummarySchema>;
 
 const importJobSchema = importSummarySchema.extend({
   sheetName: z.string().nullable(),
-  /** The first MAX_ERRORS_LISTED. `counts.error` counts them all. */
-  errors: z.array(rowErrorSchema),
   /** Parts of the file that were passed over. */
   remarks: z.array(z.string()),
   /** Set when the file itself doesn't decide the order of day and month. */
@@ -133,6 +132,11 @@ const importJobSchema = importSummarySchema.extend({
   failedSincePreview: z.number().int(),
 });
 export type ImportJob = z.infer<typeof importJobSchema>;
+
+const checkedImportSchema = importJobSchema.extend({
+  /** The first MAX_ERRORS_LISTED. `counts.error` counts them all. */
+  errors: z.array(rowErrorSchema),
+});
 
 const timesSchema = z.array(clockTimeSchema).max(24 * 60);
 const shiftTimesSchema = z.object({
@@ -154,11 +158,7 @@ const riderChoiceSchema = z.object({
 });
 export type RiderChoice = z.infer<typeof riderChoiceSchema>;
 
-export const rowFilterSchema = z.enum([
-  'all',
-  'ready',
-  ...rowOutcomeSchema.options,
-]);
+const rowFilterSchema = z.enum(['all', 'ready', ...rowOutcomeSchema.options]);
 export type RowFilter = z.infer<typeof rowFilterSchema>;
 
 const kindQuery = z.object({ kind: importKindSchema.default('shifts') });
@@ -171,7 +171,7 @@ export const importsApi = {
     roles: ADMINS,
     upload: true,
     query: kindQuery.extend({ dateOrder: dateOrderSchema.optional() }),
-    reply: importJobSchema,
+    reply: checkedImportSchema,
     status: 201,
   }),
   list: endpoint({
@@ -193,7 +193,7 @@ export const importsApi = {
   get: endpoint({
     method: 'get',
     path: '/admin/imports/:id',
-    summary: 'An import’s preview or result',
+    summary: 'An import’s preview or result, without its rows',
     roles: ADMINS,
     reply: importJobSchema,
   }),
@@ -220,7 +220,7 @@ export const importsApi = {
     summary: 'Check a preview again, optionally saying how its dates are meant',
     roles: ADMINS,
     body: z.object({ dateOrder: dateOrderSchema.optional() }),
-    reply: importJobSchema,
+    reply: checkedImportSchema,
   }),
   choices: endpoint({
     method: 'get',
@@ -238,14 +238,14 @@ export const importsApi = {
       riderIds: z.array(idSchema).min(1, 'Select a rider'),
       times: shiftTimesSchema.partial(),
     }),
-    reply: importJobSchema,
+    reply: checkedImportSchema,
   }),
   confirm: endpoint({
     method: 'post',
     path: '/admin/imports/:id/confirm',
     summary: 'Apply the good rows. Safe to repeat',
     roles: ADMINS,
-    reply: importJobSchema,
+    reply: checkedImportSchema,
   }),
   discard: endpoint({
     method: 'delete',

@@ -1,0 +1,64 @@
+// The steps of an import. A large sheet takes longer than any other call may.
+
+import {
+  importsApi,
+  type DateOrder,
+  type ImportKind,
+  type ShiftTimes,
+} from '@shiftline/shared/contracts/admin/imports';
+import { MINUTE_MS } from '@shiftline/shared/rules/time';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { api } from '../services/api';
+import { refreshQueries } from '../services/queryClient';
+
+const PATIENT = { timeoutMs: 5 * MINUTE_MS };
+
+/** It stays pending until the page shows its result. */
+const useStep = <Input, Reply>(mutationFn: (input: Input) => Promise<Reply>) =>
+  useMutation({
+    mutationFn,
+    onSuccess: refreshQueries,
+    onError: () => void refreshQueries(),
+  });
+
+export function useUpload(kind: ImportKind) {
+  const [sentShare, setSentShare] = useState(0);
+  const upload = useStep((file: File) => {
+    const form = new FormData();
+    form.append('file', file);
+    setSentShare(0);
+    return api.call(
+      importsApi.upload,
+      { query: { kind } },
+      {
+        ...PATIENT,
+        form,
+        onUploadProgress: ({ progress = 0 }) => setSentShare(progress),
+      }
+    );
+  });
+  return { ...upload, sentShare };
+}
+
+export const useRecheck = (id: string) =>
+  useStep((body: { dateOrder?: DateOrder }) =>
+    api.call(importsApi.recheck, { params: { id }, body }, PATIENT)
+  );
+
+export const usePickShift = (id: string) =>
+  useStep((body: { riderIds: string[]; times: Partial<ShiftTimes> }) =>
+    api.call(importsApi.pickShift, { params: { id }, body }, PATIENT)
+  );
+
+export const useConfirmImport = () =>
+  useStep((id: string) =>
+    api.call(importsApi.confirm, { params: { id } }, PATIENT)
+  );
+
+/** Refreshes nothing: the page that asks is about to be left. */
+export const useDiscardImport = () =>
+  useMutation({
+    mutationFn: (id: string) =>
+      api.call(importsApi.discard, { params: { id } }),
+  });

@@ -1,0 +1,50 @@
+// The columns that a sheet needs, and what goes in each.
+
+import { SimpleGrid, Text } from '@mantine/core';
+import {
+  SHEET_COLUMNS,
+  type Cells,
+  type ImportKind,
+} from '@shiftline/shared/contracts/admin/imports';
+
+const HINTS: Record<ImportKind, Cells> = {
+  shifts: {
+    email: 'One row for each trip',
+    date: 'The day the shift starts',
+    direction: 'To work or To home',
+    route: 'By its name',
+    stop: 'The one near their home',
+    time: 'Optional, such as 05:10',
+  },
+  people: {
+    name: 'In one column or two',
+    email: 'They sign in with it',
+    role: 'Optional, Rider if empty',
+    route: 'Optional, by its name',
+    stop: 'Optional, on their route',
+    manager: 'Optional, email or name',
+  },
+};
+
+export function ColumnGuide({ kind }: { kind: ImportKind }) {
+  return (
+    <SimpleGrid
+      component="dl"
+      cols={{ base: 2, sm: 3, lg: 6 }}
+      spacing="sm"
+      m={0}
+      px={4}
+    >
+      {SHEET_COLUMNS[kind].map(({ field, title }) => (
+        <div key={field}>
+          <Text component="dt" size="sm" fw={600}>
+            {title}
+          </Text>
+          <Text component="dd" size="xs" c="dimmed">
+            {HINTS[kind][field]}
+          </Text>
+        </div>
+      ))}
+    </SimpleGrid>
+  );
+}

@@ -1,0 +1,38 @@
+.notices:empty {
+  display: none;
+}
+
+.faulty {
+  margin-inline: -0.375rem;
+  padding: 0.1875rem 0.375rem;
+  border-radius: var(--mantine-radius-xs);
+  background: var(--colour-badTint);
+  color: var(--colour-bad);
+  font-weight: 500;
+  box-decoration-break: clone;
+}
+
+.cell {
+  max-width: 20rem;
+  overflow-wrap: break-word;
+
+  &:is([data-field='date'], [data-field='direction']) {
+    min-width: max-content;
+  }
+}
+
+.footer {
+  position: sticky;
+  bottom: 0;
+  z-index: 3;
+  margin-block: -0.75rem;
+  padding-block: 0.75rem;
+  background: var(--colour-page);
+}
+
+@media (width < 80em) {
+  .cell {
+    max-width: 11rem;
+    font-size: var(--mantine-font-size-xs);
+  }
+}

@@ -1,0 +1,107 @@
+// What Confirm will do, and the buttons that end an import.
+
+import { Button, Group, Stack, Text } from '@mantine/core';
+import type { ImportJob } from '@shiftline/shared/contracts/admin/imports';
+import { useId, useState } from 'react';
+import { Link, useNavigate } from 'react-router';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { FailureBanner } from '../../components/FailureBanner';
+import { toastDone, toastFailure } from '../../helpers/toast';
+import { countOf, formatNumber } from '../../helpers/words';
+import {
+  useConfirmImport,
+  useDiscardImport,
+  useRecheck,
+} from '../../hooks/useImports';
+import classes from './Import.module.css';
+import { KIND_WORDS, readyCount } from './words';
+
+function consequenceOf(job: ImportJob): string {
+  if (job.status === 'uploaded')
+    return 'Say how the dates are meant before you confirm.';
+  if (job.status !== 'validated') return '';
+  if (readyCount(job) === 0)
+    return 'There is nothing to confirm: no row is new or changed.';
+  const { error } = job.counts;
+  const skipped =
+    error === 1
+      ? 'The row that needs attention is skipped.'
+      : `The ${formatNumber(error)} rows that need attention are skipped.`;
+  return `${error > 0 ? skipped : ''} ${KIND_WORDS[job.kind].willTell}`;
+}
+
+export function ImportFooter({ job }: { job: ImportJob }) {
+  const { id, status, kind } = job;
+  const [discarding, setDiscarding] = useState(false);
+  const navigate = useNavigate();
+  const discard = useDiscardImport();
+  const recheck = useRecheck(id);
+  const confirm = useConfirmImport();
+  const reasonId = useId();
+  const isPreview = status === 'uploaded' || status === 'validated';
+  const ready = status === 'validated' ? readyCount(job) : 0;
+
+  const checkAgain = () =>
+    recheck.mutate(
+      {},
+      {
+        onSuccess: ({ rowCount }) =>
+          toastDone(`Checked ${countOf(rowCount, 'row')} again`),
+        onError: toastFailure,
+      }
+    );
+
+  return (
+    <Stack gap="xs" className={classes.footer} data-no-print>
+      {isPreview && <FailureBanner error={confirm.error} />}
+      <Group gap="xs" justify="flex-end">
+        <Text id={reasonId} size="xs" c="dimmed" flex="1 1 12rem">
+          {consequenceOf(job)}
+        </Text>
+        {status !== 'applied' && (
+          <Button variant="default" onClick={() => setDiscarding(true)}>
+            Discard
+          </Button>
+        )}
+        {status === 'validated' && (
+          <Button
+            variant="default"
+            loading={recheck.isPending}
+            onClick={checkAgain}
+          >
+            Check again
+          </Button>
+        )}
+        {isPreview ? (
+          <Button
+            aria-describedby={reasonId}
+            disabled={ready === 0}
+            loading={confirm.isPending}
+            onClick={() => confirm.mutate(id)}
+          >
+            Confirm {ready > 0 && KIND_WORDS[kind].count(ready)}
+          </Button>
+        ) : (
+          <Button component={Link} to={`/import?kind=${kind}`}>
+            Import another file
+          </Button>
+        )}
+      </Group>
+      {discarding && (
+        <ConfirmDialog
+          danger
+          title="Discard this import?"
+          confirmLabel="Discard"
+          cancelLabel="Keep it"
+          onConfirm={() =>
+            discard.mutateAsync(id).then(() => navigate(`/import?kind=${kind}`))
+          }
+          onClose={() => setDiscarding(false)}
+        >
+          Nothing from {job.fileName} is applied, and it leaves the list of past
+          imports.
+        </ConfirmDialog>
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,99 @@
+// Earlier imports, and what came of each.
+
+import { Text, Title } from '@mantine/core';
+import {
+  IMPORTS_KEPT_DAYS,
+  importsApi,
+  type ImportStatus,
+  type ImportSummary,
+} from '@shiftline/shared/contracts/admin/imports';
+import { FileClock } from 'lucide-react';
+import { useNavigate } from 'react-router';
+import { EmptyState } from '../../components/EmptyState';
+import { PagedTable } from '../../components/PagedTable';
+import { StatusPill } from '../../components/StatusPill';
+import { TwoLines } from '../../components/TwoLines';
+import { formatNumber } from '../../helpers/words';
+import { useOrgTime } from '../../hooks/useOrgTime';
+import { usePagedList } from '../../hooks/usePagedList';
+import type { Tone } from '../../theme/theme';
+import { KIND_WORDS, readyCount } from './words';
+
+const STATUSES: Record<ImportStatus, { tone: Tone; children: string }> = {
+  uploaded: { tone: 'warning', children: 'Needs an answer' },
+  validated: { tone: 'warning', children: 'Not confirmed' },
+  applied: { tone: 'good', children: 'Applied' },
+  failed: { tone: 'bad', children: 'Not read' },
+};
+
+function resultOf(job: ImportSummary): string {
+  const { status, kind, counts, failure } = job;
+  if (status !== 'applied') return failure ?? 'Nothing applied yet';
+  const saved = `${KIND_WORDS[kind].count(readyCount(job))} saved`;
+  return counts.error > 0
+    ? `${saved}, ${formatNumber(counts.error)} skipped`
+    : saved;
+}
+
+export function PastImports() {
+  const list = usePagedList(importsApi.list, { defaults: { pageSize: 10 } });
+  const { dayAndTime } = useOrgTime();
+  const navigate = useNavigate();
+
+  return (
+    <PagedTable
+      label="Past imports"
+      list={list}
+      filters={<Title order={2}>Past imports</Title>}
+      onRowClick={({ id }) => navigate(`/import/${id}`)}
+      columns={[
+        {
+          title: 'File',
+          sort: 'fileName',
+          render: ({ id, fileName, kind }) => (
+            <TwoLines
+              primary={fileName}
+              secondary={KIND_WORDS[kind].name}
+              to={`/import/${id}`}
+            />
+          ),
+        },
+        {
+          title: 'Uploaded',
+          sort: 'uploadedAt',
+          render: job => (
+            <TwoLines
+              primary={dayAndTime(job.uploadedAt)}
+              secondary={job.uploadedBy}
+            />
+          ),
+        },
+        {
+          title: 'Rows',
+          sort: 'rowCount',
+          render: ({ failure, rowCount }) =>
+            failure ? '–' : formatNumber(rowCount),
+        },
+        {
+          title: 'Status',
+          render: ({ status }) => <StatusPill {...STATUSES[status]} />,
+        },
+        {
+          title: 'Result',
+          width: '34%',
+          render: job => (
+            <Text size="xs" c="dimmed">
+              {resultOf(job)}
+            </Text>
+          ),
+        },
+      ]}
+      empty={
+        <EmptyState icon={FileClock} tone="neutral" title="No imports yet">
+          Upload a sheet above. Each one stays here for {IMPORTS_KEPT_DAYS}{' '}
+          days, with what became of its rows.
+        </EmptyState>
+      }
+    />
+  );
+}

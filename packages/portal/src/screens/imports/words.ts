@@ -1,0 +1,54 @@
+// What each kind of import calls things.
+
+import type {
+  ImportKind,
+  ImportSummary,
+} from '@shiftline/shared/contracts/admin/imports';
+import { countOf } from '../../helpers/words';
+
+export const KIND_WORDS = {
+  shifts: {
+    name: 'Shift sheet',
+    title: 'Import shift sheet',
+    purpose: 'Book a week of seats from your roster',
+    willAdd: 'Will be booked',
+    added: 'Booked',
+    unchanged: 'Already booked',
+    willTell: 'Riders are notified of their new trips.',
+    told: 'Each rider was sent one notice.',
+    count: (count: number) => countOf(count, 'booking'),
+  },
+  people: {
+    name: 'People',
+    title: 'Import people',
+    purpose: 'Add and update accounts from your staff list',
+    willAdd: 'Will be added',
+    added: 'Added',
+    unchanged: 'Already there',
+    willTell: 'New people get an invitation by email.',
+    told: 'Anyone new is invited by email.',
+    count: (count: number) => countOf(count, 'person', 'people'),
+  },
+} satisfies Record<ImportKind, object>;
+
+export const readyCount = ({ counts }: ImportSummary): number =>
+  counts.new + counts.changed;
+
+export function outcomeNames({ kind, status }: ImportSummary) {
+  const { willAdd, added, unchanged } = KIND_WORDS[kind];
+  return status === 'applied'
+    ? {
+        new: added,
+        changed: 'Changed',
+        unchanged,
+        error: 'Skipped',
+        ready: 'Applied',
+      }
+    : {
+        new: willAdd,
+        changed: 'Will change',
+        unchanged,
+        error: 'Need attention',
+        ready: 'Ready',
+      };
+}

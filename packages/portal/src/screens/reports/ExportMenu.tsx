@@ -1,0 +1,106 @@
+// Downloads the range's bookings, attendance or trips.
+
+import { Button, Group, Popover, Stack } from '@mantine/core';
+import {
+  exportsApi,
+  type ExportName,
+  type Figures,
+  type FileFormat,
+  type ReportRange,
+} from '@shiftline/shared/contracts/admin/reports';
+import { Download } from 'lucide-react';
+import { TwoLines } from '../../components/TwoLines';
+import { countOf } from '../../helpers/words';
+import { useDownload } from '../../hooks/useDownload';
+
+interface ExportFile {
+  name: ExportName;
+  title: string;
+  about: string;
+  rows: (totals: Figures) => number;
+}
+
+const FILES: ExportFile[] = [
+  {
+    name: 'bookings',
+    title: 'Bookings',
+    about: 'Cancelled ones included',
+    rows: ({ booked, cancelled }) => booked + cancelled,
+  },
+  {
+    name: 'attendance',
+    title: 'Attendance',
+    about: 'Check-ins and no-shows',
+    rows: ({ attended, noShows }) => attended + noShows,
+  },
+  {
+    name: 'trips',
+    title: 'Trips',
+    about: 'Seats, riders and lateness',
+    rows: ({ trips, cancelledTrips }) => trips + cancelledTrips,
+  },
+];
+
+interface ExportButtonProps {
+  file: ExportFile;
+  range: ReportRange;
+  format: FileFormat;
+}
+
+function ExportButton({ file, range, format }: ExportButtonProps) {
+  const download = useDownload(exportsApi[file.name]);
+  const label = format === 'xlsx' ? 'Excel' : 'CSV';
+  return (
+    <Button
+      aria-label={`${file.title} as ${label}`}
+      variant={format === 'xlsx' ? 'light' : 'default'}
+      loading={download.isPending}
+      onClick={() => download.run({ query: { ...range, format } })}
+    >
+      {label}
+    </Button>
+  );
+}
+
+interface ExportMenuProps {
+  range: ReportRange;
+  totals: Figures | undefined;
+}
+
+export function ExportMenu({ range, totals }: ExportMenuProps) {
+  return (
+    <Popover
+      position="bottom-end"
+      shadow="md"
+      radius="lg"
+      trapFocus
+      returnFocus
+      keepMounted
+    >
+      <Popover.Target>
+        <Button leftSection={<Download size={16} />}>Export</Button>
+      </Popover.Target>
+      <Popover.Dropdown p="md">
+        <Stack gap="sm">
+          {FILES.map(file => (
+            <Group key={file.name} justify="space-between" gap="lg">
+              <TwoLines
+                primary={file.title}
+                secondary={[
+                  totals && countOf(file.rows(totals), 'row'),
+                  file.about,
+                ]
+                  .filter(Boolean)
+                  .join(' · ')}
+              />
+              <Group gap="xs">
+                <ExportButton file={file} range={range} format="xlsx" />
+                <ExportButton file={file} range={range} format="csv" />
+              </Group>
+            </Group>
+          ))}
+        </Stack>
+      </Popover.Dropdown>
+    </Popover>
+  );
+}

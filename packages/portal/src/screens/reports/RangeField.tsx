@@ -1,0 +1,41 @@
+// Chooses a report's first and last date.
+
+import { DatePickerInput, type DatesRangeValue } from '@mantine/dates';
+import type { ReportRange } from '@shiftline/shared/contracts/admin/reports';
+import { CalendarDays } from 'lucide-react';
+import { useState } from 'react';
+import { presetRanges } from './ranges';
+
+interface RangeFieldProps {
+  range: ReportRange;
+  today: string;
+  onChange: (range: ReportRange) => void;
+}
+
+export function RangeField({ range, today, onChange }: RangeFieldProps) {
+  // Between the two clicks there is no range to report on yet.
+  const [half, setHalf] = useState<DatesRangeValue<string> | null>(null);
+
+  function choose([from, to]: DatesRangeValue<string>) {
+    setHalf(from && !to ? [from, null] : null);
+    if (from && to) onChange({ from, to });
+  }
+
+  return (
+    <DatePickerInput
+      type="range"
+      aria-label="Dates"
+      allowSingleDateInRange
+      miw={248}
+      valueFormat="D MMM YYYY"
+      weekendDays={[]}
+      leftSection={<CalendarDays size={16} />}
+      leftSectionPointerEvents="none"
+      popoverProps={{ shadow: 'md' }}
+      ariaLabels={{ previousMonth: 'Previous month', nextMonth: 'Next month' }}
+      presets={presetRanges(today)}
+      value={half ?? [range.from, range.to]}
+      onChange={choose}
+    />
+  );
+}

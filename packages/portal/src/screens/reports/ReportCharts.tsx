@@ -1,0 +1,139 @@
+// Ridership, no-shows and punctuality over the range.
+
+import { AreaChart, BarChart } from '@mantine/charts';
+import '@mantine/charts/styles.layer.css';
+import { Center, ColorSwatch, Group, SimpleGrid, Text } from '@mantine/core';
+import {
+  PUNCTUAL_WITHIN_MIN,
+  type Figures,
+  type Report,
+  type ReportRange,
+} from '@shiftline/shared/contracts/admin/reports';
+import { noShowRate, punctualRate } from '@shiftline/shared/rules/figures';
+import { Panel } from '../../components/Panel';
+import { formatNumber } from '../../helpers/words';
+import { formatPercent, periodsOf, type Period } from './ranges';
+
+const FRAME = {
+  dataKey: 'label',
+  tickLine: 'none',
+  strokeDasharray: '0',
+  xAxisProps: { minTickGap: 28 },
+  style: {
+    '--chart-grid-color': 'var(--colour-line)',
+    '--chart-text-color': 'var(--colour-muted)',
+    '--chart-cursor-fill': 'var(--colour-inset)',
+  },
+} as const;
+
+const RIDE_SERIES = [
+  { name: 'attended', label: 'Attended', color: 'var(--colour-accentFill)' },
+  { name: 'noShows', label: 'No-show', color: 'var(--colour-bad)' },
+  {
+    name: 'waiting',
+    label: 'Booked, still to travel',
+    color: 'color-mix(in srgb, var(--colour-accent) 35%, var(--colour-card))',
+  },
+];
+
+const LEGEND = RIDE_SERIES.map(({ label, color }) => (
+  <Group key={label} gap={6} ml="xs">
+    <ColorSwatch color={color} size={10} withShadow={false} />
+    <Text size="xs" c="dimmed">
+      {label}
+    </Text>
+  </Group>
+));
+
+interface RatePanelProps {
+  title: string;
+  meaning: string;
+  /** Shown while there is nothing to go by. */
+  unknown: string;
+  colour: string;
+  periods: Period[];
+  rateOf: (figures: Figures) => number | null;
+}
+
+function RatePanel({
+  title,
+  meaning,
+  unknown,
+  colour,
+  periods,
+  rateOf,
+}: RatePanelProps) {
+  const data = periods.map(period => ({
+    label: period.label,
+    rate: rateOf(period),
+  }));
+  return (
+    <Panel title={title}>
+      <Text size="xs" c="dimmed" mt={-10} mb="md">
+        {meaning}
+      </Text>
+      {data.some(({ rate }) => rate !== null) ? (
+        <AreaChart
+          {...FRAME}
+          h={170}
+          data={data}
+          series={[{ name: 'rate', label: title, color: colour }]}
+          curveType="linear"
+          dotProps={{ r: 2.5, strokeWidth: 0 }}
+          yAxisProps={{ width: 48 }}
+          valueFormatter={rate => formatPercent(rate, 1)}
+        />
+      ) : (
+        <Center h={170} c="dimmed" fz="sm" ta="center">
+          {unknown}
+        </Center>
+      )}
+    </Panel>
+  );
+}
+
+interface ReportChartsProps {
+  range: ReportRange;
+  days: Report['days'];
+}
+
+export function ReportCharts({ range, days }: ReportChartsProps) {
+  const { step, periods } = periodsOf(range, days);
+  return (
+    <>
+      <Panel title={`Ridership by ${step}`} actions={LEGEND}>
+        <BarChart
+          {...FRAME}
+          h={220}
+          type="stacked"
+          maxBarWidth={40}
+          data={periods.map(period => ({
+            ...period,
+            waiting: period.booked - period.attended - period.noShows,
+          }))}
+          series={RIDE_SERIES}
+          yAxisProps={{ allowDecimals: false }}
+          valueFormatter={formatNumber}
+        />
+      </Panel>
+      <SimpleGrid cols={{ base: 1, md: 2 }}>
+        <RatePanel
+          title="No-show rate"
+          meaning="Booked riders who never checked in"
+          unknown="This shows once a trip with bookings has run."
+          colour="var(--colour-bad)"
+          periods={periods}
+          rateOf={noShowRate}
+        />
+        <RatePanel
+          title="Punctuality"
+          meaning={`Trips at most ${PUNCTUAL_WITHIN_MIN} min late at their last stop`}
+          unknown="This shows once a driver has shared a whole trip’s location."
+          colour="var(--colour-good)"
+          periods={periods}
+          rateOf={punctualRate}
+        />
+      </SimpleGrid>
+    </>
+  );
+}

@@ -1,0 +1,15 @@
+.departures {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(6.25rem, 1fr));
+  gap: 0.75rem 1.25rem;
+  margin: 0.375rem 0;
+  padding: 0;
+  list-style: none;
+}
+
+@media (width < 80em) {
+  .departures {
+    grid-template-columns: repeat(auto-fill, minmax(5.25rem, 1fr));
+    column-gap: 0.75rem;
+  }
+}

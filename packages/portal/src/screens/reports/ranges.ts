@@ -1,0 +1,69 @@
+// The ranges that a report offers, and the periods that its charts step in.
+
+import type {
+  Figures,
+  Report,
+  ReportRange,
+} from '@shiftline/shared/contracts/admin/reports';
+import { addToGroup, noFigures } from '@shiftline/shared/rules/figures';
+import {
+  addDays,
+  daysBetween,
+  formatDate,
+  weekdayOf,
+} from '@shiftline/shared/rules/time';
+
+const mondayOf = (date: string) => addDays(date, 1 - weekdayOf(date));
+const firstOfMonth = (date: string) => `${date.slice(0, 7)}-01`;
+
+export const lastDays = (today: string, days: number): [string, string] => [
+  addDays(today, 1 - days),
+  today,
+];
+
+export function presetRanges(
+  today: string
+): { label: string; value: [string, string] }[] {
+  const endOfLastMonth = addDays(firstOfMonth(today), -1);
+  const monday = mondayOf(today);
+  return [
+    { label: 'Last 7 days', value: lastDays(today, 7) },
+    { label: 'Last 28 days', value: lastDays(today, 28) },
+    { label: 'Last week', value: [addDays(monday, -7), addDays(monday, -1)] },
+    { label: 'Next week', value: [addDays(monday, 7), addDays(monday, 13)] },
+    { label: 'This month', value: [firstOfMonth(today), today] },
+    {
+      label: 'Last month',
+      value: [firstOfMonth(endOfLastMonth), endOfLastMonth],
+    },
+    { label: 'This year', value: [`${today.slice(0, 4)}-01-01`, today] },
+  ];
+}
+
+const DAY = {
+  name: 'day',
+  startOf: (date: string) => date,
+  pattern: 'ddd D MMM',
+};
+const WEEK = { name: 'week', startOf: mondayOf, pattern: 'D MMM' };
+const MONTH = { name: 'month', startOf: firstOfMonth, pattern: 'MMM YYYY' };
+
+export type Period = Figures & { label: string };
+
+/** Every period of the range, with trips or not. Long ranges take longer steps. */
+export function periodsOf({ from, to }: ReportRange, days: Report['days']) {
+  const length = daysBetween(from, to) + 1;
+  const longStep = length > 366 ? MONTH : WEEK;
+  const { name, startOf, pattern } = length > 62 ? longStep : DAY;
+  const byDate = new Map(days.map(day => [day.date, day]));
+  const periods = new Map<string, Period>();
+  for (let date = from; date <= to; date = addDays(date, 1)) {
+    const start = startOf(date);
+    const label = { label: formatDate(start, pattern) };
+    addToGroup(periods, start, label, byDate.get(date) ?? noFigures());
+  }
+  return { step: name, periods: [...periods.values()] };
+}
+
+export const formatPercent = (percent: number | null, digits = 0): string =>
+  percent === null ? '–' : `${Number(percent.toFixed(digits))}%`;

@@ -1,0 +1,96 @@
+import { bookingsApi } from '@shiftline/shared/contracts/bookings';
+import { test } from 'vitest';
+import { berlin, createSite, expect, startProduct } from './support/product';
+import {
+  csv,
+  downloadRows,
+  shift,
+  SHIFT_HEADER,
+  uploadSheet,
+} from './support/sheets';
+
+const product = await startProduct();
+
+test('an admin says how the dates are meant and picks a rider’s shift', async () => {
+  const site = await createSite(product);
+  const { rider, toHome: route } = site;
+  await site.addTrip(berlin('2027-02-01 05:00'));
+  await site.addTrip(berlin('2027-02-01 14:15'), { route });
+  const night = [
+    await site.addTrip(berlin('2027-02-01 21:00')),
+    await site.addTrip(berlin('2027-02-02 06:15'), { route }),
+  ];
+  const page = await product.openPortal(site.admin, { path: '/import' });
+  const press = (name: string) => page.getByRole('button', { name }).click();
+
+  const rows = ['To work', 'To home'].map(direction =>
+    shift(rider, '01/02/2027', '', { direction })
+  );
+  await uploadSheet(page, csv([SHIFT_HEADER, ...rows]));
+  await expect(page.getByRole('button', { name: 'Confirm' })).toBeDisabled();
+  await press('Day first: 1 February 2027');
+  await press('Pick shifts');
+  await page.getByLabel('Select Mei Tanaka').check();
+  await page.getByRole('combobox', { name: 'To work' }).click();
+  await page.getByRole('option', { name: '21:00' }).click();
+  await press('Apply to 1 rider');
+  await press('Confirm 2 bookings');
+
+  await expect(page.getByText('2 bookings saved')).toBeVisible();
+  const { items } = await product.as(rider).call(bookingsApi.list);
+  expect(items.map(({ tripId }) => tripId)).toEqual(night.map(({ id }) => id));
+});
+
+test('a list of people is refused for a missing column, mended, and discarded', async () => {
+  const { admin } = await createSite(product);
+  const page = await product.openPortal(admin, { path: '/import?kind=people' });
+
+  await uploadSheet(page, csv([['Name'], ['Ana Silva']]));
+  await expect(page.getByRole('alert')).toContainText('no “Email” column');
+  await uploadSheet(
+    page,
+    csv([
+      ['Name', 'Email'],
+      ['Ana Silva', 'ana@example.test'],
+    ])
+  );
+  await expect(
+    page.getByRole('button', { name: 'Confirm 1 person' })
+  ).toBeEnabled();
+  await page.getByRole('button', { name: 'Discard' }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Discard' })
+    .click();
+
+  const past = page
+    .getByRole('table', { name: 'Past imports' })
+    .locator('tbody tr');
+  await expect(past).toHaveText([/Not read/]);
+});
+
+test('the Reports page agrees with the file that it exports', async () => {
+  const site = await createSite(product);
+  const trip = await site.addTrip(berlin('2027-01-11 05:00'), {
+    status: 'completed',
+    capacity: 8,
+  });
+  for (const status of ['attended', 'attended', 'attended', 'no_show'] as const)
+    await site.addBooking(trip, await site.addUser('rider'), { status });
+  const page = await product.openPortal(site.admin, { path: '/reports' });
+
+  await expect(page.getByRole('group', { name: 'Seat use' })).toContainText(
+    '50%'
+  );
+  await expect(page.getByRole('group', { name: 'No-show rate' })).toContainText(
+    '25%'
+  );
+  await page.getByRole('button', { name: 'Export' }).click();
+  expect(await downloadRows(page, 'Trips as Excel')).toMatchObject([
+    { Seats: 8, Booked: 4, Attended: 3, 'No-shows': 1 },
+  ]);
+
+  await page.getByRole('button', { name: 'Dates' }).click();
+  await page.getByRole('button', { name: 'Last month' }).click();
+  await expect(page.getByText('No trips on these dates')).toBeVisible();
+});
