@@ -1,9 +1,8 @@
 // `npm run org:create`: an organisation and its first admin.
 
 import { parseArgs } from 'node:util';
+import { settingsInputSchema } from '@shiftline/shared/contracts/admin/settings';
 import { emailSchema, requiredText } from '@shiftline/shared/contracts/fields';
-import { timezoneNames } from '@shiftline/shared/rules/time';
-import { z } from 'zod';
 import { readSettings, settingsSchema } from '../config/settings';
 import { openDatabase } from '../db/dataSource';
 import { foundOrganisation } from '../services/accounts/foundOrganisation';
@@ -13,14 +12,12 @@ import { runCommand } from './runCommand';
 const USAGE = `Usage: npm run org:create -- --name "Northfield Works" --timezone Europe/Berlin \\
          --admin-name "Petra Lindqvist" --admin-email petra@company.example`;
 
-const ZONE_MESSAGE = 'Use a timezone name such as Europe/Berlin';
-
-const argumentsSchema = z.object({
-  name: requiredText(100),
-  timezone: z.enum(timezoneNames(), ZONE_MESSAGE),
-  'admin-name': requiredText(100),
-  'admin-email': emailSchema,
-});
+const argumentsSchema = settingsInputSchema
+  .pick({ name: true, timezone: true })
+  .extend({
+    'admin-name': requiredText(120),
+    'admin-email': emailSchema,
+  });
 
 const misuse = (fault: string) => invalid(`${fault}\n\n${USAGE}`);
 

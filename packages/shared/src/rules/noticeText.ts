@@ -102,6 +102,8 @@ export function describeNotice(
         title: 'Trip changed',
         body: sentences(
           ...payload.changes.map(change => changeText(change, timezone)),
+          payload.changes.length === 0 &&
+            'Where or when you arrive has changed',
           tripText(payload, timezone),
           laterText('Also changed', payload.laterPickups, timezone)
         ),
