@@ -12,6 +12,7 @@ import type {
   PushChannelParts,
   Unsubscribe,
 } from '../device/types';
+import { parseJson } from '../helpers/parseJson';
 
 const RETRY_AFTER_MS = 15_000;
 
@@ -104,10 +105,8 @@ export function createTrayPushChannel(
     onOpen: handler =>
       parts.tray.onTap(({ record }) => {
         // The app's own local notices carry no record.
-        const { data } = notificationSchema.safeParse(
-          JSON.parse(record ?? 'null')
-        );
-        if (data) handler(data);
+        const tapped = parseJson(record ?? null, notificationSchema);
+        if (tapped) handler(tapped);
       }),
   };
 }

@@ -1,0 +1,47 @@
+// Runs the device's push channel for as long as someone is signed in.
+
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+import type { NotificationRecord } from '@shiftline/shared/contracts/notices';
+import { describeNotice } from '@shiftline/shared/rules/noticeText';
+import { useDevice } from '../context/DeviceContext';
+import { useLive } from '../context/LiveContext';
+import { useAccount, useSession } from '../context/SessionContext';
+import { readPushToken } from '../services/pushToken';
+import { queryKeys } from '../services/queryKeys';
+
+const { bookings, notifications, requests, trips } = queryKeys;
+
+export function usePushChannel(onOpen: (record: NotificationRecord) => void) {
+  const device = useDevice();
+  const session = useSession();
+  const live = useLive();
+  const client = useQueryClient();
+  const { id: userId, organisation } = useAccount();
+  const { timezone } = organisation;
+  const open = useEffectEvent(onOpen);
+
+  useEffect(() => {
+    const channel = device.createPushChannel({
+      api: session.api,
+      live,
+      tray: device.tray,
+      describe: record => describeNotice(record, timezone),
+    });
+    const stopOpening = channel.onOpen(record => open(record));
+    const stopRefreshing = channel.onMessage(() => {
+      for (const queryKey of [notifications, bookings, trips, requests])
+        void client.invalidateQueries({ queryKey }, { cancelRefetch: false });
+    });
+    const registration = readPushToken().then(token => channel.register(token));
+
+    return () => {
+      stopOpening();
+      stopRefreshing();
+      void registration.then(unregister => unregister());
+      // The next person to hold this phone shouldn't find these.
+      if (session.state.get().account?.id !== userId)
+        void device.tray.dismiss();
+    };
+  }, [device, session, live, client, timezone, userId]);
+}

@@ -1,0 +1,108 @@
+// Words of Request extra trip and Approvals.
+
+export const requests = {
+  title: 'Request extra trip',
+  date: 'Date',
+  time: 'Time',
+  choose: 'Choose',
+  pickupStop: 'Pickup stop',
+  dropOffStop: 'Drop-off stop',
+  yourStop: 'Choose your stop',
+  boardHere: 'Board here',
+  boardAt: 'You board at {{stop}}',
+  reason: 'Reason',
+  reasonExample: 'Overtime, a late shift, weekend cover…',
+  goesTo: '{{name}} decides this request',
+  goesToAdmin: 'Your transport admin decides this request',
+  submit: 'Submit',
+  sent: 'Request sent',
+  timePassed: 'That time has passed',
+  missing: {
+    date: 'Choose a date',
+    desiredTime: 'Choose a time',
+    stopId: 'Choose a stop',
+  },
+  noRoute: 'You have no route in this direction. Ask your transport admin.',
+
+  ifApproved: {
+    seat: 'If approved, you get a seat with pickup at {{time}}.',
+    exchange:
+      'If approved, you get a seat with pickup at {{time}} and give up your {{held}} seat.',
+    no_trip:
+      'No bus has a seat for that time yet. If approved, the transport admin looks for one.',
+    already_rode:
+      'You have already travelled in this direction for that shift.',
+  },
+  leaving: {
+    title: 'Discard this request?',
+    message: 'It hasn’t been sent.',
+    confirm: 'Discard',
+    dismiss: 'Keep editing',
+  },
+
+  mine: 'My requests',
+  noneYet: 'No requests yet',
+  noneYetHelp: 'What you submit appears here with its answer.',
+  status: {
+    pending: 'Pending',
+    expired: 'Expired',
+    waiting: 'Approved',
+    unmet: 'Expired',
+    booked: 'Approved',
+    seat_cancelled: 'Approved',
+    declined: 'Declined',
+    withdrawn: 'Withdrawn',
+  },
+  summary: {
+    pending: '{{reason}}',
+    expired: 'Not decided in time',
+    waiting: 'Approved, waiting for a bus',
+    unmet: 'No bus was found',
+    booked: 'Seat booked for {{time}}',
+    seat_cancelled: 'Seat cancelled',
+    declined: '{{reason}}',
+    withdrawn: '{{reason}}',
+  },
+  story: {
+    pending: 'Waiting for {{approver}} to decide.',
+    expired: 'Nobody decided before the time of the trip.',
+    waiting:
+      'Approved, waiting for a bus. You keep any seat you have until the transport admin finds one.',
+    unmet: 'Approved, but no bus was found in time.',
+    booked: 'Approved by {{approver}}.',
+    seat_cancelled: 'Approved by {{approver}}. The seat was cancelled later.',
+    declined: 'Declined by {{approver}}.',
+    withdrawn: 'This request was withdrawn.',
+  },
+  theAdmin: 'the transport admin',
+  quoted: '“{{text}}”',
+  noteFrom: 'Note from {{name}}',
+  yourSeat: 'Pickup: {{day}}, {{time}}',
+  withdraw: 'Withdraw request',
+  withdrawn: 'Request withdrawn',
+
+  approvals: {
+    waiting: '{{count}} waiting',
+    empty: 'Nothing to review',
+    emptyHelp:
+      'When someone in your team asks for an extra trip, it appears here.',
+    verdict: {
+      seat: 'Seat free on the {{time}}',
+      no_trip: 'No trip yet: goes to the transport admin',
+      already_rode: 'Already travelled this way for that shift',
+      time_passed: 'The time has passed',
+    },
+    replaces: 'Releases their {{time}} seat',
+    approve: 'Approve',
+    decline: 'Decline',
+    approveSpoken: 'Approve {{name}}’s request',
+    declineSpoken: 'Decline {{name}}’s request',
+    declineTitle: 'Decline this request?',
+    note: 'Note (optional)',
+    noteHint: '{{name}} sees it with your answer',
+    confirmDecline: 'Decline request',
+    seated: 'Approved. {{name}} has a seat at {{time}}',
+    passedOn: 'Approved. The transport admin will find {{name}} a bus',
+    declined: 'Declined. {{name}} will be told',
+  },
+} as const;

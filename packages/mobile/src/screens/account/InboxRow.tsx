@@ -1,0 +1,95 @@
+// One notification in the inbox.
+
+import type { LucideIcon } from 'lucide-react-native';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type {
+  NoticeKind,
+  NotificationRecord,
+} from '@shiftline/shared/contracts/notices';
+import { describeNotice } from '@shiftline/shared/rules/noticeText';
+import { IconTile } from '../../components/IconTile';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import type { Format } from '../../hooks/useFormat';
+import { createStyles } from '../../theme/createStyles';
+import { space, type Tone } from '../../theme/theme';
+
+const LOOKS: Record<NoticeKind, { icon: LucideIcon; tone: Tone }> = {
+  trip_assigned: { icon: CalendarPlus, tone: 'accent' },
+  trip_changed: { icon: CalendarClock, tone: 'warning' },
+  trip_cancelled: { icon: CalendarX, tone: 'bad' },
+  request_submitted: { icon: ClipboardCheck, tone: 'accent' },
+  request_approved: { icon: CircleCheck, tone: 'good' },
+  request_declined: { icon: CircleX, tone: 'bad' },
+  announcement: { icon: Megaphone, tone: 'accent' },
+};
+
+interface Props {
+  record: NotificationRecord;
+  format: Format;
+  onPress: () => void;
+}
+
+export function InboxRow({ record, format, onPress }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { read } = record;
+  const { icon, tone } = LOOKS[record.kind];
+  const { title, body } = describeNotice(record, format.timezone);
+  const time = format.time(record.sentAt);
+
+  return (
+    <Touchable
+      aria-label={[!read && t('inbox.unread'), title, time, body]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <IconTile icon={icon} tone={read ? 'neutral' : tone} />
+      <View style={styles.text}>
+        <View style={styles.heading}>
+          <Text variant={read ? 'body' : 'strong'} style={styles.title}>
+            {title}
+          </Text>
+          <View style={styles.stamp}>
+            <Text variant="secondary" colour="muted" tabular>
+              {time}
+            </Text>
+            {!read && <View style={styles.dot} />}
+          </View>
+        </View>
+        <Text variant="secondary" colour={read ? 'muted' : 'text'}>
+          {body}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(colours => ({
+  row: {
+    flexDirection: 'row',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: 14,
+  },
+  text: { flex: 1, gap: 2 },
+  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
+  title: { flex: 1 },
+  stamp: { flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: 2 },
+  dot: {
+    width: 8,
+    height: 8,
+    borderRadius: 4,
+    backgroundColor: colours.accent,
+  },
+}));

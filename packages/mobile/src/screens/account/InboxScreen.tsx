@@ -1,0 +1,94 @@
+// Every notification, by day, read and unread.
+
+import Bell from 'lucide-react-native/icons/bell';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { NotificationRecord } from '@shiftline/shared/contracts/notices';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { ListCard } from '../../components/ListCard';
+import { Loaded } from '../../components/Loaded';
+import { Screen } from '../../components/Screen';
+import { SectionTitle } from '../../components/SectionTitle';
+import { useToast } from '../../context/ToastContext';
+import { errorText } from '../../helpers/errorText';
+import { groupBy } from '../../helpers/groupBy';
+import { useFormat } from '../../hooks/useFormat';
+import { useInbox, useMarkRead, useUnreadCount } from '../../hooks/useInbox';
+import { InboxRow } from './InboxRow';
+import { useOpenNotice } from './useOpenNotice';
+
+function InboxDays({ records }: { records: NotificationRecord[] }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const open = useOpenNotice();
+  if (records.length === 0)
+    return (
+      <EmptyState
+        icon={Bell}
+        title={t('inbox.empty')}
+        message={t('inbox.emptyHelp')}
+      />
+    );
+
+  const days = groupBy(records, ({ sentAt }) => format.dateOf(sentAt));
+  return [...days].map(([date, ofDay]) => (
+    <Fragment key={date}>
+      <SectionTitle>{format.relativeDay(date)}</SectionTitle>
+      <ListCard>
+        {ofDay.map(record => (
+          <InboxRow
+            key={record.id}
+            record={record}
+            format={format}
+            onPress={() => open(record)}
+          />
+        ))}
+      </ListCard>
+    </Fragment>
+  ));
+}
+
+export function InboxScreen() {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const inbox = useInbox();
+  const hasUnread = useUnreadCount() > 0;
+  const markRead = useMarkRead();
+  const onError = (error: unknown) =>
+    toast({ message: errorText(error), tone: 'bad' });
+
+  return (
+    <Screen
+      back
+      title={t('inbox.title')}
+      action={
+        hasUnread && (
+          <IconButton
+            icon={CheckCheck}
+            label={t('inbox.markAllRead')}
+            onPress={() => markRead.mutate({}, { onError })}
+          />
+        )
+      }
+      onRefresh={inbox.refetch}
+      updatedAt={inbox.dataUpdatedAt}
+    >
+      <Loaded query={inbox}>
+        {records => <InboxDays records={records} />}
+      </Loaded>
+      {inbox.hasNextPage && (
+        <Button
+          label={t('inbox.showOlder')}
+          variant="neutral"
+          busy={inbox.isFetchingNextPage}
+          onPress={() =>
+            inbox.fetchNextPage({ throwOnError: true }).catch(onError)
+          }
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+// Tells the rider, before they submit, what an approval would do.
+
+import Bus from 'lucide-react-native/icons/bus';
+import { useTranslation } from 'react-i18next';
+import type { Outlook } from '@shiftline/shared/contracts/requests';
+import { Notice } from '../../../components/Notice';
+import { useFormat } from '../../../hooks/useFormat';
+
+export function OutlookNotice({ verdict, seat }: Outlook) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (verdict === 'no_trip')
+    return <Notice announced message={t('requests.ifApproved.no_trip')} />;
+  if (verdict === 'already_rode')
+    return (
+      <Notice
+        announced
+        tone="warning"
+        message={t('requests.ifApproved.already_rode')}
+      />
+    );
+  if (!seat) return null;
+
+  const time = format.time(seat.pickupAt);
+  const message = seat.replacesPickupAt
+    ? t('requests.ifApproved.exchange', {
+        time,
+        held: format.time(seat.replacesPickupAt),
+      })
+    : t('requests.ifApproved.seat', { time });
+  return <Notice announced tone="good" icon={Bus} message={message} />;
+}

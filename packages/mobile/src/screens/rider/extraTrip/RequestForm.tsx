@@ -1,0 +1,149 @@
+// Direction, date, time, stop and reason, with what an approval would do.
+
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { isRefusal } from '@shiftline/shared/client/apiError';
+import type { Direction } from '@shiftline/shared/contracts/fields';
+import {
+  journeySchema,
+  MAX_REASON_LENGTH,
+  newRequestSchema,
+  type NewRequest,
+} from '@shiftline/shared/contracts/requests';
+import type { Route } from '@shiftline/shared/contracts/routes';
+import { Button } from '../../../components/Button';
+import { DirectionTabs } from '../../../components/DirectionTabs';
+import { FormField } from '../../../components/FormField';
+import { Notice } from '../../../components/Notice';
+import { useAccount } from '../../../context/SessionContext';
+import { useToast } from '../../../context/ToastContext';
+import { errorText } from '../../../helpers/errorText';
+import { useToday } from '../../../hooks/useClock';
+import { useNotificationPrompt } from '../../../hooks/useNotificationPrompt';
+import { useOutlook, useSubmitRequest } from '../../../hooks/useRequests';
+import { space } from '../../../theme/theme';
+import { DiscardGuard } from './DiscardGuard';
+import { twinStopId } from './journeyStops';
+import { OutlookNotice } from './OutlookNotice';
+import { StopField } from './StopField';
+import { WhenField } from './WhenField';
+
+const FIELD_NAMES = newRequestSchema.keyof().options;
+
+export function RequestForm({ routes }: { routes: Route[] }) {
+  const { t } = useTranslation();
+  const { homeStopId, managerName } = useAccount();
+  const toast = useToast();
+  const askForNotifications = useNotificationPrompt();
+  const submission = useSubmitRequest();
+  const routeTo = (direction: Direction) =>
+    routes.find(route => route.direction === direction);
+
+  // Most extra trips take someone home after overtime.
+  const usual = routeTo('to_home') ? 'to_home' : 'to_work';
+  const form = useForm<NewRequest>({
+    resolver: zodResolver(newRequestSchema),
+    defaultValues: {
+      direction: usual,
+      date: useToday(),
+      desiredTime: '',
+      stopId: twinStopId(routeTo(usual), routes, homeStopId),
+      reason: '',
+    },
+  });
+  const values = form.watch();
+  const { errors, isSubmitted } = form.formState;
+  const route = routeTo(values.direction);
+  const outlook = useOutlook(journeySchema.safeParse(values).data);
+
+  const picked = (name: 'date' | 'desiredTime' | 'stopId') => ({
+    value: values[name],
+    error:
+      errors[name] &&
+      (values[name] ? errors[name].message : t(`requests.missing.${name}`)),
+    onChange(value: string) {
+      form.clearErrors('root');
+      form.setValue(name, value, { shouldValidate: isSubmitted });
+    },
+  });
+
+  function turnTo(direction: Direction) {
+    const twinOf = (stopId: string | null) =>
+      twinStopId(routeTo(direction), routes, stopId);
+    form.setValue('direction', direction);
+    picked('stopId').onChange(twinOf(values.stopId) || twinOf(homeStopId));
+  }
+
+  function showRefusal(error: Error) {
+    const faults = isRefusal(error) ? error.fields : {};
+    const name = FIELD_NAMES.find(field => faults[field]);
+    form.setError(name ?? 'root', {
+      message: name ? faults[name] : errorText(error),
+    });
+  }
+
+  function send(request: NewRequest) {
+    Keyboard.dismiss();
+    submission.mutate(request, {
+      onError: showRefusal,
+      onSuccess() {
+        form.reset({ ...request, desiredTime: '', reason: '' });
+        toast({ message: t('requests.sent'), tone: 'good' });
+        askForNotifications();
+      },
+    });
+  }
+
+  return (
+    <>
+      <DirectionTabs value={values.direction} onChange={turnTo} />
+      <View style={styles.when}>
+        <WhenField mode="date" {...picked('date')} />
+        <WhenField
+          mode="time"
+          {...picked('desiredTime')}
+          {...(outlook?.verdict === 'time_passed' && {
+            error: t('requests.timePassed'),
+          })}
+        />
+      </View>
+      {route && <StopField route={route} {...picked('stopId')} />}
+      <FormField
+        multiline
+        control={form.control}
+        name="reason"
+        label={t('requests.reason')}
+        placeholder={t('requests.reasonExample')}
+        hint={
+          managerName
+            ? t('requests.goesTo', { name: managerName })
+            : t('requests.goesToAdmin')
+        }
+        maxLength={MAX_REASON_LENGTH}
+      />
+      {errors.root?.message ? (
+        <Notice tone="bad" message={errors.root.message} />
+      ) : (
+        outlook && <OutlookNotice {...outlook} />
+      )}
+      <Button
+        label={t('requests.submit')}
+        busy={submission.isPending}
+        disabledReason={route ? undefined : t('requests.noRoute')}
+        onPress={form.handleSubmit(send)}
+      />
+      <DiscardGuard active={values.reason.trim() !== ''} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  when: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.sm,
+    rowGap: space.md,
+  },
+});
