@@ -1,5 +1,6 @@
 // Repeats each sweep. Any number of servers may run the same one at once.
 
+import { setMaxListeners } from 'node:events';
 import { setTimeout as pause } from 'node:timers/promises';
 import type { Context } from '../services/context';
 
@@ -16,6 +17,7 @@ export function startJobs(
 ): () => Promise<void> {
   const stop = new AbortController();
   const { signal } = stop;
+  setMaxListeners(jobs.length, signal);
 
   const loops = jobs.map(async ({ name, everyMs, run }) => {
     while (!signal.aborted) {
