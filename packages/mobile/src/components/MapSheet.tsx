@@ -5,13 +5,19 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
+import { useNavigation } from '@react-navigation/native';
 import {
   useMemo,
   useState,
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../theme/createStyles';
 import { heights, radius, space } from '../theme/theme';
@@ -21,8 +27,7 @@ import { OfflineBanner } from './OfflineBanner';
 import { SceneMap, type Scene } from './SceneMap';
 
 const HANDLE_HEIGHT = 24;
-const MAX_SHEET_SHARE = 0.64;
-const UNMEASURED = ['15%', `${MAX_SHEET_SHARE * 100}%`];
+const MAX_SHEET_SHARE = 0.7;
 
 interface Props extends PropsWithChildren {
   scene: Omit<Scene, 'covered'>;
@@ -33,11 +38,9 @@ interface Props extends PropsWithChildren {
 }
 
 function useHeight() {
-  const [height, setHeight] = useState(0);
-  function measure({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    // A screen under another one may report no height at all.
-    if (layout.height > 0) setHeight(Math.ceil(layout.height));
-  }
+  const [height, setHeight] = useState<number>();
+  const measure = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
+    setHeight(Math.ceil(layout.height));
   return [height, measure] as const;
 }
 
@@ -48,22 +51,24 @@ export function MapSheet({
   mapAction,
   children,
 }: Props) {
+  const navigation = useNavigation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const window = useWindowDimensions();
   const [stageHeight, measureStage] = useHeight();
-  const [headerHeight, measureHeader] = useHeight();
+  const [headerHeight = 0, measureHeader] = useHeight();
   const [contentHeight, measureContent] = useHeight();
   const [lowered, setLowered] = useState(false);
 
-  const limit = Math.round(stageHeight * MAX_SHEET_SHARE);
+  const limit = Math.round((stageHeight || window.height) * MAX_SHEET_SHARE);
+  const paddingBottom = space.md + (footer ? 0 : insets.bottom);
   const open = Math.min(HANDLE_HEIGHT + (contentHeight || limit), limit);
-  const low = Math.min(HANDLE_HEIGHT + headerHeight + space.sm, open - 1);
+  const low = Math.min(HANDLE_HEIGHT + headerHeight + paddingBottom, open - 1);
   const snapPoints = useMemo(() => [low, open], [low, open]);
   const covered = {
     top: insets.top + heights.compact,
     bottom: lowered ? low : open,
   };
-  const paddingBottom = space.md + (footer ? 0 : insets.bottom);
 
   return (
     <View style={styles.screen}>
@@ -79,8 +84,10 @@ export function MapSheet({
           </View>
         </View>
         <BottomSheet
-          index={1}
-          snapPoints={stageHeight ? snapPoints : UNMEASURED}
+          // Under another screen it may have no height, and loses its place.
+          key={stageHeight === 0 ? 'hidden' : 'shown'}
+          index={lowered ? 0 : 1}
+          snapPoints={snapPoints}
           enableDynamicSizing={false}
           animateOnMount={false}
           accessible={false}
@@ -88,7 +95,7 @@ export function MapSheet({
           accessibilityLabel={null}
           handleComponent={Handle}
           backgroundComponent={Ground}
-          onChange={index => setLowered(index === 0)}
+          onChange={index => navigation.isFocused() && setLowered(index === 0)}
         >
           <BottomSheetScrollView>
             <View

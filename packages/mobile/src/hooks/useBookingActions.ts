@@ -6,11 +6,12 @@ import type { Booking, SeatChoice } from '@shiftline/shared/contracts/bookings';
 import type { Action } from '../components/Button';
 import { useToast } from '../context/ToastContext';
 import { errorText } from '../helpers/errorText';
+import { dotted } from '../helpers/words';
 import { useFormat } from './useFormat';
 import { useTakeSeat } from './useSeats';
 import type { TripHome } from './useTripHome';
 
-/** "Tomorrow, pickup 05:18 at Market Square (Outside the pharmacy)" */
+/** "Tomorrow, pickup 05:18", with the stop and meeting point below. */
 export function useSeatText() {
   const { t } = useTranslation();
   const format = useFormat();
@@ -18,7 +19,7 @@ export function useSeatText() {
     t('booking.seat', {
       day: format.relativeDay(format.dateOf(pickupAt)),
       time: format.time(pickupAt),
-      place: meetingPoint ? `${stopName} (${meetingPoint})` : stopName,
+      place: dotted(stopName, meetingPoint),
     });
 }
 

@@ -1,7 +1,12 @@
 // The server's time. A component renders again only when its reading changes.
 
-import { useSyncExternalStore } from 'react';
-import { localDate, SECOND_MS, type Time } from '@shiftline/shared/rules/time';
+import { useMemo, useSyncExternalStore } from 'react';
+import {
+  localDate,
+  MINUTE_MS,
+  SECOND_MS,
+  type Time,
+} from '@shiftline/shared/rules/time';
 import { hasReached } from '@shiftline/shared/rules/trips';
 import { useAccount, useApi } from '../context/SessionContext';
 
@@ -33,7 +38,9 @@ export const useNow = (stepMs = SECOND_MS): number =>
 /** The organisation's date. */
 export function useToday(): string {
   const { timezone } = useAccount().organisation;
-  return useClockReading(now => localDate(now, timezone));
+  // In every timezone, midnight falls on a quarter of an hour.
+  const now = useNow(15 * MINUTE_MS);
+  return useMemo(() => localDate(now, timezone), [now, timezone]);
 }
 
 export const useHasReached = (moment: Time): boolean =>

@@ -17,6 +17,9 @@ import { queryKeys } from '../services/queryKeys';
 import { useForeground } from './useForeground';
 import { useOffline } from './useOffline';
 
+/** Where some calls fail and others pass, each round would start the next. */
+const CATCH_UP_GAP_MS = 5 * SECOND_MS;
+
 // Our own calls show whether the server answers, so no other host is asked.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
@@ -48,10 +51,14 @@ function useRefreshOnReturn() {
   useEffect(() => focusManager.setFocused(inFront), [inFront]);
 
   useEffect(() => {
-    const catchUp = () =>
+    let caughtUpAt = 0;
+    function catchUp() {
+      caughtUpAt = Date.now();
       void client.invalidateQueries(undefined, { cancelRefetch: false });
+    }
     const stopWatchingServer = reachable.subscribe(() => {
-      if (reachable.get()) catchUp();
+      const isDue = Date.now() - caughtUpAt >= CATCH_UP_GAP_MS;
+      if (reachable.get() && isDue) catchUp();
     });
     const stopWatchingNetwork = NetInfo.addEventListener(({ isConnected }) => {
       if (isConnected === false) reachable.set(false);

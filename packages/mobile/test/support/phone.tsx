@@ -13,6 +13,7 @@ import { SIGN_IN_KEY } from '../../src/services/signInVault';
 import { serveAccount } from './fakeAccountRoutes';
 import { serveBookings } from './fakeBookingRoutes';
 import { createFakeDevice } from './fakeDevice';
+import { serveNotifications, serveRequests } from './fakeInboxRoutes';
 import { createFakeServer } from './fakeServer';
 import { berlin, createFakeSite } from './fakeSite';
 
@@ -82,5 +83,14 @@ export function createPhone({
     await pass(50);
   }
 
-  return { ...hardware, site, server, open, quit, setInFront };
+  return {
+    ...hardware,
+    ...serveNotifications(server),
+    ...serveRequests(server, site),
+    site,
+    server,
+    open,
+    quit,
+    setInFront,
+  };
 }

@@ -12,7 +12,8 @@ export const booking = {
   directionLabel: 'Direction',
   dayLabel: 'Day',
   pickupAt: 'Pickup {{time}}',
-  arrivesAt: 'Your stop {{time}}',
+  arrivesAt: 'home {{time}}',
+  endsNightShift: 'Ends {{weekday}}’s night shift',
   chooseStop: 'Choose your stop',
   seatsLeft_one: '{{count}} seat left',
   seatsLeft_other: '{{count}} seats left',
@@ -52,6 +53,7 @@ export const booking = {
     choosing: 'Stop to choose',
     pickup: 'Pickup',
     dropOff: 'Drop-off',
+    summary: 'Pickup {{time}} at {{stop}}',
     homeStop: 'Your home stop',
     boardHere: 'Board here',
     getOffHere: 'Get off here',
@@ -68,13 +70,12 @@ export const booking = {
   cancel: {
     action: 'Cancel booking',
     title: 'Cancel this booking?',
-    message: '{{seat}}. Your seat goes to whoever books it next.',
     confirm: 'Yes, cancel it',
     keep: 'Keep my seat',
     done: 'Booking cancelled',
   },
 
-  seat: '{{day}}, pickup {{time}} at {{place}}',
+  seat: '{{day}}, pickup {{time}}\n{{place}}',
   done: {
     booked: 'Booked. {{seat}}',
     switched: 'Switched. {{seat}}',

@@ -5,7 +5,7 @@ export const history = {
   later: 'Next month',
   chooseMonth: 'Choose a month',
   checkedIn: 'Checked in {{time}}',
-  tripCancelled: 'The trip was cancelled',
+  tripCancelled: 'Trip cancelled',
   neverRan: 'Did not run',
   empty: {
     title: 'No trips in {{month}}',

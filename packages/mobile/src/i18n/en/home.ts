@@ -16,8 +16,8 @@ export const home = {
   requestExtra: 'Request extra trip',
   upcoming: 'Upcoming',
   journey: {
-    to_work: 'To work · from {{from}}',
-    to_home: 'To home · {{from}} to {{to}}',
+    to_work: '{{from}}',
+    to_home: '{{from}} to {{to}}',
   },
   tripCancelled: {
     to_work: '{{day}}: your {{time}} trip to work was cancelled.',

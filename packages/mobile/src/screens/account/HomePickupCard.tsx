@@ -43,8 +43,12 @@ export function HomePickupCard({ routes }: { routes: Route[] }) {
         )}
         <ListRow
           title={stop?.name ?? t('profile.home.unset')}
-          subtitle={stop ? stop.meetingPoint : t('profile.home.unsetHint')}
-          note={distance && t('profile.home.distance', { distance })}
+          subtitle={
+            distance
+              ? t('profile.home.distance', { distance })
+              : stop?.meetingPoint
+          }
+          note={stop ? null : t('profile.home.unsetHint')}
           control={
             <Button
               label={t('profile.home.setOnMap')}

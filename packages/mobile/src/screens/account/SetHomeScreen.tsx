@@ -4,14 +4,13 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Route, Stop } from '@shiftline/shared/contracts/routes';
+import type { Route } from '@shiftline/shared/contracts/routes';
 import type { SceneMarker } from '@shiftline/shared/look/mapScene';
 import {
   metresBetween,
   nearestTo,
   type Point,
 } from '@shiftline/shared/rules/geo';
-import { homeSideStops, twinOf } from '@shiftline/shared/rules/stops';
 import { Button } from '../../components/Button';
 import { ChoiceSheet } from '../../components/ChoiceSheet';
 import { IconButton } from '../../components/IconButton';
@@ -29,7 +28,7 @@ import { homeOf, type RiderHome } from '../../helpers/stopChoice';
 import { distanceText, dotted } from '../../helpers/words';
 import { useSaveHome } from '../../hooks/useAccountActions';
 import { useFinish } from '../../hooks/useFinish';
-import { useOneLocation } from '../../hooks/useOneLocation';
+import { useHomeDraft } from '../../hooks/useHomeDraft';
 import { useMyRoutes } from '../../hooks/useRoutes';
 import { NoRouteState } from '../rider/NoRouteState';
 
@@ -46,32 +45,6 @@ export function SetHomeScreen() {
       <Loaded query={routes}>{() => <NoRouteState />}</Loaded>
     </Screen>
   );
-}
-
-/** Moving the pin proposes the nearest stop, until the rider picks another. */
-function useHomeDraft(route: Route, saved: RiderHome) {
-  const here = useOneLocation(saved.point ? 'never' : 'always');
-  const [draft, setDraft] = useState<{ point?: Point; stop?: Stop }>({});
-  const stops = homeSideStops(route);
-  const moved = draft.point ?? here.point;
-  const savedStop = saved.stop && twinOf(saved.stop, stops);
-  const stop = draft.stop ?? (moved ? nearestTo(moved, stops) : savedStop);
-  const pin = moved ?? saved.point ?? stop ?? stops[0];
-
-  return {
-    here,
-    stops,
-    stop,
-    pin: pin && pointOf(pin),
-    isPlaced: Boolean(moved ?? saved.point),
-    place: (point: Point) => setDraft({ point }),
-    pickStop: (stopId: string) =>
-      setDraft({ ...draft, stop: stops.find(({ id }) => id === stopId) }),
-    locate() {
-      setDraft({});
-      void here.locate();
-    },
-  };
 }
 
 function HomeEditor({ route, saved }: { route: Route; saved: RiderHome }) {

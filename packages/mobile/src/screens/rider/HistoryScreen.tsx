@@ -95,12 +95,13 @@ function PastTripRow({ booking }: { booking: Booking }) {
         t(`common.direction.${booking.direction}`),
         format.time(booking.pickupAt)
       )}
-      subtitle={dotted(booking.stopName, booking.meetingPoint)}
-      note={dotted(
+      subtitle={dotted(
+        booking.stopName,
         checkedInAt &&
           t('history.checkedIn', { time: format.time(checkedInAt) }),
         booking.tripStatus === 'cancelled' && t('history.tripCancelled')
       )}
+      note={booking.meetingPoint}
       trailing={
         status === 'booked' ? (
           <Pill tone="warning" label={t('history.neverRan')} />

@@ -2,7 +2,6 @@
 
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
 import type { Route } from '@shiftline/shared/contracts/routes';
 import type { Trip } from '@shiftline/shared/contracts/trips';
@@ -11,22 +10,18 @@ import { Loaded } from '../../components/Loaded';
 import { MapSheet } from '../../components/MapSheet';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
 import { useTheme } from '../../context/ThemeContext';
 import { allLoaded } from '../../helpers/allLoaded';
 import { routeScene } from '../../helpers/routeScene';
-import { dotted } from '../../helpers/words';
 import { useBookings } from '../../hooks/useBookings';
-import { useFormat } from '../../hooks/useFormat';
 import { useBusRoute, useMyRoutes } from '../../hooks/useRoutes';
 import { useSeatDraft } from '../../hooks/useSeatDraft';
 import { useTrip } from '../../hooks/useTrips';
 import type { StackProps } from '../../navigation/types';
-import { space } from '../../theme/theme';
 import { BookedActions } from './trip/BookedActions';
 import { BookingActions } from './trip/BookingActions';
-import { OfferPill } from './trip/OfferPill';
 import { StopPicker } from './trip/StopPicker';
+import { TripHeading } from './trip/TripHeading';
 
 export function TripDetailScreen({ route }: StackProps<'TripDetail'>) {
   const { t } = useTranslation();
@@ -58,7 +53,6 @@ function TripSheet(props: Props) {
   const { trip, route } = props;
   const { t } = useTranslation();
   const { colours } = useTheme();
-  const format = useFormat();
   const draft = useSeatDraft(props);
   const { offer, stops, here } = draft;
 
@@ -73,27 +67,6 @@ function TripSheet(props: Props) {
     onPressStop: draft.choosable.length > 0 ? draft.choose : undefined,
   });
 
-  const header = (
-    <View style={styles.header}>
-      <View style={styles.titles}>
-        <Text role="heading" variant="heading">
-          {dotted(
-            format.day(format.dateOf(trip.departAt)),
-            format.time(trip.departAt)
-          )}
-        </Text>
-        <Text variant="secondary" colour="muted">
-          {dotted(
-            trip.routeName,
-            t(`common.direction.${trip.direction}`),
-            trip.plate
-          )}
-        </Text>
-      </View>
-      <OfferPill trip={trip} offer={offer} />
-    </View>
-  );
-
   const footer =
     offer.kind === 'booked' ? (
       <BookedActions trip={trip} booking={offer.held} draft={draft} />
@@ -102,7 +75,11 @@ function TripSheet(props: Props) {
     );
 
   return (
-    <MapSheet scene={scene} header={header} footer={footer}>
+    <MapSheet
+      scene={scene}
+      header={<TripHeading trip={trip} offer={offer} pickup={stops.pickup} />}
+      footer={footer}
+    >
       {draft.needsPickup &&
         (here.status && here.status !== 'locating' ? (
           <Notice announced message={t('booking.detail.noLocation')} />
@@ -120,13 +97,3 @@ function TripSheet(props: Props) {
     </MapSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: space.sm,
-  },
-  titles: { flexGrow: 1, flexBasis: 200 },
-});

@@ -19,7 +19,8 @@ export function UpcomingRow({ booking }: { booking: Booking }) {
       icon={directionIcons[direction]}
       title={dotted(
         format.relativeDay(format.dateOf(pickupAt)),
-        format.time(pickupAt)
+        format.time(pickupAt),
+        t(`common.direction.${direction}`)
       )}
       subtitle={t(`home.journey.${direction}`, {
         from: booking.stopName,

@@ -104,7 +104,7 @@ export function BookedActions({ trip, booking, draft }: Props) {
       <ConfirmSheet
         visible={asking && editable}
         title={t('booking.cancel.title')}
-        message={t('booking.cancel.message', { seat: seatText(booking) })}
+        message={seatText(booking)}
         confirmLabel={t('booking.cancel.confirm')}
         dismissLabel={t('booking.cancel.keep')}
         destructive

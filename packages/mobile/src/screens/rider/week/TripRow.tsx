@@ -7,6 +7,7 @@ import type { Stop } from '@shiftline/shared/contracts/routes';
 import type { Trip } from '@shiftline/shared/contracts/trips';
 import type { Offer } from '@shiftline/shared/rules/offers';
 import type { StopChoice } from '@shiftline/shared/rules/stops';
+import { formatDate } from '@shiftline/shared/rules/time';
 import { timeAtStop } from '@shiftline/shared/rules/trips';
 import { Button } from '../../../components/Button';
 import { Text } from '../../../components/Text';
@@ -36,7 +37,8 @@ export function TripRow({ trip, offer, stops, findTripHome }: Props) {
   const { kind } = offer;
   const hasButton = kind === 'book' || kind === 'switch';
   const time = format.time(trip.departAt);
-  const day = format.day(format.dateOf(trip.departAt));
+  const date = format.dateOf(trip.departAt);
+  const day = format.day(date);
   const at = (stop: Stop) => ({
     time: format.time(timeAtStop(trip.departAt, stop)),
   });
@@ -62,20 +64,25 @@ export function TripRow({ trip, offer, stops, findTripHome }: Props) {
                 ? t('booking.pickupAt', at(pickup))
                 : t('booking.chooseStop')}
             </Text>
-            <Text
-              variant="secondary"
-              colour={isNearlyFull(trip) ? 'warning' : 'muted'}
-            >
-              {t('booking.seatsLeft', { count: trip.seatsLeft })}
-            </Text>
-            {dropOff && (
-              <Text variant="secondary" colour="muted">
-                {t('booking.arrivesAt', at(dropOff))}
+            <Text variant="secondary" colour="muted">
+              <Text
+                variant="secondary"
+                colour={isNearlyFull(trip) ? 'warning' : 'muted'}
+              >
+                {t('booking.seatsLeft', { count: trip.seatsLeft })}
               </Text>
-            )}
+              {dropOff && ` · ${t('booking.arrivesAt', at(dropOff))}`}
+            </Text>
           </View>
           {!hasButton && <OfferPill trip={trip} offer={offer} />}
         </View>
+        {trip.direction === 'to_home' && trip.shiftDate < date && (
+          <Text variant="secondary" colour="muted">
+            {t('booking.endsNightShift', {
+              weekday: formatDate(trip.shiftDate, 'dddd'),
+            })}
+          </Text>
+        )}
         {offer.kind === 'booked' && (
           <Text variant="secondary" colour="muted">
             {dotted(offer.held.stopName, offer.held.meetingPoint)}
@@ -112,6 +119,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: space.md,
   },
-  facts: { flexGrow: 1, flexShrink: 1 },
-  button: { paddingRight: space.lg },
+  facts: { flexGrow: 1, flexBasis: 104 },
+  button: { minWidth: 96, marginLeft: -space.sm, paddingRight: space.lg },
 });

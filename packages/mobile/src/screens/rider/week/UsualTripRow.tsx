@@ -60,6 +60,7 @@ export function UsualTripRow({
 
   return (
     <ListRow
+      accessible
       role="checkbox"
       aria-checked={ticked}
       aria-disabled={locked || isFull}
@@ -68,7 +69,8 @@ export function UsualTripRow({
       }
       title={dotted(
         format.relativeDay(format.dateOf(pickupAt)),
-        format.time(pickupAt)
+        format.time(pickupAt),
+        t(`common.direction.${trip.direction}`)
       )}
       subtitle={t(`home.journey.${trip.direction}`, {
         from: pickup?.name ?? trip.routeName,

@@ -1,0 +1,35 @@
+// The home pin and stop that a rider is setting. Moving the pin proposes the
+// nearest stop, until the rider picks another.
+
+import { useState } from 'react';
+import type { Route, Stop } from '@shiftline/shared/contracts/routes';
+import { nearestTo, type Point } from '@shiftline/shared/rules/geo';
+import { homeSideStops, twinOf } from '@shiftline/shared/rules/stops';
+import { pointOf } from '../helpers/routeScene';
+import type { RiderHome } from '../helpers/stopChoice';
+import { useOneLocation } from './useOneLocation';
+
+export function useHomeDraft(route: Route, saved: RiderHome) {
+  const here = useOneLocation(saved.point ? 'never' : 'always');
+  const [draft, setDraft] = useState<{ point?: Point; stop?: Stop }>({});
+  const stops = homeSideStops(route);
+  const moved = draft.point ?? here.point;
+  const savedStop = saved.stop && twinOf(saved.stop, stops);
+  const stop = draft.stop ?? (moved ? nearestTo(moved, stops) : savedStop);
+  const pin = moved ?? saved.point ?? stop ?? stops[0];
+
+  return {
+    here,
+    stops,
+    stop,
+    pin: pin && pointOf(pin),
+    isPlaced: Boolean(moved ?? saved.point),
+    place: (point: Point) => setDraft({ point }),
+    pickStop: (stopId: string) =>
+      setDraft({ ...draft, stop: stops.find(({ id }) => id === stopId) }),
+    locate() {
+      setDraft({});
+      void here.locate();
+    },
+  };
+}

@@ -1,0 +1,56 @@
+// Names the trip and the chosen pickup, which stay in view on a lowered sheet.
+
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Stop } from '@shiftline/shared/contracts/routes';
+import type { Trip } from '@shiftline/shared/contracts/trips';
+import type { Offer } from '@shiftline/shared/rules/offers';
+import { timeAtStop } from '@shiftline/shared/rules/trips';
+import { Text } from '../../../components/Text';
+import { dotted } from '../../../helpers/words';
+import { useFormat } from '../../../hooks/useFormat';
+import { space } from '../../../theme/theme';
+import { OfferPill } from './OfferPill';
+
+interface Props {
+  trip: Trip;
+  offer: Offer;
+  pickup: Stop | undefined;
+}
+
+export function TripHeading({ trip, offer, pickup }: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { departAt, routeName, direction, plate } = trip;
+  return (
+    <>
+      <View style={styles.top}>
+        <Text role="heading" variant="heading">
+          {dotted(format.day(format.dateOf(departAt)), format.time(departAt))}
+        </Text>
+        <OfferPill trip={trip} offer={offer} />
+      </View>
+      {pickup && (
+        <Text>
+          {t('booking.detail.summary', {
+            time: format.time(timeAtStop(departAt, pickup)),
+            stop: pickup.name,
+          })}
+        </Text>
+      )}
+      <Text variant="secondary" colour="muted">
+        {dotted(routeName, t(`common.direction.${direction}`), plate)}
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+});

@@ -1,0 +1,91 @@
+import { screen } from '@testing-library/react-native';
+import { bookingsApi } from '@shiftline/shared/contracts/bookings';
+import { DAY_MS } from '@shiftline/shared/rules/time';
+import { berlin } from './support/fakeSite';
+import { createPhone, openTab, pass, tap } from './support/phone';
+
+test('Friday’s sync is all there on Monday without a network, start after start', async () => {
+  const { open, quit, site, server } = createPhone({ at: '2027-01-15 21:40' });
+  site.addBooking(site.addTrip('2027-01-14 05:00', { status: 'completed' }), {
+    status: 'attended',
+    checkedInAt: berlin('2027-01-14 05:19').toISOString(),
+  });
+  site.addBooking(site.addTrip('2027-01-18 05:00'));
+  await open();
+  await quit();
+
+  jest.setSystemTime(berlin('2027-01-18 04:30'));
+  server.accessTokens.clear();
+  server.network = 'offline';
+  await open();
+  await quit();
+  await open();
+
+  await screen.findByText('Offline, updated 21:40 on Fri 15 Jan');
+  expect(screen.getByText('Next trip · Today · To work')).toBeVisible();
+  await openTab('History');
+  expect(screen.getByText(/Checked in 05:19/)).toBeVisible();
+  await openTab('Trips');
+  await tap('Pickup 05:18');
+  expect(screen.getByText('Canal Bridge')).toBeVisible();
+});
+
+test('a start waits for no server, and remembers how wrong the phone’s clock is', async () => {
+  const { open, quit, site, server } = createPhone();
+  server.aheadMs = DAY_MS;
+  site.addBooking(site.addTrip('2027-01-13 05:00'));
+  await open();
+  await quit();
+
+  server.network = 'silent';
+  await open();
+  expect(screen.getByText('Next trip · Today · To work')).toBeVisible();
+});
+
+test('with nothing saved, Home says so and recovers by itself', async () => {
+  const { open, server } = createPhone();
+  server.network = 'offline';
+  await open();
+  expect(await screen.findByText('No connection')).toBeVisible();
+  expect(screen.queryByText('No upcoming trips')).toBeNull();
+
+  server.network = 'online';
+  await pass(11_000);
+  expect(screen.getByText('No upcoming trips')).toBeVisible();
+  expect(screen.queryByText(/^Offline/)).toBeNull();
+});
+
+describe('a booking', () => {
+  async function bookWhile(network) {
+    const { open, site, server } = createPhone();
+    site.addTrip('2027-01-13 05:00');
+    await open();
+    await tap('Book');
+    server.network = network;
+    await tap(/^Book 05:00/);
+    return server;
+  }
+
+  test('that gets no answer fails at 15 s, and is never sent later', async () => {
+    const server = await bookWhile('silent');
+    await pass(14_000);
+    expect(screen.getByLabelText(/^Book 05:00/)).toBeBusy();
+    await pass(1000);
+    expect(screen.getByText('No connection')).toBeVisible();
+
+    server.network = 'online';
+    await pass(30_000);
+    expect(screen.queryByText(/^Offline/)).toBeNull();
+    expect(server.callsTo(bookingsApi.create)).toEqual([]);
+  });
+
+  test('whose reply was lost shows up at the next refresh', async () => {
+    const server = await bookWhile('lossy');
+    expect(screen.getByText('No connection')).toBeVisible();
+
+    server.network = 'online';
+    await pass(11_000);
+    expect(screen.getByText('Booked')).toBeVisible();
+    expect(server.callsTo(bookingsApi.create)).toHaveLength(1);
+  });
+});

@@ -1,0 +1,74 @@
+import { act, screen } from '@testing-library/react-native';
+import { authApi } from '@shiftline/shared/contracts/auth';
+import { meApi } from '@shiftline/shared/contracts/me';
+import { darkPalette } from '@shiftline/shared/look/tokens';
+import { createPhone, fillIn, openTab, tap } from './support/phone';
+
+const homePin = () =>
+  screen.getByTestId('map').props.given.markers.find(({ id }) => id === 'home');
+
+async function openProfile(account = {}) {
+  const phone = createPhone(account);
+  await phone.open();
+  await openTab('Profile');
+  return phone;
+}
+
+test('Set on map reads the location once, and sends only the dragged pin', async () => {
+  const { device, server } = await openProfile();
+  device.location.readOnce.mockResolvedValue({ lat: 52.001, lng: 10.002 });
+  await tap('Set on map');
+  expect(homePin().point).toEqual({ lat: 52.001, lng: 10.002 });
+
+  act(() => homePin().onDragEnd({ lat: 52.02, lng: 10.01 }));
+  await tap('Save');
+  expect(screen.getByText('Mill Lane')).toBeVisible();
+  expect(screen.getByText('230 m from your home point')).toBeVisible();
+  expect(server.callsTo(meApi.saveHome)).toMatchObject([
+    { body: { homeLat: 52.02, homeLng: 10.01 } },
+  ]);
+  expect(device.location.readOnce).toHaveBeenCalledTimes(1);
+  expect(device.location.watch).not.toHaveBeenCalled();
+});
+
+test('with location denied the rider picks a stop, and can remove the point', async () => {
+  const { device, site } = await openProfile({ homeStopId: null });
+  device.location.requestPermission.mockResolvedValue(false);
+  await tap('Set on map');
+  expect(screen.getByText(/place the pin yourself/)).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+
+  await tap(/^Home stop/);
+  await tap('Canal Bridge', 'radio');
+  await tap('Save');
+  await tap('Remove home point');
+  await tap('Remove');
+  expect(site.account).toMatchObject({
+    homeLat: null,
+    homeStopId: site.toWork.stops[3].id,
+  });
+  expect(device.location.readOnce).not.toHaveBeenCalled();
+});
+
+test('the chosen appearance outlasts a restart', async () => {
+  const { open, quit } = await openProfile();
+  await tap('Appearance');
+  await tap('Dark', 'radio');
+  await quit();
+  await open();
+
+  expect(screen.getByText('Good morning')).toHaveStyle({
+    color: darkPalette.text,
+  });
+});
+
+test('a driver has no home pickup, and can set a password', async () => {
+  const { server } = await openProfile({ role: 'driver', hasPassword: false });
+  expect(screen.queryByText('Set on map')).toBeNull();
+
+  await tap('Not set');
+  await fillIn('New password', 'three plain words');
+  await tap('Save password');
+  expect(screen.getByText('Password saved')).toBeVisible();
+  expect(server.callsTo(authApi.setPassword)).toHaveLength(1);
+});

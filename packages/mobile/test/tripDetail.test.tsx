@@ -1,0 +1,123 @@
+import { screen } from '@testing-library/react-native';
+import { MINUTE_MS } from '@shiftline/shared/rules/time';
+import { createPhone, pass, tap } from './support/phone';
+
+const button = (name: string) => screen.getByRole('button', { name });
+
+async function openNightShift() {
+  const { open, site } = createPhone();
+  const out = site.addTrip('2027-01-12 21:00');
+  site.addTrip('2027-01-12 22:15', { direction: 'to_home' });
+  const back = site.addTrip('2027-01-13 06:15', { direction: 'to_home' });
+  await open();
+  await tap('Book');
+  await tap('Pickup 21:18');
+  return { site, out, back };
+}
+
+test('the trip home is offered across midnight, and never ticked for the rider', async () => {
+  const { site, out } = await openNightShift();
+
+  expect(screen.getByRole('switch', { checked: false })).toHaveTextContent(
+    /Wed 13 Jan, 06:15 from Plant gate 2/
+  );
+  await tap('Book');
+  expect(site.bookings).toMatchObject([{ tripId: out.id }]);
+});
+
+test('losing the trip to work books no trip home', async () => {
+  const { site, out } = await openNightShift();
+  await tap(/Add the trip home/, 'switch');
+  out.seatsLeft = 0;
+  await tap('Book 2 trips');
+
+  expect(site.bookings).toEqual([]);
+  expect(button('Book')).toBeDisabled();
+  expect(screen.getByText(/^Every seat is taken/)).toBeVisible();
+});
+
+test('losing the trip home keeps the trip to work, and says so', async () => {
+  const { site, out, back } = await openNightShift();
+  await tap(/Add the trip home/, 'switch');
+  back.seatsLeft = 0;
+  await tap('Book 2 trips');
+
+  expect(site.bookings).toMatchObject([{ tripId: out.id }]);
+  expect(screen.getByText(/but not the trip home: Trip full/)).toBeVisible();
+});
+
+test('both ends of a trip home can change, also in a build without a map', async () => {
+  const { open, site, device } = createPhone();
+  device.MapView = null;
+  const trip = site.addTrip('2027-01-12 14:15', { direction: 'to_home' });
+  const booking = site.addBooking(trip);
+  await open();
+  await tap(/Next trip/);
+  expect(screen.getByText(/has no map/)).toBeVisible();
+
+  await tap('Mill Lane', 'radio');
+  await tap('Pickup', 'tab');
+  await tap('Canal Bridge', 'radio');
+  await tap('Change stop');
+  expect(booking).toMatchObject({
+    status: 'booked',
+    stopName: 'Canal Bridge',
+    destinationName: 'Mill Lane',
+  });
+});
+
+test('Cancel is disabled the moment the server’s clock passes the cut-off', async () => {
+  const { open, site, server } = createPhone({ at: '2027-01-12 04:00' });
+  server.aheadMs = 45 * MINUTE_MS - 5000;
+  site.addBooking(site.addTrip('2027-01-12 05:00'));
+  await open();
+  await tap(/Next trip/);
+
+  await pass(4000);
+  expect(button('Cancel booking')).toBeEnabled();
+  await pass(1000);
+  expect(button('Cancel booking')).toBeDisabled();
+  expect(screen.getByText(/Cancelling closes 15 minutes/)).toBeVisible();
+});
+
+describe('a rider with no home stop', () => {
+  async function openTrip(account = {}) {
+    const phone = createPhone({ homeStopId: null, ...account });
+    phone.site.addTrip('2027-01-13 05:00');
+    await phone.open();
+    await tap('Book');
+    await tap('05:00');
+    return phone;
+  }
+  const chosenStop = () => screen.findByRole('radio', { checked: true });
+
+  test('starts at the stop nearest their home point', async () => {
+    const { device } = await openTrip({ homeLat: 52.055, homeLng: 10.03 });
+
+    expect(await chosenStop()).toHaveTextContent(/Canal Bridge/);
+    expect(device.location.readOnce).not.toHaveBeenCalled();
+  });
+
+  test('is located once, and only on asking', async () => {
+    const { location } = (await openTrip()).device;
+    expect(location.requestPermission).not.toHaveBeenCalled();
+
+    location.readOnce.mockResolvedValue({ lat: 52.017, lng: 10.01 });
+    await tap('Use the stop nearest to me');
+    expect(await chosenStop()).toHaveTextContent(/Mill Lane/);
+    expect(location.readOnce).toHaveBeenCalledTimes(1);
+    expect(location.watch).not.toHaveBeenCalled();
+  });
+
+  test('can book with location denied', async () => {
+    const { device, site } = await openTrip();
+    device.location.requestPermission.mockResolvedValue(false);
+    await tap('Use the stop nearest to me');
+    expect(screen.getByText(/Tap your stop in the list/)).toBeVisible();
+    expect(button('Book')).toBeDisabled();
+
+    await tap('Mill Lane', 'radio');
+    await tap('Book');
+    expect(site.bookings).toMatchObject([{ stopName: 'Mill Lane' }]);
+  });
+});

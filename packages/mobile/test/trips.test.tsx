@@ -1,0 +1,105 @@
+import { screen } from '@testing-library/react-native';
+import { createPhone, tap } from './support/phone';
+
+const row = (pickup: string) =>
+  screen.getByRole('button', { name: `Pickup ${pickup}` });
+
+test('each trip shows the rider’s pickup, its seats, and what stands in the way', async () => {
+  const { open, site } = createPhone();
+  site.addTrip('2027-01-12 02:00');
+  site.addTrip('2027-01-12 03:30');
+  site.addTrip('2027-01-13 05:00', { seatsLeft: 0 });
+  site.addTrip('2027-01-14 06:00', { status: 'cancelled' });
+  site.addBooking(site.addTrip('2027-01-15 07:00', { seatsLeft: 1 }));
+  site.addTrip('2027-01-19 08:00');
+  await open();
+  await tap('Book');
+
+  expect(screen.queryByText('02:00')).toBeNull();
+  expect(row('03:48')).toHaveTextContent(/Booking closed/);
+  expect(row('05:18')).toHaveTextContent(/0 seats left.*Trip full/);
+  expect(row('06:18')).toHaveTextContent(/Cancelled/);
+  expect(row('07:18')).toHaveTextContent(/1 seat left.*Booked.*pharmacy/);
+  expect(row('08:18')).toHaveTextContent(/Not open yet/);
+  expect(screen.getAllByRole('tab', { name: /January/ })).toHaveLength(8);
+  expect(screen.getByLabelText('Friday 15 January, booked')).toBeVisible();
+});
+
+test('a timetable reads the same on both sides of a clock change', async () => {
+  const { open, site } = createPhone({ at: '2027-03-26 12:00' });
+  site.addTrip('2027-03-27 05:10', { departAt: '2027-03-27T04:10:00Z' });
+  site.addTrip('2027-03-28 05:10', { departAt: '2027-03-28T03:10:00Z' });
+  await open();
+  await tap('Book');
+
+  expect(screen.getAllByText('05:10')).toHaveLength(2);
+});
+
+test('the morning trip home belongs to the night before', async () => {
+  const { open, site } = createPhone();
+  for (const time of ['06:15', '14:15', '22:15'])
+    site.addTrip(`2027-01-12 ${time}`, { direction: 'to_home' });
+  await open();
+  await tap('Book');
+  await tap('To home', 'tab');
+  await tap(/^Book 06:15/);
+  await tap(/^Book 22:15/);
+
+  expect(row('06:15')).toHaveTextContent(/Ends Monday’s night shift/);
+  expect(screen.getByLabelText(/^Switch to 14:15/)).toBeVisible();
+  expect(site.bookings).toMatchObject([
+    { stopName: 'Plant gate 2', destinationName: 'Market Square' },
+    { stopName: 'Plant gate 2', destinationName: 'Market Square' },
+  ]);
+});
+
+test('Switch keeps the stop, can be undone, and never risks the seat', async () => {
+  const { open, site } = createPhone();
+  const early = site.addTrip('2027-01-13 05:00');
+  const late = site.addTrip('2027-01-13 13:00');
+  const booking = site.addBooking(early, { stopId: site.toWork.stops[1].id });
+  await open();
+  await tap('Book');
+
+  await tap(/^Switch to 13:00/);
+  expect(booking).toMatchObject({ tripId: late.id, stopName: 'Mill Lane' });
+  await tap('Undo');
+  expect(booking.tripId).toBe(early.id);
+
+  late.seatsLeft = 0;
+  await tap(/^Switch to 13:00/);
+  await screen.findByText('Trip full. You keep your seat on the 05:00.');
+  expect(row('05:09')).toHaveTextContent(/Booked/);
+  expect(row('13:09')).toHaveTextContent(/Trip full/);
+});
+
+test('the usual week books what stays ticked, and reports each failure', async () => {
+  const { open, site } = createPhone();
+  const [wednesday, , friday] = ['13', '14', '15'].map(day =>
+    site.addTrip(`2027-01-${day} 05:00`)
+  );
+  for (const day of ['06', '07', '08']) {
+    const trip = site.addTrip(`2027-01-${day} 05:00`, { status: 'completed' });
+    site.addBooking(trip, { status: 'attended' });
+  }
+  await open();
+  await tap('Book');
+  await screen.findByText('3 trips · 05:00 out');
+  await tap('Review');
+  await tap(/Thu 14 Jan/, 'checkbox');
+
+  friday.seatsLeft = 0;
+  await tap('Book 2 trips');
+  expect(screen.getByText(/^1 of 2 booked/)).toBeVisible();
+  expect(screen.getByRole('checkbox', { name: /Fri 15/ })).toHaveTextContent(
+    /Trip full/
+  );
+  expect(site.bookings.slice(3)).toMatchObject([{ tripId: wednesday.id }]);
+});
+
+test('a rider with no route is told whom to ask', async () => {
+  await createPhone({ routeId: null, homeStopId: null }).open();
+  await tap('Book');
+
+  expect(screen.getByText(/transport admin, Petra Lindqvist/)).toBeVisible();
+});
