@@ -29,8 +29,9 @@ export interface Departure {
 /** One trip's times over one leg, in seconds after its scheduled departure. */
 export interface Passage extends Departure {
   arrived: number;
-  /** At even steps, from leaving this stop to arriving at the next. */
-  times: number[];
+  left: number;
+  /** Seconds still to drive, from even steps along the leg. */
+  toGo: number[];
 }
 
 export interface LegModel {
@@ -40,6 +41,8 @@ export interface LegModel {
   road: string;
   passages: Passage[];
 }
+
+export const UNKNOWN_LEG: LegModel = { traces: [], road: '', passages: [] };
 
 /** By the places of the leg's two stops, so a moved stop finds nothing. */
 export type RouteModel = Record<string, LegModel>;
@@ -55,7 +58,6 @@ export interface Leg {
   leaveAt: number;
   arriveAt: number;
   end: number;
-  passages: Passage[];
 }
 
 export interface Course {
@@ -73,8 +75,7 @@ export function layCourse(
     const from = stops[index - 1];
     if (!from) continue;
     const key = encodeLine([from, to]);
-    const { road = '', passages = [] } = model[key] ?? {};
-    const via = decodeLine(road);
+    const via = decodeLine((model[key] ?? UNKNOWN_LEG).road);
     const line = measureLine([from, ...via, to]);
     const start = legs.at(-1)?.end ?? 0;
     const end = start + line.length;
@@ -92,7 +93,6 @@ export function layCourse(
       leaveAt,
       arriveAt,
       end,
-      passages,
     });
   }
   return { stops, stopDistances: [0, ...legs.map(leg => leg.end)], legs };

@@ -37,8 +37,8 @@ function visitsUpTo(
 
 export function follow(course: Course, run: Run, fix: Sighting): Run {
   const { along, how, hunch } = locate(course, run, fix);
-  const rest = hasMoved(run.rest, fix) ? fix : run.rest;
-  const next = { ...run, last: fix, rest, hunch };
+  const isMoving = hasMoved(run.rest, fix);
+  const next = { ...run, last: fix, rest: isMoving ? fix : run.rest, hunch };
   if (along === null) return next;
   if (how === 'waiting') {
     const arrived = run.visits[0]?.arrived ?? fix.t;
@@ -52,7 +52,7 @@ export function follow(course: Course, run: Run, fix: Sighting): Run {
   const final = course.legs.at(-1);
   const parked =
     final &&
-    rest !== fix &&
+    !isMoving &&
     along > final.leaveAt &&
     final.end - along < 3 * TERMINAL_RADIUS_M &&
     metresBetween(fix, final.to) <= TERMINAL_RADIUS_M;

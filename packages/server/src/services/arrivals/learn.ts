@@ -1,64 +1,86 @@
 // Adds a finished trip to its route's model. The model keeps only the latest
 // few of everything, so it is no larger after a year than after a month.
 
-import { decodeLine, encodeLine } from '@shiftline/shared/rules/geo';
+import {
+  decodeLine,
+  encodeLine,
+  metresBetween,
+} from '@shiftline/shared/rules/geo';
 import {
   layCourse,
   metresAt,
+  UNKNOWN_LEG,
   type Course,
   type Departure,
+  type Passage,
   type PlannedStop,
   type RouteModel,
 } from './course';
 import { follow } from './follow';
-import { agreedRoad, withoutStanding } from './road';
-import { beginRun, LONG_SILENCE_S, type Sighting } from './run';
+import { agreedRoad, bendsOf } from './road';
+import { beginRun, hasMoved, LONG_SILENCE_S, type Sighting } from './run';
+import { splitTrace } from './splitTrace';
 import { indexAt, valueAt } from './statistics';
 
-const TRACES_KEPT = 7;
-const PASSAGES_KEPT = 80;
+const TRACES_KEPT = 9;
+const PASSAGES_KEPT = 200;
 const STEPS_PER_LEG = 16;
 const TOP_SPEED_MPS = 40;
+const SHORT_HOP_M = 200;
 
-/** The legs that the trace shows from end to end, at a bus's speed. */
-function legsDriven(
+/** False for a stretch with a hole in it, or a jump that no bus could make. */
+const isWhole = (fixes: readonly Sighting[]) =>
+  fixes.length > 0 &&
+  fixes.every((fix, index) => {
+    const previous = fixes[index - 1] ?? fix;
+    const seconds = fix.t - previous.t;
+    const driven = seconds > LONG_SILENCE_S ? 0 : seconds * TOP_SPEED_MPS;
+    return metresBetween(previous, fix) <= SHORT_HOP_M + driven;
+  });
+
+/** The fixes at which the bus was known to be so far along its route. */
+function placeFixes(
   course: Course,
   departure: Departure,
   trace: readonly Sighting[]
 ) {
   let run = beginRun(departure);
   // The last fix counts twice, since the bus stood there to end the trip.
-  const fixes = [...trace, ...trace.slice(-1)].map(fix => {
-    const silence = fix.t - (run.last ?? fix).t;
+  return [...trace, ...trace.slice(-1)].flatMap(fix => {
     run = follow(course, run, fix);
-    return { ...fix, silence, along: metresAt(course, run.place ?? 0) };
-  });
-
-  return course.legs.flatMap((leg, index) => {
-    const { arrived, left } = run.visits[index] ?? {};
-    const reached = run.visits[index + 1]?.arrived;
-    if (arrived == null || left == null || reached == null) return [];
-    const unseen = fixes.some(
-      ({ t, silence }) =>
-        silence > LONG_SILENCE_S && t > left && t - silence < reached
-    );
-    const tooFast =
-      leg.arriveAt - leg.leaveAt > TOP_SPEED_MPS * (reached - left);
-    if (unseen || tooFast) return [];
-    const between = fixes.filter(({ t }) => t > left && t < reached);
-    return { leg, arrived, left, reached, between };
+    if (run.place === null || run.hunch) return [];
+    return { t: fix.t, along: metresAt(course, run.place) };
   });
 }
 
-type Drive = ReturnType<typeof legsDriven>[number];
+/** A skipped stretch counts too: the night bus may skip it every night. */
+function passagesOf(
+  course: Course,
+  departure: Departure,
+  trace: readonly Sighting[]
+): (Passage | null)[] {
+  const placed = placeFixes(course, departure, trace);
+  const distances = placed.map(fix => fix.along);
+  const clock = placed.map(fix => fix.t);
+  const timeAt = (mark: number) => valueAt(clock, indexAt(distances, mark));
+  const [first = Infinity, last = 0] = [distances[0], distances.at(-1)];
 
-function timesOf({ leg, left, reached, between }: Drive): number[] {
-  const { leaveAt, arriveAt } = leg;
-  const distances = [leaveAt, ...between.map(fix => fix.along), arriveAt];
-  const times = [left, ...between.map(fix => fix.t), reached];
-  return Array.from({ length: STEPS_PER_LEG + 1 }, (_, step) => {
-    const mark = valueAt([leaveAt, arriveAt], step / STEPS_PER_LEG);
-    return Math.round(valueAt(times, indexAt(distances, mark)));
+  return course.legs.map(({ leaveAt, arriveAt }, index) => {
+    const enterAt = course.legs[index - 1]?.arriveAt ?? 0;
+    if (first > enterAt || last < arriveAt) return null;
+    const [arrived, reached] = [timeAt(enterAt), timeAt(arriveAt)];
+    const stretch = trace.slice(
+      trace.findLastIndex(({ t }) => t <= arrived),
+      trace.findIndex(({ t }) => t >= reached) + 1
+    );
+    if (!isWhole(stretch)) return null;
+
+    const toGo = Array.from({ length: STEPS_PER_LEG + 1 }, (_, step) => {
+      const mark = valueAt([leaveAt, arriveAt], step / STEPS_PER_LEG);
+      return Math.round(reached - timeAt(mark));
+    });
+    const left = Math.round(timeAt(leaveAt));
+    return { ...departure, arrived: Math.round(arrived), left, toGo };
   });
 }
 
@@ -79,29 +101,31 @@ export function learn(
   departure: Departure,
   trace: readonly Sighting[]
 ): RouteModel {
-  const course = layCourse(stops, known);
   const model = keepLegs(stops, known);
+  const stretches = splitTrace(stops, trace);
 
-  for (const { leg, between } of legsDriven(course, departure, trace)) {
-    const { traces: earlier = [], passages = [] } = model[leg.key] ?? {};
-    const traces = [...earlier, encodeLine(withoutStanding(between))].slice(
-      -TRACES_KEPT
-    );
+  for (const [index, leg] of layCourse(stops, {}).legs.entries()) {
+    const stretch = stretches[index] ?? [];
+    if (!isWhole(stretch)) continue;
+    const via = stretch
+      .slice(1, -1)
+      .filter(fix => hasMoved(leg.from, fix) && hasMoved(leg.to, fix));
+    const before = model[leg.key] ?? UNKNOWN_LEG;
+    const latest = encodeLine(bendsOf(leg.from, via, leg.to));
+    const traces = [...before.traces, latest].slice(-TRACES_KEPT);
     const road = encodeLine(agreedRoad(leg, traces.map(decodeLine)));
-    model[leg.key] = { traces, road, passages };
+    model[leg.key] = { ...before, traces, road };
   }
 
-  // Again, so that the times are measured along the road just learned.
-  for (const drive of legsDriven(layCourse(stops, model), departure, trace)) {
-    const legModel = model[drive.leg.key];
-    if (!legModel) continue;
-    const passage = {
-      ...departure,
-      arrived: Math.round(drive.arrived),
-      times: timesOf(drive),
-    };
-    const passages = [...legModel.passages, passage].slice(-PASSAGES_KEPT);
-    model[drive.leg.key] = { ...legModel, passages };
+  // The times come second, to be measured along the road just learned.
+  const course = layCourse(stops, model);
+  const driven = passagesOf(course, departure, trace);
+  for (const [index, { key }] of course.legs.entries()) {
+    const passage = driven[index];
+    if (!passage) continue;
+    const before = model[key] ?? UNKNOWN_LEG;
+    const passages = [...before.passages, passage].slice(-PASSAGES_KEPT);
+    model[key] = { ...before, passages };
   }
   return model;
 }

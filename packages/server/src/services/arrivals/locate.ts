@@ -17,7 +17,7 @@ import { indexAt, leastBy } from './statistics';
 const NEAR_M = 100;
 const CONVINCING_M = 300;
 /** How much longer than the straight line a road can be expected to be. */
-export const WINDING = 1.4;
+const WINDING = 1.4;
 const UNSEEN_SPEED_MPS = 20;
 // In metres to the side of the line, for each metre along it.
 const SURPRISE_PRICE = 0.1;
@@ -56,7 +56,7 @@ function mayHavePassed(stop: Point, { from, to, moved }: Step): boolean {
 
 function followHunch(
   course: Course,
-  { hunch }: Run,
+  { hunch, last }: Run,
   step: Step,
   candidates: Projection[]
 ): Hunch | null {
@@ -74,10 +74,12 @@ function followHunch(
   const leapt = Math.abs(gain) > WINDING * step.moved + NEAR_M;
   const turned = Math.abs(gain) > JITTER_M && gain * before < 0;
   const gained = leapt ? 0 : gain + (turned ? 0 : before);
+  // A first fix shows no direction, and gets the benefit of the doubt.
+  const isHeadingOn = gained > JITTER_M || !last;
   return {
     place: placeAt(course, best.along),
     gained,
-    fits: gained > -JITTER_M && best.off < Math.max(NEAR_M, gained / 2),
+    fits: isHeadingOn && best.off < Math.max(NEAR_M, gained / 2),
   };
 }
 

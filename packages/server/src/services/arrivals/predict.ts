@@ -1,24 +1,88 @@
-// When the bus will reach each stop.
+// When the bus will reach each stop: the forecast from where it is, corrected
+// by how this run has gone so far.
 
-import { metresAt, plannedSeconds, type Course } from './course';
-import type { Run } from './run';
-import { clamp } from './statistics';
+import { metresBetween } from '@shiftline/shared/rules/geo';
+import { metresAt, plannedSeconds, type Leg } from './course';
+import { earlinessAt, type LegForecast, type Outlook } from './forecast';
+import type { Run, Sighting } from './run';
+import { clamp, valueAt } from './statistics';
 
-/** Seconds after the scheduled departure. A stop already reached gets now. */
-export function predict(course: Course, run: Run): number[] {
-  const now = run.last?.t ?? 0;
-  const along = metresAt(course, run.place ?? 0);
-  let clock = run.visits[0]?.passed ? now : Math.max(now, 0);
-  return [
-    clock,
-    ...course.legs.map(leg => {
-      const ahead = clamp(
-        (leg.arriveAt - along) / (leg.arriveAt - leg.leaveAt),
-        0,
-        1
-      );
-      return (clock +=
-        ahead * (plannedSeconds(leg.to) - plannedSeconds(leg.from)));
-    }),
-  ];
+/** As the crow flies, from a depot to the first stop. */
+const APPROACH_SPEED_MPS = 10;
+/** After this much driving, a run's own pace counts as much as the forecast. */
+const PACE_SHOWS_AFTER_S = 2400;
+/** One jam says little of the legs to come. */
+const MOST_PACE_DIFFERS = 0.4;
+/** A bus that has overstayed still needs this share of its usual stay. */
+const OVERSTAY = 0.3;
+/** A rider can wait for a late bus, but misses an early one. */
+const LEAN_EARLY = 0.04;
+const MOST_LEAN_S = 30;
+
+function secondsToGo(leg: Leg & LegForecast, along: number): number {
+  const share = (along - leg.leaveAt) / (leg.arriveAt - leg.leaveAt);
+  return valueAt(leg.toGo, share * (leg.toGo.length - 1));
+}
+
+function paceOf(
+  { legs }: Outlook,
+  { visits }: Run,
+  along: number,
+  now: number
+) {
+  let [expected, lost] = [0, 0];
+  for (const [index, leg] of legs.entries()) {
+    const [from, to] = visits.slice(index);
+    const until = to ? to.arrived : now;
+    if (from?.left == null || until === null) continue;
+    const usual = secondsToGo(leg, 0) - secondsToGo(leg, along);
+    const most = usual * MOST_PACE_DIFFERS;
+    expected += usual;
+    lost += clamp(until - from.left - usual, -most, most);
+  }
+  return 1 + lost / (expected + PACE_SHOWS_AFTER_S);
+}
+
+function reachesFirstStop(leg: Leg, fix: Sighting, isOnRoute: boolean) {
+  const approach = isOnRoute ? 0 : metresBetween(fix, leg.from);
+  return Math.max(
+    fix.t + approach / APPROACH_SPEED_MPS,
+    plannedSeconds(leg.from)
+  );
+}
+
+/**
+ * Seconds after the scheduled departure. A stop already reached gets the time
+ * of the last fix, but a first stop not yet left gets the departure.
+ */
+export function predict(outlook: Outlook, run: Run): number[] {
+  const [first] = outlook.legs;
+  const fix = run.last;
+  if (!first || !fix) return outlook.stops.map(plannedSeconds);
+
+  const place = run.hunch?.fits ? run.hunch.place : run.place;
+  const along = metresAt(outlook, place ?? 0);
+  const isUnderWay = along > first.leaveAt;
+  const pace = paceOf(outlook, run, along, fix.t);
+
+  let clock = isUnderWay ? fix.t : reachesFirstStop(first, fix, place !== null);
+  const times = [clock];
+  for (const [index, leg] of outlook.legs.entries()) {
+    if (along <= leg.leaveAt) {
+      const arrived = run.visits[index]?.arrived ?? clock;
+      const ready = arrived + leg.holding * earlinessAt(leg, arrived);
+      const stay = leg.stay * pace;
+      clock = Math.max(clock, clock + OVERSTAY * stay, ready + stay);
+      clock += secondsToGo(leg, 0) * pace;
+    } else if (along < leg.arriveAt) {
+      // Progress never goes back, but a bus on a detour does.
+      const atBest = leg.end - metresBetween(fix, leg.to);
+      clock += secondsToGo(leg, Math.min(along, atBest)) * pace;
+    }
+    times.push(clock);
+  }
+  if (!isUnderWay) return times;
+  return times.map(
+    time => time - Math.min(MOST_LEAN_S, LEAN_EARLY * (time - fix.t))
+  );
 }

@@ -1,9 +1,10 @@
 // The small numeric tools of the estimator.
 
-export interface Weighted {
-  value: number;
-  weight: number;
-}
+/** Times scatter by about this many times the root of their length. */
+const SCATTER = 2;
+/** Hold-ups are the less repeatable surprise, so long times count for less. */
+const LONG_TIME_WEIGHT = 0.8;
+const REFINEMENTS = 4;
 
 export const clamp = (value: number, low: number, high: number): number =>
   Math.min(high, Math.max(low, value));
@@ -44,6 +45,28 @@ export function indexAt(values: readonly number[], value: number): number {
   return next - (after - value) / (after - before);
 }
 
-export const weightedMean = (items: readonly Weighted[]): number =>
-  sumOf(items, ({ value, weight }) => value * weight) /
-  sumOf(items, ({ weight }) => weight);
+export const meanOf = <Item extends { weight: number }>(
+  items: readonly Item[],
+  measure: (item: Item) => number
+): number =>
+  sumOf(items, item => item.weight * measure(item)) /
+  sumOf(items, item => item.weight);
+
+/** Huber's mean: one breakdown among the times hardly moves it. */
+export function typicalSeconds<Item extends { weight: number }>(
+  items: readonly Item[],
+  secondsOf: (item: Item) => number
+): number {
+  let centre = meanOf(items, secondsOf);
+  for (let round = 0; round < REFINEMENTS; round++) {
+    const scatter = SCATTER * Math.sqrt(Math.max(1, centre));
+    const trusted = items.map(item => {
+      const seconds = secondsOf(item);
+      const oddness = Math.max(1, Math.abs(seconds - centre) / scatter);
+      const side = seconds > centre ? LONG_TIME_WEIGHT : 1;
+      return { seconds, weight: (item.weight * side) / oddness };
+    });
+    centre = meanOf(trusted, ({ seconds }) => seconds);
+  }
+  return centre;
+}

@@ -4,7 +4,7 @@ import { TripEntity } from '../../db/entities/Trip';
 import { queryRows } from '../../db/sql';
 import { learn } from '../arrivals/learn';
 import { inTransaction, type Context } from '../context';
-import { courseOf, reviseModel } from './routeModels';
+import { readOutlook, reviseModel } from './routeModels';
 import { recordStopTimes } from './stopTimes';
 import { sightingOf } from './track';
 import { readTrackedTrip } from './trackedTrips';
@@ -14,8 +14,8 @@ export function learnFromTrip(ctx: Context, tripId: string): Promise<void> {
   return inTransaction(ctx, async tx => {
     const tenant = await tx.db.findOneByOrFail(TripEntity, { id: tripId });
     const trip = await readTrackedTrip(tx, tenant, tripId);
-    const course = await courseOf(tx, trip);
-    const { track, trace } = await replayTrip(tx, trip, course);
+    const outlook = await readOutlook(tx, trip);
+    const { track, trace } = await replayTrip(tx, trip, outlook);
     if (trace.length === 0) return;
 
     const sightings = trace.map(fix => sightingOf(fix, trip.departAt));

@@ -4,7 +4,7 @@ import type { Fix } from '@shiftline/shared/contracts/tracking';
 import { requireCrew, requireRunning } from '../boarding/tripGuards';
 import type { Caller, Context } from '../context';
 import { progressOf } from './readProgress';
-import { courseOf } from './routeModels';
+import { readOutlook } from './routeModels';
 import { takeFixes } from './takeFixes';
 import { audienceOf, readTrackedTrip } from './trackedTrips';
 import { saveTrack } from './trackStore';
@@ -22,10 +22,10 @@ export async function reportPositions(
     requireRunning(trip);
 
     const now = ctx.clock.now();
-    const course = await courseOf(ctx, trip);
+    const outlook = await readOutlook(ctx, trip);
     const { track, trace, moved, refused } = takeFixes(
       trip,
-      course,
+      outlook,
       fixes,
       now.getTime()
     );

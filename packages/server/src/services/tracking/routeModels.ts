@@ -1,4 +1,4 @@
-// Stores what each route has learned, and keeps the busy ones ready in memory.
+// Stores what each route has learned, and keeps running trips' outlooks ready.
 
 import { randomUUID } from 'node:crypto';
 import { LRUCache } from 'lru-cache';
@@ -9,19 +9,20 @@ import { queryRows } from '../../db/sql';
 import {
   layCourse,
   learnedLineOf,
-  type Course,
   type PlannedStop,
   type RouteModel,
 } from '../arrivals/course';
+import { outlookOf, type Outlook } from '../arrivals/forecast';
 import { keepLegs } from '../arrivals/learn';
+import { departureOf } from '../arrivals/run';
 import type { Context, Tx } from '../context';
 import { readRoute } from '../routes/readRoutes';
 import { lockTrips } from '../seats/lockTrips';
 import { readTrackedTrips, type TrackedTrip } from './trackedTrips';
 import { replayTrip, saveTrack } from './trackStore';
 
-// The key names everything that a course is made of, so no entry goes stale.
-const courses = new LRUCache<string, Course>({ max: 500 });
+// The key names everything that an outlook is made of, so no entry goes stale.
+const outlooks = new LRUCache<string, Outlook>({ max: 500 });
 
 async function readModel({ db }: Pick<Context, 'db'>, routeId: string) {
   const [row] = await queryRows<{ model: RouteModel }>(
@@ -32,15 +33,20 @@ async function readModel({ db }: Pick<Context, 'db'>, routeId: string) {
   return row?.model ?? {};
 }
 
-export async function courseOf(
+export async function readOutlook(
   ctx: Pick<Context, 'db'>,
-  { routeId, modelStamp, stops }: TrackedTrip
-): Promise<Course> {
-  const key = JSON.stringify([modelStamp, stops]);
-  const course =
-    courses.get(key) ?? layCourse(stops, await readModel(ctx, routeId));
-  courses.set(key, course);
-  return course;
+  { routeId, modelStamp, stops, departAt, timezone }: TrackedTrip
+): Promise<Outlook> {
+  const key = JSON.stringify([modelStamp, departAt, timezone, stops]);
+  const outlook =
+    outlooks.get(key) ??
+    outlookOf(
+      stops,
+      await readModel(ctx, routeId),
+      departureOf(departAt, timezone)
+    );
+  outlooks.set(key, outlook);
+  return outlook;
 }
 
 /** Changes a route's model under the route's lock, and redraws its line. */
@@ -55,16 +61,15 @@ export async function reviseModel(
   });
   const { orgId, stops } = await readRoute(tx, route, routeId);
   const model = revise(stops, await readModel(tx, routeId));
-  const course = layCourse(stops, model);
   await tx.db.upsert(
     RouteModelEntity,
     { routeId, orgId, model, stamp: randomUUID() },
     ['routeId']
   );
   await tx.db.update(RouteEntity, routeId, {
-    learnedLine: learnedLineOf(course),
+    learnedLine: learnedLineOf(layCourse(stops, model)),
   });
-  return { route, course };
+  return route;
 }
 
 /**
@@ -72,7 +77,7 @@ export async function reviseModel(
  * what they have learned, and running buses are placed on the new route.
  */
 export async function forgetChangedLegs(tx: Tx, routeId: string) {
-  const { route, course } = await reviseModel(tx, routeId, keepLegs);
+  const route = await reviseModel(tx, routeId, keepLegs);
   const running = await tx.db.findBy(TripEntity, {
     routeId,
     status: 'started',
@@ -81,7 +86,7 @@ export async function forgetChangedLegs(tx: Tx, routeId: string) {
   await lockTrips(tx, route, ids);
   for (const trip of await readTrackedTrips(tx, route, ids)) {
     if (!trip.track) continue;
-    const { track } = await replayTrip(tx, trip, course);
+    const { track } = await replayTrip(tx, trip, await readOutlook(tx, trip));
     await saveTrack(tx, trip, { ...track, marker: trip.track.marker });
   }
 }

@@ -6,18 +6,8 @@ import type { Tx } from '../context';
 import { instantAfter } from './track';
 import type { TrackedTrip } from './trackedTrips';
 
-/** Names and planned times are written once; actual times may be improved. */
-export async function recordStopTimes(tx: Tx, trip: TrackedTrip) {
-  const { id: tripId, orgId, departAt, stops, stopTimes, track } = trip;
-  const routeChanged =
-    stopTimes &&
-    stopTimes.map(({ stopId }) => stopId).join() !==
-      stops.map(({ id }) => id).join();
-  if (routeChanged) return;
-
-  const rows = stops.map((stop, index) => ({
-    tripId,
-    orgId,
+export const stopTimesOf = ({ departAt, stops, track }: TrackedTrip) =>
+  stops.map((stop, index) => ({
     seq: index + 1,
     stopId: stop.id,
     stopName: stop.name,
@@ -25,6 +15,17 @@ export async function recordStopTimes(tx: Tx, trip: TrackedTrip) {
     arrivedAt: instantAfter(departAt, track?.run.visits[index]?.arrived),
     leftAt: instantAfter(departAt, track?.run.visits[index]?.left),
   }));
+
+/** Names and planned times are written once; actual times may be improved. */
+export async function recordStopTimes(tx: Tx, trip: TrackedTrip) {
+  const { id: tripId, orgId, stops, stopTimes } = trip;
+  const routeChanged =
+    stopTimes &&
+    stopTimes.map(({ stopId }) => stopId).join() !==
+      stops.map(({ id }) => id).join();
+  if (routeChanged) return;
+
+  const rows = stopTimesOf(trip).map(row => ({ ...row, tripId, orgId }));
   await tx.db
     .createQueryBuilder()
     .insert()

@@ -2,8 +2,9 @@
 
 import type { Fix } from '@shiftline/shared/contracts/tracking';
 import { millis } from '@shiftline/shared/rules/time';
-import { shareAt, type Course } from '../arrivals/course';
+import { shareAt } from '../arrivals/course';
 import { follow } from '../arrivals/follow';
+import type { Outlook } from '../arrivals/forecast';
 import { predict } from '../arrivals/predict';
 import { beginRun, departureOf } from '../arrivals/run';
 import { addDoubt, FIX_FILTERS } from './fixFilters';
@@ -23,7 +24,7 @@ const tidy = ({ lat, lng, heading, speed, recordedAt }: Fix): Fix => ({
 
 export function takeFixes(
   trip: TrackedTrip,
-  course: Course,
+  outlook: Outlook,
   fixes: readonly Fix[],
   now: number
 ) {
@@ -51,7 +52,7 @@ export function takeFixes(
       if (filter.keepFor === 'doubt')
         track = { ...track, doubt: addDoubt(track.doubt, fix) };
     } else {
-      const run = follow(course, track.run, sightingOf(fix, trip.departAt));
+      const run = follow(outlook, track.run, sightingOf(fix, trip.departAt));
       track = { ...track, marker: { fix, receivedAt: now }, doubt: null, run };
       moved = true;
     }
@@ -59,8 +60,8 @@ export function takeFixes(
   if (moved)
     track = {
       ...track,
-      estimates: predict(course, track.run).map(Math.round),
-      travelledShare: shareAt(course, track.run.place ?? 0),
+      estimates: predict(outlook, track.run).map(Math.round),
+      travelledShare: shareAt(outlook, track.run.place ?? 0),
     };
   return { track, trace, moved, refused: [...refused] };
 }

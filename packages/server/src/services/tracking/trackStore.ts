@@ -2,7 +2,7 @@
 
 import type { Fix } from '@shiftline/shared/contracts/tracking';
 import { isoText, prepared, queryRows } from '../../db/sql';
-import type { Course } from '../arrivals/course';
+import type { Outlook } from '../arrivals/forecast';
 import type { Context } from '../context';
 import { takeFixes } from './takeFixes';
 import type { Track } from './track';
@@ -46,7 +46,7 @@ export async function saveTrack(
 export async function replayTrip(
   { db, clock }: Pick<Context, 'db' | 'clock'>,
   trip: TrackedTrip,
-  course: Course
+  outlook: Outlook
 ) {
   const fixes = await queryRows<Fix>(
     db,
@@ -55,7 +55,7 @@ export async function replayTrip(
     [trip.id]
   );
   const afresh = { ...trip, track: null };
-  return takeFixes(afresh, course, fixes, clock.now().getTime());
+  return takeFixes(afresh, outlook, fixes, clock.now().getTime());
 }
 
 /** Deletes raw positions older than their organisation keeps them. */

@@ -1,0 +1,128 @@
+// What to expect of each leg for one departure, going by the trips most like
+// it. The timetable counts as one trip, so with no history it is the forecast.
+
+import {
+  layCourse,
+  plannedSeconds,
+  UNKNOWN_LEG,
+  type Course,
+  type Departure,
+  type Leg,
+  type Passage,
+  type PlannedStop,
+  type RouteModel,
+} from './course';
+import { clamp, meanOf, sumOf, typicalSeconds } from './statistics';
+
+const RECENT_HOURS = 2;
+const SAME_TIME_HOURS = 1.5;
+const OTHER_KIND_OF_DAY = 0.1;
+const BRIEF_STOP_S = 30;
+/** Trips must differ by about this much in earliness to show holding. */
+const TELLING_EARLINESS_S = 60;
+
+export interface LegForecast {
+  /** How much of its earliness a bus waits out at the stop, from 0 to 1. */
+  holding: number;
+  /** Seconds at the stop besides. */
+  stay: number;
+  /** Seconds to the next stop, from even steps along the way. */
+  toGo: number[];
+}
+
+type Precedent = Passage & { weight: number; early: number; stay: number };
+
+function likeness(a: Departure, b: Departure, baseline: number): number {
+  const apart = Math.abs(a.hourOfDay - b.hourOfDay);
+  const sameTime = Math.exp(-Math.min(apart, 24 - apart) / SAME_TIME_HOURS);
+  const sameKind = a.weekend === b.weekend ? 1 : OTHER_KIND_OF_DAY;
+  const recent = Math.exp(-Math.abs(a.hour - b.hour) / RECENT_HOURS);
+  return (baseline + sameTime) * sameKind + recent;
+}
+
+export const earlinessAt = (leg: Leg, arrived: number): number =>
+  Math.max(0, plannedSeconds(leg.from) - arrived);
+
+/** Their weights add up to the number of trips that they are worth. */
+function precedentsOf(leg: Leg, passages: Passage[], departure: Departure) {
+  const alike = passages.map(passage => ({
+    ...passage,
+    weight: likeness(passage, departure, 1 / passages.length),
+    early: earlinessAt(leg, passage.arrived),
+    stay: passage.left - passage.arrived,
+  }));
+  const usual = meanOf(alike, ({ weight }) => weight);
+  return alike.map(past => ({ ...past, weight: past.weight / usual }));
+}
+
+/** The slope of time at the stop against earliness. */
+function holdingOf(precedents: Precedent[]): number {
+  // If every trip was equally early, only this one can show a slope.
+  const all = [...precedents, { weight: 1, early: 0, stay: BRIEF_STOP_S }];
+  const usual = meanOf(all, ({ early }) => early);
+  const slope =
+    sumOf(all, ({ weight, early, stay }) => weight * (early - usual) * stay) /
+    (sumOf(all, ({ weight, early }) => weight * (early - usual) ** 2) +
+      TELLING_EARLINESS_S ** 2);
+  return clamp(slope, 0, 1);
+}
+
+function forecastLeg(leg: Leg, precedents: Precedent[]): LegForecast {
+  const planned = plannedSeconds(leg.to) - plannedSeconds(leg.from);
+  const holding = leg.start === 0 ? 1 : holdingOf(precedents);
+  const [first] = precedents;
+  if (!first) {
+    const stay = Math.min(BRIEF_STOP_S, planned / 2);
+    return { holding, stay, toGo: [planned - stay, 0] };
+  }
+
+  const times = precedents.map(({ weight, early, stay, toGo }) => ({
+    weight,
+    stay: stay - holding * early,
+    drive: toGo[0] ?? 0,
+  }));
+  const meanStay = Math.max(
+    0,
+    meanOf(times, ({ stay }) => stay)
+  );
+  const meanDrive = Math.max(
+    1,
+    meanOf(times, ({ drive }) => drive)
+  );
+  const stretch = planned / (meanStay + meanDrive);
+  times.push({
+    weight: 1,
+    stay: meanStay * stretch,
+    drive: meanDrive * stretch,
+  });
+
+  const scale = typicalSeconds(times, ({ drive }) => drive) / meanDrive;
+  return {
+    holding,
+    stay: typicalSeconds(times, ({ stay }) => stay),
+    toGo: first.toGo.map(
+      (_, step) => scale * meanOf(precedents, ({ toGo }) => toGo[step] ?? 0)
+    ),
+  };
+}
+
+/** A course with what one departure can expect of each leg. */
+export interface Outlook extends Course {
+  legs: (Leg & LegForecast)[];
+}
+
+export function outlookOf(
+  stops: readonly PlannedStop[],
+  model: RouteModel,
+  departure: Departure
+): Outlook {
+  const course = layCourse(stops, model);
+  const legs = course.legs.map(leg => {
+    const { passages } = model[leg.key] ?? UNKNOWN_LEG;
+    return {
+      ...leg,
+      ...forecastLeg(leg, precedentsOf(leg, passages, departure)),
+    };
+  });
+  return { ...course, legs };
+}
