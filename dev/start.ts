@@ -66,7 +66,7 @@ async function start() {
     await server.offerRide();
     response.sendStatus(202);
   });
-  watcher.add(SERVER_SOURCES).on('change', file => {
+  watcher.add(SERVER_SOURCES).on('all', (_event, file) => {
     if (SERVER_SOURCES.some(folder => file.startsWith(folder)))
       server.restart();
   });

@@ -5,7 +5,10 @@ import { once } from 'node:events';
 import { request as send, type IncomingMessage, type Server } from 'node:http';
 import { connect, type AddressInfo, type Server as NetServer } from 'node:net';
 import { pipeline, type Duplex } from 'node:stream';
-import express, { type RequestHandler } from 'express';
+import express, {
+  type ErrorRequestHandler,
+  type RequestHandler,
+} from 'express';
 
 export const LOOPBACK = '127.0.0.1';
 
@@ -33,6 +36,14 @@ const forwardTo =
     request.pipe(onward).on('error', () => response.destroy());
   };
 
+/** Logs nothing, so that the error that stopped the server stays in view. */
+const badGateway: ErrorRequestHandler = (
+  error: Error,
+  _request,
+  response,
+  _next
+) => response.status(502).type('text').send(error.message);
+
 function forwardSocket(request: IncomingMessage, socket: Duplex, port: number) {
   const onward = connect(port, LOOPBACK);
   const headers = Object.entries(request.headers).map(
@@ -49,7 +60,9 @@ export function attachGateway(
 ): void {
   server.on(
     'request',
-    express().get('/portal/{*page}', portalPage).use(pages, forwardTo(apiPort))
+    express()
+      .get('/portal/{*page}', portalPage)
+      .use(pages, forwardTo(apiPort), badGateway)
   );
   server.on('upgrade', (request, socket) => {
     // Vite's own socket for reloading shares the address.

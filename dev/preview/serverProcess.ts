@@ -38,7 +38,7 @@ export function startServerProcess(settings: Record<string, string>) {
   async function port(): Promise<number> {
     while (state === 'starting') await once(news, 'settled');
     if (state === 'failed')
-      throw new Error('The server stopped with the error above.');
+      throw new Error('The server stopped with an error.');
     return state;
   }
 

@@ -70,11 +70,11 @@
 
   path {
     fill: currentColor;
-    stroke: var(--pill);
+    stroke: #fff;
     stroke-width: 2;
   }
   circle {
-    fill: var(--pill);
+    fill: #fff;
   }
   > span {
     top: 4px;

@@ -58,7 +58,7 @@ export function PhoneStand({ phone }: { phone: StagePhone }) {
               name={name}
               title={`${name} phone`}
               src="/phone/"
-              style={{ ...SCREEN, scale }}
+              style={{ ...SCREEN, transform: `scale(${scale})` }}
             />
           )}
         </div>

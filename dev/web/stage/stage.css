@@ -143,7 +143,7 @@
     height: calc(var(--screen) * 820 / 390);
     overflow: clip;
     border-radius: calc(var(--screen) * 0.12);
-    background: var(--page);
+    background: var(--page) url('../logo.svg') center / 20% no-repeat;
   }
   iframe {
     display: block;

@@ -1,6 +1,7 @@
 // One of the demo page's phones: who is signed in on it, and its switches.
 
 import { useEffect, useEffectEvent, useState } from 'react';
+import { isRefusal } from '@shiftline/shared/client/apiError';
 import type { Account } from '@shiftline/shared/contracts/me';
 import { SIGN_IN_KEY } from '../../../packages/mobile/src/services/signInVault';
 import type { Login } from '../../demo/logins';
@@ -28,8 +29,12 @@ export function usePhone(name: string, firstLogin: Login) {
       storageOf('app', name).clear();
       if (reply) keychain.setItem(SIGN_IN_KEY, JSON.stringify(reply));
       setFault(undefined);
-    } catch {
-      setFault('That login didn’t work. Run npm run dev again to restore it.');
+    } catch (error) {
+      setFault(
+        isRefusal(error)
+          ? 'That login has been changed. Run npm run dev again to restore it.'
+          : 'The server doesn’t answer. See what npm run dev has printed.'
+      );
     }
     setStarts(count => count + 1);
   }
