@@ -1,4 +1,4 @@
-// So many out of so many, as a short bar beside the figures.
+// So many out of so many, with a short bar where there is room for one.
 
 import { Group, Progress } from '@mantine/core';
 
@@ -12,6 +12,7 @@ export function SeatMeter({ count, outOf }: SeatMeterProps) {
     <Group gap="xs" wrap="nowrap">
       <Progress
         aria-hidden
+        visibleFrom="lg"
         value={outOf && (100 * count) / outOf}
         size={6}
         w={56}

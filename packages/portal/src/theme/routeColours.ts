@@ -7,6 +7,12 @@ const OTHER_HUES: Record<ColourScheme, string[]> = {
   dark: ['#14A096', '#9D68E8', '#DB6B1D', '#DC4E98', '#6F9A1B'],
 };
 
+/** For the part of a route that lies behind its bus. */
+export const TRAVELLED_COLOURS: Record<ColourScheme, string> = {
+  light: '#98A2B6',
+  dark: '#5F6879',
+};
+
 export function routeColour(index: number, scheme: ColourScheme): string {
   const hues = OTHER_HUES[scheme];
   return hues[(index % (hues.length + 1)) - 1] ?? palettes[scheme].accentFill;

@@ -134,6 +134,24 @@ test('the trip list is filtered by local date, searched, sorted and paged', asyn
   });
 });
 
+test('pages join up across months, in every order', async () => {
+  const routes = [desk.toWork, await desk.addRoute('Harbour line', 'to_work')];
+  for (let day = 0; day < 70; day += 10)
+    await desk.addTrip(new Date(Date.UTC(2027, 0, 2 + day)), {
+      route: routes[(day % 3) % 2],
+    });
+  const ids = async query =>
+    (await desk.ok(trips.list, query)).items.map(({ id }) => id);
+
+  for (const sort of trips.list.query.shape.sort.unwrap().options) {
+    const pages = await Promise.all(
+      [1, 2, 3].map(page => ids({ sort, page, pageSize: 3 }))
+    );
+    expect(new Set(pages.flat()).size).toBe(7);
+    expect(await ids({ sort, order: 'desc' })).toEqual(pages.flat().reverse());
+  }
+});
+
 test('a trip’s page keeps its passengers and stop times after a route edit', async () => {
   server.clock.set(today('05:00'));
   const trip = await startTrip(today('05:00'));

@@ -44,12 +44,18 @@ function Summary({ subject, subjectId, summary }: Activity) {
   const page = PAGES[subject];
   return (
     <Text size="sm" style={{ overflowWrap: 'anywhere' }}>
-      {page && subjectId ? (
-        <Anchor component={Link} to={`${page}/${subjectId}`} inherit>
-          {summary}
+      {summary}{' '}
+      {page && subjectId && (
+        <Anchor
+          component={Link}
+          to={`${page}/${subjectId}`}
+          aria-label={`Open: ${summary}`}
+          size="xs"
+          fw={600}
+          ml={4}
+        >
+          Open
         </Anchor>
-      ) : (
-        summary
       )}
     </Text>
   );

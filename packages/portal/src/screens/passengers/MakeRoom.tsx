@@ -2,6 +2,7 @@
 
 import { Group, ScrollArea, Select, Stack } from '@mantine/core';
 import type {
+  AdminPassenger,
   TripEdit,
   TripRecord,
 } from '@shiftline/shared/contracts/admin/trips';
@@ -11,8 +12,8 @@ import { Banner } from '../../components/Banner';
 import { TwoLines } from '../../components/TwoLines';
 import { useAlternatives } from '../../hooks/useAlternatives';
 
-const STAYS = 'stays';
-const RELEASED = 'released';
+const STAY = { value: 'stay', label: 'Keeps the seat' };
+const RELEASE = { value: 'release', label: 'Release the seat' };
 
 export type Displaced = NonNullable<TripEdit['displaced']>;
 
@@ -25,33 +26,30 @@ interface MakeRoomProps {
 
 export function MakeRoom({ trip, vehicle, value, onChange }: MakeRoomProps) {
   const { data: alternatives = [] } = useAlternatives(trip.id);
-  const waiting = trip.passengers.filter(({ status }) => status === 'booked');
   const fates = new Map(
-    value.map(({ bookingId, toTripId }) => [bookingId, toTripId ?? RELEASED])
+    value.map(rider => [rider.bookingId, rider.toTripId ?? RELEASE.value])
   );
-  const leaving = waiting.filter(({ bookingId }) =>
-    fates.has(bookingId)
-  ).length;
+  const waiting = trip.passengers.filter(({ status }) => status === 'booked');
+  const staying = waiting.filter(({ bookingId }) => !fates.has(bookingId));
+  const leaving = waiting.length - staying.length;
   const tooMany = trip.seatsTaken - leaving - vehicle.capacity;
 
-  const options = [
-    { value: STAYS, label: 'Keeps the seat' },
-    { value: RELEASED, label: 'Release the seat' },
-    {
-      group: 'Move to',
-      items: alternatives.map(({ seatsLeft, ...option }) => ({
-        ...option,
-        disabled:
-          value.filter(({ toTripId }) => toTripId === option.value).length >=
-          seatsLeft,
-      })),
-    },
-  ];
+  const tripsWithRoomFor = (count: number) => ({
+    group: 'Move to',
+    items: alternatives.map(({ seatsLeft, ...option }) => {
+      const promised = value.filter(
+        ({ toTripId }) => toTripId === option.value
+      );
+      return { ...option, disabled: promised.length + count > seatsLeft };
+    }),
+  });
 
-  function decide(bookingId: string, fate: string | null) {
-    const others = value.filter(rider => rider.bookingId !== bookingId);
-    const toTripId = fate === RELEASED ? null : fate;
-    onChange(fate === STAYS ? others : [...others, { bookingId, toTripId }]);
+  function decide(riders: AdminPassenger[], fate: string | null) {
+    const ids = riders.map(({ bookingId }) => bookingId);
+    const others = value.filter(({ bookingId }) => !ids.includes(bookingId));
+    const toTripId = fate === RELEASE.value ? null : fate;
+    const decided = ids.map(bookingId => ({ bookingId, toTripId }));
+    onChange(fate === STAY.value ? others : [...others, ...decided]);
   }
 
   return (
@@ -65,27 +63,38 @@ export function MakeRoom({ trip, vehicle, value, onChange }: MakeRoomProps) {
           ? `Move or release ${tooMany}${leaving > 0 ? ' more' : ''}.`
           : 'Everyone who stays has a seat.'}
       </Banner>
-      <ScrollArea.Autosize mah={236} type="auto" offsetScrollbars="present">
-        <Stack gap="xs">
-          {waiting.map(({ bookingId, fullName, stopName, destinationName }) => (
+      {tooMany > 2 && (
+        <Select<string>
+          aria-label={`Seats of the first ${tooMany} riders`}
+          placeholder={`Choose for the first ${tooMany} below at once`}
+          data={[RELEASE, tripsWithRoomFor(tooMany)]}
+          value={null}
+          onChange={fate => decide(staying.slice(0, tooMany), fate)}
+        />
+      )}
+      <ScrollArea.Autosize mah={186} type="auto" offsetScrollbars="present">
+        <Stack gap="xs" p={1}>
+          {waiting.map(rider => (
             <Group
-              key={bookingId}
+              key={rider.bookingId}
               justify="space-between"
               gap="xs"
               wrap="nowrap"
             >
               <TwoLines
-                primary={fullName}
+                primary={rider.fullName}
                 secondary={
-                  trip.direction === 'to_work' ? stopName : destinationName
+                  trip.direction === 'to_work'
+                    ? rider.stopName
+                    : rider.destinationName
                 }
               />
               <Select<string>
-                aria-label={`Seat of ${fullName}`}
+                aria-label={`Seat of ${rider.fullName}`}
                 flex="0 0 60%"
-                data={options}
-                value={fates.get(bookingId) ?? STAYS}
-                onChange={fate => decide(bookingId, fate)}
+                data={[STAY, RELEASE, tripsWithRoomFor(1)]}
+                value={fates.get(rider.bookingId) ?? STAY.value}
+                onChange={fate => decide([rider], fate)}
               />
             </Group>
           ))}

@@ -1,7 +1,6 @@
 // Adds a timetable, or changes one after a review of the trips it touches.
 
 import { SimpleGrid, Text } from '@mantine/core';
-import { TimeInput } from '@mantine/dates';
 import {
   timetableFieldsSchema,
   timetablesApi,
@@ -17,6 +16,7 @@ import { useOrgTime } from '../../hooks/useOrgTime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { DateField } from '../pickers/DateField';
 import { RoutePicker } from '../pickers/RoutePicker';
+import { TimeField } from '../pickers/TimeField';
 import { CrewFields } from '../trips/CrewFields';
 import { OverlapWarning } from '../trips/OverlapWarning';
 import { ReviewDialog } from './ReviewDialog';
@@ -123,7 +123,7 @@ export function TimetableDialog({ id, from, onClose }: TimetableDialogProps) {
           description={id && 'A timetable keeps its route.'}
           {...form.getInputProps('routeId')}
         />
-        <TimeInput label="Leaves at" {...form.getInputProps('departTime')} />
+        <TimeField label="Leaves at" {...form.getInputProps('departTime')} />
       </SimpleGrid>
       <WeekdayField
         value={form.values.weekdays}

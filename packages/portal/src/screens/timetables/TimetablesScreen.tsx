@@ -1,10 +1,11 @@
 // Timetables, and the closure dates that they skip.
 
-import { Button, SegmentedControl } from '@mantine/core';
-import { Plus } from 'lucide-react';
+import { SegmentedControl } from '@mantine/core';
 import { useSearchParams } from 'react-router';
 import { z } from 'zod';
+import { AddButton } from '../../components/AddButton';
 import { PageHeader } from '../../components/PageHeader';
+import { useAdding } from '../../hooks/useAdding';
 import { useAddressQuery } from '../../hooks/useAddressQuery';
 import { ClosureDialog } from './ClosureDialog';
 import { ClosureList } from './ClosureList';
@@ -13,7 +14,6 @@ import { TimetableList } from './TimetableList';
 
 const addressSchema = z.object({
   view: z.enum(['timetables', 'closures']).default('timetables'),
-  add: z.literal('1').optional(),
 });
 
 const VIEWS = {
@@ -32,10 +32,10 @@ const VIEWS = {
 };
 
 export function TimetablesScreen() {
-  const { query, set } = useAddressQuery(addressSchema);
+  const { query } = useAddressQuery(addressSchema);
   const [, setAddress] = useSearchParams();
   const { addLabel, List, AddDialog } = VIEWS[query.view];
-  const add = () => set({ add: '1' });
+  const adding = useAdding();
 
   return (
     <>
@@ -43,9 +43,7 @@ export function TimetablesScreen() {
         title="Timetables"
         subtitle="Each makes its trips four weeks ahead, and skips closure dates"
       >
-        <Button leftSection={<Plus size={16} />} onClick={add}>
-          {addLabel}
-        </Button>
+        <AddButton onClick={adding.open}>{addLabel}</AddButton>
       </PageHeader>
       <SegmentedControl
         aria-label="Show"
@@ -57,8 +55,8 @@ export function TimetablesScreen() {
         value={query.view}
         onChange={view => setAddress({ view }, { replace: true })}
       />
-      <List onAdd={add} />
-      {query.add && <AddDialog onClose={() => set({ add: null })} />}
+      <List onAdd={adding.open} />
+      {adding.isOpen && <AddDialog onClose={adding.close} />}
     </>
   );
 }

@@ -1,12 +1,13 @@
 // The few things that most need attention, each with the way to mend it.
 
-import { Button, Stack } from '@mantine/core';
+import { Button } from '@mantine/core';
 import { useState } from 'react';
 import { Link } from 'react-router';
 import { Banner } from '../../components/Banner';
 import { AnnounceDialog } from '../announce/AnnounceDialog';
 import { EditTripDialog } from '../trips/EditTripDialog';
 import type { BoardRow } from './boardRows';
+import classes from './TodayScreen.module.css';
 import { useConcerns, type Concern } from './useConcerns';
 
 const SHOWN_AT_FIRST = 3;
@@ -45,7 +46,7 @@ export function AttentionList({ rows, neverRan }: AttentionListProps) {
   return (
     <>
       {concerns.length > 0 && (
-        <Stack component="section" aria-label="Needs attention" gap={6}>
+        <section aria-label="Needs attention" className={classes.attention}>
           {shown.map(({ id, headline, detail, remedy }) => (
             <Banner key={id} tone="warning" action={buttonFor(remedy)}>
               <b>{headline}</b> {detail}
@@ -53,10 +54,9 @@ export function AttentionList({ rows, neverRan }: AttentionListProps) {
           ))}
           {concerns.length > SHOWN_AT_FIRST && (
             <Button
-              variant="subtle"
+              variant="light"
+              color="warning"
               size="xs"
-              mr="auto"
-              mb={-8}
               aria-expanded={expanded}
               onClick={() => setExpanded(!expanded)}
             >
@@ -65,7 +65,7 @@ export function AttentionList({ rows, neverRan }: AttentionListProps) {
                 : `Show ${concerns.length - SHOWN_AT_FIRST} more`}
             </Button>
           )}
-        </Stack>
+        </section>
       )}
       {opened?.dialog === 'edit' && (
         <EditTripDialog tripId={opened.tripId} onClose={close} />

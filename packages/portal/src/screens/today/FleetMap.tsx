@@ -9,7 +9,7 @@ import { splitLine } from '@shiftline/shared/rules/splitLine';
 import { useMemo, useState } from 'react';
 import { MapPanel } from '../../components/MapPanel';
 import { useTripNames } from '../../hooks/useTripNames';
-import { routeColour } from '../../theme/routeColours';
+import { routeColour, TRAVELLED_COLOURS } from '../../theme/routeColours';
 import { usePalette, useScheme } from '../../theme/usePalette';
 import type { BoardRow } from './boardRows';
 
@@ -100,7 +100,7 @@ export function FleetMap({
           ...drawn.map(({ id, travelled }) => ({
             id: `${id} travelled`,
             points: travelled,
-            colour: palette.muted,
+            colour: TRAVELLED_COLOURS[scheme],
           })),
           ...drawn.map(({ id, ahead, colour }) => ({
             id,

@@ -1,7 +1,19 @@
+.attention {
+  display: grid;
+  gap: 1px;
+  overflow: hidden;
+  border-radius: var(--mantine-radius-md);
+
+  & > * {
+    border-radius: 0;
+    outline-offset: -2px;
+  }
+}
+
 .columns {
   display: grid;
   flex: 1;
-  grid-template: minmax(26rem, 1fr) / minmax(0, 11fr) minmax(0, 9fr);
+  grid-template: minmax(22rem, 1fr) / minmax(0, 11fr) minmax(0, 9fr);
   gap: 1rem;
 }
 
@@ -33,7 +45,7 @@
 
 @media (width < 75em) {
   .columns {
-    grid-template-columns: minmax(0, 2fr) minmax(0, 1fr);
+    grid-template-columns: minmax(0, 3fr) minmax(0, 2fr);
   }
 }
 

@@ -3,9 +3,10 @@
 import { Button } from '@mantine/core';
 import { todayApi, type Today } from '@shiftline/shared/contracts/admin/today';
 import { formatInZone } from '@shiftline/shared/rules/time';
-import { Bus, Megaphone, Plus } from 'lucide-react';
+import { Bus, Megaphone } from 'lucide-react';
 import { useState } from 'react';
 import { Link, useNavigate } from 'react-router';
+import { AddButton } from '../../components/AddButton';
 import { EmptyState } from '../../components/EmptyState';
 import { PageHeader } from '../../components/PageHeader';
 import { Panel } from '../../components/Panel';
@@ -83,12 +84,7 @@ export function TodayScreen() {
         >
           Announce
         </Button>
-        <Button
-          leftSection={<Plus size={16} />}
-          onClick={() => setDialog('add')}
-        >
-          Add trip
-        </Button>
+        <AddButton onClick={() => setDialog('add')}>Add trip</AddButton>
       </PageHeader>
       <SetupChecklist />
       <QueryView query={query}>

@@ -28,13 +28,18 @@ export function TripBoard({ rows, tripsToday }: TripBoardProps) {
   const columns: Column<BoardRow>[] = [
     {
       title: 'Leaves',
+      width: '12%',
       render({ trip }) {
         const date = localDate(trip.departAt, timezone);
         return (
-          <TwoLines
-            primary={time(trip.departAt)}
-            secondary={date !== today && formatDate(date, 'ddd')}
-          />
+          <>
+            <Text fw={700}>{time(trip.departAt)}</Text>
+            {date !== today && (
+              <Text size="xs" c="dimmed">
+                {formatDate(date, 'ddd')}
+              </Text>
+            )}
+          </>
         );
       },
     },

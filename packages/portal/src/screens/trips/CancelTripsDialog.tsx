@@ -52,8 +52,8 @@ export function CancelTripsDialog({ trips, onClose }: CancelTripsDialogProps) {
             <Text size="sm">
               {people > 0 ? (
                 <>
-                  <b>{countOf(people, 'rider')}</b> will lose their seat and be
-                  told, as will {drivers}.
+                  <b>{countOf(people, 'rider')}</b> will lose their seat. They
+                  and {drivers} will be told.
                 </>
               ) : (
                 `Nobody has booked, so only ${drivers} will be told.`

@@ -83,7 +83,7 @@ function EditTripForm({
     <FormDialog
       title={`Change ${shortName(trip)}`}
       submitLabel="Save changes"
-      size={560}
+      size={620}
       form={form}
       onClose={onClose}
     >

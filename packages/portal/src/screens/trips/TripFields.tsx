@@ -1,7 +1,6 @@
 // When a trip leaves and who runs it, with anything odd pointed out.
 
 import { SimpleGrid } from '@mantine/core';
-import { TimeInput } from '@mantine/dates';
 import type { GetInputPropsReturnType } from '@mantine/form';
 import {
   adminTripsApi,
@@ -13,6 +12,7 @@ import { Banner } from '../../components/Banner';
 import { useApiQuery } from '../../hooks/useApi';
 import { useNow, useOrgTime } from '../../hooks/useOrgTime';
 import { DateField } from '../pickers/DateField';
+import { TimeField } from '../pickers/TimeField';
 import { CrewFields } from './CrewFields';
 import { OverlapWarning } from './OverlapWarning';
 import { tripFormSchema, tripOfValues, type TripValues } from './tripForm';
@@ -49,7 +49,7 @@ export function TripFields({ form, trip }: TripFieldsProps) {
       {canMove && (
         <SimpleGrid cols={2} spacing="sm">
           <DateField label="Date" {...form.getInputProps('date')} />
-          <TimeInput label="Leaves at" {...form.getInputProps('time')} />
+          <TimeField label="Leaves at" {...form.getInputProps('time')} />
         </SimpleGrid>
       )}
       <CrewFields

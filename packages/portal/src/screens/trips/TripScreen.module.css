@@ -7,13 +7,7 @@
 
 .side {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(18rem, 1fr));
   gap: 1rem;
-}
-
-.map {
-  display: grid;
-  grid-column: 1 / -1;
 }
 
 .facts {
@@ -91,10 +85,24 @@
 
 @media print, (width < 80em) {
   .layout {
-    grid-template-columns: minmax(0, 1fr);
+    grid-template-columns: repeat(2, minmax(0, 1fr));
+    align-items: stretch;
   }
 
   .side {
-    order: -1;
+    display: contents;
+  }
+
+  /* The passengers, then the map, go below the details and stops. */
+  .layout > :first-child,
+  .map {
+    grid-column: 1 / -1;
+    order: 1;
+  }
+}
+
+@media screen and (width < 42em) {
+  .layout {
+    grid-template-columns: minmax(0, 1fr);
   }
 }

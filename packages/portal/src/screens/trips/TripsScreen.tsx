@@ -4,13 +4,15 @@ import { Button } from '@mantine/core';
 import type { AdminTrip } from '@shiftline/shared/contracts/admin/trips';
 import { countOf } from '@shiftline/shared/rules/counts';
 import { canBecome, isOpenStatus } from '@shiftline/shared/rules/trips';
-import { Ban, CalendarDays, Pencil, Plus } from 'lucide-react';
+import { Ban, CalendarDays, Pencil } from 'lucide-react';
 import { useState } from 'react';
 import { Link, useNavigate } from 'react-router';
+import { AddButton } from '../../components/AddButton';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedTable } from '../../components/PagedTable';
 import { PageHeader } from '../../components/PageHeader';
 import { RowMenu } from '../../components/RowMenu';
+import { useAdding } from '../../hooks/useAdding';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { useTripList } from '../../hooks/useTripList';
 import { useTripNames } from '../../hooks/useTripNames';
@@ -30,7 +32,7 @@ export function TripsScreen() {
   const columns = useTripColumns();
   const list = useTripList();
   const [tickedIds, setTickedIds] = useState<string[]>([]);
-  const [adding, setAdding] = useState(false);
+  const adding = useAdding();
   const [editing, setEditing] = useState<AdminTrip>();
   const [cancelling, setCancelling] = useState<AdminTrip[]>();
 
@@ -92,12 +94,7 @@ export function TripsScreen() {
             Cancel {countOf(ticked.length, 'trip')}
           </Button>
         )}
-        <Button
-          leftSection={<Plus size={16} />}
-          onClick={() => setAdding(true)}
-        >
-          Add trip
-        </Button>
+        <AddButton onClick={adding.open}>Add trip</AddButton>
       </PageHeader>
       <PeriodPicker period={list.query} onChange={list.set} />
       <PagedTable
@@ -118,11 +115,8 @@ export function TripsScreen() {
           canSelect: canCancel,
         }}
       />
-      {adding && (
-        <AddTripDialog
-          suggested={{ date, routeId }}
-          onClose={() => setAdding(false)}
-        />
+      {adding.isOpen && (
+        <AddTripDialog suggested={{ date, routeId }} onClose={adding.close} />
       )}
       {editing && (
         <EditTripDialog

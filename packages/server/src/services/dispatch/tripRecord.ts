@@ -2,15 +2,13 @@
 
 import type {
   AdminPassenger,
-  AdminTrip,
   StopTime,
   TripRecord,
 } from '@shiftline/shared/contracts/admin/trips';
-import { timeAtStop } from '@shiftline/shared/rules/trips';
 import { TripStopTimeEntity } from '../../db/entities/TripStopTime';
 import { queryRows } from '../../db/sql';
 import type { Caller, Context, Sendable } from '../context';
-import { instantAfter } from '../tracking/track';
+import { stopTimesOf } from '../tracking/stopTimes';
 import { readTrackedTrip } from '../tracking/trackedTrips';
 import { readAdminTrip } from './adminTrips';
 
@@ -31,25 +29,14 @@ const readPassengers = ({ db }: Context, tripId: string) =>
   );
 
 /** A finished trip keeps the stops that it had. An open one has the route's. */
-async function readVisits(ctx: Context, caller: Caller, trip: AdminTrip) {
+async function readVisits(ctx: Context, caller: Caller, tripId: string) {
   const kept = await ctx.db.find(TripStopTimeEntity, {
-    where: { tripId: trip.id },
+    where: { tripId },
     order: { seq: 'ASC' },
   });
-  if (kept.length > 0) return kept;
-
-  const { departAt, stops, track } = await readTrackedTrip(
-    ctx,
-    caller,
-    trip.id
-  );
-  return stops.map((stop, index) => ({
-    stopId: stop.id,
-    stopName: stop.name,
-    plannedAt: timeAtStop(departAt, stop),
-    arrivedAt: instantAfter(departAt, track?.run.visits[index]?.arrived),
-    leftAt: instantAfter(departAt, track?.run.visits[index]?.left),
-  }));
+  return kept.length > 0
+    ? kept
+    : stopTimesOf(await readTrackedTrip(ctx, caller, tripId));
 }
 
 export async function readTripRecord(
@@ -60,7 +47,7 @@ export async function readTripRecord(
   const trip = await readAdminTrip(ctx, caller, id);
   const [passengers, visits] = await Promise.all([
     readPassengers(ctx, id),
-    readVisits(ctx, caller, trip),
+    readVisits(ctx, caller, id),
   ]);
   const stops = visits.map((visit, index): Sendable<StopTime> => ({
     stopId: visit.stopId,
