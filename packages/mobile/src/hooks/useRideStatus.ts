@@ -44,7 +44,7 @@ const canBeRunning = (booking: Booking, now: number) =>
     hasReached(now, startOpensAt(booking.departAt)));
 
 function wordingOf(booking: Booking, { phase, estimate }: RideStatus) {
-  if (phase === 'cancelled' && booking.tripStatus !== 'cancelled')
+  if (booking.status === 'cancelled' && booking.tripStatus !== 'cancelled')
     return 'released';
   if (phase === 'arrived' && booking.status !== 'attended') return 'passed';
   if (phase === 'live' && !estimate) return 'on_its_way';

@@ -14,6 +14,7 @@ import type {
 import { KEPT_OFFLINE } from '../services/queryKeys';
 import { useClockReading, useHasReached } from './useClock';
 import { useForeground } from './useForeground';
+import { useOffline } from './useOffline';
 import { useTripProgress } from './useTripProgress';
 
 export type SharingStatus = SharingState | 'finished';
@@ -23,6 +24,7 @@ export function useSharedTrip(
   trip: Trip | undefined
 ) {
   const inFront = useForeground();
+  const offline = useOffline();
   const state = useSyncExternalStore(
     sharing.state.subscribe,
     sharing.state.get
@@ -48,6 +50,7 @@ export function useSharedTrip(
     [sharing]
   );
 
-  const status: SharingStatus = isOver ? 'finished' : state;
+  const reach = offline && state === 'sharing' ? 'no_signal' : state;
+  const status: SharingStatus = isOver ? 'finished' : reach;
   return { progress, status };
 }

@@ -43,7 +43,7 @@ export function createLocationSharing({
 }: SharingParts): LocationSharing {
   const state = createStore<SharingState>('off');
   let situation: Situation = { tripId: null, inFront: true };
-  let refusedTripId: string | null = null;
+  let refused = false;
   let hasAsked = false;
   let prompt: Promise<boolean> | null = null;
   let stopWatch: Unsubscribe | null = null;
@@ -59,7 +59,7 @@ export function createLocationSharing({
         if (!watching) return;
         if (outcome !== 'refused')
           return state.set(outcome === 'sent' ? 'sharing' : 'no_signal');
-        refusedTripId = tripId;
+        refused = true;
         settle();
         onRefused();
       },
@@ -73,7 +73,7 @@ export function createLocationSharing({
 
   function settle() {
     const { tripId, inFront } = situation;
-    const isRunning = tripId !== null && tripId !== refusedTripId;
+    const isRunning = tripId !== null && !refused;
     stopWatch?.();
     stopWatch = null;
 
@@ -107,8 +107,10 @@ export function createLocationSharing({
     askPermission,
     update(next) {
       const { tripId, inFront } = situation;
+      if (next.tripId === tripId && next.inFront === inFront) return;
       situation = next;
-      if (next.tripId !== tripId || next.inFront !== inFront) settle();
+      refused = false;
+      settle();
     },
   };
 }

@@ -19,6 +19,10 @@ interface FixHandlers {
   onFault(fault: LocationFault): void;
 }
 
+/** A receiver may go by satellite time while the phone's clock is wrong. */
+const ageOf = (takenAt: number, clock: ServerClock) =>
+  Math.min(Math.abs(Date.now() - takenAt), Math.abs(clock.now() - takenAt));
+
 export function watchFixes(
   location: LocationSource,
   clock: ServerClock,
@@ -29,12 +33,10 @@ export function watchFixes(
   let denied = false;
   let timer = setInterval(beat, POSITION_INTERVAL_MS);
 
-  const isLost = (takenAt: number) => Date.now() - takenAt > FIX_LOST_AFTER_MS;
-
   // A repeated fix keeps the time it was taken, so it never passes for new.
   function beat() {
     if (denied) return;
-    if (isLost(heardAt)) {
+    if (Date.now() - heardAt > FIX_LOST_AFTER_MS) {
       latest = null;
       onFault('unavailable');
     }
@@ -43,11 +45,12 @@ export function watchFixes(
 
   const unwatch = location.watch(
     ({ takenAt, ...reading }) => {
-      if (isLost(takenAt)) return;
+      const age = ageOf(takenAt, clock);
+      if (age > FIX_LOST_AFTER_MS) return;
       const isFirst = latest === null;
-      const recordedAt = new Date(takenAt + clock.offsetMs()).toISOString();
+      const recordedAt = new Date(clock.now() - age).toISOString();
       latest = { ...reading, recordedAt };
-      heardAt = takenAt;
+      heardAt = Date.now() - age;
       denied = false;
       if (!isFirst) return;
       clearInterval(timer);

@@ -3,6 +3,7 @@
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useTranslation } from 'react-i18next';
+import type { Trip } from '@shiftline/shared/contracts/trips';
 import { EmptyState } from '../../components/EmptyState';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
@@ -14,6 +15,9 @@ import { StartButton } from './StartButton';
 import { TripManifest } from './trip/TripManifest';
 
 const LOSS_ICONS = { reassigned: UserRoundX, cancelled: CalendarX };
+
+/** The header doesn't scroll, so a long name is left to the card below it. */
+const fitsHeader = (routeName: string) => routeName.length <= 18;
 
 export function DriverTripScreen({
   route,
@@ -27,6 +31,13 @@ export function DriverTripScreen({
     ? 'reassigned'
     : trip?.status === 'cancelled' && 'cancelled';
 
+  function titleOf({ routeName, direction, departAt }: Trip) {
+    const name = fitsHeader(routeName)
+      ? routeName
+      : t(`common.direction.${direction}`);
+    return `${name} · ${format.time(departAt)}`;
+  }
+
   const footer =
     trip?.status === 'started' ? (
       <RunningButtons tripId={trip.id} variant="primary" />
@@ -39,19 +50,7 @@ export function DriverTripScreen({
   return (
     <Screen
       back
-      title={
-        trip
-          ? `${trip.routeName} · ${format.time(trip.departAt)}`
-          : t('driver.trip.title')
-      }
-      eyebrow={
-        trip &&
-        [
-          format.relativeDay(format.dateOf(trip.departAt)),
-          t(`common.direction.${trip.direction}`),
-          trip.plate,
-        ].join(' · ')
-      }
+      title={trip ? titleOf(trip) : t('driver.trip.title')}
       footer={footer}
       onRefresh={query.refetch}
     >

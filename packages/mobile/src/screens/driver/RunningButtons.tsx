@@ -19,14 +19,16 @@ export function RunningButtons({ tripId, variant }: Props) {
   const { askToEnd } = useDriverRun();
   return (
     <ButtonRow>
-      <Button
-        label={t('driver.trip.showQr')}
-        icon={QrCode}
-        size="large"
-        variant={variant}
-        grow
-        onPress={() => navigation.navigate('ShowQr', { tripId })}
-      />
+      <View style={styles.main}>
+        {' '}
+        <Button
+          label={t('driver.trip.showQr')}
+          icon={QrCode}
+          size="large"
+          variant={variant}
+          onPress={() => navigation.navigate('ShowQr', { tripId })}
+        />
+      </View>
       <View style={styles.end}>
         <Button
           label={t('driver.end.action')}
@@ -40,5 +42,6 @@ export function RunningButtons({ tripId, variant }: Props) {
 }
 
 const styles = StyleSheet.create({
-  end: { minWidth: 116 },
+  main: { flexGrow: 5 },
+  end: { flexGrow: 1 },
 });

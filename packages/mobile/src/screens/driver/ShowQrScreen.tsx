@@ -9,9 +9,10 @@ import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { useDevice } from '../../context/DeviceContext';
 import { useDriverTrip } from '../../hooks/useDriverTrip';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useTripName } from '../../hooks/useTripName';
 import type { StackProps } from '../../navigation/types';
-import { space, themes } from '../../theme/theme';
+import { heights, space, themes } from '../../theme/theme';
 import { CodePanel } from './qr/CodePanel';
 import { LatestCheckIn } from './qr/LatestCheckIn';
 
@@ -21,6 +22,7 @@ export function ShowQrScreen({ route, navigation }: StackProps<'ShowQr'>) {
   const { tripId } = route.params;
   const { data: trip, isReassigned } = useDriverTrip(tripId);
   const nameOf = useTripName();
+  const isShort = useIsShortScreen();
   const isOver = isReassigned || trip?.status === 'completed';
 
   useEffect(() => keepAwake.hold(), [keepAwake]);
@@ -30,25 +32,29 @@ export function ShowQrScreen({ route, navigation }: StackProps<'ShowQr'>) {
 
   return (
     <FullScreen theme="light" ground={themes.light.colours.card}>
-      <IconButton
-        icon={X}
-        label={t('common.close')}
-        variant="inset"
-        onPress={navigation.goBack}
-      />
-      <View style={styles.body}>
-        <View>
+      <View>
+        <View style={[styles.heading, !isShort && styles.lowered]}>
           <Text role="heading" variant="title" centred>
             {t('common.scanToBoard')}
           </Text>
           <Text colour="muted" centred>
             {trip && nameOf(trip)}
           </Text>
-          <CodePanel
-            tripId={tripId}
-            onOpenList={() => navigation.popTo('DriverTrip', { tripId })}
+        </View>
+        <View style={styles.close}>
+          <IconButton
+            icon={X}
+            label={t('common.close')}
+            variant="inset"
+            onPress={navigation.goBack}
           />
         </View>
+        <CodePanel
+          tripId={tripId}
+          onOpenList={() => navigation.popTo('DriverTrip', { tripId })}
+        />
+      </View>
+      <View style={styles.latest}>
         <LatestCheckIn tripId={tripId} />
       </View>
     </FullScreen>
@@ -56,5 +62,8 @@ export function ShowQrScreen({ route, navigation }: StackProps<'ShowQr'>) {
 }
 
 const styles = StyleSheet.create({
-  body: { flexGrow: 1, justifyContent: 'space-evenly', gap: space.md },
+  heading: { paddingHorizontal: heights.compact, paddingTop: space.xs },
+  lowered: { paddingTop: heights.compact + space.lg },
+  close: { position: 'absolute' },
+  latest: { flexGrow: 1, justifyContent: 'center', marginTop: space.xs },
 });

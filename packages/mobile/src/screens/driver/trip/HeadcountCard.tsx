@@ -1,24 +1,33 @@
-// How many are on board, and whether riders can see the bus.
+// How many are on board which bus, and whether riders can see it.
 
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Passenger } from '@shiftline/shared/contracts/boarding';
-import type { TripStatus } from '@shiftline/shared/contracts/trips';
+import type { Trip } from '@shiftline/shared/contracts/trips';
 import { countCheckedIn } from '@shiftline/shared/rules/passengers';
 import { Card } from '../../../components/Card';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
+import { useFormat } from '../../../hooks/useFormat';
 import { space } from '../../../theme/theme';
 import { SharingPill } from '../SharingPill';
 import { TripStatusPill } from '../TripStatusPill';
 
 interface Props {
-  status: TripStatus;
+  trip: Trip;
   passengers: Passenger[];
 }
 
-export function HeadcountCard({ status, passengers }: Props) {
+export function HeadcountCard({ trip, passengers }: Props) {
   const { t } = useTranslation();
+  const format = useFormat();
+  const { status } = trip;
+  const facts = [
+    format.relativeDay(format.dateOf(trip.departAt)),
+    trip.routeName,
+    t(`common.direction.${trip.direction}`),
+    trip.plate,
+  ];
   const total = passengers.length;
   const checkedIn = countCheckedIn(passengers);
   const hasRun = status === 'started' || status === 'completed';
@@ -46,6 +55,9 @@ export function HeadcountCard({ status, passengers }: Props) {
           label={t('driver.trip.boardedShare')}
         />
       )}
+      <Text variant="secondary" colour="muted">
+        {facts.join(' · ')}
+      </Text>
     </Card>
   );
 }

@@ -42,8 +42,9 @@ export function TripManifest({ trip }: { trip: Trip }) {
 
   return (
     <>
-      <HeadcountCard status={trip.status} passengers={passengers} />
-      {isRunning && <SharingNotice />}
+      <HeadcountCard trip={trip} passengers={passengers} />
+      {/* A signal that comes and goes mustn't push the list about. */}
+      {isRunning && run.sharingStatus !== 'no_signal' && <SharingNotice />}
       {chosen && (
         <>
           <StopsCard

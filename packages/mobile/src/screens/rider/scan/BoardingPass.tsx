@@ -12,6 +12,7 @@ import { useAccount } from '../../../context/SessionContext';
 import { ThemeScope } from '../../../context/ThemeContext';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useFormat } from '../../../hooks/useFormat';
+import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
 import { useTripName } from '../../../hooks/useTripName';
 import { space, themes } from '../../../theme/theme';
 
@@ -26,6 +27,7 @@ export function BoardingPass({ booking, onDone }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const { fullName } = useAccount();
+  const isShort = useIsShortScreen();
   const title = t('ride.headline.on_board');
   const trip = useTripName()(booking);
   const arrival = t('ride.detail.expected', {
@@ -38,8 +40,8 @@ export function BoardingPass({ booking, onDone }: Props) {
     <FullScreen theme="feature" ground={good}>
       <View style={styles.body}>
         <View aria-hidden style={styles.halo}>
-          <View style={styles.disc}>
-            <Check size={72} color={good} strokeWidth={2.75} />
+          <View style={[styles.disc, isShort && styles.smallDisc]}>
+            <Check size={isShort ? 44 : 72} color={good} strokeWidth={2.75} />
           </View>
         </View>
         <View role="alert" style={styles.words}>
@@ -90,6 +92,7 @@ const styles = StyleSheet.create({
     backgroundColor: themes.feature.colours.inset,
   },
   disc: { padding: 30, borderRadius: 66, backgroundColor: card },
+  smallDisc: { padding: space.lg },
   words: { gap: space.xs },
   fact: { flexDirection: 'row', gap: space.lg, padding: space.lg },
   value: { flex: 1, textAlign: 'right' },

@@ -16,7 +16,7 @@ import { useDevice } from '../../../context/DeviceContext';
 import { useCameraAccess } from '../../../hooks/useCameraAccess';
 import { useForeground } from '../../../hooks/useForeground';
 import { useOpenSettings } from '../../../hooks/useOpenSettings';
-import { heights, space, themes } from '../../../theme/theme';
+import { heights, radius, space, themes } from '../../../theme/theme';
 import { Viewfinder } from './Viewfinder';
 
 /** Room for a refusal, so that the viewfinder holds still when one appears. */
@@ -79,7 +79,13 @@ export function CameraStage({ checking, onCode, children }: Props) {
         {isLive && (
           <>
             <Viewfinder busy={checking} />
-            <Text aria-live="polite" variant="label" colour="onFill" centred>
+            <Text
+              aria-live="polite"
+              variant="strong"
+              colour="onFill"
+              centred
+              style={styles.hint}
+            >
               {t(checking ? 'ride.scan.checking' : 'ride.scan.hint')}
             </Text>
           </>
@@ -121,6 +127,14 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.xl,
     paddingTop: space.xxl,
+  },
+  hint: {
+    alignSelf: 'center',
+    paddingHorizontal: space.md,
+    paddingVertical: 6,
+    borderRadius: radius.lg,
+    backgroundColor: themes.dark.colours.scrim,
+    overflow: 'hidden',
   },
   foot: { justifyContent: 'flex-end', gap: space.sm },
 });

@@ -11,6 +11,7 @@ import {
 } from '../../../components/StopTimeline';
 import { foldBetween } from '../../../helpers/foldBetween';
 import { useFormat } from '../../../hooks/useFormat';
+import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
 import type { Ride } from '../../../hooks/useRideStatus';
 
 interface Props {
@@ -22,18 +23,18 @@ interface Props {
 export function RideStops({ booking, route, ride }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
+  const isShort = useIsShortScreen();
   const reports = ride.progress?.stops ?? [];
   const passedCount = reports.filter(({ passed }) => passed).length;
   const destinationId = booking.dropOffStopId ?? route.stops.at(-1)?.id;
   const onBoard = booking.status === 'attended';
   const goalId = onBoard ? destinationId : booking.stopId;
   const goalNote = onBoard ? t('ride.tracking.getOff') : booking.meetingPoint;
-  const keyIds = [
-    route.stops[passedCount - 1]?.id,
-    route.stops[passedCount]?.id,
-    goalId,
-    destinationId,
-  ];
+  // A short screen keeps its room for the map.
+  const context = isShort
+    ? []
+    : [route.stops[passedCount - 1]?.id, destinationId];
+  const keyIds = [route.stops[passedCount]?.id, goalId, ...context];
   const reportOf = (stop?: Stop) =>
     reports.find(({ stopId }) => stopId === stop?.id);
 
