@@ -1,0 +1,154 @@
+import { screen } from '@testing-library/react-native';
+import { boardingApi } from '@shiftline/shared/contracts/boarding';
+import { tripsApi } from '@shiftline/shared/contracts/trips';
+import { DAY_MS } from '@shiftline/shared/rules/time';
+import { refuse } from '../support/fakeServer';
+import { pass, tap } from '../support/phone';
+import { driverPhone, shows, STARTED } from '../support/runningPhones';
+
+const rider = (name: string) =>
+  screen.getByRole('checkbox', { name: new RegExp(name) });
+
+async function openTrip(phone = driverPhone('05:00')) {
+  const amara = phone.addPassenger(phone.trip, 'Amara Okafor');
+  phone.addPassenger(phone.trip, 'Jonas Weber');
+  await phone.open();
+  await tap(/Running now/);
+  return { ...phone, amara };
+}
+
+test('Today lists the day and tomorrow, and says when Start opens', async () => {
+  const { site, open } = driverPhone('04:10', { seatsLeft: 11 });
+  site.addTrip('2027-01-12 14:15', { direction: 'to_home', seatsLeft: 9 });
+  site.addTrip('2027-01-13 04:00');
+  site.addTrip('2027-01-13 13:00');
+  await open();
+
+  for (const text of [
+    'You can start from 04:30',
+    '60',
+    '15:00',
+    'KT 4821 · 31 booked',
+    'Tomorrow',
+    '04:00',
+  ])
+    await shows(text);
+  expect(screen.getByRole('button', { name: 'Start trip' })).toBeDisabled();
+  expect(screen.queryByText('13:00')).toBeNull();
+});
+
+test('Today goes by the server’s date, whatever the phone’s', async () => {
+  const { server, site, open } = driverPhone('04:50', {});
+  const trip = site.addTrip('2027-01-22 05:00');
+  server.aheadMs = 10 * DAY_MS;
+  server.on(tripsApi.list, ({ query }) => ({
+    items: query.to! >= trip.shiftDate ? [trip] : [],
+  }));
+  await open();
+  await shows('Next · leaves in 10 min');
+});
+
+test('the open stop follows the bus, and going home lists who gets off', async () => {
+  const phone = driverPhone('05:00', { ...STARTED, direction: 'to_home' });
+  const dropOffStopId = phone.site.toHome.stops[2].id;
+  phone.addPassenger(phone.trip, 'Luis Ortega', { dropOffStopId });
+  await openTrip(phone);
+  await shows('Boarding at Plant gate 2');
+
+  await phone.moveBus(phone.trip, { reached: 3, standing: true });
+  await shows('Getting off at Market Square');
+  await shows(/At this stop now/);
+  await shows('Luis Ortega');
+  expect(screen.queryByText('Jonas Weber')).toBeNull();
+
+  await tap(/Riverside depot/, 'radio');
+  await shows('Jonas Weber');
+});
+
+test('a scan is ticked within ten seconds even without the socket', async () => {
+  const { amara, scanned } = await openTrip();
+  Object.assign(amara, scanned());
+  await pass(9000);
+  expect(rider('Amara')).toBeChecked();
+  expect(rider('Amara')).toBeDisabled();
+  await shows('1 of 2 on board');
+});
+
+test('ticks and End wait out no signal and a restart, then go in order', async () => {
+  const { server, trip, amara, quit, open, device } = await openTrip();
+  server.network = 'offline';
+  for (const name of [/Jonas/, /Amara/, /Jonas/]) await tap(name, 'checkbox');
+  expect(rider('Amara')).toBeChecked();
+  expect(rider('Amara')).toHaveTextContent(/Not sent yet/);
+  expect(rider('Jonas')).not.toBeChecked();
+
+  await tap('End trip');
+  await shows('1 rider hasn’t checked in and will be marked a no-show.');
+  await tap('End trip now');
+  await quit();
+  await open();
+  await shows(/4 changes are saved on this phone/);
+  await shows('Completed');
+  expect(device.location.watch).toHaveBeenCalledTimes(1);
+
+  await pass(60_000);
+  server.network = 'online';
+  await pass(10_000);
+  const ticks = server.callsTo(boardingApi.setAttendance);
+  expect(ticks.map(({ body }) => body.onBoard)).toEqual([true, true, false]);
+  expect(amara.checkedInAt).toMatch(/T04:00:0/);
+  expect(trip.endedAt).toMatch(/T04:00:0/);
+  expect(screen.queryByText(/saved on this phone/)).toBeNull();
+});
+
+test('a refused tick is taken back with the reason, and blocks nothing', async () => {
+  const { server, trip } = await openTrip();
+  server.on(boardingApi.setAttendance, () =>
+    refuse(409, 'admin_decided', 'An admin has settled this')
+  );
+  await tap(/Amara/, 'checkbox');
+  await shows('Amara Okafor: An admin has settled this');
+  expect(rider('Amara')).not.toBeChecked();
+
+  await tap('End trip');
+  await tap('End trip now');
+  expect(trip.status).toBe('completed');
+});
+
+test('7 of 12 scan, and End names the 5 who didn’t', async () => {
+  const phone = driverPhone('05:40');
+  for (let seat = 0; seat < 10; seat++)
+    phone.addPassenger(
+      phone.trip,
+      `Rider ${seat}`,
+      seat < 7 ? phone.scanned() : {}
+    );
+  await openTrip(phone);
+  await shows('7 of 12 on board');
+  await tap('End trip');
+  await shows(/^5 riders haven’t checked in/);
+  await tap('End trip now');
+  await shows('7 of 12 checked in');
+  expect(screen.getAllByText('No-show')).toHaveLength(5);
+});
+
+test('starting another trip offers to end the open one', async () => {
+  const { site, trip, open, runningWatches } = driverPhone('06:00');
+  const next = site.addTrip('2027-01-12 06:15', { direction: 'to_home' });
+  await open();
+  await tap(/06:15/);
+  await tap('Start trip');
+  await shows('North line · 05:00 to work is still running');
+  await tap('End it and start this trip');
+  await screen.findByRole('button', { name: 'Show QR' });
+  expect([trip.status, next.status]).toEqual(['completed', 'started']);
+  expect(runningWatches()).toBe(1);
+});
+
+test('a reassigned trip shows its passengers no more', async () => {
+  const { site, server } = await openTrip();
+  site.trips.length = 0;
+  await server.emit('trips:changed');
+  await shows('This trip is no longer yours');
+  expect(screen.queryByText('Amara Okafor')).toBeNull();
+});

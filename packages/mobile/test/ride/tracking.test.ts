@@ -1,0 +1,149 @@
+import { act, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { trackingApi } from '@shiftline/shared/contracts/tracking';
+import { themes } from '../../src/theme/theme';
+import { openTab, pass, tap } from '../support/phone';
+import { givenTo, riderPhone, shows, STARTED } from '../support/runningPhones';
+
+const { accent, accentFill, faint } = themes.light.colours;
+const marker = (kind: string) =>
+  givenTo('map').markers.find(each => each.kind === kind);
+
+async function track(phone = riderPhone('05:10')) {
+  await phone.open();
+  await tap('Track bus');
+  return phone;
+}
+
+test('a ride from before the start to its end', async () => {
+  const phone = await track(riderPhone('05:10', {}));
+  const { trip, booking, server, moveBus } = phone;
+  await shows('Tracking starts when the driver departs');
+  await shows('Scheduled at your stop for 05:18');
+
+  Object.assign(trip, STARTED);
+  await server.emit('trips:changed');
+  await shows('The trip has started');
+  expect(marker('bus')).toBeUndefined();
+
+  await moveBus(trip, { lateMin: 4 });
+  await shows('Arriving in 12 min');
+  await shows('05:22 at Market Square · 4 min late');
+  expect(marker('bus')).toMatchObject({ colour: accentFill, heading: 20 });
+  expect(givenTo('map').lines.map(line => line.colour)).toEqual([
+    faint,
+    accent,
+  ]);
+
+  await moveBus(trip, { reached: 3, standing: true });
+  await screen.findByRole('heading', { name: 'Your bus is here' });
+  await moveBus(trip, { reached: 3 });
+  await shows('Passed your stop');
+
+  Object.assign(booking, phone.scanned());
+  await server.emit('trip:attendance', { tripId: trip.id });
+  await shows('35 min to go');
+  await shows('05:45 at Plant gate 2 · On time');
+
+  await moveBus(trip, { reached: 5, standing: true });
+  await shows('You’ve arrived');
+  trip.status = 'completed';
+  await server.emit('trips:changed');
+  await shows('This trip has ended');
+  expect(marker('bus')).toBeUndefined();
+  expect(phone.device.location.watch).not.toHaveBeenCalled();
+  expect(phone.device.location.readOnce).not.toHaveBeenCalled();
+});
+
+test('the marker greys after 60 s by the server’s clock, and recovers', async () => {
+  const phone = riderPhone('04:10');
+  phone.server.aheadMs = 3_600_000;
+  const { trip, moveBus } = await track(phone);
+  await moveBus(trip);
+  await pass(59_000);
+  expect(marker('bus').colour).toBe(accentFill);
+
+  await pass(3000);
+  await shows('Last seen 05:10');
+  expect(marker('bus').colour).toBe(faint);
+  expect(screen.queryByText(/On time|Arriving/)).toBeNull();
+
+  await moveBus(trip, { reached: 2 });
+  await shows('Arriving in 7 min');
+});
+
+test('without the socket it polls, but only while the app is in front', async () => {
+  const { trip, moveBus, bus, server, setInFront } = await track();
+  await moveBus(trip);
+  bus.fix = { ...bus.fix!, lat: 52.007, lng: 10.02 };
+  await pass(16_000);
+  expect(marker('bus').point).toEqual({ lat: 52.007, lng: 10.02 });
+
+  await setInFront(false);
+  const reads = server.callsTo(trackingApi.progress).length;
+  await pass(60_000);
+  expect(server.callsTo(trackingApi.progress)).toHaveLength(reads);
+});
+
+test('the camera follows until the rider pans, and the pin gives directions', async () => {
+  const { trip, moveBus } = await track();
+  await moveBus(trip);
+  await pass(50);
+  await act(async () => givenTo('map').onUserPan());
+  await moveBus(trip, { reached: 2 });
+  await pass(50);
+  expect(givenTo('map').focus).toBeNull();
+
+  await tap('Follow the bus');
+  expect(givenTo('map').focus).toEqual([
+    marker('bus').point,
+    marker('pin').point,
+  ]);
+
+  jest.mocked(Linking.openURL).mockResolvedValue(undefined);
+  marker('pin').onPress();
+  expect(Linking.openURL).toHaveBeenCalledWith(
+    expect.stringMatching(/52\.036%2C10\.018&travelmode=walking$/)
+  );
+});
+
+test('one banner and one buzz at five minutes, on any screen', async () => {
+  const { open, trip, moveBus, device } = riderPhone('05:13');
+  await open();
+  await openTab('History');
+  await moveBus(trip, { lateMin: 2 });
+  await pass(50);
+  expect(device.haptics.buzz).not.toHaveBeenCalled();
+
+  await moveBus(trip);
+  await tap(/Your bus is 5 min away/);
+  await shows('Arriving in 5 min');
+
+  for (const lateMin of [3, 0]) {
+    await moveBus(trip, { lateMin });
+    await pass(1000);
+  }
+  expect(screen.queryByText(/Your bus is/)).toBeNull();
+  expect(device.haptics.buzz).toHaveBeenCalledTimes(1);
+});
+
+test('Home’s card is live, and keeps a late trip that nobody started', async () => {
+  const { open, trip, moveBus } = riderPhone('05:10', {});
+  await open();
+  await shows('05:18');
+
+  Object.assign(trip, STARTED);
+  await moveBus(trip);
+  await shows('8 min away');
+  await pass(62_000);
+  await shows('Last seen 05:10');
+});
+
+test('a cancelled trip says so and leads to the others', async () => {
+  const { trip, booking, server } = await track(riderPhone('04:40', {}));
+  trip.status = booking.status = 'cancelled';
+  await server.emit('trips:changed');
+  await shows('This trip is cancelled');
+  await tap('Find a trip');
+  expect(screen.getByRole('heading', { name: 'Trips' })).toBeOnTheScreen();
+});
