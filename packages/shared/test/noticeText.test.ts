@@ -21,8 +21,8 @@ const request = {
   reason: 'Stock count',
   note: null,
 };
-const TRIP = 'North line to work, Thu 1 Apr at 00:30 from Market Square';
-const REQUEST = 'To home, Fri 15 Jan at 18:15, Mill Lane';
+const TRIP = 'Thu 1 Apr at 00:30 from Market Square\nNorth line · To work';
+const REQUEST = 'Fri 15 Jan at 18:15\nTo home · Mill Lane';
 
 const textOf = (kind, payload) =>
   describeNotice({ kind, payload }, 'Europe/Berlin');
@@ -32,56 +32,56 @@ test.each([
     'Seat booked for you',
     'trip_assigned',
     seat,
-    `${TRIP}. Meeting point: Outside the pharmacy.`,
+    `${TRIP}\nMeeting point: Outside the pharmacy`,
   ],
-  ['New trip to drive', 'trip_assigned', duty, `${TRIP}. Vehicle KT 4821.`],
+  ['New trip to drive', 'trip_assigned', duty, `${TRIP}\nVehicle KT 4821`],
   [
     'Trip changed',
     'trip_changed',
     { ...seat, changes: [] },
-    `Where or when you arrive has changed. ${TRIP}.`,
+    `Where or when you arrive has changed\n${TRIP}`,
   ],
   [
     'Trip cancelled',
     'trip_cancelled',
     { ...seat, tripRuns: false },
-    `${TRIP}, won’t run.`,
+    `${TRIP}\nFind another bus`,
   ],
   [
     'Your seat was cancelled',
     'trip_cancelled',
     { ...seat, tripRuns: true },
-    `${TRIP}. Open Trips`,
+    `${TRIP}\nFind another bus`,
   ],
   [
     'You no longer drive this trip',
     'trip_cancelled',
     { ...duty, tripRuns: true },
-    `${TRIP}.`,
+    `${TRIP}`,
   ],
   [
     'Mei Tanaka asks for an extra trip',
     'request_submitted',
     request,
-    `${REQUEST}. “Stock count”`,
+    `${REQUEST}\n“Stock count”`,
   ],
   [
     'Extra trip approved',
     'request_approved',
     { ...request, seat, releasedPickupAt: '2027-04-01T03:18:00Z' },
-    'It replaces your 05:18 seat.',
+    'Booked in place of your 05:18 seat',
   ],
   [
     'Approved, waiting for a bus',
     'request_approved',
     { ...request, seat: null },
-    `${REQUEST}.`,
+    `${REQUEST}`,
   ],
   [
     'Extra trip declined',
     'request_declined',
     { ...request, note: 'Called off' },
-    `${REQUEST}. “Called off”`,
+    `${REQUEST}\n“Called off”`,
   ],
 ])('%s', (title, kind, payload, words) => {
   expect(textOf(kind, payload)).toEqual({
@@ -92,30 +92,25 @@ test.each([
 
 test.each([
   [
-    'Pickup is now 00:30 (was 00:10).',
+    'Pickup is now 00:30 (was 00:10)',
     'pickupAt',
     '2027-03-31T22:10:00Z',
     seat.pickupAt,
   ],
   [
-    'Pickup is now Thu 1 Apr at 00:30 (was Wed 31 Mar at 23:50).',
+    'Pickup is now Thu 1 Apr at 00:30 (was Wed 31 Mar at 23:50)',
     'pickupAt',
     '2027-03-31T21:50:00Z',
     seat.pickupAt,
   ],
-  [
-    'The vehicle is now KT 4821 (was KT 1100).',
-    'vehicle',
-    'KT 1100',
-    'KT 4821',
-  ],
-  ['The meeting point is now “Bay C”.', 'meetingPoint', null, 'Bay C'],
-  ['The meeting point was removed.', 'meetingPoint', 'Bay C', null],
-  ['Your stop has moved, so check the map.', 'place', null, null],
+  ['The vehicle is now KT 4821 (was KT 1100)', 'vehicle', 'KT 1100', 'KT 4821'],
+  ['The meeting point is now “Bay C”', 'meetingPoint', null, 'Bay C'],
+  ['The meeting point was removed', 'meetingPoint', 'Bay C', null],
+  ['Your stop has moved, so check the map', 'place', null, null],
 ])('a change reads: %s', (words, field, from, to) => {
   expect(
     textOf('trip_changed', { ...seat, changes: [{ field, from, to }] }).body
-  ).toBe(`${words} ${TRIP}.`);
+  ).toBe(`${words}\n${TRIP}`);
 });
 
 test('a month of trips is one short notice', () => {
@@ -124,6 +119,6 @@ test('a month of trips is one short notice', () => {
     (_, day) => `2027-04-${10 + day}T03:18:00Z`
   );
   expect(textOf('trip_assigned', { ...seat, laterPickups }).body).toMatch(
-    /Also: Sat 10 Apr at 05:18, .*Tue 13 Apr at 05:18 and 16 more\.$/
+    /Also: Sat 10 Apr at 05:18, .*Tue 13 Apr at 05:18 and 16 more$/
   );
 });

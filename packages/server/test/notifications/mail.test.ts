@@ -82,6 +82,24 @@ test('mail waits out an SMTP outage, unless a phone shows it meanwhile', async (
   expect(mailsTo(site.manager)).toEqual([]);
 });
 
+test('after an outage, a rider’s news still arrives in order', async () => {
+  const site = await createRequestSite(server);
+  const trip = await site.tripHome('18:15');
+  server.mailer.down = true;
+  await site.approve(await site.ask());
+  for (const minutes of [1, 1, 1, 1, 2]) await sweepAfter(minutes);
+  await server.ok(site.admin, adminTripsApi.cancel, {
+    params: { id: trip.id },
+  });
+
+  server.mailer.down = false;
+  for (const minutes of [1, 5]) await sweepAfter(minutes);
+  expect(mailsTo(site.rider).map(({ subject }) => subject)).toEqual([
+    'Extra trip approved: Fri 15 Jan at 18:15',
+    'Trip cancelled: Fri 15 Jan at 18:15',
+  ]);
+});
+
 test('mail about a cancelled trip is dropped once its time is over', async () => {
   const site = await createRequestSite(server);
   server.mailer.down = true;

@@ -1,7 +1,6 @@
 // The words of each notification, the same in the tray, the inbox and mail.
 // Dates are spelled out, since "tomorrow" is wrong by the time it is read.
 
-import type { Direction } from '../contracts/fields';
 import type {
   Notice,
   RequestFacts,
@@ -18,19 +17,18 @@ export interface NoticeText {
   body: string;
 }
 
-const sentences = (...parts: (string | null | undefined | false)[]) =>
-  parts
-    .flatMap(part => (part ? [/[.!?…]”?$/.test(part) ? part : `${part}.`] : []))
-    .join(' ');
-
-const way = (direction: Direction) => DIRECTION_NAMES[direction].toLowerCase();
+const lines = (...parts: (string | null | undefined | false)[]) =>
+  parts.filter(Boolean).join('\n');
 
 /** "Wed 13 Jan at 05:18" */
 export const dayAndTime = (instant: string, timezone: string): string =>
   `${formatDate(localDate(instant, timezone))} at ${localTime(instant, timezone)}`;
 
 const tripText = (trip: TripFacts, timezone: string) =>
-  `${trip.routeName} ${way(trip.direction)}, ${dayAndTime(trip.pickupAt, timezone)} from ${trip.stopName}`;
+  lines(
+    `${dayAndTime(trip.pickupAt, timezone)} from ${trip.stopName}`,
+    `${trip.routeName} · ${DIRECTION_NAMES[trip.direction]}`
+  );
 
 const boardingText = ({ bookingId, meetingPoint, plate }: TripFacts) =>
   bookingId
@@ -43,10 +41,13 @@ const requestText = ({
   desiredTime,
   stopName,
 }: RequestFacts) =>
-  `${DIRECTION_NAMES[direction]}, ${formatDate(date)} at ${desiredTime}, ${stopName}`;
+  lines(
+    `${formatDate(date)} at ${desiredTime}`,
+    `${DIRECTION_NAMES[direction]} · ${stopName}`
+  );
 
 const releaseText = (pickupAt: string | null | undefined, timezone: string) =>
-  pickupAt && `It replaces your ${localTime(pickupAt, timezone)} seat`;
+  pickupAt && `Booked in place of your ${localTime(pickupAt, timezone)} seat`;
 
 const quoted = (text: string | null) => text && `“${text}”`;
 
@@ -90,7 +91,7 @@ export function describeNotice(
     case 'trip_assigned':
       return {
         title: payload.bookingId ? 'Seat booked for you' : 'New trip to drive',
-        body: sentences(
+        body: lines(
           tripText(payload, timezone),
           boardingText(payload),
           releaseText(payload.releasedPickupAt, timezone),
@@ -100,7 +101,7 @@ export function describeNotice(
     case 'trip_changed':
       return {
         title: 'Trip changed',
-        body: sentences(
+        body: lines(
           ...payload.changes.map(change => changeText(change, timezone)),
           payload.changes.length === 0 &&
             'Where or when you arrive has changed',
@@ -114,35 +115,35 @@ export function describeNotice(
         : 'You no longer drive this trip';
       return {
         title: payload.tripRuns ? removal : 'Trip cancelled',
-        body: sentences(
-          tripText(payload, timezone) + (payload.tripRuns ? '' : ', won’t run'),
+        body: lines(
+          tripText(payload, timezone),
           laterText('Also', payload.laterPickups, timezone),
-          payload.bookingId && 'Open Trips in the app to find another bus'
+          payload.bookingId && 'Find another bus under Trips'
         ),
       };
     }
     case 'request_submitted':
       return {
         title: `${payload.riderName} asks for an extra trip`,
-        body: sentences(requestText(payload), quoted(payload.reason)),
+        body: lines(requestText(payload), quoted(payload.reason)),
       };
     case 'request_approved': {
       const { seat, releasedPickupAt, note } = payload;
       return seat
         ? {
             title: 'Extra trip approved',
-            body: sentences(
-              `Your seat is booked: ${tripText(seat, timezone)}`,
+            body: lines(
+              tripText(seat, timezone),
               boardingText(seat),
-              releaseText(releasedPickupAt, timezone),
+              releaseText(releasedPickupAt, timezone) ?? 'Your seat is booked',
               quoted(note)
             ),
           }
         : {
             title: 'Approved, waiting for a bus',
-            body: sentences(
+            body: lines(
               requestText(payload),
-              'You have no seat yet. We’ll tell you when the transport admin has found one',
+              'We’ll tell you as soon as you have a seat',
               quoted(note)
             ),
           };
@@ -150,7 +151,7 @@ export function describeNotice(
     case 'request_declined':
       return {
         title: 'Extra trip declined',
-        body: sentences(requestText(payload), quoted(payload.note)),
+        body: lines(requestText(payload), quoted(payload.note)),
       };
     case 'announcement':
       return { title: 'From your transport admin', body: payload.message };

@@ -5,6 +5,7 @@ import { InstantColumn, ReferenceColumn } from '../columns';
 
 @Entity('queued_mails')
 @Index('queued_mails_by_urgency', ['expiresAt', 'dueAt'])
+@Index('queued_mails_by_user', ['userId', 'turn'])
 export class QueuedMailEntity {
   @PrimaryGeneratedColumn('uuid') id!: string;
   @ReferenceColumn('organisations') orgId!: string;
@@ -13,6 +14,8 @@ export class QueuedMailEntity {
   @Column('jsonb') letter!: object | string;
   @InstantColumn() dueAt!: Date;
   @Column('int', { default: 0 }) attempts!: number;
+  /** It waits for the user's mails with a lower turn. */
+  @Column('bigint', { nullable: true }) turn!: number | null;
 
   // It is dropped once it expires, its trip ends or a phone has shown it.
   @InstantColumn() expiresAt!: Date;

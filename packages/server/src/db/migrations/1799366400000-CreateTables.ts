@@ -169,11 +169,13 @@ const STATEMENTS = [
     "letter" jsonb NOT NULL,
     "dueAt" TIMESTAMP WITH TIME ZONE NOT NULL,
     "attempts" integer NOT NULL DEFAULT '0',
+    "turn" bigint,
     "expiresAt" TIMESTAMP WITH TIME ZONE NOT NULL,
     "tripId" uuid,
     "notificationId" uuid,
     CONSTRAINT "PK_78e9ee27db0e2cad33b35ff1769" PRIMARY KEY ("id")
   )`,
+  `CREATE INDEX "queued_mails_by_user" ON "queued_mails"  ("userId", "turn")`,
   `CREATE INDEX "queued_mails_by_urgency"
     ON "queued_mails"  ("expiresAt", "dueAt")`,
   `CREATE TABLE "routes" (

@@ -17,6 +17,8 @@ export interface OutgoingMail {
   tripId?: string | null;
   /** It is dropped once a phone has shown this notification. */
   notificationId?: string;
+  /** Keeps a user's news in order: "booked" must not follow "cancelled". */
+  turn?: number;
 }
 
 /** The ids of what it queued. People who get no mail are left out. */
@@ -27,10 +29,10 @@ export async function queueMail(
   const queued = await queryRows<{ id: string }>(
     db,
     `INSERT INTO queued_mails ("orgId", "dueAt", "userId", letter, "expiresAt",
-       "tripId", "notificationId")
+       "tripId", "notificationId", turn)
      SELECT users."orgId", $1, mail.*
      FROM json_to_recordset($2) AS mail("userId" uuid, letter jsonb,
-       "expiresAt" timestamptz, "tripId" uuid, "notificationId" uuid)
+       "expiresAt" timestamptz, "tripId" uuid, "notificationId" uuid, turn bigint)
      JOIN users ON users.id = mail."userId"
      WHERE users.active AND NOT users."noMailbox"
      RETURNING id`,

@@ -30,8 +30,11 @@ function claim({ db, clock }: Context, ids?: readonly string[]) {
   return queryRows<ClaimedMail>(
     db,
     `WITH due AS (
-       SELECT id FROM queued_mails
+       SELECT id FROM queued_mails mail
        WHERE "dueAt" <= $1 AND ($3::uuid[] IS NULL OR id = ANY($3))
+         AND NOT EXISTS (
+           SELECT FROM queued_mails
+           WHERE "userId" = mail."userId" AND turn < mail.turn)
        ORDER BY "expiresAt", "dueAt" LIMIT ${BATCH_SIZE}
        FOR UPDATE SKIP LOCKED
      )

@@ -16,7 +16,7 @@ const CLAIM_DUE = `
     UPDATE notifications notice SET "mailDueAt" = NULL
     FROM due WHERE notice.id = due.id RETURNING notice.*
   )
-  SELECT notice.id, "userId", kind, payload, "sentAt", timezone, "finishAt",
+  SELECT notice.id, seq, "userId", kind, payload, "sentAt", timezone, "finishAt",
     users.role = 'admin' AS "isForAdmin",
     kind = 'request_submitted' AND EXISTS (
       SELECT FROM extra_requests

@@ -19,6 +19,7 @@ const ANNOUNCEMENT_LASTS_MIN = 24 * 60;
 
 export type UnacknowledgedNotice = Notice & {
   id: string;
+  seq: number;
   userId: string;
   sentAt: Date;
   timezone: string;
@@ -102,6 +103,7 @@ export function mailOf(notice: UnacknowledgedNotice): OutgoingMail {
   return {
     userId: notice.userId,
     notificationId: notice.id,
+    turn: notice.seq,
     ...lifetime,
     letter: {
       subject: at ? `${title}: ${dayAndTime(at, notice.timezone)}` : title,
