@@ -1,5 +1,6 @@
 // The local PushChannel: it asks for news every 30 seconds while the app is open.
 
+import { AppState } from 'react-native';
 import type {
   PushChannel,
   PushChannelParts,
@@ -12,6 +13,8 @@ export const createPollingPushChannel = (
   parts: PushChannelParts
 ): PushChannel =>
   createTrayPushChannel(parts, look => {
-    const timer = setInterval(look, POLL_EVERY_MS);
+    const timer = setInterval(() => {
+      if (AppState.currentState === 'active') look();
+    }, POLL_EVERY_MS);
     return () => clearInterval(timer);
   });

@@ -86,5 +86,5 @@ test('a rider whose app is closed gets the cancellation by mail, and later in th
   await page
     .getByRole('button', { name: 'Notifications, 1 unread' })
     .press('Enter');
-  await expect(page.getByText('from Market Square, won’t run')).toBeVisible();
+  await expect(page.getByText('05:18 from Market Square')).toBeVisible();
 });

@@ -162,7 +162,7 @@ test('the inbox keeps read and unread, and pages back', async () => {
   await tap(/Road closed/);
   expect(screen.getAllByLabelText(/^Unread/)).toHaveLength(1);
   expect(phone.device.tray.dismiss).toHaveBeenCalledWith(id);
-  await tap('Mark all as read');
+  await tap('Mark all read');
   expect(screen.queryByLabelText(/^Unread/)).toBeNull();
 
   expect(screen.queryByText('Old 0')).toBeNull();

@@ -16,9 +16,7 @@ export function InboxBell() {
   return (
     <IconButton
       icon={Bell}
-      label={
-        count > 0 ? t('inbox.bellWithUnread', { count }) : t('inbox.title')
-      }
+      label={count > 0 ? t('inbox.bellWithUnread', { count }) : t('inbox.bell')}
       badge={count}
       onPress={() => {
         navigation.navigate('Inbox');

@@ -1,13 +1,12 @@
 // Every notification, by day, read and unread.
 
 import Bell from 'lucide-react-native/icons/bell';
-import CheckCheck from 'lucide-react-native/icons/check-check';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { NotificationRecord } from '@shiftline/shared/contracts/notices';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { IconButton } from '../../components/IconButton';
 import { ListCard } from '../../components/ListCard';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
@@ -23,7 +22,7 @@ import { useOpenNotice } from './useOpenNotice';
 function InboxDays({ records }: { records: NotificationRecord[] }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const open = useOpenNotice();
+  const open = useOpenNotice('inbox');
   if (records.length === 0)
     return (
       <EmptyState
@@ -66,11 +65,15 @@ export function InboxScreen() {
       title={t('inbox.title')}
       action={
         hasUnread && (
-          <IconButton
-            icon={CheckCheck}
-            label={t('inbox.markAllRead')}
-            onPress={() => markRead.mutate({}, { onError })}
-          />
+          <View style={styles.action}>
+            <Button
+              variant="plain"
+              size="compact"
+              label={t('inbox.markAllRead')}
+              busy={markRead.isPending}
+              onPress={() => markRead.mutate({}, { onError })}
+            />
+          </View>
         )
       }
       onRefresh={inbox.refetch}
@@ -92,3 +95,7 @@ export function InboxScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  action: { maxWidth: '41%' },
+});

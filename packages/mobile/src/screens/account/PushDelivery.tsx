@@ -4,6 +4,6 @@ import { usePushChannel } from '../../hooks/usePushChannel';
 import { useOpenNotice } from './useOpenNotice';
 
 export function PushDelivery() {
-  usePushChannel(useOpenNotice());
+  usePushChannel(useOpenNotice('tray'));
   return null;
 }

@@ -8,7 +8,7 @@ import { useMarkRead } from '../../hooks/useInbox';
 // Goes back to a screen that is open already, in place of stacking another.
 const REUSE = { pop: true };
 
-export function useOpenNotice() {
+export function useOpenNotice(from: 'tray' | 'inbox') {
   const navigation = useNavigation();
   const { role } = useAccount();
   const markRead = useMarkRead();
@@ -18,7 +18,7 @@ export function useOpenNotice() {
     if (!read) markRead.mutate({ id });
 
     // The inbox is the only place that shows all of an announcement.
-    if (kind === 'announcement') return openInbox();
+    if (kind === 'announcement' && from === 'tray') return openInbox();
     if (kind === 'request_submitted')
       return role === 'manager'
         ? navigation.navigate('Tabs', { screen: 'Approvals' }, REUSE)
@@ -32,6 +32,7 @@ export function useOpenNotice() {
             REUSE
           );
 
+    if (!payload.tripId) return;
     const trip = { tripId: payload.tripId };
     if (role !== 'driver') return navigation.navigate('TripDetail', trip);
     const isAnothersNow = kind === 'trip_cancelled' && payload.tripRuns;

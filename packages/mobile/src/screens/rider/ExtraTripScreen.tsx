@@ -1,6 +1,9 @@
 // The form for an extra trip, above the rider's requests so far.
 
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { Loaded } from '../../components/Loaded';
@@ -9,6 +12,7 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { useMyRequests } from '../../hooks/useRequests';
 import { useMyRoutes } from '../../hooks/useRoutes';
 import type { StackProps } from '../../navigation/types';
+import { space } from '../../theme/theme';
 import { RequestForm } from './extraTrip/RequestForm';
 import { RequestRow } from './extraTrip/RequestRow';
 import { RequestSheet } from './extraTrip/RequestSheet';
@@ -26,18 +30,37 @@ export function ExtraTripScreen({
   );
   const open = (requestId?: string) => navigation.setParams({ requestId });
 
+  const scroller = useRef<ScrollView>(null);
+  const formHeight = useRef(0);
+  const animated = !useReducedMotion();
+  // Halfway shows the new row on a small phone, with the form still in sight.
+  const showList = () =>
+    scroller.current?.scrollTo({ y: formHeight.current / 2, animated });
+
   return (
     <Screen
       back
       title={t('requests.title')}
+      scroll={{ ref: scroller }}
       onRefresh={requests.refetch}
       updatedAt={requests.dataUpdatedAt}
     >
-      <Loaded query={routes}>
-        {own =>
-          own.length > 0 ? <RequestForm routes={own} /> : <NoRouteState />
-        }
-      </Loaded>
+      <View
+        style={styles.form}
+        onLayout={({ nativeEvent }) => {
+          formHeight.current = nativeEvent.layout.height;
+        }}
+      >
+        <Loaded query={routes}>
+          {own =>
+            own.length > 0 ? (
+              <RequestForm routes={own} onSent={showList} />
+            ) : (
+              <NoRouteState />
+            )
+          }
+        </Loaded>
+      </View>
 
       <SectionTitle>{t('requests.mine')}</SectionTitle>
       <Loaded query={requests}>
@@ -73,3 +96,7 @@ export function ExtraTripScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  form: { gap: space.md },
+});

@@ -32,7 +32,12 @@ import { WhenField } from './WhenField';
 
 const FIELD_NAMES = newRequestSchema.keyof().options;
 
-export function RequestForm({ routes }: { routes: Route[] }) {
+interface Props {
+  routes: Route[];
+  onSent: () => void;
+}
+
+export function RequestForm({ routes, onSent }: Props) {
   const { t } = useTranslation();
   const { homeStopId, managerName } = useAccount();
   const toast = useToast();
@@ -91,6 +96,7 @@ export function RequestForm({ routes }: { routes: Route[] }) {
       onSuccess() {
         form.reset({ ...request, desiredTime: '', reason: '' });
         toast({ message: t('requests.sent'), tone: 'good' });
+        onSent();
         askForNotifications();
       },
     });

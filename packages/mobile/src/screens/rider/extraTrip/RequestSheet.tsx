@@ -1,6 +1,7 @@
 // A request in full: where it stands, its note and seat, and Withdraw.
 
 import Bus from 'lucide-react-native/icons/bus';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ExtraRequest } from '@shiftline/shared/contracts/requests';
@@ -43,6 +44,7 @@ export function RequestSheet({ request, onOpenTrip, onClose }: Props) {
   const withdrawal = useWithdrawRequest();
   const { stage, tone, when, direction, story } = useRequestWords(request);
   const { booking, tripId, note, decidedByName } = request;
+  const isOpen = stage === 'pending' || stage === 'waiting';
 
   const withdraw = () =>
     withdrawal.mutate(request.id, {
@@ -59,7 +61,12 @@ export function RequestSheet({ request, onOpenTrip, onClose }: Props) {
       message={dotted(direction, request.stopName)}
       onClose={onClose}
     >
-      <Notice tone={tone} message={story} announced={false} />
+      <Notice
+        tone={tone}
+        icon={isOpen ? Hourglass : undefined}
+        message={story}
+        announced={false}
+      />
       {stage === 'booked' && booking && tripId ? (
         <View style={styles.seat}>
           <ListRow
