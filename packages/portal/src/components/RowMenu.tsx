@@ -32,7 +32,7 @@ export function RowMenu({ label, items }: RowMenuProps) {
           .map(({ label: name, icon: Icon, onClick, danger }) => (
             <Menu.Item
               key={name}
-              color={danger ? 'bad' : undefined}
+              c={danger ? 'bad' : undefined}
               leftSection={<Icon size={16} />}
               onClick={onClick}
             >

@@ -1,87 +1,142 @@
 // A select for one record out of more than a page can hold: the server searches.
 
-import { Select, Text, type SelectProps } from '@mantine/core';
-import { useDebouncedCallback } from '@mantine/hooks';
+import {
+  Combobox,
+  Text,
+  TextInput,
+  useCombobox,
+  type TextInputProps,
+} from '@mantine/core';
 import type { Page } from '@shiftline/shared/contracts/paging';
+import { useEffect, useState } from 'react';
 import { describeFailure, formatNumber } from '../helpers/words';
-import type { Loadable } from './QueryView';
-import { SEARCH_PAUSE_MS } from './SearchField';
 
 export interface PickerProps<Item> extends Omit<
-  SelectProps,
-  'data' | 'value' | 'onChange'
+  TextInputProps,
+  'value' | 'onChange'
 > {
   value?: string | null;
   onChange: (id: string | null, item?: Item) => void;
+  clearable?: boolean;
 }
 
 interface SearchPickerProps<Item> extends PickerProps<Item> {
-  matches: Loadable<Page<Item>>;
+  /** Null while the field shows the chosen record. */
+  typed: string | null;
+  onType: (text: string | null) => void;
+  /** Undefined until the server has answered what was typed. */
+  matches: Page<Item> | undefined;
+  failure: unknown;
   /** The record behind `value`, which may not be among the matches. */
   chosen: Item | undefined;
-  onSearch: (text: string) => void;
+  nothingFoundMessage: string;
   nameOf: (item: Item) => string;
   detailOf?: (item: Item) => string;
 }
 
 export function SearchPicker<Item extends { id: string }>({
+  typed,
+  onType,
   matches,
+  failure,
   chosen,
-  onSearch,
+  nothingFoundMessage,
   nameOf,
   detailOf,
   value,
   onChange,
-  nothingFoundMessage,
-  ...select
+  clearable,
+  ...input
 }: SearchPickerProps<Item>) {
-  const search = useDebouncedCallback(onSearch, SEARCH_PAUSE_MS);
-  const { items = [], total = 0 } = matches.data ?? {};
-  const known = new Map(
-    [...items, ...(chosen ? [chosen] : [])].map(item => [item.id, item])
-  );
-  const optionOf = (item: Item) => ({ value: item.id, label: nameOf(item) });
-  const more = {
-    value: 'more',
-    label: `Type to search ${formatNumber(total - items.length)} more`,
-    disabled: true,
-  };
-  const waiting = matches.error ? describeFailure(matches.error) : 'Searching…';
+  const combobox = useCombobox({
+    onDropdownClose() {
+      combobox.resetSelectedOption();
+      onType(null);
+    },
+  });
+  const [picked, setPicked] = useState<Item>();
+  const shown = [chosen, picked].find(item => item && item.id === value);
+  const { items = [], total = 0 } = matches ?? {};
+  const waiting = failure ? describeFailure(failure) : 'Searching…';
+  const canClear = clearable && value && !input.disabled;
+
+  const { selectFirstOption } = combobox;
+  useEffect(() => {
+    if (typed && matches) selectFirstOption();
+  }, [typed, matches, selectFirstOption]);
+
+  function pick(id: string) {
+    const item = items.find(match => match.id === id);
+    setPicked(item);
+    if (id !== value) onChange(id, item);
+    combobox.closeDropdown();
+  }
+
+  function leave() {
+    if (canClear && typed === '') onChange(null);
+    combobox.closeDropdown();
+  }
 
   return (
-    <Select
-      searchable
-      selectFirstOptionOnChange
-      maxLength={100}
-      allowDeselect={select.clearable ?? false}
-      {...select}
-      value={value || null}
-      onChange={id => onChange(id, id ? known.get(id) : undefined)}
-      data={[...known.values()].map(optionOf)}
-      filter={() => [
-        ...items.map(optionOf),
-        ...(total > items.length ? [more] : []),
-      ]}
-      // Unlike onSearchChange, this fires only for what the user types.
-      onInput={event => search(event.currentTarget.value)}
-      onFocus={event => event.currentTarget.select()}
-      onDropdownClose={() => search('')}
-      nothingFoundMessage={matches.data ? nothingFoundMessage : waiting}
-      renderOption={({ option, checked }) => {
-        const item = known.get(option.value);
-        return (
-          <div>
-            <Text size="sm" fw={checked ? 600 : 400}>
-              {option.label}
-            </Text>
-            {item && detailOf && (
-              <Text size="xs" opacity={0.85}>
-                {detailOf(item)}
+    <Combobox
+      store={combobox}
+      shadow="md"
+      offset={4}
+      keepMounted={false}
+      onOptionSubmit={pick}
+    >
+      <Combobox.Target withExpandedAttribute>
+        <TextInput
+          maxLength={100}
+          rightSection={
+            canClear ? (
+              <Combobox.ClearButton onClear={() => onChange(null)} />
+            ) : (
+              <Combobox.Chevron />
+            )
+          }
+          rightSectionPointerEvents={canClear ? 'all' : 'none'}
+          {...input}
+          value={typed ?? (shown ? nameOf(shown) : '')}
+          onChange={event => {
+            onType(event.currentTarget.value);
+            combobox.openDropdown();
+          }}
+          onClick={() => combobox.openDropdown()}
+          onFocus={event => event.currentTarget.select()}
+          onBlur={leave}
+          // Enter in the middle of a search must not submit the form.
+          onKeyDown={event =>
+            event.key === 'Enter' && typed !== null && event.preventDefault()
+          }
+        />
+      </Combobox.Target>
+      <Combobox.Dropdown>
+        {items.length === 0 && (
+          <Combobox.Empty role="status">
+            {matches ? nothingFoundMessage : waiting}
+          </Combobox.Empty>
+        )}
+        <Combobox.Options aria-label="Matches">
+          {items.map(item => (
+            <Combobox.Option
+              key={item.id}
+              value={item.id}
+              active={item.id === value}
+            >
+              <Text size="sm" fw={item.id === value ? 600 : 400}>
+                {nameOf(item)}
               </Text>
-            )}
-          </div>
-        );
-      }}
-    />
+              {detailOf && <Text size="xs">{detailOf(item)}</Text>}
+            </Combobox.Option>
+          ))}
+        </Combobox.Options>
+        {total > items.length && (
+          <Combobox.Footer c="dimmed" fz="xs">
+            Type to search {formatNumber(total - items.length)} more
+          </Combobox.Footer>
+        )}
+      </Combobox.Dropdown>
+    </Combobox>
   );
 }

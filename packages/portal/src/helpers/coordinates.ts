@@ -29,6 +29,8 @@ function degreesOf(angle = '', side = ''): number {
 }
 
 function numbersIn(text: string): number[] {
+  // One number with a decimal comma, not two whole degrees.
+  if (/^-?\d+,\d+$/.test(text)) return [];
   const bearings = BEARINGS.exec(text);
   if (bearings)
     return [

@@ -1,6 +1,5 @@
 // The socket, which brings other people's changes to the open page.
 
-import { useThrottledCallback } from '@mantine/hooks';
 import type {
   LiveEventName,
   LiveEvents,
@@ -8,12 +7,9 @@ import type {
 import { meApi } from '@shiftline/shared/contracts/me';
 import { useEffect, useEffectEvent } from 'react';
 import { live } from '../services/api';
-import { refreshQueries } from '../services/queryClient';
+import { refreshSoon } from '../services/queryClient';
 import { sessionStore } from '../services/sessionStore';
 import { useApiQuery } from './useApi';
-
-/** A booking rush sends many events a second. */
-const REFRESH_AT_MOST_EVERY_MS = 1500;
 
 export function useLiveEvent<Name extends LiveEventName>(
   name: Name,
@@ -25,15 +21,11 @@ export function useLiveEvent<Name extends LiveEventName>(
 
 /** Holds the socket open while the shell is on screen. */
 export function useLiveRefresh() {
-  const refresh = useThrottledCallback(
-    refreshQueries,
-    REFRESH_AT_MOST_EVERY_MS
-  );
-  useLiveEvent('trips:changed', () => refresh());
-  useLiveEvent('trip:attendance', () => refresh());
-  useLiveEvent('requests:changed', () => refresh());
-  useLiveEvent('account:changed', () => refresh());
-  useEffect(() => live.onConnect(refresh), [refresh]);
+  useLiveEvent('trips:changed', refreshSoon);
+  useLiveEvent('trip:attendance', refreshSoon);
+  useLiveEvent('requests:changed', refreshSoon);
+  useLiveEvent('account:changed', refreshSoon);
+  useEffect(() => live.onConnect(refreshSoon), []);
   useEffect(() => {
     live.open();
     return () => live.close();

@@ -1,25 +1,28 @@
 // What a picker shows: the records that match its search, and the chosen one.
 
+import { useDebouncedValue } from '@mantine/hooks';
 import type { Endpoint } from '@shiftline/shared/contracts/endpoint';
 import { useState } from 'react';
 import type { z } from 'zod';
 import { useApiQuery, type Input } from './useApi';
 
 const PAGE_SIZE = 30;
+const TYPING_PAUSE_MS = 100;
 
 export function usePickerSource<List extends Endpoint, Get extends Endpoint>(
   { list, get }: { list: List; get: Get },
   id: string | null | undefined,
   filters?: z.input<List['query']> & object
 ) {
-  const [search, onSearch] = useState('');
-  const matches = useApiQuery(
-    list,
-    { query: { ...filters, search, pageSize: PAGE_SIZE } } as Input<List>,
-    { keepPrevious: true }
-  );
+  const [typed, onType] = useState<string | null>(null);
+  const wanted = typed ?? '';
+  const [search] = useDebouncedValue(wanted, TYPING_PAUSE_MS);
+  const query = { ...filters, search, pageSize: PAGE_SIZE };
+  const { data, error: failure } = useApiQuery(list, { query } as Input<List>);
   const { data: chosen } = useApiQuery(get, { params: { id } } as Input<Get>, {
     enabled: Boolean(id),
   });
-  return { matches, chosen, onSearch };
+  // With an older search's matches on offer, a quick Enter would pick wrongly.
+  const matches = search === wanted ? data : undefined;
+  return { typed, onType, matches, failure, chosen };
 }

@@ -32,6 +32,15 @@ h2 {
   box-shadow: 0 0 0 1px var(--input-bd);
 }
 
+.mantine-Input-wrapper[data-error] {
+  --input-color: var(--colour-text);
+  --input-placeholder-color: var(--colour-muted);
+}
+
+.mantine-Input-input {
+  text-overflow: ellipsis;
+}
+
 .mantine-InputWrapper-label {
   margin-bottom: 0.25rem;
   font-size: var(--mantine-font-size-xs);
@@ -50,9 +59,21 @@ h2 {
 }
 
 .mantine-Menu-item,
+.mantine-Combobox-option,
 .mantine-Select-option {
+  align-content: center;
   min-height: 2.75rem;
   border-radius: var(--mantine-radius-sm);
+}
+
+.mantine-Combobox-option:not([data-combobox-selected]) > :nth-child(2) {
+  color: var(--colour-muted);
+}
+
+.mantine-Combobox-options,
+.mantine-Select-options {
+  max-height: 18rem;
+  overflow-y: auto;
 }
 
 .mantine-Notification-root {

@@ -56,7 +56,13 @@ export const theme = createTheme({
         inputWrapperOrder: ['label', 'input', 'error', 'description'],
       },
     },
-    Menu: { defaultProps: { shadow: 'md', position: 'bottom-end' } },
+    Menu: {
+      defaultProps: {
+        shadow: 'md',
+        position: 'bottom-end',
+        withInitialFocusPlaceholder: false,
+      },
+    },
     NumberInput: {
       defaultProps: {
         allowDecimal: false,
@@ -72,7 +78,9 @@ export const theme = createTheme({
         checkIconPosition: 'right',
         clearSectionMode: 'clear',
         clearButtonProps: { 'aria-label': 'Clear' },
-        comboboxProps: { shadow: 'md' },
+        comboboxProps: { shadow: 'md', offset: 4 },
+        openOnFocus: false,
+        withScrollArea: false,
       },
     },
     Tooltip: {

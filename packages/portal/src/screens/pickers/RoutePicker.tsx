@@ -21,7 +21,11 @@ export function RoutePicker({ direction, ...picker }: RoutePickerProps) {
       nothingFoundMessage="No route found"
       {...picker}
       {...source}
-      nameOf={route => `${route.name} · ${DIRECTION_NAMES[route.direction]}`}
+      nameOf={route =>
+        direction
+          ? route.name
+          : `${route.name} · ${DIRECTION_NAMES[route.direction]}`
+      }
     />
   );
 }

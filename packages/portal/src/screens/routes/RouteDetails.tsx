@@ -24,7 +24,7 @@ export function RouteDetails({ form, isNew }: RouteDetailsProps) {
       <SimpleGrid cols={{ base: 1, xs: 2 }} spacing="sm">
         <TextInput
           label="Route name"
-          placeholder="North line"
+          placeholder="Such as North line"
           autoComplete="off"
           autoFocus={isNew}
           {...form.getInputProps('name')}

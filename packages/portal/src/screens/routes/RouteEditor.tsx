@@ -35,7 +35,7 @@ export function RouteEditor({ route }: { route?: AdminRoute }) {
 
   return (
     <form noValidate onSubmit={form.submit}>
-      <Stack>
+      <Stack className={classes.top}>
         <PageHeader
           title={route?.name ?? 'New route'}
           subtitle={route ? summaryOf(route) : 'Its stops, in driving order'}
@@ -59,20 +59,16 @@ export function RouteEditor({ route }: { route?: AdminRoute }) {
           </Banner>
         )}
         <FailureBanner error={form.refusal} />
-        <div className={classes.columns}>
-          <Stack miw={0}>
-            <RouteDetails form={form} isNew={!route} />
-            <StopList form={form} editing={editing} stopUse={route?.stopUse} />
-          </Stack>
-          <div className={classes.map}>
-            <StopsMap
-              stops={form.values.stops}
-              editing={editing}
-              saved={route}
-            />
-          </div>
-        </div>
       </Stack>
+      <div className={classes.columns}>
+        <Stack miw={0}>
+          <RouteDetails form={form} isNew={!route} />
+          <StopList form={form} editing={editing} stopUse={route?.stopUse} />
+        </Stack>
+        <div className={classes.map}>
+          <StopsMap stops={form.values.stops} editing={editing} saved={route} />
+        </div>
+      </div>
       <UnsavedGuard isDirty={form.isDirty} />
       {pending && (
         <ConfirmDialog

@@ -34,7 +34,7 @@ export const ROUTE_COLUMNS: Column<
     render: ({ id, name, stopNames }) => (
       <TwoLines
         primary={name}
-        secondary={`${stopNames[0]} to ${stopNames.at(-1)} · ${countOf(stopNames.length, 'stop')}`}
+        secondary={`${countOf(stopNames.length, 'stop')}, ${stopNames[0]} to ${stopNames.at(-1)}`}
         to={`/routes/${id}`}
       />
     ),
@@ -62,5 +62,5 @@ export const ROUTE_COLUMNS: Column<
     sort: 'comingTrips',
     render: route => <ComingTripsLink of="route" record={route} />,
   },
-  { title: 'Return route', render: returnOf },
+  { title: 'Return route', width: '16%', render: returnOf },
 ];

@@ -19,6 +19,7 @@ import { changedFields } from '../../helpers/changedFields';
 import { useApiMutation } from '../../hooks/useApi';
 import { useNow } from '../../hooks/useOrgTime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { TimeField } from '../pickers/TimeField';
 import { SettingsGroup } from './SettingsGroup';
 
 const ZONE_OPTIONS = TIMEZONES.map(value => ({
@@ -94,10 +95,9 @@ export function OrganisationScreen() {
           title="Night shift"
           about="A rider gets one seat each way per shift. This decides which shift a morning trip home belongs to."
         >
-          <TextInput
+          <TimeField
             label="Night shifts end before"
             description="A trip home that leaves earlier ends the shift of the day before."
-            placeholder="12:00"
             {...form.getInputProps('nightShiftEndsBy')}
           />
         </SettingsGroup>

@@ -33,7 +33,9 @@ export function CommitmentsDialog({ user, onClose }: CommitmentsDialogProps) {
 
   return (
     <Dialog
-      title={active ? `Coming up for ${fullName}` : `Left by ${fullName}`}
+      title={
+        active ? `Coming up for ${fullName}` : `To reassign from ${fullName}`
+      }
       size={560}
       onClose={onClose}
     >

@@ -22,6 +22,18 @@ import { SeatsLeftDialog } from './SeatsLeftDialog';
 import { TemporaryPasswordDialog } from './TemporaryPasswordDialog';
 import { UserDialog } from './UserDialog';
 
+/** In a narrow column it breaks before the @. */
+function addressOf({ email, noMailbox }: User) {
+  const [name, domain] = email.split('@');
+  return (
+    <>
+      {name}
+      <wbr />@{domain}
+      {noMailbox && ' · no mailbox'}
+    </>
+  );
+}
+
 export function useUserTasks(newRole: Role) {
   const self = useAccount();
   const adding = useAdding();
@@ -113,7 +125,7 @@ export function useUserTasks(newRole: Role) {
       render: (user: User) => (
         <TwoLines
           primary={user.fullName}
-          secondary={user.email + (user.noMailbox ? ' · no mailbox' : '')}
+          secondary={addressOf(user)}
           onClick={() => edit(user)}
         />
       ),

@@ -4,13 +4,13 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { RouteChange } from '@shiftline/shared/contracts/admin/routes';
 import type { Route } from '@shiftline/shared/contracts/routes';
+import { listNames } from '@shiftline/shared/rules/names';
 import { homeSideStops, twinOf } from '@shiftline/shared/rules/stops';
 import { In, IsNull } from 'typeorm';
 import { ExtraRequestEntity } from '../../db/entities/ExtraRequest';
 import { RouteEntity } from '../../db/entities/Route';
 import { UserEntity } from '../../db/entities/User';
 import type { Caller, Context, Tx } from '../context';
-import { listNames } from '../dispatch/tripNames';
 import { conflict } from '../refusal';
 import { readAdminRoute } from '../routes/adminRoutes';
 import { readComingSeats } from '../routes/comingSeats';

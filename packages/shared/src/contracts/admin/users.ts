@@ -31,7 +31,7 @@ const userChangeSchema = userInputSchema
   .partial();
 export type UserChange = z.infer<typeof userChangeSchema>;
 
-export const assignmentSchema = userInputSchema
+const assignmentSchema = userInputSchema
   .pick({ routeId: true, managerId: true })
   .extend({ userIds: z.array(idSchema).min(1).max(MAX_PAGE_SIZE) });
 export type Assignment = z.infer<typeof assignmentSchema>;
