@@ -57,7 +57,9 @@ export function createLiveConnection(api: ApiClient): LiveConnection {
   return {
     open() {
       wanted = true;
-      socket.connect();
+      attempts = 0;
+      if (api.accessToken()) socket.connect();
+      else renewAndRejoin();
     },
     close() {
       wanted = false;
