@@ -3,6 +3,7 @@
 import { useState, useSyncExternalStore } from 'react';
 import type { TrayNotice } from '../../../packages/mobile/src/device/types';
 import logo from '../logo.svg';
+import { systemScheme } from '../paletteStyle';
 import { tapNotice, trayNotices } from './tray';
 
 export function TrayBanner() {
@@ -16,6 +17,7 @@ export function TrayBanner() {
     <button
       key={notice.id}
       className="tray-banner"
+      style={{ colorScheme: systemScheme() }}
       aria-label="System notice"
       aria-description={`${notice.title}. ${notice.body}`}
       onAnimationEnd={() => setSeen(notices)}

@@ -88,7 +88,6 @@ textarea {
   padding: 13px 14px;
   border: 0;
   border-radius: 22px;
-  color-scheme: light dark;
   background: light-dark(#fff, #343943);
   box-shadow: 0 8px 32px #0004;
   color: light-dark(#0e1116, #f4f6f9);
@@ -138,6 +137,7 @@ textarea {
   }
   &[data-source='nearby'] canvas {
     object-fit: contain;
+    translate: 0 -8%;
     scale: 0.54;
     rotate: -3deg;
   }

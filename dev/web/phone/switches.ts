@@ -1,6 +1,7 @@
 // What a phone's settings and surroundings would decide. The demo page and the
 // tests flip these, and they outlast a reload.
 
+import type { ColourScheme } from '@shiftline/shared/look/tokens';
 import { createStore } from '../../../packages/mobile/src/services/store';
 import { storageOf } from './storage';
 
@@ -11,6 +12,8 @@ export interface Switches {
   /** `silent` says connected, but nothing answers. */
   network: 'online' | 'offline' | 'silent';
   inFront: boolean;
+  /** Unset follows the browser. */
+  appearance?: ColourScheme;
   /** `manual` repeats the last fix that it was given. */
   gps: 'timetable' | 'fast' | 'parked' | 'lost' | 'manual';
   /** `nearby` sees a picture held up to it, or the phone beside it. */

@@ -1,5 +1,6 @@
 // Plays the phone's operating system for the libraries that ask the browser:
-// storage, the network, and whether the app is in front. It has to load first.
+// storage, the network, dark mode, and whether the app is in front. It has to
+// load first.
 
 import { SERVER_TIME_HEADER } from '@shiftline/shared/contracts/refusal';
 import { createServerClock } from '@shiftline/shared/client/serverClock';
@@ -24,6 +25,18 @@ answer(document, 'visibilityState', () =>
 );
 onFlip('inFront', () =>
   document.dispatchEvent(new Event('visibilitychange', { bubbles: true }))
+);
+
+const askBrowser = matchMedia.bind(window);
+const darkMode = askBrowser('(prefers-color-scheme: dark)');
+const { media } = darkMode;
+answer(darkMode, 'matches', () => {
+  const { appearance } = switches.get();
+  return appearance ? appearance === 'dark' : askBrowser(media).matches;
+});
+window.matchMedia = query => (query === media ? darkMode : askBrowser(query));
+onFlip('appearance', () =>
+  darkMode.dispatchEvent(new MediaQueryListEvent('change', darkMode))
 );
 
 answer(navigator, 'connection', () => undefined);

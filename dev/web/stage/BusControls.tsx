@@ -38,6 +38,11 @@ export function BusControls({ phones }: { phones: StagePhone[] }) {
           <RotateCcw size={15} /> Line up the next ride
         </button>
       )}
+      <small>
+        {driving
+          ? 'The map follows within 10 seconds.'
+          : 'For when you have ended this one.'}
+      </small>
     </section>
   );
 }

@@ -13,8 +13,8 @@ import { usePhone } from './usePhone';
 export function Stage() {
   const [scheme, setScheme] = useState(systemScheme);
   const phones = [
-    usePhone('Left', LOGINS.rider),
-    usePhone('Right', LOGINS.driver),
+    usePhone('Left', LOGINS.rider, scheme),
+    usePhone('Right', LOGINS.driver, scheme),
   ];
 
   return (

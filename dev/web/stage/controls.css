@@ -47,6 +47,10 @@
   color: var(--accent);
   font-family: Inter-SemiBold, sans-serif;
 
+  + small {
+    margin-top: -3px;
+    text-align: center;
+  }
   &:active {
     opacity: 0.7;
   }

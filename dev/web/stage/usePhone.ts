@@ -3,6 +3,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { isRefusal } from '@shiftline/shared/client/apiError';
 import type { Account } from '@shiftline/shared/contracts/me';
+import type { ColourScheme } from '@shiftline/shared/look/tokens';
 import { SIGN_IN_KEY } from '../../../packages/mobile/src/services/signInVault';
 import type { Login } from '../../demo/logins';
 import { storageOf } from '../phone/storage';
@@ -11,7 +12,11 @@ import { signInAs } from './stageApi';
 
 export type StagePhone = ReturnType<typeof usePhone>;
 
-export function usePhone(name: string, firstLogin: Login) {
+export function usePhone(
+  name: string,
+  firstLogin: Login,
+  appearance: ColourScheme
+) {
   const keychain = storageOf('secure', name);
   const signIn = usePolled(() => keychain.getItem(SIGN_IN_KEY));
   /** How often it has been switched on. It stays off until it has a sign-in. */
@@ -46,5 +51,9 @@ export function usePhone(name: string, firstLogin: Login) {
     ? JSON.parse(signIn).user
     : undefined;
   const switches = usePolled(() => handles()?.switches.get());
+  useEffect(() => {
+    if (switches?.appearance !== appearance) handles()?.flip({ appearance });
+  });
+
   return { name, user, starts, fault, switches, handles, switchTo };
 }

@@ -80,7 +80,7 @@ export async function openPage(
     await session.close();
     if (errors.length > 0)
       throw new Error(
-        `The ${name}'s console shows errors:\n${errors.join('\n')}`
+        `The ${name}'s console shows errors:\n${[...new Set(errors)].join('\n')}`
       );
   });
   return page;
