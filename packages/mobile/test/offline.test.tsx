@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { bookingsApi } from '@shiftline/shared/contracts/bookings';
 import { DAY_MS } from '@shiftline/shared/rules/time';
@@ -53,6 +54,24 @@ test('with nothing saved, Home says so and recovers by itself', async () => {
   await pass(11_000);
   expect(screen.getByText('No upcoming trips')).toBeVisible();
   expect(screen.queryByText(/^Offline/)).toBeNull();
+});
+
+test('saved data that breaks a screen is thrown away on Try again', async () => {
+  const { open, quit, site, server } = createPhone();
+  await open();
+  await quit();
+  const key = `cache:${site.account.id}`;
+  const saved = await AsyncStorage.getItem(key);
+  await AsyncStorage.setItem(key, saved!.replaceAll('"data":[]', '"data":{}'));
+  const logged = jest.spyOn(console, 'error').mockImplementation();
+
+  server.network = 'offline';
+  await open();
+  await screen.findByText('This didn’t load');
+  logged.mockRestore();
+  server.network = 'online';
+  await tap('Try again');
+  expect(await screen.findByText('No upcoming trips')).toBeVisible();
 });
 
 describe('a booking', () => {

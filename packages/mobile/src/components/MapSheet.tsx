@@ -27,7 +27,9 @@ import { OfflineBanner } from './OfflineBanner';
 import { SceneMap, type Scene } from './SceneMap';
 
 const HANDLE_HEIGHT = 24;
-const MAX_SHEET_SHARE = 0.7;
+/** The map keeps this much, unless that leaves the sheet under its share. */
+const MAP_HEIGHT = 250;
+const SHEET_SHARE = 0.58;
 
 interface Props extends PropsWithChildren {
   scene: Omit<Scene, 'covered'>;
@@ -60,7 +62,8 @@ export function MapSheet({
   const [contentHeight, measureContent] = useHeight();
   const [lowered, setLowered] = useState(false);
 
-  const limit = Math.round((stageHeight || window.height) * MAX_SHEET_SHARE);
+  const room = stageHeight || window.height;
+  const limit = Math.max(room - MAP_HEIGHT, Math.round(room * SHEET_SHARE));
   const paddingBottom = space.md + (footer ? 0 : insets.bottom);
   const open = Math.min(HANDLE_HEIGHT + (contentHeight || limit), limit);
   const low = Math.min(HANDLE_HEIGHT + headerHeight + paddingBottom, open - 1);

@@ -4,7 +4,7 @@ import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import { typeScale, type ColourName } from '../theme/theme';
 
-export type TextVariant = keyof typeof typeScale;
+type TextVariant = keyof typeof typeScale;
 
 /** Large type is legible already, and doubled it wouldn't fit a line. */
 const GROWTH_LIMITS: Partial<Record<TextVariant, number>> = {

@@ -11,7 +11,7 @@ import { restoreClock } from './savedClock';
 import { createSignInVault, type SavedSignIn } from './signInVault';
 import { createStore } from './store';
 
-export type SessionState =
+type SessionState =
   | { account: Account; cache: UserCache }
   | { account: null; reason?: 'refused' | 'unreadable' };
 

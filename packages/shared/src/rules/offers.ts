@@ -13,7 +13,7 @@ import {
 } from './trips';
 
 /** `seat_fixed`: their other seat for this shift can no longer move. */
-export type BookingObstacle = Exclude<Availability, 'open'> | 'seat_fixed';
+type BookingObstacle = Exclude<Availability, 'open'> | 'seat_fixed';
 
 export type Offer =
   | { kind: 'book' }

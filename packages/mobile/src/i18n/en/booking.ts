@@ -12,7 +12,7 @@ export const booking = {
   directionLabel: 'Direction',
   dayLabel: 'Day',
   pickupAt: 'Pickup {{time}}',
-  arrivesAt: 'home {{time}}',
+  arrivesAt: 'home\u00A0{{time}}',
   endsNightShift: 'Ends {{weekday}}’s night shift',
   chooseStop: 'Choose your stop',
   seatsLeft_one: '{{count}} seat left',
@@ -91,15 +91,14 @@ export const booking = {
     title: 'Book my usual week',
     trips_one: '{{count}} trip',
     trips_other: '{{count}} trips',
-    to_work: '{{time}} out',
-    to_home: '{{time}} back',
+    to_work: '{{time}}\u00A0out',
+    to_home: '{{time}}\u00A0back',
     review: 'Review',
     intro: 'Based on your recent weeks. Untick any trip you don’t need.',
     noneTicked: 'Tick at least one trip.',
     booked_one: '{{count}} trip booked',
     booked_other: '{{count}} trips booked',
-    someFailed:
-      '{{booked}} of {{total}} booked. The list says why the rest weren’t.',
+    someFailed: '{{booked}} of {{total}} booked. The reasons are in the list.',
     empty: {
       title: 'Nothing left to book',
       message:

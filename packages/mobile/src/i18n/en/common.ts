@@ -23,8 +23,8 @@ export const common = {
   noMap: 'This version of the app has no map. Stops and times still work.',
   scanToBoard: 'Scan to board',
   yourStop: 'Your stop',
-  metres: '{{value}} m',
-  kilometres: '{{value}} km',
+  metres: '{{value}}\u00A0m',
+  kilometres: '{{value}}\u00A0km',
 
   yesterday: 'Yesterday',
   today: 'Today',

@@ -62,7 +62,9 @@ export function TripRow({ trip, offer, stops, findTripHome }: Props) {
             <Text>
               {pickup
                 ? t('booking.pickupAt', at(pickup))
-                : t('booking.chooseStop')}
+                : hasButton
+                  ? t('booking.chooseStop')
+                  : trip.routeName}
             </Text>
             <Text variant="secondary" colour="muted">
               <Text
