@@ -1,15 +1,24 @@
 // Takes a run forward by one fix, noting the stops that it reaches and leaves.
 
 import { metresBetween } from '@shiftline/shared/rules/geo';
-import { metresAt, placeAt, TERMINAL_RADIUS_M, type Course } from './course';
+import {
+  metresAt,
+  placeAt,
+  TERMINAL_RADIUS_M,
+  type Course,
+  type Leg,
+} from './course';
 import { locate } from './locate';
 import {
   hasMoved,
+  isLeap,
   LONG_SILENCE_S,
   type Run,
   type Sighting,
   type Visit,
 } from './run';
+
+const FINAL_APPROACH_M = 300;
 
 function visitsUpTo(
   course: Course,
@@ -35,7 +44,11 @@ function visitsUpTo(
   });
 }
 
-export function follow(course: Course, run: Run, fix: Sighting): Run {
+const isBesideEnd = (leg: Leg, along: number, fix: Sighting) =>
+  along > Math.max(leg.leaveAt, leg.end - FINAL_APPROACH_M) &&
+  metresBetween(fix, leg.to) <= TERMINAL_RADIUS_M;
+
+function advance(course: Course, run: Run, fix: Sighting): Run {
   const { along, how, hunch } = locate(course, run, fix);
   const isMoving = hasMoved(run.rest, fix);
   const next = { ...run, last: fix, rest: isMoving ? fix : run.rest, hunch };
@@ -50,12 +63,7 @@ export function follow(course: Course, run: Run, fix: Sighting): Run {
   }
 
   const final = course.legs.at(-1);
-  const parked =
-    final &&
-    !isMoving &&
-    along > final.leaveAt &&
-    final.end - along < 3 * TERMINAL_RADIUS_M &&
-    metresBetween(fix, final.to) <= TERMINAL_RADIUS_M;
+  const parked = final && !isMoving && isBesideEnd(final, along, fix);
   const reached = parked ? final.end : along;
   return {
     ...next,
@@ -66,4 +74,16 @@ export function follow(course: Course, run: Run, fix: Sighting): Run {
       seen: how === 'drove',
     }),
   };
+}
+
+export function follow(course: Course, run: Run, fix: Sighting): Run {
+  const leapsFrom = ({ last }: Run) =>
+    !last || isLeap(last, fix, fix.t - last.t);
+  const steady = !leapsFrom(run);
+  // One wild fix among good ones mustn't leave stops passed for good.
+  if (!steady && run.beforeLeap && !leapsFrom(run.beforeLeap))
+    return follow(course, run.beforeLeap, fix);
+
+  const beforeLeap = run.steady && !steady ? run : null;
+  return { ...advance(course, run, fix), steady, beforeLeap };
 }

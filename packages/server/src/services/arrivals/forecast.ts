@@ -79,31 +79,24 @@ function forecastLeg(leg: Leg, precedents: Precedent[]): LegForecast {
   const times = precedents.map(({ weight, early, stay, toGo }) => ({
     weight,
     stay: stay - holding * early,
-    drive: toGo[0] ?? 0,
+    toGo,
   }));
-  const meanStay = Math.max(
-    0,
-    meanOf(times, ({ stay }) => stay)
-  );
-  const meanDrive = Math.max(
-    1,
-    meanOf(times, ({ drive }) => drive)
-  );
-  const stretch = planned / (meanStay + meanDrive);
-  times.push({
-    weight: 1,
-    stay: meanStay * stretch,
-    drive: meanDrive * stretch,
+  const typical = () => ({
+    stay: typicalSeconds(times, ({ stay }) => stay),
+    toGo: first.toGo.map((_, step) =>
+      typicalSeconds(times, ({ toGo }) => toGo[step] ?? 0)
+    ),
   });
 
-  const scale = typicalSeconds(times, ({ drive }) => drive) / meanDrive;
-  return {
-    holding,
-    stay: typicalSeconds(times, ({ stay }) => stay),
-    toGo: first.toGo.map(
-      (_, step) => scale * meanOf(precedents, ({ toGo }) => toGo[step] ?? 0)
-    ),
-  };
+  // The timetable gives only a total, so it is shared out as the trips' is.
+  const { stay, toGo } = typical();
+  const stretch = planned / Math.max(1, Math.abs(stay) + (toGo[0] ?? 0));
+  times.push({
+    weight: 1,
+    stay: stay * stretch,
+    toGo: toGo.map(seconds => seconds * stretch),
+  });
+  return { holding, ...typical() };
 }
 
 /** A course with what one departure can expect of each leg. */

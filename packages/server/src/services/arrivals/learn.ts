@@ -1,11 +1,7 @@
 // Adds a finished trip to its route's model. The model keeps only the latest
 // few of everything, so it is no larger after a year than after a month.
 
-import {
-  decodeLine,
-  encodeLine,
-  metresBetween,
-} from '@shiftline/shared/rules/geo';
+import { decodeLine, encodeLine } from '@shiftline/shared/rules/geo';
 import {
   layCourse,
   metresAt,
@@ -18,15 +14,19 @@ import {
 } from './course';
 import { follow } from './follow';
 import { agreedRoad, bendsOf } from './road';
-import { beginRun, hasMoved, LONG_SILENCE_S, type Sighting } from './run';
+import {
+  beginRun,
+  hasMoved,
+  isLeap,
+  LONG_SILENCE_S,
+  type Sighting,
+} from './run';
 import { splitTrace } from './splitTrace';
 import { indexAt, valueAt } from './statistics';
 
 const TRACES_KEPT = 9;
 const PASSAGES_KEPT = 200;
 const STEPS_PER_LEG = 16;
-const TOP_SPEED_MPS = 40;
-const SHORT_HOP_M = 200;
 
 /** False for a stretch with a hole in it, or a jump that no bus could make. */
 const isWhole = (fixes: readonly Sighting[]) =>
@@ -34,8 +34,7 @@ const isWhole = (fixes: readonly Sighting[]) =>
   fixes.every((fix, index) => {
     const previous = fixes[index - 1] ?? fix;
     const seconds = fix.t - previous.t;
-    const driven = seconds > LONG_SILENCE_S ? 0 : seconds * TOP_SPEED_MPS;
-    return metresBetween(previous, fix) <= SHORT_HOP_M + driven;
+    return !isLeap(previous, fix, seconds > LONG_SILENCE_S ? 0 : seconds);
   });
 
 /** The fixes at which the bus was known to be so far along its route. */

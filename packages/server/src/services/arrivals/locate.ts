@@ -6,6 +6,7 @@ import { metresBetween, type Point } from '@shiftline/shared/rules/geo';
 import { metresAt, placeAt, plannedSeconds, type Course } from './course';
 import { projectionsOf, type Projection } from './line';
 import {
+  isLeap,
   JITTER_M,
   LONG_SILENCE_S,
   type Hunch,
@@ -37,6 +38,8 @@ export interface Location {
   how: 'waiting' | 'drove' | 'skipped';
   hunch: Hunch | null;
 }
+
+const WAITING: Location = { along: 0, how: 'waiting', hunch: null };
 
 const priceFrom =
   (previous: number, { moved }: Step) =>
@@ -105,22 +108,28 @@ function join(course: Course, run: Run, step: Step, all: Projection[]) {
   return settle(course, null, followHunch(course, run, step, possible));
 }
 
+/** It hasn't reached a second stop, or was never seen at the first. */
+const mayNotHaveLeft = ({ stops }: Course, { visits }: Run) =>
+  visits.length === 1 ||
+  (visits[0]?.arrived === null && visits.length < stops.length);
+
 export function locate(course: Course, run: Run, to: Sighting): Location {
   const from = run.last ?? to;
   const step = { from, to, moved: metresBetween(from, to) };
+  const [first] = course.legs;
+  const atStart = !first || metresBetween(to, first.from) <= first.leaveAt;
+  if (atStart && !run.visits[0]?.passed) return WAITING;
+
   const all = course.legs.flatMap(leg => {
-    // However it lies beside the line, the stop is at least this far off.
+    // However it lies beside the line, the next stop is still this far off.
     const furthest = Math.max(leg.start, leg.end - metresBetween(to, leg.to));
     return projectionsOf(leg.line, to).map(({ along, off }) => ({
-      along: Math.min(leg.start + along, furthest),
+      along: leg.start + along,
       off,
+      furthest,
       leg,
     }));
   });
-  const [first] = course.legs;
-  const atStart = !first || metresBetween(to, first.from) <= first.leaveAt;
-  const waiting: Location = { along: 0, how: 'waiting', hunch: null };
-  if (atStart && !run.visits[0]?.passed) return waiting;
   if (run.place === null) return join(course, run, step, all);
 
   const previous = metresAt(course, run.place);
@@ -129,16 +138,18 @@ export function locate(course: Course, run: Run, to: Sighting): Location {
     .slice(run.visits.length - 1)
     .find(leg => !mayHavePassed(leg.to, step));
   const limit = lastOpen?.end ?? Infinity;
-  const best = leastBy(
-    all.filter(({ leg }) => leg.start < limit),
-    price
-  ) ?? { along: previous, off: Infinity };
+  const open = all
+    .filter(({ leg }) => leg.start < limit)
+    .map(({ along, off, furthest }) => ({
+      along: Math.min(along, furthest),
+      off,
+    }));
+  const best = leastBy(open, price) ?? { along: previous, off: Infinity };
 
-  const falseStart =
-    run.visits.length === 1 || run.visits[0]?.arrived === null || to.t < 0;
-  const astray = best.along < previous || best.off > NEAR_M;
-  const finished = run.visits.length === course.stops.length;
-  if (atStart && falseStart && astray && !finished) return waiting;
+  const isAstray = best.along < previous || best.off > NEAR_M;
+  const isFalseStart = to.t < 0 || (isAstray && mayNotHaveLeft(course, run));
+  if (atStart && isFalseStart && !isLeap(from, to, to.t - from.t))
+    return WAITING;
 
   const beyond = all.filter(
     ({ leg, off }) => leg.start >= limit && off < price(best)

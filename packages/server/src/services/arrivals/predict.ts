@@ -10,13 +10,13 @@ import { clamp, valueAt } from './statistics';
 /** As the crow flies, from a depot to the first stop. */
 const APPROACH_SPEED_MPS = 10;
 /** After this much driving, a run's own pace counts as much as the forecast. */
-const PACE_SHOWS_AFTER_S = 2400;
+const PACE_SHOWS_AFTER_S = 3600;
 /** One jam says little of the legs to come. */
 const MOST_PACE_DIFFERS = 0.4;
 /** A bus that has overstayed still needs this share of its usual stay. */
 const OVERSTAY = 0.3;
 /** A rider can wait for a late bus, but misses an early one. */
-const LEAN_EARLY = 0.04;
+const LEAN_EARLY = 0.03;
 const MOST_LEAN_S = 30;
 
 function secondsToGo(leg: Leg & LegForecast, along: number): number {
@@ -73,12 +73,8 @@ export function predict(outlook: Outlook, run: Run): number[] {
       const ready = arrived + leg.holding * earlinessAt(leg, arrived);
       const stay = leg.stay * pace;
       clock = Math.max(clock, clock + OVERSTAY * stay, ready + stay);
-      clock += secondsToGo(leg, 0) * pace;
-    } else if (along < leg.arriveAt) {
-      // Progress never goes back, but a bus on a detour does.
-      const atBest = leg.end - metresBetween(fix, leg.to);
-      clock += secondsToGo(leg, Math.min(along, atBest)) * pace;
     }
+    clock += secondsToGo(leg, along) * pace;
     times.push(clock);
   }
   if (!isUnderWay) return times;

@@ -16,6 +16,8 @@ import type { Departure } from './course';
 export const LONG_SILENCE_S = 120;
 /** A standing receiver wanders about this much. */
 export const JITTER_M = 20;
+const SHORT_HOP_M = 200;
+const TOP_SPEED_MPS = 40;
 
 export interface Sighting extends Point {
   t: number;
@@ -40,8 +42,12 @@ export interface Hunch {
 export interface Run {
   departure: Departure;
   last: Sighting | null;
-  /** Where and since when the bus has been standing. */
-  rest: Sighting | null;
+  /** Where the bus was when it last moved. */
+  rest: Point | null;
+  /** Whether it could have driven its last step. */
+  steady: boolean;
+  /** Kept for one fix after a leap, in case the receiver was wrong. */
+  beforeLeap: Run | null;
   /** Null until the bus is in service. */
   place: number | null;
   hunch: Hunch | null;
@@ -64,10 +70,16 @@ export const beginRun = (departure: Departure): Run => ({
   departure,
   last: null,
   rest: null,
+  steady: false,
+  beforeLeap: null,
   place: null,
   hunch: null,
   visits: [],
 });
+
+/** Further than a bus can go in that many seconds. */
+export const isLeap = (from: Point, to: Point, seconds: number): boolean =>
+  metresBetween(from, to) > SHORT_HOP_M + seconds * TOP_SPEED_MPS;
 
 export const hasMoved = (from: Point | null, to: Point): boolean =>
   !from || metresBetween(from, to) > JITTER_M;

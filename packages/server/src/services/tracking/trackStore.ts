@@ -8,6 +8,8 @@ import { takeFixes } from './takeFixes';
 import type { Track } from './track';
 import type { TrackedTrip } from './trackedTrips';
 
+/** Over twice what a phone sends in the six hours that a trip can last. */
+const MOST_FIXES_REPLAYED = 5000;
 const DELETED_AT_ONCE = 20_000;
 
 // The lock makes a report that races End land wholly before it, or not at all.
@@ -51,8 +53,9 @@ export async function replayTrip(
   const fixes = await queryRows<Fix>(
     db,
     `SELECT lat, lng, heading, speed, ${isoText('p', 'recordedAt')}
-     FROM vehicle_positions p WHERE "tripId" = $1`,
-    [trip.id]
+     FROM vehicle_positions p WHERE "tripId" = $1
+     ORDER BY p."recordedAt" LIMIT $2`,
+    [trip.id, MOST_FIXES_REPLAYED]
   );
   const afresh = { ...trip, track: null };
   return takeFixes(afresh, outlook, fixes, clock.now().getTime());
