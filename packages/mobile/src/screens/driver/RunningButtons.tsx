@@ -20,7 +20,6 @@ export function RunningButtons({ tripId, variant }: Props) {
   return (
     <ButtonRow>
       <View style={styles.main}>
-        {' '}
         <Button
           label={t('driver.trip.showQr')}
           icon={QrCode}
