@@ -45,7 +45,7 @@ test.each([
     'Trip cancelled',
     'trip_cancelled',
     { ...seat, tripRuns: false },
-    `${TRIP}\nFind another bus`,
+    `${TRIP}\nThe bus won’t run`,
   ],
   [
     'Your seat was cancelled',

@@ -118,6 +118,7 @@ export function describeNotice(
         body: lines(
           tripText(payload, timezone),
           laterText('Also', payload.laterPickups, timezone),
+          !payload.tripRuns && 'The bus won’t run',
           payload.bookingId && 'Find another bus under Trips'
         ),
       };
