@@ -44,6 +44,7 @@ test('a ride from before the start to its end', async () => {
   await server.emit('trip:attendance', { tripId: trip.id });
   await shows('35 min to go');
   await shows('05:45 at Plant gate 2 · On time');
+  expect(marker('pin').name).toBe('Plant gate 2');
 
   await moveBus(trip, { reached: 5, standing: true });
   await shows('You’ve arrived');

@@ -43,7 +43,7 @@ export const driver = {
     gettingOffCount: '{{count}} off',
     boardingAt: 'Boarding at {{stop}}',
     gettingOffAt: 'Getting off at {{stop}}',
-    nobodyHere: 'Nobody gets on or off here. Tap a stop to see its riders.',
+    nobodyHere: 'Nobody boards here. Tap a stop to see its riders.',
     allStops: 'Show all {{count}} stops',
     fewerStops: 'Show fewer stops',
     showQr: 'Show QR',

@@ -41,7 +41,7 @@ export const ride = {
     passed: 'On board? Scan to check in. Missed it? Ask for a later trip.',
     checkedIn: 'Checked in at {{time}}',
     notCheckedIn: 'You weren’t checked in',
-    cancelled: 'You no longer have a seat on this bus',
+    cancelled: 'Your seat is released',
   },
   punctuality: {
     on_time: 'On time',

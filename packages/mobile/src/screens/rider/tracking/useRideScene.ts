@@ -1,5 +1,5 @@
-// Live tracking's map: the line, dimmed behind the bus, the rider's pin, the
-// bus, and what the camera keeps in view.
+// Live tracking's map: the line, dimmed behind the bus, a pin where the rider
+// gets on (or off, once on board), the bus, and what the camera keeps in view.
 
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -65,8 +65,8 @@ export function useRideScene({ booking, ride, route, onPressPin }: SceneParts) {
   const layer = useRouteLayer(route, ride.progress?.travelledShare ?? 0);
   const bus = useBusMarker(booking, ride);
 
-  const pin: SceneMarker = {
-    id: 'pickup',
+  const pickup: SceneMarker = {
+    id: booking.stopId,
     kind: 'pin',
     point: { lat: booking.stopLat, lng: booking.stopLng },
     colour: colours.pin,
@@ -74,24 +74,26 @@ export function useRideScene({ booking, ride, route, onPressPin }: SceneParts) {
     label: t('common.yourStop'),
     onPress: onPressPin,
   };
-  const markers = [
-    ...layer.markers.filter(({ id }) => id !== booking.stopId),
-    pin,
-  ];
-  if (!bus)
-    return {
-      lines: layer.lines,
-      markers,
-      focus: [...layer.wholeLine, pin.point],
-    };
-
   const destination =
     layer.markers.find(({ id }) => id === booking.dropOffStopId) ??
     layer.markers.at(-1);
-  const goal = booking.status === 'attended' && destination ? destination : pin;
+  const goal =
+    booking.status === 'attended' && destination
+      ? {
+          ...destination,
+          kind: pickup.kind,
+          colour: pickup.colour,
+          label: pickup.label,
+        }
+      : pickup;
+  const markers = [
+    ...layer.markers.filter(({ id }) => id !== goal.id),
+    { ...goal, id: `pin ${goal.id}` },
+  ];
+
   return {
     lines: layer.lines,
-    markers: [...markers, bus],
-    focus: [bus.point, goal.point],
+    markers: bus ? [...markers, bus] : markers,
+    focus: [...(bus ? [bus.point] : layer.wholeLine), goal.point],
   };
 }
