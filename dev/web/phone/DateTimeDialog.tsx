@@ -7,6 +7,7 @@ import type { DateTimeDialogProps } from '../../../packages/mobile/src/device/ty
 import { paletteStyle } from '../paletteStyle';
 import { ClockGrid } from './ClockGrid';
 import { MonthGrid } from './MonthGrid';
+import './picker.css';
 
 function showModally(dialog: HTMLDialogElement | null) {
   dialog?.showModal();

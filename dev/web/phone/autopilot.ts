@@ -2,6 +2,7 @@
 
 import type { ApiClient } from '@shiftline/shared/client/apiClient';
 import { routesApi } from '@shiftline/shared/contracts/routes';
+import { trackingApi } from '@shiftline/shared/contracts/tracking';
 import { tripsApi } from '@shiftline/shared/contracts/trips';
 import { addDays, localDate } from '@shiftline/shared/rules/time';
 import { TOWN_TIMEZONE } from '../../town/grid';
@@ -43,12 +44,17 @@ export async function takeTheWheel(api: ApiClient): Promise<Drive | null> {
   const trip = items.find(({ status }) => status === 'started');
   if (!trip) return null;
 
-  const { stops } = await api.call(routesApi.get, {
-    params: { id: trip.routeId },
-  });
+  const [{ stops }, progress] = await Promise.all([
+    api.call(routesApi.get, { params: { id: trip.routeId } }),
+    api.call(trackingApi.progress, { params: { id: trip.id } }),
+  ]);
   const journey = planJourney(stops);
   const key = `driven/${trip.id}`;
-  let driven = Number(kept.getItem(key) ?? -BOARDING_S);
+  // A phone that takes over a running trip goes on from its last stop.
+  const lastCall = stops[progress.stops.findLastIndex(stop => stop.arrivedAt)];
+  let driven = Number(
+    kept.getItem(key) ?? (lastCall?.offsetMin ?? 0) * 60 - BOARDING_S
+  );
 
   const approaches = stops.map(
     ({ offsetMin }) => offsetMin * 60 - PULLING_IN_S

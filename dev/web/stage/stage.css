@@ -1,6 +1,6 @@
 .stage {
   display: grid;
-  grid-template: 100% / clamp(270px, 22vw, 360px) 1fr 284px;
+  grid-template: 100% / clamp(316px, 22vw, 360px) 1fr 284px;
 
   main {
     container-type: size;
