@@ -1,5 +1,7 @@
 import { timetablesApi } from '@shiftline/shared/contracts/admin/timetables';
+import { boardingApi } from '@shiftline/shared/contracts/boarding';
 import { requestsApi } from '@shiftline/shared/contracts/requests';
+import { trackingApi } from '@shiftline/shared/contracts/tracking';
 import { test } from 'vitest';
 import { berlin, createSite, expect, startProduct } from './support/product';
 
@@ -44,7 +46,8 @@ test('a bad morning: a sick driver, a smaller bus and a cancelled trip', async (
   const colleague = await site.addUser('driver');
   await site.addVehicle(1, 'KT 77');
   const addTrip = time => site.addTrip(today(time), { driverId: colleague.id });
-  const [waiting] = await seat(site, await site.addTrip(today('05:00')), 'Wim');
+  const overdue = await site.addTrip(today('05:00'));
+  const [waiting] = await seat(site, overdue, 'Wim');
   const [ana, ben, cem] = await seat(
     site,
     await addTrip('06:00'),
@@ -72,6 +75,16 @@ test('a bad morning: a sick driver, a smaller bus and a cancelled trip', async (
   await press('Change driver or bus');
   await choose('Driver', 'Ines Duarte');
   await confirm('Save changes');
+
+  const params = { id: overdue.id };
+  await product.as(relief).call(boardingApi.start, { params });
+  for (const { lat, lng } of overdue.stops.slice(0, 2)) {
+    const body = { lat, lng, recordedAt: product.clock.now() };
+    await product.as(relief).call(trackingApi.report, { params, body });
+    await expect(
+      page.getByRole('button', { name: 'bus KT 4821' })
+    ).toHaveAttribute('data-point', `${lat},${lng}`);
+  }
 
   await row('06:00').getByRole('link').click();
   await press('Change trip');

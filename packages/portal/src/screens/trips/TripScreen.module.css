@@ -106,3 +106,15 @@
     grid-template-columns: minmax(0, 1fr);
   }
 }
+
+/* Black on white, also from the dark theme. */
+@media print {
+  :root:has(.layout) {
+    color-scheme: light;
+
+    & * {
+      background: none !important;
+      color: CanvasText !important;
+    }
+  }
+}
