@@ -113,11 +113,19 @@ const mayNotHaveLeft = ({ stops }: Course, { visits }: Run) =>
   visits.length === 1 ||
   (visits[0]?.arrived === null && visits.length < stops.length);
 
+/** Well ahead of time, it has pulled up a little beyond the first stop. */
+const isLayingOver = (first: Point, { visits }: Run, { to, moved }: Step) =>
+  visits.length === 1 &&
+  moved < JITTER_M &&
+  metresBetween(to, first) < CONVINCING_M &&
+  (to.t < EARLIEST_DEPARTURE_S || !visits[0]?.passed);
+
 export function locate(course: Course, run: Run, to: Sighting): Location {
   const from = run.last ?? to;
   const step = { from, to, moved: metresBetween(from, to) };
   const [first] = course.legs;
-  const atStart = !first || metresBetween(to, first.from) <= first.leaveAt;
+  if (!first || isLayingOver(first.from, run, step)) return WAITING;
+  const atStart = metresBetween(to, first.from) <= first.leaveAt;
   if (atStart && !run.visits[0]?.passed) return WAITING;
 
   const all = course.legs.flatMap(leg => {
