@@ -1,39 +1,20 @@
 // One marker of a scene: Leaflet places it and React draws it.
 
-import {
-  divIcon,
-  marker as createMarker,
-  type Map,
-  type Marker,
-} from 'leaflet';
+import { divIcon, marker as createMarker, type Map } from 'leaflet';
 import { BusFront } from 'lucide-react';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { createPortal } from 'react-dom';
+import { createGlider } from '@shiftline/shared/look/glider';
 import type { SceneMarker } from '@shiftline/shared/look/mapScene';
-import type { Point } from '@shiftline/shared/rules/geo';
+import { MARKER_LAYERS } from '@shiftline/shared/look/markerDrawing';
 import { prefersStillness } from './prefersStillness';
 
-const GLIDE_MS = 2500;
 const ROOM_FOR_LABEL_PX = 125;
-const STACKING = { stop: 0, pin: 1000, bus: 2000 };
+/** Leaflet stacks markers by their distance from the top, plus an offset. */
+const LAYER_OFFSET_PX = 1000;
 
 interface Props extends SceneMarker {
   map: Map;
-}
-
-function glide(marker: Marker, to: Point) {
-  const from = marker.getLatLng();
-  const began = performance.now();
-  let frame = requestAnimationFrame(function step() {
-    const share = Math.min((performance.now() - began) / GLIDE_MS, 1);
-    const eased = share * (2 - share);
-    marker.setLatLng([
-      from.lat + (to.lat - from.lat) * eased,
-      from.lng + (to.lng - from.lng) * eased,
-    ]);
-    if (share < 1) frame = requestAnimationFrame(step);
-  });
-  return () => cancelAnimationFrame(frame);
 }
 
 export function TownMarker({
@@ -51,10 +32,13 @@ export function TownMarker({
   const [marker] = useState(() =>
     createMarker([lat, lng], {
       icon: divIcon({ html: holder, className: '', iconSize: [0, 0] }),
-      zIndexOffset: STACKING[kind],
+      zIndexOffset: MARKER_LAYERS[kind] * LAYER_OFFSET_PX,
       keyboard: false,
       autoPan: true,
     })
+  );
+  const [moveTo] = useState(() =>
+    createGlider({ lat, lng }, point => marker.setLatLng(point))
   );
   const [nearEdge, setNearEdge] = useState(false);
   const draggable = Boolean(onDragEnd);
@@ -74,12 +58,10 @@ export function TownMarker({
     marker.dragging?.[draggable ? 'enable' : 'disable']();
   }, [map, marker, draggable]);
 
-  useEffect(() => {
-    if (marker.getLatLng().equals([lat, lng])) return;
-    if (kind === 'bus' && !prefersStillness())
-      return glide(marker, { lat, lng });
-    marker.setLatLng([lat, lng]);
-  }, [marker, kind, lat, lng]);
+  useEffect(
+    () => moveTo({ lat, lng }, kind === 'bus' && !prefersStillness()),
+    [moveTo, kind, lat, lng]
+  );
 
   useEffect(() => {
     const check = () =>

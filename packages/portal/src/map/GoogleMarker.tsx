@@ -2,13 +2,15 @@
 // kind needs a map id from the Cloud console on top of the key.
 
 import type { SceneMarker } from '@shiftline/shared/look/mapScene';
+import {
+  drawMarker,
+  MARKER_LAYERS,
+} from '@shiftline/shared/look/markerDrawing';
 import { palettes, type ColourScheme } from '@shiftline/shared/look/tokens';
 import { Marker, useMap } from '@vis.gl/react-google-maps';
 import classes from './GoogleMarker.module.css';
-import { markerImage } from './markerImage';
 import { useGlide } from './useGlide';
 
-const LAYERS = { stop: 1, pin: 2, bus: 3 };
 const LABEL_GAP_PX = 12;
 
 interface GoogleMarkerProps {
@@ -23,15 +25,15 @@ export function GoogleMarker({ marker, scheme }: GoogleMarkerProps) {
   if (!useMap()) return null;
 
   const palette = palettes[scheme];
-  const { url, size, anchorY } = markerImage(marker, palette);
+  const { svg, size, anchorY } = drawMarker(marker);
   return (
     <Marker
       position={position}
       title={name}
-      zIndex={LAYERS[kind]}
+      zIndex={MARKER_LAYERS[kind]}
       optimized={false}
       icon={{
-        url,
+        url: `data:image/svg+xml,${encodeURIComponent(svg)}`,
         anchor: new google.maps.Point(size / 2, anchorY),
         labelOrigin: new google.maps.Point(size / 2, -LABEL_GAP_PX),
       }}
