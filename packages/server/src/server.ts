@@ -1,11 +1,15 @@
 // The production entry point.
 
+import { setTimeout as pause } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { runCommand } from './commands/runCommand';
 import { createLogger } from './config/logger';
 import { readSettings, settingsSchema } from './config/settings';
 import { createSmtpMailer } from './services/mail/smtpMailer';
 import { startServer } from './startServer';
+
+/** A silent SMTP server or database mustn't hold up a restart for longer. */
+const STOP_LIMIT_MS = 15_000;
 
 runCommand(async () => {
   const settings = readSettings(settingsSchema, process.env);
@@ -25,6 +29,9 @@ runCommand(async () => {
     process.once('SIGTERM', resolve).once('SIGINT', resolve);
   });
   log.info({ signal }, 'stopping');
-  await server.stop();
+  await Promise.race([
+    server.stop().then(() => log.info('stopped')),
+    pause(STOP_LIMIT_MS).then(() => log.warn('gave up on unfinished work')),
+  ]);
   process.exit(0);
 });

@@ -33,7 +33,7 @@ export async function startServer({
 }: ServerParts): Promise<RunningServer> {
   const { DATABASE_URL, PORT, HOST } = parts.settings;
   const dataSource = await openDatabase(DATABASE_URL);
-  const live = createLiveServer(DATABASE_URL, parts.log);
+  const live = await createLiveServer(DATABASE_URL, parts.log);
   const ctx: Context = {
     ...parts,
     db: dataSource.manager,
@@ -60,8 +60,7 @@ export async function startServer({
         () => httpServer.closeAllConnections(),
         SHUTDOWN_GRACE_MS
       );
-      await stopJobs();
-      await live.close();
+      await live.close(stopJobs());
       clearInterval(idle);
       clearTimeout(grace);
       await dataSource.destroy();

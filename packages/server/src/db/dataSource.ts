@@ -32,6 +32,8 @@ export const createDataSource = (url: string): DataSource =>
       types,
       options: '-c jit=off',
       keepAlive: true,
+      // By default, a database host that vanishes is noticed after two hours.
+      keepAliveInitialDelayMillis: 10_000,
       idleTimeoutMillis: 300_000,
     },
   });

@@ -3,6 +3,7 @@
 import pg from 'pg';
 import type { Logger } from 'pino';
 
+/** Emits 'listening' at the start, and after each gap in which events were lost. */
 export function createFanOutPool(
   connectionString: string,
   log: Logger
@@ -11,6 +12,7 @@ export function createFanOutPool(
     connectionString,
     max: 4,
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
     connectionTimeoutMillis: 10_000,
     idleTimeoutMillis: 300_000,
     application_name: 'shiftline-events',
@@ -30,6 +32,11 @@ export function createFanOutPool(
     client.on('end', () =>
       setImmediate(() => borrowed.has(client) && client.release(true))
     );
+    // The adapter subscribes and then sends LISTEN, which 'drain' follows.
+    client.on('newListener', (event: string) => {
+      if (event === 'notification')
+        client.once('drain', () => pool.emit('listening'));
+    });
   });
   return pool;
 }

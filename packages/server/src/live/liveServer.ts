@@ -1,6 +1,7 @@
 // Sends events to signed-in sockets on any server process. A socket hears what
 // is addressed to its user and can't ask for more.
 
+import { once } from 'node:events';
 import type { Server as HttpServer } from 'node:http';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import type { Logger } from 'pino';
@@ -13,7 +14,7 @@ import { createFanOutPool } from './fanOutPool';
 const userRoom = (id: string) => `user:${id}`;
 const adminRoom = (orgId: string) => `admins:${orgId}`;
 
-export function createLiveServer(databaseUrl: string, log: Logger) {
+export async function createLiveServer(databaseUrl: string, log: Logger) {
   const pool = createFanOutPool(databaseUrl, log);
   const io = new Server({
     transports: ['websocket'],
@@ -26,6 +27,11 @@ export function createLiveServer(databaseUrl: string, log: Logger) {
       errorHandler: err => log.warn({ err }, 'event fan-out failed'),
     })
   );
+  await once(pool, 'listening');
+  // Clients that may have missed events connect again, and so read again.
+  pool.addListener('listening', () => {
+    for (const socket of io.sockets.sockets.values()) socket.conn.close();
+  });
 
   const publish: Publish = ({ userIds = [], adminsOf }, name, data) => {
     const rooms = userIds.map(userRoom);
@@ -46,18 +52,28 @@ export function createLiveServer(databaseUrl: string, log: Logger) {
         await requireStanding(ctx, caller);
         await socket.join(userRoom(caller.id));
         if (caller.role === 'admin') await socket.join(adminRoom(caller.orgId));
+        socket.data.expiresAt = caller.expiresAt;
       };
       admit().then(
         () => next(),
         () => next(new Error('Sign in to continue'))
       );
     });
+    // Word of an ended sign-in can be lost, so no socket outlives its token.
+    io.on('connection', socket => {
+      const leftMs = socket.data.expiresAt - ctx.clock.now().getTime();
+      const expiry = setTimeout(() => socket.disconnect(true), leftMs);
+      socket.on('disconnect', () => clearTimeout(expiry));
+    });
     io.attach(httpServer);
   }
 
-  /** Closes the HTTP server too, once its open requests are answered. */
-  async function close() {
-    await io.close();
+  /**
+   * Closes the HTTP server too. Events still reach other servers until its open
+   * requests are answered and `otherWork` is done.
+   */
+  async function close(otherWork: Promise<void>) {
+    await Promise.all([io.close(), otherWork]);
     await pool.end();
   }
 

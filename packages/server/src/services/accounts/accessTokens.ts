@@ -52,16 +52,17 @@ export async function signAccessToken(
 export async function readAccessToken(
   signer: Signer,
   token: string
-): Promise<TokenHolder> {
+): Promise<TokenHolder & { expiresAt: number }> {
   try {
     const { payload } = await jwtVerify<
-      Omit<TokenHolder, 'id'> & { sub: string }
+      Omit<TokenHolder, 'id'> & { sub: string; exp: number }
     >(token, await keyOf(signer), {
       algorithms: ['HS256'],
       currentDate: signer.clock.now(),
     });
     const { sub: id, orgId, role, signInId, mustChangePassword } = payload;
-    return { id, orgId, role, signInId, mustChangePassword };
+    const expiresAt = payload.exp * 1000;
+    return { id, orgId, role, signInId, mustChangePassword, expiresAt };
   } catch (error) {
     if (!(error instanceof errors.JOSEError)) throw error;
     throw signedOut();

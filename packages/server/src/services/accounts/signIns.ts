@@ -93,13 +93,17 @@ export async function renewSignIn(
 }
 
 export async function signOut(
-  { db }: Context,
+  { db, publish }: Context,
   refreshToken: string
 ): Promise<void> {
-  const token = await db.findOneBy(RefreshTokenEntity, {
-    hash: hashToken(refreshToken),
-  });
-  if (token) await db.delete(SignInEntity, token.signInId);
+  const [ended] = await queryRows<{ userId: string }>(
+    db,
+    `DELETE FROM sign_ins
+     WHERE id = (SELECT "signInId" FROM refresh_tokens WHERE hash = $1)
+     RETURNING "userId"`,
+    [hashToken(refreshToken)]
+  );
+  if (ended) publish({ userIds: [ended.userId] }, 'session:ended', null);
 }
 
 /** Their sockets close too. That of a spared sign-in connects again. */
