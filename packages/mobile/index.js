@@ -1,9 +1,17 @@
-/**
- * @format
- */
+// The app's entry point. The native side passes in the build's settings.
 
+import { useState } from 'react';
 import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
+import { App } from './App';
+import { name } from './app.json';
+import { createNativeDevice } from './src/device/nativeDevice';
+import { createSocketPushChannel } from './src/services/socketPushChannel';
 
-AppRegistry.registerComponent(appName, () => App);
+function Shiftline(buildSettings) {
+  const [device] = useState(() =>
+    createNativeDevice(buildSettings, createSocketPushChannel)
+  );
+  return <App device={device} />;
+}
+
+AppRegistry.registerComponent(name, () => Shiftline);

@@ -9,4 +9,5 @@ export const inbox = {
   showOlder: 'Show older',
   empty: 'No notifications yet',
   emptyHelp: 'News of your trips appears here.',
+  trayChannel: 'Trip updates',
 } as const;

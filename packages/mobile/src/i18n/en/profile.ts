@@ -37,7 +37,7 @@ export const profile = {
     removeMessage: 'The pin is deleted. Your home stop stays as it is.',
     removeConfirm: 'Remove',
     pin: 'Home',
-    instruction: 'Drag the pin, or tap the map, to where you live.',
+    instruction: 'Tap the map where you live, or hold the pin and drag it.',
     locate: 'Use my location',
     locating: 'Finding your location…',
     denied: 'Location is off for Shiftline, so place the pin yourself.',

@@ -1,0 +1,96 @@
+// The system's date and time pickers, set to the organisation's timezone.
+
+import DateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { instantAt, localDate, localTime } from '@shiftline/shared/rules/time';
+import { ConfirmSheet } from '../components/ConfirmSheet';
+import { themes } from '../theme/theme';
+import type { DateTimeDialogProps } from './types';
+
+/** No clocks changed on this day, so it has every time. */
+const ORDINARY_DATE = '2024-01-10';
+
+/** The pickers deal in instants, and the app in dates and clock times. */
+function pickerOptions(props: DateTimeDialogProps) {
+  const { mode, value, timezone, minDate, maxDate } = props;
+  const noonOn = (date: string) => instantAt(date, '12:00', timezone);
+  return {
+    mode,
+    timeZoneName: timezone,
+    value:
+      mode === 'date'
+        ? noonOn(value)
+        : instantAt(ORDINARY_DATE, value, timezone),
+    minimumDate: minDate ? noonOn(minDate) : undefined,
+    maximumDate: maxDate ? noonOn(maxDate) : undefined,
+  };
+}
+
+const pick = ({ mode, timezone, onPick }: DateTimeDialogProps, instant: Date) =>
+  onPick((mode === 'date' ? localDate : localTime)(instant, timezone));
+
+function AndroidDialog(props: DateTimeDialogProps) {
+  const { mode, labels } = props;
+  const picked = useEffectEvent((instant: Date) => pick(props, instant));
+  const dismissed = useEffectEvent(() => props.onDismiss());
+  // Opened once: the library's component resets the dialog on each render.
+  const open = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      ...pickerOptions(props),
+      is24Hour: true,
+      positiveButton: { label: labels.confirm },
+      negativeButton: { label: labels.dismiss },
+      onValueChange: (_event, instant) => picked(instant),
+      onDismiss: () => dismissed(),
+      onError: () => dismissed(),
+    })
+  );
+
+  useEffect(() => {
+    open();
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
+  return null;
+}
+
+/** On iOS a picker is only a view, so it stands in a sheet of ours. */
+function IosDialog(props: DateTimeDialogProps) {
+  const { mode, scheme, labels, onDismiss } = props;
+  const options = pickerOptions(props);
+  const [chosen, setChosen] = useState(options.value);
+
+  return (
+    <ConfirmSheet
+      visible
+      title={labels.title}
+      confirmLabel={labels.confirm}
+      dismissLabel={labels.dismiss}
+      onConfirm={() => pick(props, chosen)}
+      onClose={onDismiss}
+    >
+      <DateTimePicker
+        {...options}
+        value={chosen}
+        display={mode === 'date' ? 'inline' : 'spinner'}
+        // For the 24-hour clock that the rest of the app shows.
+        locale="en-GB"
+        themeVariant={scheme}
+        accentColor={themes[scheme].colours.accent}
+        style={styles.picker}
+        onValueChange={(_event, instant) => setChosen(instant)}
+      />
+    </ConfirmSheet>
+  );
+}
+
+export function DateTimeDialog(props: DateTimeDialogProps) {
+  const Dialog = Platform.OS === 'android' ? AndroidDialog : IosDialog;
+  return <Dialog {...props} />;
+}
+
+const styles = StyleSheet.create({
+  picker: { alignSelf: 'center' },
+});

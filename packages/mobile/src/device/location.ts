@@ -1,0 +1,111 @@
+// The phone's location, read only while the app is in use.
+
+import Geolocation, {
+  type GeolocationError,
+  type GeolocationResponse,
+} from '@react-native-community/geolocation';
+import { MINUTE_MS, SECOND_MS } from '@shiftline/shared/rules/time';
+import { locationAccess } from './locationAccess';
+import type { LocationFault, LocationReading, LocationSource } from './types';
+
+const READ_TIMEOUT_MS = 10 * SECOND_MS;
+const RESTART_AFTER_SILENCE_MS = 20 * SECOND_MS;
+/** A reading from a phone mast would put the bus streets away. */
+const VAGUEST_FIX_METRES = 200;
+/** Slower than this a heading is noise, and Android reports it as north. */
+const MOVING_METRES_A_SECOND = 1;
+
+Geolocation.setRNConfiguration({
+  skipPermissionRequests: true,
+  authorizationLevel: 'whenInUse',
+  enableBackgroundLocationUpdates: false,
+  // With Play services, a watch that is stopped as it starts keeps running.
+  locationProvider: 'android',
+});
+
+/** iOS gives -1 for what it doesn't know. */
+const known = (value: number | null) =>
+  value !== null && value >= 0 ? value : null;
+
+function readingOf({ coords, timestamp }: GeolocationResponse) {
+  const speed = known(coords.speed);
+  const isMoving = speed !== null && speed >= MOVING_METRES_A_SECOND;
+  return {
+    lat: coords.latitude,
+    lng: coords.longitude,
+    heading: isMoving ? known(coords.heading) : null,
+    speed,
+    takenAt: Math.round(timestamp),
+  };
+}
+
+const faultOf = (error: GeolocationError): LocationFault =>
+  error.code === error.PERMISSION_DENIED ? 'denied' : 'unavailable';
+
+const read = (source: 'network' | 'satellites') =>
+  new Promise<LocationReading | LocationFault>(resolve =>
+    Geolocation.getCurrentPosition(
+      position => resolve(readingOf(position)),
+      error => resolve(faultOf(error)),
+      {
+        enableHighAccuracy: source === 'satellites',
+        timeout: READ_TIMEOUT_MS,
+        maximumAge: MINUTE_MS,
+      }
+    )
+  );
+
+export const location: LocationSource = {
+  requestPermission: locationAccess.request,
+
+  // A rider at home is indoors, where Wi-Fi answers and satellites don't.
+  async readOnce() {
+    const result = await read('network');
+    return result === 'unavailable' ? read('satellites') : result;
+  },
+
+  watch(onReading, onFault) {
+    let isWanted = true;
+    let watchId: number | undefined;
+    let silence: ReturnType<typeof setTimeout> | undefined;
+
+    function stop() {
+      clearTimeout(silence);
+      if (watchId !== undefined) Geolocation.clearWatch(watchId);
+      watchId = undefined;
+    }
+
+    // A watch dies without a word: on Android if location was off when it
+    // began, and on iOS after any single read.
+    function expectReading() {
+      clearTimeout(silence);
+      silence = setTimeout(start, RESTART_AFTER_SILENCE_MS);
+    }
+
+    function hear(position: GeolocationResponse) {
+      expectReading();
+      if (position.coords.accuracy > VAGUEST_FIX_METRES) onFault('unavailable');
+      else onReading(readingOf(position));
+    }
+
+    async function start() {
+      stop();
+      const isAllowed = await locationAccess.allowsWatching();
+      if (!isWanted) return;
+      expectReading();
+      if (!isAllowed) return onFault('denied');
+      watchId = Geolocation.watchPosition(
+        hear,
+        error => onFault(faultOf(error)),
+        // By default a bus that waits would report nothing.
+        { enableHighAccuracy: true, distanceFilter: 0 }
+      );
+    }
+
+    void start();
+    return () => {
+      isWanted = false;
+      stop();
+    };
+  },
+};

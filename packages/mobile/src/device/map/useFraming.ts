@@ -1,0 +1,36 @@
+// Keeps a scene's focus in the part of the map that nothing covers.
+
+import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
+import type MapView from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
+import { focusKey } from '@shiftline/shared/look/mapFocus';
+import type { MapScene } from '@shiftline/shared/look/mapScene';
+import { cornersAround } from './coordinates';
+
+/** Room for a pin, which stands above its point. */
+const MARGIN = 52;
+
+/** `clearHeight` is 0 until the map is ready and has a size. */
+export function useFraming(
+  map: RefObject<MapView | null>,
+  focus: MapScene['focus'],
+  clearHeight: number
+) {
+  const reducedMotion = useReducedMotion();
+  const hasFramed = useRef(false);
+
+  const frame = useEffectEvent(() => {
+    // Android crashes when asked to fit points into no room.
+    if (!focus?.length || clearHeight <= 0) return;
+    // Whole and equal on opposite sides, or Android's camera jumps.
+    const margin = Math.min(MARGIN, Math.floor(clearHeight / 4));
+    map.current?.fitToCoordinates(cornersAround(focus), {
+      edgePadding: { top: margin, bottom: margin, left: MARGIN, right: MARGIN },
+      animated: hasFramed.current && !reducedMotion,
+    });
+    hasFramed.current = true;
+  });
+
+  const values = focusKey(focus);
+  useEffect(() => frame(), [values, clearHeight]);
+}

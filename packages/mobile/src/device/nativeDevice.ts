@@ -1,0 +1,29 @@
+// The real phone, gathered from its adapters.
+
+import type { BuildSettings } from '../config/buildSettings';
+import { DateTimeDialog } from './DateTimeDialog';
+import { haptics } from './haptics';
+import { keepAwake } from './keepAwake';
+import { location } from './location';
+import { GoogleMap } from './map/GoogleMap';
+import { scanner } from './scanner';
+import { secureStore } from './secureStore';
+import { tray } from './tray';
+import type { Device } from './types';
+
+export const createNativeDevice = (
+  { serverUrl, hasMapsKey }: BuildSettings,
+  createPushChannel: Device['createPushChannel']
+): Device => ({
+  serverUrl: serverUrl.replace(/\/+$/, ''),
+  // Google's map crashes the app when it is shown without a key.
+  MapView: hasMapsKey ? GoogleMap : null,
+  DateTimeDialog,
+  scanner,
+  secureStore,
+  location,
+  haptics,
+  keepAwake,
+  tray,
+  createPushChannel,
+});
