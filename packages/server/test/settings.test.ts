@@ -24,3 +24,11 @@ test.each(['short-secret', 'ab'.repeat(32)])(
     expect(read).not.toThrow(TOKEN_SECRET);
   }
 );
+
+test('TRUST_PROXY takes a count or addresses, and never means anyone', () => {
+  const read = (TRUST_PROXY: string) =>
+    readSettings(settingsSchema, { ...good, TRUST_PROXY }).TRUST_PROXY;
+  expect(read('2')).toBe(2);
+  expect(read('loopback, 10.0.0.0/8')).toBe('loopback, 10.0.0.0/8');
+  expect(() => read('true')).toThrow(/^TRUST_PROXY must be/);
+});

@@ -10,6 +10,14 @@ const address = (protocol: RegExp, example: string) =>
 
 const WEAK_SECRET = `must be ${MIN_SECRET_LENGTH} or more random characters; make one with: openssl rand -hex 32`;
 
+const proxySchema = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+
 export const settingsSchema = z.object({
   DATABASE_URL: address(
     /^postgres(ql)?$/,
@@ -38,10 +46,17 @@ export const settingsSchema = z.object({
     .string('must be a sender such as Shiftline <shuttle@company.example>')
     .includes('@'),
   GOOGLE_MAPS_API_KEY: z.string().optional(),
-  /** How many proxies stand in front, or their addresses. */
   TRUST_PROXY: z
     .string()
     .transform(value => (/^\d+$/.test(value) ? Number(value) : value))
+    .refine(
+      trusted =>
+        typeof trusted === 'number' ||
+        trusted
+          .split(',')
+          .every(proxy => proxySchema.safeParse(proxy.trim()).success),
+      'must be the number of proxies in front, or their addresses'
+    )
     .optional(),
   LOG_LEVEL: z
     .enum(

@@ -1,6 +1,5 @@
 // Joins a contract to the service that answers it.
 
-import { promisify } from 'node:util';
 import type {
   BodyOf,
   Endpoint,
@@ -9,8 +8,9 @@ import type {
   ReplyOf,
 } from '@shiftline/shared/contracts/endpoint';
 import { SERVER_TIME_HEADER } from '@shiftline/shared/contracts/refusal';
-import express, { type Request, type Response } from 'express';
+import type { Request, Response } from 'express';
 import { authorise } from '../middleware/authorise';
+import { readJson } from '../middleware/readJson';
 import { validate, validateIds } from '../middleware/validate';
 import type { Caller, Context, Sendable } from '../services/context';
 
@@ -34,8 +34,6 @@ type Answer<E> = Promise<
   E extends { reply: unknown } ? Sendable<ReplyOf<E>> : unknown
 >;
 
-const readJson = promisify(express.json({ limit: '1mb' }));
-
 export function handle<E extends Endpoint>(
   endpoint: E,
   answer: (call: Call<E>) => Answer<E>
@@ -54,7 +52,7 @@ export function handle<E extends Endpoint>(
       const caller =
         roles === 'public' ? undefined : await authorise(ctx, request, roles);
       response.locals.userId = caller?.id;
-      if (body) await readJson(request, response);
+      const json = body && (await readJson(request, response));
 
       response.setHeader('Cache-Control', 'no-store');
       response.setHeader(SERVER_TIME_HEADER, ctx.clock.now().getTime());
@@ -63,7 +61,7 @@ export function handle<E extends Endpoint>(
         caller,
         params: validateIds(request.params),
         query: query && validate(query, request.query),
-        body: body && validate(body, request.body ?? {}),
+        body: body && validate(body, json),
         request,
         response,
       } as Call<E>);

@@ -16,12 +16,14 @@ export type Instant = string & { readonly isInstant?: true };
 const inThisCentury = (text: string) => text.startsWith('20');
 const YEAR_MESSAGE = 'Use a year from 2000 to 2099';
 
+const INSTANT_MESSAGE = 'Use a time such as 2027-01-18T04:10:00Z';
+/** ISO 8601 allows offsets and fractions that PostgreSQL can't read. */
+const isStorable = (text: string) =>
+  !/\d{10}|[+-](1[6-9]|2\d):\d\d$/.test(text);
+
 export const instantSchema: z.ZodType<Instant, string> = z.iso
-  .datetime({
-    offset: true,
-    abort: true,
-    error: 'Use a time such as 2027-01-18T04:10:00Z',
-  })
+  .datetime({ offset: true, abort: true, error: INSTANT_MESSAGE })
+  .refine(isStorable, INSTANT_MESSAGE)
   .refine(inThisCentury, YEAR_MESSAGE);
 
 /** A calendar date in the organisation's timezone. */

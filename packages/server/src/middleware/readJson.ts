@@ -1,0 +1,21 @@
+// Reads a request's JSON body. A request without one counts as `{}`.
+
+import { promisify } from 'node:util';
+import express, { type Request, type Response } from 'express';
+import { Refusal } from '../services/refusal';
+
+const parseJson = promisify(express.json({ limit: '1mb' }));
+
+export async function readJson(
+  request: Request,
+  response: Response
+): Promise<unknown> {
+  // The parser would skip such a body, and a change would seem to have worked.
+  if (request.is('json') === false && request.get('content-length') !== '0')
+    throw new Refusal(415, {
+      code: 'invalid',
+      message: 'Send the body as JSON, with Content-Type: application/json',
+    });
+  await parseJson(request, response);
+  return request.body ?? {};
+}
