@@ -1,0 +1,4 @@
+<resources>
+    <color name="accent">#6AA8FF</color>
+    <color name="page">#101216</color>
+</resources>
