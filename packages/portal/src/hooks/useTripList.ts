@@ -1,6 +1,9 @@
 // The trips of the day, week or stretch that the address names.
 
-import { adminTripsApi } from '@shiftline/shared/contracts/admin/trips';
+import {
+  adminTripsApi,
+  tripListQuery,
+} from '@shiftline/shared/contracts/admin/trips';
 import { dateSchema } from '@shiftline/shared/contracts/fields';
 import { addDays, weekdayOf } from '@shiftline/shared/rules/time';
 import { z } from 'zod';
@@ -10,12 +13,10 @@ import { useOrgTime } from './useOrgTime';
 
 const PAGE_SIZE = 50;
 
-const addressSchema = adminTripsApi.list.query
-  .omit({ from: true, to: true })
-  .extend({
-    view: z.enum(['day', 'week', 'coming', 'all']).default('day'),
-    date: dateSchema,
-  });
+const addressSchema = tripListQuery.omit({ from: true, to: true }).extend({
+  view: z.enum(['day', 'week', 'coming', 'all']).default('day'),
+  date: dateSchema,
+});
 export type TripPeriod = Pick<z.infer<typeof addressSchema>, 'view' | 'date'>;
 
 export function datesOf({ view, date }: TripPeriod) {

@@ -1,41 +1,67 @@
 // Searches, sorts and pages a query that selects raw columns.
 
 import type { Page, PageQuery } from '@shiftline/shared/contracts/paging';
-import type { ObjectLiteral, SelectQueryBuilder } from 'typeorm';
+import { Any, type ObjectLiteral, type SelectQueryBuilder } from 'typeorm';
+
+type Builder = SelectQueryBuilder<ObjectLiteral>;
 
 interface Columns<Sort extends string> {
   /** Each typed word has to occur in one of these. */
   search: string[];
-  sort: Record<Sort, string>;
+  /** Of several, the later ones break ties. */
+  sort: Record<Sort, string | string[]>;
 }
 
 const containing = (word: string) => `%${word.replace(/[\\%_]/g, '\\$&')}%`;
 
+/** Folds each row's text once. ILIKE would for every word and column. */
+function whereWordsOccur(builder: Builder, search: string, columns: string[]) {
+  const words = search.match(/\S+/g);
+  if (!words) return;
+  builder.andWhere(
+    `lower(concat_ws(' ', ${columns.join(', ')})) LIKE ALL (string_to_array(lower(:searchPatterns), ' '))`,
+    { searchPatterns: words.map(containing).join(' ') }
+  );
+}
+
+/**
+ * Finds the page's ids first. PostgreSQL then leaves out the other columns, and
+ * their joins, for all the rows that it sorts and skips.
+ */
+async function readRows<Row>(
+  sorted: Builder,
+  { page, pageSize }: PageQuery
+): Promise<Row[]> {
+  const window = sorted
+    .clone()
+    .addSelect(`"${sorted.alias}"."id"`, 'pageKey')
+    .offset((page - 1) * pageSize)
+    .limit(pageSize);
+  const keys = await sorted
+    .createQueryBuilder()
+    .select('"pageKey"')
+    .from(`(${window.getQuery()})`, 'page')
+    .setParameters(window.getParameters())
+    .getRawMany<{ pageKey: unknown }>();
+  return sorted
+    .andWhere({ id: Any(keys.map(({ pageKey }) => pageKey)) })
+    .getRawMany<Row>();
+}
+
 export async function readPage<Row, Sort extends string>(
-  builder: SelectQueryBuilder<ObjectLiteral>,
-  { search = '', sort, order, page, pageSize }: PageQuery<Sort>,
+  builder: Builder,
+  query: PageQuery<Sort>,
   columns: Columns<Sort>
 ): Promise<Page<Row>> {
-  search
-    .split(/\s+/)
-    .filter(Boolean)
-    .forEach((word, index) => {
-      const matches = columns.search.map(
-        column => `${column} ILIKE :word${index}`
-      );
-      builder.andWhere(`(${matches.join(' OR ')})`, {
-        [`word${index}`]: containing(word),
-      });
-    });
-  const direction = order === 'asc' ? 'ASC' : 'DESC';
+  const { search = '', sort, order } = query;
+  whereWordsOccur(builder, search, columns.search);
+  const counter = builder.clone().select('count(*)', 'total');
+  for (const column of [columns.sort[sort], `${builder.alias}.id`].flat())
+    builder.addOrderBy(column, order === 'asc' ? 'ASC' : 'DESC');
+
   const [counted, items] = await Promise.all([
-    builder.clone().select('count(*)', 'total').getRawOne<{ total: number }>(),
-    builder
-      .orderBy(columns.sort[sort], direction)
-      .addOrderBy(`${builder.alias}.id`, direction)
-      .offset((page - 1) * pageSize)
-      .limit(pageSize)
-      .getRawMany<Row>(),
+    counter.getRawOne<{ total: number }>(),
+    readRows<Row>(builder, query),
   ]);
   return { items, total: counted?.total ?? 0 };
 }

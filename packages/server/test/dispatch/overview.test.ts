@@ -111,6 +111,8 @@ test('the trip list is filtered by local date, searched, sorted and paged', asyn
   expect(await listed({ from: '2027-01-12', to: '2027-01-12' })).toEqual([
     0, 1, 2,
   ]);
+  const backwards = { from: '2027-01-13', to: '2027-01-12' };
+  expect((await desk.call(trips.list, backwards)).status).toBe(400);
   expect(await listed({ routeId: harbour.id })).toEqual([1]);
   expect(await listed({ status: 'cancelled' })).toEqual([2]);
   expect(await listed({ status: 'not_started' })).toEqual([0]);

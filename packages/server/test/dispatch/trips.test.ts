@@ -187,6 +187,7 @@ test('another organisation’s records are not found', async () => {
   ]);
 
   const replies = await Promise.all([
+    desk.call(trips.overlaps, { ...other.crew, departAt: EARLY.toISOString() }),
     ...Object.entries(other.crew).map(([field, id]) =>
       desk.call(trips.create, { ...desk.crew, departAt: EARLY, [field]: id })
     ),
@@ -212,6 +213,7 @@ test('another organisation’s records are not found', async () => {
     (
       await desk.ok(trips.overlaps, {
         ...other.crew,
+        routeId: desk.toWork.id,
         departAt: EARLY.toISOString(),
       })
     ).items

@@ -71,6 +71,8 @@ export function ActivityScreen() {
       placeholder={label}
       valueFormat="D MMM"
       miw={132}
+      minDate={field === 'to' ? from : undefined}
+      maxDate={field === 'from' ? to : undefined}
       clearable
       value={list.query[field] ?? null}
       onChange={date => list.set({ [field]: date })}

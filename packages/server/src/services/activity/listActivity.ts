@@ -21,7 +21,7 @@ export async function listActivity(
   const { subject, subjectId } = query;
   const builder = ctx.db
     .createQueryBuilder(ActivityEntity, 'activity')
-    .innerJoin(UserEntity, 'actor', 'actor.id = activity.actorId')
+    .leftJoin(UserEntity, 'actor', 'actor.id = activity.actorId')
     .select('activity.id', 'id')
     .addSelect('activity.at', 'at')
     .addSelect('actor.fullName', 'actorName')
@@ -35,8 +35,8 @@ export async function listActivity(
     search: ['activity.summary', 'actor.fullName'],
     sort: {
       at: 'activity.at',
-      actorName: '(actor.fullName, activity.at)',
-      subject: '(activity.subject, activity.at)',
+      actorName: ['actor.fullName', 'activity.at'],
+      subject: ['activity.subject', 'activity.at'],
     },
   });
 }

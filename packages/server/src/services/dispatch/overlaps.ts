@@ -7,6 +7,7 @@ import type {
 import type { Time } from '@shiftline/shared/rules/time';
 import { queryRows } from '../../db/sql';
 import type { Caller, Context, Sendable } from '../context';
+import { readRoute } from '../routes/readRoutes';
 import { DRAFT_RUNNING_TIME } from './insertTrips';
 
 const MAX_NAMED = 5;
@@ -46,13 +47,15 @@ export const findOverlaps = (
     [orgId, routeId, vehicleId, driverId, departures, exceptTripIds]
   );
 
-export const overlapsOfTrip = (
+export async function overlapsOfTrip(
   ctx: Context,
   caller: Caller,
   { departAt, exceptTripId, ...crew }: OverlapQuery
-) =>
-  findOverlaps(ctx, caller, {
+) {
+  await readRoute(ctx, caller, crew.routeId);
+  return findOverlaps(ctx, caller, {
     ...crew,
     departures: [departAt],
     exceptTripIds: exceptTripId ? [exceptTripId] : [],
   });
+}

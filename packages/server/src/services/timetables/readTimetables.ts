@@ -60,10 +60,10 @@ export function listTimetables(
       'timetable.departTime',
     ],
     sort: {
-      departTime: '(timetable.departTime, route.name)',
-      routeName: '(route.name, timetable.departTime)',
-      driverName: '(driver.fullName, timetable.departTime)',
-      plate: '(vehicle.plate, timetable.departTime)',
+      departTime: ['timetable.departTime', 'route.name'],
+      routeName: ['route.name', 'timetable.departTime'],
+      driverName: ['driver.fullName', 'timetable.departTime'],
+      plate: ['vehicle.plate', 'timetable.departTime'],
       fromDate: 'timetable.fromDate',
     },
   });

@@ -2,8 +2,9 @@
 
 import { z } from 'zod';
 import { ADMINS, endpoint } from '../endpoint';
-import { dateSchema, idSchema, instantSchema } from '../fields';
+import { idSchema, instantSchema } from '../fields';
 import { pageOf, pageQuery } from '../paging';
+import { DATE_FILTER, filterDatesInOrder } from './dateFilter';
 
 export const activitySubjectSchema = z.enum([
   'trip',
@@ -33,8 +34,7 @@ export type Activity = z.infer<typeof activitySchema>;
 const activityQuery = pageQuery(['at', 'actorName', 'subject'], 'desc').extend({
   subject: activitySubjectSchema.optional(),
   subjectId: idSchema.optional(),
-  from: dateSchema.optional(),
-  to: dateSchema.optional(),
+  ...DATE_FILTER,
 });
 export type ActivityQuery = z.infer<typeof activityQuery>;
 
@@ -44,7 +44,7 @@ export const activityApi = {
     path: '/admin/activity',
     summary: 'Admins’ changes, newest first',
     roles: ADMINS,
-    query: activityQuery,
+    query: activityQuery.check(filterDatesInOrder),
     reply: pageOf(activitySchema),
   }),
 };

@@ -7,6 +7,7 @@ import { ADMINS, endpoint } from '../endpoint';
 import { dateSchema, idSchema, instantSchema, listOf } from '../fields';
 import { MAX_PAGE_SIZE, pageOf, pageQuery } from '../paging';
 import { tripSchema, tripStatusSchema } from '../trips';
+import { DATE_FILTER, filterDatesInOrder } from './dateFilter';
 import { reachSchema } from './reach';
 
 export const adminTripSchema = tripSchema.extend({
@@ -78,7 +79,7 @@ export const tripFilterSchema = z.enum([
 ]);
 export type TripFilter = z.infer<typeof tripFilterSchema>;
 
-const tripListQuery = pageQuery([
+export const tripListQuery = pageQuery([
   'departAt',
   'routeName',
   'driverName',
@@ -86,8 +87,7 @@ const tripListQuery = pageQuery([
   'seatsTaken',
   'status',
 ]).extend({
-  from: dateSchema.optional(),
-  to: dateSchema.optional(),
+  ...DATE_FILTER,
   routeId: idSchema.optional(),
   driverId: idSchema.optional(),
   vehicleId: idSchema.optional(),
@@ -121,7 +121,7 @@ export const adminTripsApi = {
     path: '/admin/trips',
     summary: 'Trips, searched by route, driver or plate',
     roles: ADMINS,
-    query: tripListQuery,
+    query: tripListQuery.check(filterDatesInOrder),
     reply: pageOf(adminTripSchema),
   }),
   get: endpoint({
