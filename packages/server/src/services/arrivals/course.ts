@@ -4,9 +4,10 @@
 import {
   decodeLine,
   encodeLine,
+  metresBetween,
   type Point,
 } from '@shiftline/shared/rules/geo';
-import { measureLine, type Line } from './line';
+import { measureLine, projectionsOf, type Line } from './line';
 import { indexAt, valueAt } from './statistics';
 
 const ARRIVES_WITHIN_M = 40;
@@ -34,7 +35,7 @@ export interface Passage extends Departure {
   toGo: number[];
 }
 
-export interface LegModel {
+interface LegModel {
   /** The latest traces between the two stops, encoded. */
   traces: string[];
   /** The road that they agree on, encoded. */
@@ -52,6 +53,8 @@ export interface Leg {
   key: string;
   from: PlannedStop;
   to: PlannedStop;
+  /** False while the line is only a straight guess. */
+  isLearned: boolean;
   via: Point[];
   line: Line;
   start: number;
@@ -75,7 +78,8 @@ export function layCourse(
     const from = stops[index - 1];
     if (!from) continue;
     const key = encodeLine([from, to]);
-    const via = decodeLine((model[key] ?? UNKNOWN_LEG).road);
+    const { road, traces } = model[key] ?? UNKNOWN_LEG;
+    const via = decodeLine(road);
     const line = measureLine([from, ...via, to]);
     const start = legs.at(-1)?.end ?? 0;
     const end = start + line.length;
@@ -87,6 +91,7 @@ export function layCourse(
       key,
       from,
       to,
+      isLearned: traces.length > 0,
       via,
       line,
       start,
@@ -96,6 +101,22 @@ export function layCourse(
     });
   }
   return { stops, stopDistances: [0, ...legs.map(leg => leg.end)], legs };
+}
+
+/** Where a point lies beside a leg, and how much progress each reading means. */
+export function matchesOn(leg: Leg, point: Point) {
+  const behind = Math.max(0, metresBetween(leg.from, point) - ARRIVES_WITHIN_M);
+  const ahead = metresBetween(point, leg.to);
+  // An unknown road may set off in any direction.
+  const byCrow =
+    leg.start + (leg.line.length * behind) / Math.max(1, behind + ahead);
+  const furthest = Math.max(leg.start, leg.end - ahead);
+
+  return projectionsOf(leg.line, point).map(projection => {
+    const along = leg.start + projection.along;
+    const progress = leg.isLearned ? Math.min(along, furthest) : byCrow;
+    return { leg, along, off: projection.off, progress };
+  });
 }
 
 /**

@@ -1,10 +1,16 @@
 // Decides where on its route a bus is. Telling a rider that the bus has gone
 // is the worst mistake, so going beyond a stop takes evidence: a sighting
-// near it, or a stretch of driving along the route behind it.
+// near it, or a stretch of driving along the route beyond it.
 
 import { metresBetween, type Point } from '@shiftline/shared/rules/geo';
-import { metresAt, placeAt, plannedSeconds, type Course } from './course';
-import { projectionsOf, type Projection } from './line';
+import {
+  matchesOn,
+  metresAt,
+  placeAt,
+  plannedSeconds,
+  type Course,
+} from './course';
+import type { Projection } from './line';
 import {
   isLeap,
   JITTER_M,
@@ -17,6 +23,8 @@ import { indexAt, leastBy } from './statistics';
 
 const NEAR_M = 100;
 const CONVINCING_M = 300;
+const CONVINCING_UNLEARNED_M = 1500;
+const LAYS_OVER_WITHIN_M = 300;
 /** How much longer than the straight line a road can be expected to be. */
 const WINDING = 1.4;
 const UNSEEN_SPEED_MPS = 20;
@@ -31,7 +39,7 @@ interface Step {
   moved: number;
 }
 
-export interface Location {
+interface Location {
   /** Metres along the route, or null for a bus that isn't in service. */
   along: number | null;
   /** `waiting` is at the first stop; `skipped` is past stops it didn't visit. */
@@ -48,6 +56,7 @@ const priceFrom =
     SURPRISE_PRICE * Math.abs(along - previous - moved) +
     REVERSING_PRICE * Math.max(0, previous - along);
 
+/** Whether the step left room for going by way of the stop. */
 function mayHavePassed(stop: Point, { from, to, moved }: Step): boolean {
   const [before, after] = [metresBetween(from, stop), metresBetween(to, stop)];
   const silence = to.t - from.t;
@@ -64,6 +73,7 @@ function followHunch(
   candidates: Projection[]
 ): Hunch | null {
   const previous = hunch && metresAt(course, hunch.place);
+  // With no guess to build on, the earliest pass of a road is the likeliest.
   const best = leastBy(
     candidates,
     previous === null || !hunch?.fits
@@ -77,8 +87,9 @@ function followHunch(
   const leapt = Math.abs(gain) > WINDING * step.moved + NEAR_M;
   const turned = Math.abs(gain) > JITTER_M && gain * before < 0;
   const gained = leapt ? 0 : gain + (turned ? 0 : before);
-  // A first fix shows no direction, and gets the benefit of the doubt.
-  const isHeadingOn = gained > JITTER_M || !last;
+  // A first fix shows no direction, so it is believed until the bus moves.
+  const isBelieved = !last || hunch?.fits;
+  const isHeadingOn = gained > (isBelieved ? -JITTER_M : JITTER_M);
   return {
     place: placeAt(course, best.along),
     gained,
@@ -89,9 +100,10 @@ function followHunch(
 function settle(
   course: Course,
   along: number | null,
-  hunch: Hunch | null
+  hunch: Hunch | null,
+  needed = CONVINCING_M
 ): Location {
-  return hunch?.fits && hunch.gained >= CONVINCING_M
+  return hunch?.fits && hunch.gained >= needed
     ? { along: metresAt(course, hunch.place), how: 'skipped', hunch: null }
     : { along, how: 'drove', hunch };
 }
@@ -117,7 +129,7 @@ const mayNotHaveLeft = ({ stops }: Course, { visits }: Run) =>
 const isLayingOver = (first: Point, { visits }: Run, { to, moved }: Step) =>
   visits.length === 1 &&
   moved < JITTER_M &&
-  metresBetween(to, first) < CONVINCING_M &&
+  metresBetween(to, first) < LAYS_OVER_WITHIN_M &&
   (to.t < EARLIEST_DEPARTURE_S || !visits[0]?.passed);
 
 export function locate(course: Course, run: Run, to: Sighting): Location {
@@ -128,16 +140,7 @@ export function locate(course: Course, run: Run, to: Sighting): Location {
   const atStart = metresBetween(to, first.from) <= first.leaveAt;
   if (atStart && !run.visits[0]?.passed) return WAITING;
 
-  const all = course.legs.flatMap(leg => {
-    // However it lies beside the line, the next stop is still this far off.
-    const furthest = Math.max(leg.start, leg.end - metresBetween(to, leg.to));
-    return projectionsOf(leg.line, to).map(({ along, off }) => ({
-      along: leg.start + along,
-      off,
-      furthest,
-      leg,
-    }));
-  });
+  const all = course.legs.flatMap(leg => matchesOn(leg, to));
   if (run.place === null) return join(course, run, step, all);
 
   const previous = metresAt(course, run.place);
@@ -148,10 +151,7 @@ export function locate(course: Course, run: Run, to: Sighting): Location {
   const limit = lastOpen?.end ?? Infinity;
   const open = all
     .filter(({ leg }) => leg.start < limit)
-    .map(({ along, off, furthest }) => ({
-      along: Math.min(along, furthest),
-      off,
-    }));
+    .map(({ progress, off }) => ({ along: progress, off }));
   const best = leastBy(open, price) ?? { along: previous, off: Infinity };
 
   const isAstray = best.along < previous || best.off > NEAR_M;
@@ -163,5 +163,10 @@ export function locate(course: Course, run: Run, to: Sighting): Location {
     ({ leg, off }) => leg.start >= limit && off < price(best)
   );
   const hunch = followHunch(course, run, step, beyond);
-  return settle(course, Math.max(previous, best.along), hunch);
+  // An unknown road to the next stop may well wind along a later leg.
+  const mayBeWinding =
+    !lastOpen?.isLearned &&
+    !beyond.some(({ leg }) => metresBetween(to, leg.to) < NEAR_M);
+  const needed = mayBeWinding ? CONVINCING_UNLEARNED_M : CONVINCING_M;
+  return settle(course, Math.max(previous, best.along), hunch, needed);
 }

@@ -7,6 +7,7 @@ import { hasMoved, type Sighting } from './run';
 import { leastBy } from './statistics';
 
 const VISITS_WITHIN_M = 150;
+const MISSED_STOP_PRICE = 600;
 /** Of two passes by the first stop, this makes the later one the departure. */
 const LENGTH_PRICE = 0.02;
 
@@ -30,7 +31,7 @@ function cutsOf(stops: readonly Point[], trace: readonly Point[]): Cut[] {
       if (rival && rival.price < (previous?.price ?? Infinity))
         previous = rival;
       const sofar = previous?.price ?? -LENGTH_PRICE * along;
-      const price = sofar + Math.min(off, 4 * VISITS_WITHIN_M);
+      const price = sofar + Math.min(off, MISSED_STOP_PRICE);
       return { index, visited: off < VISITS_WITHIN_M, price, previous };
     });
   }

@@ -52,7 +52,7 @@ export const meanOf = <Item extends { weight: number }>(
   sumOf(items, item => item.weight * measure(item)) /
   sumOf(items, item => item.weight);
 
-/** Huber's mean: one breakdown among the times hardly moves it. */
+/** Huber's mean, leaning short: one breakdown among the times hardly moves it. */
 export function typicalSeconds<Item extends { weight: number }>(
   items: readonly Item[],
   secondsOf: (item: Item) => number
