@@ -4,6 +4,15 @@ import { defineConfig } from 'vite';
 export default defineConfig({
   base: '/portal/',
   plugins: [react()],
-  // The timezone database alone is 700 kB, which compresses to about 40.
-  build: { chunkSizeWarningLimit: 1500 },
+  build: {
+    chunkSizeWarningLimit: 1000,
+    rolldownOptions: {
+      output: {
+        // Large and seldom changed, so browsers keep it across releases.
+        codeSplitting: {
+          groups: [{ name: 'timezones', test: /node_modules[\\/]moment/ }],
+        },
+      },
+    },
+  },
 });

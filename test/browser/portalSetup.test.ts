@@ -161,7 +161,10 @@ test('a second admin signs in on a tablet with a temporary password, and changes
   await press(page, 'Save password');
 
   await page.getByLabel('Booking closes').fill('45');
+  await page.getByLabel('Keep bus positions for').fill('7');
   await press(page, 'Save settings');
+  await expect(page.getByRole('dialog')).toContainText('older than 7 days');
+  await press(page, 'Save and apply');
   await expect(page.getByText('Settings saved')).toBeVisible();
   const { organisation } = await product.as(site.rider).call(meApi.get);
   expect(organisation.bookingCutoffMin).toBe(45);

@@ -34,7 +34,7 @@ export function installGoogleMaps() {
     event: {
       addListener(target, name, listener) {
         target.listeners[name] = listener;
-        return { remove: () => delete target.listeners[name] };
+        return { remove: () => (target.listeners[name] = undefined) };
       },
       clearInstanceListeners: target => (target.listeners = {}),
     },

@@ -1,12 +1,17 @@
 .cell {
   min-width: 6rem;
   font-variant-numeric: normal;
+  line-height: 1.35;
   overflow-wrap: anywhere;
 }
 
 .name {
   color: var(--colour-text);
   font-weight: 600;
-  line-height: 1.35;
+  line-height: inherit;
   text-align: inherit;
+
+  [data-plain='true'] > & {
+    font-weight: 400;
+  }
 }

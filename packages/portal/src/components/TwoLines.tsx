@@ -8,6 +8,8 @@ import classes from './TwoLines.module.css';
 interface TwoLinesProps {
   primary: ReactNode;
   secondary?: ReactNode;
+  /** For a cell that isn't the row's name. */
+  plain?: boolean;
   to?: string;
   onClick?: () => void;
 }
@@ -24,7 +26,7 @@ function Name({ primary, to, onClick }: TwoLinesProps) {
 
 export function TwoLines(props: TwoLinesProps) {
   return (
-    <div className={classes.cell}>
+    <div className={classes.cell} data-plain={props.plain}>
       <Name {...props} />
       {props.secondary && (
         <Text component="div" size="xs" c="dimmed">

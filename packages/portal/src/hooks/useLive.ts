@@ -1,10 +1,12 @@
 // The socket, which brings other people's changes to the open page.
 
+import { useInterval } from '@mantine/hooks';
 import type {
   LiveEventName,
   LiveEvents,
 } from '@shiftline/shared/contracts/live';
 import { meApi } from '@shiftline/shared/contracts/me';
+import { MINUTE_MS } from '@shiftline/shared/rules/time';
 import { useEffect, useEffectEvent } from 'react';
 import { live } from '../services/api';
 import { refreshSoon } from '../services/queryClient';
@@ -30,6 +32,10 @@ export function useLiveRefresh() {
     live.open();
     return () => live.close();
   }, []);
+  // Some networks let no socket through.
+  useInterval(() => document.hidden || refreshSoon(), MINUTE_MS, {
+    autoInvoke: true,
+  });
 
   const { data: account } = useApiQuery(meApi.get, undefined);
   useEffect(() => {

@@ -53,6 +53,10 @@ h2 {
   line-height: 1.4;
 }
 
+.mantine-InputWrapper-error + .mantine-InputWrapper-description {
+  display: none;
+}
+
 .mantine-SegmentedControl-label {
   padding: 0.45rem 1rem;
   font-weight: 600;

@@ -140,19 +140,26 @@ test('the last admin can’t lock the organisation out', async () => {
 });
 
 test('two admins who deactivate each other at once leave one', async () => {
-  for (let round = 0; round < 3; round++) {
-    const { org, admin, addUser } = await createSite(ctx);
-    const second = await addUser('admin');
-    await Promise.all([
+  const { org, admin, addUser } = await createSite(ctx);
+  const second = await addUser('admin');
+  const waiting = () =>
+    db.query(
+      `SELECT FROM pg_stat_activity
+       WHERE datname = current_database() AND wait_event_type = 'Lock'`
+    );
+
+  // Neither can write its last row, and so commit, until both are under way.
+  const calls = await db.transaction(async gate => {
+    await gate.query('LOCK TABLE activities');
+    const both = [
       call(admin, usersApi.update, at(second, OFF)),
       call(second, usersApi.update, at(admin, OFF)),
-    ]);
-    expect(
-      await db.countBy(UserEntity, {
-        orgId: org.id,
-        role: 'admin',
-        active: true,
-      })
-    ).toBe(1);
-  }
+    ];
+    await expect.poll(waiting).toHaveLength(2);
+    return both;
+  });
+  await Promise.all(calls);
+  expect(
+    await db.countBy(UserEntity, { orgId: org.id, role: 'admin', active: true })
+  ).toBe(1);
 });

@@ -23,7 +23,7 @@ export interface StopDraft {
   replaces: string[];
 }
 
-export interface RouteDraft {
+interface RouteDraft {
   name: string;
   direction: Direction;
   pairedRouteId: string | null;

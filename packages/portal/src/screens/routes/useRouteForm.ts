@@ -9,6 +9,7 @@ import {
 } from '@shiftline/shared/contracts/admin/routes';
 import { useState } from 'react';
 import { useNavigate } from 'react-router';
+import { changedFields } from '../../helpers/changedFields';
 import { useApiMutation } from '../../hooks/useApi';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { draftOf, inputOf } from './routeDraft';
@@ -41,7 +42,14 @@ export function useRouteForm(route?: AdminRoute) {
     await navigate(`/routes/${id}`, { replace: true });
   }
 
-  async function change(id: string, body: RouteInput) {
+  async function change(id: string, { stops, ...details }: RouteInput) {
+    const before = form.getInitialValues();
+    const sameStops =
+      JSON.stringify(before.stops) === JSON.stringify(form.getValues().stops);
+    const body = {
+      ...changedFields(before, details),
+      stops: sameStops ? undefined : stops,
+    };
     const input = { params: { id }, body };
     async function confirm() {
       form.setInitialValues(draftOf(await update.mutateAsync(input)));

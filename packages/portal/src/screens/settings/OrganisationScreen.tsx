@@ -1,6 +1,13 @@
 // The organisation's name, clock, cut-offs and how long positions are kept.
 
-import { Button, NumberInput, Select, Stack, TextInput } from '@mantine/core';
+import {
+  Button,
+  NumberInput,
+  Select,
+  Stack,
+  Text,
+  TextInput,
+} from '@mantine/core';
 import {
   settingsApi,
   settingsInputSchema,
@@ -20,6 +27,7 @@ import { useApiMutation } from '../../hooks/useApi';
 import { useNow } from '../../hooks/useOrgTime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { TimeField } from '../pickers/TimeField';
+import { effectsOf } from './settingsEffects';
 import { SettingsGroup } from './SettingsGroup';
 
 const ZONE_OPTIONS = TIMEZONES.map(value => ({
@@ -40,7 +48,7 @@ export function OrganisationScreen() {
     initialValues: current,
     async onSubmit(settings): Promise<void> {
       const change = changedFields(form.getInitialValues(), settings);
-      if (change.timezone || change.nightShiftEndsBy) setConfirming(change);
+      if (effectsOf(change, current).length > 0) setConfirming(change);
       else await save(change);
     },
   });
@@ -93,7 +101,7 @@ export function OrganisationScreen() {
         </SettingsGroup>
         <SettingsGroup
           title="Night shift"
-          about="A rider gets one seat each way per shift. This decides which shift a morning trip home belongs to."
+          about="A rider gets one seat each way per shift, so a morning trip home has to count towards the right one."
         >
           <TimeField
             label="Night shifts end before"
@@ -116,14 +124,14 @@ export function OrganisationScreen() {
       <UnsavedGuard isDirty={form.isDirty} />
       {confirming && (
         <ConfirmDialog
-          title="Change coming trips too?"
-          confirmLabel="Save and update trips"
+          title="Save these settings?"
+          confirmLabel="Save and apply"
           onConfirm={() => save(confirming)}
           onClose={() => setConfirming(null)}
         >
-          {confirming.timezone
-            ? 'Trips from timetables keep their clock time in the new timezone, and their riders and drivers are told. Trips that you added or edited by hand leave at the same moment as before, so their clock time may change.'
-            : 'Trips home from timetables get their shift date anew. Trips that you added or edited by hand keep theirs.'}
+          {effectsOf(confirming, current).map(effect => (
+            <Text key={effect}>{effect}</Text>
+          ))}
         </ConfirmDialog>
       )}
     </form>

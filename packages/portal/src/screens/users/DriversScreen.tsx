@@ -9,6 +9,7 @@ import { FilterSelect } from '../../components/FilterSelect';
 import { PagedTable } from '../../components/PagedTable';
 import { PageHeader } from '../../components/PageHeader';
 import { StatusPill } from '../../components/StatusPill';
+import { TwoLines } from '../../components/TwoLines';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { usePagedList } from '../../hooks/usePagedList';
 import { ComingTripsLink } from '../setup/ComingTripsLink';
@@ -29,12 +30,11 @@ export function DriversScreen() {
 
   const nextTripOf = ({ nextDepartAt, nextRouteName }: Driver) =>
     nextDepartAt ? (
-      <>
-        <Text lh={1.35}>{dayAndTime(nextDepartAt)}</Text>
-        <Text size="xs" c="dimmed">
-          {nextRouteName}
-        </Text>
-      </>
+      <TwoLines
+        plain
+        primary={dayAndTime(nextDepartAt)}
+        secondary={nextRouteName}
+      />
     ) : (
       <Text c="dimmed">Nothing planned</Text>
     );

@@ -1,6 +1,6 @@
 // Everyone with an account.
 
-import { Button, Text } from '@mantine/core';
+import { Button } from '@mantine/core';
 import { usersApi, type User } from '@shiftline/shared/contracts/admin/users';
 import { isPassenger, ROLE_NAMES } from '@shiftline/shared/rules/roles';
 import { FileUp, UsersRound } from 'lucide-react';
@@ -11,6 +11,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { PagedTable } from '../../components/PagedTable';
 import { PageHeader } from '../../components/PageHeader';
 import { StatusPill } from '../../components/StatusPill';
+import { TwoLines } from '../../components/TwoLines';
 import { usePagedList } from '../../hooks/usePagedList';
 import { AccountPill } from './AccountPill';
 import { AssignBar } from './AssignBar';
@@ -21,12 +22,11 @@ function routeOf(user: User) {
   if (!isPassenger(user)) return null;
   if (!user.routeName) return <StatusPill tone="warning">No route</StatusPill>;
   return (
-    <>
-      <Text lh={1.35}>{user.routeName}</Text>
-      <Text size="xs" c="dimmed">
-        {user.homeStopName ?? 'No home stop yet'}
-      </Text>
-    </>
+    <TwoLines
+      plain
+      primary={user.routeName}
+      secondary={user.homeStopName ?? 'No home stop yet'}
+    />
   );
 }
 
@@ -76,7 +76,7 @@ export function UsersScreen() {
           />
         }
         columns={[
-          tasks.nameColumn,
+          { ...tasks.nameColumn, width: '28%' },
           {
             title: 'Role',
             sort: 'role',
@@ -86,7 +86,7 @@ export function UsersScreen() {
           {
             title: 'Manager',
             sort: 'managerName',
-            render: user => user.managerName,
+            render: user => <TwoLines plain primary={user.managerName} />,
           },
           {
             title: 'Status',

@@ -8,7 +8,7 @@ import type { SeatWish } from '../seats/placeBookings';
 import type { ComingSeat } from './comingSeats';
 import type { StopPlan } from './planStops';
 
-export interface Reseating {
+interface Reseating {
   seat: ComingSeat;
   /** Null when the booking keeps its stops. */
   move: SeatWish | null;

@@ -53,27 +53,34 @@ export async function lockUsers(
   return new Map(people.map(person => [person.id, person]));
 }
 
-export async function writeUsers(
-  tx: Tx,
-  { orgId }: Caller,
-  revisions: readonly Revision[]
-): Promise<void> {
-  const people = revisions.map(({ after }) => after);
-  try {
-    await queryRows(
-      tx.db,
-      `INSERT INTO users ("orgId", id, ${columns()})
-       SELECT $1, id, ${columns()} FROM json_populate_recordset(NULL::users, $2)
-       ON CONFLICT (id) DO UPDATE SET (${columns()}) = (${columns('excluded.')})
-       WHERE users."orgId" = $1`,
-      [orgId, JSON.stringify(people, ['id', ...MANAGED_COLUMNS])]
-    );
-  } catch (error) {
-    throw violates(error, 'users_email')
-      ? alreadyTaken('email', 'This email address already has an account')
-      : error;
-  }
-}
+const GIVEN = 'json_populate_recordset(NULL::users, $2) given';
+
+const writer =
+  (statement: string) =>
+  async (tx: Tx, { orgId }: Caller, revisions: readonly Revision[]) => {
+    const people = revisions.map(({ after }) => after);
+    try {
+      await queryRows(tx.db, statement, [
+        orgId,
+        JSON.stringify(people, ['id', ...MANAGED_COLUMNS]),
+      ]);
+    } catch (error) {
+      throw violates(error, 'users_email')
+        ? alreadyTaken('email', 'This email address already has an account')
+        : error;
+    }
+  };
+
+const insertUsers = writer(
+  `INSERT INTO users ("orgId", id, ${columns()})
+   SELECT $1, id, ${columns()} FROM ${GIVEN}`
+);
+
+// Not an upsert, whose stronger lock would hold up every notice to these people.
+export const writeUsers = writer(
+  `UPDATE users SET (${columns()}) = (${columns('given.')})
+   FROM ${GIVEN} WHERE users."orgId" = $1 AND users.id = given.id`
+);
 
 /** Invites them too. An `id` lets others in the batch name their manager. */
 export async function createUsers(
@@ -85,7 +92,7 @@ export async function createUsers(
   const wished = inputs.map(({ id = randomUUID(), ...input }) =>
     revise({ ...input, ...NEWCOMER, id }, input)
   );
-  await writeUsers(tx, caller, await placeUsers(tx, caller, wished));
+  await insertUsers(tx, caller, await placeUsers(tx, caller, wished));
   const ids = wished.map(({ after }) => after.id);
   await inviteUsers(tx, caller, ids);
   return ids;

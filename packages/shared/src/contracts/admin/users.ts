@@ -33,7 +33,12 @@ export type UserChange = z.infer<typeof userChangeSchema>;
 
 const assignmentSchema = userInputSchema
   .pick({ routeId: true, managerId: true })
-  .extend({ userIds: z.array(idSchema).min(1).max(MAX_PAGE_SIZE) });
+  .extend({
+    userIds: z
+      .array(idSchema)
+      .min(1)
+      .max(MAX_PAGE_SIZE, `Choose at most ${MAX_PAGE_SIZE} people at a time`),
+  });
 export type Assignment = z.infer<typeof assignmentSchema>;
 
 const userSchema = z.object({
