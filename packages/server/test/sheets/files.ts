@@ -13,6 +13,31 @@ export const SHIFT_HEADER = [
   'Departure',
 ];
 
+export const ROWS = [
+  [
+    'mei@example.test',
+    '2027-01-18',
+    'To work',
+    'North line',
+    'Café Łódź',
+    '05:10',
+  ],
+  [
+    'mei@example.test',
+    '2027-02-01',
+    'To home',
+    'North line',
+    'St Mary’s',
+    '14:15',
+  ],
+];
+export const CLEAN = [SHIFT_HEADER, ...ROWS];
+
+export const text = (content: string | Buffer, name = 'roster.csv') => ({
+  name,
+  content: Buffer.from(content),
+});
+
 export const csv = (rows: unknown[][], delimiter = ',') => ({
   name: 'roster.csv',
   content: Buffer.from(Papa.unparse(rows, { delimiter })),

@@ -4,27 +4,8 @@ import { parseDate, parseTime } from '../../src/services/sheets/dates';
 import { readSheet } from '../../src/services/sheets/readSheet';
 import { nameKey } from '../../src/services/sheets/text';
 import { parseDirection, parseEmail } from '../../src/services/sheets/words';
-import { book, csv, SHIFT_HEADER, xlsx, zip } from './files';
+import { book, CLEAN, csv, ROWS, SHIFT_HEADER, text, xlsx } from './files';
 
-const ROWS = [
-  [
-    'mei@example.test',
-    '2027-01-18',
-    'To work',
-    'North line',
-    'Café Łódź',
-    '05:10',
-  ],
-  [
-    'mei@example.test',
-    '2027-02-01',
-    'To home',
-    'North line',
-    'St Mary’s',
-    '14:15',
-  ],
-];
-const CLEAN = [SHIFT_HEADER, ...ROWS];
 const MEANING = [
   [
     'mei@example.test',
@@ -62,10 +43,6 @@ const withColumn = (index: number, ...values) => [
   SHIFT_HEADER,
   ...ROWS.map((row, at) => row.with(index, values[at])),
 ];
-const text = (content: string | Buffer, name = 'roster.csv') => ({
-  name,
-  content: Buffer.from(content),
-});
 const REAL_DATES = withColumn(
   1,
   new Date('2027-01-18'),
@@ -259,94 +236,4 @@ test('numbers rows and letters columns as Excel does, and says what it passed ov
     expect(sheet.remarks.at(-1)).toMatch(/^Row 6 has no email/);
     if (sheet.sheetName) expect(sheet.remarks[0]).toContain('“Week 4”');
   }
-});
-
-describe('names the cause and the cure', () => {
-  function understated(size: number) {
-    const file = zip({ 'xl/worksheets/sheet1.xml': Buffer.alloc(1000) });
-    const entry = file.content.lastIndexOf('PK\x01\x02');
-    // Marked as deflated, since a stored part's two sizes have to agree.
-    file.content.writeUInt16LE(8, entry + 10);
-    file.content.writeUInt32LE(size, entry + 24);
-    return file;
-  }
-  async function encrypted() {
-    const file = CFB.utils.cfb_new();
-    CFB.utils.cfb_add(file, 'EncryptedPackage', Buffer.alloc(64, 7));
-    return text(CFB.write(file, { type: 'buffer' }), 'roster.xlsx');
-  }
-
-  test.each([
-    [
-      'a missing column',
-      () => xlsx(CLEAN.map(row => row.slice(0, 4))),
-      /Sheet “Roster” has no “Stop” column. Add that heading in row 1/,
-    ],
-    [
-      'no header',
-      () => csv(ROWS),
-      /no “Employee email”, .* or “Stop” column. Put these headings/,
-    ],
-    ['no rows', () => xlsx([SHIFT_HEADER]), /no rows under its headings/],
-    ['an empty file', () => text(''), /is empty/],
-    [
-      'a column twice',
-      () => csv(CLEAN.map((row, at) => [...row, at ? 'Elm Road' : 'Stop'])),
-      /Columns E and G are both headed “Stop”/,
-    ],
-    [
-      'a picture',
-      () => text(Buffer.from('89504e470d0a1a0a', 'hex'), 'roster.xlsx'),
-      /isn’t a spreadsheet/,
-    ],
-    [
-      'a letter',
-      () => text('Dear "Petra",\nsee you', 'roster.xlsx'),
-      /isn’t a spreadsheet/,
-    ],
-    [
-      'a Word document',
-      () => zip({ 'word/document.xml': Buffer.from('<a/>') }),
-      /isn’t a spreadsheet/,
-    ],
-    [
-      'half a workbook',
-      async () => text((await xlsx(CLEAN)).content.subarray(0, 3000), 'a.xlsx'),
-      /damaged/,
-    ],
-    ['a password', encrypted, /protected by a password. Save a copy without/],
-    [
-      'Windows text',
-      () => text(Buffer.from(String(csv(CLEAN).content), 'latin1')),
-      /isn’t UTF-8.*CSV UTF-8/,
-    ],
-    [
-      'an open quote',
-      () => text(`${SHIFT_HEADER}\n${ROWS[0]}\n"${ROWS[1]}\n${ROWS[0]}`),
-      /Row 3 has a quotation mark/,
-    ],
-    [
-      'too much when unpacked',
-      () => understated(420e6),
-      /unpacks to more than 150 MB/,
-    ],
-    ['a part that isn’t what it claims', () => understated(10), /damaged/],
-    [
-      'too many rows of CSV',
-      () => text(SHIFT_HEADER + '\na@b'.repeat(200_001)),
-      /more than 200,000 rows/,
-    ],
-    [
-      'too many rows, before parsing the workbook',
-      () =>
-        zip({
-          'sheet1.xml': Buffer.from(
-            '<row r="1"><c><v>1</v></c></row>'.repeat(201_000)
-          ),
-        }),
-      /more than 200,000 rows/,
-    ],
-  ])('%s', async (_, file, message) => {
-    await expect(readSheet(await file(), 'shifts')).rejects.toThrow(message);
-  });
 });

@@ -2,6 +2,8 @@ import { importsApi } from '@shiftline/shared/contracts/admin/imports';
 import { bookingsApi } from '@shiftline/shared/contracts/bookings';
 import { expect, test } from 'vitest';
 import { BookingEntity } from '../../src/db/entities/Booking';
+import { inTransaction } from '../../src/services/context';
+import { placeBooking } from '../../src/services/seats/placeBookings';
 import { berlin } from '../support/site';
 import { startTestServer } from '../support/testServer';
 import { importingSite, shift } from './importing';
@@ -230,4 +232,34 @@ test('with one seat left, 20 riders and an import make one booking between them'
     refusals.filter(({ message }) => message.includes('Trip full'))
   ).toHaveLength(20);
   expect(await site.bookings()).toHaveLength(2);
+});
+
+test('a seat that the rider makes their own while Confirm runs is left alone', async () => {
+  const site = await importingSite(server);
+  const early = await site.addTrip(berlin('2027-01-14 05:00'));
+  await site.addTrip(berlin('2027-01-14 13:00'));
+  const held = await site.addBooking(early, site.rider, { source: 'import' });
+  const job = await site.preview(shift(site.rider, THURSDAY, '13:00'));
+  const waiting = () =>
+    server.db.query(
+      `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`
+    );
+
+  const { confirming } = await inTransaction(server.ctx, async tx => {
+    const wish = {
+      riderId: site.rider.id,
+      tripId: early.id,
+      stopId: early.stops[0].id,
+      replaces: held.id,
+    };
+    await placeBooking(tx, site.rider, wish, { source: 'self' });
+    const confirming = site.confirm(job);
+    await expect.poll(waiting).toHaveLength(1);
+    return { confirming };
+  });
+
+  expect(await confirming).toMatchObject({ failedSincePreview: 1 });
+  expect(await site.bookings()).toMatchObject([
+    { tripId: early.id, source: 'self' },
+  ]);
 });

@@ -7,21 +7,28 @@ import { lockTrips } from '../seats/lockTrips';
 import { placeBookings } from '../seats/placeBookings';
 import { seatRefusal } from '../seats/seatRefusals';
 import { tellRiders } from '../seats/tellOfTrips';
-import { batchesOf } from '../sheets/turns';
+import { fileUnder } from '../sheets/maps';
+import { batchesOf, eachInTurns } from '../sheets/turns';
 import { departuresOf, planShifts, type RowWish } from './planShifts';
 import { accepted, problem, rejected } from './verdict';
 
+const TRIPS_FILLED_AT_ONCE = 50;
 const RIDERS_TOLD_AT_ONCE = 500;
 
-/** Moves free seats, so they go first: a date's all at once, as some may swap. */
-function inRounds(wishes: RowWish[]): RowWish[][] {
-  const moves = new Map<string, RowWish[]>();
-  for (const wish of wishes) {
-    if (wish.replaces && !moves.get(wish.shiftDate)?.push(wish))
-      moves.set(wish.shiftDate, [wish]);
-  }
-  const fresh = wishes.filter(({ replaces }) => !replaces);
-  return [...moves.values(), ...batchesOf(fresh)];
+/**
+ * Moves free seats, so they go first: a date's all at once, as some may swap.
+ * New seats go trip by trip, so that a trip's count is written about once.
+ */
+async function inRounds(wishes: RowWish[]): Promise<RowWish[][]> {
+  const movesByDate = new Map<string, RowWish[]>();
+  const newByTrip = new Map<string, RowWish[]>();
+  await eachInTurns(wishes, wish =>
+    wish.replaces
+      ? fileUnder(movesByDate, wish.shiftDate, wish)
+      : fileUnder(newByTrip, wish.tripId, wish)
+  );
+  const batches = [...batchesOf([...newByTrip.values()], TRIPS_FILLED_AT_ONCE)];
+  return [...movesByDate.values(), ...batches.map(trips => trips.flat())];
 }
 
 /** Returns what became of each row. */
@@ -40,7 +47,7 @@ export async function bookShifts(
   const { rows, wishes } = await planShifts(tx, caller, ready, job);
 
   const seatsByRider = new Map<string, string[]>();
-  for (const round of inRounds(wishes)) {
+  for (const round of await inRounds(wishes)) {
     const placements = await placeBookings(tx, caller, round, {
       source: 'import',
     });
@@ -53,8 +60,7 @@ export async function bookShifts(
         rows[position] = rejected(row, problem('date', message, hint));
       } else if (placement.outcome === 'unchanged')
         rows[position] = accepted(row, 'unchanged', row.note);
-      else if (!seatsByRider.get(riderId)?.push(placement.bookingId))
-        seatsByRider.set(riderId, [placement.bookingId]);
+      else fileUnder(seatsByRider, riderId, placement.bookingId);
     });
   }
 

@@ -6,7 +6,7 @@ import type { UserEntity } from '../../db/entities/User';
 import { queryRows } from '../../db/sql';
 import type { Caller, Context } from '../context';
 import { readRoutes } from '../routes/readRoutes';
-import { remembered } from '../sheets/text';
+import { remembered } from '../sheets/maps';
 import { nameFinder } from './nameFinder';
 import { didYouMean, problem } from './verdict';
 

@@ -4,7 +4,7 @@ import type { Problem } from '@shiftline/shared/contracts/admin/imports';
 import { isPassenger } from '@shiftline/shared/rules/roles';
 import { nearMatcher } from '../sheets/nearMatch';
 import type { SheetRow } from '../sheets/readTable';
-import { remembered } from '../sheets/text';
+import { fileUnder, remembered } from '../sheets/maps';
 import { eachInTurns } from '../sheets/turns';
 import { parseEmail } from '../sheets/words';
 import type { Directory, Person } from './directory';
@@ -79,8 +79,7 @@ export async function linkManagers(
     const obstacle = obstacleTo(manager, draft.after);
     if (obstacle) return failed.set(draft, obstacle);
     draft.after.managerId = manager.id;
-    if (own && own.before?.role !== 'manager' && !teams.get(own)?.push(draft))
-      teams.set(own, [draft]);
+    if (own && own.before?.role !== 'manager') fileUnder(teams, own, draft);
   });
 
   // The loop also visits the entries it adds, so it follows a chain of teams.

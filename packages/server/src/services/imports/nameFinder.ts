@@ -1,9 +1,10 @@
 // Finds routes, stops and people by a typed name.
 
+import { fileUnder, remembered } from '../sheets/maps';
 import { nearMatcher } from '../sheets/nearMatch';
-import { nameKey, remembered, tidy } from '../sheets/text';
+import { nameKey, tidy } from '../sheets/text';
 
-export interface Found<Item> {
+interface Found<Item> {
   matches: Item[];
   /** With no match, the name that was probably meant. */
   suggestion?: string;
@@ -14,10 +15,7 @@ export function nameFinder<Item>(
   nameOf: (item: Item) => string
 ): (typed: string) => Found<Item> {
   const byKey = new Map<string, Item[]>();
-  for (const item of items) {
-    const key = nameKey(tidy(nameOf(item)));
-    if (!byKey.get(key)?.push(item)) byKey.set(key, [item]);
-  }
+  for (const item of items) fileUnder(byKey, nameKey(tidy(nameOf(item))), item);
   const nearest = nearMatcher(byKey.keys());
 
   return remembered((typed: string) => {

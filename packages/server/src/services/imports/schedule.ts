@@ -13,7 +13,7 @@ import type { TripEntity } from '../../db/entities/Trip';
 import { queryRows } from '../../db/sql';
 import type { Caller, Context } from '../context';
 import { readOrganisation } from '../organisations/readOrganisation';
-import { remembered } from '../sheets/text';
+import { fileUnder, remembered } from '../sheets/maps';
 import { batchesOf, eachInTurns } from '../sheets/turns';
 import type { Journey } from './shiftCells';
 
@@ -123,8 +123,7 @@ export async function readSchedule(
   const running = new Map<string, Departure[]>();
   await eachInTurns(departures, trip => {
     const key = trip.routeId + trip.shiftDate;
-    if (trip.status !== 'cancelled')
-      running.set(key, [...(running.get(key) ?? []), trip]);
+    if (trip.status !== 'cancelled') fileUnder(running, key, trip);
   });
 
   const seats = new Map<string, HeldSeat>();

@@ -14,7 +14,7 @@ import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
 import { findStop } from '../routes/readRoutes';
 import { dateReadings, parseDate, parseTime } from '../sheets/dates';
 import { nearMatcher } from '../sheets/nearMatch';
-import { remembered } from '../sheets/text';
+import { remembered } from '../sheets/maps';
 import { parseDirection, parseEmail } from '../sheets/words';
 import type { Directory, Person } from './directory';
 import {

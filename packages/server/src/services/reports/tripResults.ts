@@ -12,7 +12,7 @@ import { queryRows } from '../../db/sql';
 import type { Caller, Context } from '../context';
 import { readOrganisation } from '../organisations/readOrganisation';
 import { readRoute } from '../routes/readRoutes';
-import { remembered } from '../sheets/text';
+import { remembered } from '../sheets/maps';
 import { batchesOf } from '../sheets/turns';
 
 export interface TripResult extends Pick<

@@ -13,12 +13,15 @@ export interface Header {
   missing: SheetField[];
 }
 
+const HEADER_SEARCH_COLUMNS = 1000;
+
 /** "Date (dd/mm/yyyy) *" is "date". */
 const headingKey = (heading: string): string =>
   wordKey(heading.replace(/\(.*?\)|\[.*?\]/g, ''));
 
 function readAsHeader(grid: Grid, row: number, layout: LayoutColumn[]): Header {
-  const keys = Array.from({ length: grid.widthOf(row) }, (_, index) =>
+  const length = Math.min(grid.widthOf(row), HEADER_SEARCH_COLUMNS);
+  const keys = Array.from({ length }, (_, index) =>
     headingKey(grid.text(row, index))
   );
   const header: Header = { grid, row, columns: [], missing: [] };

@@ -2,9 +2,10 @@
 // every name: only those that share its rarest three-letter runs are tried.
 
 import { distance } from 'fastest-levenshtein';
+import { fileUnder } from './maps';
 
-const MAX_ENTRIES_READ = 1500;
-const MAX_COMPARED = 40;
+const MAX_ENTRIES_READ = 1000;
+const MAX_COMPARED = 25;
 
 const runsOf = (key: string): Set<string> => {
   const padded = ` ${key} `;
@@ -14,9 +15,7 @@ const runsOf = (key: string): Set<string> => {
 function indexRuns(keys: Iterable<string>): Map<string, string[]> {
   const index = new Map<string, string[]>();
   for (const key of keys) {
-    for (const run of runsOf(ownPart(key))) {
-      if (!index.get(run)?.push(key)) index.set(run, [key]);
-    }
+    for (const run of runsOf(ownPart(key))) fileUnder(index, run, key);
   }
   return index;
 }

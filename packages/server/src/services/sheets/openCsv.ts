@@ -17,7 +17,10 @@ const gridOf = (rows: string[][]): Grid => ({
 /** A title misleads any guess, so the delimiter is the one that `fit` likes. */
 export function openCsv(content: string, fit: (top: Grid) => number): Grid {
   // Excel hides a "sep=" line, and numbers the rows without it.
-  const text = content.replace(/\r\n?/g, '\n').replace(/^sep=.\n/i, '');
+  const text = content
+    .trimEnd()
+    .replace(/\r\n?/g, '\n')
+    .replace(/^sep=.\n/i, '');
   const fits = DELIMITERS.map(delimiter => {
     const top = { delimiter, preview: HEADER_SEARCH_ROWS, fastMode: false };
     return fit(gridOf(Papa.parse<string[]>(text, top).data));

@@ -3,7 +3,8 @@
 
 import * as XLSX from '@e965/xlsx';
 import type { Grid } from './grid';
-import { remembered, tidy } from './text';
+import { remembered } from './maps';
+import { tidy } from './text';
 
 type CellRows = (XLSX.CellObject | undefined)[][];
 

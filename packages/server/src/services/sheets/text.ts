@@ -31,19 +31,8 @@ export const nameKey = (text: string): string =>
 export const wordKey = (text: string): string =>
   nameKey(text).replaceAll(' ', '');
 
-/** Sheets repeat few values many times, so each is worked out once. */
-export function remembered<Key, Value>(
-  work: (key: Key) => Value
-): (key: Key) => Value {
-  const known = new Map<Key, { value: Value }>();
-  return key => {
-    let entry = known.get(key);
-    if (!entry) known.set(key, (entry = { value: work(key) }));
-    return entry.value;
-  };
-}
-
-export const allOf = (items: readonly string[]): string => ALL_OF.format(items);
-export const oneOf = (items: readonly string[]): string => ONE_OF.format(items);
 const ALL_OF = new Intl.ListFormat('en-GB');
 const ONE_OF = new Intl.ListFormat('en-GB', { type: 'disjunction' });
+
+export const allOf = (items: readonly string[]) => ALL_OF.format(items);
+export const oneOf = (items: readonly string[]) => ONE_OF.format(items);
