@@ -20,9 +20,11 @@ function consequenceOf(job: ImportJob): string {
   if (job.status === 'uploaded')
     return 'Say how the dates are meant before you confirm.';
   if (job.status !== 'validated') return '';
-  if (readyCount(job) === 0)
-    return 'There is nothing to confirm: no row is new or changed.';
   const { error } = job.counts;
+  if (readyCount(job) === 0)
+    return error > 0
+      ? 'No row is ready to confirm yet.'
+      : 'There is nothing to confirm: no row is new or changed.';
   const skipped =
     error === 1
       ? 'The row that needs attention is skipped.'

@@ -17,6 +17,7 @@ import { formatNumber } from '../../helpers/words';
 import { useDownload } from '../../hooks/useDownload';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { usePagedList } from '../../hooks/usePagedList';
+import { BreakAtDomain } from './BreakAtDomain';
 import { SheetCell } from './SheetCell';
 import { outcomeNames } from './words';
 
@@ -105,7 +106,7 @@ export function ImportRows({ job }: { job: ImportJob }) {
           render: ({ problem, outcome, note }) => (
             <TwoLines
               primary={problem?.cause ?? names[outcome]}
-              secondary={problem?.hint ?? note}
+              secondary={problem ? <BreakAtDomain text={problem.hint} /> : note}
             />
           ),
         },

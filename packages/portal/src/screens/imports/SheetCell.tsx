@@ -6,6 +6,7 @@ import type {
 } from '@shiftline/shared/contracts/admin/imports';
 import { dateSchema } from '@shiftline/shared/contracts/fields';
 import { formatDate } from '@shiftline/shared/rules/time';
+import { BreakAtDomain } from './BreakAtDomain';
 import classes from './Import.module.css';
 
 interface SheetCellProps {
@@ -25,14 +26,7 @@ export function SheetCell({ row, field, today }: SheetCellProps) {
   const typed = row.cells[field] ?? '';
   const isDate = field === 'date' && dateSchema.safeParse(typed).success;
   const text = isDate ? dayOf(typed, today) : typed;
-  const at = Math.max(0, text.indexOf('@'));
-  const content = (
-    <>
-      {text.slice(0, at)}
-      {at > 0 && <wbr />}
-      {text.slice(at)}
-    </>
-  );
+  const content = <BreakAtDomain text={text} />;
   return (
     <div className={classes.cell} data-field={field}>
       {row.problem?.field === field ? (

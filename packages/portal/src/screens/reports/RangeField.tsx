@@ -3,7 +3,7 @@
 import { DatePickerInput, type DatesRangeValue } from '@mantine/dates';
 import type { ReportRange } from '@shiftline/shared/contracts/admin/reports';
 import { CalendarDays } from 'lucide-react';
-import { useState } from 'react';
+import { useId, useState } from 'react';
 import { presetRanges } from './ranges';
 
 interface RangeFieldProps {
@@ -13,6 +13,8 @@ interface RangeFieldProps {
 }
 
 export function RangeField({ range, today, onChange }: RangeFieldProps) {
+  // The calendar takes its name from the element with its id.
+  const id = useId();
   // Between the two clicks there is no range to report on yet.
   const [half, setHalf] = useState<DatesRangeValue<string> | null>(null);
 
@@ -26,12 +28,14 @@ export function RangeField({ range, today, onChange }: RangeFieldProps) {
       type="range"
       aria-label="Dates"
       allowSingleDateInRange
+      hideOutsideDates
+      id={id}
       miw={248}
       valueFormat="D MMM YYYY"
       weekendDays={[]}
       leftSection={<CalendarDays size={16} />}
       leftSectionPointerEvents="none"
-      popoverProps={{ shadow: 'md' }}
+      popoverProps={{ id, shadow: 'md' }}
       ariaLabels={{ previousMonth: 'Previous month', nextMonth: 'Next month' }}
       presets={presetRanges(today)}
       value={half ?? [range.from, range.to]}

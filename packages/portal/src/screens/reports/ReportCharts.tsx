@@ -18,7 +18,7 @@ const FRAME = {
   dataKey: 'label',
   tickLine: 'none',
   strokeDasharray: '0',
-  xAxisProps: { minTickGap: 28 },
+  xAxisProps: { minTickGap: 20, interval: 'equidistantPreserveStart' },
   style: {
     '--chart-grid-color': 'var(--colour-line)',
     '--chart-text-color': 'var(--colour-muted)',
@@ -26,12 +26,15 @@ const FRAME = {
   },
 } as const;
 
+/** Room for the top label of the scale. */
+const ROOMY = { margin: { top: 8, right: 4 } };
+
 const RIDE_SERIES = [
   { name: 'attended', label: 'Attended', color: 'var(--colour-accentFill)' },
   { name: 'noShows', label: 'No-show', color: 'var(--colour-bad)' },
   {
     name: 'waiting',
-    label: 'Booked, still to travel',
+    label: 'Still booked',
     color: 'color-mix(in srgb, var(--colour-accent) 35%, var(--colour-card))',
   },
 ];
@@ -78,6 +81,7 @@ function RatePanel({
           h={170}
           data={data}
           series={[{ name: 'rate', label: title, color: colour }]}
+          areaChartProps={ROOMY}
           curveType="linear"
           dotProps={{ r: 2.5, strokeWidth: 0 }}
           yAxisProps={{ width: 48 }}
@@ -106,6 +110,7 @@ export function ReportCharts({ range, days }: ReportChartsProps) {
           {...FRAME}
           h={220}
           type="stacked"
+          barChartProps={ROOMY}
           maxBarWidth={40}
           data={periods.map(period => ({
             ...period,
