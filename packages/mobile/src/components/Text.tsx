@@ -33,6 +33,10 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={GROWTH_LIMITS[variant] ?? 2}
+      // Unlike View, the native Text ignores aria-live.
+      accessibilityLiveRegion={
+        rest['aria-live'] === 'polite' ? 'polite' : undefined
+      }
       {...rest}
       style={[
         typeScale[variant],
