@@ -3,7 +3,7 @@
 import { useThrottledCallback } from '@mantine/hooks';
 import type { TripProgress } from '@shiftline/shared/contracts/tracking';
 import { newerProgress } from '@shiftline/shared/rules/progress';
-import { useRef, useState } from 'react';
+import { startTransition, useRef, useState } from 'react';
 import { useLiveEvent } from './useLive';
 
 /** 200 buses report 20 times a second between them. */
@@ -18,8 +18,9 @@ export function useLiveProgress(
 ): Map<string, TripProgress> {
   const heard = useRef(new Map<string, TripProgress>());
   const [drawn, setDrawn] = useState(new Map<string, TripProgress>());
+  // As a transition, redrawing a long board gives way to typing and clicks.
   const draw = useThrottledCallback(
-    () => setDrawn(new Map(heard.current)),
+    () => startTransition(() => setDrawn(new Map(heard.current))),
     DRAW_AT_MOST_EVERY_MS
   );
   const tripIds = new Set(read.map(({ tripId }) => tripId));

@@ -112,7 +112,8 @@
   :root:has(.layout) {
     color-scheme: light;
 
-    & * {
+    & *,
+    & ::after {
       background: none !important;
       color: CanvasText !important;
     }
