@@ -83,7 +83,7 @@ export function listUsers(
   });
 }
 
-const THEIR_TRIPS = `FROM trips trip JOIN routes line ON line.id = trip."routeId"
+const THEIR_TRIPS = `FROM trips trip
   WHERE trip."driverId" = person.id AND ${TRIP_IS_COMING}`;
 const ofNextTrip = (column: string) =>
   `(SELECT ${column} ${THEIR_TRIPS} ORDER BY trip."departAt" LIMIT 1)`;
@@ -96,7 +96,10 @@ export function listDrivers(
   const drivers = selectUsers(ctx, caller)
     .addSelect(`(SELECT count(*) ${THEIR_TRIPS})`, 'comingTrips')
     .addSelect(ofNextTrip('trip."departAt"'), 'nextDepartAt')
-    .addSelect(ofNextTrip('line.name'), 'nextRouteName')
+    .addSelect(
+      ofNextTrip('(SELECT name FROM routes WHERE id = trip."routeId")'),
+      'nextRouteName'
+    )
     .addSelect(
       `EXISTS (SELECT ${THEIR_TRIPS} AND trip.status = 'started')`,
       'driving'

@@ -28,6 +28,7 @@ import {
 import { placeBookings, seatedOrThrow } from '../seats/placeBookings';
 import { retimeTrips } from '../seats/retimeTrips';
 import { tellRiders } from '../seats/tellOfTrips';
+import { tripAudience } from '../seats/tripAudience';
 import { lockComingTrips } from '../setup/comingWork';
 import { changeSetup } from '../setup/lockSetup';
 import { forgetChangedLegs } from '../tracking/routeModels';
@@ -84,12 +85,10 @@ async function changeStops(
   const moves = reseated.flatMap(({ move }) => move ?? []);
   const terms = { source: 'admin', keepSource: true } as const;
   (await placeBookings(tx, caller, moves, terms)).forEach(seatedOrThrow);
-  await retimeTrips(
-    tx,
-    caller,
-    trips.map(({ id }) => id)
-  );
+  const tripIds = trips.map(({ id }) => id);
+  await retimeTrips(tx, caller, tripIds);
   await forgetChangedLegs(tx, route.id);
+  tx.publish(await tripAudience(tx, caller, tripIds), 'account:changed', null);
 
   const news = new Map(
     reseated.flatMap(({ seat, changes }) =>
