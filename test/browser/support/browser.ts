@@ -1,9 +1,6 @@
-// Chromium, and pages in it that fail their test if the console shows an error.
+// Pages that fail their test if the console shows an error.
 
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
 import {
-  chromium,
   expect as baseExpect,
   type Browser,
   type BrowserContextOptions,
@@ -11,35 +8,10 @@ import {
 import { onTestFinished } from 'vitest';
 
 const PATIENCE_MS = 30_000;
-const COMMANDS = [
-  'chromium',
-  'chromium-browser',
-  'google-chrome',
-  'chrome.exe',
-];
-const MAC_APPS = ['Chromium', 'Google Chrome'].map(
-  name => `/Applications/${name}.app/Contents/MacOS/${name}`
-);
 /** The browser logs every refusal and lost request, however well handled. */
 const HANDLED = /status of 4\d\d|net::ERR_|^WebSocket connection to/;
 
 export const expect = baseExpect.configure({ timeout: PATIENCE_MS });
-
-export function launchChromium() {
-  const onPath = (process.env.PATH ?? '')
-    .split(delimiter)
-    .flatMap(folder => COMMANDS.map(name => join(folder, name)));
-  const executablePath =
-    process.env.CHROMIUM_PATH || [...onPath, ...MAC_APPS].find(existsSync);
-  if (!executablePath)
-    throw new Error(
-      'Chromium is not on PATH. Install it, or set CHROMIUM_PATH.'
-    );
-  return chromium.launch({
-    executablePath,
-    args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'],
-  });
-}
 
 export interface PageOptions {
   scheme?: 'light' | 'dark';

@@ -30,7 +30,8 @@ import { startServer } from '../../../packages/server/src/startServer';
 import { testEnvironment } from '../../../packages/server/test/support/environment';
 import { berlin } from '../../../packages/server/test/support/site';
 import type { Switches } from '../../../dev/web/phone/switches';
-import { expect, launchChromium, openPage, type PageOptions } from './browser';
+import { launchChromium } from '../../../dev/chromium';
+import { expect, openPage, type PageOptions } from './browser';
 import { startPhone } from './phone';
 
 export { berlin, createSite } from '../../../packages/server/test/support/site';

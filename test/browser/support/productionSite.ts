@@ -12,7 +12,8 @@ import { startInbox } from '../../../dev/mail/inbox';
 import { attachGateway, listen, LOOPBACK } from '../../../dev/preview/gateway';
 import { startProductionServer } from '../../../dev/productionServer';
 import { testEnvironment } from '../../../packages/server/test/support/environment';
-import { expect, launchChromium, openPage } from './browser';
+import { launchChromium } from '../../../dev/chromium';
+import { expect, openPage } from './browser';
 import { startPhone } from './phone';
 
 /** Call once, at the top of a test file. */
