@@ -10,6 +10,7 @@ import { readAccessToken } from '../services/accounts/accessTokens';
 import { requireStanding } from '../services/accounts/standing';
 import type { Context, Publish } from '../services/context';
 import { createFanOutPool } from './fanOutPool';
+import { staggered } from './staggered';
 
 const userRoom = (id: string) => `user:${id}`;
 const adminRoom = (orgId: string) => `admins:${orgId}`;
@@ -33,7 +34,7 @@ export async function createLiveServer(databaseUrl: string, log: Logger) {
     for (const socket of io.sockets.sockets.values()) socket.conn.close();
   });
 
-  const publish: Publish = ({ userIds = [], adminsOf }, name, data) => {
+  const send: Publish = ({ userIds = [], adminsOf }, name, data) => {
     const rooms = userIds.map(userRoom);
     if (adminsOf) rooms.push(adminRoom(adminsOf));
     // With no room named, socket.io would send to everyone.
@@ -41,6 +42,7 @@ export async function createLiveServer(databaseUrl: string, log: Logger) {
     io.to(rooms).emit(name as string, data);
     if (name === 'session:ended') io.in(rooms).disconnectSockets();
   };
+  const { publish, stopWaiting } = staggered(send);
 
   function attach(httpServer: HttpServer, ctx: Context) {
     io.use((socket, next) => {
@@ -73,6 +75,7 @@ export async function createLiveServer(databaseUrl: string, log: Logger) {
    * requests are answered and `otherWork` is done.
    */
   async function close(otherWork: Promise<void>) {
+    stopWaiting();
     await Promise.all([io.close(), otherWork]);
     await pool.end();
   }
