@@ -1,5 +1,6 @@
 // Builds the Express app from the route table. It doesn't listen.
 
+import compression from 'compression';
 import express, { type Express } from 'express';
 import { strictTransportSecurity, xContentTypeOptions } from 'helmet';
 import { logRequests } from './middleware/logRequests';
@@ -19,6 +20,8 @@ export function createApp(ctx: Context, portalDirectory?: string): Express {
     xContentTypeOptions(),
     strictTransportSecurity()
   );
+  // A phone's replies are short, and too many to be worth the work.
+  app.use(['/admin', '/portal'], compression());
 
   for (const { endpoint, serve } of routeTable) {
     app[endpoint.method](endpoint.path, (request, response) =>

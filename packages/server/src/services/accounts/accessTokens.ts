@@ -2,6 +2,7 @@
 
 import { subtle, type webcrypto } from 'node:crypto';
 import { errors, jwtVerify, SignJWT } from 'jose';
+import { LRUCache } from 'lru-cache';
 import type { Caller, Context } from '../context';
 import { unauthorised } from '../refusal';
 
@@ -12,6 +13,8 @@ export interface TokenHolder extends Caller {
   /** As it stood when the token was signed. */
   mustChangePassword?: boolean;
 }
+
+type Bearer = Readonly<TokenHolder & { expiresAt: number }>;
 
 type Signer = Pick<Context, 'clock'> & {
   settings: Pick<Context['settings'], 'TOKEN_SECRET'>;
@@ -49,10 +52,7 @@ export async function signAccessToken(
     .sign(await keyOf(signer));
 }
 
-export async function readAccessToken(
-  signer: Signer,
-  token: string
-): Promise<TokenHolder & { expiresAt: number }> {
+async function verify(signer: Signer, token: string): Promise<Bearer> {
   try {
     const { payload } = await jwtVerify<
       Omit<TokenHolder, 'id'> & { sub: string; exp: number }
@@ -67,4 +67,25 @@ export async function readAccessToken(
     if (!(error instanceof errors.JOSEError)) throw error;
     throw signedOut();
   }
+}
+
+// Checking a signature waits for a worker thread, behind any password hashing.
+const verified = new LRUCache<string, { secret: string; bearer: Bearer }>({
+  max: 20_000,
+});
+
+export async function readAccessToken(
+  signer: Signer,
+  token: string
+): Promise<Bearer> {
+  const secret = signer.settings.TOKEN_SECRET;
+  const known = verified.get(token);
+  if (
+    known?.secret === secret &&
+    signer.clock.now().getTime() < known.bearer.expiresAt
+  )
+    return known.bearer;
+  const bearer = await verify(signer, token);
+  verified.set(token, { secret, bearer });
+  return bearer;
 }
