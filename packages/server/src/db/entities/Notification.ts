@@ -10,6 +10,7 @@ const KINDS = noticeSchema.options.map(option => option.shape.kind.value);
 
 @Entity('notifications')
 @Index('notifications_by_user', ['userId', 'sentAt'])
+@Index('notifications_by_age', ['sentAt'])
 @Index('notifications_unread', ['userId'], { where: 'NOT read' })
 @Index('notifications_to_mail', ['mailDueAt'], {
   where: '"mailDueAt" IS NOT NULL',

@@ -22,6 +22,7 @@ export class SignInEntity {
 
 @Entity('refresh_tokens')
 @Index('refresh_tokens_by_sign_in', ['signInId'])
+@Index('refresh_tokens_by_age', ['issuedAt'])
 export class RefreshTokenEntity {
   @PrimaryColumn('text') hash!: string;
   @ReferenceColumn('sign_ins', { onDelete: 'CASCADE' }) signInId!: string;

@@ -150,6 +150,7 @@ const STATEMENTS = [
   `CREATE INDEX "notifications_unread"
     ON "notifications"  ("userId")
     WHERE NOT read`,
+  `CREATE INDEX "notifications_by_age" ON "notifications"  ("sentAt")`,
   `CREATE INDEX "notifications_by_user"
     ON "notifications"  ("userId", "sentAt")`,
   `CREATE TABLE "organisations" (
@@ -214,6 +215,7 @@ const STATEMENTS = [
     "issuedAt" TIMESTAMP WITH TIME ZONE NOT NULL,
     CONSTRAINT "PK_2cf4b2a681a38f8044d688b9ccb" PRIMARY KEY ("hash")
   )`,
+  `CREATE INDEX "refresh_tokens_by_age" ON "refresh_tokens"  ("issuedAt")`,
   `CREATE INDEX "refresh_tokens_by_sign_in" ON "refresh_tokens"  ("signInId")`,
   `CREATE TABLE "sign_in_codes" (
     "userId" uuid NOT NULL,

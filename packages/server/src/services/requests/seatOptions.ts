@@ -17,7 +17,7 @@ import { queryRows } from '../../db/sql';
 import type { Caller, Context } from '../context';
 import { readOrganisation } from '../organisations/readOrganisation';
 import { found } from '../refusal';
-import { findStop, readRoutes } from '../routes/readRoutes';
+import { findStop, readRoutePairs, readRoutes } from '../routes/readRoutes';
 import {
   MATCH_WITHIN_MS,
   type Candidate,
@@ -86,12 +86,15 @@ const SELECT_HELD_SEATS = `
 const byId = <Row extends { id: string }>(rows: Row[]) =>
   new Map(rows.map(row => [row.id, row]));
 
-/** One for each journey, in order. `reachMs` counts from the desired time. */
+/**
+ * One for each journey, in order. An admin's search gives `reachMs`, counted
+ * from the desired time, and takes in other routes than the rider's.
+ */
 export async function readSeatOptions(
   ctx: Context,
   { orgId }: Pick<Caller, 'orgId'>,
   journeys: readonly RidersJourney[],
-  reachMs = MATCH_WITHIN_MS
+  reachMs?: number
 ): Promise<SeatOptions[]> {
   if (journeys.length === 0) return [];
   const { db } = ctx;
@@ -100,8 +103,13 @@ export async function readSeatOptions(
     id: Any(journeys.map(journey => journey[key])),
   });
   const organisation = await readOrganisation(ctx, { orgId });
-  const routes = await readRoutes(ctx, { orgId });
   const riders = byId(await db.findBy(UserEntity, among('riderId')));
+  const ownRouteIds = [...riders.values()].flatMap(
+    ({ routeId }) => routeId ?? []
+  );
+  const routes = await (reachMs
+    ? readRoutes(ctx, { orgId })
+    : readRoutePairs(ctx, { orgId }, ownRouteIds));
   const stops = byId(await db.findBy(StopEntity, among('stopId')));
 
   const options: SeatOptions[] = [];
@@ -129,7 +137,7 @@ export async function readSeatOptions(
   const candidates = await queryRows<Candidate & { index: number }>(
     db,
     SELECT_CANDIDATES,
-    [JSON.stringify(ways), `${reachMs} ms`]
+    [JSON.stringify(ways), `${reachMs ?? MATCH_WITHIN_MS} ms`]
   );
   const heldSeats = await queryRows<HeldSeat & { index: number }>(
     db,

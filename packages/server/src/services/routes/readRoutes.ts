@@ -35,6 +35,10 @@ export const OWN_ROUTE_IDS = `
 
 const byIds = routesWhere('routes-by-id', 'id = ANY($2)');
 const inUse = routesWhere('routes-in-use', '"archivedAt" IS NULL');
+const pairsInUse = routesWhere(
+  'route-pairs',
+  '"archivedAt" IS NULL AND (id = ANY($2) OR "pairedRouteId" = ANY($2))'
+);
 const ofUser = routesWhere(
   'routes-of-user',
   `id = ANY(ARRAY(${OWN_ROUTE_IDS}))`
@@ -55,6 +59,13 @@ export async function readRoute(
   const [route] = await readRoutes(ctx, tenant, [id]);
   return found(route, 'Route');
 }
+
+/** Of the given routes and their pairs, those in use. */
+export const readRoutePairs = (
+  ctx: Reader,
+  { orgId }: Tenant,
+  ids: readonly string[]
+): Promise<Route[]> => pairsInUse(ctx, [orgId, ids]);
 
 /** A user's route and its pair, the one to work first. */
 export const readOwnRoutes = (
