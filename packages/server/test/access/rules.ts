@@ -1,0 +1,169 @@
+// Who may call each route, and a call that works. Written apart from the
+// contracts, so that a mistake in either one shows.
+
+import { routeTable } from '../../src/routes';
+import { START } from '../support/testServer';
+import { ADMIN_CALLS, on } from './adminCalls';
+import type { World } from './world';
+
+interface Rule {
+  roles: string[] | 'public';
+  /** Together they use every field of the contract that holds an id. */
+  calls?: (world: World) => object | object[];
+  /** Who gets through, where the role alone isn't enough. */
+  only?: (keyof World['people'])[];
+}
+
+const ALL = ['rider', 'manager', 'driver', 'admin'];
+const PASSENGERS = ['rider', 'manager'];
+const CREW = ['driver', 'admin'] as const;
+const DECIDERS = ['manager', 'admin'] as const;
+
+const open = (roles: Rule['roles'], calls?: Rule['calls']): Rule => ({
+  roles,
+  calls,
+});
+const owned = (
+  owners: readonly (keyof World['people'])[],
+  calls: Rule['calls'],
+  roles: readonly string[] = owners
+): Rule => ({ roles: [...roles], only: [...owners], calls });
+
+const credentials = ({ email }, { password }: World) => ({
+  body: { email, password },
+});
+const FIX = {
+  lat: 52,
+  lng: 10,
+  heading: 20,
+  speed: 8,
+  recordedAt: START.toISOString(),
+};
+
+export const RULES: Record<string, Rule> = {
+  'GET /health': open('public'),
+  'POST /auth/code': open('public', () => ({
+    body: { email: 'unknown@example.test' },
+  })),
+  'POST /auth/login': open('public', w => credentials(w.rider, w)),
+  'POST /auth/refresh': open('public', ({ refreshToken }) => ({
+    body: { refreshToken },
+  })),
+  'POST /auth/logout': open('public', ({ refreshToken }) => ({
+    body: { refreshToken },
+  })),
+  'POST /auth/portal/login': open('public', w => credentials(w.admin, w)),
+  // Only the cookie opens it, and none of these callers has one.
+  'POST /auth/portal/refresh': { roles: 'public', only: [] },
+  'POST /auth/portal/logout': open('public'),
+
+  'GET /me': open(ALL),
+  'PUT /me/password': open(ALL, () => ({
+    body: { password: 'a-new-password' },
+  })),
+  'PUT /me/push-token': open(ALL, () => ({ body: { token: 'this-phone' } })),
+  'GET /me/routes': open(PASSENGERS),
+  'PUT /me/home': open(PASSENGERS, w => ({
+    body: { homeLat: 52.5, homeLng: 10.5, homeStopId: w.stop.id },
+  })),
+  'DELETE /me/home': open(PASSENGERS),
+
+  'GET /notifications': open(ALL, w => [
+    {},
+    { query: { before: w.notice.id } },
+  ]),
+  'GET /notifications/unread': open(ALL),
+  'POST /notifications/ack': open(ALL, w => ({ body: { ids: [w.notice.id] } })),
+  'POST /notifications/read': open(ALL, w => [
+    { body: { ids: [w.notice.id] } },
+    { body: {} },
+  ]),
+
+  'GET /routes/:id': open(ALL, w => on(w.toWork)),
+  'GET /trips': open(ALL, () => ({
+    query: { from: '2027-01-12', to: '2027-01-19' },
+  })),
+  'GET /trips/:id': owned(
+    ['rider', 'otherRider', 'manager', 'otherManager', ...CREW],
+    w => on(w.trip),
+    ALL
+  ),
+
+  'GET /bookings': open(PASSENGERS),
+  'GET /bookings/usual-week': open(PASSENGERS),
+  'GET /history': open(PASSENGERS, () => ({ query: { month: '2027-01' } })),
+  'POST /bookings': open(PASSENGERS, w => ({ body: w.freeSeat })),
+  'POST /bookings/batch': open(PASSENGERS, w => ({
+    body: { items: [w.freeSeat] },
+  })),
+  'PATCH /bookings/:id': owned(
+    ['rider'],
+    w => on(w.booking, { ...w.freeSeat, tripId: w.laterTrip.id }),
+    PASSENGERS
+  ),
+  'DELETE /bookings/:id': owned(['rider'], w => on(w.booking), PASSENGERS),
+
+  'POST /trips/:id/start': owned(CREW, w => on(w.running)),
+  'POST /trips/:id/end': owned(CREW, w => on(w.running, {})),
+  'GET /trips/:id/passengers': owned(CREW, w => on(w.running)),
+  'PUT /trips/:id/passengers/:bookingId': owned(CREW, w => ({
+    params: { id: w.running.id, bookingId: w.ride.id },
+    body: { onBoard: true },
+  })),
+  'GET /trips/:id/qr': owned(['driver'], w => on(w.running)),
+  'POST /checkins': owned(['rider'], w => ({ body: w.code }), PASSENGERS),
+  'POST /trips/:id/positions': owned(['driver'], w => [
+    on(w.running, FIX),
+    on(w.running, [FIX]),
+  ]),
+  'GET /trips/:id/position': owned(['rider', ...CREW], w => on(w.running), ALL),
+
+  'GET /extra-requests': open(PASSENGERS),
+  'GET /extra-requests/preview': open(PASSENGERS, w => ({ query: w.journey })),
+  'POST /extra-requests': open(PASSENGERS, w => ({
+    body: { ...w.journey, reason: 'Overtime' },
+  })),
+  'POST /extra-requests/:id/withdraw': owned(
+    ['rider'],
+    w => on(w.request),
+    PASSENGERS
+  ),
+  'GET /extra-requests/to-review': open(['manager']),
+  'POST /extra-requests/:id/approve': owned(DECIDERS, w => on(w.request, {})),
+  'POST /extra-requests/:id/decline': owned(DECIDERS, w => on(w.request, {})),
+
+  ...Object.fromEntries(
+    Object.entries(ADMIN_CALLS).map(([name, calls]) => [
+      name,
+      open(['admin'], calls),
+    ])
+  ),
+};
+
+/** Ids that only narrow a choice, or play no part. Any other has to exist. */
+const MAY_BE_UNKNOWN = {
+  'GET /notifications': /^query/,
+  'POST /notifications/ack': /^body/,
+  'POST /notifications/read': /^body/,
+  'POST /bookings/batch': /^body/,
+  'GET /admin/activity': /^query/,
+  'GET /admin/users': /^query/,
+  'GET /admin/trips': /^query/,
+  'GET /admin/timetables': /^query/,
+  'GET /admin/trip-overlaps': /vehicleId|driverId|exceptTripId/,
+  'POST /admin/routes': /^body.stops/,
+  'POST /admin/routes/:id/preview': /pairedRouteId/,
+};
+
+/** The server's own route table, each route with its rule. */
+export const ROUTES = routeTable.map(({ endpoint }) => {
+  const name = `${endpoint.method.toUpperCase()} ${endpoint.path}`;
+  const { calls = () => ({}), ...rule } = RULES[name] ?? { roles: [] };
+  return {
+    ...rule,
+    name,
+    endpoint,
+    mayBeUnknown: path => MAY_BE_UNKNOWN[name]?.test(path.join('.')),
+    callsIn: (world: World): object[] => [calls(world)].flat(),
+  };
+});
