@@ -50,7 +50,7 @@ export const judgeAndWrite = prepared<Verdict>(
         WHEN trip.revision <> seen.revision THEN 'raced'
         WHEN (held."tripId", held."stopId", held."dropOffStopId")
           IS NOT DISTINCT FROM (trip.id, wish."stopId", wish."dropOffStopId")
-          THEN 'unchanged'
+          AND held.id = coalesce(wish.replaces, held.id) THEN 'unchanged'
         WHEN trip.status = 'completed' OR trip.status = 'scheduled'
           AND $3 >= trip."finishAt" + interval '${OVERDUE_AFTER_MIN} min'
           THEN 'trip_over'

@@ -1,0 +1,171 @@
+// The rules for seats and trips in their plainest form, with no database. Each
+// function changes the model and says whether the server should accept the step.
+
+export interface Trip {
+  /** Trips of one direction and shift date share a slot. */
+  slot: string;
+  driver: number;
+  mayStart: boolean;
+  capacity: number;
+  status: 'scheduled' | 'started' | 'completed' | 'cancelled';
+}
+
+export interface Seat {
+  rider: number;
+  trip: Trip;
+  status: 'booked' | 'attended' | 'no_show' | 'cancelled';
+  source: 'self' | 'import' | 'request';
+  cancelledByRider?: boolean;
+}
+
+export interface Model {
+  trips: Trip[];
+  seats: Seat[];
+  deactivated: Set<number>;
+}
+
+const isOpen = ({ status }: Trip) =>
+  status === 'scheduled' || status === 'started';
+
+export const seatsTaken = ({ seats }: Model, trip: Trip) =>
+  seats.filter(seat => seat.trip === trip && seat.status !== 'cancelled')
+    .length;
+
+const hasRoom = (model: Model, trip: Trip) =>
+  seatsTaken(model, trip) < trip.capacity;
+
+const seatsIn = ({ seats }: Model, rider: number, slot: string) =>
+  seats.filter(seat => seat.rider === rider && seat.trip.slot === slot);
+
+const heldIn = (model: Model, rider: number, slot: string) =>
+  seatsIn(model, rider, slot).find(
+    ({ status }) => status === 'booked' || status === 'attended'
+  );
+
+function settle(
+  { seats }: Model,
+  which: (seat: Seat) => boolean,
+  status: Seat['status']
+) {
+  for (const seat of seats)
+    if (seat.status === 'booked' && which(seat)) seat.status = status;
+}
+
+export function book(model: Model, rider: number, trip: Trip) {
+  const held = heldIn(model, rider, trip.slot);
+  if (model.deactivated.has(rider)) return false;
+  if (held) return held.trip === trip;
+  if (trip.status !== 'scheduled' || !hasRoom(model, trip)) return false;
+  model.seats.push({ rider, trip, status: 'booked', source: 'self' });
+  return true;
+}
+
+export function switchTo(model: Model, seat: Seat, trip: Trip) {
+  if (seat.status !== 'booked' || seat.trip.slot !== trip.slot) return false;
+  if (seat.trip === trip) return true;
+  if (trip.status !== 'scheduled' || !hasRoom(model, trip)) return false;
+  Object.assign(seat, { trip, source: 'self' });
+  return true;
+}
+
+export function cancel(seat: Seat) {
+  if (seat.status === 'booked')
+    Object.assign(seat, { status: 'cancelled', cancelledByRider: true });
+  return seat.status === 'cancelled';
+}
+
+/** A sheet moves only its own seats, and revives no rider's cancellation. */
+export function importRows(model: Model, riders: number[], trip: Trip) {
+  const listed = riders.filter(
+    rider => isOpen(trip) && !model.deactivated.has(rider)
+  );
+  for (const rider of listed) {
+    const held = heldIn(model, rider, trip.slot);
+    if (
+      held?.source === 'import' &&
+      held.trip.status === 'scheduled' &&
+      hasRoom(model, trip)
+    )
+      held.trip = trip;
+  }
+  for (const rider of listed) {
+    const earlier = seatsIn(model, rider, trip.slot);
+    const optedOut =
+      earlier.some(seat => seat.cancelledByRider) &&
+      earlier.every(seat => seat.status === 'cancelled');
+    if (!optedOut && !heldIn(model, rider, trip.slot) && hasRoom(model, trip))
+      model.seats.push({ rider, trip, status: 'booked', source: 'import' });
+  }
+  return true;
+}
+
+/** The request is for a time just after the slot's last pickup. */
+export function approve(model: Model, rider: number, slot: string) {
+  const held = heldIn(model, rider, slot);
+  if (model.deactivated.has(rider) || held?.status === 'attended') return false;
+  const match = model.trips.findLast(
+    trip =>
+      trip.slot === slot &&
+      isOpen(trip) &&
+      (trip === held?.trip || hasRoom(model, trip))
+  );
+  if (match && match !== held?.trip) {
+    if (held) held.status = 'cancelled';
+    model.seats.push({
+      rider,
+      trip: match,
+      status: 'booked',
+      source: 'request',
+    });
+  }
+  return true;
+}
+
+export function swapVehicle(model: Model, trip: Trip, capacity: number) {
+  if (!isOpen(trip) || seatsTaken(model, trip) > capacity) return false;
+  trip.capacity = capacity;
+  return true;
+}
+
+export function start({ trips }: Model, trip: Trip) {
+  const isBusy = trips.some(
+    ({ driver, status }) => driver === trip.driver && status === 'started'
+  );
+  if (trip.status === 'scheduled' && trip.mayStart && !isBusy)
+    trip.status = 'started';
+  return trip.status === 'started';
+}
+
+export function scan(model: Model, rider: number, trip: Trip) {
+  const held = heldIn(model, rider, trip.slot);
+  if (
+    trip.status !== 'started' ||
+    held?.trip !== trip ||
+    held.status !== 'booked'
+  )
+    return false;
+  held.status = 'attended';
+  return true;
+}
+
+export function end(model: Model, trip: Trip) {
+  if (trip.status === 'started') {
+    trip.status = 'completed';
+    settle(model, seat => seat.trip === trip, 'no_show');
+  }
+  return trip.status === 'completed';
+}
+
+export function callOff(model: Model, trip: Trip) {
+  if (trip.status === 'scheduled') {
+    trip.status = 'cancelled';
+    settle(model, seat => seat.trip === trip, 'cancelled');
+  }
+  return trip.status === 'cancelled';
+}
+
+export function setActive(model: Model, rider: number, active: boolean) {
+  model.deactivated[active ? 'delete' : 'add'](rider);
+  if (!active) settle(model, seat => seat.rider === rider, 'cancelled');
+  return true;
+}
