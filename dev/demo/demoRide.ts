@@ -96,7 +96,7 @@ async function addRide(tx: Tx) {
 const clearTheWay = (tx: Tx) =>
   queryRows(
     tx.db,
-    `UPDATE bookings b SET status = 'cancelled', "cancelCause" = 'admin',
+    `UPDATE bookings b SET status = 'cancelled', "cancelCause" = 'rider',
        "cancelledAt" = $2, "checkedInAt" = NULL, "checkInMethod" = NULL,
        "checkedInById" = NULL
      FROM trips t WHERE t.id = b."tripId" AND ${MADE_UP_SEAT}

@@ -31,6 +31,12 @@ const ride = (weeksBack, time, fields = {}) => ({
   stopId: 'mill',
   ...fields,
 });
+const onCancelledTrip = cancelCause =>
+  ride(0, '04:45', {
+    status: 'cancelled',
+    tripStatus: 'cancelled',
+    cancelCause,
+  });
 const propose = (bookings, trips = [tripAt('05:00'), tripAt('13:00')]) =>
   proposeUsualWeek({
     now: '2027-01-12T12:00:00Z',
@@ -63,6 +69,16 @@ test.each([
     'a cancelled day is not proposed again',
     [ride(1, '05:00'), ride(0, '05:00', { status: 'cancelled' })],
     [],
+  ],
+  [
+    'nor is it when its trip was cancelled afterwards',
+    [ride(1, '05:00'), onCancelledTrip('rider')],
+    [],
+  ],
+  [
+    'a day lost to a cancelled trip is',
+    [ride(1, '05:00'), onCancelledTrip('trip')],
+    ['05:00 mill'],
   ],
 ])('%s', (_name, bookings, expected) => {
   expect(propose(bookings)).toEqual(expected);

@@ -66,7 +66,10 @@ export function serveBookings(server: FakeServer, site: FakeSite) {
   server.on(bookingsApi.cancel, ({ params }) => {
     const booking = withId(bookings, params.id);
     countSeats(booking.tripId, -1);
-    return Object.assign(booking, { status: 'cancelled' });
+    return Object.assign(booking, {
+      status: 'cancelled',
+      cancelCause: 'rider',
+    });
   });
   server.on(bookingsApi.usualWeek, () => ({
     items: proposeUsualWeek({

@@ -147,6 +147,7 @@ export function createFakeSite(fields: Partial<Account> = {}) {
       createdAt: new Date().toISOString(),
       checkedInAt: null,
       checkInMethod: null,
+      cancelCause: null,
       ...seatFacts({ tripId: trip.id, stopId: usual.id, ...more }),
       ...more,
     });

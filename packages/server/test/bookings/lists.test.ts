@@ -145,3 +145,20 @@ test('a home point proposes the nearest stop, and can be removed', async () => {
     transportAdmin: { fullName: 'Petra Lindqvist' },
   });
 });
+
+test('a home stop can be saved alone, but half a point can’t', async () => {
+  const homeStopId = site.toWork.stops[1].id;
+  const save = body => call(site.rider, meApi.saveHome, { body });
+
+  expect((await save({ homeStopId })).body).toMatchObject({
+    homeLat: null,
+    homeStopId,
+  });
+  await save({ homeLat: 52.06, homeLng: 10.04 });
+  expect((await save({ homeStopId })).body).toMatchObject({
+    homeLat: 52.06,
+    homeStopId,
+  });
+  for (const body of [{}, { homeLat: 52 }, { homeLng: 10, homeStopId }])
+    expect((await save(body)).status).toBe(400);
+});

@@ -31,6 +31,16 @@ export const bookingSourceSchema = z.enum([
 ]);
 export type BookingSource = z.infer<typeof bookingSourceSchema>;
 
+/** `trip` is the whole trip; `request` gave the seat up for an extra trip. */
+export const cancelCauseSchema = z.enum([
+  'rider',
+  'admin',
+  'trip',
+  'request',
+  'deactivation',
+]);
+export type CancelCause = z.infer<typeof cancelCauseSchema>;
+
 export const checkInMethodSchema = z.enum(['scan', 'driver', 'admin']);
 export type CheckInMethod = z.infer<typeof checkInMethodSchema>;
 
@@ -43,6 +53,7 @@ export const bookingSchema = z.object({
   createdAt: instantSchema,
   checkedInAt: instantSchema.nullable(),
   checkInMethod: checkInMethodSchema.nullable(),
+  cancelCause: cancelCauseSchema.nullable(),
 
   /** Where the rider boards. */
   stopId: idSchema,

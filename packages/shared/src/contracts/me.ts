@@ -47,12 +47,24 @@ export const accountSchema = z.object({
 });
 export type Account = z.infer<typeof accountSchema>;
 
-export const homeSchema = z.object({
-  homeLat: latSchema,
-  homeLng: lngSchema,
-  /** The nearest stop when left out. */
-  homeStopId: idSchema.nullish(),
-});
+const COORDINATES = ['homeLat', 'homeLng'] as const;
+
+export const homeSchema = z
+  .object({
+    homeLat: latSchema.optional(),
+    homeLng: lngSchema.optional(),
+    homeStopId: idSchema.nullish(),
+  })
+  .superRefine((home, check) => {
+    const missing = COORDINATES.filter(name => home[name] === undefined);
+    if (home.homeStopId && missing.length === COORDINATES.length) return;
+    for (const name of missing)
+      check.addIssue({
+        code: 'custom',
+        path: [name],
+        message: 'Give both coordinates, or only a stop',
+      });
+  });
 export type Home = z.infer<typeof homeSchema>;
 
 export const meApi = {
@@ -73,7 +85,8 @@ export const meApi = {
   saveHome: endpoint({
     method: 'put',
     path: '/me/home',
-    summary: 'Save your home point and home stop',
+    summary:
+      'Save your home point and home stop. A point alone takes the nearest stop, and a stop alone leaves the point as it is',
     roles: RIDERS,
     body: homeSchema,
     reply: accountSchema,

@@ -4,7 +4,7 @@ import type { Booking } from '../contracts/bookings';
 import type { Organisation } from '../contracts/me';
 import type { Trip } from '../contracts/trips';
 import { isActive } from './bookings';
-import type { Time } from './time';
+import { millis, type Time } from './time';
 import {
   availabilityOf,
   cancellingClosesAt,
@@ -22,16 +22,33 @@ export type Offer =
 
 type Cutoffs = Pick<Organisation, 'bookingCutoffMin' | 'cancelCutoffMin'>;
 
+type Shift = Pick<Trip, 'direction' | 'shiftDate'>;
+
+const bookingsInShift = (shift: Shift, bookings: readonly Booking[]) =>
+  bookings.filter(
+    ({ direction, shiftDate }) =>
+      direction === shift.direction && shiftDate === shift.shiftDate
+  );
+
 /** A rider has at most one in each direction on a shift date. */
 export const seatInShift = (
-  { direction, shiftDate }: Pick<Trip, 'direction' | 'shiftDate'>,
+  shift: Shift,
   bookings: readonly Booking[]
+): Booking | undefined => bookingsInShift(shift, bookings).find(isActive);
+
+/** The first coming seat that was taken away, and not rebooked since. */
+export const lostSeat = (
+  bookings: readonly Booking[],
+  now: Time
 ): Booking | undefined =>
   bookings.find(
-    booking =>
-      isActive(booking) &&
-      booking.direction === direction &&
-      booking.shiftDate === shiftDate
+    seat =>
+      (seat.cancelCause === 'trip' || seat.cancelCause === 'admin') &&
+      !hasReached(now, seat.finishAt) &&
+      !bookingsInShift(seat, bookings).some(
+        other =>
+          isActive(other) || millis(other.createdAt) > millis(seat.createdAt)
+      )
   );
 
 export const canGiveUp = (seat: Booking, cutoffs: Cutoffs, now: Time) =>

@@ -70,7 +70,7 @@ export function proposeUsualWeek({
   );
   // A seat that was given up settles its day too; a cancelled trip doesn't.
   const settled = new Set(
-    bookings.filter(({ tripStatus }) => tripStatus !== 'cancelled').map(keyOf)
+    bookings.filter(({ cancelCause }) => cancelCause !== 'trip').map(keyOf)
   );
   const proposals = new Map<string, UsualTrip>();
 

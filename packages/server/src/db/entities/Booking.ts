@@ -1,9 +1,11 @@
 import {
   bookingSourceSchema,
   bookingStatusSchema,
+  cancelCauseSchema,
   checkInMethodSchema,
   type BookingSource,
   type BookingStatus,
+  type CancelCause,
   type CheckInMethod,
 } from '@shiftline/shared/contracts/bookings';
 import {
@@ -18,15 +20,6 @@ import {
   PrimaryGeneratedColumn,
 } from 'typeorm';
 import { EnumColumn, InstantColumn, ReferenceColumn } from '../columns';
-
-const CANCEL_CAUSES = [
-  'rider',
-  'admin',
-  'trip',
-  'request',
-  'deactivation',
-] as const;
-export type CancelCause = (typeof CANCEL_CAUSES)[number];
 
 @Entity('bookings')
 // The cascade carries a trip's new shift date into the double-booking index.
@@ -74,6 +67,6 @@ export class BookingEntity {
   checkInMethod!: CheckInMethod | null;
   @ReferenceColumn('users', { nullable: true }) checkedInById!: string | null;
   @InstantColumn({ nullable: true }) cancelledAt!: Date | null;
-  @EnumColumn('cancel_cause', CANCEL_CAUSES, { nullable: true })
+  @EnumColumn('cancel_cause', cancelCauseSchema.options, { nullable: true })
   cancelCause!: CancelCause | null;
 }

@@ -16,16 +16,20 @@ export async function saveHome(
 ): Promise<Account> {
   const routes = await readOwnRoutes(ctx, caller);
   const [route] = routes;
+  const point =
+    homeLat === undefined || homeLng === undefined
+      ? undefined
+      : { lat: homeLat, lng: homeLng };
   const stop = homeStopId
     ? findStop(routes, homeStopId)
-    : route && nearestTo({ lat: homeLat, lng: homeLng }, homeSideStops(route));
+    : route && point && nearestTo(point, homeSideStops(route));
   if (homeStopId && !stop)
     throw invalid('That stop isn’t on your route', 'homeStopId');
 
   await ctx.db.update(
     UserEntity,
     { id: caller.id, orgId: caller.orgId },
-    { homeLat, homeLng, homeStopId: stop?.id ?? null }
+    { ...(point && { homeLat, homeLng }), homeStopId: stop?.id ?? null }
   );
   return readAccount(ctx, caller);
 }

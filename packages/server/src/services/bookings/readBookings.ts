@@ -22,7 +22,7 @@ export const selectBookings = (source: string) => `
   SELECT b.id, b."tripId", b."riderId", b.status, b.source, b."checkInMethod",
     b."stopId", b."stopName", s.lat AS "stopLat", s.lng AS "stopLng",
     b."meetingPoint", b."dropOffStopId", b."destinationName", t."routeId",
-    r.name AS "routeName", b.direction, b."shiftDate",
+    r.name AS "routeName", b.direction, b."shiftDate", b."cancelCause",
     t.status AS "tripStatus", v.plate,
     ${isoText('b', 'createdAt', 'checkedInAt', 'pickupAt', 'arriveAt')},
     ${isoText('t', 'departAt', 'finishAt')}

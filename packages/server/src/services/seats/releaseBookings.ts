@@ -1,9 +1,10 @@
 // Cancels booked seats. A rider who is on board keeps theirs.
 
+import type { CancelCause } from '@shiftline/shared/contracts/bookings';
 import { OVERDUE_AFTER_MIN } from '@shiftline/shared/rules/trips';
 import { addMinutes } from '@shiftline/shared/rules/time';
 import { Any, MoreThan, type FindOptionsWhere } from 'typeorm';
-import { BookingEntity, type CancelCause } from '../../db/entities/Booking';
+import { BookingEntity } from '../../db/entities/Booking';
 import type { Caller, Tx } from '../context';
 import { lockTrips } from './lockTrips';
 
