@@ -3,10 +3,10 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import type { NotificationRecord } from '@shiftline/shared/contracts/notices';
-import { describeNotice } from '@shiftline/shared/rules/noticeText';
 import { useDevice } from '../context/DeviceContext';
 import { useLive } from '../context/LiveContext';
 import { useAccount, useSession } from '../context/SessionContext';
+import { noticeText } from '../helpers/words';
 import { readPushToken } from '../services/pushToken';
 import { queryKeys } from '../services/queryKeys';
 
@@ -26,7 +26,7 @@ export function usePushChannel(onOpen: (record: NotificationRecord) => void) {
       api: session.api,
       live,
       tray: device.tray,
-      describe: record => describeNotice(record, timezone),
+      describe: record => noticeText(record, timezone),
     });
     const stopOpening = channel.onOpen(record => open(record));
     const stopRefreshing = channel.onMessage(() => {

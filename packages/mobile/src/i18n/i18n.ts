@@ -2,6 +2,7 @@
 
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { noticeWords } from '@shiftline/shared/rules/noticeWords';
 import { auth } from './en/auth';
 import { booking } from './en/booking';
 import { common } from './en/common';
@@ -22,6 +23,7 @@ const english = {
     history,
     home,
     inbox,
+    notices: noticeWords,
     profile,
     requests,
     ride,

@@ -14,10 +14,10 @@ import type {
   NoticeKind,
   NotificationRecord,
 } from '@shiftline/shared/contracts/notices';
-import { describeNotice } from '@shiftline/shared/rules/noticeText';
 import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { noticeText } from '../../helpers/words';
 import type { Format } from '../../hooks/useFormat';
 import { createStyles } from '../../theme/createStyles';
 import { space, type Tone } from '../../theme/theme';
@@ -43,7 +43,7 @@ export function InboxRow({ record, format, onPress }: Props) {
   const styles = useStyles();
   const { read } = record;
   const { icon, tone } = LOOKS[record.kind];
-  const { title, body } = describeNotice(record, format.timezone);
+  const { title, body } = noticeText(record, format.timezone);
   const time = format.time(record.sentAt);
 
   return (

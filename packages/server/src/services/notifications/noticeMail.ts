@@ -5,7 +5,8 @@ import type {
   RequestFacts,
   TripFacts,
 } from '@shiftline/shared/contracts/notices';
-import { dayAndTime, describeNotice } from '@shiftline/shared/rules/noticeText';
+import { dayAndTime } from '@shiftline/shared/rules/noticePhrases';
+import { describeNotice } from '@shiftline/shared/rules/noticeText';
 import {
   addMinutes,
   instantAt,

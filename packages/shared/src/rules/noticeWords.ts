@@ -1,0 +1,58 @@
+// The English of notifications. The app adds it to its own texts, and mail
+// uses it as it is.
+
+export const noticeWords = {
+  to_work: 'To work',
+  to_home: 'To home',
+  when: '{{day}} at {{time}}',
+  pickup: '{{when}} from {{stop}}',
+  meetAt: 'Meeting point: {{place}}',
+  plate: 'Vehicle {{plate}}',
+  quoted: '“{{text}}”',
+  also: 'Also: {{trips}}',
+  alsoChanged: 'Also changed: {{trips}}',
+  andMore: '{{trips}} and {{rest}} more',
+
+  seatAssigned: 'Seat booked for you',
+  tripAssigned: 'New trip to drive',
+  inPlaceOf: 'Booked in place of your {{time}} seat',
+
+  tripChanged: 'Trip changed',
+  departAt: 'Departure',
+  pickupAt: 'Pickup',
+  driver: 'The driver',
+  vehicle: 'The vehicle',
+  stop: 'Your stop',
+  dropOff: 'Your drop-off',
+  meetingPoint: 'The meeting point',
+  added: '{{subject}} is now {{to}}',
+  replaced: '{{subject}} is now {{to}} (was {{from}})',
+  removed: '{{subject}} was removed',
+  stopMoved: 'Your stop has moved, so check the map',
+  arrivalChanged: 'Where or when you arrive has changed',
+
+  tripCancelled: 'Trip cancelled',
+  seatCancelled: 'Your seat was cancelled',
+  tripReassigned: 'You no longer drive this trip',
+  noBus: 'The bus won’t run',
+  findAnother: 'Find another bus under Trips',
+
+  requested: '{{name}} asks for an extra trip',
+  approved: 'Extra trip approved',
+  seatBooked: 'Your seat is booked',
+  waitingForBus: 'Approved, waiting for a bus',
+  seatToFollow: 'We’ll tell you as soon as you have a seat',
+  declined: 'Extra trip declined',
+
+  announcement: 'From your transport admin',
+};
+
+export type Say = (
+  key: keyof typeof noticeWords,
+  values?: Record<string, string | number>
+) => string;
+
+export const sayInEnglish: Say = (key, values = {}) =>
+  noticeWords[key].replace(/{{(\w+)}}/g, (_, name: string) =>
+    String(values[name])
+  );
