@@ -60,10 +60,32 @@ test('a trip that is cancelled under the rider says so', async () => {
   await open();
 
   trip.status = booking.status = 'cancelled';
+  booking.cancelCause = 'trip';
   await server.emit('trips:changed');
   await screen.findByText('Today: your 14:15 trip home was cancelled.');
   await tap('Rebook');
   expect(screen.getByRole('tab', { name: 'To home' })).toBeSelected();
+});
+
+test('only a seat that was taken away, and not rebooked, is warned of', async () => {
+  const { open, site } = createPhone();
+  const addCancelled = (departure, status, cancelCause, more = {}) =>
+    site.addBooking(site.addTrip(departure, { status }), {
+      status: 'cancelled',
+      cancelCause,
+      ...more,
+    });
+  addCancelled('2027-01-12 05:00', 'cancelled', 'rider');
+  addCancelled('2027-01-13 05:00', 'cancelled', 'trip', {
+    createdAt: '2027-01-11T08:00:00Z',
+  });
+  addCancelled('2027-01-13 13:00', 'scheduled', 'rider');
+  addCancelled('2027-01-14 05:00', 'scheduled', 'admin');
+  await open();
+
+  expect(screen.getByText(/cancelled/)).toHaveTextContent(
+    'Thu 14 Jan: the transport admin cancelled your 05:18 seat to work.'
+  );
 });
 
 test('in the background the socket closes and nothing is polled', async () => {

@@ -43,6 +43,19 @@ test('a start waits for no server, and remembers how wrong the phone’s clock i
   expect(screen.getByText('Next trip · Today · To work')).toBeVisible();
 });
 
+test('old data gives its age while a silent server is waited for', async () => {
+  const { open, quit, server } = createPhone();
+  await open();
+  await quit();
+
+  jest.setSystemTime(berlin('2027-01-12 05:00'));
+  server.network = 'silent';
+  await open();
+  expect(screen.queryByText(/updated/)).toBeNull();
+  await pass(2500);
+  expect(screen.getByText('Connecting, updated 03:00')).toBeVisible();
+});
+
 test('with nothing saved, Home says so and recovers by itself', async () => {
   const { open, server } = createPhone();
   server.network = 'offline';

@@ -31,7 +31,7 @@ test('Set on map reads the location once, and sends only the dragged pin', async
   expect(device.location.watch).not.toHaveBeenCalled();
 });
 
-test('with location denied the rider picks a stop, and can remove the point', async () => {
+test('with location denied the rider picks a stop, which saves no point', async () => {
   const { device, site } = await openProfile({ homeStopId: null });
   device.location.requestPermission.mockResolvedValue(false);
   await tap('Set on map');
@@ -41,13 +41,20 @@ test('with location denied the rider picks a stop, and can remove the point', as
   await tap(/^Home stop/);
   await tap('Canal Bridge', 'radio');
   await tap('Save');
-  await tap('Remove home point');
-  await tap('Remove');
+  expect(screen.queryByText(/home point/)).toBeNull();
   expect(site.account).toMatchObject({
     homeLat: null,
     homeStopId: site.toWork.stops[3].id,
   });
   expect(device.location.readOnce).not.toHaveBeenCalled();
+});
+
+test('removing the home point keeps the stop', async () => {
+  const { site } = await openProfile({ homeLat: 52.02, homeLng: 10.01 });
+  await tap('Remove home point');
+  await tap('Remove');
+  expect(site.account.homeLat).toBeNull();
+  expect(screen.getByText('Outside the pharmacy')).toBeVisible();
 });
 
 test('the chosen appearance outlasts a restart', async () => {

@@ -1,15 +1,18 @@
-// Says that the server is out of reach, and how old the screen's data is.
+// Says that the server is slow or out of reach, and how old the screen's data is.
 
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useToday } from '../hooks/useClock';
 import { useFormat } from '../hooks/useFormat';
-import { useLastSync, useOffline } from '../hooks/useOffline';
+import { useStaleness } from '../hooks/useStaleness';
 import { createStyles } from '../theme/createStyles';
 import { space } from '../theme/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
+
+const ICONS = { offline: WifiOff, connecting: RefreshCw };
 
 interface Props {
   /** A query's `dataUpdatedAt`. By default, the latest of the saved ones. */
@@ -21,23 +24,25 @@ export function OfflineBanner({ updatedAt }: Props) {
   const styles = useStyles();
   const format = useFormat();
   const today = useToday();
-  const offline = useOffline();
-  const syncedAt = useLastSync(updatedAt);
-  if (!offline) return null;
+  const staleness = useStaleness(updatedAt);
+  if (!staleness) return null;
+  const { cause, syncedAt } = staleness;
 
-  function describe(moment: number) {
-    const date = format.dateOf(moment);
-    const time = format.time(moment);
+  function describe() {
+    const state = t(`common.${cause}`);
+    if (!syncedAt) return state;
+    const date = format.dateOf(syncedAt);
+    const time = format.time(syncedAt);
     return date === today
-      ? t('common.offlineSince', { time })
-      : t('common.offlineSinceDay', { time, day: format.day(date) });
+      ? t('common.updatedAt', { state, time })
+      : t('common.updatedOn', { state, time, day: format.day(date) });
   }
 
   return (
     <View role="status" aria-live="polite" style={styles.banner}>
-      <Icon icon={WifiOff} size={15} colour="warning" />
+      <Icon icon={ICONS[cause]} size={15} colour="warning" />
       <Text variant="caption" colour="warning" style={styles.text}>
-        {syncedAt ? describe(syncedAt) : t('common.offline')}
+        {describe()}
       </Text>
     </View>
   );

@@ -2,15 +2,11 @@
 // running, its location sharing, and the ticks that wait for a signal.
 
 import { useQueryClient } from '@tanstack/react-query';
-import {
-  useEffect,
-  useState,
-  useSyncExternalStore,
-  type PropsWithChildren,
-} from 'react';
+import { useEffect, useState, type PropsWithChildren } from 'react';
 import { useDrivenTrips } from '../hooks/useDrivenTrips';
 import { useOffline } from '../hooks/useOffline';
 import { useSharedTrip } from '../hooks/useSharedTrip';
+import { useStore } from '../hooks/useStore';
 import type { DriverAction } from '../services/driverOutbox';
 import { createDriverRun } from '../services/driverRun';
 import { useDevice } from './DeviceContext';
@@ -34,7 +30,7 @@ function useRunState() {
   const offline = useOffline();
   const driverId = useAccount().id;
   const [endQuestion, askToEnd] = useState<EndQuestion | null>(null);
-  const [{ sharing, outbox }] = useState(() =>
+  const [run] = useState(() =>
     createDriverRun({
       driverId,
       api,
@@ -44,22 +40,21 @@ function useRunState() {
     })
   );
 
+  const { sharing, outbox } = run;
+
   useEffect(() => outbox.open(), [outbox]);
   useEffect(() => {
     if (!offline) void outbox.flush();
   }, [outbox, offline]);
 
-  const restored = useSyncExternalStore(
-    outbox.unsent.subscribe,
-    outbox.unsent.get
-  );
+  const restored = useStore(outbox.unsent);
   const unsent = restored ?? NO_ACTIONS;
   const trips = useDrivenTrips(unsent);
   // Until the outbox is read, a trip that looks started may have been ended.
   const running = restored
     ? trips.data?.find(({ status }) => status === 'started')
     : undefined;
-  const { progress, status } = useSharedTrip(sharing, running);
+  const { progress, status } = useSharedTrip(run, running);
 
   return {
     trips,
@@ -78,8 +73,6 @@ const [DriverRunContext, useDriverRun] =
   requiredContext<ReturnType<typeof useRunState>>('driver run');
 
 export { useDriverRun };
-
-export const useUnsentCount = (): number => useDriverRun().unsent.length;
 
 export function DriverRunProvider({ children }: PropsWithChildren) {
   return <DriverRunContext value={useRunState()}>{children}</DriverRunContext>;

@@ -1,13 +1,9 @@
 // The session, once the phone's storage has said whether anyone is signed in.
 
-import {
-  useEffect,
-  useState,
-  useSyncExternalStore,
-  type PropsWithChildren,
-} from 'react';
+import { useEffect, useState, type PropsWithChildren } from 'react';
 import type { Account } from '@shiftline/shared/contracts/me';
 import { useForeground } from '../hooks/useForeground';
+import { useStore } from '../hooks/useStore';
 import { openSession, type Session } from '../services/session';
 import { useDevice } from './DeviceContext';
 import { requiredContext } from './requiredContext';
@@ -21,10 +17,7 @@ export const [AccountContext, useAccount] = requiredContext<Account>('account');
 
 export const useApi = () => useSession().api;
 
-export function useSessionState() {
-  const { state } = useSession();
-  return useSyncExternalStore(state.subscribe, state.get);
-}
+export const useSessionState = () => useStore(useSession().state);
 
 export function SessionProvider({ children }: PropsWithChildren) {
   const { serverUrl, secureStore } = useDevice();

@@ -3,13 +3,11 @@
 import {
   createContext,
   useContext,
-  useEffect,
   useMemo,
-  useState,
   type PropsWithChildren,
 } from 'react';
 import { useColorScheme } from 'react-native';
-import { readPreference, savePreference } from '../services/preferences';
+import { usePreference } from '../hooks/usePreference';
 import { themes, type Theme } from '../theme/theme';
 import { requiredContext } from './requiredContext';
 
@@ -37,31 +35,19 @@ export function ThemeScope({
 
 export function AppearanceProvider({ children }: PropsWithChildren) {
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const [appearance, setAppearance] = useState<Appearance>();
-
-  useEffect(() => {
-    void readPreference('appearance').then(saved =>
-      setAppearance(APPEARANCES.find(name => name === saved) ?? 'system')
-    );
-  }, []);
-
+  const [saved, chooseAppearance] = usePreference('appearance');
+  const appearance = APPEARANCES.find(name => name === saved) ?? 'system';
   const choice = useMemo(
-    () =>
-      appearance && {
-        appearance,
-        chooseAppearance(chosen: Appearance) {
-          setAppearance(chosen);
-          savePreference('appearance', chosen);
-        },
-      },
-    [appearance]
+    () => ({ appearance, chooseAppearance }),
+    [appearance, chooseAppearance]
   );
-  if (!choice) return null;
+  if (saved === undefined) return null;
 
-  const name = choice.appearance === 'system' ? system : choice.appearance;
   return (
     <AppearanceContext value={choice}>
-      <ThemeScope name={name}>{children}</ThemeScope>
+      <ThemeScope name={appearance === 'system' ? system : appearance}>
+        {children}
+      </ThemeScope>
     </AppearanceContext>
   );
 }

@@ -17,7 +17,7 @@ export function useSeatText() {
   const format = useFormat();
   return ({ pickupAt, stopName, meetingPoint }: Booking) =>
     t('booking.seat', {
-      day: format.relativeDay(format.dateOf(pickupAt)),
+      day: format.dayOf(pickupAt),
       time: format.time(pickupAt),
       place: dotted(stopName, meetingPoint),
     });

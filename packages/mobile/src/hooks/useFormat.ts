@@ -21,23 +21,26 @@ export function useFormat() {
   const { timezone } = useAccount().organisation;
   const today = useToday();
 
-  return useMemo(
-    () => ({
+  return useMemo(() => {
+    const dateOf = (instant: Time) => localDate(instant, timezone);
+    function relativeDay(date: string): string {
+      const near = NEAR_DAYS[daysBetween(today, date) + 1];
+      return near ? t(`common.${near}`) : formatDate(date);
+    }
+    return {
       timezone,
       /** "05:18" */
       time: (instant: Time) => localTime(instant, timezone),
       /** "2027-01-14", which the three below take. */
-      dateOf: (instant: Time) => localDate(instant, timezone),
+      dateOf,
       /** "Thu 14 Jan" */
       day: (date: string) => formatDate(date),
       /** "Thursday 14 January" */
       longDay: (date: string) => formatDate(date, 'dddd D MMMM'),
       /** "Today", "Tomorrow" or "Thu 14 Jan" */
-      relativeDay(date: string): string {
-        const near = NEAR_DAYS[daysBetween(today, date) + 1];
-        return near ? t(`common.${near}`) : formatDate(date);
-      },
-    }),
-    [t, timezone, today]
-  );
+      relativeDay,
+      /** The same for an instant. */
+      dayOf: (instant: Time) => relativeDay(dateOf(instant)),
+    };
+  }, [t, timezone, today]);
 }

@@ -23,6 +23,7 @@ export function useHomeDraft(route: Route, saved: RiderHome) {
     stops,
     stop,
     pin: pin && pointOf(pin),
+    /** Until then the pin only waits on a stop, and is nobody's home. */
     isPlaced: Boolean(moved ?? saved.point),
     place: (point: Point) => setDraft({ point }),
     pickStop: (stopId: string) =>

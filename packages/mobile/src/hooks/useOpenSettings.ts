@@ -11,7 +11,7 @@ export function useOpenSettings() {
     try {
       await Linking.openSettings();
     } catch {
-      toast({ message: t('ride.settingsFailed') });
+      toast({ message: t('common.settingsFailed') });
     }
   };
 }

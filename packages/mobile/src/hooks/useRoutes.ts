@@ -5,7 +5,7 @@ import { meApi } from '@shiftline/shared/contracts/me';
 import { routesApi, type Route } from '@shiftline/shared/contracts/routes';
 import { MINUTE_MS } from '@shiftline/shared/rules/time';
 import { useApi } from '../context/SessionContext';
-import { KEPT_OFFLINE, queryKeys } from '../services/queryKeys';
+import { KEPT_OFFLINE, queryKeys, routeKey } from '../services/queryKeys';
 
 const MINE_KEY = [...queryKeys.routes, 'mine'];
 
@@ -29,7 +29,7 @@ export function useBusRoute(id = '') {
   const api = useApi();
   const mine = useQueryClient().getQueryState<Route[]>(MINE_KEY);
   return useQuery({
-    queryKey: [...queryKeys.routes, id],
+    queryKey: routeKey(id),
     queryFn: () => api.call(routesApi.get, { params: { id } }),
     enabled: id !== '',
     initialData: () => mine?.data?.find(route => route.id === id),

@@ -1,35 +1,35 @@
 // Shares the driver's location for as long as their running trip calls for it.
 
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 import type { Trip } from '@shiftline/shared/contracts/trips';
 import {
   isSharingOver,
   SHARING_ENDS_AFTER_MIN,
 } from '@shiftline/shared/rules/progress';
+import { withVisit } from '@shiftline/shared/rules/stopVisits';
 import { addMinutes } from '@shiftline/shared/rules/time';
-import type {
-  LocationSharing,
-  SharingState,
-} from '../services/locationSharing';
+import type { DriverRun } from '../services/driverRun';
+import type { SharingState } from '../services/locationSharing';
 import { KEPT_OFFLINE } from '../services/queryKeys';
 import { useClockReading, useHasReached } from './useClock';
 import { useForeground } from './useForeground';
 import { useOffline } from './useOffline';
+import { useStore } from './useStore';
 import { useTripProgress } from './useTripProgress';
 
 export type SharingStatus = SharingState | 'finished';
 
 export function useSharedTrip(
-  sharing: LocationSharing,
+  { sharing, visits }: DriverRun,
   trip: Trip | undefined
 ) {
   const inFront = useForeground();
   const offline = useOffline();
-  const state = useSyncExternalStore(
-    sharing.state.subscribe,
-    sharing.state.get
-  );
-  const { data: progress, isFetched } = useTripProgress(trip?.id, KEPT_OFFLINE);
+  const state = useStore(sharing.state);
+  const visit = useStore(visits.latest);
+  const { data, isFetched } = useTripProgress(trip?.id, KEPT_OFFLINE);
+  const progress = data && withVisit(data, visit);
+  const isKnown = isFetched && visit !== undefined;
 
   const isOver = useClockReading(
     now => trip !== undefined && isSharingOver(trip, progress, now)
@@ -38,7 +38,7 @@ export function useSharedTrip(
   const couldBeOver = useHasReached(
     addMinutes(trip?.startedAt ?? 0, SHARING_ENDS_AFTER_MIN)
   );
-  const isHeldBack = isOver || (couldBeOver && !isFetched);
+  const isHeldBack = isOver || (couldBeOver && !isKnown);
   const tripId = trip && !isHeldBack ? trip.id : null;
 
   useEffect(

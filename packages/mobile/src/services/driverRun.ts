@@ -10,6 +10,7 @@ import { createLocationSharing } from './locationSharing';
 import { createPositionSender } from './positionSender';
 import { queryKeys } from './queryKeys';
 import { storeDrivenTrip, storePassenger, storeProgress } from './tripCache';
+import { createVisitLog } from './visitLog';
 
 interface RunParts {
   driverId: string;
@@ -18,6 +19,8 @@ interface RunParts {
   device: Device;
   warn(message: string): void;
 }
+
+export type DriverRun = ReturnType<typeof createDriverRun>;
 
 export function createDriverRun({
   driverId,
@@ -29,6 +32,7 @@ export function createDriverRun({
   const rereadTrips = () =>
     void client.invalidateQueries({ queryKey: queryKeys.trips });
 
+  const visits = createVisitLog(client);
   const sender = createPositionSender({
     api,
     onProgress: progress => storeProgress(client, progress),
@@ -42,6 +46,7 @@ export function createDriverRun({
       title: i18n.t('driver.sharing.pausedTitle'),
       body: i18n.t('driver.sharing.pausedBody'),
     },
+    onUnsent: visits.note,
     onRefused: rereadTrips,
   });
 
@@ -79,5 +84,5 @@ export function createDriverRun({
     },
   });
 
-  return { sharing, outbox };
+  return { sharing, visits, outbox };
 }

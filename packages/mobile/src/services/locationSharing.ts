@@ -2,6 +2,7 @@
 // the app is in front. This is the app's one watch on location.
 
 import type { ServerClock } from '@shiftline/shared/client/serverClock';
+import type { Fix } from '@shiftline/shared/contracts/tracking';
 import type { Device, Unsubscribe } from '../device/types';
 import type { PositionSender } from './positionSender';
 import { createStore, type Store } from './store';
@@ -17,6 +18,8 @@ interface SharingParts {
   clock: ServerClock;
   sender: PositionSender;
   pauseNotice: { title: string; body: string };
+  /** A fix found no signal, and waits for one. */
+  onUnsent(tripId: string, fix: Fix): void;
   /** The server no longer takes this driver's positions for the trip. */
   onRefused(): void;
 }
@@ -27,7 +30,7 @@ interface Situation {
   inFront: boolean;
 }
 
-export interface LocationSharing {
+interface LocationSharing {
   state: Store<SharingState>;
   update(situation: Situation): void;
   /** Prompts if the system still allows it, then tries the watch anew. */
@@ -39,6 +42,7 @@ export function createLocationSharing({
   clock,
   sender,
   pauseNotice,
+  onUnsent,
   onRefused,
 }: SharingParts): LocationSharing {
   const state = createStore<SharingState>('off');
@@ -56,6 +60,7 @@ export function createLocationSharing({
       async onFix(fix) {
         sender.add(tripId, fix);
         const outcome = await sender.flush();
+        if (outcome === 'kept') onUnsent(tripId, fix);
         if (!watching) return;
         if (outcome !== 'refused')
           return state.set(outcome === 'sent' ? 'sharing' : 'no_signal');

@@ -3,8 +3,14 @@
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-type PreferenceName =
-  'appearance' | 'clockOffset' | 'locationAgreed' | 'pushToken' | 'trayAsked';
+export type PreferenceName =
+  | 'alertedSeat'
+  | 'appearance'
+  | 'clockOffset'
+  | 'locationAgreed'
+  | 'pushToken'
+  | 'stopVisit'
+  | 'trayAsked';
 
 export const readPreference = (name: PreferenceName): Promise<string | null> =>
   AsyncStorage.getItem(name).catch(() => null);

@@ -9,5 +9,7 @@ export const queryKeys = {
   trips: ['trips'],
 } as const;
 
+export const routeKey = (id: string) => [...queryKeys.routes, id];
+
 /** As a query's `meta`, saves its data on the phone for use without signal. */
 export const KEPT_OFFLINE = { keptOffline: true };

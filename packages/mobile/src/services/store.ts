@@ -1,4 +1,4 @@
-// A value that lives outside React and can be watched with useSyncExternalStore.
+// A value that lives outside React and can be watched, as useStore does.
 
 export interface Store<Value> {
   get(): Value;

@@ -103,6 +103,23 @@ test('it stops ten minutes after the last stop, and a restart leaves it off', as
   expect(phone.device.location.watch).toHaveBeenCalledTimes(1);
 });
 
+test('it does so with no signal too, though the server never hears of the arrival', async () => {
+  const phone = await sharing();
+  phone.server.network = 'offline';
+  for (const stop of phone.site.toWork.stops) await phone.driveTo(stop, 9);
+  await tap('Keep it running');
+  expect(inUse(phone)).toEqual(SHARING);
+  await skip(600_000);
+  expect(inUse(phone)).toEqual(STOPPED);
+
+  await phone.quit();
+  phone.server.network = 'online';
+  await phone.open();
+  await tap('Keep it running');
+  expect(screen.getByText(/10 minutes after the last stop/)).toBeOnTheScreen();
+  expect(phone.device.location.watch).toHaveBeenCalledTimes(1);
+});
+
 test('leaving posts a notice; coming back or restarting resumes', async () => {
   const phone = await sharing();
   const { tray } = phone.device;

@@ -2,8 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { boardingApi } from '@shiftline/shared/contracts/boarding';
 import { tripsApi } from '@shiftline/shared/contracts/trips';
 import { DAY_MS } from '@shiftline/shared/rules/time';
+import { serveRuns } from '../support/fakeRunRoutes';
 import { refuse } from '../support/fakeServer';
-import { pass, tap } from '../support/phone';
+import { berlin } from '../support/fakeSite';
+import { createPhone, pass, tap } from '../support/phone';
 import { driverPhone, shows, STARTED } from '../support/runningPhones';
 
 const rider = (name: string) =>
@@ -63,6 +65,51 @@ test('the open stop follows the bus, and going home lists who gets off', async (
 
   await tap(/Riverside depot/, 'radio');
   await shows('Jonas Weber');
+});
+
+test('a trip that left before midnight is still on Today after it', async () => {
+  const { site, server, open } = createPhone({
+    role: 'driver',
+    at: '2027-01-13 00:05',
+  });
+  const startedAt = berlin('2027-01-12 23:50').toISOString();
+  serveRuns(server, site);
+  site.toWork.stops[3].offsetMin = 25;
+  site.addTrip('2027-01-12 23:50', { status: 'started', startedAt });
+  await open();
+
+  await shows('Wednesday 13 January');
+  await tap(/Running now/);
+  await shows('Canal Bridge · 00:15');
+});
+
+test('without signal the open stop follows the phone’s own fixes', async () => {
+  const phone = driverPhone('05:00');
+  const [depot, millLane] = phone.site.toWork.stops;
+  phone.addPassenger(phone.trip, 'Luis Ortega', { stopId: millLane.id });
+  await openTrip(phone);
+  phone.server.network = 'offline';
+
+  await phone.driveTo(depot);
+  await shows('Boarding at Riverside depot');
+  await phone.driveTo({ lat: 52.009, lng: 10.004 }, 4);
+  await shows('Next stop');
+  await shows('Luis Ortega');
+  await phone.driveTo(millLane, 4);
+  await shows('At this stop now');
+});
+
+test('a rider who turns up at another stop is found in the whole list', async () => {
+  const phone = driverPhone('05:00');
+  const luis = phone.addPassenger(phone.trip, 'Luis Ortega', {
+    stopId: phone.site.toWork.stops[3].id,
+  });
+  await openTrip(phone);
+  expect(screen.queryByText('Luis Ortega')).toBeNull();
+
+  await tap('Show all riders');
+  await tap(/Luis Ortega/, 'checkbox');
+  expect(luis.status).toBe('attended');
 });
 
 test('a scan is ticked within ten seconds even without the socket', async () => {

@@ -108,8 +108,8 @@ test('the camera follows until the rider pans, and the pin gives directions', as
   );
 });
 
-test('one banner and one buzz at five minutes, on any screen', async () => {
-  const { open, trip, moveBus, device } = riderPhone('05:13');
+test('one banner and one buzz at five minutes, on any screen and across a restart', async () => {
+  const { open, quit, trip, moveBus, device } = riderPhone('05:13');
   await open();
   await openTab('History');
   await moveBus(trip, { lateMin: 2 });
@@ -124,6 +124,11 @@ test('one banner and one buzz at five minutes, on any screen', async () => {
     await moveBus(trip, { lateMin });
     await pass(1000);
   }
+  expect(screen.queryByText(/Your bus is/)).toBeNull();
+
+  await quit();
+  await open();
+  await shows('5 min away');
   expect(screen.queryByText(/Your bus is/)).toBeNull();
   expect(device.haptics.buzz).toHaveBeenCalledTimes(1);
 });

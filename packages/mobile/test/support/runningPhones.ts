@@ -40,5 +40,12 @@ export function driverPhone(time: string, trip = STARTED) {
     await phone.sendReading({ lat, lng: 10, heading: 0, speed: 0, takenAt });
     await pass(50);
   }
-  return { ...phone, receiveFix };
+  /** The receiver is there until the next beat, `minutes` from now. */
+  async function driveTo({ lat, lng }, minutes = 0) {
+    jest.setSystemTime(Date.now() + minutes * 60_000);
+    const takenAt = Date.now();
+    await phone.sendReading({ lat, lng, heading: 0, speed: 0, takenAt });
+    await pass(10_000);
+  }
+  return { ...phone, receiveFix, driveTo };
 }

@@ -23,6 +23,11 @@ export const home = {
     to_work: '{{day}}: your {{time}} trip to work was cancelled.',
     to_home: '{{day}}: your {{time}} trip home was cancelled.',
   },
+  seatCancelled: {
+    to_work:
+      '{{day}}: the transport admin cancelled your {{time}} seat to work.',
+    to_home: '{{day}}: the transport admin cancelled your {{time}} seat home.',
+  },
   rebook: 'Rebook',
   empty: {
     title: 'No upcoming trips',

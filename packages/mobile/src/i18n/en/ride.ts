@@ -102,6 +102,4 @@ export const ride = {
     bus: 'Bus',
     arrives: 'Arrives',
   },
-  openSettings: 'Open settings',
-  settingsFailed: 'Open your phone’s settings and choose Shiftline.',
 } as const;

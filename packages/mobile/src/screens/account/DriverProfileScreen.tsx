@@ -4,13 +4,13 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { Footnote } from '../../components/Footnote';
 import { Screen } from '../../components/Screen';
-import { useUnsentCount } from '../../context/DriverRunContext';
+import { useDriverRun } from '../../context/DriverRunContext';
 import { AccountMenu } from './AccountMenu';
 import { IdentityCard } from './IdentityCard';
 
 export function DriverProfileScreen() {
   const { t } = useTranslation();
-  const count = useUnsentCount();
+  const count = useDriverRun().unsent.length;
   return (
     <Screen title={t('common.tabs.Profile')}>
       <IdentityCard detail={t('profile.driver')} />

@@ -1,16 +1,14 @@
 // Every notification, by day, read and unread.
 
 import Bell from 'lucide-react-native/icons/bell';
-import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { NotificationRecord } from '@shiftline/shared/contracts/notices';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { ListCard } from '../../components/ListCard';
+import { ListSection } from '../../components/ListSection';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
-import { SectionTitle } from '../../components/SectionTitle';
 import { useToast } from '../../context/ToastContext';
 import { errorText } from '../../helpers/errorText';
 import { groupBy } from '../../helpers/groupBy';
@@ -34,19 +32,16 @@ function InboxDays({ records }: { records: NotificationRecord[] }) {
 
   const days = groupBy(records, ({ sentAt }) => format.dateOf(sentAt));
   return [...days].map(([date, ofDay]) => (
-    <Fragment key={date}>
-      <SectionTitle>{format.relativeDay(date)}</SectionTitle>
-      <ListCard>
-        {ofDay.map(record => (
-          <InboxRow
-            key={record.id}
-            record={record}
-            format={format}
-            onPress={() => open(record)}
-          />
-        ))}
-      </ListCard>
-    </Fragment>
+    <ListSection key={date} title={format.relativeDay(date)}>
+      {ofDay.map(record => (
+        <InboxRow
+          key={record.id}
+          record={record}
+          format={format}
+          onPress={() => open(record)}
+        />
+      ))}
+    </ListSection>
   ));
 }
 

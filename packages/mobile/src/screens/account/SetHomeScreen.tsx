@@ -74,7 +74,10 @@ function HomeEditor({ route, saved }: { route: Route; saved: RiderHome }) {
 
   const submit = () =>
     save.mutate(
-      { homeLat: pin.lat, homeLng: pin.lng, homeStopId: stop?.id },
+      {
+        ...(draft.isPlaced && { homeLat: pin.lat, homeLng: pin.lng }),
+        homeStopId: stop?.id,
+      },
       { onSuccess: () => finish(t('profile.home.saved')) }
     );
 

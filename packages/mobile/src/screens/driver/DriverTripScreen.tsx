@@ -7,6 +7,7 @@ import type { Trip } from '@shiftline/shared/contracts/trips';
 import { EmptyState } from '../../components/EmptyState';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
+import { dotted } from '../../helpers/words';
 import { useDriverTrip } from '../../hooks/useDriverTrip';
 import { useFormat } from '../../hooks/useFormat';
 import type { StackProps } from '../../navigation/types';
@@ -35,7 +36,7 @@ export function DriverTripScreen({
     const name = fitsHeader(routeName)
       ? routeName
       : t(`common.direction.${direction}`);
-    return `${name} · ${format.time(departAt)}`;
+    return dotted(name, format.time(departAt));
   }
 
   const footer =

@@ -17,11 +17,14 @@ import { ThemeScope } from '../../context/ThemeContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBookings } from '../../hooks/useBookings';
 import { useForeground } from '../../hooks/useForeground';
+import { usePreference } from '../../hooks/usePreference';
 import { useRideStatus, type Ride } from '../../hooks/useRideStatus';
 import { createStyles } from '../../theme/createStyles';
 import { space } from '../../theme/theme';
 
 const SHOWN_FOR_MS = 15_000;
+
+const seatOf = ({ id, tripId, stopId }: Booking) => `${id} ${tripId} ${stopId}`;
 
 export function ArrivalAlert() {
   return useBookings()
@@ -29,9 +32,7 @@ export function ArrivalAlert() {
       ({ status, tripStatus }) =>
         status === 'booked' && tripStatus === 'started'
     )
-    .map(booking => (
-      <BusWatch key={`${booking.tripId} ${booking.stopId}`} booking={booking} />
-    ));
+    .map(booking => <BusWatch key={seatOf(booking)} booking={booking} />);
 }
 
 /** The stage only moves on, so an estimate that wavers alerts once. */
@@ -40,15 +41,19 @@ function BusWatch({ booking }: { booking: Booking }) {
   const inFront = useForeground();
   const ride = useRideStatus(booking);
   const [stage, setStage] = useState<'far' | 'shown' | 'over'>('far');
+  const [alerted, saveAlerted] = usePreference('alertedSeat');
+  const seat = seatOf(booking);
+  const isNews = alerted !== undefined && alerted !== seat;
   const isNear = ride !== null && isBusNear(ride);
-  if (stage === 'far' && isNear && inFront) setStage('shown');
+  if (stage === 'far' && isNear && isNews && inFront) setStage('shown');
 
   useEffect(() => {
     if (stage !== 'shown') return;
     haptics.buzz('warning');
+    saveAlerted(seat);
     const timer = setTimeout(() => setStage('over'), SHOWN_FOR_MS);
     return () => clearTimeout(timer);
-  }, [stage, haptics]);
+  }, [stage, haptics, saveAlerted, seat]);
 
   if (stage !== 'shown' || !isNear) return null;
   return (

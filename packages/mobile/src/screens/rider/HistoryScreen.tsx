@@ -1,18 +1,17 @@
 // History: a month's past trips with their outcome, and its totals.
 
 import History from 'lucide-react-native/icons/history';
-import { Fragment, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
 import { EmptyState } from '../../components/EmptyState';
 import { Figures } from '../../components/Figures';
-import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
+import { ListSection } from '../../components/ListSection';
 import { Loaded } from '../../components/Loaded';
 import { monthName, MonthPicker } from '../../components/MonthPicker';
 import { Pill } from '../../components/Pill';
 import { Screen } from '../../components/Screen';
-import { SectionTitle } from '../../components/SectionTitle';
 import { groupBy } from '../../helpers/groupBy';
 import { dotted } from '../../helpers/words';
 import { useFormat } from '../../hooks/useFormat';
@@ -71,14 +70,11 @@ function MonthOfTrips({ bookings }: { bookings: Booking[] }) {
         }))}
       />
       {[...byDate].map(([date, ofDay]) => (
-        <Fragment key={date}>
-          <SectionTitle>{format.day(date)}</SectionTitle>
-          <ListCard>
-            {ofDay.map(booking => (
-              <PastTripRow key={booking.id} booking={booking} />
-            ))}
-          </ListCard>
-        </Fragment>
+        <ListSection key={date} title={format.day(date)}>
+          {ofDay.map(booking => (
+            <PastTripRow key={booking.id} booking={booking} />
+          ))}
+        </ListSection>
       ))}
     </>
   );
@@ -99,7 +95,7 @@ function PastTripRow({ booking }: { booking: Booking }) {
         booking.stopName,
         checkedInAt &&
           t('history.checkedIn', { time: format.time(checkedInAt) }),
-        booking.tripStatus === 'cancelled' && t('history.tripCancelled')
+        booking.cancelCause === 'trip' && t('history.tripCancelled')
       )}
       note={booking.meetingPoint}
       trailing={

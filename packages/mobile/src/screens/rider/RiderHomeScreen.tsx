@@ -8,10 +8,9 @@ import { upcomingBookings } from '@shiftline/shared/rules/bookings';
 import type { RidePhase } from '@shiftline/shared/rules/ride';
 import { MINUTE_MS } from '@shiftline/shared/rules/time';
 import { EmptyState } from '../../components/EmptyState';
-import { ListCard } from '../../components/ListCard';
+import { ListSection } from '../../components/ListSection';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
-import { SectionTitle } from '../../components/SectionTitle';
 import { useBookings } from '../../hooks/useBookings';
 import { useNow } from '../../hooks/useClock';
 import { useFormat } from '../../hooks/useFormat';
@@ -72,16 +71,11 @@ export function RiderHomeScreen() {
         }
       </Loaded>
       <Shortcuts onBook={query.data && !next ? undefined : openTrips} />
-      {later.length > 0 && (
-        <>
-          <SectionTitle>{t('home.upcoming')}</SectionTitle>
-          <ListCard>
-            {later.map(booking => (
-              <UpcomingRow key={booking.id} booking={booking} />
-            ))}
-          </ListCard>
-        </>
-      )}
+      <ListSection title={t('home.upcoming')}>
+        {later.map(booking => (
+          <UpcomingRow key={booking.id} booking={booking} />
+        ))}
+      </ListSection>
     </Screen>
   );
 }

@@ -80,8 +80,8 @@ function DayFigures({ trips }: { trips: Trip[] }) {
   return (
     <Figures
       figures={[
-        { value: String(count), label: t('driver.today.trips', { count }) },
-        { value: String(booked), label: t('driver.today.booked') },
+        { value: count, label: t('driver.today.trips', { count }) },
+        { value: booked, label: t('driver.today.booked') },
         { value: format.time(finishAt), label: t('driver.today.finish') },
       ]}
     />

@@ -7,6 +7,7 @@ import { countCheckedIn } from '@shiftline/shared/rules/passengers';
 import { countdownMinutes } from '@shiftline/shared/rules/progress';
 import { MINUTE_MS } from '@shiftline/shared/rules/time';
 import { FeatureCard } from '../../../components/FeatureCard';
+import { dotted } from '../../../helpers/words';
 import { useNow } from '../../../hooks/useClock';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePassengers } from '../../../hooks/usePassengers';
@@ -36,7 +37,7 @@ function useWhen({ status, departAt }: Trip): string {
   if (minutes <= COUNT_DOWN_FROM_MIN)
     return t('driver.today.leavesIn', { minutes });
   return t('driver.today.next', {
-    day: format.relativeDay(format.dateOf(departAt)),
+    day: format.dayOf(departAt),
   });
 }
 
@@ -49,12 +50,12 @@ export function FeaturedTripCard({ trip, onPress }: Props) {
   const passengers = usePassengers(trip.id).data;
   const isRunning = trip.status === 'started';
 
-  const counts = [
+  const counts = dotted(
     t('driver.today.bookedCount', { count: trip.seatsTaken }),
     isRunning && passengers
       ? t('driver.today.onBoardCount', { count: countCheckedIn(passengers) })
-      : stops && t('driver.today.stopCount', { count: stops.length }),
-  ];
+      : stops && t('driver.today.stopCount', { count: stops.length })
+  );
   const from = stops?.[0] && t('driver.today.from', { stop: stops[0].name });
 
   return (
@@ -64,10 +65,10 @@ export function FeaturedTripCard({ trip, onPress }: Props) {
         isRunning ? <SharingPill /> : <TripStatusPill status={trip.status} />
       }
       time={format.time(trip.departAt)}
-      timeNote={counts.filter(Boolean).join(' · ')}
+      timeNote={counts}
       icon={BusFront}
-      title={`${trip.routeName} · ${t(`common.direction.${trip.direction}`)}`}
-      subtitle={[trip.plate, from].filter(Boolean).join(' · ')}
+      title={dotted(trip.routeName, t(`common.direction.${trip.direction}`))}
+      subtitle={dotted(trip.plate, from)}
       onPress={onPress}
     >
       {isRunning ? (

@@ -8,6 +8,7 @@ import { countCheckedIn } from '@shiftline/shared/rules/passengers';
 import { Card } from '../../../components/Card';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
+import { dotted } from '../../../helpers/words';
 import { useFormat } from '../../../hooks/useFormat';
 import { space } from '../../../theme/theme';
 import { SharingPill } from '../SharingPill';
@@ -22,12 +23,12 @@ export function HeadcountCard({ trip, passengers }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const { status } = trip;
-  const facts = [
-    format.relativeDay(format.dateOf(trip.departAt)),
+  const facts = dotted(
+    format.dayOf(trip.departAt),
     trip.routeName,
     t(`common.direction.${trip.direction}`),
-    trip.plate,
-  ];
+    trip.plate
+  );
   const total = passengers.length;
   const checkedIn = countCheckedIn(passengers);
   const hasRun = status === 'started' || status === 'completed';
@@ -56,7 +57,7 @@ export function HeadcountCard({ trip, passengers }: Props) {
         />
       )}
       <Text variant="secondary" colour="muted">
-        {facts.join(' · ')}
+        {facts}
       </Text>
     </Card>
   );

@@ -4,10 +4,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { Passenger } from '@shiftline/shared/contracts/boarding';
-import type { Route, Stop } from '@shiftline/shared/contracts/routes';
+import type { Stop } from '@shiftline/shared/contracts/routes';
 import type { TripProgress } from '@shiftline/shared/contracts/tracking';
-import type { Trip } from '@shiftline/shared/contracts/trips';
 import {
   boardingAt,
   countCheckedIn,
@@ -21,15 +19,15 @@ import { timeAtStop } from '@shiftline/shared/rules/trips';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { StopTimeline } from '../../../components/StopTimeline';
+import { useDriverRun } from '../../../context/DriverRunContext';
+import { dotted } from '../../../helpers/words';
 import { useClockReading } from '../../../hooks/useClock';
 import { useFormat } from '../../../hooks/useFormat';
+import type { Manifest } from './manifest';
 
 const NEARBY_STOPS = 5;
 
-interface Props {
-  trip: Trip;
-  route: Route;
-  passengers: Passenger[];
+interface Props extends Manifest {
   progress: TripProgress | undefined;
   chosen: Stop;
   onChoose: (stop: Stop) => void;
@@ -54,10 +52,13 @@ export function StopsCard({
   const { t } = useTranslation();
   const format = useFormat();
   const [showsAll, setShowsAll] = useState(false);
+  // Without signal the phone follows the stops by itself.
+  const followsAlone = useDriverRun().sharingStatus === 'no_signal';
   const isLive = useClockReading(
     now => progress !== undefined && hasFreshPosition(progress, now)
   );
-  const current = progress && isLive ? currentStop(progress) : undefined;
+  const current =
+    progress && (isLive || followsAlone) ? currentStop(progress) : undefined;
   const busNote = t(
     current?.arrivedAt ? 'driver.trip.atStop' : 'driver.trip.nextStop'
   );
@@ -80,13 +81,11 @@ export function StopsCard({
 
   const rows = shown.map(stop => ({
     id: stop.id,
-    name: `${stop.name} · ${format.time(timeAtStop(trip.departAt, stop))}`,
-    note: [
+    name: dotted(stop.name, format.time(timeAtStop(trip.departAt, stop))),
+    note: dotted(
       stop.id === current?.stopId && busNote,
-      stop === chosen && stop.meetingPoint,
-    ]
-      .filter(Boolean)
-      .join(' · '),
+      stop === chosen && stop.meetingPoint
+    ),
     value: countAt(stop),
     passed: progress?.stops.find(({ stopId }) => stopId === stop.id)?.passed,
     highlighted: stop === chosen,

@@ -2,6 +2,7 @@
 // that the driver taps stays open until the bus moves on.
 
 import { useState } from 'react';
+import type { TripProgress } from '@shiftline/shared/contracts/tracking';
 import type { Trip } from '@shiftline/shared/contracts/trips';
 import { currentStop } from '@shiftline/shared/rules/progress';
 import { Loaded } from '../../../components/Loaded';
@@ -11,8 +12,11 @@ import { useBusRoute } from '../../../hooks/useRoutes';
 import { SharingNotice } from '../SharingNotice';
 import { UnsentNotice } from '../UnsentNotice';
 import { HeadcountCard } from './HeadcountCard';
-import { StopPassengers } from './StopPassengers';
+import { PassengerLists } from './PassengerLists';
 import { StopsCard } from './StopsCard';
+
+const hasBeenSeen = ({ position, stops }: TripProgress) =>
+  position !== null || stops.some(({ arrivedAt }) => arrivedAt);
 
 export function TripManifest({ trip }: { trip: Trip }) {
   const run = useDriverRun();
@@ -27,9 +31,10 @@ export function TripManifest({ trip }: { trip: Trip }) {
 
   const isRunning = run.running?.id === trip.id;
   const progress = isRunning ? run.progress : undefined;
-  const busStopId = progress?.position
-    ? currentStop(progress)?.stopId
-    : undefined;
+  const busStopId =
+    progress && hasBeenSeen(progress)
+      ? currentStop(progress)?.stopId
+      : undefined;
   const chosenId =
     tap && (!busStopId || tap.busStopId === busStopId) ? tap.stopId : busStopId;
   const chosen =
@@ -53,7 +58,7 @@ export function TripManifest({ trip }: { trip: Trip }) {
             chosen={chosen}
             onChoose={stop => setTap({ stopId: stop.id, busStopId })}
           />
-          <StopPassengers {...manifest} stop={chosen} />
+          <PassengerLists {...manifest} chosen={chosen} />
         </>
       )}
       <UnsentNotice />

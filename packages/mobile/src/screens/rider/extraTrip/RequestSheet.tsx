@@ -73,7 +73,7 @@ export function RequestSheet({ request, onOpenTrip, onClose }: Props) {
             chevron
             icon={Bus}
             title={t('requests.yourSeat', {
-              day: format.relativeDay(format.dateOf(booking.pickupAt)),
+              day: format.dayOf(booking.pickupAt),
               time: format.time(booking.pickupAt),
             })}
             subtitle={booking.stopName}

@@ -1,11 +1,10 @@
-// Warns of the next trip that was cancelled under the rider, until they have
-// another seat for that shift. Nobody should wait for a bus that isn't coming.
+// Warns of a trip or seat that was cancelled under the rider, until they book
+// that shift again. Nobody should wait for a bus that isn't coming for them.
 
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
-import { seatInShift } from '@shiftline/shared/rules/offers';
-import { hasReached } from '@shiftline/shared/rules/trips';
+import { lostSeat } from '@shiftline/shared/rules/offers';
 import { Notice } from '../../../components/Notice';
 import { useFormat } from '../../../hooks/useFormat';
 
@@ -18,20 +17,16 @@ export function CancelledTripNotice({ bookings, now }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const lost = bookings.find(
-    booking =>
-      booking.tripStatus === 'cancelled' &&
-      !hasReached(now, booking.finishAt) &&
-      !seatInShift(booking, bookings)
-  );
+  const lost = lostSeat(bookings, now);
   if (!lost) return null;
 
-  const { direction, pickupAt } = lost;
+  const { direction, pickupAt, cancelCause } = lost;
+  const loss = cancelCause === 'trip' ? 'tripCancelled' : 'seatCancelled';
   return (
     <Notice
       tone="warning"
-      message={t(`home.tripCancelled.${direction}`, {
-        day: format.relativeDay(format.dateOf(pickupAt)),
+      message={t(`home.${loss}.${direction}`, {
+        day: format.dayOf(pickupAt),
         time: format.time(pickupAt),
       })}
       action={{

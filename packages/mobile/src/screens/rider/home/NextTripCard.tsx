@@ -30,7 +30,7 @@ export function NextTripCard({ booking }: { booking: Booking }) {
   return (
     <FeatureCard
       eyebrow={t('home.nextTrip', {
-        day: format.relativeDay(format.dateOf(pickupAt)),
+        day: format.dayOf(pickupAt),
         direction: t(`common.direction.${direction}`),
       })}
       status={

@@ -18,7 +18,7 @@ export function UpcomingRow({ booking }: { booking: Booking }) {
       chevron
       icon={directionIcons[direction]}
       title={dotted(
-        format.relativeDay(format.dateOf(pickupAt)),
+        format.dayOf(pickupAt),
         format.time(pickupAt),
         t(`common.direction.${direction}`)
       )}

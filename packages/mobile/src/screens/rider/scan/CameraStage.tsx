@@ -95,7 +95,7 @@ export function CameraStage({ checking, onCode, children }: Props) {
             icon={CameraOff}
             title={t('ride.scan.deniedTitle')}
             message={t('ride.scan.deniedMessage')}
-            action={{ label: t('ride.openSettings'), onPress: openSettings }}
+            action={{ label: t('common.openSettings'), onPress: openSettings }}
           />
         )}
         {unavailable && (

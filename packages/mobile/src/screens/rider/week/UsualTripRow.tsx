@@ -68,7 +68,7 @@ export function UsualTripRow({
         <Icon size={24} {...(outcome?.refusal ? MARKS.refused : tick)} />
       }
       title={dotted(
-        format.relativeDay(format.dateOf(pickupAt)),
+        format.dayOf(pickupAt),
         format.time(pickupAt),
         t(`common.direction.${trip.direction}`)
       )}

@@ -13,9 +13,8 @@ import { offerOf, seatInShift } from '@shiftline/shared/rules/offers';
 import { MINUTE_MS } from '@shiftline/shared/rules/time';
 import { hasReached } from '@shiftline/shared/rules/trips';
 import { EmptyState } from '../../../components/EmptyState';
-import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
-import { SectionTitle } from '../../../components/SectionTitle';
+import { ListSection } from '../../../components/ListSection';
 import { useAccount } from '../../../context/SessionContext';
 import { homeOf, startingStops } from '../../../helpers/stopChoice';
 import { useNow } from '../../../hooks/useClock';
@@ -82,8 +81,7 @@ export function WeekList({
         onLayout={event => measureDay(date, event)}
       >
         {index === 0 && <UsualWeekCard />}
-        <SectionTitle>{[...names].join(', ')}</SectionTitle>
-        <ListCard>
+        <ListSection title={[...names].join(', ')}>
           {ofDay.length === 0 && (
             <ListRow plain colour="muted" title={t(none)} />
           )}
@@ -96,7 +94,7 @@ export function WeekList({
               findTripHome={findTripHome}
             />
           ))}
-        </ListCard>
+        </ListSection>
       </View>
     );
   });

@@ -1,0 +1,48 @@
+// Why what a screen shows may be out of date, and when it was last right.
+
+import { useIsFetching, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { MINUTE_MS, SECOND_MS } from '@shiftline/shared/rules/time';
+import { useApi } from '../context/SessionContext';
+import { isKeptOffline } from '../services/userCache';
+import { useHasReached } from './useClock';
+import { useOffline } from './useOffline';
+
+const SLOW_AFTER_MS = 2 * SECOND_MS;
+/** Longer than a poll's round, so that one slow poll goes unremarked. */
+const OLD_AFTER_MS = 2 * MINUTE_MS;
+
+function useIsReadingSlowly(): boolean {
+  const isReading = useIsFetching() > 0;
+  const [isSlow, setSlow] = useState(false);
+  useEffect(() => {
+    if (!isReading) return;
+    const timer = setTimeout(() => setSlow(true), SLOW_AFTER_MS);
+    return () => {
+      clearTimeout(timer);
+      setSlow(false);
+    };
+  }, [isReading]);
+  return isSlow;
+}
+
+/** On the server's clock: `updatedAt`, else when saved data last arrived. */
+function useLastSync(updatedAt?: number): number | null {
+  const { clock } = useApi();
+  const saved = useQueryClient().getQueryCache().getAll().filter(isKeptOffline);
+  const latest =
+    updatedAt ?? Math.max(0, ...saved.map(({ state }) => state.dataUpdatedAt));
+  return latest > 0 ? latest + clock.offsetMs() : null;
+}
+
+/** A silent server takes 15 s to count as offline. Until then it's `connecting`. */
+export function useStaleness(updatedAt?: number) {
+  const offline = useOffline();
+  const isSlow = useIsReadingSlowly();
+  const syncedAt = useLastSync(updatedAt);
+  const isOld = useHasReached((syncedAt ?? 0) + OLD_AFTER_MS);
+  if (offline) return { cause: 'offline', syncedAt } as const;
+  return syncedAt && isOld && isSlow
+    ? ({ cause: 'connecting', syncedAt } as const)
+    : null;
+}
