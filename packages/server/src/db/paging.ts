@@ -15,7 +15,11 @@ interface Columns<Sort extends string> {
 const containing = (word: string) => `%${word.replace(/[\\%_]/g, '\\$&')}%`;
 
 /** Folds each row's text once. ILIKE would for every word and column. */
-function whereWordsOccur(builder: Builder, search: string, columns: string[]) {
+export function whereWordsOccur(
+  builder: Builder,
+  search: string,
+  columns: string[]
+) {
   const words = search.match(/\S+/g);
   if (!words) return;
   builder.andWhere(

@@ -9,6 +9,7 @@ import {
   renewSignIn,
   SIGN_IN_LIFETIME_MS,
   signOut,
+  tryRenewing,
   type Grant,
 } from '../services/accounts/signIns';
 import type { Context } from '../services/context';
@@ -66,6 +67,10 @@ export const authRoutes = [
   handle(portalAuthApi.signIn, async ({ ctx, body, request, response }) => {
     const entrance = { address: addressOf(request), admit: admitToPortal };
     return portalSession(ctx, response, await signIn(ctx, body, entrance));
+  }),
+  handle(portalAuthApi.resume, async ({ ctx, request, response }) => {
+    const grant = await tryRenewing(ctx, cookieToken(request));
+    return { session: grant && (await portalSession(ctx, response, grant)) };
   }),
   handle(portalAuthApi.refresh, async ({ ctx, request, response }) =>
     portalSession(ctx, response, await renewSignIn(ctx, cookieToken(request)))

@@ -53,6 +53,7 @@ export const RULES: Record<string, Rule> = {
     body: { refreshToken },
   })),
   'POST /auth/portal/login': open('public', w => credentials(w.admin, w)),
+  'POST /auth/portal/resume': open('public'),
   // Only the cookie opens it, and none of these callers has one.
   'POST /auth/portal/refresh': { roles: 'public', only: [] },
   'POST /auth/portal/logout': open('public'),

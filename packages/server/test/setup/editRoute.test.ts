@@ -8,6 +8,7 @@ import { BookingEntity } from '../../src/db/entities/Booking';
 import { ExtraRequestEntity } from '../../src/db/entities/ExtraRequest';
 import { NotificationEntity } from '../../src/db/entities/Notification';
 import { RouteEntity } from '../../src/db/entities/Route';
+import { UserEntity } from '../../src/db/entities/User';
 import { encodeLine } from '@shiftline/shared/rules/geo';
 import { berlin, createSite } from '../support/site';
 import { startTestServer } from '../support/testServer';
@@ -49,8 +50,10 @@ test('a changed stop reaches coming trips, tells its riders once, and spares the
     offsetMin: 21,
     meetingPoint: '',
   });
+  await db.update(UserEntity, rider.id, { noMailbox: true });
   expect(await ok(admin, adminRoutesApi.previewUpdate, edit)).toEqual({
-    peopleTold: 1,
+    people: 1,
+    noMailbox: ['Mei Tanaka'],
   });
   expect(await noticesOf(rider)).toEqual([]);
   await ok(admin, adminRoutesApi.update, edit);
@@ -222,4 +225,25 @@ test('bookings made during an edit all end up with the new time', async () => {
   expect(await db.countBy(BookingEntity, { tripId: trip.id, pickupAt })).toBe(
     24
   );
+});
+
+test('of two edits made from the same stops, the later is refused', async () => {
+  const { admin, toWork } = await createSite(ctx);
+  const params = { id: toWork.id };
+  const read = () => ok(admin, adminRoutesApi.get, { params });
+  const { stopsVersion } = await read();
+  await ok(admin, adminRoutesApi.update, { params, body: { name: 'Line 1' } });
+
+  const replies = await Promise.all(
+    [1, 2].map(index => {
+      const { body } = withStop(toWork, index, { meetingPoint: 'By the oak' });
+      return call(admin, adminRoutesApi.update, {
+        params,
+        body: { ...body, stopsVersion },
+      });
+    })
+  );
+  const [saved, refused] = replies.toSorted((a, b) => a.status - b.status);
+  expect(refused.body.code).toBe('stops_changed');
+  expect(await read()).toEqual(saved.body);
 });

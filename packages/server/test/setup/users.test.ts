@@ -1,6 +1,7 @@
 import { usersApi } from '@shiftline/shared/contracts/admin/users';
 import { authApi } from '@shiftline/shared/contracts/auth';
 import { expect, test } from 'vitest';
+import { UserEntity } from '../../src/db/entities/User';
 import { berlin, createSite } from '../support/site';
 import { startTestServer } from '../support/testServer';
 
@@ -139,6 +140,30 @@ test('many people get a route at once, or none of them does', async () => {
     { id: rider.id, homeStopName: 'Old Mill', managerId: manager.id },
     { id: manager.id, homeStopName: null },
   ]);
+});
+
+test('a route is given to everyone that a filter finds, however many', async () => {
+  const { org, admin, addRoute } = await createSite(ctx);
+  const elsewhere = await createSite(ctx);
+  await elsewhere.addUser('rider', { fullName: 'Temp', routeId: null });
+  const east = await addRoute('East line', 'to_work', EAST_STOPS);
+  const newcomers = Array.from({ length: 602 }, (_, index) => ({
+    orgId: org.id,
+    role: 'rider' as const,
+    fullName: index === 0 ? 'Ada Okafor' : `Temp ${index}`,
+    email: `newcomer${index}@example.test`,
+  }));
+  await ctx.db.insert(UserEntity, newcomers);
+  const assign = who =>
+    call(admin, usersApi.assign, { body: { ...who, routeId: east.id } });
+
+  expect((await assign({})).status).toBe(400);
+  expect((await assign({ matching: { serach: 'temp' } })).status).toBe(400);
+  const matching = { search: 'temp', routeId: 'none' };
+  expect((await assign({ matching })).body.assigned).toBe(601);
+  expect(
+    await ok(admin, usersApi.list, { query: { routeId: 'none' } })
+  ).toMatchObject({ items: [{ fullName: 'Ada Okafor' }] });
 });
 
 test('people are searched, filtered, sorted and paged', async () => {

@@ -108,6 +108,13 @@ export const portalAuthApi = {
     body: credentialsSchema,
     reply: portalSessionSchema,
   }),
+  resume: endpoint({
+    method: 'post',
+    path: '/auth/portal/resume',
+    summary: 'A refresh for a page that has just opened: null if signed out',
+    roles: 'public',
+    reply: z.object({ session: portalSessionSchema.nullable() }),
+  }),
   refresh: endpoint({
     method: 'post',
     path: '/auth/portal/refresh',

@@ -6,3 +6,6 @@ export const formatNumber = (value: number): string =>
 /** "1 rider", "1,200 riders" */
 export const countOf = (count: number, one: string, many = `${one}s`): string =>
   `${formatNumber(count)} ${count === 1 ? one : many}`;
+
+export const countPeople = (count: number): string =>
+  countOf(count, 'person', 'people');

@@ -80,14 +80,16 @@ async function rotate(tx: Tx, hash: string): Promise<Grant | null> {
   return grantTokens(tx, user, signIn.id, hash);
 }
 
+/** Null when the token belongs to no living sign-in. */
+export const tryRenewing = (ctx: Context, refreshToken: string) =>
+  inTransaction(ctx, tx => rotate(tx, hashToken(refreshToken)));
+
 export async function renewSignIn(
   ctx: Context,
   refreshToken: string
 ): Promise<Grant> {
   // Refused after the commit, so that the ending of a chain is kept.
-  const grant = await inTransaction(ctx, tx =>
-    rotate(tx, hashToken(refreshToken))
-  );
+  const grant = await tryRenewing(ctx, refreshToken);
   if (!grant) throw signedOut();
   return grant;
 }

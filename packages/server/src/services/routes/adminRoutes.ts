@@ -15,6 +15,7 @@ import { onShelf } from '../setup/archive';
 import { TRIP_IS_COMING } from '../setup/comingWork';
 import { readComingSeats } from './comingSeats';
 import { readRoute } from './readRoutes';
+import { stopsVersionOf } from './stopsVersion';
 
 const ofStops = (aggregate: string) => `(SELECT ${aggregate} FROM stops
   WHERE "routeId" = route.id AND "archivedAt" IS NULL)`;
@@ -90,5 +91,6 @@ export async function readAdminRoute(
     ).length,
     homes: homes.find(home => home.stopId === stopId)?.count ?? 0,
   }));
-  return { ...route, ...found(summary, 'Route'), stopUse };
+  const stopsVersion = stopsVersionOf(route);
+  return { ...route, ...found(summary, 'Route'), stopsVersion, stopUse };
 }

@@ -3,12 +3,13 @@
 import type {
   Driver,
   User,
+  UserFilter,
   usersApi,
 } from '@shiftline/shared/contracts/admin/users';
 import { RIDERS, type QueryOf } from '@shiftline/shared/contracts/endpoint';
 import { In, IsNull } from 'typeorm';
 import { UserEntity } from '../../db/entities/User';
-import { readPage } from '../../db/paging';
+import { readPage, whereWordsOccur } from '../../db/paging';
 import type { Caller, Context } from '../context';
 import { found } from '../refusal';
 import { TRIP_IS_COMING } from '../setup/comingWork';
@@ -54,12 +55,11 @@ export const readUser = async (ctx: Context, caller: Caller, id: string) =>
     'User'
   );
 
-export function listUsers(
+function filterUsers(
   ctx: Context,
   caller: Caller,
-  query: QueryOf<typeof usersApi.list>
+  { role, status, routeId, managerId }: UserFilter
 ) {
-  const { role, status, routeId, managerId } = query;
   const people = selectUsers(ctx, caller);
   if (role) people.andWhere({ role: role === 'passenger' ? In(RIDERS) : role });
   if (status) people.andWhere(STATUSES[status]);
@@ -71,6 +71,25 @@ export function listUsers(
       routeId,
     });
   }
+  return people;
+}
+
+export async function readUserIds(
+  ctx: Context,
+  caller: Caller,
+  filter: UserFilter
+) {
+  const people = filterUsers(ctx, caller, filter).select('person.id', 'id');
+  whereWordsOccur(people, filter.search ?? '', SEARCHED);
+  return (await people.getRawMany<{ id: string }>()).map(({ id }) => id);
+}
+
+export function listUsers(
+  ctx: Context,
+  caller: Caller,
+  query: QueryOf<typeof usersApi.list>
+) {
+  const people = filterUsers(ctx, caller, query);
   return readPage<User, typeof query.sort>(people, query, {
     search: SEARCHED,
     sort: {

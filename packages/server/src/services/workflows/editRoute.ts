@@ -6,17 +6,19 @@ import type { RouteChange } from '@shiftline/shared/contracts/admin/routes';
 import type { Route } from '@shiftline/shared/contracts/routes';
 import { listNames } from '@shiftline/shared/rules/names';
 import { homeSideStops, twinOf } from '@shiftline/shared/rules/stops';
-import { In, IsNull } from 'typeorm';
+import { Any, In, IsNull } from 'typeorm';
 import { ExtraRequestEntity } from '../../db/entities/ExtraRequest';
 import { RouteEntity } from '../../db/entities/Route';
 import { UserEntity } from '../../db/entities/User';
 import type { Caller, Context, Tx } from '../context';
+import { reachOf } from '../dispatch/reach';
 import { conflict } from '../refusal';
 import { readAdminRoute } from '../routes/adminRoutes';
 import { readComingSeats } from '../routes/comingSeats';
 import { planStops, type StopPlan } from '../routes/planStops';
 import { readRoute } from '../routes/readRoutes';
 import { reseat } from '../routes/reseat';
+import { refuseStaleStops } from '../routes/stopsVersion';
 import {
   lockRoute,
   noteRouteChange,
@@ -132,6 +134,7 @@ export const editRoute = (
     const route = await lockRoute(tx, caller, id);
     if (route.archived)
       throw conflict('archived', 'Restore this route to change it');
+    refuseStaleStops(route, change.stopsVersion);
     const { name = route.name, pairedRouteId = route.pairedRouteId } = change;
     const plan = planStops(route, change.stops ?? route.stops);
     const stopEdits = describeStopEdits(route, plan);
@@ -161,9 +164,10 @@ export async function previewRouteEdit(
   change: RouteChange
 ) {
   const route = await readRoute(ctx, caller, id);
+  refuseStaleStops(route, change.stopsVersion);
   const plan = planStops(route, change.stops ?? route.stops);
   const told = (await reseatAll(ctx, caller, route, plan))
     .filter(({ changes }) => changes)
     .map(({ seat }) => seat.riderId);
-  return { peopleTold: new Set(told).size };
+  return reachOf(await ctx.db.findBy(UserEntity, { id: Any(told) }));
 }

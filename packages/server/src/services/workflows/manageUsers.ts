@@ -7,7 +7,7 @@ import type {
   UserChange,
   UserInput,
 } from '@shiftline/shared/contracts/admin/users';
-import { countOf } from '@shiftline/shared/rules/counts';
+import { countPeople } from '@shiftline/shared/rules/counts';
 import { isPassenger } from '@shiftline/shared/rules/roles';
 import { recordActivity } from '../activity/recordActivity';
 import { inTransaction, type Caller, type Context, type Tx } from '../context';
@@ -16,7 +16,7 @@ import { changeSetup } from '../setup/lockSetup';
 import { readSeatsLeftBehind } from '../users/commitments';
 import { describeRevision } from '../users/describeRevision';
 import type { Revision } from '../users/placeUsers';
-import { readUser } from '../users/readUsers';
+import { readUser, readUserIds } from '../users/readUsers';
 import { createUsers } from '../users/writeUsers';
 import { updateUsers } from './updateUsers';
 
@@ -77,19 +77,20 @@ export async function assignUsers(
   caller: Caller,
   assignment: Assignment
 ) {
-  const { userIds, ...change } = assignment;
+  const { userIds = [], matching, ...change } = assignment;
   if (change.routeId === undefined && change.managerId === undefined)
     throw invalid('Give a route or a manager');
 
   return inTransaction(ctx, async tx => {
-    const changes = userIds.map(id => ({ ...change, id }));
+    const ids = matching ? await readUserIds(tx, caller, matching) : userIds;
+    const changes = ids.map(id => ({ ...change, id }));
     const revisions = await updateUsers(tx, caller, changes);
     const assigned = revisions.map(({ after }) => after).filter(isPassenger);
     if (assigned[0]) {
       const example = await readUser(tx, caller, assigned[0].id);
       await recordActivity(tx, caller, {
         subject: 'user',
-        summary: `Set the ${describeAssignment(assignment, example)} for ${countOf(assigned.length, 'person', 'people')}`,
+        summary: `Set the ${describeAssignment(assignment, example)} for ${countPeople(assigned.length)}`,
       });
     }
     return {

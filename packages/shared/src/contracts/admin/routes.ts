@@ -13,6 +13,7 @@ import {
 import { pageOf, pageQuery } from '../paging';
 import { routeSchema } from '../routes';
 import { removalSchema, shelfSchema } from './archive';
+import { reachSchema } from './reach';
 
 export const MAX_STOPS = 60;
 const MAX_OFFSET_MIN = 360;
@@ -62,7 +63,13 @@ export const routeInputSchema = z.object({
 });
 export type RouteInput = z.infer<typeof routeInputSchema>;
 
-const routeChangeSchema = routeInputSchema.omit({ direction: true }).partial();
+const routeChangeSchema = routeInputSchema
+  .omit({ direction: true })
+  .extend({
+    /** As last read. The change is refused if the stops have changed since. */
+    stopsVersion: z.string().max(100),
+  })
+  .partial();
 export type RouteChange = z.infer<typeof routeChangeSchema>;
 
 const routeSummarySchema = routeSchema
@@ -80,6 +87,7 @@ export type RouteSummary = z.infer<typeof routeSummarySchema>;
 
 const adminRouteSchema = routeSchema.extend({
   ...routeSummarySchema.shape,
+  stopsVersion: z.string(),
   /** Who would have to move if a stop were removed. */
   stopUse: z.array(
     z.object({
@@ -141,10 +149,10 @@ export const adminRoutesApi = {
   previewUpdate: endpoint({
     method: 'post',
     path: '/admin/routes/:id/preview',
-    summary: 'How many people a change would notify. Changes nothing',
+    summary: 'Whom a change would notify. Changes nothing',
     roles: ADMINS,
     body: routeChangeSchema,
-    reply: z.object({ peopleTold: z.number().int() }),
+    reply: reachSchema,
   }),
   remove: endpoint({
     method: 'delete',

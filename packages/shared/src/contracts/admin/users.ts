@@ -7,6 +7,7 @@ import {
   emailSchema,
   idSchema,
   instantSchema,
+  optionalText,
   requiredText,
   roleSchema,
 } from '../fields';
@@ -31,14 +32,33 @@ const userChangeSchema = userInputSchema
   .partial();
 export type UserChange = z.infer<typeof userChangeSchema>;
 
+const userFilterSchema = z.object({
+  search: optionalText(100).optional(),
+  /** `passenger` is anyone who can hold a seat: riders and managers. */
+  role: z.enum([...roleSchema.options, 'passenger']).optional(),
+  /** `invited` is active, and has never signed in. */
+  status: z.enum(['active', 'invited', 'deactivated']).optional(),
+  /** Either route of a pair finds the people of both. */
+  routeId: z.union([idSchema, z.literal('none')]).optional(),
+  managerId: idSchema.optional(),
+});
+export type UserFilter = z.infer<typeof userFilterSchema>;
+
 const assignmentSchema = userInputSchema
   .pick({ routeId: true, managerId: true })
   .extend({
     userIds: z
       .array(idSchema)
       .min(1)
-      .max(MAX_PAGE_SIZE, `Choose at most ${MAX_PAGE_SIZE} people at a time`),
-  });
+      .max(MAX_PAGE_SIZE, `Tick at most ${MAX_PAGE_SIZE} people, or select all`)
+      .optional(),
+    /** Everyone that the list would find. A mistyped filter must not widen it. */
+    matching: userFilterSchema.strict().optional(),
+  })
+  .refine(
+    ({ userIds, matching }) => !userIds !== !matching,
+    'Give either userIds or matching'
+  );
 export type Assignment = z.infer<typeof assignmentSchema>;
 
 const userSchema = z.object({
@@ -99,8 +119,6 @@ export type Commitments = z.infer<typeof commitmentsSchema>;
 /** Future seats that people keep on a route which is no longer theirs. */
 const seatsLeftBehind = z.array(heldSeatSchema);
 
-const statusFilter = z.enum(['active', 'invited', 'deactivated']).optional();
-
 export const usersApi = {
   list: endpoint({
     method: 'get',
@@ -113,15 +131,7 @@ export const usersApi = {
       'routeName',
       'managerName',
       'lastSignInAt',
-    ]).extend({
-      /** `passenger` is anyone who can hold a seat: riders and managers. */
-      role: z.enum([...roleSchema.options, 'passenger']).optional(),
-      /** `invited` is active, and has never signed in. */
-      status: statusFilter,
-      /** Either route of a pair finds the people of both. */
-      routeId: z.union([idSchema, z.literal('none')]).optional(),
-      managerId: idSchema.optional(),
-    }),
+    ]).extend(userFilterSchema.shape),
     reply: pageOf(userSchema),
   }),
   drivers: endpoint({
@@ -130,7 +140,7 @@ export const usersApi = {
     summary: 'Drivers, with what they drive next',
     roles: ADMINS,
     query: pageQuery(['fullName', 'nextDepartAt', 'comingTrips']).extend({
-      status: statusFilter,
+      status: userFilterSchema.shape.status,
     }),
     reply: pageOf(driverSchema),
   }),
