@@ -1,5 +1,7 @@
 import { importsApi } from '@shiftline/shared/contracts/admin/imports';
-import { expect, test } from 'vitest';
+import { adminTripsApi } from '@shiftline/shared/contracts/admin/trips';
+import { afterAll, expect, test } from 'vitest';
+import { startInbox } from '../../dev/mail/inbox';
 import { csv, SHIFT_HEADER } from '../../packages/server/test/sheets/files';
 import { shift } from '../../packages/server/test/sheets/importing';
 import { startDeployment } from './support/deployment';
@@ -7,7 +9,35 @@ import { bookedIn, codesIn, prepareRush, SEATS } from './support/rush';
 
 const deployment = await startDeployment();
 const { db, addServer, clientOf, stallWritesTo } = deployment;
-const survivor = await addServer();
+const inbox = await startInbox();
+afterAll(inbox.stop);
+const survivor = await addServer({ SMTP_URL: inbox.smtpUrl });
+
+test('a server killed straight after a cancellation loses no notification', async () => {
+  const doomed = await addServer();
+  const { admin, driver, riders, trips, book } = await prepareRush(
+    deployment,
+    5
+  );
+  for (const index of riders.keys()) await book(index, doomed);
+  const api = await clientOf(admin, doomed);
+
+  await api.call(adminTripsApi.cancel, { params: trips[0] });
+  await doomed.stop('SIGKILL');
+
+  // Skips the minute that phones are given to acknowledge.
+  await db.query(
+    `UPDATE notifications SET "mailDueAt" = "mailDueAt" - interval '1 min'`
+  );
+  const people = [...riders, driver];
+  for (const person of people)
+    expect((await deployment.openApp(person, survivor)).inbox).toMatchObject([
+      { kind: 'trip_cancelled', payload: { tripId: trips[0].id } },
+    ]);
+  await expect
+    .poll(() => inbox.letters.map(({ to }) => to).sort())
+    .toEqual(people.map(({ email }) => email).sort());
+});
 
 test('a server killed in a booking rush loses no acknowledged seat and oversells nothing', async () => {
   const doomed = await addServer();
