@@ -10,13 +10,18 @@ export async function createCheckpoint({ db }) {
     .map(({ tableName }) => tableName)
     .filter(table => !NOT_DATA.includes(table));
 
-  const selectRows = prepared<{ row: string }>(
-    'every-row',
-    tables
-      .map(table => `SELECT '${table} ' || t::text AS row FROM ${table} t`)
-      .join(' UNION ALL ')
-  );
-  const readRows = async () => (await selectRows(db, [])).map(({ row }) => row);
+  function reader(name: string, valueOf: (table: string) => string) {
+    const select = prepared<{ value: string }>(
+      name,
+      tables
+        .map(table => `SELECT ${valueOf(table)} AS value FROM ${table} t`)
+        .join(' UNION ALL ')
+    );
+    return async () => (await select(db, [])).map(({ value }) => value);
+  }
+  const readRows = reader('every-row', table => `'${table} ' || t::text`);
+  // Far quicker than the rows: xmin is the transaction that wrote each.
+  const readVersions = reader('every-version', () => 'sum(xmin::text::bigint)');
   // One statement, so that tables which refer to each other need no order.
   const onEveryTable = (statement: (table: string) => string) =>
     `WITH ${tables.map(table => `on_${table} AS (${statement(table)})`)} SELECT`;
@@ -27,20 +32,21 @@ export async function createCheckpoint({ db }) {
   // The trigger counts the seats again as their bookings come back.
   await db.query('UPDATE saved.trips SET "seatsTaken" = 0');
   const rows = await readRows();
+  let versions = String(await readVersions());
 
   /** Returns the rows that had changed, both as they were and as they became. */
   async function rollBack(): Promise<string[]> {
+    if (String(await readVersions()) === versions) return [];
     const now = await readRows();
-    const changed = [
+    await db.query(`
+      SET LOCAL synchronous_commit = off;
+      ${onEveryTable(table => `DELETE FROM ${table}`)};
+      ${onEveryTable(table => `INSERT INTO ${table} TABLE saved.${table}`)}`);
+    versions = String(await readVersions());
+    return [
       ...rows.filter(row => !now.includes(row)),
       ...now.filter(row => !rows.includes(row)),
     ];
-    if (changed.length > 0)
-      await db.query(`
-        SET LOCAL synchronous_commit = off;
-        ${onEveryTable(table => `DELETE FROM ${table}`)};
-        ${onEveryTable(table => `INSERT INTO ${table} TABLE saved.${table}`)}`);
-    return changed;
   }
 
   return { rows, rollBack };

@@ -118,9 +118,13 @@ describe.each(ROUTES)('$name', route => {
       const tryWith = async (id: string) => {
         const call = withValue(calls[index], path, id);
         const { status, body } = await attempt(who, endpoint, call, label);
+        // Two new records never read alike.
         return {
           status,
-          body: JSON.stringify(body).replace(/[\da-f-]{36}/g, 'id'),
+          body:
+            status === 201
+              ? 'created'
+              : JSON.stringify(body).replaceAll(id, 'id'),
         };
       };
 
