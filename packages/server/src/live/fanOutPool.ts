@@ -33,7 +33,7 @@ export function createFanOutPool(
       setImmediate(() => borrowed.has(client) && client.release(true))
     );
     // The adapter subscribes and then sends LISTEN, which 'drain' follows.
-    client.on('newListener', (event: string) => {
+    client.addListener('newListener', event => {
       if (event === 'notification')
         client.once('drain', () => pool.emit('listening'));
     });
