@@ -21,6 +21,17 @@
   }
 }
 
+.verdict {
+  min-width: 9.5rem;
+}
+
+/* What becomes of a row stays in view while a wide sheet scrolls. */
+table:has(.verdict) tr > :last-child {
+  position: sticky;
+  right: 0;
+  background: var(--colour-card);
+}
+
 .footer {
   position: sticky;
   bottom: 0;
@@ -32,7 +43,7 @@
 
 @media (width < 80em) {
   .cell {
-    max-width: 11rem;
+    max-width: 8.75rem;
     font-size: var(--mantine-font-size-xs);
   }
 }

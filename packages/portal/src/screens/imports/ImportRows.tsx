@@ -18,6 +18,7 @@ import { useDownload } from '../../hooks/useDownload';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { usePagedList } from '../../hooks/usePagedList';
 import { BreakAtDomain } from './BreakAtDomain';
+import classes from './Import.module.css';
 import { SheetCell } from './SheetCell';
 import { outcomeNames } from './words';
 
@@ -104,10 +105,14 @@ export function ImportRows({ job }: { job: ImportJob }) {
           title: show === 'error' ? 'Problem' : 'Result',
           width: '24%',
           render: ({ problem, outcome, note }) => (
-            <TwoLines
-              primary={problem?.cause ?? names[outcome]}
-              secondary={problem ? <BreakAtDomain text={problem.hint} /> : note}
-            />
+            <div className={classes.verdict}>
+              <TwoLines
+                primary={problem?.cause ?? names[outcome]}
+                secondary={
+                  problem ? <BreakAtDomain text={problem.hint} /> : note
+                }
+              />
+            </div>
           ),
         },
       ]}
