@@ -59,9 +59,13 @@ export interface Punctuality {
 }
 
 /** Compares clock minutes, so that it agrees with the two times as shown. */
-export function punctualityOf(scheduledAt: Time, actualAt: Time): Punctuality {
+export function minutesBehind(scheduledAt: Time, actualAt: Time): number {
   const minuteOf = (time: Time) => Math.floor(millis(time) / MINUTE_MS);
-  const behind = minuteOf(actualAt) - minuteOf(scheduledAt);
+  return minuteOf(actualAt) - minuteOf(scheduledAt);
+}
+
+export function punctualityOf(scheduledAt: Time, actualAt: Time): Punctuality {
+  const behind = minutesBehind(scheduledAt, actualAt);
   const minutes = Math.abs(behind);
   if (minutes <= ON_TIME_WITHIN_MIN) return { verdict: 'on_time', minutes };
   return { verdict: behind > 0 ? 'late' : 'early', minutes };

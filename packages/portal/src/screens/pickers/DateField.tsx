@@ -1,19 +1,27 @@
-// Chooses a calendar date. Its calendar opens on the organisation's today.
+// Chooses a date or a range. Its calendar opens on the organisation's today.
 
-import { DatePickerInput, type DatePickerInputProps } from '@mantine/dates';
+import {
+  DatePickerInput,
+  type DatePickerInputProps,
+  type DatePickerType,
+} from '@mantine/dates';
 import { CalendarDays } from 'lucide-react';
 import { useId } from 'react';
 import { useOrgTime } from '../../hooks/useOrgTime';
 
-export function DateField(props: DatePickerInputProps) {
+export function DateField<Type extends DatePickerType = 'default'>(
+  props: DatePickerInputProps<Type>
+) {
   const { today } = useOrgTime();
   // The calendar takes its name from the element with the popover's id.
   const id = useId();
+  const value: DateValue | DateValue[] | undefined = props.value;
+  const [first] = [value].flat();
   return (
-    <DatePickerInput
+    <DatePickerInput<Type>
       valueFormat="ddd D MMM YYYY"
       placeholder="Choose a date"
-      defaultDate={props.value ?? today}
+      defaultDate={first ?? today}
       weekendDays={[]}
       hideOutsideDates
       leftSection={<CalendarDays size={16} />}

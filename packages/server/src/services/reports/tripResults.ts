@@ -2,6 +2,7 @@
 // here, which is why their totals agree.
 
 import type { ReportRange } from '@shiftline/shared/contracts/admin/reports';
+import { minutesBehind } from '@shiftline/shared/rules/progress';
 import {
   formatInZone,
   MINUTE_MS,
@@ -116,8 +117,6 @@ export async function readTripsOfRange(
   };
 }
 
-const minuteOf = (time: Date) => Math.floor(time.getTime() / MINUTE_MS);
-
-/** By the clock's minutes, as the two times are shown. Early is negative. */
+/** Negative when early, and null when unknown. */
 export const minutesLate = (due: Date, actual: Date | null): number | null =>
-  actual && minuteOf(actual) - minuteOf(due);
+  actual && minutesBehind(due, actual);

@@ -94,7 +94,7 @@ export function decideDateOrder(column: Iterable<string>): {
 }
 
 /** The local time in a cell that holds a date and a time. */
-export function timeAfterDate(text: string): string | null {
+function timeAfterDate(text: string): string | null {
   const [, clock, half = '', zone] =
     TIME_AFTER_DATE.exec(text.toLowerCase()) ?? [];
   return clock && !zone ? parseClock(clock + half) : null;
