@@ -1,8 +1,8 @@
 // The sweeps that tidy up after trips have run.
 
 import { HOUR_MS, SECOND_MS } from '@shiftline/shared/rules/time';
+import { deleteOldPositions } from '../services/tracking/deleteOldPositions';
 import { learnFromFinishedTrips } from '../services/tracking/learnFromTrips';
-import { deleteOldPositions } from '../services/tracking/trackStore';
 import { closeForgottenTrips } from '../services/workflows/runTrip';
 import type { Job } from './scheduler';
 

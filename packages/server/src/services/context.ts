@@ -16,7 +16,10 @@ export interface Caller {
   role: Role;
 }
 
-export interface Clock {
+/** Enough to scope a query. A job has this, though it has no caller. */
+export type Tenant = Pick<Caller, 'orgId'>;
+
+interface Clock {
   now(): Date;
 }
 
@@ -69,8 +72,8 @@ export type Sendable<T> = T extends string
 const MAX_ATTEMPTS = 3;
 
 /**
- * Locks are taken in one order: users, requests, trips by id, then bookings.
- * Should two writers still deadlock, the one PostgreSQL ends runs again.
+ * Locks are taken in one order: the organisation, users, requests, trips by id,
+ * then bookings. Should two writers still deadlock, the loser runs again.
  */
 export async function retryDeadlocks<Result>(
   work: () => Promise<Result>

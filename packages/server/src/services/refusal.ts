@@ -32,6 +32,14 @@ export const invalid = (message: string, field?: string) =>
     fields: field ? { [field]: message } : undefined,
   });
 
+/** A name, plate or email that something else has. Shown beside its field. */
+export const alreadyTaken = (field: string, message: string) =>
+  new Refusal(409, {
+    code: `${field}_taken`,
+    message,
+    fields: { [field]: message },
+  });
+
 export function found<Record>(
   record: Record | null | undefined,
   what: string

@@ -5,6 +5,7 @@ import { bookingsApi } from '@shiftline/shared/contracts/bookings';
 import { meApi } from '@shiftline/shared/contracts/me';
 import { tripsApi } from '@shiftline/shared/contracts/trips';
 import { expect, test } from 'vitest';
+import { foundOrganisation } from '../../src/services/accounts/foundOrganisation';
 import { berlin, createSite } from '../support/site';
 import { startTestServer } from '../support/testServer';
 
@@ -40,6 +41,17 @@ test.each([
   const { admin } = await createSite(ctx);
   const { body } = await call(admin, settingsApi.update, { body: change });
   expect(Object.keys(body.fields)).toEqual(Object.keys(change));
+});
+
+test('no organisation is founded in a timezone that the database lacks', async () => {
+  const admin = { fullName: 'Asha Rao', email: 'asha@example.test' };
+  await expect(
+    foundOrganisation(ctx, {
+      name: 'Harbour Foods',
+      timezone: 'Mars/Olympus',
+      admin,
+    })
+  ).rejects.toThrow('Choose another city');
 });
 
 test('timetabled trips keep their clock time in a new timezone', async () => {

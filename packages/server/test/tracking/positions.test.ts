@@ -1,3 +1,4 @@
+import { boardingApi } from '@shiftline/shared/contracts/boarding';
 import { trackingApi } from '@shiftline/shared/contracts/tracking';
 import { expect, test } from 'vitest';
 import { BookingEntity } from '../../src/db/entities/Booking';
@@ -217,4 +218,22 @@ test.each([
   });
   expect(status).toBe(400);
   expect(await stored(ride)).toBe(0);
+});
+
+test('a jump along a long leg of the route is believed', async () => {
+  const { driver, addRoute, addTrip } = await createSite(server);
+  const route = await addRoute('Coast line', 'to_work', [
+    { name: 'Harbour', ...north(0), offsetMin: 0 },
+    { name: 'Plant', ...north(40), offsetMin: 45 },
+  ]);
+  const params = { id: (await addTrip(at('05:10'), { route })).id };
+  clock.set(at('05:10:01'));
+  await server.ok(driver, boardingApi.start, { params });
+
+  const body = [fix('05:10:00', north(0)), fix('05:10:01', north(20))];
+  const { position } = await server.ok(driver, trackingApi.report, {
+    params,
+    body,
+  });
+  expect(position).toMatchObject(north(20));
 });

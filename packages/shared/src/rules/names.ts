@@ -1,4 +1,14 @@
-// Puts several names into a sentence.
+// Names as they read in a sentence.
+
+import type { Route } from '../contracts/routes';
+import { DIRECTION_NAMES } from './trips';
+
+/** "North line to work" */
+export const nameRoute = ({
+  name,
+  direction,
+}: Pick<Route, 'name' | 'direction'>): string =>
+  `${name} ${DIRECTION_NAMES[direction].toLowerCase()}`;
 
 /** "Ana, Ben and Cem", or "Ana, Ben and 12 more" */
 export function listNames(names: readonly string[], most = 10): string {

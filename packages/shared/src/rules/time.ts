@@ -10,6 +10,9 @@ export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+/** How far a phone's corrected clock, or another server's, may be off. */
+export const CLOCK_SKEW_MS = 30 * SECOND_MS;
+
 const DATE = 'YYYY-MM-DD';
 
 export const millis = (time: Time): number => new Date(time).getTime();
@@ -17,8 +20,12 @@ export const millis = (time: Time): number => new Date(time).getTime();
 export const addMinutes = (time: Time, minutes: number): Date =>
   new Date(millis(time) + minutes * MINUTE_MS);
 
-export const isTimezone = (name: string): boolean =>
-  moment.tz.zone(name) !== null;
+export const daysBefore = (time: Time, days: number): Date =>
+  new Date(millis(time) - days * DAY_MS);
+
+/** Ignores seconds, so that it agrees with the two times as they are shown. */
+export const clockMinutesBetween = (from: Time, to: Time): number =>
+  Math.floor(millis(to) / MINUTE_MS) - Math.floor(millis(from) / MINUTE_MS);
 
 export const timezoneNames = (): string[] => moment.tz.names();
 

@@ -6,7 +6,7 @@ import type { TripStatus } from '../contracts/trips';
 import {
   addDays,
   addMinutes,
-  DAY_MS,
+  daysBefore,
   localDate,
   localTime,
   millis,
@@ -41,7 +41,7 @@ export const timeAtStop = (departAt: Time, stop: { offsetMin: number }): Date =>
   addMinutes(departAt, stop.offsetMin);
 
 export const bookingOpensAt = (departAt: Time): Date =>
-  new Date(millis(departAt) - BOOKING_WINDOW_DAYS * DAY_MS);
+  daysBefore(departAt, BOOKING_WINDOW_DAYS);
 
 export const bookingClosesAt = (
   departAt: Time,
@@ -60,8 +60,12 @@ export const startOpensAt = (departAt: Time): Date =>
 export const hasReached = (now: Time, moment: Time): boolean =>
   millis(now) >= millis(moment);
 
+/** A trip that was due at its last stop by this time no longer counts. */
+export const overdueIfDueBy = (now: Time): Date =>
+  addMinutes(now, -OVERDUE_AFTER_MIN);
+
 export const isOverdue = (finishAt: Time, now: Time): boolean =>
-  hasReached(now, addMinutes(finishAt, OVERDUE_AFTER_MIN));
+  hasReached(overdueIfDueBy(now), finishAt);
 
 export type Availability =
   'open' | 'full' | 'closed' | 'not_open_yet' | 'cancelled';

@@ -4,7 +4,7 @@ import {
   listAllRequests,
   listAttachableTrips,
 } from '../../services/requests/listRequests';
-import { attachTrip } from '../../services/workflows/decideRequest';
+import { attachTrip } from '../../services/workflows/attachTrip';
 import { asList, handle } from '../handle';
 
 export const adminRequestRoutes = [

@@ -2,7 +2,7 @@ import {
   closuresApi,
   timetablesApi,
 } from '@shiftline/shared/contracts/admin/timetables';
-import { listClosures } from '../../services/timetables/calendar';
+import { listClosures } from '../../services/timetables/listClosures';
 import { listTimetables } from '../../services/timetables/readTimetables';
 import {
   addClosure,

@@ -1,14 +1,14 @@
 import { vehiclesApi } from '@shiftline/shared/contracts/admin/vehicles';
 import {
+  listVehicles,
+  readVehicle,
+} from '../../services/vehicles/readVehicles';
+import {
   addVehicle,
   editVehicle,
   removeVehicle,
   restoreVehicle,
-} from '../../services/vehicles/manageVehicles';
-import {
-  listVehicles,
-  readVehicle,
-} from '../../services/vehicles/readVehicles';
+} from '../../services/workflows/manageVehicles';
 import { handle } from '../handle';
 
 export const vehicleRoutes = [

@@ -4,7 +4,8 @@ import { OrganisationEntity } from '../../db/entities/Organisation';
 import { UserEntity } from '../../db/entities/User';
 import { violates } from '../../db/errors';
 import type { Postbox } from '../mail/outbox';
-import { conflict } from '../refusal';
+import { refuseUnknownZone } from '../organisations/timezones';
+import { alreadyTaken } from '../refusal';
 import { inviteUsers } from './invitations';
 
 interface Founding {
@@ -17,6 +18,7 @@ export async function foundOrganisation(
   ctx: Postbox,
   { name, timezone, admin }: Founding
 ): Promise<void> {
+  await refuseUnknownZone(ctx, timezone);
   try {
     await ctx.db.transaction(async db => {
       const { id: orgId } = await db.save(OrganisationEntity, {
@@ -32,8 +34,8 @@ export async function foundOrganisation(
     });
   } catch (error) {
     if (!violates(error, 'users_email')) throw error;
-    throw conflict(
-      'email_taken',
+    throw alreadyTaken(
+      'email',
       `${admin.email} already has an account. Nothing was created.`
     );
   }

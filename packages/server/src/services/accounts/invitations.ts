@@ -3,7 +3,7 @@
 import type { Role } from '@shiftline/shared/contracts/fields';
 import { addMinutes } from '@shiftline/shared/rules/time';
 import { queryRows } from '../../db/sql';
-import type { Caller } from '../context';
+import type { Tenant } from '../context';
 import type { Letter } from '../mail/letter';
 import { queueMail, type Postbox } from '../mail/outbox';
 
@@ -45,7 +45,7 @@ function invitationTo({ role, email, organisation }: Invitee): Letter {
 /** Leaves out anyone who is deactivated or has no mailbox. */
 export async function inviteUsers(
   tx: Postbox,
-  { orgId }: Pick<Caller, 'orgId'>,
+  { orgId }: Tenant,
   userIds: readonly string[]
 ): Promise<void> {
   const invitees = await queryRows<Invitee>(

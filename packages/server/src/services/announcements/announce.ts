@@ -4,20 +4,21 @@ import type {
   Announcement,
   Listeners,
 } from '@shiftline/shared/contracts/admin/announcements';
+import { overdueIfDueBy } from '@shiftline/shared/rules/trips';
 import { Not } from 'typeorm';
 import { UserEntity } from '../../db/entities/User';
 import { queryRows } from '../../db/sql';
 import { recordActivity } from '../activity/recordActivity';
 import { inTransaction, type Caller, type Context } from '../context';
-import { reachOf, ridersOfTrips, type Person } from '../dispatch/reach';
-import { nameTrips } from '../dispatch/tripNames';
+import { reachOf, ridersOfTrips, type Addressee } from '../dispatch/reach';
 import { notify } from '../notifications/notify';
 import { conflict } from '../refusal';
 import { readRoute } from '../routes/readRoutes';
+import { nameTrips } from '../trips/nameTrips';
 
 interface Crowd {
   name: string;
-  people: Person[];
+  people: Addressee[];
 }
 
 async function ridersOfRoute(
@@ -26,7 +27,7 @@ async function ridersOfRoute(
   routeId: string
 ): Promise<Crowd> {
   const { name, pairedRouteId } = await readRoute(ctx, caller, routeId);
-  const people = await queryRows<Person>(
+  const people = await queryRows<Addressee>(
     ctx.db,
     `SELECT id, "fullName", "noMailbox" FROM users
      WHERE "orgId" = $1 AND active AND role IN ('rider', 'manager') AND id IN (
@@ -36,7 +37,7 @@ async function ridersOfRoute(
        WHERE t."routeId" = ANY($2) AND t."finishAt" > $3
          AND t."departAt" > $3::timestamptz - interval '24 hours'
          AND b.status IN ('booked', 'attended'))`,
-    [caller.orgId, [routeId, pairedRouteId], ctx.clock.now()]
+    [caller.orgId, [routeId, pairedRouteId], overdueIfDueBy(ctx.clock.now())]
   );
   return { name: `the riders of ${name}`, people };
 }

@@ -66,3 +66,9 @@ export function projectionsOf(line: Line, point: Point): Projection[] {
     return { along: start + ahead, off };
   });
 }
+
+export const offsetsFrom = (line: Line, point: Point): number[] =>
+  projectionsOf(line, point).map(({ off }) => off);
+
+export const metresOff = (line: Line, point: Point): number =>
+  Math.min(...offsetsFrom(line, point));

@@ -1,19 +1,13 @@
 // Finds the road between two stops from several traces of it.
 
 import { metresBetween, type Point } from '@shiftline/shared/rules/geo';
-import { measureLine, projectionsOf, type Line } from './line';
+import { measureLine, metresOff, offsetsFrom } from './line';
 import { JITTER_M } from './run';
 import { sumOf } from './statistics';
 
 /** Smaller bends aren't worth a point. */
 const DETAIL_M = 10;
 const POINTS_COMPARED = 20;
-
-const offsetsFrom = (line: Line, point: Point) =>
-  projectionsOf(line, point).map(({ off }) => off);
-
-const metresOff = (line: Line, point: Point) =>
-  Math.min(...offsetsFrom(line, point));
 
 /** The bends of a path between two ends, by Douglas and Peucker's method. */
 export function bendsOf(

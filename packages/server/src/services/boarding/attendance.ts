@@ -2,17 +2,16 @@
 // an admin can correct anything, and has the last word.
 
 import type { Passenger } from '@shiftline/shared/contracts/boarding';
-import { millis } from '@shiftline/shared/rules/time';
+import { CLOCK_SKEW_MS, millis } from '@shiftline/shared/rules/time';
 import { BookingEntity } from '../../db/entities/Booking';
 import type { TripEntity } from '../../db/entities/Trip';
 import { violates } from '../../db/errors';
 import { inTransaction, type Caller, type Context, type Tx } from '../context';
 import { conflict, found } from '../refusal';
 import { lockTrip } from '../seats/lockTrips';
-import { CLOCK_SKEW_MS } from '../tracking/fixFilters';
+import { requireCrew, requireRunning, scanRefusal } from '../trips/tripGuards';
+import { recordAdminAction, whenTapped } from './crewActions';
 import { publishAttendance, readPassenger } from './passengers';
-import { noteAdminAction, whenTapped } from './crewActions';
-import { requireCrew, requireRunning, scanRefusal } from './tripGuards';
 
 interface Tick {
   tripId: string;
@@ -100,7 +99,7 @@ export const setAttendance = (
     const passenger = await readPassenger(tx, caller, bookingId);
     publishAttendance(tx, trip, passenger);
     const verdict = onBoard ? 'on board' : 'not on board';
-    await noteAdminAction(
+    await recordAdminAction(
       tx,
       caller,
       tripId,

@@ -9,9 +9,9 @@ import type { TripStatus } from '@shiftline/shared/contracts/trips';
 import { prepared } from '../../db/sql';
 import { selectBookings } from '../bookings/readBookings';
 import type { Caller, Context } from '../context';
+import { scanRefusal } from '../trips/tripGuards';
 import { publishAttendance } from './passengers';
 import { isCodeGood, type QrKey } from './qrCodes';
-import { scanRefusal } from './tripGuards';
 
 interface ScannedTrip extends QrKey {
   orgId: string;

@@ -2,9 +2,8 @@
 
 import { millis } from '@shiftline/shared/rules/time';
 import { recordActivity } from '../activity/recordActivity';
-import { clamp } from '../arrivals/statistics';
 import type { Caller, Context, Tx } from '../context';
-import { nameTrips } from '../dispatch/tripNames';
+import { nameTrips } from '../trips/nameTrips';
 
 /** The phone's word on when a queued action was made, kept within the trip. */
 export function whenTapped(
@@ -13,11 +12,12 @@ export function whenTapped(
   at: string | undefined
 ): Date {
   const now = millis(clock.now());
-  return new Date(clamp(millis(at ?? now), millis(trip.startedAt ?? now), now));
+  const earliest = millis(trip.startedAt ?? now);
+  return new Date(Math.min(now, Math.max(earliest, millis(at ?? now))));
 }
 
 /** `summarise` is given the trip's name. A driver's actions aren't listed. */
-export async function noteAdminAction(
+export async function recordAdminAction(
   tx: Tx,
   caller: Caller,
   tripId: string,

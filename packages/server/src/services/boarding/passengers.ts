@@ -5,7 +5,7 @@ import { TripEntity } from '../../db/entities/Trip';
 import { isoText, prepared } from '../../db/sql';
 import type { Caller, Context } from '../context';
 import { found } from '../refusal';
-import { requireCrew } from './tripGuards';
+import { requireCrew } from '../trips/tripGuards';
 
 const passengersWhere = (name: string, condition: string) =>
   prepared<Passenger>(

@@ -6,12 +6,11 @@ import {
   type QrPayload,
 } from '@shiftline/shared/contracts/boarding';
 import type { TripStatus } from '@shiftline/shared/contracts/trips';
-import { SECOND_MS } from '@shiftline/shared/rules/time';
+import { CLOCK_SKEW_MS, SECOND_MS } from '@shiftline/shared/rules/time';
 import { prepared } from '../../db/sql';
 import type { Caller, Context } from '../context';
 import { found } from '../refusal';
-import { CLOCK_SKEW_MS } from '../tracking/fixFilters';
-import { requireCrew, requireRunning } from './tripGuards';
+import { requireCrew, requireRunning } from '../trips/tripGuards';
 
 /** 128 bits. A shorter text makes a coarser code, which reads better in the dark. */
 const SIGNATURE_BYTES = 16;

@@ -1,8 +1,7 @@
 // Trips with the driver's name and the number on board, as admins see them.
 
 import type { AdminTrip } from '@shiftline/shared/contracts/admin/trips';
-import { addMinutes } from '@shiftline/shared/rules/time';
-import { OVERDUE_AFTER_MIN } from '@shiftline/shared/rules/trips';
+import { overdueIfDueBy } from '@shiftline/shared/rules/trips';
 import { queryRows } from '../../db/sql';
 import type { Caller, Context } from '../context';
 import { found } from '../refusal';
@@ -60,7 +59,7 @@ export async function listAlternatives(
      AND t."departAt" BETWEEN $4::date - 2 AND $4::date + 3
      AND t.status IN ('scheduled', 'started') AND t."finishAt" > $5
      AND t."seatsTaken" < t.capacity`,
-    [id, direction, shiftDate, addMinutes(ctx.clock.now(), -OVERDUE_AFTER_MIN)]
+    [id, direction, shiftDate, overdueIfDueBy(ctx.clock.now())]
   );
   return [
     ...trips.filter(trip => trip.routeId === routeId),

@@ -2,7 +2,7 @@
 
 import { randomBytes } from 'node:crypto';
 import { queryRows } from '../../db/sql';
-import type { Caller, Tx } from '../context';
+import type { Tenant, Tx } from '../context';
 
 export interface TripDraft {
   routeId: string;
@@ -22,7 +22,7 @@ export const DRAFT_RUNNING_TIME = `(
 /** A timetable's date that has its trip already is skipped. */
 export function insertTrips(
   tx: Tx,
-  { orgId }: Pick<Caller, 'orgId'>,
+  { orgId }: Tenant,
   drafts: readonly TripDraft[]
 ): Promise<{ id: string; driverId: string }[]> {
   const rows = drafts.map(draft => ({

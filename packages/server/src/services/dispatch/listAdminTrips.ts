@@ -17,6 +17,7 @@ import { TripEntity } from '../../db/entities/Trip';
 import { whereDatesAre, whereGiven } from '../../db/filters';
 import type { Caller, Context } from '../context';
 import { readOrganisation } from '../organisations/readOrganisation';
+import { idsOf } from '../records';
 import { readAdminTrips } from './adminTrips';
 
 const MONTH = `date_trunc('month', trip.departAt AT TIME ZONE interval '0')`;
@@ -125,7 +126,7 @@ export async function listAdminTrips(
     .limit(query.pageSize)
     .getRawMany<{ id: string }>();
 
-  const ids = rows.map(({ id }) => id);
+  const ids = idsOf(rows);
   const items = await readAdminTrips(ctx, caller, ids);
   items.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
   return { items, total };

@@ -1,51 +1,23 @@
-// Moves riders to other trips, or takes them off theirs, and tells them.
+// Moves riders to other trips, and tells them.
 
 import type { Booking } from '@shiftline/shared/contracts/bookings';
 import type { Route } from '@shiftline/shared/contracts/routes';
-import { listNames } from '@shiftline/shared/rules/names';
 import { boardingStops, twinOf } from '@shiftline/shared/rules/stops';
-import { Any } from 'typeorm';
-import { UserEntity } from '../../db/entities/User';
 import { readBookings } from '../bookings/readBookings';
-import type { Caller, Context, Tx } from '../context';
-import { found, notFound, Refusal } from '../refusal';
+import type { Caller, Tx } from '../context';
+import { byId } from '../records';
+import { found, Refusal } from '../refusal';
 import { findStop, readRoutes } from '../routes/readRoutes';
+import { differences } from '../seats/differences';
 import { lockTrips } from '../seats/lockTrips';
 import { placeBookings, type SeatWish } from '../seats/placeBookings';
-import { releaseBookings } from '../seats/releaseBookings';
 import { seatRefusal } from '../seats/seatRefusals';
 import { tellRiders } from '../seats/tellOfTrips';
-import { tripAudience } from '../seats/tripAudience';
-import { differences } from './reviseTrips';
+import { nameRiders } from './nameRiders';
 
 export interface Move {
   booking: Booking;
   toTripId: string;
-}
-
-export async function nameRiders(
-  { db }: Context,
-  seats: readonly { riderId: string }[]
-): Promise<string> {
-  const riders = await db.find(UserEntity, {
-    where: { id: Any(seats.map(({ riderId }) => riderId)) },
-    order: { fullName: 'ASC' },
-  });
-  return listNames(riders.map(({ fullName }) => fullName));
-}
-
-/** The bookings as they are once their trips, and any others, are locked. */
-export async function lockBookings(
-  tx: Tx,
-  caller: Caller,
-  ids: readonly string[],
-  otherTripIds: readonly string[] = []
-): Promise<Booking[]> {
-  const seen = await readBookings(tx, caller, ids);
-  if (seen.length < new Set(ids).size) throw notFound('Booking');
-  const tripIds = seen.map(({ tripId }) => tripId);
-  await lockTrips(tx, caller, [...tripIds, ...otherTripIds]);
-  return readBookings(tx, caller, ids);
 }
 
 function wishFor(
@@ -105,14 +77,14 @@ export async function moveRiders(
     throw new Refusal(status, { code: body.code, message });
   }
 
-  const earlier = moves.map(({ booking }) => booking);
-  const ids = earlier.map(({ id }) => id);
-  const later = await readBookings(tx, caller, ids);
+  const earlier = byId(moves.map(({ booking }) => booking));
+  const ids = [...earlier.keys()];
+  const later = byId(await readBookings(tx, caller, ids));
   await tellRiders(tx, caller, ids, {
     kind: 'trip_changed',
     changes({ bookingId }) {
       const [before, after] = [earlier, later].map(bookings =>
-        bookings.find(({ id }) => id === bookingId)
+        bookings.get(bookingId ?? '')
       );
       if (!before || !after) return [];
       return differences({
@@ -123,28 +95,4 @@ export async function moveRiders(
       });
     },
   });
-  const leftTripIds = earlier.map(({ tripId }) => tripId);
-  tx.publish(
-    await tripAudience(tx, caller, leftTripIds),
-    'trips:changed',
-    null
-  );
-}
-
-export async function releaseRiders(
-  tx: Tx,
-  caller: Caller,
-  bookingIds: string[]
-) {
-  const released = await releaseBookings(tx, caller, { bookingIds }, 'admin');
-  await tellRiders(
-    tx,
-    caller,
-    released.map(({ id }) => id),
-    {
-      kind: 'trip_cancelled',
-      tripRuns: true,
-    }
-  );
-  return released;
 }

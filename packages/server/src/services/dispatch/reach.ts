@@ -7,13 +7,13 @@ import { queryRows } from '../../db/sql';
 import type { Caller, Context } from '../context';
 import { notFound } from '../refusal';
 
-export interface Person {
+export interface Addressee {
   id: string;
   fullName: string;
   noMailbox: boolean;
 }
 
-export const reachOf = (people: readonly Person[]): Reach => ({
+export const reachOf = (people: readonly Addressee[]): Reach => ({
   people: people.length,
   noMailbox: people
     .filter(({ noMailbox }) => noMailbox)
@@ -25,7 +25,7 @@ export async function ridersOfTrips(
   { db }: Context,
   { orgId }: Caller,
   tripIds: readonly string[]
-): Promise<Person[]> {
+): Promise<Addressee[]> {
   const known = await db.countBy(TripEntity, { orgId, id: Any(tripIds) });
   if (known < new Set(tripIds).size) throw notFound('Trip');
   return queryRows(

@@ -4,89 +4,18 @@
 import type { AdminTrip } from '@shiftline/shared/contracts/admin/trips';
 import type { TripChange } from '@shiftline/shared/contracts/notices';
 import { ACTIVE_STATUSES } from '@shiftline/shared/rules/bookings';
-import { millis } from '@shiftline/shared/rules/time';
 import { Any, In } from 'typeorm';
 import { BookingEntity } from '../../db/entities/Booking';
-import { violates } from '../../db/errors';
-import { queryRows } from '../../db/sql';
 import type { Caller, Tx } from '../context';
-import { conflict } from '../refusal';
-import { retimeTrips } from '../seats/retimeTrips';
+import { byId, idsOf } from '../records';
+import { differences } from '../seats/differences';
 import { tellDrivers, tellRiders, type TripNews } from '../seats/tellOfTrips';
 import { readAdminTrips } from './adminTrips';
-import {
-  checkRevisions,
-  NEXT_TERMS,
-  revisionRows,
-  type Revision,
-} from './revisionChecks';
+import { checkRevisions } from './checkRevisions';
+import type { TripRevision } from './revisions';
+import { writeRevisions } from './writeRevisions';
 
-export const changesAnything = ({ trip, next }: Revision): boolean =>
-  millis(trip.departAt) !== millis(next.departAt) ||
-  trip.shiftDate !== next.shiftDate ||
-  trip.driverId !== next.driverId ||
-  trip.vehicleId !== next.vehicleId;
-
-/**
- * The double-booking index is checked row by row. So when a week of trips all
- * move to the next shift date, Friday has to make room before Thursday moves.
- */
-function inTurns(revisions: readonly Revision[]): Revision[][] {
-  const byDate = (moving: Revision[]) =>
-    [...new Set(moving.map(({ next }) => next.shiftDate))]
-      .sort()
-      .map(date => moving.filter(({ next }) => next.shiftDate === date));
-  const where = (test: (from: string, to: string) => boolean) =>
-    revisions.filter(({ trip, next }) => test(trip.shiftDate, next.shiftDate));
-  return [
-    where((from, to) => to === from),
-    ...byDate(where((from, to) => to < from)),
-    ...byDate(where((from, to) => to > from)).reverse(),
-  ];
-}
-
-function explainViolation(error: unknown): never {
-  if (violates(error, 'trips_one_running'))
-    throw conflict('driver_busy', 'That driver is running another trip');
-  if (violates(error, 'bookings_one_per_direction'))
-    throw conflict(
-      'double_booked',
-      'A rider has just booked another seat for that shift. Try again to see who'
-    );
-  throw error;
-}
-
-/** Writes the terms and tells nobody. Returns what changed for each booking. */
-export async function writeRevisions(
-  tx: Tx,
-  caller: Caller,
-  revisions: readonly Revision[]
-): Promise<Map<string, TripChange[]>> {
-  for (const turn of inTurns(revisions)) {
-    await queryRows(
-      tx.db,
-      `UPDATE trips t SET "departAt" = next."departAt",
-         "shiftDate" = next."shiftDate", "driverId" = next."driverId",
-         "vehicleId" = vehicle.id, capacity = vehicle.capacity,
-         "qrVersion" = "qrVersion" + (t."driverId" <> next."driverId")::int
-       FROM ${NEXT_TERMS}
-       JOIN vehicles vehicle ON vehicle.id = next."vehicleId"
-       WHERE t.id = next.id`,
-      [revisionRows(turn)]
-    ).catch(explainViolation);
-  }
-  const tripIds = revisions.map(({ trip }) => trip.id);
-  return retimeTrips(tx, caller, tripIds);
-}
-
-export const differences = (
-  values: Partial<Record<TripChange['field'], [string, string]>>
-): TripChange[] =>
-  Object.entries(values)
-    .filter(([, [from, to]]) => from !== to)
-    .map(([field, [from, to]]) => ({ field, from, to }) as TripChange);
-
-export interface RevisedTrip {
+interface RevisedTrip {
   before: AdminTrip;
   after: AdminTrip;
 }
@@ -124,12 +53,7 @@ async function tellOfRevised(
       status: In(ACTIVE_STATUSES),
     },
   });
-  await tellRiders(
-    tx,
-    caller,
-    seats.map(({ id }) => id),
-    news
-  );
+  await tellRiders(tx, caller, idsOf(seats), news);
   await tellDrivers(tx, caller, keptDriver, news);
   await tellDrivers(tx, caller, newDriver, { kind: 'trip_assigned' });
 }
@@ -137,7 +61,7 @@ async function tellOfRevised(
 export async function reviseTrips(
   tx: Tx,
   caller: Caller,
-  revisions: readonly Revision[]
+  revisions: readonly TripRevision[]
 ): Promise<RevisedTrip[]> {
   if (revisions.length === 0) return [];
   await checkRevisions(tx, caller, revisions);
@@ -154,11 +78,10 @@ export async function reviseTrips(
   });
 
   const seatChanges = await writeRevisions(tx, caller, revisions);
-  const later = await readAdminTrips(tx, caller, ids);
-  const laterById = new Map(later.map(trip => [trip.id, trip]));
+  const later = byId(await readAdminTrips(tx, caller, ids));
   const revised = earlier.map(before => ({
     before,
-    after: laterById.get(before.id) ?? before,
+    after: later.get(before.id) ?? before,
   }));
   await tellOfRevised(tx, caller, revised, seatChanges);
   return revised;

@@ -5,11 +5,11 @@ import {
   type Today,
 } from '@shiftline/shared/contracts/admin/today';
 import {
-  addMinutes,
+  daysBefore,
   localDate,
   spanOfDates,
 } from '@shiftline/shared/rules/time';
-import { OVERDUE_AFTER_MIN } from '@shiftline/shared/rules/trips';
+import { overdueIfDueBy } from '@shiftline/shared/rules/trips';
 import {
   And,
   Between,
@@ -21,6 +21,7 @@ import {
 import { TripEntity } from '../../db/entities/Trip';
 import type { Caller, Context, Sendable } from '../context';
 import { readOrganisation } from '../organisations/readOrganisation';
+import { idsOf } from '../records';
 import { readRoutes } from '../routes/readRoutes';
 import { readProgressOfTrips } from '../tracking/readProgress';
 import { adminTripsWhere } from './adminTrips';
@@ -51,20 +52,15 @@ export async function readToday(
   const now = ctx.clock.now();
   const date = localDate(now, timezone);
   const { start, end } = spanOfDates(date, date, timezone);
-  const pastIfDueBy = addMinutes(now, -OVERDUE_AFTER_MIN);
 
   const trips = await adminTripsWhere(ctx, caller, ON_THE_BOARD, [
     now,
     end,
-    pastIfDueBy,
+    overdueIfDueBy(now),
   ]);
   const running = trips.filter(({ status }) => status === 'started');
   const [progress, routes, tripsToday, neverRan] = await Promise.all([
-    readProgressOfTrips(
-      ctx,
-      caller,
-      running.map(({ id }) => id)
-    ),
+    readProgressOfTrips(ctx, caller, idsOf(running)),
     readRoutes(
       ctx,
       caller,
@@ -78,8 +74,8 @@ export async function readToday(
     ctx.db.countBy(TripEntity, {
       orgId,
       status: 'scheduled',
-      departAt: Between(addMinutes(now, -NEVER_RAN_WITHIN_DAYS * 24 * 60), now),
-      finishAt: LessThanOrEqual(pastIfDueBy),
+      departAt: Between(daysBefore(now, NEVER_RAN_WITHIN_DAYS), now),
+      finishAt: LessThanOrEqual(overdueIfDueBy(now)),
     }),
   ]);
   const lines = routes.map(({ id, polyline }) => ({ id, polyline }));

@@ -6,7 +6,7 @@ import {
   MAX_UNREAD_COUNT,
   type InboxQuery,
 } from '@shiftline/shared/contracts/notifications';
-import { DAY_MS } from '@shiftline/shared/rules/time';
+import { daysBefore } from '@shiftline/shared/rules/time';
 import { Any, LessThan, MoreThan } from 'typeorm';
 import { NotificationEntity } from '../../db/entities/Notification';
 import { UserEntity } from '../../db/entities/User';
@@ -15,9 +15,6 @@ import type { Caller, Context, Sendable } from '../context';
 
 const KEPT_DAYS = 180;
 const SEEN = { acknowledged: true, mailDueAt: null };
-
-const daysAgo = ({ clock }: Context, days: number) =>
-  new Date(clock.now().getTime() - days * DAY_MS);
 
 export function listNotifications(
   ctx: Context,
@@ -32,7 +29,10 @@ export function listNotifications(
     .addOrderBy('seq', 'DESC')
     .limit(INBOX_PAGE_SIZE);
   if (only)
-    page.andWhere({ acknowledged: false, sentAt: MoreThan(daysAgo(ctx, 1)) });
+    page.andWhere({
+      acknowledged: false,
+      sentAt: MoreThan(daysBefore(ctx.clock.now(), 1)),
+    });
   if (before)
     page.andWhere(
       `("sentAt", seq) < (SELECT "sentAt", seq FROM notifications
@@ -85,6 +85,6 @@ export async function savePushToken(
 
 export async function deleteOldNotifications(ctx: Context): Promise<void> {
   await ctx.db.delete(NotificationEntity, {
-    sentAt: LessThan(daysAgo(ctx, KEPT_DAYS)),
+    sentAt: LessThan(daysBefore(ctx.clock.now(), KEPT_DAYS)),
   });
 }

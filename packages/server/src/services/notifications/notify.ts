@@ -3,7 +3,7 @@
 import type { Notice } from '@shiftline/shared/contracts/notices';
 import { addMinutes } from '@shiftline/shared/rules/time';
 import { queryRows } from '../../db/sql';
-import type { Caller, Sendable, Tx } from '../context';
+import type { Sendable, Tenant, Tx } from '../context';
 
 /** How long a phone has to acknowledge one before it goes out by mail. */
 const MAIL_AFTER_MIN = 1;
@@ -12,7 +12,7 @@ export type AddressedNotice = Sendable<Notice> & { userId: string };
 
 export async function notify(
   tx: Tx,
-  { orgId }: Pick<Caller, 'orgId'>,
+  { orgId }: Tenant,
   notices: readonly AddressedNotice[]
 ): Promise<void> {
   if (notices.length === 0) return;

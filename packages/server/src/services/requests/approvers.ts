@@ -5,11 +5,11 @@ import { hasReached } from '@shiftline/shared/rules/trips';
 import { Any } from 'typeorm';
 import { UserEntity } from '../../db/entities/User';
 import { queryRows } from '../../db/sql';
-import type { Caller, Tx } from '../context';
+import type { Tenant, Tx } from '../context';
 import { notify } from '../notifications/notify';
+import { idsOf } from '../records';
 import { factsOfRequest, readRequests, selectRequests } from './readRequests';
 
-type Tenant = Pick<Caller, 'orgId'>;
 export type Parties = Pick<ExtraRequest, 'riderId' | 'managerId'>;
 
 // A manager who was deactivated or given another role counts as none.
@@ -51,7 +51,7 @@ export async function askApprovers(
     role: 'admin',
     active: true,
   });
-  const adminIds = admins.map(({ id }) => id);
+  const adminIds = idsOf(admins);
   const notices = requests
     .filter(({ desiredAt }) => !hasReached(tx.clock.now(), desiredAt))
     .flatMap(request =>
@@ -80,7 +80,7 @@ export async function followManagers(tx: Tx, tenant: Tenant): Promise<void> {
   if (moved.length === 0) return;
   publishRequestsChanged(tx, tenant, moved);
   const requests = await readRequests(
-    selectRequests(tx, tenant).andWhere({ id: Any(moved.map(({ id }) => id)) })
+    selectRequests(tx, tenant).andWhere({ id: Any(idsOf(moved)) })
   );
   await askApprovers(tx, tenant, requests);
 }

@@ -1,45 +1,40 @@
-// What happens to requests when their riders leave or their trips are cancelled.
+// What happens to requests when their riders leave or lose their seats.
 
+import { Any } from 'typeorm';
+import { ExtraRequestEntity } from '../../db/entities/ExtraRequest';
 import { queryRows } from '../../db/sql';
-import type { Caller, Tx } from '../context';
+import type { Tenant, Tx } from '../context';
+import { idsOf } from '../records';
 import { publishRequestsChanged, type Parties } from './approvers';
+import { readOpenRequests } from './readRequests';
 
-/** Those that are pending or waiting for a bus. Returns how many there were. */
+/** The riders have to be locked. */
 export async function withdrawRequestsOf(
   tx: Tx,
-  { orgId }: Pick<Caller, 'orgId'>,
+  tenant: Tenant,
   riderIds: readonly string[]
-): Promise<number> {
-  const withdrawn = await queryRows<Parties>(
-    tx.db,
-    `UPDATE extra_requests SET status = 'withdrawn'
-     WHERE "orgId" = $1 AND "riderId" = ANY($2)
-       AND status IN ('pending', 'approved') AND "bookingId" IS NULL
-     RETURNING "riderId", "managerId"`,
-    [orgId, riderIds]
+): Promise<void> {
+  const open = await readOpenRequests(tx, tenant, riderIds);
+  await tx.db.update(
+    ExtraRequestEntity,
+    { id: Any(idsOf(open)) },
+    { status: 'withdrawn' }
   );
-  publishRequestsChanged(tx, { orgId }, withdrawn);
-  return withdrawn.length;
+  publishRequestsChanged(tx, tenant, open);
 }
 
-/**
- * Puts them back on the list to schedule, unless the seat had been given up
- * already. Works before or after the trips' bookings are released.
- */
-export async function reopenRequestsOfTrips(
+/** Puts them back on the list to schedule. */
+export async function reopenRequestsOfSeats(
   tx: Tx,
-  { orgId }: Pick<Caller, 'orgId'>,
-  tripIds: readonly string[]
+  tenant: Tenant,
+  bookingIds: readonly string[]
 ): Promise<void> {
   const reopened = await queryRows<Parties>(
     tx.db,
-    `UPDATE extra_requests request SET "tripId" = NULL, "bookingId" = NULL
-     FROM bookings seat
-     WHERE seat.id = request."bookingId"
-       AND seat."orgId" = $1 AND seat."tripId" = ANY($2)
-       AND (seat.status = 'booked' OR seat."cancelCause" = 'trip')
-     RETURNING request."riderId", request."managerId"`,
-    [orgId, tripIds]
+    `UPDATE extra_requests SET "tripId" = NULL, "bookingId" = NULL
+     WHERE "orgId" = $1 AND "bookingId" = ANY($2)
+     RETURNING "riderId", "managerId"`,
+    [tenant.orgId, bookingIds]
   );
-  publishRequestsChanged(tx, { orgId }, reopened);
+  publishRequestsChanged(tx, tenant, reopened);
 }

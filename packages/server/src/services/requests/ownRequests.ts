@@ -6,11 +6,11 @@ import {
   type NewRequest,
 } from '@shiftline/shared/contracts/requests';
 import { stageOf } from '@shiftline/shared/rules/requests';
-import { daysBetween, localDate } from '@shiftline/shared/rules/time';
+import { daysBetween } from '@shiftline/shared/rules/time';
 import { ExtraRequestEntity } from '../../db/entities/ExtraRequest';
 import { requireStanding } from '../accounts/standing';
 import { inTransaction, type Caller, type Context, type Tx } from '../context';
-import { readOrganisation } from '../organisations/readOrganisation';
+import { readLocalDate } from '../organisations/readOrganisation';
 import { conflict, invalid, notFound } from '../refusal';
 import { readOwnRoutes } from '../routes/readRoutes';
 import { seatRefusal } from '../seats/seatRefusals';
@@ -101,8 +101,7 @@ export const submitRequest = (
   inTransaction(ctx, async tx => {
     await lockRequester(tx, caller.id);
     await requireStanding(tx, caller);
-    const now = tx.clock.now();
-    const today = localDate(now, (await readOrganisation(tx, caller)).timezone);
+    const today = await readLocalDate(tx, caller);
     if (daysBetween(today, input.date) > MAX_REQUEST_DAYS_AHEAD)
       throw invalid(
         `Choose a date in the next ${MAX_REQUEST_DAYS_AHEAD} days`,
@@ -121,7 +120,7 @@ export const submitRequest = (
       orgId: caller.orgId,
       riderId: caller.id,
       managerId: await approverOf(tx, caller.id),
-      createdAt: now,
+      createdAt: tx.clock.now(),
     });
     const request = await readRequest(tx, caller, id);
     await askApprovers(tx, caller, [request]);

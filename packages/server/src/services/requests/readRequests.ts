@@ -2,13 +2,26 @@
 
 import type { RequestFacts } from '@shiftline/shared/contracts/notices';
 import type { ExtraRequest } from '@shiftline/shared/contracts/requests';
+import { stageOf } from '@shiftline/shared/rules/requests';
 import { instantAt } from '@shiftline/shared/rules/time';
-import type { ObjectLiteral, SelectQueryBuilder } from 'typeorm';
+import {
+  Any,
+  In,
+  IsNull,
+  type ObjectLiteral,
+  type SelectQueryBuilder,
+} from 'typeorm';
 import { ExtraRequestEntity } from '../../db/entities/ExtraRequest';
-import type { Caller, Context } from '../context';
+import type { Caller, Context, Tenant } from '../context';
 import { found } from '../refusal';
 
 export const OWN_LIST_LENGTH = 50;
+
+/** Pending, or approved without a bus. */
+export const UNSEATED = {
+  status: In(['pending', 'approved']),
+  bookingId: IsNull(),
+};
 
 export type RequestRow = Omit<
   ExtraRequest,
@@ -19,10 +32,7 @@ export type RequestRow = Omit<
   timezone: string;
 };
 
-export const selectRequests = (
-  { db }: Context,
-  { orgId }: Pick<Caller, 'orgId'>
-) =>
+export const selectRequests = ({ db }: Context, { orgId }: Tenant) =>
   db
     .createQueryBuilder(ExtraRequestEntity, 'request')
     .innerJoin('organisations', 'org', 'org.id = request.orgId')
@@ -86,6 +96,23 @@ export async function readRequest(
   return found(request, 'Request');
 }
 
+/** These riders' requests that have no seat, and can still get one. */
+export async function readOpenRequests(
+  ctx: Context,
+  tenant: Tenant,
+  riderIds: readonly string[]
+): Promise<ExtraRequest[]> {
+  const unseated = await readRequests(
+    selectRequests(ctx, tenant).andWhere({
+      ...UNSEATED,
+      riderId: Any(riderIds),
+    })
+  );
+  return unseated.filter(request =>
+    ['pending', 'waiting'].includes(stageOf(request, ctx.clock.now()))
+  );
+}
+
 export const listOwnRequests = (ctx: Context, caller: Caller) =>
   readRequests(
     selectRequests(ctx, caller)
@@ -93,6 +120,9 @@ export const listOwnRequests = (ctx: Context, caller: Caller) =>
       .orderBy('request.createdAt', 'DESC')
       .limit(OWN_LIST_LENGTH)
   );
+
+export const isWaitingForBus = ({ status, booking }: ExtraRequest): boolean =>
+  status === 'approved' && !booking;
 
 export const factsOfRequest = (request: ExtraRequest): RequestFacts => ({
   requestId: request.id,

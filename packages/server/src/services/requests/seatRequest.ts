@@ -5,6 +5,7 @@ import type { Caller, Tx } from '../context';
 import { lockTrips } from '../seats/lockTrips';
 import { placeBooking } from '../seats/placeBookings';
 import { releaseBookings } from '../seats/releaseBookings';
+import { readSeatFacts } from '../seats/tellOfTrips';
 import { seatHeldOn, type Candidate, type SeatOptions } from './matching';
 import { seatOptionsFor } from './seatOptions';
 
@@ -43,5 +44,9 @@ export async function seatRequest(
     { riderId, tripId, stopId, dropOffStopId, replaces: kept?.id },
     { source: 'request' }
   );
-  return { link: { tripId, bookingId }, releasedPickupAt: released?.pickupAt };
+  return {
+    link: { tripId, bookingId },
+    seat: await readSeatFacts(tx, caller, bookingId),
+    releasedPickupAt: released?.pickupAt,
+  };
 }

@@ -2,22 +2,18 @@
 // set-up lock.
 
 import type { Route } from '@shiftline/shared/contracts/routes';
+import { nameRoute } from '@shiftline/shared/rules/names';
 import { Any, IsNull } from 'typeorm';
 import { RouteEntity } from '../../db/entities/Route';
 import { StopEntity } from '../../db/entities/Stop';
 import { recordActivity } from '../activity/recordActivity';
 import type { Caller, Tx } from '../context';
-import { nameRoute } from '../dispatch/tripNames';
-import { found, invalid } from '../refusal';
-import { alreadyTaken } from '../setup/alreadyTaken';
+import { alreadyTaken, found, invalid } from '../refusal';
 import { readAdminRoute } from './adminRoutes';
 import type { StopPlan } from './planStops';
 import { readRoute } from './readRoutes';
 
 type Named = Pick<Route, 'id' | 'name' | 'direction'>;
-
-export const titleOf = ({ name, direction }: Named) =>
-  nameRoute({ routeName: name, direction });
 
 /** Also keeps out a trip that is being added to the route. */
 export async function lockRoute(tx: Tx, caller: Caller, id: string) {
@@ -41,7 +37,7 @@ export async function refuseTakenName(tx: Tx, { orgId }: Caller, route: Named) {
       ({ id, name }) => id !== route.id && name.toLowerCase() === wanted
     )
   )
-    throw alreadyTaken('name', `You already have a ${titleOf(route)}`);
+    throw alreadyTaken('name', `You already have a ${nameRoute(route)}`);
 }
 
 /** Null leaves the route, and its former pair, on their own. */
@@ -63,7 +59,7 @@ export async function pairRoutes(
       throw invalid('Choose a route that runs the other way', 'pairedRouteId');
     if (other.pairedRouteId)
       throw invalid(
-        `${titleOf(other)} already has a return route`,
+        `${nameRoute(other)} already has a return route`,
         'pairedRouteId'
       );
     await tx.db.update(RouteEntity, other.id, { pairedRouteId: route.id });
@@ -88,7 +84,7 @@ export async function writeStops(
   );
 }
 
-export async function noteRouteChange(
+export async function recordRouteChange(
   tx: Tx,
   caller: Caller,
   id: string,

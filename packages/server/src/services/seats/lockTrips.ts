@@ -2,10 +2,8 @@
 
 import { Any } from 'typeorm';
 import { TripEntity } from '../../db/entities/Trip';
-import type { Caller, Tx } from '../context';
+import type { Tenant, Tx } from '../context';
 import { found } from '../refusal';
-
-type Tenant = Pick<Caller, 'orgId'>;
 
 /** The trips as they are under the lock. Unknown ids are left out. */
 export const lockTrips = (

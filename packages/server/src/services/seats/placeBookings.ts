@@ -5,10 +5,10 @@ import type {
   BookingSource,
   SeatChoice,
 } from '@shiftline/shared/contracts/bookings';
-import { queryRows } from '../../db/sql';
-import type { Caller, Context, Tx } from '../context';
+import type { Context, Tenant, Tx } from '../context';
+import { byId } from '../records';
 import { findTrades } from './findTrades';
-import { lockTrips } from './lockTrips';
+import { lockSeats } from './lockSeats';
 import { judgeAndWrite, type Verdict } from './placementStatement';
 import { seatRefusal, type SeatRefusalCode } from './seatRefusals';
 
@@ -29,13 +29,11 @@ interface PlacementTerms {
   keepSource?: boolean;
 }
 
-export interface Seated {
+interface Seated {
   outcome: 'placed' | 'moved' | 'unchanged';
   bookingId: string;
 }
 export type Placement = Seated | { outcome: 'refused'; code: SeatRefusalCode };
-
-type Tenant = Pick<Caller, 'orgId'>;
 
 const WISH_FIELDS = [
   'index',
@@ -56,21 +54,10 @@ async function lockMoves(
   wishes: readonly SeatWish[]
 ) {
   const bookingIds = wishes.flatMap(({ replaces }) => replaces ?? []);
-  if (bookingIds.length === 0) return;
+  if (bookingIds.length === 0) return [];
   if (!isTx(ctx)) throw new Error('Moving a booking needs a transaction');
-  await queryRows(ctx.db, 'SELECT FROM users WHERE id = ANY($1) FOR SHARE', [
-    [...new Set(wishes.map(({ riderId }) => riderId))],
-  ]);
-  const left = await queryRows<{ tripId: string }>(
-    ctx.db,
-    'SELECT DISTINCT "tripId" FROM bookings WHERE id = ANY($1)',
-    [bookingIds]
-  );
-  await lockTrips(
-    ctx,
-    tenant,
-    [...wishes, ...left].map(({ tripId }) => tripId)
-  );
+  const tripIds = wishes.map(({ tripId }) => tripId);
+  return lockSeats(ctx, tenant, bookingIds, tripIds);
 }
 
 function toPlacement({ outcome, bookingId }: Verdict): Placement | undefined {
@@ -87,7 +74,7 @@ export async function placeBookings(
   wishes: readonly SeatWish[],
   { source, keepSource = false }: PlacementTerms
 ): Promise<Placement[]> {
-  await lockMoves(ctx, tenant, wishes);
+  const lockedTrips = byId(await lockMoves(ctx, tenant, wishes));
   const placements = new Array<Placement>(wishes.length);
   const touched = new Set<string>();
   const blockedMoves = new Map<
@@ -120,6 +107,8 @@ export async function placeBookings(
       if (outcome === 'placed' || outcome === 'moved') {
         blockedMoves.delete(bookingId);
         touched.add(verdict.driverId);
+        const left = heldTripId && lockedTrips.get(heldTripId);
+        if (left) touched.add(left.driverId);
         if (source !== 'self') touched.add(verdict.riderId);
       }
     }

@@ -1,18 +1,17 @@
 // Cancels booked seats. A rider who is on board keeps theirs.
 
 import type { CancelCause } from '@shiftline/shared/contracts/bookings';
-import { OVERDUE_AFTER_MIN } from '@shiftline/shared/rules/trips';
-import { addMinutes } from '@shiftline/shared/rules/time';
+import { overdueIfDueBy } from '@shiftline/shared/rules/trips';
 import { Any, MoreThan, type FindOptionsWhere } from 'typeorm';
 import { BookingEntity } from '../../db/entities/Booking';
-import type { Caller, Tx } from '../context';
+import type { Tenant, Tx } from '../context';
 import { lockTrips } from './lockTrips';
 
 /** `riderIds` means those riders' coming seats. */
 export type SeatFilter =
   { bookingIds: string[] } | { tripIds: string[] } | { riderIds: string[] };
 
-export type ReleasedSeat = Pick<BookingEntity, 'id' | 'riderId' | 'tripId'>;
+type ReleasedSeat = Pick<BookingEntity, 'id' | 'riderId' | 'tripId'>;
 
 function conditionOf(
   filter: SeatFilter,
@@ -22,13 +21,13 @@ function conditionOf(
   if ('tripIds' in filter) return { tripId: Any(filter.tripIds) };
   return {
     riderId: Any(filter.riderIds),
-    arriveAt: MoreThan(addMinutes(now, -OVERDUE_AFTER_MIN)),
+    arriveAt: MoreThan(overdueIfDueBy(now)),
   };
 }
 
 export async function releaseBookings(
   tx: Tx,
-  { orgId }: Pick<Caller, 'orgId'>,
+  { orgId }: Tenant,
   filter: SeatFilter,
   cause: CancelCause
 ): Promise<ReleasedSeat[]> {

@@ -2,26 +2,9 @@
 
 import type { TripChange } from '@shiftline/shared/contracts/notices';
 import { queryRows } from '../../db/sql';
-import type { Caller, Tx } from '../context';
+import type { Tenant, Tx } from '../context';
+import { differences, type BeforeAndAfter } from './differences';
 import { tripAudience } from './tripAudience';
-
-const COMPARED = ['pickupAt', 'stop', 'meetingPoint', 'dropOff'] as const;
-
-type BeforeAndAfter = [Date | string | null, Date | string | null];
-type Retimed = { id: string } & Record<
-  (typeof COMPARED)[number],
-  BeforeAndAfter
->;
-
-const asText = (value: Date | string | null) =>
-  value instanceof Date ? value.toISOString() : value;
-
-const changesOf = (booking: Retimed): TripChange[] =>
-  COMPARED.map(field => ({
-    field,
-    from: asText(booking[field][0]),
-    to: asText(booking[field][1]),
-  })).filter(({ from, to }) => from !== to);
 
 /**
  * The trips have to be locked. Returns what changed for each booking that did,
@@ -29,10 +12,10 @@ const changesOf = (booking: Retimed): TripChange[] =>
  */
 export async function retimeTrips(
   tx: Tx,
-  tenant: Pick<Caller, 'orgId'>,
+  tenant: Tenant,
   tripIds: readonly string[]
 ): Promise<Map<string, TripChange[]>> {
-  const bookings = await queryRows<Retimed>(
+  const bookings = await queryRows<BeforeAndAfter & { id: string }>(
     tx.db,
     `WITH trip AS (
        UPDATE trips SET revision = revision + 1,
@@ -65,7 +48,7 @@ export async function retimeTrips(
   tx.publish(await tripAudience(tx, tenant, tripIds), 'trips:changed', null);
   return new Map(
     bookings
-      .map(booking => [booking.id, changesOf(booking)] as const)
+      .map(({ id, ...values }) => [id, differences(values)] as const)
       .filter(([, changes]) => changes.length > 0)
   );
 }

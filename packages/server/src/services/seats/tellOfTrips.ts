@@ -6,11 +6,12 @@ import type {
   TripFacts,
 } from '@shiftline/shared/contracts/notices';
 import { queryRows } from '../../db/sql';
-import type { Caller, Sendable, Tx } from '../context';
+import type { Sendable, Tenant, Tx } from '../context';
 import { notify, type AddressedNotice } from '../notifications/notify';
+import { idsOf } from '../records';
+import { found } from '../refusal';
 
 type Facts = Sendable<TripFacts>;
-type Tenant = Pick<Caller, 'orgId'>;
 type PersonalFacts = Facts & { userId: string; laterPickups: Date[] };
 
 export type TripNews =
@@ -72,10 +73,9 @@ export async function readSeatFacts(
   tx: Tx,
   tenant: Tenant,
   bookingId: string
-): Promise<Facts | null> {
+): Promise<Facts> {
   const [personal] = await riderFacts(tx, tenant, [bookingId]);
-  if (!personal) return null;
-  const { userId, laterPickups, ...facts } = personal;
+  const { userId, laterPickups, ...facts } = found(personal, 'Booking');
   return facts;
 }
 
@@ -113,11 +113,7 @@ export async function tellDrivers(
        WHERE "routeId" = t."routeId" AND "archivedAt" IS NULL
        ORDER BY seq LIMIT 1
      ) stop`,
-    [
-      tenant.orgId,
-      trips.map(({ driverId }) => driverId),
-      trips.map(({ id }) => id),
-    ]
+    [tenant.orgId, trips.map(({ driverId }) => driverId), idsOf(trips)]
   );
   await notify(
     tx,

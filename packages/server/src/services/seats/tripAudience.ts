@@ -1,12 +1,13 @@
 // Everyone whose screens show these trips.
 
 import { queryRows } from '../../db/sql';
-import type { Audience, Caller, Context } from '../context';
+import type { Audience, Context, Tenant } from '../context';
+import { idsOf } from '../records';
 
 /** Their drivers, their riders (no-shows too) and the admins. */
 export async function tripAudience(
   { db }: Context,
-  { orgId }: Pick<Caller, 'orgId'>,
+  { orgId }: Tenant,
   tripIds: readonly string[]
 ): Promise<Audience> {
   const people = await queryRows<{ id: string }>(
@@ -17,5 +18,5 @@ export async function tripAudience(
      WHERE "orgId" = $1 AND "tripId" = ANY($2) AND status <> 'cancelled'`,
     [orgId, tripIds]
   );
-  return { userIds: people.map(({ id }) => id), adminsOf: orgId };
+  return { userIds: idsOf(people), adminsOf: orgId };
 }

@@ -1,13 +1,12 @@
 // The trips and timetables that still rely on a route, vehicle or driver.
 
 import { countOf } from '@shiftline/shared/rules/counts';
-import { localDate } from '@shiftline/shared/rules/time';
 import { OVERDUE_AFTER_MIN } from '@shiftline/shared/rules/trips';
 import { IsNull, MoreThanOrEqual, Or } from 'typeorm';
 import { TimetableEntity } from '../../db/entities/Timetable';
 import { TripEntity } from '../../db/entities/Trip';
 import type { Caller, Context, Tx } from '../context';
-import { readOrganisation } from '../organisations/readOrganisation';
+import { readLocalDate } from '../organisations/readOrganisation';
 import { conflict } from '../refusal';
 
 type Reliance =
@@ -39,8 +38,7 @@ export async function countRunningTimetables(
   caller: Caller,
   reliance: Reliance
 ): Promise<number> {
-  const { timezone } = await readOrganisation(ctx, caller);
-  const today = localDate(ctx.clock.now(), timezone);
+  const today = await readLocalDate(ctx, caller);
   return ctx.db.countBy(TimetableEntity, {
     ...reliance,
     orgId: caller.orgId,

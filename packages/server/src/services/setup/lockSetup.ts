@@ -3,9 +3,15 @@
 // last admin. Take it before any other lock.
 
 import { OrganisationEntity } from '../../db/entities/Organisation';
-import { inTransaction, type Caller, type Context, type Tx } from '../context';
+import {
+  inTransaction,
+  type Caller,
+  type Context,
+  type Tenant,
+  type Tx,
+} from '../context';
 
-export const lockSetup = (tx: Tx, { orgId }: Pick<Caller, 'orgId'>) =>
+export const lockSetup = (tx: Tx, { orgId }: Tenant) =>
   tx.db.findOneOrFail(OrganisationEntity, {
     where: { id: orgId },
     lock: { mode: 'for_no_key_update' },

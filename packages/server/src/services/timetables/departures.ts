@@ -8,6 +8,7 @@ import type { Direction } from '@shiftline/shared/contracts/fields';
 import type { Organisation } from '@shiftline/shared/contracts/me';
 import {
   addDays,
+  daysBetween,
   instantAt,
   localDate,
   weekdayOf,
@@ -30,7 +31,7 @@ export interface Calendar extends Pick<
   closures: Pick<ClosureFields, 'fromDate' | 'untilDate'>[];
 }
 
-export interface Departure {
+interface Departure {
   timetableDate: string;
   departAt: Date;
   shiftDate: string;
@@ -55,14 +56,16 @@ const runsOn = ({ weekdays, fromDate, untilDate }: Pattern, date: string) =>
   fromDate <= date &&
   (untilDate === null || date <= untilDate);
 
-/** From the start of today to the horizon. */
+/** From the start of today. */
 export function departuresOf(
   pattern: Pattern,
-  calendar: Calendar
+  calendar: Calendar,
+  until = horizonOf(calendar)
 ): Departure[] {
   const { now, timezone } = calendar;
   const today = localDate(now, timezone);
-  return Array.from({ length: DAYS_AHEAD + 1 }, (_, day) => addDays(today, day))
+  const length = daysBetween(today, until) + 1;
+  return Array.from({ length }, (_, day) => addDays(today, day))
     .filter(date => runsOn(pattern, date))
     .map(timetableDate => {
       const departAt = instantAt(timetableDate, pattern.departTime, timezone);

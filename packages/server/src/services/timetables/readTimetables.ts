@@ -14,11 +14,10 @@ import { UserEntity } from '../../db/entities/User';
 import { VehicleEntity } from '../../db/entities/Vehicle';
 import { whereGiven } from '../../db/filters';
 import { readPage } from '../../db/paging';
-import type { Caller, Context } from '../context';
+import type { Caller, Context, Tenant } from '../context';
+import { idsOf } from '../records';
 import { found } from '../refusal';
 import type { Calendar } from './departures';
-
-type Tenant = Pick<Caller, 'orgId'>;
 
 const selectTimetables = ({ db }: Context, { orgId }: Tenant) =>
   db
@@ -76,6 +75,6 @@ export const tripsMadeBy = (
   { now, timezone }: Calendar
 ): Promise<TripEntity[]> =>
   db.findBy(TripEntity, {
-    timetableId: Any(timetables.map(({ id }) => id)),
+    timetableId: Any(idsOf(timetables)),
     timetableDate: MoreThanOrEqual(localDate(now, timezone)),
   });

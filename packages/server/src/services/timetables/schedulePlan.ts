@@ -3,10 +3,10 @@
 import type { TimetableFields } from '@shiftline/shared/contracts/admin/timetables';
 import type { TripEntity } from '../../db/entities/Trip';
 import type { TripDraft } from '../dispatch/insertTrips';
-import { changesAnything } from '../dispatch/reviseTrips';
-import type { Revision } from '../dispatch/revisionChecks';
+import { changesAnything, type TripRevision } from '../dispatch/revisions';
 import {
   departuresOf,
+  horizonOf,
   isClosed,
   type Calendar,
   type Pattern,
@@ -17,8 +17,8 @@ export type Schedule = TimetableFields & Pattern & { id: string };
 export interface SchedulePlan {
   create: TripDraft[];
   /** Trips that a closure or an earlier edit had cancelled. */
-  restore: Revision[];
-  revise: Revision[];
+  restore: TripRevision[];
+  revise: TripRevision[];
   cancel: TripEntity[];
   /** Trips that were added or edited by hand. */
   untouched: TripEntity[];
@@ -35,9 +35,13 @@ export const emptyPlan = (): SchedulePlan => ({
 const slotOf = (trip: TripDraft | TripEntity) =>
   `${trip.timetableId} ${trip.timetableDate}`;
 
-function draftsOf(schedule: Schedule, calendar: Calendar): TripDraft[] {
+function draftsOf(
+  schedule: Schedule,
+  calendar: Calendar,
+  until: string
+): TripDraft[] {
   const { id: timetableId, routeId, vehicleId, driverId } = schedule;
-  return departuresOf(schedule, calendar).map(departure => ({
+  return departuresOf(schedule, calendar, until).map(departure => ({
     ...departure,
     timetableId,
     routeId,
@@ -72,13 +76,23 @@ function planCancelled(
     plan.restore.push({ trip, next });
 }
 
+/** A new timezone or a move across midnight can leave trips past the horizon. */
+const lastDateOf = (trips: readonly TripEntity[], calendar: Calendar) =>
+  trips.reduce(
+    (last, { timetableDate: date }) => (date && date > last ? date : last),
+    horizonOf(calendar)
+  );
+
 /** `trips` are all that these timetables have made from today on. */
 export function planSchedules(
   schedules: readonly Schedule[],
   trips: readonly TripEntity[],
   calendar: Calendar
 ): SchedulePlan {
-  const drafts = schedules.flatMap(schedule => draftsOf(schedule, calendar));
+  const until = lastDateOf(trips, calendar);
+  const drafts = schedules.flatMap(schedule =>
+    draftsOf(schedule, calendar, until)
+  );
   const wanted = new Map(drafts.map(draft => [slotOf(draft), draft]));
   const plan = emptyPlan();
   for (const trip of trips) {

@@ -4,19 +4,20 @@ import type { Fix } from '@shiftline/shared/contracts/tracking';
 import { metresBetween, type Point } from '@shiftline/shared/rules/geo';
 import { SHARING_ENDS_AFTER_MIN } from '@shiftline/shared/rules/progress';
 import {
+  CLOCK_SKEW_MS,
   HOUR_MS,
   millis,
   MINUTE_MS,
   SECOND_MS,
 } from '@shiftline/shared/rules/time';
+import { measureLine, metresOff } from '../arrivals/line';
 import { instantAfter, type Doubt, type Track } from './track';
 import type { TrackedTrip } from './trackedTrips';
 
-export const CLOCK_SKEW_MS = 30_000;
 /** Generous: a receiver that finds its satellites corrects itself by kilometres. */
 const FREE_JUMP_M = 10_000;
 const TOP_SPEED_MPS = 50;
-const BESIDE_A_STOP_M = 2000;
+const BESIDE_THE_ROUTE_M = 2000;
 const OUT_OF_AREA_M = 100_000;
 const DOUBT_LASTS_MS = 30_000;
 
@@ -52,13 +53,13 @@ function isImpossiblyDistant(fix: Fix, { trip, track }: Circumstances) {
   const shown = track.marker?.fix;
   if (shown && canReach(shown, fix)) return false;
 
-  const fromRoute = (point: Point) =>
-    Math.min(...trip.stops.map(stop => metresBetween(stop, point)));
+  const line = measureLine(trip.stops);
+  const fromRoute = (point: Point) => metresOff(line, point);
   const insists =
     msBetween(addDoubt(track.doubt, fix).since, fix.recordedAt) >=
     DOUBT_LASTS_MS;
   if (!shown) return fromRoute(fix) > OUT_OF_AREA_M && !insists;
-  const leeway = insists ? OUT_OF_AREA_M : BESIDE_A_STOP_M;
+  const leeway = insists ? OUT_OF_AREA_M : BESIDE_THE_ROUTE_M;
   return fromRoute(fix) > fromRoute(shown) + leeway;
 }
 

@@ -1,14 +1,14 @@
 // Where a trip's bus is and when it reaches each stop, for those who may know.
 
-import {
-  POSITION_STALE_AFTER_MS,
-  type StopProgress,
-  type TripProgress,
+import type {
+  StopProgress,
+  TripProgress,
 } from '@shiftline/shared/contracts/tracking';
+import { hasFreshPosition } from '@shiftline/shared/rules/progress';
 import { millis } from '@shiftline/shared/rules/time';
 import { timeAtStop } from '@shiftline/shared/rules/trips';
 import { BookingEntity } from '../../db/entities/Booking';
-import type { Caller, Context, Sendable } from '../context';
+import type { Caller, Context, Sendable, Tenant } from '../context';
 import { forbidden, notFound } from '../refusal';
 import { instantAfter } from './track';
 import {
@@ -39,7 +39,8 @@ export function progressOf(
   const marker = track?.marker;
   const lastSeen =
     marker && Math.min(millis(marker.fix.recordedAt), marker.receivedAt);
-  const isFresh = lastSeen && millis(now) - lastSeen <= POSITION_STALE_AFTER_MS;
+  const lastSeenAt = lastSeen ? new Date(lastSeen).toISOString() : null;
+  const isFresh = hasFreshPosition({ lastSeenAt }, now);
 
   const liveStops = (): Stops =>
     trip.stops.map((stop, index) => {
@@ -59,7 +60,7 @@ export function progressOf(
     tripId: trip.id,
     status,
     position: marker?.fix ?? null,
-    lastSeenAt: lastSeen ? new Date(lastSeen) : null,
+    lastSeenAt,
     travelledShare: track?.travelledShare ?? 0,
     stops: trip.stopTimes ? finishedStops(trip.stopTimes) : liveStops(),
   };
@@ -90,7 +91,7 @@ export async function readProgress(
 /** For admins, who may see every trip of their organisation. */
 export async function readProgressOfTrips(
   ctx: Context,
-  admin: Pick<Caller, 'orgId'>,
+  admin: Tenant,
   tripIds: readonly string[]
 ) {
   const trips = await readTrackedTrips(ctx, admin, tripIds);

@@ -1,8 +1,8 @@
 // Takes a driver's fixes: one read, one write, then the event.
 
 import type { Fix } from '@shiftline/shared/contracts/tracking';
-import { requireCrew, requireRunning } from '../boarding/tripGuards';
 import type { Caller, Context } from '../context';
+import { requireCrew, requireRunning } from '../trips/tripGuards';
 import { progressOf } from './readProgress';
 import { readOutlook } from './routeModels';
 import { takeFixes } from './takeFixes';

@@ -16,6 +16,7 @@ import { outlookOf, type Outlook } from '../arrivals/forecast';
 import { keepLegs } from '../arrivals/learn';
 import { departureOf } from '../arrivals/run';
 import type { Context, Tx } from '../context';
+import { idsOf } from '../records';
 import { readRoute } from '../routes/readRoutes';
 import { lockTrips } from '../seats/lockTrips';
 import { readTrackedTrips, type TrackedTrip } from './trackedTrips';
@@ -82,7 +83,7 @@ export async function forgetChangedLegs(tx: Tx, routeId: string) {
     routeId,
     status: 'started',
   });
-  const ids = running.map(({ id }) => id);
+  const ids = idsOf(running);
   await lockTrips(tx, route, ids);
   for (const trip of await readTrackedTrips(tx, route, ids)) {
     if (!trip.track) continue;

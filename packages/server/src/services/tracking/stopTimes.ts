@@ -3,6 +3,7 @@
 import { timeAtStop } from '@shiftline/shared/rules/trips';
 import { TripStopTimeEntity } from '../../db/entities/TripStopTime';
 import type { Tx } from '../context';
+import { idsOf } from '../records';
 import { instantAfter } from './track';
 import type { TrackedTrip } from './trackedTrips';
 
@@ -21,8 +22,7 @@ export async function recordStopTimes(tx: Tx, trip: TrackedTrip) {
   const { id: tripId, orgId, stops, stopTimes } = trip;
   const routeChanged =
     stopTimes &&
-    stopTimes.map(({ stopId }) => stopId).join() !==
-      stops.map(({ id }) => id).join();
+    stopTimes.map(({ stopId }) => stopId).join() !== idsOf(stops).join();
   if (routeChanged) return;
 
   const rows = stopTimesOf(trip).map(row => ({ ...row, tripId, orgId }));

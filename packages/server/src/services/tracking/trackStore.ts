@@ -10,7 +10,6 @@ import type { TrackedTrip } from './trackedTrips';
 
 /** Over twice what a phone sends in the six hours that a trip can last. */
 const MOST_FIXES_REPLAYED = 5000;
-const DELETED_AT_ONCE = 20_000;
 
 // The lock makes a report that races End land wholly before it, or not at all.
 const upsertTrack = prepared(
@@ -59,23 +58,4 @@ export async function replayTrip(
   );
   const afresh = { ...trip, track: null };
   return takeFixes(afresh, outlook, fixes, clock.now().getTime());
-}
-
-/** Deletes raw positions older than their organisation keeps them. */
-export async function deleteOldPositions({ db, clock }: Context) {
-  for (;;) {
-    const deleted = await queryRows(
-      db,
-      `DELETE FROM vehicle_positions WHERE ctid = ANY(ARRAY(
-         SELECT old.ctid FROM organisations o, LATERAL (
-           SELECT ctid FROM vehicle_positions
-           WHERE "orgId" = o.id AND "recordedAt" <
-             $1::timestamptz - o."positionRetentionDays" * interval '24 hours'
-           FOR UPDATE SKIP LOCKED) old
-         LIMIT $2))
-       RETURNING 1`,
-      [clock.now(), DELETED_AT_ONCE]
-    );
-    if (deleted.length < DELETED_AT_ONCE) return;
-  }
 }

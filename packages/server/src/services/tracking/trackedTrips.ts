@@ -3,12 +3,11 @@
 import type { TripStatus } from '@shiftline/shared/contracts/trips';
 import { prepared } from '../../db/sql';
 import type { PlannedStop } from '../arrivals/course';
-import type { Audience, Caller, Context } from '../context';
+import type { Audience, Context, Tenant } from '../context';
 import { found } from '../refusal';
 import type { Track } from './track';
 
 type Reader = Pick<Context, 'db'>;
-type Tenant = Pick<Caller, 'orgId'>;
 
 export interface TrackedTrip {
   id: string;

@@ -4,12 +4,9 @@ import type {
   Commitments,
   HeldSeat,
 } from '@shiftline/shared/contracts/admin/users';
-import { addDays, localDate } from '@shiftline/shared/rules/time';
-import { In, IsNull, MoreThan } from 'typeorm';
-import { ExtraRequestEntity } from '../../db/entities/ExtraRequest';
 import { UserEntity } from '../../db/entities/User';
 import type { Caller, Context } from '../context';
-import { readOrganisation } from '../organisations/readOrganisation';
+import { readOpenRequests } from '../requests/readRequests';
 import { countRunningTimetables, selectComingTrips } from '../setup/comingWork';
 import { readUser } from './readUsers';
 
@@ -51,17 +48,9 @@ export async function readCommitments(
   userId: string
 ): Promise<Commitments> {
   const { id, orgId } = await readUser(ctx, caller, userId);
-  const { timezone } = await readOrganisation(ctx, caller);
-  const yesterday = addDays(localDate(ctx.clock.now(), timezone), -1);
-  const [seats, openRequests, trips, timetables, team] = await Promise.all([
+  const [seats, requests, trips, timetables, team] = await Promise.all([
     selectSeats(ctx, caller, [id]).getRawMany<HeldSeat>(),
-    ctx.db.countBy(ExtraRequestEntity, {
-      orgId,
-      riderId: id,
-      status: In(['pending', 'approved']),
-      bookingId: IsNull(),
-      date: MoreThan(yesterday),
-    }),
+    readOpenRequests(ctx, caller, [id]),
     selectPlannedTrips(ctx, caller)
       .innerJoin('vehicles', 'vehicle', 'vehicle.id = trip.vehicleId')
       .addSelect('vehicle.plate', 'plate')
@@ -75,5 +64,5 @@ export async function readCommitments(
       order: { fullName: 'ASC' },
     }),
   ]);
-  return { seats, openRequests, trips, timetables, team };
+  return { seats, openRequests: requests.length, trips, timetables, team };
 }

@@ -1,7 +1,7 @@
 // Says for the activity record what an edit did to a person.
 
 import type { User } from '@shiftline/shared/contracts/admin/users';
-import { describeChanges } from '../setup/describeChanges';
+import { describeChanges } from '../activity/describeChanges';
 
 const factsOf = (user: User) => ({
   name: user.fullName,

@@ -28,7 +28,7 @@ export type Person = Pick<
   'id' | 'homeLat' | 'homeLng' | (typeof MANAGED_COLUMNS)[number]
 >;
 
-export interface Revision {
+export interface UserRevision {
   before: Person;
   after: Person;
 }
@@ -44,7 +44,7 @@ function pairOf(routes: Route[], routeId: string): Route[] {
   return routes.filter(({ id }) => id === own.id || id === own.pairedRouteId);
 }
 
-function homeStopOf({ before, after }: Revision, routes: Route[]) {
+function homeStopOf({ before, after }: UserRevision, routes: Route[]) {
   const pair = after.routeId ? pairOf(routes, after.routeId) : [];
   if (findStop(pair, after.homeStopId)) return after.homeStopId;
   if (after.homeStopId && after.homeStopId !== before.homeStopId) {
@@ -64,7 +64,11 @@ function homeStopOf({ before, after }: Revision, routes: Route[]) {
 }
 
 /** A manager may be made, or promoted, in the same batch as their team. */
-async function checkManagers(tx: Tx, { orgId }: Caller, revisions: Revision[]) {
+async function checkManagers(
+  tx: Tx,
+  { orgId }: Caller,
+  revisions: UserRevision[]
+) {
   const assigned = revisions
     .filter(({ before, after }) => after.managerId !== before.managerId)
     .flatMap(({ after: { id, managerId } }) =>
@@ -94,8 +98,8 @@ async function checkManagers(tx: Tx, { orgId }: Caller, revisions: Revision[]) {
 export async function placeUsers(
   tx: Tx,
   caller: Caller,
-  wished: readonly Revision[]
-): Promise<Revision[]> {
+  wished: readonly UserRevision[]
+): Promise<UserRevision[]> {
   const routes = await readRoutes(tx, caller);
   const placed = wished.map(({ before, after }) => ({
     before,

@@ -11,6 +11,7 @@ import { In, IsNull } from 'typeorm';
 import { UserEntity } from '../../db/entities/User';
 import { readPage, whereWordsOccur } from '../../db/paging';
 import type { Caller, Context } from '../context';
+import { idsOf } from '../records';
 import { found } from '../refusal';
 import { TRIP_IS_COMING } from '../setup/comingWork';
 
@@ -81,7 +82,7 @@ export async function readUserIds(
 ) {
   const people = filterUsers(ctx, caller, filter).select('person.id', 'id');
   whereWordsOccur(people, filter.search ?? '', SEARCHED);
-  return (await people.getRawMany<{ id: string }>()).map(({ id }) => id);
+  return idsOf(await people.getRawMany<{ id: string }>());
 }
 
 export function listUsers(

@@ -6,13 +6,13 @@ import { violates } from '../../db/errors';
 import { queryRows } from '../../db/sql';
 import { inviteUsers } from '../accounts/invitations';
 import type { Caller, Tx } from '../context';
-import { alreadyTaken } from '../setup/alreadyTaken';
+import { alreadyTaken } from '../refusal';
 import { lockSetup } from '../setup/lockSetup';
 import {
   MANAGED_COLUMNS,
   placeUsers,
   type Person,
-  type Revision,
+  type UserRevision,
 } from './placeUsers';
 
 const columns = (table = '') =>
@@ -29,7 +29,10 @@ const NEWCOMER = {
 };
 
 /** A field that the change leaves undefined stays as it was. */
-export const revise = (before: Person, change: Partial<Person>): Revision => ({
+export const revise = (
+  before: Person,
+  change: Partial<Person>
+): UserRevision => ({
   before,
   after: {
     ...before,
@@ -57,7 +60,7 @@ const GIVEN = 'json_populate_recordset(NULL::users, $2) given';
 
 const writer =
   (statement: string) =>
-  async (tx: Tx, { orgId }: Caller, revisions: readonly Revision[]) => {
+  async (tx: Tx, { orgId }: Caller, revisions: readonly UserRevision[]) => {
     const people = revisions.map(({ after }) => after);
     try {
       await queryRows(tx.db, statement, [

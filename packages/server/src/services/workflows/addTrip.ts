@@ -8,10 +8,10 @@ import { readAdminTrip } from '../dispatch/adminTrips';
 import { holdCrew } from '../dispatch/crew';
 import { insertTrips } from '../dispatch/insertTrips';
 import { checkShiftDate } from '../dispatch/shiftDates';
-import { nameTrips } from '../dispatch/tripNames';
 import { readOrganisation } from '../organisations/readOrganisation';
 import { found } from '../refusal';
 import { tellDrivers } from '../seats/tellOfTrips';
+import { nameTrips } from '../trips/nameTrips';
 
 export const addTrip = (ctx: Context, caller: Caller, input: NewTrip) =>
   inTransaction(ctx, async tx => {

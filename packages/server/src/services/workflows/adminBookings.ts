@@ -8,17 +8,14 @@ import type { Booking } from '@shiftline/shared/contracts/bookings';
 import { recordActivity } from '../activity/recordActivity';
 import { readBooking, readBookings } from '../bookings/readBookings';
 import { inTransaction, type Caller, type Context, type Tx } from '../context';
-import {
-  lockBookings,
-  moveRiders,
-  nameRiders,
-  releaseRiders,
-  type Move,
-} from '../dispatch/moveRiders';
-import { nameTrips } from '../dispatch/tripNames';
-import { conflict } from '../refusal';
+import { moveRiders, type Move } from '../dispatch/moveRiders';
+import { nameRiders } from '../dispatch/nameRiders';
+import { conflict, notFound } from '../refusal';
+import { lockSeats } from '../seats/lockSeats';
 import { placeBooking } from '../seats/placeBookings';
 import { tellRiders } from '../seats/tellOfTrips';
+import { nameTrips } from '../trips/nameTrips';
+import { revokeSeats } from './revokeSeats';
 
 async function recordSeats(
   tx: Tx,
@@ -53,12 +50,10 @@ export async function reseat(
       `Attendance is already recorded for ${await nameRiders(tx, settled)}`
     );
 
-  const leaving = seats.filter(seat => !seat.toTripId);
-  const released = await releaseRiders(
-    tx,
-    caller,
-    leaving.map(({ booking }) => booking.id)
+  const bookingIds = seats.flatMap(({ booking, toTripId }) =>
+    toTripId ? [] : booking.id
   );
+  const released = await revokeSeats(tx, caller, { bookingIds }, 'admin');
   await recordSeats(
     tx,
     caller,
@@ -108,12 +103,9 @@ export const reseatRiders = (
   { bookingIds, tripId }: Pick<SeatMove, 'bookingIds'> & Partial<SeatMove>
 ) =>
   inTransaction(ctx, async tx => {
-    const bookings = await lockBookings(
-      tx,
-      caller,
-      bookingIds,
-      tripId ? [tripId] : []
-    );
+    await lockSeats(tx, caller, bookingIds, tripId ? [tripId] : []);
+    const bookings = await readBookings(tx, caller, bookingIds);
+    if (bookings.length < new Set(bookingIds).size) throw notFound('Booking');
     await reseat(
       tx,
       caller,

@@ -4,10 +4,13 @@ import type { ScheduleEffect } from '@shiftline/shared/contracts/admin/timetable
 import { Any } from 'typeorm';
 import { TripEntity } from '../../db/entities/Trip';
 import type { Caller, Sendable, Tx } from '../context';
+import { checkRevisions } from '../dispatch/checkRevisions';
 import { insertTrips } from '../dispatch/insertTrips';
 import { reachOfTrips } from '../dispatch/reach';
-import { reviseTrips, writeRevisions } from '../dispatch/reviseTrips';
-import { checkRevisions, type Revision } from '../dispatch/revisionChecks';
+import { reviseTrips } from '../dispatch/reviseTrips';
+import type { TripRevision } from '../dispatch/revisions';
+import { writeRevisions } from '../dispatch/writeRevisions';
+import { idsOf } from '../records';
 import { lockTrips } from '../seats/lockTrips';
 import { tellDrivers } from '../seats/tellOfTrips';
 import { lockCalendar } from '../timetables/calendar';
@@ -20,12 +23,12 @@ import {
 } from '../timetables/schedulePlan';
 import { callOffTrips } from './cancelTrips';
 
-const idsOf = (revisions: readonly Revision[]) =>
+const tripIdsOf = (revisions: readonly TripRevision[]) =>
   revisions.map(({ trip }) => trip.id);
 
 const touchedBy = ({ restore, revise, cancel }: SchedulePlan) => [
-  ...idsOf([...restore, ...revise]),
-  ...cancel.map(({ id }) => id),
+  ...tripIdsOf([...restore, ...revise]),
+  ...idsOf(cancel),
 ];
 
 /** Throws the refusal that carrying it out would. */
@@ -67,7 +70,7 @@ export async function applySchedules(
   await reviseTrips(tx, caller, revise);
   await tx.db.update(
     TripEntity,
-    { id: Any(idsOf(restore)) },
+    { id: Any(tripIdsOf(restore)) },
     { status: 'scheduled' }
   );
   await writeRevisions(tx, caller, restore);

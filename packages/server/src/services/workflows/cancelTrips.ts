@@ -5,12 +5,12 @@ import { Any } from 'typeorm';
 import { TripEntity } from '../../db/entities/Trip';
 import { recordActivity } from '../activity/recordActivity';
 import { inTransaction, type Caller, type Context, type Tx } from '../context';
-import { nameTrips } from '../dispatch/tripNames';
+import { idsOf } from '../records';
 import { conflict, notFound } from '../refusal';
-import { reopenRequestsOfTrips } from '../requests/knockOn';
 import { lockTrips } from '../seats/lockTrips';
-import { releaseBookings } from '../seats/releaseBookings';
-import { tellDrivers, tellRiders } from '../seats/tellOfTrips';
+import { tellDrivers } from '../seats/tellOfTrips';
+import { nameTrips } from '../trips/nameTrips';
+import { revokeSeats } from './revokeSeats';
 
 /** The trips have to be scheduled and locked. */
 export async function callOffTrips(
@@ -20,23 +20,17 @@ export async function callOffTrips(
   { cancelledByHand }: Pick<TripEntity, 'cancelledByHand'>
 ): Promise<void> {
   if (trips.length === 0) return;
-  const tripIds = trips.map(({ id }) => id);
+  const tripIds = idsOf(trips);
   await tx.db.update(
     TripEntity,
     { id: Any(tripIds) },
     { status: 'cancelled', cancelledByHand }
   );
-  const seats = await releaseBookings(tx, caller, { tripIds }, 'trip');
-  await reopenRequestsOfTrips(tx, caller, tripIds);
-
-  const news = { kind: 'trip_cancelled', tripRuns: false } as const;
-  await tellRiders(
-    tx,
-    caller,
-    seats.map(({ id }) => id),
-    news
-  );
-  await tellDrivers(tx, caller, trips, news);
+  await revokeSeats(tx, caller, { tripIds }, 'trip');
+  await tellDrivers(tx, caller, trips, {
+    kind: 'trip_cancelled',
+    tripRuns: false,
+  });
   tx.publish({ adminsOf: caller.orgId }, 'trips:changed', null);
 }
 
@@ -50,12 +44,6 @@ export const cancelTrips = (
     const locked = await lockTrips(tx, caller, tripIds);
     if (locked.length < new Set(tripIds).size) throw notFound('Trip');
     const trips = locked.filter(({ status }) => status !== 'cancelled');
-    const nameAll = (some: TripEntity[]) =>
-      nameTrips(
-        tx,
-        caller,
-        some.map(({ id }) => id)
-      );
 
     const started = trips.filter(
       ({ status }) => !canBecome(status, 'cancelled')
@@ -63,7 +51,7 @@ export const cancelTrips = (
     if (started.length > 0)
       throw conflict(
         'trip_started',
-        `A trip that has started can’t be cancelled: ${await nameAll(started)}`
+        `A trip that has started can’t be cancelled: ${await nameTrips(tx, caller, idsOf(started))}`
       );
 
     await callOffTrips(tx, caller, trips, { cancelledByHand: true });
@@ -71,7 +59,7 @@ export const cancelTrips = (
       await recordActivity(tx, caller, {
         subject: 'trip',
         subjectId: trips.length === 1 ? trips[0]?.id : undefined,
-        summary: `Cancelled ${await nameAll(trips)}`,
+        summary: `Cancelled ${await nameTrips(tx, caller, idsOf(trips))}`,
       });
     return { cancelled: trips.length };
   });

@@ -11,7 +11,7 @@ import { TripEntity } from '../../db/entities/Trip';
 import { recordActivity } from '../activity/recordActivity';
 import { inTransaction, type Caller, type Context, type Tx } from '../context';
 import { found } from '../refusal';
-import { lockCalendar } from '../timetables/calendar';
+import { changeSetup } from '../setup/lockSetup';
 import { emptyPlan, type SchedulePlan } from '../timetables/schedulePlan';
 import { applyAllTimetables, describePlan } from './applySchedule';
 import { callOffTrips } from './cancelTrips';
@@ -39,7 +39,12 @@ async function planClosure(
   };
 }
 
-function record(tx: Tx, caller: Caller, verb: string, closure: ClosureFields) {
+function recordClosure(
+  tx: Tx,
+  caller: Caller,
+  verb: string,
+  closure: ClosureFields
+) {
   const dates = [...new Set([closure.fromDate, closure.untilDate])]
     .map(date => formatDate(date, 'D MMM YYYY'))
     .join(' to ');
@@ -63,24 +68,24 @@ export const addClosure = (
   caller: Caller,
   fields: ClosureFields
 ): Promise<Closure> =>
-  inTransaction(ctx, async tx => {
-    await lockCalendar(tx, caller);
-    const { id } = await tx.db.save(
-      tx.db.create(ClosureEntity, { ...fields, orgId: caller.orgId })
-    );
+  changeSetup(ctx, caller, async tx => {
+    const { id } = await tx.db.save(ClosureEntity, {
+      ...fields,
+      orgId: caller.orgId,
+    });
     const { cancel } = await planClosure(tx, caller, fields);
     await callOffTrips(tx, caller, cancel, { cancelledByHand: false });
-    await record(tx, caller, 'Added', fields);
+    await recordClosure(tx, caller, 'Added', fields);
     return { ...fields, id };
   });
 
 export const removeClosure = (ctx: Context, caller: Caller, id: string) =>
-  inTransaction(ctx, async tx => {
+  changeSetup(ctx, caller, async tx => {
     const closure = found(
       await tx.db.findOneBy(ClosureEntity, { id, orgId: caller.orgId }),
       'Closure'
     );
     await tx.db.delete(ClosureEntity, id);
     await applyAllTimetables(tx, caller);
-    await record(tx, caller, 'Removed', closure);
+    await recordClosure(tx, caller, 'Removed', closure);
   });

@@ -1,37 +1,22 @@
-// Approves or declines an extra request, or finds an approved one its bus.
+// A manager or an admin approves or declines an extra request.
 
-import type {
-  Decision,
-  ExtraRequest,
-} from '@shiftline/shared/contracts/requests';
-import { SCHEDULING_REACH_MIN } from '@shiftline/shared/rules/requests';
-import { formatDate, MINUTE_MS } from '@shiftline/shared/rules/time';
+import type { Decision } from '@shiftline/shared/contracts/requests';
 import { ExtraRequestEntity } from '../../db/entities/ExtraRequest';
 import { requireStanding } from '../accounts/standing';
-import { recordActivity } from '../activity/recordActivity';
 import { inTransaction, type Caller, type Context, type Tx } from '../context';
 import { notify } from '../notifications/notify';
-import { conflict, forbidden, found, notFound } from '../refusal';
+import { conflict, forbidden, notFound } from '../refusal';
 import {
   alreadySettled,
   amendRequest,
   lockRequest,
 } from '../requests/lockRequest';
-import {
-  matchingTrip,
-  obstacleTo,
-  outlookOf,
-  refusalFor,
-} from '../requests/matching';
-import { factsOfRequest } from '../requests/readRequests';
+import { matchingTrip, outlookOf, refusalFor } from '../requests/matching';
+import { factsOfRequest, isWaitingForBus } from '../requests/readRequests';
+import { recordRequest } from '../requests/recordRequest';
 import { lockSeatOptions, seatRequest } from '../requests/seatRequest';
-import { lockTrip } from '../seats/lockTrips';
-import { readSeatFacts } from '../seats/tellOfTrips';
 
 type Outcome = 'approved' | 'declined';
-
-const isWaiting = ({ status, booking }: ExtraRequest) =>
-  status === 'approved' && !booking;
 
 async function lockForDecision(tx: Tx, caller: Caller, id: string) {
   const request = await lockRequest(tx, caller, id);
@@ -62,21 +47,6 @@ const decided = (
   decidedById: caller.id,
 });
 
-async function noteActivity(
-  tx: Tx,
-  caller: Caller,
-  deed: string,
-  request: ExtraRequest
-) {
-  if (caller.role !== 'admin') return;
-  const { id, riderName, date, desiredTime } = request;
-  await recordActivity(tx, caller, {
-    subject: 'request',
-    subjectId: id,
-    summary: `${deed} ${riderName}’s extra trip on ${formatDate(date)} at ${desiredTime}`,
-  });
-}
-
 export const approveRequest = (
   ctx: Context,
   caller: Caller,
@@ -104,15 +74,13 @@ export const approveRequest = (
     });
     const payload = {
       ...factsOfRequest(approved),
-      seat: seating
-        ? await readSeatFacts(tx, caller, seating.link.bookingId)
-        : null,
+      seat: seating?.seat ?? null,
       releasedPickupAt: seating?.releasedPickupAt,
     };
     await notify(tx, caller, [
       { userId: request.riderId, kind: 'request_approved', payload },
     ]);
-    await noteActivity(tx, caller, 'Approved', request);
+    await recordRequest(tx, caller, 'Approved', request);
     return approved;
   });
 
@@ -127,7 +95,7 @@ export const declineRequest = (
     if (await isRepeat(tx, caller, id, 'declined')) return request;
     const isOpen =
       request.status === 'pending' ||
-      (caller.role === 'admin' && isWaiting(request));
+      (caller.role === 'admin' && isWaitingForBus(request));
     if (!isOpen) throw alreadySettled(request);
 
     const declined = await amendRequest(
@@ -140,55 +108,6 @@ export const declineRequest = (
     await notify(tx, caller, [
       { userId: request.riderId, kind: 'request_declined', payload },
     ]);
-    await noteActivity(tx, caller, 'Declined', request);
+    await recordRequest(tx, caller, 'Declined', request);
     return declined;
-  });
-
-export const attachTrip = (
-  ctx: Context,
-  caller: Caller,
-  id: string,
-  tripId: string
-) =>
-  inTransaction(ctx, async tx => {
-    const request = await lockRequest(tx, caller, id);
-    if (request.tripId === tripId) return request;
-    const options = await lockSeatOptions(
-      tx,
-      caller,
-      request,
-      SCHEDULING_REACH_MIN * MINUTE_MS
-    );
-    await lockTrip(tx, caller, tripId);
-    if (!isWaiting(request))
-      throw conflict('not_waiting', 'This request isn’t waiting for a bus');
-
-    const trip = options.candidates.find(
-      candidate => candidate.tripId === tripId
-    );
-    if (!trip)
-      throw conflict(
-        'unsuitable_trip',
-        `Choose a trip that serves ${request.stopName} in that direction within 12 hours of the requested time`
-      );
-    const obstacle = obstacleTo(trip, options, tx.clock.now());
-    if (obstacle) throw refusalFor(obstacle);
-
-    const { link, releasedPickupAt } = await seatRequest(
-      tx,
-      caller,
-      request,
-      trip,
-      options
-    );
-    const seat = found(
-      await readSeatFacts(tx, caller, link.bookingId),
-      'Booking'
-    );
-    const payload = { ...seat, laterPickups: [], releasedPickupAt };
-    await notify(tx, caller, [
-      { userId: request.riderId, kind: 'trip_assigned', payload },
-    ]);
-    await noteActivity(tx, caller, 'Booked a seat for', request);
-    return amendRequest(tx, caller, id, link);
   });

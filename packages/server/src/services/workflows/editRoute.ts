@@ -4,27 +4,28 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { RouteChange } from '@shiftline/shared/contracts/admin/routes';
 import type { Route } from '@shiftline/shared/contracts/routes';
-import { listNames } from '@shiftline/shared/rules/names';
+import { listNames, nameRoute } from '@shiftline/shared/rules/names';
 import { homeSideStops, twinOf } from '@shiftline/shared/rules/stops';
-import { Any, In, IsNull } from 'typeorm';
+import { Any } from 'typeorm';
 import { ExtraRequestEntity } from '../../db/entities/ExtraRequest';
 import { RouteEntity } from '../../db/entities/Route';
 import { UserEntity } from '../../db/entities/User';
 import type { Caller, Context, Tx } from '../context';
 import { reachOf } from '../dispatch/reach';
+import { idsOf } from '../records';
 import { conflict } from '../refusal';
+import { UNSEATED } from '../requests/readRequests';
 import { readAdminRoute } from '../routes/adminRoutes';
 import { readComingSeats } from '../routes/comingSeats';
+import { planSeat } from '../routes/planSeat';
 import { planStops, type StopPlan } from '../routes/planStops';
 import { readRoute } from '../routes/readRoutes';
-import { reseat } from '../routes/reseat';
 import { refuseStaleStops } from '../routes/stopsVersion';
 import {
   lockRoute,
-  noteRouteChange,
   pairRoutes,
+  recordRouteChange,
   refuseTakenName,
-  titleOf,
   writeStops,
 } from '../routes/writeRoutes';
 import { placeBookings, seatedOrThrow } from '../seats/placeBookings';
@@ -36,13 +37,13 @@ import { changeSetup } from '../setup/lockSetup';
 import { forgetChangedLegs } from '../tracking/routeModels';
 import { resettleRiders } from './resettleRiders';
 
-const reseatAll = async (
+const planSeats = async (
   ctx: Context,
   caller: Caller,
   route: Route,
   plan: StopPlan
 ) =>
-  (await readComingSeats(ctx, caller, route)).map(seat => reseat(seat, plan));
+  (await readComingSeats(ctx, caller, route)).map(seat => planSeat(seat, plan));
 
 /** Home stops and open requests go to the replacement, else the nearest stop. */
 async function leaveRemovedStops(
@@ -62,12 +63,7 @@ async function leaveRemovedStops(
     );
     await tx.db.update(
       ExtraRequestEntity,
-      {
-        orgId,
-        stopId: old.id,
-        status: In(['pending', 'approved']),
-        bookingId: IsNull(),
-      },
+      { ...UNSEATED, orgId, stopId: old.id },
       { stopId: requested?.id ?? old.id }
     );
   }
@@ -82,20 +78,18 @@ async function changeStops(
   await writeStops(tx, caller, plan);
   await leaveRemovedStops(tx, route, plan);
   const trips = await lockComingTrips(tx, caller, { routeId: route.id });
-  const reseated = await reseatAll(tx, caller, route, plan);
+  const seats = await planSeats(tx, caller, route, plan);
 
-  const moves = reseated.flatMap(({ move }) => move ?? []);
+  const moves = seats.flatMap(({ move }) => move ?? []);
   const terms = { source: 'admin', keepSource: true } as const;
   (await placeBookings(tx, caller, moves, terms)).forEach(seatedOrThrow);
-  const tripIds = trips.map(({ id }) => id);
+  const tripIds = idsOf(trips);
   await retimeTrips(tx, caller, tripIds);
   await forgetChangedLegs(tx, route.id);
   tx.publish(await tripAudience(tx, caller, tripIds), 'account:changed', null);
 
   const news = new Map(
-    reseated.flatMap(({ seat, changes }) =>
-      changes ? [[seat.id, changes]] : []
-    )
+    seats.flatMap(({ seat, changes }) => (changes ? [[seat.id, changes]] : []))
   );
   await tellRiders(tx, caller, [...news.keys()], {
     kind: 'trip_changed',
@@ -153,8 +147,8 @@ export const editRoute = (
 
     await resettleRiders(tx, caller, [id, route.pairedRouteId, pairedRouteId]);
     if (stopEdits.length > 0) await changeStops(tx, caller, route, plan);
-    const summary = `Edited route ${titleOf(route)}: ${edits.join('; ')}`;
-    return noteRouteChange(tx, caller, id, summary);
+    const summary = `Edited route ${nameRoute(route)}: ${edits.join('; ')}`;
+    return recordRouteChange(tx, caller, id, summary);
   });
 
 export async function previewRouteEdit(
@@ -166,7 +160,7 @@ export async function previewRouteEdit(
   const route = await readRoute(ctx, caller, id);
   refuseStaleStops(route, change.stopsVersion);
   const plan = planStops(route, change.stops ?? route.stops);
-  const told = (await reseatAll(ctx, caller, route, plan))
+  const told = (await planSeats(ctx, caller, route, plan))
     .filter(({ changes }) => changes)
     .map(({ seat }) => seat.riderId);
   return reachOf(await ctx.db.findBy(UserEntity, { id: Any(told) }));

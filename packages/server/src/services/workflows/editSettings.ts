@@ -3,11 +3,12 @@
 import type { SettingsInput } from '@shiftline/shared/contracts/admin/settings';
 import { OrganisationEntity } from '../../db/entities/Organisation';
 import { queryRows } from '../../db/sql';
+import { describeChanges } from '../activity/describeChanges';
 import { recordActivity } from '../activity/recordActivity';
-import type { Caller, Context, Tx } from '../context';
+import type { Caller, Context } from '../context';
 import { readOrganisation } from '../organisations/readOrganisation';
-import { invalid } from '../refusal';
-import { describeChanges } from '../setup/describeChanges';
+import { refuseUnknownZone } from '../organisations/timezones';
+import { idsOf } from '../records';
 import { changeSetup } from '../setup/lockSetup';
 import { applyAllTimetables } from './applySchedule';
 
@@ -19,20 +20,6 @@ const factsOf = (settings: SettingsInput) => ({
   'end of the night shift': settings.nightShiftEndsBy,
   'days that positions are kept': settings.positionRetentionDays,
 });
-
-/** Reports work out dates in SQL, and some databases lack a zone's old names. */
-async function refuseUnknownZone({ db }: Tx, timezone: string) {
-  const known = await queryRows(
-    db,
-    'SELECT FROM pg_timezone_names WHERE name = $1',
-    [timezone]
-  );
-  if (known.length === 0)
-    throw invalid(
-      'That name is out of use. Choose another city in the same timezone',
-      'timezone'
-    );
-}
 
 export const editSettings = (
   ctx: Context,
@@ -59,10 +46,6 @@ export const editSettings = (
       'SELECT id FROM users WHERE "orgId" = $1 AND active',
       [caller.orgId]
     );
-    tx.publish(
-      { userIds: everyone.map(({ id }) => id) },
-      'account:changed',
-      null
-    );
+    tx.publish({ userIds: idsOf(everyone) }, 'account:changed', null);
     return readOrganisation(tx, caller);
   });

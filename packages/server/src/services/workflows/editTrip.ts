@@ -1,28 +1,30 @@
 // An admin changes one trip's time, shift date, driver or bus.
 
-import type { TripEdit } from '@shiftline/shared/contracts/admin/trips';
+import type {
+  AdminTrip,
+  TripEdit,
+} from '@shiftline/shared/contracts/admin/trips';
+import type { Organisation } from '@shiftline/shared/contracts/me';
 import { formatDate, formatInZone, millis } from '@shiftline/shared/rules/time';
 import { TripEntity } from '../../db/entities/Trip';
+import { describeChanges } from '../activity/describeChanges';
 import { recordActivity } from '../activity/recordActivity';
 import { readBookings } from '../bookings/readBookings';
 import { inTransaction, type Caller, type Context, type Tx } from '../context';
 import { readAdminTrip } from '../dispatch/adminTrips';
 import { holdDriver, holdVehicle } from '../dispatch/crew';
-import {
-  changesAnything,
-  reviseTrips,
-  type RevisedTrip,
-} from '../dispatch/reviseTrips';
-import type { Revision } from '../dispatch/revisionChecks';
+import { reviseTrips } from '../dispatch/reviseTrips';
+import { changesAnything, type TripRevision } from '../dispatch/revisions';
 import { checkShiftDate, shiftDateAfterMove } from '../dispatch/shiftDates';
-import { nameTrips } from '../dispatch/tripNames';
 import { readOrganisation } from '../organisations/readOrganisation';
+import { byId } from '../records';
 import { conflict, found } from '../refusal';
-import { lockTrips } from '../seats/lockTrips';
+import { lockSeats } from '../seats/lockSeats';
 import { seatRefusal } from '../seats/seatRefusals';
+import { nameTrips } from '../trips/nameTrips';
 import { reseat } from './adminBookings';
 
-function checkStillEditable({ trip, next }: Revision) {
+function checkStillEditable({ trip, next }: TripRevision) {
   if (trip.status === 'cancelled') throw seatRefusal('trip_cancelled');
   if (trip.status === 'completed') throw seatRefusal('trip_over');
   const moves =
@@ -39,19 +41,12 @@ async function makeRoom(
   tx: Tx,
   caller: Caller,
   tripId: string,
-  { displaced = [] }: TripEdit
+  displaced: NonNullable<TripEdit['displaced']>
 ) {
-  if (displaced.length === 0) return;
-  const bookings = await readBookings(
-    tx,
-    caller,
-    displaced.map(({ bookingId }) => bookingId)
-  );
+  const ids = displaced.map(({ bookingId }) => bookingId);
+  const bookings = byId(await readBookings(tx, caller, ids));
   const seats = displaced.map(({ bookingId, toTripId }) => ({
-    booking: found(
-      bookings.find(({ id }) => id === bookingId),
-      'Booking'
-    ),
+    booking: found(bookings.get(bookingId), 'Booking'),
     toTripId,
   }));
   // A rider who has left the trip in the meantime has made room already.
@@ -65,20 +60,12 @@ async function makeRoom(
   );
 }
 
-function describe({ before, after }: RevisedTrip, timezone: string): string {
-  const [was = {}, is = {}] = [before, after].map(
-    (trip): Record<string, string> => ({
-      departure: formatInZone(trip.departAt, timezone, 'D MMM HH:mm'),
-      'shift date': formatDate(trip.shiftDate, 'D MMM'),
-      driver: trip.driverName,
-      bus: trip.plate,
-    })
-  );
-  return Object.keys(was)
-    .filter(term => was[term] !== is[term])
-    .map(term => `${term} from ${was[term]} to ${is[term]}`)
-    .join(', ');
-}
+const factsOf = (trip: AdminTrip, { timezone }: Organisation) => ({
+  departure: formatInZone(trip.departAt, timezone, 'D MMM HH:mm'),
+  'shift date': formatDate(trip.shiftDate, 'D MMM'),
+  driver: trip.driverName,
+  bus: trip.plate,
+});
 
 export const editTrip = (
   ctx: Context,
@@ -94,14 +81,14 @@ export const editTrip = (
     if (edit.vehicleId && edit.vehicleId !== seen.vehicleId)
       await holdVehicle(tx, caller, edit.vehicleId);
 
-    const targetIds = (edit.displaced ?? []).flatMap(
-      rider => rider.toTripId ?? []
+    const { displaced = [] } = edit;
+    const locked = await lockSeats(
+      tx,
+      caller,
+      displaced.map(({ bookingId }) => bookingId),
+      [id, ...displaced.flatMap(({ toTripId }) => toTripId ?? [])]
     );
-    const locked = await lockTrips(tx, caller, [id, ...targetIds]);
-    const trip = found(
-      locked.find(one => one.id === id),
-      'Trip'
-    );
+    const trip = found(byId(locked).get(id), 'Trip');
     const organisation = await readOrganisation(tx, caller);
     const departAt = new Date(edit.departAt ?? trip.departAt);
     const next = {
@@ -113,7 +100,7 @@ export const editTrip = (
     };
     checkStillEditable({ trip, next });
     checkShiftDate(next, organisation);
-    await makeRoom(tx, caller, id, edit);
+    if (displaced.length > 0) await makeRoom(tx, caller, id, displaced);
 
     const [revised] = await reviseTrips(
       tx,
@@ -122,10 +109,14 @@ export const editTrip = (
     );
     if (!revised) return readAdminTrip(tx, caller, id);
     await tx.db.update(TripEntity, id, { editedByHand: true });
+    const changes = describeChanges(
+      factsOf(revised.before, organisation),
+      factsOf(revised.after, organisation)
+    );
     await recordActivity(tx, caller, {
       subject: 'trip',
       subjectId: id,
-      summary: `Changed ${await nameTrips(tx, caller, [id])}: ${describe(revised, organisation.timezone)}`,
+      summary: `Changed ${await nameTrips(tx, caller, [id])}: ${changes}`,
     });
     return revised.after;
   });

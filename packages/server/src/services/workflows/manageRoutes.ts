@@ -3,6 +3,7 @@
 import { randomUUID } from 'node:crypto';
 import type { RouteInput } from '@shiftline/shared/contracts/admin/routes';
 import { oppositeOf } from '@shiftline/shared/rules/directions';
+import { nameRoute } from '@shiftline/shared/rules/names';
 import { RouteEntity } from '../../db/entities/Route';
 import { UserEntity } from '../../db/entities/User';
 import { queryRows } from '../../db/sql';
@@ -12,10 +13,9 @@ import { readAdminRoute } from '../routes/adminRoutes';
 import { planStops, reverseStops } from '../routes/planStops';
 import {
   lockRoute,
-  noteRouteChange,
   pairRoutes,
+  recordRouteChange,
   refuseTakenName,
-  titleOf,
   writeStops,
 } from '../routes/writeRoutes';
 import { archiveOrDelete } from '../setup/archive';
@@ -36,7 +36,12 @@ async function insertRoute(tx: Tx, caller: Caller, input: RouteInput) {
     await pairRoutes(tx, caller, route, pairedRouteId);
     await resettleRiders(tx, caller, [pairedRouteId]);
   }
-  return noteRouteChange(tx, caller, route.id, `Added route ${titleOf(route)}`);
+  return recordRouteChange(
+    tx,
+    caller,
+    route.id,
+    `Added route ${nameRoute(route)}`
+  );
 }
 
 export const addRoute = (ctx: Context, caller: Caller, input: RouteInput) =>
@@ -48,7 +53,7 @@ export const addReturnRoute = (ctx: Context, caller: Caller, id: string) =>
     if (route.pairedRouteId)
       throw conflict(
         'already_paired',
-        `${titleOf(route)} already has a return route`
+        `${nameRoute(route)} already has a return route`
       );
     return insertRoute(tx, caller, {
       name: route.name,
@@ -72,7 +77,7 @@ async function isNamedInRequests(tx: Tx, routeId: string) {
 export const removeRoute = (ctx: Context, caller: Caller, id: string) =>
   changeSetup(ctx, caller, async tx => {
     const route = await lockRoute(tx, caller, id);
-    const name = titleOf(route);
+    const name = nameRoute(route);
     const reliance = { routeId: id };
     await refuseIfReliedOn(tx, caller, reliance, {
       name,
@@ -99,5 +104,10 @@ export const restoreRoute = (ctx: Context, caller: Caller, id: string) =>
     if (!route.archived) return readAdminRoute(tx, caller, id);
     await refuseTakenName(tx, caller, route);
     await tx.db.update(RouteEntity, id, { archivedAt: null });
-    return noteRouteChange(tx, caller, id, `Restored route ${titleOf(route)}`);
+    return recordRouteChange(
+      tx,
+      caller,
+      id,
+      `Restored route ${nameRoute(route)}`
+    );
   });

@@ -15,12 +15,12 @@ import { invalid } from '../refusal';
 import { changeSetup } from '../setup/lockSetup';
 import { readSeatsLeftBehind } from '../users/commitments';
 import { describeRevision } from '../users/describeRevision';
-import type { Revision } from '../users/placeUsers';
+import type { UserRevision } from '../users/placeUsers';
 import { readUser, readUserIds } from '../users/readUsers';
 import { createUsers } from '../users/writeUsers';
 import { updateUsers } from './updateUsers';
 
-const seatsLeftBy = (tx: Tx, caller: Caller, revisions: Revision[]) =>
+const seatsLeftBy = (tx: Tx, caller: Caller, revisions: UserRevision[]) =>
   readSeatsLeftBehind(
     tx,
     caller,

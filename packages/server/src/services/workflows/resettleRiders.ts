@@ -4,6 +4,7 @@
 import { Any } from 'typeorm';
 import { UserEntity } from '../../db/entities/User';
 import type { Caller, Tx } from '../context';
+import { idsOf } from '../records';
 import { updateUsers } from './updateUsers';
 
 export async function resettleRiders(
@@ -16,7 +17,7 @@ export async function resettleRiders(
     select: { id: true },
     where: { orgId, routeId: Any(routeIds.filter(id => id !== null)) },
   });
-  const userIds = riders.map(({ id }) => id);
+  const userIds = idsOf(riders);
   await updateUsers(
     tx,
     caller,

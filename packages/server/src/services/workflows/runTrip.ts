@@ -13,8 +13,7 @@ import { LessThanOrEqual } from 'typeorm';
 import { BookingEntity } from '../../db/entities/Booking';
 import { TripEntity } from '../../db/entities/Trip';
 import { violates } from '../../db/errors';
-import { noteAdminAction, whenTapped } from '../boarding/crewActions';
-import { requireCrew, requireRunning } from '../boarding/tripGuards';
+import { recordAdminAction, whenTapped } from '../boarding/crewActions';
 import { inTransaction, type Caller, type Context, type Tx } from '../context';
 import { conflict } from '../refusal';
 import { lockTrip } from '../seats/lockTrips';
@@ -26,8 +25,9 @@ import {
   type TrackedTrip,
 } from '../tracking/trackedTrips';
 import { readTrip } from '../trips/readTrips';
+import { requireCrew, requireRunning } from '../trips/tripGuards';
 
-function announce(tx: Tx, trip: TrackedTrip) {
+function publishStatus(tx: Tx, trip: TrackedTrip) {
   const audience = audienceOf(trip);
   tx.publish(audience, 'trip:position', progressOf(trip, tx.clock.now()));
   tx.publish(audience, 'trips:changed', null);
@@ -55,8 +55,8 @@ async function begin(tx: Tx, caller: Caller, trip: TripEntity) {
     status: 'started',
     startedAt: now,
   });
-  announce(tx, await readTrackedTrip(tx, trip, trip.id));
-  await noteAdminAction(tx, caller, trip.id, name => `Started ${name}`);
+  publishStatus(tx, await readTrackedTrip(tx, trip, trip.id));
+  await recordAdminAction(tx, caller, trip.id, name => `Started ${name}`);
 }
 
 export async function startTrip(
@@ -87,7 +87,7 @@ async function complete(tx: Tx, trip: TripEntity, endedAt: Date) {
     { status: 'no_show' }
   );
   await recordStopTimes(tx, await readTrackedTrip(tx, trip, trip.id));
-  announce(tx, await readTrackedTrip(tx, trip, trip.id));
+  publishStatus(tx, await readTrackedTrip(tx, trip, trip.id));
 }
 
 /** `at` is when End was tapped, if the call had to wait for a signal. */
@@ -103,7 +103,7 @@ export const endTrip = (
     if (trip.status !== 'completed') {
       requireRunning(trip);
       await complete(tx, trip, whenTapped(tx, trip, at));
-      await noteAdminAction(tx, caller, tripId, name => `Ended ${name}`);
+      await recordAdminAction(tx, caller, tripId, name => `Ended ${name}`);
     }
     return readTrip(tx, caller, tripId);
   });

@@ -5,13 +5,19 @@ import type {
   Timetable,
   TimetableFields,
 } from '@shiftline/shared/contracts/admin/timetables';
+import { nameRoute } from '@shiftline/shared/rules/names';
 import { TimetableEntity } from '../../db/entities/Timetable';
 import { recordActivity } from '../activity/recordActivity';
 import { inTransaction, type Caller, type Context, type Tx } from '../context';
 import { holdCrew } from '../dispatch/crew';
 import { findOverlaps } from '../dispatch/overlaps';
-import { nameRoute } from '../dispatch/tripNames';
+import { idsOf } from '../records';
 import { invalid } from '../refusal';
+import {
+  asCarried,
+  carryTrips,
+  daysCarried,
+} from '../timetables/acrossMidnight';
 import { lockCalendar } from '../timetables/calendar';
 import { horizonOf } from '../timetables/departures';
 import { readTimetable, tripsMadeBy } from '../timetables/readTimetables';
@@ -34,11 +40,11 @@ async function scheduleAfter(
   tx: Tx,
   caller: Caller,
   { id, fields }: TimetableChange
-): Promise<Schedule> {
+): Promise<Schedule & { carriedDays: number }> {
   const saved = id ? await readTimetable(tx, caller, id) : undefined;
   if (!fields) {
     if (!saved) throw invalid('Give a timetable’s id, its fields or both');
-    return withoutDepartures(saved);
+    return { ...withoutDepartures(saved), carriedDays: 0 };
   }
   const { route } = await holdCrew(tx, caller, fields);
   if (saved && saved.routeId !== route.id)
@@ -46,15 +52,27 @@ async function scheduleAfter(
       'A timetable keeps its route. Add another for that one',
       'routeId'
     );
-  return { ...fields, id: id ?? randomUUID(), direction: route.direction };
+  return {
+    ...fields,
+    id: id ?? randomUUID(),
+    direction: route.direction,
+    carriedDays: saved ? daysCarried(saved.departTime, fields.departTime) : 0,
+  };
 }
 
-const record = (tx: Tx, caller: Caller, verb: string, timetable: Timetable) =>
-  recordActivity(tx, caller, {
+function recordTimetable(
+  tx: Tx,
+  caller: Caller,
+  verb: string,
+  { id, routeName, direction, departTime, driverName, plate }: Timetable
+) {
+  const route = nameRoute({ name: routeName, direction });
+  return recordActivity(tx, caller, {
     subject: 'timetable',
-    subjectId: timetable.id,
-    summary: `${verb} the timetable of ${nameRoute(timetable)} at ${timetable.departTime} (${timetable.driverName}, ${timetable.plate})`,
+    subjectId: id,
+    summary: `${verb} the timetable of ${route} at ${departTime} (${driverName}, ${plate})`,
   });
+}
 
 export const saveTimetable = (
   ctx: Context,
@@ -75,10 +93,11 @@ export const saveTimetable = (
       },
       ['id']
     );
+    await carryTrips(tx, caller, schedule.id, schedule.carriedDays);
     await applySchedules(tx, caller, [schedule], calendar);
 
     const timetable = await readTimetable(tx, caller, schedule.id);
-    await record(tx, caller, id ? 'Changed' : 'Added', timetable);
+    await recordTimetable(tx, caller, id ? 'Changed' : 'Added', timetable);
     return timetable;
   });
 
@@ -88,7 +107,7 @@ export const removeTimetable = (ctx: Context, caller: Caller, id: string) =>
     const timetable = await readTimetable(tx, caller, id);
     await applySchedules(tx, caller, [withoutDepartures(timetable)], calendar);
     await tx.db.delete(TimetableEntity, id);
-    await record(tx, caller, 'Removed', timetable);
+    await recordTimetable(tx, caller, 'Removed', timetable);
   });
 
 export const previewTimetable = (
@@ -99,13 +118,14 @@ export const previewTimetable = (
   inTransaction(ctx, async tx => {
     const calendar = await lockCalendar(tx, caller);
     const schedule = await scheduleAfter(tx, caller, change);
-    const trips = await tripsMadeBy(tx, [schedule], calendar);
+    const made = await tripsMadeBy(tx, [schedule], calendar);
+    const trips = made.map(trip => asCarried(trip, schedule.carriedDays));
     const plan = planSchedules([schedule], trips, calendar);
     const revised = [...plan.restore, ...plan.revise].map(({ next }) => next);
     const overlaps = await findOverlaps(tx, caller, {
       ...schedule,
       departures: [...plan.create, ...revised].map(({ departAt }) => departAt),
-      exceptTripIds: trips.map(({ id }) => id),
+      exceptTripIds: idsOf(trips),
     });
     return describePlan(tx, caller, plan, overlaps);
   });

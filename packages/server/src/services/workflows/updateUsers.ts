@@ -18,7 +18,7 @@ import {
   MANAGED_COLUMNS,
   placeUsers,
   type Person,
-  type Revision,
+  type UserRevision,
 } from '../users/placeUsers';
 import { lockUsers, revise, writeUsers } from '../users/writeUsers';
 
@@ -31,18 +31,26 @@ const is =
 const rides: Trait = person => person.active && isPassenger(person);
 const administers: Trait = person => person.active && person.role === 'admin';
 
-const losing = (trait: Trait, revisions: Revision[]) =>
+const losing = (trait: Trait, revisions: UserRevision[]) =>
   revisions.filter(({ before, after }) => trait(before) && !trait(after));
 
-const changing = (fields: readonly (keyof Person)[], revisions: Revision[]) =>
+const changing = (
+  fields: readonly (keyof Person)[],
+  revisions: UserRevision[]
+) =>
   revisions.filter(({ before, after }) =>
     fields.some(field => before[field] !== after[field])
   );
 
-const idsOf = (revisions: Revision[]) => revisions.map(({ after }) => after.id);
+const userIdsOf = (revisions: UserRevision[]) =>
+  revisions.map(({ after }) => after.id);
 
 /** Runs after the write, and so judges the batch as a whole. */
-async function refuseLockOut(tx: Tx, caller: Caller, revisions: Revision[]) {
+async function refuseLockOut(
+  tx: Tx,
+  caller: Caller,
+  revisions: UserRevision[]
+) {
   const admins = { orgId: caller.orgId, role: 'admin', active: true } as const;
   if (
     losing(administers, revisions).length > 0 &&
@@ -53,7 +61,7 @@ async function refuseLockOut(tx: Tx, caller: Caller, revisions: Revision[]) {
       'This is the last admin. Make someone else an admin first.'
     );
 
-  const lostMailbox = idsOf(losing(person => !person.noMailbox, revisions));
+  const lostMailbox = userIdsOf(losing(person => !person.noMailbox, revisions));
   if (
     lostMailbox.includes(caller.id) &&
     (await tx.db.existsBy(UserEntity, {
@@ -70,7 +78,7 @@ async function refuseLockOut(tx: Tx, caller: Caller, revisions: Revision[]) {
 async function refuseStrandedTrips(
   tx: Tx,
   caller: Caller,
-  revisions: Revision[]
+  revisions: UserRevision[]
 ) {
   for (const { after } of losing(is('driver'), revisions)) {
     await refuseIfReliedOn(
@@ -85,26 +93,29 @@ async function refuseStrandedTrips(
   }
 }
 
-async function followUp(tx: Tx, caller: Caller, revisions: Revision[]) {
-  const exManagers = idsOf(losing(is('manager'), revisions));
+async function followUp(tx: Tx, caller: Caller, revisions: UserRevision[]) {
+  const exManagers = userIdsOf(losing(is('manager'), revisions));
   await tx.db.update(
     UserEntity,
     { managerId: Any(exManagers) },
     { managerId: null }
   );
 
-  const riderIds = idsOf(losing(rides, revisions));
+  const riderIds = userIdsOf(losing(rides, revisions));
   await withdrawRequestsOf(tx, caller, riderIds);
   await followManagers(tx, caller);
   await releaseBookings(tx, caller, { riderIds }, 'deactivation');
 
-  await endSignIns(tx, idsOf(changing(['active', 'role', 'email'], revisions)));
+  await endSignIns(
+    tx,
+    userIdsOf(changing(['active', 'role', 'email'], revisions))
+  );
   await inviteUsers(
     tx,
     caller,
-    idsOf(changing(['email', 'noMailbox'], revisions))
+    userIdsOf(changing(['email', 'noMailbox'], revisions))
   );
-  const audience = { userIds: idsOf(revisions), adminsOf: caller.orgId };
+  const audience = { userIds: userIdsOf(revisions), adminsOf: caller.orgId };
   tx.publish(audience, 'account:changed', null);
 }
 
@@ -113,7 +124,7 @@ export async function updateUsers(
   tx: Tx,
   caller: Caller,
   changes: readonly (UserChange & { id: string })[]
-): Promise<Revision[]> {
+): Promise<UserRevision[]> {
   await lockSetup(tx, caller);
   const changesById = new Map(changes.map(change => [change.id, change]));
   const people = await lockUsers(tx, caller, [...changesById.keys()]);

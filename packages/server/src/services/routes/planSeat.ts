@@ -4,11 +4,12 @@ import type { TripChange } from '@shiftline/shared/contracts/notices';
 import type { Stop } from '@shiftline/shared/contracts/routes';
 import { timeAtStop } from '@shiftline/shared/rules/trips';
 import { conflict } from '../refusal';
+import { differences } from '../seats/differences';
 import type { SeatWish } from '../seats/placeBookings';
 import type { ComingSeat } from './comingSeats';
 import type { StopPlan } from './planStops';
 
-interface Reseating {
+interface SeatPlan {
   seat: ComingSeat;
   /** Null when the booking keeps its stops. */
   move: SeatWish | null;
@@ -42,18 +43,13 @@ function successorOf(
 }
 
 function changesFor(seat: ComingSeat, pickup: Stop, destination: Stop) {
-  const timeAt = (stop: Stop) => timeAtStop(seat.departAt, stop).toISOString();
-  const compared: TripChange[] = [
-    { field: 'pickupAt', from: timeAt(seat.pickup), to: timeAt(pickup) },
-    { field: 'stop', from: seat.pickup.name, to: pickup.name },
-    {
-      field: 'meetingPoint',
-      from: seat.pickup.meetingPoint,
-      to: pickup.meetingPoint,
-    },
-    { field: 'dropOff', from: seat.destination.name, to: destination.name },
-  ];
-  const changes = compared.filter(({ from, to }) => from !== to);
+  const timeAt = (stop: Stop) => timeAtStop(seat.departAt, stop);
+  const changes = differences({
+    pickupAt: [timeAt(seat.pickup), timeAt(pickup)],
+    stop: [seat.pickup.name, pickup.name],
+    meetingPoint: [seat.pickup.meetingPoint, pickup.meetingPoint],
+    dropOff: [seat.destination.name, destination.name],
+  });
   if (pickup.name === seat.pickup.name && hasMoved(seat.pickup, pickup))
     changes.push({ field: 'place', from: null, to: null });
 
@@ -64,7 +60,7 @@ function changesFor(seat: ComingSeat, pickup: Stop, destination: Stop) {
 }
 
 /** Throws if a rider would be left without a way to travel. */
-export function reseat(seat: ComingSeat, plan: StopPlan): Reseating {
+export function planSeat(seat: ComingSeat, plan: StopPlan): SeatPlan {
   const pickup = successorOf(seat.pickup, seat, plan);
   const destination = successorOf(seat.destination, seat, plan);
   if (pickup.seq >= destination.seq)

@@ -2,29 +2,11 @@
 // the riders. The database would refuse it too, but without the names.
 
 import { listNames } from '@shiftline/shared/rules/names';
-import type { TripEntity } from '../../db/entities/Trip';
 import { queryRows } from '../../db/sql';
 import type { Caller, Tx } from '../context';
 import { conflict } from '../refusal';
-import { nameTrips } from './tripNames';
-
-export type TripTerms = Pick<
-  TripEntity,
-  'departAt' | 'shiftDate' | 'driverId' | 'vehicleId'
->;
-
-export interface Revision {
-  /** As it is now, under its lock. */
-  trip: TripEntity;
-  next: TripTerms;
-}
-
-/** Reads `revisionRows`, given as `$1`. */
-export const NEXT_TERMS = `json_to_recordset($1) AS next(id uuid,
-  "departAt" timestamptz, "shiftDate" date, "driverId" uuid, "vehicleId" uuid)`;
-
-export const revisionRows = (revisions: readonly Revision[]): string =>
-  JSON.stringify(revisions.map(({ trip, next }) => ({ ...next, id: trip.id })));
+import { nameTrips } from '../trips/nameTrips';
+import { NEXT_TERMS, revisionRows, type TripRevision } from './revisions';
 
 interface Clash {
   tripId: string;
@@ -79,7 +61,7 @@ const CHECKS = [
 export async function checkRevisions(
   tx: Tx,
   caller: Caller,
-  revisions: readonly Revision[]
+  revisions: readonly TripRevision[]
 ): Promise<void> {
   const values = [revisionRows(revisions)];
   for (const { code, statement, explain } of CHECKS) {

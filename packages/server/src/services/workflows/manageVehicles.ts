@@ -7,10 +7,9 @@ import { TripEntity } from '../../db/entities/Trip';
 import { VehicleEntity } from '../../db/entities/Vehicle';
 import { recordActivity } from '../activity/recordActivity';
 import type { Caller, Context, Tx } from '../context';
-import { nameTrips } from '../dispatch/tripNames';
-import { conflict, found } from '../refusal';
+import { idsOf } from '../records';
+import { alreadyTaken, conflict, found } from '../refusal';
 import { tripAudience } from '../seats/tripAudience';
-import { alreadyTaken } from '../setup/alreadyTaken';
 import { archiveOrDelete } from '../setup/archive';
 import {
   hasBeenUsed,
@@ -18,7 +17,8 @@ import {
   refuseIfReliedOn,
 } from '../setup/comingWork';
 import { changeSetup } from '../setup/lockSetup';
-import { readVehicle } from './readVehicles';
+import { nameTrips } from '../trips/nameTrips';
+import { readVehicle } from '../vehicles/readVehicles';
 
 const plateKey = (plate: string) => plate.replace(/\s/g, '').toLowerCase();
 
@@ -52,7 +52,7 @@ async function refuseTakenPlate(
     throw alreadyTaken('plate', `Another vehicle has the plate ${plate}`);
 }
 
-async function noteAndRead(
+async function recordVehicleChange(
   tx: Tx,
   caller: Caller,
   id: string,
@@ -74,17 +74,13 @@ async function resizeComingTrips(
   const trips = await lockComingTrips(tx, caller, { vehicleId: id });
   const overfull = trips.filter(({ seatsTaken }) => seatsTaken > capacity);
   if (overfull.length > 0) {
-    const names = await nameTrips(
-      tx,
-      caller,
-      overfull.map(trip => trip.id)
-    );
+    const names = await nameTrips(tx, caller, idsOf(overfull));
     throw conflict(
       'too_few_seats',
       `${countOf(capacity, 'seat')} won’t hold the riders booked on ${names}. Move or release some first.`
     );
   }
-  const tripIds = trips.map(trip => trip.id);
+  const tripIds = idsOf(trips);
   await tx.db.update(TripEntity, { id: Any(tripIds) }, { capacity });
   tx.publish(await tripAudience(tx, caller, tripIds), 'trips:changed', null);
 }
@@ -96,7 +92,12 @@ export const addVehicle = (ctx: Context, caller: Caller, input: VehicleInput) =>
       ...input,
       orgId: caller.orgId,
     });
-    return noteAndRead(tx, caller, id, `Added vehicle ${nameVehicle(input)}`);
+    return recordVehicleChange(
+      tx,
+      caller,
+      id,
+      `Added vehicle ${nameVehicle(input)}`
+    );
   });
 
 export const editVehicle = (
@@ -114,7 +115,12 @@ export const editVehicle = (
     await refuseTakenPlate(tx, caller, after);
     await tx.db.update(VehicleEntity, id, change);
     await resizeComingTrips(tx, caller, after);
-    return noteAndRead(tx, caller, id, `Changed vehicle ${from} to ${to}`);
+    return recordVehicleChange(
+      tx,
+      caller,
+      id,
+      `Changed vehicle ${from} to ${to}`
+    );
   });
 
 export const removeVehicle = (ctx: Context, caller: Caller, id: string) =>
@@ -135,5 +141,10 @@ export const restoreVehicle = (ctx: Context, caller: Caller, id: string) =>
     if (!vehicle.archivedAt) return readVehicle(tx, caller, id);
     await refuseTakenPlate(tx, caller, vehicle);
     await tx.db.update(VehicleEntity, id, { archivedAt: null });
-    return noteAndRead(tx, caller, id, `Restored vehicle ${vehicle.plate}`);
+    return recordVehicleChange(
+      tx,
+      caller,
+      id,
+      `Restored vehicle ${vehicle.plate}`
+    );
   });
