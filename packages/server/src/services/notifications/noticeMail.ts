@@ -62,6 +62,12 @@ function ofRequest(
   };
 }
 
+const ofAnnouncement = (sentAt: Date, finishAt: Date | null): Relevance => ({
+  expiresAt: finishAt
+    ? addMinutes(finishAt > sentAt ? finishAt : sentAt, OVERDUE_AFTER_MIN)
+    : addMinutes(sentAt, ANNOUNCEMENT_LASTS_MIN),
+});
+
 function relevanceOf({
   kind,
   payload,
@@ -72,8 +78,15 @@ function relevanceOf({
   switch (kind) {
     case 'trip_assigned':
     case 'trip_changed':
-    case 'trip_cancelled':
       return ofTrip(payload, finishAt, payload.laterPickups);
+    // These two outlast End: a broken-down trip is ended while riders still wait.
+    case 'trip_cancelled':
+      return {
+        ...ofTrip(payload, finishAt, payload.laterPickups),
+        tripId: null,
+      };
+    case 'announcement':
+      return ofAnnouncement(sentAt, finishAt);
     case 'request_approved':
       return payload.seat
         ? ofTrip(payload.seat, finishAt)
@@ -81,13 +94,6 @@ function relevanceOf({
     case 'request_submitted':
     case 'request_declined':
       return ofRequest(payload, timezone);
-    case 'announcement':
-      return {
-        tripId: payload.tripId,
-        expiresAt: finishAt
-          ? addMinutes(finishAt, OVERDUE_AFTER_MIN)
-          : addMinutes(sentAt, ANNOUNCEMENT_LASTS_MIN),
-      };
   }
 }
 

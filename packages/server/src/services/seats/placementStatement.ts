@@ -143,6 +143,10 @@ export const judgeAndWrite = prepared<Verdict>(
       "meetingPoint" = excluded."meetingPoint",
       "pickupAt" = excluded."pickupAt", "arriveAt" = excluded."arriveAt",
       "destinationName" = excluded."destinationName",
+      -- An admin's word that the rider isn't on board was about the old trip.
+      ("checkInMethod", "checkedInById") = (
+        SELECT held."checkInMethod", held."checkedInById"
+        WHERE held."tripId" = excluded."tripId"),
       source = CASE WHEN $5 THEN held.source ELSE excluded.source END
     WHERE held.id = excluded.id AND held.status = 'booked'
     RETURNING id
