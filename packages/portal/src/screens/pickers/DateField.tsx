@@ -4,6 +4,7 @@ import {
   DatePickerInput,
   type DatePickerInputProps,
   type DatePickerType,
+  type DateValue,
 } from '@mantine/dates';
 import { CalendarDays } from 'lucide-react';
 import { useId } from 'react';
