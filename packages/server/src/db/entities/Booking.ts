@@ -35,6 +35,11 @@ import { EnumColumn, InstantColumn, ReferenceColumn } from '../columns';
 })
 @Index('bookings_by_trip', ['tripId'])
 @Index('bookings_by_rider', ['riderId', 'pickupAt'])
+// Without these, deleting an unused route reads every booking, twice a stop.
+@Index('bookings_by_stop', ['stopId'])
+@Index('bookings_by_drop_off', ['dropOffStopId'], {
+  where: '"dropOffStopId" IS NOT NULL',
+})
 export class BookingEntity {
   @PrimaryGeneratedColumn('uuid') id!: string;
   @Column('uuid') orgId!: string;

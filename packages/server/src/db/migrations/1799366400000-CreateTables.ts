@@ -51,6 +51,10 @@ const STATEMENTS = [
     "cancelCause" "cancel_cause",
     CONSTRAINT "PK_bee6805982cc1e248e94ce94957" PRIMARY KEY ("id")
   )`,
+  `CREATE INDEX "bookings_by_drop_off"
+    ON "bookings"  ("dropOffStopId")
+    WHERE "dropOffStopId" IS NOT NULL`,
+  `CREATE INDEX "bookings_by_stop" ON "bookings"  ("stopId")`,
   `CREATE INDEX "bookings_by_rider" ON "bookings"  ("riderId", "pickupAt")`,
   `CREATE INDEX "bookings_by_trip" ON "bookings"  ("tripId")`,
   `CREATE UNIQUE INDEX "bookings_one_per_direction"
