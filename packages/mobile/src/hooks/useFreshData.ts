@@ -6,6 +6,7 @@ import {
   focusManager,
   useQuery,
   useQueryClient,
+  type QueryClient,
   type QueryKey,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
@@ -23,24 +24,36 @@ const CATCH_UP_GAP_MS = 5 * SECOND_MS;
 // Our own calls show whether the server answers, so no other host is asked.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
+const { bookings, notifications, requests, trips } = queryKeys;
+
+function refresh(client: QueryClient, ...roots: QueryKey[]) {
+  for (const queryKey of roots) void client.invalidateQueries({ queryKey });
+}
+
+/** What seldom changes isn't read twice in one start. */
+function coverGap(client: QueryClient) {
+  refresh(client, trips, bookings, requests, notifications);
+  void client.invalidateQueries(
+    {
+      predicate: ({ state }) =>
+        Date.now() - state.dataUpdatedAt > CATCH_UP_GAP_MS,
+    },
+    { cancelRefetch: false }
+  );
+}
+
 function useRefreshOnEvents() {
   const client = useQueryClient();
   const live = useLive();
-  const refresh =
-    (...roots: QueryKey[]) =>
-    () =>
-      roots.forEach(queryKey => void client.invalidateQueries({ queryKey }));
-  const { bookings, notifications, requests, routes, trips } = queryKeys;
 
-  useLiveEvent('trips:changed', refresh(trips, bookings, routes));
-  useLiveEvent('trip:attendance', refresh(bookings));
-  useLiveEvent('requests:changed', refresh(requests));
-  useLiveEvent('notifications:changed', refresh(notifications));
-  useLiveEvent('account:changed', refresh(...Object.values(queryKeys)));
-  useEffect(
-    () => live.onConnect(() => void client.invalidateQueries()),
-    [live, client]
+  useLiveEvent('trips:changed', () => refresh(client, trips, bookings));
+  useLiveEvent('trip:attendance', () => refresh(client, bookings));
+  useLiveEvent('requests:changed', () => refresh(client, requests));
+  useLiveEvent('notifications:changed', () => refresh(client, notifications));
+  useLiveEvent('account:changed', () =>
+    refresh(client, ...Object.values(queryKeys))
   );
+  useEffect(() => live.onConnect(() => coverGap(client)), [live, client]);
 }
 
 function useRefreshOnReturn() {

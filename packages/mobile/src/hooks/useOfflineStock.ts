@@ -8,9 +8,13 @@ import { historyQuery, useThisMonth } from './useHistory';
 import { useMyRoutes } from './useRoutes';
 import { weekTripsQuery } from './useTrips';
 
+const RESTOCK_AFTER_MS = 10 * MINUTE_MS;
+
+// Nobody is looking, so an event doesn't replace a copy that is still recent.
 const UNWATCHED = {
-  staleTime: 30 * MINUTE_MS,
-  refetchInterval: 30 * MINUTE_MS,
+  enabled: ({ state }: { state: { dataUpdatedAt: number } }) =>
+    Math.abs(Date.now() - state.dataUpdatedAt) > RESTOCK_AFTER_MS,
+  refetchInterval: false as const,
   notifyOnChangeProps: [],
 };
 
