@@ -17,10 +17,19 @@ import { defaultShiftDate } from '@shiftline/shared/rules/trips';
 
 const DAYS_AHEAD = 28;
 
+export const PATTERN_FIELDS = [
+  'direction',
+  'departTime',
+  'weekdays',
+  'fromDate',
+  'untilDate',
+  'shiftOffsetDays',
+] as const;
+
 export type Pattern = Pick<
-  TimetableFields,
-  'departTime' | 'weekdays' | 'fromDate' | 'untilDate' | 'shiftOffsetDays'
-> & { direction: Direction };
+  TimetableFields & { direction: Direction },
+  (typeof PATTERN_FIELDS)[number]
+>;
 
 /** All that decides, besides the timetable, when its buses leave. */
 export interface Calendar extends Pick<

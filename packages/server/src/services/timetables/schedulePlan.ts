@@ -8,7 +8,9 @@ import {
   departuresOf,
   horizonOf,
   isClosed,
+  PATTERN_FIELDS,
   type Calendar,
+  type Departure,
   type Pattern,
 } from './departures';
 
@@ -35,19 +37,27 @@ export const emptyPlan = (): SchedulePlan => ({
 const slotOf = (trip: TripDraft | TripEntity) =>
   `${trip.timetableId} ${trip.timetableDate}`;
 
+/** Hundreds of timetables share a few patterns, and timezone sums are slow. */
 function draftsOf(
-  schedule: Schedule,
+  schedules: readonly Schedule[],
   calendar: Calendar,
   until: string
 ): TripDraft[] {
-  const { id: timetableId, routeId, vehicleId, driverId } = schedule;
-  return departuresOf(schedule, calendar, until).map(departure => ({
-    ...departure,
-    timetableId,
-    routeId,
-    vehicleId,
-    driverId,
-  }));
+  const byPattern = new Map<string, Departure[]>();
+  return schedules.flatMap(schedule => {
+    const { id: timetableId, routeId, vehicleId, driverId } = schedule;
+    const pattern = JSON.stringify(schedule, [...PATTERN_FIELDS]);
+    const departures =
+      byPattern.get(pattern) ?? departuresOf(schedule, calendar, until);
+    byPattern.set(pattern, departures);
+    return departures.map(departure => ({
+      ...departure,
+      timetableId,
+      routeId,
+      vehicleId,
+      driverId,
+    }));
+  });
 }
 
 function planScheduled(
@@ -90,9 +100,7 @@ export function planSchedules(
   calendar: Calendar
 ): SchedulePlan {
   const until = lastDateOf(trips, calendar);
-  const drafts = schedules.flatMap(schedule =>
-    draftsOf(schedule, calendar, until)
-  );
+  const drafts = draftsOf(schedules, calendar, until);
   const wanted = new Map(drafts.map(draft => [slotOf(draft), draft]));
   const plan = emptyPlan();
   for (const trip of trips) {
