@@ -103,3 +103,14 @@ test('a rider with no route is told whom to ask', async () => {
 
   expect(screen.getByText(/transport admin, Petra Lindqvist/)).toBeVisible();
 });
+
+test('large text doubles in the list, but not in the header above it', async () => {
+  const { open, site } = createPhone();
+  site.addTrip('2027-01-13 05:00');
+  await open();
+  await tap('Book');
+  const limitOf = text => screen.getByText(text).props.maxFontSizeMultiplier;
+
+  expect(limitOf('Pickup 05:18')).toBe(2);
+  expect(limitOf('North line · Market Square')).toBe(1.4);
+});

@@ -6,6 +6,7 @@ import { useId, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { ThemeScope } from '../context/ThemeContext';
+import { useTextRoom } from '../hooks/useTextRoom';
 import { radius, space, themes } from '../theme/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -37,6 +38,7 @@ export function FeatureCard({
   children,
 }: Props) {
   const gradientId = useId();
+  const room = useTextRoom(140);
   const Summary = onPress ? Touchable : View;
 
   return (
@@ -55,7 +57,11 @@ export function FeatureCard({
         </View>
         <Summary {...(onPress && { onPress })} style={styles.summary}>
           <View style={styles.top}>
-            <Text variant="section" colour="muted" style={styles.eyebrow}>
+            <Text
+              variant="section"
+              colour="muted"
+              style={[styles.eyebrow, room]}
+            >
               {eyebrow}
             </Text>
             {status}
@@ -102,7 +108,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.sm,
   },
-  eyebrow: { flexGrow: 1, flexBasis: 140, letterSpacing: 0.2 },
+  eyebrow: { letterSpacing: 0.2 },
   time: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -3,7 +3,7 @@
 import { StyleSheet, View } from 'react-native';
 import { space } from '../theme/theme';
 import { Card } from './Card';
-import { Text } from './Text';
+import { Text, TextGrowth } from './Text';
 
 interface Props {
   figures: { value: string | number; label: string }[];
@@ -21,17 +21,14 @@ export function Figures({ figures }: Props) {
           padded={false}
           style={styles.figure}
         >
-          <Text variant="heading" centred tabular>
-            {value}
-          </Text>
-          <Text
-            variant="secondary"
-            colour="muted"
-            centred
-            maxFontSizeMultiplier={1.5}
-          >
-            {label}
-          </Text>
+          <TextGrowth value="limited">
+            <Text variant="heading" centred tabular>
+              {value}
+            </Text>
+            <Text variant="secondary" colour="muted" centred>
+              {label}
+            </Text>
+          </TextGrowth>
         </Card>
       ))}
     </View>

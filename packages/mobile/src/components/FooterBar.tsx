@@ -5,11 +5,16 @@ import { View } from 'react-native';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { createStyles } from '../theme/createStyles';
 import { space } from '../theme/theme';
+import { TextGrowth } from './Text';
 
 export function FooterBar({ children }: PropsWithChildren) {
   const styles = useStyles();
   const paddingBottom = Math.max(useBottomInset(), space.md);
-  return <View style={[styles.bar, { paddingBottom }]}>{children}</View>;
+  return (
+    <View style={[styles.bar, { paddingBottom }]}>
+      <TextGrowth value="limited">{children}</TextGrowth>
+    </View>
+  );
 }
 
 const useStyles = createStyles(colours => ({

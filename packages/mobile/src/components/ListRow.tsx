@@ -4,6 +4,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { useTextRoom } from '../hooks/useTextRoom';
 import { space, type ColourName } from '../theme/theme';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
@@ -41,13 +42,15 @@ export function ListRow({
   colour,
   ...accessibility
 }: Props) {
+  const bodyRoom = useTextRoom(170);
+  const textRoom = useTextRoom(100);
   const Body = onPress ? Touchable : View;
   return (
     <View style={styles.row}>
       <Body
         {...accessibility}
         {...(onPress && { onPress })}
-        style={styles.body}
+        style={[styles.body, bodyRoom]}
       >
         {leading}
         {icon &&
@@ -56,17 +59,19 @@ export function ListRow({
           ) : (
             <IconTile icon={icon} />
           ))}
-        <View style={styles.text}>
-          <Text variant={plain ? 'body' : 'strong'} colour={colour}>
-            {title}
-          </Text>
-          {[subtitle, note].filter(Boolean).map((line, index) => (
-            <Text key={index} variant="secondary" colour="muted">
-              {line}
+        <View style={styles.middle}>
+          <View style={textRoom}>
+            <Text variant={plain ? 'body' : 'strong'} colour={colour}>
+              {title}
             </Text>
-          ))}
+            {[subtitle, note].filter(Boolean).map((line, index) => (
+              <Text key={index} variant="secondary" colour="muted">
+                {line}
+              </Text>
+            ))}
+          </View>
+          {trailing}
         </View>
-        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
         {chevron && <Icon icon={ChevronRight} size={18} colour="faint" />}
       </Body>
       {control ? <View style={styles.control}>{control}</View> : null}
@@ -75,9 +80,13 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
   body: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
@@ -85,7 +94,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
-  text: { flex: 1 },
-  trailing: { maxWidth: '45%' },
-  control: { maxWidth: '45%', paddingRight: space.lg },
+  middle: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.md,
+    rowGap: space.xs,
+  },
+  control: { paddingRight: space.lg, paddingVertical: space.md },
 });

@@ -25,6 +25,7 @@ import { FooterBar } from './FooterBar';
 import { GoBackButton } from './GoBackButton';
 import { OfflineBanner } from './OfflineBanner';
 import { SceneMap, type Scene } from './SceneMap';
+import { TextGrowth } from './Text';
 
 const HANDLE_HEIGHT = 24;
 /** The map keeps this much, unless that leaves the sheet under its share. */
@@ -80,7 +81,9 @@ export function MapSheet({
           <SceneMap {...scene} covered={covered} />
         </View>
         <View style={[styles.overlay, { top: insets.top }]}>
-          <OfflineBanner />
+          <TextGrowth value="limited">
+            <OfflineBanner />
+          </TextGrowth>
           <View style={styles.mapButtons}>
             <GoBackButton floating />
             {mapAction}

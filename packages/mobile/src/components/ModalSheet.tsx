@@ -13,7 +13,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../theme/createStyles';
 import { heights, radius, space } from '../theme/theme';
-import { Text } from './Text';
+import { Text, TextGrowth } from './Text';
 
 export interface ModalSheetProps extends PropsWithChildren {
   visible: boolean;
@@ -58,13 +58,15 @@ export function ModalSheet({
           style={styles.sheet}
           contentContainerStyle={[styles.content, { paddingBottom }]}
         >
-          <View style={styles.heading}>
-            <Text role="heading" variant="heading">
-              {title}
-            </Text>
-            {message ? <Text colour="muted">{message}</Text> : null}
-          </View>
-          {children}
+          <TextGrowth value="full">
+            <View style={styles.heading}>
+              <Text role="heading" variant="heading">
+                {title}
+              </Text>
+              {message ? <Text colour="muted">{message}</Text> : null}
+            </View>
+            {children}
+          </TextGrowth>
         </ScrollView>
       </KeyboardAvoidingView>
     </Modal>

@@ -8,6 +8,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useTextRoom } from '../hooks/useTextRoom';
 import { radius, space, tones, type Tone } from '../theme/theme';
 import { Button, type Action } from './Button';
 import { Icon } from './Icon';
@@ -20,6 +21,9 @@ const ICONS: Record<Tone, LucideIcon> = {
   warning: TriangleAlert,
   bad: CircleAlert,
 };
+
+/** A longer one takes the full width, above its action. */
+const LONG_MESSAGE = 60;
 
 export interface NoticeProps {
   message: string;
@@ -43,6 +47,7 @@ export function Notice({
 }: Props) {
   const { colours } = useTheme();
   const { ink, ground } = tones[tone];
+  const room = useTextRoom(message.length > LONG_MESSAGE ? 320 : 180);
   useAnnouncement(announced ? message : undefined);
 
   return (
@@ -50,7 +55,7 @@ export function Notice({
       role={announced ? 'alert' : undefined}
       style={[styles.box, { backgroundColor: colours[ground] }, style]}
     >
-      <View style={styles.message}>
+      <View style={[styles.message, room]}>
         <Icon icon={icon} colour={ink} />
         <Text style={styles.text}>{message}</Text>
       </View>
@@ -68,8 +73,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
   },
   message: {
-    flexGrow: 1,
-    flexBasis: 180,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,

@@ -21,6 +21,7 @@ import { FooterBar } from './FooterBar';
 import { OfflineBanner } from './OfflineBanner';
 import { Page } from './Page';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { TextGrowth } from './Text';
 
 interface Props extends ScreenHeaderProps, PropsWithChildren {
   /** Controls that stay under the header while the content scrolls. */
@@ -53,11 +54,13 @@ export function Screen({
 
   return (
     <Page>
-      <OfflineBanner updatedAt={updatedAt} />
-      <View style={styles.top}>
-        <ScreenHeader {...header} />
-        {pinned}
-      </View>
+      <TextGrowth value="limited">
+        <OfflineBanner updatedAt={updatedAt} />
+        <View style={styles.top}>
+          <ScreenHeader {...header} />
+          {pinned}
+        </View>
+      </TextGrowth>
       <ScrollView
         {...scroll}
         keyboardShouldPersistTaps="handled"

@@ -1,5 +1,6 @@
 // All text: a step of the type scale in a colour of the theme.
 
+import { createContext, useContext } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import { typeScale, type ColourName } from '../theme/theme';
@@ -12,6 +13,11 @@ const GROWTH_LIMITS: Partial<Record<TextVariant, number>> = {
   title: 1.4,
   heading: 1.6,
 };
+
+const GROWTH = { full: 2, limited: 1.4 };
+
+/** `limited` goes around text that can neither scroll nor wrap out of the way. */
+export const TextGrowth = createContext<keyof typeof GROWTH>('full');
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -30,9 +36,10 @@ export function Text({
   ...rest
 }: Props) {
   const { colours } = useTheme();
+  const limit = GROWTH[useContext(TextGrowth)];
   return (
     <NativeText
-      maxFontSizeMultiplier={GROWTH_LIMITS[variant] ?? 2}
+      maxFontSizeMultiplier={Math.min(GROWTH_LIMITS[variant] ?? limit, limit)}
       // Unlike View, the native Text ignores aria-live.
       accessibilityLiveRegion={
         rest['aria-live'] === 'polite' ? 'polite' : undefined

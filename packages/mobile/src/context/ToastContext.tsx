@@ -5,6 +5,7 @@ import { useEffect, useState, type PropsWithChildren } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Notice, type NoticeProps } from '../components/Notice';
+import { TextGrowth } from '../components/Text';
 import { radius, space, themes } from '../theme/theme';
 import { requiredContext } from './requiredContext';
 import { ThemeScope } from './ThemeContext';
@@ -49,12 +50,14 @@ export function ToastProvider({ children }: PropsWithChildren) {
           style={[styles.dock, { bottom: insets.bottom + LIFT }]}
         >
           <ThemeScope name="feature">
-            <Notice
-              {...toast}
-              action={action && { label: action.label, onPress: act }}
-              announced
-              style={styles.toast}
-            />
+            <TextGrowth value="limited">
+              <Notice
+                {...toast}
+                action={action && { label: action.label, onPress: act }}
+                announced
+                style={styles.toast}
+              />
+            </TextGrowth>
           </ThemeScope>
         </Pressable>
       )}
@@ -70,6 +73,8 @@ const styles = StyleSheet.create({
   },
   toast: {
     padding: 2,
+    borderWidth: 1,
+    borderColor: themes.feature.colours.inset,
     borderRadius: radius.lg,
     backgroundColor: themes.feature.colours.card,
     boxShadow: `0 6px 20px ${themes.light.colours.shadow}`,

@@ -26,9 +26,11 @@ export function useSectionScroll(keys: string[]) {
       .slice(0, keys.indexOf(key))
       .reduce((top, above) => top + (heights.current.get(above) ?? 0), 0);
 
+  const isSettling = () => Date.now() - jumpedAt.current < JUMP_SETTLES_MS;
+
   function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
     // The last sections can't reach the top, yet stay chosen after a jump.
-    if (Date.now() - jumpedAt.current < JUMP_SETTLES_MS) return;
+    if (isSettling()) return;
     const reach = nativeEvent.contentOffset.y + LEAD;
     setCurrent(keys.filter(key => topOf(key) <= reach).at(-1));
   }
@@ -38,6 +40,12 @@ export function useSectionScroll(keys: string[]) {
     scroll: { ref, onScroll, scrollEventThrottle: 50 },
     measure(key: string, { nativeEvent: { layout } }: LayoutChangeEvent) {
       heights.current.set(key, layout.height);
+      if (current && isSettling())
+        ref.current?.scrollTo({ y: topOf(current), animated: false });
+    },
+    /** Keeps the current section in view while they all change height. */
+    hold() {
+      jumpedAt.current = Date.now();
     },
     jumpTo(key: string) {
       jumpedAt.current = Date.now();

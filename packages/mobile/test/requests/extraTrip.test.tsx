@@ -131,3 +131,10 @@ test('My requests shows each status and note, and withdraws only a pending one',
     /Withdrawn/
   );
 });
+
+test('with nothing saved, the lost connection is reported once', async () => {
+  const phone = createPhone();
+  phone.server.network = 'offline';
+  await openForm(phone);
+  expect(screen.getAllByText('No connection')).toHaveLength(1);
+});

@@ -12,7 +12,7 @@ export const booking = {
   directionLabel: 'Direction',
   dayLabel: 'Day',
   pickupAt: 'Pickup {{time}}',
-  arrivesAt: 'home\u00A0{{time}}',
+  dropOffAt: 'Drop-off {{time}}',
   endsNightShift: 'Ends {{weekday}}’s night shift',
   chooseStop: 'Choose your stop',
   seatsLeft_one: '{{count}} seat left',

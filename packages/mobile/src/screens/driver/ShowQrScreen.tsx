@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FullScreen } from '../../components/FullScreen';
 import { IconButton } from '../../components/IconButton';
-import { Text } from '../../components/Text';
+import { Text, TextGrowth } from '../../components/Text';
 import { useDevice } from '../../context/DeviceContext';
 import { useDriverTrip } from '../../hooks/useDriverTrip';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
@@ -34,12 +34,14 @@ export function ShowQrScreen({ route, navigation }: StackProps<'ShowQr'>) {
     <FullScreen theme="light" ground={themes.light.colours.card}>
       <View>
         <View style={[styles.heading, !isShort && styles.lowered]}>
-          <Text role="heading" variant="title" centred>
-            {t('common.scanToBoard')}
-          </Text>
-          <Text colour="muted" centred>
-            {trip && nameOf(trip)}
-          </Text>
+          <TextGrowth value="limited">
+            <Text role="heading" variant="title" centred>
+              {t('common.scanToBoard')}
+            </Text>
+            <Text colour="muted" centred>
+              {trip && nameOf(trip)}
+            </Text>
+          </TextGrowth>
         </View>
         <View style={styles.close}>
           <IconButton

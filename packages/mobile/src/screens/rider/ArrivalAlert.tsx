@@ -12,6 +12,7 @@ import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
+import { TextGrowth } from '../../components/Text';
 import { useDevice } from '../../context/DeviceContext';
 import { ThemeScope } from '../../context/ThemeContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -58,11 +59,13 @@ function BusWatch({ booking }: { booking: Booking }) {
   if (stage !== 'shown' || !isNear) return null;
   return (
     <ThemeScope name="feature">
-      <Banner
-        booking={booking}
-        ride={ride}
-        onDismiss={() => setStage('over')}
-      />
+      <TextGrowth value="limited">
+        <Banner
+          booking={booking}
+          ride={ride}
+          onDismiss={() => setStage('over')}
+        />
+      </TextGrowth>
     </ThemeScope>
   );
 }

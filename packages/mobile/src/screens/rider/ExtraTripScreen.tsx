@@ -4,11 +4,10 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
+import { ListSection } from '../../components/ListSection';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
-import { SectionTitle } from '../../components/SectionTitle';
 import { useMyRequests } from '../../hooks/useRequests';
 import { useMyRoutes } from '../../hooks/useRoutes';
 import type { StackProps } from '../../navigation/types';
@@ -62,27 +61,28 @@ export function ExtraTripScreen({
         </Loaded>
       </View>
 
-      <SectionTitle>{t('requests.mine')}</SectionTitle>
-      <Loaded query={requests}>
-        {own => (
-          <ListCard>
-            {own.map(request => (
-              <RequestRow
-                key={request.id}
-                request={request}
-                onPress={() => open(request.id)}
-              />
-            ))}
-            {own.length === 0 && (
-              <ListRow
-                title={t('requests.noneYet')}
-                subtitle={t('requests.noneYetHelp')}
-              />
-            )}
-          </ListCard>
-        )}
-      </Loaded>
-
+      {/* While neither has loaded, the form's place speaks for both. */}
+      {(routes.data ?? requests.data) && (
+        <Loaded query={requests}>
+          {own => (
+            <ListSection title={t('requests.mine')}>
+              {own.map(request => (
+                <RequestRow
+                  key={request.id}
+                  request={request}
+                  onPress={() => open(request.id)}
+                />
+              ))}
+              {own.length === 0 && (
+                <ListRow
+                  title={t('requests.noneYet')}
+                  subtitle={t('requests.noneYetHelp')}
+                />
+              )}
+            </ListSection>
+          )}
+        </Loaded>
+      )}
       {opened && (
         <RequestSheet
           request={opened}

@@ -59,7 +59,10 @@ export function TripsScreen({ navigation, route }: Props) {
           <>
             <DirectionTabs
               value={direction}
-              onChange={chosen => navigation.setParams({ direction: chosen })}
+              onChange={chosen => {
+                sections.hold();
+                navigation.setParams({ direction: chosen });
+              }}
             />
             <DayStrip
               dates={dates}

@@ -23,9 +23,8 @@ import { useDriverRun } from '../../../context/DriverRunContext';
 import { dotted } from '../../../helpers/words';
 import { useClockReading } from '../../../hooks/useClock';
 import { useFormat } from '../../../hooks/useFormat';
+import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
 import type { Manifest } from './manifest';
-
-const NEARBY_STOPS = 5;
 
 interface Props extends Manifest {
   progress: TripProgress | undefined;
@@ -33,12 +32,12 @@ interface Props extends Manifest {
   onChoose: (stop: Stop) => void;
 }
 
-function stopsAround(chosen: Stop, stops: Stop[]): Stop[] {
+function stopsAround(chosen: Stop, stops: Stop[], count: number): Stop[] {
   const first = Math.min(
     Math.max(stops.indexOf(chosen) - 1, 0),
-    stops.length - NEARBY_STOPS
+    stops.length - count
   );
-  return stops.slice(first, first + NEARBY_STOPS);
+  return stops.slice(first, first + count);
 }
 
 export function StopsCard({
@@ -51,6 +50,7 @@ export function StopsCard({
 }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
+  const nearbyCount = useIsShortScreen() ? 3 : 5;
   const [showsAll, setShowsAll] = useState(false);
   // Without signal the phone follows the stops by itself.
   const followsAlone = useDriverRun().sharingStatus === 'no_signal';
@@ -63,9 +63,11 @@ export function StopsCard({
     current?.arrivedAt ? 'driver.trip.atStop' : 'driver.trip.nextStop'
   );
   const folds =
-    trip.status === 'started' && route.stops.length > NEARBY_STOPS + 1;
+    trip.status === 'started' && route.stops.length > nearbyCount + 1;
   const shown =
-    folds && !showsAll ? stopsAround(chosen, route.stops) : route.stops;
+    folds && !showsAll
+      ? stopsAround(chosen, route.stops, nearbyCount)
+      : route.stops;
 
   function countAt({ id }: Stop) {
     const boarding = boardingAt(id, passengers);

@@ -1,6 +1,6 @@
 // Tells the rider, before they submit, what an approval would do.
 
-import Bus from 'lucide-react-native/icons/bus';
+import BusFront from 'lucide-react-native/icons/bus-front';
 import { useTranslation } from 'react-i18next';
 import type { Outlook } from '@shiftline/shared/contracts/requests';
 import { Notice } from '../../../components/Notice';
@@ -28,5 +28,5 @@ export function OutlookNotice({ verdict, seat }: Outlook) {
         held: format.time(seat.replacesPickupAt),
       })
     : t('requests.ifApproved.seat', { time });
-  return <Notice announced tone="good" icon={Bus} message={message} />;
+  return <Notice announced tone="good" icon={BusFront} message={message} />;
 }

@@ -1,6 +1,6 @@
 // A request in full: where it stands, its note and seat, and Withdraw.
 
-import Bus from 'lucide-react-native/icons/bus';
+import BusFront from 'lucide-react-native/icons/bus-front';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -71,7 +71,7 @@ export function RequestSheet({ request, onOpenTrip, onClose }: Props) {
         <View style={styles.seat}>
           <ListRow
             chevron
-            icon={Bus}
+            icon={BusFront}
             title={t('requests.yourSeat', {
               day: format.dayOf(booking.pickupAt),
               time: format.time(booking.pickupAt),

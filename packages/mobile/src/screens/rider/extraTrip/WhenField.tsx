@@ -4,7 +4,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { MAX_REQUEST_DAYS_AHEAD } from '@shiftline/shared/contracts/requests';
 import { addDays, formatInZone, HOUR_MS } from '@shiftline/shared/rules/time';
 import { PickerField } from '../../../components/PickerField';
@@ -12,6 +12,7 @@ import { useDevice } from '../../../context/DeviceContext';
 import { useTheme } from '../../../context/ThemeContext';
 import { useClockReading, useToday } from '../../../hooks/useClock';
 import { useFormat } from '../../../hooks/useFormat';
+import { useTextRoom } from '../../../hooks/useTextRoom';
 
 /** At the normal text size. Larger text makes the two fields stack. */
 const WIDTHS = { date: 170, time: 140 };
@@ -27,7 +28,7 @@ export function WhenField({ mode, value, error, onChange }: Props) {
   const { t } = useTranslation();
   const { DateTimeDialog } = useDevice();
   const { scheme } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const room = useTextRoom(WIDTHS[mode]);
   const { timezone, day } = useFormat();
   const today = useToday();
   const nextHour = useClockReading(now =>
@@ -38,7 +39,7 @@ export function WhenField({ mode, value, error, onChange }: Props) {
   const label = t(`requests.${mode}`);
 
   return (
-    <View style={[styles.field, { flexBasis: WIDTHS[mode] * fontScale }]}>
+    <View style={room}>
       <PickerField
         icon={isDate ? Calendar : Clock}
         label={label}
@@ -72,7 +73,3 @@ export function WhenField({ mode, value, error, onChange }: Props) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { flexGrow: 1, flexShrink: 1 },
-});

@@ -11,7 +11,7 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
 import { FullScreen } from '../../../components/FullScreen';
 import { IconButton } from '../../../components/IconButton';
-import { Text } from '../../../components/Text';
+import { Text, TextGrowth } from '../../../components/Text';
 import { useDevice } from '../../../context/DeviceContext';
 import { useCameraAccess } from '../../../hooks/useCameraAccess';
 import { useForeground } from '../../../hooks/useForeground';
@@ -61,9 +61,16 @@ export function CameraStage({ checking, onCode, children }: Props) {
           variant="inset"
           onPress={navigation.goBack}
         />
-        <Text role="heading" variant="subheading" centred style={styles.title}>
-          {t('common.scanToBoard')}
-        </Text>
+        <TextGrowth value="limited">
+          <Text
+            role="heading"
+            variant="subheading"
+            centred
+            style={styles.title}
+          >
+            {t('common.scanToBoard')}
+          </Text>
+        </TextGrowth>
         <View style={styles.torch}>
           {isLive && (
             <IconButton

@@ -52,5 +52,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: space.sm,
+    marginBottom: 2,
   },
 });

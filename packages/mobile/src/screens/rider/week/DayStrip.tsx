@@ -49,18 +49,10 @@ export function DayStrip({ dates, bookedDates, current, onChoose }: Props) {
             style={styles.target}
           >
             <View style={[styles.day, chosen && styles.chosenDay]}>
-              <Text
-                variant="caption"
-                colour={chosen ? 'onFill' : 'muted'}
-                maxFontSizeMultiplier={1.4}
-              >
+              <Text variant="caption" colour={chosen ? 'onFill' : 'muted'}>
                 {formatDate(date, 'ddd')}
               </Text>
-              <Text
-                variant="subheading"
-                colour={chosen ? 'onFill' : 'text'}
-                maxFontSizeMultiplier={1.4}
-              >
+              <Text variant="subheading" colour={chosen ? 'onFill' : 'text'}>
                 {formatDate(date, 'D')}
               </Text>
               <View

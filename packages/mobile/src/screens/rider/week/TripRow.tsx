@@ -16,6 +16,7 @@ import { seatChoiceOf } from '../../../helpers/stopChoice';
 import { dotted } from '../../../helpers/words';
 import { useBookingActions } from '../../../hooks/useBookingActions';
 import { useFormat } from '../../../hooks/useFormat';
+import { useTextRoom } from '../../../hooks/useTextRoom';
 import type { FindTripHome } from '../../../hooks/useTripHome';
 import { space } from '../../../theme/theme';
 import { isNearlyFull, OfferPill } from '../trip/OfferPill';
@@ -33,6 +34,7 @@ export function TripRow({ trip, offer, stops, findTripHome }: Props) {
   const format = useFormat();
   const actions = useBookingActions();
 
+  const room = useTextRoom(104);
   const { pickup, dropOff } = stops;
   const { kind } = offer;
   const hasButton = kind === 'book' || kind === 'switch';
@@ -42,6 +44,15 @@ export function TripRow({ trip, offer, stops, findTripHome }: Props) {
   const at = (stop: Stop) => ({
     time: format.time(timeAtStop(trip.departAt, stop)),
   });
+  const notes = [
+    offer.kind === 'booked' &&
+      dotted(offer.held.stopName, offer.held.meetingPoint),
+    trip.direction === 'to_home' &&
+      trip.shiftDate < date &&
+      t('booking.endsNightShift', {
+        weekday: formatDate(trip.shiftDate, 'dddd'),
+      }),
+  ];
   const open = () => navigation.navigate('TripDetail', { tripId: trip.id });
 
   function take() {
@@ -58,7 +69,7 @@ export function TripRow({ trip, offer, stops, findTripHome }: Props) {
           <Text variant="subheading" tabular>
             {time}
           </Text>
-          <View style={styles.facts}>
+          <View style={room}>
             <Text>
               {pickup
                 ? t('booking.pickupAt', at(pickup))
@@ -66,30 +77,25 @@ export function TripRow({ trip, offer, stops, findTripHome }: Props) {
                   ? t('booking.chooseStop')
                   : trip.routeName}
             </Text>
-            <Text variant="secondary" colour="muted">
-              <Text
-                variant="secondary"
-                colour={isNearlyFull(trip) ? 'warning' : 'muted'}
-              >
-                {t('booking.seatsLeft', { count: trip.seatsLeft })}
+            {dropOff && (
+              <Text variant="secondary" colour="muted">
+                {t('booking.dropOffAt', at(dropOff))}
               </Text>
-              {dropOff && ` · ${t('booking.arrivesAt', at(dropOff))}`}
+            )}
+            <Text
+              variant="secondary"
+              colour={isNearlyFull(trip) ? 'warning' : 'muted'}
+            >
+              {t('booking.seatsLeft', { count: trip.seatsLeft })}
             </Text>
           </View>
           {!hasButton && <OfferPill trip={trip} offer={offer} />}
         </View>
-        {trip.direction === 'to_home' && trip.shiftDate < date && (
-          <Text variant="secondary" colour="muted">
-            {t('booking.endsNightShift', {
-              weekday: formatDate(trip.shiftDate, 'dddd'),
-            })}
+        {notes.filter(Boolean).map((note, index) => (
+          <Text key={index} variant="secondary" colour="muted">
+            {note}
           </Text>
-        )}
-        {offer.kind === 'booked' && (
-          <Text variant="secondary" colour="muted">
-            {dotted(offer.held.stopName, offer.held.meetingPoint)}
-          </Text>
-        )}
+        ))}
       </Touchable>
       {hasButton && (
         <View style={styles.button}>
@@ -121,6 +127,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: space.md,
   },
-  facts: { flexGrow: 1, flexBasis: 104 },
   button: { minWidth: 96, marginLeft: -space.sm, paddingRight: space.lg },
 });

@@ -1,0 +1,10 @@
+// The least width to keep for some text, which grows with the text size. In a
+// row that wraps, whatever stands beside the text moves below it sooner.
+
+import { useWindowDimensions } from 'react-native';
+
+export const useTextRoom = (atNormalSize: number) => ({
+  flexGrow: 1,
+  flexShrink: 1,
+  flexBasis: atNormalSize * useWindowDimensions().fontScale,
+});
