@@ -94,22 +94,5 @@ export async function startPhone(
       await picker.getByLabel('Minute').getByText(time.slice(3)).click();
       await confirmPick();
     },
-
-    /** Scales the text now on screen, as the system's text size would. */
-    enlargeText: (factor = 2) =>
-      page
-        .locator('[dir=auto], input, textarea')
-        .evaluateAll((texts, factor) => {
-          const sizes = texts.map(text => {
-            const { fontSize, lineHeight } = getComputedStyle(text);
-            return {
-              fontSize: `calc(${fontSize} * ${factor})`,
-              lineHeight: `calc(${lineHeight} * ${factor})`,
-            };
-          });
-          texts.forEach((text, index) =>
-            Object.assign(text.style, sizes[index])
-          );
-        }, factor),
   };
 }
