@@ -97,6 +97,26 @@ test('the usual week books what stays ticked, and reports each failure', async (
   expect(site.bookings.slice(3)).toMatchObject([{ tripId: wednesday.id }]);
 });
 
+test('with no home stop a trip home asks where to get off, until one is set', async () => {
+  const { open, site } = createPhone({ homeStopId: null });
+  site.addTrip('2027-01-13 14:15', { direction: 'to_home' });
+  await open();
+  await tap('Book');
+  await tap('To home', 'tab');
+  await tap(/^Book 14:15/);
+  expect(screen.getByText('Get off here')).toBeVisible();
+  expect(site.bookings).toEqual([]);
+
+  await tap('Back');
+  await tap('Set');
+  await tap(/^Home stop/);
+  await tap('Mill Lane', 'radio');
+  await tap('Save');
+  expect(screen.queryByText('Set your home stop')).toBeNull();
+  await tap(/^Book 14:15/);
+  expect(site.bookings).toMatchObject([{ destinationName: 'Mill Lane' }]);
+});
+
 test('a rider with no route is told whom to ask', async () => {
   await createPhone({ routeId: null, homeStopId: null }).open();
   await tap('Book');

@@ -16,7 +16,7 @@ import { useForeground } from './useForeground';
 
 const RETRY_AFTER_MS = 5 * SECOND_MS;
 
-export type BoardingCode =
+type BoardingCode =
   | { state: 'loading' | 'withdrawn' | 'refused' }
   | {
       state: 'fresh' | 'renewing';

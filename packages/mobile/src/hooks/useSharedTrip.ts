@@ -17,7 +17,7 @@ import { useOffline } from './useOffline';
 import { useStore } from './useStore';
 import { useTripProgress } from './useTripProgress';
 
-export type SharingStatus = SharingState | 'finished';
+type SharingStatus = SharingState | 'finished';
 
 export function useSharedTrip(
   { sharing, visits }: DriverRun,

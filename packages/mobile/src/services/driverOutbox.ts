@@ -31,7 +31,7 @@ interface OutboxParts {
   onRefused(action: DriverAction, reason: string): void;
 }
 
-export interface DriverOutbox {
+interface DriverOutbox {
   /** Oldest first. Null until the saved ones have been read. */
   unsent: Store<readonly DriverAction[] | null>;
   /** Sends until the returned function is called. */

@@ -15,7 +15,7 @@ interface SenderParts {
 }
 
 /** `refused` means that the trip is over, or now someone else's. */
-export type SendOutcome = 'sent' | 'kept' | 'refused';
+type SendOutcome = 'sent' | 'kept' | 'refused';
 
 export interface PositionSender {
   add(tripId: string, fix: Fix): void;

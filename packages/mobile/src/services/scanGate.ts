@@ -26,7 +26,7 @@ interface GateParts {
   onResult(result: ScanResult): void;
 }
 
-export interface ScanGate {
+interface ScanGate {
   offer(text: string): Promise<void>;
   /** Lets codes that were already tried through again. */
   reset(): void;

@@ -13,7 +13,8 @@ import {
 } from './trips';
 
 /** `seat_fixed`: their other seat for this shift can no longer move. */
-type BookingObstacle = Exclude<Availability, 'open'> | 'seat_fixed';
+type BookingObstacle =
+  Exclude<Availability, 'open'> | 'seat_fixed' | 'already_rode';
 
 export type Offer =
   | { kind: 'book' }
@@ -67,6 +68,8 @@ export function offerOf(
     return { kind: 'booked', held };
   if (availability !== 'open') return { kind: 'none', obstacle: availability };
   if (!held) return { kind: 'book' };
+  if (held.status === 'attended')
+    return { kind: 'none', obstacle: 'already_rode' };
   return canGiveUp(held, cutoffs, now)
     ? { kind: 'switch', held }
     : { kind: 'none', obstacle: 'seat_fixed' };

@@ -26,7 +26,7 @@ test.each([
   ['book', '06:00', {}, { status: 'no_show' }],
   ['switch', '04:44:59', {}, {}],
   ['seat_fixed', '04:45:00', {}, {}],
-  ['seat_fixed', '04:40', {}, { status: 'attended' }],
+  ['already_rode', '04:40', {}, { status: 'attended' }],
   ['full', '03:00', { seatsLeft: 0 }, {}],
   ['booked', '12:59', { seatsLeft: 0 }, { tripId: 'late' }],
   ['cancelled', '03:00', { status: 'cancelled' }, { tripId: 'late' }],

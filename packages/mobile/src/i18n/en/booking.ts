@@ -23,6 +23,11 @@ export const booking = {
     title: 'No trips in the next 7 days',
     message: 'If you need to travel, request an extra trip.',
   },
+  homeStop: {
+    title: 'Set your home stop',
+    message: 'Then a booking takes one tap',
+    action: 'Set',
+  },
   noRoute: {
     title: 'You have no route yet',
     ask: 'Ask your transport admin to assign you one.',
@@ -36,6 +41,7 @@ export const booking = {
     not_open_yet: 'Not open yet',
     cancelled: 'Cancelled',
     seat_fixed: 'Too late to switch',
+    already_rode: 'Already travelled',
   },
   why: {
     full: 'Every seat is taken. One frees up if someone cancels.',
@@ -43,6 +49,7 @@ export const booking = {
     not_open_yet: 'Booking opens {{opens}}.',
     cancelled: 'This trip was cancelled. Choose another one.',
     seat_fixed: 'Your other seat for this shift can no longer be changed.',
+    already_rode: 'You have already travelled this way for this shift.',
     noStop: 'Tap the stop where you will board.',
     tooLate: 'Cancelling closes {{minutes}} minutes before departure.',
     checkedIn: 'You have checked in on this trip.',

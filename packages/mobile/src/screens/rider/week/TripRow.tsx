@@ -38,6 +38,9 @@ export function TripRow({ trip, offer, stops, findTripHome }: Props) {
   const { pickup, dropOff } = stops;
   const { kind } = offer;
   const hasButton = kind === 'book' || kind === 'switch';
+  // Without a home stop, one tap would book a trip home to the end of the line.
+  const isDecided = kind !== 'book' || trip.direction === 'to_work' || dropOff;
+  const seat = isDecided && seatChoiceOf(trip.id, stops);
   const time = format.time(trip.departAt);
   const date = format.dateOf(trip.departAt);
   const day = format.day(date);
@@ -55,8 +58,12 @@ export function TripRow({ trip, offer, stops, findTripHome }: Props) {
   ];
   const open = () => navigation.navigate('TripDetail', { tripId: trip.id });
 
+  function headline() {
+    if (hasButton && !seat) return t('booking.chooseStop');
+    return pickup ? t('booking.pickupAt', at(pickup)) : trip.routeName;
+  }
+
   function take() {
-    const seat = seatChoiceOf(trip.id, stops);
     if (!seat) open();
     else if (offer.kind === 'switch') void actions.move(offer.held, seat);
     else void actions.book(seat, findTripHome(trip, pickup));
@@ -70,13 +77,7 @@ export function TripRow({ trip, offer, stops, findTripHome }: Props) {
             {time}
           </Text>
           <View style={room}>
-            <Text>
-              {pickup
-                ? t('booking.pickupAt', at(pickup))
-                : hasButton
-                  ? t('booking.chooseStop')
-                  : trip.routeName}
-            </Text>
+            <Text>{headline()}</Text>
             {dropOff && (
               <Text variant="secondary" colour="muted">
                 {t('booking.dropOffAt', at(dropOff))}

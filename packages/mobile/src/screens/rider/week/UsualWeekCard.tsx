@@ -4,20 +4,15 @@ import { useNavigation } from '@react-navigation/native';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
 import { directionSchema } from '@shiftline/shared/contracts/fields';
-import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { Icon } from '../../../components/Icon';
-import { ListRow } from '../../../components/ListRow';
 import { dotted } from '../../../helpers/words';
 import { useFormat } from '../../../hooks/useFormat';
 import { useUsualWeek } from '../../../hooks/useSeats';
-import { createStyles } from '../../../theme/createStyles';
+import { SuggestionCard } from './SuggestionCard';
 
 export function UsualWeekCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const styles = useStyles();
   const trips = (useUsualWeek().data ?? [])
     .map(({ trip }) => trip)
     .filter(({ seatsLeft }) => seatsLeft > 0);
@@ -34,26 +29,17 @@ export function UsualWeekCard() {
   });
 
   return (
-    <Card padded={false} style={styles.card}>
-      <ListRow
-        leading={<Icon icon={Repeat} colour="accent" />}
-        title={t('booking.usual.title')}
-        subtitle={dotted(
-          t('booking.usual.trips', { count: trips.length }),
-          habits.join(', ')
-        )}
-        control={
-          <Button
-            label={t('booking.usual.review')}
-            size="compact"
-            onPress={() => navigation.navigate('UsualWeek')}
-          />
-        }
-      />
-    </Card>
+    <SuggestionCard
+      icon={Repeat}
+      title={t('booking.usual.title')}
+      message={dotted(
+        t('booking.usual.trips', { count: trips.length }),
+        habits.join(', ')
+      )}
+      action={{
+        label: t('booking.usual.review'),
+        onPress: () => navigation.navigate('UsualWeek'),
+      }}
+    />
   );
 }
-
-const useStyles = createStyles(colours => ({
-  card: { backgroundColor: colours.accentTint },
-}));

@@ -21,6 +21,7 @@ import { useNow } from '../../../hooks/useClock';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTripHome } from '../../../hooks/useTripHome';
 import { space } from '../../../theme/theme';
+import { HomeStopCard } from './HomeStopCard';
 import { TripRow } from './TripRow';
 import { UsualWeekCard } from './UsualWeekCard';
 
@@ -80,6 +81,7 @@ export function WeekList({
         style={styles.day}
         onLayout={event => measureDay(date, event)}
       >
+        {index === 0 && !home.stop && !home.point && <HomeStopCard />}
         {index === 0 && <UsualWeekCard />}
         <ListSection title={[...names].join(', ')}>
           {ofDay.length === 0 && (
