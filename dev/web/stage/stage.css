@@ -142,7 +142,8 @@
     width: var(--screen);
     height: calc(var(--screen) * 820 / 390);
     overflow: clip;
-    border-radius: calc(var(--screen) * 0.12);
+    /* A rounded overflow lets the app's animated layers through its corners. */
+    clip-path: inset(0 round calc(var(--screen) * 0.12));
     background: var(--page) url('../logo.svg') center / 20% no-repeat;
   }
   iframe {
