@@ -225,6 +225,20 @@ describe('switching', () => {
     expect([await seatsLeft(early), await seatsLeft(late)]).toEqual([40, 39]);
   });
 
+  test('reaches the list of the driver whom the rider leaves', async () => {
+    const { body: booking } = await book(
+      await site.addTrip(berlin('2027-01-13 05:00'))
+    );
+    const { id: driverId } = await site.addUser('driver');
+    const later = await site.addTrip(berlin('2027-01-13 13:00'), { driverId });
+    const { events } = await server.listen(site.driver);
+
+    await change(booking, { tripId: later.id });
+    await expect
+      .poll(() => events)
+      .toContainEqual({ name: 'trips:changed', data: null });
+  });
+
   test('keeps the old seat when refused', async () => {
     const early = await site.addTrip(berlin('2027-01-13 05:00'));
     const full = await site.addTrip(berlin('2027-01-13 13:00'), {

@@ -1,3 +1,4 @@
+import { adminBookingsApi } from '@shiftline/shared/contracts/admin/bookings';
 import { adminRequestsApi } from '@shiftline/shared/contracts/admin/requests';
 import { adminTripsApi } from '@shiftline/shared/contracts/admin/trips';
 import { bookingsApi } from '@shiftline/shared/contracts/bookings';
@@ -85,6 +86,18 @@ test('attaching a trip books it, and cancelling that trip puts the request back'
     { status: 'approved', tripId: null, booking: null },
   ]);
   expect(await site.counts()).toMatchObject({ toSchedule: 1 });
+});
+
+test('a request whose seat an admin released waits for a bus again', async () => {
+  const site = await siteWithWaitingRequest();
+  const trip = await site.tripHome('20:00');
+  const { id } = (await site.attach(trip)).body.booking;
+  await server.ok(site.admin, adminBookingsApi.release, {
+    body: { bookingIds: [id] },
+  });
+
+  expect(await site.counts()).toMatchObject({ toSchedule: 1 });
+  expect((await site.attach(trip)).body.booking.status).toBe('booked');
 });
 
 test('a seat that the rider gave up isn’t scheduled again', async () => {

@@ -11,7 +11,7 @@ import { inTransaction } from '../../src/services/context';
 import { berlin, createSite } from '../support/site';
 import { startTestServer } from '../support/testServer';
 
-const { ctx, db, call, ok, listen } = await startTestServer();
+const { ctx, db, call, ok, listen, clock } = await startTestServer();
 
 const at = ({ id }, body?) => ({ params: { id }, body });
 const OFF = { active: false };
@@ -62,6 +62,14 @@ test('deactivating a rider does what the preview said, and signs them out', asyn
   const back = await ok(admin, usersApi.update, at(rider, { active: true }));
   expect(back).toMatchObject({ active: true, homeStopName: 'Market Square' });
   await ok(rider, bookingsApi.create, { body: seat });
+});
+
+test('a request that had expired isn’t rewritten as withdrawn', async () => {
+  const { admin, rider } = await createSite(ctx);
+  const request = await askForTrip(rider);
+  clock.set(berlin('2027-01-18 06:00'));
+  await ok(admin, usersApi.update, at(rider, OFF));
+  expect((await storedRequest(request)).status).toBe('pending');
 });
 
 test('a rider who books while being deactivated keeps no seat', async () => {
