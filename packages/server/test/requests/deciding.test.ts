@@ -69,6 +69,25 @@ test('going to work the pickup counts, also across midnight', async () => {
   });
 });
 
+test.each([
+  ['to_work', '05:00', '05:18'],
+  ['to_home', '19:15', '18:15'],
+])(
+  '%s, a pickup counts by the minute that is shown',
+  async (direction, departure, desiredTime) => {
+    const site = await createRequestSite(server);
+    const route = direction === 'to_work' ? site.toWork : site.toHome;
+    const departAt = new Date(Date.parse(friday(departure)) + 40_000);
+    const match = await site.addTrip(departAt, { route });
+    const request = await site.ask({
+      direction,
+      desiredTime,
+      stopId: route.stops[2].id,
+    });
+    expect((await site.approve(request)).body.tripId).toBe(match.id);
+  }
+);
+
 test('a seat already held on the matching trip is linked, though the bus is full', async () => {
   const site = await createRequestSite(server);
   const held = await site.addBooking(

@@ -6,12 +6,7 @@ import {
   SCHEDULING_REACH_MIN,
   stageOf,
 } from '@shiftline/shared/rules/requests';
-import {
-  addMinutes,
-  localDate,
-  localTime,
-  MINUTE_MS,
-} from '@shiftline/shared/rules/time';
+import { addMinutes, localDate, localTime } from '@shiftline/shared/rules/time';
 import { IsNull } from 'typeorm';
 import { readPage } from '../../db/paging';
 import type { Caller, Context } from '../context';
@@ -134,7 +129,7 @@ export async function listAttachableTrips(
     ctx,
     caller,
     request,
-    SCHEDULING_REACH_MIN * MINUTE_MS
+    SCHEDULING_REACH_MIN
   );
   return nearestFirst(options).flatMap(trip => {
     const obstacle = obstacleTo(trip, options, ctx.clock.now());

@@ -3,13 +3,13 @@
 import type { BookingStatus } from '@shiftline/shared/contracts/bookings';
 import type { Direction } from '@shiftline/shared/contracts/fields';
 import type { Outlook, SeatOffer } from '@shiftline/shared/contracts/requests';
-import { HOUR_MS, millis } from '@shiftline/shared/rules/time';
+import { minutesBehind } from '@shiftline/shared/rules/progress';
 import { hasReached } from '@shiftline/shared/rules/trips';
 import type { Sendable } from '../context';
 import { conflict } from '../refusal';
 
-export const MATCH_WITHIN_MS = HOUR_MS;
-const REPLACE_WITHIN_MS = 8 * HOUR_MS;
+export const MATCH_WITHIN_MIN = 60;
+const REPLACE_WITHIN_MIN = 8 * 60;
 
 /** A trip that is still open, with the stops that this rider would use. */
 export interface Candidate {
@@ -60,7 +60,7 @@ export const refusalFor = (obstacle: Obstacle) =>
 export const seatHeldOn = ({ heldSeats }: SeatOptions, shiftDate: string) =>
   heldSeats.find(seat => seat.shiftDate === shiftDate);
 
-const gapBetween = (a: Date, b: Date) => Math.abs(millis(a) - millis(b));
+const minutesApart = (a: Date, b: Date) => Math.abs(minutesBehind(a, b));
 
 export function obstacleTo(
   trip: Candidate,
@@ -71,7 +71,7 @@ export function obstacleTo(
   if (held?.status === 'attended') return 'already_rode';
   if (hasReached(now, trip.pickupAt)) return 'pickup_passed';
   if (held?.tripId === trip.tripId) return null;
-  if (held && gapBetween(held.departAt, trip.departAt) > REPLACE_WITHIN_MS)
+  if (held && minutesApart(held.departAt, trip.departAt) > REPLACE_WITHIN_MIN)
     return 'already_booked';
   return trip.seatsLeft > 0 ? null : 'trip_full';
 }
@@ -82,7 +82,7 @@ export function nearestFirst({
   desiredAt,
   heldSeats,
 }: SeatOptions): Candidate[] {
-  const gap = ({ pickupAt }: Candidate) => gapBetween(pickupAt, desiredAt);
+  const gap = ({ pickupAt }: Candidate) => minutesApart(pickupAt, desiredAt);
   const held = (trip: Candidate) =>
     Number(heldSeats.some(({ tripId }) => tripId === trip.tripId));
   return candidates.toSorted((a, b) => gap(a) - gap(b) || held(b) - held(a));
@@ -95,11 +95,11 @@ export function matchingTrip(
   // Nobody can leave before their work ends, or arrive after it begins.
   const sign = options.direction === 'to_home' ? 1 : -1;
   return nearestFirst(options).find(trip => {
-    const slack = sign * (millis(trip.pickupAt) - millis(options.desiredAt));
+    const slack = sign * minutesBehind(options.desiredAt, trip.pickupAt);
     return (
       trip.isOwnRoute &&
       slack >= 0 &&
-      slack <= MATCH_WITHIN_MS &&
+      slack <= MATCH_WITHIN_MIN &&
       !obstacleTo(trip, options, now)
     );
   });

@@ -14,18 +14,19 @@ import { Any } from 'typeorm';
 import { StopEntity } from '../../db/entities/Stop';
 import { UserEntity } from '../../db/entities/User';
 import { queryRows } from '../../db/sql';
-import type { Caller, Context } from '../context';
+import type { Caller, Context, Tenant } from '../context';
 import { readOrganisation } from '../organisations/readOrganisation';
+import { byId } from '../records';
 import { found } from '../refusal';
 import { findStop, readRoutePairs, readRoutes } from '../routes/readRoutes';
 import {
-  MATCH_WITHIN_MS,
+  MATCH_WITHIN_MIN,
   type Candidate,
   type HeldSeat,
   type SeatOptions,
 } from './matching';
 
-export type RidersJourney = Journey & { riderId: string };
+type RidersJourney = Journey & { riderId: string };
 
 /** The ways to make a journey: on the rider's route, or one with that stop. */
 function waysToTravel(
@@ -66,9 +67,9 @@ const SELECT_CANDIDATES = `
   FROM json_to_recordset($1) AS way(index int, "routeId" uuid, "routeName" text,
     "isOwnRoute" boolean, "stopId" uuid, "dropOffStopId" uuid, "offsetMin" int,
     "idealDeparture" timestamptz)
-  JOIN trips t ON t."routeId" = way."routeId" AND t."departAt"
-    BETWEEN way."idealDeparture" - $2::interval
-    AND way."idealDeparture" + $2::interval
+  JOIN trips t ON t."routeId" = way."routeId"
+    AND t."departAt" >= way."idealDeparture" - $2::interval
+    AND t."departAt" < way."idealDeparture" + $2::interval + interval '1 min'
   JOIN vehicles v ON v.id = t."vehicleId"
   WHERE t.status IN ('scheduled', 'started')
   ORDER BY t."departAt", v.plate`;
@@ -83,18 +84,15 @@ const SELECT_HELD_SEATS = `
   WHERE b."shiftDate" BETWEEN journey.date - 2 AND journey.date + 2
     AND b.status IN ('booked', 'attended')`;
 
-const byId = <Row extends { id: string }>(rows: Row[]) =>
-  new Map(rows.map(row => [row.id, row]));
-
 /**
- * One for each journey, in order. An admin's search gives `reachMs`, counted
+ * One for each journey, in order. An admin's search gives `reachMin`, counted
  * from the desired time, and takes in other routes than the rider's.
  */
 export async function readSeatOptions(
   ctx: Context,
-  { orgId }: Pick<Caller, 'orgId'>,
+  { orgId }: Tenant,
   journeys: readonly RidersJourney[],
-  reachMs?: number
+  reachMin?: number
 ): Promise<SeatOptions[]> {
   if (journeys.length === 0) return [];
   const { db } = ctx;
@@ -107,7 +105,7 @@ export async function readSeatOptions(
   const ownRouteIds = [...riders.values()].flatMap(
     ({ routeId }) => routeId ?? []
   );
-  const routes = await (reachMs
+  const routes = await (reachMin
     ? readRoutes(ctx, { orgId })
     : readRoutePairs(ctx, { orgId }, ownRouteIds));
   const stops = byId(await db.findBy(StopEntity, among('stopId')));
@@ -137,7 +135,7 @@ export async function readSeatOptions(
   const candidates = await queryRows<Candidate & { index: number }>(
     db,
     SELECT_CANDIDATES,
-    [JSON.stringify(ways), `${reachMs ?? MATCH_WITHIN_MS} ms`]
+    [JSON.stringify(ways), `${reachMin ?? MATCH_WITHIN_MIN} min`]
   );
   const heldSeats = await queryRows<HeldSeat & { index: number }>(
     db,
@@ -162,8 +160,8 @@ export async function seatOptionsFor(
   ctx: Context,
   caller: Caller,
   journey: RidersJourney,
-  reachMs?: number
+  reachMin?: number
 ): Promise<SeatOptions> {
-  const [options] = await readSeatOptions(ctx, caller, [journey], reachMs);
+  const [options] = await readSeatOptions(ctx, caller, [journey], reachMin);
   return found(options, 'Request');
 }

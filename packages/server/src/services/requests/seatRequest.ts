@@ -14,9 +14,9 @@ export async function lockSeatOptions(
   tx: Tx,
   caller: Caller,
   request: ExtraRequest,
-  reachMs?: number
+  reachMin?: number
 ): Promise<SeatOptions> {
-  const read = () => seatOptionsFor(tx, caller, request, reachMs);
+  const read = () => seatOptionsFor(tx, caller, request, reachMin);
   const { candidates, heldSeats } = await read();
   await lockTrips(
     tx,

@@ -2,7 +2,6 @@
 
 import type { ExtraRequest } from '@shiftline/shared/contracts/requests';
 import { SCHEDULING_REACH_MIN } from '@shiftline/shared/rules/requests';
-import { MINUTE_MS } from '@shiftline/shared/rules/time';
 import { inTransaction, type Caller, type Context, type Tx } from '../context';
 import { notify } from '../notifications/notify';
 import { conflict } from '../refusal';
@@ -19,8 +18,12 @@ async function lockChoice(
   request: ExtraRequest,
   tripId: string
 ) {
-  const reachMs = SCHEDULING_REACH_MIN * MINUTE_MS;
-  const options = await lockSeatOptions(tx, caller, request, reachMs);
+  const options = await lockSeatOptions(
+    tx,
+    caller,
+    request,
+    SCHEDULING_REACH_MIN
+  );
   const trip = options.candidates.find(other => other.tripId === tripId);
   if (!trip)
     throw conflict(
