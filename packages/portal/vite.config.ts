@@ -8,9 +8,15 @@ export default defineConfig({
     chunkSizeWarningLimit: 1000,
     rolldownOptions: {
       output: {
-        // Large and seldom changed, so browsers keep it across releases.
+        // Large and seldom changed, so browsers keep them across releases.
         codeSplitting: {
-          groups: [{ name: 'timezones', test: /node_modules[\\/]moment/ }],
+          groups: [
+            { name: 'timezones', test: /node_modules[\\/]moment/ },
+            {
+              name: 'react',
+              test: /node_modules[\\/]react(-dom|-router)?[\\/]/,
+            },
+          ],
         },
       },
     },

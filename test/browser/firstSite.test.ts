@@ -4,7 +4,7 @@ import { addDays, formatDate, localDate } from '@shiftline/shared/rules/time';
 import { test } from 'vitest';
 import { expect } from './support/browser';
 import { installGoogleMaps } from './support/googleMaps';
-import { fillIn, press } from './support/portalForms';
+import { fillIn, press, submit, visit } from './support/portalForms';
 import { prepareProduction } from './support/productionSite';
 
 const { createOrganisation, start, signInByCode } = await prepareProduction();
@@ -32,22 +32,9 @@ test('an admin sets up a new site through the portal alone, and a rider books a 
 
   const dialog = page.getByRole('dialog');
   const checklist = page.getByRole('region', { name: 'Get your first trip' });
-  async function takeStep(name: string) {
-    await page.getByRole('link', { name: 'Today' }).click();
-    const step = checklist.getByRole('link', { name });
-    await expect(step).toHaveAttribute('aria-current', 'step');
-    await step.click();
-  }
-  async function submit(
-    button: string,
-    fields: Record<string, string | RegExp>
-  ) {
-    await fillIn(dialog, fields);
-    await press(dialog, button);
-    await expect(dialog).toBeHidden();
-  }
+  const takeStep = (name: string) => visit(page, `Next: ${name}`);
 
-  await takeStep('Add a route');
+  await checklist.getByRole('link', { name: 'Add a route' }).click();
   await expect(page.getByText('No map is set up')).toBeVisible();
   await page.getByLabel('Route name').fill('Harbour line');
   for (const [index, stop] of STOPS.entries()) {
@@ -63,14 +50,14 @@ test('an admin sets up a new site through the portal alone, and a rider books a 
   ]);
 
   await takeStep('Add a vehicle');
-  await submit('Add vehicle', { Plate: 'MH 01 4821', Seats: '24' });
+  await submit(page, 'Add vehicle', { Plate: 'MH 01 4821', Seats: '24' });
   await takeStep('Add a driver');
-  await submit('Add driver', {
+  await submit(page, 'Add driver', {
     'Full name': 'Ravi Nair',
     'Work email': 'ravi@example.test',
   });
   await takeStep('Add a rider');
-  await submit('Add user', {
+  await submit(page, 'Add user', {
     'Full name': 'Mira Shah',
     'Work email': 'mira@example.test',
     Route: /To work/,
@@ -79,13 +66,13 @@ test('an admin sets up a new site through the portal alone, and a rider books a 
   await takeStep('Add a timetable');
   for (const day of ['Sat', 'Sun'])
     await dialog.getByText(day, { exact: true }).click();
-  await submit('Add timetable', {
+  await submit(page, 'Add timetable', {
     Route: /To work/,
     'Leaves at': '05:10',
     Driver: /Ravi Nair/,
     Vehicle: /MH 01 4821/,
   });
-  await page.getByRole('link', { name: 'Today' }).click();
+  await visit(page, 'Today');
   await expect(page.getByText('Buses running')).toBeVisible();
   await expect(checklist).toBeHidden();
 

@@ -5,7 +5,13 @@ import { bookingsApi } from '@shiftline/shared/contracts/bookings';
 import { meApi } from '@shiftline/shared/contracts/me';
 import { notificationsApi } from '@shiftline/shared/contracts/notifications';
 import { test } from 'vitest';
-import { chooseAction, fillIn, press } from './support/portalForms';
+import {
+  chooseAction,
+  fillIn,
+  press,
+  submit,
+  visit,
+} from './support/portalForms';
 import { berlin, createSite, expect, startProduct } from './support/product';
 
 const product = await startProduct();
@@ -35,7 +41,7 @@ test('a stop is placed and dragged on the map, and takes over the riders of anot
     .dragTo(map, { targetPosition: { x: 400, y: 400 }, steps: 4 });
   await expect(added.getByLabel('Coordinates')).not.toHaveValue(placed);
 
-  await page.getByRole('link', { name: 'Vehicles' }).click();
+  await visit(page, 'Vehicles');
   await press(page, 'Keep editing');
 
   await chooseAction(page, 'Market Square', 'Remove');
@@ -52,7 +58,7 @@ test('a stop is placed and dragged on the map, and takes over the riders of anot
   });
   const { items } = await rider.call(notificationsApi.list, { query: {} });
   expect(items).toMatchObject([{ kind: 'trip_changed' }]);
-  await page.getByRole('link', { name: 'Vehicles' }).click();
+  await visit(page, 'Vehicles');
   await expect(page.getByRole('table')).toContainText('KT 4821');
 });
 
@@ -73,13 +79,14 @@ test('people are filtered in the address, given a route together, and deactivate
   await page.reload();
   await expect(rows).toHaveText([/Nadia Haddad/]);
 
-  await page.getByRole('link', { name: 'Users' }).click();
-  await expect(rows).toHaveCount(5);
+  await page.goto(`${product.url}/portal/users?pageSize=2`);
   await page.getByLabel('Select all on this page').check();
+  await press(page, 'Select all 3');
   await press(page, 'Assign route');
   await fillIn(dialog, { Route: /East line/ });
   await press(dialog, 'Assign route');
-  await press(dialog, 'Release 1 seat');
+  await submit(page, 'Release 1 seat');
+  await visit(page, 'Users');
   await expect(rows.filter({ hasText: 'East line' })).toHaveCount(3);
   await expect.poll(seat).toMatchObject({ status: 'cancelled' });
 
@@ -97,7 +104,8 @@ test('people are filtered in the address, given a route together, and deactivate
 test('a form works by keyboard, and keeps what was typed through refusals', async () => {
   const site = await createSite(product);
   await site.addUser('manager', { fullName: 'Viktor Ibrahim' });
-  const page = await product.openPortal(site.admin, { path: '/users' });
+  const page = await product.openPortal(site.admin, { path: '/drivers' });
+  await visit(page, 'Users');
   const dialog = page.getByRole('dialog');
   const opener = page
     .getByRole('main')
@@ -119,6 +127,14 @@ test('a form works by keyboard, and keeps what was typed through refusals', asyn
     dialog.getByRole('button', { name: 'Keep editing' })
   ).toBeFocused();
   await keyboard.press('Enter');
+  await expect(email).toBeFocused();
+  await press(dialog, 'Cancel');
+  await press(dialog, 'Keep editing');
+  await page.goBack();
+  await press(page, 'Keep editing');
+  await expect(dialog).toHaveCount(1);
+  await expect(email).toBeFocused();
+
   await dialog
     .getByRole('combobox', { name: 'Manager' })
     .pressSequentially('vik');
@@ -129,8 +145,9 @@ test('a form works by keyboard, and keeps what was typed through refusals', asyn
 
   await email.fill('ada@example.test');
   await page.context().setOffline(true);
-  await email.press('Enter');
+  await dialog.getByRole('button', { name: 'Add user' }).press('Enter');
   await expect(dialog.getByRole('alert')).toContainText('No connection');
+  await expect(dialog.locator(':focus')).toBeVisible();
   await page.context().setOffline(false);
   await email.press('Enter');
 

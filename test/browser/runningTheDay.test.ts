@@ -1,34 +1,23 @@
+// The portal's operating pages, through the troubles of a working day.
+
 import { timetablesApi } from '@shiftline/shared/contracts/admin/timetables';
 import { boardingApi } from '@shiftline/shared/contracts/boarding';
 import { requestsApi } from '@shiftline/shared/contracts/requests';
 import { trackingApi } from '@shiftline/shared/contracts/tracking';
 import { test } from 'vitest';
+import {
+  chooseAction,
+  chooseFromMenu,
+  fillIn,
+  press,
+  rowWith,
+  submit,
+  visit,
+} from './support/portalForms';
 import { berlin, createSite, expect, startProduct } from './support/product';
 
 const product = await startProduct();
 const today = (time: string) => berlin(`2027-01-12 ${time}`);
-
-function deskAt(page) {
-  const dialog = page.getByRole('dialog');
-  return {
-    dialog,
-    row: (text: string) => page.getByRole('row').filter({ hasText: text }),
-    press: name => page.getByRole('button', { name }).click(),
-    visit: name => page.getByRole('link', { name, exact: true }).click(),
-    async choose(label: string, option: string) {
-      await dialog.getByRole('combobox', { name: label }).click();
-      await page.getByRole('option', { name: option }).click();
-    },
-    async fromMenu(menu: string, item: string) {
-      await page.getByRole('button', { name: menu }).click();
-      await page.getByRole('menuitem', { name: item }).click();
-    },
-    async confirm(name: string) {
-      await dialog.getByRole('button', { name }).click();
-      await expect(dialog).toBeHidden();
-    },
-  };
-}
 
 async function seat(site, trip, ...names: string[]) {
   const riders = [];
@@ -67,14 +56,13 @@ test('a bad morning: a sick driver, a smaller bus and a cancelled trip', async (
   product.clock.set(today('05:10'));
   const phone = await product.openPhone(mailless, { push: 'socket' });
   const page = await product.openPortal(site.admin);
-  const { dialog, row, press, visit, choose, fromMenu, confirm } = deskAt(page);
+  const dialog = page.getByRole('dialog');
 
   await expect(
     page.getByRole('region', { name: 'Needs attention' })
   ).toContainText('North line 05:00 has not started. 1 rider is waiting.');
-  await press('Change driver or bus');
-  await choose('Driver', 'Ines Duarte');
-  await confirm('Save changes');
+  await press(page, 'Change driver or bus');
+  await submit(page, 'Save changes', { Driver: /Ines Duarte/ });
 
   const params = { id: overdue.id };
   await product.as(relief).call(boardingApi.start, { params });
@@ -86,25 +74,26 @@ test('a bad morning: a sick driver, a smaller bus and a cancelled trip', async (
     ).toHaveAttribute('data-point', `${lat},${lng}`);
   }
 
-  await row('06:00').getByRole('link').click();
-  await press('Change trip');
-  await choose('Vehicle', 'KT 77');
-  await press('Save changes');
+  await rowWith(page, '06:00').getByRole('link').click();
+  await press(page, 'Change trip');
+  await fillIn(dialog, { Vehicle: /KT 77/ });
+  await press(page, 'Save changes');
   await expect(dialog.getByRole('alert')).toContainText('too few seats');
-  await choose('Seat of Ana', 'North line 07:00');
-  await choose('Seat of Ben', 'Release the seat');
-  await confirm('Save changes');
+  await submit(page, 'Save changes', {
+    'Seat of Ana': /07:00 North line/,
+    'Seat of Ben': /Release the seat/,
+  });
   await expect(page.getByRole('region', { name: 'Details' })).toContainText(
     'KT 77'
   );
 
-  await visit('Trips');
-  await expect(row('05:00')).toContainText('Ines Duarte');
-  await fromMenu('Actions for North line 08:00', 'Cancel trip');
+  await visit(page, 'Trips');
+  await expect(rowWith(page, '05:00')).toContainText('Ines Duarte');
+  await chooseAction(page, 'North line 08:00', 'Cancel trip');
   await expect(dialog).toContainText('5 riders will lose their seat');
   await expect(dialog).toContainText('Hal Osei has no mailbox');
-  await confirm('Cancel this trip');
-  await expect(row('08:00')).toContainText('Cancelled');
+  await submit(page, 'Cancel this trip');
+  await expect(rowWith(page, '08:00')).toContainText('Cancelled');
 
   // The open app hears at once. Everyone else gets mail a minute later.
   await expect
@@ -137,32 +126,35 @@ test('an admin runs a trip for a driver whose phone is dead', async () => {
   const page = await product.openPortal(site.admin, {
     path: `/trips/${trip.id}`,
   });
-  const { dialog, row, press, visit, choose, fromMenu, confirm } = deskAt(page);
+  const dialog = page.getByRole('dialog');
 
-  await press('Book a rider');
-  await choose('Rider', 'Mei Tanaka');
-  await confirm('Book seat');
-  await expect(row('Mei Tanaka')).toContainText('03:28 Market Square');
+  await press(page, 'Book a rider');
+  await submit(page, 'Book seat', { Rider: /Mei Tanaka/ });
+  await expect(rowWith(page, 'Mei Tanaka')).toContainText(
+    '03:28 Market Square'
+  );
 
-  await press('Announce');
+  await press(page, 'Announce');
   await dialog.getByLabel('Message').fill('No code to scan today.');
   await expect(dialog).toContainText('3 people');
-  await confirm('Send');
+  await submit(page, 'Send');
 
-  await fromMenu('More actions', 'Start for the driver');
-  await confirm('Start trip');
-  await fromMenu('Actions for Mei Tanaka', 'Mark as checked in');
-  await fromMenu('Actions for Ana Rossi', 'Release the seat');
-  await confirm('Release 1 seat');
-  await fromMenu('More actions', 'End for the driver');
+  await chooseFromMenu(page, 'More actions', 'Start for the driver');
+  await submit(page, 'Start trip');
+  await chooseAction(page, 'Mei Tanaka', 'Mark as checked in');
+  await chooseAction(page, 'Ana Rossi', 'Release the seat');
+  await submit(page, 'Release 1 seat');
+  await chooseFromMenu(page, 'More actions', 'End for the driver');
   await expect(dialog).toContainText('1 rider not checked in');
-  await confirm('End trip');
+  await submit(page, 'End trip');
 
-  await expect(row('Ben Novak')).toContainText('No-show');
-  await fromMenu('Actions for Ben Novak', 'Mark as checked in');
-  await expect(row('Checked in')).toHaveCount(2);
-  await visit('Activity');
-  await expect(row('Released Ana Rossi')).toContainText('Petra Lindqvist');
+  await expect(rowWith(page, 'Ben Novak')).toContainText('No-show');
+  await chooseAction(page, 'Ben Novak', 'Mark as checked in');
+  await expect(rowWith(page, 'Checked in')).toHaveCount(2);
+  await visit(page, 'Activity');
+  await expect(rowWith(page, 'Released Ana Rossi')).toContainText(
+    'Petra Lindqvist'
+  );
 });
 
 test('a timetable edit and a closure say what they touch, and a request gets its bus', async () => {
@@ -187,37 +179,62 @@ test('a timetable edit and a closure say what they touch, and a request gets its
     },
   });
   const page = await product.openPortal(site.admin, { path: '/requests' });
-  const { dialog, row, press, visit, choose, fromMenu, confirm } = deskAt(page);
+  const dialog = page.getByRole('dialog');
 
-  await press('Approve: Mei Tanaka');
+  await press(page, 'Approve: Mei Tanaka');
   await expect(dialog).toContainText('pickup on Wed 13 Jan, 05:18');
-  await confirm('Approve');
+  await submit(page, 'Approve');
 
-  await visit('Timetables');
-  await fromMenu('Actions for North line 05:00', 'Change');
+  await visit(page, 'Timetables');
+  await chooseAction(page, 'North line 05:00', 'Edit');
   await dialog.getByText('Thu', { exact: true }).click();
   await dialog.getByLabel('Leaves at').fill('510');
   await page.keyboard.press('Enter');
   await expect(dialog).toContainText(
     /4 trips will be cancelled.*4 trips will change.*1 rider/
   );
-  await confirm('Save changes');
-  await expect(row('05:10')).toContainText('Wed');
+  await submit(page, 'Save changes');
+  await expect(rowWith(page, '05:10')).toContainText('Wed');
 
   await page.getByText('Closures', { exact: true }).click();
-  await press('Add closure');
+  await press(page, 'Add closure');
   await dialog.getByLabel('Name').fill('Stocktaking');
-  await press('Review');
+  await press(page, 'Review');
   await expect(dialog).toContainText(/1 trip will be cancelled.*1 rider/);
-  await confirm('Add closure');
+  await submit(page, 'Add closure');
 
-  await visit('Today');
-  await visit('Schedule');
-  await press('Find a bus');
-  await press('Add a new trip');
+  await visit(page, 'Today');
+  await visit(page, 'Schedule');
+  await press(page, 'Find a bus: Mei Tanaka');
+  await press(page, 'Add a new trip');
   await expect(dialog.getByLabel('Leaves at')).toHaveValue('05:12');
-  await choose('Driver', 'Tomas Berger');
-  await choose('Vehicle', 'KT 4821');
-  await confirm('Add trip');
+  await submit(page, 'Add trip', {
+    Driver: /Tomas Berger/,
+    Vehicle: /KT 4821/,
+  });
   await expect(page.getByText('Nobody is waiting for a bus')).toBeVisible();
+});
+
+test('a sick driver’s trips go to another at once, overlaps pointed out', async () => {
+  const site = await createSite(product);
+  const relief = await site.addUser('driver', { fullName: 'Ines Duarte' });
+  await site.addTrip(today('05:20'), { driverId: relief.id });
+  await site.addBooking(await site.addTrip(today('05:00')));
+  await site.addTrip(today('13:00'));
+  await site.addTrip(today('13:10'));
+  const page = await product.openPortal(site.admin, {
+    path: `/trips?driverId=${site.driver.id}`,
+  });
+  const dialog = page.getByRole('dialog');
+
+  await page.getByLabel('Select all on this page').check();
+  await press(page, 'Change driver');
+  await fillIn(dialog, { 'New driver': /Ines/ });
+  await expect(dialog).toContainText(
+    /05:20 to .*13:00 to .*1 rider and the drivers/
+  );
+  await submit(page, 'Change driver');
+
+  await press(page, 'Clear filters');
+  await expect(rowWith(page, 'Ines Duarte')).toHaveCount(4);
 });

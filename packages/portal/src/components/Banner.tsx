@@ -1,8 +1,9 @@
 // A tinted line that points something out, with an optional way to act on it.
 
-import { Box, Group, Paper, Text } from '@mantine/core';
+import { Box, Button, Group, Paper, Text } from '@mantine/core';
 import { CircleAlert, CircleCheck, Info, TriangleAlert } from 'lucide-react';
 import type { ReactNode } from 'react';
+import { Link } from 'react-router';
 import type { Tone } from '../theme/theme';
 
 const ICONS = {
@@ -13,13 +14,34 @@ const ICONS = {
   bad: CircleAlert,
 };
 
+type Remedy = { label: string } & ({ to: string } | { onClick: () => void });
+
 interface BannerProps {
   tone: Tone;
+  remedy?: Remedy;
+  /** For a control that a remedy can't describe. */
   action?: ReactNode;
   children: ReactNode;
 }
 
-export function Banner({ tone, action, children }: BannerProps) {
+function RemedyButton({ label, tone, ...target }: Remedy & { tone: Tone }) {
+  const button = {
+    variant: 'subtle',
+    color: tone,
+    size: 'xs',
+    fz: 'sm',
+    mr: -8,
+    flex: 'none',
+    children: label,
+  };
+  return 'to' in target ? (
+    <Button component={Link} {...target} {...button} />
+  ) : (
+    <Button {...target} {...button} />
+  );
+}
+
+export function Banner({ tone, remedy, action, children }: BannerProps) {
   const Icon = ICONS[tone];
   return (
     <Paper
@@ -33,6 +55,7 @@ export function Banner({ tone, action, children }: BannerProps) {
         <Text component="div" size="sm" flex={1} miw={0} py="sm">
           {children}
         </Text>
+        {remedy && <RemedyButton {...remedy} tone={tone} />}
         {action && <Box flex="none">{action}</Box>}
       </Group>
     </Paper>

@@ -4,7 +4,6 @@ import { Button, Stack } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { Banner } from './Banner';
 import { Dialog, DialogActions, type DialogProps } from './Dialog';
-import { FailureBanner } from './FailureBanner';
 
 interface ConfirmDialogProps extends DialogProps {
   confirmLabel: string;
@@ -48,8 +47,7 @@ export function ConfirmDialog({
     <Dialog {...dialog}>
       <Stack gap="sm">{children}</Stack>
       {blocked && blocked !== true && <Banner tone="warning">{blocked}</Banner>}
-      <FailureBanner error={failure} />
-      <DialogActions>
+      <DialogActions failure={failure}>
         <Button variant="default" data-autofocus onClick={dialog.onClose}>
           {cancelLabel}
         </Button>

@@ -1,9 +1,11 @@
 .content {
+  border: 1px solid var(--colour-line);
   overflow-wrap: break-word;
+  scroll-padding-block: 6.5rem;
 }
 
 .header {
-  padding: 1rem 0.75rem 0.5rem 1.5rem;
+  padding: 1rem 0.75rem 0.75rem 1.5rem;
 }
 
 .title {
@@ -11,4 +13,14 @@
   font-size: 1.1875rem;
   font-weight: 700;
   line-height: 1.3;
+}
+
+/* Stays in view under a form that is taller than the window. */
+.footer {
+  position: sticky;
+  bottom: 0;
+  z-index: 3;
+  margin: -0.25rem -1.5rem -1.5rem;
+  padding: 0.75rem 1.5rem 1.25rem;
+  background: var(--colour-card);
 }

@@ -1,8 +1,9 @@
 // The frame of every dialog. It is open for as long as it is mounted.
 
 import { Group, Modal, Stack, type ModalProps } from '@mantine/core';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import classes from './Dialog.module.css';
+import { FailureBanner } from './FailureBanner';
 
 export interface DialogProps {
   title: string;
@@ -13,13 +14,13 @@ export interface DialogProps {
 
 export function Dialog({ title, size = 480, onClose, children }: DialogProps) {
   // Mantine returns the focus when a modal closes, but not when it unmounts.
-  const [opener] = useState(document.activeElement);
-  useEffect(
-    () => () => {
+  // A dialog that replaces another finds the focus back on the first's opener.
+  useEffect(() => {
+    const opener = document.activeElement;
+    return () => {
       if (opener instanceof HTMLElement) opener.focus();
-    },
-    [opener]
-  );
+    };
+  }, []);
 
   return (
     <Modal.Root
@@ -46,10 +47,19 @@ export function Dialog({ title, size = 480, onClose, children }: DialogProps) {
   );
 }
 
-export function DialogActions({ children }: { children: ReactNode }) {
+interface DialogActionsProps {
+  /** Why the last try didn't go through. */
+  failure?: unknown;
+  children: ReactNode;
+}
+
+export function DialogActions({ failure, children }: DialogActionsProps) {
   return (
-    <Group justify="flex-end" gap="xs" mt="xs">
-      {children}
-    </Group>
+    <Stack gap="sm" className={classes.footer}>
+      <FailureBanner error={failure} />
+      <Group justify="flex-end" gap="xs">
+        {children}
+      </Group>
+    </Stack>
   );
 }

@@ -1,8 +1,8 @@
 // A row of headline figures.
 
 import { Paper, SimpleGrid, Text } from '@mantine/core';
+import { formatNumber } from '@shiftline/shared/rules/counts';
 import type { ReactNode } from 'react';
-import { formatNumber } from '../helpers/words';
 import type { Tone } from '../theme/theme';
 
 interface Figure {

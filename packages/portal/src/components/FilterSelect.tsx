@@ -4,7 +4,6 @@ import { Select } from '@mantine/core';
 
 interface FilterSelectProps<Value extends string> {
   label: string;
-  /** What it says while nothing is chosen. The label unless given. */
   placeholder?: string;
   options: Record<Value, string>;
   value: NoInfer<Value> | null | undefined;
@@ -13,7 +12,7 @@ interface FilterSelectProps<Value extends string> {
 
 export function FilterSelect<Value extends string>({
   label,
-  placeholder = label,
+  placeholder = `Any ${label.toLowerCase()}`,
   options,
   value,
   onChange,

@@ -1,9 +1,8 @@
 // A dialog around a form. It asks before it drops what was typed.
 
 import { Button, Stack, Text } from '@mantine/core';
-import { useState, type SyntheticEvent } from 'react';
+import { useRef, useState, type SyntheticEvent } from 'react';
 import { Dialog, DialogActions, type DialogProps } from './Dialog';
-import { FailureBanner } from './FailureBanner';
 
 interface FormDialogProps extends DialogProps {
   form: {
@@ -25,24 +24,32 @@ export function FormDialog({
   ...dialog
 }: FormDialogProps) {
   const [leaving, setLeaving] = useState(false);
-  const askToClose = () => (form.isDirty() ? setLeaving(!leaving) : onClose());
+  const lastField = useRef<HTMLElement>(null);
+
+  function keepEditing() {
+    setLeaving(false);
+    lastField.current?.focus();
+  }
+
+  function askToClose() {
+    if (!form.isDirty()) onClose();
+    else if (leaving) keepEditing();
+    else setLeaving(true);
+  }
 
   return (
     <Dialog {...dialog} onClose={askToClose}>
       <form noValidate onSubmit={form.submit}>
         <Stack>
-          {children}
-          <FailureBanner error={form.refusal} />
+          <Stack onFocus={({ target }) => (lastField.current = target)}>
+            {children}
+          </Stack>
           {leaving ? (
             <DialogActions key="leaving">
               <Text role="alert" size="sm" fw={600} flex={1}>
                 Discard your changes?
               </Text>
-              <Button
-                variant="default"
-                autoFocus
-                onClick={() => setLeaving(false)}
-              >
+              <Button variant="default" autoFocus onClick={keepEditing}>
                 Keep editing
               </Button>
               <Button color="bad" onClick={onClose}>
@@ -50,8 +57,8 @@ export function FormDialog({
               </Button>
             </DialogActions>
           ) : (
-            <DialogActions>
-              <Button variant="default" onClick={onClose}>
+            <DialogActions failure={form.refusal}>
+              <Button variant="default" onClick={askToClose}>
                 Cancel
               </Button>
               <Button

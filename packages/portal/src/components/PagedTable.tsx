@@ -23,30 +23,41 @@ interface PagedTableProps<Row, Sort extends string> extends TableProps<
   /** Without it there is no search field. */
   searchLabel?: string;
   filters?: ReactNode;
+  /** The values of those filters, by their names in the query. */
+  filteredBy?: Record<string, unknown>;
   actions?: ReactNode;
-  empty: ReactNode;
+  /** Shown when the list is empty even without a search or a filter. */
+  empty?: ReactNode;
 }
 
 export function PagedTable<Row extends object, Sort extends string>({
   list: { query, set, result },
   searchLabel,
   filters,
+  filteredBy = {},
   actions,
   empty,
   ...table
 }: PagedTableProps<Row, Sort>) {
+  const isFiltered = Object.values(filteredBy).some(Boolean);
+  const unfiltered = Object.fromEntries(
+    Object.keys(filteredBy).map(name => [name, null])
+  );
   const noMatch = (
     <EmptyState
       icon={SearchX}
       tone="neutral"
-      title={`Nothing matches “${query.search}”`}
+      title={`Nothing matches ${isFiltered ? 'these filters' : `“${query.search}”`}`}
       action={
-        <Button variant="light" onClick={() => set({ search: '' })}>
-          Clear search
+        <Button
+          variant="light"
+          onClick={() => set({ ...unfiltered, search: '' })}
+        >
+          {isFiltered ? 'Clear filters' : 'Clear search'}
         </Button>
       }
     >
-      Check the spelling, or try fewer words.
+      {query.search && 'Check the spelling, or try fewer words.'}
     </EmptyState>
   );
 
@@ -72,7 +83,8 @@ export function PagedTable<Row extends object, Sort extends string>({
         )}
         <QueryView query={result}>
           {({ items, total }) => {
-            if (total === 0) return query.search ? noMatch : empty;
+            if (total === 0)
+              return query.search || isFiltered ? noMatch : empty;
             return (
               <>
                 <Box flex={1} aria-busy={result.isPlaceholderData}>

@@ -1,8 +1,8 @@
 // Which part of a list is showing, and the way to the rest.
 
 import { Group, Pagination, Text } from '@mantine/core';
+import { formatNumber } from '@shiftline/shared/rules/counts';
 import { useEffect, useEffectEvent } from 'react';
-import { formatNumber } from '../helpers/words';
 
 interface PagerProps {
   page: number;

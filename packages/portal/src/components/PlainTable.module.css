@@ -43,6 +43,12 @@
   }
 }
 
+@media (width < 75em) {
+  .table {
+    font-size: var(--mantine-font-size-sm);
+  }
+}
+
 .tick > label {
   display: grid;
   width: 2.75rem;

@@ -33,6 +33,14 @@ interface PlainTableProps<Row, Sort extends string> extends TableProps<
   sorting?: Sorting<Sort>;
 }
 
+/** The last column, for a row's menu or buttons. */
+export const actionsColumn = <Row,>(render: Column<Row>['render']) => ({
+  title: 'Actions',
+  hideTitle: true,
+  width: 60,
+  render,
+});
+
 const idOf = (row: object) =>
   'id' in row ? String(row.id) : JSON.stringify(row);
 

@@ -19,6 +19,10 @@ export function QueryView<Data>({ query, children }: QueryViewProps<Data>) {
   if (query.data !== undefined) return children(query.data);
   if (query.error)
     return <LoadFailure error={query.error} onRetry={query.refetch} />;
+  return <LoadingRows />;
+}
+
+export function LoadingRows() {
   return (
     <Stack role="status" aria-label="Loading" gap="sm">
       {[1, 0.7, 0.4].map(opacity => (

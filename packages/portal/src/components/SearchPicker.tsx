@@ -8,8 +8,9 @@ import {
   type TextInputProps,
 } from '@mantine/core';
 import type { Page } from '@shiftline/shared/contracts/paging';
+import { formatNumber } from '@shiftline/shared/rules/counts';
 import { useEffect, useState } from 'react';
-import { describeFailure, formatNumber } from '../helpers/words';
+import { describeFailure } from '../helpers/words';
 
 export interface PickerProps<Item> extends Omit<
   TextInputProps,

@@ -1,5 +1,5 @@
 .cell {
-  min-width: 6rem;
+  min-width: 4.75rem;
   font-variant-numeric: normal;
   line-height: 1.35;
   overflow-wrap: anywhere;
@@ -7,6 +7,7 @@
 
 .name {
   color: var(--colour-text);
+  font-size: inherit;
   font-weight: 600;
   line-height: inherit;
   text-align: inherit;

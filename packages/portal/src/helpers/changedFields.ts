@@ -6,6 +6,7 @@ export const changedFields = <Fields extends object>(
 ) =>
   Object.fromEntries(
     Object.entries(after).filter(
-      ([name, value]) => value !== before[name as keyof Fields]
+      ([name, value]) =>
+        JSON.stringify(value) !== JSON.stringify(before[name as keyof Fields])
     )
   ) as Partial<Fields>;

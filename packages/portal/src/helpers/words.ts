@@ -1,4 +1,4 @@
-// Numbers and failures in words.
+// Failures and timezones in words.
 
 import { ApiError, isNoConnection } from '@shiftline/shared/client/apiError';
 
@@ -11,3 +11,6 @@ export function describeFailure(error: unknown): string {
     ? error.message
     : 'Something went wrong. Try again.';
 }
+
+/** "America/New York" */
+export const nameZone = (timezone: string) => timezone.replaceAll('_', ' ');

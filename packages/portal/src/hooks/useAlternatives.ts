@@ -5,13 +5,13 @@ import { useApiQuery } from './useApi';
 import { useTripNames } from './useTripNames';
 
 export function useAlternatives(tripId: string) {
-  const { shortName } = useTripNames();
+  const { optionName } = useTripNames();
   const { data, error, refetch } = useApiQuery(adminTripsApi.alternatives, {
     params: { id: tripId },
   });
   const options = data?.items.map(trip => ({
     value: trip.id,
-    label: `${shortName(trip)} · ${trip.plate} · ${trip.seatsLeft} free`,
+    label: optionName(trip, `${trip.seatsLeft} free`),
     seatsLeft: trip.seatsLeft,
   }));
   return { data: options, error, refetch };

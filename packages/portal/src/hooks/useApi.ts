@@ -1,5 +1,6 @@
 // Reads and changes server data through a contract's endpoint.
 
+import type { CallOptions } from '@shiftline/shared/client/apiClient';
 import type {
   Endpoint,
   InputOf,
@@ -16,8 +17,19 @@ export type Input<E extends Endpoint> =
 // The client's argument list depends on E, which is still open here.
 const call = api.call as <E extends Endpoint>(
   endpoint: E,
-  input: Input<E>
+  input: Input<E>,
+  options?: CallOptions
 ) => Promise<ReplyOf<E>>;
+
+// A read by POST previews a change. It is asked anew each time it is shown, and
+// not again once that change has been made.
+export const ASKED_ONCE = { staleTime: 'static', gcTime: 0 } as const;
+
+export const queryOf = <E extends Endpoint>(endpoint: E, input: Input<E>) => ({
+  queryKey: [endpoint.method, endpoint.path, input],
+  queryFn: () => call(endpoint, input),
+  ...(endpoint.method === 'post' && ASKED_ONCE),
+});
 
 interface QueryOptions {
   enabled?: boolean;
@@ -32,24 +44,26 @@ export function useApiQuery<E extends Endpoint>(
   { keepPrevious, ...options }: QueryOptions = {}
 ) {
   return useQuery<ReplyOf<E>>({
-    queryKey: [endpoint.method, endpoint.path, input],
-    queryFn: () => call(endpoint, input),
+    ...queryOf(endpoint, input),
     ...(keepPrevious && { placeholderData: keepPreviousData }),
     ...options,
   });
 }
 
-interface MutationOptions<E extends Endpoint> {
+interface MutationOptions<E extends Endpoint> extends Pick<
+  CallOptions,
+  'timeoutMs'
+> {
   /** The toast that confirms it. */
   done?: string | ((reply: ReplyOf<E>) => string);
 }
 
 export function useApiMutation<E extends Endpoint>(
   endpoint: E,
-  { done }: MutationOptions<E> = {}
+  { done, timeoutMs }: MutationOptions<E> = {}
 ) {
   const mutation = useMutation({
-    mutationFn: (input: Input<E>) => call(endpoint, input),
+    mutationFn: (input: Input<E>) => call(endpoint, input, { timeoutMs }),
     onSuccess(reply) {
       if (done) toastDone(typeof done === 'string' ? done : done(reply));
     },

@@ -6,6 +6,7 @@ import { ApiError } from '@shiftline/shared/client/apiError';
 import { useState, type SyntheticEvent } from 'react';
 import { flushSync } from 'react-dom';
 import type { z } from 'zod';
+import { useUnsaved } from './useUnsaved';
 
 interface SchemaFormOptions<Schema extends z.ZodType, Values> {
   schema: Schema;
@@ -25,6 +26,7 @@ export function useSchemaForm<Schema extends z.ZodType, Values extends object>({
   /** A failure that no field shows. */
   const [refusal, setRefusal] = useState<unknown>(null);
   const form = useForm<Values>({ initialValues });
+  useUnsaved(form.isDirty);
 
   async function send() {
     const input = toInput(form.getValues());

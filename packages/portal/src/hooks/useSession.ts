@@ -1,9 +1,9 @@
 // Signing in and out, and keeping the signed-in account current.
 
-import { isUnauthorised } from '@shiftline/shared/client/apiError';
+import { useWindowEvent } from '@mantine/hooks';
 import { authApi } from '@shiftline/shared/contracts/auth';
 import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
-import { api, signIn, signOut } from '../services/api';
+import { api, resume, signIn, signOut } from '../services/api';
 import { sessionStore } from '../services/sessionStore';
 
 const actions = {
@@ -25,15 +25,14 @@ export function useSession() {
   return { account, endedByServer, reachable, ...actions };
 }
 
-/** Tries the cookie once. A refusal signs out; any other failure is returned. */
+/** Tries the cookie at the start, and on coming back from another tab. */
 export function useSessionRestore() {
   const [failure, setFailure] = useState<unknown>(null);
   const restore = useCallback(() => {
     setFailure(null);
-    api.renewToken().catch((error: unknown) => {
-      if (!isUnauthorised(error)) setFailure(error);
-    });
+    if (!sessionStore.read().account) resume().catch(setFailure);
   }, []);
   useEffect(restore, [restore]);
+  useWindowEvent('focus', restore);
   return { failure, retry: restore };
 }

@@ -14,5 +14,10 @@ export function useTripNames() {
     [shortName(trip), DIRECTION_NAMES[trip.direction], day(trip.departAt)].join(
       ' · '
     );
-  return { shortName, fullName };
+  /** "05:00 North line · KT 4821": a narrow field cuts off the end, not the time. */
+  const optionName = (trip: Trip, ...details: string[]) =>
+    [`${time(trip.departAt)} ${trip.routeName}`, ...details, trip.plate].join(
+      ' · '
+    );
+  return { shortName, fullName, optionName };
 }

@@ -2,15 +2,18 @@
 
 import { Burger, Drawer } from '@mantine/core';
 import { useDidUpdate, useDisclosure } from '@mantine/hooks';
-import { useRef } from 'react';
+import { Suspense, useRef } from 'react';
 import { Outlet, useLocation } from 'react-router';
 import { Banner } from '../components/Banner';
 import { Brand } from '../components/Brand';
+import { LoadingRows } from '../components/QueryView';
 import { useAccount } from '../context/SessionContext';
 import { useLiveRefresh } from '../hooks/useLive';
 import { useSession } from '../hooks/useSession';
+import { NextStepBanner } from '../screens/setup/NextStepBanner';
 import classes from './Shell.module.css';
 import { SideMenu } from './SideMenu';
+import { UnsavedGuard } from './UnsavedGuard';
 
 export function Shell() {
   useLiveRefresh();
@@ -59,8 +62,12 @@ export function Shell() {
             saved until the server answers again.
           </Banner>
         )}
-        <Outlet />
+        {pathname !== '/' && <NextStepBanner />}
+        <Suspense key={pathname} fallback={<LoadingRows />}>
+          <Outlet />
+        </Suspense>
       </main>
+      <UnsavedGuard />
     </div>
   );
 }

@@ -1,45 +1,53 @@
-// The portal's addresses. Each page is loaded when it is first opened.
+// The portal's addresses. The pages come in one piece, so that they still open
+// while the server is away or after it has been updated.
 
-import type { ComponentType } from 'react';
+import { lazy } from 'react';
 import { createBrowserRouter, type RouteObject } from 'react-router';
+import { ActivityScreen } from '../screens/activity/ActivityScreen';
+import { ImportScreen } from '../screens/imports/ImportScreen';
+import { ImportsScreen } from '../screens/imports/ImportsScreen';
+import { RequestsScreen } from '../screens/requests/RequestsScreen';
+import { RouteScreen } from '../screens/routes/RouteScreen';
+import { RoutesScreen } from '../screens/routes/RoutesScreen';
+import { OrganisationScreen } from '../screens/settings/OrganisationScreen';
 import { CrashScreen } from '../screens/system/CrashScreen';
 import { NotFoundScreen } from '../screens/system/NotFoundScreen';
-import { StartingScreen } from '../screens/system/StartingScreen';
+import { TimetablesScreen } from '../screens/timetables/TimetablesScreen';
+import { TodayScreen } from '../screens/today/TodayScreen';
+import { TripScreen } from '../screens/trips/TripScreen';
+import { TripsScreen } from '../screens/trips/TripsScreen';
+import { DriversScreen } from '../screens/users/DriversScreen';
+import { UsersScreen } from '../screens/users/UsersScreen';
+import { VehiclesScreen } from '../screens/vehicles/VehiclesScreen';
 import { SessionGate } from './SessionGate';
 
-const page = <Name extends string>(
-  path: string,
-  name: Name,
-  load: () => Promise<Record<NoInfer<Name>, ComponentType>>
-): RouteObject => ({
-  path,
-  lazy: async () => ({ Component: (await load())[name] }),
-});
+// Its charts weigh more than all the other pages together.
+const ReportsScreen = lazy(async () => ({
+  default: (await import('../screens/reports/ReportsScreen')).ReportsScreen,
+}));
 
-// prettier-ignore
-const pages = [
-  page('/', 'TodayScreen', () => import('../screens/today/TodayScreen')),
-  page('/trips', 'TripsScreen', () => import('../screens/trips/TripsScreen')),
-  page('/trips/:id', 'TripScreen', () => import('../screens/trips/TripScreen')),
-  page('/requests', 'RequestsScreen', () => import('../screens/requests/RequestsScreen')),
-  page('/import', 'ImportsScreen', () => import('../screens/imports/ImportsScreen')),
-  page('/import/:id', 'ImportScreen', () => import('../screens/imports/ImportScreen')),
-  page('/routes', 'RoutesScreen', () => import('../screens/routes/RoutesScreen')),
-  page('/routes/:id', 'RouteScreen', () => import('../screens/routes/RouteScreen')),
-  page('/timetables', 'TimetablesScreen', () => import('../screens/timetables/TimetablesScreen')),
-  page('/vehicles', 'VehiclesScreen', () => import('../screens/vehicles/VehiclesScreen')),
-  page('/drivers', 'DriversScreen', () => import('../screens/users/DriversScreen')),
-  page('/users', 'UsersScreen', () => import('../screens/users/UsersScreen')),
-  page('/reports', 'ReportsScreen', () => import('../screens/reports/ReportsScreen')),
-  page('/activity', 'ActivityScreen', () => import('../screens/activity/ActivityScreen')),
-  page('/settings', 'OrganisationScreen', () => import('../screens/settings/OrganisationScreen')),
+const pages: RouteObject[] = [
+  { path: '/', Component: TodayScreen },
+  { path: '/trips', Component: TripsScreen },
+  { path: '/trips/:id', Component: TripScreen },
+  { path: '/requests', Component: RequestsScreen },
+  { path: '/import', Component: ImportsScreen },
+  { path: '/import/:id', Component: ImportScreen },
+  { path: '/routes', Component: RoutesScreen },
+  { path: '/routes/:id', Component: RouteScreen },
+  { path: '/timetables', Component: TimetablesScreen },
+  { path: '/vehicles', Component: VehiclesScreen },
+  { path: '/drivers', Component: DriversScreen },
+  { path: '/users', Component: UsersScreen },
+  { path: '/reports', Component: ReportsScreen },
+  { path: '/activity', Component: ActivityScreen },
+  { path: '/settings', Component: OrganisationScreen },
 ];
 
 export const router = createBrowserRouter(
   [
     {
       Component: SessionGate,
-      HydrateFallback: StartingScreen,
       ErrorBoundary: CrashScreen,
       children: [
         {

@@ -31,8 +31,7 @@ export const api: ApiClient = createApiClient({
     current: () => sessionStore.read().accessToken,
     renew: async () => begin(await api.call(portalAuthApi.refresh)),
     onRefused() {
-      const { account } = sessionStore.read();
-      if (account !== null) end(account !== undefined);
+      if (sessionStore.read().account) end(true);
     },
   },
   onReachable(reachable) {
@@ -42,6 +41,13 @@ export const api: ApiClient = createApiClient({
 });
 
 export const live = createLiveConnection(api);
+
+/** Takes up the sign-in that the cookie holds, if it holds one. */
+export async function resume(): Promise<void> {
+  const { session } = await api.call(portalAuthApi.resume);
+  if (session) begin(session);
+  else if (!sessionStore.read().account) sessionStore.update({ account: null });
+}
 
 export async function signIn(credentials: Credentials): Promise<void> {
   begin(await api.call(portalAuthApi.signIn, { body: credentials }));

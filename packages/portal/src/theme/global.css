@@ -1,5 +1,10 @@
 /* The page itself, and Mantine's parts in our sizes. */
 
+/* A focused control scrolls clear of the bars that stick to the edges. */
+html {
+  scroll-padding-block: 5rem;
+}
+
 body {
   background: var(--colour-page);
 }
@@ -21,6 +26,12 @@ h2 {
 
 .mantine-Button-root[data-variant='default'] {
   border-color: transparent;
+}
+
+/* Mantine centres it by a transition, which reduced motion leaves out. */
+.mantine-Button-loader {
+  display: flex;
+  transform: translate(-50%, -50%);
 }
 
 .mantine-Input-wrapper {
@@ -55,6 +66,15 @@ h2 {
 
 .mantine-InputWrapper-error + .mantine-InputWrapper-description {
   display: none;
+}
+
+/* See-through, so that the track shows on the page and on a card. */
+.mantine-SegmentedControl-root {
+  background: color-mix(in srgb, var(--colour-muted) 10%, transparent);
+}
+
+[data-mantine-color-scheme='dark'] .mantine-SegmentedControl-indicator {
+  background: var(--mantine-color-dark-4);
 }
 
 .mantine-SegmentedControl-label {

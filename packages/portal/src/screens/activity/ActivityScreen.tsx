@@ -85,12 +85,11 @@ export function ActivityScreen() {
       <PagedTable
         label="Activity"
         list={list}
-        searchLabel="Search changes or people"
+        searchLabel="Search by change or person"
         filters={
           <>
             <FilterSelect
               label="Subject"
-              placeholder="Any subject"
               options={SUBJECTS}
               value={subject}
               onChange={chosen => list.set({ subject: chosen })}
@@ -112,7 +111,7 @@ export function ActivityScreen() {
             title: 'Who',
             sort: 'actorName',
             width: 160,
-            render: row => row.actorName,
+            render: row => <TwoLines plain primary={row.actorName} />,
           },
           { title: 'What', render: row => <Summary {...row} /> },
           {
@@ -124,20 +123,11 @@ export function ActivityScreen() {
             ),
           },
         ]}
+        filteredBy={{ subject, from, to }}
         empty={
-          (subject ?? from ?? to) ? (
-            <EmptyState
-              icon={ScrollText}
-              tone="neutral"
-              title="No changes match"
-            >
-              Try other dates or another subject.
-            </EmptyState>
-          ) : (
-            <EmptyState icon={ScrollText} title="Nothing has changed yet">
-              Every change that an admin makes is listed here.
-            </EmptyState>
-          )
+          <EmptyState icon={ScrollText} title="Nothing has changed yet">
+            Every change that an admin makes is listed here.
+          </EmptyState>
         }
       />
     </>

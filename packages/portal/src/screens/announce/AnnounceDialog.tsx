@@ -8,9 +8,11 @@ import {
   type Listeners,
 } from '@shiftline/shared/contracts/admin/announcements';
 import type { Trip } from '@shiftline/shared/contracts/trips';
-import { countOf } from '@shiftline/shared/rules/counts';
+import { countPeople } from '@shiftline/shared/rules/counts';
+import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
 import { FormDialog } from '../../components/FormDialog';
 import { useApiMutation, useApiQuery } from '../../hooks/useApi';
+import { useOrgTime } from '../../hooks/useOrgTime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useTripNames } from '../../hooks/useTripNames';
 import { RoutePicker } from '../pickers/RoutePicker';
@@ -21,8 +23,6 @@ const AUDIENCES = [
   { value: 'route', label: 'A route' },
   { value: 'everyone', label: 'Everyone' },
 ];
-
-const countPeople = (count: number) => countOf(count, 'person', 'people');
 
 interface AnnounceDialogProps {
   /** The trips to choose from, and the one to begin with. */
@@ -60,7 +60,8 @@ export function AnnounceDialog({
   tripId,
   onClose,
 }: AnnounceDialogProps) {
-  const { fullName } = useTripNames();
+  const { optionName } = useTripNames();
+  const { day } = useOrgTime();
   const send = useApiMutation(announcementsApi.send, {
     done: ({ people }) => `Sent to ${countPeople(people)}`,
   });
@@ -101,7 +102,11 @@ export function AnnounceDialog({
           nothingFoundMessage="For a later trip, open it from Trips"
           data={trips.map(trip => ({
             value: trip.id,
-            label: `${fullName(trip)} · ${trip.plate}`,
+            label: optionName(
+              trip,
+              DIRECTION_NAMES[trip.direction],
+              day(trip.departAt)
+            ),
           }))}
           {...form.getInputProps('tripId')}
         />
@@ -115,6 +120,7 @@ export function AnnounceDialog({
       )}
       <Textarea
         label="Message"
+        data-autofocus
         rows={4}
         description={`${message.length} of ${MAX_ANNOUNCEMENT_LENGTH} characters`}
         {...form.getInputProps('message')}

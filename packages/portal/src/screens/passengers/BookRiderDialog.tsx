@@ -38,7 +38,7 @@ export function BookRiderDialog({ trip, onClose }: BookRiderDialogProps) {
   const { data } = useApiQuery(routesApi.get, { params: { id: trip.routeId } });
   const route = { direction: trip.direction, stops: data?.stops ?? [] };
   const book = useApiMutation(adminBookingsApi.create, {
-    done: `Booked ${rider?.fullName}`,
+    done: `${rider?.fullName} booked`,
   });
   const form = useSchemaForm({
     schema: riderSeatSchema,
@@ -77,6 +77,7 @@ export function BookRiderDialog({ trip, onClose }: BookRiderDialogProps) {
       <UserPicker
         userRole="passenger"
         label="Rider"
+        data-autofocus
         {...form.getInputProps('riderId')}
         onChange={chooseRider}
       />

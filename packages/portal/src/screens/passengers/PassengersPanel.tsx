@@ -19,8 +19,9 @@ import {
 import { useState } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { Panel } from '../../components/Panel';
-import { PlainTable } from '../../components/PlainTable';
+import { actionsColumn, PlainTable } from '../../components/PlainTable';
 import { RowMenu } from '../../components/RowMenu';
+import { SelectionBar } from '../../components/SelectionBar';
 import { useApiMutation } from '../../hooks/useApi';
 import { BookRiderDialog } from './BookRiderDialog';
 import classes from './PassengersPanel.module.css';
@@ -83,43 +84,29 @@ export function PassengersPanel({ trip }: { trip: TripRecord }) {
     );
   }
 
-  const actions =
-    ticked.length > 0 ? (
-      <>
-        <Button variant="light" onClick={() => setMoving(ticked)}>
-          Move {ticked.length}
+  const actions = (
+    <>
+      {rows.length > 0 && (
+        <Button
+          variant="default"
+          leftSection={<Printer size={16} />}
+          onClick={() => window.print()}
+        >
+          Print
         </Button>
+      )}
+      {isOpen && (
         <Button
           variant="light"
-          color="bad"
-          onClick={() => setReleasing(ticked)}
+          leftSection={<UserPlus size={16} />}
+          disabled={trip.seatsLeft === 0}
+          onClick={() => setBooking(true)}
         >
-          Release {ticked.length}
+          {trip.seatsLeft === 0 ? 'Trip full' : 'Book a rider'}
         </Button>
-      </>
-    ) : (
-      <>
-        {rows.length > 0 && (
-          <Button
-            variant="default"
-            leftSection={<Printer size={16} />}
-            onClick={() => window.print()}
-          >
-            Print
-          </Button>
-        )}
-        {isOpen && (
-          <Button
-            variant="light"
-            leftSection={<UserPlus size={16} />}
-            disabled={trip.seatsLeft === 0}
-            onClick={() => setBooking(true)}
-          >
-            {trip.seatsLeft === 0 ? 'Trip full' : 'Book a rider'}
-          </Button>
-        )}
-      </>
-    );
+      )}
+    </>
+  );
 
   const selection = {
     rows: ticked,
@@ -136,10 +123,7 @@ export function PassengersPanel({ trip }: { trip: TripRecord }) {
           label="Passengers"
           rows={rows}
           rowKey={({ bookingId }) => bookingId}
-          columns={[
-            ...columns,
-            { title: 'Actions', hideTitle: true, width: 44, render: menuOf },
-          ]}
+          columns={[...columns, actionsColumn(menuOf)]}
           selection={seated.some(isWaiting) ? selection : undefined}
         />
       ) : (
@@ -160,6 +144,16 @@ export function PassengersPanel({ trip }: { trip: TripRecord }) {
           />
         </div>
       )}
+      <SelectionBar count={ticked.length} onClear={() => setTickedIds([])}>
+        <Button onClick={() => setMoving(ticked)}>Move to another trip</Button>
+        <Button
+          variant="light"
+          color="bad"
+          onClick={() => setReleasing(ticked)}
+        >
+          Release
+        </Button>
+      </SelectionBar>
       {booking && (
         <BookRiderDialog trip={trip} onClose={() => setBooking(false)} />
       )}

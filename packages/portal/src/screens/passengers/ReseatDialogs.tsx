@@ -42,7 +42,7 @@ export function MoveRidersDialog({
     disabled: seatsLeft < riders.length,
   }));
   const move = useApiMutation(adminBookingsApi.move, {
-    done: `Moved ${count}`,
+    done: `${count} moved`,
   });
   const form = useSchemaForm({
     schema: seatMoveSchema,
@@ -57,12 +57,13 @@ export function MoveRidersDialog({
       form={form}
       onClose={onClose}
     >
-      <Text size="sm">
+      <Text>
         <b>{namesOf(riders)}</b> will be told of the new pickup.
       </Text>
       <Select
         searchable
         label="New trip"
+        data-autofocus
         placeholder="Choose a trip"
         nothingFoundMessage="No trip found"
         description="On another route, each rider gets the stop nearest to their own."
@@ -84,7 +85,7 @@ export function MoveRidersDialog({
 export function ReleaseSeatsDialog({ riders, onClose }: ReseatDialogProps) {
   const count = countOf(riders.length, 'seat');
   const release = useApiMutation(adminBookingsApi.release, {
-    done: `Released ${count}`,
+    done: `${count} released`,
   });
   return (
     <ConfirmDialog
@@ -96,7 +97,7 @@ export function ReleaseSeatsDialog({ riders, onClose }: ReseatDialogProps) {
       }
       onClose={onClose}
     >
-      <Text size="sm">
+      <Text>
         <b>{namesOf(riders)}</b> will be taken off this trip and told. It won’t
         count as a no-show.
       </Text>

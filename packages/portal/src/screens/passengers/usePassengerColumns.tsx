@@ -1,18 +1,16 @@
 // The columns of a trip's passenger list.
 
-import { Text } from '@mantine/core';
 import type { AdminPassenger } from '@shiftline/shared/contracts/admin/trips';
 import type {
   BookingStatus,
   CheckInMethod,
 } from '@shiftline/shared/contracts/bookings';
 import type { Column } from '../../components/PlainTable';
-import { StatusPill } from '../../components/StatusPill';
+import { StatusCell, type Status } from '../../components/StatusCell';
 import { TwoLines } from '../../components/TwoLines';
 import { useOrgTime } from '../../hooks/useOrgTime';
-import type { Tone } from '../../theme/theme';
 
-const STATUSES: Record<BookingStatus, { name: string; tone: Tone }> = {
+const STATUSES: Record<BookingStatus, Status> = {
   booked: { name: 'Booked', tone: 'accent' },
   attended: { name: 'Checked in', tone: 'good' },
   no_show: { name: 'No-show', tone: 'warning' },
@@ -37,27 +35,24 @@ export function usePassengerColumns(): Column<AdminPassenger>[] {
     {
       title: 'Pickup',
       render: ({ pickupAt, stopName, destinationName }) => (
-        <>
-          {time(pickupAt)} {stopName}
-          <Text size="xs" c="dimmed">
-            to {destinationName}
-          </Text>
-        </>
+        <TwoLines
+          plain
+          primary={`${time(pickupAt)} ${stopName}`}
+          secondary={`to ${destinationName}`}
+        />
       ),
     },
     {
       title: 'Status',
+      width: 140,
       render: ({ status, checkInMethod, checkedInAt }) => (
-        <>
-          <StatusPill tone={STATUSES[status].tone}>
-            {STATUSES[status].name}
-          </StatusPill>
-          {checkInMethod && (
-            <Text size="xs" c="dimmed">
-              {METHODS[checkInMethod]} {checkedInAt && time(checkedInAt)}
-            </Text>
-          )}
-        </>
+        <StatusCell
+          {...STATUSES[status]}
+          remark={
+            checkInMethod &&
+            `${METHODS[checkInMethod]} ${checkedInAt ? time(checkedInAt) : ''}`
+          }
+        />
       ),
     },
   ];

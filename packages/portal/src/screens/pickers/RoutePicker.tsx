@@ -18,7 +18,7 @@ export function RoutePicker({ direction, ...picker }: RoutePickerProps) {
   return (
     <SearchPicker<RouteSummary>
       placeholder="Choose a route"
-      nothingFoundMessage="No route found"
+      nothingFoundMessage="No route found. Add one under Routes."
       {...picker}
       {...source}
       nameOf={route =>

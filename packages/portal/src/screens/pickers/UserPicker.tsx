@@ -6,7 +6,7 @@ import { usePickerSource } from '../../hooks/usePickerSource';
 
 interface UserPickerProps extends PickerProps<User> {
   /** A passenger is a rider or a manager. */
-  userRole: 'driver' | 'manager' | 'passenger' | 'admin';
+  userRole: 'driver' | 'manager' | 'passenger';
 }
 
 export function UserPicker({ userRole, ...picker }: UserPickerProps) {
@@ -17,7 +17,7 @@ export function UserPicker({ userRole, ...picker }: UserPickerProps) {
   return (
     <SearchPicker<User>
       placeholder="Search by name or email"
-      nothingFoundMessage="Nobody found"
+      nothingFoundMessage={`No ${userRole} found. Add one under ${userRole === 'driver' ? 'Drivers' : 'Users'}.`}
       {...picker}
       {...source}
       nameOf={user => user.fullName}

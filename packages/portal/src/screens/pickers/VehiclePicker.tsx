@@ -4,8 +4,8 @@ import {
   vehiclesApi,
   type Vehicle,
 } from '@shiftline/shared/contracts/admin/vehicles';
+import { countOf } from '@shiftline/shared/rules/counts';
 import { SearchPicker, type PickerProps } from '../../components/SearchPicker';
-import { countOf } from '../../helpers/words';
 import { usePickerSource } from '../../hooks/usePickerSource';
 
 export function VehiclePicker(picker: PickerProps<Vehicle>) {
@@ -13,7 +13,7 @@ export function VehiclePicker(picker: PickerProps<Vehicle>) {
   return (
     <SearchPicker<Vehicle>
       placeholder="Choose a vehicle"
-      nothingFoundMessage="No vehicle found"
+      nothingFoundMessage="No vehicle found. Add one under Vehicles."
       {...picker}
       {...source}
       nameOf={({ plate, capacity }) =>

@@ -35,7 +35,7 @@ function OutlookNote({ outlook }: Pick<RequestToReview, 'outlook'>) {
     );
   const { pickupAt, replacesPickupAt } = outlook.seat;
   return (
-    <Text size="sm">
+    <Text>
       This books a seat with pickup on <b>{dayAndTime(pickupAt)}</b>
       {replacesPickupAt &&
         `, and releases their seat of ${dayAndTime(replacesPickupAt)}`}

@@ -90,18 +90,18 @@ export function RequestsScreen() {
         label="Requests"
         list={list}
         columns={columns}
-        searchLabel="Search rider, route or reason"
+        searchLabel="Search by rider, route or reason"
         filters={
           view === 'all' && (
             <FilterSelect
               label="Status"
-              placeholder="Any status"
               options={STATUSES}
               value={status}
               onChange={chosen => list.set({ status: chosen })}
             />
           )
         }
+        filteredBy={{ status }}
         empty={<EmptyState icon={Inbox} {...WHEN_EMPTY[view]} />}
       />
       {opened &&

@@ -12,7 +12,6 @@ import { addMinutes, localDate } from '@shiftline/shared/rules/time';
 import { Plus } from 'lucide-react';
 import { useState } from 'react';
 import { Dialog, DialogActions } from '../../components/Dialog';
-import { FailureBanner } from '../../components/FailureBanner';
 import { QueryView } from '../../components/QueryView';
 import { TwoLines } from '../../components/TwoLines';
 import { useApiMutation, useApiQuery } from '../../hooks/useApi';
@@ -32,7 +31,7 @@ export function ScheduleDialog({ request, onClose }: ScheduleDialogProps) {
   const trips = useApiQuery(adminRequestsApi.trips, { params: { id } });
   const route = useApiQuery(routesApi.get, { params: { id: routeId } });
   const attach = useApiMutation(adminRequestsApi.attach, {
-    done: `Booked ${request.riderName}`,
+    done: `${request.riderName} booked`,
   });
   const attachTo = (tripId: string) =>
     attach.mutate({ params: { id }, body: { tripId } }, { onSuccess: onClose });
@@ -58,13 +57,7 @@ export function ScheduleDialog({ request, onClose }: ScheduleDialogProps) {
     );
   }
 
-  const detailOf = ({
-    obstacle,
-    plate,
-    seatsLeft,
-    replacesPickupAt,
-  }: AttachableTrip) =>
-    obstacle ??
+  const offerOf = ({ plate, seatsLeft, replacesPickupAt }: AttachableTrip) =>
     [
       plate,
       `${countOf(seatsLeft, 'seat')} free`,
@@ -83,7 +76,7 @@ export function ScheduleDialog({ request, onClose }: ScheduleDialogProps) {
       <QueryView query={trips}>
         {({ items }) =>
           items.length === 0 ? (
-            <Text size="sm">
+            <Text>
               No trip serves that stop near that time. Add one, and the rider is
               booked on it.
             </Text>
@@ -92,7 +85,7 @@ export function ScheduleDialog({ request, onClose }: ScheduleDialogProps) {
               <Group key={trip.tripId} justify="space-between" wrap="nowrap">
                 <TwoLines
                   primary={`Pickup ${dayAndTime(trip.pickupAt)}`}
-                  secondary={detailOf(trip)}
+                  secondary={`${trip.routeName} · ${trip.obstacle ?? offerOf(trip)}`}
                 />
                 <Button
                   variant="light"
@@ -112,8 +105,7 @@ export function ScheduleDialog({ request, onClose }: ScheduleDialogProps) {
           )
         }
       </QueryView>
-      <FailureBanner error={attach.error} />
-      <DialogActions>
+      <DialogActions failure={attach.error}>
         <Button variant="default" onClick={onClose}>
           Cancel
         </Button>

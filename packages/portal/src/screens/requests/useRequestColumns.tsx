@@ -1,16 +1,15 @@
 // The columns of the request list.
 
-import { Button, Group, Text } from '@mantine/core';
+import { Button, Group } from '@mantine/core';
 import type { RequestListQuery } from '@shiftline/shared/contracts/admin/requests';
 import type { RequestToReview } from '@shiftline/shared/contracts/requests';
 import { stageOf, type RequestStage } from '@shiftline/shared/rules/requests';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
 import { Link } from 'react-router';
 import type { Column } from '../../components/PlainTable';
-import { StatusPill } from '../../components/StatusPill';
+import { StatusCell, type Status } from '../../components/StatusCell';
 import { TwoLines } from '../../components/TwoLines';
 import { useNow, useOrgTime } from '../../hooks/useOrgTime';
-import type { Tone } from '../../theme/theme';
 
 export type RequestAction = 'approve' | 'decline' | 'schedule';
 
@@ -20,7 +19,7 @@ const ACTION_NAMES: Record<RequestAction, string> = {
   schedule: 'Find a bus',
 };
 
-const STAGES: Record<RequestStage, { name: string; tone: Tone }> = {
+const STAGES: Record<RequestStage, Status> = {
   pending: { name: 'Pending', tone: 'accent' },
   expired: { name: 'Time has passed', tone: 'neutral' },
   waiting: { name: 'Waiting for a bus', tone: 'warning' },
@@ -63,6 +62,7 @@ export function useRequestColumns(
     {
       title: 'Rider',
       sort: 'riderName',
+      width: '20%',
       render: row => (
         <TwoLines primary={row.riderName} secondary={row.routeName} />
       ),
@@ -70,6 +70,7 @@ export function useRequestColumns(
     {
       title: 'Journey',
       sort: 'desiredAt',
+      width: '22%',
       render: row => (
         <TwoLines
           primary={dayAndTime(row.desiredAt)}
@@ -79,32 +80,18 @@ export function useRequestColumns(
     },
     {
       title: 'Reason',
-      width: '24%',
+      width: '22%',
       render: ({ reason, note }) => (
-        <Text component="div" size="sm" style={{ overflowWrap: 'anywhere' }}>
-          {reason}
-          {note && (
-            <Text size="xs" c="dimmed">
-              Note: {note}
-            </Text>
-          )}
-        </Text>
+        <TwoLines plain primary={reason} secondary={note && `Note: ${note}`} />
       ),
     },
     {
       title: 'Status',
       sort: 'status',
-      render(row) {
-        const { name, tone } = STAGES[stageOf(row, now)];
-        return (
-          <>
-            <StatusPill tone={tone}>{name}</StatusPill>
-            <Text size="xs" c="dimmed">
-              {remarkOn(row)}
-            </Text>
-          </>
-        );
-      },
+      width: '18%',
+      render: row => (
+        <StatusCell {...STAGES[stageOf(row, now)]} remark={remarkOn(row)} />
+      ),
     },
     {
       title: 'Actions',

@@ -1,10 +1,10 @@
 // Asks where a stop's riders go before the stop is taken off the route.
 
 import { Select, Text } from '@mantine/core';
+import { countOf } from '@shiftline/shared/rules/counts';
 import { nearestTo } from '@shiftline/shared/rules/geo';
 import { useState } from 'react';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { countOf } from '../../helpers/words';
 import { pointOf, stopTitle, type StopDraft } from './routeDraft';
 
 interface ReplaceStopDialogProps {

@@ -19,6 +19,7 @@ interface RouteDetailsProps {
 }
 
 export function RouteDetails({ form, isNew }: RouteDetailsProps) {
+  const back = oppositeOf(form.values.direction);
   return (
     <Panel>
       <SimpleGrid cols={{ base: 1, xs: 2 }} spacing="sm">
@@ -41,10 +42,10 @@ export function RouteDetails({ form, isNew }: RouteDetailsProps) {
           </Input.Wrapper>
         ) : (
           <RoutePicker
-            label="Return route"
+            label={`Return route, ${DIRECTION_NAMES[back].toLowerCase()}`}
             placeholder="None"
             clearable
-            direction={oppositeOf(form.values.direction)}
+            direction={back}
             {...form.getInputProps('pairedRouteId')}
           />
         )}

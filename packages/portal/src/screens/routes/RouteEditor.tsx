@@ -1,15 +1,16 @@
 // Adds or edits a route: its stops in a list, beside the same stops on a map.
 
-import { Button, Stack } from '@mantine/core';
+import { Button, Fieldset, Stack, Text } from '@mantine/core';
+import { hasCode } from '@shiftline/shared/client/apiError';
 import type { AdminRoute } from '@shiftline/shared/contracts/admin/routes';
+import { countOf } from '@shiftline/shared/rules/counts';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
 import { ArrowLeftRight } from 'lucide-react';
 import { Banner } from '../../components/Banner';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { FailureBanner } from '../../components/FailureBanner';
 import { PageHeader } from '../../components/PageHeader';
-import { UnsavedGuard } from '../../components/UnsavedGuard';
-import { countOf } from '../../helpers/words';
+import { NoMailboxWarning } from '../trips/NoMailboxWarning';
 import { ReturnRouteButton } from './ReturnRouteButton';
 import { RouteDetails } from './RouteDetails';
 import classes from './RouteEditor.module.css';
@@ -28,7 +29,13 @@ const summaryOf = (route: AdminRoute) =>
     countOf(route.comingTrips, 'coming trip'),
   ].join(' · ');
 
-export function RouteEditor({ route }: { route?: AdminRoute }) {
+interface RouteEditorProps {
+  route?: AdminRoute;
+  /** Drops the draft for the route as it is now saved. */
+  onStartAgain?: () => void;
+}
+
+export function RouteEditor({ route, onStartAgain }: RouteEditorProps) {
   const { form, pending } = useRouteForm(route);
   const editing = useStopEditing(form);
   const lacksReturn = route && !route.pairedRouteId && !route.archived;
@@ -58,28 +65,42 @@ export function RouteEditor({ route }: { route?: AdminRoute }) {
             This route is archived. Restore it from the list to change it.
           </Banner>
         )}
-        <FailureBanner error={form.refusal} />
+        {onStartAgain && hasCode(form.refusal, 'stops_changed') ? (
+          <Banner
+            tone="bad"
+            remedy={{ label: 'Discard mine and reload', onClick: onStartAgain }}
+          >
+            <b>Not saved.</b> {form.refusal.message}, and saving would undo
+            that.
+          </Banner>
+        ) : (
+          <FailureBanner error={form.refusal} />
+        )}
       </Stack>
       <div className={classes.columns}>
-        <Stack miw={0}>
-          <RouteDetails form={form} isNew={!route} />
-          <StopList form={form} editing={editing} stopUse={route?.stopUse} />
-        </Stack>
+        <Fieldset variant="unstyled" disabled={route?.archived} miw={0} m={0}>
+          <Stack>
+            <RouteDetails form={form} isNew={!route} />
+            <StopList form={form} editing={editing} stopUse={route?.stopUse} />
+          </Stack>
+        </Fieldset>
         <div className={classes.map}>
           <StopsMap stops={form.values.stops} editing={editing} saved={route} />
         </div>
       </div>
-      <UnsavedGuard isDirty={form.isDirty} />
       {pending && (
         <ConfirmDialog
-          title={`This changes trips for ${countOf(pending.peopleTold, 'rider')}`}
+          title={`This changes trips for ${countOf(pending.people, 'rider')}`}
           confirmLabel="Save and tell them"
           cancelLabel="Keep editing"
           onConfirm={pending.confirm}
           onClose={pending.cancel}
         >
-          They keep their seats, and each gets one notice with their new stop,
-          time or meeting point. Trips that are over stay as they were.
+          <Text>
+            They keep their seats, and each gets one notice with their new stop,
+            time or meeting point. Trips that are over stay as they were.
+          </Text>
+          <NoMailboxWarning names={pending.noMailbox} />
         </ConfirmDialog>
       )}
     </form>

@@ -1,29 +1,30 @@
 // Opens the editor on a saved route, or on a blank one at /routes/new.
 
 import { adminRoutesApi } from '@shiftline/shared/contracts/admin/routes';
+import { useState } from 'react';
 import { useParams } from 'react-router';
 import { PageHeader } from '../../components/PageHeader';
 import { QueryView } from '../../components/QueryView';
-import { useApiQuery } from '../../hooks/useApi';
+import { useRecordToEdit } from '../../hooks/useRecordToEdit';
 import { RouteEditor, ROUTES_PAGE } from './RouteEditor';
 
-export function RouteScreen() {
-  const { id = 'new' } = useParams();
-  const { data, error, refetch, isFetchedAfterMount } = useApiQuery(
-    adminRoutesApi.get,
-    { params: { id } },
-    { enabled: id !== 'new' }
-  );
-  if (id === 'new') return <RouteEditor />;
-
-  // The form is filled once, so it must not start from a remembered copy.
-  const fresh = isFetchedAfterMount ? data : undefined;
+function SavedRoute({ id }: { id: string }) {
+  const query = useRecordToEdit(adminRoutesApi.get, id);
+  const [attempt, setAttempt] = useState(0);
+  const startAgain = () => query.refetch().then(() => setAttempt(attempt + 1));
   return (
     <>
-      {!fresh && <PageHeader title="Route" parent={ROUTES_PAGE} />}
-      <QueryView query={{ data: fresh, error, refetch }}>
-        {route => <RouteEditor key={route.id} route={route} />}
+      {!query.data && <PageHeader title="Route" parent={ROUTES_PAGE} />}
+      <QueryView query={query}>
+        {route => (
+          <RouteEditor key={attempt} route={route} onStartAgain={startAgain} />
+        )}
       </QueryView>
     </>
   );
+}
+
+export function RouteScreen() {
+  const { id = 'new' } = useParams();
+  return id === 'new' ? <RouteEditor /> : <SavedRoute key={id} id={id} />;
 }

@@ -5,6 +5,8 @@ import {
   adminRoutesApi,
   type RouteSummary,
 } from '@shiftline/shared/contracts/admin/routes';
+import { countOf } from '@shiftline/shared/rules/counts';
+import { nameRoute } from '@shiftline/shared/rules/names';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
 import {
   Archive,
@@ -21,19 +23,19 @@ import { EmptyState } from '../../components/EmptyState';
 import { FilterSelect } from '../../components/FilterSelect';
 import { PagedTable } from '../../components/PagedTable';
 import { PageHeader } from '../../components/PageHeader';
+import { actionsColumn } from '../../components/PlainTable';
 import { RowMenu } from '../../components/RowMenu';
 import { ShelfSwitch } from '../../components/ShelfSwitch';
-import { countOf } from '../../helpers/words';
 import { useApiMutation } from '../../hooks/useApi';
 import { usePagedList } from '../../hooks/usePagedList';
 import { RemoveDialog } from '../setup/RemoveDialog';
-import { ROUTE_COLUMNS, routeTitle } from './routeColumns';
+import { ROUTE_COLUMNS } from './routeColumns';
 
 export function RoutesScreen() {
   const navigate = useNavigate();
   const list = usePagedList(adminRoutesApi.list);
   const restore = useApiMutation(adminRoutesApi.restore, {
-    done: route => `${routeTitle(route)} restored`,
+    done: route => `${nameRoute(route)} restored`,
   });
   const [removing, setRemoving] = useState<RouteSummary | null>(null);
   const add = () => navigate('/routes/new');
@@ -41,7 +43,7 @@ export function RoutesScreen() {
 
   const menuOf = (route: RouteSummary) => (
     <RowMenu
-      label={`Actions for ${routeTitle(route)}`}
+      label={`Actions for ${nameRoute(route)}`}
       items={
         route.archived
           ? [
@@ -108,6 +110,7 @@ export function RoutesScreen() {
             onChange={direction => list.set({ direction })}
           />
         }
+        filteredBy={{ direction: list.query.direction }}
         actions={
           <ShelfSwitch
             value={list.query.status}
@@ -116,15 +119,12 @@ export function RoutesScreen() {
         }
         empty={empty}
         onRowClick={open}
-        columns={[
-          ...ROUTE_COLUMNS,
-          { title: 'Actions', hideTitle: true, width: 60, render: menuOf },
-        ]}
+        columns={[...ROUTE_COLUMNS, actionsColumn(menuOf)]}
       />
       {removing && (
         <RemoveDialog
           kind="route"
-          name={routeTitle(removing)}
+          name={nameRoute(removing)}
           record={removing}
           onClose={() => setRemoving(null)}
         >

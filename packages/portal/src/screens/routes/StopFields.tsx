@@ -8,7 +8,7 @@ import classes from './StopList.module.css';
 import type { RouteForm } from './useRouteForm';
 import type { StopEditing } from './useStopEditing';
 
-const NO_PLACE = 'Click the map, or paste a place such as 52.5163, 13.3777';
+const NO_PLACE = 'Paste a place such as 52.5163, 13.3777';
 
 export interface StopFieldsProps {
   form: RouteForm;

@@ -1,6 +1,6 @@
 // A route's stops as a timeline, in driving order.
 
-import { Input, Text } from '@mantine/core';
+import { Text } from '@mantine/core';
 import {
   MAX_STOPS,
   type AdminRoute,
@@ -45,8 +45,8 @@ export function StopList({ form, editing, stopUse = [] }: StopListProps) {
   return (
     <Panel title="Stops">
       <Text size="xs" c="dimmed" mt={-8}>
-        Click the map to place a stop and drag to move it, or paste its
-        coordinates.
+        Paste each stop’s coordinates or Google Maps link. On a map, click to
+        place a stop and drag to move it.
       </Text>
       <ol className={classes.list}>
         {stops.map((stop, index) => (
@@ -57,11 +57,6 @@ export function StopList({ form, editing, stopUse = [] }: StopListProps) {
           />
         ))}
       </ol>
-      {form.errors.stops && (
-        <Input.Error role="alert" fz="xs" mb="xs">
-          {form.errors.stops}
-        </Input.Error>
-      )}
       {stops.length < MAX_STOPS ? (
         <AddButton
           variant="light"

@@ -1,6 +1,6 @@
 // The stops on the map, where they can be placed and dragged.
 
-import type { Route } from '@shiftline/shared/contracts/routes';
+import type { AdminRoute } from '@shiftline/shared/contracts/admin/routes';
 import type { SceneMarker } from '@shiftline/shared/look/mapScene';
 import { decodeLine, encodeLine } from '@shiftline/shared/rules/geo';
 import { MapPanel } from '../../components/MapPanel';
@@ -11,11 +11,12 @@ import type { StopEditing } from './useStopEditing';
 interface StopsMapProps {
   stops: StopDraft[];
   editing: StopEditing;
-  saved?: Route;
+  saved?: AdminRoute;
 }
 
 export function StopsMap({ stops, editing, saved }: StopsMapProps) {
   const { accentFill: colour } = usePalette();
+  const canEdit = !saved?.archived;
   const markers = stops.flatMap((stop, index): SceneMarker[] => {
     const point = pointOf(stop);
     if (!point) return [];
@@ -30,10 +31,12 @@ export function StopsMap({ stops, editing, saved }: StopsMapProps) {
         name,
         label: isOpen ? name : String(index + 1),
         onPress: () => editing.open(stop.key),
-        onDragEnd(dropped) {
-          editing.place(index, dropped);
-          editing.open(stop.key);
-        },
+        ...(canEdit && {
+          onDragEnd(dropped) {
+            editing.place(index, dropped);
+            editing.open(stop.key);
+          },
+        }),
       },
     ];
   });
@@ -49,7 +52,7 @@ export function StopsMap({ stops, editing, saved }: StopsMapProps) {
       lines={[{ id: 'route', points, colour }]}
       markers={markers}
       focus={editing.framed}
-      onPress={editing.pressMap}
+      onPress={canEdit ? editing.pressMap : undefined}
     />
   );
 }

@@ -6,21 +6,23 @@ import type {
   RouteSummary,
 } from '@shiftline/shared/contracts/admin/routes';
 import type { QueryOf } from '@shiftline/shared/contracts/endpoint';
+import { countOf, formatNumber } from '@shiftline/shared/rules/counts';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
 import type { Column } from '../../components/PlainTable';
 import { StatusPill } from '../../components/StatusPill';
 import { TwoLines } from '../../components/TwoLines';
-import { countOf, formatNumber } from '../../helpers/words';
 import { ComingTripsLink } from '../setup/ComingTripsLink';
 import { ReturnRouteButton } from './ReturnRouteButton';
 
-/** "North line to work" */
-export const routeTitle = ({ name, direction }: RouteSummary) =>
-  `${name} ${DIRECTION_NAMES[direction].toLowerCase()}`;
-
 function returnOf(route: RouteSummary) {
-  if (route.pairedRouteName) return route.pairedRouteName;
-  if (route.archived) return <Text c="dimmed">None</Text>;
+  if (route.pairedRouteName)
+    return <TwoLines plain primary={route.pairedRouteName} />;
+  if (route.archived)
+    return (
+      <Text inherit c="dimmed">
+        None
+      </Text>
+    );
   return <ReturnRouteButton routeId={route.id} size="xs" />;
 }
 
@@ -62,5 +64,5 @@ export const ROUTE_COLUMNS: Column<
     sort: 'comingTrips',
     render: route => <ComingTripsLink of="route" record={route} />,
   },
-  { title: 'Return route', width: '16%', render: returnOf },
+  { title: 'Return route', width: '20%', render: returnOf },
 ];

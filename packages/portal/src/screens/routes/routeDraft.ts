@@ -1,8 +1,9 @@
 // A route while it is being typed, and how that becomes what the server takes.
 
 import { randomId } from '@mantine/hooks';
+import type { AdminRoute } from '@shiftline/shared/contracts/admin/routes';
 import type { Direction } from '@shiftline/shared/contracts/fields';
-import type { Route, Stop } from '@shiftline/shared/contracts/routes';
+import type { Stop } from '@shiftline/shared/contracts/routes';
 import { metresBetween, type Point } from '@shiftline/shared/rules/geo';
 import { formatCoordinates, parseCoordinates } from '../../helpers/coordinates';
 
@@ -28,6 +29,8 @@ interface RouteDraft {
   direction: Direction;
   pairedRouteId: string | null;
   stops: StopDraft[];
+  /** Of the saved stops that this draft began with. */
+  stopsVersion?: string;
 }
 
 /** Untouched coordinates keep their full precision, so the stop hasn't moved. */
@@ -66,7 +69,7 @@ export const newStop = (previous?: StopDraft, point?: Point): StopDraft => ({
   replaces: [],
 });
 
-export const draftOf = (route?: Route): RouteDraft => ({
+export const draftOf = (route?: AdminRoute): RouteDraft => ({
   name: route?.name ?? '',
   direction: route?.direction ?? 'to_work',
   pairedRouteId: route?.pairedRouteId ?? null,
@@ -80,6 +83,7 @@ export const draftOf = (route?: Route): RouteDraft => ({
     atWorkplace: stop.atWorkplace,
     replaces: [],
   })) ?? [newStop()],
+  stopsVersion: route?.stopsVersion,
 });
 
 export const inputOf = (draft: RouteDraft) => ({

@@ -1,6 +1,7 @@
 // The route editor's form, and saving it: at once, or after a confirmation when
 // riders would be told.
 
+import type { Reach } from '@shiftline/shared/contracts/admin/reach';
 import {
   adminRoutesApi,
   routeInputSchema,
@@ -14,8 +15,7 @@ import { useApiMutation } from '../../hooks/useApi';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { draftOf, inputOf } from './routeDraft';
 
-interface PendingSave {
-  peopleTold: number;
+interface PendingSave extends Reach {
   confirm: () => Promise<void>;
   cancel: () => void;
 }
@@ -44,20 +44,19 @@ export function useRouteForm(route?: AdminRoute) {
 
   async function change(id: string, { stops, ...details }: RouteInput) {
     const before = form.getInitialValues();
-    const sameStops =
-      JSON.stringify(before.stops) === JSON.stringify(form.getValues().stops);
+    const edited = changedFields(before, form.getValues());
     const body = {
       ...changedFields(before, details),
-      stops: sameStops ? undefined : stops,
+      ...(edited.stops && { stops, stopsVersion: before.stopsVersion }),
     };
     const input = { params: { id }, body };
     async function confirm() {
       form.setInitialValues(draftOf(await update.mutateAsync(input)));
       form.reset();
     }
-    const { peopleTold } = await preview.mutateAsync(input);
-    if (peopleTold === 0) await confirm();
-    else setPending({ peopleTold, confirm, cancel: () => setPending(null) });
+    const reach = await preview.mutateAsync(input);
+    if (reach.people === 0) await confirm();
+    else setPending({ ...reach, confirm, cancel: () => setPending(null) });
   }
 
   return { form, pending };

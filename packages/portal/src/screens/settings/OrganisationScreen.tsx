@@ -20,9 +20,9 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { FailureBanner } from '../../components/FailureBanner';
 import { PageHeader } from '../../components/PageHeader';
 import { unitOf } from '../../components/unitOf';
-import { UnsavedGuard } from '../../components/UnsavedGuard';
 import { useAccount } from '../../context/SessionContext';
 import { changedFields } from '../../helpers/changedFields';
+import { nameZone } from '../../helpers/words';
 import { useApiMutation } from '../../hooks/useApi';
 import { useNow } from '../../hooks/useOrgTime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -32,7 +32,7 @@ import { SettingsGroup } from './SettingsGroup';
 
 const ZONE_OPTIONS = TIMEZONES.map(value => ({
   value,
-  label: value.replaceAll('_', ' '),
+  label: nameZone(value),
 }));
 
 export function OrganisationScreen() {
@@ -121,7 +121,6 @@ export function OrganisationScreen() {
           />
         </SettingsGroup>
       </Stack>
-      <UnsavedGuard isDirty={form.isDirty} />
       {confirming && (
         <ConfirmDialog
           title="Save these settings?"

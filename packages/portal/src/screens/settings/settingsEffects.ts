@@ -1,7 +1,7 @@
 // What a change of settings does beyond itself, to be confirmed first.
 
 import type { SettingsInput } from '@shiftline/shared/contracts/admin/settings';
-import { countOf } from '../../helpers/words';
+import { countOf } from '@shiftline/shared/rules/counts';
 
 export function effectsOf(
   change: Partial<SettingsInput>,

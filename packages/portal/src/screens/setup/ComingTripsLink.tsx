@@ -1,8 +1,8 @@
 // How many trips lie ahead of a route, vehicle or driver, as a way to them.
 
 import { Anchor, Text } from '@mantine/core';
+import { countOf } from '@shiftline/shared/rules/counts';
 import { Link } from 'react-router';
-import { countOf } from '../../helpers/words';
 
 type Owner = 'route' | 'vehicle' | 'driver';
 
@@ -15,7 +15,12 @@ interface ComingTripsLinkProps {
 }
 
 export function ComingTripsLink({ of, record }: ComingTripsLinkProps) {
-  if (record.comingTrips === 0) return <Text c="dimmed">None</Text>;
+  if (record.comingTrips === 0)
+    return (
+      <Text inherit c="dimmed">
+        None
+      </Text>
+    );
   return (
     <Anchor
       component={Link}

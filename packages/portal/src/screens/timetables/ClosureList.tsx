@@ -1,6 +1,6 @@
 // The dates that timetables skip.
 
-import { ActionIcon, Button, Text } from '@mantine/core';
+import { ActionIcon, Text } from '@mantine/core';
 import {
   closuresApi,
   type Closure,
@@ -9,9 +9,11 @@ import { countOf } from '@shiftline/shared/rules/counts';
 import { daysBetween, formatDate } from '@shiftline/shared/rules/time';
 import { CalendarOff, Trash2 } from 'lucide-react';
 import { useState } from 'react';
+import { AddButton } from '../../components/AddButton';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedTable } from '../../components/PagedTable';
+import { actionsColumn } from '../../components/PlainTable';
 import { StatusPill } from '../../components/StatusPill';
 import { TwoLines } from '../../components/TwoLines';
 import { useApiMutation } from '../../hooks/useApi';
@@ -59,28 +61,23 @@ export function ClosureList({ onAdd }: { onAdd: () => void }) {
           },
           { title: 'Shift dates', sort: 'fromDate', render: nameDates },
           { title: 'Status', render: row => <Timing {...row} /> },
-          {
-            title: 'Actions',
-            hideTitle: true,
-            width: 44,
-            render: row => (
-              <ActionIcon
-                aria-label={`Remove ${row.name}`}
-                onClick={() => setRemoving(row)}
-              >
-                <Trash2 size={18} />
-              </ActionIcon>
-            ),
-          },
+          actionsColumn<Closure>(row => (
+            <ActionIcon
+              aria-label={`Remove ${row.name}`}
+              onClick={() => setRemoving(row)}
+            >
+              <Trash2 size={18} />
+            </ActionIcon>
+          )),
         ]}
         empty={
           <EmptyState
             icon={CalendarOff}
-            title="No closures"
+            title="No closures yet"
             action={
-              <Button variant="light" onClick={onAdd}>
-                Add the first one
-              </Button>
+              <AddButton variant="light" onClick={onAdd}>
+                Add your first closure
+              </AddButton>
             }
           >
             Add holidays and shutdowns, and timetables make no trips for them.
@@ -95,7 +92,7 @@ export function ClosureList({ onAdd }: { onAdd: () => void }) {
           onConfirm={() => remove.mutateAsync({ params: { id: removing.id } })}
           onClose={() => setRemoving(undefined)}
         >
-          <Text size="sm">
+          <Text>
             Timetables will run again for <b>{nameDates(removing)}</b>, and
             their drivers will be told. Riders whose seats were cancelled have
             to book again.

@@ -30,20 +30,18 @@ function Effect({ effect }: { effect: ScheduleEffect }) {
   const { people, noMailbox } = effect.riders;
   if (outcomes.length === 0)
     return (
-      <Text size="sm">
-        This touches none of the trips that have been made so far.
-      </Text>
+      <Text>This touches none of the trips that have been made so far.</Text>
     );
   return (
     <>
-      <List size="sm" spacing={4}>
+      <List spacing={6}>
         {outcomes.map(([outcome, words]) => (
           <List.Item key={outcome}>
             <b>{countOf(effect[outcome], 'trip')}</b> {words}.
           </List.Item>
         ))}
       </List>
-      <Text size="sm">
+      <Text>
         {people > 0 ? (
           <>
             This touches the seats of <b>{countOf(people, 'rider')}</b>, who

@@ -11,6 +11,7 @@ import { countOf } from '@shiftline/shared/rules/counts';
 import { useState } from 'react';
 import { FormDialog } from '../../components/FormDialog';
 import { useAccount } from '../../context/SessionContext';
+import { changedFields } from '../../helpers/changedFields';
 import { useApiMutation, useApiQuery } from '../../hooks/useApi';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -25,7 +26,7 @@ import { WeekdayField } from './WeekdayField';
 interface TimetableDialogProps {
   /** The timetable to change. */
   id?: string;
-  /** What the form begins with. */
+  /** What the form begins with. Fields left alone keep following it. */
   from?: Timetable;
   onClose: () => void;
 }
@@ -69,7 +70,7 @@ interface ReviewEditProps {
 function ReviewEdit({ id, fields, onSaved, onBack }: ReviewEditProps) {
   const preview = useApiQuery(timetablesApi.preview, { body: { id, fields } });
   const save = useApiMutation(timetablesApi.update, {
-    done: 'Timetable changed',
+    done: 'Timetable saved',
   });
   return (
     <ReviewDialog
@@ -93,8 +94,11 @@ export function TimetableDialog({ id, from, onClose }: TimetableDialogProps) {
   const form = useSchemaForm({
     schema: timetableFieldsSchema,
     initialValues: from ?? blankFrom(today),
-    onSubmit: body =>
-      id ? setReviewed(body) : add.mutateAsync({ body }).then(onClose),
+    async onSubmit(body): Promise<void> {
+      if (!id) return add.mutateAsync({ body }).then(onClose);
+      const edits = changedFields(form.getInitialValues(), body);
+      setReviewed({ ...timetableFieldsSchema.parse(from), ...edits });
+    },
   });
   const { data: fields } = timetableFieldsSchema.safeParse(form.values);
 
@@ -110,7 +114,7 @@ export function TimetableDialog({ id, from, onClose }: TimetableDialogProps) {
 
   return (
     <FormDialog
-      title={id ? 'Change the timetable' : 'Add a timetable'}
+      title={id ? 'Edit the timetable' : 'Add a timetable'}
       submitLabel={id ? 'Review changes' : 'Add timetable'}
       size={548}
       form={form}
@@ -120,10 +124,15 @@ export function TimetableDialog({ id, from, onClose }: TimetableDialogProps) {
         <RoutePicker
           label="Route"
           disabled={Boolean(id)}
+          data-autofocus={id ? undefined : true}
           description={id && 'A timetable keeps its route.'}
           {...form.getInputProps('routeId')}
         />
-        <TimeField label="Leaves at" {...form.getInputProps('departTime')} />
+        <TimeField
+          label="Leaves at"
+          data-autofocus
+          {...form.getInputProps('departTime')}
+        />
       </SimpleGrid>
       <WeekdayField
         value={form.values.weekdays}

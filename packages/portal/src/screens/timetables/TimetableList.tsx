@@ -1,47 +1,27 @@
 // Every timetable: change it, copy it or remove it.
 
-import { Button, Text } from '@mantine/core';
 import {
   timetablesApi,
   type Timetable,
 } from '@shiftline/shared/contracts/admin/timetables';
-import { countOf } from '@shiftline/shared/rules/counts';
-import { formatDate } from '@shiftline/shared/rules/time';
-import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
 import { CalendarClock, Copy, Pencil, Trash2 } from 'lucide-react';
 import { useState } from 'react';
+import { AddButton } from '../../components/AddButton';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedTable } from '../../components/PagedTable';
+import { actionsColumn } from '../../components/PlainTable';
 import { RowMenu } from '../../components/RowMenu';
-import { StatusPill } from '../../components/StatusPill';
-import { TwoLines } from '../../components/TwoLines';
 import { useApiMutation, useApiQuery } from '../../hooks/useApi';
-import { useOrgTime } from '../../hooks/useOrgTime';
 import { usePagedList } from '../../hooks/usePagedList';
-import { RoutePicker } from '../pickers/RoutePicker';
-import { DriverCell } from '../trips/DriverCell';
+import { RouteFilter } from '../pickers/RouteFilter';
 import { ReviewDialog } from './ReviewDialog';
+import { timetableColumns } from './timetableColumns';
 import { TimetableDialog } from './TimetableDialog';
-import { nameWeekdays } from './WeekdayField';
 
 const nameOf = ({ routeName, departTime }: Timetable) =>
   `${routeName} ${departTime}`;
 
-function Season({ fromDate, untilDate }: Timetable) {
-  const { today } = useOrgTime();
-  const day = (date: string) => formatDate(date, 'D MMM YYYY');
-  if (fromDate > today)
-    return <StatusPill tone="accent">From {day(fromDate)}</StatusPill>;
-  if (untilDate && untilDate < today)
-    return <StatusPill tone="neutral">Ended</StatusPill>;
-  return (
-    <StatusPill tone="good">
-      {untilDate ? `Until ${day(untilDate)}` : 'Ongoing'}
-    </StatusPill>
-  );
-}
-
-function RemoveDialog({
+function ReviewRemoval({
   timetable,
   onClose,
 }: {
@@ -75,11 +55,14 @@ export function TimetableList({ onAdd }: { onAdd: () => void }) {
   const change = (timetable: Timetable) =>
     setOpened({ to: 'change', timetable });
 
+  const latest = (timetable: Timetable) =>
+    list.result.data?.items.find(({ id }) => id === timetable.id) ?? timetable;
+
   const menuOf = (timetable: Timetable) => (
     <RowMenu
       label={`Actions for ${nameOf(timetable)}`}
       items={[
-        { label: 'Change', icon: Pencil, onClick: () => change(timetable) },
+        { label: 'Edit', icon: Pencil, onClick: () => change(timetable) },
         {
           label: 'Copy to a new timetable',
           icon: Copy,
@@ -100,81 +83,24 @@ export function TimetableList({ onAdd }: { onAdd: () => void }) {
       <PagedTable
         label="Timetables"
         list={list}
-        searchLabel="Search route, driver or plate"
+        searchLabel="Search by route, driver or plate"
         filters={
-          <RoutePicker
-            aria-label="Filter by route"
-            placeholder="All routes"
-            w={210}
-            clearable
+          <RouteFilter
             value={list.query.routeId}
             onChange={routeId => list.set({ routeId })}
           />
         }
+        filteredBy={{ routeId: list.query.routeId }}
         onRowClick={change}
-        columns={[
-          {
-            title: 'Leaves',
-            sort: 'departTime',
-            render: row => (
-              <TwoLines
-                primary={row.departTime}
-                secondary={nameWeekdays(row.weekdays)}
-              />
-            ),
-          },
-          {
-            title: 'Route',
-            sort: 'routeName',
-            render: row => (
-              <TwoLines
-                primary={row.routeName}
-                secondary={DIRECTION_NAMES[row.direction]}
-                onClick={() => change(row)}
-              />
-            ),
-          },
-          {
-            title: 'Driver',
-            sort: 'driverName',
-            render: row => (
-              <DriverCell
-                name={row.driverName}
-                needsReplacing={!row.driverActive}
-              />
-            ),
-          },
-          {
-            title: 'Vehicle',
-            sort: 'plate',
-            render: row => (
-              <>
-                {row.plate}
-                <Text size="xs" c="dimmed">
-                  {countOf(row.capacity, 'seat')}
-                </Text>
-              </>
-            ),
-          },
-          {
-            title: 'Runs',
-            sort: 'fromDate',
-            render: row => <Season {...row} />,
-          },
-          { title: 'Actions', hideTitle: true, width: 44, render: menuOf },
-        ]}
+        columns={[...timetableColumns(change), actionsColumn(menuOf)]}
         empty={
           <EmptyState
             icon={CalendarClock}
-            title={
-              list.query.routeId
-                ? 'This route has no timetable'
-                : 'No timetables yet'
-            }
+            title="No timetables yet"
             action={
-              <Button variant="light" onClick={onAdd}>
-                Add the first one
-              </Button>
+              <AddButton variant="light" onClick={onAdd}>
+                Add your first timetable
+              </AddButton>
             }
           >
             Set a route, a time and the weekdays once, and its trips are made
@@ -185,7 +111,7 @@ export function TimetableList({ onAdd }: { onAdd: () => void }) {
       {opened?.to === 'change' && (
         <TimetableDialog
           id={opened.timetable.id}
-          from={opened.timetable}
+          from={latest(opened.timetable)}
           onClose={close}
         />
       )}
@@ -196,7 +122,7 @@ export function TimetableList({ onAdd }: { onAdd: () => void }) {
         />
       )}
       {opened?.to === 'remove' && (
-        <RemoveDialog timetable={opened.timetable} onClose={close} />
+        <ReviewRemoval timetable={opened.timetable} onClose={close} />
       )}
     </>
   );

@@ -11,13 +11,6 @@ import classes from './TodayScreen.module.css';
 import { useConcerns, type Concern } from './useConcerns';
 
 const SHOWN_AT_FIRST = 3;
-const REMEDY_LOOK = {
-  variant: 'subtle',
-  color: 'warning',
-  size: 'xs',
-  fz: 'sm',
-  mr: -8,
-};
 
 interface AttentionListProps {
   rows: BoardRow[];
@@ -32,23 +25,20 @@ export function AttentionList({ rows, neverRan }: AttentionListProps) {
   const close = () => setOpened(undefined);
   const shown = expanded ? concerns : concerns.slice(0, SHOWN_AT_FIRST);
 
-  const buttonFor = (remedy: Concern['remedy']) =>
-    'to' in remedy ? (
-      <Button {...REMEDY_LOOK} component={Link} to={remedy.to}>
-        {remedy.label}
-      </Button>
-    ) : (
-      <Button {...REMEDY_LOOK} onClick={() => setOpened(remedy)}>
-        {remedy.label}
-      </Button>
-    );
-
   return (
     <>
       {concerns.length > 0 && (
         <section aria-label="Needs attention" className={classes.attention}>
           {shown.map(({ id, headline, detail, remedy }) => (
-            <Banner key={id} tone="warning" action={buttonFor(remedy)}>
+            <Banner
+              key={id}
+              tone="warning"
+              remedy={
+                'to' in remedy
+                  ? remedy
+                  : { label: remedy.label, onClick: () => setOpened(remedy) }
+              }
+            >
               <b>{headline}</b> {detail}
             </Banner>
           ))}

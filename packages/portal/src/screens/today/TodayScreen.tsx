@@ -11,6 +11,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { PageHeader } from '../../components/PageHeader';
 import { Panel } from '../../components/Panel';
 import { QueryView } from '../../components/QueryView';
+import { nameZone } from '../../helpers/words';
 import { useApiQuery } from '../../hooks/useApi';
 import { LIVE_POLL, useLiveProgress } from '../../hooks/useLiveProgress';
 import { useNow, useOrgTime } from '../../hooks/useOrgTime';
@@ -75,7 +76,7 @@ export function TodayScreen() {
     <>
       <PageHeader
         title="Today"
-        subtitle={`${formatInZone(now, timezone, 'dddd D MMMM · HH:mm')} · ${timezone}`}
+        subtitle={`${formatInZone(now, timezone, 'dddd D MMMM · HH:mm')} · ${nameZone(timezone)}`}
       >
         <Button
           variant="light"

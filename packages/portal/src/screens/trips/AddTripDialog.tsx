@@ -27,7 +27,7 @@ export function AddTripDialog({
   const { timezone, today } = useOrgTime();
   const { fullName } = useTripNames();
   const add = useApiMutation(adminTripsApi.create, {
-    done: trip => `Added ${fullName(trip)}`,
+    done: trip => `Trip added: ${fullName(trip)}`,
   });
   const initialValues: TripValues = {
     routeId: suggested.routeId ?? '',
@@ -57,7 +57,11 @@ export function AddTripDialog({
       form={form}
       onClose={onClose}
     >
-      <RoutePicker label="Route" {...form.getInputProps('routeId')} />
+      <RoutePicker
+        label="Route"
+        data-autofocus
+        {...form.getInputProps('routeId')}
+      />
       <TripFields form={form} />
     </FormDialog>
   );

@@ -1,16 +1,14 @@
 // Cancels one trip or many, after saying how many riders that touches.
 
-import { List, Text } from '@mantine/core';
+import { Text } from '@mantine/core';
 import { adminTripsApi } from '@shiftline/shared/contracts/admin/trips';
 import type { Trip } from '@shiftline/shared/contracts/trips';
 import { countOf } from '@shiftline/shared/rules/counts';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { QueryView } from '../../components/QueryView';
 import { useApiMutation, useApiQuery } from '../../hooks/useApi';
-import { useTripNames } from '../../hooks/useTripNames';
 import { NoMailboxWarning } from './NoMailboxWarning';
-
-const MAX_LISTED = 5;
+import { TripNames } from './TripNames';
 
 interface CancelTripsDialogProps {
   trips: Trip[];
@@ -18,11 +16,10 @@ interface CancelTripsDialogProps {
 }
 
 export function CancelTripsDialog({ trips, onClose }: CancelTripsDialogProps) {
-  const { fullName } = useTripNames();
   const body = { tripIds: trips.map(({ id }) => id) };
   const reach = useApiQuery(adminTripsApi.reach, { body });
   const cancel = useApiMutation(adminTripsApi.cancelMany, {
-    done: ({ cancelled }) => `Cancelled ${countOf(cancelled, 'trip')}`,
+    done: ({ cancelled }) => `${countOf(cancelled, 'trip')} cancelled`,
   });
   const isOne = trips.length === 1;
   const action = `Cancel ${isOne ? 'this trip' : countOf(trips.length, 'trip')}`;
@@ -38,18 +35,11 @@ export function CancelTripsDialog({ trips, onClose }: CancelTripsDialogProps) {
       onConfirm={() => cancel.mutateAsync({ body })}
       onClose={onClose}
     >
-      <List listStyleType="none" size="sm" fw={600} spacing={4} p={0}>
-        {trips.slice(0, MAX_LISTED).map(trip => (
-          <List.Item key={trip.id}>{fullName(trip)}</List.Item>
-        ))}
-        {trips.length > MAX_LISTED && (
-          <List.Item c="dimmed">and {trips.length - MAX_LISTED} more</List.Item>
-        )}
-      </List>
+      <TripNames trips={trips} />
       <QueryView query={reach}>
         {({ people, noMailbox }) => (
           <>
-            <Text size="sm">
+            <Text>
               {people > 0 ? (
                 <>
                   <b>{countOf(people, 'rider')}</b> will lose their seat. They

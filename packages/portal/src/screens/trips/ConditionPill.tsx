@@ -1,14 +1,11 @@
 // How a trip is doing, in a word or two.
 
 import type { TripCondition } from '@shiftline/shared/rules/tripCondition';
+import type { Status } from '../../components/StatusCell';
 import { StatusPill } from '../../components/StatusPill';
 import { useOrgTime } from '../../hooks/useOrgTime';
-import type { Tone } from '../../theme/theme';
 
-export const CONDITIONS: Record<
-  TripCondition['kind'],
-  { name: string; tone: Tone }
-> = {
+export const CONDITIONS: Record<TripCondition['kind'], Status> = {
   scheduled: { name: 'Scheduled', tone: 'accent' },
   not_started: { name: 'Not started', tone: 'bad' },
   running: { name: 'Running', tone: 'good' },

@@ -29,6 +29,7 @@ export function CrewFields({ inputProps, shiftHint }: CrewFieldsProps) {
         <UserPicker
           userRole="driver"
           label="Driver"
+          data-autofocus
           placeholder="Choose a driver"
           {...inputProps('driverId')}
         />

@@ -1,6 +1,7 @@
 // A driver's name in a table, flagged when someone else has to take over.
 
 import { Text } from '@mantine/core';
+import { TwoLines } from '../../components/TwoLines';
 
 interface DriverCellProps {
   name: string;
@@ -9,13 +10,16 @@ interface DriverCellProps {
 
 export function DriverCell({ name, needsReplacing }: DriverCellProps) {
   return (
-    <>
-      {name}
-      {needsReplacing && (
-        <Text size="xs" fw={600} c="bad">
-          Deactivated
-        </Text>
-      )}
-    </>
+    <TwoLines
+      plain
+      primary={name}
+      secondary={
+        needsReplacing && (
+          <Text span inherit fw={600} c="bad">
+            Deactivated
+          </Text>
+        )
+      }
+    />
   );
 }

@@ -1,6 +1,7 @@
 // Changes a trip's time, driver or bus, and makes room when the bus is smaller.
 
 import { Text } from '@mantine/core';
+import { useDebouncedValue, useMounted } from '@mantine/hooks';
 import {
   adminTripsApi,
   type TripEdit,
@@ -13,9 +14,10 @@ import { defaultShiftDate } from '@shiftline/shared/rules/trips';
 import { useState } from 'react';
 import { Dialog } from '../../components/Dialog';
 import { FormDialog } from '../../components/FormDialog';
-import { LoadFailure } from '../../components/LoadFailure';
+import { QueryView } from '../../components/QueryView';
 import { useAccount } from '../../context/SessionContext';
 import { useApiMutation, useApiQuery } from '../../hooks/useApi';
+import { useRecordToEdit } from '../../hooks/useRecordToEdit';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useTripNames } from '../../hooks/useTripNames';
 import { MakeRoom, type Displaced } from '../passengers/MakeRoom';
@@ -27,6 +29,8 @@ import {
   valuesOfTrip,
   type TripValues,
 } from './tripForm';
+
+const UNNOTICED_WAIT_MS = 400;
 
 interface EditTripDialogProps {
   tripId: string;
@@ -44,7 +48,7 @@ function EditTripForm({
   const { shortName } = useTripNames();
   const [displaced, setDisplaced] = useState<Displaced>([]);
   const save = useApiMutation(adminTripsApi.update, {
-    done: saved => `Changed ${shortName(saved)}`,
+    done: saved => `${shortName(saved)} changed`,
   });
   const form = useSchemaForm({
     schema: tripFormSchema,
@@ -110,15 +114,13 @@ function EditTripForm({
 }
 
 export function EditTripDialog({ tripId, onClose }: EditTripDialogProps) {
-  const { data, error, refetch } = useApiQuery(adminTripsApi.get, {
-    params: { id: tripId },
-  });
-  if (data) return <EditTripForm trip={data} onClose={onClose} />;
+  const query = useRecordToEdit(adminTripsApi.get, tripId);
+  const [isSlow] = useDebouncedValue(useMounted(), UNNOTICED_WAIT_MS);
+  if (query.data) return <EditTripForm trip={query.data} onClose={onClose} />;
+  if (!isSlow) return null;
   return (
-    error && (
-      <Dialog title="Change the trip" onClose={onClose}>
-        <LoadFailure error={error} onRetry={refetch} />
-      </Dialog>
-    )
+    <Dialog title="Change the trip" size={620} onClose={onClose}>
+      <QueryView query={query}>{() => null}</QueryView>
+    </Dialog>
   );
 }

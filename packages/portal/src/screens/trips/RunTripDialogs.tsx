@@ -35,7 +35,7 @@ export function StartTripDialog({ trip, onClose }: RunTripDialogProps) {
       onConfirm={() => start.mutateAsync({ params: { id: trip.id } })}
       onClose={onClose}
     >
-      <Text size="sm">
+      <Text>
         Do this when the driver’s phone is dead. Riders won’t see the bus on
         their map or have a code to scan, so record who boards on this page. A
         started trip can’t be cancelled.
@@ -55,7 +55,7 @@ export function EndTripDialog({ trip, onClose }: RunTripDialogProps) {
       onConfirm={() => end.mutateAsync({ params: { id: trip.id }, body: {} })}
       onClose={onClose}
     >
-      <Text size="sm">
+      <Text>
         Check-in and location sharing stop. You can still correct attendance
         afterwards.
       </Text>

@@ -6,7 +6,7 @@ import type {
 } from '@shiftline/shared/contracts/admin/trips';
 import { FilterSelect } from '../../components/FilterSelect';
 import type { QueryChange } from '../../hooks/useAddressQuery';
-import { RoutePicker } from '../pickers/RoutePicker';
+import { RouteFilter } from '../pickers/RouteFilter';
 import { UserPicker } from '../pickers/UserPicker';
 import { VehiclePicker } from '../pickers/VehiclePicker';
 import { CONDITIONS } from './ConditionPill';
@@ -30,22 +30,20 @@ interface TripFiltersProps {
 }
 
 export function TripFilters({ filters, onChange }: TripFiltersProps) {
-  const picker = (field: Exclude<keyof Filters, 'status'>) => ({
-    w: 210,
+  const picker = (field: 'driverId' | 'vehicleId') => ({
+    w: 208,
     clearable: true,
     value: filters[field],
     onChange: (id: string | null) => onChange({ [field]: id }),
   });
   return (
     <>
-      <RoutePicker
-        aria-label="Route"
-        placeholder="All routes"
-        {...picker('routeId')}
+      <RouteFilter
+        value={filters.routeId}
+        onChange={routeId => onChange({ routeId })}
       />
       <FilterSelect
         label="Status"
-        placeholder="Any status"
         options={STATUSES}
         value={filters.status}
         onChange={status => onChange({ status })}

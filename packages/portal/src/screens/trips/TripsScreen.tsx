@@ -1,4 +1,4 @@
-// Trips by day or week: add one, open one, or cancel many.
+// Trips by day or week: add or open one, or cancel or hand over many.
 
 import { Button } from '@mantine/core';
 import type { AdminTrip } from '@shiftline/shared/contracts/admin/trips';
@@ -11,13 +11,17 @@ import { AddButton } from '../../components/AddButton';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedTable } from '../../components/PagedTable';
 import { PageHeader } from '../../components/PageHeader';
+import { actionsColumn } from '../../components/PlainTable';
 import { RowMenu } from '../../components/RowMenu';
+import { SelectionBar } from '../../components/SelectionBar';
+import { nameZone } from '../../helpers/words';
 import { useAdding } from '../../hooks/useAdding';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { useTripList } from '../../hooks/useTripList';
 import { useTripNames } from '../../hooks/useTripNames';
 import { AddTripDialog } from './AddTripDialog';
 import { CancelTripsDialog } from './CancelTripsDialog';
+import { ChangeDriverDialog } from './ChangeDriverDialog';
 import { EditTripDialog } from './EditTripDialog';
 import { PeriodPicker } from './PeriodPicker';
 import { TripFilters } from './TripFilters';
@@ -35,6 +39,8 @@ export function TripsScreen() {
   const adding = useAdding();
   const [editing, setEditing] = useState<AdminTrip>();
   const [cancelling, setCancelling] = useState<AdminTrip[]>();
+  const [handingOver, setHandingOver] = useState<AdminTrip[]>();
+  const untick = () => setTickedIds([]);
 
   const { date, routeId, status, driverId, vehicleId } = list.query;
   // Only rows in view count, so that nothing is cancelled unseen.
@@ -62,50 +68,36 @@ export function TripsScreen() {
       />
     );
 
-  const empty =
-    (routeId ?? status ?? driverId ?? vehicleId) ? (
-      <EmptyState icon={CalendarDays} tone="neutral" title="No trips match">
-        Try other dates, or clear a filter.
-      </EmptyState>
-    ) : (
-      <EmptyState
-        icon={CalendarDays}
-        title="No trips in this period"
-        action={
-          <Button variant="light" component={Link} to="/timetables">
-            Open timetables
-          </Button>
-        }
-      >
-        Add a single trip, or let a timetable make them every week.
-      </EmptyState>
-    );
+  const empty = (
+    <EmptyState
+      icon={CalendarDays}
+      title="No trips in this period"
+      action={
+        <Button variant="light" component={Link} to="/timetables">
+          Open timetables
+        </Button>
+      }
+    >
+      Add a single trip, or let a timetable make them every week.
+    </EmptyState>
+  );
 
   return (
     <>
-      <PageHeader title="Trips" subtitle={`All times are in ${timezone}`}>
-        {ticked.length > 0 && (
-          <Button
-            variant="light"
-            color="bad"
-            leftSection={<Ban size={16} />}
-            onClick={() => setCancelling(ticked)}
-          >
-            Cancel {countOf(ticked.length, 'trip')}
-          </Button>
-        )}
+      <PageHeader
+        title="Trips"
+        subtitle={`All times are in ${nameZone(timezone)}`}
+      >
         <AddButton onClick={adding.open}>Add trip</AddButton>
       </PageHeader>
       <PeriodPicker period={list.query} onChange={list.set} />
       <PagedTable
         label="Trips"
         list={list}
-        columns={[
-          ...columns,
-          { title: 'Actions', hideTitle: true, width: 44, render: menuOf },
-        ]}
-        searchLabel="Search route, driver or plate"
+        columns={[...columns, actionsColumn(menuOf)]}
+        searchLabel="Search by route, driver or plate"
         filters={<TripFilters filters={list.query} onChange={list.set} />}
+        filteredBy={{ routeId, status, driverId, vehicleId }}
         empty={empty}
         onRowClick={({ id }) => navigate(`/trips/${id}`)}
         selection={{
@@ -115,6 +107,23 @@ export function TripsScreen() {
           canSelect: canCancel,
         }}
       />
+      <SelectionBar count={ticked.length} onClear={untick}>
+        <Button onClick={() => setHandingOver(ticked)}>Change driver</Button>
+        <Button
+          variant="light"
+          color="bad"
+          onClick={() => setCancelling(ticked)}
+        >
+          Cancel {countOf(ticked.length, 'trip')}
+        </Button>
+      </SelectionBar>
+      {handingOver && (
+        <ChangeDriverDialog
+          trips={handingOver}
+          onChanged={untick}
+          onClose={() => setHandingOver(undefined)}
+        />
+      )}
       {adding.isOpen && (
         <AddTripDialog suggested={{ date, routeId }} onClose={adding.close} />
       )}

@@ -45,7 +45,11 @@ export function useTripColumns(): Column<AdminTrip, TripListQuery['sort']>[] {
         />
       ),
     },
-    { title: 'Vehicle', sort: 'plate', render: ({ plate }) => plate },
+    {
+      title: 'Vehicle',
+      sort: 'plate',
+      render: ({ plate }) => <TwoLines plain primary={plate} />,
+    },
     {
       title: 'Booked',
       sort: 'seatsTaken',

@@ -1,18 +1,17 @@
-// Floats over the list while people are ticked, to assign them all at once.
+// Gives the selected people a route or a manager, all at once.
 
-import { Button, CloseButton, Group, Paper, Text } from '@mantine/core';
-import type { HeldSeat, User } from '@shiftline/shared/contracts/admin/users';
+import { Button } from '@mantine/core';
+import type { HeldSeat } from '@shiftline/shared/contracts/admin/users';
+import { formatNumber } from '@shiftline/shared/rules/counts';
 import { useState } from 'react';
-import { formatNumber } from '../../helpers/words';
+import { SelectionBar } from '../../components/SelectionBar';
 import { AssignDialog, type Assignable } from './AssignDialog';
 import { SeatsLeftDialog } from './SeatsLeftDialog';
+import type { UserSelection } from './useUserSelection';
 
-interface AssignBarProps {
-  users: User[];
-  onClear: () => void;
-}
-
-export function AssignBar({ users, onClear }: AssignBarProps) {
+export function AssignBar({ selection }: { selection: UserSelection }) {
+  const { who, count, total } = selection;
+  const clear = () => selection.tick([]);
   const [assigning, setAssigning] = useState<Assignable | null>(null);
   const [seatsLeft, setSeatsLeft] = useState<HeldSeat[]>([]);
 
@@ -20,44 +19,31 @@ export function AssignBar({ users, onClear }: AssignBarProps) {
     return (
       <SeatsLeftDialog seats={seatsLeft} onClose={() => setSeatsLeft([])} />
     );
-  if (users.length === 0) return null;
   return (
-    <Paper
-      pos="sticky"
-      bottom={16}
-      mx="auto"
-      p="xs"
-      pl="md"
-      shadow="lg"
-      withBorder
-      data-no-print
-    >
-      <Group gap="xs">
-        <Text role="status" fw={600} mr="xs">
-          {formatNumber(users.length)} selected
-        </Text>
+    <>
+      <SelectionBar count={count} onClear={clear}>
+        {total > count && (
+          <Button variant="subtle" onClick={selection.selectAll}>
+            Select all {formatNumber(total)}
+          </Button>
+        )}
         <Button onClick={() => setAssigning('route')}>Assign route</Button>
         <Button variant="light" onClick={() => setAssigning('manager')}>
           Assign manager
         </Button>
-        <CloseButton
-          aria-label="Clear selection"
-          size={44}
-          iconSize={20}
-          onClick={onClear}
-        />
-      </Group>
+      </SelectionBar>
       {assigning && (
         <AssignDialog
           what={assigning}
-          users={users}
+          who={who}
+          count={count}
           onClose={() => setAssigning(null)}
           onAssigned={seats => {
-            onClear();
+            clear();
             setSeatsLeft(seats);
           }}
         />
       )}
-    </Paper>
+    </>
   );
 }

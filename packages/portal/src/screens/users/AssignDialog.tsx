@@ -2,12 +2,14 @@
 
 import {
   usersApi,
+  type Assignment,
   type HeldSeat,
 } from '@shiftline/shared/contracts/admin/users';
 import { idSchema } from '@shiftline/shared/contracts/fields';
+import { countPeople } from '@shiftline/shared/rules/counts';
+import { MINUTE_MS } from '@shiftline/shared/rules/time';
 import { z } from 'zod';
 import { FormDialog } from '../../components/FormDialog';
-import { countOf } from '../../helpers/words';
 import { useApiMutation } from '../../hooks/useApi';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { RoutePicker } from '../pickers/RoutePicker';
@@ -16,32 +18,33 @@ import { UserPicker } from '../pickers/UserPicker';
 export type Assignable = 'route' | 'manager';
 
 const choiceSchema = z.object({ id: idSchema });
-const people = (count: number) => countOf(count, 'person', 'people');
 
 interface AssignDialogProps {
   what: Assignable;
-  users: { id: string }[];
+  who: Pick<Assignment, 'userIds' | 'matching'>;
+  count: number;
   onAssigned?: (seatsLeftBehind: HeldSeat[]) => void;
   onClose: () => void;
 }
 
 export function AssignDialog({
   what,
-  users,
+  who,
+  count,
   onAssigned,
   onClose,
 }: AssignDialogProps) {
   const assign = useApiMutation(usersApi.assign, {
-    done: ({ assigned }) => `Assigned a ${what} to ${people(assigned)}`,
+    done: ({ assigned }) => `Assigned a ${what} to ${countPeople(assigned)}`,
+    timeoutMs: 2 * MINUTE_MS,
   });
   const form = useSchemaForm({
     schema: choiceSchema,
     initialValues: { id: null },
     async onSubmit({ id }) {
-      const userIds = users.map(user => user.id);
       const change = what === 'route' ? { routeId: id } : { managerId: id };
       const { seatsLeftBehind } = await assign.mutateAsync({
-        body: { userIds, ...change },
+        body: { ...who, ...change },
       });
       onClose();
       onAssigned?.(seatsLeftBehind);
@@ -50,7 +53,7 @@ export function AssignDialog({
 
   return (
     <FormDialog
-      title={`Assign a ${what} to ${people(users.length)}`}
+      title={`Assign a ${what} to ${countPeople(count)}`}
       submitLabel={`Assign ${what}`}
       form={form}
       onClose={onClose}
@@ -58,6 +61,7 @@ export function AssignDialog({
       {what === 'route' ? (
         <RoutePicker
           label="Route"
+          data-autofocus
           description="They can book its return too. Each gets the stop nearest their home, where that is known."
           {...form.getInputProps('id')}
         />
@@ -65,6 +69,7 @@ export function AssignDialog({
         <UserPicker
           userRole="manager"
           label="Manager"
+          data-autofocus
           description="Their pending requests for extra trips go to this manager."
           {...form.getInputProps('id')}
         />

@@ -2,6 +2,7 @@
 
 import { Button, Text } from '@mantine/core';
 import { usersApi, type User } from '@shiftline/shared/contracts/admin/users';
+import { countOf } from '@shiftline/shared/rules/counts';
 import { CalendarDays } from 'lucide-react';
 import { useState } from 'react';
 import { Link } from 'react-router';
@@ -9,7 +10,6 @@ import { Banner } from '../../components/Banner';
 import { Dialog, DialogActions } from '../../components/Dialog';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryView } from '../../components/QueryView';
-import { countOf } from '../../helpers/words';
 import { useApiQuery } from '../../hooks/useApi';
 import { comingTripsPath } from '../setup/ComingTripsLink';
 import { AssignDialog } from './AssignDialog';
@@ -26,10 +26,16 @@ export function CommitmentsDialog({ user, onClose }: CommitmentsDialogProps) {
   const [handingOver, setHandingOver] = useState(false);
   const { team = [], trips = [] } = commitments.data ?? {};
   const tone = active ? 'accent' : 'warning';
-  const bannerButton = { variant: 'subtle', size: 'xs', color: tone };
 
   if (handingOver)
-    return <AssignDialog what="manager" users={team} onClose={onClose} />;
+    return (
+      <AssignDialog
+        what="manager"
+        who={{ matching: { managerId: id, status: 'active' } }}
+        count={team.length}
+        onClose={onClose}
+      />
+    );
 
   return (
     <Dialog
@@ -45,14 +51,10 @@ export function CommitmentsDialog({ user, onClose }: CommitmentsDialogProps) {
             {team.length > 0 && (
               <Banner
                 tone={tone}
-                action={
-                  <Button
-                    {...bannerButton}
-                    onClick={() => setHandingOver(true)}
-                  >
-                    Reassign team
-                  </Button>
-                }
+                remedy={{
+                  label: 'Reassign team',
+                  onClick: () => setHandingOver(true),
+                }}
               >
                 <Text
                   component={Link}
@@ -72,15 +74,10 @@ export function CommitmentsDialog({ user, onClose }: CommitmentsDialogProps) {
             {timetables > 0 && (
               <Banner
                 tone={tone}
-                action={
-                  <Button
-                    {...bannerButton}
-                    component={Link}
-                    to={`/timetables?search=${encodeURIComponent(fullName)}`}
-                  >
-                    Open timetables
-                  </Button>
-                }
+                remedy={{
+                  label: 'Open timetables',
+                  to: `/timetables?search=${encodeURIComponent(fullName)}`,
+                }}
               >
                 They are the driver in {countOf(timetables, 'timetable')}.
               </Banner>

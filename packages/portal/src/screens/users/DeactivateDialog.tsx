@@ -6,10 +6,10 @@ import {
   type Commitments,
   type User,
 } from '@shiftline/shared/contracts/admin/users';
+import { countOf } from '@shiftline/shared/rules/counts';
 import { useRef, useState } from 'react';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { QueryView } from '../../components/QueryView';
-import { countOf } from '../../helpers/words';
 import { useApiMutation, useApiQuery } from '../../hooks/useApi';
 import { CommitmentsDialog } from './CommitmentsDialog';
 

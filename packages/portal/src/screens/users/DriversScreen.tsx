@@ -36,14 +36,12 @@ export function DriversScreen() {
         secondary={nextRouteName}
       />
     ) : (
-      <Text c="dimmed">Nothing planned</Text>
+      <Text inherit c="dimmed">
+        Nothing planned
+      </Text>
     );
 
-  const empty = list.query.status ? (
-    <EmptyState icon={IdCard} tone="neutral" title="No driver has this status">
-      Clear the filter to see them all.
-    </EmptyState>
-  ) : (
+  const empty = (
     <EmptyState
       icon={IdCard}
       title="No drivers yet"
@@ -78,6 +76,7 @@ export function DriversScreen() {
             onChange={status => list.set({ status })}
           />
         }
+        filteredBy={{ status: list.query.status }}
         empty={empty}
         onRowClick={tasks.showCommitments}
         columns={[

@@ -4,9 +4,9 @@ import { Text } from '@mantine/core';
 import { adminBookingsApi } from '@shiftline/shared/contracts/admin/bookings';
 import type { HeldSeat } from '@shiftline/shared/contracts/admin/users';
 import { MAX_PAGE_SIZE } from '@shiftline/shared/contracts/paging';
+import { countOf } from '@shiftline/shared/rules/counts';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { toastDone } from '../../helpers/toast';
-import { countOf } from '../../helpers/words';
 import { useApiMutation } from '../../hooks/useApi';
 import { TripLines } from './TripLines';
 

@@ -4,7 +4,6 @@ import { Button, CopyButton, Group, Text } from '@mantine/core';
 import { usersApi, type User } from '@shiftline/shared/contracts/admin/users';
 import { Check, Copy } from 'lucide-react';
 import { Dialog, DialogActions } from '../../components/Dialog';
-import { FailureBanner } from '../../components/FailureBanner';
 import { useApiMutation } from '../../hooks/useApi';
 
 interface TemporaryPasswordDialogProps {
@@ -65,8 +64,7 @@ export function TemporaryPasswordDialog({
           replaces any password they have, and signs them out everywhere.
         </Text>
       )}
-      <FailureBanner error={issue.error} />
-      <DialogActions>
+      <DialogActions failure={issue.error}>
         <Button
           variant={password ? 'filled' : 'default'}
           data-autofocus

@@ -2,9 +2,9 @@
 
 import { Group, ScrollArea, Stack, Text } from '@mantine/core';
 import type { HeldSeat } from '@shiftline/shared/contracts/admin/users';
+import { formatNumber } from '@shiftline/shared/rules/counts';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
 import { TwoLines } from '../../components/TwoLines';
-import { formatNumber } from '../../helpers/words';
 import { useOrgTime } from '../../hooks/useOrgTime';
 
 const MAX_SHOWN = 100;

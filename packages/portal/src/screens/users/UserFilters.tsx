@@ -1,27 +1,17 @@
 // Narrows the list of users by role, route, status or team.
 
 import { Button } from '@mantine/core';
-import type { usersApi } from '@shiftline/shared/contracts/admin/users';
-import type { QueryOf } from '@shiftline/shared/contracts/endpoint';
+import type { UserFilter } from '@shiftline/shared/contracts/admin/users';
 import { ROLE_NAMES } from '@shiftline/shared/rules/roles';
 import { FilterSelect } from '../../components/FilterSelect';
 import type { QueryChange } from '../../hooks/useAddressQuery';
-import { RoutePicker } from '../pickers/RoutePicker';
+import { RouteFilter } from '../pickers/RouteFilter';
 import { UserPicker } from '../pickers/UserPicker';
 import { STATUS_FILTERS } from './AccountPill';
 
-type UserQuery = QueryOf<typeof usersApi.list>;
-
-export const NO_FILTERS = {
-  role: null,
-  status: null,
-  routeId: null,
-  managerId: null,
-};
-
 interface UserFiltersProps {
-  query: UserQuery;
-  onChange: (change: QueryChange<UserQuery>) => void;
+  query: UserFilter;
+  onChange: (change: QueryChange<UserFilter>) => void;
 }
 
 export function UserFilters({ query, onChange }: UserFiltersProps) {
@@ -40,11 +30,7 @@ export function UserFilters({ query, onChange }: UserFiltersProps) {
         value={query.status}
         onChange={status => onChange({ status })}
       />
-      <RoutePicker
-        aria-label="Route"
-        placeholder="Route"
-        w={208}
-        clearable
+      <RouteFilter
         value={withoutRoute ? null : query.routeId}
         onChange={routeId => onChange({ routeId })}
       />

@@ -3,11 +3,9 @@
 import { Button } from '@mantine/core';
 import { usersApi, type User } from '@shiftline/shared/contracts/admin/users';
 import { isPassenger, ROLE_NAMES } from '@shiftline/shared/rules/roles';
-import { FileUp, UsersRound } from 'lucide-react';
-import { useState } from 'react';
+import { FileUp } from 'lucide-react';
 import { Link } from 'react-router';
 import { AddButton } from '../../components/AddButton';
-import { EmptyState } from '../../components/EmptyState';
 import { PagedTable } from '../../components/PagedTable';
 import { PageHeader } from '../../components/PageHeader';
 import { StatusPill } from '../../components/StatusPill';
@@ -15,7 +13,8 @@ import { TwoLines } from '../../components/TwoLines';
 import { usePagedList } from '../../hooks/usePagedList';
 import { AccountPill } from './AccountPill';
 import { AssignBar } from './AssignBar';
-import { NO_FILTERS, UserFilters } from './UserFilters';
+import { UserFilters } from './UserFilters';
+import { useUserSelection } from './useUserSelection';
 import { useUserTasks } from './useUserTasks';
 
 function routeOf(user: User) {
@@ -33,7 +32,12 @@ function routeOf(user: User) {
 export function UsersScreen() {
   const list = usePagedList(usersApi.list);
   const tasks = useUserTasks('rider');
-  const [selected, setSelected] = useState<User[]>([]);
+  const { search, role, status, routeId, managerId } = list.query;
+  const filters = { role, status, routeId, managerId };
+  const selection = useUserSelection(
+    { ...filters, search },
+    list.result.data?.items ?? []
+  );
 
   return (
     <>
@@ -55,32 +59,21 @@ export function UsersScreen() {
         label="Users"
         list={list}
         searchLabel="Search by name or email"
-        filters={<UserFilters query={list.query} onChange={list.set} />}
+        filters={<UserFilters query={filters} onChange={list.set} />}
+        filteredBy={filters}
         selection={{
-          rows: selected,
-          onChange: users => setSelected(users),
+          rows: selection.rows,
+          onChange: selection.tick,
           nameOf: user => user.fullName,
           canSelect: isPassenger,
         }}
         onRowClick={tasks.edit}
-        empty={
-          <EmptyState
-            icon={UsersRound}
-            tone="neutral"
-            title="Nobody fits these filters"
-            action={
-              <Button variant="light" onClick={() => list.set(NO_FILTERS)}>
-                Show everyone
-              </Button>
-            }
-          />
-        }
         columns={[
           { ...tasks.nameColumn, width: '28%' },
           {
             title: 'Role',
             sort: 'role',
-            render: ({ role }) => ROLE_NAMES[role],
+            render: user => ROLE_NAMES[user.role],
           },
           { title: 'Route', sort: 'routeName', render: routeOf },
           {
@@ -96,7 +89,7 @@ export function UsersScreen() {
           tasks.menuColumn,
         ]}
       />
-      <AssignBar users={selected} onClear={() => setSelected([])} />
+      <AssignBar selection={selection} />
       {tasks.dialog}
     </>
   );

@@ -11,6 +11,7 @@ import {
   UserX,
 } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
+import { actionsColumn } from '../../components/PlainTable';
 import { RowMenu } from '../../components/RowMenu';
 import { TwoLines } from '../../components/TwoLines';
 import { useAccount } from '../../context/SessionContext';
@@ -130,11 +131,6 @@ export function useUserTasks(newRole: Role) {
         />
       ),
     },
-    menuColumn: {
-      title: 'Actions',
-      hideTitle: true,
-      width: 60,
-      render: menuOf,
-    },
+    menuColumn: actionsColumn(menuOf),
   };
 }

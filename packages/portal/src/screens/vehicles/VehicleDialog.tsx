@@ -7,9 +7,10 @@ import {
   vehiclesApi,
   type Vehicle,
 } from '@shiftline/shared/contracts/admin/vehicles';
+import { countOf } from '@shiftline/shared/rules/counts';
 import { Banner } from '../../components/Banner';
 import { FormDialog } from '../../components/FormDialog';
-import { countOf } from '../../helpers/words';
+import { changedFields } from '../../helpers/changedFields';
 import { useApiMutation } from '../../hooks/useApi';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 
@@ -33,7 +34,10 @@ export function VehicleDialog({ vehicle, onClose }: VehicleDialogProps) {
     },
     async onSubmit(body) {
       if (vehicle)
-        await update.mutateAsync({ params: { id: vehicle.id }, body });
+        await update.mutateAsync({
+          params: { id: vehicle.id },
+          body: changedFields(vehicle, body),
+        });
       else await create.mutateAsync({ body });
       onClose();
     },

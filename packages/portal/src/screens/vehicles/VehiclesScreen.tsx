@@ -17,6 +17,7 @@ import { AddButton } from '../../components/AddButton';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedTable } from '../../components/PagedTable';
 import { PageHeader } from '../../components/PageHeader';
+import { actionsColumn } from '../../components/PlainTable';
 import { RowMenu } from '../../components/RowMenu';
 import { ShelfSwitch } from '../../components/ShelfSwitch';
 import { TwoLines } from '../../components/TwoLines';
@@ -120,7 +121,9 @@ export function VehiclesScreen() {
               nextDepartAt ? (
                 dayAndTime(nextDepartAt)
               ) : (
-                <Text c="dimmed">Nothing planned</Text>
+                <Text inherit c="dimmed">
+                  Nothing planned
+                </Text>
               ),
           },
           {
@@ -130,7 +133,7 @@ export function VehiclesScreen() {
               <ComingTripsLink of="vehicle" record={vehicle} />
             ),
           },
-          { title: 'Actions', hideTitle: true, width: 60, render: menuOf },
+          actionsColumn(menuOf),
         ]}
       />
       {adding.isOpen && <VehicleDialog onClose={adding.close} />}

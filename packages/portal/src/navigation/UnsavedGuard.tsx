@@ -2,15 +2,16 @@
 
 import { Button } from '@mantine/core';
 import { useBeforeUnload, useBlocker } from 'react-router';
-import { Dialog, DialogActions } from './Dialog';
+import { Dialog, DialogActions } from '../components/Dialog';
+import { hasUnsaved } from '../hooks/useUnsaved';
 
-export function UnsavedGuard({ isDirty }: { isDirty: () => boolean }) {
+export function UnsavedGuard() {
   const blocker = useBlocker(
     ({ currentLocation, nextLocation }) =>
-      currentLocation.pathname !== nextLocation.pathname && isDirty()
+      currentLocation.pathname !== nextLocation.pathname && hasUnsaved()
   );
   useBeforeUnload(event => {
-    if (isDirty()) event.preventDefault();
+    if (hasUnsaved()) event.preventDefault();
   });
 
   if (blocker.state !== 'blocked') return null;

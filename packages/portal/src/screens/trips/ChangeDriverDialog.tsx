@@ -1,0 +1,86 @@
+// Gives the ticked trips to another driver, as when one is off sick.
+
+import { Text } from '@mantine/core';
+import {
+  adminTripsApi,
+  newTripSchema,
+  type AdminTrip,
+} from '@shiftline/shared/contracts/admin/trips';
+import type { User } from '@shiftline/shared/contracts/admin/users';
+import { countOf } from '@shiftline/shared/rules/counts';
+import { useState } from 'react';
+import { FormDialog } from '../../components/FormDialog';
+import { toastDone } from '../../helpers/toast';
+import { useApiQuery } from '../../hooks/useApi';
+import { useHandOver, useHandOverOverlaps } from '../../hooks/useHandOver';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { UserPicker } from '../pickers/UserPicker';
+import { NoMailboxWarning } from './NoMailboxWarning';
+import { OverlapWarning } from './OverlapWarning';
+import { TripNames } from './TripNames';
+
+const choiceSchema = newTripSchema.pick({ driverId: true });
+
+interface ChangeDriverDialogProps {
+  trips: AdminTrip[];
+  onChanged: () => void;
+  onClose: () => void;
+}
+
+function Overlaps({ trips, driver }: { trips: AdminTrip[]; driver: User }) {
+  return <OverlapWarning overlaps={useHandOverOverlaps(trips, driver)} />;
+}
+
+export function ChangeDriverDialog({
+  trips,
+  onChanged,
+  onClose,
+}: ChangeDriverDialogProps) {
+  const [driver, setDriver] = useState<User>();
+  const count = countOf(trips.length, 'trip');
+  const { data: reach } = useApiQuery(adminTripsApi.reach, {
+    body: { tripIds: trips.map(({ id }) => id) },
+  });
+  const handOver = useHandOver(trips);
+  const form = useSchemaForm({
+    schema: choiceSchema,
+    initialValues: { driverId: '' },
+    async onSubmit(choice) {
+      await handOver.mutateAsync(choice);
+      toastDone(`${count} given to ${driver?.fullName}`);
+      onChanged();
+      onClose();
+    },
+  });
+
+  return (
+    <FormDialog
+      title={`Change the driver of ${count}`}
+      submitLabel="Change driver"
+      size={520}
+      form={form}
+      onClose={onClose}
+    >
+      <TripNames trips={trips} />
+      <UserPicker
+        userRole="driver"
+        label="New driver"
+        data-autofocus
+        {...form.getInputProps('driverId')}
+        onChange={(id, chosen) => {
+          form.setFieldValue('driverId', id ?? '');
+          setDriver(chosen);
+        }}
+      />
+      {driver && <Overlaps trips={trips} driver={driver} />}
+      {reach && (
+        <Text size="sm" c="dimmed">
+          {countOf(reach.people, 'rider')} and the drivers will be told. Later
+          timetable edits will leave these trips alone, so for a lasting change
+          edit the timetable instead.
+        </Text>
+      )}
+      <NoMailboxWarning names={reach?.noMailbox} />
+    </FormDialog>
+  );
+}
