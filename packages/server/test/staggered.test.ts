@@ -7,13 +7,13 @@ afterEach(() => void vi.useRealTimers());
 const people = (count: number) =>
   Array.from({ length: count }, (_, index) => `user ${index}`);
 
-function listen() {
+function listen(isBusy = false) {
   const send = vi.fn();
   const toldOf = (name: string) =>
     send.mock.calls.flatMap(([{ userIds = [] }, sent]) =>
       sent === name ? userIds : []
     );
-  return { ...staggered(send), send, toldOf };
+  return { ...staggered(send, () => isBusy), send, toldOf };
 }
 
 test('a crowd is told over time, each person once of each change, and admins at once', () => {
@@ -30,6 +30,15 @@ test('a crowd is told over time, each person once of each change, and admins at 
   vi.runAllTimers();
   expect(toldOf('trips:changed')).toEqual(userIds);
   expect(toldOf('notifications:changed')).toEqual(userIds);
+});
+
+test('a busy server tells them more slowly, but does tell them', () => {
+  const { publish, toldOf } = listen(true);
+  publish({ userIds: people(2000) }, 'trips:changed', null);
+  vi.advanceTimersByTime(1000);
+  expect(toldOf('trips:changed')).toHaveLength(50);
+  vi.runAllTimers();
+  expect(toldOf('trips:changed')).toHaveLength(2000);
 });
 
 test('news of one full bus, and the end of a sign-in, pass a waiting crowd', () => {

@@ -1,6 +1,7 @@
 // Tells a crowd to read again a few people at a time. Told at once, as after an
 // import, their phones' requests would hold up every scan and position.
 
+import { performance } from 'node:perf_hooks';
 import type { LiveEventName } from '@shiftline/shared/contracts/live';
 import type { Publish } from '../services/context';
 
@@ -8,13 +9,26 @@ import type { Publish } from '../services/context';
 const CROWD = 100;
 const TOLD_EACH_TURN = 10;
 const TURN_MS = 25;
+const BUSY_SHARE = 0.6;
+const MOST_TURNS_SKIPPED = 7;
 
-export function staggered(send: Publish) {
+/** Each call says whether this process has been busy since the one before. */
+function watchWorkload() {
+  let last = performance.eventLoopUtilization();
+  return () => {
+    const { utilization } = performance.eventLoopUtilization(last);
+    last = performance.eventLoopUtilization();
+    return utilization > BUSY_SHARE;
+  };
+}
+
+export function staggered(send: Publish, isBusy = watchWorkload()) {
   const waiting = new Map<string, Set<LiveEventName>>();
   let turns: NodeJS.Timeout | undefined;
+  let skipped = 0;
   let isStopping = false;
 
-  function tellNext(count = TOLD_EACH_TURN) {
+  function tellNext(count: number) {
     let told = 0;
     const hearers = new Map<LiveEventName, string[]>();
     for (const [userId, names] of waiting) {
@@ -29,6 +43,12 @@ export function staggered(send: Publish) {
     turns = undefined;
   }
 
+  function takeTurn() {
+    if (isBusy() && skipped++ < MOST_TURNS_SKIPPED) return;
+    skipped = 0;
+    tellNext(TOLD_EACH_TURN);
+  }
+
   const publish: Publish = (audience, name, data) => {
     const { userIds = [], adminsOf } = audience;
     const canWait = name.endsWith(':changed') && !isStopping;
@@ -36,7 +56,7 @@ export function staggered(send: Publish) {
     send({ adminsOf }, name, data);
     for (const id of userIds)
       waiting.set(id, new Set(waiting.get(id)).add(name));
-    turns ??= setInterval(tellNext, TURN_MS);
+    turns ??= setInterval(takeTurn, TURN_MS);
   };
 
   /** For a server that is about to stop. */
