@@ -77,11 +77,13 @@ test('ending makes no-shows, tells them, and is safe to repeat', async () => {
   });
   expect(await ride.passengers()).toMatchObject([{ status: 'no_show' }]);
   await expect
-    .poll(() => events.slice(-2))
-    .toMatchObject([
-      { name: 'trip:position', data: { status: 'completed', position: null } },
-      { name: 'trips:changed' },
-    ]);
+    .poll(() =>
+      Object.fromEntries(events.map(({ name, data }) => [name, data]))
+    )
+    .toMatchObject({
+      'trip:position': { status: 'completed', position: null },
+      'trips:changed': null,
+    });
   clock.set(at('06:00'));
   expect(await ride.end()).toEqual(ended);
 });
