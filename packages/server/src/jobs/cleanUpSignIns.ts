@@ -1,3 +1,5 @@
+// The sweep that deletes lapsed sign-ins, codes and counts of attempts.
+
 import { HOUR_MS } from '@shiftline/shared/rules/time';
 import { deleteLapsedAllowances } from '../services/accounts/allowances';
 import { deleteExpiredCodes } from '../services/accounts/signInCodes';

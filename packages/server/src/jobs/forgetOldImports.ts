@@ -1,3 +1,5 @@
+// The sweep that deletes old imports.
+
 import { HOUR_MS } from '@shiftline/shared/rules/time';
 import { forgetOldImports } from '../services/imports/importJobs';
 import type { Job } from './scheduler';

@@ -1,3 +1,5 @@
+// The sweeps that mail unseen notifications and delete old ones.
+
 import { HOUR_MS, SECOND_MS } from '@shiftline/shared/rules/time';
 import { deleteOldNotifications } from '../services/notifications/inbox';
 import { mailUnacknowledged } from '../services/notifications/mailUnacknowledged';

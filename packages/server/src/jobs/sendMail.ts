@@ -1,3 +1,5 @@
+// The sweep that empties the outbox.
+
 import { SECOND_MS } from '@shiftline/shared/rules/time';
 import { sweepOutbox } from '../services/mail/sendMail';
 import type { Job } from './scheduler';

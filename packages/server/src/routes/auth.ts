@@ -1,3 +1,5 @@
+// Signing in and out. The portal keeps its refresh token in a cookie.
+
 import { authApi, portalAuthApi } from '@shiftline/shared/contracts/auth';
 import { parse as parseCookies } from 'cookie';
 import type { CookieOptions, Request, Response } from 'express';

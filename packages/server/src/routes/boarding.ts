@@ -1,3 +1,5 @@
+// Running a trip: start, passengers, the QR code, check-in and end.
+
 import { boardingApi } from '@shiftline/shared/contracts/boarding';
 import { setAttendance } from '../services/boarding/attendance';
 import { checkIn } from '../services/boarding/checkIn';

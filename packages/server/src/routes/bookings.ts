@@ -1,3 +1,5 @@
+// A rider's own seats and history.
+
 import { bookingsApi } from '@shiftline/shared/contracts/bookings';
 import {
   bookSeat,

@@ -1,3 +1,5 @@
+// The caller's own account, routes and home.
+
 import { meApi } from '@shiftline/shared/contracts/me';
 import { removeHome, saveHome } from '../services/accounts/home';
 import { readAccount } from '../services/accounts/readAccount';

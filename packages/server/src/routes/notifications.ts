@@ -1,3 +1,5 @@
+// The caller's inbox.
+
 import { notificationsApi } from '@shiftline/shared/contracts/notifications';
 import {
   acknowledge,

@@ -1,3 +1,5 @@
+// Asking for extra trips, and deciding them.
+
 import { requestsApi } from '@shiftline/shared/contracts/requests';
 import { listTeamRequests } from '../services/requests/listRequests';
 import {

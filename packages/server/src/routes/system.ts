@@ -1,3 +1,5 @@
+// The server's health, and the portal's map key.
+
 import { systemApi } from '@shiftline/shared/contracts/system';
 import { handle } from './handle';
 

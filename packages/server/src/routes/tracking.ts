@@ -1,3 +1,5 @@
+// Reporting and reading a bus's position.
+
 import { trackingApi } from '@shiftline/shared/contracts/tracking';
 import { readProgress } from '../services/tracking/readProgress';
 import { reportPositions } from '../services/tracking/reportPositions';

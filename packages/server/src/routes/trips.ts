@@ -1,3 +1,5 @@
+// Trips and routes as riders and drivers read them.
+
 import { routesApi } from '@shiftline/shared/contracts/routes';
 import { tripsApi } from '@shiftline/shared/contracts/trips';
 import { readRoute } from '../services/routes/readRoutes';

@@ -19,7 +19,7 @@ import { createServerClock, type ServerClock } from './serverClock';
 
 export const CALL_TIMEOUT_MS = 15_000;
 
-export interface TokenSource {
+interface TokenSource {
   current(): string | null;
   /** Gets and keeps a new access token. Rejects with the call's ApiError. */
   renew(): Promise<void>;

@@ -26,7 +26,7 @@ export const codeSignInSchema = z.object({
     .regex(/^\d{6}$/, 'Enter the 6 digits from the email'),
 });
 
-export const credentialsSchema = z
+const credentialsSchema = z
   .object({ ...passwordSignInSchema.shape, ...codeSignInSchema.shape })
   .partial({ password: true, code: true })
   .refine(
@@ -46,7 +46,7 @@ const refreshTokenSchema = z.object({
   refreshToken: z.string().min(1).max(500),
 });
 
-export const tokensSchema = refreshTokenSchema.extend({
+const tokensSchema = refreshTokenSchema.extend({
   accessToken: z.string(),
 });
 export type Tokens = z.infer<typeof tokensSchema>;

@@ -87,7 +87,7 @@ export const seatOfferSchema = z.object({
 export type SeatOffer = z.infer<typeof seatOfferSchema>;
 
 /** What approving would do now. Only `seat` and `no_trip` can be approved. */
-export const outlookSchema = z.object({
+const outlookSchema = z.object({
   verdict: z.enum(['seat', 'no_trip', 'already_rode', 'time_passed']),
   seat: seatOfferSchema.nullable(),
 });

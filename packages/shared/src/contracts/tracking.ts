@@ -9,7 +9,7 @@ export const POSITION_INTERVAL_MS = 10_000;
 export const POSITION_STALE_AFTER_MS = 60_000;
 export const MAX_FIXES_PER_POST = 500;
 
-export const fixSchema = z.object({
+const fixSchema = z.object({
   lat: latSchema,
   lng: lngSchema,
   /** Degrees from north. Phones report a negative number for unknown. */

@@ -4,7 +4,7 @@ import type { Trip } from '../contracts/trips';
 import { DAY_MS, localDate, millis, type Time } from './time';
 import { isOverdue } from './trips';
 
-export interface DriverDay {
+interface DriverDay {
   /** Today's trips, and any from before that still run or can still start. */
   today: Trip[];
   /** The trips after midnight that leave within 24 hours. */

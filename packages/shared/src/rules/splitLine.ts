@@ -2,7 +2,7 @@
 
 import { metresBetween, type Point } from './geo';
 
-export interface SplitLine {
+interface SplitLine {
   travelled: Point[];
   ahead: Point[];
 }

@@ -23,10 +23,6 @@ export const addMinutes = (time: Time, minutes: number): Date =>
 export const daysBefore = (time: Time, days: number): Date =>
   new Date(millis(time) - days * DAY_MS);
 
-/** Ignores seconds, so that it agrees with the two times as they are shown. */
-export const clockMinutesBetween = (from: Time, to: Time): number =>
-  Math.floor(millis(to) / MINUTE_MS) - Math.floor(millis(from) / MINUTE_MS);
-
 export const timezoneNames = (): string[] => moment.tz.names();
 
 export const formatInZone = (time: Time, timezone: string, pattern: string) =>

@@ -43,7 +43,7 @@ export const timeAtStop = (departAt: Time, stop: { offsetMin: number }): Date =>
 export const bookingOpensAt = (departAt: Time): Date =>
   daysBefore(departAt, BOOKING_WINDOW_DAYS);
 
-export const bookingClosesAt = (
+const bookingClosesAt = (
   departAt: Time,
   { bookingCutoffMin }: Pick<Organisation, 'bookingCutoffMin'>
 ): Date => addMinutes(departAt, -bookingCutoffMin);

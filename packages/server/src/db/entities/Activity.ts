@@ -1,3 +1,5 @@
+// One change that an admin made.
+
 import { Column, Entity, Index, PrimaryGeneratedColumn } from 'typeorm';
 import { InstantColumn, ReferenceColumn } from '../columns';
 

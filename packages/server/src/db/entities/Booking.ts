@@ -1,3 +1,5 @@
+// A rider's seat on a trip.
+
 import {
   bookingSourceSchema,
   bookingStatusSchema,

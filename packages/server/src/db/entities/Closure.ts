@@ -1,3 +1,5 @@
+// Shift dates for which timetables make no trips.
+
 import { Column, Entity, Index, PrimaryGeneratedColumn } from 'typeorm';
 import { ReferenceColumn } from '../columns';
 

@@ -1,3 +1,5 @@
+// A rider's request for an extra trip, and its decision.
+
 import {
   directionSchema,
   type Direction,

@@ -1,3 +1,5 @@
+// A notice in someone's inbox, and whether it still has to be mailed.
+
 import {
   noticeSchema,
   type Notice,

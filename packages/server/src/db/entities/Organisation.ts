@@ -1,3 +1,5 @@
+// A tenant and its settings.
+
 import { Column, Entity, PrimaryGeneratedColumn } from 'typeorm';
 
 @Entity('organisations')

@@ -1,3 +1,5 @@
+// A line of stops in one direction.
+
 import {
   directionSchema,
   type Direction,

@@ -1,6 +1,7 @@
+// The roads and travel times that a route's finished trips have taught.
+
 import { Column, Entity, ForeignKey, PrimaryColumn } from 'typeorm';
 
-/** The roads and travel times that a route's finished trips have taught. */
 @Entity('route_models')
 export class RouteModelEntity {
   @PrimaryColumn('uuid')

@@ -1,3 +1,5 @@
+// A place on a route, reached so many minutes after a trip's departure.
+
 import { Column, Entity, Index, PrimaryGeneratedColumn } from 'typeorm';
 import { InstantColumn, ReferenceColumn } from '../columns';
 

@@ -1,3 +1,5 @@
+// A departure that repeats each week, and makes its trips ahead.
+
 import { Column, Entity, Index, PrimaryGeneratedColumn } from 'typeorm';
 import { ReferenceColumn } from '../columns';
 

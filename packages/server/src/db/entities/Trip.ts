@@ -1,3 +1,5 @@
+// One run of a route, with its bus and driver.
+
 import {
   directionSchema,
   type Direction,

@@ -1,7 +1,8 @@
+// A finished trip at one stop. It outlives route edits and raw positions.
+
 import { Column, Entity, ForeignKey, PrimaryColumn } from 'typeorm';
 import { InstantColumn } from '../columns';
 
-/** A finished trip at one stop. It outlives route edits and raw positions. */
 @Entity('trip_stop_times')
 export class TripStopTimeEntity {
   @PrimaryColumn('uuid')

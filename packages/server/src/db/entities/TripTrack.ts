@@ -1,6 +1,7 @@
+// A trip's marker and estimates, from its first fix until it is learned from.
+
 import { Column, Entity, ForeignKey, PrimaryColumn } from 'typeorm';
 
-/** A trip's marker and estimates, from its first fix until it is learned from. */
 @Entity('trip_tracks')
 export class TripTrackEntity {
   @PrimaryColumn('uuid')

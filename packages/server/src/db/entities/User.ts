@@ -1,3 +1,5 @@
+// An account of any role.
+
 import { roleSchema, type Role } from '@shiftline/shared/contracts/fields';
 import { Check, Column, Entity, Index, PrimaryGeneratedColumn } from 'typeorm';
 import { EnumColumn, InstantColumn, ReferenceColumn } from '../columns';

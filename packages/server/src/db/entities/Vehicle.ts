@@ -1,3 +1,5 @@
+// A bus and its number of seats.
+
 import { Check, Column, Entity, Index, PrimaryGeneratedColumn } from 'typeorm';
 import { InstantColumn, ReferenceColumn } from '../columns';
 

@@ -1,3 +1,5 @@
+// One fix from a driver's phone, kept for the organisation's retention time.
+
 import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
 import { InstantColumn } from '../columns';
 

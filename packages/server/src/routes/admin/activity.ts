@@ -1,3 +1,5 @@
+// The record of admins' changes.
+
 import { activityApi } from '@shiftline/shared/contracts/admin/activity';
 import { listActivity } from '../../services/activity/listActivity';
 import { handle } from '../handle';

@@ -1,3 +1,5 @@
+// Messages from an admin to many people.
+
 import { announcementsApi } from '@shiftline/shared/contracts/admin/announcements';
 import {
   announce,

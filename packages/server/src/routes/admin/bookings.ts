@@ -1,3 +1,5 @@
+// Seats that an admin books, moves and releases.
+
 import { adminBookingsApi } from '@shiftline/shared/contracts/admin/bookings';
 import {
   bookRider,

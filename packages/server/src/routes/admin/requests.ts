@@ -1,3 +1,5 @@
+// Extra requests as admins list and schedule them.
+
 import { adminRequestsApi } from '@shiftline/shared/contracts/admin/requests';
 import {
   countOpenRequests,

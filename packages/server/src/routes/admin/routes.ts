@@ -1,3 +1,5 @@
+// Setting up bus routes and their stops.
+
 import { adminRoutesApi } from '@shiftline/shared/contracts/admin/routes';
 import { listRoutes, readAdminRoute } from '../../services/routes/adminRoutes';
 import {

@@ -1,3 +1,5 @@
+// The organisation's settings and its set-up checklist.
+
 import { settingsApi } from '@shiftline/shared/contracts/admin/settings';
 import { readChecklist } from '../../services/setup/checklist';
 import { editSettings } from '../../services/workflows/editSettings';

@@ -1,3 +1,5 @@
+// Timetables and closures.
+
 import {
   closuresApi,
   timetablesApi,

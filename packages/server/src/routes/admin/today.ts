@@ -1,3 +1,5 @@
+// The dispatcher's board.
+
 import { todayApi } from '@shiftline/shared/contracts/admin/today';
 import { readToday } from '../../services/dispatch/today';
 import { handle } from '../handle';

@@ -1,3 +1,5 @@
+// Listing, adding, changing and cancelling trips.
+
 import { adminTripsApi } from '@shiftline/shared/contracts/admin/trips';
 import {
   listAlternatives,

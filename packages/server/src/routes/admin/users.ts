@@ -1,3 +1,5 @@
+// Managing people and their access.
+
 import { usersApi } from '@shiftline/shared/contracts/admin/users';
 import { readCommitments } from '../../services/users/commitments';
 import {

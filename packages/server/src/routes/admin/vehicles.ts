@@ -1,3 +1,5 @@
+// Managing the fleet.
+
 import { vehiclesApi } from '@shiftline/shared/contracts/admin/vehicles';
 import {
   listVehicles,

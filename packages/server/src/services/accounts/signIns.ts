@@ -3,7 +3,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 import type { Tokens } from '@shiftline/shared/contracts/auth';
 import { DAY_MS } from '@shiftline/shared/rules/time';
-import { Any, LessThanOrEqual, MoreThan } from 'typeorm';
+import { Any, LessThanOrEqual, MoreThan, Not } from 'typeorm';
 import { RefreshTokenEntity, SignInEntity } from '../../db/entities/SignIn';
 import { SignInCodeEntity } from '../../db/entities/SignInCode';
 import { UserEntity } from '../../db/entities/User';
@@ -115,11 +115,10 @@ export async function endSignIns(
   sparedSignInId?: string
 ): Promise<void> {
   await tx.db.delete(SignInCodeEntity, { userId: Any(userIds) });
-  await queryRows(
-    tx.db,
-    `DELETE FROM sign_ins WHERE "userId" = ANY($1) AND id IS DISTINCT FROM $2`,
-    [userIds, sparedSignInId]
-  );
+  await tx.db.delete(SignInEntity, {
+    userId: Any(userIds),
+    ...(sparedSignInId && { id: Not(sparedSignInId) }),
+  });
   tx.publish({ userIds }, 'session:ended', null);
 }
 

@@ -4,7 +4,7 @@ import type { ActivitySubject } from '@shiftline/shared/contracts/admin/activity
 import { ActivityEntity } from '../../db/entities/Activity';
 import type { Caller, Tx } from '../context';
 
-export interface ActivityEntry {
+interface ActivityEntry {
   subject: ActivitySubject;
   subjectId?: string;
   /** In the past tense, without the actor: "Cancelled North line 05:00". */

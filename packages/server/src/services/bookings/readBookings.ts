@@ -7,13 +7,11 @@ import {
   formatInZone,
   instantAt,
 } from '@shiftline/shared/rules/time';
-import { OVERDUE_AFTER_MIN } from '@shiftline/shared/rules/trips';
+import { overdueIfDueBy } from '@shiftline/shared/rules/trips';
 import { isoText, prepared } from '../../db/sql';
-import type { Caller, Context } from '../context';
+import type { Caller, Context, Tenant } from '../context';
 import { readOrganisation } from '../organisations/readOrganisation';
 import { found } from '../refusal';
-
-type Tenant = Pick<Caller, 'orgId'>;
 
 const LISTED_AFTER_PICKUP_MIN = 24 * 60;
 
@@ -88,6 +86,6 @@ export async function listHistory(
     caller.id,
     instantAt(`${month}-01`, '00:00', timezone),
     instantAt(`${addMonths(month, 1)}-01`, '00:00', timezone),
-    addMinutes(now, -OVERDUE_AFTER_MIN),
+    overdueIfDueBy(now),
   ]);
 }

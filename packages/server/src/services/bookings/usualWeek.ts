@@ -1,7 +1,7 @@
 // Gathers what the usual-week rule needs to know of a rider.
 
 import type { UsualTrip } from '@shiftline/shared/contracts/bookings';
-import { DAY_MS } from '@shiftline/shared/rules/time';
+import { daysBefore } from '@shiftline/shared/rules/time';
 import {
   PATTERN_DAYS,
   proposeUsualWeek,
@@ -21,7 +21,7 @@ export async function readUsualWeek(
     readAccount(ctx, caller),
     readOwnRoutes(ctx, caller),
     listTrips(ctx, caller),
-    listBookings(ctx, caller, new Date(now.getTime() - PATTERN_DAYS * DAY_MS)),
+    listBookings(ctx, caller, daysBefore(now, PATTERN_DAYS)),
   ]);
   return proposeUsualWeek({
     now,

@@ -3,11 +3,11 @@
 import type { Route, Stop } from '@shiftline/shared/contracts/routes';
 import { encodeLine } from '@shiftline/shared/rules/geo';
 import { prepared } from '../../db/sql';
-import type { Caller, Context } from '../context';
+import type { Caller, Context, Tenant } from '../context';
 import { found } from '../refusal';
 
 type Reader = Pick<Context, 'db'>;
-type Tenant = Pick<Caller, 'orgId'>;
+
 type RouteRow = Omit<Route, 'polyline'> & { learnedLine: string | null };
 
 function routesWhere(name: string, condition: string) {

@@ -40,7 +40,7 @@ export interface Calendar extends Pick<
   closures: Pick<ClosureFields, 'fromDate' | 'untilDate'>[];
 }
 
-interface Departure {
+export interface Departure {
   timetableDate: string;
   departAt: Date;
   shiftDate: string;

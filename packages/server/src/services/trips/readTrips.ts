@@ -5,11 +5,11 @@ import {
   MAX_TRIP_LIST_DAYS,
   type Trip,
 } from '@shiftline/shared/contracts/trips';
-import { addDays, daysBetween, localDate } from '@shiftline/shared/rules/time';
+import { addDays, daysBetween } from '@shiftline/shared/rules/time';
 import { BOOKING_WINDOW_DAYS } from '@shiftline/shared/rules/trips';
 import { isoText, prepared } from '../../db/sql';
 import type { Caller, Context } from '../context';
-import { readOrganisation } from '../organisations/readOrganisation';
+import { readLocalDate } from '../organisations/readOrganisation';
 import { found, invalid } from '../refusal';
 import { OWN_ROUTE_IDS } from '../routes/readRoutes';
 
@@ -57,17 +57,12 @@ const READS: Record<Role, typeof riderReads> = {
   admin: readsFor('admin', '$2::uuid IS NOT NULL'),
 };
 
-async function today(ctx: Context, caller: Caller) {
-  const { timezone } = await readOrganisation(ctx, caller);
-  return localDate(ctx.clock.now(), timezone);
-}
-
 export async function listTrips(
   ctx: Context,
   caller: Caller,
   range: { from?: string; to?: string } = {}
 ): Promise<Trip[]> {
-  const from = range.from ?? (await today(ctx, caller));
+  const from = range.from ?? (await readLocalDate(ctx, caller));
   const to = range.to ?? addDays(from, BOOKING_WINDOW_DAYS);
   if (to < from) throw invalid('The last date is before the first', 'to');
   if (daysBetween(from, to) >= MAX_TRIP_LIST_DAYS) {

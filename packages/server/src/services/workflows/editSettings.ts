@@ -2,7 +2,7 @@
 
 import type { SettingsInput } from '@shiftline/shared/contracts/admin/settings';
 import { OrganisationEntity } from '../../db/entities/Organisation';
-import { queryRows } from '../../db/sql';
+import { UserEntity } from '../../db/entities/User';
 import { describeChanges } from '../activity/describeChanges';
 import { recordActivity } from '../activity/recordActivity';
 import type { Caller, Context } from '../context';
@@ -41,11 +41,10 @@ export const editSettings = (
       subject: 'settings',
       summary: `Changed the settings: ${changes}`,
     });
-    const everyone = await queryRows<{ id: string }>(
-      tx.db,
-      'SELECT id FROM users WHERE "orgId" = $1 AND active',
-      [caller.orgId]
-    );
+    const everyone = await tx.db.find(UserEntity, {
+      select: { id: true },
+      where: { orgId: caller.orgId, active: true },
+    });
     tx.publish({ userIds: idsOf(everyone) }, 'account:changed', null);
     return readOrganisation(tx, caller);
   });

@@ -4,10 +4,13 @@ import { randomUUID } from 'node:crypto';
 import type { RouteInput } from '@shiftline/shared/contracts/admin/routes';
 import { oppositeOf } from '@shiftline/shared/rules/directions';
 import { nameRoute } from '@shiftline/shared/rules/names';
+import { Any } from 'typeorm';
+import { ExtraRequestEntity } from '../../db/entities/ExtraRequest';
 import { RouteEntity } from '../../db/entities/Route';
+import { StopEntity } from '../../db/entities/Stop';
 import { UserEntity } from '../../db/entities/User';
-import { queryRows } from '../../db/sql';
 import type { Caller, Context, Tx } from '../context';
+import { idsOf } from '../records';
 import { conflict } from '../refusal';
 import { readAdminRoute } from '../routes/adminRoutes';
 import { planStops, reverseStops } from '../routes/planStops';
@@ -63,14 +66,9 @@ export const addReturnRoute = (ctx: Context, caller: Caller, id: string) =>
     });
   });
 
-async function isNamedInRequests(tx: Tx, routeId: string) {
-  const requests = await queryRows(
-    tx.db,
-    `SELECT FROM extra_requests JOIN stops ON stops.id = "stopId"
-     WHERE "routeId" = $1 LIMIT 1`,
-    [routeId]
-  );
-  return requests.length > 0;
+async function isNamedInRequests({ db }: Tx, routeId: string) {
+  const stops = await db.findBy(StopEntity, { routeId });
+  return db.existsBy(ExtraRequestEntity, { stopId: Any(idsOf(stops)) });
 }
 
 /** Its riders keep the other route of the pair, if there is one. */

@@ -6,7 +6,7 @@ import { idSchema, instantSchema } from '../fields';
 import { pageOf, pageQuery } from '../paging';
 import { DATE_FILTER, filterDatesInOrder } from './dateFilter';
 
-export const activitySubjectSchema = z.enum([
+const activitySubjectSchema = z.enum([
   'trip',
   'booking',
   'request',
@@ -20,7 +20,7 @@ export const activitySubjectSchema = z.enum([
 ]);
 export type ActivitySubject = z.infer<typeof activitySubjectSchema>;
 
-export const activitySchema = z.object({
+const activitySchema = z.object({
   id: idSchema,
   at: instantSchema,
   actorName: z.string(),

@@ -12,7 +12,7 @@ import {
   seatOfferSchema,
 } from '../requests';
 
-export const requestListQuerySchema = pageQuery([
+const requestListQuerySchema = pageQuery([
   'desiredAt',
   'riderName',
   'createdAt',
@@ -24,7 +24,7 @@ export const requestListQuerySchema = pageQuery([
 });
 export type RequestListQuery = z.infer<typeof requestListQuerySchema>;
 
-export const attachableTripSchema = seatOfferSchema.extend({
+const attachableTripSchema = seatOfferSchema.extend({
   routeName: z.string(),
   plate: z.string(),
   seatsLeft: z.number().int(),

@@ -40,7 +40,7 @@ export const timetableFieldsSchema = z
   .refine(datesInOrder, DATES_OUT_OF_ORDER);
 export type TimetableFields = z.infer<typeof timetableFieldsSchema>;
 
-export const timetableSchema = z.object({
+const timetableSchema = z.object({
   ...timetableFieldsSchema.shape,
   id: idSchema,
   routeName: z.string(),
@@ -62,14 +62,14 @@ export const closureFieldsSchema = z
   .refine(datesInOrder, DATES_OUT_OF_ORDER);
 export type ClosureFields = z.infer<typeof closureFieldsSchema>;
 
-export const closureSchema = z.object({
+const closureSchema = z.object({
   ...closureFieldsSchema.shape,
   id: idSchema,
 });
 export type Closure = z.infer<typeof closureSchema>;
 
 /** What saving would do to future trips. */
-export const scheduleEffectSchema = z.object({
+const scheduleEffectSchema = z.object({
   added: z.number().int(),
   changed: z.number().int(),
   cancelled: z.number().int(),

@@ -8,7 +8,7 @@ import { adminTripSchema } from './trips';
 
 export const NEVER_RAN_WITHIN_DAYS = 7;
 
-export const todaySchema = z.object({
+const todaySchema = z.object({
   /** Every trip that is running or should be, and the next ones to leave. */
   trips: z.array(adminTripSchema),
   /** One for each running trip. */

@@ -20,7 +20,7 @@ export const adminTripSchema = tripSchema.extend({
 });
 export type AdminTrip = z.infer<typeof adminTripSchema>;
 
-export const adminPassengerSchema = passengerSchema.extend({
+const adminPassengerSchema = passengerSchema.extend({
   email: z.string(),
   noMailbox: z.boolean(),
   source: bookingSourceSchema,
@@ -30,7 +30,7 @@ export const adminPassengerSchema = passengerSchema.extend({
 });
 export type AdminPassenger = z.infer<typeof adminPassengerSchema>;
 
-export const stopTimeSchema = z.object({
+const stopTimeSchema = z.object({
   stopId: idSchema,
   name: z.string(),
   scheduledAt: instantSchema,
@@ -39,7 +39,7 @@ export const stopTimeSchema = z.object({
 });
 export type StopTime = z.infer<typeof stopTimeSchema>;
 
-export const tripRecordSchema = adminTripSchema.extend({
+const tripRecordSchema = adminTripSchema.extend({
   /** Cancelled bookings too, by pickup time. */
   passengers: z.array(adminPassengerSchema),
   stops: z.array(stopTimeSchema),
@@ -56,7 +56,7 @@ export const newTripSchema = z.object({
 });
 export type NewTrip = z.infer<typeof newTripSchema>;
 
-export const tripEditSchema = newTripSchema
+const tripEditSchema = newTripSchema
   .omit({ routeId: true })
   .extend({
     /** Riders who make room on a smaller bus. No trip means released. */
@@ -73,10 +73,7 @@ export const tripEditSchema = newTripSchema
 export type TripEdit = z.infer<typeof tripEditSchema>;
 
 /** `not_started` is a scheduled trip whose departure has passed. */
-export const tripFilterSchema = z.enum([
-  ...tripStatusSchema.options,
-  'not_started',
-]);
+const tripFilterSchema = z.enum([...tripStatusSchema.options, 'not_started']);
 export type TripFilter = z.infer<typeof tripFilterSchema>;
 
 export const tripListQuery = pageQuery([
