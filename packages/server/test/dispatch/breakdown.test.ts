@@ -2,6 +2,7 @@
 
 import { announcementsApi } from '@shiftline/shared/contracts/admin/announcements';
 import { adminBookingsApi } from '@shiftline/shared/contracts/admin/bookings';
+import { adminTripsApi } from '@shiftline/shared/contracts/admin/trips';
 import { boardingApi } from '@shiftline/shared/contracts/boarding';
 import { expect, test } from 'vitest';
 import { at, runningTrip } from '../support/runningTrip';
@@ -69,6 +70,28 @@ test('the relief bus’s driver can tick a rider whom the admin took off the fir
       body: { onBoard: true },
     })
   ).toMatchObject({ status: 'attended', checkInMethod: 'driver' });
+});
+
+test('a replaced driver’s queued tick counts if it was made before the change', async () => {
+  const { admin, driver, params, addUser, tick } = await runningTrip(server);
+  const relief = await addUser('driver');
+  clock.set(at('05:35'));
+  await ok(admin, adminTripsApi.update, {
+    params,
+    body: { driverId: relief.id },
+  });
+  clock.set(at('06:00'));
+  await ok(relief, boardingApi.end, { params });
+
+  expect((await tick(driver, { onBoard: true, at: at('05:36') })).status).toBe(
+    404
+  );
+  expect(
+    (await tick(driver, { onBoard: true, at: at('05:28') })).body
+  ).toMatchObject({
+    status: 'attended',
+    checkedInAt: at('05:28').toISOString(),
+  });
 });
 
 test('a move waits for its riders before it locks any trip', async () => {

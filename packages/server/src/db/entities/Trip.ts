@@ -38,6 +38,8 @@ export class TripEntity {
   @ReferenceColumn('routes') routeId!: string;
   @ReferenceColumn('vehicles') vehicleId!: string;
   @ReferenceColumn('users') driverId!: string;
+  /** When each earlier driver was replaced on the road, by their id. */
+  @Column('jsonb', { default: {} }) relievedAt!: Record<string, string>;
   @EnumColumn('direction', directionSchema.options) direction!: Direction;
   @InstantColumn() departAt!: Date;
   /** When it is due at its last stop. */

@@ -272,6 +272,7 @@ const STATEMENTS = [
     "routeId" uuid NOT NULL,
     "vehicleId" uuid NOT NULL,
     "driverId" uuid NOT NULL,
+    "relievedAt" jsonb NOT NULL DEFAULT '{}',
     "direction" "direction" NOT NULL,
     "departAt" TIMESTAMP WITH TIME ZONE NOT NULL,
     "finishAt" TIMESTAMP WITH TIME ZONE NOT NULL,

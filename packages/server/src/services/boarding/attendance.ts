@@ -27,6 +27,12 @@ const wasRunningAt = ({ startedAt, endedAt }: TripEntity, at?: string) =>
   millis(at) >= millis(startedAt) - CLOCK_SKEW_MS &&
   millis(at) <= millis(endedAt) + CLOCK_SKEW_MS;
 
+/** A queued tick may arrive after the trip has gone to another driver. */
+function droveItAt({ id }: Caller, { relievedAt }: TripEntity, at?: string) {
+  const until = relievedAt[id];
+  return at && until && millis(at) <= millis(until);
+}
+
 /** Whether the tick changes anything. Throws if it may not. */
 function isChange(caller: Caller, booking: BookingEntity, onBoard: boolean) {
   const method = booking.checkInMethod;
@@ -81,7 +87,7 @@ export const setAttendance = (
   inTransaction(ctx, async tx => {
     const { tripId, bookingId, onBoard } = tick;
     const trip = await lockTrip(tx, caller, tripId);
-    requireCrew(caller, trip);
+    if (!droveItAt(caller, trip, tick.at)) requireCrew(caller, trip);
     const mayMend = caller.role === 'admin' || wasRunningAt(trip, tick.at);
     if (trip.status !== 'completed' || !mayMend) requireRunning(trip);
 

@@ -49,11 +49,14 @@ export async function writeRevisions(
       `UPDATE trips t SET "departAt" = next."departAt",
          "shiftDate" = next."shiftDate", "driverId" = next."driverId",
          "vehicleId" = vehicle.id, capacity = vehicle.capacity,
-         "qrVersion" = "qrVersion" + (t."driverId" <> next."driverId")::int
+         "qrVersion" = "qrVersion" + (t."driverId" <> next."driverId")::int,
+         "relievedAt" = "relievedAt" || CASE
+           WHEN t.status = 'started' AND t."driverId" <> next."driverId"
+           THEN jsonb_build_object(t."driverId", $2::text) ELSE '{}' END
        FROM ${NEXT_TERMS}
        JOIN vehicles vehicle ON vehicle.id = next."vehicleId"
        WHERE t.id = next.id`,
-      [revisionRows(turn)]
+      [revisionRows(turn), tx.clock.now().toISOString()]
     ).catch(explainViolation);
   }
   const tripIds = revisions.map(({ trip }) => trip.id);
