@@ -108,6 +108,14 @@ describe('booking', () => {
     );
   });
 
+  test('an early start doesn’t bring a short cut-off forward', async () => {
+    site = await createSite(server, { bookingCutoffMin: 10 });
+    const trip = await site.addTrip(addMinutes(START, 20), {
+      status: 'started',
+    });
+    expect((await book(trip)).status).toBe(201);
+  });
+
   test('stops have to be on the route and in order', async () => {
     const trip = await site.addTrip(berlin('2027-01-13 14:15'), {
       route: site.toHome,

@@ -55,7 +55,7 @@ export function book(model: Model, rider: number, trip: Trip) {
   const held = heldIn(model, rider, trip.slot);
   if (model.deactivated.has(rider)) return false;
   if (held) return held.trip === trip;
-  if (trip.status !== 'scheduled' || !hasRoom(model, trip)) return false;
+  if (!isOpen(trip) || !hasRoom(model, trip)) return false;
   model.seats.push({ rider, trip, status: 'booked', source: 'self' });
   return true;
 }
@@ -63,7 +63,7 @@ export function book(model: Model, rider: number, trip: Trip) {
 export function switchTo(model: Model, seat: Seat, trip: Trip) {
   if (seat.status !== 'booked' || seat.trip.slot !== trip.slot) return false;
   if (seat.trip === trip) return true;
-  if (trip.status !== 'scheduled' || !hasRoom(model, trip)) return false;
+  if (!isOpen(trip) || !hasRoom(model, trip)) return false;
   Object.assign(seat, { trip, source: 'self' });
   return true;
 }

@@ -77,7 +77,7 @@ export function availabilityOf(
   now: Time
 ): Availability {
   if (trip.status === 'cancelled') return 'cancelled';
-  if (trip.status !== 'scheduled') return 'closed';
+  if (trip.status === 'completed') return 'closed';
   if (hasReached(now, bookingClosesAt(trip.departAt, settings)))
     return 'closed';
   if (!hasReached(now, bookingOpensAt(trip.departAt))) return 'not_open_yet';

@@ -79,8 +79,7 @@ export const judgeAndWrite = prepared<Verdict>(
       SELECT t.revision, t."seatsTaken", CASE
         WHEN (wish."ownRouteId" IN (r.id, r."pairedRouteId")) IS NOT TRUE
           THEN 'not_your_route'
-        WHEN trip.status <> 'scheduled'
-          OR $3 >= trip."departAt" - o."bookingCutoffMin" * interval '1 min'
+        WHEN $3 >= trip."departAt" - o."bookingCutoffMin" * interval '1 min'
           THEN 'booking_closed'
         WHEN $3 < trip."departAt" - interval '${BOOKING_WINDOW_DAYS * 24} hours'
           THEN 'not_open_yet'
