@@ -76,12 +76,18 @@ test('Acceptance 4: Cancel too late', async () => {
 });
 
 test('Acceptance 11: Offline start', async () => {
-  const { rider, booking } = await bookedTrip(product, '03:00');
-  const { page, ...phone } = await product.openPhone(rider);
-  await page.waitForFunction(
-    ({ id, riderId }) => localStorage.getItem(`cache:${riderId}`)?.includes(id),
-    { id: booking.id, riderId: rider.id }
+  const { rider, booking, vehicle, toHome } = await bookedTrip(
+    product,
+    '03:00'
   );
+  const { page, ...phone } = await product.openPhone(rider);
+  // The sync is three reads, each saved as it lands: bookings, trips and routes.
+  for (const { id } of [booking, vehicle, toHome])
+    await page.waitForFunction(
+      ({ id, riderId }) =>
+        localStorage.getItem(`cache:${riderId}`)?.includes(id),
+      { id, riderId: rider.id }
+    );
 
   await phone.set({ network: 'offline' });
   await phone.restart();
