@@ -7,6 +7,7 @@ import { notificationsApi } from '@shiftline/shared/contracts/notifications';
 import { test } from 'vitest';
 import {
   chooseAction,
+  chooseFromMenu,
   fillIn,
   press,
   submit,
@@ -187,8 +188,11 @@ test('a second admin signs in on a tablet with a temporary password, and changes
   expect(organisation.bookingCutoffMin).toBe(45);
 
   await press(page, 'Open the menu');
-  await press(page, 'Account: Jo Weber');
-  await page.getByRole('menuitem', { name: 'Sign out' }).click();
+  await chooseFromMenu(page, 'Account: Jo Weber', 'Change password');
+  await page.getByLabel('New password').fill('half of anoth');
+  await page.keyboard.press('Escape');
+  await press(page, 'Discard');
+  await chooseFromMenu(page, 'Account: Jo Weber', 'Sign out');
   await expect(page.getByLabel('Work email')).toBeVisible();
   await page.reload();
   await expect(page.getByLabel('Work email')).toBeVisible();

@@ -62,7 +62,11 @@ test('a bad morning: a sick driver, a smaller bus and a cancelled trip', async (
     page.getByRole('region', { name: 'Needs attention' })
   ).toContainText('North line 05:00 has not started. 1 rider is waiting.');
   await press(page, 'Change driver or bus');
-  await submit(page, 'Save changes', { Driver: /Ines Duarte/ });
+  await expect(dialog.locator('input:focus')).toHaveValue('Tomas Berger');
+  await page.keyboard.insertText('ines');
+  await expect(page.getByRole('option', { selected: true })).toBeVisible();
+  await page.keyboard.press('Enter');
+  await submit(page, 'Save changes');
 
   const params = { id: overdue.id };
   await product.as(relief).call(boardingApi.start, { params });

@@ -57,14 +57,26 @@ export function SearchPicker<Item extends { id: string }>({
   });
   const [picked, setPicked] = useState<Item>();
   const shown = [chosen, picked].find(item => item && item.id === value);
+  const name = shown ? nameOf(shown) : '';
   const { items = [], total = 0 } = matches ?? {};
   const waiting = failure ? describeFailure(failure) : 'Searching…';
   const canClear = clearable && value && !input.disabled;
 
-  const { selectFirstOption } = combobox;
+  const { selectFirstOption, targetRef } = combobox;
   useEffect(() => {
     if (typed && matches) selectFirstOption();
   }, [typed, matches, selectFirstOption]);
+
+  // Typing replaces the name, also one that arrived after the focus did.
+  useEffect(() => {
+    const field = targetRef.current;
+    if (
+      typed === null &&
+      field instanceof HTMLInputElement &&
+      field.matches(':focus')
+    )
+      field.select();
+  }, [name, typed, targetRef]);
 
   function pick(id: string) {
     const item = items.find(match => match.id === id);
@@ -98,7 +110,7 @@ export function SearchPicker<Item extends { id: string }>({
           }
           rightSectionPointerEvents={canClear ? 'all' : 'none'}
           {...input}
-          value={typed ?? (shown ? nameOf(shown) : '')}
+          value={typed ?? name}
           onChange={event => {
             onType(event.currentTarget.value);
             combobox.openDropdown();

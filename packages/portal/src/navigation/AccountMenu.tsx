@@ -16,11 +16,10 @@ import {
   Moon,
   Sun,
 } from 'lucide-react';
-import { useState } from 'react';
 import { useAccount } from '../context/SessionContext';
 import { toastFailure } from '../helpers/toast';
 import { useSession } from '../hooks/useSession';
-import { PasswordDialog } from '../screens/auth/PasswordDialog';
+import { passwordAction } from '../screens/auth/PasswordDialog';
 import classes from './SideMenu.module.css';
 
 const APPEARANCES = [
@@ -29,63 +28,50 @@ const APPEARANCES = [
   { scheme: 'dark', label: 'Dark', icon: Moon },
 ] as const;
 
-export function AccountMenu() {
+export function AccountMenu({ onPassword }: { onPassword: () => void }) {
   const { fullName, hasPassword } = useAccount();
   const { signOut } = useSession();
   const { colorScheme, setColorScheme } = useMantineColorScheme();
-  const [choosingPassword, setChoosingPassword] = useState(false);
-  const passwordAction = hasPassword ? 'Change password' : 'Set a password';
 
   return (
-    <>
-      <Menu position="top-start" width={232}>
-        <Menu.Target>
-          <UnstyledButton
-            className={classes.link}
-            aria-label={`Account: ${fullName}`}
-            px="xs"
-          >
-            <Avatar name={fullName} color="accent" size={32} />
-            <Text span size="sm" fw={600} c="bright" flex={1} truncate>
-              {fullName}
-            </Text>
-            <ChevronsUpDown size={14} />
-          </UnstyledButton>
-        </Menu.Target>
-        <Menu.Dropdown>
-          <Menu.Label>Appearance</Menu.Label>
-          {APPEARANCES.map(({ scheme, label, icon: Icon }) => (
-            <Menu.Item
-              key={scheme}
-              aria-current={scheme === colorScheme}
-              leftSection={<Icon size={16} />}
-              rightSection={scheme === colorScheme && <Check size={16} />}
-              onClick={() => setColorScheme(scheme)}
-            >
-              {label}
-            </Menu.Item>
-          ))}
-          <Menu.Divider />
+    <Menu position="top-start" width={232}>
+      <Menu.Target>
+        <UnstyledButton
+          className={classes.link}
+          aria-label={`Account: ${fullName}`}
+          px="xs"
+        >
+          <Avatar name={fullName} color="accent" size={32} />
+          <Text span size="sm" fw={600} c="bright" flex={1} truncate>
+            {fullName}
+          </Text>
+          <ChevronsUpDown size={14} />
+        </UnstyledButton>
+      </Menu.Target>
+      <Menu.Dropdown>
+        <Menu.Label>Appearance</Menu.Label>
+        {APPEARANCES.map(({ scheme, label, icon: Icon }) => (
           <Menu.Item
-            leftSection={<KeyRound size={16} />}
-            onClick={() => setChoosingPassword(true)}
+            key={scheme}
+            aria-current={scheme === colorScheme}
+            leftSection={<Icon size={16} />}
+            rightSection={scheme === colorScheme && <Check size={16} />}
+            onClick={() => setColorScheme(scheme)}
           >
-            {passwordAction}
+            {label}
           </Menu.Item>
-          <Menu.Item
-            leftSection={<LogOut size={16} />}
-            onClick={() => signOut().catch(toastFailure)}
-          >
-            Sign out
-          </Menu.Item>
-        </Menu.Dropdown>
-      </Menu>
-      {choosingPassword && (
-        <PasswordDialog
-          title={passwordAction}
-          onClose={() => setChoosingPassword(false)}
-        />
-      )}
-    </>
+        ))}
+        <Menu.Divider />
+        <Menu.Item leftSection={<KeyRound size={16} />} onClick={onPassword}>
+          {passwordAction(hasPassword)}
+        </Menu.Item>
+        <Menu.Item
+          leftSection={<LogOut size={16} />}
+          onClick={() => signOut().catch(toastFailure)}
+        >
+          Sign out
+        </Menu.Item>
+      </Menu.Dropdown>
+    </Menu>
   );
 }

@@ -10,6 +10,7 @@ import { LoadingRows } from '../components/QueryView';
 import { useAccount } from '../context/SessionContext';
 import { useLiveRefresh } from '../hooks/useLive';
 import { useSession } from '../hooks/useSession';
+import { PasswordDialog } from '../screens/auth/PasswordDialog';
 import { NextStepBanner } from '../screens/setup/NextStepBanner';
 import classes from './Shell.module.css';
 import { SideMenu } from './SideMenu';
@@ -20,6 +21,7 @@ export function Shell() {
   const { organisation } = useAccount();
   const { reachable } = useSession();
   const [drawerOpen, drawer] = useDisclosure();
+  const [choosingPassword, password] = useDisclosure();
   const main = useRef<HTMLElement>(null);
 
   // A new page starts at its top, for the eye and for the keyboard.
@@ -36,7 +38,7 @@ export function Shell() {
         Skip to the page
       </a>
       <header className={classes.side} data-no-print>
-        <SideMenu />
+        <SideMenu onPassword={password.open} />
       </header>
       <header className={classes.top} data-no-print>
         <Burger
@@ -49,10 +51,15 @@ export function Shell() {
         />
         <Brand caption={organisation.name} />
       </header>
-      <Drawer.Root opened={drawerOpen} onClose={drawer.close} size={260}>
+      <Drawer.Root
+        opened={drawerOpen}
+        closeOnEscape={!choosingPassword}
+        onClose={drawer.close}
+        size={260}
+      >
         <Drawer.Overlay />
         <Drawer.Content aria-label="Menu" radius={0}>
-          <SideMenu onNavigate={drawer.close} />
+          <SideMenu onNavigate={drawer.close} onPassword={password.open} />
         </Drawer.Content>
       </Drawer.Root>
       <main id="page" ref={main} tabIndex={-1} className={classes.page}>
@@ -67,6 +74,7 @@ export function Shell() {
           <Outlet />
         </Suspense>
       </main>
+      {choosingPassword && <PasswordDialog onClose={password.close} />}
       <UnsavedGuard />
     </div>
   );

@@ -7,7 +7,12 @@ import { AccountMenu } from './AccountMenu';
 import { MENU_SECTIONS } from './pages';
 import classes from './SideMenu.module.css';
 
-export function SideMenu({ onNavigate }: { onNavigate?: () => void }) {
+interface SideMenuProps {
+  onNavigate?: () => void;
+  onPassword: () => void;
+}
+
+export function SideMenu({ onNavigate, onPassword }: SideMenuProps) {
   const { organisation } = useAccount();
   return (
     <div className={classes.menu}>
@@ -34,7 +39,7 @@ export function SideMenu({ onNavigate }: { onNavigate?: () => void }) {
           </div>
         ))}
       </nav>
-      <AccountMenu />
+      <AccountMenu onPassword={onPassword} />
     </div>
   );
 }

@@ -2,17 +2,17 @@
 
 import { newPasswordSchema } from '@shiftline/shared/contracts/auth';
 import { FormDialog } from '../../components/FormDialog';
+import { useAccount } from '../../context/SessionContext';
 import { toastDone } from '../../helpers/toast';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useSession } from '../../hooks/useSession';
 import { NewPasswordField } from './NewPasswordField';
 
-interface PasswordDialogProps {
-  title: string;
-  onClose: () => void;
-}
+export const passwordAction = (hasPassword: boolean) =>
+  hasPassword ? 'Change password' : 'Set a password';
 
-export function PasswordDialog({ title, onClose }: PasswordDialogProps) {
+export function PasswordDialog({ onClose }: { onClose: () => void }) {
+  const { hasPassword } = useAccount();
   const { setPassword } = useSession();
   const form = useSchemaForm({
     schema: newPasswordSchema,
@@ -25,7 +25,7 @@ export function PasswordDialog({ title, onClose }: PasswordDialogProps) {
   });
   return (
     <FormDialog
-      title={title}
+      title={passwordAction(hasPassword)}
       form={form}
       submitLabel="Save password"
       onClose={onClose}

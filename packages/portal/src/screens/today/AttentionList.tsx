@@ -2,7 +2,6 @@
 
 import { Button } from '@mantine/core';
 import { useState } from 'react';
-import { Link } from 'react-router';
 import { Banner } from '../../components/Banner';
 import { AnnounceDialog } from '../announce/AnnounceDialog';
 import { EditTripDialog } from '../trips/EditTripDialog';

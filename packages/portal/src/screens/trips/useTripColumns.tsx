@@ -27,6 +27,7 @@ export function useTripColumns(): Column<AdminTrip, TripListQuery['sort']>[] {
     {
       title: 'Route',
       sort: 'routeName',
+      width: '20%',
       render: trip => (
         <TwoLines
           to={`/trips/${trip.id}`}

@@ -35,7 +35,7 @@ export function AssignDialog({
   onClose,
 }: AssignDialogProps) {
   const assign = useApiMutation(usersApi.assign, {
-    done: ({ assigned }) => `Assigned a ${what} to ${countPeople(assigned)}`,
+    done: ({ assigned }) => `${countPeople(assigned)} assigned`,
     timeoutMs: 2 * MINUTE_MS,
   });
   const form = useSchemaForm({
