@@ -6,6 +6,7 @@ import type {
   SeatOutcome,
 } from '@shiftline/shared/contracts/bookings';
 import { cancellingClosesAt, hasReached } from '@shiftline/shared/rules/trips';
+import pLimit from 'p-limit';
 import { inTransaction, type Caller, type Context, type Tx } from '../context';
 import { readOrganisation } from '../organisations/readOrganisation';
 import { conflict, notFound, Refusal } from '../refusal';
@@ -19,6 +20,12 @@ const SETTLED_MESSAGES = {
   no_show: 'This trip is over',
   cancelled: 'This booking was cancelled',
 };
+
+// These wait for a trip's lock, which a large import holds for seconds. They
+// share a few connections, so that the rest stay free for scans and positions.
+const inTurn = pLimit(6);
+const changingSeat = (ctx: Context, work: (tx: Tx) => Promise<Booking>) =>
+  inTurn(() => inTransaction(ctx, work));
 
 export const bookSeat = (
   ctx: Context,
@@ -80,7 +87,7 @@ export const cancelOwnBooking = (
   caller: Caller,
   id: string
 ): Promise<Booking> =>
-  inTransaction(ctx, async tx => {
+  changingSeat(ctx, async tx => {
     const booking = await readOwnBooking(tx, caller, id);
     if (booking.status === 'booked') {
       await requireBeforeCutoff(tx, caller, booking, 'Cancelling');
@@ -98,7 +105,7 @@ export const changeOwnBooking = (
   id: string,
   change: Partial<SeatChoice>
 ): Promise<Booking> =>
-  inTransaction(ctx, async tx => {
+  changingSeat(ctx, async tx => {
     const booking = await readOwnBooking(tx, caller, id);
     const {
       tripId = booking.tripId,

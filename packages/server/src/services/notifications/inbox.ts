@@ -7,7 +7,7 @@ import {
   type InboxQuery,
 } from '@shiftline/shared/contracts/notifications';
 import { daysBefore } from '@shiftline/shared/rules/time';
-import { Any, LessThan, MoreThan } from 'typeorm';
+import { Any, IsNull, LessThan, MoreThan, Not, Or } from 'typeorm';
 import { NotificationEntity } from '../../db/entities/Notification';
 import { UserEntity } from '../../db/entities/User';
 import { prepared } from '../../db/sql';
@@ -80,7 +80,9 @@ export async function savePushToken(
   { id, orgId }: Caller,
   pushToken: string
 ): Promise<void> {
-  await db.update(UserEntity, { id, orgId }, { pushToken });
+  // Each start of the app repeats it, and a write would wait for any import.
+  const other = Or(IsNull(), Not(pushToken));
+  await db.update(UserEntity, { id, orgId, pushToken: other }, { pushToken });
 }
 
 export async function deleteOldNotifications(ctx: Context): Promise<void> {
