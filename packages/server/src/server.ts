@@ -6,6 +6,7 @@ import { runCommand } from './commands/runCommand';
 import { createLogger } from './config/logger';
 import { readSettings, settingsSchema } from './config/settings';
 import { createSmtpMailer } from './services/mail/smtpMailer';
+import { prepareReader } from './services/sheets/readApart';
 import { startServer } from './startServer';
 
 /** A silent SMTP server or database mustn't hold up a restart for longer. */
@@ -24,6 +25,7 @@ runCommand(async () => {
     ),
   });
   log.info({ port: server.port }, 'listening');
+  prepareReader();
 
   const signal = await new Promise(resolve => {
     process.once('SIGTERM', resolve).once('SIGINT', resolve);

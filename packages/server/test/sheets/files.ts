@@ -33,6 +33,9 @@ export const ROWS = [
 ];
 export const CLEAN = [SHIFT_HEADER, ...ROWS];
 
+export const NOW = new Date('2027-01-12T09:00Z');
+export const TERMS = { kind: 'shifts', uploadedAt: NOW } as const;
+
 export const text = (content: string | Buffer, name = 'roster.csv') => ({
   name,
   content: Buffer.from(content),

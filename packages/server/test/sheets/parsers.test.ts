@@ -5,13 +5,17 @@ import {
   dateReadings,
   decideDateOrder,
   parseDate,
-  parseTime,
 } from '../../src/services/sheets/dates';
 import { columnLetters } from '../../src/services/sheets/grid';
 import { nearMatcher } from '../../src/services/sheets/nearMatch';
 import { nameKey, tidy } from '../../src/services/sheets/text';
+import { parseTime } from '../../src/services/sheets/times';
+import { NOW } from './files';
 
 fc.configureGlobal({ seed: 7, numRuns: 300 });
+
+const dateIn = (text: string, dateOrder = null, uploadedAt = NOW) =>
+  parseDate(text, { dateOrder, uploadedAt });
 
 const anyDate = fc.nat(36_500).map(days => addDays('2000-01-01', days));
 const anyText = fc.string({ unit: 'binary', maxLength: 400 });
@@ -44,7 +48,7 @@ test('a date with the year first or the month in words needs no order', () => {
   );
   fc.assert(
     fc.property(anyDate, patterns, (date, pattern) => {
-      expect(parseDate(formatDate(date, pattern), null)).toBe(date);
+      expect(dateIn(formatDate(date, pattern))).toBe(date);
     })
   );
 });
@@ -57,19 +61,21 @@ test('a column is read as it was written, or else asked about', () => {
       fc.constantFrom(...ORDERED),
       (dates, [pattern, meant]) => {
         const typed = dates.map(date => formatDate(date, pattern));
-        const { dateOrder, dateQuestion } = decideDateOrder(typed);
+        const { dateOrder, dateQuestion } = decideDateOrder(typed, NOW);
         if (dates.some(date => date.slice(8) > '12'))
           expect(dateOrder).toBe(meant);
-        else expect(dateOrder).toBeNull();
+        else if (!pattern.includes('ddd')) expect(dateOrder).toBeNull();
         const order = dateQuestion ? meant : dateOrder;
-        expect(typed.map(text => parseDate(text, order))).toEqual(dates);
+        expect(typed.map(text => dateIn(text, order))).toEqual(dates);
       }
     )
   );
 });
 
 test('a column that points both ways is asked about', () => {
-  expect(decideDateOrder(['18/01/2027', '01/19/2027', '02/03/2027'])).toEqual({
+  expect(
+    decideDateOrder(['18/01/2027', '01/19/2027', '02/03/2027'], NOW)
+  ).toEqual({
     dateOrder: null,
     dateQuestion: {
       example: '02/03/2027',
@@ -78,17 +84,39 @@ test('a column that points both ways is asked about', () => {
   });
 });
 
+test('weekdays decide the order of day and month', () => {
+  const orderOf = (...column) => decideDateOrder(column, NOW).dateOrder;
+  expect(orderOf('Mon 01/02/2027', 'Wed 03/02/2027')).toBe('day_first');
+  expect(orderOf('Mon 02/01/2027', 'Wed 02/03/2027')).toBe('month_first');
+});
+
+test('a date without a year is the nearest one, also across New Year', () => {
+  const days = fc.integer({ min: -180, max: 180 });
+  fc.assert(
+    fc.property(fc.nat(3000), days, (offset, away) => {
+      const today = addDays('2027-01-01', offset);
+      const date = addDays(today, away);
+      expect(dateIn(formatDate(date), null, new Date(today))).toBe(date);
+    })
+  );
+});
+
 test.each([
   '31/02/2027',
   '2027-13-01',
-  '18/01',
-  '18 Jan',
+  'Jan 2027',
+  '2027-01',
+  'Tue 18/01/2027',
+  '2027-01-17T23:00:00Z',
   'Monday',
   '18/01/202',
   '1/2/3/4',
   '17',
 ])('%s is no date', text =>
-  expect(dateReadings(text)).toEqual({ day_first: null, month_first: null })
+  expect(dateReadings(text, NOW)).toEqual({
+    day_first: null,
+    month_first: null,
+  })
 );
 
 test('a time is read in every usual spelling', () => {
@@ -115,10 +143,15 @@ test('a time is read in every usual spelling', () => {
   );
 });
 
-test.each(['25:00', '5:60', '13 pm', '5.5', 'early', '2027-01-18T04:10:00Z'])(
-  '%s is no local time',
-  text => expect(parseTime(text)).toBeNull()
-);
+test.each([
+  '25:00',
+  '5:60',
+  '13 pm',
+  '5.5',
+  '5:10 (pm)',
+  'early',
+  '2027-01-18T04:10:00Z',
+])('%s is no local time', text => expect(parseTime(text)).toBeNull());
 
 test('any text is tidied once and for all, into what PostgreSQL can store', () => {
   fc.assert(
@@ -129,10 +162,7 @@ test('any text is tidied once and for all, into what PostgreSQL can store', () =
         const tidied = tidy(text + tail);
         expect(tidy(tidied)).toBe(tidied);
         expect(tidied).not.toMatch(/[\0\p{Cs}]/u);
-        expect(() => [
-          parseDate(tidied, null),
-          parseTime(tidied),
-        ]).not.toThrow();
+        expect(() => [dateIn(tidied), parseTime(tidied)]).not.toThrow();
       }
     )
   );

@@ -1,7 +1,16 @@
 import { CFB } from '@e965/xlsx';
 import { describe, expect, test } from 'vitest';
 import { readSheet } from '../../src/services/sheets/readSheet';
-import { CLEAN, csv, ROWS, SHIFT_HEADER, text, xlsx, zip } from './files';
+import {
+  CLEAN,
+  csv,
+  ROWS,
+  SHIFT_HEADER,
+  TERMS,
+  text,
+  xlsx,
+  zip,
+} from './files';
 
 describe('names the cause and the cure', () => {
   function understated(size: number) {
@@ -89,6 +98,6 @@ describe('names the cause and the cure', () => {
       /more than 200,000 rows/,
     ],
   ])('%s', async (_, file, message) => {
-    await expect(readSheet(await file(), 'shifts')).rejects.toThrow(message);
+    await expect(readSheet(await file(), TERMS)).rejects.toThrow(message);
   });
 });

@@ -1,3 +1,5 @@
+// An uploaded sheet, from its preview to its result.
+
 import {
   dateOrderSchema,
   importKindSchema,

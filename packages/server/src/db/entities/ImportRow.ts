@@ -1,3 +1,5 @@
+// One row of an uploaded sheet, and what becomes of it.
+
 import {
   rowOutcomeSchema,
   type Cells,

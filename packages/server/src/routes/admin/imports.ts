@@ -1,3 +1,5 @@
+// Uploading, previewing and confirming sheets.
+
 import { importsApi } from '@shiftline/shared/contracts/admin/imports';
 import { receiveFile, sendFile } from '../../middleware/files';
 import {

@@ -1,3 +1,5 @@
+// The report and the three exports.
+
 import {
   exportsApi,
   reportsApi,

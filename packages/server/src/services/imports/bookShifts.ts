@@ -2,33 +2,65 @@
 
 import type { ImportRow } from '@shiftline/shared/contracts/admin/imports';
 import type { ImportJobEntity } from '../../db/entities/ImportJob';
+import { queryRows } from '../../db/sql';
 import type { Caller, Tx } from '../context';
+import { idsOf } from '../records';
 import { lockTrips } from '../seats/lockTrips';
-import { placeBookings } from '../seats/placeBookings';
+import { placeBookings, type Placement } from '../seats/placeBookings';
 import { seatRefusal } from '../seats/seatRefusals';
 import { tellRiders } from '../seats/tellOfTrips';
 import { fileUnder } from '../sheets/maps';
-import { batchesOf, eachInTurns } from '../sheets/turns';
-import { departuresOf, planShifts, type RowWish } from './planShifts';
+import { batchesOf } from '../sheets/turns';
+import { inRounds, inStages } from './bookingOrder';
+import { planShifts, type RowWish } from './planShifts';
 import { accepted, problem, rejected } from './verdict';
 
-const TRIPS_FILLED_AT_ONCE = 50;
 const RIDERS_TOLD_AT_ONCE = 500;
 
-/**
- * Moves free seats, so they go first: a date's all at once, as some may swap.
- * New seats go trip by trip, so that a trip's count is written about once.
- */
-async function inRounds(wishes: RowWish[]): Promise<RowWish[][]> {
-  const movesByDate = new Map<string, RowWish[]>();
-  const newByTrip = new Map<string, RowWish[]>();
-  await eachInTurns(wishes, wish =>
-    wish.replaces
-      ? fileUnder(movesByDate, wish.shiftDate, wish)
-      : fileUnder(newByTrip, wish.tripId, wish)
+const sincePreview = (cause: string) =>
+  problem('date', cause, 'This changed after the preview');
+
+/** A row has no placement if its seat is no longer the sheet's to move. */
+function resultOf(row: ImportRow, placement: Placement | undefined): ImportRow {
+  if (!placement)
+    return rejected(
+      row,
+      sincePreview('Their booking was changed or cancelled')
+    );
+  if (placement.outcome === 'refused')
+    return rejected(row, sincePreview(seatRefusal(placement.code).message));
+  return placement.outcome === 'unchanged'
+    ? accepted(row, 'unchanged', row.note)
+    : row;
+}
+
+/** The check held no locks, so a seat may since have become the rider's own. */
+async function withoutLostSeats(tx: Tx, wishes: RowWish[]): Promise<RowWish[]> {
+  const moving = wishes.flatMap(({ replaces }) => replaces ?? []);
+  if (moving.length === 0) return wishes;
+  const seats = await queryRows<{ id: string }>(
+    tx.db,
+    `SELECT id FROM bookings
+     WHERE id = ANY($1) AND (source <> 'import' OR status <> 'booked')`,
+    [moving]
   );
-  const batches = [...batchesOf([...newByTrip.values()], TRIPS_FILLED_AT_ONCE)];
-  return [...movesByDate.values(), ...batches.map(trips => trips.flat())];
+  const lost = new Set(idsOf(seats));
+  return wishes.filter(({ replaces = '' }) => !lost.has(replaces));
+}
+
+async function place(tx: Tx, caller: Caller, wishes: RowWish[]) {
+  const tripIds = new Set<string>();
+  for (const { tripId, leaves } of wishes)
+    tripIds.add(tripId).add(leaves?.id ?? tripId);
+  await lockTrips(tx, caller, [...tripIds]);
+
+  const placements = new Map<RowWish, Placement | undefined>();
+  for (const planned of await inRounds(wishes)) {
+    const round = await withoutLostSeats(tx, planned);
+    const placed = await placeBookings(tx, caller, round, { source: 'import' });
+    round.forEach((wish, index) => placements.set(wish, placed[index]));
+  }
+  return placements;
 }
 
 /** Returns what became of each row. */
@@ -38,36 +70,30 @@ export async function bookShifts(
   job: ImportJobEntity,
   ready: readonly ImportRow[]
 ): Promise<ImportRow[]> {
-  // Locked first, so that no rider makes a seat their own, or cancels it, after
-  // the check. Running trips stay free for their scans.
-  const waiting = (await departuresOf(tx, caller, ready, job)).flatMap(trip =>
-    trip.status === 'scheduled' ? trip.id : []
-  );
-  await lockTrips(tx, caller, waiting);
   const { rows, wishes } = await planShifts(tx, caller, ready, job);
+  const untold = new Map<string, string[]>();
 
-  const seatsByRider = new Map<string, string[]>();
-  for (const round of await inRounds(wishes)) {
-    const placements = await placeBookings(tx, caller, round, {
-      source: 'import',
-    });
-    round.forEach(({ position, riderId }, index) => {
-      const [row, placement] = [rows[position], placements[index]];
-      if (!row || !placement) return;
-      if (placement.outcome === 'refused') {
-        const { message } = seatRefusal(placement.code);
-        const hint = 'This changed after the preview';
-        rows[position] = rejected(row, problem('date', message, hint));
-      } else if (placement.outcome === 'unchanged')
-        rows[position] = accepted(row, 'unchanged', row.note);
-      else fileUnder(seatsByRider, riderId, placement.bookingId);
-    });
+  /** A rider's one notice waits for their `later` seats. */
+  async function book(stage: RowWish[], later: RowWish[]) {
+    const placements = await place(tx, caller, stage);
+    for (const wish of stage) {
+      const [row, placement] = [rows[wish.position], placements.get(wish)];
+      if (row) rows[wish.position] = resultOf(row, placement);
+      if (placement?.outcome === 'placed' || placement?.outcome === 'moved')
+        fileUnder(untold, wish.riderId, placement.bookingId);
+    }
+
+    const waiting = new Set(later.map(({ riderId }) => riderId));
+    const done = [...untold].filter(([riderId]) => !waiting.has(riderId));
+    for (const riders of batchesOf(done, RIDERS_TOLD_AT_ONCE)) {
+      const seats = riders.flatMap(([, bookingIds]) => bookingIds);
+      await tellRiders(tx, caller, seats, { kind: 'trip_assigned' });
+    }
+    for (const [riderId] of done) untold.delete(riderId);
   }
 
-  for (const riders of batchesOf(
-    [...seatsByRider.values()],
-    RIDERS_TOLD_AT_ONCE
-  ))
-    await tellRiders(tx, caller, riders.flat(), { kind: 'trip_assigned' });
+  const { first, last } = inStages(wishes);
+  await book(first, last);
+  await book(last, []);
   return rows;
 }

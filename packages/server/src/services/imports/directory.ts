@@ -62,8 +62,9 @@ export async function readDirectory(
         const hint = `Give them different names on ${route.name}`;
         return problem('stop', 'Two stops have this name', hint);
       }
+      if (matches[0]) return matches[0];
       const hint = didYouMean(suggestion, `${route.name} doesn’t stop there`);
-      return matches[0] ?? problem('stop', 'Unknown stop', hint);
+      return problem('stop', 'Unknown stop', hint);
     },
   };
 }

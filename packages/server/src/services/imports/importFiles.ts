@@ -2,6 +2,7 @@
 
 import {
   SHEET_COLUMNS,
+  type Cells,
   type ImportKind,
   type ImportRow,
   type SheetField,
@@ -27,12 +28,15 @@ const LOOKS: Partial<Record<SheetField, Partial<OutputColumn>>> = {
   role: { width: 14 },
 };
 
-const columnsOf = (kind: ImportKind) =>
-  SHEET_COLUMNS[kind].map(column => ({
-    ...column,
-    width: 24,
-    ...LOOKS[column.field],
-  }));
+/** `inFile` names the extra columns to include. */
+const columnsOf = (kind: ImportKind, inFile: Cells = {}) =>
+  SHEET_COLUMNS[kind]
+    .filter(({ field, extra }) => !extra || inFile[field])
+    .map(column => ({
+      ...column,
+      width: 24,
+      ...LOOKS[column.field],
+    }));
 
 const namesOf = (items: { name: string }[]) =>
   [...new Set(items.map(({ name }) => name))].sort((a, b) =>
@@ -111,10 +115,10 @@ export async function rejectedRowsFile(
   id: string
 ): Promise<Download> {
   const job = await findImport(ctx, caller, id);
-  const columns = columnsOf(job.kind);
+  const columns = columnsOf(job.kind, job.columns);
 
   function cellsOf({ row, cells: typed, problem }: ImportRow) {
-    const cells = asUnderstood(typed, job.dateOrder);
+    const cells = asUnderstood(typed, job);
     const date = dateSchema.safeParse(cells.date).data;
     return [
       ...columns.map(({ field }) =>
@@ -130,7 +134,7 @@ export async function rejectedRowsFile(
   }
 
   return {
-    name: `${job.fileName.replace(/\.\w+$/, '')}-rejected.xlsx`,
+    name: `${job.fileName.replace(/(-rejected)?\.\w+$/, '')}-rejected.xlsx`,
     content: writeWorkbook({
       name: 'Rejected rows',
       columns: [

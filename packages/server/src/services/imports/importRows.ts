@@ -1,8 +1,8 @@
 // Keeps an import's rows between the preview and Confirm, and afterwards.
 
+import { isDeepStrictEqual } from 'node:util';
 import type {
   Cells,
-  DateOrder,
   ImportRow,
   RowFilter,
   RowOutcome,
@@ -14,7 +14,8 @@ import { ImportRowEntity } from '../../db/entities/ImportRow';
 import { readPage } from '../../db/paging';
 import { queryRows } from '../../db/sql';
 import type { Context, Tx } from '../context';
-import { parseDate, parseTime } from '../sheets/dates';
+import { parseDate, type Dating } from '../sheets/dates';
+import { parseTime } from '../sheets/times';
 import { batchesOf, eachInTurns } from '../sheets/turns';
 import { parseDirection } from '../sheets/words';
 
@@ -48,8 +49,10 @@ const updateRows = writeWith(
      outcome = excluded.outcome, problem = excluded.problem, note = excluded.note`
 );
 
-const verdictText = (row: ImportRow | undefined) =>
-  `${row?.outcome} ${row?.note} ${JSON.stringify(row?.problem)}`;
+const sameVerdict = (a: ImportRow, b: ImportRow | undefined) =>
+  a.outcome === b?.outcome &&
+  a.note === b.note &&
+  isDeepStrictEqual(a.problem, b.problem);
 
 /** Writes the verdicts that differ. Both lists hold the same rows in order. */
 export async function saveVerdicts(
@@ -60,7 +63,7 @@ export async function saveVerdicts(
 ): Promise<void> {
   const revised: ImportRow[] = [];
   await eachInTurns(after.entries(), ([index, row]) => {
-    if (verdictText(row) !== verdictText(before[index])) revised.push(row);
+    if (!sameVerdict(row, before[index])) revised.push(row);
   });
   await updateRows(tx, job, revised);
 }
@@ -96,12 +99,12 @@ export async function readAllRows(
 /** Cells in their standard spelling, or as typed where they make no sense. */
 export const asUnderstood = (
   { date, direction, time, ...cells }: Cells,
-  dateOrder: DateOrder | null
+  dating: Dating
 ): Cells => {
   const way = direction && parseDirection(direction);
   return {
     ...cells,
-    date: date && (parseDate(date, dateOrder) ?? date),
+    date: date && (parseDate(date, dating) ?? date),
     direction: way ? DIRECTION_NAMES[way] : direction,
     time: time && (parseTime(time) ?? time),
   };
@@ -133,7 +136,7 @@ export async function readRowPage(
   return {
     items: items.map(row => ({
       ...row,
-      cells: asUnderstood(row.cells, job.dateOrder),
+      cells: asUnderstood(row.cells, job),
     })),
     total,
   };

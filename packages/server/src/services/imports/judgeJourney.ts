@@ -8,7 +8,7 @@ import type { Departure, HeldSeat } from './schedule';
 import type { Journey } from './shiftCells';
 import { problem } from './verdict';
 
-export type Judgement =
+type Judgement =
   | Problem
   | { holds: HeldSeat }
   /** The admin has to pick one of these times. */

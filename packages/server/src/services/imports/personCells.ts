@@ -10,7 +10,13 @@ import { homeSideStops } from '@shiftline/shared/rules/stops';
 import { oneOf } from '../sheets/text';
 import { parseEmail, parseRole } from '../sheets/words';
 import type { Directory, Person } from './directory';
-import { deactivated, isProblem, missing, problem } from './verdict';
+import {
+  brokenFormula,
+  deactivated,
+  isProblem,
+  missing,
+  problem,
+} from './verdict';
 
 export interface Draft {
   /** Undefined for someone new. */
@@ -89,6 +95,8 @@ export function readPerson(
   if (before && !before.active) return deactivated(before.fullName);
 
   if (!cells.name && !before) return missing('name');
+  const broken = brokenFormula(cells, 'name');
+  if (broken) return broken;
   const name = nameRule.safeParse(cells.name ?? before?.fullName);
   if (!name.success) {
     const hint = name.error.issues.map(({ message }) => message).join('. ');

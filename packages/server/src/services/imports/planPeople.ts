@@ -15,7 +15,7 @@ import { linkManagers, type RowDraft } from './linkManagers';
 import { readPerson, type Draft } from './personCells';
 import { accepted, isProblem, isReady, problem, rejected } from './verdict';
 
-export interface PeoplePlan {
+interface PeoplePlan {
   /** One for each row given, in the same order. */
   rows: ImportRow[];
   /** The accounts to make or change. */

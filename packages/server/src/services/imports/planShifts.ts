@@ -8,7 +8,7 @@ import type {
 import type { ImportJobEntity } from '../../db/entities/ImportJob';
 import type { Caller, Context } from '../context';
 import type { SeatWish } from '../seats/placeBookings';
-import { parseDate } from '../sheets/dates';
+import { parseDate, type Dating } from '../sheets/dates';
 import type { SheetRow } from '../sheets/readTable';
 import { oneOf } from '../sheets/text';
 import { eachInTurns } from '../sheets/turns';
@@ -28,10 +28,12 @@ import { accepted, isProblem, problem, rejected } from './verdict';
 export interface RowWish extends SeatWish {
   /** The row's place in `rows`. */
   position: number;
-  shiftDate: string;
+  bus: Departure;
+  /** The trip of the seat that it replaces. */
+  leaves: Departure | undefined;
 }
 
-export interface ShiftPlan {
+interface ShiftPlan {
   /** One for each row given, in the same order. */
   rows: ImportRow[];
   wishes: RowWish[];
@@ -45,7 +47,7 @@ interface RowJourney {
 }
 
 type RowClaim = RowJourney & Claim;
-type Answers = Pick<ImportJobEntity, 'dateOrder' | 'choices'>;
+type Answers = Dating & Pick<ImportJobEntity, 'choices'>;
 
 const COUNT_WORDS = ['Two', 'Three', 'Four', 'Five', 'Six'];
 
@@ -81,14 +83,14 @@ function repeatOf(first: RowJourney, row: SheetRow, journey: Journey) {
       );
 }
 
-export function departuresOf(
+function departuresOf(
   ctx: Context,
   caller: Caller,
   rows: readonly SheetRow[],
-  { dateOrder }: Answers
+  dating: Dating
 ): Promise<Departure[]> {
   const typed = new Set(rows.map(({ cells }) => cells.date ?? ''));
-  const dates = [...typed].flatMap(text => parseDate(text, dateOrder) ?? []);
+  const dates = [...typed].flatMap(text => parseDate(text, dating) ?? []);
   return readDepartures(ctx, caller, dates);
 }
 
@@ -101,7 +103,7 @@ export async function planShifts(
   const directory = await readDirectory(ctx, caller);
   const departures = await departuresOf(ctx, caller, sheetRows, answers);
   const schedule = await readSchedule(ctx, caller, departures);
-  const readJourney = journeyReader(directory, answers.dateOrder);
+  const readJourney = journeyReader(directory, answers);
   const choices = collectChoices(answers.choices);
   const firsts = new Map<string, RowJourney>();
   const repeats: { position: number; first: number }[] = [];
@@ -128,7 +130,8 @@ export async function planShifts(
     firsts.set(key, { position, row, journey });
     if ('holds' in judged)
       return accepted(row, 'unchanged', `On the ${judged.holds.trip.time}`);
-    claims.push({ position, row, journey, ...judged });
+    const { buses, moves } = judged;
+    claims.push({ position, row, journey, buses, moves });
     return accepted(row, 'new', null);
   }
 
@@ -170,7 +173,8 @@ const wishOf = (
   bus: Departure
 ): RowWish => ({
   position,
-  shiftDate: bus.shiftDate,
+  bus,
+  leaves: moves?.trip,
   riderId: journey.rider.id,
   tripId: bus.id,
   stopId: journey.pickup.id,

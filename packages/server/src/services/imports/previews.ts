@@ -1,10 +1,12 @@
 // Makes an import's preview, and makes it anew when the admin answers it.
 
-import type {
-  DateOrder,
-  ImportKind,
-  ImportRow,
-  ShiftTimes,
+import {
+  WHICH_SHEET,
+  type DateOrder,
+  type ImportKind,
+  type ImportRow,
+  type ShiftTimes,
+  type UploadQuery,
 } from '@shiftline/shared/contracts/admin/imports';
 import { ImportJobEntity } from '../../db/entities/ImportJob';
 import { inTransaction, type Caller, type Context } from '../context';
@@ -66,12 +68,13 @@ export async function previewUpload(
   ctx: Context,
   caller: Caller,
   upload: Upload,
-  { kind, dateOrder }: { kind: ImportKind; dateOrder?: DateOrder }
+  { dateOrder, ...wanted }: UploadQuery
 ) {
-  const blank = newJob(ctx, caller, kind, upload.name);
-  const { rows: sheetRows, ...sheet } = await readApart(upload, kind).catch(
+  const blank = newJob(ctx, caller, wanted.kind, upload.name);
+  const terms = { ...wanted, uploadedAt: blank.uploadedAt };
+  const { rows: sheetRows, ...sheet } = await readApart(upload, terms).catch(
     async (error: unknown) => {
-      if (error instanceof Refusal)
+      if (error instanceof Refusal && error.body.code !== WHICH_SHEET)
         await ctx.db.insert(ImportJobEntity, {
           ...blank,
           status: 'failed',

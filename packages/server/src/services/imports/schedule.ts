@@ -3,11 +3,12 @@
 import type { Direction } from '@shiftline/shared/contracts/fields';
 import {
   addDays,
+  addMinutes,
   localDate,
   localTime,
   spanOfDates,
 } from '@shiftline/shared/rules/time';
-import { isOverdue } from '@shiftline/shared/rules/trips';
+import { isOverdue, startOpensAt } from '@shiftline/shared/rules/trips';
 import type { BookingEntity } from '../../db/entities/Booking';
 import type { TripEntity } from '../../db/entities/Trip';
 import { queryRows } from '../../db/sql';
@@ -21,6 +22,7 @@ type TripRow = Pick<
   TripEntity,
   | 'id'
   | 'routeId'
+  | 'direction'
   | 'shiftDate'
   | 'departAt'
   | 'finishAt'
@@ -35,6 +37,8 @@ export interface Departure extends TripRow {
   time: string;
   isOver: boolean;
   hasLeft: boolean;
+  /** Its driver may start it before a Confirm is done, or has. */
+  isDue: boolean;
 }
 
 type SeatRow = Pick<
@@ -56,7 +60,7 @@ export interface HeldSeat extends SeatRow {
   trip: Departure;
 }
 
-export interface Schedule {
+interface Schedule {
   /** In the order they leave, without the cancelled ones. */
   departuresFor(journey: Journey): Departure[];
   /** The rider's seat, or else the one that they missed or cancelled. */
@@ -65,6 +69,7 @@ export interface Schedule {
 
 /** How far a shift date may lie from the date of departure. */
 const SHIFT_DATE_SLACK_DAYS = 1;
+const LONGEST_CONFIRM_MIN = 2;
 const TRIPS_PER_READ = 100;
 
 export async function readDepartures(
@@ -82,8 +87,8 @@ export async function readDepartures(
   );
   const trips = await queryRows<TripRow>(
     ctx.db,
-    `SELECT t.id, "routeId", "shiftDate", "departAt", "finishAt", status,
-       t.capacity, "seatsTaken"
+    `SELECT t.id, "routeId", direction, "shiftDate", "departAt", "finishAt",
+       status, t.capacity, "seatsTaken"
      FROM trips t JOIN vehicles v ON v.id = t."vehicleId"
      WHERE t."orgId" = $1 AND "departAt" >= $2 AND "departAt" < $3
        AND "shiftDate" = ANY($4)
@@ -103,6 +108,7 @@ export async function readDepartures(
       trip.status === 'completed' ||
       (trip.status === 'scheduled' && isOverdue(trip.finishAt, now)),
     hasLeft: trip.status !== 'scheduled' || trip.departAt <= now,
+    isDue: startOpensAt(trip.departAt) <= addMinutes(now, LONGEST_CONFIRM_MIN),
   }));
 }
 

@@ -1,21 +1,18 @@
 // Turns the cells of a shift row into the journey that it asks for.
 
-import type {
-  Cells,
-  DateOrder,
-  Problem,
-} from '@shiftline/shared/contracts/admin/imports';
+import type { Cells, Problem } from '@shiftline/shared/contracts/admin/imports';
 import type { Direction } from '@shiftline/shared/contracts/fields';
 import type { Route, Stop } from '@shiftline/shared/contracts/routes';
 import { isPassenger } from '@shiftline/shared/rules/roles';
 import { stopsFromOne } from '@shiftline/shared/rules/stops';
-import { formatDate } from '@shiftline/shared/rules/time';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
 import { findStop } from '../routes/readRoutes';
-import { dateReadings, parseDate, parseTime } from '../sheets/dates';
+import type { Dating } from '../sheets/dates';
 import { nearMatcher } from '../sheets/nearMatch';
 import { remembered } from '../sheets/maps';
+import { parseTime } from '../sheets/times';
 import { parseDirection, parseEmail } from '../sheets/words';
+import { dateOf } from './dateCell';
 import type { Directory, Person } from './directory';
 import {
   deactivated,
@@ -34,32 +31,6 @@ export interface Journey {
   pickup: Stop;
   dropOff: Stop | undefined;
   time: string | undefined;
-}
-
-const ORDER_WORDS: Record<DateOrder, string> = {
-  day_first: 'the day first',
-  month_first: 'the month first',
-};
-
-function dateOf(text: string, order: DateOrder | null): string | Problem {
-  const date = parseDate(text, order);
-  if (date) return date;
-  const readings = Object.values(dateReadings(text)).flatMap(reading =>
-    reading ? formatDate(reading, 'D MMMM') : []
-  );
-  if (readings.length === 0)
-    return problem('date', 'Not a date', 'Write it in full, as in 18 Jan 2027');
-  return order
-    ? problem(
-        'date',
-        'Day and month swapped',
-        `The other dates have ${ORDER_WORDS[order]}`
-      )
-    : problem(
-        'date',
-        'Day and month unclear',
-        `This may be ${readings.join(' or ')}. Say which comes first`
-      );
 }
 
 function riderFinder({ peopleByEmail }: Directory) {
@@ -90,19 +61,43 @@ function routeOf(directory: Directory, name: string, direction: Direction) {
   const route =
     routes.find(named => named.direction === direction) ??
     directory.routes.find(({ id }) => id === routes[0]?.pairedRouteId);
+  if (route) return route;
   const way = DIRECTION_NAMES[direction].toLowerCase();
-  return (
-    route ??
-    problem('direction', 'Wrong direction', `${name} doesn’t run ${way}`)
-  );
+  return problem('direction', 'Wrong direction', `${name} doesn’t run ${way}`);
+}
+
+function stopsOf(
+  directory: Directory,
+  route: Route,
+  name: string,
+  dropOffName: string | undefined,
+  home: Stop | undefined
+): Pick<Journey, 'named' | 'pickup' | 'dropOff'> | Problem {
+  const named = directory.stopNamed(route, name);
+  if (isProblem(named)) return named;
+  const { pickup = named, dropOff } = stopsFromOne(route, named, home);
+  if (pickup === route.stops.at(-1))
+    return problem(
+      'stop',
+      'The trip ends there',
+      'Name the stop where they board'
+    );
+  if (!dropOffName || route.direction === 'to_work' || named !== pickup)
+    return { named, pickup, dropOff };
+
+  const end = directory.stopNamed(route, dropOffName);
+  if (isProblem(end)) return { ...end, field: 'dropOff' };
+  return end.seq > pickup.seq
+    ? { named: end, pickup, dropOff: end }
+    : problem('dropOff', 'Not after the pickup', 'Name a later stop');
 }
 
 export function journeyReader(
   directory: Directory,
-  dateOrder: DateOrder | null
+  dating: Dating
 ): (cells: Cells) => Journey | Problem {
   const readRider = remembered(riderFinder(directory));
-  const readDate = remembered((text: string) => dateOf(text, dateOrder));
+  const readDate = remembered((text: string) => dateOf(text, dating));
   const readDirection = remembered(parseDirection);
   const readTime = remembered(parseTime);
   const homeStop = remembered((id: string | null) =>
@@ -128,16 +123,10 @@ export function journeyReader(
     if (isProblem(route)) return route;
 
     if (!cells.stop) return missing('stop');
-    const named = directory.stopNamed(route, cells.stop);
-    if (isProblem(named)) return named;
     const home = homeStop(rider.homeStopId);
-    const { pickup = named, dropOff } = stopsFromOne(route, named, home);
-    if (pickup === route.stops.at(-1))
-      return problem(
-        'stop',
-        'The trip ends there',
-        'Name the stop where they board'
-      );
+    const stops = stopsOf(directory, route, cells.stop, cells.dropOff, home);
+    if (isProblem(stops)) return stops;
+    const { named, pickup, dropOff } = stops;
 
     const time = cells.time ? readTime(cells.time) : undefined;
     if (time === null)

@@ -1,6 +1,7 @@
 // What checking says of one row.
 
 import type {
+  Cells,
   ImportRow,
   Problem,
   RowOutcome,
@@ -30,10 +31,22 @@ export const deactivated = (fullName: string): Problem =>
 export const didYouMean = (name: string | undefined, otherwise: string) =>
   name ? `Did you mean ${name}?` : otherwise;
 
+/** For a cell that holds #N/A, #REF! or the like. */
+export const brokenFormula = (cells: Cells, field: SheetField) =>
+  /(^| )#(N\/A|[A-Z/0]+[!?])( |$)/.test(cells[field] ?? '')
+    ? problem(field, 'Formula error', 'Mend the formula, or type the value')
+    : undefined;
+
 export const rejected = (
   { row, cells }: SheetRow,
   why: Problem
-): ImportRow => ({ row, cells, outcome: 'error', problem: why, note: null });
+): ImportRow => ({
+  row,
+  cells,
+  outcome: 'error',
+  problem: brokenFormula(cells, why.field) ?? why,
+  note: null,
+});
 
 export const accepted = (
   { row, cells }: SheetRow,

@@ -16,7 +16,7 @@ export interface ExportColumn<Row> extends OutputColumn {
   value(row: Row): OutputCell;
 }
 
-export type OfTrip = Pick<BookingResult, 'trip'>;
+type OfTrip = Pick<BookingResult, 'trip'>;
 
 const BOOKING_STATUSES: Record<BookingStatus, string> = {
   booked: 'Booked',

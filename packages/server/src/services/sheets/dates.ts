@@ -1,38 +1,52 @@
-// Reads typed dates and times, and decides the order of day and month.
+// Reads typed dates, and decides the order of day and month.
 
 import type {
   DateOrder,
   DateQuestion,
 } from '@shiftline/shared/contracts/admin/imports';
 import { dateSchema } from '@shiftline/shared/contracts/fields';
-import { addDays } from '@shiftline/shared/rules/time';
+import { addDays, DAY_MS, weekdayOf } from '@shiftline/shared/rules/time';
+import { TIME_AFTER_DATE, twoDigits } from './times';
 
 type Readings = DateQuestion['readings'];
+
+/** What settles the parts that a typed date leaves open. */
+export interface Dating {
+  dateOrder: DateOrder | null;
+  /** A date without a year is the one within half a year of this. */
+  uploadedAt: Date;
+}
 
 const MONTHS =
   'january february march april may june july august september october november december'.split(
     ' '
   );
+const WEEKDAYS =
+  'monday tuesday wednesday thursday friday saturday sunday'.split(' ');
 const SERIAL_ZERO = '1899-12-30';
-const TIME_AFTER_DATE =
-  /(?:(?<=\d)t|,? (?:at )?)(\d{1,2}:\d\d)(?::\d\d(?:\.\d+)?)?( ?[ap]\.?m\.?)?(z|[+-]\d\d:?\d\d)?$/;
-const FILLER =
-  /\b(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|of)\b|(?<=\d)(?:st|nd|rd|th)\b|[年月日]/g;
-const CLOCK =
-  /^(\d{1,2}?)(?: ?[:.h]? ?(\d\d)(?:[:.]\d\d(?:\.\d+)?)?)? ?(?:([ap])\.?m?\.?|h|hrs?|uhr)?$/;
+const HALF_YEAR_MS = 183 * DAY_MS;
+const WEEKDAY = /\b(mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
+/** A word before a whole date in figures is a weekday in some language. */
+const OTHER_WEEKDAY = /^\p{L}+[., ]+(?=\d+[./-]\d+[./-]\d+$)/u;
+const FILLER = /\bof\b|(?<=\d)(?:st|nd|rd|th)\b|[年月日]/g;
 
-const twoDigits = (value: string | number) => String(value).padStart(2, '0');
+/** From 1, or 0 if the word begins none of the names. */
+const numberOf = (names: string[], word = '') =>
+  names.findIndex(name => word.length > 2 && name.startsWith(word)) + 1;
 
-function calendarDate(year: string, month: string, day: string): string | null {
-  const named = MONTHS.findIndex(
-    name => month.length > 2 && name.startsWith(month)
-  );
-  const date = [
-    year.length === 2 ? `20${year}` : year,
-    twoDigits(named < 0 ? month : named + 1),
-    twoDigits(day),
-  ].join('-');
-  return dateSchema.safeParse(date).success ? date : null;
+function calendarDate(
+  year: string | undefined,
+  month: string,
+  day: string,
+  near: Date
+): string | null {
+  const rest = `${twoDigits(numberOf(MONTHS, month) || month)}-${twoDigits(day)}`;
+  const date = year
+    ? `${year.length === 2 ? '20' : ''}${year}-${rest}`
+    : [1, 0, -1]
+        .map(step => `${near.getUTCFullYear() + step}-${rest}`)
+        .find(one => Math.abs(Date.parse(one) - +near) <= HALF_YEAR_MS);
+  return dateSchema.safeParse(date).data ?? null;
 }
 
 const eitherWay = (date: string | null): Readings => ({
@@ -40,46 +54,68 @@ const eitherWay = (date: string | null): Readings => ({
   month_first: date,
 });
 
-/** The date that the text means under each order, or null if it means none. */
-export function dateReadings(text: string): Readings {
-  const date = text.toLowerCase().replace(TIME_AFTER_DATE, '');
-  if (/^[4-6]\d{4}([.,]\d+)?$/.test(date))
-    return eitherWay(addDays(SERIAL_ZERO, parseInt(date)));
+function readingsOfFigures(text: string, near: Date): Readings {
+  if (/^[4-6]\d{4}([.,]\d+)?$/.test(text))
+    return eitherWay(addDays(SERIAL_ZERO, parseInt(text)));
 
   const parts: string[] =
-    /^(20\d\d)([01]\d)(\d\d)$/.exec(date)?.slice(1) ??
-    date.replace(FILLER, ' ').match(/\d+|[^\d\s,./()\p{Pd}'’]+/gu) ??
+    /^(20\d\d)([01]\d)(\d\d)$/.exec(text)?.slice(1) ??
+    text.replace(FILLER, ' ').match(/\d+|[^\d\s,./()\p{Pd}'’]+/gu) ??
     [];
   const [a, b, c, extra] = parts;
-  if (!a || !b || !c || extra) return eitherWay(null);
-  if (/^\d{4}$/.test(a)) return eitherWay(calendarDate(a, b, c));
-  if (/\D/.test(a)) return eitherWay(calendarDate(c, a, b));
-  if (/\D/.test(b)) return eitherWay(calendarDate(c, b, a));
+  if (!a || !b || extra) return eitherWay(null);
+  if (/^\d{4}$/.test(a)) return eitherWay(calendarDate(a, b, c ?? '', near));
+  const [dayFirst, monthFirst] = [
+    calendarDate(c, b, a, near),
+    calendarDate(c, a, b, near),
+  ];
+  return /\D/.test(a + b)
+    ? eitherWay(dayFirst ?? monthFirst)
+    : { day_first: dayFirst, month_first: monthFirst };
+}
+
+/** Midnight UTC is how programs write a plain date. Any other hour may be a day off. */
+export const isUtcInstant = (text: string): boolean =>
+  /\d[t ](?!00:00)[\d:.]+z$/i.test(text);
+
+export const withoutWeekday = (text: string): string =>
+  text.toLowerCase().replace(WEEKDAY, ' ').trim();
+
+/** The date that the text means under each order, or null if it means none. */
+export function dateReadings(text: string, near: Date): Readings {
+  if (isUtcInstant(text)) return eitherWay(null);
+  const figures = withoutWeekday(text)
+    .replace(TIME_AFTER_DATE, '')
+    .replace(OTHER_WEEKDAY, '');
+  const readings = readingsOfFigures(figures, near);
+  const weekday = numberOf(WEEKDAYS, WEEKDAY.exec(text.toLowerCase())?.[1]);
+  const ifItFits = (date: string | null) =>
+    date && weekday && weekdayOf(date) !== weekday ? null : date;
   return {
-    day_first: calendarDate(c, b, a),
-    month_first: calendarDate(c, a, b),
+    day_first: ifItFits(readings.day_first),
+    month_first: ifItFits(readings.month_first),
   };
 }
 
 /** Without an order, only a date that reads the same both ways is known. */
 export function parseDate(
   text: string,
-  order: DateOrder | null
+  { dateOrder, uploadedAt }: Dating
 ): string | null {
-  const readings = dateReadings(text);
-  if (order) return readings[order];
+  const readings = dateReadings(text, uploadedAt);
+  if (dateOrder) return readings[dateOrder];
   return readings.day_first === readings.month_first
     ? readings.day_first
     : null;
 }
 
 /** A column decides its order when its one-way dates all point the same way. */
-export function decideDateOrder(column: Iterable<string>): {
-  dateOrder: DateOrder | null;
-  dateQuestion: DateQuestion | null;
-} {
+export function decideDateOrder(
+  column: Iterable<string>,
+  near: Date
+): { dateOrder: DateOrder | null; dateQuestion: DateQuestion | null } {
   const telling = [...new Set(column)]
-    .map(example => ({ example, readings: dateReadings(example) }))
+    .map(example => ({ example, readings: dateReadings(example, near) }))
     .filter(({ readings }) => readings.day_first !== readings.month_first);
   const onlyDayFirst = telling.some(({ readings }) => !readings.month_first);
   const onlyMonthFirst = telling.some(({ readings }) => !readings.day_first);
@@ -91,28 +127,4 @@ export function decideDateOrder(column: Iterable<string>): {
     ({ readings }) => readings.day_first && readings.month_first
   );
   return { dateOrder: null, dateQuestion: twoWay ?? telling[0] ?? null };
-}
-
-/** The local time in a cell that holds a date and a time. */
-function timeAfterDate(text: string): string | null {
-  const [, clock, half = '', zone] =
-    TIME_AFTER_DATE.exec(text.toLowerCase()) ?? [];
-  return clock && !zone ? parseClock(clock + half) : null;
-}
-
-function parseClock(text: string): string | null {
-  const [, hourText, minute = '00', half] = CLOCK.exec(text) ?? [];
-  const hour = Number(hourText);
-  if (!hourText || Number(minute) > 59 || hour > (half ? 12 : 23)) return null;
-  const fromMidnight = half ? (hour % 12) + (half === 'p' ? 12 : 0) : hour;
-  return `${twoDigits(fromMidnight)}:${minute}`;
-}
-
-/** "05:10", from "5:10", "5.10 am", "0510" or Excel's fraction of a day. */
-export function parseTime(text: string): string | null {
-  if (/^0[.,](\d|\d{3,})$/.test(text)) {
-    const minutes = Math.round(Number(text.replace(',', '.')) * 24 * 60);
-    return parseClock(`${Math.floor(minutes / 60)}:${twoDigits(minutes % 60)}`);
-  }
-  return parseClock(text.toLowerCase()) ?? timeAfterDate(text);
 }

@@ -1,22 +1,21 @@
 // Finds the header row of a grid, wherever it is and however it is worded.
 
-import type { SheetField } from '@shiftline/shared/contracts/admin/imports';
 import { HEADER_SEARCH_ROWS, type Grid } from './grid';
-import type { LayoutColumn } from './layouts';
+import type { LayoutColumn, LayoutField } from './layouts';
 import { wordKey } from './text';
 
 export interface Header {
   grid: Grid;
   row: number;
   /** `twin` is a later column with the same heading. */
-  columns: { field: SheetField; index: number; twin?: number }[];
-  missing: SheetField[];
+  columns: (LayoutColumn & { index: number; twin?: number })[];
+  missing: LayoutField[];
 }
 
 const HEADER_SEARCH_COLUMNS = 1000;
 
 /** "Date (dd/mm/yyyy) *" is "date". */
-const headingKey = (heading: string): string =>
+export const headingKey = (heading: string): string =>
   wordKey(heading.replace(/\(.*?\)|\[.*?\]/g, ''));
 
 function readAsHeader(grid: Grid, row: number, layout: LayoutColumn[]): Header {
@@ -25,16 +24,16 @@ function readAsHeader(grid: Grid, row: number, layout: LayoutColumn[]): Header {
     headingKey(grid.text(row, index))
   );
   const header: Header = { grid, row, columns: [], missing: [] };
-  for (const { field, required, headings } of layout) {
-    const heading = headings.find(key => keys.includes(key));
+  for (const column of layout) {
+    const heading = column.headings.find(key => keys.includes(key));
     if (heading) {
       const [index, last] = [keys.indexOf(heading), keys.lastIndexOf(heading)];
       header.columns.push({
-        field,
+        ...column,
         index,
         twin: last > index ? last : undefined,
       });
-    } else if (required) header.missing.push(field);
+    } else if (column.required) header.missing.push(column.field);
   }
   return header;
 }

@@ -6,8 +6,11 @@ import type {
 } from '@shiftline/shared/contracts/admin/imports';
 import { wordKey } from './text';
 
+/** The reader uses up these two itself. */
+export type LayoutField = SheetField | 'surname' | 'status';
+
 export interface LayoutColumn {
-  field: SheetField;
+  field: LayoutField;
   required: boolean;
   /** Where a sheet has several of these, the earliest wins. */
   headings: string[];
@@ -15,7 +18,7 @@ export interface LayoutColumn {
 
 const column =
   (required: boolean) =>
-  (field: SheetField, ...headings: string[]): LayoutColumn => ({
+  (field: LayoutField, ...headings: string[]): LayoutColumn => ({
     field,
     required,
     headings: headings.flatMap(list => list.split(', ')).map(wordKey),
@@ -45,6 +48,8 @@ export const LAYOUTS: Record<ImportKind, LayoutColumn[]> = {
     ),
     required('route', ROUTE),
     required('stop', STOP, 'home stop'),
+    optional('dropOff', 'drop off, drop off stop, drop off point'),
+    optional('status', 'booking status, status'),
     optional(
       'time',
       'departure time, departure, departs, departs at, depart at, depart, depart time',

@@ -75,6 +75,9 @@ export function openWorkbook(content: Buffer | string): Grid[] {
     if (typeof value !== 'number') return tidy(value + laterRuns(cell.r));
     const isDuration = !expected && String(format).startsWith('[h');
     if (isDuration) return XLSX.SSF.format('[h]:mm:ss', value);
+    // A time typed with a point, in a column that keeps its last zero.
+    if (expected === 'time' && value >= 1 && /0\.00$/.test(`${format}`))
+      return value.toFixed(2);
     const isSerial =
       showsDate(format) ||
       (expected && value > 30_000 && value < 80_000) ||

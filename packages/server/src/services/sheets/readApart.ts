@@ -2,18 +2,19 @@
 // can't hold up requests, and one that exhausts memory ends only that process.
 
 import { fork, type ChildProcess } from 'node:child_process';
-import type { ImportKind } from '@shiftline/shared/contracts/admin/imports';
+import { on } from 'node:events';
 import type { RefusalBody } from '@shiftline/shared/contracts/refusal';
 import { MINUTE_MS } from '@shiftline/shared/rules/time';
+import pLimit from 'p-limit';
 import { Refusal } from '../refusal';
 import { tooHeavy } from './faults';
 import type { Upload } from './openFile';
-import type { Sheet } from './readSheet';
+import type { ReadingTerms, Sheet } from './readSheet';
 import type { SheetRow } from './readTable';
 
 export interface ReaderTask {
   upload: Upload;
-  kind: ImportKind;
+  terms: ReadingTerms;
 }
 
 export type ReaderReply =
@@ -23,60 +24,48 @@ export type ReaderReply =
 
 const HEAP_LIMIT_MB = 640;
 const TIME_LIMIT_MS = 2 * MINUTE_MS;
-/** A mended sheet tends to follow soon, so the reader waits around for it. */
-const IDLE_MS = MINUTE_MS;
 
 let reader: ChildProcess | undefined;
-let stopTimer: NodeJS.Timeout | undefined;
-let queue: Promise<unknown> = Promise.resolve();
+const inTurn = pLimit(1);
 
-function startReader(): ChildProcess {
-  const child = fork(new URL('./reader.worker.js', import.meta.url), {
+function runningReader(...options: string[]): ChildProcess {
+  if (reader?.connected && !reader.killed) return reader;
+  reader = fork(new URL('./reader.worker.js', import.meta.url), options, {
     execArgv: [...process.execArgv, `--max-old-space-size=${HEAP_LIMIT_MB}`],
     serialization: 'advanced',
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
   });
+  // If it couldn't be started, the next upload tries again.
+  reader.on('error', () => (reader = undefined));
   // It never keeps the server alive, and ends by itself when the server does.
-  child.unref();
-  child.channel?.unref();
-  return child;
+  reader.unref();
+  reader.channel?.unref();
+  return reader;
 }
 
-function stopAfter(child: ChildProcess, ms: number): NodeJS.Timeout {
-  clearTimeout(stopTimer);
-  stopTimer = setTimeout(() => child.kill('SIGKILL'), ms);
-  return stopTimer;
-}
+/** Spares the first upload the wait for a reader that is up to speed. */
+export const prepareReader = (): void => void runningReader('--warm-up');
 
-function run(task: ReaderTask): Promise<Sheet> {
-  if (!reader?.connected || reader.killed) reader = startReader();
-  const child = reader;
-  stopAfter(child, TIME_LIMIT_MS);
-
+async function run(task: ReaderTask): Promise<Sheet> {
+  const child = runningReader();
+  const timeLimit = setTimeout(() => child.kill('SIGKILL'), TIME_LIMIT_MS);
   const rows: SheetRow[] = [];
-  return new Promise<Sheet>((resolve, reject) => {
-    child
-      .on('message', (reply: ReaderReply) => {
-        if ('rowsJson' in reply) rows.push(...JSON.parse(reply.rowsJson));
-        else if ('sheet' in reply) resolve({ ...reply.sheet, rows });
-        else reject(new Refusal(reply.status, reply.refusal));
-      })
-      // Running out of time or of memory both end it with a signal.
-      .on('exit', (code, signal) =>
-        reject(signal ? tooHeavy() : new Error(`Sheet reader exited: ${code}`))
-      )
-      .on('error', reject)
-      .send(task, error => error && reject(error));
-  }).finally(() => {
-    for (const event of ['message', 'exit', 'error'])
-      child.removeAllListeners(event);
-    stopAfter(child, IDLE_MS).unref();
-  });
+  try {
+    child.send(task);
+    for await (const [message] of on(child, 'message', { close: ['exit'] })) {
+      const reply: ReaderReply = message;
+      if ('rowsJson' in reply) rows.push(...JSON.parse(reply.rowsJson));
+      else if ('sheet' in reply) return { ...reply.sheet, rows };
+      else throw new Refusal(reply.status, reply.refusal);
+    }
+  } finally {
+    clearTimeout(timeLimit);
+  }
+  // Running out of time or of memory both end it with a signal.
+  throw child.signalCode
+    ? tooHeavy()
+    : new Error(`Sheet reader exited: ${child.exitCode}`);
 }
 
-export function readApart(upload: Upload, kind: ImportKind): Promise<Sheet> {
-  const sheet = queue.then(() => run({ upload, kind }));
-  // The caller hears of a failure. The queue only waits, and keeps no rows.
-  queue = Promise.allSettled([sheet]).then(() => null);
-  return sheet;
-}
+export const readApart = (upload: Upload, terms: ReadingTerms) =>
+  inTurn(run, { upload, terms });

@@ -2,19 +2,26 @@
 
 import {
   SHEET_COLUMNS,
+  WHICH_SHEET,
   type Cells,
   type DateOrder,
   type DateQuestion,
   type ImportKind,
+  type UploadQuery,
 } from '@shiftline/shared/contracts/admin/imports';
-import { decideDateOrder } from './dates';
+import { formatNumber } from '@shiftline/shared/rules/counts';
+import { Refusal } from '../refusal';
+import { decideDateOrder, type Dating } from './dates';
 import { emptyFile, unreadable } from './faults';
 import { findHeader, type Header } from './findHeader';
 import { columnLetters } from './grid';
 import { LAYOUTS } from './layouts';
 import { openFile, type Upload } from './openFile';
 import { readTable, type SheetRow, type Table } from './readTable';
-import { allOf, oneOf } from './text';
+import { allOf, oneOf, tidy } from './text';
+
+export type ReadingTerms = Pick<UploadQuery, 'kind' | 'sheet'> &
+  Pick<Dating, 'uploadedAt'>;
 
 export interface Sheet {
   sheetName: string | null;
@@ -27,7 +34,7 @@ export interface Sheet {
 }
 
 const NOTE_CELLS: Record<ImportKind, number> = { shifts: 2, people: 1 };
-const MAX_NOTES_NAMED = 10;
+const MAX_ROWS_NAMED = 10;
 
 const quoted = (text: string | null) => `“${text}”`;
 
@@ -57,30 +64,36 @@ function missingColumns(kind: ImportKind, headers: Header[]) {
   );
 }
 
-function remarksOn({ notes }: Table, others: Table[]): string[] {
-  const remarks: string[] = [];
-  if (others.length > 0) {
-    const names = others.map(({ header }) => quoted(header.grid.name));
-    remarks.push(
-      `One sheet is read from each file. To import ${oneOf(names)} as well, move it to the front and upload the workbook again.`
-    );
-  }
-  if (notes.length > 0) {
-    const named = notes.slice(0, MAX_NOTES_NAMED).map(String);
-    if (notes.length > named.length)
-      named.push(`${notes.length - named.length} more`);
-    remarks.push(
-      notes.length === 1
-        ? `Row ${allOf(named)} has no email and looks like a note, so it was passed over.`
-        : `Rows ${allOf(named)} have no email and look like notes, so they were passed over.`
-    );
-  }
-  return remarks;
+function passedOver(rows: number[], reason: string): string[] {
+  if (rows.length === 0) return [];
+  const named = rows.slice(0, MAX_ROWS_NAMED).map(String);
+  if (rows.length > named.length)
+    named.push(`${formatNumber(rows.length - named.length)} more`);
+  const subject =
+    rows.length === 1 ? `Row ${allOf(named)} was` : `Rows ${allOf(named)} were`;
+  return [`${subject} passed over: ${reason}.`];
+}
+
+/** With a sheet for each week or team, only the admin knows which is meant. */
+function chooseTable(tables: Table[], wanted: string | undefined) {
+  const sheets = tables.flatMap(({ header }) => header.grid.name ?? []);
+  if (sheets.length <= (wanted ? 0 : 1)) return tables[0];
+  const key = tidy(wanted ?? '').toLowerCase();
+  const chosen = tables[sheets.findIndex(name => name.toLowerCase() === key)];
+  if (chosen) return chosen;
+  const cause = wanted
+    ? `No sheet called ${quoted(wanted)} holds rows to import`
+    : 'Several sheets hold rows to import';
+  throw new Refusal(400, {
+    code: WHICH_SHEET,
+    message: `${cause}. Upload the workbook with ?sheet= and one of ${oneOf(sheets.map(quoted))}`,
+    details: { sheets },
+  });
 }
 
 export async function readSheet(
   upload: Upload,
-  kind: ImportKind
+  { kind, sheet, uploadedAt }: ReadingTerms
 ): Promise<Sheet> {
   const layout = LAYOUTS[kind];
   const grids = await openFile(
@@ -88,20 +101,30 @@ export async function readSheet(
     grid => findHeader(grid, layout).columns.length
   );
   const headers = grids.map(grid => findHeader(grid, layout));
-  const [table, ...others] = headers
+  const tables = headers
     .filter(({ missing }) => missing.length === 0)
     .map(header => readTable(header, NOTE_CELLS[kind]))
     .filter(({ rows }) => rows.length > 0);
+  const table = chooseTable(tables, sheet);
   if (!table) throw missingColumns(kind, headers);
 
-  const { header, rows } = table;
+  const { header, rows, notes, cancelled } = table;
   return {
     sheetName: header.grid.name,
     columns: Object.fromEntries(
       header.columns.map(({ field, index }) => [field, columnLetters(index)])
     ),
-    remarks: remarksOn(table, others),
-    ...decideDateOrder(rows.map(({ cells }) => cells.date ?? '')),
+    remarks: [
+      ...passedOver(notes, 'a note or a total, with no email'),
+      ...passedOver(
+        cancelled,
+        'marked as cancelled. An import cancels no booking'
+      ),
+    ],
+    ...decideDateOrder(
+      rows.map(({ cells }) => cells.date ?? ''),
+      uploadedAt
+    ),
     rows,
   };
 }

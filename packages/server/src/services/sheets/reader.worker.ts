@@ -4,13 +4,14 @@ import { Refusal } from '../refusal';
 import type { ReaderReply, ReaderTask } from './readApart';
 import { readSheet } from './readSheet';
 import { batchesOf } from './turns';
+import { warmUp } from './warmUp';
 
 const reply = (message: ReaderReply) =>
   new Promise(sent => process.send?.(message, undefined, {}, sent));
 
-async function read({ upload, kind }: ReaderTask): Promise<void> {
+async function read({ upload, terms }: ReaderTask): Promise<void> {
   try {
-    const { rows, ...sheet } = await readSheet(upload, kind);
+    const { rows, ...sheet } = await readSheet(upload, terms);
     // The server takes in a batch at a time, and JSON faster than objects.
     for (const batch of batchesOf(rows))
       await reply({ rowsJson: JSON.stringify(batch) });
@@ -22,3 +23,4 @@ async function read({ upload, kind }: ReaderTask): Promise<void> {
 }
 
 process.on('message', (task: ReaderTask) => void read(task));
+if (process.argv.includes('--warm-up')) await warmUp();

@@ -22,7 +22,6 @@ const PEOPLE_AT_ONCE = 500;
 const isManager = ({ role }: { role: string }) => role === 'manager';
 
 async function savePeople(tx: Tx, caller: Caller, ready: readonly ImportRow[]) {
-  await lockSetup(tx, caller);
   const { rows, drafts } = await planPeople(tx, caller, ready);
   const added = drafts.flatMap(({ before, after }) => (before ? [] : after));
   const changed = drafts.flatMap(({ before, after }) => (before ? after : []));
@@ -54,7 +53,7 @@ async function apply(tx: Tx, caller: Caller, job: ImportJobEntity) {
   if (job.status === 'uploaded')
     throw conflict(
       'date_order_needed',
-      `Say whether the day or the month comes first in dates such as ${job.dateQuestion?.example}`
+      `Say whether the day or the month comes first in dates such as ${job.dateQuestion?.example}: check or upload the sheet again with a dateOrder of day_first or month_first`
     );
 
   const rows = await readAllRows(tx, job);
@@ -89,6 +88,8 @@ async function apply(tx: Tx, caller: Caller, job: ImportJobEntity) {
 /** A second Confirm waits for the first, and gets its result. */
 export const confirmImport = (ctx: Context, caller: Caller, id: string) =>
   inTransaction(ctx, async tx => {
+    // Two sheets that were checked side by side would count on the same seats.
+    await lockSetup(tx, caller);
     const job = await lockImport(tx, caller, id);
     const applied =
       job.status === 'applied' ? job : await apply(tx, caller, job);

@@ -37,22 +37,22 @@ export type RowOutcome = z.infer<typeof rowOutcomeSchema>;
 
 const sheetFieldSchema = z.enum([
   'name',
-  'surname',
   'email',
   'role',
   'date',
   'direction',
   'route',
   'stop',
+  'dropOff',
   'time',
   'manager',
 ]);
 export type SheetField = z.infer<typeof sheetFieldSchema>;
 
-/** Each kind's columns, as the template and the preview head them. */
+/** Each kind's columns, as the preview heads them. The template has no `extra`. */
 export const SHEET_COLUMNS: Record<
   ImportKind,
-  { field: SheetField; title: string }[]
+  { field: SheetField; title: string; extra?: true }[]
 > = {
   shifts: [
     { field: 'email', title: 'Employee email' },
@@ -60,6 +60,7 @@ export const SHEET_COLUMNS: Record<
     { field: 'direction', title: 'Direction' },
     { field: 'route', title: 'Route' },
     { field: 'stop', title: 'Stop' },
+    { field: 'dropOff', title: 'Drop-off', extra: true },
     { field: 'time', title: 'Departure' },
   ],
   people: [
@@ -163,6 +164,17 @@ export type RowFilter = z.infer<typeof rowFilterSchema>;
 
 const kindQuery = z.object({ kind: importKindSchema.default('shifts') });
 
+const uploadQuery = kindQuery.extend({
+  dateOrder: dateOrderSchema.optional(),
+  /** By name. Needed when several sheets hold rows to import. */
+  sheet: z.string().max(300).optional(),
+});
+export type UploadQuery = z.infer<typeof uploadQuery>;
+
+/** The refusal of an upload that has to name its `sheet`, and its details. */
+export const WHICH_SHEET = 'which_sheet';
+export const sheetChoiceSchema = z.object({ sheets: z.array(z.string()) });
+
 export const importsApi = {
   upload: endpoint({
     method: 'post',
@@ -170,7 +182,7 @@ export const importsApi = {
     summary: 'Upload a sheet and get its preview. Nothing is applied',
     roles: ADMINS,
     upload: true,
-    query: kindQuery.extend({ dateOrder: dateOrderSchema.optional() }),
+    query: uploadQuery,
     reply: checkedImportSchema,
     status: 201,
   }),

@@ -1,0 +1,94 @@
+import { boardingApi } from '@shiftline/shared/contracts/boarding';
+import { bookingsApi } from '@shiftline/shared/contracts/bookings';
+import { notificationsApi } from '@shiftline/shared/contracts/notifications';
+import { expect, test } from 'vitest';
+import { inTransaction } from '../../src/services/context';
+import { berlin } from '../support/site';
+import { startTestServer } from '../support/testServer';
+import { importingSite, shift } from './importing';
+
+const server = await startTestServer();
+
+const waiting = async () =>
+  (
+    await server.db.query(
+      `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`
+    )
+  ).length;
+
+/** Holds Confirm up at its first notices, with the locks that it has by then. */
+async function whileConfirming(site, job, meanwhile: () => Promise<void>) {
+  const { confirming } = await inTransaction(server.ctx, async ({ db }) => {
+    await db.query('LOCK notifications IN SHARE MODE');
+    const confirming = site.confirm(job);
+    await expect.poll(waiting, { timeout: 10_000 }).toBe(1);
+    await meanwhile();
+    return { confirming };
+  });
+  return confirming;
+}
+
+test('a trip in the sheet starts and takes scans during Confirm, however many riders wait to cancel', async () => {
+  server.clock.set(berlin('2027-01-12 04:50'));
+  const site = await importingSite(server);
+  const { rider, manager, driver } = site;
+  const due = await site.addTrip(berlin('2027-01-12 05:00'));
+  const later = await site.addTrip(berlin('2027-01-13 05:00'));
+  const unlisted = await site.addTrip(berlin('2027-01-13 13:00'));
+  const register = who =>
+    server.ok(who, notificationsApi.registerPushToken, {
+      body: { token: who.id },
+    });
+  await register(manager);
+  const others = await Promise.all(
+    Array.from({ length: 20 }, async () => {
+      const who = await site.addUser('rider');
+      return { who, params: { id: (await site.addBooking(later, who)).id } };
+    })
+  );
+  const boarding = await site.addUser('rider');
+  await site.addBooking(due, boarding);
+  const job = await site.preview(
+    shift(rider, '2027-01-12'),
+    shift(rider, '2027-01-13', '05:00'),
+    shift(manager, '2027-01-13', '05:00')
+  );
+
+  let cancelling;
+  const applied = await whileConfirming(site, job, async () => {
+    cancelling = others.map(({ who, params }) =>
+      server.ok(who, bookingsApi.cancel, { params })
+    );
+    await expect.poll(waiting, { timeout: 10_000 }).toBeGreaterThan(6);
+    await register(manager);
+    await server.ok(boarding, bookingsApi.create, {
+      body: { tripId: unlisted.id, stopId: unlisted.stops[0].id },
+    });
+    const params = { id: due.id };
+    await server.ok(driver, boardingApi.start, { params });
+    const body = await server.ok(driver, boardingApi.qr, { params });
+    await server.ok(boarding, boardingApi.checkIn, { body });
+  });
+
+  await Promise.all(cancelling);
+  expect(applied.counts).toMatchObject({ new: 3, error: 0 });
+  const notices = await site.notices();
+  expect(notices.filter(({ userId }) => userId === rider.id)).toMatchObject([
+    { payload: { tripId: due.id, laterPickups: [expect.any(String)] } },
+  ]);
+});
+
+test('a seat that a rider leaves for a bus about to start goes to the next row', async () => {
+  server.clock.set(berlin('2027-01-12 04:50'));
+  const site = await importingSite(server);
+  await site.addTrip(berlin('2027-01-12 05:00'));
+  const late = await site.addTrip(berlin('2027-01-12 13:00'), { capacity: 1 });
+  await site.addBooking(late, site.rider, { source: 'import' });
+
+  const { counts } = await site.apply(
+    shift(site.manager, '2027-01-12', '13:00'),
+    shift(site.rider, '2027-01-12', '05:00')
+  );
+
+  expect(counts).toMatchObject({ new: 1, changed: 1 });
+});
