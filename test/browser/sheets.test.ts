@@ -2,6 +2,7 @@ import { bookingsApi } from '@shiftline/shared/contracts/bookings';
 import { test } from 'vitest';
 import { berlin, createSite, expect, startProduct } from './support/product';
 import {
+  book,
   csv,
   downloadRows,
   shift,
@@ -11,7 +12,7 @@ import {
 
 const product = await startProduct();
 
-test('an admin says how the dates are meant and picks a rider’s shift', async () => {
+test('an admin says which sheet and dates are meant, and picks a rider’s shift', async () => {
   const site = await createSite(product);
   const { rider, toHome: route } = site;
   await site.addTrip(berlin('2027-02-01 05:00'));
@@ -26,7 +27,14 @@ test('an admin says how the dates are meant and picks a rider’s shift', async 
   const rows = ['To work', 'To home'].map(direction =>
     shift(rider, '01/02/2027', '', { direction })
   );
-  await uploadSheet(page, csv([SHIFT_HEADER, ...rows]));
+  await uploadSheet(
+    page,
+    book('xlsx', {
+      'Week 4': [SHIFT_HEADER, shift(rider, '25/01/2027')],
+      'Week 5': [SHIFT_HEADER, ...rows],
+    })
+  );
+  await press('Week 5');
   await expect(page.getByRole('button', { name: 'Confirm' })).toBeDisabled();
   await press('Day first: 1 February 2027');
   await press('Pick shifts');
@@ -34,9 +42,11 @@ test('an admin says how the dates are meant and picks a rider’s shift', async 
   await page.getByRole('combobox', { name: 'To work' }).click();
   await page.getByRole('option', { name: '21:00' }).click();
   await press('Apply to 1 rider');
+  await page.setViewportSize({ width: 1024, height: 400 });
+  await page.getByText('1–2 of 2').scrollIntoViewIfNeeded();
   await press('Confirm 2 bookings');
 
-  await expect(page.getByText('2 bookings saved')).toBeVisible();
+  await expect(page.getByText('2 bookings saved')).toBeInViewport();
   const { items } = await product.as(rider).call(bookingsApi.list);
   expect(items.map(({ tripId }) => tripId)).toEqual(night.map(({ id }) => id));
 });

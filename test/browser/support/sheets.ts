@@ -8,6 +8,7 @@ import {
 } from '../../../packages/server/test/sheets/files';
 
 export {
+  book,
   csv,
   SHIFT_HEADER,
   xlsx,

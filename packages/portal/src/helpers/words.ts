@@ -2,8 +2,6 @@
 
 import { ApiError, isNoConnection } from '@shiftline/shared/client/apiError';
 
-export { countOf, formatNumber } from '@shiftline/shared/rules/counts';
-
 export function describeFailure(error: unknown): string {
   if (isNoConnection(error))
     return 'No connection. Check your network and try again.';

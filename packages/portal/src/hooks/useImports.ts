@@ -22,15 +22,20 @@ const useStep = <Input, Reply>(mutationFn: (input: Input) => Promise<Reply>) =>
     onError: () => void refreshQueries(),
   });
 
+export interface ChosenFile {
+  file: File;
+  sheet?: string;
+}
+
 export function useUpload(kind: ImportKind) {
   const [sentShare, setSentShare] = useState(0);
-  const upload = useStep((file: File) => {
+  const upload = useStep(({ file, sheet }: ChosenFile) => {
     const form = new FormData();
     form.append('file', file);
     setSentShare(0);
     return api.call(
       importsApi.upload,
-      { query: { kind } },
+      { query: { kind, sheet } },
       {
         ...PATIENT,
         form,

@@ -35,16 +35,18 @@ export function ColumnGuide({ kind }: { kind: ImportKind }) {
       m={0}
       px={4}
     >
-      {SHEET_COLUMNS[kind].map(({ field, title }) => (
-        <div key={field}>
-          <Text component="dt" size="sm" fw={600}>
-            {title}
-          </Text>
-          <Text component="dd" size="xs" c="dimmed">
-            {HINTS[kind][field]}
-          </Text>
-        </div>
-      ))}
+      {SHEET_COLUMNS[kind]
+        .filter(({ extra }) => !extra)
+        .map(({ field, title }) => (
+          <div key={field}>
+            <Text component="dt" size="sm" fw={600}>
+              {title}
+            </Text>
+            <Text component="dd" size="xs" c="dimmed">
+              {HINTS[kind][field]}
+            </Text>
+          </div>
+        ))}
     </SimpleGrid>
   );
 }

@@ -2,12 +2,12 @@
 
 import { Button, Group, Stack, Text } from '@mantine/core';
 import type { ImportJob } from '@shiftline/shared/contracts/admin/imports';
+import { countOf, formatNumber } from '@shiftline/shared/rules/counts';
 import { useId, useState } from 'react';
 import { Link, useNavigate } from 'react-router';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { FailureBanner } from '../../components/FailureBanner';
 import { toastDone, toastFailure } from '../../helpers/toast';
-import { countOf, formatNumber } from '../../helpers/words';
 import {
   useConfirmImport,
   useDiscardImport,
@@ -31,6 +31,8 @@ function consequenceOf(job: ImportJob): string {
       : `The ${formatNumber(error)} rows that need attention are skipped.`;
   return `${error > 0 ? skipped : ''} ${KIND_WORDS[job.kind].willTell}`;
 }
+
+const showResult = () => window.scrollTo({ top: 0 });
 
 export function ImportFooter({ job }: { job: ImportJob }) {
   const { id, status, kind } = job;
@@ -58,7 +60,9 @@ export function ImportFooter({ job }: { job: ImportJob }) {
       {isPreview && <FailureBanner error={confirm.error} />}
       <Group gap="xs" justify="flex-end">
         <Text id={reasonId} size="xs" c="dimmed" flex="1 1 12rem">
-          {consequenceOf(job)}
+          {confirm.isPending
+            ? `Saving ${KIND_WORDS[kind].count(ready)}. This carries on if you leave the page.`
+            : consequenceOf(job)}
         </Text>
         {status !== 'applied' && (
           <Button variant="default" onClick={() => setDiscarding(true)}>
@@ -79,7 +83,7 @@ export function ImportFooter({ job }: { job: ImportJob }) {
             aria-describedby={reasonId}
             disabled={ready === 0}
             loading={confirm.isPending}
-            onClick={() => confirm.mutate(id)}
+            onClick={() => confirm.mutate(id, { onSuccess: showResult })}
           >
             Confirm {ready > 0 && KIND_WORDS[kind].count(ready)}
           </Button>

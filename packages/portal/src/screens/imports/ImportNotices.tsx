@@ -2,9 +2,9 @@
 
 import { Button, Stack } from '@mantine/core';
 import type { ImportJob } from '@shiftline/shared/contracts/admin/imports';
+import { countOf } from '@shiftline/shared/rules/counts';
 import { Banner } from '../../components/Banner';
 import { toastFailure } from '../../helpers/toast';
-import { countOf } from '../../helpers/words';
 import { useRecheck } from '../../hooks/useImports';
 import { readingOf } from './DateQuestionPanel';
 import classes from './Import.module.css';
@@ -70,11 +70,9 @@ export function ImportNotices({ job }: { job: ImportJob }) {
           <DateAnswer job={job} />
         </>
       )}
-      {job.remarks.map(remark => (
-        <Banner key={remark} tone="neutral">
-          {remark}
-        </Banner>
-      ))}
+      {job.remarks.length > 0 && (
+        <Banner tone="neutral">{job.remarks.join(' ')}</Banner>
+      )}
     </Stack>
   );
 }

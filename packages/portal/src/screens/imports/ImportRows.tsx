@@ -8,16 +8,16 @@ import {
   type ImportRow,
   type RowFilter,
 } from '@shiftline/shared/contracts/admin/imports';
+import { formatNumber } from '@shiftline/shared/rules/counts';
 import { CircleCheck, Download, ListX } from 'lucide-react';
+import { BreakAtDomain } from '../../components/BreakAtDomain';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedTable } from '../../components/PagedTable';
 import { SearchField } from '../../components/SearchField';
 import { TwoLines } from '../../components/TwoLines';
-import { formatNumber } from '../../helpers/words';
 import { useDownload } from '../../hooks/useDownload';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { usePagedList } from '../../hooks/usePagedList';
-import { BreakAtDomain } from './BreakAtDomain';
 import classes from './Import.module.css';
 import { SheetCell } from './SheetCell';
 import { outcomeNames } from './words';

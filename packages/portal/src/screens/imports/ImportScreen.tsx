@@ -5,6 +5,7 @@ import {
   type ImportJob,
   type ImportStatus,
 } from '@shiftline/shared/contracts/admin/imports';
+import { countOf } from '@shiftline/shared/rules/counts';
 import { FileX } from 'lucide-react';
 import { useParams } from 'react-router';
 import { EmptyState } from '../../components/EmptyState';
@@ -12,7 +13,6 @@ import { FigureCards } from '../../components/FigureCards';
 import { PageHeader } from '../../components/PageHeader';
 import { Panel } from '../../components/Panel';
 import { QueryView } from '../../components/QueryView';
-import { countOf } from '../../helpers/words';
 import { useApiQuery } from '../../hooks/useApi';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { DateQuestionPanel } from './DateQuestionPanel';

@@ -7,13 +7,13 @@ import {
   type ImportStatus,
   type ImportSummary,
 } from '@shiftline/shared/contracts/admin/imports';
+import { formatNumber } from '@shiftline/shared/rules/counts';
 import { FileClock } from 'lucide-react';
 import { useNavigate } from 'react-router';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedTable } from '../../components/PagedTable';
 import { StatusPill } from '../../components/StatusPill';
 import { TwoLines } from '../../components/TwoLines';
-import { formatNumber } from '../../helpers/words';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { usePagedList } from '../../hooks/usePagedList';
 import type { Tone } from '../../theme/theme';

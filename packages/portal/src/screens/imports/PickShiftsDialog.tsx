@@ -3,6 +3,7 @@
 import { Button, Group, Text } from '@mantine/core';
 import type { RiderChoice } from '@shiftline/shared/contracts/admin/imports';
 import { directionSchema } from '@shiftline/shared/contracts/fields';
+import { formatNumber } from '@shiftline/shared/rules/counts';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
 import { useState } from 'react';
 import { Dialog } from '../../components/Dialog';
@@ -11,7 +12,6 @@ import { PlainTable, type Column } from '../../components/PlainTable';
 import { SearchField } from '../../components/SearchField';
 import { StatusPill } from '../../components/StatusPill';
 import { TwoLines } from '../../components/TwoLines';
-import { formatNumber } from '../../helpers/words';
 import { ShiftForm } from './ShiftForm';
 
 const PAGE_SIZE = 6;

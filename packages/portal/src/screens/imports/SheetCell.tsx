@@ -6,7 +6,7 @@ import type {
 } from '@shiftline/shared/contracts/admin/imports';
 import { dateSchema } from '@shiftline/shared/contracts/fields';
 import { formatDate } from '@shiftline/shared/rules/time';
-import { BreakAtDomain } from './BreakAtDomain';
+import { BreakAtDomain } from '../../components/BreakAtDomain';
 import classes from './Import.module.css';
 
 interface SheetCellProps {

@@ -3,19 +3,29 @@
 import { Progress, Stack, Text, ThemeIcon } from '@mantine/core';
 import { Dropzone, type FileRejection } from '@mantine/dropzone';
 import '@mantine/dropzone/styles.layer.css';
+import { hasCode } from '@shiftline/shared/client/apiError';
 import {
   FILE_TOO_LARGE,
   IMPORT_LIMITS,
   MEGABYTE,
+  sheetChoiceSchema,
+  WHICH_SHEET,
   type ImportKind,
 } from '@shiftline/shared/contracts/admin/imports';
+import { formatNumber } from '@shiftline/shared/rules/counts';
 import { FileUp } from 'lucide-react';
 import { useState } from 'react';
 import { useNavigate } from 'react-router';
 import { Banner } from '../../components/Banner';
-import { describeFailure, formatNumber } from '../../helpers/words';
-import { useUpload } from '../../hooks/useImports';
+import { describeFailure } from '../../helpers/words';
+import { useUpload, type ChosenFile } from '../../hooks/useImports';
 import classes from './SheetDrop.module.css';
+import { WhichSheetDialog } from './WhichSheetDialog';
+
+const sheetsIn = (error: unknown) =>
+  hasCode(error, WHICH_SHEET)
+    ? sheetChoiceSchema.parse(error.details).sheets
+    : undefined;
 
 function UploadProgress({ name, share }: { name: string; share: number }) {
   const stage =
@@ -44,12 +54,11 @@ export function SheetDrop({ kind }: { kind: ImportKind }) {
   const navigate = useNavigate();
   const [refusal, setRefusal] = useState<string | null>(null);
 
-  function send([file]: File[]) {
-    if (!file) return;
+  function send(chosen: ChosenFile) {
     setRefusal(null);
-    upload.mutate(file, {
+    upload.mutate(chosen, {
       onSuccess: ({ id }) => navigate(`/import/${id}`),
-      onError: error => setRefusal(describeFailure(error)),
+      onError: error => sheetsIn(error) ?? setRefusal(describeFailure(error)),
     });
   }
   const refuse = (files: FileRejection[]) =>
@@ -57,17 +66,30 @@ export function SheetDrop({ kind }: { kind: ImportKind }) {
 
   if (upload.isPending)
     return (
-      <UploadProgress name={upload.variables.name} share={upload.sentShare} />
+      <UploadProgress
+        name={upload.variables.file.name}
+        share={upload.sentShare}
+      />
     );
+
+  const sheets = sheetsIn(upload.error);
   return (
     <>
+      {upload.isError && sheets && (
+        <WhichSheetDialog
+          fileName={upload.variables.file.name}
+          sheets={sheets}
+          onChoose={sheet => send({ ...upload.variables, sheet })}
+          onClose={upload.reset}
+        />
+      )}
       {refusal && <Banner tone="bad">{refusal}</Banner>}
       <Dropzone
         className={classes.zone}
         multiple={false}
         maxSize={IMPORT_LIMITS.uploadMb * MEGABYTE}
         inputProps={{ 'aria-label': 'Spreadsheet file' }}
-        onDrop={send}
+        onDrop={([file]) => file && send({ file })}
         onReject={refuse}
       >
         <ThemeIcon variant="light" size={56} radius="lg" mb="sm">

@@ -9,10 +9,10 @@ import {
   directionSchema,
   type Direction,
 } from '@shiftline/shared/contracts/fields';
+import { countOf } from '@shiftline/shared/rules/counts';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
 import { useState } from 'react';
 import { FailureBanner } from '../../components/FailureBanner';
-import { countOf } from '../../helpers/words';
 import { usePickShift } from '../../hooks/useImports';
 import { shiftGroups } from './shiftGroups';
 

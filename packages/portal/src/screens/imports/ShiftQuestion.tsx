@@ -2,10 +2,10 @@
 
 import { Button } from '@mantine/core';
 import { importsApi } from '@shiftline/shared/contracts/admin/imports';
+import { countOf } from '@shiftline/shared/rules/counts';
 import { useState } from 'react';
 import { Banner } from '../../components/Banner';
 import { FailureBanner } from '../../components/FailureBanner';
-import { countOf } from '../../helpers/words';
 import { useApiQuery } from '../../hooks/useApi';
 import { PickShiftsDialog } from './PickShiftsDialog';
 

@@ -4,7 +4,7 @@ import type {
   ImportKind,
   ImportSummary,
 } from '@shiftline/shared/contracts/admin/imports';
-import { countOf } from '../../helpers/words';
+import { countOf, countPeople } from '@shiftline/shared/rules/counts';
 
 export const KIND_WORDS = {
   shifts: {
@@ -27,7 +27,7 @@ export const KIND_WORDS = {
     unchanged: 'Already there',
     willTell: 'New people get an invitation by email.',
     told: 'Anyone new is invited by email.',
-    count: (count: number) => countOf(count, 'person', 'people'),
+    count: countPeople,
   },
 } satisfies Record<ImportKind, object>;
 

@@ -8,9 +8,9 @@ import {
   type FileFormat,
   type ReportRange,
 } from '@shiftline/shared/contracts/admin/reports';
+import { countOf } from '@shiftline/shared/rules/counts';
 import { Download } from 'lucide-react';
 import { TwoLines } from '../../components/TwoLines';
-import { countOf } from '../../helpers/words';
 import { useDownload } from '../../hooks/useDownload';
 
 interface ExportFile {

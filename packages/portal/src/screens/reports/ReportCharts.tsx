@@ -9,9 +9,9 @@ import {
   type Report,
   type ReportRange,
 } from '@shiftline/shared/contracts/admin/reports';
+import { formatNumber } from '@shiftline/shared/rules/counts';
 import { noShowRate, punctualRate } from '@shiftline/shared/rules/figures';
 import { Panel } from '../../components/Panel';
-import { formatNumber } from '../../helpers/words';
 import { formatPercent, periodsOf, type Period } from './ranges';
 
 const FRAME = {
@@ -117,7 +117,11 @@ export function ReportCharts({ range, days }: ReportChartsProps) {
             waiting: period.booked - period.attended - period.noShows,
           }))}
           series={RIDE_SERIES}
-          yAxisProps={{ allowDecimals: false }}
+          yAxisProps={{
+            allowDecimals: false,
+            niceTicks: 'snap125',
+            tickCount: 6,
+          }}
           valueFormatter={formatNumber}
         />
       </Panel>

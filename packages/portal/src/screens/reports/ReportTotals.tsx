@@ -4,13 +4,13 @@ import {
   PUNCTUAL_WITHIN_MIN,
   type Figures,
 } from '@shiftline/shared/contracts/admin/reports';
+import { countOf, formatNumber } from '@shiftline/shared/rules/counts';
 import {
   noShowRate,
   punctualRate,
   seatUse,
 } from '@shiftline/shared/rules/figures';
 import { FigureCards } from '../../components/FigureCards';
-import { countOf, formatNumber } from '../../helpers/words';
 import { formatPercent } from './ranges';
 
 export function ReportTotals({ totals }: { totals: Figures }) {

@@ -6,12 +6,12 @@ import type {
   Report,
 } from '@shiftline/shared/contracts/admin/reports';
 import { directionSchema } from '@shiftline/shared/contracts/fields';
+import { countOf, formatNumber } from '@shiftline/shared/rules/counts';
 import { addToGroup, seatUse } from '@shiftline/shared/rules/figures';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
 import { Panel } from '../../components/Panel';
 import { PlainTable } from '../../components/PlainTable';
 import { TwoLines } from '../../components/TwoLines';
-import { countOf, formatNumber } from '../../helpers/words';
 import { formatPercent } from './ranges';
 import classes from './SeatUsePanel.module.css';
 

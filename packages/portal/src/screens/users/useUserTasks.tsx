@@ -11,6 +11,7 @@ import {
   UserX,
 } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
+import { BreakAtDomain } from '../../components/BreakAtDomain';
 import { actionsColumn } from '../../components/PlainTable';
 import { RowMenu } from '../../components/RowMenu';
 import { TwoLines } from '../../components/TwoLines';
@@ -23,13 +24,10 @@ import { SeatsLeftDialog } from './SeatsLeftDialog';
 import { TemporaryPasswordDialog } from './TemporaryPasswordDialog';
 import { UserDialog } from './UserDialog';
 
-/** In a narrow column it breaks before the @. */
 function addressOf({ email, noMailbox }: User) {
-  const [name, domain] = email.split('@');
   return (
     <>
-      {name}
-      <wbr />@{domain}
+      <BreakAtDomain text={email} />
       {noMailbox && ' · no mailbox'}
     </>
   );
