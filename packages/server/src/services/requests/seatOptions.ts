@@ -59,20 +59,24 @@ function waysToTravel(
   });
 }
 
+// The OFFSET keeps it a look-up by index. As a join it reads every past trip.
 const SELECT_CANDIDATES = `
   SELECT way.index, way."routeName", way."isOwnRoute", way."stopId",
-    way."dropOffStopId", t.id AS "tripId", t."shiftDate", t."departAt", v.plate,
+    way."dropOffStopId", t.id AS "tripId", t."shiftDate", t."departAt", t.plate,
     t.capacity - t."seatsTaken" AS "seatsLeft",
     t."departAt" + way."offsetMin" * interval '1 min' AS "pickupAt"
   FROM json_to_recordset($1) AS way(index int, "routeId" uuid, "routeName" text,
     "isOwnRoute" boolean, "stopId" uuid, "dropOffStopId" uuid, "offsetMin" int,
     "idealDeparture" timestamptz)
-  JOIN trips t ON t."routeId" = way."routeId"
-    AND t."departAt" >= way."idealDeparture" - $2::interval
-    AND t."departAt" < way."idealDeparture" + $2::interval + interval '1 min'
-  JOIN vehicles v ON v.id = t."vehicleId"
+  CROSS JOIN LATERAL (
+    SELECT *, (SELECT plate FROM vehicles WHERE id = "vehicleId")
+    FROM trips WHERE "routeId" = way."routeId"
+      AND "departAt" >= way."idealDeparture" - $2::interval
+      AND "departAt" < way."idealDeparture" + $2::interval + interval '1 min'
+    OFFSET 0
+  ) t
   WHERE t.status IN ('scheduled', 'started')
-  ORDER BY t."departAt", v.plate`;
+  ORDER BY t."departAt", t.plate`;
 
 const SELECT_HELD_SEATS = `
   SELECT journey.index, b.id, b."tripId", b.status, b."shiftDate", b."pickupAt",
