@@ -7,13 +7,13 @@ import {
   useQuery,
   useQueryClient,
   type QueryClient,
-  type QueryKey,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { meApi } from '@shiftline/shared/contracts/me';
 import { MINUTE_MS, SECOND_MS } from '@shiftline/shared/rules/time';
 import { useLive, useLiveEvent } from '../context/LiveContext';
 import { useSession } from '../context/SessionContext';
+import { refresh } from '../services/freshness';
 import { queryKeys } from '../services/queryKeys';
 import { useForeground } from './useForeground';
 import { useOffline } from './useOffline';
@@ -25,10 +25,6 @@ const CATCH_UP_GAP_MS = 5 * SECOND_MS;
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
 const { bookings, notifications, requests, trips } = queryKeys;
-
-function refresh(client: QueryClient, ...roots: QueryKey[]) {
-  for (const queryKey of roots) void client.invalidateQueries({ queryKey });
-}
 
 /** What seldom changes isn't read twice in one start. */
 function coverGap(client: QueryClient) {

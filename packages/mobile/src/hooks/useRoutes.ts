@@ -5,6 +5,7 @@ import { meApi } from '@shiftline/shared/contracts/me';
 import { routesApi, type Route } from '@shiftline/shared/contracts/routes';
 import { MINUTE_MS } from '@shiftline/shared/rules/time';
 import { useApi } from '../context/SessionContext';
+import { startFromList } from '../services/freshness';
 import { KEPT_OFFLINE, queryKeys, routeKey } from '../services/queryKeys';
 
 const MINE_KEY = [...queryKeys.routes, 'mine'];
@@ -27,13 +28,11 @@ export function useMyRoutes() {
 
 export function useBusRoute(id = '') {
   const api = useApi();
-  const mine = useQueryClient().getQueryState<Route[]>(MINE_KEY);
   return useQuery({
     queryKey: routeKey(id),
     queryFn: () => api.call(routesApi.get, { params: { id } }),
     enabled: id !== '',
-    initialData: () => mine?.data?.find(route => route.id === id),
-    initialDataUpdatedAt: mine?.dataUpdatedAt,
+    ...startFromList<Route>(useQueryClient(), MINE_KEY, id),
     ...SELDOM_CHANGES,
   });
 }

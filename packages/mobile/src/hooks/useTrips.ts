@@ -4,6 +4,7 @@ import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { ApiClient } from '@shiftline/shared/client/apiClient';
 import { tripsApi, type Trip } from '@shiftline/shared/contracts/trips';
 import { useApi } from '../context/SessionContext';
+import { startFromList } from '../services/freshness';
 import { KEPT_OFFLINE, queryKeys } from '../services/queryKeys';
 
 const LIST_KEY = [...queryKeys.trips, 'list'];
@@ -23,12 +24,10 @@ export function useTrips(subscribed = true) {
 /** Starts from the list's copy, so it opens at once and without signal. */
 export function useTrip(id: string) {
   const api = useApi();
-  const list = useQueryClient().getQueryState<Trip[]>(LIST_KEY);
   return useQuery({
     queryKey: [...queryKeys.trips, id],
     queryFn: () => api.call(tripsApi.get, { params: { id } }),
-    initialData: () => list?.data?.find(trip => trip.id === id),
-    initialDataUpdatedAt: list?.dataUpdatedAt,
+    ...startFromList<Trip>(useQueryClient(), LIST_KEY, id),
     gcTime: 0,
   });
 }
