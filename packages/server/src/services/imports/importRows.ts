@@ -26,10 +26,12 @@ const outcomesOf = (show: RowFilter): RowOutcome[] => {
   return show === 'ready' ? ['new', 'changed'] : [show];
 };
 
+// Column by column, which PostgreSQL takes apart faster than records.
 const INSERT = `
   INSERT INTO import_rows ("importId", "orgId", id, cells, outcome, problem, note)
-  SELECT $1, $2, given.* FROM json_to_recordset($3)
-    AS given("row" int, cells json, outcome row_outcome, problem json, note text)`;
+  SELECT $1, $2, given.* FROM ROWS FROM (
+    unnest($3::int[]), json_array_elements($4), unnest($5::row_outcome[]),
+    unnest($6::json[]), unnest($7::text[])) given`;
 
 const writeWith =
   (statement: string) =>
@@ -38,7 +40,11 @@ const writeWith =
       await queryRows(tx.db, statement, [
         job.id,
         job.orgId,
-        JSON.stringify(batch),
+        batch.map(({ row }) => row),
+        JSON.stringify(batch.map(({ cells }) => cells)),
+        batch.map(({ outcome }) => outcome),
+        batch.map(({ problem }) => problem),
+        batch.map(({ note }) => note),
       ]);
   };
 

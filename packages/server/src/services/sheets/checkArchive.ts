@@ -1,24 +1,32 @@
 // Refuses an .xlsx that is past a limit before the slow work of parsing it.
 
-import type { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+import { inflateRawSync } from 'node:zlib';
 import {
   IMPORT_LIMITS,
   MEGABYTE,
 } from '@shiftline/shared/contracts/admin/imports';
 import yauzl from 'yauzl';
 import { tooManyRows, unpacksTooLarge } from './faults';
-import { MAX_FILLED_ROWS } from './grid';
+import { EXCEL_LAST_ROW, MAX_FILLED_ROWS } from './grid';
 
-/** Rows that only carry formatting don't count. May count a few too few. */
-async function checkRowCount(part: Readable): Promise<void> {
-  let filled = 0;
-  let tail = '';
-  for await (const chunk of part.setEncoding('latin1')) {
-    const rows = `${tail}${chunk}`.split('row>');
-    tail = rows.pop()?.slice(-2000) ?? '';
-    filled += rows.filter(row => /(v|is)>/.test(row)).length;
-    if (filled > MAX_FILLED_ROWS) throw tooManyRows();
-  }
+/** Fails on a part that is larger than it claims. */
+async function unpack(archive: yauzl.ZipFile, entry: yauzl.Entry) {
+  const packed = await buffer(
+    await archive.openReadStreamPromise(entry, { decodeFileData: false })
+  );
+  return entry.isCompressed()
+    ? inflateRawSync(packed, { maxOutputLength: entry.uncompressedSize || 1 })
+    : packed;
+}
+
+/** Rows that only carry formatting don't count. */
+function hasTooManyRows(part: Buffer): boolean {
+  const rows = part.toString('latin1').split('row>', EXCEL_LAST_ROW);
+  return (
+    rows.length > MAX_FILLED_ROWS &&
+    rows.filter(row => /(v|is)>/.test(row)).length > MAX_FILLED_ROWS
+  );
 }
 
 export async function checkArchive(content: Buffer): Promise<void> {
@@ -30,7 +38,6 @@ export async function checkArchive(content: Buffer): Promise<void> {
     if (declared > IMPORT_LIMITS.unpackedMb * MEGABYTE) throw unpacksTooLarge();
     entries.push(entry);
   }
-  // Every part is unpacked, since yauzl stops at one that understates its size.
   for (const entry of entries)
-    await checkRowCount(await archive.openReadStreamPromise(entry));
+    if (hasTooManyRows(await unpack(archive, entry))) throw tooManyRows();
 }

@@ -2,6 +2,8 @@
 
 import { IMPORT_LIMITS } from '@shiftline/shared/contracts/admin/imports';
 
+export const EXCEL_LAST_ROW = 1_048_576;
+
 /** How far down the header may be. */
 export const HEADER_SEARCH_ROWS = 100;
 

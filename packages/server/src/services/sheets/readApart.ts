@@ -3,6 +3,7 @@
 
 import { fork, type ChildProcess } from 'node:child_process';
 import { on } from 'node:events';
+import { MEGABYTE } from '@shiftline/shared/contracts/admin/imports';
 import type { RefusalBody } from '@shiftline/shared/contracts/refusal';
 import { MINUTE_MS } from '@shiftline/shared/rules/time';
 import pLimit from 'p-limit';
@@ -23,6 +24,7 @@ export type ReaderReply =
   | { status: number; refusal: RefusalBody };
 
 const HEAP_LIMIT_MB = 640;
+const LARGE_FILE = 2 * MEGABYTE;
 const TIME_LIMIT_MS = 2 * MINUTE_MS;
 
 let reader: ChildProcess | undefined;
@@ -31,7 +33,12 @@ const inTurn = pLimit(1);
 function runningReader(...options: string[]): ChildProcess {
   if (reader?.connected && !reader.killed) return reader;
   reader = fork(new URL('./reader.worker.js', import.meta.url), options, {
-    execArgv: [...process.execArgv, `--max-old-space-size=${HEAP_LIMIT_MB}`],
+    execArgv: [
+      ...process.execArgv,
+      `--max-old-space-size=${HEAP_LIMIT_MB}`,
+      // An idle process shrinks its young heap, and then parses slowly.
+      '--min-semi-space-size=16',
+    ],
     serialization: 'advanced',
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
   });
@@ -60,6 +67,9 @@ async function run(task: ReaderTask): Promise<Sheet> {
     }
   } finally {
     clearTimeout(timeLimit);
+    // A large file leaves it holding memory that checking the rows now needs.
+    if (task.upload.content.length > LARGE_FILE && child.kill('SIGKILL'))
+      prepareReader();
   }
   // Running out of time or of memory both end it with a signal.
   throw child.signalCode

@@ -3,7 +3,7 @@
 import { once } from 'node:events';
 import { PassThrough, type Readable } from 'node:stream';
 import type { DataValidation, Style, Workbook } from 'exceljs';
-import { columnLetters } from './grid';
+import { columnLetters, EXCEL_LAST_ROW } from './grid';
 import type { OutputCell, OutputColumn, OutputSheet } from './output';
 import { eachInTurns } from './turns';
 
@@ -14,7 +14,6 @@ declare module 'exceljs' {
   }
 }
 
-const EXCEL_LAST_ROW = 1_048_576;
 const LAST_ROW_WITH_CHOICES = 20_000;
 
 // The writer remembers a style by identity, so cells share these objects.
