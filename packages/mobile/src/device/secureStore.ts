@@ -1,18 +1,31 @@
 // Secrets, in the iOS Keychain or under an Android Keystore key.
 
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { deleteItem, getItem, setItem } from 'react-native-sensitive-info';
 import type { SecureStore } from './types';
 
 /** The library's default asks for a fingerprint or a face on every read. */
 const UNPROMPTED = { accessControl: 'none' } as const;
 
+/**
+ * The Keychain outlives the app, and the app's own storage doesn't. A secret
+ * with no receipt there was left by an earlier installation.
+ */
+const receiptFor = (key: string) => `secretReceipt.${key}`;
+
 export const secureStore: SecureStore = {
   async read(key) {
+    if ((await AsyncStorage.getItem(receiptFor(key))) === null) {
+      // If this fails, the next read tries again.
+      await deleteItem(key).catch(() => false);
+      return null;
+    }
     const item = await getItem(key, UNPROMPTED);
     return item?.value ?? null;
   },
   async write(key, value) {
     await setItem(key, value, UNPROMPTED);
+    await AsyncStorage.setItem(receiptFor(key), 'written');
   },
   async remove(key) {
     await deleteItem(key);

@@ -1,7 +1,9 @@
 // The gathered device and its smallest adapters.
 
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as awake from '@sayem314/react-native-keep-awake';
 import { trigger } from 'react-native-haptic-feedback';
+import { getItem } from 'react-native-sensitive-info';
 import { createNativeDevice } from '../../src/device/nativeDevice';
 
 jest.mock('../../src/device/DateTimeDialog', () => ({}));
@@ -51,6 +53,22 @@ test('a secret is read back as text, with no prompt, until it is removed', async
   expect(await secureStore.read('signIn')).toBe('token');
   await secureStore.remove('signIn');
   expect(await secureStore.read('signIn')).toBeNull();
+});
+
+test('a secret that outlived a reinstall is erased unread', async () => {
+  const { secureStore } = deviceWith();
+  await secureStore.write('signIn', 'token');
+  await AsyncStorage.clear();
+  expect(await secureStore.read('signIn')).toBeNull();
+  expect(await getItem('signIn')).toBeNull();
+});
+
+test('storage that fails is not taken for a reinstall', async () => {
+  const { secureStore } = deviceWith();
+  await secureStore.write('signIn', 'token');
+  AsyncStorage.getItem.mockRejectedValueOnce(new Error('Locked'));
+  await expect(secureStore.read('signIn')).rejects.toThrow('Locked');
+  expect(await secureStore.read('signIn')).toBe('token');
 });
 
 test('the screen stays on until the last hold is released', () => {
