@@ -93,17 +93,29 @@ test('the camera waits for a ready map with room, then follows new values only',
   layOut(screen.root, { height: 700 });
   layOut(screen.root, { height: 480 });
   act(() => propsOf(MapView).onMapReady());
+  pass(1000);
   expect(fits.calls).toHaveLength(0);
 
   layOut(screen.root, { height: 700 });
-  expect(propsOf(MapView).mapPadding).toMatchObject(covered);
-  screen.rerender(mapOf({ covered, focus: [{ ...west }, { ...east }] }));
-  screen.rerender(mapOf({ covered, focus: null }));
-  screen.rerender(mapOf({ covered, focus: [east] }));
+  pass(1000);
+  for (const focus of [[{ ...west }, { ...east }], null, [east]]) {
+    screen.rerender(mapOf({ covered, focus }));
+    pass(1000);
+  }
   expect(fits.calls.map(([, { animated }]) => animated)).toEqual([false, true]);
 
   const [low, high] = fits.calls[1][0];
   expect(high.latitude - low.latitude).toBeCloseTo(0.004, 6);
+});
+
+test('the camera moves only after the frame that pads the map', () => {
+  const covered = { top: 90, bottom: 400 };
+  show({ covered });
+  expect(propsOf(MapView).mapPadding).toMatchObject(covered);
+  pass(17);
+  expect(commands.fitToCoordinates).not.toHaveBeenCalled();
+  pass(1000);
+  expect(commands.fitToCoordinates).toHaveBeenCalledTimes(1);
 });
 
 test('only the user’s own gesture counts as a pan', () => {

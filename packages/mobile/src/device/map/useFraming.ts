@@ -9,6 +9,11 @@ import { cornersAround } from './coordinates';
 
 /** Room for a pin, which stands above its point. */
 const MARGIN = 52;
+/**
+ * Android runs a frame's commands before it applies that frame's props. Sent at
+ * once, a fit would use the old padding and leave points under the sheet.
+ */
+const PADDED_WITHIN_MS = 100;
 
 /** `clearHeight` is 0 until the map is ready and has a size. */
 export function useFraming(
@@ -32,5 +37,8 @@ export function useFraming(
   });
 
   const values = focusKey(focus);
-  useEffect(() => frame(), [values, clearHeight]);
+  useEffect(() => {
+    const timer = setTimeout(() => frame(), PADDED_WITHIN_MS);
+    return () => clearTimeout(timer);
+  }, [values, clearHeight]);
 }
