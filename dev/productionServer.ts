@@ -18,7 +18,7 @@ const BUILT_SERVER = fileURLToPath(
   new URL('../packages/server/dist/server.js', import.meta.url)
 );
 
-export interface ServerProcess {
+interface ServerProcess {
   url: string;
   port: number;
   pid: number;

@@ -1,4 +1,4 @@
-// The local PushChannel: it asks for news every 30 seconds while the app is open.
+// The local PushChannel: an app that is in front polls for news twice a minute.
 
 import { AppState } from 'react-native';
 import type {

@@ -1,3 +1,5 @@
+/* The phone app's own Inter files, for the preview. */
+
 @font-face {
   font-family: Inter-Regular;
   src: url('../../packages/mobile/src/assets/fonts/Inter-Regular.ttf');

@@ -1,3 +1,5 @@
+// Babel, for Metro and Jest.
+
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [

@@ -1,3 +1,5 @@
+// The phone app's tests, which run on fake timers.
+
 const modules = '<rootDir>/../../node_modules';
 
 // Far from every organisation in the tests, to show up any use of it.

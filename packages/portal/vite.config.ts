@@ -1,3 +1,5 @@
+// The portal's production build.
+
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 

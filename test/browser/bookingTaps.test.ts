@@ -66,7 +66,7 @@ test('one trip takes 2 taps, its trip home 1 more, and cancelling 2', async () =
   await expect.poll(seats).toEqual([WEDNESDAY[1]]);
 });
 
-test('a trip to work with its trip home takes 4 taps through Trip detail', async () => {
+test('booking both ways takes 4 taps through Trip detail', async () => {
   const { tap, seats } = await openHome();
 
   await tap('Book', /^05:00/, /^Add the trip home/, 'Book 2 trips');

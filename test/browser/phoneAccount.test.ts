@@ -1,3 +1,5 @@
+// A new rider's first minutes in the app.
+
 import { meApi } from '@shiftline/shared/contracts/me';
 import { test } from 'vitest';
 import { hashPassword } from '../../packages/server/src/services/accounts/passwords';

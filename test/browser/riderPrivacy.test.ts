@@ -1,3 +1,5 @@
+// What the app reads and sends of a rider's location.
+
 import { test } from 'vitest';
 import { berlin, createSite, expect, startProduct } from './support/product';
 import { photographCode, press, shown } from './support/ride';

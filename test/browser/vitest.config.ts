@@ -1,3 +1,5 @@
+// `npm run test:browser`: Vitest runs the tests, and Playwright drives Chromium.
+
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 

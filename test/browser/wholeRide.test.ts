@@ -1,3 +1,5 @@
+// A rider's and a driver's phone, from signing in to the end of the trip.
+
 import type { Page } from '@playwright/test';
 import { bookingsApi } from '@shiftline/shared/contracts/bookings';
 import { test } from 'vitest';

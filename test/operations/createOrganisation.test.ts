@@ -1,3 +1,5 @@
+// The built `org:create` command.
+
 import { execFile } from 'node:child_process';
 import { tmpdir } from 'node:os';
 import { fileURLToPath } from 'node:url';

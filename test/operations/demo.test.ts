@@ -1,3 +1,5 @@
+// The demo site that `npm run dev` lays out.
+
 import { boardingApi } from '@shiftline/shared/contracts/boarding';
 import { bookingsApi } from '@shiftline/shared/contracts/bookings';
 import { meApi } from '@shiftline/shared/contracts/me';

@@ -1,3 +1,5 @@
+// What `npm run dev` says when it can't start.
+
 import { spawnSync } from 'node:child_process';
 import { createServer } from 'node:net';
 import { expect, test } from 'vitest';

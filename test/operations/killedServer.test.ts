@@ -1,3 +1,5 @@
+// The built server, killed or stopped in the middle of its work.
+
 import { importsApi } from '@shiftline/shared/contracts/admin/imports';
 import { adminTripsApi } from '@shiftline/shared/contracts/admin/trips';
 import { afterAll, expect, test } from 'vitest';

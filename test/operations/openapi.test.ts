@@ -1,3 +1,5 @@
+// The OpenAPI file is up to date.
+
 import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { OPENAPI_FILE, openApiJson } from '../../dev/openapi/document';

@@ -1,3 +1,5 @@
+// The built server while PostgreSQL, SMTP or a socket is away.
+
 import { announcementsApi } from '@shiftline/shared/contracts/admin/announcements';
 import { adminTripsApi } from '@shiftline/shared/contracts/admin/trips';
 import { usersApi } from '@shiftline/shared/contracts/admin/users';

@@ -1,3 +1,5 @@
+// Calls that race each other on two built servers.
+
 import { adminTripsApi } from '@shiftline/shared/contracts/admin/trips';
 import { usersApi } from '@shiftline/shared/contracts/admin/users';
 import { expect, test } from 'vitest';

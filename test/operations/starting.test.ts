@@ -1,3 +1,5 @@
+// Starting the built server.
+
 import { expect, onTestFinished, test } from 'vitest';
 import { createThrowAwayDatabase } from '../../dev/database';
 import { startProductionServer } from '../../dev/productionServer';

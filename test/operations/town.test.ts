@@ -1,3 +1,5 @@
+// The preview's made-up bus.
+
 import { metresBetween } from '@shiftline/shared/rules/geo';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';

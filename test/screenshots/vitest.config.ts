@@ -1,3 +1,5 @@
+// Runs the screenshot script on the browser tests' harness.
+
 import { defineConfig } from 'vitest/config';
 import browserConfig from '../browser/vitest.config.ts';
 

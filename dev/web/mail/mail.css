@@ -1,3 +1,5 @@
+/* The mail inbox page. */
+
 .inbox {
   display: grid;
   grid-template: 100% / minmax(200px, 380px) minmax(50%, 1fr);

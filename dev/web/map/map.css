@@ -1,3 +1,5 @@
+/* The town map and its markers. */
+
 .town-map {
   --pill: #fff;
   --on-pill: #0e1116;

@@ -1,3 +1,5 @@
+/* What a phone's system draws around the app: bars, launcher, tray and camera. */
+
 html,
 body,
 #root {

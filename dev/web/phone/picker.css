@@ -1,3 +1,5 @@
+/* The stand-in date and time pickers. */
+
 .picker {
   width: 308px;
   max-width: calc(100% - 48px);

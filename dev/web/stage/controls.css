@@ -1,3 +1,5 @@
+/* The panels of controls beside the two phones. */
+
 .stage aside {
   display: grid;
   grid-template-columns: 100%;

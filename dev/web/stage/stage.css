@@ -1,3 +1,5 @@
+/* The layout of the two-phone page. */
+
 .stage {
   display: grid;
   grid-template: 100% / clamp(316px, 22vw, 360px) 1fr 284px;

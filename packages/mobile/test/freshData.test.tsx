@@ -1,3 +1,5 @@
+// How socket events refresh what the app has loaded.
+
 import { screen } from '@testing-library/react-native';
 import { bookingsApi } from '@shiftline/shared/contracts/bookings';
 import { meApi } from '@shiftline/shared/contracts/me';

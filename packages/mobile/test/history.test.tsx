@@ -1,3 +1,5 @@
+// The History screen.
+
 import { screen } from '@testing-library/react-native';
 import { createPhone, openTab, tap } from './support/phone';
 

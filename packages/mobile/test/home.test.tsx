@@ -1,3 +1,5 @@
+// Which trips a rider's Home shows, and what it says of them.
+
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { bookingsApi } from '@shiftline/shared/contracts/bookings';

@@ -1,3 +1,5 @@
+// The app with no network, or a server that doesn't answer.
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { bookingsApi } from '@shiftline/shared/contracts/bookings';
@@ -111,7 +113,7 @@ describe('a booking', () => {
     expect(server.callsTo(bookingsApi.create)).toEqual([]);
   });
 
-  test('whose reply was lost shows up at the next refresh', async () => {
+  test('that was made but never answered appears once the list reloads', async () => {
     const server = await bookWhile('lossy');
     expect(screen.getByText('No connection')).toBeVisible();
 

@@ -1,3 +1,5 @@
+// The Profile screen and the home pickup.
+
 import { act, screen } from '@testing-library/react-native';
 import { authApi } from '@shiftline/shared/contracts/auth';
 import { meApi } from '@shiftline/shared/contracts/me';

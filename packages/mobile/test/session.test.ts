@@ -1,3 +1,5 @@
+// Keeping and refreshing a phone's tokens.
+
 import { authApi } from '@shiftline/shared/contracts/auth';
 import { meApi } from '@shiftline/shared/contracts/me';
 import { openSession } from '../src/services/session';

@@ -1,3 +1,5 @@
+// Signing in and being signed out on the phone.
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
@@ -78,7 +80,7 @@ test('an admin is pointed to the portal', async () => {
   );
 });
 
-test('a deactivated user is signed out at the next refresh', async () => {
+test('a refused refresh returns a deactivated user to Sign in', async () => {
   const { open, server, site, secrets } = createPhone();
   await open();
   await expectHome();

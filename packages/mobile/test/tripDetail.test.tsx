@@ -1,3 +1,5 @@
+// Booking, changing and cancelling on Trip detail.
+
 import { screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '@shiftline/shared/rules/time';
 import { createPhone, pass, tap } from './support/phone';

@@ -1,3 +1,5 @@
+// The week's trips, and booking from the list.
+
 import { screen } from '@testing-library/react-native';
 import { createPhone, tap } from './support/phone';
 
@@ -117,7 +119,7 @@ test('with no home stop a trip home asks where to get off, until one is set', as
   expect(site.bookings).toMatchObject([{ destinationName: 'Mill Lane' }]);
 });
 
-test('a rider with no route is told whom to ask', async () => {
+test('without a route, Trips points the rider to their admin', async () => {
   await createPhone({ routeId: null, homeStopId: null }).open();
   await tap('Book');
 

@@ -1,3 +1,5 @@
+// What people typed passes through the app's wording unchanged.
+
 import { describeNotice } from '@shiftline/shared/rules/noticeText';
 import { noticeText } from '../src/helpers/words';
 import { i18n } from '../src/i18n/i18n';

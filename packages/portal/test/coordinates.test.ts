@@ -1,3 +1,5 @@
+// Reading a place from pasted coordinates or a map link.
+
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import {

@@ -1,3 +1,5 @@
+// Grouping the departures of several routes into shifts.
+
 import { expect, test } from 'vitest';
 import { shiftGroups } from '../src/screens/imports/shiftGroups';
 

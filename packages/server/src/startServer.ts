@@ -14,12 +14,12 @@ const SHUTDOWN_GRACE_MS = 10_000;
 // Longer than a proxy's usual 60 s, so that the proxy closes first.
 const KEEP_ALIVE_MS = 75_000;
 
-export interface ServerParts extends Omit<Context, 'db' | 'publish'> {
+interface ServerParts extends Omit<Context, 'db' | 'publish'> {
   portalDirectory?: string;
   jobs?: readonly Job[];
 }
 
-export interface RunningServer {
+interface RunningServer {
   ctx: Context;
   port: number;
   /** Answers open requests and finishes running sweeps first. */

@@ -1,3 +1,5 @@
+// The migrations, and the rules that the database keeps by itself.
+
 import { systemApi } from '@shiftline/shared/contracts/system';
 import { expect, test } from 'vitest';
 import { BookingEntity } from '../src/db/entities/Booking';

@@ -1,3 +1,5 @@
+// Reading the server's settings from its environment.
+
 import { expect, test } from 'vitest';
 import { readSettings, settingsSchema } from '../src/config/settings';
 import { testEnvironment } from './support/environment';

@@ -1,3 +1,5 @@
+// Spreading an event for a crowd over time.
+
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { staggered } from '../src/live/staggered';
 

@@ -1,3 +1,5 @@
+// The wording of each kind of notification.
+
 import { expect, test } from 'vitest';
 import { describeNotice } from '../src/rules/noticeText';
 

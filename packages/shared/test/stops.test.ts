@@ -1,3 +1,5 @@
+// A rider's default pickup and drop-off.
+
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { defaultStops, stopsFromOne } from '../src/rules/stops';

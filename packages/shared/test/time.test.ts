@@ -1,3 +1,5 @@
+// Local dates, clock times and shift dates.
+
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import {

@@ -1,3 +1,5 @@
+// Proposing a rider's usual week.
+
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { addDays } from '../src/rules/time';

@@ -1,3 +1,5 @@
+// The acceptance checks of QR check-in.
+
 import { bookingsApi } from '@shiftline/shared/contracts/bookings';
 import { MINUTE_MS } from '@shiftline/shared/rules/time';
 import { test } from 'vitest';

@@ -1,3 +1,5 @@
+// The acceptance checks of booking, cancelling and starting offline.
+
 import { bookingsApi } from '@shiftline/shared/contracts/bookings';
 import { test } from 'vitest';
 import { berlin, createSite, expect, startProduct } from '../support/product';

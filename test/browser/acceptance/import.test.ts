@@ -1,3 +1,5 @@
+// The acceptance check of the shift-sheet import.
+
 import { bookingsApi } from '@shiftline/shared/contracts/bookings';
 import { test } from 'vitest';
 import { berlin, createSite, expect, startProduct } from '../support/product';

@@ -1,3 +1,5 @@
+// The acceptance checks that end in a notification.
+
 import { adminTripsApi } from '@shiftline/shared/contracts/admin/trips';
 import { notificationsApi } from '@shiftline/shared/contracts/notifications';
 import { MINUTE_MS } from '@shiftline/shared/rules/time';
@@ -71,7 +73,7 @@ test('Acceptance 10: Trip cancelled', async () => {
   ).toBeVisible();
 });
 
-test('a rider whose app is closed gets the cancellation by mail, and later in the inbox', async () => {
+test('with the app closed a cancellation is mailed, and waits in the inbox', async () => {
   const site = await createSite(product);
   const trip = await site.addTrip(berlin('2027-01-13 05:00'));
   await site.addBooking(trip);

@@ -1,3 +1,5 @@
+// The acceptance check of live tracking.
+
 import { trackingApi } from '@shiftline/shared/contracts/tracking';
 import { localTime } from '@shiftline/shared/rules/time';
 import { test } from 'vitest';

@@ -1,3 +1,5 @@
+// When a driver's phone shares its location, and when it stops.
+
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { trackingApi } from '@shiftline/shared/contracts/tracking';

@@ -1,3 +1,5 @@
+// The driver's rotating code.
+
 import { screen } from '@testing-library/react-native';
 import { pass, tap } from '../support/phone';
 import { driverPhone } from '../support/runningPhones';

@@ -1,3 +1,5 @@
+// The driver's Today and trip screens, with and without signal.
+
 import { screen } from '@testing-library/react-native';
 import { boardingApi } from '@shiftline/shared/contracts/boarding';
 import { tripsApi } from '@shiftline/shared/contracts/trips';

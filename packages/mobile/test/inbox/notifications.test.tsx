@@ -1,3 +1,5 @@
+// Notifications on the phone: delivery, taps and the inbox.
+
 import { screen } from '@testing-library/react-native';
 import { notificationsApi } from '@shiftline/shared/contracts/notifications';
 import { createPollingPushChannel } from '../../../../dev/device/pollingPushChannel';

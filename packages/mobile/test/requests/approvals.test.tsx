@@ -1,3 +1,5 @@
+// A manager's Approvals screen.
+
 import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 import { requestsApi } from '@shiftline/shared/contracts/requests';

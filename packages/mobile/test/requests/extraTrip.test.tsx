@@ -1,3 +1,5 @@
+// The extra-trip form and My requests.
+
 import { act, screen } from '@testing-library/react-native';
 import { requestsApi } from '@shiftline/shared/contracts/requests';
 import { berlin } from '../support/fakeSite';

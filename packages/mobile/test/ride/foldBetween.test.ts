@@ -1,3 +1,5 @@
+// Folding a long list of stops around the ones that matter.
+
 import fc from 'fast-check';
 import { foldBetween } from '../../src/helpers/foldBetween';
 

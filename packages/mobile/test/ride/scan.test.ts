@@ -1,3 +1,5 @@
+// The Scan to board screen.
+
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Linking } from 'react-native';
 import { boardingApi } from '@shiftline/shared/contracts/boarding';

@@ -1,3 +1,5 @@
+// Which of the codes that the camera reads reach the server.
+
 import fc from 'fast-check';
 import { ApiError } from '@shiftline/shared/client/apiError';
 import { createScanGate } from '../../src/services/scanGate';

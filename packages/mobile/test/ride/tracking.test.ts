@@ -1,3 +1,5 @@
+// Following the bus: Live tracking, Home's card and the arrival alert.
+
 import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { trackingApi } from '@shiftline/shared/contracts/tracking';

@@ -1,3 +1,5 @@
+/* A dialog's frame. Class names that match Mantine's parts style those parts. */
+
 .content {
   border: 1px solid var(--colour-line);
   overflow-wrap: break-word;

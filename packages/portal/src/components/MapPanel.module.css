@@ -1,3 +1,5 @@
+/* A map and the panel around it. */
+
 .panel {
   position: relative;
   overflow: hidden;

@@ -1,3 +1,5 @@
+/* A table that scrolls, with tick boxes and sortable headings. */
+
 .scroller {
   position: relative;
   margin-inline: -0.5rem;

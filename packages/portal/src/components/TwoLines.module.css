@@ -1,3 +1,5 @@
+/* A cell with a name above its detail. */
+
 .cell {
   min-width: 4.75rem;
   font-variant-numeric: normal;

@@ -1,3 +1,5 @@
+/* The label beside a marker. */
+
 .label {
   padding: 0.125rem 0.5rem;
   border-radius: var(--mantine-radius-xl);

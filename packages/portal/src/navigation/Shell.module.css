@@ -1,3 +1,5 @@
+/* The frame around every page. */
+
 .shell {
   display: flex;
   min-height: 100dvh;

@@ -1,3 +1,5 @@
+/* The side menu's sections and links. */
+
 .menu {
   display: flex;
   flex-direction: column;

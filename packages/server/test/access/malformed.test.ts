@@ -1,3 +1,5 @@
+// Every route, given input that is wrong, awkward or unreadable.
+
 import {
   importsApi,
   IMPORT_LIMITS,

@@ -1,3 +1,5 @@
+// Every route, called by those who may not use it.
+
 import { randomUUID } from 'node:crypto';
 import { addMinutes } from '@shiftline/shared/rules/time';
 import { describe, expect, test } from 'vitest';

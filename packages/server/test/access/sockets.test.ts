@@ -1,3 +1,5 @@
+// Who can open a socket, and what it hears.
+
 import { announcementsApi } from '@shiftline/shared/contracts/admin/announcements';
 import { adminBookingsApi } from '@shiftline/shared/contracts/admin/bookings';
 import { adminTripsApi } from '@shiftline/shared/contracts/admin/trips';

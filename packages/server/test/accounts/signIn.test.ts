@@ -1,3 +1,5 @@
+// Signing in by password or code, and the limits on attempts.
+
 import { authApi, portalAuthApi } from '@shiftline/shared/contracts/auth';
 import { meApi } from '@shiftline/shared/contracts/me';
 import { MINUTE_MS } from '@shiftline/shared/rules/time';

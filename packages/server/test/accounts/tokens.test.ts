@@ -1,3 +1,5 @@
+// The life of a sign-in: refreshing, ending, and a new password.
+
 import { authApi } from '@shiftline/shared/contracts/auth';
 import { meApi } from '@shiftline/shared/contracts/me';
 import { DAY_MS, MINUTE_MS } from '@shiftline/shared/rules/time';
@@ -81,7 +83,7 @@ describe('tokens', () => {
     ).toBe(0);
   });
 
-  test('a deactivated user is signed out at the next refresh', async () => {
+  test('after deactivation a refresh is refused', async () => {
     const tokens = await signInRider();
     await server.db.update(UserEntity, tokens.user.id, { active: false });
     await expectEnded(tokens);

@@ -1,3 +1,5 @@
+// What the estimator learns from finished trips.
+
 import { decodeLine, metresBetween } from '@shiftline/shared/rules/geo';
 import { expect, test } from 'vitest';
 import { layCourse, learnedLineOf } from '../../src/services/arrivals/course';

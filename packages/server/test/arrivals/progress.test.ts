@@ -1,3 +1,5 @@
+// How the estimator follows a bus along its route, on made-up traces.
+
 import { describe, expect, test } from 'vitest';
 import { drive, point, stopsAt } from '../support/madeUpRoads';
 import { ride, STRAIGHT, taught } from './ride';
@@ -38,7 +40,7 @@ describe.each(['with no history', 'on a learned road'])('%s', history => {
     OUT_AND_BACK
   );
 
-  test('a bus that waits at its first stop is never early, and grows late', () => {
+  test('parked at stop 1, a bus is on time until departure, then ever later', () => {
     const told = straight(drive(-1800, [[0, 0, 2400]]));
     expect(passedCounts(told)).toEqual([0]);
     expect(told[0].estimates).toEqual(

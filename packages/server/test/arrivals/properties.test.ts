@@ -1,3 +1,5 @@
+// What holds of the estimator for any stops and fixes.
+
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { drive, point } from '../support/madeUpRoads';

@@ -17,7 +17,7 @@ export const STRAIGHT = stopsAt(
 );
 
 /** Day 0 is a Monday. */
-export const departure = (day: number, hour = 5) =>
+const departure = (day: number, hour = 5) =>
   departureOf(Date.UTC(2027, 0, 4 + day, hour), 'UTC');
 
 const stored = value => JSON.parse(JSON.stringify(value));

@@ -1,3 +1,5 @@
+// Attendance set by hand, by a driver or an admin.
+
 import { expect, test } from 'vitest';
 import { BookingEntity } from '../../src/db/entities/Booking';
 import { at, runningTrip } from '../support/runningTrip';

@@ -1,3 +1,5 @@
+// Checking in by QR code.
+
 import { randomUUID } from 'node:crypto';
 import { bookingsApi } from '@shiftline/shared/contracts/bookings';
 import fc from 'fast-check';

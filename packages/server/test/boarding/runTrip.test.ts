@@ -1,3 +1,5 @@
+// Starting and ending a trip.
+
 import { boardingApi } from '@shiftline/shared/contracts/boarding';
 import { trackingApi } from '@shiftline/shared/contracts/tracking';
 import { expect, test } from 'vitest';

@@ -1,3 +1,5 @@
+// A rider books, cancels and switches a seat.
+
 import { bookingsApi } from '@shiftline/shared/contracts/bookings';
 import { tripsApi } from '@shiftline/shared/contracts/trips';
 import { addMinutes } from '@shiftline/shared/rules/time';

@@ -1,3 +1,5 @@
+// What a phone reads: trips, history, the usual week and routes.
+
 import { bookingsApi } from '@shiftline/shared/contracts/bookings';
 import { meApi } from '@shiftline/shared/contracts/me';
 import { routesApi } from '@shiftline/shared/contracts/routes';

@@ -1,3 +1,5 @@
+// The queue that places bookings in rounds.
+
 import { expect, test } from 'vitest';
 import { bookSeat } from '../../src/services/bookings/ownBookings';
 import { inTransaction } from '../../src/services/context';

@@ -1,3 +1,5 @@
+// Placing many seats at once.
+
 import { noticeSchema } from '@shiftline/shared/contracts/notices';
 import fc from 'fast-check';
 import { beforeEach, expect, test } from 'vitest';

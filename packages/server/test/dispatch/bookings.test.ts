@@ -1,3 +1,5 @@
+// An admin books, moves and releases riders' seats.
+
 import { adminBookingsApi as seats } from '@shiftline/shared/contracts/admin/bookings';
 import { adminTripsApi } from '@shiftline/shared/contracts/admin/trips';
 import { beforeEach, expect, test } from 'vitest';

@@ -3,7 +3,9 @@
 import { BookingEntity } from '../../src/db/entities/Booking';
 import { NotificationEntity } from '../../src/db/entities/Notification';
 import { TripEntity } from '../../src/db/entities/Trip';
-import { createSite } from '../support/site';
+import { berlin, createSite } from '../support/site';
+
+export const iso = (time: string) => berlin(time).toISOString();
 
 export async function openDesk(server) {
   const site = await createSite(server);

@@ -1,13 +1,14 @@
+// An admin changes a trip's time, driver or bus.
+
 import { activityApi } from '@shiftline/shared/contracts/admin/activity';
 import { adminTripsApi as trips } from '@shiftline/shared/contracts/admin/trips';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { berlin } from '../support/site';
 import { startTestServer } from '../support/testServer';
-import { openDesk } from './desk';
+import { iso, openDesk } from './desk';
 
 const server = await startTestServer();
 const EARLY = berlin('2027-01-13 05:00');
-const iso = (time: string) => berlin(time).toISOString();
 
 let desk;
 beforeEach(async () => {

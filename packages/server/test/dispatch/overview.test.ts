@@ -1,3 +1,5 @@
+// What admins see of their trips, and announcements.
+
 import { activityApi } from '@shiftline/shared/contracts/admin/activity';
 import { announcementsApi } from '@shiftline/shared/contracts/admin/announcements';
 import { todayApi } from '@shiftline/shared/contracts/admin/today';

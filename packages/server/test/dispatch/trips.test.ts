@@ -1,14 +1,15 @@
+// An admin adds and cancels trips, also while riders book.
+
 import { adminBookingsApi } from '@shiftline/shared/contracts/admin/bookings';
 import { adminTripsApi as trips } from '@shiftline/shared/contracts/admin/trips';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { UserEntity } from '../../src/db/entities/User';
 import { berlin } from '../support/site';
 import { startTestServer } from '../support/testServer';
-import { openDesk } from './desk';
+import { iso, openDesk } from './desk';
 
 const server = await startTestServer();
 const EARLY = berlin('2027-01-13 05:00');
-const iso = (time: string) => berlin(time).toISOString();
 
 let desk;
 beforeEach(async () => {

@@ -1,3 +1,5 @@
+// Random sequences of actions, with the server checked against a model.
+
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { startTestServer } from '../support/testServer';

@@ -1,3 +1,5 @@
+// Listing, marking and expiring notifications.
+
 import { notificationsApi } from '@shiftline/shared/contracts/notifications';
 import { DAY_MS } from '@shiftline/shared/rules/time';
 import { expect, test } from 'vitest';

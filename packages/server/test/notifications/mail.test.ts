@@ -1,3 +1,5 @@
+// The mail that follows a notification that no phone showed.
+
 import { adminTripsApi } from '@shiftline/shared/contracts/admin/trips';
 import { usersApi } from '@shiftline/shared/contracts/admin/users';
 import { notificationsApi } from '@shiftline/shared/contracts/notifications';

@@ -1,3 +1,5 @@
+// The mailer, against a local SMTP server.
+
 import { once } from 'node:events';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';

@@ -1,3 +1,5 @@
+// Approving and declining extra trips.
+
 import { usersApi } from '@shiftline/shared/contracts/admin/users';
 import { requestsApi } from '@shiftline/shared/contracts/requests';
 import { expect, test } from 'vitest';
@@ -111,7 +113,7 @@ test('a seat more than 8 hours away is kept, and the request waits for a bus', a
   ]);
 });
 
-test('a rider who has ridden that way on that shift date is refused, with the reason', async () => {
+test('a second ride the same way for one shift is refused, and it says why', async () => {
   const site = await createRequestSite(server);
   await site.tripHome('18:15');
   const request = await site.ask();

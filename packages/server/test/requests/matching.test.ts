@@ -1,3 +1,5 @@
+// What holds of the trip that a request is matched to.
+
 import { addMinutes, MINUTE_MS } from '@shiftline/shared/rules/time';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';

@@ -1,3 +1,5 @@
+// An admin finds buses for approved requests.
+
 import { adminBookingsApi } from '@shiftline/shared/contracts/admin/bookings';
 import { adminRequestsApi } from '@shiftline/shared/contracts/admin/requests';
 import { adminTripsApi } from '@shiftline/shared/contracts/admin/trips';

@@ -1,3 +1,5 @@
+// A rider asks for an extra trip.
+
 import { usersApi } from '@shiftline/shared/contracts/admin/users';
 import { expect, test } from 'vitest';
 import { berlin } from '../support/site';

@@ -1,3 +1,5 @@
+// What follows from deactivating a user.
+
 import { usersApi } from '@shiftline/shared/contracts/admin/users';
 import { authApi } from '@shiftline/shared/contracts/auth';
 import { bookingsApi } from '@shiftline/shared/contracts/bookings';
@@ -10,10 +12,10 @@ import { startSignIn } from '../../src/services/accounts/signIns';
 import { inTransaction } from '../../src/services/context';
 import { berlin, createSite } from '../support/site';
 import { startTestServer } from '../support/testServer';
+import { at } from './at';
 
 const { ctx, db, call, ok, listen, clock } = await startTestServer();
 
-const at = ({ id }, body?) => ({ params: { id }, body });
 const OFF = { active: false };
 
 const askForTrip = rider =>

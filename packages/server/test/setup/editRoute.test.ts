@@ -1,3 +1,5 @@
+// What editing stops does to trips and their riders.
+
 import { adminRoutesApi } from '@shiftline/shared/contracts/admin/routes';
 import { bookingsApi } from '@shiftline/shared/contracts/bookings';
 import { meApi } from '@shiftline/shared/contracts/me';

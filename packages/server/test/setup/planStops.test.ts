@@ -1,3 +1,5 @@
+// What holds of reversed and reordered stops.
+
 import { routeInputSchema } from '@shiftline/shared/contracts/admin/routes';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';

@@ -1,9 +1,12 @@
+// Creating, pairing, listing and removing routes.
+
 import { adminRoutesApi } from '@shiftline/shared/contracts/admin/routes';
 import { adminTripsApi } from '@shiftline/shared/contracts/admin/trips';
 import { meApi } from '@shiftline/shared/contracts/me';
 import { expect, test } from 'vitest';
 import { berlin, createSite } from '../support/site';
 import { startTestServer } from '../support/testServer';
+import { at } from './at';
 
 const { ctx, call, ok } = await startTestServer();
 
@@ -20,7 +23,6 @@ const withStop = (index, fields) => ({
   ...EAST,
   stops: EAST.stops.with(index, { ...EAST.stops[index], ...fields }),
 });
-const at = ({ id }) => ({ params: { id } });
 const outline = ({ stops }) =>
   stops.map(stop => [stop.seq, stop.name, stop.offsetMin, stop.atWorkplace]);
 

@@ -1,3 +1,5 @@
+// An organisation's settings and its set-up checklist.
+
 import { settingsApi } from '@shiftline/shared/contracts/admin/settings';
 import { timetablesApi } from '@shiftline/shared/contracts/admin/timetables';
 import { vehiclesApi } from '@shiftline/shared/contracts/admin/vehicles';

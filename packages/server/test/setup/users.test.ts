@@ -1,9 +1,12 @@
+// Creating and editing users.
+
 import { usersApi } from '@shiftline/shared/contracts/admin/users';
 import { authApi } from '@shiftline/shared/contracts/auth';
 import { expect, test } from 'vitest';
 import { UserEntity } from '../../src/db/entities/User';
 import { berlin, createSite } from '../support/site';
 import { startTestServer } from '../support/testServer';
+import { at } from './at';
 
 const { ctx, call, ok, mailer, runJobs } = await startTestServer();
 
@@ -12,7 +15,6 @@ const EAST_STOPS = [
   { name: 'Old Mill', lat: 52.05, lng: 10.05, offsetMin: 10 },
   { name: 'Main gate', lat: 52.1, lng: 10.07, offsetMin: 35 },
 ];
-const at = ({ id }, body?) => ({ params: { id }, body });
 
 async function mailTo(address) {
   await runJobs();

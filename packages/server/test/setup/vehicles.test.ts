@@ -1,14 +1,16 @@
+// Creating, resizing and removing vehicles.
+
 import { vehiclesApi } from '@shiftline/shared/contracts/admin/vehicles';
 import { bookingsApi } from '@shiftline/shared/contracts/bookings';
 import { expect, test } from 'vitest';
 import { TripEntity } from '../../src/db/entities/Trip';
 import { berlin, createSite } from '../support/site';
 import { startTestServer } from '../support/testServer';
+import { at } from './at';
 
 const { ctx, db, call, ok, clock } = await startTestServer();
 
 const TOMORROW = berlin('2027-01-13 05:00');
-const at = ({ id }, body?) => ({ params: { id }, body });
 const stored = ({ id }) => db.findOneBy(TripEntity, { id });
 
 test('a vehicle has 1 to 80 seats and a plate of its own', async () => {

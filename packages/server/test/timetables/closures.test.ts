@@ -1,3 +1,5 @@
+// Dates on which timetables make no trips.
+
 import {
   closuresApi as closures,
   timetablesApi as timetables,

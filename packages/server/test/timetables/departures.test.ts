@@ -1,3 +1,5 @@
+// What holds of a timetable's departures, across clock changes too.
+
 import {
   addDays,
   daysBetween,

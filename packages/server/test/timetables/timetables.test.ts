@@ -1,3 +1,5 @@
+// Making trips from a timetable, and editing it.
+
 import { timetablesApi as timetables } from '@shiftline/shared/contracts/admin/timetables';
 import { adminTripsApi } from '@shiftline/shared/contracts/admin/trips';
 import { DAY_MS, localTime } from '@shiftline/shared/rules/time';

@@ -1,3 +1,5 @@
+// Arrival estimates as the API gives them.
+
 import { boardingApi } from '@shiftline/shared/contracts/boarding';
 import { routesApi } from '@shiftline/shared/contracts/routes';
 import { trackingApi } from '@shiftline/shared/contracts/tracking';

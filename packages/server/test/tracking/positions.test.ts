@@ -1,3 +1,5 @@
+// Which positions the server takes, and who hears of them.
+
 import { boardingApi } from '@shiftline/shared/contracts/boarding';
 import { trackingApi } from '@shiftline/shared/contracts/tracking';
 import { expect, test } from 'vitest';
@@ -87,7 +89,7 @@ test('a rider whose trip was cancelled can still read that it was', async () => 
   ).toMatchObject({ status: 'cancelled', position: null });
 });
 
-test('a forgotten End follows nobody home', async () => {
+test('fixes from long after the last stop are dropped, though End was forgotten', async () => {
   const ride = await runningTrip(server);
   await ride.reportAt('05:10', ride.stops[0]);
   await ride.reportAt('05:55', ride.stops[4]);

@@ -86,14 +86,14 @@ export const seatChoiceSchema = z.object({
 });
 export type SeatChoice = z.infer<typeof seatChoiceSchema>;
 
-export const seatOutcomeSchema = z.object({
+const seatOutcomeSchema = z.object({
   tripId: idSchema,
   booking: bookingSchema.nullable(),
   refusal: refusalSchema.nullable(),
 });
 export type SeatOutcome = z.infer<typeof seatOutcomeSchema>;
 
-export const usualTripSchema = z.object({
+const usualTripSchema = z.object({
   trip: tripSchema,
   stopId: idSchema,
   dropOffStopId: idSchema.nullable(),

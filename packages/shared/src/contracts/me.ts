@@ -49,7 +49,7 @@ export type Account = z.infer<typeof accountSchema>;
 
 const COORDINATES = ['homeLat', 'homeLng'] as const;
 
-export const homeSchema = z
+const homeSchema = z
   .object({
     homeLat: latSchema.optional(),
     homeLng: lngSchema.optional(),

@@ -31,7 +31,7 @@ export const journeySchema = z.object({
   date: dateSchema,
   direction: directionSchema,
   desiredTime: clockTimeSchema,
-  /** Going home, a workplace stop is the pickup and any other the drop-off. */
+  /** The pickup, or on the way home perhaps the drop-off: see `stopsFromOne`. */
   stopId: idSchema,
 });
 export type Journey = z.infer<typeof journeySchema>;

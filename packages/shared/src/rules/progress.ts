@@ -31,7 +31,7 @@ export const currentStop = ({ stops }: Stops): StopProgress | undefined =>
 export const reachedLastStopAt = ({ stops }: Stops): Instant | null =>
   stops.at(-1)?.arrivedAt ?? null;
 
-/** So that a forgotten End follows nobody home. Null until the last stop. */
+/** Ends sharing for a driver who forgets End. Null until the last stop. */
 export function sharingEndsAt(progress: Stops): Date | null {
   const reachedAt = reachedLastStopAt(progress);
   return reachedAt ? addMinutes(reachedAt, SHARING_ENDS_AFTER_MIN) : null;

@@ -31,7 +31,7 @@ export type RidePhase =
   | 'ended'
   | 'cancelled';
 
-export interface RideEstimate {
+interface RideEstimate {
   at: Instant;
   minutes: number;
   punctuality: Punctuality;

@@ -50,8 +50,8 @@ export function defaultStops(
 }
 
 /**
- * Reads the one stop that a sheet row or a request names. Going home, a
- * workplace stop is the pickup and any other is the drop-off.
+ * Reads the one stop that a sheet row or a request names. On the way home it
+ * is where the rider gets off, unless it lies at the workplace.
  */
 export function stopsFromOne(
   route: RouteStops,

@@ -1,3 +1,5 @@
+// How the HTTP client refreshes tokens, and when it gives up a sign-in.
+
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { expect, onTestFinished, test, vi } from 'vitest';

@@ -1,3 +1,5 @@
+// Which trips make up a driver's day.
+
 import { expect, test } from 'vitest';
 import type { Trip, TripStatus } from '../../src/contracts/trips';
 import { driverDayOf } from '../../src/rules/driverDay';

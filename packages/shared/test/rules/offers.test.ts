@@ -1,3 +1,5 @@
+// What a trip offers a rider, given the seats that they hold.
+
 import { expect, test } from 'vitest';
 import { offerOf } from '../../src/rules/offers';
 

@@ -1,3 +1,5 @@
+// A ride's phase and a trip's progress.
+
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import type { TripProgress } from '../../src/contracts/tracking';

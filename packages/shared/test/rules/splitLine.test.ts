@@ -1,3 +1,5 @@
+// Dividing a route's line where the bus is.
+
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { metresBetween, type Point } from '../../src/rules/geo';

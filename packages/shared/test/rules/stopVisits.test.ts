@@ -1,3 +1,5 @@
+// How a driver's phone works out by itself which stop it has reached.
+
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { visitAt, withVisit } from '../../src/rules/stopVisits';

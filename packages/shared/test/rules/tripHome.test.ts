@@ -1,3 +1,5 @@
+// Which trip home is offered with a trip to work.
+
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { addMinutes, HOUR_MS, instantAt, millis } from '../../src/rules/time';

@@ -1,5 +1,5 @@
-// Asks before a trip ends, over whichever screen is open: on End trip, at the
-// last stop, and on starting another.
+// Confirms the end of a trip, over whichever screen is open. End trip raises it,
+// and so does reaching the last stop or trying to start a second trip.
 
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-// Sends a short message to the riders of a trip or a route, or to everyone.
+// Where an admin writes an announcement and chooses who gets it.
 
 import { SegmentedControl, Select, Text, Textarea } from '@mantine/core';
 import {

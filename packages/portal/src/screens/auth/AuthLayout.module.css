@@ -1,3 +1,5 @@
+/* The sign-in form beside its picture of a route. */
+
 .layout {
   display: grid;
   grid-auto-columns: 1fr;

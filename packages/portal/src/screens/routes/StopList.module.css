@@ -1,3 +1,5 @@
+/* The route editor's numbered stops. */
+
 .list {
   margin: 0.75rem 0;
   padding: 0;

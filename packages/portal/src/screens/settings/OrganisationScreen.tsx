@@ -111,7 +111,7 @@ export function OrganisationScreen() {
         </SettingsGroup>
         <SettingsGroup
           title="Privacy"
-          about="A driver shares their position only while a trip runs. Riders are never tracked."
+          about="Positions come from the driver’s phone during a trip, and never from a rider’s."
         >
           <NumberInput
             label="Keep bus positions for"

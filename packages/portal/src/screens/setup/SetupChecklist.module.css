@@ -1,3 +1,5 @@
+/* The card of first steps on Today. */
+
 .card {
   --veil: color-mix(in srgb, var(--colour-onFill) 9%, transparent);
   --veil-strong: color-mix(in srgb, var(--colour-onFill) 18%, transparent);

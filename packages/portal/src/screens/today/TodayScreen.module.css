@@ -1,3 +1,5 @@
+/* Today's list of concerns, and its board of trips. */
+
 .attention {
   display: grid;
   gap: 1px;

@@ -1,3 +1,5 @@
+/* The layout of a trip's page. */
+
 .layout {
   display: grid;
   grid-template-columns: minmax(0, 1fr) 22.5rem;

@@ -1,4 +1,4 @@
-// Sends a short message to the riders of a trip or a route, or to everyone.
+// Delivers an admin's announcement to a trip, a route or the whole organisation.
 
 import type {
   Announcement,

@@ -1,4 +1,4 @@
-// A route or vehicle that has been used is archived, so history keeps its name.
+// Removes a route or vehicle, by archiving it if history still needs its name.
 
 import type { Removal } from '@shiftline/shared/contracts/admin/archive';
 import { IsNull, Not } from 'typeorm';

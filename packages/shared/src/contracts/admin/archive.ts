@@ -1,4 +1,4 @@
-// A route or vehicle that has been used is archived, not deleted.
+// What routes and vehicles share: removing one with a past only archives it.
 
 import { z } from 'zod';
 

@@ -29,7 +29,7 @@ const stopInputSchema = z.object({
     .min(0)
     .max(MAX_OFFSET_MIN),
   meetingPoint: optionalText(200).nullish(),
-  /** By default the last stop to work, and the first stop home. */
+  /** Unless set, the workplace is where a route to work ends or one home begins. */
   atWorkplace: z.boolean().optional(),
   /** Stops that this edit removes, and whose riders move here. */
   replaces: z.array(idSchema).max(MAX_STOPS).optional(),
