@@ -16,6 +16,14 @@ async function openProfile(account = {}) {
   return phone;
 }
 
+test('Profile names the rider, their organisation, route and home stop', async () => {
+  await openProfile();
+
+  expect(screen.getByText('Mei Tanaka')).toBeVisible();
+  expect(screen.getByText('Northfield Works · North line')).toBeVisible();
+  expect(screen.getByText('Market Square')).toBeVisible();
+});
+
 test('Set on map reads the location once, and sends only the dragged pin', async () => {
   const { device, server } = await openProfile();
   device.location.readOnce.mockResolvedValue({ lat: 52.001, lng: 10.002 });

@@ -1,6 +1,7 @@
 // Booking, changing and cancelling on Trip detail.
 
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { MINUTE_MS } from '@shiftline/shared/rules/time';
 import { createPhone, pass, tap } from './support/phone';
 
@@ -25,6 +26,17 @@ test('the trip home is offered across midnight, and never ticked for the rider',
   );
   await tap('Book');
   expect(site.bookings).toMatchObject([{ tripId: out.id }]);
+});
+
+test('Open in maps gives the walk to whichever stop is chosen', async () => {
+  jest.mocked(Linking.openURL).mockResolvedValue(undefined);
+  await openNightShift();
+  await tap(/Mill Lane/, 'radio');
+  await tap('Open in maps');
+
+  expect(Linking.openURL).toHaveBeenLastCalledWith(
+    expect.stringContaining('destination=52.018%2C10.009&travelmode=walking')
+  );
 });
 
 test('losing the trip to work books no trip home', async () => {
