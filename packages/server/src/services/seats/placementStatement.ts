@@ -60,7 +60,7 @@ export const judgeAndWrite = prepared<Verdict>(
         WHEN destination.name IS NULL AND wish."dropOffStopId" IS NULL
           THEN 'last_stop'
         WHEN destination.name IS NULL THEN 'bad_drop_off'
-        WHEN held.status = 'attended' THEN 'already_ridden'
+        WHEN held.status = 'attended' THEN 'already_rode'
         WHEN held.id IS NOT NULL AND held.id IS DISTINCT FROM wish.replaces
           THEN 'already_booked'
         WHEN held.id IS NULL AND wish.replaces IS NOT NULL THEN 'not_movable'

@@ -30,7 +30,7 @@ const REFUSALS = {
     `Booking opens ${BOOKING_WINDOW_DAYS} days before departure`
   ),
   already_booked: clash('Already booked in this direction for that shift'),
-  already_ridden: clash('Already travelled in this direction for that shift'),
+  already_rode: clash('Already travelled in this direction for that shift'),
   not_movable: clash(
     'Only a booked seat can move, and only to a trip in the same direction for the same shift'
   ),
