@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -6,6 +7,10 @@ export default defineConfig({
       'packages/{shared,server,portal}/test/**/*.test.ts',
       'test/{operations,release}/**/*.test.ts',
     ],
+    // Loading the server takes longer than most files take to run.
+    isolate: false,
+    // More than four would use up PostgreSQL's default 100 connections.
+    maxWorkers: Math.min(availableParallelism(), 4),
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 15_000 } },

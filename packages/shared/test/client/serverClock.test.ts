@@ -1,8 +1,9 @@
 import fc from 'fast-check';
-import { expect, test, vi } from 'vitest';
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { createServerClock } from '../../src/client/serverClock';
 
-vi.useFakeTimers();
+beforeEach(() => void vi.useFakeTimers());
+afterEach(() => void vi.useRealTimers());
 
 test('the offset is as good as the quickest reply, however slow the others', () => {
   const delays = fc.tuple(fc.nat(15_000), fc.nat(15_000));
