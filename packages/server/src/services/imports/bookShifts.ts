@@ -12,6 +12,7 @@ import { tellRiders } from '../seats/tellOfTrips';
 import { fileUnder } from '../sheets/maps';
 import { batchesOf } from '../sheets/turns';
 import { inRounds, inStages } from './bookingOrder';
+import { readDirectory } from './directory';
 import { planShifts, type RowWish } from './planShifts';
 import { accepted, problem, rejected } from './verdict';
 
@@ -70,7 +71,8 @@ export async function bookShifts(
   job: ImportJobEntity,
   ready: readonly ImportRow[]
 ): Promise<ImportRow[]> {
-  const { rows, wishes } = await planShifts(tx, caller, ready, job);
+  const directory = await readDirectory(tx, caller);
+  const { rows, wishes } = await planShifts(tx, caller, directory, ready, job);
   const untold = new Map<string, string[]>();
 
   /** A rider's one notice waits for their `later` seats. */

@@ -10,7 +10,7 @@ import type { SheetRow } from '../sheets/readTable';
 import { allOf } from '../sheets/text';
 import { batchesOf, eachInTurns } from '../sheets/turns';
 import { parseEmail } from '../sheets/words';
-import { readDirectory, type Person } from './directory';
+import type { Directory, Person } from './directory';
 import { linkManagers, type RowDraft } from './linkManagers';
 import { readPerson, type Draft } from './personCells';
 import { accepted, isProblem, isReady, problem, rejected } from './verdict';
@@ -77,9 +77,9 @@ function verdictOn(
 export async function planPeople(
   ctx: Context,
   caller: Caller,
+  directory: Directory,
   sheetRows: readonly SheetRow[]
 ): Promise<PeoplePlan> {
-  const directory = await readDirectory(ctx, caller);
   const usedElsewhere = await readEmailsUsedElsewhere(ctx, caller, sheetRows);
   const drafts = new Map<string, RowDraft>();
 

@@ -13,7 +13,7 @@ import type { SheetRow } from '../sheets/readTable';
 import { oneOf } from '../sheets/text';
 import { eachInTurns } from '../sheets/turns';
 import { allotSeats, type Claim } from './allotSeats';
-import { readDirectory } from './directory';
+import type { Directory } from './directory';
 import { judgeJourney, seatWords, timesOf } from './judgeJourney';
 import {
   journeyKey,
@@ -97,10 +97,10 @@ function departuresOf(
 export async function planShifts(
   ctx: Context,
   caller: Caller,
+  directory: Directory,
   sheetRows: readonly SheetRow[],
   answers: Answers
 ): Promise<ShiftPlan> {
-  const directory = await readDirectory(ctx, caller);
   const departures = await departuresOf(ctx, caller, sheetRows, answers);
   const schedule = await readSchedule(ctx, caller, departures);
   const readJourney = journeyReader(directory, answers);

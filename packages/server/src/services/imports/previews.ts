@@ -14,6 +14,7 @@ import { notFound, Refusal } from '../refusal';
 import type { Upload } from '../sheets/openFile';
 import { readApart } from '../sheets/readApart';
 import type { SheetRow } from '../sheets/readTable';
+import { readDirectory, type Directory } from './directory';
 import { lockImport, requirePreview, withErrors } from './importJobs';
 import { insertRows, readAllRows, saveVerdicts } from './importRows';
 import { planPeople } from './planPeople';
@@ -25,13 +26,17 @@ import { tally } from './tally';
 async function check(
   ctx: Context,
   caller: Caller,
+  directory: Directory,
   job: ImportJobEntity,
   sheetRows: readonly SheetRow[]
 ): Promise<{ rows: ImportRow[]; checked: ImportJobEntity }> {
   const { rows, choices } =
     job.kind === 'shifts'
-      ? await planShifts(ctx, caller, sheetRows, job)
-      : { ...(await planPeople(ctx, caller, sheetRows)), choices: [] };
+      ? await planShifts(ctx, caller, directory, sheetRows, job)
+      : {
+          ...(await planPeople(ctx, caller, directory, sheetRows)),
+          choices: [],
+        };
   const status = job.dateQuestion && !job.dateOrder ? 'uploaded' : 'validated';
   return {
     rows,
@@ -72,20 +77,22 @@ export async function previewUpload(
 ) {
   const blank = newJob(ctx, caller, wanted.kind, upload.name);
   const terms = { ...wanted, uploadedAt: blank.uploadedAt };
-  const { rows: sheetRows, ...sheet } = await readApart(upload, terms).catch(
-    async (error: unknown) => {
-      if (error instanceof Refusal && error.body.code !== WHICH_SHEET)
-        await ctx.db.insert(ImportJobEntity, {
-          ...blank,
-          status: 'failed',
-          failure: error.message,
-        });
-      throw error;
-    }
-  );
+  const reading = readApart(upload, terms).catch(async (error: unknown) => {
+    if (error instanceof Refusal && error.body.code !== WHICH_SHEET)
+      await ctx.db.insert(ImportJobEntity, {
+        ...blank,
+        status: 'failed',
+        failure: error.message,
+      });
+    throw error;
+  });
+  const [{ rows: sheetRows, ...sheet }, directory] = await Promise.all([
+    reading,
+    readDirectory(ctx, caller),
+  ]);
 
   const job = { ...blank, ...sheet, dateOrder: dateOrder ?? sheet.dateOrder };
-  const { rows, checked } = await check(ctx, caller, job, sheetRows);
+  const { rows, checked } = await check(ctx, caller, directory, job, sheetRows);
   await inTransaction(ctx, async tx => {
     await tx.db.insert(ImportJobEntity, checked);
     await insertRows(tx, job, rows);
@@ -104,7 +111,14 @@ const checkAgain = (
     requirePreview(job);
     const answered = { ...job, ...answer(job) };
     const before = await readAllRows(tx, job);
-    const { rows, checked } = await check(tx, caller, answered, before);
+    const directory = await readDirectory(tx, caller);
+    const { rows, checked } = await check(
+      tx,
+      caller,
+      directory,
+      answered,
+      before
+    );
     await saveVerdicts(tx, job, before, rows);
     await tx.db.update(ImportJobEntity, id, checked);
     return withErrors(tx, caller, checked);

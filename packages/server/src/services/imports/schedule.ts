@@ -126,10 +126,12 @@ export async function readSchedule(
   caller: Caller,
   departures: Departure[]
 ): Promise<Schedule> {
-  const running = new Map<string, Departure[]>();
+  const runningOn = remembered<string, Map<string, Departure[]>>(
+    () => new Map()
+  );
   await eachInTurns(departures, trip => {
-    const key = trip.routeId + trip.shiftDate;
-    if (trip.status !== 'cancelled') fileUnder(running, key, trip);
+    if (trip.status !== 'cancelled')
+      fileUnder(runningOn(trip.shiftDate), trip.routeId, trip);
   });
 
   const seats = new Map<string, HeldSeat>();
@@ -156,7 +158,7 @@ export async function readSchedule(
 
   return {
     departuresFor: ({ route, shiftDate }) =>
-      running.get(route.id + shiftDate) ?? [],
+      runningOn(shiftDate).get(route.id) ?? [],
     seatFor: key => seats.get(key),
   };
 }

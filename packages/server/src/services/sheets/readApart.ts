@@ -33,12 +33,7 @@ const inTurn = pLimit(1);
 function runningReader(...options: string[]): ChildProcess {
   if (reader?.connected && !reader.killed) return reader;
   reader = fork(new URL('./reader.worker.js', import.meta.url), options, {
-    execArgv: [
-      ...process.execArgv,
-      `--max-old-space-size=${HEAP_LIMIT_MB}`,
-      // An idle process shrinks its young heap, and then parses slowly.
-      '--min-semi-space-size=16',
-    ],
+    execArgv: [...process.execArgv, `--max-old-space-size=${HEAP_LIMIT_MB}`],
     serialization: 'advanced',
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
   });

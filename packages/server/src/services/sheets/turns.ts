@@ -3,6 +3,8 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
 const TURN_MS = 5;
+/** A look at the clock costs about as much as a light item. */
+const ITEMS_PER_LOOK = 16;
 const BATCH_SIZE = 2000;
 
 export async function eachInTurns<Item>(
@@ -10,9 +12,10 @@ export async function eachInTurns<Item>(
   work: (item: Item) => unknown
 ): Promise<void> {
   let turnEndsAt = performance.now() + TURN_MS;
+  let done = 0;
   for (const item of items) {
     work(item);
-    if (performance.now() < turnEndsAt) continue;
+    if (++done % ITEMS_PER_LOOK > 0 || performance.now() < turnEndsAt) continue;
     await nextTurn();
     turnEndsAt = performance.now() + TURN_MS;
   }

@@ -5,7 +5,7 @@ import * as XLSX from '@e965/xlsx';
 import { readSheet } from './readSheet';
 
 const ROWS = 2000;
-const READS = 3;
+const READS = 6;
 
 export async function warmUp(): Promise<void> {
   const uploadedAt = new Date();
@@ -16,6 +16,7 @@ export async function warmUp(): Promise<void> {
       direction: 'To work',
       route: 'A',
       stop: 'B',
+      time: '05:00',
     }))
   );
   const content: Buffer = XLSX.write(XLSX.utils.book_new(roster), {

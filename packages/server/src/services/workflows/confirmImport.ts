@@ -6,6 +6,7 @@ import { ImportJobEntity } from '../../db/entities/ImportJob';
 import { recordActivity } from '../activity/recordActivity';
 import { inTransaction, type Caller, type Context, type Tx } from '../context';
 import { bookShifts } from '../imports/bookShifts';
+import { readDirectory } from '../imports/directory';
 import { lockImport, requirePreview, withErrors } from '../imports/importJobs';
 import { readAllRows, saveVerdicts } from '../imports/importRows';
 import { planPeople } from '../imports/planPeople';
@@ -22,7 +23,8 @@ const PEOPLE_AT_ONCE = 500;
 const isManager = ({ role }: { role: string }) => role === 'manager';
 
 async function savePeople(tx: Tx, caller: Caller, ready: readonly ImportRow[]) {
-  const { rows, drafts } = await planPeople(tx, caller, ready);
+  const directory = await readDirectory(tx, caller);
+  const { rows, drafts } = await planPeople(tx, caller, directory, ready);
   const added = drafts.flatMap(({ before, after }) => (before ? [] : after));
   const changed = drafts.flatMap(({ before, after }) => (before ? after : []));
 
