@@ -56,7 +56,7 @@ const STATEMENTS = [
     WHERE "dropOffStopId" IS NOT NULL`,
   `CREATE INDEX "bookings_by_stop" ON "bookings"  ("stopId")`,
   `CREATE INDEX "bookings_by_rider" ON "bookings"  ("riderId", "pickupAt")`,
-  `CREATE INDEX "bookings_by_trip" ON "bookings"  ("tripId")`,
+  `CREATE INDEX "bookings_by_trip" ON "bookings"  ("tripId", "status")`,
   `CREATE UNIQUE INDEX "bookings_one_per_direction"
     ON "bookings"  ("riderId", "shiftDate", "direction")
     WHERE status IN ('booked', 'attended')`,
