@@ -33,7 +33,12 @@ const inTurn = pLimit(1);
 function runningReader(...options: string[]): ChildProcess {
   if (reader?.connected && !reader.killed) return reader;
   reader = fork(new URL('./reader.worker.js', import.meta.url), options, {
-    execArgv: [...process.execArgv, `--max-old-space-size=${HEAP_LIMIT_MB}`],
+    execArgv: [
+      ...process.execArgv,
+      `--max-old-space-size=${HEAP_LIMIT_MB}`,
+      // It mostly waits, and would hold on to a larger young heap meanwhile.
+      '--max-semi-space-size=2',
+    ],
     serialization: 'advanced',
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
   });
