@@ -11,7 +11,7 @@ import { importingSite, shift } from './importing';
 const server = await startTestServer();
 const MONDAY = '2027-01-18';
 
-test('an error names the row, the cell and the cause, and suggests the near match', async () => {
+test('a mistyped cell is pointed to, with what was probably meant', async () => {
   const site = await importingSite(server);
   const { rider, driver } = site;
   await site.addTrip(berlin('2027-01-18 05:00'));

@@ -115,7 +115,7 @@ export async function readDepartures(
 const seatKey = (riderId: string, shiftDate: string, direction: Direction) =>
   riderId + shiftDate + direction;
 
-/** What rows are matched on: rider, shift date and direction. */
+/** Rows with one key compete for the same seat. */
 export const journeyKey = ({ rider, shiftDate, route }: Journey): string =>
   seatKey(rider.id, shiftDate, route.direction);
 
