@@ -43,7 +43,11 @@ test('an admin says which sheet and dates are meant, and picks a rider’s shift
   await page.getByRole('option', { name: '21:00' }).click();
   await press('Apply to 1 rider');
   await page.setViewportSize({ width: 1024, height: 400 });
-  await page.getByText('1–2 of 2').scrollIntoViewIfNeeded();
+  await expect(page.getByText('A shift is picked for 1 rider')).toBeVisible();
+  // The table is drawn anew once the picked rows arrive.
+  await expect(() =>
+    page.getByText('1–2 of 2').scrollIntoViewIfNeeded()
+  ).toPass({ timeout: 30_000 });
   await press('Confirm 2 bookings');
 
   await expect(page.getByText('2 bookings saved')).toBeInViewport();
