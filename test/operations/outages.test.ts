@@ -160,10 +160,10 @@ test('without SMTP every call succeeds, and each mail goes out once when it is b
     role: 'rider',
   };
   const skipWait = (table: string, column: string) =>
-    db.query(
-      `UPDATE ${table} SET "${column}" = now() - interval '1 min' WHERE "orgId" = $1`,
-      [org.id]
-    );
+    db.query(`UPDATE ${table} SET "${column}" = $2 WHERE "orgId" = $1`, [
+      org.id,
+      new Date(Date.now() - 60_000),
+    ]);
   await book(0, one);
 
   smtp.cut();
@@ -174,8 +174,8 @@ test('without SMTP every call succeeds, and each mail goes out once when it is b
   // A mail under way is claimed for two minutes; a failed one is due sooner.
   const failed = () =>
     db.query(
-      `SELECT FROM queued_mails WHERE "orgId" = $1 AND attempts > 0 AND "dueAt" < now() + interval '1 min'`,
-      [org.id]
+      `SELECT FROM queued_mails WHERE "orgId" = $1 AND attempts > 0 AND "dueAt" < $2`,
+      [org.id, new Date(Date.now() + 60_000)]
     );
   await expect.poll(failed, { timeout: 40_000 }).toHaveLength(4);
 
