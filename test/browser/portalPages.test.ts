@@ -69,6 +69,12 @@ async function faultsOn(page: Page) {
       'data-mantine-color-scheme',
       colorScheme
     );
+    // Half way between the themes, a colour has the contrast of neither.
+    await page.waitForFunction(() =>
+      document
+        .getAnimations()
+        .every(motion => !(motion instanceof CSSTransition))
+    );
     const axe = new AxeBuilder({ page })
       .setLegacyMode()
       .options({ resultTypes: ['violations'] });
