@@ -57,6 +57,8 @@ const services = (subjects, ...bans) =>
 const clients = (folder, ...bans) =>
   imports(`packages/{mobile,portal}/src/${folder}/**/*.{ts,tsx}`, ...bans);
 
+const WORDED_PROP = /(label|title|message|hint|placeholder|reason)$/i;
+
 export default defineConfig(
   globalIgnores([
     '**/dist/',
@@ -103,6 +105,18 @@ export default defineConfig(
     rules: {
       'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': 'error',
+    },
+  },
+  {
+    files: ['packages/mobile/{App.tsx,src/**/*.tsx}'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `JSXText[value=/[a-z]/i], JSXAttribute[name.name=${WORDED_PROP}] > Literal[value=/[a-z]/i]`,
+          message: 'The phone’s text comes from i18n.',
+        },
+      ],
     },
   },
 

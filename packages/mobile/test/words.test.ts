@@ -1,6 +1,6 @@
 // What people typed passes through the app's wording unchanged.
 
-import { describeNotice } from '@shiftline/shared/rules/noticeText';
+import { describeNotice } from '@shiftline/shared/words/noticeText';
 import { noticeText } from '../src/helpers/words';
 import { i18n } from '../src/i18n/i18n';
 

@@ -1,7 +1,7 @@
 // The wording of each kind of notification.
 
 import { expect, test } from 'vitest';
-import { describeNotice } from '../src/rules/noticeText';
+import { describeNotice } from '../src/words/noticeText';
 
 const seat = {
   bookingId: 'a seat',

@@ -5,16 +5,14 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { addMonths, formatDate } from '@shiftline/shared/rules/time';
+import { addMonths } from '@shiftline/shared/rules/time';
+import { monthText } from '../helpers/words';
 import { space } from '../theme/theme';
 import { Card } from './Card';
 import { ChoiceSheet } from './ChoiceSheet';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-export const monthName = (month: string) =>
-  formatDate(`${month}-01`, 'MMMM YYYY');
 
 interface Props {
   /** YYYY-MM, like the others. */
@@ -43,7 +41,7 @@ export function MonthPicker({ value, latest, onChange }: Props) {
         style={styles.month}
       >
         <Text variant="strong" centred>
-          {monthName(value)}
+          {monthText(value)}
         </Text>
       </Touchable>
       <IconButton
@@ -55,7 +53,7 @@ export function MonthPicker({ value, latest, onChange }: Props) {
       <ChoiceSheet
         visible={choosing}
         title={t('history.chooseMonth')}
-        options={year.map(month => ({ value: month, label: monthName(month) }))}
+        options={year.map(month => ({ value: month, label: monthText(month) }))}
         value={value}
         onChoose={onChange}
         onClose={() => setChoosing(false)}

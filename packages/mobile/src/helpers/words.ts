@@ -1,7 +1,9 @@
 // Small pieces of phrasing.
 
 import type { Notice } from '@shiftline/shared/contracts/notices';
-import { describeNotice } from '@shiftline/shared/rules/noticeText';
+import { formatDate } from '@shiftline/shared/rules/time';
+import { describeNotice } from '@shiftline/shared/words/noticeText';
+import type { calendar } from '../i18n/en/calendar';
 import { i18n } from '../i18n/i18n';
 
 /** "North line · To work", without the parts that are missing. */
@@ -14,6 +16,15 @@ export function distanceText(metres: number): string {
     ? i18n.t('common.metres', { value: rounded })
     : i18n.t('common.kilometres', { value: (metres / 1000).toFixed(1) });
 }
+
+/** "Thu 14 Jan" for 2027-01-14, unless another pattern is named. */
+export const dateText = (
+  date: string,
+  pattern: keyof typeof calendar.patterns = 'day'
+) => formatDate(date, i18n.t(`calendar.patterns.${pattern}`));
+
+/** "January 2027" for 2027-01. */
+export const monthText = (month: string) => dateText(`${month}-01`, 'month');
 
 export const noticeText = (notice: Notice, timezone: string) =>
   describeNotice(notice, timezone, (key, replace) =>

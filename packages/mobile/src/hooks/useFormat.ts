@@ -4,12 +4,12 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   daysBetween,
-  formatDate,
   localDate,
   localTime,
   type Time,
 } from '@shiftline/shared/rules/time';
 import { useAccount } from '../context/SessionContext';
+import { dateText } from '../helpers/words';
 import { useToday } from './useClock';
 
 const NEAR_DAYS = ['yesterday', 'today', 'tomorrow'] as const;
@@ -25,7 +25,7 @@ export function useFormat() {
     const dateOf = (instant: Time) => localDate(instant, timezone);
     function relativeDay(date: string): string {
       const near = NEAR_DAYS[daysBetween(today, date) + 1];
-      return near ? t(`common.${near}`) : formatDate(date);
+      return near ? t(`common.${near}`) : dateText(date);
     }
     return {
       timezone,
@@ -34,9 +34,9 @@ export function useFormat() {
       /** "2027-01-14", which the three below take. */
       dateOf,
       /** "Thu 14 Jan" */
-      day: (date: string) => formatDate(date),
+      day: (date: string) => dateText(date),
       /** "Thursday 14 January" */
-      longDay: (date: string) => formatDate(date, 'dddd D MMMM'),
+      longDay: (date: string) => dateText(date, 'longDay'),
       /** "Today", "Tomorrow" or "Thu 14 Jan" */
       relativeDay,
       /** The same for an instant. */

@@ -2,9 +2,12 @@
 
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { noticeWords } from '@shiftline/shared/rules/noticeWords';
+import { setCalendarNames } from '@shiftline/shared/rules/time';
+import { fieldWords, sayFaultsWith } from '@shiftline/shared/words/fieldWords';
+import { noticeWords } from '@shiftline/shared/words/noticeWords';
 import { auth } from './en/auth';
 import { booking } from './en/booking';
+import { calendar } from './en/calendar';
 import { common } from './en/common';
 import { driver } from './en/driver';
 import { history } from './en/history';
@@ -18,8 +21,10 @@ const english = {
   translation: {
     auth,
     booking,
+    calendar,
     common,
     driver,
+    fields: fieldWords,
     history,
     home,
     inbox,
@@ -37,6 +42,17 @@ declare module 'i18next' {
 }
 
 export const i18n = createInstance();
+
+sayFaultsWith((key, replace) => i18n.t(`fields.${key}`, { replace }));
+
+i18n.on('languageChanged', () =>
+  setCalendarNames({
+    weekdays: i18n.t('calendar.weekdays').split(', '),
+    weekdaysShort: i18n.t('calendar.weekdaysShort').split(', '),
+    months: i18n.t('calendar.months').split(', '),
+    monthsShort: i18n.t('calendar.monthsShort').split(', '),
+  })
+);
 
 void i18n.use(initReactI18next).init({
   lng: 'en',

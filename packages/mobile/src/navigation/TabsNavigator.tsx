@@ -7,8 +7,9 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import History from 'lucide-react-native/icons/history';
 import House from 'lucide-react-native/icons/house';
 import UserRound from 'lucide-react-native/icons/user-round';
-import type { ReactNode } from 'react';
+import { Children, isValidElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon';
 import { useTheme } from '../context/ThemeContext';
@@ -34,12 +35,26 @@ export function TabsNavigator({ children }: { children: ReactNode }) {
   const { colours } = useTheme();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const names = Children.toArray(children)
+    .filter(isValidElement<{ name: string }>)
+    .map(tab => tab.props.name);
+
+  /** VoiceOver has no role for a tab, and the library's words are English. */
+  const spokenName = (name: keyof TabParams) =>
+    t('common.tabPosition', {
+      name: t(`common.tabs.${name}`),
+      position: names.indexOf(name) + 1,
+      total: names.length,
+    });
 
   return (
     <Tab.Navigator
       screenOptions={({ route }) => ({
         headerShown: false,
         title: t(`common.tabs.${route.name}`),
+        tabBarAccessibilityLabel: Platform.select({
+          ios: spokenName(route.name),
+        }),
         tabBarIcon: ({ focused }) => (
           <Icon
             icon={ICONS[route.name]}

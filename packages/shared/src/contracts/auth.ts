@@ -1,29 +1,33 @@
 // Signing in and out, and passwords.
 
 import { z } from 'zod';
+import { fault } from '../words/fieldWords';
 import { endpoint, EVERYONE } from './endpoint';
-import { emailSchema } from './fields';
+import { atMost, emailSchema } from './fields';
 import { accountSchema } from './me';
 
 export const CODE_LENGTH = 6;
 export const MIN_PASSWORD_LENGTH = 10;
+const MAX_PASSWORD_LENGTH = 200;
 
 const typedPassword = z
-  .string('Enter your password')
-  .min(1, 'Enter your password')
-  .max(200, 'Use at most 200 characters');
+  .string(fault('password'))
+  .min(1, fault('password'))
+  .check(atMost(MAX_PASSWORD_LENGTH));
 
 export const passwordSignInSchema = z.object({
   email: emailSchema,
   password: typedPassword,
 });
 
+const CODE_FAULT = fault('code', { length: CODE_LENGTH });
+
 export const codeSignInSchema = z.object({
   email: emailSchema,
   code: z
-    .string('Enter the 6 digits from the email')
+    .string(CODE_FAULT)
     .overwrite(code => code.replace(/\s/g, ''))
-    .regex(/^\d{6}$/, 'Enter the 6 digits from the email'),
+    .regex(/^\d{6}$/, CODE_FAULT),
 });
 
 const credentialsSchema = z
@@ -37,9 +41,9 @@ export type Credentials = z.infer<typeof credentialsSchema>;
 
 export const newPasswordSchema = z.object({
   password: z
-    .string('Enter a password')
-    .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters`)
-    .max(200, 'Use at most 200 characters'),
+    .string(fault('newPassword'))
+    .min(MIN_PASSWORD_LENGTH, fault('tooShort', { limit: MIN_PASSWORD_LENGTH }))
+    .check(atMost(MAX_PASSWORD_LENGTH)),
 });
 
 const refreshTokenSchema = z.object({

@@ -1,6 +1,7 @@
 // The small schemas that records and requests are made of.
 
 import { z } from 'zod';
+import { fault } from '../words/fieldWords';
 
 export const roleSchema = z.enum(['rider', 'driver', 'manager', 'admin']);
 export type Role = z.infer<typeof roleSchema>;
@@ -8,13 +9,12 @@ export type Role = z.infer<typeof roleSchema>;
 export const directionSchema = z.enum(['to_work', 'to_home']);
 export type Direction = z.infer<typeof directionSchema>;
 
-export const idSchema = z.guid('Choose one').toLowerCase();
+export const idSchema = z.guid(fault('choice')).toLowerCase();
 
 /** ISO 8601 text. The marker lets the server put a Date in its place. */
 export type Instant = string & { readonly isInstant?: true };
 
 const inThisCentury = (text: string) => text.startsWith('20');
-const YEAR_MESSAGE = 'Use a year from 2000 to 2099';
 
 const INSTANT_MESSAGE = 'Use a time such as 2027-01-18T04:10:00Z';
 /** ISO 8601 allows offsets and fractions that PostgreSQL can't read. */
@@ -24,12 +24,12 @@ const isStorable = (text: string) =>
 export const instantSchema: z.ZodType<Instant, string> = z.iso
   .datetime({ offset: true, abort: true, error: INSTANT_MESSAGE })
   .refine(isStorable, INSTANT_MESSAGE)
-  .refine(inThisCentury, YEAR_MESSAGE);
+  .refine(inThisCentury, fault('year'));
 
 /** A calendar date in the organisation's timezone. */
 export const dateSchema = z.iso
-  .date({ abort: true, error: 'Use a date such as 2027-01-18' })
-  .refine(inThisCentury, YEAR_MESSAGE);
+  .date({ abort: true, ...fault('date') })
+  .refine(inThisCentury, fault('year'));
 
 export const monthSchema = z
   .string()
@@ -37,31 +37,31 @@ export const monthSchema = z
 
 /** A clock time in the organisation's timezone. Seconds are dropped. */
 export const clockTimeSchema = z
-  .string('Use a time such as 05:10')
-  .regex(/^([01]\d|2[0-3]):[0-5]\d(:[0-5]\d)?$/, 'Use a time such as 05:10')
+  .string(fault('time'))
+  .regex(/^([01]\d|2[0-3]):[0-5]\d(:[0-5]\d)?$/, fault('time'))
   .overwrite(time => time.slice(0, 5));
 
+export const atMost = (limit: number) =>
+  z.maxLength(limit, fault('tooLong', { limit }));
+
 export const emailSchema = z
-  .string('Enter an email address')
+  .string(fault('noEmail'))
   .trim()
   .toLowerCase()
-  .max(254, 'Use at most 254 characters')
-  .check(z.email('Enter an email address such as name@company.example'));
+  .check(atMost(254))
+  .check(z.email(fault('email')));
 
 /** Typed text, which may be empty. PostgreSQL can't store NUL or half a pair. */
 export const optionalText = (maxLength: number) =>
   z
-    .string('Fill this in')
+    .string(fault('required'))
     .trim()
     .normalize()
-    .max(maxLength, `Use at most ${maxLength} characters`)
-    .refine(
-      text => !/[\0\ud800-\udfff]/u.test(text),
-      'Remove the unreadable characters'
-    );
+    .check(atMost(maxLength))
+    .refine(text => !/[\0\ud800-\udfff]/u.test(text), fault('unreadable'));
 
 export const requiredText = (maxLength: number) =>
-  optionalText(maxLength).min(1, 'Fill this in');
+  optionalText(maxLength).min(1, fault('required'));
 
 const LAT_MESSAGE = 'Use a latitude from -90 to 90';
 const LNG_MESSAGE = 'Use a longitude from -180 to 180';

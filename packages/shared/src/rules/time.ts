@@ -62,6 +62,16 @@ export const addMonths = (month: string, months: number): string =>
 export const weekdayOf = (date: string): number =>
   new Date(date).getUTCDay() || 7;
 
+type CalendarNames = Record<
+  'weekdays' | 'weekdaysShort' | 'months' | 'monthsShort',
+  string[]
+>;
+
+/** Dates are written with these names from here on. Weeks start on Sunday. */
+export function setCalendarNames(names: CalendarNames): void {
+  moment.updateLocale(moment.locale(), names);
+}
+
 /** "Tue 12 Jan" unless another pattern is given. */
 export const formatDate = (date: string, pattern = 'ddd D MMM'): string =>
   moment.utc(date, DATE).format(pattern);

@@ -41,6 +41,7 @@ export const common = {
     Profile: 'Profile',
     Today: 'Today',
   },
+  tabPosition: '{{name}}, tab, {{position}} of {{total}}',
   direction: { to_work: 'To work', to_home: 'To home' },
   bookingStatus: {
     booked: 'Booked',

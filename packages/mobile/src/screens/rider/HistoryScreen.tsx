@@ -9,11 +9,11 @@ import { Figures } from '../../components/Figures';
 import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
 import { Loaded } from '../../components/Loaded';
-import { monthName, MonthPicker } from '../../components/MonthPicker';
+import { MonthPicker } from '../../components/MonthPicker';
 import { Pill } from '../../components/Pill';
 import { Screen } from '../../components/Screen';
 import { groupBy } from '../../helpers/groupBy';
-import { dotted } from '../../helpers/words';
+import { dotted, monthText } from '../../helpers/words';
 import { useFormat } from '../../hooks/useFormat';
 import { useHistory, useThisMonth } from '../../hooks/useHistory';
 
@@ -46,7 +46,7 @@ export function HistoryScreen() {
           ) : (
             <EmptyState
               icon={History}
-              title={t('history.empty.title', { month: monthName(month) })}
+              title={t('history.empty.title', { month: monthText(month) })}
               message={t('history.empty.message')}
             />
           )

@@ -5,8 +5,8 @@ import type {
   RequestFacts,
   TripFacts,
 } from '@shiftline/shared/contracts/notices';
-import { dayAndTime } from '@shiftline/shared/rules/noticePhrases';
-import { describeNotice } from '@shiftline/shared/rules/noticeText';
+import { dayAndTime } from '@shiftline/shared/words/noticePhrases';
+import { describeNotice } from '@shiftline/shared/words/noticeText';
 import {
   addMinutes,
   instantAt,

@@ -2,9 +2,9 @@
 
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { formatDate } from '@shiftline/shared/rules/time';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { dateText } from '../../../helpers/words';
 import { useFormat } from '../../../hooks/useFormat';
 import { createStyles } from '../../../theme/createStyles';
 import { heights, radius, space } from '../../../theme/theme';
@@ -50,10 +50,10 @@ export function DayStrip({ dates, bookedDates, current, onChoose }: Props) {
           >
             <View style={[styles.day, chosen && styles.chosenDay]}>
               <Text variant="caption" colour={chosen ? 'onFill' : 'muted'}>
-                {formatDate(date, 'ddd')}
+                {dateText(date, 'shortWeekday')}
               </Text>
               <Text variant="subheading" colour={chosen ? 'onFill' : 'text'}>
-                {formatDate(date, 'D')}
+                {dateText(date, 'dayOfMonth')}
               </Text>
               <View
                 style={[

@@ -7,13 +7,12 @@ import type { Stop } from '@shiftline/shared/contracts/routes';
 import type { Trip } from '@shiftline/shared/contracts/trips';
 import type { Offer } from '@shiftline/shared/rules/offers';
 import type { StopChoice } from '@shiftline/shared/rules/stops';
-import { formatDate } from '@shiftline/shared/rules/time';
 import { timeAtStop } from '@shiftline/shared/rules/trips';
 import { Button } from '../../../components/Button';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { seatChoiceOf } from '../../../helpers/stopChoice';
-import { dotted } from '../../../helpers/words';
+import { dateText, dotted } from '../../../helpers/words';
 import { useBookingActions } from '../../../hooks/useBookingActions';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTextRoom } from '../../../hooks/useTextRoom';
@@ -53,7 +52,7 @@ export function TripRow({ trip, offer, stops, findTripHome }: Props) {
     trip.direction === 'to_home' &&
       trip.shiftDate < date &&
       t('booking.endsNightShift', {
-        weekday: formatDate(trip.shiftDate, 'dddd'),
+        weekday: dateText(trip.shiftDate, 'weekday'),
       }),
   ];
   const open = () => navigation.navigate('TripDetail', { tripId: trip.id });

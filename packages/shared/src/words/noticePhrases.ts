@@ -2,8 +2,8 @@
 // "tomorrow" is wrong by the time it is read.
 
 import type { RequestFacts, TripChange, TripFacts } from '../contracts/notices';
-import { sayInEnglish, type Say } from './noticeWords';
-import { formatDate, localDate, localTime } from './time';
+import { formatDate, localDate, localTime } from '../rules/time';
+import { sayInEnglish, type SayNotice } from './noticeWords';
 
 const MAX_LATER_NAMED = 4;
 
@@ -17,11 +17,11 @@ export const dayAndTime = (
   say = sayInEnglish
 ): string =>
   say('when', {
-    day: formatDate(localDate(instant, timezone)),
+    day: formatDate(localDate(instant, timezone), say('dayPattern')),
     time: localTime(instant, timezone),
   });
 
-export function noticePhrases(timezone: string, say: Say) {
+export function noticePhrases(timezone: string, say: SayNotice) {
   const when = (instant: string) => dayAndTime(instant, timezone, say);
   const quoted = (text: string) => say('quoted', { text });
 
@@ -39,7 +39,10 @@ export function noticePhrases(timezone: string, say: Say) {
 
     request: ({ direction, date, desiredTime, stopName }: RequestFacts) =>
       lines(
-        say('when', { day: formatDate(date), time: desiredTime }),
+        say('when', {
+          day: formatDate(date, say('dayPattern')),
+          time: desiredTime,
+        }),
         `${say(direction)} · ${stopName}`
       ),
 

@@ -1,9 +1,12 @@
 // The English of notifications. The app adds it to its own texts, and mail
 // uses it as it is.
 
+import { sayFrom, type Say } from './say';
+
 export const noticeWords = {
   to_work: 'To work',
   to_home: 'To home',
+  dayPattern: 'ddd D MMM',
   when: '{{day}} at {{time}}',
   pickup: '{{when}} from {{stop}}',
   meetAt: 'Meeting point: {{place}}',
@@ -47,12 +50,6 @@ export const noticeWords = {
   announcement: 'From your transport admin',
 };
 
-export type Say = (
-  key: keyof typeof noticeWords,
-  values?: Record<string, string | number>
-) => string;
+export type SayNotice = Say<typeof noticeWords>;
 
-export const sayInEnglish: Say = (key, values = {}) =>
-  noticeWords[key].replace(/{{(\w+)}}/g, (_, name: string) =>
-    String(values[name])
-  );
+export const sayInEnglish: SayNotice = sayFrom(noticeWords);

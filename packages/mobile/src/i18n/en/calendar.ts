@@ -1,0 +1,17 @@
+// The names of days and months, and how dates are written, in moment's terms.
+
+export const calendar = {
+  patterns: {
+    day: 'ddd D MMM',
+    longDay: 'dddd D MMMM',
+    dayOfMonth: 'D',
+    weekday: 'dddd',
+    shortWeekday: 'ddd',
+    month: 'MMMM YYYY',
+  },
+  weekdays: 'Sunday, Monday, Tuesday, Wednesday, Thursday, Friday, Saturday',
+  weekdaysShort: 'Sun, Mon, Tue, Wed, Thu, Fri, Sat',
+  months:
+    'January, February, March, April, May, June, July, August, September, October, November, December',
+  monthsShort: 'Jan, Feb, Mar, Apr, May, Jun, Jul, Aug, Sep, Oct, Nov, Dec',
+} as const;

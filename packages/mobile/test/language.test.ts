@@ -1,0 +1,96 @@
+// In a made-up language with no letters, any word left on a screen is either
+// the organisation's data or text that went around i18n.
+
+import { screen } from '@testing-library/react-native';
+import { i18n } from '../src/i18n/i18n';
+import { createPhone, tap } from './support/phone';
+import { driverPhone, riderPhone } from './support/runningPhones';
+
+const SPOKEN = /^(aria-label|accessibility(Label|Hint)|placeholder)$/;
+/** Braille cells: each text stays distinct, so controls can still be found. */
+const inCells = (text: string) =>
+  text.replace(/{{.*?}}|[A-Za-z]/g, part =>
+    part.length > 1 ? part : String.fromCharCode(0x2800 + part.charCodeAt(0))
+  );
+
+beforeAll(async () => {
+  const english = i18n.getResourceBundle('en', 'translation');
+  const texts = JSON.parse(JSON.stringify(english), (key, value) =>
+    typeof value === 'string' && key !== 'dayPattern' ? inCells(value) : value
+  );
+  texts.calendar.patterns = english.calendar.patterns;
+  i18n.addResourceBundle('qaa', 'translation', texts);
+  await i18n.changeLanguage('qaa');
+});
+
+function textsIn(node): string[] {
+  if (typeof node === 'string') return [node];
+  const spoken = Object.entries(node.props)
+    .filter(([name, value]) => SPOKEN.test(name) && typeof value === 'string')
+    .map(([, value]) => value);
+  return [...spoken, ...(node.children ?? []).flatMap(textsIn)];
+}
+
+const wordsIn = (text: string) => text.match(/[A-Za-z]{3,}/g) ?? [];
+
+/** Checks the screen on show, and the one after each tap. */
+async function walk(data: unknown, controls: string[]) {
+  const dataWords = new Set<string>();
+  JSON.stringify(data, (key, value) => {
+    if (/name|email|meetingPoint|reason/i.test(key) && value)
+      wordsIn(value).forEach(word => dataWords.add(word));
+    return value;
+  });
+  const english = () =>
+    [screen.toJSON()]
+      .flat()
+      .flatMap(textsIn)
+      .filter(text => wordsIn(text).some(word => !dataWords.has(word)));
+
+  expect(english()).toEqual([]);
+  for (const name of controls) {
+    await tap(new RegExp(`^${inCells(name)}($|,| ·)`));
+    expect({ [name]: english() }).toEqual({ [name]: [] });
+  }
+}
+
+test('signing in, with a form’s faults', async () => {
+  const { open, site } = createPhone({ signedIn: false });
+  await open();
+  await walk(site, ['Sign in']);
+  expect(screen.getByText(inCells('Enter your password'))).toBeVisible();
+});
+
+test('a manager’s tabs, with the names of days and months', async () => {
+  const { open, site, addRequest } = createPhone({ role: 'manager' });
+  site.addBooking(site.addTrip('2027-01-15 05:00'));
+  site.addTrip('2027-01-16 05:00');
+  site.addBooking(site.addTrip('2027-01-05 05:00', { status: 'completed' }), {
+    status: 'no_show',
+  });
+  const request = addRequest({ managerId: site.account.id });
+  await open();
+  await walk(
+    [site, request],
+    [
+      ...['Next trip', 'Cancel booking', 'Keep my seat', 'Back'],
+      ...['Request extra trip', 'Submit', 'Back', 'Notifications', 'Back'],
+      ...['Trips', 'Approvals', 'Profile', 'Set on map', 'Back', 'History'],
+    ]
+  );
+  expect(screen.getByText(inCells('January 2027'))).toBeVisible();
+  expect(screen.getByText(inCells('Tue 5 Jan'))).toBeVisible();
+});
+
+test('a rider’s ride', async () => {
+  const { open, site } = riderPhone('05:05');
+  await open();
+  await walk(site, ['Track bus', 'Scan to board']);
+});
+
+test('a driver’s trip', async () => {
+  const { open, site, trip, addPassenger } = driverPhone('05:05');
+  const passenger = addPassenger(trip, 'Amara Okafor');
+  await open();
+  await walk([site, passenger], ['Running now', 'Show QR']);
+});
