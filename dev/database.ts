@@ -33,12 +33,14 @@ export async function askServer<Row>(
   }
 }
 
+export const createDatabase = (name: string) =>
+  askServer(`CREATE DATABASE ${name} TEMPLATE template0 ENCODING 'UTF8'`);
+
+export const dropDatabase = (name: string) =>
+  askServer(`DROP DATABASE ${name} WITH (FORCE)`);
+
 export async function createThrowAwayDatabase() {
   const name = `shiftline_test_${randomBytes(6).toString('hex')}`;
-  await askServer(`CREATE DATABASE ${name} TEMPLATE template0 ENCODING 'UTF8'`);
-  return {
-    name,
-    url: databaseUrl(name),
-    drop: () => askServer(`DROP DATABASE ${name} WITH (FORCE)`),
-  };
+  await createDatabase(name);
+  return { name, url: databaseUrl(name), drop: () => dropDatabase(name) };
 }

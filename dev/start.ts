@@ -6,7 +6,8 @@ import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 import { ensureDevDatabase } from './demo/devDatabase';
 import { startInbox } from './mail/inbox';
-import { attachGateway, listen, LOOPBACK } from './preview/gateway';
+import { listen, LOOPBACK } from './listen';
+import { attachGateway } from './preview/gateway';
 import { startLivePages } from './preview/livePages';
 import { startServerProcess } from './preview/serverProcess';
 

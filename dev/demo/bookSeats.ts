@@ -1,7 +1,5 @@
 // Books the seats that the roster's riders would have taken by now.
 
-import type { Route } from '@shiftline/shared/contracts/routes';
-import { defaultStops } from '@shiftline/shared/rules/stops';
 import {
   addDays,
   instantAt,
@@ -14,57 +12,16 @@ import { BOOKING_WINDOW_DAYS } from '@shiftline/shared/rules/trips';
 import { IsNull, LessThanOrEqual, MoreThanOrEqual, Not } from 'typeorm';
 import { BookingEntity } from '../../packages/server/src/db/entities/Booking';
 import { TripEntity } from '../../packages/server/src/db/entities/Trip';
-import { UserEntity } from '../../packages/server/src/db/entities/User';
 import type { Context } from '../../packages/server/src/services/context';
-import {
-  findStop,
-  readRoutes,
-} from '../../packages/server/src/services/routes/readRoutes';
-import {
-  placeBookings,
-  type SeatWish,
-} from '../../packages/server/src/services/seats/placeBookings';
+import { readRoutes } from '../../packages/server/src/services/routes/readRoutes';
+import { placeBookings } from '../../packages/server/src/services/seats/placeBookings';
 import { TOWN_TIMEZONE } from '../town/grid';
 import { asOf } from './asOf';
-import { DEMO_ORG_ID as orgId, emailOf, LOGINS } from './logins';
+import { DEMO_ORG_ID as orgId, LOGINS } from './logins';
 import { SHIFTS } from './lines';
-import { ROSTER, type Worker } from './roster';
+import { readRiders, wishFor, type Rider } from './riders';
 
-export type Rider = Worker & UserEntity;
 type Slot = Pick<TripEntity, 'shiftDate' | 'direction'>;
-
-export async function readRiders({ db }: Context): Promise<Rider[]> {
-  const users = await db.findBy(UserEntity, { orgId, active: true });
-  const byEmail = new Map(users.map(user => [user.email, user]));
-  return ROSTER.flatMap(worker => {
-    const user = byEmail.get(emailOf(worker.fullName));
-    return user ? { ...worker, ...user } : [];
-  });
-}
-
-export const usualStops = (rider: UserEntity, route: Route, routes: Route[]) =>
-  defaultStops(route, { stop: findStop(routes, rider.homeStopId) });
-
-/** Empty if the trip isn't on the rider's line. */
-export function wishFor(
-  rider: UserEntity,
-  trip: Pick<TripEntity, 'id' | 'routeId'>,
-  routes: Route[]
-): SeatWish[] {
-  const route = routes.find(({ id }) => id === trip.routeId);
-  if (!route || ![route.id, route.pairedRouteId].includes(rider.routeId))
-    return [];
-  const { pickup = route.stops[0], dropOff } = usualStops(rider, route, routes);
-  if (!pickup) return [];
-  return [
-    {
-      riderId: rider.id,
-      tripId: trip.id,
-      stopId: pickup.id,
-      dropOffStopId: dropOff?.id,
-    },
-  ];
-}
 
 /** The demo's rider holds one workday ahead, which leaves a week to book. */
 function bookedUntil({ id, workdays, booksDaysAhead }: Rider, today: string) {

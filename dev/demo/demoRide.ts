@@ -24,7 +24,7 @@ import { placeBookings } from '../../packages/server/src/services/seats/placeBoo
 import { retimeTrips } from '../../packages/server/src/services/seats/retimeTrips';
 import { endTrip } from '../../packages/server/src/services/workflows/runTrip';
 import { TOWN_TIMEZONE } from '../town/grid';
-import { readRiders, wishFor } from './bookSeats';
+import { readRiders, wishFor } from './riders';
 import { DEMO_ORG_ID as orgId, LOGINS, SPARE_BUS_ID } from './logins';
 
 const { rider, driver } = LOGINS;

@@ -1,6 +1,6 @@
 // Makes sure that `shiftline_dev` exists, or says plainly why it can't.
 
-import { askServer, databaseUrl } from '../database';
+import { askServer, createDatabase, databaseUrl } from '../database';
 
 const NAME = 'shiftline_dev';
 
@@ -29,10 +29,7 @@ export async function ensureDevDatabase(): Promise<void> {
       'SELECT FROM pg_database WHERE datname = $1',
       [NAME]
     );
-    if (found.length === 0)
-      await askServer(
-        `CREATE DATABASE ${NAME} TEMPLATE template0 ENCODING 'UTF8'`
-      );
+    if (found.length === 0) await createDatabase(NAME);
   } catch (cause) {
     const { code = '', message } = cause as NodeJS.ErrnoException;
     const lines = [

@@ -7,7 +7,7 @@ import { timeAtStop } from '@shiftline/shared/rules/trips';
 import type { TripEntity } from '../../packages/server/src/db/entities/Trip';
 import { queryRows } from '../../packages/server/src/db/sql';
 import type { Context } from '../../packages/server/src/services/context';
-import { chance } from '../town/grid';
+import { chance } from '../town/chance';
 import { planJourney, type Journey } from '../town/journey';
 
 /** From 0 to 99, and always the same for the booking `b`. */

@@ -13,7 +13,7 @@ import {
 } from '../../packages/server/src/services/workflows/decideRequest';
 import { TOWN_TIMEZONE } from '../town/grid';
 import { daysAgo } from './asOf';
-import { readRiders, usualStops, type Rider } from './bookSeats';
+import { readRiders, usualStops, type Rider } from './riders';
 import { DEMO_ORG_ID as orgId, LOGINS } from './logins';
 
 interface Story {

@@ -1,6 +1,6 @@
 // The 120 people who ride: their line, their shift and their habits.
 
-import { chance } from '../town/grid';
+import { chance } from '../town/chance';
 import { LINES, NORTH_LINE, type Line, type Shift } from './lines';
 import { LOGINS } from './logins';
 

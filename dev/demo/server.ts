@@ -10,7 +10,7 @@ import { allJobs } from '../../packages/server/src/jobs';
 import { startJobs } from '../../packages/server/src/jobs/scheduler';
 import { createSmtpMailer } from '../../packages/server/src/services/mail/smtpMailer';
 import { startServer } from '../../packages/server/src/startServer';
-import { LOOPBACK } from '../preview/gateway';
+import { LOOPBACK } from '../listen';
 import { demoJobs, layOutDemo } from './demo';
 import { offerRide } from './demoRide';
 import { devDatabaseUrl } from './devDatabase';

@@ -1,16 +1,14 @@
 // One address for the pages and the API, since the server allows no other
 // origin. What the pages don't answer goes on to the server.
 
-import { once } from 'node:events';
 import { request as send, type IncomingMessage, type Server } from 'node:http';
-import { connect, type AddressInfo, type Server as NetServer } from 'node:net';
+import { connect } from 'node:net';
 import { pipeline, type Duplex } from 'node:stream';
 import express, {
   type ErrorRequestHandler,
   type RequestHandler,
 } from 'express';
-
-export const LOOPBACK = '127.0.0.1';
+import { LOOPBACK } from '../listen';
 
 /** Asked for each request, which waits while the server restarts. */
 type ApiPort = () => Promise<number>;
@@ -73,14 +71,4 @@ export function attachGateway(
       () => socket.destroy()
     );
   });
-}
-
-/** Resolves to the port. Port 0 takes any that is free. */
-export async function listen(
-  server: NetServer,
-  port = 0,
-  host = LOOPBACK
-): Promise<number> {
-  await once(server.listen(port, host), 'listening');
-  return (server.address() as AddressInfo).port;
 }

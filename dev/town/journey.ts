@@ -2,8 +2,8 @@
 
 import type { Point } from '@shiftline/shared/rules/geo';
 import CheapRuler from 'cheap-ruler';
-import { pairsOf } from './grid';
-import { roadBetween } from './streets';
+import { pairsOf } from './outlines';
+import { roadBetween } from './roadBetween';
 
 const WAIT_AT_STOP_S = 30;
 const LOOK_AHEAD_M = 15;

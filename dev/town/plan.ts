@@ -1,6 +1,7 @@
 // Northfield, a made-up town: its roads, water, green and districts.
 
-import { rounded, type Spot } from './grid';
+import { type Spot } from './grid';
+import { rounded } from './outlines';
 
 export interface Plot {
   name: string;

@@ -3,7 +3,7 @@
 import { spawnSync } from 'node:child_process';
 import { createServer } from 'node:net';
 import { expect, test } from 'vitest';
-import { listen } from '../../dev/preview/gateway';
+import { listen } from '../../dev/listen';
 
 test('without PostgreSQL, npm run dev says where it looked and what to do', async () => {
   const placeholder = createServer();

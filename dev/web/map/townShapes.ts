@@ -1,13 +1,8 @@
 // Turns the town's plan into shapes and names to paint, from the ground up.
 
-import {
-  chance,
-  inSteps,
-  pairsOf,
-  partWay,
-  rounded,
-  type Spot,
-} from '../../town/grid';
+import { chance } from '../../town/chance';
+import { partWay, type Spot } from '../../town/grid';
+import { inSteps, pairsOf, rounded } from '../../town/outlines';
 import {
   CANAL,
   DISTRICTS,

@@ -10,7 +10,8 @@ import { gps, signedInApi } from './gps';
 import { storageOf } from './storage';
 import { switches } from './switches';
 import { tray } from './tray';
-import { askFor, isAllowed, usage } from './usage';
+import { askFor, isAllowed } from './permissions';
+import { usage } from './usage';
 
 function keychain() {
   if (switches.get().secureStoreFails) throw new Error('The phone is locked');

@@ -12,7 +12,8 @@ import { createStore } from '../../../packages/mobile/src/services/store';
 import { pointOf } from '../../town/grid';
 import { takeTheWheel, type Drive } from './autopilot';
 import { switches } from './switches';
-import { askFor, isAllowed, usage } from './usage';
+import { askFor, isAllowed } from './permissions';
+import { usage } from './usage';
 
 const READING_EVERY_MS = 1000;
 const NEAR_MARKET_SQUARE = pointOf([6.7, 12.4]);

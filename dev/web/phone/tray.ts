@@ -6,7 +6,7 @@ import type {
 } from '../../../packages/mobile/src/device/types';
 import { createStore } from '../../../packages/mobile/src/services/store';
 import { flip } from './switches';
-import { askFor, isAllowed } from './usage';
+import { askFor, isAllowed } from './permissions';
 
 /** Oldest first. */
 export const trayNotices = createStore<TrayNotice[]>([]);

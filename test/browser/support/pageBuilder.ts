@@ -7,7 +7,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { build, mergeConfig } from 'vite';
 import type { TestProject } from 'vitest/node';
-import { listen, LOOPBACK } from '../../../dev/preview/gateway';
+import { listen, LOOPBACK } from '../../../dev/listen';
 import { viteConfig } from '../../../dev/preview/viteConfig';
 
 function buildPage(page: string, outDir: string) {

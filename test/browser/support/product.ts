@@ -9,7 +9,8 @@ import express from 'express';
 import { afterAll, beforeEach, inject } from 'vitest';
 import { createThrowAwayDatabase } from '../../../dev/database';
 import { startInbox } from '../../../dev/mail/inbox';
-import { attachGateway, listen, LOOPBACK } from '../../../dev/preview/gateway';
+import { listen, LOOPBACK } from '../../../dev/listen';
+import { attachGateway } from '../../../dev/preview/gateway';
 import { createLogger } from '../../../packages/server/src/config/logger';
 import {
   readSettings,

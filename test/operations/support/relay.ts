@@ -2,7 +2,7 @@
 
 import { connect, createServer, type Socket } from 'node:net';
 import { pipeline } from 'node:stream';
-import { listen, LOOPBACK } from '../../../dev/preview/gateway';
+import { listen, LOOPBACK } from '../../../dev/listen';
 
 const POSTGRES_PORT = 5432;
 
