@@ -138,6 +138,22 @@ describe('editing', () => {
     });
   });
 
+  test('an edit made from an old version is refused, but not the repeat of one', async () => {
+    const timetable = await desk.ok(timetables.create, daily);
+    const edit = (change, versionRead = timetable.version) =>
+      desk.call(
+        timetables.update,
+        { ...daily, ...change, versionRead },
+        timetable
+      );
+
+    const { body: later } = await edit({ departTime: '05:20' });
+    expect((await edit({ departTime: '05:20' })).body).toEqual(later);
+    expect((await edit({ weekdays: [1] })).body.code).toBe('timetable_changed');
+    expect((await desk.ok(timetables.list)).items).toEqual([later]);
+    expect((await edit({ weekdays: [1] }, later.version)).status).toBe(200);
+  });
+
   test('today’s trip still runs when its new time has gone by', async () => {
     const timetable = await desk.ok(timetables.create, daily);
     await desk.ok(

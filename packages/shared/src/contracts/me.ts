@@ -24,7 +24,8 @@ export const organisationSchema = z.object({
 });
 export type Organisation = z.infer<typeof organisationSchema>;
 
-export const accountSchema = z.object({
+/** What both a person and their admins see of an account. */
+export const personSchema = z.object({
   id: idSchema,
   orgId: idSchema,
   role: roleSchema,
@@ -33,12 +34,15 @@ export const accountSchema = z.object({
   routeId: idSchema.nullable(),
   managerId: idSchema.nullable(),
   managerName: z.string().nullable(),
-  homeLat: latSchema.nullable(),
-  homeLng: lngSchema.nullable(),
   homeStopId: idSchema.nullable(),
   active: z.boolean(),
-  hasPassword: z.boolean(),
   mustChangePassword: z.boolean(),
+});
+
+export const accountSchema = personSchema.extend({
+  homeLat: latSchema.nullable(),
+  homeLng: lngSchema.nullable(),
+  hasPassword: z.boolean(),
   organisation: organisationSchema,
   /** Whom to ask for a route or for help. */
   transportAdmin: z

@@ -12,9 +12,10 @@ import {
   removeClosure,
 } from '../../services/workflows/closures';
 import {
+  addTimetable,
+  editTimetable,
   previewTimetable,
   removeTimetable,
-  saveTimetable,
 } from '../../services/workflows/timetables';
 import { handle } from '../handle';
 
@@ -23,10 +24,10 @@ export const timetableRoutes = [
     listTimetables(ctx, caller, query)
   ),
   handle(timetablesApi.create, ({ ctx, caller, body }) =>
-    saveTimetable(ctx, caller, body)
+    addTimetable(ctx, caller, body)
   ),
   handle(timetablesApi.update, ({ ctx, caller, params, body }) =>
-    saveTimetable(ctx, caller, body, params.id)
+    editTimetable(ctx, caller, params.id, body)
   ),
   handle(timetablesApi.remove, ({ ctx, caller, params }) =>
     removeTimetable(ctx, caller, params.id)

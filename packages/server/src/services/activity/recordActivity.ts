@@ -4,7 +4,9 @@ import type { ActivitySubject } from '@shiftline/shared/contracts/admin/activity
 import { ActivityEntity } from '../../db/entities/Activity';
 import type { Caller, Tx } from '../context';
 
-interface ActivityEntry {
+export interface ActivityEntry {
+  /** From `lookForRepeat`. */
+  id?: string;
   subject: ActivitySubject;
   subjectId?: string;
   /** In the past tense, without the actor: "Cancelled North line 05:00". */

@@ -9,6 +9,7 @@ import { Not } from 'typeorm';
 import { UserEntity } from '../../db/entities/User';
 import { queryRows } from '../../db/sql';
 import { recordActivity } from '../activity/recordActivity';
+import { lookForRepeat } from '../activity/repeats';
 import { inTransaction, type Caller, type Context } from '../context';
 import { reachOf, ridersOfTrips, type Addressee } from '../dispatch/reach';
 import { notify } from '../notifications/notify';
@@ -79,7 +80,13 @@ export const announce = (
   announcement: Announcement
 ) =>
   inTransaction(ctx, async tx => {
+    const { activityId, earlier } = await lookForRepeat(
+      tx,
+      caller,
+      announcement
+    );
     const { name, people } = await gather(tx, caller, announcement);
+    if (earlier) return reachOf(people);
     if (people.length === 0)
       throw conflict('nobody_to_tell', 'There is nobody to send this to');
 
@@ -95,6 +102,7 @@ export const announce = (
       }))
     );
     await recordActivity(tx, caller, {
+      id: activityId,
       subject: 'announcement',
       subjectId: tripId ?? undefined,
       summary: `Announced to ${name}: “${message}”`,

@@ -19,6 +19,9 @@ import { idsOf } from '../records';
 import { found } from '../refusal';
 import type { Calendar } from './departures';
 
+const EDITABLE = `"vehicleId", "driverId", "departTime", weekdays, "fromDate",
+  "untilDate", "shiftOffsetDays"`;
+
 const selectTimetables = ({ db }: Context, { orgId }: Tenant) =>
   db
     .createQueryBuilder(TimetableEntity, 'timetable')
@@ -26,10 +29,10 @@ const selectTimetables = ({ db }: Context, { orgId }: Tenant) =>
     .innerJoin(VehicleEntity, 'vehicle', 'vehicle.id = timetable.vehicleId')
     .innerJoin(UserEntity, 'driver', 'driver.id = timetable.driverId')
     .select(
-      `"timetable".id, "timetable"."routeId", "vehicleId", "driverId",
-       "departTime", weekdays, "fromDate", "untilDate", "shiftOffsetDays",
+      `"timetable".id, "timetable"."routeId", ${EDITABLE},
        direction, plate, capacity`
     )
+    .addSelect(`md5(CAST(ROW(${EDITABLE}) AS text))`, 'version')
     .addSelect('route.name', 'routeName')
     .addSelect('driver.fullName', 'driverName')
     .addSelect(`driver.active AND driver.role = 'driver'`, 'driverActive')

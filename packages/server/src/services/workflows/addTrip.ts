@@ -1,8 +1,10 @@
 // An admin adds one trip by hand.
 
+import type { Repeatable } from '@shiftline/shared/contracts/admin/repeatable';
 import type { NewTrip } from '@shiftline/shared/contracts/admin/trips';
 import { defaultShiftDate } from '@shiftline/shared/rules/trips';
 import { recordActivity } from '../activity/recordActivity';
+import { lookForRepeat } from '../activity/repeats';
 import { inTransaction, type Caller, type Context } from '../context';
 import { readAdminTrip } from '../dispatch/adminTrips';
 import { holdCrew } from '../dispatch/crew';
@@ -13,8 +15,15 @@ import { found } from '../refusal';
 import { tellDrivers } from '../seats/tellOfTrips';
 import { nameTrips } from '../trips/nameTrips';
 
-export const addTrip = (ctx: Context, caller: Caller, input: NewTrip) =>
+export const addTrip = (
+  ctx: Context,
+  caller: Caller,
+  input: Repeatable<NewTrip>
+) =>
   inTransaction(ctx, async tx => {
+    const { activityId, earlier } = await lookForRepeat(tx, caller, input);
+    if (earlier?.subjectId) return readAdminTrip(tx, caller, earlier.subjectId);
+
     const { route } = await holdCrew(tx, caller, input);
     const organisation = await readOrganisation(tx, caller);
     const departAt = new Date(input.departAt);
@@ -29,6 +38,7 @@ export const addTrip = (ctx: Context, caller: Caller, input: NewTrip) =>
     await tellDrivers(tx, caller, [trip], { kind: 'trip_assigned' });
     tx.publish({ adminsOf: caller.orgId }, 'trips:changed', null);
     await recordActivity(tx, caller, {
+      id: activityId,
       subject: 'trip',
       subjectId: trip.id,
       summary: `Added ${await nameTrips(tx, caller, [trip.id])}`,

@@ -1,5 +1,7 @@
 // An admin closes shift dates to timetables, or opens them again.
 
+import { randomUUID } from 'node:crypto';
+import type { Repeatable } from '@shiftline/shared/contracts/admin/repeatable';
 import type {
   Closure,
   ClosureFields,
@@ -8,10 +10,11 @@ import { formatDate } from '@shiftline/shared/rules/time';
 import { Between, MoreThan } from 'typeorm';
 import { ClosureEntity } from '../../db/entities/Closure';
 import { TripEntity } from '../../db/entities/Trip';
-import { recordActivity } from '../activity/recordActivity';
+import { recordActivity, type ActivityEntry } from '../activity/recordActivity';
+import { lookForRepeat } from '../activity/repeats';
 import { inTransaction, type Caller, type Context, type Tx } from '../context';
 import { found } from '../refusal';
-import { changeSetup } from '../setup/lockSetup';
+import { changeSetup, lockSetup } from '../setup/lockSetup';
 import { emptyPlan, type SchedulePlan } from '../timetables/schedulePlan';
 import { applyAllTimetables, describePlan } from './applySchedule';
 import { callOffTrips } from './cancelTrips';
@@ -39,19 +42,18 @@ async function planClosure(
   };
 }
 
-function recordClosure(
-  tx: Tx,
-  caller: Caller,
+function activityOf(
   verb: string,
-  closure: ClosureFields
-) {
-  const dates = [...new Set([closure.fromDate, closure.untilDate])]
+  { id, name, fromDate, untilDate }: Closure
+): ActivityEntry {
+  const dates = [...new Set([fromDate, untilDate])]
     .map(date => formatDate(date, 'D MMM YYYY'))
     .join(' to ');
-  return recordActivity(tx, caller, {
+  return {
     subject: 'timetable',
-    summary: `${verb} the closure “${closure.name}” (${dates})`,
-  });
+    subjectId: id,
+    summary: `${verb} the closure “${name}” (${dates})`,
+  };
 }
 
 export const previewClosure = (
@@ -66,17 +68,23 @@ export const previewClosure = (
 export const addClosure = (
   ctx: Context,
   caller: Caller,
-  fields: ClosureFields
+  input: Repeatable<ClosureFields>
 ): Promise<Closure> =>
-  changeSetup(ctx, caller, async tx => {
-    const { id } = await tx.db.save(ClosureEntity, {
-      ...fields,
-      orgId: caller.orgId,
-    });
-    const { cancel } = await planClosure(tx, caller, fields);
+  inTransaction(ctx, async tx => {
+    const { idempotencyKey, ...fields } = input;
+    const { activityId, earlier } = await lookForRepeat(tx, caller, input);
+    if (earlier?.subjectId) return { ...fields, id: earlier.subjectId };
+
+    await lockSetup(tx, caller);
+    const closure = { ...fields, id: randomUUID() };
+    await tx.db.insert(ClosureEntity, { ...closure, orgId: caller.orgId });
+    const { cancel } = await planClosure(tx, caller, closure);
     await callOffTrips(tx, caller, cancel, { cancelledByHand: false });
-    await recordClosure(tx, caller, 'Added', fields);
-    return { ...fields, id };
+    await recordActivity(tx, caller, {
+      ...activityOf('Added', closure),
+      id: activityId,
+    });
+    return closure;
   });
 
 export const removeClosure = (ctx: Context, caller: Caller, id: string) =>
@@ -87,5 +95,5 @@ export const removeClosure = (ctx: Context, caller: Caller, id: string) =>
     );
     await tx.db.delete(ClosureEntity, id);
     await applyAllTimetables(tx, caller);
-    await recordClosure(tx, caller, 'Removed', closure);
+    await recordActivity(tx, caller, activityOf('Removed', closure));
   });

@@ -1,25 +1,29 @@
 // An admin adds, changes or removes a timetable, or asks what that would do.
 
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+import type { Repeatable } from '@shiftline/shared/contracts/admin/repeatable';
 import type {
   Timetable,
+  TimetableEdit,
   TimetableFields,
 } from '@shiftline/shared/contracts/admin/timetables';
 import { nameRoute } from '@shiftline/shared/rules/names';
 import { TimetableEntity } from '../../db/entities/Timetable';
-import { recordActivity } from '../activity/recordActivity';
+import { recordActivity, type ActivityEntry } from '../activity/recordActivity';
+import { lookForRepeat } from '../activity/repeats';
 import { inTransaction, type Caller, type Context, type Tx } from '../context';
 import { holdCrew } from '../dispatch/crew';
 import { findOverlaps } from '../dispatch/overlaps';
 import { idsOf } from '../records';
-import { invalid } from '../refusal';
+import { conflict, invalid } from '../refusal';
 import {
   asCarried,
   carryTrips,
   daysCarried,
 } from '../timetables/acrossMidnight';
 import { lockCalendar } from '../timetables/calendar';
-import { horizonOf } from '../timetables/departures';
+import { horizonOf, type Calendar } from '../timetables/departures';
 import { readTimetable, tripsMadeBy } from '../timetables/readTimetables';
 import { planSchedules, type Schedule } from '../timetables/schedulePlan';
 import { applySchedules, describePlan } from './applySchedule';
@@ -60,45 +64,79 @@ async function scheduleAfter(
   };
 }
 
-function recordTimetable(
-  tx: Tx,
-  caller: Caller,
+function activityOf(
   verb: string,
   { id, routeName, direction, departTime, driverName, plate }: Timetable
-) {
+): ActivityEntry {
   const route = nameRoute({ name: routeName, direction });
-  return recordActivity(tx, caller, {
+  return {
     subject: 'timetable',
     subjectId: id,
     summary: `${verb} the timetable of ${route} at ${departTime} (${driverName}, ${plate})`,
-  });
+  };
 }
 
-export const saveTimetable = (
+async function writeTimetable(
+  tx: Tx,
+  caller: Caller,
+  calendar: Calendar,
+  change: TimetableChange & { fields: TimetableFields }
+): Promise<Timetable> {
+  const schedule = await scheduleAfter(tx, caller, change);
+  await tx.db.upsert(
+    TimetableEntity,
+    {
+      ...change.fields,
+      id: schedule.id,
+      orgId: caller.orgId,
+      madeUntil: horizonOf(calendar),
+    },
+    ['id']
+  );
+  await carryTrips(tx, caller, schedule.id, schedule.carriedDays);
+  await applySchedules(tx, caller, [schedule], calendar);
+  return readTimetable(tx, caller, schedule.id);
+}
+
+export const addTimetable = (
   ctx: Context,
   caller: Caller,
-  fields: TimetableFields,
-  id?: string
+  input: Repeatable<TimetableFields>
+) =>
+  inTransaction(ctx, async tx => {
+    const { idempotencyKey, ...fields } = input;
+    const { activityId, earlier } = await lookForRepeat(tx, caller, input);
+    if (earlier?.subjectId) return readTimetable(tx, caller, earlier.subjectId);
+
+    const calendar = await lockCalendar(tx, caller);
+    const added = await writeTimetable(tx, caller, calendar, { fields });
+    await recordActivity(tx, caller, {
+      ...activityOf('Added', added),
+      id: activityId,
+    });
+    return added;
+  });
+
+export const editTimetable = (
+  ctx: Context,
+  caller: Caller,
+  id: string,
+  { versionRead, ...fields }: TimetableEdit
 ) =>
   inTransaction(ctx, async tx => {
     const calendar = await lockCalendar(tx, caller);
-    const schedule = await scheduleAfter(tx, caller, { id, fields });
-    await tx.db.upsert(
-      TimetableEntity,
-      {
-        ...fields,
-        id: schedule.id,
-        orgId: caller.orgId,
-        madeUntil: horizonOf(calendar),
-      },
-      ['id']
-    );
-    await carryTrips(tx, caller, schedule.id, schedule.carriedDays);
-    await applySchedules(tx, caller, [schedule], calendar);
+    const saved = await readTimetable(tx, caller, id);
+    if (isDeepStrictEqual(saved, { ...saved, ...fields })) return saved;
+    // An edit replaces every field, so a stale one would undo a colleague's.
+    if (versionRead !== undefined && versionRead !== saved.version)
+      throw conflict(
+        'timetable_changed',
+        'Someone has just changed this timetable. Review your changes again'
+      );
 
-    const timetable = await readTimetable(tx, caller, schedule.id);
-    await recordTimetable(tx, caller, id ? 'Changed' : 'Added', timetable);
-    return timetable;
+    const edited = await writeTimetable(tx, caller, calendar, { id, fields });
+    await recordActivity(tx, caller, activityOf('Changed', edited));
+    return edited;
   });
 
 export const removeTimetable = (ctx: Context, caller: Caller, id: string) =>
@@ -107,7 +145,7 @@ export const removeTimetable = (ctx: Context, caller: Caller, id: string) =>
     const timetable = await readTimetable(tx, caller, id);
     await applySchedules(tx, caller, [withoutDepartures(timetable)], calendar);
     await tx.db.delete(TimetableEntity, id);
-    await recordTimetable(tx, caller, 'Removed', timetable);
+    await recordActivity(tx, caller, activityOf('Removed', timetable));
   });
 
 export const previewTimetable = (

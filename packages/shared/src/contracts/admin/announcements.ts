@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { ADMINS, endpoint } from '../endpoint';
 import { idSchema, requiredText } from '../fields';
 import { reachSchema } from './reach';
+import { REPEATABLE } from './repeatable';
 
 export const MAX_ANNOUNCEMENT_LENGTH = 300;
 
@@ -17,7 +18,7 @@ const listenersSchema = z.discriminatedUnion('to', [
 export type Listeners = z.infer<typeof listenersSchema>;
 
 export const announcementSchema = listenersSchema.and(
-  z.object({ message: requiredText(MAX_ANNOUNCEMENT_LENGTH) })
+  z.object({ message: requiredText(MAX_ANNOUNCEMENT_LENGTH), ...REPEATABLE })
 );
 export type Announcement = z.infer<typeof announcementSchema>;
 

@@ -11,6 +11,7 @@ import {
 } from '../fields';
 import { pageOf, pageQuery } from '../paging';
 import { reachSchema } from './reach';
+import { REPEATABLE } from './repeatable';
 import { overlapSchema } from './trips';
 
 const datesInOrder = (dates: { fromDate: string; untilDate: string | null }) =>
@@ -40,6 +41,12 @@ export const timetableFieldsSchema = z
   .refine(datesInOrder, DATES_OUT_OF_ORDER);
 export type TimetableFields = z.infer<typeof timetableFieldsSchema>;
 
+const timetableEditSchema = timetableFieldsSchema.safeExtend({
+  /** The `version` last read. The edit is refused if that has changed since. */
+  versionRead: z.string().max(100).optional(),
+});
+export type TimetableEdit = z.infer<typeof timetableEditSchema>;
+
 const timetableSchema = z.object({
   ...timetableFieldsSchema.shape,
   id: idSchema,
@@ -49,6 +56,7 @@ const timetableSchema = z.object({
   capacity: z.number().int(),
   driverName: z.string(),
   driverActive: z.boolean(),
+  version: z.string(),
 });
 export type Timetable = z.infer<typeof timetableSchema>;
 
@@ -106,7 +114,7 @@ export const timetablesApi = {
     path: '/admin/timetables',
     summary: 'Add a timetable, and its trips for the next 28 days',
     roles: ADMINS,
-    body: timetableFieldsSchema,
+    body: timetableFieldsSchema.safeExtend(REPEATABLE),
     reply: timetableSchema,
     status: 201,
   }),
@@ -116,7 +124,7 @@ export const timetablesApi = {
     summary:
       'Change a timetable and its future trips, and tell their riders. Its route stays',
     roles: ADMINS,
-    body: timetableFieldsSchema,
+    body: timetableEditSchema,
     reply: timetableSchema,
   }),
   remove: endpoint({
@@ -153,7 +161,7 @@ export const closuresApi = {
     path: '/admin/closures',
     summary: 'Close shift dates, cancel their timetable trips and tell riders',
     roles: ADMINS,
-    body: closureFieldsSchema,
+    body: closureFieldsSchema.safeExtend(REPEATABLE),
     reply: closureSchema,
     status: 201,
   }),

@@ -9,6 +9,7 @@ import { MAX_PAGE_SIZE, pageOf, pageQuery } from '../paging';
 import { tripSchema, tripStatusSchema } from '../trips';
 import { DATE_FILTER, filterDatesInOrder } from './dateFilter';
 import { reachSchema } from './reach';
+import { REPEATABLE } from './repeatable';
 
 export const adminTripSchema = tripSchema.extend({
   driverName: z.string(),
@@ -133,7 +134,7 @@ export const adminTripsApi = {
     path: '/admin/trips',
     summary: 'Add a trip, and tell its driver',
     roles: ADMINS,
-    body: newTripSchema,
+    body: newTripSchema.extend(REPEATABLE),
     reply: adminTripSchema,
     status: 201,
   }),

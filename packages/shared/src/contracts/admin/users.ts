@@ -11,6 +11,7 @@ import {
   requiredText,
   roleSchema,
 } from '../fields';
+import { personSchema } from '../me';
 import { MAX_PAGE_SIZE, pageOf, pageQuery } from '../paging';
 
 export const userInputSchema = z.object({
@@ -61,21 +62,10 @@ const assignmentSchema = userInputSchema
   );
 export type Assignment = z.infer<typeof assignmentSchema>;
 
-const userSchema = z.object({
-  id: idSchema,
-  orgId: idSchema,
-  role: roleSchema,
-  fullName: z.string(),
-  email: z.string(),
-  routeId: idSchema.nullable(),
+const userSchema = personSchema.extend({
   routeName: z.string().nullable(),
-  managerId: idSchema.nullable(),
-  managerName: z.string().nullable(),
-  homeStopId: idSchema.nullable(),
   homeStopName: z.string().nullable(),
-  active: z.boolean(),
   noMailbox: z.boolean(),
-  mustChangePassword: z.boolean(),
   lastSignInAt: instantSchema.nullable(),
 });
 export type User = z.infer<typeof userSchema>;
