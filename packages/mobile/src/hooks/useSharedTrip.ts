@@ -2,12 +2,10 @@
 
 import { useEffect } from 'react';
 import type { Trip } from '@shiftline/shared/contracts/trips';
-import {
-  isSharingOver,
-  SHARING_ENDS_AFTER_MIN,
-} from '@shiftline/shared/rules/progress';
+import { SHARING_ENDS_AFTER_MIN } from '@shiftline/shared/rules/progress';
 import { withVisit } from '@shiftline/shared/rules/stopVisits';
 import { addMinutes } from '@shiftline/shared/rules/time';
+import { sharingEndOf } from '../helpers/sharingEnd';
 import type { DriverRun } from '../services/driverRun';
 import type { SharingState } from '../services/locationSharing';
 import { KEPT_OFFLINE } from '../services/queryKeys';
@@ -32,7 +30,7 @@ export function useSharedTrip(
   const isKnown = isFetched && visit !== undefined;
 
   const isOver = useClockReading(
-    now => trip !== undefined && isSharingOver(trip, progress, now)
+    now => trip !== undefined && now >= sharingEndOf(trip, progress)
   );
   // A trip started long ago may be past its last stop: find out before watching.
   const couldBeOver = useHasReached(

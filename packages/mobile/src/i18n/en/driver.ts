@@ -96,7 +96,7 @@ export const driver = {
       no_signal:
         'No signal, so riders see where the bus last was. Sharing carries on when it’s back.',
       finished:
-        'Sharing stopped {{minutes}} minutes after the last stop. End the trip to finish.',
+        'Sharing has stopped, as the route should be done by now. End the trip to finish.',
     },
     allow: 'Allow',
     pausedTitle: 'Location sharing is paused',

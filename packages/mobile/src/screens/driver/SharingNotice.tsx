@@ -1,7 +1,6 @@
 // Why riders can't see the bus, and how to mend it.
 
 import { useTranslation } from 'react-i18next';
-import { SHARING_ENDS_AFTER_MIN } from '@shiftline/shared/rules/progress';
 import { Notice } from '../../components/Notice';
 import { useDriverRun } from '../../context/DriverRunContext';
 import { useOpenSettings } from '../../hooks/useOpenSettings';
@@ -27,9 +26,7 @@ export function SharingNotice() {
     <Notice
       announced
       tone="warning"
-      message={t(`driver.sharing.cure.${fault}`, {
-        minutes: SHARING_ENDS_AFTER_MIN,
-      })}
+      message={t(`driver.sharing.cure.${fault}`)}
       action={fault === 'denied' ? allow : undefined}
     />
   );
