@@ -1,9 +1,11 @@
 // Picks one of a list of options, and closes.
 
 import Check from 'lucide-react-native/icons/check';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createStyles } from '../theme/createStyles';
 import { radius } from '../theme/theme';
+import { Button } from './Button';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 import { ModalSheet, type ModalSheetProps } from './ModalSheet';
@@ -20,6 +22,7 @@ export function ChoiceSheet<Value extends string>({
   onChoose,
   ...sheet
 }: Props<Value>) {
+  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <ModalSheet {...sheet}>
@@ -44,6 +47,11 @@ export function ChoiceSheet<Value extends string>({
           );
         })}
       </View>
+      <Button
+        label={t('common.cancel')}
+        variant="neutral"
+        onPress={sheet.onClose}
+      />
     </ModalSheet>
   );
 }

@@ -28,7 +28,7 @@ export function ConfirmSheet({
   return (
     <ModalSheet {...sheet}>
       {children}
-      {error ? <Notice tone="bad" message={error} /> : null}
+      {error ? <Notice bare tone="bad" message={error} /> : null}
       <Button
         label={confirmLabel}
         variant={destructive ? 'danger' : 'primary'}

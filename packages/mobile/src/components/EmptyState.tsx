@@ -13,7 +13,7 @@ interface Props {
   tone?: Tone;
   title: string;
   message?: string;
-  action?: Action & { busy?: boolean };
+  action?: Action;
 }
 
 export function EmptyState({

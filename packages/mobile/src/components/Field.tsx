@@ -5,14 +5,21 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import {
+  TextInput,
+  useWindowDimensions,
+  View,
+  type TextInputProps,
+} from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import { createStyles } from '../theme/createStyles';
 import { fonts, space } from '../theme/theme';
 import { FieldFrame, useFieldStyles, type FieldFrameProps } from './FieldFrame';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+
+/** Three lines. On a phone it grows from there with what is typed. */
+const MULTILINE_HEIGHT = 80;
 
 export interface FieldProps extends FieldFrameProps, TextInputProps {
   icon?: LucideIcon;
@@ -26,9 +33,13 @@ export function Field({ label, error, hint, icon, ...input }: FieldProps) {
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
+  const minHeight = MULTILINE_HEIGHT * useWindowDimensions().fontScale;
+  const { multiline, maxLength, value = '' } = input;
+  const count =
+    multiline && maxLength ? `${value.length}/${maxLength}` : undefined;
 
   return (
-    <FieldFrame label={label} error={error} hint={hint}>
+    <FieldFrame label={label} error={error} hint={hint} aside={count}>
       <View
         style={[frame.box, error ? frame.invalid : focused && frame.focused]}
       >
@@ -48,7 +59,11 @@ export function Field({ label, error, hint, icon, ...input }: FieldProps) {
             setFocused(false);
             input.onBlur?.(event);
           }}
-          style={[styles.input, input.multiline && styles.tall, input.style]}
+          style={[
+            styles.input,
+            multiline && [styles.tall, { minHeight }],
+            input.style,
+          ]}
         />
         {input.secureTextEntry && (
           <View style={styles.reveal}>
@@ -59,11 +74,6 @@ export function Field({ label, error, hint, icon, ...input }: FieldProps) {
               onPress={() => setRevealed(!revealed)}
             />
           </View>
-        )}
-        {input.multiline && input.maxLength !== undefined && (
-          <Text variant="secondary" colour="muted" style={styles.counter}>
-            {`${input.value?.length ?? 0}/${input.maxLength}`}
-          </Text>
         )}
       </View>
     </FieldFrame>
@@ -84,7 +94,6 @@ const useStyles = createStyles(colours => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  tall: { minHeight: 80, marginBottom: space.xl, textAlignVertical: 'top' },
+  tall: { textAlignVertical: 'top' },
   reveal: { marginRight: -space.md },
-  counter: { position: 'absolute', right: space.md, bottom: space.sm },
 }));

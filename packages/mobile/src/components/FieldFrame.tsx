@@ -13,19 +13,26 @@ export interface FieldFrameProps {
   hint?: string;
 }
 
-export function FieldFrame({
-  label,
-  error,
-  hint,
-  children,
-}: PropsWithChildren<FieldFrameProps>) {
+interface Props extends FieldFrameProps, PropsWithChildren {
+  /** Across from the label. */
+  aside?: string;
+}
+
+export function FieldFrame({ label, error, hint, aside, children }: Props) {
   const styles = useFieldStyles();
   useAnnouncement(error);
   return (
     <View style={styles.field}>
-      <Text variant="strong" style={styles.label}>
-        {label}
-      </Text>
+      <View style={styles.heading}>
+        <Text variant="strong" style={styles.label}>
+          {label}
+        </Text>
+        {aside ? (
+          <Text variant="secondary" colour="muted" tabular>
+            {aside}
+          </Text>
+        ) : null}
+      </View>
       {children}
       {error || hint ? (
         <Text
@@ -42,7 +49,8 @@ export function FieldFrame({
 
 export const useFieldStyles = createStyles(colours => ({
   field: { gap: space.xs },
-  label: { fontSize: 14 },
+  heading: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
+  label: { flex: 1, fontSize: 14 },
   box: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -9,7 +9,7 @@ import { TextGrowth } from './Text';
 
 export function FooterBar({ children }: PropsWithChildren) {
   const styles = useStyles();
-  const paddingBottom = Math.max(useBottomInset(), space.md);
+  const paddingBottom = Math.max(useBottomInset() + space.sm, space.md);
   return (
     <View style={[styles.bar, { paddingBottom }]}>
       <TextGrowth value="limited">{children}</TextGrowth>

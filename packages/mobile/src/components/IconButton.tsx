@@ -56,7 +56,7 @@ const useStyles = createStyles(colours => ({
   },
   card: { backgroundColor: colours.card },
   floating: {
-    backgroundColor: colours.card,
+    backgroundColor: colours.raised,
     boxShadow: `0 2px 10px ${colours.shadow}`,
   },
   inset: { backgroundColor: colours.inset },

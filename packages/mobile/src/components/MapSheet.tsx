@@ -81,13 +81,13 @@ export function MapSheet({
           <SceneMap {...scene} covered={covered} />
         </View>
         <View style={[styles.overlay, { top: insets.top }]}>
-          <TextGrowth value="limited">
-            <OfflineBanner />
-          </TextGrowth>
-          <View style={styles.mapButtons}>
-            <GoBackButton floating />
-            {mapAction}
+          <GoBackButton floating />
+          <View style={styles.banner}>
+            <TextGrowth value="limited">
+              <OfflineBanner floating />
+            </TextGrowth>
           </View>
+          <View style={styles.mapAction}>{mapAction}</View>
         </View>
         <BottomSheet
           // Under another screen it may have no height, and loses its place.
@@ -136,15 +136,19 @@ const useStyles = createStyles(colours => ({
     position: 'absolute',
     left: 0,
     right: 0,
-    pointerEvents: 'box-none',
-  },
-  mapButtons: {
     flexDirection: 'row',
-    justifyContent: 'space-between',
+    gap: space.sm,
     paddingHorizontal: space.lg,
     paddingTop: space.sm,
     pointerEvents: 'box-none',
   },
+  banner: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
+  mapAction: { width: heights.compact, pointerEvents: 'box-none' },
   ground: {
     borderTopLeftRadius: radius.xl,
     borderTopRightRadius: radius.xl,
@@ -158,7 +162,8 @@ const useStyles = createStyles(colours => ({
     height: 4,
     marginVertical: (HANDLE_HEIGHT - 4) / 2,
     borderRadius: 2,
-    backgroundColor: colours.line,
+    backgroundColor: colours.faint,
+    opacity: 0.6,
   },
   content: { gap: space.md, paddingHorizontal: space.lg },
 }));

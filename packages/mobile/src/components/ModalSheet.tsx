@@ -33,7 +33,7 @@ export function ModalSheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const reducedMotion = useReducedMotion();
-  const paddingBottom = Math.max(insets.bottom, space.lg);
+  const paddingBottom = Math.max(insets.bottom + space.sm, space.lg);
 
   return (
     <Modal

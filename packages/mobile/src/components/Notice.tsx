@@ -1,4 +1,4 @@
-// A message in a tinted box, with an optional way to act on it.
+// A message with an icon in a tinted box, and perhaps a way to act on it.
 
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -35,6 +35,8 @@ export interface NoticeProps {
 interface Props extends NoticeProps, Pick<ViewProps, 'style'> {
   /** A screen reader speaks it at once. Failures always are. */
   announced?: boolean;
+  /** Without the box, which among tinted buttons would pass for one more. */
+  bare?: boolean;
 }
 
 export function Notice({
@@ -43,6 +45,7 @@ export function Notice({
   icon = ICONS[tone],
   action,
   announced = tone === 'bad',
+  bare,
   style,
 }: Props) {
   const { colours } = useTheme();
@@ -53,9 +56,9 @@ export function Notice({
   return (
     <View
       role={announced ? 'alert' : undefined}
-      style={[styles.box, { backgroundColor: colours[ground] }, style]}
+      style={[styles.box, !bare && { backgroundColor: colours[ground] }, style]}
     >
-      <View style={[styles.message, room]}>
+      <View style={[styles.message, bare && styles.bare, room]}>
         <Icon icon={icon} colour={ink} />
         <Text style={styles.text}>{message}</Text>
       </View>
@@ -78,5 +81,6 @@ const styles = StyleSheet.create({
     gap: 10,
     padding: space.md,
   },
-  text: { flex: 1, fontSize: 14, lineHeight: 20 },
+  bare: { padding: 0 },
+  text: { flex: 1, minWidth: 0, fontSize: 14, lineHeight: 20 },
 });

@@ -8,7 +8,7 @@ import { useToday } from '../hooks/useClock';
 import { useFormat } from '../hooks/useFormat';
 import { useStaleness } from '../hooks/useStaleness';
 import { createStyles } from '../theme/createStyles';
-import { space } from '../theme/theme';
+import { radius, space } from '../theme/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -17,9 +17,11 @@ const ICONS = { offline: WifiOff, connecting: RefreshCw };
 interface Props {
   /** A query's `dataUpdatedAt`. By default, the latest of the saved ones. */
   updatedAt?: number;
+  /** A pill over a map, in place of a strip across the screen. */
+  floating?: boolean;
 }
 
-export function OfflineBanner({ updatedAt }: Props) {
+export function OfflineBanner({ updatedAt, floating }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
@@ -39,7 +41,11 @@ export function OfflineBanner({ updatedAt }: Props) {
   }
 
   return (
-    <View role="status" aria-live="polite" style={styles.banner}>
+    <View
+      role="status"
+      aria-live="polite"
+      style={[styles.banner, floating && styles.floating]}
+    >
       <Icon icon={ICONS[cause]} size={15} colour="warning" />
       <Text variant="caption" colour="warning" style={styles.text}>
         {describe()}
@@ -57,6 +63,12 @@ const useStyles = createStyles(colours => ({
     paddingHorizontal: space.lg,
     paddingVertical: 7,
     backgroundColor: colours.warningTint,
+  },
+  floating: {
+    maxWidth: '100%',
+    paddingHorizontal: space.md,
+    borderRadius: radius.lg,
+    boxShadow: `0 2px 10px ${colours.shadow}`,
   },
   text: { flexShrink: 1, fontSize: 13 },
 }));

@@ -11,14 +11,14 @@ import { Touchable } from './Touchable';
 
 interface Props extends FieldFrameProps {
   value: string | undefined;
-  placeholder?: string;
-  icon?: LucideIcon;
+  placeholder: string;
+  icon: LucideIcon;
   onPress: () => void;
 }
 
 export function PickerField({
   value,
-  placeholder = '',
+  placeholder,
   icon,
   onPress,
   ...field
@@ -32,7 +32,7 @@ export function PickerField({
         onPress={onPress}
         style={[frame.box, Boolean(field.error) && frame.invalid]}
       >
-        {icon && <Icon icon={icon} size={18} colour="muted" />}
+        <Icon icon={icon} size={18} colour="muted" />
         <Text colour={value ? 'text' : 'muted'} style={styles.value}>
           {shown}
         </Text>
@@ -43,5 +43,10 @@ export function PickerField({
 }
 
 const styles = StyleSheet.create({
-  value: { flex: 1, marginRight: -space.sm, paddingVertical: space.sm },
+  value: {
+    flex: 1,
+    minWidth: 0,
+    marginRight: -space.sm,
+    paddingVertical: space.sm,
+  },
 });

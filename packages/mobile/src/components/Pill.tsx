@@ -40,5 +40,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.lg,
   },
   dot: { width: 8, height: 8, borderRadius: 4 },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

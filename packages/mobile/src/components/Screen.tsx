@@ -10,12 +10,12 @@ import {
 import {
   RefreshControl,
   ScrollView,
-  StyleSheet,
   View,
   type ScrollViewProps,
 } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import { useBottomInset } from '../hooks/useBottomInset';
+import { createStyles } from '../theme/createStyles';
 import { space } from '../theme/theme';
 import { FooterBar } from './FooterBar';
 import { OfflineBanner } from './OfflineBanner';
@@ -44,8 +44,10 @@ export function Screen({
   ...header
 }: Props) {
   const { colours } = useTheme();
+  const styles = useStyles();
   const inset = useBottomInset();
   const [refreshing, setRefreshing] = useState(false);
+  const [scrolled, setScrolled] = useState(false);
 
   function refresh() {
     setRefreshing(true);
@@ -56,13 +58,18 @@ export function Screen({
     <Page>
       <TextGrowth value="limited">
         <OfflineBanner updatedAt={updatedAt} />
-        <View style={styles.top}>
+        <View style={[styles.top, scrolled && styles.ruled]}>
           <ScreenHeader {...header} />
           {pinned}
         </View>
       </TextGrowth>
       <ScrollView
+        scrollEventThrottle={50}
         {...scroll}
+        onScroll={event => {
+          setScrolled(event.nativeEvent.contentOffset.y > 0);
+          scroll?.onScroll?.(event);
+        }}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           styles.content,
@@ -87,12 +94,15 @@ export function Screen({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(colours => ({
   top: {
     gap: space.md,
     paddingHorizontal: space.lg,
     paddingTop: space.sm,
-    paddingBottom: space.md,
+    paddingBottom: space.md - 1,
+    borderBottomWidth: 1,
+    borderBottomColor: 'transparent',
   },
+  ruled: { borderBottomColor: colours.line },
   content: { flexGrow: 1, gap: space.md, paddingHorizontal: space.lg },
-});
+}));

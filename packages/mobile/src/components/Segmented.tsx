@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { createStyles } from '../theme/createStyles';
 import { heights, radius, space } from '../theme/theme';
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { Text, TextGrowth } from './Text';
 import { Touchable } from './Touchable';
 
 interface Props<Value> {
@@ -39,9 +39,11 @@ export function Segmented<Value extends string>({
               {option.icon && (
                 <Icon icon={option.icon} size={17} colour={colour} />
               )}
-              <Text variant="strong" colour={colour} style={styles.label}>
-                {option.label}
-              </Text>
+              <TextGrowth value="limited">
+                <Text variant="strong" colour={colour} style={styles.label}>
+                  {option.label}
+                </Text>
+              </TextGrowth>
             </View>
           </Touchable>
         );

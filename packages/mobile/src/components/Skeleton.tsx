@@ -7,14 +7,16 @@ import { createStyles } from '../theme/createStyles';
 import { radius, space } from '../theme/theme';
 import { ListCard } from './ListCard';
 
-export function Skeleton({ rows = 3 }: { rows?: number }) {
+const ROWS = 3;
+
+export function Skeleton() {
   const { t } = useTranslation();
   const { colours } = useTheme();
   const styles = useStyles();
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')}>
       <ListCard>
-        {Array.from({ length: rows }, (_, index) => (
+        {Array.from({ length: ROWS }, (_, index) => (
           <View key={index} aria-hidden style={styles.row}>
             <View style={styles.tile}>
               {index === 0 && <ActivityIndicator color={colours.muted} />}

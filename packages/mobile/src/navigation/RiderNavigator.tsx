@@ -21,15 +21,11 @@ import { Tab, TabsNavigator } from './TabsNavigator';
 
 function RiderTabs({ pendingCount }: { pendingCount?: number }) {
   return (
-    <TabsNavigator>
+    <TabsNavigator badges={{ Approvals: pendingCount }}>
       <Tab.Screen name="Home" component={RiderHomeScreen} />
       <Tab.Screen name="Trips" component={TripsScreen} />
       {pendingCount !== undefined && (
-        <Tab.Screen
-          name="Approvals"
-          component={ApprovalsScreen}
-          options={{ tabBarBadge: pendingCount || undefined }}
-        />
+        <Tab.Screen name="Approvals" component={ApprovalsScreen} />
       )}
       <Tab.Screen name="History" component={HistoryScreen} />
       <Tab.Screen name="Profile" component={RiderProfileScreen} />

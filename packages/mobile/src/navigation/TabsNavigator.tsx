@@ -30,7 +30,13 @@ const ICONS = {
 
 export const Tab = createBottomTabNavigator<TabParams>();
 
-export function TabsNavigator({ children }: { children: ReactNode }) {
+interface Props {
+  /** How many things wait behind a tab. */
+  badges?: Partial<Record<keyof TabParams, number>>;
+  children: ReactNode;
+}
+
+export function TabsNavigator({ badges = {}, children }: Props) {
   const { t } = useTranslation();
   const { colours } = useTheme();
   const styles = useStyles();
@@ -41,10 +47,11 @@ export function TabsNavigator({ children }: { children: ReactNode }) {
 
   /** VoiceOver has no role for a tab, and the library's words are English. */
   const spokenName = (name: keyof TabParams) =>
-    t('common.tabPosition', {
+    t(badges[name] ? 'common.tabWithBadge' : 'common.tabPosition', {
       name: t(`common.tabs.${name}`),
       position: names.indexOf(name) + 1,
       total: names.length,
+      count: badges[name] ?? 0,
     });
 
   return (
@@ -66,6 +73,7 @@ export function TabsNavigator({ children }: { children: ReactNode }) {
         tabBarLabelPosition: 'below-icon',
         tabBarAllowFontScaling: false,
         tabBarLabelStyle: styles.label,
+        tabBarBadge: badges[route.name] || undefined,
         tabBarBadgeStyle: styles.badge,
         tabBarStyle: { height: BAR_HEIGHT + bottom },
       })}
@@ -83,6 +91,7 @@ const useStyles = createStyles(colours => ({
     lineHeight: 15,
   },
   badge: {
+    end: -9,
     fontFamily: fonts.semiBold,
     fontSize: 11,
     color: colours.onFill,

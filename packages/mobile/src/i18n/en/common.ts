@@ -11,7 +11,7 @@ export const common = {
   hideTyped: 'Hide what you typed',
 
   noConnection: 'No connection',
-  checkSignal: 'Check your signal or Wi-Fi, then try again.',
+  checkSignal: 'Check your signal or Wi-Fi.',
   loadFailed: 'This didn’t load',
   unexpected: 'Something went wrong. Try again.',
   offline: 'Offline',
@@ -42,6 +42,7 @@ export const common = {
     Today: 'Today',
   },
   tabPosition: '{{name}}, tab, {{position}} of {{total}}',
+  tabWithBadge: '{{name}}, tab, {{position}} of {{total}}, {{count}} waiting',
   direction: { to_work: 'To work', to_home: 'To home' },
   bookingStatus: {
     booked: 'Booked',
