@@ -1,7 +1,8 @@
 // The migrations, and the rules that the database keeps by itself.
 
 import { systemApi } from '@shiftline/shared/contracts/system';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
+import { createDataSource } from '../src/db/dataSource';
 import { BookingEntity } from '../src/db/entities/Booking';
 import { TripEntity } from '../src/db/entities/Trip';
 import { berlin, createSite } from './support/site';
@@ -11,7 +12,13 @@ const server = await startTestServer();
 const { db } = server;
 
 test('the migrations build exactly what the entities describe', async () => {
-  const { upQueries } = await db.dataSource.driver.createSchemaBuilder().log();
+  // TypeORM reads a schema with many queries at once on one connection.
+  const reader = await createDataSource(server.database.url)
+    .setOptions({ extra: { pipeline: true } })
+    .initialize();
+  onTestFinished(() => reader.destroy());
+
+  const { upQueries } = await reader.driver.createSchemaBuilder().log();
   expect(upQueries.map(({ query }) => query)).toEqual([]);
 });
 

@@ -4,7 +4,7 @@ import { SERVER_TIME_HEADER } from '@shiftline/shared/contracts/refusal';
 import type { ErrorRequestHandler } from 'express';
 import { isDatabaseOutage } from '../db/errors';
 import type { Context } from '../services/context';
-import { Refusal } from '../services/refusal';
+import { Refusal, unavailable } from '../services/refusal';
 
 function toRefusal(error: unknown): Refusal {
   if (error instanceof Refusal) return error;
@@ -24,10 +24,7 @@ function toRefusal(error: unknown): Refusal {
     return new Refusal(status, { code: 'invalid', message });
   }
   return isDatabaseOutage(error)
-    ? new Refusal(503, {
-        code: 'unavailable',
-        message: 'Shiftline is unavailable for a moment. Try again',
-      })
+    ? unavailable()
     : new Refusal(500, {
         code: 'server_error',
         message: 'Something went wrong on our side. Try again',

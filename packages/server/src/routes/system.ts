@@ -1,11 +1,20 @@
 // The server's health, and the portal's map key.
 
+import { setTimeout as pause } from 'node:timers/promises';
 import { systemApi } from '@shiftline/shared/contracts/system';
+import { unavailable } from '../services/refusal';
 import { handle } from './handle';
+
+/** A database that hangs keeps its connections open, and so raises no error. */
+const ANSWERS_WITHIN_MS = 5000;
 
 export const systemRoutes = [
   handle(systemApi.health, async ({ ctx }) => {
-    await ctx.db.query('SELECT 1');
+    const answer = await Promise.race([
+      ctx.db.query('SELECT 1'),
+      pause(ANSWERS_WITHIN_MS, null, { ref: false }),
+    ]);
+    if (!answer) throw unavailable();
     return { status: 'ok' as const };
   }),
   handle(systemApi.mapsKey, async ({ ctx }) => ({

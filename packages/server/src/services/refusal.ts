@@ -40,6 +40,12 @@ export const alreadyTaken = (field: string, message: string) =>
     fields: { [field]: message },
   });
 
+export const unavailable = () =>
+  new Refusal(503, {
+    code: 'unavailable',
+    message: 'Shiftline is unavailable for a moment. Try again',
+  });
+
 export function found<Record>(
   record: Record | null | undefined,
   what: string

@@ -1,5 +1,6 @@
 // Signing in by password or code, and the limits on attempts.
 
+import { usersApi } from '@shiftline/shared/contracts/admin/users';
 import { authApi, portalAuthApi } from '@shiftline/shared/contracts/auth';
 import { meApi } from '@shiftline/shared/contracts/me';
 import { MINUTE_MS } from '@shiftline/shared/rules/time';
@@ -141,6 +142,16 @@ describe('limits', () => {
     vi.setSystemTime(Date.now() + 15 * MINUTE_MS);
     onTestFinished(() => void vi.useRealTimers());
     expect((await signIn({ email, password: PASSWORD })).status).toBe(200);
+  });
+
+  test('a temporary password works at once for a stopped account', async () => {
+    const { id, email } = await addRider({ noMailbox: true });
+    await statusesOf(10, () => signIn({ email, password: 'a guess' }));
+
+    const { password } = await server.ok(site.admin, usersApi.issuePassword, {
+      params: { id },
+    });
+    expect((await signIn({ email, password })).status).toBe(200);
   });
 
   test('a mailbox can’t be flooded with codes', async () => {

@@ -255,3 +255,18 @@ test('numbers rows and letters columns as Excel does, and says what it passed ov
     expect(sheet.remarks.at(-1)).toMatch(/^Row 6 was passed over: a note/);
   }
 });
+
+test('reads rows that a filter hides, and says so', async () => {
+  const rows = [...CLEAN, [], ['Late shift'], ...ROWS];
+  const file = await xlsx(rows, sheet => {
+    for (const row of [3, 4, 5, 7]) sheet.getRow(row).hidden = true;
+  });
+
+  expect(await readSheet(file, TERMS)).toMatchObject({
+    rows: [{ row: 2 }, { row: 3 }, { row: 6 }, { row: 7 }],
+    remarks: [
+      'Rows 3 and 7 were hidden or filtered out, but read like the rest.',
+      expect.stringMatching(/^Row 5 was passed over/),
+    ],
+  });
+});

@@ -1,6 +1,7 @@
 // Names as they read in a sentence.
 
 import type { Route } from '../contracts/routes';
+import { formatNumber } from './counts';
 import { DIRECTION_NAMES } from './trips';
 
 /** "North line to work" */
@@ -13,7 +14,8 @@ export const nameRoute = ({
 /** "Ana, Ben and Cem", or "Ana, Ben and 12 more" */
 export function listNames(names: readonly string[], most = 10): string {
   const rest = names.length - most;
-  const parts = rest > 0 ? [...names.slice(0, most), `${rest} more`] : names;
+  const parts =
+    rest > 0 ? [...names.slice(0, most), `${formatNumber(rest)} more`] : names;
   return [parts.slice(0, -1).join(', '), parts.at(-1)]
     .filter(Boolean)
     .join(' and ');

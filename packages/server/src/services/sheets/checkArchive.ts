@@ -10,6 +10,8 @@ import yauzl from 'yauzl';
 import { tooManyRows, unpacksTooLarge } from './faults';
 import { EXCEL_LAST_ROW, MAX_FILLED_ROWS } from './grid';
 
+const HIDDEN_ROW = /[<:]row [^<>]{0,300}hidden=["'](1|true)/;
+
 /** Fails on a part that is larger than it claims. */
 async function unpack(archive: yauzl.ZipFile, entry: yauzl.Entry) {
   const packed = await buffer(
@@ -21,15 +23,17 @@ async function unpack(archive: yauzl.ZipFile, entry: yauzl.Entry) {
 }
 
 /** Rows that only carry formatting don't count. */
-function hasTooManyRows(part: Buffer): boolean {
-  const rows = part.toString('latin1').split('row>', EXCEL_LAST_ROW);
+function hasTooManyRows(part: string): boolean {
+  const rows = part.split('row>', EXCEL_LAST_ROW);
   return (
     rows.length > MAX_FILLED_ROWS &&
     rows.filter(row => /(v|is)>/.test(row)).length > MAX_FILLED_ROWS
   );
 }
 
-export async function checkArchive(content: Buffer): Promise<void> {
+export async function checkArchive(
+  content: Buffer
+): Promise<{ hidesRows: boolean }> {
   const archive = await yauzl.fromBufferPromise(content);
   const entries: yauzl.Entry[] = [];
   let declared = 0;
@@ -38,6 +42,12 @@ export async function checkArchive(content: Buffer): Promise<void> {
     if (declared > IMPORT_LIMITS.unpackedMb * MEGABYTE) throw unpacksTooLarge();
     entries.push(entry);
   }
-  for (const entry of entries)
-    if (hasTooManyRows(await unpack(archive, entry))) throw tooManyRows();
+
+  let hidesRows = false;
+  for (const entry of entries) {
+    const part = (await unpack(archive, entry)).toString('latin1');
+    if (hasTooManyRows(part)) throw tooManyRows();
+    hidesRows ||= HIDDEN_ROW.test(part);
+  }
+  return { hidesRows };
 }

@@ -16,6 +16,7 @@ export interface Grid {
   name: string | null;
   height: number;
   widthOf(row: number): number;
+  isHidden?(row: number): boolean;
   /** `expected` tells what a number without a date or time format stands for. */
   text(row: number, column: number, expected?: 'date' | 'time'): string;
 }

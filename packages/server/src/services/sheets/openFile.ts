@@ -38,9 +38,9 @@ export async function openFile(
 ): Promise<Grid[]> {
   const signature = upload.content.toString('hex', 0, 4);
   try {
-    if (signature === ZIP_SIGNATURE) await checkArchive(upload.content);
-    if (signature === ZIP_SIGNATURE || signature === COMPOUND_SIGNATURE)
-      return openWorkbook(upload.content);
+    if (signature === ZIP_SIGNATURE)
+      return openWorkbook(upload.content, await checkArchive(upload.content));
+    if (signature === COMPOUND_SIGNATURE) return openWorkbook(upload.content);
 
     const text = decode(upload);
     if (!text.trim()) throw emptyFile();

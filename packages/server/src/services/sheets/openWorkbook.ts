@@ -55,7 +55,10 @@ function fillMerges(rows: CellRows, merges: XLSX.Range[]): void {
 }
 
 /** The visible sheets. Text is a web page or XML that calls itself .xls. */
-export function openWorkbook(content: Buffer | string): Grid[] {
+export function openWorkbook(
+  content: Buffer | string,
+  { hidesRows = false } = {}
+): Grid[] {
   const { SheetNames, Sheets, Workbook } = XLSX.read(content, {
     type: typeof content === 'string' ? 'string' : 'buffer',
     dense: true,
@@ -64,6 +67,8 @@ export function openWorkbook(content: Buffer | string): Grid[] {
     cellText: false,
     cellHTML: false,
     cellFormula: false,
+    // An .xlsx gives its hidden rows only with the styles, which take longer.
+    cellStyles: hidesRows,
   });
   const date1904 = Boolean(Workbook?.WBProps?.date1904);
   const asDate = remembered((serial: number) => serialText(serial, date1904));
@@ -95,6 +100,7 @@ export function openWorkbook(content: Buffer | string): Grid[] {
         name: tidy(name),
         height: rows.length,
         widthOf: row => rows[row]?.length ?? 0,
+        isHidden: row => Boolean(sheet['!rows']?.[row]?.hidden),
         text(row, column, expected) {
           const cell = rows[row]?.[column];
           return cell ? textOf(cell, expected) : '';

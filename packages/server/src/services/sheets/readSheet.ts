@@ -9,7 +9,7 @@ import {
   type ImportKind,
   type UploadQuery,
 } from '@shiftline/shared/contracts/admin/imports';
-import { formatNumber } from '@shiftline/shared/rules/counts';
+import { listNames } from '@shiftline/shared/rules/names';
 import { Refusal } from '../refusal';
 import { decideDateOrder, type Dating } from './dates';
 import { emptyFile, unreadable } from './faults';
@@ -18,7 +18,7 @@ import { columnLetters } from './grid';
 import { LAYOUTS } from './layouts';
 import { openFile, type Upload } from './openFile';
 import { readTable, type SheetRow, type Table } from './readTable';
-import { allOf, oneOf, tidy } from './text';
+import { oneOf, tidy } from './text';
 
 export type ReadingTerms = Pick<UploadQuery, 'kind' | 'sheet'> &
   Pick<Dating, 'uploadedAt'>;
@@ -34,7 +34,6 @@ export interface Sheet {
 }
 
 const NOTE_CELLS: Record<ImportKind, number> = { shifts: 2, people: 1 };
-const MAX_ROWS_NAMED = 10;
 
 const quoted = (text: string | null) => `“${text}”`;
 
@@ -64,14 +63,28 @@ function missingColumns(kind: ImportKind, headers: Header[]) {
   );
 }
 
-function passedOver(rows: number[], reason: string): string[] {
+function remarkOn(rows: number[], fate: string): string[] {
   if (rows.length === 0) return [];
-  const named = rows.slice(0, MAX_ROWS_NAMED).map(String);
-  if (rows.length > named.length)
-    named.push(`${formatNumber(rows.length - named.length)} more`);
-  const subject =
-    rows.length === 1 ? `Row ${allOf(named)} was` : `Rows ${allOf(named)} were`;
-  return [`${subject} passed over: ${reason}.`];
+  const named = listNames(rows.map(String));
+  return [
+    rows.length === 1
+      ? `Row ${named} was ${fate}.`
+      : `Rows ${named} were ${fate}.`,
+  ];
+}
+
+function remarksOn({ header, rows, notes, cancelled }: Table): string[] {
+  const hidden = rows
+    .map(({ row }) => row)
+    .filter(row => header.grid.isHidden?.(row - 1));
+  return [
+    ...remarkOn(hidden, 'hidden or filtered out, but read like the rest'),
+    ...remarkOn(notes, 'passed over: a note or a total, with no email'),
+    ...remarkOn(
+      cancelled,
+      'passed over: marked as cancelled. An import cancels no booking'
+    ),
+  ];
 }
 
 /** With a sheet for each week or team, only the admin knows which is meant. */
@@ -108,19 +121,13 @@ export async function readSheet(
   const table = chooseTable(tables, sheet);
   if (!table) throw missingColumns(kind, headers);
 
-  const { header, rows, notes, cancelled } = table;
+  const { header, rows } = table;
   return {
     sheetName: header.grid.name,
     columns: Object.fromEntries(
       header.columns.map(({ field, index }) => [field, columnLetters(index)])
     ),
-    remarks: [
-      ...passedOver(notes, 'a note or a total, with no email'),
-      ...passedOver(
-        cancelled,
-        'marked as cancelled. An import cancels no booking'
-      ),
-    ],
+    remarks: remarksOn(table),
     ...decideDateOrder(
       rows.map(({ cells }) => cells.date ?? ''),
       uploadedAt

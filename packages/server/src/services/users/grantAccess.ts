@@ -1,6 +1,7 @@
 // The two ways an admin lets someone in: an invitation or a temporary password.
 
 import { UserEntity } from '../../db/entities/User';
+import { restoreAllowance } from '../accounts/allowances';
 import { inviteUsers } from '../accounts/invitations';
 import { hashPassword, makeTemporaryPassword } from '../accounts/passwords';
 import { endSignIns } from '../accounts/signIns';
@@ -46,8 +47,8 @@ export async function issueTemporaryPassword(
     );
   const password = makeTemporaryPassword();
   const passwordHash = await hashPassword(password);
-  await changeSetup(ctx, caller, async tx => {
-    const { fullName } = await readActiveUser(tx, caller, id);
+  const { email } = await changeSetup(ctx, caller, async tx => {
+    const user = await readActiveUser(tx, caller, id);
     await tx.db.update(UserEntity, id, {
       passwordHash,
       mustChangePassword: true,
@@ -56,8 +57,10 @@ export async function issueTemporaryPassword(
     await recordActivity(tx, caller, {
       subject: 'user',
       subjectId: id,
-      summary: `Issued a temporary password to ${fullName}`,
+      summary: `Issued a temporary password to ${user.fullName}`,
     });
+    return user;
   });
+  await restoreAllowance(ctx, 'password', email);
   return { password };
 }
