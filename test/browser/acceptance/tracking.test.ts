@@ -38,7 +38,7 @@ test('Acceptance 9: Live tracking', async () => {
   await press(driver.page, 'Start trip');
   await expect(bus).toHaveAttribute('data-point', '52,10');
   await expect(bus).toHaveCSS('color', BLUE);
-  await expect(shown(page, /^Arriving in \d+ min$/)).toBeVisible();
+  await expect(shown(page, /^Arriving in \d+\smin$/)).toBeVisible();
   await expect(shown(driver.page, 'Sharing location')).toBeVisible();
 
   await driver.feedFix({ lat: 52.002, lng: 10.001, heading: 17 });

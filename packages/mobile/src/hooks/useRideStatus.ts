@@ -35,6 +35,8 @@ export interface Ride extends RideStatus {
   /** "4 min away". Null until the trip starts. */
   label: string | null;
   tone: 'good' | 'warning' | 'neutral';
+  /** There is no bus to look for any more. */
+  isOver: boolean;
 }
 
 const canBeRunning = (booking: Booking, now: number) =>
@@ -46,7 +48,6 @@ const canBeRunning = (booking: Booking, now: number) =>
 function wordingOf(booking: Booking, { phase, estimate }: RideStatus) {
   if (booking.status === 'cancelled' && booking.tripStatus !== 'cancelled')
     return 'released';
-  if (phase === 'arrived' && booking.status !== 'attended') return 'passed';
   if (phase === 'live' && !estimate) return 'on_its_way';
   return phase === 'on_board' && estimate?.minutes ? 'riding' : phase;
 }
@@ -76,5 +77,6 @@ export function useRideStatus(booking: Booking | undefined): Ride | null {
     label:
       wording === 'before_start' ? null : t(`ride.pill.${wording}`, values),
     tone: TONES[status.phase] ?? 'neutral',
+    isOver: status.phase === 'ended' || status.phase === 'cancelled',
   };
 }

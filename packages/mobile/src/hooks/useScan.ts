@@ -19,12 +19,14 @@ export function useScan() {
   const { haptics } = useDevice();
   const storeBooking = useStoreBooking();
   const [result, setResult] = useState<ScanResult | null>(null);
+  const [resultCount, setResultCount] = useState(0);
 
   const [gate] = useState(() =>
     createScanGate({
       checkIn: body => api.call(boardingApi.checkIn, { body }),
       onResult(next) {
         setResult(next);
+        setResultCount(count => count + 1);
         if (next.kind !== 'checking') haptics.buzz(BUZZES[next.kind]);
         if (next.kind === 'boarded') storeBooking(next.booking);
       },
@@ -33,6 +35,8 @@ export function useScan() {
 
   return {
     result,
+    /** Tells a result from an equal one before it. */
+    resultCount,
     offer: gate.offer,
     tryAgain() {
       setResult(null);

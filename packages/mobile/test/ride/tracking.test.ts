@@ -1,7 +1,7 @@
 // Following the bus: Live tracking, Home's card and the arrival alert.
 
 import { act, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { AccessibilityInfo, Linking } from 'react-native';
 import { trackingApi } from '@shiftline/shared/contracts/tracking';
 import { themes } from '../../src/theme/theme';
 import { openTab, pass, tap } from '../support/phone';
@@ -133,6 +133,38 @@ test('one banner and one buzz at five minutes, on any screen and across a restar
   await shows('5 min away');
   expect(screen.queryByText(/Your bus is/)).toBeNull();
   expect(device.haptics.buzz).toHaveBeenCalledTimes(1);
+});
+
+test('the banner never covers the way back', async () => {
+  const { open, trip, moveBus } = riderPhone('05:13');
+  await open();
+  await moveBus(trip);
+  expect(await screen.findByText(/Your bus is/)).toBeOnTheScreen();
+  const banner = () => screen.UNSAFE_getAllByProps({ role: 'alert' }).at(-1);
+  expect(banner()).toHaveStyle({ left: 8 });
+  await tap('Scan to board');
+  expect(banner()).toHaveStyle({ left: 68 });
+});
+
+test('Live tracking gets the buzz and speaks for itself, with no banner', async () => {
+  const { trip, moveBus, device } = await track(riderPhone('05:13'));
+  await moveBus(trip);
+  await shows('Arriving in 5 min');
+  expect(device.haptics.buzz).toHaveBeenCalledTimes(1);
+  expect(screen.queryByText(/Your bus is/)).toBeNull();
+
+  await moveBus(trip, { reached: 3, standing: true });
+  await pass(50);
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Your bus is here'
+  );
+});
+
+test('a rider left behind is still told what to do once the bus has arrived', async () => {
+  const { trip, moveBus } = await track(riderPhone('05:45'));
+  await moveBus(trip, { reached: 5, standing: true });
+  await shows('Passed your stop');
+  await shows(/Missed it\? Ask for a later trip/);
 });
 
 test('Home’s card is live, and keeps a late trip that nobody started', async () => {

@@ -74,7 +74,7 @@ export function rideStatusOf(
     : progress.lastSeenAt;
 
   if (destination?.passed || destination?.arrivedAt)
-    return untracked('arrived', lastSeenAt);
+    return untracked(onBoard ? 'arrived' : 'passed', lastSeenAt);
   if (!onBoard && pickup?.passed) return untracked('passed', lastSeenAt);
   if (lastSeenAt) return untracked('last_seen', lastSeenAt);
 

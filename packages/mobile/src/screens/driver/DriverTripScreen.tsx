@@ -1,9 +1,10 @@
 // One trip as its driver runs it: start, stops, passengers, the code and End.
 
-import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useTranslation } from 'react-i18next';
 import type { Trip } from '@shiftline/shared/contracts/trips';
+import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
@@ -39,14 +40,18 @@ export function DriverTripScreen({
     return dotted(name, format.time(departAt));
   }
 
+  const backToToday = {
+    label: t('driver.trip.backToToday'),
+    onPress: () => navigation.popTo('Tabs', { screen: 'Today' }),
+  };
   const footer =
-    trip?.status === 'started' ? (
-      <RunningButtons tripId={trip.id} variant="primary" />
-    ) : (
-      trip?.status === 'scheduled' && (
-        <StartButton trip={trip} variant="primary" />
-      )
-    );
+    trip &&
+    {
+      scheduled: <StartButton trip={trip} variant="primary" />,
+      started: <RunningButtons tripId={trip.id} variant="primary" />,
+      completed: <Button {...backToToday} size="large" variant="tinted" />,
+      cancelled: null,
+    }[trip.status];
 
   return (
     <Screen
@@ -61,10 +66,7 @@ export function DriverTripScreen({
           tone="warning"
           title={t(`driver.trip.${loss}.title`)}
           message={t(`driver.trip.${loss}.message`)}
-          action={{
-            label: t('driver.trip.backToToday'),
-            onPress: () => navigation.popTo('Tabs', { screen: 'Today' }),
-          }}
+          action={backToToday}
         />
       ) : (
         <Loaded query={query}>

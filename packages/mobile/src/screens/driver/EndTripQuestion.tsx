@@ -10,8 +10,8 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { useDriverRun } from '../../context/DriverRunContext';
 import { useToast } from '../../context/ToastContext';
 import { useQueuedActions, useStartTrip } from '../../hooks/useDriverActions';
+import { useFormat } from '../../hooks/useFormat';
 import { usePassengers } from '../../hooks/usePassengers';
-import { useTripName } from '../../hooks/useTripName';
 
 export function EndTripQuestion() {
   const { running, progress, askToEnd } = useDriverRun();
@@ -28,18 +28,27 @@ export function EndTripQuestion() {
       );
   }, [arrivedTripId, askToEnd]);
 
-  return running && <EndTripSheet trip={running} onStart={start.mutate} />;
+  return (
+    running && (
+      <EndTripSheet
+        trip={running}
+        isAtLastStop={arrivedTripId === running.id}
+        onStart={start.mutate}
+      />
+    )
+  );
 }
 
 interface SheetProps {
   trip: Trip;
+  isAtLastStop: boolean;
   onStart: (tripId: string) => void;
 }
 
-function EndTripSheet({ trip, onStart }: SheetProps) {
+function EndTripSheet({ trip, isAtLastStop, onStart }: SheetProps) {
   const { t } = useTranslation();
   const toast = useToast();
-  const nameOf = useTripName();
+  const format = useFormat();
   const { endQuestion: question, askToEnd } = useDriverRun();
   const { end } = useQueuedActions(trip.id);
   const passengers = usePassengers(trip.id).data;
@@ -47,12 +56,13 @@ function EndTripSheet({ trip, onStart }: SheetProps) {
 
   const nextTripId =
     question.cause === 'starting_another' && question.nextTripId;
+  const missing = passengers && passengers.length - countCheckedIn(passengers);
+  const mayStrandRiders = missing !== 0 && !isAtLastStop;
 
   function consequence() {
-    if (!passengers) return t('driver.end.unknown');
-    const count = passengers.length - countCheckedIn(passengers);
-    return count > 0
-      ? t('driver.end.missing', { count })
+    if (missing === undefined) return t('driver.end.unknown');
+    return missing > 0
+      ? t('driver.end.missing', { count: missing })
       : t('driver.end.nobodyMissing');
   }
 
@@ -66,12 +76,15 @@ function EndTripSheet({ trip, onStart }: SheetProps) {
   return (
     <ConfirmSheet
       visible
-      title={t(`driver.end.title.${question.cause}`, { trip: nameOf(trip) })}
+      title={t(`driver.end.title.${question.cause}`, {
+        time: format.time(trip.departAt),
+      })}
       message={consequence()}
       confirmLabel={t(
         nextTripId ? 'driver.end.confirmAndStart' : 'driver.end.confirm'
       )}
       dismissLabel={t('driver.end.keepGoing')}
+      destructive={mayStrandRiders}
       onConfirm={confirm}
       onClose={() => askToEnd(null)}
     />

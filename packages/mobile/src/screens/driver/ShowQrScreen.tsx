@@ -32,33 +32,38 @@ export function ShowQrScreen({ route, navigation }: StackProps<'ShowQr'>) {
 
   return (
     <FullScreen theme="light" ground={themes.light.colours.card}>
-      <View>
-        <View style={[styles.heading, !isShort && styles.lowered]}>
-          <TextGrowth value="limited">
-            <Text role="heading" variant="title" centred>
+      {/* Held out to a queue, it has to fit without scrolling. */}
+      <TextGrowth value="limited">
+        <View>
+          <View style={[styles.heading, !isShort && styles.lowered]}>
+            <Text
+              role="heading"
+              variant={isShort ? 'heading' : 'title'}
+              centred
+            >
               {t('common.scanToBoard')}
             </Text>
             <Text colour="muted" centred>
               {trip && nameOf(trip)}
             </Text>
-          </TextGrowth>
-        </View>
-        <View style={styles.close}>
-          <IconButton
-            icon={X}
-            label={t('common.close')}
-            variant="inset"
-            onPress={navigation.goBack}
+          </View>
+          <View style={styles.close}>
+            <IconButton
+              icon={X}
+              label={t('common.close')}
+              variant="inset"
+              onPress={navigation.goBack}
+            />
+          </View>
+          <CodePanel
+            tripId={tripId}
+            onOpenList={() => navigation.popTo('DriverTrip', { tripId })}
           />
         </View>
-        <CodePanel
-          tripId={tripId}
-          onOpenList={() => navigation.popTo('DriverTrip', { tripId })}
-        />
-      </View>
-      <View style={styles.latest}>
-        <LatestCheckIn tripId={tripId} />
-      </View>
+        <View style={styles.latest}>
+          <LatestCheckIn tripId={tripId} />
+        </View>
+      </TextGrowth>
     </FullScreen>
   );
 }

@@ -1,27 +1,18 @@
-// One banner and one buzz, over any screen, when the rider's bus comes near.
+// One buzz and one banner when the rider's bus comes near. Live tracking says
+// as much itself, so it gets only the buzz.
 
-import { useNavigation } from '@react-navigation/native';
-import BusFront from 'lucide-react-native/icons/bus-front';
-import X from 'lucide-react-native/icons/x';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
 import { isBusNear } from '@shiftline/shared/rules/ride';
-import { Card } from '../../components/Card';
-import { IconButton } from '../../components/IconButton';
-import { IconTile } from '../../components/IconTile';
-import { ListRow } from '../../components/ListRow';
 import { TextGrowth } from '../../components/Text';
 import { useDevice } from '../../context/DeviceContext';
 import { ThemeScope } from '../../context/ThemeContext';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBookings } from '../../hooks/useBookings';
 import { useForeground } from '../../hooks/useForeground';
 import { usePreference } from '../../hooks/usePreference';
-import { useRideStatus, type Ride } from '../../hooks/useRideStatus';
-import { createStyles } from '../../theme/createStyles';
-import { space } from '../../theme/theme';
+import { useRideStatus } from '../../hooks/useRideStatus';
+import { useTopScreen } from '../../hooks/useTopScreen';
+import { ArrivalBanner } from './tracking/ArrivalBanner';
 
 const SHOWN_FOR_MS = 15_000;
 
@@ -40,6 +31,7 @@ export function ArrivalAlert() {
 function BusWatch({ booking }: { booking: Booking }) {
   const { haptics } = useDevice();
   const inFront = useForeground();
+  const screen = useTopScreen();
   const ride = useRideStatus(booking);
   const [stage, setStage] = useState<'far' | 'shown' | 'over'>('far');
   const [alerted, saveAlerted] = usePreference('alertedSeat');
@@ -47,85 +39,28 @@ function BusWatch({ booking }: { booking: Booking }) {
   const isNews = alerted !== undefined && alerted !== seat;
   const isNear = ride !== null && isBusNear(ride);
   if (stage === 'far' && isNear && isNews && inFront) setStage('shown');
+  if (stage === 'shown' && screen === 'LiveTracking') setStage('over');
+  const hasComeNear = stage !== 'far';
 
   useEffect(() => {
-    if (stage !== 'shown') return;
+    if (!hasComeNear) return;
     haptics.buzz('warning');
     saveAlerted(seat);
     const timer = setTimeout(() => setStage('over'), SHOWN_FOR_MS);
     return () => clearTimeout(timer);
-  }, [stage, haptics, saveAlerted, seat]);
+  }, [hasComeNear, haptics, saveAlerted, seat]);
 
   if (stage !== 'shown' || !isNear) return null;
   return (
     <ThemeScope name="feature">
       <TextGrowth value="limited">
-        <Banner
+        <ArrivalBanner
           booking={booking}
           ride={ride}
+          besideBack={screen !== 'Tabs'}
           onDismiss={() => setStage('over')}
         />
       </TextGrowth>
     </ThemeScope>
   );
 }
-
-interface BannerProps {
-  booking: Booking;
-  ride: Ride;
-  onDismiss: () => void;
-}
-
-function Banner({ booking, ride, onDismiss }: BannerProps) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const navigation = useNavigation();
-  const { top } = useSafeAreaInsets();
-  const minutes = ride.phase === 'live' ? ride.estimate?.minutes : undefined;
-  const title = minutes ? t('ride.alert.title', { minutes }) : ride.headline;
-  useAnnouncement(title);
-
-  function track() {
-    onDismiss();
-    navigation.navigate(
-      'LiveTracking',
-      { tripId: booking.tripId },
-      { pop: true }
-    );
-  }
-
-  return (
-    <Card
-      role="alert"
-      padded={false}
-      style={[styles.banner, { top: top + space.xs }]}
-    >
-      <ListRow
-        leading={<IconTile icon={BusFront} tone="accent" />}
-        title={title}
-        subtitle={t('ride.alert.message', {
-          plate: booking.plate,
-          stop: booking.stopName,
-        })}
-        onPress={track}
-        control={
-          <IconButton
-            icon={X}
-            label={t('ride.alert.dismiss')}
-            variant="inset"
-            onPress={onDismiss}
-          />
-        }
-      />
-    </Card>
-  );
-}
-
-const useStyles = createStyles(colours => ({
-  banner: {
-    position: 'absolute',
-    left: space.sm,
-    right: space.sm,
-    boxShadow: `0 6px 20px ${colours.shadow}`,
-  },
-}));

@@ -19,7 +19,7 @@ import { SeatCard } from './scan/SeatCard';
 
 export function ScanScreen({ navigation }: StackProps<'Scan'>) {
   const { t } = useTranslation();
-  const { result, offer, tryAgain } = useScan();
+  const { result, resultCount, offer, tryAgain } = useScan();
   const bookings = useBookings().data ?? [];
   const [seat] = upcomingBookings(bookings, useNow(MINUTE_MS));
   const offline = useOffline();
@@ -38,9 +38,15 @@ export function ScanScreen({ navigation }: StackProps<'Scan'>) {
   );
 
   return (
-    <CameraStage checking={result?.kind === 'checking'} onCode={offer}>
+    <CameraStage
+      checking={result?.kind === 'checking'}
+      refused={refusal !== null}
+      onCode={offer}
+    >
       {refusal ? (
         <RefusalCard
+          // Mounted anew, so that a screen reader speaks a repeat too.
+          key={resultCount}
           result={refusal}
           seat={seat}
           onTryAgain={tryAgain}
@@ -50,6 +56,7 @@ export function ScanScreen({ navigation }: StackProps<'Scan'>) {
         <>
           {offline && (
             <Notice
+              announced
               tone="warning"
               icon={WifiOff}
               message={t('ride.scan.offline')}

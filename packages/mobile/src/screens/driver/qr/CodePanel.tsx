@@ -36,13 +36,15 @@ export function CodePanel({ tripId, onOpenList }: Props) {
 
   if (code.state === 'withdrawn' || code.state === 'refused')
     return (
-      <EmptyState
-        icon={code.state === 'withdrawn' ? WifiOff : QrCodeIcon}
-        tone="warning"
-        title={t(`driver.qr.${code.state}.title`)}
-        message={t(`driver.qr.${code.state}.message`)}
-        action={{ label: t('driver.qr.passengerList'), onPress: onOpenList }}
-      />
+      <View style={[styles.noCode, { minHeight: size }]}>
+        <EmptyState
+          icon={code.state === 'withdrawn' ? WifiOff : QrCodeIcon}
+          tone="warning"
+          title={t(`driver.qr.${code.state}.title`)}
+          message={t(`driver.qr.${code.state}.message`)}
+          action={{ label: t('driver.qr.passengerList'), onPress: onOpenList }}
+        />
+      </View>
     );
 
   const shown = 'text' in code ? code : null;
@@ -90,5 +92,6 @@ export function CodePanel({ tripId, onOpenList }: Props) {
 
 const styles = StyleSheet.create({
   panel: { alignItems: 'center' },
+  noCode: { justifyContent: 'center' },
   countdown: { gap: space.sm },
 });

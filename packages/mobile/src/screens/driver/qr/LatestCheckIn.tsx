@@ -3,6 +3,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import {
   countCheckedIn,
   latestCheckIn,
@@ -10,13 +11,13 @@ import {
 import { millis, SECOND_MS } from '@shiftline/shared/rules/time';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
-import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
 import { useTheme } from '../../../context/ThemeContext';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useHasReached } from '../../../hooks/useClock';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePassengers } from '../../../hooks/usePassengers';
+import { space } from '../../../theme/theme';
 
 const JUST_NOW_MS = 30 * SECOND_MS;
 
@@ -39,25 +40,32 @@ export function LatestCheckIn({ tripId }: { tripId: string }) {
   return (
     <Card
       role="status"
-      padded={false}
-      style={{ backgroundColor: isJustNow ? colours.goodTint : colours.page }}
+      style={[
+        styles.card,
+        { backgroundColor: isJustNow ? colours.goodTint : colours.page },
+      ]}
     >
-      <ListRow
-        leading={
-          <Icon
-            icon={latest ? CircleCheck : CircleDashed}
-            size={32}
-            colour={latest ? 'good' : 'muted'}
-          />
-        }
-        title={latest?.fullName ?? t('driver.qr.nobodyYet')}
-        subtitle={latest ? when : t('driver.qr.waiting')}
-        trailing={
-          <Text variant="heading" tabular>
-            {`${countCheckedIn(passengers)}/${passengers.length}`}
-          </Text>
-        }
+      <Icon
+        icon={latest ? CircleCheck : CircleDashed}
+        size={32}
+        colour={latest ? 'good' : 'muted'}
       />
+      <View style={styles.text}>
+        <Text variant="subheading">
+          {latest?.fullName ?? t('driver.qr.nobodyYet')}
+        </Text>
+        <Text variant="secondary" colour="muted">
+          {latest ? when : t('driver.qr.waiting')}
+        </Text>
+      </View>
+      <Text variant="heading" tabular>
+        {`${countCheckedIn(passengers)}/${passengers.length}`}
+      </Text>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  text: { flex: 1 },
+});

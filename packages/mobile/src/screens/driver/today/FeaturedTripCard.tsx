@@ -7,6 +7,7 @@ import { countCheckedIn } from '@shiftline/shared/rules/passengers';
 import { countdownMinutes } from '@shiftline/shared/rules/progress';
 import { MINUTE_MS } from '@shiftline/shared/rules/time';
 import { FeatureCard } from '../../../components/FeatureCard';
+import { plateText } from '../../../helpers/plateText';
 import { dotted } from '../../../helpers/words';
 import { useNow } from '../../../hooks/useClock';
 import { useFormat } from '../../../hooks/useFormat';
@@ -36,9 +37,7 @@ function useWhen({ status, departAt }: Trip): string {
   if (minutes === 0) return t('driver.today.leavesNow');
   if (minutes <= COUNT_DOWN_FROM_MIN)
     return t('driver.today.leavesIn', { minutes });
-  return t('driver.today.next', {
-    day: format.dayOf(departAt),
-  });
+  return t('driver.today.next', { day: format.dayOf(departAt) });
 }
 
 export function FeaturedTripCard({ trip, onPress }: Props) {
@@ -68,7 +67,7 @@ export function FeaturedTripCard({ trip, onPress }: Props) {
       timeNote={counts}
       icon={BusFront}
       title={dotted(trip.routeName, t(`common.direction.${trip.direction}`))}
-      subtitle={dotted(trip.plate, from)}
+      subtitle={dotted(plateText(trip.plate), from)}
       onPress={onPress}
     >
       {isRunning ? (

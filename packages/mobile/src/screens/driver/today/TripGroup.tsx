@@ -5,6 +5,7 @@ import type { Trip } from '@shiftline/shared/contracts/trips';
 import { ListRow } from '../../../components/ListRow';
 import { ListSection } from '../../../components/ListSection';
 import { Text } from '../../../components/Text';
+import { plateText } from '../../../helpers/plateText';
 import { dotted } from '../../../helpers/words';
 import { useFormat } from '../../../hooks/useFormat';
 import { TripStatusPill } from '../TripStatusPill';
@@ -34,7 +35,7 @@ export function TripGroup({ title, trips, onOpen }: Props) {
             t(`common.direction.${trip.direction}`)
           )}
           subtitle={dotted(
-            trip.plate,
+            plateText(trip.plate),
             t('driver.today.bookedCount', { count: trip.seatsTaken })
           )}
           trailing={<TripStatusPill status={trip.status} />}

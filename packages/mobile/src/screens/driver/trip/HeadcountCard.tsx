@@ -8,6 +8,7 @@ import { countCheckedIn } from '@shiftline/shared/rules/passengers';
 import { Card } from '../../../components/Card';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
+import { plateText } from '../../../helpers/plateText';
 import { dotted } from '../../../helpers/words';
 import { useFormat } from '../../../hooks/useFormat';
 import { space } from '../../../theme/theme';
@@ -27,7 +28,7 @@ export function HeadcountCard({ trip, passengers }: Props) {
     format.dayOf(trip.departAt),
     trip.routeName,
     t(`common.direction.${trip.direction}`),
-    trip.plate
+    plateText(trip.plate)
   );
   const total = passengers.length;
   const checkedIn = countCheckedIn(passengers);

@@ -95,5 +95,5 @@ const styles = StyleSheet.create({
   smallDisc: { padding: space.lg },
   words: { gap: space.xs },
   fact: { flexDirection: 'row', gap: space.lg, padding: space.lg },
-  value: { flex: 1, textAlign: 'right' },
+  value: { flex: 1, minWidth: 0, textAlign: 'right' },
 });

@@ -1,33 +1,35 @@
 // The live camera with its controls, or the reason that there is none.
 
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import CameraOff from 'lucide-react-native/icons/camera-off';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
 import X from 'lucide-react-native/icons/x';
 import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState } from '../../../components/EmptyState';
 import { FullScreen } from '../../../components/FullScreen';
 import { IconButton } from '../../../components/IconButton';
 import { Text, TextGrowth } from '../../../components/Text';
 import { useDevice } from '../../../context/DeviceContext';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useCameraAccess } from '../../../hooks/useCameraAccess';
 import { useForeground } from '../../../hooks/useForeground';
 import { useOpenSettings } from '../../../hooks/useOpenSettings';
 import { heights, radius, space, themes } from '../../../theme/theme';
+import { NoCamera } from './NoCamera';
 import { Viewfinder } from './Viewfinder';
 
 /** Room for a refusal, so that the viewfinder holds still when one appears. */
-const FOOT_HEIGHT = 176;
+const FOOT_HEIGHT = 216;
 
 interface Props extends PropsWithChildren {
   checking: boolean;
+  /** The children are a refusal, whose advice takes the hint's place. */
+  refused: boolean;
   onCode: (text: string) => void;
 }
 
-export function CameraStage({ checking, onCode, children }: Props) {
+export function CameraStage({ checking, refused, onCode, children }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { scanner } = useDevice();
@@ -82,46 +84,65 @@ export function CameraStage({ checking, onCode, children }: Props) {
           )}
         </View>
       </View>
-      <View style={styles.middle}>
-        {isLive && (
-          <>
+      {isLive ? (
+        <>
+          <View style={styles.aim}>
             <Viewfinder busy={checking} />
-            <Text
-              aria-live="polite"
-              variant="strong"
-              colour="onFill"
-              centred
-              style={styles.hint}
-            >
-              {t(checking ? 'ride.scan.checking' : 'ride.scan.hint')}
-            </Text>
-          </>
-        )}
-        {access === 'denied' && (
-          <EmptyState
-            icon={CameraOff}
-            title={t('ride.scan.deniedTitle')}
-            message={t('ride.scan.deniedMessage')}
-            action={{ label: t('common.openSettings'), onPress: openSettings }}
-          />
-        )}
-        {unavailable && (
-          <EmptyState
-            icon={CameraOff}
-            tone="warning"
-            title={t('ride.scan.unavailableTitle')}
-            message={t('ride.scan.unavailableMessage')}
-            action={{
-              label: t('common.retry'),
-              onPress: () => setUnavailable(false),
-            }}
-          />
-        )}
-      </View>
-      <View style={[styles.foot, isLive && { minHeight: FOOT_HEIGHT }]}>
-        {children}
-      </View>
+          </View>
+          <View style={styles.slack}>
+            <View style={styles.foot}>
+              <View style={styles.slack}>
+                {!refused && <Hint checking={checking} />}
+              </View>
+              {children}
+            </View>
+          </View>
+        </>
+      ) : (
+        <>
+          <View style={styles.middle}>
+            {access === 'denied' && (
+              <NoCamera
+                cause="denied"
+                action={{
+                  label: t('common.openSettings'),
+                  onPress: openSettings,
+                }}
+              />
+            )}
+            {unavailable && (
+              <NoCamera
+                cause="unavailable"
+                action={{
+                  label: t('common.retry'),
+                  onPress: () => setUnavailable(false),
+                }}
+              />
+            )}
+          </View>
+          {children}
+        </>
+      )}
     </FullScreen>
+  );
+}
+
+function Hint({ checking }: Pick<Props, 'checking'>) {
+  const { t } = useTranslation();
+  const hint = t(checking ? 'ride.scan.checking' : 'ride.scan.hint');
+  useAnnouncement(hint);
+  return (
+    <TextGrowth value="limited">
+      <Text
+        role="status"
+        variant="strong"
+        colour="onFill"
+        centred
+        style={styles.hint}
+      >
+        {hint}
+      </Text>
+    </TextGrowth>
   );
 }
 
@@ -129,19 +150,17 @@ const styles = StyleSheet.create({
   bar: { zIndex: 1, flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1 },
   torch: { width: heights.compact },
-  middle: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    gap: space.xl,
-    paddingTop: space.xxl,
-  },
+  middle: { flexGrow: 1, justifyContent: 'center' },
+  aim: { flexGrow: 1, justifyContent: 'flex-end' },
+  slack: { flexGrow: 1 },
   hint: {
     alignSelf: 'center',
+    marginTop: space.md,
     paddingHorizontal: space.md,
     paddingVertical: 6,
     borderRadius: radius.lg,
     backgroundColor: themes.dark.colours.scrim,
     overflow: 'hidden',
   },
-  foot: { justifyContent: 'flex-end', gap: space.sm },
+  foot: { flexGrow: 1, minHeight: FOOT_HEIGHT, gap: space.sm },
 });

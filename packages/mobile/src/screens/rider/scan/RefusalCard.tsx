@@ -14,6 +14,7 @@ import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { useTheme } from '../../../context/ThemeContext';
 import { errorText } from '../../../helpers/errorText';
+import { plateText } from '../../../helpers/plateText';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useToday } from '../../../hooks/useClock';
 import { useFormat } from '../../../hooks/useFormat';
@@ -46,7 +47,7 @@ function useRightBus(seat: Booking | undefined): string {
   if (!seat) return t('ride.scan.advice.noSeat');
 
   const date = format.dateOf(seat.departAt);
-  const bus = { plate: seat.plate, trip: nameOf(seat) };
+  const bus = { plate: plateText(seat.plate), trip: nameOf(seat) };
   return date > today
     ? t('ride.scan.advice.rightBusOn', { ...bus, day: format.day(date) })
     : t('ride.scan.advice.rightBus', bus);

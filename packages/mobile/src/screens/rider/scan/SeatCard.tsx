@@ -6,6 +6,7 @@ import type { Booking } from '@shiftline/shared/contracts/bookings';
 import { IconTile } from '../../../components/IconTile';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
+import { plateText } from '../../../helpers/plateText';
 import { useToday } from '../../../hooks/useClock';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTripName } from '../../../hooks/useTripName';
@@ -22,13 +23,10 @@ export function SeatCard({ seat }: { seat: Booking }) {
       <ListRow
         leading={<IconTile icon={BusFront} tone="accent" />}
         title={nameOf(seat)}
-        subtitle={t(
-          date > today ? 'ride.scan.lookForOn' : 'ride.scan.lookFor',
-          {
-            plate: seat.plate,
-            day: format.relativeDay(date),
-          }
-        )}
+        subtitle={t(date > today ? 'ride.lookForOn' : 'ride.lookFor', {
+          plate: plateText(seat.plate),
+          day: format.relativeDay(date),
+        })}
       />
     </ListCard>
   );

@@ -28,7 +28,7 @@ function nextSteps({ status }: Booking, phase: RidePhase): Step[] {
     return [phase === 'arrived' || phase === 'ended' ? 'done' : 'pass'];
   if (phase === 'cancelled' || phase === 'ended') return ['findTrip'];
   // A missed seat blocks booking another, but an approved request releases it.
-  if (phase === 'passed' || phase === 'arrived') return ['scan', 'request'];
+  if (phase === 'passed') return ['scan', 'request'];
   return ['scan', 'walk'];
 }
 

@@ -1,12 +1,15 @@
 // The head of the tracking sheet: how things stand, and which bus to look for.
 
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
 import { Text } from '../../../components/Text';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useToday } from '../../../hooks/useClock';
 import { useFormat } from '../../../hooks/useFormat';
 import type { Ride } from '../../../hooks/useRideStatus';
+import { useTextRoom } from '../../../hooks/useTextRoom';
 import { createStyles } from '../../../theme/createStyles';
 import { radius, space } from '../../../theme/theme';
 
@@ -48,14 +51,15 @@ export function RideHeader({ booking, ride }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const detail = useDetail({ booking, ride });
+  const room = useTextRoom(220);
   const punctuality = ride.estimate?.punctuality;
+  useAnnouncement(useIsFocused() ? ride.headline : undefined);
 
   return (
     <View style={styles.header}>
-      <View style={styles.text}>
+      <View role="status" style={[styles.text, room]}>
         <Text
           role="heading"
-          aria-live="polite"
           variant="heading"
           style={ride.headline.length <= MAX_LARGE_HEADLINE && styles.large}
         >
@@ -77,11 +81,13 @@ export function RideHeader({ booking, ride }: Props) {
           )}
         </Text>
       </View>
-      <View style={styles.plate}>
-        <Text variant="strong" centred>
-          {booking.plate}
-        </Text>
-      </View>
+      {!ride.isOver && (
+        <View style={styles.plate}>
+          <Text variant="strong" centred>
+            {booking.plate}
+          </Text>
+        </View>
+      )}
     </View>
   );
 }
@@ -93,7 +99,7 @@ const useStyles = createStyles(colours => ({
     alignItems: 'center',
     gap: space.sm,
   },
-  text: { flexGrow: 1, flexBasis: 220, gap: 2 },
+  text: { gap: 2 },
   large: { fontSize: 26, lineHeight: 32 },
   detail: { fontSize: 14, lineHeight: 19 },
   plate: {

@@ -65,7 +65,7 @@ export function RideMap({ booking, ride, onFindTrip }: Props) {
         />
       }
     >
-      {route && ride.phase !== 'cancelled' && ride.phase !== 'ended' && (
+      {route && !ride.isOver && (
         <RideStops booking={booking} route={route} ride={ride} />
       )}
     </MapSheet>
