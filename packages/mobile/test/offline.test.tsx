@@ -3,6 +3,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { bookingsApi } from '@shiftline/shared/contracts/bookings';
+import { tripsApi } from '@shiftline/shared/contracts/trips';
 import { DAY_MS } from '@shiftline/shared/rules/time';
 import { berlin } from './support/fakeSite';
 import { createPhone, openTab, pass, tap } from './support/phone';
@@ -31,6 +32,28 @@ test('Friday’s sync is all there on Monday without a network, start after star
   await openTab('Trips');
   await tap('Pickup 05:18');
   expect(screen.getByText('Canal Bridge')).toBeVisible();
+});
+
+test.each([
+  ['beyond the saved week', {}],
+  ['on a route that isn’t the rider’s', { routeId: null, homeStopId: null }],
+])('a booked trip %s opens without a network', async (_, account) => {
+  const { open, quit, site, server } = createPhone(account);
+  site.addBooking(site.addTrip('2027-01-25 05:00'));
+  server.on(tripsApi.list, () => ({ items: [] }));
+  await open();
+  await quit();
+
+  server.network = 'offline';
+  await open();
+  await tap(/Next trip/);
+  expect(screen.getByText('Pickup 05:18 at Market Square')).toBeVisible();
+  expect(screen.getByText('Canal Bridge')).toBeVisible();
+  expect(screen.queryByText(/No connection|seats left/)).toBeNull();
+
+  await tap('Cancel booking');
+  await tap('Yes, cancel it');
+  expect(screen.getByText('No connection')).toBeVisible();
 });
 
 test('a start waits for no server, and remembers how wrong the phone’s clock is', async () => {

@@ -17,6 +17,18 @@ async function signIn(password = PASSWORD) {
 const expectHome = async () =>
   expect(await screen.findByText('Good morning')).toBeVisible();
 
+test('Sign in offers a password and a code, and no way to sign up', async () => {
+  await createPhone({ signedIn: false }).open();
+  const controls = screen.getAllByRole(/button|link/);
+
+  expect(controls.map(({ props }) => props.accessibilityLabel)).toEqual([
+    'Show what you typed',
+    'Sign in',
+    'Email me a code instead',
+  ]);
+  expect(screen.queryByText(/sign.?up|register|create/i)).toBeNull();
+});
+
 test('a form’s faults show beside its fields, and a refusal says whom to ask', async () => {
   const { open, server } = createPhone({ signedIn: false });
   await open();

@@ -1,11 +1,12 @@
-// Keeps the week's trips and this month's history on the phone, so that they
-// are there without signal even if the rider never opened their tabs.
+// Keeps the week's trips, this month's history and the route of every booking
+// on the phone, so that they are there without signal even if never opened.
 
-import { useQuery } from '@tanstack/react-query';
+import { useQueries, useQuery } from '@tanstack/react-query';
 import { MINUTE_MS } from '@shiftline/shared/rules/time';
 import { useApi } from '../context/SessionContext';
+import { useBookings } from './useBookings';
 import { historyQuery, useThisMonth } from './useHistory';
-import { useMyRoutes } from './useRoutes';
+import { routeQuery, useMyRoutes } from './useRoutes';
 import { weekTripsQuery } from './useTrips';
 
 const RESTOCK_AFTER_MS = 10 * MINUTE_MS;
@@ -18,9 +19,21 @@ const UNWATCHED = {
   notifyOnChangeProps: [],
 };
 
+/** An admin or a shift sheet can seat a rider on a route that isn't theirs. */
+function useOtherRouteIds(): string[] {
+  const { data: mine } = useMyRoutes();
+  const booked = new Set(useBookings().data?.map(({ routeId }) => routeId));
+  return [...booked].filter(id => mine?.every(route => route.id !== id));
+}
+
 export function useOfflineStock() {
   const api = useApi();
-  useMyRoutes();
   useQuery({ ...weekTripsQuery(api), ...UNWATCHED });
   useQuery({ ...historyQuery(api, useThisMonth()), ...UNWATCHED });
+  useQueries({
+    queries: useOtherRouteIds().map(id => ({
+      ...routeQuery(api, id),
+      ...UNWATCHED,
+    })),
+  });
 }

@@ -1,6 +1,7 @@
 // Routes with their stops. They seldom change, and an event says when they do.
 
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
+import type { ApiClient } from '@shiftline/shared/client/apiClient';
 import { meApi } from '@shiftline/shared/contracts/me';
 import { routesApi, type Route } from '@shiftline/shared/contracts/routes';
 import { MINUTE_MS } from '@shiftline/shared/rules/time';
@@ -26,13 +27,17 @@ export function useMyRoutes() {
   });
 }
 
-export function useBusRoute(id = '') {
-  const api = useApi();
-  return useQuery({
+export const routeQuery = (api: ApiClient, id: string) =>
+  queryOptions({
     queryKey: routeKey(id),
     queryFn: () => api.call(routesApi.get, { params: { id } }),
-    enabled: id !== '',
-    ...startFromList<Route>(useQueryClient(), MINE_KEY, id),
     ...SELDOM_CHANGES,
+  });
+
+export function useBusRoute(id = '') {
+  return useQuery({
+    ...routeQuery(useApi(), id),
+    ...startFromList<Route>(useQueryClient(), MINE_KEY, id),
+    enabled: id !== '',
   });
 }

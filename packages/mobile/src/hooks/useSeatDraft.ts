@@ -4,7 +4,6 @@
 import { useState } from 'react';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
 import type { Route, Stop } from '@shiftline/shared/contracts/routes';
-import type { Trip } from '@shiftline/shared/contracts/trips';
 import { canGiveUp, offerOf } from '@shiftline/shared/rules/offers';
 import { boardingStops, type StopChoice } from '@shiftline/shared/rules/stops';
 import { useAccount } from '../context/SessionContext';
@@ -15,13 +14,14 @@ import {
   withStop,
   type JourneyEnd,
 } from '../helpers/stopChoice';
+import type { TripOutline } from '../helpers/tripOutline';
 import { useNow } from './useClock';
 import { useOneLocation } from './useOneLocation';
 import { useTripHome } from './useTripHome';
 import { useTrips } from './useTrips';
 
 interface Input {
-  trip: Trip;
+  trip: TripOutline;
   route: Route;
   myRoutes: Route[];
   bookings: Booking[];

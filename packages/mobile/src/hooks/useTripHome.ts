@@ -7,6 +7,7 @@ import { defaultStops } from '@shiftline/shared/rules/stops';
 import { suggestTripHome } from '@shiftline/shared/rules/tripHome';
 import { useAccount, useApi } from '../context/SessionContext';
 import { homeOf, seatChoiceOf } from '../helpers/stopChoice';
+import type { TripOutline } from '../helpers/tripOutline';
 import { useBookings } from './useBookings';
 import { useKnownHistory } from './useHistory';
 import { useMyRoutes } from './useRoutes';
@@ -19,7 +20,7 @@ export interface TripHome {
 
 /** A rider with no home stop is taken back to where they boarded. */
 export type FindTripHome = (
-  outbound: Trip,
+  outbound: TripOutline,
   boardedAt: Stop | undefined
 ) => TripHome | undefined;
 

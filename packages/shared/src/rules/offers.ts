@@ -57,7 +57,7 @@ export const canGiveUp = (seat: Booking, cutoffs: Cutoffs, now: Time) =>
   !hasReached(now, cancellingClosesAt(seat.departAt, cutoffs));
 
 export function offerOf(
-  trip: Trip,
+  trip: Shift & Pick<Trip, 'id' | 'status' | 'departAt' | 'seatsLeft'>,
   bookings: readonly Booking[],
   cutoffs: Cutoffs,
   now: Time

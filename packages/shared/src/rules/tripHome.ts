@@ -32,7 +32,7 @@ const returnsFrom = (out: Leg) => (back: Leg) =>
   stayBetween(out, back) <= LONGEST_STAY_MS;
 
 /** The median stay after this same departure. Overtime requests don't count. */
-function usualStay(outbound: Trip, { bookings, settings }: RiderTrips) {
+function usualStay(outbound: Leg, { bookings, settings }: RiderTrips) {
   const clockTime = (leg: Leg) => localTime(leg.departAt, settings.timezone);
   const rides = bookings.filter(
     booking => isActive(booking) && booking.source !== 'request'
@@ -52,7 +52,7 @@ function usualStay(outbound: Trip, { bookings, settings }: RiderTrips) {
  * is never offered in its place.
  */
 export function suggestTripHome(
-  outbound: Trip,
+  outbound: Leg,
   rider: RiderTrips
 ): Trip | undefined {
   const { now, settings, trips, bookings } = rider;

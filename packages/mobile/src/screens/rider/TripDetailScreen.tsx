@@ -4,7 +4,6 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useTranslation } from 'react-i18next';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
 import type { Route } from '@shiftline/shared/contracts/routes';
-import type { Trip } from '@shiftline/shared/contracts/trips';
 import { Button } from '../../components/Button';
 import { Loaded } from '../../components/Loaded';
 import { MapSheet } from '../../components/MapSheet';
@@ -13,6 +12,10 @@ import { Screen } from '../../components/Screen';
 import { useTheme } from '../../context/ThemeContext';
 import { allLoaded } from '../../helpers/allLoaded';
 import { routeScene } from '../../helpers/routeScene';
+import {
+  outlineOfBookedTrip,
+  type TripOutline,
+} from '../../helpers/tripOutline';
 import { useBookings } from '../../hooks/useBookings';
 import { useBusRoute, useMyRoutes } from '../../hooks/useRoutes';
 import { useSeatDraft } from '../../hooks/useSeatDraft';
@@ -25,12 +28,19 @@ import { TripHeading } from './trip/TripHeading';
 
 export function TripDetailScreen({ route }: StackProps<'TripDetail'>) {
   const { t } = useTranslation();
-  const trip = useTrip(route.params.tripId);
+  const { tripId } = route.params;
+  const bookings = useBookings();
+  const { data, error, refetch } = useTrip(tripId);
+  const trip = {
+    data: data ?? outlineOfBookedTrip(tripId, bookings.data),
+    error,
+    refetch,
+  };
   const query = allLoaded({
     trip,
     route: useBusRoute(trip.data?.routeId),
     myRoutes: useMyRoutes(),
-    bookings: useBookings(),
+    bookings,
   });
 
   return query.data ? (
@@ -43,7 +53,7 @@ export function TripDetailScreen({ route }: StackProps<'TripDetail'>) {
 }
 
 interface Props {
-  trip: Trip;
+  trip: TripOutline;
   route: Route;
   myRoutes: Route[];
   bookings: Booking[];

@@ -5,12 +5,12 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
-import type { Trip } from '@shiftline/shared/contracts/trips';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { useAccount } from '../../../context/SessionContext';
 import { errorText } from '../../../helpers/errorText';
+import type { TripOutline } from '../../../helpers/tripOutline';
 import {
   useBookingActions,
   useSeatText,
@@ -22,7 +22,7 @@ import { TripButtons } from './TripButtons';
 import { TripHomeRow } from './TripHomeRow';
 
 interface Props {
-  trip: Trip;
+  trip: TripOutline;
   booking: Booking;
   draft: SeatDraft;
 }

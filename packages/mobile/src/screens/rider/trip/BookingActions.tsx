@@ -3,11 +3,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SeatChoice } from '@shiftline/shared/contracts/bookings';
-import type { Trip } from '@shiftline/shared/contracts/trips';
 import { bookingOpensAt } from '@shiftline/shared/rules/trips';
 import { Button } from '../../../components/Button';
 import { ToggleMark } from '../../../components/ToggleMark';
 import { useAccount } from '../../../context/SessionContext';
+import type { TripOutline } from '../../../helpers/tripOutline';
 import { useBookingActions } from '../../../hooks/useBookingActions';
 import { useFinish } from '../../../hooks/useFinish';
 import { useFormat } from '../../../hooks/useFormat';
@@ -16,7 +16,7 @@ import { TripButtons } from './TripButtons';
 import { TripHomeRow } from './TripHomeRow';
 
 interface Props {
-  trip: Trip;
+  trip: TripOutline;
   draft: SeatDraft;
 }
 

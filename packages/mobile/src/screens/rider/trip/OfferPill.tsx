@@ -2,16 +2,20 @@
 
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
-import type { Trip } from '@shiftline/shared/contracts/trips';
 import type { Offer } from '@shiftline/shared/rules/offers';
 import { Pill } from '../../../components/Pill';
 
 const FEW_SEATS = 5;
 
-export const isNearlyFull = ({ seatsLeft }: Trip) =>
+export const isNearlyFull = (seatsLeft: number) =>
   seatsLeft > 0 && seatsLeft <= FEW_SEATS;
 
-export function OfferPill({ trip, offer }: { trip: Trip; offer: Offer }) {
+interface Props {
+  offer: Offer;
+  seatsLeft: number;
+}
+
+export function OfferPill({ offer, seatsLeft }: Props) {
   const { t } = useTranslation();
   if (offer.kind === 'none')
     return <Pill label={t(`booking.obstacle.${offer.obstacle}`)} />;
@@ -25,8 +29,8 @@ export function OfferPill({ trip, offer }: { trip: Trip; offer: Offer }) {
     );
   return (
     <Pill
-      tone={isNearlyFull(trip) ? 'warning' : 'neutral'}
-      label={t('booking.seatsLeft', { count: trip.seatsLeft })}
+      tone={isNearlyFull(seatsLeft) ? 'warning' : 'neutral'}
+      label={t('booking.seatsLeft', { count: seatsLeft })}
     />
   );
 }

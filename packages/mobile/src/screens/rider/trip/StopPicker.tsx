@@ -2,11 +2,11 @@
 
 import { useTranslation } from 'react-i18next';
 import type { Route, Stop } from '@shiftline/shared/contracts/routes';
-import type { Trip } from '@shiftline/shared/contracts/trips';
 import { timeAtStop } from '@shiftline/shared/rules/trips';
 import { Segmented } from '../../../components/Segmented';
 import { StopTimeline } from '../../../components/StopTimeline';
 import { useAccount } from '../../../context/SessionContext';
+import type { TripOutline } from '../../../helpers/tripOutline';
 import { dotted } from '../../../helpers/words';
 import { useFormat } from '../../../hooks/useFormat';
 import type { SeatDraft } from '../../../hooks/useSeatDraft';
@@ -14,7 +14,7 @@ import type { SeatDraft } from '../../../hooks/useSeatDraft';
 const ENDS = ['pickup', 'dropOff'] as const;
 
 interface Props {
-  trip: Trip;
+  trip: TripOutline;
   route: Route;
   draft: SeatDraft;
 }

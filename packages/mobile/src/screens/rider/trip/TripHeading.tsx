@@ -3,17 +3,17 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Stop } from '@shiftline/shared/contracts/routes';
-import type { Trip } from '@shiftline/shared/contracts/trips';
 import type { Offer } from '@shiftline/shared/rules/offers';
 import { timeAtStop } from '@shiftline/shared/rules/trips';
 import { Text } from '../../../components/Text';
+import type { TripOutline } from '../../../helpers/tripOutline';
 import { dotted } from '../../../helpers/words';
 import { useFormat } from '../../../hooks/useFormat';
 import { space } from '../../../theme/theme';
 import { OfferPill } from './OfferPill';
 
 interface Props {
-  trip: Trip;
+  trip: TripOutline;
   offer: Offer;
   pickup: Stop | undefined;
 }
@@ -28,7 +28,7 @@ export function TripHeading({ trip, offer, pickup }: Props) {
         <Text role="heading" variant="heading">
           {dotted(format.day(format.dateOf(departAt)), format.time(departAt))}
         </Text>
-        <OfferPill trip={trip} offer={offer} />
+        <OfferPill offer={offer} seatsLeft={trip.seatsLeft} />
       </View>
       {pickup && (
         <Text>

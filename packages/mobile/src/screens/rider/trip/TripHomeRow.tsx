@@ -3,11 +3,11 @@
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Trip } from '@shiftline/shared/contracts/trips';
 import { timeAtStop } from '@shiftline/shared/rules/trips';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { Pill } from '../../../components/Pill';
+import type { TripOutline } from '../../../helpers/tripOutline';
 import { useFormat } from '../../../hooks/useFormat';
 import type { TripHome } from '../../../hooks/useTripHome';
 import { createStyles } from '../../../theme/createStyles';
@@ -15,7 +15,7 @@ import { directionIcons } from '../../../theme/directionIcons';
 import { radius } from '../../../theme/theme';
 
 interface Props extends Omit<ComponentProps<typeof ListRow>, 'title'> {
-  outbound: Trip;
+  outbound: TripOutline;
   home: TripHome;
 }
 

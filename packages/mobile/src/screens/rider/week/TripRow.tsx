@@ -84,12 +84,12 @@ export function TripRow({ trip, offer, stops, findTripHome }: Props) {
             )}
             <Text
               variant="secondary"
-              colour={isNearlyFull(trip) ? 'warning' : 'muted'}
+              colour={isNearlyFull(trip.seatsLeft) ? 'warning' : 'muted'}
             >
               {t('booking.seatsLeft', { count: trip.seatsLeft })}
             </Text>
           </View>
-          {!hasButton && <OfferPill trip={trip} offer={offer} />}
+          {!hasButton && <OfferPill offer={offer} seatsLeft={trip.seatsLeft} />}
         </View>
         {notes.filter(Boolean).map((note, index) => (
           <Text key={index} variant="secondary" colour="muted">
