@@ -1,4 +1,4 @@
-// Chooses a date or a range. Its calendar opens on the organisation's today.
+// Chooses a date or a range. Today is the organisation's, not the browser's.
 
 import {
   DatePickerInput,
@@ -10,6 +10,11 @@ import { CalendarDays } from 'lucide-react';
 import { useId } from 'react';
 import { useOrgTime } from '../../hooks/useOrgTime';
 
+const TODAY_MARK = {
+  'aria-current': 'date',
+  bd: '1px solid var(--colour-accent)',
+} as const;
+
 export function DateField<Type extends DatePickerType = 'default'>(
   props: DatePickerInputProps<Type>
 ) {
@@ -18,11 +23,14 @@ export function DateField<Type extends DatePickerType = 'default'>(
   const id = useId();
   const value: DateValue | DateValue[] | undefined = props.value;
   const [first] = [value].flat();
+  const { minDate } = props;
+  const soonest = minDate && minDate > today ? minDate : today;
   return (
     <DatePickerInput<Type>
       valueFormat="ddd D MMM YYYY"
       placeholder="Choose a date"
-      defaultDate={first ?? today}
+      defaultDate={first ?? soonest}
+      getDayProps={date => (date === today ? TODAY_MARK : {})}
       weekendDays={[]}
       hideOutsideDates
       leftSection={<CalendarDays size={16} />}

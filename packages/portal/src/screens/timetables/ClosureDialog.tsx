@@ -1,6 +1,7 @@
 // Closes shift dates, after a review of the trips that this cancels.
 
-import { SimpleGrid, Text, TextInput } from '@mantine/core';
+import { Text, TextInput } from '@mantine/core';
+import { randomId } from '@mantine/hooks';
 import {
   closureFieldsSchema,
   closuresApi,
@@ -12,33 +13,37 @@ import { FormDialog } from '../../components/FormDialog';
 import { useApiMutation, useApiQuery } from '../../hooks/useApi';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { DateField } from '../pickers/DateField';
+import { DaysFields } from './DaysFields';
 import { ReviewDialog } from './ReviewDialog';
+import { nameDates } from './words';
 
 interface ReviewClosureProps {
   body: ClosureFields;
-  onSaved: () => void;
+  onConfirm: () => unknown;
   onBack: () => void;
 }
 
-function ReviewClosure({ body, onSaved, onBack }: ReviewClosureProps) {
+function ReviewClosure({ body, onConfirm, onBack }: ReviewClosureProps) {
   const preview = useApiQuery(closuresApi.preview, { body });
-  const add = useApiMutation(closuresApi.create, { done: 'Closure added' });
   return (
     <ReviewDialog
       title={`Close for ${body.name}?`}
       confirmLabel="Add closure"
       cancelLabel="Back"
       preview={preview}
-      onConfirm={() => add.mutateAsync({ body }).then(onSaved)}
+      onConfirm={onConfirm}
       onClose={onBack}
-    />
+    >
+      <Text fw={600}>{nameDates(body)}</Text>
+    </ReviewDialog>
   );
 }
 
 export function ClosureDialog({ onClose }: { onClose: () => void }) {
   const { today } = useOrgTime();
   const [reviewed, setReviewed] = useState<ClosureFields>();
+  const [idempotencyKey] = useState(randomId);
+  const add = useApiMutation(closuresApi.create, { done: 'Closure added' });
   const form = useSchemaForm({
     schema: closureFieldsSchema,
     initialValues: { name: '', fromDate: addDays(today, 1), untilDate: null },
@@ -53,7 +58,11 @@ export function ClosureDialog({ onClose }: { onClose: () => void }) {
     return (
       <ReviewClosure
         body={reviewed}
-        onSaved={onClose}
+        onConfirm={() =>
+          add
+            .mutateAsync({ body: { ...reviewed, idempotencyKey } })
+            .then(onClose)
+        }
         onBack={() => setReviewed(undefined)}
       />
     );
@@ -71,16 +80,7 @@ export function ClosureDialog({ onClose }: { onClose: () => void }) {
         data-autofocus
         {...form.getInputProps('name')}
       />
-      <SimpleGrid cols={2} spacing="sm">
-        <DateField label="First day" {...form.getInputProps('fromDate')} />
-        <DateField
-          label="Last day"
-          placeholder="The same day"
-          clearable
-          defaultDate={form.values.fromDate}
-          {...form.getInputProps('untilDate')}
-        />
-      </SimpleGrid>
+      <DaysFields inputProps={form.getInputProps} withoutLast="The same day" />
       <Text size="sm" c="dimmed">
         These are shift dates, so the night shift before the first day still
         gets home that morning.

@@ -6,7 +6,7 @@ import {
   type Closure,
 } from '@shiftline/shared/contracts/admin/timetables';
 import { countOf } from '@shiftline/shared/rules/counts';
-import { daysBetween, formatDate } from '@shiftline/shared/rules/time';
+import { daysBetween } from '@shiftline/shared/rules/time';
 import { CalendarOff, Trash2 } from 'lucide-react';
 import { useState } from 'react';
 import { AddButton } from '../../components/AddButton';
@@ -19,11 +19,7 @@ import { TwoLines } from '../../components/TwoLines';
 import { useApiMutation } from '../../hooks/useApi';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { usePagedList } from '../../hooks/usePagedList';
-
-const nameDates = ({ fromDate, untilDate }: Closure) =>
-  [...new Set([fromDate, untilDate])]
-    .map(date => formatDate(date, 'ddd D MMM YYYY'))
-    .join(' to ');
+import { nameDates } from './words';
 
 function Timing({ fromDate, untilDate }: Closure) {
   const { today } = useOrgTime();
@@ -34,6 +30,7 @@ function Timing({ fromDate, untilDate }: Closure) {
 
 export function ClosureList({ onAdd }: { onAdd: () => void }) {
   const list = usePagedList(closuresApi.list);
+  const { today } = useOrgTime();
   const [removing, setRemoving] = useState<Closure>();
   const remove = useApiMutation(closuresApi.remove, {
     done: 'Closure removed',
@@ -92,11 +89,17 @@ export function ClosureList({ onAdd }: { onAdd: () => void }) {
           onConfirm={() => remove.mutateAsync({ params: { id: removing.id } })}
           onClose={() => setRemoving(undefined)}
         >
-          <Text>
-            Timetables will run again for <b>{nameDates(removing)}</b>, and
-            their drivers will be told. Riders whose seats were cancelled have
-            to book again.
-          </Text>
+          {removing.untilDate < today ? (
+            <Text>
+              It is over, so the trips that it cancelled stay cancelled.
+            </Text>
+          ) : (
+            <Text>
+              Timetables will run again for <b>{nameDates(removing)}</b>, and
+              their drivers will be told. Riders whose seats were cancelled have
+              to book again.
+            </Text>
+          )}
         </ConfirmDialog>
       )}
     </>

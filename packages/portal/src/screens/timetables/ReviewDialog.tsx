@@ -4,6 +4,7 @@ import { List, Text } from '@mantine/core';
 import { isRefusal } from '@shiftline/shared/client/apiError';
 import type { ScheduleEffect } from '@shiftline/shared/contracts/admin/timetables';
 import { countOf } from '@shiftline/shared/rules/counts';
+import type { ReactNode } from 'react';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { QueryView, type Loadable } from '../../components/QueryView';
 import { NoMailboxWarning } from '../trips/NoMailboxWarning';
@@ -23,6 +24,8 @@ interface ReviewDialogProps {
   preview: Loadable<ScheduleEffect>;
   onConfirm: () => unknown;
   onClose: () => void;
+  /** Comes before the effects. */
+  children?: ReactNode;
 }
 
 function Effect({ effect }: { effect: ScheduleEffect }) {
@@ -40,24 +43,27 @@ function Effect({ effect }: { effect: ScheduleEffect }) {
             <b>{countOf(effect[outcome], 'trip')}</b> {words}.
           </List.Item>
         ))}
+        <List.Item>
+          {people > 0 ? (
+            <>
+              <b>{countOf(people, 'booked rider')}</b> will be told.
+            </>
+          ) : (
+            'No rider’s seat is touched.'
+          )}
+        </List.Item>
       </List>
-      <Text>
-        {people > 0 ? (
-          <>
-            This touches the seats of <b>{countOf(people, 'rider')}</b>, who
-            will be told.
-          </>
-        ) : (
-          'No rider’s seat is touched.'
-        )}
-      </Text>
       <NoMailboxWarning names={noMailbox} />
       <OverlapWarning overlaps={effect.overlaps} />
     </>
   );
 }
 
-export function ReviewDialog({ preview, ...dialog }: ReviewDialogProps) {
+export function ReviewDialog({
+  preview,
+  children,
+  ...dialog
+}: ReviewDialogProps) {
   const refusal = isRefusal(preview.error) && preview.error.message;
   return (
     <ConfirmDialog
@@ -65,6 +71,7 @@ export function ReviewDialog({ preview, ...dialog }: ReviewDialogProps) {
       danger={Boolean(preview.data?.cancelled)}
       blocked={refusal || !preview.data}
     >
+      {children}
       {!refusal && (
         <QueryView query={preview}>
           {effect => <Effect effect={effect} />}

@@ -1,6 +1,7 @@
 // Adds a timetable, or changes one after a review of the trips it touches.
 
 import { SimpleGrid, Text } from '@mantine/core';
+import { randomId } from '@mantine/hooks';
 import {
   timetableFieldsSchema,
   timetablesApi,
@@ -15,19 +16,19 @@ import { changedFields } from '../../helpers/changedFields';
 import { useApiMutation, useApiQuery } from '../../hooks/useApi';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { DateField } from '../pickers/DateField';
 import { RoutePicker } from '../pickers/RoutePicker';
 import { TimeField } from '../pickers/TimeField';
 import { CrewFields } from '../trips/CrewFields';
 import { OverlapWarning } from '../trips/OverlapWarning';
-import { ReviewDialog } from './ReviewDialog';
+import { DaysFields } from './DaysFields';
+import { ReviewEdit } from './ReviewEdit';
 import { WeekdayField } from './WeekdayField';
 
 interface TimetableDialogProps {
-  /** The timetable to change. */
-  id?: string;
-  /** What the form begins with. Fields left alone keep following it. */
-  from?: Timetable;
+  /** The one to change, as last read. */
+  timetable?: Timetable;
+  /** What a new one begins with. */
+  preset?: Partial<TimetableFields>;
   onClose: () => void;
 }
 
@@ -52,70 +53,52 @@ function FirstTrips({ fields }: { fields: TimetableFields }) {
   return (
     <>
       <Text role="status" size="sm">
-        This makes <b>{countOf(data.added, 'trip')}</b> now. Any later ones
-        follow four weeks before they leave.
+        This makes <b>{countOf(data.added, 'trip')}</b> in the next four weeks.
       </Text>
       <OverlapWarning overlaps={data.overlaps} />
     </>
   );
 }
 
-interface ReviewEditProps {
-  id: string;
-  fields: TimetableFields;
-  onSaved: () => void;
-  onBack: () => void;
-}
-
-function ReviewEdit({ id, fields, onSaved, onBack }: ReviewEditProps) {
-  const preview = useApiQuery(timetablesApi.preview, { body: { id, fields } });
-  const save = useApiMutation(timetablesApi.update, {
-    done: 'Timetable saved',
-  });
-  return (
-    <ReviewDialog
-      title="Change this timetable?"
-      confirmLabel="Save changes"
-      cancelLabel="Back"
-      preview={preview}
-      onConfirm={() =>
-        save.mutateAsync({ params: { id }, body: fields }).then(onSaved)
-      }
-      onClose={onBack}
-    />
-  );
-}
-
-export function TimetableDialog({ id, from, onClose }: TimetableDialogProps) {
+export function TimetableDialog({
+  timetable,
+  preset,
+  onClose,
+}: TimetableDialogProps) {
   const { today } = useOrgTime();
   const { nightShiftEndsBy } = useAccount().organisation;
-  const [reviewed, setReviewed] = useState<TimetableFields>();
+  const [edits, setEdits] = useState<Partial<TimetableFields>>();
+  const [versionOpened] = useState(timetable?.version);
+  const [idempotencyKey] = useState(randomId);
   const add = useApiMutation(timetablesApi.create, { done: 'Timetable added' });
   const form = useSchemaForm({
     schema: timetableFieldsSchema,
-    initialValues: from ?? blankFrom(today),
-    async onSubmit(body): Promise<void> {
-      if (!id) return add.mutateAsync({ body }).then(onClose);
-      const edits = changedFields(form.getInitialValues(), body);
-      setReviewed({ ...timetableFieldsSchema.parse(from), ...edits });
+    initialValues: timetable ?? { ...blankFrom(today), ...preset },
+    async onSubmit(input): Promise<void> {
+      if (timetable)
+        return setEdits(changedFields(form.getInitialValues(), input));
+      await add.mutateAsync({ body: { ...input, idempotencyKey } });
+      onClose();
     },
   });
   const { data: fields } = timetableFieldsSchema.safeParse(form.values);
 
-  if (id && reviewed)
+  if (timetable && edits)
     return (
       <ReviewEdit
-        id={id}
-        fields={reviewed}
+        key={timetable.version}
+        timetable={timetable}
+        edits={edits}
+        changedMeanwhile={timetable.version !== versionOpened}
         onSaved={onClose}
-        onBack={() => setReviewed(undefined)}
+        onBack={() => setEdits(undefined)}
       />
     );
 
   return (
     <FormDialog
-      title={id ? 'Edit the timetable' : 'Add a timetable'}
-      submitLabel={id ? 'Review changes' : 'Add timetable'}
+      title={timetable ? 'Edit the timetable' : 'Add a timetable'}
+      submitLabel={timetable ? 'Review changes' : 'Add timetable'}
       size={548}
       form={form}
       onClose={onClose}
@@ -123,9 +106,9 @@ export function TimetableDialog({ id, from, onClose }: TimetableDialogProps) {
       <SimpleGrid cols={{ base: 1, xs: 2 }} spacing="sm">
         <RoutePicker
           label="Route"
-          disabled={Boolean(id)}
-          data-autofocus={id ? undefined : true}
-          description={id && 'A timetable keeps its route.'}
+          disabled={Boolean(timetable)}
+          data-autofocus={timetable || preset ? undefined : true}
+          description={timetable && 'A timetable keeps its route.'}
           {...form.getInputProps('routeId')}
         />
         <TimeField
@@ -139,20 +122,12 @@ export function TimetableDialog({ id, from, onClose }: TimetableDialogProps) {
         error={form.errors.weekdays}
         onChange={days => form.setFieldValue('weekdays', days)}
       />
-      <SimpleGrid cols={2} spacing="sm">
-        <DateField label="First day" {...form.getInputProps('fromDate')} />
-        <DateField
-          label="Last day"
-          placeholder="No end"
-          clearable
-          {...form.getInputProps('untilDate')}
-        />
-      </SimpleGrid>
+      <DaysFields inputProps={form.getInputProps} withoutLast="No end" />
       <CrewFields
         inputProps={form.getInputProps}
         shiftHint={`Automatic counts a trip home before ${nightShiftEndsBy} as the end of the night before.`}
       />
-      {!id && fields && <FirstTrips fields={fields} />}
+      {!timetable && fields && <FirstTrips fields={fields} />}
     </FormDialog>
   );
 }

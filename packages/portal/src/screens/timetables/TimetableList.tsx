@@ -3,6 +3,7 @@
 import {
   timetablesApi,
   type Timetable,
+  type TimetableFields,
 } from '@shiftline/shared/contracts/admin/timetables';
 import { CalendarClock, Copy, Pencil, Trash2 } from 'lucide-react';
 import { useState } from 'react';
@@ -12,14 +13,27 @@ import { PagedTable } from '../../components/PagedTable';
 import { actionsColumn } from '../../components/PlainTable';
 import { RowMenu } from '../../components/RowMenu';
 import { useApiMutation, useApiQuery } from '../../hooks/useApi';
+import { useOrgTime } from '../../hooks/useOrgTime';
 import { usePagedList } from '../../hooks/usePagedList';
 import { RouteFilter } from '../pickers/RouteFilter';
 import { ReviewDialog } from './ReviewDialog';
 import { timetableColumns } from './timetableColumns';
 import { TimetableDialog } from './TimetableDialog';
+import { UnservedRouteBanner } from './UnservedRouteBanner';
 
 const nameOf = ({ routeName, departTime }: Timetable) =>
   `${routeName} ${departTime}`;
+
+/** Dates that are over would give the copy no trips. */
+const copyOf = (
+  { fromDate, untilDate, ...rest }: Timetable,
+  today: string
+) => ({
+  ...rest,
+  departTime: '',
+  fromDate: fromDate < today ? today : fromDate,
+  untilDate: untilDate && untilDate < today ? null : untilDate,
+});
 
 function ReviewRemoval({
   timetable,
@@ -47,13 +61,10 @@ function ReviewRemoval({
 
 export function TimetableList({ onAdd }: { onAdd: () => void }) {
   const list = usePagedList(timetablesApi.list);
-  const [opened, setOpened] = useState<{
-    to: 'change' | 'copy' | 'remove';
-    timetable: Timetable;
-  }>();
-  const close = () => setOpened(undefined);
-  const change = (timetable: Timetable) =>
-    setOpened({ to: 'change', timetable });
+  const { today } = useOrgTime();
+  const [editing, setEditing] = useState<Timetable>();
+  const [preset, setPreset] = useState<Partial<TimetableFields>>();
+  const [removing, setRemoving] = useState<Timetable>();
 
   const latest = (timetable: Timetable) =>
     list.result.data?.items.find(({ id }) => id === timetable.id) ?? timetable;
@@ -62,17 +73,17 @@ export function TimetableList({ onAdd }: { onAdd: () => void }) {
     <RowMenu
       label={`Actions for ${nameOf(timetable)}`}
       items={[
-        { label: 'Edit', icon: Pencil, onClick: () => change(timetable) },
+        { label: 'Edit', icon: Pencil, onClick: () => setEditing(timetable) },
         {
           label: 'Copy to a new timetable',
           icon: Copy,
-          onClick: () => setOpened({ to: 'copy', timetable }),
+          onClick: () => setPreset(copyOf(timetable, today)),
         },
         {
           label: 'Remove',
           icon: Trash2,
           danger: true,
-          onClick: () => setOpened({ to: 'remove', timetable }),
+          onClick: () => setRemoving(timetable),
         },
       ]}
     />
@@ -80,6 +91,9 @@ export function TimetableList({ onAdd }: { onAdd: () => void }) {
 
   return (
     <>
+      {Boolean(list.result.data?.total) && (
+        <UnservedRouteBanner onAdd={routeId => setPreset({ routeId })} />
+      )}
       <PagedTable
         label="Timetables"
         list={list}
@@ -91,8 +105,8 @@ export function TimetableList({ onAdd }: { onAdd: () => void }) {
           />
         }
         filteredBy={{ routeId: list.query.routeId }}
-        onRowClick={change}
-        columns={[...timetableColumns(change), actionsColumn(menuOf)]}
+        onRowClick={setEditing}
+        columns={[...timetableColumns(setEditing), actionsColumn(menuOf)]}
         empty={
           <EmptyState
             icon={CalendarClock}
@@ -108,21 +122,20 @@ export function TimetableList({ onAdd }: { onAdd: () => void }) {
           </EmptyState>
         }
       />
-      {opened?.to === 'change' && (
+      {editing && (
         <TimetableDialog
-          id={opened.timetable.id}
-          from={latest(opened.timetable)}
-          onClose={close}
+          timetable={latest(editing)}
+          onClose={() => setEditing(undefined)}
         />
       )}
-      {opened?.to === 'copy' && (
-        <TimetableDialog
-          from={{ ...opened.timetable, departTime: '' }}
-          onClose={close}
-        />
+      {preset && (
+        <TimetableDialog preset={preset} onClose={() => setPreset(undefined)} />
       )}
-      {opened?.to === 'remove' && (
-        <ReviewRemoval timetable={opened.timetable} onClose={close} />
+      {removing && (
+        <ReviewRemoval
+          timetable={removing}
+          onClose={() => setRemoving(undefined)}
+        />
       )}
     </>
   );

@@ -2,18 +2,11 @@
 
 import { Chip, Group, Input } from '@mantine/core';
 import { useId, type ReactNode } from 'react';
+import { WEEKDAYS } from './words';
 
-const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
-
-/** "Every day", "Mon to Fri" or "Mon, Wed". The days come in order. */
-export function nameWeekdays(days: readonly number[]): string {
-  if (days.length === WEEKDAYS.length) return 'Every day';
-  const names = days.map(day => WEEKDAYS[day - 1]);
-  const isOneRun = Math.max(...days) - Math.min(...days) < days.length;
-  return isOneRun && days.length > 2
-    ? `${names[0]} to ${names.at(-1)}`
-    : names.join(', ');
-}
+const CHIP_STYLES = {
+  label: { height: 44, width: '100%', padding: 0, justifyContent: 'center' },
+};
 
 interface WeekdayFieldProps {
   /** Monday is 1. */
@@ -48,14 +41,9 @@ export function WeekdayField({ value, error, onChange }: WeekdayFieldProps) {
               value={String(index + 1)}
               aria-invalid={Boolean(error)}
               radius="md"
-              styles={{
-                label: {
-                  height: 44,
-                  width: 66,
-                  padding: 0,
-                  justifyContent: 'center',
-                },
-              }}
+              flex={1}
+              miw={60}
+              styles={CHIP_STYLES}
             >
               {name}
             </Chip>

@@ -13,7 +13,7 @@ import { StatusPill } from '../../components/StatusPill';
 import { TwoLines } from '../../components/TwoLines';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { DriverCell } from '../trips/DriverCell';
-import { nameWeekdays } from './WeekdayField';
+import { nameWeekdays } from './words';
 
 function Season({ fromDate, untilDate }: Timetable) {
   const { today } = useOrgTime();

@@ -1,0 +1,21 @@
+// Weekdays and closure dates in words.
+
+import type { ClosureFields } from '@shiftline/shared/contracts/admin/timetables';
+import { formatDate } from '@shiftline/shared/rules/time';
+
+export const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+
+/** "Every day", "Mon to Fri" or "Mon, Wed". The days come in order. */
+export function nameWeekdays(days: readonly number[]): string {
+  if (days.length === WEEKDAYS.length) return 'Every day';
+  const names = days.map(day => WEEKDAYS[day - 1]);
+  const isOneRun = Math.max(...days) - Math.min(...days) < days.length;
+  return isOneRun && days.length > 2
+    ? `${names[0]} to ${names.at(-1)}`
+    : names.join(', ');
+}
+
+export const nameDates = ({ fromDate, untilDate }: ClosureFields) =>
+  [...new Set([fromDate, untilDate])]
+    .map(date => formatDate(date, 'ddd D MMM YYYY'))
+    .join(' to ');
