@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import { bookingsApi } from '@shiftline/shared/contracts/bookings';
 import { test } from 'vitest';
 import { berlin, createSite, expect, startProduct } from './support/product';
@@ -53,6 +54,32 @@ test('an admin says which sheet and dates are meant, and picks a rider’s shift
   await expect(page.getByText('2 bookings saved')).toBeInViewport();
   const { items } = await product.as(rider).call(bookingsApi.list);
   expect(items.map(({ tripId }) => tripId)).toEqual(night.map(({ id }) => id));
+});
+
+test('a lost upload is sent again, and a preview that is being replaced can’t be confirmed', async () => {
+  const site = await createSite(product);
+  await site.addTrip(berlin('2027-02-03 05:00'));
+  await site.addTrip(berlin('2027-03-02 05:00'));
+  const page = await product.openPortal(site.admin, { path: '/import' });
+  const button = (name: string) => page.getByRole('button', { name });
+  await expect(page.getByText('No imports yet')).toBeVisible();
+
+  await page.context().setOffline(true);
+  await uploadSheet(page, csv([SHIFT_HEADER, shift(site.rider, '03/02/2027')]));
+  await expect(page.getByRole('alert')).toContainText('roster.csv wasn’t read');
+  await page.context().setOffline(false);
+  await button('Upload again').click();
+  await button('Day first').click();
+  await expect(button('Confirm 1 booking')).toBeEnabled();
+
+  const held: Route[] = [];
+  await page.route('**/check', route => void held.push(route));
+  await button('Swap day and month').click();
+  await expect.poll(() => held.length).toBe(1);
+  await expect(button('Confirm 1 booking')).toBeDisabled();
+  await held[0].continue();
+  await expect(page.getByRole('table')).toContainText('Tue 2 Mar');
+  await expect(button('Confirm 1 booking')).toBeEnabled();
 });
 
 test('a list of people is refused for a missing column, mended, and discarded', async () => {

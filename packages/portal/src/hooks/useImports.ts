@@ -7,7 +7,7 @@ import {
   type ShiftTimes,
 } from '@shiftline/shared/contracts/admin/imports';
 import { MINUTE_MS } from '@shiftline/shared/rules/time';
-import { useMutation } from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { api } from '../services/api';
 import { refreshQueries } from '../services/queryClient';
@@ -15,12 +15,20 @@ import { refreshQueries } from '../services/queryClient';
 const PATIENT = { timeoutMs: 5 * MINUTE_MS };
 
 /** It stays pending until the page shows its result. */
-const useStep = <Input, Reply>(mutationFn: (input: Input) => Promise<Reply>) =>
+const useStep = <Reply, Input = void>(
+  importId: string,
+  mutationFn: (input: Input) => Promise<Reply>
+) =>
   useMutation({
+    mutationKey: [importId],
     mutationFn,
     onSuccess: refreshQueries,
     onError: () => void refreshQueries(),
   });
+
+/** While one runs, the preview on the page is about to be replaced. */
+export const useStepRunning = (id: string) =>
+  useIsMutating({ mutationKey: [id] }) > 0;
 
 export interface ChosenFile {
   file: File;
@@ -29,7 +37,7 @@ export interface ChosenFile {
 
 export function useUpload(kind: ImportKind) {
   const [sentShare, setSentShare] = useState(0);
-  const upload = useStep(({ file, sheet }: ChosenFile) => {
+  const upload = useStep('new', ({ file, sheet }: ChosenFile) => {
     const form = new FormData();
     form.append('file', file);
     setSentShare(0);
@@ -47,23 +55,20 @@ export function useUpload(kind: ImportKind) {
 }
 
 export const useRecheck = (id: string) =>
-  useStep((body: { dateOrder?: DateOrder }) =>
+  useStep(id, (body: { dateOrder?: DateOrder }) =>
     api.call(importsApi.recheck, { params: { id }, body }, PATIENT)
   );
 
 export const usePickShift = (id: string) =>
-  useStep((body: { riderIds: string[]; times: Partial<ShiftTimes> }) =>
+  useStep(id, (body: { riderIds: string[]; times: Partial<ShiftTimes> }) =>
     api.call(importsApi.pickShift, { params: { id }, body }, PATIENT)
   );
 
-export const useConfirmImport = () =>
-  useStep((id: string) =>
-    api.call(importsApi.confirm, { params: { id } }, PATIENT)
-  );
+export const useConfirmImport = (id: string) =>
+  useStep(id, () => api.call(importsApi.confirm, { params: { id } }, PATIENT));
 
 /** Refreshes nothing: the page that asks is about to be left. */
-export const useDiscardImport = () =>
+export const useDiscardImport = (id: string) =>
   useMutation({
-    mutationFn: (id: string) =>
-      api.call(importsApi.discard, { params: { id } }),
+    mutationFn: () => api.call(importsApi.discard, { params: { id } }),
   });

@@ -1,15 +1,17 @@
 // The columns that a sheet needs, and what goes in each.
 
-import { SimpleGrid, Text } from '@mantine/core';
+import { Box, SimpleGrid, Text } from '@mantine/core';
 import {
   SHEET_COLUMNS,
   type Cells,
   type ImportKind,
 } from '@shiftline/shared/contracts/admin/imports';
 
+const ROW_IS: Record<ImportKind, string> = { shifts: 'seat', people: 'person' };
+
 const HINTS: Record<ImportKind, Cells> = {
   shifts: {
-    email: 'One row for each trip',
+    email: 'A rider’s or manager’s',
     date: 'The day the shift starts',
     direction: 'To work or To home',
     route: 'By its name',
@@ -28,25 +30,29 @@ const HINTS: Record<ImportKind, Cells> = {
 
 export function ColumnGuide({ kind }: { kind: ImportKind }) {
   return (
-    <SimpleGrid
-      component="dl"
-      cols={{ base: 2, sm: 3, lg: 6 }}
-      spacing="sm"
-      m={0}
-      px={4}
-    >
-      {SHEET_COLUMNS[kind]
-        .filter(({ extra }) => !extra)
-        .map(({ field, title }) => (
-          <div key={field}>
-            <Text component="dt" size="sm" fw={600}>
-              {title}
-            </Text>
-            <Text component="dd" size="xs" c="dimmed">
-              {HINTS[kind][field]}
-            </Text>
-          </div>
-        ))}
-    </SimpleGrid>
+    <Box px={4}>
+      <Text fz={12} fw={600} c="dimmed" tt="uppercase" lts={0.4} mb={6}>
+        Columns, with one row for each {ROW_IS[kind]}
+      </Text>
+      <SimpleGrid
+        component="dl"
+        cols={{ base: 2, sm: 3, lg: 6 }}
+        spacing="sm"
+        m={0}
+      >
+        {SHEET_COLUMNS[kind]
+          .filter(({ extra }) => !extra)
+          .map(({ field, title }) => (
+            <div key={field}>
+              <Text component="dt" size="sm" fw={600}>
+                {title}
+              </Text>
+              <Text component="dd" size="xs" c="dimmed">
+                {HINTS[kind][field]}
+              </Text>
+            </div>
+          ))}
+      </SimpleGrid>
+    </Box>
   );
 }

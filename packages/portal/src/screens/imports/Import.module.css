@@ -13,11 +13,19 @@
 }
 
 .cell {
-  max-width: 20rem;
+  max-width: 16rem;
+  font-variant-numeric: normal;
   overflow-wrap: break-word;
 
   &:is([data-field='date'], [data-field='direction']) {
-    min-width: max-content;
+    width: max-content;
+    max-width: 7rem;
+  }
+
+  /* A second column of emails gives way first. */
+  &[data-field='manager'] {
+    min-width: 4rem;
+    overflow-wrap: anywhere;
   }
 }
 
@@ -30,15 +38,6 @@ table:has(.verdict) tr > :last-child {
   position: sticky;
   right: 0;
   background: var(--colour-card);
-}
-
-.footer {
-  position: sticky;
-  bottom: 0;
-  z-index: 3;
-  margin-block: -0.75rem;
-  padding-block: 0.75rem;
-  background: var(--colour-page);
 }
 
 @media (width < 80em) {

@@ -1,19 +1,19 @@
 // What Confirm will do, and the buttons that end an import.
 
-import { Button, Group, Stack, Text } from '@mantine/core';
+import { Button, Text } from '@mantine/core';
 import type { ImportJob } from '@shiftline/shared/contracts/admin/imports';
 import { countOf, formatNumber } from '@shiftline/shared/rules/counts';
 import { useId, useState } from 'react';
 import { Link, useNavigate } from 'react-router';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { FailureBanner } from '../../components/FailureBanner';
+import { PageFooter } from '../../components/PageFooter';
 import { toastDone, toastFailure } from '../../helpers/toast';
 import {
   useConfirmImport,
   useDiscardImport,
   useRecheck,
+  useStepRunning,
 } from '../../hooks/useImports';
-import classes from './Import.module.css';
 import { KIND_WORDS, readyCount } from './words';
 
 function consequenceOf(job: ImportJob): string {
@@ -38,9 +38,10 @@ export function ImportFooter({ job }: { job: ImportJob }) {
   const { id, status, kind } = job;
   const [discarding, setDiscarding] = useState(false);
   const navigate = useNavigate();
-  const discard = useDiscardImport();
+  const discard = useDiscardImport(id);
   const recheck = useRecheck(id);
-  const confirm = useConfirmImport();
+  const confirm = useConfirmImport(id);
+  const busy = useStepRunning(id);
   const reasonId = useId();
   const isPreview = status === 'uploaded' || status === 'validated';
   const ready = status === 'validated' ? readyCount(job) : 0;
@@ -55,44 +56,48 @@ export function ImportFooter({ job }: { job: ImportJob }) {
       }
     );
 
+  const progress = confirm.isPending
+    ? `Saving ${KIND_WORDS[kind].count(ready)}. This carries on if you leave the page.`
+    : 'Working through the rows…';
+
   return (
-    <Stack gap="xs" className={classes.footer} data-no-print>
-      {isPreview && <FailureBanner error={confirm.error} />}
-      <Group gap="xs" justify="flex-end">
-        <Text id={reasonId} size="xs" c="dimmed" flex="1 1 12rem">
-          {confirm.isPending
-            ? `Saving ${KIND_WORDS[kind].count(ready)}. This carries on if you leave the page.`
-            : consequenceOf(job)}
-        </Text>
-        {status !== 'applied' && (
-          <Button variant="default" onClick={() => setDiscarding(true)}>
-            Discard
-          </Button>
-        )}
-        {status === 'validated' && (
-          <Button
-            variant="default"
-            loading={recheck.isPending}
-            onClick={checkAgain}
-          >
-            Check again
-          </Button>
-        )}
-        {isPreview ? (
-          <Button
-            aria-describedby={reasonId}
-            disabled={ready === 0}
-            loading={confirm.isPending}
-            onClick={() => confirm.mutate(id, { onSuccess: showResult })}
-          >
-            Confirm {ready > 0 && KIND_WORDS[kind].count(ready)}
-          </Button>
-        ) : (
-          <Button component={Link} to={`/import?kind=${kind}`}>
-            Import another file
-          </Button>
-        )}
-      </Group>
+    <PageFooter failure={isPreview && confirm.error}>
+      <Text id={reasonId} size="xs" c="dimmed" flex="1 1 12rem">
+        {busy && isPreview ? progress : consequenceOf(job)}
+      </Text>
+      {status !== 'applied' && (
+        <Button
+          variant="default"
+          disabled={busy}
+          onClick={() => setDiscarding(true)}
+        >
+          Discard
+        </Button>
+      )}
+      {status === 'validated' && (
+        <Button
+          variant="default"
+          disabled={busy && !recheck.isPending}
+          loading={recheck.isPending}
+          onClick={checkAgain}
+        >
+          Check again
+        </Button>
+      )}
+      {isPreview ? (
+        <Button
+          aria-describedby={reasonId}
+          disabled={ready === 0 || (busy && !confirm.isPending)}
+          loading={confirm.isPending}
+          onClick={() => confirm.mutate(undefined, { onSuccess: showResult })}
+        >
+          Confirm {ready > 0 && KIND_WORDS[kind].count(ready)}
+        </Button>
+      ) : (
+        <Button component={Link} to={`/import?kind=${kind}`}>
+          Import another file
+        </Button>
+      )}
       {discarding && (
         <ConfirmDialog
           danger
@@ -100,7 +105,7 @@ export function ImportFooter({ job }: { job: ImportJob }) {
           confirmLabel="Discard"
           cancelLabel="Keep it"
           onConfirm={() =>
-            discard.mutateAsync(id).then(() => navigate(`/import?kind=${kind}`))
+            discard.mutateAsync().then(() => navigate(`/import?kind=${kind}`))
           }
           onClose={() => setDiscarding(false)}
         >
@@ -108,6 +113,6 @@ export function ImportFooter({ job }: { job: ImportJob }) {
           imports.
         </ConfirmDialog>
       )}
-    </Stack>
+    </PageFooter>
   );
 }

@@ -80,7 +80,10 @@ export function ImportScreen() {
   return (
     <>
       <PageHeader
-        parent={{ to: '/import', label: 'Import' }}
+        parent={{
+          to: loaded ? `/import?kind=${loaded.kind}` : '/import',
+          label: 'Import',
+        }}
         title={loaded ? KIND_WORDS[loaded.kind].title : 'Import'}
         subtitle={facts?.filter(Boolean).join(' · ')}
       >

@@ -61,8 +61,10 @@ export function PastImports() {
         {
           title: 'Uploaded',
           sort: 'uploadedAt',
+          width: 160,
           render: job => (
             <TwoLines
+              plain
               primary={dayAndTime(job.uploadedAt)}
               secondary={job.uploadedBy}
             />
@@ -80,7 +82,7 @@ export function PastImports() {
         },
         {
           title: 'Result',
-          width: '34%',
+          width: '30%',
           render: job => (
             <Text size="xs" c="dimmed">
               {resultOf(job)}

@@ -23,7 +23,13 @@ const COLUMNS: Column<RiderChoice>[] = [
       <TwoLines primary={fullName} secondary={email} />
     ),
   },
-  { title: 'Route', render: ({ routeNames }) => routeNames.join(', ') },
+  {
+    title: 'Route',
+    width: '18%',
+    render: ({ routeNames }) => (
+      <TwoLines plain primary={routeNames.join(', ')} />
+    ),
+  },
   ...directionSchema.options.map(direction => ({
     title: DIRECTION_NAMES[direction],
     width: '21%',

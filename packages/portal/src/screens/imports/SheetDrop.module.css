@@ -14,3 +14,7 @@
     background: color-mix(in srgb, var(--colour-accentTint) 50%, transparent);
   }
 }
+
+.track {
+  background: color-mix(in srgb, var(--colour-muted) 25%, transparent);
+}

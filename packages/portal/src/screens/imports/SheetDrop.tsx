@@ -3,7 +3,7 @@
 import { Progress, Stack, Text, ThemeIcon } from '@mantine/core';
 import { Dropzone, type FileRejection } from '@mantine/dropzone';
 import '@mantine/dropzone/styles.layer.css';
-import { hasCode } from '@shiftline/shared/client/apiError';
+import { hasCode, isNoConnection } from '@shiftline/shared/client/apiError';
 import {
   FILE_TOO_LARGE,
   IMPORT_LIMITS,
@@ -34,12 +34,13 @@ function UploadProgress({ name, share }: { name: string; share: number }) {
       : 'Reading and checking the rows';
   return (
     <div className={classes.zone} role="status">
-      <Stack gap="xs" w={360} maw="100%">
+      <Stack gap="xs" w={440} maw="100%">
         <Text fw={600}>{name}</Text>
         <Progress
           aria-label="Upload"
           value={share * 100}
           animated={share >= 1}
+          className={classes.track}
         />
         <Text size="xs" c="dimmed">
           {stage}
@@ -52,17 +53,19 @@ function UploadProgress({ name, share }: { name: string; share: number }) {
 export function SheetDrop({ kind }: { kind: ImportKind }) {
   const upload = useUpload(kind);
   const navigate = useNavigate();
-  const [refusal, setRefusal] = useState<string | null>(null);
+  const [rejection, setRejection] = useState<string | null>(null);
 
   function send(chosen: ChosenFile) {
-    setRefusal(null);
-    upload.mutate(chosen, {
-      onSuccess: ({ id }) => navigate(`/import/${id}`),
-      onError: error => sheetsIn(error) ?? setRefusal(describeFailure(error)),
-    });
+    setRejection(null);
+    upload.mutate(chosen, { onSuccess: ({ id }) => navigate(`/import/${id}`) });
   }
-  const refuse = (files: FileRejection[]) =>
-    setRefusal(files.length > 1 ? 'Upload one file at a time' : FILE_TOO_LARGE);
+
+  function reject(files: FileRejection[]) {
+    upload.reset();
+    setRejection(
+      files.length > 1 ? 'Upload one file at a time' : FILE_TOO_LARGE
+    );
+  }
 
   if (upload.isPending)
     return (
@@ -83,14 +86,27 @@ export function SheetDrop({ kind }: { kind: ImportKind }) {
           onClose={upload.reset}
         />
       )}
-      {refusal && <Banner tone="bad">{refusal}</Banner>}
+      {upload.isError && !sheets && (
+        <Banner
+          tone="bad"
+          remedy={
+            isNoConnection(upload.error)
+              ? { label: 'Upload again', onClick: () => send(upload.variables) }
+              : undefined
+          }
+        >
+          <b>{upload.variables.file.name} wasn’t read.</b>{' '}
+          {describeFailure(upload.error)}
+        </Banner>
+      )}
+      {rejection && <Banner tone="bad">{rejection}</Banner>}
       <Dropzone
         className={classes.zone}
         multiple={false}
         maxSize={IMPORT_LIMITS.uploadMb * MEGABYTE}
         inputProps={{ 'aria-label': 'Spreadsheet file' }}
         onDrop={([file]) => file && send({ file })}
-        onReject={refuse}
+        onReject={reject}
       >
         <ThemeIcon variant="light" size={56} radius="lg" mb="sm">
           <FileUp size={26} />

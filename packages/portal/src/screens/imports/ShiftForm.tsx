@@ -1,6 +1,6 @@
 // Chooses a departure each way, and gives it to the selected riders.
 
-import { Button, Group, Select } from '@mantine/core';
+import { Button, Select } from '@mantine/core';
 import type {
   RiderChoice,
   ShiftTimes,
@@ -12,7 +12,7 @@ import {
 import { countOf } from '@shiftline/shared/rules/counts';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
 import { useState } from 'react';
-import { FailureBanner } from '../../components/FailureBanner';
+import { DialogActions } from '../../components/Dialog';
 import { usePickShift } from '../../hooks/useImports';
 import { shiftGroups } from './shiftGroups';
 
@@ -76,27 +76,27 @@ export function ShiftForm({
     (riderIds.length === 0 && 'Select riders first') ||
     (!ways.some(({ times }) => times) && 'Choose a departure');
   return (
-    <>
-      <FailureBanner error={pick.error} />
-      <Group gap="xs" align="flex-end" grow>
-        {ways.map(({ direction, groups, times }) => (
-          <Select
-            key={direction}
-            label={DIRECTION_NAMES[direction]}
-            placeholder="Departure"
-            data={groups.map(nameOf)}
-            value={times ? nameOf(times) : null}
-            onChange={name => choose(direction, groups, name)}
-          />
-        ))}
-        <Button
-          disabled={Boolean(missing)}
-          loading={pick.isPending}
-          onClick={apply}
-        >
-          {missing || `Apply to ${countOf(riderIds.length, 'rider')}`}
-        </Button>
-      </Group>
-    </>
+    <DialogActions failure={pick.error}>
+      {ways.map(({ direction, groups, times }) => (
+        <Select
+          key={direction}
+          flex={1}
+          label={DIRECTION_NAMES[direction]}
+          placeholder="Departure"
+          data={groups.map(nameOf)}
+          value={times ? nameOf(times) : null}
+          onChange={name => choose(direction, groups, name)}
+        />
+      ))}
+      <Button
+        flex={1}
+        mt="auto"
+        disabled={Boolean(missing)}
+        loading={pick.isPending}
+        onClick={apply}
+      >
+        {missing || `Apply to ${countOf(riderIds.length, 'rider')}`}
+      </Button>
+    </DialogActions>
   );
 }

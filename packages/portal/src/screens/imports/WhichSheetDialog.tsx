@@ -18,7 +18,7 @@ export function WhichSheetDialog({
   onClose,
 }: WhichSheetDialogProps) {
   return (
-    <Dialog title="Which sheet?" onClose={onClose}>
+    <Dialog title="Which sheet?" size={560} onClose={onClose}>
       <Text size="sm">
         {fileName} has {sheets.length} sheets with rows to import. They are
         imported one at a time.
@@ -27,6 +27,7 @@ export function WhichSheetDialog({
         {sheets.map(sheet => (
           <Button
             key={sheet}
+            data-autofocus
             variant="default"
             justify="flex-start"
             leftSection={<Sheet size={16} />}

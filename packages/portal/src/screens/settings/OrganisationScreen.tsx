@@ -17,7 +17,7 @@ import {
 import { localTime } from '@shiftline/shared/rules/time';
 import { useState } from 'react';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { FailureBanner } from '../../components/FailureBanner';
+import { PageFooter } from '../../components/PageFooter';
 import { PageHeader } from '../../components/PageHeader';
 import { unitOf } from '../../components/unitOf';
 import { useAccount } from '../../context/SessionContext';
@@ -64,12 +64,7 @@ export function OrganisationScreen() {
         <PageHeader
           title="Settings"
           subtitle="These apply to everyone in your organisation"
-        >
-          <Button type="submit" loading={form.saving}>
-            Save settings
-          </Button>
-        </PageHeader>
-        <FailureBanner error={form.refusal} />
+        />
         <SettingsGroup
           title="Organisation"
           about="Every time in the app, the portal and the exports is on this clock, wherever the reader is."
@@ -120,6 +115,14 @@ export function OrganisationScreen() {
             {...form.getInputProps('positionRetentionDays')}
           />
         </SettingsGroup>
+        <PageFooter failure={form.refusal}>
+          <Text size="xs" c="dimmed" flex={1}>
+            {form.isDirty() && 'Your changes aren’t saved yet.'}
+          </Text>
+          <Button type="submit" loading={form.saving}>
+            Save settings
+          </Button>
+        </PageFooter>
       </Stack>
       {confirming && (
         <ConfirmDialog

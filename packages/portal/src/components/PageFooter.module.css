@@ -1,0 +1,8 @@
+.footer {
+  position: sticky;
+  bottom: 0;
+  z-index: 3;
+  margin-block: -0.75rem;
+  padding-block: 0.75rem;
+  background: var(--colour-page);
+}

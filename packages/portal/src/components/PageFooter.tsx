@@ -1,0 +1,23 @@
+// The buttons that end a page's task. They stay in view while it scrolls.
+
+import { Group, Stack } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { FailureBanner } from './FailureBanner';
+import classes from './PageFooter.module.css';
+
+interface PageFooterProps {
+  /** Why the last try didn't go through. */
+  failure: unknown;
+  children: ReactNode;
+}
+
+export function PageFooter({ failure, children }: PageFooterProps) {
+  return (
+    <Stack gap="xs" className={classes.footer} data-no-print>
+      <FailureBanner error={failure} />
+      <Group gap="xs" justify="flex-end">
+        {children}
+      </Group>
+    </Stack>
+  );
+}
