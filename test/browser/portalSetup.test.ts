@@ -37,6 +37,9 @@ test('a stop is placed and dragged on the map, and takes over the riders of anot
   await map.click({ position: { x: 450, y: 350 } });
   await fillIn(added, { 'Stop name': 'Library', 'After departure': '21' });
   const placed = await added.getByLabel('Coordinates').inputValue();
+  await fillIn(added, { Coordinates: 'https://maps.app.goo.gl/x7Kq' });
+  await expect(added).toContainText('This link holds no coordinates');
+  await fillIn(added, { Coordinates: placed });
   await map
     .getByRole('button', { name: 'Library' })
     .dragTo(map, { targetPosition: { x: 400, y: 400 }, steps: 4 });

@@ -1,43 +1,29 @@
-/* Keeps Save, and any refusal, in view over a long list of stops. */
-.top {
-  position: sticky;
-  top: 0;
-  z-index: 2;
-  margin-top: -1rem;
-  padding-block: 1rem;
-  background: var(--colour-page);
-}
-
-.columns :is(input, button) {
-  scroll-margin-top: 10rem;
-}
+/* The editor fills the window. Its stops scroll, and Save and the map stay. */
 
 .columns {
   display: grid;
-  grid-template-columns: clamp(26rem, 44%, 32rem) 1fr;
-  align-items: start;
+  flex: 1;
+  grid-template: minmax(0, 1fr) / clamp(26rem, 44%, 32rem) 1fr;
   gap: 1rem;
+  min-height: 22rem;
+  contain: size;
 }
 
-.map {
-  position: sticky;
-  top: 7rem;
-  display: grid;
-  height: calc(100dvh - 9rem);
+.fields {
+  position: relative;
+  overflow-y: auto;
+  border-radius: var(--mantine-radius-lg);
+  scroll-padding-block: 3rem;
 }
 
-@media (width < 62em) {
-  .top {
-    position: static;
-  }
-
+@media (width < 62em), print {
   .columns {
-    grid-template-columns: 1fr;
+    flex: none;
+    grid-template: auto / minmax(0, 1fr);
+    contain: none;
   }
 
-  .map {
-    position: static;
-    order: -1;
-    height: 22rem;
+  .fields {
+    order: 1;
   }
 }

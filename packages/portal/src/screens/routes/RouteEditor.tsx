@@ -1,8 +1,11 @@
 // Adds or edits a route: its stops in a list, beside the same stops on a map.
 
-import { Button, Fieldset, Stack, Text } from '@mantine/core';
+import { Button, Fieldset, Flex, Stack, Text } from '@mantine/core';
 import { hasCode } from '@shiftline/shared/client/apiError';
-import type { AdminRoute } from '@shiftline/shared/contracts/admin/routes';
+import {
+  adminRoutesApi,
+  type AdminRoute,
+} from '@shiftline/shared/contracts/admin/routes';
 import { countOf } from '@shiftline/shared/rules/counts';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
 import { ArrowLeftRight } from 'lucide-react';
@@ -10,6 +13,7 @@ import { Banner } from '../../components/Banner';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { FailureBanner } from '../../components/FailureBanner';
 import { PageHeader } from '../../components/PageHeader';
+import { useApiMutation } from '../../hooks/useApi';
 import { NoMailboxWarning } from '../trips/NoMailboxWarning';
 import { ReturnRouteButton } from './ReturnRouteButton';
 import { RouteDetails } from './RouteDetails';
@@ -29,6 +33,23 @@ const summaryOf = (route: AdminRoute) =>
     countOf(route.comingTrips, 'coming trip'),
   ].join(' · ');
 
+function ArchivedBanner({ id }: { id: string }) {
+  const restore = useApiMutation(adminRoutesApi.restore, {
+    done: 'Route restored',
+  });
+  return (
+    <Banner
+      tone="neutral"
+      remedy={{
+        label: 'Restore',
+        onClick: () => restore.run({ params: { id } }),
+      }}
+    >
+      This route is archived. Restore it to change it or give it trips.
+    </Banner>
+  );
+}
+
 interface RouteEditorProps {
   route?: AdminRoute;
   /** Drops the draft for the route as it is now saved. */
@@ -41,52 +62,52 @@ export function RouteEditor({ route, onStartAgain }: RouteEditorProps) {
   const lacksReturn = route && !route.pairedRouteId && !route.archived;
 
   return (
-    <form noValidate onSubmit={form.submit}>
-      <Stack className={classes.top}>
-        <PageHeader
-          title={route?.name ?? 'New route'}
-          subtitle={route ? summaryOf(route) : 'Its stops, in driving order'}
-          parent={ROUTES_PAGE}
+    <Flex
+      component="form"
+      noValidate
+      direction="column"
+      gap="md"
+      flex={1}
+      onSubmit={form.submit}
+    >
+      <PageHeader
+        title={route?.name ?? 'New route'}
+        subtitle={route ? summaryOf(route) : 'Its stops, in driving order'}
+        parent={ROUTES_PAGE}
+      >
+        {lacksReturn && !form.isDirty() && (
+          <ReturnRouteButton
+            routeId={route.id}
+            leftSection={<ArrowLeftRight size={16} />}
+          />
+        )}
+        {!route?.archived && (
+          <Button type="submit" loading={form.saving}>
+            Save route
+          </Button>
+        )}
+      </PageHeader>
+      {route?.archived && <ArchivedBanner id={route.id} />}
+      {onStartAgain && hasCode(form.refusal, 'stops_changed') ? (
+        <Banner
+          tone="bad"
+          remedy={{ label: 'Discard mine and reload', onClick: onStartAgain }}
         >
-          {lacksReturn && !form.isDirty() && (
-            <ReturnRouteButton
-              routeId={route.id}
-              leftSection={<ArrowLeftRight size={16} />}
-            />
-          )}
-          {!route?.archived && (
-            <Button type="submit" loading={form.saving}>
-              Save route
-            </Button>
-          )}
-        </PageHeader>
-        {route?.archived && (
-          <Banner tone="neutral">
-            This route is archived. Restore it from the list to change it.
-          </Banner>
-        )}
-        {onStartAgain && hasCode(form.refusal, 'stops_changed') ? (
-          <Banner
-            tone="bad"
-            remedy={{ label: 'Discard mine and reload', onClick: onStartAgain }}
-          >
-            <b>Not saved.</b> {form.refusal.message}, and saving would undo
-            that.
-          </Banner>
-        ) : (
-          <FailureBanner error={form.refusal} />
-        )}
-      </Stack>
+          <b>Not saved.</b> {form.refusal.message}, and saving would undo that.
+        </Banner>
+      ) : (
+        <FailureBanner error={form.refusal} />
+      )}
       <div className={classes.columns}>
-        <Fieldset variant="unstyled" disabled={route?.archived} miw={0} m={0}>
-          <Stack>
-            <RouteDetails form={form} isNew={!route} />
-            <StopList form={form} editing={editing} stopUse={route?.stopUse} />
-          </Stack>
-        </Fieldset>
-        <div className={classes.map}>
-          <StopsMap stops={form.values.stops} editing={editing} saved={route} />
+        <div className={classes.fields}>
+          <Fieldset variant="unstyled" disabled={route?.archived} miw={0} m={0}>
+            <Stack>
+              <RouteDetails form={form} isNew={!route} />
+              <StopList form={form} editing={editing} saved={route} />
+            </Stack>
+          </Fieldset>
         </div>
+        <StopsMap stops={form.values.stops} editing={editing} saved={route} />
       </div>
       {pending && (
         <ConfirmDialog
@@ -103,6 +124,6 @@ export function RouteEditor({ route, onStartAgain }: RouteEditorProps) {
           <NoMailboxWarning names={pending.noMailbox} />
         </ConfirmDialog>
       )}
-    </form>
+    </Flex>
   );
 }

@@ -9,6 +9,8 @@ import type { RouteForm } from './useRouteForm';
 import type { StopEditing } from './useStopEditing';
 
 const NO_PLACE = 'Paste a place such as 52.5163, 13.3777';
+const LINK_WITHOUT_PLACE =
+  'This link holds no coordinates. Open it, and paste the full address from the browser’s bar.';
 
 export interface StopFieldsProps {
   form: RouteForm;
@@ -19,9 +21,10 @@ export interface StopFieldsProps {
 
 export function StopFields({ form, editing, stop, index }: StopFieldsProps) {
   const path = `stops.${index}`;
+  const point = pointOf(stop);
+  const isEmptyLink = !point && /:\/\/|goo\.gl/.test(stop.coordinates);
 
   function tidyCoordinates() {
-    const point = pointOf(stop);
     if (!point) return;
     editing.place(index, point);
     editing.frameAll();
@@ -51,7 +54,11 @@ export function StopFields({ form, editing, stop, index }: StopFieldsProps) {
         autoComplete="off"
         maxLength={MAX_PASTED_LENGTH}
         value={stop.coordinates}
-        error={form.errors[`${path}.lat`] && NO_PLACE}
+        error={
+          isEmptyLink
+            ? LINK_WITHOUT_PLACE
+            : form.errors[`${path}.lat`] && NO_PLACE
+        }
         onChange={event =>
           editing.setCoordinates(index, event.currentTarget.value)
         }

@@ -1,19 +1,20 @@
 /* The route editor's numbered stops. */
 
 .list {
-  margin: 0.75rem 0;
+  margin: 0.75rem 0 0.25rem;
   padding: 0;
   list-style: none;
 }
 
 .stop {
   position: relative;
+  padding-bottom: 0.5rem;
 
   /* The line down to the next stop. */
   &:not(:last-child)::before {
     position: absolute;
-    top: 1.75rem;
-    bottom: -1.75rem;
+    top: 1.375rem;
+    bottom: -1.375rem;
     left: 0.8125rem;
     width: 2px;
     background: var(--colour-accentFill);
@@ -23,21 +24,24 @@
 
 .heading {
   display: flex;
-  align-items: center;
+  align-items: start;
 }
 
 .summary {
   display: flex;
   flex: 1;
-  align-items: center;
+  align-items: start;
   gap: 0.75rem;
   min-width: 0;
-  min-height: 3.5rem;
-  padding-right: 0.25rem;
+  padding: 0.5rem 0.25rem 0.5rem 0;
   border-radius: var(--mantine-radius-sm);
 
-  &:hover {
+  &:enabled:hover {
     color: var(--colour-accent);
+  }
+
+  &:disabled {
+    cursor: default;
   }
 }
 
@@ -61,11 +65,25 @@
   }
 }
 
+.words {
+  display: grid;
+  flex: 1;
+  padding-top: 0.25rem;
+  overflow-wrap: anywhere;
+}
+
+.facts {
+  display: flex;
+  align-items: center;
+  gap: 0.75rem;
+  height: 1.75rem;
+}
+
 .fields {
   display: grid;
   grid-template-columns: 1fr 7.5rem;
   gap: 0.75rem;
-  margin: 0 0 0.5rem 2.5rem;
+  margin-left: 2.5rem;
   padding: 0.75rem;
   border-radius: var(--mantine-radius-lg);
   background: var(--colour-page);

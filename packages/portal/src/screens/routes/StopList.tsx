@@ -18,10 +18,11 @@ import type { StopEditing } from './useStopEditing';
 interface StopListProps {
   form: RouteForm;
   editing: StopEditing;
-  stopUse?: AdminRoute['stopUse'];
+  saved?: AdminRoute;
 }
 
-export function StopList({ form, editing, stopUse = [] }: StopListProps) {
+export function StopList({ form, editing, saved }: StopListProps) {
+  const { stopUse = [], archived = false } = saved ?? {};
   const { stops } = form.values;
   const [replacing, setReplacing] = useState<StopDraft | null>(null);
 
@@ -44,27 +45,31 @@ export function StopList({ form, editing, stopUse = [] }: StopListProps) {
 
   return (
     <Panel title="Stops">
-      <Text size="xs" c="dimmed" mt={-8}>
-        Paste each stop’s coordinates or Google Maps link. On a map, click to
-        place a stop and drag to move it.
-      </Text>
+      {!archived && (
+        <Text size="xs" c="dimmed" mt={-8}>
+          Paste each stop’s coordinates or Google Maps link. On a map, click to
+          place a stop and drag to move it.
+        </Text>
+      )}
       <ol className={classes.list}>
         {stops.map((stop, index) => (
           <StopRow
             key={stop.key}
             {...{ form, editing, stop, index }}
+            readOnly={archived}
             onRemove={() => remove(stop)}
           />
         ))}
       </ol>
-      {stops.length < MAX_STOPS ? (
+      {!archived && editing.hasRoom && (
         <AddButton
           variant="light"
           onClick={() => editing.addAfter(stops.length - 1)}
         >
           Add stop
         </AddButton>
-      ) : (
+      )}
+      {!editing.hasRoom && (
         <Text size="sm" c="dimmed">
           A route can have up to {MAX_STOPS} stops.
         </Text>

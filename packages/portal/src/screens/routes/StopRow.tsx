@@ -1,17 +1,19 @@
 // One stop of the timeline. It opens for editing, and stays open while faulty.
 
-import { Box, Text, UnstyledButton } from '@mantine/core';
+import { Text, UnstyledButton } from '@mantine/core';
 import { ArrowDown, ArrowUp, Plus, Trash2 } from 'lucide-react';
 import { RowMenu } from '../../components/RowMenu';
 import { StatusPill } from '../../components/StatusPill';
-import { isAtWorkplace, stopTitle } from './routeDraft';
+import { isAtWorkplace, pointOf, stopTitle } from './routeDraft';
 import { StopFields, type StopFieldsProps } from './StopFields';
 import classes from './StopList.module.css';
 
-export function StopRow({
-  onRemove,
-  ...fields
-}: StopFieldsProps & { onRemove: () => void }) {
+interface StopRowProps extends StopFieldsProps {
+  readOnly: boolean;
+  onRemove: () => void;
+}
+
+export function StopRow({ readOnly, onRemove, ...fields }: StopRowProps) {
   const { form, editing, stop, index } = fields;
   const { length } = form.values.stops;
   const title = stopTitle(stop, index);
@@ -29,49 +31,58 @@ export function StopRow({
           onClick={() => editing.open(isOpen ? undefined : stop.key)}
         >
           <span className={classes.number}>{index + 1}</span>
-          <Box component="span" display="grid" flex={1}>
-            <Text span fw={600} lh={1.35} miw={0}>
+          <span className={classes.words}>
+            <Text span fw={600} lh={1.35}>
               {title}
             </Text>
-            {!isOpen && (
-              <Text span size="xs" c="dimmed" truncate>
-                {stop.meetingPoint}
-              </Text>
+            {!isOpen &&
+              (pointOf(stop) ? (
+                <Text span size="xs" c="dimmed" lineClamp={2}>
+                  {stop.meetingPoint}
+                </Text>
+              ) : (
+                <Text span size="xs" c="warning">
+                  Needs coordinates
+                </Text>
+              ))}
+          </span>
+          <span className={classes.facts}>
+            {length > 1 && isAtWorkplace(form.values, stop) && (
+              <StatusPill tone="neutral">Workplace</StatusPill>
             )}
-          </Box>
-          {length > 1 && isAtWorkplace(form.values, stop) && (
-            <StatusPill tone="neutral">Workplace</StatusPill>
-          )}
-          <Text span size="sm" c="dimmed">
-            +{stop.offsetMin || 0} min
-          </Text>
+            <Text span size="sm" c="dimmed">
+              +{stop.offsetMin || 0} min
+            </Text>
+          </span>
         </UnstyledButton>
-        <RowMenu
-          label={`Actions for ${title}`}
-          items={[
-            index > 0 && {
-              label: 'Move earlier',
-              icon: ArrowUp,
-              onClick: () => editing.swap(index, index - 1),
-            },
-            index < length - 1 && {
-              label: 'Move later',
-              icon: ArrowDown,
-              onClick: () => editing.swap(index, index + 1),
-            },
-            {
-              label: 'Add a stop after',
-              icon: Plus,
-              onClick: () => editing.addAfter(index),
-            },
-            length > 1 && {
-              label: 'Remove',
-              icon: Trash2,
-              danger: true,
-              onClick: onRemove,
-            },
-          ]}
-        />
+        {!readOnly && (
+          <RowMenu
+            label={`Actions for ${title}`}
+            items={[
+              index > 0 && {
+                label: 'Move earlier',
+                icon: ArrowUp,
+                onClick: () => editing.swap(index, index - 1),
+              },
+              index < length - 1 && {
+                label: 'Move later',
+                icon: ArrowDown,
+                onClick: () => editing.swap(index, index + 1),
+              },
+              editing.hasRoom && {
+                label: 'Add a stop after',
+                icon: Plus,
+                onClick: () => editing.addAfter(index),
+              },
+              length > 1 && {
+                label: 'Remove',
+                icon: Trash2,
+                danger: true,
+                onClick: onRemove,
+              },
+            ]}
+          />
+        )}
       </div>
       {isOpen && <StopFields {...fields} />}
     </li>

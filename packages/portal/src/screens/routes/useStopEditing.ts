@@ -23,6 +23,7 @@ export function useStopEditing(form: RouteForm) {
   // The camera follows pasted coordinates, but not clicks and drags on the map.
   const [framed, setFramed] = useState(pointsOf(stops));
   const openIndex = stops.findIndex(({ key }) => key === openKey);
+  const hasRoom = stops.length < MAX_STOPS;
 
   function setStops(next: StopDraft[]) {
     form.setFieldValue('stops', next);
@@ -41,7 +42,7 @@ export function useStopEditing(form: RouteForm) {
     point?: Point,
     after = openIndex < 0 ? stops.length - 1 : openIndex
   ) {
-    if (stops.length >= MAX_STOPS) return;
+    if (!hasRoom) return;
     const stop = newStop(stops[after], point);
     const latest = Number(stops[after + 1]?.offsetMin ?? Infinity);
     const offsetMin = Math.min(Number(stop.offsetMin), latest);
@@ -56,6 +57,7 @@ export function useStopEditing(form: RouteForm) {
     openKey,
     open,
     framed,
+    hasRoom,
     place,
     setCoordinates,
     frameAll: () => setFramed(pointsOf(form.getValues().stops)),
