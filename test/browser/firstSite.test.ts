@@ -56,7 +56,7 @@ test('an admin sets up a new site through the portal alone, and a rider books a 
     'Full name': 'Ravi Nair',
     'Work email': 'ravi@example.test',
   });
-  await takeStep('Add a rider');
+  await takeStep('Add a rider on a route');
   await submit(page, 'Add user', {
     'Full name': 'Mira Shah',
     'Work email': 'mira@example.test',

@@ -33,14 +33,14 @@ const STEPS = [
   },
   {
     key: 'rider',
-    title: 'Add a rider',
-    detail: 'With the route that they may book',
+    title: 'Add a rider on a route',
+    detail: 'Their route decides what they can book',
     to: '/users?add=1',
   },
   {
     key: 'trip',
     title: 'Add a timetable',
-    detail: 'It makes trips four weeks ahead',
+    detail: 'One for each departure, each way',
     to: '/timetables?add=1',
   },
 ] as const;

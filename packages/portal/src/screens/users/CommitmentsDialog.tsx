@@ -1,6 +1,6 @@
 // A person's coming trips and their team, with the ways to hand them on.
 
-import { Button, Text } from '@mantine/core';
+import { Anchor, Button, Text } from '@mantine/core';
 import { usersApi, type User } from '@shiftline/shared/contracts/admin/users';
 import { countOf } from '@shiftline/shared/rules/counts';
 import { CalendarDays } from 'lucide-react';
@@ -56,16 +56,15 @@ export function CommitmentsDialog({ user, onClose }: CommitmentsDialogProps) {
                   onClick: () => setHandingOver(true),
                 }}
               >
-                <Text
+                <Anchor
                   component={Link}
                   to={`/users?managerId=${id}`}
                   onClick={onClose}
                   inherit
                   fw={600}
-                  td="underline"
                 >
                   A team of {team.length}
-                </Text>
+                </Anchor>
                 <Text inherit lineClamp={3}>
                   {team.map(member => member.fullName).join(', ')}
                 </Text>
@@ -92,7 +91,9 @@ export function CommitmentsDialog({ user, onClose }: CommitmentsDialogProps) {
                 icon={CalendarDays}
                 tone="neutral"
                 title="No coming trips"
-              />
+              >
+                Trips that they are booked on, or are to drive, appear here.
+              </EmptyState>
             )}
           </>
         )}

@@ -1,11 +1,12 @@
 // A short scrolling list of trips inside a dialog, each a link to its page.
 
-import { Group, ScrollArea, Stack, Text } from '@mantine/core';
+import { Text } from '@mantine/core';
 import type { HeldSeat } from '@shiftline/shared/contracts/admin/users';
 import { formatNumber } from '@shiftline/shared/rules/counts';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
 import { TwoLines } from '../../components/TwoLines';
 import { useOrgTime } from '../../hooks/useOrgTime';
+import classes from './TripLines.module.css';
 
 const MAX_SHOWN = 100;
 
@@ -26,36 +27,24 @@ export function TripLines<Trip extends PlannedTrip>({
   const { dayAndTime } = useOrgTime();
   if (trips.length === 0) return null;
   return (
-    <ScrollArea.Autosize
-      type="auto"
-      mah={288}
-      bg="var(--colour-page)"
-      bdrs="lg"
-    >
-      <Stack component="ul" gap="sm" m={0} p="md">
-        {trips.slice(0, MAX_SHOWN).map((trip, index) => (
-          <Group
-            component="li"
-            key={index}
-            justify="space-between"
-            wrap="nowrap"
-          >
-            <TwoLines
-              primary={dayAndTime(trip.departAt)}
-              secondary={`${trip.routeName} · ${DIRECTION_NAMES[trip.direction]}`}
-              to={`/trips/${trip.tripId}`}
-            />
-            <Text size="sm" c="dimmed" ta="right">
-              {noteOf(trip)}
-            </Text>
-          </Group>
-        ))}
-        {trips.length > MAX_SHOWN && (
-          <Text component="li" display="block" size="sm" c="dimmed">
-            and {formatNumber(trips.length - MAX_SHOWN)} more
+    <ul className={classes.lines}>
+      {trips.slice(0, MAX_SHOWN).map((trip, index) => (
+        <li key={index}>
+          <TwoLines
+            primary={dayAndTime(trip.departAt)}
+            secondary={`${trip.routeName} · ${DIRECTION_NAMES[trip.direction]}`}
+            to={`/trips/${trip.tripId}`}
+          />
+          <Text size="sm" c="dimmed" ta="right">
+            {noteOf(trip)}
           </Text>
-        )}
-      </Stack>
-    </ScrollArea.Autosize>
+        </li>
+      ))}
+      {trips.length > MAX_SHOWN && (
+        <Text component="li" size="sm" c="dimmed">
+          and {formatNumber(trips.length - MAX_SHOWN)} more
+        </Text>
+      )}
+    </ul>
   );
 }

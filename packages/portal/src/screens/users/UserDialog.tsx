@@ -17,6 +17,7 @@ import type { Role } from '@shiftline/shared/contracts/fields';
 import { isPassenger, ROLE_NAMES } from '@shiftline/shared/rules/roles';
 import { Banner } from '../../components/Banner';
 import { FormDialog } from '../../components/FormDialog';
+import { useAccount } from '../../context/SessionContext';
 import { changedFields } from '../../helpers/changedFields';
 import { useApiMutation } from '../../hooks/useApi';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -33,7 +34,7 @@ const ROLES = (['rider', 'manager', 'driver', 'admin'] as const).map(value => ({
 interface UserDialogProps {
   user?: User;
   newRole?: Role;
-  onSaved: (user: User, seatsLeftBehind: HeldSeat[]) => void;
+  onSaved: (user: User & { seatsLeftBehind?: HeldSeat[] }) => void;
   onClose: () => void;
 }
 
@@ -43,6 +44,7 @@ export function UserDialog({
   onSaved,
   onClose,
 }: UserDialogProps) {
+  const self = useAccount();
   const create = useApiMutation(usersApi.create, {
     done: ({ fullName, noMailbox }) =>
       `${fullName} added${noMailbox ? '' : ' and invited'}`,
@@ -64,21 +66,19 @@ export function UserDialog({
       ...user,
     },
     async onSubmit(input) {
-      const { seatsLeftBehind, ...saved } = user
+      const saved = user
         ? await update.mutateAsync({
             params: { id: user.id },
             body: changedFields(user, input),
           })
-        : {
-            ...(await create.mutateAsync({ body: input })),
-            seatsLeftBehind: [],
-          };
+        : await create.mutateAsync({ body: input });
       onClose();
-      onSaved(saved, seatsLeftBehind);
+      onSaved(saved);
     },
   });
   const { role, routeId, noMailbox } = form.values;
-  const consequences = user && consequencesOf(user, form.values);
+  const consequences =
+    user && consequencesOf(user, form.values, user.id === self.id);
   const noun = newRole === 'driver' ? 'driver' : 'user';
 
   return (
@@ -110,26 +110,33 @@ export function UserDialog({
         label="This person has no mailbox"
         {...form.getInputProps('noMailbox', { type: 'checkbox' })}
       />
-      <Input.Wrapper
-        label="Role"
-        labelElement="div"
-        description={ROLE_PURPOSES[role]}
-      >
-        <SegmentedControl
-          aria-label="Role"
-          fullWidth
-          mb={4}
-          data={ROLES}
-          value={role}
-          onChange={chosen => form.setFieldValue('role', chosen)}
-        />
-      </Input.Wrapper>
+      {newRole !== 'driver' && (
+        <Input.Wrapper
+          label="Role"
+          labelElement="div"
+          description={ROLE_PURPOSES[role]}
+        >
+          <SegmentedControl
+            aria-label="Role"
+            fullWidth
+            mb={4}
+            data={ROLES}
+            value={role}
+            onChange={chosen => form.setFieldValue('role', chosen)}
+          />
+        </Input.Wrapper>
+      )}
+      {consequences && <Banner tone="warning">{consequences}</Banner>}
       {isPassenger({ role }) && (
         <>
           <SimpleGrid cols={{ base: 1, xs: 2 }} spacing="sm">
             <RoutePicker
               label="Route"
-              description="They can book its return too."
+              description={
+                routeId
+                  ? 'They can book its return too.'
+                  : 'They need one before they can book.'
+              }
               clearable
               {...form.getInputProps('routeId')}
               // The saved stop isn't sent, which lets the server pick anew.
@@ -152,7 +159,6 @@ export function UserDialog({
           />
         </>
       )}
-      {consequences && <Banner tone="warning">{consequences}</Banner>}
     </FormDialog>
   );
 }

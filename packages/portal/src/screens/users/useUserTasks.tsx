@@ -54,7 +54,7 @@ export function useUserTasks(newRole: Role) {
       <UserDialog
         user={user}
         onClose={close}
-        onSaved={(_, seats) =>
+        onSaved={({ seatsLeftBehind: seats = [] }) =>
           seats.length > 0 &&
           show(<SeatsLeftDialog seats={seats} onClose={close} />)
         }
@@ -63,6 +63,7 @@ export function useUserTasks(newRole: Role) {
 
   function menuOf(user: User) {
     const { active, noMailbox } = user;
+    const isOtherActive = active && user.id !== self.id;
     const params = { id: user.id };
     return (
       <RowMenu
@@ -80,25 +81,22 @@ export function useUserTasks(newRole: Role) {
               icon: Mail,
               onClick: () => invite.run({ params }),
             },
-          active &&
-            user.id !== self.id && {
-              label: 'Issue temporary password',
-              icon: KeyRound,
-              onClick: () => issuePassword(user),
-            },
-          active
-            ? {
-                label: 'Deactivate',
-                icon: UserX,
-                danger: true,
-                onClick: () => deactivate(user),
-              }
-            : {
-                label: 'Reactivate',
-                icon: UserCheck,
-                onClick: () =>
-                  reactivate.run({ params, body: { active: true } }),
-              },
+          isOtherActive && {
+            label: 'Issue temporary password',
+            icon: KeyRound,
+            onClick: () => issuePassword(user),
+          },
+          isOtherActive && {
+            label: 'Deactivate',
+            icon: UserX,
+            danger: true,
+            onClick: () => deactivate(user),
+          },
+          !active && {
+            label: 'Reactivate',
+            icon: UserCheck,
+            onClick: () => reactivate.run({ params, body: { active: true } }),
+          },
         ]}
       />
     );

@@ -14,11 +14,15 @@ export const ROLE_PURPOSES: Record<Role, string> = {
 type Identity = Pick<User, 'role' | 'email'>;
 
 /** Empty when the edit has no effect worth a warning. */
-export function consequencesOf(before: Identity, after: Identity): string {
+export function consequencesOf(
+  before: Identity,
+  after: Identity,
+  isSelf: boolean
+): string {
   const changesRole = before.role !== after.role;
   return [
     (changesRole || before.email !== after.email) &&
-      'They will be signed out everywhere.',
+      `${isSelf ? 'You' : 'They'} will be signed out everywhere.`,
     isPassenger(before) &&
       !isPassenger(after) &&
       'Their coming seats are released and their open requests withdrawn.',
