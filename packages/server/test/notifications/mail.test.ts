@@ -157,6 +157,19 @@ test('an admin is mailed a link to a request, whose text stays text', async () =
   ]);
 });
 
+test('a manager is mailed each fact of a request apart, and where to decide it', async () => {
+  const site = await createRequestSite(server);
+  await site.ask();
+  await sweepAfter(1);
+
+  expect(mailsTo(site.manager)[0].text.split('\n\n').slice(1, -1)).toEqual([
+    'Fri 15 Jan at 18:15',
+    'To home · Market Square',
+    '“Stock count”',
+    'Decide it under Approvals in the app',
+  ]);
+});
+
 test('a new user is invited, though SMTP was down at the time', async () => {
   const site = await createRequestSite(server);
   const body = {

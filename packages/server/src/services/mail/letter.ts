@@ -6,6 +6,8 @@ export interface Letter {
   /** Shown large, to be typed. */
   code?: string;
   paragraphs: string[];
+  /** The paragraphs are short facts, the chief one first. */
+  isList?: boolean;
   /** To a page of the portal. */
   link?: { label: string; path: string };
   /** Small print: why this came by mail. */

@@ -21,6 +21,11 @@ const escape = (text: string) =>
 const paragraph = (text: string) =>
   `<p style="margin:16px 0 0">${escape(text).replaceAll('\n', '<br>')}</p>`;
 
+const listRow = (text: string, index: number) =>
+  index === 0
+    ? `<p style="margin:16px 0 0;font-weight:600">${escape(text)}</p>`
+    : `<p class="row" style="margin:10px 0 0;padding:10px 0 0;border-top:1px solid ${light.line}">${escape(text)}</p>`;
+
 const codeBox = (code: string) =>
   `<p class="code" style="margin:16px 0 0;padding:16px;border-radius:12px;text-align:center;font-size:34px;font-weight:700;letter-spacing:8px;background:${light.accentTint};color:${light.accent}">${escape(code)}</p>`;
 
@@ -44,6 +49,7 @@ const page = (
   .card { background: ${dark.card} !important; color: ${dark.text} !important }
   .code { background: ${dark.accentTint} !important }
   .code, .name { color: ${dark.accent} !important }
+  .row { border-color: ${dark.line} !important }
   .small { color: ${dark.muted} !important }
 }
 </style>
@@ -54,7 +60,7 @@ const page = (
 <tr><td class="card" style="padding:24px;border-radius:16px;background:${light.card};color:${light.text}">
 <h1 style="margin:0;font-size:22px;line-height:1.3">${escape(letter.heading)}</h1>
 ${letter.code ? codeBox(letter.code) : ''}
-${letter.paragraphs.map(paragraph).join('\n')}
+${letter.paragraphs.map(letter.isList ? listRow : paragraph).join('\n')}
 ${link ? button(link) : ''}
 </td></tr>
 <tr><td class="small" style="padding:16px 24px 0;font-size:13px;color:${light.muted}">${escape(smallPrint)}</td></tr>

@@ -14,6 +14,7 @@ import {
   type Time,
 } from '@shiftline/shared/rules/time';
 import { OVERDUE_AFTER_MIN } from '@shiftline/shared/rules/trips';
+import type { Letter } from '../mail/letter';
 import type { OutgoingMail } from '../mail/outbox';
 
 const ANNOUNCEMENT_LASTS_MIN = 24 * 60;
@@ -97,26 +98,39 @@ function relevanceOf({
   }
 }
 
-export function mailOf(notice: UnacknowledgedNotice): OutgoingMail {
-  const { title, body } = describeNotice(notice, notice.timezone);
-  const { at, ...lifetime } = relevanceOf(notice);
+function letterOf(
+  notice: UnacknowledgedNotice,
+  at: string | undefined
+): Letter {
+  const { kind, timezone, isForAdmin } = notice;
+  const { title, body } = describeNotice(notice, timezone);
+  const isList = kind !== 'announcement';
+  const letter = {
+    subject: at ? `${title}: ${dayAndTime(at, timezone)}` : title,
+    heading: title,
+    paragraphs: isList ? body.split(/\n+/) : [body],
+    isList,
+  };
   // Admins have no phone app, and hear only of requests.
-  const ending = notice.isForAdmin
-    ? { link: { label: 'Review requests', path: '/requests' } }
-    : {
-        footnote:
-          'This comes by email because the app on your phone hasn’t shown it.',
-      };
+  if (isForAdmin)
+    return { ...letter, link: { label: 'Review requests', path: '/requests' } };
+
+  if (kind === 'request_submitted')
+    letter.paragraphs.push('Decide it under Approvals in the app');
+  return {
+    ...letter,
+    footnote:
+      'This comes by email because the app on your phone hasn’t shown it.',
+  };
+}
+
+export function mailOf(notice: UnacknowledgedNotice): OutgoingMail {
+  const { at, ...lifetime } = relevanceOf(notice);
   return {
     userId: notice.userId,
     notificationId: notice.id,
     turn: notice.seq,
     ...lifetime,
-    letter: {
-      subject: at ? `${title}: ${dayAndTime(at, notice.timezone)}` : title,
-      heading: title,
-      paragraphs: [body],
-      ...ending,
-    },
+    letter: letterOf(notice, at),
   };
 }
