@@ -2,6 +2,7 @@
 
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { trackingApi } from '@shiftline/shared/contracts/tracking';
 import { MINUTE_MS } from '@shiftline/shared/rules/time';
 import { createPhone, pass, tap } from './support/phone';
 
@@ -92,6 +93,23 @@ test('Cancel is disabled the moment the server’s clock passes the cut-off', as
   await pass(1000);
   expect(button('Cancel booking')).toBeDisabled();
   expect(screen.getByText(/Cancelling closes 15 minutes/)).toBeVisible();
+});
+
+test('a booked trip offers the trip home until Track bus takes its place', async () => {
+  const { open, site, server } = createPhone({ at: '2027-01-12 04:20' });
+  const trip = site.addTrip('2027-01-12 05:00');
+  site.addTrip('2027-01-12 14:15', { direction: 'to_home' });
+  site.addBooking(trip);
+  server.on(trackingApi.progress, () => new Promise(() => {}));
+  await open();
+  await tap(/Next trip/);
+  expect(button('Book the trip home')).toBeVisible();
+
+  trip.status = 'started';
+  await server.emit('trips:changed');
+  await pass(50);
+  expect(button('Track bus')).toBeVisible();
+  expect(screen.queryByText('Add the trip home')).toBeNull();
 });
 
 describe('a rider with no home stop', () => {

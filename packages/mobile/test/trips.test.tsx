@@ -21,6 +21,7 @@ test('each trip shows the rider’s pickup, its seats, and what stands in the wa
   expect(row('03:48')).toHaveTextContent(/Booking closed/);
   expect(row('05:18')).toHaveTextContent(/0 seats left.*Trip full/);
   expect(row('06:18')).toHaveTextContent(/Cancelled/);
+  expect(row('06:18')).not.toHaveTextContent(/seats left/);
   expect(row('07:18')).toHaveTextContent(/1 seat left.*Booked.*pharmacy/);
   expect(row('08:18')).toHaveTextContent(/Not open yet/);
   expect(screen.getAllByRole('tab', { name: /January/ })).toHaveLength(8);
@@ -47,7 +48,9 @@ test('the morning trip home belongs to the night before', async () => {
   await tap(/^Book 06:15/);
   await tap(/^Book 22:15/);
 
-  expect(row('06:15')).toHaveTextContent(/Ends Monday’s night shift/);
+  expect(
+    screen.getByRole('button', { name: 'Drop-off 06:42' })
+  ).toHaveTextContent(/^06:15Drop-off.*Ends Monday’s night shift/);
   expect(screen.getByLabelText(/^Switch to 14:15/)).toBeVisible();
   expect(site.bookings).toMatchObject([
     { stopName: 'Plant gate 2', destinationName: 'Market Square' },
@@ -75,7 +78,7 @@ test('Switch keeps the stop, can be undone, and never risks the seat', async () 
   expect(row('13:09')).toHaveTextContent(/Trip full/);
 });
 
-test('the usual week books what stays ticked, and reports each failure', async () => {
+test('the usual week books what stays ticked, and reports its failures first', async () => {
   const { open, site } = createPhone();
   const [wednesday, , friday] = ['13', '14', '15'].map(day =>
     site.addTrip(`2027-01-${day} 05:00`)
@@ -93,8 +96,8 @@ test('the usual week books what stays ticked, and reports each failure', async (
   friday.seatsLeft = 0;
   await tap('Book 2 trips');
   expect(screen.getByText(/^1 of 2 booked/)).toBeVisible();
-  expect(screen.getByRole('checkbox', { name: /Fri 15/ })).toHaveTextContent(
-    /Trip full/
+  expect(screen.root).toHaveTextContent(
+    /Not bookedFri 15 Jan.*Trip fullBookedTomorrow/
   );
   expect(site.bookings.slice(3)).toMatchObject([{ tripId: wednesday.id }]);
 });
@@ -106,7 +109,9 @@ test('with no home stop a trip home asks where to get off, until one is set', as
   await tap('Book');
   await tap('To home', 'tab');
   await tap(/^Book 14:15/);
-  expect(screen.getByText('Get off here')).toBeVisible();
+  expect(
+    screen.getByText(/^Tap the stop where you will get off/)
+  ).toBeVisible();
   expect(site.bookings).toEqual([]);
 
   await tap('Back');
@@ -117,6 +122,20 @@ test('with no home stop a trip home asks where to get off, until one is set', as
   expect(screen.queryByText('Set your home stop')).toBeNull();
   await tap(/^Book 14:15/);
   expect(site.bookings).toMatchObject([{ destinationName: 'Mill Lane' }]);
+});
+
+test('a long meeting point is cut short in the toast, and whole in the list', async () => {
+  const { open, site } = createPhone();
+  site.toWork.stops[2].meetingPoint = `${'Past the bakery. '.repeat(10)}Wait there`;
+  site.addTrip('2027-01-13 05:00');
+  await open();
+  await tap('Book');
+  await tap(/^Book 05:00/);
+
+  expect(
+    screen.getByText(/^Booked\. Tomorrow.*Market Square.*…$/)
+  ).toBeVisible();
+  expect(row('05:18')).toHaveTextContent(/Wait there$/);
 });
 
 test('without a route, Trips points the rider to their admin', async () => {
@@ -135,4 +154,8 @@ test('large text doubles in the list, but not in the header above it', async () 
 
   expect(limitOf('Pickup 05:18')).toBe(2);
   expect(limitOf('North line · Market Square')).toBe(1.4);
+  expect(screen.getByRole('heading', { name: 'Trips' })).toHaveProp(
+    'maxFontSizeMultiplier',
+    1.15
+  );
 });

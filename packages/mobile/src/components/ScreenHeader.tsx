@@ -6,6 +6,9 @@ import { space } from '../theme/theme';
 import { GoBackButton } from './GoBackButton';
 import { Text } from './Text';
 
+/** The header never scrolls away, and any larger a greeting would wrap. */
+const TITLE_GROWTH = 1.15;
+
 export interface ScreenHeaderProps {
   title: string;
   /** A quiet line above the title. */
@@ -25,11 +28,15 @@ export function ScreenHeader({
       {back && <GoBackButton />}
       <View style={[styles.text, !back && styles.large]}>
         {eyebrow ? (
-          <Text variant="secondary" colour="muted">
+          <Text variant="secondary" colour="muted" numberOfLines={2}>
             {eyebrow}
           </Text>
         ) : null}
-        <Text role="heading" variant={back ? 'heading' : 'title'}>
+        <Text
+          role="heading"
+          variant={back ? 'heading' : 'title'}
+          {...(!back && { maxFontSizeMultiplier: TITLE_GROWTH })}
+        >
           {title}
         </Text>
       </View>

@@ -55,6 +55,12 @@ export function withStop(
       };
 }
 
+/** Booked as it stands, a trip home would run to the end of the line. */
+export const needsDropOff = (
+  { direction }: Pick<Route, 'direction'>,
+  { dropOff }: StopChoice
+): boolean => direction === 'to_home' && !dropOff;
+
 /** Undefined until there is a pickup. */
 export const seatChoiceOf = (
   tripId: string,

@@ -6,10 +6,13 @@ import type { Booking, SeatChoice } from '@shiftline/shared/contracts/bookings';
 import type { Action } from '../components/Button';
 import { useToast } from '../context/ToastContext';
 import { errorText } from '../helpers/errorText';
+import { shortened } from '../helpers/shortened';
 import { dotted } from '../helpers/words';
 import { useFormat } from './useFormat';
 import { useTakeSeat } from './useSeats';
 import type { TripHome } from './useTripHome';
+
+const LONGEST_PLACE = 80;
 
 /** "Tomorrow, pickup 05:18", with the stop and meeting point below. */
 export function useSeatText() {
@@ -19,7 +22,7 @@ export function useSeatText() {
     t('booking.seat', {
       day: format.dayOf(pickupAt),
       time: format.time(pickupAt),
-      place: dotted(stopName, meetingPoint),
+      place: shortened(dotted(stopName, meetingPoint), LONGEST_PLACE),
     });
 }
 

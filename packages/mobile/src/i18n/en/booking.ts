@@ -32,7 +32,7 @@ export const booking = {
     title: 'You have no route yet',
     ask: 'Ask your transport admin to assign you one.',
     askByName:
-      'Ask your transport admin, {{fullName}} ({{email}}), to assign you one.',
+      'Ask your transport admin, {{fullName}}, to assign you one.\n{{email}}',
   },
 
   obstacle: {
@@ -40,8 +40,8 @@ export const booking = {
     closed: 'Booking closed',
     not_open_yet: 'Not open yet',
     cancelled: 'Cancelled',
-    seat_fixed: 'Too late to switch',
-    already_rode: 'Already travelled',
+    seat_fixed: 'Can’t switch',
+    already_rode: 'Already rode',
   },
   why: {
     full: 'Every seat is taken. One frees up if someone cancels.',
@@ -66,6 +66,7 @@ export const booking = {
     getOffHere: 'Get off here',
     nearest: 'Use the stop nearest to me',
     noLocation: 'Your location isn’t available. Tap your stop in the list.',
+    noDropOff: 'Tap the stop where you will get off.',
     addTripHome: 'Add the trip home',
     tripHome: '{{when}} from {{stop}}',
     bookTrips_one: 'Book {{count}} trip',
@@ -95,7 +96,8 @@ export const booking = {
   },
 
   usual: {
-    title: 'Book my usual week',
+    offer: 'Book my usual week',
+    title: 'My usual week',
     trips_one: '{{count}} trip',
     trips_other: '{{count}} trips',
     to_work: '{{time}}\u00A0out',
@@ -105,7 +107,8 @@ export const booking = {
     noneTicked: 'Tick at least one trip.',
     booked_one: '{{count}} trip booked',
     booked_other: '{{count}} trips booked',
-    someFailed: '{{booked}} of {{total}} booked. The reasons are in the list.',
+    someFailed: '{{booked}} of {{total}} booked',
+    notBooked: 'Not booked',
     empty: {
       title: 'Nothing left to book',
       message:

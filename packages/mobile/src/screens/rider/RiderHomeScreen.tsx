@@ -16,11 +16,12 @@ import { useNow } from '../../hooks/useClock';
 import { useFormat } from '../../hooks/useFormat';
 import { useOfflineStock } from '../../hooks/useOfflineStock';
 import { useRideStatus } from '../../hooks/useRideStatus';
+import { directionIcons } from '../../theme/directionIcons';
 import { InboxBell } from '../account/InboxBell';
 import { CancelledTripNotice } from './home/CancelledTripNotice';
 import { NextTripCard } from './home/NextTripCard';
 import { Shortcuts } from './home/Shortcuts';
-import { UpcomingRow } from './home/UpcomingRow';
+import { SeatRow } from './SeatRow';
 
 const OVER: (RidePhase | undefined)[] = ['arrived', 'ended', 'cancelled'];
 
@@ -73,7 +74,15 @@ export function RiderHomeScreen() {
       <Shortcuts onBook={query.data && !next ? undefined : openTrips} />
       <ListSection title={t('home.upcoming')}>
         {later.map(booking => (
-          <UpcomingRow key={booking.id} booking={booking} />
+          <SeatRow
+            key={booking.id}
+            seat={booking}
+            icon={directionIcons[booking.direction]}
+            chevron
+            onPress={() =>
+              navigation.navigate('TripDetail', { tripId: booking.tripId })
+            }
+          />
         ))}
       </ListSection>
     </Screen>

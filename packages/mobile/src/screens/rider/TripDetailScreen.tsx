@@ -65,12 +65,13 @@ function TripSheet(props: Props) {
   const { colours } = useTheme();
   const draft = useSeatDraft(props);
   const { offer, stops, here } = draft;
+  const isOnlyStop = trip.direction === 'to_work' && !stops.dropOff;
 
   const scene = routeScene(route, colours, {
     pinned: [
       {
         stopId: stops.pickup?.id,
-        label: t(stops.dropOff ? 'booking.detail.pickup' : 'common.yourStop'),
+        label: t(isOnlyStop ? 'common.yourStop' : 'booking.detail.pickup'),
       },
       { stopId: stops.dropOff?.id, label: t('booking.detail.dropOff') },
     ],

@@ -1,5 +1,4 @@
-// Lists the usual week for the rider to untick, books the rest, and marks each
-// trip that was refused.
+// Lists the usual week for the rider to untick, and books the rest.
 
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useState } from 'react';
@@ -17,7 +16,8 @@ import { errorText } from '../../helpers/errorText';
 import { useFinish } from '../../hooks/useFinish';
 import { useMyRoutes } from '../../hooks/useRoutes';
 import { useTakeSeats, useUsualWeek } from '../../hooks/useSeats';
-import { UsualTripRow } from './week/UsualTripRow';
+import { OutcomeReport } from './usualWeek/OutcomeReport';
+import { ProposalRow } from './usualWeek/ProposalRow';
 
 export function UsualWeekScreen() {
   const { t } = useTranslation();
@@ -29,8 +29,8 @@ export function UsualWeekScreen() {
   // Booked trips leave the proposal, but the report still lists them.
   const [sent, setSent] = useState<UsualTrip[]>([]);
 
-  const outcomes = take.data;
-  const listed = outcomes || take.isPending ? sent : (usual.data ?? []);
+  const isSent = take.isPending || take.isSuccess;
+  const listed = isSent ? sent : (usual.data ?? []);
   const ticked = listed.filter(
     ({ trip }) => trip.seatsLeft > 0 && !unticked.includes(trip.id)
   );
@@ -54,19 +54,16 @@ export function UsualWeekScreen() {
     );
   }
 
-  const footer = outcomes ? (
-    <>
-      <Notice
-        tone="warning"
-        announced
-        message={t('booking.usual.someFailed', {
-          booked: outcomes.filter(({ booking }) => booking).length,
-          total: outcomes.length,
-        })}
+  if (take.data?.some(({ refusal }) => refusal) && query.data)
+    return (
+      <OutcomeReport
+        proposals={sent}
+        outcomes={take.data}
+        routes={query.data.routes}
       />
-      <Button label={t('common.done')} onPress={finish} />
-    </>
-  ) : (
+    );
+
+  const footer = (
     <>
       {take.error && <Notice tone="bad" message={errorText(take.error)} />}
       <Button
@@ -97,20 +94,15 @@ export function UsualWeekScreen() {
             />
           ) : (
             <>
-              {!outcomes && (
-                <Text colour="muted">{t('booking.usual.intro')}</Text>
-              )}
+              <Text colour="muted">{t('booking.usual.intro')}</Text>
               <ListCard>
                 {listed.map(proposal => (
-                  <UsualTripRow
+                  <ProposalRow
                     key={proposal.trip.id}
                     proposal={proposal}
                     routes={routes}
                     ticked={ticked.includes(proposal)}
-                    outcome={outcomes?.find(
-                      ({ tripId }) => tripId === proposal.trip.id
-                    )}
-                    locked={listed === sent}
+                    locked={isSent}
                     onToggle={() => toggle(proposal.trip.id)}
                   />
                 ))}

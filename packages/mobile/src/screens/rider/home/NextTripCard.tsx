@@ -14,6 +14,7 @@ import { FeatureCard } from '../../../components/FeatureCard';
 import { Icon } from '../../../components/Icon';
 import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
+import { plateText } from '../../../helpers/plateText';
 import { useFormat } from '../../../hooks/useFormat';
 import { useOpenInMaps } from '../../../hooks/useOpenInMaps';
 import { useRideStatus } from '../../../hooks/useRideStatus';
@@ -52,8 +53,8 @@ export function NextTripCard({ booking }: { booking: Booking }) {
       <View style={styles.bus}>
         <Icon icon={BusFront} size={22} colour="accent" />
         <Text variant="secondary" colour="muted" style={styles.busText}>
-          <Text variant="strong">{booking.plate}</Text>
-          {' · '}
+          <Text variant="strong">{plateText(booking.plate)}</Text>
+          {'\u00A0· '}
           {t(`home.destination.${direction}`, {
             stop: booking.destinationName,
           })}
@@ -86,5 +87,5 @@ const styles = StyleSheet.create({
     gap: space.md,
     marginBottom: space.xs,
   },
-  busText: { flex: 1 },
+  busText: { flex: 1, minWidth: 0 },
 });

@@ -47,7 +47,7 @@ function Shortcut({ icon, label, onPress }: Action & { icon: LucideIcon }) {
   return (
     <Touchable onPress={onPress} style={styles.shortcut}>
       <IconTile icon={icon} tone="accent" />
-      <Text variant="caption" centred maxFontSizeMultiplier={1.8}>
+      <Text variant="caption" centred maxFontSizeMultiplier={1.6}>
         {label}
       </Text>
     </Touchable>

@@ -37,6 +37,7 @@ export function BookedActions({ trip, booking, draft }: Props) {
   const cancel = useCancelBooking(() => finish(t('booking.cancel.done')));
   const [asking, setAsking] = useState(false);
   const { seat, tripHome, editable } = draft;
+  const isRunning = trip.status === 'started';
   const whyFixed = booking.status === 'attended' ? 'checkedIn' : 'tooLate';
 
   if (draft.isChanged && seat)
@@ -61,7 +62,7 @@ export function BookedActions({ trip, booking, draft }: Props) {
 
   return (
     <>
-      {trip.status === 'started' && (
+      {isRunning && (
         <Button
           label={t('home.trackBus')}
           icon={Navigation}
@@ -70,7 +71,7 @@ export function BookedActions({ trip, booking, draft }: Props) {
           }
         />
       )}
-      {tripHome && (
+      {tripHome && !isRunning && (
         <TripHomeRow
           outbound={trip}
           home={tripHome}

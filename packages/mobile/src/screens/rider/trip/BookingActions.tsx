@@ -7,6 +7,7 @@ import { bookingOpensAt } from '@shiftline/shared/rules/trips';
 import { Button } from '../../../components/Button';
 import { ToggleMark } from '../../../components/ToggleMark';
 import { useAccount } from '../../../context/SessionContext';
+import { needsDropOff } from '../../../helpers/stopChoice';
 import type { TripOutline } from '../../../helpers/tripOutline';
 import { useBookingActions } from '../../../hooks/useBookingActions';
 import { useFinish } from '../../../hooks/useFinish';
@@ -30,7 +31,7 @@ export function BookingActions({ trip, draft }: Props) {
   const [tickedId, setTickedId] = useState<string>();
 
   const { offer, seat, stops } = draft;
-  const home = offer.kind === 'book' ? draft.tripHome : undefined;
+  const home = offer.kind === 'book' && seat ? draft.tripHome : undefined;
   const bothWays =
     home !== undefined && home.trip.id === tickedId && home.trip.seatsLeft > 0;
 
@@ -56,9 +57,13 @@ export function BookingActions({ trip, draft }: Props) {
         opens: `${format.day(format.dateOf(opensAt))}, ${format.time(opensAt)}`,
       });
     if (!seat) return t('booking.why.noStop');
-    if (offer.kind !== 'switch') return undefined;
-    const time = format.time(offer.held.departAt);
-    return t('booking.detail.switchNote', { time });
+    if (offer.kind === 'switch')
+      return t('booking.detail.switchNote', {
+        time: format.time(offer.held.departAt),
+      });
+    return needsDropOff(trip, stops)
+      ? t('booking.detail.noDropOff')
+      : undefined;
   }
 
   return (

@@ -18,7 +18,12 @@ interface Props {
 export function OfferPill({ offer, seatsLeft }: Props) {
   const { t } = useTranslation();
   if (offer.kind === 'none')
-    return <Pill label={t(`booking.obstacle.${offer.obstacle}`)} />;
+    return (
+      <Pill
+        tone={offer.obstacle === 'cancelled' ? 'bad' : 'neutral'}
+        label={t(`booking.obstacle.${offer.obstacle}`)}
+      />
+    );
   if (offer.kind === 'booked')
     return (
       <Pill

@@ -6,6 +6,7 @@ import type { Stop } from '@shiftline/shared/contracts/routes';
 import type { Offer } from '@shiftline/shared/rules/offers';
 import { timeAtStop } from '@shiftline/shared/rules/trips';
 import { Text } from '../../../components/Text';
+import { plateText } from '../../../helpers/plateText';
 import type { TripOutline } from '../../../helpers/tripOutline';
 import { dotted } from '../../../helpers/words';
 import { useFormat } from '../../../hooks/useFormat';
@@ -39,7 +40,11 @@ export function TripHeading({ trip, offer, pickup }: Props) {
         </Text>
       )}
       <Text variant="secondary" colour="muted">
-        {dotted(routeName, t(`common.direction.${direction}`), plate)}
+        {dotted(
+          routeName,
+          t(`common.direction.${direction}`),
+          plateText(plate)
+        )}
       </Text>
     </>
   );
@@ -52,6 +57,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: space.sm,
+    rowGap: space.xs,
     marginBottom: 2,
   },
 });

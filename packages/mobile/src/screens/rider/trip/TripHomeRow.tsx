@@ -7,12 +7,15 @@ import { timeAtStop } from '@shiftline/shared/rules/trips';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { Pill } from '../../../components/Pill';
+import { shortened } from '../../../helpers/shortened';
 import type { TripOutline } from '../../../helpers/tripOutline';
 import { useFormat } from '../../../hooks/useFormat';
 import type { TripHome } from '../../../hooks/useTripHome';
 import { createStyles } from '../../../theme/createStyles';
 import { directionIcons } from '../../../theme/directionIcons';
 import { radius } from '../../../theme/theme';
+
+const LONGEST_STOP_NAME = 28;
 
 interface Props extends Omit<ComponentProps<typeof ListRow>, 'title'> {
   outbound: TripOutline;
@@ -35,7 +38,7 @@ export function TripHomeRow({ outbound, home, ...control }: Props) {
         title={t('booking.detail.addTripHome')}
         subtitle={t('booking.detail.tripHome', {
           when: isSameDay ? time : `${format.day(date)}, ${time}`,
-          stop: home.pickup.name,
+          stop: shortened(home.pickup.name, LONGEST_STOP_NAME),
         })}
         {...(home.trip.seatsLeft > 0
           ? control

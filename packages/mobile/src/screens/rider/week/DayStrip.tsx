@@ -73,7 +73,7 @@ const useStyles = createStyles(colours => ({
   strip: { flexGrow: 0, marginHorizontal: -space.lg },
   days: { flexGrow: 1 },
   target: {
-    flexGrow: 1,
+    flex: 1,
     minWidth: heights.compact,
     paddingHorizontal: HALF_GAP,
   },

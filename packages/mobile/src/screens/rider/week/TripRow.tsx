@@ -11,7 +11,7 @@ import { timeAtStop } from '@shiftline/shared/rules/trips';
 import { Button } from '../../../components/Button';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { seatChoiceOf } from '../../../helpers/stopChoice';
+import { needsDropOff, seatChoiceOf } from '../../../helpers/stopChoice';
 import { dateText, dotted } from '../../../helpers/words';
 import { useBookingActions } from '../../../hooks/useBookingActions';
 import { useFormat } from '../../../hooks/useFormat';
@@ -32,13 +32,12 @@ export function TripRow({ trip, offer, stops, findTripHome }: Props) {
   const navigation = useNavigation();
   const format = useFormat();
   const actions = useBookingActions();
+  const room = useTextRoom(108);
 
-  const room = useTextRoom(104);
   const { pickup, dropOff } = stops;
   const { kind } = offer;
   const hasButton = kind === 'book' || kind === 'switch';
-  // Without a home stop, one tap would book a trip home to the end of the line.
-  const isDecided = kind !== 'book' || trip.direction === 'to_work' || dropOff;
+  const isDecided = kind !== 'book' || !needsDropOff(trip, stops);
   const seat = isDecided && seatChoiceOf(trip.id, stops);
   const time = format.time(trip.departAt);
   const date = format.dateOf(trip.departAt);
@@ -57,10 +56,16 @@ export function TripRow({ trip, offer, stops, findTripHome }: Props) {
   ];
   const open = () => navigation.navigate('TripDetail', { tripId: trip.id });
 
-  function headline() {
-    if (hasButton && !seat) return t('booking.chooseStop');
-    return pickup ? t('booking.pickupAt', at(pickup)) : trip.routeName;
+  function stopTimes() {
+    if (hasButton && !seat) return [t('booking.chooseStop')];
+    if (!pickup) return [trip.routeName];
+    const on = t('booking.pickupAt', at(pickup));
+    if (!dropOff) return [on];
+    const off = t('booking.dropOffAt', at(dropOff));
+    // At the first stop the pickup is the departure, which stands beside it.
+    return pickup.offsetMin === 0 ? [off] : [on, off];
   }
+  const [headline, secondTime] = stopTimes();
 
   function take() {
     if (!seat) open();
@@ -76,18 +81,20 @@ export function TripRow({ trip, offer, stops, findTripHome }: Props) {
             {time}
           </Text>
           <View style={room}>
-            <Text>{headline()}</Text>
-            {dropOff && (
+            <Text>{headline}</Text>
+            {secondTime && (
               <Text variant="secondary" colour="muted">
-                {t('booking.dropOffAt', at(dropOff))}
+                {secondTime}
               </Text>
             )}
-            <Text
-              variant="secondary"
-              colour={isNearlyFull(trip.seatsLeft) ? 'warning' : 'muted'}
-            >
-              {t('booking.seatsLeft', { count: trip.seatsLeft })}
-            </Text>
+            {trip.status !== 'cancelled' && (
+              <Text
+                variant="secondary"
+                colour={isNearlyFull(trip.seatsLeft) ? 'warning' : 'muted'}
+              >
+                {t('booking.seatsLeft', { count: trip.seatsLeft })}
+              </Text>
+            )}
           </View>
           {!hasButton && <OfferPill offer={offer} seatsLeft={trip.seatsLeft} />}
         </View>
@@ -126,6 +133,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: space.md,
+    rowGap: space.xs,
   },
   button: { minWidth: 96, marginLeft: -space.sm, paddingRight: space.lg },
 });

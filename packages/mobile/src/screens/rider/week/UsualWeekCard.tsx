@@ -31,7 +31,7 @@ export function UsualWeekCard() {
   return (
     <SuggestionCard
       icon={Repeat}
-      title={t('booking.usual.title')}
+      title={t('booking.usual.offer')}
       message={dotted(
         t('booking.usual.trips', { count: trips.length }),
         habits.join(', ')
