@@ -2,16 +2,17 @@
 
 .content {
   border: 1px solid var(--colour-line);
-  overflow-wrap: break-word;
   scroll-padding-block: 6.5rem;
 }
 
 .header {
+  align-items: flex-start;
   padding: 1rem 0.75rem 0.75rem 1.5rem;
 }
 
 .title {
   min-width: 0;
+  padding-top: 0.625rem;
   font-size: 1.1875rem;
   font-weight: 700;
   line-height: 1.3;

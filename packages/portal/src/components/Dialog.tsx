@@ -18,7 +18,7 @@ export function Dialog({ title, size = 480, onClose, children }: DialogProps) {
   useEffect(() => {
     const opener = document.activeElement;
     return () => {
-      if (opener instanceof HTMLElement) opener.focus();
+      if (opener instanceof HTMLElement) opener.focus({ preventScroll: true });
     };
   }, []);
 

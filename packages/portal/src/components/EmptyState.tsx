@@ -5,6 +5,11 @@ import type { LucideIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import type { Tone } from '../theme/theme';
 
+const NARROW = {
+  maw: 'min(100%, 25rem)',
+  style: { textWrap: 'balance' },
+} as const;
+
 interface EmptyStateProps {
   icon: LucideIcon;
   title: string;
@@ -25,11 +30,11 @@ export function EmptyState({
       <ThemeIcon variant="light" color={tone} size={56} radius="lg" mb="xs">
         <Icon size={26} />
       </ThemeIcon>
-      <Text size="lg" fw={700}>
+      <Text size="lg" fw={700} {...NARROW}>
         {title}
       </Text>
       {children && (
-        <Text component="div" size="sm" c="dimmed" maw={400}>
+        <Text component="div" size="sm" c="dimmed" {...NARROW}>
           {children}
         </Text>
       )}

@@ -22,7 +22,7 @@ export function PageHeader({
   useDocumentTitle(`${title} · Shiftline`);
   return (
     <Group justify="space-between" align="flex-end" gap="sm">
-      <Box flex="1 1 16rem" miw={0}>
+      <Box flex="1 1 10rem" miw={0}>
         {parent && (
           <Anchor
             component={Link}

@@ -1,12 +1,12 @@
 // A list that the server searches, sorts and pages, with all of its states.
 
-import { Box, Button, Group, Stack } from '@mantine/core';
+import { Box, Button, Group } from '@mantine/core';
 import type { Page, PageQuery } from '@shiftline/shared/contracts/paging';
 import { SearchX } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { EmptyState } from './EmptyState';
 import { Pager } from './Pager';
-import { Panel } from './Panel';
+import { PagePanel } from './Panel';
 import { PlainTable, type TableProps } from './PlainTable';
 import { QueryView, type Loadable } from './QueryView';
 import { SearchField } from './SearchField';
@@ -62,49 +62,46 @@ export function PagedTable<Row extends object, Sort extends string>({
   );
 
   return (
-    <Panel flex={1} display="flex">
-      <Stack gap="xs" flex={1} miw={0}>
-        {(searchLabel || filters || actions) && (
-          <Group gap="xs" data-no-print>
-            {searchLabel && (
-              <SearchField
-                label={searchLabel}
-                value={query.search ?? ''}
-                onChange={search => set({ search })}
-              />
-            )}
-            {filters}
-            {actions && (
-              <Group gap="xs" ml="auto">
-                {actions}
-              </Group>
-            )}
-          </Group>
-        )}
-        <QueryView query={result}>
-          {({ items, total }) => {
-            if (total === 0)
-              return query.search || isFiltered ? noMatch : empty;
-            return (
-              <>
-                <Box flex={1} aria-busy={result.isPlaceholderData}>
-                  <PlainTable
-                    {...table}
-                    rows={items}
-                    sorting={{ ...query, onChange: set }}
-                  />
-                </Box>
-                <Pager
-                  page={query.page}
-                  pageSize={query.pageSize}
-                  total={total}
-                  onChange={page => set({ page })}
+    <PagePanel>
+      {(searchLabel || filters || actions) && (
+        <Group gap="xs" data-no-print>
+          {searchLabel && (
+            <SearchField
+              label={searchLabel}
+              value={query.search ?? ''}
+              onChange={search => set({ search })}
+            />
+          )}
+          {filters}
+          {actions && (
+            <Group gap="xs" ml="auto">
+              {actions}
+            </Group>
+          )}
+        </Group>
+      )}
+      <QueryView query={result}>
+        {({ items, total }) => {
+          if (total === 0) return query.search || isFiltered ? noMatch : empty;
+          return (
+            <>
+              <Box flex={1} aria-busy={result.isPlaceholderData}>
+                <PlainTable
+                  {...table}
+                  rows={items}
+                  sorting={{ ...query, onChange: set }}
                 />
-              </>
-            );
-          }}
-        </QueryView>
-      </Stack>
-    </Panel>
+              </Box>
+              <Pager
+                page={query.page}
+                pageSize={query.pageSize}
+                total={total}
+                onChange={page => set({ page })}
+              />
+            </>
+          );
+        }}
+      </QueryView>
+    </PagePanel>
   );
 }

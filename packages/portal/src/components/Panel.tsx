@@ -1,6 +1,6 @@
 // The card that a page's content sits on.
 
-import { Group, Paper, Title, type PaperProps } from '@mantine/core';
+import { Group, Paper, Stack, Title, type PaperProps } from '@mantine/core';
 import type { ReactNode } from 'react';
 
 interface PanelProps extends PaperProps {
@@ -24,5 +24,16 @@ export function Panel({ title, actions, children, ...paper }: PanelProps) {
       )}
       {children}
     </Paper>
+  );
+}
+
+/** One that takes the rest of the page's height. */
+export function PagePanel({ children }: { children: ReactNode }) {
+  return (
+    <Panel flex={1} display="flex">
+      <Stack gap="xs" flex={1} miw={0}>
+        {children}
+      </Stack>
+    </Panel>
   );
 }

@@ -4,6 +4,12 @@
   position: relative;
   margin-inline: -0.5rem;
   overflow-x: auto;
+
+  /* The last list stays while the next one loads, and fades if that takes long. */
+  [aria-busy='true'] > & {
+    opacity: 0.5;
+    transition: opacity 150ms 400ms;
+  }
 }
 
 .table {

@@ -1,9 +1,10 @@
 // A table of the rows it is given, with optional sorting and selection.
 
 import { Checkbox, Table } from '@mantine/core';
-import type { Key, MouseEvent } from 'react';
+import type { Key } from 'react';
 import { ColumnHeading, type Column, type Sorting } from './ColumnHeading';
 import classes from './PlainTable.module.css';
+import { TableRow } from './TableRow';
 
 export type { Column };
 
@@ -44,12 +45,6 @@ export const actionsColumn = <Row,>(render: Column<Row>['render']) => ({
 const idOf = (row: object) =>
   'id' in row ? String(row.id) : JSON.stringify(row);
 
-/** False for its own controls, and for menus and dialogs that they opened. */
-const isOnRowItself = ({ target, currentTarget }: MouseEvent) =>
-  target instanceof Element &&
-  currentTarget.contains(target) &&
-  !target.closest('a, button, input, label');
-
 export function PlainTable<Row extends object, Sort extends string = string>({
   label,
   rows,
@@ -69,6 +64,21 @@ export function PlainTable<Row extends object, Sort extends string = string>({
     const others = selection?.rows.filter(row => !keys.has(rowKey(row))) ?? [];
     selection?.onChange(selected ? [...others, ...changed] : others);
   }
+
+  const tickCellOf = (row: Row) =>
+    selection && (
+      <Table.Td className={classes.tick} data-no-print>
+        {selectable.includes(row) && (
+          <label>
+            <Checkbox
+              aria-label={`Select ${selection.nameOf(row)}`}
+              checked={isSelected(row)}
+              onChange={() => select([row], !isSelected(row))}
+            />
+          </label>
+        )}
+      </Table.Td>
+    );
 
   return (
     <div className={classes.scroller}>
@@ -98,33 +108,14 @@ export function PlainTable<Row extends object, Sort extends string = string>({
         </Table.Thead>
         <Table.Tbody>
           {rows.map(row => (
-            <Table.Tr
+            <TableRow
               key={rowKey(row)}
-              mod={{
-                clickable: Boolean(onRowClick),
-                selected: isSelected(row),
-              }}
-              onClick={event => isOnRowItself(event) && onRowClick?.(row)}
-            >
-              {selection && (
-                <Table.Td className={classes.tick} data-no-print>
-                  {selectable.includes(row) && (
-                    <label>
-                      <Checkbox
-                        aria-label={`Select ${selection.nameOf(row)}`}
-                        checked={isSelected(row)}
-                        onChange={() => select([row], !isSelected(row))}
-                      />
-                    </label>
-                  )}
-                </Table.Td>
-              )}
-              {columns.map(({ title, align, render }) => (
-                <Table.Td key={title} ta={align}>
-                  {render(row)}
-                </Table.Td>
-              ))}
-            </Table.Tr>
+              row={row}
+              columns={columns}
+              selected={isSelected(row)}
+              tickCell={tickCellOf(row)}
+              onClick={onRowClick}
+            />
           ))}
         </Table.Tbody>
       </Table>

@@ -3,6 +3,7 @@
 import { Skeleton, Stack } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { LoadFailure } from './LoadFailure';
+import { PagePanel } from './Panel';
 
 export interface Loadable<Data> {
   data: Data | undefined;
@@ -12,14 +13,24 @@ export interface Loadable<Data> {
 
 interface QueryViewProps<Data> {
   query: Loadable<Data>;
+  /** Nothing frames it, so its loading and failure get a card of their own. */
+  fillsPage?: boolean;
   children: (data: Data) => ReactNode;
 }
 
-export function QueryView<Data>({ query, children }: QueryViewProps<Data>) {
+export function QueryView<Data>({
+  query,
+  fillsPage,
+  children,
+}: QueryViewProps<Data>) {
   if (query.data !== undefined) return children(query.data);
-  if (query.error)
-    return <LoadFailure error={query.error} onRetry={query.refetch} />;
-  return <LoadingRows />;
+  const standIn = <LoadingOrFailure query={query} />;
+  return fillsPage ? <PagePanel>{standIn}</PagePanel> : standIn;
+}
+
+export function LoadingOrFailure({ query }: { query: Loadable<unknown> }) {
+  if (!query.error) return <LoadingRows />;
+  return <LoadFailure error={query.error} onRetry={query.refetch} />;
 }
 
 export function LoadingRows() {

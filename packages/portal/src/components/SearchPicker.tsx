@@ -9,7 +9,7 @@ import {
 } from '@mantine/core';
 import type { Page } from '@shiftline/shared/contracts/paging';
 import { formatNumber } from '@shiftline/shared/rules/counts';
-import { useEffect, useState } from 'react';
+import { useEffect, useId, useState } from 'react';
 import { describeFailure } from '../helpers/words';
 
 export interface PickerProps<Item> extends Omit<
@@ -55,6 +55,7 @@ export function SearchPicker<Item extends { id: string }>({
       onType(null);
     },
   });
+  const listId = useId();
   const [picked, setPicked] = useState<Item>();
   const shown = [chosen, picked].find(item => item && item.id === value);
   const name = shown ? nameOf(shown) : '';
@@ -98,7 +99,12 @@ export function SearchPicker<Item extends { id: string }>({
       keepMounted={false}
       onOptionSubmit={pick}
     >
-      <Combobox.Target withExpandedAttribute>
+      {/* Mantine would set these two only once the list has been mounted. */}
+      <Combobox.Target
+        withExpandedAttribute
+        aria-expanded={combobox.dropdownOpened}
+        aria-controls={combobox.dropdownOpened ? listId : undefined}
+      >
         <TextInput
           maxLength={100}
           rightSection={
@@ -110,6 +116,7 @@ export function SearchPicker<Item extends { id: string }>({
           }
           rightSectionPointerEvents={canClear ? 'all' : 'none'}
           {...input}
+          placeholder={value && !shown ? 'Loading…' : input.placeholder}
           value={typed ?? name}
           onChange={event => {
             onType(event.currentTarget.value);
@@ -130,7 +137,7 @@ export function SearchPicker<Item extends { id: string }>({
             {matches ? nothingFoundMessage : waiting}
           </Combobox.Empty>
         )}
-        <Combobox.Options aria-label="Matches">
+        <Combobox.Options id={listId} aria-label="Matches">
           {items.map(item => (
             <Combobox.Option
               key={item.id}

@@ -17,10 +17,9 @@ import {
   Sun,
 } from 'lucide-react';
 import { useAccount } from '../context/SessionContext';
-import { toastFailure } from '../helpers/toast';
-import { useSession } from '../hooks/useSession';
 import { passwordAction } from '../screens/auth/PasswordDialog';
 import classes from './SideMenu.module.css';
+import type { AccountTasks } from './useAccountTasks';
 
 const APPEARANCES = [
   { scheme: 'auto', label: 'Match this device', icon: Monitor },
@@ -28,9 +27,8 @@ const APPEARANCES = [
   { scheme: 'dark', label: 'Dark', icon: Moon },
 ] as const;
 
-export function AccountMenu({ onPassword }: { onPassword: () => void }) {
+export function AccountMenu({ onPassword, onSignOut }: AccountTasks) {
   const { fullName, hasPassword } = useAccount();
-  const { signOut } = useSession();
   const { colorScheme, setColorScheme } = useMantineColorScheme();
 
   return (
@@ -65,10 +63,7 @@ export function AccountMenu({ onPassword }: { onPassword: () => void }) {
         <Menu.Item leftSection={<KeyRound size={16} />} onClick={onPassword}>
           {passwordAction(hasPassword)}
         </Menu.Item>
-        <Menu.Item
-          leftSection={<LogOut size={16} />}
-          onClick={() => signOut().catch(toastFailure)}
-        >
+        <Menu.Item leftSection={<LogOut size={16} />} onClick={onSignOut}>
           Sign out
         </Menu.Item>
       </Menu.Dropdown>

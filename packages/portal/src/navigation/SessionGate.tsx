@@ -1,7 +1,6 @@
 // Shows the portal to a signed-in admin and sign-in to anyone else. The address
 // stays as it is, so a link still leads to its page afterwards.
 
-import { LoadFailure } from '../components/LoadFailure';
 import { SessionContext } from '../context/SessionContext';
 import { useSession, useSessionRestore } from '../hooks/useSession';
 import { NewPasswordScreen } from '../screens/auth/NewPasswordScreen';
@@ -13,13 +12,8 @@ export function SessionGate() {
   const { account } = useSession();
   const { failure, retry } = useSessionRestore();
 
-  if (account === undefined) {
-    return (
-      <StartingScreen>
-        {failure ? <LoadFailure error={failure} onRetry={retry} /> : undefined}
-      </StartingScreen>
-    );
-  }
+  if (account === undefined)
+    return <StartingScreen failure={failure} onRetry={retry} />;
   if (account === null) return <SignInScreen />;
   if (account.mustChangePassword) return <NewPasswordScreen />;
   return (

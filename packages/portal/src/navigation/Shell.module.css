@@ -36,7 +36,6 @@
   min-width: 0;
   padding: 1.5rem 1.75rem;
   outline: none;
-  overflow-wrap: break-word;
 }
 
 .skip {

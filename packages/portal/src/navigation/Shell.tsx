@@ -2,26 +2,27 @@
 
 import { Burger, Drawer } from '@mantine/core';
 import { useDidUpdate, useDisclosure } from '@mantine/hooks';
-import { Suspense, useRef } from 'react';
+import { useRef } from 'react';
 import { Outlet, useLocation } from 'react-router';
 import { Banner } from '../components/Banner';
 import { Brand } from '../components/Brand';
-import { LoadingRows } from '../components/QueryView';
 import { useAccount } from '../context/SessionContext';
 import { useLiveRefresh } from '../hooks/useLive';
 import { useSession } from '../hooks/useSession';
-import { PasswordDialog } from '../screens/auth/PasswordDialog';
+import { usePreloadedCharts } from '../screens/reports/LazyReportCharts';
 import { NextStepBanner } from '../screens/setup/NextStepBanner';
 import classes from './Shell.module.css';
 import { SideMenu } from './SideMenu';
 import { UnsavedGuard } from './UnsavedGuard';
+import { useAccountTasks } from './useAccountTasks';
 
 export function Shell() {
   useLiveRefresh();
+  usePreloadedCharts();
   const { organisation } = useAccount();
   const { reachable } = useSession();
   const [drawerOpen, drawer] = useDisclosure();
-  const [choosingPassword, password] = useDisclosure();
+  const { tasks, dialog } = useAccountTasks();
   const main = useRef<HTMLElement>(null);
 
   // A new page starts at its top, for the eye and for the keyboard.
@@ -38,7 +39,7 @@ export function Shell() {
         Skip to the page
       </a>
       <header className={classes.side} data-no-print>
-        <SideMenu onPassword={password.open} />
+        <SideMenu {...tasks} />
       </header>
       <header className={classes.top} data-no-print>
         <Burger
@@ -53,13 +54,13 @@ export function Shell() {
       </header>
       <Drawer.Root
         opened={drawerOpen}
-        closeOnEscape={!choosingPassword}
+        closeOnEscape={!dialog}
         onClose={drawer.close}
         size={260}
       >
         <Drawer.Overlay />
         <Drawer.Content aria-label="Menu" radius={0}>
-          <SideMenu onNavigate={drawer.close} onPassword={password.open} />
+          <SideMenu onNavigate={drawer.close} {...tasks} />
         </Drawer.Content>
       </Drawer.Root>
       <main id="page" ref={main} tabIndex={-1} className={classes.page}>
@@ -70,11 +71,9 @@ export function Shell() {
           </Banner>
         )}
         {pathname !== '/' && <NextStepBanner />}
-        <Suspense key={pathname} fallback={<LoadingRows />}>
-          <Outlet />
-        </Suspense>
+        <Outlet key={pathname} />
       </main>
-      {choosingPassword && <PasswordDialog onClose={password.close} />}
+      {dialog}
       <UnsavedGuard />
     </div>
   );

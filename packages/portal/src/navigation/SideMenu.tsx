@@ -6,13 +6,13 @@ import { useAccount } from '../context/SessionContext';
 import { AccountMenu } from './AccountMenu';
 import { MENU_SECTIONS } from './pages';
 import classes from './SideMenu.module.css';
+import type { AccountTasks } from './useAccountTasks';
 
-interface SideMenuProps {
+interface SideMenuProps extends AccountTasks {
   onNavigate?: () => void;
-  onPassword: () => void;
 }
 
-export function SideMenu({ onNavigate, onPassword }: SideMenuProps) {
+export function SideMenu({ onNavigate, ...tasks }: SideMenuProps) {
   const { organisation } = useAccount();
   return (
     <div className={classes.menu}>
@@ -39,7 +39,7 @@ export function SideMenu({ onNavigate, onPassword }: SideMenuProps) {
           </div>
         ))}
       </nav>
-      <AccountMenu onPassword={onPassword} />
+      <AccountMenu {...tasks} />
     </div>
   );
 }

@@ -1,9 +1,8 @@
 // Asks before a page with unsaved changes is left or closed.
 
-import { Button } from '@mantine/core';
 import { useBeforeUnload, useBlocker } from 'react-router';
-import { Dialog, DialogActions } from '../components/Dialog';
 import { hasUnsaved } from '../hooks/useUnsaved';
+import { DiscardDialog } from './DiscardDialog';
 
 export function UnsavedGuard() {
   const blocker = useBlocker(
@@ -16,16 +15,10 @@ export function UnsavedGuard() {
 
   if (blocker.state !== 'blocked') return null;
   return (
-    <Dialog title="Leave without saving?" onClose={blocker.reset}>
-      Your changes on this page will be lost.
-      <DialogActions>
-        <Button variant="default" data-autofocus onClick={blocker.reset}>
-          Keep editing
-        </Button>
-        <Button color="bad" onClick={blocker.proceed}>
-          Discard
-        </Button>
-      </DialogActions>
-    </Dialog>
+    <DiscardDialog
+      title="Leave without saving?"
+      onKeep={blocker.reset}
+      onDiscard={blocker.proceed}
+    />
   );
 }

@@ -1,11 +1,11 @@
 // The portal's addresses. The pages come in one piece, so that they still open
 // while the server is away or after it has been updated.
 
-import { lazy } from 'react';
 import { createBrowserRouter, type RouteObject } from 'react-router';
 import { ActivityScreen } from '../screens/activity/ActivityScreen';
 import { ImportScreen } from '../screens/imports/ImportScreen';
 import { ImportsScreen } from '../screens/imports/ImportsScreen';
+import { ReportsScreen } from '../screens/reports/ReportsScreen';
 import { RequestsScreen } from '../screens/requests/RequestsScreen';
 import { RouteScreen } from '../screens/routes/RouteScreen';
 import { RoutesScreen } from '../screens/routes/RoutesScreen';
@@ -20,11 +20,6 @@ import { DriversScreen } from '../screens/users/DriversScreen';
 import { UsersScreen } from '../screens/users/UsersScreen';
 import { VehiclesScreen } from '../screens/vehicles/VehiclesScreen';
 import { SessionGate } from './SessionGate';
-
-// Its charts weigh more than all the other pages together.
-const ReportsScreen = lazy(async () => ({
-  default: (await import('../screens/reports/ReportsScreen')).ReportsScreen,
-}));
 
 const pages: RouteObject[] = [
   { path: '/', Component: TodayScreen },

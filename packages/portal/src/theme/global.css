@@ -7,6 +7,7 @@ html {
 
 body {
   background: var(--colour-page);
+  overflow-wrap: break-word;
 }
 
 h1,
@@ -88,6 +89,7 @@ h2 {
   align-content: center;
   min-height: 2.75rem;
   border-radius: var(--mantine-radius-sm);
+  overflow-wrap: anywhere;
 }
 
 .mantine-Combobox-option:not([data-combobox-selected]) > :nth-child(2) {
@@ -100,7 +102,14 @@ h2 {
   overflow-y: auto;
 }
 
+.mantine-List-item {
+  overflow-wrap: anywhere;
+}
+
 .mantine-Notification-root {
+  width: fit-content;
+  max-width: 100%;
+  margin-inline: auto;
   border: 1px solid var(--colour-line);
 }
 

@@ -83,6 +83,7 @@ export const theme = createTheme({
         withScrollArea: false,
       },
     },
+    Textarea: { defaultProps: { autosize: true, maxRows: 10 } },
     Tooltip: {
       defaultProps: {
         radius: 'sm',

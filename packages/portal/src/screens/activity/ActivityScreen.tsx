@@ -1,6 +1,6 @@
 // Who changed what, and when.
 
-import { Anchor, Text } from '@mantine/core';
+import { Anchor } from '@mantine/core';
 import {
   activityApi,
   type Activity,
@@ -43,7 +43,7 @@ const PAGES: Partial<Record<ActivitySubject, string>> = {
 function Summary({ subject, subjectId, summary }: Activity) {
   const page = PAGES[subject];
   return (
-    <Text size="sm" style={{ overflowWrap: 'anywhere' }}>
+    <>
       {summary}{' '}
       {page && subjectId && (
         <Anchor
@@ -57,7 +57,7 @@ function Summary({ subject, subjectId, summary }: Activity) {
           Open
         </Anchor>
       )}
-    </Text>
+    </>
   );
 }
 
@@ -113,7 +113,10 @@ export function ActivityScreen() {
             width: 160,
             render: row => <TwoLines plain primary={row.actorName} />,
           },
-          { title: 'What', render: row => <Summary {...row} /> },
+          {
+            title: 'What',
+            render: row => <TwoLines plain primary={<Summary {...row} />} />,
+          },
           {
             title: 'Subject',
             sort: 'subject',

@@ -1,6 +1,7 @@
 // Where an admin writes an announcement and chooses who gets it.
 
 import { SegmentedControl, Select, Text, Textarea } from '@mantine/core';
+import { randomId } from '@mantine/hooks';
 import {
   announcementsApi,
   announcementSchema,
@@ -10,6 +11,7 @@ import {
 import type { Trip } from '@shiftline/shared/contracts/trips';
 import { countPeople } from '@shiftline/shared/rules/counts';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
+import { useState } from 'react';
 import { FormDialog } from '../../components/FormDialog';
 import { useApiMutation, useApiQuery } from '../../hooks/useApi';
 import { useOrgTime } from '../../hooks/useOrgTime';
@@ -62,6 +64,7 @@ export function AnnounceDialog({
 }: AnnounceDialogProps) {
   const { optionName } = useTripNames();
   const { day } = useOrgTime();
+  const [idempotencyKey] = useState(randomId);
   const send = useApiMutation(announcementsApi.send, {
     done: ({ people }) => `Sent to ${countPeople(people)}`,
   });
@@ -73,7 +76,8 @@ export function AnnounceDialog({
       routeId: trips.find(({ id }) => id === tripId)?.routeId ?? null,
       message: '',
     },
-    onSubmit: body => send.mutateAsync({ body }).then(onClose),
+    onSubmit: body =>
+      send.mutateAsync({ body: { ...body, idempotencyKey } }).then(onClose),
   });
   const { to, message } = form.values;
   const { data: listeners } = announcementsApi.reach.body.safeParse(
@@ -121,7 +125,7 @@ export function AnnounceDialog({
       <Textarea
         label="Message"
         data-autofocus
-        rows={4}
+        minRows={4}
         description={`${message.length} of ${MAX_ANNOUNCEMENT_LENGTH} characters`}
         {...form.getInputProps('message')}
       />

@@ -27,6 +27,7 @@
     var(--colour-featureTo)
   );
   color: var(--colour-onFill);
+  text-wrap: balance;
 
   & > svg {
     width: min(100%, 32rem);

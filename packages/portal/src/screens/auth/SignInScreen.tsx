@@ -5,7 +5,7 @@ import {
   authApi,
   passwordSignInSchema,
 } from '@shiftline/shared/contracts/auth';
-import { useState } from 'react';
+import { useState, type SyntheticEvent } from 'react';
 import { Banner } from '../../components/Banner';
 import { FailureBanner } from '../../components/FailureBanner';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -16,6 +16,7 @@ import { CodeScreen } from './CodeScreen';
 export function SignInScreen() {
   const { signIn, requestCode, endedByServer } = useSession();
   const [codeSentTo, setCodeSentTo] = useState<string | null>(null);
+  const [lastTried, setLastTried] = useState<'password' | 'code'>('password');
   const form = useSchemaForm({
     schema: passwordSignInSchema,
     initialValues: { email: '', password: '' },
@@ -31,12 +32,22 @@ export function SignInScreen() {
     },
   });
 
+  const ways = { password: form, code: codeRequest };
+  const tryBy = (way: keyof typeof ways) => (event: SyntheticEvent) => {
+    setLastTried(way);
+    return ways[way].submit(event);
+  };
+
   if (codeSentTo)
     return <CodeScreen email={codeSentTo} onBack={() => setCodeSentTo(null)} />;
 
   return (
     <AuthLayout title="Sign in" lead="Run your organisation’s shuttles.">
-      <form noValidate onSubmit={form.submit} onInput={codeRequest.clearErrors}>
+      <form
+        noValidate
+        onSubmit={tryBy('password')}
+        onInput={codeRequest.clearErrors}
+      >
         <Stack>
           {endedByServer && (
             <Banner tone="accent">
@@ -57,7 +68,7 @@ export function SignInScreen() {
             aria-invalid={Boolean(form.errors.password)}
             {...form.getInputProps('password')}
           />
-          <FailureBanner error={codeRequest.refusal ?? form.refusal} />
+          <FailureBanner error={ways[lastTried].refusal} />
           <Stack gap="xs">
             <Button type="submit" loading={form.saving}>
               Sign in
@@ -65,7 +76,7 @@ export function SignInScreen() {
             <Button
               variant="light"
               loading={codeRequest.saving}
-              onClick={codeRequest.submit}
+              onClick={tryBy('code')}
             >
               Email me a code instead
             </Button>

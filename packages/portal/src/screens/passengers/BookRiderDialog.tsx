@@ -57,14 +57,22 @@ export function BookRiderDialog({ trip, onClose }: BookRiderDialogProps) {
     });
   }
 
+  const stopsAfter = (stopId: string | null) => {
+    const pickupIndex = route.stops.findIndex(({ id }) => id === stopId);
+    return route.stops.slice(Math.max(pickupIndex, 0) + 1);
+  };
+
+  function choosePickup(stopId: string | null) {
+    form.setFieldValue('stopId', stopId);
+    if (!stopsAfter(stopId).some(({ id }) => id === form.values.dropOffStopId))
+      form.setFieldValue('dropOffStopId', null);
+  }
+
   const optionsOf = (stops: Stop[]) =>
     stops.map(stop => ({
       value: stop.id,
       label: `${time(timeAtStop(trip.departAt, stop))} ${stop.name}`,
     }));
-  const pickupIndex = route.stops.findIndex(
-    ({ id }) => id === form.values.stopId
-  );
 
   return (
     <FormDialog
@@ -87,11 +95,12 @@ export function BookRiderDialog({ trip, onClose }: BookRiderDialogProps) {
           placeholder="Choose a stop"
           data={optionsOf(boardingStops(route))}
           {...form.getInputProps('stopId')}
+          onChange={choosePickup}
         />
         <Select
           label="Drop-off"
           placeholder="The last stop"
-          data={optionsOf(route.stops.slice(Math.max(pickupIndex, 0) + 1))}
+          data={optionsOf(stopsAfter(form.values.stopId))}
           {...form.getInputProps('dropOffStopId')}
         />
       </SimpleGrid>

@@ -1,6 +1,6 @@
 // Chooses who moves or loses their seat when a trip gets a smaller bus.
 
-import { Group, ScrollArea, Select, Stack } from '@mantine/core';
+import { Group, Select, Stack } from '@mantine/core';
 import type {
   AdminPassenger,
   TripEdit,
@@ -72,34 +72,32 @@ export function MakeRoom({ trip, vehicle, value, onChange }: MakeRoomProps) {
           onChange={fate => decide(staying.slice(0, tooMany), fate)}
         />
       )}
-      <ScrollArea.Autosize mah={186} type="auto" offsetScrollbars="present">
-        <Stack gap="xs" p={1}>
-          {waiting.map(rider => (
-            <Group
-              key={rider.bookingId}
-              justify="space-between"
-              gap="xs"
-              wrap="nowrap"
-            >
-              <TwoLines
-                primary={rider.fullName}
-                secondary={
-                  trip.direction === 'to_work'
-                    ? rider.stopName
-                    : rider.destinationName
-                }
-              />
-              <Select<string>
-                aria-label={`Seat of ${rider.fullName}`}
-                flex="0 0 60%"
-                data={[STAY, RELEASE, tripsWithRoomFor(1)]}
-                value={fates.get(rider.bookingId) ?? STAY.value}
-                onChange={fate => decide([rider], fate)}
-              />
-            </Group>
-          ))}
-        </Stack>
-      </ScrollArea.Autosize>
+      <Stack gap="xs" p={1} mah={186} style={{ overflowY: 'auto' }}>
+        {waiting.map(rider => (
+          <Group
+            key={rider.bookingId}
+            justify="space-between"
+            gap="xs"
+            wrap="nowrap"
+          >
+            <TwoLines
+              primary={rider.fullName}
+              secondary={
+                trip.direction === 'to_work'
+                  ? rider.stopName
+                  : rider.destinationName
+              }
+            />
+            <Select<string>
+              aria-label={`Seat of ${rider.fullName}`}
+              flex="0 0 60%"
+              data={[STAY, RELEASE, tripsWithRoomFor(1)]}
+              value={fates.get(rider.bookingId) ?? STAY.value}
+              onChange={fate => decide([rider], fate)}
+            />
+          </Group>
+        ))}
+      </Stack>
     </Stack>
   );
 }

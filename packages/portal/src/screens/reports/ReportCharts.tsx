@@ -12,7 +12,8 @@ import {
 import { formatNumber } from '@shiftline/shared/rules/counts';
 import { noShowRate, punctualRate } from '@shiftline/shared/rules/figures';
 import { Panel } from '../../components/Panel';
-import { formatPercent, periodsOf, type Period } from './ranges';
+import { formatPercent } from './formatPercent';
+import { periodsOf, type Period } from './ranges';
 
 const FRAME = {
   dataKey: 'label',

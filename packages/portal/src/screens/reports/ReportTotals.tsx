@@ -11,7 +11,7 @@ import {
   seatUse,
 } from '@shiftline/shared/rules/figures';
 import { FigureCards } from '../../components/FigureCards';
-import { formatPercent } from './ranges';
+import { formatPercent } from './formatPercent';
 
 export function ReportTotals({ totals }: { totals: Figures }) {
   const { trips, attended, booked, seats, noShows, timedTrips, punctualTrips } =

@@ -4,16 +4,16 @@ import { reportRangeSchema } from '@shiftline/shared/contracts/admin/reports';
 import { ChartColumn } from 'lucide-react';
 import { EmptyState } from '../../components/EmptyState';
 import { PageHeader } from '../../components/PageHeader';
-import { Panel } from '../../components/Panel';
+import { PagePanel } from '../../components/Panel';
 import { QueryView } from '../../components/QueryView';
 import { useAddressQuery } from '../../hooks/useAddressQuery';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { useReport } from '../../hooks/useReport';
-import { RoutePicker } from '../pickers/RoutePicker';
+import { RouteFilter } from '../pickers/RouteFilter';
 import { ExportMenu } from './ExportMenu';
+import { LazyReportCharts } from './LazyReportCharts';
 import { RangeField } from './RangeField';
 import { lastDays } from './ranges';
-import { ReportCharts } from './ReportCharts';
 import { ReportTotals } from './ReportTotals';
 import { SeatUsePanel } from './SeatUsePanel';
 
@@ -30,29 +30,25 @@ export function ReportsScreen() {
     <>
       <PageHeader title="Reports" subtitle="By the date each trip departs">
         <RangeField range={range} today={today} onChange={set} />
-        <RoutePicker
-          aria-label="Route"
-          placeholder="All routes"
-          clearable
-          w={208}
-          value={range.routeId ?? null}
+        <RouteFilter
+          value={range.routeId}
           onChange={routeId => set({ routeId })}
         />
         <ExportMenu range={range} totals={report.data?.totals} />
       </PageHeader>
-      <QueryView query={report}>
+      <QueryView query={report} fillsPage>
         {({ totals, days, departures }) =>
           days.length === 0 ? (
-            <Panel flex={1} display="flex">
+            <PagePanel>
               <EmptyState icon={ChartColumn} title="No trips on these dates">
                 Choose other dates{range.routeId && ' or another route'} to see
                 their figures.
               </EmptyState>
-            </Panel>
+            </PagePanel>
           ) : (
             <>
               <ReportTotals totals={totals} />
-              <ReportCharts range={range} days={days} />
+              <LazyReportCharts range={range} days={days} />
               <SeatUsePanel departures={departures} />
             </>
           )

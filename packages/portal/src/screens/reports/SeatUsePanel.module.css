@@ -1,3 +1,5 @@
+/* A route's departures, side by side in one cell. */
+
 .departures {
   display: grid;
   grid-template-columns: repeat(auto-fill, minmax(6.25rem, 1fr));

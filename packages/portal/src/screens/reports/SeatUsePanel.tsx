@@ -12,7 +12,7 @@ import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
 import { Panel } from '../../components/Panel';
 import { PlainTable } from '../../components/PlainTable';
 import { TwoLines } from '../../components/TwoLines';
-import { formatPercent } from './ranges';
+import { formatPercent } from './formatPercent';
 import classes from './SeatUsePanel.module.css';
 
 type Departure = Report['departures'][number];

@@ -64,6 +64,3 @@ export function periodsOf({ from, to }: ReportRange, days: Report['days']) {
   }
   return { step: name, periods: [...periods.values()] };
 }
-
-export const formatPercent = (percent: number | null, digits = 0): string =>
-  percent === null ? '–' : `${Number(percent.toFixed(digits))}%`;

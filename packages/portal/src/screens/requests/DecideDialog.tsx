@@ -70,7 +70,7 @@ export function DecideDialog({
       {decision === 'approve' && <OutlookNote outlook={request.outlook} />}
       <Textarea
         label="Note to the rider (optional)"
-        rows={2}
+        minRows={2}
         data-autofocus
         {...form.getInputProps('note')}
       />

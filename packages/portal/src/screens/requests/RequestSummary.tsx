@@ -14,7 +14,7 @@ export function RequestSummary({ request }: { request: ExtraRequest }) {
         primary={`${DIRECTION_NAMES[request.direction]} · ${dayAndTime(request.desiredAt)}`}
         secondary={`${request.routeName} · ${request.stopName}`}
       />
-      <Text size="sm" mt={6} style={{ overflowWrap: 'anywhere' }}>
+      <Text size="sm" mt={6}>
         “{request.reason}”
       </Text>
     </Paper>

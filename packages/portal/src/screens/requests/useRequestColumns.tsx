@@ -62,7 +62,7 @@ export function useRequestColumns(
     {
       title: 'Rider',
       sort: 'riderName',
-      width: '20%',
+      width: '16%',
       render: row => (
         <TwoLines primary={row.riderName} secondary={row.routeName} />
       ),
@@ -70,7 +70,7 @@ export function useRequestColumns(
     {
       title: 'Journey',
       sort: 'desiredAt',
-      width: '22%',
+      width: '24%',
       render: row => (
         <TwoLines
           primary={dayAndTime(row.desiredAt)}
@@ -88,7 +88,7 @@ export function useRequestColumns(
     {
       title: 'Status',
       sort: 'status',
-      width: '18%',
+      width: '16%',
       render: row => (
         <StatusCell {...STAGES[stageOf(row, now)]} remark={remarkOn(row)} />
       ),
@@ -97,7 +97,7 @@ export function useRequestColumns(
       title: 'Actions',
       hideTitle: true,
       render: row => (
-        <Group gap={6} justify="flex-end">
+        <Group gap={6} justify="flex-end" wrap="nowrap">
           {actionsAt(stageOf(row, now), row).map(action => (
             <Button
               key={action}

@@ -5,13 +5,13 @@ import { Signpost } from 'lucide-react';
 import { Link } from 'react-router';
 import { EmptyState } from '../../components/EmptyState';
 import { PageHeader } from '../../components/PageHeader';
-import { Panel } from '../../components/Panel';
+import { PagePanel } from '../../components/Panel';
 
 export function NotFoundScreen() {
   return (
     <>
       <PageHeader title="Page not found" />
-      <Panel flex={1} display="flex">
+      <PagePanel>
         <EmptyState
           icon={Signpost}
           title="Nothing stops here"
@@ -23,7 +23,7 @@ export function NotFoundScreen() {
         >
           The link may be old or mistyped.
         </EmptyState>
-      </Panel>
+      </PagePanel>
     </>
   );
 }

@@ -1,12 +1,25 @@
 // What shows until the portal knows who is signed in.
 
-import { Center, Loader } from '@mantine/core';
-import type { ReactNode } from 'react';
+import { Box, Center, Loader } from '@mantine/core';
+import { Brand } from '../../components/Brand';
+import { LoadFailure } from '../../components/LoadFailure';
 
-export function StartingScreen({ children }: { children?: ReactNode }) {
+interface StartingScreenProps {
+  failure: unknown;
+  onRetry: () => void;
+}
+
+export function StartingScreen({ failure, onRetry }: StartingScreenProps) {
   return (
     <Center component="main" mih="100dvh">
-      {children ?? <Loader role="status" aria-label="Loading" />}
+      <Box pos="absolute" top={22} left={22}>
+        <Brand caption="Admin portal" />
+      </Box>
+      {failure ? (
+        <LoadFailure error={failure} onRetry={onRetry} />
+      ) : (
+        <Loader role="status" aria-label="Loading" />
+      )}
     </Center>
   );
 }

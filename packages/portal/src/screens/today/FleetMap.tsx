@@ -44,12 +44,15 @@ export function FleetMap({
   const [panned, setPanned] = useState(false);
   const roads = useMemo(
     () =>
-      lines.map(({ id, polyline }) => ({ id, points: decodeLine(polyline) })),
+      lines.map(({ id, polyline }) => {
+        const points = decodeLine(polyline);
+        return { id, points, corners: cornersOf(points) };
+      }),
     [lines]
   );
 
   const running = rows.filter(({ progress }) => progress);
-  const drawn = roads.flatMap(({ id, points }) => {
+  const drawn = roads.flatMap(({ id, points, corners }) => {
     const buses = (running.length > 0 ? running : rows).filter(
       ({ trip }) => trip.routeId === id
     );
@@ -59,7 +62,7 @@ export function FleetMap({
     );
     return {
       id,
-      points,
+      corners,
       colour: routeColour(buses[0].hue, scheme),
       ...splitLine(points, behindAll),
     };
@@ -109,7 +112,9 @@ export function FleetMap({
           })),
         ].filter(({ points }) => points.length > 1)}
         markers={[...stopMarkers, ...busMarkers]}
-        focus={panned ? null : cornersOf(drawn.flatMap(({ points }) => points))}
+        focus={
+          panned ? null : cornersOf(drawn.flatMap(({ corners }) => corners))
+        }
         onUserPan={() => setPanned(true)}
       />
       {panned && (

@@ -1,7 +1,8 @@
 /* Today's list of concerns, and its board of trips. */
 
 .attention {
-  display: grid;
+  display: flex;
+  flex-direction: column;
   gap: 1px;
   overflow: hidden;
   border-radius: var(--mantine-radius-md);

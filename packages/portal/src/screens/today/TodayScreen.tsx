@@ -9,7 +9,7 @@ import { Link, useNavigate } from 'react-router';
 import { AddButton } from '../../components/AddButton';
 import { EmptyState } from '../../components/EmptyState';
 import { PageHeader } from '../../components/PageHeader';
-import { Panel } from '../../components/Panel';
+import { PagePanel } from '../../components/Panel';
 import { QueryView } from '../../components/QueryView';
 import { nameZone } from '../../helpers/words';
 import { useApiQuery } from '../../hooks/useApi';
@@ -44,7 +44,7 @@ function Operations({ today, now }: { today: Today; now: number }) {
           />
         </div>
       ) : (
-        <Panel flex={1} display="flex">
+        <PagePanel>
           <EmptyState
             icon={Bus}
             title={
@@ -59,7 +59,7 @@ function Operations({ today, now }: { today: Today; now: number }) {
             Trips appear here on the day, and on a live map once their drivers
             start them.
           </EmptyState>
-        </Panel>
+        </PagePanel>
       )}
     </>
   );
@@ -88,7 +88,7 @@ export function TodayScreen() {
         <AddButton onClick={() => setDialog('add')}>Add trip</AddButton>
       </PageHeader>
       <SetupChecklist />
-      <QueryView query={query}>
+      <QueryView query={query} fillsPage>
         {today => <Operations today={today} now={now} />}
       </QueryView>
       {dialog === 'announce' && (

@@ -4,6 +4,7 @@ import { Anchor, ColorSwatch, Paper, Text } from '@mantine/core';
 import { countOf } from '@shiftline/shared/rules/counts';
 import { formatDate, localDate } from '@shiftline/shared/rules/time';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
+import { useCallback } from 'react';
 import { Link, useNavigate } from 'react-router';
 import { PlainTable, type Column } from '../../components/PlainTable';
 import { SeatMeter } from '../../components/SeatMeter';
@@ -15,6 +16,61 @@ import { ConditionPill } from '../trips/ConditionPill';
 import type { BoardRow } from './boardRows';
 import classes from './TodayScreen.module.css';
 
+/** Without the bus's position, which changes far more often than the rest. */
+type ShownRow = Omit<BoardRow, 'progress'>;
+
+function DepartureCell({ trip }: ShownRow) {
+  const { time, today, timezone } = useOrgTime();
+  const date = localDate(trip.departAt, timezone);
+  return (
+    <>
+      <Text fw={700}>{time(trip.departAt)}</Text>
+      {date !== today && (
+        <Text size="xs" c="dimmed">
+          {formatDate(date, 'ddd')}
+        </Text>
+      )}
+    </>
+  );
+}
+
+function RouteCell({ trip, hue }: ShownRow) {
+  const scheme = useScheme();
+  return (
+    <TwoLines
+      to={`/trips/${trip.id}`}
+      primary={trip.routeName}
+      secondary={
+        <>
+          <ColorSwatch
+            component="span"
+            className={classes.swatch}
+            color={routeColour(hue, scheme)}
+            size={8}
+            withShadow={false}
+          />
+          {DIRECTION_NAMES[trip.direction]} · {trip.plate}
+        </>
+      }
+    />
+  );
+}
+
+const COLUMNS: Column<ShownRow>[] = [
+  { title: 'Leaves', width: '12%', render: row => <DepartureCell {...row} /> },
+  { title: 'Route', render: row => <RouteCell {...row} /> },
+  {
+    title: 'On board',
+    render: ({ trip }) => (
+      <SeatMeter count={trip.onBoard} outOf={trip.seatsTaken} />
+    ),
+  },
+  {
+    title: 'Status',
+    render: ({ condition }) => <ConditionPill condition={condition} />,
+  },
+];
+
 interface TripBoardProps {
   rows: BoardRow[];
   tripsToday: number;
@@ -22,69 +78,20 @@ interface TripBoardProps {
 
 export function TripBoard({ rows, tripsToday }: TripBoardProps) {
   const navigate = useNavigate();
-  const scheme = useScheme();
-  const { time, today, timezone } = useOrgTime();
-
-  const columns: Column<BoardRow>[] = [
-    {
-      title: 'Leaves',
-      width: '12%',
-      render({ trip }) {
-        const date = localDate(trip.departAt, timezone);
-        return (
-          <>
-            <Text fw={700}>{time(trip.departAt)}</Text>
-            {date !== today && (
-              <Text size="xs" c="dimmed">
-                {formatDate(date, 'ddd')}
-              </Text>
-            )}
-          </>
-        );
-      },
-    },
-    {
-      title: 'Route',
-      render: ({ trip, hue }) => (
-        <TwoLines
-          to={`/trips/${trip.id}`}
-          primary={trip.routeName}
-          secondary={
-            <>
-              <ColorSwatch
-                component="span"
-                className={classes.swatch}
-                color={routeColour(hue, scheme)}
-                size={8}
-                withShadow={false}
-              />
-              {DIRECTION_NAMES[trip.direction]} · {trip.plate}
-            </>
-          }
-        />
-      ),
-    },
-    {
-      title: 'On board',
-      render: ({ trip }) => (
-        <SeatMeter count={trip.onBoard} outOf={trip.seatsTaken} />
-      ),
-    },
-    {
-      title: 'Status',
-      render: ({ condition }) => <ConditionPill condition={condition} />,
-    },
-  ];
+  const open = useCallback(
+    ({ trip }: ShownRow) => navigate(`/trips/${trip.id}`),
+    [navigate]
+  );
 
   return (
     <Paper className={classes.board}>
       <div className={classes.rows}>
         <PlainTable
           label="Trip board"
-          rows={rows}
-          columns={columns}
+          rows={rows.map(({ progress, ...shown }) => shown)}
+          columns={COLUMNS}
           rowKey={({ trip }) => trip.id}
-          onRowClick={({ trip }) => navigate(`/trips/${trip.id}`)}
+          onRowClick={open}
         />
       </div>
       <Text size="xs" c="dimmed" className={classes.footer}>

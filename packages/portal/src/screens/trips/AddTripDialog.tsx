@@ -1,9 +1,11 @@
 // Adds one trip by hand.
 
+import { randomId } from '@mantine/hooks';
 import {
   adminTripsApi,
   type AdminTrip,
 } from '@shiftline/shared/contracts/admin/trips';
+import { useState } from 'react';
 import { FormDialog } from '../../components/FormDialog';
 import { useApiMutation } from '../../hooks/useApi';
 import { useOrgTime } from '../../hooks/useOrgTime';
@@ -26,6 +28,7 @@ export function AddTripDialog({
 }: AddTripDialogProps) {
   const { timezone, today } = useOrgTime();
   const { fullName } = useTripNames();
+  const [idempotencyKey] = useState(randomId);
   const add = useApiMutation(adminTripsApi.create, {
     done: trip => `Trip added: ${fullName(trip)}`,
   });
@@ -42,7 +45,7 @@ export function AddTripDialog({
     initialValues,
     async onSubmit(values) {
       const trip = await add.mutateAsync({
-        body: tripOfValues(values, timezone),
+        body: { ...tripOfValues(values, timezone), idempotencyKey },
       });
       onAdded?.(trip);
       onClose();

@@ -14,7 +14,7 @@ import { defaultShiftDate } from '@shiftline/shared/rules/trips';
 import { useState } from 'react';
 import { Dialog } from '../../components/Dialog';
 import { FormDialog } from '../../components/FormDialog';
-import { QueryView } from '../../components/QueryView';
+import { LoadingOrFailure } from '../../components/QueryView';
 import { useAccount } from '../../context/SessionContext';
 import { useApiMutation, useApiQuery } from '../../hooks/useApi';
 import { useRecordToEdit } from '../../hooks/useRecordToEdit';
@@ -54,7 +54,9 @@ function EditTripForm({
     schema: tripFormSchema,
     initialValues: valuesOfTrip(trip, organisation),
     async onSubmit(values) {
-      await save.mutateAsync({ params: { id: trip.id }, body: editOf(values) });
+      const params = { id: trip.id };
+      if (form.isDirty())
+        await save.mutateAsync({ params, body: editOf(values) });
       onClose();
     },
   });
@@ -120,7 +122,7 @@ export function EditTripDialog({ tripId, onClose }: EditTripDialogProps) {
   if (!isSlow) return null;
   return (
     <Dialog title="Change the trip" size={620} onClose={onClose}>
-      <QueryView query={query}>{() => null}</QueryView>
+      <LoadingOrFailure query={query} />
     </Dialog>
   );
 }

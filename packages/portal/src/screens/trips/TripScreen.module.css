@@ -3,12 +3,12 @@
 .layout {
   display: grid;
   grid-template-columns: minmax(0, 1fr) 22.5rem;
-  align-items: start;
   gap: 1rem;
 }
 
 .side {
   display: grid;
+  align-content: start;
   gap: 1rem;
 }
 
@@ -88,7 +88,6 @@
 @media print, (width < 80em) {
   .layout {
     grid-template-columns: repeat(2, minmax(0, 1fr));
-    align-items: stretch;
   }
 
   .side {
@@ -114,10 +113,21 @@
   :root:has(.layout) {
     color-scheme: light;
 
-    & *,
-    & ::after {
+    & * {
       background: none !important;
       color: CanvasText !important;
     }
+  }
+
+  .layout :is(section, :global(.mantine-Badge-root)) {
+    padding-inline: 0 !important;
+  }
+
+  .layout {
+    column-gap: 3rem;
+  }
+
+  .stops td:first-child::after {
+    background: Canvas !important;
   }
 }

@@ -106,8 +106,8 @@ export function TripScreen() {
       {!query.data && (
         <PageHeader title="Trip" parent={{ to: '/trips', label: 'Trips' }} />
       )}
-      <QueryView query={query}>
-        {trip => <TripPage key={id} trip={trip} />}
+      <QueryView query={query} fillsPage>
+        {trip => <TripPage trip={trip} />}
       </QueryView>
     </>
   );
