@@ -110,6 +110,7 @@ textarea {
   }
   span::after {
     content: attr(data-body);
+    white-space: pre-line;
   }
 }
 
