@@ -1,23 +1,37 @@
-import { cleanUpSignInsJob } from './cleanUpSignIns';
-import { forgetOldImportsJob } from './forgetOldImports';
-import { mailNotificationsJob, cleanUpNotificationsJob } from './notifications';
-import {
-  autoCloseJob,
-  learningJob,
-  positionRetentionJob,
-} from './runningTrips';
-import { sendMailJob } from './sendMail';
-import { timetablesJob } from './timetables';
+// Every sweep, and how often it runs.
+
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@shiftline/shared/rules/time';
+import { deleteLapsedAllowances } from '../services/accounts/allowances';
+import { deleteExpiredCodes } from '../services/accounts/signInCodes';
+import { deleteLapsedSignIns } from '../services/accounts/signIns';
+import { forgetOldImports } from '../services/imports/importJobs';
+import { sweepOutbox } from '../services/mail/sendMail';
+import { deleteOldNotifications } from '../services/notifications/inbox';
+import { mailUnacknowledged } from '../services/notifications/mailUnacknowledged';
+import { extendTimetables } from '../services/timetables/extendTimetables';
+import { deleteOldPositions } from '../services/tracking/deleteOldPositions';
+import { learnFromFinishedTrips } from '../services/tracking/learnFromTrips';
+import { closeForgottenTrips } from '../services/workflows/runTrip';
 import type { Job } from './scheduler';
 
-export const allJobs: Job[] = [
-  cleanUpSignInsJob,
-  forgetOldImportsJob,
-  mailNotificationsJob,
-  cleanUpNotificationsJob,
-  autoCloseJob,
-  learningJob,
-  positionRetentionJob,
-  sendMailJob,
-  timetablesJob,
+const every = (everyMs: number, name: string, run: Job['run']): Job => ({
+  name,
+  everyMs,
+  run,
+});
+
+export const allJobs = [
+  every(2 * SECOND_MS, 'mail unacknowledged notifications', mailUnacknowledged),
+  every(SECOND_MS, 'send mail', sweepOutbox),
+  every(30 * SECOND_MS, 'close forgotten trips', closeForgottenTrips),
+  every(5 * SECOND_MS, 'learn from finished trips', learnFromFinishedTrips),
+  every(10 * MINUTE_MS, 'timetables', extendTimetables),
+  every(HOUR_MS, 'delete old positions', deleteOldPositions),
+  every(HOUR_MS, 'forget old imports', forgetOldImports),
+  every(HOUR_MS, 'clean up sign-ins', async ctx => {
+    await deleteLapsedSignIns(ctx);
+    await deleteExpiredCodes(ctx);
+    await deleteLapsedAllowances(ctx);
+  }),
+  every(6 * HOUR_MS, 'clean up notifications', deleteOldNotifications),
 ];

@@ -126,10 +126,6 @@ test('the first check to fail gives the message', async () => {
 test('a scan that read a running trip, but writes after End, is refused', async () => {
   const ride = await runningTrip(server);
   const code = await ride.showCode();
-  const waiting = () =>
-    db.query(
-      `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`
-    );
 
   let scan;
   await db.transaction(async uncommitted => {
@@ -139,7 +135,7 @@ test('a scan that read a running trip, but writes after End, is refused', async 
       ride.trip.id
     );
     scan = ride.scan(code);
-    await expect.poll(waiting).toHaveLength(1);
+    await expect.poll(server.countWaiting).toBe(1);
   });
 
   expect(await scan).toMatchObject(refusal('Trip not started'));

@@ -5,7 +5,7 @@ import { trackingApi } from '@shiftline/shared/contracts/tracking';
 import { expect, test } from 'vitest';
 import { ActivityEntity } from '../../src/db/entities/Activity';
 import { TripEntity } from '../../src/db/entities/Trip';
-import { autoCloseJob } from '../../src/jobs/runningTrips';
+import { closeForgottenTrips } from '../../src/services/workflows/runTrip';
 import { at, runningTrip } from '../support/runningTrip';
 import { createSite } from '../support/site';
 import { startTestServer } from '../support/testServer';
@@ -107,21 +107,25 @@ test.each([
 test('a forgotten trip closes after six hours, and one never started is left', async () => {
   const ride = await runningTrip(server);
   const unstarted = await ride.addTrip(at('04:00'));
+  await ride.addBooking(unstarted, ride.manager);
   const statusOf = async ({ id }) =>
     (await db.findOneBy(TripEntity, { id })).status;
 
   clock.set(at('10:59:59'));
-  await autoCloseJob.run(server.ctx);
+  await closeForgottenTrips(server.ctx);
   expect(await statusOf(ride.trip)).toBe('started');
 
   clock.set(at('11:00'));
   await Promise.all([
-    autoCloseJob.run(server.ctx),
-    autoCloseJob.run(server.ctx),
+    closeForgottenTrips(server.ctx),
+    closeForgottenTrips(server.ctx),
   ]);
   expect(await statusOf(ride.trip)).toBe('completed');
   expect(await ride.passengers()).toMatchObject([{ status: 'no_show' }]);
   expect(await statusOf(unstarted)).toBe('scheduled');
+  expect(
+    await ok(ride.driver, boardingApi.passengers, on(unstarted))
+  ).toMatchObject({ items: [{ status: 'booked' }] });
 });
 
 test('an admin runs the trip of a dead phone, and each step is on record', async () => {

@@ -274,16 +274,19 @@ describe('switching', () => {
     ]);
   });
 
-  test('a change of stop keeps the seat on a full trip', async () => {
+  test('a change of stop keeps the seat on a full trip, and makes it the rider’s own', async () => {
     const trip = await site.addTrip(berlin('2027-01-13 05:00'), {
       capacity: 1,
     });
-    const booking = await site.addBooking(trip);
+    const booking = await site.addBooking(trip, site.rider, {
+      source: 'import',
+    });
     clock.set(berlin('2027-01-13 04:40'));
 
     expect(
       (await change(booking, { stopId: trip.stops[1].id })).body
     ).toMatchObject({
+      source: 'self',
       stopName: 'Mill Lane',
       meetingPoint: null,
       pickupAt: berlin('2027-01-13 05:09').toISOString(),

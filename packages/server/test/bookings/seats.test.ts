@@ -43,13 +43,7 @@ async function placeDuring(work) {
   await inTransaction(ctx, async tx => {
     await work(tx);
     placing = place(ctx, [wishOf(site.rider)]);
-    await expect
-      .poll(() =>
-        db.query(
-          `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`
-        )
-      )
-      .toHaveLength(1);
+    await expect.poll(server.countWaiting).toBe(1);
   });
   return (await placing)[0];
 }

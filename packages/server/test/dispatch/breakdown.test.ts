@@ -97,11 +97,6 @@ test('a replaced driver’s queued tick counts if it was made before the change'
 test('a move waits for its riders before it locks any trip', async () => {
   const { admin, rider, booking, addTrip } = await runningTrip(server);
   const relief = await addTrip(at('05:25'));
-  const waiting = () =>
-    db.query(
-      `SELECT FROM pg_stat_activity
-       WHERE datname = current_database() AND wait_event_type = 'Lock'`
-    );
 
   // An approval holds the rider, and then wants the trip.
   const [moving] = await db.transaction(async approval => {
@@ -114,7 +109,7 @@ test('a move waits for its riders before it locks any trip', async () => {
     const move = ok(admin, adminBookingsApi.move, {
       body: { bookingIds: [booking.id], tripId: relief.id },
     });
-    await expect.poll(waiting).toHaveLength(1);
+    await expect.poll(server.countWaiting).toBe(1);
     await lock('trips', relief);
     return [move];
   });

@@ -45,6 +45,14 @@ describe('changing a trip', () => {
     ]);
   });
 
+  test('a shift date set by hand keeps its distance when the trip moves', async () => {
+    const trip = await desk.addTrip(EARLY, { shiftDate: '2027-01-12' });
+    const change = { departAt: iso('2027-01-15 05:30') };
+    expect((await desk.ok(trips.update, change, trip)).shiftDate).toBe(
+      '2027-01-14'
+    );
+  });
+
   test('a running trip takes a new driver, whose codes replace the old ones', async () => {
     const trip = await desk.addTrip(EARLY, { status: 'started' });
     await desk.addBooking(trip);

@@ -41,6 +41,27 @@ describe('adding a trip', () => {
     expect((await add('2027-01-20')).body.fields).toHaveProperty('shiftDate');
   });
 
+  test('signs its codes with a secret of its own', async () => {
+    for (const departAt of [EARLY, berlin('2027-01-14 05:00')])
+      await desk.ok(trips.create, { ...desk.crew, departAt });
+
+    expect(
+      await server.db.query(
+        'SELECT DISTINCT "qrSecret" FROM trips WHERE "orgId" = $1',
+        [desk.org.id]
+      )
+    ).toHaveLength(2);
+  });
+
+  test.each([
+    ['routes', 'routeId'],
+    ['vehicles', 'vehicleId'],
+  ])('takes none of the archived %s', async (table, field) => {
+    await server.db.update(table, desk.crew[field], { archivedAt: EARLY });
+    const body = { ...desk.crew, departAt: EARLY };
+    expect((await desk.call(trips.create, body)).status).toBe(404);
+  });
+
   test('needs an active driver', async () => {
     const gone = await desk.addUser('driver', { active: false });
     for (const { id } of [gone, desk.rider]) {

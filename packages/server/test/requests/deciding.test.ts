@@ -212,3 +212,15 @@ test('of six approvals for the last seat one gets it, and the rest keep theirs',
       (await site.bookingsOf(rider)).filter(({ status }) => status === 'booked')
     ).toHaveLength(1);
 });
+
+test.each([
+  ['the booking cut-off', '2027-01-12', '03:10'],
+  ['the 7-day window', '2027-02-05', '18:15'],
+])('approval books a seat past %s', async (_, date, desiredTime) => {
+  const site = await createRequestSite(server);
+  const trip = await site.addTrip(berlin(`${date} ${desiredTime}`), {
+    route: site.toHome,
+  });
+  const { body } = await site.approve(await site.ask({ date, desiredTime }));
+  expect(body.tripId).toBe(trip.id);
+});

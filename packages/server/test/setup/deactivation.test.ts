@@ -14,7 +14,8 @@ import { berlin, createSite } from '../support/site';
 import { startTestServer } from '../support/testServer';
 import { at } from './at';
 
-const { ctx, db, call, ok, listen, clock } = await startTestServer();
+const { ctx, db, call, ok, listen, clock, countWaiting } =
+  await startTestServer();
 
 const OFF = { active: false };
 
@@ -152,11 +153,6 @@ test('the last admin can’t lock the organisation out', async () => {
 test('two admins who deactivate each other at once leave one', async () => {
   const { org, admin, addUser } = await createSite(ctx);
   const second = await addUser('admin');
-  const waiting = () =>
-    db.query(
-      `SELECT FROM pg_stat_activity
-       WHERE datname = current_database() AND wait_event_type = 'Lock'`
-    );
 
   // Neither can write its last row, and so commit, until both are under way.
   const calls = await db.transaction(async gate => {
@@ -165,7 +161,7 @@ test('two admins who deactivate each other at once leave one', async () => {
       call(admin, usersApi.update, at(second, OFF)),
       call(second, usersApi.update, at(admin, OFF)),
     ];
-    await expect.poll(waiting).toHaveLength(2);
+    await expect.poll(countWaiting).toBe(2);
     return both;
   });
   await Promise.all(calls);

@@ -32,6 +32,15 @@ test('a new cut-off binds this organisation’s riders at once, and no other', a
   );
 });
 
+test('a new cut-off for cancelling binds the seats already booked', async () => {
+  const { admin, rider, addTrip, addBooking } = await createSite(ctx);
+  const params = await addBooking(await addTrip(berlin('2027-01-12 04:00')));
+
+  await ok(admin, settingsApi.update, { body: { cancelCutoffMin: 60 } });
+  const { body } = await call(rider, bookingsApi.cancel, { params });
+  expect(body.message).toBe('Cancelling closes 60 minutes before departure');
+});
+
 test.each([
   { timezone: 'Mars/Olympus' },
   { timezone: 'CET' },

@@ -9,19 +9,12 @@ import { importingSite, shift } from './importing';
 
 const server = await startTestServer();
 
-const waiting = async () =>
-  (
-    await server.db.query(
-      `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`
-    )
-  ).length;
-
 /** Holds Confirm up at its first notices, with the locks that it has by then. */
 async function whileConfirming(site, job, meanwhile: () => Promise<void>) {
   const { confirming } = await inTransaction(server.ctx, async ({ db }) => {
     await db.query('LOCK notifications IN SHARE MODE');
     const confirming = site.confirm(job);
-    await expect.poll(waiting, { timeout: 10_000 }).toBe(1);
+    await expect.poll(server.countWaiting, { timeout: 10_000 }).toBe(1);
     await meanwhile();
     return { confirming };
   });
@@ -59,7 +52,9 @@ test('a trip in the sheet starts and takes scans during Confirm, however many ri
     cancelling = others.map(({ who, params }) =>
       server.ok(who, bookingsApi.cancel, { params })
     );
-    await expect.poll(waiting, { timeout: 10_000 }).toBeGreaterThan(6);
+    await expect
+      .poll(server.countWaiting, { timeout: 10_000 })
+      .toBeGreaterThan(6);
     await register(manager);
     await server.ok(boarding, bookingsApi.create, {
       body: { tripId: unlisted.id, stopId: unlisted.stops[0].id },

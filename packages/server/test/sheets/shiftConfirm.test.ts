@@ -240,10 +240,6 @@ test('a seat that the rider makes their own while Confirm runs is left alone', a
   await site.addTrip(berlin('2027-01-14 13:00'));
   const held = await site.addBooking(early, site.rider, { source: 'import' });
   const job = await site.preview(shift(site.rider, THURSDAY, '13:00'));
-  const waiting = () =>
-    server.db.query(
-      `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`
-    );
 
   const { confirming } = await inTransaction(server.ctx, async tx => {
     const wish = {
@@ -254,7 +250,7 @@ test('a seat that the rider makes their own while Confirm runs is left alone', a
     };
     await placeBooking(tx, site.rider, wish, { source: 'self' });
     const confirming = site.confirm(job);
-    await expect.poll(waiting).toHaveLength(1);
+    await expect.poll(server.countWaiting).toBe(1);
     return { confirming };
   });
 

@@ -2,7 +2,7 @@ import { importsApi } from '@shiftline/shared/contracts/admin/imports';
 import { DAY_MS } from '@shiftline/shared/rules/time';
 import { expect, test } from 'vitest';
 import { ImportRowEntity } from '../../src/db/entities/ImportRow';
-import { forgetOldImportsJob } from '../../src/jobs/forgetOldImports';
+import { forgetOldImports } from '../../src/services/imports/importJobs';
 import { berlin } from '../support/site';
 import { startTestServer } from '../support/testServer';
 import { csv, SHIFT_HEADER, xlsx } from './files';
@@ -209,7 +209,7 @@ test('lists past imports, refused files included, until they are discarded or ol
   ]);
 
   server.clock.advance(181 * DAY_MS);
-  await forgetOldImportsJob.run(server.ctx);
+  await forgetOldImports(server.ctx);
   expect(await list()).toEqual([]);
   expect(await server.db.countBy(ImportRowEntity, { orgId: site.org.id })).toBe(
     0

@@ -117,6 +117,15 @@ export async function startTestServer() {
     return { events, socket };
   }
 
+  /** How many statements are waiting for a lock. */
+  async function countWaiting(): Promise<number> {
+    const rows = await ctx.db.query(
+      `SELECT FROM pg_stat_activity
+       WHERE datname = current_database() AND wait_event_type = 'Lock'`
+    );
+    return rows.length;
+  }
+
   async function runJobs() {
     for (const job of allJobs) await job.run(ctx);
   }
@@ -132,6 +141,7 @@ export async function startTestServer() {
     call,
     ok,
     listen,
+    countWaiting,
     runJobs,
   };
 }

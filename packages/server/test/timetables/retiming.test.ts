@@ -51,3 +51,13 @@ test('a timezone in which it is still yesterday keeps the furthest trip', async 
     departAt: new Date('2027-02-09T10:10:00Z'),
   });
 });
+
+test('an earlier end of the night shift gives morning trips home, and their seats, their own date', async () => {
+  const { desk, daily, tripOn } = await openPlanner(server);
+  await desk.ok(timetables.create, { ...daily, routeId: desk.toHome.id });
+  const seat = await desk.addBooking(await tripOn('2027-01-14', desk.toHome));
+  expect(seat.shiftDate).toBe('2027-01-13');
+
+  await desk.ok(settingsApi.update, { nightShiftEndsBy: '05:00' });
+  expect((await desk.seatNow(seat)).shiftDate).toBe('2027-01-14');
+});

@@ -4,13 +4,13 @@ import { timetablesApi as timetables } from '@shiftline/shared/contracts/admin/t
 import { adminTripsApi } from '@shiftline/shared/contracts/admin/trips';
 import { DAY_MS, localTime } from '@shiftline/shared/rules/time';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { timetablesJob } from '../../src/jobs/timetables';
+import { extendTimetables } from '../../src/services/timetables/extendTimetables';
 import { berlin } from '../support/site';
 import { startTestServer } from '../support/testServer';
 import { openPlanner } from './planner';
 
 const server = await startTestServer();
-const sweep = () => timetablesJob.run(server.ctx);
+const sweep = () => extendTimetables(server.ctx);
 
 let desk, daily, tripsWhere, scheduled, tripOn;
 beforeEach(async () => {

@@ -9,8 +9,9 @@ import { expect, test } from 'vitest';
 import { StopEntity } from '../../src/db/entities/Stop';
 import { TripStopTimeEntity } from '../../src/db/entities/TripStopTime';
 import { VehiclePositionEntity } from '../../src/db/entities/VehiclePosition';
-import { learningJob, positionRetentionJob } from '../../src/jobs/runningTrips';
 import { inTransaction } from '../../src/services/context';
+import { deleteOldPositions } from '../../src/services/tracking/deleteOldPositions';
+import { learnFromFinishedTrips } from '../../src/services/tracking/learnFromTrips';
 import { forgetChangedLegs } from '../../src/services/tracking/routeModels';
 import { drive, point, stopsAt } from '../support/madeUpRoads';
 import { at, runningTrip } from '../support/runningTrip';
@@ -58,7 +59,10 @@ async function siteWith(stops, settings = {}) {
     const trip = await start('05:10');
     await trip.send(drive(0, ROAD));
     await trip.end();
-    await Promise.all([learningJob.run(ctx), learningJob.run(ctx)]);
+    await Promise.all([
+      learnFromFinishedTrips(ctx),
+      learnFromFinishedTrips(ctx),
+    ]);
     return trip;
   }
   const line = async () =>
@@ -220,7 +224,7 @@ test('fixes sent late fill in the stop that was served without signal', async ()
   await trip.end();
   expect((await stopTimesOf(trip))[1]).toEqual(['Stop 2', '05:25', null]);
 
-  await learningJob.run(ctx);
+  await learnFromFinishedTrips(ctx);
   expect((await stopTimesOf(trip))[1]).toEqual(['Stop 2', '05:25', '05:16']);
 });
 
@@ -251,7 +255,7 @@ test('positions go after the organisation’s days; stop times and the road stay
   await brief.editStop(1, { name: 'Renamed', offsetMin: 5 });
   const keptAfter = async (days: number) => {
     clock.set(new Date(at('06:00').getTime() + days * DAY_MS));
-    await positionRetentionJob.run(ctx);
+    await deleteOldPositions(ctx);
     return Promise.all(
       trips.map(({ tripId }) => db.existsBy(VehiclePositionEntity, { tripId }))
     );

@@ -7,12 +7,12 @@ import {
   type StopProgress,
   type TripProgress,
 } from '../contracts/tracking';
-import type { Trip, TripStatus } from '../contracts/trips';
-import { addMinutes, millis, MINUTE_MS, type Time } from './time';
-import { AUTO_CLOSE_AFTER_MIN, hasReached } from './trips';
+import type { TripStatus } from '../contracts/trips';
+import { millis, MINUTE_MS, type Time } from './time';
 
 /** This many minutes either side of the timetable still count as on time. */
 const ON_TIME_WITHIN_MIN = 1;
+/** From the last stop on, for a driver who forgets End. */
 export const SHARING_ENDS_AFTER_MIN = 10;
 
 type Stops = Pick<TripProgress, 'stops'>;
@@ -30,24 +30,6 @@ export const currentStop = ({ stops }: Stops): StopProgress | undefined =>
 
 export const reachedLastStopAt = ({ stops }: Stops): Instant | null =>
   stops.at(-1)?.arrivedAt ?? null;
-
-/** Ends sharing for a driver who forgets End. Null until the last stop. */
-export function sharingEndsAt(progress: Stops): Date | null {
-  const reachedAt = reachedLastStopAt(progress);
-  return reachedAt ? addMinutes(reachedAt, SHARING_ENDS_AFTER_MIN) : null;
-}
-
-/** A phone without signal must see these two ends for itself. */
-export function isSharingOver(
-  { startedAt }: Pick<Trip, 'startedAt'>,
-  progress: Stops | undefined,
-  now: Time
-): boolean {
-  return [
-    progress && sharingEndsAt(progress),
-    startedAt && addMinutes(startedAt, AUTO_CLOSE_AFTER_MIN),
-  ].some(end => end && hasReached(now, end));
-}
 
 export const countdownMinutes = (until: Time, now: Time): number =>
   Math.max(0, Math.round((millis(until) - millis(now)) / MINUTE_MS));

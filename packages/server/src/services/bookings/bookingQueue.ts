@@ -5,6 +5,7 @@
 import type { Booking } from '@shiftline/shared/contracts/bookings';
 import { queryRows } from '../../db/sql';
 import { retryDeadlocks, type Context } from '../context';
+import { byId, idsOf } from '../records';
 import { found } from '../refusal';
 import {
   placeBookings,
@@ -32,21 +33,12 @@ async function placeRound(ctx: Context, orgId: string, round: Waiting[]) {
   const ids = placements.flatMap(placement =>
     placement.outcome === 'refused' ? [] : placement.bookingId
   );
-  const bookings = new Map(
-    (await readBookings(ctx, { orgId }, ids)).map(booking => [
-      booking.id,
-      booking,
-    ])
-  );
+  const bookings = byId(await readBookings(ctx, { orgId }, ids));
 
   round.forEach(({ resolve, reject }, index) => {
     try {
-      resolve(
-        found(
-          bookings.get(seatedOrThrow(placements[index]).bookingId),
-          'Booking'
-        )
-      );
+      const { bookingId } = seatedOrThrow(placements[index]);
+      resolve(found(bookings.get(bookingId), 'Booking'));
     } catch (refusal) {
       reject(refusal);
     }
@@ -75,7 +67,7 @@ async function takeUnhindered(
      FOR NO KEY UPDATE SKIP LOCKED`,
     [orgId, queue.map(({ wish }) => wish.tripId)]
   ).catch(() => []);
-  const free = new Set(trips.map(({ id }) => id));
+  const free = new Set(idsOf(trips));
   const taken: Waiting[] = [];
   for (const waiting of queue.splice(0))
     (free.has(waiting.wish.tripId) ? taken : queue).push(waiting);

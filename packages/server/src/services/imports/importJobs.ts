@@ -6,7 +6,7 @@ import {
   type ImportSummary,
 } from '@shiftline/shared/contracts/admin/imports';
 import type { Page, PageQuery } from '@shiftline/shared/contracts/paging';
-import { DAY_MS } from '@shiftline/shared/rules/time';
+import { daysBefore } from '@shiftline/shared/rules/time';
 import { ImportJobEntity } from '../../db/entities/ImportJob';
 import { UserEntity } from '../../db/entities/User';
 import { readPage } from '../../db/paging';
@@ -112,5 +112,5 @@ export const forgetOldImports = (ctx: Context) =>
   deleteWhere(
     ctx,
     '"uploadedAt" < $1',
-    new Date(ctx.clock.now().getTime() - IMPORTS_KEPT_DAYS * DAY_MS)
+    daysBefore(ctx.clock.now(), IMPORTS_KEPT_DAYS)
   );

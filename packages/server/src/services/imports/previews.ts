@@ -1,5 +1,6 @@
 // Makes an import's preview, and makes it anew when the admin answers it.
 
+import { randomUUID } from 'node:crypto';
 import {
   WHICH_SHEET,
   type DateOrder,
@@ -50,7 +51,7 @@ const newJob = (
   kind: ImportKind,
   fileName: string
 ): ImportJobEntity => ({
-  id: crypto.randomUUID(),
+  id: randomUUID(),
   orgId: caller.orgId,
   kind,
   fileName,

@@ -14,6 +14,7 @@ import type { TripEntity } from '../../db/entities/Trip';
 import { queryRows } from '../../db/sql';
 import type { Caller, Context } from '../context';
 import { readOrganisation } from '../organisations/readOrganisation';
+import { byId } from '../records';
 import { fileUnder, remembered } from '../sheets/maps';
 import { batchesOf, eachInTurns } from '../sheets/turns';
 import type { Journey } from './shiftCells';
@@ -136,7 +137,7 @@ export async function readSchedule(
 
   const seats = new Map<string, HeldSeat>();
   for (const batch of batchesOf(departures, TRIPS_PER_READ)) {
-    const trips = new Map(batch.map(trip => [trip.id, trip]));
+    const trips = byId(batch);
     const rows = await queryRows<SeatRow>(
       ctx.db,
       `SELECT id, "tripId", "riderId", direction, status, source, "stopId",

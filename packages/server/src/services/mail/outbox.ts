@@ -3,6 +3,7 @@
 
 import { queryRows } from '../../db/sql';
 import type { Context } from '../context';
+import { idsOf } from '../records';
 import type { Letter } from './letter';
 import type { SealedLetter } from './seal';
 
@@ -38,5 +39,5 @@ export async function queueMail(
      RETURNING id`,
     [clock.now(), JSON.stringify(mails)]
   );
-  return queued.map(({ id }) => id);
+  return idsOf(queued);
 }

@@ -4,6 +4,7 @@ import type { BookingStatus } from '@shiftline/shared/contracts/bookings';
 import type { BookingEntity } from '../../db/entities/Booking';
 import { queryRows } from '../../db/sql';
 import type { Context } from '../context';
+import { idsOf } from '../records';
 import type { TripResult } from './tripResults';
 
 interface BookingRow extends Pick<
@@ -50,7 +51,7 @@ export async function readBookingResults(
        WHERE b."tripId" = wanted.id AND b.status = ANY($2) OFFSET 0
      ) seat
      ORDER BY position, "pickupAt", "fullName", email, "createdAt"`,
-    [trips.map(({ id }) => id), statuses]
+    [idsOf(trips), statuses]
   );
   return bookings.flatMap(booking => {
     const trip = trips[booking.position - 1];

@@ -12,6 +12,7 @@ import type { TripEntity } from '../../db/entities/Trip';
 import { queryRows } from '../../db/sql';
 import type { Caller, Context } from '../context';
 import { readOrganisation } from '../organisations/readOrganisation';
+import { idsOf } from '../records';
 import { readRoute } from '../routes/readRoutes';
 import { remembered } from '../sheets/maps';
 import { batchesOf } from '../sheets/turns';
@@ -106,7 +107,7 @@ export async function readTripsOfRange(
      ORDER BY "departAt", r.name, t.id`,
     [caller.orgId, start, end, routeId]
   );
-  const ids = trips.map(({ id }) => id);
+  const ids = idsOf(trips);
 
   return {
     async *batches(size) {

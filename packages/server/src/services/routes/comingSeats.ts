@@ -2,6 +2,7 @@
 
 import type { Route, Stop } from '@shiftline/shared/contracts/routes';
 import type { Caller, Context } from '../context';
+import { byId } from '../records';
 import { selectComingTrips } from '../setup/comingWork';
 
 interface SeatRow {
@@ -39,7 +40,7 @@ export async function readComingSeats(
     .andWhere(`seat.status IN ('booked', 'attended')`)
     .getRawMany<SeatRow>();
 
-  const stops = new Map(route.stops.map(stop => [stop.id, stop]));
+  const stops = byId(route.stops);
   return rows.flatMap(row => {
     const pickup = stops.get(row.stopId);
     const destination = row.dropOffStopId

@@ -8,6 +8,7 @@ import { RouteEntity } from '../../db/entities/Route';
 import { StopEntity } from '../../db/entities/Stop';
 import { recordActivity } from '../activity/recordActivity';
 import type { Caller, Tx } from '../context';
+import { idsOf } from '../records';
 import { alreadyTaken, found, invalid } from '../refusal';
 import { readAdminRoute } from './adminRoutes';
 import type { StopPlan } from './planStops';
@@ -79,7 +80,7 @@ export async function writeStops(
   );
   await tx.db.update(
     StopEntity,
-    { id: Any(removed.map(({ id }) => id)) },
+    { id: Any(idsOf(removed)) },
     { archivedAt: tx.clock.now() }
   );
 }

@@ -6,6 +6,7 @@ import { violates } from '../../db/errors';
 import { queryRows } from '../../db/sql';
 import { inviteUsers } from '../accounts/invitations';
 import type { Caller, Tx } from '../context';
+import { byId } from '../records';
 import { alreadyTaken } from '../refusal';
 import { lockSetup } from '../setup/lockSetup';
 import {
@@ -53,7 +54,7 @@ export async function lockUsers(
      WHERE "orgId" = $1 AND id = ANY($2) ORDER BY id FOR NO KEY UPDATE`,
     [orgId, ids]
   );
-  return new Map(people.map(person => [person.id, person]));
+  return byId(people);
 }
 
 const GIVEN = 'json_populate_recordset(NULL::users, $2) given';

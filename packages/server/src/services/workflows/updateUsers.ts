@@ -8,6 +8,7 @@ import { UserEntity } from '../../db/entities/User';
 import { inviteUsers } from '../accounts/invitations';
 import { endSignIns } from '../accounts/signIns';
 import type { Caller, Tx } from '../context';
+import { byId } from '../records';
 import { conflict, found } from '../refusal';
 import { followManagers } from '../requests/approvers';
 import { withdrawRequestsOf } from '../requests/knockOn';
@@ -126,7 +127,7 @@ export async function updateUsers(
   changes: readonly (UserChange & { id: string })[]
 ): Promise<UserRevision[]> {
   await lockSetup(tx, caller);
-  const changesById = new Map(changes.map(change => [change.id, change]));
+  const changesById = byId(changes);
   const people = await lockUsers(tx, caller, [...changesById.keys()]);
   const wished = [...changesById].map(([id, change]) =>
     revise(found(people.get(id), 'User'), change)
