@@ -49,7 +49,7 @@ async function walk(data: unknown, controls: string[]) {
 
   expect(english()).toEqual([]);
   for (const name of controls) {
-    await tap(new RegExp(`^${inCells(name)}($|,| ·)`));
+    await tap(new RegExp(`^${inCells(name)}($|,|\\s·)`));
     expect({ [name]: english() }).toEqual({ [name]: [] });
   }
 }
@@ -80,6 +80,31 @@ test('a manager’s tabs, with the names of days and months', async () => {
   );
   expect(screen.getByText(inCells('January 2027'))).toBeVisible();
   expect(screen.getByText(inCells('Tue 5 Jan'))).toBeVisible();
+});
+
+test('the inbox, the sheets and a lost connection', async () => {
+  const { open, site, server, addRequest, addNotice } = createPhone({
+    role: 'manager',
+    homeLat: 52,
+    homeLng: 10,
+  });
+  const request = addRequest({ managerId: site.account.id });
+  const payload = { ...request, requestId: request.id };
+  addNotice({ kind: 'request_declined', payload });
+  await open();
+  await walk([site, request], ['Notifications', 'Unread']);
+
+  server.network = 'offline';
+  await walk([site, request], ['Withdraw request']);
+  expect(screen.getByText(inCells('No connection'))).toBeVisible();
+  await walk(
+    [site, request],
+    [
+      ...['Done', 'Back', 'Back', 'Profile', 'Appearance', 'Cancel'],
+      ...['Remove home point', 'Remove', 'Cancel'],
+      ...['Password', 'Save password', 'Back', 'Sign out'],
+    ]
+  );
 });
 
 test('a rider’s ride', async () => {

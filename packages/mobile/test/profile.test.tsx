@@ -59,6 +59,28 @@ test('with location denied the rider picks a stop, which saves no point', async 
   expect(device.location.readOnce).not.toHaveBeenCalled();
 });
 
+test('Use my location moves a placed pin only once there is a reading', async () => {
+  const { device } = await openProfile();
+  await tap('Set on map');
+  act(() => homePin().onDragEnd({ lat: 52.02, lng: 10.01 }));
+  await tap('Use my location');
+  expect(homePin().point).toEqual({ lat: 52.02, lng: 10.01 });
+
+  device.location.readOnce.mockResolvedValue({ lat: 52.001, lng: 10.002 });
+  await tap('Use my location');
+  expect(homePin().point).toEqual({ lat: 52.001, lng: 10.002 });
+});
+
+test('a rider who has lost their route can still remove their home point', async () => {
+  const { open, server, site } = createPhone({ homeLat: 52, homeLng: 10 });
+  server.on(meApi.routes, () => ({ items: [] }));
+  await open();
+  await openTab('Profile');
+  await tap('Remove home point');
+  await tap('Remove');
+  expect(site.account.homeLat).toBeNull();
+});
+
 test('removing the home point keeps the stop', async () => {
   const { site } = await openProfile({ homeLat: 52.02, homeLng: 10.01 });
   await tap('Remove home point');

@@ -29,7 +29,7 @@ test('Acceptance 1: Book a seat', async () => {
   await expect(tripRow(page)).toContainText('1 seat left');
   await openTab(page, 'Home');
   await expect(nextTrip(page)).toContainText(
-    /Tomorrow · To work.*05:18.*Market Square.*Outside the pharmacy/
+    /Tomorrow\s· To\swork.*05:18.*Market Square.*Outside the pharmacy/
   );
 });
 

@@ -24,5 +24,5 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingHorizontal: space.xs,
   },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 });

@@ -16,6 +16,8 @@ interface Props extends AccessibilityProps {
   subtitle?: ReactNode;
   /** A third line. */
   note?: string | null;
+  /** Cuts the subtitle and the note short, where a tap shows them in full. */
+  maxLines?: number;
   icon?: LucideIcon;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -32,6 +34,7 @@ export function ListRow({
   title,
   subtitle,
   note,
+  maxLines,
   icon,
   leading,
   trailing,
@@ -65,7 +68,12 @@ export function ListRow({
               {title}
             </Text>
             {[subtitle, note].filter(Boolean).map((line, index) => (
-              <Text key={index} variant="secondary" colour="muted">
+              <Text
+                key={index}
+                variant="secondary"
+                colour="muted"
+                numberOfLines={maxLines}
+              >
                 {line}
               </Text>
             ))}

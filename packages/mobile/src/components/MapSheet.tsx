@@ -103,7 +103,7 @@ export function MapSheet({
           backgroundComponent={Ground}
           onChange={index => navigation.isFocused() && setLowered(index === 0)}
         >
-          <BottomSheetScrollView>
+          <BottomSheetScrollView tabIndex={0}>
             <View
               style={[styles.content, { paddingBottom }]}
               onLayout={measureContent}

@@ -64,6 +64,7 @@ export function Screen({
         </View>
       </TextGrowth>
       <ScrollView
+        tabIndex={0}
         scrollEventThrottle={50}
         {...scroll}
         onScroll={event => {

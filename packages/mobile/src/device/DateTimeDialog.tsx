@@ -7,6 +7,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { instantAt, localDate, localTime } from '@shiftline/shared/rules/time';
 import { ConfirmSheet } from '../components/ConfirmSheet';
+import { i18n } from '../i18n/i18n';
 import { themes } from '../theme/theme';
 import type { DateTimeDialogProps } from './types';
 
@@ -75,8 +76,7 @@ function IosDialog(props: DateTimeDialogProps) {
         {...options}
         value={chosen}
         display={mode === 'date' ? 'inline' : 'spinner'}
-        // For the 24-hour clock that the rest of the app shows.
-        locale="en-GB"
+        locale={i18n.t('calendar.pickerLocale')}
         themeVariant={scheme}
         accentColor={themes[scheme].colours.accent}
         style={styles.picker}

@@ -6,15 +6,17 @@ import { describeNotice } from '@shiftline/shared/words/noticeText';
 import type { calendar } from '../i18n/en/calendar';
 import { i18n } from '../i18n/i18n';
 
-/** "North line · To work", without the parts that are missing. */
+/** "North line · To work", without missing parts. No line starts with a dot. */
 export const dotted = (...parts: (string | false | null | undefined)[]) =>
-  parts.filter(Boolean).join(' · ');
+  parts.filter(Boolean).join('\u00A0· ');
 
 export function distanceText(metres: number): string {
   const rounded = Math.round(metres / 10) * 10;
-  return rounded < 1000
-    ? i18n.t('common.metres', { value: rounded })
-    : i18n.t('common.kilometres', { value: (metres / 1000).toFixed(1) });
+  if (rounded < 1000) return i18n.t('common.metres', { value: rounded });
+  const value = (metres / 1000)
+    .toFixed(1)
+    .replace('.', i18n.t('common.decimalMark'));
+  return i18n.t('common.kilometres', { value });
 }
 
 /** "Thu 14 Jan" for 2027-01-14, unless another pattern is named. */

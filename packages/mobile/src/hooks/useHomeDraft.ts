@@ -9,9 +9,17 @@ import { pointOf } from '../helpers/routeScene';
 import type { RiderHome } from '../helpers/stopChoice';
 import { useOneLocation } from './useOneLocation';
 
+interface Draft {
+  point?: Point;
+  stop?: Stop;
+  /** The rider has asked for their location since, which may never come. */
+  yieldsToReading?: boolean;
+}
+
 export function useHomeDraft(route: Route, saved: RiderHome) {
   const here = useOneLocation(saved.point ? 'never' : 'always');
-  const [draft, setDraft] = useState<{ point?: Point; stop?: Stop }>({});
+  const [edits, setEdits] = useState<Draft>({});
+  const draft = edits.yieldsToReading && here.point ? {} : edits;
   const stops = homeSideStops(route);
   const moved = draft.point ?? here.point;
   const savedStop = saved.stop && twinOf(saved.stop, stops);
@@ -25,11 +33,14 @@ export function useHomeDraft(route: Route, saved: RiderHome) {
     pin: pin && pointOf(pin),
     /** Until then the pin only waits on a stop, and is nobody's home. */
     isPlaced: Boolean(moved ?? saved.point),
-    place: (point: Point) => setDraft({ point }),
+    place: (point: Point) => setEdits({ point }),
     pickStop: (stopId: string) =>
-      setDraft({ ...draft, stop: stops.find(({ id }) => id === stopId) }),
+      setEdits({
+        point: draft.point,
+        stop: stops.find(({ id }) => id === stopId),
+      }),
     locate() {
-      setDraft({});
+      setEdits({ ...draft, yieldsToReading: true });
       void here.locate();
     },
   };

@@ -6,5 +6,6 @@ import { useWindowDimensions } from 'react-native';
 export const useTextRoom = (atNormalSize: number) => ({
   flexGrow: 1,
   flexShrink: 1,
+  minWidth: 0,
   flexBasis: atNormalSize * useWindowDimensions().fontScale,
 });

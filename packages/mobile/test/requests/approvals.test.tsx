@@ -44,6 +44,7 @@ test('a request appears by itself, says what approving does, and leaves once app
     'Releases their 14:15 seat',
   ])
     expect(screen.getByText(words)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Approvals, tab.* 1 waiting/)).toBeVisible();
 
   await tap('Approve Amara Okafor’s request');
   expect(request.status).toBe('approved');

@@ -1,6 +1,8 @@
 // The extra-trip form and My requests.
 
 import { act, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
+import { ApiError } from '@shiftline/shared/client/apiError';
 import { requestsApi } from '@shiftline/shared/contracts/requests';
 import { berlin } from '../support/fakeSite';
 import { createPhone, fillIn, pass, tap } from '../support/phone';
@@ -13,9 +15,9 @@ async function openForm(phone = createPhone()) {
   return phone;
 }
 
-async function pickTime(time: string) {
-  await tap(/^Time/);
-  await act(async () => dialog().onPick(time));
+async function pick(label: 'Date' | 'Time', value: string) {
+  await tap(new RegExp(`^${label}`));
+  await act(async () => dialog().onPick(value));
   await pass(50);
 }
 
@@ -30,7 +32,7 @@ test('at 00:30 on 1 April the form sends 1 April and the home stop’s twin', as
   });
   await act(async () => dialog().onDismiss());
   await tap('To work', 'tab');
-  await pickTime('04:00');
+  await pick('Time', '04:00');
   await fillIn('Reason', 'Early call-out');
   expect(device.tray.requestPermission).not.toHaveBeenCalled();
   await tap('Submit');
@@ -64,9 +66,33 @@ test('each missing field says so, and nothing is sent', async () => {
   }));
   await tap(/^Drop-off stop/);
   await tap('Mill Lane', 'radio');
-  await pickTime('02:00');
+  await pick('Time', '02:00');
   expect(screen.queryByText('Choose a stop')).toBeNull();
   expect(screen.getByText('That time has passed')).toBeOnTheScreen();
+});
+
+test('a time refused as passed is in order again on a later date', async () => {
+  const { server } = await openForm();
+  const message = 'That time has passed';
+  server.on(requestsApi.create, () => {
+    const fields = { desiredTime: message };
+    throw new ApiError(400, { code: 'invalid', message, fields });
+  });
+  await pick('Time', '02:00');
+  await fillIn('Reason', 'Night call-out');
+  await tap('Submit');
+  expect(screen.getByText(message)).toBeOnTheScreen();
+
+  await pick('Date', '2027-01-13');
+  expect(screen.queryByText(message)).toBeNull();
+});
+
+test('Submit scrolls back up to a missing time', async () => {
+  await openForm();
+  await fillIn('Reason', 'Stock count');
+  const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+  await tap('Submit');
+  expect(scrollTo.mock.calls).toMatchObject([[{ y: 0 }]]);
 });
 
 test('the form names the seat that an approval would release', async () => {
@@ -83,7 +109,7 @@ test('the form names the seat that an approval would release', async () => {
       replacesPickupAt: berlin('2027-01-12 14:15'),
     },
   }));
-  await pickTime('18:15');
+  await pick('Time', '18:15');
   expect(
     screen.getByText(/pickup at 18:15 and give up your 14:15 seat/)
   ).toBeOnTheScreen();
@@ -91,7 +117,7 @@ test('the form names the seat that an approval would release', async () => {
 
 test('typed text survives a failed submit, and leaving asks first', async () => {
   const { server } = await openForm();
-  await pickTime('18:15');
+  await pick('Time', '18:15');
   await fillIn('Reason', 'Stock count');
   server.network = 'offline';
   await tap('Submit');

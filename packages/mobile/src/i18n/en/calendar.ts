@@ -1,6 +1,8 @@
 // The names of days and months, and how dates are written, in moment's terms.
 
 export const calendar = {
+  /** For iOS's pickers: one with the 24-hour clock that the app shows. */
+  pickerLocale: 'en-GB',
   patterns: {
     day: 'ddd D MMM',
     longDay: 'dddd D MMMM',

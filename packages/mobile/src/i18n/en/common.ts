@@ -28,6 +28,7 @@ export const common = {
   yourStop: 'Your stop',
   metres: '{{value}}\u00A0m',
   kilometres: '{{value}}\u00A0km',
+  decimalMark: '.',
 
   yesterday: 'Yesterday',
   today: 'Today',
@@ -43,7 +44,7 @@ export const common = {
   },
   tabPosition: '{{name}}, tab, {{position}} of {{total}}',
   tabWithBadge: '{{name}}, tab, {{position}} of {{total}}, {{count}} waiting',
-  direction: { to_work: 'To work', to_home: 'To home' },
+  direction: { to_work: 'To\u00A0work', to_home: 'To\u00A0home' },
   bookingStatus: {
     booked: 'Booked',
     cancelled: 'Cancelled',

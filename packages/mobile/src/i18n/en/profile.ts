@@ -14,7 +14,7 @@ export const profile = {
   signOut: {
     title: 'Sign out?',
     message:
-      'Your trips are removed from this phone until you sign in again, which needs a connection.',
+      'Your trips aren’t affected. You need a connection to sign in and see them again.',
     unsent_one:
       '{{count}} change made without signal hasn’t been sent. It waits until you next sign in on this phone.',
     unsent_other:
@@ -28,16 +28,16 @@ export const profile = {
     title: 'Home pickup',
     setOnMap: 'Set on map',
     unset: 'No home stop yet',
-    unsetHint: 'Set one to book in a single tap',
+    unsetHint: 'Set one to book faster',
     distance: '{{distance}} from your home point',
     privacy:
       'Your location is read once, while the map is open. Only the pin you save is sent.',
     remove: 'Remove home point',
     removeTitle: 'Remove your home point?',
-    removeMessage: 'The pin is deleted. Your home stop stays as it is.',
+    removeMessage: 'The pin is deleted. Your home stop stays.',
     removeConfirm: 'Remove',
     pin: 'Home',
-    instruction: 'Tap the map where you live, or hold the pin and drag it.',
+    instruction: 'Tap where you live, or hold the pin and drag it.',
     locate: 'Use my location',
     locating: 'Finding your location…',
     denied: 'Location is off for Shiftline, so place the pin yourself.',

@@ -15,7 +15,7 @@ export const requests = {
   goesTo: '{{name}} decides this request',
   goesToAdmin: 'Your transport admin decides this request',
   submit: 'Submit',
-  sent: 'Request sent',
+  sent: 'Request sent. We’ll tell you the answer.',
   timePassed: 'That time has passed',
   missing: {
     date: 'Choose a date',
@@ -29,7 +29,7 @@ export const requests = {
     exchange:
       'If approved, you get a seat with pickup at {{time}} and give up your {{held}} seat.',
     no_trip:
-      'No bus has a seat for that time yet. If approved, the transport admin looks for one.',
+      'No seat at that time yet. If approved, the transport admin looks for a bus.',
     already_rode:
       'You have already travelled in this direction for that shift.',
   },
@@ -65,7 +65,7 @@ export const requests = {
   },
   story: {
     pending: 'Waiting for {{approver}} to decide.',
-    expired: 'Nobody decided before the time of the trip.',
+    expired: 'Nobody decided in time.',
     waiting:
       'Approved, waiting for a bus. You keep any seat you have until the transport admin finds one.',
     unmet: 'Approved, but no bus was found in time.',
@@ -89,8 +89,8 @@ export const requests = {
     verdict: {
       seat: 'Seat free on the {{time}}',
       no_trip: 'No trip yet: goes to the transport admin',
-      already_rode: 'Already travelled this way for that shift',
-      time_passed: 'The time has passed',
+      already_rode: 'Can’t be approved: they already travelled',
+      time_passed: 'Can’t be approved: the time has passed',
     },
     replaces: 'Releases their {{time}} seat',
     approve: 'Approve',
@@ -99,7 +99,7 @@ export const requests = {
     declineSpoken: 'Decline {{name}}’s request',
     declineTitle: 'Decline this request?',
     note: 'Note (optional)',
-    noteHint: '{{name}} sees it with your answer',
+    noteHint: 'They see it with your answer',
     confirmDecline: 'Decline request',
     seated: 'Approved. {{name}} has a seat at {{time}}',
     passedOn: 'Approved. The transport admin will find {{name}} a bus',

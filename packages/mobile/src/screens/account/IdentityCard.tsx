@@ -1,8 +1,7 @@
 // Who is signed in, and where they work.
 
-import { Avatar } from '../../components/Avatar';
-import { ListCard } from '../../components/ListCard';
-import { ListRow } from '../../components/ListRow';
+import { Card } from '../../components/Card';
+import { Person } from '../../components/Person';
 import { useAccount } from '../../context/SessionContext';
 import { dotted } from '../../helpers/words';
 
@@ -10,13 +9,12 @@ import { dotted } from '../../helpers/words';
 export function IdentityCard({ detail }: { detail: string | undefined }) {
   const { fullName, email, organisation } = useAccount();
   return (
-    <ListCard>
-      <ListRow
-        leading={<Avatar name={fullName} size={52} />}
-        title={fullName}
-        subtitle={dotted(organisation.name, detail)}
-        note={email}
+    <Card>
+      <Person
+        size="large"
+        name={fullName}
+        lines={[dotted(organisation.name, detail), email]}
       />
-    </ListCard>
+    </Card>
   );
 }

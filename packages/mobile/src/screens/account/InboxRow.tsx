@@ -19,6 +19,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { noticeText } from '../../helpers/words';
 import type { Format } from '../../hooks/useFormat';
+import { useTextRoom } from '../../hooks/useTextRoom';
 import { createStyles } from '../../theme/createStyles';
 import { space, type Tone } from '../../theme/theme';
 
@@ -41,6 +42,7 @@ interface Props {
 export function InboxRow({ record, format, onPress }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const titleRoom = useTextRoom(130);
   const { read } = record;
   const { icon, tone } = LOOKS[record.kind];
   const { title, body } = noticeText(record, format.timezone);
@@ -57,7 +59,7 @@ export function InboxRow({ record, format, onPress }: Props) {
       <IconTile icon={icon} tone={read ? 'neutral' : tone} />
       <View style={styles.text}>
         <View style={styles.heading}>
-          <Text variant={read ? 'body' : 'strong'} style={styles.title}>
+          <Text variant={read ? 'body' : 'strong'} style={titleRoom}>
             {title}
           </Text>
           <View style={styles.stamp}>
@@ -83,8 +85,12 @@ const useStyles = createStyles(colours => ({
     paddingVertical: 14,
   },
   text: { flex: 1, gap: 2 },
-  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
-  title: { flex: 1 },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    columnGap: space.sm,
+  },
   stamp: { flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: 2 },
   dot: {
     width: 8,

@@ -14,6 +14,7 @@ import { errorText } from '../../helpers/errorText';
 import { groupBy } from '../../helpers/groupBy';
 import { useFormat } from '../../hooks/useFormat';
 import { useInbox, useMarkRead, useUnreadCount } from '../../hooks/useInbox';
+import { space } from '../../theme/theme';
 import { InboxRow } from './InboxRow';
 import { useOpenNotice } from './useOpenNotice';
 
@@ -92,5 +93,6 @@ export function InboxScreen() {
 }
 
 const styles = StyleSheet.create({
-  action: { maxWidth: '41%' },
+  // A plain button's label, not its padding, lines up with the cards.
+  action: { marginRight: -space.md },
 });

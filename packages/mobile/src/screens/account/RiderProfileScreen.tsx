@@ -3,17 +3,21 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { Footnote } from '../../components/Footnote';
+import { ListCard } from '../../components/ListCard';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
+import { useAccount } from '../../context/SessionContext';
 import { useMyRoutes } from '../../hooks/useRoutes';
 import { NoRouteState } from '../rider/NoRouteState';
 import { AccountMenu } from './AccountMenu';
 import { HomePickupCard } from './HomePickupCard';
 import { IdentityCard } from './IdentityCard';
+import { RemoveHomeRow } from './RemoveHomeRow';
 
 export function RiderProfileScreen() {
   const { t } = useTranslation();
+  const hasHomePoint = useAccount().homeLat !== null;
   const routes = useMyRoutes();
   return (
     <Screen title={t('common.tabs.Profile')} onRefresh={routes.refetch}>
@@ -24,7 +28,14 @@ export function RiderProfileScreen() {
       <Loaded query={routes}>
         {mine =>
           mine.length === 0 ? (
-            <NoRouteState />
+            <>
+              <NoRouteState />
+              {hasHomePoint && (
+                <ListCard>
+                  <RemoveHomeRow />
+                </ListCard>
+              )}
+            </>
           ) : (
             <>
               <HomePickupCard routes={mine} />

@@ -2,19 +2,15 @@
 
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { hasCode } from '@shiftline/shared/client/apiError';
-import {
-  MAX_NOTE_LENGTH,
-  type ExtraRequest,
-  type RequestToReview,
+import { StyleSheet } from 'react-native';
+import type {
+  ExtraRequest,
+  RequestToReview,
 } from '@shiftline/shared/contracts/requests';
-import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { Field } from '../../components/Field';
+import { Person } from '../../components/Person';
 import { Text } from '../../components/Text';
 import { useToast } from '../../context/ToastContext';
 import { errorText } from '../../helpers/errorText';
@@ -23,6 +19,7 @@ import { useDecision } from '../../hooks/useApprovals';
 import { useFormat } from '../../hooks/useFormat';
 import { useNotificationPrompt } from '../../hooks/useNotificationPrompt';
 import { space } from '../../theme/theme';
+import { DeclineSheet } from './DeclineSheet';
 import { OutlookPills } from './OutlookPills';
 
 export function ApprovalCard({ request }: { request: RequestToReview }) {
@@ -32,9 +29,7 @@ export function ApprovalCard({ request }: { request: RequestToReview }) {
   const toast = useToast();
   const askForNotifications = useNotificationPrompt();
   const approval = useDecision(id, 'approve');
-  const refusal = useDecision(id, 'decline');
   const [declining, setDeclining] = useState(false);
-  const [note, setNote] = useState('');
 
   const journey = dotted(
     format.relativeDay(request.date),
@@ -59,26 +54,9 @@ export function ApprovalCard({ request }: { request: RequestToReview }) {
     askForNotifications();
   }
 
-  const decline = () =>
-    refusal.mutateAsync({ note }).then(
-      () => toast({ message: t('requests.approvals.declined', { name }) }),
-      (error: unknown) =>
-        hasCode(error, 'already_settled') && showFailure(error)
-    );
-
   return (
     <Card style={styles.card}>
-      <View style={styles.rider}>
-        <Avatar name={name} size={40} />
-        <View style={styles.who}>
-          <Text role="heading" variant="strong">
-            {name}
-          </Text>
-          <Text variant="secondary" colour="muted">
-            {journey}
-          </Text>
-        </View>
-      </View>
+      <Person name={name} lines={[journey]} />
       <Text>{request.reason}</Text>
       {outlook && <OutlookPills {...outlook} />}
       <ButtonRow>
@@ -101,36 +79,16 @@ export function ApprovalCard({ request }: { request: RequestToReview }) {
           }
         />
       </ButtonRow>
-
-      <ConfirmSheet
-        destructive
+      <DeclineSheet
+        request={request}
+        journey={journey}
         visible={declining}
-        title={t('requests.approvals.declineTitle')}
-        message={`${name}\n${journey}`}
-        confirmLabel={t('requests.approvals.confirmDecline')}
-        busy={refusal.isPending}
-        error={refusal.error && errorText(refusal.error)}
-        onConfirm={decline}
-        onClose={() => {
-          setDeclining(false);
-          refusal.reset();
-        }}
-      >
-        <Field
-          multiline
-          label={t('requests.approvals.note')}
-          hint={t('requests.approvals.noteHint', { name })}
-          maxLength={MAX_NOTE_LENGTH}
-          value={note}
-          onChangeText={setNote}
-        />
-      </ConfirmSheet>
+        onClose={() => setDeclining(false)}
+      />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: space.md },
-  rider: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  who: { flex: 1 },
 });

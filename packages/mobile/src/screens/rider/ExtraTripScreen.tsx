@@ -17,6 +17,9 @@ import { RequestRow } from './extraTrip/RequestRow';
 import { RequestSheet } from './extraTrip/RequestSheet';
 import { NoRouteState } from './NoRouteState';
 
+/** This much of the form stays in sight above the new row, to say it was sent. */
+const FORM_END_HEIGHT = 260;
+
 export function ExtraTripScreen({
   navigation,
   route,
@@ -32,9 +35,7 @@ export function ExtraTripScreen({
   const scroller = useRef<ScrollView>(null);
   const formHeight = useRef(0);
   const animated = !useReducedMotion();
-  // Halfway shows the new row on a small phone, with the form still in sight.
-  const showList = () =>
-    scroller.current?.scrollTo({ y: formHeight.current / 2, animated });
+  const scrollTo = (y: number) => scroller.current?.scrollTo({ y, animated });
 
   return (
     <Screen
@@ -53,7 +54,11 @@ export function ExtraTripScreen({
         <Loaded query={routes}>
           {own =>
             own.length > 0 ? (
-              <RequestForm routes={own} onSent={showList} />
+              <RequestForm
+                routes={own}
+                onFaultAbove={() => scrollTo(0)}
+                onSent={() => scrollTo(formHeight.current - FORM_END_HEIGHT)}
+              />
             ) : (
               <NoRouteState />
             )

@@ -9,14 +9,12 @@ import { useFormat } from '../../../hooks/useFormat';
 export function OutlookNotice({ verdict, seat }: Outlook) {
   const { t } = useTranslation();
   const format = useFormat();
-  if (verdict === 'no_trip')
-    return <Notice announced message={t('requests.ifApproved.no_trip')} />;
-  if (verdict === 'already_rode')
+  if (verdict === 'no_trip' || verdict === 'already_rode')
     return (
       <Notice
         announced
-        tone="warning"
-        message={t('requests.ifApproved.already_rode')}
+        tone={verdict === 'no_trip' ? 'neutral' : 'warning'}
+        message={t(`requests.ifApproved.${verdict}`)}
       />
     );
   if (!seat) return null;

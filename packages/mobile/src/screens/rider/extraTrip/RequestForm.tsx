@@ -18,7 +18,6 @@ import { DirectionTabs } from '../../../components/DirectionTabs';
 import { FormField } from '../../../components/FormField';
 import { Notice } from '../../../components/Notice';
 import { useAccount } from '../../../context/SessionContext';
-import { useToast } from '../../../context/ToastContext';
 import { errorText } from '../../../helpers/errorText';
 import { useToday } from '../../../hooks/useClock';
 import { useNotificationPrompt } from '../../../hooks/useNotificationPrompt';
@@ -34,13 +33,14 @@ const FIELD_NAMES = newRequestSchema.keyof().options;
 
 interface Props {
   routes: Route[];
+  /** Unlike the reason, a picker takes no focus that would bring it into view. */
+  onFaultAbove: () => void;
   onSent: () => void;
 }
 
-export function RequestForm({ routes, onSent }: Props) {
+export function RequestForm({ routes, onFaultAbove, onSent }: Props) {
   const { t } = useTranslation();
   const { homeStopId, managerName } = useAccount();
-  const toast = useToast();
   const askForNotifications = useNotificationPrompt();
   const submission = useSubmitRequest();
   const routeTo = (direction: Direction) =>
@@ -62,6 +62,8 @@ export function RequestForm({ routes, onSent }: Props) {
   const { errors, isSubmitted } = form.formState;
   const route = routeTo(values.direction);
   const outlook = useOutlook(journeySchema.safeParse(values).data);
+  const isJustSent =
+    submission.isSuccess && !values.desiredTime && !values.reason;
 
   const picked = (name: 'date' | 'desiredTime' | 'stopId') => ({
     value: values[name],
@@ -69,8 +71,9 @@ export function RequestForm({ routes, onSent }: Props) {
       errors[name] &&
       (values[name] ? errors[name].message : t(`requests.missing.${name}`)),
     onChange(value: string) {
-      form.clearErrors('root');
-      form.setValue(name, value, { shouldValidate: isSubmitted });
+      form.setValue(name, value);
+      // All of them, since a time that has passed is mended by a later date.
+      if (isSubmitted) void form.trigger();
     },
   });
 
@@ -87,6 +90,7 @@ export function RequestForm({ routes, onSent }: Props) {
     form.setError(name ?? 'root', {
       message: name ? faults[name] : errorText(error),
     });
+    if (name && name !== 'reason') onFaultAbove();
   }
 
   function send(request: NewRequest) {
@@ -95,7 +99,6 @@ export function RequestForm({ routes, onSent }: Props) {
       onError: showRefusal,
       onSuccess() {
         form.reset({ ...request, desiredTime: '', reason: '' });
-        toast({ message: t('requests.sent'), tone: 'good' });
         onSent();
         askForNotifications();
       },
@@ -134,11 +137,16 @@ export function RequestForm({ routes, onSent }: Props) {
       ) : (
         outlook && <OutlookNotice {...outlook} />
       )}
+      {isJustSent && (
+        <Notice announced tone="good" message={t('requests.sent')} />
+      )}
       <Button
         label={t('requests.submit')}
         busy={submission.isPending}
         disabledReason={route ? undefined : t('requests.noRoute')}
-        onPress={form.handleSubmit(send)}
+        onPress={form.handleSubmit(send, faults => {
+          if (!faults.reason) onFaultAbove();
+        })}
       />
       <DiscardGuard active={values.reason.trim() !== ''} />
     </>

@@ -20,6 +20,7 @@ export function RequestRow({ request, onPress }: Props) {
       title={when}
       subtitle={dotted(direction, summary)}
       note={request.note && t('requests.quoted', { text: request.note })}
+      maxLines={2}
       trailing={<Pill label={status} tone={tone} />}
       onPress={onPress}
     />

@@ -62,6 +62,7 @@ export function RequestSheet({ request, onOpenTrip, onClose }: Props) {
       onClose={onClose}
     >
       <Notice
+        bare
         tone={tone}
         icon={isOpen ? Hourglass : undefined}
         message={story}
@@ -92,7 +93,7 @@ export function RequestSheet({ request, onOpenTrip, onClose }: Props) {
       ) : null}
       <Remark label={t('requests.reason')} text={request.reason} />
       {withdrawal.error && (
-        <Notice tone="bad" message={errorText(withdrawal.error)} />
+        <Notice bare tone="bad" message={errorText(withdrawal.error)} />
       )}
       {stage === 'pending' && (
         <Button
