@@ -6,33 +6,53 @@ import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ThemeScope } from '../context/ThemeContext';
 import { space, themes } from '../theme/theme';
+import { TextGrowth } from './Text';
 
 interface Props extends PropsWithChildren {
   theme: keyof typeof themes;
   ground: string;
   /** Fills the screen behind the content. */
   backdrop?: ReactNode;
+  /** Stays in view while the content scrolls. */
+  footer?: ReactNode;
 }
 
-export function FullScreen({ theme, ground, backdrop, children }: Props) {
+export function FullScreen({
+  theme,
+  ground,
+  backdrop,
+  footer,
+  children,
+}: Props) {
   const insets = useSafeAreaInsets();
   const isDark = themes[theme].scheme === 'dark';
-  const padding = {
-    paddingTop: insets.top + space.sm,
-    paddingBottom: insets.bottom + space.lg,
-  };
+  const bottom = { paddingBottom: insets.bottom + space.lg };
 
   return (
     <ThemeScope name={theme}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      <View style={[styles.screen, { backgroundColor: ground }]}>
-        <View style={StyleSheet.absoluteFill}>{backdrop}</View>
+      <View
+        style={[
+          styles.screen,
+          { backgroundColor: ground, paddingTop: insets.top },
+        ]}
+      >
+        <View style={[StyleSheet.absoluteFill, { top: insets.top }]}>
+          {backdrop}
+        </View>
         <ScrollView
           bounces={false}
-          contentContainerStyle={[styles.content, padding]}
+          // With no control inside it, a keyboard couldn't scroll it otherwise.
+          tabIndex={footer ? 0 : undefined}
+          contentContainerStyle={[styles.content, !footer && bottom]}
         >
           {children}
         </ScrollView>
+        {footer ? (
+          <View style={[styles.footer, bottom]}>
+            <TextGrowth value="limited">{footer}</TextGrowth>
+          </View>
+        ) : null}
       </View>
     </ThemeScope>
   );
@@ -44,6 +64,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: space.md,
     paddingHorizontal: space.lg,
+    paddingTop: space.sm,
     overflow: 'hidden',
   },
+  footer: { paddingHorizontal: space.lg, paddingTop: space.md },
 });

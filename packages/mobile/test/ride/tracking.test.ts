@@ -2,8 +2,11 @@
 
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Linking } from 'react-native';
+import { meApi } from '@shiftline/shared/contracts/me';
+import { routesApi } from '@shiftline/shared/contracts/routes';
 import { trackingApi } from '@shiftline/shared/contracts/tracking';
 import { themes } from '../../src/theme/theme';
+import { refuse } from '../support/fakeServer';
 import { openTab, pass, tap } from '../support/phone';
 import { givenTo, riderPhone, shows, STARTED } from '../support/runningPhones';
 
@@ -177,6 +180,15 @@ test('Home’s card is live, and keeps a late trip that nobody started', async (
   await shows('8 min away');
   await pass(62_000);
   await shows('Last seen 05:10');
+});
+
+test('the meeting point shows even when the route won’t load', async () => {
+  const phone = riderPhone('04:40', {});
+  for (const read of [meApi.routes, routesApi.get])
+    phone.server.on(read, () => refuse(503, 'unavailable', 'Try again'));
+  await track(phone);
+  await shows('Tracking starts when the driver departs');
+  await shows(phone.booking.meetingPoint!);
 });
 
 test('a cancelled trip says so and leads to the others', async () => {

@@ -37,7 +37,13 @@ export function BoardingPass({ booking, onDone }: Props) {
   useAnnouncement(`${title}. ${trip}`);
 
   return (
-    <FullScreen theme="feature" ground={good}>
+    <FullScreen
+      theme="feature"
+      ground={good}
+      footer={
+        <Button label={t('common.done')} variant="inverse" onPress={onDone} />
+      }
+    >
       <View style={styles.body}>
         <View aria-hidden style={styles.halo}>
           <View style={[styles.disc, isShort && styles.smallDisc]}>
@@ -67,7 +73,6 @@ export function BoardingPass({ booking, onDone }: Props) {
           </ListCard>
         </ThemeScope>
       </View>
-      <Button label={t('common.done')} variant="inverse" onPress={onDone} />
     </FullScreen>
   );
 }

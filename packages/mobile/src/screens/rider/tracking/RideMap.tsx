@@ -12,7 +12,7 @@ import { useBusRoute } from '../../../hooks/useRoutes';
 import { BoardingPass } from '../scan/BoardingPass';
 import { RideButtons } from './RideButtons';
 import { RideHeader } from './RideHeader';
-import { RideStops } from './RideStops';
+import { PickupStop, RideStops } from './RideStops';
 import { useRideScene } from './useRideScene';
 
 interface Props {
@@ -67,6 +67,9 @@ export function RideMap({ booking, ride, onFindTrip }: Props) {
     >
       {route && !ride.isOver && (
         <RideStops booking={booking} route={route} ride={ride} />
+      )}
+      {!route && booking.status === 'booked' && (
+        <PickupStop booking={booking} />
       )}
     </MapSheet>
   );

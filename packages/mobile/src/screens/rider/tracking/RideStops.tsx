@@ -20,6 +20,17 @@ interface Props {
   ride: Ride;
 }
 
+/** Until the route has loaded, the booking still knows where to wait. */
+export function PickupStop({ booking }: Pick<Props, 'booking'>) {
+  const pickup = {
+    id: booking.stopId,
+    name: booking.stopName,
+    note: booking.meetingPoint,
+    highlighted: true,
+  };
+  return <StopTimeline stops={[pickup]} />;
+}
+
 export function RideStops({ booking, route, ride }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
