@@ -22,7 +22,9 @@ test('each trip shows the rider’s pickup, its seats, and what stands in the wa
   expect(row('05:18')).toHaveTextContent(/0 seats left.*Trip full/);
   expect(row('06:18')).toHaveTextContent(/Cancelled/);
   expect(row('06:18')).not.toHaveTextContent(/seats left/);
-  expect(row('07:18')).toHaveTextContent(/1 seat left.*Booked.*pharmacy/);
+  expect(row('07:18')).toHaveTextContent(
+    /1 seat left.*Booked.*From Market.*pharmacy/
+  );
   expect(row('08:18')).toHaveTextContent(/Not open yet/);
   expect(screen.getAllByRole('tab', { name: /January/ })).toHaveLength(8);
   expect(screen.getByLabelText('Friday 15 January, booked')).toBeVisible();

@@ -1,5 +1,6 @@
 // A proposed trip with its tick.
 
+import Ban from 'lucide-react-native/icons/ban';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
@@ -27,6 +28,7 @@ export function ProposalRow({
 }: Props) {
   const { t } = useTranslation();
   const isFull = proposal.trip.seatsLeft === 0;
+  const emptyMark = isFull ? Ban : Circle;
   return (
     <SeatRow
       seat={proposedSeat(proposal, routes)}
@@ -37,7 +39,7 @@ export function ProposalRow({
       leading={
         <Icon
           size={24}
-          icon={ticked ? CircleCheck : Circle}
+          icon={ticked ? CircleCheck : emptyMark}
           colour={ticked ? 'accent' : 'muted'}
         />
       }

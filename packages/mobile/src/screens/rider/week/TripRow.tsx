@@ -47,7 +47,10 @@ export function TripRow({ trip, offer, stops, findTripHome }: Props) {
   });
   const notes = [
     offer.kind === 'booked' &&
-      dotted(offer.held.stopName, offer.held.meetingPoint),
+      dotted(
+        t('booking.fromStop', { stop: offer.held.stopName }),
+        offer.held.meetingPoint
+      ),
     trip.direction === 'to_home' &&
       trip.shiftDate < date &&
       t('booking.endsNightShift', {
