@@ -19,7 +19,7 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
 /** Three lines. On a phone it grows from there with what is typed. */
-const MULTILINE_HEIGHT = 80;
+const MULTILINE_HEIGHT = 58;
 
 export interface FieldProps extends FieldFrameProps, TextInputProps {
   icon?: LucideIcon;
@@ -94,6 +94,6 @@ const useStyles = createStyles(colours => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  tall: { textAlignVertical: 'top' },
+  tall: { marginVertical: 10, paddingVertical: 0, textAlignVertical: 'top' },
   reveal: { marginRight: -space.md },
 }));

@@ -25,7 +25,6 @@ import { FooterBar } from './FooterBar';
 import { GoBackButton } from './GoBackButton';
 import { OfflineBanner } from './OfflineBanner';
 import { SceneMap, type Scene } from './SceneMap';
-import { TextGrowth } from './Text';
 
 const HANDLE_HEIGHT = 24;
 /** The map keeps this much, unless that leaves the sheet under its share. */
@@ -70,7 +69,7 @@ export function MapSheet({
   const low = Math.min(HANDLE_HEIGHT + headerHeight + paddingBottom, open - 1);
   const snapPoints = useMemo(() => [low, open], [low, open]);
   const covered = {
-    top: insets.top + heights.compact,
+    top: insets.top + space.sm + heights.compact,
     bottom: lowered ? low : open,
   };
 
@@ -83,9 +82,7 @@ export function MapSheet({
         <View style={[styles.overlay, { top: insets.top }]}>
           <GoBackButton floating />
           <View style={styles.banner}>
-            <TextGrowth value="limited">
-              <OfflineBanner floating />
-            </TextGrowth>
+            <OfflineBanner floating />
           </View>
           <View style={styles.mapAction}>{mapAction}</View>
         </View>
@@ -146,7 +143,7 @@ const useStyles = createStyles(colours => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    pointerEvents: 'box-none',
+    pointerEvents: 'none',
   },
   mapAction: { width: heights.compact, pointerEvents: 'box-none' },
   ground: {

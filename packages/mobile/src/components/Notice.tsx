@@ -81,6 +81,6 @@ const styles = StyleSheet.create({
     gap: 10,
     padding: space.md,
   },
-  bare: { padding: 0 },
+  bare: { paddingHorizontal: 0, paddingVertical: space.xs },
   text: { flex: 1, minWidth: 0, fontSize: 14, lineHeight: 20 },
 });

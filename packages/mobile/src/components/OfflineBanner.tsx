@@ -13,6 +13,8 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 const ICONS = { offline: WifiOff, connecting: RefreshCw };
+/** Any more, and on a small phone it wraps and hides the map's pins. */
+const FLOATING_GROWTH = 1.15;
 
 interface Props {
   /** A query's `dataUpdatedAt`. By default, the latest of the saved ones. */
@@ -47,7 +49,12 @@ export function OfflineBanner({ updatedAt, floating }: Props) {
       style={[styles.banner, floating && styles.floating]}
     >
       <Icon icon={ICONS[cause]} size={15} colour="warning" />
-      <Text variant="caption" colour="warning" style={styles.text}>
+      <Text
+        variant="caption"
+        colour="warning"
+        style={styles.text}
+        {...(floating && { maxFontSizeMultiplier: FLOATING_GROWTH })}
+      >
         {describe()}
       </Text>
     </View>

@@ -49,6 +49,7 @@ test('at 00:30 on 1 April the form sends 1 April and the home stop’s twin', as
   expect(
     screen.getByRole('button', { name: /Today · 04:00/ })
   ).toHaveTextContent(/Pending/);
+  expect(screen.getByText(/^Request sent/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Reason')).toHaveDisplayValue('');
   expect(device.tray.requestPermission).toHaveBeenCalledTimes(1);
 });
@@ -122,6 +123,8 @@ test('typed text survives a failed submit, and leaving asks first', async () => 
   server.network = 'offline';
   await tap('Submit');
   expect(screen.getByText('No connection')).toBeOnTheScreen();
+  await pick('Time', '18:30');
+  expect(screen.queryByText('No connection')).toBeNull();
 
   await tap('Back');
   await tap('Keep editing');

@@ -38,6 +38,7 @@ export const profile = {
     removeConfirm: 'Remove',
     pin: 'Home',
     instruction: 'Tap where you live, or hold the pin and drag it.',
+    withoutMap: 'Use your location, or choose a stop.',
     locate: 'Use my location',
     locating: 'Finding your location…',
     denied: 'Location is off for Shiftline, so place the pin yourself.',

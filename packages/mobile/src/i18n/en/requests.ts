@@ -89,8 +89,8 @@ export const requests = {
     verdict: {
       seat: 'Seat free on the {{time}}',
       no_trip: 'No trip yet: goes to the transport admin',
-      already_rode: 'Can’t be approved: they already travelled',
-      time_passed: 'Can’t be approved: the time has passed',
+      already_rode: 'Can’t approve: already travelled that shift',
+      time_passed: 'Can’t approve: the time has passed',
     },
     replaces: 'Releases their {{time}} seat',
     approve: 'Approve',

@@ -20,6 +20,7 @@ import { Notice } from '../../components/Notice';
 import { PickerField } from '../../components/PickerField';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { useDevice } from '../../context/DeviceContext';
 import { useAccount } from '../../context/SessionContext';
 import { useTheme } from '../../context/ThemeContext';
 import { errorText } from '../../helpers/errorText';
@@ -50,6 +51,7 @@ export function SetHomeScreen() {
 function HomeEditor({ route, saved }: { route: Route; saved: RiderHome }) {
   const { t } = useTranslation();
   const { colours } = useTheme();
+  const guidance = useDevice().MapView ? 'instruction' : 'withoutMap';
   const finish = useFinish();
   const save = useSaveHome();
   const { here, stops, stop, pin, ...draft } = useHomeDraft(route, saved);
@@ -103,7 +105,7 @@ function HomeEditor({ route, saved }: { route: Route; saved: RiderHome }) {
             {t('profile.home.title')}
           </Text>
           <Text variant="secondary" colour="muted" aria-live="polite">
-            {t(`profile.home.${here.status ?? 'instruction'}`)}
+            {t(`profile.home.${here.status ?? guidance}`)}
           </Text>
         </>
       }
