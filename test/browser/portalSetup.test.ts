@@ -37,9 +37,6 @@ test('a stop is placed and dragged on the map, and takes over the riders of anot
   await map.click({ position: { x: 450, y: 350 } });
   await fillIn(added, { 'Stop name': 'Library', 'After departure': '21' });
   const placed = await added.getByLabel('Coordinates').inputValue();
-  await fillIn(added, { Coordinates: 'https://maps.app.goo.gl/x7Kq' });
-  await expect(added).toContainText('This link holds no coordinates');
-  await fillIn(added, { Coordinates: placed });
   await map
     .getByRole('button', { name: 'Library' })
     .dragTo(map, { targetPosition: { x: 400, y: 400 }, steps: 4 });
@@ -64,6 +61,31 @@ test('a stop is placed and dragged on the map, and takes over the riders of anot
   expect(items).toMatchObject([{ kind: 'trip_changed' }]);
   await visit(page, 'Vehicles');
   await expect(page.getByRole('table')).toContainText('KT 4821');
+});
+
+test('a stop added to a saved route to work is a pickup, before the workplace', async () => {
+  const site = await createSite(product);
+  const page = await product.openPortal(site.admin, {
+    path: `/routes/${site.toWork.id}`,
+  });
+  const added = page.getByRole('group', { name: 'Stop 5' });
+
+  await press(page, 'Add stop');
+  await fillIn(added, {
+    'Stop name': 'Library',
+    Coordinates: 'https://maps.app.goo.gl/x7Kq',
+  });
+  await expect(added).toContainText('This link holds no coordinates');
+  await page
+    .getByRole('region', { name: 'Stops on the map' })
+    .click({ position: { x: 450, y: 350 } });
+  await press(page, 'Save route');
+
+  await expect(page.getByText('Route saved')).toBeVisible();
+  await expect(page.getByRole('listitem')).toContainText([
+    /^5Library\+32 min$/,
+    /^6Plant gate 2Workplace/,
+  ]);
 });
 
 test('people are filtered in the address, given a route together, and deactivated', async () => {
@@ -183,10 +205,12 @@ test('a second admin signs in on a tablet with a temporary password, and changes
 
   await page.getByLabel('Booking closes').fill('45');
   await page.getByLabel('Keep bus positions for').fill('7');
+  await expect(page.getByText('aren’t saved yet')).toBeVisible();
   await press(page, 'Save settings');
   await expect(page.getByRole('dialog')).toContainText('older than 7 days');
   await press(page, 'Save and apply');
   await expect(page.getByText('Settings saved')).toBeVisible();
+  await expect(page.getByText('aren’t saved yet')).toBeHidden();
   const { organisation } = await product.as(site.rider).call(meApi.get);
   expect(organisation.bookingCutoffMin).toBe(45);
 

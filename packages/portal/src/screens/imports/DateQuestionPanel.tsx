@@ -3,28 +3,14 @@
 import { Button, Group, Stack } from '@mantine/core';
 import {
   dateOrderSchema,
-  type DateOrder,
   type DateQuestion,
 } from '@shiftline/shared/contracts/admin/imports';
-import { formatDate } from '@shiftline/shared/rules/time';
 import { CalendarSearch } from 'lucide-react';
 import { EmptyState } from '../../components/EmptyState';
 import { FailureBanner } from '../../components/FailureBanner';
-import { Panel } from '../../components/Panel';
+import { PagePanel } from '../../components/Panel';
 import { useRecheck } from '../../hooks/useImports';
-
-const ORDER_NAMES: Record<DateOrder, string> = {
-  day_first: 'Day first',
-  month_first: 'Month first',
-};
-
-/** "Day first: 2 March 2027" */
-export function readingOf({ readings }: DateQuestion, order: DateOrder) {
-  const date = readings[order];
-  return (
-    ORDER_NAMES[order] + (date ? `: ${formatDate(date, 'D MMMM YYYY')}` : '')
-  );
-}
+import { readingOf } from './words';
 
 interface DateQuestionPanelProps {
   importId: string;
@@ -56,7 +42,7 @@ export function DateQuestionPanel({
     </Stack>
   );
   return (
-    <Panel flex={1} display="flex">
+    <PagePanel>
       <EmptyState
         icon={CalendarSearch}
         tone="warning"
@@ -66,6 +52,6 @@ export function DateQuestionPanel({
         The dates in this file don’t show whether the day or the month comes
         first. Your answer applies to the whole column.
       </EmptyState>
-    </Panel>
+    </PagePanel>
   );
 }

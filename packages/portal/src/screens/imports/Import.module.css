@@ -1,3 +1,5 @@
+/* An import's notices and rows. */
+
 .notices:empty {
   display: none;
 }
@@ -13,7 +15,7 @@
 }
 
 .cell {
-  max-width: 16rem;
+  max-width: 8.75rem;
   font-variant-numeric: normal;
   overflow-wrap: break-word;
 
@@ -40,9 +42,14 @@ table:has(.verdict) tr > :last-child {
   background: var(--colour-card);
 }
 
+@media (width >= 80em) {
+  .cell:is([data-field='email'], [data-field='manager']) {
+    max-width: 18rem;
+  }
+}
+
 @media (width < 80em) {
   .cell {
-    max-width: 8.75rem;
     font-size: var(--mantine-font-size-xs);
   }
 }

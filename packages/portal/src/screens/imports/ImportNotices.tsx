@@ -6,10 +6,9 @@ import { countOf } from '@shiftline/shared/rules/counts';
 import { Banner } from '../../components/Banner';
 import { toastFailure } from '../../helpers/toast';
 import { useRecheck } from '../../hooks/useImports';
-import { readingOf } from './DateQuestionPanel';
 import classes from './Import.module.css';
 import { ShiftQuestion } from './ShiftQuestion';
-import { KIND_WORDS, readyCount } from './words';
+import { KIND_WORDS, readingOf, readyCount } from './words';
 
 function DateAnswer({
   job: { id, dateQuestion, dateOrder },
@@ -71,7 +70,11 @@ export function ImportNotices({ job }: { job: ImportJob }) {
         </>
       )}
       {job.remarks.length > 0 && (
-        <Banner tone="neutral">{job.remarks.join(' ')}</Banner>
+        <Banner tone="neutral">
+          {job.remarks.map(remark => (
+            <div key={remark}>{remark}</div>
+          ))}
+        </Banner>
       )}
     </Stack>
   );

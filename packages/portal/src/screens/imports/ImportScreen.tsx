@@ -11,7 +11,7 @@ import { useParams } from 'react-router';
 import { EmptyState } from '../../components/EmptyState';
 import { FigureCards } from '../../components/FigureCards';
 import { PageHeader } from '../../components/PageHeader';
-import { Panel } from '../../components/Panel';
+import { PagePanel } from '../../components/Panel';
 import { QueryView } from '../../components/QueryView';
 import { useApiQuery } from '../../hooks/useApi';
 import { useOrgTime } from '../../hooks/useOrgTime';
@@ -39,11 +39,11 @@ const FIGURES = [
 function ImportBody({ job }: { job: ImportJob }) {
   if (job.failure)
     return (
-      <Panel flex={1} display="flex">
+      <PagePanel>
         <EmptyState icon={FileX} tone="bad" title="This file couldn’t be read">
           {job.failure}
         </EmptyState>
-      </Panel>
+      </PagePanel>
     );
   if (job.dateQuestion && !job.dateOrder)
     return <DateQuestionPanel importId={job.id} question={job.dateQuestion} />;
@@ -89,7 +89,7 @@ export function ImportScreen() {
       >
         {loaded && <ImportSteps done={STEPS_DONE[loaded.status]} />}
       </PageHeader>
-      <QueryView query={query}>
+      <QueryView query={query} fillsPage>
         {job => (
           <>
             <ImportBody job={job} />

@@ -1,10 +1,13 @@
-// What each kind of import calls things.
+// What an import's pages call things.
 
 import type {
+  DateOrder,
+  DateQuestion,
   ImportKind,
   ImportSummary,
 } from '@shiftline/shared/contracts/admin/imports';
 import { countOf, countPeople } from '@shiftline/shared/rules/counts';
+import { formatDate } from '@shiftline/shared/rules/time';
 
 export const KIND_WORDS = {
   shifts: {
@@ -51,4 +54,17 @@ export function outcomeNames({ kind, status }: ImportSummary) {
         error: 'Need attention',
         ready: 'Ready',
       };
+}
+
+const ORDER_NAMES: Record<DateOrder, string> = {
+  day_first: 'Day first',
+  month_first: 'Month first',
+};
+
+/** "Day first: 2 March 2027" */
+export function readingOf({ readings }: DateQuestion, order: DateOrder) {
+  const date = readings[order];
+  return (
+    ORDER_NAMES[order] + (date ? `: ${formatDate(date, 'D MMMM YYYY')}` : '')
+  );
 }

@@ -39,7 +39,7 @@ function ArchivedBanner({ id }: { id: string }) {
   });
   return (
     <Banner
-      tone="neutral"
+      tone="accent"
       remedy={{
         label: 'Restore',
         onClick: () => restore.run({ params: { id } }),

@@ -15,7 +15,7 @@ function SavedRoute({ id }: { id: string }) {
   return (
     <>
       {!query.data && <PageHeader title="Route" parent={ROUTES_PAGE} />}
-      <QueryView query={query}>
+      <QueryView query={query} fillsPage>
         {route => (
           <RouteEditor key={attempt} route={route} onStartAgain={startAgain} />
         )}

@@ -62,10 +62,7 @@ export function StopList({ form, editing, saved }: StopListProps) {
         ))}
       </ol>
       {!archived && editing.hasRoom && (
-        <AddButton
-          variant="light"
-          onClick={() => editing.addAfter(stops.length - 1)}
-        >
+        <AddButton variant="light" onClick={() => editing.add()}>
           Add stop
         </AddButton>
       )}

@@ -1,7 +1,8 @@
 // One stop of the timeline. It opens for editing, and stays open while faulty.
 
-import { Text, UnstyledButton } from '@mantine/core';
+import { Text, UnstyledButton, useMatches } from '@mantine/core';
 import { ArrowDown, ArrowUp, Plus, Trash2 } from 'lucide-react';
+import { useEffect, useRef } from 'react';
 import { RowMenu } from '../../components/RowMenu';
 import { StatusPill } from '../../components/StatusPill';
 import { isAtWorkplace, pointOf, stopTitle } from './routeDraft';
@@ -20,10 +21,19 @@ export function StopRow({ readOnly, onRemove, ...fields }: StopRowProps) {
   const isFaulty = Object.keys(form.errors).some(path =>
     path.startsWith(`stops.${index}.`)
   );
-  const isOpen = isFaulty || editing.openKey === stop.key;
+  const isChosen = editing.openKey === stop.key;
+  const isOpen = isFaulty || isChosen;
+
+  // It may have been chosen on the map. Under the map, scrolling would hide that.
+  const row = useRef<HTMLLIElement>(null);
+  const besideMap = useMatches({ base: false, md: true });
+  useEffect(() => {
+    if (isChosen && besideMap)
+      row.current?.scrollIntoView({ block: 'nearest' });
+  }, [isChosen, besideMap]);
 
   return (
-    <li className={classes.stop}>
+    <li ref={row} className={classes.stop}>
       <div className={classes.heading}>
         <UnstyledButton
           className={classes.summary}
@@ -72,7 +82,7 @@ export function StopRow({ readOnly, onRemove, ...fields }: StopRowProps) {
               editing.hasRoom && {
                 label: 'Add a stop after',
                 icon: Plus,
-                onClick: () => editing.addAfter(index),
+                onClick: () => editing.add(index),
               },
               length > 1 && {
                 label: 'Remove',

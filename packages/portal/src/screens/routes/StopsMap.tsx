@@ -8,6 +8,9 @@ import { usePalette } from '../../theme/usePalette';
 import { pointOf, stopTitle, type StopDraft } from './routeDraft';
 import type { StopEditing } from './useStopEditing';
 
+/** Past this many stops, only every second or third is numbered. */
+const MAX_LABELS = 20;
+
 interface StopsMapProps {
   stops: StopDraft[];
   editing: StopEditing;
@@ -17,11 +20,13 @@ interface StopsMapProps {
 export function StopsMap({ stops, editing, saved }: StopsMapProps) {
   const { accentFill: colour } = usePalette();
   const canEdit = !saved?.archived;
+  const labelEvery = Math.ceil(stops.length / MAX_LABELS);
   const markers = stops.flatMap((stop, index): SceneMarker[] => {
     const point = pointOf(stop);
     if (!point) return [];
     const name = stopTitle(stop, index);
     const isOpen = stop.key === editing.openKey;
+    const number = index % labelEvery === 0 ? String(index + 1) : undefined;
     return [
       {
         id: stop.key,
@@ -29,7 +34,7 @@ export function StopsMap({ stops, editing, saved }: StopsMapProps) {
         point,
         colour,
         name,
-        label: isOpen ? name : String(index + 1),
+        label: isOpen ? name : number,
         onPress: () => editing.open(stop.key),
         ...(canEdit && {
           onDragEnd(dropped) {

@@ -96,6 +96,12 @@ export const inputOf = (draft: RouteDraft) => ({
   })),
 });
 
+/** The index that a new stop follows: the last, short of a workplace that ends the route. */
+export function lastBeforeWorkplace(stops: StopDraft[]) {
+  const index = stops.findLastIndex(({ atWorkplace }) => !atWorkplace);
+  return index < 0 ? stops.length - 1 : index;
+}
+
 /** Two stops trade places. The minutes stay put, so they remain in order. */
 export function swapStops(stops: StopDraft[], from: number, to: number) {
   const [moving, displaced] = [stops[from], stops[to]];

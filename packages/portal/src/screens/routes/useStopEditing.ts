@@ -6,6 +6,7 @@ import type { Point } from '@shiftline/shared/rules/geo';
 import { useState } from 'react';
 import { formatCoordinates } from '../../helpers/coordinates';
 import {
+  lastBeforeWorkplace,
   newStop,
   pointOf,
   swapStops,
@@ -37,11 +38,7 @@ export function useStopEditing(form: RouteForm) {
     form.clearFieldError(`stops.${index}.lng`);
   }
 
-  /** It goes after the open stop, or else at the end. */
-  function add(
-    point?: Point,
-    after = openIndex < 0 ? stops.length - 1 : openIndex
-  ) {
+  function add(after = lastBeforeWorkplace(stops), point?: Point) {
     if (!hasRoom) return;
     const stop = newStop(stops[after], point);
     const latest = Number(stops[after + 1]?.offsetMin ?? Infinity);
@@ -53,6 +50,13 @@ export function useStopEditing(form: RouteForm) {
   const place = (index: number, point: Point) =>
     setCoordinates(index, formatCoordinates(point));
 
+  /** Places the open stop if it still needs that, and otherwise adds one. */
+  function pressMap(point: Point) {
+    const openStop = stops[openIndex];
+    if (openStop && !pointOf(openStop)) place(openIndex, point);
+    else add(openStop && openIndex, point);
+  }
+
   return {
     openKey,
     open,
@@ -61,11 +65,8 @@ export function useStopEditing(form: RouteForm) {
     place,
     setCoordinates,
     frameAll: () => setFramed(pointsOf(form.getValues().stops)),
-    addAfter: (index: number) => add(undefined, index),
-    pressMap: (point: Point) =>
-      stops[openIndex]?.coordinates === ''
-        ? place(openIndex, point)
-        : add(point),
+    add,
+    pressMap,
     swap: (from: number, to: number) => setStops(swapStops(stops, from, to)),
     remove: (stop: StopDraft, heirKey?: string) =>
       setStops(withoutStop(stops, stop, heirKey)),
