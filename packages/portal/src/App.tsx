@@ -23,7 +23,7 @@ export function App({ map }: { map: MapView }) {
       cssVariablesResolver={cssVariables}
       defaultColorScheme="auto"
     >
-      <Notifications position="top-center" limit={3} data-no-print />
+      <Notifications position="bottom-center" limit={3} data-no-print />
       <QueryClientProvider client={queryClient}>
         <MapViewContext value={map}>
           <RouterProvider router={router} />

@@ -9,7 +9,6 @@ export interface Column<Row, Sort extends string = string> {
   title: string;
   render: (row: Row) => ReactNode;
   sort?: Sort;
-  align?: 'left' | 'center' | 'right';
   width?: number | string;
   /** Leaves the title to screen readers. */
   hideTitle?: boolean;
@@ -36,14 +35,14 @@ interface ColumnHeadingProps<Row, Sort extends string> {
 }
 
 export function ColumnHeading<Row, Sort extends string>({
-  column: { title, sort, align, width, hideTitle },
+  column: { title, sort, width, hideTitle },
   sorting,
 }: ColumnHeadingProps<Row, Sort>) {
   const order = sorting && sorting.sort === sort ? sorting.order : 'none';
   const { name, icon: Icon } = ORDERS[order];
   const text = hideTitle ? <VisuallyHidden>{title}</VisuallyHidden> : title;
   return (
-    <Table.Th scope="col" ta={align} w={width} aria-sort={name}>
+    <Table.Th scope="col" w={width} aria-sort={name}>
       {sort && sorting ? (
         <UnstyledButton
           className={classes.sorter}

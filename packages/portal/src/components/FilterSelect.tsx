@@ -4,7 +4,6 @@ import { Select } from '@mantine/core';
 
 interface FilterSelectProps<Value extends string> {
   label: string;
-  placeholder?: string;
   options: Record<Value, string>;
   value: NoInfer<Value> | null | undefined;
   onChange: (value: NoInfer<Value> | null) => void;
@@ -12,7 +11,6 @@ interface FilterSelectProps<Value extends string> {
 
 export function FilterSelect<Value extends string>({
   label,
-  placeholder = `Any ${label.toLowerCase()}`,
   options,
   value,
   onChange,
@@ -20,7 +18,7 @@ export function FilterSelect<Value extends string>({
   return (
     <Select
       aria-label={label}
-      placeholder={placeholder}
+      placeholder={`Any ${label.toLowerCase()}`}
       w={156}
       clearable
       allowDeselect

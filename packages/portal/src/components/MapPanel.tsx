@@ -8,11 +8,9 @@ import classes from './MapPanel.module.css';
 
 interface MapPanelProps extends Omit<MapScene, 'scheme'> {
   label: string;
-  /** It stretches with its row unless given. */
-  height?: number | string;
 }
 
-export function MapPanel({ label, height, ...scene }: MapPanelProps) {
+export function MapPanel({ label, ...scene }: MapPanelProps) {
   const MapView = useMapView();
   const scheme = useScheme();
   return (
@@ -20,8 +18,7 @@ export function MapPanel({ label, height, ...scene }: MapPanelProps) {
       component="section"
       aria-label={label}
       className={classes.panel}
-      h={height}
-      mih={height ?? 320}
+      mih={320}
       data-no-print
     >
       <div className={classes.canvas}>

@@ -61,6 +61,7 @@ export function SearchPicker<Item extends { id: string }>({
   const name = shown ? nameOf(shown) : '';
   const { items = [], total = 0 } = matches ?? {};
   const waiting = failure ? describeFailure(failure) : 'Searching…';
+  const unnamed = failure ? 'Name not loaded' : 'Loading…';
   const canClear = clearable && value && !input.disabled;
 
   const { selectFirstOption, targetRef } = combobox;
@@ -116,7 +117,7 @@ export function SearchPicker<Item extends { id: string }>({
           }
           rightSectionPointerEvents={canClear ? 'all' : 'none'}
           {...input}
-          placeholder={value && !shown ? 'Loading…' : input.placeholder}
+          placeholder={value && !shown ? unnamed : input.placeholder}
           value={typed ?? name}
           onChange={event => {
             onType(event.currentTarget.value);

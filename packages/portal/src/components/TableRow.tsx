@@ -32,10 +32,8 @@ function RowOfCells<Row>({
       onClick={event => isOnRowItself(event) && onClick?.(row)}
     >
       {tickCell}
-      {columns.map(({ title, align, render }) => (
-        <Table.Td key={title} ta={align}>
-          {render(row)}
-        </Table.Td>
+      {columns.map(({ title, render }) => (
+        <Table.Td key={title}>{render(row)}</Table.Td>
       ))}
     </Table.Tr>
   );

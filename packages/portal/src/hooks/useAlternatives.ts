@@ -6,7 +6,7 @@ import { useTripNames } from './useTripNames';
 
 export function useAlternatives(tripId: string) {
   const { optionName } = useTripNames();
-  const { data, error, refetch } = useApiQuery(adminTripsApi.alternatives, {
+  const { data, error } = useApiQuery(adminTripsApi.alternatives, {
     params: { id: tripId },
   });
   const options = data?.items.map(trip => ({
@@ -14,5 +14,5 @@ export function useAlternatives(tripId: string) {
     label: optionName(trip, `${trip.seatsLeft} free`),
     seatsLeft: trip.seatsLeft,
   }));
-  return { data: options, error, refetch };
+  return { data: options, error };
 }

@@ -5,8 +5,9 @@ import {
   tripListQuery,
 } from '@shiftline/shared/contracts/admin/trips';
 import { dateSchema } from '@shiftline/shared/contracts/fields';
-import { addDays, weekdayOf } from '@shiftline/shared/rules/time';
+import { addDays } from '@shiftline/shared/rules/time';
 import { z } from 'zod';
+import { mondayOf } from '../helpers/mondayOf';
 import { useAddressQuery } from './useAddressQuery';
 import { useApiQuery } from './useApi';
 import { useOrgTime } from './useOrgTime';
@@ -21,7 +22,7 @@ export type TripPeriod = Pick<z.infer<typeof addressSchema>, 'view' | 'date'>;
 
 export function datesOf({ view, date }: TripPeriod) {
   if (view !== 'week') return { from: date, to: date };
-  const monday = addDays(date, 1 - weekdayOf(date));
+  const monday = mondayOf(date);
   return { from: monday, to: addDays(monday, 6) };
 }
 
@@ -33,12 +34,10 @@ export function useTripList() {
   });
   const { view, date, ...filters } = query;
   const period = datesOf({ view, date });
-  const dates = { day: period, week: period, coming: { from: today }, all: {} }[
-    view
-  ];
+  const dates = { day: period, week: period, coming: { from: today }, all: {} };
   const result = useApiQuery(
     adminTripsApi.list,
-    { query: { ...filters, ...dates } },
+    { query: { ...filters, ...dates[view] } },
     { keepPrevious: true }
   );
   return { query, set, result };

@@ -76,6 +76,6 @@
 
 @media print {
   .page {
-    padding: 0;
+    padding: 0 0.5rem;
   }
 }

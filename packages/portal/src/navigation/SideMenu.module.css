@@ -37,8 +37,7 @@
   font-weight: 500;
   text-decoration: none;
 
-  &:hover,
-  &:global(.pending) {
+  &:hover {
     background: var(--colour-inset);
     color: var(--colour-text);
   }

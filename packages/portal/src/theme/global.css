@@ -106,11 +106,18 @@ h2 {
   overflow-wrap: anywhere;
 }
 
+/* In the opposite scheme, to stand out from the card that it covers. */
 .mantine-Notification-root {
   width: fit-content;
   max-width: 100%;
   margin-inline: auto;
-  border: 1px solid var(--colour-line);
+  background: var(--colour-text);
+}
+
+.mantine-Notification-description,
+.mantine-Notification-closeButton {
+  background: none;
+  color: var(--colour-card);
 }
 
 @media (pointer: coarse) {

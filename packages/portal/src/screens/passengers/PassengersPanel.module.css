@@ -1,3 +1,12 @@
+/* The passenger list, on screen and on paper. */
+
+@media screen {
+  .panel {
+    display: flex;
+    flex-direction: column;
+  }
+}
+
 /* On paper each rider gets a box for the driver to tick. */
 .box {
   display: none;

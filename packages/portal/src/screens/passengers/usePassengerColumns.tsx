@@ -28,6 +28,7 @@ export function usePassengerColumns(): Column<AdminPassenger>[] {
   return [
     {
       title: 'Rider',
+      width: '32%',
       render: ({ fullName, noMailbox }) => (
         <TwoLines primary={fullName} secondary={noMailbox && 'No mailbox'} />
       ),

@@ -126,7 +126,7 @@ export function ReportCharts({ range, days }: ReportChartsProps) {
           valueFormatter={formatNumber}
         />
       </Panel>
-      <SimpleGrid cols={{ base: 1, md: 2 }}>
+      <SimpleGrid cols={{ base: 1, sm: 2 }}>
         <RatePanel
           title="No-show rate"
           meaning="Booked riders who never checked in"

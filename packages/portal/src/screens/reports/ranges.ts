@@ -6,14 +6,9 @@ import type {
   ReportRange,
 } from '@shiftline/shared/contracts/admin/reports';
 import { addToGroup, noFigures } from '@shiftline/shared/rules/figures';
-import {
-  addDays,
-  daysBetween,
-  formatDate,
-  weekdayOf,
-} from '@shiftline/shared/rules/time';
+import { addDays, daysBetween, formatDate } from '@shiftline/shared/rules/time';
+import { mondayOf } from '../../helpers/mondayOf';
 
-const mondayOf = (date: string) => addDays(date, 1 - weekdayOf(date));
 const firstOfMonth = (date: string) => `${date.slice(0, 7)}-01`;
 
 export const lastDays = (today: string, days: number): [string, string] => [

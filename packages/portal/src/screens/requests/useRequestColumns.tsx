@@ -62,7 +62,7 @@ export function useRequestColumns(
     {
       title: 'Rider',
       sort: 'riderName',
-      width: '16%',
+      width: '18%',
       render: row => (
         <TwoLines primary={row.riderName} secondary={row.routeName} />
       ),

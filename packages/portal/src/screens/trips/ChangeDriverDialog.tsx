@@ -75,9 +75,11 @@ export function ChangeDriverDialog({
       {driver && <Overlaps trips={trips} driver={driver} />}
       {reach && (
         <Text size="sm" c="dimmed">
-          {countOf(reach.people, 'rider')} and the drivers will be told. Later
-          timetable edits will leave these trips alone, so for a lasting change
-          edit the timetable instead.
+          {reach.people > 0
+            ? `${countOf(reach.people, 'rider')} and the drivers`
+            : 'The drivers'}{' '}
+          will be told. Later timetable edits will leave these trips alone, so
+          for a lasting change edit the timetable instead.
         </Text>
       )}
       <NoMailboxWarning names={reach?.noMailbox} />

@@ -36,29 +36,24 @@ export function TripActions({ trip }: { trip: AdminTrip }) {
       </Button>
       <RowMenu
         label="More actions"
-        items={
-          isScheduled
-            ? [
-                {
-                  label: 'Start for the driver',
-                  icon: Play,
-                  onClick: () => setAction('start'),
-                },
-                {
-                  label: 'Cancel trip',
-                  icon: Ban,
-                  danger: true,
-                  onClick: () => setAction('cancel'),
-                },
-              ]
-            : [
-                {
-                  label: 'End for the driver',
-                  icon: Flag,
-                  onClick: () => setAction('end'),
-                },
-              ]
-        }
+        items={[
+          isScheduled && {
+            label: 'Start for the driver',
+            icon: Play,
+            onClick: () => setAction('start'),
+          },
+          isScheduled && {
+            label: 'Cancel trip',
+            icon: Ban,
+            danger: true,
+            onClick: () => setAction('cancel'),
+          },
+          !isScheduled && {
+            label: 'End for the driver',
+            icon: Flag,
+            onClick: () => setAction('end'),
+          },
+        ]}
       />
       {action === 'announce' && (
         <AnnounceDialog trips={[trip]} tripId={trip.id} onClose={close} />

@@ -1,6 +1,7 @@
 // Who runs a trip, with what, and when it did.
 
 import type { AdminTrip } from '@shiftline/shared/contracts/admin/trips';
+import { countOf } from '@shiftline/shared/rules/counts';
 import { formatDate } from '@shiftline/shared/rules/time';
 import { Panel } from '../../components/Panel';
 import { useOrgTime } from '../../hooks/useOrgTime';
@@ -11,7 +12,7 @@ export function TripFactsPanel({ trip }: { trip: AdminTrip }) {
   const facts = {
     Driver: trip.driverName,
     Vehicle: trip.plate,
-    Booked: `${trip.seatsTaken} of ${trip.capacity} seats`,
+    Booked: `${trip.seatsTaken} of ${countOf(trip.capacity, 'seat')}`,
     'Checked in': trip.startedAt && `${trip.onBoard} of ${trip.seatsTaken}`,
     'Shift date': formatDate(trip.shiftDate),
     Added: trip.timetableId ? 'By a timetable' : 'By hand',
