@@ -32,10 +32,10 @@ async function audit({ page, set }: Phone, screen: string | RegExp) {
 /** Each step taps a control, and audits the screen that shows the text. */
 async function walk(phone: Phone, steps: [string | RegExp, string?][]) {
   for (const [name, text] of steps) {
-    const [button, tab] = (['button', 'tab'] as const).map(role =>
-      phone.page.getByRole(role, { name, exact: true })
+    const [button, tab, radio] = (['button', 'tab', 'radio'] as const).map(
+      role => phone.page.getByRole(role, { name, exact: true })
     );
-    await button.or(tab).first().click();
+    await button.or(tab).or(radio).first().click();
     if (text) await audit(phone, text);
   }
 }
@@ -86,7 +86,8 @@ test('booking, requests and the account', async () => {
     ['Keep my seat'],
     ['Back'],
     ['Book', 'Book my usual week'],
-    [/Choose your stop/, 'Add the trip home'],
+    [/Choose your stop/, 'Tap the stop where you will board'],
+    [/^Mill Lane\s*05:09/, 'Add the trip home'],
     ['Back'],
     ['Review', 'Book 1 trip'],
     ['Back'],

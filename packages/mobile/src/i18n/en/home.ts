@@ -6,7 +6,7 @@ export const home = {
     afternoon: 'Good afternoon',
     evening: 'Good evening',
   },
-  nextTrip: 'Next trip · {{day}} · {{direction}}',
+  nextTrip: 'Next trip · {{day}}\u00A0· {{direction}}',
   pickupAndArrival: 'pickup · arrives {{time}}',
   destination: {
     to_work: 'to {{stop}}',
