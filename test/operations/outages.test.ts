@@ -4,7 +4,7 @@ import { announcementsApi } from '@shiftline/shared/contracts/admin/announcement
 import { adminTripsApi } from '@shiftline/shared/contracts/admin/trips';
 import { usersApi } from '@shiftline/shared/contracts/admin/users';
 import { authApi } from '@shiftline/shared/contracts/auth';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { startInbox } from '../../dev/mail/inbox';
 import { startDeployment } from './support/deployment';
 import { bookedIn, codesIn, prepareRush, SEATS } from './support/rush';
@@ -118,6 +118,24 @@ test(
     }
   }
 );
+
+test('a database that never answers fails the health check and a start, until it answers again', async () => {
+  const rush = await prepareRush(deployment, 1);
+  expect(await healthOf(one)).toBe(200);
+
+  one.link.silence();
+  onTestFinished(one.link.restore);
+  await Promise.all([
+    expect(healthOf(one)).resolves.toBe(503),
+    expect(addServer({ DATABASE_URL: one.link.url })).rejects.toThrow(
+      'PostgreSQL doesn’t answer at DATABASE_URL'
+    ),
+  ]);
+
+  one.link.restore();
+  await expect.poll(() => healthOf(one)).toBe(200);
+  expect(await rush.book(0, one)).toMatchObject({ code: 'booked' });
+});
 
 test('someone deactivated while their server was cut off is signed out once it is back', async () => {
   const { admin, rider } = await prepareRush(deployment, 1);

@@ -1,4 +1,4 @@
-// A loopback TCP relay in front of a service, which a test can cut and restore.
+// A loopback TCP relay in front of a service, which a test can cut or silence.
 
 import { connect, createServer, type Socket } from 'node:net';
 import { pipeline } from 'node:stream';
@@ -15,11 +15,13 @@ export async function startRelay(serviceUrl: string) {
   };
   const callers = new Set<Socket>();
   let isCut = false;
+  let isSilent = false;
 
   const server = createServer({ noDelay: true }, caller => {
     if (isCut) return void caller.resetAndDestroy();
     const link = connect(service);
     callers.add(caller);
+    if (isSilent) caller.cork();
     pipeline(caller, link, caller, () => {
       link.destroy();
       callers.delete(caller);
@@ -35,7 +37,15 @@ export async function startRelay(serviceUrl: string) {
   return {
     url: url.href,
     cut,
-    restore: () => void (isCut = false),
+    /** Connections are accepted and stay open, but no answer comes back. */
+    silence() {
+      isSilent = true;
+      for (const caller of callers) caller.cork();
+    },
+    restore() {
+      isCut = isSilent = false;
+      for (const caller of callers) caller.uncork();
+    },
     stop() {
       cut();
       server.close();
