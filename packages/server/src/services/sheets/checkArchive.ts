@@ -11,6 +11,8 @@ import { tooManyRows, unpacksTooLarge } from './faults';
 import { EXCEL_LAST_ROW, MAX_FILLED_ROWS } from './grid';
 
 const HIDDEN_ROW = /[<:]row [^<>]{0,300}hidden=["'](1|true)/;
+/** Naming hidden rows loads every empty cell, which could exhaust the reader. */
+const NAMES_HIDDEN_ROWS_UP_TO = 50 * MEGABYTE;
 
 /** Fails on a part that is larger than it claims. */
 async function unpack(archive: yauzl.ZipFile, entry: yauzl.Entry) {
@@ -33,7 +35,7 @@ function hasTooManyRows(part: string): boolean {
 
 export async function checkArchive(
   content: Buffer
-): Promise<{ hidesRows: boolean }> {
+): Promise<{ findHiddenRows: boolean }> {
   const archive = await yauzl.fromBufferPromise(content);
   const entries: yauzl.Entry[] = [];
   let declared = 0;
@@ -49,5 +51,5 @@ export async function checkArchive(
     if (hasTooManyRows(part)) throw tooManyRows();
     hidesRows ||= HIDDEN_ROW.test(part);
   }
-  return { hidesRows };
+  return { findHiddenRows: hidesRows && declared <= NAMES_HIDDEN_ROWS_UP_TO };
 }

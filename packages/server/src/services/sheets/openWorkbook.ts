@@ -57,7 +57,7 @@ function fillMerges(rows: CellRows, merges: XLSX.Range[]): void {
 /** The visible sheets. Text is a web page or XML that calls itself .xls. */
 export function openWorkbook(
   content: Buffer | string,
-  { hidesRows = false } = {}
+  { findHiddenRows = false } = {}
 ): Grid[] {
   const { SheetNames, Sheets, Workbook } = XLSX.read(content, {
     type: typeof content === 'string' ? 'string' : 'buffer',
@@ -68,7 +68,7 @@ export function openWorkbook(
     cellHTML: false,
     cellFormula: false,
     // An .xlsx gives its hidden rows only with the styles, which take longer.
-    cellStyles: hidesRows,
+    cellStyles: findHiddenRows,
   });
   const date1904 = Boolean(Workbook?.WBProps?.date1904);
   const asDate = remembered((serial: number) => serialText(serial, date1904));
