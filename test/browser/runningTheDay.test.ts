@@ -195,7 +195,7 @@ test('a timetable edit and a closure say what they touch, and a request gets its
   await dialog.getByLabel('Leaves at').fill('510');
   await page.keyboard.press('Enter');
   await expect(dialog).toContainText(
-    /4 trips will be cancelled.*4 trips will change.*1 rider/
+    /4 trips will be cancelled.*4 trips will change.*1 booked rider/
   );
   await submit(page, 'Save changes');
   await expect(rowWith(page, '05:10')).toContainText('Wed');
@@ -204,7 +204,9 @@ test('a timetable edit and a closure say what they touch, and a request gets its
   await press(page, 'Add closure');
   await dialog.getByLabel('Name').fill('Stocktaking');
   await press(page, 'Review');
-  await expect(dialog).toContainText(/1 trip will be cancelled.*1 rider/);
+  await expect(dialog).toContainText(
+    /1 trip will be cancelled.*1 booked rider/
+  );
   await submit(page, 'Add closure');
 
   await visit(page, 'Today');
