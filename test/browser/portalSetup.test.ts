@@ -1,5 +1,6 @@
 // The portal's frame and its set-up pages, on a site that is already running.
 
+import { adminRoutesApi } from '@shiftline/shared/contracts/admin/routes';
 import { usersApi } from '@shiftline/shared/contracts/admin/users';
 import { bookingsApi } from '@shiftline/shared/contracts/bookings';
 import { meApi } from '@shiftline/shared/contracts/me';
@@ -86,6 +87,28 @@ test('a stop added to a saved route to work is a pickup, before the workplace', 
     /^5Library\+32 min$/,
     /^6Plant gate 2Workplace/,
   ]);
+});
+
+test('an archived route can’t be edited until it is restored from its page', async () => {
+  const site = await createSite(product);
+  const route = await site.addRoute('Old line', 'to_work');
+  await site.addTrip(berlin('2027-01-04 05:00'), {
+    route,
+    status: 'completed',
+  });
+  await product.as(site.admin).call(adminRoutesApi.remove, { params: route });
+  const page = await product.openPortal(site.admin, {
+    path: `/routes/${route.id}`,
+  });
+  const name = page.getByLabel('Route name');
+
+  await expect(name).toBeDisabled();
+  await press(page, 'Restore');
+  await name.fill('South line');
+  await press(page, 'Save route');
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText(
+    'South line'
+  );
 });
 
 test('people are filtered in the address, given a route together, and deactivated', async () => {

@@ -65,7 +65,7 @@ test('an edit that a colleague overtakes is reviewed again, and keeps their chan
   await fillIn(dialog, { 'Leaves at': '05:10' });
   await press(dialog, 'Review changes');
   await press(dialog, 'Save changes');
-  await expect(dialog).toContainText('A colleague has just changed');
+  await expect(dialog).toContainText('has changed since you opened it');
   await submit(page, 'Save changes');
   await expect(rowWith(page, '05:10')).toContainText('Ines Duarte');
 });

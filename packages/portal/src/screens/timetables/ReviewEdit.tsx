@@ -43,8 +43,8 @@ export function ReviewEdit({
     >
       {changedMeanwhile && (
         <Banner tone="warning">
-          <b>A colleague has just changed this timetable.</b> If you save, their
-          changes stay, except in the fields that you edited too.
+          <b>This timetable has changed since you opened it.</b> Saving keeps
+          that change, except in the fields that you edited too.
         </Banner>
       )}
     </ReviewDialog>
