@@ -57,7 +57,8 @@ const services = (subjects, ...bans) =>
 const clients = (folder, ...bans) =>
   imports(`packages/{mobile,portal}/src/${folder}/**/*.{ts,tsx}`, ...bans);
 
-const WORDED_PROP = /(label|title|message|hint|placeholder|reason)$/i;
+const WORDED_PROP =
+  /(label|title|message|(?<!enterKey)hint|placeholder|reason)$/i;
 
 export default defineConfig(
   globalIgnores([
