@@ -54,13 +54,14 @@ function useRunState() {
   const running = restored
     ? trips.data?.find(({ status }) => status === 'started')
     : undefined;
-  const { progress, status } = useSharedTrip(run, running);
+  const { progress, status, resume } = useSharedTrip(run, running);
 
   return {
     trips,
     running,
     progress,
     sharingStatus: status,
+    resumeSharing: resume,
     askForLocation: sharing.askPermission,
     outbox,
     unsent,

@@ -7,11 +7,17 @@ import {
   reachedLastStopAt,
   SHARING_ENDS_AFTER_MIN,
 } from '@shiftline/shared/rules/progress';
-import { millis, MINUTE_MS } from '@shiftline/shared/rules/time';
+import { millis, MINUTE_MS, type Time } from '@shiftline/shared/rules/time';
 import {
   AUTO_CLOSE_AFTER_MIN,
   OVERDUE_AFTER_MIN,
 } from '@shiftline/shared/rules/trips';
+
+/**
+ * `in_doubt` is long overdue and silent, with pickups still ahead. Only the
+ * driver knows whether that is a forgotten End or a breakdown.
+ */
+type SharingVerdict = 'running' | 'in_doubt' | 'finished';
 
 const startOf = (trip: Trip) => millis(trip.startedAt ?? trip.departAt);
 
@@ -24,28 +30,28 @@ function dueAtLastStop(trip: Trip, { stops }: TripProgress): number {
   return millis(trip.finishAt) + Math.max(0, delay);
 }
 
-/** No fix shows the arrival of a phone that is locked, or under a roof. */
-function presumedArrival(trip: Trip, progress: TripProgress): number {
+export function sharingVerdict(
+  trip: Trip,
+  progress: TripProgress | undefined,
+  now: number
+): SharingVerdict {
+  if (now >= startOf(trip) + AUTO_CLOSE_AFTER_MIN * MINUTE_MS)
+    return 'finished';
+  if (!progress) return 'running';
+
+  const isWellPast = (arrival: Time) =>
+    now >= millis(arrival) + SHARING_ENDS_AFTER_MIN * MINUTE_MS;
+  const arrivedAt = reachedLastStopAt(progress);
+  if (arrivedAt) return isWellPast(arrivedAt) ? 'finished' : 'running';
+
+  // No fix shows the arrival of a phone that is locked, or under a roof.
   const due = dueAtLastStop(trip, progress);
   const overdue = due + OVERDUE_AFTER_MIN * MINUTE_MS;
   const lastSeen = millis(progress.lastSeenAt ?? 0);
-  const isPastEveryPickup = progress.stops.at(-2)?.passed;
-  // While riders may still wait for it, a bus that reports is never cut off.
-  return isPastEveryPickup
-    ? Math.min(Math.max(lastSeen, due), overdue)
-    : Math.max(lastSeen, overdue);
-}
+  const hasPickupsAhead = !progress.stops.at(-2)?.passed;
+  if (hasPickupsAhead)
+    return isWellPast(Math.max(lastSeen, overdue)) ? 'in_doubt' : 'running';
 
-export function sharingEndOf(
-  trip: Trip,
-  progress: TripProgress | undefined
-): number {
-  const autoClose = startOf(trip) + AUTO_CLOSE_AFTER_MIN * MINUTE_MS;
-  if (!progress) return autoClose;
-  const arrival =
-    reachedLastStopAt(progress) ?? presumedArrival(trip, progress);
-  return Math.min(
-    millis(arrival) + SHARING_ENDS_AFTER_MIN * MINUTE_MS,
-    autoClose
-  );
+  const presumedArrival = Math.min(Math.max(lastSeen, due), overdue);
+  return isWellPast(presumedArrival) ? 'finished' : 'running';
 }

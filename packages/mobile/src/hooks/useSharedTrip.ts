@@ -5,7 +5,7 @@ import type { Trip } from '@shiftline/shared/contracts/trips';
 import { SHARING_ENDS_AFTER_MIN } from '@shiftline/shared/rules/progress';
 import { withVisit } from '@shiftline/shared/rules/stopVisits';
 import { addMinutes } from '@shiftline/shared/rules/time';
-import { sharingEndOf } from '../helpers/sharingEnd';
+import { sharingVerdict } from '../helpers/sharingEnd';
 import type { DriverRun } from '../services/driverRun';
 import type { SharingState } from '../services/locationSharing';
 import { KEPT_OFFLINE } from '../services/queryKeys';
@@ -15,7 +15,7 @@ import { useOffline } from './useOffline';
 import { useStore } from './useStore';
 import { useTripProgress } from './useTripProgress';
 
-type SharingStatus = SharingState | 'finished';
+type SharingStatus = SharingState | 'in_doubt' | 'finished';
 
 export function useSharedTrip(
   { sharing, visits }: DriverRun,
@@ -29,14 +29,18 @@ export function useSharedTrip(
   const progress = data && withVisit(data, visit);
   const isKnown = isFetched && visit !== undefined;
 
-  const isOver = useClockReading(
-    now => trip !== undefined && now >= sharingEndOf(trip, progress)
+  const verdict = useClockReading(now =>
+    trip ? sharingVerdict(trip, progress, now) : 'running'
   );
+  // Riders may be waiting, so doubt keeps a watch from starting but ends none.
+  const isWatching = state !== 'off' && state !== 'paused';
+  const isOver =
+    verdict === 'finished' || (verdict === 'in_doubt' && !isWatching);
   // A trip started long ago may be past its last stop: find out before watching.
   const couldBeOver = useHasReached(
     addMinutes(trip?.startedAt ?? 0, SHARING_ENDS_AFTER_MIN)
   );
-  const isHeldBack = isOver || (couldBeOver && !isKnown);
+  const isHeldBack = isOver || (couldBeOver && !isKnown && !isWatching);
   const tripId = trip && !isHeldBack ? trip.id : null;
 
   useEffect(
@@ -49,6 +53,7 @@ export function useSharedTrip(
   );
 
   const reach = offline && state === 'sharing' ? 'no_signal' : state;
-  const status: SharingStatus = isOver ? 'finished' : reach;
-  return { progress, status };
+  const status: SharingStatus = isOver ? verdict : reach;
+  const resume = () => sharing.update({ tripId: trip?.id ?? null, inFront });
+  return { progress, status, resume };
 }

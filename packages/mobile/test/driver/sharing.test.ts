@@ -168,6 +168,38 @@ describe('with no fix at the last stop, where it is due at 05:45', () => {
     expect(inUse(phone)).toEqual(SHARING);
   });
 
+  test.each(['signal', 'fix'])('so does one with no %s', async lack => {
+    const phone = await sharing();
+    await phone.moveBus(phone.trip);
+    if (lack === 'signal') {
+      phone.server.network = 'offline';
+      await keepReporting(phone, 150);
+      phone.server.network = 'online';
+    } else await skip(150 * MINUTE_MS);
+
+    await phone.driveTo({ lat: 52.015, lng: 10 });
+    expect(phone.bus.fix).toMatchObject({ lat: 52.015 });
+  });
+
+  test('after a long breakdown with the app closed, the driver can resume', async () => {
+    const phone = await sharing();
+    await phone.moveBus(phone.trip);
+    await phone.quit();
+    jest.setSystemTime(berlin('2027-01-12 07:30'));
+    await phone.open();
+    await screen.findByText(/still driving/);
+    expect(phone.device.location.watch).toHaveBeenCalledTimes(1);
+
+    await tap('Resume sharing');
+    await phone.receiveFix(52.015);
+    expect(phone.bus.fix).toMatchObject({ lat: 52.015 });
+    expect(screen.queryByText(/still driving/)).toBeNull();
+
+    await skip(4 * 60 * MINUTE_MS);
+    expect(inUse(phone)).toEqual(STOPPED);
+    expect(screen.queryByText('Resume sharing')).toBeNull();
+  });
+
   test('a trip that starts hours late is shared', async () => {
     const startedAt = berlin('2027-01-12 08:00').toISOString();
     const phone = driverPhone('08:00', { status: 'started', startedAt });

@@ -97,10 +97,13 @@ export const driver = {
         'The phone has no location fix. Check that location is on, and keep the phone near a window.',
       no_signal:
         'No signal, so riders see where the bus last was. Sharing carries on when it’s back.',
+      in_doubt:
+        'This trip should be over by now. Resume if you are still driving it, or end it.',
       finished:
         'Sharing has stopped, as the route should be done by now. End the trip to finish.',
     },
     allow: 'Allow',
+    resume: 'Resume sharing',
     pausedTitle: 'Location sharing is paused',
     pausedBody: 'Riders can’t see the bus. Open Shiftline to carry on.',
   },

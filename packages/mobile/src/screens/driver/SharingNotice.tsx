@@ -1,15 +1,22 @@
 // Why riders can't see the bus, and how to mend it.
 
 import { useTranslation } from 'react-i18next';
+import type { Action } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { useDriverRun } from '../../context/DriverRunContext';
 import { useOpenSettings } from '../../hooks/useOpenSettings';
 
-const FAULTS = ['denied', 'no_fix', 'no_signal', 'finished'] as const;
+const FAULTS = [
+  'denied',
+  'no_fix',
+  'no_signal',
+  'in_doubt',
+  'finished',
+] as const;
 
 export function SharingNotice() {
   const { t } = useTranslation();
-  const { sharingStatus, askForLocation } = useDriverRun();
+  const { sharingStatus, askForLocation, resumeSharing } = useDriverRun();
   const openSettings = useOpenSettings();
   const fault = FAULTS.find(name => name === sharingStatus);
   if (!fault) return null;
@@ -21,13 +28,17 @@ export function SharingNotice() {
       if (!(await askForLocation())) await openSettings();
     },
   };
+  const actions: Partial<Record<typeof fault, Action>> = {
+    denied: allow,
+    in_doubt: { label: t('driver.sharing.resume'), onPress: resumeSharing },
+  };
 
   return (
     <Notice
       announced
       tone="warning"
       message={t(`driver.sharing.cure.${fault}`)}
-      action={fault === 'denied' ? allow : undefined}
+      action={actions[fault]}
     />
   );
 }
