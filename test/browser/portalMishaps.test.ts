@@ -1,7 +1,7 @@
 // The portal when the connection drops, or an admin changes their mind.
 
-import type { Page } from '@playwright/test';
 import { test } from 'vitest';
+import { loseNextReply } from './support/loseNextReply';
 import {
   chooseFromMenu,
   fillIn,
@@ -13,12 +13,6 @@ import {
 import { berlin, createSite, expect, startProduct } from './support/product';
 
 const product = await startProduct();
-
-/** The server carries out the next call to `path`, but the page never hears. */
-const loseNextReply = (page: Page, path: string) =>
-  page.route(`**${path}`, route => route.fetch().then(() => route.abort()), {
-    times: 1,
-  });
 
 test('Reports, first opened without a connection, fills in later', async () => {
   const site = await createSite(product);
@@ -62,6 +56,21 @@ test('trying again after a lost reply makes one trip and one announcement', asyn
   await visit(page, 'Activity');
   await expect(rowWith(page, 'Snow tonight')).toHaveCount(1);
   await expect(rowWith(page, 'North line')).toHaveCount(1);
+});
+
+test('the same announcement, written a second time, goes out again', async () => {
+  const { admin } = await createSite(product);
+  const page = await product.openPortal(admin);
+  async function announce() {
+    await press(page, 'Announce');
+    await page.getByRole('dialog').getByText('Everyone').click();
+    await submit(page, 'Send', { Message: 'Snow tonight' });
+  }
+
+  await announce();
+  await announce();
+  await visit(page, 'Activity');
+  await expect(rowWith(page, 'Snow tonight')).toHaveCount(2);
 });
 
 test('signing out asks before it drops a changed form', async () => {

@@ -1,11 +1,11 @@
 // Timetables and closures, with a colleague at work and a network that fails.
 
-import type { Page } from '@playwright/test';
 import {
   closuresApi,
   timetablesApi,
 } from '@shiftline/shared/contracts/admin/timetables';
 import { test } from 'vitest';
+import { loseNextReply } from './support/loseNextReply';
 import {
   chooseAction,
   fillIn,
@@ -35,17 +35,6 @@ async function openTimetables(untilDate: string | null = null) {
   return { site, colleague, timetable, page, dialog: page.getByRole('dialog') };
 }
 
-/** The server does what is asked, but the page never hears of it. */
-const loseNextReply = (page: Page, path: string) =>
-  page.route(
-    `**${path}`,
-    async route => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 }
-  );
-
 test('an edit that a colleague overtakes is reviewed again, and keeps their change', async () => {
   const { site, colleague, timetable, page, dialog } = await openTimetables();
   const relief = await site.addUser('driver', { fullName: 'Ines Duarte' });
@@ -68,6 +57,25 @@ test('an edit that a colleague overtakes is reviewed again, and keeps their chan
   await expect(dialog).toContainText('has changed since you opened it');
   await submit(page, 'Save changes');
   await expect(rowWith(page, '05:10')).toContainText('Ines Duarte');
+});
+
+test('an edit is saved though a colleague’s change took it out of the search', async () => {
+  const { site, colleague, timetable, page, dialog } = await openTimetables();
+  const relief = await site.addUser('driver', { fullName: 'Ines Duarte' });
+  await page.goto(`${page.url()}?search=Tomas`);
+  await chooseAction(page, 'North line 05:00', 'Edit');
+  await fillIn(dialog, { 'Leaves at': '05:10' });
+  await colleague.call(timetablesApi.update, {
+    params: timetable,
+    body: { ...timetable, driverId: relief.id },
+  });
+  await expect(rowWith(page, '05:00')).toBeHidden();
+
+  await press(dialog, 'Review changes');
+  await expect(dialog).toContainText('has changed since you opened it');
+  await submit(page, 'Save changes');
+  const { items } = await colleague.call(timetablesApi.list, { query: {} });
+  expect(items).toMatchObject([{ departTime: '05:10', driverId: relief.id }]);
 });
 
 test('the way home is pointed out, and a lost reply adds nothing twice', async () => {

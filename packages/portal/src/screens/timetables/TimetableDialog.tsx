@@ -25,7 +25,7 @@ import { ReviewEdit } from './ReviewEdit';
 import { WeekdayField } from './WeekdayField';
 
 interface TimetableDialogProps {
-  /** The one to change, as last read. */
+  /** The one to change. */
   timetable?: Timetable;
   /** What a new one begins with. */
   preset?: Partial<TimetableFields>;
@@ -68,7 +68,6 @@ export function TimetableDialog({
   const { today } = useOrgTime();
   const { nightShiftEndsBy } = useAccount().organisation;
   const [edits, setEdits] = useState<Partial<TimetableFields>>();
-  const [versionOpened] = useState(timetable?.version);
   const [idempotencyKey] = useState(randomId);
   const add = useApiMutation(timetablesApi.create, { done: 'Timetable added' });
   const form = useSchemaForm({
@@ -86,10 +85,8 @@ export function TimetableDialog({
   if (timetable && edits)
     return (
       <ReviewEdit
-        key={timetable.version}
-        timetable={timetable}
+        opened={timetable}
         edits={edits}
-        changedMeanwhile={timetable.version !== versionOpened}
         onSaved={onClose}
         onBack={() => setEdits(undefined)}
       />

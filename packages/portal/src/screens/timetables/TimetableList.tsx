@@ -66,9 +66,6 @@ export function TimetableList({ onAdd }: { onAdd: () => void }) {
   const [preset, setPreset] = useState<Partial<TimetableFields>>();
   const [removing, setRemoving] = useState<Timetable>();
 
-  const latest = (timetable: Timetable) =>
-    list.result.data?.items.find(({ id }) => id === timetable.id) ?? timetable;
-
   const menuOf = (timetable: Timetable) => (
     <RowMenu
       label={`Actions for ${nameOf(timetable)}`}
@@ -124,7 +121,7 @@ export function TimetableList({ onAdd }: { onAdd: () => void }) {
       />
       {editing && (
         <TimetableDialog
-          timetable={latest(editing)}
+          timetable={editing}
           onClose={() => setEditing(undefined)}
         />
       )}
