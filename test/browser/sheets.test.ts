@@ -82,6 +82,19 @@ test('a lost upload is sent again, and a preview that is being replaced can’t 
   await expect(button('Confirm 1 booking')).toBeEnabled();
 });
 
+test('a toast stays clear of the buttons under a preview', async () => {
+  const site = await createSite(product);
+  const page = await product.openPortal(site.admin, { path: '/import' });
+  const button = (name: string) => page.getByRole('button', { name });
+  await uploadSheet(page, csv([SHIFT_HEADER, shift(site.rider, '2027-01-14')]));
+
+  await button('Check again').click();
+  const toast = page.getByRole('status').filter({ has: button('Dismiss') });
+  await toast.hover();
+  const { y, height } = await toast.boundingBox();
+  expect(y + height).toBeLessThan((await button('Discard').boundingBox()).y);
+});
+
 test('a list of people is refused for a missing column, mended, and discarded', async () => {
   const { admin } = await createSite(product);
   const page = await product.openPortal(admin, { path: '/import?kind=people' });

@@ -106,12 +106,22 @@ h2 {
   overflow-wrap: anywhere;
 }
 
+/* The toasts' column is wider than they are, and keeps off a page's buttons. */
+.mantine-Notifications-root {
+  pointer-events: none;
+
+  body:has([data-bottom-bar]) & {
+    margin-bottom: 4.75rem;
+  }
+}
+
 /* In the opposite scheme, to stand out from the card that it covers. */
 .mantine-Notification-root {
   width: fit-content;
   max-width: 100%;
   margin-inline: auto;
   background: var(--colour-text);
+  pointer-events: auto;
 }
 
 .mantine-Notification-description,
