@@ -2,6 +2,7 @@
 
 import { timetablesApi } from '@shiftline/shared/contracts/admin/timetables';
 import { boardingApi } from '@shiftline/shared/contracts/boarding';
+import { bookingsApi } from '@shiftline/shared/contracts/bookings';
 import { requestsApi } from '@shiftline/shared/contracts/requests';
 import { trackingApi } from '@shiftline/shared/contracts/tracking';
 import { test } from 'vitest';
@@ -219,6 +220,32 @@ test('a timetable edit and a closure say what they touch, and a request gets its
     Vehicle: /KT 4821/,
   });
   await expect(page.getByText('Nobody is waiting for a bus')).toBeVisible();
+});
+
+test('a request whose rider cancelled the seat doesn’t say that the manager did', async () => {
+  const site = await createSite(product);
+  await site.addTrip(today('09:00'));
+  const rider = product.as(site.rider);
+  const request = await rider.call(requestsApi.create, {
+    body: {
+      date: '2027-01-12',
+      desiredTime: '09:20',
+      direction: 'to_work',
+      stopId: site.toWork.stops[2].id,
+      reason: 'Overtime',
+    },
+  });
+  const { booking } = await product
+    .as(site.manager)
+    .call(requestsApi.approve, { params: request, body: {} });
+  await rider.call(bookingsApi.cancel, { params: booking });
+
+  const page = await product.openPortal(site.admin, {
+    path: '/requests?view=all',
+  });
+  await expect(rowWith(page, 'Seat cancelled')).toContainText(
+    'Approved by Nadia Haddad'
+  );
 });
 
 test('a sick driver’s trips go to another at once, overlaps pointed out', async () => {

@@ -51,7 +51,7 @@ function Result({ job }: { job: ImportJob }) {
       {job.failedSincePreview > 0 && (
         <Banner tone="warning">
           {countOf(job.failedSincePreview, 'row')} passed the preview but could
-          no longer be applied. The reasons are under Skipped.
+          no longer be applied. See why under Skipped.
         </Banner>
       )}
     </>

@@ -68,7 +68,7 @@ export function ScheduleDialog({ request, onClose }: ScheduleDialogProps) {
 
   return (
     <Dialog
-      title={`Find ${request.riderName} a bus`}
+      title={`Find a bus for ${request.riderName}`}
       size={520}
       onClose={onClose}
     >

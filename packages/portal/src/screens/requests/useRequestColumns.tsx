@@ -50,7 +50,8 @@ function remarkOn({
     return 'Has already travelled that way';
   if (status === 'pending')
     return managerName ? `With ${managerName}` : 'No manager';
-  return decidedByName && `By ${decidedByName}`;
+  const by = status === 'declined' ? 'By' : 'Approved by';
+  return decidedByName && `${by} ${decidedByName}`;
 }
 
 export function useRequestColumns(
