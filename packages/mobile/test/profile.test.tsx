@@ -59,6 +59,14 @@ test('with location denied the rider picks a stop, which saves no point', async 
   expect(device.location.readOnce).not.toHaveBeenCalled();
 });
 
+test('with neither location nor a map, the rider is asked for a stop and no pin', async () => {
+  const { device } = await openProfile();
+  device.MapView = null;
+  device.location.requestPermission.mockResolvedValue(false);
+  await tap('Set on map');
+  expect(screen.getByText(/^Location is off.*choose a stop/)).toBeVisible();
+});
+
 test('Use my location moves a placed pin only once there is a reading', async () => {
   const { device } = await openProfile();
   await tap('Set on map');

@@ -1,9 +1,10 @@
 // Booking, changing and cancelling on Trip detail.
 
 import { screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Dimensions, Linking } from 'react-native';
 import { trackingApi } from '@shiftline/shared/contracts/tracking';
 import { MINUTE_MS } from '@shiftline/shared/rules/time';
+import { FooterBar } from '../src/components/FooterBar';
 import { createPhone, pass, tap } from './support/phone';
 
 const button = (name: string) => screen.getByRole('button', { name });
@@ -111,6 +112,37 @@ test('a booked trip offers the trip home until Track bus takes its place', async
   expect(button('Track bus')).toBeVisible();
   expect(screen.queryByText('Add the trip home')).toBeNull();
 });
+
+test('a trip that is gone says so, and leads to the others', async () => {
+  const { open, site } = createPhone();
+  site.addTrip('2027-01-12 13:00');
+  site.addTrip('2027-01-12 21:00');
+  await open();
+  await tap('Book');
+  site.trips.pop();
+  await pass(10_000);
+  await tap('Pickup 21:18');
+  expect(screen.getByText('This trip isn’t available')).toBeVisible();
+
+  await tap('Find a trip');
+  expect(screen.getByText('Pickup 13:18')).toBeVisible();
+});
+
+test.each([
+  [1, 'in a footer', 1],
+  [2, 'after the stops', 0],
+])(
+  'on a small phone with text at %d×, the buttons are %s',
+  async (fontScale, _, footers) => {
+    const window = { width: 360, height: 640, scale: 2, fontScale };
+    const measure = jest.spyOn(Dimensions, 'get').mockReturnValue(window);
+    const { site } = await openNightShift();
+    measure.mockRestore();
+    expect(screen.UNSAFE_queryAllByType(FooterBar)).toHaveLength(footers);
+    await tap('Book');
+    expect(site.bookings).toHaveLength(1);
+  }
+);
 
 describe('a rider with no home stop', () => {
   async function openTrip(account = {}) {

@@ -5,21 +5,17 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  TextInput,
-  useWindowDimensions,
-  View,
-  type TextInputProps,
-} from 'react-native';
+import { TextInput, View, type TextInputProps } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
+import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { createStyles } from '../theme/createStyles';
 import { fonts, space } from '../theme/theme';
 import { FieldFrame, useFieldStyles, type FieldFrameProps } from './FieldFrame';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { useTextScale } from './Text';
 
-/** Three lines. On a phone it grows from there with what is typed. */
-const MULTILINE_HEIGHT = 58;
+const LINE_HEIGHT = 20;
 
 export interface FieldProps extends FieldFrameProps, TextInputProps {
   icon?: LucideIcon;
@@ -33,7 +29,9 @@ export function Field({ label, error, hint, icon, ...input }: FieldProps) {
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
-  const minHeight = MULTILINE_HEIGHT * useWindowDimensions().fontScale;
+  // On a phone, a field of several lines grows from here with what is typed.
+  const lines = useIsShortScreen() ? 2 : 3;
+  const minHeight = lines * LINE_HEIGHT * useTextScale();
   const { multiline, maxLength, value = '' } = input;
   const count =
     multiline && maxLength ? `${value.length}/${maxLength}` : undefined;

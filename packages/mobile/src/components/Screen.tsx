@@ -65,7 +65,8 @@ export function Screen({
       </TextGrowth>
       <ScrollView
         tabIndex={0}
-        scrollEventThrottle={50}
+        // With any more, a phone may drop the event where scrolling ends.
+        scrollEventThrottle={16}
         {...scroll}
         onScroll={event => {
           setScrolled(event.nativeEvent.contentOffset.y > 0);

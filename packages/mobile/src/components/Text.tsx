@@ -1,7 +1,12 @@
 // All text: a step of the type scale in a colour of the theme.
 
 import { createContext, useContext } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import {
+  Text as NativeText,
+  StyleSheet,
+  useWindowDimensions,
+  type TextProps,
+} from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import { typeScale, type ColourName } from '../theme/theme';
 
@@ -18,6 +23,10 @@ const GROWTH = { full: 2, limited: 1.4 };
 
 /** `limited` goes around text that can neither scroll nor wrap out of the way. */
 export const TextGrowth = createContext<keyof typeof GROWTH>('full');
+
+/** How much body text is enlarged at this place. */
+export const useTextScale = (): number =>
+  Math.min(useWindowDimensions().fontScale, GROWTH[useContext(TextGrowth)]);
 
 interface Props extends TextProps {
   variant?: TextVariant;

@@ -37,6 +37,8 @@ export interface Ride extends RideStatus {
   tone: 'good' | 'warning' | 'neutral';
   /** There is no bus to look for any more. */
   isOver: boolean;
+  /** The bus has reached the rider's destination, with them or without. */
+  hasArrived: boolean;
 }
 
 const canBeRunning = (booking: Booking, now: number) =>
@@ -65,6 +67,9 @@ export function useRideStatus(booking: Booking | undefined): Ride | null {
   if (!booking) return null;
 
   const status = rideStatusOf(booking, progress, now);
+  const hasArrived = status.phase === 'arrived';
+  // Whoever isn't checked in still needs to hear what to do.
+  if (hasArrived && booking.status !== 'attended') status.phase = 'passed';
   const wording = wordingOf(booking, status);
   const values = {
     minutes: status.estimate?.minutes ?? 0,
@@ -78,5 +83,6 @@ export function useRideStatus(booking: Booking | undefined): Ride | null {
       wording === 'before_start' ? null : t(`ride.pill.${wording}`, values),
     tone: TONES[status.phase] ?? 'neutral',
     isOver: status.phase === 'ended' || status.phase === 'cancelled',
+    hasArrived,
   };
 }

@@ -37,7 +37,7 @@ export function useSectionScroll(keys: string[]) {
 
   return {
     current: keys.find(key => key === current) ?? keys[0],
-    scroll: { ref, onScroll, scrollEventThrottle: 50 },
+    scroll: { ref, onScroll },
     measure(key: string, { nativeEvent: { layout } }: LayoutChangeEvent) {
       heights.current.set(key, layout.height);
       if (current && isSettling())

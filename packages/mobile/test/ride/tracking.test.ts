@@ -170,6 +170,16 @@ test('a rider left behind is still told what to do once the bus has arrived', as
   await shows(/Missed it\? Ask for a later trip/);
 });
 
+test('on Home, a missed bus gives way to the next trip once it has arrived', async () => {
+  const { open, site, trip, moveBus } = riderPhone('05:45');
+  site.addBooking(site.addTrip('2027-01-12 14:15', { direction: 'to_home' }));
+  await open();
+  await moveBus(trip, { reached: 4 });
+  await shows('Passed your stop');
+  await moveBus(trip, { reached: 5, standing: true });
+  await shows('Next trip · Today · To home');
+});
+
 test('Home’s card is live, and keeps a late trip that nobody started', async () => {
   const { open, trip, moveBus } = riderPhone('05:10', {});
   await open();

@@ -74,7 +74,7 @@ export function rideStatusOf(
     : progress.lastSeenAt;
 
   if (destination?.passed || destination?.arrivedAt)
-    return untracked(onBoard ? 'arrived' : 'passed', lastSeenAt);
+    return untracked('arrived', lastSeenAt);
   if (!onBoard && pickup?.passed) return untracked('passed', lastSeenAt);
   if (lastSeenAt) return untracked('last_seen', lastSeenAt);
 

@@ -13,7 +13,7 @@ export const auth = {
   reason: {
     refused: 'You were signed out. Sign in again to carry on.',
     unreadable:
-      'This phone couldn’t unlock your saved sign-in. Reopen the app, or sign in again.',
+      'Your saved sign\u2011in couldn’t be read. Reopen the app, or sign in again.',
   },
   code: {
     title: 'Check your email',

@@ -56,6 +56,10 @@ export const booking = {
     checkedIn: 'You have checked in on this trip.',
   },
 
+  gone: {
+    title: 'This trip isn’t available',
+    message: 'It was removed, or is no longer on your route.',
+  },
   detail: {
     title: 'Trip',
     choosing: 'Stop to choose',

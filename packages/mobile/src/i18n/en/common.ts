@@ -23,7 +23,7 @@ export const common = {
   linkFailed: 'No app on this phone can open that link.',
   openSettings: 'Open settings',
   settingsFailed: 'Open your phone’s settings and choose Shiftline.',
-  noMap: 'This version of the app has no map. Stops and times still work.',
+  noMap: 'This app version has no map.\nStops and times still work.',
   scanToBoard: 'Scan to board',
   yourStop: 'Your stop',
   metres: '{{value}}\u00A0m',

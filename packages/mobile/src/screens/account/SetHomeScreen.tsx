@@ -51,7 +51,7 @@ export function SetHomeScreen() {
 function HomeEditor({ route, saved }: { route: Route; saved: RiderHome }) {
   const { t } = useTranslation();
   const { colours } = useTheme();
-  const guidance = useDevice().MapView ? 'instruction' : 'withoutMap';
+  const context = useDevice().MapView ? undefined : 'noMap';
   const finish = useFinish();
   const save = useSaveHome();
   const { here, stops, stop, pin, ...draft } = useHomeDraft(route, saved);
@@ -105,7 +105,7 @@ function HomeEditor({ route, saved }: { route: Route; saved: RiderHome }) {
             {t('profile.home.title')}
           </Text>
           <Text variant="secondary" colour="muted" aria-live="polite">
-            {t(`profile.home.${here.status ?? guidance}`)}
+            {t(`profile.home.${here.status ?? 'instruction'}`, { context })}
           </Text>
         </>
       }

@@ -5,7 +5,6 @@ import BusFront from 'lucide-react-native/icons/bus-front';
 import { useTranslation } from 'react-i18next';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
 import { upcomingBookings } from '@shiftline/shared/rules/bookings';
-import type { RidePhase } from '@shiftline/shared/rules/ride';
 import { MINUTE_MS } from '@shiftline/shared/rules/time';
 import { EmptyState } from '../../components/EmptyState';
 import { ListSection } from '../../components/ListSection';
@@ -23,8 +22,6 @@ import { NextTripCard } from './home/NextTripCard';
 import { Shortcuts } from './home/Shortcuts';
 import { SeatRow } from './SeatRow';
 
-const OVER: (RidePhase | undefined)[] = ['arrived', 'ended', 'cancelled'];
-
 function partOfDay(clockTime: string) {
   if (clockTime < '03:00' || clockTime >= '18:00') return 'evening';
   return clockTime < '12:00' ? 'morning' : 'afternoon';
@@ -34,7 +31,7 @@ function partOfDay(clockTime: string) {
 function useTripsAhead(bookings: Booking[], now: number) {
   const upcoming = upcomingBookings(bookings, now);
   const first = useRideStatus(upcoming[0]);
-  return upcoming.slice(OVER.includes(first?.phase) ? 1 : 0);
+  return upcoming.slice(first?.isOver || first?.hasArrived ? 1 : 0);
 }
 
 export function RiderHomeScreen() {

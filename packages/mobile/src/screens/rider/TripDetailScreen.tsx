@@ -1,10 +1,13 @@
 // Trip detail: the route on a map, its stops with times, and the rider's seat.
 
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useTranslation } from 'react-i18next';
+import { hasCode } from '@shiftline/shared/client/apiError';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
 import type { Route } from '@shiftline/shared/contracts/routes';
 import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
 import { Loaded } from '../../components/Loaded';
 import { MapSheet } from '../../components/MapSheet';
 import { Notice } from '../../components/Notice';
@@ -17,6 +20,7 @@ import {
   type TripOutline,
 } from '../../helpers/tripOutline';
 import { useBookings } from '../../hooks/useBookings';
+import { useIsCramped } from '../../hooks/useIsShortScreen';
 import { useBusRoute, useMyRoutes } from '../../hooks/useRoutes';
 import { useSeatDraft } from '../../hooks/useSeatDraft';
 import { useTrip } from '../../hooks/useTrips';
@@ -26,7 +30,10 @@ import { BookingActions } from './trip/BookingActions';
 import { StopPicker } from './trip/StopPicker';
 import { TripHeading } from './trip/TripHeading';
 
-export function TripDetailScreen({ route }: StackProps<'TripDetail'>) {
+export function TripDetailScreen({
+  route,
+  navigation,
+}: StackProps<'TripDetail'>) {
   const { t } = useTranslation();
   const { tripId } = route.params;
   const bookings = useBookings();
@@ -42,12 +49,24 @@ export function TripDetailScreen({ route }: StackProps<'TripDetail'>) {
     myRoutes: useMyRoutes(),
     bookings,
   });
+  const isGone = hasCode(error, 'not_found');
+  const findTrip = () => navigation.popTo('Tabs', { screen: 'Trips' });
 
-  return query.data ? (
+  return query.data && !isGone ? (
     <TripSheet key={query.data.trip.id} {...query.data} />
   ) : (
     <Screen back title={t('booking.detail.title')}>
-      <Loaded<unknown> query={trip.data ? query : trip} />
+      {isGone ? (
+        <EmptyState
+          icon={CalendarX}
+          tone="warning"
+          title={t('booking.gone.title')}
+          message={t('booking.gone.message')}
+          action={{ label: t('ride.tracking.findTrip'), onPress: findTrip }}
+        />
+      ) : (
+        <Loaded<unknown> query={trip.data ? query : trip} />
+      )}
     </Screen>
   );
 }
@@ -63,6 +82,7 @@ function TripSheet(props: Props) {
   const { trip, route } = props;
   const { t } = useTranslation();
   const { colours } = useTheme();
+  const isCramped = useIsCramped();
   const draft = useSeatDraft(props);
   const { offer, stops, here } = draft;
   const isOnlyStop = trip.direction === 'to_work' && !stops.dropOff;
@@ -78,7 +98,7 @@ function TripSheet(props: Props) {
     onPressStop: draft.choosable.length > 0 ? draft.choose : undefined,
   });
 
-  const footer =
+  const actions =
     offer.kind === 'booked' ? (
       <BookedActions trip={trip} booking={offer.held} draft={draft} />
     ) : (
@@ -89,7 +109,7 @@ function TripSheet(props: Props) {
     <MapSheet
       scene={scene}
       header={<TripHeading trip={trip} offer={offer} pickup={stops.pickup} />}
-      footer={footer}
+      footer={!isCramped && actions}
     >
       {draft.needsPickup &&
         (here.status && here.status !== 'locating' ? (
@@ -105,6 +125,7 @@ function TripSheet(props: Props) {
           />
         ))}
       <StopPicker trip={trip} route={route} draft={draft} />
+      {isCramped && actions}
     </MapSheet>
   );
 }

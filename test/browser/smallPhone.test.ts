@@ -1,0 +1,22 @@
+// What has to fit on the smallest phone.
+
+import { test } from 'vitest';
+import { expect, startProduct } from './support/product';
+import { bookedTrip, press, shown } from './support/ride';
+
+const product = await startProduct();
+const size = { width: 360, height: 640 };
+const HOME_BAR = 26;
+
+test('Submit stays clear of the home bar under what an approval would do', async () => {
+  const site = await bookedTrip(product, '03:00');
+  const { page, pickTime } = await product.openPhone(site.rider, { size });
+  await press(page, 'Request extra trip');
+  await press(page, /^Time/);
+  await pickTime('18:15');
+  await shown(page, /If approved/).waitFor();
+
+  const submit = page.getByRole('button', { name: 'Submit' });
+  const { y, height } = await submit.boundingBox();
+  expect(y + height).toBeLessThanOrEqual(size.height - HOME_BAR);
+});
