@@ -1,5 +1,6 @@
 // The portal's operating pages, through the troubles of a working day.
 
+import { settingsApi } from '@shiftline/shared/contracts/admin/settings';
 import { timetablesApi } from '@shiftline/shared/contracts/admin/timetables';
 import { boardingApi } from '@shiftline/shared/contracts/boarding';
 import { bookingsApi } from '@shiftline/shared/contracts/bookings';
@@ -16,6 +17,7 @@ import {
   visit,
 } from './support/portalForms';
 import { berlin, createSite, expect, startProduct } from './support/product';
+import { bookedTrip } from './support/ride';
 
 const product = await startProduct();
 const today = (time: string) => berlin(`2027-01-12 ${time}`);
@@ -122,6 +124,36 @@ test('a bad morning: a sick driver, a smaller bus and a cancelled trip', async (
         .join();
     await expect.poll(mail).toContain(words);
   }
+});
+
+test('a row on Today follows its bus, its riders and the timezone', async () => {
+  const { admin, driver, trip, booking, params, start } = await bookedTrip(
+    product,
+    '05:07'
+  );
+  const page = await product.openPortal(admin);
+  const row = rowWith(page, 'North line');
+  await expect(row).toContainText(/05:00.*0\/1.*Not started/);
+
+  await start();
+  const { lat, lng } = trip.stops[0];
+  await product.as(driver).call(trackingApi.report, {
+    params,
+    body: { lat, lng, recordedAt: product.clock.now() },
+  });
+  await expect(row).toContainText('min late');
+  await product.as(driver).call(boardingApi.setAttendance, {
+    params: { ...params, bookingId: booking.id },
+    body: { onBoard: true },
+  });
+  await expect(row).toContainText('1/1');
+  await product
+    .as(admin)
+    .call(settingsApi.update, { body: { timezone: 'Europe/London' } });
+  await expect(row).toContainText('04:00');
+
+  await product.as(driver).call(boardingApi.end, { params, body: {} });
+  await expect(page.getByText('No more trips today')).toBeVisible();
 });
 
 test('an admin runs a trip for a driver whose phone is dead', async () => {
