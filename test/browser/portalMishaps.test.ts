@@ -1,5 +1,6 @@
 // The portal when the connection drops, or an admin changes their mind.
 
+import { adminRoutesApi } from '@shiftline/shared/contracts/admin/routes';
 import { test } from 'vitest';
 import { loseNextReply } from './support/loseNextReply';
 import {
@@ -126,4 +127,17 @@ test('saving a trip unchanged sends nothing', async () => {
 
   await submit(page, 'Save changes');
   expect(methods).not.toContain('PATCH');
+});
+
+test('a link to a deleted route’s trips doesn’t wait for its name', async () => {
+  const site = await createSite(product);
+  const route = await site.addRoute('Old line', 'to_work');
+  await product.as(site.admin).call(adminRoutesApi.remove, { params: route });
+  const page = await product.openPortal(site.admin, {
+    path: `/trips?routeId=${route.id}`,
+  });
+  await expect(page.getByRole('combobox', { name: 'Route' })).toHaveAttribute(
+    'placeholder',
+    'Name not loaded'
+  );
 });

@@ -30,6 +30,7 @@ interface SearchPickerProps<Item> extends PickerProps<Item> {
   failure: unknown;
   /** The record behind `value`, which may not be among the matches. */
   chosen: Item | undefined;
+  chosenFailed: boolean;
   nothingFoundMessage: string;
   nameOf: (item: Item) => string;
   detailOf?: (item: Item) => string;
@@ -41,6 +42,7 @@ export function SearchPicker<Item extends { id: string }>({
   matches,
   failure,
   chosen,
+  chosenFailed,
   nothingFoundMessage,
   nameOf,
   detailOf,
@@ -61,7 +63,7 @@ export function SearchPicker<Item extends { id: string }>({
   const name = shown ? nameOf(shown) : '';
   const { items = [], total = 0 } = matches ?? {};
   const waiting = failure ? describeFailure(failure) : 'Searching…';
-  const unnamed = failure ? 'Name not loaded' : 'Loading…';
+  const unnamed = chosenFailed ? 'Name not loaded' : 'Loading…';
   const canClear = clearable && value && !input.disabled;
 
   const { selectFirstOption, targetRef } = combobox;

@@ -19,10 +19,14 @@ export function usePickerSource<List extends Endpoint, Get extends Endpoint>(
   const [search] = useDebouncedValue(wanted, TYPING_PAUSE_MS);
   const query = { ...filters, search, pageSize: PAGE_SIZE };
   const { data, error: failure } = useApiQuery(list, { query } as Input<List>);
-  const { data: chosen } = useApiQuery(get, { params: { id } } as Input<Get>, {
-    enabled: Boolean(id),
-  });
+  const { data: chosen, isError: chosenFailed } = useApiQuery(
+    get,
+    { params: { id } } as Input<Get>,
+    {
+      enabled: Boolean(id),
+    }
+  );
   // With an older search's matches on offer, a quick Enter would pick wrongly.
   const matches = search === wanted ? data : undefined;
-  return { typed, onType, matches, failure, chosen };
+  return { typed, onType, matches, failure, chosen, chosenFailed };
 }
