@@ -1,6 +1,7 @@
 // The week's trips, and booking from the list.
 
 import { screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { createPhone, tap } from './support/phone';
 
 const row = (pickup: string) =>
@@ -145,6 +146,18 @@ test('without a route, Trips points the rider to their admin', async () => {
   await tap('Book');
 
   expect(screen.getByText(/transport admin, Petra Lindqvist/)).toBeVisible();
+});
+
+// From 17 ms on, Android drops events and sends no last one. A browser does.
+test('the header and the day strip hear where scrolling ends', async () => {
+  const { open, site } = createPhone();
+  site.addTrip('2027-01-12 05:00');
+  await open();
+  await tap('Book');
+  const throttles = screen
+    .UNSAFE_getAllByType(ScrollView)
+    .map(({ props }) => props.scrollEventThrottle ?? 0);
+  expect(Math.max(...throttles)).toBeLessThan(17);
 });
 
 test('large text doubles in the list, but not in the header above it', async () => {

@@ -180,6 +180,16 @@ test('on Home, a missed bus gives way to the next trip once it has arrived', asy
   await shows('Next trip · Today · To home');
 });
 
+test('a bus that is hours late is on Home for as long as it reports', async () => {
+  const { open, trip, moveBus } = riderPhone('07:30');
+  await open();
+  await shows('No upcoming trips');
+  await moveBus(trip, { lateMin: 150 });
+  await shows('18 min away');
+  await pass(62_000);
+  await shows('No upcoming trips');
+});
+
 test('Home’s card is live, and keeps a late trip that nobody started', async () => {
   const { open, trip, moveBus } = riderPhone('05:10', {});
   await open();

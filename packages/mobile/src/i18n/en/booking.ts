@@ -58,7 +58,7 @@ export const booking = {
 
   gone: {
     title: 'This trip isn’t available',
-    message: 'It was removed, or is no longer on your route.',
+    message: 'It was removed, or isn’t on your route.',
   },
   detail: {
     title: 'Trip',

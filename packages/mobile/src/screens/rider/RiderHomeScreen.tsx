@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import BusFront from 'lucide-react-native/icons/bus-front';
 import { useTranslation } from 'react-i18next';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
-import { upcomingBookings } from '@shiftline/shared/rules/bookings';
+import { isActive, upcomingBookings } from '@shiftline/shared/rules/bookings';
 import { MINUTE_MS } from '@shiftline/shared/rules/time';
 import { EmptyState } from '../../components/EmptyState';
 import { ListSection } from '../../components/ListSection';
@@ -27,11 +27,19 @@ function partOfDay(clockTime: string) {
   return clockTime < '12:00' ? 'morning' : 'afternoon';
 }
 
-/** A ride gives way as soon as the bus reaches the rider's own destination. */
+/**
+ * A ride gives way as soon as the bus reaches the rider's own destination. One
+ * that is long overdue still leads while its bus is seen on the way.
+ */
 function useTripsAhead(bookings: Booking[], now: number) {
   const upcoming = upcomingBookings(bookings, now);
   const first = useRideStatus(upcoming[0]);
-  return upcoming.slice(first?.isOver || first?.hasArrived ? 1 : 0);
+  const ahead = upcoming.slice(first?.isOver || first?.hasArrived ? 1 : 0);
+  const overdue = bookings
+    .filter(isActive)
+    .find(seat => seat.tripStatus === 'started' && !upcoming.includes(seat));
+  const isComing = Boolean(useRideStatus(overdue)?.estimate);
+  return overdue && isComing ? [overdue, ...ahead] : ahead;
 }
 
 export function RiderHomeScreen() {
