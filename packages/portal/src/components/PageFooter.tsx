@@ -13,7 +13,7 @@ interface PageFooterProps {
 
 export function PageFooter({ failure, children }: PageFooterProps) {
   return (
-    <Stack gap="xs" className={classes.footer} data-bottom-bar data-no-print>
+    <Stack gap="xs" className={classes.footer} data-no-print>
       <FailureBanner error={failure} />
       <Group gap="xs" justify="flex-end">
         {children}

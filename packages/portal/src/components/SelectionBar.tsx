@@ -22,7 +22,6 @@ export function SelectionBar({ count, onClear, children }: SelectionBarProps) {
       pl="md"
       shadow="xl"
       bd="1px solid var(--colour-accent)"
-      data-bottom-bar
       data-no-print
     >
       <Group gap="xs">

@@ -106,13 +106,11 @@ h2 {
   overflow-wrap: anywhere;
 }
 
-/* The toasts' column is wider than they are, and keeps off a page's buttons. */
+/* The toasts' column is wider than they are. It always leaves room for a page's
+   bottom bar, since asking with body:has() restyles the page on every change. */
 .mantine-Notifications-root {
+  margin-bottom: 4.75rem;
   pointer-events: none;
-
-  body:has([data-bottom-bar]) & {
-    margin-bottom: 4.75rem;
-  }
 }
 
 /* In the opposite scheme, to stand out from the card that it covers. */
