@@ -1,6 +1,6 @@
 // How full each departure of each route runs.
 
-import { Group, Progress, Text, Tooltip } from '@mantine/core';
+import { Group, Progress, Text } from '@mantine/core';
 import type {
   Figures,
   Report,
@@ -25,26 +25,25 @@ function DepartureUse({ departure }: { departure: Departure }) {
   const percent = seatUse(departure) ?? 0;
   const detail = `${formatNumber(booked)} of ${countOf(seats, 'seat')} on ${countOf(trips, 'trip')}`;
   return (
-    <Tooltip label={detail}>
-      <li>
-        <Group justify="space-between" gap={4} mb={4}>
-          <Text size="xs" c="dimmed">
-            {time}
-          </Text>
-          <Text size="xs" fw={600}>
-            {formatPercent(percent)}
-          </Text>
-        </Group>
-        <Progress
-          aria-label={`${time}: ${detail}`}
-          size={6}
-          value={percent}
-          color={
-            percent >= NEARLY_FULL_PERCENT ? 'var(--colour-warning)' : 'accent'
-          }
-        />
-      </li>
-    </Tooltip>
+    // A large site has hundreds, too many for a Tooltip each.
+    <li title={detail}>
+      <Group justify="space-between" gap={4} mb={4}>
+        <Text size="xs" c="dimmed">
+          {time}
+        </Text>
+        <Text size="xs" fw={600}>
+          {formatPercent(percent)}
+        </Text>
+      </Group>
+      <Progress
+        aria-label={`${time}: ${detail}`}
+        size={6}
+        value={percent}
+        color={
+          percent >= NEARLY_FULL_PERCENT ? 'var(--colour-warning)' : 'accent'
+        }
+      />
+    </li>
   );
 }
 
