@@ -7,9 +7,10 @@ import {
   reachedLastStopAt,
   SHARING_ENDS_AFTER_MIN,
 } from '@shiftline/shared/rules/progress';
-import { millis, MINUTE_MS, type Time } from '@shiftline/shared/rules/time';
+import { addMinutes, millis, type Time } from '@shiftline/shared/rules/time';
 import {
   AUTO_CLOSE_AFTER_MIN,
+  hasReached,
   OVERDUE_AFTER_MIN,
 } from '@shiftline/shared/rules/trips';
 
@@ -35,18 +36,18 @@ export function sharingVerdict(
   progress: TripProgress | undefined,
   now: number
 ): SharingVerdict {
-  if (now >= startOf(trip) + AUTO_CLOSE_AFTER_MIN * MINUTE_MS)
+  if (hasReached(now, addMinutes(startOf(trip), AUTO_CLOSE_AFTER_MIN)))
     return 'finished';
   if (!progress) return 'running';
 
   const isWellPast = (arrival: Time) =>
-    now >= millis(arrival) + SHARING_ENDS_AFTER_MIN * MINUTE_MS;
+    hasReached(now, addMinutes(arrival, SHARING_ENDS_AFTER_MIN));
   const arrivedAt = reachedLastStopAt(progress);
   if (arrivedAt) return isWellPast(arrivedAt) ? 'finished' : 'running';
 
   // No fix shows the arrival of a phone that is locked, or under a roof.
   const due = dueAtLastStop(trip, progress);
-  const overdue = due + OVERDUE_AFTER_MIN * MINUTE_MS;
+  const overdue = millis(addMinutes(due, OVERDUE_AFTER_MIN));
   const lastSeen = millis(progress.lastSeenAt ?? 0);
   const hasPickupsAhead = !progress.stops.at(-2)?.passed;
   if (hasPickupsAhead)

@@ -2,6 +2,7 @@
 
 import type { Route } from '../contracts/routes';
 import { formatNumber } from './counts';
+import { formatDate } from './time';
 import { DIRECTION_NAMES } from './trips';
 
 /** "North line to work" */
@@ -10,6 +11,15 @@ export const nameRoute = ({
   direction,
 }: Pick<Route, 'name' | 'direction'>): string =>
   `${name} ${DIRECTION_NAMES[direction].toLowerCase()}`;
+
+/** "Mon 18 Jan 2027 to Fri 22 Jan 2027", or just the one day */
+export const nameDates = (
+  { fromDate, untilDate }: { fromDate: string; untilDate: string },
+  pattern = 'ddd D MMM YYYY'
+): string =>
+  [...new Set([fromDate, untilDate])]
+    .map(date => formatDate(date, pattern))
+    .join(' to ');
 
 /** "Ana, Ben and Cem", or "Ana, Ben and 12 more" */
 export function listNames(names: readonly string[], most = 10): string {

@@ -1,11 +1,10 @@
 // The code that riders scan. It is on white in both themes, as cameras need.
 
-import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { CloseButton } from '../../components/CloseButton';
 import { FullScreen } from '../../components/FullScreen';
-import { IconButton } from '../../components/IconButton';
 import { Text, TextGrowth } from '../../components/Text';
 import { useDevice } from '../../context/DeviceContext';
 import { useDriverTrip } from '../../hooks/useDriverTrip';
@@ -48,12 +47,7 @@ export function ShowQrScreen({ route, navigation }: StackProps<'ShowQr'>) {
             </Text>
           </View>
           <View style={styles.close}>
-            <IconButton
-              icon={X}
-              label={t('common.close')}
-              variant="inset"
-              onPress={navigation.goBack}
-            />
+            <CloseButton />
           </View>
           <CodePanel
             tripId={tripId}

@@ -2,7 +2,7 @@
 
 import { Box, SimpleGrid, Text } from '@mantine/core';
 import {
-  SHEET_COLUMNS,
+  templateColumns,
   type Cells,
   type ImportKind,
 } from '@shiftline/shared/contracts/admin/imports';
@@ -40,18 +40,16 @@ export function ColumnGuide({ kind }: { kind: ImportKind }) {
         spacing="sm"
         m={0}
       >
-        {SHEET_COLUMNS[kind]
-          .filter(({ extra }) => !extra)
-          .map(({ field, title }) => (
-            <div key={field}>
-              <Text component="dt" size="sm" fw={600}>
-                {title}
-              </Text>
-              <Text component="dd" size="xs" c="dimmed">
-                {HINTS[kind][field]}
-              </Text>
-            </div>
-          ))}
+        {templateColumns(kind).map(({ field, title }) => (
+          <div key={field}>
+            <Text component="dt" size="sm" fw={600}>
+              {title}
+            </Text>
+            <Text component="dd" size="xs" c="dimmed">
+              {HINTS[kind][field]}
+            </Text>
+          </div>
+        ))}
       </SimpleGrid>
     </Box>
   );

@@ -7,6 +7,7 @@ import {
   closuresApi,
   type ClosureFields,
 } from '@shiftline/shared/contracts/admin/timetables';
+import { nameDates } from '@shiftline/shared/rules/names';
 import { addDays } from '@shiftline/shared/rules/time';
 import { useState } from 'react';
 import { FormDialog } from '../../components/FormDialog';
@@ -15,7 +16,6 @@ import { useOrgTime } from '../../hooks/useOrgTime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { DaysFields } from './DaysFields';
 import { ReviewDialog } from './ReviewDialog';
-import { nameDates } from './words';
 
 interface ReviewClosureProps {
   body: ClosureFields;

@@ -5,6 +5,7 @@ import {
   closuresApi,
   type Closure,
 } from '@shiftline/shared/contracts/admin/timetables';
+import { nameDates } from '@shiftline/shared/rules/names';
 import { countOf } from '@shiftline/shared/rules/counts';
 import { daysBetween } from '@shiftline/shared/rules/time';
 import { CalendarOff, Trash2 } from 'lucide-react';
@@ -19,7 +20,6 @@ import { TwoLines } from '../../components/TwoLines';
 import { useApiMutation } from '../../hooks/useApi';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { usePagedList } from '../../hooks/usePagedList';
-import { nameDates } from './words';
 
 function Timing({ fromDate, untilDate }: Closure) {
   const { today } = useOrgTime();

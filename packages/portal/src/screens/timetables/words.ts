@@ -1,7 +1,4 @@
-// Weekdays and closure dates in words.
-
-import type { ClosureFields } from '@shiftline/shared/contracts/admin/timetables';
-import { formatDate } from '@shiftline/shared/rules/time';
+// Weekdays in words.
 
 export const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 
@@ -14,8 +11,3 @@ export function nameWeekdays(days: readonly number[]): string {
     ? `${names[0]} to ${names.at(-1)}`
     : names.join(', ');
 }
-
-export const nameDates = ({ fromDate, untilDate }: ClosureFields) =>
-  [...new Set([fromDate, untilDate])]
-    .map(date => formatDate(date, 'ddd D MMM YYYY'))
-    .join(' to ');

@@ -1,7 +1,7 @@
 // The workbooks that an admin fills in or mends, and then uploads.
 
 import {
-  SHEET_COLUMNS,
+  templateColumns,
   type Cells,
   type ImportKind,
   type ImportRow,
@@ -30,13 +30,11 @@ const LOOKS: Partial<Record<SheetField, Partial<OutputColumn>>> = {
 
 /** `inFile` names the extra columns to include. */
 const columnsOf = (kind: ImportKind, inFile: Cells = {}) =>
-  SHEET_COLUMNS[kind]
-    .filter(({ field, extra }) => !extra || inFile[field])
-    .map(column => ({
-      ...column,
-      width: 24,
-      ...LOOKS[column.field],
-    }));
+  templateColumns(kind, inFile).map(column => ({
+    ...column,
+    width: 24,
+    ...LOOKS[column.field],
+  }));
 
 const namesOf = (items: { name: string }[]) =>
   [...new Set(items.map(({ name }) => name))].sort((a, b) =>

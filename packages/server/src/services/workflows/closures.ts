@@ -6,7 +6,7 @@ import type {
   Closure,
   ClosureFields,
 } from '@shiftline/shared/contracts/admin/timetables';
-import { formatDate } from '@shiftline/shared/rules/time';
+import { nameDates } from '@shiftline/shared/rules/names';
 import { Between, MoreThan } from 'typeorm';
 import { ClosureEntity } from '../../db/entities/Closure';
 import { TripEntity } from '../../db/entities/Trip';
@@ -46,9 +46,7 @@ function activityOf(
   verb: string,
   { id, name, fromDate, untilDate }: Closure
 ): ActivityEntry {
-  const dates = [...new Set([fromDate, untilDate])]
-    .map(date => formatDate(date, 'D MMM YYYY'))
-    .join(' to ');
+  const dates = nameDates({ fromDate, untilDate }, 'D MMM YYYY');
   return {
     subject: 'timetable',
     subjectId: id,

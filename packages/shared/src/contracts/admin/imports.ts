@@ -76,6 +76,10 @@ export const SHEET_COLUMNS: Record<
 const cellsSchema = z.partialRecord(sheetFieldSchema, z.string());
 export type Cells = z.infer<typeof cellsSchema>;
 
+/** The template's columns, and any `extra` one that a file has. */
+export const templateColumns = (kind: ImportKind, inFile: Cells = {}) =>
+  SHEET_COLUMNS[kind].filter(({ field, extra }) => !extra || inFile[field]);
+
 const problemSchema = z.object({
   field: sheetFieldSchema,
   cause: z.string(),

@@ -1,12 +1,12 @@
 // The live camera with its controls, or the reason that there is none.
 
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
-import X from 'lucide-react-native/icons/x';
 import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { CloseButton } from '../../../components/CloseButton';
 import { FullScreen } from '../../../components/FullScreen';
 import { IconButton } from '../../../components/IconButton';
 import { Text, TextGrowth } from '../../../components/Text';
@@ -31,7 +31,6 @@ interface Props extends PropsWithChildren {
 
 export function CameraStage({ checking, refused, onCode, children }: Props) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { scanner } = useDevice();
   const access = useCameraAccess();
   const openSettings = useOpenSettings();
@@ -57,12 +56,7 @@ export function CameraStage({ checking, refused, onCode, children }: Props) {
       backdrop={camera}
     >
       <View style={styles.bar}>
-        <IconButton
-          icon={X}
-          label={t('common.close')}
-          variant="inset"
-          onPress={navigation.goBack}
-        />
+        <CloseButton />
         <TextGrowth value="limited">
           <Text
             role="heading"
