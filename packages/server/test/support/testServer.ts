@@ -27,9 +27,10 @@ function createClock() {
   };
 }
 
-/** Call once, at the top of a test file. */
-export async function startTestServer() {
+/** Call once, at the top of a test file. `prepare` runs before migrations. */
+export async function startTestServer(prepare?: (url: string) => unknown) {
   const database = await createThrowAwayDatabase();
+  await prepare?.(database.url);
   const clock = createClock();
   const logLines: string[] = [];
   const mailer = {
