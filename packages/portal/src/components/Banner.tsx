@@ -14,17 +14,23 @@ const ICONS = {
   bad: CircleAlert,
 };
 
-type Remedy = { label: string } & ({ to: string } | { onClick: () => void });
+type BannerAction = { label: string } & (
+  { to: string } | { onClick: () => void }
+);
 
 interface BannerProps {
   tone: Tone;
-  remedy?: Remedy;
+  action?: BannerAction;
   /** For a control that a remedy can't describe. */
-  action?: ReactNode;
+  control?: ReactNode;
   children: ReactNode;
 }
 
-function RemedyButton({ label, tone, ...target }: Remedy & { tone: Tone }) {
+function ActionButton({
+  label,
+  tone,
+  ...target
+}: BannerAction & { tone: Tone }) {
   const button = {
     variant: 'subtle',
     color: tone,
@@ -41,7 +47,7 @@ function RemedyButton({ label, tone, ...target }: Remedy & { tone: Tone }) {
   );
 }
 
-export function Banner({ tone, remedy, action, children }: BannerProps) {
+export function Banner({ tone, action, control, children }: BannerProps) {
   const Icon = ICONS[tone];
   return (
     <Paper
@@ -55,8 +61,8 @@ export function Banner({ tone, remedy, action, children }: BannerProps) {
         <Text component="div" size="sm" flex={1} miw={0} py="sm">
           {children}
         </Text>
-        {remedy && <RemedyButton {...remedy} tone={tone} />}
-        {action && <Box flex="none">{action}</Box>}
+        {action && <ActionButton {...action} tone={tone} />}
+        {control && <Box flex="none">{control}</Box>}
       </Group>
     </Paper>
   );

@@ -28,16 +28,16 @@ export function ConfirmDialog({
   ...dialog
 }: ConfirmDialogProps) {
   const [working, setWorking] = useState(false);
-  const [failure, setFailure] = useState<unknown>(null);
+  const [error, setError] = useState<unknown>(null);
 
   async function confirm() {
     setWorking(true);
-    setFailure(null);
+    setError(null);
     try {
       await onConfirm();
       dialog.onClose();
-    } catch (error) {
-      setFailure(error);
+    } catch (cause) {
+      setError(cause);
     } finally {
       setWorking(false);
     }
@@ -47,7 +47,7 @@ export function ConfirmDialog({
     <Dialog {...dialog}>
       <Stack gap="sm">{children}</Stack>
       {blocked && blocked !== true && <Banner tone="warning">{blocked}</Banner>}
-      <DialogActions failure={failure}>
+      <DialogActions error={error}>
         <Button variant="default" data-autofocus onClick={dialog.onClose}>
           {cancelLabel}
         </Button>

@@ -3,7 +3,7 @@
 import { Group, Modal, Stack, type ModalProps } from '@mantine/core';
 import { useEffect, type ReactNode } from 'react';
 import classes from './Dialog.module.css';
-import { FailureBanner } from './FailureBanner';
+import { ErrorBanner } from './ErrorBanner';
 
 export interface DialogProps {
   title: string;
@@ -49,14 +49,14 @@ export function Dialog({ title, size = 480, onClose, children }: DialogProps) {
 
 interface DialogActionsProps {
   /** Why the last try didn't go through. */
-  failure?: unknown;
+  error?: unknown;
   children: ReactNode;
 }
 
-export function DialogActions({ failure, children }: DialogActionsProps) {
+export function DialogActions({ error, children }: DialogActionsProps) {
   return (
     <Stack gap="sm" className={classes.footer}>
-      <FailureBanner error={failure} />
+      <ErrorBanner error={error} />
       <Group justify="flex-end" gap="xs">
         {children}
       </Group>

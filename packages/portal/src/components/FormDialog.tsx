@@ -9,7 +9,7 @@ interface FormDialogProps extends DialogProps {
     submit: (event: SyntheticEvent) => unknown;
     isDirty: () => boolean;
     saving: boolean;
-    refusal: unknown;
+    submitError: unknown;
   };
   submitLabel: string;
   danger?: boolean;
@@ -23,28 +23,28 @@ export function FormDialog({
   children,
   ...dialog
 }: FormDialogProps) {
-  const [leaving, setLeaving] = useState(false);
+  const [confirmingDiscard, setConfirmingDiscard] = useState(false);
   const lastField = useRef<HTMLElement>(null);
 
   function keepEditing() {
-    setLeaving(false);
+    setConfirmingDiscard(false);
     lastField.current?.focus();
   }
 
-  function askToClose() {
+  function requestClose() {
     if (!form.isDirty()) onClose();
-    else if (leaving) keepEditing();
-    else setLeaving(true);
+    else if (confirmingDiscard) keepEditing();
+    else setConfirmingDiscard(true);
   }
 
   return (
-    <Dialog {...dialog} onClose={askToClose}>
+    <Dialog {...dialog} onClose={requestClose}>
       <form noValidate onSubmit={form.submit}>
         <Stack>
           <Stack onFocus={({ target }) => (lastField.current = target)}>
             {children}
           </Stack>
-          {leaving ? (
+          {confirmingDiscard ? (
             <DialogActions key="leaving">
               <Text role="alert" size="sm" fw={600} flex={1}>
                 Discard your changes?
@@ -57,8 +57,8 @@ export function FormDialog({
               </Button>
             </DialogActions>
           ) : (
-            <DialogActions failure={form.refusal}>
-              <Button variant="default" onClick={askToClose}>
+            <DialogActions error={form.submitError}>
+              <Button variant="default" onClick={requestClose}>
                 Cancel
               </Button>
               <Button

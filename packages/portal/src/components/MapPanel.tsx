@@ -3,7 +3,7 @@
 import { Paper } from '@mantine/core';
 import type { MapScene } from '@shiftline/shared/look/mapScene';
 import { useMapView } from '../context/MapViewContext';
-import { useScheme } from '../theme/usePalette';
+import { useColourScheme } from '../theme/usePalette';
 import classes from './MapPanel.module.css';
 
 interface MapPanelProps extends Omit<MapScene, 'scheme'> {
@@ -12,7 +12,7 @@ interface MapPanelProps extends Omit<MapScene, 'scheme'> {
 
 export function MapPanel({ label, ...scene }: MapPanelProps) {
   const MapView = useMapView();
-  const scheme = useScheme();
+  const scheme = useColourScheme();
   return (
     <Paper
       component="section"

@@ -2,19 +2,19 @@
 
 import { Group, Stack } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { FailureBanner } from './FailureBanner';
+import { ErrorBanner } from './ErrorBanner';
 import classes from './PageFooter.module.css';
 
 interface PageFooterProps {
   /** Why the last try didn't go through. */
-  failure: unknown;
+  error: unknown;
   children: ReactNode;
 }
 
-export function PageFooter({ failure, children }: PageFooterProps) {
+export function PageFooter({ error, children }: PageFooterProps) {
   return (
     <Stack gap="xs" className={classes.footer} data-no-print>
-      <FailureBanner error={failure} />
+      <ErrorBanner error={error} />
       <Group gap="xs" justify="flex-end">
         {children}
       </Group>

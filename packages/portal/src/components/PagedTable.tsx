@@ -4,10 +4,10 @@ import { Box, Button, Group } from '@mantine/core';
 import type { Page, PageQuery } from '@shiftline/shared/contracts/paging';
 import { SearchX } from 'lucide-react';
 import type { ReactNode } from 'react';
+import { DataTable, type TableProps } from './DataTable';
 import { EmptyState } from './EmptyState';
 import { Pager } from './Pager';
 import { PagePanel } from './Panel';
-import { PlainTable, type TableProps } from './PlainTable';
 import { QueryView, type Loadable } from './QueryView';
 import { SearchField } from './SearchField';
 
@@ -86,7 +86,7 @@ export function PagedTable<Row extends object, Sort extends string>({
           return (
             <>
               <Box flex={1} aria-busy={result.isPlaceholderData}>
-                <PlainTable
+                <DataTable
                   {...table}
                   rows={items}
                   sorting={{ ...query, onChange: set }}

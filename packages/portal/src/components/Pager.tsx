@@ -13,10 +13,10 @@ interface PagerProps {
 
 export function Pager({ page, pageSize, total, onChange }: PagerProps) {
   const lastPage = Math.ceil(total / pageSize);
-  const turnTo = useEffectEvent(onChange);
+  const goToPage = useEffectEvent(onChange);
   // The list may have shrunk under this page.
   useEffect(() => {
-    if (page > lastPage) turnTo(lastPage);
+    if (page > lastPage) goToPage(lastPage);
   }, [page, lastPage]);
 
   const first = formatNumber((page - 1) * pageSize + 1);

@@ -2,7 +2,7 @@
 
 import { Skeleton, Stack } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { LoadFailure } from './LoadFailure';
+import { LoadError } from './LoadError';
 import { PagePanel } from './Panel';
 
 export interface Loadable<Data> {
@@ -24,13 +24,13 @@ export function QueryView<Data>({
   children,
 }: QueryViewProps<Data>) {
   if (query.data !== undefined) return children(query.data);
-  const standIn = <LoadingOrFailure query={query} />;
-  return fillsPage ? <PagePanel>{standIn}</PagePanel> : standIn;
+  const fallback = <LoadingOrError query={query} />;
+  return fillsPage ? <PagePanel>{fallback}</PagePanel> : fallback;
 }
 
-export function LoadingOrFailure({ query }: { query: Loadable<unknown> }) {
+export function LoadingOrError({ query }: { query: Loadable<unknown> }) {
   if (!query.error) return <LoadingRows />;
-  return <LoadFailure error={query.error} onRetry={query.refetch} />;
+  return <LoadError error={query.error} onRetry={query.refetch} />;
 }
 
 export function LoadingRows() {

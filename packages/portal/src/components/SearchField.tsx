@@ -5,7 +5,7 @@ import { useDebouncedCallback } from '@mantine/hooks';
 import { Search } from 'lucide-react';
 import { useState } from 'react';
 
-const SEARCH_PAUSE_MS = 200;
+const DEBOUNCE_MS = 200;
 
 interface SearchFieldProps {
   label: string;
@@ -16,7 +16,7 @@ interface SearchFieldProps {
 export function SearchField({ label, value, onChange }: SearchFieldProps) {
   // While it has the focus, what was typed is ahead of the address.
   const [typed, setTyped] = useState<string | null>(null);
-  const report = useDebouncedCallback(onChange, SEARCH_PAUSE_MS);
+  const debouncedChange = useDebouncedCallback(onChange, DEBOUNCE_MS);
   return (
     <TextInput
       type="search"
@@ -29,10 +29,10 @@ export function SearchField({ label, value, onChange }: SearchFieldProps) {
       value={typed ?? value}
       onChange={({ currentTarget }) => {
         setTyped(currentTarget.value);
-        report(currentTarget.value);
+        debouncedChange(currentTarget.value);
       }}
       onBlur={() => {
-        report.flush();
+        debouncedChange.flush();
         setTyped(null);
       }}
     />

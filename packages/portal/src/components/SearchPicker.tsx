@@ -10,7 +10,7 @@ import {
 import type { Page } from '@shiftline/shared/contracts/paging';
 import { formatNumber } from '@shiftline/shared/rules/counts';
 import { useEffect, useId, useState } from 'react';
-import { describeFailure } from '../helpers/words';
+import { errorMessage } from '../helpers/format';
 
 export interface PickerProps<Item> extends Omit<
   TextInputProps,
@@ -27,25 +27,25 @@ interface SearchPickerProps<Item> extends PickerProps<Item> {
   onType: (text: string | null) => void;
   /** Undefined until the server has answered what was typed. */
   matches: Page<Item> | undefined;
-  failure: unknown;
+  searchError: unknown;
   /** The record behind `value`, which may not be among the matches. */
   chosen: Item | undefined;
   chosenFailed: boolean;
   nothingFoundMessage: string;
-  nameOf: (item: Item) => string;
-  detailOf?: (item: Item) => string;
+  getName: (item: Item) => string;
+  getDetail?: (item: Item) => string;
 }
 
 export function SearchPicker<Item extends { id: string }>({
   typed,
   onType,
   matches,
-  failure,
+  searchError,
   chosen,
   chosenFailed,
   nothingFoundMessage,
-  nameOf,
-  detailOf,
+  getName,
+  getDetail,
   value,
   onChange,
   clearable,
@@ -60,10 +60,10 @@ export function SearchPicker<Item extends { id: string }>({
   const listId = useId();
   const [picked, setPicked] = useState<Item>();
   const shown = [chosen, picked].find(item => item && item.id === value);
-  const name = shown ? nameOf(shown) : '';
+  const name = shown ? getName(shown) : '';
   const { items = [], total = 0 } = matches ?? {};
-  const waiting = failure ? describeFailure(failure) : 'Searching…';
-  const unnamed = chosenFailed ? 'Name not loaded' : 'Loading…';
+  const statusText = searchError ? errorMessage(searchError) : 'Searching…';
+  const namePlaceholder = chosenFailed ? 'Name not loaded' : 'Loading…';
   const canClear = clearable && value && !input.disabled;
 
   const { selectFirstOption, targetRef } = combobox;
@@ -89,7 +89,7 @@ export function SearchPicker<Item extends { id: string }>({
     combobox.closeDropdown();
   }
 
-  function leave() {
+  function handleBlur() {
     if (canClear && typed === '') onChange(null);
     combobox.closeDropdown();
   }
@@ -119,7 +119,7 @@ export function SearchPicker<Item extends { id: string }>({
           }
           rightSectionPointerEvents={canClear ? 'all' : 'none'}
           {...input}
-          placeholder={value && !shown ? unnamed : input.placeholder}
+          placeholder={value && !shown ? namePlaceholder : input.placeholder}
           value={typed ?? name}
           onChange={event => {
             onType(event.currentTarget.value);
@@ -127,7 +127,7 @@ export function SearchPicker<Item extends { id: string }>({
           }}
           onClick={() => combobox.openDropdown()}
           onFocus={event => event.currentTarget.select()}
-          onBlur={leave}
+          onBlur={handleBlur}
           // Enter in the middle of a search must not submit the form.
           onKeyDown={event =>
             event.key === 'Enter' && typed !== null && event.preventDefault()
@@ -137,7 +137,7 @@ export function SearchPicker<Item extends { id: string }>({
       <Combobox.Dropdown>
         {items.length === 0 && (
           <Combobox.Empty role="status">
-            {matches ? nothingFoundMessage : waiting}
+            {matches ? nothingFoundMessage : statusText}
           </Combobox.Empty>
         )}
         <Combobox.Options id={listId} aria-label="Matches">
@@ -148,9 +148,9 @@ export function SearchPicker<Item extends { id: string }>({
               active={item.id === value}
             >
               <Text size="sm" fw={item.id === value ? 600 : 400}>
-                {nameOf(item)}
+                {getName(item)}
               </Text>
-              {detailOf && <Text size="xs">{detailOf(item)}</Text>}
+              {getDetail && <Text size="xs">{getDetail(item)}</Text>}
             </Combobox.Option>
           ))}
         </Combobox.Options>

@@ -17,9 +17,9 @@ const PAIRS = [
 ].map(pattern => new RegExp(pattern, 'i'));
 
 const ANGLE = String.raw`([\d.]{1,20} ?°?(?: ?[\d.]{1,20}['′’])?(?: ?[\d.]{1,20}["″”])?) ?`;
-const BEARINGS = new RegExp(`^${ANGLE}([NS])[, ]*${ANGLE}([EW])$`, 'i');
+const COMPASS_PAIR = new RegExp(`^${ANGLE}([NS])[, ]*${ANGLE}([EW])$`, 'i');
 
-function degreesOf(angle = '', side = ''): number {
+function toDegrees(angle = '', side = ''): number {
   const parts = angle.match(/[\d.]+/g)?.map(Number) ?? [];
   const degrees = parts.reduce(
     (sum, part, place) => sum + part / 60 ** place,
@@ -28,14 +28,14 @@ function degreesOf(angle = '', side = ''): number {
   return /[SW]/i.test(side) ? -degrees : degrees;
 }
 
-function numbersIn(text: string): number[] {
+function parseNumbers(text: string): number[] {
   // One number with a decimal comma, not two whole degrees.
   if (/^-?\d+,\d+$/.test(text)) return [];
-  const bearings = BEARINGS.exec(text);
-  if (bearings)
+  const compass = COMPASS_PAIR.exec(text);
+  if (compass)
     return [
-      degreesOf(bearings[1], bearings[2]),
-      degreesOf(bearings[3], bearings[4]),
+      toDegrees(compass[1], compass[2]),
+      toDegrees(compass[3], compass[4]),
     ];
   const pair = PAIRS.map(pattern => pattern.exec(text)).find(Boolean) ?? [];
   return pair.slice(1).map(number => Number(number.replace(',', '.')));
@@ -43,7 +43,7 @@ function numbersIn(text: string): number[] {
 
 export function parseCoordinates(pasted: string): Point | null {
   const text = pasted.trim().replace(/\s+/g, ' ').replaceAll('−', '-');
-  const [lat = NaN, lng = NaN] = numbersIn(text);
+  const [lat = NaN, lng = NaN] = parseNumbers(text);
   return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 ? { lat, lng } : null;
 }
 

@@ -1,11 +1,11 @@
 // Short messages about what just happened.
 
 import { notifications } from '@mantine/notifications';
-import { describeFailure } from './words';
+import { errorMessage } from './format';
 
 const closeButtonProps = { 'aria-label': 'Dismiss' };
 
-export function toastDone(message: string): void {
+export function toastSuccess(message: string): void {
   notifications.show({
     message,
     color: 'good',
@@ -14,9 +14,9 @@ export function toastDone(message: string): void {
   });
 }
 
-export function toastFailure(error: unknown): void {
+export function toastError(error: unknown): void {
   notifications.show({
-    message: describeFailure(error),
+    message: errorMessage(error),
     color: 'bad',
     autoClose: 8000,
     closeButtonProps,

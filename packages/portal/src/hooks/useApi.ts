@@ -7,7 +7,7 @@ import type {
   ReplyOf,
 } from '@shiftline/shared/contracts/endpoint';
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
-import { toastDone, toastFailure } from '../helpers/toast';
+import { toastError, toastSuccess } from '../helpers/toast';
 import { api } from '../services/api';
 import { refreshQueries } from '../services/queryClient';
 
@@ -23,12 +23,15 @@ const call = api.call as <E extends Endpoint>(
 
 // A read by POST previews a change. It is asked anew each time it is shown, and
 // not again once that change has been made.
-export const ASKED_ONCE = { staleTime: 'static', gcTime: 0 } as const;
+export const FETCH_ONCE = { staleTime: 'static', gcTime: 0 } as const;
 
-export const queryOf = <E extends Endpoint>(endpoint: E, input: Input<E>) => ({
+export const apiQueryOptions = <E extends Endpoint>(
+  endpoint: E,
+  input: Input<E>
+) => ({
   queryKey: [endpoint.method, endpoint.path, input],
   queryFn: () => call(endpoint, input),
-  ...(endpoint.method === 'post' && ASKED_ONCE),
+  ...(endpoint.method === 'post' && FETCH_ONCE),
 });
 
 interface QueryOptions {
@@ -44,7 +47,7 @@ export function useApiQuery<E extends Endpoint>(
   { keepPrevious, ...options }: QueryOptions = {}
 ) {
   return useQuery<ReplyOf<E>>({
-    ...queryOf(endpoint, input),
+    ...apiQueryOptions(endpoint, input),
     ...(keepPrevious && { placeholderData: keepPreviousData }),
     ...options,
   });
@@ -55,17 +58,17 @@ interface MutationOptions<E extends Endpoint> extends Pick<
   'timeoutMs'
 > {
   /** The toast that confirms it. */
-  done?: string | ((reply: ReplyOf<E>) => string);
+  toast?: string | ((reply: ReplyOf<E>) => string);
 }
 
 export function useApiMutation<E extends Endpoint>(
   endpoint: E,
-  { done, timeoutMs }: MutationOptions<E> = {}
+  { toast, timeoutMs }: MutationOptions<E> = {}
 ) {
   const mutation = useMutation({
     mutationFn: (input: Input<E>) => call(endpoint, input, { timeoutMs }),
     onSuccess(reply) {
-      if (done) toastDone(typeof done === 'string' ? done : done(reply));
+      if (toast) toastSuccess(typeof toast === 'string' ? toast : toast(reply));
     },
     // A refusal often means that the page was out of date.
     onSettled: () => void refreshQueries(),
@@ -74,6 +77,14 @@ export function useApiMutation<E extends Endpoint>(
     ...mutation,
     /** For a button with no form or dialog to show a refusal in. */
     run: (input: Input<E>, onDone?: (reply: ReplyOf<E>) => void) =>
-      void mutation.mutateAsync(input).then(onDone, toastFailure),
+      void mutation.mutateAsync(input).then(onDone, toastError),
   };
+}
+
+/** Ignores cached data, because a form takes its initial values only once. */
+export function useFreshRecord<E extends Endpoint>(endpoint: E, id: string) {
+  const { data, error, refetch, isFetchedAfterMount } = useApiQuery(endpoint, {
+    params: { id },
+  } as Input<E>);
+  return { data: isFetchedAfterMount ? data : undefined, error, refetch };
 }

@@ -3,10 +3,27 @@
 import type { Endpoint } from '@shiftline/shared/contracts/endpoint';
 import { MINUTE_MS } from '@shiftline/shared/rules/time';
 import { useMutation } from '@tanstack/react-query';
-import { fileNameOf, saveFile } from '../helpers/files';
-import { toastFailure } from '../helpers/toast';
+import { toastError } from '../helpers/toast';
 import { api } from '../services/api';
 import type { Input } from './useApi';
+
+/** The name in a Content-Disposition header. */
+function parseFileName(disposition: string): string {
+  const encoded = /filename\*=UTF-8''([^;]+)/i.exec(disposition)?.[1];
+  if (encoded) return decodeURIComponent(encoded);
+  const [, quoted, bare] =
+    /filename=(?:"([^"]+)"|([^;]+))/i.exec(disposition) ?? [];
+  return quoted ?? bare ?? 'shiftline';
+}
+
+function saveFile(file: Blob, name: string): void {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(file);
+  link.download = name;
+  link.click();
+  // Safari reads the address some time after the click.
+  setTimeout(() => URL.revokeObjectURL(link.href), MINUTE_MS);
+}
 
 const download = api.download as (
   endpoint: Endpoint,
@@ -20,9 +37,9 @@ export function useDownload<E extends Endpoint>(endpoint: E) {
       const { file, disposition } = await download(endpoint, input, {
         timeoutMs: 5 * MINUTE_MS,
       });
-      saveFile(file, fileNameOf(disposition));
+      saveFile(file, parseFileName(disposition));
     },
-    onError: toastFailure,
+    onError: toastError,
   });
   return { run: (input: Input<E>) => mutate(input), isPending };
 }

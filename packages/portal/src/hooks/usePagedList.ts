@@ -2,8 +2,8 @@
 
 import type { Endpoint, ParamsOf } from '@shiftline/shared/contracts/endpoint';
 import type { z } from 'zod';
-import { useAddressQuery } from './useAddressQuery';
 import { useApiQuery, type Input } from './useApi';
+import { useUrlQuery } from './useUrlQuery';
 
 const PAGE_SIZE = 25;
 
@@ -18,7 +18,7 @@ export function usePagedList<E extends ListEndpoint>(
   endpoint: E,
   { defaults = {}, params }: ListOptions<E> = {}
 ) {
-  const { query, set } = useAddressQuery<E['query']>(endpoint.query, {
+  const { query, set } = useUrlQuery<E['query']>(endpoint.query, {
     pageSize: PAGE_SIZE,
     ...defaults,
   });

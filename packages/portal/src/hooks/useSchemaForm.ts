@@ -6,7 +6,7 @@ import { ApiError } from '@shiftline/shared/client/apiError';
 import { useState, type SyntheticEvent } from 'react';
 import { flushSync } from 'react-dom';
 import type { z } from 'zod';
-import { useUnsaved } from './useUnsaved';
+import { useUnsavedChanges } from './useUnsavedChanges';
 
 interface SchemaFormOptions<Schema extends z.ZodType, Values> {
   schema: Schema;
@@ -24,9 +24,9 @@ export function useSchemaForm<Schema extends z.ZodType, Values extends object>({
 }: SchemaFormOptions<Schema, Values>) {
   const [saving, setSaving] = useState(false);
   /** A failure that no field shows. */
-  const [refusal, setRefusal] = useState<unknown>(null);
+  const [submitError, setSubmitError] = useState<unknown>(null);
   const form = useForm<Values>({ initialValues });
-  useUnsaved(form.isDirty);
+  useUnsavedChanges(form.isDirty);
 
   async function send() {
     const input = toInput(form.getValues());
@@ -50,7 +50,7 @@ export function useSchemaForm<Schema extends z.ZodType, Values extends object>({
     if (saving) return;
     const element = event?.currentTarget.closest('form') ?? document;
     form.clearErrors();
-    setRefusal(null);
+    setSubmitError(null);
     setSaving(true);
     try {
       await send();
@@ -59,11 +59,11 @@ export function useSchemaForm<Schema extends z.ZodType, Values extends object>({
       flushSync(() => form.setErrors(fields));
       const field = element.querySelector<HTMLElement>('[aria-invalid=true]');
       if (field) field.focus();
-      else setRefusal(error);
+      else setSubmitError(error);
     } finally {
       setSaving(false);
     }
   }
 
-  return { ...form, submit, saving, refusal };
+  return { ...form, submit, saving, submitError };
 }

@@ -1,14 +1,27 @@
 // Draws a scene on Google's map, or says why there is no map.
 
 import { systemApi } from '@shiftline/shared/contracts/system';
+import { boundsOf, focusKey } from '@shiftline/shared/look/mapFocus';
 import type { MapScene } from '@shiftline/shared/look/mapScene';
-import { APIProvider, Map, Polyline } from '@vis.gl/react-google-maps';
+import { APIProvider, Map, Polyline, useMap } from '@vis.gl/react-google-maps';
 import { MapPinOff } from 'lucide-react';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { EmptyState } from '../components/EmptyState';
 import { useApiQuery } from '../hooks/useApi';
-import { GoogleCamera } from './GoogleCamera';
 import { GoogleMarker } from './GoogleMarker';
+
+const PADDING_PX = 48;
+
+/** Fits the map to the focus points whenever their values change. */
+function GoogleCamera({ focus }: Pick<MapScene, 'focus'>) {
+  const map = useMap();
+  const fitFocus = useEffectEvent(() => {
+    if (focus?.length) map?.fitBounds(boundsOf(focus), PADDING_PX);
+  });
+  const key = focusKey(focus);
+  useEffect(() => fitFocus(), [map, key]);
+  return null;
+}
 
 const LIBRARIES = ['marker'];
 const WHOLE_WORLD = { defaultCenter: { lat: 30, lng: 10 }, defaultZoom: 2 };

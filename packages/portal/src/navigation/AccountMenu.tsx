@@ -16,10 +16,51 @@ import {
   Moon,
   Sun,
 } from 'lucide-react';
+import { useState } from 'react';
 import { useAccount } from '../context/SessionContext';
-import { passwordAction } from '../screens/auth/PasswordDialog';
+import { toastError } from '../helpers/toast';
+import { useSession } from '../hooks/queries/session';
+import { hasUnsavedChanges } from '../hooks/useUnsavedChanges';
+import {
+  passwordActionLabel,
+  PasswordDialog,
+} from '../screens/auth/PasswordDialog';
 import classes from './SideMenu.module.css';
-import type { AccountTasks } from './useAccountTasks';
+import { DiscardDialog } from './UnsavedGuard';
+
+export interface AccountActions {
+  onPassword: () => void;
+  onSignOut: () => void;
+}
+
+/** The shell renders the dialog, because the menu’s drawer may close under it. */
+export function useAccountActions() {
+  const { signOut } = useSession();
+  const [opened, setOpened] = useState<'password' | 'signOut'>();
+  const close = () => setOpened(undefined);
+
+  function signOutNow() {
+    close();
+    signOut().catch(toastError);
+  }
+
+  const actions: AccountActions = {
+    onPassword: () => setOpened('password'),
+    onSignOut: () =>
+      hasUnsavedChanges() ? setOpened('signOut') : signOutNow(),
+  };
+  const dialogs = {
+    password: <PasswordDialog onClose={close} />,
+    signOut: (
+      <DiscardDialog
+        title="Sign out without saving?"
+        onKeep={close}
+        onDiscard={signOutNow}
+      />
+    ),
+  };
+  return { actions, dialog: opened && dialogs[opened] };
+}
 
 const APPEARANCES = [
   { scheme: 'auto', label: 'Match this device', icon: Monitor },
@@ -27,7 +68,7 @@ const APPEARANCES = [
   { scheme: 'dark', label: 'Dark', icon: Moon },
 ] as const;
 
-export function AccountMenu({ onPassword, onSignOut }: AccountTasks) {
+export function AccountMenu({ onPassword, onSignOut }: AccountActions) {
   const { fullName, hasPassword } = useAccount();
   const { colorScheme, setColorScheme } = useMantineColorScheme();
 
@@ -61,7 +102,7 @@ export function AccountMenu({ onPassword, onSignOut }: AccountTasks) {
         ))}
         <Menu.Divider />
         <Menu.Item leftSection={<KeyRound size={16} />} onClick={onPassword}>
-          {passwordAction(hasPassword)}
+          {passwordActionLabel(hasPassword)}
         </Menu.Item>
         <Menu.Item leftSection={<LogOut size={16} />} onClick={onSignOut}>
           Sign out

@@ -1,19 +1,41 @@
 // Shows the portal to a signed-in admin and sign-in to anyone else. The address
 // stays as it is, so a link still leads to its page afterwards.
 
+import { Box, Center, Loader } from '@mantine/core';
+import { Brand } from '../components/Brand';
+import { LoadError } from '../components/LoadError';
 import { SessionContext } from '../context/SessionContext';
-import { useSession, useSessionRestore } from '../hooks/useSession';
+import { useSession, useSessionRestore } from '../hooks/queries/session';
 import { NewPasswordScreen } from '../screens/auth/NewPasswordScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
-import { StartingScreen } from '../screens/system/StartingScreen';
 import { Shell } from './Shell';
+
+interface LoadingScreenProps {
+  error: unknown;
+  onRetry: () => void;
+}
+
+function LoadingScreen({ error, onRetry }: LoadingScreenProps) {
+  return (
+    <Center component="main" mih="100dvh">
+      <Box pos="absolute" top={22} left={22}>
+        <Brand caption="Admin portal" />
+      </Box>
+      {error ? (
+        <LoadError error={error} onRetry={onRetry} />
+      ) : (
+        <Loader role="status" aria-label="Loading" />
+      )}
+    </Center>
+  );
+}
 
 export function SessionGate() {
   const { account } = useSession();
-  const { failure, retry } = useSessionRestore();
+  const { error, retry } = useSessionRestore();
 
   if (account === undefined)
-    return <StartingScreen failure={failure} onRetry={retry} />;
+    return <LoadingScreen error={error} onRetry={retry} />;
   if (account === null) return <SignInScreen />;
   if (account.mustChangePassword) return <NewPasswordScreen />;
   return (

@@ -7,14 +7,14 @@ import { Outlet, useLocation } from 'react-router';
 import { Banner } from '../components/Banner';
 import { Brand } from '../components/Brand';
 import { useAccount } from '../context/SessionContext';
-import { useLiveRefresh } from '../hooks/useLive';
-import { useSession } from '../hooks/useSession';
+import { useLiveRefresh } from '../hooks/queries/live';
+import { useSession } from '../hooks/queries/session';
 import { usePreloadedCharts } from '../screens/reports/LazyReportCharts';
-import { NextStepBanner } from '../screens/setup/NextStepBanner';
+import { NextStepBanner } from '../screens/setup/SetupChecklist';
+import { useAccountActions } from './AccountMenu';
 import classes from './Shell.module.css';
 import { SideMenu } from './SideMenu';
 import { UnsavedGuard } from './UnsavedGuard';
-import { useAccountTasks } from './useAccountTasks';
 
 export function Shell() {
   useLiveRefresh();
@@ -22,7 +22,7 @@ export function Shell() {
   const { organisation } = useAccount();
   const { reachable } = useSession();
   const [drawerOpen, drawer] = useDisclosure();
-  const { tasks, dialog } = useAccountTasks();
+  const { actions, dialog } = useAccountActions();
   const main = useRef<HTMLElement>(null);
 
   // A new page starts at its top, for the eye and for the keyboard.
@@ -39,7 +39,7 @@ export function Shell() {
         Skip to the page
       </a>
       <header className={classes.side} data-no-print>
-        <SideMenu {...tasks} />
+        <SideMenu {...actions} />
       </header>
       <header className={classes.top} data-no-print>
         <Burger
@@ -60,7 +60,7 @@ export function Shell() {
       >
         <Drawer.Overlay />
         <Drawer.Content aria-label="Menu" radius={0}>
-          <SideMenu onNavigate={drawer.close} {...tasks} />
+          <SideMenu onNavigate={drawer.close} {...actions} />
         </Drawer.Content>
       </Drawer.Root>
       <main id="page" ref={main} tabIndex={-1} className={classes.page}>

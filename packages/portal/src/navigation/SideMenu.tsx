@@ -1,18 +1,60 @@
 // The way to every page, with the admin's own account at its foot.
 
+import {
+  BusFront,
+  CalendarClock,
+  CalendarDays,
+  ChartColumn,
+  FileUp,
+  IdCard,
+  Inbox,
+  Radio,
+  Route,
+  ScrollText,
+  Settings,
+  UsersRound,
+} from 'lucide-react';
 import { NavLink } from 'react-router';
 import { Brand } from '../components/Brand';
 import { useAccount } from '../context/SessionContext';
-import { AccountMenu } from './AccountMenu';
-import { MENU_SECTIONS } from './pages';
+import { AccountMenu, type AccountActions } from './AccountMenu';
 import classes from './SideMenu.module.css';
-import type { AccountTasks } from './useAccountTasks';
 
-interface SideMenuProps extends AccountTasks {
+const MENU_SECTIONS = [
+  {
+    title: 'Operate',
+    pages: [
+      { to: '/', label: 'Today', icon: Radio },
+      { to: '/trips', label: 'Trips', icon: CalendarDays },
+      { to: '/requests', label: 'Requests', icon: Inbox },
+      { to: '/import', label: 'Import', icon: FileUp },
+    ],
+  },
+  {
+    title: 'Set up',
+    pages: [
+      { to: '/routes', label: 'Routes', icon: Route },
+      { to: '/timetables', label: 'Timetables', icon: CalendarClock },
+      { to: '/vehicles', label: 'Vehicles', icon: BusFront },
+      { to: '/drivers', label: 'Drivers', icon: IdCard },
+      { to: '/users', label: 'Users', icon: UsersRound },
+    ],
+  },
+  {
+    title: 'Review',
+    pages: [
+      { to: '/reports', label: 'Reports', icon: ChartColumn },
+      { to: '/activity', label: 'Activity', icon: ScrollText },
+      { to: '/settings', label: 'Settings', icon: Settings },
+    ],
+  },
+];
+
+interface SideMenuProps extends AccountActions {
   onNavigate?: () => void;
 }
 
-export function SideMenu({ onNavigate, ...tasks }: SideMenuProps) {
+export function SideMenu({ onNavigate, ...actions }: SideMenuProps) {
   const { organisation } = useAccount();
   return (
     <div className={classes.menu}>
@@ -39,7 +81,7 @@ export function SideMenu({ onNavigate, ...tasks }: SideMenuProps) {
           </div>
         ))}
       </nav>
-      <AccountMenu {...tasks} />
+      <AccountMenu {...actions} />
     </div>
   );
 }

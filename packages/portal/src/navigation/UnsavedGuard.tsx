@@ -1,16 +1,43 @@
 // Asks before a page with unsaved changes is left or closed.
 
+import { Button } from '@mantine/core';
 import { useBeforeUnload, useBlocker } from 'react-router';
-import { hasUnsaved } from '../hooks/useUnsaved';
-import { DiscardDialog } from './DiscardDialog';
+import { Dialog, DialogActions } from '../components/Dialog';
+import { hasUnsavedChanges } from '../hooks/useUnsavedChanges';
+
+interface DiscardDialogProps {
+  title: string;
+  onKeep: () => void;
+  onDiscard: () => void;
+}
+
+export function DiscardDialog({
+  title,
+  onKeep,
+  onDiscard,
+}: DiscardDialogProps) {
+  return (
+    <Dialog title={title} onClose={onKeep}>
+      Your changes on this page will be lost.
+      <DialogActions>
+        <Button variant="default" data-autofocus onClick={onKeep}>
+          Keep editing
+        </Button>
+        <Button color="bad" onClick={onDiscard}>
+          Discard
+        </Button>
+      </DialogActions>
+    </Dialog>
+  );
+}
 
 export function UnsavedGuard() {
   const blocker = useBlocker(
     ({ currentLocation, nextLocation }) =>
-      currentLocation.pathname !== nextLocation.pathname && hasUnsaved()
+      currentLocation.pathname !== nextLocation.pathname && hasUnsavedChanges()
   );
   useBeforeUnload(event => {
-    if (hasUnsaved()) event.preventDefault();
+    if (hasUnsavedChanges()) event.preventDefault();
   });
 
   if (blocker.state !== 'blocked') return null;

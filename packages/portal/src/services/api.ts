@@ -13,14 +13,17 @@ import type { ReplyOf } from '@shiftline/shared/contracts/endpoint';
 import { queryClient } from './queryClient';
 import { sessionStore } from './sessionStore';
 
-function begin({ accessToken, user }: ReplyOf<typeof portalAuthApi.signIn>) {
+function startSession({
+  accessToken,
+  user,
+}: ReplyOf<typeof portalAuthApi.signIn>) {
   // Tabs share the cookie, so another admin may have signed in beside this one.
   const previous = sessionStore.read().account;
   if (previous && previous.id !== user.id) queryClient.clear();
   sessionStore.update({ accessToken, account: user, endedByServer: false });
 }
 
-function end(endedByServer: boolean) {
+function endSession(endedByServer: boolean) {
   sessionStore.update({ accessToken: null, account: null, endedByServer });
   queryClient.clear();
 }
@@ -29,9 +32,9 @@ export const api: ApiClient = createApiClient({
   baseUrl: window.location.origin,
   tokens: {
     current: () => sessionStore.read().accessToken,
-    renew: async () => begin(await api.call(portalAuthApi.refresh)),
+    renew: async () => startSession(await api.call(portalAuthApi.refresh)),
     onRefused() {
-      if (sessionStore.read().account) end(true);
+      if (sessionStore.read().account) endSession(true);
     },
   },
   onReachable(reachable) {
@@ -43,17 +46,17 @@ export const api: ApiClient = createApiClient({
 export const live = createLiveConnection(api);
 
 /** Takes up the sign-in that the cookie holds, if it holds one. */
-export async function resume(): Promise<void> {
+export async function resumeSession(): Promise<void> {
   const { session } = await api.call(portalAuthApi.resume);
-  if (session) begin(session);
+  if (session) startSession(session);
   else if (!sessionStore.read().account) sessionStore.update({ account: null });
 }
 
 export async function signIn(credentials: Credentials): Promise<void> {
-  begin(await api.call(portalAuthApi.signIn, { body: credentials }));
+  startSession(await api.call(portalAuthApi.signIn, { body: credentials }));
 }
 
 export async function signOut(): Promise<void> {
   await api.call(portalAuthApi.signOut);
-  end(false);
+  endSession(false);
 }

@@ -19,28 +19,28 @@ export const queryClient = new QueryClient({
 /** Most changes touch several pages, so all of them are read again. */
 export const refreshQueries = () => queryClient.invalidateQueries();
 
-const MIN_REST_MS = 1000;
-const MAX_REST_MS = 10_000;
-const REST_PER_WORK = 4;
+const MIN_PAUSE_MS = 1000;
+const MAX_PAUSE_MS = 10_000;
+const PAUSE_FACTOR = 4;
 
 let refreshing = false;
-let wanted = false;
+let queued = false;
 
 /**
  * For events, of which a booking rush sends many a second. Refreshes take turns,
  * and rest longer after a page that was slow to read.
  */
-export async function refreshSoon(): Promise<void> {
-  wanted = true;
+export async function refreshThrottled(): Promise<void> {
+  queued = true;
   if (refreshing) return;
   refreshing = true;
-  while (wanted) {
-    wanted = false;
+  while (queued) {
+    queued = false;
     const startedAt = performance.now();
     await refreshQueries();
-    const restMs = (performance.now() - startedAt) * REST_PER_WORK;
-    await new Promise(wake =>
-      setTimeout(wake, clamp(restMs, MIN_REST_MS, MAX_REST_MS))
+    const pauseMs = (performance.now() - startedAt) * PAUSE_FACTOR;
+    await new Promise(resolve =>
+      setTimeout(resolve, clamp(pauseMs, MIN_PAUSE_MS, MAX_PAUSE_MS))
     );
   }
   refreshing = false;

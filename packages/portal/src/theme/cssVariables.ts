@@ -30,7 +30,7 @@ const tone = (name: Tone, text: string, tint: string, fill: string) =>
 
 const fieldBorder = (palette: Palette) => mix(palette.line, palette.muted, 25);
 
-const variablesOf = (palette: Palette) => ({
+const paletteVariables = (palette: Palette) => ({
   ...prefixed('--colour', palette),
   ...tone('accent', palette.accent, palette.accentTint, palette.accentFill),
   // White text needs the light palette's deeper fills in both schemes.
@@ -64,7 +64,7 @@ export const cssVariables: CSSVariablesResolver = () => ({
   variables: {},
   // Mantine's stylesheets name shades of its grey scales directly.
   light: {
-    ...variablesOf(lightPalette),
+    ...paletteVariables(lightPalette),
     ...prefixed('--mantine-color-gray', {
       0: lightPalette.page,
       1: lightPalette.inset,
@@ -76,7 +76,7 @@ export const cssVariables: CSSVariablesResolver = () => ({
     }),
   },
   dark: {
-    ...variablesOf(darkPalette),
+    ...paletteVariables(darkPalette),
     ...prefixed('--mantine-color-dark', {
       0: darkPalette.text,
       1: darkPalette.muted,

@@ -2,7 +2,7 @@
 
 import { palettes, type ColourScheme } from '@shiftline/shared/look/tokens';
 
-const OTHER_HUES: Record<ColourScheme, string[]> = {
+const EXTRA_COLOURS: Record<ColourScheme, string[]> = {
   light: ['#0E8C84', '#8B4FD8', '#C2560C', '#C22F7E', '#5A7D12'],
   dark: ['#14A096', '#9D68E8', '#DB6B1D', '#DC4E98', '#6F9A1B'],
 };
@@ -14,6 +14,8 @@ export const TRAVELLED_COLOURS: Record<ColourScheme, string> = {
 };
 
 export function routeColour(index: number, scheme: ColourScheme): string {
-  const hues = OTHER_HUES[scheme];
-  return hues[(index % (hues.length + 1)) - 1] ?? palettes[scheme].accentFill;
+  const colours = EXTRA_COLOURS[scheme];
+  return (
+    colours[(index % (colours.length + 1)) - 1] ?? palettes[scheme].accentFill
+  );
 }

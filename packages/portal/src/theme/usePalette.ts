@@ -3,7 +3,7 @@
 import { useComputedColorScheme } from '@mantine/core';
 import { palettes, type Palette } from '@shiftline/shared/look/tokens';
 
-export const useScheme = () =>
+export const useColourScheme = () =>
   useComputedColorScheme('light', { getInitialValueInEffect: false });
 
-export const usePalette = (): Palette => palettes[useScheme()];
+export const usePalette = (): Palette => palettes[useColourScheme()];

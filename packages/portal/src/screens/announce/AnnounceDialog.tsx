@@ -33,10 +33,10 @@ interface AnnounceDialogProps {
   onClose: () => void;
 }
 
-function ReachOf({ listeners }: { listeners: Listeners }) {
+function RecipientCount({ audience }: { audience: Listeners }) {
   const { data } = useApiQuery(
     announcementsApi.reach,
-    { body: listeners },
+    { body: audience },
     { keepPrevious: true }
   );
   if (!data) return null;
@@ -66,7 +66,7 @@ export function AnnounceDialog({
   const { day } = useOrgTime();
   const [idempotencyKey] = useState(randomId);
   const send = useApiMutation(announcementsApi.send, {
-    done: ({ people }) => `Sent to ${countPeople(people)}`,
+    toast: ({ people }) => `Sent to ${countPeople(people)}`,
   });
   const form = useSchemaForm({
     schema: announcementSchema,
@@ -80,9 +80,7 @@ export function AnnounceDialog({
       send.mutateAsync({ body: { ...body, idempotencyKey } }).then(onClose),
   });
   const { to, message } = form.values;
-  const { data: listeners } = announcementsApi.reach.body.safeParse(
-    form.values
-  );
+  const { data: audience } = announcementsApi.reach.body.safeParse(form.values);
 
   return (
     <FormDialog
@@ -129,7 +127,7 @@ export function AnnounceDialog({
         description={`${message.length} of ${MAX_ANNOUNCEMENT_LENGTH} characters`}
         {...form.getInputProps('message')}
       />
-      {listeners && <ReachOf listeners={listeners} />}
+      {audience && <RecipientCount audience={audience} />}
     </FormDialog>
   );
 }

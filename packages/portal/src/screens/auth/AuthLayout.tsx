@@ -16,11 +16,11 @@ const STOPS = [
 
 interface AuthLayoutProps {
   title: string;
-  lead: ReactNode;
+  subtitle: ReactNode;
   children: ReactNode;
 }
 
-export function AuthLayout({ title, lead, children }: AuthLayoutProps) {
+export function AuthLayout({ title, subtitle, children }: AuthLayoutProps) {
   useDocumentTitle(`${title} · Shiftline`);
   return (
     <main className={classes.layout}>
@@ -31,7 +31,7 @@ export function AuthLayout({ title, lead, children }: AuthLayoutProps) {
             {title}
           </Title>
           <Text c="dimmed" mt={4}>
-            {lead}
+            {subtitle}
           </Text>
         </div>
         {children}

@@ -5,10 +5,10 @@ import {
   CODE_LENGTH,
   codeSignInSchema,
 } from '@shiftline/shared/contracts/auth';
-import { FailureBanner } from '../../components/FailureBanner';
-import { toastDone, toastFailure } from '../../helpers/toast';
+import { ErrorBanner } from '../../components/ErrorBanner';
+import { toastError, toastSuccess } from '../../helpers/toast';
+import { useSession } from '../../hooks/queries/session';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useSession } from '../../hooks/useSession';
 import { AuthLayout } from './AuthLayout';
 
 interface CodeScreenProps {
@@ -25,14 +25,14 @@ export function CodeScreen({ email, onBack }: CodeScreenProps) {
   });
   const sendAgain = () =>
     requestCode(email).then(
-      () => toastDone('A new code is on its way'),
-      toastFailure
+      () => toastSuccess('A new code is on its way'),
+      toastError
     );
 
   return (
     <AuthLayout
       title="Check your email"
-      lead={`If ${email} has an account, a code is on its way. It works for 10 minutes.`}
+      subtitle={`If ${email} has an account, a code is on its way. It works for 10 minutes.`}
     >
       <form noValidate onSubmit={form.submit}>
         <Stack>
@@ -52,7 +52,7 @@ export function CodeScreen({ email, onBack }: CodeScreenProps) {
               if (code.length === CODE_LENGTH) void form.submit(event);
             }}
           />
-          <FailureBanner error={form.refusal} />
+          <ErrorBanner error={form.submitError} />
           <Stack gap="xs">
             <Button type="submit" loading={form.saving}>
               Sign in

@@ -2,10 +2,10 @@
 
 import { Button, Stack } from '@mantine/core';
 import { newPasswordSchema } from '@shiftline/shared/contracts/auth';
-import { FailureBanner } from '../../components/FailureBanner';
-import { toastFailure } from '../../helpers/toast';
+import { ErrorBanner } from '../../components/ErrorBanner';
+import { toastError } from '../../helpers/toast';
+import { useSession } from '../../hooks/queries/session';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useSession } from '../../hooks/useSession';
 import { AuthLayout } from './AuthLayout';
 import { NewPasswordField } from './NewPasswordField';
 
@@ -19,19 +19,19 @@ export function NewPasswordScreen() {
   return (
     <AuthLayout
       title="Choose your password"
-      lead="You signed in with a temporary one. Replace it to carry on."
+      subtitle="You signed in with a temporary one. Replace it to carry on."
     >
       <form noValidate onSubmit={form.submit}>
         <Stack>
           <NewPasswordField autoFocus {...form.getInputProps('password')} />
-          <FailureBanner error={form.refusal} />
+          <ErrorBanner error={form.submitError} />
           <Stack gap="xs">
             <Button type="submit" loading={form.saving}>
               Save password
             </Button>
             <Button
               variant="default"
-              onClick={() => signOut().catch(toastFailure)}
+              onClick={() => signOut().catch(toastError)}
             >
               Sign out
             </Button>

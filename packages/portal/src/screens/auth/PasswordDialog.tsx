@@ -3,12 +3,12 @@
 import { newPasswordSchema } from '@shiftline/shared/contracts/auth';
 import { FormDialog } from '../../components/FormDialog';
 import { useAccount } from '../../context/SessionContext';
-import { toastDone } from '../../helpers/toast';
+import { toastSuccess } from '../../helpers/toast';
+import { useSession } from '../../hooks/queries/session';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useSession } from '../../hooks/useSession';
 import { NewPasswordField } from './NewPasswordField';
 
-export const passwordAction = (hasPassword: boolean) =>
+export const passwordActionLabel = (hasPassword: boolean) =>
   hasPassword ? 'Change password' : 'Set a password';
 
 export function PasswordDialog({ onClose }: { onClose: () => void }) {
@@ -19,13 +19,13 @@ export function PasswordDialog({ onClose }: { onClose: () => void }) {
     initialValues: { password: '' },
     async onSubmit(body) {
       await setPassword(body);
-      toastDone('Password saved');
+      toastSuccess('Password saved');
       onClose();
     },
   });
   return (
     <FormDialog
-      title={passwordAction(hasPassword)}
+      title={passwordActionLabel(hasPassword)}
       form={form}
       submitLabel="Save password"
       onClose={onClose}

@@ -7,9 +7,9 @@ import {
 } from '@shiftline/shared/contracts/auth';
 import { useState, type SyntheticEvent } from 'react';
 import { Banner } from '../../components/Banner';
-import { FailureBanner } from '../../components/FailureBanner';
+import { ErrorBanner } from '../../components/ErrorBanner';
+import { useSession } from '../../hooks/queries/session';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useSession } from '../../hooks/useSession';
 import { AuthLayout } from './AuthLayout';
 import { CodeScreen } from './CodeScreen';
 
@@ -32,20 +32,21 @@ export function SignInScreen() {
     },
   });
 
-  const ways = { password: form, code: codeRequest };
-  const tryBy = (way: keyof typeof ways) => (event: SyntheticEvent) => {
-    setLastTried(way);
-    return ways[way].submit(event);
-  };
+  const forms = { password: form, code: codeRequest };
+  const submitWith =
+    (method: keyof typeof forms) => (event: SyntheticEvent) => {
+      setLastTried(method);
+      return forms[method].submit(event);
+    };
 
   if (codeSentTo)
     return <CodeScreen email={codeSentTo} onBack={() => setCodeSentTo(null)} />;
 
   return (
-    <AuthLayout title="Sign in" lead="Run your organisation’s shuttles.">
+    <AuthLayout title="Sign in" subtitle="Run your organisation’s shuttles.">
       <form
         noValidate
-        onSubmit={tryBy('password')}
+        onSubmit={submitWith('password')}
         onInput={codeRequest.clearErrors}
       >
         <Stack>
@@ -68,7 +69,7 @@ export function SignInScreen() {
             aria-invalid={Boolean(form.errors.password)}
             {...form.getInputProps('password')}
           />
-          <FailureBanner error={ways[lastTried].refusal} />
+          <ErrorBanner error={forms[lastTried].submitError} />
           <Stack gap="xs">
             <Button type="submit" loading={form.saving}>
               Sign in
@@ -76,7 +77,7 @@ export function SignInScreen() {
             <Button
               variant="light"
               loading={codeRequest.saving}
-              onClick={tryBy('code')}
+              onClick={submitWith('code')}
             >
               Email me a code instead
             </Button>

@@ -4,7 +4,7 @@
   display: none;
 }
 
-.faulty {
+.invalid {
   margin-inline: -0.375rem;
   padding: 0.1875rem 0.375rem;
   border-radius: var(--mantine-radius-xs);
@@ -31,12 +31,12 @@
   }
 }
 
-.verdict {
+.result {
   min-width: 9.5rem;
 }
 
 /* What becomes of a row stays in view while a wide sheet scrolls. */
-table:has(.verdict) tr > :last-child {
+table:has(.result) tr > :last-child {
   position: sticky;
   right: 0;
   background: var(--colour-card);

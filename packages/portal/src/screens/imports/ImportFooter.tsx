@@ -7,16 +7,16 @@ import { useId, useState } from 'react';
 import { Link, useNavigate } from 'react-router';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { PageFooter } from '../../components/PageFooter';
-import { toastDone, toastFailure } from '../../helpers/toast';
+import { toastError, toastSuccess } from '../../helpers/toast';
 import {
   useConfirmImport,
   useDiscardImport,
-  useRecheck,
-  useStepRunning,
-} from '../../hooks/useImports';
-import { KIND_WORDS, readyCount } from './words';
+  useImportBusy,
+  useRecheckImport,
+} from '../../hooks/queries/imports';
+import { KIND_LABELS, readyCount } from './labels';
 
-function consequenceOf(job: ImportJob): string {
+function confirmHint(job: ImportJob): string {
   if (job.status === 'uploaded')
     return 'Say how the dates are meant before you confirm.';
   if (job.status !== 'validated') return '';
@@ -29,19 +29,19 @@ function consequenceOf(job: ImportJob): string {
     error === 1
       ? 'The row that needs attention is skipped.'
       : `The ${formatNumber(error)} rows that need attention are skipped.`;
-  return `${error > 0 ? skipped : ''} ${KIND_WORDS[job.kind].willTell}`;
+  return `${error > 0 ? skipped : ''} ${KIND_LABELS[job.kind].willNotify}`;
 }
 
-const showResult = () => window.scrollTo({ top: 0 });
+const scrollToTop = () => window.scrollTo({ top: 0 });
 
 export function ImportFooter({ job }: { job: ImportJob }) {
   const { id, status, kind } = job;
   const [discarding, setDiscarding] = useState(false);
   const navigate = useNavigate();
   const discard = useDiscardImport(id);
-  const recheck = useRecheck(id);
+  const recheck = useRecheckImport(id);
   const confirm = useConfirmImport(id);
-  const busy = useStepRunning(id);
+  const busy = useImportBusy(id);
   const reasonId = useId();
   const isPreview = status === 'uploaded' || status === 'validated';
   const ready = status === 'validated' ? readyCount(job) : 0;
@@ -51,19 +51,19 @@ export function ImportFooter({ job }: { job: ImportJob }) {
       {},
       {
         onSuccess: ({ rowCount }) =>
-          toastDone(`Checked ${countOf(rowCount, 'row')} again`),
-        onError: toastFailure,
+          toastSuccess(`Checked ${countOf(rowCount, 'row')} again`),
+        onError: toastError,
       }
     );
 
   const progress = confirm.isPending
-    ? `Saving ${KIND_WORDS[kind].count(ready)}. This carries on if you leave the page.`
+    ? `Saving ${KIND_LABELS[kind].count(ready)}. This carries on if you leave the page.`
     : 'Working through the rows…';
 
   return (
-    <PageFooter failure={isPreview && confirm.error}>
+    <PageFooter error={isPreview && confirm.error}>
       <Text id={reasonId} size="xs" c="dimmed" flex="1 1 12rem">
-        {busy && isPreview ? progress : consequenceOf(job)}
+        {busy && isPreview ? progress : confirmHint(job)}
       </Text>
       {status !== 'applied' && (
         <Button
@@ -89,9 +89,9 @@ export function ImportFooter({ job }: { job: ImportJob }) {
           aria-describedby={reasonId}
           disabled={ready === 0 || (busy && !confirm.isPending)}
           loading={confirm.isPending}
-          onClick={() => confirm.mutate(undefined, { onSuccess: showResult })}
+          onClick={() => confirm.mutate(undefined, { onSuccess: scrollToTop })}
         >
-          Confirm {ready > 0 && KIND_WORDS[kind].count(ready)}
+          Confirm {ready > 0 && KIND_LABELS[kind].count(ready)}
         </Button>
       ) : (
         <Button component={Link} to={`/import?kind=${kind}`}>

@@ -1,51 +1,95 @@
 // What the admin should know about an import, or can still decide.
 
 import { Button, Stack } from '@mantine/core';
-import type { ImportJob } from '@shiftline/shared/contracts/admin/imports';
+import {
+  importsApi,
+  type ImportJob,
+} from '@shiftline/shared/contracts/admin/imports';
 import { countOf } from '@shiftline/shared/rules/counts';
+import { useState } from 'react';
 import { Banner } from '../../components/Banner';
-import { toastFailure } from '../../helpers/toast';
-import { useRecheck } from '../../hooks/useImports';
+import { ErrorBanner } from '../../components/ErrorBanner';
+import { toastError } from '../../helpers/toast';
+import { useRecheckImport } from '../../hooks/queries/imports';
+import { useApiQuery } from '../../hooks/useApi';
 import classes from './Import.module.css';
-import { ShiftQuestion } from './ShiftQuestion';
-import { KIND_WORDS, readingOf, readyCount } from './words';
+import { dateOrderLabel, KIND_LABELS, readyCount } from './labels';
+import { PickShiftsDialog } from './PickShiftsDialog';
 
-function DateAnswer({
+function PickShiftsBanner({ importId }: { importId: string }) {
+  const [picking, setPicking] = useState(false);
+  const { data, error } = useApiQuery(importsApi.choices, {
+    params: { id: importId },
+  });
+  if (!data) return <ErrorBanner error={error} />;
+  const waiting = data.items.filter(({ openRows }) => openRows > 0).length;
+
+  return (
+    <>
+      <Banner
+        tone={waiting > 0 ? 'warning' : 'good'}
+        control={
+          <Button
+            variant={waiting > 0 ? 'filled' : 'subtle'}
+            my={6}
+            onClick={() => setPicking(true)}
+          >
+            {waiting > 0 ? 'Pick shifts' : 'Change shifts'}
+          </Button>
+        }
+      >
+        {waiting > 0
+          ? `The sheet doesn’t say which departure to book for ${countOf(waiting, 'rider')}. Pick a shift for their whole week.`
+          : `A shift is picked for ${countOf(data.items.length, 'rider')}.`}
+      </Banner>
+      {picking && (
+        <PickShiftsDialog
+          importId={importId}
+          riders={data.items}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function DateOrderBanner({
   job: { id, dateQuestion, dateOrder },
 }: {
   job: ImportJob;
 }) {
-  const recheck = useRecheck(id);
+  const recheck = useRecheckImport(id);
   if (!dateQuestion || !dateOrder) return null;
   const other = dateOrder === 'day_first' ? 'month_first' : 'day_first';
   return (
     <Banner
       tone="accent"
-      action={
+      control={
         <Button
           variant="subtle"
           loading={recheck.isPending}
           onClick={() =>
-            recheck.mutate({ dateOrder: other }, { onError: toastFailure })
+            recheck.mutate({ dateOrder: other }, { onError: toastError })
           }
         >
           Swap day and month
         </Button>
       }
     >
-      {dateQuestion.example} is read as “{readingOf(dateQuestion, dateOrder)}”.
+      {dateQuestion.example} is read as “
+      {dateOrderLabel(dateQuestion, dateOrder)}”.
     </Banner>
   );
 }
 
-function Result({ job }: { job: ImportJob }) {
-  const { count, told } = KIND_WORDS[job.kind];
+function ResultBanners({ job }: { job: ImportJob }) {
+  const { count, notified } = KIND_LABELS[job.kind];
   const saved = readyCount(job);
   return (
     <>
       <Banner tone={saved > 0 ? 'good' : 'neutral'}>
         {saved > 0
-          ? `${count(saved)} saved. ${told}`
+          ? `${count(saved)} saved. ${notified}`
           : 'This import changed nothing.'}
       </Banner>
       {job.failedSincePreview > 0 && (
@@ -62,11 +106,11 @@ export function ImportNotices({ job }: { job: ImportJob }) {
   return (
     <Stack gap="xs" className={classes.notices}>
       {job.status === 'applied' ? (
-        <Result job={job} />
+        <ResultBanners job={job} />
       ) : (
         <>
-          {job.ridersWithChoice > 0 && <ShiftQuestion importId={job.id} />}
-          <DateAnswer job={job} />
+          {job.ridersWithChoice > 0 && <PickShiftsBanner importId={job.id} />}
+          <DateOrderBanner job={job} />
         </>
       )}
       {job.remarks.length > 0 && (

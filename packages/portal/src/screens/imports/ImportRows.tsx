@@ -7,10 +7,13 @@ import {
   type ImportJob,
   type ImportRow,
   type RowFilter,
+  type SheetField,
 } from '@shiftline/shared/contracts/admin/imports';
+import { dateSchema } from '@shiftline/shared/contracts/fields';
 import { formatNumber } from '@shiftline/shared/rules/counts';
+import { formatDate } from '@shiftline/shared/rules/time';
 import { CircleCheck, Download, ListX } from 'lucide-react';
-import { BreakAtDomain } from '../../components/BreakAtDomain';
+import { EmailText } from '../../components/EmailText';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedTable } from '../../components/PagedTable';
 import { SearchField } from '../../components/SearchField';
@@ -19,8 +22,36 @@ import { useDownload } from '../../hooks/useDownload';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { usePagedList } from '../../hooks/usePagedList';
 import classes from './Import.module.css';
-import { SheetCell } from './SheetCell';
-import { outcomeNames } from './words';
+import { outcomeLabels } from './labels';
+
+interface SheetCellProps {
+  row: ImportRow;
+  field: SheetField;
+  today: string;
+}
+
+/** A year other than this one is shown: it is often the mistake. */
+const formatCellDate = (date: string, today: string) =>
+  formatDate(
+    date,
+    date.slice(0, 4) === today.slice(0, 4) ? undefined : 'D MMM YYYY'
+  );
+
+function SheetCell({ row, field, today }: SheetCellProps) {
+  const typed = row.cells[field] ?? '';
+  const isDate = field === 'date' && dateSchema.safeParse(typed).success;
+  const text = isDate ? formatCellDate(typed, today) : typed;
+  const content = <EmailText text={text} />;
+  return (
+    <div className={classes.cell} data-field={field}>
+      {row.problem?.field === field ? (
+        <mark className={classes.invalid}>{text ? content : 'Empty'}</mark>
+      ) : (
+        content
+      )}
+    </div>
+  );
+}
 
 const NO_ERRORS = (
   <EmptyState icon={CircleCheck} tone="good" title="Every row is fine">
@@ -43,7 +74,7 @@ export function ImportRows({ job }: { job: ImportJob }) {
   const { today } = useOrgTime();
   const { show, search = '' } = list.query;
 
-  const names = { ...outcomeNames(job), all: 'All rows' };
+  const names = { ...outcomeLabels(job), all: 'All rows' };
   const filters: RowFilter[] =
     counts.changed > 0
       ? ['error', 'ready', 'changed', 'all']
@@ -105,12 +136,10 @@ export function ImportRows({ job }: { job: ImportJob }) {
           title: show === 'error' ? 'Problem' : 'Result',
           width: '24%',
           render: ({ problem, outcome, note }) => (
-            <div className={classes.verdict}>
+            <div className={classes.result}>
               <TwoLines
                 primary={problem?.cause ?? names[outcome]}
-                secondary={
-                  problem ? <BreakAtDomain text={problem.hint} /> : note
-                }
+                secondary={problem ? <EmailText text={problem.hint} /> : note}
               />
             </div>
           ),

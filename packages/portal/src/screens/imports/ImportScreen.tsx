@@ -1,26 +1,72 @@
 // One import: its preview before Confirm, and its result afterwards.
 
+import { Button, Group, Stack } from '@mantine/core';
 import {
+  dateOrderSchema,
   importsApi,
+  type DateQuestion,
   type ImportJob,
   type ImportStatus,
 } from '@shiftline/shared/contracts/admin/imports';
 import { countOf } from '@shiftline/shared/rules/counts';
-import { FileX } from 'lucide-react';
+import { CalendarSearch, FileX } from 'lucide-react';
 import { useParams } from 'react-router';
 import { EmptyState } from '../../components/EmptyState';
-import { FigureCards } from '../../components/FigureCards';
+import { ErrorBanner } from '../../components/ErrorBanner';
 import { PageHeader } from '../../components/PageHeader';
 import { PagePanel } from '../../components/Panel';
 import { QueryView } from '../../components/QueryView';
+import { StatCards } from '../../components/StatCards';
+import { useRecheckImport } from '../../hooks/queries/imports';
 import { useApiQuery } from '../../hooks/useApi';
 import { useOrgTime } from '../../hooks/useOrgTime';
-import { DateQuestionPanel } from './DateQuestionPanel';
 import { ImportFooter } from './ImportFooter';
 import { ImportNotices } from './ImportNotices';
 import { ImportRows } from './ImportRows';
 import { ImportSteps } from './ImportSteps';
-import { KIND_WORDS, outcomeNames } from './words';
+import { dateOrderLabel, KIND_LABELS, outcomeLabels } from './labels';
+
+interface DateQuestionPanelProps {
+  importId: string;
+  question: DateQuestion;
+}
+
+/** Asks whether the day or the month comes first in ambiguous dates. */
+function DateQuestionPanel({ importId, question }: DateQuestionPanelProps) {
+  const recheck = useRecheckImport(importId);
+  const answers = (
+    <Stack>
+      <Group justify="center" gap="xs">
+        {dateOrderSchema.options.map(dateOrder => (
+          <Button
+            key={dateOrder}
+            variant="light"
+            loading={
+              recheck.isPending && recheck.variables.dateOrder === dateOrder
+            }
+            onClick={() => recheck.mutate({ dateOrder })}
+          >
+            {dateOrderLabel(question, dateOrder)}
+          </Button>
+        ))}
+      </Group>
+      <ErrorBanner error={recheck.error} />
+    </Stack>
+  );
+  return (
+    <PagePanel>
+      <EmptyState
+        icon={CalendarSearch}
+        tone="warning"
+        title={`Which date is ${question.example}?`}
+        action={answers}
+      >
+        The dates in this file don’t show whether the day or the month comes
+        first. Your answer applies to the whole column.
+      </EmptyState>
+    </PagePanel>
+  );
+}
 
 const STEPS_DONE: Record<ImportStatus, number> = {
   failed: 0,
@@ -29,7 +75,7 @@ const STEPS_DONE: Record<ImportStatus, number> = {
   applied: 3,
 };
 
-const FIGURES = [
+const OUTCOME_TONES = [
   ['new', 'good'],
   ['changed', 'accent'],
   ['unchanged', undefined],
@@ -50,9 +96,9 @@ function ImportBody({ job }: { job: ImportJob }) {
 
   return (
     <>
-      <FigureCards
-        figures={FIGURES.map(([outcome, tone]) => ({
-          label: outcomeNames(job)[outcome],
+      <StatCards
+        stats={OUTCOME_TONES.map(([outcome, tone]) => ({
+          label: outcomeLabels(job)[outcome],
           value: job.counts[outcome],
           tone: job.counts[outcome] > 0 ? tone : undefined,
         }))}
@@ -69,7 +115,7 @@ export function ImportScreen() {
   const { dayAndTime } = useOrgTime();
   const { data: loaded } = query;
 
-  const facts = loaded && [
+  const details = loaded && [
     loaded.fileName,
     loaded.sheetName && `sheet “${loaded.sheetName}”`,
     !loaded.failure && countOf(loaded.rowCount, 'row'),
@@ -84,8 +130,8 @@ export function ImportScreen() {
           to: loaded ? `/import?kind=${loaded.kind}` : '/import',
           label: 'Import',
         }}
-        title={loaded ? KIND_WORDS[loaded.kind].title : 'Import'}
-        subtitle={facts?.filter(Boolean).join(' · ')}
+        title={loaded ? KIND_LABELS[loaded.kind].title : 'Import'}
+        subtitle={details?.filter(Boolean).join(' · ')}
       >
         {loaded && <ImportSteps done={STEPS_DONE[loaded.status]} />}
       </PageHeader>

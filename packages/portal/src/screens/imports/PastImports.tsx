@@ -17,7 +17,7 @@ import { TwoLines } from '../../components/TwoLines';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { usePagedList } from '../../hooks/usePagedList';
 import type { Tone } from '../../theme/theme';
-import { KIND_WORDS, readyCount } from './words';
+import { KIND_LABELS, readyCount } from './labels';
 
 const STATUSES: Record<ImportStatus, { tone: Tone; children: string }> = {
   uploaded: { tone: 'warning', children: 'Needs an answer' },
@@ -26,10 +26,10 @@ const STATUSES: Record<ImportStatus, { tone: Tone; children: string }> = {
   failed: { tone: 'bad', children: 'Not read' },
 };
 
-function resultOf(job: ImportSummary): string {
+function describeResult(job: ImportSummary): string {
   const { status, kind, counts, failure } = job;
   if (status !== 'applied') return failure ?? 'Nothing applied yet';
-  const saved = `${KIND_WORDS[kind].count(readyCount(job))} saved`;
+  const saved = `${KIND_LABELS[kind].count(readyCount(job))} saved`;
   return counts.error > 0
     ? `${saved}, ${formatNumber(counts.error)} skipped`
     : saved;
@@ -53,7 +53,7 @@ export function PastImports() {
           render: ({ id, fileName, kind }) => (
             <TwoLines
               primary={fileName}
-              secondary={KIND_WORDS[kind].name}
+              secondary={KIND_LABELS[kind].name}
               to={`/import/${id}`}
             />
           ),
@@ -85,7 +85,7 @@ export function PastImports() {
           width: '30%',
           render: job => (
             <Text size="xs" c="dimmed">
-              {resultOf(job)}
+              {describeResult(job)}
             </Text>
           ),
         },

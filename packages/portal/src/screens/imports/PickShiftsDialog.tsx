@@ -1,18 +1,105 @@
 // Lists the riders whose rows match several departures, to be given a shift.
 
-import { Button, Group, Text } from '@mantine/core';
-import type { RiderChoice } from '@shiftline/shared/contracts/admin/imports';
-import { directionSchema } from '@shiftline/shared/contracts/fields';
-import { formatNumber } from '@shiftline/shared/rules/counts';
+import { Button, Group, Select, Text } from '@mantine/core';
+import type {
+  RiderChoice,
+  ShiftTimes,
+} from '@shiftline/shared/contracts/admin/imports';
+import {
+  directionSchema,
+  type Direction,
+} from '@shiftline/shared/contracts/fields';
+import { countOf, formatNumber } from '@shiftline/shared/rules/counts';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
 import { useState } from 'react';
-import { Dialog } from '../../components/Dialog';
+import { DataTable, type Column } from '../../components/DataTable';
+import { Dialog, DialogActions } from '../../components/Dialog';
 import { Pager } from '../../components/Pager';
-import { PlainTable, type Column } from '../../components/PlainTable';
 import { SearchField } from '../../components/SearchField';
 import { StatusPill } from '../../components/StatusPill';
 import { TwoLines } from '../../components/TwoLines';
-import { ShiftForm } from './ShiftForm';
+import { usePickShift } from '../../hooks/queries/imports';
+import { shiftGroups } from './shiftGroups';
+
+interface ShiftFormProps {
+  importId: string;
+  /** The riders whose departures are on offer. */
+  riders: RiderChoice[];
+  riderIds: string[];
+  onPicked: () => void;
+}
+
+const groupLabel = (times: string[]) =>
+  times.length > 1 ? `${times[0]}–${times.at(-1)}, by route` : times.join();
+
+function ShiftForm({ importId, riders, riderIds, onPicked }: ShiftFormProps) {
+  const pick = usePickShift(importId);
+  const [chosen, setChosen] = useState<Partial<ShiftTimes>>({});
+  const directions = directionSchema.options
+    .map(direction => {
+      const groups = shiftGroups(
+        riders.map(rider => rider.departures[direction])
+      );
+      // Groups grow and shrink with the selection, and the choice follows them.
+      const times = groups.find(group =>
+        group.some(time => chosen[direction]?.includes(time))
+      );
+      return { direction, groups, times };
+    })
+    .filter(({ groups }) => groups.length > 0);
+
+  function choose(
+    direction: Direction,
+    groups: string[][],
+    name: string | null
+  ) {
+    const index = groups.findIndex(group => groupLabel(group) === name);
+    const home = directions[1]?.groups;
+    // With as many trips home as to work, the nth of each serve one shift.
+    const prefillsHome =
+      direction === 'to_work' && home?.length === groups.length;
+    setChosen({
+      ...chosen,
+      ...(prefillsHome && { to_home: home[index] }),
+      [direction]: groups[index],
+    });
+  }
+
+  function apply() {
+    const times = Object.fromEntries(
+      directions.map(entry => [entry.direction, entry.times])
+    );
+    pick.mutate({ riderIds, times }, { onSuccess: onPicked });
+  }
+
+  const disabledReason =
+    (riderIds.length === 0 && 'Select riders first') ||
+    (!directions.some(({ times }) => times) && 'Choose a departure');
+  return (
+    <DialogActions error={pick.error}>
+      {directions.map(({ direction, groups, times }) => (
+        <Select
+          key={direction}
+          flex={1}
+          label={DIRECTION_NAMES[direction]}
+          placeholder="Departure"
+          data={groups.map(groupLabel)}
+          value={times ? groupLabel(times) : null}
+          onChange={name => choose(direction, groups, name)}
+        />
+      ))}
+      <Button
+        flex={1}
+        mt="auto"
+        disabled={Boolean(disabledReason)}
+        loading={pick.isPending}
+        onClick={apply}
+      >
+        {disabledReason || `Apply to ${countOf(riderIds.length, 'rider')}`}
+      </Button>
+    </DialogActions>
+  );
+}
 
 const PAGE_SIZE = 6;
 
@@ -44,7 +131,7 @@ const COLUMNS: Column<RiderChoice>[] = [
   })),
 ];
 
-const mentions = (search: string) => (rider: RiderChoice) =>
+const matchesSearch = (search: string) => (rider: RiderChoice) =>
   [rider.fullName, rider.email, ...rider.routeNames].some(text =>
     text.toLowerCase().includes(search.trim().toLowerCase())
   );
@@ -62,7 +149,7 @@ export function PickShiftsDialog({
 }: PickShiftsDialogProps) {
   const [{ search, page }, setView] = useState({ search: '', page: 1 });
   const [selected, setSelected] = useState<RiderChoice[]>([]);
-  const matching = riders.filter(mentions(search));
+  const matching = riders.filter(matchesSearch(search));
   const waiting = matching.filter(({ openRows }) => openRows > 0);
   const listed = [
     ...waiting,
@@ -104,14 +191,14 @@ export function PickShiftsDialog({
       </Group>
       {listed.length > 0 ? (
         <>
-          <PlainTable
+          <DataTable
             label="Riders"
             rows={listed.slice((page - 1) * PAGE_SIZE, page * PAGE_SIZE)}
             columns={COLUMNS}
             selection={{
               rows: selected,
               onChange: setSelected,
-              nameOf: rider => rider.fullName,
+              getName: rider => rider.fullName,
             }}
           />
           <Pager
@@ -128,7 +215,7 @@ export function PickShiftsDialog({
       )}
       <ShiftForm
         importId={importId}
-        offered={selected.length > 0 ? selected : listed}
+        riders={selected.length > 0 ? selected : listed}
         riderIds={selected.map(({ id }) => id)}
         onPicked={afterPick}
       />

@@ -6,18 +6,20 @@ import { MINUTE_MS } from '@shiftline/shared/rules/time';
 const SAME_SHIFT_WITHIN_MIN = 90;
 const DAY_MIN = 24 * 60;
 
-const minuteOf = (time: string) =>
+const toMinutes = (time: string) =>
   Date.parse(`1970-01-01T${time}Z`) / MINUTE_MS;
 
 function minutesApart(a: string, b: string): number {
-  const gap = Math.abs(minuteOf(a) - minuteOf(b));
+  const gap = Math.abs(toMinutes(a) - toMinutes(b));
   return Math.min(gap, DAY_MIN - gap);
 }
 
 /** From each rider's departures. No group holds two times of one rider. */
-export function shiftGroups(offers: readonly string[][]): string[][] {
-  const lists = [...new Map(offers.map(list => [list.join(), list])).values()];
-  const areRivals = (a: string, b: string) =>
+export function shiftGroups(timesByRider: readonly string[][]): string[][] {
+  const lists = [
+    ...new Map(timesByRider.map(list => [list.join(), list])).values(),
+  ];
+  const shareRider = (a: string, b: string) =>
     lists.some(list => list.includes(a) && list.includes(b));
   const groups: string[][] = [];
 
@@ -27,7 +29,7 @@ export function shiftGroups(offers: readonly string[][]): string[][] {
     const spread = (group: string[]) =>
       Math.max(...group.map(other => minutesApart(time, other)));
     const [nearest] = groups
-      .filter(group => !group.some(other => areRivals(time, other)))
+      .filter(group => !group.some(other => shareRider(time, other)))
       .sort((a, b) => spread(a) - spread(b));
     if (nearest && spread(nearest) <= SAME_SHIFT_WITHIN_MIN) nearest.push(time);
     else groups.push([time]);

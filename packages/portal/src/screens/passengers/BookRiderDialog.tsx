@@ -38,7 +38,7 @@ export function BookRiderDialog({ trip, onClose }: BookRiderDialogProps) {
   const { data } = useApiQuery(routesApi.get, { params: { id: trip.routeId } });
   const route = { direction: trip.direction, stops: data?.stops ?? [] };
   const book = useApiMutation(adminBookingsApi.create, {
-    done: `${rider?.fullName} booked`,
+    toast: `${rider?.fullName} booked`,
   });
   const form = useSchemaForm({
     schema: riderSeatSchema,
@@ -68,7 +68,7 @@ export function BookRiderDialog({ trip, onClose }: BookRiderDialogProps) {
       form.setFieldValue('dropOffStopId', null);
   }
 
-  const optionsOf = (stops: Stop[]) =>
+  const stopOptions = (stops: Stop[]) =>
     stops.map(stop => ({
       value: stop.id,
       label: `${time(timeAtStop(trip.departAt, stop))} ${stop.name}`,
@@ -93,14 +93,14 @@ export function BookRiderDialog({ trip, onClose }: BookRiderDialogProps) {
         <Select
           label="Pickup"
           placeholder="Choose a stop"
-          data={optionsOf(boardingStops(route))}
+          data={stopOptions(boardingStops(route))}
           {...form.getInputProps('stopId')}
           onChange={choosePickup}
         />
         <Select
           label="Drop-off"
           placeholder="The last stop"
-          data={optionsOf(stopsAfter(form.values.stopId))}
+          data={stopOptions(stopsAfter(form.values.stopId))}
           {...form.getInputProps('dropOffStopId')}
         />
       </SimpleGrid>

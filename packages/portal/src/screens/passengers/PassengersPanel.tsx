@@ -6,6 +6,10 @@ import type {
   TripRecord,
 } from '@shiftline/shared/contracts/admin/trips';
 import { boardingApi } from '@shiftline/shared/contracts/boarding';
+import type {
+  BookingStatus,
+  CheckInMethod,
+} from '@shiftline/shared/contracts/bookings';
 import { isOpenStatus } from '@shiftline/shared/rules/trips';
 import {
   ArrowRightLeft,
@@ -17,28 +21,83 @@ import {
   UserX,
 } from 'lucide-react';
 import { useState } from 'react';
+import {
+  actionsColumn,
+  DataTable,
+  type Column,
+} from '../../components/DataTable';
 import { EmptyState } from '../../components/EmptyState';
 import { Panel } from '../../components/Panel';
-import { actionsColumn, PlainTable } from '../../components/PlainTable';
 import { RowMenu } from '../../components/RowMenu';
 import { SelectionBar } from '../../components/SelectionBar';
+import { StatusCell, type Status } from '../../components/StatusCell';
+import { TwoLines } from '../../components/TwoLines';
 import { useApiMutation } from '../../hooks/useApi';
+import { useOrgTime } from '../../hooks/useOrgTime';
 import { BookRiderDialog } from './BookRiderDialog';
+import { MoveRidersDialog, ReleaseSeatsDialog } from './MoveReleaseDialogs';
 import classes from './PassengersPanel.module.css';
-import { MoveRidersDialog, ReleaseSeatsDialog } from './ReseatDialogs';
-import { usePassengerColumns } from './usePassengerColumns';
+
+const STATUSES: Record<BookingStatus, Status> = {
+  booked: { name: 'Booked', tone: 'accent' },
+  attended: { name: 'Checked in', tone: 'good' },
+  no_show: { name: 'No-show', tone: 'warning' },
+  cancelled: { name: 'Cancelled', tone: 'neutral' },
+};
+
+const METHODS: Record<CheckInMethod, string> = {
+  scan: 'Scanned',
+  driver: 'By the driver',
+  admin: 'By an admin',
+};
+
+function usePassengerColumns(): Column<AdminPassenger>[] {
+  const { time } = useOrgTime();
+  return [
+    {
+      title: 'Rider',
+      width: '32%',
+      render: ({ fullName, noMailbox }) => (
+        <TwoLines primary={fullName} secondary={noMailbox && 'No mailbox'} />
+      ),
+    },
+    {
+      title: 'Pickup',
+      render: ({ pickupAt, stopName, destinationName }) => (
+        <TwoLines
+          plain
+          primary={`${time(pickupAt)} ${stopName}`}
+          secondary={`to ${destinationName}`}
+        />
+      ),
+    },
+    {
+      title: 'Status',
+      width: 140,
+      render: ({ status, checkInMethod, checkedInAt }) => (
+        <StatusCell
+          {...STATUSES[status]}
+          remark={
+            checkInMethod &&
+            `${METHODS[checkInMethod]} ${checkedInAt ? time(checkedInAt) : ''}`
+          }
+        />
+      ),
+    },
+  ];
+}
 
 const isWaiting = ({ status }: AdminPassenger) => status === 'booked';
 
 export function PassengersPanel({ trip }: { trip: TripRecord }) {
   const columns = usePassengerColumns();
-  const [tickedIds, setTickedIds] = useState<string[]>([]);
+  const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const [withCancelled, setWithCancelled] = useState(false);
   const [booking, setBooking] = useState(false);
   const [moving, setMoving] = useState<AdminPassenger[]>();
   const [releasing, setReleasing] = useState<AdminPassenger[]>();
   const attendance = useApiMutation(boardingApi.setAttendance, {
-    done: ({ fullName }) => `Attendance recorded for ${fullName}`,
+    toast: ({ fullName }) => `Attendance recorded for ${fullName}`,
   });
 
   const isOpen = isOpenStatus(trip.status);
@@ -48,11 +107,11 @@ export function PassengersPanel({ trip }: { trip: TripRecord }) {
   );
   const rows = withCancelled ? trip.passengers : seated;
   const cancelledCount = trip.passengers.length - seated.length;
-  const ticked = seated.filter(
-    rider => isWaiting(rider) && tickedIds.includes(rider.bookingId)
+  const selected = seated.filter(
+    rider => isWaiting(rider) && selectedIds.includes(rider.bookingId)
   );
 
-  function menuOf(rider: AdminPassenger) {
+  function renderMenu(rider: AdminPassenger) {
     if (rider.status === 'cancelled') return null;
     const onBoard = rider.status !== 'attended';
     const params = { id: trip.id, bookingId: rider.bookingId };
@@ -109,21 +168,21 @@ export function PassengersPanel({ trip }: { trip: TripRecord }) {
   );
 
   const selection = {
-    rows: ticked,
+    rows: selected,
     onChange: (riders: AdminPassenger[]) =>
-      setTickedIds(riders.map(({ bookingId }) => bookingId)),
-    nameOf: ({ fullName }: AdminPassenger) => fullName,
+      setSelectedIds(riders.map(({ bookingId }) => bookingId)),
+    getName: ({ fullName }: AdminPassenger) => fullName,
     canSelect: isWaiting,
   };
 
   return (
     <Panel title="Passengers" actions={actions} className={classes.panel}>
       {rows.length > 0 ? (
-        <PlainTable
+        <DataTable
           label="Passengers"
           rows={rows}
           rowKey={({ bookingId }) => bookingId}
-          columns={[...columns, actionsColumn(menuOf)]}
+          columns={[...columns, actionsColumn(renderMenu)]}
           selection={seated.some(isWaiting) ? selection : undefined}
         />
       ) : (
@@ -144,12 +203,14 @@ export function PassengersPanel({ trip }: { trip: TripRecord }) {
           />
         </div>
       )}
-      <SelectionBar count={ticked.length} onClear={() => setTickedIds([])}>
-        <Button onClick={() => setMoving(ticked)}>Move to another trip</Button>
+      <SelectionBar count={selected.length} onClear={() => setSelectedIds([])}>
+        <Button onClick={() => setMoving(selected)}>
+          Move to another trip
+        </Button>
         <Button
           variant="light"
           color="bad"
-          onClick={() => setReleasing(ticked)}
+          onClick={() => setReleasing(selected)}
         >
           Release
         </Button>

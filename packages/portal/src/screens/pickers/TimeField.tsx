@@ -9,14 +9,15 @@ interface TimeFieldProps extends Omit<TextInputProps, 'value' | 'onChange'> {
 }
 
 /** "510", "5.10" and "5:10" all mean 05:10, and "5" means 05:00. */
-function tidy(typed: string): string {
+function normaliseTime(typed: string): string {
   const [, hours, minutes = '00'] =
     /^(\d\d?)[:., ]?(\d\d)?$/.exec(typed.trim()) ?? [];
   return hours ? `${hours.padStart(2, '0')}:${minutes}` : typed;
 }
 
 export function TimeField({ value = '', onChange, ...input }: TimeFieldProps) {
-  const settle = () => tidy(value) !== value && onChange(tidy(value));
+  const commit = () =>
+    normaliseTime(value) !== value && onChange(normaliseTime(value));
   return (
     <TextInput
       placeholder="hh:mm"
@@ -27,8 +28,8 @@ export function TimeField({ value = '', onChange, ...input }: TimeFieldProps) {
       {...input}
       value={value}
       onChange={event => onChange(event.currentTarget.value)}
-      onBlur={settle}
-      onKeyDown={event => event.key === 'Enter' && settle()}
+      onBlur={commit}
+      onKeyDown={event => event.key === 'Enter' && commit()}
     />
   );
 }

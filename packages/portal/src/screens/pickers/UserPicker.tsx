@@ -2,7 +2,7 @@
 
 import { usersApi, type User } from '@shiftline/shared/contracts/admin/users';
 import { SearchPicker, type PickerProps } from '../../components/SearchPicker';
-import { usePickerSource } from '../../hooks/usePickerSource';
+import { usePickerSearch } from './usePickerSearch';
 
 interface UserPickerProps extends PickerProps<User> {
   /** A passenger is a rider or a manager. */
@@ -10,7 +10,7 @@ interface UserPickerProps extends PickerProps<User> {
 }
 
 export function UserPicker({ userRole, ...picker }: UserPickerProps) {
-  const source = usePickerSource(usersApi, picker.value, {
+  const search = usePickerSearch(usersApi, picker.value, {
     role: userRole,
     status: 'active',
   });
@@ -19,9 +19,9 @@ export function UserPicker({ userRole, ...picker }: UserPickerProps) {
       placeholder="Search by name or email"
       nothingFoundMessage={`No ${userRole} found. Add one under ${userRole === 'driver' ? 'Drivers' : 'Users'}.`}
       {...picker}
-      {...source}
-      nameOf={user => user.fullName}
-      detailOf={user => user.email}
+      {...search}
+      getName={user => user.fullName}
+      getDetail={user => user.email}
     />
   );
 }

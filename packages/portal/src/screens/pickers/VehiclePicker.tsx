@@ -6,17 +6,17 @@ import {
 } from '@shiftline/shared/contracts/admin/vehicles';
 import { countOf } from '@shiftline/shared/rules/counts';
 import { SearchPicker, type PickerProps } from '../../components/SearchPicker';
-import { usePickerSource } from '../../hooks/usePickerSource';
+import { usePickerSearch } from './usePickerSearch';
 
 export function VehiclePicker(picker: PickerProps<Vehicle>) {
-  const source = usePickerSource(vehiclesApi, picker.value);
+  const search = usePickerSearch(vehiclesApi, picker.value);
   return (
     <SearchPicker<Vehicle>
       placeholder="Choose a vehicle"
       nothingFoundMessage="No vehicle found. Add one under Vehicles."
       {...picker}
-      {...source}
-      nameOf={({ plate, capacity }) =>
+      {...search}
+      getName={({ plate, capacity }) =>
         `${plate} · ${countOf(capacity, 'seat')}`
       }
     />

@@ -16,7 +16,7 @@ import { useDownload } from '../../hooks/useDownload';
 interface ExportFile {
   name: ExportName;
   title: string;
-  about: string;
+  description: string;
   rows: (totals: Figures) => number;
 }
 
@@ -24,19 +24,19 @@ const FILES: ExportFile[] = [
   {
     name: 'bookings',
     title: 'Bookings',
-    about: 'Cancelled ones included',
+    description: 'Cancelled ones included',
     rows: ({ booked, cancelled }) => booked + cancelled,
   },
   {
     name: 'attendance',
     title: 'Attendance',
-    about: 'Check-ins and no-shows',
+    description: 'Check-ins and no-shows',
     rows: ({ attended, noShows }) => attended + noShows,
   },
   {
     name: 'trips',
     title: 'Trips',
-    about: 'Seats, riders and lateness',
+    description: 'Seats, riders and lateness',
     rows: ({ trips, cancelledTrips }) => trips + cancelledTrips,
   },
 ];
@@ -88,7 +88,7 @@ export function ExportMenu({ range, totals }: ExportMenuProps) {
                 primary={file.title}
                 secondary={[
                   totals && countOf(file.rows(totals), 'row'),
-                  file.about,
+                  file.description,
                 ]
                   .filter(Boolean)
                   .join(' · ')}

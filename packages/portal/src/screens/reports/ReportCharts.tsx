@@ -12,10 +12,10 @@ import {
 import { formatNumber } from '@shiftline/shared/rules/counts';
 import { noShowRate, punctualRate } from '@shiftline/shared/rules/figures';
 import { Panel } from '../../components/Panel';
-import { formatPercent } from './formatPercent';
-import { periodsOf, type Period } from './ranges';
+import { formatPercent } from '../../helpers/format';
+import { groupByPeriod, type Period } from './ranges';
 
-const FRAME = {
+const CHART_PROPS = {
   dataKey: 'label',
   tickLine: 'none',
   strokeDasharray: '0',
@@ -28,7 +28,7 @@ const FRAME = {
 } as const;
 
 /** Room for the top label of the scale. */
-const ROOMY = { margin: { top: 8, right: 4 } };
+const CHART_MARGIN = { margin: { top: 8, right: 4 } };
 
 const RIDE_SERIES = [
   { name: 'attended', label: 'Attended', color: 'var(--colour-accentFill)' },
@@ -51,38 +51,38 @@ const LEGEND = RIDE_SERIES.map(({ label, color }) => (
 
 interface RatePanelProps {
   title: string;
-  meaning: string;
+  description: string;
   /** Shown while there is nothing to go by. */
-  unknown: string;
+  emptyText: string;
   colour: string;
   periods: Period[];
-  rateOf: (figures: Figures) => number | null;
+  getRate: (figures: Figures) => number | null;
 }
 
 function RatePanel({
   title,
-  meaning,
-  unknown,
+  description,
+  emptyText,
   colour,
   periods,
-  rateOf,
+  getRate,
 }: RatePanelProps) {
   const data = periods.map(period => ({
     label: period.label,
-    rate: rateOf(period),
+    rate: getRate(period),
   }));
   return (
     <Panel title={title}>
       <Text size="xs" c="dimmed" mt={-10} mb="md">
-        {meaning}
+        {description}
       </Text>
       {data.some(({ rate }) => rate !== null) ? (
         <AreaChart
-          {...FRAME}
+          {...CHART_PROPS}
           h={170}
           data={data}
           series={[{ name: 'rate', label: title, color: colour }]}
-          areaChartProps={ROOMY}
+          areaChartProps={CHART_MARGIN}
           curveType="linear"
           dotProps={{ r: 2.5, strokeWidth: 0 }}
           yAxisProps={{ width: 48 }}
@@ -90,7 +90,7 @@ function RatePanel({
         />
       ) : (
         <Center h={170} c="dimmed" fz="sm" ta="center">
-          {unknown}
+          {emptyText}
         </Center>
       )}
     </Panel>
@@ -103,15 +103,15 @@ interface ReportChartsProps {
 }
 
 export function ReportCharts({ range, days }: ReportChartsProps) {
-  const { step, periods } = periodsOf(range, days);
+  const { step, periods } = groupByPeriod(range, days);
   return (
     <>
       <Panel title={`Ridership by ${step}`} actions={LEGEND}>
         <BarChart
-          {...FRAME}
+          {...CHART_PROPS}
           h={220}
           type="stacked"
-          barChartProps={ROOMY}
+          barChartProps={CHART_MARGIN}
           maxBarWidth={40}
           data={periods.map(period => ({
             ...period,
@@ -129,19 +129,19 @@ export function ReportCharts({ range, days }: ReportChartsProps) {
       <SimpleGrid cols={{ base: 1, sm: 2 }}>
         <RatePanel
           title="No-show rate"
-          meaning="Booked riders who never checked in"
-          unknown="This shows once a trip with bookings has run."
+          description="Booked riders who never checked in"
+          emptyText="This shows once a trip with bookings has run."
           colour="var(--colour-bad)"
           periods={periods}
-          rateOf={noShowRate}
+          getRate={noShowRate}
         />
         <RatePanel
           title="Punctuality"
-          meaning={`Trips at most ${PUNCTUAL_WITHIN_MIN} min late at their last stop`}
-          unknown="This shows once a driver has shared a whole trip’s location."
+          description={`Trips at most ${PUNCTUAL_WITHIN_MIN} min late at their last stop`}
+          emptyText="This shows once a driver has shared a whole trip’s location."
           colour="var(--colour-good)"
           periods={periods}
-          rateOf={punctualRate}
+          getRate={punctualRate}
         />
       </SimpleGrid>
     </>

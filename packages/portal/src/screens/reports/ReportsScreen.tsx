@@ -1,26 +1,104 @@
 // Ridership, seat use, no-shows and punctuality for a range, and its files.
 
-import { reportRangeSchema } from '@shiftline/shared/contracts/admin/reports';
+import type { DatesRangeValue } from '@mantine/dates';
+import {
+  PUNCTUAL_WITHIN_MIN,
+  reportRangeSchema,
+  type Figures,
+  type ReportRange,
+} from '@shiftline/shared/contracts/admin/reports';
+import { countOf, formatNumber } from '@shiftline/shared/rules/counts';
+import {
+  noShowRate,
+  punctualRate,
+  seatUse,
+} from '@shiftline/shared/rules/figures';
 import { ChartColumn } from 'lucide-react';
+import { useState } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { PageHeader } from '../../components/PageHeader';
 import { PagePanel } from '../../components/Panel';
 import { QueryView } from '../../components/QueryView';
-import { useAddressQuery } from '../../hooks/useAddressQuery';
+import { StatCards } from '../../components/StatCards';
+import { formatPercent } from '../../helpers/format';
+import { useReport } from '../../hooks/queries/reports';
 import { useOrgTime } from '../../hooks/useOrgTime';
-import { useReport } from '../../hooks/useReport';
-import { RouteFilter } from '../pickers/RouteFilter';
+import { useUrlQuery } from '../../hooks/useUrlQuery';
+import { DateField } from '../pickers/DateField';
+import { RouteFilter } from '../pickers/RoutePicker';
 import { ExportMenu } from './ExportMenu';
 import { LazyReportCharts } from './LazyReportCharts';
-import { RangeField } from './RangeField';
-import { lastDays } from './ranges';
-import { ReportTotals } from './ReportTotals';
+import { lastDays, presetRanges } from './ranges';
 import { SeatUsePanel } from './SeatUsePanel';
+
+interface RangeFieldProps {
+  range: ReportRange;
+  today: string;
+  onChange: (range: ReportRange) => void;
+}
+
+function RangeField({ range, today, onChange }: RangeFieldProps) {
+  // Between the two clicks there is no range to report on yet.
+  const [partialRange, setPartialRange] =
+    useState<DatesRangeValue<string> | null>(null);
+
+  function choose([from, to]: DatesRangeValue<string>) {
+    setPartialRange(from && !to ? [from, null] : null);
+    if (from && to) onChange({ from, to });
+  }
+
+  return (
+    <DateField
+      type="range"
+      aria-label="Dates"
+      allowSingleDateInRange
+      miw={248}
+      valueFormat="D MMM YYYY"
+      presets={presetRanges(today)}
+      value={partialRange ?? [range.from, range.to]}
+      onChange={choose}
+    />
+  );
+}
+
+function ReportTotals({ totals }: { totals: Figures }) {
+  const { trips, attended, booked, seats, noShows, timedTrips, punctualTrips } =
+    totals;
+  return (
+    <StatCards
+      stats={[
+        {
+          label: 'Rides taken',
+          value: attended,
+          hint: `On ${countOf(trips, 'trip')}`,
+        },
+        {
+          label: 'Seat use',
+          value: formatPercent(seatUse(totals)),
+          hint: `${formatNumber(booked)} of ${formatNumber(seats)} booked`,
+        },
+        {
+          label: 'No-show rate',
+          value: formatPercent(noShowRate(totals), 1),
+          hint: countOf(noShows, 'no-show'),
+        },
+        {
+          label: 'Punctuality',
+          value: formatPercent(punctualRate(totals)),
+          hint:
+            timedTrips > 0
+              ? `${formatNumber(punctualTrips)} of ${formatNumber(timedTrips)} within ${PUNCTUAL_WITHIN_MIN} min`
+              : 'No arrivals recorded',
+        },
+      ]}
+    />
+  );
+}
 
 export function ReportsScreen() {
   const { today } = useOrgTime();
   const [from, to] = lastDays(today, 28);
-  const { query: range, set } = useAddressQuery(reportRangeSchema, {
+  const { query: range, set } = useUrlQuery(reportRangeSchema, {
     from,
     to,
   });

@@ -9,18 +9,18 @@ import { directionSchema } from '@shiftline/shared/contracts/fields';
 import { countOf, formatNumber } from '@shiftline/shared/rules/counts';
 import { addToGroup, seatUse } from '@shiftline/shared/rules/figures';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
+import { DataTable } from '../../components/DataTable';
 import { Panel } from '../../components/Panel';
-import { PlainTable } from '../../components/PlainTable';
 import { TwoLines } from '../../components/TwoLines';
-import { formatPercent } from './formatPercent';
+import { formatPercent } from '../../helpers/format';
 import classes from './SeatUsePanel.module.css';
 
-type Departure = Report['departures'][number];
-type Line = Figures & { name: string };
+type DepartureFigures = Report['departures'][number];
+type RouteFigures = Figures & { name: string };
 
 const NEARLY_FULL_PERCENT = 90;
 
-function DepartureUse({ departure }: { departure: Departure }) {
+function SeatUseBar({ departure }: { departure: DepartureFigures }) {
   const { time, booked, seats, trips } = departure;
   const percent = seatUse(departure) ?? 0;
   const detail = `${formatNumber(booked)} of ${countOf(seats, 'seat')} on ${countOf(trips, 'trip')}`;
@@ -49,41 +49,38 @@ function DepartureUse({ departure }: { departure: Departure }) {
 
 export function SeatUsePanel({ departures }: Pick<Report, 'departures'>) {
   const ran = departures.filter(({ trips }) => trips > 0);
-  const lines = new Map<string, Line>();
+  const routes = new Map<string, RouteFigures>();
   for (const { routeName: name, ...figures } of ran)
-    addToGroup(lines, name, { name }, figures);
-  if (lines.size === 0) return null;
+    addToGroup(routes, name, { name }, figures);
+  if (routes.size === 0) return null;
 
   return (
     <Panel title="Seat use by route and departure">
-      <PlainTable
+      <DataTable
         label="Seat use"
-        rows={[...lines.values()]}
+        rows={[...routes.values()]}
         rowKey={({ name }) => name}
         columns={[
           {
             title: 'Route',
-            render: line => (
+            render: route => (
               <TwoLines
-                primary={line.name}
-                secondary={`${formatPercent(seatUse(line))} overall`}
+                primary={route.name}
+                secondary={`${formatPercent(seatUse(route))} overall`}
               />
             ),
           },
           ...directionSchema.options.map(direction => ({
             title: DIRECTION_NAMES[direction],
             width: '41%',
-            render: ({ name }: Line) => (
+            render: ({ name }: RouteFigures) => (
               <ul className={classes.departures}>
                 {ran
                   .filter(
                     run => run.routeName === name && run.direction === direction
                   )
                   .map(run => (
-                    <DepartureUse
-                      key={run.routeId + run.time}
-                      departure={run}
-                    />
+                    <SeatUseBar key={run.routeId + run.time} departure={run} />
                   ))}
               </ul>
             ),

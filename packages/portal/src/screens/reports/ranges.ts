@@ -7,7 +7,7 @@ import type {
 } from '@shiftline/shared/contracts/admin/reports';
 import { addToGroup, noFigures } from '@shiftline/shared/rules/figures';
 import { addDays, daysBetween, formatDate } from '@shiftline/shared/rules/time';
-import { mondayOf } from '../../helpers/mondayOf';
+import { startOfWeek } from '../../helpers/startOfWeek';
 
 const firstOfMonth = (date: string) => `${date.slice(0, 7)}-01`;
 
@@ -20,7 +20,7 @@ export function presetRanges(
   today: string
 ): { label: string; value: [string, string] }[] {
   const endOfLastMonth = addDays(firstOfMonth(today), -1);
-  const monday = mondayOf(today);
+  const monday = startOfWeek(today);
   return [
     { label: 'Last 7 days', value: lastDays(today, 7) },
     { label: 'Last 28 days', value: lastDays(today, 28) },
@@ -40,13 +40,13 @@ const DAY = {
   startOf: (date: string) => date,
   pattern: 'ddd D MMM',
 };
-const WEEK = { name: 'week', startOf: mondayOf, pattern: 'D MMM' };
+const WEEK = { name: 'week', startOf: startOfWeek, pattern: 'D MMM' };
 const MONTH = { name: 'month', startOf: firstOfMonth, pattern: 'MMM YYYY' };
 
 export type Period = Figures & { label: string };
 
 /** Every period of the range, with trips or not. Long ranges take longer steps. */
-export function periodsOf({ from, to }: ReportRange, days: Report['days']) {
+export function groupByPeriod({ from, to }: ReportRange, days: Report['days']) {
   const length = daysBetween(from, to) + 1;
   const longStep = length > 366 ? MONTH : WEEK;
   const { name, startOf, pattern } = length > 62 ? longStep : DAY;

@@ -13,18 +13,18 @@ import { useOrgTime } from '../../hooks/useOrgTime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { RequestSummary } from './RequestSummary';
 
-const WORDS = {
-  approve: { verb: 'Approve', done: 'Request approved' },
-  decline: { verb: 'Decline', done: 'Request declined' },
+const LABELS = {
+  approve: { verb: 'Approve', toast: 'Request approved' },
+  decline: { verb: 'Decline', toast: 'Request declined' },
 };
 
 interface DecideDialogProps {
   request: RequestToReview;
-  decision: keyof typeof WORDS;
+  decision: keyof typeof LABELS;
   onClose: () => void;
 }
 
-function OutlookNote({ outlook }: Pick<RequestToReview, 'outlook'>) {
+function ApprovalPreview({ outlook }: Pick<RequestToReview, 'outlook'>) {
   const { dayAndTime } = useOrgTime();
   if (!outlook?.seat)
     return (
@@ -49,8 +49,8 @@ export function DecideDialog({
   decision,
   onClose,
 }: DecideDialogProps) {
-  const { verb, done } = WORDS[decision];
-  const decide = useApiMutation(requestsApi[decision], { done });
+  const { verb, toast } = LABELS[decision];
+  const decide = useApiMutation(requestsApi[decision], { toast });
   const form = useSchemaForm({
     schema: decisionSchema,
     initialValues: { note: '' },
@@ -67,7 +67,7 @@ export function DecideDialog({
       onClose={onClose}
     >
       <RequestSummary request={request} />
-      {decision === 'approve' && <OutlookNote outlook={request.outlook} />}
+      {decision === 'approve' && <ApprovalPreview outlook={request.outlook} />}
       <Textarea
         label="Note to the rider (optional)"
         minRows={2}

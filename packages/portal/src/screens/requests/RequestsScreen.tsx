@@ -1,22 +1,146 @@
 // Extra-trip requests: decide any, and find a bus for those without one.
 
-import { SegmentedControl } from '@mantine/core';
-import { adminRequestsApi } from '@shiftline/shared/contracts/admin/requests';
+import { Button, Group, SegmentedControl } from '@mantine/core';
+import {
+  adminRequestsApi,
+  type RequestListQuery,
+} from '@shiftline/shared/contracts/admin/requests';
 import type {
   RequestStatus,
   RequestToReview,
 } from '@shiftline/shared/contracts/requests';
+import { stageOf, type RequestStage } from '@shiftline/shared/rules/requests';
+import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
 import { Inbox } from 'lucide-react';
 import { useState } from 'react';
+import { Link } from 'react-router';
+import type { Column } from '../../components/DataTable';
 import { EmptyState } from '../../components/EmptyState';
 import { FilterSelect } from '../../components/FilterSelect';
 import { PagedTable } from '../../components/PagedTable';
 import { PageHeader } from '../../components/PageHeader';
+import { StatusCell, type Status } from '../../components/StatusCell';
+import { TwoLines } from '../../components/TwoLines';
 import { useApiQuery } from '../../hooks/useApi';
+import { useNow, useOrgTime } from '../../hooks/useOrgTime';
 import { usePagedList } from '../../hooks/usePagedList';
 import { DecideDialog } from './DecideDialog';
 import { ScheduleDialog } from './ScheduleDialog';
-import { useRequestColumns, type RequestAction } from './useRequestColumns';
+
+type RequestAction = 'approve' | 'decline' | 'schedule';
+
+const ACTION_NAMES: Record<RequestAction, string> = {
+  approve: 'Approve',
+  decline: 'Decline',
+  schedule: 'Find a bus',
+};
+
+const STAGES: Record<RequestStage, Status> = {
+  pending: { name: 'Pending', tone: 'accent' },
+  expired: { name: 'Time has passed', tone: 'neutral' },
+  waiting: { name: 'Waiting for a bus', tone: 'warning' },
+  unmet: { name: 'No bus was found', tone: 'neutral' },
+  booked: { name: 'Booked', tone: 'good' },
+  seat_cancelled: { name: 'Seat cancelled', tone: 'neutral' },
+  declined: { name: 'Declined', tone: 'bad' },
+  withdrawn: { name: 'Withdrawn', tone: 'neutral' },
+};
+
+function availableActions(
+  stage: RequestStage,
+  { outlook }: RequestToReview
+): RequestAction[] {
+  if (stage === 'expired' || outlook?.verdict === 'already_rode')
+    return ['decline'];
+  if (stage === 'pending') return ['decline', 'approve'];
+  return stage === 'waiting' ? ['decline', 'schedule'] : [];
+}
+
+function statusRemark({
+  status,
+  outlook,
+  managerName,
+  decidedByName,
+}: RequestToReview) {
+  if (outlook?.verdict === 'already_rode')
+    return 'Has already travelled that way';
+  if (status === 'pending')
+    return managerName ? `With ${managerName}` : 'No manager';
+  const by = status === 'declined' ? 'By' : 'Approved by';
+  return decidedByName && `${by} ${decidedByName}`;
+}
+
+function useRequestColumns(
+  onAction: (action: RequestAction, request: RequestToReview) => void
+): Column<RequestToReview, RequestListQuery['sort']>[] {
+  const { dayAndTime } = useOrgTime();
+  const now = useNow();
+  return [
+    {
+      title: 'Rider',
+      sort: 'riderName',
+      width: '18%',
+      render: row => (
+        <TwoLines primary={row.riderName} secondary={row.routeName} />
+      ),
+    },
+    {
+      title: 'Journey',
+      sort: 'desiredAt',
+      width: '24%',
+      render: row => (
+        <TwoLines
+          primary={dayAndTime(row.desiredAt)}
+          secondary={`${DIRECTION_NAMES[row.direction]} · ${row.stopName}`}
+        />
+      ),
+    },
+    {
+      title: 'Reason',
+      width: '22%',
+      render: ({ reason, note }) => (
+        <TwoLines plain primary={reason} secondary={note && `Note: ${note}`} />
+      ),
+    },
+    {
+      title: 'Status',
+      sort: 'status',
+      width: '16%',
+      render: row => (
+        <StatusCell {...STAGES[stageOf(row, now)]} remark={statusRemark(row)} />
+      ),
+    },
+    {
+      title: 'Actions',
+      hideTitle: true,
+      render: row => (
+        <Group gap={6} justify="flex-end" wrap="nowrap">
+          {availableActions(stageOf(row, now), row).map(action => (
+            <Button
+              key={action}
+              size="xs"
+              variant={action === 'decline' ? 'default' : 'light'}
+              aria-label={`${ACTION_NAMES[action]}: ${row.riderName}`}
+              onClick={() => onAction(action, row)}
+            >
+              {ACTION_NAMES[action]}
+            </Button>
+          ))}
+          {row.tripId && (
+            <Button
+              size="xs"
+              variant="subtle"
+              component={Link}
+              to={`/trips/${row.tripId}`}
+            >
+              Open the trip
+            </Button>
+          )}
+        </Group>
+      ),
+    },
+  ];
+}
 
 const STATUSES: Record<RequestStatus, string> = {
   pending: 'Pending',
@@ -25,7 +149,7 @@ const STATUSES: Record<RequestStatus, string> = {
   withdrawn: 'Withdrawn',
 };
 
-const WHEN_EMPTY = {
+const EMPTY_STATES = {
   pending: {
     title: 'Nothing to review',
     children:
@@ -102,7 +226,7 @@ export function RequestsScreen() {
           )
         }
         filteredBy={{ status }}
-        empty={<EmptyState icon={Inbox} {...WHEN_EMPTY[view]} />}
+        empty={<EmptyState icon={Inbox} {...EMPTY_STATES[view]} />}
       />
       {opened &&
         (opened.action === 'schedule' ? (

@@ -31,7 +31,7 @@ export function ScheduleDialog({ request, onClose }: ScheduleDialogProps) {
   const trips = useApiQuery(adminRequestsApi.trips, { params: { id } });
   const route = useApiQuery(routesApi.get, { params: { id: routeId } });
   const attach = useApiMutation(adminRequestsApi.attach, {
-    done: `${request.riderName} booked`,
+    toast: `${request.riderName} booked`,
   });
   const attachTo = (tripId: string) =>
     attach.mutate({ params: { id }, body: { tripId } }, { onSuccess: onClose });
@@ -41,9 +41,9 @@ export function ScheduleDialog({ request, onClose }: ScheduleDialogProps) {
     const stop = route.data?.stops.find(
       ({ id: stopId }) => stopId === request.stopId
     );
-    const headStart =
+    const pickupOffsetMin =
       request.direction === 'to_work' ? (stop?.offsetMin ?? 0) : 0;
-    const departAt = addMinutes(request.desiredAt, -headStart);
+    const departAt = addMinutes(request.desiredAt, -pickupOffsetMin);
     return (
       <AddTripDialog
         suggested={{
@@ -57,7 +57,11 @@ export function ScheduleDialog({ request, onClose }: ScheduleDialogProps) {
     );
   }
 
-  const offerOf = ({ plate, seatsLeft, replacesPickupAt }: AttachableTrip) =>
+  const describeTrip = ({
+    plate,
+    seatsLeft,
+    replacesPickupAt,
+  }: AttachableTrip) =>
     [
       plate,
       `${countOf(seatsLeft, 'seat')} free`,
@@ -85,7 +89,7 @@ export function ScheduleDialog({ request, onClose }: ScheduleDialogProps) {
               <Group key={trip.tripId} justify="space-between" wrap="nowrap">
                 <TwoLines
                   primary={`Pickup ${dayAndTime(trip.pickupAt)}`}
-                  secondary={`${trip.routeName} · ${trip.obstacle ?? offerOf(trip)}`}
+                  secondary={`${trip.routeName} · ${trip.obstacle ?? describeTrip(trip)}`}
                 />
                 <Button
                   variant="light"
@@ -105,7 +109,7 @@ export function ScheduleDialog({ request, onClose }: ScheduleDialogProps) {
           )
         }
       </QueryView>
-      <DialogActions failure={attach.error}>
+      <DialogActions error={attach.error}>
         <Button variant="default" onClick={onClose}>
           Cancel
         </Button>

@@ -11,7 +11,7 @@ export function ReturnRouteButton({
 }: ButtonProps & { routeId: string }) {
   const navigate = useNavigate();
   const create = useApiMutation(adminRoutesApi.createReturn, {
-    done: 'Return route created. Check its times and meeting points.',
+    toast: 'Return route created. Check its times and meeting points.',
   });
   return (
     <Button

@@ -5,7 +5,8 @@ import {
   adminRoutesApi,
   type RouteSummary,
 } from '@shiftline/shared/contracts/admin/routes';
-import { countOf } from '@shiftline/shared/rules/counts';
+import type { QueryOf } from '@shiftline/shared/contracts/endpoint';
+import { countOf, formatNumber } from '@shiftline/shared/rules/counts';
 import { nameRoute } from '@shiftline/shared/rules/names';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
 import {
@@ -19,29 +20,85 @@ import {
 import { useState } from 'react';
 import { useNavigate } from 'react-router';
 import { AddButton } from '../../components/AddButton';
+import { ArchivedFilter } from '../../components/ArchivedFilter';
+import { actionsColumn, type Column } from '../../components/DataTable';
 import { EmptyState } from '../../components/EmptyState';
 import { FilterSelect } from '../../components/FilterSelect';
 import { PagedTable } from '../../components/PagedTable';
 import { PageHeader } from '../../components/PageHeader';
-import { actionsColumn } from '../../components/PlainTable';
 import { RowMenu } from '../../components/RowMenu';
-import { ShelfSwitch } from '../../components/ShelfSwitch';
+import { StatusPill } from '../../components/StatusPill';
+import { TwoLines } from '../../components/TwoLines';
 import { useApiMutation } from '../../hooks/useApi';
 import { usePagedList } from '../../hooks/usePagedList';
+import { ComingTripsLink } from '../setup/ComingTripsLink';
 import { RemoveDialog } from '../setup/RemoveDialog';
-import { ROUTE_COLUMNS } from './routeColumns';
+import { ReturnRouteButton } from './ReturnRouteButton';
+
+function renderReturnRoute(route: RouteSummary) {
+  if (route.pairedRouteName)
+    return <TwoLines plain primary={route.pairedRouteName} />;
+  if (route.archived)
+    return (
+      <Text inherit c="dimmed">
+        None
+      </Text>
+    );
+  return <ReturnRouteButton routeId={route.id} size="xs" />;
+}
+
+const ROUTE_COLUMNS: Column<
+  RouteSummary,
+  QueryOf<typeof adminRoutesApi.list>['sort']
+>[] = [
+  {
+    title: 'Route',
+    sort: 'name',
+    render: ({ id, name, stopNames }) => (
+      <TwoLines
+        primary={name}
+        secondary={`${countOf(stopNames.length, 'stop')}, ${stopNames[0]} to ${stopNames.at(-1)}`}
+        to={`/routes/${id}`}
+      />
+    ),
+  },
+  {
+    title: 'Direction',
+    render: ({ direction }) => (
+      <StatusPill tone={direction === 'to_work' ? 'accent' : 'neutral'}>
+        {DIRECTION_NAMES[direction]}
+      </StatusPill>
+    ),
+  },
+  {
+    title: 'Takes',
+    sort: 'durationMin',
+    render: ({ durationMin }) => <>{durationMin}&nbsp;min</>,
+  },
+  {
+    title: 'Riders',
+    sort: 'riderCount',
+    render: ({ riderCount }) => formatNumber(riderCount),
+  },
+  {
+    title: 'Coming trips',
+    sort: 'comingTrips',
+    render: route => <ComingTripsLink of="route" record={route} />,
+  },
+  { title: 'Return route', width: '20%', render: renderReturnRoute },
+];
 
 export function RoutesScreen() {
   const navigate = useNavigate();
   const list = usePagedList(adminRoutesApi.list);
   const restore = useApiMutation(adminRoutesApi.restore, {
-    done: route => `${nameRoute(route)} restored`,
+    toast: route => `${nameRoute(route)} restored`,
   });
   const [removing, setRemoving] = useState<RouteSummary | null>(null);
   const add = () => navigate('/routes/new');
   const open = ({ id }: RouteSummary) => navigate(`/routes/${id}`);
 
-  const menuOf = (route: RouteSummary) => (
+  const renderMenu = (route: RouteSummary) => (
     <RowMenu
       label={`Actions for ${nameRoute(route)}`}
       items={
@@ -112,14 +169,14 @@ export function RoutesScreen() {
         }
         filteredBy={{ direction: list.query.direction }}
         actions={
-          <ShelfSwitch
+          <ArchivedFilter
             value={list.query.status}
             onChange={status => list.set({ status })}
           />
         }
         empty={empty}
         onRowClick={open}
-        columns={[...ROUTE_COLUMNS, actionsColumn(menuOf)]}
+        columns={[...ROUTE_COLUMNS, actionsColumn(renderMenu)]}
       />
       {removing && (
         <RemoveDialog

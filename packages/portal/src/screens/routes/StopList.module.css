@@ -65,14 +65,14 @@
   }
 }
 
-.words {
+.text {
   display: grid;
   flex: 1;
   padding-top: 0.25rem;
   overflow-wrap: anywhere;
 }
 
-.facts {
+.details {
   display: flex;
   align-items: center;
   gap: 0.75rem;

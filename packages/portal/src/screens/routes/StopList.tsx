@@ -1,19 +1,84 @@
 // A route's stops as a timeline, in driving order.
 
-import { Text } from '@mantine/core';
+import { Select, Text } from '@mantine/core';
 import {
   MAX_STOPS,
   type AdminRoute,
 } from '@shiftline/shared/contracts/admin/routes';
+import { countOf } from '@shiftline/shared/rules/counts';
+import { nearestTo } from '@shiftline/shared/rules/geo';
 import { useState } from 'react';
 import { AddButton } from '../../components/AddButton';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Panel } from '../../components/Panel';
-import { ReplaceStopDialog } from './ReplaceStopDialog';
-import type { StopDraft } from './routeDraft';
+import { stopPoint, stopTitle, type StopDraft } from './routeDraft';
 import classes from './StopList.module.css';
 import { StopRow } from './StopRow';
 import type { RouteForm } from './useRouteForm';
 import type { StopEditing } from './useStopEditing';
+
+interface ReplaceStopDialogProps {
+  stop: StopDraft;
+  stops: StopDraft[];
+  seats: number;
+  homes: number;
+  onReplace: (replacementKey?: string) => void;
+  onClose: () => void;
+}
+
+/** The nearest stop at the same end of the journey. */
+function suggestReplacement(stop: StopDraft, others: StopDraft[]) {
+  const here = stopPoint(stop);
+  const places = others
+    .filter(other => Boolean(other.atWorkplace) === Boolean(stop.atWorkplace))
+    .flatMap(other => {
+      const point = stopPoint(other);
+      return point ? [{ ...point, key: other.key }] : [];
+    });
+  return (here && nearestTo(here, places)?.key) ?? others.at(-1)?.key;
+}
+
+/** Asks which stop takes over the riders of one that is being removed. */
+function ReplaceStopDialog({
+  stop,
+  stops,
+  seats,
+  homes,
+  onReplace,
+  onClose,
+}: ReplaceStopDialogProps) {
+  const others = stops.filter(({ key }) => key !== stop.key);
+  const [replacementKey, setReplacementKey] = useState(
+    suggestReplacement(stop, others)
+  );
+  const getTitle = (draft: StopDraft) => stopTitle(draft, stops.indexOf(draft));
+  const uses = [
+    seats > 0 && `has ${countOf(seats, 'booking')} on coming trips`,
+    homes > 0 && `is the home stop of ${countOf(homes, 'rider')}`,
+  ];
+
+  return (
+    <ConfirmDialog
+      title={`Remove ${getTitle(stop)}?`}
+      confirmLabel="Remove stop"
+      danger
+      onConfirm={() => onReplace(replacementKey)}
+      onClose={onClose}
+    >
+      <Text>This stop {uses.filter(Boolean).join(' and ')}.</Text>
+      <Select
+        label="Move them to"
+        description="Nothing changes until you save the route. Booked riders are told then."
+        data={others.map(other => ({
+          value: other.key,
+          label: getTitle(other),
+        }))}
+        value={replacementKey}
+        onChange={key => setReplacementKey(key ?? replacementKey)}
+      />
+    </ConfirmDialog>
+  );
+}
 
 interface StopListProps {
   form: RouteForm;
@@ -26,7 +91,7 @@ export function StopList({ form, editing, saved }: StopListProps) {
   const { stops } = form.values;
   const [replacing, setReplacing] = useState<StopDraft | null>(null);
 
-  const relianceOn = ({ key, replaces }: StopDraft) =>
+  const countUses = ({ key, replaces }: StopDraft) =>
     stopUse
       .filter(({ stopId }) => stopId === key || replaces.includes(stopId))
       .reduce(
@@ -38,7 +103,7 @@ export function StopList({ form, editing, saved }: StopListProps) {
       );
 
   function remove(stop: StopDraft) {
-    const { seats, homes } = relianceOn(stop);
+    const { seats, homes } = countUses(stop);
     if (seats + homes > 0) setReplacing(stop);
     else editing.remove(stop);
   }
@@ -75,8 +140,10 @@ export function StopList({ form, editing, saved }: StopListProps) {
         <ReplaceStopDialog
           stop={replacing}
           stops={stops}
-          {...relianceOn(replacing)}
-          onReplace={heirKey => editing.remove(replacing, heirKey)}
+          {...countUses(replacing)}
+          onReplace={replacementKey =>
+            editing.remove(replacing, replacementKey)
+          }
           onClose={() => setReplacing(null)}
         />
       )}

@@ -1,13 +1,107 @@
 // One stop of the timeline. It opens for editing, and stays open while faulty.
 
-import { Text, UnstyledButton, useMatches } from '@mantine/core';
+import {
+  Checkbox,
+  NumberInput,
+  Text,
+  TextInput,
+  UnstyledButton,
+  useMatches,
+} from '@mantine/core';
 import { ArrowDown, ArrowUp, Plus, Trash2 } from 'lucide-react';
 import { useEffect, useRef } from 'react';
 import { RowMenu } from '../../components/RowMenu';
 import { StatusPill } from '../../components/StatusPill';
-import { isAtWorkplace, pointOf, stopTitle } from './routeDraft';
-import { StopFields, type StopFieldsProps } from './StopFields';
+import { unitSuffix } from '../../components/unitSuffix';
+import { MAX_PASTED_LENGTH } from '../../helpers/coordinates';
+import {
+  isAtWorkplace,
+  stopPoint,
+  stopTitle,
+  type StopDraft,
+} from './routeDraft';
 import classes from './StopList.module.css';
+import type { RouteForm } from './useRouteForm';
+import type { StopEditing } from './useStopEditing';
+
+const NO_PLACE = 'Paste a place such as 52.5163, 13.3777';
+const LINK_WITHOUT_PLACE =
+  'This link holds no coordinates. Open it, and paste the full address from the browser’s bar.';
+
+interface StopFieldsProps {
+  form: RouteForm;
+  editing: StopEditing;
+  stop: StopDraft;
+  index: number;
+}
+
+function StopFields({ form, editing, stop, index }: StopFieldsProps) {
+  const path = `stops.${index}`;
+  const point = stopPoint(stop);
+  const isEmptyLink = !point && /:\/\/|goo\.gl/.test(stop.coordinates);
+
+  function normaliseCoordinates() {
+    if (!point) return;
+    editing.place(index, point);
+    editing.fitMap();
+  }
+
+  return (
+    <div
+      role="group"
+      aria-label={`Stop ${index + 1}`}
+      className={classes.fields}
+      onFocus={() => editing.open(stop.key)}
+    >
+      <TextInput
+        label="Stop name"
+        autoComplete="off"
+        autoFocus={index > 0 && !stop.name && editing.openKey === stop.key}
+        {...form.getInputProps(`${path}.name`)}
+      />
+      <NumberInput
+        label="After departure"
+        {...unitSuffix('min')}
+        {...form.getInputProps(`${path}.offsetMin`)}
+      />
+      <TextInput
+        label="Coordinates"
+        placeholder="Latitude, longitude or a map link"
+        autoComplete="off"
+        maxLength={MAX_PASTED_LENGTH}
+        value={stop.coordinates}
+        error={
+          isEmptyLink
+            ? LINK_WITHOUT_PLACE
+            : form.errors[`${path}.lat`] && NO_PLACE
+        }
+        onChange={event =>
+          editing.setCoordinates(index, event.currentTarget.value)
+        }
+        onBlur={normaliseCoordinates}
+      />
+      <TextInput
+        label="Meeting point (optional)"
+        placeholder="Where exactly to wait"
+        autoComplete="off"
+        {...form.getInputProps(`${path}.meetingPoint`)}
+      />
+      {form.values.stops.length > 1 && (
+        <Checkbox
+          label="This stop is at the workplace"
+          py={4}
+          checked={isAtWorkplace(form.values, stop)}
+          onChange={event =>
+            form.setFieldValue(
+              `${path}.atWorkplace`,
+              event.currentTarget.checked
+            )
+          }
+        />
+      )}
+    </div>
+  );
+}
 
 interface StopRowProps extends StopFieldsProps {
   readOnly: boolean;
@@ -18,11 +112,11 @@ export function StopRow({ readOnly, onRemove, ...fields }: StopRowProps) {
   const { form, editing, stop, index } = fields;
   const { length } = form.values.stops;
   const title = stopTitle(stop, index);
-  const isFaulty = Object.keys(form.errors).some(path =>
+  const hasError = Object.keys(form.errors).some(path =>
     path.startsWith(`stops.${index}.`)
   );
   const isChosen = editing.openKey === stop.key;
-  const isOpen = isFaulty || isChosen;
+  const isOpen = hasError || isChosen;
 
   // It may have been chosen on the map. Under the map, scrolling would hide that.
   const row = useRef<HTMLLIElement>(null);
@@ -41,12 +135,12 @@ export function StopRow({ readOnly, onRemove, ...fields }: StopRowProps) {
           onClick={() => editing.open(isOpen ? undefined : stop.key)}
         >
           <span className={classes.number}>{index + 1}</span>
-          <span className={classes.words}>
+          <span className={classes.text}>
             <Text span fw={600} lh={1.35}>
               {title}
             </Text>
             {!isOpen &&
-              (pointOf(stop) ? (
+              (stopPoint(stop) ? (
                 <Text span size="xs" c="dimmed" lineClamp={2}>
                   {stop.meetingPoint}
                 </Text>
@@ -56,7 +150,7 @@ export function StopRow({ readOnly, onRemove, ...fields }: StopRowProps) {
                 </Text>
               ))}
           </span>
-          <span className={classes.facts}>
+          <span className={classes.details}>
             {length > 1 && isAtWorkplace(form.values, stop) && (
               <StatusPill tone="neutral">Workplace</StatusPill>
             )}

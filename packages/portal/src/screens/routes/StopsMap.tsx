@@ -5,7 +5,7 @@ import type { SceneMarker } from '@shiftline/shared/look/mapScene';
 import { decodeLine, encodeLine } from '@shiftline/shared/rules/geo';
 import { MapPanel } from '../../components/MapPanel';
 import { usePalette } from '../../theme/usePalette';
-import { pointOf, stopTitle, type StopDraft } from './routeDraft';
+import { stopPoint, stopTitle, type StopDraft } from './routeDraft';
 import type { StopEditing } from './useStopEditing';
 
 /** Past this many stops, only every second or third is numbered. */
@@ -22,7 +22,7 @@ export function StopsMap({ stops, editing, saved }: StopsMapProps) {
   const canEdit = !saved?.archived;
   const labelEvery = Math.ceil(stops.length / MAX_LABELS);
   const markers = stops.flatMap((stop, index): SceneMarker[] => {
-    const point = pointOf(stop);
+    const point = stopPoint(stop);
     if (!point) return [];
     const name = stopTitle(stop, index);
     const isOpen = stop.key === editing.openKey;
@@ -56,7 +56,7 @@ export function StopsMap({ stops, editing, saved }: StopsMapProps) {
       label="Stops on the map"
       lines={[{ id: 'route', points, colour }]}
       markers={markers}
-      focus={editing.framed}
+      focus={editing.mapFocus}
       onPress={canEdit ? editing.pressMap : undefined}
     />
   );

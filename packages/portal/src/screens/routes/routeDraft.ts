@@ -9,7 +9,7 @@ import { formatCoordinates, parseCoordinates } from '../../helpers/coordinates';
 
 const DEFAULT_GAP_MIN = 5;
 /** As the crow flies, for a bus in town. */
-const METRES_A_MINUTE = 400;
+const METRES_PER_MINUTE = 400;
 
 export interface StopDraft {
   /** The saved stop's id, or a made-up one. */
@@ -34,7 +34,7 @@ interface RouteDraft {
 }
 
 /** Untouched coordinates keep their full precision, so the stop hasn't moved. */
-export const pointOf = ({ saved, coordinates }: StopDraft): Point | null =>
+export const stopPoint = ({ saved, coordinates }: StopDraft): Point | null =>
   saved && coordinates === formatCoordinates(saved)
     ? { lat: saved.lat, lng: saved.lng }
     : parseCoordinates(coordinates);
@@ -51,10 +51,10 @@ export function isAtWorkplace(
 }
 
 function guessOffset(previous: StopDraft, point?: Point) {
-  const from = pointOf(previous);
+  const from = stopPoint(previous);
   const gap =
     from && point
-      ? Math.ceil(metresBetween(from, point) / METRES_A_MINUTE)
+      ? Math.ceil(metresBetween(from, point) / METRES_PER_MINUTE)
       : DEFAULT_GAP_MIN;
   return Number(previous.offsetMin) + gap;
 }
@@ -69,7 +69,7 @@ export const newStop = (previous?: StopDraft, point?: Point): StopDraft => ({
   replaces: [],
 });
 
-export const draftOf = (route?: AdminRoute): RouteDraft => ({
+export const toRouteDraft = (route?: AdminRoute): RouteDraft => ({
   name: route?.name ?? '',
   direction: route?.direction ?? 'to_work',
   pairedRouteId: route?.pairedRouteId ?? null,
@@ -86,11 +86,11 @@ export const draftOf = (route?: AdminRoute): RouteDraft => ({
   stopsVersion: route?.stopsVersion,
 });
 
-export const inputOf = (draft: RouteDraft) => ({
+export const toRouteInput = (draft: RouteDraft) => ({
   ...draft,
   stops: draft.stops.map(stop => ({
     ...stop,
-    ...pointOf(stop),
+    ...stopPoint(stop),
     id: stop.saved?.id,
     atWorkplace: isAtWorkplace(draft, stop),
   })),
@@ -114,15 +114,18 @@ export function swapStops(stops: StopDraft[], from: number, to: number) {
 /** The heir takes the stop's riders, and those that it had taken over itself. */
 export function withoutStop(
   stops: StopDraft[],
-  gone: StopDraft,
-  heirKey?: string
+  removed: StopDraft,
+  replacementKey?: string
 ) {
-  const handedOn = [...gone.replaces, ...(gone.saved ? [gone.saved.id] : [])];
+  const replacedIds = [
+    ...removed.replaces,
+    ...(removed.saved ? [removed.saved.id] : []),
+  ];
   return stops
-    .filter(({ key }) => key !== gone.key)
+    .filter(({ key }) => key !== removed.key)
     .map(stop =>
-      stop.key === heirKey
-        ? { ...stop, replaces: [...stop.replaces, ...handedOn] }
+      stop.key === replacementKey
+        ? { ...stop, replaces: [...stop.replaces, ...replacedIds] }
         : stop
     );
 }

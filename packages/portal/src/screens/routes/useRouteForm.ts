@@ -13,7 +13,7 @@ import { useNavigate } from 'react-router';
 import { changedFields } from '../../helpers/changedFields';
 import { useApiMutation } from '../../hooks/useApi';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { draftOf, inputOf } from './routeDraft';
+import { toRouteDraft, toRouteInput } from './routeDraft';
 
 interface PendingSave extends Reach {
   confirm: () => Promise<void>;
@@ -22,16 +22,20 @@ interface PendingSave extends Reach {
 
 export function useRouteForm(route?: AdminRoute) {
   const navigate = useNavigate();
-  const create = useApiMutation(adminRoutesApi.create, { done: 'Route added' });
-  const update = useApiMutation(adminRoutesApi.update, { done: 'Route saved' });
+  const create = useApiMutation(adminRoutesApi.create, {
+    toast: 'Route added',
+  });
+  const update = useApiMutation(adminRoutesApi.update, {
+    toast: 'Route saved',
+  });
   const preview = useApiMutation(adminRoutesApi.previewUpdate);
   const [pending, setPending] = useState<PendingSave | null>(null);
-  const [initialValues] = useState(() => draftOf(route));
+  const [initialValues] = useState(() => toRouteDraft(route));
 
   const form = useSchemaForm({
     schema: routeInputSchema,
     initialValues,
-    toInput: inputOf,
+    toInput: toRouteInput,
     onSubmit: (body): Promise<void> =>
       route ? change(route.id, body) : add(body),
   });
@@ -51,7 +55,7 @@ export function useRouteForm(route?: AdminRoute) {
     };
     const input = { params: { id }, body };
     async function confirm() {
-      form.setInitialValues(draftOf(await update.mutateAsync(input)));
+      form.setInitialValues(toRouteDraft(await update.mutateAsync(input)));
       form.reset();
     }
     const reach = await preview.mutateAsync(input);

@@ -8,21 +8,21 @@ import { formatCoordinates } from '../../helpers/coordinates';
 import {
   lastBeforeWorkplace,
   newStop,
-  pointOf,
+  stopPoint,
   swapStops,
   withoutStop,
   type StopDraft,
 } from './routeDraft';
 import type { RouteForm } from './useRouteForm';
 
-const pointsOf = (stops: StopDraft[]) =>
-  stops.flatMap(stop => pointOf(stop) ?? []);
+const stopPoints = (stops: StopDraft[]) =>
+  stops.flatMap(stop => stopPoint(stop) ?? []);
 
 export function useStopEditing(form: RouteForm) {
   const { stops } = form.values;
   const [openKey, open] = useState(stops.find(({ saved }) => !saved)?.key);
   // The camera follows pasted coordinates, but not clicks and drags on the map.
-  const [framed, setFramed] = useState(pointsOf(stops));
+  const [mapFocus, setMapFocus] = useState(stopPoints(stops));
   const openIndex = stops.findIndex(({ key }) => key === openKey);
   const hasRoom = stops.length < MAX_STOPS;
 
@@ -53,23 +53,23 @@ export function useStopEditing(form: RouteForm) {
   /** Places the open stop if it still needs that, and otherwise adds one. */
   function pressMap(point: Point) {
     const openStop = stops[openIndex];
-    if (openStop && !pointOf(openStop)) place(openIndex, point);
+    if (openStop && !stopPoint(openStop)) place(openIndex, point);
     else add(openStop && openIndex, point);
   }
 
   return {
     openKey,
     open,
-    framed,
+    mapFocus,
     hasRoom,
     place,
     setCoordinates,
-    frameAll: () => setFramed(pointsOf(form.getValues().stops)),
+    fitMap: () => setMapFocus(stopPoints(form.getValues().stops)),
     add,
     pressMap,
     swap: (from: number, to: number) => setStops(swapStops(stops, from, to)),
-    remove: (stop: StopDraft, heirKey?: string) =>
-      setStops(withoutStop(stops, stop, heirKey)),
+    remove: (stop: StopDraft, replacementKey?: string) =>
+      setStops(withoutStop(stops, stop, replacementKey)),
   };
 }
 

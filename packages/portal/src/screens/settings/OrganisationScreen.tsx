@@ -3,10 +3,13 @@
 import {
   Button,
   NumberInput,
+  Paper,
   Select,
+  SimpleGrid,
   Stack,
   Text,
   TextInput,
+  Title,
 } from '@mantine/core';
 import {
   settingsApi,
@@ -14,31 +17,79 @@ import {
   TIMEZONES,
   type SettingsInput,
 } from '@shiftline/shared/contracts/admin/settings';
+import { countOf } from '@shiftline/shared/rules/counts';
 import { localTime } from '@shiftline/shared/rules/time';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { PageFooter } from '../../components/PageFooter';
 import { PageHeader } from '../../components/PageHeader';
-import { unitOf } from '../../components/unitOf';
+import { unitSuffix } from '../../components/unitSuffix';
 import { useAccount } from '../../context/SessionContext';
 import { changedFields } from '../../helpers/changedFields';
-import { nameZone } from '../../helpers/words';
+import { formatTimezone } from '../../helpers/format';
 import { useApiMutation } from '../../hooks/useApi';
 import { useNow } from '../../hooks/useOrgTime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { TimeField } from '../pickers/TimeField';
-import { effectsOf } from './settingsEffects';
-import { SettingsGroup } from './SettingsGroup';
+
+function changeWarnings(
+  change: Partial<SettingsInput>,
+  current: SettingsInput
+): string[] {
+  const {
+    timezone,
+    nightShiftEndsBy,
+    positionRetentionDays: days = Infinity,
+  } = change;
+  const effects = [];
+  if (timezone)
+    effects.push(
+      'Trips from timetables keep their clock time in the new timezone, and their riders and drivers are told. Trips that you added or edited by hand leave at the same moment as before, so their clock time may change.'
+    );
+  if (nightShiftEndsBy)
+    effects.push(
+      'Coming trips home from timetables get their shift date anew. Trips that you added or edited by hand keep theirs.'
+    );
+  if (days < current.positionRetentionDays)
+    effects.push(
+      `Bus positions older than ${countOf(days, 'day')} are deleted for good.`
+    );
+  return effects;
+}
+
+interface SettingsGroupProps {
+  title: string;
+  description: string;
+  children: ReactNode;
+}
+
+function SettingsGroup({ title, description, children }: SettingsGroupProps) {
+  return (
+    <Paper component="section" p="lg">
+      <SimpleGrid cols={{ base: 1, sm: 2 }} spacing="xl" verticalSpacing="md">
+        <div>
+          <Title order={2}>{title}</Title>
+          <Text size="sm" c="dimmed" mt={4} maw={340}>
+            {description}
+          </Text>
+        </div>
+        <Stack>{children}</Stack>
+      </SimpleGrid>
+    </Paper>
+  );
+}
 
 const ZONE_OPTIONS = TIMEZONES.map(value => ({
   value,
-  label: nameZone(value),
+  label: formatTimezone(value),
 }));
 
 export function OrganisationScreen() {
   const { id, ...current } = useAccount().organisation;
   const now = useNow();
-  const update = useApiMutation(settingsApi.update, { done: 'Settings saved' });
+  const update = useApiMutation(settingsApi.update, {
+    toast: 'Settings saved',
+  });
   const [confirming, setConfirming] = useState<Partial<SettingsInput> | null>(
     null
   );
@@ -48,7 +99,7 @@ export function OrganisationScreen() {
     initialValues: current,
     async onSubmit(settings): Promise<void> {
       const change = changedFields(form.getInitialValues(), settings);
-      if (effectsOf(change, current).length > 0) setConfirming(change);
+      if (changeWarnings(change, current).length > 0) setConfirming(change);
       else await save(change);
     },
   });
@@ -67,7 +118,7 @@ export function OrganisationScreen() {
         />
         <SettingsGroup
           title="Organisation"
-          about="Every time in the app, the portal and the exports is on this clock, wherever the reader is."
+          description="Every time in the app, the portal and the exports is on this clock, wherever the reader is."
         >
           <TextInput label="Name" {...form.getInputProps('name')} />
           <Select
@@ -81,22 +132,22 @@ export function OrganisationScreen() {
         </SettingsGroup>
         <SettingsGroup
           title="Cut-offs"
-          about="Counted back from a trip’s departure. They bind riders, but not admins, imports or approvals."
+          description="Counted back from a trip’s departure. They bind riders, but not admins, imports or approvals."
         >
           <NumberInput
             label="Booking closes"
-            {...unitOf('minutes before')}
+            {...unitSuffix('minutes before')}
             {...form.getInputProps('bookingCutoffMin')}
           />
           <NumberInput
             label="Cancelling closes"
-            {...unitOf('minutes before')}
+            {...unitSuffix('minutes before')}
             {...form.getInputProps('cancelCutoffMin')}
           />
         </SettingsGroup>
         <SettingsGroup
           title="Night shift"
-          about="A rider gets one seat each way per shift, so a morning trip home has to count towards the right one."
+          description="A rider gets one seat each way per shift, so a morning trip home has to count towards the right one."
         >
           <TimeField
             label="Night shifts end before"
@@ -106,16 +157,16 @@ export function OrganisationScreen() {
         </SettingsGroup>
         <SettingsGroup
           title="Privacy"
-          about="Positions come from the driver’s phone during a trip, and never from a rider’s."
+          description="Positions come from the driver’s phone during a trip, and never from a rider’s."
         >
           <NumberInput
             label="Keep bus positions for"
             description="Older ones are deleted for good. Arrival times at stops stay."
-            {...unitOf('days')}
+            {...unitSuffix('days')}
             {...form.getInputProps('positionRetentionDays')}
           />
         </SettingsGroup>
-        <PageFooter failure={form.refusal}>
+        <PageFooter error={form.submitError}>
           <Text size="xs" c="dimmed" flex={1}>
             {form.isDirty() && 'Your changes aren’t saved yet.'}
           </Text>
@@ -131,7 +182,7 @@ export function OrganisationScreen() {
           onConfirm={() => save(confirming)}
           onClose={() => setConfirming(null)}
         >
-          {effectsOf(confirming, current).map(effect => (
+          {changeWarnings(confirming, current).map(effect => (
             <Text key={effect}>{effect}</Text>
           ))}
         </ConfirmDialog>

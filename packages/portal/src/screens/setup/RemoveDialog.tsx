@@ -11,11 +11,11 @@ import { ComingTripsLink } from './ComingTripsLink';
 const KINDS = {
   route: {
     endpoint: adminRoutesApi.remove,
-    remedy: 'End its timetables and cancel its trips first.',
+    advice: 'End its timetables and cancel its trips first.',
   },
   vehicle: {
     endpoint: vehiclesApi.remove,
-    remedy: 'Put another vehicle in its place first.',
+    advice: 'Put another vehicle in its place first.',
   },
 };
 
@@ -34,9 +34,9 @@ export function RemoveDialog({
   onClose,
   children,
 }: RemoveDialogProps) {
-  const { endpoint, remedy } = KINDS[kind];
+  const { endpoint, advice } = KINDS[kind];
   const remove = useApiMutation(endpoint, {
-    done: ({ outcome }) => `${name} ${outcome}`,
+    toast: ({ outcome }) => `${name} ${outcome}`,
   });
   return (
     <ConfirmDialog
@@ -47,7 +47,7 @@ export function RemoveDialog({
         record.comingTrips > 0 && (
           <>
             It still has <ComingTripsLink of={kind} record={record} /> to come.{' '}
-            {remedy}
+            {advice}
           </>
         )
       }

@@ -80,7 +80,7 @@
   }
 }
 
-.words {
+.text {
   display: grid;
   flex: 1;
   font-size: var(--mantine-font-size-xs);

@@ -1,10 +1,75 @@
 // Leads a new organisation to its first bookable trip, then goes away.
 
 import { Progress, Text, Title } from '@mantine/core';
+import {
+  settingsApi,
+  type Checklist,
+} from '@shiftline/shared/contracts/admin/settings';
 import { ArrowRight, Check } from 'lucide-react';
-import { Link } from 'react-router';
+import { Link, useLocation } from 'react-router';
+import { Banner } from '../../components/Banner';
+import { useApiQuery } from '../../hooks/useApi';
 import classes from './SetupChecklist.module.css';
-import { useSetupProgress } from './useSetupProgress';
+
+const STEPS = [
+  {
+    key: 'route',
+    title: 'Add a route',
+    detail: 'Its stops, times and meeting points',
+    to: '/routes/new',
+  },
+  {
+    key: 'returnRoute',
+    title: 'Add its return',
+    detail: 'One click, if riders go home by bus too',
+    to: '/routes',
+  },
+  {
+    key: 'vehicle',
+    title: 'Add a vehicle',
+    detail: 'Its plate and number of seats',
+    to: '/vehicles?add=1',
+  },
+  {
+    key: 'driver',
+    title: 'Add a driver',
+    detail: 'They get an invitation to the app',
+    to: '/drivers?add=1',
+  },
+  {
+    key: 'rider',
+    title: 'Add a rider on a route',
+    detail: 'Their route decides what they can book',
+    to: '/users?add=1',
+  },
+  {
+    key: 'trip',
+    title: 'Add a timetable',
+    detail: 'One for each departure, each way',
+    to: '/timetables?add=1',
+  },
+] as const;
+
+/** A site whose buses run one way only is complete too. */
+const isComplete = ({ returnRoute, ...required }: Checklist) =>
+  Object.values(required).every(Boolean);
+
+/** Null once there is nothing left to set up. */
+function useSetupProgress() {
+  const { data: done } = useApiQuery(settingsApi.checklist, undefined);
+  if (!done || isComplete(done)) return null;
+
+  const steps = STEPS.map(step => ({ ...step, isDone: done[step.key] }));
+  const left = steps.filter(({ isDone }) => !isDone);
+  const doneCount = steps.length - left.length;
+  return {
+    steps,
+    // Going on to a vehicle says that no return is wanted.
+    next: left.find(({ key }) => key !== 'returnRoute' || !done.vehicle),
+    percent: (100 * doneCount) / steps.length,
+    progressText: `${doneCount} of ${steps.length} done`,
+  };
+}
 
 const TITLE = 'Get your first trip ready to book';
 
@@ -12,7 +77,7 @@ export function SetupChecklist() {
   const progress = useSetupProgress();
   if (!progress) return null;
 
-  const { steps, next, percent, tally } = progress;
+  const { steps, next, percent, progressText } = progress;
   return (
     <section aria-label={TITLE} className={classes.card} data-no-print>
       <div className={classes.heading}>
@@ -20,7 +85,7 @@ export function SetupChecklist() {
           {TITLE}
         </Title>
         <Text size="sm" ml="auto">
-          {tally}
+          {progressText}
         </Text>
         <Progress
           aria-label="Set-up progress"
@@ -40,7 +105,7 @@ export function SetupChecklist() {
               <span className={classes.mark} aria-hidden>
                 {isDone ? <Check size={16} strokeWidth={3} /> : index + 1}
               </span>
-              <span className={classes.words}>
+              <span className={classes.text}>
                 <b>{title}</b>
                 {isDone ? 'Done' : detail}
               </span>
@@ -50,5 +115,20 @@ export function SetupChecklist() {
         ))}
       </ol>
     </section>
+  );
+}
+
+/** Links to the next step from pages other than Today. */
+export function NextStepBanner() {
+  const { next, progressText } = useSetupProgress() ?? {};
+  const { pathname } = useLocation();
+  if (!next || next.to === pathname) return null;
+  return (
+    <Banner
+      tone="accent"
+      action={{ label: `Next: ${next.title}`, to: next.to }}
+    >
+      <b>Getting your first trip ready:</b> {progressText}
+    </Banner>
   );
 }

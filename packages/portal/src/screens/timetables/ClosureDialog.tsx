@@ -14,16 +14,20 @@ import { FormDialog } from '../../components/FormDialog';
 import { useApiMutation, useApiQuery } from '../../hooks/useApi';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { DaysFields } from './DaysFields';
+import { DateRangeFields } from './DateRangeFields';
 import { ReviewDialog } from './ReviewDialog';
 
-interface ReviewClosureProps {
+interface ReviewClosureDialogProps {
   body: ClosureFields;
   onConfirm: () => unknown;
   onBack: () => void;
 }
 
-function ReviewClosure({ body, onConfirm, onBack }: ReviewClosureProps) {
+function ReviewClosureDialog({
+  body,
+  onConfirm,
+  onBack,
+}: ReviewClosureDialogProps) {
   const preview = useApiQuery(closuresApi.preview, { body });
   return (
     <ReviewDialog
@@ -43,7 +47,7 @@ export function ClosureDialog({ onClose }: { onClose: () => void }) {
   const { today } = useOrgTime();
   const [reviewed, setReviewed] = useState<ClosureFields>();
   const [idempotencyKey] = useState(randomId);
-  const add = useApiMutation(closuresApi.create, { done: 'Closure added' });
+  const add = useApiMutation(closuresApi.create, { toast: 'Closure added' });
   const form = useSchemaForm({
     schema: closureFieldsSchema,
     initialValues: { name: '', fromDate: addDays(today, 1), untilDate: null },
@@ -56,7 +60,7 @@ export function ClosureDialog({ onClose }: { onClose: () => void }) {
 
   if (reviewed)
     return (
-      <ReviewClosure
+      <ReviewClosureDialog
         body={reviewed}
         onConfirm={() =>
           add
@@ -80,7 +84,10 @@ export function ClosureDialog({ onClose }: { onClose: () => void }) {
         data-autofocus
         {...form.getInputProps('name')}
       />
-      <DaysFields inputProps={form.getInputProps} withoutLast="The same day" />
+      <DateRangeFields
+        inputProps={form.getInputProps}
+        endPlaceholder="The same day"
+      />
       <Text size="sm" c="dimmed">
         These are shift dates, so the night shift before the first day still
         gets home that morning.

@@ -5,23 +5,23 @@ import {
   closuresApi,
   type Closure,
 } from '@shiftline/shared/contracts/admin/timetables';
-import { nameDates } from '@shiftline/shared/rules/names';
 import { countOf } from '@shiftline/shared/rules/counts';
+import { nameDates } from '@shiftline/shared/rules/names';
 import { daysBetween } from '@shiftline/shared/rules/time';
 import { CalendarOff, Trash2 } from 'lucide-react';
 import { useState } from 'react';
 import { AddButton } from '../../components/AddButton';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { actionsColumn } from '../../components/DataTable';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedTable } from '../../components/PagedTable';
-import { actionsColumn } from '../../components/PlainTable';
 import { StatusPill } from '../../components/StatusPill';
 import { TwoLines } from '../../components/TwoLines';
 import { useApiMutation } from '../../hooks/useApi';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { usePagedList } from '../../hooks/usePagedList';
 
-function Timing({ fromDate, untilDate }: Closure) {
+function ClosureStatus({ fromDate, untilDate }: Closure) {
   const { today } = useOrgTime();
   if (untilDate < today) return <StatusPill tone="neutral">Past</StatusPill>;
   if (fromDate > today) return <StatusPill tone="accent">Coming</StatusPill>;
@@ -33,7 +33,7 @@ export function ClosureList({ onAdd }: { onAdd: () => void }) {
   const { today } = useOrgTime();
   const [removing, setRemoving] = useState<Closure>();
   const remove = useApiMutation(closuresApi.remove, {
-    done: 'Closure removed',
+    toast: 'Closure removed',
   });
 
   return (
@@ -57,7 +57,7 @@ export function ClosureList({ onAdd }: { onAdd: () => void }) {
             ),
           },
           { title: 'Shift dates', sort: 'fromDate', render: nameDates },
-          { title: 'Status', render: row => <Timing {...row} /> },
+          { title: 'Status', render: row => <ClosureStatus {...row} /> },
           actionsColumn<Closure>(row => (
             <ActionIcon
               aria-label={`Remove ${row.name}`}

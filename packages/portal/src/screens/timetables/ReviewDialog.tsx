@@ -28,7 +28,7 @@ interface ReviewDialogProps {
   children?: ReactNode;
 }
 
-function Effect({ effect }: { effect: ScheduleEffect }) {
+function EffectList({ effect }: { effect: ScheduleEffect }) {
   const outcomes = OUTCOMES.filter(([outcome]) => effect[outcome] > 0);
   const { people, noMailbox } = effect.riders;
   if (outcomes.length === 0)
@@ -38,9 +38,9 @@ function Effect({ effect }: { effect: ScheduleEffect }) {
   return (
     <>
       <List spacing={6}>
-        {outcomes.map(([outcome, words]) => (
+        {outcomes.map(([outcome, text]) => (
           <List.Item key={outcome}>
-            <b>{countOf(effect[outcome], 'trip')}</b> {words}.
+            <b>{countOf(effect[outcome], 'trip')}</b> {text}.
           </List.Item>
         ))}
         <List.Item>
@@ -64,17 +64,17 @@ export function ReviewDialog({
   children,
   ...dialog
 }: ReviewDialogProps) {
-  const refusal = isRefusal(preview.error) && preview.error.message;
+  const blockedReason = isRefusal(preview.error) && preview.error.message;
   return (
     <ConfirmDialog
       {...dialog}
       danger={Boolean(preview.data?.cancelled)}
-      blocked={refusal || !preview.data}
+      blocked={blockedReason || !preview.data}
     >
       {children}
-      {!refusal && (
+      {!blockedReason && (
         <QueryView query={preview}>
-          {effect => <Effect effect={effect} />}
+          {effect => <EffectList effect={effect} />}
         </QueryView>
       )}
     </ConfirmDialog>

@@ -8,8 +8,10 @@ import {
   type Timetable,
   type TimetableFields,
 } from '@shiftline/shared/contracts/admin/timetables';
+import { MAX_PAGE_SIZE } from '@shiftline/shared/contracts/paging';
 import { countOf } from '@shiftline/shared/rules/counts';
 import { useState } from 'react';
+import { Banner } from '../../components/Banner';
 import { FormDialog } from '../../components/FormDialog';
 import { useAccount } from '../../context/SessionContext';
 import { changedFields } from '../../helpers/changedFields';
@@ -18,11 +20,63 @@ import { useOrgTime } from '../../hooks/useOrgTime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { RoutePicker } from '../pickers/RoutePicker';
 import { TimeField } from '../pickers/TimeField';
-import { CrewFields } from '../trips/CrewFields';
+import { DriverVehicleFields } from '../trips/DriverVehicleFields';
 import { OverlapWarning } from '../trips/OverlapWarning';
-import { DaysFields } from './DaysFields';
-import { ReviewEdit } from './ReviewEdit';
+import { DateRangeFields } from './DateRangeFields';
+import { ReviewDialog } from './ReviewDialog';
 import { WeekdayField } from './WeekdayField';
+
+/** Looks among its route's timetables, which no change can take it out of. */
+function useLatestTimetable(opened: Timetable): Timetable {
+  const { data, isFetchedAfterMount } = useApiQuery(timetablesApi.list, {
+    query: { routeId: opened.routeId, pageSize: MAX_PAGE_SIZE },
+  });
+  const latest = data?.items.find(({ id }) => id === opened.id);
+  return isFetchedAfterMount && latest ? latest : opened;
+}
+
+interface ReviewEditDialogProps {
+  /** The timetable that the form began with. */
+  opened: Timetable;
+  edits: Partial<TimetableFields>;
+  onSaved: () => void;
+  onBack: () => void;
+}
+
+/** Applies the edits to the latest version, to keep another admin’s changes. */
+function ReviewEditDialog({
+  opened,
+  edits,
+  onSaved,
+  onBack,
+}: ReviewEditDialogProps) {
+  const timetable = useLatestTimetable(opened);
+  const { id, version } = timetable;
+  const fields = { ...timetableFieldsSchema.parse(timetable), ...edits };
+  const preview = useApiQuery(timetablesApi.preview, { body: { id, fields } });
+  const save = useApiMutation(timetablesApi.update, {
+    toast: 'Timetable saved',
+  });
+  const body = { ...fields, versionRead: version };
+  return (
+    <ReviewDialog
+      key={version}
+      title="Change this timetable?"
+      confirmLabel="Save changes"
+      cancelLabel="Back"
+      preview={preview}
+      onConfirm={() => save.mutateAsync({ params: { id }, body }).then(onSaved)}
+      onClose={onBack}
+    >
+      {version !== opened.version && (
+        <Banner tone="warning">
+          <b>This timetable has changed since you opened it.</b> Saving keeps
+          that change, except in the fields that you edited too.
+        </Banner>
+      )}
+    </ReviewDialog>
+  );
+}
 
 interface TimetableDialogProps {
   /** The one to change. */
@@ -32,7 +86,7 @@ interface TimetableDialogProps {
   onClose: () => void;
 }
 
-const blankFrom = (fromDate: string): TimetableFields => ({
+const blankTimetable = (fromDate: string): TimetableFields => ({
   routeId: '',
   driverId: '',
   vehicleId: '',
@@ -43,7 +97,7 @@ const blankFrom = (fromDate: string): TimetableFields => ({
   shiftOffsetDays: null,
 });
 
-function FirstTrips({ fields }: { fields: TimetableFields }) {
+function NewTripsPreview({ fields }: { fields: TimetableFields }) {
   const { data } = useApiQuery(
     timetablesApi.preview,
     { body: { fields } },
@@ -69,10 +123,12 @@ export function TimetableDialog({
   const { nightShiftEndsBy } = useAccount().organisation;
   const [edits, setEdits] = useState<Partial<TimetableFields>>();
   const [idempotencyKey] = useState(randomId);
-  const add = useApiMutation(timetablesApi.create, { done: 'Timetable added' });
+  const add = useApiMutation(timetablesApi.create, {
+    toast: 'Timetable added',
+  });
   const form = useSchemaForm({
     schema: timetableFieldsSchema,
-    initialValues: timetable ?? { ...blankFrom(today), ...preset },
+    initialValues: timetable ?? { ...blankTimetable(today), ...preset },
     async onSubmit(input): Promise<void> {
       if (timetable)
         return setEdits(changedFields(form.getInitialValues(), input));
@@ -84,7 +140,7 @@ export function TimetableDialog({
 
   if (timetable && edits)
     return (
-      <ReviewEdit
+      <ReviewEditDialog
         opened={timetable}
         edits={edits}
         onSaved={onClose}
@@ -119,12 +175,15 @@ export function TimetableDialog({
         error={form.errors.weekdays}
         onChange={days => form.setFieldValue('weekdays', days)}
       />
-      <DaysFields inputProps={form.getInputProps} withoutLast="No end" />
-      <CrewFields
+      <DateRangeFields
+        inputProps={form.getInputProps}
+        endPlaceholder="No end"
+      />
+      <DriverVehicleFields
         inputProps={form.getInputProps}
         shiftHint={`Automatic counts a trip home before ${nightShiftEndsBy} as the end of the night before.`}
       />
-      {!timetable && fields && <FirstTrips fields={fields} />}
+      {!timetable && fields && <NewTripsPreview fields={fields} />}
     </FormDialog>
   );
 }

@@ -1,31 +1,122 @@
 // Every timetable: change it, copy it or remove it.
 
+import { adminRoutesApi } from '@shiftline/shared/contracts/admin/routes';
 import {
   timetablesApi,
   type Timetable,
   type TimetableFields,
 } from '@shiftline/shared/contracts/admin/timetables';
+import type { QueryOf } from '@shiftline/shared/contracts/endpoint';
+import { countOf } from '@shiftline/shared/rules/counts';
+import { nameRoute } from '@shiftline/shared/rules/names';
+import { formatDate } from '@shiftline/shared/rules/time';
+import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
 import { CalendarClock, Copy, Pencil, Trash2 } from 'lucide-react';
 import { useState } from 'react';
 import { AddButton } from '../../components/AddButton';
+import { Banner } from '../../components/Banner';
+import { actionsColumn, type Column } from '../../components/DataTable';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedTable } from '../../components/PagedTable';
-import { actionsColumn } from '../../components/PlainTable';
 import { RowMenu } from '../../components/RowMenu';
+import { StatusPill } from '../../components/StatusPill';
+import { TwoLines } from '../../components/TwoLines';
 import { useApiMutation, useApiQuery } from '../../hooks/useApi';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { usePagedList } from '../../hooks/usePagedList';
-import { RouteFilter } from '../pickers/RouteFilter';
+import { RouteFilter } from '../pickers/RoutePicker';
+import { DriverCell } from '../trips/DriverCell';
 import { ReviewDialog } from './ReviewDialog';
-import { timetableColumns } from './timetableColumns';
 import { TimetableDialog } from './TimetableDialog';
-import { UnservedRouteBanner } from './UnservedRouteBanner';
+import { formatWeekdays } from './WeekdayField';
 
-const nameOf = ({ routeName, departTime }: Timetable) =>
+function TimetableStatus({ fromDate, untilDate }: Timetable) {
+  const { today } = useOrgTime();
+  const day = (date: string) => formatDate(date, 'D MMM YYYY');
+  if (fromDate > today)
+    return <StatusPill tone="accent">From {day(fromDate)}</StatusPill>;
+  if (untilDate && untilDate < today)
+    return <StatusPill tone="neutral">Ended</StatusPill>;
+  return (
+    <StatusPill tone="good">
+      {untilDate ? `Until ${day(untilDate)}` : 'Ongoing'}
+    </StatusPill>
+  );
+}
+
+const timetableColumns = (
+  onOpen: (timetable: Timetable) => void
+): Column<Timetable, QueryOf<typeof timetablesApi.list>['sort']>[] => [
+  {
+    title: 'Leaves',
+    sort: 'departTime',
+    render: row => (
+      <TwoLines
+        primary={row.departTime}
+        secondary={formatWeekdays(row.weekdays)}
+      />
+    ),
+  },
+  {
+    title: 'Route',
+    sort: 'routeName',
+    render: row => (
+      <TwoLines
+        primary={row.routeName}
+        secondary={DIRECTION_NAMES[row.direction]}
+        onClick={() => onOpen(row)}
+      />
+    ),
+  },
+  {
+    title: 'Driver',
+    sort: 'driverName',
+    render: row => (
+      <DriverCell name={row.driverName} needsReplacing={!row.driverActive} />
+    ),
+  },
+  {
+    title: 'Vehicle',
+    sort: 'plate',
+    render: row => (
+      <TwoLines
+        plain
+        primary={row.plate}
+        secondary={countOf(row.capacity, 'seat')}
+      />
+    ),
+  },
+  {
+    title: 'Runs',
+    sort: 'fromDate',
+    render: row => <TimetableStatus {...row} />,
+  },
+];
+
+/** Warns of a route that has riders but no trips, usually the return route. */
+function UnservedRouteBanner({ onAdd }: { onAdd: (routeId: string) => void }) {
+  const { data } = useApiQuery(adminRoutesApi.list, {
+    query: { sort: 'comingTrips' },
+  });
+  const route = data?.items.find(
+    ({ comingTrips, riderCount }) => comingTrips === 0 && riderCount > 0
+  );
+  if (!route) return null;
+  return (
+    <Banner
+      tone="warning"
+      action={{ label: 'Add its timetable', onClick: () => onAdd(route.id) }}
+    >
+      <b>{nameRoute(route)}</b> has no coming trips for its riders to book.
+    </Banner>
+  );
+}
+
+const timetableName = ({ routeName, departTime }: Timetable) =>
   `${routeName} ${departTime}`;
 
 /** Dates that are over would give the copy no trips. */
-const copyOf = (
+const copyTimetable = (
   { fromDate, untilDate, ...rest }: Timetable,
   today: string
 ) => ({
@@ -35,7 +126,7 @@ const copyOf = (
   untilDate: untilDate && untilDate < today ? null : untilDate,
 });
 
-function ReviewRemoval({
+function RemoveTimetableDialog({
   timetable,
   onClose,
 }: {
@@ -45,11 +136,11 @@ function ReviewRemoval({
   const { id } = timetable;
   const preview = useApiQuery(timetablesApi.preview, { body: { id } });
   const remove = useApiMutation(timetablesApi.remove, {
-    done: 'Timetable removed',
+    toast: 'Timetable removed',
   });
   return (
     <ReviewDialog
-      title={`Remove the timetable of ${nameOf(timetable)}?`}
+      title={`Remove the timetable of ${timetableName(timetable)}?`}
       confirmLabel="Remove timetable"
       cancelLabel="Keep it"
       preview={preview}
@@ -66,15 +157,15 @@ export function TimetableList({ onAdd }: { onAdd: () => void }) {
   const [preset, setPreset] = useState<Partial<TimetableFields>>();
   const [removing, setRemoving] = useState<Timetable>();
 
-  const menuOf = (timetable: Timetable) => (
+  const renderMenu = (timetable: Timetable) => (
     <RowMenu
-      label={`Actions for ${nameOf(timetable)}`}
+      label={`Actions for ${timetableName(timetable)}`}
       items={[
         { label: 'Edit', icon: Pencil, onClick: () => setEditing(timetable) },
         {
           label: 'Copy to a new timetable',
           icon: Copy,
-          onClick: () => setPreset(copyOf(timetable, today)),
+          onClick: () => setPreset(copyTimetable(timetable, today)),
         },
         {
           label: 'Remove',
@@ -103,7 +194,7 @@ export function TimetableList({ onAdd }: { onAdd: () => void }) {
         }
         filteredBy={{ routeId: list.query.routeId }}
         onRowClick={setEditing}
-        columns={[...timetableColumns(setEditing), actionsColumn(menuOf)]}
+        columns={[...timetableColumns(setEditing), actionsColumn(renderMenu)]}
         empty={
           <EmptyState
             icon={CalendarClock}
@@ -129,7 +220,7 @@ export function TimetableList({ onAdd }: { onAdd: () => void }) {
         <TimetableDialog preset={preset} onClose={() => setPreset(undefined)} />
       )}
       {removing && (
-        <ReviewRemoval
+        <RemoveTimetableDialog
           timetable={removing}
           onClose={() => setRemoving(undefined)}
         />

@@ -5,14 +5,14 @@ import { useSearchParams } from 'react-router';
 import { z } from 'zod';
 import { AddButton } from '../../components/AddButton';
 import { PageHeader } from '../../components/PageHeader';
-import { useAdding } from '../../hooks/useAdding';
-import { useAddressQuery } from '../../hooks/useAddressQuery';
+import { useAddDialog } from '../../hooks/useAddDialog';
+import { useUrlQuery } from '../../hooks/useUrlQuery';
 import { ClosureDialog } from './ClosureDialog';
 import { ClosureList } from './ClosureList';
 import { TimetableDialog } from './TimetableDialog';
 import { TimetableList } from './TimetableList';
 
-const addressSchema = z.object({
+const urlSchema = z.object({
   view: z.enum(['timetables', 'closures']).default('timetables'),
 });
 
@@ -32,10 +32,10 @@ const VIEWS = {
 };
 
 export function TimetablesScreen() {
-  const { query } = useAddressQuery(addressSchema);
-  const [, setAddress] = useSearchParams();
+  const { query } = useUrlQuery(urlSchema);
+  const [, setSearchParams] = useSearchParams();
   const { addLabel, List, AddDialog } = VIEWS[query.view];
-  const adding = useAdding();
+  const adding = useAddDialog();
 
   return (
     <>
@@ -53,7 +53,7 @@ export function TimetablesScreen() {
           label,
         }))}
         value={query.view}
-        onChange={view => setAddress({ view }, { replace: true })}
+        onChange={view => setSearchParams({ view }, { replace: true })}
       />
       <List onAdd={adding.open} />
       {adding.isOpen && <AddDialog onClose={adding.close} />}

@@ -2,7 +2,18 @@
 
 import { Chip, Group, Input } from '@mantine/core';
 import { useId, type ReactNode } from 'react';
-import { WEEKDAYS } from './words';
+
+const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+
+/** "Every day", "Mon to Fri" or "Mon, Wed". The days come in order. */
+export function formatWeekdays(days: readonly number[]): string {
+  if (days.length === WEEKDAYS.length) return 'Every day';
+  const names = days.map(day => WEEKDAYS[day - 1]);
+  const isConsecutive = Math.max(...days) - Math.min(...days) < days.length;
+  return isConsecutive && days.length > 2
+    ? `${names[0]} to ${names.at(-1)}`
+    : names.join(', ');
+}
 
 const CHIP_STYLES = {
   label: { height: 44, width: '100%', padding: 0, justifyContent: 'center' },

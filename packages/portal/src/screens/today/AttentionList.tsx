@@ -1,13 +1,136 @@
 // The few things that most need attention, each with the way to mend it.
 
 import { Button } from '@mantine/core';
+import { adminRequestsApi } from '@shiftline/shared/contracts/admin/requests';
+import { NEVER_RAN_WITHIN_DAYS } from '@shiftline/shared/contracts/admin/today';
+import { countOf } from '@shiftline/shared/rules/counts';
 import { useState } from 'react';
 import { Banner } from '../../components/Banner';
+import { useApiQuery } from '../../hooks/useApi';
+import { useOrgTime } from '../../hooks/useOrgTime';
+import { useTripNames } from '../../hooks/useTripNames';
 import { AnnounceDialog } from '../announce/AnnounceDialog';
 import { EditTripDialog } from '../trips/EditTripDialog';
 import type { BoardRow } from './boardRows';
 import classes from './TodayScreen.module.css';
-import { useConcerns, type Concern } from './useConcerns';
+
+/** A shorter delay shows on the board, but interrupts nobody. */
+const DELAY_WARNING_MIN = 5;
+
+interface AttentionItem {
+  id: string;
+  headline: string;
+  detail: string;
+  action: { label: string } & (
+    { to: string } | { dialog: 'edit' | 'announce'; tripId: string }
+  );
+}
+
+const describeWaiting = ({ trip }: BoardRow) =>
+  trip.seatsTaken === trip.onBoard
+    ? 'Nobody is waiting for it.'
+    : `${countOf(trip.seatsTaken - trip.onBoard, 'rider is', 'riders are')} waiting.`;
+
+function useAttentionItems(
+  rows: BoardRow[],
+  neverRan: number
+): AttentionItem[] {
+  const { time } = useOrgTime();
+  const { shortName } = useTripNames();
+  const { data: requests } = useApiQuery(adminRequestsApi.counts, undefined);
+
+  const notStarted: AttentionItem[] = [];
+  const running: AttentionItem[] = [];
+  for (const row of rows) {
+    const { trip, condition } = row;
+    const tripItem = (
+      problem: string,
+      detail: string,
+      action: AttentionItem['action']
+    ) => ({
+      id: trip.id,
+      headline: `${shortName(trip)} ${problem}.`,
+      detail,
+      action,
+    });
+    const change = {
+      label: 'Change driver or bus',
+      dialog: 'edit',
+      tripId: trip.id,
+    } as const;
+
+    if (!trip.driverActive)
+      notStarted.push(
+        tripItem(
+          'needs a driver',
+          `${trip.driverName} has been deactivated.`,
+          change
+        )
+      );
+    else if (condition.kind === 'not_started')
+      notStarted.push(
+        tripItem('has not started', describeWaiting(row), change)
+      );
+    else if (
+      condition.kind === 'late' &&
+      condition.minutes >= DELAY_WARNING_MIN
+    )
+      running.push(
+        tripItem(`is ${condition.minutes} min late`, describeWaiting(row), {
+          label: 'Tell its riders',
+          dialog: 'announce',
+          tripId: trip.id,
+        })
+      );
+    else if (condition.kind === 'signal_lost')
+      running.push(
+        tripItem(
+          condition.lastSeenAt
+            ? `was last seen at ${time(condition.lastSeenAt)}`
+            : 'has sent no position',
+          `${trip.driverName} is driving.`,
+          { label: 'Open the trip', to: `/trips/${trip.id}` }
+        )
+      );
+  }
+
+  const backlogs = [
+    {
+      count: requests?.toSchedule ?? 0,
+      nouns: ['approved request has no trip', 'approved requests have no trip'],
+      detail: 'Attach or add one.',
+      action: { label: 'Schedule', to: '/requests?view=to_schedule' },
+    },
+    {
+      count: requests?.withoutManager ?? 0,
+      nouns: ['request has no manager', 'requests have no manager'],
+      detail: 'An admin has to decide.',
+      action: { label: 'Decide', to: '/requests?view=pending' },
+    },
+    {
+      count: neverRan,
+      nouns: ['trip was never started', 'trips were never started'],
+      detail: `That is in the last ${NEVER_RAN_WITHIN_DAYS} days. Cancel any that didn’t run.`,
+      action: {
+        label: 'Review',
+        to: '/trips?view=all&status=not_started&order=desc',
+      },
+    },
+  ] as const;
+
+  return [
+    ...notStarted,
+    ...running,
+    ...backlogs
+      .filter(({ count }) => count > 0)
+      .map(({ count, nouns: [one, many], detail, action }) => ({
+        id: action.to,
+        headline: `${countOf(count, one, many)}.`,
+        detail,
+        action,
+      })),
+  ];
+}
 
 const SHOWN_AT_FIRST = 3;
 
@@ -17,31 +140,31 @@ interface AttentionListProps {
 }
 
 export function AttentionList({ rows, neverRan }: AttentionListProps) {
-  const concerns = useConcerns(rows, neverRan);
+  const items = useAttentionItems(rows, neverRan);
   const [expanded, setExpanded] = useState(false);
   const [opened, setOpened] =
-    useState<Extract<Concern['remedy'], { dialog: string }>>();
+    useState<Extract<AttentionItem['action'], { dialog: string }>>();
   const close = () => setOpened(undefined);
-  const shown = expanded ? concerns : concerns.slice(0, SHOWN_AT_FIRST);
+  const shown = expanded ? items : items.slice(0, SHOWN_AT_FIRST);
 
   return (
     <>
-      {concerns.length > 0 && (
+      {items.length > 0 && (
         <section aria-label="Needs attention" className={classes.attention}>
-          {shown.map(({ id, headline, detail, remedy }) => (
+          {shown.map(({ id, headline, detail, action }) => (
             <Banner
               key={id}
               tone="warning"
-              remedy={
-                'to' in remedy
-                  ? remedy
-                  : { label: remedy.label, onClick: () => setOpened(remedy) }
+              action={
+                'to' in action
+                  ? action
+                  : { label: action.label, onClick: () => setOpened(action) }
               }
             >
               <b>{headline}</b> {detail}
             </Banner>
           ))}
-          {concerns.length > SHOWN_AT_FIRST && (
+          {items.length > SHOWN_AT_FIRST && (
             <Button
               variant="light"
               color="warning"
@@ -51,7 +174,7 @@ export function AttentionList({ rows, neverRan }: AttentionListProps) {
             >
               {expanded
                 ? 'Show fewer'
-                : `Show ${concerns.length - SHOWN_AT_FIRST} more`}
+                : `Show ${items.length - SHOWN_AT_FIRST} more`}
             </Button>
           )}
         </section>

@@ -10,7 +10,7 @@ import { useMemo, useState } from 'react';
 import { MapPanel } from '../../components/MapPanel';
 import { useTripNames } from '../../hooks/useTripNames';
 import { routeColour, TRAVELLED_COLOURS } from '../../theme/routeColours';
-import { usePalette, useScheme } from '../../theme/usePalette';
+import { useColourScheme, usePalette } from '../../theme/usePalette';
 import type { BoardRow } from './boardRows';
 
 /** With more buses than this, their labels would cover the map. */
@@ -23,7 +23,7 @@ interface FleetMapProps {
   onPressBus?: (tripId: string) => void;
 }
 
-function cornersOf(points: Point[]): Point[] {
+function boundingBox(points: Point[]): Point[] {
   const corner = (pick: (a: number, b: number) => number) =>
     points.reduce((a, b) => ({
       lat: pick(a.lat, b.lat),
@@ -38,7 +38,7 @@ export function FleetMap({
   stops = [],
   onPressBus,
 }: FleetMapProps) {
-  const scheme = useScheme();
+  const scheme = useColourScheme();
   const palette = usePalette();
   const { shortName } = useTripNames();
   const [panned, setPanned] = useState(false);
@@ -46,7 +46,7 @@ export function FleetMap({
     () =>
       lines.map(({ id, polyline }) => {
         const points = decodeLine(polyline);
-        return { id, points, corners: cornersOf(points) };
+        return { id, points, corners: boundingBox(points) };
       }),
     [lines]
   );
@@ -57,19 +57,19 @@ export function FleetMap({
       ({ trip }) => trip.routeId === id
     );
     if (!buses[0]) return [];
-    const behindAll = Math.min(
+    const leastTravelled = Math.min(
       ...buses.map(({ progress }) => progress?.travelledShare ?? 0)
     );
     return {
       id,
       corners,
-      colour: routeColour(buses[0].hue, scheme),
-      ...splitLine(points, behindAll),
+      colour: routeColour(buses[0].colourIndex, scheme),
+      ...splitLine(points, leastTravelled),
     };
   });
 
   const busMarkers = running.flatMap(
-    ({ trip, progress, condition, hue }): SceneMarker | [] => {
+    ({ trip, progress, condition, colourIndex }): SceneMarker | [] => {
       if (!progress?.position) return [];
       const { lat, lng, heading } = progress.position;
       return {
@@ -80,7 +80,7 @@ export function FleetMap({
         colour:
           condition.kind === 'signal_lost'
             ? palette.muted
-            : routeColour(hue, scheme),
+            : routeColour(colourIndex, scheme),
         name: `${shortName(trip)}, bus ${trip.plate}`,
         label: running.length <= MAX_LABELLED ? trip.plate : undefined,
         onPress: onPressBus && (() => onPressBus(trip.id)),
@@ -113,7 +113,7 @@ export function FleetMap({
         ].filter(({ points }) => points.length > 1)}
         markers={[...stopMarkers, ...busMarkers]}
         focus={
-          panned ? null : cornersOf(drawn.flatMap(({ corners }) => corners))
+          panned ? null : boundingBox(drawn.flatMap(({ corners }) => corners))
         }
         onUserPan={() => setPanned(true)}
       />

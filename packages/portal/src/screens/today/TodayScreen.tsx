@@ -1,7 +1,9 @@
 // The portal's first page: the buses on the road, and what needs attention.
 
 import { Button } from '@mantine/core';
+import { adminRequestsApi } from '@shiftline/shared/contracts/admin/requests';
 import { todayApi, type Today } from '@shiftline/shared/contracts/admin/today';
+import { formatNumber } from '@shiftline/shared/rules/counts';
 import { formatInZone } from '@shiftline/shared/rules/time';
 import { Bus, Megaphone } from 'lucide-react';
 import { useState } from 'react';
@@ -11,28 +13,57 @@ import { EmptyState } from '../../components/EmptyState';
 import { PageHeader } from '../../components/PageHeader';
 import { PagePanel } from '../../components/Panel';
 import { QueryView } from '../../components/QueryView';
-import { nameZone } from '../../helpers/words';
+import { StatCards } from '../../components/StatCards';
+import { formatTimezone } from '../../helpers/format';
+import { LIVE_POLL, useLiveProgress } from '../../hooks/queries/live';
 import { useApiQuery } from '../../hooks/useApi';
-import { LIVE_POLL, useLiveProgress } from '../../hooks/useLiveProgress';
 import { useNow, useOrgTime } from '../../hooks/useOrgTime';
 import { AnnounceDialog } from '../announce/AnnounceDialog';
 import { SetupChecklist } from '../setup/SetupChecklist';
 import { AddTripDialog } from '../trips/AddTripDialog';
 import { AttentionList } from './AttentionList';
-import { boardRows } from './boardRows';
+import { boardRows, type BoardRow } from './boardRows';
 import { FleetMap } from './FleetMap';
-import { TodayFigures } from './TodayFigures';
 import classes from './TodayScreen.module.css';
 import { TripBoard } from './TripBoard';
 
+function TodayStats({ rows }: { rows: BoardRow[] }) {
+  const { data: requests } = useApiQuery(adminRequestsApi.counts, undefined);
+  const running = rows.filter(({ trip }) => trip.status === 'started');
+  const late = running.filter(({ condition }) => condition.kind === 'late');
+  const total = (field: 'onBoard' | 'seatsTaken') =>
+    formatNumber(running.reduce((sum, { trip }) => sum + trip[field], 0));
+
+  return (
+    <StatCards
+      stats={[
+        { label: 'Buses running', value: running.length },
+        {
+          label: 'On board',
+          value:
+            running.length > 0
+              ? `${total('onBoard')} of ${total('seatsTaken')}`
+              : 0,
+        },
+        {
+          label: 'Running late',
+          value: late.length,
+          tone: late.length > 0 ? 'warning' : undefined,
+        },
+        { label: 'Requests to schedule', value: requests?.toSchedule ?? '–' },
+      ]}
+    />
+  );
+}
+
 const CLOCK_STEP_MS = 5000;
 
-function Operations({ today, now }: { today: Today; now: number }) {
+function TodayContent({ today, now }: { today: Today; now: number }) {
   const navigate = useNavigate();
   const rows = boardRows(today.trips, useLiveProgress(today.progress), now);
   return (
     <>
-      <TodayFigures rows={rows} />
+      <TodayStats rows={rows} />
       <AttentionList rows={rows} neverRan={today.neverRan} />
       {rows.length > 0 ? (
         <div className={classes.columns}>
@@ -76,7 +107,7 @@ export function TodayScreen() {
     <>
       <PageHeader
         title="Today"
-        subtitle={`${formatInZone(now, timezone, 'dddd D MMMM · HH:mm')} · ${nameZone(timezone)}`}
+        subtitle={`${formatInZone(now, timezone, 'dddd D MMMM · HH:mm')} · ${formatTimezone(timezone)}`}
       >
         <Button
           variant="light"
@@ -89,7 +120,7 @@ export function TodayScreen() {
       </PageHeader>
       <SetupChecklist />
       <QueryView query={query} fillsPage>
-        {today => <Operations today={today} now={now} />}
+        {today => <TodayContent today={today} now={now} />}
       </QueryView>
       {dialog === 'announce' && (
         <AnnounceDialog trips={query.data?.trips ?? []} onClose={close} />

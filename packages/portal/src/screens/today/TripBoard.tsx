@@ -6,12 +6,12 @@ import { formatDate, localDate } from '@shiftline/shared/rules/time';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
 import { useCallback } from 'react';
 import { Link, useNavigate } from 'react-router';
-import { PlainTable, type Column } from '../../components/PlainTable';
+import { DataTable, type Column } from '../../components/DataTable';
 import { SeatMeter } from '../../components/SeatMeter';
 import { TwoLines } from '../../components/TwoLines';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { routeColour } from '../../theme/routeColours';
-import { useScheme } from '../../theme/usePalette';
+import { useColourScheme } from '../../theme/usePalette';
 import { ConditionPill } from '../trips/ConditionPill';
 import type { BoardRow } from './boardRows';
 import classes from './TodayScreen.module.css';
@@ -34,8 +34,8 @@ function DepartureCell({ trip }: ShownRow) {
   );
 }
 
-function RouteCell({ trip, hue }: ShownRow) {
-  const scheme = useScheme();
+function RouteCell({ trip, colourIndex }: ShownRow) {
+  const scheme = useColourScheme();
   return (
     <TwoLines
       to={`/trips/${trip.id}`}
@@ -45,7 +45,7 @@ function RouteCell({ trip, hue }: ShownRow) {
           <ColorSwatch
             component="span"
             className={classes.swatch}
-            color={routeColour(hue, scheme)}
+            color={routeColour(colourIndex, scheme)}
             size={8}
             withShadow={false}
           />
@@ -86,7 +86,7 @@ export function TripBoard({ rows, tripsToday }: TripBoardProps) {
   return (
     <Paper className={classes.board}>
       <div className={classes.rows}>
-        <PlainTable
+        <DataTable
           label="Trip board"
           rows={rows.map(({ progress, ...shown }) => shown)}
           columns={COLUMNS}

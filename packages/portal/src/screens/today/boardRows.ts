@@ -12,7 +12,7 @@ export interface BoardRow {
   progress: TripProgress | undefined;
   condition: TripCondition;
   /** Which of the route colours it has. Both directions share one. */
-  hue: number;
+  colourIndex: number;
 }
 
 export function boardRows(
@@ -27,7 +27,7 @@ export function boardRows(
       trip,
       progress,
       condition: conditionOf(trip, now, progress),
-      hue: routeNames.indexOf(trip.routeName),
+      colourIndex: routeNames.indexOf(trip.routeName),
     };
   });
 }

@@ -13,7 +13,7 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useTripNames } from '../../hooks/useTripNames';
 import { RoutePicker } from '../pickers/RoutePicker';
 import { TripFields } from './TripFields';
-import { tripFormSchema, tripOfValues, type TripValues } from './tripForm';
+import { toTripInput, tripFormSchema, type TripValues } from './tripForm';
 
 interface AddTripDialogProps {
   suggested?: Partial<Pick<TripValues, 'routeId' | 'date' | 'time'>>;
@@ -30,7 +30,7 @@ export function AddTripDialog({
   const { fullName } = useTripNames();
   const [idempotencyKey] = useState(randomId);
   const add = useApiMutation(adminTripsApi.create, {
-    done: trip => `Trip added: ${fullName(trip)}`,
+    toast: trip => `Trip added: ${fullName(trip)}`,
   });
   const initialValues: TripValues = {
     routeId: suggested.routeId ?? '',
@@ -45,7 +45,7 @@ export function AddTripDialog({
     initialValues,
     async onSubmit(values) {
       const trip = await add.mutateAsync({
-        body: { ...tripOfValues(values, timezone), idempotencyKey },
+        body: { ...toTripInput(values, timezone), idempotencyKey },
       });
       onAdded?.(trip);
       onClose();

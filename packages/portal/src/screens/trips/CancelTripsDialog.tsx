@@ -8,7 +8,7 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { QueryView } from '../../components/QueryView';
 import { useApiMutation, useApiQuery } from '../../hooks/useApi';
 import { NoMailboxWarning } from './NoMailboxWarning';
-import { TripNames } from './TripNames';
+import { TripNameList } from './TripNameList';
 
 interface CancelTripsDialogProps {
   trips: Trip[];
@@ -19,7 +19,7 @@ export function CancelTripsDialog({ trips, onClose }: CancelTripsDialogProps) {
   const body = { tripIds: trips.map(({ id }) => id) };
   const reach = useApiQuery(adminTripsApi.reach, { body });
   const cancel = useApiMutation(adminTripsApi.cancelMany, {
-    done: ({ cancelled }) => `${countOf(cancelled, 'trip')} cancelled`,
+    toast: ({ cancelled }) => `${countOf(cancelled, 'trip')} cancelled`,
   });
   const isOne = trips.length === 1;
   const action = `Cancel ${isOne ? 'this trip' : countOf(trips.length, 'trip')}`;
@@ -35,7 +35,7 @@ export function CancelTripsDialog({ trips, onClose }: CancelTripsDialogProps) {
       onConfirm={() => cancel.mutateAsync({ body })}
       onClose={onClose}
     >
-      <TripNames trips={trips} />
+      <TripNameList trips={trips} />
       <QueryView query={reach}>
         {({ people, noMailbox }) => (
           <>

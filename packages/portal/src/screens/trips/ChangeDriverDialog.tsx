@@ -10,14 +10,14 @@ import type { User } from '@shiftline/shared/contracts/admin/users';
 import { countOf } from '@shiftline/shared/rules/counts';
 import { useState } from 'react';
 import { FormDialog } from '../../components/FormDialog';
-import { toastDone } from '../../helpers/toast';
+import { toastSuccess } from '../../helpers/toast';
+import { useDriverOverlaps, useHandOver } from '../../hooks/queries/trips';
 import { useApiQuery } from '../../hooks/useApi';
-import { useHandOver, useHandOverOverlaps } from '../../hooks/useHandOver';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { UserPicker } from '../pickers/UserPicker';
 import { NoMailboxWarning } from './NoMailboxWarning';
 import { OverlapWarning } from './OverlapWarning';
-import { TripNames } from './TripNames';
+import { TripNameList } from './TripNameList';
 
 const choiceSchema = newTripSchema.pick({ driverId: true });
 
@@ -28,7 +28,7 @@ interface ChangeDriverDialogProps {
 }
 
 function Overlaps({ trips, driver }: { trips: AdminTrip[]; driver: User }) {
-  return <OverlapWarning overlaps={useHandOverOverlaps(trips, driver)} />;
+  return <OverlapWarning overlaps={useDriverOverlaps(trips, driver)} />;
 }
 
 export function ChangeDriverDialog({
@@ -47,7 +47,7 @@ export function ChangeDriverDialog({
     initialValues: { driverId: '' },
     async onSubmit(choice) {
       await handOver.mutateAsync(choice);
-      toastDone(`${count} given to ${driver?.fullName}`);
+      toastSuccess(`${count} given to ${driver?.fullName}`);
       onChanged();
       onClose();
     },
@@ -61,7 +61,7 @@ export function ChangeDriverDialog({
       form={form}
       onClose={onClose}
     >
-      <TripNames trips={trips} />
+      <TripNameList trips={trips} />
       <UserPicker
         userRole="driver"
         label="New driver"

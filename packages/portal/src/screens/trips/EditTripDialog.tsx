@@ -14,23 +14,26 @@ import { defaultShiftDate } from '@shiftline/shared/rules/trips';
 import { useState } from 'react';
 import { Dialog } from '../../components/Dialog';
 import { FormDialog } from '../../components/FormDialog';
-import { LoadingOrFailure } from '../../components/QueryView';
+import { LoadingOrError } from '../../components/QueryView';
 import { useAccount } from '../../context/SessionContext';
-import { useApiMutation, useApiQuery } from '../../hooks/useApi';
-import { useRecordToEdit } from '../../hooks/useRecordToEdit';
+import {
+  useApiMutation,
+  useApiQuery,
+  useFreshRecord,
+} from '../../hooks/useApi';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useTripNames } from '../../hooks/useTripNames';
-import { MakeRoom, type Displaced } from '../passengers/MakeRoom';
+import { DisplacedRidersField, type Displaced } from './DisplacedRidersField';
 import { namesWithoutMailbox, NoMailboxWarning } from './NoMailboxWarning';
 import { TripFields } from './TripFields';
 import {
+  toTripInput,
+  toTripValues,
   tripFormSchema,
-  tripOfValues,
-  valuesOfTrip,
   type TripValues,
 } from './tripForm';
 
-const UNNOTICED_WAIT_MS = 400;
+const LOADING_DELAY_MS = 400;
 
 interface EditTripDialogProps {
   tripId: string;
@@ -48,15 +51,15 @@ function EditTripForm({
   const { shortName } = useTripNames();
   const [displaced, setDisplaced] = useState<Displaced>([]);
   const save = useApiMutation(adminTripsApi.update, {
-    done: saved => `${shortName(saved)} changed`,
+    toast: saved => `${shortName(saved)} changed`,
   });
   const form = useSchemaForm({
     schema: tripFormSchema,
-    initialValues: valuesOfTrip(trip, organisation),
+    initialValues: toTripValues(trip, organisation),
     async onSubmit(values) {
       const params = { id: trip.id };
       if (form.isDirty())
-        await save.mutateAsync({ params, body: editOf(values) });
+        await save.mutateAsync({ params, body: toTripEdit(values) });
       onClose();
     },
   });
@@ -67,8 +70,8 @@ function EditTripForm({
   const riders = trip.passengers.filter(isActive);
 
   /** Only what was touched, so that a colleague's change isn't undone. */
-  function editOf(values: TripValues): TripEdit {
-    const { departAt, shiftDate, driverId, vehicleId } = tripOfValues(
+  function toTripEdit(values: TripValues): TripEdit {
+    const { departAt, shiftDate, driverId, vehicleId } = toTripInput(
       values,
       organisation.timezone
     );
@@ -95,7 +98,7 @@ function EditTripForm({
     >
       <TripFields form={form} trip={trip} />
       {isTooSmall && (
-        <MakeRoom
+        <DisplacedRidersField
           trip={trip}
           vehicle={vehicle}
           value={displaced}
@@ -116,13 +119,13 @@ function EditTripForm({
 }
 
 export function EditTripDialog({ tripId, onClose }: EditTripDialogProps) {
-  const query = useRecordToEdit(adminTripsApi.get, tripId);
-  const [isSlow] = useDebouncedValue(useMounted(), UNNOTICED_WAIT_MS);
+  const query = useFreshRecord(adminTripsApi.get, tripId);
+  const [isSlow] = useDebouncedValue(useMounted(), LOADING_DELAY_MS);
   if (query.data) return <EditTripForm trip={query.data} onClose={onClose} />;
   if (!isSlow) return null;
   return (
     <Dialog title="Change the trip" size={620} onClose={onClose}>
-      <LoadingOrFailure query={query} />
+      <LoadingOrError query={query} />
     </Dialog>
   );
 }

@@ -3,10 +3,10 @@
 import { ActionIcon, Button, Group, SegmentedControl } from '@mantine/core';
 import { addDays, formatDate } from '@shiftline/shared/rules/time';
 import { ChevronLeft, ChevronRight } from 'lucide-react';
-import type { QueryChange } from '../../hooks/useAddressQuery';
 import { useOrgTime } from '../../hooks/useOrgTime';
-import { datesOf, type TripPeriod } from '../../hooks/useTripList';
+import type { QueryChange } from '../../hooks/useUrlQuery';
 import { DateField } from '../pickers/DateField';
+import { periodDates, type TripPeriod } from './useTripList';
 
 const VIEWS: { value: TripPeriod['view']; label: string }[] = [
   { value: 'day', label: 'Day' },
@@ -23,7 +23,7 @@ interface PeriodPickerProps {
 export function PeriodPicker({ period, onChange }: PeriodPickerProps) {
   const { today } = useOrgTime();
   const { view, date } = period;
-  const { from, to } = datesOf(period);
+  const { from, to } = periodDates(period);
   const step = (by: number) =>
     onChange({ date: addDays(date, view === 'week' ? by * 7 : by) });
   const name =

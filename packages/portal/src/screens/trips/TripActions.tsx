@@ -9,7 +9,7 @@ import { RowMenu } from '../../components/RowMenu';
 import { AnnounceDialog } from '../announce/AnnounceDialog';
 import { CancelTripsDialog } from './CancelTripsDialog';
 import { EditTripDialog } from './EditTripDialog';
-import { EndTripDialog, StartTripDialog } from './RunTripDialogs';
+import { EndTripDialog, StartTripDialog } from './StartEndDialogs';
 
 type Action = 'announce' | 'edit' | 'start' | 'end' | 'cancel';
 

@@ -13,9 +13,9 @@ import { useApiQuery } from '../../hooks/useApi';
 import { useNow, useOrgTime } from '../../hooks/useOrgTime';
 import { DateField } from '../pickers/DateField';
 import { TimeField } from '../pickers/TimeField';
-import { CrewFields } from './CrewFields';
+import { DriverVehicleFields } from './DriverVehicleFields';
 import { OverlapWarning } from './OverlapWarning';
-import { tripFormSchema, tripOfValues, type TripValues } from './tripForm';
+import { toTripInput, tripFormSchema, type TripValues } from './tripForm';
 
 interface TripFieldsProps {
   form: {
@@ -40,7 +40,7 @@ export function TripFields({ form, trip }: TripFieldsProps) {
   const { timezone } = useOrgTime();
   const now = useNow();
   const { data: values } = tripFormSchema.safeParse(form.values);
-  const planned = values && tripOfValues(values, timezone);
+  const planned = values && toTripInput(values, timezone);
   const canMove = trip?.status !== 'started';
   const isNewTime = !trip || form.isDirty('date') || form.isDirty('time');
 
@@ -52,7 +52,7 @@ export function TripFields({ form, trip }: TripFieldsProps) {
           <TimeField label="Leaves at" {...form.getInputProps('time')} />
         </SimpleGrid>
       )}
-      <CrewFields
+      <DriverVehicleFields
         inputProps={form.getInputProps}
         shiftHint={
           canMove

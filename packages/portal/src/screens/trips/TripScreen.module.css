@@ -12,7 +12,7 @@
   gap: 1rem;
 }
 
-.facts {
+.details {
   display: grid;
   grid-template-columns: repeat(2, minmax(0, 1fr));
   gap: 0.75rem 1rem;

@@ -1,38 +1,135 @@
 // One trip: its passengers, its details, and its planned and actual stop times.
 
-import { Group } from '@mantine/core';
+import { Group, Table, Text } from '@mantine/core';
 import {
   adminTripsApi,
+  type AdminTrip,
+  type StopTime,
   type TripRecord,
 } from '@shiftline/shared/contracts/admin/trips';
 import { routesApi } from '@shiftline/shared/contracts/routes';
-import { trackingApi } from '@shiftline/shared/contracts/tracking';
-import { hasFreshPosition } from '@shiftline/shared/rules/progress';
-import { formatInZone } from '@shiftline/shared/rules/time';
+import {
+  trackingApi,
+  type TripProgress,
+} from '@shiftline/shared/contracts/tracking';
+import { countOf } from '@shiftline/shared/rules/counts';
+import {
+  hasFreshPosition,
+  punctualityOf,
+} from '@shiftline/shared/rules/progress';
+import { formatDate, formatInZone } from '@shiftline/shared/rules/time';
 import { conditionOf } from '@shiftline/shared/rules/tripCondition';
 import { DIRECTION_NAMES, isOpenStatus } from '@shiftline/shared/rules/trips';
 import { useParams } from 'react-router';
 import { Banner } from '../../components/Banner';
 import { PageHeader } from '../../components/PageHeader';
+import { Panel } from '../../components/Panel';
 import { QueryView } from '../../components/QueryView';
+import { LIVE_POLL, useLiveProgress } from '../../hooks/queries/live';
 import { useApiQuery } from '../../hooks/useApi';
-import { LIVE_POLL, useLiveProgress } from '../../hooks/useLiveProgress';
 import { useNow, useOrgTime } from '../../hooks/useOrgTime';
 import { useTripNames } from '../../hooks/useTripNames';
 import { PassengersPanel } from '../passengers/PassengersPanel';
 import { FleetMap } from '../today/FleetMap';
-import { ConditionPill } from './ConditionPill';
-import { StopTimesPanel } from './StopTimesPanel';
+import { ConditionPill, CONDITIONS } from './ConditionPill';
 import { TripActions } from './TripActions';
-import { TripFactsPanel } from './TripFactsPanel';
 import classes from './TripScreen.module.css';
+
+function TripDetailsPanel({ trip }: { trip: AdminTrip }) {
+  const { time } = useOrgTime();
+  const details = {
+    Driver: trip.driverName,
+    Vehicle: trip.plate,
+    Booked: `${trip.seatsTaken} of ${countOf(trip.capacity, 'seat')}`,
+    'Checked in': trip.startedAt && `${trip.onBoard} of ${trip.seatsTaken}`,
+    'Shift date': formatDate(trip.shiftDate),
+    Added: trip.timetableId ? 'By a timetable' : 'By hand',
+    Started: trip.startedAt && time(trip.startedAt),
+    Ended: trip.endedAt && time(trip.endedAt),
+  };
+  return (
+    <Panel title="Details">
+      <dl className={classes.details}>
+        {Object.entries(details)
+          .filter(([, value]) => value)
+          .map(([name, value]) => (
+            <div key={name}>
+              <dt>{name}</dt>
+              <dd>{value}</dd>
+            </div>
+          ))}
+      </dl>
+    </Panel>
+  );
+}
+
+interface StopTimesPanelProps {
+  trip: TripRecord;
+  /** Given only while its position is fresh. */
+  progress?: TripProgress;
+}
+
+function StopTimesPanel({ trip, progress }: StopTimesPanelProps) {
+  const { time } = useOrgTime();
+
+  function actualTime({ stopId, scheduledAt, actualAt }: StopTime) {
+    if (!actualAt) {
+      const estimatedAt = progress?.stops.find(
+        stop => stop.stopId === stopId
+      )?.estimatedAt;
+      return (
+        <Text span size="sm" c="dimmed">
+          {estimatedAt ? `Due ${time(estimatedAt)}` : '–'}
+        </Text>
+      );
+    }
+    const { verdict, minutes } = punctualityOf(scheduledAt, actualAt);
+    return (
+      <Text span size="sm" fw={600} c={CONDITIONS[verdict].tone}>
+        {time(actualAt)}
+        {verdict !== 'on_time' &&
+          ` (${verdict === 'late' ? '+' : '−'}${minutes})`}
+      </Text>
+    );
+  }
+
+  return (
+    <Panel title="Stops">
+      <Table
+        aria-label="Stop times"
+        withRowBorders={false}
+        className={classes.stops}
+      >
+        <Table.Thead>
+          <Table.Tr>
+            <Table.Th>Stop</Table.Th>
+            <Table.Th>Planned</Table.Th>
+            {trip.startedAt && <Table.Th>Actual</Table.Th>}
+          </Table.Tr>
+        </Table.Thead>
+        <Table.Tbody>
+          {trip.stops.map(stop => (
+            <Table.Tr
+              key={stop.stopId}
+              mod={{ reached: stop.actualAt !== null }}
+            >
+              <Table.Td>{stop.name}</Table.Td>
+              <Table.Td>{time(stop.scheduledAt)}</Table.Td>
+              {trip.startedAt && <Table.Td>{actualTime(stop)}</Table.Td>}
+            </Table.Tr>
+          ))}
+        </Table.Tbody>
+      </Table>
+    </Panel>
+  );
+}
 
 function TripPage({ trip }: { trip: TripRecord }) {
   const { timezone } = useOrgTime();
   const { shortName } = useTripNames();
   const now = useNow();
   const enabled = trip.status === 'started';
-  const { data: read } = useApiQuery(
+  const { data: fetched } = useApiQuery(
     trackingApi.progress,
     { params: { id: trip.id } },
     { enabled, ...LIVE_POLL }
@@ -42,19 +139,25 @@ function TripPage({ trip }: { trip: TripRecord }) {
     { params: { id: trip.routeId } },
     { enabled }
   );
-  const progress = useLiveProgress(enabled && read ? [read] : []).get(trip.id);
+  const progress = useLiveProgress(enabled && fetched ? [fetched] : []).get(
+    trip.id
+  );
   const condition = conditionOf(trip, now, progress);
-  const dayAs = (pattern: string) =>
+  const formatDeparture = (pattern: string) =>
     formatInZone(trip.departAt, timezone, pattern);
 
   return (
     <>
       <PageHeader
         title={shortName(trip)}
-        parent={{ to: `/trips?date=${dayAs('YYYY-MM-DD')}`, label: 'Trips' }}
+        parent={{
+          to: `/trips?date=${formatDeparture('YYYY-MM-DD')}`,
+          label: 'Trips',
+        }}
         subtitle={
           <Group gap="xs" mt={2}>
-            {DIRECTION_NAMES[trip.direction]} · {dayAs('dddd D MMMM YYYY')}
+            {DIRECTION_NAMES[trip.direction]} ·{' '}
+            {formatDeparture('dddd D MMMM YYYY')}
             <ConditionPill condition={condition} />
           </Group>
         }
@@ -76,7 +179,7 @@ function TripPage({ trip }: { trip: TripRecord }) {
       <div className={classes.layout}>
         <PassengersPanel trip={trip} />
         <div className={classes.side}>
-          <TripFactsPanel trip={trip} />
+          <TripDetailsPanel trip={trip} />
           <StopTimesPanel
             trip={trip}
             progress={
@@ -86,7 +189,7 @@ function TripPage({ trip }: { trip: TripRecord }) {
           {route && progress?.position && (
             <div className={classes.map} data-no-print>
               <FleetMap
-                rows={[{ trip, progress, condition, hue: 0 }]}
+                rows={[{ trip, progress, condition, colourIndex: 0 }]}
                 lines={[route]}
                 stops={route.stops}
               />

@@ -1,31 +1,152 @@
 // Trips by day or week: add or open one, or cancel or hand over many.
 
 import { Button } from '@mantine/core';
-import type { AdminTrip } from '@shiftline/shared/contracts/admin/trips';
+import type {
+  AdminTrip,
+  TripFilter,
+  TripListQuery,
+} from '@shiftline/shared/contracts/admin/trips';
 import { countOf } from '@shiftline/shared/rules/counts';
-import { canBecome, isOpenStatus } from '@shiftline/shared/rules/trips';
+import { conditionOf } from '@shiftline/shared/rules/tripCondition';
+import {
+  canBecome,
+  DIRECTION_NAMES,
+  isOpenStatus,
+} from '@shiftline/shared/rules/trips';
 import { Ban, CalendarDays, Pencil } from 'lucide-react';
 import { useState } from 'react';
 import { Link, useNavigate } from 'react-router';
 import { AddButton } from '../../components/AddButton';
+import { actionsColumn, type Column } from '../../components/DataTable';
 import { EmptyState } from '../../components/EmptyState';
+import { FilterSelect } from '../../components/FilterSelect';
 import { PagedTable } from '../../components/PagedTable';
 import { PageHeader } from '../../components/PageHeader';
-import { actionsColumn } from '../../components/PlainTable';
 import { RowMenu } from '../../components/RowMenu';
+import { SeatMeter } from '../../components/SeatMeter';
 import { SelectionBar } from '../../components/SelectionBar';
-import { nameZone } from '../../helpers/words';
-import { useAdding } from '../../hooks/useAdding';
-import { useOrgTime } from '../../hooks/useOrgTime';
-import { useTripList } from '../../hooks/useTripList';
+import { TwoLines } from '../../components/TwoLines';
+import { formatTimezone } from '../../helpers/format';
+import { useAddDialog } from '../../hooks/useAddDialog';
+import { useNow, useOrgTime } from '../../hooks/useOrgTime';
 import { useTripNames } from '../../hooks/useTripNames';
+import type { QueryChange } from '../../hooks/useUrlQuery';
+import { RouteFilter } from '../pickers/RoutePicker';
+import { UserPicker } from '../pickers/UserPicker';
+import { VehiclePicker } from '../pickers/VehiclePicker';
 import { AddTripDialog } from './AddTripDialog';
 import { CancelTripsDialog } from './CancelTripsDialog';
 import { ChangeDriverDialog } from './ChangeDriverDialog';
+import { ConditionPill, CONDITIONS } from './ConditionPill';
+import { DriverCell } from './DriverCell';
 import { EditTripDialog } from './EditTripDialog';
 import { PeriodPicker } from './PeriodPicker';
-import { TripFilters } from './TripFilters';
-import { useTripColumns } from './useTripColumns';
+import { useTripList } from './useTripList';
+
+function useTripColumns(): Column<AdminTrip, TripListQuery['sort']>[] {
+  const { time, day } = useOrgTime();
+  const now = useNow();
+  return [
+    {
+      title: 'Leaves',
+      sort: 'departAt',
+      render: ({ departAt }) => (
+        <TwoLines primary={time(departAt)} secondary={day(departAt)} />
+      ),
+    },
+    {
+      title: 'Route',
+      sort: 'routeName',
+      width: '20%',
+      render: trip => (
+        <TwoLines
+          to={`/trips/${trip.id}`}
+          primary={trip.routeName}
+          secondary={DIRECTION_NAMES[trip.direction]}
+        />
+      ),
+    },
+    {
+      title: 'Driver',
+      sort: 'driverName',
+      render: trip => (
+        <DriverCell
+          name={trip.driverName}
+          needsReplacing={!trip.driverActive && isOpenStatus(trip.status)}
+        />
+      ),
+    },
+    {
+      title: 'Vehicle',
+      sort: 'plate',
+      render: ({ plate }) => <TwoLines plain primary={plate} />,
+    },
+    {
+      title: 'Booked',
+      sort: 'seatsTaken',
+      render: trip => (
+        <SeatMeter count={trip.seatsTaken} outOf={trip.capacity} />
+      ),
+    },
+    {
+      title: 'Status',
+      sort: 'status',
+      render: trip => <ConditionPill condition={conditionOf(trip, now)} />,
+    },
+  ];
+}
+
+type Filters = Pick<
+  TripListQuery,
+  'routeId' | 'status' | 'driverId' | 'vehicleId'
+>;
+
+const STATUSES: Record<TripFilter, string> = {
+  scheduled: CONDITIONS.scheduled.name,
+  not_started: CONDITIONS.not_started.name,
+  started: CONDITIONS.running.name,
+  completed: CONDITIONS.completed.name,
+  cancelled: CONDITIONS.cancelled.name,
+};
+
+interface TripFiltersProps {
+  filters: Filters;
+  onChange: (change: QueryChange<Filters>) => void;
+}
+
+/** The driver and vehicle filters appear only when the URL sets them. */
+function TripFilters({ filters, onChange }: TripFiltersProps) {
+  const picker = (field: 'driverId' | 'vehicleId') => ({
+    w: 208,
+    clearable: true,
+    value: filters[field],
+    onChange: (id: string | null) => onChange({ [field]: id }),
+  });
+  return (
+    <>
+      <RouteFilter
+        value={filters.routeId}
+        onChange={routeId => onChange({ routeId })}
+      />
+      <FilterSelect
+        label="Status"
+        options={STATUSES}
+        value={filters.status}
+        onChange={status => onChange({ status })}
+      />
+      {filters.driverId && (
+        <UserPicker
+          aria-label="Driver"
+          userRole="driver"
+          {...picker('driverId')}
+        />
+      )}
+      {filters.vehicleId && (
+        <VehiclePicker aria-label="Vehicle" {...picker('vehicleId')} />
+      )}
+    </>
+  );
+}
 
 const canCancel = ({ status }: AdminTrip) => canBecome(status, 'cancelled');
 
@@ -35,20 +156,20 @@ export function TripsScreen() {
   const { fullName } = useTripNames();
   const columns = useTripColumns();
   const list = useTripList();
-  const [tickedIds, setTickedIds] = useState<string[]>([]);
-  const adding = useAdding();
+  const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const adding = useAddDialog();
   const [editing, setEditing] = useState<AdminTrip>();
   const [cancelling, setCancelling] = useState<AdminTrip[]>();
-  const [handingOver, setHandingOver] = useState<AdminTrip[]>();
-  const untick = () => setTickedIds([]);
+  const [reassigning, setReassigning] = useState<AdminTrip[]>();
+  const clearSelection = () => setSelectedIds([]);
 
   const { date, routeId, status, driverId, vehicleId } = list.query;
   // Only rows in view count, so that nothing is cancelled unseen.
-  const ticked = (list.result.data?.items ?? []).filter(
-    trip => tickedIds.includes(trip.id) && canCancel(trip)
+  const selected = (list.result.data?.items ?? []).filter(
+    trip => selectedIds.includes(trip.id) && canCancel(trip)
   );
 
-  const menuOf = (trip: AdminTrip) =>
+  const renderMenu = (trip: AdminTrip) =>
     isOpenStatus(trip.status) && (
       <RowMenu
         label={`Actions for ${fullName(trip)}`}
@@ -86,7 +207,7 @@ export function TripsScreen() {
     <>
       <PageHeader
         title="Trips"
-        subtitle={`All times are in ${nameZone(timezone)}`}
+        subtitle={`All times are in ${formatTimezone(timezone)}`}
       >
         <AddButton onClick={adding.open}>Add trip</AddButton>
       </PageHeader>
@@ -94,34 +215,34 @@ export function TripsScreen() {
       <PagedTable
         label="Trips"
         list={list}
-        columns={[...columns, actionsColumn(menuOf)]}
+        columns={[...columns, actionsColumn(renderMenu)]}
         searchLabel="Search by route, driver or plate"
         filters={<TripFilters filters={list.query} onChange={list.set} />}
         filteredBy={{ routeId, status, driverId, vehicleId }}
         empty={empty}
         onRowClick={({ id }) => navigate(`/trips/${id}`)}
         selection={{
-          rows: ticked,
-          onChange: trips => setTickedIds(trips.map(({ id }) => id)),
-          nameOf: fullName,
+          rows: selected,
+          onChange: trips => setSelectedIds(trips.map(({ id }) => id)),
+          getName: fullName,
           canSelect: canCancel,
         }}
       />
-      <SelectionBar count={ticked.length} onClear={untick}>
-        <Button onClick={() => setHandingOver(ticked)}>Change driver</Button>
+      <SelectionBar count={selected.length} onClear={clearSelection}>
+        <Button onClick={() => setReassigning(selected)}>Change driver</Button>
         <Button
           variant="light"
           color="bad"
-          onClick={() => setCancelling(ticked)}
+          onClick={() => setCancelling(selected)}
         >
-          Cancel {countOf(ticked.length, 'trip')}
+          Cancel {countOf(selected.length, 'trip')}
         </Button>
       </SelectionBar>
-      {handingOver && (
+      {reassigning && (
         <ChangeDriverDialog
-          trips={handingOver}
-          onChanged={untick}
-          onClose={() => setHandingOver(undefined)}
+          trips={reassigning}
+          onChanged={clearSelection}
+          onClose={() => setReassigning(undefined)}
         />
       )}
       {adding.isOpen && (

@@ -27,7 +27,7 @@ export const tripFormSchema = newTripSchema
   });
 export type TripValues = z.infer<typeof tripFormSchema>;
 
-export function valuesOfTrip(
+export function toTripValues(
   trip: Trip,
   organisation: Organisation
 ): TripValues {
@@ -45,7 +45,7 @@ export function valuesOfTrip(
   };
 }
 
-export const tripOfValues = (
+export const toTripInput = (
   { date, time, shiftOffsetDays, routeId, vehicleId, driverId }: TripValues,
   timezone: string
 ) => ({

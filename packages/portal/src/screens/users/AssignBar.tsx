@@ -1,23 +1,66 @@
 // Gives the selected people a route or a manager, all at once.
 
 import { Button } from '@mantine/core';
-import type { HeldSeat } from '@shiftline/shared/contracts/admin/users';
+import {
+  usersApi,
+  type HeldSeat,
+  type User,
+  type UserFilter,
+} from '@shiftline/shared/contracts/admin/users';
 import { formatNumber } from '@shiftline/shared/rules/counts';
+import { isPassenger } from '@shiftline/shared/rules/roles';
 import { useState } from 'react';
 import { SelectionBar } from '../../components/SelectionBar';
+import { useApiQuery } from '../../hooks/useApi';
 import { AssignDialog, type Assignable } from './AssignDialog';
-import { SeatsLeftDialog } from './SeatsLeftDialog';
-import type { UserSelection } from './useUserSelection';
+import { OldRouteSeatsDialog } from './OldRouteSeatsDialog';
+
+export function useUserSelection(filter: UserFilter, shown: User[]) {
+  const [selected, setSelected] = useState<User[]>([]);
+  // "All" holds for one filter only, so that it never grows unnoticed.
+  const [selectAllKey, setSelectAllKey] = useState<string>();
+  const filterKey = JSON.stringify(filter);
+  const isAll = selectAllKey === filterKey;
+
+  const matching = { ...filter, role: filter.role ?? 'passenger' };
+  const canSelectAll =
+    isAll || (selected.length > 0 && shown.some(isPassenger));
+  const { data: found } = useApiQuery(
+    usersApi.list,
+    { query: { ...matching, pageSize: 1 } },
+    { enabled: canSelectAll }
+  );
+  const total = (canSelectAll && found?.total) || 0;
+
+  function select(users: User[]) {
+    setSelected(users);
+    setSelectAllKey(undefined);
+  }
+
+  return {
+    rows: isAll ? shown.filter(isPassenger) : selected,
+    target: isAll ? { matching } : { userIds: selected.map(({ id }) => id) },
+    count: isAll ? total : selected.length,
+    total,
+    select,
+    selectAll() {
+      setSelected([]);
+      setSelectAllKey(filterKey);
+    },
+  };
+}
+
+type UserSelection = ReturnType<typeof useUserSelection>;
 
 export function AssignBar({ selection }: { selection: UserSelection }) {
-  const { who, count, total } = selection;
-  const clear = () => selection.tick([]);
+  const { target, count, total } = selection;
+  const clear = () => selection.select([]);
   const [assigning, setAssigning] = useState<Assignable | null>(null);
-  const [seatsLeft, setSeatsLeft] = useState<HeldSeat[]>([]);
+  const [oldSeats, setOldSeats] = useState<HeldSeat[]>([]);
 
-  if (seatsLeft.length > 0)
+  if (oldSeats.length > 0)
     return (
-      <SeatsLeftDialog seats={seatsLeft} onClose={() => setSeatsLeft([])} />
+      <OldRouteSeatsDialog seats={oldSeats} onClose={() => setOldSeats([])} />
     );
   return (
     <>
@@ -34,13 +77,13 @@ export function AssignBar({ selection }: { selection: UserSelection }) {
       </SelectionBar>
       {assigning && (
         <AssignDialog
-          what={assigning}
-          who={who}
+          field={assigning}
+          target={target}
           count={count}
           onClose={() => setAssigning(null)}
           onAssigned={seats => {
             clear();
-            setSeatsLeft(seats);
+            setOldSeats(seats);
           }}
         />
       )}

@@ -20,31 +20,31 @@ export type Assignable = 'route' | 'manager';
 const choiceSchema = z.object({ id: idSchema });
 
 interface AssignDialogProps {
-  what: Assignable;
-  who: Pick<Assignment, 'userIds' | 'matching'>;
+  field: Assignable;
+  target: Pick<Assignment, 'userIds' | 'matching'>;
   count: number;
   onAssigned?: (seatsLeftBehind: HeldSeat[]) => void;
   onClose: () => void;
 }
 
 export function AssignDialog({
-  what,
-  who,
+  field,
+  target,
   count,
   onAssigned,
   onClose,
 }: AssignDialogProps) {
   const assign = useApiMutation(usersApi.assign, {
-    done: ({ assigned }) => `${countPeople(assigned)} assigned`,
+    toast: ({ assigned }) => `${countPeople(assigned)} assigned`,
     timeoutMs: 2 * MINUTE_MS,
   });
   const form = useSchemaForm({
     schema: choiceSchema,
     initialValues: { id: null },
     async onSubmit({ id }) {
-      const change = what === 'route' ? { routeId: id } : { managerId: id };
+      const change = field === 'route' ? { routeId: id } : { managerId: id };
       const { seatsLeftBehind } = await assign.mutateAsync({
-        body: { ...who, ...change },
+        body: { ...target, ...change },
       });
       onClose();
       onAssigned?.(seatsLeftBehind);
@@ -53,12 +53,12 @@ export function AssignDialog({
 
   return (
     <FormDialog
-      title={`Assign a ${what} to ${countPeople(count)}`}
-      submitLabel={`Assign ${what}`}
+      title={`Assign a ${field} to ${countPeople(count)}`}
+      submitLabel={`Assign ${field}`}
       form={form}
       onClose={onClose}
     >
-      {what === 'route' ? (
+      {field === 'route' ? (
         <RoutePicker
           label="Route"
           data-autofocus

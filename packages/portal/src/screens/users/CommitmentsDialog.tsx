@@ -13,7 +13,7 @@ import { QueryView } from '../../components/QueryView';
 import { useApiQuery } from '../../hooks/useApi';
 import { comingTripsPath } from '../setup/ComingTripsLink';
 import { AssignDialog } from './AssignDialog';
-import { TripLines } from './TripLines';
+import { TripLinkList } from './TripLinkList';
 
 interface CommitmentsDialogProps {
   user: User;
@@ -23,15 +23,15 @@ interface CommitmentsDialogProps {
 export function CommitmentsDialog({ user, onClose }: CommitmentsDialogProps) {
   const { id, fullName, active } = user;
   const commitments = useApiQuery(usersApi.commitments, { params: { id } });
-  const [handingOver, setHandingOver] = useState(false);
+  const [reassigning, setReassigning] = useState(false);
   const { team = [], trips = [] } = commitments.data ?? {};
   const tone = active ? 'accent' : 'warning';
 
-  if (handingOver)
+  if (reassigning)
     return (
       <AssignDialog
-        what="manager"
-        who={{ matching: { managerId: id, status: 'active' } }}
+        field="manager"
+        target={{ matching: { managerId: id, status: 'active' } }}
         count={team.length}
         onClose={onClose}
       />
@@ -51,9 +51,9 @@ export function CommitmentsDialog({ user, onClose }: CommitmentsDialogProps) {
             {team.length > 0 && (
               <Banner
                 tone={tone}
-                remedy={{
+                action={{
                   label: 'Reassign team',
-                  onClick: () => setHandingOver(true),
+                  onClick: () => setReassigning(true),
                 }}
               >
                 <Anchor
@@ -73,7 +73,7 @@ export function CommitmentsDialog({ user, onClose }: CommitmentsDialogProps) {
             {timetables > 0 && (
               <Banner
                 tone={tone}
-                remedy={{
+                action={{
                   label: 'Open timetables',
                   to: `/timetables?search=${encodeURIComponent(fullName)}`,
                 }}
@@ -81,11 +81,11 @@ export function CommitmentsDialog({ user, onClose }: CommitmentsDialogProps) {
                 They are the driver in {countOf(timetables, 'timetable')}.
               </Banner>
             )}
-            <TripLines
+            <TripLinkList
               trips={trips}
-              noteOf={trip => `${trip.plate} · ${trip.seatsTaken} booked`}
+              getNote={trip => `${trip.plate} · ${trip.seatsTaken} booked`}
             />
-            <TripLines trips={seats} noteOf={seat => seat.stopName} />
+            <TripLinkList trips={seats} getNote={seat => seat.stopName} />
             {trips.length + seats.length + team.length === 0 && (
               <EmptyState
                 icon={CalendarDays}

@@ -13,7 +13,7 @@ import { QueryView } from '../../components/QueryView';
 import { useApiMutation, useApiQuery } from '../../hooks/useApi';
 import { CommitmentsDialog } from './CommitmentsDialog';
 
-const effectsOf = ({ seats, openRequests }: Commitments) => [
+const accountWarnings = ({ seats, openRequests }: Commitments) => [
   'They are signed out, and can’t sign in again.',
   seats.length > 0 &&
     `Their ${countOf(seats.length, 'coming seat')} will be released.`,
@@ -21,7 +21,7 @@ const effectsOf = ({ seats, openRequests }: Commitments) => [
     `Their ${countOf(openRequests, 'open request')} will be withdrawn.`,
 ];
 
-const looseEndsOf = ({ trips, timetables, team }: Commitments) => [
+const reassignWarnings = ({ trips, timetables, team }: Commitments) => [
   trips.length > 0 &&
     `${countOf(trips.length, 'coming trip')} will need another driver.`,
   timetables > 0 &&
@@ -39,19 +39,19 @@ export function DeactivateDialog({ user, onClose }: DeactivateDialogProps) {
   const params = { id: user.id };
   const commitments = useApiQuery(usersApi.commitments, { params });
   const update = useApiMutation(usersApi.update, {
-    done: `${user.fullName} deactivated`,
+    toast: `${user.fullName} deactivated`,
   });
-  const leavesWork = useRef(false);
-  const [handingOver, setHandingOver] = useState(false);
+  const needsReassigning = useRef(false);
+  const [reassigning, setReassigning] = useState(false);
 
   async function deactivate() {
     await update.mutateAsync({ params, body: { active: false } });
-    leavesWork.current = commitments.data
-      ? looseEndsOf(commitments.data).some(Boolean)
+    needsReassigning.current = commitments.data
+      ? reassignWarnings(commitments.data).some(Boolean)
       : false;
   }
 
-  if (handingOver)
+  if (reassigning)
     return (
       <CommitmentsDialog user={{ ...user, active: false }} onClose={onClose} />
     );
@@ -63,12 +63,14 @@ export function DeactivateDialog({ user, onClose }: DeactivateDialogProps) {
       danger
       loading={commitments.isPending}
       onConfirm={deactivate}
-      onClose={() => (leavesWork.current ? setHandingOver(true) : onClose())}
+      onClose={() =>
+        needsReassigning.current ? setReassigning(true) : onClose()
+      }
     >
       <QueryView query={commitments}>
         {ahead => (
           <List spacing={6}>
-            {[...effectsOf(ahead), ...looseEndsOf(ahead)].map(
+            {[...accountWarnings(ahead), ...reassignWarnings(ahead)].map(
               line => line && <List.Item key={line}>{line}</List.Item>
             )}
             <List.Item>

@@ -14,9 +14,9 @@ import { useOrgTime } from '../../hooks/useOrgTime';
 import { usePagedList } from '../../hooks/usePagedList';
 import { ComingTripsLink } from '../setup/ComingTripsLink';
 import { AccountPill, STATUS_FILTERS } from './AccountPill';
-import { useUserTasks } from './useUserTasks';
+import { useUserActions } from './useUserActions';
 
-function statusOf(driver: Driver) {
+function renderStatus(driver: Driver) {
   if (!driver.active && driver.comingTrips > 0)
     return <StatusPill tone="bad">Deactivated with trips</StatusPill>;
   if (driver.driving) return <StatusPill tone="good">Driving now</StatusPill>;
@@ -25,10 +25,10 @@ function statusOf(driver: Driver) {
 
 export function DriversScreen() {
   const list = usePagedList(usersApi.drivers);
-  const tasks = useUserTasks('driver');
+  const actions = useUserActions('driver');
   const { dayAndTime } = useOrgTime();
 
-  const nextTripOf = ({ nextDepartAt, nextRouteName }: Driver) =>
+  const renderNextTrip = ({ nextDepartAt, nextRouteName }: Driver) =>
     nextDepartAt ? (
       <TwoLines
         plain
@@ -46,7 +46,7 @@ export function DriversScreen() {
       icon={IdCard}
       title="No drivers yet"
       action={
-        <AddButton variant="light" onClick={tasks.add}>
+        <AddButton variant="light" onClick={actions.add}>
           Add your first driver
         </AddButton>
       }
@@ -62,7 +62,7 @@ export function DriversScreen() {
         title="Drivers"
         subtitle="Who drives, and what they drive next"
       >
-        <AddButton onClick={tasks.add}>Add driver</AddButton>
+        <AddButton onClick={actions.add}>Add driver</AddButton>
       </PageHeader>
       <PagedTable<Driver, typeof list.query.sort>
         label="Drivers"
@@ -78,20 +78,20 @@ export function DriversScreen() {
         }
         filteredBy={{ status: list.query.status }}
         empty={empty}
-        onRowClick={tasks.showCommitments}
+        onRowClick={actions.showCommitments}
         columns={[
-          tasks.nameColumn,
-          { title: 'Next trip', sort: 'nextDepartAt', render: nextTripOf },
+          actions.nameColumn,
+          { title: 'Next trip', sort: 'nextDepartAt', render: renderNextTrip },
           {
             title: 'Coming trips',
             sort: 'comingTrips',
             render: driver => <ComingTripsLink of="driver" record={driver} />,
           },
-          { title: 'Status', render: statusOf },
-          tasks.menuColumn,
+          { title: 'Status', render: renderStatus },
+          actions.menuColumn,
         ]}
       />
-      {tasks.dialog}
+      {actions.dialog}
     </>
   );
 }

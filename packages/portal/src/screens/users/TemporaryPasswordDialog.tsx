@@ -64,7 +64,7 @@ export function TemporaryPasswordDialog({
           replaces any password they have, and signs them out everywhere.
         </Text>
       )}
-      <DialogActions failure={issue.error}>
+      <DialogActions error={issue.error}>
         <Button
           variant={password ? 'filled' : 'default'}
           data-autofocus

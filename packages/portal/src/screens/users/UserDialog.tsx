@@ -4,8 +4,10 @@ import {
   Checkbox,
   Input,
   SegmentedControl,
+  Select,
   SimpleGrid,
   TextInput,
+  type SelectProps,
 } from '@mantine/core';
 import {
   userInputSchema,
@@ -14,17 +16,92 @@ import {
   type User,
 } from '@shiftline/shared/contracts/admin/users';
 import type { Role } from '@shiftline/shared/contracts/fields';
+import { routesApi } from '@shiftline/shared/contracts/routes';
 import { isPassenger, ROLE_NAMES } from '@shiftline/shared/rules/roles';
+import { homeSideStops } from '@shiftline/shared/rules/stops';
 import { Banner } from '../../components/Banner';
 import { FormDialog } from '../../components/FormDialog';
 import { useAccount } from '../../context/SessionContext';
 import { changedFields } from '../../helpers/changedFields';
-import { useApiMutation } from '../../hooks/useApi';
+import { useApiMutation, useApiQuery } from '../../hooks/useApi';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { RoutePicker } from '../pickers/RoutePicker';
 import { UserPicker } from '../pickers/UserPicker';
-import { HomeStopPicker } from './HomeStopPicker';
-import { consequencesOf, ROLE_PURPOSES } from './userWords';
+
+const ROLE_DESCRIPTIONS: Record<Role, string> = {
+  rider: 'Books seats and follows the bus in the phone app.',
+  manager: 'Rides too, and approves their team’s extra trips in the phone app.',
+  driver: 'Runs trips and shows the check-in code in the phone app.',
+  admin: 'Can see and change everything in this portal.',
+};
+
+type Identity = Pick<User, 'role' | 'email'>;
+
+/** Empty when the edit has no effect worth a warning. */
+function changeWarning(
+  before: Identity,
+  after: Identity,
+  isSelf: boolean
+): string {
+  const changesRole = before.role !== after.role;
+  return [
+    (changesRole || before.email !== after.email) &&
+      `${isSelf ? 'You' : 'They'} will be signed out everywhere.`,
+    isPassenger(before) &&
+      !isPassenger(after) &&
+      'Their coming seats are released and their open requests withdrawn.',
+    changesRole &&
+      before.role === 'manager' &&
+      'Their team is left without a manager.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+const useRoute = (id: string | null | undefined) =>
+  useApiQuery(
+    routesApi.get,
+    { params: { id: id ?? '' } },
+    { enabled: Boolean(id) }
+  ).data;
+
+function HomeStopPicker({
+  routeId,
+  value,
+  ...select
+}: SelectProps & { routeId: string | null }) {
+  const route = useRoute(routeId);
+  const pair = useRoute(route?.pairedRouteId);
+  // A home stop may be on either route of the pair.
+  const routes = [route, pair].filter(known => known !== undefined);
+  const routeWithStop = routes.find(({ stops }) =>
+    stops.some(({ id }) => id === value)
+  );
+  const shownRoute =
+    routeWithStop ??
+    routes.find(({ direction }) => direction === 'to_work') ??
+    route;
+
+  return (
+    <Select
+      key={shownRoute?.id}
+      label="Home stop"
+      description="They can change it in the app."
+      placeholder={routeId ? 'Nearest to their home' : 'Choose a route first'}
+      disabled={!routeId}
+      clearable
+      allowDeselect
+      data={(shownRoute ? homeSideStops(shownRoute) : []).map(
+        ({ id, name }) => ({
+          value: id,
+          label: name,
+        })
+      )}
+      value={routeWithStop ? value : null}
+      {...select}
+    />
+  );
+}
 
 const ROLES = (['rider', 'manager', 'driver', 'admin'] as const).map(value => ({
   value,
@@ -46,11 +123,11 @@ export function UserDialog({
 }: UserDialogProps) {
   const self = useAccount();
   const create = useApiMutation(usersApi.create, {
-    done: ({ fullName, noMailbox }) =>
+    toast: ({ fullName, noMailbox }) =>
       `${fullName} added${noMailbox ? '' : ' and invited'}`,
   });
   const update = useApiMutation(usersApi.update, {
-    done: ({ fullName }) => `${fullName} saved`,
+    toast: ({ fullName }) => `${fullName} saved`,
   });
 
   const form = useSchemaForm({
@@ -78,7 +155,7 @@ export function UserDialog({
   });
   const { role, routeId, noMailbox } = form.values;
   const consequences =
-    user && consequencesOf(user, form.values, user.id === self.id);
+    user && changeWarning(user, form.values, user.id === self.id);
   const noun = newRole === 'driver' ? 'driver' : 'user';
 
   return (
@@ -114,7 +191,7 @@ export function UserDialog({
         <Input.Wrapper
           label="Role"
           labelElement="div"
-          description={ROLE_PURPOSES[role]}
+          description={ROLE_DESCRIPTIONS[role]}
         >
           <SegmentedControl
             aria-label="Role"

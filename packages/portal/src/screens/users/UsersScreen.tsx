@@ -1,23 +1,78 @@
 // Everyone with an account.
 
 import { Button } from '@mantine/core';
-import { usersApi, type User } from '@shiftline/shared/contracts/admin/users';
+import {
+  usersApi,
+  type User,
+  type UserFilter,
+} from '@shiftline/shared/contracts/admin/users';
 import { isPassenger, ROLE_NAMES } from '@shiftline/shared/rules/roles';
 import { FileUp } from 'lucide-react';
 import { Link } from 'react-router';
 import { AddButton } from '../../components/AddButton';
+import { FilterSelect } from '../../components/FilterSelect';
 import { PagedTable } from '../../components/PagedTable';
 import { PageHeader } from '../../components/PageHeader';
 import { StatusPill } from '../../components/StatusPill';
 import { TwoLines } from '../../components/TwoLines';
 import { usePagedList } from '../../hooks/usePagedList';
-import { AccountPill } from './AccountPill';
-import { AssignBar } from './AssignBar';
-import { UserFilters } from './UserFilters';
-import { useUserSelection } from './useUserSelection';
-import { useUserTasks } from './useUserTasks';
+import type { QueryChange } from '../../hooks/useUrlQuery';
+import { RouteFilter } from '../pickers/RoutePicker';
+import { UserPicker } from '../pickers/UserPicker';
+import { AccountPill, STATUS_FILTERS } from './AccountPill';
+import { AssignBar, useUserSelection } from './AssignBar';
+import { useUserActions } from './useUserActions';
 
-function routeOf(user: User) {
+interface UserFiltersProps {
+  query: UserFilter;
+  onChange: (change: QueryChange<UserFilter>) => void;
+}
+
+function UserFilters({ query, onChange }: UserFiltersProps) {
+  const withoutRoute = query.routeId === 'none';
+  return (
+    <>
+      <FilterSelect
+        label="Role"
+        options={ROLE_NAMES}
+        value={query.role === 'passenger' ? null : query.role}
+        onChange={role => onChange({ role })}
+      />
+      <FilterSelect
+        label="Status"
+        options={STATUS_FILTERS}
+        value={query.status}
+        onChange={status => onChange({ status })}
+      />
+      <RouteFilter
+        value={withoutRoute ? null : query.routeId}
+        onChange={routeId => onChange({ routeId })}
+      />
+      <Button
+        variant={withoutRoute ? 'filled' : 'default'}
+        aria-pressed={withoutRoute}
+        onClick={() => onChange({ routeId: withoutRoute ? null : 'none' })}
+      >
+        Without a route
+      </Button>
+      {query.managerId && (
+        <UserPicker
+          userRole="manager"
+          aria-label="Team of"
+          leftSection="Team of"
+          leftSectionWidth={76}
+          fz="sm"
+          w={260}
+          clearable
+          value={query.managerId}
+          onChange={managerId => onChange({ managerId })}
+        />
+      )}
+    </>
+  );
+}
+
+function renderRoute(user: User) {
   if (!isPassenger(user)) return null;
   if (!user.routeName) return <StatusPill tone="warning">No route</StatusPill>;
   return (
@@ -31,7 +86,7 @@ function routeOf(user: User) {
 
 export function UsersScreen() {
   const list = usePagedList(usersApi.list);
-  const tasks = useUserTasks('rider');
+  const actions = useUserActions('rider');
   const { search, role, status, routeId, managerId } = list.query;
   const filters = { role, status, routeId, managerId };
   const selection = useUserSelection(
@@ -53,7 +108,7 @@ export function UsersScreen() {
         >
           Import people
         </Button>
-        <AddButton onClick={tasks.add}>Add user</AddButton>
+        <AddButton onClick={actions.add}>Add user</AddButton>
       </PageHeader>
       <PagedTable
         label="Users"
@@ -63,19 +118,19 @@ export function UsersScreen() {
         filteredBy={filters}
         selection={{
           rows: selection.rows,
-          onChange: selection.tick,
-          nameOf: user => user.fullName,
+          onChange: selection.select,
+          getName: user => user.fullName,
           canSelect: isPassenger,
         }}
-        onRowClick={tasks.edit}
+        onRowClick={actions.edit}
         columns={[
-          { ...tasks.nameColumn, width: '28%' },
+          { ...actions.nameColumn, width: '28%' },
           {
             title: 'Role',
             sort: 'role',
             render: user => ROLE_NAMES[user.role],
           },
-          { title: 'Route', sort: 'routeName', render: routeOf },
+          { title: 'Route', sort: 'routeName', render: renderRoute },
           {
             title: 'Manager',
             sort: 'managerName',
@@ -86,11 +141,11 @@ export function UsersScreen() {
             sort: 'lastSignInAt',
             render: user => <AccountPill user={user} />,
           },
-          tasks.menuColumn,
+          actions.menuColumn,
         ]}
       />
       <AssignBar selection={selection} />
-      {tasks.dialog}
+      {actions.dialog}
     </>
   );
 }

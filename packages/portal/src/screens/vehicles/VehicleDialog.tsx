@@ -21,10 +21,10 @@ interface VehicleDialogProps {
 
 export function VehicleDialog({ vehicle, onClose }: VehicleDialogProps) {
   const create = useApiMutation(vehiclesApi.create, {
-    done: ({ plate }) => `${plate} added`,
+    toast: ({ plate }) => `${plate} added`,
   });
   const update = useApiMutation(vehiclesApi.update, {
-    done: ({ plate }) => `${plate} saved`,
+    toast: ({ plate }) => `${plate} saved`,
   });
   const form = useSchemaForm({
     schema: vehicleInputSchema,

@@ -14,14 +14,14 @@ import {
 } from 'lucide-react';
 import { useState } from 'react';
 import { AddButton } from '../../components/AddButton';
+import { ArchivedFilter } from '../../components/ArchivedFilter';
+import { actionsColumn } from '../../components/DataTable';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedTable } from '../../components/PagedTable';
 import { PageHeader } from '../../components/PageHeader';
-import { actionsColumn } from '../../components/PlainTable';
 import { RowMenu } from '../../components/RowMenu';
-import { ShelfSwitch } from '../../components/ShelfSwitch';
 import { TwoLines } from '../../components/TwoLines';
-import { useAdding } from '../../hooks/useAdding';
+import { useAddDialog } from '../../hooks/useAddDialog';
 import { useApiMutation } from '../../hooks/useApi';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { usePagedList } from '../../hooks/usePagedList';
@@ -32,14 +32,14 @@ import { VehicleDialog } from './VehicleDialog';
 export function VehiclesScreen() {
   const list = usePagedList(vehiclesApi.list);
   const restore = useApiMutation(vehiclesApi.restore, {
-    done: ({ plate }) => `${plate} restored`,
+    toast: ({ plate }) => `${plate} restored`,
   });
   const { dayAndTime } = useOrgTime();
-  const adding = useAdding();
+  const adding = useAddDialog();
   const [editing, setEditing] = useState<Vehicle | null>(null);
   const [removing, setRemoving] = useState<Vehicle | null>(null);
 
-  const menuOf = (vehicle: Vehicle) => (
+  const renderMenu = (vehicle: Vehicle) => (
     <RowMenu
       label={`Actions for ${vehicle.plate}`}
       items={[
@@ -92,7 +92,7 @@ export function VehiclesScreen() {
         list={list}
         searchLabel="Search by plate"
         actions={
-          <ShelfSwitch
+          <ArchivedFilter
             value={list.query.status}
             onChange={status => list.set({ status })}
           />
@@ -133,7 +133,7 @@ export function VehiclesScreen() {
               <ComingTripsLink of="vehicle" record={vehicle} />
             ),
           },
-          actionsColumn(menuOf),
+          actionsColumn(renderMenu),
         ]}
       />
       {adding.isOpen && <VehicleDialog onClose={adding.close} />}

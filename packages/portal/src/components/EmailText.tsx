@@ -1,0 +1,13 @@
+// Text whose email address, if it has to wrap, does so before the @.
+
+export function EmailText({ text }: { text: string }) {
+  const at = text.indexOf('@');
+  if (at < 0) return text;
+  return (
+    <>
+      {text.slice(0, at)}
+      <wbr />
+      {text.slice(at)}
+    </>
+  );
+}

@@ -1,0 +1,18 @@
+// Formats errors, timezones and percentages for display.
+
+import { ApiError, isNoConnection } from '@shiftline/shared/client/apiError';
+
+export function errorMessage(error: unknown): string {
+  if (isNoConnection(error))
+    return 'No connection. Check your network and try again.';
+  return error instanceof ApiError
+    ? error.message
+    : 'Something went wrong. Try again.';
+}
+
+/** "America/New York" */
+export const formatTimezone = (timezone: string) =>
+  timezone.replaceAll('_', ' ');
+
+export const formatPercent = (percent: number | null, digits = 0): string =>
+  percent === null ? '–' : `${Number(percent.toFixed(digits))}%`;

@@ -1,0 +1,19 @@
+// A range's figures, read once each time it is opened.
+
+import {
+  reportsApi,
+  type ReportRange,
+} from '@shiftline/shared/contracts/admin/reports';
+import { MINUTE_MS } from '@shiftline/shared/rules/time';
+import { useQuery } from '@tanstack/react-query';
+import { api } from '../../services/api';
+
+export const useReport = (range: ReportRange) =>
+  useQuery({
+    queryKey: [reportsApi.get.path, range],
+    queryFn: () =>
+      api.call(reportsApi.get, { query: range }, { timeoutMs: MINUTE_MS }),
+    // Every booking refreshes the other pages. A year is too much to add up so often.
+    staleTime: 'static',
+    gcTime: 0,
+  });

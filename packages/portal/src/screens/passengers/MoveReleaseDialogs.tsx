@@ -1,0 +1,107 @@
+// Move the chosen riders to another trip, or release their seats.
+
+import { Select, Text } from '@mantine/core';
+import {
+  adminBookingsApi,
+  seatMoveSchema,
+} from '@shiftline/shared/contracts/admin/bookings';
+import type { AdminPassenger } from '@shiftline/shared/contracts/admin/trips';
+import { countOf } from '@shiftline/shared/rules/counts';
+import { listNames } from '@shiftline/shared/rules/names';
+import { Banner } from '../../components/Banner';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { ErrorBanner } from '../../components/ErrorBanner';
+import { FormDialog } from '../../components/FormDialog';
+import { useAlternativeTrips } from '../../hooks/queries/trips';
+import { useApiMutation } from '../../hooks/useApi';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import {
+  namesWithoutMailbox,
+  NoMailboxWarning,
+} from '../trips/NoMailboxWarning';
+
+interface SeatDialogProps {
+  riders: AdminPassenger[];
+  onClose: () => void;
+}
+
+const toBookingIds = (riders: AdminPassenger[]) =>
+  riders.map(({ bookingId }) => bookingId);
+const riderNames = (riders: AdminPassenger[]) =>
+  listNames(riders.map(({ fullName }) => fullName));
+
+export function MoveRidersDialog({
+  fromTripId,
+  riders,
+  onClose,
+}: SeatDialogProps & { fromTripId: string }) {
+  const count = countOf(riders.length, 'rider');
+  const alternatives = useAlternativeTrips(fromTripId);
+  const options = alternatives.data?.map(({ seatsLeft, ...option }) => ({
+    ...option,
+    disabled: seatsLeft < riders.length,
+  }));
+  const move = useApiMutation(adminBookingsApi.move, {
+    toast: `${count} moved`,
+  });
+  const form = useSchemaForm({
+    schema: seatMoveSchema,
+    initialValues: { bookingIds: toBookingIds(riders), tripId: null },
+    onSubmit: body => move.mutateAsync({ body }).then(onClose),
+  });
+
+  return (
+    <FormDialog
+      title="Move to another trip"
+      submitLabel={`Move ${count}`}
+      form={form}
+      onClose={onClose}
+    >
+      <Text>
+        <b>{riderNames(riders)}</b> will be told of the new pickup.
+      </Text>
+      <Select
+        searchable
+        label="New trip"
+        data-autofocus
+        placeholder="Choose a trip"
+        nothingFoundMessage="No trip found"
+        description="On another route, each rider gets the stop nearest to their own."
+        data={options}
+        {...form.getInputProps('tripId')}
+      />
+      <ErrorBanner error={alternatives.error} />
+      {options?.every(({ disabled }) => disabled) && (
+        <Banner tone="warning">
+          No other trip in this direction has room for {count} on that shift
+          date. Add a trip first.
+        </Banner>
+      )}
+      <NoMailboxWarning names={namesWithoutMailbox(riders)} />
+    </FormDialog>
+  );
+}
+
+export function ReleaseSeatsDialog({ riders, onClose }: SeatDialogProps) {
+  const count = countOf(riders.length, 'seat');
+  const release = useApiMutation(adminBookingsApi.release, {
+    toast: `${count} released`,
+  });
+  return (
+    <ConfirmDialog
+      danger
+      title={`Release ${count}?`}
+      confirmLabel={`Release ${count}`}
+      onConfirm={() =>
+        release.mutateAsync({ body: { bookingIds: toBookingIds(riders) } })
+      }
+      onClose={onClose}
+    >
+      <Text>
+        <b>{riderNames(riders)}</b> will be taken off this trip and told. It
+        won’t count as a no-show.
+      </Text>
+      <NoMailboxWarning names={namesWithoutMailbox(riders)} />
+    </ConfirmDialog>
+  );
+}

@@ -1,0 +1,34 @@
+// What a picker shows: the records that match its search, and the chosen one.
+
+import { useDebouncedValue } from '@mantine/hooks';
+import type { Endpoint } from '@shiftline/shared/contracts/endpoint';
+import { useState } from 'react';
+import type { z } from 'zod';
+import { useApiQuery, type Input } from '../../hooks/useApi';
+
+const PAGE_SIZE = 30;
+const DEBOUNCE_MS = 100;
+
+export function usePickerSearch<List extends Endpoint, Get extends Endpoint>(
+  { list, get }: { list: List; get: Get },
+  id: string | null | undefined,
+  filters?: z.input<List['query']> & object
+) {
+  const [typed, onType] = useState<string | null>(null);
+  const text = typed ?? '';
+  const [search] = useDebouncedValue(text, DEBOUNCE_MS);
+  const query = { ...filters, search, pageSize: PAGE_SIZE };
+  const { data, error: searchError } = useApiQuery(list, {
+    query,
+  } as Input<List>);
+  const { data: chosen, isError: chosenFailed } = useApiQuery(
+    get,
+    { params: { id } } as Input<Get>,
+    {
+      enabled: Boolean(id),
+    }
+  );
+  // With an older search's matches on offer, a quick Enter would pick wrongly.
+  const matches = search === text ? data : undefined;
+  return { typed, onType, matches, searchError, chosen, chosenFailed };
+}

@@ -1,0 +1,54 @@
+// The driver, bus and shift fields that trips and timetables share.
+
+import { Select, SimpleGrid } from '@mantine/core';
+import type { GetInputPropsReturnType } from '@mantine/form';
+import { UserPicker } from '../pickers/UserPicker';
+import { VehiclePicker } from '../pickers/VehiclePicker';
+
+const AUTOMATIC = 'automatic';
+const SHIFTS = [
+  { value: AUTOMATIC, label: 'Automatic' },
+  { value: '-1', label: 'The day before it leaves' },
+  { value: '0', label: 'The day it leaves' },
+  { value: '1', label: 'The day after it leaves' },
+];
+
+interface DriverVehicleFieldsProps {
+  inputProps: (
+    field: 'driverId' | 'vehicleId' | 'shiftOffsetDays'
+  ) => GetInputPropsReturnType;
+  /** What the chosen shift date comes to. Without it the field is left out. */
+  shiftHint?: string;
+}
+
+export function DriverVehicleFields({
+  inputProps,
+  shiftHint,
+}: DriverVehicleFieldsProps) {
+  const shift = inputProps('shiftOffsetDays');
+  return (
+    <>
+      <SimpleGrid cols={{ base: 1, xs: 2 }} spacing="sm">
+        <UserPicker
+          userRole="driver"
+          label="Driver"
+          data-autofocus
+          placeholder="Choose a driver"
+          {...inputProps('driverId')}
+        />
+        <VehiclePicker label="Vehicle" {...inputProps('vehicleId')} />
+      </SimpleGrid>
+      {shiftHint && (
+        <Select
+          label="Shift date"
+          description={shiftHint}
+          data={SHIFTS}
+          value={String(shift.value ?? AUTOMATIC)}
+          onChange={days =>
+            shift.onChange(days === AUTOMATIC ? null : Number(days))
+          }
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,132 @@
+// What an admin can do to one person, from the Users page or the Drivers page.
+
+import { usersApi, type User } from '@shiftline/shared/contracts/admin/users';
+import type { Role } from '@shiftline/shared/contracts/fields';
+import {
+  CalendarDays,
+  KeyRound,
+  Mail,
+  Pencil,
+  UserCheck,
+  UserX,
+} from 'lucide-react';
+import { useState, type ReactNode } from 'react';
+import { actionsColumn } from '../../components/DataTable';
+import { EmailText } from '../../components/EmailText';
+import { RowMenu } from '../../components/RowMenu';
+import { TwoLines } from '../../components/TwoLines';
+import { useAccount } from '../../context/SessionContext';
+import { useAddDialog } from '../../hooks/useAddDialog';
+import { useApiMutation } from '../../hooks/useApi';
+import { CommitmentsDialog } from './CommitmentsDialog';
+import { DeactivateDialog } from './DeactivateDialog';
+import { OldRouteSeatsDialog } from './OldRouteSeatsDialog';
+import { TemporaryPasswordDialog } from './TemporaryPasswordDialog';
+import { UserDialog } from './UserDialog';
+
+function renderEmail({ email, noMailbox }: User) {
+  return (
+    <>
+      <EmailText text={email} />
+      {noMailbox && ' · no mailbox'}
+    </>
+  );
+}
+
+export function useUserActions(newRole: Role) {
+  const self = useAccount();
+  const adding = useAddDialog();
+  const [dialog, show] = useState<ReactNode>(null);
+  const close = () => show(null);
+  const invite = useApiMutation(usersApi.invite, { toast: 'Invitation sent' });
+  const reactivate = useApiMutation(usersApi.update, {
+    toast: ({ fullName }) => `${fullName} can sign in again`,
+  });
+
+  const issuePassword = (user: User) =>
+    show(<TemporaryPasswordDialog user={user} onClose={close} />);
+  const showCommitments = (user: User) =>
+    show(<CommitmentsDialog user={user} onClose={close} />);
+  const deactivate = (user: User) =>
+    show(<DeactivateDialog user={user} onClose={close} />);
+  const edit = (user: User) =>
+    show(
+      <UserDialog
+        user={user}
+        onClose={close}
+        onSaved={({ seatsLeftBehind: seats = [] }) =>
+          seats.length > 0 &&
+          show(<OldRouteSeatsDialog seats={seats} onClose={close} />)
+        }
+      />
+    );
+
+  function renderMenu(user: User) {
+    const { active, noMailbox } = user;
+    const isOtherActive = active && user.id !== self.id;
+    const params = { id: user.id };
+    return (
+      <RowMenu
+        label={`Actions for ${user.fullName}`}
+        items={[
+          { label: 'Edit', icon: Pencil, onClick: () => edit(user) },
+          user.role !== 'admin' && {
+            label: 'Coming trips',
+            icon: CalendarDays,
+            onClick: () => showCommitments(user),
+          },
+          active &&
+            !noMailbox && {
+              label: 'Send invitation again',
+              icon: Mail,
+              onClick: () => invite.run({ params }),
+            },
+          isOtherActive && {
+            label: 'Issue temporary password',
+            icon: KeyRound,
+            onClick: () => issuePassword(user),
+          },
+          isOtherActive && {
+            label: 'Deactivate',
+            icon: UserX,
+            danger: true,
+            onClick: () => deactivate(user),
+          },
+          !active && {
+            label: 'Reactivate',
+            icon: UserCheck,
+            onClick: () => reactivate.run({ params, body: { active: true } }),
+          },
+        ]}
+      />
+    );
+  }
+
+  const addDialog = (
+    <UserDialog
+      key="new"
+      newRole={newRole}
+      onClose={adding.close}
+      onSaved={user => user.noMailbox && issuePassword(user)}
+    />
+  );
+
+  return {
+    add: adding.open,
+    edit,
+    showCommitments,
+    dialog: dialog ?? (adding.isOpen && addDialog),
+    nameColumn: {
+      title: 'Name',
+      sort: 'fullName' as const,
+      render: (user: User) => (
+        <TwoLines
+          primary={user.fullName}
+          secondary={renderEmail(user)}
+          onClick={() => edit(user)}
+        />
+      ),
+    },
+    menuColumn: actionsColumn(renderMenu),
+  };
+}
