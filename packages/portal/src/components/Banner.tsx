@@ -1,10 +1,10 @@
 // A tinted line that points something out, with an optional way to act on it.
 
-import { Box, Button, Group, Paper, Text } from '@mantine/core';
+import { Box, Group, Paper, Text } from '@mantine/core';
 import { CircleAlert, CircleCheck, Info, TriangleAlert } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { Link } from 'react-router';
 import type { Tone } from '../theme/theme';
+import { ActionButton, type Action } from './ActionButton';
 
 const ICONS = {
   accent: Info,
@@ -14,38 +14,15 @@ const ICONS = {
   bad: CircleAlert,
 };
 
-type BannerAction = { label: string } & (
-  { to: string } | { onClick: () => void }
-);
-
 interface BannerProps {
   tone: Tone;
-  action?: BannerAction;
-  /** For a control that a remedy can't describe. */
+  action?: Action;
+  /** A custom element in place of `action`. */
   control?: ReactNode;
   children: ReactNode;
 }
 
-function ActionButton({
-  label,
-  tone,
-  ...target
-}: BannerAction & { tone: Tone }) {
-  const button = {
-    variant: 'subtle',
-    color: tone,
-    size: 'xs',
-    fz: 'sm',
-    mr: -8,
-    flex: 'none',
-    children: label,
-  };
-  return 'to' in target ? (
-    <Button component={Link} {...target} {...button} />
-  ) : (
-    <Button {...target} {...button} />
-  );
-}
+const ACTION_STYLE = { variant: 'subtle', size: 'xs', fz: 'sm', mr: -8 };
 
 export function Banner({ tone, action, control, children }: BannerProps) {
   const Icon = ICONS[tone];
@@ -61,7 +38,14 @@ export function Banner({ tone, action, control, children }: BannerProps) {
         <Text component="div" size="sm" flex={1} miw={0} py="sm">
           {children}
         </Text>
-        {action && <ActionButton {...action} tone={tone} />}
+        {action && (
+          <ActionButton
+            {...ACTION_STYLE}
+            color={tone}
+            flex="none"
+            {...action}
+          />
+        )}
         {control && <Box flex="none">{control}</Box>}
       </Group>
     </Paper>

@@ -4,6 +4,8 @@ import { Box, Stack, Text, ThemeIcon } from '@mantine/core';
 import type { LucideIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import type { Tone } from '../theme/theme';
+import { ActionButton, type Action } from './ActionButton';
+import { AddButton } from './AddButton';
 
 const NARROW = {
   maw: 'min(100%, 25rem)',
@@ -14,7 +16,9 @@ interface EmptyStateProps {
   icon: LucideIcon;
   title: string;
   tone?: Tone;
-  action?: ReactNode;
+  action?: Action;
+  /** A custom element in place of `action`. */
+  control?: ReactNode;
   children?: ReactNode;
 }
 
@@ -23,6 +27,7 @@ export function EmptyState({
   title,
   tone = 'accent',
   action,
+  control = action && <ActionButton variant="light" {...action} />,
   children,
 }: EmptyStateProps) {
   return (
@@ -38,7 +43,23 @@ export function EmptyState({
           {children}
         </Text>
       )}
-      {action && <Box mt="sm">{action}</Box>}
+      {control && <Box mt="sm">{control}</Box>}
     </Stack>
   );
+}
+
+interface EmptyListProps extends Pick<EmptyStateProps, 'icon' | 'children'> {
+  noun: string;
+  onAdd: () => void;
+}
+
+/** For a list before its first record. */
+export function EmptyList({ noun, onAdd, ...props }: EmptyListProps) {
+  const button = (
+    <AddButton
+      variant="light"
+      onClick={onAdd}
+    >{`Add your first ${noun}`}</AddButton>
+  );
+  return <EmptyState title={`No ${noun}s yet`} control={button} {...props} />;
 }

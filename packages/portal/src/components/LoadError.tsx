@@ -1,6 +1,5 @@
 // Stands in for something that couldn't be read.
 
-import { Button } from '@mantine/core';
 import { hasCode, isNoConnection } from '@shiftline/shared/client/apiError';
 import { CircleAlert, SearchX, WifiOff } from 'lucide-react';
 import { errorMessage } from '../helpers/format';
@@ -19,11 +18,7 @@ export function LoadError({ error, onRetry }: LoadErrorProps) {
       </EmptyState>
     );
   }
-  const retry = (
-    <Button variant="light" onClick={() => onRetry()}>
-      Try again
-    </Button>
-  );
+  const retry = { label: 'Try again', onClick: () => onRetry() };
   return isNoConnection(error) ? (
     <EmptyState
       icon={WifiOff}

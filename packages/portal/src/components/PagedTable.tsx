@@ -1,6 +1,6 @@
 // A list that the server searches, sorts and pages, with all of its states.
 
-import { Box, Button, Group } from '@mantine/core';
+import { Box, Group } from '@mantine/core';
 import type { Page, PageQuery } from '@shiftline/shared/contracts/paging';
 import { SearchX } from 'lucide-react';
 import type { ReactNode } from 'react';
@@ -48,14 +48,10 @@ export function PagedTable<Row extends object, Sort extends string>({
       icon={SearchX}
       tone="neutral"
       title={`Nothing matches ${isFiltered ? 'these filters' : `“${query.search}”`}`}
-      action={
-        <Button
-          variant="light"
-          onClick={() => set({ ...unfiltered, search: '' })}
-        >
-          {isFiltered ? 'Clear filters' : 'Clear search'}
-        </Button>
-      }
+      action={{
+        label: isFiltered ? 'Clear filters' : 'Clear search',
+        onClick: () => set({ ...unfiltered, search: '' }),
+      }}
     >
       {query.search && 'Check the spelling, or try fewer words.'}
     </EmptyState>

@@ -1,7 +1,13 @@
 // The less common actions on one row.
 
 import { ActionIcon, Menu } from '@mantine/core';
-import { Ellipsis, type LucideIcon } from 'lucide-react';
+import {
+  ArchiveRestore,
+  Ellipsis,
+  Pencil,
+  Trash2,
+  type LucideIcon,
+} from 'lucide-react';
 import { useRef } from 'react';
 
 interface RowAction {
@@ -10,6 +16,10 @@ interface RowAction {
   onClick: () => void;
   danger?: boolean;
 }
+
+export const EDIT = { label: 'Edit', icon: Pencil };
+export const REMOVE = { label: 'Remove', icon: Trash2, danger: true };
+export const RESTORE = { label: 'Restore', icon: ArchiveRestore };
 
 interface RowMenuProps {
   label: string;

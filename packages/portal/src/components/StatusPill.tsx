@@ -3,6 +3,7 @@
 import { Badge } from '@mantine/core';
 import type { ReactNode } from 'react';
 import type { Tone } from '../theme/theme';
+import { TwoLines } from './TwoLines';
 
 interface StatusPillProps {
   tone: Tone;
@@ -24,5 +25,24 @@ export function StatusPill({ tone, children }: StatusPillProps) {
     >
       {children}
     </Badge>
+  );
+}
+
+export interface Status {
+  name: string;
+  tone: Tone;
+}
+
+/** A table cell: the pill, with a remark below it. */
+export function StatusCell({
+  name,
+  tone,
+  remark,
+}: Status & { remark: ReactNode }) {
+  return (
+    <TwoLines
+      primary={<StatusPill tone={tone}>{name}</StatusPill>}
+      secondary={remark}
+    />
   );
 }

@@ -1,5 +1,6 @@
 // Reads and changes server data through a contract's endpoint.
 
+import { randomId } from '@mantine/hooks';
 import type { CallOptions } from '@shiftline/shared/client/apiClient';
 import type {
   Endpoint,
@@ -7,6 +8,8 @@ import type {
   ReplyOf,
 } from '@shiftline/shared/contracts/endpoint';
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import type { z } from 'zod';
 import { toastError, toastSuccess } from '../helpers/toast';
 import { api } from '../services/api';
 import { refreshQueries } from '../services/queryClient';
@@ -35,19 +38,20 @@ export const apiQueryOptions = <E extends Endpoint>(
 });
 
 interface QueryOptions {
-  enabled?: boolean;
   refetchInterval?: number | false;
   /** Shows the last answer while a changed input loads. */
   keepPrevious?: boolean;
 }
 
+/** With a null input it reads nothing. */
 export function useApiQuery<E extends Endpoint>(
   endpoint: E,
-  input: Input<E>,
+  input: Input<E> | null,
   { keepPrevious, ...options }: QueryOptions = {}
 ) {
   return useQuery<ReplyOf<E>>({
-    ...apiQueryOptions(endpoint, input),
+    ...apiQueryOptions(endpoint, input as Input<E>),
+    enabled: input !== null,
     ...(keepPrevious && { placeholderData: keepPreviousData }),
     ...options,
   });
@@ -81,10 +85,27 @@ export function useApiMutation<E extends Endpoint>(
   };
 }
 
+/** Sends one key for as long as it is mounted, so a retry creates no duplicate. */
+export function useIdempotentCall<E extends Endpoint>(
+  endpoint: E,
+  options: MutationOptions<E>
+) {
+  const [idempotencyKey] = useState(randomId);
+  const { mutateAsync } = useApiMutation(endpoint, options);
+  return (body: z.input<E['body']> & object) =>
+    mutateAsync({ body: { ...body, idempotencyKey } } as Input<E>);
+}
+
+/** Reads by id. Without an id it reads nothing. */
+export const useRecord = <E extends Endpoint>(
+  endpoint: E,
+  id: string | null | undefined,
+  options?: QueryOptions
+) =>
+  useApiQuery(endpoint, id ? ({ params: { id } } as Input<E>) : null, options);
+
 /** Ignores cached data, because a form takes its initial values only once. */
 export function useFreshRecord<E extends Endpoint>(endpoint: E, id: string) {
-  const { data, error, refetch, isFetchedAfterMount } = useApiQuery(endpoint, {
-    params: { id },
-  } as Input<E>);
+  const { data, error, refetch, isFetchedAfterMount } = useRecord(endpoint, id);
   return { data: isFetchedAfterMount ? data : undefined, error, refetch };
 }

@@ -18,7 +18,7 @@ export function usePagedList<E extends ListEndpoint>(
   endpoint: E,
   { defaults = {}, params }: ListOptions<E> = {}
 ) {
-  const { query, set } = useUrlQuery<E['query']>(endpoint.query, {
+  const { query, set, bind } = useUrlQuery<E['query']>(endpoint.query, {
     pageSize: PAGE_SIZE,
     ...defaults,
   });
@@ -26,5 +26,5 @@ export function usePagedList<E extends ListEndpoint>(
   const result = useApiQuery(endpoint, input as Input<E>, {
     keepPrevious: true,
   });
-  return { query, set, result };
+  return { query, set, bind, result };
 }

@@ -34,5 +34,12 @@ export function useUrlQuery<Schema extends z.ZodObject>(
     setSearchParams(next, { replace: true });
   }
 
-  return { query, set };
+  /** Binds a filter control to one value of the query. */
+  const bind = <Key extends keyof typeof query>(name: Key) => ({
+    value: query[name],
+    onChange: (value: (typeof query)[Key] | null) =>
+      set({ [name]: value } as QueryChange<typeof query>),
+  });
+
+  return { query, set, bind };
 }

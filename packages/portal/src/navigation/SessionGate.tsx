@@ -10,32 +10,23 @@ import { NewPasswordScreen } from '../screens/auth/NewPasswordScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { Shell } from './Shell';
 
-interface LoadingScreenProps {
-  error: unknown;
-  onRetry: () => void;
-}
-
-function LoadingScreen({ error, onRetry }: LoadingScreenProps) {
-  return (
-    <Center component="main" mih="100dvh">
-      <Box pos="absolute" top={22} left={22}>
-        <Brand caption="Admin portal" />
-      </Box>
-      {error ? (
-        <LoadError error={error} onRetry={onRetry} />
-      ) : (
-        <Loader role="status" aria-label="Loading" />
-      )}
-    </Center>
-  );
-}
-
 export function SessionGate() {
   const { account } = useSession();
   const { error, retry } = useSessionRestore();
 
   if (account === undefined)
-    return <LoadingScreen error={error} onRetry={retry} />;
+    return (
+      <Center component="main" mih="100dvh">
+        <Box pos="absolute" top={22} left={22}>
+          <Brand caption="Admin portal" />
+        </Box>
+        {error ? (
+          <LoadError error={error} onRetry={retry} />
+        ) : (
+          <Loader role="status" aria-label="Loading" />
+        )}
+      </Center>
+    );
   if (account === null) return <SignInScreen />;
   if (account.mustChangePassword) return <NewPasswordScreen />;
   return (

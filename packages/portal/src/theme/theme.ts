@@ -84,11 +84,5 @@ export const theme = createTheme({
       },
     },
     Textarea: { defaultProps: { autosize: true, maxRows: 10 } },
-    Tooltip: {
-      defaultProps: {
-        radius: 'sm',
-        events: { hover: true, focus: true, touch: true },
-      },
-    },
   },
 });

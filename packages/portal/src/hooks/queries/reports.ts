@@ -7,13 +7,13 @@ import {
 import { MINUTE_MS } from '@shiftline/shared/rules/time';
 import { useQuery } from '@tanstack/react-query';
 import { api } from '../../services/api';
+import { FETCH_ONCE } from '../useApi';
 
 export const useReport = (range: ReportRange) =>
   useQuery({
     queryKey: [reportsApi.get.path, range],
     queryFn: () =>
       api.call(reportsApi.get, { query: range }, { timeoutMs: MINUTE_MS }),
-    // Every booking refreshes the other pages. A year is too much to add up so often.
-    staleTime: 'static',
-    gcTime: 0,
+    // Too slow to refetch after every booking, as the other pages do.
+    ...FETCH_ONCE,
   });

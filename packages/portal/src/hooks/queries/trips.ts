@@ -8,14 +8,12 @@ import {
 import { useMutation, useQueries } from '@tanstack/react-query';
 import { api } from '../../services/api';
 import { refreshQueries } from '../../services/queryClient';
-import { apiQueryOptions, FETCH_ONCE, useApiQuery } from '../useApi';
+import { apiQueryOptions, FETCH_ONCE, useRecord } from '../useApi';
 import { useTripNames } from '../useTripNames';
 
 export function useAlternativeTrips(tripId: string) {
   const { optionName } = useTripNames();
-  const { data, error } = useApiQuery(adminTripsApi.alternatives, {
-    params: { id: tripId },
-  });
+  const { data, error } = useRecord(adminTripsApi.alternatives, tripId);
   const options = data?.items.map(trip => ({
     value: trip.id,
     label: optionName(trip, `${trip.seatsLeft} free`),

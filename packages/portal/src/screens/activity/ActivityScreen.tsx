@@ -91,8 +91,7 @@ export function ActivityScreen() {
             <FilterSelect
               label="Subject"
               options={SUBJECTS}
-              value={subject}
-              onChange={chosen => list.set({ subject: chosen })}
+              {...list.bind('subject')}
             />
             {dateFilter('from', 'From')}
             {dateFilter('to', 'Until')}

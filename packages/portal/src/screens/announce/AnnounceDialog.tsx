@@ -1,7 +1,6 @@
 // Where an admin writes an announcement and chooses who gets it.
 
 import { SegmentedControl, Select, Text, Textarea } from '@mantine/core';
-import { randomId } from '@mantine/hooks';
 import {
   announcementsApi,
   announcementSchema,
@@ -11,9 +10,8 @@ import {
 import type { Trip } from '@shiftline/shared/contracts/trips';
 import { countPeople } from '@shiftline/shared/rules/counts';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
-import { useState } from 'react';
 import { FormDialog } from '../../components/FormDialog';
-import { useApiMutation, useApiQuery } from '../../hooks/useApi';
+import { useApiQuery, useIdempotentCall } from '../../hooks/useApi';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useTripNames } from '../../hooks/useTripNames';
@@ -64,8 +62,7 @@ export function AnnounceDialog({
 }: AnnounceDialogProps) {
   const { optionName } = useTripNames();
   const { day } = useOrgTime();
-  const [idempotencyKey] = useState(randomId);
-  const send = useApiMutation(announcementsApi.send, {
+  const send = useIdempotentCall(announcementsApi.send, {
     toast: ({ people }) => `Sent to ${countPeople(people)}`,
   });
   const form = useSchemaForm({
@@ -76,8 +73,7 @@ export function AnnounceDialog({
       routeId: trips.find(({ id }) => id === tripId)?.routeId ?? null,
       message: '',
     },
-    onSubmit: body =>
-      send.mutateAsync({ body: { ...body, idempotencyKey } }).then(onClose),
+    onSubmit: body => send(body).then(onClose),
   });
   const { to, message } = form.values;
   const { data: audience } = announcementsApi.reach.body.safeParse(form.values);

@@ -11,16 +11,14 @@ import { Banner } from '../../components/Banner';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { toastError } from '../../helpers/toast';
 import { useRecheckImport } from '../../hooks/queries/imports';
-import { useApiQuery } from '../../hooks/useApi';
+import { useRecord } from '../../hooks/useApi';
 import classes from './Import.module.css';
 import { dateOrderLabel, KIND_LABELS, readyCount } from './labels';
 import { PickShiftsDialog } from './PickShiftsDialog';
 
 function PickShiftsBanner({ importId }: { importId: string }) {
   const [picking, setPicking] = useState(false);
-  const { data, error } = useApiQuery(importsApi.choices, {
-    params: { id: importId },
-  });
+  const { data, error } = useRecord(importsApi.choices, importId);
   if (!data) return <ErrorBanner error={error} />;
   const waiting = data.items.filter(({ openRows }) => openRows > 0).length;
 

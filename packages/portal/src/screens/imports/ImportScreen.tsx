@@ -18,7 +18,7 @@ import { PagePanel } from '../../components/Panel';
 import { QueryView } from '../../components/QueryView';
 import { StatCards } from '../../components/StatCards';
 import { useRecheckImport } from '../../hooks/queries/imports';
-import { useApiQuery } from '../../hooks/useApi';
+import { useRecord } from '../../hooks/useApi';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { ImportFooter } from './ImportFooter';
 import { ImportNotices } from './ImportNotices';
@@ -59,7 +59,7 @@ function DateQuestionPanel({ importId, question }: DateQuestionPanelProps) {
         icon={CalendarSearch}
         tone="warning"
         title={`Which date is ${question.example}?`}
-        action={answers}
+        control={answers}
       >
         The dates in this file don’t show whether the day or the month comes
         first. Your answer applies to the whole column.
@@ -111,7 +111,7 @@ function ImportBody({ job }: { job: ImportJob }) {
 
 export function ImportScreen() {
   const { id = '' } = useParams();
-  const query = useApiQuery(importsApi.get, { params: { id } });
+  const query = useRecord(importsApi.get, id);
   const { dayAndTime } = useOrgTime();
   const { data: loaded } = query;
 

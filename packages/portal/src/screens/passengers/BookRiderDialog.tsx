@@ -12,7 +12,7 @@ import { boardingStops, defaultStops } from '@shiftline/shared/rules/stops';
 import { timeAtStop } from '@shiftline/shared/rules/trips';
 import { useState } from 'react';
 import { FormDialog } from '../../components/FormDialog';
-import { useApiMutation, useApiQuery } from '../../hooks/useApi';
+import { useApiMutation, useRecord } from '../../hooks/useApi';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { UserPicker } from '../pickers/UserPicker';
@@ -35,7 +35,7 @@ interface BookRiderDialogProps {
 export function BookRiderDialog({ trip, onClose }: BookRiderDialogProps) {
   const { time } = useOrgTime();
   const [rider, setRider] = useState<User>();
-  const { data } = useApiQuery(routesApi.get, { params: { id: trip.routeId } });
+  const { data } = useRecord(routesApi.get, trip.routeId);
   const route = { direction: trip.direction, stops: data?.stops ?? [] };
   const book = useApiMutation(adminBookingsApi.create, {
     toast: `${rider?.fullName} booked`,

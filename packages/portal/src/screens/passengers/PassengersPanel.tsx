@@ -30,10 +30,12 @@ import { EmptyState } from '../../components/EmptyState';
 import { Panel } from '../../components/Panel';
 import { RowMenu } from '../../components/RowMenu';
 import { SelectionBar } from '../../components/SelectionBar';
-import { StatusCell, type Status } from '../../components/StatusCell';
+import { StatusCell, type Status } from '../../components/StatusPill';
 import { TwoLines } from '../../components/TwoLines';
 import { useApiMutation } from '../../hooks/useApi';
+import { useDialog } from '../../hooks/useDialog';
 import { useOrgTime } from '../../hooks/useOrgTime';
+import { useRowSelection } from '../../hooks/useRowSelection';
 import { BookRiderDialog } from './BookRiderDialog';
 import { MoveRidersDialog, ReleaseSeatsDialog } from './MoveReleaseDialogs';
 import classes from './PassengersPanel.module.css';
@@ -91,11 +93,13 @@ const isWaiting = ({ status }: AdminPassenger) => status === 'booked';
 
 export function PassengersPanel({ trip }: { trip: TripRecord }) {
   const columns = usePassengerColumns();
-  const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const [withCancelled, setWithCancelled] = useState(false);
   const [booking, setBooking] = useState(false);
-  const [moving, setMoving] = useState<AdminPassenger[]>();
-  const [releasing, setReleasing] = useState<AdminPassenger[]>();
+  const dialog = useDialog();
+  const move = (riders: AdminPassenger[]) =>
+    dialog.open(MoveRidersDialog, { fromTripId: trip.id, riders });
+  const release = (riders: AdminPassenger[]) =>
+    dialog.open(ReleaseSeatsDialog, { riders });
   const attendance = useApiMutation(boardingApi.setAttendance, {
     toast: ({ fullName }) => `Attendance recorded for ${fullName}`,
   });
@@ -107,9 +111,8 @@ export function PassengersPanel({ trip }: { trip: TripRecord }) {
   );
   const rows = withCancelled ? trip.passengers : seated;
   const cancelledCount = trip.passengers.length - seated.length;
-  const selected = seated.filter(
-    rider => isWaiting(rider) && selectedIds.includes(rider.bookingId)
-  );
+  const selection = useRowSelection(seated, 'bookingId', isWaiting);
+  const selected = selection.rows;
 
   function renderMenu(rider: AdminPassenger) {
     if (rider.status === 'cancelled') return null;
@@ -129,13 +132,13 @@ export function PassengersPanel({ trip }: { trip: TripRecord }) {
             isWaiting(rider) && {
               label: 'Move to another trip',
               icon: ArrowRightLeft,
-              onClick: () => setMoving([rider]),
+              onClick: () => move([rider]),
             },
             isWaiting(rider) && {
               label: 'Release the seat',
               icon: UserMinus,
               danger: true,
-              onClick: () => setReleasing([rider]),
+              onClick: () => release([rider]),
             },
           ]}
         />
@@ -167,14 +170,6 @@ export function PassengersPanel({ trip }: { trip: TripRecord }) {
     </>
   );
 
-  const selection = {
-    rows: selected,
-    onChange: (riders: AdminPassenger[]) =>
-      setSelectedIds(riders.map(({ bookingId }) => bookingId)),
-    getName: ({ fullName }: AdminPassenger) => fullName,
-    canSelect: isWaiting,
-  };
-
   return (
     <Panel title="Passengers" actions={actions} className={classes.panel}>
       {rows.length > 0 ? (
@@ -183,7 +178,11 @@ export function PassengersPanel({ trip }: { trip: TripRecord }) {
           rows={rows}
           rowKey={({ bookingId }) => bookingId}
           columns={[...columns, actionsColumn(renderMenu)]}
-          selection={seated.some(isWaiting) ? selection : undefined}
+          selection={
+            seated.some(isWaiting)
+              ? { ...selection, getName: rider => rider.fullName }
+              : undefined
+          }
         />
       ) : (
         <EmptyState
@@ -203,34 +202,16 @@ export function PassengersPanel({ trip }: { trip: TripRecord }) {
           />
         </div>
       )}
-      <SelectionBar count={selected.length} onClear={() => setSelectedIds([])}>
-        <Button onClick={() => setMoving(selected)}>
-          Move to another trip
-        </Button>
-        <Button
-          variant="light"
-          color="bad"
-          onClick={() => setReleasing(selected)}
-        >
+      <SelectionBar count={selected.length} onClear={selection.clear}>
+        <Button onClick={() => move(selected)}>Move to another trip</Button>
+        <Button variant="light" color="bad" onClick={() => release(selected)}>
           Release
         </Button>
       </SelectionBar>
       {booking && (
         <BookRiderDialog trip={trip} onClose={() => setBooking(false)} />
       )}
-      {moving && (
-        <MoveRidersDialog
-          fromTripId={trip.id}
-          riders={moving}
-          onClose={() => setMoving(undefined)}
-        />
-      )}
-      {releasing && (
-        <ReleaseSeatsDialog
-          riders={releasing}
-          onClose={() => setReleasing(undefined)}
-        />
-      )}
+      {dialog.element}
     </Panel>
   );
 }

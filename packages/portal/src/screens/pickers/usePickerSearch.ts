@@ -4,7 +4,7 @@ import { useDebouncedValue } from '@mantine/hooks';
 import type { Endpoint } from '@shiftline/shared/contracts/endpoint';
 import { useState } from 'react';
 import type { z } from 'zod';
-import { useApiQuery, type Input } from '../../hooks/useApi';
+import { useApiQuery, useRecord, type Input } from '../../hooks/useApi';
 
 const PAGE_SIZE = 30;
 const DEBOUNCE_MS = 100;
@@ -21,13 +21,7 @@ export function usePickerSearch<List extends Endpoint, Get extends Endpoint>(
   const { data, error: searchError } = useApiQuery(list, {
     query,
   } as Input<List>);
-  const { data: chosen, isError: chosenFailed } = useApiQuery(
-    get,
-    { params: { id } } as Input<Get>,
-    {
-      enabled: Boolean(id),
-    }
-  );
+  const { data: chosen, isError: chosenFailed } = useRecord(get, id);
   // With an older search's matches on offer, a quick Enter would pick wrongly.
   const matches = search === text ? data : undefined;
   return { typed, onType, matches, searchError, chosen, chosenFailed };

@@ -98,20 +98,15 @@ function ReportTotals({ totals }: { totals: Figures }) {
 export function ReportsScreen() {
   const { today } = useOrgTime();
   const [from, to] = lastDays(today, 28);
-  const { query: range, set } = useUrlQuery(reportRangeSchema, {
-    from,
-    to,
-  });
+  const url = useUrlQuery(reportRangeSchema, { from, to });
+  const range = url.query;
   const report = useReport(range);
 
   return (
     <>
       <PageHeader title="Reports" subtitle="By the date each trip departs">
-        <RangeField range={range} today={today} onChange={set} />
-        <RouteFilter
-          value={range.routeId}
-          onChange={routeId => set({ routeId })}
-        />
+        <RangeField range={range} today={today} onChange={url.set} />
+        <RouteFilter {...url.bind('routeId')} />
         <ExportMenu range={range} totals={report.data?.totals} />
       </PageHeader>
       <QueryView query={report} fillsPage>

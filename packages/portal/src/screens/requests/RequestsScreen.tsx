@@ -12,16 +12,16 @@ import type {
 import { stageOf, type RequestStage } from '@shiftline/shared/rules/requests';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
 import { Inbox } from 'lucide-react';
-import { useState } from 'react';
 import { Link } from 'react-router';
 import type { Column } from '../../components/DataTable';
 import { EmptyState } from '../../components/EmptyState';
 import { FilterSelect } from '../../components/FilterSelect';
 import { PagedTable } from '../../components/PagedTable';
 import { PageHeader } from '../../components/PageHeader';
-import { StatusCell, type Status } from '../../components/StatusCell';
+import { StatusCell, type Status } from '../../components/StatusPill';
 import { TwoLines } from '../../components/TwoLines';
-import { useApiQuery } from '../../hooks/useApi';
+import { useRequestCounts } from '../../hooks/queries/requests';
+import { useDialog } from '../../hooks/useDialog';
 import { useNow, useOrgTime } from '../../hooks/useOrgTime';
 import { usePagedList } from '../../hooks/usePagedList';
 import { DecideDialog } from './DecideDialog';
@@ -172,15 +172,13 @@ export function RequestsScreen() {
   const list = usePagedList(adminRequestsApi.list, {
     defaults: { view: 'pending' },
   });
-  const { data: counts } = useApiQuery(adminRequestsApi.counts, undefined);
-  const [opened, setOpened] = useState<{
-    action: RequestAction;
-    request: RequestToReview;
-  }>();
+  const { data: counts } = useRequestCounts();
+  const dialog = useDialog();
   const columns = useRequestColumns((action, request) =>
-    setOpened({ action, request })
+    action === 'schedule'
+      ? dialog.open(ScheduleDialog, { request })
+      : dialog.open(DecideDialog, { request, decision: action })
   );
-  const close = () => setOpened(undefined);
   const { view, status } = list.query;
 
   return (
@@ -220,24 +218,14 @@ export function RequestsScreen() {
             <FilterSelect
               label="Status"
               options={STATUSES}
-              value={status}
-              onChange={chosen => list.set({ status: chosen })}
+              {...list.bind('status')}
             />
           )
         }
         filteredBy={{ status }}
         empty={<EmptyState icon={Inbox} {...EMPTY_STATES[view]} />}
       />
-      {opened &&
-        (opened.action === 'schedule' ? (
-          <ScheduleDialog request={opened.request} onClose={close} />
-        ) : (
-          <DecideDialog
-            request={opened.request}
-            decision={opened.action}
-            onClose={close}
-          />
-        ))}
+      {dialog.element}
     </>
   );
 }

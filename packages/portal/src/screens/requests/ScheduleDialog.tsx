@@ -14,7 +14,7 @@ import { useState } from 'react';
 import { Dialog, DialogActions } from '../../components/Dialog';
 import { QueryView } from '../../components/QueryView';
 import { TwoLines } from '../../components/TwoLines';
-import { useApiMutation, useApiQuery } from '../../hooks/useApi';
+import { useApiMutation, useRecord } from '../../hooks/useApi';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { AddTripDialog } from '../trips/AddTripDialog';
 import { RequestSummary } from './RequestSummary';
@@ -28,8 +28,8 @@ export function ScheduleDialog({ request, onClose }: ScheduleDialogProps) {
   const { timezone, time, dayAndTime } = useOrgTime();
   const [adding, setAdding] = useState(false);
   const { id, routeId } = request;
-  const trips = useApiQuery(adminRequestsApi.trips, { params: { id } });
-  const route = useApiQuery(routesApi.get, { params: { id: routeId } });
+  const trips = useRecord(adminRequestsApi.trips, id);
+  const route = useRecord(routesApi.get, routeId);
   const attach = useApiMutation(adminRequestsApi.attach, {
     toast: `${request.riderName} booked`,
   });

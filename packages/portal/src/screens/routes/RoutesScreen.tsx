@@ -9,27 +9,20 @@ import type { QueryOf } from '@shiftline/shared/contracts/endpoint';
 import { countOf, formatNumber } from '@shiftline/shared/rules/counts';
 import { nameRoute } from '@shiftline/shared/rules/names';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
-import {
-  Archive,
-  ArchiveRestore,
-  Pencil,
-  Route,
-  Trash2,
-  UsersRound,
-} from 'lucide-react';
-import { useState } from 'react';
+import { Archive, Route, UsersRound } from 'lucide-react';
 import { useNavigate } from 'react-router';
 import { AddButton } from '../../components/AddButton';
 import { ArchivedFilter } from '../../components/ArchivedFilter';
 import { actionsColumn, type Column } from '../../components/DataTable';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyList, EmptyState } from '../../components/EmptyState';
 import { FilterSelect } from '../../components/FilterSelect';
 import { PagedTable } from '../../components/PagedTable';
 import { PageHeader } from '../../components/PageHeader';
-import { RowMenu } from '../../components/RowMenu';
+import { EDIT, REMOVE, RESTORE, RowMenu } from '../../components/RowMenu';
 import { StatusPill } from '../../components/StatusPill';
 import { TwoLines } from '../../components/TwoLines';
 import { useApiMutation } from '../../hooks/useApi';
+import { useDialog } from '../../hooks/useDialog';
 import { usePagedList } from '../../hooks/usePagedList';
 import { ComingTripsLink } from '../setup/ComingTripsLink';
 import { RemoveDialog } from '../setup/RemoveDialog';
@@ -94,9 +87,19 @@ export function RoutesScreen() {
   const restore = useApiMutation(adminRoutesApi.restore, {
     toast: route => `${nameRoute(route)} restored`,
   });
-  const [removing, setRemoving] = useState<RouteSummary | null>(null);
+  const dialog = useDialog();
   const add = () => navigate('/routes/new');
   const open = ({ id }: RouteSummary) => navigate(`/routes/${id}`);
+
+  const remove = (route: RouteSummary) =>
+    dialog.open(RemoveDialog, {
+      kind: 'route',
+      name: nameRoute(route),
+      record: route,
+      note:
+        route.riderCount > 0 &&
+        `${countOf(route.riderCount, 'rider')} will be left with ${route.pairedRouteId ? 'only its return route' : 'no route'}.`,
+    });
 
   const renderMenu = (route: RouteSummary) => (
     <RowMenu
@@ -105,24 +108,18 @@ export function RoutesScreen() {
         route.archived
           ? [
               {
-                label: 'Restore',
-                icon: ArchiveRestore,
+                ...RESTORE,
                 onClick: () => restore.run({ params: { id: route.id } }),
               },
             ]
           : [
-              { label: 'Edit', icon: Pencil, onClick: () => open(route) },
+              { ...EDIT, onClick: () => open(route) },
               {
                 label: 'Show its riders',
                 icon: UsersRound,
                 onClick: () => navigate(`/users?routeId=${route.id}`),
               },
-              {
-                label: 'Remove',
-                icon: Trash2,
-                danger: true,
-                onClick: () => setRemoving(route),
-              },
+              { ...REMOVE, onClick: () => remove(route) },
             ]
       }
     />
@@ -134,17 +131,9 @@ export function RoutesScreen() {
         A route that has had trips comes here when you remove it.
       </EmptyState>
     ) : (
-      <EmptyState
-        icon={Route}
-        title="No routes yet"
-        action={
-          <AddButton variant="light" onClick={add}>
-            Add your first route
-          </AddButton>
-        }
-      >
+      <EmptyList icon={Route} noun="route" onAdd={add}>
         Start with the way to work. The way home then takes one click.
-      </EmptyState>
+      </EmptyList>
     );
 
   return (
@@ -163,36 +152,16 @@ export function RoutesScreen() {
           <FilterSelect
             label="Direction"
             options={DIRECTION_NAMES}
-            value={list.query.direction}
-            onChange={direction => list.set({ direction })}
+            {...list.bind('direction')}
           />
         }
         filteredBy={{ direction: list.query.direction }}
-        actions={
-          <ArchivedFilter
-            value={list.query.status}
-            onChange={status => list.set({ status })}
-          />
-        }
+        actions={<ArchivedFilter {...list.bind('status')} />}
         empty={empty}
         onRowClick={open}
         columns={[...ROUTE_COLUMNS, actionsColumn(renderMenu)]}
       />
-      {removing && (
-        <RemoveDialog
-          kind="route"
-          name={nameRoute(removing)}
-          record={removing}
-          onClose={() => setRemoving(null)}
-        >
-          {removing.riderCount > 0 && (
-            <Text>
-              {countOf(removing.riderCount, 'rider')} will be left with{' '}
-              {removing.pairedRouteId ? 'only its return route' : 'no route'}.
-            </Text>
-          )}
-        </RemoveDialog>
-      )}
+      {dialog.element}
     </>
   );
 }

@@ -11,6 +11,7 @@ import { useState } from 'react';
 import { AddButton } from '../../components/AddButton';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Panel } from '../../components/Panel';
+import { useDialog } from '../../hooks/useDialog';
 import { stopPoint, stopTitle, type StopDraft } from './routeDraft';
 import classes from './StopList.module.css';
 import { StopRow } from './StopRow';
@@ -22,7 +23,7 @@ interface ReplaceStopDialogProps {
   stops: StopDraft[];
   seats: number;
   homes: number;
-  onReplace: (replacementKey?: string) => void;
+  onReplace: (chosenKey?: string) => void;
   onClose: () => void;
 }
 
@@ -48,9 +49,7 @@ function ReplaceStopDialog({
   onClose,
 }: ReplaceStopDialogProps) {
   const others = stops.filter(({ key }) => key !== stop.key);
-  const [replacementKey, setReplacementKey] = useState(
-    suggestReplacement(stop, others)
-  );
+  const [chosenKey, setChosenKey] = useState(suggestReplacement(stop, others));
   const getTitle = (draft: StopDraft) => stopTitle(draft, stops.indexOf(draft));
   const uses = [
     seats > 0 && `has ${countOf(seats, 'booking')} on coming trips`,
@@ -62,7 +61,7 @@ function ReplaceStopDialog({
       title={`Remove ${getTitle(stop)}?`}
       confirmLabel="Remove stop"
       danger
-      onConfirm={() => onReplace(replacementKey)}
+      onConfirm={() => onReplace(chosenKey)}
       onClose={onClose}
     >
       <Text>This stop {uses.filter(Boolean).join(' and ')}.</Text>
@@ -73,8 +72,8 @@ function ReplaceStopDialog({
           value: other.key,
           label: getTitle(other),
         }))}
-        value={replacementKey}
-        onChange={key => setReplacementKey(key ?? replacementKey)}
+        value={chosenKey}
+        onChange={key => setChosenKey(key ?? chosenKey)}
       />
     </ConfirmDialog>
   );
@@ -89,7 +88,7 @@ interface StopListProps {
 export function StopList({ form, editing, saved }: StopListProps) {
   const { stopUse = [], archived = false } = saved ?? {};
   const { stops } = form.values;
-  const [replacing, setReplacing] = useState<StopDraft | null>(null);
+  const dialog = useDialog();
 
   const countUses = ({ key, replaces }: StopDraft) =>
     stopUse
@@ -104,8 +103,9 @@ export function StopList({ form, editing, saved }: StopListProps) {
 
   function remove(stop: StopDraft) {
     const { seats, homes } = countUses(stop);
-    if (seats + homes > 0) setReplacing(stop);
-    else editing.remove(stop);
+    if (seats + homes === 0) return editing.remove(stop);
+    const onReplace = (key?: string) => editing.remove(stop, key);
+    dialog.open(ReplaceStopDialog, { stop, stops, seats, homes, onReplace });
   }
 
   return (
@@ -136,17 +136,7 @@ export function StopList({ form, editing, saved }: StopListProps) {
           A route can have up to {MAX_STOPS} stops.
         </Text>
       )}
-      {replacing && (
-        <ReplaceStopDialog
-          stop={replacing}
-          stops={stops}
-          {...countUses(replacing)}
-          onReplace={replacementKey =>
-            editing.remove(replacing, replacementKey)
-          }
-          onClose={() => setReplacing(null)}
-        />
-      )}
+      {dialog.element}
     </Panel>
   );
 }

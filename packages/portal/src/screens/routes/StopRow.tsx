@@ -8,9 +8,9 @@ import {
   UnstyledButton,
   useMatches,
 } from '@mantine/core';
-import { ArrowDown, ArrowUp, Plus, Trash2 } from 'lucide-react';
+import { ArrowDown, ArrowUp, Plus } from 'lucide-react';
 import { useEffect, useRef } from 'react';
-import { RowMenu } from '../../components/RowMenu';
+import { REMOVE, RowMenu } from '../../components/RowMenu';
 import { StatusPill } from '../../components/StatusPill';
 import { unitSuffix } from '../../components/unitSuffix';
 import { MAX_PASTED_LENGTH } from '../../helpers/coordinates';
@@ -178,12 +178,7 @@ export function StopRow({ readOnly, onRemove, ...fields }: StopRowProps) {
                 icon: Plus,
                 onClick: () => editing.add(index),
               },
-              length > 1 && {
-                label: 'Remove',
-                icon: Trash2,
-                danger: true,
-                onClick: onRemove,
-              },
+              length > 1 && { ...REMOVE, onClick: onRemove },
             ]}
           />
         )}

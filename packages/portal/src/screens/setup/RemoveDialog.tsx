@@ -3,7 +3,6 @@
 import { Text } from '@mantine/core';
 import { adminRoutesApi } from '@shiftline/shared/contracts/admin/routes';
 import { vehiclesApi } from '@shiftline/shared/contracts/admin/vehicles';
-import type { ReactNode } from 'react';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { useApiMutation } from '../../hooks/useApi';
 import { ComingTripsLink } from './ComingTripsLink';
@@ -24,7 +23,7 @@ interface RemoveDialogProps {
   name: string;
   record: { id: string; comingTrips: number };
   onClose: () => void;
-  children?: ReactNode;
+  note?: string | false;
 }
 
 export function RemoveDialog({
@@ -32,7 +31,7 @@ export function RemoveDialog({
   name,
   record,
   onClose,
-  children,
+  note,
 }: RemoveDialogProps) {
   const { endpoint, advice } = KINDS[kind];
   const remove = useApiMutation(endpoint, {
@@ -58,7 +57,7 @@ export function RemoveDialog({
         If it has ever had a trip it is archived: it stays in history and
         reports, and you can restore it. Otherwise it is deleted.
       </Text>
-      {children}
+      {note && <Text>{note}</Text>}
     </ConfirmDialog>
   );
 }

@@ -12,9 +12,7 @@ export function CrashScreen() {
         icon={CircleAlert}
         tone="bad"
         title="This page couldn’t be shown"
-        action={
-          <Button onClick={() => window.location.reload()}>Reload</Button>
-        }
+        control={<Button onClick={() => location.reload()}>Reload</Button>}
       >
         Everything you saved is safe. Check your connection, then reload.
       </EmptyState>

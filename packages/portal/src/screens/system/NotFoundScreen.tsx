@@ -1,8 +1,6 @@
 // An address that leads nowhere.
 
-import { Button } from '@mantine/core';
 import { Signpost } from 'lucide-react';
-import { Link } from 'react-router';
 import { EmptyState } from '../../components/EmptyState';
 import { PageHeader } from '../../components/PageHeader';
 import { PagePanel } from '../../components/Panel';
@@ -15,11 +13,7 @@ export function NotFoundScreen() {
         <EmptyState
           icon={Signpost}
           title="Nothing stops here"
-          action={
-            <Button component={Link} to="/">
-              Go to Today
-            </Button>
-          }
+          action={{ label: 'Go to Today', to: '/', variant: 'filled' }}
         >
           The link may be old or mistyped.
         </EmptyState>

@@ -1,7 +1,6 @@
 // Closes shift dates, after a review of the trips that this cancels.
 
 import { Text, TextInput } from '@mantine/core';
-import { randomId } from '@mantine/hooks';
 import {
   closureFieldsSchema,
   closuresApi,
@@ -11,43 +10,17 @@ import { nameDates } from '@shiftline/shared/rules/names';
 import { addDays } from '@shiftline/shared/rules/time';
 import { useState } from 'react';
 import { FormDialog } from '../../components/FormDialog';
-import { useApiMutation, useApiQuery } from '../../hooks/useApi';
+import { useApiQuery, useIdempotentCall } from '../../hooks/useApi';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { DateRangeFields } from './DateRangeFields';
 import { ReviewDialog } from './ReviewDialog';
 
-interface ReviewClosureDialogProps {
-  body: ClosureFields;
-  onConfirm: () => unknown;
-  onBack: () => void;
-}
-
-function ReviewClosureDialog({
-  body,
-  onConfirm,
-  onBack,
-}: ReviewClosureDialogProps) {
-  const preview = useApiQuery(closuresApi.preview, { body });
-  return (
-    <ReviewDialog
-      title={`Close for ${body.name}?`}
-      confirmLabel="Add closure"
-      cancelLabel="Back"
-      preview={preview}
-      onConfirm={onConfirm}
-      onClose={onBack}
-    >
-      <Text fw={600}>{nameDates(body)}</Text>
-    </ReviewDialog>
-  );
-}
-
 export function ClosureDialog({ onClose }: { onClose: () => void }) {
   const { today } = useOrgTime();
-  const [reviewed, setReviewed] = useState<ClosureFields>();
-  const [idempotencyKey] = useState(randomId);
-  const add = useApiMutation(closuresApi.create, { toast: 'Closure added' });
+  /** The submitted form, while it is under review. */
+  const [body, setBody] = useState<ClosureFields | null>(null);
+  const add = useIdempotentCall(closuresApi.create, { toast: 'Closure added' });
   const form = useSchemaForm({
     schema: closureFieldsSchema,
     initialValues: { name: '', fromDate: addDays(today, 1), untilDate: null },
@@ -55,20 +28,23 @@ export function ClosureDialog({ onClose }: { onClose: () => void }) {
       ...values,
       untilDate: values.untilDate ?? values.fromDate,
     }),
-    onSubmit: setReviewed,
+    onSubmit: setBody,
   });
 
-  if (reviewed)
+  const preview = useApiQuery(closuresApi.preview, body && { body });
+
+  if (body)
     return (
-      <ReviewClosureDialog
-        body={reviewed}
-        onConfirm={() =>
-          add
-            .mutateAsync({ body: { ...reviewed, idempotencyKey } })
-            .then(onClose)
-        }
-        onBack={() => setReviewed(undefined)}
-      />
+      <ReviewDialog
+        title={`Close for ${body.name}?`}
+        confirmLabel="Add closure"
+        cancelLabel="Back"
+        preview={preview}
+        onConfirm={() => add(body).then(onClose)}
+        onClose={() => setBody(null)}
+      >
+        <Text fw={600}>{nameDates(body)}</Text>
+      </ReviewDialog>
     );
 
   return (

@@ -10,10 +10,9 @@ import { nameDates } from '@shiftline/shared/rules/names';
 import { daysBetween } from '@shiftline/shared/rules/time';
 import { CalendarOff, Trash2 } from 'lucide-react';
 import { useState } from 'react';
-import { AddButton } from '../../components/AddButton';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { actionsColumn } from '../../components/DataTable';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyList } from '../../components/EmptyState';
 import { PagedTable } from '../../components/PagedTable';
 import { StatusPill } from '../../components/StatusPill';
 import { TwoLines } from '../../components/TwoLines';
@@ -68,17 +67,9 @@ export function ClosureList({ onAdd }: { onAdd: () => void }) {
           )),
         ]}
         empty={
-          <EmptyState
-            icon={CalendarOff}
-            title="No closures yet"
-            action={
-              <AddButton variant="light" onClick={onAdd}>
-                Add your first closure
-              </AddButton>
-            }
-          >
+          <EmptyList icon={CalendarOff} noun="closure" onAdd={onAdd}>
             Add holidays and shutdowns, and timetables make no trips for them.
-          </EmptyState>
+          </EmptyList>
         }
       />
       {removing && (

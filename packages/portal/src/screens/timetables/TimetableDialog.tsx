@@ -1,7 +1,6 @@
 // Adds a timetable, or changes one after a review of the trips it touches.
 
 import { SimpleGrid, Text } from '@mantine/core';
-import { randomId } from '@mantine/hooks';
 import {
   timetableFieldsSchema,
   timetablesApi,
@@ -15,7 +14,11 @@ import { Banner } from '../../components/Banner';
 import { FormDialog } from '../../components/FormDialog';
 import { useAccount } from '../../context/SessionContext';
 import { changedFields } from '../../helpers/changedFields';
-import { useApiMutation, useApiQuery } from '../../hooks/useApi';
+import {
+  useApiMutation,
+  useApiQuery,
+  useIdempotentCall,
+} from '../../hooks/useApi';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { RoutePicker } from '../pickers/RoutePicker';
@@ -122,8 +125,7 @@ export function TimetableDialog({
   const { today } = useOrgTime();
   const { nightShiftEndsBy } = useAccount().organisation;
   const [edits, setEdits] = useState<Partial<TimetableFields>>();
-  const [idempotencyKey] = useState(randomId);
-  const add = useApiMutation(timetablesApi.create, {
+  const add = useIdempotentCall(timetablesApi.create, {
     toast: 'Timetable added',
   });
   const form = useSchemaForm({
@@ -132,7 +134,7 @@ export function TimetableDialog({
     async onSubmit(input): Promise<void> {
       if (timetable)
         return setEdits(changedFields(form.getInitialValues(), input));
-      await add.mutateAsync({ body: { ...input, idempotencyKey } });
+      await add(input);
       onClose();
     },
   });

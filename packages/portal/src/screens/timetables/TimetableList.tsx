@@ -11,17 +11,16 @@ import { countOf } from '@shiftline/shared/rules/counts';
 import { nameRoute } from '@shiftline/shared/rules/names';
 import { formatDate } from '@shiftline/shared/rules/time';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
-import { CalendarClock, Copy, Pencil, Trash2 } from 'lucide-react';
-import { useState } from 'react';
-import { AddButton } from '../../components/AddButton';
+import { CalendarClock, Copy } from 'lucide-react';
 import { Banner } from '../../components/Banner';
 import { actionsColumn, type Column } from '../../components/DataTable';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyList } from '../../components/EmptyState';
 import { PagedTable } from '../../components/PagedTable';
-import { RowMenu } from '../../components/RowMenu';
+import { EDIT, REMOVE, RowMenu } from '../../components/RowMenu';
 import { StatusPill } from '../../components/StatusPill';
 import { TwoLines } from '../../components/TwoLines';
 import { useApiMutation, useApiQuery } from '../../hooks/useApi';
+import { useDialog } from '../../hooks/useDialog';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { usePagedList } from '../../hooks/usePagedList';
 import { RouteFilter } from '../pickers/RoutePicker';
@@ -153,25 +152,25 @@ function RemoveTimetableDialog({
 export function TimetableList({ onAdd }: { onAdd: () => void }) {
   const list = usePagedList(timetablesApi.list);
   const { today } = useOrgTime();
-  const [editing, setEditing] = useState<Timetable>();
-  const [preset, setPreset] = useState<Partial<TimetableFields>>();
-  const [removing, setRemoving] = useState<Timetable>();
+  const dialog = useDialog();
+  const edit = (timetable: Timetable) =>
+    dialog.open(TimetableDialog, { timetable });
+  const addFrom = (preset: Partial<TimetableFields>) =>
+    dialog.open(TimetableDialog, { preset });
 
   const renderMenu = (timetable: Timetable) => (
     <RowMenu
       label={`Actions for ${timetableName(timetable)}`}
       items={[
-        { label: 'Edit', icon: Pencil, onClick: () => setEditing(timetable) },
+        { ...EDIT, onClick: () => edit(timetable) },
         {
           label: 'Copy to a new timetable',
           icon: Copy,
-          onClick: () => setPreset(copyTimetable(timetable, today)),
+          onClick: () => addFrom(copyTimetable(timetable, today)),
         },
         {
-          label: 'Remove',
-          icon: Trash2,
-          danger: true,
-          onClick: () => setRemoving(timetable),
+          ...REMOVE,
+          onClick: () => dialog.open(RemoveTimetableDialog, { timetable }),
         },
       ]}
     />
@@ -180,51 +179,24 @@ export function TimetableList({ onAdd }: { onAdd: () => void }) {
   return (
     <>
       {Boolean(list.result.data?.total) && (
-        <UnservedRouteBanner onAdd={routeId => setPreset({ routeId })} />
+        <UnservedRouteBanner onAdd={routeId => addFrom({ routeId })} />
       )}
       <PagedTable
         label="Timetables"
         list={list}
         searchLabel="Search by route, driver or plate"
-        filters={
-          <RouteFilter
-            value={list.query.routeId}
-            onChange={routeId => list.set({ routeId })}
-          />
-        }
+        filters={<RouteFilter {...list.bind('routeId')} />}
         filteredBy={{ routeId: list.query.routeId }}
-        onRowClick={setEditing}
-        columns={[...timetableColumns(setEditing), actionsColumn(renderMenu)]}
+        onRowClick={edit}
+        columns={[...timetableColumns(edit), actionsColumn(renderMenu)]}
         empty={
-          <EmptyState
-            icon={CalendarClock}
-            title="No timetables yet"
-            action={
-              <AddButton variant="light" onClick={onAdd}>
-                Add your first timetable
-              </AddButton>
-            }
-          >
+          <EmptyList icon={CalendarClock} noun="timetable" onAdd={onAdd}>
             Set a route, a time and the weekdays once, and its trips are made
             for you, week after week.
-          </EmptyState>
+          </EmptyList>
         }
       />
-      {editing && (
-        <TimetableDialog
-          timetable={editing}
-          onClose={() => setEditing(undefined)}
-        />
-      )}
-      {preset && (
-        <TimetableDialog preset={preset} onClose={() => setPreset(undefined)} />
-      )}
-      {removing && (
-        <RemoveTimetableDialog
-          timetable={removing}
-          onClose={() => setRemoving(undefined)}
-        />
-      )}
+      {dialog.element}
     </>
   );
 }

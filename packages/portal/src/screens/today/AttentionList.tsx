@@ -1,12 +1,13 @@
 // The few things that most need attention, each with the way to mend it.
 
 import { Button } from '@mantine/core';
-import { adminRequestsApi } from '@shiftline/shared/contracts/admin/requests';
 import { NEVER_RAN_WITHIN_DAYS } from '@shiftline/shared/contracts/admin/today';
 import { countOf } from '@shiftline/shared/rules/counts';
 import { useState } from 'react';
+import type { Action } from '../../components/ActionButton';
 import { Banner } from '../../components/Banner';
-import { useApiQuery } from '../../hooks/useApi';
+import { useRequestCounts } from '../../hooks/queries/requests';
+import { useDialog } from '../../hooks/useDialog';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { useTripNames } from '../../hooks/useTripNames';
 import { AnnounceDialog } from '../announce/AnnounceDialog';
@@ -21,9 +22,7 @@ interface AttentionItem {
   id: string;
   headline: string;
   detail: string;
-  action: { label: string } & (
-    { to: string } | { dialog: 'edit' | 'announce'; tripId: string }
-  );
+  action: Action;
 }
 
 const describeWaiting = ({ trip }: BoardRow) =>
@@ -31,23 +30,19 @@ const describeWaiting = ({ trip }: BoardRow) =>
     ? 'Nobody is waiting for it.'
     : `${countOf(trip.seatsTaken - trip.onBoard, 'rider is', 'riders are')} waiting.`;
 
-function useAttentionItems(
-  rows: BoardRow[],
-  neverRan: number
-): AttentionItem[] {
+/** Most urgent first. */
+function useAttentionItems(rows: BoardRow[], neverRan: number) {
+  const dialog = useDialog();
+  const trips = rows.map(({ trip }) => trip);
   const { time } = useOrgTime();
   const { shortName } = useTripNames();
-  const { data: requests } = useApiQuery(adminRequestsApi.counts, undefined);
+  const { data: requests } = useRequestCounts();
 
   const notStarted: AttentionItem[] = [];
   const running: AttentionItem[] = [];
   for (const row of rows) {
     const { trip, condition } = row;
-    const tripItem = (
-      problem: string,
-      detail: string,
-      action: AttentionItem['action']
-    ) => ({
+    const tripItem = (problem: string, detail: string, action: Action) => ({
       id: trip.id,
       headline: `${shortName(trip)} ${problem}.`,
       detail,
@@ -55,9 +50,8 @@ function useAttentionItems(
     });
     const change = {
       label: 'Change driver or bus',
-      dialog: 'edit',
-      tripId: trip.id,
-    } as const;
+      onClick: () => dialog.open(EditTripDialog, { tripId: trip.id }),
+    };
 
     if (!trip.driverActive)
       notStarted.push(
@@ -78,8 +72,8 @@ function useAttentionItems(
       running.push(
         tripItem(`is ${condition.minutes} min late`, describeWaiting(row), {
           label: 'Tell its riders',
-          dialog: 'announce',
-          tripId: trip.id,
+          onClick: () =>
+            dialog.open(AnnounceDialog, { trips, tripId: trip.id }),
         })
       );
     else if (condition.kind === 'signal_lost')
@@ -118,7 +112,7 @@ function useAttentionItems(
     },
   ] as const;
 
-  return [
+  const items = [
     ...notStarted,
     ...running,
     ...backlogs
@@ -130,6 +124,7 @@ function useAttentionItems(
         action,
       })),
   ];
+  return { items, dialog };
 }
 
 const SHOWN_AT_FIRST = 3;
@@ -140,11 +135,8 @@ interface AttentionListProps {
 }
 
 export function AttentionList({ rows, neverRan }: AttentionListProps) {
-  const items = useAttentionItems(rows, neverRan);
+  const { items, dialog } = useAttentionItems(rows, neverRan);
   const [expanded, setExpanded] = useState(false);
-  const [opened, setOpened] =
-    useState<Extract<AttentionItem['action'], { dialog: string }>>();
-  const close = () => setOpened(undefined);
   const shown = expanded ? items : items.slice(0, SHOWN_AT_FIRST);
 
   return (
@@ -152,15 +144,7 @@ export function AttentionList({ rows, neverRan }: AttentionListProps) {
       {items.length > 0 && (
         <section aria-label="Needs attention" className={classes.attention}>
           {shown.map(({ id, headline, detail, action }) => (
-            <Banner
-              key={id}
-              tone="warning"
-              action={
-                'to' in action
-                  ? action
-                  : { label: action.label, onClick: () => setOpened(action) }
-              }
-            >
+            <Banner key={id} tone="warning" action={action}>
               <b>{headline}</b> {detail}
             </Banner>
           ))}
@@ -179,16 +163,7 @@ export function AttentionList({ rows, neverRan }: AttentionListProps) {
           )}
         </section>
       )}
-      {opened?.dialog === 'edit' && (
-        <EditTripDialog tripId={opened.tripId} onClose={close} />
-      )}
-      {opened?.dialog === 'announce' && (
-        <AnnounceDialog
-          trips={rows.map(({ trip }) => trip)}
-          tripId={opened.tripId}
-          onClose={close}
-        />
-      )}
+      {dialog.element}
     </>
   );
 }

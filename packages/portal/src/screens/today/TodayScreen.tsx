@@ -1,13 +1,12 @@
 // The portal's first page: the buses on the road, and what needs attention.
 
 import { Button } from '@mantine/core';
-import { adminRequestsApi } from '@shiftline/shared/contracts/admin/requests';
 import { todayApi, type Today } from '@shiftline/shared/contracts/admin/today';
 import { formatNumber } from '@shiftline/shared/rules/counts';
 import { formatInZone } from '@shiftline/shared/rules/time';
 import { Bus, Megaphone } from 'lucide-react';
 import { useState } from 'react';
-import { Link, useNavigate } from 'react-router';
+import { useNavigate } from 'react-router';
 import { AddButton } from '../../components/AddButton';
 import { EmptyState } from '../../components/EmptyState';
 import { PageHeader } from '../../components/PageHeader';
@@ -16,6 +15,7 @@ import { QueryView } from '../../components/QueryView';
 import { StatCards } from '../../components/StatCards';
 import { formatTimezone } from '../../helpers/format';
 import { LIVE_POLL, useLiveProgress } from '../../hooks/queries/live';
+import { useRequestCounts } from '../../hooks/queries/requests';
 import { useApiQuery } from '../../hooks/useApi';
 import { useNow, useOrgTime } from '../../hooks/useOrgTime';
 import { AnnounceDialog } from '../announce/AnnounceDialog';
@@ -28,7 +28,7 @@ import classes from './TodayScreen.module.css';
 import { TripBoard } from './TripBoard';
 
 function TodayStats({ rows }: { rows: BoardRow[] }) {
-  const { data: requests } = useApiQuery(adminRequestsApi.counts, undefined);
+  const { data: requests } = useRequestCounts();
   const running = rows.filter(({ trip }) => trip.status === 'started');
   const late = running.filter(({ condition }) => condition.kind === 'late');
   const total = (field: 'onBoard' | 'seatsTaken') =>
@@ -81,11 +81,7 @@ function TodayContent({ today, now }: { today: Today; now: number }) {
             title={
               today.tripsToday > 0 ? 'No more trips today' : 'No trips today'
             }
-            action={
-              <Button variant="light" component={Link} to="/trips?view=coming">
-                See coming trips
-              </Button>
-            }
+            action={{ label: 'See coming trips', to: '/trips?view=coming' }}
           >
             Trips appear here on the day, and on a live map once their drivers
             start them.

@@ -1,13 +1,11 @@
 // Adds one trip by hand.
 
-import { randomId } from '@mantine/hooks';
 import {
   adminTripsApi,
   type AdminTrip,
 } from '@shiftline/shared/contracts/admin/trips';
-import { useState } from 'react';
 import { FormDialog } from '../../components/FormDialog';
-import { useApiMutation } from '../../hooks/useApi';
+import { useIdempotentCall } from '../../hooks/useApi';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useTripNames } from '../../hooks/useTripNames';
@@ -28,8 +26,7 @@ export function AddTripDialog({
 }: AddTripDialogProps) {
   const { timezone, today } = useOrgTime();
   const { fullName } = useTripNames();
-  const [idempotencyKey] = useState(randomId);
-  const add = useApiMutation(adminTripsApi.create, {
+  const add = useIdempotentCall(adminTripsApi.create, {
     toast: trip => `Trip added: ${fullName(trip)}`,
   });
   const initialValues: TripValues = {
@@ -44,9 +41,7 @@ export function AddTripDialog({
     schema: tripFormSchema,
     initialValues,
     async onSubmit(values) {
-      const trip = await add.mutateAsync({
-        body: { ...toTripInput(values, timezone), idempotencyKey },
-      });
+      const trip = await add(toTripInput(values, timezone));
       onAdded?.(trip);
       onClose();
     },

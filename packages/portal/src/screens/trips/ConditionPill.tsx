@@ -1,8 +1,7 @@
 // How a trip is doing, in a word or two.
 
 import type { TripCondition } from '@shiftline/shared/rules/tripCondition';
-import type { Status } from '../../components/StatusCell';
-import { StatusPill } from '../../components/StatusPill';
+import { StatusPill, type Status } from '../../components/StatusPill';
 import { useOrgTime } from '../../hooks/useOrgTime';
 
 export const CONDITIONS: Record<TripCondition['kind'], Status> = {

@@ -16,11 +16,7 @@ import { Dialog } from '../../components/Dialog';
 import { FormDialog } from '../../components/FormDialog';
 import { LoadingOrError } from '../../components/QueryView';
 import { useAccount } from '../../context/SessionContext';
-import {
-  useApiMutation,
-  useApiQuery,
-  useFreshRecord,
-} from '../../hooks/useApi';
+import { useApiMutation, useFreshRecord, useRecord } from '../../hooks/useApi';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useTripNames } from '../../hooks/useTripNames';
 import { DisplacedRidersField, type Displaced } from './DisplacedRidersField';
@@ -63,9 +59,7 @@ function EditTripForm({
       onClose();
     },
   });
-  const { data: vehicle } = useApiQuery(vehiclesApi.get, {
-    params: { id: form.values.vehicleId },
-  });
+  const { data: vehicle } = useRecord(vehiclesApi.get, form.values.vehicleId);
   const isTooSmall = vehicle && vehicle.capacity < trip.seatsTaken;
   const riders = trip.passengers.filter(isActive);
 

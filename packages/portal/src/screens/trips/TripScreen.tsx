@@ -26,7 +26,7 @@ import { PageHeader } from '../../components/PageHeader';
 import { Panel } from '../../components/Panel';
 import { QueryView } from '../../components/QueryView';
 import { LIVE_POLL, useLiveProgress } from '../../hooks/queries/live';
-import { useApiQuery } from '../../hooks/useApi';
+import { useRecord } from '../../hooks/useApi';
 import { useNow, useOrgTime } from '../../hooks/useOrgTime';
 import { useTripNames } from '../../hooks/useTripNames';
 import { PassengersPanel } from '../passengers/PassengersPanel';
@@ -128,20 +128,10 @@ function TripPage({ trip }: { trip: TripRecord }) {
   const { timezone } = useOrgTime();
   const { shortName } = useTripNames();
   const now = useNow();
-  const enabled = trip.status === 'started';
-  const { data: fetched } = useApiQuery(
-    trackingApi.progress,
-    { params: { id: trip.id } },
-    { enabled, ...LIVE_POLL }
-  );
-  const { data: route } = useApiQuery(
-    routesApi.get,
-    { params: { id: trip.routeId } },
-    { enabled }
-  );
-  const progress = useLiveProgress(enabled && fetched ? [fetched] : []).get(
-    trip.id
-  );
+  const running = trip.status === 'started' ? trip : undefined;
+  const { data } = useRecord(trackingApi.progress, running?.id, LIVE_POLL);
+  const { data: route } = useRecord(routesApi.get, running?.routeId);
+  const progress = useLiveProgress(data ? [data] : []).get(trip.id);
   const condition = conditionOf(trip, now, progress);
   const formatDeparture = (pattern: string) =>
     formatInZone(trip.departAt, timezone, pattern);
@@ -203,7 +193,7 @@ function TripPage({ trip }: { trip: TripRecord }) {
 
 export function TripScreen() {
   const { id = '' } = useParams();
-  const query = useApiQuery(adminTripsApi.get, { params: { id } }, LIVE_POLL);
+  const query = useRecord(adminTripsApi.get, id, LIVE_POLL);
   return (
     <>
       {!query.data && (

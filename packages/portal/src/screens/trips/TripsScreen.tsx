@@ -14,8 +14,7 @@ import {
   isOpenStatus,
 } from '@shiftline/shared/rules/trips';
 import { Ban, CalendarDays, Pencil } from 'lucide-react';
-import { useState } from 'react';
-import { Link, useNavigate } from 'react-router';
+import { useNavigate } from 'react-router';
 import { AddButton } from '../../components/AddButton';
 import { actionsColumn, type Column } from '../../components/DataTable';
 import { EmptyState } from '../../components/EmptyState';
@@ -28,9 +27,10 @@ import { SelectionBar } from '../../components/SelectionBar';
 import { TwoLines } from '../../components/TwoLines';
 import { formatTimezone } from '../../helpers/format';
 import { useAddDialog } from '../../hooks/useAddDialog';
+import { useDialog } from '../../hooks/useDialog';
 import { useNow, useOrgTime } from '../../hooks/useOrgTime';
+import { useRowSelection } from '../../hooks/useRowSelection';
 import { useTripNames } from '../../hooks/useTripNames';
-import type { QueryChange } from '../../hooks/useUrlQuery';
 import { RouteFilter } from '../pickers/RoutePicker';
 import { UserPicker } from '../pickers/UserPicker';
 import { VehiclePicker } from '../pickers/VehiclePicker';
@@ -96,11 +96,6 @@ function useTripColumns(): Column<AdminTrip, TripListQuery['sort']>[] {
   ];
 }
 
-type Filters = Pick<
-  TripListQuery,
-  'routeId' | 'status' | 'driverId' | 'vehicleId'
->;
-
 const STATUSES: Record<TripFilter, string> = {
   scheduled: CONDITIONS.scheduled.name,
   not_started: CONDITIONS.not_started.name,
@@ -108,45 +103,6 @@ const STATUSES: Record<TripFilter, string> = {
   completed: CONDITIONS.completed.name,
   cancelled: CONDITIONS.cancelled.name,
 };
-
-interface TripFiltersProps {
-  filters: Filters;
-  onChange: (change: QueryChange<Filters>) => void;
-}
-
-/** The driver and vehicle filters appear only when the URL sets them. */
-function TripFilters({ filters, onChange }: TripFiltersProps) {
-  const picker = (field: 'driverId' | 'vehicleId') => ({
-    w: 208,
-    clearable: true,
-    value: filters[field],
-    onChange: (id: string | null) => onChange({ [field]: id }),
-  });
-  return (
-    <>
-      <RouteFilter
-        value={filters.routeId}
-        onChange={routeId => onChange({ routeId })}
-      />
-      <FilterSelect
-        label="Status"
-        options={STATUSES}
-        value={filters.status}
-        onChange={status => onChange({ status })}
-      />
-      {filters.driverId && (
-        <UserPicker
-          aria-label="Driver"
-          userRole="driver"
-          {...picker('driverId')}
-        />
-      )}
-      {filters.vehicleId && (
-        <VehiclePicker aria-label="Vehicle" {...picker('vehicleId')} />
-      )}
-    </>
-  );
-}
 
 const canCancel = ({ status }: AdminTrip) => canBecome(status, 'cancelled');
 
@@ -156,18 +112,16 @@ export function TripsScreen() {
   const { fullName } = useTripNames();
   const columns = useTripColumns();
   const list = useTripList();
-  const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const adding = useAddDialog();
-  const [editing, setEditing] = useState<AdminTrip>();
-  const [cancelling, setCancelling] = useState<AdminTrip[]>();
-  const [reassigning, setReassigning] = useState<AdminTrip[]>();
-  const clearSelection = () => setSelectedIds([]);
+  const dialog = useDialog();
+  const cancel = (trips: AdminTrip[]) =>
+    dialog.open(CancelTripsDialog, { trips });
 
   const { date, routeId, status, driverId, vehicleId } = list.query;
-  // Only rows in view count, so that nothing is cancelled unseen.
-  const selected = (list.result.data?.items ?? []).filter(
-    trip => selectedIds.includes(trip.id) && canCancel(trip)
-  );
+  const selection = useRowSelection(list.result.data?.items, 'id', canCancel);
+  const { rows: selected, clear } = selection;
+  const changeDriver = () =>
+    dialog.open(ChangeDriverDialog, { trips: selected, onChanged: clear });
 
   const renderMenu = (trip: AdminTrip) =>
     isOpenStatus(trip.status) && (
@@ -177,27 +131,52 @@ export function TripsScreen() {
           {
             label: 'Change trip',
             icon: Pencil,
-            onClick: () => setEditing(trip),
+            onClick: () => dialog.open(EditTripDialog, { tripId: trip.id }),
           },
           canCancel(trip) && {
             label: 'Cancel trip',
             icon: Ban,
             danger: true,
-            onClick: () => setCancelling([trip]),
+            onClick: () => cancel([trip]),
           },
         ]}
       />
     );
 
+  // The driver and vehicle filters appear only when the URL sets them.
+  const filters = (
+    <>
+      <RouteFilter {...list.bind('routeId')} />
+      <FilterSelect
+        label="Status"
+        options={STATUSES}
+        {...list.bind('status')}
+      />
+      {driverId && (
+        <UserPicker
+          aria-label="Driver"
+          userRole="driver"
+          w={208}
+          clearable
+          {...list.bind('driverId')}
+        />
+      )}
+      {vehicleId && (
+        <VehiclePicker
+          aria-label="Vehicle"
+          w={208}
+          clearable
+          {...list.bind('vehicleId')}
+        />
+      )}
+    </>
+  );
+
   const empty = (
     <EmptyState
       icon={CalendarDays}
       title="No trips in this period"
-      action={
-        <Button variant="light" component={Link} to="/timetables">
-          Open timetables
-        </Button>
-      }
+      action={{ label: 'Open timetables', to: '/timetables' }}
     >
       Add a single trip, or let a timetable make them every week.
     </EmptyState>
@@ -217,49 +196,22 @@ export function TripsScreen() {
         list={list}
         columns={[...columns, actionsColumn(renderMenu)]}
         searchLabel="Search by route, driver or plate"
-        filters={<TripFilters filters={list.query} onChange={list.set} />}
+        filters={filters}
         filteredBy={{ routeId, status, driverId, vehicleId }}
         empty={empty}
         onRowClick={({ id }) => navigate(`/trips/${id}`)}
-        selection={{
-          rows: selected,
-          onChange: trips => setSelectedIds(trips.map(({ id }) => id)),
-          getName: fullName,
-          canSelect: canCancel,
-        }}
+        selection={{ ...selection, getName: fullName }}
       />
-      <SelectionBar count={selected.length} onClear={clearSelection}>
-        <Button onClick={() => setReassigning(selected)}>Change driver</Button>
-        <Button
-          variant="light"
-          color="bad"
-          onClick={() => setCancelling(selected)}
-        >
+      <SelectionBar count={selected.length} onClear={clear}>
+        <Button onClick={changeDriver}>Change driver</Button>
+        <Button variant="light" color="bad" onClick={() => cancel(selected)}>
           Cancel {countOf(selected.length, 'trip')}
         </Button>
       </SelectionBar>
-      {reassigning && (
-        <ChangeDriverDialog
-          trips={reassigning}
-          onChanged={clearSelection}
-          onClose={() => setReassigning(undefined)}
-        />
-      )}
       {adding.isOpen && (
         <AddTripDialog suggested={{ date, routeId }} onClose={adding.close} />
       )}
-      {editing && (
-        <EditTripDialog
-          tripId={editing.id}
-          onClose={() => setEditing(undefined)}
-        />
-      )}
-      {cancelling && (
-        <CancelTripsDialog
-          trips={cancelling}
-          onClose={() => setCancelling(undefined)}
-        />
-      )}
+      {dialog.element}
     </>
   );
 }

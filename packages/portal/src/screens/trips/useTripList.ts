@@ -28,7 +28,7 @@ export function periodDates({ view, date }: TripPeriod) {
 
 export function useTripList() {
   const { today } = useOrgTime();
-  const { query, set } = useUrlQuery(urlSchema, {
+  const { query, set, bind } = useUrlQuery(urlSchema, {
     date: today,
     pageSize: PAGE_SIZE,
   });
@@ -40,5 +40,5 @@ export function useTripList() {
     { query: { ...filters, ...dates[view] } },
     { keepPrevious: true }
   );
-  return { query, set, result };
+  return { query, set, bind, result };
 }

@@ -12,6 +12,7 @@ import { isPassenger } from '@shiftline/shared/rules/roles';
 import { useState } from 'react';
 import { SelectionBar } from '../../components/SelectionBar';
 import { useApiQuery } from '../../hooks/useApi';
+import { useDialog } from '../../hooks/useDialog';
 import { AssignDialog, type Assignable } from './AssignDialog';
 import { OldRouteSeatsDialog } from './OldRouteSeatsDialog';
 
@@ -27,8 +28,7 @@ export function useUserSelection(filter: UserFilter, shown: User[]) {
     isAll || (selected.length > 0 && shown.some(isPassenger));
   const { data: found } = useApiQuery(
     usersApi.list,
-    { query: { ...matching, pageSize: 1 } },
-    { enabled: canSelectAll }
+    canSelectAll ? { query: { ...matching, pageSize: 1 } } : null
   );
   const total = (canSelectAll && found?.total) || 0;
 
@@ -55,13 +55,15 @@ type UserSelection = ReturnType<typeof useUserSelection>;
 export function AssignBar({ selection }: { selection: UserSelection }) {
   const { target, count, total } = selection;
   const clear = () => selection.select([]);
-  const [assigning, setAssigning] = useState<Assignable | null>(null);
-  const [oldSeats, setOldSeats] = useState<HeldSeat[]>([]);
+  const dialog = useDialog();
+  const assign = (field: Assignable) =>
+    dialog.open(AssignDialog, { field, target, count, onAssigned });
 
-  if (oldSeats.length > 0)
-    return (
-      <OldRouteSeatsDialog seats={oldSeats} onClose={() => setOldSeats([])} />
-    );
+  function onAssigned(seats: HeldSeat[]) {
+    clear();
+    if (seats.length > 0) dialog.open(OldRouteSeatsDialog, { seats });
+  }
+
   return (
     <>
       <SelectionBar count={count} onClear={clear}>
@@ -70,23 +72,12 @@ export function AssignBar({ selection }: { selection: UserSelection }) {
             Select all {formatNumber(total)}
           </Button>
         )}
-        <Button onClick={() => setAssigning('route')}>Assign route</Button>
-        <Button variant="light" onClick={() => setAssigning('manager')}>
+        <Button onClick={() => assign('route')}>Assign route</Button>
+        <Button variant="light" onClick={() => assign('manager')}>
           Assign manager
         </Button>
       </SelectionBar>
-      {assigning && (
-        <AssignDialog
-          field={assigning}
-          target={target}
-          count={count}
-          onClose={() => setAssigning(null)}
-          onAssigned={seats => {
-            clear();
-            setOldSeats(seats);
-          }}
-        />
-      )}
+      {dialog.element}
     </>
   );
 }

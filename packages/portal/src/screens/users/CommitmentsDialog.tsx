@@ -10,7 +10,7 @@ import { Banner } from '../../components/Banner';
 import { Dialog, DialogActions } from '../../components/Dialog';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryView } from '../../components/QueryView';
-import { useApiQuery } from '../../hooks/useApi';
+import { useRecord } from '../../hooks/useApi';
 import { comingTripsPath } from '../setup/ComingTripsLink';
 import { AssignDialog } from './AssignDialog';
 import { TripLinkList } from './TripLinkList';
@@ -22,7 +22,7 @@ interface CommitmentsDialogProps {
 
 export function CommitmentsDialog({ user, onClose }: CommitmentsDialogProps) {
   const { id, fullName, active } = user;
-  const commitments = useApiQuery(usersApi.commitments, { params: { id } });
+  const commitments = useRecord(usersApi.commitments, id);
   const [reassigning, setReassigning] = useState(false);
   const { team = [], trips = [] } = commitments.data ?? {};
   const tone = active ? 'accent' : 'warning';

@@ -4,7 +4,7 @@ import { Text } from '@mantine/core';
 import { usersApi, type Driver } from '@shiftline/shared/contracts/admin/users';
 import { IdCard } from 'lucide-react';
 import { AddButton } from '../../components/AddButton';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyList } from '../../components/EmptyState';
 import { FilterSelect } from '../../components/FilterSelect';
 import { PagedTable } from '../../components/PagedTable';
 import { PageHeader } from '../../components/PageHeader';
@@ -42,18 +42,10 @@ export function DriversScreen() {
     );
 
   const empty = (
-    <EmptyState
-      icon={IdCard}
-      title="No drivers yet"
-      action={
-        <AddButton variant="light" onClick={actions.add}>
-          Add your first driver
-        </AddButton>
-      }
-    >
+    <EmptyList icon={IdCard} noun="driver" onAdd={actions.add}>
       A driver sees their trips in the phone app, and shows the code that riders
       scan to board.
-    </EmptyState>
+    </EmptyList>
   );
 
   return (
@@ -72,8 +64,7 @@ export function DriversScreen() {
           <FilterSelect
             label="Status"
             options={STATUS_FILTERS}
-            value={list.query.status}
-            onChange={status => list.set({ status })}
+            {...list.bind('status')}
           />
         }
         filteredBy={{ status: list.query.status }}

@@ -23,7 +23,7 @@ import { Banner } from '../../components/Banner';
 import { FormDialog } from '../../components/FormDialog';
 import { useAccount } from '../../context/SessionContext';
 import { changedFields } from '../../helpers/changedFields';
-import { useApiMutation, useApiQuery } from '../../hooks/useApi';
+import { useApiMutation, useRecord } from '../../hooks/useApi';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { RoutePicker } from '../pickers/RoutePicker';
 import { UserPicker } from '../pickers/UserPicker';
@@ -58,20 +58,13 @@ function changeWarning(
     .join(' ');
 }
 
-const useRoute = (id: string | null | undefined) =>
-  useApiQuery(
-    routesApi.get,
-    { params: { id: id ?? '' } },
-    { enabled: Boolean(id) }
-  ).data;
-
 function HomeStopPicker({
   routeId,
   value,
   ...select
 }: SelectProps & { routeId: string | null }) {
-  const route = useRoute(routeId);
-  const pair = useRoute(route?.pairedRouteId);
+  const route = useRecord(routesApi.get, routeId).data;
+  const pair = useRecord(routesApi.get, route?.pairedRouteId).data;
   // A home stop may be on either route of the pair.
   const routes = [route, pair].filter(known => known !== undefined);
   const routeWithStop = routes.find(({ stops }) =>

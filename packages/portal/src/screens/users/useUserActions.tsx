@@ -2,22 +2,15 @@
 
 import { usersApi, type User } from '@shiftline/shared/contracts/admin/users';
 import type { Role } from '@shiftline/shared/contracts/fields';
-import {
-  CalendarDays,
-  KeyRound,
-  Mail,
-  Pencil,
-  UserCheck,
-  UserX,
-} from 'lucide-react';
-import { useState, type ReactNode } from 'react';
+import { CalendarDays, KeyRound, Mail, UserCheck, UserX } from 'lucide-react';
 import { actionsColumn } from '../../components/DataTable';
 import { EmailText } from '../../components/EmailText';
-import { RowMenu } from '../../components/RowMenu';
+import { EDIT, RowMenu } from '../../components/RowMenu';
 import { TwoLines } from '../../components/TwoLines';
 import { useAccount } from '../../context/SessionContext';
 import { useAddDialog } from '../../hooks/useAddDialog';
 import { useApiMutation } from '../../hooks/useApi';
+import { useDialog } from '../../hooks/useDialog';
 import { CommitmentsDialog } from './CommitmentsDialog';
 import { DeactivateDialog } from './DeactivateDialog';
 import { OldRouteSeatsDialog } from './OldRouteSeatsDialog';
@@ -36,30 +29,23 @@ function renderEmail({ email, noMailbox }: User) {
 export function useUserActions(newRole: Role) {
   const self = useAccount();
   const adding = useAddDialog();
-  const [dialog, show] = useState<ReactNode>(null);
-  const close = () => show(null);
+  const dialog = useDialog();
   const invite = useApiMutation(usersApi.invite, { toast: 'Invitation sent' });
   const reactivate = useApiMutation(usersApi.update, {
     toast: ({ fullName }) => `${fullName} can sign in again`,
   });
 
   const issuePassword = (user: User) =>
-    show(<TemporaryPasswordDialog user={user} onClose={close} />);
+    dialog.open(TemporaryPasswordDialog, { user });
   const showCommitments = (user: User) =>
-    show(<CommitmentsDialog user={user} onClose={close} />);
-  const deactivate = (user: User) =>
-    show(<DeactivateDialog user={user} onClose={close} />);
+    dialog.open(CommitmentsDialog, { user });
+  const deactivate = (user: User) => dialog.open(DeactivateDialog, { user });
   const edit = (user: User) =>
-    show(
-      <UserDialog
-        user={user}
-        onClose={close}
-        onSaved={({ seatsLeftBehind: seats = [] }) =>
-          seats.length > 0 &&
-          show(<OldRouteSeatsDialog seats={seats} onClose={close} />)
-        }
-      />
-    );
+    dialog.open(UserDialog, {
+      user,
+      onSaved: ({ seatsLeftBehind: seats = [] }) =>
+        seats.length > 0 && dialog.open(OldRouteSeatsDialog, { seats }),
+    });
 
   function renderMenu(user: User) {
     const { active, noMailbox } = user;
@@ -69,7 +55,7 @@ export function useUserActions(newRole: Role) {
       <RowMenu
         label={`Actions for ${user.fullName}`}
         items={[
-          { label: 'Edit', icon: Pencil, onClick: () => edit(user) },
+          { ...EDIT, onClick: () => edit(user) },
           user.role !== 'admin' && {
             label: 'Coming trips',
             icon: CalendarDays,
@@ -115,7 +101,7 @@ export function useUserActions(newRole: Role) {
     add: adding.open,
     edit,
     showCommitments,
-    dialog: dialog ?? (adding.isOpen && addDialog),
+    dialog: dialog.element ?? (adding.isOpen && addDialog),
     nameColumn: {
       title: 'Name',
       sort: 'fullName' as const,

@@ -5,24 +5,18 @@ import {
   vehiclesApi,
   type Vehicle,
 } from '@shiftline/shared/contracts/admin/vehicles';
-import {
-  Archive,
-  ArchiveRestore,
-  BusFront,
-  Pencil,
-  Trash2,
-} from 'lucide-react';
-import { useState } from 'react';
+import { Archive, BusFront } from 'lucide-react';
 import { AddButton } from '../../components/AddButton';
 import { ArchivedFilter } from '../../components/ArchivedFilter';
 import { actionsColumn } from '../../components/DataTable';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyList, EmptyState } from '../../components/EmptyState';
 import { PagedTable } from '../../components/PagedTable';
 import { PageHeader } from '../../components/PageHeader';
-import { RowMenu } from '../../components/RowMenu';
+import { EDIT, REMOVE, RESTORE, RowMenu } from '../../components/RowMenu';
 import { TwoLines } from '../../components/TwoLines';
 import { useAddDialog } from '../../hooks/useAddDialog';
 import { useApiMutation } from '../../hooks/useApi';
+import { useDialog } from '../../hooks/useDialog';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { usePagedList } from '../../hooks/usePagedList';
 import { ComingTripsLink } from '../setup/ComingTripsLink';
@@ -36,26 +30,22 @@ export function VehiclesScreen() {
   });
   const { dayAndTime } = useOrgTime();
   const adding = useAddDialog();
-  const [editing, setEditing] = useState<Vehicle | null>(null);
-  const [removing, setRemoving] = useState<Vehicle | null>(null);
+  const dialog = useDialog();
+  const edit = (vehicle: Vehicle) => dialog.open(VehicleDialog, { vehicle });
+  const remove = (record: Vehicle) =>
+    dialog.open(RemoveDialog, { kind: 'vehicle', name: record.plate, record });
 
   const renderMenu = (vehicle: Vehicle) => (
     <RowMenu
       label={`Actions for ${vehicle.plate}`}
       items={[
-        { label: 'Edit', icon: Pencil, onClick: () => setEditing(vehicle) },
+        { ...EDIT, onClick: () => edit(vehicle) },
         vehicle.archived
           ? {
-              label: 'Restore',
-              icon: ArchiveRestore,
+              ...RESTORE,
               onClick: () => restore.run({ params: { id: vehicle.id } }),
             }
-          : {
-              label: 'Remove',
-              icon: Trash2,
-              danger: true,
-              onClick: () => setRemoving(vehicle),
-            },
+          : { ...REMOVE, onClick: () => remove(vehicle) },
       ]}
     />
   );
@@ -66,17 +56,9 @@ export function VehiclesScreen() {
         A vehicle that has had trips comes here when you remove it.
       </EmptyState>
     ) : (
-      <EmptyState
-        icon={BusFront}
-        title="No vehicles yet"
-        action={
-          <AddButton variant="light" onClick={adding.open}>
-            Add your first vehicle
-          </AddButton>
-        }
-      >
+      <EmptyList icon={BusFront} noun="vehicle" onAdd={adding.open}>
         Each trip needs a vehicle, and its seats limit how many riders can book.
-      </EmptyState>
+      </EmptyList>
     );
 
   return (
@@ -91,23 +73,15 @@ export function VehiclesScreen() {
         label="Vehicles"
         list={list}
         searchLabel="Search by plate"
-        actions={
-          <ArchivedFilter
-            value={list.query.status}
-            onChange={status => list.set({ status })}
-          />
-        }
+        actions={<ArchivedFilter {...list.bind('status')} />}
         empty={empty}
-        onRowClick={vehicle => setEditing(vehicle)}
+        onRowClick={edit}
         columns={[
           {
             title: 'Plate',
             sort: 'plate',
             render: vehicle => (
-              <TwoLines
-                primary={vehicle.plate}
-                onClick={() => setEditing(vehicle)}
-              />
+              <TwoLines primary={vehicle.plate} onClick={() => edit(vehicle)} />
             ),
           },
           {
@@ -137,17 +111,7 @@ export function VehiclesScreen() {
         ]}
       />
       {adding.isOpen && <VehicleDialog onClose={adding.close} />}
-      {editing && (
-        <VehicleDialog vehicle={editing} onClose={() => setEditing(null)} />
-      )}
-      {removing && (
-        <RemoveDialog
-          kind="vehicle"
-          name={removing.plate}
-          record={removing}
-          onClose={() => setRemoving(null)}
-        />
-      )}
+      {dialog.element}
     </>
   );
 }
