@@ -1,4 +1,4 @@
-// Turns a list between what is in use and what has been archived.
+// Switches a list between active and archived records.
 
 import { SegmentedControl } from '@mantine/core';
 

@@ -1,4 +1,4 @@
-// A tinted line that points something out, with an optional way to act on it.
+// A tinted notice with an optional action.
 
 import { Box, Group, Paper, Text } from '@mantine/core';
 import { CircleAlert, CircleCheck, Info, TriangleAlert } from 'lucide-react';

@@ -1,4 +1,4 @@
-// The mark and the name, over a line of context.
+// The logo and product name, with a caption.
 
 import { Box, Group, Text } from '@mantine/core';
 import logo from '../assets/logo.svg';

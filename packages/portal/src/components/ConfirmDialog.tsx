@@ -1,4 +1,4 @@
-// Says what will happen before it happens.
+// A confirmation dialog that shows the action's progress and error.
 
 import { Button, Stack } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
@@ -13,7 +13,7 @@ interface ConfirmDialogProps extends DialogProps {
   danger?: boolean;
   /** Why it can't be done, or `true` when the content already says so. */
   blocked?: ReactNode;
-  /** What will happen isn't known yet. */
+  /** The content is still loading. */
   loading?: boolean;
 }
 

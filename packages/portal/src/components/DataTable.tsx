@@ -11,7 +11,7 @@ export interface Column<Row, Sort extends string = string> {
   render: (row: Row) => ReactNode;
   sort?: Sort;
   width?: number | string;
-  /** Leaves the title to screen readers. */
+  /** Only screen readers get the title. */
   hideTitle?: boolean;
 }
 
@@ -69,7 +69,7 @@ interface TableRowProps<Row> {
   onClick?: (row: Row) => void;
 }
 
-/** False for its own controls, and for menus and dialogs that they opened. */
+/** False for clicks on the row's controls, or in menus and dialogs they opened. */
 const isOnRowItself = ({ target, currentTarget }: MouseEvent) =>
   target instanceof Element &&
   currentTarget.contains(target) &&
@@ -95,7 +95,7 @@ function UnmemoizedRow<Row>({
   );
 }
 
-/** Given the same columns and handler, it is redrawn only when its data differs. */
+/** Compares rows by value, so a live update re-renders only those that changed. */
 const TableRow = memo(
   UnmemoizedRow,
   ({ row: oldRow, ...oldProps }, { row, ...props }) =>
@@ -116,7 +116,7 @@ export interface TableProps<Row, Sort extends string> {
   columns: Column<Row, Sort>[];
   /** The row's `id` unless given. */
   rowKey?: (row: Row) => Key;
-  /** A shortcut for the pointer: the row also needs a link or a button. */
+  /** Mouse only, so the row also needs a link or a button for the keyboard. */
   onRowClick?: (row: Row) => void;
   selection?: Selection<Row>;
 }

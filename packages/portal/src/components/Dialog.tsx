@@ -14,7 +14,7 @@ export interface DialogProps {
 
 export function Dialog({ title, size = 480, onClose, children }: DialogProps) {
   // Mantine returns the focus when a modal closes, but not when it unmounts.
-  // A dialog that replaces another finds the focus back on the first's opener.
+  // When one dialog replaces another, this hands it the first one's opener.
   useEffect(() => {
     const opener = document.activeElement;
     return () => {
@@ -48,7 +48,7 @@ export function Dialog({ title, size = 480, onClose, children }: DialogProps) {
 }
 
 interface DialogActionsProps {
-  /** Why the last try didn't go through. */
+  /** Shown above the buttons. */
   error?: unknown;
   children: ReactNode;
 }

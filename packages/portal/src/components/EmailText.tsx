@@ -1,4 +1,4 @@
-// Text whose email address, if it has to wrap, does so before the @.
+// Text with an email address in it, which may wrap before the @.
 
 export function EmailText({ text }: { text: string }) {
   const at = text.indexOf('@');

@@ -1,4 +1,4 @@
-// Fills a place that has nothing to show, and says what to do next.
+// The placeholder for an empty list or panel, with a next step.
 
 import { Box, Stack, Text, ThemeIcon } from '@mantine/core';
 import type { LucideIcon } from 'lucide-react';

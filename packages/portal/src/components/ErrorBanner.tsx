@@ -1,9 +1,9 @@
-// Why a change didn't go through. Shows nothing without a failure.
+// Shows an error's message, or nothing if there is no error.
 
 import { errorMessage } from '../helpers/format';
 import { Banner } from './Banner';
 
-/** A button drops the focus while it is busy, which would strand the keyboard. */
+/** A loading button loses the focus, and keyboard users would lose their place. */
 function focusIfFocusLost(banner: HTMLElement | null) {
   if (document.activeElement === document.body) banner?.focus();
 }

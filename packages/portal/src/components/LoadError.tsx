@@ -1,4 +1,4 @@
-// Stands in for something that couldn't be read.
+// Shown in place of data that failed to load.
 
 import { hasCode, isNoConnection } from '@shiftline/shared/client/apiError';
 import { CircleAlert, SearchX, WifiOff } from 'lucide-react';

@@ -1,4 +1,4 @@
-// A card with a map on it, drawn by whichever map view was handed in.
+// A card with a map, drawn by the map view from MapViewContext.
 
 import { Paper } from '@mantine/core';
 import type { MapScene } from '@shiftline/shared/look/mapScene';

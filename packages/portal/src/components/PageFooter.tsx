@@ -1,4 +1,4 @@
-// The buttons that end a page's task. They stay in view while it scrolls.
+// A sticky footer for a page's main buttons.
 
 import { Group, Stack } from '@mantine/core';
 import type { ReactNode } from 'react';
@@ -6,7 +6,7 @@ import { ErrorBanner } from './ErrorBanner';
 import classes from './PageFooter.module.css';
 
 interface PageFooterProps {
-  /** Why the last try didn't go through. */
+  /** Shown above the buttons. */
   error: unknown;
   children: ReactNode;
 }

@@ -1,4 +1,4 @@
-// Which part of a list is showing, and the way to the rest.
+// Pagination controls, with the range of rows shown.
 
 import { Group, Pagination, Text } from '@mantine/core';
 import { formatNumber } from '@shiftline/shared/rules/counts';
@@ -14,7 +14,7 @@ interface PagerProps {
 export function Pager({ page, pageSize, total, onChange }: PagerProps) {
   const lastPage = Math.ceil(total / pageSize);
   const goToPage = useEffectEvent(onChange);
-  // The list may have shrunk under this page.
+  // The list may have shrunk so that this page no longer exists.
   useEffect(() => {
     if (page > lastPage) goToPage(lastPage);
   }, [page, lastPage]);

@@ -27,7 +27,7 @@ export function Panel({ title, actions, children, ...paper }: PanelProps) {
   );
 }
 
-/** One that takes the rest of the page's height. */
+/** A panel that fills the rest of the page's height. */
 export function PagePanel({ children }: { children: ReactNode }) {
   return (
     <Panel flex={1} display="flex">

@@ -13,7 +13,7 @@ export interface Loadable<Data> {
 
 interface QueryViewProps<Data> {
   query: Loadable<Data>;
-  /** Nothing frames it, so its loading and failure get a card of their own. */
+  /** Wraps the loading and error states in a PagePanel. */
   fillsPage?: boolean;
   children: (data: Data) => ReactNode;
 }

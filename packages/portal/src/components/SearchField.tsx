@@ -1,4 +1,4 @@
-// A search field that reports once the typing pauses.
+// A debounced search field.
 
 import { TextInput } from '@mantine/core';
 import { useDebouncedCallback } from '@mantine/hooks';
@@ -14,7 +14,7 @@ interface SearchFieldProps {
 }
 
 export function SearchField({ label, value, onChange }: SearchFieldProps) {
-  // While it has the focus, what was typed is ahead of the address.
+  // `value` lags behind the typing, so the field holds its own text until blur.
   const [typed, setTyped] = useState<string | null>(null);
   const debouncedChange = useDebouncedCallback(onChange, DEBOUNCE_MS);
   return (

@@ -1,4 +1,4 @@
-// A select for one record out of more than a page can hold: the server searches.
+// A select whose options come from a search on the server.
 
 import {
   Combobox,
@@ -71,7 +71,7 @@ export function SearchPicker<Item extends { id: string }>({
     if (typed && matches) selectFirstOption();
   }, [typed, matches, selectFirstOption]);
 
-  // Typing replaces the name, also one that arrived after the focus did.
+  // Selects a name that loads after the focus, so that typing replaces it.
   useEffect(() => {
     const field = targetRef.current;
     if (

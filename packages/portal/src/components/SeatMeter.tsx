@@ -1,4 +1,4 @@
-// So many out of so many, with a short bar where there is room for one.
+// A count such as 12/40, with a progress bar on wide screens.
 
 import { Group, Progress } from '@mantine/core';
 

@@ -1,4 +1,4 @@
-// Floats over a list while rows are ticked, with what can be done to them all.
+// The floating bar of bulk actions for a list's selected rows.
 
 import { CloseButton, Group, Paper, Text } from '@mantine/core';
 import { formatNumber } from '@shiftline/shared/rules/counts';

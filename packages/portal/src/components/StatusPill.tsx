@@ -1,4 +1,4 @@
-// A status in a word or two, on its tone's tint.
+// A coloured status badge.
 
 import { Badge } from '@mantine/core';
 import type { ReactNode } from 'react';

@@ -1,4 +1,4 @@
-// A table cell with a name, which may open something, over a quieter detail.
+// A table cell with a primary line, which may be a link, and a secondary one.
 
 import { Anchor, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
@@ -8,7 +8,7 @@ import classes from './TwoLines.module.css';
 interface TwoLinesProps {
   primary: ReactNode;
   secondary?: ReactNode;
-  /** For a cell that isn't the row's name. */
+  /** The primary line isn't bold. */
   plain?: boolean;
   to?: string;
   onClick?: () => void;

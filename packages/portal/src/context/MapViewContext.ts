@@ -1,4 +1,4 @@
-// The map view that the entry point handed in.
+// The map component, which the entry point passes to App.
 
 import type { MapScene } from '@shiftline/shared/look/mapScene';
 import { createContext, use, type ComponentType } from 'react';

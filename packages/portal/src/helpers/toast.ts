@@ -1,4 +1,4 @@
-// Short messages about what just happened.
+// Success and error toasts.
 
 import { notifications } from '@mantine/notifications';
 import { errorMessage } from './format';

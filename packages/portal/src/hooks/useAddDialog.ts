@@ -1,4 +1,4 @@
-// Whether a page's Add dialog is open. It is kept in the address as `?add=1`,
+// Whether a page's Add dialog is open. It is kept in the URL as `?add=1`,
 // so that another page can link straight to it.
 
 import { z } from 'zod';

@@ -17,15 +17,15 @@ import { refreshQueries } from '../services/queryClient';
 export type Input<E extends Endpoint> =
   unknown extends InputOf<E> ? undefined : InputOf<E>;
 
-// The client's argument list depends on E, which is still open here.
+// TypeScript can't resolve the client's argument list for a generic E.
 const call = api.call as <E extends Endpoint>(
   endpoint: E,
   input: Input<E>,
   options?: CallOptions
 ) => Promise<ReplyOf<E>>;
 
-// A read by POST previews a change. It is asked anew each time it is shown, and
-// not again once that change has been made.
+// A query by POST previews a change. It is fetched each time it is shown, and
+// isn't refetched after that change is saved.
 export const FETCH_ONCE = { staleTime: 'static', gcTime: 0 } as const;
 
 export const apiQueryOptions = <E extends Endpoint>(
@@ -39,7 +39,7 @@ export const apiQueryOptions = <E extends Endpoint>(
 
 interface QueryOptions {
   refetchInterval?: number | false;
-  /** Shows the last answer while a changed input loads. */
+  /** Keeps the previous data while a changed input loads. */
   keepPrevious?: boolean;
 }
 
@@ -61,7 +61,7 @@ interface MutationOptions<E extends Endpoint> extends Pick<
   CallOptions,
   'timeoutMs'
 > {
-  /** The toast that confirms it. */
+  /** Shown on success. */
   toast?: string | ((reply: ReplyOf<E>) => string);
 }
 
@@ -74,12 +74,12 @@ export function useApiMutation<E extends Endpoint>(
     onSuccess(reply) {
       if (toast) toastSuccess(typeof toast === 'string' ? toast : toast(reply));
     },
-    // A refusal often means that the page was out of date.
+    // Also after an error, which often means that the page was out of date.
     onSettled: () => void refreshQueries(),
   });
   return {
     ...mutation,
-    /** For a button with no form or dialog to show a refusal in. */
+    /** Shows an error as a toast, for a button outside any form or dialog. */
     run: (input: Input<E>, onDone?: (reply: ReplyOf<E>) => void) =>
       void mutation.mutateAsync(input).then(onDone, toastError),
   };

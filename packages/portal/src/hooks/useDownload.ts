@@ -21,7 +21,7 @@ function saveFile(file: Blob, name: string): void {
   link.href = URL.createObjectURL(file);
   link.download = name;
   link.click();
-  // Safari reads the address some time after the click.
+  // Safari reads the URL some time after the click.
   setTimeout(() => URL.revokeObjectURL(link.href), MINUTE_MS);
 }
 

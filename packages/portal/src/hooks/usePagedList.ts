@@ -1,4 +1,4 @@
-// A list that the server searches, sorts and pages as the address says.
+// A list that the server searches, sorts and pages by the query in the URL.
 
 import type { Endpoint, ParamsOf } from '@shiftline/shared/contracts/endpoint';
 import type { z } from 'zod';

@@ -1,5 +1,5 @@
 // A form that is checked by its contract's schema, and shows the server's
-// refusals in the same places.
+// errors on the same fields.
 
 import { useForm } from '@mantine/form';
 import { ApiError } from '@shiftline/shared/client/apiError';
@@ -23,7 +23,7 @@ export function useSchemaForm<Schema extends z.ZodType, Values extends object>({
   onSubmit,
 }: SchemaFormOptions<Schema, Values>) {
   const [saving, setSaving] = useState(false);
-  /** A failure that no field shows. */
+  /** An error that belongs to no visible field. */
   const [submitError, setSubmitError] = useState<unknown>(null);
   const form = useForm<Values>({ initialValues });
   useUnsavedChanges(form.isDirty);

@@ -1,4 +1,4 @@
-// Keeps a page's filters in its address, so they survive a reload or a link.
+// Keeps a page's filters in its URL, so they survive a reload or a link.
 
 import { useSearchParams } from 'react-router';
 import { z } from 'zod';
@@ -10,7 +10,7 @@ export function useUrlQuery<Schema extends z.ZodObject>(
   defaults: Partial<z.input<Schema>> = {}
 ) {
   const [searchParams, setSearchParams] = useSearchParams();
-  // A mistyped or outdated value gives way to the default.
+  // An invalid value falls back to the default.
   const valid = [...searchParams].filter(
     ([name, value]) =>
       Object.hasOwn(schema.shape, name) &&
@@ -24,7 +24,7 @@ export function useUrlQuery<Schema extends z.ZodObject>(
 
   /** Null or empty clears a value. Any change but the page's returns to page 1. */
   function set(change: QueryChange<z.output<Schema>>) {
-    // The router's copy lags behind two changes made in one moment.
+    // The router's params would be stale for a second change in the same render.
     const next = new URLSearchParams(window.location.search);
     next.delete('page');
     for (const [name, value] of Object.entries(change)) {

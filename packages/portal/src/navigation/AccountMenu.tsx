@@ -1,4 +1,4 @@
-// The admin's own choices: appearance, password and signing out.
+// The account menu: appearance, password and signing out.
 
 import {
   Avatar,
@@ -33,7 +33,7 @@ export interface AccountActions {
   onSignOut: () => void;
 }
 
-/** The shell renders the dialog, because the menu’s drawer may close under it. */
+/** The shell renders the dialog, because the menu's drawer may close under it. */
 export function useAccountActions() {
   const { signOut } = useSession();
   const [opened, setOpened] = useState<'password' | 'signOut'>();

@@ -1,4 +1,4 @@
-// Shows the portal to a signed-in admin and sign-in to anyone else. The address
+// Shows the portal to a signed-in admin and sign-in to anyone else. The URL
 // stays as it is, so a link still leads to its page afterwards.
 
 import { Box, Center, Loader } from '@mantine/core';

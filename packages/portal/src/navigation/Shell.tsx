@@ -25,7 +25,7 @@ export function Shell() {
   const { actions, dialog } = useAccountActions();
   const main = useRef<HTMLElement>(null);
 
-  // A new page starts at its top, for the eye and for the keyboard.
+  // Resets the scroll position and the focus on each new page.
   const { pathname } = useLocation();
   useDidUpdate(() => {
     window.scrollTo(0, 0);

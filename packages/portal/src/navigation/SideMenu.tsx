@@ -1,4 +1,4 @@
-// The way to every page, with the admin's own account at its foot.
+// The navigation links, with the account menu below them.
 
 import {
   BusFront,

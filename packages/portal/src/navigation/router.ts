@@ -1,5 +1,5 @@
-// The portal's addresses. The pages come in one piece, so that they still open
-// while the server is away or after it has been updated.
+// The portal's routes. Pages aren't lazy-loaded, so that they still open
+// while the server is down or after it has been updated.
 
 import { createBrowserRouter, type RouteObject } from 'react-router';
 import { ActivityScreen } from '../screens/activity/ActivityScreen';
@@ -46,7 +46,7 @@ export const router = createBrowserRouter(
       ErrorBoundary: CrashScreen,
       children: [
         {
-          // A page that fails leaves the menu standing.
+          // Keeps the menu on screen when a page crashes.
           ErrorBoundary: CrashScreen,
           children: [...pages, { path: '*', Component: NotFoundScreen }],
         },

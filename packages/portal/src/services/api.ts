@@ -1,4 +1,4 @@
-// The portal's API client, and the sign-in that it carries.
+// The portal's API client, and signing in and out.
 
 import {
   createApiClient,
@@ -45,7 +45,7 @@ export const api: ApiClient = createApiClient({
 
 export const live = createLiveConnection(api);
 
-/** Takes up the sign-in that the cookie holds, if it holds one. */
+/** Restores the session from the refresh cookie, if there is one. */
 export async function resumeSession(): Promise<void> {
   const { session } = await api.call(portalAuthApi.resume);
   if (session) startSession(session);

@@ -27,8 +27,8 @@ let refreshing = false;
 let queued = false;
 
 /**
- * For events, of which a booking rush sends many a second. Refreshes take turns,
- * and rest longer after a page that was slow to read.
+ * For socket events, which can come many times a second. Runs one refresh at a
+ * time, and pauses longer after a slow one.
  */
 export async function refreshThrottled(): Promise<void> {
   queued = true;

@@ -1,4 +1,4 @@
-/* The page itself, and Mantine's parts in our sizes. */
+/* Global styles, and overrides of Mantine's. */
 
 /* A focused control scrolls clear of the bars that stick to the edges. */
 html {

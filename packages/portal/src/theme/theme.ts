@@ -1,4 +1,4 @@
-// Mantine in Shiftline's measures. Its colours come from cssVariables.ts.
+// The Mantine theme: sizes and default props. Colours are in cssVariables.ts.
 
 import { colorsTuple, createTheme, rem } from '@mantine/core';
 import { lightPalette, radius, space } from '@shiftline/shared/look/tokens';

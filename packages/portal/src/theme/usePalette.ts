@@ -1,4 +1,4 @@
-// The current scheme's colours, for what CSS can't reach: maps and charts.
+// The current scheme's colours, for maps, which can't use CSS variables.
 
 import { useComputedColorScheme } from '@mantine/core';
 import { palettes, type Palette } from '@shiftline/shared/look/tokens';

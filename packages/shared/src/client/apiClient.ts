@@ -53,7 +53,7 @@ export interface ApiClient {
     ...rest: CallArguments<E>
   ): Promise<{ file: Blob; disposition: string }>;
   accessToken(): string | null;
-  /** Any number of callers share one renewal. */
+  /** Concurrent callers share one renewal. */
   renewToken(): Promise<void>;
 }
 
@@ -61,7 +61,7 @@ interface ClientOptions {
   baseUrl: string;
   tokens: TokenSource;
   clock?: ServerClock;
-  /** Told after each call whether our server answered it. */
+  /** Called after each request with whether our server answered. */
   onReachable?: (reachable: boolean) => void;
 }
 

@@ -1,4 +1,4 @@
-// Sorts every failed call into a refusal or a missing connection.
+// Turns a failed call into an ApiError: the server's error, or no connection.
 
 import { isAxiosError } from 'axios';
 import { refusalSchema, type RefusalBody } from '../contracts/refusal';
@@ -32,7 +32,7 @@ export const hasCode = (error: unknown, code: string): error is ApiError =>
 export const isNoConnection = (error: unknown): boolean =>
   hasCode(error, NO_CONNECTION.code);
 
-/** The server understood and said no, so trying again changes nothing. */
+/** A 4xx reply, which a retry won't change. */
 export const isRefusal = (error: unknown): error is ApiError =>
   error instanceof ApiError && error.status >= 400 && error.status < 500;
 

@@ -14,7 +14,7 @@ export interface LiveConnection {
     name: Name,
     handler: (data: LiveEvents[Name]) => void
   ): () => void;
-  /** Every connection may follow a gap, so this is the moment to read again. */
+  /** Events may have been missed while disconnected, so callers refetch here. */
   onConnect(handler: () => void): () => void;
 }
 
@@ -25,26 +25,26 @@ export function createLiveConnection(api: ApiClient): LiveConnection {
     forceNew: true,
     auth: send => send({ token: api.accessToken() }),
   });
-  let wanted = false;
+  let shouldConnect = false;
   let attempts = 0;
   let retry: ReturnType<typeof setTimeout> | undefined;
 
-  // socket.io retries a lost link by itself, but not one that the server
-  // turned away, which it does when the token has run out.
-  function renewAndRejoin() {
-    if (!wanted || socket.active) return;
+  // socket.io reconnects after a network failure, but not after the server
+  // rejects the connection, as it does for an expired token.
+  function renewAndReconnect() {
+    if (!shouldConnect || socket.active) return;
     clearTimeout(retry);
     retry = setTimeout(
       () =>
         api.renewToken().then(
-          () => wanted && socket.connect(),
-          (error: unknown) => isUnauthorised(error) || renewAndRejoin()
+          () => shouldConnect && socket.connect(),
+          (error: unknown) => isUnauthorised(error) || renewAndReconnect()
         ),
       attempts++ === 0 ? 0 : RETRY_AFTER_MS
     );
   }
-  socket.on('connect_error', renewAndRejoin);
-  socket.on('disconnect', renewAndRejoin);
+  socket.on('connect_error', renewAndReconnect);
+  socket.on('disconnect', renewAndReconnect);
   socket.on('connect', () => {
     attempts = 0;
   });
@@ -56,13 +56,13 @@ export function createLiveConnection(api: ApiClient): LiveConnection {
 
   return {
     open() {
-      wanted = true;
+      shouldConnect = true;
       attempts = 0;
       if (api.accessToken()) socket.connect();
-      else renewAndRejoin();
+      else renewAndReconnect();
     },
     close() {
-      wanted = false;
+      shouldConnect = false;
       clearTimeout(retry);
       socket.disconnect();
     },

@@ -1,4 +1,4 @@
-// The server's time, as far as its replies tell it. The local clock may be off.
+// Estimates the server's time from its replies, as the local clock may be wrong.
 
 export interface ServerClock {
   now(): number;
@@ -12,8 +12,8 @@ export function createServerClock(savedOffsetMs = 0): ServerClock {
   return {
     now: () => Date.now() + offset,
     offsetMs: () => offset,
-    // The server read its clock between sending and now. Moving only as far as
-    // those bounds demand keeps a slow reply from spoiling a good offset.
+    // The server read its clock between `sentAtMs` and now. Clamping the offset to
+    // that range keeps a slow reply from replacing a more accurate one.
     observe(serverMs, sentAtMs) {
       offset = Math.min(
         Math.max(offset, serverMs - Date.now()),

@@ -1,4 +1,4 @@
-// Carries a marker smoothly to each new point, on any map.
+// Animates a marker to each new point, on any map.
 
 import type { Point } from '../rules/geo';
 
@@ -8,18 +8,21 @@ export function createGlider(start: Point, show: (point: Point) => void) {
   let shown = start;
   const place = (point: Point) => show((shown = point));
 
-  /** Sets off from wherever the marker is. Returns the way to stop it. */
-  return function moveTo(to: Point, glides: boolean): (() => void) | undefined {
+  /** Starts from the marker's current point. Returns a function that cancels it. */
+  return function moveTo(
+    to: Point,
+    animated: boolean
+  ): (() => void) | undefined {
     const from = shown;
     if (from.lat === to.lat && from.lng === to.lng) return;
-    if (!glides) return void place(to);
+    if (!animated) return void place(to);
 
-    let began: number | undefined;
+    let startedAt: number | undefined;
     let frame = requestAnimationFrame(function step(now) {
-      began ??= now;
-      const share = (now - began) / GLIDE_MS;
-      if (share >= 1) return place(to);
-      const eased = share * (2 - share);
+      startedAt ??= now;
+      const progress = (now - startedAt) / GLIDE_MS;
+      if (progress >= 1) return place(to);
+      const eased = progress * (2 - progress);
       place({
         lat: from.lat + (to.lat - from.lat) * eased,
         lng: from.lng + (to.lng - from.lng) * eased,

@@ -1,19 +1,19 @@
-// What a map's camera needs to know of a scene's focus.
+// The camera bounds for a scene's focus points.
 
 import type { Point } from '../rules/geo';
 
 /** About 200 m each way, so that a single point doesn't zoom in all the way. */
-const LEAST_REACH_DEGREES = 0.002;
+const MIN_RADIUS_DEGREES = 0.002;
 
-function spanOf(values: number[]) {
+function paddedRange(values: number[]) {
   const [low, high] = [Math.min(...values), Math.max(...values)];
-  const widening = Math.max(0, LEAST_REACH_DEGREES - (high - low) / 2);
-  return [low - widening, high + widening] as const;
+  const padding = Math.max(0, MIN_RADIUS_DEGREES - (high - low) / 2);
+  return [low - padding, high + padding] as const;
 }
 
 export function boundsOf(focus: Point[]) {
-  const [south, north] = spanOf(focus.map(({ lat }) => lat));
-  const [west, east] = spanOf(focus.map(({ lng }) => lng));
+  const [south, north] = paddedRange(focus.map(({ lat }) => lat));
+  const [west, east] = paddedRange(focus.map(({ lng }) => lng));
   return { north, south, east, west };
 }
 

@@ -1,4 +1,4 @@
-// The map's colours, quiet enough for a route to stand out on them.
+// The base map's colours, muted so that routes stand out.
 
 const light = {
   land: '#E9EFE4',

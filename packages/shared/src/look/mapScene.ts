@@ -1,4 +1,4 @@
-// What a screen asks of a map, whichever map view draws it.
+// The props that every map view takes: lines, markers, focus and handlers.
 
 import type { Point } from '../rules/geo';
 import type { ColourScheme } from './tokens';

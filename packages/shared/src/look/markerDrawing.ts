@@ -5,18 +5,18 @@ import { lightPalette } from './tokens';
 
 const { onFill } = lightPalette;
 
-type Look = Pick<SceneMarker, 'kind' | 'colour' | 'heading'>;
+type MarkerStyle = Pick<SceneMarker, 'kind' | 'colour' | 'heading'>;
 
 /** Higher is drawn on top. */
 export const MARKER_LAYERS = { stop: 1, pin: 2, bus: 3 };
 
-const arrowOf = ({ colour, heading }: Look) =>
+const headingArrow = ({ colour, heading }: MarkerStyle) =>
   heading == null
     ? ''
     : `<path d="M30 0l6.5 9h-13z" fill="${colour}" transform="rotate(${heading} 30 30)"/>`;
 
-function shapeOf(look: Look) {
-  const { kind, colour } = look;
+function markerShape(marker: MarkerStyle) {
+  const { kind, colour } = marker;
   switch (kind) {
     case 'stop':
       return {
@@ -41,7 +41,7 @@ function shapeOf(look: Look) {
         anchorY: 30,
         parts: [
           `<circle cx="30" cy="30" r="30" fill="${colour}" fill-opacity="0.2"/>`,
-          arrowOf(look),
+          headingArrow(marker),
           `<circle cx="30" cy="30" r="18.5" fill="${colour}" stroke="${onFill}" stroke-width="3"/>`,
           `<g fill="none" stroke="${onFill}" stroke-width="1.7" stroke-linecap="round">`,
           '<rect x="23.5" y="22.5" width="13" height="13" rx="2"/>',
@@ -53,8 +53,8 @@ function shapeOf(look: Look) {
 }
 
 /** The marker's point is halfway across the image, `anchorY` from its top. */
-export function drawMarker(look: Look) {
-  const { size, anchorY, parts } = shapeOf(look);
+export function drawMarker(marker: MarkerStyle) {
+  const { size, anchorY, parts } = markerShape(marker);
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}">${parts.join('')}</svg>`;
   return { size, anchorY, svg };
 }

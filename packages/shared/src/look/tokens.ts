@@ -1,4 +1,4 @@
-// Shiftline's colours and measures, for the phone, the portal and mail.
+// Shiftline's colours, spacing and radii, for the phone, the portal and mail.
 
 export const lightPalette = {
   accent: '#0761E0',

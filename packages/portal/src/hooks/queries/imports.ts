@@ -1,4 +1,4 @@
-// The steps of an import. A large sheet takes longer than any other call may.
+// The calls of an import, with a long timeout for large sheets.
 
 import {
   importsApi,
@@ -14,7 +14,7 @@ import { refreshQueries } from '../../services/queryClient';
 
 const LONG_TIMEOUT = { timeoutMs: 5 * MINUTE_MS };
 
-/** It stays pending until the page shows its result. */
+/** Stays pending until the page has refetched, so no stale preview shows. */
 const useImportMutation = <Reply, Input = void>(
   importId: string,
   mutationFn: (input: Input) => Promise<Reply>
@@ -26,7 +26,7 @@ const useImportMutation = <Reply, Input = void>(
     onError: () => void refreshQueries(),
   });
 
-/** While one runs, the preview on the page is about to be replaced. */
+/** True while any call is changing this import. */
 export const useImportBusy = (id: string) =>
   useIsMutating({ mutationKey: [id] }) > 0;
 

@@ -40,7 +40,7 @@ export function useLiveRefresh() {
     live.open();
     return () => live.close();
   }, []);
-  // Some networks let no socket through.
+  // Also polls, because some networks block WebSockets.
   useInterval(() => document.hidden || refreshThrottled(), MINUTE_MS, {
     autoInvoke: true,
   });
@@ -52,19 +52,19 @@ export function useLiveRefresh() {
   }, [account]);
 }
 
-/** 200 buses report 20 times a second between them. */
+/** A fleet of 200 buses sends 20 positions a second, too many to render each. */
 const THROTTLE_MS = 2000;
 
-/** Stands in for the socket, often enough that no bus looks lost without it. */
+/** Often enough that no bus shows "No signal" when the socket is down. */
 export const LIVE_POLL = { refetchInterval: 20_000 };
 
-/** By trip id. */
+/** Each trip's newest progress, fetched or from the socket, by trip id. */
 export function useLiveProgress(
   fetched: readonly TripProgress[]
 ): Map<string, TripProgress> {
   const received = useRef(new Map<string, TripProgress>());
   const [rendered, setRendered] = useState(new Map<string, TripProgress>());
-  // As a transition, redrawing a long board gives way to typing and clicks.
+  // A transition, so that rendering a long board doesn't block typing or clicks.
   const render = useThrottledCallback(
     () => startTransition(() => setRendered(new Map(received.current))),
     THROTTLE_MS

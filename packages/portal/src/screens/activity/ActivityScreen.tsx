@@ -31,7 +31,7 @@ const SUBJECTS: Record<ActivitySubject, string> = {
   settings: 'Settings',
 };
 
-/** Where the subjects that have a page of their own are found. */
+/** The base path of each subject that has a detail page. */
 const PAGES: Partial<Record<ActivitySubject, string>> = {
   trip: '/trips',
   booking: '/trips',

@@ -1,4 +1,4 @@
-// Stands between a temporary password and the portal.
+// Makes an admin replace a temporary password before using the portal.
 
 import { Button, Stack } from '@mantine/core';
 import { newPasswordSchema } from '@shiftline/shared/contracts/auth';

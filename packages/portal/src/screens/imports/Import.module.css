@@ -24,7 +24,7 @@
     max-width: 7rem;
   }
 
-  /* A second column of emails gives way first. */
+  /* The manager's email wraps before the person's own does. */
   &[data-field='manager'] {
     min-width: 4rem;
     overflow-wrap: anywhere;
@@ -35,7 +35,7 @@
   min-width: 9.5rem;
 }
 
-/* What becomes of a row stays in view while a wide sheet scrolls. */
+/* The result column stays in view while a wide sheet scrolls. */
 table:has(.result) tr > :last-child {
   position: sticky;
   right: 0;

@@ -1,4 +1,4 @@
-// What the admin should know about an import, or can still decide.
+// The banners above an import's rows: its result, open questions and remarks.
 
 import { Button, Stack } from '@mantine/core';
 import {

@@ -1,4 +1,4 @@
-// An import's rows by what becomes of them, those with an error first.
+// An import's rows, filtered by outcome. It opens on the errors, if any.
 
 import { Button, SegmentedControl } from '@mantine/core';
 import {

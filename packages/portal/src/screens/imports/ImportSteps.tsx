@@ -1,4 +1,4 @@
-// Where an import stands: upload, preview, confirm.
+// An import's step indicator: upload, preview, confirm.
 
 import { Group, VisuallyHidden } from '@mantine/core';
 import { Check, ChevronRight } from 'lucide-react';

@@ -1,4 +1,4 @@
-// Earlier imports, and what came of each.
+// Earlier imports and their results.
 
 import { Text, Title } from '@mantine/core';
 import {

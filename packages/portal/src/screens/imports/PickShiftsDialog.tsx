@@ -23,7 +23,7 @@ import { shiftGroups } from './shiftGroups';
 
 interface ShiftFormProps {
   importId: string;
-  /** The riders whose departures are on offer. */
+  /** The riders whose departures fill the selects. */
   riders: RiderChoice[];
   riderIds: string[];
   onPicked: () => void;
@@ -40,7 +40,7 @@ function ShiftForm({ importId, riders, riderIds, onPicked }: ShiftFormProps) {
       const groups = shiftGroups(
         riders.map(rider => rider.departures[direction])
       );
-      // Groups grow and shrink with the selection, and the choice follows them.
+      // Groups change with the selection, so the chosen one is found by its times.
       const times = groups.find(group =>
         group.some(time => chosen[direction]?.includes(time))
       );
@@ -55,7 +55,7 @@ function ShiftForm({ importId, riders, riderIds, onPicked }: ShiftFormProps) {
   ) {
     const index = groups.findIndex(group => groupLabel(group) === name);
     const home = directions[1]?.groups;
-    // With as many trips home as to work, the nth of each serve one shift.
+    // With equally many departures each way, the nth of each is the same shift.
     const prefillsHome =
       direction === 'to_work' && home?.length === groups.length;
     setChosen({

@@ -1,4 +1,4 @@
-// What an import's pages call things.
+// The labels that the import pages share.
 
 import type {
   DateOrder,

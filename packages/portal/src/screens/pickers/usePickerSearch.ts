@@ -22,7 +22,7 @@ export function usePickerSearch<List extends Endpoint, Get extends Endpoint>(
     query,
   } as Input<List>);
   const { data: chosen, isError: chosenFailed } = useRecord(get, id);
-  // With an older search's matches on offer, a quick Enter would pick wrongly.
+  // Hides an earlier search's matches, or a quick Enter would pick the wrong one.
   const matches = search === text ? data : undefined;
   return { typed, onType, matches, searchError, chosen, chosenFailed };
 }

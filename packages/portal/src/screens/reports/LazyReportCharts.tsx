@@ -1,11 +1,11 @@
-// The charts weigh more than all the pages together, so they are fetched apart.
+// Lazy-loads the charts, whose library is larger than all the pages together.
 
 import { useTimeout } from '@mantine/hooks';
 import { lazy, Suspense, type ComponentProps } from 'react';
 import { Panel } from '../../components/Panel';
 import { LoadingRows } from '../../components/QueryView';
 
-/** By then the first page has been drawn. */
+/** Late enough not to slow the first page. */
 const PRELOAD_AFTER_MS = 3000;
 
 const fetchCharts = async () => ({
@@ -13,7 +13,7 @@ const fetchCharts = async () => ({
 });
 const ReportCharts = lazy(fetchCharts);
 
-/** Fetches them early: later the server may be away, or have been updated. */
+/** Preloads the chunk, because the server may later be down or updated. */
 export function usePreloadedCharts() {
   useTimeout(() => fetchCharts().catch(() => null), PRELOAD_AFTER_MS, {
     autoInvoke: true,

@@ -52,7 +52,7 @@ const LEGEND = RIDE_SERIES.map(({ label, color }) => (
 interface RatePanelProps {
   title: string;
   description: string;
-  /** Shown while there is nothing to go by. */
+  /** Shown when no period has data. */
   emptyText: string;
   colour: string;
   periods: Period[];

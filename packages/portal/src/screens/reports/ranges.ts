@@ -1,4 +1,4 @@
-// The ranges that a report offers, and the periods that its charts step in.
+// A report's preset date ranges, and the grouping of its days for charts.
 
 import type {
   Figures,
@@ -45,7 +45,7 @@ const MONTH = { name: 'month', startOf: firstOfMonth, pattern: 'MMM YYYY' };
 
 export type Period = Figures & { label: string };
 
-/** Every period of the range, with trips or not. Long ranges take longer steps. */
+/** Sums by day, week or month, by the range's length. Empty periods are kept. */
 export function groupByPeriod({ from, to }: ReportRange, days: Report['days']) {
   const length = daysBetween(from, to) + 1;
   const longStep = length > 366 ? MONTH : WEEK;

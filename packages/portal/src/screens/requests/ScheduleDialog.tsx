@@ -1,4 +1,4 @@
-// Finds an approved request a bus: one that runs anyway, or a new trip.
+// Attaches an approved request to an existing trip or a new one.
 
 import { Button, Group, Text } from '@mantine/core';
 import {

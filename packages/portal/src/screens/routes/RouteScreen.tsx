@@ -114,7 +114,7 @@ function ArchivedBanner({ id }: { id: string }) {
 
 interface RouteEditorProps {
   route?: AdminRoute;
-  /** Drops the draft for the route as it is now saved. */
+  /** Discards the draft and reloads the saved route. */
   onReload?: () => void;
 }
 

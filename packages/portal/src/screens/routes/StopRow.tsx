@@ -1,4 +1,4 @@
-// One stop of the timeline. It opens for editing, and stays open while faulty.
+// One stop in the list, with its fields. It stays open while it has an error.
 
 import {
   Checkbox,
@@ -118,7 +118,7 @@ export function StopRow({ readOnly, onRemove, ...fields }: StopRowProps) {
   const isChosen = editing.openKey === stop.key;
   const isOpen = hasError || isChosen;
 
-  // It may have been chosen on the map. Under the map, scrolling would hide that.
+  // Scrolls to a stop chosen on the map, unless that would scroll the map away.
   const row = useRef<HTMLLIElement>(null);
   const besideMap = useMatches({ base: false, md: true });
   useEffect(() => {

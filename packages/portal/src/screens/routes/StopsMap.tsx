@@ -46,7 +46,7 @@ export function StopsMap({ stops, editing, saved }: StopsMapProps) {
     ];
   });
 
-  // The road that trips have taught holds for as long as no stop has moved.
+  // The saved polyline, learnt from past trips, is valid until a stop moves.
   const straight = markers.map(({ point }) => point);
   const unmoved = saved && encodeLine(saved.stops) === encodeLine(straight);
   const points = unmoved ? decodeLine(saved.polyline) : straight;

@@ -1,4 +1,4 @@
-// A route while it is being typed, and how that becomes what the server takes.
+// The route form's values, and their conversion to and from the API's.
 
 import { randomId } from '@mantine/hooks';
 import type { AdminRoute } from '@shiftline/shared/contracts/admin/routes';
@@ -12,14 +12,14 @@ const DEFAULT_GAP_MIN = 5;
 const METRES_PER_MINUTE = 400;
 
 export interface StopDraft {
-  /** The saved stop's id, or a made-up one. */
+  /** The saved stop's id, or a random one for a new stop. */
   key: string;
   saved?: Stop;
   name: string;
   coordinates: string;
   offsetMin: number | string;
   meetingPoint: string;
-  /** Null until the admin says, so that it follows the order of the stops. */
+  /** Null until the admin sets it. Until then the stop's position decides. */
   atWorkplace: boolean | null;
   replaces: string[];
 }
@@ -29,11 +29,11 @@ interface RouteDraft {
   direction: Direction;
   pairedRouteId: string | null;
   stops: StopDraft[];
-  /** Of the saved stops that this draft began with. */
+  /** Lets the server detect that another admin changed the stops. */
   stopsVersion?: string;
 }
 
-/** Untouched coordinates keep their full precision, so the stop hasn't moved. */
+/** Unedited coordinates keep full precision, so rounding doesn't move the stop. */
 export const stopPoint = ({ saved, coordinates }: StopDraft): Point | null =>
   saved && coordinates === formatCoordinates(saved)
     ? { lat: saved.lat, lng: saved.lng }
@@ -96,13 +96,13 @@ export const toRouteInput = (draft: RouteDraft) => ({
   })),
 });
 
-/** The index that a new stop follows: the last, short of a workplace that ends the route. */
+/** A new stop goes after this index: the last stop not at the workplace. */
 export function lastBeforeWorkplace(stops: StopDraft[]) {
   const index = stops.findLastIndex(({ atWorkplace }) => !atWorkplace);
   return index < 0 ? stops.length - 1 : index;
 }
 
-/** Two stops trade places. The minutes stay put, so they remain in order. */
+/** Swaps two stops but not their minutes, which must stay ascending. */
 export function swapStops(stops: StopDraft[], from: number, to: number) {
   const [moving, displaced] = [stops[from], stops[to]];
   if (!moving || !displaced) return stops;
@@ -111,7 +111,7 @@ export function swapStops(stops: StopDraft[], from: number, to: number) {
     .with(from, { ...displaced, offsetMin: moving.offsetMin });
 }
 
-/** The heir takes the stop's riders, and those that it had taken over itself. */
+/** The replacement takes over the removed stop, and any that this had replaced. */
 export function withoutStop(
   stops: StopDraft[],
   removed: StopDraft,

@@ -1,4 +1,4 @@
-// What the list of stops and the map can both do: choose, add, place, reorder
+// The edits that the stop list and the map share: choose, add, place, reorder
 // and remove a stop.
 
 import { MAX_STOPS } from '@shiftline/shared/contracts/admin/routes';

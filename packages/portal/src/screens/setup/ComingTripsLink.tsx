@@ -1,4 +1,4 @@
-// How many trips lie ahead of a route, vehicle or driver, as a way to them.
+// Links to the coming trips of a route, vehicle or driver, with their count.
 
 import { Anchor, Text } from '@mantine/core';
 import { countOf } from '@shiftline/shared/rules/counts';

@@ -1,4 +1,4 @@
-// Removes a route or a vehicle, after saying what becomes of it.
+// Confirms deleting or archiving a route or a vehicle.
 
 import { Text } from '@mantine/core';
 import { adminRoutesApi } from '@shiftline/shared/contracts/admin/routes';

@@ -1,4 +1,4 @@
-// Leads a new organisation to its first bookable trip, then goes away.
+// The set-up steps that a new organisation sees until it has a bookable trip.
 
 import { Progress, Text, Title } from '@mantine/core';
 import {
@@ -64,7 +64,7 @@ function useSetupProgress() {
   const doneCount = steps.length - left.length;
   return {
     steps,
-    // Going on to a vehicle says that no return is wanted.
+    // The return route is optional, so it is skipped once there is a vehicle.
     next: left.find(({ key }) => key !== 'returnRoute' || !done.vehicle),
     percent: (100 * doneCount) / steps.length,
     progressText: `${doneCount} of ${steps.length} done`,

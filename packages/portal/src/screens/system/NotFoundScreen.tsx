@@ -1,4 +1,4 @@
-// An address that leads nowhere.
+// The page for an unknown URL.
 
 import { Signpost } from 'lucide-react';
 import { EmptyState } from '../../components/EmptyState';

@@ -1,4 +1,4 @@
-// The dates that timetables skip.
+// The list of closures, which are the dates that timetables skip.
 
 import { ActionIcon, Text } from '@mantine/core';
 import {

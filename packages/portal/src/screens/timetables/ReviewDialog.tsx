@@ -1,4 +1,4 @@
-// Says what a timetable edit or a closure will do to trips, before it does.
+// Previews what a timetable change or a closure does to trips, and confirms it.
 
 import { List, Text } from '@mantine/core';
 import { isRefusal } from '@shiftline/shared/client/apiError';

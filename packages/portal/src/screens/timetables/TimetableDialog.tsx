@@ -29,7 +29,7 @@ import { DateRangeFields } from './DateRangeFields';
 import { ReviewDialog } from './ReviewDialog';
 import { WeekdayField } from './WeekdayField';
 
-/** Looks among its route's timetables, which no change can take it out of. */
+/** The API has no read by id. A timetable never changes route, so that finds it. */
 function useLatestTimetable(opened: Timetable): Timetable {
   const { data, isFetchedAfterMount } = useApiQuery(timetablesApi.list, {
     query: { routeId: opened.routeId, pageSize: MAX_PAGE_SIZE },
@@ -46,7 +46,7 @@ interface ReviewEditDialogProps {
   onBack: () => void;
 }
 
-/** Applies the edits to the latest version, to keep another admin’s changes. */
+/** Applies the edits to the latest version, to keep another admin's changes. */
 function ReviewEditDialog({
   opened,
   edits,
@@ -82,9 +82,9 @@ function ReviewEditDialog({
 }
 
 interface TimetableDialogProps {
-  /** The one to change. */
+  /** The timetable to edit. */
   timetable?: Timetable;
-  /** What a new one begins with. */
+  /** A new timetable's initial values. */
   preset?: Partial<TimetableFields>;
   onClose: () => void;
 }

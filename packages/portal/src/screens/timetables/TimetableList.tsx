@@ -114,7 +114,7 @@ function UnservedRouteBanner({ onAdd }: { onAdd: (routeId: string) => void }) {
 const timetableName = ({ routeName, departTime }: Timetable) =>
   `${routeName} ${departTime}`;
 
-/** Dates that are over would give the copy no trips. */
+/** Drops past dates, which would give the copy no trips. */
 const copyTimetable = (
   { fromDate, untilDate, ...rest }: Timetable,
   today: string

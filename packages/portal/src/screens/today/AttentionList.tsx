@@ -1,4 +1,4 @@
-// The few things that most need attention, each with the way to mend it.
+// Today's problems, each with the action that fixes it.
 
 import { Button } from '@mantine/core';
 import { NEVER_RAN_WITHIN_DAYS } from '@shiftline/shared/contracts/admin/today';
@@ -15,7 +15,7 @@ import { EditTripDialog } from '../trips/EditTripDialog';
 import type { BoardRow } from './boardRows';
 import classes from './TodayScreen.module.css';
 
-/** A shorter delay shows on the board, but interrupts nobody. */
+/** A shorter delay shows only on the trip board. */
 const DELAY_WARNING_MIN = 5;
 
 interface AttentionItem {

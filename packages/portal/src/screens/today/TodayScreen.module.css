@@ -1,4 +1,4 @@
-/* Today's list of concerns, and its board of trips. */
+/* Today's attention list and trip board. */
 
 .attention {
   display: flex;

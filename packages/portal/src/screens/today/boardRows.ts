@@ -11,7 +11,7 @@ export interface BoardRow {
   trip: AdminTrip;
   progress: TripProgress | undefined;
   condition: TripCondition;
-  /** Which of the route colours it has. Both directions share one. */
+  /** For routeColour. Both directions of a route share one. */
   colourIndex: number;
 }
 

@@ -1,4 +1,4 @@
-// Cancels one trip or many, after saying how many riders that touches.
+// Cancels one trip or many, after saying how many riders lose a seat.
 
 import { Text } from '@mantine/core';
 import { adminTripsApi } from '@shiftline/shared/contracts/admin/trips';

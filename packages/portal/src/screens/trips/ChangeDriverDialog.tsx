@@ -1,4 +1,4 @@
-// Gives the ticked trips to another driver, as when one is off sick.
+// Reassigns the selected trips to another driver.
 
 import { Text } from '@mantine/core';
 import {

@@ -1,4 +1,4 @@
-// How a trip is doing, in a word or two.
+// A trip's live status as a pill, such as "On time" or "5 min late".
 
 import type { TripCondition } from '@shiftline/shared/rules/tripCondition';
 import { StatusPill, type Status } from '../../components/StatusPill';

@@ -17,7 +17,7 @@ interface DriverVehicleFieldsProps {
   inputProps: (
     field: 'driverId' | 'vehicleId' | 'shiftOffsetDays'
   ) => GetInputPropsReturnType;
-  /** What the chosen shift date comes to. Without it the field is left out. */
+  /** The shift date field's description. Without it that field is hidden. */
   shiftHint?: string;
 }
 

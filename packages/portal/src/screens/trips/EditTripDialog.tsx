@@ -63,7 +63,7 @@ function EditTripForm({
   const isTooSmall = vehicle && vehicle.capacity < trip.seatsTaken;
   const riders = trip.passengers.filter(isActive);
 
-  /** Only what was touched, so that a colleague's change isn't undone. */
+  /** Only edited fields, so that another admin's change isn't undone. */
   function toTripEdit(values: TripValues): TripEdit {
     const { departAt, shiftDate, driverId, vehicleId } = toTripInput(
       values,

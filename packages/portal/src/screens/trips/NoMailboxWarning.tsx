@@ -1,4 +1,4 @@
-// Names the people whom only the app can tell, so that an admin can ring them.
+// Names the people who get no email, so that an admin can phone them.
 
 import { listNames } from '@shiftline/shared/rules/names';
 import { Banner } from '../../components/Banner';

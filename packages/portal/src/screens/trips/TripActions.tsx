@@ -26,7 +26,7 @@ interface StartEndDialogProps {
   onClose: () => void;
 }
 
-/** An admin starts or ends a trip when the driver’s phone is dead. */
+/** An admin starts or ends a trip when the driver's phone is dead. */
 function StartTripDialog({ trip, onClose }: StartEndDialogProps) {
   const { dayAndTime } = useOrgTime();
   const start = useApiMutation(boardingApi.start, { toast: 'Trip started' });

@@ -1,4 +1,4 @@
-// When a trip leaves and who runs it, with anything odd pointed out.
+// A trip's time, driver and vehicle, with warnings of a past time or an overlap.
 
 import { SimpleGrid } from '@mantine/core';
 import type { GetInputPropsReturnType } from '@mantine/form';

@@ -1,4 +1,4 @@
-// Trips by day or week: add or open one, or cancel or hand over many.
+// Trips by day or week: add or open one, or cancel or reassign many.
 
 import { Button } from '@mantine/core';
 import type {

@@ -1,4 +1,4 @@
-// The trips of the day, week or stretch that the address names.
+// The trip list for the period and filters in the URL.
 
 import {
   adminTripsApi,

@@ -1,4 +1,4 @@
-// Where a person's account stands.
+// An account's status as a pill.
 
 import type { User } from '@shiftline/shared/contracts/admin/users';
 import { StatusPill } from '../../components/StatusPill';

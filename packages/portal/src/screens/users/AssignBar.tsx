@@ -18,7 +18,7 @@ import { OldRouteSeatsDialog } from './OldRouteSeatsDialog';
 
 export function useUserSelection(filter: UserFilter, shown: User[]) {
   const [selected, setSelected] = useState<User[]>([]);
-  // "All" holds for one filter only, so that it never grows unnoticed.
+  // "Select all" ends when the filter changes, so it never grows unnoticed.
   const [selectAllKey, setSelectAllKey] = useState<string>();
   const filterKey = JSON.stringify(filter);
   const isAll = selectAllKey === filterKey;

@@ -1,4 +1,4 @@
-// A person's coming trips and their team, with the ways to hand them on.
+// A person's coming trips and their team, with links to reassign them.
 
 import { Anchor, Button, Text } from '@mantine/core';
 import { usersApi, type User } from '@shiftline/shared/contracts/admin/users';

@@ -1,4 +1,4 @@
-// Says what deactivating a person does, does it, then lists what they leave.
+// Confirms deactivating a person, then lists what has to be reassigned.
 
 import { List } from '@mantine/core';
 import {

@@ -209,7 +209,7 @@ export function UserDialog({
               }
               clearable
               {...form.getInputProps('routeId')}
-              // The saved stop isn't sent, which lets the server pick anew.
+              // An unchanged stop isn't sent, so the server picks a new one.
               onChange={id => {
                 form.setFieldValue('routeId', id);
                 form.setFieldValue('homeStopId', user?.homeStopId ?? null);

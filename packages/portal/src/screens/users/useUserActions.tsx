@@ -1,4 +1,4 @@
-// What an admin can do to one person, from the Users page or the Drivers page.
+// The row actions and columns that the Users and Drivers pages share.
 
 import { usersApi, type User } from '@shiftline/shared/contracts/admin/users';
 import type { Role } from '@shiftline/shared/contracts/fields';
