@@ -1,6 +1,7 @@
 // Switches a list between active and archived records.
 
 import { SegmentedControl } from '@mantine/core';
+import { toOptions } from '../helpers/toOptions';
 
 type ArchiveStatus = 'active' | 'archived';
 
@@ -13,10 +14,7 @@ export function ArchivedFilter(props: ArchivedFilterProps) {
   return (
     <SegmentedControl<ArchiveStatus>
       aria-label="Show"
-      data={[
-        { value: 'active', label: 'In use' },
-        { value: 'archived', label: 'Archived' },
-      ]}
+      data={toOptions({ active: 'In use', archived: 'Archived' })}
       {...props}
     />
   );

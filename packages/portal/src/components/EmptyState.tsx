@@ -1,7 +1,7 @@
 // The placeholder for an empty list or panel, with a next step.
 
 import { Box, Stack, Text, ThemeIcon } from '@mantine/core';
-import type { LucideIcon } from 'lucide-react';
+import { Archive, type LucideIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import type { Tone } from '../theme/theme';
 import { ActionButton, type Action } from './ActionButton';
@@ -51,10 +51,17 @@ export function EmptyState({
 interface EmptyListProps extends Pick<EmptyStateProps, 'icon' | 'children'> {
   noun: string;
   onAdd: () => void;
+  archived?: boolean;
 }
 
 /** For a list before its first record. */
-export function EmptyList({ noun, onAdd, ...props }: EmptyListProps) {
+export function EmptyList({ noun, onAdd, archived, ...props }: EmptyListProps) {
+  if (archived)
+    return (
+      <EmptyState icon={Archive} tone="neutral" title={`No archived ${noun}s`}>
+        A {noun} that has had trips comes here when you remove it.
+      </EmptyState>
+    );
   const button = (
     <AddButton
       variant="light"

@@ -1,6 +1,7 @@
 // Narrows a list to one of a few values.
 
 import { Select } from '@mantine/core';
+import { toOptions } from '../helpers/toOptions';
 
 interface FilterSelectProps<Value extends string> {
   label: string;
@@ -22,12 +23,9 @@ export function FilterSelect<Value extends string>({
       w={156}
       clearable
       allowDeselect
-      data={Object.entries<string>(options).map(([key, name]) => ({
-        value: key,
-        label: name,
-      }))}
+      data={toOptions(options)}
       value={value ?? null}
-      onChange={chosen => onChange(chosen as Value | null)}
+      onChange={chosen => onChange(chosen)}
     />
   );
 }

@@ -24,5 +24,5 @@ export function useDialog() {
     setElement(own);
   }
 
-  return { element, open };
+  return { element, open, close: () => setElement(null) };
 }

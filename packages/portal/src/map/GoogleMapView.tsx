@@ -7,7 +7,7 @@ import { APIProvider, Map, Polyline, useMap } from '@vis.gl/react-google-maps';
 import { MapPinOff } from 'lucide-react';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { EmptyState } from '../components/EmptyState';
-import { useApiQuery } from '../hooks/useApi';
+import { useApiQuery } from '../hooks/queries/api';
 import { GoogleMarker } from './GoogleMarker';
 
 const PADDING_PX = 48;

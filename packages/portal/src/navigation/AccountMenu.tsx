@@ -16,10 +16,10 @@ import {
   Moon,
   Sun,
 } from 'lucide-react';
-import { useState } from 'react';
 import { useAccount } from '../context/SessionContext';
 import { toastError } from '../helpers/toast';
 import { useSession } from '../hooks/queries/session';
+import { useDialog } from '../hooks/useDialog';
 import { hasUnsavedChanges } from '../hooks/useUnsavedChanges';
 import {
   passwordActionLabel,
@@ -36,30 +36,22 @@ export interface AccountActions {
 /** The shell renders the dialog, because the menu's drawer may close under it. */
 export function useAccountActions() {
   const { signOut } = useSession();
-  const [opened, setOpened] = useState<'password' | 'signOut'>();
-  const close = () => setOpened(undefined);
-
-  function signOutNow() {
-    close();
-    signOut().catch(toastError);
-  }
-
+  const dialog = useDialog();
+  const signOutNow = () => void signOut().catch(toastError);
   const actions: AccountActions = {
-    onPassword: () => setOpened('password'),
-    onSignOut: () =>
-      hasUnsavedChanges() ? setOpened('signOut') : signOutNow(),
+    onPassword: () => dialog.open(PasswordDialog, {}),
+    onSignOut() {
+      if (!hasUnsavedChanges()) return signOutNow();
+      dialog.open(DiscardDialog, {
+        title: 'Sign out without saving?',
+        onDiscard() {
+          dialog.close();
+          signOutNow();
+        },
+      });
+    },
   };
-  const dialogs = {
-    password: <PasswordDialog onClose={close} />,
-    signOut: (
-      <DiscardDialog
-        title="Sign out without saving?"
-        onKeep={close}
-        onDiscard={signOutNow}
-      />
-    ),
-  };
-  return { actions, dialog: opened && dialogs[opened] };
+  return { actions, dialog: dialog.element };
 }
 
 const APPEARANCES = [

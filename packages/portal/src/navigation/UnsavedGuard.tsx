@@ -7,20 +7,20 @@ import { hasUnsavedChanges } from '../hooks/useUnsavedChanges';
 
 interface DiscardDialogProps {
   title: string;
-  onKeep: () => void;
+  onClose: () => void;
   onDiscard: () => void;
 }
 
 export function DiscardDialog({
   title,
-  onKeep,
+  onClose,
   onDiscard,
 }: DiscardDialogProps) {
   return (
-    <Dialog title={title} onClose={onKeep}>
+    <Dialog title={title} onClose={onClose}>
       Your changes on this page will be lost.
       <DialogActions>
-        <Button variant="default" data-autofocus onClick={onKeep}>
+        <Button variant="default" data-autofocus onClick={onClose}>
           Keep editing
         </Button>
         <Button color="bad" onClick={onDiscard}>
@@ -44,7 +44,7 @@ export function UnsavedGuard() {
   return (
     <DiscardDialog
       title="Leave without saving?"
-      onKeep={blocker.reset}
+      onClose={blocker.reset}
       onDiscard={blocker.proceed}
     />
   );

@@ -2,28 +2,35 @@
 
 import {
   importsApi,
-  type DateOrder,
   type ImportKind,
-  type ShiftTimes,
 } from '@shiftline/shared/contracts/admin/imports';
+import type { Endpoint } from '@shiftline/shared/contracts/endpoint';
 import { MINUTE_MS } from '@shiftline/shared/rules/time';
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import type { z } from 'zod';
 import { api } from '../../services/api';
 import { refreshQueries } from '../../services/queryClient';
+import { call, type Input } from './api';
 
 const LONG_TIMEOUT = { timeoutMs: 5 * MINUTE_MS };
 
-/** Stays pending until the page has refetched, so no stale preview shows. */
-const useImportMutation = <Reply, Input = void>(
-  importId: string,
-  mutationFn: (input: Input) => Promise<Reply>
+/** A call stays pending until the page has refetched, so no stale preview shows. */
+const REFRESH = {
+  onSuccess: refreshQueries,
+  onError: () => void refreshQueries(),
+};
+
+/** For a call that changes the import: recheck, pickShift or confirm. */
+export const useImportMutation = <E extends Endpoint>(
+  endpoint: E,
+  id: string
 ) =>
   useMutation({
-    mutationKey: [importId],
-    mutationFn,
-    onSuccess: refreshQueries,
-    onError: () => void refreshQueries(),
+    ...REFRESH,
+    mutationKey: [id],
+    mutationFn: (body: z.input<E['body']>) =>
+      call(endpoint, { params: { id }, body } as Input<E>, LONG_TIMEOUT),
   });
 
 /** True while any call is changing this import. */
@@ -37,41 +44,24 @@ export interface ChosenFile {
 
 export function useUploadImport(kind: ImportKind) {
   const [progress, setProgress] = useState(0);
-  const upload = useImportMutation('new', ({ file, sheet }: ChosenFile) => {
-    const form = new FormData();
-    form.append('file', file);
-    setProgress(0);
-    return api.call(
-      importsApi.upload,
-      { query: { kind, sheet } },
-      {
+  const upload = useMutation({
+    ...REFRESH,
+    mutationFn({ file, sheet }: ChosenFile) {
+      const form = new FormData();
+      form.append('file', file);
+      setProgress(0);
+      const input = { query: { kind, sheet } };
+      return api.call(importsApi.upload, input, {
         ...LONG_TIMEOUT,
         form,
-        onUploadProgress: ({ progress = 0 }) => setProgress(progress),
-      }
-    );
+        onUploadProgress: event => setProgress(event.progress ?? 0),
+      });
+    },
   });
   return { ...upload, progress };
 }
 
-export const useRecheckImport = (id: string) =>
-  useImportMutation(id, (body: { dateOrder?: DateOrder }) =>
-    api.call(importsApi.recheck, { params: { id }, body }, LONG_TIMEOUT)
-  );
-
-export const usePickShift = (id: string) =>
-  useImportMutation(
-    id,
-    (body: { riderIds: string[]; times: Partial<ShiftTimes> }) =>
-      api.call(importsApi.pickShift, { params: { id }, body }, LONG_TIMEOUT)
-  );
-
-export const useConfirmImport = (id: string) =>
-  useImportMutation(id, () =>
-    api.call(importsApi.confirm, { params: { id } }, LONG_TIMEOUT)
-  );
-
-/** Refreshes nothing: the page that asks is about to be left. */
+/** Doesn't refetch, because the discarded import would be a 404. */
 export const useDiscardImport = (id: string) =>
   useMutation({
     mutationFn: () => api.call(importsApi.discard, { params: { id } }),

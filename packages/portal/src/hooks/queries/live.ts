@@ -19,7 +19,7 @@ import {
 import { live } from '../../services/api';
 import { refreshThrottled } from '../../services/queryClient';
 import { sessionStore } from '../../services/sessionStore';
-import { useApiQuery } from '../useApi';
+import { useApiQuery } from './api';
 
 function useLiveEvent<Name extends LiveEventName>(
   name: Name,

@@ -7,7 +7,7 @@ import {
 import { MINUTE_MS } from '@shiftline/shared/rules/time';
 import { useQuery } from '@tanstack/react-query';
 import { api } from '../../services/api';
-import { FETCH_ONCE } from '../useApi';
+import { FETCH_ONCE } from './api';
 
 export const useReport = (range: ReportRange) =>
   useQuery({

@@ -1,7 +1,7 @@
 // Server data about extra-trip requests.
 
 import { adminRequestsApi } from '@shiftline/shared/contracts/admin/requests';
-import { useApiQuery } from '../useApi';
+import { useApiQuery } from './api';
 
 export const useRequestCounts = () =>
   useApiQuery(adminRequestsApi.counts, undefined);

@@ -8,8 +8,8 @@ import {
 import { useMutation, useQueries } from '@tanstack/react-query';
 import { api } from '../../services/api';
 import { refreshQueries } from '../../services/queryClient';
-import { apiQueryOptions, FETCH_ONCE, useRecord } from '../useApi';
 import { useTripNames } from '../useTripNames';
+import { apiQueryOptions, FETCH_ONCE, useRecord } from './api';
 
 export function useAlternativeTrips(tripId: string) {
   const { optionName } = useTripNames();
@@ -35,25 +35,17 @@ export const useHandOver = (trips: AdminTrip[]) =>
 const overlapInTime = (a: AdminTrip, b: AdminTrip) =>
   a !== b && a.departAt < b.finishAt && b.departAt < a.finishAt;
 
+/** The trips that would overlap if this driver took all of `trips`. */
 export function useDriverOverlaps(
   trips: AdminTrip[],
-  driver: { id: string; fullName: string }
+  { id: driverId, fullName }: { id: string; fullName: string }
 ): Overlap[] {
   const results = useQueries({
-    queries: trips.map(
-      ({ id: exceptTripId, routeId, vehicleId, departAt }) => ({
-        ...apiQueryOptions(adminTripsApi.overlaps, {
-          query: {
-            routeId,
-            vehicleId,
-            departAt,
-            exceptTripId,
-            driverId: driver.id,
-          },
-        }),
-        ...FETCH_ONCE,
-      })
-    ),
+    queries: trips.map(({ id: exceptTripId, routeId, vehicleId, departAt }) => {
+      const query = { routeId, vehicleId, departAt, exceptTripId, driverId };
+      const options = apiQueryOptions(adminTripsApi.overlaps, { query });
+      return { ...options, ...FETCH_ONCE };
+    }),
   });
   const withDriversTrips = results
     .flatMap(({ data }) => data?.items ?? [])
@@ -65,7 +57,7 @@ export function useDriverOverlaps(
   const byTrip = new Map(
     [...withDriversTrips, ...withEachOther].map(overlap => [
       overlap.tripId,
-      { ...overlap, driverName: driver.fullName, plate: null },
+      { ...overlap, driverName: fullName, plate: null },
     ])
   );
   return [...byTrip.values()];

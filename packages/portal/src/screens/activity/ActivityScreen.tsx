@@ -14,8 +14,8 @@ import { PagedTable } from '../../components/PagedTable';
 import { PageHeader } from '../../components/PageHeader';
 import { StatusPill } from '../../components/StatusPill';
 import { TwoLines } from '../../components/TwoLines';
+import { usePagedList } from '../../hooks/queries/lists';
 import { useOrgTime } from '../../hooks/useOrgTime';
-import { usePagedList } from '../../hooks/usePagedList';
 import { DateField } from '../pickers/DateField';
 
 const SUBJECTS: Record<ActivitySubject, string> = {

@@ -11,21 +11,18 @@ import type { Trip } from '@shiftline/shared/contracts/trips';
 import { countPeople } from '@shiftline/shared/rules/counts';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
 import { FormDialog } from '../../components/FormDialog';
-import { useApiQuery, useIdempotentCall } from '../../hooks/useApi';
+import { toOptions } from '../../helpers/toOptions';
+import { useApiQuery, useIdempotentCall } from '../../hooks/queries/api';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useTripNames } from '../../hooks/useTripNames';
 import { RoutePicker } from '../pickers/RoutePicker';
 import { NoMailboxWarning } from '../trips/NoMailboxWarning';
 
-const AUDIENCES = [
-  { value: 'trip', label: 'A trip' },
-  { value: 'route', label: 'A route' },
-  { value: 'everyone', label: 'Everyone' },
-];
+const AUDIENCES = { trip: 'A trip', route: 'A route', everyone: 'Everyone' };
 
 interface AnnounceDialogProps {
-  /** The trips to choose from, and the one to begin with. */
+  /** The trips to choose from. `tripId` preselects one. */
   trips: Trip[];
   tripId?: string;
   onClose: () => void;
@@ -88,7 +85,7 @@ export function AnnounceDialog({
       <SegmentedControl
         aria-label="Send to"
         fullWidth
-        data={AUDIENCES}
+        data={toOptions(AUDIENCES)}
         value={to}
         onChange={chosen => form.setFieldValue('to', chosen)}
       />

@@ -3,7 +3,7 @@
 import { Stack, Text, Title } from '@mantine/core';
 import { useDocumentTitle } from '@mantine/hooks';
 import { BusFront } from 'lucide-react';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { Brand } from '../../components/Brand';
 import classes from './AuthLayout.module.css';
 
@@ -14,13 +14,17 @@ const STOPS = [
   [440, 30],
 ];
 
-interface AuthLayoutProps {
+interface AuthLayoutProps extends ComponentProps<'form'> {
   title: string;
   subtitle: ReactNode;
-  children: ReactNode;
 }
 
-export function AuthLayout({ title, subtitle, children }: AuthLayoutProps) {
+export function AuthLayout({
+  title,
+  subtitle,
+  children,
+  ...form
+}: AuthLayoutProps) {
   useDocumentTitle(`${title} · Shiftline`);
   return (
     <main className={classes.layout}>
@@ -34,7 +38,9 @@ export function AuthLayout({ title, subtitle, children }: AuthLayoutProps) {
             {subtitle}
           </Text>
         </div>
-        {children}
+        <form noValidate {...form}>
+          <Stack>{children}</Stack>
+        </form>
       </Stack>
       <div className={classes.feature}>
         <svg viewBox="0 0 480 330" aria-hidden>

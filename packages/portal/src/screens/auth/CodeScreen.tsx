@@ -33,45 +33,42 @@ export function CodeScreen({ email, onBack }: CodeScreenProps) {
     <AuthLayout
       title="Check your email"
       subtitle={`If ${email} has an account, a code is on its way. It works for 10 minutes.`}
+      onSubmit={form.submit}
     >
-      <form noValidate onSubmit={form.submit}>
-        <Stack>
-          <TextInput
-            label="6-digit code"
-            inputMode="numeric"
-            autoComplete="one-time-code"
-            autoFocus
-            size="lg"
-            styles={{
-              input: { fontSize: 24, fontWeight: 600, letterSpacing: 8 },
-            }}
-            {...form.getInputProps('code')}
-            onChange={event => {
-              const code = event.currentTarget.value.replace(/\D/g, '');
-              form.setFieldValue('code', code.slice(0, CODE_LENGTH));
-              if (code.length === CODE_LENGTH) void form.submit(event);
-            }}
-          />
-          <ErrorBanner error={form.submitError} />
-          <Stack gap="xs">
-            <Button type="submit" loading={form.saving}>
-              Sign in
-            </Button>
-            <Group grow gap="xs">
-              <Button variant="default" onClick={onBack}>
-                Back
-              </Button>
-              <Button variant="light" onClick={sendAgain}>
-                Send a new code
-              </Button>
-            </Group>
-          </Stack>
-          <Text size="xs" c="dimmed">
-            No email? Look in your spam folder. Ask your transport admin for an
-            account if you don’t have one.
-          </Text>
-        </Stack>
-      </form>
+      <TextInput
+        label="6-digit code"
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+        size="lg"
+        styles={{
+          input: { fontSize: 24, fontWeight: 600, letterSpacing: 8 },
+        }}
+        {...form.getInputProps('code')}
+        onChange={event => {
+          const code = event.currentTarget.value.replace(/\D/g, '');
+          form.setFieldValue('code', code.slice(0, CODE_LENGTH));
+          if (code.length === CODE_LENGTH) void form.submit(event);
+        }}
+      />
+      <ErrorBanner error={form.submitError} />
+      <Stack gap="xs">
+        <Button type="submit" loading={form.saving}>
+          Sign in
+        </Button>
+        <Group grow gap="xs">
+          <Button variant="default" onClick={onBack}>
+            Back
+          </Button>
+          <Button variant="light" onClick={sendAgain}>
+            Send a new code
+          </Button>
+        </Group>
+      </Stack>
+      <Text size="xs" c="dimmed">
+        No email? Look in your spam folder. Ask your transport admin for an
+        account if you don’t have one.
+      </Text>
     </AuthLayout>
   );
 }

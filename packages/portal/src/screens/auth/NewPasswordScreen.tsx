@@ -20,24 +20,18 @@ export function NewPasswordScreen() {
     <AuthLayout
       title="Choose your password"
       subtitle="You signed in with a temporary one. Replace it to carry on."
+      onSubmit={form.submit}
     >
-      <form noValidate onSubmit={form.submit}>
-        <Stack>
-          <NewPasswordField autoFocus {...form.getInputProps('password')} />
-          <ErrorBanner error={form.submitError} />
-          <Stack gap="xs">
-            <Button type="submit" loading={form.saving}>
-              Save password
-            </Button>
-            <Button
-              variant="default"
-              onClick={() => signOut().catch(toastError)}
-            >
-              Sign out
-            </Button>
-          </Stack>
-        </Stack>
-      </form>
+      <NewPasswordField autoFocus {...form.getInputProps('password')} />
+      <ErrorBanner error={form.submitError} />
+      <Stack gap="xs">
+        <Button type="submit" loading={form.saving}>
+          Save password
+        </Button>
+        <Button variant="default" onClick={() => signOut().catch(toastError)}>
+          Sign out
+        </Button>
+      </Stack>
     </AuthLayout>
   );
 }

@@ -43,51 +43,46 @@ export function SignInScreen() {
     return <CodeScreen email={codeSentTo} onBack={() => setCodeSentTo(null)} />;
 
   return (
-    <AuthLayout title="Sign in" subtitle="Run your organisation’s shuttles.">
-      <form
-        noValidate
-        onSubmit={submitWith('password')}
-        onInput={codeRequest.clearErrors}
-      >
-        <Stack>
-          {endedByServer && (
-            <Banner tone="accent">
-              You were signed out. Sign in to carry on.
-            </Banner>
-          )}
-          <TextInput
-            label="Work email"
-            type="email"
-            autoComplete="username"
-            autoFocus
-            {...form.getInputProps('email')}
-            error={form.errors.email ?? codeRequest.errors.email}
-          />
-          <PasswordInput
-            label="Password"
-            autoComplete="current-password"
-            aria-invalid={Boolean(form.errors.password)}
-            {...form.getInputProps('password')}
-          />
-          <ErrorBanner error={forms[lastTried].submitError} />
-          <Stack gap="xs">
-            <Button type="submit" loading={form.saving}>
-              Sign in
-            </Button>
-            <Button
-              variant="light"
-              loading={codeRequest.saving}
-              onClick={submitWith('code')}
-            >
-              Email me a code instead
-            </Button>
-          </Stack>
-          <Text size="xs" c="dimmed">
-            New here, or forgot your password? Sign in with a code. Riders,
-            drivers and managers use the phone app.
-          </Text>
-        </Stack>
-      </form>
+    <AuthLayout
+      title="Sign in"
+      subtitle="Run your organisation’s shuttles."
+      onSubmit={submitWith('password')}
+      onInput={codeRequest.clearErrors}
+    >
+      {endedByServer && (
+        <Banner tone="accent">You were signed out. Sign in to carry on.</Banner>
+      )}
+      <TextInput
+        label="Work email"
+        type="email"
+        autoComplete="username"
+        autoFocus
+        {...form.getInputProps('email')}
+        error={form.errors.email ?? codeRequest.errors.email}
+      />
+      <PasswordInput
+        label="Password"
+        autoComplete="current-password"
+        aria-invalid={Boolean(form.errors.password)}
+        {...form.getInputProps('password')}
+      />
+      <ErrorBanner error={forms[lastTried].submitError} />
+      <Stack gap="xs">
+        <Button type="submit" loading={form.saving}>
+          Sign in
+        </Button>
+        <Button
+          variant="light"
+          loading={codeRequest.saving}
+          onClick={submitWith('code')}
+        >
+          Email me a code instead
+        </Button>
+      </Stack>
+      <Text size="xs" c="dimmed">
+        New here, or forgot your password? Sign in with a code. Riders, drivers
+        and managers use the phone app.
+      </Text>
     </AuthLayout>
   );
 }

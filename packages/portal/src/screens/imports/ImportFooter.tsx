@@ -1,7 +1,10 @@
 // What Confirm will do, and the buttons that end an import.
 
 import { Button, Text } from '@mantine/core';
-import type { ImportJob } from '@shiftline/shared/contracts/admin/imports';
+import {
+  importsApi,
+  type ImportJob,
+} from '@shiftline/shared/contracts/admin/imports';
 import { countOf, formatNumber } from '@shiftline/shared/rules/counts';
 import { useId, useState } from 'react';
 import { Link, useNavigate } from 'react-router';
@@ -9,10 +12,9 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { PageFooter } from '../../components/PageFooter';
 import { toastError, toastSuccess } from '../../helpers/toast';
 import {
-  useConfirmImport,
   useDiscardImport,
   useImportBusy,
-  useRecheckImport,
+  useImportMutation,
 } from '../../hooks/queries/imports';
 import { KIND_LABELS, readyCount } from './labels';
 
@@ -39,8 +41,8 @@ export function ImportFooter({ job }: { job: ImportJob }) {
   const [discarding, setDiscarding] = useState(false);
   const navigate = useNavigate();
   const discard = useDiscardImport(id);
-  const recheck = useRecheckImport(id);
-  const confirm = useConfirmImport(id);
+  const recheck = useImportMutation(importsApi.recheck, id);
+  const confirm = useImportMutation(importsApi.confirm, id);
   const busy = useImportBusy(id);
   const reasonId = useId();
   const isPreview = status === 'uploaded' || status === 'validated';

@@ -10,8 +10,8 @@ import { useState } from 'react';
 import { Banner } from '../../components/Banner';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { toastError } from '../../helpers/toast';
-import { useRecheckImport } from '../../hooks/queries/imports';
-import { useRecord } from '../../hooks/useApi';
+import { useRecord } from '../../hooks/queries/api';
+import { useImportMutation } from '../../hooks/queries/imports';
 import classes from './Import.module.css';
 import { dateOrderLabel, KIND_LABELS, readyCount } from './labels';
 import { PickShiftsDialog } from './PickShiftsDialog';
@@ -56,7 +56,7 @@ function DateOrderBanner({
 }: {
   job: ImportJob;
 }) {
-  const recheck = useRecheckImport(id);
+  const recheck = useImportMutation(importsApi.recheck, id);
   if (!dateQuestion || !dateOrder) return null;
   const other = dateOrder === 'day_first' ? 'month_first' : 'day_first';
   return (

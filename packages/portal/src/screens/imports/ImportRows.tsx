@@ -18,9 +18,9 @@ import { EmptyState } from '../../components/EmptyState';
 import { PagedTable } from '../../components/PagedTable';
 import { SearchField } from '../../components/SearchField';
 import { TwoLines } from '../../components/TwoLines';
-import { useDownload } from '../../hooks/useDownload';
+import { useDownload } from '../../hooks/queries/downloads';
+import { usePagedList } from '../../hooks/queries/lists';
 import { useOrgTime } from '../../hooks/useOrgTime';
-import { usePagedList } from '../../hooks/usePagedList';
 import classes from './Import.module.css';
 import { outcomeLabels } from './labels';
 

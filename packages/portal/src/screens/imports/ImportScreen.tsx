@@ -17,8 +17,8 @@ import { PageHeader } from '../../components/PageHeader';
 import { PagePanel } from '../../components/Panel';
 import { QueryView } from '../../components/QueryView';
 import { StatCards } from '../../components/StatCards';
-import { useRecheckImport } from '../../hooks/queries/imports';
-import { useRecord } from '../../hooks/useApi';
+import { useRecord } from '../../hooks/queries/api';
+import { useImportMutation } from '../../hooks/queries/imports';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { ImportFooter } from './ImportFooter';
 import { ImportNotices } from './ImportNotices';
@@ -33,7 +33,7 @@ interface DateQuestionPanelProps {
 
 /** Asks whether the day or the month comes first in ambiguous dates. */
 function DateQuestionPanel({ importId, question }: DateQuestionPanelProps) {
-  const recheck = useRecheckImport(importId);
+  const recheck = useImportMutation(importsApi.recheck, importId);
   const answers = (
     <Stack>
       <Group justify="center" gap="xs">

@@ -14,8 +14,8 @@ import { EmptyState } from '../../components/EmptyState';
 import { PagedTable } from '../../components/PagedTable';
 import { StatusPill } from '../../components/StatusPill';
 import { TwoLines } from '../../components/TwoLines';
+import { usePagedList } from '../../hooks/queries/lists';
 import { useOrgTime } from '../../hooks/useOrgTime';
-import { usePagedList } from '../../hooks/usePagedList';
 import type { Tone } from '../../theme/theme';
 import { KIND_LABELS, readyCount } from './labels';
 

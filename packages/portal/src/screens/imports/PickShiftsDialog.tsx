@@ -1,9 +1,10 @@
 // Lists the riders whose rows match several departures, to be given a shift.
 
 import { Button, Group, Select, Text } from '@mantine/core';
-import type {
-  RiderChoice,
-  ShiftTimes,
+import {
+  importsApi,
+  type RiderChoice,
+  type ShiftTimes,
 } from '@shiftline/shared/contracts/admin/imports';
 import {
   directionSchema,
@@ -18,7 +19,7 @@ import { Pager } from '../../components/Pager';
 import { SearchField } from '../../components/SearchField';
 import { StatusPill } from '../../components/StatusPill';
 import { TwoLines } from '../../components/TwoLines';
-import { usePickShift } from '../../hooks/queries/imports';
+import { useImportMutation } from '../../hooks/queries/imports';
 import { shiftGroups } from './shiftGroups';
 
 interface ShiftFormProps {
@@ -33,7 +34,7 @@ const groupLabel = (times: string[]) =>
   times.length > 1 ? `${times[0]}–${times.at(-1)}, by route` : times.join();
 
 function ShiftForm({ importId, riders, riderIds, onPicked }: ShiftFormProps) {
-  const pick = usePickShift(importId);
+  const pick = useImportMutation(importsApi.pickShift, importId);
   const [chosen, setChosen] = useState<Partial<ShiftTimes>>({});
   const directions = directionSchema.options
     .map(direction => {

@@ -12,7 +12,7 @@ import { boardingStops, defaultStops } from '@shiftline/shared/rules/stops';
 import { timeAtStop } from '@shiftline/shared/rules/trips';
 import { useState } from 'react';
 import { FormDialog } from '../../components/FormDialog';
-import { useApiMutation, useRecord } from '../../hooks/useApi';
+import { useApiMutation, useRecord } from '../../hooks/queries/api';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { UserPicker } from '../pickers/UserPicker';

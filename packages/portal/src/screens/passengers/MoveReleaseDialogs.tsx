@@ -12,8 +12,8 @@ import { Banner } from '../../components/Banner';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { FormDialog } from '../../components/FormDialog';
+import { useApiMutation } from '../../hooks/queries/api';
 import { useAlternativeTrips } from '../../hooks/queries/trips';
-import { useApiMutation } from '../../hooks/useApi';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import {
   namesWithoutMailbox,

@@ -32,7 +32,7 @@ import { RowMenu } from '../../components/RowMenu';
 import { SelectionBar } from '../../components/SelectionBar';
 import { StatusCell, type Status } from '../../components/StatusPill';
 import { TwoLines } from '../../components/TwoLines';
-import { useApiMutation } from '../../hooks/useApi';
+import { useApiMutation } from '../../hooks/queries/api';
 import { useDialog } from '../../hooks/useDialog';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { useRowSelection } from '../../hooks/useRowSelection';

@@ -4,7 +4,7 @@ import { useDebouncedValue } from '@mantine/hooks';
 import type { Endpoint } from '@shiftline/shared/contracts/endpoint';
 import { useState } from 'react';
 import type { z } from 'zod';
-import { useApiQuery, useRecord, type Input } from '../../hooks/useApi';
+import { useApiQuery, useRecord, type Input } from '../../hooks/queries/api';
 
 const PAGE_SIZE = 30;
 const DEBOUNCE_MS = 100;

@@ -11,7 +11,7 @@ import {
 import { countOf } from '@shiftline/shared/rules/counts';
 import { Download } from 'lucide-react';
 import { TwoLines } from '../../components/TwoLines';
-import { useDownload } from '../../hooks/useDownload';
+import { useDownload } from '../../hooks/queries/downloads';
 
 interface ExportFile {
   name: ExportName;

@@ -8,7 +8,7 @@ import {
 } from '@shiftline/shared/contracts/requests';
 import { Banner } from '../../components/Banner';
 import { FormDialog } from '../../components/FormDialog';
-import { useApiMutation } from '../../hooks/useApi';
+import { useApiMutation } from '../../hooks/queries/api';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { RequestSummary } from './RequestSummary';

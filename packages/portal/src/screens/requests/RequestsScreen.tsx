@@ -20,10 +20,11 @@ import { PagedTable } from '../../components/PagedTable';
 import { PageHeader } from '../../components/PageHeader';
 import { StatusCell, type Status } from '../../components/StatusPill';
 import { TwoLines } from '../../components/TwoLines';
+import { toOptions } from '../../helpers/toOptions';
+import { usePagedList } from '../../hooks/queries/lists';
 import { useRequestCounts } from '../../hooks/queries/requests';
 import { useDialog } from '../../hooks/useDialog';
 import { useNow, useOrgTime } from '../../hooks/useOrgTime';
-import { usePagedList } from '../../hooks/usePagedList';
 import { DecideDialog } from './DecideDialog';
 import { ScheduleDialog } from './ScheduleDialog';
 
@@ -190,14 +191,11 @@ export function RequestsScreen() {
       <SegmentedControl<typeof view>
         aria-label="Show"
         mr="auto"
-        data={[
-          { value: 'pending', label: withCount('To decide', counts?.pending) },
-          {
-            value: 'to_schedule',
-            label: withCount('To schedule', counts?.toSchedule),
-          },
-          { value: 'all', label: 'All' },
-        ]}
+        data={toOptions({
+          pending: withCount('To decide', counts?.pending),
+          to_schedule: withCount('To schedule', counts?.toSchedule),
+          all: 'All',
+        })}
         value={view}
         onChange={chosen =>
           list.set({

@@ -14,7 +14,7 @@ import { useState } from 'react';
 import { Dialog, DialogActions } from '../../components/Dialog';
 import { QueryView } from '../../components/QueryView';
 import { TwoLines } from '../../components/TwoLines';
-import { useApiMutation, useRecord } from '../../hooks/useApi';
+import { useApiMutation, useRecord } from '../../hooks/queries/api';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { AddTripDialog } from '../trips/AddTripDialog';
 import { RequestSummary } from './RequestSummary';

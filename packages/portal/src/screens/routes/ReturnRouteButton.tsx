@@ -3,7 +3,7 @@
 import { Button, type ButtonProps } from '@mantine/core';
 import { adminRoutesApi } from '@shiftline/shared/contracts/admin/routes';
 import { useNavigate } from 'react-router';
-import { useApiMutation } from '../../hooks/useApi';
+import { useApiMutation } from '../../hooks/queries/api';
 
 export function ReturnRouteButton({
   routeId,

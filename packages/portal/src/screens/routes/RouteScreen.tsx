@@ -16,7 +16,6 @@ import {
   adminRoutesApi,
   type AdminRoute,
 } from '@shiftline/shared/contracts/admin/routes';
-import { directionSchema } from '@shiftline/shared/contracts/fields';
 import { countOf } from '@shiftline/shared/rules/counts';
 import { oppositeOf } from '@shiftline/shared/rules/directions';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
@@ -29,7 +28,8 @@ import { ErrorBanner } from '../../components/ErrorBanner';
 import { PageHeader } from '../../components/PageHeader';
 import { Panel } from '../../components/Panel';
 import { QueryView } from '../../components/QueryView';
-import { useApiMutation, useFreshRecord } from '../../hooks/useApi';
+import { toOptions } from '../../helpers/toOptions';
+import { useApiMutation, useFreshRecord } from '../../hooks/queries/api';
 import { RoutePicker } from '../pickers/RoutePicker';
 import { NoMailboxWarning } from '../trips/NoMailboxWarning';
 import { ReturnRouteButton } from './ReturnRouteButton';
@@ -38,11 +38,6 @@ import { StopList } from './StopList';
 import { StopsMap } from './StopsMap';
 import { useRouteForm, type RouteForm } from './useRouteForm';
 import { useStopEditing } from './useStopEditing';
-
-const DIRECTIONS = directionSchema.options.map(value => ({
-  value,
-  label: DIRECTION_NAMES[value],
-}));
 
 interface RouteDetailsProps {
   form: RouteForm;
@@ -66,7 +61,7 @@ function RouteDetails({ form, isNew }: RouteDetailsProps) {
             <SegmentedControl
               aria-label="Direction"
               fullWidth
-              data={DIRECTIONS}
+              data={toOptions(DIRECTION_NAMES)}
               value={form.values.direction}
               onChange={direction => form.setFieldValue('direction', direction)}
             />

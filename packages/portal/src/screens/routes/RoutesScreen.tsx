@@ -9,21 +9,21 @@ import type { QueryOf } from '@shiftline/shared/contracts/endpoint';
 import { countOf, formatNumber } from '@shiftline/shared/rules/counts';
 import { nameRoute } from '@shiftline/shared/rules/names';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
-import { Archive, Route, UsersRound } from 'lucide-react';
+import { Route, UsersRound } from 'lucide-react';
 import { useNavigate } from 'react-router';
 import { AddButton } from '../../components/AddButton';
 import { ArchivedFilter } from '../../components/ArchivedFilter';
 import { actionsColumn, type Column } from '../../components/DataTable';
-import { EmptyList, EmptyState } from '../../components/EmptyState';
+import { EmptyList } from '../../components/EmptyState';
 import { FilterSelect } from '../../components/FilterSelect';
 import { PagedTable } from '../../components/PagedTable';
 import { PageHeader } from '../../components/PageHeader';
 import { EDIT, REMOVE, RESTORE, RowMenu } from '../../components/RowMenu';
 import { StatusPill } from '../../components/StatusPill';
 import { TwoLines } from '../../components/TwoLines';
-import { useApiMutation } from '../../hooks/useApi';
+import { useApiMutation } from '../../hooks/queries/api';
+import { usePagedList } from '../../hooks/queries/lists';
 import { useDialog } from '../../hooks/useDialog';
-import { usePagedList } from '../../hooks/usePagedList';
 import { ComingTripsLink } from '../setup/ComingTripsLink';
 import { RemoveDialog } from '../setup/RemoveDialog';
 import { ReturnRouteButton } from './ReturnRouteButton';
@@ -125,16 +125,16 @@ export function RoutesScreen() {
     />
   );
 
-  const empty =
-    list.query.status === 'archived' ? (
-      <EmptyState icon={Archive} tone="neutral" title="No archived routes">
-        A route that has had trips comes here when you remove it.
-      </EmptyState>
-    ) : (
-      <EmptyList icon={Route} noun="route" onAdd={add}>
-        Start with the way to work. The way home then takes one click.
-      </EmptyList>
-    );
+  const empty = (
+    <EmptyList
+      archived={list.query.status === 'archived'}
+      icon={Route}
+      noun="route"
+      onAdd={add}
+    >
+      Start with the way to work. The way home then takes one click.
+    </EmptyList>
+  );
 
   return (
     <>

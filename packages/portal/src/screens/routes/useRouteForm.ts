@@ -11,7 +11,7 @@ import {
 import { useState } from 'react';
 import { useNavigate } from 'react-router';
 import { changedFields } from '../../helpers/changedFields';
-import { useApiMutation } from '../../hooks/useApi';
+import { useApiMutation } from '../../hooks/queries/api';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { toRouteDraft, toRouteInput } from './routeDraft';
 

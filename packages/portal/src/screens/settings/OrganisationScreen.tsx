@@ -19,7 +19,7 @@ import {
 } from '@shiftline/shared/contracts/admin/settings';
 import { countOf } from '@shiftline/shared/rules/counts';
 import { localTime } from '@shiftline/shared/rules/time';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { PageFooter } from '../../components/PageFooter';
 import { PageHeader } from '../../components/PageHeader';
@@ -27,7 +27,8 @@ import { unitSuffix } from '../../components/unitSuffix';
 import { useAccount } from '../../context/SessionContext';
 import { changedFields } from '../../helpers/changedFields';
 import { formatTimezone } from '../../helpers/format';
-import { useApiMutation } from '../../hooks/useApi';
+import { useApiMutation } from '../../hooks/queries/api';
+import { useDialog } from '../../hooks/useDialog';
 import { useNow } from '../../hooks/useOrgTime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { TimeField } from '../pickers/TimeField';
@@ -41,20 +42,20 @@ function changeWarnings(
     nightShiftEndsBy,
     positionRetentionDays: days = Infinity,
   } = change;
-  const effects = [];
+  const warnings = [];
   if (timezone)
-    effects.push(
+    warnings.push(
       'Trips from timetables keep their clock time in the new timezone, and their riders and drivers are told. Trips that you added or edited by hand leave at the same moment as before, so their clock time may change.'
     );
   if (nightShiftEndsBy)
-    effects.push(
+    warnings.push(
       'Coming trips home from timetables get their shift date anew. Trips that you added or edited by hand keep theirs.'
     );
   if (days < current.positionRetentionDays)
-    effects.push(
+    warnings.push(
       `Bus positions older than ${countOf(days, 'day')} are deleted for good.`
     );
-  return effects;
+  return warnings;
 }
 
 interface SettingsGroupProps {
@@ -90,17 +91,21 @@ export function OrganisationScreen() {
   const update = useApiMutation(settingsApi.update, {
     toast: 'Settings saved',
   });
-  const [confirming, setConfirming] = useState<Partial<SettingsInput> | null>(
-    null
-  );
+  const dialog = useDialog();
 
   const form = useSchemaForm({
     schema: settingsInputSchema,
     initialValues: current,
     async onSubmit(settings): Promise<void> {
       const change = changedFields(form.getInitialValues(), settings);
-      if (changeWarnings(change, current).length > 0) setConfirming(change);
-      else await save(change);
+      const warnings = changeWarnings(change, current);
+      if (warnings.length === 0) return save(change);
+      dialog.open(ConfirmDialog, {
+        title: 'Save these settings?',
+        confirmLabel: 'Save and apply',
+        onConfirm: () => save(change),
+        children: warnings.map(text => <Text key={text}>{text}</Text>),
+      });
     },
   });
 
@@ -175,18 +180,7 @@ export function OrganisationScreen() {
           </Button>
         </PageFooter>
       </Stack>
-      {confirming && (
-        <ConfirmDialog
-          title="Save these settings?"
-          confirmLabel="Save and apply"
-          onConfirm={() => save(confirming)}
-          onClose={() => setConfirming(null)}
-        >
-          {changeWarnings(confirming, current).map(effect => (
-            <Text key={effect}>{effect}</Text>
-          ))}
-        </ConfirmDialog>
-      )}
+      {dialog.element}
     </form>
   );
 }

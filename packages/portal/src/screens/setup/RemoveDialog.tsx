@@ -4,7 +4,7 @@ import { Text } from '@mantine/core';
 import { adminRoutesApi } from '@shiftline/shared/contracts/admin/routes';
 import { vehiclesApi } from '@shiftline/shared/contracts/admin/vehicles';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { useApiMutation } from '../../hooks/useApi';
+import { useApiMutation } from '../../hooks/queries/api';
 import { ComingTripsLink } from './ComingTripsLink';
 
 const KINDS = {

@@ -8,7 +8,7 @@ import {
 import { ArrowRight, Check } from 'lucide-react';
 import { Link, useLocation } from 'react-router';
 import { Banner } from '../../components/Banner';
-import { useApiQuery } from '../../hooks/useApi';
+import { useApiQuery } from '../../hooks/queries/api';
 import classes from './SetupChecklist.module.css';
 
 const STEPS = [

@@ -10,7 +10,7 @@ import { nameDates } from '@shiftline/shared/rules/names';
 import { addDays } from '@shiftline/shared/rules/time';
 import { useState } from 'react';
 import { FormDialog } from '../../components/FormDialog';
-import { useApiQuery, useIdempotentCall } from '../../hooks/useApi';
+import { useApiQuery, useIdempotentCall } from '../../hooks/queries/api';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { DateRangeFields } from './DateRangeFields';

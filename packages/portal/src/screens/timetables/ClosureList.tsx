@@ -16,9 +16,9 @@ import { EmptyList } from '../../components/EmptyState';
 import { PagedTable } from '../../components/PagedTable';
 import { StatusPill } from '../../components/StatusPill';
 import { TwoLines } from '../../components/TwoLines';
-import { useApiMutation } from '../../hooks/useApi';
+import { useApiMutation } from '../../hooks/queries/api';
+import { usePagedList } from '../../hooks/queries/lists';
 import { useOrgTime } from '../../hooks/useOrgTime';
-import { usePagedList } from '../../hooks/usePagedList';
 
 function ClosureStatus({ fromDate, untilDate }: Closure) {
   const { today } = useOrgTime();

@@ -18,7 +18,7 @@ import {
   useApiMutation,
   useApiQuery,
   useIdempotentCall,
-} from '../../hooks/useApi';
+} from '../../hooks/queries/api';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { RoutePicker } from '../pickers/RoutePicker';

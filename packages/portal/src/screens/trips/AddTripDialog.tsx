@@ -5,7 +5,7 @@ import {
   type AdminTrip,
 } from '@shiftline/shared/contracts/admin/trips';
 import { FormDialog } from '../../components/FormDialog';
-import { useIdempotentCall } from '../../hooks/useApi';
+import { useIdempotentCall } from '../../hooks/queries/api';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useTripNames } from '../../hooks/useTripNames';

@@ -6,7 +6,7 @@ import type { Trip } from '@shiftline/shared/contracts/trips';
 import { countOf } from '@shiftline/shared/rules/counts';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { QueryView } from '../../components/QueryView';
-import { useApiMutation, useApiQuery } from '../../hooks/useApi';
+import { useApiMutation, useApiQuery } from '../../hooks/queries/api';
 import { NoMailboxWarning } from './NoMailboxWarning';
 import { TripNameList } from './TripNameList';
 

@@ -16,7 +16,11 @@ import { Dialog } from '../../components/Dialog';
 import { FormDialog } from '../../components/FormDialog';
 import { LoadingOrError } from '../../components/QueryView';
 import { useAccount } from '../../context/SessionContext';
-import { useApiMutation, useFreshRecord, useRecord } from '../../hooks/useApi';
+import {
+  useApiMutation,
+  useFreshRecord,
+  useRecord,
+} from '../../hooks/queries/api';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useTripNames } from '../../hooks/useTripNames';
 import { DisplacedRidersField, type Displaced } from './DisplacedRidersField';

@@ -3,17 +3,13 @@
 import { ActionIcon, Button, Group, SegmentedControl } from '@mantine/core';
 import { addDays, formatDate } from '@shiftline/shared/rules/time';
 import { ChevronLeft, ChevronRight } from 'lucide-react';
+import { toOptions } from '../../helpers/toOptions';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import type { QueryChange } from '../../hooks/useUrlQuery';
 import { DateField } from '../pickers/DateField';
 import { periodDates, type TripPeriod } from './useTripList';
 
-const VIEWS: { value: TripPeriod['view']; label: string }[] = [
-  { value: 'day', label: 'Day' },
-  { value: 'week', label: 'Week' },
-  { value: 'coming', label: 'From today' },
-  { value: 'all', label: 'All' },
-];
+const VIEWS = { day: 'Day', week: 'Week', coming: 'From today', all: 'All' };
 
 interface PeriodPickerProps {
   period: TripPeriod;
@@ -35,7 +31,7 @@ export function PeriodPicker({ period, onChange }: PeriodPickerProps) {
     <Group gap="xs">
       <SegmentedControl
         aria-label="Period"
-        data={VIEWS}
+        data={toOptions(VIEWS)}
         value={view}
         onChange={chosen => onChange({ view: chosen })}
       />

@@ -15,7 +15,7 @@ import { useState } from 'react';
 import { Banner } from '../../components/Banner';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { RowMenu } from '../../components/RowMenu';
-import { useApiMutation } from '../../hooks/useApi';
+import { useApiMutation } from '../../hooks/queries/api';
 import { useNow, useOrgTime } from '../../hooks/useOrgTime';
 import { AnnounceDialog } from '../announce/AnnounceDialog';
 import { CancelTripsDialog } from './CancelTripsDialog';

@@ -9,7 +9,7 @@ import {
 import type { Trip } from '@shiftline/shared/contracts/trips';
 import { hasReached } from '@shiftline/shared/rules/trips';
 import { Banner } from '../../components/Banner';
-import { useApiQuery } from '../../hooks/useApi';
+import { useApiQuery } from '../../hooks/queries/api';
 import { useNow, useOrgTime } from '../../hooks/useOrgTime';
 import { DateField } from '../pickers/DateField';
 import { TimeField } from '../pickers/TimeField';

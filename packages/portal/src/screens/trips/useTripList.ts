@@ -8,7 +8,7 @@ import { dateSchema } from '@shiftline/shared/contracts/fields';
 import { addDays } from '@shiftline/shared/rules/time';
 import { z } from 'zod';
 import { startOfWeek } from '../../helpers/startOfWeek';
-import { useApiQuery } from '../../hooks/useApi';
+import { useApiQuery } from '../../hooks/queries/api';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { useUrlQuery } from '../../hooks/useUrlQuery';
 

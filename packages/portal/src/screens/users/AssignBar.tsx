@@ -11,7 +11,7 @@ import { formatNumber } from '@shiftline/shared/rules/counts';
 import { isPassenger } from '@shiftline/shared/rules/roles';
 import { useState } from 'react';
 import { SelectionBar } from '../../components/SelectionBar';
-import { useApiQuery } from '../../hooks/useApi';
+import { useApiQuery } from '../../hooks/queries/api';
 import { useDialog } from '../../hooks/useDialog';
 import { AssignDialog, type Assignable } from './AssignDialog';
 import { OldRouteSeatsDialog } from './OldRouteSeatsDialog';

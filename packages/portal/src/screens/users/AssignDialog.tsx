@@ -10,7 +10,7 @@ import { countPeople } from '@shiftline/shared/rules/counts';
 import { MINUTE_MS } from '@shiftline/shared/rules/time';
 import { z } from 'zod';
 import { FormDialog } from '../../components/FormDialog';
-import { useApiMutation } from '../../hooks/useApi';
+import { useApiMutation } from '../../hooks/queries/api';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { RoutePicker } from '../pickers/RoutePicker';
 import { UserPicker } from '../pickers/UserPicker';

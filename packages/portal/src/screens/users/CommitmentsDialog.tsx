@@ -10,7 +10,7 @@ import { Banner } from '../../components/Banner';
 import { Dialog, DialogActions } from '../../components/Dialog';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryView } from '../../components/QueryView';
-import { useRecord } from '../../hooks/useApi';
+import { useRecord } from '../../hooks/queries/api';
 import { comingTripsPath } from '../setup/ComingTripsLink';
 import { AssignDialog } from './AssignDialog';
 import { TripLinkList } from './TripLinkList';

@@ -10,7 +10,7 @@ import { countOf } from '@shiftline/shared/rules/counts';
 import { useRef, useState } from 'react';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { QueryView } from '../../components/QueryView';
-import { useApiMutation, useApiQuery } from '../../hooks/useApi';
+import { useApiMutation, useApiQuery } from '../../hooks/queries/api';
 import { CommitmentsDialog } from './CommitmentsDialog';
 
 const accountWarnings = ({ seats, openRequests }: Commitments) => [

@@ -7,7 +7,7 @@ import { MAX_PAGE_SIZE } from '@shiftline/shared/contracts/paging';
 import { countOf } from '@shiftline/shared/rules/counts';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { toastSuccess } from '../../helpers/toast';
-import { useApiMutation } from '../../hooks/useApi';
+import { useApiMutation } from '../../hooks/queries/api';
 import { TripLinkList } from './TripLinkList';
 
 interface OldRouteSeatsDialogProps {

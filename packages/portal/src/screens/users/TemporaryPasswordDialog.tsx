@@ -4,7 +4,7 @@ import { Button, CopyButton, Group, Text } from '@mantine/core';
 import { usersApi, type User } from '@shiftline/shared/contracts/admin/users';
 import { Check, Copy } from 'lucide-react';
 import { Dialog, DialogActions } from '../../components/Dialog';
-import { useApiMutation } from '../../hooks/useApi';
+import { useApiMutation } from '../../hooks/queries/api';
 
 interface TemporaryPasswordDialogProps {
   user: User;

@@ -23,7 +23,8 @@ import { Banner } from '../../components/Banner';
 import { FormDialog } from '../../components/FormDialog';
 import { useAccount } from '../../context/SessionContext';
 import { changedFields } from '../../helpers/changedFields';
-import { useApiMutation, useRecord } from '../../hooks/useApi';
+import { toOptions } from '../../helpers/toOptions';
+import { useApiMutation, useRecord } from '../../hooks/queries/api';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { RoutePicker } from '../pickers/RoutePicker';
 import { UserPicker } from '../pickers/UserPicker';
@@ -95,11 +96,6 @@ function HomeStopPicker({
     />
   );
 }
-
-const ROLES = (['rider', 'manager', 'driver', 'admin'] as const).map(value => ({
-  value,
-  label: ROLE_NAMES[value],
-}));
 
 interface UserDialogProps {
   user?: User;
@@ -190,7 +186,7 @@ export function UserDialog({
             aria-label="Role"
             fullWidth
             mb={4}
-            data={ROLES}
+            data={toOptions(ROLE_NAMES)}
             value={role}
             onChange={chosen => form.setFieldValue('role', chosen)}
           />

@@ -1,11 +1,7 @@
 // Everyone with an account.
 
 import { Button } from '@mantine/core';
-import {
-  usersApi,
-  type User,
-  type UserFilter,
-} from '@shiftline/shared/contracts/admin/users';
+import { usersApi, type User } from '@shiftline/shared/contracts/admin/users';
 import { isPassenger, ROLE_NAMES } from '@shiftline/shared/rules/roles';
 import { FileUp } from 'lucide-react';
 import { Link } from 'react-router';
@@ -15,62 +11,12 @@ import { PagedTable } from '../../components/PagedTable';
 import { PageHeader } from '../../components/PageHeader';
 import { StatusPill } from '../../components/StatusPill';
 import { TwoLines } from '../../components/TwoLines';
-import { usePagedList } from '../../hooks/usePagedList';
-import type { QueryChange } from '../../hooks/useUrlQuery';
+import { usePagedList } from '../../hooks/queries/lists';
 import { RouteFilter } from '../pickers/RoutePicker';
 import { UserPicker } from '../pickers/UserPicker';
 import { AccountPill, STATUS_FILTERS } from './AccountPill';
 import { AssignBar, useUserSelection } from './AssignBar';
 import { useUserActions } from './useUserActions';
-
-interface UserFiltersProps {
-  query: UserFilter;
-  onChange: (change: QueryChange<UserFilter>) => void;
-}
-
-function UserFilters({ query, onChange }: UserFiltersProps) {
-  const withoutRoute = query.routeId === 'none';
-  return (
-    <>
-      <FilterSelect
-        label="Role"
-        options={ROLE_NAMES}
-        value={query.role === 'passenger' ? null : query.role}
-        onChange={role => onChange({ role })}
-      />
-      <FilterSelect
-        label="Status"
-        options={STATUS_FILTERS}
-        value={query.status}
-        onChange={status => onChange({ status })}
-      />
-      <RouteFilter
-        value={withoutRoute ? null : query.routeId}
-        onChange={routeId => onChange({ routeId })}
-      />
-      <Button
-        variant={withoutRoute ? 'filled' : 'default'}
-        aria-pressed={withoutRoute}
-        onClick={() => onChange({ routeId: withoutRoute ? null : 'none' })}
-      >
-        Without a route
-      </Button>
-      {query.managerId && (
-        <UserPicker
-          userRole="manager"
-          aria-label="Team of"
-          leftSection="Team of"
-          leftSectionWidth={76}
-          fz="sm"
-          w={260}
-          clearable
-          value={query.managerId}
-          onChange={managerId => onChange({ managerId })}
-        />
-      )}
-    </>
-  );
-}
 
 function renderRoute(user: User) {
   if (!isPassenger(user)) return null;
@@ -94,6 +40,46 @@ export function UsersScreen() {
     list.result.data?.items ?? []
   );
 
+  const withoutRoute = routeId === 'none';
+  const filterFields = (
+    <>
+      <FilterSelect
+        label="Role"
+        options={ROLE_NAMES}
+        {...list.bind('role')}
+        value={role === 'passenger' ? null : role}
+      />
+      <FilterSelect
+        label="Status"
+        options={STATUS_FILTERS}
+        {...list.bind('status')}
+      />
+      <RouteFilter
+        {...list.bind('routeId')}
+        value={withoutRoute ? null : routeId}
+      />
+      <Button
+        variant={withoutRoute ? 'filled' : 'default'}
+        aria-pressed={withoutRoute}
+        onClick={() => list.set({ routeId: withoutRoute ? null : 'none' })}
+      >
+        Without a route
+      </Button>
+      {managerId && (
+        <UserPicker
+          userRole="manager"
+          aria-label="Team of"
+          leftSection="Team of"
+          leftSectionWidth={76}
+          fz="sm"
+          w={260}
+          clearable
+          {...list.bind('managerId')}
+        />
+      )}
+    </>
+  );
+
   return (
     <>
       <PageHeader
@@ -114,7 +100,7 @@ export function UsersScreen() {
         label="Users"
         list={list}
         searchLabel="Search by name or email"
-        filters={<UserFilters query={filters} onChange={list.set} />}
+        filters={filterFields}
         filteredBy={filters}
         selection={{
           rows: selection.rows,

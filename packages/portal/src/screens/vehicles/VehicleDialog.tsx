@@ -11,7 +11,7 @@ import { countOf } from '@shiftline/shared/rules/counts';
 import { Banner } from '../../components/Banner';
 import { FormDialog } from '../../components/FormDialog';
 import { changedFields } from '../../helpers/changedFields';
-import { useApiMutation } from '../../hooks/useApi';
+import { useApiMutation } from '../../hooks/queries/api';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 
 interface VehicleDialogProps {

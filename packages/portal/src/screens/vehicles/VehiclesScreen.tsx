@@ -5,20 +5,20 @@ import {
   vehiclesApi,
   type Vehicle,
 } from '@shiftline/shared/contracts/admin/vehicles';
-import { Archive, BusFront } from 'lucide-react';
+import { BusFront } from 'lucide-react';
 import { AddButton } from '../../components/AddButton';
 import { ArchivedFilter } from '../../components/ArchivedFilter';
 import { actionsColumn } from '../../components/DataTable';
-import { EmptyList, EmptyState } from '../../components/EmptyState';
+import { EmptyList } from '../../components/EmptyState';
 import { PagedTable } from '../../components/PagedTable';
 import { PageHeader } from '../../components/PageHeader';
 import { EDIT, REMOVE, RESTORE, RowMenu } from '../../components/RowMenu';
 import { TwoLines } from '../../components/TwoLines';
+import { useApiMutation } from '../../hooks/queries/api';
+import { usePagedList } from '../../hooks/queries/lists';
 import { useAddDialog } from '../../hooks/useAddDialog';
-import { useApiMutation } from '../../hooks/useApi';
 import { useDialog } from '../../hooks/useDialog';
 import { useOrgTime } from '../../hooks/useOrgTime';
-import { usePagedList } from '../../hooks/usePagedList';
 import { ComingTripsLink } from '../setup/ComingTripsLink';
 import { RemoveDialog } from '../setup/RemoveDialog';
 import { VehicleDialog } from './VehicleDialog';
@@ -50,16 +50,16 @@ export function VehiclesScreen() {
     />
   );
 
-  const empty =
-    list.query.status === 'archived' ? (
-      <EmptyState icon={Archive} tone="neutral" title="No archived vehicles">
-        A vehicle that has had trips comes here when you remove it.
-      </EmptyState>
-    ) : (
-      <EmptyList icon={BusFront} noun="vehicle" onAdd={adding.open}>
-        Each trip needs a vehicle, and its seats limit how many riders can book.
-      </EmptyList>
-    );
+  const empty = (
+    <EmptyList
+      archived={list.query.status === 'archived'}
+      icon={BusFront}
+      noun="vehicle"
+      onAdd={adding.open}
+    >
+      Each trip needs a vehicle, and its seats limit how many riders can book.
+    </EmptyList>
+  );
 
   return (
     <>

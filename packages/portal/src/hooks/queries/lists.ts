@@ -2,8 +2,8 @@
 
 import type { Endpoint, ParamsOf } from '@shiftline/shared/contracts/endpoint';
 import type { z } from 'zod';
-import { useApiQuery, type Input } from './useApi';
-import { useUrlQuery } from './useUrlQuery';
+import { useUrlQuery } from '../useUrlQuery';
+import { useApiQuery, type Input } from './api';
 
 const PAGE_SIZE = 25;
 

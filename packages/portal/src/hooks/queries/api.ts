@@ -10,15 +10,15 @@ import type {
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { z } from 'zod';
-import { toastError, toastSuccess } from '../helpers/toast';
-import { api } from '../services/api';
-import { refreshQueries } from '../services/queryClient';
+import { toastError, toastSuccess } from '../../helpers/toast';
+import { api } from '../../services/api';
+import { refreshQueries } from '../../services/queryClient';
 
 export type Input<E extends Endpoint> =
   unknown extends InputOf<E> ? undefined : InputOf<E>;
 
 // TypeScript can't resolve the client's argument list for a generic E.
-const call = api.call as <E extends Endpoint>(
+export const call = api.call as <E extends Endpoint>(
   endpoint: E,
   input: Input<E>,
   options?: CallOptions

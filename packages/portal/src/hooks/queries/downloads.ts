@@ -3,9 +3,9 @@
 import type { Endpoint } from '@shiftline/shared/contracts/endpoint';
 import { MINUTE_MS } from '@shiftline/shared/rules/time';
 import { useMutation } from '@tanstack/react-query';
-import { toastError } from '../helpers/toast';
-import { api } from '../services/api';
-import type { Input } from './useApi';
+import { toastError } from '../../helpers/toast';
+import { api } from '../../services/api';
+import type { Input } from './api';
 
 /** The name in a Content-Disposition header. */
 function parseFileName(disposition: string): string {
