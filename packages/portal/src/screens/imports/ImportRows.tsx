@@ -30,17 +30,15 @@ interface SheetCellProps {
   today: string;
 }
 
-/** A year other than this one is shown: it is often the mistake. */
-const formatCellDate = (date: string, today: string) =>
-  formatDate(
-    date,
-    date.slice(0, 4) === today.slice(0, 4) ? undefined : 'D MMM YYYY'
-  );
-
+/** Highlights the cell that caused its row's error. */
 function SheetCell({ row, field, today }: SheetCellProps) {
   const typed = row.cells[field] ?? '';
   const isDate = field === 'date' && dateSchema.safeParse(typed).success;
-  const text = isDate ? formatCellDate(typed, today) : typed;
+  // A year other than this one is shown, because it is often the mistake.
+  const pattern = typed.startsWith(today.slice(0, 4))
+    ? undefined
+    : 'D MMM YYYY';
+  const text = isDate ? formatDate(typed, pattern) : typed;
   const content = <EmailText text={text} />;
   return (
     <div className={classes.cell} data-field={field}>

@@ -30,19 +30,8 @@ export function RoutePicker({ direction, ...picker }: RoutePickerProps) {
   );
 }
 
-interface RouteFilterProps {
-  value: string | null | undefined;
-  onChange: (routeId: string | null) => void;
-}
+const FILTER_PROPS = { placeholder: 'Any route', w: 208, clearable: true };
 
-export function RouteFilter(filter: RouteFilterProps) {
-  return (
-    <RoutePicker
-      aria-label="Route"
-      placeholder="Any route"
-      w={208}
-      clearable
-      {...filter}
-    />
-  );
+export function RouteFilter(filter: PickerProps<RouteSummary>) {
+  return <RoutePicker aria-label="Route" {...FILTER_PROPS} {...filter} />;
 }

@@ -33,11 +33,11 @@ import { SeatUsePanel } from './SeatUsePanel';
 
 interface RangeFieldProps {
   range: ReportRange;
-  today: string;
   onChange: (range: ReportRange) => void;
 }
 
-function RangeField({ range, today, onChange }: RangeFieldProps) {
+function RangeField({ range, onChange }: RangeFieldProps) {
+  const { today } = useOrgTime();
   // Between the two clicks there is no range to report on yet.
   const [partialRange, setPartialRange] =
     useState<DatesRangeValue<string> | null>(null);
@@ -105,7 +105,7 @@ export function ReportsScreen() {
   return (
     <>
       <PageHeader title="Reports" subtitle="By the date each trip departs">
-        <RangeField range={range} today={today} onChange={url.set} />
+        <RangeField range={range} onChange={url.set} />
         <RouteFilter {...url.bind('routeId')} />
         <ExportMenu range={range} totals={report.data?.totals} />
       </PageHeader>

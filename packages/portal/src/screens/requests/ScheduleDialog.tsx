@@ -38,9 +38,7 @@ export function ScheduleDialog({ request, onClose }: ScheduleDialogProps) {
 
   if (adding) {
     // Going to work, the desired time is the pickup, so the bus leaves earlier.
-    const stop = route.data?.stops.find(
-      ({ id: stopId }) => stopId === request.stopId
-    );
+    const stop = route.data?.stops.find(({ id }) => id === request.stopId);
     const pickupOffsetMin =
       request.direction === 'to_work' ? (stop?.offsetMin ?? 0) : 0;
     const departAt = addMinutes(request.desiredAt, -pickupOffsetMin);

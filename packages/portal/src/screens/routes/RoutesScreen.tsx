@@ -24,7 +24,7 @@ import { TwoLines } from '../../components/TwoLines';
 import { useApiMutation } from '../../hooks/queries/api';
 import { usePagedList } from '../../hooks/queries/lists';
 import { useDialog } from '../../hooks/useDialog';
-import { ComingTripsLink } from '../setup/ComingTripsLink';
+import { comingTripsColumn } from '../setup/ComingTripsLink';
 import { RemoveDialog } from '../setup/RemoveDialog';
 import { ReturnRouteButton } from './ReturnRouteButton';
 
@@ -73,11 +73,7 @@ const ROUTE_COLUMNS: Column<
     sort: 'riderCount',
     render: ({ riderCount }) => formatNumber(riderCount),
   },
-  {
-    title: 'Coming trips',
-    sort: 'comingTrips',
-    render: route => <ComingTripsLink of="route" record={route} />,
-  },
+  comingTripsColumn('route'),
   { title: 'Return route', width: '20%', render: renderReturnRoute },
 ];
 

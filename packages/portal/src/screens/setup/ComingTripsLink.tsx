@@ -5,13 +5,14 @@ import { countOf } from '@shiftline/shared/rules/counts';
 import { Link } from 'react-router';
 
 type Owner = 'route' | 'vehicle' | 'driver';
+type WithTrips = { id: string; comingTrips: number };
 
 export const comingTripsPath = (of: Owner, id: string) =>
   `/trips?view=coming&${of}Id=${id}`;
 
 interface ComingTripsLinkProps {
   of: Owner;
-  record: { id: string; comingTrips: number };
+  record: WithTrips;
 }
 
 export function ComingTripsLink({ of, record }: ComingTripsLinkProps) {
@@ -32,3 +33,9 @@ export function ComingTripsLink({ of, record }: ComingTripsLinkProps) {
     </Anchor>
   );
 }
+
+export const comingTripsColumn = (of: Owner) => ({
+  title: 'Coming trips',
+  sort: 'comingTrips' as const,
+  render: (record: WithTrips) => <ComingTripsLink of={of} record={record} />,
+});

@@ -62,7 +62,7 @@ export function ClosureDialog({ onClose }: { onClose: () => void }) {
       />
       <DateRangeFields
         inputProps={form.getInputProps}
-        endPlaceholder="The same day"
+        noEndLabel="The same day"
       />
       <Text size="sm" c="dimmed">
         These are shift dates, so the night shift before the first day still

@@ -7,12 +7,12 @@ import { DateField } from '../pickers/DateField';
 interface DateRangeFieldsProps {
   inputProps: (field: 'fromDate' | 'untilDate') => GetInputPropsReturnType;
   /** What an empty last day means. */
-  endPlaceholder: string;
+  noEndLabel: string;
 }
 
 export function DateRangeFields({
   inputProps,
-  endPlaceholder,
+  noEndLabel,
 }: DateRangeFieldsProps) {
   const first = inputProps('fromDate');
   return (
@@ -20,7 +20,7 @@ export function DateRangeFields({
       <DateField label="First day" {...first} />
       <DateField
         label="Last day"
-        placeholder={endPlaceholder}
+        placeholder={noEndLabel}
         clearable
         minDate={first.value}
         {...inputProps('untilDate')}

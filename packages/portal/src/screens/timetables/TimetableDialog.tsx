@@ -177,10 +177,7 @@ export function TimetableDialog({
         error={form.errors.weekdays}
         onChange={days => form.setFieldValue('weekdays', days)}
       />
-      <DateRangeFields
-        inputProps={form.getInputProps}
-        endPlaceholder="No end"
-      />
+      <DateRangeFields inputProps={form.getInputProps} noEndLabel="No end" />
       <DriverVehicleFields
         inputProps={form.getInputProps}
         shiftHint={`Automatic counts a trip home before ${nightShiftEndsBy} as the end of the night before.`}

@@ -4,11 +4,14 @@ import { Text } from '@mantine/core';
 import { adminTripsApi } from '@shiftline/shared/contracts/admin/trips';
 import type { Trip } from '@shiftline/shared/contracts/trips';
 import { countOf } from '@shiftline/shared/rules/counts';
+import { Ban } from 'lucide-react';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { QueryView } from '../../components/QueryView';
 import { useApiMutation, useApiQuery } from '../../hooks/queries/api';
 import { NoMailboxWarning } from './NoMailboxWarning';
 import { TripNameList } from './TripNameList';
+
+export const CANCEL_TRIP = { label: 'Cancel trip', icon: Ban, danger: true };
 
 interface CancelTripsDialogProps {
   trips: Trip[];

@@ -10,7 +10,7 @@ import {
   START_OPENS_MIN,
   startOpensAt,
 } from '@shiftline/shared/rules/trips';
-import { Ban, Flag, Megaphone, Pencil, Play } from 'lucide-react';
+import { Flag, Megaphone, Pencil, Play } from 'lucide-react';
 import { useState } from 'react';
 import { Banner } from '../../components/Banner';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
@@ -18,7 +18,7 @@ import { RowMenu } from '../../components/RowMenu';
 import { useApiMutation } from '../../hooks/queries/api';
 import { useNow, useOrgTime } from '../../hooks/useOrgTime';
 import { AnnounceDialog } from '../announce/AnnounceDialog';
-import { CancelTripsDialog } from './CancelTripsDialog';
+import { CANCEL_TRIP, CancelTripsDialog } from './CancelTripsDialog';
 import { EditTripDialog } from './EditTripDialog';
 
 interface StartEndDialogProps {
@@ -110,12 +110,7 @@ export function TripActions({ trip }: { trip: AdminTrip }) {
             icon: Play,
             onClick: () => setAction('start'),
           },
-          isScheduled && {
-            label: 'Cancel trip',
-            icon: Ban,
-            danger: true,
-            onClick: () => setAction('cancel'),
-          },
+          isScheduled && { ...CANCEL_TRIP, onClick: () => setAction('cancel') },
           !isScheduled && {
             label: 'End for the driver',
             icon: Flag,

@@ -13,7 +13,7 @@ import {
   DIRECTION_NAMES,
   isOpenStatus,
 } from '@shiftline/shared/rules/trips';
-import { Ban, CalendarDays, Pencil } from 'lucide-react';
+import { CalendarDays, Pencil } from 'lucide-react';
 import { useNavigate } from 'react-router';
 import { AddButton } from '../../components/AddButton';
 import { actionsColumn, type Column } from '../../components/DataTable';
@@ -35,7 +35,7 @@ import { RouteFilter } from '../pickers/RoutePicker';
 import { UserPicker } from '../pickers/UserPicker';
 import { VehiclePicker } from '../pickers/VehiclePicker';
 import { AddTripDialog } from './AddTripDialog';
-import { CancelTripsDialog } from './CancelTripsDialog';
+import { CANCEL_TRIP, CancelTripsDialog } from './CancelTripsDialog';
 import { ChangeDriverDialog } from './ChangeDriverDialog';
 import { ConditionPill, CONDITIONS } from './ConditionPill';
 import { DriverCell } from './DriverCell';
@@ -133,12 +133,7 @@ export function TripsScreen() {
             icon: Pencil,
             onClick: () => dialog.open(EditTripDialog, { tripId: trip.id }),
           },
-          canCancel(trip) && {
-            label: 'Cancel trip',
-            icon: Ban,
-            danger: true,
-            onClick: () => cancel([trip]),
-          },
+          canCancel(trip) && { ...CANCEL_TRIP, onClick: () => cancel([trip]) },
         ]}
       />
     );

@@ -12,7 +12,7 @@ import { StatusPill } from '../../components/StatusPill';
 import { TwoLines } from '../../components/TwoLines';
 import { usePagedList } from '../../hooks/queries/lists';
 import { useOrgTime } from '../../hooks/useOrgTime';
-import { ComingTripsLink } from '../setup/ComingTripsLink';
+import { comingTripsColumn } from '../setup/ComingTripsLink';
 import { AccountPill, STATUS_FILTERS } from './AccountPill';
 import { useUserActions } from './useUserActions';
 
@@ -73,11 +73,7 @@ export function DriversScreen() {
         columns={[
           actions.nameColumn,
           { title: 'Next trip', sort: 'nextDepartAt', render: renderNextTrip },
-          {
-            title: 'Coming trips',
-            sort: 'comingTrips',
-            render: driver => <ComingTripsLink of="driver" record={driver} />,
-          },
+          comingTripsColumn('driver'),
           { title: 'Status', render: renderStatus },
           actions.menuColumn,
         ]}

@@ -19,7 +19,7 @@ import { usePagedList } from '../../hooks/queries/lists';
 import { useAddDialog } from '../../hooks/useAddDialog';
 import { useDialog } from '../../hooks/useDialog';
 import { useOrgTime } from '../../hooks/useOrgTime';
-import { ComingTripsLink } from '../setup/ComingTripsLink';
+import { comingTripsColumn } from '../setup/ComingTripsLink';
 import { RemoveDialog } from '../setup/RemoveDialog';
 import { VehicleDialog } from './VehicleDialog';
 
@@ -100,13 +100,7 @@ export function VehiclesScreen() {
                 </Text>
               ),
           },
-          {
-            title: 'Coming trips',
-            sort: 'comingTrips',
-            render: vehicle => (
-              <ComingTripsLink of="vehicle" record={vehicle} />
-            ),
-          },
+          comingTripsColumn('vehicle'),
           actionsColumn(renderMenu),
         ]}
       />
