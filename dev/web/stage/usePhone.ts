@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { isRefusal } from '@shiftline/shared/client/apiError';
 import type { Account } from '@shiftline/shared/contracts/me';
 import type { ColourScheme } from '@shiftline/shared/look/tokens';
-import { SIGN_IN_KEY } from '../../../packages/mobile/src/services/signInVault';
+import { SIGN_IN_KEY } from '../../../packages/mobile/src/services/signInStorage';
 import type { Login } from '../../demo/logins';
 import { storageOf } from '../phone/storage';
 import { usePolled } from '../usePolled';

@@ -3,7 +3,7 @@
 import { authApi } from '@shiftline/shared/contracts/auth';
 import { meApi } from '@shiftline/shared/contracts/me';
 import { openSession } from '../src/services/session';
-import { SIGN_IN_KEY } from '../src/services/signInVault';
+import { SIGN_IN_KEY } from '../src/services/signInStorage';
 import { createPhone } from './support/phone';
 
 async function start() {

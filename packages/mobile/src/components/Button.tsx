@@ -9,12 +9,12 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const VARIANTS = {
-  primary: { ink: 'onFill', ground: 'accentFill' },
+  primary: { foreground: 'onFill', background: 'accentFill' },
   tinted: tones.accent,
-  neutral: { ink: 'text', ground: 'inset' },
+  neutral: { foreground: 'text', background: 'inset' },
   danger: tones.bad,
-  inverse: { ink: 'page', ground: 'text' },
-  plain: { ink: 'accent', ground: undefined },
+  inverse: { foreground: 'page', background: 'text' },
+  plain: { foreground: 'accent', background: undefined },
 } as const;
 
 const LABELS = {
@@ -55,9 +55,9 @@ export function Button({
   spokenLabel = label,
 }: Props) {
   const { colours } = useTheme();
-  const { ink, ground } =
+  const { foreground, background } =
     disabled && variant !== 'plain' ? tones.neutral : VARIANTS[variant];
-  const colour = disabled ? 'muted' : ink;
+  const colour = disabled ? 'muted' : foreground;
 
   return (
     <View style={[styles.frame, grow && styles.grow]}>
@@ -70,10 +70,10 @@ export function Button({
           styles.button,
           size === 'compact' && styles.compact,
           { minHeight: heights[size] },
-          ground && { backgroundColor: colours[ground] },
+          background && { backgroundColor: colours[background] },
         ]}
       >
-        <View style={[styles.content, busy && styles.unseen]}>
+        <View style={[styles.content, busy && styles.hidden]}>
           {icon && <Icon icon={icon} colour={colour} />}
           <Text
             variant={LABELS[size]}
@@ -118,5 +118,5 @@ const styles = StyleSheet.create({
     gap: 6,
   },
   label: { flexShrink: 1, minWidth: 0 },
-  unseen: { opacity: 0 },
+  hidden: { opacity: 0 },
 });

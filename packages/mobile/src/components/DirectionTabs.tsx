@@ -6,7 +6,7 @@ import {
   type Direction,
 } from '@shiftline/shared/contracts/fields';
 import { directionIcons } from '../theme/directionIcons';
-import { Segmented } from './Segmented';
+import { SegmentedControl } from './SegmentedControl';
 
 interface Props {
   value: Direction;
@@ -16,7 +16,7 @@ interface Props {
 export function DirectionTabs(props: Props) {
   const { t } = useTranslation();
   return (
-    <Segmented
+    <SegmentedControl
       {...props}
       label={t('booking.directionLabel')}
       options={directionSchema.options.map(value => ({

@@ -6,7 +6,7 @@ import { useId, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { ThemeScope } from '../context/ThemeContext';
-import { useTextRoom } from '../hooks/useTextRoom';
+import { useTextFlex } from '../hooks/useLayout';
 import { radius, space, themes } from '../theme/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -38,7 +38,7 @@ export function FeatureCard({
   children,
 }: Props) {
   const gradientId = useId();
-  const room = useTextRoom(140);
+  const textFlex = useTextFlex(140);
   const Summary = onPress ? Touchable : View;
 
   return (
@@ -60,7 +60,7 @@ export function FeatureCard({
             <Text
               variant="section"
               colour="muted"
-              style={[styles.eyebrow, room]}
+              style={[styles.eyebrow, textFlex]}
             >
               {eyebrow}
             </Text>

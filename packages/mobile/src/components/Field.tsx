@@ -7,7 +7,7 @@ import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
-import { useIsShortScreen } from '../hooks/useIsShortScreen';
+import { useIsShortScreen } from '../hooks/useLayout';
 import { createStyles } from '../theme/createStyles';
 import { fonts, space } from '../theme/theme';
 import { FieldFrame, useFieldStyles, type FieldFrameProps } from './FieldFrame';
@@ -37,7 +37,7 @@ export function Field({ label, error, hint, icon, ...input }: FieldProps) {
     multiline && maxLength ? `${value.length}/${maxLength}` : undefined;
 
   return (
-    <FieldFrame label={label} error={error} hint={hint} aside={count}>
+    <FieldFrame label={label} error={error} hint={hint} counter={count}>
       <View
         style={[frame.box, error ? frame.invalid : focused && frame.focused]}
       >

@@ -2,7 +2,7 @@
 
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
-import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useScreenReaderAlert } from '../hooks/useScreenReaderAlert';
 import { createStyles } from '../theme/createStyles';
 import { heights, radius, space } from '../theme/theme';
 import { Text } from './Text';
@@ -15,21 +15,21 @@ export interface FieldFrameProps {
 
 interface Props extends FieldFrameProps, PropsWithChildren {
   /** Across from the label. */
-  aside?: string;
+  counter?: string;
 }
 
-export function FieldFrame({ label, error, hint, aside, children }: Props) {
+export function FieldFrame({ label, error, hint, counter, children }: Props) {
   const styles = useFieldStyles();
-  useAnnouncement(error);
+  useScreenReaderAlert(error);
   return (
     <View style={styles.field}>
       <View style={styles.heading}>
         <Text variant="strong" style={styles.label}>
           {label}
         </Text>
-        {aside ? (
+        {counter ? (
           <Text variant="secondary" colour="muted" tabular>
-            {aside}
+            {counter}
           </Text>
         ) : null}
       </View>

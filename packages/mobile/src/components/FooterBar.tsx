@@ -2,17 +2,17 @@
 
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
-import { useBottomInset } from '../hooks/useBottomInset';
+import { useBottomInset } from '../hooks/useLayout';
 import { createStyles } from '../theme/createStyles';
 import { space } from '../theme/theme';
-import { TextGrowth } from './Text';
+import { TextScaling } from './Text';
 
 export function FooterBar({ children }: PropsWithChildren) {
   const styles = useStyles();
   const paddingBottom = Math.max(useBottomInset() + space.sm, space.md);
   return (
     <View style={[styles.bar, { paddingBottom }]}>
-      <TextGrowth value="limited">{children}</TextGrowth>
+      <TextScaling value="limited">{children}</TextScaling>
     </View>
   );
 }

@@ -6,11 +6,11 @@ import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ThemeScope } from '../context/ThemeContext';
 import { space, themes } from '../theme/theme';
-import { TextGrowth } from './Text';
+import { TextScaling } from './Text';
 
 interface Props extends PropsWithChildren {
   theme: keyof typeof themes;
-  ground: string;
+  background: string;
   /** Fills the screen behind the content. */
   backdrop?: ReactNode;
   /** Stays in view while the content scrolls. */
@@ -19,7 +19,7 @@ interface Props extends PropsWithChildren {
 
 export function FullScreen({
   theme,
-  ground,
+  background,
   backdrop,
   footer,
   children,
@@ -34,7 +34,7 @@ export function FullScreen({
       <View
         style={[
           styles.screen,
-          { backgroundColor: ground, paddingTop: insets.top },
+          { backgroundColor: background, paddingTop: insets.top },
         ]}
       >
         <View style={[StyleSheet.absoluteFill, { top: insets.top }]}>
@@ -50,7 +50,7 @@ export function FullScreen({
         </ScrollView>
         {footer ? (
           <View style={[styles.footer, bottom]}>
-            <TextGrowth value="limited">{footer}</TextGrowth>
+            <TextScaling value="limited">{footer}</TextScaling>
           </View>
         ) : null}
       </View>

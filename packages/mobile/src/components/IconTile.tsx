@@ -14,14 +14,16 @@ interface Props {
 
 export function IconTile({ icon, tone = 'neutral', size = 40 }: Props) {
   const { colours } = useTheme();
-  const { ink, ground } = tones[tone];
+  const { foreground, background } = tones[tone];
   const shape = { width: size, height: size, borderRadius: size * 0.3 };
   return (
-    <View style={[styles.tile, shape, { backgroundColor: colours[ground] }]}>
+    <View
+      style={[styles.tile, shape, { backgroundColor: colours[background] }]}
+    >
       <Icon
         icon={icon}
         size={size / 2}
-        colour={tone === 'neutral' ? 'text' : ink}
+        colour={tone === 'neutral' ? 'text' : foreground}
       />
     </View>
   );

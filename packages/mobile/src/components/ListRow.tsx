@@ -4,7 +4,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
-import { useTextRoom } from '../hooks/useTextRoom';
+import { useTextFlex } from '../hooks/useLayout';
 import { space, type ColourName } from '../theme/theme';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
@@ -45,15 +45,15 @@ export function ListRow({
   colour,
   ...accessibility
 }: Props) {
-  const bodyRoom = useTextRoom(170);
-  const textRoom = useTextRoom(100);
+  const bodyFlex = useTextFlex(170);
+  const textFlex = useTextFlex(100);
   const Body = onPress ? Touchable : View;
   return (
     <View style={styles.row}>
       <Body
         {...accessibility}
         {...(onPress && { onPress })}
-        style={[styles.body, bodyRoom]}
+        style={[styles.body, bodyFlex]}
       >
         {leading}
         {icon &&
@@ -63,7 +63,7 @@ export function ListRow({
             <IconTile icon={icon} />
           ))}
         <View style={styles.middle}>
-          <View style={textRoom}>
+          <View style={textFlex}>
             <Text variant={plain ? 'body' : 'strong'} colour={colour}>
               {title}
             </Text>

@@ -57,25 +57,28 @@ export function MapSheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
-  const [stageHeight, measureStage] = useHeight();
+  const [mapAreaHeight, measureMapArea] = useHeight();
   const [headerHeight = 0, measureHeader] = useHeight();
   const [contentHeight, measureContent] = useHeight();
-  const [lowered, setLowered] = useState(false);
+  const [collapsed, setCollapsed] = useState(false);
 
-  const room = stageHeight || window.height;
-  const limit = Math.max(room - MAP_HEIGHT, Math.round(room * SHEET_SHARE));
+  const available = mapAreaHeight || window.height;
+  const limit = Math.max(
+    available - MAP_HEIGHT,
+    Math.round(available * SHEET_SHARE)
+  );
   const paddingBottom = space.md + (footer ? 0 : insets.bottom);
   const open = Math.min(HANDLE_HEIGHT + (contentHeight || limit), limit);
   const low = Math.min(HANDLE_HEIGHT + headerHeight + paddingBottom, open - 1);
   const snapPoints = useMemo(() => [low, open], [low, open]);
   const covered = {
     top: insets.top + space.sm + heights.compact,
-    bottom: lowered ? low : open,
+    bottom: collapsed ? low : open,
   };
 
   return (
     <View style={styles.screen}>
-      <View style={styles.stage} onLayout={measureStage}>
+      <View style={styles.mapArea} onLayout={measureMapArea}>
         <View style={StyleSheet.absoluteFill}>
           <SceneMap {...scene} covered={covered} />
         </View>
@@ -88,8 +91,8 @@ export function MapSheet({
         </View>
         <BottomSheet
           // Under another screen it may have no height, and loses its place.
-          key={stageHeight === 0 ? 'hidden' : 'shown'}
-          index={lowered ? 0 : 1}
+          key={mapAreaHeight === 0 ? 'hidden' : 'shown'}
+          index={collapsed ? 0 : 1}
           snapPoints={snapPoints}
           enableDynamicSizing={false}
           animateOnMount={false}
@@ -97,8 +100,10 @@ export function MapSheet({
           accessibilityRole={null}
           accessibilityLabel={null}
           handleComponent={Handle}
-          backgroundComponent={Ground}
-          onChange={index => navigation.isFocused() && setLowered(index === 0)}
+          backgroundComponent={SheetBackground}
+          onChange={index =>
+            navigation.isFocused() && setCollapsed(index === 0)
+          }
         >
           <BottomSheetScrollView tabIndex={0}>
             <View
@@ -121,14 +126,14 @@ function Handle() {
   return <View style={styles.handle} />;
 }
 
-function Ground({ style }: BottomSheetBackgroundProps) {
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
   const styles = useStyles();
-  return <View style={[style, styles.ground]} />;
+  return <View style={[style, styles.background]} />;
 }
 
 const useStyles = createStyles(colours => ({
   screen: { flex: 1, backgroundColor: colours.page },
-  stage: { flex: 1, overflow: 'hidden' },
+  mapArea: { flex: 1, overflow: 'hidden' },
   overlay: {
     position: 'absolute',
     left: 0,
@@ -146,7 +151,7 @@ const useStyles = createStyles(colours => ({
     pointerEvents: 'none',
   },
   mapAction: { width: heights.compact, pointerEvents: 'box-none' },
-  ground: {
+  background: {
     borderTopLeftRadius: radius.xl,
     borderTopRightRadius: radius.xl,
     backgroundColor: colours.card,

@@ -13,7 +13,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../theme/createStyles';
 import { heights, radius, space } from '../theme/theme';
-import { Text, TextGrowth } from './Text';
+import { Text, TextScaling } from './Text';
 
 export interface ModalSheetProps extends PropsWithChildren {
   visible: boolean;
@@ -58,7 +58,7 @@ export function ModalSheet({
           style={styles.sheet}
           contentContainerStyle={[styles.content, { paddingBottom }]}
         >
-          <TextGrowth value="full">
+          <TextScaling value="full">
             <View style={styles.heading}>
               <Text role="heading" variant="heading">
                 {title}
@@ -66,7 +66,7 @@ export function ModalSheet({
               {message ? <Text colour="muted">{message}</Text> : null}
             </View>
             {children}
-          </TextGrowth>
+          </TextScaling>
         </ScrollView>
       </KeyboardAvoidingView>
     </Modal>

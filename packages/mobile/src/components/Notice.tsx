@@ -7,8 +7,8 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
-import { useAnnouncement } from '../hooks/useAnnouncement';
-import { useTextRoom } from '../hooks/useTextRoom';
+import { useTextFlex } from '../hooks/useLayout';
+import { useScreenReaderAlert } from '../hooks/useScreenReaderAlert';
 import { radius, space, tones, type Tone } from '../theme/theme';
 import { Button, type Action } from './Button';
 import { Icon } from './Icon';
@@ -49,17 +49,21 @@ export function Notice({
   style,
 }: Props) {
   const { colours } = useTheme();
-  const { ink, ground } = tones[tone];
-  const room = useTextRoom(message.length > LONG_MESSAGE ? 320 : 180);
-  useAnnouncement(announced ? message : undefined);
+  const { foreground, background } = tones[tone];
+  const textFlex = useTextFlex(message.length > LONG_MESSAGE ? 320 : 180);
+  useScreenReaderAlert(announced ? message : undefined);
 
   return (
     <View
       role={announced ? 'alert' : undefined}
-      style={[styles.box, !bare && { backgroundColor: colours[ground] }, style]}
+      style={[
+        styles.box,
+        !bare && { backgroundColor: colours[background] },
+        style,
+      ]}
     >
-      <View style={[styles.message, bare && styles.bare, room]}>
-        <Icon icon={icon} colour={ink} />
+      <View style={[styles.message, bare && styles.bare, textFlex]}>
+        <Icon icon={icon} colour={foreground} />
         <Text style={styles.text}>{message}</Text>
       </View>
       {action && <Button {...action} variant="plain" size="compact" />}

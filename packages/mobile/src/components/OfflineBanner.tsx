@@ -14,7 +14,7 @@ import { Text } from './Text';
 
 const ICONS = { offline: WifiOff, connecting: RefreshCw };
 /** Any more, and on a small phone it wraps and hides the map's pins. */
-const FLOATING_GROWTH = 1.15;
+const MAX_FLOATING_SCALE = 1.15;
 
 interface Props {
   /** A query's `dataUpdatedAt`. By default, the latest of the saved ones. */
@@ -53,7 +53,7 @@ export function OfflineBanner({ updatedAt, floating }: Props) {
         variant="caption"
         colour="warning"
         style={styles.text}
-        {...(floating && { maxFontSizeMultiplier: FLOATING_GROWTH })}
+        {...(floating && { maxFontSizeMultiplier: MAX_FLOATING_SCALE })}
       >
         {describe()}
       </Text>

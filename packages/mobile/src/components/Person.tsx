@@ -1,7 +1,7 @@
 // Someone's initials and name, with quiet lines under it.
 
 import { View } from 'react-native';
-import { useTextRoom } from '../hooks/useTextRoom';
+import { useTextFlex } from '../hooks/useLayout';
 import { createStyles } from '../theme/createStyles';
 import { space } from '../theme/theme';
 import { Text } from './Text';
@@ -27,7 +27,7 @@ interface Props {
 
 export function Person({ name, lines, size = 'regular' }: Props) {
   const styles = useStyles();
-  const room = useTextRoom(170);
+  const textFlex = useTextFlex(170);
   const { diameter, variant } = SIZES[size];
   const shape = {
     width: diameter,
@@ -42,7 +42,7 @@ export function Person({ name, lines, size = 'regular' }: Props) {
           {initialsOf(name)}
         </Text>
       </View>
-      <View style={room}>
+      <View style={textFlex}>
         <Text role="heading" variant={variant}>
           {name}
         </Text>

@@ -17,12 +17,14 @@ interface Props {
 
 export function Pill({ label, tone = 'neutral', icon, dot }: Props) {
   const { colours } = useTheme();
-  const { ink, ground } = tones[tone];
+  const { foreground, background } = tones[tone];
   return (
-    <View style={[styles.pill, { backgroundColor: colours[ground] }]}>
-      {dot && <View style={[styles.dot, { backgroundColor: colours[ink] }]} />}
-      {icon && <Icon icon={icon} size={14} colour={ink} />}
-      <Text variant="caption" colour={ink} style={styles.label}>
+    <View style={[styles.pill, { backgroundColor: colours[background] }]}>
+      {dot && (
+        <View style={[styles.dot, { backgroundColor: colours[foreground] }]} />
+      )}
+      {icon && <Icon icon={icon} size={14} colour={foreground} />}
+      <Text variant="caption" colour={foreground} style={styles.label}>
         {label}
       </Text>
     </View>

@@ -9,7 +9,7 @@ import { useTheme } from '../context/ThemeContext';
 import { createStyles } from '../theme/createStyles';
 import { space } from '../theme/theme';
 import { Icon } from './Icon';
-import { Text, TextGrowth } from './Text';
+import { Text, TextScaling } from './Text';
 
 export type Scene = Omit<MapScene, 'scheme'>;
 
@@ -24,11 +24,11 @@ export function SceneMap(scene: Scene) {
   return (
     <View style={[styles.blank, { paddingTop: top, paddingBottom: bottom }]}>
       <Icon icon={MapIcon} size={28} colour="muted" />
-      <TextGrowth value="limited">
+      <TextScaling value="limited">
         <Text variant="secondary" colour="muted" centred>
           {t('common.noMap')}
         </Text>
-      </TextGrowth>
+      </TextScaling>
     </View>
   );
 }

@@ -14,14 +14,17 @@ import {
   type ScrollViewProps,
 } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
-import { useBottomInset } from '../hooks/useBottomInset';
+import { useBottomInset } from '../hooks/useLayout';
 import { createStyles } from '../theme/createStyles';
 import { space } from '../theme/theme';
 import { FooterBar } from './FooterBar';
+import { GoBackButton } from './GoBackButton';
 import { OfflineBanner } from './OfflineBanner';
 import { Page } from './Page';
-import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
-import { TextGrowth } from './Text';
+import { Text, TextScaling } from './Text';
+
+/** The header never scrolls away, and any larger a greeting would wrap. */
+const MAX_TITLE_SCALE = 1.15;
 
 interface Props extends ScreenHeaderProps, PropsWithChildren {
   /** Controls that stay under the header while the content scrolls. */
@@ -56,13 +59,13 @@ export function Screen({
 
   return (
     <Page>
-      <TextGrowth value="limited">
+      <TextScaling value="limited">
         <OfflineBanner updatedAt={updatedAt} />
-        <View style={[styles.top, scrolled && styles.ruled]}>
+        <View style={[styles.top, scrolled && styles.divided]}>
           <ScreenHeader {...header} />
           {pinned}
         </View>
-      </TextGrowth>
+      </TextScaling>
       <ScrollView
         tabIndex={0}
         // With any more, a phone may drop the event where scrolling ends.
@@ -96,6 +99,38 @@ export function Screen({
   );
 }
 
+interface ScreenHeaderProps {
+  title: string;
+  /** A quiet line above the title. */
+  eyebrow?: string;
+  back?: boolean;
+  action?: ReactNode;
+}
+
+function ScreenHeader({ title, eyebrow, back, action }: ScreenHeaderProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.header}>
+      {back && <GoBackButton />}
+      <View style={[styles.titles, !back && styles.large]}>
+        {eyebrow ? (
+          <Text variant="secondary" colour="muted" numberOfLines={2}>
+            {eyebrow}
+          </Text>
+        ) : null}
+        <Text
+          role="heading"
+          variant={back ? 'heading' : 'title'}
+          {...(!back && { maxFontSizeMultiplier: MAX_TITLE_SCALE })}
+        >
+          {title}
+        </Text>
+      </View>
+      {action}
+    </View>
+  );
+}
+
 const useStyles = createStyles(colours => ({
   top: {
     gap: space.md,
@@ -105,6 +140,10 @@ const useStyles = createStyles(colours => ({
     borderBottomWidth: 1,
     borderBottomColor: 'transparent',
   },
-  ruled: { borderBottomColor: colours.line },
+  divided: { borderBottomColor: colours.line },
   content: { flexGrow: 1, gap: space.md, paddingHorizontal: space.lg },
+  header: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  titles: { flex: 1 },
+  // Titles stay level from tab to tab, with or without an eyebrow.
+  large: { minHeight: 54, justifyContent: 'flex-end' },
 }));

@@ -2,8 +2,8 @@
 
 import { createContext, useContext } from 'react';
 import {
-  Text as NativeText,
   StyleSheet,
+  Text as NativeText,
   useWindowDimensions,
   type TextProps,
 } from 'react-native';
@@ -13,20 +13,20 @@ import { typeScale, type ColourName } from '../theme/theme';
 type TextVariant = keyof typeof typeScale;
 
 /** Large type is legible already, and doubled it wouldn't fit a line. */
-const GROWTH_LIMITS: Partial<Record<TextVariant, number>> = {
+const MAX_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
   display: 1.3,
   title: 1.4,
   heading: 1.6,
 };
 
-const GROWTH = { full: 2, limited: 1.4 };
+const MAX_SCALE = { full: 2, limited: 1.4 };
 
 /** `limited` goes around text that can neither scroll nor wrap out of the way. */
-export const TextGrowth = createContext<keyof typeof GROWTH>('full');
+export const TextScaling = createContext<keyof typeof MAX_SCALE>('full');
 
 /** How much body text is enlarged at this place. */
 export const useTextScale = (): number =>
-  Math.min(useWindowDimensions().fontScale, GROWTH[useContext(TextGrowth)]);
+  Math.min(useWindowDimensions().fontScale, MAX_SCALE[useContext(TextScaling)]);
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -45,10 +45,13 @@ export function Text({
   ...rest
 }: Props) {
   const { colours } = useTheme();
-  const limit = GROWTH[useContext(TextGrowth)];
+  const limit = MAX_SCALE[useContext(TextScaling)];
   return (
     <NativeText
-      maxFontSizeMultiplier={Math.min(GROWTH_LIMITS[variant] ?? limit, limit)}
+      maxFontSizeMultiplier={Math.min(
+        MAX_SCALE_BY_VARIANT[variant] ?? limit,
+        limit
+      )}
       // Unlike View, the native Text ignores aria-live.
       accessibilityLiveRegion={
         rest['aria-live'] === 'polite' ? 'polite' : undefined

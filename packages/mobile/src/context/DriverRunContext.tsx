@@ -3,21 +3,20 @@
 
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState, type PropsWithChildren } from 'react';
-import { useDrivenTrips } from '../hooks/useDrivenTrips';
-import { useOffline } from '../hooks/useOffline';
-import { useSharedTrip } from '../hooks/useSharedTrip';
+import { useDriverTrips } from '../hooks/queries/trips';
+import { useLocationSharing } from '../hooks/useLocationSharing';
 import { useStore } from '../hooks/useStore';
 import type { DriverAction } from '../services/driverOutbox';
 import { createDriverRun } from '../services/driverRun';
 import { useDevice } from './DeviceContext';
 import { requiredContext } from './requiredContext';
-import { useAccount, useApi } from './SessionContext';
+import { useAccount, useApi, useOffline } from './SessionContext';
 import { useToast } from './ToastContext';
 
 const NO_ACTIONS: readonly DriverAction[] = [];
 
 /** Why the driver is being asked whether to end a trip. */
-type EndQuestion = { tripId: string } & (
+type EndPrompt = { tripId: string } & (
   | { cause: 'tapped' | 'last_stop' }
   | { cause: 'starting_another'; nextTripId: string }
 );
@@ -29,7 +28,7 @@ function useRunState() {
   const toast = useToast();
   const offline = useOffline();
   const driverId = useAccount().id;
-  const [endQuestion, askToEnd] = useState<EndQuestion | null>(null);
+  const [endPrompt, setEndPrompt] = useState<EndPrompt | null>(null);
   const [run] = useState(() =>
     createDriverRun({
       driverId,
@@ -49,12 +48,12 @@ function useRunState() {
 
   const restored = useStore(outbox.unsent);
   const unsent = restored ?? NO_ACTIONS;
-  const trips = useDrivenTrips(unsent);
+  const trips = useDriverTrips(unsent);
   // Until the outbox is read, a trip that looks started may have been ended.
   const running = restored
     ? trips.data?.find(({ status }) => status === 'started')
     : undefined;
-  const { progress, status, resume } = useSharedTrip(run, running);
+  const { progress, status, resume } = useLocationSharing(run, running);
 
   return {
     trips,
@@ -65,8 +64,8 @@ function useRunState() {
     askForLocation: sharing.askPermission,
     outbox,
     unsent,
-    endQuestion,
-    askToEnd,
+    endPrompt,
+    setEndPrompt,
   };
 }
 

@@ -33,14 +33,14 @@ export function useLiveEvent<Name extends LiveEventName>(
 
 export function LiveProvider({ children }: PropsWithChildren) {
   const api = useApi();
-  const inFront = useForeground();
+  const isForeground = useForeground();
   const [live] = useState(() => createLiveConnection(api));
 
   useEffect(() => {
-    if (!inFront) return;
+    if (!isForeground) return;
     live.open();
     return live.close;
-  }, [live, inFront]);
+  }, [live, isForeground]);
 
   return <LiveContext value={live}>{children}</LiveContext>;
 }

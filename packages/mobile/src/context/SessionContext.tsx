@@ -19,27 +19,34 @@ export const useApi = () => useSession().api;
 
 export const useSessionState = () => useStore(useSession().state);
 
+/** Whether the server is unreachable. */
+export const useOffline = () => !useStore(useSession().reachable);
+
 export function SessionProvider({ children }: PropsWithChildren) {
   const { serverUrl, secureStore } = useDevice();
-  const inFront = useForeground();
+  const isForeground = useForeground();
   const [session, setSession] = useState<Session | null>(null);
 
   useEffect(() => {
-    let wanted = true;
+    let isMounted = true;
     void openSession({ serverUrl, secureStore }).then(
-      opened => wanted && setSession(opened)
+      opened => isMounted && setSession(opened)
     );
     return () => {
-      wanted = false;
+      isMounted = false;
     };
   }, [serverUrl, secureStore]);
 
   // A store that was locked at launch opens once the user is looking.
   useEffect(() => {
     const current = session?.state.get();
-    if (inFront && current?.account === null && current.reason === 'unreadable')
+    if (
+      isForeground &&
+      current?.account === null &&
+      current.reason === 'unreadable'
+    )
       void session?.restore();
-  }, [session, inFront]);
+  }, [session, isForeground]);
 
   return session && <SessionContext value={session}>{children}</SessionContext>;
 }

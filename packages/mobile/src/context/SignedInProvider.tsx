@@ -3,7 +3,7 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import type { PropsWithChildren } from 'react';
 import type { Account } from '@shiftline/shared/contracts/me';
-import { CrashGuard } from '../components/CrashGuard';
+import { ErrorBoundary } from '../components/ErrorBoundary';
 import type { UserCache } from '../services/userCache';
 import { AccountContext } from './SessionContext';
 import { ToastProvider } from './ToastContext';
@@ -20,9 +20,9 @@ export function SignedInProvider({ account, cache, children }: Props) {
         client={cache.client}
         persistOptions={cache.persistOptions}
       >
-        <CrashGuard onRetry={() => cache.client.clear()}>
+        <ErrorBoundary onRetry={() => cache.client.clear()}>
           <ToastProvider>{children}</ToastProvider>
-        </CrashGuard>
+        </ErrorBoundary>
       </PersistQueryClientProvider>
     </AccountContext>
   );

@@ -5,7 +5,7 @@ import { useEffect, useState, type PropsWithChildren } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Notice, type NoticeProps } from '../components/Notice';
-import { TextGrowth } from '../components/Text';
+import { TextScaling } from '../components/Text';
 import { radius, space, themes } from '../theme/theme';
 import { requiredContext } from './requiredContext';
 import { ThemeScope } from './ThemeContext';
@@ -13,7 +13,7 @@ import { ThemeScope } from './ThemeContext';
 const SHOWN_FOR_MS = 5000;
 const SHOWN_WITH_ACTION_FOR_MS = 10_000;
 /** Clear of the tab bar, and of a screen's own buttons. */
-const LIFT = 88;
+const BOTTOM_OFFSET = 88;
 
 const [ToastContext, useToast] =
   requiredContext<(toast: NoticeProps) => void>('toast');
@@ -34,7 +34,7 @@ export function ToastProvider({ children }: PropsWithChildren) {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  function act() {
+  function runAction() {
     setToast(null);
     action?.onPress();
   }
@@ -47,17 +47,17 @@ export function ToastProvider({ children }: PropsWithChildren) {
           accessible={false}
           tabIndex={-1}
           onPress={() => setToast(null)}
-          style={[styles.dock, { bottom: insets.bottom + LIFT }]}
+          style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}
         >
           <ThemeScope name="feature">
-            <TextGrowth value="limited">
+            <TextScaling value="limited">
               <Notice
                 {...toast}
-                action={action && { label: action.label, onPress: act }}
+                action={action && { label: action.label, onPress: runAction }}
                 announced
                 style={styles.toast}
               />
-            </TextGrowth>
+            </TextScaling>
           </ThemeScope>
         </Pressable>
       )}
@@ -66,7 +66,7 @@ export function ToastProvider({ children }: PropsWithChildren) {
 }
 
 const styles = StyleSheet.create({
-  dock: {
+  container: {
     position: 'absolute',
     left: space.lg,
     right: space.lg,

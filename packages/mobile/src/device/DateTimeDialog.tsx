@@ -12,7 +12,7 @@ import { themes } from '../theme/theme';
 import type { DateTimeDialogProps } from './types';
 
 /** No clocks changed on this day, so it has every time. */
-const ORDINARY_DATE = '2024-01-10';
+const DATE_WITHOUT_DST_CHANGE = '2024-01-10';
 
 /** The pickers deal in instants, and the app in dates and clock times. */
 function pickerOptions(props: DateTimeDialogProps) {
@@ -24,7 +24,7 @@ function pickerOptions(props: DateTimeDialogProps) {
     value:
       mode === 'date'
         ? noonOn(value)
-        : instantAt(ORDINARY_DATE, value, timezone),
+        : instantAt(DATE_WITHOUT_DST_CHANGE, value, timezone),
     minimumDate: minDate ? noonOn(minDate) : undefined,
     maximumDate: maxDate ? noonOn(maxDate) : undefined,
   };

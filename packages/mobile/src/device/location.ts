@@ -11,7 +11,7 @@ import type { LocationFault, LocationReading, LocationSource } from './types';
 const READ_TIMEOUT_MS = 10 * SECOND_MS;
 const RESTART_AFTER_SILENCE_MS = 20 * SECOND_MS;
 /** A reading from a phone mast would put the bus streets away. */
-const VAGUEST_FIX_METRES = 200;
+const WORST_ACCURACY_METRES = 200;
 /** Slower than this a heading is noise, and Android reports it as north. */
 const MOVING_METRES_A_SECOND = 1;
 
@@ -24,16 +24,16 @@ Geolocation.setRNConfiguration({
 });
 
 /** iOS gives -1 for what it doesn't know. */
-const known = (value: number | null) =>
+const nullIfUnknown = (value: number | null) =>
   value !== null && value >= 0 ? value : null;
 
 function readingOf({ coords, timestamp }: GeolocationResponse) {
-  const speed = known(coords.speed);
+  const speed = nullIfUnknown(coords.speed);
   const isMoving = speed !== null && speed >= MOVING_METRES_A_SECOND;
   return {
     lat: coords.latitude,
     lng: coords.longitude,
-    heading: isMoving ? known(coords.heading) : null,
+    heading: isMoving ? nullIfUnknown(coords.heading) : null,
     speed,
     takenAt: Math.round(timestamp),
   };
@@ -65,37 +65,38 @@ export const location: LocationSource = {
   },
 
   watch(onReading, onFault) {
-    let isWanted = true;
+    let isActive = true;
     let watchId: number | undefined;
-    let silence: ReturnType<typeof setTimeout> | undefined;
+    let restartTimer: ReturnType<typeof setTimeout> | undefined;
 
     function stop() {
-      clearTimeout(silence);
+      clearTimeout(restartTimer);
       if (watchId !== undefined) Geolocation.clearWatch(watchId);
       watchId = undefined;
     }
 
     // A watch dies without a word: on Android if location was off when it
     // began, and on iOS after any single read.
-    function expectReading() {
-      clearTimeout(silence);
-      silence = setTimeout(start, RESTART_AFTER_SILENCE_MS);
+    function scheduleRestart() {
+      clearTimeout(restartTimer);
+      restartTimer = setTimeout(start, RESTART_AFTER_SILENCE_MS);
     }
 
-    function hear(position: GeolocationResponse) {
-      expectReading();
-      if (position.coords.accuracy > VAGUEST_FIX_METRES) onFault('unavailable');
+    function handlePosition(position: GeolocationResponse) {
+      scheduleRestart();
+      if (position.coords.accuracy > WORST_ACCURACY_METRES)
+        onFault('unavailable');
       else onReading(readingOf(position));
     }
 
     async function start() {
       stop();
       const isAllowed = await locationAccess.allowsWatching();
-      if (!isWanted) return;
-      expectReading();
+      if (!isActive) return;
+      scheduleRestart();
       if (!isAllowed) return onFault('denied');
       watchId = Geolocation.watchPosition(
-        hear,
+        handlePosition,
         error => onFault(faultOf(error)),
         // By default a bus that waits would report nothing.
         { enableHighAccuracy: true, distanceFilter: 0 }
@@ -104,7 +105,7 @@ export const location: LocationSource = {
 
     void start();
     return () => {
-      isWanted = false;
+      isActive = false;
       stop();
     };
   },

@@ -1,6 +1,5 @@
 // The real phone, gathered from its adapters.
 
-import type { BuildSettings } from '../config/buildSettings';
 import { DateTimeDialog } from './DateTimeDialog';
 import { haptics } from './haptics';
 import { keepAwake } from './keepAwake';
@@ -10,6 +9,12 @@ import { scanner } from './scanner';
 import { secureStore } from './secureStore';
 import { tray } from './tray';
 import type { Device } from './types';
+
+/** Passed in by MainActivity.kt and SceneDelegate.swift. */
+interface BuildSettings {
+  serverUrl: string;
+  hasMapsKey: boolean;
+}
 
 export const createNativeDevice = (
   { serverUrl, hasMapsKey }: BuildSettings,

@@ -5,27 +5,27 @@ import { deleteItem, getItem, setItem } from 'react-native-sensitive-info';
 import type { SecureStore } from './types';
 
 /** The library's default asks for a fingerprint or a face on every read. */
-const UNPROMPTED = { accessControl: 'none' } as const;
+const NO_BIOMETRICS = { accessControl: 'none' } as const;
 
 /**
  * The Keychain outlives the app, and the app's own storage doesn't. A secret
  * with no receipt there was left by an earlier installation.
  */
-const receiptFor = (key: string) => `secretReceipt.${key}`;
+const installMarkerKey = (key: string) => `secretReceipt.${key}`;
 
 export const secureStore: SecureStore = {
   async read(key) {
-    if ((await AsyncStorage.getItem(receiptFor(key))) === null) {
+    if ((await AsyncStorage.getItem(installMarkerKey(key))) === null) {
       // If this fails, the next read tries again.
       await deleteItem(key).catch(() => false);
       return null;
     }
-    const item = await getItem(key, UNPROMPTED);
+    const item = await getItem(key, NO_BIOMETRICS);
     return item?.value ?? null;
   },
   async write(key, value) {
-    await setItem(key, value, UNPROMPTED);
-    await AsyncStorage.setItem(receiptFor(key), 'written');
+    await setItem(key, value, NO_BIOMETRICS);
+    await AsyncStorage.setItem(installMarkerKey(key), 'written');
   },
   async remove(key) {
     await deleteItem(key);

@@ -20,25 +20,25 @@ const handlers = new Set<(data: TapData) => void>();
 /** The tap that launches the app can be reported in two ways. */
 const tappedIds = new Set<string>();
 /** Nobody listens until the sign-in is restored. */
-let unheardTap: TapData | null = null;
+let pendingTap: TapData | null = null;
 
 function deliverTap() {
-  const tap = unheardTap;
+  const tap = pendingTap;
   if (!tap || handlers.size === 0) return;
-  unheardTap = null;
+  pendingTap = null;
   handlers.forEach(handler => handler(tap));
 }
 
 function reportTap({ id, data = {} }: Notification = {}) {
   if (!id || tappedIds.has(id)) return;
   tappedIds.add(id);
-  unheardTap = Object.fromEntries(
+  pendingTap = Object.fromEntries(
     Object.entries(data).map(([key, value]) => [key, String(value)])
   );
   deliverTap();
 }
 
-async function hear({ type, detail }: Event) {
+async function handleEvent({ type, detail }: Event) {
   if (type === EventType.PRESS) reportTap(detail.notification);
 }
 
@@ -47,8 +47,8 @@ function warn(error: unknown) {
   return false;
 }
 
-notifee.onForegroundEvent(hear);
-notifee.onBackgroundEvent(hear);
+notifee.onForegroundEvent(handleEvent);
+notifee.onBackgroundEvent(handleEvent);
 notifee
   .getInitialNotification()
   .then(launch => reportTap(launch?.notification), warn);

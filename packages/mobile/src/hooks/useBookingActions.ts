@@ -5,11 +5,10 @@ import { hasCode } from '@shiftline/shared/client/apiError';
 import type { Booking, SeatChoice } from '@shiftline/shared/contracts/bookings';
 import type { Action } from '../components/Button';
 import { useToast } from '../context/ToastContext';
-import { errorText } from '../helpers/errorText';
-import { shortened } from '../helpers/shortened';
-import { dotted } from '../helpers/words';
+import { errorText } from '../helpers/errors';
+import { dotJoin, truncate } from '../helpers/text';
+import { useBookSeat } from './queries/bookings';
 import { useFormat } from './useFormat';
-import { useTakeSeat } from './useSeats';
 import type { TripHome } from './useTripHome';
 
 const LONGEST_PLACE = 80;
@@ -22,7 +21,7 @@ export function useSeatText() {
     t('booking.seat', {
       day: format.dayOf(pickupAt),
       time: format.time(pickupAt),
-      place: shortened(dotted(stopName, meetingPoint), LONGEST_PLACE),
+      place: truncate(dotJoin(stopName, meetingPoint), LONGEST_PLACE),
     });
 }
 
@@ -32,9 +31,9 @@ export function useBookingActions() {
   const format = useFormat();
   const toast = useToast();
   const seatText = useSeatText();
-  const { mutateAsync, isPending } = useTakeSeat();
+  const { mutateAsync, isPending } = useBookSeat();
 
-  function confirm(
+  function showSuccess(
     outcome: 'booked' | 'both' | 'switched' | 'moved',
     booking: Booking,
     action?: Action
@@ -43,7 +42,7 @@ export function useBookingActions() {
     toast({ tone: 'good', message, action });
   }
 
-  const take = (
+  const tryBooking = (
     input: Parameters<typeof mutateAsync>[0],
     explain = errorText
   ) =>
@@ -53,7 +52,7 @@ export function useBookingActions() {
     });
 
   async function book(seat: SeatChoice, suggested?: TripHome) {
-    const booking = await take({ seat });
+    const booking = await tryBooking({ seat });
     const addHome: Action | undefined = suggested?.trip.seatsLeft
       ? {
           label: t('booking.done.addHome', {
@@ -62,23 +61,23 @@ export function useBookingActions() {
           onPress: () => void book(suggested.seat),
         }
       : undefined;
-    if (booking) confirm('booked', booking, addHome);
+    if (booking) showSuccess('booked', booking, addHome);
     return booking !== null;
   }
 
   /** One after the other, so that nobody is left with only a trip home. */
   async function bookBothWays(seat: SeatChoice, home: SeatChoice) {
-    const booking = await take({ seat });
+    const booking = await tryBooking({ seat });
     if (!booking) return false;
-    const back = await take({ seat: home }, error =>
+    const back = await tryBooking({ seat: home }, error =>
       t('booking.done.onlyOut', { reason: errorText(error) })
     );
-    if (back) confirm('both', booking);
+    if (back) showSuccess('both', booking);
     return true;
   }
 
   async function move(held: Booking, seat: SeatChoice) {
-    const booking = await take({ seat, held }, error =>
+    const booking = await tryBooking({ seat, held }, error =>
       hasCode(error, 'trip_full')
         ? t('booking.done.seatKept', {
             reason: error.message,
@@ -89,9 +88,9 @@ export function useBookingActions() {
     if (!booking) return false;
 
     const { tripId, stopId, dropOffStopId } = held;
-    if (booking.tripId === tripId) confirm('moved', booking);
+    if (booking.tripId === tripId) showSuccess('moved', booking);
     else
-      confirm('switched', booking, {
+      showSuccess('switched', booking, {
         label: t('booking.done.undo'),
         onPress: () => void move(booking, { tripId, stopId, dropOffStopId }),
       });

@@ -10,30 +10,33 @@ import {
 import { hasReached } from '@shiftline/shared/rules/trips';
 import { useAccount, useApi } from '../context/SessionContext';
 
-const readers = new Set<() => void>();
+const listeners = new Set<() => void>();
 let ticker: ReturnType<typeof setInterval> | undefined;
 
 /** One timer serves every reader, and runs only while there is one. */
-function onEachSecond(reader: () => void) {
-  if (readers.size === 0)
-    ticker = setInterval(() => readers.forEach(tell => tell()), SECOND_MS);
-  readers.add(reader);
+function subscribe(listener: () => void) {
+  if (listeners.size === 0)
+    ticker = setInterval(
+      () => listeners.forEach(notify => notify()),
+      SECOND_MS
+    );
+  listeners.add(listener);
   return () => {
-    readers.delete(reader);
-    if (readers.size === 0) clearInterval(ticker);
+    listeners.delete(listener);
+    if (listeners.size === 0) clearInterval(ticker);
   };
 }
 
-export function useClockReading<Reading extends string | number | boolean>(
-  read: (now: number) => Reading
-): Reading {
+export function useClockValue<Value extends string | number | boolean>(
+  select: (now: number) => Value
+): Value {
   const { clock } = useApi();
-  return useSyncExternalStore(onEachSecond, () => read(clock.now()));
+  return useSyncExternalStore(subscribe, () => select(clock.now()));
 }
 
 /** Unix milliseconds, rounded down to the step. */
 export const useNow = (stepMs = SECOND_MS): number =>
-  useClockReading(now => now - (now % stepMs));
+  useClockValue(now => now - (now % stepMs));
 
 /** The organisation's date. */
 export function useToday(): string {
@@ -44,4 +47,4 @@ export function useToday(): string {
 }
 
 export const useHasReached = (moment: Time): boolean =>
-  useClockReading(now => hasReached(now, moment));
+  useClockValue(now => hasReached(now, moment));

@@ -9,7 +9,7 @@ import {
   type Time,
 } from '@shiftline/shared/rules/time';
 import { useAccount } from '../context/SessionContext';
-import { dateText } from '../helpers/words';
+import { dateText } from '../helpers/text';
 import { useToday } from './useClock';
 
 const NEAR_DAYS = ['yesterday', 'today', 'tomorrow'] as const;

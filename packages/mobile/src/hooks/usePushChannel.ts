@@ -6,9 +6,18 @@ import type { NotificationRecord } from '@shiftline/shared/contracts/notices';
 import { useDevice } from '../context/DeviceContext';
 import { useLive } from '../context/LiveContext';
 import { useAccount, useSession } from '../context/SessionContext';
-import { noticeText } from '../helpers/words';
-import { readPushToken } from '../services/pushToken';
+import { noticeText } from '../helpers/text';
+import { readPreference, savePreference } from '../services/preferences';
 import { queryKeys } from '../services/queryKeys';
+
+/** Identifies this installation. It grants no access, so it isn't a secret. */
+async function readPushToken(): Promise<string> {
+  const saved = await readPreference('pushToken');
+  if (saved) return saved;
+  const token = `${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`;
+  savePreference('pushToken', token);
+  return token;
+}
 
 const { bookings, notifications, requests, trips } = queryKeys;
 

@@ -15,9 +15,9 @@ import {
   isOpenStatus,
   startOpensAt,
 } from '@shiftline/shared/rules/trips';
-import { useClockReading, useNow } from './useClock';
+import { useTripProgress } from './queries/tracking';
+import { useClockValue, useNow } from './useClock';
 import { useFormat } from './useFormat';
-import { useTripProgress } from './useTripProgress';
 
 const TONES: Partial<Record<RidePhase, 'good' | 'warning'>> = {
   live: 'good',
@@ -47,7 +47,7 @@ const canBeRunning = (booking: Booking, now: number) =>
   (booking.tripStatus === 'started' ||
     hasReached(now, startOpensAt(booking.departAt)));
 
-function wordingOf(booking: Booking, { phase, estimate }: RideStatus) {
+function textKeyOf(booking: Booking, { phase, estimate }: RideStatus) {
   if (booking.status === 'cancelled' && booking.tripStatus !== 'cancelled')
     return 'released';
   if (phase === 'live' && !estimate) return 'on_its_way';
@@ -57,7 +57,7 @@ function wordingOf(booking: Booking, { phase, estimate }: RideStatus) {
 export function useRideStatus(booking: Booking | undefined): Ride | null {
   const { t } = useTranslation();
   const format = useFormat();
-  const isWatched = useClockReading(
+  const isWatched = useClockValue(
     now => booking !== undefined && canBeRunning(booking, now)
   );
   const progress = useTripProgress(
@@ -70,7 +70,7 @@ export function useRideStatus(booking: Booking | undefined): Ride | null {
   const hasArrived = status.phase === 'arrived';
   // Whoever isn't checked in still needs to hear what to do.
   if (hasArrived && booking.status !== 'attended') status.phase = 'passed';
-  const wording = wordingOf(booking, status);
+  const textKey = textKeyOf(booking, status);
   const values = {
     minutes: status.estimate?.minutes ?? 0,
     time: status.lastSeenAt ? format.time(status.lastSeenAt) : '',
@@ -78,9 +78,9 @@ export function useRideStatus(booking: Booking | undefined): Ride | null {
   return {
     ...status,
     progress,
-    headline: t(`ride.headline.${wording}`, values),
+    headline: t(`ride.headline.${textKey}`, values),
     label:
-      wording === 'before_start' ? null : t(`ride.pill.${wording}`, values),
+      textKey === 'before_start' ? null : t(`ride.pill.${textKey}`, values),
     tone: TONES[status.phase] ?? 'neutral',
     isOver: status.phase === 'ended' || status.phase === 'cancelled',
     hasArrived,

@@ -3,26 +3,25 @@
 import { useIsFetching, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { MINUTE_MS, SECOND_MS } from '@shiftline/shared/rules/time';
-import { useApi } from '../context/SessionContext';
+import { useApi, useOffline } from '../context/SessionContext';
 import { isKeptOffline } from '../services/userCache';
 import { useHasReached } from './useClock';
-import { useOffline } from './useOffline';
 
 const SLOW_AFTER_MS = 2 * SECOND_MS;
 /** Longer than a poll's round, so that one slow poll goes unremarked. */
 const OLD_AFTER_MS = 2 * MINUTE_MS;
 
-function useIsReadingSlowly(): boolean {
-  const isReading = useIsFetching() > 0;
+function useIsFetchSlow(): boolean {
+  const isFetching = useIsFetching() > 0;
   const [isSlow, setSlow] = useState(false);
   useEffect(() => {
-    if (!isReading) return;
+    if (!isFetching) return;
     const timer = setTimeout(() => setSlow(true), SLOW_AFTER_MS);
     return () => {
       clearTimeout(timer);
       setSlow(false);
     };
-  }, [isReading]);
+  }, [isFetching]);
   return isSlow;
 }
 
@@ -38,7 +37,7 @@ function useLastSync(updatedAt?: number): number | null {
 /** A silent server takes 15 s to count as offline. Until then it's `connecting`. */
 export function useStaleness(updatedAt?: number) {
   const offline = useOffline();
-  const isSlow = useIsReadingSlowly();
+  const isSlow = useIsFetchSlow();
   const syncedAt = useLastSync(updatedAt);
   const isOld = useHasReached((syncedAt ?? 0) + OLD_AFTER_MS);
   if (offline) return { cause: 'offline', syncedAt } as const;

@@ -7,10 +7,9 @@ import { defaultStops } from '@shiftline/shared/rules/stops';
 import { suggestTripHome } from '@shiftline/shared/rules/tripHome';
 import { useAccount, useApi } from '../context/SessionContext';
 import { homeOf, seatChoiceOf } from '../helpers/stopChoice';
-import type { TripOutline } from '../helpers/tripOutline';
-import { useBookings } from './useBookings';
-import { useKnownHistory } from './useHistory';
-import { useMyRoutes } from './useRoutes';
+import type { TripSummary } from '../helpers/tripSummary';
+import { useBookings, useCachedHistory } from './queries/bookings';
+import { useMyRoutes } from './queries/routes';
 
 export interface TripHome {
   trip: Trip;
@@ -20,7 +19,7 @@ export interface TripHome {
 
 /** A rider with no home stop is taken back to where they boarded. */
 export type FindTripHome = (
-  outbound: TripOutline,
+  outbound: TripSummary,
   boardedAt: Stop | undefined
 ) => TripHome | undefined;
 
@@ -29,7 +28,7 @@ export function useTripHome(trips: Trip[] = []): FindTripHome {
   const account = useAccount();
   const { data: routes = [] } = useMyRoutes();
   const { data: current = [] } = useBookings();
-  const past = useKnownHistory().filter(
+  const past = useCachedHistory().filter(
     booking => !current.some(({ id }) => id === booking.id)
   );
 

@@ -2,12 +2,12 @@
 
 import { DriverRunProvider } from '../context/DriverRunContext';
 import { DriverProfileScreen } from '../screens/account/DriverProfileScreen';
-import { InboxScreen } from '../screens/account/InboxScreen';
 import { PasswordScreen } from '../screens/account/PasswordScreen';
-import { DriverTodayScreen } from '../screens/driver/DriverTodayScreen';
-import { DriverTripScreen } from '../screens/driver/DriverTripScreen';
-import { EndTripQuestion } from '../screens/driver/EndTripQuestion';
-import { ShowQrScreen } from '../screens/driver/ShowQrScreen';
+import { EndTripPrompt } from '../screens/driver/EndTripPrompt';
+import { ShowQrScreen } from '../screens/driver/qr/ShowQrScreen';
+import { DriverTodayScreen } from '../screens/driver/today/DriverTodayScreen';
+import { DriverTripScreen } from '../screens/driver/trip/DriverTripScreen';
+import { InboxScreen } from '../screens/inbox/InboxScreen';
 import { Stack, useStackOptions } from './stack';
 import { Tab, TabsNavigator } from './TabsNavigator';
 
@@ -30,7 +30,7 @@ export function DriverNavigator() {
         <Stack.Screen name="Inbox" component={InboxScreen} />
         <Stack.Screen name="Password" component={PasswordScreen} />
       </Stack.Navigator>
-      <EndTripQuestion />
+      <EndTripPrompt />
     </DriverRunProvider>
   );
 }

@@ -1,21 +1,21 @@
 // A rider's screens. A manager has the same, and the Approvals tab.
 
 import { useAccount } from '../context/SessionContext';
-import { usePendingCount } from '../hooks/useApprovals';
-import { InboxScreen } from '../screens/account/InboxScreen';
+import { usePendingCount } from '../hooks/queries/requests';
 import { PasswordScreen } from '../screens/account/PasswordScreen';
 import { RiderProfileScreen } from '../screens/account/RiderProfileScreen';
 import { SetHomeScreen } from '../screens/account/SetHomeScreen';
+import { InboxScreen } from '../screens/inbox/InboxScreen';
 import { ApprovalsScreen } from '../screens/manager/ApprovalsScreen';
-import { ArrivalAlert } from '../screens/rider/ArrivalAlert';
-import { ExtraTripScreen } from '../screens/rider/ExtraTripScreen';
+import { ExtraTripScreen } from '../screens/rider/extraTrip/ExtraTripScreen';
 import { HistoryScreen } from '../screens/rider/HistoryScreen';
-import { LiveTrackingScreen } from '../screens/rider/LiveTrackingScreen';
-import { RiderHomeScreen } from '../screens/rider/RiderHomeScreen';
-import { ScanScreen } from '../screens/rider/ScanScreen';
-import { TripDetailScreen } from '../screens/rider/TripDetailScreen';
-import { TripsScreen } from '../screens/rider/TripsScreen';
-import { UsualWeekScreen } from '../screens/rider/UsualWeekScreen';
+import { RiderHomeScreen } from '../screens/rider/home/RiderHomeScreen';
+import { ScanScreen } from '../screens/rider/scan/ScanScreen';
+import { ArrivalAlert } from '../screens/rider/tracking/ArrivalAlert';
+import { LiveTrackingScreen } from '../screens/rider/tracking/LiveTrackingScreen';
+import { TripDetailScreen } from '../screens/rider/tripDetail/TripDetailScreen';
+import { TripsScreen } from '../screens/rider/trips/TripsScreen';
+import { UsualWeekScreen } from '../screens/rider/usualWeek/UsualWeekScreen';
 import { Stack, useStackOptions } from './stack';
 import { Tab, TabsNavigator } from './TabsNavigator';
 

@@ -1,20 +1,25 @@
 // Picks what to show from who is signed in.
 
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useMemo, type ReactNode } from 'react';
 import { LiveProvider } from '../context/LiveContext';
 import { useAccount, useSessionState } from '../context/SessionContext';
 import { SignedInProvider } from '../context/SignedInProvider';
-import { useFreshData } from '../hooks/useFreshData';
-import { PushDelivery } from '../screens/account/PushDelivery';
+import { useTheme } from '../context/ThemeContext';
+import { useAutoRefresh } from '../hooks/queries/autoRefresh';
+import { usePushChannel } from '../hooks/usePushChannel';
+import { CodeScreen } from '../screens/auth/CodeScreen';
 import { FirstPasswordScreen } from '../screens/auth/FirstPasswordScreen';
-import { PortalPointerScreen } from '../screens/auth/PortalPointerScreen';
+import { PortalLinkScreen } from '../screens/auth/PortalLinkScreen';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { useOpenNotification } from '../screens/inbox/useOpenNotification';
 import { DriverNavigator } from './DriverNavigator';
 import { RiderNavigator } from './RiderNavigator';
-import { SignInNavigator } from './SignInNavigator';
-import { ThemedNavigation } from './ThemedNavigation';
+import { Stack, useStackOptions } from './stack';
 
 function RoleNavigator() {
   const { role } = useAccount();
-  useFreshData();
+  useAutoRefresh();
   return (
     <ThemedNavigation key={role}>
       {role === 'driver' ? <DriverNavigator /> : <RiderNavigator />}
@@ -25,7 +30,7 @@ function RoleNavigator() {
 
 function SignedInScreens() {
   const { role, mustChangePassword } = useAccount();
-  if (role === 'admin') return <PortalPointerScreen />;
+  if (role === 'admin') return <PortalLinkScreen />;
   if (mustChangePassword) return <FirstPasswordScreen />;
   return (
     <LiveProvider>
@@ -45,4 +50,43 @@ export function RootNavigator() {
       <SignInNavigator />
     </ThemedNavigation>
   );
+}
+
+function SignInNavigator() {
+  return (
+    <Stack.Navigator screenOptions={useStackOptions()}>
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="Code" component={CodeScreen} />
+    </Stack.Navigator>
+  );
+}
+
+function ThemedNavigation({ children }: { children: ReactNode }) {
+  const { scheme, colours } = useTheme();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: scheme === 'dark',
+      colors: {
+        primary: colours.accent,
+        background: colours.page,
+        card: colours.card,
+        text: colours.text,
+        border: colours.line,
+        notification: colours.accentFill,
+      },
+    }),
+    [scheme, colours]
+  );
+
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      {children}
+    </NavigationContainer>
+  );
+}
+
+function PushDelivery() {
+  usePushChannel(useOpenNotification('tray'));
+  return null;
 }

@@ -4,7 +4,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 import { idSchema, instantSchema } from '@shiftline/shared/contracts/fields';
-import { isFinalRefusal } from '../helpers/isFinalRefusal';
+import { isFinalRefusal } from '../helpers/errors';
 import { parseJson } from '../helpers/parseJson';
 import { createStore, type Store } from './store';
 
@@ -23,7 +23,7 @@ const actionSchema = z.discriminatedUnion('kind', [
 ]);
 export type DriverAction = z.infer<typeof actionSchema>;
 
-interface OutboxParts {
+interface Options {
   /** What they leave unsent waits for their own next sign-in. */
   driverId: string;
   send(action: DriverAction): Promise<void>;
@@ -45,7 +45,7 @@ export function createDriverOutbox({
   driverId,
   send,
   onRefused,
-}: OutboxParts): DriverOutbox {
+}: Options): DriverOutbox {
   const key = `outbox:${driverId}`;
   const unsent = createStore<readonly DriverAction[] | null>(null);
   const waiting = () => unsent.get() ?? [];
@@ -59,7 +59,7 @@ export function createDriverOutbox({
     .then(text => unsent.set(parseJson(text, z.array(actionSchema)) ?? []));
   let saved = restored;
 
-  function keep(actions: readonly DriverAction[]) {
+  function save(actions: readonly DriverAction[]) {
     unsent.set(actions);
     saved = saved
       .then(() =>
@@ -75,7 +75,7 @@ export function createDriverOutbox({
     try {
       for (let action = waiting()[0]; action; action = waiting()[0]) {
         if (!isOpen || !(await deliver(action))) return false;
-        keep(waiting().slice(1));
+        save(waiting().slice(1));
       }
       return true;
     } finally {
@@ -89,10 +89,10 @@ export function createDriverOutbox({
       await send(action);
       return true;
     } catch (error) {
-      const isSettled = isFinalRefusal(error);
-      if (isSettled) onRefused(action, error.message);
+      const isFinal = isFinalRefusal(error);
+      if (isFinal) onRefused(action, error.message);
       else if (isOpen) retry = setTimeout(flush, RETRY_AFTER_MS);
-      return isSettled;
+      return isFinal;
     }
   }
 
@@ -111,7 +111,7 @@ export function createDriverOutbox({
     },
     async add(action) {
       await restored;
-      keep([...waiting(), action]);
+      save([...waiting(), action]);
       void flush();
     },
   };

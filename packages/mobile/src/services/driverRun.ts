@@ -5,14 +5,14 @@ import type { ApiClient } from '@shiftline/shared/client/apiClient';
 import { boardingApi } from '@shiftline/shared/contracts/boarding';
 import type { Device } from '../device/types';
 import { i18n } from '../i18n/i18n';
+import { storeDriverTrip, storePassenger, storeProgress } from './cacheUpdates';
 import { createDriverOutbox, type DriverAction } from './driverOutbox';
 import { createLocationSharing } from './locationSharing';
+import { createOfflineStopVisits } from './offlineStopVisits';
 import { createPositionSender } from './positionSender';
 import { queryKeys } from './queryKeys';
-import { storeDrivenTrip, storePassenger, storeProgress } from './tripCache';
-import { createVisitLog } from './visitLog';
 
-interface RunParts {
+interface Options {
   driverId: string;
   api: ApiClient;
   client: QueryClient;
@@ -28,11 +28,11 @@ export function createDriverRun({
   client,
   device,
   warn,
-}: RunParts) {
+}: Options) {
   const rereadTrips = () =>
     void client.invalidateQueries({ queryKey: queryKeys.trips });
 
-  const visits = createVisitLog(client);
+  const visits = createOfflineStopVisits(client);
   const sender = createPositionSender({
     api,
     onProgress: progress => storeProgress(client, progress),
@@ -46,7 +46,7 @@ export function createDriverRun({
       title: i18n.t('driver.sharing.pausedTitle'),
       body: i18n.t('driver.sharing.pausedBody'),
     },
-    onUnsent: visits.note,
+    onUnsent: visits.recordFix,
     onRefused: rereadTrips,
   });
 
@@ -65,7 +65,7 @@ export function createDriverRun({
       params: { id },
       body: { at },
     });
-    storeDrivenTrip(client, trip);
+    storeDriverTrip(client, trip);
   }
 
   const outbox = createDriverOutbox({

@@ -13,7 +13,7 @@ const PAUSE_NOTICE_ID = 'sharing-paused';
 export type SharingState =
   'off' | 'paused' | 'locating' | 'sharing' | 'no_signal' | 'no_fix' | 'denied';
 
-interface SharingParts {
+interface Options {
   device: Pick<Device, 'location' | 'keepAwake' | 'tray'>;
   clock: ServerClock;
   sender: PositionSender;
@@ -24,15 +24,15 @@ interface SharingParts {
   onRefused(): void;
 }
 
-interface Situation {
+interface Conditions {
   /** The trip to share, or null when there is none. */
   tripId: string | null;
-  inFront: boolean;
+  isForeground: boolean;
 }
 
 interface LocationSharing {
   state: Store<SharingState>;
-  update(situation: Situation): void;
+  update(conditions: Conditions): void;
   /** Prompts if the system still allows it, then tries the watch anew. */
   askPermission(): Promise<boolean>;
 }
@@ -44,9 +44,9 @@ export function createLocationSharing({
   pauseNotice,
   onUnsent,
   onRefused,
-}: SharingParts): LocationSharing {
+}: Options): LocationSharing {
   const state = createStore<SharingState>('off');
-  let situation: Situation = { tripId: null, inFront: true };
+  let conditions: Conditions = { tripId: null, isForeground: true };
   let refused = false;
   let hasAsked = false;
   let prompt: Promise<boolean> | null = null;
@@ -65,7 +65,7 @@ export function createLocationSharing({
         if (outcome !== 'refused')
           return state.set(outcome === 'sent' ? 'sharing' : 'no_signal');
         refused = true;
-        settle();
+        syncWatch();
         onRefused();
       },
     });
@@ -76,14 +76,14 @@ export function createLocationSharing({
     };
   }
 
-  function settle() {
-    const { tripId, inFront } = situation;
+  function syncWatch() {
+    const { tripId, isForeground } = conditions;
     const isRunning = tripId !== null && !refused;
     stopWatch?.();
     stopWatch = null;
 
     // Android reports its own permission prompt as leaving the app.
-    if (isRunning && !inFront && !prompt) {
+    if (isRunning && !isForeground && !prompt) {
       state.set('paused');
       void tray.show({ id: PAUSE_NOTICE_ID, ...pauseNotice });
       return;
@@ -102,7 +102,7 @@ export function createLocationSharing({
       .finally(() => {
         prompt = null;
         hasAsked = true;
-        settle();
+        syncWatch();
       });
     return prompt;
   }
@@ -111,11 +111,11 @@ export function createLocationSharing({
     state,
     askPermission,
     update(next) {
-      const { tripId, inFront } = situation;
-      if (next.tripId === tripId && next.inFront === inFront) return;
-      situation = next;
+      const { tripId, isForeground } = conditions;
+      if (next.tripId === tripId && next.isForeground === isForeground) return;
+      conditions = next;
       refused = false;
-      settle();
+      syncWatch();
     },
   };
 }

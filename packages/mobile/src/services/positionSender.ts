@@ -7,9 +7,9 @@ import {
   type Fix,
   type TripProgress,
 } from '@shiftline/shared/contracts/tracking';
-import { isFinalRefusal } from '../helpers/isFinalRefusal';
+import { isFinalRefusal } from '../helpers/errors';
 
-interface SenderParts {
+interface Options {
   api: Pick<ApiClient, 'call'>;
   onProgress(progress: TripProgress): void;
 }
@@ -26,13 +26,13 @@ export interface PositionSender {
 export function createPositionSender({
   api,
   onProgress,
-}: SenderParts): PositionSender {
-  let trail: { tripId: string; fixes: Fix[] } | null = null;
+}: Options): PositionSender {
+  let queue: { tripId: string; fixes: Fix[] } | null = null;
   let sending: Promise<SendOutcome> | null = null;
 
   async function sendAll(): Promise<SendOutcome> {
-    while (trail && trail.fixes.length > 0) {
-      const { tripId, fixes } = trail;
+    while (queue && queue.fixes.length > 0) {
+      const { tripId, fixes } = queue;
       const body = fixes.slice(0, MAX_FIXES_PER_POST);
       try {
         const params = { id: tripId };
@@ -40,8 +40,8 @@ export function createPositionSender({
       } catch (error) {
         if (!isFinalRefusal(error)) return 'kept';
         // A 400 is about these fixes alone, and mustn't block later ones.
-        if (error.status !== 400 && trail.tripId === tripId) {
-          trail = null;
+        if (error.status !== 400 && queue.tripId === tripId) {
+          queue = null;
           return 'refused';
         }
       }
@@ -52,8 +52,8 @@ export function createPositionSender({
 
   return {
     add(tripId, fix) {
-      if (trail?.tripId !== tripId) trail = { tripId, fixes: [] };
-      if (trail.fixes.at(-1) !== fix) trail.fixes.push(fix);
+      if (queue?.tripId !== tripId) queue = { tripId, fixes: [] };
+      if (queue.fixes.at(-1) !== fix) queue.fixes.push(fix);
     },
     flush() {
       sending ??= sendAll().finally(() => {

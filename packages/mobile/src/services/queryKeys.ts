@@ -9,6 +9,12 @@ export const queryKeys = {
   trips: ['trips'],
 } as const;
 
+export const tripKeys = {
+  driven: [...queryKeys.trips, 'driven'],
+  progress: (tripId: string) => [...queryKeys.trips, tripId, 'progress'],
+  passengers: (tripId: string) => [...queryKeys.trips, tripId, 'passengers'],
+};
+
 export const routeKey = (id: string) => [...queryKeys.routes, id];
 
 /** As a query's `meta`, saves its data on the phone for use without signal. */

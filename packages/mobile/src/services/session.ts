@@ -3,13 +3,33 @@
 
 import { createApiClient } from '@shiftline/shared/client/apiClient';
 import { noConnection } from '@shiftline/shared/client/apiError';
+import {
+  createServerClock,
+  type ServerClock,
+} from '@shiftline/shared/client/serverClock';
 import { authApi, type Credentials } from '@shiftline/shared/contracts/auth';
 import type { Account } from '@shiftline/shared/contracts/me';
+import { SECOND_MS } from '@shiftline/shared/rules/time';
 import type { Device } from '../device/types';
-import { createUserCache, type UserCache } from './userCache';
-import { restoreClock } from './savedClock';
-import { createSignInVault, type SavedSignIn } from './signInVault';
+import { readPreference, savePreference } from './preferences';
+import { createSignInStorage, type SavedSignIn } from './signInStorage';
 import { createStore } from './store';
+import { createUserCache, type UserCache } from './userCache';
+
+/** The server's clock. Its offset is saved, for an app start while offline. */
+async function restoreClock(): Promise<ServerClock> {
+  let saved = Number(await readPreference('clockOffset')) || 0;
+  const clock = createServerClock(saved);
+  return {
+    ...clock,
+    observe(serverMs, sentAtMs) {
+      clock.observe(serverMs, sentAtMs);
+      if (Math.abs(clock.offsetMs() - saved) < SECOND_MS) return;
+      saved = clock.offsetMs();
+      savePreference('clockOffset', String(saved));
+    },
+  };
+}
 
 type SessionState =
   | { account: Account; cache: UserCache }
@@ -22,7 +42,7 @@ export async function openSession({
   serverUrl,
   secureStore,
 }: Pick<Device, 'serverUrl' | 'secureStore'>) {
-  const vault = createSignInVault(secureStore);
+  const storage = createSignInStorage(secureStore);
   const state = createStore<SessionState>({ account: null });
   const reachable = createStore(true);
   let signedIn: SavedSignIn | null = null;
@@ -39,9 +59,9 @@ export async function openSession({
     },
   });
 
-  function keep(value: SavedSignIn | null) {
+  function save(value: SavedSignIn | null) {
     signedIn = value;
-    vault.keep(value);
+    storage.save(value);
   }
 
   async function renew(): Promise<void> {
@@ -54,7 +74,7 @@ export async function openSession({
         if (signedIn?.refreshToken !== refreshToken) throw noConnection();
       });
     accessToken = tokens.accessToken;
-    keep({ user: signedIn.user, refreshToken: tokens.refreshToken });
+    save({ user: signedIn.user, refreshToken: tokens.refreshToken });
   }
 
   function begin(account: Account) {
@@ -64,7 +84,7 @@ export async function openSession({
   function end(reason?: 'refused') {
     const current = state.get();
     accessToken = null;
-    keep(null);
+    save(null);
     state.set({ account: null, reason });
     if (current.account) current.cache.erase();
   }
@@ -75,7 +95,7 @@ export async function openSession({
   }
 
   async function restore() {
-    const saved = await vault.read();
+    const saved = await storage.read();
     if (signedIn || saved === null) return;
     if (saved === 'unreadable')
       return state.set({ account: null, reason: saved });
@@ -96,7 +116,7 @@ export async function openSession({
         body: credentials,
       });
       accessToken = reply.accessToken;
-      keep({ user, refreshToken });
+      save({ user, refreshToken });
       begin(user);
     },
 
@@ -109,7 +129,7 @@ export async function openSession({
       const current = state.get();
       if (!current.account || signedIn?.user.id !== account.id) return;
       if (JSON.stringify(account) === JSON.stringify(current.account)) return;
-      keep({ user: account, refreshToken: signedIn.refreshToken });
+      save({ user: account, refreshToken: signedIn.refreshToken });
       state.set({ account, cache: current.cache });
     },
   };

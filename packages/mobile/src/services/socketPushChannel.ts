@@ -5,16 +5,16 @@ import type { PushChannel, PushChannelParts } from '../device/types';
 import { createTrayPushChannel } from './trayPushChannel';
 
 export const createSocketPushChannel = (parts: PushChannelParts): PushChannel =>
-  createTrayPushChannel(parts, look => {
-    const stopHearing = parts.live.on('notifications:changed', look);
-    const stopCatchingUp = parts.live.onConnect(look);
+  createTrayPushChannel(parts, check => {
+    const stopOnChange = parts.live.on('notifications:changed', check);
+    const stopOnConnect = parts.live.onConnect(check);
     // A socket that the system cut in the background looks open for a while.
-    const returns = AppState.addEventListener('change', state => {
-      if (state === 'active') look();
+    const appState = AppState.addEventListener('change', state => {
+      if (state === 'active') check();
     });
     return () => {
-      stopHearing();
-      stopCatchingUp();
-      returns.remove();
+      stopOnChange();
+      stopOnConnect();
+      appState.remove();
     };
   });

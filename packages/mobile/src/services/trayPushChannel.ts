@@ -18,7 +18,7 @@ const RETRY_AFTER_MS = 15_000;
 
 type RecordHandler = (record: NotificationRecord) => void;
 
-function createCourier(
+function createDelivery(
   { api, tray, describe }: PushChannelParts,
   token: string,
   onArrival: RecordHandler
@@ -59,18 +59,18 @@ function createCourier(
     isRegistered = true;
   }
 
-  function tryLater(error: unknown) {
+  function scheduleRetry(error: unknown) {
     if (!(error instanceof ApiError))
       console.warn('A notification wasn’t shown', error);
     clearTimeout(retry);
-    if (!isStopped) retry = setTimeout(look, RETRY_AFTER_MS);
+    if (!isStopped) retry = setTimeout(check, RETRY_AFTER_MS);
   }
 
   /** One round runs at a time, and a burst of calls adds only one more. */
-  function look() {
+  function check() {
     if (isQueued) return;
     isQueued = true;
-    lastRound = lastRound.then(deliver).catch(tryLater);
+    lastRound = lastRound.then(deliver).catch(scheduleRetry);
   }
 
   function stop() {
@@ -78,24 +78,24 @@ function createCourier(
     clearTimeout(retry);
   }
 
-  return { look, stop };
+  return { check, stop };
 }
 
 export function createTrayPushChannel(
   parts: PushChannelParts,
-  watch: (look: () => void) => Unsubscribe
+  watch: (check: () => void) => Unsubscribe
 ): PushChannel {
   const handlers = new Set<RecordHandler>();
   return {
     register(token) {
-      const courier = createCourier(parts, token, record =>
+      const delivery = createDelivery(parts, token, record =>
         handlers.forEach(handler => handler(record))
       );
-      const stopWatching = watch(courier.look);
-      courier.look();
+      const stopWatching = watch(delivery.check);
+      delivery.check();
       return () => {
         stopWatching();
-        courier.stop();
+        delivery.stop();
       };
     },
     onMessage(handler) {

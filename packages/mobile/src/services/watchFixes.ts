@@ -29,14 +29,14 @@ export function watchFixes(
   { onFix, onFault }: FixHandlers
 ): Unsubscribe {
   let latest: Fix | null = null;
-  let heardAt = Date.now();
+  let lastReadingAt = Date.now();
   let denied = false;
-  let timer = setInterval(beat, POSITION_INTERVAL_MS);
+  let timer = setInterval(emitLatest, POSITION_INTERVAL_MS);
 
   // A repeated fix keeps the time it was taken, so it never passes for new.
-  function beat() {
+  function emitLatest() {
     if (denied) return;
-    if (Date.now() - heardAt > FIX_LOST_AFTER_MS) {
+    if (Date.now() - lastReadingAt > FIX_LOST_AFTER_MS) {
       latest = null;
       onFault('unavailable');
     }
@@ -50,12 +50,12 @@ export function watchFixes(
       const isFirst = latest === null;
       const recordedAt = new Date(clock.now() - age).toISOString();
       latest = { ...reading, recordedAt };
-      heardAt = Date.now() - age;
+      lastReadingAt = Date.now() - age;
       denied = false;
       if (!isFirst) return;
       clearInterval(timer);
-      timer = setInterval(beat, POSITION_INTERVAL_MS);
-      beat();
+      timer = setInterval(emitLatest, POSITION_INTERVAL_MS);
+      emitLatest();
     },
     fault => {
       denied = fault === 'denied';

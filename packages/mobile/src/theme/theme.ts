@@ -56,11 +56,11 @@ export const themes = {
 } satisfies Record<string, Theme>;
 
 export const tones = {
-  neutral: { ink: 'muted', ground: 'inset' },
-  accent: { ink: 'accent', ground: 'accentTint' },
-  good: { ink: 'good', ground: 'goodTint' },
-  warning: { ink: 'warning', ground: 'warningTint' },
-  bad: { ink: 'bad', ground: 'badTint' },
+  neutral: { foreground: 'muted', background: 'inset' },
+  accent: { foreground: 'accent', background: 'accentTint' },
+  good: { foreground: 'good', background: 'goodTint' },
+  warning: { foreground: 'warning', background: 'warningTint' },
+  bad: { foreground: 'bad', background: 'badTint' },
 } as const;
 
 export type Tone = keyof typeof tones;

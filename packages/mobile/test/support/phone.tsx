@@ -9,7 +9,7 @@ import {
 import { AppState } from 'react-native';
 import type { Account } from '@shiftline/shared/contracts/me';
 import { App } from '../../App';
-import { SIGN_IN_KEY } from '../../src/services/signInVault';
+import { SIGN_IN_KEY } from '../../src/services/signInStorage';
 import { serveAccount } from './fakeAccountRoutes';
 import { serveBookings } from './fakeBookingRoutes';
 import { createFakeDevice } from './fakeDevice';

@@ -57,13 +57,14 @@ export function rideStatusOf(
     progress?.status ?? 'scheduled'
   );
   if (seat.status === 'cancelled' || status === 'cancelled')
-    return untracked('cancelled');
+    return withoutEstimate('cancelled');
   if (seat.status === 'no_show' || status === 'completed')
-    return untracked('ended');
-  if (status === 'scheduled') return untracked('before_start');
+    return withoutEstimate('ended');
+  if (status === 'scheduled') return withoutEstimate('before_start');
 
   const onBoard = seat.status === 'attended';
-  if (!progress?.position) return untracked(onBoard ? 'on_board' : 'locating');
+  if (!progress?.position)
+    return withoutEstimate(onBoard ? 'on_board' : 'locating');
 
   const { stops } = progress;
   const pickup = stops.find(({ stopId }) => stopId === seat.stopId);
@@ -74,16 +75,16 @@ export function rideStatusOf(
     : progress.lastSeenAt;
 
   if (destination?.passed || destination?.arrivedAt)
-    return untracked('arrived', lastSeenAt);
-  if (!onBoard && pickup?.passed) return untracked('passed', lastSeenAt);
-  if (lastSeenAt) return untracked('last_seen', lastSeenAt);
+    return withoutEstimate('arrived', lastSeenAt);
+  if (!onBoard && pickup?.passed) return withoutEstimate('passed', lastSeenAt);
+  if (lastSeenAt) return withoutEstimate('last_seen', lastSeenAt);
 
   const estimate = estimateFor(onBoard ? destination : pickup, now);
   const phase = onBoard ? 'on_board' : approachPhase(pickup, estimate);
   return { phase, estimate, lastSeenAt };
 }
 
-const untracked = (
+const withoutEstimate = (
   phase: RidePhase,
   lastSeenAt: Instant | null = null
 ): RideStatus => ({ phase, estimate: null, lastSeenAt });

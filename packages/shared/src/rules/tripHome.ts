@@ -4,7 +4,7 @@ import type { Booking } from '../contracts/bookings';
 import type { Organisation } from '../contracts/me';
 import type { Trip } from '../contracts/trips';
 import { isActive } from './bookings';
-import { seatInShift } from './offers';
+import { seatInShift } from './bookingOptions';
 import { HOUR_MS, localTime, millis, type Time } from './time';
 import { availabilityOf } from './trips';
 
@@ -60,11 +60,12 @@ export function suggestTripHome(
   if (bookings.filter(isActive).some(returnsFrom(outbound))) return undefined;
 
   const stay = usualStay(outbound, rider);
-  const misfit = (back: Trip) => Math.abs(stayBetween(outbound, back) - stay);
+  const difference = (back: Trip) =>
+    Math.abs(stayBetween(outbound, back) - stay);
   const candidates = trips.filter(returnsFrom(outbound));
-  const leastMisfit = Math.min(...candidates.map(misfit));
+  const leastDifference = Math.min(...candidates.map(difference));
   const fitting = candidates
-    .filter(back => misfit(back) === leastMisfit)
+    .filter(back => difference(back) === leastDifference)
     .filter(back => !seatInShift(back, bookings))
     // Of two that fit equally, the later can't leave before the shift ends.
     .sort((a, b) => millis(b.departAt) - millis(a.departAt));

@@ -69,7 +69,7 @@ export function proposeUsualWeek({
       .map(booking => [keyOf(booking), booking])
   );
   // A seat that was given up settles its day too; a cancelled trip doesn't.
-  const settled = new Set(
+  const decided = new Set(
     bookings.filter(({ cancelCause }) => cancelCause !== 'trip').map(keyOf)
   );
   const proposals = new Map<string, UsualTrip>();
@@ -78,7 +78,7 @@ export function proposeUsualWeek({
     const slot = keyOf(trip);
     const availability = availabilityOf(trip, settings, now);
     if (availability !== 'open' && availability !== 'full') continue;
-    if (settled.has(slot) || proposals.get(slot)?.trip.seatsLeft) continue;
+    if (decided.has(slot) || proposals.get(slot)?.trip.seatsLeft) continue;
 
     const habit = habitFor(trip, rides);
     const route = routes.find(({ id }) => id === trip.routeId);

@@ -9,7 +9,7 @@ import type { Point } from '@shiftline/shared/rules/geo';
 import { coordinateOf, pointAt, regionAround } from './coordinates';
 import { GoogleMarker } from './GoogleMarker';
 import { GOOGLE_STYLES } from './googleStyles';
-import { useFraming } from './useFraming';
+import { useFitToFocus } from './useFitToFocus';
 
 const isNearRightEdge = ({ lng }: Point, region: Region | undefined) =>
   region !== undefined && lng > region.longitude + region.longitudeDelta / 6;
@@ -31,7 +31,11 @@ export function GoogleMap({
     focus?.length ? regionAround(focus) : undefined
   );
   const [region, setRegion] = useState(firstRegion);
-  useFraming(map, focus, isReady ? height - covered.top - covered.bottom : 0);
+  useFitToFocus(
+    map,
+    focus,
+    isReady ? height - covered.top - covered.bottom : 0
+  );
 
   return (
     <View

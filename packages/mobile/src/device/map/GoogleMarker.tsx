@@ -38,17 +38,20 @@ function useShownPoint({ kind, point }: SceneMarker) {
  * Google shows a picture of the marker's view. Taking one on every frame drains
  * the battery, so that is done only just after its look changes.
  */
-function useIsRedrawing(native: RefObject<MapMarker | null>, look: string) {
-  const [pictured, setPictured] = useState<string>();
+function useIsRedrawing(
+  native: RefObject<MapMarker | null>,
+  drawingKey: string
+) {
+  const [drawnKey, setDrawnKey] = useState<string>();
   useEffect(() => {
     const timer = setTimeout(() => {
       // Android misses a change that leaves the layout as it was.
       native.current?.redraw();
-      setPictured(look);
+      setDrawnKey(drawingKey);
     }, DRAWN_WITHIN_MS);
     return () => clearTimeout(timer);
-  }, [native, look]);
-  return pictured !== look;
+  }, [native, drawingKey]);
+  return drawnKey !== drawingKey;
 }
 
 export function GoogleMarker({ marker, labelOnLeft }: Props) {
@@ -64,8 +67,8 @@ export function GoogleMarker({ marker, labelOnLeft }: Props) {
   const [width, setWidth] = useState(target);
   const fromEdge = target / 2 / width;
   const isFlipped = labelOnLeft && Boolean(label);
-  const look = [svg, label, scheme, isFlipped, width].join();
-  const isRedrawing = useIsRedrawing(native, look);
+  const drawingKey = [svg, label, scheme, isFlipped, width].join();
+  const isRedrawing = useIsRedrawing(native, drawingKey);
 
   return (
     <Marker

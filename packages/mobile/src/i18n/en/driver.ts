@@ -90,7 +90,7 @@ export const driver = {
     on: 'Sharing location',
     locating: 'Finding location',
     off: 'Not sharing',
-    cure: {
+    problem: {
       denied:
         'Riders can’t see the bus. Allow location while using the app; it is read only while a trip runs.',
       no_fix:

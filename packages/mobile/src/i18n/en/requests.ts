@@ -63,7 +63,7 @@ export const requests = {
     declined: '{{reason}}',
     withdrawn: '{{reason}}',
   },
-  story: {
+  details: {
     pending: 'Waiting for {{approver}} to decide.',
     expired: 'Nobody decided in time.',
     waiting:

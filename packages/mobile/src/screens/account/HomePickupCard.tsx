@@ -1,20 +1,24 @@
 // The home stop on a small map, with the ways to set or remove the home point.
 
 import { useNavigation } from '@react-navigation/native';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Route } from '@shiftline/shared/contracts/routes';
 import { metresBetween } from '@shiftline/shared/rules/geo';
 import { Button } from '../../components/Button';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { SceneMap } from '../../components/SceneMap';
 import { useAccount } from '../../context/SessionContext';
 import { useTheme } from '../../context/ThemeContext';
+import { errorText } from '../../helpers/errors';
 import { pointOf, routeScene } from '../../helpers/routeScene';
 import { homeOf } from '../../helpers/stopChoice';
-import { distanceText } from '../../helpers/words';
-import { RemoveHomeRow } from './RemoveHomeRow';
+import { distanceText } from '../../helpers/text';
+import { useRemoveHome } from '../../hooks/queries/account';
 
 export function HomePickupCard({ routes }: { routes: Route[] }) {
   const { t } = useTranslation();
@@ -57,6 +61,36 @@ export function HomePickupCard({ routes }: { routes: Route[] }) {
       </View>
       {point && <RemoveHomeRow />}
     </ListCard>
+  );
+}
+
+export function RemoveHomeRow() {
+  const { t } = useTranslation();
+  const remove = useRemoveHome();
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <ListRow
+        plain
+        icon={MapPinOff}
+        title={t('profile.home.remove')}
+        onPress={() => {
+          remove.reset();
+          setAsking(true);
+        }}
+      />
+      <ConfirmSheet
+        visible={asking}
+        title={t('profile.home.removeTitle')}
+        message={t('profile.home.removeMessage')}
+        confirmLabel={t('profile.home.removeConfirm')}
+        destructive
+        busy={remove.isPending}
+        error={remove.error && errorText(remove.error)}
+        onConfirm={remove.mutate}
+        onClose={() => setAsking(false)}
+      />
+    </>
   );
 }
 

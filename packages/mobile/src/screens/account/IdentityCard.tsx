@@ -3,7 +3,7 @@
 import { Card } from '../../components/Card';
 import { Person } from '../../components/Person';
 import { useAccount } from '../../context/SessionContext';
-import { dotted } from '../../helpers/words';
+import { dotJoin } from '../../helpers/text';
 
 /** `detail` is a rider's route, or a driver's role. */
 export function IdentityCard({ detail }: { detail: string | undefined }) {
@@ -13,7 +13,7 @@ export function IdentityCard({ detail }: { detail: string | undefined }) {
       <Person
         size="large"
         name={fullName}
-        lines={[dotted(organisation.name, detail), email]}
+        lines={[dotJoin(organisation.name, detail), email]}
       />
     </Card>
   );

@@ -5,16 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { Footnote } from '../../components/Footnote';
 import { Screen } from '../../components/Screen';
 import { useAccount } from '../../context/SessionContext';
-import { useFinish } from '../../hooks/useFinish';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { PasswordForm } from '../auth/PasswordForm';
 
 export function PasswordScreen() {
   const { t } = useTranslation();
-  const finish = useFinish();
+  const closeScreen = useCloseScreen();
   const title = useAccount().hasPassword ? 'changeTitle' : 'setTitle';
   return (
     <Screen back title={t(`auth.newPassword.${title}`)}>
-      <PasswordForm onSaved={() => finish(t('auth.newPassword.saved'))} />
+      <PasswordForm onSaved={() => closeScreen(t('auth.newPassword.saved'))} />
       <Footnote icon={ShieldCheck} text={t('auth.newPassword.note')} />
     </Screen>
   );

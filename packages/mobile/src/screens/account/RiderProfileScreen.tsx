@@ -4,16 +4,15 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { Footnote } from '../../components/Footnote';
 import { ListCard } from '../../components/ListCard';
-import { Loaded } from '../../components/Loaded';
+import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useAccount } from '../../context/SessionContext';
-import { useMyRoutes } from '../../hooks/useRoutes';
+import { useMyRoutes } from '../../hooks/queries/routes';
 import { NoRouteState } from '../rider/NoRouteState';
 import { AccountMenu } from './AccountMenu';
-import { HomePickupCard } from './HomePickupCard';
+import { HomePickupCard, RemoveHomeRow } from './HomePickupCard';
 import { IdentityCard } from './IdentityCard';
-import { RemoveHomeRow } from './RemoveHomeRow';
 
 export function RiderProfileScreen() {
   const { t } = useTranslation();
@@ -25,7 +24,7 @@ export function RiderProfileScreen() {
         detail={routes.data && (routes.data[0]?.name ?? t('profile.noRoute'))}
       />
       <SectionTitle>{t('profile.home.title')}</SectionTitle>
-      <Loaded query={routes}>
+      <QueryView query={routes}>
         {mine =>
           mine.length === 0 ? (
             <>
@@ -43,7 +42,7 @@ export function RiderProfileScreen() {
             </>
           )
         }
-      </Loaded>
+      </QueryView>
       <AccountMenu />
     </Screen>
   );

@@ -14,24 +14,24 @@ import {
 import { Button } from '../../components/Button';
 import { ChoiceSheet } from '../../components/ChoiceSheet';
 import { IconButton } from '../../components/IconButton';
-import { Loaded } from '../../components/Loaded';
 import { MapSheet } from '../../components/MapSheet';
 import { Notice } from '../../components/Notice';
 import { PickerField } from '../../components/PickerField';
+import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useDevice } from '../../context/DeviceContext';
 import { useAccount } from '../../context/SessionContext';
 import { useTheme } from '../../context/ThemeContext';
-import { errorText } from '../../helpers/errorText';
+import { errorText } from '../../helpers/errors';
 import { pointOf, routeScene } from '../../helpers/routeScene';
 import { homeOf, type RiderHome } from '../../helpers/stopChoice';
-import { distanceText, dotted } from '../../helpers/words';
-import { useSaveHome } from '../../hooks/useAccountActions';
-import { useFinish } from '../../hooks/useFinish';
-import { useHomeDraft } from '../../hooks/useHomeDraft';
-import { useMyRoutes } from '../../hooks/useRoutes';
+import { distanceText, dotJoin } from '../../helpers/text';
+import { useSaveHome } from '../../hooks/queries/account';
+import { useMyRoutes } from '../../hooks/queries/routes';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { NoRouteState } from '../rider/NoRouteState';
+import { useHomeDraft } from './useHomeDraft';
 
 export function SetHomeScreen() {
   const { t } = useTranslation();
@@ -43,7 +43,7 @@ export function SetHomeScreen() {
     <HomeEditor route={mine[0]} saved={homeOf(account, mine)} />
   ) : (
     <Screen back title={t('profile.home.title')}>
-      <Loaded query={routes}>{() => <NoRouteState />}</Loaded>
+      <QueryView query={routes}>{() => <NoRouteState />}</QueryView>
     </Screen>
   );
 }
@@ -52,9 +52,9 @@ function HomeEditor({ route, saved }: { route: Route; saved: RiderHome }) {
   const { t } = useTranslation();
   const { colours } = useTheme();
   const context = useDevice().MapView ? undefined : 'noMap';
-  const finish = useFinish();
+  const closeScreen = useCloseScreen();
   const save = useSaveHome();
-  const { here, stops, stop, pin, ...draft } = useHomeDraft(route, saved);
+  const { myLocation, stops, stop, pin, ...draft } = useHomeDraft(route, saved);
   const [choosing, setChoosing] = useState(false);
   if (!pin) return null;
 
@@ -71,7 +71,7 @@ function HomeEditor({ route, saved }: { route: Route; saved: RiderHome }) {
     onDragEnd: draft.place,
   };
   // The camera goes to a reading, but never chases the pin under a finger.
-  const anchor = here.point ?? saved.point;
+  const anchor = myLocation.point ?? saved.point;
   const nearby = anchor && nearestTo(anchor, stops);
 
   const submit = () =>
@@ -80,7 +80,7 @@ function HomeEditor({ route, saved }: { route: Route; saved: RiderHome }) {
         ...(draft.isPlaced && { homeLat: pin.lat, homeLng: pin.lng }),
         homeStopId: stop?.id,
       },
-      { onSuccess: () => finish(t('profile.home.saved')) }
+      { onSuccess: () => closeScreen(t('profile.home.saved')) }
     );
 
   return (
@@ -105,7 +105,9 @@ function HomeEditor({ route, saved }: { route: Route; saved: RiderHome }) {
             {t('profile.home.title')}
           </Text>
           <Text variant="secondary" colour="muted" aria-live="polite">
-            {t(`profile.home.${here.status ?? 'instruction'}`, { context })}
+            {t(`profile.home.${myLocation.status ?? 'instruction'}`, {
+              context,
+            })}
           </Text>
         </>
       }
@@ -125,7 +127,7 @@ function HomeEditor({ route, saved }: { route: Route; saved: RiderHome }) {
         label={t('profile.home.stop')}
         hint={t('profile.home.stopHint')}
         icon={MapPin}
-        value={stop && dotted(stop.name, distanceTo(stop))}
+        value={stop && dotJoin(stop.name, distanceTo(stop))}
         placeholder={t('booking.chooseStop')}
         onPress={() => setChoosing(true)}
       />
@@ -135,7 +137,7 @@ function HomeEditor({ route, saved }: { route: Route; saved: RiderHome }) {
         options={stops.map(option => ({
           value: option.id,
           label: option.name,
-          note: dotted(distanceTo(option), option.meetingPoint),
+          note: dotJoin(distanceTo(option), option.meetingPoint),
         }))}
         value={stop?.id}
         onChoose={draft.pickStop}

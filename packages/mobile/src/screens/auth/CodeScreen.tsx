@@ -11,12 +11,12 @@ import { Button } from '../../components/Button';
 import { FormField } from '../../components/FormField';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
-import { errorText } from '../../helpers/errorText';
-import { useRequestCode, useSignIn } from '../../hooks/useAccountActions';
+import { errorText } from '../../helpers/errors';
+import { useRequestCode, useSignIn } from '../../hooks/queries/account';
 import { useNow } from '../../hooks/useClock';
 import type { StackProps } from '../../navigation/types';
 import { fonts } from '../../theme/theme';
-import { AuthFrame } from './AuthFrame';
+import { AuthLayout } from './AuthLayout';
 
 const RESEND_AFTER_S = 30;
 
@@ -51,7 +51,7 @@ export function CodeScreen({ route }: StackProps<'Code'>) {
   }
 
   return (
-    <AuthFrame
+    <AuthLayout
       back
       title={t('auth.code.title')}
       message={t('auth.code.sent', { email })}
@@ -89,7 +89,7 @@ export function CodeScreen({ route }: StackProps<'Code'>) {
       <Text variant="secondary" colour="muted" centred>
         {t('auth.code.help')}
       </Text>
-    </AuthFrame>
+    </AuthLayout>
   );
 }
 

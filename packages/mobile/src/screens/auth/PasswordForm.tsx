@@ -11,8 +11,8 @@ import {
 import { Button } from '../../components/Button';
 import { FormField } from '../../components/FormField';
 import { Notice } from '../../components/Notice';
-import { errorText } from '../../helpers/errorText';
-import { useSetPassword } from '../../hooks/useAccountActions';
+import { errorText } from '../../helpers/errors';
+import { useSetPassword } from '../../hooks/queries/account';
 
 export function PasswordForm({ onSaved }: { onSaved?: () => void }) {
   const { t } = useTranslation();

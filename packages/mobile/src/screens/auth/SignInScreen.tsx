@@ -11,10 +11,10 @@ import { FormField } from '../../components/FormField';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useSessionState } from '../../context/SessionContext';
-import { errorText } from '../../helpers/errorText';
-import { useRequestCode, useSignIn } from '../../hooks/useAccountActions';
+import { errorText } from '../../helpers/errors';
+import { useRequestCode, useSignIn } from '../../hooks/queries/account';
 import type { StackProps } from '../../navigation/types';
-import { AuthFrame } from './AuthFrame';
+import { AuthLayout } from './AuthLayout';
 
 export function SignInScreen({ navigation }: StackProps<'SignIn'>) {
   const { t } = useTranslation();
@@ -44,7 +44,7 @@ export function SignInScreen({ navigation }: StackProps<'SignIn'>) {
   }
 
   return (
-    <AuthFrame title={t('auth.name')} message={t('auth.tagline')}>
+    <AuthLayout title={t('auth.name')} message={t('auth.tagline')}>
       {reason && <Notice tone="warning" message={t(`auth.reason.${reason}`)} />}
       <FormField
         control={form.control}
@@ -87,6 +87,6 @@ export function SignInScreen({ navigation }: StackProps<'SignIn'>) {
       <Text variant="secondary" colour="muted" centred>
         {t('auth.codeHelp')}
       </Text>
-    </AuthFrame>
+    </AuthLayout>
   );
 }

@@ -2,25 +2,36 @@
 
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import type {
-  ExtraRequest,
-  RequestToReview,
+import { StyleSheet, View } from 'react-native';
+import { hasCode } from '@shiftline/shared/client/apiError';
+import {
+  MAX_NOTE_LENGTH,
+  type ExtraRequest,
+  type Outlook,
+  type RequestToReview,
 } from '@shiftline/shared/contracts/requests';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { Field } from '../../components/Field';
 import { Person } from '../../components/Person';
+import { Pill } from '../../components/Pill';
 import { Text } from '../../components/Text';
 import { useToast } from '../../context/ToastContext';
-import { errorText } from '../../helpers/errorText';
-import { dotted } from '../../helpers/words';
-import { useDecision } from '../../hooks/useApprovals';
+import { errorText } from '../../helpers/errors';
+import { dotJoin } from '../../helpers/text';
+import { useDecideRequest } from '../../hooks/queries/requests';
 import { useFormat } from '../../hooks/useFormat';
 import { useNotificationPrompt } from '../../hooks/useNotificationPrompt';
 import { space } from '../../theme/theme';
-import { DeclineSheet } from './DeclineSheet';
-import { OutlookPills } from './OutlookPills';
+
+const TONES = {
+  seat: 'good',
+  no_trip: 'warning',
+  already_rode: 'bad',
+  time_passed: 'bad',
+} as const;
 
 export function ApprovalCard({ request }: { request: RequestToReview }) {
   const { id, riderName: name, outlook } = request;
@@ -28,10 +39,10 @@ export function ApprovalCard({ request }: { request: RequestToReview }) {
   const format = useFormat();
   const toast = useToast();
   const askForNotifications = useNotificationPrompt();
-  const approval = useDecision(id, 'approve');
+  const approval = useDecideRequest(id, 'approve');
   const [declining, setDeclining] = useState(false);
 
-  const journey = dotted(
+  const journey = dotJoin(
     format.relativeDay(request.date),
     request.desiredTime,
     t(`common.direction.${request.direction}`)
@@ -89,6 +100,87 @@ export function ApprovalCard({ request }: { request: RequestToReview }) {
   );
 }
 
+function OutlookPills({ verdict, seat }: Outlook) {
+  const { t } = useTranslation();
+  const { time } = useFormat();
+  return (
+    <View style={styles.pills}>
+      <Pill
+        tone={TONES[verdict]}
+        label={t(`requests.approvals.verdict.${verdict}`, {
+          time: seat ? time(seat.pickupAt) : '',
+        })}
+      />
+      {seat?.replacesPickupAt ? (
+        <Pill
+          label={t('requests.approvals.replaces', {
+            time: time(seat.replacesPickupAt),
+          })}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+interface DeclineSheetProps {
+  request: ExtraRequest;
+  /** Its day, time and direction in words. */
+  journey: string;
+  visible: boolean;
+  onClose: () => void;
+}
+
+function DeclineSheet({
+  request,
+  journey,
+  visible,
+  onClose,
+}: DeclineSheetProps) {
+  const { id, riderName: name } = request;
+  const { t } = useTranslation();
+  const toast = useToast();
+  const decision = useDecideRequest(id, 'decline');
+  const [note, setNote] = useState('');
+
+  // Toasts, since the sheet goes with its card as soon as anyone has decided.
+  async function decline() {
+    try {
+      await decision.mutateAsync({ note });
+      toast({ message: t('requests.approvals.declined', { name }) });
+    } catch (error) {
+      if (hasCode(error, 'already_settled'))
+        toast({ message: errorText(error), tone: 'bad' });
+    }
+  }
+
+  return (
+    <ConfirmSheet
+      destructive
+      visible={visible}
+      title={t('requests.approvals.declineTitle')}
+      message={`${name}\n${journey}`}
+      confirmLabel={t('requests.approvals.confirmDecline')}
+      busy={decision.isPending}
+      error={decision.error && errorText(decision.error)}
+      onConfirm={decline}
+      onClose={() => {
+        onClose();
+        decision.reset();
+      }}
+    >
+      <Field
+        multiline
+        label={t('requests.approvals.note')}
+        hint={t('requests.approvals.noteHint')}
+        maxLength={MAX_NOTE_LENGTH}
+        value={note}
+        onChangeText={setNote}
+      />
+    </ConfirmSheet>
+  );
+}
+
 const styles = StyleSheet.create({
   card: { gap: space.md },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

@@ -3,9 +3,9 @@
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
-import { Loaded } from '../../components/Loaded';
+import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { useApprovals } from '../../hooks/useApprovals';
+import { useApprovals } from '../../hooks/queries/requests';
 import { ApprovalCard } from './ApprovalCard';
 
 export function ApprovalsScreen() {
@@ -20,13 +20,13 @@ export function ApprovalsScreen() {
       onRefresh={approvals.refetch}
       updatedAt={approvals.dataUpdatedAt}
     >
-      <Loaded query={approvals}>
+      <QueryView query={approvals}>
         {requests =>
           requests.map(request => (
             <ApprovalCard key={request.id} request={request} />
           ))
         }
-      </Loaded>
+      </QueryView>
       {count === 0 && (
         <EmptyState
           icon={ClipboardCheck}

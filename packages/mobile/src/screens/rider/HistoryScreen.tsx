@@ -1,21 +1,30 @@
 // History: a month's past trips with their outcome, and its totals.
 
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import History from 'lucide-react-native/icons/history';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
+import { addMonths } from '@shiftline/shared/rules/time';
+import { Card } from '../../components/Card';
+import { ChoiceSheet } from '../../components/ChoiceSheet';
 import { EmptyState } from '../../components/EmptyState';
-import { Figures } from '../../components/Figures';
+import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
-import { Loaded } from '../../components/Loaded';
-import { MonthPicker } from '../../components/MonthPicker';
 import { Pill } from '../../components/Pill';
+import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
+import { StatsRow } from '../../components/StatsRow';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
 import { groupBy } from '../../helpers/groupBy';
-import { dotted, monthText } from '../../helpers/words';
+import { dotJoin, monthText } from '../../helpers/text';
+import { useHistory, useThisMonth } from '../../hooks/queries/bookings';
 import { useFormat } from '../../hooks/useFormat';
-import { useHistory, useThisMonth } from '../../hooks/useHistory';
+import { space } from '../../theme/theme';
 
 const TOTALLED = ['attended', 'no_show', 'cancelled'] as const;
 const TONES = {
@@ -39,7 +48,7 @@ export function HistoryScreen() {
       onRefresh={query.refetch}
       updatedAt={query.dataUpdatedAt}
     >
-      <Loaded query={query}>
+      <QueryView query={query}>
         {bookings =>
           bookings.length > 0 ? (
             <MonthOfTrips bookings={bookings} />
@@ -51,7 +60,7 @@ export function HistoryScreen() {
             />
           )
         }
-      </Loaded>
+      </QueryView>
     </Screen>
   );
 }
@@ -63,8 +72,8 @@ function MonthOfTrips({ bookings }: { bookings: Booking[] }) {
 
   return (
     <>
-      <Figures
-        figures={TOTALLED.map(total => ({
+      <StatsRow
+        stats={TOTALLED.map(total => ({
           value: bookings.filter(({ status }) => status === total).length,
           label: t(`common.bookingStatus.${total}`),
         }))}
@@ -87,11 +96,11 @@ function PastTripRow({ booking }: { booking: Booking }) {
   return (
     <ListRow
       accessible
-      title={dotted(
+      title={dotJoin(
         t(`common.direction.${booking.direction}`),
         format.time(booking.pickupAt)
       )}
-      subtitle={dotted(
+      subtitle={dotJoin(
         booking.stopName,
         checkedInAt &&
           t('history.checkedIn', { time: format.time(checkedInAt) }),
@@ -111,3 +120,60 @@ function PastTripRow({ booking }: { booking: Booking }) {
     />
   );
 }
+
+interface MonthPickerProps {
+  /** YYYY-MM, like the others. */
+  value: string;
+  latest: string;
+  onChange: (month: string) => void;
+}
+
+function MonthPicker({ value, latest, onChange }: MonthPickerProps) {
+  const { t } = useTranslation();
+  const [choosing, setChoosing] = useState(false);
+  const year = Array.from({ length: 12 }, (_, back) =>
+    addMonths(latest, -back)
+  );
+
+  return (
+    <Card padded={false} style={styles.bar}>
+      <IconButton
+        icon={ChevronLeft}
+        label={t('history.earlier')}
+        onPress={() => onChange(addMonths(value, -1))}
+      />
+      <Touchable
+        accessibilityHint={t('history.chooseMonth')}
+        onPress={() => setChoosing(true)}
+        style={styles.month}
+      >
+        <Text variant="strong" centred>
+          {monthText(value)}
+        </Text>
+      </Touchable>
+      <IconButton
+        icon={ChevronRight}
+        label={t('history.later')}
+        disabled={value >= latest}
+        onPress={() => onChange(addMonths(value, 1))}
+      />
+      <ChoiceSheet
+        visible={choosing}
+        title={t('history.chooseMonth')}
+        options={year.map(month => ({ value: month, label: monthText(month) }))}
+        value={value}
+        onChoose={onChange}
+        onClose={() => setChoosing(false)}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.xs,
+  },
+  month: { flex: 1, paddingVertical: space.md },
+});

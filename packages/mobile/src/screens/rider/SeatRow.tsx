@@ -4,7 +4,7 @@ import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
 import { ListRow } from '../../components/ListRow';
-import { dotted } from '../../helpers/words';
+import { dotJoin } from '../../helpers/text';
 import { useFormat } from '../../hooks/useFormat';
 
 export type ListedSeat = Pick<
@@ -21,7 +21,7 @@ export function SeatRow({ seat, ...row }: Props) {
   const format = useFormat();
   return (
     <ListRow
-      title={dotted(
+      title={dotJoin(
         format.dayOf(seat.pickupAt),
         format.time(seat.pickupAt),
         t(`common.direction.${seat.direction}`)

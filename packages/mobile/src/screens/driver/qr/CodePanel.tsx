@@ -15,7 +15,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
 import { useTheme } from '../../../context/ThemeContext';
-import { useBoardingCode } from '../../../hooks/useBoardingCode';
+import { useBoardingCode } from '../../../hooks/queries/checkIn';
 import { space } from '../../../theme/theme';
 
 /** Scanners want four blank modules around a code, which is about 49 wide. */

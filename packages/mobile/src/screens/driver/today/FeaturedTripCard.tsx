@@ -7,16 +7,13 @@ import { countCheckedIn } from '@shiftline/shared/rules/passengers';
 import { countdownMinutes } from '@shiftline/shared/rules/progress';
 import { MINUTE_MS } from '@shiftline/shared/rules/time';
 import { FeatureCard } from '../../../components/FeatureCard';
-import { plateText } from '../../../helpers/plateText';
-import { dotted } from '../../../helpers/words';
+import { dotJoin, plateText } from '../../../helpers/text';
+import { usePassengers } from '../../../hooks/queries/passengers';
+import { useBusRoute } from '../../../hooks/queries/routes';
 import { useNow } from '../../../hooks/useClock';
 import { useFormat } from '../../../hooks/useFormat';
-import { usePassengers } from '../../../hooks/usePassengers';
-import { useBusRoute } from '../../../hooks/useRoutes';
-import { RunningButtons } from '../RunningButtons';
-import { SharingPill } from '../SharingPill';
-import { StartButton } from '../StartButton';
-import { TripStatusPill } from '../TripStatusPill';
+import { RunningButtons, StartButton } from '../DriverButtons';
+import { SharingPill, TripStatusPill } from '../TripStatus';
 
 const COUNT_DOWN_FROM_MIN = 60;
 
@@ -49,7 +46,7 @@ export function FeaturedTripCard({ trip, onPress }: Props) {
   const passengers = usePassengers(trip.id).data;
   const isRunning = trip.status === 'started';
 
-  const counts = dotted(
+  const counts = dotJoin(
     t('driver.today.bookedCount', { count: trip.seatsTaken }),
     isRunning && passengers
       ? t('driver.today.onBoardCount', { count: countCheckedIn(passengers) })
@@ -66,8 +63,8 @@ export function FeaturedTripCard({ trip, onPress }: Props) {
       time={format.time(trip.departAt)}
       timeNote={counts}
       icon={BusFront}
-      title={dotted(trip.routeName, t(`common.direction.${trip.direction}`))}
-      subtitle={dotted(plateText(trip.plate), from)}
+      title={dotJoin(trip.routeName, t(`common.direction.${trip.direction}`))}
+      subtitle={dotJoin(plateText(trip.plate), from)}
       onPress={onPress}
     >
       {isRunning ? (

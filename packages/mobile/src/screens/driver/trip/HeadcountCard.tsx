@@ -8,12 +8,10 @@ import { countCheckedIn } from '@shiftline/shared/rules/passengers';
 import { Card } from '../../../components/Card';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
-import { plateText } from '../../../helpers/plateText';
-import { dotted } from '../../../helpers/words';
+import { dotJoin, plateText } from '../../../helpers/text';
 import { useFormat } from '../../../hooks/useFormat';
 import { space } from '../../../theme/theme';
-import { SharingPill } from '../SharingPill';
-import { TripStatusPill } from '../TripStatusPill';
+import { SharingPill, TripStatusPill } from '../TripStatus';
 
 interface Props {
   trip: Trip;
@@ -24,7 +22,7 @@ export function HeadcountCard({ trip, passengers }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const { status } = trip;
-  const facts = dotted(
+  const facts = dotJoin(
     format.dayOf(trip.departAt),
     trip.routeName,
     t(`common.direction.${trip.direction}`),

@@ -1,16 +1,39 @@
 // The open stop's riders. Everyone else's follow on request, for finding a
 // rider who turns up at another stop.
 
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import DoorOpen from 'lucide-react-native/icons/door-open';
 import Pointer from 'lucide-react-native/icons/pointer';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Stop } from '@shiftline/shared/contracts/routes';
-import { boardingAt, leavingAt } from '@shiftline/shared/rules/passengers';
+import type { Passenger } from '@shiftline/shared/contracts/boarding';
+import type { Route, Stop } from '@shiftline/shared/contracts/routes';
+import type { Trip, TripStatus } from '@shiftline/shared/contracts/trips';
+import {
+  boardingAt,
+  canDriverChange,
+  isCheckedIn,
+  leavingAt,
+} from '@shiftline/shared/rules/passengers';
 import { Button } from '../../../components/Button';
 import { Footnote } from '../../../components/Footnote';
+import { Icon } from '../../../components/Icon';
+import { ListRow } from '../../../components/ListRow';
+import { ListSection } from '../../../components/ListSection';
 import { Notice } from '../../../components/Notice';
-import type { Manifest } from './manifest';
-import { BoardingList, LeavingList } from './StopPassengers';
+import { Text } from '../../../components/Text';
+import {
+  useDelayedActions,
+  useOutboxActions,
+} from '../../../hooks/queries/driverTrip';
+import { useFormat } from '../../../hooks/useFormat';
+
+export interface Manifest {
+  trip: Trip;
+  route: Route;
+  passengers: Passenger[];
+}
 
 interface Props extends Manifest {
   chosen: Stop;
@@ -57,5 +80,121 @@ export function PassengerLists({ trip, route, passengers, chosen }: Props) {
         />
       )}
     </>
+  );
+}
+
+interface StopPassengersProps {
+  trip: Trip;
+  stop: Stop;
+  passengers: Passenger[];
+}
+
+function BoardingList({ trip, stop, passengers }: StopPassengersProps) {
+  const { t } = useTranslation();
+  const { tick } = useOutboxActions(trip.id);
+  const unsentIds = useDelayedActions().map(
+    action => action.kind === 'tick' && action.bookingId
+  );
+
+  return (
+    <ListSection title={t('driver.trip.boardingAt', { stop: stop.name })}>
+      {passengers.map(passenger => (
+        <PassengerRow
+          key={passenger.bookingId}
+          passenger={passenger}
+          tripStatus={trip.status}
+          unsent={unsentIds.includes(passenger.bookingId)}
+          onTick={onBoard => tick(passenger, onBoard)}
+        />
+      ))}
+    </ListSection>
+  );
+}
+
+function LeavingList({ trip, stop, passengers }: StopPassengersProps) {
+  const { t } = useTranslation();
+  return (
+    <ListSection title={t('driver.trip.gettingOffAt', { stop: stop.name })}>
+      {passengers.map(passenger => (
+        <ListRow
+          key={passenger.bookingId}
+          plain
+          icon={DoorOpen}
+          title={passenger.fullName}
+          trailing={
+            trip.status === 'started' && (
+              <Text variant="secondary" colour="muted">
+                {t(
+                  isCheckedIn(passenger)
+                    ? 'driver.passenger.onBoard'
+                    : 'driver.passenger.absent'
+                )}
+              </Text>
+            )
+          }
+        />
+      ))}
+    </ListSection>
+  );
+}
+
+interface PassengerRowProps {
+  passenger: Passenger;
+  tripStatus: TripStatus;
+  unsent: boolean;
+  onTick: (onBoard: boolean) => void;
+}
+
+function PassengerRow({
+  passenger,
+  tripStatus,
+  unsent,
+  onTick,
+}: PassengerRowProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const checkedIn = isCheckedIn(passenger);
+  const canTick = tripStatus === 'started' && canDriverChange(passenger);
+
+  function statusText() {
+    const { status, checkedInAt, checkInMethod } = passenger;
+    if (unsent) return t('driver.passenger.unsent');
+    if (checkedInAt) {
+      const time = format.time(checkedInAt);
+      return checkInMethod === 'scan'
+        ? time
+        : t('driver.passenger.byHand', { time });
+    }
+    if (status !== 'booked' || tripStatus === 'scheduled')
+      return t(`common.bookingStatus.${status}`);
+    return t(
+      tripStatus === 'started'
+        ? 'driver.passenger.waiting'
+        : 'common.bookingStatus.no_show'
+    );
+  }
+
+  return (
+    <ListRow
+      plain
+      accessible
+      role="checkbox"
+      aria-checked={checkedIn}
+      aria-disabled={!canTick}
+      leading={
+        <Icon
+          icon={checkedIn ? CircleCheck : CircleDashed}
+          size={26}
+          colour={checkedIn ? 'good' : 'muted'}
+        />
+      }
+      title={passenger.fullName}
+      trailing={
+        <Text variant="secondary" colour={unsent ? 'warning' : 'muted'}>
+          {statusText()}
+        </Text>
+      }
+      onPress={canTick ? () => onTick(!checkedIn) : undefined}
+    />
   );
 }

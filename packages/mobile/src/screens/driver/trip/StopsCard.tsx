@@ -20,11 +20,11 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { StopTimeline } from '../../../components/StopTimeline';
 import { useDriverRun } from '../../../context/DriverRunContext';
-import { dotted } from '../../../helpers/words';
-import { useClockReading } from '../../../hooks/useClock';
+import { dotJoin } from '../../../helpers/text';
+import { useClockValue } from '../../../hooks/useClock';
 import { useFormat } from '../../../hooks/useFormat';
-import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
-import type { Manifest } from './manifest';
+import { useIsShortScreen } from '../../../hooks/useLayout';
+import type { Manifest } from './PassengerLists';
 
 interface Props extends Manifest {
   progress: TripProgress | undefined;
@@ -53,19 +53,19 @@ export function StopsCard({
   const nearbyCount = useIsShortScreen() ? 3 : 5;
   const [showsAll, setShowsAll] = useState(false);
   // Without signal the phone follows the stops by itself.
-  const followsAlone = useDriverRun().sharingStatus === 'no_signal';
-  const isLive = useClockReading(
+  const tracksOffline = useDriverRun().sharingStatus === 'no_signal';
+  const isLive = useClockValue(
     now => progress !== undefined && hasFreshPosition(progress, now)
   );
   const current =
-    progress && (isLive || followsAlone) ? currentStop(progress) : undefined;
+    progress && (isLive || tracksOffline) ? currentStop(progress) : undefined;
   const busNote = t(
     current?.arrivedAt ? 'driver.trip.atStop' : 'driver.trip.nextStop'
   );
-  const folds =
+  const isCollapsible =
     trip.status === 'started' && route.stops.length > nearbyCount + 1;
   const shown =
-    folds && !showsAll
+    isCollapsible && !showsAll
       ? stopsAround(chosen, route.stops, nearbyCount)
       : route.stops;
 
@@ -83,8 +83,8 @@ export function StopsCard({
 
   const rows = shown.map(stop => ({
     id: stop.id,
-    name: dotted(stop.name, format.time(timeAtStop(trip.departAt, stop))),
-    note: dotted(
+    name: dotJoin(stop.name, format.time(timeAtStop(trip.departAt, stop))),
+    note: dotJoin(
       stop.id === current?.stopId && busNote,
       stop === chosen && stop.meetingPoint
     ),
@@ -97,7 +97,7 @@ export function StopsCard({
   return (
     <Card padded={false} style={styles.card}>
       <StopTimeline stops={rows} />
-      {folds && (
+      {isCollapsible && (
         <Button
           label={
             showsAll

@@ -1,6 +1,13 @@
 // Direction, date, time, stop and reason, with what an approval would do.
 
 import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+import BusFront from 'lucide-react-native/icons/bus-front';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -11,34 +18,37 @@ import {
   MAX_REASON_LENGTH,
   newRequestSchema,
   type NewRequest,
+  type Outlook,
 } from '@shiftline/shared/contracts/requests';
 import type { Route } from '@shiftline/shared/contracts/routes';
 import { Button } from '../../../components/Button';
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { DirectionTabs } from '../../../components/DirectionTabs';
 import { FormField } from '../../../components/FormField';
 import { Notice } from '../../../components/Notice';
 import { useAccount } from '../../../context/SessionContext';
-import { errorText } from '../../../helpers/errorText';
+import { errorText } from '../../../helpers/errors';
+import {
+  useRequestOutlook,
+  useSubmitRequest,
+} from '../../../hooks/queries/requests';
 import { useToday } from '../../../hooks/useClock';
+import { useFormat } from '../../../hooks/useFormat';
 import { useNotificationPrompt } from '../../../hooks/useNotificationPrompt';
-import { useOutlook, useSubmitRequest } from '../../../hooks/useRequests';
 import { space } from '../../../theme/theme';
-import { DiscardGuard } from './DiscardGuard';
-import { twinStopId } from './journeyStops';
-import { OutlookNotice } from './OutlookNotice';
-import { StopField } from './StopField';
-import { WhenField } from './WhenField';
+import { DateTimeField } from './DateTimeField';
+import { matchingStopId, StopField } from './StopField';
 
 const FIELD_NAMES = newRequestSchema.keyof().options;
 
 interface Props {
   routes: Route[];
   /** Unlike the reason, a picker takes no focus that would bring it into view. */
-  onFaultAbove: () => void;
+  onPickerError: () => void;
   onSent: () => void;
 }
 
-export function RequestForm({ routes, onFaultAbove, onSent }: Props) {
+export function RequestForm({ routes, onPickerError, onSent }: Props) {
   const { t } = useTranslation();
   const { homeStopId, managerName } = useAccount();
   const askForNotifications = useNotificationPrompt();
@@ -47,25 +57,25 @@ export function RequestForm({ routes, onFaultAbove, onSent }: Props) {
     routes.find(route => route.direction === direction);
 
   // Most extra trips take someone home after overtime.
-  const usual = routeTo('to_home') ? 'to_home' : 'to_work';
+  const defaultDirection = routeTo('to_home') ? 'to_home' : 'to_work';
   const form = useForm<NewRequest>({
     resolver: zodResolver(newRequestSchema),
     defaultValues: {
-      direction: usual,
+      direction: defaultDirection,
       date: useToday(),
       desiredTime: '',
-      stopId: twinStopId(routeTo(usual), routes, homeStopId),
+      stopId: matchingStopId(routeTo(defaultDirection), routes, homeStopId),
       reason: '',
     },
   });
   const values = form.watch();
   const { errors, isSubmitted } = form.formState;
   const route = routeTo(values.direction);
-  const outlook = useOutlook(journeySchema.safeParse(values).data);
+  const outlook = useRequestOutlook(journeySchema.safeParse(values).data);
   const isJustSent =
     submission.isSuccess && !values.desiredTime && !values.reason;
 
-  const picked = (name: 'date' | 'desiredTime' | 'stopId') => ({
+  const pickerProps = (name: 'date' | 'desiredTime' | 'stopId') => ({
     value: values[name],
     error:
       errors[name] &&
@@ -77,20 +87,22 @@ export function RequestForm({ routes, onFaultAbove, onSent }: Props) {
     },
   });
 
-  function turnTo(direction: Direction) {
-    const twinOf = (stopId: string | null) =>
-      twinStopId(routeTo(direction), routes, stopId);
+  function changeDirection(direction: Direction) {
+    const matching = (stopId: string | null) =>
+      matchingStopId(routeTo(direction), routes, stopId);
     form.setValue('direction', direction);
-    picked('stopId').onChange(twinOf(values.stopId) || twinOf(homeStopId));
+    pickerProps('stopId').onChange(
+      matching(values.stopId) || matching(homeStopId)
+    );
   }
 
   function showRefusal(error: Error) {
-    const faults = isRefusal(error) ? error.fields : {};
-    const name = FIELD_NAMES.find(field => faults[field]);
+    const fieldErrors = isRefusal(error) ? error.fields : {};
+    const name = FIELD_NAMES.find(field => fieldErrors[field]);
     form.setError(name ?? 'root', {
-      message: name ? faults[name] : errorText(error),
+      message: name ? fieldErrors[name] : errorText(error),
     });
-    if (name && name !== 'reason') onFaultAbove();
+    if (name && name !== 'reason') onPickerError();
   }
 
   function send(request: NewRequest) {
@@ -107,18 +119,18 @@ export function RequestForm({ routes, onFaultAbove, onSent }: Props) {
 
   return (
     <>
-      <DirectionTabs value={values.direction} onChange={turnTo} />
+      <DirectionTabs value={values.direction} onChange={changeDirection} />
       <View style={styles.when}>
-        <WhenField mode="date" {...picked('date')} />
-        <WhenField
+        <DateTimeField mode="date" {...pickerProps('date')} />
+        <DateTimeField
           mode="time"
-          {...picked('desiredTime')}
+          {...pickerProps('desiredTime')}
           {...(outlook?.verdict === 'time_passed' && {
             error: t('requests.timePassed'),
           })}
         />
       </View>
-      {route && <StopField route={route} {...picked('stopId')} />}
+      {route && <StopField route={route} {...pickerProps('stopId')} />}
       <FormField
         multiline
         control={form.control}
@@ -144,12 +156,59 @@ export function RequestForm({ routes, onFaultAbove, onSent }: Props) {
         label={t('requests.submit')}
         busy={submission.isPending}
         disabledReason={route ? undefined : t('requests.noRoute')}
-        onPress={form.handleSubmit(send, faults => {
-          if (!faults.reason) onFaultAbove();
+        onPress={form.handleSubmit(send, fieldErrors => {
+          if (!fieldErrors.reason) onPickerError();
         })}
       />
       <DiscardGuard active={values.reason.trim() !== ''} />
     </>
+  );
+}
+
+function OutlookNotice({ verdict, seat }: Outlook) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (verdict === 'no_trip' || verdict === 'already_rode')
+    return (
+      <Notice
+        announced
+        tone={verdict === 'no_trip' ? 'neutral' : 'warning'}
+        message={t(`requests.ifApproved.${verdict}`)}
+      />
+    );
+  if (!seat) return null;
+
+  const time = format.time(seat.pickupAt);
+  const message = seat.replacesPickupAt
+    ? t('requests.ifApproved.exchange', {
+        time,
+        held: format.time(seat.replacesPickupAt),
+      })
+    : t('requests.ifApproved.seat', { time });
+  return <Notice announced tone="good" icon={BusFront} message={message} />;
+}
+
+/** Asks before leaving the screen would lose what was typed. */
+function DiscardGuard({ active }: { active: boolean }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [exit, setExit] = useState<NavigationAction | null>(null);
+  usePreventRemove(active, ({ data }) => setExit(data.action));
+
+  return (
+    <ConfirmSheet
+      destructive
+      visible={exit !== null}
+      title={t('requests.leaving.title')}
+      message={t('requests.leaving.message')}
+      confirmLabel={t('requests.leaving.confirm')}
+      dismissLabel={t('requests.leaving.dismiss')}
+      onConfirm={() => {
+        setExit(null);
+        if (exit) navigation.dispatch(exit);
+      }}
+      onClose={() => setExit(null)}
+    />
   );
 }
 

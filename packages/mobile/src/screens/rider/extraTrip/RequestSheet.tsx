@@ -11,13 +11,13 @@ import { ModalSheet } from '../../../components/ModalSheet';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { useToast } from '../../../context/ToastContext';
-import { errorText } from '../../../helpers/errorText';
-import { dotted } from '../../../helpers/words';
+import { errorText } from '../../../helpers/errors';
+import { dotJoin } from '../../../helpers/text';
+import { useWithdrawRequest } from '../../../hooks/queries/requests';
 import { useFormat } from '../../../hooks/useFormat';
-import { useWithdrawRequest } from '../../../hooks/useRequests';
 import { createStyles } from '../../../theme/createStyles';
 import { radius } from '../../../theme/theme';
-import { useRequestWords } from './useRequestWords';
+import { useRequestText } from './useRequestText';
 
 interface Props {
   request: ExtraRequest;
@@ -25,7 +25,7 @@ interface Props {
   onClose: () => void;
 }
 
-function Remark({ label, text }: { label: string; text: string }) {
+function LabelledText({ label, text }: { label: string; text: string }) {
   return (
     <View>
       <Text variant="secondary" colour="muted">
@@ -42,7 +42,7 @@ export function RequestSheet({ request, onOpenTrip, onClose }: Props) {
   const format = useFormat();
   const toast = useToast();
   const withdrawal = useWithdrawRequest();
-  const { stage, tone, when, direction, story } = useRequestWords(request);
+  const { stage, tone, when, direction, details } = useRequestText(request);
   const { booking, tripId, note, decidedByName } = request;
   const isOpen = stage === 'pending' || stage === 'waiting';
 
@@ -58,14 +58,14 @@ export function RequestSheet({ request, onOpenTrip, onClose }: Props) {
     <ModalSheet
       visible
       title={when}
-      message={dotted(direction, request.stopName)}
+      message={dotJoin(direction, request.stopName)}
       onClose={onClose}
     >
       <Notice
         bare
         tone={tone}
         icon={isOpen ? Hourglass : undefined}
-        message={story}
+        message={details}
         announced={false}
       />
       {stage === 'booked' && booking && tripId ? (
@@ -84,14 +84,14 @@ export function RequestSheet({ request, onOpenTrip, onClose }: Props) {
         </View>
       ) : null}
       {note ? (
-        <Remark
+        <LabelledText
           label={t('requests.noteFrom', {
             name: decidedByName ?? t('requests.theAdmin'),
           })}
           text={note}
         />
       ) : null}
-      <Remark label={t('requests.reason')} text={request.reason} />
+      <LabelledText label={t('requests.reason')} text={request.reason} />
       {withdrawal.error && (
         <Notice bare tone="bad" message={errorText(withdrawal.error)} />
       )}

@@ -3,11 +3,30 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Route } from '@shiftline/shared/contracts/routes';
-import { stopsFromOne } from '@shiftline/shared/rules/stops';
+import type { Route, Stop } from '@shiftline/shared/contracts/routes';
+import {
+  boardingStops,
+  defaultStops,
+  stopsFromOne,
+} from '@shiftline/shared/rules/stops';
 import { ChoiceSheet } from '../../../components/ChoiceSheet';
 import { PickerField } from '../../../components/PickerField';
-import { stopsToName } from './journeyStops';
+import { stopWithId } from '../../../helpers/stopChoice';
+
+const requestableStops = (route: Route): Stop[] =>
+  route.direction === 'to_work' ? boardingStops(route) : route.stops;
+
+/** The twin, on this route, of a stop of either route. Empty without one. */
+export function matchingStopId(
+  route: Route | undefined,
+  routes: Route[],
+  stopId: string | null
+): string {
+  const stop = stopWithId(routes, stopId);
+  if (!route || !stop || stop.atWorkplace) return '';
+  const { pickup, dropOff } = defaultStops(route, { stop });
+  return (dropOff ?? pickup)?.id ?? '';
+}
 
 interface Props {
   route: Route;
@@ -19,7 +38,7 @@ interface Props {
 export function StopField({ route, value, error, onChange }: Props) {
   const { t } = useTranslation();
   const [choosing, setChoosing] = useState(false);
-  const stops = stopsToName(route);
+  const stops = requestableStops(route);
   const chosen = stops.find(({ id }) => id === value);
   const pickup = chosen ? stopsFromOne(route, chosen).pickup : stops[0];
   const goesHome = route.direction === 'to_home';

@@ -14,9 +14,9 @@ import { FeatureCard } from '../../../components/FeatureCard';
 import { Icon } from '../../../components/Icon';
 import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
-import { plateText } from '../../../helpers/plateText';
+import { plateText } from '../../../helpers/text';
 import { useFormat } from '../../../hooks/useFormat';
-import { useOpenInMaps } from '../../../hooks/useOpenInMaps';
+import { useOpenInMaps } from '../../../hooks/useLinking';
 import { useRideStatus } from '../../../hooks/useRideStatus';
 import { space } from '../../../theme/theme';
 

@@ -10,9 +10,9 @@ import { ListCard } from '../../../components/ListCard';
 import { Text } from '../../../components/Text';
 import { useAccount } from '../../../context/SessionContext';
 import { ThemeScope } from '../../../context/ThemeContext';
-import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useFormat } from '../../../hooks/useFormat';
-import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
+import { useIsShortScreen } from '../../../hooks/useLayout';
+import { useScreenReaderAlert } from '../../../hooks/useScreenReaderAlert';
 import { useTripName } from '../../../hooks/useTripName';
 import { space, themes } from '../../../theme/theme';
 
@@ -34,12 +34,12 @@ export function BoardingPass({ booking, onDone }: Props) {
     time: format.time(booking.arriveAt),
     stop: booking.destinationName,
   });
-  useAnnouncement(`${title}. ${trip}`);
+  useScreenReaderAlert(`${title}. ${trip}`);
 
   return (
     <FullScreen
       theme="feature"
-      ground={good}
+      background={good}
       footer={
         <Button label={t('common.done')} variant="inverse" onPress={onDone} />
       }

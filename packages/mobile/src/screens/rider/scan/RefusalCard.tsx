@@ -1,10 +1,10 @@
 // Why a scan didn't check the rider in, and what to do about it.
 
+import type { LucideIcon } from 'lucide-react-native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { LucideIcon } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
@@ -13,13 +13,13 @@ import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { useTheme } from '../../../context/ThemeContext';
-import { errorText } from '../../../helpers/errorText';
-import { plateText } from '../../../helpers/plateText';
-import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { errorText } from '../../../helpers/errors';
+import { plateText } from '../../../helpers/text';
 import { useToday } from '../../../hooks/useClock';
 import { useFormat } from '../../../hooks/useFormat';
+import { useScreenReaderAlert } from '../../../hooks/useScreenReaderAlert';
 import { useTripName } from '../../../hooks/useTripName';
-import type { ScanResult } from '../../../services/scanGate';
+import type { ScanResult } from '../../../services/scanHandler';
 import { space, tones, type Tone } from '../../../theme/theme';
 
 interface Props {
@@ -31,7 +31,7 @@ interface Props {
   onShowPass?: () => void;
 }
 
-interface Verdict {
+interface RefusalContent {
   tone: Tone;
   icon: LucideIcon;
   title: string;
@@ -39,7 +39,7 @@ interface Verdict {
   action?: Action;
 }
 
-function useRightBus(seat: Booking | undefined): string {
+function useRightBusAdvice(seat: Booking | undefined): string {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
@@ -53,9 +53,14 @@ function useRightBus(seat: Booking | undefined): string {
     : t('ride.scan.advice.rightBus', bus);
 }
 
-function useVerdict({ result, seat, onTryAgain, onShowPass }: Props): Verdict {
+function useRefusalContent({
+  result,
+  seat,
+  onTryAgain,
+  onShowPass,
+}: Props): RefusalContent {
   const { t } = useTranslation();
-  const rightBus = useRightBus(seat);
+  const rightBus = useRightBusAdvice(seat);
 
   if (result.kind === 'foreign')
     return {
@@ -99,20 +104,23 @@ function useVerdict({ result, seat, onTryAgain, onShowPass }: Props): Verdict {
 
 export function RefusalCard(props: Props) {
   const { colours } = useTheme();
-  const { tone, icon, title, advice = '', action } = useVerdict(props);
-  const { ink, ground } = tones[tone];
-  useAnnouncement(`${title}. ${advice}`);
+  const { tone, icon, title, advice = '', action } = useRefusalContent(props);
+  const { foreground, background } = tones[tone];
+  useScreenReaderAlert(`${title}. ${advice}`);
 
   return (
     <Card
       role="alert"
       style={[
         styles.card,
-        { backgroundColor: colours[ground], borderColor: colours[ink] },
+        {
+          backgroundColor: colours[background],
+          borderColor: colours[foreground],
+        },
       ]}
     >
       <View style={styles.message}>
-        <Icon icon={icon} size={32} colour={ink} />
+        <Icon icon={icon} size={32} colour={foreground} />
         <View style={styles.text}>
           <Text variant="heading">{title}</Text>
           <Text>{advice}</Text>

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
 import { Text } from '../../../components/Text';
-import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useToday } from '../../../hooks/useClock';
 import { useFormat } from '../../../hooks/useFormat';
+import { useTextFlex } from '../../../hooks/useLayout';
 import type { Ride } from '../../../hooks/useRideStatus';
-import { useTextRoom } from '../../../hooks/useTextRoom';
+import { useScreenReaderAlert } from '../../../hooks/useScreenReaderAlert';
 import { createStyles } from '../../../theme/createStyles';
 import { radius, space } from '../../../theme/theme';
 
@@ -51,13 +51,13 @@ export function RideHeader({ booking, ride }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const detail = useDetail({ booking, ride });
-  const room = useTextRoom(220);
+  const textFlex = useTextFlex(220);
   const punctuality = ride.estimate?.punctuality;
-  useAnnouncement(useIsFocused() ? ride.headline : undefined);
+  useScreenReaderAlert(useIsFocused() ? ride.headline : undefined);
 
   return (
     <View style={styles.header}>
-      <View role="status" style={[styles.text, room]}>
+      <View role="status" style={[styles.text, textFlex]}>
         <Text
           role="heading"
           variant="heading"

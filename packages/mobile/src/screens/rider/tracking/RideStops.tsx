@@ -9,10 +9,10 @@ import {
   StopTimeline,
   type TimelineStop,
 } from '../../../components/StopTimeline';
-import { foldBetween } from '../../../helpers/foldBetween';
 import { useFormat } from '../../../hooks/useFormat';
-import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
+import { useIsShortScreen } from '../../../hooks/useLayout';
 import type { Ride } from '../../../hooks/useRideStatus';
+import { collapseBetween } from './collapseBetween';
 
 interface Props {
   booking: Booking;
@@ -39,13 +39,13 @@ export function RideStops({ booking, route, ride }: Props) {
   const passedCount = reports.filter(({ passed }) => passed).length;
   const destinationId = booking.dropOffStopId ?? route.stops.at(-1)?.id;
   const onBoard = booking.status === 'attended';
-  const goalId = onBoard ? destinationId : booking.stopId;
-  const goalNote = onBoard ? t('ride.tracking.getOff') : booking.meetingPoint;
+  const targetId = onBoard ? destinationId : booking.stopId;
+  const targetNote = onBoard ? t('ride.tracking.getOff') : booking.meetingPoint;
   // A short screen keeps its room for the map.
   const context = isShort
     ? []
     : [route.stops[passedCount - 1]?.id, destinationId];
-  const keyIds = [route.stops[passedCount]?.id, goalId, ...context];
+  const keyIds = [route.stops[passedCount]?.id, targetId, ...context];
   const reportOf = (stop?: Stop) =>
     reports.find(({ stopId }) => stopId === stop?.id);
 
@@ -61,21 +61,21 @@ export function RideStops({ booking, route, ride }: Props) {
     return {
       id: stop.id,
       name: stop.name,
-      note: (stop.id === goalId && goalNote) || busNote,
+      note: (stop.id === targetId && targetNote) || busNote,
       value: format.time(time),
       passed: report?.passed,
-      highlighted: stop.id === goalId,
+      highlighted: stop.id === targetId,
     };
   }
 
-  const foldedRow = (stops: Stop[]): TimelineStop => ({
+  const collapsedRow = (stops: Stop[]): TimelineStop => ({
     id: stops.map(({ id }) => id).join(),
     name: t('ride.tracking.moreStops', { count: stops.length }),
     passed: reportOf(stops.at(-1))?.passed,
   });
 
-  const rows = foldBetween(route.stops, ({ id }) => keyIds.includes(id)).map(
-    row => (Array.isArray(row) ? foldedRow(row) : stopRow(row))
-  );
+  const rows = collapseBetween(route.stops, ({ id }) =>
+    keyIds.includes(id)
+  ).map(row => (Array.isArray(row) ? collapsedRow(row) : stopRow(row)));
   return <StopTimeline stops={rows} />;
 }

@@ -52,14 +52,14 @@ function useBusMarker({ plate }: Booking, ride: Ride): SceneMarker | null {
   };
 }
 
-interface SceneParts {
+interface Options {
   booking: Booking;
   ride: Ride;
   route: Route | undefined;
   onPressPin: () => void;
 }
 
-export function useRideScene({ booking, ride, route, onPressPin }: SceneParts) {
+export function useRideScene({ booking, ride, route, onPressPin }: Options) {
   const { t } = useTranslation();
   const { colours } = useTheme();
   const layer = useRouteLayer(route, ride.progress?.travelledShare ?? 0);
@@ -77,7 +77,7 @@ export function useRideScene({ booking, ride, route, onPressPin }: SceneParts) {
   const destination =
     layer.markers.find(({ id }) => id === booking.dropOffStopId) ??
     layer.markers.at(-1);
-  const goal =
+  const target =
     booking.status === 'attended' && destination
       ? {
           ...destination,
@@ -87,13 +87,13 @@ export function useRideScene({ booking, ride, route, onPressPin }: SceneParts) {
         }
       : pickup;
   const markers = [
-    ...layer.markers.filter(({ id }) => id !== goal.id),
-    { ...goal, id: `pin ${goal.id}` },
+    ...layer.markers.filter(({ id }) => id !== target.id),
+    { ...target, id: `pin ${target.id}` },
   ];
 
   return {
     lines: layer.lines,
     markers: bus ? [...markers, bus] : markers,
-    focus: [...(bus ? [bus.point] : layer.wholeLine), goal.point],
+    focus: [...(bus ? [bus.point] : layer.wholeLine), target.point],
   };
 }

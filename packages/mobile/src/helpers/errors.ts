@@ -1,0 +1,21 @@
+// What to say about a failed call, and whether to retry it.
+
+import {
+  ApiError,
+  isNoConnection,
+  isRefusal,
+} from '@shiftline/shared/client/apiError';
+import { i18n } from '../i18n/i18n';
+
+/** A lapsed sign-in and a rate limit both pass. */
+const RETRYABLE_STATUSES = [401, 429];
+
+export function errorText(error: unknown): string {
+  if (isNoConnection(error)) return i18n.t('common.noConnection');
+  return error instanceof ApiError
+    ? error.message
+    : i18n.t('common.unexpected');
+}
+
+export const isFinalRefusal = (error: unknown): error is ApiError =>
+  isRefusal(error) && !RETRYABLE_STATUSES.includes(error.status);

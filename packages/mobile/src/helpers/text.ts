@@ -1,0 +1,48 @@
+// Formats small pieces of text.
+
+import type { Notice } from '@shiftline/shared/contracts/notices';
+import { formatDate } from '@shiftline/shared/rules/time';
+import { describeNotice } from '@shiftline/shared/words/noticeText';
+import type { calendar } from '../i18n/en/calendar';
+import { i18n } from '../i18n/i18n';
+
+/** Anything longer is a description of the bus, and may need to wrap. */
+const LONGEST_PLATE = 12;
+
+/** "North line · To work", without missing parts. No line starts with a dot. */
+export const dotJoin = (...parts: (string | false | null | undefined)[]) =>
+  parts.filter(Boolean).join('\u00A0· ');
+
+export function distanceText(metres: number): string {
+  const rounded = Math.round(metres / 10) * 10;
+  if (rounded < 1000) return i18n.t('common.metres', { value: rounded });
+  const value = (metres / 1000)
+    .toFixed(1)
+    .replace('.', i18n.t('common.decimalMark'));
+  return i18n.t('common.kilometres', { value });
+}
+
+/** "Thu 14 Jan" for 2027-01-14, unless another pattern is named. */
+export const dateText = (
+  date: string,
+  pattern: keyof typeof calendar.patterns = 'day'
+) => formatDate(date, i18n.t(`calendar.patterns.${pattern}`));
+
+/** "January 2027" for 2027-01. */
+export const monthText = (month: string) => dateText(`${month}-01`, 'month');
+
+export const noticeText = (notice: Notice, timezone: string) =>
+  describeNotice(notice, timezone, (key, replace) =>
+    i18n.t(`notices.${key}`, { replace })
+  );
+
+/** Uses non-breaking spaces, so that a plate stays on one line. */
+export const plateText = (plate: string): string =>
+  plate.length <= LONGEST_PLATE ? plate.replaceAll(' ', '\u00A0') : plate;
+
+export function truncate(text: string, limit: number): string {
+  const letters = [...text];
+  if (letters.length <= limit) return text;
+  const start = letters.slice(0, limit - 1).join('');
+  return `${start.trimEnd()}…`;
+}

@@ -1,0 +1,53 @@
+// Signing in, and the changes that people make to their own account.
+
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { authApi } from '@shiftline/shared/contracts/auth';
+import { meApi, type Account, type Home } from '@shiftline/shared/contracts/me';
+import { useApi, useSession } from '../../context/SessionContext';
+import { queryKeys } from '../../services/queryKeys';
+import { createQueryClient } from '../../services/userCache';
+
+/** There is no user's cache until someone has signed in. */
+const signedOutClient = createQueryClient();
+
+export const useSignIn = () =>
+  useMutation({ mutationFn: useSession().signIn }, signedOutClient);
+
+export function useRequestCode() {
+  const api = useApi();
+  const mutationFn = (email: string) =>
+    api.call(authApi.requestCode, { body: { email } });
+  return useMutation({ mutationFn }, signedOutClient);
+}
+
+function useAccountChange<Input = void>(
+  mutationFn: (input: Input) => Promise<Account>
+) {
+  const client = useQueryClient();
+  const session = useSession();
+  return useMutation({
+    mutationFn,
+    async onSuccess(account) {
+      // A read that left before the change would bring the old account back.
+      await client.cancelQueries({ queryKey: queryKeys.account });
+      session.updateAccount(account);
+    },
+  });
+}
+
+export function useSetPassword() {
+  const api = useApi();
+  return useAccountChange((body: { password: string }) =>
+    api.call(authApi.setPassword, { body })
+  );
+}
+
+export function useSaveHome() {
+  const api = useApi();
+  return useAccountChange((body: Home) => api.call(meApi.saveHome, { body }));
+}
+
+export function useRemoveHome() {
+  const api = useApi();
+  return useAccountChange(() => api.call(meApi.removeHome));
+}

@@ -1,0 +1,105 @@
+// Reads server data again whenever it may have changed: on a live event, on
+// coming to the front, and when the connection returns.
+
+import NetInfo from '@react-native-community/netinfo';
+import {
+  focusManager,
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+} from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { meApi } from '@shiftline/shared/contracts/me';
+import { MINUTE_MS, SECOND_MS } from '@shiftline/shared/rules/time';
+import { useLive, useLiveEvent } from '../../context/LiveContext';
+import { useOffline, useSession } from '../../context/SessionContext';
+import { refresh } from '../../services/cacheUpdates';
+import { queryKeys } from '../../services/queryKeys';
+import { useForeground } from '../useForeground';
+
+/** Where some calls fail and others pass, each round would start the next. */
+const MIN_REFRESH_GAP_MS = 5 * SECOND_MS;
+
+// Our own calls show whether the server answers, so no other host is asked.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+const { bookings, notifications, requests, trips } = queryKeys;
+
+/** What seldom changes isn't read twice in one start. */
+function refreshAfterConnect(client: QueryClient) {
+  refresh(client, trips, bookings, requests, notifications);
+  void client.invalidateQueries(
+    {
+      predicate: ({ state }) =>
+        Date.now() - state.dataUpdatedAt > MIN_REFRESH_GAP_MS,
+    },
+    { cancelRefetch: false }
+  );
+}
+
+function useRefreshOnEvents() {
+  const client = useQueryClient();
+  const live = useLive();
+
+  useLiveEvent('trips:changed', () => refresh(client, trips, bookings));
+  useLiveEvent('trip:attendance', () => refresh(client, bookings));
+  useLiveEvent('requests:changed', () => refresh(client, requests));
+  useLiveEvent('notifications:changed', () => refresh(client, notifications));
+  useLiveEvent('account:changed', () =>
+    refresh(client, ...Object.values(queryKeys))
+  );
+  useEffect(
+    () => live.onConnect(() => refreshAfterConnect(client)),
+    [live, client]
+  );
+}
+
+function useRefreshOnReturn() {
+  const client = useQueryClient();
+  const { reachable } = useSession();
+  const isForeground = useForeground();
+
+  useEffect(() => focusManager.setFocused(isForeground), [isForeground]);
+
+  useEffect(() => {
+    let refreshedAt = 0;
+    function refreshAll() {
+      refreshedAt = Date.now();
+      void client.invalidateQueries(undefined, { cancelRefetch: false });
+    }
+    const stopWatchingServer = reachable.subscribe(() => {
+      const isDue = Date.now() - refreshedAt >= MIN_REFRESH_GAP_MS;
+      if (reachable.get() && isDue) refreshAll();
+    });
+    const stopWatchingNetwork = NetInfo.addEventListener(({ isConnected }) => {
+      if (isConnected === false) reachable.set(false);
+      else if (!reachable.get()) refreshAll();
+    });
+    return () => {
+      stopWatchingServer();
+      stopWatchingNetwork();
+    };
+  }, [client, reachable]);
+}
+
+/** While offline this is also the call that notices the server is back. */
+function useRefreshedAccount() {
+  const session = useSession();
+  const offline = useOffline();
+  useQuery({
+    queryKey: queryKeys.account,
+    async queryFn({ signal }) {
+      const account = await session.api.call(meApi.get);
+      if (!signal.aborted) session.updateAccount(account);
+      return account;
+    },
+    refetchInterval: offline ? 10 * SECOND_MS : 10 * MINUTE_MS,
+    notifyOnChangeProps: [],
+  });
+}
+
+export function useAutoRefresh() {
+  useRefreshOnEvents();
+  useRefreshOnReturn();
+  useRefreshedAccount();
+}

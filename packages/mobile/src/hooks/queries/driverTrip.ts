@@ -1,0 +1,86 @@
+// One trip as its driver sees and changes it. Start needs a connection; ticks
+// and End go through the outbox.
+
+import { useNavigation } from '@react-navigation/native';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { hasCode, noConnection } from '@shiftline/shared/client/apiError';
+import {
+  boardingApi,
+  type Passenger,
+} from '@shiftline/shared/contracts/boarding';
+import { millis, SECOND_MS } from '@shiftline/shared/rules/time';
+import { useDriverRun } from '../../context/DriverRunContext';
+import { useApi, useOffline } from '../../context/SessionContext';
+import { useToast } from '../../context/ToastContext';
+import { errorText } from '../../helpers/errors';
+import { storeDriverTrip } from '../../services/cacheUpdates';
+import { queryKeys, tripKeys } from '../../services/queryKeys';
+import { useClockValue } from '../useClock';
+import { useNotificationPrompt } from '../useNotificationPrompt';
+import { useTrip } from './trips';
+
+const DELAYED_AFTER_MS = 3 * SECOND_MS;
+
+/** Also finds a trip outside the days of the driver's list. */
+export function useDriverTrip(tripId: string) {
+  const client = useQueryClient();
+  const listed = useDriverRun().trips.data?.find(({ id }) => id === tripId);
+  const { data, error } = useTrip(tripId);
+  const isReassigned = hasCode(error, 'not_found');
+  return {
+    data: isReassigned ? undefined : (listed ?? data),
+    error,
+    /** Its passengers and progress too. */
+    refetch: () => client.invalidateQueries({ queryKey: queryKeys.trips }),
+    isReassigned,
+  };
+}
+
+export function useStartTrip() {
+  const api = useApi();
+  const client = useQueryClient();
+  const navigation = useNavigation();
+  const toast = useToast();
+  const askForNotifications = useNotificationPrompt();
+  const { outbox, askForLocation } = useDriverRun();
+
+  return useMutation({
+    async mutationFn(id: string) {
+      // The server allows one running trip, so an unsent End must go first.
+      if (!(await outbox.flush())) throw noConnection();
+      return api.call(boardingApi.start, { params: { id } });
+    },
+    onSuccess(trip) {
+      // A phone shows one permission prompt at a time.
+      void askForLocation().then(() => askForNotifications());
+      storeDriverTrip(client, trip);
+      navigation.navigate('DriverTrip', { tripId: trip.id });
+    },
+    onError(error) {
+      toast({ tone: 'bad', message: errorText(error) });
+      void client.invalidateQueries({ queryKey: tripKeys.driven });
+    },
+  });
+}
+
+export function useOutboxActions(tripId: string) {
+  const { clock } = useApi();
+  const { outbox } = useDriverRun();
+  const tapped = () => ({ tripId, at: new Date(clock.now()).toISOString() });
+
+  return {
+    end: () => outbox.add({ kind: 'end', ...tapped() }),
+    tick: ({ bookingId, fullName }: Passenger, onBoard: boolean) =>
+      outbox.add({ kind: 'tick', ...tapped(), bookingId, fullName, onBoard }),
+  };
+}
+
+/** The unsent actions, once they have waited long enough to mention. */
+export function useDelayedActions() {
+  const { unsent } = useDriverRun();
+  const offline = useOffline();
+  const isSlow = useClockValue(now =>
+    unsent.some(({ at }) => now - millis(at) > DELAYED_AFTER_MS)
+  );
+  return offline || isSlow ? unsent : [];
+}

@@ -1,0 +1,60 @@
+// A trip's passenger list as its driver sees it, with their unsent ticks on top.
+
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import {
+  boardingApi,
+  type Passenger,
+} from '@shiftline/shared/contracts/boarding';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@shiftline/shared/rules/time';
+import { useDriverRun } from '../../context/DriverRunContext';
+import { useLiveEvent } from '../../context/LiveContext';
+import { useApi } from '../../context/SessionContext';
+import { storePassenger } from '../../services/cacheUpdates';
+import type { DriverAction } from '../../services/driverOutbox';
+import { KEPT_OFFLINE, tripKeys } from '../../services/queryKeys';
+
+/** A scan shows within ten seconds even when the socket is down. */
+const POLL_WHILE_RUNNING_MS = 8 * SECOND_MS;
+
+function withTick(passenger: Passenger, action: DriverAction): Passenger {
+  if (action.kind !== 'tick' || action.bookingId !== passenger.bookingId)
+    return passenger;
+  return action.onBoard
+    ? {
+        ...passenger,
+        status: 'attended',
+        checkedInAt: action.at,
+        checkInMethod: 'driver',
+      }
+    : {
+        ...passenger,
+        status: 'booked',
+        checkedInAt: null,
+        checkInMethod: null,
+      };
+}
+
+export function usePassengers(id: string) {
+  const api = useApi();
+  const client = useQueryClient();
+  const { running, unsent } = useDriverRun();
+
+  useLiveEvent('trip:attendance', ({ tripId, passenger }) => {
+    if (tripId === id) storePassenger(client, id, passenger);
+  });
+
+  return useQuery({
+    queryKey: tripKeys.passengers(id),
+    queryFn: async () =>
+      (await api.call(boardingApi.passengers, { params: { id } })).items,
+    select: useCallback(
+      (list: Passenger[]) =>
+        list.map(passenger => unsent.reduce(withTick, passenger)),
+      [unsent]
+    ),
+    refetchInterval: running?.id === id ? POLL_WHILE_RUNNING_MS : MINUTE_MS,
+    gcTime: HOUR_MS,
+    meta: KEPT_OFFLINE,
+  });
+}

@@ -1,0 +1,77 @@
+// Trips: a rider's week, a driver's days, and a single trip.
+
+import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import type { ApiClient } from '@shiftline/shared/client/apiClient';
+import { tripsApi, type Trip } from '@shiftline/shared/contracts/trips';
+import { addDays, localDate } from '@shiftline/shared/rules/time';
+import { useAccount, useApi } from '../../context/SessionContext';
+import { initialDataFromList } from '../../services/cacheUpdates';
+import type { DriverAction } from '../../services/driverOutbox';
+import { KEPT_OFFLINE, queryKeys, tripKeys } from '../../services/queryKeys';
+
+const LIST_KEY = [...queryKeys.trips, 'list'];
+
+/** Back for a trip that runs past midnight; ahead for days without signal. */
+const DAYS_EITHER_SIDE = 2;
+
+export const weekTripsQuery = (api: ApiClient) =>
+  queryOptions({
+    queryKey: LIST_KEY,
+    queryFn: async () => (await api.call(tripsApi.list, { query: {} })).items,
+    meta: KEPT_OFFLINE,
+  });
+
+/** A screen that is out of sight passes false, and stops polling. */
+export function useTrips(subscribed = true) {
+  return useQuery({ ...weekTripsQuery(useApi()), subscribed });
+}
+
+/** Starts from the list's copy, so it opens at once and without signal. */
+export function useTrip(id: string) {
+  const api = useApi();
+  return useQuery({
+    queryKey: [...queryKeys.trips, id],
+    queryFn: () => api.call(tripsApi.get, { params: { id } }),
+    ...initialDataFromList<Trip>(useQueryClient(), LIST_KEY, id),
+    gcTime: 0,
+  });
+}
+
+async function readAroundToday(api: ApiClient, timezone: string) {
+  const today = () => localDate(api.clock.now(), timezone);
+  async function readAround(date: string) {
+    const from = addDays(date, -DAYS_EITHER_SIDE);
+    const to = addDays(date, DAYS_EITHER_SIDE);
+    return (await api.call(tripsApi.list, { query: { from, to } })).items;
+  }
+
+  const assumed = today();
+  const trips = await readAround(assumed);
+  // The reply may be the first to show that the phone's own date is wrong.
+  return today() === assumed ? trips : readAround(today());
+}
+
+function withUnsentEnd(trip: Trip, unsent: readonly DriverAction[]): Trip {
+  const end = unsent.find(
+    ({ kind, tripId }) => kind === 'end' && tripId === trip.id
+  );
+  return end ? { ...trip, status: 'completed', endedAt: end.at } : trip;
+}
+
+/** A trip whose End is still in the outbox counts as ended. */
+export function useDriverTrips(unsent: readonly DriverAction[]) {
+  const api = useApi();
+  const { timezone } = useAccount().organisation;
+  // The key leaves the dates out, so that yesterday's copy serves offline.
+  const { data, error, refetch, dataUpdatedAt } = useQuery({
+    queryKey: tripKeys.driven,
+    queryFn: () => readAroundToday(api, timezone),
+    select: useCallback(
+      (trips: Trip[]) => trips.map(trip => withUnsentEnd(trip, unsent)),
+      [unsent]
+    ),
+    meta: KEPT_OFFLINE,
+  });
+  return { data, error, refetch, dataUpdatedAt };
+}

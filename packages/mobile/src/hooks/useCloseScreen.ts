@@ -1,0 +1,14 @@
+// Leaves a screen whose job is done, with a word of confirmation.
+
+import { useNavigation } from '@react-navigation/native';
+import { useToast } from '../context/ToastContext';
+
+export function useCloseScreen() {
+  const navigation = useNavigation();
+  const toast = useToast();
+  return (message?: string) => {
+    if (message) toast({ tone: 'good', message });
+    // During a slow call the user may have left already.
+    if (navigation.isFocused()) navigation.goBack();
+  };
+}

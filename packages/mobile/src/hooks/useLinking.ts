@@ -1,0 +1,36 @@
+// Opens a link, walking directions or the app's settings, and says if it can't.
+
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import type { Point } from '@shiftline/shared/rules/geo';
+import { useToast } from '../context/ToastContext';
+
+export function useOpenLink() {
+  const { t } = useTranslation();
+  const toast = useToast();
+  return (link: string): void => {
+    Linking.openURL(link).catch(() =>
+      toast({ tone: 'bad', message: t('common.linkFailed') })
+    );
+  };
+}
+
+export function useOpenInMaps() {
+  const openLink = useOpenLink();
+  return ({ lat, lng }: Point) =>
+    openLink(
+      `https://www.google.com/maps/dir/?api=1&destination=${lat}%2C${lng}&travelmode=walking`
+    );
+}
+
+export function useOpenSettings() {
+  const { t } = useTranslation();
+  const toast = useToast();
+  return async (): Promise<void> => {
+    try {
+      await Linking.openSettings();
+    } catch {
+      toast({ message: t('common.settingsFailed') });
+    }
+  };
+}

@@ -1,0 +1,47 @@
+// The home pin and stop that a rider is setting. Moving the pin proposes the
+// nearest stop, until the rider picks another.
+
+import { useState } from 'react';
+import type { Route, Stop } from '@shiftline/shared/contracts/routes';
+import { nearestTo, type Point } from '@shiftline/shared/rules/geo';
+import { homeSideStops, twinOf } from '@shiftline/shared/rules/stops';
+import { pointOf } from '../../helpers/routeScene';
+import type { RiderHome } from '../../helpers/stopChoice';
+import { useLocationOnce } from '../../hooks/useLocationOnce';
+
+interface Draft {
+  point?: Point;
+  stop?: Stop;
+  /** The rider has asked for their location since, which may never come. */
+  awaitsLocation?: boolean;
+}
+
+export function useHomeDraft(route: Route, saved: RiderHome) {
+  const myLocation = useLocationOnce(saved.point ? 'never' : 'always');
+  const [edits, setEdits] = useState<Draft>({});
+  const draft = edits.awaitsLocation && myLocation.point ? {} : edits;
+  const stops = homeSideStops(route);
+  const moved = draft.point ?? myLocation.point;
+  const savedStop = saved.stop && twinOf(saved.stop, stops);
+  const stop = draft.stop ?? (moved ? nearestTo(moved, stops) : savedStop);
+  const pin = moved ?? saved.point ?? stop ?? stops[0];
+
+  return {
+    myLocation,
+    stops,
+    stop,
+    pin: pin && pointOf(pin),
+    /** Until then the pin only waits on a stop, and is nobody's home. */
+    isPlaced: Boolean(moved ?? saved.point),
+    place: (point: Point) => setEdits({ point }),
+    pickStop: (stopId: string) =>
+      setEdits({
+        point: draft.point,
+        stop: stops.find(({ id }) => id === stopId),
+      }),
+    locate() {
+      setEdits({ ...draft, awaitsLocation: true });
+      void myLocation.locate();
+    },
+  };
+}

@@ -1,0 +1,138 @@
+// One trip as its driver runs it: start, stops, passengers, the code and End.
+
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TripProgress } from '@shiftline/shared/contracts/tracking';
+import type { Trip } from '@shiftline/shared/contracts/trips';
+import { currentStop } from '@shiftline/shared/rules/progress';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { QueryView } from '../../../components/QueryView';
+import { Screen } from '../../../components/Screen';
+import { useDriverRun } from '../../../context/DriverRunContext';
+import { dotJoin } from '../../../helpers/text';
+import { useDriverTrip } from '../../../hooks/queries/driverTrip';
+import { usePassengers } from '../../../hooks/queries/passengers';
+import { useBusRoute } from '../../../hooks/queries/routes';
+import { useFormat } from '../../../hooks/useFormat';
+import type { StackProps } from '../../../navigation/types';
+import { RunningButtons, StartButton } from '../DriverButtons';
+import { SharingNotice, UnsentNotice } from '../TripStatus';
+import { HeadcountCard } from './HeadcountCard';
+import { PassengerLists } from './PassengerLists';
+import { StopsCard } from './StopsCard';
+
+const GONE_ICONS = { reassigned: UserRoundX, cancelled: CalendarX };
+
+/** The header doesn't scroll, so a long name is left to the card below it. */
+const fitsHeader = (routeName: string) => routeName.length <= 18;
+
+export function DriverTripScreen({
+  route,
+  navigation,
+}: StackProps<'DriverTrip'>) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const query = useDriverTrip(route.params.tripId);
+  const trip = query.data;
+  const goneReason = query.isReassigned
+    ? 'reassigned'
+    : trip?.status === 'cancelled' && 'cancelled';
+
+  function titleOf({ routeName, direction, departAt }: Trip) {
+    const name = fitsHeader(routeName)
+      ? routeName
+      : t(`common.direction.${direction}`);
+    return dotJoin(name, format.time(departAt));
+  }
+
+  const backToToday = {
+    label: t('driver.trip.backToToday'),
+    onPress: () => navigation.popTo('Tabs', { screen: 'Today' }),
+  };
+  const footer =
+    trip &&
+    {
+      scheduled: <StartButton trip={trip} variant="primary" />,
+      started: <RunningButtons tripId={trip.id} variant="primary" />,
+      completed: <Button {...backToToday} size="large" variant="tinted" />,
+      cancelled: null,
+    }[trip.status];
+
+  return (
+    <Screen
+      back
+      title={trip ? titleOf(trip) : t('driver.trip.title')}
+      footer={footer}
+      onRefresh={query.refetch}
+    >
+      {goneReason ? (
+        <EmptyState
+          icon={GONE_ICONS[goneReason]}
+          tone="warning"
+          title={t(`driver.trip.${goneReason}.title`)}
+          message={t(`driver.trip.${goneReason}.message`)}
+          action={backToToday}
+        />
+      ) : (
+        <QueryView query={query}>
+          {data => <TripManifest key={data.id} trip={data} />}
+        </QueryView>
+      )}
+    </Screen>
+  );
+}
+
+const hasBeenSeen = ({ position, stops }: TripProgress) =>
+  position !== null || stops.some(({ arrivedAt }) => arrivedAt);
+
+/** The chosen stop follows the bus. A tapped one stays until the bus moves on. */
+function TripManifest({ trip }: { trip: Trip }) {
+  const run = useDriverRun();
+  const routeQuery = useBusRoute(trip.routeId);
+  const passengersQuery = usePassengers(trip.id);
+  const [tap, setTap] = useState<{ stopId: string; busStopId?: string }>();
+
+  const route = routeQuery.data;
+  const passengers = passengersQuery.data;
+  if (!route) return <QueryView query={routeQuery} />;
+  if (!passengers) return <QueryView query={passengersQuery} />;
+
+  const isRunning = run.running?.id === trip.id;
+  const progress = isRunning ? run.progress : undefined;
+  const busStopId =
+    progress && hasBeenSeen(progress)
+      ? currentStop(progress)?.stopId
+      : undefined;
+  const chosenId =
+    tap && (!busStopId || tap.busStopId === busStopId) ? tap.stopId : busStopId;
+  const chosen =
+    route.stops.find(({ id }) => id === chosenId) ??
+    route.stops.find(({ id }) =>
+      passengers.some(({ stopId }) => stopId === id)
+    ) ??
+    route.stops[0];
+  const manifest = { trip, route, passengers };
+
+  return (
+    <>
+      <HeadcountCard trip={trip} passengers={passengers} />
+      {/* A signal that comes and goes mustn't push the list about. */}
+      {isRunning && run.sharingStatus !== 'no_signal' && <SharingNotice />}
+      {chosen && (
+        <>
+          <StopsCard
+            {...manifest}
+            progress={progress}
+            chosen={chosen}
+            onChoose={stop => setTap({ stopId: stop.id, busStopId })}
+          />
+          <PassengerLists {...manifest} chosen={chosen} />
+        </>
+      )}
+      <UnsentNotice />
+    </>
+  );
+}

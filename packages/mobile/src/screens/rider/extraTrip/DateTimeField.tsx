@@ -1,0 +1,75 @@
+// A request's date or time, picked in the phone's own dialog.
+
+import Calendar from 'lucide-react-native/icons/calendar';
+import Clock from 'lucide-react-native/icons/clock';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { MAX_REQUEST_DAYS_AHEAD } from '@shiftline/shared/contracts/requests';
+import { addDays, formatInZone, HOUR_MS } from '@shiftline/shared/rules/time';
+import { PickerField } from '../../../components/PickerField';
+import { useDevice } from '../../../context/DeviceContext';
+import { useTheme } from '../../../context/ThemeContext';
+import { useClockValue, useToday } from '../../../hooks/useClock';
+import { useFormat } from '../../../hooks/useFormat';
+import { useTextFlex } from '../../../hooks/useLayout';
+
+/** At the normal text size. Larger text makes the two fields stack. */
+const WIDTHS = { date: 170, time: 140 };
+
+interface Props {
+  mode: 'date' | 'time';
+  value: string;
+  error?: string;
+  onChange: (value: string) => void;
+}
+
+export function DateTimeField({ mode, value, error, onChange }: Props) {
+  const { t } = useTranslation();
+  const { DateTimeDialog } = useDevice();
+  const { scheme } = useTheme();
+  const textFlex = useTextFlex(WIDTHS[mode]);
+  const { timezone, day } = useFormat();
+  const today = useToday();
+  const nextHour = useClockValue(now =>
+    formatInZone(now + HOUR_MS, timezone, 'HH:00')
+  );
+  const [picking, setPicking] = useState(false);
+  const isDate = mode === 'date';
+  const label = t(`requests.${mode}`);
+
+  return (
+    <View style={textFlex}>
+      <PickerField
+        icon={isDate ? Calendar : Clock}
+        label={label}
+        value={isDate ? day(value) : value}
+        placeholder={t('requests.choose')}
+        error={error}
+        onPress={() => setPicking(true)}
+      />
+      {picking && (
+        <DateTimeDialog
+          mode={mode}
+          value={value || nextHour}
+          timezone={timezone}
+          {...(isDate && {
+            minDate: today,
+            maxDate: addDays(today, MAX_REQUEST_DAYS_AHEAD),
+          })}
+          scheme={scheme}
+          labels={{
+            title: label,
+            confirm: t('common.done'),
+            dismiss: t('common.cancel'),
+          }}
+          onPick={picked => {
+            setPicking(false);
+            onChange(picked);
+          }}
+          onDismiss={() => setPicking(false)}
+        />
+      )}
+    </View>
+  );
+}

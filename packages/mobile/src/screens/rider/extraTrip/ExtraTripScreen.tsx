@@ -1,0 +1,130 @@
+// The form for an extra trip, above the rider's requests so far.
+
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import type { ExtraRequest } from '@shiftline/shared/contracts/requests';
+import { ListRow } from '../../../components/ListRow';
+import { ListSection } from '../../../components/ListSection';
+import { Pill } from '../../../components/Pill';
+import { QueryView } from '../../../components/QueryView';
+import { Screen } from '../../../components/Screen';
+import { dotJoin } from '../../../helpers/text';
+import { useMyRequests } from '../../../hooks/queries/requests';
+import { useMyRoutes } from '../../../hooks/queries/routes';
+import type { StackProps } from '../../../navigation/types';
+import { space } from '../../../theme/theme';
+import { NoRouteState } from '../NoRouteState';
+import { RequestForm } from './RequestForm';
+import { RequestSheet } from './RequestSheet';
+import { useRequestText } from './useRequestText';
+
+/** This much of the form stays in sight above the new row, to say it was sent. */
+const FORM_END_HEIGHT = 260;
+
+export function ExtraTripScreen({
+  navigation,
+  route,
+}: StackProps<'ExtraTrip'>) {
+  const { t } = useTranslation();
+  const routes = useMyRoutes();
+  const requests = useMyRequests();
+  const opened = requests.data?.find(
+    ({ id }) => id === route.params?.requestId
+  );
+  const open = (requestId?: string) => navigation.setParams({ requestId });
+
+  const scroller = useRef<ScrollView>(null);
+  const formHeight = useRef(0);
+  const animated = !useReducedMotion();
+  const scrollTo = (y: number) => scroller.current?.scrollTo({ y, animated });
+
+  return (
+    <Screen
+      back
+      title={t('requests.title')}
+      scroll={{ ref: scroller }}
+      onRefresh={requests.refetch}
+      updatedAt={requests.dataUpdatedAt}
+    >
+      <View
+        style={styles.form}
+        onLayout={({ nativeEvent }) => {
+          formHeight.current = nativeEvent.layout.height;
+        }}
+      >
+        <QueryView query={routes}>
+          {own =>
+            own.length > 0 ? (
+              <RequestForm
+                routes={own}
+                onPickerError={() => scrollTo(0)}
+                onSent={() => scrollTo(formHeight.current - FORM_END_HEIGHT)}
+              />
+            ) : (
+              <NoRouteState />
+            )
+          }
+        </QueryView>
+      </View>
+
+      {/* While neither has loaded, the form's place speaks for both. */}
+      {(routes.data ?? requests.data) && (
+        <QueryView query={requests}>
+          {own => (
+            <ListSection title={t('requests.mine')}>
+              {own.map(request => (
+                <RequestRow
+                  key={request.id}
+                  request={request}
+                  onPress={() => open(request.id)}
+                />
+              ))}
+              {own.length === 0 && (
+                <ListRow
+                  title={t('requests.noneYet')}
+                  subtitle={t('requests.noneYetHelp')}
+                />
+              )}
+            </ListSection>
+          )}
+        </QueryView>
+      )}
+      {opened && (
+        <RequestSheet
+          request={opened}
+          onClose={() => open()}
+          onOpenTrip={tripId => {
+            open();
+            navigation.navigate('TripDetail', { tripId });
+          }}
+        />
+      )}
+    </Screen>
+  );
+}
+
+interface RequestRowProps {
+  request: ExtraRequest;
+  onPress: () => void;
+}
+
+function RequestRow({ request, onPress }: RequestRowProps) {
+  const { t } = useTranslation();
+  const { when, direction, summary, status, tone } = useRequestText(request);
+  return (
+    <ListRow
+      title={when}
+      subtitle={dotJoin(direction, summary)}
+      note={request.note && t('requests.quoted', { text: request.note })}
+      maxLines={2}
+      trailing={<Pill label={status} tone={tone} />}
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: space.md },
+});

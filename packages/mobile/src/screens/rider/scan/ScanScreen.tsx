@@ -1,0 +1,97 @@
+// Scan to board. A refusal leaves the camera running, ready for the next code.
+
+import BusFront from 'lucide-react-native/icons/bus-front';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Booking } from '@shiftline/shared/contracts/bookings';
+import { upcomingBookings } from '@shiftline/shared/rules/bookings';
+import { MINUTE_MS } from '@shiftline/shared/rules/time';
+import { IconTile } from '../../../components/IconTile';
+import { ListCard } from '../../../components/ListCard';
+import { ListRow } from '../../../components/ListRow';
+import { Notice } from '../../../components/Notice';
+import { useOffline } from '../../../context/SessionContext';
+import { plateText } from '../../../helpers/text';
+import { useBookings } from '../../../hooks/queries/bookings';
+import { useScanToCheckIn } from '../../../hooks/queries/checkIn';
+import { useNow, useToday } from '../../../hooks/useClock';
+import { useFormat } from '../../../hooks/useFormat';
+import { useTripName } from '../../../hooks/useTripName';
+import type { StackProps } from '../../../navigation/types';
+import { BoardingPass } from './BoardingPass';
+import { RefusalCard } from './RefusalCard';
+import { ScanCamera } from './ScanCamera';
+
+export function ScanScreen({ navigation }: StackProps<'Scan'>) {
+  const { t } = useTranslation();
+  const { result, resultCount, onCode, tryAgain } = useScanToCheckIn();
+  const bookings = useBookings().data ?? [];
+  const [seat] = upcomingBookings(bookings, useNow(MINUTE_MS));
+  const offline = useOffline();
+  const [reopened, setReopened] = useState<Booking>();
+
+  const pass = result?.kind === 'boarded' ? result.booking : reopened;
+  if (pass) return <BoardingPass booking={pass} onDone={navigation.goBack} />;
+
+  const refusal =
+    result?.kind === 'checking' || result?.kind === 'boarded' ? null : result;
+  const earlierCheckIn = bookings.find(
+    ({ tripId, status }) =>
+      refusal?.kind === 'refused' &&
+      refusal.tripId === tripId &&
+      status === 'attended'
+  );
+
+  return (
+    <ScanCamera
+      checking={result?.kind === 'checking'}
+      refused={refusal !== null}
+      onCode={onCode}
+    >
+      {refusal ? (
+        <RefusalCard
+          // Mounted anew, so that a screen reader speaks a repeat too.
+          key={resultCount}
+          result={refusal}
+          seat={seat}
+          onTryAgain={tryAgain}
+          onShowPass={earlierCheckIn && (() => setReopened(earlierCheckIn))}
+        />
+      ) : (
+        <>
+          {offline && (
+            <Notice
+              announced
+              tone="warning"
+              icon={WifiOff}
+              message={t('ride.scan.offline')}
+            />
+          )}
+          {seat && <SeatCard seat={seat} />}
+        </>
+      )}
+    </ScanCamera>
+  );
+}
+
+function SeatCard({ seat }: { seat: Booking }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const nameOf = useTripName();
+  const date = format.dateOf(seat.departAt);
+
+  return (
+    <ListCard>
+      <ListRow
+        leading={<IconTile icon={BusFront} tone="accent" />}
+        title={nameOf(seat)}
+        subtitle={t(date > today ? 'ride.lookForOn' : 'ride.lookFor', {
+          plate: plateText(seat.plate),
+          day: format.relativeDay(date),
+        })}
+      />
+    </ListCard>
+  );
+}

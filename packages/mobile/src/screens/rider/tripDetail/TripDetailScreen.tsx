@@ -1,0 +1,187 @@
+// Trip detail: the route on a map, its stops with times, and the rider's seat.
+
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { hasCode } from '@shiftline/shared/client/apiError';
+import type { Booking } from '@shiftline/shared/contracts/bookings';
+import type { Route, Stop } from '@shiftline/shared/contracts/routes';
+import type { BookingOption } from '@shiftline/shared/rules/bookingOptions';
+import { timeAtStop } from '@shiftline/shared/rules/trips';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { MapSheet } from '../../../components/MapSheet';
+import { Notice } from '../../../components/Notice';
+import { QueryView } from '../../../components/QueryView';
+import { Screen } from '../../../components/Screen';
+import { Text } from '../../../components/Text';
+import { useTheme } from '../../../context/ThemeContext';
+import { combineQueries } from '../../../helpers/combineQueries';
+import { routeScene } from '../../../helpers/routeScene';
+import { dotJoin, plateText } from '../../../helpers/text';
+import {
+  bookedTripSummary,
+  type TripSummary,
+} from '../../../helpers/tripSummary';
+import { useBookings } from '../../../hooks/queries/bookings';
+import { useBusRoute, useMyRoutes } from '../../../hooks/queries/routes';
+import { useTrip } from '../../../hooks/queries/trips';
+import { useFormat } from '../../../hooks/useFormat';
+import { useIsCramped } from '../../../hooks/useLayout';
+import type { StackProps } from '../../../navigation/types';
+import { space } from '../../../theme/theme';
+import { BookingOptionPill } from '../BookingOptionPill';
+import { BookedFooter } from './BookedFooter';
+import { NotBookedFooter } from './NotBookedFooter';
+import { StopPicker } from './StopPicker';
+import { useSeatDraft } from './useSeatDraft';
+
+export function TripDetailScreen({
+  route,
+  navigation,
+}: StackProps<'TripDetail'>) {
+  const { t } = useTranslation();
+  const { tripId } = route.params;
+  const bookings = useBookings();
+  const { data, error, refetch } = useTrip(tripId);
+  const trip = {
+    data: data ?? bookedTripSummary(tripId, bookings.data),
+    error,
+    refetch,
+  };
+  const query = combineQueries({
+    trip,
+    route: useBusRoute(trip.data?.routeId),
+    myRoutes: useMyRoutes(),
+    bookings,
+  });
+  const isGone = hasCode(error, 'not_found');
+  const findTrip = () => navigation.popTo('Tabs', { screen: 'Trips' });
+
+  return query.data && !isGone ? (
+    <TripSheet key={query.data.trip.id} {...query.data} />
+  ) : (
+    <Screen back title={t('booking.detail.title')}>
+      {isGone ? (
+        <EmptyState
+          icon={CalendarX}
+          tone="warning"
+          title={t('booking.gone.title')}
+          message={t('booking.gone.message')}
+          action={{ label: t('ride.tracking.findTrip'), onPress: findTrip }}
+        />
+      ) : (
+        <QueryView<unknown> query={trip.data ? query : trip} />
+      )}
+    </Screen>
+  );
+}
+
+interface Props {
+  trip: TripSummary;
+  route: Route;
+  myRoutes: Route[];
+  bookings: Booking[];
+}
+
+function TripSheet(props: Props) {
+  const { trip, route } = props;
+  const { t } = useTranslation();
+  const { colours } = useTheme();
+  const isCramped = useIsCramped();
+  const draft = useSeatDraft(props);
+  const { option, stops, myLocation } = draft;
+  const isOnlyStop = trip.direction === 'to_work' && !stops.dropOff;
+
+  const scene = routeScene(route, colours, {
+    pinned: [
+      {
+        stopId: stops.pickup?.id,
+        label: t(isOnlyStop ? 'common.yourStop' : 'booking.detail.pickup'),
+      },
+      { stopId: stops.dropOff?.id, label: t('booking.detail.dropOff') },
+    ],
+    onPressStop: draft.choosable.length > 0 ? draft.choose : undefined,
+  });
+
+  const actions =
+    option.kind === 'booked' ? (
+      <BookedFooter trip={trip} booking={option.held} draft={draft} />
+    ) : (
+      <NotBookedFooter trip={trip} draft={draft} />
+    );
+
+  return (
+    <MapSheet
+      scene={scene}
+      header={<TripHeading trip={trip} option={option} pickup={stops.pickup} />}
+      footer={!isCramped && actions}
+    >
+      {draft.needsPickup &&
+        (myLocation.status && myLocation.status !== 'locating' ? (
+          <Notice announced message={t('booking.detail.noLocation')} />
+        ) : (
+          <Button
+            label={t('booking.detail.nearest')}
+            icon={LocateFixed}
+            variant="tinted"
+            size="compact"
+            busy={myLocation.status === 'locating'}
+            onPress={myLocation.locate}
+          />
+        ))}
+      <StopPicker trip={trip} route={route} draft={draft} />
+      {isCramped && actions}
+    </MapSheet>
+  );
+}
+
+interface TripHeadingProps {
+  trip: TripSummary;
+  option: BookingOption;
+  pickup: Stop | undefined;
+}
+
+function TripHeading({ trip, option, pickup }: TripHeadingProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { departAt, routeName, direction, plate } = trip;
+  return (
+    <>
+      <View style={styles.top}>
+        <Text role="heading" variant="heading">
+          {dotJoin(format.day(format.dateOf(departAt)), format.time(departAt))}
+        </Text>
+        <BookingOptionPill option={option} seatsLeft={trip.seatsLeft} />
+      </View>
+      {pickup && (
+        <Text>
+          {t('booking.detail.summary', {
+            time: format.time(timeAtStop(departAt, pickup)),
+            stop: pickup.name,
+          })}
+        </Text>
+      )}
+      <Text variant="secondary" colour="muted">
+        {dotJoin(
+          routeName,
+          t(`common.direction.${direction}`),
+          plateText(plate)
+        )}
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+    rowGap: space.xs,
+    marginBottom: 2,
+  },
+});

@@ -1,0 +1,82 @@
+// The seat that a rider is weighing on Trip detail: what they may do with the
+// trip at this moment, and the stops that they have chosen so far.
+
+import { useState } from 'react';
+import type { Booking } from '@shiftline/shared/contracts/bookings';
+import type { Route, Stop } from '@shiftline/shared/contracts/routes';
+import {
+  bookingOptionFor,
+  canGiveUp,
+} from '@shiftline/shared/rules/bookingOptions';
+import { boardingStops, type StopChoice } from '@shiftline/shared/rules/stops';
+import { useAccount } from '../../../context/SessionContext';
+import {
+  homeOf,
+  seatChoiceOf,
+  startingStops,
+  withStop,
+  type JourneyEnd,
+} from '../../../helpers/stopChoice';
+import type { TripSummary } from '../../../helpers/tripSummary';
+import { useTrips } from '../../../hooks/queries/trips';
+import { useNow } from '../../../hooks/useClock';
+import { useLocationOnce } from '../../../hooks/useLocationOnce';
+import { useTripHome } from '../../../hooks/useTripHome';
+
+interface Input {
+  trip: TripSummary;
+  route: Route;
+  myRoutes: Route[];
+  bookings: Booking[];
+}
+
+export type SeatDraft = ReturnType<typeof useSeatDraft>;
+
+export function useSeatDraft({ trip, route, myRoutes, bookings }: Input) {
+  const account = useAccount();
+  const now = useNow();
+  const findTripHome = useTripHome(useTrips().data);
+  const [edited, setEdited] = useState<StopChoice>();
+  const [end, setEnd] = useState<JourneyEnd>(
+    trip.direction === 'to_home' ? 'dropOff' : 'pickup'
+  );
+
+  const option = bookingOptionFor(trip, bookings, account.organisation, now);
+  const held = 'held' in option ? option.held : undefined;
+  const editable = held
+    ? canGiveUp(held, account.organisation, now)
+    : option.kind === 'book';
+
+  const home = homeOf(account, myRoutes);
+  const hasDefault = startingStops(route, home, held).pickup !== undefined;
+  const myLocation = useLocationOnce(
+    editable && !hasDefault ? 'if_agreed' : 'never'
+  );
+  const point = home.point ?? myLocation.point;
+  const starting = startingStops(route, { ...home, point }, held);
+  const stops = (editable && edited) || starting;
+  const ofEnd = end === 'pickup' ? boardingStops(route) : route.stops.slice(1);
+  const choosable = editable ? ofEnd : [];
+
+  return {
+    option,
+    editable,
+    myLocation,
+    stops,
+    seat: seatChoiceOf(trip.id, stops),
+    tripHome: findTripHome(trip, stops.pickup),
+    needsPickup: editable && !stops.pickup,
+    isChanged:
+      stops.pickup?.id !== starting.pickup?.id ||
+      stops.dropOff?.id !== starting.dropOff?.id,
+    /** Which end a tap on a stop moves. */
+    end,
+    setEnd,
+    choosable,
+    choose(stop: Stop) {
+      if (choosable.includes(stop))
+        setEdited(withStop(route, stops, end, stop));
+    },
+    revert: () => setEdited(undefined),
+  };
+}

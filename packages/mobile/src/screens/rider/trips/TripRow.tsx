@@ -1,0 +1,144 @@
+// One trip of the week. Its button books or switches at the rider's own stop.
+
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Stop } from '@shiftline/shared/contracts/routes';
+import type { Trip } from '@shiftline/shared/contracts/trips';
+import type { BookingOption } from '@shiftline/shared/rules/bookingOptions';
+import type { StopChoice } from '@shiftline/shared/rules/stops';
+import { timeAtStop } from '@shiftline/shared/rules/trips';
+import { Button } from '../../../components/Button';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { needsDropOff, seatChoiceOf } from '../../../helpers/stopChoice';
+import { dateText, dotJoin } from '../../../helpers/text';
+import { useBookingActions } from '../../../hooks/useBookingActions';
+import { useFormat } from '../../../hooks/useFormat';
+import { useTextFlex } from '../../../hooks/useLayout';
+import type { FindTripHome } from '../../../hooks/useTripHome';
+import { space } from '../../../theme/theme';
+import { BookingOptionPill, isNearlyFull } from '../BookingOptionPill';
+
+interface Props {
+  trip: Trip;
+  option: BookingOption;
+  stops: StopChoice;
+  findTripHome: FindTripHome;
+}
+
+export function TripRow({ trip, option, stops, findTripHome }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const actions = useBookingActions();
+  const textFlex = useTextFlex(108);
+
+  const { pickup, dropOff } = stops;
+  const { kind } = option;
+  const hasButton = kind === 'book' || kind === 'switch';
+  const isDecided = kind !== 'book' || !needsDropOff(trip, stops);
+  const seat = isDecided && seatChoiceOf(trip.id, stops);
+  const time = format.time(trip.departAt);
+  const date = format.dateOf(trip.departAt);
+  const day = format.day(date);
+  const at = (stop: Stop) => ({
+    time: format.time(timeAtStop(trip.departAt, stop)),
+  });
+  const notes = [
+    option.kind === 'booked' &&
+      dotJoin(
+        t('booking.fromStop', { stop: option.held.stopName }),
+        option.held.meetingPoint
+      ),
+    trip.direction === 'to_home' &&
+      trip.shiftDate < date &&
+      t('booking.endsNightShift', {
+        weekday: dateText(trip.shiftDate, 'weekday'),
+      }),
+  ];
+  const open = () => navigation.navigate('TripDetail', { tripId: trip.id });
+
+  function stopTimes() {
+    if (hasButton && !seat) return [t('booking.chooseStop')];
+    if (!pickup) return [trip.routeName];
+    const on = t('booking.pickupAt', at(pickup));
+    if (!dropOff) return [on];
+    const off = t('booking.dropOffAt', at(dropOff));
+    // At the first stop the pickup is the departure, which stands beside it.
+    return pickup.offsetMin === 0 ? [off] : [on, off];
+  }
+  const [headline, secondTime] = stopTimes();
+
+  function bookOrSwitch() {
+    if (!seat) open();
+    else if (option.kind === 'switch') void actions.move(option.held, seat);
+    else void actions.book(seat, findTripHome(trip, pickup));
+  }
+
+  return (
+    <View style={styles.row}>
+      <Touchable onPress={open} style={styles.body}>
+        <View style={styles.line}>
+          <Text variant="subheading" tabular>
+            {time}
+          </Text>
+          <View style={textFlex}>
+            <Text>{headline}</Text>
+            {secondTime && (
+              <Text variant="secondary" colour="muted">
+                {secondTime}
+              </Text>
+            )}
+            {trip.status !== 'cancelled' && (
+              <Text
+                variant="secondary"
+                colour={isNearlyFull(trip.seatsLeft) ? 'warning' : 'muted'}
+              >
+                {t('booking.seatsLeft', { count: trip.seatsLeft })}
+              </Text>
+            )}
+          </View>
+          {!hasButton && (
+            <BookingOptionPill option={option} seatsLeft={trip.seatsLeft} />
+          )}
+        </View>
+        {notes.filter(Boolean).map((note, index) => (
+          <Text key={index} variant="secondary" colour="muted">
+            {note}
+          </Text>
+        ))}
+      </Touchable>
+      {hasButton && (
+        <View style={styles.button}>
+          <Button
+            label={t(`booking.${kind}`)}
+            spokenLabel={t(`booking.spoken.${kind}`, { time, day })}
+            variant={kind === 'book' ? 'tinted' : 'neutral'}
+            size="compact"
+            busy={actions.busy}
+            onPress={bookOrSwitch}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  body: {
+    flex: 1,
+    gap: space.xs,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.md,
+    rowGap: space.xs,
+  },
+  button: { minWidth: 96, marginLeft: -space.sm, paddingRight: space.lg },
+});

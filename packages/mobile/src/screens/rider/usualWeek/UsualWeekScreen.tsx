@@ -1,0 +1,163 @@
+// Lists the usual week for the rider to untick, and books the rest.
+
+import Ban from 'lucide-react-native/icons/ban';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { UsualTrip } from '@shiftline/shared/contracts/bookings';
+import type { Route } from '@shiftline/shared/contracts/routes';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { Icon } from '../../../components/Icon';
+import { ListCard } from '../../../components/ListCard';
+import { Notice } from '../../../components/Notice';
+import { Pill } from '../../../components/Pill';
+import { QueryView } from '../../../components/QueryView';
+import { Screen } from '../../../components/Screen';
+import { Text } from '../../../components/Text';
+import { combineQueries } from '../../../helpers/combineQueries';
+import { errorText } from '../../../helpers/errors';
+import { useBookSeats, useUsualWeek } from '../../../hooks/queries/bookings';
+import { useMyRoutes } from '../../../hooks/queries/routes';
+import { useCloseScreen } from '../../../hooks/useCloseScreen';
+import { SeatRow } from '../SeatRow';
+import { BookingResults } from './BookingResults';
+import { proposedSeat } from './proposedSeat';
+
+export function UsualWeekScreen() {
+  const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
+  const usual = useUsualWeek();
+  const query = combineQueries({ usual, routes: useMyRoutes() });
+  const bookSeats = useBookSeats();
+  const [unticked, setUnticked] = useState<string[]>([]);
+  // Booked trips leave the proposal, but the report still lists them.
+  const [sent, setSent] = useState<UsualTrip[]>([]);
+
+  const isSent = bookSeats.isPending || bookSeats.isSuccess;
+  const listed = isSent ? sent : (usual.data ?? []);
+  const ticked = listed.filter(
+    ({ trip }) => trip.seatsLeft > 0 && !unticked.includes(trip.id)
+  );
+  const count = ticked.length;
+
+  const toggle = (id: string) =>
+    setUnticked(ids =>
+      ids.includes(id) ? ids.filter(other => other !== id) : [...ids, id]
+    );
+
+  function submit() {
+    setSent(listed);
+    bookSeats.mutate(
+      ticked.map(({ trip, ...stops }) => ({ tripId: trip.id, ...stops })),
+      {
+        onSuccess(results) {
+          if (results.every(({ booking }) => booking))
+            closeScreen(t('booking.usual.booked', { count }));
+        },
+      }
+    );
+  }
+
+  if (bookSeats.data?.some(({ refusal }) => refusal) && query.data)
+    return (
+      <BookingResults
+        proposals={sent}
+        outcomes={bookSeats.data}
+        routes={query.data.routes}
+      />
+    );
+
+  const footer = (
+    <>
+      {bookSeats.error && (
+        <Notice tone="bad" message={errorText(bookSeats.error)} />
+      )}
+      <Button
+        label={
+          count ? t('booking.detail.bookTrips', { count }) : t('booking.book')
+        }
+        disabledReason={count ? undefined : t('booking.usual.noneTicked')}
+        busy={bookSeats.isPending}
+        onPress={submit}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      back
+      title={t('booking.usual.title')}
+      footer={listed.length > 0 && footer}
+      onRefresh={query.refetch}
+    >
+      <QueryView query={query}>
+        {({ routes }) =>
+          listed.length === 0 ? (
+            <EmptyState
+              icon={CalendarCheck}
+              title={t('booking.usual.empty.title')}
+              message={t('booking.usual.empty.message')}
+            />
+          ) : (
+            <>
+              <Text colour="muted">{t('booking.usual.intro')}</Text>
+              <ListCard>
+                {listed.map(proposal => (
+                  <ProposalRow
+                    key={proposal.trip.id}
+                    proposal={proposal}
+                    routes={routes}
+                    ticked={ticked.includes(proposal)}
+                    locked={isSent}
+                    onToggle={() => toggle(proposal.trip.id)}
+                  />
+                ))}
+              </ListCard>
+            </>
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}
+
+interface ProposalRowProps {
+  proposal: UsualTrip;
+  routes: Route[];
+  ticked: boolean;
+  locked: boolean;
+  onToggle: () => void;
+}
+
+function ProposalRow({
+  proposal,
+  routes,
+  ticked,
+  locked,
+  onToggle,
+}: ProposalRowProps) {
+  const { t } = useTranslation();
+  const isFull = proposal.trip.seatsLeft === 0;
+  const emptyMark = isFull ? Ban : Circle;
+  return (
+    <SeatRow
+      seat={proposedSeat(proposal, routes)}
+      accessible
+      role="checkbox"
+      aria-checked={ticked}
+      aria-disabled={locked || isFull}
+      leading={
+        <Icon
+          size={24}
+          icon={ticked ? CircleCheck : emptyMark}
+          colour={ticked ? 'accent' : 'muted'}
+        />
+      }
+      trailing={isFull && <Pill label={t('booking.obstacle.full')} />}
+      onPress={locked || isFull ? undefined : onToggle}
+    />
+  );
+}

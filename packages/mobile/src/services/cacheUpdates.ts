@@ -1,0 +1,71 @@
+// Updates the query cache after a live event or a reply.
+
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import type { Passenger } from '@shiftline/shared/contracts/boarding';
+import type { TripProgress } from '@shiftline/shared/contracts/tracking';
+import type { Trip } from '@shiftline/shared/contracts/trips';
+import { newerProgress } from '@shiftline/shared/rules/progress';
+import { tripKeys } from './queryKeys';
+
+export function refresh(client: QueryClient, ...roots: QueryKey[]) {
+  for (const queryKey of roots) {
+    // react-query doesn't restart a first read or one that nothing shows, and
+    // its reply may be from before the change.
+    const inFlight = client.getQueryCache().findAll({
+      queryKey,
+      fetchStatus: 'fetching',
+      predicate: query => query.state.data === undefined || !query.isActive(),
+    });
+    for (const query of inFlight)
+      void Promise.allSettled([query.promise]).then(() =>
+        client.invalidateQueries(
+          { queryKey: query.queryKey, exact: true },
+          { cancelRefetch: false }
+        )
+      );
+    void client.invalidateQueries({ queryKey });
+  }
+}
+
+/** Query options that start a record from its copy in a list, as stale as that. */
+export function initialDataFromList<Item extends { id: string }>(
+  client: QueryClient,
+  listKey: QueryKey,
+  id: string | undefined
+) {
+  const list = client.getQueryState<Item[]>(listKey);
+  return {
+    initialData: () => list?.data?.find(item => item.id === id),
+    initialDataUpdatedAt: list?.dataUpdatedAt,
+    refetchOnMount: list?.isInvalidated ? ('always' as const) : true,
+  };
+}
+
+function replaceInList<Item>(
+  client: QueryClient,
+  queryKey: QueryKey,
+  idField: keyof Item,
+  item: Item
+) {
+  client.setQueryData<Item[]>(queryKey, list =>
+    list?.map(cached => (cached[idField] === item[idField] ? item : cached))
+  );
+  // A read that is under way began earlier, and would bring the old item back.
+  void client.invalidateQueries({ queryKey, fetchStatus: 'fetching' });
+}
+
+export const storeDriverTrip = (client: QueryClient, trip: Trip) =>
+  replaceInList(client, tripKeys.driven, 'id', trip);
+
+export const storePassenger = (
+  client: QueryClient,
+  tripId: string,
+  passenger: Passenger
+) => replaceInList(client, tripKeys.passengers(tripId), 'bookingId', passenger);
+
+export function storeProgress(client: QueryClient, progress: TripProgress) {
+  client.setQueryData<TripProgress>(
+    tripKeys.progress(progress.tripId),
+    cached => newerProgress(cached, progress)
+  );
+}

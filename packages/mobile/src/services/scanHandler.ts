@@ -1,0 +1,72 @@
+// Stands between the camera, which reports a code many times a second, and the
+// server, which is asked about each code once.
+
+import {
+  qrPayloadSchema,
+  type QrPayload,
+} from '@shiftline/shared/contracts/boarding';
+import type { Booking } from '@shiftline/shared/contracts/bookings';
+import { isFinalRefusal } from '../helpers/errors';
+import { parseJson } from '../helpers/parseJson';
+
+/** A code that comes back after this long was shown again on purpose. */
+const OUT_OF_VIEW_MS = 3000;
+
+export type ScanResult =
+  | { kind: 'checking' }
+  | { kind: 'boarded'; booking: Booking }
+  /** Some other QR code, such as a Wi-Fi password. */
+  | { kind: 'foreign' }
+  | { kind: 'refused'; code: string; reason: string; tripId: string }
+  /** The server gave no verdict, so the same code is worth another try. */
+  | { kind: 'failed'; error: unknown };
+
+interface Options {
+  checkIn(payload: QrPayload): Promise<Booking>;
+  onResult(result: ScanResult): void;
+}
+
+interface ScanHandler {
+  onCode(text: string): Promise<void>;
+  /** Lets codes that were already tried through again. */
+  reset(): void;
+}
+
+export function createScanHandler({ checkIn, onResult }: Options): ScanHandler {
+  const tried = new Map<string, { seenAt: number; result: ScanResult }>();
+  let isLocked = false;
+
+  async function tryCheckIn(text: string): Promise<ScanResult> {
+    const payload = parseJson(text, qrPayloadSchema);
+    if (!payload) return { kind: 'foreign' };
+    onResult({ kind: 'checking' });
+    try {
+      return { kind: 'boarded', booking: await checkIn(payload) };
+    } catch (error) {
+      if (!isFinalRefusal(error)) return { kind: 'failed', error };
+      const { code, message: reason } = error;
+      return { kind: 'refused', code, reason, tripId: payload.tripId };
+    }
+  }
+
+  return {
+    reset: () => tried.clear(),
+    async onCode(text) {
+      const earlier = tried.get(text);
+      if (earlier) {
+        const stayedInView = Date.now() - earlier.seenAt < OUT_OF_VIEW_MS;
+        earlier.seenAt = Date.now();
+        if (stayedInView) return;
+      }
+      if (isLocked) return;
+      if (earlier && earlier.result.kind !== 'failed')
+        return onResult(earlier.result);
+
+      isLocked = true;
+      const result = await tryCheckIn(text);
+      isLocked = result.kind === 'boarded';
+      tried.set(text, { seenAt: Date.now(), result });
+      onResult(result);
+    },
+  };
+}

@@ -1,0 +1,50 @@
+// Keeps the sign-in in the phone's secure store, which fails while an Android
+// phone is locked. So a write is tried until it holds, and nobody waits for it.
+
+import type { Account } from '@shiftline/shared/contracts/me';
+import type { SecureStore } from '../device/types';
+
+export const SIGN_IN_KEY = 'signIn';
+const RETRY_AFTER_MS = 5000;
+
+export interface SavedSignIn {
+  refreshToken: string;
+  user: Account;
+}
+
+export function createSignInStorage(store: SecureStore) {
+  let latest: SavedSignIn | null = null;
+  let writing = false;
+  let retry: ReturnType<typeof setTimeout> | undefined;
+
+  // One write at a time, so that an old token can't land after a newer one.
+  async function flush() {
+    if (writing) return;
+    clearTimeout(retry);
+    writing = true;
+    const value = latest;
+    try {
+      if (value) await store.write(SIGN_IN_KEY, JSON.stringify(value));
+      else await store.remove(SIGN_IN_KEY);
+    } catch {
+      retry = setTimeout(flush, RETRY_AFTER_MS);
+    }
+    writing = false;
+    if (latest !== value) await flush();
+  }
+
+  return {
+    async read(): Promise<SavedSignIn | null | 'unreadable'> {
+      try {
+        const text = await store.read(SIGN_IN_KEY);
+        return text ? JSON.parse(text) : null;
+      } catch {
+        return 'unreadable';
+      }
+    },
+    save(value: SavedSignIn | null) {
+      latest = value;
+      void flush();
+    },
+  };
+}

@@ -1,0 +1,76 @@
+// What a rider can do about a trip, given the seats that they already hold.
+
+import type { Booking } from '../contracts/bookings';
+import type { Organisation } from '../contracts/me';
+import type { Trip } from '../contracts/trips';
+import { isActive } from './bookings';
+import { millis, type Time } from './time';
+import {
+  availabilityOf,
+  cancellingClosesAt,
+  hasReached,
+  type Availability,
+} from './trips';
+
+/** `seat_fixed`: their other seat for this shift can no longer move. */
+type BookingObstacle =
+  Exclude<Availability, 'open'> | 'seat_fixed' | 'already_rode';
+
+export type BookingOption =
+  | { kind: 'book' }
+  | { kind: 'booked' | 'switch'; held: Booking }
+  | { kind: 'none'; obstacle: BookingObstacle };
+
+type Cutoffs = Pick<Organisation, 'bookingCutoffMin' | 'cancelCutoffMin'>;
+
+type Shift = Pick<Trip, 'direction' | 'shiftDate'>;
+
+const bookingsInShift = (shift: Shift, bookings: readonly Booking[]) =>
+  bookings.filter(
+    ({ direction, shiftDate }) =>
+      direction === shift.direction && shiftDate === shift.shiftDate
+  );
+
+/** A rider has at most one in each direction on a shift date. */
+export const seatInShift = (
+  shift: Shift,
+  bookings: readonly Booking[]
+): Booking | undefined => bookingsInShift(shift, bookings).find(isActive);
+
+/** The first coming seat that was taken away, and not rebooked since. */
+export const lostSeat = (
+  bookings: readonly Booking[],
+  now: Time
+): Booking | undefined =>
+  bookings.find(
+    seat =>
+      (seat.cancelCause === 'trip' || seat.cancelCause === 'admin') &&
+      !hasReached(now, seat.finishAt) &&
+      !bookingsInShift(seat, bookings).some(
+        other =>
+          isActive(other) || millis(other.createdAt) > millis(seat.createdAt)
+      )
+  );
+
+export const canGiveUp = (seat: Booking, cutoffs: Cutoffs, now: Time) =>
+  seat.status === 'booked' &&
+  !hasReached(now, cancellingClosesAt(seat.departAt, cutoffs));
+
+export function bookingOptionFor(
+  trip: Shift & Pick<Trip, 'id' | 'status' | 'departAt' | 'seatsLeft'>,
+  bookings: readonly Booking[],
+  cutoffs: Cutoffs,
+  now: Time
+): BookingOption {
+  const held = seatInShift(trip, bookings);
+  const availability = availabilityOf(trip, cutoffs, now);
+  if (held?.tripId === trip.id && availability !== 'cancelled')
+    return { kind: 'booked', held };
+  if (availability !== 'open') return { kind: 'none', obstacle: availability };
+  if (!held) return { kind: 'book' };
+  if (held.status === 'attended')
+    return { kind: 'none', obstacle: 'already_rode' };
+  return canGiveUp(held, cutoffs, now)
+    ? { kind: 'switch', held }
+    : { kind: 'none', obstacle: 'seat_fixed' };
+}
