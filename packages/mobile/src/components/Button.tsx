@@ -1,9 +1,10 @@
-// A labelled button, which can be busy, or disabled with its reason.
+// A labelled button, which can be busy or disabled with a reason.
 
 import type { LucideIcon } from 'lucide-react-native';
+import type { PropsWithChildren } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
-import { heights, radius, space, tones } from '../theme/theme';
+import { flexRow, heights, radius, space, tones } from '../theme/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -36,7 +37,7 @@ interface Props extends Action {
   disabled?: boolean;
   /** Disables the button, and is shown under it. */
   disabledReason?: string;
-  /** Takes its share of a ButtonRow. */
+  /** Grows to fill a ButtonRow. */
   grow?: boolean;
   /** For a screen reader, where several buttons share a label. */
   spokenLabel?: string;
@@ -93,12 +94,17 @@ export function Button({
         )}
       </Touchable>
       {disabled && disabledReason ? (
-        <Text variant="secondary" colour="muted" centred>
+        <Text variant="secondary" centred>
           {disabledReason}
         </Text>
       ) : null}
     </View>
   );
+}
+
+/** Buttons side by side. They stack when their labels no longer fit. */
+export function ButtonRow({ children }: PropsWithChildren) {
+  return <View style={styles.row}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
@@ -111,12 +117,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.lg - 2,
   },
   compact: { paddingHorizontal: space.lg, borderRadius: radius.xl },
-  content: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 6,
-  },
+  content: { ...flexRow, justifyContent: 'center', gap: 6 },
   label: { flexShrink: 1, minWidth: 0 },
   hidden: { opacity: 0 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
 });

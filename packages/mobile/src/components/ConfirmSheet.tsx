@@ -1,16 +1,16 @@
-// Asks once before something that is hard to take back.
+// Asks for confirmation before an action that is hard to undo.
 
 import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
 import { ModalSheet, type ModalSheetProps } from './ModalSheet';
-import { Notice } from './Notice';
+import { ErrorNotice } from './Notice';
 
 interface Props extends ModalSheetProps {
   confirmLabel: string;
   dismissLabel?: string;
   destructive?: boolean;
   busy?: boolean;
-  error?: string | null;
+  error?: Error | null;
   onConfirm: () => void;
 }
 
@@ -28,7 +28,7 @@ export function ConfirmSheet({
   return (
     <ModalSheet {...sheet}>
       {children}
-      {error ? <Notice bare tone="bad" message={error} /> : null}
+      <ErrorNotice bare error={error} />
       <Button
         label={confirmLabel}
         variant={destructive ? 'danger' : 'primary'}

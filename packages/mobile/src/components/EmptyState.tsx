@@ -1,11 +1,11 @@
-// Stands where content would be, and says what to do next.
+// Shown instead of missing content, with what to do next.
 
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 import { space, type Tone } from '../theme/theme';
 import { Button, type Action } from './Button';
 import { Card } from './Card';
-import { IconTile } from './IconTile';
+import { IconTile } from './Icon';
 import { Text } from './Text';
 
 interface Props {

@@ -1,4 +1,4 @@
-// Catches a screen that fails to draw, and offers a fresh start in its place.
+// Catches a render error, and shows "Try again" instead of the screen.
 
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Component, type PropsWithChildren } from 'react';
@@ -9,7 +9,7 @@ import { EmptyState } from './EmptyState';
 import { Page } from './Page';
 
 interface Props extends PropsWithChildren {
-  /** Throws away whatever may have caused it. */
+  /** Clears any state that may have caused the error. */
   onRetry: () => void;
 }
 

@@ -1,4 +1,4 @@
-// The dark card that leads a screen: one large time, a place, and actions.
+// The dark card at the top of a screen: a large time, a place, and actions.
 
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { ThemeScope } from '../context/ThemeContext';
 import { useTextFlex } from '../hooks/useLayout';
-import { radius, space, themes } from '../theme/theme';
+import { flexRow, radius, space, themes, wrappingRow } from '../theme/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -70,19 +70,13 @@ export function FeatureCard({
             <Text variant="display" tabular>
               {time}
             </Text>
-            <Text variant="secondary" colour="muted">
-              {timeNote}
-            </Text>
+            <Text variant="secondary">{timeNote}</Text>
           </View>
           <View style={styles.place}>
             <Icon icon={icon} size={22} colour="accent" />
             <View style={styles.placeText}>
               <Text variant="strong">{title}</Text>
-              {subtitle ? (
-                <Text variant="secondary" colour="muted">
-                  {subtitle}
-                </Text>
-              ) : null}
+              {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
             </View>
             {onPress && <Icon icon={ChevronRight} size={18} colour="muted" />}
           </View>
@@ -102,12 +96,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   summary: { gap: space.sm },
-  top: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: space.sm,
-  },
+  top: { ...wrappingRow, gap: space.sm },
   eyebrow: { letterSpacing: 0.2 },
   time: {
     flexDirection: 'row',
@@ -115,6 +104,6 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: space.md,
   },
-  place: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  place: { ...flexRow, gap: space.md },
   placeText: { flex: 1 },
 });

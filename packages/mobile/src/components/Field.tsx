@@ -4,6 +4,12 @@ import type { LucideIcon } from 'lucide-react-native';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type Ref } from 'react';
+import {
+  useController,
+  type Control,
+  type FieldPath,
+  type FieldValues,
+} from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
@@ -17,7 +23,7 @@ import { useTextScale } from './Text';
 
 const LINE_HEIGHT = 20;
 
-export interface FieldProps extends FieldFrameProps, TextInputProps {
+interface FieldProps extends FieldFrameProps, TextInputProps {
   icon?: LucideIcon;
   ref?: Ref<TextInput>;
 }
@@ -29,7 +35,7 @@ export function Field({ label, error, hint, icon, ...input }: FieldProps) {
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
-  // On a phone, a field of several lines grows from here with what is typed.
+  // Only a minimum: a native multiline field grows with its text.
   const lines = useIsShortScreen() ? 2 : 3;
   const minHeight = lines * LINE_HEIGHT * useTextScale();
   const { multiline, maxLength, value = '' } = input;
@@ -75,6 +81,36 @@ export function Field({ label, error, hint, icon, ...input }: FieldProps) {
         )}
       </View>
     </FieldFrame>
+  );
+}
+
+interface FormFieldProps<
+  Values extends FieldValues,
+  Output,
+> extends FieldProps {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+}
+
+/** A Field bound to one value of a react-hook-form form. */
+export function FormField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...rest
+}: FormFieldProps<Values, Output>) {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <Field
+      {...rest}
+      ref={field.ref}
+      value={field.value ?? ''}
+      error={fieldState.error?.message}
+      onBlur={field.onBlur}
+      onChangeText={text => {
+        field.onChange(text);
+        rest.onChangeText?.(text);
+      }}
+    />
   );
 }
 

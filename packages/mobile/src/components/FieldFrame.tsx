@@ -4,7 +4,7 @@ import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { useScreenReaderAlert } from '../hooks/useScreenReaderAlert';
 import { createStyles } from '../theme/createStyles';
-import { heights, radius, space } from '../theme/theme';
+import { flexRow, heights, radius, space } from '../theme/theme';
 import { Text } from './Text';
 
 export interface FieldFrameProps {
@@ -14,7 +14,7 @@ export interface FieldFrameProps {
 }
 
 interface Props extends FieldFrameProps, PropsWithChildren {
-  /** Across from the label. */
+  /** A character count, shown at the end of the label's line. */
   counter?: string;
 }
 
@@ -28,7 +28,7 @@ export function FieldFrame({ label, error, hint, counter, children }: Props) {
           {label}
         </Text>
         {counter ? (
-          <Text variant="secondary" colour="muted" tabular>
+          <Text variant="secondary" tabular>
             {counter}
           </Text>
         ) : null}
@@ -52,8 +52,7 @@ export const useFieldStyles = createStyles(colours => ({
   heading: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
   label: { flex: 1, fontSize: 14 },
   box: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    ...flexRow,
     gap: 10,
     minHeight: heights.regular,
     paddingHorizontal: 14,

@@ -1,4 +1,4 @@
-// A screen's main buttons, held at the bottom within reach of a thumb.
+// A screen's main buttons, fixed at the bottom.
 
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';

@@ -1,8 +1,8 @@
-// A quiet line of small print with an icon.
+// A line of small, muted text with an icon.
 
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../theme/theme';
+import { flexRow, space } from '../theme/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -10,7 +10,7 @@ export function Footnote({ icon, text }: { icon: LucideIcon; text: string }) {
   return (
     <View style={styles.note}>
       <Icon icon={icon} size={18} colour="muted" />
-      <Text variant="secondary" colour="muted" style={styles.text}>
+      <Text variant="secondary" style={styles.text}>
         {text}
       </Text>
     </View>
@@ -18,11 +18,6 @@ export function Footnote({ icon, text }: { icon: LucideIcon; text: string }) {
 }
 
 const styles = StyleSheet.create({
-  note: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    paddingHorizontal: space.xs,
-  },
+  note: { ...flexRow, gap: space.sm, paddingHorizontal: space.xs },
   text: { flex: 1, minWidth: 0 },
 });

@@ -1,5 +1,4 @@
-// A screen in colours of its own, edge to edge, whose content scrolls when it
-// doesn't fit.
+// An edge-to-edge screen with its own theme and scrolling content.
 
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
@@ -42,7 +41,7 @@ export function FullScreen({
         </View>
         <ScrollView
           bounces={false}
-          // With no control inside it, a keyboard couldn't scroll it otherwise.
+          // Focusable, so that a keyboard can scroll content without controls.
           tabIndex={footer ? 0 : undefined}
           contentContainerStyle={[styles.content, !footer && bottom]}
         >

@@ -1,9 +1,9 @@
-// A decorative Lucide icon in a colour of the theme.
+// A decorative Lucide icon in a theme colour, alone or on a tinted tile.
 
 import type { LucideIcon } from 'lucide-react-native';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
-import type { ColourName } from '../theme/theme';
+import { tones, type ColourName, type Tone } from '../theme/theme';
 
 interface Props {
   icon: LucideIcon;
@@ -19,3 +19,30 @@ export function Icon({ icon: Glyph, size = 20, colour = 'text' }: Props) {
     </View>
   );
 }
+
+interface IconTileProps {
+  icon: LucideIcon;
+  tone?: Tone;
+  size?: number;
+}
+
+export function IconTile({ icon, tone = 'neutral', size = 40 }: IconTileProps) {
+  const { colours } = useTheme();
+  const { foreground, background } = tones[tone];
+  const shape = { width: size, height: size, borderRadius: size * 0.3 };
+  return (
+    <View
+      style={[styles.tile, shape, { backgroundColor: colours[background] }]}
+    >
+      <Icon
+        icon={icon}
+        size={size / 2}
+        colour={tone === 'neutral' ? 'text' : foreground}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,6 +1,10 @@
-// A round button that shows only an icon, and perhaps a count.
+// Round buttons that show only an icon, and optionally a count.
 
+import { useNavigation } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createStyles } from '../theme/createStyles';
 import { heights, space } from '../theme/theme';
@@ -43,6 +47,32 @@ export function IconButton({
         </View>
       )}
     </Touchable>
+  );
+}
+
+export function GoBackButton({ floating }: { floating?: boolean }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon={ChevronLeft}
+      label={t('common.back')}
+      variant={floating ? 'floating' : 'card'}
+      onPress={navigation.goBack}
+    />
+  );
+}
+
+export function CloseButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon={X}
+      label={t('common.close')}
+      variant="inset"
+      onPress={navigation.goBack}
+    />
   );
 }
 

@@ -1,13 +1,12 @@
-// One row of a ListCard: a title, lines under it, and something at each end.
+// One row of a ListCard: a title, subtitles, and leading and trailing content.
 
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 import { useTextFlex } from '../hooks/useLayout';
-import { space, type ColourName } from '../theme/theme';
-import { Icon } from './Icon';
-import { IconTile } from './IconTile';
+import { flexRow, space, wrappingRow, type ColourName } from '../theme/theme';
+import { Icon, IconTile } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -68,12 +67,7 @@ export function ListRow({
               {title}
             </Text>
             {[subtitle, note].filter(Boolean).map((line, index) => (
-              <Text
-                key={index}
-                variant="secondary"
-                colour="muted"
-                numberOfLines={maxLines}
-              >
+              <Text key={index} variant="secondary" numberOfLines={maxLines}>
                 {line}
               </Text>
             ))}
@@ -88,15 +82,9 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-  },
+  row: { ...wrappingRow, justifyContent: 'flex-end' },
   body: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    ...flexRow,
     gap: space.md,
     minHeight: 50,
     paddingHorizontal: space.lg,
@@ -104,9 +92,7 @@ const styles = StyleSheet.create({
   },
   middle: {
     flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
+    ...wrappingRow,
     columnGap: space.md,
     rowGap: space.xs,
   },

@@ -22,12 +22,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../theme/createStyles';
 import { heights, radius, space } from '../theme/theme';
 import { FooterBar } from './FooterBar';
-import { GoBackButton } from './GoBackButton';
+import { GoBackButton } from './IconButton';
 import { OfflineBanner } from './OfflineBanner';
 import { SceneMap, type Scene } from './SceneMap';
 
 const HANDLE_HEIGHT = 24;
-/** The map keeps this much, unless that leaves the sheet under its share. */
+/** The map's minimum height, unless the sheet would get under SHEET_SHARE. */
 const MAP_HEIGHT = 250;
 const SHEET_SHARE = 0.58;
 
@@ -35,7 +35,7 @@ interface Props extends PropsWithChildren {
   scene: Omit<Scene, 'covered'>;
   header: ReactNode;
   footer?: ReactNode;
-  /** A floating button across from the way back. */
+  /** A floating button at the top right. */
   mapAction?: ReactNode;
 }
 
@@ -90,7 +90,7 @@ export function MapSheet({
           <View style={styles.mapAction}>{mapAction}</View>
         </View>
         <BottomSheet
-          // Under another screen it may have no height, and loses its place.
+          // Remounts, since at zero height (when covered) it loses its place.
           key={mapAreaHeight === 0 ? 'hidden' : 'shown'}
           index={collapsed ? 0 : 1}
           snapPoints={snapPoints}

@@ -7,9 +7,17 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
+import { errorText } from '../helpers/errors';
 import { useTextFlex } from '../hooks/useLayout';
 import { useScreenReaderAlert } from '../hooks/useScreenReaderAlert';
-import { radius, space, tones, type Tone } from '../theme/theme';
+import {
+  flexRow,
+  radius,
+  space,
+  tones,
+  wrappingRow,
+  type Tone,
+} from '../theme/theme';
 import { Button, type Action } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -22,7 +30,7 @@ const ICONS: Record<Tone, LucideIcon> = {
   bad: CircleAlert,
 };
 
-/** A longer one takes the full width, above its action. */
+/** A longer message takes the full width, and its action goes below. */
 const LONG_MESSAGE = 60;
 
 export interface NoticeProps {
@@ -33,9 +41,9 @@ export interface NoticeProps {
 }
 
 interface Props extends NoticeProps, Pick<ViewProps, 'style'> {
-  /** A screen reader speaks it at once. Failures always are. */
+  /** Has a screen reader speak it at once. The default for errors. */
   announced?: boolean;
-  /** Without the box, which among tinted buttons would pass for one more. */
+  /** No background, for use beside tinted buttons, which it would resemble. */
   bare?: boolean;
 }
 
@@ -71,20 +79,15 @@ export function Notice({
   );
 }
 
+/** Why a call failed. Renders nothing without an error. */
+export function ErrorNotice({ error, bare }: { error: unknown; bare?: true }) {
+  if (!error) return null;
+  return <Notice tone="bad" bare={bare} message={errorText(error)} />;
+}
+
 const styles = StyleSheet.create({
-  box: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    borderRadius: radius.md,
-  },
-  message: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    padding: space.md,
-  },
+  box: { ...wrappingRow, justifyContent: 'flex-end', borderRadius: radius.md },
+  message: { ...flexRow, gap: 10, padding: space.md },
   bare: { paddingHorizontal: 0, paddingVertical: space.xs },
   text: { flex: 1, minWidth: 0, fontSize: 14, lineHeight: 20 },
 });

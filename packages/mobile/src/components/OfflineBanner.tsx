@@ -4,16 +4,15 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useToday } from '../hooks/useClock';
 import { useFormat } from '../hooks/useFormat';
 import { useStaleness } from '../hooks/useStaleness';
 import { createStyles } from '../theme/createStyles';
-import { radius, space } from '../theme/theme';
+import { flexRow, radius, space } from '../theme/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 const ICONS = { offline: WifiOff, connecting: RefreshCw };
-/** Any more, and on a small phone it wraps and hides the map's pins. */
+/** With larger text it wraps and hides the map's pins on a small phone. */
 const MAX_FLOATING_SCALE = 1.15;
 
 interface Props {
@@ -27,7 +26,6 @@ export function OfflineBanner({ updatedAt, floating }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
-  const today = useToday();
   const staleness = useStaleness(updatedAt);
   if (!staleness) return null;
   const { cause, syncedAt } = staleness;
@@ -37,7 +35,7 @@ export function OfflineBanner({ updatedAt, floating }: Props) {
     if (!syncedAt) return state;
     const date = format.dateOf(syncedAt);
     const time = format.time(syncedAt);
-    return date === today
+    return date === format.today
       ? t('common.updatedAt', { state, time })
       : t('common.updatedOn', { state, time, day: format.day(date) });
   }
@@ -63,8 +61,7 @@ export function OfflineBanner({ updatedAt, floating }: Props) {
 
 const useStyles = createStyles(colours => ({
   banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    ...flexRow,
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: space.lg,

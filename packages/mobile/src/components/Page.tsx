@@ -1,4 +1,4 @@
-// The ground of a screen, clear of the status bar and the keyboard.
+// A screen's background, which avoids the status bar and the keyboard.
 
 import type { PropsWithChildren } from 'react';
 import { KeyboardAvoidingView } from 'react-native';

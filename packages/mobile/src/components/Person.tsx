@@ -1,4 +1,4 @@
-// Someone's initials and name, with quiet lines under it.
+// A person's initials and name, with details below.
 
 import { View } from 'react-native';
 import { useTextFlex } from '../hooks/useLayout';
@@ -47,7 +47,7 @@ export function Person({ name, lines, size = 'regular' }: Props) {
           {name}
         </Text>
         {lines.map(line => (
-          <Text key={line} variant="secondary" colour="muted">
+          <Text key={line} variant="secondary">
             {line}
           </Text>
         ))}

@@ -1,9 +1,9 @@
-// A short status on a tinted ground.
+// A short status on a tinted background.
 
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
-import { radius, space, tones, type Tone } from '../theme/theme';
+import { flexRow, radius, space, tones, type Tone } from '../theme/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -33,8 +33,7 @@ export function Pill({ label, tone = 'neutral', icon, dot }: Props) {
 
 const styles = StyleSheet.create({
   pill: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    ...flexRow,
     gap: space.xs,
     maxWidth: '100%',
     paddingHorizontal: 10,

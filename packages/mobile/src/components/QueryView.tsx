@@ -1,4 +1,4 @@
-// Shows a query's data, however old. Without any: a skeleton, or what failed.
+// Shows a query's data, even if stale. Without data: a skeleton or the error.
 
 import type { UseQueryResult } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -10,7 +10,7 @@ import { isNoConnection } from '@shiftline/shared/client/apiError';
 import { useTheme } from '../context/ThemeContext';
 import { errorText } from '../helpers/errors';
 import { createStyles } from '../theme/createStyles';
-import { radius, space } from '../theme/theme';
+import { flexRow, radius, space } from '../theme/theme';
 import { EmptyState } from './EmptyState';
 import { ListCard } from './ListCard';
 
@@ -43,6 +43,22 @@ export function QueryView<Data>({ query, children }: Props<Data>) {
   );
 }
 
+/** Combines queries into one that has data once all of them do. */
+export function combineQueries<Data extends object>(queries: {
+  [Name in keyof Data]: Loadable<Data[Name]>;
+}): Loadable<Data> {
+  const entries = Object.entries<Loadable<unknown>>(queries);
+  const waiting = entries.filter(([, query]) => query.data === undefined);
+  const data = Object.fromEntries(
+    entries.map(([name, query]) => [name, query.data])
+  );
+  return {
+    data: waiting.length === 0 ? (data as Data) : undefined,
+    error: waiting.map(([, query]) => query.error).find(Boolean) ?? null,
+    refetch: () => Promise.all(entries.map(([, query]) => query.refetch())),
+  };
+}
+
 function Skeleton() {
   const { t } = useTranslation();
   const { colours } = useTheme();
@@ -68,8 +84,7 @@ function Skeleton() {
 
 const useStyles = createStyles(colours => ({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    ...flexRow,
     gap: space.md,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,

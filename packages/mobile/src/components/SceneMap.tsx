@@ -25,7 +25,7 @@ export function SceneMap(scene: Scene) {
     <View style={[styles.blank, { paddingTop: top, paddingBottom: bottom }]}>
       <Icon icon={MapIcon} size={28} colour="muted" />
       <TextScaling value="limited">
-        <Text variant="secondary" colour="muted" centred>
+        <Text variant="secondary" centred>
           {t('common.noMap')}
         </Text>
       </TextScaling>

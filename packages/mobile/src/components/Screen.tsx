@@ -1,5 +1,4 @@
-// The frame of a signed-in screen: offline banner, header, scrolling content
-// that pulls to refresh, and a footer.
+// A signed-in screen: offline banner, header, scrolling content and footer.
 
 import {
   useState,
@@ -16,14 +15,14 @@ import {
 import { useTheme } from '../context/ThemeContext';
 import { useBottomInset } from '../hooks/useLayout';
 import { createStyles } from '../theme/createStyles';
-import { space } from '../theme/theme';
+import { flexRow, space } from '../theme/theme';
 import { FooterBar } from './FooterBar';
-import { GoBackButton } from './GoBackButton';
+import { GoBackButton } from './IconButton';
 import { OfflineBanner } from './OfflineBanner';
 import { Page } from './Page';
 import { Text, TextScaling } from './Text';
 
-/** The header never scrolls away, and any larger a greeting would wrap. */
+/** Limited because the header is fixed, and a larger greeting would wrap. */
 const MAX_TITLE_SCALE = 1.15;
 
 interface Props extends ScreenHeaderProps, PropsWithChildren {
@@ -68,7 +67,7 @@ export function Screen({
       </TextScaling>
       <ScrollView
         tabIndex={0}
-        // With any more, a phone may drop the event where scrolling ends.
+        // Above 16, Android may drop the last scroll event.
         scrollEventThrottle={16}
         {...scroll}
         onScroll={event => {
@@ -101,7 +100,7 @@ export function Screen({
 
 interface ScreenHeaderProps {
   title: string;
-  /** A quiet line above the title. */
+  /** Small text above the title. */
   eyebrow?: string;
   back?: boolean;
   action?: ReactNode;
@@ -114,7 +113,7 @@ function ScreenHeader({ title, eyebrow, back, action }: ScreenHeaderProps) {
       {back && <GoBackButton />}
       <View style={[styles.titles, !back && styles.large]}>
         {eyebrow ? (
-          <Text variant="secondary" colour="muted" numberOfLines={2}>
+          <Text variant="secondary" numberOfLines={2}>
             {eyebrow}
           </Text>
         ) : null}
@@ -142,7 +141,7 @@ const useStyles = createStyles(colours => ({
   },
   divided: { borderBottomColor: colours.line },
   content: { flexGrow: 1, gap: space.md, paddingHorizontal: space.lg },
-  header: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  header: { ...flexRow, gap: space.md },
   titles: { flex: 1 },
   // Titles stay level from tab to tab, with or without an eyebrow.
   large: { minHeight: 54, justifyContent: 'flex-end' },

@@ -3,7 +3,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 import { createStyles } from '../theme/createStyles';
-import { heights, radius, space } from '../theme/theme';
+import { flexRow, heights, radius, space } from '../theme/theme';
 import { Icon } from './Icon';
 import { Text, TextScaling } from './Text';
 import { Touchable } from './Touchable';
@@ -61,8 +61,7 @@ const useStyles = createStyles(colours => ({
   target: { flex: 1, minHeight: heights.compact, padding: 3 },
   segment: {
     flexGrow: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
+    ...flexRow,
     justifyContent: 'center',
     gap: 6,
     padding: space.xs,

@@ -1,4 +1,4 @@
-// Three figures in a row, each with its label.
+// A row of numbers, each with its label.
 
 import { StyleSheet, View } from 'react-native';
 import { space } from '../theme/theme';
@@ -25,7 +25,7 @@ export function StatsRow({ stats }: Props) {
             <Text variant="heading" centred tabular>
               {value}
             </Text>
-            <Text variant="secondary" colour="muted" centred>
+            <Text variant="secondary" centred>
               {label}
             </Text>
           </TextScaling>

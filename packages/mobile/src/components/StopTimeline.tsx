@@ -1,8 +1,8 @@
-// A route's stops in order on a line, filled in as far as the bus has come.
+// A route's stops on a vertical line, filled in up to the bus.
 
 import { View } from 'react-native';
 import { createStyles } from '../theme/createStyles';
-import { heights, radius, space } from '../theme/theme';
+import { flexRow, heights, radius, space } from '../theme/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -14,7 +14,7 @@ export interface TimelineStop {
   value?: string;
   passed?: boolean;
   highlighted?: boolean;
-  /** Makes the stop a choice, of which the highlighted one is chosen. */
+  /** Makes the row a radio button, checked when highlighted. */
   onPress?: () => void;
 }
 
@@ -71,11 +71,7 @@ function TimelineRow({ stop, previous, isLast }: RowProps) {
         <Text variant={highlighted ? 'strong' : 'body'} colour={colour}>
           {name}
         </Text>
-        {note ? (
-          <Text variant="secondary" colour="muted">
-            {note}
-          </Text>
-        ) : null}
+        {note ? <Text variant="secondary">{note}</Text> : null}
       </View>
       <Text variant="strong" colour={colour} tabular>
         {value}
@@ -86,8 +82,7 @@ function TimelineRow({ stop, previous, isLast }: RowProps) {
 
 const useStyles = createStyles(colours => ({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    ...flexRow,
     gap: space.md,
     paddingHorizontal: 10,
     borderRadius: radius.md,

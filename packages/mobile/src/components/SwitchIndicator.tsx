@@ -1,4 +1,4 @@
-// The picture of a switch, for a row that is the control as a whole.
+// Looks like a switch but takes no taps: the row around it is the control.
 
 import { View } from 'react-native';
 import { createStyles } from '../theme/createStyles';

@@ -1,4 +1,4 @@
-// All text: a step of the type scale in a colour of the theme.
+// All text: a variant of the type scale in a theme colour.
 
 import { createContext, useContext } from 'react';
 import {
@@ -12,7 +12,7 @@ import { typeScale, type ColourName } from '../theme/theme';
 
 type TextVariant = keyof typeof typeScale;
 
-/** Large type is legible already, and doubled it wouldn't fit a line. */
+/** Large variants scale less, or they wouldn't fit on a line. */
 const MAX_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
   display: 1.3,
   title: 1.4,
@@ -21,24 +21,25 @@ const MAX_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
 
 const MAX_SCALE = { full: 2, limited: 1.4 };
 
-/** `limited` goes around text that can neither scroll nor wrap out of the way. */
+/** Wrap text that can't scroll or wrap in `limited`, to cap its scaling. */
 export const TextScaling = createContext<keyof typeof MAX_SCALE>('full');
 
-/** How much body text is enlarged at this place. */
+/** The user's font scale, capped by the nearest TextScaling. */
 export const useTextScale = (): number =>
   Math.min(useWindowDimensions().fontScale, MAX_SCALE[useContext(TextScaling)]);
 
 interface Props extends TextProps {
   variant?: TextVariant;
+  /** Defaults to `muted` for secondary text, and to `text` otherwise. */
   colour?: ColourName;
   centred?: boolean;
-  /** Figures of one width, for times and counts that line up or tick. */
+  /** Fixed-width digits, for times and counts that align or change. */
   tabular?: boolean;
 }
 
 export function Text({
   variant = 'body',
-  colour = 'text',
+  colour = variant === 'secondary' ? 'muted' : 'text',
   centred,
   tabular,
   style,

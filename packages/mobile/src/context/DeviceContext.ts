@@ -1,4 +1,4 @@
-// The phone's abilities, as the entry point handed them in.
+// The device adapters that the entry point passed in.
 
 import type { Device } from '../device/types';
 import { requiredContext } from './requiredContext';

@@ -1,5 +1,4 @@
-// What goes on behind all of a driver's screens: their trips, the one that is
-// running, its location sharing, and the ticks that wait for a signal.
+// State shared by a driver's screens: trips, location sharing and the outbox.
 
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState, type PropsWithChildren } from 'react';

@@ -1,4 +1,4 @@
-// The session, once the phone's storage has said whether anyone is signed in.
+// Provides the session, after reading any saved sign-in.
 
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import type { Account } from '@shiftline/shared/contracts/me';
@@ -37,7 +37,7 @@ export function SessionProvider({ children }: PropsWithChildren) {
     };
   }, [serverUrl, secureStore]);
 
-  // A store that was locked at launch opens once the user is looking.
+  // The secure store can't be read while the phone is locked, so retry here.
   useEffect(() => {
     const current = session?.state.get();
     if (

@@ -1,4 +1,4 @@
-// The theme in force, and the user's choice of light, dark or the system's.
+// The current theme, and the user's choice of light, dark or system.
 
 import {
   createContext,
@@ -25,7 +25,7 @@ const [AppearanceContext, useAppearance] = requiredContext<{
 
 export { useAppearance };
 
-/** Holds its children to one theme, whatever the user chose. */
+/** Forces a theme on its children, whatever the user chose. */
 export function ThemeScope({
   name,
   children,

@@ -1,11 +1,11 @@
-// One brief message at a time, floating over whichever screen is open. A tap
-// puts it away.
+// Shows one toast at a time over any screen. A tap dismisses it.
 
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Notice, type NoticeProps } from '../components/Notice';
 import { TextScaling } from '../components/Text';
+import { errorText } from '../helpers/errors';
 import { radius, space, themes } from '../theme/theme';
 import { requiredContext } from './requiredContext';
 import { ThemeScope } from './ThemeContext';
@@ -19,6 +19,11 @@ const [ToastContext, useToast] =
   requiredContext<(toast: NoticeProps) => void>('toast');
 
 export { useToast };
+
+export function useErrorToast() {
+  const toast = useToast();
+  return (error: unknown) => toast({ tone: 'bad', message: errorText(error) });
+}
 
 export function ToastProvider({ children }: PropsWithChildren) {
   const insets = useSafeAreaInsets();

@@ -11,10 +11,9 @@ import { i18n } from '../i18n/i18n';
 import { themes } from '../theme/theme';
 import type { DateTimeDialogProps } from './types';
 
-/** No clocks changed on this day, so it has every time. */
 const DATE_WITHOUT_DST_CHANGE = '2024-01-10';
 
-/** The pickers deal in instants, and the app in dates and clock times. */
+/** Converts the app's date or clock time to the instant that a picker needs. */
 function pickerOptions(props: DateTimeDialogProps) {
   const { mode, value, timezone, minDate, maxDate } = props;
   const noonOn = (date: string) => instantAt(date, '12:00', timezone);
@@ -57,7 +56,7 @@ function AndroidDialog(props: DateTimeDialogProps) {
   return null;
 }
 
-/** On iOS a picker is only a view, so it stands in a sheet of ours. */
+/** The iOS picker has no dialog of its own, so it goes in a sheet. */
 function IosDialog(props: DateTimeDialogProps) {
   const { mode, scheme, labels, onDismiss } = props;
   const options = pickerOptions(props);

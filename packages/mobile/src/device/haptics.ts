@@ -1,4 +1,4 @@
-// The phone's own buzzes for success, warning and error.
+// Haptic feedback for success, warning and error.
 
 import { trigger } from 'react-native-haptic-feedback';
 import type { Haptics } from './types';

@@ -1,4 +1,4 @@
-// Keeps the screen on. The library has one switch, so the holds are counted here.
+// Keeps the screen on. The library is only on or off, so this counts holders.
 
 import {
   activateKeepAwake,

@@ -10,7 +10,7 @@ import type { LocationFault, LocationReading, LocationSource } from './types';
 
 const READ_TIMEOUT_MS = 10 * SECOND_MS;
 const RESTART_AFTER_SILENCE_MS = 20 * SECOND_MS;
-/** A reading from a phone mast would put the bus streets away. */
+/** Rejects cell-tower readings, which can be several streets off. */
 const WORST_ACCURACY_METRES = 200;
 /** Slower than this a heading is noise, and Android reports it as north. */
 const MOVING_METRES_A_SECOND = 1;
@@ -58,7 +58,7 @@ const read = (source: 'network' | 'satellites') =>
 export const location: LocationSource = {
   requestPermission: locationAccess.request,
 
-  // A rider at home is indoors, where Wi-Fi answers and satellites don't.
+  // Network first: a rider at home is indoors, where GPS often fails.
   async readOnce() {
     const result = await read('network');
     return result === 'unavailable' ? read('satellites') : result;
@@ -75,8 +75,8 @@ export const location: LocationSource = {
       watchId = undefined;
     }
 
-    // A watch dies without a word: on Android if location was off when it
-    // began, and on iOS after any single read.
+    // A watch can stop silently: on Android if location was off when it began,
+    // and on iOS after any single read. So restart one that reports nothing.
     function scheduleRestart() {
       clearTimeout(restartTimer);
       restartTimer = setTimeout(start, RESTART_AFTER_SILENCE_MS);

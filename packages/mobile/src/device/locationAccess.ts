@@ -12,7 +12,7 @@ interface LocationAccess {
 const PRECISE = 'android.permission.ACCESS_FINE_LOCATION';
 const APPROXIMATE = 'android.permission.ACCESS_COARSE_LOCATION';
 
-/** An approximate location will do for a rider's pin, but not for a bus. */
+/** Approximate location is enough for a rider's pin, but not for a bus. */
 function androidAccess(): LocationAccess {
   let needed: typeof PRECISE | typeof APPROXIMATE = APPROXIMATE;
   return {
@@ -34,8 +34,8 @@ function androidAccess(): LocationAccess {
 function iosAccess(): LocationAccess {
   let hasStarted = false;
 
-  // The library can't be asked for the status. It does refuse a read at once
-  // when access is denied, and otherwise this one times out before any fix.
+  // The library has no permission check. A read fails at once if access is
+  // denied, and otherwise this one times out before it gets a position.
   function isNotDenied() {
     hasStarted = true;
     return new Promise<boolean>(resolve =>

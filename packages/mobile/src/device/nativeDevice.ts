@@ -1,5 +1,6 @@
-// The real phone, gathered from its adapters.
+// Builds the Device of a real phone from the native adapters.
 
+import type { BuildSettings } from '../config/buildSettings';
 import { DateTimeDialog } from './DateTimeDialog';
 import { haptics } from './haptics';
 import { keepAwake } from './keepAwake';
@@ -9,12 +10,6 @@ import { scanner } from './scanner';
 import { secureStore } from './secureStore';
 import { tray } from './tray';
 import type { Device } from './types';
-
-/** Passed in by MainActivity.kt and SceneDelegate.swift. */
-interface BuildSettings {
-  serverUrl: string;
-  hasMapsKey: boolean;
-}
 
 export const createNativeDevice = (
   { serverUrl, hasMapsKey }: BuildSettings,

@@ -1,5 +1,5 @@
-// The back camera, reading QR codes. The library lists the cameras when it is
-// first used, and at launch Android may list none: so nothing here runs early.
+// Scans QR codes with the back camera. Nothing here runs at import: the library
+// lists cameras on first use, and at launch Android may list none.
 
 import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';

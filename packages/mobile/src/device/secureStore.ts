@@ -8,8 +8,8 @@ import type { SecureStore } from './types';
 const NO_BIOMETRICS = { accessControl: 'none' } as const;
 
 /**
- * The Keychain outlives the app, and the app's own storage doesn't. A secret
- * with no receipt there was left by an earlier installation.
+ * The Keychain survives an uninstall and AsyncStorage doesn't, so a secret with
+ * no marker in AsyncStorage is from an earlier installation.
  */
 const installMarkerKey = (key: string) => `secretReceipt.${key}`;
 

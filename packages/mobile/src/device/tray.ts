@@ -19,7 +19,7 @@ type TapData = Record<string, string>;
 const handlers = new Set<(data: TapData) => void>();
 /** The tap that launches the app can be reported in two ways. */
 const tappedIds = new Set<string>();
-/** Nobody listens until the sign-in is restored. */
+/** Holds a tap until the sign-in is restored and a handler subscribes. */
 let pendingTap: TapData | null = null;
 
 function deliverTap() {

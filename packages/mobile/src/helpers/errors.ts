@@ -7,7 +7,7 @@ import {
 } from '@shiftline/shared/client/apiError';
 import { i18n } from '../i18n/i18n';
 
-/** A lapsed sign-in and a rate limit both pass. */
+/** An expired sign-in and a rate limit are temporary. */
 const RETRYABLE_STATUSES = [401, 429];
 
 export function errorText(error: unknown): string {

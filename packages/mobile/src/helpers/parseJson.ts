@@ -1,4 +1,4 @@
-// Reads JSON that may be damaged, or not ours at all.
+// Parses and validates JSON. Invalid input gives undefined.
 
 import type { z } from 'zod';
 

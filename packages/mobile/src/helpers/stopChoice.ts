@@ -37,7 +37,7 @@ export const startingStops = (
       }
     : defaultStops(route, home);
 
-/** Moves one end. The other gives way if the two would be out of order. */
+/** Sets one end, and resets the other if they would be out of order. */
 export function withStop(
   route: Route,
   { pickup, dropOff }: StopChoice,
@@ -55,7 +55,7 @@ export function withStop(
       };
 }
 
-/** Booked as it stands, a trip home would run to the end of the line. */
+/** Without a drop-off, a trip home would be booked to the last stop. */
 export const needsDropOff = (
   { direction }: Pick<Route, 'direction'>,
   { dropOff }: StopChoice

@@ -9,7 +9,7 @@ import { i18n } from '../i18n/i18n';
 /** Anything longer is a description of the bus, and may need to wrap. */
 const LONGEST_PLATE = 12;
 
-/** "North line · To work", without missing parts. No line starts with a dot. */
+/** "North line · To work". Skips empty parts, and never wraps before a dot. */
 export const dotJoin = (...parts: (string | false | null | undefined)[]) =>
   parts.filter(Boolean).join('\u00A0· ');
 

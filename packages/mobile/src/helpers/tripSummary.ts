@@ -1,5 +1,5 @@
-// As much of a trip as Trip detail shows. A booking carries this too, so a
-// booked trip opens without signal even when it isn't in the saved week.
+// The trip fields that Trip detail needs. A booking has them too, so a booked
+// trip opens offline even when the trip itself isn't cached.
 
 import type { Booking } from '@shiftline/shared/contracts/bookings';
 import type { Trip } from '@shiftline/shared/contracts/trips';

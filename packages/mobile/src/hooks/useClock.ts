@@ -1,4 +1,4 @@
-// The server's time. A component renders again only when its reading changes.
+// The server's time. A component renders only when its selected value changes.
 
 import { useMemo, useSyncExternalStore } from 'react';
 import {
@@ -13,7 +13,7 @@ import { useAccount, useApi } from '../context/SessionContext';
 const listeners = new Set<() => void>();
 let ticker: ReturnType<typeof setInterval> | undefined;
 
-/** One timer serves every reader, and runs only while there is one. */
+/** All listeners share one timer, which stops when none is left. */
 function subscribe(listener: () => void) {
   if (listeners.size === 0)
     ticker = setInterval(

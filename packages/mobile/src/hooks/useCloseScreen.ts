@@ -1,4 +1,4 @@
-// Leaves a screen whose job is done, with a word of confirmation.
+// Goes back from the current screen, optionally with a success toast.
 
 import { useNavigation } from '@react-navigation/native';
 import { useToast } from '../context/ToastContext';

@@ -1,4 +1,4 @@
-// Whether the app is in front. A system prompt over it doesn't count as leaving.
+// Whether the app is in the foreground, even behind a system prompt.
 
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';

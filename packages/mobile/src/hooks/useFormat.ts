@@ -1,7 +1,9 @@
-// Times and dates in words, always in the organisation's timezone.
+// Formats times, dates and trip names, always in the organisation's timezone.
 
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Direction } from '@shiftline/shared/contracts/fields';
+import type { Trip } from '@shiftline/shared/contracts/trips';
 import {
   daysBetween,
   localDate,
@@ -29,9 +31,10 @@ export function useFormat() {
     }
     return {
       timezone,
+      today,
       /** "05:18" */
       time: (instant: Time) => localTime(instant, timezone),
-      /** "2027-01-14", which the three below take. */
+      /** "2027-01-14" */
       dateOf,
       /** "Thu 14 Jan" */
       day: (date: string) => dateText(date),
@@ -39,8 +42,16 @@ export function useFormat() {
       longDay: (date: string) => dateText(date, 'longDay'),
       /** "Today", "Tomorrow" or "Thu 14 Jan" */
       relativeDay,
-      /** The same for an instant. */
+      /** `relativeDay` for an instant. */
       dayOf: (instant: Time) => relativeDay(dateOf(instant)),
+      /** "To work" */
+      direction: (direction: Direction) => t(`common.direction.${direction}`),
+      /** "North line · 05:00 to work" */
+      tripName: (trip: Pick<Trip, 'routeName' | 'departAt' | 'direction'>) =>
+        t(`ride.tripName.${trip.direction}`, {
+          route: trip.routeName,
+          time: localTime(trip.departAt, timezone),
+        }),
     };
   }, [t, timezone, today]);
 }

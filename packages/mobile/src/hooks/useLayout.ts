@@ -12,7 +12,7 @@ const CRAMPED_BELOW = 460;
 export const useIsShortScreen = (): boolean =>
   useWindowDimensions().height < SHORT_BELOW;
 
-/** Text is so large for the phone that a tall footer would leave a few lines. */
+/** Whether text is so large that a tall footer would hide most content. */
 export const useIsCramped = (): boolean =>
   useWindowDimensions().height / useTextScale() < CRAMPED_BELOW;
 

@@ -13,7 +13,7 @@ interface Reading {
   status?: 'locating' | LocationFault;
 }
 
-/** When to read without a further tap: at once, if agreed before, or never. */
+/** Whether to read the location on opening, without a tap. */
 type AutoLocate = 'always' | 'if_agreed' | 'never';
 
 export function useLocationOnce(autoLocate: AutoLocate) {

@@ -1,4 +1,4 @@
-// Asks for permission to notify at a moment when the user can see the point.
+// Asks once for notification permission, right after a relevant action.
 
 import { useCallback } from 'react';
 import { useDevice } from '../context/DeviceContext';

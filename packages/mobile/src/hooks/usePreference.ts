@@ -1,4 +1,4 @@
-// One of the phone's small saved values, as state.
+// A saved preference as React state.
 
 import { useCallback, useEffect, useState } from 'react';
 import {

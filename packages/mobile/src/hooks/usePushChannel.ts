@@ -48,7 +48,7 @@ export function usePushChannel(onOpen: (record: NotificationRecord) => void) {
       stopOpening();
       stopRefreshing();
       void registration.then(unregister => unregister());
-      // The next person to hold this phone shouldn't find these.
+      // After sign-out, clear the tray so that the next user doesn't see them.
       if (session.state.get().account?.id !== userId)
         void device.tray.dismiss();
     };

@@ -1,4 +1,4 @@
-// A booking's ride as it stands now, with a few words for a pill.
+// The live status of a booking's ride, with its headline and pill text.
 
 import { useTranslation } from 'react-i18next';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
@@ -35,7 +35,7 @@ export interface Ride extends RideStatus {
   /** "4 min away". Null until the trip starts. */
   label: string | null;
   tone: 'good' | 'warning' | 'neutral';
-  /** There is no bus to look for any more. */
+  /** The trip has ended or is cancelled. */
   isOver: boolean;
   /** The bus has reached the rider's destination, with them or without. */
   hasArrived: boolean;
@@ -68,7 +68,7 @@ export function useRideStatus(booking: Booking | undefined): Ride | null {
 
   const status = rideStatusOf(booking, progress, now);
   const hasArrived = status.phase === 'arrived';
-  // Whoever isn't checked in still needs to hear what to do.
+  // A rider who never checked in keeps the "Passed your stop" advice.
   if (hasArrived && booking.status !== 'attended') status.phase = 'passed';
   const textKey = textKeyOf(booking, status);
   const values = {

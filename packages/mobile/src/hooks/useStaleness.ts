@@ -1,4 +1,4 @@
-// Why what a screen shows may be out of date, and when it was last right.
+// Whether a screen's data may be stale, why, and when it was last fetched.
 
 import { useIsFetching, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
@@ -8,7 +8,7 @@ import { isKeptOffline } from '../services/userCache';
 import { useHasReached } from './useClock';
 
 const SLOW_AFTER_MS = 2 * SECOND_MS;
-/** Longer than a poll's round, so that one slow poll goes unremarked. */
+/** Longer than the poll interval, so that one slow poll shows no banner. */
 const OLD_AFTER_MS = 2 * MINUTE_MS;
 
 function useIsFetchSlow(): boolean {
@@ -34,7 +34,7 @@ function useLastSync(updatedAt?: number): number | null {
   return latest > 0 ? latest + clock.offsetMs() : null;
 }
 
-/** A silent server takes 15 s to count as offline. Until then it's `connecting`. */
+/** A call times out after 15 s. Until then a slow server is `connecting`. */
 export function useStaleness(updatedAt?: number) {
   const offline = useOffline();
   const isSlow = useIsFetchSlow();

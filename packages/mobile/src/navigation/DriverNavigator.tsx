@@ -1,8 +1,8 @@
 // A driver's screens, all inside the provider that runs their trip.
 
 import { DriverRunProvider } from '../context/DriverRunContext';
-import { DriverProfileScreen } from '../screens/account/DriverProfileScreen';
 import { PasswordScreen } from '../screens/account/PasswordScreen';
+import { DriverProfileScreen } from '../screens/account/ProfileScreen';
 import { EndTripPrompt } from '../screens/driver/EndTripPrompt';
 import { ShowQrScreen } from '../screens/driver/qr/ShowQrScreen';
 import { DriverTodayScreen } from '../screens/driver/today/DriverTodayScreen';

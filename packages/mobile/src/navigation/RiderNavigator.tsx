@@ -3,7 +3,7 @@
 import { useAccount } from '../context/SessionContext';
 import { usePendingCount } from '../hooks/queries/requests';
 import { PasswordScreen } from '../screens/account/PasswordScreen';
-import { RiderProfileScreen } from '../screens/account/RiderProfileScreen';
+import { RiderProfileScreen } from '../screens/account/ProfileScreen';
 import { SetHomeScreen } from '../screens/account/SetHomeScreen';
 import { InboxScreen } from '../screens/inbox/InboxScreen';
 import { ApprovalsScreen } from '../screens/manager/ApprovalsScreen';

@@ -1,11 +1,18 @@
-// Picks what to show from who is signed in.
+// Chooses the navigator from the session and the user's role.
 
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useMemo, type ReactNode } from 'react';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
+import type { Account } from '@shiftline/shared/contracts/me';
+import { ErrorBoundary } from '../components/ErrorBoundary';
 import { LiveProvider } from '../context/LiveContext';
-import { useAccount, useSessionState } from '../context/SessionContext';
-import { SignedInProvider } from '../context/SignedInProvider';
+import {
+  AccountContext,
+  useAccount,
+  useSessionState,
+} from '../context/SessionContext';
 import { useTheme } from '../context/ThemeContext';
+import { ToastProvider } from '../context/ToastContext';
 import { useAutoRefresh } from '../hooks/queries/autoRefresh';
 import { usePushChannel } from '../hooks/usePushChannel';
 import { CodeScreen } from '../screens/auth/CodeScreen';
@@ -13,6 +20,7 @@ import { FirstPasswordScreen } from '../screens/auth/FirstPasswordScreen';
 import { PortalLinkScreen } from '../screens/auth/PortalLinkScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { useOpenNotification } from '../screens/inbox/useOpenNotification';
+import type { UserCache } from '../services/userCache';
 import { DriverNavigator } from './DriverNavigator';
 import { RiderNavigator } from './RiderNavigator';
 import { Stack, useStackOptions } from './stack';
@@ -89,4 +97,25 @@ function ThemedNavigation({ children }: { children: ReactNode }) {
 function PushDelivery() {
   usePushChannel(useOpenNotification('tray'));
   return null;
+}
+
+interface SignedInProviderProps extends PropsWithChildren {
+  account: Account;
+  cache: UserCache;
+}
+
+/** Provides the account and its query cache. */
+function SignedInProvider({ account, cache, children }: SignedInProviderProps) {
+  return (
+    <AccountContext value={account}>
+      <PersistQueryClientProvider
+        client={cache.client}
+        persistOptions={cache.persistOptions}
+      >
+        <ErrorBoundary onRetry={() => cache.client.clear()}>
+          <ToastProvider>{children}</ToastProvider>
+        </ErrorBoundary>
+      </PersistQueryClientProvider>
+    </AccountContext>
+  );
 }

@@ -1,4 +1,4 @@
-// The tab bar, around whichever tabs a role has.
+// The bottom tab bar. Each role passes in its own tabs.
 
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import BusFront from 'lucide-react-native/icons/bus-front';
@@ -31,7 +31,7 @@ const ICONS = {
 export const Tab = createBottomTabNavigator<TabParams>();
 
 interface Props {
-  /** How many things wait behind a tab. */
+  /** The count on each tab's badge. */
   badges?: Partial<Record<keyof TabParams, number>>;
   children: ReactNode;
 }
@@ -45,7 +45,7 @@ export function TabsNavigator({ badges = {}, children }: Props) {
     .filter(isValidElement<{ name: string }>)
     .map(tab => tab.props.name);
 
-  /** VoiceOver has no role for a tab, and the library's words are English. */
+  /** VoiceOver has no tab role, and the library's label is English only. */
   const spokenName = (name: keyof TabParams) =>
     t(badges[name] ? 'common.tabWithBadge' : 'common.tabPosition', {
       name: t(`common.tabs.${name}`),

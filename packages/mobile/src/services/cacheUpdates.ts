@@ -9,8 +9,8 @@ import { tripKeys } from './queryKeys';
 
 export function refresh(client: QueryClient, ...roots: QueryKey[]) {
   for (const queryKey of roots) {
-    // react-query doesn't restart a first read or one that nothing shows, and
-    // its reply may be from before the change.
+    // Invalidating doesn't restart a first or inactive fetch, whose reply may
+    // predate the change. So invalidate those again when they finish.
     const inFlight = client.getQueryCache().findAll({
       queryKey,
       fetchStatus: 'fetching',
@@ -27,7 +27,7 @@ export function refresh(client: QueryClient, ...roots: QueryKey[]) {
   }
 }
 
-/** Query options that start a record from its copy in a list, as stale as that. */
+/** Query options that take initial data, and its age, from a cached list. */
 export function initialDataFromList<Item extends { id: string }>(
   client: QueryClient,
   listKey: QueryKey,
@@ -50,7 +50,7 @@ function replaceInList<Item>(
   client.setQueryData<Item[]>(queryKey, list =>
     list?.map(cached => (cached[idField] === item[idField] ? item : cached))
   );
-  // A read that is under way began earlier, and would bring the old item back.
+  // A fetch in flight started earlier, and would bring the old item back.
   void client.invalidateQueries({ queryKey, fetchStatus: 'fetching' });
 }
 

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { idSchema, instantSchema } from '@shiftline/shared/contracts/fields';
 import { isFinalRefusal } from '../helpers/errors';
 import { parseJson } from '../helpers/parseJson';
-import { createStore, type Store } from './store';
+import { createStore } from './store';
 
 const RETRY_AFTER_MS = 10_000;
 
@@ -24,28 +24,14 @@ const actionSchema = z.discriminatedUnion('kind', [
 export type DriverAction = z.infer<typeof actionSchema>;
 
 interface Options {
-  /** What they leave unsent waits for their own next sign-in. */
+  /** Each driver has their own outbox, which survives signing out. */
   driverId: string;
   send(action: DriverAction): Promise<void>;
-  /** The server said no, so the action is dropped. */
+  /** The server refused the action, so it is dropped. */
   onRefused(action: DriverAction, reason: string): void;
 }
 
-interface DriverOutbox {
-  /** Oldest first. Null until the saved ones have been read. */
-  unsent: Store<readonly DriverAction[] | null>;
-  /** Sends until the returned function is called. */
-  open(): () => void;
-  add(action: DriverAction): Promise<void>;
-  /** Resolves to whether everything has left. */
-  flush(): Promise<boolean>;
-}
-
-export function createDriverOutbox({
-  driverId,
-  send,
-  onRefused,
-}: Options): DriverOutbox {
+export function createDriverOutbox({ driverId, send, onRefused }: Options) {
   const key = `outbox:${driverId}`;
   const unsent = createStore<readonly DriverAction[] | null>(null);
   const waiting = () => unsent.get() ?? [];
@@ -99,8 +85,11 @@ export function createDriverOutbox({
   const flush = () => (sending ??= sendAll());
 
   return {
+    /** Oldest first. Null until the saved ones have been read. */
     unsent,
+    /** Resolves to whether everything was sent. */
     flush,
+    /** Sends until the returned function is called. */
     open() {
       isOpen = true;
       void flush();
@@ -109,7 +98,7 @@ export function createDriverOutbox({
         clearTimeout(retry);
       };
     },
-    async add(action) {
+    async add(action: DriverAction) {
       await restored;
       save([...waiting(), action]);
       void flush();

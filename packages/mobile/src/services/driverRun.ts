@@ -1,4 +1,4 @@
-// Joins a driver's location sharing and outbox to the server and the cache.
+// Connects a driver's location sharing and outbox to the API and the cache.
 
 import type { QueryClient } from '@tanstack/react-query';
 import type { ApiClient } from '@shiftline/shared/client/apiClient';

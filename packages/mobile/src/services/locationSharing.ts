@@ -5,7 +5,7 @@ import type { ServerClock } from '@shiftline/shared/client/serverClock';
 import type { Fix } from '@shiftline/shared/contracts/tracking';
 import type { Device, Unsubscribe } from '../device/types';
 import type { PositionSender } from './positionSender';
-import { createStore, type Store } from './store';
+import { createStore } from './store';
 import { watchFixes } from './watchFixes';
 
 const PAUSE_NOTICE_ID = 'sharing-paused';
@@ -18,7 +18,7 @@ interface Options {
   clock: ServerClock;
   sender: PositionSender;
   pauseNotice: { title: string; body: string };
-  /** A fix found no signal, and waits for one. */
+  /** A fix couldn't be sent, and is queued. */
   onUnsent(tripId: string, fix: Fix): void;
   /** The server no longer takes this driver's positions for the trip. */
   onRefused(): void;
@@ -30,13 +30,6 @@ interface Conditions {
   isForeground: boolean;
 }
 
-interface LocationSharing {
-  state: Store<SharingState>;
-  update(conditions: Conditions): void;
-  /** Prompts if the system still allows it, then tries the watch anew. */
-  askPermission(): Promise<boolean>;
-}
-
 export function createLocationSharing({
   device: { location, keepAwake, tray },
   clock,
@@ -44,7 +37,7 @@ export function createLocationSharing({
   pauseNotice,
   onUnsent,
   onRefused,
-}: Options): LocationSharing {
+}: Options) {
   const state = createStore<SharingState>('off');
   let conditions: Conditions = { tripId: null, isForeground: true };
   let refused = false;
@@ -109,8 +102,9 @@ export function createLocationSharing({
 
   return {
     state,
+    /** Prompts if the system still allows it, then restarts the watch. */
     askPermission,
-    update(next) {
+    update(next: Conditions) {
       const { tripId, isForeground } = conditions;
       if (next.tripId === tripId && next.isForeground === isForeground) return;
       conditions = next;

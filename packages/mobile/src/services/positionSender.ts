@@ -1,4 +1,4 @@
-// Posts the bus's fixes. Those that find no signal wait, and go with the next.
+// Posts the bus's fixes. Those that fail are queued and sent with the next.
 
 import type { ApiClient } from '@shiftline/shared/client/apiClient';
 import {
@@ -19,7 +19,7 @@ type SendOutcome = 'sent' | 'kept' | 'refused';
 
 export interface PositionSender {
   add(tripId: string, fix: Fix): void;
-  /** Sends all that waits, oldest first. Callers share a send in flight. */
+  /** Sends the queue, oldest first. Concurrent callers share one send. */
   flush(): Promise<SendOutcome>;
 }
 

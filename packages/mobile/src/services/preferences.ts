@@ -1,5 +1,5 @@
-// Small values that belong to the phone and outlive a sign-in. Each has a
-// default, so storage that fails costs nothing but the memory of it.
+// Small values saved on the phone, which survive signing out. Each has a
+// default, so storage errors are ignored.
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 

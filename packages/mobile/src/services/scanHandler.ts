@@ -1,5 +1,4 @@
-// Stands between the camera, which reports a code many times a second, and the
-// server, which is asked about each code once.
+// Sends each scanned code once, though the camera reports it on every frame.
 
 import {
   qrPayloadSchema,
@@ -18,7 +17,7 @@ export type ScanResult =
   /** Some other QR code, such as a Wi-Fi password. */
   | { kind: 'foreign' }
   | { kind: 'refused'; code: string; reason: string; tripId: string }
-  /** The server gave no verdict, so the same code is worth another try. */
+  /** The call failed, so the same code may be tried again. */
   | { kind: 'failed'; error: unknown };
 
 interface Options {
@@ -26,13 +25,7 @@ interface Options {
   onResult(result: ScanResult): void;
 }
 
-interface ScanHandler {
-  onCode(text: string): Promise<void>;
-  /** Lets codes that were already tried through again. */
-  reset(): void;
-}
-
-export function createScanHandler({ checkIn, onResult }: Options): ScanHandler {
+export function createScanHandler({ checkIn, onResult }: Options) {
   const tried = new Map<string, { seenAt: number; result: ScanResult }>();
   let isLocked = false;
 
@@ -50,8 +43,9 @@ export function createScanHandler({ checkIn, onResult }: Options): ScanHandler {
   }
 
   return {
+    /** Allows codes that were already tried again. */
     reset: () => tried.clear(),
-    async onCode(text) {
+    async onCode(text: string) {
       const earlier = tried.get(text);
       if (earlier) {
         const stayedInView = Date.now() - earlier.seenAt < OUT_OF_VIEW_MS;

@@ -1,5 +1,5 @@
-// Who is signed in, and the API client that speaks for them. Tokens live in
-// memory; only the user or the server's explicit refusal ends a sign-in.
+// Who is signed in, and their API client. The access token is only in memory. A
+// sign-in ends only by signing out or by the server's explicit refusal.
 
 import { createApiClient } from '@shiftline/shared/client/apiClient';
 import { noConnection } from '@shiftline/shared/client/apiError';
@@ -67,7 +67,7 @@ export async function openSession({
   async function renew(): Promise<void> {
     if (!signedIn) throw noConnection();
     const { refreshToken } = signedIn;
-    // An answer about an earlier sign-in must neither revive it nor end this one.
+    // Ignore the reply if the user has signed out or in again since.
     const tokens = await api
       .call(authApi.refresh, { body: { refreshToken } })
       .finally(() => {
@@ -89,7 +89,7 @@ export async function openSession({
     if (current.account) current.cache.erase();
   }
 
-  /** Without a signal the token is still forgotten here, and expires there. */
+  /** If this fails, the token still expires on the server. */
   function revoke(refreshToken: string) {
     api.call(authApi.signOut, { body: { refreshToken } }).catch(() => null);
   }

@@ -1,5 +1,5 @@
-// Keeps the sign-in in the phone's secure store, which fails while an Android
-// phone is locked. So a write is tried until it holds, and nobody waits for it.
+// Saves the sign-in in the secure store. That fails while an Android phone is
+// locked, so writes are retried in the background.
 
 import type { Account } from '@shiftline/shared/contracts/me';
 import type { SecureStore } from '../device/types';

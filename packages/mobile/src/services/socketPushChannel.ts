@@ -1,4 +1,4 @@
-// The release build's PushChannel: our own socket says when there is news.
+// The release build's PushChannel, triggered by events on the live socket.
 
 import { AppState } from 'react-native';
 import type { PushChannel, PushChannelParts } from '../device/types';

@@ -1,5 +1,5 @@
-// A PushChannel that fetches what no phone has shown, puts it in the tray and
-// acknowledges it. Its maker says when to look.
+// A PushChannel that fetches unacknowledged notifications, shows them in the
+// tray and acknowledges them. The caller decides when to check.
 
 import { ApiError } from '@shiftline/shared/client/apiError';
 import {
@@ -36,7 +36,7 @@ function createDelivery(
     if (isStopped || shown.has(id)) return;
     if (!arrived.has(id)) onArrival(record);
     arrived.add(id);
-    // The notice carries its record, so a tap needs no network to find its way.
+    // The record is stored in the tray notice, so that a tap works offline.
     const data = { record: JSON.stringify(record) };
     if (await tray.show({ id, ...describe(record), data })) shown.add(id);
   }
@@ -66,7 +66,7 @@ function createDelivery(
     if (!isStopped) retry = setTimeout(check, RETRY_AFTER_MS);
   }
 
-  /** One round runs at a time, and a burst of calls adds only one more. */
+  /** One check runs at a time, and a burst of calls queues only one more. */
   function check() {
     if (isQueued) return;
     isQueued = true;

@@ -9,7 +9,7 @@ import type {
 } from '@tanstack/react-query-persist-client';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@shiftline/shared/rules/time';
 
-/** Raise it when saved data no longer fits the screens. */
+/** Raise it to discard saved data whose shape has changed. */
 const CACHE_VERSION = '1';
 const KEPT_FOR_MS = 45 * DAY_MS;
 

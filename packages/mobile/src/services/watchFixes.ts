@@ -19,7 +19,7 @@ interface FixHandlers {
   onFault(fault: LocationFault): void;
 }
 
-/** A receiver may go by satellite time while the phone's clock is wrong. */
+/** A timestamp may be GPS time or the phone's time, so try both clocks. */
 const ageOf = (takenAt: number, clock: ServerClock) =>
   Math.min(Math.abs(Date.now() - takenAt), Math.abs(clock.now() - takenAt));
 
@@ -33,7 +33,7 @@ export function watchFixes(
   let denied = false;
   let timer = setInterval(emitLatest, POSITION_INTERVAL_MS);
 
-  // A repeated fix keeps the time it was taken, so it never passes for new.
+  // A repeated fix keeps its original time, so that it isn't taken as new.
   function emitLatest() {
     if (denied) return;
     if (Date.now() - lastReadingAt > FIX_LOST_AFTER_MS) {

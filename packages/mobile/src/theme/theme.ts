@@ -1,4 +1,4 @@
-// The phone's colours, measures and type, grown from the shared tokens.
+// The phone's colours, sizes and type scale, built on the shared tokens.
 
 import type { TextStyle } from 'react-native';
 import {
@@ -30,7 +30,7 @@ const dark: Colours = {
   shadow: 'rgba(0, 0, 0, 0.45)',
 };
 
-/** What sits on the feature card, which is dark in both schemes. */
+/** The colours of the feature card, which is dark in both schemes. */
 const feature: Colours = {
   ...dark,
   page: dark.featureFrom,
@@ -66,6 +66,10 @@ export const tones = {
 export type Tone = keyof typeof tones;
 
 export const heights = { compact: 44, regular: 50, large: 60 } as const;
+
+/** Children side by side, centred vertically. */
+export const flexRow = { flexDirection: 'row', alignItems: 'center' } as const;
+export const wrappingRow = { ...flexRow, flexWrap: 'wrap' } as const;
 
 export const fonts = {
   regular: 'Inter-Regular',

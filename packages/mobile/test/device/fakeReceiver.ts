@@ -1,5 +1,5 @@
-// The native half of the geolocation library, with the habits that its
-// Objective-C and Java have. The library's own JavaScript runs on top.
+// Fakes the native half of the geolocation library, with the quirks of its
+// Objective-C and Java. The library's own JavaScript runs on top.
 
 type Callback = (value?: unknown) => void;
 type Access = 'undecided' | 'precise' | 'approximate' | 'denied';

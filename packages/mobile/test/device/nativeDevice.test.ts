@@ -1,4 +1,4 @@
-// The gathered device and its smallest adapters.
+// The native device and its smallest adapters.
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as awake from '@sayem314/react-native-keep-awake';

@@ -1,4 +1,4 @@
-// Folding a long list of stops around the ones that matter.
+// Collapsing a long list of stops around the key ones.
 
 import fc from 'fast-check';
 import { collapseBetween } from '../../src/screens/rider/tracking/collapseBetween';

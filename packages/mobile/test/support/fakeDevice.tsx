@@ -1,4 +1,4 @@
-// A phone's abilities as spies, with handles to play the outside world.
+// The device adapters as spies, with handles that simulate outside events.
 
 import { act } from '@testing-library/react-native';
 import { View } from 'react-native';

@@ -17,7 +17,7 @@ import { serveNotifications, serveRequests } from './fakeInboxRoutes';
 import { createFakeServer } from './fakeServer';
 import { berlin, createFakeSite } from './fakeSite';
 
-/** Lets the app's time run on, for the phone and the server alike. */
+/** Advances the fake time of both the phone and the server. */
 export const pass = (ms: number) =>
   act(() => jest.advanceTimersByTimeAsync(ms));
 

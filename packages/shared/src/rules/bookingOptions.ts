@@ -37,7 +37,7 @@ export const seatInShift = (
   bookings: readonly Booking[]
 ): Booking | undefined => bookingsInShift(shift, bookings).find(isActive);
 
-/** The first coming seat that was taken away, and not rebooked since. */
+/** The first upcoming seat that an admin cancelled, unless it is rebooked. */
 export const lostSeat = (
   bookings: readonly Booking[],
   now: Time

@@ -20,7 +20,7 @@ export type RidePhase =
   | 'locating'
   | 'live'
   | 'last_seen'
-  /** Moments from the rider's stop. */
+  /** The countdown to the rider's stop has reached zero. */
   | 'arriving'
   | 'at_stop'
   /** The bus left the rider's stop and they aren't checked in. */
@@ -109,7 +109,7 @@ function approachPhase(
   return estimate?.minutes === 0 ? 'arriving' : 'live';
 }
 
-/** Time to be at the stop: the bus is about five minutes away, or nearer. */
+/** Whether the bus is at most five minutes from the rider's pickup. */
 export const isBusNear = ({ phase, estimate }: RideStatus): boolean =>
   phase !== 'on_board' &&
   estimate !== null &&

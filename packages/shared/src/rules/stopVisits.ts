@@ -1,5 +1,5 @@
-// Follows a bus from stop to stop by its own fixes. The server does this far
-// better, so it serves only a driver's phone that has no signal.
+// Detects stop arrivals from the bus's own fixes. It is cruder than the
+// server's tracking, and used only while a driver's phone is offline.
 
 import type { Stop } from '../contracts/routes';
 import type { Fix, StopProgress, TripProgress } from '../contracts/tracking';
@@ -14,7 +14,7 @@ const LEFT_BEYOND_M = 200;
 export type StopVisit = Pick<TripProgress, 'tripId'> &
   Pick<StopProgress, 'stopId' | 'arrivedAt' | 'passed'>;
 
-/** Whichever of the two is further along counts. */
+/** Merges the phone's visit into the server's progress. The further wins. */
 export function withVisit(
   progress: TripProgress,
   visit: StopVisit | null | undefined
@@ -30,8 +30,8 @@ export function withVisit(
 }
 
 /**
- * A road can pass a later stop early. So stops are skipped only once the bus
- * has had half the time that the timetable allows from where it last was.
+ * The road may pass near a later stop early. So skip ahead only after half the
+ * scheduled time from the last stop reached.
  */
 function canSkipTo(stop: StopProgress, { stops }: TripProgress, fix: Fix) {
   const from = stops.filter(({ arrivedAt }) => arrivedAt).at(-1);

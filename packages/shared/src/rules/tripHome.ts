@@ -1,4 +1,4 @@
-// Finds the trip home that ends the shift a trip to work begins.
+// Suggests the trip home for the same shift as a trip to work.
 
 import type { Booking } from '../contracts/bookings';
 import type { Organisation } from '../contracts/me';
@@ -17,7 +17,7 @@ interface RiderTrips {
   now: Time;
   settings: Pick<Organisation, 'timezone' | 'bookingCutoffMin'>;
   trips: readonly Trip[];
-  /** Past ones teach how long this rider stays. */
+  /** Past bookings show how long this rider usually stays at work. */
   bookings: readonly Booking[];
 }
 
@@ -67,7 +67,7 @@ export function suggestTripHome(
   const fitting = candidates
     .filter(back => difference(back) === leastDifference)
     .filter(back => !seatInShift(back, bookings))
-    // Of two that fit equally, the later can't leave before the shift ends.
+    // On a tie prefer the later, which can't leave before the shift ends.
     .sort((a, b) => millis(b.departAt) - millis(a.departAt));
 
   return (

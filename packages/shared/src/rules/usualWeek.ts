@@ -68,7 +68,7 @@ export function proposeUsualWeek({
       )
       .map(booking => [keyOf(booking), booking])
   );
-  // A seat that was given up settles its day too; a cancelled trip doesn't.
+  // A cancelled seat isn't proposed again, unless its whole trip was cancelled.
   const decided = new Set(
     bookings.filter(({ cancelCause }) => cancelCause !== 'trip').map(keyOf)
   );

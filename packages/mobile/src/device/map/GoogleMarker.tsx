@@ -14,7 +14,7 @@ import {
 import { Text } from '../../components/Text';
 import { useTheme } from '../../context/ThemeContext';
 import { createStyles } from '../../theme/createStyles';
-import { heights, radius, space } from '../../theme/theme';
+import { flexRow, heights, radius, space } from '../../theme/theme';
 import { coordinateOf, pointAt } from './coordinates';
 
 const DRAWN_WITHIN_MS = 300;
@@ -35,8 +35,8 @@ function useShownPoint({ kind, point }: SceneMarker) {
 }
 
 /**
- * Google shows a picture of the marker's view. Taking one on every frame drains
- * the battery, so that is done only just after its look changes.
+ * Google Maps shows a snapshot of the marker's view. Taking one on every frame
+ * drains the battery, so it is taken only just after the marker changes.
  */
 function useIsRedrawing(
   native: RefObject<MapMarker | null>,
@@ -118,7 +118,7 @@ export function GoogleMarker({ marker, labelOnLeft }: Props) {
 }
 
 const useStyles = createStyles(colours => ({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: flexRow,
   flipped: { flexDirection: 'row-reverse' },
   pill: {
     maxWidth: 170,

@@ -1,4 +1,4 @@
-// Between our points and the map library's.
+// Converts between our points and the map library's coordinates.
 
 import type { LatLng, Region } from 'react-native-maps';
 import { boundsOf } from '@shiftline/shared/look/mapFocus';

@@ -31,7 +31,7 @@ function styleFor(scheme: ColourScheme) {
     paint('water', 'geometry', inks.water),
     hide('poi', 'labels'),
     hide('road', 'labels.icon'),
-    // A public bus stop would pass for one of ours.
+    // A public bus stop could be mistaken for one of ours.
     hide('transit', 'labels'),
   ];
 }

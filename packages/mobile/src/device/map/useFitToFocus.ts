@@ -7,7 +7,7 @@ import { focusKey } from '@shiftline/shared/look/mapFocus';
 import type { MapScene } from '@shiftline/shared/look/mapScene';
 import { cornersAround } from './coordinates';
 
-/** Room for a pin, which stands above its point. */
+/** Leaves room for a pin, which is drawn above its point. */
 const MARGIN = 52;
 /**
  * Android runs a frame's commands before it applies that frame's props. Sent at
@@ -15,7 +15,7 @@ const MARGIN = 52;
  */
 const FIT_DELAY_MS = 100;
 
-/** `clearHeight` is 0 until the map is ready and has a size. */
+/** `visibleHeight` is 0 until the map is ready and has a size. */
 export function useFitToFocus(
   map: RefObject<MapView | null>,
   focus: MapScene['focus'],
@@ -25,9 +25,9 @@ export function useFitToFocus(
   const hasFitted = useRef(false);
 
   const fit = useEffectEvent(() => {
-    // Android crashes when asked to fit points into no room.
+    // Android crashes when fitting points into a zero height.
     if (!focus?.length || visibleHeight <= 0) return;
-    // Whole and equal on opposite sides, or Android's camera jumps.
+    // Must be integers and equal on opposite sides, or Android's camera jumps.
     const margin = Math.min(MARGIN, Math.floor(visibleHeight / 4));
     map.current?.fitToCoordinates(cornersAround(focus), {
       edgePadding: { top: margin, bottom: margin, left: MARGIN, right: MARGIN },

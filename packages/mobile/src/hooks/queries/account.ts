@@ -7,7 +7,7 @@ import { useApi, useSession } from '../../context/SessionContext';
 import { queryKeys } from '../../services/queryKeys';
 import { createQueryClient } from '../../services/userCache';
 
-/** There is no user's cache until someone has signed in. */
+/** Signed-out mutations need a client, and there is no user cache yet. */
 const signedOutClient = createQueryClient();
 
 export const useSignIn = () =>
@@ -28,7 +28,7 @@ function useAccountChange<Input = void>(
   return useMutation({
     mutationFn,
     async onSuccess(account) {
-      // A read that left before the change would bring the old account back.
+      // A fetch that started earlier would overwrite the new account.
       await client.cancelQueries({ queryKey: queryKeys.account });
       session.updateAccount(account);
     },

@@ -1,5 +1,4 @@
-// Reads server data again whenever it may have changed: on a live event, on
-// coming to the front, and when the connection returns.
+// Refetches server data on live events, on foreground and on reconnecting.
 
 import NetInfo from '@react-native-community/netinfo';
 import {
@@ -17,15 +16,15 @@ import { refresh } from '../../services/cacheUpdates';
 import { queryKeys } from '../../services/queryKeys';
 import { useForeground } from '../useForeground';
 
-/** Where some calls fail and others pass, each round would start the next. */
+/** Prevents a refetch loop when some calls fail and others succeed. */
 const MIN_REFRESH_GAP_MS = 5 * SECOND_MS;
 
-// Our own calls show whether the server answers, so no other host is asked.
+// API calls show whether the server is reachable, so skip NetInfo's own probe.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
 const { bookings, notifications, requests, trips } = queryKeys;
 
-/** What seldom changes isn't read twice in one start. */
+/** Events may have been missed. Skips rarely changing data that just loaded. */
 function refreshAfterConnect(client: QueryClient) {
   refresh(client, trips, bookings, requests, notifications);
   void client.invalidateQueries(
@@ -82,7 +81,7 @@ function useRefreshOnReturn() {
   }, [client, reachable]);
 }
 
-/** While offline this is also the call that notices the server is back. */
+/** While offline, this poll also detects that the server is back. */
 function useRefreshedAccount() {
   const session = useSession();
   const offline = useOffline();

@@ -36,7 +36,7 @@ export function useBookings() {
   });
 }
 
-/** Shows a booking from a reply at once, ahead of the next read. */
+/** Puts a booking into the cached list, without waiting for a refetch. */
 export function useStoreBooking() {
   const client = useQueryClient();
   return useCallback(
@@ -69,7 +69,7 @@ export function useHistory(month: string) {
   return useQuery({ ...historyQuery(useApi(), month), subscribed });
 }
 
-/** Whichever months are on the phone already. It makes no call. */
+/** The months of history that are already cached. Fetches nothing. */
 export const useCachedHistory = (): Booking[] =>
   useQueryClient()
     .getQueriesData<Booking[]>({ queryKey: HISTORY_KEY })
@@ -95,7 +95,7 @@ function useSeatMutation<Input, Reply>(
       haptics.buzz('success');
       void askForNotifications();
     },
-    // After a failure too: the trip filled up, or only the reply was lost.
+    // Also after a failure: the trip may be full, or only the reply was lost.
     onSettled() {
       void client.invalidateQueries({ queryKey: queryKeys.trips });
       void client.invalidateQueries({ queryKey: queryKeys.bookings });
@@ -103,7 +103,7 @@ function useSeatMutation<Input, Reply>(
   });
 }
 
-/** With `held`, that seat moves in one step, and stays if it can't. */
+/** With `held`, moves that booking. If the move fails, the booking is kept. */
 export function useBookSeat() {
   const api = useApi();
   return useSeatMutation(

@@ -40,7 +40,7 @@ export function useBoardingCode(id: string): BoardingCode {
   const isForeground = useForeground();
   const nowS = useNow() / SECOND_MS;
   const { data, error, refetch, isFetchedAfterMount } = useQuery({
-    // Outside the trips' root, so that a change of seats leaves the code alone.
+    // Not under the trips key, so that a seat change doesn't refetch the code.
     queryKey: ['boardingCode', id],
     queryFn: () => api.call(boardingApi.qr, { params: { id } }),
     refetchInterval: false,
@@ -88,7 +88,7 @@ export function useScanToCheckIn() {
 
   return {
     result,
-    /** Tells a result from an equal one before it. */
+    /** Changes with each result, even when it repeats the previous one. */
     resultCount,
     onCode: handler.onCode,
     tryAgain() {

@@ -11,8 +11,7 @@ import {
 import { millis, SECOND_MS } from '@shiftline/shared/rules/time';
 import { useDriverRun } from '../../context/DriverRunContext';
 import { useApi, useOffline } from '../../context/SessionContext';
-import { useToast } from '../../context/ToastContext';
-import { errorText } from '../../helpers/errors';
+import { useErrorToast } from '../../context/ToastContext';
 import { storeDriverTrip } from '../../services/cacheUpdates';
 import { queryKeys, tripKeys } from '../../services/queryKeys';
 import { useClockValue } from '../useClock';
@@ -40,7 +39,7 @@ export function useStartTrip() {
   const api = useApi();
   const client = useQueryClient();
   const navigation = useNavigation();
-  const toast = useToast();
+  const showError = useErrorToast();
   const askForNotifications = useNotificationPrompt();
   const { outbox, askForLocation } = useDriverRun();
 
@@ -57,7 +56,7 @@ export function useStartTrip() {
       navigation.navigate('DriverTrip', { tripId: trip.id });
     },
     onError(error) {
-      toast({ tone: 'bad', message: errorText(error) });
+      showError(error);
       void client.invalidateQueries({ queryKey: tripKeys.driven });
     },
   });

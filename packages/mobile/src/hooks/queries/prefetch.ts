@@ -1,5 +1,5 @@
-// Keeps the week's trips, this month's history and the route of every booking
-// on the phone, so that they are there without signal even if never opened.
+// Prefetches the week's trips, this month's history and the route of every
+// booking, so that they are available offline.
 
 import { useQueries, useQuery } from '@tanstack/react-query';
 import { MINUTE_MS } from '@shiftline/shared/rules/time';
@@ -10,7 +10,7 @@ import { weekTripsQuery } from './trips';
 
 const REFETCH_AFTER_MS = 10 * MINUTE_MS;
 
-// Nobody is looking, so an event doesn't replace a copy that is still recent.
+// This data isn't on screen, so events don't refetch a recent copy.
 const PREFETCH_OPTIONS = {
   enabled: ({ state }: { state: { dataUpdatedAt: number } }) =>
     Math.abs(Date.now() - state.dataUpdatedAt) > REFETCH_AFTER_MS,

@@ -19,7 +19,6 @@ import { useApi } from '../../context/SessionContext';
 import { KEPT_OFFLINE, queryKeys } from '../../services/queryKeys';
 
 const MINE_KEY = [...queryKeys.requests, 'mine'];
-
 const TO_REVIEW_KEY = [...queryKeys.requests, 'to-review'];
 
 export function useMyRequests() {
@@ -45,14 +44,14 @@ export function useRequestOutlook(journey: Journey | undefined) {
   }).data;
 }
 
-/** Shows a request from a reply at once, ahead of the next read. */
+/** Puts a request into the cached list, without waiting for a refetch. */
 function useStoreRequest() {
   const client = useQueryClient();
   return (request: ExtraRequest | undefined) => {
     if (request)
       client.setQueryData<ExtraRequest[]>(MINE_KEY, (list = []) =>
         list.some(({ id }) => id === request.id)
-          ? list.map(held => (held.id === request.id ? request : held))
+          ? list.map(cached => (cached.id === request.id ? request : cached))
           : [request, ...list]
       );
     void client.invalidateQueries({ queryKey: MINE_KEY });

@@ -12,7 +12,7 @@ import { KEPT_OFFLINE, queryKeys, tripKeys } from '../../services/queryKeys';
 
 const LIST_KEY = [...queryKeys.trips, 'list'];
 
-/** Back for a trip that runs past midnight; ahead for days without signal. */
+/** Past days cover a trip that runs past midnight; future days, offline use. */
 const DAYS_EITHER_SIDE = 2;
 
 export const weekTripsQuery = (api: ApiClient) =>
@@ -48,7 +48,7 @@ async function readAroundToday(api: ApiClient, timezone: string) {
 
   const assumed = today();
   const trips = await readAround(assumed);
-  // The reply may be the first to show that the phone's own date is wrong.
+  // The reply corrects the clock, which may change the date.
   return today() === assumed ? trips : readAround(today());
 }
 
@@ -63,7 +63,7 @@ function withUnsentEnd(trip: Trip, unsent: readonly DriverAction[]): Trip {
 export function useDriverTrips(unsent: readonly DriverAction[]) {
   const api = useApi();
   const { timezone } = useAccount().organisation;
-  // The key leaves the dates out, so that yesterday's copy serves offline.
+  // The key has no dates, so that yesterday's copy can be used offline.
   const { data, error, refetch, dataUpdatedAt } = useQuery({
     queryKey: tripKeys.driven,
     queryFn: () => readAroundToday(api, timezone),

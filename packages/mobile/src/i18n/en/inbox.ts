@@ -1,4 +1,4 @@
-// Words of the inbox. Those of the notifications are shared with their mails.
+// The inbox. The notifications' own texts are shared with the server's mails.
 
 export const inbox = {
   title: 'Inbox',

@@ -14,7 +14,6 @@ import { ListRow } from '../../components/ListRow';
 import { SceneMap } from '../../components/SceneMap';
 import { useAccount } from '../../context/SessionContext';
 import { useTheme } from '../../context/ThemeContext';
-import { errorText } from '../../helpers/errors';
 import { pointOf, routeScene } from '../../helpers/routeScene';
 import { homeOf } from '../../helpers/stopChoice';
 import { distanceText } from '../../helpers/text';
@@ -86,7 +85,7 @@ export function RemoveHomeRow() {
         confirmLabel={t('profile.home.removeConfirm')}
         destructive
         busy={remove.isPending}
-        error={remove.error && errorText(remove.error)}
+        error={remove.error}
         onConfirm={remove.mutate}
         onClose={() => setAsking(false)}
       />

@@ -15,7 +15,7 @@ import { Button } from '../../components/Button';
 import { ChoiceSheet } from '../../components/ChoiceSheet';
 import { IconButton } from '../../components/IconButton';
 import { MapSheet } from '../../components/MapSheet';
-import { Notice } from '../../components/Notice';
+import { ErrorNotice } from '../../components/Notice';
 import { PickerField } from '../../components/PickerField';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
@@ -23,7 +23,6 @@ import { Text } from '../../components/Text';
 import { useDevice } from '../../context/DeviceContext';
 import { useAccount } from '../../context/SessionContext';
 import { useTheme } from '../../context/ThemeContext';
-import { errorText } from '../../helpers/errors';
 import { pointOf, routeScene } from '../../helpers/routeScene';
 import { homeOf, type RiderHome } from '../../helpers/stopChoice';
 import { distanceText, dotJoin } from '../../helpers/text';
@@ -70,7 +69,7 @@ function HomeEditor({ route, saved }: { route: Route; saved: RiderHome }) {
     label: t('profile.home.pin'),
     onDragEnd: draft.place,
   };
-  // The camera goes to a reading, but never chases the pin under a finger.
+  // Focus on the location or the saved point, so that dragging moves no camera.
   const anchor = myLocation.point ?? saved.point;
   const nearby = anchor && nearestTo(anchor, stops);
 
@@ -104,7 +103,7 @@ function HomeEditor({ route, saved }: { route: Route; saved: RiderHome }) {
           <Text role="heading" variant="heading">
             {t('profile.home.title')}
           </Text>
-          <Text variant="secondary" colour="muted" aria-live="polite">
+          <Text variant="secondary" aria-live="polite">
             {t(`profile.home.${myLocation.status ?? 'instruction'}`, {
               context,
             })}
@@ -113,7 +112,7 @@ function HomeEditor({ route, saved }: { route: Route; saved: RiderHome }) {
       }
       footer={
         <>
-          {save.error && <Notice tone="bad" message={errorText(save.error)} />}
+          <ErrorNotice error={save.error} />
           <Button
             label={t('profile.home.save')}
             disabledReason={stop ? undefined : t('profile.home.placeFirst')}

@@ -12,7 +12,7 @@ import { useLocationOnce } from '../../hooks/useLocationOnce';
 interface Draft {
   point?: Point;
   stop?: Stop;
-  /** The rider has asked for their location since, which may never come. */
+  /** The rider tapped "Use my location": a reading replaces this draft. */
   awaitsLocation?: boolean;
 }
 
@@ -31,7 +31,7 @@ export function useHomeDraft(route: Route, saved: RiderHome) {
     stops,
     stop,
     pin: pin && pointOf(pin),
-    /** Until then the pin only waits on a stop, and is nobody's home. */
+    /** False while the pin is at its default position, which isn't saved. */
     isPlaced: Boolean(moved ?? saved.point),
     place: (point: Point) => setEdits({ point }),
     pickStop: (stopId: string) =>

@@ -1,9 +1,9 @@
-// The frame of the screens before Home: the mark, a title, and a form.
+// The layout of the sign-in screens: logo, title and form.
 
 import type { PropsWithChildren } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
-import { GoBackButton } from '../../components/GoBackButton';
+import { GoBackButton } from '../../components/IconButton';
 import { Page } from '../../components/Page';
 import { Text } from '../../components/Text';
 import { useBottomInset } from '../../hooks/useLayout';

@@ -8,10 +8,9 @@ import { StyleSheet } from 'react-native';
 import { codeSignInSchema } from '@shiftline/shared/contracts/auth';
 import { SECOND_MS } from '@shiftline/shared/rules/time';
 import { Button } from '../../components/Button';
-import { FormField } from '../../components/FormField';
-import { Notice } from '../../components/Notice';
+import { FormField } from '../../components/Field';
+import { ErrorNotice, Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
-import { errorText } from '../../helpers/errors';
 import { useRequestCode, useSignIn } from '../../hooks/queries/account';
 import { useNow } from '../../hooks/useClock';
 import type { StackProps } from '../../navigation/types';
@@ -66,7 +65,7 @@ export function CodeScreen({ route }: StackProps<'Code'>) {
         style={styles.digits}
         onChangeText={submitIfComplete}
       />
-      {failure && <Notice tone="bad" message={errorText(failure)} />}
+      <ErrorNotice error={failure} />
       {requestCode.isSuccess && (
         <Notice tone="good" announced message={t('auth.code.resent')} />
       )}
@@ -86,7 +85,7 @@ export function CodeScreen({ route }: StackProps<'Code'>) {
         busy={requestCode.isPending}
         onPress={resend}
       />
-      <Text variant="secondary" colour="muted" centred>
+      <Text variant="secondary" centred>
         {t('auth.code.help')}
       </Text>
     </AuthLayout>

@@ -1,4 +1,4 @@
-// Stands before everything else until a temporary password is replaced.
+// Blocks the app until a temporary password is replaced.
 
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';

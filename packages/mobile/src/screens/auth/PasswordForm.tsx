@@ -9,9 +9,8 @@ import {
   newPasswordSchema,
 } from '@shiftline/shared/contracts/auth';
 import { Button } from '../../components/Button';
-import { FormField } from '../../components/FormField';
-import { Notice } from '../../components/Notice';
-import { errorText } from '../../helpers/errors';
+import { FormField } from '../../components/Field';
+import { ErrorNotice } from '../../components/Notice';
 import { useSetPassword } from '../../hooks/queries/account';
 
 export function PasswordForm({ onSaved }: { onSaved?: () => void }) {
@@ -40,7 +39,7 @@ export function PasswordForm({ onSaved }: { onSaved?: () => void }) {
         enterKeyHint="done"
         onSubmitEditing={() => submit()}
       />
-      {save.error && <Notice tone="bad" message={errorText(save.error)} />}
+      <ErrorNotice error={save.error} />
       <Button
         label={t('auth.newPassword.save')}
         busy={save.isPending}

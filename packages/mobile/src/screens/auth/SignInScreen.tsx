@@ -7,11 +7,10 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { passwordSignInSchema } from '@shiftline/shared/contracts/auth';
 import { Button } from '../../components/Button';
-import { FormField } from '../../components/FormField';
-import { Notice } from '../../components/Notice';
+import { FormField } from '../../components/Field';
+import { ErrorNotice, Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useSessionState } from '../../context/SessionContext';
-import { errorText } from '../../helpers/errors';
 import { useRequestCode, useSignIn } from '../../hooks/queries/account';
 import type { StackProps } from '../../navigation/types';
 import { AuthLayout } from './AuthLayout';
@@ -72,7 +71,7 @@ export function SignInScreen({ navigation }: StackProps<'SignIn'>) {
         enterKeyHint="go"
         onSubmitEditing={() => submit()}
       />
-      {failure && <Notice tone="bad" message={errorText(failure)} />}
+      <ErrorNotice error={failure} />
       <Button
         label={t('auth.signIn')}
         busy={signIn.isPending}
@@ -84,7 +83,7 @@ export function SignInScreen({ navigation }: StackProps<'SignIn'>) {
         busy={requestCode.isPending}
         onPress={sendCode}
       />
-      <Text variant="secondary" colour="muted" centred>
+      <Text variant="secondary" centred>
         {t('auth.codeHelp')}
       </Text>
     </AuthLayout>

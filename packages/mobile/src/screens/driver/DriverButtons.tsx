@@ -7,22 +7,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Trip } from '@shiftline/shared/contracts/trips';
 import { startOpensAt } from '@shiftline/shared/rules/trips';
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
+import { Button, ButtonRow } from '../../components/Button';
 import { useDriverRun } from '../../context/DriverRunContext';
 import { useStartTrip } from '../../hooks/queries/driverTrip';
-import { useHasReached, useToday } from '../../hooks/useClock';
+import { useHasReached } from '../../hooks/useClock';
 import { useFormat } from '../../hooks/useFormat';
 
-interface StartButtonProps {
+interface Props {
   trip: Trip;
   variant: 'primary' | 'inverse';
 }
 
-export function StartButton({ trip, variant }: StartButtonProps) {
+export function StartButton({ trip, variant }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const today = useToday();
   const { running, setEndPrompt } = useDriverRun();
   const start = useStartTrip();
   const opensAt = startOpensAt(trip.departAt);
@@ -30,11 +28,8 @@ export function StartButton({ trip, variant }: StartButtonProps) {
 
   const date = format.dateOf(opensAt);
   const tooEarly = t(
-    date === today ? 'driver.start.opensAt' : 'driver.start.opensOn',
-    {
-      time: format.time(opensAt),
-      day: format.day(date),
-    }
+    date === format.today ? 'driver.start.opensAt' : 'driver.start.opensOn',
+    { time: format.time(opensAt), day: format.day(date) }
   );
 
   function press() {
@@ -59,12 +54,7 @@ export function StartButton({ trip, variant }: StartButtonProps) {
   );
 }
 
-interface RunningButtonsProps {
-  tripId: string;
-  variant: 'primary' | 'inverse';
-}
-
-export function RunningButtons({ tripId, variant }: RunningButtonsProps) {
+export function RunningButtons({ trip: { id: tripId }, variant }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { setEndPrompt } = useDriverRun();

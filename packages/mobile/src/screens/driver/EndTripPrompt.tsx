@@ -1,5 +1,5 @@
-// Confirms the end of a trip, over whichever screen is open. End trip raises it,
-// and so does reaching the last stop or trying to start a second trip.
+// Asks to confirm the end of a trip, over any screen: on tapping End trip, on
+// reaching the last stop, and on starting a second trip.
 
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -33,9 +33,11 @@ export function TripStatusPill({ status }: { status: TripStatus }) {
   return <Pill label={t(`common.tripStatus.${status}`)} tone={TONES[status]} />;
 }
 
-export function SharingPill() {
+/** A running trip shows its location sharing in place of its status. */
+export function LiveStatusPill({ status }: { status: TripStatus }) {
   const { t } = useTranslation();
   const { sharingStatus } = useDriverRun();
+  if (status !== 'started') return <TripStatusPill status={status} />;
   if (sharingStatus === 'sharing')
     return <Pill label={t('driver.sharing.on')} tone="good" dot />;
   if (sharingStatus === 'locating')
@@ -52,7 +54,7 @@ export function SharingNotice() {
   const fault = FAULTS.find(name => name === sharingStatus);
   if (!fault) return null;
 
-  // After a firm "no" the system stops prompting, and only Settings will do.
+  // After a permanent denial the system won't prompt, so open Settings.
   const allow = {
     label: t('driver.sharing.allow'),
     async onPress() {

@@ -1,4 +1,4 @@
-// The way to the inbox, with the number unread.
+// The button that opens the inbox, with the unread count.
 
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
@@ -20,7 +20,7 @@ export function InboxBell() {
       badge={count}
       onPress={() => {
         navigation.navigate('Inbox');
-        // Someone whose seats all come from shift sheets never books one.
+        // Also asked here, since a rider with only imported seats never books.
         askForNotifications();
       }}
     />

@@ -10,21 +10,20 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type {
   NoticeKind,
   NotificationRecord,
 } from '@shiftline/shared/contracts/notices';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { IconTile } from '../../components/IconTile';
-import { ListSection } from '../../components/ListSection';
+import { IconTile } from '../../components/Icon';
+import { ListSection } from '../../components/ListCard';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useToast } from '../../context/ToastContext';
-import { errorText } from '../../helpers/errors';
+import { useErrorToast } from '../../context/ToastContext';
 import { groupBy } from '../../helpers/groupBy';
 import { noticeText } from '../../helpers/text';
 import {
@@ -35,7 +34,7 @@ import {
 import { useFormat, type Format } from '../../hooks/useFormat';
 import { useTextFlex } from '../../hooks/useLayout';
 import { createStyles } from '../../theme/createStyles';
-import { space, type Tone } from '../../theme/theme';
+import { flexRow, space, type Tone } from '../../theme/theme';
 import { useOpenNotification } from './useOpenNotification';
 
 const KIND_ICONS: Record<NoticeKind, { icon: LucideIcon; tone: Tone }> = {
@@ -78,12 +77,11 @@ function InboxDays({ records }: { records: NotificationRecord[] }) {
 
 export function InboxScreen() {
   const { t } = useTranslation();
-  const toast = useToast();
+  const styles = useStyles();
   const inbox = useInbox();
   const hasUnread = useUnreadCount() > 0;
   const markRead = useMarkRead();
-  const onError = (error: unknown) =>
-    toast({ message: errorText(error), tone: 'bad' });
+  const onError = useErrorToast();
 
   return (
     <Screen
@@ -152,7 +150,7 @@ function InboxRow({ record, format, onPress }: InboxRowProps) {
             {title}
           </Text>
           <View style={styles.stamp}>
-            <Text variant="secondary" colour="muted" tabular>
+            <Text variant="secondary" tabular>
               {time}
             </Text>
             {!read && <View style={styles.dot} />}
@@ -166,12 +164,9 @@ function InboxRow({ record, format, onPress }: InboxRowProps) {
   );
 }
 
-const styles = StyleSheet.create({
-  // A plain button's label, not its padding, lines up with the cards.
-  action: { marginRight: -space.md },
-});
-
 const useStyles = createStyles(colours => ({
+  // Aligns the button's label, not its padding, with the cards.
+  action: { marginRight: -space.md },
   row: {
     flexDirection: 'row',
     gap: space.md,
@@ -185,7 +180,7 @@ const useStyles = createStyles(colours => ({
     alignItems: 'flex-start',
     columnGap: space.sm,
   },
-  stamp: { flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: 2 },
+  stamp: { ...flexRow, gap: 6, marginTop: 2 },
   dot: {
     width: 8,
     height: 8,

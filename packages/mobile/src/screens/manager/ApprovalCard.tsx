@@ -10,16 +10,14 @@ import {
   type Outlook,
   type RequestToReview,
 } from '@shiftline/shared/contracts/requests';
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
+import { Button, ButtonRow } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Field } from '../../components/Field';
 import { Person } from '../../components/Person';
 import { Pill } from '../../components/Pill';
 import { Text } from '../../components/Text';
-import { useToast } from '../../context/ToastContext';
-import { errorText } from '../../helpers/errors';
+import { useErrorToast, useToast } from '../../context/ToastContext';
 import { dotJoin } from '../../helpers/text';
 import { useDecideRequest } from '../../hooks/queries/requests';
 import { useFormat } from '../../hooks/useFormat';
@@ -45,14 +43,13 @@ export function ApprovalCard({ request }: { request: RequestToReview }) {
   const journey = dotJoin(
     format.relativeDay(request.date),
     request.desiredTime,
-    t(`common.direction.${request.direction}`)
+    format.direction(request.direction)
   );
   const canApprove =
     outlook?.verdict === 'seat' || outlook?.verdict === 'no_trip';
 
-  // Toasts, since the card leaves the list as soon as anyone has decided.
-  const showFailure = (error: unknown) =>
-    toast({ message: errorText(error), tone: 'bad' });
+  // Uses toasts, because the card unmounts once the request is decided.
+  const showError = useErrorToast();
 
   function showApproved({ booking }: ExtraRequest) {
     const message = booking
@@ -85,9 +82,7 @@ export function ApprovalCard({ request }: { request: RequestToReview }) {
           spokenLabel={t('requests.approvals.approveSpoken', { name })}
           busy={approval.isPending}
           disabled={!canApprove}
-          onPress={() =>
-            approval.mutateAsync({}).then(showApproved, showFailure)
-          }
+          onPress={() => approval.mutateAsync({}).then(showApproved, showError)}
         />
       </ButtonRow>
       <DeclineSheet
@@ -139,17 +134,17 @@ function DeclineSheet({
   const { id, riderName: name } = request;
   const { t } = useTranslation();
   const toast = useToast();
+  const showError = useErrorToast();
   const decision = useDecideRequest(id, 'decline');
   const [note, setNote] = useState('');
 
-  // Toasts, since the sheet goes with its card as soon as anyone has decided.
+  // Uses toasts, because the sheet unmounts once the request is decided.
   async function decline() {
     try {
       await decision.mutateAsync({ note });
       toast({ message: t('requests.approvals.declined', { name }) });
     } catch (error) {
-      if (hasCode(error, 'already_settled'))
-        toast({ message: errorText(error), tone: 'bad' });
+      if (hasCode(error, 'already_settled')) showError(error);
     }
   }
 
@@ -161,7 +156,7 @@ function DeclineSheet({
       message={`${name}\n${journey}`}
       confirmLabel={t('requests.approvals.confirmDecline')}
       busy={decision.isPending}
-      error={decision.error && errorText(decision.error)}
+      error={decision.error}
       onConfirm={decline}
       onClose={() => {
         onClose();

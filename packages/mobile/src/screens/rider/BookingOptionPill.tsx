@@ -1,4 +1,4 @@
-// Where the rider stands with a trip: booked, why not, or the seats left.
+// A trip's pill: booked, why it can't be booked, or the seats left.
 
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';

@@ -12,8 +12,8 @@ import { Card } from '../../components/Card';
 import { ChoiceSheet } from '../../components/ChoiceSheet';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
+import { ListSection } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
-import { ListSection } from '../../components/ListSection';
 import { Pill } from '../../components/Pill';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
@@ -24,7 +24,7 @@ import { groupBy } from '../../helpers/groupBy';
 import { dotJoin, monthText } from '../../helpers/text';
 import { useHistory, useThisMonth } from '../../hooks/queries/bookings';
 import { useFormat } from '../../hooks/useFormat';
-import { space } from '../../theme/theme';
+import { flexRow, space } from '../../theme/theme';
 
 const TOTALLED = ['attended', 'no_show', 'cancelled'] as const;
 const TONES = {
@@ -97,7 +97,7 @@ function PastTripRow({ booking }: { booking: Booking }) {
     <ListRow
       accessible
       title={dotJoin(
-        t(`common.direction.${booking.direction}`),
+        format.direction(booking.direction),
         format.time(booking.pickupAt)
       )}
       subtitle={dotJoin(
@@ -170,10 +170,6 @@ function MonthPicker({ value, latest, onChange }: MonthPickerProps) {
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: space.xs,
-  },
+  bar: { ...flexRow, paddingHorizontal: space.xs },
   month: { flex: 1, paddingVertical: space.md },
 });

@@ -24,7 +24,7 @@ export function SeatRow({ seat, ...row }: Props) {
       title={dotJoin(
         format.dayOf(seat.pickupAt),
         format.time(seat.pickupAt),
-        t(`common.direction.${seat.direction}`)
+        format.direction(seat.direction)
       )}
       subtitle={t(`home.journey.${seat.direction}`, {
         from: seat.stopName,

@@ -18,7 +18,7 @@ import { useTheme } from '../../../context/ThemeContext';
 import { useBoardingCode } from '../../../hooks/queries/checkIn';
 import { space } from '../../../theme/theme';
 
-/** Scanners want four blank modules around a code, which is about 49 wide. */
+/** A QR code needs a margin of four modules, and ours is about 49 wide. */
 const QUIET_ZONE_SHARE = 4 / 45;
 const MAX_SIZE = 460;
 

@@ -11,9 +11,9 @@ import {
 } from '@shiftline/shared/rules/passengers';
 import { millis, SECOND_MS } from '@shiftline/shared/rules/time';
 import { Card } from '../../../components/Card';
-import { CloseButton } from '../../../components/CloseButton';
 import { FullScreen } from '../../../components/FullScreen';
 import { Icon } from '../../../components/Icon';
+import { CloseButton } from '../../../components/IconButton';
 import { Text, TextScaling } from '../../../components/Text';
 import { useDevice } from '../../../context/DeviceContext';
 import { useTheme } from '../../../context/ThemeContext';
@@ -23,19 +23,18 @@ import { useHasReached } from '../../../hooks/useClock';
 import { useFormat } from '../../../hooks/useFormat';
 import { useIsShortScreen } from '../../../hooks/useLayout';
 import { useScreenReaderAlert } from '../../../hooks/useScreenReaderAlert';
-import { useTripName } from '../../../hooks/useTripName';
 import type { StackProps } from '../../../navigation/types';
-import { heights, space, themes } from '../../../theme/theme';
+import { flexRow, heights, space, themes } from '../../../theme/theme';
 import { CodePanel } from './CodePanel';
 
 const JUST_NOW_MS = 30 * SECOND_MS;
 
 export function ShowQrScreen({ route, navigation }: StackProps<'ShowQr'>) {
   const { t } = useTranslation();
+  const format = useFormat();
   const { keepAwake } = useDevice();
   const { tripId } = route.params;
   const { data: trip, isReassigned } = useDriverTrip(tripId);
-  const nameOf = useTripName();
   const isShort = useIsShortScreen();
   const isOver = isReassigned || trip?.status === 'completed';
 
@@ -46,7 +45,7 @@ export function ShowQrScreen({ route, navigation }: StackProps<'ShowQr'>) {
 
   return (
     <FullScreen theme="light" background={themes.light.colours.card}>
-      {/* Held out to a queue, it has to fit without scrolling. */}
+      {/* Limited, so that the whole code fits without scrolling. */}
       <TextScaling value="limited">
         <View>
           <View style={[styles.heading, !isShort && styles.lowered]}>
@@ -58,7 +57,7 @@ export function ShowQrScreen({ route, navigation }: StackProps<'ShowQr'>) {
               {t('common.scanToBoard')}
             </Text>
             <Text colour="muted" centred>
-              {trip && nameOf(trip)}
+              {trip && format.tripName(trip)}
             </Text>
           </View>
           <View style={styles.close}>
@@ -110,7 +109,7 @@ function LatestCheckIn({ tripId }: { tripId: string }) {
         <Text variant="subheading">
           {latest?.fullName ?? t('driver.qr.nobodyYet')}
         </Text>
-        <Text variant="secondary" colour="muted">
+        <Text variant="secondary">
           {latest ? when : t('driver.qr.waiting')}
         </Text>
       </View>
@@ -126,6 +125,6 @@ const styles = StyleSheet.create({
   lowered: { paddingTop: heights.compact + space.lg },
   close: { position: 'absolute' },
   latest: { flexGrow: 1, justifyContent: 'center', marginTop: space.xs },
-  card: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  card: { ...flexRow, gap: space.md },
   text: { flex: 1 },
 });

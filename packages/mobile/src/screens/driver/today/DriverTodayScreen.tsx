@@ -7,15 +7,15 @@ import type { Trip } from '@shiftline/shared/contracts/trips';
 import { driverDayOf } from '@shiftline/shared/rules/driverDay';
 import { millis, MINUTE_MS } from '@shiftline/shared/rules/time';
 import { EmptyState } from '../../../components/EmptyState';
+import { ListSection } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
-import { ListSection } from '../../../components/ListSection';
 import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { StatsRow } from '../../../components/StatsRow';
 import { Text } from '../../../components/Text';
 import { useDriverRun } from '../../../context/DriverRunContext';
 import { dotJoin, plateText } from '../../../helpers/text';
-import { useNow, useToday } from '../../../hooks/useClock';
+import { useNow } from '../../../hooks/useClock';
 import { useFormat } from '../../../hooks/useFormat';
 import { InboxBell } from '../../inbox/InboxBell';
 import { SharingNotice, TripStatusPill, UnsentNotice } from '../TripStatus';
@@ -24,13 +24,12 @@ import { FeaturedTripCard } from './FeaturedTripCard';
 export function DriverTodayScreen() {
   const { t } = useTranslation();
   const format = useFormat();
-  const today = useToday();
   const { trips } = useDriverRun();
 
   return (
     <Screen
       title={t('common.today')}
-      eyebrow={format.longDay(today)}
+      eyebrow={format.longDay(format.today)}
       action={<InboxBell />}
       onRefresh={trips.refetch}
       updatedAt={trips.dataUpdatedAt}
@@ -133,10 +132,7 @@ function TripGroup({ title, trips, onOpen }: TripGroupProps) {
               {format.time(trip.departAt)}
             </Text>
           }
-          title={dotJoin(
-            trip.routeName,
-            t(`common.direction.${trip.direction}`)
-          )}
+          title={dotJoin(trip.routeName, format.direction(trip.direction))}
           subtitle={dotJoin(
             plateText(trip.plate),
             t('driver.today.bookedCount', { count: trip.seatsTaken })

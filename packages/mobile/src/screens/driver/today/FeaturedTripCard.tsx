@@ -13,7 +13,7 @@ import { useBusRoute } from '../../../hooks/queries/routes';
 import { useNow } from '../../../hooks/useClock';
 import { useFormat } from '../../../hooks/useFormat';
 import { RunningButtons, StartButton } from '../DriverButtons';
-import { SharingPill, TripStatusPill } from '../TripStatus';
+import { LiveStatusPill } from '../TripStatus';
 
 const COUNT_DOWN_FROM_MIN = 60;
 
@@ -41,7 +41,7 @@ export function FeaturedTripCard({ trip, onPress }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const when = useWhen(trip);
-  // Reading both here also saves them for a start with poor signal.
+  // Fetching these here also caches them for a start without signal.
   const stops = useBusRoute(trip.routeId).data?.stops;
   const passengers = usePassengers(trip.id).data;
   const isRunning = trip.status === 'started';
@@ -57,18 +57,16 @@ export function FeaturedTripCard({ trip, onPress }: Props) {
   return (
     <FeatureCard
       eyebrow={when}
-      status={
-        isRunning ? <SharingPill /> : <TripStatusPill status={trip.status} />
-      }
+      status={<LiveStatusPill status={trip.status} />}
       time={format.time(trip.departAt)}
       timeNote={counts}
       icon={BusFront}
-      title={dotJoin(trip.routeName, t(`common.direction.${trip.direction}`))}
+      title={dotJoin(trip.routeName, format.direction(trip.direction))}
       subtitle={dotJoin(plateText(trip.plate), from)}
       onPress={onPress}
     >
       {isRunning ? (
-        <RunningButtons tripId={trip.id} variant="inverse" />
+        <RunningButtons trip={trip} variant="inverse" />
       ) : (
         <StartButton trip={trip} variant="inverse" />
       )}

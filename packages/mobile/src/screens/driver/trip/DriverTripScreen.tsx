@@ -4,23 +4,29 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Passenger } from '@shiftline/shared/contracts/boarding';
 import type { TripProgress } from '@shiftline/shared/contracts/tracking';
 import type { Trip } from '@shiftline/shared/contracts/trips';
+import { countCheckedIn } from '@shiftline/shared/rules/passengers';
 import { currentStop } from '@shiftline/shared/rules/progress';
 import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
+import { ProgressBar } from '../../../components/ProgressBar';
 import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
+import { Text } from '../../../components/Text';
 import { useDriverRun } from '../../../context/DriverRunContext';
-import { dotJoin } from '../../../helpers/text';
+import { dotJoin, plateText } from '../../../helpers/text';
 import { useDriverTrip } from '../../../hooks/queries/driverTrip';
 import { usePassengers } from '../../../hooks/queries/passengers';
 import { useBusRoute } from '../../../hooks/queries/routes';
 import { useFormat } from '../../../hooks/useFormat';
 import type { StackProps } from '../../../navigation/types';
+import { space, wrappingRow } from '../../../theme/theme';
 import { RunningButtons, StartButton } from '../DriverButtons';
-import { SharingNotice, UnsentNotice } from '../TripStatus';
-import { HeadcountCard } from './HeadcountCard';
+import { LiveStatusPill, SharingNotice, UnsentNotice } from '../TripStatus';
 import { PassengerLists } from './PassengerLists';
 import { StopsCard } from './StopsCard';
 
@@ -44,7 +50,7 @@ export function DriverTripScreen({
   function titleOf({ routeName, direction, departAt }: Trip) {
     const name = fitsHeader(routeName)
       ? routeName
-      : t(`common.direction.${direction}`);
+      : format.direction(direction);
     return dotJoin(name, format.time(departAt));
   }
 
@@ -56,7 +62,7 @@ export function DriverTripScreen({
     trip &&
     {
       scheduled: <StartButton trip={trip} variant="primary" />,
-      started: <RunningButtons tripId={trip.id} variant="primary" />,
+      started: <RunningButtons trip={trip} variant="primary" />,
       completed: <Button {...backToToday} size="large" variant="tinted" />,
       cancelled: null,
     }[trip.status];
@@ -88,7 +94,7 @@ export function DriverTripScreen({
 const hasBeenSeen = ({ position, stops }: TripProgress) =>
   position !== null || stops.some(({ arrivedAt }) => arrivedAt);
 
-/** The chosen stop follows the bus. A tapped one stays until the bus moves on. */
+/** The chosen stop follows the bus. A tapped one stays until the bus moves. */
 function TripManifest({ trip }: { trip: Trip }) {
   const run = useDriverRun();
   const routeQuery = useBusRoute(trip.routeId);
@@ -119,7 +125,7 @@ function TripManifest({ trip }: { trip: Trip }) {
   return (
     <>
       <HeadcountCard trip={trip} passengers={passengers} />
-      {/* A signal that comes and goes mustn't push the list about. */}
+      {/* Not for no_signal, which comes and goes and would shift the list. */}
       {isRunning && run.sharingStatus !== 'no_signal' && <SharingNotice />}
       {chosen && (
         <>
@@ -136,3 +142,51 @@ function TripManifest({ trip }: { trip: Trip }) {
     </>
   );
 }
+
+interface HeadcountCardProps {
+  trip: Trip;
+  passengers: Passenger[];
+}
+
+function HeadcountCard({ trip, passengers }: HeadcountCardProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { status } = trip;
+  const facts = dotJoin(
+    format.dayOf(trip.departAt),
+    trip.routeName,
+    format.direction(trip.direction),
+    plateText(trip.plate)
+  );
+  const total = passengers.length;
+  const checkedIn = countCheckedIn(passengers);
+  const hasRun = status === 'started' || status === 'completed';
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        <Text variant="heading">
+          {hasRun ? checkedIn : total}{' '}
+          <Text colour="muted">
+            {t(`driver.trip.headcount.${hasRun ? status : 'scheduled'}`, {
+              total,
+            })}
+          </Text>
+        </Text>
+        <LiveStatusPill status={status} />
+      </View>
+      {hasRun && (
+        <ProgressBar
+          share={checkedIn / total}
+          label={t('driver.trip.boardedShare')}
+        />
+      )}
+      <Text variant="secondary">{facts}</Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.sm },
+  row: { ...wrappingRow, justifyContent: 'space-between', gap: space.sm },
+});

@@ -1,5 +1,5 @@
-// The open stop's riders. Everyone else's follow on request, for finding a
-// rider who turns up at another stop.
+// Who gets on and off at the chosen stop. The list expands to all riders, for
+// one who turns up at another stop.
 
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
@@ -19,8 +19,8 @@ import {
 import { Button } from '../../../components/Button';
 import { Footnote } from '../../../components/Footnote';
 import { Icon } from '../../../components/Icon';
+import { ListSection } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
-import { ListSection } from '../../../components/ListSection';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import {
@@ -123,7 +123,7 @@ function LeavingList({ trip, stop, passengers }: StopPassengersProps) {
           title={passenger.fullName}
           trailing={
             trip.status === 'started' && (
-              <Text variant="secondary" colour="muted">
+              <Text variant="secondary">
                 {t(
                   isCheckedIn(passenger)
                     ? 'driver.passenger.onBoard'

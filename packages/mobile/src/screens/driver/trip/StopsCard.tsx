@@ -52,7 +52,7 @@ export function StopsCard({
   const format = useFormat();
   const nearbyCount = useIsShortScreen() ? 3 : 5;
   const [showsAll, setShowsAll] = useState(false);
-  // Without signal the phone follows the stops by itself.
+  // Offline, the phone tracks the stops from its own fixes.
   const tracksOffline = useDriverRun().sharingStatus === 'no_signal';
   const isLive = useClockValue(
     now => progress !== undefined && hasFreshPosition(progress, now)

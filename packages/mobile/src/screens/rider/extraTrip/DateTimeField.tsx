@@ -10,7 +10,7 @@ import { addDays, formatInZone, HOUR_MS } from '@shiftline/shared/rules/time';
 import { PickerField } from '../../../components/PickerField';
 import { useDevice } from '../../../context/DeviceContext';
 import { useTheme } from '../../../context/ThemeContext';
-import { useClockValue, useToday } from '../../../hooks/useClock';
+import { useClockValue } from '../../../hooks/useClock';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTextFlex } from '../../../hooks/useLayout';
 
@@ -29,8 +29,7 @@ export function DateTimeField({ mode, value, error, onChange }: Props) {
   const { DateTimeDialog } = useDevice();
   const { scheme } = useTheme();
   const textFlex = useTextFlex(WIDTHS[mode]);
-  const { timezone, day } = useFormat();
-  const today = useToday();
+  const { timezone, today, day } = useFormat();
   const nextHour = useClockValue(now =>
     formatInZone(now + HOUR_MS, timezone, 'HH:00')
   );

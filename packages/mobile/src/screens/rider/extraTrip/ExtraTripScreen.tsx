@@ -4,23 +4,19 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import type { ExtraRequest } from '@shiftline/shared/contracts/requests';
+import { ListSection } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
-import { ListSection } from '../../../components/ListSection';
-import { Pill } from '../../../components/Pill';
 import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
-import { dotJoin } from '../../../helpers/text';
 import { useMyRequests } from '../../../hooks/queries/requests';
 import { useMyRoutes } from '../../../hooks/queries/routes';
 import type { StackProps } from '../../../navigation/types';
 import { space } from '../../../theme/theme';
 import { NoRouteState } from '../NoRouteState';
+import { RequestRow, RequestSheet } from './MyRequest';
 import { RequestForm } from './RequestForm';
-import { RequestSheet } from './RequestSheet';
-import { useRequestText } from './useRequestText';
 
-/** This much of the form stays in sight above the new row, to say it was sent. */
+/** After sending, this much of the form stays visible, to confirm it. */
 const FORM_END_HEIGHT = 260;
 
 export function ExtraTripScreen({
@@ -69,7 +65,7 @@ export function ExtraTripScreen({
         </QueryView>
       </View>
 
-      {/* While neither has loaded, the form's place speaks for both. */}
+      {/* Avoids a second skeleton or error while neither query has data. */}
       {(routes.data ?? requests.data) && (
         <QueryView query={requests}>
           {own => (
@@ -102,26 +98,6 @@ export function ExtraTripScreen({
         />
       )}
     </Screen>
-  );
-}
-
-interface RequestRowProps {
-  request: ExtraRequest;
-  onPress: () => void;
-}
-
-function RequestRow({ request, onPress }: RequestRowProps) {
-  const { t } = useTranslation();
-  const { when, direction, summary, status, tone } = useRequestText(request);
-  return (
-    <ListRow
-      title={when}
-      subtitle={dotJoin(direction, summary)}
-      note={request.note && t('requests.quoted', { text: request.note })}
-      maxLines={2}
-      trailing={<Pill label={status} tone={tone} />}
-      onPress={onPress}
-    />
   );
 }
 

@@ -24,7 +24,7 @@ import type { Route } from '@shiftline/shared/contracts/routes';
 import { Button } from '../../../components/Button';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { DirectionTabs } from '../../../components/DirectionTabs';
-import { FormField } from '../../../components/FormField';
+import { FormField } from '../../../components/Field';
 import { Notice } from '../../../components/Notice';
 import { useAccount } from '../../../context/SessionContext';
 import { errorText } from '../../../helpers/errors';
@@ -43,7 +43,7 @@ const FIELD_NAMES = newRequestSchema.keyof().options;
 
 interface Props {
   routes: Route[];
-  /** Unlike the reason, a picker takes no focus that would bring it into view. */
+  /** Scrolls to the pickers, which can't take focus to show their errors. */
   onPickerError: () => void;
   onSent: () => void;
 }
@@ -82,7 +82,7 @@ export function RequestForm({ routes, onPickerError, onSent }: Props) {
       (values[name] ? errors[name].message : t(`requests.missing.${name}`)),
     onChange(value: string) {
       form.setValue(name, value);
-      // All of them, since a time that has passed is mended by a later date.
+      // Validates all fields: a later date can fix a time that has passed.
       if (isSubmitted) void form.trigger();
     },
   });

@@ -16,7 +16,7 @@ import { stopWithId } from '../../../helpers/stopChoice';
 const requestableStops = (route: Route): Stop[] =>
   route.direction === 'to_work' ? boardingStops(route) : route.stops;
 
-/** The twin, on this route, of a stop of either route. Empty without one. */
+/** This route's stop at the same place as `stopId`, or '' if it has none. */
 export function matchingStopId(
   route: Route | undefined,
   routes: Route[],

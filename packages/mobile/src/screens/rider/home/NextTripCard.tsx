@@ -8,8 +8,7 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
-import { Button } from '../../../components/Button';
-import { ButtonRow } from '../../../components/ButtonRow';
+import { Button, ButtonRow } from '../../../components/Button';
 import { FeatureCard } from '../../../components/FeatureCard';
 import { Icon } from '../../../components/Icon';
 import { Pill } from '../../../components/Pill';
@@ -18,7 +17,7 @@ import { plateText } from '../../../helpers/text';
 import { useFormat } from '../../../hooks/useFormat';
 import { useOpenInMaps } from '../../../hooks/useLinking';
 import { useRideStatus } from '../../../hooks/useRideStatus';
-import { space } from '../../../theme/theme';
+import { flexRow, space } from '../../../theme/theme';
 
 export function NextTripCard({ booking }: { booking: Booking }) {
   const { t } = useTranslation();
@@ -32,7 +31,7 @@ export function NextTripCard({ booking }: { booking: Booking }) {
     <FeatureCard
       eyebrow={t('home.nextTrip', {
         day: format.dayOf(pickupAt),
-        direction: t(`common.direction.${direction}`),
+        direction: format.direction(direction),
       })}
       status={
         <Pill
@@ -52,7 +51,7 @@ export function NextTripCard({ booking }: { booking: Booking }) {
     >
       <View style={styles.bus}>
         <Icon icon={BusFront} size={22} colour="accent" />
-        <Text variant="secondary" colour="muted" style={styles.busText}>
+        <Text variant="secondary" style={styles.busText}>
           <Text variant="strong">{plateText(booking.plate)}</Text>
           {'\u00A0· '}
           {t(`home.destination.${direction}`, {
@@ -81,11 +80,6 @@ export function NextTripCard({ booking }: { booking: Booking }) {
 }
 
 const styles = StyleSheet.create({
-  bus: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    marginBottom: space.xs,
-  },
+  bus: { ...flexRow, gap: space.md, marginBottom: space.xs },
   busText: { flex: 1, minWidth: 0 },
 });

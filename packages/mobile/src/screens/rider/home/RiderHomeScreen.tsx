@@ -1,27 +1,37 @@
 // Home: the next trip first, then what a rider does most, then later trips.
 
 import { useNavigation } from '@react-navigation/native';
+import type { LucideIcon } from 'lucide-react-native';
 import BusFront from 'lucide-react-native/icons/bus-front';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import ClockPlus from 'lucide-react-native/icons/clock-plus';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
 import { lostSeat } from '@shiftline/shared/rules/bookingOptions';
 import { isActive, upcomingBookings } from '@shiftline/shared/rules/bookings';
 import { MINUTE_MS } from '@shiftline/shared/rules/time';
+import type { Action } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
-import { ListSection } from '../../../components/ListSection';
+import { IconTile } from '../../../components/Icon';
+import { ListSection } from '../../../components/ListCard';
 import { Notice } from '../../../components/Notice';
 import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
 import { useBookings } from '../../../hooks/queries/bookings';
 import { useOfflinePrefetch } from '../../../hooks/queries/prefetch';
 import { useNow } from '../../../hooks/useClock';
 import { useFormat } from '../../../hooks/useFormat';
 import { useRideStatus } from '../../../hooks/useRideStatus';
+import { createStyles } from '../../../theme/createStyles';
 import { directionIcons } from '../../../theme/directionIcons';
+import { radius, space } from '../../../theme/theme';
 import { InboxBell } from '../../inbox/InboxBell';
 import { SeatRow } from '../SeatRow';
 import { NextTripCard } from './NextTripCard';
-import { Shortcuts } from './Shortcuts';
 
 function partOfDay(clockTime: string) {
   if (clockTime < '03:00' || clockTime >= '18:00') return 'evening';
@@ -29,8 +39,8 @@ function partOfDay(clockTime: string) {
 }
 
 /**
- * A ride gives way as soon as the bus reaches the rider's own destination. One
- * that is long overdue still leads while its bus is seen on the way.
+ * Drops a ride once the bus reaches the rider's destination. Keeps an overdue
+ * one first while its bus still has an arrival estimate.
  */
 function useTripsAhead(bookings: Booking[], now: number) {
   const upcoming = upcomingBookings(bookings, now);
@@ -128,3 +138,56 @@ function CancelledTripNotice({ bookings, now }: CancelledTripNoticeProps) {
     />
   );
 }
+
+/** Without `onBook` there is no Book, since the empty state has its own. */
+function Shortcuts({ onBook }: { onBook: (() => void) | undefined }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      {onBook && (
+        <Shortcut
+          icon={CalendarPlus}
+          label={t('booking.book')}
+          onPress={onBook}
+        />
+      )}
+      <Shortcut
+        icon={ScanLine}
+        label={t('common.scanToBoard')}
+        onPress={() => navigation.navigate('Scan')}
+      />
+      <Shortcut
+        icon={ClockPlus}
+        label={t('home.requestExtra')}
+        onPress={() => navigation.navigate('ExtraTrip')}
+      />
+    </View>
+  );
+}
+
+function Shortcut({ icon, label, onPress }: Action & { icon: LucideIcon }) {
+  const styles = useStyles();
+  return (
+    <Touchable onPress={onPress} style={styles.shortcut}>
+      <IconTile icon={icon} tone="accent" />
+      <Text variant="caption" centred maxFontSizeMultiplier={1.6}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(colours => ({
+  row: { flexDirection: 'row', gap: space.sm },
+  shortcut: {
+    flex: 1,
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: 2,
+    paddingVertical: space.md,
+    borderRadius: radius.lg,
+    backgroundColor: colours.card,
+  },
+}));

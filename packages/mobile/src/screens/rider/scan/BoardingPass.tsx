@@ -1,4 +1,4 @@
-// A check-in, green from edge to edge so the driver reads it at arm's length.
+// The check-in confirmation: all green, so that the driver sees it at a glance.
 
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +13,6 @@ import { ThemeScope } from '../../../context/ThemeContext';
 import { useFormat } from '../../../hooks/useFormat';
 import { useIsShortScreen } from '../../../hooks/useLayout';
 import { useScreenReaderAlert } from '../../../hooks/useScreenReaderAlert';
-import { useTripName } from '../../../hooks/useTripName';
 import { space, themes } from '../../../theme/theme';
 
 const { good, card } = themes.light.colours;
@@ -29,7 +28,7 @@ export function BoardingPass({ booking, onDone }: Props) {
   const { fullName } = useAccount();
   const isShort = useIsShortScreen();
   const title = t('ride.headline.on_board');
-  const trip = useTripName()(booking);
+  const trip = format.tripName(booking);
   const arrival = t('ride.detail.expected', {
     time: format.time(booking.arriveAt),
     stop: booking.destinationName,

@@ -15,10 +15,8 @@ import { Text } from '../../../components/Text';
 import { useTheme } from '../../../context/ThemeContext';
 import { errorText } from '../../../helpers/errors';
 import { plateText } from '../../../helpers/text';
-import { useToday } from '../../../hooks/useClock';
 import { useFormat } from '../../../hooks/useFormat';
 import { useScreenReaderAlert } from '../../../hooks/useScreenReaderAlert';
-import { useTripName } from '../../../hooks/useTripName';
 import type { ScanResult } from '../../../services/scanHandler';
 import { space, tones, type Tone } from '../../../theme/theme';
 
@@ -27,7 +25,7 @@ interface Props {
   /** The rider's own next seat. */
   seat: Booking | undefined;
   onTryAgain: () => void;
-  /** Given when the rider is on this bus already. */
+  /** Set when the rider is already checked in on this bus. */
   onShowPass?: () => void;
 }
 
@@ -42,13 +40,11 @@ interface RefusalContent {
 function useRightBusAdvice(seat: Booking | undefined): string {
   const { t } = useTranslation();
   const format = useFormat();
-  const today = useToday();
-  const nameOf = useTripName();
   if (!seat) return t('ride.scan.advice.noSeat');
 
   const date = format.dateOf(seat.departAt);
-  const bus = { plate: plateText(seat.plate), trip: nameOf(seat) };
-  return date > today
+  const bus = { plate: plateText(seat.plate), trip: format.tripName(seat) };
+  return date > format.today
     ? t('ride.scan.advice.rightBusOn', { ...bus, day: format.day(date) })
     : t('ride.scan.advice.rightBus', bus);
 }

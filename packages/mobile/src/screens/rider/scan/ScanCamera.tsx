@@ -4,21 +4,19 @@ import { useIsFocused } from '@react-navigation/native';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
-import { useState, type PropsWithChildren } from 'react';
+import { useEffect, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Action } from '../../../components/Button';
-import { CloseButton } from '../../../components/CloseButton';
 import { EmptyState } from '../../../components/EmptyState';
 import { FullScreen } from '../../../components/FullScreen';
-import { IconButton } from '../../../components/IconButton';
+import { CloseButton, IconButton } from '../../../components/IconButton';
 import { Text, TextScaling } from '../../../components/Text';
 import { useDevice } from '../../../context/DeviceContext';
 import { useForeground } from '../../../hooks/useForeground';
 import { useOpenSettings } from '../../../hooks/useLinking';
 import { useScreenReaderAlert } from '../../../hooks/useScreenReaderAlert';
-import { heights, radius, space, themes } from '../../../theme/theme';
-import { useCameraAccess } from './useCameraAccess';
+import { flexRow, heights, radius, space, themes } from '../../../theme/theme';
 import { Viewfinder } from './Viewfinder';
 
 /** Room for a refusal, so that the viewfinder holds still when one appears. */
@@ -26,7 +24,7 @@ const FOOTER_HEIGHT = 216;
 
 interface Props extends PropsWithChildren {
   checking: boolean;
-  /** The children are a refusal, whose advice takes the hint's place. */
+  /** Hides the hint, since the children show a refusal with its own advice. */
   refused: boolean;
   onCode: (text: string) => void;
 }
@@ -163,8 +161,34 @@ function NoCamera({ cause, action }: NoCameraProps) {
   );
 }
 
+type CameraAccess = 'asking' | 'granted' | 'denied';
+
+/** Asks once, and checks again on each return from Settings. */
+function useCameraAccess(): CameraAccess {
+  const { scanner } = useDevice();
+  const isForeground = useForeground();
+  const [access, setAccess] = useState<CameraAccess>('asking');
+
+  useEffect(() => {
+    void scanner
+      .hasPermission()
+      .then(granted => granted || scanner.requestPermission())
+      .catch(() => false)
+      .then(granted => setAccess(granted ? 'granted' : 'denied'));
+  }, [scanner]);
+
+  useEffect(() => {
+    if (!isForeground || access !== 'denied') return;
+    void scanner
+      .hasPermission()
+      .then(granted => granted && setAccess('granted'));
+  }, [scanner, isForeground, access]);
+
+  return access;
+}
+
 const styles = StyleSheet.create({
-  bar: { zIndex: 1, flexDirection: 'row', alignItems: 'center' },
+  bar: { zIndex: 1, ...flexRow },
   title: { flex: 1 },
   torch: { width: heights.compact },
   middle: { flexGrow: 1, justifyContent: 'center' },

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
 import { upcomingBookings } from '@shiftline/shared/rules/bookings';
 import { MINUTE_MS } from '@shiftline/shared/rules/time';
-import { IconTile } from '../../../components/IconTile';
+import { IconTile } from '../../../components/Icon';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
@@ -15,9 +15,8 @@ import { useOffline } from '../../../context/SessionContext';
 import { plateText } from '../../../helpers/text';
 import { useBookings } from '../../../hooks/queries/bookings';
 import { useScanToCheckIn } from '../../../hooks/queries/checkIn';
-import { useNow, useToday } from '../../../hooks/useClock';
+import { useNow } from '../../../hooks/useClock';
 import { useFormat } from '../../../hooks/useFormat';
-import { useTripName } from '../../../hooks/useTripName';
 import type { StackProps } from '../../../navigation/types';
 import { BoardingPass } from './BoardingPass';
 import { RefusalCard } from './RefusalCard';
@@ -51,7 +50,7 @@ export function ScanScreen({ navigation }: StackProps<'Scan'>) {
     >
       {refusal ? (
         <RefusalCard
-          // Mounted anew, so that a screen reader speaks a repeat too.
+          // Remounts, so that a screen reader also speaks a repeated refusal.
           key={resultCount}
           result={refusal}
           seat={seat}
@@ -78,16 +77,14 @@ export function ScanScreen({ navigation }: StackProps<'Scan'>) {
 function SeatCard({ seat }: { seat: Booking }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const today = useToday();
-  const nameOf = useTripName();
   const date = format.dateOf(seat.departAt);
 
   return (
     <ListCard>
       <ListRow
         leading={<IconTile icon={BusFront} tone="accent" />}
-        title={nameOf(seat)}
-        subtitle={t(date > today ? 'ride.lookForOn' : 'ride.lookFor', {
+        title={format.tripName(seat)}
+        subtitle={t(date > format.today ? 'ride.lookForOn' : 'ride.lookFor', {
           plate: plateText(seat.plate),
           day: format.relativeDay(date),
         })}

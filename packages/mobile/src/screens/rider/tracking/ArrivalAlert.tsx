@@ -1,5 +1,5 @@
-// One buzz and one banner when the rider's bus comes near. Live tracking says
-// as much itself, so it gets only the buzz.
+// Vibrates and shows a banner once when the rider's bus is near. Live tracking
+// already shows that, so there it only vibrates.
 
 import { useNavigation } from '@react-navigation/native';
 import BusFront from 'lucide-react-native/icons/bus-front';
@@ -24,7 +24,7 @@ import { usePreference } from '../../../hooks/usePreference';
 import { useRideStatus, type Ride } from '../../../hooks/useRideStatus';
 import { useScreenReaderAlert } from '../../../hooks/useScreenReaderAlert';
 import { createStyles } from '../../../theme/createStyles';
-import { heights, space } from '../../../theme/theme';
+import { flexRow, heights, space } from '../../../theme/theme';
 
 const SHOWN_FOR_MS = 15_000;
 
@@ -40,7 +40,7 @@ export function ArrivalAlert() {
     .map(booking => <BookingAlert key={seatKey(booking)} booking={booking} />);
 }
 
-/** The stage only moves on, so an estimate that wavers alerts once. */
+/** The stage never goes back, so a fluctuating estimate alerts only once. */
 function BookingAlert({ booking }: { booking: Booking }) {
   const { haptics } = useDevice();
   const isForeground = useForeground();
@@ -152,8 +152,7 @@ const useStyles = createStyles(colours => ({
     position: 'absolute',
     left: space.sm,
     right: space.sm,
-    flexDirection: 'row',
-    alignItems: 'center',
+    ...flexRow,
     paddingRight: space.sm,
     backgroundColor: colours.accentFill,
     boxShadow: `0 6px 20px ${colours.shadow}`,
@@ -161,8 +160,7 @@ const useStyles = createStyles(colours => ({
   besideBack: { left: space.lg + heights.compact + space.sm },
   message: {
     flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
+    ...flexRow,
     gap: space.md,
     paddingLeft: space.lg,
     paddingVertical: space.md,

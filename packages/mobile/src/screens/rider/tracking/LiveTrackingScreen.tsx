@@ -1,10 +1,18 @@
 // Follows the bus of one of the rider's trips. It never reads their location.
 
+import { useNavigation } from '@react-navigation/native';
 import BusFront from 'lucide-react-native/icons/bus-front';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import ClockPlus from 'lucide-react-native/icons/clock-plus';
+import Footprints from 'lucide-react-native/icons/footprints';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
+import type { RidePhase } from '@shiftline/shared/rules/ride';
+import { Button, ButtonRow } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
 import { MapSheet } from '../../../components/MapSheet';
@@ -16,7 +24,6 @@ import { useOpenInMaps } from '../../../hooks/useLinking';
 import { useRideStatus, type Ride } from '../../../hooks/useRideStatus';
 import type { StackProps } from '../../../navigation/types';
 import { BoardingPass } from '../scan/BoardingPass';
-import { RideButtons } from './RideButtons';
 import { RideHeader } from './RideHeader';
 import { PickupStop, RideStops } from './RideStops';
 import { useRideScene } from './useRideScene';
@@ -113,5 +120,73 @@ function RideMap({ booking, ride, onFindTrip }: RideMapProps) {
         <PickupStop booking={booking} />
       )}
     </MapSheet>
+  );
+}
+
+type Step = 'scan' | 'walk' | 'pass' | 'request' | 'findTrip' | 'done';
+
+interface RideButtonsProps {
+  booking: Booking;
+  phase: RidePhase;
+  onWalk: () => void;
+  onFindTrip: () => void;
+  onShowPass: () => void;
+}
+
+/** The primary action comes first. */
+function nextSteps({ status }: Booking, phase: RidePhase): Step[] {
+  if (status === 'attended')
+    return [phase === 'arrived' || phase === 'ended' ? 'done' : 'pass'];
+  if (phase === 'cancelled' || phase === 'ended') return ['findTrip'];
+  // A missed seat blocks booking another, but an approved request releases it.
+  if (phase === 'passed') return ['scan', 'request'];
+  return ['scan', 'walk'];
+}
+
+function RideButtons({
+  booking,
+  phase,
+  onWalk,
+  onFindTrip,
+  onShowPass,
+}: RideButtonsProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const buttons = {
+    scan: {
+      label: t('common.scanToBoard'),
+      icon: ScanLine,
+      onPress: () => navigation.navigate('Scan'),
+    },
+    walk: { label: t('common.openInMaps'), icon: Footprints, onPress: onWalk },
+    pass: {
+      label: t('ride.scan.showPass'),
+      icon: CircleCheck,
+      onPress: onShowPass,
+    },
+    request: {
+      label: t('ride.tracking.requestTrip'),
+      icon: ClockPlus,
+      onPress: () => navigation.navigate('ExtraTrip'),
+    },
+    findTrip: {
+      label: t('ride.tracking.findTrip'),
+      icon: CalendarDays,
+      onPress: onFindTrip,
+    },
+    done: { label: t('common.done'), onPress: navigation.goBack },
+  };
+
+  return (
+    <ButtonRow>
+      {nextSteps(booking, phase).map((step, index) => (
+        <Button
+          key={step}
+          {...buttons[step]}
+          variant={index === 0 ? 'primary' : 'tinted'}
+          grow
+        />
+      ))}
+    </ButtonRow>
   );
 }

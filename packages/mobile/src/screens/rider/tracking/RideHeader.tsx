@@ -1,17 +1,16 @@
-// The head of the tracking sheet: how things stand, and which bus to look for.
+// The tracking sheet's header: the ride's status and the bus's plate.
 
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
 import { Text } from '../../../components/Text';
-import { useToday } from '../../../hooks/useClock';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTextFlex } from '../../../hooks/useLayout';
 import type { Ride } from '../../../hooks/useRideStatus';
 import { useScreenReaderAlert } from '../../../hooks/useScreenReaderAlert';
 import { createStyles } from '../../../theme/createStyles';
-import { radius, space } from '../../../theme/theme';
+import { radius, space, wrappingRow } from '../../../theme/theme';
 
 /** A longer headline is a sentence, and takes the smaller size. */
 const MAX_LARGE_HEADLINE = 19;
@@ -24,7 +23,6 @@ interface Props {
 function useDetail({ booking, ride: { phase, estimate } }: Props): string {
   const { t } = useTranslation();
   const format = useFormat();
-  const today = useToday();
   const { checkedInAt, destinationName, stopName, pickupAt, arriveAt } =
     booking;
   const onBoard = booking.status === 'attended';
@@ -42,7 +40,7 @@ function useDetail({ booking, ride: { phase, estimate } }: Props): string {
   if (phase === 'locating') return t('ride.detail.locating', { time });
 
   const date = format.dateOf(pickupAt);
-  return date === today
+  return date === format.today
     ? t('ride.detail.scheduled', { time })
     : t('ride.detail.scheduledOn', { time, day: format.relativeDay(date) });
 }
@@ -93,12 +91,7 @@ export function RideHeader({ booking, ride }: Props) {
 }
 
 const useStyles = createStyles(colours => ({
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: space.sm,
-  },
+  header: { ...wrappingRow, gap: space.sm },
   text: { gap: 2 },
   large: { fontSize: 26, lineHeight: 32 },
   detail: { fontSize: 14, lineHeight: 19 },

@@ -1,5 +1,4 @@
-// The stops from where the bus is to where the rider gets off. Runs of stops
-// that mean nothing to this rider fold into one row.
+// The stops from the bus to the rider's drop-off, with the others collapsed.
 
 import { useTranslation } from 'react-i18next';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
@@ -20,7 +19,7 @@ interface Props {
   ride: Ride;
 }
 
-/** Until the route has loaded, the booking still knows where to wait. */
+/** Shown until the route has loaded, from the booking's copy of the stop. */
 export function PickupStop({ booking }: Pick<Props, 'booking'>) {
   const pickup = {
     id: booking.stopId,
@@ -41,7 +40,7 @@ export function RideStops({ booking, route, ride }: Props) {
   const onBoard = booking.status === 'attended';
   const targetId = onBoard ? destinationId : booking.stopId;
   const targetNote = onBoard ? t('ride.tracking.getOff') : booking.meetingPoint;
-  // A short screen keeps its room for the map.
+  // A short screen lists fewer stops, to leave room for the map.
   const context = isShort
     ? []
     : [route.stops[passedCount - 1]?.id, destinationId];

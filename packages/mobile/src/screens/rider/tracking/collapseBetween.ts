@@ -1,5 +1,5 @@
-// Shortens a list to its key items. Two or more between them fold into an
-// array, and those before the first or after the last are left out.
+// Keeps a list's key items, and collapses two or more between them into an
+// array. Items before the first key and after the last are dropped.
 
 export function collapseBetween<Item>(
   items: readonly Item[],

@@ -5,11 +5,9 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
-import { Button } from '../../../components/Button';
-import { ButtonRow } from '../../../components/ButtonRow';
+import { Button, ButtonRow } from '../../../components/Button';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { useAccount } from '../../../context/SessionContext';
-import { errorText } from '../../../helpers/errors';
 import type { TripSummary } from '../../../helpers/tripSummary';
 import { useCancelBooking } from '../../../hooks/queries/bookings';
 import {
@@ -112,7 +110,7 @@ export function BookedFooter({ trip, booking, draft }: Props) {
         dismissLabel={t('booking.cancel.keep')}
         destructive
         busy={cancel.isPending}
-        error={cancel.error && errorText(cancel.error)}
+        error={cancel.error}
         onConfirm={() => cancel.mutate(booking.id)}
         onClose={() => setAsking(false)}
       />

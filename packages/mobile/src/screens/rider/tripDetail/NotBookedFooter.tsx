@@ -27,7 +27,7 @@ export function NotBookedFooter({ trip, draft }: Props) {
   const format = useFormat();
   const closeScreen = useCloseScreen();
   const actions = useBookingActions();
-  // By id, so that a different suggestion never inherits the tick.
+  // Stores the trip's id, so that a new suggestion starts switched off.
   const [tickedId, setTickedId] = useState<string>();
 
   const { option, seat, stops } = draft;

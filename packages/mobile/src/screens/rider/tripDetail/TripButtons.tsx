@@ -4,8 +4,7 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Point } from '@shiftline/shared/rules/geo';
-import { Button } from '../../../components/Button';
-import { ButtonRow } from '../../../components/ButtonRow';
+import { Button, ButtonRow } from '../../../components/Button';
 import { Text } from '../../../components/Text';
 import { useOpenInMaps } from '../../../hooks/useLinking';
 
@@ -32,7 +31,7 @@ export function TripButtons({ pickup, note, children }: Props) {
         )}
       </ButtonRow>
       {note && (
-        <Text variant="secondary" colour="muted" centred aria-live="polite">
+        <Text variant="secondary" centred aria-live="polite">
           {note}
         </Text>
       )}

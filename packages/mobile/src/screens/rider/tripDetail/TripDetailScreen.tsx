@@ -5,19 +5,17 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { hasCode } from '@shiftline/shared/client/apiError';
-import type { Booking } from '@shiftline/shared/contracts/bookings';
-import type { Route, Stop } from '@shiftline/shared/contracts/routes';
+import type { Stop } from '@shiftline/shared/contracts/routes';
 import type { BookingOption } from '@shiftline/shared/rules/bookingOptions';
 import { timeAtStop } from '@shiftline/shared/rules/trips';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { MapSheet } from '../../../components/MapSheet';
 import { Notice } from '../../../components/Notice';
-import { QueryView } from '../../../components/QueryView';
+import { combineQueries, QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { useTheme } from '../../../context/ThemeContext';
-import { combineQueries } from '../../../helpers/combineQueries';
 import { routeScene } from '../../../helpers/routeScene';
 import { dotJoin, plateText } from '../../../helpers/text';
 import {
@@ -30,12 +28,12 @@ import { useTrip } from '../../../hooks/queries/trips';
 import { useFormat } from '../../../hooks/useFormat';
 import { useIsCramped } from '../../../hooks/useLayout';
 import type { StackProps } from '../../../navigation/types';
-import { space } from '../../../theme/theme';
+import { space, wrappingRow } from '../../../theme/theme';
 import { BookingOptionPill } from '../BookingOptionPill';
 import { BookedFooter } from './BookedFooter';
 import { NotBookedFooter } from './NotBookedFooter';
 import { StopPicker } from './StopPicker';
-import { useSeatDraft } from './useSeatDraft';
+import { useSeatDraft, type TripData } from './useSeatDraft';
 
 export function TripDetailScreen({
   route,
@@ -78,14 +76,7 @@ export function TripDetailScreen({
   );
 }
 
-interface Props {
-  trip: TripSummary;
-  route: Route;
-  myRoutes: Route[];
-  bookings: Booking[];
-}
-
-function TripSheet(props: Props) {
+function TripSheet(props: TripData) {
   const { trip, route } = props;
   const { t } = useTranslation();
   const { colours } = useTheme();
@@ -163,12 +154,8 @@ function TripHeading({ trip, option, pickup }: TripHeadingProps) {
           })}
         </Text>
       )}
-      <Text variant="secondary" colour="muted">
-        {dotJoin(
-          routeName,
-          t(`common.direction.${direction}`),
-          plateText(plate)
-        )}
+      <Text variant="secondary">
+        {dotJoin(routeName, format.direction(direction), plateText(plate))}
       </Text>
     </>
   );
@@ -176,9 +163,7 @@ function TripHeading({ trip, option, pickup }: TripHeadingProps) {
 
 const styles = StyleSheet.create({
   top: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
+    ...wrappingRow,
     justifyContent: 'space-between',
     columnGap: space.sm,
     rowGap: space.xs,

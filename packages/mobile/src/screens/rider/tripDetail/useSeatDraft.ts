@@ -1,5 +1,4 @@
-// The seat that a rider is weighing on Trip detail: what they may do with the
-// trip at this moment, and the stops that they have chosen so far.
+// Trip detail's state: what the rider may book, and the stops chosen so far.
 
 import { useState } from 'react';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
@@ -23,7 +22,7 @@ import { useNow } from '../../../hooks/useClock';
 import { useLocationOnce } from '../../../hooks/useLocationOnce';
 import { useTripHome } from '../../../hooks/useTripHome';
 
-interface Input {
+export interface TripData {
   trip: TripSummary;
   route: Route;
   myRoutes: Route[];
@@ -32,7 +31,7 @@ interface Input {
 
 export type SeatDraft = ReturnType<typeof useSeatDraft>;
 
-export function useSeatDraft({ trip, route, myRoutes, bookings }: Input) {
+export function useSeatDraft({ trip, route, myRoutes, bookings }: TripData) {
   const account = useAccount();
   const now = useNow();
   const findTripHome = useTripHome(useTrips().data);
@@ -69,7 +68,7 @@ export function useSeatDraft({ trip, route, myRoutes, bookings }: Input) {
     isChanged:
       stops.pickup?.id !== starting.pickup?.id ||
       stops.dropOff?.id !== starting.dropOff?.id,
-    /** Which end a tap on a stop moves. */
+    /** Whether tapping a stop sets the pickup or the drop-off. */
     end,
     setEnd,
     choosable,

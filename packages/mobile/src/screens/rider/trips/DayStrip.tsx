@@ -22,7 +22,7 @@ export function DayStrip({ dates, bookedDates, current, onChoose }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
-  // On a narrow phone the margins give way before the dates do.
+  // On a narrow phone the margins shrink first, so that all dates fit.
   const spare = useWindowDimensions().width - dates.length * heights.compact;
   const margin = Math.max(0, Math.min(spare / 2, space.lg - HALF_GAP));
 

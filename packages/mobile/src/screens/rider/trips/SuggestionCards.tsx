@@ -24,7 +24,7 @@ export function UsualWeekCard() {
     .filter(({ seatsLeft }) => seatsLeft > 0);
   if (trips.length === 0) return null;
 
-  // A time is named only when it holds for the whole week.
+  // Shows a time only if every trip in that direction has it.
   const habits = directionSchema.options.flatMap(direction => {
     const [time, other] = new Set(
       trips

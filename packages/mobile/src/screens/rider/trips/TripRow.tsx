@@ -17,7 +17,7 @@ import { useBookingActions } from '../../../hooks/useBookingActions';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTextFlex } from '../../../hooks/useLayout';
 import type { FindTripHome } from '../../../hooks/useTripHome';
-import { space } from '../../../theme/theme';
+import { flexRow, space, wrappingRow } from '../../../theme/theme';
 import { BookingOptionPill, isNearlyFull } from '../BookingOptionPill';
 
 interface Props {
@@ -65,7 +65,7 @@ export function TripRow({ trip, option, stops, findTripHome }: Props) {
     const on = t('booking.pickupAt', at(pickup));
     if (!dropOff) return [on];
     const off = t('booking.dropOffAt', at(dropOff));
-    // At the first stop the pickup is the departure, which stands beside it.
+    // At the first stop, pickup is the departure time, which is already shown.
     return pickup.offsetMin === 0 ? [off] : [on, off];
   }
   const [headline, secondTime] = stopTimes();
@@ -85,11 +85,7 @@ export function TripRow({ trip, option, stops, findTripHome }: Props) {
           </Text>
           <View style={textFlex}>
             <Text>{headline}</Text>
-            {secondTime && (
-              <Text variant="secondary" colour="muted">
-                {secondTime}
-              </Text>
-            )}
+            {secondTime && <Text variant="secondary">{secondTime}</Text>}
             {trip.status !== 'cancelled' && (
               <Text
                 variant="secondary"
@@ -104,7 +100,7 @@ export function TripRow({ trip, option, stops, findTripHome }: Props) {
           )}
         </View>
         {notes.filter(Boolean).map((note, index) => (
-          <Text key={index} variant="secondary" colour="muted">
+          <Text key={index} variant="secondary">
             {note}
           </Text>
         ))}
@@ -126,19 +122,13 @@ export function TripRow({ trip, option, stops, findTripHome }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: flexRow,
   body: {
     flex: 1,
     gap: space.xs,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: space.md,
-    rowGap: space.xs,
-  },
+  line: { ...wrappingRow, columnGap: space.md, rowGap: space.xs },
   button: { minWidth: 96, marginLeft: -space.sm, paddingRight: space.lg },
 });

@@ -1,28 +1,43 @@
 // Trips: the coming week on the rider's route, bookable from the list.
 
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useTranslation } from 'react-i18next';
-import { isActive } from '@shiftline/shared/rules/bookings';
-import { addDays } from '@shiftline/shared/rules/time';
-import { BOOKING_WINDOW_DAYS } from '@shiftline/shared/rules/trips';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import type { Booking } from '@shiftline/shared/contracts/bookings';
+import type { Direction } from '@shiftline/shared/contracts/fields';
+import type { Route } from '@shiftline/shared/contracts/routes';
+import type { Trip } from '@shiftline/shared/contracts/trips';
+import {
+  bookingOptionFor,
+  seatInShift,
+} from '@shiftline/shared/rules/bookingOptions';
+import { isActive, upcomingBookings } from '@shiftline/shared/rules/bookings';
+import { addDays, MINUTE_MS } from '@shiftline/shared/rules/time';
+import { BOOKING_WINDOW_DAYS, hasReached } from '@shiftline/shared/rules/trips';
 import { DirectionTabs } from '../../../components/DirectionTabs';
-import { QueryView } from '../../../components/QueryView';
+import { EmptyState } from '../../../components/EmptyState';
+import { ListSection } from '../../../components/ListCard';
+import { ListRow } from '../../../components/ListRow';
+import { combineQueries, QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { useAccount } from '../../../context/SessionContext';
-import { combineQueries } from '../../../helpers/combineQueries';
-import { homeOf } from '../../../helpers/stopChoice';
+import { homeOf, startingStops } from '../../../helpers/stopChoice';
 import { dotJoin } from '../../../helpers/text';
 import { useBookings } from '../../../hooks/queries/bookings';
 import { useMyRoutes } from '../../../hooks/queries/routes';
 import { useTrips } from '../../../hooks/queries/trips';
-import { useToday } from '../../../hooks/useClock';
+import { useNow } from '../../../hooks/useClock';
 import { useFormat } from '../../../hooks/useFormat';
+import { useTripHome } from '../../../hooks/useTripHome';
 import type { TabParams } from '../../../navigation/types';
+import { space } from '../../../theme/theme';
 import { NoRouteState } from '../NoRouteState';
 import { DayStrip } from './DayStrip';
+import { HomeStopCard, UsualWeekCard } from './SuggestionCards';
+import { TripRow } from './TripRow';
 import { useSectionScroll } from './useSectionScroll';
-import { WeekList } from './WeekList';
 
 type Props = BottomTabScreenProps<TabParams, 'Trips'>;
 
@@ -30,16 +45,15 @@ export function TripsScreen({ navigation, route }: Props) {
   const { t } = useTranslation();
   const account = useAccount();
   const format = useFormat();
-  const today = useToday();
   const trips = useTrips(useIsFocused());
   const routes = useMyRoutes();
   const bookings = useBookings();
   const week = combineQueries({ trips, routes, bookings });
 
   const direction = route.params?.direction ?? 'to_work';
-  // Seven days from now reach into an eighth date.
+  // A seven-day window from now covers eight dates.
   const dates = Array.from({ length: BOOKING_WINDOW_DAYS + 1 }, (_, days) =>
-    addDays(today, days)
+    addDays(format.today, days)
   );
   const sections = useSectionScroll(dates);
   const hasRoute = routes.data?.length !== 0;
@@ -94,3 +108,90 @@ export function TripsScreen({ navigation, route }: Props) {
     </Screen>
   );
 }
+
+interface WeekListProps {
+  trips: Trip[];
+  routes: Route[];
+  bookings: Booking[];
+  dates: string[];
+  direction: Direction;
+  measureDay: (date: string, event: LayoutChangeEvent) => void;
+}
+
+function WeekList({
+  trips,
+  routes,
+  bookings,
+  dates,
+  direction,
+  measureDay,
+}: WeekListProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const account = useAccount();
+  const format = useFormat();
+  const now = useNow(MINUTE_MS);
+  const findTripHome = useTripHome(trips);
+
+  const home = homeOf(account, routes);
+  const route = routes.find(candidate => candidate.direction === direction);
+  const riding = upcomingBookings(bookings, now).map(({ tripId }) => tripId);
+  const coming = trips.filter(
+    trip =>
+      trip.routeId === route?.id &&
+      (!hasReached(now, trip.departAt) || riding.includes(trip.id))
+  );
+
+  if (!route || coming.length === 0)
+    return (
+      <EmptyState
+        icon={CalendarX}
+        title={t('booking.noTrips.title')}
+        message={t('booking.noTrips.message')}
+        action={{
+          label: t('home.requestExtra'),
+          onPress: () => navigation.navigate('ExtraTrip'),
+        }}
+      />
+    );
+
+  const days = dates.map((date, index) => {
+    const names = new Set([format.relativeDay(date), format.day(date)]);
+    const ofDay = coming.filter(trip => format.dateOf(trip.departAt) === date);
+    const none = index === 0 ? 'booking.noMoreTrips' : 'booking.noTripsThatDay';
+    return (
+      <View
+        key={date}
+        style={styles.day}
+        onLayout={event => measureDay(date, event)}
+      >
+        {index === 0 && !home.stop && !home.point && <HomeStopCard />}
+        {index === 0 && <UsualWeekCard />}
+        <ListSection title={[...names].join(', ')}>
+          {ofDay.length === 0 && (
+            <ListRow plain colour="muted" title={t(none)} />
+          )}
+          {ofDay.map(trip => (
+            <TripRow
+              key={trip.id}
+              trip={trip}
+              option={bookingOptionFor(
+                trip,
+                bookings,
+                account.organisation,
+                now
+              )}
+              stops={startingStops(route, home, seatInShift(trip, bookings))}
+              findTripHome={findTripHome}
+            />
+          ))}
+        </ListSection>
+      </View>
+    );
+  });
+  return <View>{days}</View>;
+}
+
+const styles = StyleSheet.create({
+  day: { gap: space.md, paddingBottom: space.md },
+});

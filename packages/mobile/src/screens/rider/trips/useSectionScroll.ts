@@ -1,5 +1,4 @@
-// Ties an index to a scroll view of stacked sections: it jumps to one, and
-// follows along as the user scrolls.
+// Links tabs to a list's sections: a tab scrolls, and scrolling selects a tab.
 
 import { useRef, useState } from 'react';
 import type {

@@ -4,27 +4,29 @@ import Ban from 'lucide-react-native/icons/ban';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleX from 'lucide-react-native/icons/circle-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { UsualTrip } from '@shiftline/shared/contracts/bookings';
+import type {
+  SeatOutcome,
+  UsualTrip,
+} from '@shiftline/shared/contracts/bookings';
 import type { Route } from '@shiftline/shared/contracts/routes';
+import { timeAtStop } from '@shiftline/shared/rules/trips';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { Icon } from '../../../components/Icon';
-import { ListCard } from '../../../components/ListCard';
-import { Notice } from '../../../components/Notice';
+import { ListCard, ListSection } from '../../../components/ListCard';
+import { ErrorNotice, Notice } from '../../../components/Notice';
 import { Pill } from '../../../components/Pill';
-import { QueryView } from '../../../components/QueryView';
+import { combineQueries, QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
-import { combineQueries } from '../../../helpers/combineQueries';
-import { errorText } from '../../../helpers/errors';
+import { stopWithId } from '../../../helpers/stopChoice';
 import { useBookSeats, useUsualWeek } from '../../../hooks/queries/bookings';
 import { useMyRoutes } from '../../../hooks/queries/routes';
 import { useCloseScreen } from '../../../hooks/useCloseScreen';
-import { SeatRow } from '../SeatRow';
-import { BookingResults } from './BookingResults';
-import { proposedSeat } from './proposedSeat';
+import { SeatRow, type ListedSeat } from '../SeatRow';
 
 export function UsualWeekScreen() {
   const { t } = useTranslation();
@@ -33,7 +35,7 @@ export function UsualWeekScreen() {
   const query = combineQueries({ usual, routes: useMyRoutes() });
   const bookSeats = useBookSeats();
   const [unticked, setUnticked] = useState<string[]>([]);
-  // Booked trips leave the proposal, but the report still lists them.
+  // Booked trips drop out of the query, but the results still list them.
   const [sent, setSent] = useState<UsualTrip[]>([]);
 
   const isSent = bookSeats.isPending || bookSeats.isSuccess;
@@ -72,9 +74,7 @@ export function UsualWeekScreen() {
 
   const footer = (
     <>
-      {bookSeats.error && (
-        <Notice tone="bad" message={errorText(bookSeats.error)} />
-      )}
+      <ErrorNotice error={bookSeats.error} />
       <Button
         label={
           count ? t('booking.detail.bookTrips', { count }) : t('booking.book')
@@ -160,4 +160,86 @@ function ProposalRow({
       onPress={locked || isFull ? undefined : onToggle}
     />
   );
+}
+
+interface BookingResultsProps {
+  proposals: UsualTrip[];
+  outcomes: SeatOutcome[];
+  routes: Route[];
+}
+
+/** Lists the refused trips with their reasons, then the booked ones. */
+function BookingResults({ proposals, outcomes, routes }: BookingResultsProps) {
+  const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
+  const booked = outcomes.flatMap(({ booking }) => booking ?? []);
+  const refused = proposals.flatMap(proposal => {
+    const outcome = outcomes.find(({ tripId }) => tripId === proposal.trip.id);
+    return outcome?.refusal
+      ? { proposal, reason: outcome.refusal.message }
+      : [];
+  });
+
+  return (
+    <Screen
+      back
+      title={t('booking.usual.title')}
+      footer={<Button label={t('common.done')} onPress={closeScreen} />}
+    >
+      <Notice
+        tone="warning"
+        announced
+        message={t('booking.usual.someFailed', {
+          booked: booked.length,
+          total: outcomes.length,
+        })}
+      />
+      <ListSection title={t('booking.usual.notBooked')}>
+        {refused.map(({ proposal, reason }) => (
+          <SeatRow
+            key={proposal.trip.id}
+            seat={proposedSeat(proposal, routes)}
+            accessible
+            leading={<Icon size={24} icon={CircleX} colour="bad" />}
+            note={null}
+            subtitle={
+              <Text variant="secondary" colour="bad">
+                {reason}
+              </Text>
+            }
+          />
+        ))}
+      </ListSection>
+      <ListSection title={t('common.bookingStatus.booked')}>
+        {booked.map(booking => (
+          <SeatRow
+            key={booking.id}
+            seat={booking}
+            accessible
+            leading={<Icon size={24} icon={CircleCheck} colour="good" />}
+          />
+        ))}
+      </ListSection>
+    </Screen>
+  );
+}
+
+/** The stops and times that a proposed trip would have once booked. */
+function proposedSeat(
+  { trip, stopId, dropOffStopId }: UsualTrip,
+  routes: Route[]
+): ListedSeat {
+  const pickup = stopWithId(routes, stopId);
+  const destination =
+    stopWithId(routes, dropOffStopId) ??
+    routes.find(({ id }) => id === trip.routeId)?.stops.at(-1);
+  return {
+    direction: trip.direction,
+    pickupAt: pickup
+      ? timeAtStop(trip.departAt, pickup).toISOString()
+      : trip.departAt,
+    stopName: pickup?.name ?? trip.routeName,
+    meetingPoint: pickup?.meetingPoint ?? null,
+    destinationName: destination?.name ?? trip.routeName,
+  };
 }

@@ -1,25 +1,77 @@
-// A request in full: where it stands, its note and seat, and Withdraw.
+// One of the rider's requests, as a row and as a sheet with Withdraw.
 
 import BusFront from 'lucide-react-native/icons/bus-front';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ExtraRequest } from '@shiftline/shared/contracts/requests';
+import { stageOf, type RequestStage } from '@shiftline/shared/rules/requests';
 import { Button } from '../../../components/Button';
 import { ListRow } from '../../../components/ListRow';
 import { ModalSheet } from '../../../components/ModalSheet';
-import { Notice } from '../../../components/Notice';
+import { ErrorNotice, Notice } from '../../../components/Notice';
+import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
 import { useToast } from '../../../context/ToastContext';
-import { errorText } from '../../../helpers/errors';
 import { dotJoin } from '../../../helpers/text';
 import { useWithdrawRequest } from '../../../hooks/queries/requests';
+import { useClockValue } from '../../../hooks/useClock';
 import { useFormat } from '../../../hooks/useFormat';
 import { createStyles } from '../../../theme/createStyles';
-import { radius } from '../../../theme/theme';
-import { useRequestText } from './useRequestText';
+import { radius, type Tone } from '../../../theme/theme';
 
-interface Props {
+const TONES: Record<RequestStage, Tone> = {
+  pending: 'warning',
+  expired: 'neutral',
+  waiting: 'accent',
+  unmet: 'neutral',
+  booked: 'good',
+  seat_cancelled: 'neutral',
+  declined: 'bad',
+  withdrawn: 'neutral',
+};
+
+function useRequestText(request: ExtraRequest) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const stage = useClockValue(now => stageOf(request, now));
+  const { reason, booking } = request;
+  const time = booking ? format.time(booking.pickupAt) : '';
+  const approver =
+    request.decidedByName ?? request.managerName ?? t('requests.theAdmin');
+
+  return {
+    stage,
+    tone: TONES[stage],
+    when: dotJoin(format.relativeDay(request.date), request.desiredTime),
+    direction: format.direction(request.direction),
+    status: t(`requests.status.${stage}`),
+    summary: t(`requests.summary.${stage}`, { reason, time }),
+    details: t(`requests.details.${stage}`, { approver }),
+  };
+}
+
+interface RequestRowProps {
+  request: ExtraRequest;
+  onPress: () => void;
+}
+
+export function RequestRow({ request, onPress }: RequestRowProps) {
+  const { t } = useTranslation();
+  const { when, direction, summary, status, tone } = useRequestText(request);
+  return (
+    <ListRow
+      title={when}
+      subtitle={dotJoin(direction, summary)}
+      note={request.note && t('requests.quoted', { text: request.note })}
+      maxLines={2}
+      trailing={<Pill label={status} tone={tone} />}
+      onPress={onPress}
+    />
+  );
+}
+
+interface RequestSheetProps {
   request: ExtraRequest;
   onOpenTrip: (tripId: string) => void;
   onClose: () => void;
@@ -28,15 +80,17 @@ interface Props {
 function LabelledText({ label, text }: { label: string; text: string }) {
   return (
     <View>
-      <Text variant="secondary" colour="muted">
-        {label}
-      </Text>
+      <Text variant="secondary">{label}</Text>
       <Text>{text}</Text>
     </View>
   );
 }
 
-export function RequestSheet({ request, onOpenTrip, onClose }: Props) {
+export function RequestSheet({
+  request,
+  onOpenTrip,
+  onClose,
+}: RequestSheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
@@ -92,9 +146,7 @@ export function RequestSheet({ request, onOpenTrip, onClose }: Props) {
         />
       ) : null}
       <LabelledText label={t('requests.reason')} text={request.reason} />
-      {withdrawal.error && (
-        <Notice bare tone="bad" message={errorText(withdrawal.error)} />
-      )}
+      <ErrorNotice bare error={withdrawal.error} />
       {stage === 'pending' && (
         <Button
           label={t('requests.withdraw')}
