@@ -1,9 +1,9 @@
 // The town's colours: those of the real map, and a few of its own.
 
-import { MAP_INKS } from '@shiftline/shared/look/mapInks';
+import { MAP_COLOURS } from '@shiftline/shared/look/mapColours';
 
 const light = {
-  ...MAP_INKS.light,
+  ...MAP_COLOURS.light,
   works: '#E2E2EA',
   hall: '#D2D3DF',
   name: '#7A828D',
@@ -12,7 +12,7 @@ const light = {
 };
 
 const dark: typeof light = {
-  ...MAP_INKS.dark,
+  ...MAP_COLOURS.dark,
   works: '#2A2D38',
   hall: '#353947',
   name: '#858E9C',

@@ -3,7 +3,7 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MapView, { Polyline, type Region } from 'react-native-maps';
-import { MAP_INKS } from '@shiftline/shared/look/mapInks';
+import { MAP_COLOURS } from '@shiftline/shared/look/mapColours';
 import type { MapScene } from '@shiftline/shared/look/mapScene';
 import type { Point } from '@shiftline/shared/rules/geo';
 import { coordinateOf, pointAt, regionAround } from './coordinates';
@@ -41,7 +41,7 @@ export function GoogleMap({
     <View
       style={[
         styles.fill,
-        { backgroundColor: MAP_INKS[scheme].land },
+        { backgroundColor: MAP_COLOURS[scheme].land },
         still && styles.untouchable,
       ]}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}

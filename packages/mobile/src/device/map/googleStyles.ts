@@ -1,6 +1,6 @@
 // Google's map in our colours, without the shops and sights.
 
-import { MAP_INKS } from '@shiftline/shared/look/mapInks';
+import { MAP_COLOURS } from '@shiftline/shared/look/mapColours';
 import { palettes, type ColourScheme } from '@shiftline/shared/look/tokens';
 
 const paint = (featureType: string, elementType: string, color: string) => ({
@@ -16,19 +16,19 @@ const hide = (featureType: string, elementType: string) => ({
 });
 
 function styleFor(scheme: ColourScheme) {
-  const inks = MAP_INKS[scheme];
+  const colours = MAP_COLOURS[scheme];
   return [
-    paint('all', 'geometry', inks.land),
+    paint('all', 'geometry', colours.land),
     paint('all', 'labels.text.fill', palettes[scheme].muted),
-    paint('all', 'labels.text.stroke', inks.land),
-    paint('landscape.man_made', 'geometry.fill', inks.builtUp),
-    paint('landscape.man_made', 'geometry.stroke', inks.house),
-    paint('poi.park', 'geometry', inks.green),
-    paint('road', 'geometry.fill', inks.road),
-    paint('road', 'geometry.stroke', inks.kerb),
-    paint('road.local', 'geometry.fill', inks.street),
-    paint('transit.line', 'geometry', inks.house),
-    paint('water', 'geometry', inks.water),
+    paint('all', 'labels.text.stroke', colours.land),
+    paint('landscape.man_made', 'geometry.fill', colours.builtUp),
+    paint('landscape.man_made', 'geometry.stroke', colours.house),
+    paint('poi.park', 'geometry', colours.green),
+    paint('road', 'geometry.fill', colours.road),
+    paint('road', 'geometry.stroke', colours.kerb),
+    paint('road.local', 'geometry.fill', colours.street),
+    paint('transit.line', 'geometry', colours.house),
+    paint('water', 'geometry', colours.water),
     hide('poi', 'labels'),
     hide('road', 'labels.icon'),
     // A public bus stop could be mistaken for one of ours.

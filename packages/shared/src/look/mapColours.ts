@@ -22,4 +22,4 @@ const dark: typeof light = {
   road: '#3D434E',
 };
 
-export const MAP_INKS = { light, dark };
+export const MAP_COLOURS = { light, dark };
