@@ -60,9 +60,7 @@ async function start() {
     server.port
   );
   const { pages, watcher } = await ready;
-  pages.get('/mail/letters', (_request, response) =>
-    response.json(inbox.letters)
-  );
+  pages.get('/mail/inbox', (_request, response) => response.json(inbox.mails));
   pages.post('/demo/ride', async (_request, response) => {
     await server.offerRide();
     response.sendStatus(202);

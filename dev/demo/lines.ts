@@ -1,6 +1,6 @@
 // Northfield Works' three shifts, and the three bus lines that serve them.
 
-import type { Spot } from '../town/grid';
+import type { GridPoint } from '../town/grid';
 
 /** When the buses leave for the shifts at 06:00, 14:00 and 22:00. */
 export const SHIFTS = {
@@ -17,7 +17,12 @@ export interface Line {
   drivers: [string, string];
   riders: Record<Shift, number>;
   /** In the order of the trip to work. */
-  stops: [name: string, spot: Spot, minutes: number, meetingPoint: string][];
+  stops: [
+    name: string,
+    spot: GridPoint,
+    minutes: number,
+    meetingPoint: string,
+  ][];
 }
 
 // prettier-ignore

@@ -7,7 +7,7 @@ import { timeAtStop } from '@shiftline/shared/rules/trips';
 import type { TripEntity } from '../../packages/server/src/db/entities/Trip';
 import { queryRows } from '../../packages/server/src/db/sql';
 import type { Context } from '../../packages/server/src/services/context';
-import { chance } from '../town/chance';
+import { seededRandom } from '../town/seededRandom';
 import { planJourney, type Journey } from '../town/journey';
 
 /** From 0 to 99, and always the same for the booking `b`. */
@@ -17,7 +17,8 @@ export type MadeUpRun = ReturnType<typeof makeUpRun>;
 
 function makeUpRun(trip: TripEntity, { stops }: Route) {
   const departs = millis(trip.departAt);
-  const roll = (die: number) => chance(departs / 1e7, stops[1]?.lng ?? 0, die);
+  const roll = (die: number) =>
+    seededRandom(departs / 1e7, stops[1]?.lng ?? 0, die);
   const leaves = departs + roll(1) * 80 * SECOND_MS;
   const heldUp = roll(2) < 0.13;
   const slowness = heldUp ? 1.1 + roll(3) * 0.2 : 0.97 + roll(3) * 0.07;

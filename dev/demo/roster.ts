@@ -1,6 +1,6 @@
 // The 120 people who ride: their line, their shift and their habits.
 
-import { chance } from '../town/chance';
+import { seededRandom } from '../town/seededRandom';
 import { LINES, NORTH_LINE, type Line, type Shift } from './lines';
 import { LOGINS } from './logins';
 
@@ -44,7 +44,7 @@ function makeUp([line, shift]: [Line, Shift | null], serial: number): Worker {
     shift,
     workdays: WEEKEND_ROTAS[serial % 5] ?? WEEKDAYS,
     homeStopIndex: (serial + Math.floor(serial / 5)) % (line.stops.length - 1),
-    booksDaysAhead: chance(serial) < 0.4 ? null : 3 + (serial % 4),
+    booksDaysAhead: seededRandom(serial) < 0.4 ? null : 3 + (serial % 4),
   };
 }
 

@@ -2,18 +2,18 @@
 
 import { randomUUID } from 'node:crypto';
 import { simpleParser } from 'mailparser';
-import type { Letter } from './letter';
+import type { ReceivedMail } from './receivedMail';
 import { startSmtpServer } from './smtpServer';
 
-const MAX_LETTERS = 500;
+const MAX_MAILS = 500;
 
 export async function startInbox() {
   /** Newest first. */
-  const letters: Letter[] = [];
+  const mails: ReceivedMail[] = [];
   const smtp = await startSmtpServer((stream, { envelope }, done) => {
     const recipients = envelope.rcptTo.map(({ address }) => address);
     simpleParser(stream).then(mail => {
-      letters.unshift({
+      mails.unshift({
         id: randomUUID(),
         to: recipients.join(', '),
         from: mail.from?.text ?? '',
@@ -22,9 +22,9 @@ export async function startInbox() {
         html: mail.html || '',
         receivedAt: new Date().toISOString(),
       });
-      letters.splice(MAX_LETTERS);
+      mails.splice(MAX_MAILS);
       done();
     }, done);
   });
-  return { ...smtp, letters };
+  return { ...smtp, mails };
 }

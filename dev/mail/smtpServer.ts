@@ -10,7 +10,7 @@ export async function startSmtpServer(onData: SMTPServerOptions['onData']) {
     closeTimeout: 100,
     onData,
   });
-  // A sender that stops drops its connections, which is no fault.
+  // A sender drops its connections when it shuts down. That is harmless.
   smtp.on('error', () => undefined);
 
   return {

@@ -1,10 +1,10 @@
 // The made-up town is planned on a grid of blocks, which is then bent a little
-// so that it looks grown.
+// so that its streets look natural.
 
 import type { Point } from '@shiftline/shared/rules/geo';
 
 /** Blocks east and north of Riverside depot. A block is about 350 m. */
-export type Spot = readonly [east: number, north: number];
+export type GridPoint = readonly [east: number, north: number];
 
 export const TOWN_TIMEZONE = 'Europe/Berlin';
 
@@ -13,19 +13,20 @@ const BLOCK: Point = { lat: 1 / 300, lng: 1 / 200 };
 
 /** The North line's stops keep round coordinates, which tests rely on. */
 // prettier-ignore
-const UNBENT: Spot[] = [[0, 0], [2, 6], [6, 12], [8, 18], [14, 30]];
+const FIXED_POINTS: GridPoint[] = [[0, 0], [2, 6], [6, 12], [8, 18], [14, 30]];
 
-export const blocksBetween = (a: Spot, b: Spot): number =>
+export const blocksBetween = (a: GridPoint, b: GridPoint): number =>
   Math.hypot(a[0] - b[0], a[1] - b[1]);
 
-export const partWay = (a: Spot, b: Spot, share: number): Spot => [
-  a[0] + (b[0] - a[0]) * share,
-  a[1] + (b[1] - a[1]) * share,
-];
+export const interpolate = (
+  a: GridPoint,
+  b: GridPoint,
+  share: number
+): GridPoint => [a[0] + (b[0] - a[0]) * share, a[1] + (b[1] - a[1]) * share];
 
-export function pointOf(spot: Spot): Point {
+export function pointOf(spot: GridPoint): Point {
   const [x, y] = spot;
-  const bend = UNBENT.reduce(
+  const bend = FIXED_POINTS.reduce(
     (share, fixed) =>
       share * (1 - Math.exp(-(blocksBetween(spot, fixed) ** 2) / 22)),
     1

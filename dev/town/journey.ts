@@ -2,19 +2,19 @@
 
 import type { Point } from '@shiftline/shared/rules/geo';
 import CheapRuler from 'cheap-ruler';
-import { pairsOf } from './outlines';
+import { pairsOf } from './polylines';
 import { roadBetween } from './roadBetween';
 
 const WAIT_AT_STOP_S = 30;
 const LOOK_AHEAD_M = 15;
 
-export interface Whereabouts extends Point {
+export interface BusPosition extends Point {
   heading: number;
   /** Metres a second. Zero at a stop. */
   speed: number;
 }
 
-export type Journey = (secondsSinceDeparture: number) => Whereabouts;
+export type Journey = (secondsSinceDeparture: number) => BusPosition;
 
 export function planJourney(
   stops: readonly (Point & { offsetMin: number })[]

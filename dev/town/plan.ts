@@ -1,23 +1,23 @@
 // Northfield, a made-up town: its roads, water, green and districts.
 
-import { type Spot } from './grid';
-import { rounded } from './outlines';
+import { type GridPoint } from './grid';
+import { smooth } from './polylines';
 
-export interface Plot {
+export interface Rectangle {
   name: string;
-  from: Spot;
-  to: Spot;
+  from: GridPoint;
+  to: GridPoint;
 }
 
-export interface Patch {
+export interface Circle {
   name: string;
-  centre: Spot;
+  centre: GridPoint;
   radius: number;
 }
 
-/** Between whole spots, straight or at 45 degrees. */
+/** Between whole grid points, straight or at 45 degrees. */
 // prettier-ignore
-export const MAIN_ROADS: Record<string, Spot[]> = {
+export const MAIN_ROADS: Record<string, GridPoint[]> = {
   'Depot Road': [[0, -14], [0, 3], [2, 3]],
   'Mill Lane': [[2, 3], [2, 15], [-1, 18], [-1, 26]],
   'Foundry Street': [[-24, 3], [-14, 3], [-8, 9], [22, 9], [25, 6], [44, 6]],
@@ -37,24 +37,24 @@ export const MAIN_ROADS: Record<string, Spot[]> = {
 };
 
 // prettier-ignore
-export const RIVER = rounded([
+export const RIVER = smooth([
   [-19, 12], [-13, 9], [-10, 3], [-5, 2], [-2, -1.4], [5, -2], [11, 0.5],
   [16, 4], [21, 3], [27, -1], [34, 1], [46, -6],
 ]);
 
 // prettier-ignore
-export const CANAL = rounded([
+export const CANAL = smooth([
   [-17, 13], [-9, 14.5], [-2, 14.5], [4, 18.4], [12, 18.4], [20, 18.6],
   [26, 21], [33, 25], [46, 26],
 ]);
 
-export const LAKES: Patch[] = [
+export const LAKES: Circle[] = [
   { name: 'Northfield Water', centre: [-20, 12], radius: 5 },
   { name: '', centre: [11, 12], radius: 0.7 },
   { name: 'Quarry Lake', centre: [-3, 34], radius: 2 },
 ];
 
-export const WOODS: Patch[] = [
+export const WOODS: Circle[] = [
   { name: 'Beacon Wood', centre: [37, 14], radius: 4.5 },
   { name: 'Long Wood', centre: [25, 33], radius: 4.5 },
   { name: '', centre: [-6, 35], radius: 5.5 },
@@ -64,7 +64,7 @@ export const WOODS: Patch[] = [
   { name: '', centre: [9, 38], radius: 3 },
 ];
 
-export const PARKS: Plot[] = [
+export const PARKS: Rectangle[] = [
   { name: 'Town Park', from: [9, 10], to: [13, 14] },
   { name: 'Mill Green', from: [-2, 5], to: [1, 8] },
   { name: 'The Orchards', from: [9, 20], to: [13, 23] },
@@ -76,12 +76,12 @@ export const PARKS: Plot[] = [
   { name: '', from: [7, 5], to: [9, 7] },
 ];
 
-export const WORKS: Plot[] = [
+export const WORKS: Rectangle[] = [
   { name: 'Northfield Works', from: [14, 28], to: [19, 33] },
   { name: '', from: [0, 0], to: [1, 1] },
 ];
 
-export const DISTRICTS: Patch[] = [
+export const DISTRICTS: Circle[] = [
   { name: 'Riverside', centre: [4, 1.4], radius: 7 },
   { name: 'Old Town', centre: [2, 10.6], radius: 9 },
   { name: 'Harbour', centre: [-10, 16.4], radius: 6.5 },

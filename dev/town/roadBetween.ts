@@ -1,8 +1,8 @@
 // Finds the way along the town's streets.
 
 import { metresBetween, type Point } from '@shiftline/shared/rules/geo';
-import { blocksBetween, pointOf, type Spot } from './grid';
-import { inSteps, pairsOf, rounded } from './outlines';
+import { blocksBetween, pointOf, type GridPoint } from './grid';
+import { subdivide, pairsOf, smooth } from './polylines';
 import { MAIN_ROADS } from './plan';
 import { keyOf, SIDE_STREETS } from './streets';
 
@@ -10,14 +10,14 @@ const SIDE_STREET_COST = 2.5;
 const OUT_OF_TOWN_M = 800;
 
 interface Junction {
-  spot: Spot;
+  spot: GridPoint;
   point: Point;
   ways: { to: Junction; cost: number }[];
 }
 
 const junctions = new Map<string, Junction>();
 
-function junctionAt(spot: Spot): Junction {
+function junctionAt(spot: GridPoint): Junction {
   const junction = junctions.get(keyOf(spot)) ?? {
     spot,
     point: pointOf(spot),
@@ -27,17 +27,17 @@ function junctionAt(spot: Spot): Junction {
   return junction;
 }
 
-function join([from, to]: [Spot, Spot], costPerBlock: number) {
+function join([from, to]: [GridPoint, GridPoint], costPerBlock: number) {
   const cost = blocksBetween(from, to) * costPerBlock;
   junctionAt(from).ways.push({ to: junctionAt(to), cost });
   junctionAt(to).ways.push({ to: junctionAt(from), cost });
 }
 
 for (const road of Object.values(MAIN_ROADS))
-  for (const ends of pairsOf(inSteps(road))) join(ends, 1);
+  for (const ends of pairsOf(subdivide(road))) join(ends, 1);
 for (const ends of SIDE_STREETS) join(ends, SIDE_STREET_COST);
 
-function lowest<Item>(
+function minBy<Item>(
   items: Iterable<Item>,
   score: (item: Item) => number,
   below = Infinity
@@ -51,18 +51,18 @@ function lowest<Item>(
 }
 
 const junctionNear = (point: Point) =>
-  lowest(
+  minBy(
     junctions.values(),
     junction => metresBetween(point, junction.point),
     OUT_OF_TOWN_M
   );
 
 /** Dijkstra's search. Empty if no street leads there. */
-function cheapestWay(start: Junction, goal: Junction): Spot[] {
+function shortestPath(start: Junction, goal: Junction): GridPoint[] {
   const open = new Set([{ at: start, cost: 0, spots: [start.spot] }]);
   const settled = new Set<Junction>();
   for (;;) {
-    const way = lowest(open, ({ cost }) => cost);
+    const way = minBy(open, ({ cost }) => cost);
     if (!way || way.at === goal) return way?.spots ?? [];
     open.delete(way);
     if (settled.has(way.at)) continue;
@@ -80,10 +80,10 @@ function cheapestWay(start: Junction, goal: Junction): Spot[] {
 /** Along the town's roads, or straight where the town has none. */
 export function roadBetween(from: Point, to: Point): Point[] {
   const [start, goal] = [junctionNear(from), junctionNear(to)];
-  const spots = start && goal ? cheapestWay(start, goal) : [];
+  const spots = start && goal ? shortestPath(start, goal) : [];
   return [
     from,
-    ...rounded(inSteps(spots, 0.34), 2).slice(1, -1).map(pointOf),
+    ...smooth(subdivide(spots, 0.34), 2).slice(1, -1).map(pointOf),
     to,
   ];
 }

@@ -1,13 +1,13 @@
-// Follows a value that tells nobody when it changes.
+// Polls a value that has no change event.
 
 import { useSyncExternalStore } from 'react';
 
-const LOOK_EVERY_MS = 200;
+const POLL_EVERY_MS = 200;
 
-function everyMoment(listener: () => void) {
-  const timer = setInterval(listener, LOOK_EVERY_MS);
+function poll(listener: () => void) {
+  const timer = setInterval(listener, POLL_EVERY_MS);
   return () => clearInterval(timer);
 }
 
 export const usePolled = <Value>(read: () => Value): Value =>
-  useSyncExternalStore(everyMoment, read);
+  useSyncExternalStore(poll, read);

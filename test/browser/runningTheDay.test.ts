@@ -118,7 +118,7 @@ test('a bad morning: a sick driver, a smaller bus and a cancelled trip', async (
     ...[...stranded, colleague].map(one => [one, 'won’t run']),
   ]) {
     const mail = () =>
-      product.letters
+      product.mails
         .filter(({ to }) => to === person.email)
         .map(({ subject, text }) => subject + text)
         .join();

@@ -83,7 +83,7 @@ async function install() {
     const [code] = await vi.waitUntil(
       () =>
         String(
-          inbox.letters
+          inbox.mails
             .filter(({ to }) => to === email)
             .map(({ subject }) => subject)
         ).match(/\d{6}/),

@@ -37,7 +37,7 @@ test('a server killed straight after a cancellation loses no notification', asyn
       { kind: 'trip_cancelled', payload: { tripId: trips[0].id } },
     ]);
   await expect
-    .poll(() => inbox.letters.map(({ to }) => to).sort())
+    .poll(() => inbox.mails.map(({ to }) => to).sort())
     .toEqual(people.map(({ email }) => email).sort());
 });
 

@@ -4,15 +4,54 @@ import { MailOpen } from 'lucide-react';
 import { useState } from 'react';
 import { localTime } from '@shiftline/shared/rules/time';
 import { TOWN_TIMEZONE } from '../../town/grid';
+import type { ReceivedMail } from '../../mail/receivedMail';
 import logo from '../logo.svg';
-import { paletteStyle, systemScheme } from '../paletteStyle';
-import { LetterView } from './LetterView';
-import { useLetters } from './useLetters';
+import { paletteStyle, systemScheme } from '../appearance';
+import { Options } from '../Options';
+import { useMails } from './useMails';
+
+/** Stops a mail's HTML from running or fetching anything. */
+const CONTENT_POLICY = `<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'; img-src data:"><base target="_blank">`;
+
+function MailView({ mail }: { mail: ReceivedMail }) {
+  const [part, setPart] = useState('html');
+
+  return (
+    <article>
+      <header>
+        <div>
+          <h2>{mail.subject}</h2>
+          <small>
+            From {mail.from} to {mail.to}
+          </small>
+        </div>
+        <Options
+          label="Part"
+          options={[
+            ['html', 'As designed'],
+            ['text', 'Plain text'],
+          ]}
+          value={part}
+          onChange={setPart}
+        />
+      </header>
+      {part === 'html' && mail.html ? (
+        <iframe
+          title="Message"
+          sandbox="allow-popups allow-popups-to-escape-sandbox"
+          srcDoc={CONTENT_POLICY + mail.html}
+        />
+      ) : (
+        <pre>{mail.text}</pre>
+      )}
+    </article>
+  );
+}
 
 export function MailPage() {
-  const letters = useLetters();
+  const mails = useMails();
   const [chosenId, setChosenId] = useState<string>();
-  const shown = letters.find(({ id }) => id === chosenId) ?? letters[0];
+  const shown = mails.find(({ id }) => id === chosenId) ?? mails[0];
 
   return (
     <main className="page inbox" style={paletteStyle(systemScheme())}>
@@ -20,7 +59,7 @@ export function MailPage() {
         <h1>
           <img src={logo} alt="" /> Mail inbox
         </h1>
-        {letters.map(({ id, to, subject, receivedAt }) => (
+        {mails.map(({ id, to, subject, receivedAt }) => (
           <button
             key={id}
             aria-current={id === shown?.id}
@@ -34,7 +73,7 @@ export function MailPage() {
         ))}
       </nav>
       {shown ? (
-        <LetterView letter={shown} />
+        <MailView mail={shown} />
       ) : (
         <section>
           <MailOpen size={36} />

@@ -10,9 +10,14 @@ import {
   type Point,
 } from 'leaflet';
 import type { ColourScheme } from '@shiftline/shared/look/tokens';
-import { pointOf, type Spot } from '../../town/grid';
-import { INKS } from './inks';
-import { COATS, LETTERINGS, type Coat, type Lettering } from './townShapes';
+import { pointOf, type GridPoint } from '../../town/grid';
+import { COLOURS } from './colours';
+import {
+  SHAPE_LAYERS,
+  LABELS,
+  type ShapeLayer,
+  type MapLabel,
+} from './townShapes';
 
 const FONT = '10px Inter-Medium, sans-serif';
 const TILE_PX = 256;
@@ -21,65 +26,69 @@ const OVERHANG_PX = 130;
 const METRES_PER_PX_AT_ZOOM_0 = 96_300;
 
 interface Tile {
-  pen: CanvasRenderingContext2D;
-  inks: (typeof INKS)[ColourScheme];
+  ctx: CanvasRenderingContext2D;
+  colours: (typeof COLOURS)[ColourScheme];
   scale: number;
   reach: Bounds;
   toPixel(projected: Point): Point;
 }
 
-const project = (spot: Spot) => CRS.EPSG3857.latLngToPoint(pointOf(spot), 0);
+const project = (spot: GridPoint) =>
+  CRS.EPSG3857.latLngToPoint(pointOf(spot), 0);
 
-const projected = new Map<Coat, { points: Point[]; extent: Bounds }[]>();
+const projected = new Map<ShapeLayer, { points: Point[]; extent: Bounds }[]>();
 
-function shapesOf(coat: Coat) {
+function shapesOf(layer: ShapeLayer) {
   const shapes =
-    projected.get(coat) ??
-    coat.shapes().map(shape => {
+    projected.get(layer) ??
+    layer.shapes().map(shape => {
       const points = shape.map(project);
       return { points, extent: bounds(points) };
     });
-  projected.set(coat, shapes);
+  projected.set(layer, shapes);
   return shapes;
 }
 
-function paintCoat({ pen, inks, scale, reach, toPixel }: Tile, coat: Coat) {
-  pen.beginPath();
-  for (const { points, extent } of shapesOf(coat)) {
+function paintLayer(
+  { ctx, colours, scale, reach, toPixel }: Tile,
+  layer: ShapeLayer
+) {
+  ctx.beginPath();
+  for (const { points, extent } of shapesOf(layer)) {
     if (!reach.intersects(extent)) continue;
     points
       .map(toPixel)
       .forEach(({ x, y }, index) =>
-        index ? pen.lineTo(x, y) : pen.moveTo(x, y)
+        index ? ctx.lineTo(x, y) : ctx.moveTo(x, y)
       );
   }
-  pen.fillStyle = pen.strokeStyle = inks[coat.ink];
-  if (!coat.width) return pen.fill();
-  const { metres, leastPixels } = coat.width;
-  pen.lineWidth = Math.hypot(
+  ctx.fillStyle = ctx.strokeStyle = colours[layer.colour];
+  if (!layer.width) return ctx.fill();
+  const { metres, minPixels } = layer.width;
+  ctx.lineWidth = Math.hypot(
     (metres * scale) / METRES_PER_PX_AT_ZOOM_0,
-    leastPixels
+    minPixels
   );
-  pen.stroke();
+  ctx.stroke();
 }
 
-function paintName(
-  { pen, inks, reach, toPixel }: Tile,
-  { text, at, towards, ink }: Lettering
+function paintLabel(
+  { ctx, colours, reach, toPixel }: Tile,
+  { text, at, towards, colour }: MapLabel
 ) {
   const centre = project(at);
   if (!reach.contains(centre)) return;
   const { x, y } = toPixel(centre);
   const along = towards ? project(towards).subtract(centre) : point(1, 0);
-  pen.save();
-  pen.translate(x, y);
-  pen.rotate(Math.atan(along.y / along.x));
-  pen.lineWidth = 3;
-  pen.strokeStyle = towards ? inks.road : `${inks.builtUp}99`;
-  pen.fillStyle = inks[ink];
-  pen.strokeText(text, 0, 0);
-  pen.fillText(text, 0, 0);
-  pen.restore();
+  ctx.save();
+  ctx.translate(x, y);
+  ctx.rotate(Math.atan(along.y / along.x));
+  ctx.lineWidth = 3;
+  ctx.strokeStyle = towards ? colours.road : `${colours.builtUp}99`;
+  ctx.fillStyle = colours[colour];
+  ctx.strokeText(text, 0, 0);
+  ctx.fillText(text, 0, 0);
+  ctx.restore();
 }
 
 export class TownLayer extends GridLayer {
@@ -92,31 +101,31 @@ export class TownLayer extends GridLayer {
     // Between two zoom levels a tile is stretched by up to this much.
     const density = Math.max(devicePixelRatio, 1.5);
     canvas.width = canvas.height = TILE_PX * density;
-    const pen = canvas.getContext('2d');
-    if (!pen) return canvas;
+    const ctx = canvas.getContext('2d');
+    if (!ctx) return canvas;
 
     const scale = 2 ** zoom;
     const corner = point(x, y).multiplyBy(TILE_PX);
     const offsetBy = (px: number) => corner.add([px, px]).divideBy(scale);
     const tile: Tile = {
-      pen,
+      ctx,
       scale,
-      inks: INKS[this.scheme],
+      colours: COLOURS[this.scheme],
       reach: bounds(offsetBy(-OVERHANG_PX), offsetBy(TILE_PX + OVERHANG_PX)),
       toPixel: at => at.multiplyBy(scale).subtract(corner),
     };
-    pen.scale(density, density);
-    pen.lineCap = pen.lineJoin = 'round';
-    pen.font = FONT;
-    pen.letterSpacing = '0.5px';
-    pen.textAlign = 'center';
-    pen.textBaseline = 'middle';
+    ctx.scale(density, density);
+    ctx.lineCap = ctx.lineJoin = 'round';
+    ctx.font = FONT;
+    ctx.letterSpacing = '0.5px';
+    ctx.textAlign = 'center';
+    ctx.textBaseline = 'middle';
 
-    for (const coat of COATS)
-      if (zoom >= (coat.fromZoom ?? 0)) paintCoat(tile, coat);
+    for (const layer of SHAPE_LAYERS)
+      if (zoom >= (layer.fromZoom ?? 0)) paintLayer(tile, layer);
     void Promise.allSettled([document.fonts.load(FONT)]).then(() => {
-      for (const name of LETTERINGS)
-        if (zoom >= name.fromZoom) paintName(tile, name);
+      for (const name of LABELS)
+        if (zoom >= name.fromZoom) paintLabel(tile, name);
     });
     return canvas;
   }

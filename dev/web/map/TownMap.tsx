@@ -12,8 +12,8 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { MapScene, SceneLine } from '@shiftline/shared/look/mapScene';
 import type { Point } from '@shiftline/shared/rules/geo';
 import { pointOf } from '../../town/grid';
-import { INKS } from './inks';
-import { prefersStillness } from './prefersStillness';
+import { COLOURS } from './colours';
+import { prefersReducedMotion } from '../appearance';
 import { TownLayer } from './TownLayer';
 import { TownMarker } from './TownMarker';
 import 'leaflet/dist/leaflet.css';
@@ -48,7 +48,7 @@ export function TownMap({
   onUserPan,
   onPress,
 }: MapScene) {
-  const holder = useRef<HTMLDivElement>(null);
+  const container = useRef<HTMLDivElement>(null);
   const framedAtSize = useRef('');
   const [map, setMap] = useState<Map | null>(null);
   const [size, setSize] = useState('');
@@ -62,7 +62,7 @@ export function TownMap({
     const { top = 0, bottom = 0 } = covered ?? {};
     const margin = Math.min(MARGIN_PX, (map.getSize().y - top - bottom) / 5);
     if (margin <= 0) return;
-    const animate = framedAtSize.current === size && !prefersStillness();
+    const animate = framedAtSize.current === size && !prefersReducedMotion();
     framedAtSize.current = size;
     map.flyToBounds(latLngBounds(focus), {
       // A pin stands above its point.
@@ -75,8 +75,8 @@ export function TownMap({
   });
 
   useEffect(() => {
-    if (!holder.current) return;
-    const created = createMap(holder.current, {
+    if (!container.current) return;
+    const created = createMap(container.current, {
       center: TOWN_CENTRE,
       zoom: 12,
       maxZoom: 18,
@@ -101,12 +101,12 @@ export function TownMap({
       .on('click', ({ latlng }) => pressed(latlng));
     const observer = new ResizeObserver(() => {
       const { clientWidth, clientHeight } = created.getContainer();
-      // A screen under another one has no size, which a flight can't survive.
+      // A covered screen has no size, which would break flyToBounds.
       if (!clientWidth || !clientHeight) return setSize('');
       created.invalidateSize();
       setSize(`${clientWidth}x${clientHeight}`);
     });
-    observer.observe(holder.current);
+    observer.observe(container.current);
     setMap(created);
     return () => {
       observer.disconnect();
@@ -134,10 +134,10 @@ export function TownMap({
       onWheel={still ? undefined : onUserPan}
     >
       <div
-        ref={holder}
+        ref={container}
         role="group"
         aria-label="Map"
-        style={{ background: INKS[scheme].land }}
+        style={{ background: COLOURS[scheme].land }}
       />
       {map && lines.map(line => <TownLine key={line.id} map={map} {...line} />)}
       {map &&

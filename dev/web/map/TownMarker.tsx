@@ -7,7 +7,7 @@ import { createPortal } from 'react-dom';
 import { createGlider } from '@shiftline/shared/look/glider';
 import type { SceneMarker } from '@shiftline/shared/look/mapScene';
 import { MARKER_LAYERS } from '@shiftline/shared/look/markerDrawing';
-import { prefersStillness } from './prefersStillness';
+import { prefersReducedMotion } from '../appearance';
 
 const ROOM_FOR_LABEL_PX = 125;
 /** Leaflet stacks markers by their distance from the top, plus an offset. */
@@ -28,10 +28,10 @@ export function TownMarker({
   onPress,
   onDragEnd,
 }: Props) {
-  const [holder] = useState(() => document.createElement('div'));
+  const [container] = useState(() => document.createElement('div'));
   const [marker] = useState(() =>
     createMarker([lat, lng], {
-      icon: divIcon({ html: holder, className: '', iconSize: [0, 0] }),
+      icon: divIcon({ html: container, className: '', iconSize: [0, 0] }),
       zIndexOffset: MARKER_LAYERS[kind] * LAYER_OFFSET_PX,
       keyboard: false,
       autoPan: true,
@@ -59,7 +59,7 @@ export function TownMarker({
   }, [map, marker, draggable]);
 
   useEffect(
-    () => moveTo({ lat, lng }, kind === 'bus' && !prefersStillness()),
+    () => moveTo({ lat, lng }, kind === 'bus' && !prefersReducedMotion()),
     [moveTo, kind, lat, lng]
   );
 
@@ -96,6 +96,6 @@ export function TownMarker({
       {kind === 'bus' && <BusFront size={19} color="#fff" aria-hidden />}
       {label && <span data-on-left={nearEdge}>{label}</span>}
     </div>,
-    holder
+    container
   );
 }

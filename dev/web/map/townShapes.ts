@@ -1,8 +1,8 @@
-// Turns the town's plan into shapes and names to paint, from the ground up.
+// Turns the town's plan into shapes and labels to paint, lowest layer first.
 
-import { chance } from '../../town/chance';
-import { partWay, type Spot } from '../../town/grid';
-import { inSteps, pairsOf, rounded } from '../../town/outlines';
+import { seededRandom } from '../../town/seededRandom';
+import { interpolate, type GridPoint } from '../../town/grid';
+import { subdivide, pairsOf, smooth } from '../../town/polylines';
 import {
   CANAL,
   DISTRICTS,
@@ -12,31 +12,36 @@ import {
   RIVER,
   WOODS,
   WORKS,
-  type Patch,
-  type Plot,
+  type Circle,
+  type Rectangle,
 } from '../../town/plan';
 import { BLOCKS, SIDE_STREETS } from '../../town/streets';
-import type { Ink } from './inks';
+import type { ColourName } from './colours';
 
-export interface Coat {
-  ink: Ink;
+export interface ShapeLayer {
+  colour: ColourName;
   fromZoom?: number;
   /** Lines have a width. Without one, the shapes are filled. */
-  width?: { metres: number; leastPixels: number };
+  width?: { metres: number; minPixels: number };
   /** Called when first needed: there are tens of thousands of houses. */
-  shapes(): (readonly Spot[])[];
+  shapes(): (readonly GridPoint[])[];
 }
 
-export interface Lettering {
+export interface MapLabel {
   text: string;
-  at: Spot;
+  at: GridPoint;
   /** A street's name runs towards this. */
-  towards?: Spot;
-  ink: Ink;
+  towards?: GridPoint;
+  colour: ColourName;
   fromZoom: number;
 }
 
-const box = (x: number, y: number, width: number, height: number): Spot[] => [
+const box = (
+  x: number,
+  y: number,
+  width: number,
+  height: number
+): GridPoint[] => [
   [x, y],
   [x + width, y],
   [x + width, y + height],
@@ -44,14 +49,14 @@ const box = (x: number, y: number, width: number, height: number): Spot[] => [
   [x, y],
 ];
 
-const plotOutline = ({ from: [x, y], to }: Plot) =>
-  rounded(
-    inSteps(box(x + 0.1, y + 0.1, to[0] - x - 0.2, to[1] - y - 0.2), 0.4),
+const rectangleOutline = ({ from: [x, y], to }: Rectangle) =>
+  smooth(
+    subdivide(box(x + 0.1, y + 0.1, to[0] - x - 0.2, to[1] - y - 0.2), 0.4),
     2
   );
 
-const patchOutline = ({ centre: [x, y], radius }: Patch) =>
-  Array.from({ length: 90 }, (_, step): Spot => {
+const circleOutline = ({ centre: [x, y], radius }: Circle) =>
+  Array.from({ length: 90 }, (_, step): GridPoint => {
     const angle = (step / 45) * Math.PI;
     const reach =
       radius *
@@ -60,18 +65,18 @@ const patchOutline = ({ centre: [x, y], radius }: Patch) =>
   });
 
 /** Half of the blocks have their lanes and terraces turned a quarter. */
-const placedIn = ([x, y]: Spot, shapes: Spot[][]) =>
+const placedIn = ([x, y]: GridPoint, shapes: GridPoint[][]) =>
   shapes.map(shape =>
-    shape.map(([a, b]): Spot =>
-      chance(x, y) < 0.5 ? [x + a, y + b] : [x + b, y + a]
+    shape.map(([a, b]): GridPoint =>
+      seededRandom(x, y) < 0.5 ? [x + a, y + b] : [x + b, y + a]
     )
   );
 
-const lanesOf = (block: Spot) =>
+const lanesOf = (block: GridPoint) =>
   placedIn(
     block,
     [1 / 3, 2 / 3].map(across =>
-      inSteps(
+      subdivide(
         [
           [0, across],
           [1, across],
@@ -81,12 +86,12 @@ const lanesOf = (block: Spot) =>
     )
   );
 
-const housesOf = (block: Spot) =>
+const housesOf = (block: GridPoint) =>
   placedIn(
     block,
     [0.08, 0.22, 0.38, 0.55, 0.71, 0.85].flatMap(across =>
       [0.09, 0.26, 0.43, 0.6, 0.77].flatMap(along => {
-        const size = chance(...block, along, across);
+        const size = seededRandom(...block, along, across);
         return size < 0.2
           ? []
           : [box(along, across, 0.07 + size * 0.075, 0.07)];
@@ -94,85 +99,90 @@ const housesOf = (block: Spot) =>
     )
   );
 
-const hallsOf = ({ from, to }: Plot) =>
-  inSteps([from, [to[0] - 1, from[1]]])
+const hallsOf = ({ from, to }: Rectangle) =>
+  subdivide([from, [to[0] - 1, from[1]]])
     .flatMap(([x]) =>
-      inSteps([
+      subdivide([
         [x, from[1]],
         [x, to[1] - 1],
       ])
     )
     .map(([x, y]) =>
-      box(x + 0.2, y + 0.2, 0.4 + chance(x, y) / 4, 0.4 + chance(y, x) / 4)
+      box(
+        x + 0.2,
+        y + 0.2,
+        0.4 + seededRandom(x, y) / 4,
+        0.4 + seededRandom(y, x) / 4
+      )
     );
 
-const line = (metres: number, leastPixels: number) => ({ metres, leastPixels });
+const line = (metres: number, minPixels: number) => ({ metres, minPixels });
 const mainRoads = () =>
-  Object.values(MAIN_ROADS).map(road => inSteps(road, 0.5));
+  Object.values(MAIN_ROADS).map(road => subdivide(road, 0.5));
 
-export const COATS: Coat[] = [
-  { ink: 'builtUp', shapes: () => BLOCKS.map(block => box(...block, 1, 1)) },
+export const SHAPE_LAYERS: ShapeLayer[] = [
+  { colour: 'builtUp', shapes: () => BLOCKS.map(block => box(...block, 1, 1)) },
   {
-    ink: 'green',
-    shapes: () => [...WOODS.map(patchOutline), ...PARKS.map(plotOutline)],
+    colour: 'green',
+    shapes: () => [...WOODS.map(circleOutline), ...PARKS.map(rectangleOutline)],
   },
-  { ink: 'works', shapes: () => WORKS.map(plotOutline) },
-  { ink: 'hall', shapes: () => WORKS.flatMap(hallsOf) },
-  { ink: 'house', fromZoom: 15, shapes: () => BLOCKS.flatMap(housesOf) },
-  { ink: 'water', shapes: () => LAKES.map(patchOutline) },
-  { ink: 'water', width: line(210, 4), shapes: () => [RIVER] },
-  { ink: 'water', width: line(55, 2.5), shapes: () => [CANAL] },
+  { colour: 'works', shapes: () => WORKS.map(rectangleOutline) },
+  { colour: 'hall', shapes: () => WORKS.flatMap(hallsOf) },
+  { colour: 'house', fromZoom: 15, shapes: () => BLOCKS.flatMap(housesOf) },
+  { colour: 'water', shapes: () => LAKES.map(circleOutline) },
+  { colour: 'water', width: line(210, 4), shapes: () => [RIVER] },
+  { colour: 'water', width: line(55, 2.5), shapes: () => [CANAL] },
   {
-    ink: 'street',
+    colour: 'street',
     fromZoom: 14,
     width: line(7, 1),
     shapes: () => BLOCKS.flatMap(lanesOf),
   },
   {
-    ink: 'street',
+    colour: 'street',
     fromZoom: 11,
     width: line(16, 1.1),
-    shapes: () => SIDE_STREETS.map(ends => inSteps(ends, 0.5)),
+    shapes: () => SIDE_STREETS.map(ends => subdivide(ends, 0.5)),
   },
-  { ink: 'kerb', width: line(36, 5.5), shapes: mainRoads },
-  { ink: 'road', width: line(31, 4), shapes: mainRoads },
+  { colour: 'kerb', width: line(36, 5.5), shapes: mainRoads },
+  { colour: 'road', width: line(31, 4), shapes: mainRoads },
 ];
 
-const patchName =
-  (ink: Ink) =>
-  ({ name, centre }: Patch): Lettering => ({
+const circleLabel =
+  (colour: ColourName) =>
+  ({ name, centre }: Circle): MapLabel => ({
     text: name,
     at: centre,
-    ink,
+    colour,
     fromZoom: 12,
   });
 
-const plotName =
-  (ink: Ink) =>
-  ({ name, from, to }: Plot): Lettering => ({
+const rectangleLabel =
+  (colour: ColourName) =>
+  ({ name, from, to }: Rectangle): MapLabel => ({
     text: name,
-    at: partWay(from, to, 0.5),
-    ink,
+    at: interpolate(from, to, 0.5),
+    colour,
     fromZoom: 13,
   });
 
-export const LETTERINGS: Lettering[] = [
-  ...DISTRICTS.map(patchName('name')).map(name => ({
+export const LABELS: MapLabel[] = [
+  ...DISTRICTS.map(circleLabel('name')).map(name => ({
     ...name,
     text: name.text.toUpperCase(),
   })),
-  ...LAKES.map(patchName('waterName')),
-  ...WOODS.map(patchName('greenName')),
-  ...PARKS.map(plotName('greenName')),
-  ...WORKS.map(plotName('name')),
+  ...LAKES.map(circleLabel('waterName')),
+  ...WOODS.map(circleLabel('greenName')),
+  ...PARKS.map(rectangleLabel('greenName')),
+  ...WORKS.map(rectangleLabel('name')),
   ...Object.entries(MAIN_ROADS).flatMap(([text, road]) =>
-    pairsOf(inSteps(road))
+    pairsOf(subdivide(road))
       .filter((_, index) => index % 3 === 1)
-      .map(([from, towards]): Lettering => ({
+      .map(([from, towards]): MapLabel => ({
         text,
-        at: partWay(from, towards, 0.5),
+        at: interpolate(from, towards, 0.5),
         towards,
-        ink: 'name',
+        colour: 'name',
         fromZoom: 15,
       }))
   ),

@@ -3,7 +3,7 @@
 import jsQR from 'jsqr';
 import { useEffect, useEffectEvent, useRef, useSyncExternalStore } from 'react';
 import type { ScannerViewProps } from '../../../packages/mobile/src/device/types';
-import { lookNearby, openWebcam, type Sight } from './cameraSights';
+import { openNearby, openWebcam, type CameraSource } from './cameraSources';
 import { switches } from './switches';
 
 const FRAME_PX = 560;
@@ -11,20 +11,20 @@ const FRAME_MS = 80;
 /** A real camera takes a moment to focus, in which you see what it sees. */
 const FRAMES_TO_FOCUS = 5;
 
-async function film(
-  sight: Sight,
-  pen: CanvasRenderingContext2D,
+async function scanFrames(
+  source: CameraSource,
+  ctx: CanvasRenderingContext2D,
   signal: AbortSignal,
   onCode: (text: string) => void
 ) {
   for (let steady = 0; !signal.aborted;) {
-    const picture = await sight.look();
+    const picture = await source.readFrame();
     steady = picture ? steady + 1 : 0;
-    pen.clearRect(0, 0, FRAME_PX, FRAME_PX);
+    ctx.clearRect(0, 0, FRAME_PX, FRAME_PX);
     if (picture) {
       const scale = FRAME_PX / Math.max(picture.width, picture.height);
       const [width, height] = [picture.width * scale, picture.height * scale];
-      pen.drawImage(
+      ctx.drawImage(
         picture,
         (FRAME_PX - width) / 2,
         (FRAME_PX - height) / 2,
@@ -33,7 +33,7 @@ async function film(
       );
     }
     if (steady >= FRAMES_TO_FOCUS && !signal.aborted) {
-      const { data } = pen.getImageData(0, 0, FRAME_PX, FRAME_PX);
+      const { data } = ctx.getImageData(0, 0, FRAME_PX, FRAME_PX);
       const code = jsQR(data, FRAME_PX, FRAME_PX, {
         inversionAttempts: 'dontInvert',
       });
@@ -55,14 +55,14 @@ export function CameraView({
   const failed = useEffectEvent(onUnavailable);
 
   useEffect(() => {
-    const pen = canvas.current?.getContext('2d', { willReadFrequently: true });
-    if (camera === 'missing' || !pen) return failed();
+    const ctx = canvas.current?.getContext('2d', { willReadFrequently: true });
+    if (camera === 'missing' || !ctx) return failed();
     if (!active) return;
     const stop = new AbortController();
-    (camera === 'webcam' ? openWebcam() : lookNearby()).then(
-      sight =>
-        film(sight, pen, stop.signal, text => decoded(text)).finally(
-          sight.close
+    (camera === 'webcam' ? openWebcam() : openNearby()).then(
+      source =>
+        scanFrames(source, ctx, stop.signal, text => decoded(text)).finally(
+          source.close
         ),
       () => failed()
     );

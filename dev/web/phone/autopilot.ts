@@ -6,23 +6,23 @@ import { trackingApi } from '@shiftline/shared/contracts/tracking';
 import { tripsApi } from '@shiftline/shared/contracts/trips';
 import { addDays, localDate } from '@shiftline/shared/rules/time';
 import { TOWN_TIMEZONE } from '../../town/grid';
-import { planJourney, type Whereabouts } from '../../town/journey';
+import { planJourney, type BusPosition } from '../../town/journey';
 import { storageOf } from './storage';
 import { switches } from './switches';
 
 /** Metres a second. The server refuses positions that no bus could reach. */
 const FAST_SPEED = 35;
 const MAX_FAST_FACTOR = 8;
-/** Long enough at each stop for the server to hear of it twice. */
+/** Long enough at each stop for two position reports. */
 const FAST_FACTOR_AT_STOPS = 1.5;
 const BOARDING_S = 5;
 /** A skip ends this long before the stop, so that the bus is seen to pull in. */
 const PULLING_IN_S = 20;
 
 /** Moves the bus on by some seconds, and says where that leaves it. */
-export type Drive = (seconds: number) => Whereabouts;
+export type Drive = (seconds: number) => BusPosition;
 
-const kept = storageOf('system');
+const storage = storageOf('system');
 
 let skipWanted = false;
 
@@ -37,7 +37,7 @@ function paceFactor(speed: number) {
     : FAST_FACTOR_AT_STOPS;
 }
 
-export async function takeTheWheel(api: ApiClient): Promise<Drive | null> {
+export async function startAutopilot(api: ApiClient): Promise<Drive | null> {
   const today = localDate(api.clock.now(), TOWN_TIMEZONE);
   const query = { from: addDays(today, -1), to: addDays(today, 1) };
   const { items } = await api.call(tripsApi.list, { query });
@@ -51,9 +51,9 @@ export async function takeTheWheel(api: ApiClient): Promise<Drive | null> {
   const journey = planJourney(stops);
   const key = `driven/${trip.id}`;
   // A phone that takes over a running trip goes on from its last stop.
-  const lastCall = stops[progress.stops.findLastIndex(stop => stop.arrivedAt)];
+  const lastStop = stops[progress.stops.findLastIndex(stop => stop.arrivedAt)];
   let driven = Number(
-    kept.getItem(key) ?? (lastCall?.offsetMin ?? 0) * 60 - BOARDING_S
+    storage.getItem(key) ?? (lastStop?.offsetMin ?? 0) * 60 - BOARDING_S
   );
 
   const approaches = stops.map(
@@ -66,7 +66,7 @@ export async function takeTheWheel(api: ApiClient): Promise<Drive | null> {
     skipWanted = false;
     for (let left = seconds; left > 0; left--)
       driven += Math.min(left, 1) * paceFactor(journey(driven).speed);
-    kept.setItem(key, String(driven));
+    storage.setItem(key, String(driven));
     return journey(driven);
   };
 }

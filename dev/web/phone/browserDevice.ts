@@ -10,7 +10,7 @@ import { gps, signedInApi } from './gps';
 import { storageOf } from './storage';
 import { switches } from './switches';
 import { tray } from './tray';
-import { askFor, isAllowed } from './permissions';
+import { requestPermission, isAllowed } from './permissions';
 import { usage } from './usage';
 
 function keychain() {
@@ -27,7 +27,7 @@ export const browserDevice: Device = {
   scanner: {
     View: CameraView,
     hasPermission: async () => isAllowed('camera'),
-    requestPermission: () => askFor('camera'),
+    requestPermission: () => requestPermission('camera'),
   },
   secureStore: {
     read: async key => keychain().getItem(key),

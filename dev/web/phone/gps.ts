@@ -10,35 +10,35 @@ import type {
 } from '../../../packages/mobile/src/device/types';
 import { createStore } from '../../../packages/mobile/src/services/store';
 import { pointOf } from '../../town/grid';
-import { takeTheWheel, type Drive } from './autopilot';
+import { startAutopilot, type Drive } from './autopilot';
 import { switches } from './switches';
-import { askFor, isAllowed } from './permissions';
+import { requestPermission, isAllowed } from './permissions';
 import { usage } from './usage';
 
 const READING_EVERY_MS = 1000;
 const NEAR_MARKET_SQUARE = pointOf([6.7, 12.4]);
 
-export type GivenFix = Point & Partial<LocationReading>;
+export type ManualFix = Point & Partial<LocationReading>;
 
-export const givenFix = createStore<GivenFix | null>(null);
+export const manualFix = createStore<ManualFix | null>(null);
 
 /** The signed-in app's client, through which the autopilot finds its trip. */
 export const signedInApi = createStore<ApiClient | null>(null);
 
-function readingAt(place: GivenFix | null): LocationReading | LocationFault {
+function readingAt(place: ManualFix | null): LocationReading | LocationFault {
   if (!isAllowed('location')) return 'denied';
   if (!place || switches.get().gps === 'lost') return 'unavailable';
   return { heading: null, speed: null, takenAt: Date.now(), ...place };
 }
 
-function followTheBus(): () => Promise<GivenFix | null> {
+function followTheBus(): () => Promise<ManualFix | null> {
   let drive: Drive | null = null;
   let movedAt = Date.now();
   return async () => {
     const api = signedInApi.get();
-    if (switches.get().gps === 'manual' || !api) return givenFix.get();
+    if (switches.get().gps === 'manual' || !api) return manualFix.get();
     try {
-      drive ??= await takeTheWheel(api);
+      drive ??= await startAutopilot(api);
     } catch (error) {
       // Without a connection there is no fix yet. The next reading asks again.
       if (!(error instanceof ApiError)) throw error;
@@ -50,11 +50,11 @@ function followTheBus(): () => Promise<GivenFix | null> {
 }
 
 export const gps: LocationSource = {
-  requestPermission: () => askFor('location'),
+  requestPermission: () => requestPermission('location'),
 
   async readOnce() {
     usage.locationReads++;
-    return readingAt(givenFix.get() ?? NEAR_MARKET_SQUARE);
+    return readingAt(manualFix.get() ?? NEAR_MARKET_SQUARE);
   },
 
   watch(onReading, onFault) {
@@ -70,7 +70,7 @@ export const gps: LocationSource = {
     usage.watchesStarted++;
     usage.watchesRunning++;
     const timer = setInterval(report, READING_EVERY_MS);
-    const unsubscribe = givenFix.subscribe(report);
+    const unsubscribe = manualFix.subscribe(report);
     void report();
     return () => {
       if (running) usage.watchesRunning--;

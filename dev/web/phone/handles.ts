@@ -1,18 +1,17 @@
 // How the demo page and the tests reach into a phone: `window.phone`.
 
 import { skipToNextStop } from './autopilot';
-import { heldPicture } from './cameraSights';
-import { givenFix } from './gps';
-
-import { flip, switches } from './switches';
+import { heldPicture } from './cameraSources';
+import { manualFix } from './gps';
+import { setSwitches, switches } from './switches';
 import { tapNotice, trayNotices } from './tray';
 import { usage } from './usage';
 
 export const handles = {
   switches,
-  flip,
+  setSwitches,
   usage,
-  givenFix,
+  manualFix,
   heldPicture,
   trayNotices,
   tapNotice,

@@ -1,14 +1,16 @@
 // Stands in for the system's permission prompts.
 
-import { flip, switches } from './switches';
-import { usage, type Guarded } from './usage';
+import { setSwitches, switches } from './switches';
+import { usage, type PermissionName } from './usage';
 
-export const isAllowed = (part: Guarded): boolean =>
+export const isAllowed = (part: PermissionName): boolean =>
   switches.get()[`${part}Permission`] === 'granted';
 
-export async function askFor(part: Guarded): Promise<boolean> {
+export async function requestPermission(
+  part: PermissionName
+): Promise<boolean> {
   usage.prompts.push(part);
   if (switches.get()[`${part}Permission`] === 'unasked')
-    flip({ [`${part}Permission`]: 'granted' });
+    setSwitches({ [`${part}Permission`]: 'granted' });
   return isAllowed(part);
 }

@@ -1,5 +1,5 @@
-// What a phone's settings and surroundings would decide. The demo page and the
-// tests flip these, and they outlast a reload.
+// A phone's network, permissions and sensors, as the demo page and the tests
+// set them. They outlast a reload.
 
 import type { ColourScheme } from '@shiftline/shared/look/tokens';
 import { createStore } from '../../../packages/mobile/src/services/store';
@@ -37,19 +37,22 @@ const DEFAULTS: Switches = {
   push: 'socket',
 };
 
-const kept = storageOf('system');
+const storage = storageOf('system');
 
 export const switches = createStore<Switches>({
   ...DEFAULTS,
-  ...JSON.parse(kept.getItem('switches') ?? '{}'),
+  ...JSON.parse(storage.getItem('switches') ?? '{}'),
 });
 
-export function flip(changes: Partial<Switches>): void {
+export function setSwitches(changes: Partial<Switches>): void {
   switches.set({ ...switches.get(), ...changes });
-  kept.setItem('switches', JSON.stringify(switches.get()));
+  storage.setItem('switches', JSON.stringify(switches.get()));
 }
 
-export function onFlip(name: keyof Switches, listener: () => void): () => void {
+export function onSwitchChange(
+  name: keyof Switches,
+  listener: () => void
+): () => void {
   let last = switches.get()[name];
   return switches.subscribe(() => {
     if (last === switches.get()[name]) return;

@@ -1,47 +1,48 @@
-// Plays the phone's operating system for the libraries that ask the browser:
+// Stands in for the phone's system, for the libraries that ask the browser:
 // storage, the network, dark mode, and whether the app is in front. It has to
 // load first.
 
 import { SERVER_TIME_HEADER } from '@shiftline/shared/contracts/refusal';
 import { createServerClock } from '@shiftline/shared/client/serverClock';
 import { storageOf } from './storage';
-import { onFlip, switches } from './switches';
+import { onSwitchChange, switches } from './switches';
 
-/** For the status bar, which would look wrong beside any other time. */
+/** The server's time, so that the status bar agrees with the app. */
 export const networkTime = createServerClock();
 
 const network = () => switches.get().network;
 
-const answer = (owner: object, name: string, get: () => unknown) =>
+const defineGetter = (owner: object, name: string, get: () => unknown) =>
   Object.defineProperty(owner, name, { get, configurable: true });
 
 const appStorage = storageOf('app');
-answer(window, 'localStorage', () => appStorage);
+defineGetter(window, 'localStorage', () => appStorage);
 
 // A phone stays in front while its tab is hidden, so the bus drives on while
 // you watch it in the portal.
-answer(document, 'visibilityState', () =>
+defineGetter(document, 'visibilityState', () =>
   switches.get().inFront ? 'visible' : 'hidden'
 );
-onFlip('inFront', () =>
+onSwitchChange('inFront', () =>
   document.dispatchEvent(new Event('visibilitychange', { bubbles: true }))
 );
 
-const askBrowser = matchMedia.bind(window);
-const darkMode = askBrowser('(prefers-color-scheme: dark)');
+const realMatchMedia = matchMedia.bind(window);
+const darkMode = realMatchMedia('(prefers-color-scheme: dark)');
 const { media } = darkMode;
-answer(darkMode, 'matches', () => {
+defineGetter(darkMode, 'matches', () => {
   const { appearance } = switches.get();
-  return appearance ? appearance === 'dark' : askBrowser(media).matches;
+  return appearance ? appearance === 'dark' : realMatchMedia(media).matches;
 });
-window.matchMedia = query => (query === media ? darkMode : askBrowser(query));
-onFlip('appearance', () =>
+window.matchMedia = query =>
+  query === media ? darkMode : realMatchMedia(query);
+onSwitchChange('appearance', () =>
   darkMode.dispatchEvent(new MediaQueryListEvent('change', darkMode))
 );
 
-answer(navigator, 'connection', () => undefined);
-answer(navigator, 'onLine', () => network() !== 'offline');
-onFlip('network', () =>
+defineGetter(navigator, 'connection', () => undefined);
+defineGetter(navigator, 'onLine', () => network() !== 'offline');
+onSwitchChange('network', () =>
   dispatchEvent(new Event(navigator.onLine ? 'online' : 'offline'))
 );
 
@@ -70,7 +71,7 @@ window.WebSocket = new Proxy(WebSocket, {
     const socket = new Socket(url, protocols);
     socket.addEventListener(
       'close',
-      onFlip('network', () => socket.close())
+      onSwitchChange('network', () => socket.close())
     );
     return socket;
   },

@@ -5,8 +5,8 @@ import type {
   TrayNotice,
 } from '../../../packages/mobile/src/device/types';
 import { createStore } from '../../../packages/mobile/src/services/store';
-import { flip } from './switches';
-import { askFor, isAllowed } from './permissions';
+import { setSwitches } from './switches';
+import { requestPermission, isAllowed } from './permissions';
 
 /** Oldest first. */
 export const trayNotices = createStore<TrayNotice[]>([]);
@@ -18,12 +18,12 @@ const allBut = (id: string) =>
 
 export function tapNotice({ id, data = {} }: TrayNotice): void {
   trayNotices.set(allBut(id));
-  flip({ inFront: true });
+  setSwitches({ inFront: true });
   tapHandlers.forEach(handler => handler(data));
 }
 
 export const tray: Tray = {
-  requestPermission: () => askFor('tray'),
+  requestPermission: () => requestPermission('tray'),
   async show(notice) {
     if (isAllowed('tray')) trayNotices.set([...allBut(notice.id), notice]);
     return isAllowed('tray');

@@ -1,9 +1,9 @@
 // What the app has asked of the phone since the page loaded.
 
-export type Guarded = 'location' | 'camera' | 'tray';
+export type PermissionName = 'location' | 'camera' | 'tray';
 
 export const usage = {
-  prompts: [] as Guarded[],
+  prompts: [] as PermissionName[],
   locationReads: 0,
   watchesStarted: 0,
   watchesRunning: 0,

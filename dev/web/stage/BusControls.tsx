@@ -26,7 +26,7 @@ export function BusControls({ phones }: { phones: StagePhone[] }) {
         ]}
         value={phones[0]?.switches?.gps}
         onChange={gps =>
-          phones.forEach(phone => phone.handles()?.flip({ gps }))
+          phones.forEach(phone => phone.handles()?.setSwitches({ gps }))
         }
       />
       {driving ? (

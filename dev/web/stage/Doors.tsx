@@ -2,10 +2,10 @@
 
 import { ArrowUpRight, LayoutDashboard, Mail } from 'lucide-react';
 import { DEMO_PASSWORD, LOGINS } from '../../demo/logins';
-import { useLetters } from '../mail/useLetters';
+import { useMails } from '../mail/useMails';
 
 export function Doors() {
-  const [latest] = useLetters();
+  const [latest] = useMails();
   const doors = [
     {
       href: '/portal/',

@@ -46,7 +46,7 @@ export function PhoneControls({ phones, scheme, onScheme }: Props) {
                 aria-label={`${phone.name} phone: ${label}`}
                 aria-checked={isOn}
                 onClick={() =>
-                  phone.handles()?.flip({ [name]: isOn ? off : on })
+                  phone.handles()?.setSwitches({ [name]: isOn ? off : on })
                 }
               />
             );

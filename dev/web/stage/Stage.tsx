@@ -2,7 +2,7 @@
 
 import { useState } from 'react';
 import { LOGINS } from '../../demo/logins';
-import { paletteStyle, systemScheme } from '../paletteStyle';
+import { paletteStyle, systemScheme } from '../appearance';
 import { BusControls } from './BusControls';
 import { Doors } from './Doors';
 import { Guide } from './Guide';

@@ -52,7 +52,8 @@ export function usePhone(
     : undefined;
   const switches = usePolled(() => handles()?.switches.get());
   useEffect(() => {
-    if (switches?.appearance !== appearance) handles()?.flip({ appearance });
+    if (switches?.appearance !== appearance)
+      handles()?.setSwitches({ appearance });
   });
 
   return { name, user, starts, fault, switches, handles, switchTo };

@@ -2,7 +2,7 @@
 
 import type { Page } from '@playwright/test';
 import { formatDate } from '@shiftline/shared/rules/time';
-import type { GivenFix } from '../../../dev/web/phone/gps';
+import type { ManualFix } from '../../../dev/web/phone/gps';
 import type { Switches } from '../../../dev/web/phone/switches';
 import { expect } from './browser';
 
@@ -29,7 +29,7 @@ export async function startPhone(
   await page.goto(`${url}/phone/`);
 
   const set = (changes: Partial<Switches>) =>
-    page.evaluate(changes => window.phone.flip(changes), changes);
+    page.evaluate(changes => window.phone.setSwitches(changes), changes);
   const tray = () => page.evaluate(() => window.phone.trayNotices.get());
   const picker = page.locator('dialog.picker');
   const confirmPick = () => picker.locator('footer button').last().click();
@@ -46,10 +46,10 @@ export async function startPhone(
     restart: () => page.reload(),
 
     /** The receiver repeats it every second, until the next or `gps: 'lost'`. */
-    feedFix: (fix: GivenFix) =>
+    feedFix: (fix: ManualFix) =>
       page.evaluate(({ lat, lng, heading = null, speed = null, takenAt }) => {
-        window.phone.flip({ gps: 'manual' });
-        window.phone.givenFix.set({
+        window.phone.setSwitches({ gps: 'manual' });
+        window.phone.manualFix.set({
           lat,
           lng,
           heading,

@@ -156,8 +156,8 @@ export async function startProduct() {
   /** Waits for mail to an address, and gives the newest that matches. */
   async function mailTo(address: string, subject = /./) {
     const find = () =>
-      inbox.letters.find(
-        letter => letter.to === address && subject.test(letter.subject)
+      inbox.mails.find(
+        mail => mail.to === address && subject.test(mail.subject)
       );
     await expect.poll(find, `mail to ${address}`).toBeDefined();
     return find()!;
@@ -173,7 +173,7 @@ export async function startProduct() {
     db: ctx.db,
     url,
     clock,
-    letters: inbox.letters,
+    mails: inbox.mails,
     as,
     openPhone,
     openPortal,

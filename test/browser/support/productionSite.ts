@@ -85,7 +85,7 @@ export async function prepareProduction() {
   /** The portal and the phone word these steps alike. */
   async function signInByCode(page: Page, email: string) {
     const mailedCode = () =>
-      inbox.letters
+      inbox.mails
         .find(({ to, subject }) => to === email && /\d{6}/.test(subject))
         ?.subject.match(/\d{6}/)[0];
     await page.getByLabel('Work email').fill(email);

@@ -1,7 +1,7 @@
-// Luck that is the same in every run.
+// Random numbers that are the same in every run.
 
 /** From 0 to 1, and always the same for the same numbers. */
-export function chance(...numbers: number[]): number {
+export function seededRandom(...numbers: number[]): number {
   let hash = 0x9e3779b9;
   for (const number of numbers) {
     hash = Math.imul(hash ^ Math.round(number * 1000), 0x85ebca6b);

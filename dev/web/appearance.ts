@@ -1,4 +1,4 @@
-// Shiftline's colours as CSS variables: `var(--accentTint)`.
+// Shiftline's colours as CSS variables, and the system's display settings.
 
 import type { CSSProperties } from 'react';
 import { palettes, type ColourScheme } from '@shiftline/shared/look/tokens';
@@ -15,3 +15,6 @@ export const paletteStyle = (scheme: ColourScheme): CSSProperties => ({
 
 export const systemScheme = (): ColourScheme =>
   matchMedia('(prefers-color-scheme: dark)').matches ? 'dark' : 'light';
+
+export const prefersReducedMotion = (): boolean =>
+  matchMedia('(prefers-reduced-motion: reduce)').matches;

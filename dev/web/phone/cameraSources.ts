@@ -1,11 +1,11 @@
-// What the camera can be pointed at. Each sight gives pixels, never a payload.
+// What the camera can be pointed at. Each source gives pixels, never a payload.
 
 import { createStore } from '../../../packages/mobile/src/services/store';
 
 const SMALLEST_CODE_PX = 150;
 
-export interface Sight {
-  look(): Promise<HTMLImageElement | ImageBitmap | null>;
+export interface CameraSource {
+  readFrame(): Promise<HTMLImageElement | ImageBitmap | null>;
   close?(): void;
 }
 
@@ -13,7 +13,7 @@ export interface Sight {
 export const heldPicture = createStore<string | null>(null);
 
 /** A large square drawing that nothing covers. */
-function isOnShow(drawing: SVGSVGElement) {
+function isVisibleCode(drawing: SVGSVGElement) {
   const { x, y, width, height } = drawing.getBoundingClientRect();
   if (width < SMALLEST_CODE_PX || Math.abs(width - height) > 1) return false;
   const top = drawing.ownerDocument.elementFromPoint(
@@ -29,14 +29,14 @@ function pictureOnOtherPhone() {
     .flatMap(frame => [
       ...(frame.contentDocument?.querySelectorAll('svg') ?? []),
     ])
-    .find(isOnShow);
+    .find(isVisibleCode);
   const markup = drawing && new XMLSerializer().serializeToString(drawing);
   return markup && `data:image/svg+xml,${encodeURIComponent(markup)}`;
 }
 
-export async function lookNearby(): Promise<Sight> {
+export async function openNearby(): Promise<CameraSource> {
   return {
-    async look() {
+    async readFrame() {
       const src = heldPicture.get() ?? pictureOnOtherPhone();
       if (!src) return null;
       const image = Object.assign(new Image(), { src });
@@ -46,7 +46,7 @@ export async function lookNearby(): Promise<Sight> {
   };
 }
 
-export async function openWebcam(): Promise<Sight> {
+export async function openWebcam(): Promise<CameraSource> {
   const srcObject = await navigator.mediaDevices.getUserMedia({ video: true });
   const video = Object.assign(document.createElement('video'), {
     srcObject,
@@ -54,7 +54,7 @@ export async function openWebcam(): Promise<Sight> {
   });
   await video.play();
   return {
-    look: () => createImageBitmap(video),
+    readFrame: () => createImageBitmap(video),
     close: () => srcObject.getTracks().forEach(track => track.stop()),
   };
 }

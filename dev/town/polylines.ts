@@ -1,6 +1,6 @@
-// Lines through the town's spots: cut into steps, and smoothed.
+// Subdivides and smooths lines on the town's grid.
 
-import { partWay, type Spot } from './grid';
+import { interpolate, type GridPoint } from './grid';
 
 /** Each item with the one after it. */
 export const pairsOf = <Item>(items: readonly Item[]): [Item, Item][] =>
@@ -9,24 +9,27 @@ export const pairsOf = <Item>(items: readonly Item[]): [Item, Item][] =>
     return next === undefined ? [] : [[item, next]];
   });
 
-/** The same line with a spot every `step` blocks, so that it can bend. */
-export const inSteps = (line: readonly Spot[], step = 1): Spot[] => [
+/** The same line with a point every `step` blocks, so that it can bend. */
+export const subdivide = (
+  line: readonly GridPoint[],
+  step = 1
+): GridPoint[] => [
   ...line.slice(0, 1),
   ...pairsOf(line).flatMap(([from, to]) => {
     const span = Math.max(Math.abs(to[0] - from[0]), Math.abs(to[1] - from[1]));
     const length = Math.ceil(span / step);
     return Array.from({ length }, (_, i) =>
-      partWay(from, to, (i + 1) / length)
+      interpolate(from, to, (i + 1) / length)
     );
   }),
 ];
 
-/** Cuts every corner a few times over. */
-export function rounded(line: readonly Spot[], passes = 3): Spot[] {
+/** Rounds the corners, by Chaikin's algorithm. */
+export function smooth(line: readonly GridPoint[], passes = 3): GridPoint[] {
   if (passes === 0) return [...line];
   const cut = pairsOf(line).flatMap(([from, to]) => [
-    partWay(from, to, 0.25),
-    partWay(from, to, 0.75),
+    interpolate(from, to, 0.25),
+    interpolate(from, to, 0.75),
   ]);
-  return rounded([...line.slice(0, 1), ...cut, ...line.slice(-1)], passes - 1);
+  return smooth([...line.slice(0, 1), ...cut, ...line.slice(-1)], passes - 1);
 }

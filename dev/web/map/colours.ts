@@ -20,5 +20,5 @@ const dark: typeof light = {
   waterName: '#587FA6',
 };
 
-export const INKS = { light, dark };
-export type Ink = keyof typeof light;
+export const COLOURS = { light, dark };
+export type ColourName = keyof typeof light;

@@ -1,16 +1,16 @@
 // The local inbox's mail, newest first.
 
 import { QueryClient, useQuery } from '@tanstack/react-query';
-import type { Letter } from '../../mail/letter';
+import type { ReceivedMail } from '../../mail/receivedMail';
 
 const client = new QueryClient();
 
-export function useLetters(): Letter[] {
+export function useMails(): ReceivedMail[] {
   const { data = [] } = useQuery(
     {
-      queryKey: ['letters'],
-      queryFn: async (): Promise<Letter[]> =>
-        (await fetch('/mail/letters')).json(),
+      queryKey: ['mails'],
+      queryFn: async (): Promise<ReceivedMail[]> =>
+        (await fetch('/mail/inbox')).json(),
       refetchInterval: 1500,
       networkMode: 'always',
     },

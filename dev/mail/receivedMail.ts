@@ -1,6 +1,6 @@
 // A mail as the local inbox keeps it.
 
-export interface Letter {
+export interface ReceivedMail {
   id: string;
   to: string;
   from: string;
