@@ -24,14 +24,14 @@ const forwardTo =
   (apiPort: ApiPort): RequestHandler =>
   async (request, response) => {
     const { method, headers, originalUrl: path } = request;
-    const onward = send(
+    const upstream = send(
       { host: LOOPBACK, port: await apiPort(), method, path, headers },
       reply => {
         response.writeHead(reply.statusCode ?? 502, reply.headers);
-        pipeline(reply, response, error => error && onward.destroy());
+        pipeline(reply, response, error => error && upstream.destroy());
       }
     );
-    request.pipe(onward).on('error', () => response.destroy());
+    request.pipe(upstream).on('error', () => response.destroy());
   };
 
 /** Logs nothing, so that the error that stopped the server stays in view. */
@@ -43,12 +43,12 @@ const badGateway: ErrorRequestHandler = (
 ) => response.status(502).type('text').send(error.message);
 
 function forwardSocket(request: IncomingMessage, socket: Duplex, port: number) {
-  const onward = connect(port, LOOPBACK);
+  const upstream = connect(port, LOOPBACK);
   const headers = Object.entries(request.headers).map(
     ([name, value]) => `${name}: ${value}\r\n`
   );
-  onward.write(`GET ${request.url} HTTP/1.1\r\n${headers.join('')}\r\n`);
-  pipeline(socket, onward, socket, () => onward.destroy());
+  upstream.write(`GET ${request.url} HTTP/1.1\r\n${headers.join('')}\r\n`);
+  pipeline(socket, upstream, socket, () => upstream.destroy());
 }
 
 export function attachGateway(

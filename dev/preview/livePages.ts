@@ -15,7 +15,7 @@ export async function startLivePages(server: Server) {
     server: {
       middlewareMode: true,
       hmr: { server },
-      warmup: { clientFiles: ['./stage/main.tsx', './phone/main.tsx'] },
+      warmup: { clientFiles: ['./demoPage/main.tsx', './phone/main.tsx'] },
     },
   });
 

@@ -9,14 +9,14 @@ const ENTRY = new URL('../demo/server.ts', import.meta.url);
 const SETTLE_MS = 200;
 
 export function startServerProcess(settings: Record<string, string>) {
-  const news = new EventEmitter().setMaxListeners(0);
+  const events = new EventEmitter().setMaxListeners(0);
   let child: ChildProcess;
   let state: number | 'starting' | 'failed';
   let pendingRestart: NodeJS.Timeout | undefined;
 
   function settle(next: typeof state) {
     state = next;
-    news.emit('settled');
+    events.emit('settled');
   }
 
   function launch() {
@@ -36,7 +36,7 @@ export function startServerProcess(settings: Record<string, string>) {
 
   /** Waits while the server starts. */
   async function port(): Promise<number> {
-    while (state === 'starting') await once(news, 'settled');
+    while (state === 'starting') await once(events, 'settled');
     if (state === 'failed')
       throw new Error('The server stopped with an error.');
     return state;

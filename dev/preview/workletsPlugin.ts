@@ -37,15 +37,15 @@ export function workletsPlugin(cacheDirectory: string): Plugin {
     const hash = createHash('sha1').update(
       worklets.version + filename + source
     );
-    const kept = join(cacheDirectory, hash.digest('hex'));
-    if (existsSync(kept)) return readFile(kept, 'utf8');
+    const cacheFile = join(cacheDirectory, hash.digest('hex'));
+    if (existsSync(cacheFile)) return readFile(cacheFile, 'utf8');
 
     const code = await compile(source, filename);
     // Another build may be reading the same entry.
-    const draft = `${kept}.${randomUUID()}`;
+    const draft = `${cacheFile}.${randomUUID()}`;
     await mkdir(cacheDirectory, { recursive: true });
     await writeFile(draft, code);
-    await rename(draft, kept);
+    await rename(draft, cacheFile);
     return code;
   }
 

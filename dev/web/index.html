@@ -8,6 +8,6 @@
   </head>
   <body>
     <div id="root"></div>
-    <script type="module" src="/stage/main.tsx"></script>
+    <script type="module" src="/demoPage/main.tsx"></script>
   </body>
 </html>

@@ -202,8 +202,7 @@ test('without SMTP every call succeeds, and each mail goes out once when it is b
   await expect
     .poll(() => db.countBy('queued_mails', { orgId: org.id }))
     .toBe(0);
-  const lettersTo = ({ email }) =>
-    inbox.mails.filter(({ to }) => to === email);
+  const lettersTo = ({ email }) => inbox.mails.filter(({ to }) => to === email);
   for (const person of [newcomer, admin, driver, riders[0]])
     expect(lettersTo(person)).toHaveLength(1);
 

@@ -5,9 +5,7 @@ import { App } from '../../../packages/mobile/App';
 import { mount } from '../mount';
 import { browserDevice } from './browserDevice';
 import { handles } from './handles';
-import { Launcher } from './SystemUi';
-import { SystemBars } from './SystemUi';
-import { TrayBanner } from './SystemUi';
+import { Launcher, SystemBars, TrayBanner } from './SystemUi';
 import '../fonts.css';
 import './phone.css';
 

@@ -21,6 +21,7 @@ async function openOffline({ secureStore, asyncStorage }, time: string) {
   for (const [key, value] of Object.entries(secureStore))
     phone.secrets.set(key, value);
   await AsyncStorage.multiSet(Object.entries(asyncStorage));
+  phone.server.on(routesApi.get, () => phone.site.toWork);
   phone.server.network = 'offline';
   await phone.open();
   return { ...phone, refreshToken };
@@ -71,11 +72,7 @@ test('a rider has Home, History, Profile and Trips', async () => {
 });
 
 test('the saved sign-in is renewed when the signal returns', async () => {
-  const { server, site, refreshToken } = await openOffline(
-    saved.rider,
-    '04:00'
-  );
-  server.on(routesApi.get, () => site.toWork);
+  const { server, refreshToken } = await openOffline(saved.rider, '04:00');
   server.network = 'online';
   await pass(11_000);
   expect(server.callsTo(authApi.refresh)).toMatchObject([

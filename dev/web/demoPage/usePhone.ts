@@ -8,9 +8,9 @@ import { SIGN_IN_KEY } from '../../../packages/mobile/src/services/signInStorage
 import type { Login } from '../../demo/logins';
 import { storageOf } from '../phone/storage';
 import { usePolled } from '../usePolled';
-import { signInAs } from './stageApi';
+import { signInAs } from './api';
 
-export type StagePhone = ReturnType<typeof usePhone>;
+export type DemoPhone = ReturnType<typeof usePhone>;
 
 export function usePhone(
   name: string,
@@ -20,7 +20,7 @@ export function usePhone(
   const keychain = storageOf('secure', name);
   const signIn = usePolled(() => keychain.getItem(SIGN_IN_KEY));
   /** How often it has been switched on. It stays off until it has a sign-in. */
-  const [starts, setStarts] = useState(signIn ? 1 : 0);
+  const [startCount, setStartCount] = useState(signIn ? 1 : 0);
   const [fault, setFault] = useState<string>();
 
   const handles = () =>
@@ -41,7 +41,7 @@ export function usePhone(
           : 'The server doesn’t answer. See what npm run dev has printed.'
       );
     }
-    setStarts(count => count + 1);
+    setStartCount(count => count + 1);
   }
 
   const switchOn = useEffectEvent(() => signIn ?? switchTo(firstLogin));
@@ -56,5 +56,5 @@ export function usePhone(
       handles()?.setSwitches({ appearance });
   });
 
-  return { name, user, starts, fault, switches, handles, switchTo };
+  return { name, user, startCount, fault, switches, handles, switchTo };
 }

@@ -1,6 +1,6 @@
 /* The layout of the two-phone page. */
 
-.stage {
+.demo-page {
   display: grid;
   grid-template: 100% / clamp(316px, 22vw, 360px) 1fr 284px;
 
@@ -88,14 +88,14 @@
   }
 }
 
-.stage h2 {
+.demo-page h2 {
   font-size: 12px;
   letter-spacing: 0.05em;
   text-transform: uppercase;
 }
 
-.stand {
-  /* As large as fits, and never larger than life. */
+.phone-frame {
+  /* As large as fits, and no larger than a real phone. */
   --screen: min((100cqh - 96px) * 390 / 820, 50cqw - 50px, 390px);
   position: relative;
   display: grid;
@@ -156,7 +156,7 @@
 }
 
 @media (width < 1080px) {
-  .stage {
+  .demo-page {
     grid-template: 100% max-content / 1fr 284px;
   }
   .guide {
@@ -165,7 +165,7 @@
 }
 
 @media (width < 800px) {
-  .stage {
+  .demo-page {
     display: block;
 
     main {
@@ -174,7 +174,7 @@
       padding: 20px 0;
     }
   }
-  .stand {
+  .phone-frame {
     --screen: min(100cqw - 40px, 350px);
   }
 }

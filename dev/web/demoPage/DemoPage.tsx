@@ -1,6 +1,14 @@
-// What Shiftline is, and what to try first.
+// The page that `npm run dev` prints: two phones, a guide and the controls.
 
+import { useState } from 'react';
+import { LOGINS } from '../../demo/logins';
+import { paletteStyle, systemScheme } from '../appearance';
 import logo from '../logo.svg';
+import { BusControls } from './BusControls';
+import { Links } from './Links';
+import { PhoneControls } from './PhoneControls';
+import { PhoneFrame } from './PhoneFrame';
+import { usePhone } from './usePhone';
 
 const STEPS = [
   ['Start the trip', 'Tap Start trip on the driver’s phone.'],
@@ -16,7 +24,7 @@ const STEPS = [
   ],
 ];
 
-export function Guide() {
+function Guide() {
   return (
     <header className="guide">
       <h1>
@@ -41,5 +49,29 @@ export function Guide() {
         Berlin time.
       </small>
     </header>
+  );
+}
+
+export function DemoPage() {
+  const [scheme, setScheme] = useState(systemScheme);
+  const phones = [
+    usePhone('Left', LOGINS.rider, scheme),
+    usePhone('Right', LOGINS.driver, scheme),
+  ];
+
+  return (
+    <div className="page demo-page" style={paletteStyle(scheme)}>
+      <Guide />
+      <main>
+        {phones.map(phone => (
+          <PhoneFrame key={phone.name} phone={phone} />
+        ))}
+      </main>
+      <aside>
+        <BusControls phones={phones} />
+        <PhoneControls phones={phones} scheme={scheme} onScheme={setScheme} />
+        <Links />
+      </aside>
+    </div>
   );
 }

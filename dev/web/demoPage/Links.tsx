@@ -1,12 +1,12 @@
-// The ways from the demo page to the portal and the mail inbox.
+// Links to the portal and the mail inbox, and the test logins.
 
 import { ArrowUpRight, LayoutDashboard, Mail } from 'lucide-react';
 import { DEMO_PASSWORD, LOGINS } from '../../demo/logins';
 import { useMails } from '../mail/useMails';
 
-export function Doors() {
+export function Links() {
   const [latest] = useMails();
-  const doors = [
+  const links = [
     {
       href: '/portal/',
       Icon: LayoutDashboard,
@@ -23,8 +23,8 @@ export function Doors() {
 
   return (
     <>
-      {doors.map(({ href, Icon, title, note }) => (
-        <a key={href} className="panel door" href={href} target="_blank">
+      {links.map(({ href, Icon, title, note }) => (
+        <a key={href} className="panel page-link" href={href} target="_blank">
           <Icon />
           <span>
             <b>{title}</b>

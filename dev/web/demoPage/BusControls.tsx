@@ -3,10 +3,10 @@
 import { RotateCcw, SkipForward } from 'lucide-react';
 import { Options } from '../Options';
 import { usePolled } from '../usePolled';
-import { askForRide } from './stageApi';
-import type { StagePhone } from './usePhone';
+import { requestRide } from './api';
+import type { DemoPhone } from './usePhone';
 
-export function BusControls({ phones }: { phones: StagePhone[] }) {
+export function BusControls({ phones }: { phones: DemoPhone[] }) {
   const driving = usePolled(() =>
     phones
       .map(phone => phone.handles())
@@ -34,7 +34,7 @@ export function BusControls({ phones }: { phones: StagePhone[] }) {
           <SkipForward size={15} /> Skip to the next stop
         </button>
       ) : (
-        <button className="action" onClick={askForRide}>
+        <button className="action" onClick={requestRide}>
           <RotateCcw size={15} /> Line up the next ride
         </button>
       )}

@@ -1,6 +1,6 @@
 /* The panels of controls beside the two phones. */
 
-.stage aside {
+.demo-page aside {
   display: grid;
   grid-template-columns: 100%;
   align-content: safe center;
@@ -93,7 +93,7 @@
   }
 }
 
-.door {
+.page-link {
   display: grid;
   grid-template-columns: auto minmax(0, 1fr) auto;
   align-items: center;

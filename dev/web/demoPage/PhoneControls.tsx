@@ -3,10 +3,10 @@
 import type { ColourScheme } from '@shiftline/shared/look/tokens';
 import { Options } from '../Options';
 import type { Switches } from '../phone/switches';
-import type { StagePhone } from './usePhone';
+import type { DemoPhone } from './usePhone';
 
 interface Props {
-  phones: StagePhone[];
+  phones: DemoPhone[];
   scheme: ColourScheme;
   onScheme: (scheme: ColourScheme) => void;
 }

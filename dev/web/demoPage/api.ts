@@ -20,4 +20,4 @@ export const signInToPortal = () =>
   api.call(portalAuthApi.signIn, credentialsOf(LOGINS.admin));
 
 /** Does nothing while there is a ride to start or under way. */
-export const askForRide = () => fetch('/demo/ride', { method: 'POST' });
+export const requestRide = () => fetch('/demo/ride', { method: 'POST' });

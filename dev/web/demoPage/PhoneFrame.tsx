@@ -3,7 +3,7 @@
 import { ChevronsUpDown } from 'lucide-react';
 import { useCallback, useState } from 'react';
 import { LOGINS, type Login } from '../../demo/logins';
-import type { StagePhone } from './usePhone';
+import type { DemoPhone } from './usePhone';
 
 const SCREEN = { width: 390, height: 820 };
 
@@ -17,20 +17,20 @@ const CHOICES: [label: string, login: Login][] = [
 const loginWith = (id?: string) =>
   CHOICES.find(([, login]) => login.id === id)?.[1];
 
-export function PhoneStand({ phone }: { phone: StagePhone }) {
-  const { name, user, starts, fault, switchTo } = phone;
+export function PhoneFrame({ phone }: { phone: DemoPhone }) {
+  const { name, user, startCount, fault, switchTo } = phone;
   const [scale, setScale] = useState(1);
 
-  const fitTo = useCallback((glass: HTMLDivElement) => {
+  const fitTo = useCallback((screen: HTMLDivElement) => {
     const observer = new ResizeObserver(() =>
-      setScale(glass.getBoundingClientRect().width / SCREEN.width)
+      setScale(screen.getBoundingClientRect().width / SCREEN.width)
     );
-    observer.observe(glass);
+    observer.observe(screen);
     return () => observer.disconnect();
   }, []);
 
   return (
-    <div className="stand">
+    <div className="phone-frame">
       <label>
         <select
           aria-label={`${name} phone’s login`}
@@ -52,9 +52,9 @@ export function PhoneStand({ phone }: { phone: StagePhone }) {
       {fault && <p role="alert">{fault}</p>}
       <div className="handset">
         <div ref={fitTo}>
-          {starts > 0 && (
+          {startCount > 0 && (
             <iframe
-              key={starts}
+              key={startCount}
               name={name}
               title={`${name} phone`}
               src="/phone/"
