@@ -8,7 +8,7 @@ import { NotificationEntity } from '../../packages/server/src/db/entities/Notifi
 import { OrganisationEntity } from '../../packages/server/src/db/entities/Organisation';
 import { UserEntity } from '../../packages/server/src/db/entities/User';
 import type { Job } from '../../packages/server/src/jobs/scheduler';
-import { hashPassword } from '../../packages/server/src/services/accounts/passwords';
+import { hashPassword } from '../../packages/server/src/services/people/auth/passwords';
 import { announce } from '../../packages/server/src/services/announcements/announce';
 import {
   inTransaction,

@@ -17,12 +17,12 @@ import {
   type Context,
   type Tx,
 } from '../../packages/server/src/services/context';
-import { insertTrips } from '../../packages/server/src/services/dispatch/insertTrips';
-import { found } from '../../packages/server/src/services/refusal';
-import { readOwnRoutes } from '../../packages/server/src/services/routes/readRoutes';
-import { placeBookings } from '../../packages/server/src/services/seats/placeBookings';
-import { retimeTrips } from '../../packages/server/src/services/seats/retimeTrips';
-import { endTrip } from '../../packages/server/src/services/workflows/runTrip';
+import { insertTrips } from '../../packages/server/src/services/trips/addTrips';
+import { found } from '../../packages/server/src/lib/refusal';
+import { readOwnRoutes } from '../../packages/server/src/services/network/readRoutes';
+import { placeBookings } from '../../packages/server/src/services/bookings/placeBookings';
+import { retimeTrips } from '../../packages/server/src/services/bookings/retimeTrips';
+import { endTrip } from '../../packages/server/src/services/boarding/runTrip';
 import { TOWN_TIMEZONE } from '../town/grid';
 import { readRiders, wishFor } from './riders';
 import { DEMO_ORG_ID as orgId, LOGINS, SPARE_BUS_ID } from './logins';

@@ -11,7 +11,7 @@ import {
   type Context,
   type Tx,
 } from '../../packages/server/src/services/context';
-import { readRoutes } from '../../packages/server/src/services/routes/readRoutes';
+import { readRoutes } from '../../packages/server/src/services/network/readRoutes';
 import { learnFromTrip } from '../../packages/server/src/services/tracking/learnFromTrips';
 import { DEMO_ORG_ID as orgId } from './logins';
 import { boardRiders, LUCK, makeUpRuns, type MadeUpRun } from './madeUpRuns';

@@ -4,12 +4,12 @@ import { addMinutes } from '@shiftline/shared/rules/time';
 import { In, IsNull, LessThan, Not } from 'typeorm';
 import { TripEntity } from '../../packages/server/src/db/entities/Trip';
 import type { Context } from '../../packages/server/src/services/context';
-import { readRoutes } from '../../packages/server/src/services/routes/readRoutes';
+import { readRoutes } from '../../packages/server/src/services/network/readRoutes';
 import { reportPositions } from '../../packages/server/src/services/tracking/reportPositions';
 import {
   endTrip,
   startTrip,
-} from '../../packages/server/src/services/workflows/runTrip';
+} from '../../packages/server/src/services/boarding/runTrip';
 import { asOf } from './asOf';
 import { DEMO_ORG_ID as orgId, LOGINS, RELIEF_DRIVER_ID } from './logins';
 import { boardRiders, makeUpRuns, type MadeUpRun } from './madeUpRuns';

@@ -6,11 +6,11 @@ import { MoreThanOrEqual } from 'typeorm';
 import { ExtraRequestEntity } from '../../packages/server/src/db/entities/ExtraRequest';
 import type { Context } from '../../packages/server/src/services/context';
 import { submitRequest } from '../../packages/server/src/services/requests/ownRequests';
-import { readOwnRoutes } from '../../packages/server/src/services/routes/readRoutes';
+import { readOwnRoutes } from '../../packages/server/src/services/network/readRoutes';
 import {
   approveRequest,
   declineRequest,
-} from '../../packages/server/src/services/workflows/decideRequest';
+} from '../../packages/server/src/services/requests/decideRequest';
 import { TOWN_TIMEZONE } from '../town/grid';
 import { daysAgo } from './asOf';
 import { readRiders, usualStops, type Rider } from './riders';

@@ -5,8 +5,8 @@ import { defaultStops } from '@shiftline/shared/rules/stops';
 import type { TripEntity } from '../../packages/server/src/db/entities/Trip';
 import { UserEntity } from '../../packages/server/src/db/entities/User';
 import type { Context } from '../../packages/server/src/services/context';
-import { findStop } from '../../packages/server/src/services/routes/readRoutes';
-import type { SeatWish } from '../../packages/server/src/services/seats/placeBookings';
+import { findStop } from '../../packages/server/src/services/network/readRoutes';
+import type { SeatRequest } from '../../packages/server/src/services/bookings/placeBookings';
 import { DEMO_ORG_ID as orgId, emailOf } from './logins';
 import { ROSTER, type Worker } from './roster';
 
@@ -29,7 +29,7 @@ export function wishFor(
   rider: UserEntity,
   trip: Pick<TripEntity, 'id' | 'routeId'>,
   routes: Route[]
-): SeatWish[] {
+): SeatRequest[] {
   const route = routes.find(({ id }) => id === trip.routeId);
   if (!route || ![route.id, route.pairedRouteId].includes(rider.routeId))
     return [];

@@ -8,7 +8,7 @@ import {
 } from '../../packages/server/src/config/settings';
 import { allJobs } from '../../packages/server/src/jobs';
 import { startJobs } from '../../packages/server/src/jobs/scheduler';
-import { createSmtpMailer } from '../../packages/server/src/services/mail/smtpMailer';
+import { createSmtpMailer } from '../../packages/server/src/services/notifications/mail/smtpMailer';
 import { startServer } from '../../packages/server/src/startServer';
 import { LOOPBACK } from '../listen';
 import { demoJobs, layOutDemo } from './demo';

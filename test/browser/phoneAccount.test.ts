@@ -2,7 +2,7 @@
 
 import { meApi } from '@shiftline/shared/contracts/me';
 import { test } from 'vitest';
-import { hashPassword } from '../../packages/server/src/services/accounts/passwords';
+import { hashPassword } from '../../packages/server/src/services/people/auth/passwords';
 import { createSite, expect, startProduct } from './support/product';
 import { press, shown } from './support/ride';
 

@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { expect, test } from 'vitest';
 import { OrganisationEntity } from '../../packages/server/src/db/entities/Organisation';
-import { signInSteps } from '../../packages/server/test/accounts/signInSteps';
+import { signInSteps } from '../../packages/server/test/people/signInSteps';
 import { createSite } from '../../packages/server/test/support/site';
 import { startTestServer } from '../../packages/server/test/support/testServer';
 

@@ -8,7 +8,7 @@ import { replyWithError } from './middleware/replyWithError';
 import { servePortal } from './middleware/servePortal';
 import { routeTable } from './routes';
 import type { Context } from './services/context';
-import { notFound } from './services/refusal';
+import { notFound } from './lib/refusal';
 
 export function createApp(ctx: Context, portalDirectory?: string): Express {
   const app = express();

@@ -5,8 +5,8 @@ import { fileURLToPath } from 'node:url';
 import { runCommand } from './commands/runCommand';
 import { createLogger } from './config/logger';
 import { readSettings, settingsSchema } from './config/settings';
-import { createSmtpMailer } from './services/mail/smtpMailer';
-import { prepareReader } from './services/sheets/readApart';
+import { createSmtpMailer } from './services/notifications/mail/smtpMailer';
+import { prepareReader } from './lib/sheets/readApart';
 import { startServer } from './startServer';
 
 /** A silent SMTP server or database mustn't hold up a restart for longer. */

@@ -18,15 +18,15 @@ import {
 } from '../../../packages/server/src/config/settings';
 import { UserEntity } from '../../../packages/server/src/db/entities/User';
 import { allJobs } from '../../../packages/server/src/jobs';
-import { signAccessToken } from '../../../packages/server/src/services/accounts/accessTokens';
-import { hashPassword } from '../../../packages/server/src/services/accounts/passwords';
-import { readAccount } from '../../../packages/server/src/services/accounts/readAccount';
-import { startSignIn } from '../../../packages/server/src/services/accounts/signIns';
+import { signAccessToken } from '../../../packages/server/src/services/people/auth/accessTokens';
+import { hashPassword } from '../../../packages/server/src/services/people/auth/passwords';
+import { readAccount } from '../../../packages/server/src/services/people/ownAccount';
+import { startSignIn } from '../../../packages/server/src/services/people/auth/signIns';
 import {
   inTransaction,
   type Caller,
 } from '../../../packages/server/src/services/context';
-import { createSmtpMailer } from '../../../packages/server/src/services/mail/smtpMailer';
+import { createSmtpMailer } from '../../../packages/server/src/services/notifications/mail/smtpMailer';
 import { startServer } from '../../../packages/server/src/startServer';
 import { testEnvironment } from '../../../packages/server/test/support/environment';
 import { berlin } from '../../../packages/server/test/support/site';

@@ -9,8 +9,8 @@ import { afterAll, expect, onTestFinished } from 'vitest';
 import { createThrowAwayDatabase } from '../../../dev/database';
 import { startProductionServer } from '../../../dev/productionServer';
 import { openDatabase } from '../../../packages/server/src/db/dataSource';
-import { signAccessToken } from '../../../packages/server/src/services/accounts/accessTokens';
-import { startSignIn } from '../../../packages/server/src/services/accounts/signIns';
+import { signAccessToken } from '../../../packages/server/src/services/people/auth/accessTokens';
+import { startSignIn } from '../../../packages/server/src/services/people/auth/signIns';
 import { testEnvironment } from '../../../packages/server/test/support/environment';
 import { startRelay } from './relay';
 

@@ -5,8 +5,8 @@ import { settingsInputSchema } from '@shiftline/shared/contracts/admin/settings'
 import { emailSchema, requiredText } from '@shiftline/shared/contracts/fields';
 import { readSettings, settingsSchema } from '../config/settings';
 import { openDatabase } from '../db/dataSource';
-import { foundOrganisation } from '../services/accounts/foundOrganisation';
-import { invalid } from '../services/refusal';
+import { foundOrganisation } from '../services/people/createFirstAdmin';
+import { invalid } from '../lib/refusal';
 import { runCommand } from './runCommand';
 
 const USAGE = `Usage: npm run org:create -- --name "Northfield Works" --timezone Europe/Berlin \\

@@ -3,7 +3,7 @@
 import { config as loadDotEnv } from 'dotenv';
 import { SettingsError } from '../config/settings';
 import { isDatabaseOutage } from '../db/errors';
-import { Refusal } from '../services/refusal';
+import { Refusal } from '../lib/refusal';
 
 function explain(error: unknown): string {
   if (error instanceof SettingsError || error instanceof Refusal)

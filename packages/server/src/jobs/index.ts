@@ -1,17 +1,17 @@
 // Every sweep, and how often it runs.
 
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@shiftline/shared/rules/time';
-import { deleteLapsedAllowances } from '../services/accounts/allowances';
-import { deleteExpiredCodes } from '../services/accounts/signInCodes';
-import { deleteLapsedSignIns } from '../services/accounts/signIns';
+import { deleteLapsedAllowances } from '../services/people/auth/rateLimits';
+import { deleteExpiredCodes } from '../services/people/auth/signInCodes';
+import { deleteLapsedSignIns } from '../services/people/auth/signIns';
 import { forgetOldImports } from '../services/imports/importJobs';
-import { sweepOutbox } from '../services/mail/sendMail';
+import { sweepOutbox } from '../services/notifications/mail/sendMail';
 import { deleteOldNotifications } from '../services/notifications/inbox';
 import { mailUnacknowledged } from '../services/notifications/mailUnacknowledged';
 import { extendTimetables } from '../services/timetables/extendTimetables';
 import { deleteOldPositions } from '../services/tracking/deleteOldPositions';
 import { learnFromFinishedTrips } from '../services/tracking/learnFromTrips';
-import { closeForgottenTrips } from '../services/workflows/runTrip';
+import { closeForgottenTrips } from '../services/boarding/runTrip';
 import type { Job } from './scheduler';
 
 const every = (everyMs: number, name: string, run: Job['run']): Job => ({

@@ -6,8 +6,8 @@ import type { Server as HttpServer } from 'node:http';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import type { Logger } from 'pino';
 import { Server } from 'socket.io';
-import { readAccessToken } from '../services/accounts/accessTokens';
-import { requireStanding } from '../services/accounts/standing';
+import { readAccessToken } from '../services/people/auth/accessTokens';
+import { requireActiveSession } from '../services/activeSession';
 import type { Context, Publish } from '../services/context';
 import { createFanOutPool } from './fanOutPool';
 import { staggered } from './staggered';
@@ -51,7 +51,7 @@ export async function createLiveServer(databaseUrl: string, log: Logger) {
           ctx,
           String(socket.handshake.auth.token)
         );
-        await requireStanding(ctx, caller);
+        await requireActiveSession(ctx, caller);
         await socket.join(userRoom(caller.id));
         if (caller.role === 'admin') await socket.join(adminRoom(caller.orgId));
         socket.data.expiresAt = caller.expiresAt;

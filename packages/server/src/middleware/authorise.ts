@@ -4,13 +4,13 @@ import { authApi } from '@shiftline/shared/contracts/auth';
 import type { Role } from '@shiftline/shared/contracts/fields';
 import { meApi } from '@shiftline/shared/contracts/me';
 import type { Request } from 'express';
-import { readAccessToken } from '../services/accounts/accessTokens';
+import { readAccessToken } from '../services/people/auth/accessTokens';
 import {
   requireOwnPassword,
-  requireStanding,
-} from '../services/accounts/standing';
+  requireActiveSession,
+} from '../services/activeSession';
 import type { Caller, Context } from '../services/context';
-import { forbidden } from '../services/refusal';
+import { forbidden } from '../lib/refusal';
 
 const allowsTemporaryPassword = (request: Request) =>
   [meApi.get, authApi.setPassword].some(
@@ -27,7 +27,7 @@ export async function authorise(
   const caller = await readAccessToken(ctx, token ?? '');
   if (!roles.includes(caller.role))
     throw forbidden('Your account can’t do this');
-  if (caller.role === 'admin') await requireStanding(ctx, caller);
+  if (caller.role === 'admin') await requireActiveSession(ctx, caller);
   if (caller.mustChangePassword && !allowsTemporaryPassword(request))
     await requireOwnPassword(ctx, caller);
   return caller;

@@ -8,11 +8,11 @@ import {
 } from '@shiftline/shared/contracts/admin/imports';
 import type { Request, Response } from 'express';
 import multer from 'multer';
-import { invalid } from '../services/refusal';
-import { uploadTooLarge } from '../services/sheets/faults';
-import type { Upload } from '../services/sheets/openFile';
-import type { Download } from '../services/sheets/output';
-import { tidy } from '../services/sheets/text';
+import { invalid } from '../lib/refusal';
+import { uploadTooLarge } from '../lib/sheets/faults';
+import type { Upload } from '../lib/sheets/openFile';
+import type { Download } from '../lib/sheets/output';
+import { tidy } from '../lib/sheets/text';
 
 const readForm = promisify(
   multer({

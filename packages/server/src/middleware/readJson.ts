@@ -2,7 +2,7 @@
 
 import { promisify } from 'node:util';
 import express, { type Request, type Response } from 'express';
-import { Refusal } from '../services/refusal';
+import { Refusal } from '../lib/refusal';
 
 const parseJson = promisify(express.json({ limit: '1mb' }));
 

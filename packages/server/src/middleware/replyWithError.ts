@@ -4,7 +4,7 @@ import { SERVER_TIME_HEADER } from '@shiftline/shared/contracts/refusal';
 import type { ErrorRequestHandler } from 'express';
 import { isDatabaseOutage } from '../db/errors';
 import type { Context } from '../services/context';
-import { Refusal, unavailable } from '../services/refusal';
+import { Refusal, unavailable } from '../lib/refusal';
 
 function toRefusal(error: unknown): Refusal {
   if (error instanceof Refusal) return error;

@@ -2,7 +2,7 @@
 
 import { idSchema } from '@shiftline/shared/contracts/fields';
 import type { z } from 'zod';
-import { notFound, Refusal } from '../services/refusal';
+import { notFound, Refusal } from '../lib/refusal';
 
 const MAX_FIELDS_NAMED = 50;
 

@@ -3,17 +3,17 @@
 import { authApi, portalAuthApi } from '@shiftline/shared/contracts/auth';
 import { parse as parseCookies } from 'cookie';
 import type { CookieOptions, Request, Response } from 'express';
-import { admitToPortal, signIn } from '../services/accounts/credentials';
-import { readAccount } from '../services/accounts/readAccount';
-import { setPassword } from '../services/accounts/setPassword';
-import { requestCode } from '../services/accounts/signInCodes';
+import { admitToPortal, signIn } from '../services/people/auth/credentials';
+import { readAccount } from '../services/people/ownAccount';
+import { setPassword } from '../services/people/auth/setPassword';
+import { requestCode } from '../services/people/auth/signInCodes';
 import {
   renewSignIn,
   SIGN_IN_LIFETIME_MS,
   signOut,
   tryRenewing,
   type Grant,
-} from '../services/accounts/signIns';
+} from '../services/people/auth/signIns';
 import type { Context } from '../services/context';
 import { handle } from './handle';
 

@@ -8,7 +8,7 @@ import {
   changeOwnBooking,
 } from '../services/bookings/ownBookings';
 import { listBookings, listHistory } from '../services/bookings/readBookings';
-import { readUsualWeek } from '../services/bookings/usualWeek';
+import { readUsualWeek } from '../services/trips/usualWeek';
 import { asList, handle } from './handle';
 
 export const bookingRoutes = [

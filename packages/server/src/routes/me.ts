@@ -1,9 +1,9 @@
 // The caller's own account, routes and home.
 
 import { meApi } from '@shiftline/shared/contracts/me';
-import { removeHome, saveHome } from '../services/accounts/home';
-import { readAccount } from '../services/accounts/readAccount';
-import { readOwnRoutes } from '../services/routes/readRoutes';
+import { removeHome, saveHome } from '../services/people/ownAccount';
+import { readAccount } from '../services/people/ownAccount';
+import { readOwnRoutes } from '../services/network/readRoutes';
 import { asList, handle } from './handle';
 
 export const meRoutes = [

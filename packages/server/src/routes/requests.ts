@@ -11,7 +11,7 @@ import { listOwnRequests } from '../services/requests/readRequests';
 import {
   approveRequest,
   declineRequest,
-} from '../services/workflows/decideRequest';
+} from '../services/requests/decideRequest';
 import { asList, handle } from './handle';
 
 export const requestRoutes = [

@@ -2,7 +2,7 @@
 
 import { setTimeout as pause } from 'node:timers/promises';
 import { systemApi } from '@shiftline/shared/contracts/system';
-import { unavailable } from '../services/refusal';
+import { unavailable } from '../lib/refusal';
 import { handle } from './handle';
 
 /** A database that hangs keeps its connections open, and so raises no error. */

@@ -2,7 +2,7 @@
 
 import { routesApi } from '@shiftline/shared/contracts/routes';
 import { tripsApi } from '@shiftline/shared/contracts/trips';
-import { readRoute } from '../services/routes/readRoutes';
+import { readRoute } from '../services/network/readRoutes';
 import { listTrips, readTrip } from '../services/trips/readTrips';
 import { asList, handle } from './handle';
 

@@ -7,7 +7,7 @@ import {
 } from '@shiftline/shared/contracts/admin/imports';
 import { fillPath } from '@shiftline/shared/contracts/endpoint';
 import { describe, expect, test } from 'vitest';
-import { signAccessToken } from '../../src/services/accounts/accessTokens';
+import { signAccessToken } from '../../src/services/people/auth/accessTokens';
 import { csv, SHIFT_HEADER, xlsx, zip } from '../sheets/files';
 import { shift } from '../sheets/importing';
 import { fieldsOf, indexUsing, valueAt, withValue } from './fields';

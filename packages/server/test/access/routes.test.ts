@@ -3,7 +3,7 @@
 import { randomUUID } from 'node:crypto';
 import { addMinutes } from '@shiftline/shared/rules/time';
 import { describe, expect, test } from 'vitest';
-import { signAccessToken } from '../../src/services/accounts/accessTokens';
+import { signAccessToken } from '../../src/services/people/auth/accessTokens';
 import { START } from '../support/testServer';
 import { idPathsOf, indexUsing, valueAt, withValue } from './fields';
 import { occurring, startNeighbours } from './neighbours';

@@ -9,7 +9,7 @@ import { authApi } from '@shiftline/shared/contracts/auth';
 import { boardingApi } from '@shiftline/shared/contracts/boarding';
 import { notificationsApi } from '@shiftline/shared/contracts/notifications';
 import { requestsApi } from '@shiftline/shared/contracts/requests';
-import { hashPassword } from '../../src/services/accounts/passwords';
+import { hashPassword } from '../../src/services/people/auth/passwords';
 import { importingSite, shift } from '../sheets/importing';
 import { berlin } from '../support/site';
 import { START } from '../support/testServer';

@@ -3,7 +3,7 @@
 import { expect, test } from 'vitest';
 import { bookSeat } from '../../src/services/bookings/ownBookings';
 import { inTransaction } from '../../src/services/context';
-import { lockTrip } from '../../src/services/seats/lockTrips';
+import { lockTrip } from '../../src/services/bookings/lockTrips';
 import { berlin, createSite } from '../support/site';
 import { startTestServer } from '../support/testServer';
 

@@ -9,12 +9,15 @@ import { StopEntity } from '../../src/db/entities/Stop';
 import { TripEntity } from '../../src/db/entities/Trip';
 import { UserEntity } from '../../src/db/entities/User';
 import { inTransaction } from '../../src/services/context';
-import { findTrades } from '../../src/services/seats/findTrades';
-import { lockTrip } from '../../src/services/seats/lockTrips';
-import { placeBookings } from '../../src/services/seats/placeBookings';
-import { releaseBookings } from '../../src/services/seats/releaseBookings';
-import { retimeTrips } from '../../src/services/seats/retimeTrips';
-import { tellDrivers, tellRiders } from '../../src/services/seats/tellOfTrips';
+import { findTrades } from '../../src/services/bookings/findTrades';
+import { lockTrip } from '../../src/services/bookings/lockTrips';
+import { placeBookings } from '../../src/services/bookings/placeBookings';
+import { releaseBookings } from '../../src/services/bookings/releaseBookings';
+import { retimeTrips } from '../../src/services/bookings/retimeTrips';
+import {
+  tellDrivers,
+  tellRiders,
+} from '../../src/services/notifications/tripNotices';
 import { berlin, createSite, type Site } from '../support/site';
 import { startTestServer } from '../support/testServer';
 

@@ -7,7 +7,7 @@ import { afterAll, expect, test } from 'vitest';
 import {
   createSmtpMailer,
   isRecipientRejected,
-} from '../../src/services/mail/smtpMailer';
+} from '../../src/services/notifications/mail/smtpMailer';
 
 const REFUSALS = { 'gone@example.test': 550, 'busy@example.test': 451 };
 

@@ -5,11 +5,11 @@ import {
   dateReadings,
   decideDateOrder,
   parseDate,
-} from '../../src/services/sheets/dates';
-import { columnLetters } from '../../src/services/sheets/grid';
-import { nearMatcher } from '../../src/services/sheets/nearMatch';
-import { nameKey, tidy } from '../../src/services/sheets/text';
-import { parseTime } from '../../src/services/sheets/times';
+} from '../../src/lib/sheets/dates';
+import { columnLetters } from '../../src/lib/sheets/grid';
+import { nearMatcher } from '../../src/lib/sheets/nearMatch';
+import { nameKey, tidy } from '../../src/lib/sheets/text';
+import { parseTime } from '../../src/lib/sheets/times';
 import { NOW } from './files';
 
 fc.configureGlobal({ seed: 7, numRuns: 300 });

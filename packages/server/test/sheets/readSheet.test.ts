@@ -1,10 +1,10 @@
 import { CFB } from '@e965/xlsx';
 import { describe, expect, test } from 'vitest';
-import { parseDate } from '../../src/services/sheets/dates';
-import { readSheet } from '../../src/services/sheets/readSheet';
-import { nameKey } from '../../src/services/sheets/text';
-import { parseTime } from '../../src/services/sheets/times';
-import { parseDirection, parseEmail } from '../../src/services/sheets/words';
+import { parseDate } from '../../src/lib/sheets/dates';
+import { readSheet } from '../../src/lib/sheets/readSheet';
+import { nameKey } from '../../src/lib/sheets/text';
+import { parseTime } from '../../src/lib/sheets/times';
+import { parseDirection, parseEmail } from '../../src/lib/sheets/words';
 import {
   book,
   CLEAN,

@@ -1,6 +1,6 @@
 import { CFB } from '@e965/xlsx';
 import { describe, expect, test } from 'vitest';
-import { readSheet } from '../../src/services/sheets/readSheet';
+import { readSheet } from '../../src/lib/sheets/readSheet';
 import {
   CLEAN,
   csv,

@@ -3,7 +3,7 @@ import { bookingsApi } from '@shiftline/shared/contracts/bookings';
 import { expect, test } from 'vitest';
 import { BookingEntity } from '../../src/db/entities/Booking';
 import { inTransaction } from '../../src/services/context';
-import { placeBooking } from '../../src/services/seats/placeBookings';
+import { placeBooking } from '../../src/services/bookings/placeBookings';
 import { berlin } from '../support/site';
 import { startTestServer } from '../support/testServer';
 import { importingSite, shift } from './importing';

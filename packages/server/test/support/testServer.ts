@@ -10,7 +10,7 @@ import { createThrowAwayDatabase } from '../../../../dev/database';
 import { createLogger } from '../../src/config/logger';
 import { readSettings, settingsSchema } from '../../src/config/settings';
 import { allJobs } from '../../src/jobs';
-import { signAccessToken } from '../../src/services/accounts/accessTokens';
+import { signAccessToken } from '../../src/services/people/auth/accessTokens';
 import type { Caller, Mail } from '../../src/services/context';
 import { startServer } from '../../src/startServer';
 import { testEnvironment } from './environment';

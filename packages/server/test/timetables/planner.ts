@@ -2,7 +2,7 @@
 
 import { expect } from 'vitest';
 import { TripEntity } from '../../src/db/entities/Trip';
-import { openDesk } from '../dispatch/desk';
+import { openDesk } from '../trips/desk';
 
 export async function openPlanner(server) {
   const desk = await openDesk(server);

@@ -1,5 +1,5 @@
 import { ActivityEntity } from './Activity';
-import { AllowanceEntity } from './Allowance';
+import { RateLimitEntity } from './RateLimit';
 import { BookingEntity } from './Booking';
 import { ClosureEntity } from './Closure';
 import { ExtraRequestEntity } from './ExtraRequest';
@@ -24,7 +24,7 @@ import { VehiclePositionEntity } from './VehiclePosition';
 
 export const entities = [
   ActivityEntity,
-  AllowanceEntity,
+  RateLimitEntity,
   BookingEntity,
   ClosureEntity,
   ExtraRequestEntity,

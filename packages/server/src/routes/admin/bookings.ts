@@ -1,10 +1,7 @@
 // Seats that an admin books, moves and releases.
 
 import { adminBookingsApi } from '@shiftline/shared/contracts/admin/bookings';
-import {
-  bookRider,
-  reseatRiders,
-} from '../../services/workflows/adminBookings';
+import { bookRider, reseatRiders } from '../../services/bookings/adminBookings';
 import { asList, handle } from '../handle';
 
 export const adminBookingRoutes = [

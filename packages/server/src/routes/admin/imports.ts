@@ -18,7 +18,7 @@ import {
   previewUpload,
   recheckImport,
 } from '../../services/imports/previews';
-import { confirmImport } from '../../services/workflows/confirmImport';
+import { confirmImport } from '../../services/imports/confirmImport';
 import { handle } from '../handle';
 
 export const importRoutes = [

@@ -1,17 +1,14 @@
 // Setting up bus routes and their stops.
 
 import { adminRoutesApi } from '@shiftline/shared/contracts/admin/routes';
-import { listRoutes, readAdminRoute } from '../../services/routes/adminRoutes';
-import {
-  editRoute,
-  previewRouteEdit,
-} from '../../services/workflows/editRoute';
+import { listRoutes, readAdminRoute } from '../../services/network/adminRoutes';
+import { editRoute, previewRouteEdit } from '../../services/network/editRoute';
 import {
   addReturnRoute,
   addRoute,
   removeRoute,
   restoreRoute,
-} from '../../services/workflows/manageRoutes';
+} from '../../services/network/manageRoutes';
 import { handle } from '../handle';
 
 export const adminRouteRoutes = [

@@ -1,8 +1,8 @@
 // The organisation's settings and its set-up checklist.
 
 import { settingsApi } from '@shiftline/shared/contracts/admin/settings';
-import { readChecklist } from '../../services/setup/checklist';
-import { editSettings } from '../../services/workflows/editSettings';
+import { readChecklist } from '../../services/network/checklist';
+import { editSettings } from '../../services/organisations/editSettings';
 import { handle } from '../handle';
 
 export const settingsRoutes = [

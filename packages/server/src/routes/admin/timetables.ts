@@ -4,19 +4,19 @@ import {
   closuresApi,
   timetablesApi,
 } from '@shiftline/shared/contracts/admin/timetables';
-import { listClosures } from '../../services/timetables/listClosures';
+import { listClosures } from '../../services/timetables/closures';
 import { listTimetables } from '../../services/timetables/readTimetables';
 import {
   addClosure,
   previewClosure,
   removeClosure,
-} from '../../services/workflows/closures';
+} from '../../services/timetables/closures';
 import {
   addTimetable,
   editTimetable,
   previewTimetable,
   removeTimetable,
-} from '../../services/workflows/timetables';
+} from '../../services/timetables/editTimetables';
 import { handle } from '../handle';
 
 export const timetableRoutes = [

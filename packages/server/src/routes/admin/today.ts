@@ -1,7 +1,7 @@
 // The dispatcher's board.
 
 import { todayApi } from '@shiftline/shared/contracts/admin/today';
-import { readToday } from '../../services/dispatch/today';
+import { readToday } from '../../services/trips/today';
 import { handle } from '../handle';
 
 export const todayRoutes = [

@@ -4,14 +4,14 @@ import { adminTripsApi } from '@shiftline/shared/contracts/admin/trips';
 import {
   listAlternatives,
   readAdminTrip,
-} from '../../services/dispatch/adminTrips';
-import { listAdminTrips } from '../../services/dispatch/listAdminTrips';
-import { overlapsOfTrip } from '../../services/dispatch/overlaps';
-import { reachOfTrips } from '../../services/dispatch/reach';
-import { readTripRecord } from '../../services/dispatch/tripRecord';
-import { addTrip } from '../../services/workflows/addTrip';
-import { cancelTrips } from '../../services/workflows/cancelTrips';
-import { editTrip } from '../../services/workflows/editTrip';
+} from '../../services/trips/adminTrips';
+import { listAdminTrips } from '../../services/trips/listAdminTrips';
+import { overlapsOfTrip } from '../../services/trips/overlaps';
+import { reachOfTrips } from '../../services/notifications/reach';
+import { readTripRecord } from '../../services/trips/tripRecord';
+import { addTrip } from '../../services/trips/addTrips';
+import { cancelTrips } from '../../services/trips/cancelTrips';
+import { editTrip } from '../../services/trips/editTrips';
 import { asList, handle } from '../handle';
 
 export const adminTripRoutes = [

@@ -1,21 +1,21 @@
 // Managing people and their access.
 
 import { usersApi } from '@shiftline/shared/contracts/admin/users';
-import { readCommitments } from '../../services/users/commitments';
+import { readCommitments } from '../../services/people/commitments';
 import {
   issueTemporaryPassword,
   resendInvitation,
-} from '../../services/users/grantAccess';
+} from '../../services/people/grantAccess';
 import {
   listDrivers,
   listUsers,
   readUser,
-} from '../../services/users/readUsers';
+} from '../../services/people/readUsers';
 import {
   addUser,
   assignUsers,
   editUser,
-} from '../../services/workflows/manageUsers';
+} from '../../services/people/manageUsers';
 import { handle } from '../handle';
 
 export const userRoutes = [

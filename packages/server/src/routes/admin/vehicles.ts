@@ -1,16 +1,13 @@
 // Managing the fleet.
 
 import { vehiclesApi } from '@shiftline/shared/contracts/admin/vehicles';
-import {
-  listVehicles,
-  readVehicle,
-} from '../../services/vehicles/readVehicles';
+import { listVehicles, readVehicle } from '../../services/network/vehicles';
 import {
   addVehicle,
   editVehicle,
   removeVehicle,
   restoreVehicle,
-} from '../../services/workflows/manageVehicles';
+} from '../../services/network/vehicles';
 import { handle } from '../handle';
 
 export const vehicleRoutes = [

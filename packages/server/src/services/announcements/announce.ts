@@ -9,13 +9,13 @@ import { Not } from 'typeorm';
 import { UserEntity } from '../../db/entities/User';
 import { queryRows } from '../../db/sql';
 import { recordActivity } from '../activity/recordActivity';
-import { lookForRepeat } from '../activity/repeats';
+import { lookForRepeat } from '../idempotency';
 import { inTransaction, type Caller, type Context } from '../context';
-import { reachOf, ridersOfTrips, type Addressee } from '../dispatch/reach';
+import { reachOf, ridersOfTrips, type Addressee } from '../notifications/reach';
 import { notify } from '../notifications/notify';
-import { conflict } from '../refusal';
-import { readRoute } from '../routes/readRoutes';
-import { nameTrips } from '../trips/nameTrips';
+import { conflict } from '../../lib/refusal';
+import { readRoute } from '../network/readRoutes';
+import { nameTrips } from '../activity/names';
 
 interface Crowd {
   name: string;

@@ -7,9 +7,13 @@ import { BookingEntity } from '../../db/entities/Booking';
 import type { TripEntity } from '../../db/entities/Trip';
 import { violates } from '../../db/errors';
 import { inTransaction, type Caller, type Context, type Tx } from '../context';
-import { conflict, found } from '../refusal';
-import { lockTrip } from '../seats/lockTrips';
-import { requireCrew, requireRunning, scanRefusal } from '../trips/tripGuards';
+import { conflict, found } from '../../lib/refusal';
+import { lockTrip } from '../bookings/lockTrips';
+import {
+  requireCrew,
+  requireRunning,
+  scanRefusal,
+} from '../tracking/tripGuards';
 import { recordAdminAction, whenTapped } from './crewActions';
 import { publishAttendance, readPassenger } from './passengers';
 

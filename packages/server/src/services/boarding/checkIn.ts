@@ -9,7 +9,7 @@ import type { TripStatus } from '@shiftline/shared/contracts/trips';
 import { prepared } from '../../db/sql';
 import { selectBookings } from '../bookings/readBookings';
 import type { Caller, Context } from '../context';
-import { scanRefusal } from '../trips/tripGuards';
+import { scanRefusal } from '../tracking/tripGuards';
 import { publishAttendance } from './passengers';
 import { isCodeGood, type QrKey } from './qrCodes';
 

@@ -3,7 +3,7 @@
 import { millis } from '@shiftline/shared/rules/time';
 import { recordActivity } from '../activity/recordActivity';
 import type { Caller, Context, Tx } from '../context';
-import { nameTrips } from '../trips/nameTrips';
+import { nameTrips } from '../activity/names';
 
 /** The phone's word on when a queued action was made, kept within the trip. */
 export function whenTapped(

@@ -4,8 +4,8 @@ import type { Passenger } from '@shiftline/shared/contracts/boarding';
 import { TripEntity } from '../../db/entities/Trip';
 import { isoText, prepared } from '../../db/sql';
 import type { Caller, Context } from '../context';
-import { found } from '../refusal';
-import { requireCrew } from '../trips/tripGuards';
+import { found } from '../../lib/refusal';
+import { requireCrew } from '../tracking/tripGuards';
 
 const passengersWhere = (name: string, condition: string) =>
   prepared<Passenger>(

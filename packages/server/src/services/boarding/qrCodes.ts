@@ -9,8 +9,8 @@ import type { TripStatus } from '@shiftline/shared/contracts/trips';
 import { CLOCK_SKEW_MS, SECOND_MS } from '@shiftline/shared/rules/time';
 import { prepared } from '../../db/sql';
 import type { Caller, Context } from '../context';
-import { found } from '../refusal';
-import { requireCrew, requireRunning } from '../trips/tripGuards';
+import { found } from '../../lib/refusal';
+import { requireCrew, requireRunning } from '../tracking/tripGuards';
 
 /** 128 bits. A shorter text makes a coarser code, which reads better in the dark. */
 const SIGNATURE_BYTES = 16;

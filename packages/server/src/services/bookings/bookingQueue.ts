@@ -5,20 +5,20 @@
 import type { Booking } from '@shiftline/shared/contracts/bookings';
 import { queryRows } from '../../db/sql';
 import { retryDeadlocks, type Context } from '../context';
-import { byId, idsOf } from '../records';
-import { found } from '../refusal';
+import { byId, idsOf } from '../../lib/collections';
+import { found } from '../../lib/refusal';
 import {
   placeBookings,
   seatedOrThrow,
-  type SeatWish,
-} from '../seats/placeBookings';
+  type SeatRequest,
+} from './placeBookings';
 import { readBookings } from './readBookings';
 
 const MAX_ROUND_SIZE = 200;
 const HELD_UP_AFTER_MS = 250;
 
 interface Waiting {
-  wish: SeatWish;
+  wish: SeatRequest;
   resolve(booking: Booking): void;
   reject(error: unknown): void;
 }
@@ -77,7 +77,7 @@ async function takeUnhindered(
 export function queueBooking(
   ctx: Context,
   orgId: string,
-  wish: SeatWish
+  wish: SeatRequest
 ): Promise<Booking> {
   const queues = queuesByServer.get(ctx) ?? new Map<string, Waiting[]>();
   queuesByServer.set(ctx, queues);

@@ -9,9 +9,9 @@ import { cancellingClosesAt, hasReached } from '@shiftline/shared/rules/trips';
 import pLimit from 'p-limit';
 import { inTransaction, type Caller, type Context, type Tx } from '../context';
 import { readOrganisation } from '../organisations/readOrganisation';
-import { conflict, notFound, Refusal } from '../refusal';
-import { placeBooking } from '../seats/placeBookings';
-import { releaseBookings } from '../seats/releaseBookings';
+import { conflict, notFound, Refusal } from '../../lib/refusal';
+import { placeBooking } from './placeBookings';
+import { releaseBookings } from './releaseBookings';
 import { queueBooking } from './bookingQueue';
 import { readBooking } from './readBookings';
 

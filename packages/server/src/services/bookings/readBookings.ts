@@ -11,7 +11,7 @@ import { overdueIfDueBy } from '@shiftline/shared/rules/trips';
 import { isoText, prepared } from '../../db/sql';
 import type { Caller, Context, Tenant } from '../context';
 import { readOrganisation } from '../organisations/readOrganisation';
-import { found } from '../refusal';
+import { found } from '../../lib/refusal';
 
 const LISTED_AFTER_PICKUP_MIN = 24 * 60;
 

@@ -1,6 +1,6 @@
 // Shares out the free seats among the rows that want one.
 
-import { eachInTurns } from '../sheets/turns';
+import { eachInTurns } from '../../lib/batches';
 import type { Departure, HeldSeat } from './schedule';
 
 export interface Claim {

@@ -4,13 +4,13 @@ import type { ImportRow } from '@shiftline/shared/contracts/admin/imports';
 import type { ImportJobEntity } from '../../db/entities/ImportJob';
 import { queryRows } from '../../db/sql';
 import type { Caller, Tx } from '../context';
-import { idsOf } from '../records';
-import { lockTrips } from '../seats/lockTrips';
-import { placeBookings, type Placement } from '../seats/placeBookings';
-import { seatRefusal } from '../seats/seatRefusals';
-import { tellRiders } from '../seats/tellOfTrips';
-import { fileUnder } from '../sheets/maps';
-import { batchesOf } from '../sheets/turns';
+import { idsOf } from '../../lib/collections';
+import { lockTrips } from '../bookings/lockTrips';
+import { placeBookings, type Placement } from '../bookings/placeBookings';
+import { seatRefusal } from '../bookings/seatRefusals';
+import { tellRiders } from '../notifications/tripNotices';
+import { addToGroup } from '../../lib/collections';
+import { batchesOf } from '../../lib/batches';
 import { inRounds, inStages } from './bookingOrder';
 import { readDirectory } from './directory';
 import { planShifts, type RowWish } from './planShifts';
@@ -82,7 +82,7 @@ export async function bookShifts(
       const [row, placement] = [rows[wish.position], placements.get(wish)];
       if (row) rows[wish.position] = resultOf(row, placement);
       if (placement?.outcome === 'placed' || placement?.outcome === 'moved')
-        fileUnder(untold, wish.riderId, placement.bookingId);
+        addToGroup(untold, wish.riderId, placement.bookingId);
     }
 
     const waiting = new Set(later.map(({ riderId }) => riderId));

@@ -1,7 +1,7 @@
 // The order in which Confirm books a sheet's seats.
 
-import { fileUnder } from '../sheets/maps';
-import { batchesOf, eachInTurns } from '../sheets/turns';
+import { addToGroup } from '../../lib/collections';
+import { batchesOf, eachInTurns } from '../../lib/batches';
 import type { RowWish } from './planShifts';
 
 const TRIPS_FILLED_AT_ONCE = 50;
@@ -36,8 +36,8 @@ export async function inRounds(wishes: RowWish[]): Promise<RowWish[][]> {
   const newByTrip = new Map<string, RowWish[]>();
   await eachInTurns(wishes, wish =>
     wish.replaces
-      ? fileUnder(movesByLeg, legOf(wish), wish)
-      : fileUnder(newByTrip, wish.tripId, wish)
+      ? addToGroup(movesByLeg, legOf(wish), wish)
+      : addToGroup(newByTrip, wish.tripId, wish)
   );
   const batches = [...batchesOf([...newByTrip.values()], TRIPS_FILLED_AT_ONCE)];
   return [...movesByLeg.values(), ...batches.map(trips => trips.flat())];

@@ -11,7 +11,7 @@ import {
   parseDate,
   withoutWeekday,
   type Dating,
-} from '../sheets/dates';
+} from '../../lib/sheets/dates';
 import { problem } from './verdict';
 
 const ORDER_WORDS: Record<DateOrder, string> = {

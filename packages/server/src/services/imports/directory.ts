@@ -5,8 +5,8 @@ import type { Route, Stop } from '@shiftline/shared/contracts/routes';
 import type { UserEntity } from '../../db/entities/User';
 import { queryRows } from '../../db/sql';
 import type { Caller, Context } from '../context';
-import { readRoutes } from '../routes/readRoutes';
-import { remembered } from '../sheets/maps';
+import { readRoutes } from '../network/readRoutes';
+import { memoize } from '../../lib/collections';
 import { nameFinder } from './nameFinder';
 import { didYouMean, problem } from './verdict';
 
@@ -43,7 +43,7 @@ export async function readDirectory(
   );
   const routes = await readRoutes(ctx, caller);
   const findRoutes = nameFinder(routes, ({ name }) => name);
-  const stopFinder = remembered(({ stops }: Route) =>
+  const stopFinder = memoize(({ stops }: Route) =>
     nameFinder(stops, ({ name }) => name)
   );
 

@@ -12,10 +12,14 @@ import type { Route } from '@shiftline/shared/contracts/routes';
 import { ROLE_NAMES } from '@shiftline/shared/rules/roles';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
 import type { Caller, Context } from '../context';
-import { readRoutes } from '../routes/readRoutes';
-import { columnLetters } from '../sheets/grid';
-import type { Download, OutputColumn, OutputSheet } from '../sheets/output';
-import { writeWorkbook } from '../sheets/writeWorkbook';
+import { readRoutes } from '../network/readRoutes';
+import { columnLetters } from '../../lib/sheets/grid';
+import type {
+  Download,
+  OutputColumn,
+  OutputSheet,
+} from '../../lib/sheets/output';
+import { writeWorkbook } from '../../lib/sheets/writeWorkbook';
 import { findImport } from './importJobs';
 import { asUnderstood, rowBatches } from './importRows';
 

@@ -18,7 +18,7 @@ import {
   type Sendable,
   type Tx,
 } from '../context';
-import { conflict, found } from '../refusal';
+import { conflict, found } from '../../lib/refusal';
 
 type Sort = 'uploadedAt' | 'fileName' | 'rowCount';
 

@@ -14,10 +14,10 @@ import { ImportRowEntity } from '../../db/entities/ImportRow';
 import { readPage } from '../../db/paging';
 import { queryRows } from '../../db/sql';
 import type { Context, Tx } from '../context';
-import { parseDate, type Dating } from '../sheets/dates';
-import { parseTime } from '../sheets/times';
-import { batchesOf, eachInTurns } from '../sheets/turns';
-import { parseDirection } from '../sheets/words';
+import { parseDate, type Dating } from '../../lib/sheets/dates';
+import { parseTime } from '../../lib/sheets/times';
+import { batchesOf, eachInTurns } from '../../lib/batches';
+import { parseDirection } from '../../lib/sheets/words';
 
 const ROWS_PER_READ = 2000;
 

@@ -3,7 +3,7 @@
 import type { Problem } from '@shiftline/shared/contracts/admin/imports';
 import type { BookingSource } from '@shiftline/shared/contracts/bookings';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
-import { oneOf } from '../sheets/text';
+import { oneOf } from '../../lib/sheets/text';
 import type { Departure, HeldSeat } from './schedule';
 import type { Journey } from './shiftCells';
 import { problem } from './verdict';

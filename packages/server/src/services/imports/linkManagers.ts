@@ -2,11 +2,11 @@
 
 import type { Problem } from '@shiftline/shared/contracts/admin/imports';
 import { isPassenger } from '@shiftline/shared/rules/roles';
-import { nearMatcher } from '../sheets/nearMatch';
-import type { SheetRow } from '../sheets/readTable';
-import { fileUnder, remembered } from '../sheets/maps';
-import { eachInTurns } from '../sheets/turns';
-import { parseEmail } from '../sheets/words';
+import { nearMatcher } from '../../lib/sheets/nearMatch';
+import type { SheetRow } from '../../lib/sheets/readTable';
+import { addToGroup, memoize } from '../../lib/collections';
+import { eachInTurns } from '../../lib/batches';
+import { parseEmail } from '../../lib/sheets/words';
 import type { Directory, Person } from './directory';
 import { nameFinder } from './nameFinder';
 import type { Draft } from './personCells';
@@ -21,7 +21,7 @@ function managerFinder(everyone: Map<string, Person>) {
   const nearestEmail = nearMatcher(everyone.keys());
   let byName: ReturnType<typeof nameFinder<Person>> | undefined;
 
-  return remembered((text: string): Person | Problem => {
+  return memoize((text: string): Person | Problem => {
     if (text.includes('@')) {
       const email = parseEmail(text);
       return (
@@ -79,7 +79,7 @@ export async function linkManagers(
     const obstacle = obstacleTo(manager, draft.after);
     if (obstacle) return failed.set(draft, obstacle);
     draft.after.managerId = manager.id;
-    if (own && own.before?.role !== 'manager') fileUnder(teams, own, draft);
+    if (own && own.before?.role !== 'manager') addToGroup(teams, own, draft);
   });
 
   // The loop also visits the entries it adds, so it follows a chain of teams.

@@ -1,8 +1,8 @@
 // Finds routes, stops and people by a typed name.
 
-import { fileUnder, remembered } from '../sheets/maps';
-import { nearMatcher } from '../sheets/nearMatch';
-import { nameKey, tidy } from '../sheets/text';
+import { addToGroup, memoize } from '../../lib/collections';
+import { nearMatcher } from '../../lib/sheets/nearMatch';
+import { nameKey, tidy } from '../../lib/sheets/text';
 
 interface Found<Item> {
   matches: Item[];
@@ -15,10 +15,11 @@ export function nameFinder<Item>(
   nameOf: (item: Item) => string
 ): (typed: string) => Found<Item> {
   const byKey = new Map<string, Item[]>();
-  for (const item of items) fileUnder(byKey, nameKey(tidy(nameOf(item))), item);
+  for (const item of items)
+    addToGroup(byKey, nameKey(tidy(nameOf(item))), item);
   const nearest = nearMatcher(byKey.keys());
 
-  return remembered((typed: string) => {
+  return memoize((typed: string) => {
     const key = nameKey(typed);
     const alike = byKey.get(key);
     if (!alike) {

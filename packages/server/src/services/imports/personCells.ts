@@ -7,8 +7,8 @@ import type { Role } from '@shiftline/shared/contracts/fields';
 import type { Route } from '@shiftline/shared/contracts/routes';
 import { isPassenger, ROLE_NAMES } from '@shiftline/shared/rules/roles';
 import { homeSideStops } from '@shiftline/shared/rules/stops';
-import { oneOf } from '../sheets/text';
-import { parseEmail, parseRole } from '../sheets/words';
+import { oneOf } from '../../lib/sheets/text';
+import { parseEmail, parseRole } from '../../lib/sheets/words';
 import type { Directory, Person } from './directory';
 import {
   brokenFormula,

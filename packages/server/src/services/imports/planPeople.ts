@@ -6,10 +6,10 @@ import type {
 } from '@shiftline/shared/contracts/admin/imports';
 import { queryRows } from '../../db/sql';
 import type { Caller, Context } from '../context';
-import type { SheetRow } from '../sheets/readTable';
-import { allOf } from '../sheets/text';
-import { batchesOf, eachInTurns } from '../sheets/turns';
-import { parseEmail } from '../sheets/words';
+import type { SheetRow } from '../../lib/sheets/readTable';
+import { allOf } from '../../lib/sheets/text';
+import { batchesOf, eachInTurns } from '../../lib/batches';
+import { parseEmail } from '../../lib/sheets/words';
 import type { Directory, Person } from './directory';
 import { linkManagers, type RowDraft } from './linkManagers';
 import { readPerson, type Draft } from './personCells';

@@ -7,11 +7,11 @@ import type {
 } from '@shiftline/shared/contracts/admin/imports';
 import type { ImportJobEntity } from '../../db/entities/ImportJob';
 import type { Caller, Context } from '../context';
-import type { SeatWish } from '../seats/placeBookings';
-import { parseDate, type Dating } from '../sheets/dates';
-import type { SheetRow } from '../sheets/readTable';
-import { oneOf } from '../sheets/text';
-import { eachInTurns } from '../sheets/turns';
+import type { SeatRequest } from '../bookings/placeBookings';
+import { parseDate, type Dating } from '../../lib/sheets/dates';
+import type { SheetRow } from '../../lib/sheets/readTable';
+import { oneOf } from '../../lib/sheets/text';
+import { eachInTurns } from '../../lib/batches';
 import { allotSeats, type Claim } from './allotSeats';
 import type { Directory } from './directory';
 import { judgeJourney, seatWords, timesOf } from './judgeJourney';
@@ -25,7 +25,7 @@ import { journeyReader, type Journey } from './shiftCells';
 import { collectChoices } from './shiftChoices';
 import { accepted, isProblem, problem, rejected } from './verdict';
 
-export interface RowWish extends SeatWish {
+export interface RowWish extends SeatRequest {
   /** The row's place in `rows`. */
   position: number;
   bus: Departure;

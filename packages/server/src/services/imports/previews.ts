@@ -11,10 +11,10 @@ import {
 } from '@shiftline/shared/contracts/admin/imports';
 import { ImportJobEntity } from '../../db/entities/ImportJob';
 import { inTransaction, type Caller, type Context } from '../context';
-import { notFound, Refusal } from '../refusal';
-import type { Upload } from '../sheets/openFile';
-import { readApart } from '../sheets/readApart';
-import type { SheetRow } from '../sheets/readTable';
+import { notFound, Refusal } from '../../lib/refusal';
+import type { Upload } from '../../lib/sheets/openFile';
+import { readApart } from '../../lib/sheets/readApart';
+import type { SheetRow } from '../../lib/sheets/readTable';
 import { readDirectory, type Directory } from './directory';
 import { lockImport, requirePreview, withErrors } from './importJobs';
 import { insertRows, readAllRows, saveVerdicts } from './importRows';

@@ -14,9 +14,9 @@ import type { TripEntity } from '../../db/entities/Trip';
 import { queryRows } from '../../db/sql';
 import type { Caller, Context } from '../context';
 import { readOrganisation } from '../organisations/readOrganisation';
-import { byId } from '../records';
-import { fileUnder, remembered } from '../sheets/maps';
-import { batchesOf, eachInTurns } from '../sheets/turns';
+import { byId } from '../../lib/collections';
+import { addToGroup, memoize } from '../../lib/collections';
+import { batchesOf, eachInTurns } from '../../lib/batches';
 import type { Journey } from './shiftCells';
 
 type TripRow = Pick<
@@ -98,7 +98,7 @@ export async function readDepartures(
   );
 
   const now = ctx.clock.now();
-  const local = remembered((ms: number) => ({
+  const local = memoize((ms: number) => ({
     date: localDate(ms, timezone),
     time: localTime(ms, timezone),
   }));
@@ -127,12 +127,10 @@ export async function readSchedule(
   caller: Caller,
   departures: Departure[]
 ): Promise<Schedule> {
-  const runningOn = remembered<string, Map<string, Departure[]>>(
-    () => new Map()
-  );
+  const runningOn = memoize<string, Map<string, Departure[]>>(() => new Map());
   await eachInTurns(departures, trip => {
     if (trip.status !== 'cancelled')
-      fileUnder(runningOn(trip.shiftDate), trip.routeId, trip);
+      addToGroup(runningOn(trip.shiftDate), trip.routeId, trip);
   });
 
   const seats = new Map<string, HeldSeat>();

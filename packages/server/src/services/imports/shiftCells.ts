@@ -6,12 +6,12 @@ import type { Route, Stop } from '@shiftline/shared/contracts/routes';
 import { isPassenger } from '@shiftline/shared/rules/roles';
 import { stopsFromOne } from '@shiftline/shared/rules/stops';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
-import { findStop } from '../routes/readRoutes';
-import type { Dating } from '../sheets/dates';
-import { nearMatcher } from '../sheets/nearMatch';
-import { remembered } from '../sheets/maps';
-import { parseTime } from '../sheets/times';
-import { parseDirection, parseEmail } from '../sheets/words';
+import { findStop } from '../network/readRoutes';
+import type { Dating } from '../../lib/sheets/dates';
+import { nearMatcher } from '../../lib/sheets/nearMatch';
+import { memoize } from '../../lib/collections';
+import { parseTime } from '../../lib/sheets/times';
+import { parseDirection, parseEmail } from '../../lib/sheets/words';
 import { dateOf } from './dateCell';
 import type { Directory, Person } from './directory';
 import {
@@ -96,11 +96,11 @@ export function journeyReader(
   directory: Directory,
   dating: Dating
 ): (cells: Cells) => Journey | Problem {
-  const readRider = remembered(riderFinder(directory));
-  const readDate = remembered((text: string) => dateOf(text, dating));
-  const readDirection = remembered(parseDirection);
-  const readTime = remembered(parseTime);
-  const homeStop = remembered((id: string | null) =>
+  const readRider = memoize(riderFinder(directory));
+  const readDate = memoize((text: string) => dateOf(text, dating));
+  const readDirection = memoize(parseDirection);
+  const readTime = memoize(parseTime);
+  const homeStop = memoize((id: string | null) =>
     findStop(directory.routes, id)
   );
 

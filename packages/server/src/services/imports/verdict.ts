@@ -7,7 +7,7 @@ import type {
   RowOutcome,
   SheetField,
 } from '@shiftline/shared/contracts/admin/imports';
-import type { SheetRow } from '../sheets/readTable';
+import type { SheetRow } from '../../lib/sheets/readTable';
 
 export const problem = (
   field: SheetField,

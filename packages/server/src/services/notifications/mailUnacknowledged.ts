@@ -2,7 +2,7 @@
 
 import { queryRows } from '../../db/sql';
 import { inTransaction, type Context, type Tx } from '../context';
-import { queueMail } from '../mail/outbox';
+import { queueMail } from './mail/outbox';
 import { mailOf, type UnacknowledgedNotice } from './noticeMail';
 
 const BATCH_SIZE = 500;

@@ -14,8 +14,8 @@ import {
   type Time,
 } from '@shiftline/shared/rules/time';
 import { OVERDUE_AFTER_MIN } from '@shiftline/shared/rules/trips';
-import type { Letter } from '../mail/letter';
-import type { OutgoingMail } from '../mail/outbox';
+import type { Letter } from './mail/letter';
+import type { OutgoingMail } from './mail/outbox';
 
 const ANNOUNCEMENT_LASTS_MIN = 24 * 60;
 

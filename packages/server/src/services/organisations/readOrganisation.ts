@@ -4,7 +4,7 @@ import type { Organisation } from '@shiftline/shared/contracts/me';
 import { localDate } from '@shiftline/shared/rules/time';
 import { prepared } from '../../db/sql';
 import type { Context, Tenant } from '../context';
-import { found } from '../refusal';
+import { found } from '../../lib/refusal';
 
 const selectOrganisation = prepared<Organisation>(
   'organisation',

@@ -4,7 +4,7 @@ import type { BookingStatus } from '@shiftline/shared/contracts/bookings';
 import type { BookingEntity } from '../../db/entities/Booking';
 import { queryRows } from '../../db/sql';
 import type { Context } from '../context';
-import { idsOf } from '../records';
+import { idsOf } from '../../lib/collections';
 import type { TripResult } from './tripResults';
 
 interface BookingRow extends Pick<

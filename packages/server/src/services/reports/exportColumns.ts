@@ -7,7 +7,7 @@ import type {
 } from '@shiftline/shared/contracts/bookings';
 import type { TripStatus } from '@shiftline/shared/contracts/trips';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
-import type { OutputCell, OutputColumn } from '../sheets/output';
+import type { OutputCell, OutputColumn } from '../../lib/sheets/output';
 import type { BookingResult } from './bookingResults';
 import { minutesLate } from './tripResults';
 

@@ -7,9 +7,9 @@ import type {
 } from '@shiftline/shared/contracts/admin/reports';
 import { bookingStatusSchema } from '@shiftline/shared/contracts/bookings';
 import type { Caller, Context } from '../context';
-import type { Download, OutputSheet } from '../sheets/output';
-import { writeCsv } from '../sheets/writeCsv';
-import { writeWorkbook } from '../sheets/writeWorkbook';
+import type { Download, OutputSheet } from '../../lib/sheets/output';
+import { writeCsv } from '../../lib/sheets/writeCsv';
+import { writeWorkbook } from '../../lib/sheets/writeWorkbook';
 import { readBookingResults } from './bookingResults';
 import {
   ATTENDANCE_COLUMNS,

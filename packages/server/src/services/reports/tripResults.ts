@@ -12,10 +12,10 @@ import type { TripEntity } from '../../db/entities/Trip';
 import { queryRows } from '../../db/sql';
 import type { Caller, Context } from '../context';
 import { readOrganisation } from '../organisations/readOrganisation';
-import { idsOf } from '../records';
-import { readRoute } from '../routes/readRoutes';
-import { remembered } from '../sheets/maps';
-import { batchesOf } from '../sheets/turns';
+import { idsOf } from '../../lib/collections';
+import { readRoute } from '../network/readRoutes';
+import { memoize } from '../../lib/collections';
+import { batchesOf } from '../../lib/batches';
 
 export interface TripResult extends Pick<
   TripEntity,
@@ -81,7 +81,7 @@ const RESULTS = `
 const QUARTER_MS = 15 * MINUTE_MS;
 
 function localClock(timezone: string) {
-  const offsetAt = remembered(
+  const offsetAt = memoize(
     (ms: number) =>
       Date.parse(formatInZone(ms, timezone, 'YYYY-MM-DDTHH:mm[Z]')) - ms
   );

@@ -7,7 +7,7 @@ import { UserEntity } from '../../db/entities/User';
 import { queryRows } from '../../db/sql';
 import type { Tenant, Tx } from '../context';
 import { notify } from '../notifications/notify';
-import { idsOf } from '../records';
+import { idsOf } from '../../lib/collections';
 import { factsOfRequest, readRequests, selectRequests } from './readRequests';
 
 export type Parties = Pick<ExtraRequest, 'riderId' | 'managerId'>;

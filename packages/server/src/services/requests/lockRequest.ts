@@ -5,7 +5,7 @@ import type { ExtraRequest } from '@shiftline/shared/contracts/requests';
 import { ExtraRequestEntity } from '../../db/entities/ExtraRequest';
 import { UserEntity } from '../../db/entities/User';
 import type { Caller, Tx } from '../context';
-import { conflict, found } from '../refusal';
+import { conflict, found } from '../../lib/refusal';
 import { publishRequestsChanged } from './approvers';
 import { readRequest } from './readRequests';
 

@@ -6,7 +6,7 @@ import type { Outlook, SeatOffer } from '@shiftline/shared/contracts/requests';
 import { minutesBehind } from '@shiftline/shared/rules/progress';
 import { hasReached } from '@shiftline/shared/rules/trips';
 import type { Sendable } from '../context';
-import { conflict } from '../refusal';
+import { conflict } from '../../lib/refusal';
 
 export const MATCH_WITHIN_MIN = 60;
 const REPLACE_WITHIN_MIN = 8 * 60;

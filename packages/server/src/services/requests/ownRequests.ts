@@ -8,12 +8,12 @@ import {
 import { stageOf } from '@shiftline/shared/rules/requests';
 import { daysBetween } from '@shiftline/shared/rules/time';
 import { ExtraRequestEntity } from '../../db/entities/ExtraRequest';
-import { requireStanding } from '../accounts/standing';
+import { requireActiveSession } from '../activeSession';
 import { inTransaction, type Caller, type Context, type Tx } from '../context';
 import { readLocalDate } from '../organisations/readOrganisation';
-import { conflict, invalid, notFound } from '../refusal';
-import { readOwnRoutes } from '../routes/readRoutes';
-import { seatRefusal } from '../seats/seatRefusals';
+import { conflict, invalid, notFound } from '../../lib/refusal';
+import { readOwnRoutes } from '../network/readRoutes';
+import { seatRefusal } from '../bookings/seatRefusals';
 import { approverOf, askApprovers } from './approvers';
 import {
   alreadySettled,
@@ -100,7 +100,7 @@ export const submitRequest = (
 ) =>
   inTransaction(ctx, async tx => {
     await lockRequester(tx, caller.id);
-    await requireStanding(tx, caller);
+    await requireActiveSession(tx, caller);
     const today = await readLocalDate(tx, caller);
     if (daysBetween(today, input.date) > MAX_REQUEST_DAYS_AHEAD)
       throw invalid(

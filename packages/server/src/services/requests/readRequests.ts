@@ -13,7 +13,7 @@ import {
 } from 'typeorm';
 import { ExtraRequestEntity } from '../../db/entities/ExtraRequest';
 import type { Caller, Context, Tenant } from '../context';
-import { found } from '../refusal';
+import { found } from '../../lib/refusal';
 
 export const OWN_LIST_LENGTH = 50;
 

@@ -16,9 +16,9 @@ import { UserEntity } from '../../db/entities/User';
 import { queryRows } from '../../db/sql';
 import type { Caller, Context, Tenant } from '../context';
 import { readOrganisation } from '../organisations/readOrganisation';
-import { byId } from '../records';
-import { found } from '../refusal';
-import { findStop, readRoutePairs, readRoutes } from '../routes/readRoutes';
+import { byId } from '../../lib/collections';
+import { found } from '../../lib/refusal';
+import { findStop, readRoutePairs, readRoutes } from '../network/readRoutes';
 import {
   MATCH_WITHIN_MIN,
   type Candidate,

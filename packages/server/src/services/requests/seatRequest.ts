@@ -2,10 +2,10 @@
 
 import type { ExtraRequest } from '@shiftline/shared/contracts/requests';
 import type { Caller, Tx } from '../context';
-import { lockTrips } from '../seats/lockTrips';
-import { placeBooking } from '../seats/placeBookings';
-import { releaseBookings } from '../seats/releaseBookings';
-import { readSeatFacts } from '../seats/tellOfTrips';
+import { lockTrips } from '../bookings/lockTrips';
+import { placeBooking } from '../bookings/placeBookings';
+import { releaseBookings } from '../bookings/releaseBookings';
+import { readSeatFacts } from '../notifications/tripNotices';
 import { seatHeldOn, type Candidate, type SeatOptions } from './matching';
 import { seatOptionsFor } from './seatOptions';
 

@@ -5,8 +5,8 @@ import { addDays } from '@shiftline/shared/rules/time';
 import { Any } from 'typeorm';
 import { TripEntity } from '../../db/entities/Trip';
 import type { Tenant, Tx } from '../context';
-import { idsOf } from '../records';
-import { lockTrips } from '../seats/lockTrips';
+import { idsOf } from '../../lib/collections';
+import { lockTrips } from '../bookings/lockTrips';
 
 const DAY_MIN = 24 * 60;
 const SAME_BUS_WITHIN_MIN = 6 * 60;

@@ -3,8 +3,8 @@
 import { OrganisationEntity } from '../../db/entities/Organisation';
 import { TimetableEntity } from '../../db/entities/Timetable';
 import { inTransaction, type Context } from '../context';
-import { insertTrips } from '../dispatch/insertTrips';
-import { lockCalendar } from './calendar';
+import { insertTrips } from '../trips/addTrips';
+import { lockCalendar } from './readTimetables';
 import { horizonOf } from './departures';
 import { readTimetables, tripsMadeBy } from './readTimetables';
 import { planSchedules } from './schedulePlan';

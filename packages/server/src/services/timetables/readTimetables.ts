@@ -7,6 +7,7 @@ import type {
 import type { Page } from '@shiftline/shared/contracts/paging';
 import { localDate } from '@shiftline/shared/rules/time';
 import { Any, MoreThanOrEqual } from 'typeorm';
+import { ClosureEntity } from '../../db/entities/Closure';
 import { RouteEntity } from '../../db/entities/Route';
 import { TimetableEntity } from '../../db/entities/Timetable';
 import { TripEntity } from '../../db/entities/Trip';
@@ -14,9 +15,10 @@ import { UserEntity } from '../../db/entities/User';
 import { VehicleEntity } from '../../db/entities/Vehicle';
 import { whereGiven } from '../../db/filters';
 import { readPage } from '../../db/paging';
-import type { Caller, Context, Tenant } from '../context';
-import { idsOf } from '../records';
-import { found } from '../refusal';
+import { idsOf } from '../../lib/collections';
+import { found } from '../../lib/refusal';
+import type { Caller, Context, Tenant, Tx } from '../context';
+import { lockSetup } from '../organisations/lockSetup';
 import type { Calendar } from './departures';
 
 const EDITABLE = `"vehicleId", "driverId", "departTime", weekdays, "fromDate",
@@ -81,3 +83,16 @@ export const tripsMadeBy = (
     timetableId: Any(idsOf(timetables)),
     timetableDate: MoreThanOrEqual(localDate(now, timezone)),
   });
+
+/**
+ * Edits, closures and the sweep take turns under the set-up lock, so
+ * that no trip is made for a date that is being closed.
+ */
+export async function lockCalendar(
+  tx: Tx,
+  { orgId }: Tenant
+): Promise<Calendar> {
+  const { timezone, nightShiftEndsBy } = await lockSetup(tx, { orgId });
+  const closures = await tx.db.findBy(ClosureEntity, { orgId });
+  return { timezone, nightShiftEndsBy, closures, now: tx.clock.now() };
+}

@@ -2,8 +2,8 @@
 
 import type { TimetableFields } from '@shiftline/shared/contracts/admin/timetables';
 import type { TripEntity } from '../../db/entities/Trip';
-import type { TripDraft } from '../dispatch/insertTrips';
-import { changesAnything, type TripRevision } from '../dispatch/revisions';
+import type { TripDraft } from '../trips/addTrips';
+import { changesAnything, type TripRevision } from '../trips/reviseTrips';
 import {
   departuresOf,
   horizonOf,

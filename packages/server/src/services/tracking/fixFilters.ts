@@ -10,7 +10,7 @@ import {
   MINUTE_MS,
   SECOND_MS,
 } from '@shiftline/shared/rules/time';
-import { measureLine, metresOff } from '../arrivals/line';
+import { measureLine, metresOff } from './arrivals/line';
 import { instantAfter, type Doubt, type Track } from './track';
 import type { TrackedTrip } from './trackedTrips';
 

@@ -2,7 +2,7 @@
 
 import { TripEntity } from '../../db/entities/Trip';
 import { queryRows } from '../../db/sql';
-import { learn } from '../arrivals/learn';
+import { learn } from './arrivals/learn';
 import { inTransaction, type Context } from '../context';
 import { readOutlook, reviseModel } from './routeModels';
 import { recordStopTimes } from './stopTimes';

@@ -9,7 +9,7 @@ import { millis } from '@shiftline/shared/rules/time';
 import { timeAtStop } from '@shiftline/shared/rules/trips';
 import { BookingEntity } from '../../db/entities/Booking';
 import type { Caller, Context, Sendable, Tenant } from '../context';
-import { forbidden, notFound } from '../refusal';
+import { forbidden, notFound } from '../../lib/refusal';
 import { instantAfter } from './track';
 import {
   readTrackedTrip,

@@ -2,7 +2,7 @@
 
 import type { Fix } from '@shiftline/shared/contracts/tracking';
 import type { Caller, Context } from '../context';
-import { requireCrew, requireRunning } from '../trips/tripGuards';
+import { requireCrew, requireRunning } from './tripGuards';
 import { progressOf } from './readProgress';
 import { readOutlook } from './routeModels';
 import { takeFixes } from './takeFixes';

@@ -11,14 +11,14 @@ import {
   learnedLineOf,
   type PlannedStop,
   type RouteModel,
-} from '../arrivals/course';
-import { outlookOf, type Outlook } from '../arrivals/forecast';
-import { keepLegs } from '../arrivals/learn';
-import { departureOf } from '../arrivals/run';
+} from './arrivals/course';
+import { outlookOf, type Outlook } from './arrivals/forecast';
+import { keepLegs } from './arrivals/learn';
+import { departureOf } from './arrivals/run';
 import type { Context, Tx } from '../context';
-import { idsOf } from '../records';
-import { readRoute } from '../routes/readRoutes';
-import { lockTrips } from '../seats/lockTrips';
+import { idsOf } from '../../lib/collections';
+import { readRoute } from '../network/readRoutes';
+import { lockTrips } from '../bookings/lockTrips';
 import { readTrackedTrips, type TrackedTrip } from './trackedTrips';
 import { replayTrip, saveTrack } from './trackStore';
 

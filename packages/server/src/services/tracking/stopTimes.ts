@@ -3,7 +3,7 @@
 import { timeAtStop } from '@shiftline/shared/rules/trips';
 import { TripStopTimeEntity } from '../../db/entities/TripStopTime';
 import type { Tx } from '../context';
-import { idsOf } from '../records';
+import { idsOf } from '../../lib/collections';
 import { instantAfter } from './track';
 import type { TrackedTrip } from './trackedTrips';
 

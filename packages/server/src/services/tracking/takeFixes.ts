@@ -2,11 +2,11 @@
 
 import type { Fix } from '@shiftline/shared/contracts/tracking';
 import { millis } from '@shiftline/shared/rules/time';
-import { shareAt } from '../arrivals/course';
-import { follow } from '../arrivals/follow';
-import type { Outlook } from '../arrivals/forecast';
-import { predict } from '../arrivals/predict';
-import { beginRun, departureOf } from '../arrivals/run';
+import { shareAt } from './arrivals/course';
+import { follow } from './arrivals/follow';
+import type { Outlook } from './arrivals/forecast';
+import { predict } from './arrivals/predict';
+import { beginRun, departureOf } from './arrivals/run';
 import { addDoubt, FIX_FILTERS } from './fixFilters';
 import { sightingOf, type Track } from './track';
 import type { TrackedTrip } from './trackedTrips';

@@ -2,7 +2,7 @@
 
 import type { Fix } from '@shiftline/shared/contracts/tracking';
 import { millis, SECOND_MS, type Time } from '@shiftline/shared/rules/time';
-import type { Run, Sighting } from '../arrivals/run';
+import type { Run, Sighting } from './arrivals/run';
 
 /** Fixes that agree with each other, but not with the marker. */
 export interface Doubt {

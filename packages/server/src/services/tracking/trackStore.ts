@@ -2,7 +2,7 @@
 
 import type { Fix } from '@shiftline/shared/contracts/tracking';
 import { isoText, prepared, queryRows } from '../../db/sql';
-import type { Outlook } from '../arrivals/forecast';
+import type { Outlook } from './arrivals/forecast';
 import type { Context } from '../context';
 import { takeFixes } from './takeFixes';
 import type { Track } from './track';

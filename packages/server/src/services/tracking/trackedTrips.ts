@@ -2,9 +2,9 @@
 
 import type { TripStatus } from '@shiftline/shared/contracts/trips';
 import { prepared } from '../../db/sql';
-import type { PlannedStop } from '../arrivals/course';
+import type { PlannedStop } from './arrivals/course';
 import type { Audience, Context, Tenant } from '../context';
-import { found } from '../refusal';
+import { found } from '../../lib/refusal';
 import type { Track } from './track';
 
 type Reader = Pick<Context, 'db'>;

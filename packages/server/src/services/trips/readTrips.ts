@@ -10,8 +10,8 @@ import { BOOKING_WINDOW_DAYS } from '@shiftline/shared/rules/trips';
 import { isoText, prepared } from '../../db/sql';
 import type { Caller, Context } from '../context';
 import { readLocalDate } from '../organisations/readOrganisation';
-import { found, invalid } from '../refusal';
-import { OWN_ROUTE_IDS } from '../routes/readRoutes';
+import { found, invalid } from '../../lib/refusal';
+import { OWN_ROUTE_IDS } from '../network/readRoutes';
 
 /** A Trip's fields, from trips `t`, routes `r` and vehicles `v`. */
 export const TRIP_COLUMNS = `t.id, t."routeId", r.name AS "routeName", t.direction,

@@ -1,0 +1,33 @@
+// Two uses of a Map that work on many rows keeps needing.
+
+/** Sheets repeat few values many times, so each is worked out once. */
+export function memoize<Key, Value>(
+  work: (key: Key) => Value
+): (key: Key) => Value {
+  const known = new Map<Key, { value: Value }>();
+  return key => {
+    let entry = known.get(key);
+    if (!entry) known.set(key, (entry = { value: work(key) }));
+    return entry.value;
+  };
+}
+
+export function addToGroup<Key, Item>(
+  groups: Map<Key, Item[]>,
+  key: Key,
+  item: Item
+): void {
+  const group = groups.get(key);
+  if (group) group.push(item);
+  else groups.set(key, [item]);
+}
+
+interface Identified {
+  id: string;
+}
+
+export const idsOf = (records: readonly Identified[]): string[] =>
+  records.map(({ id }) => id);
+
+export const byId = <Row extends Identified>(records: readonly Row[]) =>
+  new Map(records.map(record => [record.id, record]));

@@ -1,0 +1,100 @@
+// The steps that adding, editing and retiring a route share. Each needs the
+// set-up lock.
+
+import type { Route } from '@shiftline/shared/contracts/routes';
+import { nameRoute } from '@shiftline/shared/rules/names';
+import { Any, IsNull } from 'typeorm';
+import { RouteEntity } from '../../db/entities/Route';
+import { StopEntity } from '../../db/entities/Stop';
+import { recordActivity } from '../activity/recordActivity';
+import type { Caller, Tx } from '../context';
+import { idsOf } from '../../lib/collections';
+import { alreadyTaken, found, invalid } from '../../lib/refusal';
+import { readAdminRoute } from './adminRoutes';
+import type { StopPlan } from './planStops';
+import { readRoute } from './readRoutes';
+
+type Named = Pick<Route, 'id' | 'name' | 'direction'>;
+
+/** Also keeps out a trip that is being added to the route. */
+export async function lockRoute(tx: Tx, caller: Caller, id: string) {
+  const row = await tx.db.findOne(RouteEntity, {
+    where: { id, orgId: caller.orgId },
+    lock: { mode: 'for_no_key_update' },
+  });
+  const archived = found(row, 'Route').archivedAt !== null;
+  return { ...(await readRoute(tx, caller, id)), archived };
+}
+
+/** Case doesn't count, since a shift sheet's route is matched without it. */
+export async function refuseTakenName(tx: Tx, { orgId }: Caller, route: Named) {
+  const siblings = await tx.db.find(RouteEntity, {
+    select: { id: true, name: true },
+    where: { orgId, direction: route.direction, archivedAt: IsNull() },
+  });
+  const wanted = route.name.toLowerCase();
+  if (
+    siblings.some(
+      ({ id, name }) => id !== route.id && name.toLowerCase() === wanted
+    )
+  )
+    throw alreadyTaken('name', `You already have a ${nameRoute(route)}`);
+}
+
+/** Null leaves the route, and its former pair, on their own. */
+export async function pairRoutes(
+  tx: Tx,
+  { orgId }: Caller,
+  route: Named,
+  pairedRouteId: string | null
+) {
+  await tx.db.update(
+    RouteEntity,
+    { pairedRouteId: route.id },
+    { pairedRouteId: null }
+  );
+  if (pairedRouteId) {
+    const where = { id: pairedRouteId, orgId, archivedAt: IsNull() };
+    const other = found(await tx.db.findOneBy(RouteEntity, where), 'Route');
+    if (other.direction === route.direction)
+      throw invalid('Choose a route that runs the other way', 'pairedRouteId');
+    if (other.pairedRouteId)
+      throw invalid(
+        `${nameRoute(other)} already has a return route`,
+        'pairedRouteId'
+      );
+    await tx.db.update(RouteEntity, other.id, { pairedRouteId: route.id });
+  }
+  await tx.db.update(RouteEntity, route.id, { pairedRouteId });
+}
+
+export async function writeStops(
+  tx: Tx,
+  { orgId }: Caller,
+  { stops, removed }: StopPlan
+) {
+  await tx.db.upsert(
+    StopEntity,
+    stops.map(stop => ({ ...stop, orgId })),
+    ['id']
+  );
+  await tx.db.update(
+    StopEntity,
+    { id: Any(idsOf(removed)) },
+    { archivedAt: tx.clock.now() }
+  );
+}
+
+export async function recordRouteChange(
+  tx: Tx,
+  caller: Caller,
+  id: string,
+  summary: string
+) {
+  await recordActivity(tx, caller, {
+    subject: 'route',
+    subjectId: id,
+    summary,
+  });
+  return readAdminRoute(tx, caller, id);
+}

@@ -1,0 +1,105 @@
+// Signs a user in by password or code. Every failure of one method reads alike,
+// so nobody can find out who has an account.
+
+import type { Credentials } from '@shiftline/shared/contracts/auth';
+import { SignInCodeEntity } from '../../../db/entities/SignInCode';
+import { UserEntity } from '../../../db/entities/User';
+import {
+  inTransaction,
+  type Caller,
+  type Context,
+  type Tx,
+} from '../../context';
+import { forbidden, unauthorised } from '../../../lib/refusal';
+import { restoreAllowance, spendAttempt } from './rateLimits';
+import { matchesPassword } from './passwords';
+import { hashCode, tryCode } from './signInCodes';
+import { startSignIn, type Grant } from './signIns';
+
+const NO_ACCOUNT = 'New here? Ask your transport admin for an account';
+const FAILURES = {
+  password: `That email and password don’t match. ${NO_ACCOUNT}`,
+  code: `That code is wrong or has expired. ${NO_ACCOUNT}`,
+};
+
+interface Entrance {
+  /** The caller's network address. */
+  address: string;
+  /** Throws to turn away someone who has proved who they are. */
+  admit?: (user: Caller) => void;
+}
+
+/** Takes the user's row, unless the proof has lapsed since it was checked. */
+type Proof = (tx: Tx) => Promise<UserEntity | null>;
+
+const lockUser = ({ db }: Tx, where: { id: string; passwordHash?: string }) =>
+  db.findOne(UserEntity, {
+    where: { ...where, active: true },
+    lock: { mode: 'for_no_key_update' },
+  });
+
+async function provePassword(
+  { db }: Context,
+  email: string,
+  password: string
+): Promise<Proof | null> {
+  const user = await db.findOne(UserEntity, {
+    select: { id: true, passwordHash: true },
+    where: { email, active: true },
+  });
+  const matches = await matchesPassword(user?.passwordHash, password);
+  if (!matches || !user?.passwordHash) return null;
+  const { id, passwordHash } = user;
+  return tx => lockUser(tx, { id, passwordHash });
+}
+
+async function proveCode(
+  ctx: Context,
+  email: string,
+  code: string
+): Promise<Proof | null> {
+  const hash = hashCode(ctx, email, code);
+  const userId = await tryCode(ctx, email, hash);
+  if (!userId) return null;
+  return async tx => {
+    const user = await lockUser(tx, { id: userId });
+    const { affected } = await tx.db.delete(SignInCodeEntity, { userId, hash });
+    return affected ? user : null;
+  };
+}
+
+export async function signIn(
+  ctx: Context,
+  { email, password = '', code }: Credentials,
+  { address, admit }: Entrance
+): Promise<Grant> {
+  const method = code ? 'code' : 'password';
+  // Counted first, so that guesses sent all at once are limited too.
+  await spendAttempt(ctx, 'address', address);
+  await spendAttempt(ctx, method, email);
+
+  const proof = await (code
+    ? proveCode(ctx, email, code)
+    : provePassword(ctx, email, password));
+  const grant =
+    proof &&
+    (await inTransaction(ctx, async tx => {
+      const user = await proof(tx);
+      if (!user) return null;
+      admit?.(user);
+      return startSignIn(tx, user);
+    }));
+  if (!grant) throw unauthorised('wrong_credentials', FAILURES[method]);
+
+  await restoreAllowance(ctx, method, email);
+  if (code) await restoreAllowance(ctx, 'codeMail', email);
+  return grant;
+}
+
+export function admitToPortal({ role }: Caller): void {
+  if (role !== 'admin')
+    throw forbidden(
+      'This portal is for transport admins. Sign in with the Shiftline app on your phone',
+      'use_phone'
+    );
+}

@@ -1,0 +1,73 @@
+// Limits on sign-in attempts, counted in PostgreSQL for all servers together.
+
+import { createHmac } from 'node:crypto';
+import { MINUTE_MS } from '@shiftline/shared/rules/time';
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { LessThan } from 'typeorm';
+import { RateLimitEntity } from '../../../db/entities/RateLimit';
+import type { Context } from '../../context';
+import { Refusal } from '../../../lib/refusal';
+
+// Passwords and codes are counted apart, so that someone who has forgotten
+// their password, or whose password is being guessed, still gets in by code.
+const ALLOWANCES = {
+  password: { attempts: 10, minutes: 15 },
+  code: { attempts: 15, minutes: 60 },
+  codeMail: { attempts: 5, minutes: 15 },
+  // A whole site may share one address, and sign in on the same morning.
+  address: { attempts: 6000, minutes: 15 },
+};
+type Allowance = keyof typeof ALLOWANCES;
+
+const limiterOf = ({ db }: Context, allowance: Allowance) =>
+  new RateLimiterPostgres({
+    storeClient: db.dataSource,
+    storeType: 'typeorm',
+    tableName: 'allowances',
+    tableCreated: true,
+    clearExpiredByTimeout: false,
+    keyPrefix: allowance,
+    points: ALLOWANCES[allowance].attempts,
+    duration: ALLOWANCES[allowance].minutes * 60,
+  });
+
+/** The table holds neither what people typed nor where they called from. */
+const keyOf = ({ settings }: Context, holder: string) =>
+  createHmac('sha256', settings.TOKEN_SECRET)
+    .update(`allowance ${holder}`)
+    .digest('base64url');
+
+function tooManyAttempts({ msBeforeNext }: RateLimiterRes) {
+  const minutes = Math.ceil(msBeforeNext / MINUTE_MS);
+  const wait = minutes > 1 ? `${minutes} minutes` : 'a minute';
+  return new Refusal(429, {
+    code: 'too_many_attempts',
+    message: `Too many attempts. Try again in ${wait}`,
+  });
+}
+
+/** `holder` is an email, with or without an account, or a network address. */
+export async function spendAttempt(
+  ctx: Context,
+  allowance: Allowance,
+  holder: string
+): Promise<void> {
+  try {
+    await limiterOf(ctx, allowance).consume(keyOf(ctx, holder));
+  } catch (error) {
+    throw error instanceof RateLimiterRes ? tooManyAttempts(error) : error;
+  }
+}
+
+export async function restoreAllowance(
+  ctx: Context,
+  allowance: Allowance,
+  holder: string
+): Promise<void> {
+  await limiterOf(ctx, allowance).delete(keyOf(ctx, holder));
+}
+
+export async function deleteLapsedAllowances({ db }: Context): Promise<void> {
+  // The limiter reads the system's clock.
+  await db.delete(RateLimitEntity, { expire: LessThan(Date.now()) });
+}

@@ -1,0 +1,42 @@
+// Creates an organisation and its first admin, and queues their invitation.
+
+import { OrganisationEntity } from '../../db/entities/Organisation';
+import { UserEntity } from '../../db/entities/User';
+import { violates } from '../../db/errors';
+import type { Postbox } from '../notifications/mail/outbox';
+import { refuseUnknownZone } from '../organisations/editSettings';
+import { alreadyTaken } from '../../lib/refusal';
+import { inviteUsers } from './invitations';
+
+interface Founding {
+  name: string;
+  timezone: string;
+  admin: { fullName: string; email: string };
+}
+
+export async function foundOrganisation(
+  ctx: Postbox,
+  { name, timezone, admin }: Founding
+): Promise<void> {
+  await refuseUnknownZone(ctx, timezone);
+  try {
+    await ctx.db.transaction(async db => {
+      const { id: orgId } = await db.save(OrganisationEntity, {
+        name,
+        timezone,
+      });
+      const { id } = await db.save(UserEntity, {
+        ...admin,
+        orgId,
+        role: 'admin',
+      });
+      await inviteUsers({ ...ctx, db }, { orgId }, [id]);
+    });
+  } catch (error) {
+    if (!violates(error, 'users_email')) throw error;
+    throw alreadyTaken(
+      'email',
+      `${admin.email} already has an account. Nothing was created.`
+    );
+  }
+}

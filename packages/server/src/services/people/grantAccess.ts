@@ -1,0 +1,66 @@
+// The two ways an admin lets someone in: an invitation or a temporary password.
+
+import { UserEntity } from '../../db/entities/User';
+import { restoreAllowance } from './auth/rateLimits';
+import { inviteUsers } from './invitations';
+import { hashPassword, makeTemporaryPassword } from './auth/passwords';
+import { endSignIns } from './auth/signIns';
+import { recordActivity } from '../activity/recordActivity';
+import type { Caller, Context, Tx } from '../context';
+import { conflict } from '../../lib/refusal';
+import { changeSetup } from '../organisations/lockSetup';
+import { readUser } from './readUsers';
+
+async function readActiveUser(tx: Tx, caller: Caller, id: string) {
+  const user = await readUser(tx, caller, id);
+  if (!user.active)
+    throw conflict('deactivated', `Reactivate ${user.fullName} first`);
+  return user;
+}
+
+export const resendInvitation = (ctx: Context, caller: Caller, id: string) =>
+  changeSetup(ctx, caller, async tx => {
+    const { fullName, noMailbox } = await readActiveUser(tx, caller, id);
+    if (noMailbox)
+      throw conflict(
+        'no_mailbox',
+        `${fullName} has no mailbox. Issue a temporary password instead.`
+      );
+    await inviteUsers(tx, caller, [id]);
+    await recordActivity(tx, caller, {
+      subject: 'user',
+      subjectId: id,
+      summary: `Invited ${fullName} again`,
+    });
+  });
+
+export async function issueTemporaryPassword(
+  ctx: Context,
+  caller: Caller,
+  id: string
+) {
+  // It would sign the admin out before they could read it.
+  if (id === caller.id)
+    throw conflict(
+      'own_account',
+      'Set your own password from your account menu'
+    );
+  const password = makeTemporaryPassword();
+  const passwordHash = await hashPassword(password);
+  const { email } = await changeSetup(ctx, caller, async tx => {
+    const user = await readActiveUser(tx, caller, id);
+    await tx.db.update(UserEntity, id, {
+      passwordHash,
+      mustChangePassword: true,
+    });
+    await endSignIns(tx, [id]);
+    await recordActivity(tx, caller, {
+      subject: 'user',
+      subjectId: id,
+      summary: `Issued a temporary password to ${user.fullName}`,
+    });
+    return user;
+  });
+  await restoreAllowance(ctx, 'password', email);
+  return { password };
+}

@@ -1,0 +1,73 @@
+// A person's own account, as only they may see it.
+
+import type { Account, Home } from '@shiftline/shared/contracts/me';
+import { nearestTo } from '@shiftline/shared/rules/geo';
+import { homeSideStops } from '@shiftline/shared/rules/stops';
+import { UserEntity } from '../../db/entities/User';
+import { prepared } from '../../db/sql';
+import { found, invalid } from '../../lib/refusal';
+import type { Caller, Context } from '../context';
+import { findStop, readOwnRoutes } from '../network/readRoutes';
+import { readOrganisation } from '../organisations/readOrganisation';
+
+const selectAccount = prepared<Omit<Account, 'organisation'>>(
+  'account',
+  `SELECT u.id, u."orgId", u.role, u."fullName", u.email, u."routeId",
+     u."managerId", manager."fullName" AS "managerName", u."homeLat",
+     u."homeLng", u."homeStopId", u.active, u."mustChangePassword",
+     u."passwordHash" IS NOT NULL AS "hasPassword", (
+       SELECT json_agg(json_build_object('fullName', "fullName", 'email', email)
+         ORDER BY "fullName") -> 0
+       FROM users WHERE "orgId" = $1 AND role = 'admin' AND active
+     ) AS "transportAdmin"
+   FROM users u LEFT JOIN users manager ON manager.id = u."managerId"
+   WHERE u."orgId" = $1 AND u.id = $2`
+);
+
+export async function readAccount(
+  ctx: Context,
+  user: Pick<Caller, 'id' | 'orgId'>
+): Promise<Account> {
+  const [account] = await selectAccount(ctx.db, [user.orgId, user.id]);
+  return {
+    ...found(account, 'Account'),
+    organisation: await readOrganisation(ctx, user),
+  };
+}
+
+export async function saveHome(
+  ctx: Context,
+  caller: Caller,
+  { homeLat, homeLng, homeStopId }: Home
+): Promise<Account> {
+  const routes = await readOwnRoutes(ctx, caller);
+  const [route] = routes;
+  const point =
+    homeLat === undefined || homeLng === undefined
+      ? undefined
+      : { lat: homeLat, lng: homeLng };
+  const stop = homeStopId
+    ? findStop(routes, homeStopId)
+    : route && point && nearestTo(point, homeSideStops(route));
+  if (homeStopId && !stop)
+    throw invalid('That stop isn’t on your route', 'homeStopId');
+
+  await ctx.db.update(
+    UserEntity,
+    { id: caller.id, orgId: caller.orgId },
+    { ...(point && { homeLat, homeLng }), homeStopId: stop?.id ?? null }
+  );
+  return readAccount(ctx, caller);
+}
+
+export async function removeHome(
+  ctx: Context,
+  caller: Caller
+): Promise<Account> {
+  await ctx.db.update(
+    UserEntity,
+    { id: caller.id, orgId: caller.orgId },
+    { homeLat: null, homeLng: null }
+  );
+  return readAccount(ctx, caller);
+}

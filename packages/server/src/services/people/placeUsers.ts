@@ -1,0 +1,112 @@
+// Settles each person's route, home stop and manager, for new and changed
+// accounts alike.
+
+import type { Route } from '@shiftline/shared/contracts/routes';
+import { nearestTo } from '@shiftline/shared/rules/geo';
+import { isPassenger } from '@shiftline/shared/rules/roles';
+import { homeSideStops, twinOf } from '@shiftline/shared/rules/stops';
+import { Any } from 'typeorm';
+import { UserEntity } from '../../db/entities/User';
+import type { Caller, Tx } from '../context';
+import { found, invalid } from '../../lib/refusal';
+import { findStop, readRoutes } from '../network/readRoutes';
+
+/** The columns that an admin decides. */
+export const MANAGED_COLUMNS = [
+  'fullName',
+  'email',
+  'role',
+  'routeId',
+  'managerId',
+  'homeStopId',
+  'active',
+  'noMailbox',
+] as const;
+
+export type Person = Pick<
+  UserEntity,
+  'id' | 'homeLat' | 'homeLng' | (typeof MANAGED_COLUMNS)[number]
+>;
+
+export interface UserRevision {
+  before: Person;
+  after: Person;
+}
+
+const UNPLACED = { routeId: null, managerId: null, homeStopId: null };
+
+/** The one to work comes first. */
+function pairOf(routes: Route[], routeId: string): Route[] {
+  const own = found(
+    routes.find(({ id }) => id === routeId),
+    'Route'
+  );
+  return routes.filter(({ id }) => id === own.id || id === own.pairedRouteId);
+}
+
+function homeStopOf({ before, after }: UserRevision, routes: Route[]) {
+  const pair = after.routeId ? pairOf(routes, after.routeId) : [];
+  if (findStop(pair, after.homeStopId)) return after.homeStopId;
+  if (after.homeStopId && after.homeStopId !== before.homeStopId) {
+    found(findStop(routes, after.homeStopId), 'Stop');
+    throw invalid('That stop isn’t on their route', 'homeStopId');
+  }
+
+  const [route] = pair;
+  const wantsNone = !after.homeStopId && after.routeId === before.routeId;
+  if (!route || wantsNone) return null;
+  const { homeLat: lat, homeLng: lng } = after;
+  const candidates = homeSideStops(route);
+  if (lat !== null && lng !== null)
+    return nearestTo({ lat, lng }, candidates)?.id ?? null;
+  const oldStop = before.homeStopId && findStop(routes, before.homeStopId);
+  return oldStop ? (twinOf(oldStop, candidates)?.id ?? null) : null;
+}
+
+/** A manager may be made, or promoted, in the same batch as their team. */
+async function checkManagers(
+  tx: Tx,
+  { orgId }: Caller,
+  revisions: UserRevision[]
+) {
+  const assigned = revisions
+    .filter(({ before, after }) => after.managerId !== before.managerId)
+    .flatMap(({ after: { id, managerId } }) =>
+      managerId ? [{ id, managerId }] : []
+    );
+  const managerIds = new Set(assigned.map(({ managerId }) => managerId));
+  const stored = await tx.db.findBy(UserEntity, {
+    orgId,
+    id: Any([...managerIds]),
+  });
+  const people = new Map(
+    [...stored, ...revisions.map(({ after }) => after)].map(person => [
+      person.id,
+      person,
+    ])
+  );
+  for (const { id, managerId } of assigned) {
+    const { fullName, role, active } = found(people.get(managerId), 'Manager');
+    if (managerId === id)
+      throw invalid('Nobody can be their own manager', 'managerId');
+    if (role !== 'manager')
+      throw invalid(`${fullName} isn’t a manager`, 'managerId');
+    if (!active) throw invalid(`${fullName} has been deactivated`, 'managerId');
+  }
+}
+
+export async function placeUsers(
+  tx: Tx,
+  caller: Caller,
+  wished: readonly UserRevision[]
+): Promise<UserRevision[]> {
+  const routes = await readRoutes(tx, caller);
+  const placed = wished.map(({ before, after }) => ({
+    before,
+    after: isPassenger(after)
+      ? { ...after, homeStopId: homeStopOf({ before, after }, routes) }
+      : { ...after, ...UNPLACED },
+  }));
+  await checkManagers(tx, caller, placed);
+  return placed;
+}

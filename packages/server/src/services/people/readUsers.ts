@@ -1,0 +1,138 @@
+// People as admins see them: with their home stop, never their home point.
+
+import type {
+  Driver,
+  User,
+  UserFilter,
+  usersApi,
+} from '@shiftline/shared/contracts/admin/users';
+import { RIDERS, type QueryOf } from '@shiftline/shared/contracts/endpoint';
+import { In, IsNull } from 'typeorm';
+import { UserEntity } from '../../db/entities/User';
+import { readPage, whereWordsOccur } from '../../db/paging';
+import type { Caller, Context } from '../context';
+import { idsOf } from '../../lib/collections';
+import { found } from '../../lib/refusal';
+import { TRIP_IS_COMING } from '../network/comingWork';
+
+const SEARCHED = ['person."fullName"', 'person.email'];
+
+const STATUSES = {
+  active: { active: true },
+  invited: { active: true, lastSignInAt: IsNull() },
+  deactivated: { active: false },
+};
+
+const OWN_COLUMNS = [
+  'id',
+  'orgId',
+  'role',
+  'fullName',
+  'email',
+  'routeId',
+  'managerId',
+  'homeStopId',
+  'active',
+  'noMailbox',
+  'mustChangePassword',
+  'lastSignInAt',
+] satisfies (keyof User)[];
+
+const selectUsers = ({ db }: Context, { orgId }: Caller) =>
+  db
+    .createQueryBuilder(UserEntity, 'person')
+    .leftJoin('routes', 'route', 'route.id = person.routeId')
+    .leftJoin('users', 'manager', 'manager.id = person.managerId')
+    .leftJoin('stops', 'stop', 'stop.id = person.homeStopId')
+    .select(OWN_COLUMNS.map(column => `person."${column}"`))
+    .addSelect('route.name', 'routeName')
+    .addSelect('manager.fullName', 'managerName')
+    .addSelect('stop.name', 'homeStopName')
+    .where({ orgId });
+
+export const readUser = async (ctx: Context, caller: Caller, id: string) =>
+  found(
+    await selectUsers(ctx, caller).andWhere({ id }).getRawOne<User>(),
+    'User'
+  );
+
+function filterUsers(
+  ctx: Context,
+  caller: Caller,
+  { role, status, routeId, managerId }: UserFilter
+) {
+  const people = selectUsers(ctx, caller);
+  if (role) people.andWhere({ role: role === 'passenger' ? In(RIDERS) : role });
+  if (status) people.andWhere(STATUSES[status]);
+  if (managerId) people.andWhere({ managerId });
+  if (routeId === 'none') {
+    people.andWhere({ routeId: IsNull(), role: In(RIDERS) });
+  } else if (routeId) {
+    people.andWhere(':routeId IN (route.id, route."pairedRouteId")', {
+      routeId,
+    });
+  }
+  return people;
+}
+
+export async function readUserIds(
+  ctx: Context,
+  caller: Caller,
+  filter: UserFilter
+) {
+  const people = filterUsers(ctx, caller, filter).select('person.id', 'id');
+  whereWordsOccur(people, filter.search ?? '', SEARCHED);
+  return idsOf(await people.getRawMany<{ id: string }>());
+}
+
+export function listUsers(
+  ctx: Context,
+  caller: Caller,
+  query: QueryOf<typeof usersApi.list>
+) {
+  const people = filterUsers(ctx, caller, query);
+  return readPage<User, typeof query.sort>(people, query, {
+    search: SEARCHED,
+    sort: {
+      fullName: 'person.fullName',
+      role: 'CAST(person.role AS text)',
+      routeName: 'route.name',
+      managerName: 'manager.fullName',
+      lastSignInAt: `coalesce(person."lastSignInAt", '-infinity')`,
+    },
+  });
+}
+
+const THEIR_TRIPS = `FROM trips trip
+  WHERE trip."driverId" = person.id AND ${TRIP_IS_COMING}`;
+const ofNextTrip = (column: string) =>
+  `(SELECT ${column} ${THEIR_TRIPS} ORDER BY trip."departAt" LIMIT 1)`;
+
+export function listDrivers(
+  ctx: Context,
+  caller: Caller,
+  query: QueryOf<typeof usersApi.drivers>
+) {
+  const drivers = selectUsers(ctx, caller)
+    .addSelect(`(SELECT count(*) ${THEIR_TRIPS})`, 'comingTrips')
+    .addSelect(ofNextTrip('trip."departAt"'), 'nextDepartAt')
+    .addSelect(
+      ofNextTrip('(SELECT name FROM routes WHERE id = trip."routeId")'),
+      'nextRouteName'
+    )
+    .addSelect(
+      `EXISTS (SELECT ${THEIR_TRIPS} AND trip.status = 'started')`,
+      'driving'
+    )
+    .andWhere({ role: 'driver' })
+    .setParameter('now', ctx.clock.now());
+  if (query.status) drivers.andWhere(STATUSES[query.status]);
+  return readPage<Driver, typeof query.sort>(drivers, query, {
+    search: SEARCHED,
+    sort: {
+      fullName: 'person.fullName',
+      nextDepartAt: '"nextDepartAt"',
+      comingTrips: '"comingTrips"',
+    },
+  });
+}

@@ -1,0 +1,145 @@
+// Changes any number of people, and carries out all that follows from it.
+
+import type { UserChange } from '@shiftline/shared/contracts/admin/users';
+import type { Role } from '@shiftline/shared/contracts/fields';
+import { isPassenger } from '@shiftline/shared/rules/roles';
+import { Any, IsNull } from 'typeorm';
+import { UserEntity } from '../../db/entities/User';
+import { inviteUsers } from './invitations';
+import { endSignIns } from './auth/signIns';
+import type { Caller, Tx } from '../context';
+import { byId } from '../../lib/collections';
+import { conflict, found } from '../../lib/refusal';
+import { followManagers } from '../requests/approvers';
+import { withdrawRequestsOf } from '../requests/followChanges';
+import { releaseBookings } from '../bookings/releaseBookings';
+import { refuseIfReliedOn } from '../network/comingWork';
+import { lockSetup } from '../organisations/lockSetup';
+import {
+  MANAGED_COLUMNS,
+  placeUsers,
+  type Person,
+  type UserRevision,
+} from './placeUsers';
+import { lockUsers, revise, writeUsers } from './writeUsers';
+
+type Trait = (person: Person) => boolean;
+
+const is =
+  (role: Role): Trait =>
+  person =>
+    person.role === role;
+const rides: Trait = person => person.active && isPassenger(person);
+const administers: Trait = person => person.active && person.role === 'admin';
+
+const losing = (trait: Trait, revisions: UserRevision[]) =>
+  revisions.filter(({ before, after }) => trait(before) && !trait(after));
+
+const changing = (
+  fields: readonly (keyof Person)[],
+  revisions: UserRevision[]
+) =>
+  revisions.filter(({ before, after }) =>
+    fields.some(field => before[field] !== after[field])
+  );
+
+const userIdsOf = (revisions: UserRevision[]) =>
+  revisions.map(({ after }) => after.id);
+
+/** Runs after the write, and so judges the batch as a whole. */
+async function refuseLockOut(
+  tx: Tx,
+  caller: Caller,
+  revisions: UserRevision[]
+) {
+  const admins = { orgId: caller.orgId, role: 'admin', active: true } as const;
+  if (
+    losing(administers, revisions).length > 0 &&
+    !(await tx.db.existsBy(UserEntity, admins))
+  )
+    throw conflict(
+      'last_admin',
+      'This is the last admin. Make someone else an admin first.'
+    );
+
+  const lostMailbox = userIdsOf(losing(person => !person.noMailbox, revisions));
+  if (
+    lostMailbox.includes(caller.id) &&
+    (await tx.db.existsBy(UserEntity, {
+      id: caller.id,
+      passwordHash: IsNull(),
+    }))
+  )
+    throw conflict(
+      'own_account',
+      'Set a password first. Without a mailbox you can’t get a code.'
+    );
+}
+
+async function refuseStrandedTrips(
+  tx: Tx,
+  caller: Caller,
+  revisions: UserRevision[]
+) {
+  for (const { after } of losing(is('driver'), revisions)) {
+    await refuseIfReliedOn(
+      tx,
+      caller,
+      { driverId: after.id },
+      {
+        name: after.fullName,
+        remedy: 'Put another driver in their place before changing their role.',
+      }
+    );
+  }
+}
+
+async function followUp(tx: Tx, caller: Caller, revisions: UserRevision[]) {
+  const exManagers = userIdsOf(losing(is('manager'), revisions));
+  await tx.db.update(
+    UserEntity,
+    { managerId: Any(exManagers) },
+    { managerId: null }
+  );
+
+  const riderIds = userIdsOf(losing(rides, revisions));
+  await withdrawRequestsOf(tx, caller, riderIds);
+  await followManagers(tx, caller);
+  await releaseBookings(tx, caller, { riderIds }, 'deactivation');
+
+  await endSignIns(
+    tx,
+    userIdsOf(changing(['active', 'role', 'email'], revisions))
+  );
+  await inviteUsers(
+    tx,
+    caller,
+    userIdsOf(changing(['email', 'noMailbox'], revisions))
+  );
+  const audience = { userIds: userIdsOf(revisions), adminsOf: caller.orgId };
+  tx.publish(audience, 'account:changed', null);
+}
+
+/** A change that holds only an id still mends a home stop that left the route. */
+export async function updateUsers(
+  tx: Tx,
+  caller: Caller,
+  changes: readonly (UserChange & { id: string })[]
+): Promise<UserRevision[]> {
+  await lockSetup(tx, caller);
+  const changesById = byId(changes);
+  const people = await lockUsers(tx, caller, [...changesById.keys()]);
+  const wished = [...changesById].map(([id, change]) =>
+    revise(found(people.get(id), 'User'), change)
+  );
+  const placed = await placeUsers(tx, caller, wished);
+
+  const revisions = changing(MANAGED_COLUMNS, placed);
+  if (revisions.length > 0) {
+    await refuseStrandedTrips(tx, caller, revisions);
+    await writeUsers(tx, caller, revisions);
+    await refuseLockOut(tx, caller, revisions);
+    await followUp(tx, caller, revisions);
+  }
+  return placed;
+}

@@ -1,0 +1,109 @@
+// A manager or an admin approves or declines an extra request.
+
+import type { Decision } from '@shiftline/shared/contracts/requests';
+import { ExtraRequestEntity } from '../../db/entities/ExtraRequest';
+import { requireActiveSession } from '../activeSession';
+import { inTransaction, type Caller, type Context, type Tx } from '../context';
+import { notify } from '../notifications/notify';
+import { conflict, forbidden, notFound } from '../../lib/refusal';
+import { alreadySettled, amendRequest, lockRequest } from './lockRequest';
+import { matchingTrip, outlookOf, refusalFor } from './matching';
+import { factsOfRequest, isWaitingForBus } from './readRequests';
+import { recordRequest } from './recordRequest';
+import { lockSeatOptions, seatRequest } from './seatRequest';
+
+type Outcome = 'approved' | 'declined';
+
+async function lockForDecision(tx: Tx, caller: Caller, id: string) {
+  const request = await lockRequest(tx, caller, id);
+  await requireActiveSession(tx, caller);
+  if (request.riderId === caller.id)
+    throw forbidden(
+      'Someone else has to decide your own request',
+      'own_request'
+    );
+  if (caller.role !== 'admin' && request.managerId !== caller.id)
+    throw notFound('Request');
+  return request;
+}
+
+/** The caller made this very decision before, and its reply was lost. */
+const isRepeat = (tx: Tx, caller: Caller, id: string, status: Outcome) =>
+  tx.db.existsBy(ExtraRequestEntity, { id, status, decidedById: caller.id });
+
+const decided = (
+  tx: Tx,
+  caller: Caller,
+  status: Outcome,
+  { note }: Decision
+) => ({
+  status,
+  note: note || null,
+  decidedAt: tx.clock.now(),
+  decidedById: caller.id,
+});
+
+export const approveRequest = (
+  ctx: Context,
+  caller: Caller,
+  id: string,
+  decision: Decision
+) =>
+  inTransaction(ctx, async tx => {
+    const request = await lockForDecision(tx, caller, id);
+    if (await isRepeat(tx, caller, id, 'approved')) return request;
+    if (request.status !== 'pending') throw alreadySettled(request);
+
+    const options = await lockSeatOptions(tx, caller, request);
+    const now = tx.clock.now();
+    const { verdict } = outlookOf(options, now);
+    if (verdict === 'time_passed')
+      throw conflict(verdict, 'The time of this request has passed');
+    if (verdict === 'already_rode') throw refusalFor(verdict);
+    const trip = matchingTrip(options, now);
+    const seating =
+      trip && (await seatRequest(tx, caller, request, trip, options));
+
+    const approved = await amendRequest(tx, caller, id, {
+      ...decided(tx, caller, 'approved', decision),
+      ...seating?.link,
+    });
+    const payload = {
+      ...factsOfRequest(approved),
+      seat: seating?.seat ?? null,
+      releasedPickupAt: seating?.releasedPickupAt,
+    };
+    await notify(tx, caller, [
+      { userId: request.riderId, kind: 'request_approved', payload },
+    ]);
+    await recordRequest(tx, caller, 'Approved', request);
+    return approved;
+  });
+
+export const declineRequest = (
+  ctx: Context,
+  caller: Caller,
+  id: string,
+  decision: Decision
+) =>
+  inTransaction(ctx, async tx => {
+    const request = await lockForDecision(tx, caller, id);
+    if (await isRepeat(tx, caller, id, 'declined')) return request;
+    const isOpen =
+      request.status === 'pending' ||
+      (caller.role === 'admin' && isWaitingForBus(request));
+    if (!isOpen) throw alreadySettled(request);
+
+    const declined = await amendRequest(
+      tx,
+      caller,
+      id,
+      decided(tx, caller, 'declined', decision)
+    );
+    const payload = factsOfRequest(declined);
+    await notify(tx, caller, [
+      { userId: request.riderId, kind: 'request_declined', payload },
+    ]);
+    await recordRequest(tx, caller, 'Declined', request);
+    return declined;
+  });
