@@ -29,15 +29,23 @@ const SERVICE_BANS = [
     'Services import only downward.'
   ),
 ];
-const NO_WORKFLOWS = ban(
-  folders('workflows'),
-  'Workflows call subjects, not the reverse.'
-);
-const onlySubjects = (...names) =>
-  ban(
-    `^\\.\\./(?!(\\.\\.|${names.join('|')})/)[^/]+/`,
-    `This layer may import only ${names.join(', ')}.`
-  );
+/** A subject imports only those after it. Effects on earlier ones are facts. */
+const SUBJECTS = [
+  'imports',
+  'reports',
+  'announcements',
+  'people',
+  'timetables',
+  'requests',
+  'boarding',
+  'trips',
+  'tracking',
+  'bookings',
+  'network',
+  'notifications',
+  'organisations',
+  'activity',
+];
 
 const imports = (files, ...bans) => ({
   files: [files],
@@ -48,11 +56,14 @@ const imports = (files, ...bans) => ({
     ],
   },
 });
-const services = (subjects, ...bans) =>
+const subject = (name, index) =>
   imports(
-    `packages/server/src/services/${subjects}/**`,
+    `packages/server/src/services/${name}/**`,
     ...SERVICE_BANS,
-    ...bans
+    ban(
+      folders('factHandlers', ...SUBJECTS.slice(0, index)),
+      'A subject imports only lower ones. Record a fact instead.'
+    )
   );
 const clients = (folder, ...bans) =>
   imports(`packages/{mobile,portal}/src/${folder}/**/*.{ts,tsx}`, ...bans);
@@ -137,10 +148,19 @@ export default defineConfig(
     'packages/server/src/{routes,live,jobs}/**',
     ban(folders('db'), 'Go through a service.')
   ),
-  services('*', NO_WORKFLOWS),
-  services('workflows'),
-  services('seats', onlySubjects('notifications', 'activity', 'organisations')),
-  services('{notifications,activity}', onlySubjects('mail', 'organisations')),
+  imports(
+    'packages/server/src/lib/**',
+    ban(
+      folders('services', 'db', 'routes', 'live', 'jobs'),
+      'lib stands on its own.'
+    )
+  ),
+  imports('packages/server/src/services/*.ts', ...SERVICE_BANS),
+  imports(
+    'packages/server/src/services/*/**',
+    ban('.', 'Give this folder its place in SUBJECTS.')
+  ),
+  SUBJECTS.map(subject),
   clients(
     'screens',
     ban(

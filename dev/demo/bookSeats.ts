@@ -12,13 +12,20 @@ import { BOOKING_WINDOW_DAYS } from '@shiftline/shared/rules/trips';
 import { IsNull, LessThanOrEqual, MoreThanOrEqual, Not } from 'typeorm';
 import { BookingEntity } from '../../packages/server/src/db/entities/Booking';
 import { TripEntity } from '../../packages/server/src/db/entities/Trip';
-import type { Context } from '../../packages/server/src/services/context';
+import {
+  BY_IMPORT,
+  BY_RIDER,
+  placeBookings,
+} from '../../packages/server/src/services/bookings/placeBookings';
+import {
+  inTransaction,
+  type Context,
+} from '../../packages/server/src/services/context';
 import { readRoutes } from '../../packages/server/src/services/network/readRoutes';
-import { placeBookings } from '../../packages/server/src/services/bookings/placeBookings';
 import { TOWN_TIMEZONE } from '../town/grid';
 import { asOf } from './asOf';
-import { DEMO_ORG_ID as orgId, LOGINS } from './logins';
 import { SHIFTS } from './lines';
+import { DEMO_ORG_ID as orgId, LOGINS } from './logins';
 import { readRiders, wishFor, type Rider } from './riders';
 
 type Slot = Pick<TripEntity, 'shiftDate' | 'direction'>;
@@ -77,7 +84,11 @@ export async function bookSeats(ctx: Context): Promise<void> {
       const wishes = trips
         .filter(trip => trip.shiftDate === date)
         .flatMap(trip => wishesOn(trip, source));
-      await placeBookings(then, { orgId }, wishes, { source });
+      const policy =
+        source === 'self' ? BY_RIDER : { ...BY_IMPORT, notifyRider: false };
+      await inTransaction(then, tx =>
+        placeBookings(tx, { orgId }, wishes, policy)
+      );
     }
   }
 }

@@ -12,20 +12,23 @@ import { IsNull, LessThanOrEqual } from 'typeorm';
 import { BookingEntity } from '../../packages/server/src/db/entities/Booking';
 import { TripEntity } from '../../packages/server/src/db/entities/Trip';
 import { queryRows } from '../../packages/server/src/db/sql';
+import { found } from '../../packages/server/src/lib/refusal';
+import { endTrip } from '../../packages/server/src/services/boarding/runTrip';
+import {
+  BY_ADMIN,
+  placeBookings,
+} from '../../packages/server/src/services/bookings/placeBookings';
+import { retimeTrips } from '../../packages/server/src/services/bookings/retimeTrips';
 import {
   inTransaction,
   type Context,
   type Tx,
 } from '../../packages/server/src/services/context';
-import { insertTrips } from '../../packages/server/src/services/trips/addTrips';
-import { found } from '../../packages/server/src/lib/refusal';
 import { readOwnRoutes } from '../../packages/server/src/services/network/readRoutes';
-import { placeBookings } from '../../packages/server/src/services/bookings/placeBookings';
-import { retimeTrips } from '../../packages/server/src/services/bookings/retimeTrips';
-import { endTrip } from '../../packages/server/src/services/boarding/runTrip';
+import { insertTrips } from '../../packages/server/src/services/trips/addTrips';
 import { TOWN_TIMEZONE } from '../town/grid';
-import { readRiders, wishFor } from './riders';
 import { DEMO_ORG_ID as orgId, LOGINS, SPARE_BUS_ID } from './logins';
+import { readRiders, wishFor } from './riders';
 
 const { rider, driver } = LOGINS;
 const ROUND_TO_MS = 5 * MINUTE_MS;
@@ -84,12 +87,17 @@ async function addRide(tx: Tx) {
     departAt,
     shiftDate,
   };
-  const [added] = await insertTrips(tx, { orgId }, [draft]);
-  const trip = { ...draft, ...found(added, 'Route') };
+  const [added] = await insertTrips(tx, { orgId }, [draft], {
+    notifyDriver: false,
+  });
+  const trip = { ...draft, ...found(added, 'route') };
   const wishes = (await readRiders(tx))
     .filter(({ id, shift }) => id === rider.id || !shift)
     .flatMap(passenger => wishFor(passenger, trip, routes));
-  await placeBookings(tx, { orgId }, wishes, { source: 'admin' });
+  await placeBookings(tx, { orgId }, wishes, {
+    ...BY_ADMIN,
+    notifyRider: false,
+  });
 }
 
 /** Another bus at about the same time would take the ride's place on Home. */

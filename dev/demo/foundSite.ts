@@ -81,10 +81,8 @@ async function addLine(tx: Tx, line: Line) {
   const toHome = await addRoute(tx, line, 'to_home', bus.id);
   await tx.db.update(RouteEntity, toWork.id, { pairedRouteId: toHome.id });
   await tx.db.update(RouteEntity, toHome.id, { pairedRouteId: toWork.id });
-  await recordActivity(tx, LOGINS.admin, {
-    subject: 'route',
-    subjectId: toWork.id,
-    summary: `Added ${line.name}`,
+  await recordActivity(tx, LOGINS.admin, 'route.added', toWork.id, {
+    name: line.name,
   });
 
   return ROSTER.filter(worker => worker.line === line).map(worker => {

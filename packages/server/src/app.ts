@@ -34,7 +34,7 @@ export function createApp(ctx: Context, portalDirectory?: string): Express {
     app.use('/portal', servePortal(portalDirectory, withMaps));
     app.get('/', (_request, response) => response.redirect('/portal/'));
   }
-  app.use((_request, _response, next) => next(notFound('Address')));
+  app.use((_request, _response, next) => next(notFound('address')));
   app.use(replyWithError(ctx));
   return app;
 }

@@ -9,12 +9,13 @@ import { allJobs } from './jobs';
 import { startJobs, type Job } from './jobs/scheduler';
 import { createLiveServer } from './live/liveServer';
 import type { Context } from './services/context';
+import { factHandlers } from './services/factHandlers';
 
 const SHUTDOWN_GRACE_MS = 10_000;
 // Longer than a proxy's usual 60 s, so that the proxy closes first.
 const KEEP_ALIVE_MS = 75_000;
 
-interface ServerParts extends Omit<Context, 'db' | 'publish'> {
+interface ServerParts extends Omit<Context, 'db' | 'publish' | 'factHandlers'> {
   portalDirectory?: string;
   jobs?: readonly Job[];
 }
@@ -38,6 +39,7 @@ export async function startServer({
     ...parts,
     db: dataSource.manager,
     publish: live.publish,
+    factHandlers,
   };
 
   const httpServer = createServer(

@@ -3,10 +3,13 @@
 import { parseArgs } from 'node:util';
 import { settingsInputSchema } from '@shiftline/shared/contracts/admin/settings';
 import { emailSchema, requiredText } from '@shiftline/shared/contracts/fields';
-import { readSettings, settingsSchema } from '../config/settings';
+import {
+  readSettings,
+  SettingsError,
+  settingsSchema,
+} from '../config/settings';
 import { openDatabase } from '../db/dataSource';
 import { foundOrganisation } from '../services/people/createFirstAdmin';
-import { invalid } from '../lib/refusal';
 import { runCommand } from './runCommand';
 
 const USAGE = `Usage: npm run org:create -- --name "Northfield Works" --timezone Europe/Berlin \\
@@ -19,7 +22,7 @@ const argumentsSchema = settingsInputSchema
     'admin-email': emailSchema,
   });
 
-const misuse = (fault: string) => invalid(`${fault}\n\n${USAGE}`);
+const misuse = (fault: string) => new SettingsError(`${fault}\n\n${USAGE}`);
 
 function readOptions() {
   const text = { type: 'string' } as const;

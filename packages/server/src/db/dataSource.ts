@@ -5,6 +5,7 @@ import { DataSource } from 'typeorm';
 import { entities } from './entities';
 import { CreateTables } from './migrations/1799366400000-CreateTables';
 import { CountSeats } from './migrations/1799366400001-CountSeats';
+import { KeepTripFacts } from './migrations/1799366400002-KeepTripFacts';
 
 const POOL_SIZE = 16;
 const MIGRATION_LOCK = 5_100_510;
@@ -20,7 +21,7 @@ export const createDataSource = (url: string): DataSource =>
     driver: pg,
     url,
     entities,
-    migrations: [CreateTables, CountSeats],
+    migrations: [CreateTables, CountSeats, KeepTripFacts],
     // Selects gen_random_uuid(), which PostgreSQL 13 and later have built in.
     uuidExtension: 'pgcrypto',
     installExtensions: false,

@@ -1,9 +1,20 @@
 // Narrows a list by whichever of its optional filters were given.
 
 import { spanOfDates } from '@shiftline/shared/rules/time';
-import type { ObjectLiteral, SelectQueryBuilder } from 'typeorm';
+import {
+  IsNull,
+  Not,
+  type ObjectLiteral,
+  type SelectQueryBuilder,
+} from 'typeorm';
 
 type Builder = SelectQueryBuilder<ObjectLiteral>;
+
+/** Routes, stops and vehicles that aren't archived. */
+export const IN_USE = { archivedAt: IsNull() };
+
+export const whereArchived = (status: 'active' | 'archived') =>
+  status === 'active' ? IN_USE : { archivedAt: Not(IsNull()) };
 
 /** Each key names a column of the builder's own table. */
 export function whereGiven(

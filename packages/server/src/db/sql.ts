@@ -28,15 +28,3 @@ export const prepared =
   <Row>(name: string, text: string) =>
   (db: EntityManager, values: unknown[]) =>
     run<Row>(db, { name, text, values });
-
-/**
- * Selects instants as the text that JSON would give them. In a long list,
- * making Dates only to print them again costs more than the query.
- */
-export const isoText = (table: string, ...columns: string[]): string =>
-  columns
-    .map(
-      column =>
-        `to_char(${table}."${column}" AT TIME ZONE interval '0', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "${column}"`
-    )
-    .join(', ');

@@ -1,4 +1,4 @@
-// Two uses of a Map that work on many rows keeps needing.
+// Small helpers for lists and maps.
 
 /** Sheets repeat few values many times, so each is worked out once. */
 export function memoize<Key, Value>(
@@ -28,6 +28,9 @@ interface Identified {
 
 export const idsOf = (records: readonly Identified[]): string[] =>
   records.map(({ id }) => id);
+
+export const onlyIdOf = (records: readonly Identified[]) =>
+  records.length === 1 ? records[0]?.id : undefined;
 
 export const byId = <Row extends Identified>(records: readonly Row[]) =>
   new Map(records.map(record => [record.id, record]));

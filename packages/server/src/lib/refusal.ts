@@ -1,55 +1,84 @@
-// How a service says no. The message is shown to the user as it is.
+// How the server says no: a status, a code and a reason to show the caller.
 
-import type { RefusalBody } from '@shiftline/shared/contracts/refusal';
+import type {
+  RefusalBody,
+  RefusalCode,
+  RefusalKey,
+} from '@shiftline/shared/contracts/refusal';
+import type {
+  KeyUnder,
+  Phrase,
+  ValuesArgument,
+  Wordable,
+} from '@shiftline/shared/words/phrase';
+import { word, type Language } from '@shiftline/shared/words/word';
+
+export interface RefusalParts {
+  status: number;
+  code: RefusalCode;
+  reason: Phrase;
+  fields?: Record<string, Wordable>;
+  details?: unknown;
+}
 
 export class Refusal extends Error {
-  constructor(
-    readonly status: number,
-    readonly body: RefusalBody
-  ) {
-    super(body.message);
+  constructor(readonly parts: RefusalParts) {
+    super(word(parts.reason));
+  }
+
+  with(more: Partial<RefusalParts>): Refusal {
+    return new Refusal({ ...this.parts, ...more });
+  }
+
+  /** Has a form show the reason beside this field. */
+  at(field: string): Refusal {
+    return this.with({ fields: { [field]: this.parts.reason } });
+  }
+
+  toBody(language?: Language): RefusalBody {
+    const { code, reason, fields, details } = this.parts;
+    const faults = Object.entries(fields ?? {}).map(([field, fault]) => [
+      field,
+      word(fault, language),
+    ]);
+    return {
+      code,
+      message: word(reason, language),
+      fields: fields && Object.fromEntries(faults),
+      details,
+    };
   }
 }
 
-/** Also the answer for another organisation's record. */
-export const notFound = (what: string) =>
-  new Refusal(404, { code: 'not_found', message: `${what} not found` });
+const refusalWith =
+  (status: number) =>
+  <Key extends RefusalKey>(
+    key: Key,
+    ...[values]: ValuesArgument<`refusals.${Key}`>
+  ) =>
+    new Refusal({
+      status,
+      code: key.split('.')[0] as RefusalCode,
+      reason: { key: `refusals.${key}`, values },
+    });
 
-export const forbidden = (message: string, code = 'forbidden') =>
-  new Refusal(403, { code, message });
-
-export const unauthorised = (code: string, message: string) =>
-  new Refusal(401, { code, message });
-
+export const badRequest = refusalWith(400);
+export const unauthorised = refusalWith(401);
+export const forbidden = refusalWith(403);
 /** The request is well formed, but the state of things doesn't allow it. */
-export const conflict = (code: string, message: string, details?: unknown) =>
-  new Refusal(409, { code, message, details });
+export const conflict = refusalWith(409);
+export const tooLarge = refusalWith(413);
+export const tooMany = refusalWith(429);
+export const serverError = () => refusalWith(500)('server_error');
+export const unavailable = () => refusalWith(503)('unavailable');
 
-export const invalid = (message: string, field?: string) =>
-  new Refusal(400, {
-    code: 'invalid',
-    message,
-    fields: field ? { [field]: message } : undefined,
-  });
+type RecordKind = KeyUnder<'refusals.not_found'>;
 
-/** A name, plate or email that something else has. Shown beside its field. */
-export const alreadyTaken = (field: string, message: string) =>
-  new Refusal(409, {
-    code: `${field}_taken`,
-    message,
-    fields: { [field]: message },
-  });
+/** Also the answer for another organisation's record. */
+export const notFound = (kind: RecordKind) =>
+  refusalWith(404)(`not_found.${kind}`);
 
-export const unavailable = () =>
-  new Refusal(503, {
-    code: 'unavailable',
-    message: 'Shiftline is unavailable for a moment. Try again',
-  });
-
-export function found<Record>(
-  record: Record | null | undefined,
-  what: string
-): Record {
-  if (!record) throw notFound(what);
-  return record;
+export function found<Row>(row: Row | null | undefined, kind: RecordKind): Row {
+  if (!row) throw notFound(kind);
+  return row;
 }

@@ -25,8 +25,7 @@ export async function authorise(
 ): Promise<Caller> {
   const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
   const caller = await readAccessToken(ctx, token ?? '');
-  if (!roles.includes(caller.role))
-    throw forbidden('Your account can’t do this');
+  if (!roles.includes(caller.role)) throw forbidden('forbidden');
   if (caller.role === 'admin') await requireActiveSession(ctx, caller);
   if (caller.mustChangePassword && !allowsTemporaryPassword(request))
     await requireOwnPassword(ctx, caller);

@@ -8,7 +8,7 @@ import {
 } from '@shiftline/shared/contracts/admin/imports';
 import type { Request, Response } from 'express';
 import multer from 'multer';
-import { invalid } from '../lib/refusal';
+import { badRequest } from '../lib/refusal';
 import { uploadTooLarge } from '../lib/sheets/faults';
 import type { Upload } from '../lib/sheets/openFile';
 import type { Download } from '../lib/sheets/output';
@@ -25,8 +25,7 @@ const readForm = promisify(
   }).single('file')
 );
 
-const noFile = () =>
-  invalid('Send one file as multipart form data, in the field “file”', 'file');
+const noFile = () => badRequest('invalid.noFile').at('file');
 
 export async function receiveFile(
   request: Request,

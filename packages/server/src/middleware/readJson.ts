@@ -2,7 +2,7 @@
 
 import { promisify } from 'node:util';
 import express, { type Request, type Response } from 'express';
-import { Refusal } from '../lib/refusal';
+import { badRequest } from '../lib/refusal';
 
 const parseJson = promisify(express.json({ limit: '1mb' }));
 
@@ -12,10 +12,7 @@ export async function readJson(
 ): Promise<unknown> {
   // The parser would skip such a body, and a change would seem to have worked.
   if (request.is('json') === false && request.get('content-length') !== '0')
-    throw new Refusal(415, {
-      code: 'invalid',
-      message: 'Send the body as JSON, with Content-Type: application/json',
-    });
+    throw badRequest('invalid.notJson').with({ status: 415 });
   await parseJson(request, response);
   return request.body ?? {};
 }

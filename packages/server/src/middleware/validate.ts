@@ -2,7 +2,7 @@
 
 import { idSchema } from '@shiftline/shared/contracts/fields';
 import type { z } from 'zod';
-import { notFound, Refusal } from '../lib/refusal';
+import { badRequest, notFound } from '../lib/refusal';
 
 const MAX_FIELDS_NAMED = 50;
 
@@ -34,7 +34,7 @@ export function validate(schema: z.ZodType, input: unknown): unknown {
     .slice(0, 3)
     .map(([field, fault]) => (field ? `${field}: ${fault}` : fault))
     .join('. ');
-  throw new Refusal(400, { code: 'invalid', message, fields });
+  throw badRequest('invalid.fields', { faults: message }).with({ fields });
 }
 
 export function validateIds(
@@ -43,7 +43,7 @@ export function validateIds(
   const ids: Record<string, string> = {};
   for (const [name, value] of Object.entries(params)) {
     const id = idSchema.safeParse(value);
-    if (!id.success) throw notFound('Record');
+    if (!id.success) throw notFound('record');
     ids[name] = id.data;
   }
   return ids;

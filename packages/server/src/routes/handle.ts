@@ -25,7 +25,7 @@ export interface Call<E extends Endpoint> {
   response: Response;
 }
 
-export interface Route {
+export interface HttpRoute {
   endpoint: Endpoint;
   serve(ctx: Context, request: Request, response: Response): Promise<void>;
 }
@@ -37,7 +37,7 @@ type Answer<E> = Promise<
 export function handle<E extends Endpoint>(
   endpoint: E,
   answer: (call: Call<E>) => Answer<E>
-): Route {
+): HttpRoute {
   const {
     roles,
     query,

@@ -1,8 +1,11 @@
 // The caller's own account, routes and home.
 
 import { meApi } from '@shiftline/shared/contracts/me';
-import { removeHome, saveHome } from '../services/people/ownAccount';
-import { readAccount } from '../services/people/ownAccount';
+import {
+  removeHome,
+  saveHome,
+  readAccount,
+} from '../services/people/ownAccount';
 import { readOwnRoutes } from '../services/network/readRoutes';
 import { asList, handle } from './handle';
 

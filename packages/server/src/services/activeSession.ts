@@ -28,8 +28,5 @@ export async function requireOwnPassword(
   { id }: TokenHolder
 ): Promise<void> {
   if (await db.existsBy(UserEntity, { id, mustChangePassword: true }))
-    throw forbidden(
-      'Choose your own password to continue',
-      'password_change_required'
-    );
+    throw forbidden('password_change_required');
 }

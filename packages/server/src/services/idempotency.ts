@@ -1,34 +1,41 @@
-// Knows a create that is repeated after a lost reply. Its entry in the activity
-// record takes an id made from the call, which a repeat arrives at again.
+// Carries out a create call once, however often it is repeated with its key.
 
 import { createHash } from 'node:crypto';
 import type { Repeatable } from '@shiftline/shared/contracts/admin/repeatable';
-import { ActivityEntity } from '../db/entities/Activity';
+import { IdempotencyKeyEntity } from '../db/entities/IdempotencyKey';
 import type { Caller, Tx } from './context';
 
 const UUID_DIGITS = 32;
 
-interface Attempt {
-  /** For `recordActivity`. A call without a key has none. */
-  activityId?: string;
-  /** The entry of an earlier try that went through. */
-  earlier?: ActivityEntity | null;
-}
-
-/** Waits for a first try that is still under way, so call it before any lock. */
-export async function lookForRepeat(
+/**
+ * Returns the id that `create` gave, now or on the first try. It waits for a
+ * first try that is still under way, so call it before taking any lock.
+ */
+export async function createOnce<Id extends string | null>(
   { db }: Tx,
-  caller: Caller,
-  input: Repeatable<object>
-): Promise<Attempt> {
-  if (!input.idempotencyKey) return {};
-  const activityId = createHash('sha256')
-    .update(JSON.stringify([caller.id, input]))
+  { id: callerId, orgId }: Caller,
+  input: Repeatable<object>,
+  create: () => Promise<Id>
+): Promise<Id> {
+  if (!input.idempotencyKey) return create();
+  const hash = createHash('sha256')
+    .update(JSON.stringify([callerId, input]))
     .digest('hex')
     .slice(0, UUID_DIGITS);
-  await db.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [
-    activityId,
-  ]);
-  const earlier = await db.findOneBy(ActivityEntity, { id: activityId });
-  return { activityId, earlier };
+
+  const { raw: inserted } = await db
+    .createQueryBuilder()
+    .insert()
+    .into(IdempotencyKeyEntity)
+    .values({ hash, orgId })
+    .orIgnore()
+    .returning('hash')
+    .execute();
+  if (inserted.length === 0)
+    return (await db.findOneByOrFail(IdempotencyKeyEntity, { hash }))
+      .resultId as Id;
+
+  const resultId = await create();
+  await db.update(IdempotencyKeyEntity, hash, { resultId });
+  return resultId;
 }

@@ -30,6 +30,6 @@ test('a booking that waits for a locked trip holds up none on other trips, and k
 
   expect(await waiting).toMatchObject([
     { value: { tripId: locked.id, status: 'booked' } },
-    { reason: { body: { code: 'trip_full' } } },
+    { reason: { parts: { code: 'trip_full' } } },
   ]);
 });

@@ -11,13 +11,13 @@ import { UserEntity } from '../../src/db/entities/User';
 import { inTransaction } from '../../src/services/context';
 import { findTrades } from '../../src/services/bookings/findTrades';
 import { lockTrip } from '../../src/services/bookings/lockTrips';
-import { placeBookings } from '../../src/services/bookings/placeBookings';
+import {
+  BY_IMPORT,
+  placeBookings,
+} from '../../src/services/bookings/placeBookings';
 import { releaseBookings } from '../../src/services/bookings/releaseBookings';
 import { retimeTrips } from '../../src/services/bookings/retimeTrips';
-import {
-  tellDrivers,
-  tellRiders,
-} from '../../src/services/notifications/tripNotices';
+
 import { berlin, createSite, type Site } from '../support/site';
 import { startTestServer } from '../support/testServer';
 
@@ -38,7 +38,9 @@ const wishOf = (rider, { id, stops } = trip, replaces?) => ({
   replaces,
 });
 const place = (scope, wishes) =>
-  placeBookings(scope, site.admin, wishes, { source: 'import' });
+  scope === ctx
+    ? inTransaction(ctx, tx => place(tx, wishes))
+    : placeBookings(scope, site.admin, wishes, BY_IMPORT);
 
 /** Places the rider's wish while `work` holds its locks, then commits `work`. */
 async function placeDuring(work) {
@@ -172,7 +174,8 @@ test('a booking that races a change of its stop gets the new time', async () => 
 
 test('retiming reports the old and new values', async () => {
   const booking = await site.addBooking(trip);
-  expect([...(await inTransaction(ctx, delayMarketSquare))]).toEqual([
+  const changed = await inTransaction(ctx, delayMarketSquare);
+  expect(changed.map(seat => [seat.bookingId, seat.changes])).toEqual([
     [
       booking.id,
       [
@@ -191,19 +194,14 @@ test('one cause tells each person once, earliest trip first', async () => {
   await site.addBooking(next);
   await site.addBooking(trip);
   await inTransaction(ctx, async tx => {
-    const released = await releaseBookings(
+    await releaseBookings(
       tx,
       site.admin,
       { riderIds: [site.rider.id] },
       'admin'
     );
-    await tellRiders(
-      tx,
-      site.admin,
-      released.map(({ id }) => id),
-      { kind: 'trip_cancelled', tripRuns: true }
-    );
-    await tellDrivers(tx, site.admin, [next, trip], { kind: 'trip_assigned' });
+    for (const added of [next, trip])
+      tx.record(site.admin, 'tripsAdded', [{ ...added, notifyDriver: true }]);
   });
   const noticesOf = async ({ id }) =>
     (await db.findBy(NotificationEntity, { userId: id })).map(row =>

@@ -9,7 +9,7 @@ import { TripEntity } from '../../src/db/entities/Trip';
 import { inTransaction } from '../../src/services/context';
 import { sweepOutbox } from '../../src/services/notifications/mail/sendMail';
 import { mailUnacknowledged } from '../../src/services/notifications/mailUnacknowledged';
-import { tellRiders } from '../../src/services/notifications/tripNotices';
+
 import { createRequestSite } from '../requests/requestSteps';
 import { berlin } from '../support/site';
 import { startTestServer } from '../support/testServer';
@@ -124,11 +124,15 @@ test('mail about an ended trip is dropped, unless it names later ones', async ()
     await site.addBooking(await site.addTrip(berlin('2027-01-13 05:00'))),
   ];
   await inTransaction(server.ctx, tx =>
-    tellRiders(
-      tx,
+    tx.record(
       site.admin,
-      seats.map(({ id }) => id),
-      { kind: 'trip_assigned' }
+      'tripNews',
+      seats.map(({ id, riderId, tripId }) => ({
+        userId: riderId,
+        tripId,
+        bookingId: id,
+        kind: 'trip_assigned',
+      }))
     )
   );
   await server.db.update(TripEntity, first.id, { status: 'completed' });

@@ -9,10 +9,10 @@ import { importingSite, shift } from './importing';
 
 const server = await startTestServer();
 
-/** Holds Confirm up at its first notices, with the locks that it has by then. */
+/** Holds Confirm up at its first seats, with the locks that it has by then. */
 async function whileConfirming(site, job, meanwhile: () => Promise<void>) {
   const { confirming } = await inTransaction(server.ctx, async ({ db }) => {
-    await db.query('LOCK notifications IN SHARE MODE');
+    await db.query(`SELECT FROM stops WHERE name = 'Market Square' FOR UPDATE`);
     const confirming = site.confirm(job);
     await expect.poll(server.countWaiting, { timeout: 10_000 }).toBe(1);
     await meanwhile();

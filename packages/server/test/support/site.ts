@@ -117,6 +117,8 @@ export async function createSite(
       routeId: route.id,
       direction: route.direction,
       vehicleId: bus.id,
+      routeName: route.name,
+      plate: bus.plate,
       capacity: bus.capacity,
       driverId: driver.id,
       departAt,

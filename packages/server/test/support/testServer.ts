@@ -9,6 +9,7 @@ import { afterAll, beforeEach, expect, onTestFinished } from 'vitest';
 import { createThrowAwayDatabase } from '../../../../dev/database';
 import { createLogger } from '../../src/config/logger';
 import { readSettings, settingsSchema } from '../../src/config/settings';
+import { statementResults } from '../../src/db/statement';
 import { allJobs } from '../../src/jobs';
 import { signAccessToken } from '../../src/services/people/auth/accessTokens';
 import type { Caller, Mail } from '../../src/services/context';
@@ -17,6 +18,12 @@ import { testEnvironment } from './environment';
 
 /** Tuesday 12 January 2027, 03:00 in Berlin. Each test starts here. */
 export const START = new Date('2027-01-12T02:00:00Z');
+
+// Every row of a hand-written statement has to fit its schema exactly.
+statementResults.subscribe(({ text, row, rows }) => {
+  for (const one of rows.slice(0, 50))
+    expect(one, text).toEqual(row ? row.parse(one) : {});
+});
 
 function createClock() {
   let now = START;

@@ -3,7 +3,10 @@
 import { isAxiosError } from 'axios';
 import { refusalSchema, type RefusalBody } from '../contracts/refusal';
 
-const NO_CONNECTION: RefusalBody = {
+type ErrorCode = RefusalBody['code'] | 'no_connection';
+type ErrorBody = Omit<RefusalBody, 'code'> & { code: ErrorCode };
+
+const NO_CONNECTION: ErrorBody = {
   code: 'no_connection',
   message: 'No connection',
 };
@@ -11,11 +14,11 @@ const NO_CONNECTION: RefusalBody = {
 export class ApiError extends Error {
   /** 0 when our server didn't answer. */
   readonly status: number;
-  readonly code: string;
+  readonly code: ErrorCode;
   readonly fields: Record<string, string>;
   readonly details: unknown;
 
-  constructor(status: number, body: RefusalBody) {
+  constructor(status: number, body: ErrorBody) {
     super(body.message);
     this.status = status;
     this.code = body.code;
@@ -26,7 +29,7 @@ export class ApiError extends Error {
 
 export const noConnection = (): ApiError => new ApiError(0, NO_CONNECTION);
 
-export const hasCode = (error: unknown, code: string): error is ApiError =>
+export const hasCode = (error: unknown, code: ErrorCode): error is ApiError =>
   error instanceof ApiError && error.code === code;
 
 export const isNoConnection = (error: unknown): boolean =>

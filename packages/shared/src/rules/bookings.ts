@@ -9,6 +9,13 @@ export const ACTIVE_STATUSES: readonly BookingStatus[] = ['booked', 'attended'];
 export const isActive = ({ status }: { status: BookingStatus }): boolean =>
   ACTIVE_STATUSES.includes(status);
 
+export const isActiveSql = (booking: string) =>
+  `${booking}.status IN ('${ACTIVE_STATUSES.join("', '")}')`;
+
+/** The rider wanted the seat, and the office took it or cancelled its trip. */
+export const wasTakenAway = (cause: Booking['cancelCause']): boolean =>
+  cause === 'trip' || cause === 'admin';
+
 /** Earliest first. A trip stays past its departure, until it ends. */
 export const upcomingBookings = (
   bookings: readonly Booking[],

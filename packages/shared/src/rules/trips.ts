@@ -67,6 +67,27 @@ export const overdueIfDueBy = (now: Time): Date =>
 export const isOverdue = (finishAt: Time, now: Time): boolean =>
   hasReached(overdueIfDueBy(now), finishAt);
 
+interface TripState {
+  status: TripStatus;
+  finishAt: Time;
+}
+
+/** A running trip is never over, however late. `isTripOverSql` says the same. */
+export const isTripOver = ({ status, finishAt }: TripState, now: Time) =>
+  status === 'scheduled' ? isOverdue(finishAt, now) : status !== 'started';
+
+/** No trip takes a day, and the bound on departure lets an index skip history. */
+export const isTripOverSql = (trip: string, now: string) => `NOT (
+  ${trip}.status = 'started' OR ${trip}.status = 'scheduled'
+  AND ${trip}."departAt" > CAST(${now} AS timestamptz) - interval '1 day'
+  AND ${trip}."finishAt" > CAST(${now} AS timestamptz) - interval '${OVERDUE_AFTER_MIN} min')`;
+
+/** Over, and not just because it was cancelled: nobody would still expect it. */
+export const isTripPast = (trip: TripState, now: Time) =>
+  trip.status === 'cancelled'
+    ? isOverdue(trip.finishAt, now)
+    : isTripOver(trip, now);
+
 export type Availability =
   'open' | 'full' | 'closed' | 'not_open_yet' | 'cancelled';
 

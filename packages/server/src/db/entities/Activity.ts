@@ -1,4 +1,4 @@
-// One change that an admin made.
+// One change that an admin, or the server itself, made.
 
 import { Column, Entity, Index, PrimaryGeneratedColumn } from 'typeorm';
 import { InstantColumn, ReferenceColumn } from '../columns';
@@ -8,7 +8,7 @@ import { InstantColumn, ReferenceColumn } from '../columns';
 export class ActivityEntity {
   @PrimaryGeneratedColumn('uuid') id!: string;
   @ReferenceColumn('organisations') orgId!: string;
-  @ReferenceColumn('users') actorId!: string;
+  @ReferenceColumn('users', { nullable: true }) actorId!: string | null;
   @InstantColumn() at!: Date;
   @Column('text') subject!: string;
   @Column('uuid', { nullable: true }) subjectId!: string | null;

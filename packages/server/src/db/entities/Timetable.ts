@@ -1,6 +1,12 @@
 // A departure that repeats each week, and makes its trips ahead.
 
-import { Column, Entity, Index, PrimaryGeneratedColumn } from 'typeorm';
+import {
+  Column,
+  DeleteDateColumn,
+  Entity,
+  Index,
+  PrimaryGeneratedColumn,
+} from 'typeorm';
 import { ReferenceColumn } from '../columns';
 
 @Entity('timetables')
@@ -21,4 +27,6 @@ export class TimetableEntity {
   @Column('int', { nullable: true }) shiftOffsetDays!: number | null;
   /** The last date for which its trips have been made. */
   @Column('date', { nullable: true }) madeUntil!: string | null;
+  /** A removed timetable stays for its past trips. TypeORM's reads skip it. */
+  @DeleteDateColumn({ type: 'timestamptz' }) removedAt!: Date | null;
 }

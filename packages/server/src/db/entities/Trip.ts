@@ -51,7 +51,9 @@ export class TripEntity {
   @InstantColumn({ nullable: true }) endedAt!: Date | null;
   @Column('text', { select: false }) qrSecret!: string;
   @Column('int', { default: 1 }) qrVersion!: number;
-  /** The vehicle's, copied here so that a check can guard it. */
+  // Copied from the route and the vehicle, and left alone once the trip is over.
+  @Column('text') routeName!: string;
+  @Column('text') plate!: string;
   @Column('int') capacity!: number;
   /** Bookings that aren't cancelled. A trigger keeps it; never write it. */
   @Column({ type: 'int', default: 0, update: false }) seatsTaken!: number;

@@ -1,16 +1,17 @@
 import { ActivityEntity } from './Activity';
-import { RateLimitEntity } from './RateLimit';
 import { BookingEntity } from './Booking';
 import { ClosureEntity } from './Closure';
 import { ExtraRequestEntity } from './ExtraRequest';
+import { IdempotencyKeyEntity } from './IdempotencyKey';
 import { ImportJobEntity } from './ImportJob';
 import { ImportRowEntity } from './ImportRow';
 import { NotificationEntity } from './Notification';
 import { OrganisationEntity } from './Organisation';
 import { QueuedMailEntity } from './QueuedMail';
+import { RateLimitEntity } from './RateLimit';
 import { RouteEntity } from './Route';
 import { RouteModelEntity } from './RouteModel';
-import { SignInEntity, RefreshTokenEntity } from './SignIn';
+import { RefreshTokenEntity, SignInEntity } from './SignIn';
 import { SignInCodeEntity } from './SignInCode';
 import { SocketAttachmentEntity } from './SocketAttachment';
 import { StopEntity } from './Stop';
@@ -28,6 +29,7 @@ export const entities = [
   BookingEntity,
   ClosureEntity,
   ExtraRequestEntity,
+  IdempotencyKeyEntity,
   ImportJobEntity,
   ImportRowEntity,
   NotificationEntity,

@@ -1,7 +1,8 @@
 // Opens delimited text as a grid.
 
 import Papa from 'papaparse';
-import { tooManyRows, unreadable } from './faults';
+import { badRequest } from '../refusal';
+import { tooManyRows } from './faults';
 import { HEADER_SEARCH_ROWS, MAX_FILLED_ROWS, type Grid } from './grid';
 import { tidy } from './text';
 
@@ -35,10 +36,7 @@ export function openCsv(content: string, fit: (top: Grid) => number): Grid {
     step({ data: cells, errors }) {
       // A stray quote would swallow the rows after it without a word.
       if (errors.length > 0 && fits.some(Boolean))
-        throw unreadable(
-          'broken_quotes',
-          `Row ${row + 1} has a quotation mark (") that isn’t closed. Remove it and upload the file again`
-        );
+        throw badRequest('broken_quotes', { row: row + 1 });
       if (cells.some(Boolean)) {
         if (++filled > MAX_FILLED_ROWS) throw tooManyRows();
         rows[row] = cells;

@@ -4,10 +4,9 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { on } from 'node:events';
 import { MEGABYTE } from '@shiftline/shared/contracts/admin/imports';
-import type { RefusalBody } from '@shiftline/shared/contracts/refusal';
 import { MINUTE_MS } from '@shiftline/shared/rules/time';
 import pLimit from 'p-limit';
-import { Refusal } from '../refusal';
+import { Refusal, type RefusalParts } from '../refusal';
 import { tooHeavy } from './faults';
 import type { Upload } from './openFile';
 import type { ReadingTerms, Sheet } from './readSheet';
@@ -21,7 +20,7 @@ export interface ReaderTask {
 export type ReaderReply =
   | { rowsJson: string }
   | { sheet: Omit<Sheet, 'rows'> }
-  | { status: number; refusal: RefusalBody };
+  | { refusal: RefusalParts };
 
 const HEAP_LIMIT_MB = 640;
 const LARGE_FILE = 2 * MEGABYTE;
@@ -63,7 +62,7 @@ async function run(task: ReaderTask): Promise<Sheet> {
       const reply: ReaderReply = message;
       if ('rowsJson' in reply) rows.push(...JSON.parse(reply.rowsJson));
       else if ('sheet' in reply) return { ...reply.sheet, rows };
-      else throw new Refusal(reply.status, reply.refusal);
+      else throw new Refusal(reply.refusal);
     }
   } finally {
     clearTimeout(timeLimit);

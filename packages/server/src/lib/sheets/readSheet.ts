@@ -2,7 +2,6 @@
 
 import {
   SHEET_COLUMNS,
-  WHICH_SHEET,
   type Cells,
   type DateOrder,
   type DateQuestion,
@@ -10,9 +9,10 @@ import {
   type UploadQuery,
 } from '@shiftline/shared/contracts/admin/imports';
 import { listNames } from '@shiftline/shared/rules/names';
-import { Refusal } from '../refusal';
+import { phrase } from '@shiftline/shared/words/phrase';
+import { badRequest } from '../refusal';
 import { decideDateOrder, type Dating } from './dates';
-import { emptyFile, unreadable } from './faults';
+import { emptyFile } from './faults';
 import { findHeader, type Header } from './findHeader';
 import { columnLetters } from './grid';
 import { LAYOUTS } from './layouts';
@@ -43,24 +43,20 @@ function missingColumns(kind: ImportKind, headers: Header[]) {
     .sort((a, b) => a.missing.length - b.missing.length);
   if (!nearest) return emptyFile();
   const { grid, row, columns, missing } = nearest;
-  const place = grid.name ? `Sheet ${quoted(grid.name)}` : 'The file';
-  if (missing.length === 0)
-    return unreadable(
-      'empty',
-      `${place} has no rows under its headings. Fill it in and upload it again`
-    );
+  const place = grid.name
+    ? phrase('imports.sheet', { name: grid.name })
+    : phrase('imports.file');
+  if (missing.length === 0) return badRequest('empty.table', { place });
 
   const titles = SHEET_COLUMNS[kind]
     .filter(({ field }) => missing.includes(field))
     .map(({ title }) => quoted(title));
-  const cure =
-    columns.length > 0
-      ? `Add ${titles.length > 1 ? 'these headings' : 'that heading'} in row ${row + 1}`
-      : 'Put these headings above the rows';
-  return unreadable(
-    'missing_column',
-    `${place} has no ${oneOf(titles)} column. ${cure}, or start from the template`
-  );
+  return badRequest(`missing_column.${columns.length > 0 ? 'some' : 'all'}`, {
+    place,
+    titles: oneOf(titles),
+    count: titles.length,
+    row: row + 1,
+  });
 }
 
 function remarkOn(rows: number[], fate: string): string[] {
@@ -94,14 +90,10 @@ function chooseTable(tables: Table[], wanted: string | undefined) {
   const key = tidy(wanted ?? '').toLowerCase();
   const chosen = tables[sheets.findIndex(name => name.toLowerCase() === key)];
   if (chosen) return chosen;
-  const cause = wanted
-    ? `No sheet called ${quoted(wanted)} holds rows to import`
-    : 'Several sheets hold rows to import';
-  throw new Refusal(400, {
-    code: WHICH_SHEET,
-    message: `${cause}. Upload the workbook with ?sheet= and one of ${oneOf(sheets.map(quoted))}`,
-    details: { sheets },
-  });
+  throw badRequest(`which_sheet.${wanted ? 'unknown' : 'several'}`, {
+    wanted: wanted ?? '',
+    sheets: oneOf(sheets.map(quoted)),
+  }).with({ details: { sheets } });
 }
 
 export async function readSheet(

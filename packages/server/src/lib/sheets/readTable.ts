@@ -4,7 +4,8 @@ import {
   IMPORT_LIMITS,
   type Cells,
 } from '@shiftline/shared/contracts/admin/imports';
-import { tooManyRows, unreadable } from './faults';
+import { badRequest } from '../refusal';
+import { tooManyRows } from './faults';
 import { headingKey, type Header } from './findHeader';
 import { columnLetters } from './grid';
 import type { LayoutField } from './layouts';
@@ -40,10 +41,12 @@ function readCells({ grid, row: top, columns }: Header, row: number) {
     const own = grid.text(row, index, expectedIn(field));
     const other = twin ? grid.text(row, twin, expectedIn(field)) : '';
     if (own && other && own !== other)
-      throw unreadable(
-        'repeated_column',
-        `Columns ${columnLetters(index)} and ${columnLetters(twin ?? index)} are both headed “${grid.text(top, index)}”, and differ in row ${row + 1}. Rename or remove one of them`
-      );
+      throw badRequest('repeated_column', {
+        first: columnLetters(index),
+        second: columnLetters(twin ?? index),
+        heading: grid.text(top, index),
+        row: row + 1,
+      });
     const text = own || other;
     const isName = field === 'name' || field === 'surname';
     if (text && (isName || !NOTHING.test(text))) cells[field] = text;

@@ -18,7 +18,7 @@ async function read({ upload, terms }: ReaderTask): Promise<void> {
     await reply({ sheet });
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
-    await reply({ status: error.status, refusal: error.body });
+    await reply({ refusal: error.parts });
   }
 }
 

@@ -1,7 +1,7 @@
 // The organisation's settings and its set-up checklist.
 
 import { settingsApi } from '@shiftline/shared/contracts/admin/settings';
-import { readChecklist } from '../../services/network/checklist';
+import { readChecklist } from '../../services/organisations/checklist';
 import { editSettings } from '../../services/organisations/editSettings';
 import { handle } from '../handle';
 

@@ -4,13 +4,13 @@ import {
   closuresApi,
   timetablesApi,
 } from '@shiftline/shared/contracts/admin/timetables';
-import { listClosures } from '../../services/timetables/closures';
-import { listTimetables } from '../../services/timetables/readTimetables';
 import {
+  listClosures,
   addClosure,
   previewClosure,
   removeClosure,
 } from '../../services/timetables/closures';
+import { listTimetables } from '../../services/timetables/readTimetables';
 import {
   addTimetable,
   editTimetable,

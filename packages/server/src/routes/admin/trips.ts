@@ -1,17 +1,16 @@
 // Listing, adding, changing and cancelling trips.
 
 import { adminTripsApi } from '@shiftline/shared/contracts/admin/trips';
+import { reachOfTrips } from '../../services/notifications/reach';
+import { addTrip, overlapsOfTrip } from '../../services/trips/addTrips';
 import {
   listAlternatives,
   readAdminTrip,
 } from '../../services/trips/adminTrips';
-import { listAdminTrips } from '../../services/trips/listAdminTrips';
-import { overlapsOfTrip } from '../../services/trips/overlaps';
-import { reachOfTrips } from '../../services/notifications/reach';
-import { readTripRecord } from '../../services/trips/tripRecord';
-import { addTrip } from '../../services/trips/addTrips';
 import { cancelTrips } from '../../services/trips/cancelTrips';
-import { editTrip } from '../../services/trips/editTrips';
+import { editTrip, reassignTrips } from '../../services/trips/editTrips';
+import { listAdminTrips } from '../../services/trips/listAdminTrips';
+import { readTripRecord } from '../../services/trips/tripRecord';
 import { asList, handle } from '../handle';
 
 export const adminTripRoutes = [
@@ -33,6 +32,9 @@ export const adminTripRoutes = [
   }),
   handle(adminTripsApi.cancelMany, ({ ctx, caller, body }) =>
     cancelTrips(ctx, caller, body.tripIds)
+  ),
+  handle(adminTripsApi.reassign, ({ ctx, caller, body }) =>
+    reassignTrips(ctx, caller, body)
   ),
   handle(adminTripsApi.reach, ({ ctx, caller, body }) =>
     reachOfTrips(ctx, caller, body.tripIds)

@@ -1,8 +1,9 @@
 // Managing the fleet.
 
 import { vehiclesApi } from '@shiftline/shared/contracts/admin/vehicles';
-import { listVehicles, readVehicle } from '../../services/network/vehicles';
 import {
+  listVehicles,
+  readVehicle,
   addVehicle,
   editVehicle,
   removeVehicle,

@@ -1,36 +1,59 @@
 // Notes who changed what, in the transaction of the change.
 
+import { isDeepStrictEqual } from 'node:util';
 import type { ActivitySubject } from '@shiftline/shared/contracts/admin/activity';
+import {
+  joined,
+  phrase,
+  type KeyUnder,
+  type ValuesOf,
+  type Wordable,
+} from '@shiftline/shared/words/phrase';
+import { word } from '@shiftline/shared/words/word';
 import { ActivityEntity } from '../../db/entities/Activity';
-import type { Caller, Tx } from '../context';
+import type { Tenant, Tx } from '../context';
 
-export interface ActivityEntry {
-  /** From `lookForRepeat`. */
-  id?: string;
-  subject: ActivitySubject;
-  subjectId?: string;
-  /** In the past tense, without the actor: "Cancelled North line 05:00". */
-  summary: string;
-}
+/** Without an id, it is one of the server's own jobs. */
+export type Actor = Tenant & { id?: string };
 
-export async function recordActivity(
+/** The first part of the key is the line's subject. */
+export async function recordActivity<
+  Key extends Extract<KeyUnder<'activity'>, `${ActivitySubject}.${string}`>,
+>(
   tx: Tx,
-  caller: Caller,
-  entry: ActivityEntry
+  actor: Actor,
+  key: Key,
+  subjectId: string | null | undefined,
+  values: ValuesOf<`activity.${Key}`>
 ): Promise<void> {
   await tx.db.insert(ActivityEntity, {
-    ...entry,
-    orgId: caller.orgId,
-    actorId: caller.id,
+    orgId: actor.orgId,
+    actorId: actor.id,
     at: tx.clock.now(),
+    subject: key.split('.')[0],
+    subjectId,
+    // Stored in words, since admins search these lines.
+    summary: word({ key: `activity.${key}`, values }),
   });
 }
 
-type Facts = Record<string, string | number>;
+type Field = KeyUnder<'changes.field'>;
+type FieldValues = Partial<Record<Field, Wordable | null>>;
 
-/** "role from rider to manager, …". Empty when nothing differs. */
-export const describeChanges = (before: Facts, after: Facts): string =>
-  Object.entries(after)
-    .filter(([fact, value]) => value !== before[fact])
-    .map(([fact, value]) => `${fact} from ${before[fact]} to ${value}`)
-    .join(', ');
+/** "role from rider to manager, …". Null when nothing differs. */
+export function describeChanges(
+  before: FieldValues,
+  after: FieldValues
+): Wordable | null {
+  const none = phrase('changes.none');
+  const changes = (Object.keys(after) as Field[])
+    .filter(field => !isDeepStrictEqual(before[field], after[field]))
+    .map(field =>
+      phrase('changes.fromTo', {
+        field: phrase(`changes.field.${field}`),
+        from: before[field] ?? none,
+        to: after[field] ?? none,
+      })
+    );
+  return changes.length > 0 ? joined(changes, ', ') : null;
+}

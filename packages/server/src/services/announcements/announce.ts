@@ -5,20 +5,22 @@ import type {
   Listeners,
 } from '@shiftline/shared/contracts/admin/announcements';
 import { overdueIfDueBy } from '@shiftline/shared/rules/trips';
+import type { Wordable } from '@shiftline/shared/words/phrase';
 import { Not } from 'typeorm';
 import { UserEntity } from '../../db/entities/User';
 import { queryRows } from '../../db/sql';
-import { recordActivity } from '../activity/recordActivity';
-import { lookForRepeat } from '../idempotency';
-import { inTransaction, type Caller, type Context } from '../context';
-import { reachOf, ridersOfTrips, type Addressee } from '../notifications/reach';
-import { notify } from '../notifications/notify';
 import { conflict } from '../../lib/refusal';
-import { readRoute } from '../network/readRoutes';
 import { nameTrips } from '../activity/names';
+import { recordActivity } from '../activity/recordActivity';
+import { inTransaction, type Caller, type Context } from '../context';
+import { createOnce } from '../idempotency';
+import { readRoute } from '../network/readRoutes';
+import { notify } from '../notifications/notify';
+import { reachOf, ridersOfTrips, type Addressee } from '../notifications/reach';
 
 interface Crowd {
-  name: string;
+  /** The trip or route, unless it is for everyone. */
+  name?: Wordable;
   people: Addressee[];
 }
 
@@ -40,7 +42,7 @@ async function ridersOfRoute(
          AND b.status IN ('booked', 'attended'))`,
     [caller.orgId, [routeId, pairedRouteId], overdueIfDueBy(ctx.clock.now())]
   );
-  return { name: `the riders of ${name}`, people };
+  return { name, people };
 }
 
 async function gather(
@@ -51,14 +53,13 @@ async function gather(
   switch (listeners.to) {
     case 'trip':
       return {
-        name: `the riders of ${await nameTrips(ctx, caller, [listeners.tripId])}`,
+        name: await nameTrips(ctx, caller, [listeners.tripId]),
         people: await ridersOfTrips(ctx, caller, [listeners.tripId]),
       };
     case 'route':
       return ridersOfRoute(ctx, caller, listeners.routeId);
     case 'everyone':
       return {
-        name: 'everyone',
         people: await ctx.db
           .createQueryBuilder(UserEntity, 'person')
           .select('id, "fullName", "noMailbox"')
@@ -80,32 +81,30 @@ export const announce = (
   announcement: Announcement
 ) =>
   inTransaction(ctx, async tx => {
-    const { activityId, earlier } = await lookForRepeat(
-      tx,
-      caller,
-      announcement
-    );
     const { name, people } = await gather(tx, caller, announcement);
-    if (earlier) return reachOf(people);
-    if (people.length === 0)
-      throw conflict('nobody_to_tell', 'There is nobody to send this to');
+    await createOnce(tx, caller, announcement, async () => {
+      if (people.length === 0) throw conflict('nobody_to_tell');
 
-    const { message } = announcement;
-    const tripId = announcement.to === 'trip' ? announcement.tripId : null;
-    await notify(
-      tx,
-      caller,
-      people.map(({ id }) => ({
-        userId: id,
-        kind: 'announcement',
-        payload: { message, tripId },
-      }))
-    );
-    await recordActivity(tx, caller, {
-      id: activityId,
-      subject: 'announcement',
-      subjectId: tripId ?? undefined,
-      summary: `Announced to ${name}: “${message}”`,
+      const { message } = announcement;
+      const tripId = announcement.to === 'trip' ? announcement.tripId : null;
+      await notify(
+        tx,
+        caller,
+        people.map(({ id }) => ({
+          userId: id,
+          kind: 'announcement',
+          payload: { message, tripId },
+        }))
+      );
+      await (name
+        ? recordActivity(tx, caller, 'announcement.toRiders', tripId, {
+            name,
+            message,
+          })
+        : recordActivity(tx, caller, 'announcement.toEveryone', null, {
+            message,
+          }));
+      return null;
     });
     return reachOf(people);
   });

@@ -6,14 +6,10 @@ import { CLOCK_SKEW_MS, millis } from '@shiftline/shared/rules/time';
 import { BookingEntity } from '../../db/entities/Booking';
 import type { TripEntity } from '../../db/entities/Trip';
 import { violates } from '../../db/errors';
-import { inTransaction, type Caller, type Context, type Tx } from '../context';
 import { conflict, found } from '../../lib/refusal';
 import { lockTrip } from '../bookings/lockTrips';
-import {
-  requireCrew,
-  requireRunning,
-  scanRefusal,
-} from '../tracking/tripGuards';
+import { inTransaction, type Caller, type Context, type Tx } from '../context';
+import { requireCrew, requireRunning } from '../tracking/tripGuards';
 import { recordAdminAction, whenTapped } from './crewActions';
 import { publishAttendance, readPassenger } from './passengers';
 
@@ -40,19 +36,14 @@ function droveItAt({ id }: Caller, { relievedAt }: TripEntity, at?: string) {
 /** Whether the tick changes anything. Throws if it may not. */
 function isChange(caller: Caller, booking: BookingEntity, onBoard: boolean) {
   const method = booking.checkInMethod;
-  if (booking.status === 'cancelled') throw scanRefusal('not_booked');
+  if (booking.status === 'cancelled') throw conflict('not_booked.scan');
   const agrees = onBoard === (booking.status === 'attended');
   // An admin who agrees makes it final, unless the rider's own scan says it.
   if (caller.role === 'admin')
     return !agrees || (method !== 'admin' && method !== 'scan');
   if (agrees) return false;
-  if (method === 'admin')
-    throw conflict('admin_decided', 'An admin has set this rider’s attendance');
-  if (method === 'scan')
-    throw conflict(
-      'scanned',
-      'This rider scanned in. Only an admin can undo it'
-    );
+  if (method === 'admin') throw conflict('admin_decided');
+  if (method === 'scan') throw conflict('scanned');
   return true;
 }
 
@@ -76,10 +67,7 @@ async function writeTick(
     });
   } catch (error) {
     if (!violates(error, 'bookings_one_per_direction')) throw error;
-    throw conflict(
-      'double_booked',
-      'This rider has since taken a seat on another trip in this direction'
-    );
+    throw conflict('double_booked.tick');
   }
 }
 
@@ -100,7 +88,7 @@ export const setAttendance = (
         where: { id: bookingId, tripId },
         lock: { mode: 'for_no_key_update' },
       }),
-      'Booking'
+      'booking'
     );
     if (!isChange(caller, booking, onBoard))
       return readPassenger(tx, caller, bookingId);
@@ -108,12 +96,7 @@ export const setAttendance = (
     await writeTick(tx, caller, trip, booking, tick);
     const passenger = await readPassenger(tx, caller, bookingId);
     publishAttendance(tx, trip, passenger);
-    const verdict = onBoard ? 'on board' : 'not on board';
-    await recordAdminAction(
-      tx,
-      caller,
-      tripId,
-      name => `Marked ${passenger.fullName} as ${verdict} ${name}`
-    );
+    const action = onBoard ? 'markedOnBoard' : 'markedAbsent';
+    await recordAdminAction(tx, caller, tripId, action, passenger.fullName);
     return passenger;
   });

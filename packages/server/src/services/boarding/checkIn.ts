@@ -7,9 +7,9 @@ import type {
 } from '@shiftline/shared/contracts/bookings';
 import type { TripStatus } from '@shiftline/shared/contracts/trips';
 import { prepared } from '../../db/sql';
-import { selectBookings } from '../bookings/readBookings';
+import { conflict } from '../../lib/refusal';
+import { selectBookings } from '../bookings/bookings.sql';
 import type { Caller, Context } from '../context';
-import { scanRefusal } from '../tracking/tripGuards';
 import { publishAttendance } from './passengers';
 import { isCodeGood, type QrKey } from './qrCodes';
 
@@ -57,12 +57,11 @@ export async function checkIn(
     rider.id,
   ]);
 
-  if (!trip) throw scanRefusal('not_booked');
-  if (trip.status !== 'started') throw scanRefusal('trip_not_started');
-  if (!isCodeGood(trip, code, now)) throw scanRefusal('code_expired');
-  if (trip.bookingStatus === 'attended')
-    throw scanRefusal('already_checked_in');
-  if (trip.bookingStatus !== 'booked') throw scanRefusal('not_booked');
+  if (!trip) throw conflict('not_booked.scan');
+  if (trip.status !== 'started') throw conflict('trip_not_started');
+  if (!isCodeGood(trip, code, now)) throw conflict('code_expired');
+  if (trip.bookingStatus === 'attended') throw conflict('already_checked_in');
+  if (trip.bookingStatus !== 'booked') throw conflict('not_booked.scan');
 
   const [booking] = await markScanned(db, [trip.bookingId, trip.id, now]);
   // Something else reached the booking first. The checks will now say what.

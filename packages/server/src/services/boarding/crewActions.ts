@@ -16,17 +16,15 @@ export function whenTapped(
   return new Date(Math.min(now, Math.max(earliest, millis(at ?? now))));
 }
 
-/** `summarise` is given the trip's name. A driver's actions aren't listed. */
+/** A driver's actions aren't listed. */
 export async function recordAdminAction(
   tx: Tx,
   caller: Caller,
   tripId: string,
-  summarise: (tripName: string) => string
+  action: 'started' | 'ended' | 'markedOnBoard' | 'markedAbsent',
+  rider = ''
 ): Promise<void> {
   if (caller.role !== 'admin') return;
-  await recordActivity(tx, caller, {
-    subject: 'trip',
-    subjectId: tripId,
-    summary: summarise(await nameTrips(tx, caller, [tripId])),
-  });
+  const trips = await nameTrips(tx, caller, [tripId]);
+  await recordActivity(tx, caller, `trip.${action}`, tripId, { trips, rider });
 }

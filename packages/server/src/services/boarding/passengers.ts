@@ -2,9 +2,10 @@
 
 import type { Passenger } from '@shiftline/shared/contracts/boarding';
 import { TripEntity } from '../../db/entities/Trip';
-import { isoText, prepared } from '../../db/sql';
-import type { Caller, Context } from '../context';
+import { prepared } from '../../db/sql';
+import { isoText } from '../../db/statement';
 import { found } from '../../lib/refusal';
+import type { Caller, Context } from '../context';
 import { requireCrew } from '../tracking/tripGuards';
 
 const passengersWhere = (name: string, condition: string) =>
@@ -28,7 +29,7 @@ export async function listPassengers(
 ): Promise<Passenger[]> {
   const { orgId } = caller;
   const trip = await db.findOneBy(TripEntity, { id: tripId, orgId });
-  requireCrew(caller, found(trip, 'Trip'));
+  requireCrew(caller, found(trip, 'trip'));
   return ofTrip(db, [orgId, tripId]);
 }
 
@@ -38,7 +39,7 @@ export async function readPassenger(
   bookingId: string
 ): Promise<Passenger> {
   const [passenger] = await ofBooking(db, [orgId, bookingId]);
-  return found(passenger, 'Booking');
+  return found(passenger, 'booking');
 }
 
 export function publishAttendance(

@@ -59,7 +59,7 @@ export async function issueCode(
   tripId: string
 ): Promise<QrPayload> {
   const [row] = await selectKey(db, [caller.orgId, tripId]);
-  const trip = found(row, 'Trip');
+  const trip = found(row, 'trip');
   requireCrew(caller, trip);
   requireRunning(trip);
   return signCode(trip, clock.now());

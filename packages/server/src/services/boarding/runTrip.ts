@@ -13,10 +13,11 @@ import { LessThanOrEqual } from 'typeorm';
 import { BookingEntity } from '../../db/entities/Booking';
 import { TripEntity } from '../../db/entities/Trip';
 import { violates } from '../../db/errors';
-import { recordAdminAction, whenTapped } from './crewActions';
-import { inTransaction, type Caller, type Context, type Tx } from '../context';
 import { conflict } from '../../lib/refusal';
+import { nameTrips } from '../activity/names';
+import { recordActivity } from '../activity/recordActivity';
 import { lockTrip } from '../bookings/lockTrips';
+import { inTransaction, type Caller, type Context, type Tx } from '../context';
 import { progressOf } from '../tracking/readProgress';
 import { recordStopTimes } from '../tracking/stopTimes';
 import {
@@ -24,8 +25,9 @@ import {
   readTrackedTrip,
   type TrackedTrip,
 } from '../tracking/trackedTrips';
-import { readTrip } from '../trips/readTrips';
 import { requireCrew, requireRunning } from '../tracking/tripGuards';
+import { readTrip } from '../trips/readTrips';
+import { recordAdminAction, whenTapped } from './crewActions';
 
 function publishStatus(tx: Tx, trip: TrackedTrip) {
   const audience = audienceOf(trip);
@@ -36,19 +38,16 @@ function publishStatus(tx: Tx, trip: TrackedTrip) {
 async function begin(tx: Tx, caller: Caller, trip: TripEntity) {
   const now = tx.clock.now();
   if (!hasReached(now, startOpensAt(trip.departAt))) {
-    throw conflict(
-      'too_early',
-      `A trip can be started from ${START_OPENS_MIN} minutes before departure`
-    );
+    throw conflict('too_early', { minutes: START_OPENS_MIN });
   }
   const other = await tx.db.findOneBy(TripEntity, {
     driverId: trip.driverId,
     status: 'started',
   });
   if (other) {
-    const whose = caller.role === 'admin' ? 'this driver’s' : 'your';
-    throw conflict('other_trip_running', `End ${whose} running trip first`, {
-      tripId: other.id,
+    const whose = caller.role === 'admin' ? 'drivers' : 'own';
+    throw conflict(`other_trip_running.${whose}`).with({
+      details: { tripId: other.id },
     });
   }
   await tx.db.update(TripEntity, trip.id, {
@@ -56,7 +55,7 @@ async function begin(tx: Tx, caller: Caller, trip: TripEntity) {
     startedAt: now,
   });
   publishStatus(tx, await readTrackedTrip(tx, trip, trip.id));
-  await recordAdminAction(tx, caller, trip.id, name => `Started ${name}`);
+  await recordAdminAction(tx, caller, trip.id, 'started');
 }
 
 export async function startTrip(
@@ -103,7 +102,7 @@ export const endTrip = (
     if (trip.status !== 'completed') {
       requireRunning(trip);
       await complete(tx, trip, whenTapped(tx, trip, at));
-      await recordAdminAction(tx, caller, tripId, name => `Ended ${name}`);
+      await recordAdminAction(tx, caller, tripId, 'ended');
     }
     return readTrip(tx, caller, tripId);
   });
@@ -118,6 +117,11 @@ export async function closeForgottenTrips(ctx: Context): Promise<void> {
     });
     if (!trip?.startedAt) return false;
     await complete(tx, trip, addMinutes(trip.startedAt, AUTO_CLOSE_AFTER_MIN));
+    const system = { orgId: trip.orgId };
+    await recordActivity(tx, system, 'trip.autoClosed', trip.id, {
+      trips: await nameTrips(tx, system, [trip.id]),
+      hours: AUTO_CLOSE_AFTER_MIN / 60,
+    });
     return true;
   };
   while (await inTransaction(ctx, closeOne));

@@ -5,33 +5,30 @@ import type {
   SeatMove,
 } from '@shiftline/shared/contracts/admin/bookings';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
-import { recordActivity } from '../activity/recordActivity';
-import { readBooking, readBookings } from './readBookings';
-import { inTransaction, type Caller, type Context, type Tx } from '../context';
-import { moveRiders, type Move } from './moveRiders';
-import { nameRiders } from '../activity/names';
+import type { KeyUnder } from '@shiftline/shared/words/phrase';
 import { conflict, notFound } from '../../lib/refusal';
+import { nameRiders, nameTrips } from '../activity/names';
+import { recordActivity } from '../activity/recordActivity';
+import { inTransaction, type Caller, type Context, type Tx } from '../context';
 import { lockSeats } from './lockTrips';
-import { placeBooking } from './placeBookings';
-import { tellRiders } from '../notifications/tripNotices';
-import { nameTrips } from '../activity/names';
-import { revokeSeats } from './revokeSeats';
+import { moveRiders, type Move } from './moveRiders';
+import { BY_ADMIN, placeBooking } from './placeBookings';
+import { readBooking, readBookings } from './readBookings';
+import { releaseBookings } from './releaseBookings';
 
 async function recordSeats(
   tx: Tx,
   caller: Caller,
+  action: KeyUnder<'activity.booking'>,
   seats: readonly Pick<Booking, 'riderId' | 'tripId'>[],
-  summarise: (riders: string, trips: string) => string
+  targetIds: string[] = []
 ) {
   const tripIds = seats.map(({ tripId }) => tripId);
   if (tripIds.length === 0) return;
-  await recordActivity(tx, caller, {
-    subject: 'booking',
-    subjectId: tripIds[0],
-    summary: summarise(
-      await nameRiders(tx, seats),
-      await nameTrips(tx, caller, tripIds)
-    ),
+  await recordActivity(tx, caller, `booking.${action}`, tripIds[0], {
+    riders: await nameRiders(tx, seats),
+    trips: await nameTrips(tx, caller, tripIds),
+    targets: await nameTrips(tx, caller, targetIds),
   });
 }
 
@@ -45,54 +42,39 @@ export async function reseat(
     .map(({ booking }) => booking)
     .filter(({ status }) => status === 'attended' || status === 'no_show');
   if (settled.length > 0)
-    throw conflict(
-      'attendance_recorded',
-      `Attendance is already recorded for ${await nameRiders(tx, settled)}`
-    );
+    throw conflict('attendance_recorded', {
+      riders: await nameRiders(tx, settled),
+    });
 
   const bookingIds = seats.flatMap(({ booking, toTripId }) =>
     toTripId ? [] : booking.id
   );
-  const released = await revokeSeats(tx, caller, { bookingIds }, 'admin');
-  await recordSeats(
-    tx,
-    caller,
-    released,
-    (riders, trips) => `Released ${riders} from ${trips}`
-  );
+  const released = await releaseBookings(tx, caller, { bookingIds }, 'admin');
+  await recordSeats(tx, caller, 'released', released);
 
   const moves = seats.flatMap(({ booking, toTripId }): Move[] =>
     toTripId && toTripId !== booking.tripId ? [{ booking, toTripId }] : []
   );
   if (moves.length === 0) return;
   await moveRiders(tx, caller, moves);
-  const targets = await nameTrips(
-    tx,
-    caller,
-    moves.map(move => move.toTripId)
-  );
   await recordSeats(
     tx,
     caller,
+    'moved',
     moves.map(({ booking }) => booking),
-    (riders, trips) => `Moved ${riders} from ${trips} to ${targets}`
+    moves.map(({ toTripId }) => toTripId)
   );
 }
 
 export const bookRider = (ctx: Context, caller: Caller, seat: RiderSeat) =>
   inTransaction(ctx, async tx => {
-    const { outcome, bookingId } = await placeBooking(tx, caller, seat, {
-      source: 'admin',
-    });
-    if (outcome === 'placed') {
-      await tellRiders(tx, caller, [bookingId], { kind: 'trip_assigned' });
-      await recordSeats(
-        tx,
-        caller,
-        [seat],
-        (rider, trip) => `Booked ${rider} on ${trip}`
-      );
-    }
+    const { outcome, bookingId } = await placeBooking(
+      tx,
+      caller,
+      seat,
+      BY_ADMIN
+    );
+    if (outcome === 'placed') await recordSeats(tx, caller, 'booked', [seat]);
     return readBooking(tx, caller, bookingId);
   });
 
@@ -105,7 +87,7 @@ export const reseatRiders = (
   inTransaction(ctx, async tx => {
     await lockSeats(tx, caller, bookingIds, tripId ? [tripId] : []);
     const bookings = await readBookings(tx, caller, bookingIds);
-    if (bookings.length < new Set(bookingIds).size) throw notFound('Booking');
+    if (bookings.length < new Set(bookingIds).size) throw notFound('booking');
     await reseat(
       tx,
       caller,

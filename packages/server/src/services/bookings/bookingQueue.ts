@@ -1,13 +1,15 @@
-// Riders' wishes that arrive while a placement is under way go in together as
+// Riders' requests that arrive while a placement is under way go in together as
 // the next one. A rush then needs one connection and one commit a round, and a
 // lone booking waits for nothing.
 
 import type { Booking } from '@shiftline/shared/contracts/bookings';
-import { queryRows } from '../../db/sql';
-import { retryDeadlocks, type Context } from '../context';
+import { Any } from 'typeorm';
+import { TripEntity } from '../../db/entities/Trip';
 import { byId, idsOf } from '../../lib/collections';
 import { found } from '../../lib/refusal';
+import { inTransaction, type Context } from '../context';
 import {
+  BY_RIDER,
   placeBookings,
   seatedOrThrow,
   type SeatRequest,
@@ -18,7 +20,7 @@ const MAX_ROUND_SIZE = 200;
 const HELD_UP_AFTER_MS = 250;
 
 interface Waiting {
-  wish: SeatRequest;
+  request: SeatRequest;
   resolve(booking: Booking): void;
   reject(error: unknown): void;
 }
@@ -26,9 +28,9 @@ interface Waiting {
 const queuesByServer = new WeakMap<Context, Map<string, Waiting[]>>();
 
 async function placeRound(ctx: Context, orgId: string, round: Waiting[]) {
-  const wishes = round.map(({ wish }) => wish);
-  const placements = await retryDeadlocks(() =>
-    placeBookings(ctx, { orgId }, wishes, { source: 'self' })
+  const requests = round.map(({ request }) => request);
+  const placements = await inTransaction(ctx, tx =>
+    placeBookings(tx, { orgId }, requests, BY_RIDER)
   );
   const ids = placements.flatMap(placement =>
     placement.outcome === 'refused' ? [] : placement.bookingId
@@ -38,7 +40,7 @@ async function placeRound(ctx: Context, orgId: string, round: Waiting[]) {
   round.forEach(({ resolve, reject }, index) => {
     try {
       const { bookingId } = seatedOrThrow(placements[index]);
-      resolve(found(bookings.get(bookingId), 'Booking'));
+      resolve(found(bookings.get(bookingId), 'booking'));
     } catch (refusal) {
       reject(refusal);
     }
@@ -54,30 +56,32 @@ const isHeldUp = (placing: Promise<void>) =>
     });
   });
 
-/** Takes from the queue the wishes for trips that nobody has locked. */
+/** Takes from the queue the requests for trips that nobody has locked. */
 async function takeUnhindered(
   { db }: Context,
   orgId: string,
   queue: Waiting[]
 ) {
   // Should this fail, they keep their places and their own round reports it.
-  const trips = await queryRows<{ id: string }>(
-    db,
-    `SELECT id FROM trips WHERE "orgId" = $1 AND id = ANY($2)
-     FOR NO KEY UPDATE SKIP LOCKED`,
-    [orgId, queue.map(({ wish }) => wish.tripId)]
-  ).catch(() => []);
+  const trips = await db
+    .transaction(tx =>
+      tx.find(TripEntity, {
+        where: { orgId, id: Any(queue.map(({ request }) => request.tripId)) },
+        lock: { mode: 'for_no_key_update', onLocked: 'skip_locked' },
+      })
+    )
+    .catch(() => []);
   const free = new Set(idsOf(trips));
   const taken: Waiting[] = [];
   for (const waiting of queue.splice(0))
-    (free.has(waiting.wish.tripId) ? taken : queue).push(waiting);
+    (free.has(waiting.request.tripId) ? taken : queue).push(waiting);
   return taken;
 }
 
 export function queueBooking(
   ctx: Context,
   orgId: string,
-  wish: SeatRequest
+  request: SeatRequest
 ): Promise<Booking> {
   const queues = queuesByServer.get(ctx) ?? new Map<string, Waiting[]>();
   queuesByServer.set(ctx, queues);
@@ -101,7 +105,7 @@ export function queueBooking(
   }
 
   return new Promise((resolve, reject) => {
-    const waiting = { wish, resolve, reject };
+    const waiting = { request, resolve, reject };
     const queue = queues.get(orgId);
     if (queue) queue.push(waiting);
     else void drain([waiting]);

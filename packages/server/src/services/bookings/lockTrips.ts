@@ -1,8 +1,9 @@
 // Takes trips' locks in id order. Whoever changes a trip or its seats holds it.
 
 import { Any } from 'typeorm';
+import { BookingEntity } from '../../db/entities/Booking';
 import { TripEntity } from '../../db/entities/Trip';
-import { queryRows } from '../../db/sql';
+import { UserEntity } from '../../db/entities/User';
 import { found } from '../../lib/refusal';
 import type { Tenant, Tx } from '../context';
 
@@ -24,7 +25,7 @@ export async function lockTrip(
   tripId: string
 ): Promise<TripEntity> {
   const [trip] = await lockTrips(tx, tenant, [tripId]);
-  return found(trip, 'Trip');
+  return found(trip, 'trip');
 }
 
 /** Their riders, then their trips along with any that they may move to. */
@@ -34,13 +35,14 @@ export async function lockSeats(
   bookingIds: readonly string[],
   otherTripIds: readonly string[]
 ) {
-  const seats = await queryRows<{ tripId: string }>(
-    tx.db,
-    `SELECT b."tripId" FROM bookings b JOIN users rider ON rider.id = b."riderId"
-     WHERE b."orgId" = $1 AND b.id = ANY($2)
-     ORDER BY rider.id FOR SHARE OF rider`,
-    [tenant.orgId, bookingIds]
-  );
+  const seats = await tx.db
+    .createQueryBuilder(BookingEntity, 'seat')
+    .innerJoin(UserEntity, 'rider', 'rider.id = seat.riderId')
+    .select('seat.tripId', 'tripId')
+    .where({ orgId: tenant.orgId, id: Any(bookingIds) })
+    .orderBy('rider.id')
+    .setLock('pessimistic_read', undefined, ['rider'])
+    .getRawMany<{ tripId: string }>();
   const tripIds = seats.map(({ tripId }) => tripId);
   return lockTrips(tx, tenant, [...tripIds, ...otherTripIds]);
 }

@@ -3,24 +3,28 @@
 import type { Booking } from '@shiftline/shared/contracts/bookings';
 import type { Route } from '@shiftline/shared/contracts/routes';
 import { boardingStops, twinOf } from '@shiftline/shared/rules/stops';
-import { readBookings } from './readBookings';
+import { phrase } from '@shiftline/shared/words/phrase';
+import { byId, idsOf } from '../../lib/collections';
+import { found } from '../../lib/refusal';
+import { nameRiders } from '../activity/names';
 import type { Caller, Tx } from '../context';
-import { byId } from '../../lib/collections';
-import { found, Refusal } from '../../lib/refusal';
 import { findStop, readRoutes } from '../network/readRoutes';
 import { differences } from '../notifications/differences';
 import { lockTrips } from './lockTrips';
-import { placeBookings, type SeatRequest } from './placeBookings';
+import {
+  MOVED_BY_ADMIN,
+  placeBookings,
+  type SeatRequest,
+} from './placeBookings';
+import { readBookings } from './readBookings';
 import { seatRefusal } from './seatRefusals';
-import { tellRiders } from '../notifications/tripNotices';
-import { nameRiders } from '../activity/names';
 
 export interface Move {
   booking: Booking;
   toTripId: string;
 }
 
-function wishFor(
+function seatRequestFor(
   { booking, toTripId }: Move,
   route: Route,
   routes: Route[]
@@ -28,7 +32,7 @@ function wishFor(
   const { stopId: id, stopName: name, stopLat: lat, stopLng: lng } = booking;
   const pickup = found(
     twinOf({ id, name, lat, lng }, boardingStops(route)),
-    'Stop'
+    'stop'
   );
   const dropOff = findStop(routes, booking.dropOffStopId);
   const onward = route.stops.filter(({ seq }) => seq > pickup.seq);
@@ -41,7 +45,7 @@ function wishFor(
   };
 }
 
-async function wishesFor(tx: Tx, caller: Caller, moves: readonly Move[]) {
+async function seatRequestsFor(tx: Tx, caller: Caller, moves: readonly Move[]) {
   const targets = await lockTrips(
     tx,
     caller,
@@ -54,7 +58,7 @@ async function wishesFor(tx: Tx, caller: Caller, moves: readonly Move[]) {
   return moves.map(move => {
     const target = targets.find(({ id }) => id === move.toTripId);
     const route = routes.find(({ id }) => id === target?.routeId);
-    return wishFor(move, found(route, 'Trip'), routes);
+    return seatRequestFor(move, found(route, 'trip'), routes);
   });
 }
 
@@ -64,35 +68,31 @@ export async function moveRiders(
   caller: Caller,
   moves: readonly Move[]
 ): Promise<void> {
-  const wishes = await wishesFor(tx, caller, moves);
-  const placements = await placeBookings(tx, caller, wishes, {
-    source: 'admin',
-  });
+  const requests = await seatRequestsFor(tx, caller, moves);
+  const placements = await placeBookings(tx, caller, requests, MOVED_BY_ADMIN);
   const codes = placements.map(one => one.outcome === 'refused' && one.code);
   const code = codes.find(Boolean);
   if (code) {
-    const { status, body } = seatRefusal(code);
-    const refused = wishes.filter((_, index) => codes[index] === code);
-    const message = `${await nameRiders(tx, refused)} can’t be moved. ${body.message}`;
-    throw new Refusal(status, { code: body.code, message });
+    const refusal = seatRefusal(code);
+    const refused = requests.filter((_, index) => codes[index] === code);
+    const riders = await nameRiders(tx, refused);
+    const { reason } = refusal.parts;
+    throw refusal.with({
+      reason: phrase('common.ridersNotMoved', { riders, reason }),
+    });
   }
 
-  const earlier = byId(moves.map(({ booking }) => booking));
-  const ids = [...earlier.keys()];
-  const later = byId(await readBookings(tx, caller, ids));
-  await tellRiders(tx, caller, ids, {
-    kind: 'trip_changed',
-    changes({ bookingId }) {
-      const [before, after] = [earlier, later].map(bookings =>
-        bookings.get(bookingId ?? '')
-      );
-      if (!before || !after) return [];
-      return differences({
-        pickupAt: [before.pickupAt, after.pickupAt],
-        stop: [before.stopName, after.stopName],
-        dropOff: [before.destinationName, after.destinationName],
-        vehicle: [before.plate, after.plate],
-      });
-    },
+  const earlier = moves.map(({ booking }) => booking);
+  const later = byId(await readBookings(tx, caller, idsOf(earlier)));
+  const changed = earlier.map(before => {
+    const after = later.get(before.id) ?? before;
+    const changes = differences({
+      pickupAt: [before.pickupAt, after.pickupAt],
+      stop: [before.stopName, after.stopName],
+      dropOff: [before.destinationName, after.destinationName],
+      vehicle: [before.plate, after.plate],
+    });
+    return { ...after, bookingId: after.id, changes };
   });
+  tx.record(caller, 'seatsChanged', changed);
 }

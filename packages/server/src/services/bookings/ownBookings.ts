@@ -7,19 +7,13 @@ import type {
 } from '@shiftline/shared/contracts/bookings';
 import { cancellingClosesAt, hasReached } from '@shiftline/shared/rules/trips';
 import pLimit from 'p-limit';
+import { conflict, notFound, Refusal } from '../../lib/refusal';
 import { inTransaction, type Caller, type Context, type Tx } from '../context';
 import { readOrganisation } from '../organisations/readOrganisation';
-import { conflict, notFound, Refusal } from '../../lib/refusal';
-import { placeBooking } from './placeBookings';
-import { releaseBookings } from './releaseBookings';
 import { queueBooking } from './bookingQueue';
+import { BY_RIDER, placeBooking } from './placeBookings';
 import { readBooking } from './readBookings';
-
-const SETTLED_MESSAGES = {
-  attended: 'You have already checked in on this trip',
-  no_show: 'This trip is over',
-  cancelled: 'This booking was cancelled',
-};
+import { releaseBookings } from './releaseBookings';
 
 // These wait for a trip's lock, which a large import holds for seconds. They
 // share a few connections, so that the rest stay free for scans and positions.
@@ -49,37 +43,35 @@ export const bookSeats = (
         };
       } catch (error) {
         if (!(error instanceof Refusal)) throw error;
-        return { tripId, booking: null, refusal: error.body };
+        return { tripId, booking: null, refusal: error.toBody() };
       }
     })
   );
 
 async function readOwnBooking(tx: Tx, caller: Caller, id: string) {
   const booking = await readBooking(tx, caller, id);
-  if (booking.riderId !== caller.id) throw notFound('Booking');
+  if (booking.riderId !== caller.id) throw notFound('booking');
   return booking;
 }
 
 function requireBooked({ status }: Booking) {
-  if (status !== 'booked')
-    throw conflict('booking_settled', SETTLED_MESSAGES[status]);
+  if (status !== 'booked') throw conflict(`booking_settled.${status}`);
 }
 
 async function requireBeforeCutoff(
   tx: Tx,
   caller: Caller,
   booking: Booking,
-  action: string
+  action: 'cancel' | 'change'
 ) {
   const settings = await readOrganisation(tx, caller);
   if (
     !hasReached(tx.clock.now(), cancellingClosesAt(booking.departAt, settings))
   )
     return;
-  throw conflict(
-    'cancelling_closed',
-    `${action} closes ${settings.cancelCutoffMin} minutes before departure`
-  );
+  throw conflict(`cancelling_closed.${action}`, {
+    minutes: settings.cancelCutoffMin,
+  });
 }
 
 export const cancelOwnBooking = (
@@ -90,7 +82,7 @@ export const cancelOwnBooking = (
   changingSeat(ctx, async tx => {
     const booking = await readOwnBooking(tx, caller, id);
     if (booking.status === 'booked') {
-      await requireBeforeCutoff(tx, caller, booking, 'Cancelling');
+      await requireBeforeCutoff(tx, caller, booking, 'cancel');
       await releaseBookings(tx, caller, { bookingIds: [id] }, 'rider');
     }
     // Read again: a check-in may have got to the booking first.
@@ -120,12 +112,12 @@ export const changeOwnBooking = (
     )
       return booking;
 
-    await requireBeforeCutoff(tx, caller, booking, 'Changing a booking');
+    await requireBeforeCutoff(tx, caller, booking, 'change');
     await placeBooking(
       tx,
       caller,
       { riderId: caller.id, tripId, stopId, dropOffStopId, replaces: id },
-      { source: 'self' }
+      BY_RIDER
     );
     return readBooking(tx, caller, id);
   });

@@ -5,29 +5,56 @@ import type {
   BookingSource,
   SeatChoice,
 } from '@shiftline/shared/contracts/bookings';
-import type { Context, Tenant, Tx } from '../context';
 import { byId } from '../../lib/collections';
+import type { Tenant, Tx } from '../context';
+import type { Facts } from '../facts';
 import { findTrades } from './findTrades';
 import { lockSeats } from './lockTrips';
-import { judgeAndWrite, type Verdict } from './placeBookings.sql';
+import { judgeAndWrite, type PlacementResult } from './placeBookings.sql';
 import { seatRefusal, type SeatRefusalCode } from './seatRefusals';
 
 export interface SeatRequest extends SeatChoice {
   riderId: string;
   /**
    * The rider's booked seat in the same direction and shift date. It takes the
-   * wished trip and stops and keeps its id, or stays as it is if refused.
-   * Needs a transaction.
+   * requested trip and stops and keeps its id, or stays as it is if refused.
    */
   replaces?: string;
 }
 
-interface PlacementTerms {
-  /** `self` is bound by the rider's route, the window and the cut-off. */
+interface PlacementPolicy {
+  /** Where the booking came from. It decides no rule. */
   source: BookingSource;
   /** A moved booking keeps the source it had. */
-  keepSource?: boolean;
+  keepSource: boolean;
+  ownRouteOnly: boolean;
+  /** From 7 days before departure until the cut-off. */
+  withinBookingWindow: boolean;
+  /** That they have been given the seat. */
+  notifyRider: boolean;
 }
+
+export const BY_ADMIN: PlacementPolicy = {
+  source: 'admin',
+  keepSource: false,
+  ownRouteOnly: false,
+  withinBookingWindow: false,
+  notifyRider: true,
+};
+export const BY_IMPORT: PlacementPolicy = { ...BY_ADMIN, source: 'import' };
+// The rider hears what changed, or of the approval, instead.
+export const MOVED_BY_ADMIN = { ...BY_ADMIN, notifyRider: false };
+export const BY_REQUEST: PlacementPolicy = {
+  ...MOVED_BY_ADMIN,
+  source: 'request',
+};
+export const BY_RIDER: PlacementPolicy = {
+  source: 'self',
+  keepSource: false,
+  ownRouteOnly: true,
+  withinBookingWindow: true,
+  notifyRider: false,
+};
 
 interface Seated {
   outcome: 'placed' | 'moved' | 'unchanged';
@@ -35,7 +62,7 @@ interface Seated {
 }
 export type Placement = Seated | { outcome: 'refused'; code: SeatRefusalCode };
 
-const WISH_FIELDS = [
+const REQUEST_FIELDS = [
   'index',
   'riderId',
   'tripId',
@@ -45,58 +72,51 @@ const WISH_FIELDS = [
   'trades',
 ];
 
-const isTx = (ctx: Context): ctx is Tx => 'inTransaction' in ctx;
-
-/** A move touches the trip it leaves too, so both are locked in one order. */
-async function lockMoves(
-  ctx: Context,
-  tenant: Tenant,
-  wishes: readonly SeatRequest[]
-) {
-  const bookingIds = wishes.flatMap(({ replaces }) => replaces ?? []);
-  if (bookingIds.length === 0) return [];
-  if (!isTx(ctx)) throw new Error('Moving a booking needs a transaction');
-  const tripIds = wishes.map(({ tripId }) => tripId);
-  return lockSeats(ctx, tenant, bookingIds, tripIds);
-}
-
-function toPlacement({ outcome, bookingId }: Verdict): Placement | undefined {
+function toPlacement({
+  outcome,
+  bookingId,
+}: PlacementResult): Placement | undefined {
   if (outcome === 'raced') return undefined;
   return outcome === 'placed' || outcome === 'moved' || outcome === 'unchanged'
     ? { outcome, bookingId }
     : { outcome: 'refused', code: outcome };
 }
 
-/** One placement for each wish, in order. Earlier wishes get the last seats. */
+/** One placement for each request, in order. Earlier ones get the last seats. */
 export async function placeBookings(
-  ctx: Context,
-  tenant: Tenant,
-  wishes: readonly SeatRequest[],
-  { source, keepSource = false }: PlacementTerms
+  tx: Tx,
+  { orgId }: Tenant,
+  requests: readonly SeatRequest[],
+  policy: PlacementPolicy
 ): Promise<Placement[]> {
-  const lockedTrips = byId(await lockMoves(ctx, tenant, wishes));
-  const placements = new Array<Placement>(wishes.length);
-  const touched = new Set<string>();
+  // A move touches the trip it leaves too, so both are locked in one order.
+  const moving = requests.flatMap(({ replaces }) => replaces ?? []);
+  const targets = requests.map(({ tripId }) => tripId);
+  const lockedTrips = byId(
+    moving.length > 0 ? await lockSeats(tx, { orgId }, moving, targets) : []
+  );
+  const placements = new Array<Placement>(requests.length);
+  const placed: Facts['seatsPlaced'][] = [];
   const blockedMoves = new Map<
     string,
     { index: number; from: string; to: string }
   >();
 
-  /** Returns the wishes that deserve another round. */
-  async function playRound(indexes: number[], trades?: true) {
-    const round = indexes.map(index => ({ ...wishes[index], index, trades }));
-    const verdicts = await judgeAndWrite(ctx.db, [
-      tenant.orgId,
-      JSON.stringify(round, WISH_FIELDS),
-      ctx.clock.now(),
-      source,
-      keepSource,
-    ]);
-    const seatsFreed = verdicts.some(({ outcome }) => outcome === 'moved');
+  /** Returns the requests that have to be judged again. */
+  async function runRound(indexes: number[], trades?: true) {
+    const round = indexes.map(index => ({ ...requests[index], index, trades }));
+    const results = await judgeAndWrite(tx.db, {
+      ...policy,
+      orgId,
+      requests: JSON.stringify(round, REQUEST_FIELDS),
+      now: tx.clock.now(),
+    });
+    const seatsFreed = results.some(({ outcome }) => outcome === 'moved');
+
     const again = [];
-    for (const verdict of verdicts) {
-      const { index, outcome, bookingId, heldTripId, tripId } = verdict;
-      const placement = toPlacement(verdict);
+    for (const result of results) {
+      const { index, outcome, bookingId, riderId, heldTripId, tripId } = result;
+      const placement = toPlacement(result);
       if (!placement || (outcome === 'trip_full' && seatsFreed)) {
         again.push(index);
         continue;
@@ -106,42 +126,42 @@ export async function placeBookings(
         blockedMoves.set(bookingId, { index, from: heldTripId, to: tripId });
       if (outcome === 'placed' || outcome === 'moved') {
         blockedMoves.delete(bookingId);
-        touched.add(verdict.driverId);
-        const left = heldTripId && lockedTrips.get(heldTripId);
-        if (left) touched.add(left.driverId);
-        if (source !== 'self') touched.add(verdict.riderId);
+        const trips = [result, lockedTrips.get(heldTripId ?? '')];
+        placed.push({
+          bookingId,
+          riderId,
+          tripId,
+          notifyRider: policy.notifyRider,
+          byRider: policy.source === 'self',
+          driverIds: trips.flatMap(trip => trip?.driverId ?? []),
+        });
       }
     }
     return again;
   }
 
-  let open = [...wishes.keys()];
-  while (open.length > 0) open = await playRound(open);
+  let open = [...requests.keys()];
+  while (open.length > 0) open = await runRound(open);
   const trades = findTrades(blockedMoves.values()).map(({ index }) => index);
-  if (trades.length > 0) await playRound(trades, true);
+  if (trades.length > 0) await runRound(trades, true);
 
-  if (touched.size > 0)
-    ctx.publish(
-      { userIds: [...touched], adminsOf: tenant.orgId },
-      'trips:changed',
-      null
-    );
+  tx.record({ orgId }, 'seatsPlaced', placed);
   return placements;
 }
 
 export function seatedOrThrow(placement: Placement | undefined): Seated {
-  if (!placement) throw new Error('A wish got no placement');
+  if (!placement) throw new Error('A seat request got no placement');
   if (placement.outcome === 'refused') throw seatRefusal(placement.code);
   return placement;
 }
 
 /** Throws the refusal. */
 export async function placeBooking(
-  ctx: Context,
+  tx: Tx,
   tenant: Tenant,
-  wish: SeatRequest,
-  terms: PlacementTerms
+  request: SeatRequest,
+  policy: PlacementPolicy
 ): Promise<Seated> {
-  const [placement] = await placeBookings(ctx, tenant, [wish], terms);
+  const [placement] = await placeBookings(tx, tenant, [request], policy);
   return seatedOrThrow(placement);
 }

@@ -1,28 +1,22 @@
 // Cancels booked seats. A rider who is on board keeps theirs.
 
 import type { CancelCause } from '@shiftline/shared/contracts/bookings';
-import { overdueIfDueBy } from '@shiftline/shared/rules/trips';
-import { Any, MoreThan, type FindOptionsWhere } from 'typeorm';
+import { isTripOver } from '@shiftline/shared/rules/trips';
+import { Any, type FindOptionsWhere } from 'typeorm';
 import { BookingEntity } from '../../db/entities/Booking';
+import { idsOf } from '../../lib/collections';
 import type { Tenant, Tx } from '../context';
+import type { Facts } from '../facts';
 import { lockTrips } from './lockTrips';
 
-/** `riderIds` means those riders' coming seats. */
-export type SeatFilter =
+/** `riderIds` means those riders' seats on trips that aren't over. */
+type SeatFilter =
   { bookingIds: string[] } | { tripIds: string[] } | { riderIds: string[] };
 
-type ReleasedSeat = Pick<BookingEntity, 'id' | 'riderId' | 'tripId'>;
-
-function conditionOf(
-  filter: SeatFilter,
-  now: Date
-): FindOptionsWhere<BookingEntity> {
+function conditionOf(filter: SeatFilter): FindOptionsWhere<BookingEntity> {
   if ('bookingIds' in filter) return { id: Any(filter.bookingIds) };
   if ('tripIds' in filter) return { tripId: Any(filter.tripIds) };
-  return {
-    riderId: Any(filter.riderIds),
-    arriveAt: MoreThan(overdueIfDueBy(now)),
-  };
+  return { riderId: Any(filter.riderIds) };
 }
 
 export async function releaseBookings(
@@ -30,42 +24,24 @@ export async function releaseBookings(
   { orgId }: Tenant,
   filter: SeatFilter,
   cause: CancelCause
-): Promise<ReleasedSeat[]> {
+): Promise<Facts['seatsReleased'][]> {
   const now = tx.clock.now();
-  const where = {
-    ...conditionOf(filter, now),
-    orgId,
-    status: 'booked' as const,
-  };
+  const where = { ...conditionOf(filter), orgId, status: 'booked' as const };
   const tripIds =
     'tripIds' in filter
       ? filter.tripIds
-      : (
-          await tx.db.find(BookingEntity, {
-            select: { id: true, tripId: true },
-            where,
-          })
-        ).map(({ tripId }) => tripId);
+      : (await tx.db.findBy(BookingEntity, where)).map(({ tripId }) => tripId);
   const trips = await lockTrips(tx, { orgId }, tripIds);
+  if ('riderIds' in filter)
+    where.tripId = Any(idsOf(trips.filter(trip => !isTripOver(trip, now))));
 
-  const { raw: released }: { raw: ReleasedSeat[] } = await tx.db
+  const { raw: released } = await tx.db
     .createQueryBuilder()
     .update(BookingEntity)
     .set({ status: 'cancelled', cancelledAt: now, cancelCause: cause })
     .where(where)
-    .returning(['id', 'riderId', 'tripId'])
+    .returning('id AS "bookingId", "riderId", "tripId", "cancelCause" AS cause')
     .execute();
-
-  if (released.length > 0) {
-    const userIds = new Set([
-      ...released.map(({ riderId }) => riderId),
-      ...trips.map(({ driverId }) => driverId),
-    ]);
-    tx.publish(
-      { userIds: [...userIds], adminsOf: orgId },
-      'trips:changed',
-      null
-    );
-  }
+  tx.record({ orgId }, 'seatsReleased', released);
   return released;
 }

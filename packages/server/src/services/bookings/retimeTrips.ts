@@ -1,54 +1,57 @@
 // Carries a changed departure or stop into open trips and their bookings.
 
-import type { TripChange } from '@shiftline/shared/contracts/notices';
-import { queryRows } from '../../db/sql';
-import type { Tenant, Tx } from '../context';
-import { differences, type BeforeAndAfter } from '../notifications/differences';
+import { idsOf } from '../../lib/collections';
+import type { Handler, Tenant, Tx } from '../context';
+import type { Facts } from '../facts';
+import { lockComingTrips } from '../network/comingWork';
+import { planSeats } from '../network/planSeats';
+import { differences } from '../notifications/differences';
 import { tripAudience } from '../notifications/tripEvents';
+import { updateTripTimes } from './bookings.sql';
+import { MOVED_BY_ADMIN, placeBookings, seatedOrThrow } from './placeBookings';
 
-/**
- * The trips have to be locked. Returns what changed for each booking that did,
- * by booking id.
- */
+/** The trips have to be locked. Returns the seats that changed. */
 export async function retimeTrips(
   tx: Tx,
-  tenant: Tenant,
+  { orgId }: Tenant,
   tripIds: readonly string[]
-): Promise<Map<string, TripChange[]>> {
-  const bookings = await queryRows<BeforeAndAfter & { id: string }>(
-    tx.db,
-    `WITH trip AS (
-       UPDATE trips SET revision = revision + 1,
-         "finishAt" = "departAt" + interval '1 min' * (
-           SELECT max("offsetMin") FROM stops
-           WHERE "routeId" = trips."routeId" AND "archivedAt" IS NULL)
-       WHERE "orgId" = $1 AND id = ANY($2) AND status IN ('scheduled', 'started')
-       RETURNING id, "departAt", (
-         SELECT id FROM stops
-         WHERE "routeId" = trips."routeId" AND "archivedAt" IS NULL
-         ORDER BY seq DESC LIMIT 1) AS "lastStopId"
-     )
-     UPDATE bookings b SET "stopName" = stop.name,
-       "meetingPoint" = stop."meetingPoint",
-       "pickupAt" = trip."departAt" + stop."offsetMin" * interval '1 min',
-       "destinationName" = destination.name,
-       "arriveAt" = trip."departAt" + destination."offsetMin" * interval '1 min'
-     FROM trip
-     JOIN bookings was ON was."tripId" = trip.id
-     JOIN stops stop ON stop.id = was."stopId"
-     JOIN stops destination
-       ON destination.id = coalesce(was."dropOffStopId", trip."lastStopId")
-     WHERE b.id = was.id AND b.status = 'booked'
-     RETURNING b.id, ARRAY[was."pickupAt", b."pickupAt"] AS "pickupAt",
-       ARRAY[was."stopName", b."stopName"] AS stop,
-       ARRAY[was."meetingPoint", b."meetingPoint"] AS "meetingPoint",
-       ARRAY[was."destinationName", b."destinationName"] AS "dropOff"`,
-    [tenant.orgId, tripIds]
+): Promise<Facts['seatsChanged'][]> {
+  const seats = await updateTripTimes(tx.db, { orgId, tripIds });
+  tx.record(
+    { orgId },
+    'tripsTouched',
+    tripIds.map(id => ({ id }))
   );
-  tx.publish(await tripAudience(tx, tenant, tripIds), 'trips:changed', null);
-  return new Map(
-    bookings
-      .map(({ id, ...values }) => [id, differences(values)] as const)
-      .filter(([, changes]) => changes.length > 0)
-  );
+  return seats.flatMap(({ bookingId, riderId, tripId, ...values }) => {
+    const changes = differences(values);
+    return changes.length > 0 ? { bookingId, riderId, tripId, changes } : [];
+  });
 }
+
+export const moveSeatsToNewStops: Handler<'stopsChanged'> = async (
+  tx,
+  tenant,
+  edits
+) => {
+  for (const { route, plan } of edits) {
+    const tripIds = idsOf(
+      await lockComingTrips(tx, tenant, { routeId: route.id })
+    );
+    const seats = await planSeats(tx, tenant, route, plan);
+    const moves = seats.flatMap(({ move }) => move ?? []);
+    const policy = { ...MOVED_BY_ADMIN, keepSource: true };
+    (await placeBookings(tx, tenant, moves, policy)).forEach(seatedOrThrow);
+    await retimeTrips(tx, tenant, tripIds);
+
+    // Phones read a route's stops along with the account.
+    tx.publish(
+      await tripAudience(tx, tenant, tripIds),
+      'account:changed',
+      null
+    );
+    const changed = seats.flatMap(({ seat, changes }) =>
+      changes ? { ...seat, bookingId: seat.id, changes } : []
+    );
+    tx.record(tenant, 'seatsChanged', changed);
+  }
+};

@@ -3,20 +3,19 @@
 import type { ImportRow } from '@shiftline/shared/contracts/admin/imports';
 import type { ImportJobEntity } from '../../db/entities/ImportJob';
 import { queryRows } from '../../db/sql';
-import type { Caller, Tx } from '../context';
 import { idsOf } from '../../lib/collections';
 import { lockTrips } from '../bookings/lockTrips';
-import { placeBookings, type Placement } from '../bookings/placeBookings';
+import {
+  BY_IMPORT,
+  placeBookings,
+  type Placement,
+} from '../bookings/placeBookings';
 import { seatRefusal } from '../bookings/seatRefusals';
-import { tellRiders } from '../notifications/tripNotices';
-import { addToGroup } from '../../lib/collections';
-import { batchesOf } from '../../lib/batches';
+import type { Caller, Tx } from '../context';
 import { inRounds, inStages } from './bookingOrder';
 import { readDirectory } from './directory';
 import { planShifts, type RowWish } from './planShifts';
 import { accepted, problem, rejected } from './verdict';
-
-const RIDERS_TOLD_AT_ONCE = 500;
 
 const sincePreview = (cause: string) =>
   problem('date', cause, 'This changed after the preview');
@@ -58,7 +57,7 @@ async function place(tx: Tx, caller: Caller, wishes: RowWish[]) {
   const placements = new Map<RowWish, Placement | undefined>();
   for (const planned of await inRounds(wishes)) {
     const round = await withoutLostSeats(tx, planned);
-    const placed = await placeBookings(tx, caller, round, { source: 'import' });
+    const placed = await placeBookings(tx, caller, round, BY_IMPORT);
     round.forEach((wish, index) => placements.set(wish, placed[index]));
   }
   return placements;
@@ -73,29 +72,13 @@ export async function bookShifts(
 ): Promise<ImportRow[]> {
   const directory = await readDirectory(tx, caller);
   const { rows, wishes } = await planShifts(tx, caller, directory, ready, job);
-  const untold = new Map<string, string[]>();
-
-  /** A rider's one notice waits for their `later` seats. */
-  async function book(stage: RowWish[], later: RowWish[]) {
+  const { first, last } = inStages(wishes);
+  for (const stage of [first, last]) {
     const placements = await place(tx, caller, stage);
     for (const wish of stage) {
-      const [row, placement] = [rows[wish.position], placements.get(wish)];
-      if (row) rows[wish.position] = resultOf(row, placement);
-      if (placement?.outcome === 'placed' || placement?.outcome === 'moved')
-        addToGroup(untold, wish.riderId, placement.bookingId);
+      const row = rows[wish.position];
+      if (row) rows[wish.position] = resultOf(row, placements.get(wish));
     }
-
-    const waiting = new Set(later.map(({ riderId }) => riderId));
-    const done = [...untold].filter(([riderId]) => !waiting.has(riderId));
-    for (const riders of batchesOf(done, RIDERS_TOLD_AT_ONCE)) {
-      const seats = riders.flatMap(([, bookingIds]) => bookingIds);
-      await tellRiders(tx, caller, seats, { kind: 'trip_assigned' });
-    }
-    for (const [riderId] of done) untold.delete(riderId);
   }
-
-  const { first, last } = inStages(wishes);
-  await book(first, last);
-  await book(last, []);
   return rows;
 }

@@ -1,10 +1,15 @@
 // Applies the rows that an import's preview showed as ready, in one transaction.
 
 import type { ImportRow } from '@shiftline/shared/contracts/admin/imports';
-import { countOf, formatNumber } from '@shiftline/shared/rules/counts';
+import { phrase } from '@shiftline/shared/words/phrase';
 import { ImportJobEntity } from '../../db/entities/ImportJob';
+import { batchesOf } from '../../lib/batches';
+import { conflict } from '../../lib/refusal';
 import { recordActivity } from '../activity/recordActivity';
 import { inTransaction, type Caller, type Context, type Tx } from '../context';
+import { lockSetup } from '../organisations/lockSetup';
+import { updateUsers } from '../people/updateUsers';
+import { createUsers } from '../people/writeUsers';
 import { bookShifts } from './bookShifts';
 import { readDirectory } from './directory';
 import { lockImport, requirePreview, withErrors } from './importJobs';
@@ -12,11 +17,6 @@ import { readAllRows, saveVerdicts } from './importRows';
 import { planPeople } from './planPeople';
 import { tally } from './tally';
 import { isReady } from './verdict';
-import { conflict } from '../../lib/refusal';
-import { lockSetup } from '../organisations/lockSetup';
-import { batchesOf } from '../../lib/batches';
-import { createUsers } from '../people/writeUsers';
-import { updateUsers } from '../people/updateUsers';
 
 const PEOPLE_AT_ONCE = 500;
 
@@ -42,21 +42,12 @@ async function savePeople(tx: Tx, caller: Caller, ready: readonly ImportRow[]) {
   return rows;
 }
 
-function summaryOf({ kind, fileName, counts }: ImportJobEntity): string {
-  const added =
-    kind === 'shifts'
-      ? countOf(counts.new, 'new booking')
-      : countOf(counts.new, 'new person', 'new people');
-  return `Imported ${fileName}: ${added}, ${formatNumber(counts.changed)} changed, ${countOf(counts.error, 'row')} skipped`;
-}
-
 async function apply(tx: Tx, caller: Caller, job: ImportJobEntity) {
   requirePreview(job);
   if (job.status === 'uploaded')
-    throw conflict(
-      'date_order_needed',
-      `Say whether the day or the month comes first in dates such as ${job.dateQuestion?.example}: check or upload the sheet again with a dateOrder of day_first or month_first`
-    );
+    throw conflict('date_order_needed', {
+      example: job.dateQuestion?.example ?? '',
+    });
 
   const rows = await readAllRows(tx, job);
   const ready = rows.filter(isReady);
@@ -79,10 +70,11 @@ async function apply(tx: Tx, caller: Caller, job: ImportJobEntity) {
     failedSincePreview: results.filter(({ problem }) => problem).length,
   };
   await tx.db.update(ImportJobEntity, job.id, applied);
-  await recordActivity(tx, caller, {
-    subject: 'import',
-    subjectId: job.id,
-    summary: summaryOf(applied),
+  await recordActivity(tx, caller, 'import.applied', job.id, {
+    file: job.fileName,
+    added: phrase(`imports.added.${job.kind}`, { count: applied.counts.new }),
+    changed: applied.counts.changed,
+    skipped: phrase('imports.rows', { count: applied.counts.error }),
   });
   return applied;
 }

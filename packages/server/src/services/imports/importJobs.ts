@@ -59,7 +59,7 @@ export async function readImport(
     .addSelect('json_array_length(job.choices)', 'ridersWithChoice')
     .andWhere({ id })
     .getRawOne<Sendable<ImportJob>>();
-  return found(job, 'Import');
+  return found(job, 'import');
 }
 
 /** The answer to an upload, a check or a confirmation. */
@@ -73,7 +73,7 @@ export const findImport = async (
   { db }: Context,
   { orgId }: Caller,
   id: string
-) => found(await db.findOneBy(ImportJobEntity, { id, orgId }), 'Import');
+) => found(await db.findOneBy(ImportJobEntity, { id, orgId }), 'import');
 
 /** Whoever changes an import or its rows holds this lock. */
 export const lockImport = async ({ db }: Tx, { orgId }: Caller, id: string) =>
@@ -82,15 +82,14 @@ export const lockImport = async ({ db }: Tx, { orgId }: Caller, id: string) =>
       where: { id, orgId },
       lock: { mode: 'pessimistic_write' },
     }),
-    'Import'
+    'import'
   );
 
-const alreadyApplied = () =>
-  conflict('already_applied', 'This import has already been applied');
+const alreadyApplied = () => conflict('already_applied');
 
 export function requirePreview({ status, failure }: ImportJobEntity): void {
   if (status === 'applied') throw alreadyApplied();
-  if (failure) throw conflict('import_failed', failure);
+  if (failure) throw conflict('import_failed', { failure });
 }
 
 const deleteWhere = ({ db }: Context, condition: string, value: unknown) =>

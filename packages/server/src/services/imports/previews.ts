@@ -79,7 +79,7 @@ export async function previewUpload(
   const blank = newJob(ctx, caller, wanted.kind, upload.name);
   const terms = { ...wanted, uploadedAt: blank.uploadedAt };
   const reading = readApart(upload, terms).catch(async (error: unknown) => {
-    if (error instanceof Refusal && error.body.code !== WHICH_SHEET)
+    if (error instanceof Refusal && error.parts.code !== WHICH_SHEET)
       await ctx.db.insert(ImportJobEntity, {
         ...blank,
         status: 'failed',
@@ -141,6 +141,6 @@ export const pickShift = (
   checkAgain(ctx, caller, id, ({ choices }) => {
     const listed = new Set(choices.map(choice => choice.id));
     if (!riderIds.every(riderId => listed.has(riderId)))
-      throw notFound('Rider');
+      throw notFound('rider');
     return { choices: withPick(choices, riderIds, times) };
   });

@@ -8,15 +8,14 @@ import {
   localTime,
   spanOfDates,
 } from '@shiftline/shared/rules/time';
-import { isOverdue, startOpensAt } from '@shiftline/shared/rules/trips';
+import { isTripOver, startOpensAt } from '@shiftline/shared/rules/trips';
 import type { BookingEntity } from '../../db/entities/Booking';
 import type { TripEntity } from '../../db/entities/Trip';
 import { queryRows } from '../../db/sql';
+import { batchesOf, eachInTurns } from '../../lib/batches';
+import { addToGroup, byId, memoize } from '../../lib/collections';
 import type { Caller, Context } from '../context';
 import { readOrganisation } from '../organisations/readOrganisation';
-import { byId } from '../../lib/collections';
-import { addToGroup, memoize } from '../../lib/collections';
-import { batchesOf, eachInTurns } from '../../lib/batches';
 import type { Journey } from './shiftCells';
 
 type TripRow = Pick<
@@ -105,9 +104,7 @@ export async function readDepartures(
   return trips.map(trip => ({
     ...trip,
     ...local(trip.departAt.getTime()),
-    isOver:
-      trip.status === 'completed' ||
-      (trip.status === 'scheduled' && isOverdue(trip.finishAt, now)),
+    isOver: isTripOver(trip, now),
     hasLeft: trip.status !== 'scheduled' || trip.departAt <= now,
     isDue: startOpensAt(trip.departAt) <= addMinutes(now, LONGEST_CONFIRM_MIN),
   }));

@@ -1,5 +1,6 @@
 // Routes as admins see them, with who relies on each.
 
+import { createHash } from 'node:crypto';
 import type {
   AdminRoute,
   adminRoutesApi,
@@ -7,19 +8,20 @@ import type {
 } from '@shiftline/shared/contracts/admin/routes';
 import type { QueryOf } from '@shiftline/shared/contracts/endpoint';
 import type { Route } from '@shiftline/shared/contracts/routes';
-import { createHash } from 'node:crypto';
+import { In } from 'typeorm';
 import { RouteEntity } from '../../db/entities/Route';
+import { UserEntity } from '../../db/entities/User';
+import { whereArchived } from '../../db/filters';
 import { readPage } from '../../db/paging';
-import { queryRows } from '../../db/sql';
-import { found, conflict } from '../../lib/refusal';
+import { conflict, found } from '../../lib/refusal';
 import type { Caller, Context } from '../context';
-import { onShelf } from './archive';
-import { readComingSeats } from './comingSeats';
 import { TRIP_IS_COMING } from './comingWork';
+import { readComingSeats } from './planSeats';
 import { readRoute } from './readRoutes';
+import { servedStops } from './stops.sql';
 
-const ofStops = (aggregate: string) => `(SELECT ${aggregate} FROM stops
-  WHERE "routeId" = route.id AND "archivedAt" IS NULL)`;
+const ofStops = (aggregate: string) =>
+  `(SELECT ${aggregate} FROM ${servedStops('route.id')})`;
 
 const selectSummaries = ({ db, clock }: Context, { orgId }: Caller) =>
   db
@@ -52,7 +54,7 @@ export function listRoutes(
   query: QueryOf<typeof adminRoutesApi.list>
 ) {
   const { status, direction } = query;
-  const routes = selectSummaries(ctx, caller).andWhere(onShelf(status));
+  const routes = selectSummaries(ctx, caller).andWhere(whereArchived(status));
   if (direction) routes.andWhere({ direction });
   return readPage<RouteSummary, typeof query.sort>(routes, query, {
     search: [
@@ -79,12 +81,12 @@ export async function readAdminRoute(
     .andWhere({ id })
     .getRawOne<RouteSummary>();
   const seats = await readComingSeats(ctx, caller, route);
-  const homes = await queryRows<{ stopId: string; count: number }>(
-    ctx.db,
-    `SELECT "homeStopId" AS "stopId", count(*) FROM users
-     WHERE active AND "routeId" IN ($1, $2) GROUP BY 1`,
-    [route.id, route.pairedRouteId]
-  );
+  const homes = await ctx.db
+    .createQueryBuilder(UserEntity, 'rider')
+    .select('"homeStopId" AS "stopId", count(*)')
+    .where({ active: true, routeId: In([route.id, route.pairedRouteId]) })
+    .groupBy('"homeStopId"')
+    .getRawMany<{ stopId: string; count: number }>();
   const stopUse = route.stops.map(({ id: stopId }) => ({
     stopId,
     seats: seats.filter(({ pickup, destination }) =>
@@ -93,7 +95,7 @@ export async function readAdminRoute(
     homes: homes.find(home => home.stopId === stopId)?.count ?? 0,
   }));
   const stopsVersion = stopsVersionOf(route);
-  return { ...route, ...found(summary, 'Route'), stopsVersion, stopUse };
+  return { ...route, ...found(summary, 'route'), stopsVersion, stopUse };
 }
 
 export const stopsVersionOf = ({ stops }: Route): string =>
@@ -101,8 +103,5 @@ export const stopsVersionOf = ({ stops }: Route): string =>
 
 export function refuseStaleStops(route: Route, versionRead?: string): void {
   if (versionRead !== undefined && versionRead !== stopsVersionOf(route))
-    throw conflict(
-      'stops_changed',
-      'These stops have changed since you opened the route'
-    );
+    throw conflict('stops_changed');
 }

@@ -1,73 +1,110 @@
-// The trips and timetables that still rely on a route, vehicle or driver.
+// The trips and timetables that rely on a route, vehicle or driver, and so
+// decide whether it can be removed.
 
-import { countOf } from '@shiftline/shared/rules/counts';
-import { OVERDUE_AFTER_MIN } from '@shiftline/shared/rules/trips';
-import { IsNull, MoreThanOrEqual, Or } from 'typeorm';
+import type { Removal } from '@shiftline/shared/contracts/admin/archive';
+import { isTripOverSql } from '@shiftline/shared/rules/trips';
+import { joined, phrase, type KeyUnder } from '@shiftline/shared/words/phrase';
+import { Any, IsNull, MoreThanOrEqual, Or } from 'typeorm';
+import { RouteEntity } from '../../db/entities/Route';
 import { TimetableEntity } from '../../db/entities/Timetable';
 import { TripEntity } from '../../db/entities/Trip';
-import type { Caller, Context, Tx } from '../context';
-import { readLocalDate } from '../organisations/readOrganisation';
+import { VehicleEntity } from '../../db/entities/Vehicle';
+import { idsOf } from '../../lib/collections';
 import { conflict } from '../../lib/refusal';
+import { recordActivity } from '../activity/recordActivity';
+import type { Caller, Context, Tenant, Tx } from '../context';
+import { readLocalDate } from '../organisations/readOrganisation';
 
 type Reliance =
   { routeId: string } | { vehicleId: string } | { driverId: string };
 
-/**
- * True of a row named `trip` that isn't over at `:now`. The bound on the
- * departure lets an index skip the history.
- */
-export const TRIP_IS_COMING = `trip.status IN ('scheduled', 'started')
-  AND trip."departAt" > CAST(:now AS timestamptz) - interval '1 day'
-  AND trip."finishAt" > CAST(:now AS timestamptz) - interval '${OVERDUE_AFTER_MIN} min'`;
+/** Of a row named `trip`, at the parameter `:now`. */
+export const TRIP_IS_COMING = `NOT ${isTripOverSql('trip', ':now')}`;
 
-export const selectComingTrips = ({ db, clock }: Context, { orgId }: Caller) =>
+export const selectComingTrips = ({ db, clock }: Context, { orgId }: Tenant) =>
   db
     .createQueryBuilder(TripEntity, 'trip')
     .where({ orgId })
     .andWhere(TRIP_IS_COMING, { now: clock.now() });
 
-export const lockComingTrips = (tx: Tx, caller: Caller, reliance: Reliance) =>
-  selectComingTrips(tx, caller)
+export const lockComingTrips = (tx: Tx, tenant: Tenant, reliance: Reliance) =>
+  selectComingTrips(tx, tenant)
     .andWhere(reliance)
     .orderBy('trip.id')
     .setLock('for_no_key_update')
     .getMany();
 
+/** Trips that are over keep the names and seats that they had. */
+export async function copyToTrips(
+  tx: Tx,
+  tenant: Tenant,
+  comingTrips: TripEntity[],
+  copied: Partial<Pick<TripEntity, 'routeName' | 'plate' | 'capacity'>>
+) {
+  await tx.db.update(TripEntity, { id: Any(idsOf(comingTrips)) }, copied);
+  tx.record(tenant, 'tripsTouched', comingTrips);
+}
+
 export async function countRunningTimetables(
   ctx: Context,
-  caller: Caller,
+  tenant: Tenant,
   reliance: Reliance
 ): Promise<number> {
-  const today = await readLocalDate(ctx, caller);
+  const today = await readLocalDate(ctx, tenant);
   return ctx.db.countBy(TimetableEntity, {
     ...reliance,
-    orgId: caller.orgId,
+    orgId: tenant.orgId,
     untilDate: Or(IsNull(), MoreThanOrEqual(today)),
   });
 }
 
 export async function refuseIfReliedOn(
   tx: Tx,
-  caller: Caller,
+  tenant: Tenant,
   reliance: Reliance,
-  { name, remedy }: { name: string; remedy: string }
+  { subject, name }: { subject: KeyUnder<'refusals.in_use'>; name: string }
 ): Promise<void> {
-  const counts = {
-    'coming trip': await selectComingTrips(tx, caller)
-      .andWhere(reliance)
-      .getCount(),
-    timetable: await countRunningTimetables(tx, caller, reliance),
-  };
-  const work = Object.entries(counts)
-    .filter(([, count]) => count > 0)
-    .map(([noun, count]) => countOf(count, noun));
+  const trips = selectComingTrips(tx, tenant).andWhere(reliance);
+  const counts = [
+    ['common.comingTrips', await trips.getCount()],
+    ['common.timetables', await countRunningTimetables(tx, tenant, reliance)],
+  ] as const;
+  const work = counts.flatMap(([key, count]) =>
+    count > 0 ? phrase(key, { count }) : []
+  );
   if (work.length > 0)
-    throw conflict(
-      'in_use',
-      `${name} still has ${work.join(' and ')}. ${remedy}`
-    );
+    throw conflict(`in_use.${subject}`, { name, work: joined(work, 'and') });
 }
 
-export const hasBeenUsed = async ({ db }: Tx, reliance: Reliance) =>
-  (await db.existsBy(TripEntity, reliance)) ||
-  db.existsBy(TimetableEntity, reliance);
+export const hasBeenUsed = async ({ db }: Tx, where: Reliance) =>
+  (await db.existsBy(TripEntity, where)) ||
+  db.exists(TimetableEntity, { where, withDeleted: true });
+
+export const archiveOrDelete = (
+  { db, clock }: Tx,
+  entity: typeof RouteEntity | typeof VehicleEntity,
+  id: string,
+  used: boolean
+) =>
+  used
+    ? db.update(entity, id, { archivedAt: clock.now() })
+    : db.delete(entity, id);
+
+interface Removable {
+  subject: 'route' | 'vehicle';
+  id: string;
+  name: string;
+  used: boolean;
+}
+
+export async function recordRemoval(
+  tx: Tx,
+  caller: Caller,
+  { subject, id, name, used }: Removable
+): Promise<Removal> {
+  const outcome = used ? 'archived' : 'deleted';
+  await recordActivity(tx, caller, `${subject}.${outcome}`, used ? id : null, {
+    name,
+  });
+  return { outcome };
+}

@@ -8,24 +8,26 @@ import { Any } from 'typeorm';
 import { ExtraRequestEntity } from '../../db/entities/ExtraRequest';
 import { RouteEntity } from '../../db/entities/Route';
 import { StopEntity } from '../../db/entities/Stop';
-import { UserEntity } from '../../db/entities/User';
-import type { Caller, Context, Tx } from '../context';
 import { idsOf } from '../../lib/collections';
 import { conflict } from '../../lib/refusal';
+import { recordActivity } from '../activity/recordActivity';
+import type { Caller, Context, Handler, Tx } from '../context';
+import { changeSetup } from '../organisations/lockSetup';
 import { readAdminRoute } from './adminRoutes';
+import {
+  archiveOrDelete,
+  hasBeenUsed,
+  recordRemoval,
+  refuseIfReliedOn,
+} from './comingWork';
 import { planStops, reverseStops } from './planStops';
 import {
   lockRoute,
   pairRoutes,
-  recordRouteChange,
+  recordRoutesChanged,
   refuseTakenName,
   writeStops,
 } from './writeRoutes';
-import { archiveOrDelete } from './archive';
-import { hasBeenUsed, refuseIfReliedOn } from './comingWork';
-import { changeSetup } from '../organisations/lockSetup';
-import { resettleRiders } from '../people/followRoutes';
-import { updateUsers } from '../people/updateUsers';
 
 async function insertRoute(tx: Tx, caller: Caller, input: RouteInput) {
   const { name, direction, pairedRouteId } = input;
@@ -37,14 +39,12 @@ async function insertRoute(tx: Tx, caller: Caller, input: RouteInput) {
   await writeStops(tx, caller, planStops({ ...route, stops: [] }, stops));
   if (pairedRouteId) {
     await pairRoutes(tx, caller, route, pairedRouteId);
-    await resettleRiders(tx, caller, [pairedRouteId]);
+    recordRoutesChanged(tx, caller, [pairedRouteId]);
   }
-  return recordRouteChange(
-    tx,
-    caller,
-    route.id,
-    `Added route ${nameRoute(route)}`
-  );
+  await recordActivity(tx, caller, 'route.added', route.id, {
+    name: nameRoute(route),
+  });
+  return readAdminRoute(tx, caller, route.id);
 }
 
 export const addRoute = (ctx: Context, caller: Caller, input: RouteInput) =>
@@ -54,10 +54,7 @@ export const addReturnRoute = (ctx: Context, caller: Caller, id: string) =>
   changeSetup(ctx, caller, async tx => {
     const route = await lockRoute(tx, caller, id);
     if (route.pairedRouteId)
-      throw conflict(
-        'already_paired',
-        `${nameRoute(route)} already has a return route`
-      );
+      throw conflict('already_paired', { route: nameRoute(route) });
     return insertRoute(tx, caller, {
       name: route.name,
       direction: oppositeOf(route.direction),
@@ -71,30 +68,31 @@ async function isNamedInRequests({ db }: Tx, routeId: string) {
   return db.existsBy(ExtraRequestEntity, { stopId: Any(idsOf(stops)) });
 }
 
-/** Its riders keep the other route of the pair, if there is one. */
 export const removeRoute = (ctx: Context, caller: Caller, id: string) =>
   changeSetup(ctx, caller, async tx => {
     const route = await lockRoute(tx, caller, id);
     const name = nameRoute(route);
     const reliance = { routeId: id };
-    await refuseIfReliedOn(tx, caller, reliance, {
-      name,
-      remedy: 'End its timetables and cancel its trips first.',
-    });
+    await refuseIfReliedOn(tx, caller, reliance, { subject: 'route', name });
 
     await pairRoutes(tx, caller, route, null);
-    const riders = await tx.db.findBy(UserEntity, reliance);
-    await updateUsers(
-      tx,
-      caller,
-      riders.map(rider => ({ id: rider.id, routeId: route.pairedRouteId }))
-    );
-    await resettleRiders(tx, caller, [route.pairedRouteId]);
+    recordRoutesChanged(tx, caller, [route.pairedRouteId]);
 
     const used =
       (await hasBeenUsed(tx, reliance)) || (await isNamedInRequests(tx, id));
-    return archiveOrDelete(tx, caller, { subject: 'route', id, name, used });
+    tx.record(caller, 'routesRemoved', [{ route, used }]);
+    return recordRemoval(tx, caller, { subject: 'route', id, name, used });
   });
+
+/** Runs after their riders have been moved off them. */
+export const archiveOrDeleteRoutes: Handler<'routesRemoved'> = async (
+  tx,
+  _tenant,
+  removed
+) => {
+  for (const { route, used } of removed)
+    await archiveOrDelete(tx, RouteEntity, route.id, used);
+};
 
 export const restoreRoute = (ctx: Context, caller: Caller, id: string) =>
   changeSetup(ctx, caller, async tx => {
@@ -102,10 +100,8 @@ export const restoreRoute = (ctx: Context, caller: Caller, id: string) =>
     if (!route.archived) return readAdminRoute(tx, caller, id);
     await refuseTakenName(tx, caller, route);
     await tx.db.update(RouteEntity, id, { archivedAt: null });
-    return recordRouteChange(
-      tx,
-      caller,
-      id,
-      `Restored route ${nameRoute(route)}`
-    );
+    await recordActivity(tx, caller, 'route.restored', id, {
+      name: nameRoute(route),
+    });
+    return readAdminRoute(tx, caller, id);
   });

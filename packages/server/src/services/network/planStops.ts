@@ -3,7 +3,8 @@
 import { randomUUID } from 'node:crypto';
 import type { StopInput } from '@shiftline/shared/contracts/admin/routes';
 import type { Route, Stop } from '@shiftline/shared/contracts/routes';
-import { found, invalid } from '../../lib/refusal';
+import { twinOf } from '@shiftline/shared/rules/stops';
+import { badRequest, found } from '../../lib/refusal';
 
 type RouteStops = Pick<Route, 'id' | 'direction' | 'stops'>;
 
@@ -23,7 +24,7 @@ function knownStop(
   if (input.id)
     return found(
       stops.find(({ id }) => id === input.id),
-      'Stop'
+      'stop'
     );
   return stops.find(
     ({ id, name }) =>
@@ -42,13 +43,10 @@ export function planStops(
   function succeed(oldId: string, stop: Stop) {
     const { name } = found(
       route.stops.find(({ id }) => id === oldId),
-      'Stop'
+      'stop'
     );
     if (successors.has(oldId))
-      throw invalid(
-        `${name} can either stay or be replaced by one stop`,
-        'stops'
-      );
+      throw badRequest('invalid.stopReplacedTwice', { name }).at('stops');
     successors.set(oldId, stop);
   }
 
@@ -81,6 +79,10 @@ export function planStops(
   const removed = route.stops.filter(({ id }) => successors.get(id)?.id !== id);
   return { stops, removed, successors };
 }
+
+/** Of the candidates, a removed stop's replacement, else the nearest to it. */
+export const stopInPlaceOf = (old: Stop, plan: StopPlan, candidates: Stop[]) =>
+  twinOf(plan.successors.get(old.id) ?? old, candidates);
 
 /**
  * The same stops and gaps the other way round. Meeting points are left out:

@@ -2,54 +2,35 @@
 
 import type { Route, Stop } from '@shiftline/shared/contracts/routes';
 import { encodeLine } from '@shiftline/shared/rules/geo';
-import { prepared } from '../../db/sql';
-import type { Caller, Context, Tenant } from '../context';
 import { found } from '../../lib/refusal';
+import type { Caller, Context, Tenant } from '../context';
+import {
+  selectOwnRoutes,
+  selectRoutePairs,
+  selectRoutesById,
+  selectRoutesInUse,
+} from './routes.sql';
 
 type Reader = Pick<Context, 'db'>;
 
-type RouteRow = Omit<Route, 'polyline'> & { learnedLine: string | null };
-
-function routesWhere(name: string, condition: string) {
-  const select = prepared<RouteRow>(
-    name,
-    `SELECT id, "orgId", name, direction, "pairedRouteId", "learnedLine", (
-       SELECT coalesce(json_agg(stop ORDER BY seq), '[]') FROM (
-         SELECT id, "routeId", seq, name, lat, lng, "offsetMin",
-           "meetingPoint", "atWorkplace"
-         FROM stops WHERE "routeId" = r.id AND "archivedAt" IS NULL) stop
-     ) AS stops
-     FROM routes r WHERE "orgId" = $1 AND ${condition} ORDER BY direction, name`
-  );
-  return async ({ db }: Reader, values: unknown[]): Promise<Route[]> =>
-    (await select(db, values)).map(({ learnedLine, ...route }) => ({
-      ...route,
-      polyline: learnedLine ?? encodeLine(route.stops),
-    }));
-}
-
-/** Selects the ids of user `$2`'s route and its pair. */
-export const OWN_ROUTE_IDS = `
-  SELECT unnest(ARRAY[own.id, own."pairedRouteId"])
-  FROM users u JOIN routes own ON own.id = u."routeId" WHERE u.id = $2`;
-
-const byIds = routesWhere('routes-by-id', 'id = ANY($2)');
-const inUse = routesWhere('routes-in-use', '"archivedAt" IS NULL');
-const pairsInUse = routesWhere(
-  'route-pairs',
-  '"archivedAt" IS NULL AND (id = ANY($2) OR "pairedRouteId" = ANY($2))'
-);
-const ofUser = routesWhere(
-  'routes-of-user',
-  `id = ANY(ARRAY(${OWN_ROUTE_IDS}))`
-);
+/** Straight lines, until finished trips have shown the road. */
+const withLines = async (rows: ReturnType<typeof selectRoutesById>) =>
+  (await rows).map(route => ({
+    ...route,
+    polyline: route.polyline ?? encodeLine(route.stops),
+  }));
 
 /** The given routes, archived or not, or else all that are in use. */
 export const readRoutes = (
   ctx: Reader,
   { orgId }: Tenant,
   ids?: readonly string[]
-): Promise<Route[]> => (ids ? byIds(ctx, [orgId, ids]) : inUse(ctx, [orgId]));
+): Promise<Route[]> =>
+  withLines(
+    ids
+      ? selectRoutesById(ctx.db, { orgId, ids })
+      : selectRoutesInUse(ctx.db, { orgId })
+  );
 
 export async function readRoute(
   ctx: Reader,
@@ -57,7 +38,7 @@ export async function readRoute(
   id: string
 ): Promise<Route> {
   const [route] = await readRoutes(ctx, tenant, [id]);
-  return found(route, 'Route');
+  return found(route, 'route');
 }
 
 /** Of the given routes and their pairs, those in use. */
@@ -65,13 +46,13 @@ export const readRoutePairs = (
   ctx: Reader,
   { orgId }: Tenant,
   ids: readonly string[]
-): Promise<Route[]> => pairsInUse(ctx, [orgId, ids]);
+): Promise<Route[]> => withLines(selectRoutePairs(ctx.db, { orgId, ids }));
 
 /** A user's route and its pair, the one to work first. */
 export const readOwnRoutes = (
   ctx: Reader,
   user: Pick<Caller, 'id' | 'orgId'>
-): Promise<Route[]> => ofUser(ctx, [user.orgId, user.id]);
+): Promise<Route[]> => withLines(selectOwnRoutes(ctx.db, user));
 
 export const findStop = (
   routes: readonly Route[],

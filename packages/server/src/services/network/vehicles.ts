@@ -1,27 +1,29 @@
-// Adds, changes and retires vehicles.
+// Lists, adds, changes and retires vehicles.
 
+import { isDeepStrictEqual } from 'node:util';
 import type {
-  VehicleInput,
   Vehicle,
+  VehicleInput,
   vehiclesApi,
 } from '@shiftline/shared/contracts/admin/vehicles';
 import type { QueryOf } from '@shiftline/shared/contracts/endpoint';
-import { countOf } from '@shiftline/shared/rules/counts';
-import { Any, IsNull } from 'typeorm';
-import { TripEntity } from '../../db/entities/Trip';
+import { phrase } from '@shiftline/shared/words/phrase';
+import { IsNull } from 'typeorm';
 import { VehicleEntity } from '../../db/entities/Vehicle';
+import { whereArchived } from '../../db/filters';
 import { readPage } from '../../db/paging';
 import { idsOf } from '../../lib/collections';
-import { alreadyTaken, conflict, found } from '../../lib/refusal';
+import { conflict, found } from '../../lib/refusal';
 import { nameTrips } from '../activity/names';
 import { recordActivity } from '../activity/recordActivity';
 import type { Caller, Context, Tx } from '../context';
-import { tripAudience } from '../notifications/tripEvents';
 import { changeSetup } from '../organisations/lockSetup';
-import { archiveOrDelete, onShelf } from './archive';
 import {
+  archiveOrDelete,
+  copyToTrips,
   hasBeenUsed,
   lockComingTrips,
+  recordRemoval,
   refuseIfReliedOn,
   TRIP_IS_COMING,
 } from './comingWork';
@@ -29,7 +31,10 @@ import {
 const plateKey = (plate: string) => plate.replace(/\s/g, '').toLowerCase();
 
 const nameVehicle = ({ plate, capacity }: VehicleInput) =>
-  `${plate} (${countOf(capacity, 'seat')})`;
+  phrase('common.vehicle', {
+    plate,
+    seats: phrase('common.seats', { count: capacity }),
+  });
 
 /** Also keeps out a trip that is being given this vehicle. */
 const lockVehicle = async (tx: Tx, { orgId }: Caller, id: string) =>
@@ -38,7 +43,7 @@ const lockVehicle = async (tx: Tx, { orgId }: Caller, id: string) =>
       where: { id, orgId },
       lock: { mode: 'for_no_key_update' },
     }),
-    'Vehicle'
+    'vehicle'
   );
 
 async function refuseTakenPlate(
@@ -55,40 +60,24 @@ async function refuseTakenPlate(
       other => other.id !== id && plateKey(other.plate) === plateKey(plate)
     )
   )
-    throw alreadyTaken('plate', `Another vehicle has the plate ${plate}`);
+    throw conflict('plate_taken', { plate }).at('plate');
 }
 
-async function recordVehicleChange(
+async function updateComingTrips(
   tx: Tx,
   caller: Caller,
-  id: string,
-  summary: string
-) {
-  await recordActivity(tx, caller, {
-    subject: 'vehicle',
-    subjectId: id,
-    summary,
-  });
-  return readVehicle(tx, caller, id);
-}
-
-async function resizeComingTrips(
-  tx: Tx,
-  caller: Caller,
-  { id, capacity }: VehicleEntity
+  { id, plate, capacity }: VehicleEntity
 ) {
   const trips = await lockComingTrips(tx, caller, { vehicleId: id });
   const overfull = trips.filter(({ seatsTaken }) => seatsTaken > capacity);
   if (overfull.length > 0) {
     const names = await nameTrips(tx, caller, idsOf(overfull));
-    throw conflict(
-      'too_few_seats',
-      `${countOf(capacity, 'seat')} won’t hold the riders booked on ${names}. Move or release some first.`
-    );
+    throw conflict('too_few_seats.resized', {
+      seats: phrase('common.seats', { count: capacity }),
+      trips: names,
+    });
   }
-  const tripIds = idsOf(trips);
-  await tx.db.update(TripEntity, { id: Any(tripIds) }, { capacity });
-  tx.publish(await tripAudience(tx, caller, tripIds), 'trips:changed', null);
+  await copyToTrips(tx, caller, trips, { plate, capacity });
 }
 
 export const addVehicle = (ctx: Context, caller: Caller, input: VehicleInput) =>
@@ -98,12 +87,10 @@ export const addVehicle = (ctx: Context, caller: Caller, input: VehicleInput) =>
       ...input,
       orgId: caller.orgId,
     });
-    return recordVehicleChange(
-      tx,
-      caller,
-      id,
-      `Added vehicle ${nameVehicle(input)}`
-    );
+    await recordActivity(tx, caller, 'vehicle.added', id, {
+      name: nameVehicle(input),
+    });
+    return readVehicle(tx, caller, id);
   });
 
 export const editVehicle = (
@@ -115,30 +102,24 @@ export const editVehicle = (
   changeSetup(ctx, caller, async tx => {
     const before = await lockVehicle(tx, caller, id);
     const after = { ...before, ...change };
-    const [from, to] = [before, after].map(nameVehicle);
-    if (from === to) return readVehicle(tx, caller, id);
+    const [from, to] = [nameVehicle(before), nameVehicle(after)];
+    if (isDeepStrictEqual(from, to)) return readVehicle(tx, caller, id);
 
     await refuseTakenPlate(tx, caller, after);
     await tx.db.update(VehicleEntity, id, change);
-    await resizeComingTrips(tx, caller, after);
-    return recordVehicleChange(
-      tx,
-      caller,
-      id,
-      `Changed vehicle ${from} to ${to}`
-    );
+    await updateComingTrips(tx, caller, after);
+    await recordActivity(tx, caller, 'vehicle.changed', id, { from, to });
+    return readVehicle(tx, caller, id);
   });
 
 export const removeVehicle = (ctx: Context, caller: Caller, id: string) =>
   changeSetup(ctx, caller, async tx => {
     const { plate: name } = await lockVehicle(tx, caller, id);
     const reliance = { vehicleId: id };
-    await refuseIfReliedOn(tx, caller, reliance, {
-      name,
-      remedy: 'Put another vehicle in its place first.',
-    });
+    await refuseIfReliedOn(tx, caller, reliance, { subject: 'vehicle', name });
     const used = await hasBeenUsed(tx, reliance);
-    return archiveOrDelete(tx, caller, { subject: 'vehicle', id, name, used });
+    await archiveOrDelete(tx, VehicleEntity, id, used);
+    return recordRemoval(tx, caller, { subject: 'vehicle', id, name, used });
   });
 
 export const restoreVehicle = (ctx: Context, caller: Caller, id: string) =>
@@ -147,12 +128,10 @@ export const restoreVehicle = (ctx: Context, caller: Caller, id: string) =>
     if (!vehicle.archivedAt) return readVehicle(tx, caller, id);
     await refuseTakenPlate(tx, caller, vehicle);
     await tx.db.update(VehicleEntity, id, { archivedAt: null });
-    return recordVehicleChange(
-      tx,
-      caller,
-      id,
-      `Restored vehicle ${vehicle.plate}`
-    );
+    await recordActivity(tx, caller, 'vehicle.restored', id, {
+      name: vehicle.plate,
+    });
+    return readVehicle(tx, caller, id);
   });
 
 const ITS_TRIPS = `FROM trips trip
@@ -174,7 +153,7 @@ export const listVehicles = (
   query: QueryOf<typeof vehiclesApi.list>
 ) =>
   readPage<Vehicle, typeof query.sort>(
-    selectVehicles(ctx, caller).andWhere(onShelf(query.status)),
+    selectVehicles(ctx, caller).andWhere(whereArchived(query.status)),
     query,
     {
       search: ['plate', `replace(plate, ' ', '')`],
@@ -189,5 +168,5 @@ export const listVehicles = (
 export const readVehicle = async (ctx: Context, caller: Caller, id: string) =>
   found(
     await selectVehicles(ctx, caller).andWhere({ id }).getRawOne<Vehicle>(),
-    'Vehicle'
+    'vehicle'
   );

@@ -6,11 +6,9 @@ import { nameRoute } from '@shiftline/shared/rules/names';
 import { Any, IsNull } from 'typeorm';
 import { RouteEntity } from '../../db/entities/Route';
 import { StopEntity } from '../../db/entities/Stop';
-import { recordActivity } from '../activity/recordActivity';
-import type { Caller, Tx } from '../context';
 import { idsOf } from '../../lib/collections';
-import { alreadyTaken, found, invalid } from '../../lib/refusal';
-import { readAdminRoute } from './adminRoutes';
+import { badRequest, conflict, found } from '../../lib/refusal';
+import type { Caller, Tenant, Tx } from '../context';
 import type { StopPlan } from './planStops';
 import { readRoute } from './readRoutes';
 
@@ -22,7 +20,7 @@ export async function lockRoute(tx: Tx, caller: Caller, id: string) {
     where: { id, orgId: caller.orgId },
     lock: { mode: 'for_no_key_update' },
   });
-  const archived = found(row, 'Route').archivedAt !== null;
+  const archived = found(row, 'route').archivedAt !== null;
   return { ...(await readRoute(tx, caller, id)), archived };
 }
 
@@ -38,7 +36,7 @@ export async function refuseTakenName(tx: Tx, { orgId }: Caller, route: Named) {
       ({ id, name }) => id !== route.id && name.toLowerCase() === wanted
     )
   )
-    throw alreadyTaken('name', `You already have a ${nameRoute(route)}`);
+    throw conflict('name_taken', { route: nameRoute(route) }).at('name');
 }
 
 /** Null leaves the route, and its former pair, on their own. */
@@ -55,12 +53,11 @@ export async function pairRoutes(
   );
   if (pairedRouteId) {
     const where = { id: pairedRouteId, orgId, archivedAt: IsNull() };
-    const other = found(await tx.db.findOneBy(RouteEntity, where), 'Route');
+    const other = found(await tx.db.findOneBy(RouteEntity, where), 'route');
     if (other.direction === route.direction)
-      throw invalid('Choose a route that runs the other way', 'pairedRouteId');
+      throw badRequest('invalid.pairRunsSameWay').at('pairedRouteId');
     if (other.pairedRouteId)
-      throw invalid(
-        `${nameRoute(other)} already has a return route`,
+      throw badRequest('invalid.pairTaken', { route: nameRoute(other) }).at(
         'pairedRouteId'
       );
     await tx.db.update(RouteEntity, other.id, { pairedRouteId: route.id });
@@ -85,16 +82,13 @@ export async function writeStops(
   );
 }
 
-export async function recordRouteChange(
+export const recordRoutesChanged = (
   tx: Tx,
-  caller: Caller,
-  id: string,
-  summary: string
-) {
-  await recordActivity(tx, caller, {
-    subject: 'route',
-    subjectId: id,
-    summary,
-  });
-  return readAdminRoute(tx, caller, id);
-}
+  tenant: Tenant,
+  ids: (string | null)[]
+) =>
+  tx.record(
+    tenant,
+    'routesChanged',
+    ids.flatMap(routeId => (routeId ? { routeId } : []))
+  );

@@ -1,17 +1,17 @@
-// Counts whom a change or a message touches, and names those without mail.
+// Counts whom a change or a message would reach, and names those without mail.
 
 import type { Reach } from '@shiftline/shared/contracts/admin/reach';
-import { Any } from 'typeorm';
+import { ACTIVE_STATUSES } from '@shiftline/shared/rules/bookings';
+import { isTripPast } from '@shiftline/shared/rules/trips';
+import { Any, In } from 'typeorm';
+import { BookingEntity } from '../../db/entities/Booking';
 import { TripEntity } from '../../db/entities/Trip';
-import { queryRows } from '../../db/sql';
-import type { Caller, Context } from '../context';
+import { UserEntity } from '../../db/entities/User';
+import { idsOf } from '../../lib/collections';
 import { notFound } from '../../lib/refusal';
+import type { Context, Tenant } from '../context';
 
-export interface Addressee {
-  id: string;
-  fullName: string;
-  noMailbox: boolean;
-}
+export type Addressee = Pick<UserEntity, 'id' | 'fullName' | 'noMailbox'>;
 
 export const reachOf = (people: readonly Addressee[]): Reach => ({
   people: people.length,
@@ -23,23 +23,34 @@ export const reachOf = (people: readonly Addressee[]): Reach => ({
 
 export async function ridersOfTrips(
   { db }: Context,
-  { orgId }: Caller,
-  tripIds: readonly string[]
+  { orgId }: Tenant,
+  tripIds: readonly string[],
+  counts: (trip: TripEntity) => boolean = () => true
 ): Promise<Addressee[]> {
-  const known = await db.countBy(TripEntity, { orgId, id: Any(tripIds) });
-  if (known < new Set(tripIds).size) throw notFound('Trip');
-  return queryRows(
-    db,
-    `SELECT id, "fullName", "noMailbox" FROM users
-     WHERE "orgId" = $1 AND id IN (
-       SELECT "riderId" FROM bookings
-       WHERE "tripId" = ANY($2) AND status IN ('booked', 'attended'))`,
-    [orgId, tripIds]
-  );
+  const trips = await db.findBy(TripEntity, { orgId, id: Any(tripIds) });
+  if (trips.length < new Set(tripIds).size) throw notFound('trip');
+  return db
+    .createQueryBuilder(BookingEntity, 'seat')
+    .innerJoin(UserEntity, 'rider', 'rider.id = seat.riderId')
+    .select('DISTINCT "rider".id, "fullName", "noMailbox"')
+    .where({
+      tripId: Any(idsOf(trips.filter(counts))),
+      status: In(ACTIVE_STATUSES),
+    })
+    .getRawMany();
 }
 
+/** Nobody is told of a change to a trip that is past. */
 export const reachOfTrips = async (
   ctx: Context,
-  caller: Caller,
+  tenant: Tenant,
   tripIds: readonly string[]
-) => reachOf(await ridersOfTrips(ctx, caller, tripIds));
+) =>
+  reachOf(
+    await ridersOfTrips(
+      ctx,
+      tenant,
+      tripIds,
+      trip => !isTripPast(trip, ctx.clock.now())
+    )
+  );

@@ -1,128 +1,151 @@
-// Tells riders and drivers of assigned, changed and cancelled trips: one notice
-// a person, however many of their trips one cause touches.
+// Turns all that one action has to tell a person into one notice, however many
+// trips it concerns. A cancellation never hides behind other news, so an action
+// that cancels some trips and changes others sends one of each kind.
 
-import type {
-  TripChange,
-  TripFacts,
-} from '@shiftline/shared/contracts/notices';
-import { queryRows } from '../../db/sql';
-import type { Sendable, Tenant, Tx } from '../context';
-import { notify, type AddressedNotice } from './notify';
-import { idsOf } from '../../lib/collections';
+import type { Notice, TripFacts } from '@shiftline/shared/contracts/notices';
+import { isTripPast } from '@shiftline/shared/rules/trips';
+import { Any } from 'typeorm';
+import { BookingEntity } from '../../db/entities/Booking';
+import { StopEntity } from '../../db/entities/Stop';
+import { TripEntity } from '../../db/entities/Trip';
+import { IN_USE } from '../../db/filters';
+import { batchesOf } from '../../lib/batches';
+import { addToGroup, byId } from '../../lib/collections';
 import { found } from '../../lib/refusal';
+import type { Handler, Tx } from '../context';
+import type { Facts } from '../facts';
+import { notify } from './notify';
 
-type Facts = Sendable<TripFacts>;
-type PersonalFacts = Facts & { userId: string; laterPickups: Date[] };
+type News = Facts['tripNews'];
+type TripNotice = Extract<Notice, { kind: News['kind'] }>;
+type Pickup = Pick<
+  BookingEntity,
+  'id' | 'pickupAt' | 'stopName' | 'meetingPoint'
+>;
 
-export type TripNews =
-  | { kind: 'trip_assigned' }
-  | { kind: 'trip_cancelled'; tripRuns: boolean }
-  /** Asked for each person's earliest trip. */
-  | { kind: 'trip_changed'; changes: (facts: Facts) => TripChange[] };
+const PEOPLE_AT_ONCE = 500;
+const WORST_FIRST = ['trip_cancelled', 'trip_changed', 'trip_assigned'];
 
-/** `pickups` selects userId, tripId, bookingId, pickupAt, stopName, meetingPoint. */
-const factsByPerson = (tx: Tx, pickups: string, values: unknown[]) =>
-  queryRows<PersonalFacts>(
-    tx.db,
-    `SELECT earliest.*, r.name AS "routeName", t.direction, t."departAt", v.plate
-     FROM (
-       SELECT DISTINCT ON ("userId") *, (array_agg("pickupAt") OVER (
-         PARTITION BY "userId" ORDER BY "pickupAt"
-         ROWS BETWEEN UNBOUNDED PRECEDING AND UNBOUNDED FOLLOWING
-       ))[2:] AS "laterPickups"
-       FROM (${pickups}) pickup ORDER BY "userId", "pickupAt"
-     ) earliest
-     JOIN trips t ON t.id = earliest."tripId"
-     JOIN routes r ON r.id = t."routeId"
-     JOIN vehicles v ON v.id = t."vehicleId"`,
-    values
-  );
+/** Reads the trips and seats that some news names, and returns their look-up. */
+async function readFacts(
+  { db }: Tx,
+  named: readonly Pick<News, 'tripId' | 'bookingId'>[]
+) {
+  const tripIds = new Set(named.map(({ tripId }) => tripId));
+  const trips = await db.findBy(TripEntity, { id: Any([...tripIds]) });
+  const seats = await db
+    .createQueryBuilder(BookingEntity, 'seat')
+    .select('id, "pickupAt", "stopName", "meetingPoint"')
+    .where({ id: Any(named.flatMap(({ bookingId }) => bookingId ?? [])) })
+    .getRawMany<Pickup>();
+  const firstStops = await db.find(StopEntity, {
+    where: { routeId: Any(trips.map(trip => trip.routeId)), seq: 1, ...IN_USE },
+  });
+  const [tripsById, seatsById] = [byId(trips), byId(seats)];
 
-const riderFacts = (tx: Tx, { orgId }: Tenant, bookingIds: readonly string[]) =>
-  factsByPerson(
-    tx,
-    `SELECT "riderId" AS "userId", "tripId", id AS "bookingId", "pickupAt",
-       "stopName", "meetingPoint"
-     FROM bookings WHERE "orgId" = $1 AND id = ANY($2)`,
-    [orgId, bookingIds]
-  );
-
-function toNotice(
-  { userId, ...facts }: PersonalFacts,
-  news: TripNews
-): AddressedNotice {
-  switch (news.kind) {
-    case 'trip_assigned':
-      return { userId, kind: news.kind, payload: facts };
-    case 'trip_cancelled':
-      return {
-        userId,
-        kind: news.kind,
-        payload: { ...facts, tripRuns: news.tripRuns },
-      };
-    case 'trip_changed':
-      return {
-        userId,
-        kind: news.kind,
-        payload: { ...facts, changes: news.changes(facts) },
-      };
-  }
+  return ({ tripId, bookingId }: (typeof named)[number]) => {
+    const trip = found(tripsById.get(tripId), 'trip');
+    const seat = seatsById.get(bookingId ?? '');
+    const stop = seat
+      ? { ...seat, name: seat.stopName }
+      : found(
+          firstStops.find(({ routeId }) => routeId === trip.routeId),
+          'stop'
+        );
+    const facts: TripFacts = {
+      tripId,
+      bookingId,
+      routeName: trip.routeName,
+      direction: trip.direction,
+      plate: trip.plate,
+      departAt: trip.departAt.toISOString(),
+      pickupAt: (seat?.pickupAt ?? trip.departAt).toISOString(),
+      stopName: stop.name,
+      meetingPoint: stop.meetingPoint,
+    };
+    return { trip, facts };
+  };
 }
 
 export async function readSeatFacts(
   tx: Tx,
-  tenant: Tenant,
-  bookingId: string
-): Promise<Facts> {
-  const [personal] = await riderFacts(tx, tenant, [bookingId]);
-  const { userId, laterPickups, ...facts } = found(personal, 'Booking');
-  return facts;
+  seat: { tripId: string; bookingId: string }
+): Promise<TripFacts> {
+  return (await readFacts(tx, [seat]))(seat).facts;
 }
 
-/** Call it after the change, so that the notice holds the new facts. */
-export async function tellRiders(
-  tx: Tx,
-  tenant: Tenant,
-  bookingIds: readonly string[],
-  news: TripNews
-): Promise<void> {
-  if (bookingIds.length === 0) return;
-  const people = await riderFacts(tx, tenant, bookingIds);
-  await notify(
-    tx,
-    tenant,
-    people.map(facts => toNotice(facts, news))
+/** Names the earliest trip in full, and the times of the others. */
+function noticeOfKind(
+  entries: { news: News; facts: TripFacts }[]
+): TripNotice | undefined {
+  const [first] = entries.sort((a, b) =>
+    a.facts.pickupAt.localeCompare(b.facts.pickupAt)
   );
+  if (!first) return undefined;
+  const { news, facts } = first;
+  const pickups = new Map(
+    entries.map(({ facts }) => [facts.tripId, facts.pickupAt])
+  );
+  const payload = { ...facts, laterPickups: [...pickups.values()].slice(1) };
+
+  switch (news.kind) {
+    case 'trip_assigned':
+      return {
+        kind: news.kind,
+        payload: {
+          ...payload,
+          releasedPickupAt: news.releasedPickupAt?.toISOString(),
+        },
+      };
+    case 'trip_cancelled':
+      return {
+        kind: news.kind,
+        payload: { ...payload, tripRuns: news.tripRuns },
+      };
+    case 'trip_changed': {
+      const changes = entries.flatMap(({ news: other }) =>
+        other.tripId === news.tripId && 'changes' in other ? other.changes : []
+      );
+      return { kind: news.kind, payload: { ...payload, changes } };
+    }
+  }
 }
 
-/** The driver is given, since it may be the one who has just lost the trip. */
-export async function tellDrivers(
-  tx: Tx,
-  tenant: Tenant,
-  trips: readonly { id: string; driverId: string }[],
-  news: TripNews
-): Promise<void> {
-  if (trips.length === 0) return;
-  const people = await factsByPerson(
-    tx,
-    `SELECT duty.*, NULL AS "bookingId", t."departAt" AS "pickupAt", stop.*
-     FROM unnest($2::uuid[], $3::uuid[]) AS duty("userId", "tripId")
-     JOIN trips t ON t.id = duty."tripId" AND t."orgId" = $1
-     CROSS JOIN LATERAL (
-       SELECT name AS "stopName", "meetingPoint" FROM stops
-       WHERE "routeId" = t."routeId" AND "archivedAt" IS NULL
-       ORDER BY seq LIMIT 1
-     ) stop`,
-    [tenant.orgId, trips.map(({ driverId }) => driverId), idsOf(trips)]
-  );
-  await notify(
-    tx,
-    tenant,
-    people.map(facts => toNotice(facts, news))
-  );
-  tx.publish(
-    { userIds: people.map(({ userId }) => userId) },
-    'trips:changed',
-    null
-  );
-}
+export const notifyEachPersonOnce: Handler<'tripNews'> = async (
+  tx,
+  tenant,
+  allNews
+) => {
+  const now = tx.clock.now();
+  const byPerson = new Map<string, News[]>();
+  for (const news of allNews) addToGroup(byPerson, news.userId, news);
+
+  for (const people of batchesOf([...byPerson], PEOPLE_AT_ONCE)) {
+    const lookUp = await readFacts(
+      tx,
+      people.flatMap(([, news]) => news)
+    );
+
+    function entryOf(news: News) {
+      const { trip, facts } = lookUp(news);
+      const { before } = news;
+      if (isTripPast(trip, now) && isTripPast(before ?? trip, now)) return [];
+      if (news.kind !== 'trip_cancelled' || !before) return { news, facts };
+      // A driver who loses a trip knows it by its old time and bus.
+      const { departAt, plate } = before;
+      return { news, facts: { ...facts, departAt, pickupAt: departAt, plate } };
+    }
+
+    const notices = people.flatMap(([userId, own]) => {
+      const entries = own.flatMap(entryOf);
+      return WORST_FIRST.flatMap(
+        kind =>
+          noticeOfKind(entries.filter(({ news }) => news.kind === kind)) ?? []
+      ).map(notice => ({
+        ...notice,
+        userId,
+      }));
+    });
+    await notify(tx, tenant, notices);
+  }
+};

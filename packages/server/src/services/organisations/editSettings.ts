@@ -1,24 +1,25 @@
 // Changes an organisation's settings, and the timetabled trips that follow them.
 
 import type { SettingsInput } from '@shiftline/shared/contracts/admin/settings';
+import { phrase } from '@shiftline/shared/words/phrase';
 import { OrganisationEntity } from '../../db/entities/Organisation';
 import { UserEntity } from '../../db/entities/User';
-import { queryRows } from '../../db/sql';
 import { idsOf } from '../../lib/collections';
-import { invalid } from '../../lib/refusal';
+import { badRequest } from '../../lib/refusal';
 import { describeChanges, recordActivity } from '../activity/recordActivity';
 import type { Caller, Context } from '../context';
-import { applyAllTimetables } from '../timetables/applySchedule';
 import { changeSetup } from './lockSetup';
 import { readOrganisation } from './readOrganisation';
 
 const factsOf = (settings: SettingsInput) => ({
   name: settings.name,
   timezone: settings.timezone,
-  'booking cut-off': `${settings.bookingCutoffMin} min`,
-  'cancelling cut-off': `${settings.cancelCutoffMin} min`,
-  'end of the night shift': settings.nightShiftEndsBy,
-  'days that positions are kept': settings.positionRetentionDays,
+  bookingCutoff: phrase('common.minutes', {
+    minutes: settings.bookingCutoffMin,
+  }),
+  cancelCutoff: phrase('common.minutes', { minutes: settings.cancelCutoffMin }),
+  nightShiftEnd: settings.nightShiftEndsBy,
+  positionRetention: settings.positionRetentionDays,
 });
 
 export const editSettings = (
@@ -35,12 +36,9 @@ export const editSettings = (
     if (movesZone) await refuseUnknownZone(tx, after.timezone);
     await tx.db.update(OrganisationEntity, caller.orgId, change);
     if (movesZone || after.nightShiftEndsBy !== before.nightShiftEndsBy)
-      await applyAllTimetables(tx, caller);
+      tx.record(caller, 'calendarChanged', [true]);
 
-    await recordActivity(tx, caller, {
-      subject: 'settings',
-      summary: `Changed the settings: ${changes}`,
-    });
+    await recordActivity(tx, caller, 'settings.changed', null, { changes });
     const everyone = await tx.db.find(UserEntity, {
       select: { id: true },
       where: { orgId: caller.orgId, active: true },
@@ -53,14 +51,12 @@ export async function refuseUnknownZone(
   { db }: Pick<Context, 'db'>,
   timezone: string
 ): Promise<void> {
-  const known = await queryRows(
-    db,
-    'SELECT FROM pg_timezone_names WHERE name = $1',
-    [timezone]
-  );
-  if (known.length === 0)
-    throw invalid(
-      `The name ${timezone} is out of use. Choose another city in the same timezone`,
-      'timezone'
-    );
+  const known = await db
+    .createQueryBuilder()
+    .select('name')
+    .from('pg_timezone_names', 'zone')
+    .where('name = :timezone', { timezone })
+    .getRawOne();
+  if (!known)
+    throw badRequest('invalid.oldTimezone', { timezone }).at('timezone');
 }

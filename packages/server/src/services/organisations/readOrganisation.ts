@@ -2,23 +2,16 @@
 
 import type { Organisation } from '@shiftline/shared/contracts/me';
 import { localDate } from '@shiftline/shared/rules/time';
-import { prepared } from '../../db/sql';
-import type { Context, Tenant } from '../context';
+import { OrganisationEntity } from '../../db/entities/Organisation';
 import { found } from '../../lib/refusal';
-
-const selectOrganisation = prepared<Organisation>(
-  'organisation',
-  `SELECT id, name, timezone, "bookingCutoffMin", "cancelCutoffMin",
-     "nightShiftEndsBy", "positionRetentionDays"
-   FROM organisations WHERE id = $1`
-);
+import type { Context, Tenant } from '../context';
 
 export async function readOrganisation(
   { db }: Pick<Context, 'db'>,
   { orgId }: Tenant
 ): Promise<Organisation> {
-  const [organisation] = await selectOrganisation(db, [orgId]);
-  return found(organisation, 'Organisation');
+  const organisation = await db.findOneBy(OrganisationEntity, { id: orgId });
+  return found(organisation, 'organisation');
 }
 
 /** Today's date on the organisation's calendar. */

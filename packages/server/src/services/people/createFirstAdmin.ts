@@ -3,9 +3,9 @@
 import { OrganisationEntity } from '../../db/entities/Organisation';
 import { UserEntity } from '../../db/entities/User';
 import { violates } from '../../db/errors';
+import { conflict } from '../../lib/refusal';
 import type { Postbox } from '../notifications/mail/outbox';
 import { refuseUnknownZone } from '../organisations/editSettings';
-import { alreadyTaken } from '../../lib/refusal';
 import { inviteUsers } from './invitations';
 
 interface Founding {
@@ -34,9 +34,8 @@ export async function foundOrganisation(
     });
   } catch (error) {
     if (!violates(error, 'users_email')) throw error;
-    throw alreadyTaken(
-      'email',
-      `${admin.email} already has an account. Nothing was created.`
+    throw conflict('email_taken.firstAdmin', { email: admin.email }).at(
+      'email'
     );
   }
 }

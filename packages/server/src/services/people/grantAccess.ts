@@ -13,25 +13,16 @@ import { readUser } from './readUsers';
 
 async function readActiveUser(tx: Tx, caller: Caller, id: string) {
   const user = await readUser(tx, caller, id);
-  if (!user.active)
-    throw conflict('deactivated', `Reactivate ${user.fullName} first`);
+  if (!user.active) throw conflict('deactivated', { name: user.fullName });
   return user;
 }
 
 export const resendInvitation = (ctx: Context, caller: Caller, id: string) =>
   changeSetup(ctx, caller, async tx => {
     const { fullName, noMailbox } = await readActiveUser(tx, caller, id);
-    if (noMailbox)
-      throw conflict(
-        'no_mailbox',
-        `${fullName} has no mailbox. Issue a temporary password instead.`
-      );
+    if (noMailbox) throw conflict('no_mailbox', { name: fullName });
     await inviteUsers(tx, caller, [id]);
-    await recordActivity(tx, caller, {
-      subject: 'user',
-      subjectId: id,
-      summary: `Invited ${fullName} again`,
-    });
+    await recordActivity(tx, caller, 'user.invited', id, { name: fullName });
   });
 
 export async function issueTemporaryPassword(
@@ -40,11 +31,7 @@ export async function issueTemporaryPassword(
   id: string
 ) {
   // It would sign the admin out before they could read it.
-  if (id === caller.id)
-    throw conflict(
-      'own_account',
-      'Set your own password from your account menu'
-    );
+  if (id === caller.id) throw conflict('own_account.password');
   const password = makeTemporaryPassword();
   const passwordHash = await hashPassword(password);
   const { email } = await changeSetup(ctx, caller, async tx => {
@@ -54,10 +41,8 @@ export async function issueTemporaryPassword(
       mustChangePassword: true,
     });
     await endSignIns(tx, [id]);
-    await recordActivity(tx, caller, {
-      subject: 'user',
-      subjectId: id,
-      summary: `Issued a temporary password to ${user.fullName}`,
+    await recordActivity(tx, caller, 'user.passwordIssued', id, {
+      name: user.fullName,
     });
     return user;
   });

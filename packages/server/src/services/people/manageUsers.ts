@@ -1,16 +1,16 @@
 // An admin adds a person, changes one, or assigns many at once.
 
+import { randomUUID } from 'node:crypto';
 import type {
   Assignment,
   User,
   UserChange,
   UserInput,
 } from '@shiftline/shared/contracts/admin/users';
-import { countPeople } from '@shiftline/shared/rules/counts';
 import { isPassenger } from '@shiftline/shared/rules/roles';
-import { randomUUID } from 'node:crypto';
-import { invalid } from '../../lib/refusal';
-import { recordActivity, describeChanges } from '../activity/recordActivity';
+import { joined, phrase } from '@shiftline/shared/words/phrase';
+import { badRequest } from '../../lib/refusal';
+import { describeChanges, recordActivity } from '../activity/recordActivity';
 import { inTransaction, type Caller, type Context, type Tx } from '../context';
 import { changeSetup } from '../organisations/lockSetup';
 import { readSeatsLeftBehind } from './commitments';
@@ -32,10 +32,9 @@ export const addUser = (ctx: Context, caller: Caller, input: UserInput) =>
   inTransaction(ctx, async tx => {
     const id = randomUUID();
     await createUsers(tx, caller, [{ ...input, id }]);
-    await recordActivity(tx, caller, {
-      subject: 'user',
-      subjectId: id,
-      summary: `Added ${input.role} ${input.fullName}`,
+    await recordActivity(tx, caller, 'user.added', id, {
+      role: input.role,
+      name: input.fullName,
     });
     return readUser(tx, caller, id);
   });
@@ -50,13 +49,7 @@ export const editUser = (
     const before = await readUser(tx, caller, id);
     const revisions = await updateUsers(tx, caller, [{ ...change, id }]);
     const after = await readUser(tx, caller, id);
-    const summary = describeRevision(before, after);
-    if (summary)
-      await recordActivity(tx, caller, {
-        subject: 'user',
-        subjectId: id,
-        summary,
-      });
+    await recordUserChange(tx, caller, before, after);
     return {
       ...after,
       seatsLeftBehind: await seatsLeftBy(tx, caller, revisions),
@@ -64,11 +57,16 @@ export const editUser = (
   });
 
 function describeAssignment({ routeId, managerId }: Assignment, example: User) {
+  const set = (field: 'route' | 'manager', to: string | null) =>
+    phrase('changes.setTo', {
+      field: phrase(`changes.field.${field}`),
+      to: to ?? phrase('changes.none'),
+    });
   const parts = [
-    routeId !== undefined && `route to ${example.routeName ?? 'none'}`,
-    managerId !== undefined && `manager to ${example.managerName ?? 'none'}`,
+    routeId === undefined ? [] : set('route', example.routeName),
+    managerId === undefined ? [] : set('manager', example.managerName),
   ];
-  return parts.filter(Boolean).join(' and the ');
+  return joined(parts.flat(), 'and');
 }
 
 export async function assignUsers(
@@ -78,7 +76,7 @@ export async function assignUsers(
 ) {
   const { userIds = [], matching, ...change } = assignment;
   if (change.routeId === undefined && change.managerId === undefined)
-    throw invalid('Give a route or a manager');
+    throw badRequest('invalid.nothingToAssign');
 
   return inTransaction(ctx, async tx => {
     const ids = matching ? await readUserIds(tx, caller, matching) : userIds;
@@ -87,9 +85,9 @@ export async function assignUsers(
     const assigned = revisions.map(({ after }) => after).filter(isPassenger);
     if (assigned[0]) {
       const example = await readUser(tx, caller, assigned[0].id);
-      await recordActivity(tx, caller, {
-        subject: 'user',
-        summary: `Set the ${describeAssignment(assignment, example)} for ${countPeople(assigned.length)}`,
+      await recordActivity(tx, caller, 'user.assigned', null, {
+        assignments: describeAssignment(assignment, example),
+        people: phrase('common.people', { count: assigned.length }),
       });
     }
     return {
@@ -103,17 +101,29 @@ const factsOf = (user: User) => ({
   name: user.fullName,
   email: user.email,
   role: user.role,
-  route: user.routeName ?? 'none',
-  manager: user.managerName ?? 'none',
-  'home stop': user.homeStopName ?? 'none',
-  mailbox: user.noMailbox ? 'none' : 'their own',
+  route: user.routeName,
+  manager: user.managerName,
+  homeStop: user.homeStopName,
+  mailbox: user.noMailbox ? null : phrase('changes.ownMailbox'),
 });
 
-/** Null when nothing changed. */
-export function describeRevision(before: User, after: User): string | null {
+async function recordUserChange(
+  tx: Tx,
+  caller: Caller,
+  before: User,
+  after: User
+) {
   const changes = describeChanges(factsOf(before), factsOf(after));
-  if (before.active === after.active)
-    return changes ? `Changed ${after.fullName}: ${changes}` : null;
-  const verb = after.active ? 'Reactivated' : 'Deactivated';
-  return `${verb} ${after.fullName}${changes && `, and changed ${changes}`}`;
+  const values = { name: after.fullName, changes: changes ?? '' };
+  if (before.active !== after.active) {
+    const action = after.active ? 'reactivated' : 'deactivated';
+    await recordActivity(
+      tx,
+      caller,
+      `user.${action}${changes ? 'AndChanged' : ''}`,
+      after.id,
+      values
+    );
+  } else if (changes)
+    await recordActivity(tx, caller, 'user.changed', after.id, values);
 }

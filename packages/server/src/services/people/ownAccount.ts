@@ -5,7 +5,7 @@ import { nearestTo } from '@shiftline/shared/rules/geo';
 import { homeSideStops } from '@shiftline/shared/rules/stops';
 import { UserEntity } from '../../db/entities/User';
 import { prepared } from '../../db/sql';
-import { found, invalid } from '../../lib/refusal';
+import { badRequest, found } from '../../lib/refusal';
 import type { Caller, Context } from '../context';
 import { findStop, readOwnRoutes } from '../network/readRoutes';
 import { readOrganisation } from '../organisations/readOrganisation';
@@ -30,7 +30,7 @@ export async function readAccount(
 ): Promise<Account> {
   const [account] = await selectAccount(ctx.db, [user.orgId, user.id]);
   return {
-    ...found(account, 'Account'),
+    ...found(account, 'account'),
     organisation: await readOrganisation(ctx, user),
   };
 }
@@ -50,7 +50,7 @@ export async function saveHome(
     ? findStop(routes, homeStopId)
     : route && point && nearestTo(point, homeSideStops(route));
   if (homeStopId && !stop)
-    throw invalid('That stop isn’t on your route', 'homeStopId');
+    throw badRequest('invalid.stopNotOnYourRoute').at('homeStopId');
 
   await ctx.db.update(
     UserEntity,

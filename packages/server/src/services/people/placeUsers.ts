@@ -7,8 +7,9 @@ import { isPassenger } from '@shiftline/shared/rules/roles';
 import { homeSideStops, twinOf } from '@shiftline/shared/rules/stops';
 import { Any } from 'typeorm';
 import { UserEntity } from '../../db/entities/User';
-import type { Caller, Tx } from '../context';
-import { found, invalid } from '../../lib/refusal';
+import { badRequest, found } from '../../lib/refusal';
+import type { Actor } from '../activity/recordActivity';
+import type { Tenant, Tx } from '../context';
 import { findStop, readRoutes } from '../network/readRoutes';
 
 /** The columns that an admin decides. */
@@ -39,7 +40,7 @@ const UNPLACED = { routeId: null, managerId: null, homeStopId: null };
 function pairOf(routes: Route[], routeId: string): Route[] {
   const own = found(
     routes.find(({ id }) => id === routeId),
-    'Route'
+    'route'
   );
   return routes.filter(({ id }) => id === own.id || id === own.pairedRouteId);
 }
@@ -48,8 +49,8 @@ function homeStopOf({ before, after }: UserRevision, routes: Route[]) {
   const pair = after.routeId ? pairOf(routes, after.routeId) : [];
   if (findStop(pair, after.homeStopId)) return after.homeStopId;
   if (after.homeStopId && after.homeStopId !== before.homeStopId) {
-    found(findStop(routes, after.homeStopId), 'Stop');
-    throw invalid('That stop isn’t on their route', 'homeStopId');
+    found(findStop(routes, after.homeStopId), 'stop');
+    throw badRequest('invalid.stopNotOnTheirRoute').at('homeStopId');
   }
 
   const [route] = pair;
@@ -66,7 +67,7 @@ function homeStopOf({ before, after }: UserRevision, routes: Route[]) {
 /** A manager may be made, or promoted, in the same batch as their team. */
 async function checkManagers(
   tx: Tx,
-  { orgId }: Caller,
+  { orgId }: Tenant,
   revisions: UserRevision[]
 ) {
   const assigned = revisions
@@ -86,18 +87,23 @@ async function checkManagers(
     ])
   );
   for (const { id, managerId } of assigned) {
-    const { fullName, role, active } = found(people.get(managerId), 'Manager');
+    const { fullName, role, active } = found(people.get(managerId), 'manager');
     if (managerId === id)
-      throw invalid('Nobody can be their own manager', 'managerId');
+      throw badRequest('invalid.ownManager').at('managerId');
     if (role !== 'manager')
-      throw invalid(`${fullName} isn’t a manager`, 'managerId');
-    if (!active) throw invalid(`${fullName} has been deactivated`, 'managerId');
+      throw badRequest('invalid.notAManager', { name: fullName }).at(
+        'managerId'
+      );
+    if (!active)
+      throw badRequest('invalid.deactivated', { name: fullName }).at(
+        'managerId'
+      );
   }
 }
 
 export async function placeUsers(
   tx: Tx,
-  caller: Caller,
+  caller: Actor,
   wished: readonly UserRevision[]
 ): Promise<UserRevision[]> {
   const routes = await readRoutes(tx, caller);

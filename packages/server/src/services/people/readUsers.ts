@@ -53,7 +53,7 @@ const selectUsers = ({ db }: Context, { orgId }: Caller) =>
 export const readUser = async (ctx: Context, caller: Caller, id: string) =>
   found(
     await selectUsers(ctx, caller).andWhere({ id }).getRawOne<User>(),
-    'User'
+    'user'
   );
 
 function filterUsers(

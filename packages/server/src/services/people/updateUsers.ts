@@ -5,16 +5,17 @@ import type { Role } from '@shiftline/shared/contracts/fields';
 import { isPassenger } from '@shiftline/shared/rules/roles';
 import { Any, IsNull } from 'typeorm';
 import { UserEntity } from '../../db/entities/User';
-import { inviteUsers } from './invitations';
-import { endSignIns } from './auth/signIns';
-import type { Caller, Tx } from '../context';
 import { byId } from '../../lib/collections';
 import { conflict, found } from '../../lib/refusal';
-import { followManagers } from '../requests/approvers';
-import { withdrawRequestsOf } from '../requests/followChanges';
+import type { Actor } from '../activity/recordActivity';
 import { releaseBookings } from '../bookings/releaseBookings';
+import type { Tx } from '../context';
 import { refuseIfReliedOn } from '../network/comingWork';
 import { lockSetup } from '../organisations/lockSetup';
+import { followManagers } from '../requests/approvers';
+import { withdrawRequestsOf } from '../requests/followChanges';
+import { endSignIns } from './auth/signIns';
+import { inviteUsers } from './invitations';
 import {
   MANAGED_COLUMNS,
   placeUsers,
@@ -47,38 +48,29 @@ const userIdsOf = (revisions: UserRevision[]) =>
   revisions.map(({ after }) => after.id);
 
 /** Runs after the write, and so judges the batch as a whole. */
-async function refuseLockOut(
-  tx: Tx,
-  caller: Caller,
-  revisions: UserRevision[]
-) {
+async function refuseLockOut(tx: Tx, caller: Actor, revisions: UserRevision[]) {
   const admins = { orgId: caller.orgId, role: 'admin', active: true } as const;
   if (
     losing(administers, revisions).length > 0 &&
     !(await tx.db.existsBy(UserEntity, admins))
   )
-    throw conflict(
-      'last_admin',
-      'This is the last admin. Make someone else an admin first.'
-    );
+    throw conflict('last_admin');
 
   const lostMailbox = userIdsOf(losing(person => !person.noMailbox, revisions));
   if (
+    caller.id &&
     lostMailbox.includes(caller.id) &&
     (await tx.db.existsBy(UserEntity, {
       id: caller.id,
       passwordHash: IsNull(),
     }))
   )
-    throw conflict(
-      'own_account',
-      'Set a password first. Without a mailbox you can’t get a code.'
-    );
+    throw conflict('own_account.mailbox');
 }
 
 async function refuseStrandedTrips(
   tx: Tx,
-  caller: Caller,
+  caller: Actor,
   revisions: UserRevision[]
 ) {
   for (const { after } of losing(is('driver'), revisions)) {
@@ -86,15 +78,12 @@ async function refuseStrandedTrips(
       tx,
       caller,
       { driverId: after.id },
-      {
-        name: after.fullName,
-        remedy: 'Put another driver in their place before changing their role.',
-      }
+      { subject: 'driver', name: after.fullName }
     );
   }
 }
 
-async function followUp(tx: Tx, caller: Caller, revisions: UserRevision[]) {
+async function followUp(tx: Tx, caller: Actor, revisions: UserRevision[]) {
   const exManagers = userIdsOf(losing(is('manager'), revisions));
   await tx.db.update(
     UserEntity,
@@ -123,14 +112,14 @@ async function followUp(tx: Tx, caller: Caller, revisions: UserRevision[]) {
 /** A change that holds only an id still mends a home stop that left the route. */
 export async function updateUsers(
   tx: Tx,
-  caller: Caller,
+  caller: Actor,
   changes: readonly (UserChange & { id: string })[]
 ): Promise<UserRevision[]> {
   await lockSetup(tx, caller);
   const changesById = byId(changes);
   const people = await lockUsers(tx, caller, [...changesById.keys()]);
   const wished = [...changesById].map(([id, change]) =>
-    revise(found(people.get(id), 'User'), change)
+    revise(found(people.get(id), 'user'), change)
   );
   const placed = await placeUsers(tx, caller, wished);
 

@@ -4,11 +4,12 @@ import { randomUUID } from 'node:crypto';
 import type { UserInput } from '@shiftline/shared/contracts/admin/users';
 import { violates } from '../../db/errors';
 import { queryRows } from '../../db/sql';
-import { inviteUsers } from './invitations';
-import type { Caller, Tx } from '../context';
 import { byId } from '../../lib/collections';
-import { alreadyTaken } from '../../lib/refusal';
+import { conflict } from '../../lib/refusal';
+import type { Actor } from '../activity/recordActivity';
+import type { Tenant, Tx } from '../context';
 import { lockSetup } from '../organisations/lockSetup';
+import { inviteUsers } from './invitations';
 import {
   MANAGED_COLUMNS,
   placeUsers,
@@ -45,7 +46,7 @@ export const revise = (
 
 export async function lockUsers(
   tx: Tx,
-  { orgId }: Caller,
+  { orgId }: Tenant,
   ids: readonly string[]
 ): Promise<Map<string, Person>> {
   const people = await queryRows<Person>(
@@ -61,7 +62,7 @@ const GIVEN = 'json_populate_recordset(NULL::users, $2) given';
 
 const writer =
   (statement: string) =>
-  async (tx: Tx, { orgId }: Caller, revisions: readonly UserRevision[]) => {
+  async (tx: Tx, { orgId }: Tenant, revisions: readonly UserRevision[]) => {
     const people = revisions.map(({ after }) => after);
     try {
       await queryRows(tx.db, statement, [
@@ -70,7 +71,7 @@ const writer =
       ]);
     } catch (error) {
       throw violates(error, 'users_email')
-        ? alreadyTaken('email', 'This email address already has an account')
+        ? conflict('email_taken.user').at('email')
         : error;
     }
   };
@@ -89,7 +90,7 @@ export const writeUsers = writer(
 /** Invites them too. An `id` lets others in the batch name their manager. */
 export async function createUsers(
   tx: Tx,
-  caller: Caller,
+  caller: Actor,
   inputs: readonly (UserInput & { id?: string })[]
 ): Promise<string[]> {
   await lockSetup(tx, caller);

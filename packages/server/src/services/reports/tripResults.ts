@@ -12,9 +12,8 @@ import type { TripEntity } from '../../db/entities/Trip';
 import { queryRows } from '../../db/sql';
 import type { Caller, Context } from '../context';
 import { readOrganisation } from '../organisations/readOrganisation';
-import { idsOf } from '../../lib/collections';
+import { idsOf, memoize } from '../../lib/collections';
 import { readRoute } from '../network/readRoutes';
-import { memoize } from '../../lib/collections';
 import { batchesOf } from '../../lib/batches';
 
 export interface TripResult extends Pick<

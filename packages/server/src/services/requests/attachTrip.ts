@@ -2,15 +2,13 @@
 
 import type { ExtraRequest } from '@shiftline/shared/contracts/requests';
 import { SCHEDULING_REACH_MIN } from '@shiftline/shared/rules/requests';
-import { inTransaction, type Caller, type Context, type Tx } from '../context';
-import { notify } from '../notifications/notify';
 import { conflict } from '../../lib/refusal';
-import { amendRequest, lockRequest } from './lockRequest';
+import { inTransaction, type Caller, type Context, type Tx } from '../context';
+import { readTrip } from '../trips/readTrips';
+import { amendRequest, lockRequest, recordRequest } from './lockRequest';
 import { obstacleTo, refusalFor } from './matching';
 import { isWaitingForBus } from './readRequests';
-import { recordRequest } from './recordRequest';
 import { lockSeatOptions, seatRequest } from './seatRequest';
-import { readTrip } from '../trips/readTrips';
 
 async function lockChoice(
   tx: Tx,
@@ -26,10 +24,10 @@ async function lockChoice(
   );
   const trip = options.candidates.find(other => other.tripId === tripId);
   if (!trip)
-    throw conflict(
-      'unsuitable_trip',
-      `Choose a trip that serves ${request.stopName} in that direction within ${SCHEDULING_REACH_MIN / 60} hours of the requested time`
-    );
+    throw conflict('unsuitable_trip', {
+      stop: request.stopName,
+      hours: SCHEDULING_REACH_MIN / 60,
+    });
   const obstacle = obstacleTo(trip, options, tx.clock.now());
   if (obstacle) throw refusalFor(obstacle);
   return { trip, options };
@@ -45,21 +43,24 @@ export const attachTrip = (
     const request = await lockRequest(tx, caller, id);
     if (request.tripId === tripId) return request;
     await readTrip(tx, caller, tripId);
-    if (!isWaitingForBus(request))
-      throw conflict('not_waiting', 'This request isn’t waiting for a bus');
+    if (!isWaitingForBus(request)) throw conflict('not_waiting');
 
     const { trip, options } = await lockChoice(tx, caller, request, tripId);
-    const { link, seat, releasedPickupAt } = await seatRequest(
+    const { link, releasedPickupAt } = await seatRequest(
       tx,
       caller,
       request,
       trip,
       options
     );
-    const payload = { ...seat, laterPickups: [], releasedPickupAt };
-    await notify(tx, caller, [
-      { userId: request.riderId, kind: 'trip_assigned', payload },
+    tx.record(caller, 'tripNews', [
+      {
+        ...link,
+        userId: request.riderId,
+        kind: 'trip_assigned',
+        releasedPickupAt,
+      },
     ]);
-    await recordRequest(tx, caller, 'Booked a seat for', request);
+    await recordRequest(tx, caller, 'seated', request);
     return amendRequest(tx, caller, id, link);
   });

@@ -2,14 +2,19 @@
 
 import type { Decision } from '@shiftline/shared/contracts/requests';
 import { ExtraRequestEntity } from '../../db/entities/ExtraRequest';
+import { conflict, forbidden, notFound } from '../../lib/refusal';
 import { requireActiveSession } from '../activeSession';
 import { inTransaction, type Caller, type Context, type Tx } from '../context';
 import { notify } from '../notifications/notify';
-import { conflict, forbidden, notFound } from '../../lib/refusal';
-import { alreadySettled, amendRequest, lockRequest } from './lockRequest';
+import { readSeatFacts } from '../notifications/tripNotices';
+import {
+  alreadySettled,
+  amendRequest,
+  lockRequest,
+  recordRequest,
+} from './lockRequest';
 import { matchingTrip, outlookOf, refusalFor } from './matching';
 import { factsOfRequest, isWaitingForBus } from './readRequests';
-import { recordRequest } from './recordRequest';
 import { lockSeatOptions, seatRequest } from './seatRequest';
 
 type Outcome = 'approved' | 'declined';
@@ -17,13 +22,9 @@ type Outcome = 'approved' | 'declined';
 async function lockForDecision(tx: Tx, caller: Caller, id: string) {
   const request = await lockRequest(tx, caller, id);
   await requireActiveSession(tx, caller);
-  if (request.riderId === caller.id)
-    throw forbidden(
-      'Someone else has to decide your own request',
-      'own_request'
-    );
+  if (request.riderId === caller.id) throw forbidden('own_request');
   if (caller.role !== 'admin' && request.managerId !== caller.id)
-    throw notFound('Request');
+    throw notFound('request');
   return request;
 }
 
@@ -57,8 +58,7 @@ export const approveRequest = (
     const options = await lockSeatOptions(tx, caller, request);
     const now = tx.clock.now();
     const { verdict } = outlookOf(options, now);
-    if (verdict === 'time_passed')
-      throw conflict(verdict, 'The time of this request has passed');
+    if (verdict === 'time_passed') throw conflict(verdict);
     if (verdict === 'already_rode') throw refusalFor(verdict);
     const trip = matchingTrip(options, now);
     const seating =
@@ -70,13 +70,13 @@ export const approveRequest = (
     });
     const payload = {
       ...factsOfRequest(approved),
-      seat: seating?.seat ?? null,
+      seat: seating ? await readSeatFacts(tx, seating.link) : null,
       releasedPickupAt: seating?.releasedPickupAt,
     };
     await notify(tx, caller, [
       { userId: request.riderId, kind: 'request_approved', payload },
     ]);
-    await recordRequest(tx, caller, 'Approved', request);
+    await recordRequest(tx, caller, 'approved', request);
     return approved;
   });
 
@@ -104,6 +104,6 @@ export const declineRequest = (
     await notify(tx, caller, [
       { userId: request.riderId, kind: 'request_declined', payload },
     ]);
-    await recordRequest(tx, caller, 'Declined', request);
+    await recordRequest(tx, caller, 'declined', request);
     return declined;
   });

@@ -13,10 +13,10 @@ import type { Caller, Context } from '../context';
 import { readOrganisation } from '../organisations/readOrganisation';
 import {
   nearestFirst,
-  OBSTACLES,
   obstacleTo,
   offerOf,
   outlookOf,
+  refusalFor,
 } from './matching';
 import {
   readRequest,
@@ -140,7 +140,7 @@ export async function listAttachableTrips(
       routeName,
       plate,
       seatsLeft,
-      obstacle: obstacle && OBSTACLES[obstacle],
+      obstacle: obstacle && refusalFor(obstacle).message,
     };
   });
 }

@@ -2,10 +2,13 @@
 // rider's own bookings while a seat is chosen for them.
 
 import type { ExtraRequest } from '@shiftline/shared/contracts/requests';
+import { formatDate } from '@shiftline/shared/rules/time';
+import type { KeyUnder } from '@shiftline/shared/words/phrase';
 import { ExtraRequestEntity } from '../../db/entities/ExtraRequest';
 import { UserEntity } from '../../db/entities/User';
-import type { Caller, Tx } from '../context';
 import { conflict, found } from '../../lib/refusal';
+import { recordActivity } from '../activity/recordActivity';
+import type { Caller, Tx } from '../context';
 import { publishRequestsChanged } from './approvers';
 import { readRequest } from './readRequests';
 
@@ -24,7 +27,7 @@ export async function lockRequest(
   const where = { id, orgId: caller.orgId };
   const { riderId } = found(
     await tx.db.findOneBy(ExtraRequestEntity, where),
-    'Request'
+    'request'
   );
   await lockRequester(tx, riderId);
   await tx.db.findOne(ExtraRequestEntity, { where, lock });
@@ -48,7 +51,24 @@ export const alreadySettled = ({
   riderName,
   decidedByName,
 }: ExtraRequest) =>
-  conflict(
-    'already_settled',
-    `${status === 'withdrawn' ? riderName : decidedByName} has already ${status} this request`
-  );
+  status === 'withdrawn'
+    ? conflict('already_settled.withdrawn', { name: riderName })
+    : conflict(
+        `already_settled.${status === 'approved' ? status : 'declined'}`,
+        { name: decidedByName ?? '' }
+      );
+
+/** Only admins' decisions are listed in the activity record. */
+export async function recordRequest(
+  tx: Tx,
+  caller: Caller,
+  action: KeyUnder<'activity.request'>,
+  { id, riderName, date, desiredTime }: ExtraRequest
+): Promise<void> {
+  if (caller.role !== 'admin') return;
+  await recordActivity(tx, caller, `request.${action}`, id, {
+    rider: riderName,
+    date: formatDate(date),
+    time: desiredTime,
+  });
+}

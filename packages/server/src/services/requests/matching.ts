@@ -44,18 +44,15 @@ export interface SeatOptions {
   heldSeats: HeldSeat[];
 }
 
-export const OBSTACLES = {
-  already_rode:
-    'Already travelled in this direction for that shift. Each shift allows one trip each way',
-  pickup_passed: 'The pickup time has passed',
-  already_booked:
-    'Already booked in this direction for that shift, more than 8 hours from this trip',
-  trip_full: 'Trip full',
-};
+const OBSTACLES = {
+  already_rode: 'already_rode.request',
+  pickup_passed: 'pickup_passed',
+  already_booked: 'already_booked.farApart',
+  trip_full: 'trip_full',
+} as const;
 type Obstacle = keyof typeof OBSTACLES;
 
-export const refusalFor = (obstacle: Obstacle) =>
-  conflict(obstacle, OBSTACLES[obstacle]);
+export const refusalFor = (obstacle: Obstacle) => conflict(OBSTACLES[obstacle]);
 
 export const seatHeldOn = ({ heldSeats }: SeatOptions, shiftDate: string) =>
   heldSeats.find(seat => seat.shiftDate === shiftDate);

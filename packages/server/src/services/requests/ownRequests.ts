@@ -8,12 +8,12 @@ import {
 import { stageOf } from '@shiftline/shared/rules/requests';
 import { daysBetween } from '@shiftline/shared/rules/time';
 import { ExtraRequestEntity } from '../../db/entities/ExtraRequest';
+import { badRequest, conflict, notFound } from '../../lib/refusal';
 import { requireActiveSession } from '../activeSession';
-import { inTransaction, type Caller, type Context, type Tx } from '../context';
-import { readLocalDate } from '../organisations/readOrganisation';
-import { conflict, invalid, notFound } from '../../lib/refusal';
-import { readOwnRoutes } from '../network/readRoutes';
 import { seatRefusal } from '../bookings/seatRefusals';
+import { inTransaction, type Caller, type Context, type Tx } from '../context';
+import { readOwnRoutes } from '../network/readRoutes';
+import { readLocalDate } from '../organisations/readOrganisation';
 import { approverOf, askApprovers } from './approvers';
 import {
   alreadySettled,
@@ -37,11 +37,7 @@ async function requireOwnStop(
 ) {
   const routes = await readOwnRoutes(ctx, caller);
   const stops = routes.find(route => route.direction === direction)?.stops;
-  if (!stops)
-    throw conflict(
-      'no_route',
-      'You have no route in this direction. Ask your transport admin for one'
-    );
+  if (!stops) throw conflict('no_route');
   if (!stops.some(({ id }) => id === stopId)) throw seatRefusal('unknown_stop');
   if (direction === 'to_work' && stops.at(-1)?.id === stopId)
     throw seatRefusal('last_stop');
@@ -83,13 +79,9 @@ async function findRepeat(
   );
   if (twin?.stopId === input.stopId && twin.reason === input.reason)
     return twin;
-  if (twin)
-    throw conflict('already_requested', 'You have already asked for this trip');
+  if (twin) throw conflict('already_requested');
   if (open.length >= OWN_LIST_LENGTH)
-    throw conflict(
-      'too_many_requests',
-      `You can have ${OWN_LIST_LENGTH} requests open at a time`
-    );
+    throw conflict('too_many_requests', { limit: OWN_LIST_LENGTH });
   return undefined;
 }
 
@@ -103,14 +95,13 @@ export const submitRequest = (
     await requireActiveSession(tx, caller);
     const today = await readLocalDate(tx, caller);
     if (daysBetween(today, input.date) > MAX_REQUEST_DAYS_AHEAD)
-      throw invalid(
-        `Choose a date in the next ${MAX_REQUEST_DAYS_AHEAD} days`,
-        'date'
-      );
+      throw badRequest('invalid.dateTooFar', {
+        days: MAX_REQUEST_DAYS_AHEAD,
+      }).at('date');
 
     const { verdict } = await previewRequest(tx, caller, input);
     if (verdict === 'time_passed')
-      throw invalid('That time has passed', 'desiredTime');
+      throw badRequest('invalid.timePassed').at('desiredTime');
     if (verdict === 'already_rode') throw refusalFor(verdict);
     const repeat = await findRepeat(tx, caller, input, today);
     if (repeat) return repeat;
@@ -130,7 +121,7 @@ export const submitRequest = (
 export const withdrawRequest = (ctx: Context, caller: Caller, id: string) =>
   inTransaction(ctx, async tx => {
     const request = await lockRequest(tx, caller, id);
-    if (request.riderId !== caller.id) throw notFound('Request');
+    if (request.riderId !== caller.id) throw notFound('request');
     if (request.status === 'withdrawn') return request;
     if (request.status !== 'pending') throw alreadySettled(request);
     return amendRequest(tx, caller, id, { status: 'withdrawn' });

@@ -93,7 +93,7 @@ export async function readRequest(
   const [request] = await readRequests(
     selectRequests(ctx, caller).andWhere({ id })
   );
-  return found(request, 'Request');
+  return found(request, 'request');
 }
 
 /** These riders' requests that have no seat, and can still get one. */

@@ -69,7 +69,7 @@ const SELECT_CANDIDATES = `
     "isOwnRoute" boolean, "stopId" uuid, "dropOffStopId" uuid, "offsetMin" int,
     "idealDeparture" timestamptz)
   CROSS JOIN LATERAL (
-    SELECT *, (SELECT plate FROM vehicles WHERE id = "vehicleId")
+    SELECT *
     FROM trips WHERE "routeId" = way."routeId"
       AND "departAt" >= way."idealDeparture" - $2::interval
       AND "departAt" < way."idealDeparture" + $2::interval + interval '1 min'
@@ -127,8 +127,8 @@ export async function readSeatOptions(
       heldSeats: [],
     });
 
-    const rider = found(riders.get(journey.riderId), 'Rider');
-    const stop = found(stops.get(journey.stopId), 'Stop');
+    const rider = found(riders.get(journey.riderId), 'rider');
+    const stop = found(stops.get(journey.stopId), 'stop');
     return waysToTravel(routes, rider, stop, journey).map(way => ({
       ...way,
       index,
@@ -167,5 +167,5 @@ export async function seatOptionsFor(
   reachMin?: number
 ): Promise<SeatOptions> {
   const [options] = await readSeatOptions(ctx, caller, [journey], reachMin);
-  return found(options, 'Request');
+  return found(options, 'request');
 }

@@ -1,11 +1,10 @@
 // Books a request's seat, giving up the one that it replaces.
 
 import type { ExtraRequest } from '@shiftline/shared/contracts/requests';
-import type { Caller, Tx } from '../context';
 import { lockTrips } from '../bookings/lockTrips';
-import { placeBooking } from '../bookings/placeBookings';
+import { BY_REQUEST, placeBooking } from '../bookings/placeBookings';
 import { releaseBookings } from '../bookings/releaseBookings';
-import { readSeatFacts } from '../notifications/tripNotices';
+import type { Caller, Tx } from '../context';
 import { seatHeldOn, type Candidate, type SeatOptions } from './matching';
 import { seatOptionsFor } from './seatOptions';
 
@@ -42,11 +41,11 @@ export async function seatRequest(
     tx,
     caller,
     { riderId, tripId, stopId, dropOffStopId, replaces: kept?.id },
-    { source: 'request' }
+    BY_REQUEST
   );
   return {
     link: { tripId, bookingId },
-    seat: await readSeatFacts(tx, caller, bookingId),
+
     releasedPickupAt: released?.pickupAt,
   };
 }

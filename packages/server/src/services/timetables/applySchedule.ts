@@ -3,25 +3,25 @@
 import type { ScheduleEffect } from '@shiftline/shared/contracts/admin/timetables';
 import { Any } from 'typeorm';
 import { TripEntity } from '../../db/entities/Trip';
-import type { Caller, Sendable, Tx } from '../context';
-import { checkRevisions } from '../trips/reviseTrips';
-import { insertTrips } from '../trips/addTrips';
-import { reachOfTrips } from '../notifications/reach';
-import { reviseTrips } from '../trips/reviseTrips';
-import type { TripRevision } from '../trips/reviseTrips';
-import { writeRevisions } from '../trips/reviseTrips';
 import { idsOf } from '../../lib/collections';
 import { lockTrips } from '../bookings/lockTrips';
-import { tellDrivers } from '../notifications/tripNotices';
-import { lockCalendar } from './readTimetables';
+import type { Caller, Sendable, Tenant, Tx } from '../context';
+import { reachOfTrips } from '../notifications/reach';
+import { insertTrips } from '../trips/addTrips';
+import { callOffTrips } from '../trips/cancelTrips';
+import {
+  checkRevisions,
+  reviseTrips,
+  writeRevisions,
+  type TripRevision,
+} from '../trips/reviseTrips';
 import type { Calendar } from './departures';
-import { readTimetables, tripsMadeBy } from './readTimetables';
+import { lockCalendar, readTimetables, tripsMadeBy } from './readTimetables';
 import {
   planSchedules,
   type Schedule,
   type SchedulePlan,
 } from './schedulePlan';
-import { callOffTrips } from '../trips/cancelTrips';
 
 const tripIdsOf = (revisions: readonly TripRevision[]) =>
   revisions.map(({ trip }) => trip.id);
@@ -52,40 +52,42 @@ export async function describePlan(
 /** Brings these timetables' future trips in line with them. */
 export async function applySchedules(
   tx: Tx,
-  caller: Caller,
+  tenant: Tenant,
   schedules: readonly Schedule[],
   calendar: Calendar
 ): Promise<void> {
   // Planned twice, so that only the trips that change are locked against riders.
   const trips = await tripsMadeBy(tx, schedules, calendar);
   const outline = planSchedules(schedules, trips, calendar);
-  const locked = await lockTrips(tx, caller, touchedBy(outline));
+  const locked = await lockTrips(tx, tenant, touchedBy(outline));
   const { cancel, revise, restore } = planSchedules(
     schedules,
     locked,
     calendar
   );
 
-  await callOffTrips(tx, caller, cancel, { cancelledByHand: false });
-  await reviseTrips(tx, caller, revise);
+  await callOffTrips(tx, tenant, cancel, { cancelledByHand: false });
+  await reviseTrips(tx, tenant, revise);
+  await insertTrips(tx, tenant, outline.create);
+
   await tx.db.update(
     TripEntity,
     { id: Any(tripIdsOf(restore)) },
     { status: 'scheduled' }
   );
-  await writeRevisions(tx, caller, restore);
-  const added = [
-    ...(await insertTrips(tx, caller, outline.create)),
-    ...restore.map(({ trip, next }) => ({ ...next, id: trip.id })),
-  ];
-  await tellDrivers(tx, caller, added, { kind: 'trip_assigned' });
+  await writeRevisions(tx, tenant, restore);
+  tx.record(
+    tenant,
+    'tripsAdded',
+    restore.map(({ trip, next }) => ({
+      ...next,
+      id: trip.id,
+      notifyDriver: true,
+    }))
+  );
 }
 
-/** For after a closure has gone, or the timezone or night shift has changed. */
-export async function applyAllTimetables(
-  tx: Tx,
-  caller: Caller
-): Promise<void> {
-  const calendar = await lockCalendar(tx, caller);
-  await applySchedules(tx, caller, await readTimetables(tx, caller), calendar);
+export async function applyAllTimetables(tx: Tx, tenant: Tenant) {
+  const calendar = await lockCalendar(tx, tenant);
+  await applySchedules(tx, tenant, await readTimetables(tx, tenant), calendar);
 }

@@ -8,18 +8,17 @@ import type {
 } from '@shiftline/shared/contracts/admin/timetables';
 import type { Page } from '@shiftline/shared/contracts/paging';
 import { nameDates } from '@shiftline/shared/rules/names';
-import { randomUUID } from 'node:crypto';
 import { Between, MoreThan } from 'typeorm';
 import { ClosureEntity } from '../../db/entities/Closure';
 import { TripEntity } from '../../db/entities/Trip';
 import { readPage } from '../../db/paging';
 import { found } from '../../lib/refusal';
-import { recordActivity, type ActivityEntry } from '../activity/recordActivity';
+import { recordActivity } from '../activity/recordActivity';
 import { inTransaction, type Caller, type Context, type Tx } from '../context';
-import { lookForRepeat } from '../idempotency';
+import { createOnce } from '../idempotency';
 import { changeSetup, lockSetup } from '../organisations/lockSetup';
 import { callOffTrips } from '../trips/cancelTrips';
-import { applyAllTimetables, describePlan } from './applySchedule';
+import { describePlan } from './applySchedule';
 import { emptyPlan, type SchedulePlan } from './schedulePlan';
 
 /** A trip added by hand may be meant for the closed day, so it keeps running. */
@@ -45,17 +44,10 @@ async function planClosure(
   };
 }
 
-function activityOf(
-  verb: string,
-  { id, name, fromDate, untilDate }: Closure
-): ActivityEntry {
-  const dates = nameDates({ fromDate, untilDate }, 'D MMM YYYY');
-  return {
-    subject: 'timetable',
-    subjectId: id,
-    summary: `${verb} the closure “${name}” (${dates})`,
-  };
-}
+const describeClosure = (closure: ClosureFields) => ({
+  name: closure.name,
+  dates: nameDates(closure, 'D MMM YYYY'),
+});
 
 export const previewClosure = (
   ctx: Context,
@@ -73,30 +65,41 @@ export const addClosure = (
 ): Promise<Closure> =>
   inTransaction(ctx, async tx => {
     const { idempotencyKey, ...fields } = input;
-    const { activityId, earlier } = await lookForRepeat(tx, caller, input);
-    if (earlier?.subjectId) return { ...fields, id: earlier.subjectId };
-
-    await lockSetup(tx, caller);
-    const closure = { ...fields, id: randomUUID() };
-    await tx.db.insert(ClosureEntity, { ...closure, orgId: caller.orgId });
-    const { cancel } = await planClosure(tx, caller, closure);
-    await callOffTrips(tx, caller, cancel, { cancelledByHand: false });
-    await recordActivity(tx, caller, {
-      ...activityOf('Added', closure),
-      id: activityId,
+    const id = await createOnce(tx, caller, input, async () => {
+      await lockSetup(tx, caller);
+      const closure = await tx.db.save(ClosureEntity, {
+        ...fields,
+        orgId: caller.orgId,
+      });
+      const { cancel } = await planClosure(tx, caller, closure);
+      await callOffTrips(tx, caller, cancel, { cancelledByHand: false });
+      await recordActivity(
+        tx,
+        caller,
+        'timetable.closureAdded',
+        closure.id,
+        describeClosure(closure)
+      );
+      return closure.id;
     });
-    return closure;
+    return { ...fields, id };
   });
 
 export const removeClosure = (ctx: Context, caller: Caller, id: string) =>
   changeSetup(ctx, caller, async tx => {
     const closure = found(
       await tx.db.findOneBy(ClosureEntity, { id, orgId: caller.orgId }),
-      'Closure'
+      'closure'
     );
     await tx.db.delete(ClosureEntity, id);
-    await applyAllTimetables(tx, caller);
-    await recordActivity(tx, caller, activityOf('Removed', closure));
+    tx.record(caller, 'calendarChanged', [true]);
+    await recordActivity(
+      tx,
+      caller,
+      'timetable.closureRemoved',
+      id,
+      describeClosure(closure)
+    );
   });
 
 export const listClosures = (

@@ -9,20 +9,21 @@ import type {
   TimetableFields,
 } from '@shiftline/shared/contracts/admin/timetables';
 import { nameRoute } from '@shiftline/shared/rules/names';
+import { MoreThan } from 'typeorm';
 import { TimetableEntity } from '../../db/entities/Timetable';
-import { recordActivity, type ActivityEntry } from '../activity/recordActivity';
-import { lookForRepeat } from '../idempotency';
-import { inTransaction, type Caller, type Context, type Tx } from '../context';
-import { holdCrew } from '../trips/crew';
-import { findOverlaps } from '../trips/overlaps';
+import { TripEntity } from '../../db/entities/Trip';
 import { idsOf } from '../../lib/collections';
-import { conflict, invalid } from '../../lib/refusal';
+import { badRequest, conflict } from '../../lib/refusal';
+import { recordActivity } from '../activity/recordActivity';
+import { inTransaction, type Caller, type Context, type Tx } from '../context';
+import { createOnce } from '../idempotency';
+import { holdCrew } from '../trips/crew';
+import { selectOverlaps } from '../trips/writeTrips.sql';
 import { asCarried, carryTrips, daysCarried } from './acrossMidnight';
-import { lockCalendar } from './readTimetables';
-import { horizonOf, type Calendar } from './departures';
-import { readTimetable, tripsMadeBy } from './readTimetables';
-import { planSchedules, type Schedule } from './schedulePlan';
 import { applySchedules, describePlan } from './applySchedule';
+import { horizonOf, type Calendar } from './departures';
+import { lockCalendar, readTimetable, tripsMadeBy } from './readTimetables';
+import { planSchedules, type Schedule } from './schedulePlan';
 
 interface TimetableChange {
   /** Left out for a new timetable. */
@@ -43,15 +44,12 @@ async function scheduleAfter(
 ): Promise<Schedule & { carriedDays: number }> {
   const saved = id ? await readTimetable(tx, caller, id) : undefined;
   if (!fields) {
-    if (!saved) throw invalid('Give a timetable’s id, its fields or both');
+    if (!saved) throw badRequest('invalid.nothingToPreview');
     return { ...withoutDepartures(saved), carriedDays: 0 };
   }
   const { route } = await holdCrew(tx, caller, fields);
   if (saved && saved.routeId !== route.id)
-    throw invalid(
-      'A timetable keeps its route. Add another for that one',
-      'routeId'
-    );
+    throw badRequest('invalid.timetableKeepsRoute').at('routeId');
   return {
     ...fields,
     id: id ?? randomUUID(),
@@ -60,17 +58,18 @@ async function scheduleAfter(
   };
 }
 
-function activityOf(
-  verb: string,
+const recordTimetable = (
+  tx: Tx,
+  caller: Caller,
+  action: 'added' | 'changed' | 'removed',
   { id, routeName, direction, departTime, driverName, plate }: Timetable
-): ActivityEntry {
-  const route = nameRoute({ name: routeName, direction });
-  return {
-    subject: 'timetable',
-    subjectId: id,
-    summary: `${verb} the timetable of ${route} at ${departTime} (${driverName}, ${plate})`,
-  };
-}
+) =>
+  recordActivity(tx, caller, `timetable.${action}`, id, {
+    route: nameRoute({ name: routeName, direction }),
+    time: departTime,
+    driver: driverName,
+    plate,
+  });
 
 async function writeTimetable(
   tx: Tx,
@@ -101,16 +100,13 @@ export const addTimetable = (
 ) =>
   inTransaction(ctx, async tx => {
     const { idempotencyKey, ...fields } = input;
-    const { activityId, earlier } = await lookForRepeat(tx, caller, input);
-    if (earlier?.subjectId) return readTimetable(tx, caller, earlier.subjectId);
-
-    const calendar = await lockCalendar(tx, caller);
-    const added = await writeTimetable(tx, caller, calendar, { fields });
-    await recordActivity(tx, caller, {
-      ...activityOf('Added', added),
-      id: activityId,
+    const id = await createOnce(tx, caller, input, async () => {
+      const calendar = await lockCalendar(tx, caller);
+      const added = await writeTimetable(tx, caller, calendar, { fields });
+      await recordTimetable(tx, caller, 'added', added);
+      return added.id;
     });
-    return added;
+    return readTimetable(tx, caller, id);
   });
 
 export const editTimetable = (
@@ -125,13 +121,10 @@ export const editTimetable = (
     if (isDeepStrictEqual(saved, { ...saved, ...fields })) return saved;
     // An edit replaces every field, so a stale one would undo a colleague's.
     if (versionRead !== undefined && versionRead !== saved.version)
-      throw conflict(
-        'timetable_changed',
-        'Someone has just changed this timetable. Review your changes again'
-      );
+      throw conflict('timetable_changed');
 
     const edited = await writeTimetable(tx, caller, calendar, { id, fields });
-    await recordActivity(tx, caller, activityOf('Changed', edited));
+    await recordTimetable(tx, caller, 'changed', edited);
     return edited;
   });
 
@@ -140,8 +133,19 @@ export const removeTimetable = (ctx: Context, caller: Caller, id: string) =>
     const calendar = await lockCalendar(tx, caller);
     const timetable = await readTimetable(tx, caller, id);
     await applySchedules(tx, caller, [withoutDepartures(timetable)], calendar);
-    await tx.db.delete(TimetableEntity, id);
-    await recordActivity(tx, caller, activityOf('Removed', timetable));
+    // Its trips that were edited by hand still run, as if added by hand.
+    await tx.db.update(
+      TripEntity,
+      {
+        timetableId: id,
+        status: 'scheduled',
+        departAt: MoreThan(calendar.now),
+      },
+      { timetableId: null }
+    );
+    const madeTrips = await tx.db.existsBy(TripEntity, { timetableId: id });
+    await tx.db[madeTrips ? 'softDelete' : 'delete'](TimetableEntity, id);
+    await recordTimetable(tx, caller, 'removed', timetable);
   });
 
 export const previewTimetable = (
@@ -156,8 +160,9 @@ export const previewTimetable = (
     const trips = made.map(trip => asCarried(trip, schedule.carriedDays));
     const plan = planSchedules([schedule], trips, calendar);
     const revised = [...plan.restore, ...plan.revise].map(({ next }) => next);
-    const overlaps = await findOverlaps(tx, caller, {
+    const overlaps = await selectOverlaps(tx.db, {
       ...schedule,
+      orgId: caller.orgId,
       departures: [...plan.create, ...revised].map(({ departAt }) => departAt),
       exceptTripIds: idsOf(trips),
     });

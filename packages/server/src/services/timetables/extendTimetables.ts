@@ -4,9 +4,8 @@ import { OrganisationEntity } from '../../db/entities/Organisation';
 import { TimetableEntity } from '../../db/entities/Timetable';
 import { inTransaction, type Context } from '../context';
 import { insertTrips } from '../trips/addTrips';
-import { lockCalendar } from './readTimetables';
+import { lockCalendar, readTimetables, tripsMadeBy } from './readTimetables';
 import { horizonOf } from './departures';
-import { readTimetables, tripsMadeBy } from './readTimetables';
 import { planSchedules } from './schedulePlan';
 
 const extendFor = (ctx: Context, orgId: string) =>
@@ -15,13 +14,12 @@ const extendFor = (ctx: Context, orgId: string) =>
     const timetables = await readTimetables(tx, { orgId });
     const trips = await tripsMadeBy(tx, timetables, calendar);
     const { create } = planSchedules(timetables, trips, calendar);
-    await insertTrips(tx, { orgId }, create);
+    await insertTrips(tx, { orgId }, create, { notifyDriver: false });
     await tx.db.update(
       TimetableEntity,
       { orgId },
       { madeUntil: horizonOf(calendar) }
     );
-    tx.publish({ adminsOf: orgId }, 'trips:changed', null);
   });
 
 export async function extendTimetables(ctx: Context): Promise<void> {

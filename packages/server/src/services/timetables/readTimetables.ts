@@ -46,7 +46,7 @@ export const readTimetables = (ctx: Context, tenant: Tenant) =>
 export const readTimetable = async (ctx: Context, tenant: Tenant, id: string) =>
   found(
     await selectTimetables(ctx, tenant).andWhere({ id }).getRawOne<Timetable>(),
-    'Timetable'
+    'timetable'
   );
 
 export function listTimetables(

@@ -70,12 +70,12 @@ async function requireViewer(ctx: Context, caller: Caller, trip: TrackedTrip) {
   const { id, role } = caller;
   if (role === 'admin' || trip.driverId === id || trip.riderIds.includes(id))
     return;
-  if (role === 'driver') throw notFound('Trip');
+  if (role === 'driver') throw notFound('trip');
   // Cancelling a trip cancels its seats, and their riders must learn of it.
   const hadSeat =
     trip.status !== 'started' &&
     (await ctx.db.existsBy(BookingEntity, { tripId: trip.id, riderId: id }));
-  if (!hadSeat) throw forbidden('Book a seat to follow this bus', 'not_booked');
+  if (!hadSeat) throw forbidden('not_booked.tracking');
 }
 
 export async function readProgress(

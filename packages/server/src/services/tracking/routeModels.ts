@@ -6,6 +6,10 @@ import { RouteEntity } from '../../db/entities/Route';
 import { RouteModelEntity } from '../../db/entities/RouteModel';
 import { TripEntity } from '../../db/entities/Trip';
 import { queryRows } from '../../db/sql';
+import { idsOf } from '../../lib/collections';
+import { lockTrips } from '../bookings/lockTrips';
+import type { Context, Handler, Tx } from '../context';
+import { readRoute } from '../network/readRoutes';
 import {
   layCourse,
   learnedLineOf,
@@ -15,12 +19,8 @@ import {
 import { outlookOf, type Outlook } from './arrivals/forecast';
 import { keepLegs } from './arrivals/learn';
 import { departureOf } from './arrivals/run';
-import type { Context, Tx } from '../context';
-import { idsOf } from '../../lib/collections';
-import { readRoute } from '../network/readRoutes';
-import { lockTrips } from '../bookings/lockTrips';
-import { readTrackedTrips, type TrackedTrip } from './trackedTrips';
 import { replayTrip, saveTrack } from './trackStore';
+import { readTrackedTrips, type TrackedTrip } from './trackedTrips';
 
 // The key names everything that an outlook is made of, so no entry goes stale.
 const outlooks = new LRUCache<string, Outlook>({ max: 500 });
@@ -91,3 +91,11 @@ export async function forgetChangedLegs(tx: Tx, routeId: string) {
     await saveTrack(tx, trip, { ...track, marker: trip.track.marker });
   }
 }
+
+export const forgetChangedRoads: Handler<'stopsChanged'> = async (
+  tx,
+  _tenant,
+  edits
+) => {
+  for (const { route } of edits) await forgetChangedLegs(tx, route.id);
+};

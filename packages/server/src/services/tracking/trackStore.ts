@@ -1,9 +1,10 @@
 // Stores a trip's track and its raw positions.
 
 import type { Fix } from '@shiftline/shared/contracts/tracking';
-import { isoText, prepared, queryRows } from '../../db/sql';
-import type { Outlook } from './arrivals/forecast';
+import { prepared, queryRows } from '../../db/sql';
+import { isoText } from '../../db/statement';
 import type { Context } from '../context';
+import type { Outlook } from './arrivals/forecast';
 import { takeFixes } from './takeFixes';
 import type { Track } from './track';
 import type { TrackedTrip } from './trackedTrips';

@@ -55,7 +55,7 @@ export async function readTrackedTrip(
   tripId: string
 ): Promise<TrackedTrip> {
   const [trip] = await byId(db, [orgId, tripId]);
-  return found(trip, 'Trip');
+  return found(trip, 'trip');
 }
 
 export const readTrackedTrips = (

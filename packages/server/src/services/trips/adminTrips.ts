@@ -1,44 +1,42 @@
 // Trips with the driver's name and the number on board, as admins see them.
 
 import type { AdminTrip } from '@shiftline/shared/contracts/admin/trips';
-import { overdueIfDueBy } from '@shiftline/shared/rules/trips';
-import { queryRows } from '../../db/sql';
-import type { Caller, Context } from '../context';
+import { isTripOverSql } from '@shiftline/shared/rules/trips';
+import { Any, Not } from 'typeorm';
+import { TripEntity } from '../../db/entities/Trip';
+import { UserEntity } from '../../db/entities/User';
 import { found } from '../../lib/refusal';
-import { TRIP_COLUMNS } from './readTrips';
+import type { Caller, Context, Tenant } from '../context';
+import { TRIP_COLUMNS } from './readTrips.sql';
 
-/** By departure. `condition` is on trips `t`, and its values start at `$2`. */
-export const adminTripsWhere = (
-  { db }: Context,
-  { orgId }: Caller,
-  condition: string,
-  values: unknown[]
-): Promise<AdminTrip[]> =>
-  queryRows(
-    db,
-    `SELECT ${TRIP_COLUMNS}, t."timetableId", d."fullName" AS "driverName",
-       d.active AND d.role = 'driver' AS "driverActive",
-       CASE WHEN t."startedAt" IS NULL THEN 0 ELSE (
-         SELECT count(*) FROM bookings
-         WHERE "tripId" = t.id AND status = 'attended') END AS "onBoard"
-     FROM trips t
-     JOIN routes r ON r.id = t."routeId"
-     JOIN vehicles v ON v.id = t."vehicleId"
-     JOIN users d ON d.id = t."driverId"
-     WHERE t."orgId" = $1 AND (${condition})
-     ORDER BY t."departAt", r.name, t.id`,
-    [orgId, ...values]
-  );
+/** By departure, under the alias `t`. */
+export const selectAdminTrips = ({ db }: Context, { orgId }: Tenant) =>
+  db
+    .createQueryBuilder(TripEntity, 't')
+    .innerJoin(UserEntity, 'driver', 'driver.id = t.driverId')
+    .select(TRIP_COLUMNS)
+    .addSelect('t.timetableId', 'timetableId')
+    .addSelect('driver.fullName', 'driverName')
+    .addSelect(`driver.active AND driver.role = 'driver'`, 'driverActive')
+    .addSelect(
+      `(SELECT count(*) FROM bookings WHERE "tripId" = t.id AND status = 'attended')`,
+      'onBoard'
+    )
+    .where({ orgId })
+    .orderBy({ 't.departAt': 'ASC', 't.routeName': 'ASC', 't.id': 'ASC' });
 
 export const readAdminTrips = (
   ctx: Context,
-  caller: Caller,
+  tenant: Tenant,
   ids: readonly string[]
-) => adminTripsWhere(ctx, caller, 't.id = ANY($2)', [ids]);
+) =>
+  selectAdminTrips(ctx, tenant)
+    .andWhere({ id: Any(ids) })
+    .getRawMany<AdminTrip>();
 
 export async function readAdminTrip(ctx: Context, caller: Caller, id: string) {
   const [trip] = await readAdminTrips(ctx, caller, [id]);
-  return found(trip, 'Trip');
+  return found(trip, 'trip');
 }
 
 /** Those on the trip's own route come first. */
@@ -52,15 +50,11 @@ export async function listAlternatives(
     caller,
     id
   );
-  const trips = await adminTripsWhere(
-    ctx,
-    caller,
-    `t.id <> $2 AND t.direction = $3 AND t."shiftDate" = $4
-     AND t."departAt" BETWEEN $4::date - 2 AND $4::date + 3
-     AND t.status IN ('scheduled', 'started') AND t."finishAt" > $5
-     AND t."seatsTaken" < t.capacity`,
-    [id, direction, shiftDate, overdueIfDueBy(ctx.clock.now())]
-  );
+  const trips = await selectAdminTrips(ctx, caller)
+    .andWhere({ id: Not(id), direction, shiftDate })
+    .andWhere(`NOT ${isTripOverSql('t', ':now')}`, { now: ctx.clock.now() })
+    .andWhere('t.seatsTaken < t.capacity')
+    .getRawMany<AdminTrip>();
   return [
     ...trips.filter(trip => trip.routeId === routeId),
     ...trips.filter(trip => trip.routeId !== routeId),

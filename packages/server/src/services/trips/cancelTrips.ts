@@ -1,21 +1,26 @@
-// Cancels scheduled trips with their bookings, and tells riders and drivers.
+// Cancels scheduled trips with their bookings.
 
 import { canBecome } from '@shiftline/shared/rules/trips';
 import { Any } from 'typeorm';
 import { TripEntity } from '../../db/entities/Trip';
-import { recordActivity } from '../activity/recordActivity';
-import { inTransaction, type Caller, type Context, type Tx } from '../context';
-import { idsOf } from '../../lib/collections';
+import { idsOf, onlyIdOf } from '../../lib/collections';
 import { conflict, notFound } from '../../lib/refusal';
-import { lockTrips } from '../bookings/lockTrips';
-import { tellDrivers } from '../notifications/tripNotices';
 import { nameTrips } from '../activity/names';
-import { revokeSeats } from '../bookings/revokeSeats';
+import { recordActivity } from '../activity/recordActivity';
+import { lockTrips } from '../bookings/lockTrips';
+import { releaseBookings } from '../bookings/releaseBookings';
+import {
+  inTransaction,
+  type Caller,
+  type Context,
+  type Tenant,
+  type Tx,
+} from '../context';
 
 /** The trips have to be scheduled and locked. */
 export async function callOffTrips(
   tx: Tx,
-  caller: Caller,
+  tenant: Tenant,
   trips: readonly TripEntity[],
   { cancelledByHand }: Pick<TripEntity, 'cancelledByHand'>
 ): Promise<void> {
@@ -26,12 +31,8 @@ export async function callOffTrips(
     { id: Any(tripIds) },
     { status: 'cancelled', cancelledByHand }
   );
-  await revokeSeats(tx, caller, { tripIds }, 'trip');
-  await tellDrivers(tx, caller, trips, {
-    kind: 'trip_cancelled',
-    tripRuns: false,
-  });
-  tx.publish({ adminsOf: caller.orgId }, 'trips:changed', null);
+  await releaseBookings(tx, tenant, { tripIds }, 'trip');
+  tx.record(tenant, 'tripsCancelled', trips);
 }
 
 /** All or none. Those that are cancelled already are passed over. */
@@ -42,24 +43,21 @@ export const cancelTrips = (
 ) =>
   inTransaction(ctx, async tx => {
     const locked = await lockTrips(tx, caller, tripIds);
-    if (locked.length < new Set(tripIds).size) throw notFound('Trip');
+    if (locked.length < new Set(tripIds).size) throw notFound('trip');
     const trips = locked.filter(({ status }) => status !== 'cancelled');
 
     const started = trips.filter(
       ({ status }) => !canBecome(status, 'cancelled')
     );
     if (started.length > 0)
-      throw conflict(
-        'trip_started',
-        `A trip that has started can’t be cancelled: ${await nameTrips(tx, caller, idsOf(started))}`
-      );
+      throw conflict('trip_started.cancel', {
+        trips: await nameTrips(tx, caller, idsOf(started)),
+      });
 
     await callOffTrips(tx, caller, trips, { cancelledByHand: true });
     if (trips.length > 0)
-      await recordActivity(tx, caller, {
-        subject: 'trip',
-        subjectId: trips.length === 1 ? trips[0]?.id : undefined,
-        summary: `Cancelled ${await nameTrips(tx, caller, idsOf(trips))}`,
+      await recordActivity(tx, caller, 'trip.cancelled', onlyIdOf(trips), {
+        trips: await nameTrips(tx, caller, idsOf(trips)),
       });
     return { cancelled: trips.length };
   });

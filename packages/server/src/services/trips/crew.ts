@@ -1,32 +1,36 @@
 // Checks that a route, bus or driver can be given a trip.
 
-import { IsNull } from 'typeorm';
 import { RouteEntity } from '../../db/entities/Route';
 import { UserEntity } from '../../db/entities/User';
 import { VehicleEntity } from '../../db/entities/Vehicle';
+import { IN_USE } from '../../db/filters';
+import { badRequest, found } from '../../lib/refusal';
 import type { Caller, Tx } from '../context';
-import { found, invalid } from '../../lib/refusal';
 
 // Held until commit, so that none is archived or deactivated in between.
 const lock = { mode: 'pessimistic_read' } as const;
 
 const inUse = ({ orgId }: Caller, id: string) => ({
-  where: { id, orgId, archivedAt: IsNull() },
+  where: { id, orgId, ...IN_USE },
   lock,
 });
 
 export const holdVehicle = async (tx: Tx, caller: Caller, id: string) =>
-  found(await tx.db.findOne(VehicleEntity, inUse(caller, id)), 'Vehicle');
+  found(await tx.db.findOne(VehicleEntity, inUse(caller, id)), 'vehicle');
 
 export async function holdDriver(tx: Tx, { orgId }: Caller, id: string) {
   const driver = found(
     await tx.db.findOne(UserEntity, { where: { id, orgId }, lock }),
-    'Driver'
+    'driver'
   );
   if (driver.role !== 'driver')
-    throw invalid(`${driver.fullName} isn’t a driver`, 'driverId');
+    throw badRequest('invalid.notADriver', { name: driver.fullName }).at(
+      'driverId'
+    );
   if (!driver.active)
-    throw invalid(`${driver.fullName} has been deactivated`, 'driverId');
+    throw badRequest('invalid.deactivated', { name: driver.fullName }).at(
+      'driverId'
+    );
   return driver;
 }
 
@@ -38,5 +42,5 @@ export async function holdCrew(
   const driver = await holdDriver(tx, caller, ids.driverId);
   const vehicle = await holdVehicle(tx, caller, ids.vehicleId);
   const route = await tx.db.findOne(RouteEntity, inUse(caller, ids.routeId));
-  return { driver, vehicle, route: found(route, 'Route') };
+  return { driver, vehicle, route: found(route, 'route') };
 }

@@ -1,28 +1,31 @@
-// An admin changes one trip's time, shift date, driver or bus.
+// An admin changes one trip's time, shift date, driver or bus, or gives many
+// to another driver.
 
-import type {
-  AdminTrip,
-  TripEdit,
+import {
+  adminTripsApi,
+  type AdminTrip,
+  type TripEdit,
 } from '@shiftline/shared/contracts/admin/trips';
+import type { BodyOf } from '@shiftline/shared/contracts/endpoint';
 import type { Organisation } from '@shiftline/shared/contracts/me';
 import { formatDate, formatInZone, millis } from '@shiftline/shared/rules/time';
+import { phrase } from '@shiftline/shared/words/phrase';
+import { Any } from 'typeorm';
 import { TripEntity } from '../../db/entities/Trip';
-import { describeChanges } from '../activity/recordActivity';
-import { recordActivity } from '../activity/recordActivity';
+import { byId, idsOf, onlyIdOf } from '../../lib/collections';
+import { conflict, found, notFound } from '../../lib/refusal';
+import { nameTrips } from '../activity/names';
+import { describeChanges, recordActivity } from '../activity/recordActivity';
+import { reseat } from '../bookings/adminBookings';
+import { lockSeats, lockTrips } from '../bookings/lockTrips';
 import { readBookings } from '../bookings/readBookings';
+import { seatRefusal } from '../bookings/seatRefusals';
 import { inTransaction, type Caller, type Context, type Tx } from '../context';
+import { readOrganisation } from '../organisations/readOrganisation';
 import { readAdminTrip } from './adminTrips';
 import { holdDriver, holdVehicle } from './crew';
-import { reviseTrips } from './reviseTrips';
-import { changesAnything, type TripRevision } from './reviseTrips';
+import { changesAnything, reviseTrips, type TripRevision } from './reviseTrips';
 import { checkShiftDate, shiftDateAfterMove } from './shiftDates';
-import { readOrganisation } from '../organisations/readOrganisation';
-import { byId } from '../../lib/collections';
-import { conflict, found } from '../../lib/refusal';
-import { lockSeats } from '../bookings/lockTrips';
-import { seatRefusal } from '../bookings/seatRefusals';
-import { nameTrips } from '../activity/names';
-import { reseat } from '../bookings/adminBookings';
 
 function checkStillEditable({ trip, next }: TripRevision) {
   if (trip.status === 'cancelled') throw seatRefusal('trip_cancelled');
@@ -30,11 +33,7 @@ function checkStillEditable({ trip, next }: TripRevision) {
   const moves =
     millis(next.departAt) !== millis(trip.departAt) ||
     next.shiftDate !== trip.shiftDate;
-  if (trip.status === 'started' && moves)
-    throw conflict(
-      'trip_started',
-      'This trip has started, so only its driver and bus can change'
-    );
+  if (trip.status === 'started' && moves) throw conflict('trip_started.move');
 }
 
 async function makeRoom(
@@ -46,7 +45,7 @@ async function makeRoom(
   const ids = displaced.map(({ bookingId }) => bookingId);
   const bookings = byId(await readBookings(tx, caller, ids));
   const seats = displaced.map(({ bookingId, toTripId }) => ({
-    booking: found(bookings.get(bookingId), 'Booking'),
+    booking: found(bookings.get(bookingId), 'booking'),
     toTripId,
   }));
   // A rider who has left the trip in the meantime has made room already.
@@ -60,9 +59,21 @@ async function makeRoom(
   );
 }
 
+/** Their timetable leaves these trips alone from now on. */
+async function reviseByHand(tx: Tx, caller: Caller, revisions: TripRevision[]) {
+  const changed = await reviseTrips(
+    tx,
+    caller,
+    revisions.filter(changesAnything)
+  );
+  const ids = changed.map(({ after }) => after.id);
+  await tx.db.update(TripEntity, { id: Any(ids) }, { editedByHand: true });
+  return changed;
+}
+
 const factsOf = (trip: AdminTrip, { timezone }: Organisation) => ({
   departure: formatInZone(trip.departAt, timezone, 'D MMM HH:mm'),
-  'shift date': formatDate(trip.shiftDate, 'D MMM'),
+  shiftDate: formatDate(trip.shiftDate, 'D MMM'),
   driver: trip.driverName,
   bus: trip.plate,
 });
@@ -88,7 +99,7 @@ export const editTrip = (
       displaced.map(({ bookingId }) => bookingId),
       [id, ...displaced.flatMap(({ toTripId }) => toTripId ?? [])]
     );
-    const trip = found(byId(locked).get(id), 'Trip');
+    const trip = found(byId(locked).get(id), 'trip');
     const organisation = await readOrganisation(tx, caller);
     const departAt = new Date(edit.departAt ?? trip.departAt);
     const next = {
@@ -102,21 +113,42 @@ export const editTrip = (
     checkShiftDate(next, organisation);
     if (displaced.length > 0) await makeRoom(tx, caller, id, displaced);
 
-    const [revised] = await reviseTrips(
-      tx,
-      caller,
-      [{ trip, next }].filter(changesAnything)
-    );
+    const [revised] = await reviseByHand(tx, caller, [{ trip, next }]);
     if (!revised) return readAdminTrip(tx, caller, id);
-    await tx.db.update(TripEntity, id, { editedByHand: true });
     const changes = describeChanges(
       factsOf(revised.before, organisation),
       factsOf(revised.after, organisation)
     );
-    await recordActivity(tx, caller, {
-      subject: 'trip',
-      subjectId: id,
-      summary: `Changed ${await nameTrips(tx, caller, [id])}: ${changes}`,
+    await recordActivity(tx, caller, 'trip.changed', id, {
+      trips: await nameTrips(tx, caller, [id]),
+      // Two drivers may have one name.
+      changes: changes ?? phrase('changes.field.driver'),
     });
     return revised.after;
+  });
+
+/** All or none. Trips that have this driver already are passed over. */
+export const reassignTrips = (
+  ctx: Context,
+  caller: Caller,
+  { tripIds, driverId }: BodyOf<typeof adminTripsApi.reassign>
+) =>
+  inTransaction(ctx, async tx => {
+    const driver = await holdDriver(tx, caller, driverId);
+    const locked = await lockTrips(tx, caller, tripIds);
+    if (locked.length < new Set(tripIds).size) throw notFound('trip');
+
+    const trips = locked.filter(trip => trip.driverId !== driverId);
+    const revisions = trips.map(trip => ({
+      trip,
+      next: { ...trip, driverId },
+    }));
+    revisions.forEach(checkStillEditable);
+    await reviseByHand(tx, caller, revisions);
+    if (trips.length > 0)
+      await recordActivity(tx, caller, 'trip.reassigned', onlyIdOf(trips), {
+        trips: await nameTrips(tx, caller, idsOf(trips)),
+        driver: driver.fullName,
+      });
+    return { reassigned: trips.length };
   });

@@ -30,9 +30,9 @@ const SORTS: Record<
   departAt: { column: 'orgId' },
   seatsTaken: { column: 'seatsTaken' },
   status: { column: 'status' },
-  routeName: { column: 'routeId', name: 'name FROM routes' },
+  routeName: { column: 'routeName' },
   driverName: { column: 'driverId', name: '"fullName" FROM users' },
-  plate: { column: 'vehicleId', name: 'plate FROM vehicles' },
+  plate: { column: 'plate' },
 };
 
 interface Band {
@@ -43,12 +43,10 @@ interface Band {
 }
 
 function matchOf(word: string): string {
-  const named = (table: string, column: string) =>
-    `SELECT id FROM ${table} WHERE "orgId" = :orgId
-     AND strpos(lower("${column}"), lower(:${word})) > 0`;
-  return `( trip.routeId IN (${named('routes', 'name')})
-    OR trip.vehicleId IN (${named('vehicles', 'plate')})
-    OR trip.driverId IN (${named('users', 'fullName')} AND role = 'driver'))`;
+  const isIn = (column: string) =>
+    `strpos(lower(${column}), lower(:${word})) > 0`;
+  return `(${isIn(`trip.routeName || ' ' || trip.plate`)} OR trip.driverId IN (
+    SELECT id FROM users WHERE "orgId" = :orgId AND role = 'driver' AND ${isIn('"fullName"')}))`;
 }
 
 async function selectTrips(ctx: Context, caller: Caller, query: TripListQuery) {

@@ -4,17 +4,14 @@ import type { Organisation } from '@shiftline/shared/contracts/me';
 import { addDays, daysBetween, localDate } from '@shiftline/shared/rules/time';
 import { defaultShiftDate } from '@shiftline/shared/rules/trips';
 import type { TripEntity } from '../../db/entities/Trip';
-import { invalid } from '../../lib/refusal';
+import { badRequest } from '../../lib/refusal';
 
 export function checkShiftDate(
   { departAt, shiftDate }: Pick<TripEntity, 'departAt' | 'shiftDate'>,
   { timezone }: Organisation
 ): void {
   if (Math.abs(daysBetween(localDate(departAt, timezone), shiftDate)) > 1)
-    throw invalid(
-      'Use a shift date within a day of the departure',
-      'shiftDate'
-    );
+    throw badRequest('invalid.shiftDateTooFar').at('shiftDate');
 }
 
 /** One that an admin had set keeps its distance from the day of departure. */

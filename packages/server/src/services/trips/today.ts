@@ -4,44 +4,34 @@ import {
   NEVER_RAN_WITHIN_DAYS,
   type Today,
 } from '@shiftline/shared/contracts/admin/today';
+import type { AdminTrip } from '@shiftline/shared/contracts/admin/trips';
 import {
+  addMinutes,
   daysBefore,
   localDate,
   spanOfDates,
 } from '@shiftline/shared/rules/time';
-import { overdueIfDueBy } from '@shiftline/shared/rules/trips';
+import { isTripOverSql, overdueIfDueBy } from '@shiftline/shared/rules/trips';
 import {
   And,
   Between,
   LessThan,
   LessThanOrEqual,
+  MoreThan,
   MoreThanOrEqual,
   Not,
 } from 'typeorm';
 import { TripEntity } from '../../db/entities/Trip';
-import type { Caller, Context, Sendable } from '../context';
-import { readOrganisation } from '../organisations/readOrganisation';
 import { idsOf } from '../../lib/collections';
+import type { Caller, Context, Sendable } from '../context';
 import { readRoutes } from '../network/readRoutes';
+import { readOrganisation } from '../organisations/readOrganisation';
 import { readProgressOfTrips } from '../tracking/readProgress';
-import { adminTripsWhere } from './adminTrips';
+import { selectAdminTrips } from './adminTrips';
 
 const NEXT_TRIPS_SHOWN = 40;
 /** Late in the evening, the board looks past midnight. */
 const LOOKS_AHEAD_HOURS = 8;
-
-/** `$2` is now, `$3` the end of today, and a trip due in by `$4` is past. */
-const ON_THE_BOARD = `t.id = ANY(ARRAY(
-  SELECT id FROM trips WHERE status = 'started' AND "orgId" = $1
-  UNION ALL
-  SELECT id FROM trips WHERE "orgId" = $1 AND status = 'scheduled'
-    AND "departAt" BETWEEN $4::timestamptz - interval '24 hours' AND $2
-    AND "finishAt" > $4
-  UNION ALL (
-    SELECT id FROM trips WHERE "orgId" = $1 AND status = 'scheduled'
-      AND "departAt" > $2
-      AND "departAt" < greatest($3, $2 + interval '${LOOKS_AHEAD_HOURS} hours')
-    ORDER BY "departAt", id LIMIT ${NEXT_TRIPS_SHOWN})))`;
 
 export async function readToday(
   ctx: Context,
@@ -53,11 +43,24 @@ export async function readToday(
   const date = localDate(now, timezone);
   const { start, end } = spanOfDates(date, date, timezone);
 
-  const trips = await adminTripsWhere(ctx, caller, ON_THE_BOARD, [
-    now,
-    end,
-    overdueIfDueBy(now),
-  ]);
+  const lookAhead = addMinutes(now, LOOKS_AHEAD_HOURS * 60);
+  const next = await ctx.db.find(TripEntity, {
+    select: { id: true },
+    where: {
+      orgId,
+      status: 'scheduled',
+      departAt: And(MoreThan(now), LessThan(end > lookAhead ? end : lookAhead)),
+    },
+    order: { departAt: 'ASC', id: 'ASC' },
+    take: NEXT_TRIPS_SHOWN,
+  });
+  const trips = await selectAdminTrips(ctx, caller)
+    .andWhere(`NOT ${isTripOverSql('t', ':now')}`, { now })
+    .andWhere(
+      `(t.status = 'started' OR t.departAt <= :now OR t.id = ANY(:next))`,
+      { next: idsOf(next) }
+    )
+    .getRawMany<AdminTrip>();
   const running = trips.filter(({ status }) => status === 'started');
   const [progress, routes, tripsToday, neverRan] = await Promise.all([
     readProgressOfTrips(ctx, caller, idsOf(running)),

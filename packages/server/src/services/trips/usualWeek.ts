@@ -6,19 +6,21 @@ import {
   PATTERN_DAYS,
   proposeUsualWeek,
 } from '@shiftline/shared/rules/usualWeek';
-import { readAccount } from '../people/ownAccount';
+import { UserEntity } from '../../db/entities/User';
+import { listBookings } from '../bookings/readBookings';
 import type { Caller, Context } from '../context';
 import { findStop, readOwnRoutes } from '../network/readRoutes';
+import { readOrganisation } from '../organisations/readOrganisation';
 import { listTrips } from './readTrips';
-import { listBookings } from '../bookings/readBookings';
 
 export async function readUsualWeek(
   ctx: Context,
   caller: Caller
 ): Promise<UsualTrip[]> {
   const now = ctx.clock.now();
-  const [account, routes, trips, bookings] = await Promise.all([
-    readAccount(ctx, caller),
+  const [rider, settings, routes, trips, bookings] = await Promise.all([
+    ctx.db.findOneByOrFail(UserEntity, { id: caller.id }),
+    readOrganisation(ctx, caller),
     readOwnRoutes(ctx, caller),
     listTrips(ctx, caller),
     listBookings(ctx, caller, daysBefore(now, PATTERN_DAYS)),
@@ -28,7 +30,7 @@ export async function readUsualWeek(
     routes,
     trips,
     bookings,
-    settings: account.organisation,
-    homeStop: findStop(routes, account.homeStopId),
+    settings,
+    homeStop: findStop(routes, rider.homeStopId),
   });
 }

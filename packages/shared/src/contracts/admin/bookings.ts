@@ -4,13 +4,15 @@ import { z } from 'zod';
 import { bookingSchema, seatChoiceSchema } from '../bookings';
 import { ADMINS, endpoint } from '../endpoint';
 import { idSchema, listOf } from '../fields';
-import { MAX_PAGE_SIZE } from '../paging';
 
 export const riderSeatSchema = seatChoiceSchema.extend({ riderId: idSchema });
 export type RiderSeat = z.infer<typeof riderSeatSchema>;
 
+/** About as many ids as a request can hold. */
+const MAX_SEATS_AT_ONCE = 25_000;
+
 const bookingIdsSchema = z.object({
-  bookingIds: z.array(idSchema).min(1).max(MAX_PAGE_SIZE),
+  bookingIds: z.array(idSchema).min(1).max(MAX_SEATS_AT_ONCE),
 });
 
 export const seatMoveSchema = bookingIdsSchema.extend({ tripId: idSchema });

@@ -162,6 +162,15 @@ export const adminTripsApi = {
     body: tripIdsSchema,
     reply: z.object({ cancelled: z.number().int() }),
   }),
+  reassign: endpoint({
+    method: 'post',
+    path: '/admin/trips/reassign',
+    summary:
+      'Give several trips to one driver, all or none. Each person is told once',
+    roles: ADMINS,
+    body: tripIdsSchema.extend({ driverId: idSchema }),
+    reply: z.object({ reassigned: z.number().int() }),
+  }),
   reach: endpoint({
     method: 'post',
     path: '/admin/trips/reach',

@@ -20,8 +20,7 @@ type Signer = Pick<Context, 'clock'> & {
   settings: Pick<Context['settings'], 'TOKEN_SECRET'>;
 };
 
-export const signedOut = () =>
-  unauthorised('signed_out', 'Sign in to continue');
+export const signedOut = () => unauthorised('signed_out');
 
 // Importing the key costs more than checking a signature.
 const keys = new Map<string, Promise<webcrypto.CryptoKey>>();

@@ -16,12 +16,6 @@ import { matchesPassword } from './passwords';
 import { hashCode, tryCode } from './signInCodes';
 import { startSignIn, type Grant } from './signIns';
 
-const NO_ACCOUNT = 'New here? Ask your transport admin for an account';
-const FAILURES = {
-  password: `That email and password don’t match. ${NO_ACCOUNT}`,
-  code: `That code is wrong or has expired. ${NO_ACCOUNT}`,
-};
-
 interface Entrance {
   /** The caller's network address. */
   address: string;
@@ -89,7 +83,7 @@ export async function signIn(
       admit?.(user);
       return startSignIn(tx, user);
     }));
-  if (!grant) throw unauthorised('wrong_credentials', FAILURES[method]);
+  if (!grant) throw unauthorised(`wrong_credentials.${method}`);
 
   await restoreAllowance(ctx, method, email);
   if (code) await restoreAllowance(ctx, 'codeMail', email);
@@ -97,9 +91,5 @@ export async function signIn(
 }
 
 export function admitToPortal({ role }: Caller): void {
-  if (role !== 'admin')
-    throw forbidden(
-      'This portal is for transport admins. Sign in with the Shiftline app on your phone',
-      'use_phone'
-    );
+  if (role !== 'admin') throw forbidden('use_phone');
 }

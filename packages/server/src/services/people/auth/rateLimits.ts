@@ -5,8 +5,8 @@ import { MINUTE_MS } from '@shiftline/shared/rules/time';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { LessThan } from 'typeorm';
 import { RateLimitEntity } from '../../../db/entities/RateLimit';
+import { tooMany } from '../../../lib/refusal';
 import type { Context } from '../../context';
-import { Refusal } from '../../../lib/refusal';
 
 // Passwords and codes are counted apart, so that someone who has forgotten
 // their password, or whose password is being guessed, still gets in by code.
@@ -37,14 +37,10 @@ const keyOf = ({ settings }: Context, holder: string) =>
     .update(`allowance ${holder}`)
     .digest('base64url');
 
-function tooManyAttempts({ msBeforeNext }: RateLimiterRes) {
-  const minutes = Math.ceil(msBeforeNext / MINUTE_MS);
-  const wait = minutes > 1 ? `${minutes} minutes` : 'a minute';
-  return new Refusal(429, {
-    code: 'too_many_attempts',
-    message: `Too many attempts. Try again in ${wait}`,
+const tooManyAttempts = ({ msBeforeNext }: RateLimiterRes) =>
+  tooMany('too_many_attempts', {
+    count: Math.max(1, Math.ceil(msBeforeNext / MINUTE_MS)),
   });
-}
 
 /** `holder` is an email, with or without an account, or a network address. */
 export async function spendAttempt(

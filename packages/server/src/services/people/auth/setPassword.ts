@@ -1,13 +1,13 @@
 // A user chooses their own password, which ends their other sign-ins.
 
 import { UserEntity } from '../../../db/entities/User';
-import { inTransaction, type Context } from '../../context';
-import { found, invalid } from '../../../lib/refusal';
-import type { TokenHolder } from './accessTokens';
-import { restoreAllowance } from './rateLimits';
-import { hashPassword, matchesPassword } from './passwords';
-import { endSignIns } from './signIns';
+import { badRequest, found } from '../../../lib/refusal';
 import { requireActiveSession } from '../../activeSession';
+import { inTransaction, type Context } from '../../context';
+import type { TokenHolder } from './accessTokens';
+import { hashPassword, matchesPassword } from './passwords';
+import { restoreAllowance } from './rateLimits';
+import { endSignIns } from './signIns';
 
 export async function setPassword(
   ctx: Context,
@@ -19,13 +19,13 @@ export async function setPassword(
       select: { email: true, passwordHash: true, mustChangePassword: true },
       where: { id: caller.id },
     }),
-    'Account'
+    'account'
   );
   if (
     user.mustChangePassword &&
     (await matchesPassword(user.passwordHash, password))
   )
-    throw invalid('Choose a password other than the temporary one', 'password');
+    throw badRequest('invalid.samePassword').at('password');
 
   const passwordHash = await hashPassword(password);
   await inTransaction(ctx, async tx => {

@@ -1,0 +1,77 @@
+// Bookings' statements, apart from placing them.
+
+import { bookingSchema } from '@shiftline/shared/contracts/bookings';
+import { idSchema } from '@shiftline/shared/contracts/fields';
+import { z } from 'zod';
+import { isoText, statement } from '../../db/statement';
+import { runningTime, servedStops } from '../network/stops.sql';
+
+/** Selects Bookings from `source`: the table, or rows that a CTE returns. */
+export const selectBookings = (source: string) => `
+  SELECT b.id, b."tripId", b."riderId", b.status, b.source, b."checkInMethod",
+    b."stopId", b."stopName", s.lat AS "stopLat", s.lng AS "stopLng",
+    b."meetingPoint", b."dropOffStopId", b."destinationName", b.direction,
+    b."shiftDate", b."cancelCause", t."routeId", t."routeName", t.plate,
+    t.status AS "tripStatus", ${isoText('t', 'departAt', 'finishAt')},
+    ${isoText('b', 'createdAt', 'checkedInAt', 'pickupAt', 'arriveAt')}
+  FROM ${source} b JOIN stops s ON s.id = b."stopId" JOIN trips t ON t.id = b."tripId"`;
+
+// These two are prepared: every booking and every opening of the app reads one.
+export const selectBookingsById = statement({
+  name: 'bookings-by-id',
+  params: ['orgId', 'ids'],
+  row: bookingSchema,
+  // The subquery hides the list's length, so one cached plan serves every call.
+  text: `${selectBookings('bookings')}
+    WHERE b."orgId" = $orgId AND b.id = ANY((SELECT $ids::uuid[])::uuid[])`,
+});
+
+export const selectOwnBookings = statement({
+  name: 'own-bookings',
+  params: ['orgId', 'id', 'from', 'until'],
+  row: bookingSchema,
+  text: `${selectBookings('bookings')}
+    WHERE b."orgId" = $orgId AND b."riderId" = $id
+      AND b."pickupAt" >= $from AND b."pickupAt" < $until
+    ORDER BY b."pickupAt", b."createdAt" DESC`,
+});
+
+const pairOf = <Value extends z.ZodType>(value: Value) =>
+  z.tuple([value, value]);
+
+/** A write over a set: all the trips of a timetable or route, and their seats. */
+export const updateTripTimes = statement({
+  params: ['orgId', 'tripIds'],
+  row: z.object({
+    bookingId: idSchema,
+    riderId: idSchema,
+    tripId: idSchema,
+    pickupAt: pairOf(z.date()),
+    stop: pairOf(z.string()),
+    meetingPoint: pairOf(z.string().nullable()),
+    dropOff: pairOf(z.string()),
+  }),
+  text: `
+    WITH trip AS (
+      UPDATE trips SET revision = revision + 1,
+        "finishAt" = "departAt" + ${runningTime('trips."routeId"')}
+      WHERE "orgId" = $orgId AND id = ANY($tripIds) AND status IN ('scheduled', 'started')
+      RETURNING id, "departAt", (
+        SELECT id FROM ${servedStops('trips."routeId"')} ORDER BY seq DESC LIMIT 1
+      ) AS "lastStopId"
+    )
+    UPDATE bookings b SET "stopName" = stop.name, "meetingPoint" = stop."meetingPoint",
+      "pickupAt" = trip."departAt" + stop."offsetMin" * interval '1 min',
+      "destinationName" = destination.name,
+      "arriveAt" = trip."departAt" + destination."offsetMin" * interval '1 min'
+    FROM trip
+    JOIN bookings was ON was."tripId" = trip.id
+    JOIN stops stop ON stop.id = was."stopId"
+    JOIN stops destination ON destination.id = coalesce(was."dropOffStopId", trip."lastStopId")
+    WHERE b.id = was.id AND b.status = 'booked'
+    RETURNING b.id AS "bookingId", b."riderId", b."tripId",
+      ARRAY[was."pickupAt", b."pickupAt"] AS "pickupAt",
+      ARRAY[was."stopName", b."stopName"] AS stop,
+      ARRAY[was."meetingPoint", b."meetingPoint"] AS "meetingPoint",
+      ARRAY[was."destinationName", b."destinationName"] AS "dropOff"`,
+});

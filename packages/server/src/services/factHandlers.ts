@@ -1,0 +1,62 @@
+// The knock-on effects of each fact. They run from top to bottom before the
+// commit, each once over all that the transaction recorded. A handler may
+// record facts that stand further down.
+
+import { moveSeatsToNewStops } from './bookings/retimeTrips';
+import type { FactHandlers } from './context';
+import { copyRouteNames } from './network/editRoute';
+import { archiveOrDeleteRoutes } from './network/manageRoutes';
+import {
+  publishPlacedSeats,
+  publishReleasedSeats,
+  publishToAdmins,
+  publishToPeopleTold,
+  publishTrips,
+} from './notifications/tripEvents';
+import { notifyEachPersonOnce } from './notifications/tripNotices';
+import {
+  newsOfAddedTrips,
+  newsOfCancelledTrips,
+  newsOfChangedSeats,
+  newsOfChangedTrips,
+  newsOfPlacedSeats,
+  newsOfReleasedSeats,
+} from './notifications/whoIsTold';
+import {
+  checkHomeStops,
+  moveHomeStops,
+  moveRidersToPair,
+} from './people/followRoutes';
+import {
+  moveRequestStops,
+  reopenRequestsOfSeats,
+} from './requests/followChanges';
+import { applyAllTimetables } from './timetables/applySchedule';
+import { forgetChangedRoads } from './tracking/routeModels';
+
+export const factHandlers: FactHandlers = {
+  calendarChanged: [applyAllTimetables],
+  stopsChanged: [
+    moveHomeStops,
+    moveRequestStops,
+    moveSeatsToNewStops,
+    forgetChangedRoads,
+  ],
+  routesRemoved: [moveRidersToPair, archiveOrDeleteRoutes],
+  routesChanged: [checkHomeStops, copyRouteNames],
+
+  seatsReleased: [
+    reopenRequestsOfSeats,
+    newsOfReleasedSeats,
+    publishReleasedSeats,
+  ],
+  seatsPlaced: [newsOfPlacedSeats, publishPlacedSeats],
+  seatsChanged: [newsOfChangedSeats],
+
+  tripsAdded: [newsOfAddedTrips, publishToAdmins],
+  tripsCancelled: [newsOfCancelledTrips, publishToAdmins],
+  tripsChanged: [newsOfChangedTrips],
+  tripsTouched: [publishTrips],
+
+  tripNews: [notifyEachPersonOnce, publishToPeopleTold],
+};

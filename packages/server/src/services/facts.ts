@@ -1,0 +1,57 @@
+// What a change can record on its transaction. factHandlers.ts lists what
+// follows from each.
+
+import type { AdminTrip } from '@shiftline/shared/contracts/admin/trips';
+import type { CancelCause } from '@shiftline/shared/contracts/bookings';
+import type { TripChange } from '@shiftline/shared/contracts/notices';
+import type { Route } from '@shiftline/shared/contracts/routes';
+import type { StopPlan } from './network/planStops';
+
+interface Seat {
+  bookingId: string;
+  riderId: string;
+  tripId: string;
+}
+
+type DrivenTrip = Pick<AdminTrip, 'id' | 'driverId'>;
+
+export interface Facts {
+  /** The timezone, the end of the night shift or the closures. */
+  calendarChanged: true;
+  /** Its name, pair or stops. */
+  routesChanged: { routeId: string };
+  /** One that is `used` is archived, and any other deleted. */
+  routesRemoved: { route: Route; used: boolean };
+  /** `route` still has the old stops. */
+  stopsChanged: { route: Route; plan: StopPlan };
+
+  seatsPlaced: Seat & {
+    notifyRider: boolean;
+    /** The rider made the change, so their phone knows of it. */
+    byRider: boolean;
+    /** Of the trip, and of the one that the seat moved from. */
+    driverIds: string[];
+  };
+  seatsReleased: Seat & { cause: CancelCause };
+  seatsChanged: Seat & { changes: TripChange[] };
+
+  tripsAdded: DrivenTrip & { notifyDriver: boolean };
+  tripsCancelled: DrivenTrip;
+  /** Its time, shift date, driver or bus. */
+  tripsChanged: { before: AdminTrip; after: AdminTrip };
+  /** Anything else that screens show of it. */
+  tripsTouched: { id: string };
+
+  /** Something that a rider, or without a booking a driver, has to hear. */
+  tripNews: {
+    userId: string;
+    tripId: string;
+    bookingId: string | null;
+    /** The trip before it was changed. */
+    before?: AdminTrip;
+  } & (
+    | { kind: 'trip_assigned'; releasedPickupAt?: Date }
+    | { kind: 'trip_cancelled'; tripRuns: boolean }
+    | { kind: 'trip_changed'; changes: TripChange[] }
+  );
+}

@@ -1,0 +1,10 @@
+// The stops that a route's coming trips serve, for use inside other statements.
+// `IN_USE` is the same rule for entities.
+
+/** Stands after FROM. */
+export const servedStops = (routeId: string) =>
+  `stops WHERE stops."routeId" = ${routeId} AND stops."archivedAt" IS NULL`;
+
+/** The interval from departure to the last stop. */
+export const runningTime = (routeId: string) =>
+  `(SELECT max("offsetMin") * interval '1 min' FROM ${servedStops(routeId)})`;

@@ -1,0 +1,119 @@
+// Decides which riders and drivers hear of each change to a seat or a trip.
+
+import {
+  ACTIVE_STATUSES,
+  wasTakenAway,
+} from '@shiftline/shared/rules/bookings';
+import { addMinutes } from '@shiftline/shared/rules/time';
+import { hasReached } from '@shiftline/shared/rules/trips';
+import { Any, In } from 'typeorm';
+import { BookingEntity } from '../../db/entities/Booking';
+import { addToGroup } from '../../lib/collections';
+import type { Handler } from '../context';
+import type { Facts } from '../facts';
+import { differences } from './differences';
+
+/** Further ahead, who drives is no news to a rider. */
+const NEW_DRIVER_IS_NEWS_MIN = 24 * 60;
+
+const forRider = ({
+  riderId,
+  tripId,
+  bookingId,
+}: Omit<Facts['seatsChanged'], 'changes'>) => ({
+  userId: riderId,
+  tripId,
+  bookingId,
+});
+
+const forDriver = ({ id, driverId }: Facts['tripsCancelled']) => ({
+  userId: driverId,
+  tripId: id,
+  bookingId: null,
+});
+
+const newsOf =
+  <Kind extends keyof Facts>(
+    toNews: (fact: Facts[Kind]) => Facts['tripNews'] | false
+  ): Handler<Kind> =>
+  (tx, tenant, facts) =>
+    tx.record(
+      tenant,
+      'tripNews',
+      facts.flatMap(fact => toNews(fact) || [])
+    );
+
+export const newsOfPlacedSeats = newsOf<'seatsPlaced'>(
+  seat => seat.notifyRider && { ...forRider(seat), kind: 'trip_assigned' }
+);
+
+export const newsOfReleasedSeats = newsOf<'seatsReleased'>(
+  seat =>
+    wasTakenAway(seat.cause) && {
+      ...forRider(seat),
+      kind: 'trip_cancelled',
+      tripRuns: seat.cause === 'admin',
+    }
+);
+
+export const newsOfChangedSeats = newsOf<'seatsChanged'>(seat => ({
+  ...forRider(seat),
+  kind: 'trip_changed',
+  changes: seat.changes,
+}));
+
+export const newsOfAddedTrips = newsOf<'tripsAdded'>(
+  trip => trip.notifyDriver && { ...forDriver(trip), kind: 'trip_assigned' }
+);
+
+export const newsOfCancelledTrips = newsOf<'tripsCancelled'>(trip => ({
+  ...forDriver(trip),
+  kind: 'trip_cancelled',
+  tripRuns: false,
+}));
+
+export const newsOfChangedTrips: Handler<'tripsChanged'> = async (
+  tx,
+  tenant,
+  trips
+) => {
+  const seats = await tx.db.find(BookingEntity, {
+    select: { id: true, riderId: true, tripId: true },
+    where: {
+      tripId: Any(trips.map(({ after }) => after.id)),
+      status: In(ACTIVE_STATUSES),
+    },
+  });
+  const seatsByTrip = new Map<string, BookingEntity[]>();
+  for (const seat of seats) addToGroup(seatsByTrip, seat.tripId, seat);
+
+  const soon = addMinutes(tx.clock.now(), NEW_DRIVER_IS_NEWS_MIN);
+  const news: Facts['tripNews'][] = [];
+  for (const { before, after } of trips) {
+    const isSoon =
+      after.status === 'started' || hasReached(soon, after.departAt);
+    const changes = differences({
+      departAt: [before.departAt, after.departAt],
+      driver: [before.driverName, after.driverName],
+      vehicle: [before.plate, after.plate],
+    }).filter(({ field }) => field !== 'driver' || isSoon);
+    const changed = { kind: 'trip_changed', changes, before } as const;
+
+    const hasNewDriver = before.driverId !== after.driverId;
+    if (hasNewDriver)
+      news.push(
+        {
+          ...forDriver(before),
+          kind: 'trip_cancelled',
+          tripRuns: true,
+          before,
+        },
+        { ...forDriver(after), kind: 'trip_assigned' }
+      );
+    if (changes.length === 0) continue;
+    if (!hasNewDriver) news.push({ ...forDriver(after), ...changed });
+    for (const seat of seatsByTrip.get(after.id) ?? [])
+      news.push({ ...forRider({ ...seat, bookingId: seat.id }), ...changed });
+  }
+  tx.record(tenant, 'tripNews', news);
+};

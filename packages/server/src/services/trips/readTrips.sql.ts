@@ -1,0 +1,49 @@
+// Trips as each role may see them. Prepared, since the week list is a hot path.
+
+import type { Role } from '@shiftline/shared/contracts/fields';
+import { tripSchema } from '@shiftline/shared/contracts/trips';
+import { isoText, statement } from '../../db/statement';
+import { OWN_ROUTE_IDS } from '../network/routes.sql';
+
+/** A Trip's fields, from trips `t`. */
+export const TRIP_COLUMNS = `t.id, t."routeId", t."routeName", t.direction,
+  t."vehicleId", t.plate, t."driverId", t."shiftDate", t.status, t.capacity,
+  t."seatsTaken", t.capacity - t."seatsTaken" AS "seatsLeft",
+  ${isoText('t', 'departAt', 'finishAt', 'startedAt', 'endedAt')}`;
+
+const SELECT_TRIPS = `SELECT ${TRIP_COLUMNS} FROM trips t WHERE t."orgId" = $orgId`;
+
+const midnightOf = (date: string) =>
+  `(SELECT (${date})::timestamp AT TIME ZONE timezone FROM organisations WHERE id = $orgId)`;
+
+/** `isListed` is true of the trips that user `$id` finds in their list. */
+const readsFor = (audience: string, isListed: string) => ({
+  between: statement({
+    name: `${audience}-trips`,
+    params: ['orgId', 'id', 'from', 'to'],
+    row: tripSchema,
+    text: `${SELECT_TRIPS} AND ${isListed}
+      AND t."departAt" >= ${midnightOf('$from::date')}
+      AND t."departAt" < ${midnightOf('$to::date + 1')}
+      ORDER BY t."departAt", t.id`,
+  }),
+  one: statement({
+    name: `${audience}-trip`,
+    params: ['orgId', 'id', 'tripId'],
+    row: tripSchema,
+    text: `${SELECT_TRIPS} AND t.id = $tripId AND (${isListed}
+      OR EXISTS (SELECT FROM bookings WHERE "tripId" = $tripId AND "riderId" = $id))`,
+  }),
+});
+
+const riderReads = readsFor(
+  'rider',
+  `t."routeId" = ANY(ARRAY(${OWN_ROUTE_IDS}))`
+);
+
+export const TRIP_READS: Record<Role, typeof riderReads> = {
+  rider: riderReads,
+  manager: riderReads,
+  driver: readsFor('driver', 't."driverId" = $id'),
+  admin: readsFor('admin', '$id::uuid IS NOT NULL'),
+};

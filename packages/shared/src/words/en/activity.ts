@@ -1,0 +1,101 @@
+// Lines of the activity record, by subject. Each leaves out who did it.
+
+export const activity = {
+  trip: {
+    added: 'Added {{trips}}',
+    changed: 'Changed {{trips}}: {{changes}}',
+    reassigned: 'Gave {{trips}} to {{driver}}',
+    cancelled: 'Cancelled {{trips}}',
+    started: 'Started {{trips}}',
+    ended: 'Ended {{trips}}',
+    autoClosed: 'Ended {{trips}}, which had been running for {{hours}} hours',
+    markedOnBoard: 'Marked {{rider}} as on board {{trips}}',
+    markedAbsent: 'Marked {{rider}} as not on board {{trips}}',
+  },
+  booking: {
+    booked: 'Booked {{riders}} on {{trips}}',
+    moved: 'Moved {{riders}} from {{trips}} to {{targets}}',
+    released: 'Released {{riders}} from {{trips}}',
+  },
+  request: {
+    approved: 'Approved {{rider}}’s extra trip on {{date}} at {{time}}',
+    declined: 'Declined {{rider}}’s extra trip on {{date}} at {{time}}',
+    seated: 'Booked a seat for {{rider}}’s extra trip on {{date}} at {{time}}',
+  },
+  route: {
+    added: 'Added route {{name}}',
+    edited: 'Edited route {{name}}: {{edits}}',
+    archived: 'Archived route {{name}}',
+    deleted: 'Deleted route {{name}}',
+    restored: 'Restored route {{name}}',
+  },
+  vehicle: {
+    added: 'Added vehicle {{name}}',
+    changed: 'Changed vehicle {{from}} to {{to}}',
+    archived: 'Archived vehicle {{name}}',
+    deleted: 'Deleted vehicle {{name}}',
+    restored: 'Restored vehicle {{name}}',
+  },
+  user: {
+    added: 'Added {{role}} {{name}}',
+    changed: 'Changed {{name}}: {{changes}}',
+    deactivated: 'Deactivated {{name}}',
+    deactivatedAndChanged: 'Deactivated {{name}}, and changed {{changes}}',
+    reactivated: 'Reactivated {{name}}',
+    reactivatedAndChanged: 'Reactivated {{name}}, and changed {{changes}}',
+    assigned: 'Set {{assignments}} for {{people}}',
+    invited: 'Invited {{name}} again',
+    passwordIssued: 'Issued a temporary password to {{name}}',
+  },
+  timetable: {
+    added:
+      'Added the timetable of {{route}} at {{time}} ({{driver}}, {{plate}})',
+    changed:
+      'Changed the timetable of {{route}} at {{time}} ({{driver}}, {{plate}})',
+    removed:
+      'Removed the timetable of {{route}} at {{time}} ({{driver}}, {{plate}})',
+    closureAdded: 'Added the closure “{{name}}” ({{dates}})',
+    closureRemoved: 'Removed the closure “{{name}}” ({{dates}})',
+  },
+  import: {
+    applied:
+      'Imported {{file}}: {{added}}, {{changed, number}} changed, {{skipped}} skipped',
+  },
+  announcement: {
+    toRiders: 'Announced to the riders of {{name}}: “{{message}}”',
+    toEveryone: 'Announced to everyone: “{{message}}”',
+  },
+  settings: { changed: 'Changed the settings: {{changes}}' },
+} as const;
+
+/** The parts of a line that says what an edit changed. */
+export const changes = {
+  fromTo: '{{field}} from {{from}} to {{to}}',
+  setTo: 'the {{field}} to {{to}}',
+  none: 'none',
+  ownMailbox: 'their own',
+  stopsAdded: 'added {{stops}}',
+  stopsRemoved: 'removed {{stops}}',
+  stopsChanged: 'changed {{stops}}',
+  renamed: 'renamed it {{name}}',
+  paired: 'chose its return route',
+  unpaired: 'unpaired it',
+  field: {
+    name: 'name',
+    email: 'email',
+    role: 'role',
+    route: 'route',
+    manager: 'manager',
+    homeStop: 'home stop',
+    mailbox: 'mailbox',
+    departure: 'departure',
+    shiftDate: 'shift date',
+    driver: 'driver',
+    bus: 'bus',
+    timezone: 'timezone',
+    bookingCutoff: 'booking cut-off',
+    cancelCutoff: 'cancelling cut-off',
+    nightShiftEnd: 'end of the night shift',
+    positionRetention: 'days that positions are kept',
+  },
+} as const;

@@ -1,0 +1,19 @@
+// Counts and names that other texts are made of.
+
+export const common = {
+  system: 'Shiftline',
+  minutes: '{{minutes}} min',
+  seats_one: '{{count}} seat',
+  seats_other: '{{count, number}} seats',
+  people_one: '{{count}} person',
+  people_other: '{{count, number}} people',
+  comingTrips_one: '{{count}} coming trip',
+  comingTrips_other: '{{count, number}} coming trips',
+  timetables_one: '{{count}} timetable',
+  timetables_other: '{{count, number}} timetables',
+  and: '{{rest}} and {{last}}',
+  or: '{{rest}} or {{last}}',
+  more: '{{rest, number}} more',
+  vehicle: '{{plate}} ({{seats}})',
+  ridersNotMoved: '{{riders}} can’t be moved. {{reason}}',
+} as const;

@@ -1,0 +1,8 @@
+// The catalogue in English, which every key and value is checked against.
+
+import { activity, changes } from './activity';
+import { common } from './common';
+import { imports } from './imports';
+import { refusals } from './refusals';
+
+export const english = { activity, changes, common, imports, refusals };
