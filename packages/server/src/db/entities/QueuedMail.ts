@@ -10,8 +10,8 @@ export class QueuedMailEntity {
   @PrimaryGeneratedColumn('uuid') id!: string;
   @ReferenceColumn('organisations') orgId!: string;
   @ReferenceColumn('users', { onDelete: 'CASCADE' }) userId!: string;
-  /** Encrypted text when the letter holds a sign-in code. */
-  @Column('jsonb') letter!: object | string;
+  /** Encrypted text when the mail holds a sign-in code. */
+  @Column('jsonb', { name: 'letter' }) content!: object | string;
   @InstantColumn() dueAt!: Date;
   @Column('int', { default: 0 }) attempts!: number;
   /** It waits for the user's mails with a lower turn. */

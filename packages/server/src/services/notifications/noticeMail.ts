@@ -14,7 +14,7 @@ import {
   type Time,
 } from '@shiftline/shared/rules/time';
 import { OVERDUE_AFTER_MIN } from '@shiftline/shared/rules/trips';
-import type { Letter } from './mail/letter';
+import type { MailContent } from './mail/mailContent';
 import type { OutgoingMail } from './mail/outbox';
 
 const ANNOUNCEMENT_LASTS_MIN = 24 * 60;
@@ -98,14 +98,14 @@ function relevanceOf({
   }
 }
 
-function letterOf(
+function contentOf(
   notice: UnacknowledgedNotice,
   at: string | undefined
-): Letter {
+): MailContent {
   const { kind, timezone, isForAdmin } = notice;
   const { title, body } = describeNotice(notice, timezone);
   const isList = kind !== 'announcement';
-  const letter = {
+  const content = {
     subject: at ? `${title}: ${dayAndTime(at, timezone)}` : title,
     heading: title,
     paragraphs: isList ? body.split(/\n+/) : [body],
@@ -113,12 +113,15 @@ function letterOf(
   };
   // Admins have no phone app, and hear only of requests.
   if (isForAdmin)
-    return { ...letter, link: { label: 'Review requests', path: '/requests' } };
+    return {
+      ...content,
+      link: { label: 'Review requests', path: '/requests' },
+    };
 
   if (kind === 'request_submitted')
-    letter.paragraphs.push('Decide it under Approvals in the app');
+    content.paragraphs.push('Decide it under Approvals in the app');
   return {
-    ...letter,
+    ...content,
     footnote:
       'This comes by email because the app on your phone hasn’t shown it.',
   };
@@ -131,6 +134,6 @@ export function mailOf(notice: UnacknowledgedNotice): OutgoingMail {
     notificationId: notice.id,
     turn: notice.seq,
     ...lifetime,
-    letter: letterOf(notice, at),
+    content: contentOf(notice, at),
   };
 }

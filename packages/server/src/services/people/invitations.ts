@@ -2,24 +2,14 @@
 
 import type { Role } from '@shiftline/shared/contracts/fields';
 import { addMinutes } from '@shiftline/shared/rules/time';
+import { phrase } from '@shiftline/shared/words/phrase';
 import { queryRows } from '../../db/sql';
 import type { Tenant } from '../context';
-import type { Letter } from '../notifications/mail/letter';
+import type { MailContent } from '../notifications/mail/mailContent';
 import { queueMail, type Postbox } from '../notifications/mail/outbox';
 
 // Longer than any other mail lasts, so a big import holds up nothing urgent.
 const KEEP_TRYING_MIN = 30 * 24 * 60;
-
-const PURPOSES: Record<Role, string> = {
-  rider:
-    'Book your seat to work and home, see when and where to board, and follow your bus on the map.',
-  manager:
-    'Book your seat to work and home, and approve your team’s extra trips.',
-  driver:
-    'See your trips, stops and passengers, and show the code that riders scan to board.',
-  admin:
-    'Set up routes, vehicles, people and trips, and follow each day’s service.',
-};
 
 interface Invitee {
   id: string;
@@ -28,17 +18,19 @@ interface Invitee {
   organisation: string;
 }
 
-function invitationTo({ role, email, organisation }: Invitee): Letter {
+function invitationTo({ role, email, organisation }: Invitee): MailContent {
   const isAdmin = role === 'admin';
-  const place = isAdmin ? 'the portal' : 'the Shiftline app on your phone';
+  const purpose = phrase(`mail.invitation.purpose.${role}`);
   return {
-    subject: `Your Shiftline account at ${organisation}`,
-    heading: 'Welcome to Shiftline',
+    subject: phrase('mail.invitation.subject', { organisation }),
+    heading: phrase('mail.invitation.heading'),
     paragraphs: [
-      `${organisation} runs its staff shuttles with Shiftline, and your account is ready. ${PURPOSES[role]}`,
-      `Open ${place}, enter ${email} and ask for a sign-in code. You can set a password afterwards.`,
+      phrase('mail.invitation.ready', { organisation, purpose }),
+      phrase(`mail.invitation.${isAdmin ? 'inPortal' : 'inApp'}`, { email }),
     ],
-    link: isAdmin ? { label: 'Open the portal', path: '/' } : undefined,
+    link: isAdmin
+      ? { label: phrase('mail.invitation.link'), path: '/' }
+      : undefined,
   };
 }
 
@@ -60,7 +52,7 @@ export async function inviteUsers(
     tx,
     invitees.map(invitee => ({
       userId: invitee.id,
-      letter: invitationTo(invitee),
+      content: invitationTo(invitee),
       expiresAt,
     }))
   );

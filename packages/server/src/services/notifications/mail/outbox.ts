@@ -4,14 +4,14 @@
 import { queryRows } from '../../../db/sql';
 import type { Context } from '../../context';
 import { idsOf } from '../../../lib/collections';
-import type { Letter } from './letter';
-import type { SealedLetter } from './seal';
+import type { MailContent } from './mailContent';
+import type { EncryptedMail } from './encryptMail';
 
 export type Postbox = Pick<Context, 'db' | 'clock'>;
 
 export interface OutgoingMail {
   userId: string;
-  letter: Letter | SealedLetter;
+  content: MailContent | EncryptedMail;
   /** It is dropped if still unsent by then. The soonest to expire goes first. */
   expiresAt: Date;
   /** It is dropped once this trip has ended. */
@@ -32,7 +32,7 @@ export async function queueMail(
     `INSERT INTO queued_mails ("orgId", "dueAt", "userId", letter, "expiresAt",
        "tripId", "notificationId", turn)
      SELECT users."orgId", $1, mail.*
-     FROM json_to_recordset($2) AS mail("userId" uuid, letter jsonb,
+     FROM json_to_recordset($2) AS mail("userId" uuid, content jsonb,
        "expiresAt" timestamptz, "tripId" uuid, "notificationId" uuid, turn bigint)
      JOIN users ON users.id = mail."userId"
      WHERE users.active AND NOT users."noMailbox"

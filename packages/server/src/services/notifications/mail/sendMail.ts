@@ -5,9 +5,9 @@ import { addMinutes } from '@shiftline/shared/rules/time';
 import { QueuedMailEntity } from '../../../db/entities/QueuedMail';
 import { queryRows } from '../../../db/sql';
 import type { Context } from '../../context';
-import type { Letter, Recipient } from './letter';
-import { renderLetter } from './renderLetter';
-import { openLetter, type SealedLetter } from './seal';
+import type { MailContent, Recipient } from './mailContent';
+import { renderMail } from './renderMail';
+import { decryptMail, type EncryptedMail } from './encryptMail';
 import { isRecipientRejected } from './smtpMailer';
 
 const BATCH_SIZE = 10;
@@ -20,7 +20,7 @@ const LONGEST_RETRY_MIN = 5;
 
 interface ClaimedMail extends Recipient {
   id: string;
-  letter: Letter | SealedLetter;
+  content: MailContent | EncryptedMail;
   attempts: number;
   isWanted: boolean;
 }
@@ -41,7 +41,7 @@ function claim({ db, clock }: Context, ids?: readonly string[]) {
      UPDATE queued_mails mail SET "dueAt" = $2, attempts = attempts + 1
      FROM due, users JOIN organisations ON organisations.id = users."orgId"
      WHERE mail.id = due.id AND users.id = mail."userId"
-     RETURNING mail.id, letter, attempts, email, "fullName",
+     RETURNING mail.id, letter AS content, attempts, email, "fullName",
        organisations.name AS organisation,
        users.active AND NOT "noMailbox" AND "expiresAt" > $1
          AND NOT EXISTS (
@@ -56,8 +56,8 @@ function claim({ db, clock }: Context, ids?: readonly string[]) {
 /** False when it has to be tried again. */
 async function deliver(ctx: Context, mail: ClaimedMail): Promise<boolean> {
   try {
-    const letter = await openLetter(ctx, mail.letter);
-    await ctx.mailer.send(renderLetter(letter, mail, ctx.settings.PUBLIC_URL));
+    const content = await decryptMail(ctx, mail.content);
+    await ctx.mailer.send(renderMail(content, mail, ctx.settings.PUBLIC_URL));
     return true;
   } catch (err) {
     const isFinal = isRecipientRejected(err);

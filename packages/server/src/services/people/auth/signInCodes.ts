@@ -3,13 +3,14 @@
 import { createHmac, randomInt } from 'node:crypto';
 import { CODE_LENGTH } from '@shiftline/shared/contracts/auth';
 import { addMinutes } from '@shiftline/shared/rules/time';
+import { phrase } from '@shiftline/shared/words/phrase';
 import { LessThan } from 'typeorm';
 import { SignInCodeEntity } from '../../../db/entities/SignInCode';
 import { UserEntity } from '../../../db/entities/User';
 import { queryRows } from '../../../db/sql';
 import { inTransaction, type Context } from '../../context';
 import { queueMail } from '../../notifications/mail/outbox';
-import { sealLetter } from '../../notifications/mail/seal';
+import { encryptMail } from '../../notifications/mail/encryptMail';
 import { sendQueuedMail } from '../../notifications/mail/sendMail';
 import { spendAttempt } from './rateLimits';
 
@@ -22,13 +23,13 @@ export const hashCode = ({ settings }: Context, email: string, code: string) =>
     .update(`code ${email} ${code}`)
     .digest('base64url');
 
-const codeLetter = (code: string) => ({
-  subject: `${code} is your Shiftline code`,
-  heading: 'Your sign-in code',
+const codeMail = (code: string) => ({
+  subject: phrase('mail.code.subject', { code }),
+  heading: phrase('mail.code.heading'),
   code,
   paragraphs: [
-    `Enter it in Shiftline within ${LIFETIME_MIN} minutes. It works once.`,
-    'If you didn’t ask for it, ignore this email. Never pass a code on, not even to your transport admin.',
+    phrase('mail.code.use', { minutes: LIFETIME_MIN }),
+    phrase('mail.code.warning'),
   ],
 });
 
@@ -42,7 +43,7 @@ async function mailCode(ctx: Context, email: string) {
   const userId = user.id;
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
   const expiresAt = addMinutes(ctx.clock.now(), LIFETIME_MIN);
-  const letter = await sealLetter(ctx, codeLetter(code));
+  const content = await encryptMail(ctx, codeMail(code));
 
   const mailIds = await inTransaction(ctx, async tx => {
     await tx.db.upsert(
@@ -50,7 +51,7 @@ async function mailCode(ctx: Context, email: string) {
       { userId, hash: hashCode(tx, email, code), triesLeft: TRIES, expiresAt },
       ['userId']
     );
-    return queueMail(tx, [{ userId, letter, expiresAt }]);
+    return queueMail(tx, [{ userId, content, expiresAt }]);
   });
   await sendQueuedMail(ctx, mailIds);
 }

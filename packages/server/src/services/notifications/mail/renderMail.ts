@@ -1,12 +1,14 @@
-// Lays a letter out as plain text and as HTML. Mail readers need tables and
+// Lays a mail out as plain text and as HTML. Mail readers need tables and
 // inline styles, and load no images, so there are none.
 
 import {
   darkPalette as dark,
   lightPalette as light,
 } from '@shiftline/shared/look/tokens';
+import { phrase } from '@shiftline/shared/words/phrase';
+import { word, type Language } from '@shiftline/shared/words/word';
 import type { Mail } from '../../context';
-import type { Letter, Recipient } from './letter';
+import type { MailContent, Recipient } from './mailContent';
 
 interface Link {
   label: string;
@@ -33,16 +35,17 @@ const button = ({ label, url }: Link) =>
   `<p style="margin:24px 0 0"><a href="${escape(url)}" style="display:inline-block;padding:13px 24px;border-radius:12px;font-weight:600;text-decoration:none;background:${light.accentFill};color:${light.onFill}">${escape(label)}</a></p>`;
 
 const page = (
-  letter: Letter,
+  content: MailContent<string>,
   link: Link | undefined,
-  smallPrint: string
+  smallPrint: string,
+  language: Language
 ) => `<!doctype html>
-<html lang="en">
+<html lang="${language}">
 <head>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <meta name="color-scheme" content="light dark">
-<title>${escape(letter.subject)}</title>
+<title>${escape(content.subject)}</title>
 <style>
 @media (prefers-color-scheme: dark) {
   body { background: ${dark.page} !important }
@@ -58,9 +61,9 @@ const page = (
 <table role="presentation" align="center" width="100%" cellpadding="0" cellspacing="0" style="max-width:520px;table-layout:fixed;overflow-wrap:break-word;font:16px/1.5 ${FONT}">
 <tr><td class="name" style="padding:0 24px 16px;font-size:20px;font-weight:700;color:${light.accent}">Shiftline</td></tr>
 <tr><td class="card" style="padding:24px;border-radius:16px;background:${light.card};color:${light.text}">
-<h1 style="margin:0;font-size:22px;line-height:1.3">${escape(letter.heading)}</h1>
-${letter.code ? codeBox(letter.code) : ''}
-${letter.paragraphs.map(letter.isList ? listRow : paragraph).join('\n')}
+<h1 style="margin:0;font-size:22px;line-height:1.3">${escape(content.heading)}</h1>
+${content.code ? codeBox(content.code) : ''}
+${content.paragraphs.map(content.isList ? listRow : paragraph).join('\n')}
 ${link ? button(link) : ''}
 </td></tr>
 <tr><td class="small" style="padding:16px 24px 0;font-size:13px;color:${light.muted}">${escape(smallPrint)}</td></tr>
@@ -68,18 +71,24 @@ ${link ? button(link) : ''}
 </body>
 </html>`;
 
-export function renderLetter(
-  letter: Letter,
+export function renderMail(
+  content: MailContent,
   { email, fullName, organisation }: Recipient,
-  publicUrl: string
+  publicUrl: string,
+  language: Language = 'en'
 ): Mail {
-  const { subject, heading, code, paragraphs, footnote = '' } = letter;
-  const link = letter.link && {
-    label: letter.link.label,
-    url: `${publicUrl}/portal${letter.link.path}`,
+  const { code, isList, footnote = '' } = content;
+  const subject = word(content.subject, language);
+  const heading = word(content.heading, language);
+  const paragraphs = content.paragraphs.map(text => word(text, language));
+  const link = content.link && {
+    label: word(content.link.label, language),
+    url: `${publicUrl}/portal${content.link.path}`,
   };
+  const sentTo = phrase('mail.sentTo', { name: fullName, organisation });
   const smallPrint =
-    `${footnote} Sent to ${fullName} by Shiftline for ${organisation}.`.trim();
+    `${word(footnote, language)} ${word(sentTo, language)}`.trim();
+  const worded = { subject, heading, code, paragraphs, isList };
   const parts = [
     heading,
     code,
@@ -91,6 +100,6 @@ export function renderLetter(
     to: email,
     subject: subject.replace(/\s+/g, ' '),
     text: parts.filter(Boolean).join('\n\n'),
-    html: page(letter, link, smallPrint),
+    html: page(worded, link, smallPrint, language),
   };
 }

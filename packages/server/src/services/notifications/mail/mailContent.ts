@@ -1,17 +1,19 @@
-// What a mail says, apart from its layout.
+// What a mail says, apart from its layout. It is worded when it is sent.
 
-export interface Letter {
-  subject: string;
-  heading: string;
+import type { Wordable } from '@shiftline/shared/words/phrase';
+
+export interface MailContent<Text = Wordable> {
+  subject: Text;
+  heading: Text;
   /** Shown large, to be typed. */
   code?: string;
-  paragraphs: string[];
+  paragraphs: Text[];
   /** The paragraphs are short facts, the chief one first. */
   isList?: boolean;
   /** To a page of the portal. */
-  link?: { label: string; path: string };
+  link?: { label: Text; path: string };
   /** Small print: why this came by mail. */
-  footnote?: string;
+  footnote?: Text;
 }
 
 export interface Recipient {

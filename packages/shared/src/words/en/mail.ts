@@ -1,0 +1,40 @@
+// The texts of mail. A notification's own words are in notices.ts.
+
+export const mail = {
+  sentTo: 'Sent to {{name}} by Shiftline for {{organisation}}.',
+  code: {
+    subject: '{{code}} is your Shiftline code',
+    heading: 'Your sign-in code',
+    use: 'Enter it in Shiftline within {{minutes}} minutes. It works once.',
+    warning:
+      'If you didn’t ask for it, ignore this email. Never pass a code on, not even to your transport admin.',
+  },
+  invitation: {
+    subject: 'Your Shiftline account at {{organisation}}',
+    heading: 'Welcome to Shiftline',
+    ready:
+      '{{organisation}} runs its staff shuttles with Shiftline, and your account is ready. {{purpose}}',
+    purpose: {
+      rider:
+        'Book your seat to work and home, see when and where to board, and follow your bus on the map.',
+      manager:
+        'Book your seat to work and home, and approve your team’s extra trips.',
+      driver:
+        'See your trips, stops and passengers, and show the code that riders scan to board.',
+      admin:
+        'Set up routes, vehicles, people and trips, and follow each day’s service.',
+    },
+    inApp:
+      'Open the Shiftline app on your phone, enter {{email}} and ask for a sign-in code. You can set a password afterwards.',
+    inPortal:
+      'Open the portal, enter {{email}} and ask for a sign-in code. You can set a password afterwards.',
+    link: 'Open the portal',
+  },
+  notice: {
+    subject: '{{title}}: {{when}}',
+    reviewRequests: 'Review requests',
+    decideInApp: 'Decide it under Approvals in the app',
+    footnote:
+      'This comes by email because the app on your phone hasn’t shown it.',
+  },
+} as const;
