@@ -17,7 +17,7 @@ export function databaseUrl(name: string): string {
   return url.href;
 }
 
-export async function askServer<Row>(
+export async function queryPostgres<Row>(
   text: string,
   values?: unknown[]
 ): Promise<Row[]> {
@@ -34,10 +34,10 @@ export async function askServer<Row>(
 }
 
 export const createDatabase = (name: string) =>
-  askServer(`CREATE DATABASE ${name} TEMPLATE template0 ENCODING 'UTF8'`);
+  queryPostgres(`CREATE DATABASE ${name} TEMPLATE template0 ENCODING 'UTF8'`);
 
 export const dropDatabase = (name: string) =>
-  askServer(`DROP DATABASE ${name} WITH (FORCE)`);
+  queryPostgres(`DROP DATABASE ${name} WITH (FORCE)`);
 
 export async function createThrowAwayDatabase() {
   const name = `shiftline_test_${randomBytes(6).toString('hex')}`;

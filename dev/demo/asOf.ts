@@ -1,4 +1,4 @@
-// Lets the server's own services write the demo's past.
+// A context with its clock set back, so that services can write past records.
 
 import { DAY_MS, type Time } from '@shiftline/shared/rules/time';
 import type { Context } from '../../packages/server/src/services/context';

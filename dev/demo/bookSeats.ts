@@ -26,7 +26,7 @@ import { TOWN_TIMEZONE } from '../town/grid';
 import { asOf } from './asOf';
 import { SHIFTS } from './lines';
 import { DEMO_ORG_ID as orgId, LOGINS } from './logins';
-import { readRiders, wishFor, type Rider } from './riders';
+import { readRiders, seatRequestFor, type Rider } from './riders';
 
 type Slot = Pick<TripEntity, 'shiftDate' | 'direction'>;
 
@@ -62,7 +62,7 @@ export async function bookSeats(ctx: Context): Promise<void> {
   });
   const settled = new Set(seats.map(seat => seatKey(seat.riderId, seat)));
 
-  function wishesOn(trip: TripEntity, source: 'self' | 'import') {
+  function seatRequestsOn(trip: TripEntity, source: 'self' | 'import') {
     const leaves = localTime(trip.departAt, TOWN_TIMEZONE);
     return riders
       .filter(
@@ -74,20 +74,20 @@ export async function bookSeats(ctx: Context): Promise<void> {
           trip.shiftDate <= bookedUntil(rider, today) &&
           !settled.has(seatKey(rider.id, trip))
       )
-      .flatMap(rider => wishFor(rider, trip, routes));
+      .flatMap(rider => seatRequestFor(rider, trip, routes));
   }
 
   for (const date of dates) {
     const usually = instantAt(addDays(date, -3), '17:40', TOWN_TIMEZONE);
     const then = asOf(ctx, Math.min(millis(usually), millis(now)));
     for (const source of ['import', 'self'] as const) {
-      const wishes = trips
+      const seatRequests = trips
         .filter(trip => trip.shiftDate === date)
-        .flatMap(trip => wishesOn(trip, source));
+        .flatMap(trip => seatRequestsOn(trip, source));
       const policy =
         source === 'self' ? BY_RIDER : { ...BY_IMPORT, notifyRider: false };
       await inTransaction(then, tx =>
-        placeBookings(tx, { orgId }, wishes, policy)
+        placeBookings(tx, { orgId }, seatRequests, policy)
       );
     }
   }

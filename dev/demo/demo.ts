@@ -1,4 +1,4 @@
-// Lays the demo out around the present, and keeps it there. Each step adds only
+// Seeds the demo's data up to the present, and keeps it so. Each step adds only
 // what is missing, so whatever was done by hand stays.
 
 import { POSITION_INTERVAL_MS } from '@shiftline/shared/contracts/tracking';
@@ -17,8 +17,8 @@ import {
 import { extendTimetables } from '../../packages/server/src/services/timetables/extendTimetables';
 import { daysAgo } from './asOf';
 import { bookSeats } from './bookSeats';
-import { holdRide, offerRide } from './demoRide';
-import { foundSite } from './foundSite';
+import { postponeRide, offerRide } from './demoRide';
+import { seedSite } from './seedSite';
 import { writeHistory } from './history';
 import { DEMO_ORG_ID as orgId, DEMO_PASSWORD, LOGINS } from './logins';
 import { driveOtherBuses } from './otherBuses';
@@ -39,8 +39,8 @@ async function restoreLogins({ db }: Context) {
     });
 }
 
-/** Old news shouldn't arrive as a flood of banners and mail. */
-async function quietenOldNews(ctx: Context) {
+/** Seeded notifications shouldn't arrive as a flood of banners and mail. */
+async function acknowledgeOldNotifications(ctx: Context) {
   const olderThan = (days: number) => ({
     orgId,
     sentAt: LessThan(daysAgo(ctx, days).clock.now()),
@@ -52,10 +52,10 @@ async function quietenOldNews(ctx: Context) {
   await ctx.db.update(NotificationEntity, olderThan(2), { read: true });
 }
 
-export async function layOutDemo(ctx: Context): Promise<void> {
+export async function seedDemo(ctx: Context): Promise<void> {
   const isNew = !(await ctx.db.existsBy(OrganisationEntity, { id: orgId }));
   if (isNew) {
-    await inTransaction(daysAgo(ctx, HISTORY_DAYS), foundSite);
+    await inTransaction(daysAgo(ctx, HISTORY_DAYS), seedSite);
     await announce(daysAgo(ctx, 1), LOGINS.admin, {
       to: 'everyone',
       message: ANNOUNCEMENT,
@@ -66,7 +66,7 @@ export async function layOutDemo(ctx: Context): Promise<void> {
     await extendTimetables(daysAgo(ctx, days));
   await bookSeats(ctx);
   await makeRequests(ctx);
-  await quietenOldNews(ctx);
+  await acknowledgeOldNotifications(ctx);
   await writeHistory(ctx);
   await offerRide(ctx);
   await driveOtherBuses(ctx);
@@ -81,7 +81,7 @@ export const demoJobs: Job[] = [
   {
     name: 'demo ride',
     everyMs: MINUTE_MS,
-    run: ctx => inTransaction(ctx, holdRide),
+    run: ctx => inTransaction(ctx, postponeRide),
   },
   { name: 'demo bookings', everyMs: 30 * MINUTE_MS, run: bookSeats },
 ];

@@ -11,7 +11,6 @@ import { isOverdue } from '@shiftline/shared/rules/trips';
 import { IsNull, LessThanOrEqual } from 'typeorm';
 import { BookingEntity } from '../../packages/server/src/db/entities/Booking';
 import { TripEntity } from '../../packages/server/src/db/entities/Trip';
-import { queryRows } from '../../packages/server/src/db/sql';
 import { found } from '../../packages/server/src/lib/refusal';
 import { endTrip } from '../../packages/server/src/services/boarding/runTrip';
 import {
@@ -28,29 +27,30 @@ import { readOwnRoutes } from '../../packages/server/src/services/network/readRo
 import { insertTrips } from '../../packages/server/src/services/trips/addTrips';
 import { TOWN_TIMEZONE } from '../town/grid';
 import { DEMO_ORG_ID as orgId, LOGINS, SPARE_BUS_ID } from './logins';
-import { readRiders, wishFor } from './riders';
+import { readRiders, seatRequestFor } from './riders';
 
 const { rider, driver } = LOGINS;
 const ROUND_TO_MS = 5 * MINUTE_MS;
 const WAITS_MIN = 2;
 const RIDE_LOCK = 5_100_511;
 
-/** A seat of the rider $1 that the demo made up, and so may take back. */
-const MADE_UP_SEAT = `b."riderId" = $1 AND b.source = 'import' AND t."timetableId" IS NOT NULL`;
+/** A seat of the rider $1 that the demo seeded, and so may remove. */
+const SEEDED_SEAT = `b."riderId" = $1 AND b.source = 'import' AND t."timetableId" IS NOT NULL`;
 
 const nextDeparture = ({ clock }: Context) =>
   new Date(
     Math.ceil((clock.now().getTime() + MINUTE_MS) / ROUND_TO_MS) * ROUND_TO_MS
   );
 
-/** One ride each way is a shift's limit, so a third borrows an earlier shift. */
+/** A shift date allows one seat each way, so a third ride takes an earlier date. */
 async function freeSlot(tx: Tx, routes: Route[], today: string) {
-  const taken = await queryRows<Pick<TripEntity, 'shiftDate' | 'direction'>>(
-    tx.db,
+  const taken = await tx.db.query<
+    Pick<TripEntity, 'shiftDate' | 'direction'>[]
+  >(
     `SELECT b."shiftDate", b.direction
      FROM bookings b JOIN trips t ON t.id = b."tripId"
      WHERE b."riderId" = $1 AND b.status IN ('booked', 'attended')
-       AND NOT (${MADE_UP_SEAT})`,
+       AND NOT (${SEEDED_SEAT})`,
     [rider.id]
   );
   for (let shiftDate = today; ; shiftDate = addDays(shiftDate, -1)) {
@@ -73,10 +73,9 @@ async function addRide(tx: Tx) {
     routes,
     localDate(departAt, TOWN_TIMEZONE)
   );
-  await queryRows(
-    tx.db,
+  await tx.db.query(
     `DELETE FROM bookings b USING trips t
-     WHERE t.id = b."tripId" AND ${MADE_UP_SEAT}
+     WHERE t.id = b."tripId" AND ${SEEDED_SEAT}
        AND b."shiftDate" = $2 AND b.direction = $3`,
     [rider.id, shiftDate, route.direction]
   );
@@ -91,31 +90,30 @@ async function addRide(tx: Tx) {
     notifyDriver: false,
   });
   const trip = { ...draft, ...found(added, 'route') };
-  const wishes = (await readRiders(tx))
+  const seatRequests = (await readRiders(tx))
     .filter(({ id, shift }) => id === rider.id || !shift)
-    .flatMap(passenger => wishFor(passenger, trip, routes));
-  await placeBookings(tx, { orgId }, wishes, {
+    .flatMap(passenger => seatRequestFor(passenger, trip, routes));
+  await placeBookings(tx, { orgId }, seatRequests, {
     ...BY_ADMIN,
     notifyRider: false,
   });
 }
 
 /** Another bus at about the same time would take the ride's place on Home. */
-const clearTheWay = (tx: Tx) =>
-  queryRows(
-    tx.db,
+const cancelClashingSeats = (tx: Tx) =>
+  tx.db.query(
     `UPDATE bookings b SET status = 'cancelled', "cancelCause" = 'rider',
        "cancelledAt" = $2, "checkedInAt" = NULL, "checkInMethod" = NULL,
        "checkedInById" = NULL
-     FROM trips t WHERE t.id = b."tripId" AND ${MADE_UP_SEAT}
+     FROM trips t WHERE t.id = b."tripId" AND ${SEEDED_SEAT}
        AND b.status <> 'cancelled' AND t.status IN ('scheduled', 'started')
        AND t."departAt" < $2::timestamptz + interval '45 min'`,
     [rider.id, tx.clock.now()]
   );
 
 /** Puts off a ride that nobody has started. False if there is none. */
-export async function holdRide(tx: Tx): Promise<boolean> {
-  await queryRows(tx.db, 'SELECT pg_advisory_xact_lock($1)', [RIDE_LOCK]);
+export async function postponeRide(tx: Tx): Promise<boolean> {
+  await tx.db.query('SELECT pg_advisory_xact_lock($1)', [RIDE_LOCK]);
   const ride = await tx.db.findOne(TripEntity, {
     where: {
       driverId: driver.id,
@@ -138,7 +136,7 @@ export async function holdRide(tx: Tx): Promise<boolean> {
     await tx.db.update(TripEntity, ride.id, { departAt: nextDeparture(tx) });
     await retimeTrips(tx, { orgId }, [ride.id]);
   }
-  await clearTheWay(tx);
+  await cancelClashingSeats(tx);
   return true;
 }
 
@@ -151,8 +149,8 @@ export async function offerRide(ctx: Context): Promise<void> {
   if (running && running.finishAt > ctx.clock.now()) return;
   if (running) await endTrip(ctx, driver, running.id);
   await inTransaction(ctx, async tx => {
-    if (await holdRide(tx)) return;
+    if (await postponeRide(tx)) return;
     await addRide(tx);
-    await clearTheWay(tx);
+    await cancelClashingSeats(tx);
   });
 }

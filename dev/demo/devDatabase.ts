@@ -1,6 +1,6 @@
 // Makes sure that `shiftline_dev` exists, or says plainly why it can't.
 
-import { askServer, createDatabase, databaseUrl } from '../database';
+import { queryPostgres, createDatabase, databaseUrl } from '../database';
 
 const NAME = 'shiftline_dev';
 
@@ -25,7 +25,7 @@ function addressTried() {
 
 export async function ensureDevDatabase(): Promise<void> {
   try {
-    const found = await askServer(
+    const found = await queryPostgres(
       'SELECT FROM pg_database WHERE datname = $1',
       [NAME]
     );

@@ -2,7 +2,7 @@
 
 export const DEMO_PASSWORD = 'ride-with-shiftline';
 
-/** Fixed, so that the demo finds its own whatever the portal has renamed. */
+/** Fixed, so that the demo finds its records after they are renamed. */
 const demoId = (serial: number) =>
   `00000000-0000-4000-8000-00000000000${serial}`;
 

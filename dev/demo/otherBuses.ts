@@ -12,14 +12,17 @@ import {
 } from '../../packages/server/src/services/boarding/runTrip';
 import { asOf } from './asOf';
 import { DEMO_ORG_ID as orgId, LOGINS, RELIEF_DRIVER_ID } from './logins';
-import { boardRiders, makeUpRuns, type MadeUpRun } from './madeUpRuns';
+import { boardRiders, simulateRuns, type SimulatedRun } from './simulatedRuns';
 
 const STARTS_EARLY_MIN = 3;
 /** Enough for a whole demo ride. */
 const KEPT_FREE_MIN = 60;
 const CATCH_UP_STEP_MIN = 0.5;
 
-async function driveOn(ctx: Context, { trip, actually, fixAt }: MadeUpRun) {
+async function advanceBus(
+  ctx: Context,
+  { trip, actualTime, fixAt }: SimulatedRun
+) {
   const driver = { id: trip.driverId, orgId, role: 'driver' } as const;
   const now = ctx.clock.now();
   const report = (at: Date) =>
@@ -32,7 +35,7 @@ async function driveOn(ctx: Context, { trip, actually, fixAt }: MadeUpRun) {
       await report(at);
   }
   await report(now);
-  if (now > addMinutes(actually(trip.finishAt), 1))
+  if (now > addMinutes(actualTime(trip.finishAt), 1))
     await endTrip(ctx, driver, trip.id);
 }
 
@@ -60,8 +63,8 @@ export async function driveOtherBuses(ctx: Context): Promise<void> {
     driverId: Not(LOGINS.driver.id),
     status: In(['scheduled', 'started']),
   });
-  const runs = makeUpRuns(trips, await readRoutes(ctx, { orgId }));
+  const runs = simulateRuns(trips, await readRoutes(ctx, { orgId }));
   if (await boardRiders(ctx, runs))
     ctx.publish({ adminsOf: orgId }, 'trips:changed', null);
-  await Promise.all(runs.map(run => driveOn(ctx, run)));
+  await Promise.all(runs.map(run => advanceBus(ctx, run)));
 }

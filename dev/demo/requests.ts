@@ -16,7 +16,7 @@ import { daysAgo } from './asOf';
 import { readRiders, usualStops, type Rider } from './riders';
 import { DEMO_ORG_ID as orgId, LOGINS } from './logins';
 
-interface Story {
+interface DemoRequest {
   /** Days from today. */
   day: number;
   direction: Direction;
@@ -27,7 +27,7 @@ interface Story {
 }
 
 // prettier-ignore
-const RIDERS_PAST: Story[] = [
+const PAST_REQUESTS: DemoRequest[] = [
   { day: -11, direction: 'to_work', desiredTime: '09:30', reason: 'Dentist first thing, so I start late',
     decide: declineRequest, note: 'No bus then. Take a taxi and send me the receipt.' },
   { day: -3, direction: 'to_home', desiredTime: '22:00', reason: 'Overtime for the stocktake',
@@ -35,17 +35,17 @@ const RIDERS_PAST: Story[] = [
 ];
 
 // prettier-ignore
-const TEAMS_FUTURE: Story[] = [
+const COMING_REQUESTS: DemoRequest[] = [
   { day: 1, direction: 'to_home', desiredTime: '22:00', reason: 'Staying on to finish the line 4 changeover' },
   { day: 2, direction: 'to_work', desiredTime: '13:45', reason: 'Covering the late shift in packing' },
   { day: 2, direction: 'to_home', desiredTime: '17:30', reason: 'Forklift refresher course until five',
     decide: approveRequest },
 ];
 
-async function playOut(
+async function submitAndDecide(
   ctx: Context,
   rider: Rider,
-  { day, decide, note, ...journey }: Story
+  { day, decide, note, ...journey }: DemoRequest
 ) {
   const routes = await readOwnRoutes(ctx, rider);
   const route = routes.find(({ direction }) => direction === journey.direction);
@@ -81,9 +81,10 @@ export async function makeRequests(ctx: Context): Promise<void> {
   );
   const rider = team.find(({ id }) => id === LOGINS.rider.id);
   if (rider && isFirstTime)
-    for (const story of RIDERS_PAST) await playOut(ctx, rider, story);
-  for (const [index, story] of TEAMS_FUTURE.entries()) {
+    for (const request of PAST_REQUESTS)
+      await submitAndDecide(ctx, rider, request);
+  for (const [index, request] of COMING_REQUESTS.entries()) {
     const colleague = team[4 + 17 * index];
-    if (colleague) await playOut(ctx, colleague, story);
+    if (colleague) await submitAndDecide(ctx, colleague, request);
   }
 }

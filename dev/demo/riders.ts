@@ -25,7 +25,7 @@ export const usualStops = (rider: UserEntity, route: Route, routes: Route[]) =>
   defaultStops(route, { stop: findStop(routes, rider.homeStopId) });
 
 /** Empty if the trip isn't on the rider's line. */
-export function wishFor(
+export function seatRequestFor(
   rider: UserEntity,
   trip: Pick<TripEntity, 'id' | 'routeId'>,
   routes: Route[]

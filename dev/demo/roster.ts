@@ -34,7 +34,10 @@ export interface Worker {
   booksDaysAhead: number | null;
 }
 
-function makeUp([line, shift]: [Line, Shift | null], serial: number): Worker {
+function generateWorker(
+  [line, shift]: [Line, Shift | null],
+  serial: number
+): Worker {
   // The lists' lengths are prime, so no name comes twice.
   const given = GIVEN_NAMES[(serial * 7) % GIVEN_NAMES.length];
   const family = FAMILY_NAMES[(serial * 11) % FAMILY_NAMES.length];
@@ -78,7 +81,7 @@ export const ROSTER: Worker[] = [
     )
   )
     .concat(places(ON_CALL_RIDERS, NORTH_LINE, null))
-    .map(makeUp),
+    .map(generateWorker),
 ];
 
 /** The first of each shift manages it. */

@@ -11,7 +11,7 @@ import { startJobs } from '../../packages/server/src/jobs/scheduler';
 import { createSmtpMailer } from '../../packages/server/src/services/notifications/mail/smtpMailer';
 import { startServer } from '../../packages/server/src/startServer';
 import { LOOPBACK } from '../listen';
-import { demoJobs, layOutDemo } from './demo';
+import { demoJobs, seedDemo } from './demo';
 import { offerRide } from './demoRide';
 import { devDatabaseUrl } from './devDatabase';
 
@@ -31,16 +31,16 @@ const { ctx, port } = await startServer({
   log: createLogger('warn'),
   clock: { now: () => new Date() },
   mailer: createSmtpMailer(settings),
-  // They start once the past is laid out, or timetables would begin today.
+  // They start once the history is seeded, or timetables would begin today.
   jobs: [],
 });
 
 // Changes made in the portal can leave the demo without a part that it needs.
-const carryOn = (err: unknown) =>
+const logFailure = (err: unknown) =>
   ctx.log.error({ err }, 'the demo could not be topped up');
 
-await layOutDemo(ctx).catch(carryOn);
+await seedDemo(ctx).catch(logFailure);
 startJobs(ctx, allJobs);
 startJobs(ctx, demoJobs);
-process.on('message', () => offerRide(ctx).catch(carryOn));
+process.on('message', () => offerRide(ctx).catch(logFailure));
 process.send?.(port);

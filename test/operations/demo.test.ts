@@ -7,7 +7,7 @@ import { requestsApi } from '@shiftline/shared/contracts/requests';
 import { upcomingBookings } from '@shiftline/shared/rules/bookings';
 import { decodeLine } from '@shiftline/shared/rules/geo';
 import { expect, test } from 'vitest';
-import { layOutDemo } from '../../dev/demo/demo';
+import { seedDemo } from '../../dev/demo/demo';
 import { offerRide } from '../../dev/demo/demoRide';
 import { LOGINS } from '../../dev/demo/logins';
 import { berlin } from '../../packages/server/test/support/site';
@@ -18,7 +18,7 @@ const { rider, driver, manager } = LOGINS;
 
 async function runDemoAt(time: string) {
   clock.set(berlin(time));
-  await layOutDemo(ctx);
+  await seedDemo(ctx);
 }
 
 async function takeTheRideOnHome() {

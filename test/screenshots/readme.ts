@@ -3,7 +3,7 @@
 
 import type { Page } from '@playwright/test';
 import { test } from 'vitest';
-import { layOutDemo } from '../../dev/demo/demo';
+import { seedDemo } from '../../dev/demo/demo';
 import { LOGINS } from '../../dev/demo/logins';
 import { driveOtherBuses } from '../../dev/demo/otherBuses';
 import { UserEntity } from '../../packages/server/src/db/entities/User';
@@ -43,7 +43,7 @@ test('the README’s pictures', async () => {
   const { ctx, db, clock } = product;
   const rewind = () => clock.set(berlin('2027-01-12 05:14'));
   rewind();
-  await layOutDemo(ctx);
+  await seedDemo(ctx);
   await db.query('UPDATE notifications SET acknowledged = true');
   const [seat] = await db.query(
     `SELECT "riderId", "driverId" FROM bookings b JOIN trips t ON t.id = "tripId"

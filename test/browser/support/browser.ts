@@ -7,11 +7,11 @@ import {
 } from '@playwright/test';
 import { onTestFinished } from 'vitest';
 
-const PATIENCE_MS = 30_000;
+const TIMEOUT_MS = 30_000;
 /** The browser logs every refusal and lost request, however well handled. */
-const HANDLED = /status of 4\d\d|net::ERR_|^WebSocket connection to/;
+const IGNORED_ERRORS = /status of 4\d\d|net::ERR_|^WebSocket connection to/;
 
-export const expect = baseExpect.configure({ timeout: PATIENCE_MS });
+export const expect = baseExpect.configure({ timeout: TIMEOUT_MS });
 
 export interface PageOptions {
   scheme?: 'light' | 'dark';
@@ -34,13 +34,13 @@ export async function openPage(
     timezoneId: 'Pacific/Auckland',
     ...context,
   });
-  session.setDefaultTimeout(PATIENCE_MS);
+  session.setDefaultTimeout(TIMEOUT_MS);
   const page = await session.newPage();
 
   const errors: string[] = [];
   page.on('pageerror', error => errors.push(error.stack ?? error.message));
   page.on('console', message => {
-    if (message.type() === 'error' && !HANDLED.test(message.text()))
+    if (message.type() === 'error' && !IGNORED_ERRORS.test(message.text()))
       errors.push(message.text());
   });
 

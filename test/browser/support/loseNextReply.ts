@@ -1,4 +1,4 @@
-// The server carries out the next call to a path, but the page never hears.
+// The server carries out the next call to a path, but its reply is lost.
 
 import type { Page } from '@playwright/test';
 

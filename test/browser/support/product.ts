@@ -52,7 +52,7 @@ function createTickingClock() {
   };
 }
 
-async function built(page: 'phone' | 'portal') {
+async function waitForBuild(page: 'phone' | 'portal') {
   const reply = await fetch(`${inject('pages').builderUrl}/${page}`);
   if (!reply.ok) throw new Error(await reply.text());
 }
@@ -120,7 +120,7 @@ export async function startProduct() {
       ...switches
     }: PageOptions & Partial<Switches> = {}
   ) {
-    await built('phone');
+    await waitForBuild('phone');
     const page = await openPage(browser, user?.role ?? 'phone', {
       scheme,
       size,
@@ -134,7 +134,7 @@ export async function startProduct() {
     admin: UserEntity | null,
     { path = '/', ...options }: PageOptions & { path?: string } = {}
   ) {
-    await built('portal');
+    await waitForBuild('portal');
     const page = await openPage(browser, 'portal', {
       size: LAPTOP_SIZE,
       ...options,

@@ -1,4 +1,4 @@
-// A 05:00 trip with the rider booked at Market Square, and the usual ways in.
+// A 05:00 trip with the rider booked at Market Square, and steps that tests share.
 
 import type { Page } from '@playwright/test';
 import { boardingApi } from '@shiftline/shared/contracts/boarding';

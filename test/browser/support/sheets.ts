@@ -1,4 +1,4 @@
-// Hands the portal a spreadsheet, and takes one from it.
+// Uploads spreadsheets to the portal, and reads its downloads.
 
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';

@@ -27,7 +27,7 @@ export async function startDeployment() {
     await dataSource.destroy();
     await database.drop();
   });
-  async function keep<Part>(starting: Promise<Part>) {
+  async function stopAfterAll<Part>(starting: Promise<Part>) {
     parts.push(await starting);
     return starting;
   }
@@ -98,7 +98,7 @@ export async function startDeployment() {
     openApp,
     stallWritesTo,
     addServer: (changes = {}) =>
-      keep(startProductionServer({ ...settings, ...changes })),
-    addRelay: (url: string) => keep(startRelay(url)),
+      stopAfterAll(startProductionServer({ ...settings, ...changes })),
+    addRelay: (url: string) => stopAfterAll(startRelay(url)),
   };
 }

@@ -13,25 +13,25 @@ export async function startRelay(serviceUrl: string) {
     port: Number(url.port) || POSTGRES_PORT,
     noDelay: true,
   };
-  const callers = new Set<Socket>();
+  const clients = new Set<Socket>();
   let isCut = false;
   let isSilent = false;
 
-  const server = createServer({ noDelay: true }, caller => {
-    if (isCut) return void caller.resetAndDestroy();
-    const link = connect(service);
-    callers.add(caller);
-    if (isSilent) caller.cork();
-    pipeline(caller, link, caller, () => {
-      link.destroy();
-      callers.delete(caller);
+  const server = createServer({ noDelay: true }, client => {
+    if (isCut) return void client.resetAndDestroy();
+    const upstream = connect(service);
+    clients.add(client);
+    if (isSilent) client.cork();
+    pipeline(client, upstream, client, () => {
+      upstream.destroy();
+      clients.delete(client);
     });
   });
   url.host = `${LOOPBACK}:${await listen(server)}`;
 
   function cut() {
     isCut = true;
-    for (const caller of callers) caller.destroy();
+    for (const client of clients) client.destroy();
   }
 
   return {
@@ -40,11 +40,11 @@ export async function startRelay(serviceUrl: string) {
     /** Connections are accepted and stay open, but no answer comes back. */
     silence() {
       isSilent = true;
-      for (const caller of callers) caller.cork();
+      for (const client of clients) client.cork();
     },
     restore() {
       isCut = isSilent = false;
-      for (const caller of callers) caller.uncork();
+      for (const client of clients) client.uncork();
     },
     stop() {
       cut();

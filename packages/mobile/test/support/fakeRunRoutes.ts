@@ -133,14 +133,14 @@ export function serveRuns(server: FakeServer, site: FakeSite) {
   });
   server.on(boardingApi.qr, ({ params }) => codeOf(runningTrip(params)));
   server.on(boardingApi.checkIn, ({ body: { tripId, issuedAt } }) => {
-    const turnAway = code => refuse(409, code, SCAN_REFUSALS[code]);
+    const refuseScan = code => refuse(409, code, SCAN_REFUSALS[code]);
     const booking = site.bookings.find(seat => seat.tripId === tripId);
     if (tripOf({ id: tripId }).status !== 'started')
-      turnAway('trip_not_started');
+      refuseScan('trip_not_started');
     if (server.now() / 1000 - issuedAt >= QR_EXPIRES_AFTER_S)
-      turnAway('code_expired');
-    if (booking?.status === 'attended') turnAway('already_checked_in');
-    return Object.assign(booking ?? turnAway('not_booked'), scanned());
+      refuseScan('code_expired');
+    if (booking?.status === 'attended') refuseScan('already_checked_in');
+    return Object.assign(booking ?? refuseScan('not_booked'), scanned());
   });
   server.on(trackingApi.progress, ({ params }) => progressOf(tripOf(params)));
   server.on(trackingApi.report, ({ params, body }) => {

@@ -97,7 +97,7 @@ async function addLine(tx: Tx, line: Line) {
   });
 }
 
-export async function foundSite(tx: Tx): Promise<void> {
+export async function seedSite(tx: Tx): Promise<void> {
   const { db } = tx;
   await db.insert(OrganisationEntity, {
     id: orgId,
