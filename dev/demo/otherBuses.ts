@@ -3,13 +3,11 @@
 import { addMinutes } from '@shiftline/shared/rules/time';
 import { In, IsNull, LessThan, Not } from 'typeorm';
 import { TripEntity } from '../../packages/server/src/db/entities/Trip';
+import { endTrip } from '../../packages/server/src/services/boarding/runTrip';
+import { startTrip } from '../../packages/server/src/services/boarding/startTrip';
 import type { Context } from '../../packages/server/src/services/context';
 import { readRoutes } from '../../packages/server/src/services/network/readRoutes';
 import { reportPositions } from '../../packages/server/src/services/tracking/reportPositions';
-import {
-  endTrip,
-  startTrip,
-} from '../../packages/server/src/services/boarding/runTrip';
 import { asOf } from './asOf';
 import { DEMO_ORG_ID as orgId, LOGINS, RELIEF_DRIVER_ID } from './logins';
 import { boardRiders, simulateRuns, type SimulatedRun } from './simulatedRuns';

@@ -5,7 +5,8 @@ import { setAttendance } from '../services/boarding/attendance';
 import { checkIn } from '../services/boarding/checkIn';
 import { listPassengers } from '../services/boarding/passengers';
 import { issueCode } from '../services/boarding/qrCodes';
-import { endTrip, startTrip } from '../services/boarding/runTrip';
+import { endTrip } from '../services/boarding/runTrip';
+import { startTrip } from '../services/boarding/startTrip';
 import { asList, handle } from './handle';
 
 export const boardingRoutes = [

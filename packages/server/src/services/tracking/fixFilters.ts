@@ -11,7 +11,7 @@ import {
   SECOND_MS,
 } from '@shiftline/shared/rules/time';
 import { measureLine, metresOff } from './arrivals/line';
-import { instantAfter, type Doubt, type Track } from './track';
+import { instantAfter, type Outliers, type Track } from './track';
 import type { TrackedTrip } from './trackedTrips';
 
 /** Generous: a receiver that finds its satellites corrects itself by kilometres. */
@@ -19,9 +19,9 @@ const FREE_JUMP_M = 10_000;
 const TOP_SPEED_MPS = 50;
 const BESIDE_THE_ROUTE_M = 2000;
 const OUT_OF_AREA_M = 100_000;
-const DOUBT_LASTS_MS = 30_000;
+const OUTLIERS_TRUSTED_AFTER_MS = 30_000;
 
-interface Circumstances {
+interface FilterContext {
   trip: TrackedTrip;
   track: Track;
   now: number;
@@ -29,9 +29,9 @@ interface Circumstances {
 
 interface FixFilter {
   reason: string;
-  refuses(fix: Fix, circumstances: Circumstances): boolean;
+  refuses(fix: Fix, context: FilterContext): boolean;
   /** A refused fix is dropped, unless it is kept for one of these. */
-  keepFor?: 'trace' | 'doubt';
+  keepFor?: 'trace' | 'outliers';
 }
 
 const msBetween = (from: string, to: string) => millis(to) - millis(from);
@@ -43,35 +43,35 @@ function canReach(from: Fix, to: Fix): boolean {
   );
 }
 
-export const addDoubt = (doubt: Doubt | null, fix: Fix): Doubt => ({
+export const addOutlier = (doubt: Outliers | null, fix: Fix): Outliers => ({
   since: doubt && canReach(doubt.latest, fix) ? doubt.since : fix.recordedAt,
   latest: fix,
 });
 
-/** The marker may be the one that is wrong, so there are two ways back in. */
-function isImpossiblyDistant(fix: Fix, { trip, track }: Circumstances) {
+/** The marker may be wrong, so a far fix counts if it is nearer the route or persists. */
+function isImpossiblyDistant(fix: Fix, { trip, track }: FilterContext) {
   const shown = track.marker?.fix;
   if (shown && canReach(shown, fix)) return false;
 
   const line = measureLine(trip.stops);
   const fromRoute = (point: Point) => metresOff(line, point);
-  const insists =
-    msBetween(addDoubt(track.doubt, fix).since, fix.recordedAt) >=
-    DOUBT_LASTS_MS;
-  if (!shown) return fromRoute(fix) > OUT_OF_AREA_M && !insists;
-  const leeway = insists ? OUT_OF_AREA_M : BESIDE_THE_ROUTE_M;
+  const isPersistent =
+    msBetween(addOutlier(track.doubt, fix).since, fix.recordedAt) >=
+    OUTLIERS_TRUSTED_AFTER_MS;
+  if (!shown) return fromRoute(fix) > OUT_OF_AREA_M && !isPersistent;
+  const leeway = isPersistent ? OUT_OF_AREA_M : BESIDE_THE_ROUTE_M;
   return fromRoute(fix) > fromRoute(shown) + leeway;
 }
 
 /** A marker from a clock that ran ahead doesn't hold up the next true fix. */
-function isOvertaken(fix: Fix, { track: { marker }, now }: Circumstances) {
+function isOvertaken(fix: Fix, { track: { marker }, now }: FilterContext) {
   if (!marker) return false;
   const at = millis(fix.recordedAt);
   const takenSince = at > marker.receivedAt && at <= now;
   return at < millis(marker.fix.recordedAt) && !takenSince;
 }
 
-function isAfterSharingEnded(fix: Fix, { trip, track }: Circumstances) {
+function isAfterSharingEnded(fix: Fix, { trip, track }: FilterContext) {
   const final = track.run.visits[trip.stops.length - 1];
   const reachedAt = instantAfter(trip.departAt, final?.arrived);
   return (
@@ -107,6 +107,6 @@ export const FIX_FILTERS: readonly FixFilter[] = [
   {
     reason: 'impossibly distant',
     refuses: isImpossiblyDistant,
-    keepFor: 'doubt',
+    keepFor: 'outliers',
   },
 ];

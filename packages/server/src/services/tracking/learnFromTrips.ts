@@ -1,46 +1,46 @@
-// Teaches routes from their finished trips, away from the driver's End.
+// Adds finished trips to their routes' models, in a job so that End stays quick.
 
 import { TripEntity } from '../../db/entities/Trip';
-import { queryRows } from '../../db/sql';
-import { learn } from './arrivals/learn';
+import { TripTrackEntity } from '../../db/entities/TripTrack';
 import { inTransaction, type Context } from '../context';
-import { readOutlook, reviseModel } from './routeModels';
+import { learn } from './arrivals/learn';
+import { readForecast, reviseModel } from './routeModels';
 import { recordStopTimes } from './stopTimes';
-import { sightingOf } from './track';
-import { readTrackedTrip } from './trackedTrips';
-import { replayTrip } from './trackStore';
+import { timedPointOf } from './track';
+import { readTrackedTrip, replayTrip } from './trackedTrips';
 
 export function learnFromTrip(ctx: Context, tripId: string): Promise<void> {
   return inTransaction(ctx, async tx => {
     const tenant = await tx.db.findOneByOrFail(TripEntity, { id: tripId });
     const trip = await readTrackedTrip(tx, tenant, tripId);
-    const outlook = await readOutlook(tx, trip);
-    const { track, trace } = await replayTrip(tx, trip, outlook);
+    const forecast = await readForecast(tx, trip);
+    const { track, trace } = await replayTrip(tx, trip, forecast);
     if (trace.length === 0) return;
 
-    const sightings = trace.map(fix => sightingOf(fix, trip.departAt));
+    const points = trace.map(fix => timedPointOf(fix, trip.departAt));
     await reviseModel(tx, trip.routeId, (stops, model) =>
-      learn(stops, model, track.run.departure, sightings)
+      learn(stops, model, track.run.departure, points)
     );
     await recordStopTimes(tx, { ...trip, track });
   });
 }
 
 /**
- * A finished trip's track marks it as waiting. The mark goes first, so that a
- * trip that can't be learned from costs one lesson and holds up no other.
+ * A finished trip that still has a track hasn't been learned from. The track
+ * is deleted first, so a trip that fails is skipped and can't block the rest.
  */
 export async function learnFromFinishedTrips(ctx: Context): Promise<void> {
   for (;;) {
-    const [claimed] = await queryRows<{ tripId: string }>(
-      ctx.db,
-      `DELETE FROM trip_tracks WHERE "tripId" = (
-         SELECT k."tripId" FROM trip_tracks k JOIN trips t ON t.id = k."tripId"
-         WHERE t.status = 'completed' ORDER BY t."endedAt"
-         LIMIT 1 FOR UPDATE OF k SKIP LOCKED)
-       RETURNING "tripId"`
-    );
-    if (!claimed) return;
-    await learnFromTrip(ctx, claimed.tripId);
+    const next = await ctx.db
+      .createQueryBuilder(TripTrackEntity, 'track')
+      .innerJoin(TripEntity, 'trip', 'trip.id = track.tripId')
+      .where(`trip.status = 'completed'`)
+      .orderBy('trip.endedAt')
+      .limit(1)
+      .getOne();
+    if (!next) return;
+    // Of two servers, only the one that deletes the track learns from it.
+    const { affected } = await ctx.db.delete(TripTrackEntity, next.tripId);
+    if (affected) await learnFromTrip(ctx, next.tripId);
   }
 }

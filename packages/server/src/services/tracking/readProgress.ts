@@ -8,10 +8,11 @@ import { hasFreshPosition } from '@shiftline/shared/rules/progress';
 import { millis } from '@shiftline/shared/rules/time';
 import { timeAtStop } from '@shiftline/shared/rules/trips';
 import { BookingEntity } from '../../db/entities/Booking';
-import type { Caller, Context, Sendable, Tenant } from '../context';
 import { forbidden, notFound } from '../../lib/refusal';
+import type { Caller, Context, Sendable, Tenant, Tx } from '../context';
 import { instantAfter } from './track';
 import {
+  audienceOf,
   readTrackedTrip,
   readTrackedTrips,
   type TrackedTrip,
@@ -96,4 +97,10 @@ export async function readProgressOfTrips(
 ) {
   const trips = await readTrackedTrips(ctx, admin, tripIds);
   return trips.map(trip => progressOf(trip, ctx.clock.now()));
+}
+
+export function publishStatus(tx: Tx, trip: TrackedTrip) {
+  const audience = audienceOf(trip);
+  tx.publish(audience, 'trip:position', progressOf(trip, tx.clock.now()));
+  tx.publish(audience, 'trips:changed', null);
 }

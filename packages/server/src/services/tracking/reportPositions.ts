@@ -2,12 +2,11 @@
 
 import type { Fix } from '@shiftline/shared/contracts/tracking';
 import type { Caller, Context } from '../context';
-import { requireCrew, requireRunning } from './tripGuards';
 import { progressOf } from './readProgress';
-import { readOutlook } from './routeModels';
+import { readForecast } from './routeModels';
 import { takeFixes } from './takeFixes';
-import { audienceOf, readTrackedTrip } from './trackedTrips';
-import { saveTrack } from './trackStore';
+import { audienceOf, readTrackedTrip, saveTrack } from './trackedTrips';
+import { requireCrew, requireRunning } from './tripGuards';
 
 export async function reportPositions(
   ctx: Context,
@@ -22,15 +21,15 @@ export async function reportPositions(
     requireRunning(trip);
 
     const now = ctx.clock.now();
-    const outlook = await readOutlook(ctx, trip);
+    const forecast = await readForecast(ctx, trip);
     const { track, trace, moved, refused } = takeFixes(
       trip,
-      outlook,
+      forecast,
       fixes,
-      now.getTime()
+      now
     );
-    const isNews = track !== trip.track || trace.length > 0;
-    if (isNews && !(await saveTrack(ctx, trip, track, trace))) continue;
+    const hasChanged = track !== trip.track || trace.length > 0;
+    if (hasChanged && !(await saveTrack(ctx, trip, track, trace))) continue;
 
     if (refused.length > 0) ctx.log.debug({ tripId, refused }, 'fixes refused');
     const progress = progressOf({ ...trip, track }, now);

@@ -1,11 +1,10 @@
-// Stores what each route has learned, and keeps running trips' outlooks ready.
+// Stores what each route has learned, and keeps running trips' forecasts ready.
 
 import { randomUUID } from 'node:crypto';
 import { LRUCache } from 'lru-cache';
 import { RouteEntity } from '../../db/entities/Route';
 import { RouteModelEntity } from '../../db/entities/RouteModel';
 import { TripEntity } from '../../db/entities/Trip';
-import { queryRows } from '../../db/sql';
 import { idsOf } from '../../lib/collections';
 import { lockTrips } from '../bookings/lockTrips';
 import type { Context, Handler, Tx } from '../context';
@@ -16,38 +15,38 @@ import {
   type PlannedStop,
   type RouteModel,
 } from './arrivals/course';
-import { outlookOf, type Outlook } from './arrivals/forecast';
+import { forecastOf, type Forecast } from './arrivals/forecast';
 import { keepLegs } from './arrivals/learn';
-import { departureOf } from './arrivals/run';
-import { replayTrip, saveTrack } from './trackStore';
-import { readTrackedTrips, type TrackedTrip } from './trackedTrips';
+import { timeSlotOf } from './arrivals/run';
+import {
+  readTrackedTrips,
+  replayTrip,
+  saveTrack,
+  type TrackedTrip,
+} from './trackedTrips';
 
-// The key names everything that an outlook is made of, so no entry goes stale.
-const outlooks = new LRUCache<string, Outlook>({ max: 500 });
+// The key names everything that a forecast is made of, so no entry goes stale.
+const forecasts = new LRUCache<string, Forecast>({ max: 500 });
 
 async function readModel({ db }: Pick<Context, 'db'>, routeId: string) {
-  const [row] = await queryRows<{ model: RouteModel }>(
-    db,
-    'SELECT model FROM route_models WHERE "routeId" = $1',
-    [routeId]
-  );
-  return row?.model ?? {};
+  const row = await db.findOneBy(RouteModelEntity, { routeId });
+  return (row?.model ?? {}) as RouteModel;
 }
 
-export async function readOutlook(
+export async function readForecast(
   ctx: Pick<Context, 'db'>,
   { routeId, modelStamp, stops, departAt, timezone }: TrackedTrip
-): Promise<Outlook> {
+): Promise<Forecast> {
   const key = JSON.stringify([modelStamp, departAt, timezone, stops]);
-  const outlook =
-    outlooks.get(key) ??
-    outlookOf(
+  const forecast =
+    forecasts.get(key) ??
+    forecastOf(
       stops,
       await readModel(ctx, routeId),
-      departureOf(departAt, timezone)
+      timeSlotOf(departAt, timezone)
     );
-  outlooks.set(key, outlook);
-  return outlook;
+  forecasts.set(key, forecast);
+  return forecast;
 }
 
 /** Changes a route's model under the route's lock, and redraws its line. */
@@ -87,7 +86,7 @@ export async function forgetChangedLegs(tx: Tx, routeId: string) {
   await lockTrips(tx, route, ids);
   for (const trip of await readTrackedTrips(tx, route, ids)) {
     if (!trip.track) continue;
-    const { track } = await replayTrip(tx, trip, await readOutlook(tx, trip));
+    const { track } = await replayTrip(tx, trip, await readForecast(tx, trip));
     await saveTrack(tx, trip, { ...track, marker: trip.track.marker });
   }
 }

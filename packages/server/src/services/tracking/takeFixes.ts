@@ -4,17 +4,19 @@ import type { Fix } from '@shiftline/shared/contracts/tracking';
 import { millis } from '@shiftline/shared/rules/time';
 import { shareAt } from './arrivals/course';
 import { follow } from './arrivals/follow';
-import type { Outlook } from './arrivals/forecast';
+import type { Forecast } from './arrivals/forecast';
 import { predict } from './arrivals/predict';
-import { beginRun, departureOf } from './arrivals/run';
-import { addDoubt, FIX_FILTERS } from './fixFilters';
-import { sightingOf, type Track } from './track';
+import { beginRun, timeSlotOf } from './arrivals/run';
+import { addOutlier, FIX_FILTERS } from './fixFilters';
+import { timedPointOf, type Track } from './track';
 import type { TrackedTrip } from './trackedTrips';
 
 const unlessUnknown = (reading: number | null | undefined) =>
   reading == null || reading < 0 ? null : reading;
 
-const tidy = ({ lat, lng, heading, speed, recordedAt }: Fix): Fix => ({
+type RawFix = Omit<Fix, 'recordedAt'> & { recordedAt: string | Date };
+
+const normalise = ({ lat, lng, heading, speed, recordedAt }: RawFix): Fix => ({
   lat,
   lng,
   heading: unlessUnknown(heading),
@@ -24,21 +26,22 @@ const tidy = ({ lat, lng, heading, speed, recordedAt }: Fix): Fix => ({
 
 export function takeFixes(
   trip: TrackedTrip,
-  outlook: Outlook,
-  fixes: readonly Fix[],
-  now: number
+  forecast: Forecast,
+  fixes: readonly RawFix[],
+  receivedAt: Date
 ) {
+  const now = receivedAt.getTime();
   let track: Track = trip.track ?? {
     marker: null,
     doubt: null,
-    run: beginRun(departureOf(trip.departAt, trip.timezone)),
+    run: beginRun(timeSlotOf(trip.departAt, trip.timezone)),
     estimates: [],
     travelledShare: 0,
   };
   const trace: Fix[] = [];
   const refused = new Set<string>();
   const inOrder = fixes
-    .map(tidy)
+    .map(normalise)
     .sort((a, b) => millis(a.recordedAt) - millis(b.recordedAt));
 
   let moved = false;
@@ -49,10 +52,10 @@ export function takeFixes(
     if (!filter || filter.keepFor === 'trace') trace.push(fix);
     if (filter) {
       refused.add(filter.reason);
-      if (filter.keepFor === 'doubt')
-        track = { ...track, doubt: addDoubt(track.doubt, fix) };
+      if (filter.keepFor === 'outliers')
+        track = { ...track, doubt: addOutlier(track.doubt, fix) };
     } else {
-      const run = follow(outlook, track.run, sightingOf(fix, trip.departAt));
+      const run = follow(forecast, track.run, timedPointOf(fix, trip.departAt));
       track = { ...track, marker: { fix, receivedAt: now }, doubt: null, run };
       moved = true;
     }
@@ -60,8 +63,8 @@ export function takeFixes(
   if (moved)
     track = {
       ...track,
-      estimates: predict(outlook, track.run).map(Math.round),
-      travelledShare: shareAt(outlook, track.run.place ?? 0),
+      estimates: predict(forecast, track.run).map(Math.round),
+      travelledShare: shareAt(forecast, track.run.place ?? 0),
     };
   return { track, trace, moved, refused: [...refused] };
 }

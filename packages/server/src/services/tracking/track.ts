@@ -2,27 +2,27 @@
 
 import type { Fix } from '@shiftline/shared/contracts/tracking';
 import { millis, SECOND_MS, type Time } from '@shiftline/shared/rules/time';
-import type { Run, Sighting } from './arrivals/run';
+import type { Run, TimedPoint } from './arrivals/run';
 
 /** Fixes that agree with each other, but not with the marker. */
-export interface Doubt {
+export interface Outliers {
   since: string;
   latest: Fix;
 }
 
 export interface Track {
   marker: { fix: Fix; receivedAt: number } | null;
-  doubt: Doubt | null;
+  doubt: Outliers | null;
   run: Run;
   /** For each stop, in seconds after the scheduled departure. */
   estimates: number[];
   travelledShare: number;
 }
 
-export const sightingOf = (
+export const timedPointOf = (
   { lat, lng, recordedAt }: Fix,
   departAt: Time
-): Sighting => ({
+): TimedPoint => ({
   t: (millis(recordedAt) - millis(departAt)) / SECOND_MS,
   lat,
   lng,

@@ -1,70 +1,58 @@
-// Reads, in one statement, all that tracking needs to know of a trip.
+// Reads all that tracking needs to know of a trip, and stores its track.
 
-import type { TripStatus } from '@shiftline/shared/contracts/trips';
-import { prepared } from '../../db/sql';
-import type { PlannedStop } from './arrivals/course';
-import type { Audience, Context, Tenant } from '../context';
+import type { Fix } from '@shiftline/shared/contracts/tracking';
+import { VehiclePositionEntity } from '../../db/entities/VehiclePosition';
 import { found } from '../../lib/refusal';
+import type { Audience, Context, Tenant } from '../context';
+import type { Forecast } from './arrivals/forecast';
+import { takeFixes } from './takeFixes';
 import type { Track } from './track';
+import * as sql from './tracking.sql';
 
+export type TrackedTrip = sql.TrackedTrip;
 type Reader = Pick<Context, 'db'>;
 
-export interface TrackedTrip {
-  id: string;
-  orgId: string;
-  routeId: string;
-  driverId: string;
-  status: TripStatus;
-  departAt: Date;
-  startedAt: Date | null;
-  timezone: string;
-  riderIds: string[];
-  stops: (PlannedStop & { id: string; name: string })[];
-  /** Only for a finished trip. */
-  stopTimes:
-    { stopId: string; plannedAt: string; arrivedAt: string | null }[] | null;
-  modelStamp: string | null;
-  track: Track | null;
-  revision: number;
-}
+/** Over twice what a phone sends in the six hours that a trip can last. */
+const MAX_FIXES_REPLAYED = 5000;
 
-const tripsWhere = (name: string, condition: string) =>
-  prepared<TrackedTrip>(
-    name,
-    `SELECT t.id, t."orgId", t."routeId", t."driverId", t.status, t."departAt",
-       t."startedAt", k.track, coalesce(k.revision, 0) AS revision,
-       (SELECT timezone FROM organisations WHERE id = $1),
-       (SELECT stamp FROM route_models WHERE "routeId" = t."routeId") AS "modelStamp",
-       (SELECT coalesce(json_agg("riderId"), '[]') FROM bookings
-        WHERE "tripId" = t.id AND status <> 'cancelled') AS "riderIds",
-       (SELECT coalesce(json_agg(stop ORDER BY seq), '[]') FROM (
-          SELECT id, seq, name, lat, lng, "offsetMin" FROM stops
-          WHERE "routeId" = t."routeId" AND "archivedAt" IS NULL) stop) AS stops,
-       (SELECT json_agg(past ORDER BY seq) FROM trip_stop_times past
-        WHERE "tripId" = t.id AND t.status = 'completed') AS "stopTimes"
-     FROM trips t LEFT JOIN trip_tracks k ON k."tripId" = t.id
-     WHERE t."orgId" = $1 AND ${condition}`
-  );
-
-const byId = tripsWhere('tracked-trip', 't.id = $2');
-const byIds = tripsWhere('tracked-trips', 't.id = ANY($2)');
-
-export async function readTrackedTrip(
+export const readTrackedTrip = async (
   { db }: Reader,
   { orgId }: Tenant,
-  tripId: string
-): Promise<TrackedTrip> {
-  const [trip] = await byId(db, [orgId, tripId]);
-  return found(trip, 'trip');
-}
+  id: string
+) => found((await sql.selectTrip(db, { orgId, id }))[0], 'trip');
 
 export const readTrackedTrips = (
   { db }: Reader,
   { orgId }: Tenant,
-  tripIds: readonly string[]
-) => byIds(db, [orgId, tripIds]);
+  ids: readonly string[]
+) => sql.selectTrips(db, { orgId, id: ids });
 
 export const audienceOf = (trip: TrackedTrip): Audience => ({
   userIds: [trip.driverId, ...trip.riderIds],
   adminsOf: trip.orgId,
 });
+
+/** False if the trip or its track has changed since it was read. */
+export async function saveTrack(
+  { db }: Reader,
+  trip: TrackedTrip,
+  track: Track,
+  fixes: readonly Fix[] = []
+): Promise<boolean> {
+  const trace = JSON.stringify(fixes);
+  return (await sql.upsertTrack(db, { ...trip, track, trace })).length > 0;
+}
+
+/** Works the track out afresh from every stored position, late ones included. */
+export async function replayTrip(
+  { db, clock }: Pick<Context, 'db' | 'clock'>,
+  trip: TrackedTrip,
+  forecast: Forecast
+) {
+  const fixes = await db.find(VehiclePositionEntity, {
+    where: { tripId: trip.id },
+    order: { recordedAt: 'ASC' },
+    take: MAX_FIXES_REPLAYED,
+  });
+  return takeFixes({ ...trip, track: null }, forecast, fixes, clock.now());
+}

@@ -1,12 +1,12 @@
 // Drives the estimator as the server does, with its state stored between fixes.
 
 import { follow } from '../../../src/services/tracking/arrivals/follow';
-import { outlookOf } from '../../../src/services/tracking/arrivals/forecast';
+import { forecastOf } from '../../../src/services/tracking/arrivals/forecast';
 import { learn } from '../../../src/services/tracking/arrivals/learn';
 import { predict } from '../../../src/services/tracking/arrivals/predict';
 import {
   beginRun,
-  departureOf,
+  timeSlotOf,
 } from '../../../src/services/tracking/arrivals/run';
 import { stopsAt } from '../../support/madeUpRoads';
 
@@ -21,7 +21,7 @@ export const STRAIGHT = stopsAt(
 
 /** Day 0 is a Monday. */
 const departure = (day: number, hour = 5) =>
-  departureOf(Date.UTC(2027, 0, 4 + day, hour), 'UTC');
+  timeSlotOf(Date.UTC(2027, 0, 4 + day, hour), 'UTC');
 
 const stored = value => JSON.parse(JSON.stringify(value));
 
@@ -35,10 +35,10 @@ export const taught = (stops, traces, { model = {}, hour = 5 } = {}) =>
 /** What a rider is told after each fix. */
 export function ride(stops, trace, { model = {}, hour = 5 } = {}) {
   let run = beginRun(departure(14, hour));
-  const outlook = outlookOf(stops, stored(model), run.departure);
+  const forecast = forecastOf(stops, stored(model), run.departure);
   return trace.map(fix => {
-    run = follow(outlook, stored(run), fix);
+    run = follow(forecast, stored(run), fix);
     const passed = run.visits.filter(visit => visit.passed).length;
-    return { t: fix.t, run, passed, estimates: predict(outlook, run) };
+    return { t: fix.t, run, passed, estimates: predict(forecast, run) };
   });
 }

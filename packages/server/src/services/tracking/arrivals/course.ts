@@ -19,7 +19,7 @@ export interface PlannedStop extends Point {
   offsetMin: number;
 }
 
-export interface Departure {
+export interface TimeSlot {
   /** Unix time, in hours. */
   hour: number;
   /** Hours since local midnight. */
@@ -28,7 +28,7 @@ export interface Departure {
 }
 
 /** One trip's times over one leg, in seconds after its scheduled departure. */
-export interface Passage extends Departure {
+export interface Passage extends TimeSlot {
   arrived: number;
   left: number;
   /** Seconds still to drive, from even steps along the leg. */
@@ -108,13 +108,13 @@ export function matchesOn(leg: Leg, point: Point) {
   const behind = Math.max(0, metresBetween(leg.from, point) - ARRIVES_WITHIN_M);
   const ahead = metresBetween(point, leg.to);
   // An unknown road may set off in any direction.
-  const byCrow =
+  const straightLine =
     leg.start + (leg.line.length * behind) / Math.max(1, behind + ahead);
   const furthest = Math.max(leg.start, leg.end - ahead);
 
   return projectionsOf(leg.line, point).map(projection => {
     const along = leg.start + projection.along;
-    const progress = leg.isLearned ? Math.min(along, furthest) : byCrow;
+    const progress = leg.isLearned ? Math.min(along, furthest) : straightLine;
     return { leg, along, off: projection.off, progress };
   });
 }

@@ -14,7 +14,7 @@ import {
   isLeap,
   LONG_SILENCE_S,
   type Run,
-  type Sighting,
+  type TimedPoint,
   type Visit,
 } from './run';
 
@@ -44,11 +44,11 @@ function visitsUpTo(
   });
 }
 
-const isBesideEnd = (leg: Leg, along: number, fix: Sighting) =>
+const isBesideEnd = (leg: Leg, along: number, fix: TimedPoint) =>
   along > Math.max(leg.leaveAt, leg.end - FINAL_APPROACH_M) &&
   metresBetween(fix, leg.to) <= TERMINAL_RADIUS_M;
 
-function advance(course: Course, run: Run, fix: Sighting): Run {
+function advance(course: Course, run: Run, fix: TimedPoint): Run {
   const { along, how, hunch } = locate(course, run, fix);
   const isMoving = hasMoved(run.rest, fix);
   const next = { ...run, last: fix, rest: isMoving ? fix : run.rest, hunch };
@@ -76,7 +76,7 @@ function advance(course: Course, run: Run, fix: Sighting): Run {
   };
 }
 
-export function follow(course: Course, run: Run, fix: Sighting): Run {
+export function follow(course: Course, run: Run, fix: TimedPoint): Run {
   const leapsFrom = ({ last }: Run) =>
     !last || isLeap(last, fix, fix.t - last.t);
   const steady = !leapsFrom(run);

@@ -6,7 +6,7 @@ import {
   plannedSeconds,
   UNKNOWN_LEG,
   type Course,
-  type Departure,
+  type TimeSlot,
   type Leg,
   type Passage,
   type PlannedStop,
@@ -19,7 +19,7 @@ const SAME_TIME_HOURS = 1.5;
 const OTHER_KIND_OF_DAY = 0.1;
 const BRIEF_STOP_S = 30;
 /** Trips must differ by about this much in earliness to show holding. */
-const TELLING_EARLINESS_S = 60;
+const MIN_EARLINESS_SPREAD_S = 60;
 
 export interface LegForecast {
   /** How much of its earliness a bus waits out at the stop, from 0 to 1. */
@@ -30,9 +30,9 @@ export interface LegForecast {
   toGo: number[];
 }
 
-type Precedent = Passage & { weight: number; early: number; stay: number };
+type Sample = Passage & { weight: number; early: number; stay: number };
 
-function likeness(a: Departure, b: Departure, baseline: number): number {
+function similarity(a: TimeSlot, b: TimeSlot, baseline: number): number {
   const apart = Math.abs(a.hourOfDay - b.hourOfDay);
   const sameTime = Math.exp(-Math.min(apart, 24 - apart) / SAME_TIME_HOURS);
   const sameKind = a.weekend === b.weekend ? 1 : OTHER_KIND_OF_DAY;
@@ -44,10 +44,10 @@ export const earlinessAt = (leg: Leg, arrived: number): number =>
   Math.max(0, plannedSeconds(leg.from) - arrived);
 
 /** Their weights add up to the number of trips that they are worth. */
-function precedentsOf(leg: Leg, passages: Passage[], departure: Departure) {
+function samplesOf(leg: Leg, passages: Passage[], departure: TimeSlot) {
   const alike = passages.map(passage => ({
     ...passage,
-    weight: likeness(passage, departure, 1 / passages.length),
+    weight: similarity(passage, departure, 1 / passages.length),
     early: earlinessAt(leg, passage.arrived),
     stay: passage.left - passage.arrived,
   }));
@@ -56,27 +56,27 @@ function precedentsOf(leg: Leg, passages: Passage[], departure: Departure) {
 }
 
 /** The slope of time at the stop against earliness. */
-function holdingOf(precedents: Precedent[]): number {
+function holdingOf(samples: Sample[]): number {
   // If every trip was equally early, only this one can show a slope.
-  const all = [...precedents, { weight: 1, early: 0, stay: BRIEF_STOP_S }];
+  const all = [...samples, { weight: 1, early: 0, stay: BRIEF_STOP_S }];
   const usual = meanOf(all, ({ early }) => early);
   const slope =
     sumOf(all, ({ weight, early, stay }) => weight * (early - usual) * stay) /
     (sumOf(all, ({ weight, early }) => weight * (early - usual) ** 2) +
-      TELLING_EARLINESS_S ** 2);
+      MIN_EARLINESS_SPREAD_S ** 2);
   return clamp(slope, 0, 1);
 }
 
-function forecastLeg(leg: Leg, precedents: Precedent[]): LegForecast {
+function forecastLeg(leg: Leg, samples: Sample[]): LegForecast {
   const planned = plannedSeconds(leg.to) - plannedSeconds(leg.from);
-  const holding = leg.start === 0 ? 1 : holdingOf(precedents);
-  const [first] = precedents;
+  const holding = leg.start === 0 ? 1 : holdingOf(samples);
+  const [first] = samples;
   if (!first) {
     const stay = Math.min(BRIEF_STOP_S, planned / 2);
     return { holding, stay, toGo: [planned - stay, 0] };
   }
 
-  const times = precedents.map(({ weight, early, stay, toGo }) => ({
+  const times = samples.map(({ weight, early, stay, toGo }) => ({
     weight,
     stay: stay - holding * early,
     toGo,
@@ -100,21 +100,21 @@ function forecastLeg(leg: Leg, precedents: Precedent[]): LegForecast {
 }
 
 /** A course with what one departure can expect of each leg. */
-export interface Outlook extends Course {
+export interface Forecast extends Course {
   legs: (Leg & LegForecast)[];
 }
 
-export function outlookOf(
+export function forecastOf(
   stops: readonly PlannedStop[],
   model: RouteModel,
-  departure: Departure
-): Outlook {
+  departure: TimeSlot
+): Forecast {
   const course = layCourse(stops, model);
   const legs = course.legs.map(leg => {
     const { passages } = model[leg.key] ?? UNKNOWN_LEG;
     return {
       ...leg,
-      ...forecastLeg(leg, precedentsOf(leg, passages, departure)),
+      ...forecastLeg(leg, samplesOf(leg, passages, departure)),
     };
   });
   return { ...course, legs };

@@ -7,7 +7,7 @@ import {
   metresAt,
   UNKNOWN_LEG,
   type Course,
-  type Departure,
+  type TimeSlot,
   type Passage,
   type PlannedStop,
   type RouteModel,
@@ -19,7 +19,7 @@ import {
   hasMoved,
   isLeap,
   LONG_SILENCE_S,
-  type Sighting,
+  type TimedPoint,
 } from './run';
 import { splitTrace } from './splitTrace';
 import { indexAt, valueAt } from './statistics';
@@ -29,7 +29,7 @@ const PASSAGES_KEPT = 200;
 const STEPS_PER_LEG = 16;
 
 /** False for a stretch with a hole in it, or a jump that no bus could make. */
-const isWhole = (fixes: readonly Sighting[]) =>
+const isWhole = (fixes: readonly TimedPoint[]) =>
   fixes.length > 0 &&
   fixes.every((fix, index) => {
     const previous = fixes[index - 1] ?? fix;
@@ -40,8 +40,8 @@ const isWhole = (fixes: readonly Sighting[]) =>
 /** The fixes at which the bus was known to be so far along its route. */
 function placeFixes(
   course: Course,
-  departure: Departure,
-  trace: readonly Sighting[]
+  departure: TimeSlot,
+  trace: readonly TimedPoint[]
 ) {
   let run = beginRun(departure);
   // The last fix counts twice, since the bus stood there to end the trip.
@@ -55,8 +55,8 @@ function placeFixes(
 /** A skipped stretch counts too: the night bus may skip it every night. */
 function passagesOf(
   course: Course,
-  departure: Departure,
-  trace: readonly Sighting[]
+  departure: TimeSlot,
+  trace: readonly TimedPoint[]
 ): (Passage | null)[] {
   const placed = placeFixes(course, departure, trace);
   const distances = placed.map(fix => fix.along);
@@ -97,8 +97,8 @@ export function keepLegs(
 export function learn(
   stops: readonly PlannedStop[],
   known: RouteModel,
-  departure: Departure,
-  trace: readonly Sighting[]
+  departure: TimeSlot,
+  trace: readonly TimedPoint[]
 ): RouteModel {
   const model = keepLegs(stops, known);
   const stretches = splitTrace(stops, trace);

@@ -1,5 +1,5 @@
 // Decides where on its route a bus is. Telling a rider that the bus has gone
-// is the worst mistake, so going beyond a stop takes evidence: a sighting
+// is the worst mistake, so going beyond a stop takes evidence: a fix
 // near it, or a stretch of driving along the route beyond it.
 
 import { metresBetween, type Point } from '@shiftline/shared/rules/geo';
@@ -15,27 +15,27 @@ import {
   isLeap,
   JITTER_M,
   LONG_SILENCE_S,
-  type Hunch,
+  type SkipGuess,
   type Run,
-  type Sighting,
+  type TimedPoint,
 } from './run';
 import { indexAt, leastBy } from './statistics';
 
 const NEAR_M = 100;
-const CONVINCING_M = 300;
-const CONVINCING_UNLEARNED_M = 1500;
+const SKIP_EVIDENCE_M = 300;
+const SKIP_EVIDENCE_UNLEARNED_M = 1500;
 const LAYS_OVER_WITHIN_M = 300;
 /** How much longer than the straight line a road can be expected to be. */
 const WINDING = 1.4;
 const UNSEEN_SPEED_MPS = 20;
 // In metres to the side of the line, for each metre along it.
-const SURPRISE_PRICE = 0.1;
-const REVERSING_PRICE = 0.4;
+const MISMATCH_COST = 0.1;
+const REVERSING_COST = 0.4;
 const EARLIEST_DEPARTURE_S = -120;
 
 interface Step {
-  from: Sighting;
-  to: Sighting;
+  from: TimedPoint;
+  to: TimedPoint;
   moved: number;
 }
 
@@ -44,17 +44,17 @@ interface Location {
   along: number | null;
   /** `waiting` is at the first stop; `skipped` is past stops it didn't visit. */
   how: 'waiting' | 'drove' | 'skipped';
-  hunch: Hunch | null;
+  hunch: SkipGuess | null;
 }
 
 const WAITING: Location = { along: 0, how: 'waiting', hunch: null };
 
-const priceFrom =
+const costFrom =
   (previous: number, { moved }: Step) =>
   ({ along, off }: Projection) =>
     off +
-    SURPRISE_PRICE * Math.abs(along - previous - moved) +
-    REVERSING_PRICE * Math.max(0, previous - along);
+    MISMATCH_COST * Math.abs(along - previous - moved) +
+    REVERSING_COST * Math.max(0, previous - along);
 
 /** Whether the step left room for going by way of the stop. */
 function mayHavePassed(stop: Point, { from, to, moved }: Step): boolean {
@@ -66,19 +66,19 @@ function mayHavePassed(stop: Point, { from, to, moved }: Step): boolean {
   return before + after <= Math.max(reach, unseen);
 }
 
-function followHunch(
+function guessSkip(
   course: Course,
   { hunch, last }: Run,
   step: Step,
   candidates: Projection[]
-): Hunch | null {
+): SkipGuess | null {
   const previous = hunch && metresAt(course, hunch.place);
   // With no guess to build on, the earliest pass of a road is the likeliest.
   const best = leastBy(
     candidates,
     previous === null || !hunch?.fits
-      ? ({ along, off }) => off + along * SURPRISE_PRICE ** 2
-      : priceFrom(previous, step)
+      ? ({ along, off }) => off + along * MISMATCH_COST ** 2
+      : costFrom(previous, step)
   );
   if (!best) return null;
 
@@ -100,8 +100,8 @@ function followHunch(
 function settle(
   course: Course,
   along: number | null,
-  hunch: Hunch | null,
-  needed = CONVINCING_M
+  hunch: SkipGuess | null,
+  needed = SKIP_EVIDENCE_M
 ): Location {
   return hunch?.fits && hunch.gained >= needed
     ? { along: metresAt(course, hunch.place), how: 'skipped', hunch: null }
@@ -117,7 +117,7 @@ function join(course: Course, run: Run, step: Step, all: Projection[]) {
   );
   const limit = metresAt(course, furthest);
   const possible = all.filter(({ along }) => along < limit);
-  return settle(course, null, followHunch(course, run, step, possible));
+  return settle(course, null, guessSkip(course, run, step, possible));
 }
 
 /** It hasn't reached a second stop, or was never seen at the first. */
@@ -132,7 +132,7 @@ const isLayingOver = (first: Point, { visits }: Run, { to, moved }: Step) =>
   metresBetween(to, first) < LAYS_OVER_WITHIN_M &&
   (to.t < EARLIEST_DEPARTURE_S || !visits[0]?.passed);
 
-export function locate(course: Course, run: Run, to: Sighting): Location {
+export function locate(course: Course, run: Run, to: TimedPoint): Location {
   const from = run.last ?? to;
   const step = { from, to, moved: metresBetween(from, to) };
   const [first] = course.legs;
@@ -144,7 +144,7 @@ export function locate(course: Course, run: Run, to: Sighting): Location {
   if (run.place === null) return join(course, run, step, all);
 
   const previous = metresAt(course, run.place);
-  const price = priceFrom(previous, step);
+  const cost = costFrom(previous, step);
   const lastOpen = course.legs
     .slice(run.visits.length - 1)
     .find(leg => !mayHavePassed(leg.to, step));
@@ -152,21 +152,21 @@ export function locate(course: Course, run: Run, to: Sighting): Location {
   const open = all
     .filter(({ leg }) => leg.start < limit)
     .map(({ progress, off }) => ({ along: progress, off }));
-  const best = leastBy(open, price) ?? { along: previous, off: Infinity };
+  const best = leastBy(open, cost) ?? { along: previous, off: Infinity };
 
-  const isAstray = best.along < previous || best.off > NEAR_M;
-  const isFalseStart = to.t < 0 || (isAstray && mayNotHaveLeft(course, run));
+  const isOffRoute = best.along < previous || best.off > NEAR_M;
+  const isFalseStart = to.t < 0 || (isOffRoute && mayNotHaveLeft(course, run));
   if (atStart && isFalseStart && !isLeap(from, to, to.t - from.t))
     return WAITING;
 
   const beyond = all.filter(
-    ({ leg, off }) => leg.start >= limit && off < price(best)
+    ({ leg, off }) => leg.start >= limit && off < cost(best)
   );
-  const hunch = followHunch(course, run, step, beyond);
+  const hunch = guessSkip(course, run, step, beyond);
   // An unknown road to the next stop may well wind along a later leg.
   const mayBeWinding =
     !lastOpen?.isLearned &&
     !beyond.some(({ leg }) => metresBetween(to, leg.to) < NEAR_M);
-  const needed = mayBeWinding ? CONVINCING_UNLEARNED_M : CONVINCING_M;
+  const needed = mayBeWinding ? SKIP_EVIDENCE_UNLEARNED_M : SKIP_EVIDENCE_M;
   return settle(course, Math.max(previous, best.along), hunch, needed);
 }

@@ -3,8 +3,8 @@
 
 import { metresBetween } from '@shiftline/shared/rules/geo';
 import { metresAt, plannedSeconds, type Leg } from './course';
-import { earlinessAt, type LegForecast, type Outlook } from './forecast';
-import type { Run, Sighting } from './run';
+import { earlinessAt, type LegForecast, type Forecast } from './forecast';
+import type { Run, TimedPoint } from './run';
 import { clamp, valueAt } from './statistics';
 
 /** As the crow flies, from a depot to the first stop. */
@@ -12,12 +12,12 @@ const APPROACH_SPEED_MPS = 10;
 /** After this much driving, a run's own pace counts as much as the forecast. */
 const PACE_SHOWS_AFTER_S = 3600;
 /** One jam says little of the legs to come. */
-const MOST_PACE_DIFFERS = 0.4;
+const MAX_PACE_CHANGE = 0.4;
 /** A bus that has overstayed still needs this share of its usual stay. */
 const OVERSTAY = 0.3;
 /** A rider can wait for a late bus, but misses an early one. */
 const LEAN_EARLY = 0.03;
-const MOST_LEAN_S = 30;
+const MAX_LEAN_S = 30;
 
 function secondsToGo(leg: Leg & LegForecast, along: number): number {
   const share = (along - leg.leaveAt) / (leg.arriveAt - leg.leaveAt);
@@ -25,7 +25,7 @@ function secondsToGo(leg: Leg & LegForecast, along: number): number {
 }
 
 function paceOf(
-  { legs }: Outlook,
+  { legs }: Forecast,
   { visits }: Run,
   along: number,
   now: number
@@ -36,14 +36,14 @@ function paceOf(
     const until = to ? to.arrived : now;
     if (from?.left == null || until === null) continue;
     const usual = secondsToGo(leg, 0) - secondsToGo(leg, along);
-    const most = usual * MOST_PACE_DIFFERS;
+    const most = usual * MAX_PACE_CHANGE;
     expected += usual;
     lost += clamp(until - from.left - usual, -most, most);
   }
   return 1 + lost / (expected + PACE_SHOWS_AFTER_S);
 }
 
-function reachesFirstStop(leg: Leg, fix: Sighting, isOnRoute: boolean) {
+function reachesFirstStop(leg: Leg, fix: TimedPoint, isOnRoute: boolean) {
   const approach = isOnRoute ? 0 : metresBetween(fix, leg.from);
   return Math.max(
     fix.t + approach / APPROACH_SPEED_MPS,
@@ -55,19 +55,19 @@ function reachesFirstStop(leg: Leg, fix: Sighting, isOnRoute: boolean) {
  * Seconds after the scheduled departure. A stop already reached gets the time
  * of the last fix, but a first stop not yet left gets the departure.
  */
-export function predict(outlook: Outlook, run: Run): number[] {
-  const [first] = outlook.legs;
+export function predict(forecast: Forecast, run: Run): number[] {
+  const [first] = forecast.legs;
   const fix = run.last;
-  if (!first || !fix) return outlook.stops.map(plannedSeconds);
+  if (!first || !fix) return forecast.stops.map(plannedSeconds);
 
   const place = run.hunch?.fits ? run.hunch.place : run.place;
-  const along = metresAt(outlook, place ?? 0);
+  const along = metresAt(forecast, place ?? 0);
   const isUnderWay = along > first.leaveAt;
-  const pace = paceOf(outlook, run, along, fix.t);
+  const pace = paceOf(forecast, run, along, fix.t);
 
   let clock = isUnderWay ? fix.t : reachesFirstStop(first, fix, place !== null);
   const times = [clock];
-  for (const [index, leg] of outlook.legs.entries()) {
+  for (const [index, leg] of forecast.legs.entries()) {
     if (along <= leg.leaveAt) {
       const arrived = run.visits[index]?.arrived ?? clock;
       const ready = arrived + leg.holding * earlinessAt(leg, arrived);
@@ -79,6 +79,6 @@ export function predict(outlook: Outlook, run: Run): number[] {
   }
   if (!isUnderWay) return times;
   return times.map(
-    time => time - Math.min(MOST_LEAN_S, LEAN_EARLY * (time - fix.t))
+    time => time - Math.min(MAX_LEAN_S, LEAN_EARLY * (time - fix.t))
   );
 }

@@ -65,9 +65,9 @@ export function agreedRoad(
   const [typical = [], ...others] = paths
     .map(path => ({
       points: path.points,
-      oddness: sumOf(paths, other => stray(path, other) + stray(other, path)),
+      deviation: sumOf(paths, other => stray(path, other) + stray(other, path)),
     }))
-    .sort((a, b) => a.oddness - b.oddness)
+    .sort((a, b) => a.deviation - b.deviation)
     .slice(0, Math.ceil(paths.length / 2))
     .map(({ points }) => points);
   return others.flat().reduce(withCorner, typical).slice(1, -1);

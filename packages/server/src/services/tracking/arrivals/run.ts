@@ -10,7 +10,7 @@ import {
   weekdayOf,
   type Time,
 } from '@shiftline/shared/rules/time';
-import type { Departure } from './course';
+import type { TimeSlot } from './course';
 
 /** Across a longer silence, nobody knows where the bus went or when. */
 export const LONG_SILENCE_S = 120;
@@ -19,7 +19,7 @@ export const JITTER_M = 20;
 const SHORT_HOP_M = 200;
 const TOP_SPEED_MPS = 40;
 
-export interface Sighting extends Point {
+export interface TimedPoint extends Point {
   t: number;
 }
 
@@ -31,7 +31,7 @@ export interface Visit {
 }
 
 /** A guess that the bus is beyond a stop at which it was never seen. */
-export interface Hunch {
+export interface SkipGuess {
   place: number;
   /** Metres driven along the route since the guess. Negative is against it. */
   gained: number;
@@ -40,8 +40,8 @@ export interface Hunch {
 }
 
 export interface Run {
-  departure: Departure;
-  last: Sighting | null;
+  departure: TimeSlot;
+  last: TimedPoint | null;
   /** Where the bus was when it last moved. */
   rest: Point | null;
   /** Whether it could have driven its last step. */
@@ -50,12 +50,12 @@ export interface Run {
   beforeLeap: Run | null;
   /** Null until the bus is in service. */
   place: number | null;
-  hunch: Hunch | null;
+  hunch: SkipGuess | null;
   /** One for each stop reached so far. */
   visits: Visit[];
 }
 
-export function departureOf(departAt: Time, timezone: string): Departure {
+export function timeSlotOf(departAt: Time, timezone: string): TimeSlot {
   const [hours = 0, minutes = 0] = localTime(departAt, timezone)
     .split(':')
     .map(Number);
@@ -66,7 +66,7 @@ export function departureOf(departAt: Time, timezone: string): Departure {
   };
 }
 
-export const beginRun = (departure: Departure): Run => ({
+export const beginRun = (departure: TimeSlot): Run => ({
   departure,
   last: null,
   rest: null,

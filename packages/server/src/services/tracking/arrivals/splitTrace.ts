@@ -3,19 +3,19 @@
 
 import type { Point } from '@shiftline/shared/rules/geo';
 import { measureLine, projectionsOf } from './line';
-import { hasMoved, type Sighting } from './run';
+import { hasMoved, type TimedPoint } from './run';
 import { leastBy } from './statistics';
 
 const VISITS_WITHIN_M = 150;
-const MISSED_STOP_PRICE = 600;
+const MISSED_STOP_COST = 600;
 /** Of two passes by the first stop, this makes the later one the departure. */
-const LENGTH_PRICE = 0.02;
+const LENGTH_COST = 0.02;
 
 interface Cut {
   /** The stop lies between this fix and the next. */
   index: number;
   visited: boolean;
-  price: number;
+  cost: number;
   previous: Cut | undefined;
 }
 
@@ -28,20 +28,15 @@ function cutsOf(stops: readonly Point[], trace: readonly Point[]): Cut[] {
     let previous: Cut | undefined;
     options = projectionsOf(line, stop).map(({ along, off }, index) => {
       const rival = earlier[index];
-      if (rival && rival.price < (previous?.price ?? Infinity))
-        previous = rival;
-      const sofar = previous?.price ?? -LENGTH_PRICE * along;
-      const price = sofar + Math.min(off, MISSED_STOP_PRICE);
-      return { index, visited: off < VISITS_WITHIN_M, price, previous };
+      if (rival && rival.cost < (previous?.cost ?? Infinity)) previous = rival;
+      const sofar = previous?.cost ?? -LENGTH_COST * along;
+      const cost = sofar + Math.min(off, MISSED_STOP_COST);
+      return { index, visited: off < VISITS_WITHIN_M, cost, previous };
     });
   }
 
   const cuts: Cut[] = [];
-  for (
-    let cut = leastBy(options, ({ price }) => price);
-    cut;
-    cut = cut.previous
-  )
+  for (let cut = leastBy(options, ({ cost }) => cost); cut; cut = cut.previous)
     cuts.unshift(cut);
   return cuts;
 }
@@ -49,9 +44,9 @@ function cutsOf(stops: readonly Point[], trace: readonly Point[]): Cut[] {
 /** For each leg, its fixes with one more at either end; none if a stop was missed. */
 export function splitTrace(
   stops: readonly Point[],
-  trace: readonly Sighting[]
-): Sighting[][] {
-  const moving: Sighting[] = [];
+  trace: readonly TimedPoint[]
+): TimedPoint[][] {
+  const moving: TimedPoint[] = [];
   for (const fix of trace)
     if (hasMoved(moving.at(-1) ?? null, fix)) moving.push(fix);
 

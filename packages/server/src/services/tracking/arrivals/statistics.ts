@@ -2,7 +2,7 @@
 
 /** Times scatter by about this many times the root of their length. */
 const SCATTER = 2;
-/** Hold-ups are the less repeatable surprise, so long times count for less. */
+/** Hold-ups seldom repeat, so long times count for less. */
 const LONG_TIME_WEIGHT = 0.8;
 const REFINEMENTS = 4;
 
@@ -62,9 +62,9 @@ export function typicalSeconds<Item extends { weight: number }>(
     const scatter = SCATTER * Math.sqrt(Math.max(1, centre));
     const trusted = items.map(item => {
       const seconds = secondsOf(item);
-      const oddness = Math.max(1, Math.abs(seconds - centre) / scatter);
+      const deviation = Math.max(1, Math.abs(seconds - centre) / scatter);
       const side = seconds > centre ? LONG_TIME_WEIGHT : 1;
-      return { seconds, weight: (item.weight * side) / oddness };
+      return { seconds, weight: (item.weight * side) / deviation };
     });
     centre = meanOf(trusted, ({ seconds }) => seconds);
   }
