@@ -9,7 +9,7 @@ import {
   settingsSchema,
 } from '../config/settings';
 import { openDatabase } from '../db/dataSource';
-import { foundOrganisation } from '../services/people/createFirstAdmin';
+import { createFirstAdmin } from '../services/people/createFirstAdmin';
 import { runCommand } from './runCommand';
 
 const USAGE = `Usage: npm run org:create -- --name "Northfield Works" --timezone Europe/Berlin \\
@@ -59,7 +59,7 @@ runCommand(async () => {
   );
 
   const dataSource = await openDatabase(settings.DATABASE_URL);
-  await foundOrganisation(
+  await createFirstAdmin(
     { db: dataSource.manager, clock: { now: () => new Date() } },
     { name, timezone, admin: { fullName, email } }
   );

@@ -1,7 +1,7 @@
 // Every sweep, and how often it runs.
 
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@shiftline/shared/rules/time';
-import { deleteLapsedAllowances } from '../services/people/auth/rateLimits';
+import { deleteExpiredRateLimits } from '../services/people/auth/rateLimits';
 import { deleteExpiredCodes } from '../services/people/auth/signInCodes';
 import { deleteLapsedSignIns } from '../services/people/auth/signIns';
 import { forgetOldImports } from '../services/imports/importJobs';
@@ -31,7 +31,7 @@ export const allJobs = [
   every(HOUR_MS, 'clean up sign-ins', async ctx => {
     await deleteLapsedSignIns(ctx);
     await deleteExpiredCodes(ctx);
-    await deleteLapsedAllowances(ctx);
+    await deleteExpiredRateLimits(ctx);
   }),
   every(6 * HOUR_MS, 'clean up notifications', deleteOldNotifications),
 ];

@@ -7,7 +7,7 @@ import { bookingsApi } from '@shiftline/shared/contracts/bookings';
 import { meApi } from '@shiftline/shared/contracts/me';
 import { tripsApi } from '@shiftline/shared/contracts/trips';
 import { expect, test } from 'vitest';
-import { foundOrganisation } from '../../src/services/people/createFirstAdmin';
+import { createFirstAdmin } from '../../src/services/people/createFirstAdmin';
 import { berlin, createSite } from '../support/site';
 import { startTestServer } from '../support/testServer';
 
@@ -57,7 +57,7 @@ test.each([
 test('no organisation is founded in a timezone that the database lacks', async () => {
   const admin = { fullName: 'Asha Rao', email: 'asha@example.test' };
   await expect(
-    foundOrganisation(ctx, {
+    createFirstAdmin(ctx, {
       name: 'Harbour Foods',
       timezone: 'Mars/Olympus',
       admin,

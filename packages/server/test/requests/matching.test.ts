@@ -3,7 +3,10 @@
 import { addMinutes, MINUTE_MS } from '@shiftline/shared/rules/time';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { matchingTrip, outlookOf } from '../../src/services/requests/matching';
+import {
+  matchingTrip,
+  previewApproval,
+} from '../../src/services/requests/matching';
 
 const desiredAt = new Date('2027-01-15T17:15:00Z');
 const SHIFT_DATES = ['2027-01-14', '2027-01-15'];
@@ -36,7 +39,7 @@ const situations = fc.record({
   desiredAt: fc.constant(desiredAt),
   shiftDate: fc.constantFrom(...SHIFT_DATES),
   candidates: trips,
-  heldSeats: fc.uniqueArray(
+  activeSeats: fc.uniqueArray(
     fc
       .record({
         tripId: fc.constant('usual trip'),
@@ -50,7 +53,7 @@ const situations = fc.record({
 });
 const moments = minutesOff(-600, -25, -1);
 
-function fittingTrips({ direction, candidates, heldSeats }, now: Date) {
+function fittingTrips({ direction, candidates, activeSeats }, now: Date) {
   const [earliest, latest] = direction === 'to_home' ? [0, 60] : [-60, 0];
   return candidates
     .filter(
@@ -59,7 +62,7 @@ function fittingTrips({ direction, candidates, heldSeats }, now: Date) {
     .filter(trip => minutesBetween(desiredAt, trip.pickupAt) >= earliest)
     .filter(trip => minutesBetween(desiredAt, trip.pickupAt) <= latest)
     .filter(trip =>
-      heldSeats
+      activeSeats
         .filter(seat => seat.shiftDate === trip.shiftDate)
         .every(
           seat =>
@@ -89,10 +92,10 @@ test('the outlook names the very trip and seat that approval would exchange', ()
   fc.assert(
     fc.property(situations, moments, (situation, now) => {
       const match = matchingTrip(situation, now);
-      const held = situation.heldSeats.find(
+      const held = situation.activeSeats.find(
         seat => seat.shiftDate === match?.shiftDate
       );
-      const { seat } = outlookOf(situation, now);
+      const { seat } = previewApproval(situation, now);
       expect(seat?.tripId).toBe(match?.tripId);
       expect(seat?.replacesPickupAt ?? undefined).toBe(held?.pickupAt);
     }),

@@ -8,15 +8,15 @@ import type { Postbox } from '../notifications/mail/outbox';
 import { refuseUnknownZone } from '../organisations/editSettings';
 import { inviteUsers } from './invitations';
 
-interface Founding {
+interface NewOrganisation {
   name: string;
   timezone: string;
   admin: { fullName: string; email: string };
 }
 
-export async function foundOrganisation(
+export async function createFirstAdmin(
   ctx: Postbox,
-  { name, timezone, admin }: Founding
+  { name, timezone, admin }: NewOrganisation
 ): Promise<void> {
   await refuseUnknownZone(ctx, timezone);
   try {

@@ -1,7 +1,7 @@
 // The two ways an admin lets someone in: an invitation or a temporary password.
 
 import { UserEntity } from '../../db/entities/User';
-import { restoreAllowance } from './auth/rateLimits';
+import { resetRateLimit } from './auth/rateLimits';
 import { inviteUsers } from './invitations';
 import { hashPassword, makeTemporaryPassword } from './auth/passwords';
 import { endSignIns } from './auth/signIns';
@@ -46,6 +46,6 @@ export async function issueTemporaryPassword(
     });
     return user;
   });
-  await restoreAllowance(ctx, 'password', email);
+  await resetRateLimit(ctx, 'password', email);
   return { password };
 }

@@ -97,7 +97,7 @@ export async function assignUsers(
   });
 }
 
-const factsOf = (user: User) => ({
+const loggedFields = (user: User) => ({
   name: user.fullName,
   email: user.email,
   role: user.role,
@@ -113,7 +113,7 @@ async function recordUserChange(
   before: User,
   after: User
 ) {
-  const changes = describeChanges(factsOf(before), factsOf(after));
+  const changes = describeChanges(loggedFields(before), loggedFields(after));
   const values = { name: after.fullName, changes: changes ?? '' };
   if (before.active !== after.active) {
     const action = after.active ? 'reactivated' : 'deactivated';

@@ -4,31 +4,17 @@ import type { Account, Home } from '@shiftline/shared/contracts/me';
 import { nearestTo } from '@shiftline/shared/rules/geo';
 import { homeSideStops } from '@shiftline/shared/rules/stops';
 import { UserEntity } from '../../db/entities/User';
-import { prepared } from '../../db/sql';
 import { badRequest, found } from '../../lib/refusal';
 import type { Caller, Context } from '../context';
 import { findStop, readOwnRoutes } from '../network/readRoutes';
 import { readOrganisation } from '../organisations/readOrganisation';
-
-const selectAccount = prepared<Omit<Account, 'organisation'>>(
-  'account',
-  `SELECT u.id, u."orgId", u.role, u."fullName", u.email, u."routeId",
-     u."managerId", manager."fullName" AS "managerName", u."homeLat",
-     u."homeLng", u."homeStopId", u.active, u."mustChangePassword",
-     u."passwordHash" IS NOT NULL AS "hasPassword", (
-       SELECT json_agg(json_build_object('fullName', "fullName", 'email', email)
-         ORDER BY "fullName") -> 0
-       FROM users WHERE "orgId" = $1 AND role = 'admin' AND active
-     ) AS "transportAdmin"
-   FROM users u LEFT JOIN users manager ON manager.id = u."managerId"
-   WHERE u."orgId" = $1 AND u.id = $2`
-);
+import { selectAccount } from './people.sql';
 
 export async function readAccount(
   ctx: Context,
   user: Pick<Caller, 'id' | 'orgId'>
 ): Promise<Account> {
-  const [account] = await selectAccount(ctx.db, [user.orgId, user.id]);
+  const [account] = await selectAccount(ctx.db, user);
   return {
     ...found(account, 'account'),
     organisation: await readOrganisation(ctx, user),

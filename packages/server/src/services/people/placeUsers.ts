@@ -104,10 +104,10 @@ async function checkManagers(
 export async function placeUsers(
   tx: Tx,
   caller: Actor,
-  wished: readonly UserRevision[]
+  requested: readonly UserRevision[]
 ): Promise<UserRevision[]> {
   const routes = await readRoutes(tx, caller);
-  const placed = wished.map(({ before, after }) => ({
+  const placed = requested.map(({ before, after }) => ({
     before,
     after: isPassenger(after)
       ? { ...after, homeStopId: homeStopOf({ before, after }, routes) }

@@ -22,7 +22,7 @@ import {
   type Person,
   type UserRevision,
 } from './placeUsers';
-import { lockUsers, revise, writeUsers } from './writeUsers';
+import { revise, writeUsers } from './writeUsers';
 
 type Trait = (person: Person) => boolean;
 
@@ -47,7 +47,7 @@ const changing = (
 const userIdsOf = (revisions: UserRevision[]) =>
   revisions.map(({ after }) => after.id);
 
-/** Runs after the write, and so judges the batch as a whole. */
+/** Runs after the write, so that it checks the result of the whole batch. */
 async function refuseLockOut(tx: Tx, caller: Actor, revisions: UserRevision[]) {
   const admins = { orgId: caller.orgId, role: 'admin', active: true } as const;
   if (
@@ -68,7 +68,7 @@ async function refuseLockOut(tx: Tx, caller: Actor, revisions: UserRevision[]) {
     throw conflict('own_account.mailbox');
 }
 
-async function refuseStrandedTrips(
+async function refuseIfStillDriving(
   tx: Tx,
   caller: Actor,
   revisions: UserRevision[]
@@ -83,7 +83,11 @@ async function refuseStrandedTrips(
   }
 }
 
-async function followUp(tx: Tx, caller: Actor, revisions: UserRevision[]) {
+async function applyKnockOnEffects(
+  tx: Tx,
+  caller: Actor,
+  revisions: UserRevision[]
+) {
   const exManagers = userIdsOf(losing(is('manager'), revisions));
   await tx.db.update(
     UserEntity,
@@ -117,18 +121,26 @@ export async function updateUsers(
 ): Promise<UserRevision[]> {
   await lockSetup(tx, caller);
   const changesById = byId(changes);
-  const people = await lockUsers(tx, caller, [...changesById.keys()]);
-  const wished = [...changesById].map(([id, change]) =>
+  const people = byId(
+    await tx.db
+      .createQueryBuilder(UserEntity, 'person')
+      .addSelect(['person.homeLat', 'person.homeLng'])
+      .where({ orgId: caller.orgId, id: Any([...changesById.keys()]) })
+      .orderBy('person.id')
+      .setLock('for_no_key_update')
+      .getMany()
+  );
+  const requested = [...changesById].map(([id, change]) =>
     revise(found(people.get(id), 'user'), change)
   );
-  const placed = await placeUsers(tx, caller, wished);
+  const placed = await placeUsers(tx, caller, requested);
 
   const revisions = changing(MANAGED_COLUMNS, placed);
   if (revisions.length > 0) {
-    await refuseStrandedTrips(tx, caller, revisions);
+    await refuseIfStillDriving(tx, caller, revisions);
     await writeUsers(tx, caller, revisions);
     await refuseLockOut(tx, caller, revisions);
-    await followUp(tx, caller, revisions);
+    await applyKnockOnEffects(tx, caller, revisions);
   }
   return placed;
 }

@@ -4,28 +4,23 @@ import type { ExtraRequest } from '@shiftline/shared/contracts/requests';
 import { hasReached } from '@shiftline/shared/rules/trips';
 import { Any } from 'typeorm';
 import { UserEntity } from '../../db/entities/User';
-import { queryRows } from '../../db/sql';
+import { idsOf } from '../../lib/collections';
 import type { Tenant, Tx } from '../context';
 import { notify } from '../notifications/notify';
-import { idsOf } from '../../lib/collections';
-import { factsOfRequest, readRequests, selectRequests } from './readRequests';
+import { readRequests, selectRequests, toRequestFacts } from './readRequests';
+import { APPROVES_FOR_RIDER, updateApprovers } from './requests.sql';
 
-export type Parties = Pick<ExtraRequest, 'riderId' | 'managerId'>;
-
-// A manager who was deactivated or given another role counts as none.
-const RIDERS_WITH_APPROVERS = `users rider LEFT JOIN users approver
-  ON approver.id = rider."managerId" AND approver.id <> rider.id
-    AND approver.role = 'manager' AND approver.active`;
+type Parties = Pick<ExtraRequest, 'riderId' | 'managerId'>;
 
 export async function approverOf(
   { db }: Tx,
   riderId: string
 ): Promise<string | null> {
-  const [approver] = await queryRows<{ id: string | null }>(
-    db,
-    `SELECT approver.id FROM ${RIDERS_WITH_APPROVERS} WHERE rider.id = $1`,
-    [riderId]
-  );
+  const approver = await db
+    .createQueryBuilder(UserEntity, 'approver')
+    .innerJoin('users', 'rider', APPROVES_FOR_RIDER)
+    .where('rider.id = :riderId', { riderId })
+    .getOne();
   return approver?.id ?? null;
 }
 
@@ -58,7 +53,7 @@ export async function askApprovers(
       (request.managerId ? [request.managerId] : adminIds).map(userId => ({
         userId,
         kind: 'request_submitted' as const,
-        payload: factsOfRequest(request),
+        payload: toRequestFacts(request),
       }))
     );
   await notify(tx, { orgId }, notices);
@@ -67,16 +62,7 @@ export async function askApprovers(
 
 /** Call after users have changed. Pending requests go to whoever decides now. */
 export async function followManagers(tx: Tx, tenant: Tenant): Promise<void> {
-  const moved = await queryRows<Parties & { id: string }>(
-    tx.db,
-    `UPDATE extra_requests request SET "managerId" = approver.id
-     FROM extra_requests earlier, ${RIDERS_WITH_APPROVERS}
-     WHERE request."orgId" = $1 AND request.status = 'pending'
-       AND earlier.id = request.id AND rider.id = request."riderId"
-       AND request."managerId" IS DISTINCT FROM approver.id
-     RETURNING earlier.id, earlier."riderId", earlier."managerId"`,
-    [tenant.orgId]
-  );
+  const moved = await updateApprovers(tx.db, tenant);
   if (moved.length === 0) return;
   publishRequestsChanged(tx, tenant, moved);
   const requests = await readRequests(

@@ -1,37 +1,13 @@
 // An admin finds a bus for a request that was approved without one.
 
-import type { ExtraRequest } from '@shiftline/shared/contracts/requests';
 import { SCHEDULING_REACH_MIN } from '@shiftline/shared/rules/requests';
 import { conflict } from '../../lib/refusal';
-import { inTransaction, type Caller, type Context, type Tx } from '../context';
+import { inTransaction, type Caller, type Context } from '../context';
 import { readTrip } from '../trips/readTrips';
-import { amendRequest, lockRequest, recordRequest } from './lockRequest';
+import { bookRequest, lockSeatOptions } from './bookRequest';
+import { lockRequest, recordRequest, updateRequest } from './changeRequest';
 import { obstacleTo, refusalFor } from './matching';
 import { isWaitingForBus } from './readRequests';
-import { lockSeatOptions, seatRequest } from './seatRequest';
-
-async function lockChoice(
-  tx: Tx,
-  caller: Caller,
-  request: ExtraRequest,
-  tripId: string
-) {
-  const options = await lockSeatOptions(
-    tx,
-    caller,
-    request,
-    SCHEDULING_REACH_MIN
-  );
-  const trip = options.candidates.find(other => other.tripId === tripId);
-  if (!trip)
-    throw conflict('unsuitable_trip', {
-      stop: request.stopName,
-      hours: SCHEDULING_REACH_MIN / 60,
-    });
-  const obstacle = obstacleTo(trip, options, tx.clock.now());
-  if (obstacle) throw refusalFor(obstacle);
-  return { trip, options };
-}
 
 export const attachTrip = (
   ctx: Context,
@@ -45,8 +21,18 @@ export const attachTrip = (
     await readTrip(tx, caller, tripId);
     if (!isWaitingForBus(request)) throw conflict('not_waiting');
 
-    const { trip, options } = await lockChoice(tx, caller, request, tripId);
-    const { link, releasedPickupAt } = await seatRequest(
+    const reachMin = SCHEDULING_REACH_MIN;
+    const options = await lockSeatOptions(tx, caller, request, reachMin);
+    const trip = options.candidates.find(other => other.tripId === tripId);
+    if (!trip)
+      throw conflict('unsuitable_trip', {
+        stop: request.stopName,
+        hours: reachMin / 60,
+      });
+    const obstacle = obstacleTo(trip, options, tx.clock.now());
+    if (obstacle) throw refusalFor(obstacle);
+
+    const { link, releasedPickupAt } = await bookRequest(
       tx,
       caller,
       request,
@@ -62,5 +48,5 @@ export const attachTrip = (
       },
     ]);
     await recordRequest(tx, caller, 'seated', request);
-    return amendRequest(tx, caller, id, link);
+    return updateRequest(tx, caller, id, link);
   });

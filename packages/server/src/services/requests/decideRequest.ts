@@ -9,13 +9,13 @@ import { notify } from '../notifications/notify';
 import { readSeatFacts } from '../notifications/tripNotices';
 import {
   alreadySettled,
-  amendRequest,
+  updateRequest,
   lockRequest,
   recordRequest,
-} from './lockRequest';
-import { matchingTrip, outlookOf, refusalFor } from './matching';
-import { factsOfRequest, isWaitingForBus } from './readRequests';
-import { lockSeatOptions, seatRequest } from './seatRequest';
+} from './changeRequest';
+import { matchingTrip, previewApproval, refusalFor } from './matching';
+import { toRequestFacts, isWaitingForBus } from './readRequests';
+import { lockSeatOptions, bookRequest } from './bookRequest';
 
 type Outcome = 'approved' | 'declined';
 
@@ -57,19 +57,19 @@ export const approveRequest = (
 
     const options = await lockSeatOptions(tx, caller, request);
     const now = tx.clock.now();
-    const { verdict } = outlookOf(options, now);
+    const { verdict } = previewApproval(options, now);
     if (verdict === 'time_passed') throw conflict(verdict);
     if (verdict === 'already_rode') throw refusalFor(verdict);
     const trip = matchingTrip(options, now);
     const seating =
-      trip && (await seatRequest(tx, caller, request, trip, options));
+      trip && (await bookRequest(tx, caller, request, trip, options));
 
-    const approved = await amendRequest(tx, caller, id, {
+    const approved = await updateRequest(tx, caller, id, {
       ...decided(tx, caller, 'approved', decision),
       ...seating?.link,
     });
     const payload = {
-      ...factsOfRequest(approved),
+      ...toRequestFacts(approved),
       seat: seating ? await readSeatFacts(tx, seating.link) : null,
       releasedPickupAt: seating?.releasedPickupAt,
     };
@@ -94,13 +94,13 @@ export const declineRequest = (
       (caller.role === 'admin' && isWaitingForBus(request));
     if (!isOpen) throw alreadySettled(request);
 
-    const declined = await amendRequest(
+    const declined = await updateRequest(
       tx,
       caller,
       id,
       decided(tx, caller, 'declined', decision)
     );
-    const payload = factsOfRequest(declined);
+    const payload = toRequestFacts(declined);
     await notify(tx, caller, [
       { userId: request.riderId, kind: 'request_declined', payload },
     ]);

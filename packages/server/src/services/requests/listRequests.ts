@@ -14,8 +14,8 @@ import { readOrganisation } from '../organisations/readOrganisation';
 import {
   nearestFirst,
   obstacleTo,
-  offerOf,
-  outlookOf,
+  toSeatOffer,
+  previewApproval,
   refusalFor,
 } from './matching';
 import {
@@ -56,7 +56,7 @@ async function selectView(
     });
 }
 
-async function withOutlooks(
+async function withApprovalPreviews(
   ctx: Context,
   caller: Caller,
   requests: ExtraRequest[]
@@ -69,7 +69,7 @@ async function withOutlooks(
   const options = await readSeatOptions(ctx, caller, open);
   return requests.map(request => {
     const own = options[open.indexOf(request)];
-    return { ...request, outlook: own ? outlookOf(own, now) : null };
+    return { ...request, outlook: own ? previewApproval(own, now) : null };
   });
 }
 
@@ -80,7 +80,7 @@ export async function listTeamRequests(ctx: Context, caller: Caller) {
     .orderBy(DESIRED_AT)
     .addOrderBy('request.createdAt')
     .limit(REVIEW_LIST_LENGTH);
-  return withOutlooks(ctx, caller, await readRequests(pending));
+  return withApprovalPreviews(ctx, caller, await readRequests(pending));
 }
 
 export async function listAllRequests(
@@ -104,7 +104,7 @@ export async function listAllRequests(
     }
   );
   return {
-    items: await withOutlooks(ctx, caller, items.map(toRequest)),
+    items: await withApprovalPreviews(ctx, caller, items.map(toRequest)),
     total,
   };
 }
@@ -136,7 +136,7 @@ export async function listAttachableTrips(
     if (obstacle === 'pickup_passed') return [];
     const { routeName, plate, seatsLeft } = trip;
     return {
-      ...offerOf(trip, options),
+      ...toSeatOffer(trip, options),
       routeName,
       plate,
       seatsLeft,

@@ -25,7 +25,7 @@ export interface Candidate {
   pickupAt: Date;
 }
 
-export interface HeldSeat {
+export interface ActiveSeat {
   id: string;
   tripId: string;
   status: BookingStatus;
@@ -41,7 +41,7 @@ export interface SeatOptions {
   shiftDate: string;
   candidates: Candidate[];
   /** The rider's active seats in this direction around that date. */
-  heldSeats: HeldSeat[];
+  activeSeats: ActiveSeat[];
 }
 
 const OBSTACLES = {
@@ -54,8 +54,8 @@ type Obstacle = keyof typeof OBSTACLES;
 
 export const refusalFor = (obstacle: Obstacle) => conflict(OBSTACLES[obstacle]);
 
-export const seatHeldOn = ({ heldSeats }: SeatOptions, shiftDate: string) =>
-  heldSeats.find(seat => seat.shiftDate === shiftDate);
+export const activeSeatOn = ({ activeSeats }: SeatOptions, shiftDate: string) =>
+  activeSeats.find(seat => seat.shiftDate === shiftDate);
 
 const minutesApart = (a: Date, b: Date) => Math.abs(minutesBehind(a, b));
 
@@ -64,7 +64,7 @@ export function obstacleTo(
   options: SeatOptions,
   now: Date
 ): Obstacle | null {
-  const held = seatHeldOn(options, trip.shiftDate);
+  const held = activeSeatOn(options, trip.shiftDate);
   if (held?.status === 'attended') return 'already_rode';
   if (hasReached(now, trip.pickupAt)) return 'pickup_passed';
   if (held?.tripId === trip.tripId) return null;
@@ -77,11 +77,11 @@ export function obstacleTo(
 export function nearestFirst({
   candidates,
   desiredAt,
-  heldSeats,
+  activeSeats,
 }: SeatOptions): Candidate[] {
   const gap = ({ pickupAt }: Candidate) => minutesApart(pickupAt, desiredAt);
   const held = (trip: Candidate) =>
-    Number(heldSeats.some(({ tripId }) => tripId === trip.tripId));
+    Number(activeSeats.some(({ tripId }) => tripId === trip.tripId));
   return candidates.toSorted((a, b) => gap(a) - gap(b) || held(b) - held(a));
 }
 
@@ -102,23 +102,26 @@ export function matchingTrip(
   });
 }
 
-export function offerOf(
+export function toSeatOffer(
   trip: Candidate,
   options: SeatOptions
 ): Sendable<SeatOffer> {
   const { tripId, departAt, pickupAt } = trip;
-  const held = seatHeldOn(options, trip.shiftDate);
+  const held = activeSeatOn(options, trip.shiftDate);
   const replacesPickupAt =
     held && held.tripId !== tripId ? held.pickupAt : null;
   return { tripId, departAt, pickupAt, replacesPickupAt };
 }
 
-export function outlookOf(options: SeatOptions, now: Date): Sendable<Outlook> {
+export function previewApproval(
+  options: SeatOptions,
+  now: Date
+): Sendable<Outlook> {
   if (hasReached(now, options.desiredAt))
     return { verdict: 'time_passed', seat: null };
   const trip = matchingTrip(options, now);
-  if (trip) return { verdict: 'seat', seat: offerOf(trip, options) };
+  if (trip) return { verdict: 'seat', seat: toSeatOffer(trip, options) };
   const hasRidden =
-    seatHeldOn(options, options.shiftDate)?.status === 'attended';
+    activeSeatOn(options, options.shiftDate)?.status === 'attended';
   return { verdict: hasRidden ? 'already_rode' : 'no_trip', seat: null };
 }

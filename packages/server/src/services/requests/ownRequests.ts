@@ -17,11 +17,11 @@ import { readLocalDate } from '../organisations/readOrganisation';
 import { approverOf, askApprovers } from './approvers';
 import {
   alreadySettled,
-  amendRequest,
+  updateRequest,
   lockRequest,
   lockRequester,
-} from './lockRequest';
-import { outlookOf, refusalFor } from './matching';
+} from './changeRequest';
+import { previewApproval, refusalFor } from './matching';
 import {
   OWN_LIST_LENGTH,
   readRequest,
@@ -53,7 +53,7 @@ export async function previewRequest(
     riderId: caller.id,
   });
   await requireOwnStop(ctx, caller, journey);
-  return outlookOf(options, ctx.clock.now());
+  return previewApproval(options, ctx.clock.now());
 }
 
 /** The same request, sent before. Refuses a different one for that moment. */
@@ -124,5 +124,5 @@ export const withdrawRequest = (ctx: Context, caller: Caller, id: string) =>
     if (request.riderId !== caller.id) throw notFound('request');
     if (request.status === 'withdrawn') return request;
     if (request.status !== 'pending') throw alreadySettled(request);
-    return amendRequest(tx, caller, id, { status: 'withdrawn' });
+    return updateRequest(tx, caller, id, { status: 'withdrawn' });
   });

@@ -124,7 +124,7 @@ export const listOwnRequests = (ctx: Context, caller: Caller) =>
 export const isWaitingForBus = ({ status, booking }: ExtraRequest): boolean =>
   status === 'approved' && !booking;
 
-export const factsOfRequest = (request: ExtraRequest): RequestFacts => ({
+export const toRequestFacts = (request: ExtraRequest): RequestFacts => ({
   requestId: request.id,
   riderName: request.riderName,
   date: request.date,

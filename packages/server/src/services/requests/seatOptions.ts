@@ -13,18 +13,13 @@ import { defaultShiftDate } from '@shiftline/shared/rules/trips';
 import { Any } from 'typeorm';
 import { StopEntity } from '../../db/entities/Stop';
 import { UserEntity } from '../../db/entities/User';
-import { queryRows } from '../../db/sql';
-import type { Caller, Context, Tenant } from '../context';
-import { readOrganisation } from '../organisations/readOrganisation';
 import { byId } from '../../lib/collections';
 import { found } from '../../lib/refusal';
+import type { Caller, Context, Tenant } from '../context';
 import { findStop, readRoutePairs, readRoutes } from '../network/readRoutes';
-import {
-  MATCH_WITHIN_MIN,
-  type Candidate,
-  type HeldSeat,
-  type SeatOptions,
-} from './matching';
+import { readOrganisation } from '../organisations/readOrganisation';
+import { MATCH_WITHIN_MIN, type SeatOptions } from './matching';
+import { selectActiveSeats, selectCandidates } from './requests.sql';
 
 type RidersJourney = Journey & { riderId: string };
 
@@ -58,35 +53,6 @@ function waysToTravel(
     };
   });
 }
-
-// The OFFSET keeps it a look-up by index. As a join it reads every past trip.
-const SELECT_CANDIDATES = `
-  SELECT way.index, way."routeName", way."isOwnRoute", way."stopId",
-    way."dropOffStopId", t.id AS "tripId", t."shiftDate", t."departAt", t.plate,
-    t.capacity - t."seatsTaken" AS "seatsLeft",
-    t."departAt" + way."offsetMin" * interval '1 min' AS "pickupAt"
-  FROM json_to_recordset($1) AS way(index int, "routeId" uuid, "routeName" text,
-    "isOwnRoute" boolean, "stopId" uuid, "dropOffStopId" uuid, "offsetMin" int,
-    "idealDeparture" timestamptz)
-  CROSS JOIN LATERAL (
-    SELECT *
-    FROM trips WHERE "routeId" = way."routeId"
-      AND "departAt" >= way."idealDeparture" - $2::interval
-      AND "departAt" < way."idealDeparture" + $2::interval + interval '1 min'
-    OFFSET 0
-  ) t
-  WHERE t.status IN ('scheduled', 'started')
-  ORDER BY t."departAt", t.plate`;
-
-const SELECT_HELD_SEATS = `
-  SELECT journey.index, b.id, b."tripId", b.status, b."shiftDate", b."pickupAt",
-    t."departAt"
-  FROM json_to_recordset($1)
-    AS journey(index int, "riderId" uuid, direction direction, date date)
-  JOIN bookings b USING ("riderId", direction)
-  JOIN trips t ON t.id = b."tripId"
-  WHERE b."shiftDate" BETWEEN journey.date - 2 AND journey.date + 2
-    AND b.status IN ('booked', 'attended')`;
 
 /**
  * One for each journey, in order. An admin's search gives `reachMin`, counted
@@ -124,7 +90,7 @@ export async function readSeatOptions(
       desiredAt,
       shiftDate,
       candidates: [],
-      heldSeats: [],
+      activeSeats: [],
     });
 
     const rider = found(riders.get(journey.riderId), 'rider');
@@ -136,27 +102,19 @@ export async function readSeatOptions(
     }));
   });
 
-  const candidates = await queryRows<Candidate & { index: number }>(
-    db,
-    SELECT_CANDIDATES,
-    [JSON.stringify(ways), `${reachMin ?? MATCH_WITHIN_MIN} min`]
-  );
-  const heldSeats = await queryRows<HeldSeat & { index: number }>(
-    db,
-    SELECT_HELD_SEATS,
-    [
-      JSON.stringify(
-        journeys.map(({ riderId, direction, date }, index) => ({
-          index,
-          riderId,
-          direction,
-          date,
-        }))
-      ),
-    ]
-  );
+  const candidates = await selectCandidates(db, {
+    ways: JSON.stringify(ways),
+    reach: `${reachMin ?? MATCH_WITHIN_MIN} min`,
+    now: ctx.clock.now(),
+  });
+  const activeSeats = await selectActiveSeats(db, {
+    journeys: JSON.stringify(
+      journeys.map((journey, index) => ({ ...journey, index })),
+      ['index', 'riderId', 'direction', 'date']
+    ),
+  });
   for (const trip of candidates) options[trip.index]?.candidates.push(trip);
-  for (const seat of heldSeats) options[seat.index]?.heldSeats.push(seat);
+  for (const seat of activeSeats) options[seat.index]?.activeSeats.push(seat);
   return options;
 }
 

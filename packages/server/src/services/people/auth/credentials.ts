@@ -11,19 +11,19 @@ import {
   type Tx,
 } from '../../context';
 import { forbidden, unauthorised } from '../../../lib/refusal';
-import { restoreAllowance, spendAttempt } from './rateLimits';
+import { resetRateLimit, spendAttempt } from './rateLimits';
 import { matchesPassword } from './passwords';
 import { hashCode, tryCode } from './signInCodes';
 import { startSignIn, type Grant } from './signIns';
 
-interface Entrance {
+interface SignInOptions {
   /** The caller's network address. */
   address: string;
-  /** Throws to turn away someone who has proved who they are. */
+  /** Throws to refuse someone whose credentials are right. */
   admit?: (user: Caller) => void;
 }
 
-/** Takes the user's row, unless the proof has lapsed since it was checked. */
+/** Locks the user's row. Null if the password or code has changed meanwhile. */
 type Proof = (tx: Tx) => Promise<UserEntity | null>;
 
 const lockUser = ({ db }: Tx, where: { id: string; passwordHash?: string }) =>
@@ -65,7 +65,7 @@ async function proveCode(
 export async function signIn(
   ctx: Context,
   { email, password = '', code }: Credentials,
-  { address, admit }: Entrance
+  { address, admit }: SignInOptions
 ): Promise<Grant> {
   const method = code ? 'code' : 'password';
   // Counted first, so that guesses sent all at once are limited too.
@@ -85,8 +85,8 @@ export async function signIn(
     }));
   if (!grant) throw unauthorised(`wrong_credentials.${method}`);
 
-  await restoreAllowance(ctx, method, email);
-  if (code) await restoreAllowance(ctx, 'codeMail', email);
+  await resetRateLimit(ctx, method, email);
+  if (code) await resetRateLimit(ctx, 'codeMail', email);
   return grant;
 }
 

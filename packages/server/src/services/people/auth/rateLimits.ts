@@ -10,25 +10,25 @@ import type { Context } from '../../context';
 
 // Passwords and codes are counted apart, so that someone who has forgotten
 // their password, or whose password is being guessed, still gets in by code.
-const ALLOWANCES = {
+const RATE_LIMITS = {
   password: { attempts: 10, minutes: 15 },
   code: { attempts: 15, minutes: 60 },
   codeMail: { attempts: 5, minutes: 15 },
   // A whole site may share one address, and sign in on the same morning.
   address: { attempts: 6000, minutes: 15 },
 };
-type Allowance = keyof typeof ALLOWANCES;
+type RateLimit = keyof typeof RATE_LIMITS;
 
-const limiterOf = ({ db }: Context, allowance: Allowance) =>
+const limiterOf = ({ db }: Context, limit: RateLimit) =>
   new RateLimiterPostgres({
     storeClient: db.dataSource,
     storeType: 'typeorm',
     tableName: 'allowances',
     tableCreated: true,
     clearExpiredByTimeout: false,
-    keyPrefix: allowance,
-    points: ALLOWANCES[allowance].attempts,
-    duration: ALLOWANCES[allowance].minutes * 60,
+    keyPrefix: limit,
+    points: RATE_LIMITS[limit].attempts,
+    duration: RATE_LIMITS[limit].minutes * 60,
   });
 
 /** The table holds neither what people typed nor where they called from. */
@@ -37,33 +37,31 @@ const keyOf = ({ settings }: Context, holder: string) =>
     .update(`allowance ${holder}`)
     .digest('base64url');
 
-const tooManyAttempts = ({ msBeforeNext }: RateLimiterRes) =>
-  tooMany('too_many_attempts', {
-    count: Math.max(1, Math.ceil(msBeforeNext / MINUTE_MS)),
-  });
-
 /** `holder` is an email, with or without an account, or a network address. */
 export async function spendAttempt(
   ctx: Context,
-  allowance: Allowance,
+  limit: RateLimit,
   holder: string
 ): Promise<void> {
   try {
-    await limiterOf(ctx, allowance).consume(keyOf(ctx, holder));
+    await limiterOf(ctx, limit).consume(keyOf(ctx, holder));
   } catch (error) {
-    throw error instanceof RateLimiterRes ? tooManyAttempts(error) : error;
+    if (!(error instanceof RateLimiterRes)) throw error;
+    throw tooMany('too_many_attempts', {
+      count: Math.max(1, Math.ceil(error.msBeforeNext / MINUTE_MS)),
+    });
   }
 }
 
-export async function restoreAllowance(
+export async function resetRateLimit(
   ctx: Context,
-  allowance: Allowance,
+  limit: RateLimit,
   holder: string
 ): Promise<void> {
-  await limiterOf(ctx, allowance).delete(keyOf(ctx, holder));
+  await limiterOf(ctx, limit).delete(keyOf(ctx, holder));
 }
 
-export async function deleteLapsedAllowances({ db }: Context): Promise<void> {
+export async function deleteExpiredRateLimits({ db }: Context): Promise<void> {
   // The limiter reads the system's clock.
   await db.delete(RateLimitEntity, { expire: LessThan(Date.now()) });
 }

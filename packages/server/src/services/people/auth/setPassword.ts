@@ -6,7 +6,7 @@ import { requireActiveSession } from '../../activeSession';
 import { inTransaction, type Context } from '../../context';
 import type { TokenHolder } from './accessTokens';
 import { hashPassword, matchesPassword } from './passwords';
-import { restoreAllowance } from './rateLimits';
+import { resetRateLimit } from './rateLimits';
 import { endSignIns } from './signIns';
 
 export async function setPassword(
@@ -37,5 +37,5 @@ export async function setPassword(
     await requireActiveSession(tx, caller);
     await endSignIns(tx, [caller.id], caller.signInId);
   });
-  await restoreAllowance(ctx, 'password', user.email);
+  await resetRateLimit(ctx, 'password', user.email);
 }

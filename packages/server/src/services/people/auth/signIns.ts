@@ -3,11 +3,10 @@
 import { createHash, randomBytes } from 'node:crypto';
 import type { Tokens } from '@shiftline/shared/contracts/auth';
 import { DAY_MS } from '@shiftline/shared/rules/time';
-import { Any, LessThanOrEqual, MoreThan, Not } from 'typeorm';
+import { Any, LessThanOrEqual, MoreThan, Not, Raw } from 'typeorm';
 import { RefreshTokenEntity, SignInEntity } from '../../../db/entities/SignIn';
 import { SignInCodeEntity } from '../../../db/entities/SignInCode';
 import { UserEntity } from '../../../db/entities/User';
-import { queryRows } from '../../../db/sql';
 import {
   inTransaction,
   type Caller,
@@ -27,7 +26,7 @@ export interface Grant {
 const hashToken = (token: string) =>
   createHash('sha256').update(token).digest('base64url');
 
-const lapseLine = ({ clock }: Context) =>
+const expiryCutoff = ({ clock }: Context) =>
   new Date(clock.now().getTime() - SIGN_IN_LIFETIME_MS);
 
 async function grantTokens(
@@ -58,11 +57,16 @@ export async function startSignIn(tx: Tx, user: UserEntity): Promise<Grant> {
   return grantTokens(tx, user, id, null);
 }
 
+async function endSignIn(ctx: Context, { id, userId }: SignInEntity) {
+  await ctx.db.delete(SignInEntity, id);
+  ctx.publish({ userIds: [userId] }, 'session:ended', null);
+}
+
 async function rotate(tx: Tx, hash: string): Promise<Grant | null> {
   const token = await tx.db.findOneBy(RefreshTokenEntity, { hash });
   if (!token) return null;
   const signIn = await tx.db.findOne(SignInEntity, {
-    where: { id: token.signInId, lastUsedAt: MoreThan(lapseLine(tx)) },
+    where: { id: token.signInId, lastUsedAt: MoreThan(expiryCutoff(tx)) },
     lock: { mode: 'pessimistic_write' },
   });
   if (!signIn) return null;
@@ -74,8 +78,7 @@ async function rotate(tx: Tx, hash: string): Promise<Grant | null> {
   // The chain has moved past this token, so two parties hold copies of it.
   const isReused = ![hash, token.parentHash].includes(signIn.lastUsedHash);
   if (!user || isReused) {
-    await tx.db.delete(SignInEntity, signIn.id);
-    tx.publish({ userIds: [signIn.userId] }, 'session:ended', null);
+    await endSignIn(tx, signIn);
     return null;
   }
   await tx.db.update(SignInEntity, signIn.id, {
@@ -85,7 +88,7 @@ async function rotate(tx: Tx, hash: string): Promise<Grant | null> {
   return grantTokens(tx, user, signIn.id, hash);
 }
 
-/** Null when the token belongs to no living sign-in. */
+/** Null when the token's sign-in has ended. */
 export const tryRenewing = (ctx: Context, refreshToken: string) =>
   inTransaction(ctx, tx => rotate(tx, hashToken(refreshToken)));
 
@@ -99,41 +102,37 @@ export async function renewSignIn(
   return grant;
 }
 
-export async function signOut(
-  { db, publish }: Context,
-  refreshToken: string
-): Promise<void> {
-  const [ended] = await queryRows<{ userId: string }>(
-    db,
-    `DELETE FROM sign_ins
-     WHERE id = (SELECT "signInId" FROM refresh_tokens WHERE hash = $1)
-     RETURNING "userId"`,
-    [hashToken(refreshToken)]
-  );
-  if (ended) publish({ userIds: [ended.userId] }, 'session:ended', null);
+export async function signOut(ctx: Context, refreshToken: string) {
+  const { db } = ctx;
+  const hash = hashToken(refreshToken);
+  const token = await db.findOneBy(RefreshTokenEntity, { hash });
+  const signIn =
+    token && (await db.findOneBy(SignInEntity, { id: token.signInId }));
+  if (signIn) await endSignIn(ctx, signIn);
 }
 
-/** Their sockets close too. That of a spared sign-in connects again. */
+/** Closes all their sockets too. The kept sign-in's socket reconnects. */
 export async function endSignIns(
   tx: Tx,
   userIds: readonly string[],
-  sparedSignInId?: string
+  keptSignInId?: string
 ): Promise<void> {
   await tx.db.delete(SignInCodeEntity, { userId: Any(userIds) });
   await tx.db.delete(SignInEntity, {
     userId: Any(userIds),
-    ...(sparedSignInId && { id: Not(sparedSignInId) }),
+    ...(keptSignInId && { id: Not(keptSignInId) }),
   });
   tx.publish({ userIds }, 'session:ended', null);
 }
 
 export async function deleteLapsedSignIns(ctx: Context): Promise<void> {
-  const line = lapseLine(ctx);
-  await ctx.db.delete(SignInEntity, { lastUsedAt: LessThanOrEqual(line) });
-  await queryRows(
-    ctx.db,
-    `DELETE FROM refresh_tokens USING sign_ins
-     WHERE sign_ins.id = "signInId" AND "issuedAt" <= $1 AND hash <> "lastUsedHash"`,
-    [line]
-  );
+  const cutoff = expiryCutoff(ctx);
+  await ctx.db.delete(SignInEntity, { lastUsedAt: LessThanOrEqual(cutoff) });
+  await ctx.db.delete(RefreshTokenEntity, {
+    issuedAt: LessThanOrEqual(cutoff),
+    hash: Raw(
+      hash =>
+        `${hash} <> (SELECT "lastUsedHash" FROM sign_ins WHERE id = "signInId")`
+    ),
+  });
 }

@@ -5,7 +5,7 @@ import { lockTrips } from '../bookings/lockTrips';
 import { BY_REQUEST, placeBooking } from '../bookings/placeBookings';
 import { releaseBookings } from '../bookings/releaseBookings';
 import type { Caller, Tx } from '../context';
-import { seatHeldOn, type Candidate, type SeatOptions } from './matching';
+import { activeSeatOn, type Candidate, type SeatOptions } from './matching';
 import { seatOptionsFor } from './seatOptions';
 
 /** Locks the trips in question, then reads them as they are under the lock. */
@@ -16,23 +16,23 @@ export async function lockSeatOptions(
   reachMin?: number
 ): Promise<SeatOptions> {
   const read = () => seatOptionsFor(tx, caller, request, reachMin);
-  const { candidates, heldSeats } = await read();
+  const { candidates, activeSeats } = await read();
   await lockTrips(
     tx,
     caller,
-    [...candidates, ...heldSeats].map(({ tripId }) => tripId)
+    [...candidates, ...activeSeats].map(({ tripId }) => tripId)
   );
   return read();
 }
 
-export async function seatRequest(
+export async function bookRequest(
   tx: Tx,
   caller: Caller,
   { riderId }: ExtraRequest,
   { tripId, stopId, dropOffStopId, shiftDate }: Candidate,
   options: SeatOptions
 ) {
-  const held = seatHeldOn(options, shiftDate);
+  const held = activeSeatOn(options, shiftDate);
   const kept = held?.tripId === tripId ? held : undefined;
   const released = kept ? undefined : held;
   if (released)
@@ -43,9 +43,5 @@ export async function seatRequest(
     { riderId, tripId, stopId, dropOffStopId, replaces: kept?.id },
     BY_REQUEST
   );
-  return {
-    link: { tripId, bookingId },
-
-    releasedPickupAt: released?.pickupAt,
-  };
+  return { link: { tripId, bookingId }, releasedPickupAt: released?.pickupAt };
 }

@@ -1,5 +1,4 @@
-// Takes a request's lock, after its rider's. That one also holds back the
-// rider's own bookings while a seat is chosen for them.
+// The steps that every change of a request shares: lock, update, record.
 
 import type { ExtraRequest } from '@shiftline/shared/contracts/requests';
 import { formatDate } from '@shiftline/shared/rules/time';
@@ -14,6 +13,7 @@ import { readRequest } from './readRequests';
 
 const lock = { mode: 'for_no_key_update' } as const;
 
+/** Also blocks the rider's own bookings while a seat is chosen for them. */
 export async function lockRequester({ db }: Tx, id: string): Promise<void> {
   await db.findOne(UserEntity, { select: { id: true }, where: { id }, lock });
 }
@@ -34,7 +34,7 @@ export async function lockRequest(
   return readRequest(tx, caller, id);
 }
 
-export async function amendRequest(
+export async function updateRequest(
   tx: Tx,
   caller: Caller,
   id: string,

@@ -1,0 +1,41 @@
+// People's statements.
+
+import { accountSchema } from '@shiftline/shared/contracts/me';
+import { statement } from '../../db/statement';
+import { MANAGED_COLUMNS } from './placeUsers';
+
+/** Prepared: every opening of the app reads it. */
+export const selectAccount = statement({
+  name: 'account',
+  params: ['orgId', 'id'],
+  row: accountSchema.omit({ organisation: true }),
+  text: `
+    SELECT u.id, u."orgId", u.role, u."fullName", u.email, u."routeId",
+      u."managerId", manager."fullName" AS "managerName", u."homeLat",
+      u."homeLng", u."homeStopId", u.active, u."mustChangePassword",
+      u."passwordHash" IS NOT NULL AS "hasPassword", (
+        SELECT json_agg(json_build_object('fullName', "fullName", 'email', email)
+          ORDER BY "fullName") -> 0
+        FROM users WHERE "orgId" = $orgId AND role = 'admin' AND active
+      ) AS "transportAdmin"
+    FROM users u LEFT JOIN users manager ON manager.id = u."managerId"
+    WHERE u."orgId" = $orgId AND u.id = $id`,
+});
+
+const columns = (table = '') =>
+  MANAGED_COLUMNS.map(column => `${table}"${column}"`).join(', ');
+const GIVEN = 'json_populate_recordset(NULL::users, $people) given';
+
+// These two are writes over a set: an import's thousands of people.
+export const insertUserRows = statement({
+  params: ['orgId', 'people'],
+  text: `INSERT INTO users ("orgId", id, ${columns()})
+    SELECT $orgId, id, ${columns()} FROM ${GIVEN}`,
+});
+
+/** Not an upsert, whose stronger lock would block notices to these people. */
+export const updateUserRows = statement({
+  params: ['orgId', 'people'],
+  text: `UPDATE users SET (${columns()}) = (${columns('given.')})
+    FROM ${GIVEN} WHERE users."orgId" = $orgId AND users.id = given.id`,
+});
