@@ -6,7 +6,7 @@ import {
   listAllRequests,
   listAttachableTrips,
 } from '../../services/requests/listRequests';
-import { attachTrip } from '../../services/requests/attachTrip';
+import { attachTrip } from '../../services/requests/decideRequest';
 import { asList, handle } from '../handle';
 
 export const adminRequestRoutes = [

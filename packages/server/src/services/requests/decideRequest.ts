@@ -1,21 +1,38 @@
-// A manager or an admin approves or declines an extra request.
+// Approves or declines an extra request, and books its seat: at once, or when
+// an admin attaches a trip.
 
-import type { Decision } from '@shiftline/shared/contracts/requests';
+import type {
+  Decision,
+  ExtraRequest,
+} from '@shiftline/shared/contracts/requests';
+import { SCHEDULING_REACH_MIN } from '@shiftline/shared/rules/requests';
 import { ExtraRequestEntity } from '../../db/entities/ExtraRequest';
 import { conflict, forbidden, notFound } from '../../lib/refusal';
 import { requireActiveSession } from '../activeSession';
+import { lockTrips } from '../bookings/lockTrips';
+import { BY_REQUEST, placeBooking } from '../bookings/placeBookings';
+import { releaseBookings } from '../bookings/releaseBookings';
 import { inTransaction, type Caller, type Context, type Tx } from '../context';
 import { notify } from '../notifications/notify';
 import { readSeatFacts } from '../notifications/tripNotices';
+import { readTrip } from '../trips/readTrips';
 import {
   alreadySettled,
   updateRequest,
   lockRequest,
   recordRequest,
 } from './changeRequest';
-import { matchingTrip, previewApproval, refusalFor } from './matching';
+import {
+  matchingTrip,
+  previewApproval,
+  refusalFor,
+  obstacleTo,
+  activeSeatOn,
+  type Candidate,
+  type SeatOptions,
+} from './matching';
 import { toRequestFacts, isWaitingForBus } from './readRequests';
-import { lockSeatOptions, bookRequest } from './bookRequest';
+import { seatOptionsFor } from './seatOptions';
 
 type Outcome = 'approved' | 'declined';
 
@@ -107,3 +124,83 @@ export const declineRequest = (
     await recordRequest(tx, caller, 'declined', request);
     return declined;
   });
+
+export const attachTrip = (
+  ctx: Context,
+  caller: Caller,
+  id: string,
+  tripId: string
+) =>
+  inTransaction(ctx, async tx => {
+    const request = await lockRequest(tx, caller, id);
+    if (request.tripId === tripId) return request;
+    await readTrip(tx, caller, tripId);
+    if (!isWaitingForBus(request)) throw conflict('not_waiting');
+
+    const reachMin = SCHEDULING_REACH_MIN;
+    const options = await lockSeatOptions(tx, caller, request, reachMin);
+    const trip = options.candidates.find(other => other.tripId === tripId);
+    if (!trip)
+      throw conflict('unsuitable_trip', {
+        stop: request.stopName,
+        hours: reachMin / 60,
+      });
+    const obstacle = obstacleTo(trip, options, tx.clock.now());
+    if (obstacle) throw refusalFor(obstacle);
+
+    const { link, releasedPickupAt } = await bookRequest(
+      tx,
+      caller,
+      request,
+      trip,
+      options
+    );
+    tx.record(caller, 'tripNews', [
+      {
+        ...link,
+        userId: request.riderId,
+        kind: 'trip_assigned',
+        releasedPickupAt,
+      },
+    ]);
+    await recordRequest(tx, caller, 'seated', request);
+    return updateRequest(tx, caller, id, link);
+  });
+
+/** Locks the trips in question, then reads them as they are under the lock. */
+async function lockSeatOptions(
+  tx: Tx,
+  caller: Caller,
+  request: ExtraRequest,
+  reachMin?: number
+): Promise<SeatOptions> {
+  const read = () => seatOptionsFor(tx, caller, request, reachMin);
+  const { candidates, activeSeats } = await read();
+  await lockTrips(
+    tx,
+    caller,
+    [...candidates, ...activeSeats].map(({ tripId }) => tripId)
+  );
+  return read();
+}
+
+async function bookRequest(
+  tx: Tx,
+  caller: Caller,
+  { riderId }: ExtraRequest,
+  { tripId, stopId, dropOffStopId, shiftDate }: Candidate,
+  options: SeatOptions
+) {
+  const held = activeSeatOn(options, shiftDate);
+  const kept = held?.tripId === tripId ? held : undefined;
+  const released = kept ? undefined : held;
+  if (released)
+    await releaseBookings(tx, caller, { bookingIds: [released.id] }, 'request');
+  const { bookingId } = await placeBooking(
+    tx,
+    caller,
+    { riderId, tripId, stopId, dropOffStopId, replaces: kept?.id },
+    BY_REQUEST
+  );
+  return { link: { tripId, bookingId }, releasedPickupAt: released?.pickupAt };
+}

@@ -1,38 +1,22 @@
 // Which trip a request gets. Pure rules; `seatOptions` supplies the facts.
 
-import type { BookingStatus } from '@shiftline/shared/contracts/bookings';
 import type { Direction } from '@shiftline/shared/contracts/fields';
 import type { Outlook, SeatOffer } from '@shiftline/shared/contracts/requests';
 import { minutesBehind } from '@shiftline/shared/rules/progress';
 import { hasReached } from '@shiftline/shared/rules/trips';
-import type { Sendable } from '../context';
 import { conflict } from '../../lib/refusal';
+import type { Sendable } from '../context';
+import type { selectActiveSeats, selectCandidates } from './requests.sql';
 
 export const MATCH_WITHIN_MIN = 60;
 const REPLACE_WITHIN_MIN = 8 * 60;
 
+type RowOf<Statement extends (...args: never[]) => Promise<unknown[]>> = Omit<
+  Awaited<ReturnType<Statement>>[number],
+  'index'
+>;
 /** A trip that is still open, with the stops that this rider would use. */
-export interface Candidate {
-  tripId: string;
-  routeName: string;
-  plate: string;
-  isOwnRoute: boolean;
-  shiftDate: string;
-  departAt: Date;
-  seatsLeft: number;
-  stopId: string;
-  dropOffStopId: string | null;
-  pickupAt: Date;
-}
-
-export interface ActiveSeat {
-  id: string;
-  tripId: string;
-  status: BookingStatus;
-  shiftDate: string;
-  departAt: Date;
-  pickupAt: Date;
-}
+export type Candidate = RowOf<typeof selectCandidates>;
 
 export interface SeatOptions {
   direction: Direction;
@@ -41,7 +25,7 @@ export interface SeatOptions {
   shiftDate: string;
   candidates: Candidate[];
   /** The rider's active seats in this direction around that date. */
-  activeSeats: ActiveSeat[];
+  activeSeats: RowOf<typeof selectActiveSeats>[];
 }
 
 const OBSTACLES = {
