@@ -1,5 +1,5 @@
 // Attendance set by hand. A driver ticks riders and can undo only such a tick;
-// an admin can correct anything, and has the last word.
+// an admin can correct anything, and that is final.
 
 import type { Passenger } from '@shiftline/shared/contracts/boarding';
 import { CLOCK_SKEW_MS, millis } from '@shiftline/shared/rules/time';
@@ -28,17 +28,17 @@ const wasRunningAt = ({ startedAt, endedAt }: TripEntity, at?: string) =>
   millis(at) <= millis(endedAt) + CLOCK_SKEW_MS;
 
 /** A queued tick may arrive after the trip has gone to another driver. */
-function droveItAt({ id }: Caller, { relievedAt }: TripEntity, at?: string) {
+function wasDriverAt({ id }: Caller, { relievedAt }: TripEntity, at?: string) {
   const until = relievedAt[id];
   return at && until && millis(at) <= millis(until);
 }
 
-/** Whether the tick changes anything. Throws if it may not. */
+/** Whether the tick changes anything. Throws if the change isn't allowed. */
 function isChange(caller: Caller, booking: BookingEntity, onBoard: boolean) {
   const method = booking.checkInMethod;
   if (booking.status === 'cancelled') throw conflict('not_booked.scan');
   const agrees = onBoard === (booking.status === 'attended');
-  // An admin who agrees makes it final, unless the rider's own scan says it.
+  // An admin who confirms a state makes it final. A scan keeps its method.
   if (caller.role === 'admin')
     return !agrees || (method !== 'admin' && method !== 'scan');
   if (agrees) return false;
@@ -57,13 +57,13 @@ async function writeTick(
   const isAdmin = caller.role === 'admin';
   const absent = trip.status === 'completed' ? 'no_show' : 'booked';
   const checkedInAt = booking.checkedInAt ?? whenTapped(tx, trip, at);
-  const isSigned = onBoard || isAdmin;
+  const isAttributed = onBoard || isAdmin;
   try {
     await tx.db.update(BookingEntity, booking.id, {
       status: onBoard ? 'attended' : absent,
       checkedInAt: onBoard ? checkedInAt : null,
-      checkInMethod: isSigned ? (isAdmin ? 'admin' : 'driver') : null,
-      checkedInById: isSigned ? caller.id : null,
+      checkInMethod: isAttributed ? (isAdmin ? 'admin' : 'driver') : null,
+      checkedInById: isAttributed ? caller.id : null,
     });
   } catch (error) {
     if (!violates(error, 'bookings_one_per_direction')) throw error;
@@ -79,9 +79,9 @@ export const setAttendance = (
   inTransaction(ctx, async tx => {
     const { tripId, bookingId, onBoard } = tick;
     const trip = await lockTrip(tx, caller, tripId);
-    if (!droveItAt(caller, trip, tick.at)) requireCrew(caller, trip);
-    const mayMend = caller.role === 'admin' || wasRunningAt(trip, tick.at);
-    if (trip.status !== 'completed' || !mayMend) requireRunning(trip);
+    if (!wasDriverAt(caller, trip, tick.at)) requireCrew(caller, trip);
+    const mayCorrect = caller.role === 'admin' || wasRunningAt(trip, tick.at);
+    if (trip.status !== 'completed' || !mayCorrect) requireRunning(trip);
 
     const booking = found(
       await tx.db.findOne(BookingEntity, {
@@ -91,10 +91,10 @@ export const setAttendance = (
       'booking'
     );
     if (!isChange(caller, booking, onBoard))
-      return readPassenger(tx, caller, bookingId);
+      return readPassenger(tx, bookingId);
 
     await writeTick(tx, caller, trip, booking, tick);
-    const passenger = await readPassenger(tx, caller, bookingId);
+    const passenger = await readPassenger(tx, bookingId);
     publishAttendance(tx, trip, passenger);
     const action = onBoard ? 'markedOnBoard' : 'markedAbsent';
     await recordAdminAction(tx, caller, tripId, action, passenger.fullName);

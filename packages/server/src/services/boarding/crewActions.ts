@@ -5,7 +5,7 @@ import { recordActivity } from '../activity/recordActivity';
 import type { Caller, Context, Tx } from '../context';
 import { nameTrips } from '../activity/names';
 
-/** The phone's word on when a queued action was made, kept within the trip. */
+/** When a queued action was made, clamped between the trip's start and now. */
 export function whenTapped(
   { clock }: Context,
   trip: { startedAt: Date | null },
@@ -16,7 +16,7 @@ export function whenTapped(
   return new Date(Math.min(now, Math.max(earliest, millis(at ?? now))));
 }
 
-/** A driver's actions aren't listed. */
+/** Activity lists what admins do, and not what drivers do. */
 export async function recordAdminAction(
   tx: Tx,
   caller: Caller,

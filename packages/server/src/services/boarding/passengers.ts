@@ -1,46 +1,44 @@
 // A trip's passenger list, for its driver and admins.
 
 import type { Passenger } from '@shiftline/shared/contracts/boarding';
+import { Not, type FindOptionsWhere } from 'typeorm';
+import { BookingEntity } from '../../db/entities/Booking';
 import { TripEntity } from '../../db/entities/Trip';
-import { prepared } from '../../db/sql';
+import { UserEntity } from '../../db/entities/User';
 import { isoText } from '../../db/statement';
 import { found } from '../../lib/refusal';
 import type { Caller, Context } from '../context';
 import { requireCrew } from '../tracking/tripGuards';
 
-const passengersWhere = (name: string, condition: string) =>
-  prepared<Passenger>(
-    name,
-    `SELECT b.id AS "bookingId", b."riderId", u."fullName", b."stopId",
-       b."dropOffStopId", b.status, b."checkInMethod",
-       ${isoText('b', 'checkedInAt')}
-     FROM bookings b JOIN users u ON u.id = b."riderId"
-     WHERE b."orgId" = $1 AND b.status <> 'cancelled' AND ${condition}
-     ORDER BY b."pickupAt", u."fullName", b.id`
-  );
-
-const ofTrip = passengersWhere('passengers', 'b."tripId" = $2');
-const ofBooking = passengersWhere('passenger', 'b.id = $2');
+const readPassengers = (
+  { db }: Context,
+  where: FindOptionsWhere<BookingEntity>
+) =>
+  db
+    .createQueryBuilder(BookingEntity, 'b')
+    .innerJoin(UserEntity, 'rider', 'rider.id = b.riderId')
+    .select('b.id AS "bookingId", "riderId", "fullName", "stopId", status')
+    .addSelect([
+      '"dropOffStopId", "checkInMethod"',
+      isoText('b', 'checkedInAt'),
+    ])
+    .where({ ...where, status: Not('cancelled') })
+    .orderBy('"pickupAt", "fullName", b.id')
+    .getRawMany<Passenger>();
 
 export async function listPassengers(
-  { db }: Context,
+  ctx: Context,
   caller: Caller,
   tripId: string
 ): Promise<Passenger[]> {
   const { orgId } = caller;
-  const trip = await db.findOneBy(TripEntity, { id: tripId, orgId });
+  const trip = await ctx.db.findOneBy(TripEntity, { id: tripId, orgId });
   requireCrew(caller, found(trip, 'trip'));
-  return ofTrip(db, [orgId, tripId]);
+  return readPassengers(ctx, { tripId });
 }
 
-export async function readPassenger(
-  { db }: Context,
-  { orgId }: Caller,
-  bookingId: string
-): Promise<Passenger> {
-  const [passenger] = await ofBooking(db, [orgId, bookingId]);
-  return found(passenger, 'booking');
-}
+export const readPassenger = async (ctx: Context, id: string) =>
+  found((await readPassengers(ctx, { id }))[0], 'booking');
 
 export function publishAttendance(
   { publish }: Context,

@@ -1,13 +1,12 @@
-// Signs the driver's check-in code, and tells a good one from any other.
+// Signs and verifies the driver's check-in code.
 
 import { createHmac, timingSafeEqual } from 'node:crypto';
 import {
   QR_EXPIRES_AFTER_S,
   type QrPayload,
 } from '@shiftline/shared/contracts/boarding';
-import type { TripStatus } from '@shiftline/shared/contracts/trips';
 import { CLOCK_SKEW_MS, SECOND_MS } from '@shiftline/shared/rules/time';
-import { prepared } from '../../db/sql';
+import { TripEntity } from '../../db/entities/Trip';
 import type { Caller, Context } from '../context';
 import { found } from '../../lib/refusal';
 import { requireCrew, requireRunning } from '../tracking/tripGuards';
@@ -15,17 +14,7 @@ import { requireCrew, requireRunning } from '../tracking/tripGuards';
 /** 128 bits. A shorter text makes a coarser code, which reads better in the dark. */
 const SIGNATURE_BYTES = 16;
 
-export interface QrKey {
-  id: string;
-  qrVersion: number;
-  qrSecret: string;
-}
-
-const selectKey = prepared<QrKey & { status: TripStatus; driverId: string }>(
-  'qr-key',
-  `SELECT id, status, "driverId", "qrVersion", "qrSecret"
-   FROM trips WHERE "orgId" = $1 AND id = $2`
-);
+type QrKey = Pick<TripEntity, 'id' | 'qrVersion' | 'qrSecret'>;
 
 const signatureOf = ({ id, qrVersion, qrSecret }: QrKey, issuedAt: number) =>
   createHmac('sha256', qrSecret)
@@ -58,7 +47,11 @@ export async function issueCode(
   caller: Caller,
   tripId: string
 ): Promise<QrPayload> {
-  const [row] = await selectKey(db, [caller.orgId, tripId]);
+  const row = await db
+    .createQueryBuilder(TripEntity, 'trip')
+    .addSelect('trip.qrSecret')
+    .where({ id: tripId, orgId: caller.orgId })
+    .getOne();
   const trip = found(row, 'trip');
   requireCrew(caller, trip);
   requireRunning(trip);

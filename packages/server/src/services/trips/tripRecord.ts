@@ -5,8 +5,9 @@ import type {
   StopTime,
   TripRecord,
 } from '@shiftline/shared/contracts/admin/trips';
+import { BookingEntity } from '../../db/entities/Booking';
 import { TripStopTimeEntity } from '../../db/entities/TripStopTime';
-import { queryRows } from '../../db/sql';
+import { UserEntity } from '../../db/entities/User';
 import type { Caller, Context, Sendable } from '../context';
 import { stopTimesOf } from '../tracking/stopTimes';
 import { readTrackedTrip } from '../tracking/trackedTrips';
@@ -14,22 +15,24 @@ import { readAdminTrip } from './adminTrips';
 
 /** A rider who cancelled and booked again is listed once, with the seat. */
 const readPassengers = ({ db }: Context, tripId: string) =>
-  queryRows<Sendable<AdminPassenger>>(
-    db,
-    `SELECT * FROM (
-       SELECT DISTINCT ON (b."riderId") b.id AS "bookingId", b."riderId",
-         rider."fullName", rider.email, rider."noMailbox", b.status, b.source,
-         b."stopId", b."stopName", b."pickupAt", b."dropOffStopId",
-         b."destinationName", b."checkedInAt", b."checkInMethod"
-       FROM bookings b JOIN users rider ON rider.id = b."riderId"
-       WHERE b."tripId" = $1
-       ORDER BY b."riderId", b.status = 'cancelled', b."createdAt" DESC
-     ) passenger ORDER BY status = 'cancelled', "pickupAt", "fullName"`,
-    [tripId]
-  );
+  db
+    .createQueryBuilder(BookingEntity, 'b')
+    .innerJoin(UserEntity, 'rider', 'rider.id = b.riderId')
+    .select('b.id AS "bookingId", "riderId", "fullName", email, "noMailbox"')
+    .addSelect(
+      'status, source, "stopId", "stopName", "pickupAt", "checkedInAt"'
+    )
+    .addSelect('"dropOffStopId", "destinationName", "checkInMethod"')
+    .where(
+      `b.id IN (SELECT DISTINCT ON ("riderId") id FROM bookings WHERE "tripId" = :tripId
+        ORDER BY "riderId", status = 'cancelled', "createdAt" DESC)`,
+      { tripId }
+    )
+    .orderBy(`status = 'cancelled', "pickupAt", "fullName"`)
+    .getRawMany<Sendable<AdminPassenger>>();
 
 /** A finished trip keeps the stops that it had. An open one has the route's. */
-async function readVisits(ctx: Context, caller: Caller, tripId: string) {
+async function readStopTimes(ctx: Context, caller: Caller, tripId: string) {
   const kept = await ctx.db.find(TripStopTimeEntity, {
     where: { tripId },
     order: { seq: 'ASC' },
@@ -47,7 +50,7 @@ export async function readTripRecord(
   const trip = await readAdminTrip(ctx, caller, id);
   const [passengers, visits] = await Promise.all([
     readPassengers(ctx, id),
-    readVisits(ctx, caller, id),
+    readStopTimes(ctx, caller, id),
   ]);
   const stops = visits.map((visit, index): Sendable<StopTime> => ({
     stopId: visit.stopId,
