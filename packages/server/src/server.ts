@@ -6,7 +6,7 @@ import { runCommand } from './commands/runCommand';
 import { createLogger } from './config/logger';
 import { readSettings, settingsSchema } from './config/settings';
 import { createSmtpMailer } from './services/notifications/mail/smtpMailer';
-import { prepareReader } from './lib/sheets/readApart';
+import { prepareReader } from './lib/sheets/readInChildProcess';
 import { startServer } from './startServer';
 
 /** A silent SMTP server or database mustn't hold up a restart for longer. */

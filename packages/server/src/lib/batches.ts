@@ -1,9 +1,9 @@
-// Long work in short turns, so that scans and positions get theirs.
+// Splits long loops, so that they don't block the event loop.
 
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
 const TURN_MS = 5;
-/** A look at the clock costs about as much as a light item. */
+/** Reading the clock costs about as much as a light item. */
 const ITEMS_PER_LOOK = 16;
 const BATCH_SIZE = 2000;
 

@@ -54,6 +54,17 @@ test('a trip and check-in at 22:30Z on 31 March are in April’s export, at 00:3
   ).toEqual([]);
 });
 
+test('a past trip is exported with the plate and route name that it had', async () => {
+  const site = await createSite(server);
+  await site.addTrip(berlin('2027-01-05 05:00'), { status: 'completed' });
+  await server.db.update('vehicles', site.vehicle.id, { plate: 'NEW 1' });
+  await server.db.update('routes', site.toWork.id, { name: 'New line' });
+
+  expect(await rowsOf(site, 'trips', JANUARY)).toMatchObject([
+    { Vehicle: 'KT 4821', Route: 'North line' },
+  ]);
+});
+
 test('a name such as =1+1 stays text', async () => {
   const site = await createSite(server);
   const rider = await site.addUser('rider', { fullName: '=1+1' });

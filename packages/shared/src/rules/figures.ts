@@ -21,7 +21,7 @@ export function addFigures(sum: Figures, more: Figures): void {
 }
 
 /** Adds `more` to the group under `key`, which starts out as `label`. */
-export function addToGroup<Label extends object>(
+export function sumByKey<Label extends object>(
   groups: Map<string, Label & Figures>,
   key: string,
   label: Label,

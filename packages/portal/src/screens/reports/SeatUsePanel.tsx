@@ -7,7 +7,7 @@ import type {
 } from '@shiftline/shared/contracts/admin/reports';
 import { directionSchema } from '@shiftline/shared/contracts/fields';
 import { countOf, formatNumber } from '@shiftline/shared/rules/counts';
-import { addToGroup, seatUse } from '@shiftline/shared/rules/figures';
+import { sumByKey, seatUse } from '@shiftline/shared/rules/figures';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
 import { DataTable } from '../../components/DataTable';
 import { Panel } from '../../components/Panel';
@@ -51,7 +51,7 @@ export function SeatUsePanel({ departures }: Pick<Report, 'departures'>) {
   const ran = departures.filter(({ trips }) => trips > 0);
   const routes = new Map<string, RouteFigures>();
   for (const { routeName: name, ...figures } of ran)
-    addToGroup(routes, name, { name }, figures);
+    sumByKey(routes, name, { name }, figures);
   if (routes.size === 0) return null;
 
   return (

@@ -5,7 +5,7 @@ import type {
   Report,
   ReportRange,
 } from '@shiftline/shared/contracts/admin/reports';
-import { addToGroup, noFigures } from '@shiftline/shared/rules/figures';
+import { sumByKey, noFigures } from '@shiftline/shared/rules/figures';
 import { addDays, daysBetween, formatDate } from '@shiftline/shared/rules/time';
 import { startOfWeek } from '../../helpers/startOfWeek';
 
@@ -55,7 +55,7 @@ export function groupByPeriod({ from, to }: ReportRange, days: Report['days']) {
   for (let date = from; date <= to; date = addDays(date, 1)) {
     const start = startOf(date);
     const label = { label: formatDate(start, pattern) };
-    addToGroup(periods, start, label, byDate.get(date) ?? noFigures());
+    sumByKey(periods, start, label, byDate.get(date) ?? noFigures());
   }
   return { step: name, periods: [...periods.values()] };
 }

@@ -11,7 +11,7 @@ import { TIME_AFTER_DATE, twoDigits } from './times';
 type Readings = DateQuestion['readings'];
 
 /** What settles the parts that a typed date leaves open. */
-export interface Dating {
+export interface DateContext {
   dateOrder: DateOrder | null;
   /** A date without a year is the one within half a year of this. */
   uploadedAt: Date;
@@ -100,7 +100,7 @@ export function dateReadings(text: string, near: Date): Readings {
 /** Without an order, only a date that reads the same both ways is known. */
 export function parseDate(
   text: string,
-  { dateOrder, uploadedAt }: Dating
+  { dateOrder, uploadedAt }: DateContext
 ): string | null {
   const readings = dateReadings(text, uploadedAt);
   if (dateOrder) return readings[dateOrder];

@@ -6,7 +6,7 @@ import type {
 } from '@shiftline/shared/contracts/admin/imports';
 import { wordKey } from './text';
 
-/** The reader uses up these two itself. */
+/** `surname` and `status` are read, but not stored with the row. */
 export type LayoutField = SheetField | 'surname' | 'status';
 
 export interface LayoutColumn {

@@ -15,7 +15,7 @@ const gridOf = (rows: string[][]): Grid => ({
   text: (row, column) => tidy(rows[row]?.[column] ?? ''),
 });
 
-/** A title misleads any guess, so the delimiter is the one that `fit` likes. */
+/** A title misleads any guess, so the delimiter is the one with the best `fit`. */
 export function openCsv(content: string, fit: (top: Grid) => number): Grid {
   // Excel hides a "sep=" line, and numbers the rows without it.
   const text = content
@@ -34,7 +34,7 @@ export function openCsv(content: string, fit: (top: Grid) => number): Grid {
     delimiter: DELIMITERS[fits.indexOf(Math.max(...fits))],
     fastMode: false,
     step({ data: cells, errors }) {
-      // A stray quote would swallow the rows after it without a word.
+      // A stray quote would silently swallow the rows after it.
       if (errors.length > 0 && fits.some(Boolean))
         throw badRequest('broken_quotes', { row: row + 1 });
       if (cells.some(Boolean)) {

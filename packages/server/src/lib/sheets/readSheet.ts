@@ -8,20 +8,25 @@ import {
   type ImportKind,
   type UploadQuery,
 } from '@shiftline/shared/contracts/admin/imports';
-import { listNames } from '@shiftline/shared/rules/names';
-import { phrase } from '@shiftline/shared/words/phrase';
+import {
+  firstFew,
+  joined,
+  phrase,
+  type KeyUnder,
+} from '@shiftline/shared/words/phrase';
+import { word } from '@shiftline/shared/words/word';
 import { badRequest } from '../refusal';
-import { decideDateOrder, type Dating } from './dates';
+import { decideDateOrder, type DateContext } from './dates';
 import { emptyFile } from './faults';
 import { findHeader, type Header } from './findHeader';
 import { columnLetters } from './grid';
 import { LAYOUTS } from './layouts';
 import { openFile, type Upload } from './openFile';
 import { readTable, type SheetRow, type Table } from './readTable';
-import { oneOf, tidy } from './text';
+import { tidy } from './text';
 
-export type ReadingTerms = Pick<UploadQuery, 'kind' | 'sheet'> &
-  Pick<Dating, 'uploadedAt'>;
+export type ReadOptions = Pick<UploadQuery, 'kind' | 'sheet'> &
+  Pick<DateContext, 'uploadedAt'>;
 
 export interface Sheet {
   sheetName: string | null;
@@ -35,7 +40,11 @@ export interface Sheet {
 
 const NOTE_CELLS: Record<ImportKind, number> = { shifts: 2, people: 1 };
 
-const quoted = (text: string | null) => `“${text}”`;
+const oneOf = (texts: string[]) =>
+  joined(
+    texts.map(text => phrase('imports.quoted', { text })),
+    'or'
+  );
 
 function missingColumns(kind: ImportKind, headers: Header[]) {
   const [nearest] = headers
@@ -50,7 +59,7 @@ function missingColumns(kind: ImportKind, headers: Header[]) {
 
   const titles = SHEET_COLUMNS[kind]
     .filter(({ field }) => missing.includes(field))
-    .map(({ title }) => quoted(title));
+    .map(({ title }) => title);
   return badRequest(`missing_column.${columns.length > 0 ? 'some' : 'all'}`, {
     place,
     titles: oneOf(titles),
@@ -59,14 +68,11 @@ function missingColumns(kind: ImportKind, headers: Header[]) {
   });
 }
 
-function remarkOn(rows: number[], fate: string): string[] {
-  if (rows.length === 0) return [];
-  const named = listNames(rows.map(String));
-  return [
-    rows.length === 1
-      ? `Row ${named} was ${fate}.`
-      : `Rows ${named} were ${fate}.`,
-  ];
+function remarkOn(rows: number[], key: KeyUnder<'imports.remarks'>): string[] {
+  const values = { rows: firstFew(rows), count: rows.length };
+  return rows.length > 0
+    ? [word(phrase(`imports.remarks.${key}`, values))]
+    : [];
 }
 
 function remarksOn({ header, rows, notes, cancelled }: Table): string[] {
@@ -74,12 +80,9 @@ function remarksOn({ header, rows, notes, cancelled }: Table): string[] {
     .map(({ row }) => row)
     .filter(row => header.grid.isHidden?.(row - 1));
   return [
-    ...remarkOn(hidden, 'hidden or filtered out, but read like the rest'),
-    ...remarkOn(notes, 'passed over: a note or a total, with no email'),
-    ...remarkOn(
-      cancelled,
-      'passed over: marked as cancelled. An import cancels no booking'
-    ),
+    ...remarkOn(hidden, 'hidden'),
+    ...remarkOn(notes, 'notes'),
+    ...remarkOn(cancelled, 'cancelled'),
   ];
 }
 
@@ -92,13 +95,13 @@ function chooseTable(tables: Table[], wanted: string | undefined) {
   if (chosen) return chosen;
   throw badRequest(`which_sheet.${wanted ? 'unknown' : 'several'}`, {
     wanted: wanted ?? '',
-    sheets: oneOf(sheets.map(quoted)),
+    sheets: oneOf(sheets),
   }).with({ details: { sheets } });
 }
 
 export async function readSheet(
   upload: Upload,
-  { kind, sheet, uploadedAt }: ReadingTerms
+  { kind, sheet, uploadedAt }: ReadOptions
 ): Promise<Sheet> {
   const layout = LAYOUTS[kind];
   const grids = await openFile(

@@ -1,7 +1,7 @@
-// The process that reads uploads. See readApart.ts for its other end.
+// The process that reads uploads. See readInChildProcess.ts for its other end.
 
 import { Refusal } from '../refusal';
-import type { ReaderReply, ReaderTask } from './readApart';
+import type { ReaderReply, ReaderTask } from './readInChildProcess';
 import { readSheet } from './readSheet';
 import { batchesOf } from '../batches';
 import { warmUp } from './warmUp';
@@ -9,9 +9,9 @@ import { warmUp } from './warmUp';
 const reply = (message: ReaderReply) =>
   new Promise(sent => process.send?.(message, undefined, {}, sent));
 
-async function read({ upload, terms }: ReaderTask): Promise<void> {
+async function read({ upload, options }: ReaderTask): Promise<void> {
   try {
-    const { rows, ...sheet } = await readSheet(upload, terms);
+    const { rows, ...sheet } = await readSheet(upload, options);
     // The server takes in a batch at a time, and JSON faster than objects.
     for (const batch of batchesOf(rows))
       await reply({ rowsJson: JSON.stringify(batch) });

@@ -1,4 +1,4 @@
-// Evens out the ways in which people type the same thing.
+// Normalises typed text, so that different spellings compare equal.
 
 const MAX_CELL_LENGTH = 300;
 const UNTIDY = /[^ -~]| {2}|^ | $/;
@@ -30,9 +30,3 @@ export const nameKey = (text: string): string =>
 /** For fixed words, where spacing means nothing: "E-mail", "TO_WORK". */
 export const wordKey = (text: string): string =>
   nameKey(text).replaceAll(' ', '');
-
-const ALL_OF = new Intl.ListFormat('en-GB');
-const ONE_OF = new Intl.ListFormat('en-GB', { type: 'disjunction' });
-
-export const allOf = (items: readonly string[]) => ALL_OF.format(items);
-export const oneOf = (items: readonly string[]) => ONE_OF.format(items);

@@ -4,11 +4,11 @@ import type {
   Announcement,
   Listeners,
 } from '@shiftline/shared/contracts/admin/announcements';
-import { overdueIfDueBy } from '@shiftline/shared/rules/trips';
+import { isActiveSql } from '@shiftline/shared/rules/bookings';
+import { isTripOverSql } from '@shiftline/shared/rules/trips';
 import type { Wordable } from '@shiftline/shared/words/phrase';
-import { Not } from 'typeorm';
+import { In, Not, type FindOperator } from 'typeorm';
 import { UserEntity } from '../../db/entities/User';
-import { queryRows } from '../../db/sql';
 import { conflict } from '../../lib/refusal';
 import { nameTrips } from '../activity/names';
 import { recordActivity } from '../activity/recordActivity';
@@ -18,38 +18,45 @@ import { readRoute } from '../network/readRoutes';
 import { notify } from '../notifications/notify';
 import { reachOf, ridersOfTrips, type Addressee } from '../notifications/reach';
 
-interface Crowd {
+interface Recipients {
   /** The trip or route, unless it is for everyone. */
   name?: Wordable;
   people: Addressee[];
 }
 
+const activePeople = (
+  ctx: Context,
+  { orgId }: Caller,
+  role: FindOperator<string>
+) =>
+  ctx.db
+    .createQueryBuilder(UserEntity, 'person')
+    .select('id, "fullName", "noMailbox"')
+    .where({ orgId, active: true, role });
+
 async function ridersOfRoute(
   ctx: Context,
   caller: Caller,
   routeId: string
-): Promise<Crowd> {
+): Promise<Recipients> {
   const { name, pairedRouteId } = await readRoute(ctx, caller, routeId);
-  const people = await queryRows<Addressee>(
-    ctx.db,
-    `SELECT id, "fullName", "noMailbox" FROM users
-     WHERE "orgId" = $1 AND active AND role IN ('rider', 'manager') AND id IN (
-       SELECT id FROM users WHERE "routeId" = ANY($2)
-       UNION
-       SELECT b."riderId" FROM trips t JOIN bookings b ON b."tripId" = t.id
-       WHERE t."routeId" = ANY($2) AND t."finishAt" > $3
-         AND t."departAt" > $3::timestamptz - interval '24 hours'
-         AND b.status IN ('booked', 'attended'))`,
-    [caller.orgId, [routeId, pairedRouteId], overdueIfDueBy(ctx.clock.now())]
-  );
+  const people = await activePeople(ctx, caller, In(['rider', 'manager']))
+    .andWhere(
+      `(person.routeId = ANY(:routeIds) OR person.id IN (
+        SELECT b."riderId" FROM trips t JOIN bookings b ON b."tripId" = t.id
+        WHERE t."routeId" = ANY(:routeIds) AND NOT ${isTripOverSql('t', ':now')}
+          AND ${isActiveSql('b')}))`,
+      { routeIds: [routeId, pairedRouteId], now: ctx.clock.now() }
+    )
+    .getRawMany<Addressee>();
   return { name, people };
 }
 
-async function gather(
+async function readRecipients(
   ctx: Context,
   caller: Caller,
   listeners: Listeners
-): Promise<Crowd> {
+): Promise<Recipients> {
   switch (listeners.to) {
     case 'trip':
       return {
@@ -60,11 +67,7 @@ async function gather(
       return ridersOfRoute(ctx, caller, listeners.routeId);
     case 'everyone':
       return {
-        people: await ctx.db
-          .createQueryBuilder(UserEntity, 'person')
-          .select('id, "fullName", "noMailbox"')
-          .where({ orgId: caller.orgId, active: true, role: Not('admin') })
-          .getRawMany(),
+        people: await activePeople(ctx, caller, Not('admin')).getRawMany(),
       };
   }
 }
@@ -73,7 +76,7 @@ export const reachOfAnnouncement = async (
   ctx: Context,
   caller: Caller,
   listeners: Listeners
-) => reachOf((await gather(ctx, caller, listeners)).people);
+) => reachOf((await readRecipients(ctx, caller, listeners)).people);
 
 export const announce = (
   ctx: Context,
@@ -81,7 +84,7 @@ export const announce = (
   announcement: Announcement
 ) =>
   inTransaction(ctx, async tx => {
-    const { name, people } = await gather(tx, caller, announcement);
+    const { name, people } = await readRecipients(tx, caller, announcement);
     await createOnce(tx, caller, announcement, async () => {
       if (people.length === 0) throw conflict('nobody_to_tell');
 

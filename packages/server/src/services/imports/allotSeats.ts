@@ -1,21 +1,21 @@
 // Shares out the free seats among the rows that want one.
 
 import { eachInTurns } from '../../lib/batches';
-import type { Departure, HeldSeat } from './schedule';
+import type { ScheduledTrip, ExistingSeat } from './schedule';
 
 export interface Claim {
   /** Filled in this order. */
-  buses: Departure[];
-  moves?: HeldSeat;
+  buses: ScheduledTrip[];
+  moves?: ExistingSeat;
 }
 
 /** Each claim's bus. A claim that finds all of its buses full is left out. */
 export async function allotSeats(
   claims: readonly Claim[]
-): Promise<Map<Claim, Departure>> {
-  const allotted = new Map<Claim, Departure>();
-  const change = new Map<Departure, number>();
-  const count = (trip: Departure, seats: number) =>
+): Promise<Map<Claim, ScheduledTrip>> {
+  const allotted = new Map<Claim, ScheduledTrip>();
+  const change = new Map<ScheduledTrip, number>();
+  const count = (trip: ScheduledTrip, seats: number) =>
     change.set(trip, (change.get(trip) ?? 0) + seats);
 
   function seat(claim: Claim) {

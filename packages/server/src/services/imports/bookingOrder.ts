@@ -2,27 +2,30 @@
 
 import { addToGroup } from '../../lib/collections';
 import { batchesOf, eachInTurns } from '../../lib/batches';
-import type { RowWish } from './planShifts';
+import type { RowSeatRequest } from './planShifts';
 
 const TRIPS_FILLED_AT_ONCE = 50;
 
 /** Seats move, and so free each other, only within one of these. */
-const legOf = ({ bus }: RowWish) => bus.shiftDate + bus.direction;
+const legOf = ({ bus }: RowSeatRequest) => bus.shiftDate + bus.direction;
 
 /**
  * A trip stays locked from its first seat until the commit, and Start and End
  * wait for that lock. So the trips that may be running by then go last.
  */
-export function inStages(wishes: readonly RowWish[]) {
+export function inStages(requests: readonly RowSeatRequest[]) {
   const legsWithDueMoves = new Set(
-    wishes
+    requests
       .filter(({ bus, leaves }) => leaves && (leaves.isDue || bus.isDue))
       .map(legOf)
   );
-  const stages: Record<'first' | 'last', RowWish[]> = { first: [], last: [] };
-  for (const wish of wishes) {
-    const isLast = wish.bus.isDue || legsWithDueMoves.has(legOf(wish));
-    stages[isLast ? 'last' : 'first'].push(wish);
+  const stages: Record<'first' | 'last', RowSeatRequest[]> = {
+    first: [],
+    last: [],
+  };
+  for (const request of requests) {
+    const isLast = request.bus.isDue || legsWithDueMoves.has(legOf(request));
+    stages[isLast ? 'last' : 'first'].push(request);
   }
   return stages;
 }
@@ -31,13 +34,15 @@ export function inStages(wishes: readonly RowWish[]) {
  * Moves free seats, so they go first: a leg's all at once, as some may swap.
  * New seats go trip by trip, so that a trip's count is written about once.
  */
-export async function inRounds(wishes: RowWish[]): Promise<RowWish[][]> {
-  const movesByLeg = new Map<string, RowWish[]>();
-  const newByTrip = new Map<string, RowWish[]>();
-  await eachInTurns(wishes, wish =>
-    wish.replaces
-      ? addToGroup(movesByLeg, legOf(wish), wish)
-      : addToGroup(newByTrip, wish.tripId, wish)
+export async function inRounds(
+  requests: RowSeatRequest[]
+): Promise<RowSeatRequest[][]> {
+  const movesByLeg = new Map<string, RowSeatRequest[]>();
+  const newByTrip = new Map<string, RowSeatRequest[]>();
+  await eachInTurns(requests, request =>
+    request.replaces
+      ? addToGroup(movesByLeg, legOf(request), request)
+      : addToGroup(newByTrip, request.tripId, request)
   );
   const batches = [...batchesOf([...newByTrip.values()], TRIPS_FILLED_AT_ONCE)];
   return [...movesByLeg.values(), ...batches.map(trips => trips.flat())];

@@ -13,10 +13,9 @@ import { createUsers } from '../people/writeUsers';
 import { bookShifts } from './bookShifts';
 import { readDirectory } from './directory';
 import { lockImport, requirePreview, withErrors } from './importJobs';
-import { readAllRows, saveVerdicts } from './importRows';
+import { readAllRows, saveResults } from './importRows';
 import { planPeople } from './planPeople';
-import { tally } from './tally';
-import { isReady } from './verdict';
+import { summarise, isReady } from './rowResult';
 
 const PEOPLE_AT_ONCE = 500;
 
@@ -55,7 +54,7 @@ async function apply(tx: Tx, caller: Caller, job: ImportJobEntity) {
     job.kind === 'shifts'
       ? await bookShifts(tx, caller, job, ready)
       : await savePeople(tx, caller, ready);
-  await saveVerdicts(tx, job, ready, results);
+  await saveResults(tx, job, ready, results);
 
   let next = 0;
   const final = rows.map(row =>
@@ -63,7 +62,7 @@ async function apply(tx: Tx, caller: Caller, job: ImportJobEntity) {
   );
   const applied: ImportJobEntity = {
     ...job,
-    ...tally(final, job.columns),
+    ...summarise(final, job.columns),
     status: 'applied',
     appliedAt: tx.clock.now(),
     choices: [],

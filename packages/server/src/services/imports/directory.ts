@@ -2,13 +2,13 @@
 
 import type { Problem } from '@shiftline/shared/contracts/admin/imports';
 import type { Route, Stop } from '@shiftline/shared/contracts/routes';
-import type { UserEntity } from '../../db/entities/User';
-import { queryRows } from '../../db/sql';
+import { UserEntity } from '../../db/entities/User';
+import { addToGroup, memoize } from '../../lib/collections';
+import { nearMatcher } from '../../lib/sheets/nearMatch';
+import { nameKey, tidy } from '../../lib/sheets/text';
 import type { Caller, Context } from '../context';
 import { readRoutes } from '../network/readRoutes';
-import { memoize } from '../../lib/collections';
-import { nameFinder } from './nameFinder';
-import { didYouMean, problem } from './verdict';
+import { didYouMean, problem } from './rowResult';
 
 export type Person = Pick<
   UserEntity,
@@ -34,13 +34,12 @@ export async function readDirectory(
   ctx: Context,
   caller: Caller
 ): Promise<Directory> {
-  const people = await queryRows<Person>(
-    ctx.db,
-    `SELECT id, "fullName", email, role, active, "routeId", "homeStopId",
-       "managerId"
-     FROM users WHERE "orgId" = $1`,
-    [caller.orgId]
-  );
+  const people = await ctx.db
+    .createQueryBuilder(UserEntity, 'person')
+    .select('id, "fullName", email, role, active')
+    .addSelect('"routeId", "homeStopId", "managerId"')
+    .where({ orgId: caller.orgId })
+    .getRawMany<Person>();
   const routes = await readRoutes(ctx, caller);
   const findRoutes = nameFinder(routes, ({ name }) => name);
   const stopFinder = memoize(({ stops }: Route) =>
@@ -53,18 +52,41 @@ export async function readDirectory(
     routesNamed(name) {
       const { matches, suggestion } = findRoutes(name);
       if (matches.length > 0) return matches;
-      const hint = didYouMean(suggestion, 'No route has this name');
-      return problem('route', 'Unknown route', hint);
+      return didYouMean(suggestion, problem('route', 'unknownRoute'));
     },
     stopNamed(route, name) {
       const { matches, suggestion } = stopFinder(route)(name);
-      if (matches.length > 1) {
-        const hint = `Give them different names on ${route.name}`;
-        return problem('stop', 'Two stops have this name', hint);
-      }
+      const values = { route: route.name };
+      if (matches.length > 1) return problem('stop', 'twoStops', values);
       if (matches[0]) return matches[0];
-      const hint = didYouMean(suggestion, `${route.name} doesn’t stop there`);
-      return problem('stop', 'Unknown stop', hint);
+      return didYouMean(suggestion, problem('stop', 'unknownStop', values));
     },
   };
+}
+
+interface Found<Item> {
+  matches: Item[];
+  /** With no match, the name that was probably meant. */
+  suggestion?: string;
+}
+
+export function nameFinder<Item>(
+  items: readonly Item[],
+  nameOf: (item: Item) => string
+): (typed: string) => Found<Item> {
+  const byKey = new Map<string, Item[]>();
+  for (const item of items)
+    addToGroup(byKey, nameKey(tidy(nameOf(item))), item);
+  const nearest = nearMatcher(byKey.keys());
+
+  return memoize((typed: string) => {
+    const key = nameKey(typed);
+    const alike = byKey.get(key);
+    if (!alike) {
+      const [meant] = byKey.get(nearest(key) ?? key) ?? [];
+      return { matches: [], suggestion: meant && nameOf(meant) };
+    }
+    const exact = alike.filter(item => nameOf(item) === typed);
+    return { matches: exact.length > 0 ? exact : alike };
+  });
 }

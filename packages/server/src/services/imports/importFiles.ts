@@ -21,7 +21,7 @@ import type {
 } from '../../lib/sheets/output';
 import { writeWorkbook } from '../../lib/sheets/writeWorkbook';
 import { findImport } from './importJobs';
-import { asUnderstood, rowBatches } from './importRows';
+import { normaliseCells, rowBatches } from './importRows';
 
 const LOOKS: Partial<Record<SheetField, Partial<OutputColumn>>> = {
   email: { width: 36 },
@@ -120,7 +120,7 @@ export async function rejectedRowsFile(
   const columns = columnsOf(job.kind, job.columns);
 
   function cellsOf({ row, cells: typed, problem }: ImportRow) {
-    const cells = asUnderstood(typed, job);
+    const cells = normaliseCells(typed, job);
     const date = dateSchema.safeParse(cells.date).data;
     return [
       ...columns.map(({ field }) =>

@@ -7,10 +7,12 @@ import {
 } from '@shiftline/shared/contracts/admin/imports';
 import type { Page, PageQuery } from '@shiftline/shared/contracts/paging';
 import { daysBefore } from '@shiftline/shared/rules/time';
+import { LessThan } from 'typeorm';
 import { ImportJobEntity } from '../../db/entities/ImportJob';
+import { ImportRowEntity } from '../../db/entities/ImportRow';
 import { UserEntity } from '../../db/entities/User';
 import { readPage } from '../../db/paging';
-import { queryRows } from '../../db/sql';
+import { conflict, found } from '../../lib/refusal';
 import {
   inTransaction,
   type Caller,
@@ -18,7 +20,6 @@ import {
   type Sendable,
   type Tx,
 } from '../context';
-import { conflict, found } from '../../lib/refusal';
 
 type Sort = 'uploadedAt' | 'fileName' | 'rowCount';
 
@@ -92,24 +93,24 @@ export function requirePreview({ status, failure }: ImportJobEntity): void {
   if (failure) throw conflict('import_failed', { failure });
 }
 
-const deleteWhere = ({ db }: Context, condition: string, value: unknown) =>
-  queryRows(
-    db,
-    `WITH gone AS (DELETE FROM import_jobs WHERE ${condition} RETURNING id)
-     DELETE FROM import_rows WHERE "importId" = ANY(ARRAY(SELECT id FROM gone))`,
-    [value]
-  );
+async function deleteImport({ db }: Tx, id: string) {
+  await db.delete(ImportJobEntity, id);
+  await db.delete(ImportRowEntity, { importId: id });
+}
 
 export const discardImport = (ctx: Context, caller: Caller, id: string) =>
   inTransaction(ctx, async tx => {
     const { status } = await lockImport(tx, caller, id);
     if (status === 'applied') throw alreadyApplied();
-    await deleteWhere(tx, 'id = $1', id);
+    await deleteImport(tx, id);
   });
 
-export const forgetOldImports = (ctx: Context) =>
-  deleteWhere(
-    ctx,
-    '"uploadedAt" < $1',
-    daysBefore(ctx.clock.now(), IMPORTS_KEPT_DAYS)
-  );
+export async function forgetOldImports(ctx: Context) {
+  const keptSince = daysBefore(ctx.clock.now(), IMPORTS_KEPT_DAYS);
+  const old = await ctx.db.find(ImportJobEntity, {
+    select: { id: true },
+    where: { uploadedAt: LessThan(keptSince) },
+  });
+  for (const { id } of old)
+    await inTransaction(ctx, tx => deleteImport(tx, id));
+}

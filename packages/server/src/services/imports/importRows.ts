@@ -9,15 +9,16 @@ import type {
 } from '@shiftline/shared/contracts/admin/imports';
 import type { Page, PageQuery } from '@shiftline/shared/contracts/paging';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
+import { Any, Between } from 'typeorm';
 import type { ImportJobEntity } from '../../db/entities/ImportJob';
 import { ImportRowEntity } from '../../db/entities/ImportRow';
 import { readPage } from '../../db/paging';
-import { queryRows } from '../../db/sql';
-import type { Context, Tx } from '../context';
-import { parseDate, type Dating } from '../../lib/sheets/dates';
-import { parseTime } from '../../lib/sheets/times';
 import { batchesOf, eachInTurns } from '../../lib/batches';
+import { parseDate, type DateContext } from '../../lib/sheets/dates';
+import { parseTime } from '../../lib/sheets/times';
 import { parseDirection } from '../../lib/sheets/words';
+import type { Context, Tx } from '../context';
+import { insertImportRows, upsertImportRows } from './imports.sql';
 
 const ROWS_PER_READ = 2000;
 
@@ -26,42 +27,31 @@ const outcomesOf = (show: RowFilter): RowOutcome[] => {
   return show === 'ready' ? ['new', 'changed'] : [show];
 };
 
-// Column by column, which PostgreSQL takes apart faster than records.
-const INSERT = `
-  INSERT INTO import_rows ("importId", "orgId", id, cells, outcome, problem, note)
-  SELECT $1, $2, given.* FROM ROWS FROM (
-    unnest($3::int[]), json_array_elements($4), unnest($5::row_outcome[]),
-    unnest($6::json[]), unnest($7::text[])) given`;
-
 const writeWith =
-  (statement: string) =>
+  (write: typeof insertImportRows) =>
   async (tx: Tx, job: ImportJobEntity, rows: readonly ImportRow[]) => {
     for (const batch of batchesOf(rows))
-      await queryRows(tx.db, statement, [
-        job.id,
-        job.orgId,
-        batch.map(({ row }) => row),
-        JSON.stringify(batch.map(({ cells }) => cells)),
-        batch.map(({ outcome }) => outcome),
-        batch.map(({ problem }) => problem),
-        batch.map(({ note }) => note),
-      ]);
+      await write(tx.db, {
+        importId: job.id,
+        orgId: job.orgId,
+        id: batch.map(({ row }) => row),
+        cells: JSON.stringify(batch.map(({ cells }) => cells)),
+        outcome: batch.map(({ outcome }) => outcome),
+        problem: batch.map(({ problem }) => problem),
+        note: batch.map(({ note }) => note),
+      });
   };
 
-export const insertRows = writeWith(INSERT);
+export const insertRows = writeWith(insertImportRows);
+const updateRows = writeWith(upsertImportRows);
 
-const updateRows = writeWith(
-  `${INSERT} ON CONFLICT ("importId", id) DO UPDATE SET
-     outcome = excluded.outcome, problem = excluded.problem, note = excluded.note`
-);
-
-const sameVerdict = (a: ImportRow, b: ImportRow | undefined) =>
+const sameResult = (a: ImportRow, b: ImportRow | undefined) =>
   a.outcome === b?.outcome &&
   a.note === b.note &&
   isDeepStrictEqual(a.problem, b.problem);
 
-/** Writes the verdicts that differ. Both lists hold the same rows in order. */
-export async function saveVerdicts(
+/** Writes the results that differ. Both lists hold the same rows in order. */
+export async function saveResults(
   tx: Tx,
   job: ImportJobEntity,
   before: readonly ImportRow[],
@@ -69,10 +59,17 @@ export async function saveVerdicts(
 ): Promise<void> {
   const revised: ImportRow[] = [];
   await eachInTurns(after.entries(), ([index, row]) => {
-    if (!sameVerdict(row, before[index])) revised.push(row);
+    if (!sameResult(row, before[index])) revised.push(row);
   });
   await updateRows(tx, job, revised);
 }
+
+const selectRows = (db: Context['db'], job: ImportJobEntity, show: RowFilter) =>
+  db
+    .createQueryBuilder(ImportRowEntity, 'line')
+    .select('line.id', 'row')
+    .addSelect(['cells', 'outcome', 'problem', 'note'])
+    .where({ importId: job.id, outcome: Any(outcomesOf(show)) });
 
 export async function* rowBatches(
   { db }: Context,
@@ -82,15 +79,11 @@ export async function* rowBatches(
   // By spans of row numbers: the planner knows nothing of a fresh import, and
   // would sort all of its rows for each LIMIT.
   const last = await db.maximum(ImportRowEntity, 'id', { importId: job.id });
-  for (let after = 0; after < (last ?? 0); after += ROWS_PER_READ) {
-    yield await queryRows<ImportRow>(
-      db,
-      `SELECT id AS "row", cells, outcome, problem, note FROM import_rows
-       WHERE "importId" = $1 AND id > $2 AND id <= $3 AND outcome = ANY($4)
-       ORDER BY id`,
-      [job.id, after, after + ROWS_PER_READ, outcomesOf(show)]
-    );
-  }
+  for (let after = 0; after < (last ?? 0); after += ROWS_PER_READ)
+    yield await selectRows(db, job, show)
+      .andWhere({ id: Between(after + 1, after + ROWS_PER_READ) })
+      .orderBy('line.id')
+      .getRawMany<ImportRow>();
 }
 
 export async function readAllRows(
@@ -103,14 +96,14 @@ export async function readAllRows(
 }
 
 /** Cells in their standard spelling, or as typed where they make no sense. */
-export const asUnderstood = (
+export const normaliseCells = (
   { date, direction, time, ...cells }: Cells,
-  dating: Dating
+  dateContext: DateContext
 ): Cells => {
   const way = direction && parseDirection(direction);
   return {
     ...cells,
-    date: date && (parseDate(date, dating) ?? date),
+    date: date && (parseDate(date, dateContext) ?? date),
     direction: way ? DIRECTION_NAMES[way] : direction,
     time: time && (parseTime(time) ?? time),
   };
@@ -123,16 +116,8 @@ export async function readRowPage(
   job: ImportJobEntity,
   query: PageQuery<'row' | 'email'> & { show: RowFilter }
 ): Promise<Page<ImportRow>> {
-  const builder = db
-    .createQueryBuilder(ImportRowEntity, 'line')
-    .select('line.id', 'row')
-    .addSelect(['cells', 'outcome', 'problem', 'note'])
-    .where({ importId: job.id })
-    .andWhere('line.outcome = ANY(:outcomes)', {
-      outcomes: outcomesOf(query.show),
-    });
   const { items, total } = await readPage<ImportRow, 'row' | 'email'>(
-    builder,
+    selectRows(db, job, query.show),
     query,
     {
       search: [cell('email'), cell('name'), cell('route'), cell('stop')],
@@ -142,7 +127,7 @@ export async function readRowPage(
   return {
     items: items.map(row => ({
       ...row,
-      cells: asUnderstood(row.cells, job),
+      cells: normaliseCells(row.cells, job),
     })),
     total,
   };

@@ -8,13 +8,11 @@ import { addToGroup, memoize } from '../../lib/collections';
 import { eachInTurns } from '../../lib/batches';
 import { parseEmail } from '../../lib/sheets/words';
 import type { Directory, Person } from './directory';
-import { nameFinder } from './nameFinder';
+import { nameFinder } from './directory';
 import type { Draft } from './personCells';
-import { didYouMean, isProblem, problem } from './verdict';
+import { didYouMean, isProblem, problem } from './rowResult';
 
 export type RowDraft = Draft & { row: SheetRow };
-
-const fault = (cause: string, hint: string) => problem('manager', cause, hint);
 
 /** By email, or by a name that only one person has. */
 function managerFinder(everyone: Map<string, Person>) {
@@ -26,34 +24,29 @@ function managerFinder(everyone: Map<string, Person>) {
       const email = parseEmail(text);
       return (
         everyone.get(email) ??
-        fault(
-          'Unknown manager',
-          didYouMean(nearestEmail(email), 'No user has this email')
+        didYouMean(
+          nearestEmail(email),
+          problem('manager', 'unknownManagerEmail')
         )
       );
     }
     byName ??= nameFinder([...everyone.values()], ({ fullName }) => fullName);
     const { matches, suggestion } = byName(text);
-    if (matches.length > 1)
-      return fault(
-        'Several people have this name',
-        'Write their email instead'
-      );
+    if (matches.length > 1) return problem('manager', 'namesakes');
     return (
       matches[0] ??
-      fault('Unknown manager', didYouMean(suggestion, 'Nobody has this name'))
+      didYouMean(suggestion, problem('manager', 'unknownManagerName'))
     );
   });
 }
 
 function obstacleTo(manager: Person, person: Person): Problem | undefined {
-  const { id, fullName, active, role } = manager;
-  if (id === person.id) return fault('Their own manager', 'Name someone else');
-  if (!active)
-    return fault('Deactivated manager', `Name someone other than ${fullName}`);
+  const { id, fullName: name, active, role } = manager;
+  if (id === person.id) return problem('manager', 'ownManager');
+  if (!active) return problem('manager', 'deactivatedManager', { name });
   return role === 'manager'
     ? undefined
-    : fault('Not a manager', `Give ${fullName} the role Manager`);
+    : problem('manager', 'notAManager', { name });
 }
 
 /** Sets `managerId` in the drafts, and returns those for which it can't. */
@@ -84,10 +77,7 @@ export async function linkManagers(
 
   // The loop also visits the entries it adds, so it follows a chain of teams.
   for (const manager of failed.keys()) {
-    const why = fault(
-      'Their manager’s row has an error',
-      `Mend row ${manager.row.row}`
-    );
+    const why = problem('manager', 'managerRow', { row: manager.row.row });
     for (const member of teams.get(manager) ?? []) failed.set(member, why);
   }
   return failed;

@@ -7,16 +7,10 @@ import type { Role } from '@shiftline/shared/contracts/fields';
 import type { Route } from '@shiftline/shared/contracts/routes';
 import { isPassenger, ROLE_NAMES } from '@shiftline/shared/rules/roles';
 import { homeSideStops } from '@shiftline/shared/rules/stops';
-import { oneOf } from '../../lib/sheets/text';
+import { joined } from '@shiftline/shared/words/phrase';
 import { parseEmail, parseRole } from '../../lib/sheets/words';
 import type { Directory, Person } from './directory';
-import {
-  brokenFormula,
-  deactivated,
-  isProblem,
-  missing,
-  problem,
-} from './verdict';
+import { brokenFormula, isProblem, missing, problem } from './rowResult';
 
 export interface Draft {
   /** Undefined for someone new. */
@@ -29,19 +23,15 @@ type Placing = Pick<Person, 'routeId' | 'homeStopId'>;
 function roleOf(text: string | undefined, before?: Person): Role | Problem {
   const role = text ? parseRole(text) : (before?.role ?? 'rider');
   if (!role) {
-    const hint = `Write ${oneOf(Object.values(ROLE_NAMES))}`;
-    return problem('role', 'Unknown role', hint);
+    const roles = joined(Object.values(ROLE_NAMES), 'or');
+    return problem('role', 'unknownRole', { roles });
   }
   // Any other change releases seats, strands trips or takes the portal away.
   const isHarmless =
     !before || before.role === role || [before, { role }].every(isPassenger);
   return isHarmless
     ? role
-    : problem(
-        'role',
-        'Role can’t change here',
-        `Their role is ${ROLE_NAMES[before.role]}. Change it under Users`
-      );
+    : problem('role', 'roleFixed', { role: ROLE_NAMES[before.role] });
 }
 
 const pairOf = (
@@ -73,11 +63,8 @@ function placingOf(
     .filter(stop => found.includes(stop));
   const stop = stops.find(({ id }) => id === before?.homeStopId) ?? stops[0];
   if (stop) return { routeId, homeStopId: stop.id };
-  if (!found[0])
-    return problem('route', 'No route', 'A home stop needs a route');
-  return isProblem(found[0])
-    ? found[0]
-    : problem('stop', 'Not a home stop', 'This stop is at the workplace');
+  if (!found[0]) return problem('route', 'stopNeedsRoute');
+  return isProblem(found[0]) ? found[0] : problem('stop', 'notAHomeStop');
 }
 
 export function readPerson(
@@ -87,20 +74,18 @@ export function readPerson(
   const { email: emailRule, fullName: nameRule } = userInputSchema.shape;
   if (!cells.email) return missing('email');
   const email = emailRule.safeParse(parseEmail(cells.email)).data;
-  if (!email) {
-    const hint = 'Write it as in name@company.example';
-    return problem('email', 'Not an email address', hint);
-  }
+  if (!email) return problem('email', 'notAnEmail');
   const before = directory.peopleByEmail.get(email);
-  if (before && !before.active) return deactivated(before.fullName);
+  if (before && !before.active)
+    return problem('email', 'deactivated', { name: before.fullName });
 
   if (!cells.name && !before) return missing('name');
   const broken = brokenFormula(cells, 'name');
   if (broken) return broken;
   const name = nameRule.safeParse(cells.name ?? before?.fullName);
   if (!name.success) {
-    const hint = name.error.issues.map(({ message }) => message).join('. ');
-    return problem('name', 'Name not accepted', hint);
+    const faults = name.error.issues.map(({ message }) => message).join('. ');
+    return problem('name', 'badName', { faults });
   }
   const role = roleOf(cells.role, before);
   if (isProblem(role)) return role;

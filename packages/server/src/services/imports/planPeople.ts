@@ -4,16 +4,24 @@ import type {
   ImportRow,
   Problem,
 } from '@shiftline/shared/contracts/admin/imports';
-import { queryRows } from '../../db/sql';
-import type { Caller, Context } from '../context';
-import type { SheetRow } from '../../lib/sheets/readTable';
-import { allOf } from '../../lib/sheets/text';
+import { joined, phrase, type Phrase } from '@shiftline/shared/words/phrase';
+import { Any, Not } from 'typeorm';
+import { UserEntity } from '../../db/entities/User';
 import { batchesOf, eachInTurns } from '../../lib/batches';
+import type { SheetRow } from '../../lib/sheets/readTable';
 import { parseEmail } from '../../lib/sheets/words';
+import type { Caller, Context } from '../context';
 import type { Directory, Person } from './directory';
 import { linkManagers, type RowDraft } from './linkManagers';
 import { readPerson, type Draft } from './personCells';
-import { accepted, isProblem, isReady, problem, rejected } from './verdict';
+import {
+  accepted,
+  isProblem,
+  isReady,
+  note,
+  problem,
+  rejected,
+} from './rowResult';
 
 interface PeoplePlan {
   /** One for each row given, in the same order. */
@@ -22,16 +30,16 @@ interface PeoplePlan {
   drafts: Draft[];
 }
 
-const FIELD_WORDS: [keyof Person, string][] = [
-  ['fullName', 'name'],
-  ['role', 'role'],
-  ['routeId', 'route'],
-  ['homeStopId', 'home stop'],
-  ['managerId', 'manager'],
+const FIELD_NAMES: [keyof Person, Phrase][] = [
+  ['fullName', phrase('imports.fields.name')],
+  ['role', phrase('imports.fields.role')],
+  ['routeId', phrase('imports.fields.route')],
+  ['homeStopId', phrase('imports.fields.homeStop')],
+  ['managerId', phrase('imports.fields.manager')],
 ];
 
-const differences = (a: Person, b: Person): string[] =>
-  FIELD_WORDS.flatMap(([field, word]) => (a[field] === b[field] ? [] : word));
+const differences = (a: Person, b: Person) =>
+  FIELD_NAMES.flatMap(([field, name]) => (a[field] === b[field] ? [] : name));
 
 /** Emails are unique across organisations. */
 async function readEmailsUsedElsewhere(
@@ -41,36 +49,38 @@ async function readEmailsUsedElsewhere(
 ): Promise<Set<string>> {
   const used = new Set<string>();
   for (const batch of batchesOf(rows)) {
-    const users = await queryRows<{ email: string }>(
-      db,
-      'SELECT email FROM users WHERE email = ANY($2) AND "orgId" <> $1',
-      [orgId, batch.map(({ cells }) => parseEmail(cells.email ?? ''))]
-    );
+    const emails = batch.map(({ cells }) => parseEmail(cells.email ?? ''));
+    const users = await db.find(UserEntity, {
+      select: { email: true },
+      where: { email: Any(emails), orgId: Not(orgId) },
+    });
     for (const { email } of users) used.add(email);
   }
   return used;
 }
 
 function repeatOf(first: RowDraft, row: SheetRow, { after }: Draft): ImportRow {
-  const earlier = `row ${first.row.row}`;
+  const earlier = { row: first.row.row };
   return differences(first.after, after).length === 0 &&
     first.row.cells.manager === row.cells.manager
-    ? accepted(row, 'unchanged', `Repeats ${earlier}`)
-    : rejected(
-        row,
-        problem('email', 'Listed twice', `This email is also in ${earlier}`)
-      );
+    ? accepted(row, 'unchanged', note('repeats', earlier))
+    : rejected(row, problem('email', 'emailTwice', earlier));
 }
 
-function verdictOn(
+function resultOf(
   { row, before, after }: RowDraft,
   failure?: Problem
 ): ImportRow {
   if (failure) return rejected(row, failure);
-  if (!before) return accepted(row, 'new', `Invited as ${after.role}`);
+  const role = phrase(`imports.roles.${after.role}`);
+  if (!before) return accepted(row, 'new', note('invited', { role }));
   const changes = differences(before, after);
   return changes.length > 0
-    ? accepted(row, 'changed', `New ${allOf(changes)}`)
+    ? accepted(
+        row,
+        'changed',
+        note('updated', { fields: joined(changes, 'and') })
+      )
     : accepted(row, 'unchanged', null);
 }
 
@@ -87,10 +97,8 @@ export async function planPeople(
     const draft = readPerson(directory, row.cells);
     if (isProblem(draft)) return rejected(row, draft);
     const { email } = draft.after;
-    if (usedElsewhere.has(email)) {
-      const hint = 'This email address already has an account';
-      return rejected(row, problem('email', 'Email in use', hint));
-    }
+    if (usedElsewhere.has(email))
+      return rejected(row, problem('email', 'emailInUse'));
     const first = drafts.get(email);
     if (first) return repeatOf(first, row, draft);
     const rowDraft = { ...draft, row };
@@ -105,9 +113,9 @@ export async function planPeople(
   const plan: PeoplePlan = { rows: [], drafts: [] };
   await eachInTurns(checked, entry => {
     if ('outcome' in entry) return plan.rows.push(entry);
-    const verdict = verdictOn(entry, failed.get(entry));
-    plan.rows.push(verdict);
-    if (isReady(verdict)) plan.drafts.push(entry);
+    const result = resultOf(entry, failed.get(entry));
+    plan.rows.push(result);
+    if (isReady(result)) plan.drafts.push(entry);
   });
   return plan;
 }

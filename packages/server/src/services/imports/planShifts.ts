@@ -5,38 +5,34 @@ import type {
   Problem,
   RiderChoice,
 } from '@shiftline/shared/contracts/admin/imports';
+import { joined, phrase } from '@shiftline/shared/words/phrase';
 import type { ImportJobEntity } from '../../db/entities/ImportJob';
-import type { Caller, Context } from '../context';
-import type { SeatRequest } from '../bookings/placeBookings';
-import { parseDate, type Dating } from '../../lib/sheets/dates';
-import type { SheetRow } from '../../lib/sheets/readTable';
-import { oneOf } from '../../lib/sheets/text';
 import { eachInTurns } from '../../lib/batches';
+import { memoize } from '../../lib/collections';
+import { parseDate, type DateContext } from '../../lib/sheets/dates';
+import type { SheetRow } from '../../lib/sheets/readTable';
+import type { SeatRequest } from '../bookings/placeBookings';
+import type { Caller, Context } from '../context';
 import { allotSeats, type Claim } from './allotSeats';
 import type { Directory } from './directory';
-import { judgeJourney, seatWords, timesOf } from './judgeJourney';
-import {
-  journeyKey,
-  readDepartures,
-  readSchedule,
-  type Departure,
-} from './schedule';
+import { matchTrips, nameSeat, timesOf } from './matchTrips';
+import { accepted, isProblem, note, problem, rejected } from './rowResult';
+import { journeyKey, readSchedule, type ScheduledTrip } from './schedule';
 import { journeyReader, type Journey } from './shiftCells';
 import { collectChoices } from './shiftChoices';
-import { accepted, isProblem, problem, rejected } from './verdict';
 
-export interface RowWish extends SeatRequest {
+export interface RowSeatRequest extends SeatRequest {
   /** The row's place in `rows`. */
   position: number;
-  bus: Departure;
+  bus: ScheduledTrip;
   /** The trip of the seat that it replaces. */
-  leaves: Departure | undefined;
+  leaves: ScheduledTrip | undefined;
 }
 
 interface ShiftPlan {
   /** One for each row given, in the same order. */
   rows: ImportRow[];
-  wishes: RowWish[];
+  requests: RowSeatRequest[];
   choices: RiderChoice[];
 }
 
@@ -47,51 +43,34 @@ interface RowJourney {
 }
 
 type RowClaim = RowJourney & Claim;
-type Answers = Dating & Pick<ImportJobEntity, 'choices'>;
+type Answers = DateContext & Pick<ImportJobEntity, 'choices'>;
 
-const COUNT_WORDS = ['Two', 'Three', 'Four', 'Five', 'Six'];
+const SPELLED_OUT = ['2', '3', '4', '5', '6'] as const;
 
-const severalTrips = (times: string[]): Problem =>
-  problem(
-    'date',
-    `${COUNT_WORDS[times.length - 2] ?? times.length} trips that day`,
-    `Choose ${oneOf(times)}`
-  );
-
-function tripFull(buses: Departure[]): Problem {
-  const seats = buses.reduce((sum, { capacity }) => sum + capacity, 0);
-  const bus = `the ${oneOf(timesOf(buses))}`;
-  const hint =
-    seats === 1
-      ? `The only seat on ${bus} is taken`
-      : `All ${seats} seats on ${bus} are taken`;
-  return problem('date', 'Trip full', hint);
+function severalTrips(times: string[]): Problem {
+  const digit = SPELLED_OUT[times.length - 2];
+  return problem('date', 'severalTrips', {
+    number: digit ? phrase(`imports.numbers.${digit}`) : times.length,
+    times: joined(times, 'or'),
+  });
 }
+
+const tripFull = (buses: ScheduledTrip[]) =>
+  problem('date', 'tripFull', {
+    count: buses.reduce((sum, { capacity }) => sum + capacity, 0),
+    times: joined(timesOf(buses), 'or'),
+  });
+
+/** Nearly every row has this note, and a day has only 1,440 times. */
+const bookedNote = memoize((time: string) => note('booked', { time }));
 
 /** A rider has one trip each way for a shift date, and the earlier row has it. */
 function repeatOf(first: RowJourney, row: SheetRow, journey: Journey) {
   const { named, time } = first.journey;
+  const earlier = { row: first.row.row };
   return named === journey.named && (!journey.time || time === journey.time)
-    ? accepted(row, 'unchanged', `Repeats row ${first.row.row}`)
-    : rejected(
-        row,
-        problem(
-          'email',
-          'Listed twice',
-          `Row ${first.row.row} gives them another trip or stop for this date and direction`
-        )
-      );
-}
-
-function departuresOf(
-  ctx: Context,
-  caller: Caller,
-  rows: readonly SheetRow[],
-  dating: Dating
-): Promise<Departure[]> {
-  const typed = new Set(rows.map(({ cells }) => cells.date ?? ''));
-  const dates = [...typed].flatMap(text => parseDate(text, dating) ?? []);
-  return readDepartures(ctx, caller, dates);
+    ? accepted(row, 'unchanged', note('repeats', earlier))
+    : rejected(row, problem('email', 'otherJourney', earlier));
 }
 
 export async function planShifts(
@@ -101,8 +80,9 @@ export async function planShifts(
   sheetRows: readonly SheetRow[],
   answers: Answers
 ): Promise<ShiftPlan> {
-  const departures = await departuresOf(ctx, caller, sheetRows, answers);
-  const schedule = await readSchedule(ctx, caller, departures);
+  const typed = new Set(sheetRows.map(({ cells }) => cells.date ?? ''));
+  const dates = [...typed].flatMap(text => parseDate(text, answers) ?? []);
+  const schedule = await readSchedule(ctx, caller, dates);
   const readJourney = journeyReader(directory, answers);
   const choices = collectChoices(answers.choices);
   const firsts = new Map<string, RowJourney>();
@@ -119,18 +99,18 @@ export async function planShifts(
       return repeatOf(first, row, journey);
     }
 
-    const trips = schedule.departuresFor(journey);
+    const trips = schedule.tripsFor(journey);
     const wanted = journey.time ? [journey.time] : choices.pickedFor(journey);
-    const judged = judgeJourney(journey, wanted, trips, schedule.seatFor(key));
+    const match = matchTrips(journey, wanted, trips, schedule.seatFor(key));
     if (!journey.time && timesOf(trips).length > 1)
-      choices.offer(journey, trips, 'choose' in judged);
-    if (isProblem(judged)) return rejected(row, judged);
-    if ('choose' in judged) return rejected(row, severalTrips(judged.choose));
+      choices.offer(journey, trips, 'choose' in match);
+    if (isProblem(match)) return rejected(row, match);
+    if ('choose' in match) return rejected(row, severalTrips(match.choose));
 
     firsts.set(key, { position, row, journey });
-    if ('holds' in judged)
-      return accepted(row, 'unchanged', `On the ${judged.holds.trip.time}`);
-    const { buses, moves } = judged;
+    if ('holds' in match)
+      return accepted(row, 'unchanged', bookedNote(match.holds.trip.time));
+    const { buses, moves } = match;
     claims.push({ position, row, journey, buses, moves });
     return accepted(row, 'new', null);
   }
@@ -139,11 +119,11 @@ export async function planShifts(
   await eachInTurns(sheetRows, row => rows.push(check(row, rows.length)));
 
   const allotted = await allotSeats(claims);
-  const wishes: RowWish[] = [];
+  const requests: RowSeatRequest[] = [];
   await eachInTurns(claims, claim => {
     const bus = allotted.get(claim);
-    rows[claim.position] = verdictOn(claim, bus);
-    if (bus) wishes.push(wishOf(claim, bus));
+    rows[claim.position] = resultOf(claim, bus);
+    if (bus) requests.push(seatRequestOf(claim, bus));
   });
   // The repeat of a row that found no seat isn't booked either.
   for (const { position, first } of repeats) {
@@ -151,27 +131,24 @@ export async function planShifts(
     if (why && repeat && !repeat.problem)
       rows[position] = rejected(repeat, why);
   }
-  return { rows, wishes, choices: choices.list() };
+  return { rows, requests, choices: choices.list() };
 }
 
-function verdictOn(
+function resultOf(
   { row, buses, moves }: RowClaim,
-  bus?: Departure
+  bus?: ScheduledTrip
 ): ImportRow {
   if (!bus) return rejected(row, tripFull(buses));
+  const { time } = bus;
   return moves
-    ? accepted(
-        row,
-        'changed',
-        `On the ${bus.time}. Was the ${seatWords(moves)}`
-      )
-    : accepted(row, 'new', `On the ${bus.time}`);
+    ? accepted(row, 'changed', note('moved', { time, seat: nameSeat(moves) }))
+    : accepted(row, 'new', bookedNote(time));
 }
 
-const wishOf = (
+const seatRequestOf = (
   { position, journey, moves }: RowClaim,
-  bus: Departure
-): RowWish => ({
+  bus: ScheduledTrip
+): RowSeatRequest => ({
   position,
   bus,
   leaves: moves?.trip,

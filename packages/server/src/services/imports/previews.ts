@@ -13,17 +13,17 @@ import { ImportJobEntity } from '../../db/entities/ImportJob';
 import { inTransaction, type Caller, type Context } from '../context';
 import { notFound, Refusal } from '../../lib/refusal';
 import type { Upload } from '../../lib/sheets/openFile';
-import { readApart } from '../../lib/sheets/readApart';
+import { readInChildProcess } from '../../lib/sheets/readInChildProcess';
 import type { SheetRow } from '../../lib/sheets/readTable';
 import { readDirectory, type Directory } from './directory';
 import { lockImport, requirePreview, withErrors } from './importJobs';
-import { insertRows, readAllRows, saveVerdicts } from './importRows';
+import { insertRows, readAllRows, saveResults } from './importRows';
 import { planPeople } from './planPeople';
 import { planShifts } from './planShifts';
 import { withPick } from './shiftChoices';
-import { tally } from './tally';
+import { summarise } from './rowResult';
 
-/** The rows' verdicts, and what they make of the job. */
+/** The rows' results, and what they make of the job. */
 async function check(
   ctx: Context,
   caller: Caller,
@@ -41,7 +41,7 @@ async function check(
   const status = job.dateQuestion && !job.dateOrder ? 'uploaded' : 'validated';
   return {
     rows,
-    checked: { ...job, ...tally(rows, job.columns), choices, status },
+    checked: { ...job, ...summarise(rows, job.columns), choices, status },
   };
 }
 
@@ -65,7 +65,7 @@ const newJob = (
   remarks: [],
   dateQuestion: null,
   dateOrder: null,
-  ...tally([], {}),
+  ...summarise([], {}),
   choices: [],
   failedSincePreview: 0,
 });
@@ -77,16 +77,18 @@ export async function previewUpload(
   { dateOrder, ...wanted }: UploadQuery
 ) {
   const blank = newJob(ctx, caller, wanted.kind, upload.name);
-  const terms = { ...wanted, uploadedAt: blank.uploadedAt };
-  const reading = readApart(upload, terms).catch(async (error: unknown) => {
-    if (error instanceof Refusal && error.parts.code !== WHICH_SHEET)
-      await ctx.db.insert(ImportJobEntity, {
-        ...blank,
-        status: 'failed',
-        failure: error.message,
-      });
-    throw error;
-  });
+  const options = { ...wanted, uploadedAt: blank.uploadedAt };
+  const reading = readInChildProcess(upload, options).catch(
+    async (error: unknown) => {
+      if (error instanceof Refusal && error.parts.code !== WHICH_SHEET)
+        await ctx.db.insert(ImportJobEntity, {
+          ...blank,
+          status: 'failed',
+          failure: error.message,
+        });
+      throw error;
+    }
+  );
   const [{ rows: sheetRows, ...sheet }, directory] = await Promise.all([
     reading,
     readDirectory(ctx, caller),
@@ -120,7 +122,7 @@ const checkAgain = (
       answered,
       before
     );
-    await saveVerdicts(tx, job, before, rows);
+    await saveResults(tx, job, before, rows);
     await tx.db.update(ImportJobEntity, id, checked);
     return withErrors(tx, caller, checked);
   });

@@ -9,9 +9,9 @@ import {
   spanOfDates,
 } from '@shiftline/shared/rules/time';
 import { isTripOver, startOpensAt } from '@shiftline/shared/rules/trips';
-import type { BookingEntity } from '../../db/entities/Booking';
-import type { TripEntity } from '../../db/entities/Trip';
-import { queryRows } from '../../db/sql';
+import { Any, Between } from 'typeorm';
+import { BookingEntity } from '../../db/entities/Booking';
+import { TripEntity } from '../../db/entities/Trip';
 import { batchesOf, eachInTurns } from '../../lib/batches';
 import { addToGroup, byId, memoize } from '../../lib/collections';
 import type { Caller, Context } from '../context';
@@ -31,7 +31,7 @@ type TripRow = Pick<
   | 'seatsTaken'
 >;
 
-export interface Departure extends TripRow {
+export interface ScheduledTrip extends TripRow {
   /** Local. */
   date: string;
   time: string;
@@ -56,15 +56,15 @@ type SeatRow = Pick<
   place: string;
 };
 
-export interface HeldSeat extends SeatRow {
-  trip: Departure;
+export interface ExistingSeat extends SeatRow {
+  trip: ScheduledTrip;
 }
 
 interface Schedule {
   /** In the order they leave, without the cancelled ones. */
-  departuresFor(journey: Journey): Departure[];
+  tripsFor(journey: Journey): ScheduledTrip[];
   /** The rider's seat, or else the one that they missed or cancelled. */
-  seatFor(journeyKey: string): HeldSeat | undefined;
+  seatFor(journeyKey: string): ExistingSeat | undefined;
 }
 
 /** How far a shift date may lie from the date of departure. */
@@ -72,11 +72,11 @@ const SHIFT_DATE_SLACK_DAYS = 1;
 const LONGEST_CONFIRM_MIN = 2;
 const TRIPS_PER_READ = 100;
 
-export async function readDepartures(
+async function readTrips(
   ctx: Context,
   caller: Caller,
   shiftDates: string[]
-): Promise<Departure[]> {
+): Promise<ScheduledTrip[]> {
   const [first, ...later] = shiftDates.toSorted();
   if (!first) return [];
   const { timezone } = await readOrganisation(ctx, caller);
@@ -85,16 +85,14 @@ export async function readDepartures(
     addDays(later.at(-1) ?? first, SHIFT_DATE_SLACK_DAYS),
     timezone
   );
-  const trips = await queryRows<TripRow>(
-    ctx.db,
-    `SELECT t.id, "routeId", direction, "shiftDate", "departAt", "finishAt",
-       status, t.capacity, "seatsTaken"
-     FROM trips t JOIN vehicles v ON v.id = t."vehicleId"
-     WHERE t."orgId" = $1 AND "departAt" >= $2 AND "departAt" < $3
-       AND "shiftDate" = ANY($4)
-     ORDER BY "departAt", v.plate, t.id`,
-    [caller.orgId, start, end, shiftDates]
-  );
+  const trips = await ctx.db
+    .createQueryBuilder(TripEntity, 'trip')
+    .select('id, "routeId", direction, "shiftDate", "departAt", "finishAt"')
+    .addSelect('status, capacity, "seatsTaken"')
+    .where({ orgId: caller.orgId, shiftDate: Any(shiftDates) })
+    .andWhere({ departAt: Between(start, end) })
+    .orderBy('"departAt", plate, id')
+    .getRawMany<TripRow>();
 
   const now = ctx.clock.now();
   const local = memoize((ms: number) => ({
@@ -117,43 +115,46 @@ const seatKey = (riderId: string, shiftDate: string, direction: Direction) =>
 export const journeyKey = ({ rider, shiftDate, route }: Journey): string =>
   seatKey(rider.id, shiftDate, route.direction);
 
-const STANDING = { cancelled: 0, no_show: 1, booked: 2, attended: 2 };
+const PRECEDENCE = { cancelled: 0, no_show: 1, booked: 2, attended: 2 };
 
 export async function readSchedule(
   ctx: Context,
   caller: Caller,
-  departures: Departure[]
+  shiftDates: string[]
 ): Promise<Schedule> {
-  const runningOn = memoize<string, Map<string, Departure[]>>(() => new Map());
-  await eachInTurns(departures, trip => {
+  const scheduled = await readTrips(ctx, caller, shiftDates);
+  const runningOn = memoize<string, Map<string, ScheduledTrip[]>>(
+    () => new Map()
+  );
+  await eachInTurns(scheduled, trip => {
     if (trip.status !== 'cancelled')
       addToGroup(runningOn(trip.shiftDate), trip.routeId, trip);
   });
 
-  const seats = new Map<string, HeldSeat>();
-  for (const batch of batchesOf(departures, TRIPS_PER_READ)) {
+  const seats = new Map<string, ExistingSeat>();
+  for (const batch of batchesOf(scheduled, TRIPS_PER_READ)) {
     const trips = byId(batch);
-    const rows = await queryRows<SeatRow>(
-      ctx.db,
-      `SELECT id, "tripId", "riderId", direction, status, source, "stopId",
-         "dropOffStopId", CASE direction WHEN 'to_work' THEN "stopName"
-           ELSE "destinationName" END AS place
-       FROM bookings WHERE "orgId" = $1 AND "tripId" = ANY($2)
-         AND (status <> 'cancelled' OR "cancelCause" = 'rider')`,
-      [caller.orgId, [...trips.keys()]]
-    );
+    const rows = await ctx.db
+      .createQueryBuilder(BookingEntity, 'booking')
+      .select(
+        `id, "tripId", "riderId", direction, status, source, "stopId", "dropOffStopId",
+         CASE direction WHEN 'to_work' THEN "stopName" ELSE "destinationName" END AS place`
+      )
+      .where({ orgId: caller.orgId, tripId: Any([...trips.keys()]) })
+      .andWhere(`(status <> 'cancelled' OR "cancelCause" = 'rider')`)
+      .getRawMany<SeatRow>();
     for (const row of rows) {
       const trip = trips.get(row.tripId);
       if (!trip) continue;
       const key = seatKey(row.riderId, trip.shiftDate, row.direction);
       const other = seats.get(key);
-      if (!other || STANDING[row.status] > STANDING[other.status])
+      if (!other || PRECEDENCE[row.status] > PRECEDENCE[other.status])
         seats.set(key, Object.assign(row, { trip }));
     }
   }
 
   return {
-    departuresFor: ({ route, shiftDate }) =>
+    tripsFor: ({ route, shiftDate }) =>
       runningOn(shiftDate).get(route.id) ?? [],
     seatFor: key => seats.get(key),
   };

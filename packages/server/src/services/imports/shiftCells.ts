@@ -5,22 +5,22 @@ import type { Direction } from '@shiftline/shared/contracts/fields';
 import type { Route, Stop } from '@shiftline/shared/contracts/routes';
 import { isPassenger } from '@shiftline/shared/rules/roles';
 import { stopsFromOne } from '@shiftline/shared/rules/stops';
-import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
-import { findStop } from '../network/readRoutes';
-import type { Dating } from '../../lib/sheets/dates';
-import { nearMatcher } from '../../lib/sheets/nearMatch';
+import { formatDate } from '@shiftline/shared/rules/time';
+import { joined, phrase } from '@shiftline/shared/words/phrase';
 import { memoize } from '../../lib/collections';
+import {
+  dateReadings,
+  isUtcInstant,
+  parseDate,
+  withoutWeekday,
+  type DateContext,
+} from '../../lib/sheets/dates';
+import { nearMatcher } from '../../lib/sheets/nearMatch';
 import { parseTime } from '../../lib/sheets/times';
 import { parseDirection, parseEmail } from '../../lib/sheets/words';
-import { dateOf } from './dateCell';
+import { findStop } from '../network/readRoutes';
 import type { Directory, Person } from './directory';
-import {
-  deactivated,
-  didYouMean,
-  isProblem,
-  missing,
-  problem,
-} from './verdict';
+import { didYouMean, isProblem, missing, problem } from './rowResult';
 
 export interface Journey {
   rider: Person;
@@ -38,19 +38,13 @@ function riderFinder({ peopleByEmail }: Directory) {
   return (text: string): Person | Problem => {
     const email = parseEmail(text);
     const person = peopleByEmail.get(email);
-    if (!person) {
-      const hint = didYouMean(nearest(email), 'No user has this email');
-      return problem('email', 'Unknown employee', hint);
-    }
-    const { fullName, role, active } = person;
-    if (!active) return deactivated(fullName);
+    if (!person)
+      return didYouMean(nearest(email), problem('email', 'unknownEmployee'));
+    const { fullName: name, role, active } = person;
+    if (!active) return problem('email', 'deactivated', { name });
     return isPassenger(person)
       ? person
-      : problem(
-          'email',
-          'Not a rider',
-          `${fullName} has ${role === 'admin' ? 'an admin' : 'a driver'}’s account`
-        );
+      : problem('email', role === 'admin' ? 'isAdmin' : 'isDriver', { name });
   };
 }
 
@@ -62,8 +56,8 @@ function routeOf(directory: Directory, name: string, direction: Direction) {
     routes.find(named => named.direction === direction) ??
     directory.routes.find(({ id }) => id === routes[0]?.pairedRouteId);
   if (route) return route;
-  const way = DIRECTION_NAMES[direction].toLowerCase();
-  return problem('direction', 'Wrong direction', `${name} doesn’t run ${way}`);
+  const way = phrase(`imports.way.${direction}`);
+  return problem('direction', 'wrongDirection', { name, way });
 }
 
 function stopsOf(
@@ -76,12 +70,7 @@ function stopsOf(
   const named = directory.stopNamed(route, name);
   if (isProblem(named)) return named;
   const { pickup = named, dropOff } = stopsFromOne(route, named, home);
-  if (pickup === route.stops.at(-1))
-    return problem(
-      'stop',
-      'The trip ends there',
-      'Name the stop where they board'
-    );
+  if (pickup === route.stops.at(-1)) return problem('stop', 'lastStop');
   if (!dropOffName || route.direction === 'to_work' || named !== pickup)
     return { named, pickup, dropOff };
 
@@ -89,15 +78,15 @@ function stopsOf(
   if (isProblem(end)) return { ...end, field: 'dropOff' };
   return end.seq > pickup.seq
     ? { named: end, pickup, dropOff: end }
-    : problem('dropOff', 'Not after the pickup', 'Name a later stop');
+    : problem('dropOff', 'earlyDropOff');
 }
 
 export function journeyReader(
   directory: Directory,
-  dating: Dating
+  dateContext: DateContext
 ): (cells: Cells) => Journey | Problem {
   const readRider = memoize(riderFinder(directory));
-  const readDate = memoize((text: string) => dateOf(text, dating));
+  const readDate = memoize((text: string) => dateOf(text, dateContext));
   const readDirection = memoize(parseDirection);
   const readTime = memoize(parseTime);
   const homeStop = memoize((id: string | null) =>
@@ -112,12 +101,7 @@ export function journeyReader(
 
     if (!cells.direction) return missing('direction');
     const direction = readDirection(cells.direction);
-    if (!direction)
-      return problem(
-        'direction',
-        'Unknown direction',
-        'Write To work or To home'
-      );
+    if (!direction) return problem('direction', 'unknownDirection');
     if (!cells.route) return missing('route');
     const route = routeOf(directory, cells.route, direction);
     if (isProblem(route)) return route;
@@ -129,8 +113,30 @@ export function journeyReader(
     const { named, pickup, dropOff } = stops;
 
     const time = cells.time ? readTime(cells.time) : undefined;
-    if (time === null)
-      return problem('time', 'Not a time', 'Write it as in 05:10');
+    if (time === null) return problem('time', 'notATime');
     return { rider, shiftDate, route, named, pickup, dropOff, time };
   };
+}
+
+function dateOf(text: string, context: DateContext): string | Problem {
+  const date = parseDate(text, context);
+  if (date) return date;
+  if (isUtcInstant(text)) return problem('date', 'utcDate');
+  const plain = parseDate(withoutWeekday(text), context);
+  if (plain)
+    return problem('date', 'weekday', {
+      date: formatDate(plain, 'D MMMM YYYY'),
+      weekday: formatDate(plain, 'dddd'),
+    });
+
+  const { dateOrder, uploadedAt } = context;
+  const readings = Object.values(dateReadings(text, uploadedAt)).flatMap(
+    reading => (reading ? formatDate(reading, 'D MMMM') : [])
+  );
+  if (readings.length === 0) return problem('date', 'notADate');
+  return dateOrder
+    ? problem('date', 'swapped', {
+        order: phrase(`imports.order.${dateOrder}`),
+      })
+    : problem('date', 'unclearDate', { dates: joined(readings, 'or') });
 }

@@ -7,7 +7,7 @@ import type {
 } from '@shiftline/shared/contracts/admin/imports';
 import type { Direction } from '@shiftline/shared/contracts/fields';
 import type { Person } from './directory';
-import type { Departure } from './schedule';
+import type { ScheduledTrip } from './schedule';
 import type { Journey } from './shiftCells';
 
 interface Offer {
@@ -38,7 +38,7 @@ export function collectChoices(earlier: readonly RiderChoice[]) {
     pickedFor: ({ rider, route }: Journey): string[] =>
       picks.get(rider.id)?.[route.direction] ?? [],
 
-    offer({ rider, route }: Journey, trips: Departure[], isOpen: boolean) {
+    offer({ rider, route }: Journey, trips: ScheduledTrip[], isOpen: boolean) {
       const offer = offers.get(rider) ?? {
         routeNames: new Set(),
         openRows: 0,

@@ -8,7 +8,7 @@ import type {
 import type { TripStatus } from '@shiftline/shared/contracts/trips';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
 import type { OutputCell, OutputColumn } from '../../lib/sheets/output';
-import type { BookingResult } from './bookingResults';
+import type { BookingResult } from './reports.sql';
 import { minutesLate } from './tripResults';
 
 export interface ExportColumn<Row> extends OutputColumn {

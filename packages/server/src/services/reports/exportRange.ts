@@ -5,25 +5,40 @@ import type {
   FileFormat,
   ReportRange,
 } from '@shiftline/shared/contracts/admin/reports';
-import { bookingStatusSchema } from '@shiftline/shared/contracts/bookings';
-import type { Caller, Context } from '../context';
+import {
+  bookingStatusSchema,
+  type BookingStatus,
+} from '@shiftline/shared/contracts/bookings';
+import { idsOf } from '../../lib/collections';
 import type { Download, OutputSheet } from '../../lib/sheets/output';
 import { writeCsv } from '../../lib/sheets/writeCsv';
 import { writeWorkbook } from '../../lib/sheets/writeWorkbook';
-import { readBookingResults } from './bookingResults';
+import type { Caller, Context } from '../context';
 import {
   ATTENDANCE_COLUMNS,
   BOOKING_COLUMNS,
   TRIP_RESULT_COLUMNS,
   type ExportColumn,
 } from './exportColumns';
-import {
-  readTripsOfRange,
-  type TripResult,
-  type TripsOfRange,
-} from './tripResults';
+import { selectBookingResults, type TripResult } from './reports.sql';
+import { readTripsOfRange, type TripsOfRange } from './tripResults';
 
 const TRIPS_PER_READ = 25;
+
+async function readBookingResults(
+  { db }: Context,
+  trips: TripResult[],
+  statuses: readonly BookingStatus[]
+) {
+  const rows = await selectBookingResults(db, {
+    tripIds: idsOf(trips),
+    statuses,
+  });
+  return rows.flatMap(booking => {
+    const trip = trips[booking.position - 1];
+    return trip ? { trip, booking } : [];
+  });
+}
 
 const table =
   <Row>(

@@ -8,11 +8,12 @@ import {
 } from '@shiftline/shared/contracts/admin/reports';
 import {
   addFigures,
-  addToGroup,
   noFigures,
+  sumByKey,
 } from '@shiftline/shared/rules/figures';
 import type { Caller, Context } from '../context';
-import { minutesLate, readTripsOfRange, type TripResult } from './tripResults';
+import type { TripResult } from './reports.sql';
+import { minutesLate, readTripsOfRange } from './tripResults';
 
 const TRIPS_PER_READ = 1000;
 
@@ -49,9 +50,9 @@ export async function readReport(
       const [date, time] = [local.slice(0, 10), local.slice(11, 16)];
       const figures = figuresOf(trip);
       addFigures(totals, figures);
-      addToGroup(days, date, { date }, figures);
+      sumByKey(days, date, { date }, figures);
       const departure = { routeId, routeName, direction, time };
-      addToGroup(departures, routeId + time, departure, figures);
+      sumByKey(departures, routeId + time, departure, figures);
     }
   }
   return {

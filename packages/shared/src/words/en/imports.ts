@@ -1,5 +1,11 @@
 // What an import says of a sheet and its rows.
 
+/** What is wrong with a row, and what to do about it. */
+const problem = <Cause extends string, Hint extends string>(
+  cause: Cause,
+  hint: Hint
+) => ({ cause, hint });
+
 export const imports = {
   sheet: 'Sheet “{{name}}”',
   file: 'The file',
@@ -11,4 +17,146 @@ export const imports = {
     people_one: '{{count}} new person',
     people_other: '{{count, number}} new people',
   },
+  remarks: {
+    hidden_one:
+      'Row {{rows}} was hidden or filtered out, but read like the rest.',
+    hidden_other:
+      'Rows {{rows}} were hidden or filtered out, but read like the rest.',
+    notes_one:
+      'Row {{rows}} was passed over: a note or a total, with no email.',
+    notes_other:
+      'Rows {{rows}} were passed over: a note or a total, with no email.',
+    cancelled_one:
+      'Row {{rows}} was passed over: marked as cancelled. An import cancels no booking.',
+    cancelled_other:
+      'Rows {{rows}} were passed over: marked as cancelled. An import cancels no booking.',
+  },
+  quoted: '“{{text}}”',
+  cell: 'Cell {{column}}{{row}}',
+  row: 'Row {{row}}',
+  error: '{{place}}: {{cause}}. {{hint}}',
+  errorInValue: '{{place}} (“{{value}}”): {{cause}}. {{hint}}',
+  didYouMean: 'Did you mean {{name}}?',
+  fields: {
+    name: 'name',
+    email: 'email',
+    role: 'role',
+    date: 'date',
+    direction: 'direction',
+    route: 'route',
+    stop: 'stop',
+    homeStop: 'home stop',
+    manager: 'manager',
+  },
+  numbers: { '2': 'Two', '3': 'Three', '4': 'Four', '5': 'Five', '6': 'Six' },
+  way: { to_work: 'to work', to_home: 'to home' },
+  seat: {
+    to_work: '{{time}} from {{place}}',
+    to_home: '{{time}} to {{place}}',
+  },
+  order: { day_first: 'the day first', month_first: 'the month first' },
+  notes: {
+    repeats: 'Repeats row {{row}}',
+    invited: 'Invited as {{role}}',
+    updated: 'New {{fields}}',
+    booked: 'On the {{time}}',
+    moved: 'On the {{time}}. Was the {{seat}}',
+  },
+  roles: {
+    rider: 'rider',
+    driver: 'driver',
+    manager: 'manager',
+    admin: 'admin',
+  },
+  problems: {
+    missing: problem('No {{field}}', 'Fill in this cell'),
+    formula: problem('Formula error', 'Mend the formula, or type the value'),
+    unknownEmployee: problem('Unknown employee', 'No user has this email'),
+    deactivated: problem(
+      'Deactivated employee',
+      'Reactivate {{name}} under Users first'
+    ),
+    isAdmin: problem('Not a rider', '{{name}} has an admin’s account'),
+    isDriver: problem('Not a rider', '{{name}} has a driver’s account'),
+    unknownRoute: problem('Unknown route', 'No route has this name'),
+    unknownStop: problem('Unknown stop', '{{route}} doesn’t stop there'),
+    twoStops: problem(
+      'Two stops have this name',
+      'Give them different names on {{route}}'
+    ),
+    lastStop: problem('The trip ends there', 'Name the stop where they board'),
+    earlyDropOff: problem('Not after the pickup', 'Name a later stop'),
+    unknownDirection: problem('Unknown direction', 'Write To work or To home'),
+    wrongDirection: problem('Wrong direction', '{{name}} doesn’t run {{way}}'),
+    notATime: problem('Not a time', 'Write it as in 05:10'),
+    notADate: problem('Not a date', 'Write it as in 18 Jan 2027'),
+    utcDate: problem('Not a local date', 'Write the shift date without a time'),
+    weekday: problem('Weekday and date disagree', '{{date}} is a {{weekday}}'),
+    swapped: problem('Day and month swapped', 'The other dates have {{order}}'),
+    unclearDate: problem(
+      'Day and month unclear',
+      'This may be {{dates}}. Say which comes first'
+    ),
+
+    noTrip: problem(
+      'No trip that day',
+      '{{route}} has no trip {{way}} for this shift date'
+    ),
+    noTripAt: problem('No trip at {{wanted}}', 'Choose {{times}}'),
+    severalTrips: problem('{{number}} trips that day', 'Choose {{times}}'),
+    tripOver: problem('Trip is over', 'The {{time}} has already run'),
+    tripFull: {
+      cause: 'Trip full',
+      hint_one: 'The only seat on the {{times}} is taken',
+      hint_other: 'All {{count}} seats on the {{times}} are taken',
+    },
+    otherJourney: problem(
+      'Listed twice',
+      'Row {{row}} gives them another trip or stop for this date and direction'
+    ),
+    riderCancelled: problem(
+      'The rider cancelled this trip',
+      'Their own choice stands. They can book again in the app'
+    ),
+    tooLate: problem('Too late to change', 'Their {{seat}} has already left'),
+    kept: problem('{{cause}}', 'Their own booking, the {{seat}}, is kept'),
+    sincePreview: problem('{{cause}}', 'This changed after the preview'),
+
+    notAnEmail: problem(
+      'Not an email address',
+      'Write it as in name@company.example'
+    ),
+    emailInUse: problem(
+      'Email in use',
+      'This email address already has an account'
+    ),
+    emailTwice: problem('Listed twice', 'This email is also in row {{row}}'),
+    badName: problem('Name not accepted', '{{faults}}'),
+    unknownRole: problem('Unknown role', 'Write {{roles}}'),
+    roleFixed: problem(
+      'Role can’t change here',
+      'Their role is {{role}}. Change it under Users'
+    ),
+    stopNeedsRoute: problem('No route', 'A home stop needs a route'),
+    notAHomeStop: problem('Not a home stop', 'This stop is at the workplace'),
+    unknownManagerEmail: problem('Unknown manager', 'No user has this email'),
+    unknownManagerName: problem('Unknown manager', 'Nobody has this name'),
+    namesakes: problem(
+      'Several people have this name',
+      'Write their email instead'
+    ),
+    ownManager: problem('Their own manager', 'Name someone else'),
+    deactivatedManager: problem(
+      'Deactivated manager',
+      'Name someone other than {{name}}'
+    ),
+    notAManager: problem('Not a manager', 'Give {{name}} the role Manager'),
+    managerRow: problem('Their manager’s row has an error', 'Mend row {{row}}'),
+  },
+  keptBecause: {
+    self: 'The rider chose differently',
+    request: 'An approved request differs',
+    admin: 'An admin booked differently',
+  },
+  seatLost: 'Their booking was changed or cancelled',
 } as const;

@@ -9,12 +9,12 @@ import pLimit from 'p-limit';
 import { Refusal, type RefusalParts } from '../refusal';
 import { tooHeavy } from './faults';
 import type { Upload } from './openFile';
-import type { ReadingTerms, Sheet } from './readSheet';
+import type { ReadOptions, Sheet } from './readSheet';
 import type { SheetRow } from './readTable';
 
 export interface ReaderTask {
   upload: Upload;
-  terms: ReadingTerms;
+  options: ReadOptions;
 }
 
 export type ReaderReply =
@@ -27,11 +27,11 @@ const LARGE_FILE = 2 * MEGABYTE;
 const TIME_LIMIT_MS = 2 * MINUTE_MS;
 
 let reader: ChildProcess | undefined;
-const inTurn = pLimit(1);
+const oneAtATime = pLimit(1);
 
-function runningReader(...options: string[]): ChildProcess {
+function runningReader(...args: string[]): ChildProcess {
   if (reader?.connected && !reader.killed) return reader;
-  reader = fork(new URL('./reader.worker.js', import.meta.url), options, {
+  reader = fork(new URL('./reader.worker.js', import.meta.url), args, {
     execArgv: [
       ...process.execArgv,
       `--max-old-space-size=${HEAP_LIMIT_MB}`,
@@ -76,5 +76,5 @@ async function run(task: ReaderTask): Promise<Sheet> {
     : new Error(`Sheet reader exited: ${child.exitCode}`);
 }
 
-export const readApart = (upload: Upload, terms: ReadingTerms) =>
-  inTurn(run, { upload, terms });
+export const readInChildProcess = (upload: Upload, options: ReadOptions) =>
+  oneAtATime(run, { upload, options });

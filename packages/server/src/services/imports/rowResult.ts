@@ -1,0 +1,119 @@
+// The result of checking a row, and the summary of all rows.
+
+import {
+  type Cells,
+  type ImportRow,
+  type Problem,
+  type RowOutcome,
+  type SheetField,
+  MAX_ERRORS_LISTED,
+  type RowError,
+} from '@shiftline/shared/contracts/admin/imports';
+import type { ImportJobEntity } from '../../db/entities/ImportJob';
+import type { imports } from '@shiftline/shared/words/en/imports';
+import {
+  phrase,
+  type Phrase,
+  type ValuesArgument,
+  type ValuesOf,
+} from '@shiftline/shared/words/phrase';
+import { word } from '@shiftline/shared/words/word';
+import type { SheetRow } from '../../lib/sheets/readTable';
+
+const MAX_CACHED_TEXTS = 20_000;
+const texts = new Map<string, string>();
+
+/** A sheet repeats few texts many times, and i18next is slow beside a look-up. */
+function wordOnce(text: Phrase): string {
+  const id = text.key + JSON.stringify(text.values);
+  if (texts.size > MAX_CACHED_TEXTS) texts.clear();
+  let worded = texts.get(id);
+  if (!worded) texts.set(id, (worded = word(text)));
+  return worded;
+}
+
+type ProblemKey = keyof typeof imports.problems;
+
+export const problem = <Key extends ProblemKey>(
+  field: SheetField,
+  key: Key,
+  ...[values]: ValuesArgument<`imports.problems.${Key}.${'cause' | 'hint'}`>
+): Problem => ({
+  field,
+  cause: wordOnce({ key: `imports.problems.${key}.cause`, values }),
+  hint: wordOnce({ key: `imports.problems.${key}.hint`, values }),
+});
+
+export const note = <Key extends keyof typeof imports.notes>(
+  key: Key,
+  values: ValuesOf<`imports.notes.${Key}`>
+) => wordOnce({ key: `imports.notes.${key}`, values });
+
+export const isProblem = (value: unknown): value is Problem =>
+  typeof value === 'object' && value !== null && 'cause' in value;
+
+export const missing = (field: SheetField & keyof typeof imports.fields) =>
+  problem(field, 'missing', { field: phrase(`imports.fields.${field}`) });
+
+export const didYouMean = (name: string | undefined, unknown: Problem) =>
+  name
+    ? { ...unknown, hint: wordOnce(phrase('imports.didYouMean', { name })) }
+    : unknown;
+
+/** For a cell that holds #N/A, #REF! or the like. */
+export const brokenFormula = (cells: Cells, field: SheetField) =>
+  /(^| )#(N\/A|[A-Z/0]+[!?])( |$)/.test(cells[field] ?? '')
+    ? problem(field, 'formula')
+    : undefined;
+
+export const rejected = (
+  { row, cells }: SheetRow,
+  why: Problem
+): ImportRow => ({
+  row,
+  cells,
+  outcome: 'error',
+  problem: brokenFormula(cells, why.field) ?? why,
+  note: null,
+});
+
+export const accepted = (
+  { row, cells }: SheetRow,
+  outcome: Exclude<RowOutcome, 'error'>,
+  note: string | null
+): ImportRow => ({ row, cells, outcome, problem: null, note });
+
+export const isReady = ({ outcome }: ImportRow): boolean =>
+  outcome === 'new' || outcome === 'changed';
+
+/** "Cell E209 (“Canal Brige”): Unknown stop. Did you mean Canal Bridge?" */
+function errorMessage(
+  { row, cells }: ImportRow,
+  { field, cause, hint }: Problem,
+  columns: Cells
+): string {
+  const [column, value] = [columns[field], cells[field]];
+  const place = column
+    ? phrase('imports.cell', { column, row })
+    : phrase('imports.row', { row });
+  return word(
+    value
+      ? phrase('imports.errorInValue', { place, value, cause, hint })
+      : phrase('imports.error', { place, cause, hint })
+  );
+}
+
+export function summarise(
+  rows: readonly ImportRow[],
+  columns: Cells
+): Pick<ImportJobEntity, 'rowCount' | 'counts' | 'errors'> {
+  const counts = { new: 0, changed: 0, unchanged: 0, error: 0 };
+  const errors: RowError[] = [];
+  for (const line of rows) {
+    const { row, outcome, problem } = line;
+    counts[outcome]++;
+    if (problem && errors.length < MAX_ERRORS_LISTED)
+      errors.push({ row, message: errorMessage(line, problem, columns) });
+  }
+  return { rowCount: rows.length, counts, errors };
+}

@@ -1,0 +1,103 @@
+// Reads for reports and exports. Both need LATERAL, which the query builder
+// lacks, to look up each trip's bookings by index.
+
+import { bookingSchema } from '@shiftline/shared/contracts/bookings';
+import { tripSchema } from '@shiftline/shared/contracts/trips';
+import { z } from 'zod';
+import { statement } from '../../db/statement';
+
+const { id, routeId, routeName, direction, plate, shiftDate, status } =
+  tripSchema.shape;
+
+const tripResult = z.object({
+  id,
+  routeId,
+  routeName,
+  direction,
+  plate,
+  shiftDate,
+  status,
+  departAt: z.date(),
+  finishAt: z.date(),
+  startedAt: z.date().nullable(),
+  endedAt: z.date().nullable(),
+  driverName: z.string(),
+  /** None on a cancelled trip. */
+  seats: z.int(),
+  booked: z.int(),
+  attended: z.int(),
+  noShows: z.int(),
+  cancelled: z.int(),
+  /** From the first stop. Without positions, when it was started, if later. */
+  leftAt: z.date().nullable(),
+  /** At the last stop, as its positions show. */
+  arrivedAt: z.date().nullable(),
+});
+export type TripResult = z.infer<typeof tripResult>;
+
+export const selectTripResults = statement({
+  params: ['tripIds'],
+  row: tripResult,
+  text: `
+    SELECT t.id, t."routeId", t."routeName", t.direction, t.plate, t."shiftDate",
+      t.status, t."departAt", t."finishAt", t."startedAt", t."endedAt",
+      d."fullName" AS "driverName", counted.*,
+      CASE t.status WHEN 'cancelled' THEN 0 ELSE t.capacity END AS seats,
+      coalesce(
+        (SELECT "leftAt" FROM trip_stop_times WHERE "tripId" = t.id ORDER BY seq LIMIT 1),
+        CASE WHEN t."startedAt" IS NOT NULL THEN greatest(t."startedAt", t."departAt") END
+      ) AS "leftAt",
+      (SELECT "arrivedAt" FROM trip_stop_times WHERE "tripId" = t.id
+       ORDER BY seq DESC LIMIT 1) AS "arrivedAt"
+    FROM unnest($tripIds::uuid[]) WITH ORDINALITY AS wanted(id, position)
+    JOIN trips t ON t.id = wanted.id
+    JOIN users d ON d.id = t."driverId"
+    CROSS JOIN LATERAL (
+      SELECT count(*) FILTER (WHERE status <> 'cancelled') AS booked,
+        count(*) FILTER (WHERE status = 'attended') AS attended,
+        count(*) FILTER (WHERE status = 'no_show') AS "noShows",
+        count(*) FILTER (WHERE status = 'cancelled') AS cancelled
+      FROM bookings WHERE "tripId" = t.id
+    ) counted
+    ORDER BY position`,
+});
+
+const bookingResult = bookingSchema
+  .pick({ status: true, source: true, checkInMethod: true })
+  .extend({
+    /** Of its trip in `tripIds`, from 1. */
+    position: z.int(),
+    stopName: z.string(),
+    destinationName: z.string(),
+    pickupAt: z.date(),
+    createdAt: z.date(),
+    checkedInAt: z.date().nullable(),
+    cancelledAt: z.date().nullable(),
+    fullName: z.string(),
+    email: z.string(),
+    recordedBy: z.string().nullable(),
+  });
+
+export interface BookingResult {
+  trip: TripResult;
+  booking: z.infer<typeof bookingResult>;
+}
+
+/** Trip by trip, in the order that riders board. */
+export const selectBookingResults = statement({
+  params: ['tripIds', 'statuses'],
+  row: bookingResult,
+  text: `
+    SELECT position, seat.*
+    FROM unnest($tripIds::uuid[]) WITH ORDINALITY AS wanted(id, position)
+    CROSS JOIN LATERAL (
+      SELECT b.status, b.source, b."stopName", b."destinationName", b."pickupAt",
+        b."createdAt", b."checkedInAt", b."checkInMethod", b."cancelledAt", rider.*,
+        (SELECT "fullName" FROM users WHERE id = b."checkedInById") AS "recordedBy"
+      FROM bookings b CROSS JOIN LATERAL (
+        SELECT "fullName", email FROM users WHERE id = b."riderId" LIMIT 1
+      ) rider
+      WHERE b."tripId" = wanted.id AND b.status = ANY($statuses) OFFSET 0
+    ) seat
+    ORDER BY position, "pickupAt", "fullName", email, "createdAt"`,
+});
