@@ -1,24 +1,17 @@
 // The mail that tells someone they have an account, and how to sign in.
 
-import type { Role } from '@shiftline/shared/contracts/fields';
 import { addMinutes } from '@shiftline/shared/rules/time';
 import { phrase } from '@shiftline/shared/words/phrase';
-import { queryRows } from '../../db/sql';
+import { Any } from 'typeorm';
+import { OrganisationEntity } from '../../db/entities/Organisation';
+import { UserEntity } from '../../db/entities/User';
 import type { Tenant } from '../context';
-import type { MailContent } from '../notifications/mail/mailContent';
 import { queueMail, type Postbox } from '../notifications/mail/outbox';
 
 // Longer than any other mail lasts, so a big import holds up nothing urgent.
 const KEEP_TRYING_MIN = 30 * 24 * 60;
 
-interface Invitee {
-  id: string;
-  role: Role;
-  email: string;
-  organisation: string;
-}
-
-function invitationTo({ role, email, organisation }: Invitee): MailContent {
+function invitationTo({ role, email }: UserEntity, organisation: string) {
   const isAdmin = role === 'admin';
   const purpose = phrase(`mail.invitation.purpose.${role}`);
   return {
@@ -40,19 +33,14 @@ export async function inviteUsers(
   { orgId }: Tenant,
   userIds: readonly string[]
 ): Promise<void> {
-  const invitees = await queryRows<Invitee>(
-    tx.db,
-    `SELECT users.id, role, email, organisations.name AS organisation
-     FROM users JOIN organisations ON organisations.id = "orgId"
-     WHERE "orgId" = $1 AND users.id = ANY($2)`,
-    [orgId, userIds]
-  );
+  const invitees = await tx.db.findBy(UserEntity, { orgId, id: Any(userIds) });
+  const org = await tx.db.findOneByOrFail(OrganisationEntity, { id: orgId });
   const expiresAt = addMinutes(tx.clock.now(), KEEP_TRYING_MIN);
   await queueMail(
     tx,
     invitees.map(invitee => ({
       userId: invitee.id,
-      content: invitationTo(invitee),
+      content: invitationTo(invitee, org.name),
       expiresAt,
     }))
   );

@@ -68,21 +68,6 @@ async function refuseLockOut(tx: Tx, caller: Actor, revisions: UserRevision[]) {
     throw conflict('own_account.mailbox');
 }
 
-async function refuseIfStillDriving(
-  tx: Tx,
-  caller: Actor,
-  revisions: UserRevision[]
-) {
-  for (const { after } of losing(is('driver'), revisions)) {
-    await refuseIfReliedOn(
-      tx,
-      caller,
-      { driverId: after.id },
-      { subject: 'driver', name: after.fullName }
-    );
-  }
-}
-
 async function applyKnockOnEffects(
   tx: Tx,
   caller: Actor,
@@ -137,7 +122,10 @@ export async function updateUsers(
 
   const revisions = changing(MANAGED_COLUMNS, placed);
   if (revisions.length > 0) {
-    await refuseIfStillDriving(tx, caller, revisions);
+    for (const { after } of losing(is('driver'), revisions)) {
+      const driver = { subject: 'driver', name: after.fullName } as const;
+      await refuseIfReliedOn(tx, caller, { driverId: after.id }, driver);
+    }
     await writeUsers(tx, caller, revisions);
     await refuseLockOut(tx, caller, revisions);
     await applyKnockOnEffects(tx, caller, revisions);

@@ -49,16 +49,11 @@ async function lockForDecision(tx: Tx, caller: Caller, id: string) {
 const isRepeat = (tx: Tx, caller: Caller, id: string, status: Outcome) =>
   tx.db.existsBy(ExtraRequestEntity, { id, status, decidedById: caller.id });
 
-const decided = (
-  tx: Tx,
-  caller: Caller,
-  status: Outcome,
-  { note }: Decision
-) => ({
+const decided = (tx: Tx, by: Caller, status: Outcome, { note }: Decision) => ({
   status,
   note: note || null,
   decidedAt: tx.clock.now(),
-  decidedById: caller.id,
+  decidedById: by.id,
 });
 
 export const approveRequest = (

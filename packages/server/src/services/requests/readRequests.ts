@@ -4,16 +4,10 @@ import type { RequestFacts } from '@shiftline/shared/contracts/notices';
 import type { ExtraRequest } from '@shiftline/shared/contracts/requests';
 import { stageOf } from '@shiftline/shared/rules/requests';
 import { instantAt } from '@shiftline/shared/rules/time';
-import {
-  Any,
-  In,
-  IsNull,
-  type ObjectLiteral,
-  type SelectQueryBuilder,
-} from 'typeorm';
+import { Any, In, IsNull } from 'typeorm';
 import { ExtraRequestEntity } from '../../db/entities/ExtraRequest';
-import type { Caller, Context, Tenant } from '../context';
 import { found } from '../../lib/refusal';
+import type { Caller, Context, Tenant } from '../context';
 
 export const OWN_LIST_LENGTH = 50;
 
@@ -79,11 +73,8 @@ export const toRequest = ({
   },
 });
 
-export async function readRequests(
-  selection: SelectQueryBuilder<ObjectLiteral>
-): Promise<ExtraRequest[]> {
-  return (await selection.getRawMany<RequestRow>()).map(toRequest);
-}
+export const readRequests = async (query: ReturnType<typeof selectRequests>) =>
+  (await query.getRawMany<RequestRow>()).map(toRequest);
 
 export async function readRequest(
   ctx: Context,

@@ -53,13 +53,11 @@ export async function spendAttempt(
   }
 }
 
-export async function resetRateLimit(
+export const resetRateLimit = (
   ctx: Context,
   limit: RateLimit,
   holder: string
-): Promise<void> {
-  await limiterOf(ctx, limit).delete(keyOf(ctx, holder));
-}
+) => limiterOf(ctx, limit).delete(keyOf(ctx, holder));
 
 export async function deleteExpiredRateLimits({ db }: Context): Promise<void> {
   // The limiter reads the system's clock.

@@ -4,13 +4,12 @@ import { createHmac, randomInt } from 'node:crypto';
 import { CODE_LENGTH } from '@shiftline/shared/contracts/auth';
 import { addMinutes } from '@shiftline/shared/rules/time';
 import { phrase } from '@shiftline/shared/words/phrase';
-import { LessThan } from 'typeorm';
+import { LessThan, MoreThan, Raw } from 'typeorm';
 import { SignInCodeEntity } from '../../../db/entities/SignInCode';
 import { UserEntity } from '../../../db/entities/User';
-import { queryRows } from '../../../db/sql';
 import { inTransaction, type Context } from '../../context';
-import { queueMail } from '../../notifications/mail/outbox';
 import { encryptMail } from '../../notifications/mail/encryptMail';
+import { queueMail } from '../../notifications/mail/outbox';
 import { sendQueuedMail } from '../../notifications/mail/sendMail';
 import { spendAttempt } from './rateLimits';
 
@@ -75,20 +74,20 @@ export async function tryCode(
   email: string,
   hash: string
 ): Promise<string | undefined> {
-  const [tried] = await queryRows<{ userId: string; matches: boolean }>(
-    db,
-    `UPDATE sign_in_codes SET "triesLeft" = "triesLeft" - 1
-     WHERE "userId" = (SELECT id FROM users WHERE email = $1 AND NOT "noMailbox")
-       AND "triesLeft" > 0 AND "expiresAt" > $2
-     RETURNING "userId", hash = $3 AS matches`,
-    [email, clock.now(), hash]
+  const userId = Raw(
+    id =>
+      `${id} = (SELECT id FROM users WHERE email = :email AND NOT "noMailbox")`,
+    { email }
   );
-  return tried?.matches ? tried.userId : undefined;
+  const { affected } = await db.decrement(
+    SignInCodeEntity,
+    { userId, triesLeft: MoreThan(0), expiresAt: MoreThan(clock.now()) },
+    'triesLeft',
+    1
+  );
+  const match = await db.findOneBy(SignInCodeEntity, { userId, hash });
+  return affected ? match?.userId : undefined;
 }
 
-export async function deleteExpiredCodes({
-  db,
-  clock,
-}: Context): Promise<void> {
-  await db.delete(SignInCodeEntity, { expiresAt: LessThan(clock.now()) });
-}
+export const deleteExpiredCodes = ({ db, clock }: Context) =>
+  db.delete(SignInCodeEntity, { expiresAt: LessThan(clock.now()) });
