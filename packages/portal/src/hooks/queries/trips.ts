@@ -5,9 +5,7 @@ import {
   type AdminTrip,
   type Overlap,
 } from '@shiftline/shared/contracts/admin/trips';
-import { useMutation, useQueries } from '@tanstack/react-query';
-import { api } from '../../services/api';
-import { refreshQueries } from '../../services/queryClient';
+import { useQueries } from '@tanstack/react-query';
 import { useTripNames } from '../useTripNames';
 import { apiQueryOptions, FETCH_ONCE, useRecord } from './api';
 
@@ -21,16 +19,6 @@ export function useAlternativeTrips(tripId: string) {
   }));
   return { data: options, error };
 }
-
-/** One after the other. After a refusal it can be repeated, and tells nobody twice. */
-export const useHandOver = (trips: AdminTrip[]) =>
-  useMutation({
-    async mutationFn(body: { driverId: string }) {
-      for (const { id } of trips)
-        await api.call(adminTripsApi.update, { params: { id }, body });
-    },
-    onSettled: () => void refreshQueries(),
-  });
 
 const overlapInTime = (a: AdminTrip, b: AdminTrip) =>
   a !== b && a.departAt < b.finishAt && b.departAt < a.finishAt;

@@ -13,6 +13,7 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { FormDialog } from '../../components/FormDialog';
 import { useApiMutation } from '../../hooks/queries/api';
+import { useReleaseSeats } from '../../hooks/queries/bookings';
 import { useAlternativeTrips } from '../../hooks/queries/trips';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import {
@@ -25,8 +26,6 @@ interface SeatDialogProps {
   onClose: () => void;
 }
 
-const toBookingIds = (riders: AdminPassenger[]) =>
-  riders.map(({ bookingId }) => bookingId);
 const riderNames = (riders: AdminPassenger[]) =>
   listNames(riders.map(({ fullName }) => fullName));
 
@@ -41,12 +40,13 @@ export function MoveRidersDialog({
     ...option,
     disabled: seatsLeft < riders.length,
   }));
+  const bookingIds = riders.map(({ bookingId }) => bookingId);
   const move = useApiMutation(adminBookingsApi.move, {
     toast: `${count} moved`,
   });
   const form = useSchemaForm({
     schema: seatMoveSchema,
-    initialValues: { bookingIds: toBookingIds(riders), tripId: null },
+    initialValues: { bookingIds, tripId: null },
     onSubmit: body => move.mutateAsync({ body }).then(onClose),
   });
 
@@ -84,17 +84,13 @@ export function MoveRidersDialog({
 
 export function ReleaseSeatsDialog({ riders, onClose }: SeatDialogProps) {
   const count = countOf(riders.length, 'seat');
-  const release = useApiMutation(adminBookingsApi.release, {
-    toast: `${count} released`,
-  });
+  const release = useReleaseSeats(riders);
   return (
     <ConfirmDialog
       danger
       title={`Release ${count}?`}
       confirmLabel={`Release ${count}`}
-      onConfirm={() =>
-        release.mutateAsync({ body: { bookingIds: toBookingIds(riders) } })
-      }
+      onConfirm={release}
       onClose={onClose}
     >
       <Text>

@@ -3,23 +3,19 @@
 import { Text } from '@mantine/core';
 import {
   adminTripsApi,
-  newTripSchema,
   type AdminTrip,
 } from '@shiftline/shared/contracts/admin/trips';
 import type { User } from '@shiftline/shared/contracts/admin/users';
 import { countOf } from '@shiftline/shared/rules/counts';
 import { useState } from 'react';
 import { FormDialog } from '../../components/FormDialog';
-import { toastSuccess } from '../../helpers/toast';
-import { useApiQuery } from '../../hooks/queries/api';
-import { useDriverOverlaps, useHandOver } from '../../hooks/queries/trips';
+import { useApiMutation, useApiQuery } from '../../hooks/queries/api';
+import { useDriverOverlaps } from '../../hooks/queries/trips';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { UserPicker } from '../pickers/UserPicker';
 import { NoMailboxWarning } from './NoMailboxWarning';
 import { OverlapWarning } from './OverlapWarning';
 import { TripNameList } from './TripNameList';
-
-const choiceSchema = newTripSchema.pick({ driverId: true });
 
 interface ChangeDriverDialogProps {
   trips: AdminTrip[];
@@ -38,19 +34,16 @@ export function ChangeDriverDialog({
 }: ChangeDriverDialogProps) {
   const [driver, setDriver] = useState<User>();
   const count = countOf(trips.length, 'trip');
-  const { data: reach } = useApiQuery(adminTripsApi.reach, {
-    body: { tripIds: trips.map(({ id }) => id) },
+  const tripIds = trips.map(({ id }) => id);
+  const reach = useApiQuery(adminTripsApi.reach, { body: { tripIds } }).data;
+  const reassign = useApiMutation(adminTripsApi.reassign, {
+    toast: `${count} given to ${driver?.fullName}`,
   });
-  const handOver = useHandOver(trips);
   const form = useSchemaForm({
-    schema: choiceSchema,
-    initialValues: { driverId: '' },
-    async onSubmit(choice) {
-      await handOver.mutateAsync(choice);
-      toastSuccess(`${count} given to ${driver?.fullName}`);
-      onChanged();
-      onClose();
-    },
+    schema: adminTripsApi.reassign.body,
+    initialValues: { tripIds, driverId: '' },
+    onSubmit: body =>
+      reassign.mutateAsync({ body }).then(onChanged).then(onClose),
   });
 
   return (
