@@ -298,7 +298,12 @@ test('a sick driver’s trips go to another at once, overlaps pointed out', asyn
   await expect(dialog).toContainText(
     /05:20 to .*13:00 to .*1 rider and the drivers/
   );
+  const writes = [];
+  page.on('request', request => {
+    if (request.method() !== 'GET') writes.push(request.url());
+  });
   await submit(page, 'Change driver');
+  expect(writes).toEqual([`${product.url}/admin/trips/reassign`]);
 
   await press(page, 'Clear filters');
   await expect(rowWith(page, 'Ines Duarte')).toHaveCount(4);
