@@ -15,8 +15,8 @@ const inCells = (text: string) =>
 
 beforeAll(async () => {
   const english = i18n.getResourceBundle('en', 'translation');
-  const texts = JSON.parse(JSON.stringify(english), (key, value) =>
-    typeof value === 'string' && key !== 'dayPattern' ? inCells(value) : value
+  const texts = JSON.parse(JSON.stringify(english), (_, value) =>
+    typeof value === 'string' ? inCells(value) : value
   );
   texts.calendar.patterns = english.calendar.patterns;
   i18n.addResourceBundle('qaa', 'translation', texts);

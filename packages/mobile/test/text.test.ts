@@ -1,6 +1,7 @@
 // What people typed passes through the app's wording unchanged.
 
 import { describeNotice } from '@shiftline/shared/words/noticeText';
+import { checkValuesStayText } from '../../shared/test/support/valuesStayText';
 import { noticeText } from '../src/helpers/text';
 import { i18n } from '../src/i18n/i18n';
 
@@ -25,4 +26,9 @@ test.each(ODD_TEXTS)('%s stays text, in the app as in mail', text => {
   expect(i18n.t('ride.tripName.to_work', { route: text, time: '05:00' })).toBe(
     `${text} · 05:00 to work`
   );
+});
+
+test('whatever a value holds, each of the app’s texts shows it as it is', () => {
+  const texts = i18n.getResourceBundle('en', 'translation');
+  expect(checkValuesStayText(texts, i18n.t)).toBeGreaterThan(200);
 });

@@ -13,6 +13,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
+import { faultText } from '../helpers/text';
 import { useIsShortScreen } from '../hooks/useLayout';
 import { createStyles } from '../theme/createStyles';
 import { fonts, space } from '../theme/theme';
@@ -104,7 +105,7 @@ export function FormField<Values extends FieldValues, Output>({
       {...rest}
       ref={field.ref}
       value={field.value ?? ''}
-      error={fieldState.error?.message}
+      error={faultText(fieldState.error)}
       onBlur={field.onBlur}
       onChangeText={text => {
         field.onChange(text);

@@ -1,10 +1,14 @@
 // Formats small pieces of text.
 
-import type { Notice } from '@shiftline/shared/contracts/notices';
+import {
+  isKnownNotice,
+  type NotificationRecord,
+} from '@shiftline/shared/contracts/notices';
 import { formatDate } from '@shiftline/shared/rules/time';
+import { faultOf } from '@shiftline/shared/words/fault';
 import { describeNotice } from '@shiftline/shared/words/noticeText';
 import type { calendar } from '../i18n/en/calendar';
-import { i18n } from '../i18n/i18n';
+import { i18n, inWords } from '../i18n/i18n';
 
 /** Anything longer is a description of the bus, and may need to wrap. */
 const LONGEST_PLATE = 12;
@@ -31,10 +35,14 @@ export const dateText = (
 /** "January 2027" for 2027-01. */
 export const monthText = (month: string) => dateText(`${month}-01`, 'month');
 
-export const noticeText = (notice: Notice, timezone: string) =>
-  describeNotice(notice, timezone, (key, replace) =>
-    i18n.t(`notices.${key}`, { replace })
-  );
+/** The server's words stand in for a notice that this app doesn't understand. */
+export const noticeText = (record: NotificationRecord, timezone: string) =>
+  record.title && !isKnownNotice(record)
+    ? { title: record.title, body: record.body }
+    : describeNotice(record, timezone, inWords);
+
+export const faultText = (error?: { message?: string }) =>
+  error?.message && inWords(faultOf(error.message));
 
 /** Uses non-breaking spaces, so that a plate stays on one line. */
 export const plateText = (plate: string): string =>

@@ -3,8 +3,13 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { setCalendarNames } from '@shiftline/shared/rules/time';
-import { fieldWords, sayFaultsWith } from '@shiftline/shared/words/fieldWords';
-import { noticeWords } from '@shiftline/shared/words/noticeWords';
+import { english as shared } from '@shiftline/shared/words/en/index';
+import { phrase, type Wordable } from '@shiftline/shared/words/phrase';
+import {
+  I18N_OPTIONS,
+  wordWith,
+  type Translate,
+} from '@shiftline/shared/words/word';
 import { auth } from './en/auth';
 import { booking } from './en/booking';
 import { calendar } from './en/calendar';
@@ -24,11 +29,9 @@ const english = {
     calendar,
     common,
     driver,
-    fields: fieldWords,
     history,
     home,
     inbox,
-    notices: noticeWords,
     profile,
     requests,
     ride,
@@ -43,21 +46,24 @@ declare module 'i18next' {
 
 export const i18n = createInstance();
 
-sayFaultsWith((key, replace) => i18n.t(`fields.${key}`, { replace }));
+/** Words a text of the catalogue that the app shares with the server. */
+export const inWords = (text: Wordable): string =>
+  wordWith(
+    (key, options) => (i18n.t as Translate)(`shared.${key}`, options),
+    text
+  );
 
 i18n.on('languageChanged', () =>
   setCalendarNames({
     weekdays: i18n.t('calendar.weekdays').split(', '),
-    weekdaysShort: i18n.t('calendar.weekdaysShort').split(', '),
+    weekdaysShort: inWords(phrase('calendar.weekdays')).split(', '),
     months: i18n.t('calendar.months').split(', '),
-    monthsShort: i18n.t('calendar.monthsShort').split(', '),
+    monthsShort: inWords(phrase('calendar.months')).split(', '),
   })
 );
 
 void i18n.use(initReactI18next).init({
+  ...I18N_OPTIONS,
   lng: 'en',
-  resources: { en: english },
-  initAsync: false,
-  // React Native shows text as text, so there is nothing to escape.
-  interpolation: { escapeValue: false },
+  resources: { en: { translation: { ...english.translation, shared } } },
 });

@@ -1,11 +1,9 @@
 // A PushChannel that fetches unacknowledged notifications, shows them in the
 // tray and acknowledges them. The caller decides when to check.
 
+import { z } from 'zod';
 import { ApiError } from '@shiftline/shared/client/apiError';
-import {
-  notificationSchema,
-  type NotificationRecord,
-} from '@shiftline/shared/contracts/notices';
+import type { NotificationRecord } from '@shiftline/shared/contracts/notices';
 import { notificationsApi } from '@shiftline/shared/contracts/notifications';
 import type {
   PushChannel,
@@ -15,6 +13,11 @@ import type {
 import { parseJson } from '../helpers/parseJson';
 
 const RETRY_AFTER_MS = 15_000;
+
+/** Of any kind, and from any version of the server. */
+const anyRecordSchema = z
+  .looseObject({ id: z.string(), payload: z.looseObject({}) })
+  .pipe(z.custom<NotificationRecord>());
 
 type RecordHandler = (record: NotificationRecord) => void;
 
@@ -105,7 +108,7 @@ export function createTrayPushChannel(
     onOpen: handler =>
       parts.tray.onTap(({ record }) => {
         // The app's own local notices carry no record.
-        const tapped = parseJson(record ?? null, notificationSchema);
+        const tapped = parseJson(record ?? null, anyRecordSchema);
         if (tapped) handler(tapped);
       }),
   };

@@ -13,6 +13,7 @@ import {
   requestsApi,
   type RequestToReview,
 } from '@shiftline/shared/contracts/requests';
+import { describeNotice } from '@shiftline/shared/words/noticeText';
 import type { FakeServer } from './fakeServer';
 import { berlin, type FakeSite } from './fakeSite';
 
@@ -43,6 +44,7 @@ export function serveNotifications(server: FakeServer) {
   function addNotice(notice: Notice) {
     const sentAt = new Date().toISOString();
     records.unshift({
+      ...describeNotice(notice, 'Europe/Berlin'),
       ...notice,
       id: randomUUID(),
       sentAt,

@@ -4,9 +4,9 @@ import { randomUUID } from 'node:crypto';
 import {
   boardingApi,
   QR_EXPIRES_AFTER_S,
-  SCAN_REFUSALS,
   type Passenger,
 } from '@shiftline/shared/contracts/boarding';
+import { refusals } from '@shiftline/shared/words/en/refusals';
 import { trackingApi, type Fix } from '@shiftline/shared/contracts/tracking';
 import type { Trip } from '@shiftline/shared/contracts/trips';
 import { addMinutes } from '@shiftline/shared/rules/time';
@@ -133,7 +133,8 @@ export function serveRuns(server: FakeServer, site: FakeSite) {
   });
   server.on(boardingApi.qr, ({ params }) => codeOf(runningTrip(params)));
   server.on(boardingApi.checkIn, ({ body: { tripId, issuedAt } }) => {
-    const refuseScan = code => refuse(409, code, SCAN_REFUSALS[code]);
+    const refuseScan = code =>
+      refuse(409, code, refusals[code].scan ?? refusals[code]);
     const booking = site.bookings.find(seat => seat.tripId === tripId);
     if (tripOf({ id: tripId }).status !== 'started')
       refuseScan('trip_not_started');

@@ -33,6 +33,8 @@ export function createFakeServer() {
   const calls: { endpoint: Endpoint; input: unknown }[] = [];
 
   const server = {
+    /** A newer server's replies needn't fit today's contracts. */
+    isNewer: false,
     /** `silent` never answers. `lossy` does the work and loses the reply. */
     network: 'online' as 'online' | 'offline' | 'silent' | 'lossy',
     /** How far its clock is ahead of the phone's. */
@@ -71,6 +73,7 @@ export function createFakeServer() {
     };
     calls.push({ endpoint, input });
     const reply = await handlers.get(endpoint)!(input as never);
+    if (server.isNewer) return reply;
     return endpoint.reply?.parse(JSON.parse(JSON.stringify(reply)));
   }
 

@@ -6,9 +6,10 @@ import type { Server as HttpServer } from 'node:http';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import type { Logger } from 'pino';
 import { Server } from 'socket.io';
-import { readAccessToken } from '../services/people/auth/accessTokens';
+import { unauthorised } from '../lib/refusal';
 import { requireActiveSession } from '../services/activeSession';
 import type { Context, Publish } from '../services/context';
+import { readAccessToken } from '../services/people/auth/accessTokens';
 import { createFanOutPool } from './fanOutPool';
 import { staggered } from './staggered';
 
@@ -46,7 +47,7 @@ export async function createLiveServer(databaseUrl: string, log: Logger) {
 
   function attach(httpServer: HttpServer, ctx: Context) {
     io.use((socket, next) => {
-      const admit = async () => {
+      const authenticate = async () => {
         const caller = await readAccessToken(
           ctx,
           String(socket.handshake.auth.token)
@@ -56,12 +57,12 @@ export async function createLiveServer(databaseUrl: string, log: Logger) {
         if (caller.role === 'admin') await socket.join(adminRoom(caller.orgId));
         socket.data.expiresAt = caller.expiresAt;
       };
-      admit().then(
+      authenticate().then(
         () => next(),
-        () => next(new Error('Sign in to continue'))
+        () => next(unauthorised('signed_out'))
       );
     });
-    // Word of an ended sign-in can be lost, so no socket outlives its token.
+    // `session:ended` can be lost, so a socket also closes when its token expires.
     io.on('connection', socket => {
       const leftMs = socket.data.expiresAt - ctx.clock.now().getTime();
       const expiry = setTimeout(() => socket.disconnect(true), leftMs);

@@ -1,13 +1,15 @@
 // Checks a request against its contract.
 
 import { idSchema } from '@shiftline/shared/contracts/fields';
+import { faultOf } from '@shiftline/shared/words/fault';
+import { joined, phrase, type Wordable } from '@shiftline/shared/words/phrase';
 import type { z } from 'zod';
 import { badRequest, notFound } from '../lib/refusal';
 
 const MAX_FIELDS_NAMED = 50;
 
 /** For a value that fits none of several shapes, the faults of the nearest. */
-function explain(issue: z.core.$ZodIssue): z.core.$ZodIssue[] {
+function nearestIssues(issue: z.core.$ZodIssue): z.core.$ZodIssue[] {
   if (issue.code !== 'invalid_union') return [issue];
   const nearest = issue.errors.find(faults =>
     faults.every(({ path }) => path.length > 0)
@@ -24,17 +26,19 @@ export function validate(schema: z.ZodType, input: unknown): unknown {
   const result = schema.safeParse(input);
   if (result.success) return result.data;
 
-  const fields: Record<string, string> = {};
+  const fields: Record<string, Wordable> = {};
   for (const { path, message } of result.error.issues
-    .flatMap(explain)
+    .flatMap(nearestIssues)
     .slice(0, MAX_FIELDS_NAMED)) {
-    fields[path.join('.')] ??= message;
+    fields[path.join('.')] ??= faultOf(message);
   }
-  const message = Object.entries(fields)
+  const named = Object.entries(fields)
     .slice(0, 3)
-    .map(([field, fault]) => (field ? `${field}: ${fault}` : fault))
-    .join('. ');
-  throw badRequest('invalid.fields', { faults: message }).with({ fields });
+    .map(([field, fault]) =>
+      field ? phrase('fields.named', { field, fault }) : fault
+    );
+  const faults = joined(named, '. ');
+  throw badRequest('invalid.fields', { faults }).with({ fields });
 }
 
 export function validateIds(

@@ -1,5 +1,6 @@
 // The mail that follows a notification that no phone showed.
 
+import { activityApi } from '@shiftline/shared/contracts/admin/activity';
 import { adminTripsApi } from '@shiftline/shared/contracts/admin/trips';
 import { usersApi } from '@shiftline/shared/contracts/admin/users';
 import { notificationsApi } from '@shiftline/shared/contracts/notifications';
@@ -193,4 +194,31 @@ test('a new user is invited, though SMTP was down at the time', async () => {
       text: expect.stringContaining('enter jonas@example.test'),
     },
   ]);
+});
+
+test('template syntax in a name or note stays text everywhere', async () => {
+  const site = await createRequestSite(server);
+  const odd = '{{time}} {{text}} {{name}} $t(common.system) $& {{';
+  const admin = await site.addUser('admin', { fullName: `Ada ${odd}` });
+  const rider = await site.addUser('rider', { fullName: `Mei ${odd}` });
+  const request = await site.ask({}, rider);
+  await site.decline(request, admin, { note: odd });
+  const refusal = await site.approve(request, site.admin);
+  await sweepAfter(1);
+
+  expect(refusal.body.message).toBe(
+    `Ada ${odd} has already declined this request`
+  );
+  expect(await site.noticesOf(admin)).toMatchObject([
+    { title: `Mei ${odd} asks for an extra trip` },
+  ]);
+  expect(await site.noticesOf(rider)).toMatchObject([
+    { body: `Fri 15 Jan at 18:15\nTo home · Market Square\n“${odd}”` },
+  ]);
+  const { items } = await server.ok(admin, activityApi.list);
+  expect(items[0].summary).toBe(
+    `Declined Mei ${odd}’s extra trip on Fri 15 Jan at 18:15`
+  );
+  expect(mailsTo(rider)[0].text).toContain(`“${odd}”`);
+  expect(mailsTo(rider)[0].text).toContain(`Sent to Mei ${odd} by Shiftline`);
 });

@@ -1,7 +1,7 @@
 // Signing in and out, and passwords.
 
 import { z } from 'zod';
-import { fault } from '../words/fieldWords';
+import { fault } from '../words/fault';
 import { endpoint, EVERYONE } from './endpoint';
 import { atMost, emailSchema } from './fields';
 import { accountSchema } from './me';
@@ -35,7 +35,7 @@ const credentialsSchema = z
   .partial({ password: true, code: true })
   .refine(
     ({ password, code }) => (password === undefined) !== (code === undefined),
-    'Give either a password or a code'
+    fault('passwordOrCode')
   );
 export type Credentials = z.infer<typeof credentialsSchema>;
 

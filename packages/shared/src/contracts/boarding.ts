@@ -13,14 +13,6 @@ import { tripSchema } from './trips';
 export const QR_ROTATES_AFTER_S = 60;
 export const QR_EXPIRES_AFTER_S = 120;
 
-/** Refusal codes of `POST /checkins`, with their messages. */
-export const SCAN_REFUSALS = {
-  not_booked: 'Not booked on this bus',
-  trip_not_started: 'Trip not started',
-  code_expired: 'Code expired, rescan',
-  already_checked_in: 'Already checked in',
-} as const;
-
 /** The QR code holds this as JSON. */
 export const qrPayloadSchema = z.object({
   tripId: idSchema,

@@ -1,7 +1,7 @@
 // The small schemas that records and requests are made of.
 
 import { z } from 'zod';
-import { fault } from '../words/fieldWords';
+import { fault } from '../words/fault';
 
 export const roleSchema = z.enum(['rider', 'driver', 'manager', 'admin']);
 export type Role = z.infer<typeof roleSchema>;
@@ -16,24 +16,23 @@ export type Instant = string & { readonly isInstant?: true };
 
 const inThisCentury = (text: string) => text.startsWith('20');
 
-const INSTANT_MESSAGE = 'Use a time such as 2027-01-18T04:10:00Z';
 /** ISO 8601 allows offsets and fractions that PostgreSQL can't read. */
 const isStorable = (text: string) =>
   !/\d{10}|[+-](1[6-9]|2\d):\d\d$/.test(text);
 
 export const instantSchema: z.ZodType<Instant, string> = z.iso
-  .datetime({ offset: true, abort: true, error: INSTANT_MESSAGE })
-  .refine(isStorable, INSTANT_MESSAGE)
+  .datetime({ offset: true, abort: true, error: fault('instant') })
+  .refine(isStorable, fault('instant'))
   .refine(inThisCentury, fault('year'));
 
 /** A calendar date in the organisation's timezone. */
 export const dateSchema = z.iso
-  .date({ abort: true, ...fault('date') })
+  .date({ abort: true, error: fault('date') })
   .refine(inThisCentury, fault('year'));
 
 export const monthSchema = z
   .string()
-  .regex(/^20\d\d-(0[1-9]|1[0-2])$/, 'Use a month such as 2027-01');
+  .regex(/^20\d\d-(0[1-9]|1[0-2])$/, fault('month'));
 
 /** A clock time in the organisation's timezone. Seconds are dropped. */
 export const clockTimeSchema = z
@@ -63,10 +62,8 @@ export const optionalText = (maxLength: number) =>
 export const requiredText = (maxLength: number) =>
   optionalText(maxLength).min(1, fault('required'));
 
-const LAT_MESSAGE = 'Use a latitude from -90 to 90';
-const LNG_MESSAGE = 'Use a longitude from -180 to 180';
-export const latSchema = z.number(LAT_MESSAGE).min(-90).max(90);
-export const lngSchema = z.number(LNG_MESSAGE).min(-180).max(180);
+export const latSchema = z.number(fault('latitude')).min(-90).max(90);
+export const lngSchema = z.number(fault('longitude')).min(-180).max(180);
 
 export const listOf = <Item extends z.ZodType>(item: Item) =>
   z.object({ items: z.array(item) });

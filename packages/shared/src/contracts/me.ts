@@ -1,6 +1,7 @@
 // The signed-in person's own account.
 
 import { z } from 'zod';
+import { fault } from '../words/fault';
 import { endpoint, EVERYONE, RIDERS } from './endpoint';
 import {
   clockTimeSchema,
@@ -66,7 +67,7 @@ const homeSchema = z
       check.addIssue({
         code: 'custom',
         path: [name],
-        message: 'Give both coordinates, or only a stop',
+        message: fault('coordinates'),
       });
   });
 export type Home = z.infer<typeof homeSchema>;

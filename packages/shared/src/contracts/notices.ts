@@ -91,8 +91,19 @@ export const noticeSchema = z.discriminatedUnion('kind', [
 export type Notice = z.infer<typeof noticeSchema>;
 export type NoticeKind = Notice['kind'];
 
+/** False for a newer server's kind, or for a newer value in the payload. */
+export const isKnownNotice = (notice: Notice): boolean =>
+  noticeSchema.safeParse(notice).success;
+
 export const notificationSchema = z.intersection(
   noticeSchema,
-  z.object({ id: idSchema, sentAt: instantSchema, read: z.boolean() })
+  z.object({
+    id: idSchema,
+    sentAt: instantSchema,
+    read: z.boolean(),
+    /** The notice in words, for a client that doesn't know its kind. */
+    title: z.string(),
+    body: z.string(),
+  })
 );
 export type NotificationRecord = z.infer<typeof notificationSchema>;

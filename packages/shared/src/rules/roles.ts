@@ -2,13 +2,17 @@
 
 import { RIDERS } from '../contracts/endpoint';
 import type { Role } from '../contracts/fields';
+import { withFallback } from '../words/unknownValues';
 
-export const ROLE_NAMES: Record<Role, string> = {
-  rider: 'Rider',
-  manager: 'Manager',
-  driver: 'Driver',
-  admin: 'Admin',
-};
+export const ROLE_NAMES: Record<Role, string> = withFallback(
+  {
+    rider: 'Rider',
+    manager: 'Manager',
+    driver: 'Driver',
+    admin: 'Admin',
+  },
+  String
+);
 
 export const isPassenger = ({ role }: { role: Role }): boolean =>
   RIDERS.some(riding => riding === role);

@@ -3,6 +3,7 @@
 import type { Direction } from '../contracts/fields';
 import type { Organisation } from '../contracts/me';
 import type { TripStatus } from '../contracts/trips';
+import { withFallback } from '../words/unknownValues';
 import {
   addDays,
   addMinutes,
@@ -19,17 +20,23 @@ export const AUTO_CLOSE_AFTER_MIN = 6 * 60;
 /** How long past its last stop a trip that nobody started or ended counts. */
 export const OVERDUE_AFTER_MIN = 60;
 
-export const DIRECTION_NAMES: Record<Direction, string> = {
-  to_work: 'To work',
-  to_home: 'To home',
-};
+export const DIRECTION_NAMES: Record<Direction, string> = withFallback(
+  {
+    to_work: 'To work',
+    to_home: 'To home',
+  },
+  String
+);
 
-const NEXT_STATUSES: Record<TripStatus, TripStatus[]> = {
-  scheduled: ['started', 'cancelled'],
-  started: ['completed'],
-  completed: [],
-  cancelled: [],
-};
+const NEXT_STATUSES: Record<TripStatus, TripStatus[]> = withFallback(
+  {
+    scheduled: ['started', 'cancelled'],
+    started: ['completed'],
+    completed: [],
+    cancelled: [],
+  },
+  () => []
+);
 
 export const canBecome = (from: TripStatus, to: TripStatus): boolean =>
   NEXT_STATUSES[from].includes(to);

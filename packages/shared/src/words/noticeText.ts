@@ -1,80 +1,167 @@
-// What each notification says, the same in the tray, the inbox and mail.
+// What each notification says, the same in the tray, the inbox and mail. Dates
+// are spelled out, since "tomorrow" is wrong by the time it is read.
 
-import type { Notice } from '../contracts/notices';
-import { lines, noticePhrases } from './noticePhrases';
-import { sayInEnglish } from './noticeWords';
+import type {
+  Notice,
+  RequestFacts,
+  TripChange,
+  TripFacts,
+} from '../contracts/notices';
+import { localDate, localTime, type Time } from '../rules/time';
+import { joined, phrase, type Wordable } from './phrase';
+import { readableName } from './unknownValues';
+import { word } from './word';
 
-export function describeNotice(
-  { kind, payload }: Notice,
-  timezone: string,
-  say = sayInEnglish
-): { title: string; body: string } {
-  const phrase = noticePhrases(timezone, say);
+const MAX_LATER_NAMED = 4;
+
+/** "Wed 13 Jan at 05:18" */
+export const dateAndTime = (instant: Time, timezone: string) =>
+  phrase('calendar.dateAndTime', {
+    date: { date: localDate(instant, timezone) },
+    time: localTime(instant, timezone),
+  });
+
+const quoted = (text: string) => phrase('notices.quoted', { text });
+
+const tripLines = (trip: TripFacts, timezone: string) => [
+  phrase('notices.pickup', {
+    when: dateAndTime(trip.pickupAt, timezone),
+    stop: trip.stopName,
+  }),
+  joined([trip.routeName, phrase(`notices.${trip.direction}`)], ' · '),
+];
+
+const requestLines = ({
+  date,
+  desiredTime,
+  direction,
+  stopName,
+}: RequestFacts) => [
+  phrase('calendar.dateAndTime', { date: { date }, time: desiredTime }),
+  joined([phrase(`notices.${direction}`), stopName], ' · '),
+];
+
+const boardingLine = ({ bookingId, meetingPoint: place, plate }: TripFacts) =>
+  bookingId
+    ? place && phrase('notices.meetAt', { place })
+    : phrase('notices.plate', { plate });
+
+const exchangeLine = (pickupAt: string | null | undefined, timezone: string) =>
+  pickupAt &&
+  phrase('notices.inPlaceOf', { time: localTime(pickupAt, timezone) });
+
+function laterLine(
+  lead: 'also' | 'alsoChanged',
+  pickups: string[],
+  timezone: string
+) {
+  if (pickups.length === 0) return null;
+  const named = pickups.slice(0, MAX_LATER_NAMED);
+  const trips = joined(
+    named.map(pickupAt => dateAndTime(pickupAt, timezone)),
+    ', '
+  );
+  const rest = pickups.length - named.length;
+  return phrase(`notices.${lead}`, {
+    trips: rest > 0 ? phrase('notices.andMore', { trips, rest }) : trips,
+  });
+}
+
+function changeLine({ field, from, to }: TripChange, timezone: string) {
+  if (field === 'place') return phrase('notices.stopMoved');
+  const subject = phrase(`notices.${field}`);
+  if (!to) return phrase('notices.removed', { subject });
+  const show = (value: string) => {
+    if (field === 'meetingPoint') return quoted(value);
+    if (field !== 'departAt' && field !== 'pickupAt') return value;
+    const isSameDay =
+      localDate(from ?? to, timezone) === localDate(to, timezone);
+    return (isSameDay ? localTime : dateAndTime)(value, timezone);
+  };
+  return from
+    ? phrase('notices.replaced', { subject, to: show(to), from: show(from) })
+    : phrase('notices.added', { subject, to: show(to) });
+}
+
+const text = (
+  title: Wordable,
+  lines: (Wordable | null | undefined | false)[]
+) => ({
+  title,
+  body: joined(
+    lines.flatMap(line => line || []),
+    '\n'
+  ),
+});
+
+export function noticePhrases({ kind, payload }: Notice, timezone: string) {
   switch (kind) {
-    case 'trip_assigned':
-      return {
-        title: say(payload.bookingId ? 'seatAssigned' : 'tripAssigned'),
-        body: lines(
-          phrase.trip(payload),
-          phrase.boarding(payload),
-          phrase.release(payload.releasedPickupAt),
-          phrase.later('also', payload.laterPickups)
-        ),
-      };
+    case 'trip_assigned': {
+      const title = payload.bookingId ? 'seatAssigned' : 'tripAssigned';
+      return text(phrase(`notices.${title}`), [
+        ...tripLines(payload, timezone),
+        boardingLine(payload),
+        exchangeLine(payload.releasedPickupAt, timezone),
+        laterLine('also', payload.laterPickups, timezone),
+      ]);
+    }
     case 'trip_changed':
-      return {
-        title: say('tripChanged'),
-        body: lines(
-          ...payload.changes.map(phrase.change),
-          payload.changes.length === 0 && say('arrivalChanged'),
-          phrase.trip(payload),
-          phrase.later('alsoChanged', payload.laterPickups)
-        ),
-      };
+      return text(phrase('notices.tripChanged'), [
+        ...payload.changes.map(change => changeLine(change, timezone)),
+        payload.changes.length === 0 && phrase('notices.arrivalChanged'),
+        ...tripLines(payload, timezone),
+        laterLine('alsoChanged', payload.laterPickups, timezone),
+      ]);
     case 'trip_cancelled': {
       const removal = payload.bookingId ? 'seatCancelled' : 'tripReassigned';
-      return {
-        title: say(payload.tripRuns ? removal : 'tripCancelled'),
-        body: lines(
-          phrase.trip(payload),
-          phrase.later('also', payload.laterPickups),
-          !payload.tripRuns && say('noBus'),
-          payload.bookingId && say('findAnother')
-        ),
-      };
+      const title = payload.tripRuns ? removal : 'tripCancelled';
+      return text(phrase(`notices.${title}`), [
+        ...tripLines(payload, timezone),
+        laterLine('also', payload.laterPickups, timezone),
+        !payload.tripRuns && phrase('notices.noBus'),
+        payload.bookingId && phrase('notices.findAnother'),
+      ]);
     }
     case 'request_submitted':
-      return {
-        title: say('requested', { name: payload.riderName }),
-        body: lines(phrase.request(payload), phrase.remark(payload.reason)),
-      };
+      return text(phrase('notices.requested', { name: payload.riderName }), [
+        ...requestLines(payload),
+        payload.reason && quoted(payload.reason),
+      ]);
     case 'request_approved': {
       const { seat, releasedPickupAt, note } = payload;
       return seat
-        ? {
-            title: say('approved'),
-            body: lines(
-              phrase.trip(seat),
-              phrase.boarding(seat),
-              phrase.release(releasedPickupAt) ?? say('seatBooked'),
-              phrase.remark(note)
-            ),
-          }
-        : {
-            title: say('waitingForBus'),
-            body: lines(
-              phrase.request(payload),
-              say('seatToFollow'),
-              phrase.remark(note)
-            ),
-          };
+        ? text(phrase('notices.approved'), [
+            ...tripLines(seat, timezone),
+            boardingLine(seat),
+            exchangeLine(releasedPickupAt, timezone) ??
+              phrase('notices.seatBooked'),
+            note && quoted(note),
+          ])
+        : text(phrase('notices.waitingForBus'), [
+            ...requestLines(payload),
+            phrase('notices.seatToFollow'),
+            note && quoted(note),
+          ]);
     }
     case 'request_declined':
-      return {
-        title: say('declined'),
-        body: lines(phrase.request(payload), phrase.remark(payload.note)),
-      };
+      return text(phrase('notices.declined'), [
+        ...requestLines(payload),
+        payload.note && quoted(payload.note),
+      ]);
     case 'announcement':
-      return { title: say('announcement'), body: payload.message };
+      return text(phrase('notices.announcement'), [payload.message]);
+    default:
+      return text(readableName(kind satisfies never), [
+        phrase('notices.unknown'),
+      ]);
   }
+}
+
+export function describeNotice(
+  notice: Notice,
+  timezone: string,
+  inWords: (text: Wordable) => string = word
+) {
+  const { title, body } = noticePhrases(notice, timezone);
+  return { title: inWords(title), body: inWords(body) };
 }

@@ -34,8 +34,8 @@ export type KeyUnder<
   Key = PhraseKey,
 > = Key extends `${Prefix}.${infer Rest}` ? Rest : never;
 
-/** A string is somebody's own text, and is shown as it is. */
-export type Wordable = string | number | Phrase | PhraseList;
+/** A string is somebody's own text, and is shown as it is. A `date` is YYYY-MM-DD. */
+export type Wordable = string | number | Phrase | PhraseList | { date: string };
 
 export interface Phrase {
   key: PhraseKey;
@@ -44,7 +44,7 @@ export interface Phrase {
 
 interface PhraseList {
   items: readonly Wordable[];
-  joinedBy: 'and' | 'or' | ', ' | '; ' | '. ' | '\n';
+  joinedBy: 'and' | 'or' | ', ' | '; ' | '. ' | ' · ' | '\n';
 }
 
 export type ValuesOf<Key> = Record<Needs[Key & PhraseKey], Wordable>;

@@ -4,37 +4,56 @@
 import { createInstance } from 'i18next';
 import { english } from './en/index';
 import type { Wordable } from './phrase';
+import { readableName } from './unknownValues';
 
 const resources = { en: { translation: english } };
 
 export type Language = keyof typeof resources;
 
-const i18n = createInstance({
-  resources,
+/** For this instance and the phone's. */
+export const I18N_OPTIONS = {
   initAsync: false,
+  parseMissingKeyHandler: readableName,
   // Whatever shows a text escapes it for its own medium.
   interpolation: { escapeValue: false },
-});
+};
+
+const i18n = createInstance({ ...I18N_OPTIONS, resources });
 void i18n.init();
 
-// `Phrase` has checked the key. i18next's own types are for the phone's texts.
-const translate = i18n.t as (key: string, options: object) => string;
+/** i18next's `t`, untyped: `Phrase` has checked the key. */
+export type Translate = (key: string, options?: object) => string;
 
-export function word(text: Wordable, lng: Language = 'en'): string {
+export function wordWith(t: Translate, text: Wordable): string {
   if (typeof text !== 'object') return String(text);
+  if ('date' in text) {
+    const date = new Date(text.date);
+    const replace = {
+      weekday: t('calendar.weekdays').split(', ')[date.getUTCDay()],
+      day: date.getUTCDate(),
+      month: t('calendar.months').split(', ')[date.getUTCMonth()],
+    };
+    return t('calendar.date', { replace });
+  }
   if ('items' in text) {
     const { items, joinedBy } = text;
-    const worded = items.map(item => word(item, lng));
+    const worded = items.map(item => wordWith(t, item));
     if (items.length < 2 || (joinedBy !== 'and' && joinedBy !== 'or'))
       return worded.join(joinedBy);
     const replace = { last: worded.pop(), rest: worded.join(', ') };
-    return translate(`common.${joinedBy}`, { lng, replace });
+    return t(`common.${joinedBy}`, { replace });
   }
   const replace = Object.fromEntries(
     Object.entries(text.values ?? {}).map(([name, value]) => [
       name,
-      typeof value === 'object' ? word(value, lng) : value,
+      typeof value === 'object' ? wordWith(t, value) : value,
     ])
   );
-  return translate(text.key, { lng, replace, count: replace.count });
+  return t(text.key, { replace, count: replace.count });
 }
+
+export const word = (text: Wordable, lng: Language = 'en'): string =>
+  wordWith(
+    (key, options) => (i18n.t as Translate)(key, { ...options, lng }),
+    text
+  );

@@ -1,4 +1,4 @@
-// The names of days and months, and how dates are written, in moment's terms.
+// The full names of days and months, and how dates are written, in moment's terms.
 
 export const calendar = {
   /** For iOS's pickers: one with the 24-hour clock that the app shows. */
@@ -12,8 +12,6 @@ export const calendar = {
     month: 'MMMM YYYY',
   },
   weekdays: 'Sunday, Monday, Tuesday, Wednesday, Thursday, Friday, Saturday',
-  weekdaysShort: 'Sun, Mon, Tue, Wed, Thu, Fri, Sat',
   months:
     'January, February, March, April, May, June, July, August, September, October, November, December',
-  monthsShort: 'Jan, Feb, Mar, Apr, May, Jun, Jul, Aug, Sep, Oct, Nov, Dec',
 } as const;

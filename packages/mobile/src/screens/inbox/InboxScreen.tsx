@@ -1,5 +1,10 @@
 // Every notification, by day, read and unread.
 
+import type {
+  NoticeKind,
+  NotificationRecord,
+} from '@shiftline/shared/contracts/notices';
+import { withFallback } from '@shiftline/shared/words/unknownValues';
 import type { LucideIcon } from 'lucide-react-native';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -11,10 +16,6 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type {
-  NoticeKind,
-  NotificationRecord,
-} from '@shiftline/shared/contracts/notices';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconTile } from '../../components/Icon';
@@ -37,15 +38,19 @@ import { createStyles } from '../../theme/createStyles';
 import { flexRow, space, type Tone } from '../../theme/theme';
 import { useOpenNotification } from './useOpenNotification';
 
-const KIND_ICONS: Record<NoticeKind, { icon: LucideIcon; tone: Tone }> = {
-  trip_assigned: { icon: CalendarPlus, tone: 'accent' },
-  trip_changed: { icon: CalendarClock, tone: 'warning' },
-  trip_cancelled: { icon: CalendarX, tone: 'bad' },
-  request_submitted: { icon: ClipboardCheck, tone: 'accent' },
-  request_approved: { icon: CircleCheck, tone: 'good' },
-  request_declined: { icon: CircleX, tone: 'bad' },
-  announcement: { icon: Megaphone, tone: 'accent' },
-};
+const KIND_ICONS: Record<NoticeKind, { icon: LucideIcon; tone: Tone }> =
+  withFallback(
+    {
+      trip_assigned: { icon: CalendarPlus, tone: 'accent' },
+      trip_changed: { icon: CalendarClock, tone: 'warning' },
+      trip_cancelled: { icon: CalendarX, tone: 'bad' },
+      request_submitted: { icon: ClipboardCheck, tone: 'accent' },
+      request_approved: { icon: CircleCheck, tone: 'good' },
+      request_declined: { icon: CircleX, tone: 'bad' },
+      announcement: { icon: Megaphone, tone: 'accent' },
+    },
+    () => ({ icon: Bell, tone: 'accent' })
+  );
 
 function InboxDays({ records }: { records: NotificationRecord[] }) {
   const { t } = useTranslation();

@@ -1,7 +1,10 @@
 // Marks a notification as read and goes to what it is about.
 
 import { useNavigation } from '@react-navigation/native';
-import type { NotificationRecord } from '@shiftline/shared/contracts/notices';
+import {
+  isKnownNotice,
+  type NotificationRecord,
+} from '@shiftline/shared/contracts/notices';
 import { useAccount } from '../../context/SessionContext';
 import { useMarkRead } from '../../hooks/queries/notifications';
 
@@ -14,11 +17,13 @@ export function useOpenNotification(from: 'tray' | 'inbox') {
   const markRead = useMarkRead();
   const openInbox = () => navigation.navigate('Inbox', undefined, REUSE);
 
-  return ({ id, read, kind, payload }: NotificationRecord) => {
+  return (record: NotificationRecord) => {
+    const { id, read, kind, payload } = record;
     if (!read) markRead.mutate({ id });
 
-    // The inbox is the only place that shows all of an announcement.
-    if (kind === 'announcement' && from === 'tray') return openInbox();
+    // The inbox is the only place that shows all of these.
+    const isOnlyText = kind === 'announcement' || !isKnownNotice(record);
+    if (isOnlyText && from === 'tray') return openInbox();
     if (kind === 'request_submitted')
       return role === 'manager'
         ? navigation.navigate('Tabs', { screen: 'Approvals' }, REUSE)

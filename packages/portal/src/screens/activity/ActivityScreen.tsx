@@ -6,30 +6,34 @@ import {
   type Activity,
   type ActivitySubject,
 } from '@shiftline/shared/contracts/admin/activity';
+import { withFallback } from '@shiftline/shared/words/unknownValues';
 import { ScrollText } from 'lucide-react';
 import { Link } from 'react-router';
 import { EmptyState } from '../../components/EmptyState';
 import { FilterSelect } from '../../components/FilterSelect';
-import { PagedTable } from '../../components/PagedTable';
 import { PageHeader } from '../../components/PageHeader';
+import { PagedTable } from '../../components/PagedTable';
 import { StatusPill } from '../../components/StatusPill';
 import { TwoLines } from '../../components/TwoLines';
 import { usePagedList } from '../../hooks/queries/lists';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { DateField } from '../pickers/DateField';
 
-const SUBJECTS: Record<ActivitySubject, string> = {
-  trip: 'Trips',
-  booking: 'Bookings',
-  request: 'Requests',
-  announcement: 'Announcements',
-  import: 'Imports',
-  route: 'Routes',
-  timetable: 'Timetables',
-  vehicle: 'Vehicles',
-  user: 'Users',
-  settings: 'Settings',
-};
+const SUBJECTS: Record<ActivitySubject, string> = withFallback(
+  {
+    trip: 'Trips',
+    booking: 'Bookings',
+    request: 'Requests',
+    announcement: 'Announcements',
+    import: 'Imports',
+    route: 'Routes',
+    timetable: 'Timetables',
+    vehicle: 'Vehicles',
+    user: 'Users',
+    settings: 'Settings',
+  },
+  String
+);
 
 /** The base path of each subject that has a detail page. */
 const PAGES: Partial<Record<ActivitySubject, string>> = {

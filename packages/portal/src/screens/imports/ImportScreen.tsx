@@ -9,6 +9,7 @@ import {
   type ImportStatus,
 } from '@shiftline/shared/contracts/admin/imports';
 import { countOf } from '@shiftline/shared/rules/counts';
+import { withFallback } from '@shiftline/shared/words/unknownValues';
 import { CalendarSearch, FileX } from 'lucide-react';
 import { useParams } from 'react-router';
 import { EmptyState } from '../../components/EmptyState';
@@ -68,12 +69,15 @@ function DateQuestionPanel({ importId, question }: DateQuestionPanelProps) {
   );
 }
 
-const STEPS_DONE: Record<ImportStatus, number> = {
-  failed: 0,
-  uploaded: 1,
-  validated: 1,
-  applied: 3,
-};
+const STEPS_DONE: Record<ImportStatus, number> = withFallback(
+  {
+    failed: 0,
+    uploaded: 1,
+    validated: 1,
+    applied: 3,
+  },
+  () => 1
+);
 
 const OUTCOME_TONES = [
   ['new', 'good'],

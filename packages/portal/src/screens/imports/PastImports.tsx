@@ -8,6 +8,7 @@ import {
   type ImportSummary,
 } from '@shiftline/shared/contracts/admin/imports';
 import { formatNumber } from '@shiftline/shared/rules/counts';
+import { withFallback } from '@shiftline/shared/words/unknownValues';
 import { FileClock } from 'lucide-react';
 import { useNavigate } from 'react-router';
 import { EmptyState } from '../../components/EmptyState';
@@ -19,12 +20,15 @@ import { useOrgTime } from '../../hooks/useOrgTime';
 import type { Tone } from '../../theme/theme';
 import { KIND_LABELS, readyCount } from './labels';
 
-const STATUSES: Record<ImportStatus, { tone: Tone; children: string }> = {
-  uploaded: { tone: 'warning', children: 'Needs an answer' },
-  validated: { tone: 'warning', children: 'Not confirmed' },
-  applied: { tone: 'good', children: 'Applied' },
-  failed: { tone: 'bad', children: 'Not read' },
-};
+const STATUSES = withFallback<ImportStatus, { tone: Tone; children: string }>(
+  {
+    uploaded: { tone: 'warning', children: 'Needs an answer' },
+    validated: { tone: 'warning', children: 'Not confirmed' },
+    applied: { tone: 'good', children: 'Applied' },
+    failed: { tone: 'bad', children: 'Not read' },
+  },
+  children => ({ tone: 'neutral', children })
+);
 
 function describeResult(job: ImportSummary): string {
   const { status, kind, counts, failure } = job;

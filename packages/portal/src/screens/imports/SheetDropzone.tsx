@@ -5,7 +5,6 @@ import { Dropzone, type FileRejection } from '@mantine/dropzone';
 import '@mantine/dropzone/styles.layer.css';
 import { hasCode, isNoConnection } from '@shiftline/shared/client/apiError';
 import {
-  FILE_TOO_LARGE,
   IMPORT_LIMITS,
   MEGABYTE,
   sheetChoiceSchema,
@@ -13,6 +12,8 @@ import {
   type ImportKind,
 } from '@shiftline/shared/contracts/admin/imports';
 import { formatNumber } from '@shiftline/shared/rules/counts';
+import { phrase } from '@shiftline/shared/words/phrase';
+import { word } from '@shiftline/shared/words/word';
 import { FileUp, Sheet } from 'lucide-react';
 import { useState } from 'react';
 import { useNavigate } from 'react-router';
@@ -106,7 +107,13 @@ export function SheetDropzone({ kind }: { kind: ImportKind }) {
   function reject(files: FileRejection[]) {
     upload.reset();
     setRejection(
-      files.length > 1 ? 'Upload one file at a time' : FILE_TOO_LARGE
+      files.length > 1
+        ? 'Upload one file at a time'
+        : word(
+            phrase('refusals.too_large.upload', {
+              megabytes: IMPORT_LIMITS.uploadMb,
+            })
+          )
     );
   }
 

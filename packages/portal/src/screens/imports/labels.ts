@@ -8,31 +8,45 @@ import type {
 } from '@shiftline/shared/contracts/admin/imports';
 import { countOf, countPeople } from '@shiftline/shared/rules/counts';
 import { formatDate } from '@shiftline/shared/rules/time';
+import { withFallback } from '@shiftline/shared/words/unknownValues';
 
-export const KIND_LABELS = {
-  shifts: {
-    name: 'Shift sheet',
-    title: 'Import shift sheet',
-    purpose: 'Book a week of seats from your roster',
-    willAdd: 'Will be booked',
-    added: 'Booked',
-    unchanged: 'Already booked',
-    willNotify: 'Riders are notified of their new trips.',
-    notified: 'Each rider was sent one notice.',
-    count: (count: number) => countOf(count, 'booking'),
-  },
-  people: {
-    name: 'People',
-    title: 'Import people',
-    purpose: 'Add and update accounts from your staff list',
+export const KIND_LABELS = withFallback(
+  {
+    shifts: {
+      name: 'Shift sheet',
+      title: 'Import shift sheet',
+      purpose: 'Book a week of seats from your roster',
+      willAdd: 'Will be booked',
+      added: 'Booked',
+      unchanged: 'Already booked',
+      willNotify: 'Riders are notified of their new trips.',
+      notified: 'Each rider was sent one notice.',
+      count: (count: number) => countOf(count, 'booking'),
+    },
+    people: {
+      name: 'People',
+      title: 'Import people',
+      purpose: 'Add and update accounts from your staff list',
+      willAdd: 'Will be added',
+      added: 'Added',
+      unchanged: 'Already there',
+      willNotify: 'New people get an invitation by email.',
+      notified: 'Anyone new is invited by email.',
+      count: countPeople,
+    },
+  } satisfies Record<ImportKind, object>,
+  name => ({
+    name,
+    title: name,
+    purpose: '',
     willAdd: 'Will be added',
     added: 'Added',
     unchanged: 'Already there',
-    willNotify: 'New people get an invitation by email.',
-    notified: 'Anyone new is invited by email.',
-    count: countPeople,
-  },
-} satisfies Record<ImportKind, object>;
+    willNotify: '',
+    notified: '',
+    count: (count: number) => countOf(count, 'row'),
+  })
+);
 
 export const readyCount = ({ counts }: ImportSummary): number =>
   counts.new + counts.changed;

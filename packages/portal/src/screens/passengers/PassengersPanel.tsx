@@ -11,6 +11,7 @@ import type {
   CheckInMethod,
 } from '@shiftline/shared/contracts/bookings';
 import { isOpenStatus } from '@shiftline/shared/rules/trips';
+import { withFallback } from '@shiftline/shared/words/unknownValues';
 import {
   ArrowRightLeft,
   Printer,
@@ -40,18 +41,24 @@ import { BookRiderDialog } from './BookRiderDialog';
 import { MoveRidersDialog, ReleaseSeatsDialog } from './MoveReleaseDialogs';
 import classes from './PassengersPanel.module.css';
 
-const STATUSES: Record<BookingStatus, Status> = {
-  booked: { name: 'Booked', tone: 'accent' },
-  attended: { name: 'Checked in', tone: 'good' },
-  no_show: { name: 'No-show', tone: 'warning' },
-  cancelled: { name: 'Cancelled', tone: 'neutral' },
-};
+const STATUSES: Record<BookingStatus, Status> = withFallback(
+  {
+    booked: { name: 'Booked', tone: 'accent' },
+    attended: { name: 'Checked in', tone: 'good' },
+    no_show: { name: 'No-show', tone: 'warning' },
+    cancelled: { name: 'Cancelled', tone: 'neutral' },
+  },
+  name => ({ name, tone: 'neutral' })
+);
 
-const METHODS: Record<CheckInMethod, string> = {
-  scan: 'Scanned',
-  driver: 'By the driver',
-  admin: 'By an admin',
-};
+const METHODS: Record<CheckInMethod, string> = withFallback(
+  {
+    scan: 'Scanned',
+    driver: 'By the driver',
+    admin: 'By an admin',
+  },
+  String
+);
 
 function usePassengerColumns(): Column<AdminPassenger>[] {
   const { time } = useOrgTime();

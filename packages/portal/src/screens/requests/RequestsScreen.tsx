@@ -11,13 +11,14 @@ import type {
 } from '@shiftline/shared/contracts/requests';
 import { stageOf, type RequestStage } from '@shiftline/shared/rules/requests';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
+import { withFallback } from '@shiftline/shared/words/unknownValues';
 import { Inbox } from 'lucide-react';
 import { Link } from 'react-router';
 import type { Column } from '../../components/DataTable';
 import { EmptyState } from '../../components/EmptyState';
 import { FilterSelect } from '../../components/FilterSelect';
-import { PagedTable } from '../../components/PagedTable';
 import { PageHeader } from '../../components/PageHeader';
+import { PagedTable } from '../../components/PagedTable';
 import { StatusCell, type Status } from '../../components/StatusPill';
 import { TwoLines } from '../../components/TwoLines';
 import { toOptions } from '../../helpers/toOptions';
@@ -36,16 +37,19 @@ const ACTION_NAMES: Record<RequestAction, string> = {
   schedule: 'Find a bus',
 };
 
-const STAGES: Record<RequestStage, Status> = {
-  pending: { name: 'Pending', tone: 'accent' },
-  expired: { name: 'Time has passed', tone: 'neutral' },
-  waiting: { name: 'Waiting for a bus', tone: 'warning' },
-  unmet: { name: 'No bus was found', tone: 'neutral' },
-  booked: { name: 'Booked', tone: 'good' },
-  seat_cancelled: { name: 'Seat cancelled', tone: 'neutral' },
-  declined: { name: 'Declined', tone: 'bad' },
-  withdrawn: { name: 'Withdrawn', tone: 'neutral' },
-};
+const STAGES: Record<RequestStage, Status> = withFallback(
+  {
+    pending: { name: 'Pending', tone: 'accent' },
+    expired: { name: 'Time has passed', tone: 'neutral' },
+    waiting: { name: 'Waiting for a bus', tone: 'warning' },
+    unmet: { name: 'No bus was found', tone: 'neutral' },
+    booked: { name: 'Booked', tone: 'good' },
+    seat_cancelled: { name: 'Seat cancelled', tone: 'neutral' },
+    declined: { name: 'Declined', tone: 'bad' },
+    withdrawn: { name: 'Withdrawn', tone: 'neutral' },
+  },
+  name => ({ name, tone: 'neutral' })
+);
 
 function availableActions(
   stage: RequestStage,

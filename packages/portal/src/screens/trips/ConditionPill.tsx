@@ -1,21 +1,25 @@
 // A trip's live status as a pill, such as "On time" or "5 min late".
 
 import type { TripCondition } from '@shiftline/shared/rules/tripCondition';
+import { withFallback } from '@shiftline/shared/words/unknownValues';
 import { StatusPill, type Status } from '../../components/StatusPill';
 import { useOrgTime } from '../../hooks/useOrgTime';
 
-export const CONDITIONS: Record<TripCondition['kind'], Status> = {
-  scheduled: { name: 'Scheduled', tone: 'accent' },
-  not_started: { name: 'Not started', tone: 'bad' },
-  running: { name: 'Running', tone: 'good' },
-  on_time: { name: 'On time', tone: 'good' },
-  early: { name: 'min early', tone: 'accent' },
-  late: { name: 'min late', tone: 'warning' },
-  signal_lost: { name: 'No signal', tone: 'neutral' },
-  arrived: { name: 'Arrived', tone: 'good' },
-  completed: { name: 'Completed', tone: 'neutral' },
-  cancelled: { name: 'Cancelled', tone: 'bad' },
-};
+export const CONDITIONS: Record<TripCondition['kind'], Status> = withFallback(
+  {
+    scheduled: { name: 'Scheduled', tone: 'accent' },
+    not_started: { name: 'Not started', tone: 'bad' },
+    running: { name: 'Running', tone: 'good' },
+    on_time: { name: 'On time', tone: 'good' },
+    early: { name: 'min early', tone: 'accent' },
+    late: { name: 'min late', tone: 'warning' },
+    signal_lost: { name: 'No signal', tone: 'neutral' },
+    arrived: { name: 'Arrived', tone: 'good' },
+    completed: { name: 'Completed', tone: 'neutral' },
+    cancelled: { name: 'Cancelled', tone: 'bad' },
+  },
+  name => ({ name, tone: 'neutral' })
+);
 
 export function ConditionPill({ condition }: { condition: TripCondition }) {
   const { time } = useOrgTime();

@@ -3,27 +3,29 @@
 import type { NotificationRecord } from '@shiftline/shared/contracts/notices';
 import {
   INBOX_PAGE_SIZE,
-  MAX_UNREAD_COUNT,
   type InboxQuery,
 } from '@shiftline/shared/contracts/notifications';
 import { daysBefore } from '@shiftline/shared/rules/time';
+import { describeNotice } from '@shiftline/shared/words/noticeText';
 import { Any, IsNull, LessThan, MoreThan, Not, Or } from 'typeorm';
 import { NotificationEntity } from '../../db/entities/Notification';
+import { OrganisationEntity } from '../../db/entities/Organisation';
 import { UserEntity } from '../../db/entities/User';
-import { prepared } from '../../db/sql';
-import type { Caller, Context, Sendable } from '../context';
+import type { Caller, Context } from '../context';
+import { selectUnreadCount } from './notifications.sql';
 
 const KEPT_DAYS = 180;
 const SEEN = { acknowledged: true, mailDueAt: null };
 
-export function listNotifications(
+export async function listNotifications(
   ctx: Context,
   { id: userId, orgId }: Caller,
   { before, only }: InboxQuery
 ) {
   const page = ctx.db
     .createQueryBuilder(NotificationEntity, 'notice')
-    .select('id, kind, payload, "sentAt", read')
+    .innerJoin(OrganisationEntity, 'org', 'org.id = notice.orgId')
+    .select('"notice".id, kind, payload, "sentAt", read, timezone')
     .where({ orgId, userId })
     .orderBy('"sentAt"', 'DESC')
     .addOrderBy('seq', 'DESC')
@@ -39,18 +41,17 @@ export function listNotifications(
         WHERE id = :before AND "userId" = :userId)`,
       { before, userId }
     );
-  return page.getRawMany<Sendable<NotificationRecord>>();
+  const rows = await page.getRawMany<
+    NotificationRecord & { timezone: string }
+  >();
+  return rows.map(({ timezone, ...record }) => ({
+    ...record,
+    ...describeNotice(record, timezone),
+  }));
 }
 
-const selectUnreadCount = prepared<{ count: number }>(
-  'unread-count',
-  `SELECT count(*) FROM (
-     SELECT FROM notifications WHERE "orgId" = $1 AND "userId" = $2 AND NOT read
-     LIMIT ${MAX_UNREAD_COUNT}) unread`
-);
-
-export async function countUnread({ db }: Context, { id, orgId }: Caller) {
-  const [unread] = await selectUnreadCount(db, [orgId, id]);
+export async function countUnread({ db }: Context, caller: Caller) {
+  const [unread] = await selectUnreadCount(db, caller);
   return { count: unread?.count ?? 0 };
 }
 

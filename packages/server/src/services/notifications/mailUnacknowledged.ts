@@ -1,38 +1,18 @@
 // Nothing wakes a closed app, so what no phone has shown in time is emailed.
 
-import { queryRows } from '../../db/sql';
 import { inTransaction, type Context, type Tx } from '../context';
 import { queueMail } from './mail/outbox';
-import { mailOf, type UnacknowledgedNotice } from './noticeMail';
+import { mailOf } from './noticeMail';
+import { claimDueNotices } from './notifications.sql';
 
 const BATCH_SIZE = 500;
 
-const CLAIM_DUE = `
-  WITH due AS (
-    SELECT id FROM notifications WHERE "mailDueAt" <= $1
-    ORDER BY "mailDueAt" LIMIT ${BATCH_SIZE} FOR UPDATE SKIP LOCKED
-  ),
-  claimed AS (
-    UPDATE notifications notice SET "mailDueAt" = NULL
-    FROM due WHERE notice.id = due.id RETURNING notice.*
-  )
-  SELECT notice.id, seq, "userId", kind, payload, "sentAt", timezone, "finishAt",
-    users.role = 'admin' AS "isForAdmin",
-    kind = 'request_submitted' AND EXISTS (
-      SELECT FROM extra_requests
-      WHERE id = (payload ->> 'requestId')::uuid AND status <> 'pending'
-    ) AS "isSettled"
-  FROM claimed notice
-  JOIN users ON users.id = "userId"
-  JOIN organisations ON organisations.id = notice."orgId"
-  LEFT JOIN trips ON trips.id =
-    coalesce(payload ->> 'tripId', payload #>> '{seat,tripId}')::uuid`;
-
 /** Returns how many it claimed. */
 async function moveBatchToOutbox(tx: Tx): Promise<number> {
-  const notices = await queryRows<
-    UnacknowledgedNotice & { isSettled: boolean }
-  >(tx.db, CLAIM_DUE, [tx.clock.now()]);
+  const notices = await claimDueNotices(tx.db, {
+    now: tx.clock.now(),
+    limit: BATCH_SIZE,
+  });
   const wanted = notices.filter(({ isSettled }) => !isSettled);
   if (wanted.length > 0) await queueMail(tx, wanted.map(mailOf));
   return notices.length;

@@ -1,12 +1,9 @@
 // Turns a notification into a mail, and says how long that is worth sending.
 
 import type {
-  Notice,
   RequestFacts,
   TripFacts,
 } from '@shiftline/shared/contracts/notices';
-import { dayAndTime } from '@shiftline/shared/words/noticePhrases';
-import { describeNotice } from '@shiftline/shared/words/noticeText';
 import {
   addMinutes,
   instantAt,
@@ -14,21 +11,13 @@ import {
   type Time,
 } from '@shiftline/shared/rules/time';
 import { OVERDUE_AFTER_MIN } from '@shiftline/shared/rules/trips';
+import { dateAndTime, noticePhrases } from '@shiftline/shared/words/noticeText';
+import { phrase } from '@shiftline/shared/words/phrase';
 import type { MailContent } from './mail/mailContent';
 import type { OutgoingMail } from './mail/outbox';
+import type { DueNotice } from './notifications.sql';
 
 const ANNOUNCEMENT_LASTS_MIN = 24 * 60;
-
-export type UnacknowledgedNotice = Notice & {
-  id: string;
-  seq: number;
-  userId: string;
-  sentAt: Date;
-  timezone: string;
-  isForAdmin: boolean;
-  /** When the trip that it names is due at its last stop. */
-  finishAt: Date | null;
-};
 
 interface Relevance extends Pick<OutgoingMail, 'expiresAt' | 'tripId'> {
   /** The time of travel, for the subject line. */
@@ -75,19 +64,17 @@ function relevanceOf({
   sentAt,
   timezone,
   finishAt,
-}: UnacknowledgedNotice): Relevance {
+}: DueNotice): Relevance {
   switch (kind) {
     case 'trip_assigned':
     case 'trip_changed':
       return ofTrip(payload, finishAt, payload.laterPickups);
-    // These two outlast End: a broken-down trip is ended while riders still wait.
+    // This outlasts End: a broken-down trip is ended while riders still wait.
     case 'trip_cancelled':
       return {
         ...ofTrip(payload, finishAt, payload.laterPickups),
         tripId: null,
       };
-    case 'announcement':
-      return ofAnnouncement(sentAt, finishAt);
     case 'request_approved':
       return payload.seat
         ? ofTrip(payload.seat, finishAt)
@@ -95,39 +82,31 @@ function relevanceOf({
     case 'request_submitted':
     case 'request_declined':
       return ofRequest(payload, timezone);
+    default:
+      return ofAnnouncement(sentAt, finishAt);
   }
 }
 
-function contentOf(
-  notice: UnacknowledgedNotice,
-  at: string | undefined
-): MailContent {
+function contentOf(notice: DueNotice, at: string | undefined): MailContent {
   const { kind, timezone, isForAdmin } = notice;
-  const { title, body } = describeNotice(notice, timezone);
-  const isList = kind !== 'announcement';
+  const { title, body } = noticePhrases(notice, timezone);
+  const when = at && dateAndTime(at, timezone);
   const content = {
-    subject: at ? `${title}: ${dayAndTime(at, timezone)}` : title,
+    subject: when ? phrase('mail.notice.subject', { title, when }) : title,
     heading: title,
-    paragraphs: isList ? body.split(/\n+/) : [body],
-    isList,
+    paragraphs: [body],
+    isList: kind !== 'announcement',
   };
   // Admins have no phone app, and hear only of requests.
-  if (isForAdmin)
-    return {
-      ...content,
-      link: { label: 'Review requests', path: '/requests' },
-    };
+  const label = phrase('mail.notice.reviewRequests');
+  if (isForAdmin) return { ...content, link: { label, path: '/requests' } };
 
   if (kind === 'request_submitted')
-    content.paragraphs.push('Decide it under Approvals in the app');
-  return {
-    ...content,
-    footnote:
-      'This comes by email because the app on your phone hasn’t shown it.',
-  };
+    content.paragraphs.push(phrase('mail.notice.decideInApp'));
+  return { ...content, footnote: phrase('mail.notice.footnote') };
 }
 
-export function mailOf(notice: UnacknowledgedNotice): OutgoingMail {
+export function mailOf(notice: DueNotice): OutgoingMail {
   const { at, ...lifetime } = relevanceOf(notice);
   return {
     userId: notice.userId,

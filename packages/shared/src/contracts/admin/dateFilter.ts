@@ -1,6 +1,7 @@
 // A list's optional first and last date, both included.
 
 import { z } from 'zod';
+import { fault } from '../../words/fault';
 import { dateSchema } from '../fields';
 
 export const DATE_FILTER = {
@@ -10,5 +11,5 @@ export const DATE_FILTER = {
 
 export const filterDatesInOrder = z.refine<{ from?: string; to?: string }>(
   ({ from, to }) => !from || !to || from <= to,
-  { path: ['to'], error: 'The last date is before the first' }
+  { path: ['to'], error: fault('datesOutOfOrder') }
 );

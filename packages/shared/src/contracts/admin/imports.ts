@@ -1,6 +1,7 @@
 // Shift sheets and lists of people: upload, preview, confirm.
 
 import { z } from 'zod';
+import { fault } from '../../words/fault';
 import { ADMINS, endpoint } from '../endpoint';
 import { clockTimeSchema, idSchema, instantSchema, listOf } from '../fields';
 import { pageOf, pageQuery } from '../paging';
@@ -9,8 +10,6 @@ export const IMPORT_LIMITS = { uploadMb: 20, unpackedMb: 150, rows: 200_000 };
 export const MEGABYTE = 1024 * 1024;
 export const MAX_ERRORS_LISTED = 5000;
 export const IMPORTS_KEPT_DAYS = 180;
-
-export const FILE_TOO_LARGE = `The file is larger than ${IMPORT_LIMITS.uploadMb} MB. Split it into smaller files`;
 
 export const importKindSchema = z.enum(['shifts', 'people']);
 export type ImportKind = z.infer<typeof importKindSchema>;
@@ -251,7 +250,7 @@ export const importsApi = {
     summary: 'Put these riders’ rows without a time on one of these departures',
     roles: ADMINS,
     body: z.object({
-      riderIds: z.array(idSchema).min(1, 'Select a rider'),
+      riderIds: z.array(idSchema).min(1, fault('noRider')),
       times: shiftTimesSchema.partial(),
     }),
     reply: checkedImportSchema,

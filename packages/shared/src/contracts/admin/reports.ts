@@ -1,6 +1,7 @@
 // Figures and spreadsheets for a range of dates.
 
 import { z } from 'zod';
+import { fault } from '../../words/fault';
 import { daysBetween } from '../../rules/time';
 import { ADMINS, endpoint } from '../endpoint';
 import {
@@ -20,11 +21,11 @@ export const reportRangeSchema = z
   .object({ from: dateSchema, to: dateSchema, routeId: idSchema.optional() })
   .refine(({ from, to }) => from <= to, {
     path: ['to'],
-    error: 'End on or after the first date',
+    error: fault('endTooEarly'),
   })
   .refine(({ from, to }) => !(daysBetween(from, to) >= MAX_REPORT_DAYS), {
     path: ['to'],
-    error: 'Choose ten years or less',
+    error: fault('rangeTooLong'),
   });
 export type ReportRange = z.infer<typeof reportRangeSchema>;
 

@@ -1,6 +1,7 @@
 // Routes and their stops, as admins set them up.
 
 import { z } from 'zod';
+import { fault } from '../../words/fault';
 import { ADMINS, endpoint } from '../endpoint';
 import {
   directionSchema,
@@ -25,7 +26,7 @@ const stopInputSchema = z.object({
   lat: latSchema,
   lng: lngSchema,
   offsetMin: z
-    .int(`Use whole minutes from 0 to ${MAX_OFFSET_MIN}`)
+    .int(fault('minutes', { limit: MAX_OFFSET_MIN }))
     .min(0)
     .max(MAX_OFFSET_MIN),
   meetingPoint: optionalText(200).nullish(),
@@ -37,20 +38,23 @@ const stopInputSchema = z.object({
 export type StopInput = z.infer<typeof stopInputSchema>;
 
 const stopsSchema = z
-  .array(stopInputSchema, 'Add at least two stops')
-  .min(2, 'Add at least two stops')
-  .max(MAX_STOPS, { error: `Use at most ${MAX_STOPS} stops`, abort: true })
+  .array(stopInputSchema, fault('tooFewStops'))
+  .min(2, fault('tooFewStops'))
+  .max(MAX_STOPS, {
+    error: fault('tooManyStops', { limit: MAX_STOPS }),
+    abort: true,
+  })
   .superRefine((stops, context) => {
     stops.forEach(({ id, name, offsetMin }, index) => {
       const earlier = stops.slice(0, index);
       const refuse = (field: keyof StopInput, message: string) =>
         context.addIssue({ code: 'custom', path: [index, field], message });
       if (offsetMin < (earlier.at(-1)?.offsetMin ?? 0))
-        refuse('offsetMin', 'Can’t be earlier than the stop before');
+        refuse('offsetMin', fault('stopTooEarly'));
       if (earlier.some(stop => stop.name.toLowerCase() === name.toLowerCase()))
-        refuse('name', 'Another stop on this route has this name');
+        refuse('name', fault('stopNameTaken'));
       if (id && earlier.some(stop => stop.id === id))
-        refuse('id', 'This stop is listed twice');
+        refuse('id', fault('stopRepeated'));
     });
   });
 

@@ -1,6 +1,7 @@
 // The organisation's settings, and how far its set-up has come.
 
 import { z } from 'zod';
+import { fault } from '../../words/fault';
 import { timezoneNames } from '../../rules/time';
 import { ADMINS, endpoint } from '../endpoint';
 import { clockTimeSchema, requiredText } from '../fields';
@@ -11,15 +12,21 @@ export const TIMEZONES = timezoneNames().filter(
   name => name.includes('/') || name === 'UTC'
 );
 
-const cutoffSchema = z.int('Use whole minutes from 0 to 1440').min(0).max(1440);
+const cutoffSchema = z
+  .int(fault('minutes', { limit: 1440 }))
+  .min(0)
+  .max(1440);
 
 export const settingsInputSchema = z.object({
   name: requiredText(120),
-  timezone: z.enum(TIMEZONES, 'Use a timezone such as Europe/Berlin'),
+  timezone: z.enum(TIMEZONES, fault('timezone')),
   bookingCutoffMin: cutoffSchema,
   cancelCutoffMin: cutoffSchema,
   nightShiftEndsBy: clockTimeSchema,
-  positionRetentionDays: z.int('Use 1 to 365 days').min(1).max(365),
+  positionRetentionDays: z
+    .int(fault('days', { limit: 365 }))
+    .min(1)
+    .max(365),
 });
 export type SettingsInput = z.infer<typeof settingsInputSchema>;
 

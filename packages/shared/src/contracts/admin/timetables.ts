@@ -1,6 +1,7 @@
 // Timetables, which make ordinary trips ahead, and the dates that they skip.
 
 import { z } from 'zod';
+import { fault } from '../../words/fault';
 import { ADMINS, endpoint } from '../endpoint';
 import {
   clockTimeSchema,
@@ -18,7 +19,7 @@ const datesInOrder = (dates: { fromDate: string; untilDate: string | null }) =>
   dates.untilDate === null || dates.fromDate <= dates.untilDate;
 const DATES_OUT_OF_ORDER = {
   path: ['untilDate'],
-  error: 'Use the first day or a later one',
+  error: fault('untilTooEarly'),
 };
 
 export const timetableFieldsSchema = z
@@ -30,7 +31,7 @@ export const timetableFieldsSchema = z
     /** The days on which the bus leaves. Monday is 1. */
     weekdays: z
       .array(z.number().int().min(1).max(7))
-      .min(1, 'Choose at least one day')
+      .min(1, fault('noWeekday'))
       .max(7)
       .overwrite(days => [...new Set(days)].sort()),
     fromDate: dateSchema,

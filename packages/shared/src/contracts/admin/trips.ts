@@ -1,6 +1,7 @@
 // Trips as a transport admin lists, adds, changes and cancels them.
 
 import { z } from 'zod';
+import { fault } from '../../words/fault';
 import { passengerSchema } from '../boarding';
 import { bookingSourceSchema } from '../bookings';
 import { ADMINS, endpoint } from '../endpoint';
@@ -67,7 +68,7 @@ const tripEditSchema = newTripSchema
       .refine(
         riders =>
           new Set(riders.map(rider => rider.bookingId)).size === riders.length,
-        'Name each rider once'
+        fault('riderRepeated')
       ),
   })
   .partial();

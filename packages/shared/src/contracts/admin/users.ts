@@ -1,6 +1,7 @@
 // Accounts, as admins manage them. No reply here holds a home point.
 
 import { z } from 'zod';
+import { fault } from '../../words/fault';
 import { ADMINS, endpoint } from '../endpoint';
 import {
   directionSchema,
@@ -51,14 +52,14 @@ const assignmentSchema = userInputSchema
     userIds: z
       .array(idSchema)
       .min(1)
-      .max(MAX_PAGE_SIZE, `Tick at most ${MAX_PAGE_SIZE} people, or select all`)
+      .max(MAX_PAGE_SIZE, fault('tooManyPeople', { limit: MAX_PAGE_SIZE }))
       .optional(),
     /** Everyone that the list would find. A mistyped filter must not widen it. */
     matching: userFilterSchema.strict().optional(),
   })
   .refine(
     ({ userIds, matching }) => !userIds !== !matching,
-    'Give either userIds or matching'
+    fault('idsOrFilter')
   );
 export type Assignment = z.infer<typeof assignmentSchema>;
 

@@ -1,6 +1,7 @@
 // The organisation's vehicles.
 
 import { z } from 'zod';
+import { fault } from '../../words/fault';
 import { ADMINS, endpoint } from '../endpoint';
 import { idSchema, instantSchema, requiredText } from '../fields';
 import { pageOf, pageQuery } from '../paging';
@@ -10,7 +11,10 @@ export const MAX_SEATS = 80;
 
 export const vehicleInputSchema = z.object({
   plate: requiredText(40),
-  capacity: z.int(`Use 1 to ${MAX_SEATS} seats`).min(1).max(MAX_SEATS),
+  capacity: z
+    .int(fault('seats', { limit: MAX_SEATS }))
+    .min(1)
+    .max(MAX_SEATS),
 });
 export type VehicleInput = z.infer<typeof vehicleInputSchema>;
 

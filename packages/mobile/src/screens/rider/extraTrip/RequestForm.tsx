@@ -6,11 +6,6 @@ import {
   usePreventRemove,
   type NavigationAction,
 } from '@react-navigation/native';
-import BusFront from 'lucide-react-native/icons/bus-front';
-import { useState } from 'react';
-import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
 import { isRefusal } from '@shiftline/shared/client/apiError';
 import type { Direction } from '@shiftline/shared/contracts/fields';
 import {
@@ -21,6 +16,11 @@ import {
   type Outlook,
 } from '@shiftline/shared/contracts/requests';
 import type { Route } from '@shiftline/shared/contracts/routes';
+import BusFront from 'lucide-react-native/icons/bus-front';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { DirectionTabs } from '../../../components/DirectionTabs';
@@ -28,6 +28,7 @@ import { FormField } from '../../../components/Field';
 import { Notice } from '../../../components/Notice';
 import { useAccount } from '../../../context/SessionContext';
 import { errorText } from '../../../helpers/errors';
+import { faultText } from '../../../helpers/text';
 import {
   useRequestOutlook,
   useSubmitRequest,
@@ -79,7 +80,7 @@ export function RequestForm({ routes, onPickerError, onSent }: Props) {
     value: values[name],
     error:
       errors[name] &&
-      (values[name] ? errors[name].message : t(`requests.missing.${name}`)),
+      (values[name] ? faultText(errors[name]) : t(`requests.missing.${name}`)),
     onChange(value: string) {
       form.setValue(name, value);
       // Validates all fields: a later date can fix a time that has passed.

@@ -8,7 +8,7 @@ export interface MailContent<Text = Wordable> {
   /** Shown large, to be typed. */
   code?: string;
   paragraphs: Text[];
-  /** The paragraphs are short facts, the chief one first. */
+  /** Each line is a short fact, the chief one first. */
   isList?: boolean;
   /** To a page of the portal. */
   link?: { label: Text; path: string };

@@ -1,11 +1,11 @@
 // Queues mail in the transaction of its cause, so that SMTP can neither fail
 // that transaction nor lose its mail.
 
-import { queryRows } from '../../../db/sql';
-import type { Context } from '../../context';
 import { idsOf } from '../../../lib/collections';
-import type { MailContent } from './mailContent';
+import type { Context } from '../../context';
 import type { EncryptedMail } from './encryptMail';
+import type { MailContent } from './mailContent';
+import { insertMails } from './outbox.sql';
 
 export type Postbox = Pick<Context, 'db' | 'clock'>;
 
@@ -27,17 +27,6 @@ export async function queueMail(
   { db, clock }: Postbox,
   mails: readonly OutgoingMail[]
 ): Promise<string[]> {
-  const queued = await queryRows<{ id: string }>(
-    db,
-    `INSERT INTO queued_mails ("orgId", "dueAt", "userId", letter, "expiresAt",
-       "tripId", "notificationId", turn)
-     SELECT users."orgId", $1, mail.*
-     FROM json_to_recordset($2) AS mail("userId" uuid, content jsonb,
-       "expiresAt" timestamptz, "tripId" uuid, "notificationId" uuid, turn bigint)
-     JOIN users ON users.id = mail."userId"
-     WHERE users.active AND NOT users."noMailbox"
-     RETURNING id`,
-    [clock.now(), JSON.stringify(mails)]
-  );
-  return idsOf(queued);
+  const given = { now: clock.now(), mails: JSON.stringify(mails) };
+  return idsOf(await insertMails(db, given));
 }

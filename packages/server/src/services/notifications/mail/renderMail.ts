@@ -80,7 +80,9 @@ export function renderMail(
   const { code, isList, footnote = '' } = content;
   const subject = word(content.subject, language);
   const heading = word(content.heading, language);
-  const paragraphs = content.paragraphs.map(text => word(text, language));
+  const paragraphs = content.paragraphs
+    .map(text => word(text, language))
+    .flatMap(text => (isList ? text.split(/\n+/) : text));
   const link = content.link && {
     label: word(content.link.label, language),
     url: `${publicUrl}/portal${content.link.path}`,

@@ -1,13 +1,8 @@
-// The English of notifications. The app adds it to its own texts, and mail
-// uses it as it is.
+// What notifications are made of.
 
-import { sayFrom, type Say } from './say';
-
-export const noticeWords = {
+export const notices = {
   to_work: 'To work',
   to_home: 'To home',
-  dayPattern: 'ddd D MMM',
-  when: '{{day}} at {{time}}',
   pickup: '{{when}} from {{stop}}',
   meetAt: 'Meeting point: {{place}}',
   plate: 'Vehicle {{plate}}',
@@ -48,8 +43,5 @@ export const noticeWords = {
   declined: 'Extra trip declined',
 
   announcement: 'From your transport admin',
-};
-
-export type SayNotice = Say<typeof noticeWords>;
-
-export const sayInEnglish: SayNotice = sayFrom(noticeWords);
+  unknown: 'Open Shiftline to see what has changed',
+} as const;

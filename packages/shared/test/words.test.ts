@@ -1,0 +1,46 @@
+// The catalogue: people's text stays text, and unknown values stay readable.
+
+import { expect, test } from 'vitest';
+import { requiredText } from '../src/contracts/fields';
+import { canBecome, DIRECTION_NAMES } from '../src/rules/trips';
+import { english } from '../src/words/en/index';
+import { faultOf } from '../src/words/fault';
+import { describeNotice } from '../src/words/noticeText';
+import { word, wordWith } from '../src/words/word';
+import { checkValuesStayText } from './support/valuesStayText';
+
+test('whatever a value holds, each text shows it as it is', () => {
+  const checked = checkValuesStayText(english, (key, values) =>
+    word({ key, values })
+  );
+  expect(checked).toBeGreaterThan(100);
+});
+
+test('a fault leads back to its key and values', () => {
+  const [issue] = requiredText(3).safeParse('Long').error.issues;
+  expect(faultOf(issue.message)).toEqual({
+    key: 'fields.tooLong',
+    values: { limit: 3 },
+  });
+});
+
+test('a date follows the language that words it', () => {
+  const t = (key, { replace } = {}) =>
+    ({
+      'calendar.weekdays': 'So., Mo., Di., Mi.',
+      'calendar.months': 'Jan., Feb., März',
+    })[key] ?? `${replace.weekday}, ${replace.day}. ${replace.month}`;
+  expect(wordWith(t, { date: '2027-03-02' })).toBe('Di., 2. März');
+  expect(word({ date: '2027-03-02' })).toBe('Tue 2 Mar');
+});
+
+test('a value from a newer server is shown by its name', () => {
+  expect(word({ key: 'notices.loadingBay' })).toBe('Loading bay');
+  expect(DIRECTION_NAMES['between_sites']).toBe('Between sites');
+  expect(Object.keys(DIRECTION_NAMES)).toEqual(['to_work', 'to_home']);
+  expect(canBecome('on_hold', 'started')).toBe(false);
+  expect(describeNotice({ kind: 'seat_offered', payload: {} }, 'UTC')).toEqual({
+    title: 'Seat offered',
+    body: 'Open Shiftline to see what has changed',
+  });
+});
