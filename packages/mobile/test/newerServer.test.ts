@@ -1,6 +1,7 @@
 // Kinds and values that a newer server sends are shown, and break nothing.
 
 import { screen } from '@testing-library/react-native';
+import { boardingApi } from '@shiftline/shared/contracts/boarding';
 import { createSocketPushChannel } from '../src/services/socketPushChannel';
 import { createPhone, pass, tap } from './support/phone';
 
@@ -45,7 +46,8 @@ test('a rider’s unknown statuses are shown by name', async () => {
 });
 
 test('a driver’s trip of an unknown status opens', async () => {
-  const { open, site } = phoneOnNewerServer({ role: 'driver' });
+  const { open, site, server } = phoneOnNewerServer({ role: 'driver' });
+  server.on(boardingApi.passengers, () => ({ items: [] }));
   site.addTrip('2027-01-12 05:00', { status: 'on_hold' });
   await open();
   await tap(/On hold/);
