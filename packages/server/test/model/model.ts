@@ -6,6 +6,9 @@ export interface Trip {
   slot: string;
   driver: number;
   mayStart: boolean;
+  /** It was due at its last stop over an hour ago. */
+  isOverdue?: boolean;
+  vehicleId: string;
   capacity: number;
   status: 'scheduled' | 'started' | 'completed' | 'cancelled';
 }
@@ -22,10 +25,23 @@ export interface Model {
   trips: Trip[];
   seats: Seat[];
   deactivated: Set<number>;
+  busesArchived: number;
 }
 
-const isOpen = ({ status }: Trip) =>
-  status === 'scheduled' || status === 'started';
+const isOpen = ({ status, isOverdue }: Trip) =>
+  status === 'started' || (status === 'scheduled' && !isOverdue);
+
+export function letMorningPass({ trips }: Model) {
+  for (const trip of trips) trip.isOverdue = trip.mayStart;
+  return true;
+}
+
+export function archiveBus(model: Model, vehicleId: string) {
+  if (model.trips.some(trip => trip.vehicleId === vehicleId && isOpen(trip)))
+    return false;
+  model.busesArchived++;
+  return true;
+}
 
 export const seatsTaken = ({ seats }: Model, trip: Trip) =>
   seats.filter(seat => seat.trip === trip && seat.status !== 'cancelled')
@@ -55,7 +71,7 @@ export function book(model: Model, rider: number, trip: Trip) {
   const held = heldIn(model, rider, trip.slot);
   if (model.deactivated.has(rider)) return false;
   if (held) return held.trip === trip;
-  if (!isOpen(trip) || !hasRoom(model, trip)) return false;
+  if (trip.isOverdue || !isOpen(trip) || !hasRoom(model, trip)) return false;
   model.seats.push({ rider, trip, status: 'booked', source: 'self' });
   return true;
 }
@@ -63,13 +79,13 @@ export function book(model: Model, rider: number, trip: Trip) {
 export function switchTo(model: Model, seat: Seat, trip: Trip) {
   if (seat.status !== 'booked' || seat.trip.slot !== trip.slot) return false;
   if (seat.trip === trip) return true;
-  if (!isOpen(trip) || !hasRoom(model, trip)) return false;
+  if (trip.isOverdue || !isOpen(trip) || !hasRoom(model, trip)) return false;
   Object.assign(seat, { trip, source: 'self' });
   return true;
 }
 
 export function cancel(seat: Seat) {
-  if (seat.status === 'booked')
+  if (seat.status === 'booked' && !seat.trip.isOverdue)
     Object.assign(seat, { status: 'cancelled', cancelledByRider: true });
   return seat.status === 'cancelled';
 }
@@ -84,6 +100,7 @@ export function importRows(model: Model, riders: number[], trip: Trip) {
     if (
       held?.source === 'import' &&
       held.trip.status === 'scheduled' &&
+      !held.trip.isOverdue &&
       hasRoom(model, trip)
     )
       held.trip = trip;
@@ -103,6 +120,8 @@ export function importRows(model: Model, riders: number[], trip: Trip) {
 export function approve(model: Model, rider: number, slot: string) {
   const held = heldIn(model, rider, slot);
   if (model.deactivated.has(rider) || held?.status === 'attended') return false;
+  if (model.trips.some(trip => trip.slot === slot && trip.isOverdue))
+    return false;
   const match = model.trips.findLast(
     trip =>
       trip.slot === slot &&
@@ -121,9 +140,11 @@ export function approve(model: Model, rider: number, slot: string) {
   return true;
 }
 
-export function swapVehicle(model: Model, trip: Trip, capacity: number) {
-  if (!isOpen(trip) || seatsTaken(model, trip) > capacity) return false;
-  trip.capacity = capacity;
+export function swapVehicle(model: Model, trip: Trip, { id, capacity }) {
+  // A trip that never started can still be corrected, and then run late.
+  const isSettled = trip.status === 'completed' || trip.status === 'cancelled';
+  if (isSettled || seatsTaken(model, trip) > capacity) return false;
+  Object.assign(trip, { capacity, vehicleId: id });
   return true;
 }
 
@@ -166,6 +187,11 @@ export function callOff(model: Model, trip: Trip) {
 
 export function setActive(model: Model, rider: number, active: boolean) {
   model.deactivated[active ? 'delete' : 'add'](rider);
-  if (!active) settle(model, seat => seat.rider === rider, 'cancelled');
+  if (!active)
+    settle(
+      model,
+      seat => seat.rider === rider && isOpen(seat.trip),
+      'cancelled'
+    );
   return true;
 }

@@ -57,7 +57,12 @@ export async function createMorning(server) {
     })
   );
   return {
-    model: { trips, seats: [], deactivated: new Set<number>() },
+    model: {
+      trips,
+      seats: [],
+      deactivated: new Set<number>(),
+      busesArchived: 0,
+    },
     real: { ...site, server, riders, drivers, buses, requestsMade: 0 },
   };
 }

@@ -4,12 +4,14 @@
 import { importsApi } from '@shiftline/shared/contracts/admin/imports';
 import { adminTripsApi } from '@shiftline/shared/contracts/admin/trips';
 import { usersApi } from '@shiftline/shared/contracts/admin/users';
+import { vehiclesApi } from '@shiftline/shared/contracts/admin/vehicles';
 import { boardingApi } from '@shiftline/shared/contracts/boarding';
 import { bookingsApi } from '@shiftline/shared/contracts/bookings';
 import { requestsApi } from '@shiftline/shared/contracts/requests';
 import fc from 'fast-check';
 import { signCode } from '../../src/services/boarding/qrCodes';
 import { shift } from '../sheets/importing';
+import { berlin } from '../support/site';
 import * as rules from './model';
 import { BUS_SIZES, DEPARTURES, RIDERS } from './morning';
 
@@ -110,7 +112,7 @@ export const STEPS = {
     weight: 3,
     picks: { trip, bus: oneOf(BUS_SIZES.length) },
     take: (model, { server, admin, buses }, { trip, bus }) => [
-      rules.swapVehicle(model, trip, BUS_SIZES[bus]),
+      rules.swapVehicle(model, trip, buses[bus]),
       server.call(admin, adminTripsApi.update, {
         params: trip,
         body: { vehicleId: buses[bus].id },
@@ -145,6 +147,32 @@ export const STEPS = {
       rules.callOff(model, trip),
       server.call(admin, adminTripsApi.cancel, { params: trip }),
     ],
+  },
+  'wait until 07:00': {
+    weight: 1,
+    picks: {},
+    take(model, { server }) {
+      // Only beside a running trip, which is when the hour matters most.
+      if (
+        model.trips.some(({ status }) => status === 'started') &&
+        rules.letMorningPass(model)
+      )
+        server.clock.set(berlin('2027-01-12 07:00'));
+      return [true, { status: 200, body: {} }];
+    },
+  },
+  'archive and restore a bus': {
+    weight: 2,
+    picks: { trip },
+    take(model, { server, admin }, { trip }) {
+      const bus = { params: { id: trip.vehicleId } };
+      return [
+        rules.archiveBus(model, trip.vehicleId),
+        server
+          .call(admin, vehiclesApi.remove, bus)
+          .finally(() => server.ok(admin, vehiclesApi.restore, bus)),
+      ];
+    },
   },
   deactivate: { weight: 1, picks: { rider }, take: settingActive(false) },
   reactivate: { weight: 2, picks: { rider }, take: settingActive(true) },

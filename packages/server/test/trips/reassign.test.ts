@@ -1,0 +1,59 @@
+// Giving many trips to another driver in one call.
+
+import { activityApi } from '@shiftline/shared/contracts/admin/activity';
+import { adminTripsApi } from '@shiftline/shared/contracts/admin/trips';
+import { addDays } from '@shiftline/shared/rules/time';
+import { expect, test } from 'vitest';
+import { berlin } from '../support/site';
+import { startTestServer } from '../support/testServer';
+import { openDesk } from './desk';
+
+const server = await startTestServer();
+
+test('each driver hears once, and riders only of a trip within 24 hours', async () => {
+  const desk = await openDesk(server);
+  const relief = await desk.addUser('driver');
+  const tripIds = [];
+  for (let day = 0; day < 28; day++) {
+    const trip = await desk.addTrip(
+      berlin(`${addDays('2027-01-12', day)} 05:00`)
+    );
+    tripIds.push(trip.id);
+    await desk.addBooking(trip);
+    if (day > 0) await desk.addBooking(trip, desk.manager);
+  }
+  const reassign = () =>
+    desk.ok(adminTripsApi.reassign, { tripIds, driverId: relief.id });
+
+  expect(await reassign()).toEqual({ reassigned: 28 });
+  expect(await reassign()).toEqual({ reassigned: 0 });
+
+  const heardBy = async person =>
+    (await desk.toldTo(person)).map(({ kind, payload }) => [
+      kind,
+      1 + payload.laterPickups.length,
+    ]);
+  expect(await heardBy(desk.driver)).toEqual([['trip_cancelled', 28]]);
+  expect(await heardBy(relief)).toEqual([['trip_assigned', 28]]);
+  expect(await heardBy(desk.rider)).toEqual([['trip_changed', 1]]);
+  expect(await heardBy(desk.manager)).toEqual([]);
+  expect((await desk.ok(activityApi.list)).total).toBe(1);
+});
+
+test('one trip that can’t change leaves all as they were', async () => {
+  const desk = await openDesk(server);
+  const relief = await desk.addUser('driver');
+  const open = await desk.addTrip(berlin('2027-01-13 05:00'));
+  const ended = await desk.addTrip(berlin('2027-01-11 05:00'), {
+    status: 'completed',
+  });
+
+  const { body } = await desk.call(adminTripsApi.reassign, {
+    tripIds: [open.id, ended.id],
+    driverId: relief.id,
+  });
+
+  expect(body.code).toBe('trip_over');
+  expect((await desk.tripNow(open)).driverId).toBe(desk.driver.id);
+  expect(await desk.toldTo(relief)).toEqual([]);
+});
