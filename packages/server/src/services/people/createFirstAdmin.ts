@@ -4,7 +4,7 @@ import { OrganisationEntity } from '../../db/entities/Organisation';
 import { UserEntity } from '../../db/entities/User';
 import { violates } from '../../db/errors';
 import { conflict } from '../../lib/refusal';
-import type { Postbox } from '../notifications/mail/outbox';
+import type { OutboxContext } from '../notifications/mail/outbox';
 import { refuseUnknownZone } from '../organisations/editSettings';
 import { inviteUsers } from './invitations';
 
@@ -15,7 +15,7 @@ interface NewOrganisation {
 }
 
 export async function createFirstAdmin(
-  ctx: Postbox,
+  ctx: OutboxContext,
   { name, timezone, admin }: NewOrganisation
 ): Promise<void> {
   await refuseUnknownZone(ctx, timezone);

@@ -6,7 +6,7 @@ import { Any } from 'typeorm';
 import { OrganisationEntity } from '../../db/entities/Organisation';
 import { UserEntity } from '../../db/entities/User';
 import type { Tenant } from '../context';
-import { queueMail, type Postbox } from '../notifications/mail/outbox';
+import { queueMail, type OutboxContext } from '../notifications/mail/outbox';
 
 // Longer than any other mail lasts, so a big import holds up nothing urgent.
 const KEEP_TRYING_MIN = 30 * 24 * 60;
@@ -29,7 +29,7 @@ function invitationTo({ role, email }: UserEntity, organisation: string) {
 
 /** Leaves out anyone who is deactivated or has no mailbox. */
 export async function inviteUsers(
-  tx: Postbox,
+  tx: OutboxContext,
   { orgId }: Tenant,
   userIds: readonly string[]
 ): Promise<void> {

@@ -7,7 +7,7 @@ import type { EncryptedMail } from './encryptMail';
 import type { MailContent } from './mailContent';
 import { insertMails } from './outbox.sql';
 
-export type Postbox = Pick<Context, 'db' | 'clock'>;
+export type OutboxContext = Pick<Context, 'db' | 'clock'>;
 
 export interface OutgoingMail {
   userId: string;
@@ -24,7 +24,7 @@ export interface OutgoingMail {
 
 /** The ids of what it queued. People who get no mail are left out. */
 export async function queueMail(
-  { db, clock }: Postbox,
+  { db, clock }: OutboxContext,
   mails: readonly OutgoingMail[]
 ): Promise<string[]> {
   const given = { now: clock.now(), mails: JSON.stringify(mails) };
