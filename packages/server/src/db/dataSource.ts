@@ -6,6 +6,7 @@ import { entities } from './entities';
 import { CreateTables } from './migrations/1799366400000-CreateTables';
 import { CountSeats } from './migrations/1799366400001-CountSeats';
 import { KeepTripFacts } from './migrations/1799366400002-KeepTripFacts';
+import { AddStaffDetails } from './migrations/1799366400012-AddStaffDetails';
 
 const POOL_SIZE = 16;
 const MIGRATION_LOCK = 5_100_510;
@@ -21,7 +22,7 @@ export const createDataSource = (url: string): DataSource =>
     driver: pg,
     url,
     entities,
-    migrations: [CreateTables, CountSeats, KeepTripFacts],
+    migrations: [CreateTables, CountSeats, KeepTripFacts, AddStaffDetails],
     // Selects gen_random_uuid(), which PostgreSQL 13 and later have built in.
     uuidExtension: 'pgcrypto',
     installExtensions: false,

@@ -6,6 +6,8 @@ import { EnumColumn, InstantColumn, ReferenceColumn } from '../columns';
 
 @Entity('users')
 @Index('users_email', ['email'], { unique: true })
+// Unique in the organisation, whatever its case. TypeORM can't describe that.
+@Index('users_staff_number', { synchronize: false })
 @Index('users_by_name', ['orgId', 'fullName'])
 @Index('users_by_role', ['orgId', 'role'])
 @Index('users_by_route', ['routeId'])
@@ -16,7 +18,13 @@ export class UserEntity {
   @ReferenceColumn('organisations') orgId!: string;
   @EnumColumn('role', roleSchema.options) role!: Role;
   @Column('text') fullName!: string;
+  /** Or a sign-in name that the server made: see `realEmailOf`. */
   @Column('text') email!: string;
+  @Column('text', { nullable: true }) staffNumber!: string | null;
+  /** In E.164 form. */
+  @Column('text', { nullable: true }) mobile!: string | null;
+  /** The import that added them. */
+  @Column('uuid', { nullable: true }) importId!: string | null;
   @ReferenceColumn('routes', { nullable: true }) routeId!: string | null;
   @ReferenceColumn('users', { nullable: true }) managerId!: string | null;
   @Column('float8', { nullable: true, select: false }) homeLat!: number | null;
@@ -28,5 +36,7 @@ export class UserEntity {
   @Column('text', { nullable: true, select: false }) passwordHash!:
     string | null;
   @Column('boolean', { default: false }) mustChangePassword!: boolean;
+  /** Of a temporary password. */
+  @InstantColumn({ nullable: true }) passwordExpiresAt!: Date | null;
   @InstantColumn({ nullable: true }) lastSignInAt!: Date | null;
 }

@@ -8,6 +8,7 @@ import type {
   UserInput,
 } from '@shiftline/shared/contracts/admin/users';
 import { isPassenger } from '@shiftline/shared/rules/roles';
+import { realEmailOf } from '@shiftline/shared/rules/signInNames';
 import { joined, phrase } from '@shiftline/shared/words/phrase';
 import { badRequest } from '../../lib/refusal';
 import { describeChanges, recordActivity } from '../activity/recordActivity';
@@ -99,7 +100,9 @@ export async function assignUsers(
 
 const loggedFields = (user: User) => ({
   name: user.fullName,
-  email: user.email,
+  email: realEmailOf(user),
+  staffNumber: user.staffNumber,
+  mobile: user.mobile,
   role: user.role,
   route: user.routeName,
   manager: user.managerName,

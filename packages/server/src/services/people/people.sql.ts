@@ -15,7 +15,7 @@ export const selectAccount = statement({
       u."homeLng", u."homeStopId", u.active, u."mustChangePassword",
       u."passwordHash" IS NOT NULL AS "hasPassword", (
         SELECT json_agg(json_build_object('fullName', "fullName", 'email', email)
-          ORDER BY "fullName") -> 0
+          ORDER BY "noMailbox", "fullName") -> 0
         FROM users WHERE "orgId" = $orgId AND role = 'admin' AND active
       ) AS "transportAdmin"
     FROM users u LEFT JOIN users manager ON manager.id = u."managerId"
@@ -28,9 +28,9 @@ const GIVEN = 'json_populate_recordset(NULL::users, $people) given';
 
 // These two are writes over a set: an import's thousands of people.
 export const insertUserRows = statement({
-  params: ['orgId', 'people'],
-  text: `INSERT INTO users ("orgId", id, ${columns()})
-    SELECT $orgId, id, ${columns()} FROM ${GIVEN}`,
+  params: ['orgId', 'people', 'importId'],
+  text: `INSERT INTO users ("orgId", "importId", id, ${columns()})
+    SELECT $orgId, $importId, id, ${columns()} FROM ${GIVEN}`,
 });
 
 /** Not an upsert, whose stronger lock would block notices to these people. */

@@ -6,16 +6,19 @@ import { nearestTo } from '@shiftline/shared/rules/geo';
 import { isPassenger } from '@shiftline/shared/rules/roles';
 import { homeSideStops, twinOf } from '@shiftline/shared/rules/stops';
 import { Any } from 'typeorm';
+import { OrganisationEntity } from '../../db/entities/Organisation';
 import { UserEntity } from '../../db/entities/User';
 import { badRequest, found } from '../../lib/refusal';
-import type { Actor } from '../activity/recordActivity';
 import type { Tenant, Tx } from '../context';
 import { findStop, readRoutes } from '../network/readRoutes';
+import { settleContactDetails } from './contactDetails';
 
 /** The columns that an admin decides. */
 export const MANAGED_COLUMNS = [
   'fullName',
   'email',
+  'staffNumber',
+  'mobile',
   'role',
   'routeId',
   'managerId',
@@ -103,16 +106,18 @@ async function checkManagers(
 
 export async function placeUsers(
   tx: Tx,
-  caller: Actor,
+  organisation: OrganisationEntity,
   requested: readonly UserRevision[]
 ): Promise<UserRevision[]> {
-  const routes = await readRoutes(tx, caller);
-  const placed = requested.map(({ before, after }) => ({
+  const tenant = { orgId: organisation.id };
+  const routes = await readRoutes(tx, tenant);
+  const settled = await settleContactDetails(tx, organisation, requested);
+  const placed = settled.map(({ before, after }) => ({
     before,
     after: isPassenger(after)
       ? { ...after, homeStopId: homeStopOf({ before, after }, routes) }
       : { ...after, ...UNPLACED },
   }));
-  await checkManagers(tx, caller, placed);
+  await checkManagers(tx, tenant, placed);
   return placed;
 }

@@ -10,12 +10,34 @@ import { RIDERS, type QueryOf } from '@shiftline/shared/contracts/endpoint';
 import { In, IsNull } from 'typeorm';
 import { UserEntity } from '../../db/entities/User';
 import { readPage, whereWordsOccur } from '../../db/paging';
-import type { Caller, Context } from '../context';
 import { idsOf } from '../../lib/collections';
 import { found } from '../../lib/refusal';
+import type { Caller, Context } from '../context';
 import { TRIP_IS_COMING } from '../network/comingWork';
+import { readOrganisation } from '../organisations/readOrganisation';
+import { readMobile } from './contactDetails';
 
-const SEARCHED = ['person."fullName"', 'person.email'];
+const SEARCHED = [
+  'person."fullName"',
+  'person.email',
+  'person."staffNumber"',
+  'person.mobile',
+];
+
+/** A mobile number, however it was typed, is looked for as it is stored. */
+async function withStoredMobile<Query extends { search?: string }>(
+  ctx: Context,
+  caller: Caller,
+  query: Query
+): Promise<Query> {
+  const { search = '' } = query;
+  if (!/\d{3}/.test(search)) return query;
+  const mobile = readMobile(search, await readOrganisation(ctx, caller));
+  const isKnown =
+    mobile &&
+    (await ctx.db.existsBy(UserEntity, { orgId: caller.orgId, mobile }));
+  return isKnown ? { ...query, search: mobile } : query;
+}
 
 const STATUSES = {
   active: { active: true },
@@ -29,12 +51,15 @@ const OWN_COLUMNS = [
   'role',
   'fullName',
   'email',
+  'staffNumber',
+  'mobile',
   'routeId',
   'managerId',
   'homeStopId',
   'active',
   'noMailbox',
   'mustChangePassword',
+  'passwordExpiresAt',
   'lastSignInAt',
 ] satisfies (keyof User)[];
 
@@ -59,12 +84,13 @@ export const readUser = async (ctx: Context, caller: Caller, id: string) =>
 function filterUsers(
   ctx: Context,
   caller: Caller,
-  { role, status, routeId, managerId }: UserFilter
+  { role, status, routeId, managerId, importId }: UserFilter
 ) {
   const people = selectUsers(ctx, caller);
   if (role) people.andWhere({ role: role === 'passenger' ? In(RIDERS) : role });
   if (status) people.andWhere(STATUSES[status]);
   if (managerId) people.andWhere({ managerId });
+  if (importId) people.andWhere({ importId });
   if (routeId === 'none') {
     people.andWhere({ routeId: IsNull(), role: In(RIDERS) });
   } else if (routeId) {
@@ -81,15 +107,17 @@ export async function readUserIds(
   filter: UserFilter
 ) {
   const people = filterUsers(ctx, caller, filter).select('person.id', 'id');
-  whereWordsOccur(people, filter.search ?? '', SEARCHED);
+  const { search = '' } = await withStoredMobile(ctx, caller, filter);
+  whereWordsOccur(people, search, SEARCHED);
   return idsOf(await people.getRawMany<{ id: string }>());
 }
 
-export function listUsers(
+export async function listUsers(
   ctx: Context,
   caller: Caller,
-  query: QueryOf<typeof usersApi.list>
+  typed: QueryOf<typeof usersApi.list>
 ) {
+  const query = await withStoredMobile(ctx, caller, typed);
   const people = filterUsers(ctx, caller, query);
   return readPage<User, typeof query.sort>(people, query, {
     search: SEARCHED,
@@ -108,11 +136,12 @@ const THEIR_TRIPS = `FROM trips trip
 const ofNextTrip = (column: string) =>
   `(SELECT ${column} ${THEIR_TRIPS} ORDER BY trip."departAt" LIMIT 1)`;
 
-export function listDrivers(
+export async function listDrivers(
   ctx: Context,
   caller: Caller,
-  query: QueryOf<typeof usersApi.drivers>
+  typed: QueryOf<typeof usersApi.drivers>
 ) {
+  const query = await withStoredMobile(ctx, caller, typed);
   const drivers = selectUsers(ctx, caller)
     .addSelect(`(SELECT count(*) ${THEIR_TRIPS})`, 'comingTrips')
     .addSelect(ofNextTrip('trip."departAt"'), 'nextDepartAt')

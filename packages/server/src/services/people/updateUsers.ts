@@ -16,13 +16,14 @@ import { followManagers } from '../requests/approvers';
 import { withdrawRequestsOf } from '../requests/followChanges';
 import { endSignIns } from './auth/signIns';
 import { inviteUsers } from './invitations';
+import { updateUserRows } from './people.sql';
 import {
   MANAGED_COLUMNS,
   placeUsers,
   type Person,
   type UserRevision,
 } from './placeUsers';
-import { revise, writeUsers } from './writeUsers';
+import { refuseDuplicate, revise, toUserRows } from './writeUsers';
 
 type Trait = (person: Person) => boolean;
 
@@ -104,7 +105,7 @@ export async function updateUsers(
   caller: Actor,
   changes: readonly (UserChange & { id: string })[]
 ): Promise<UserRevision[]> {
-  await lockSetup(tx, caller);
+  const organisation = await lockSetup(tx, caller);
   const changesById = byId(changes);
   const people = byId(
     await tx.db
@@ -118,7 +119,7 @@ export async function updateUsers(
   const requested = [...changesById].map(([id, change]) =>
     revise(found(people.get(id), 'user'), change)
   );
-  const placed = await placeUsers(tx, caller, requested);
+  const placed = await placeUsers(tx, organisation, requested);
 
   const revisions = changing(MANAGED_COLUMNS, placed);
   if (revisions.length > 0) {
@@ -126,7 +127,10 @@ export async function updateUsers(
       const driver = { subject: 'driver', name: after.fullName } as const;
       await refuseIfReliedOn(tx, caller, { driverId: after.id }, driver);
     }
-    await writeUsers(tx, caller, revisions);
+    await updateUserRows(tx.db, {
+      orgId: caller.orgId,
+      people: toUserRows(revisions),
+    }).catch(refuseDuplicate);
     await refuseLockOut(tx, caller, revisions);
     await applyKnockOnEffects(tx, caller, revisions);
   }

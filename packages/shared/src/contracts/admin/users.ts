@@ -17,7 +17,12 @@ import { MAX_PAGE_SIZE, pageOf, pageQuery } from '../paging';
 
 export const userInputSchema = z.object({
   fullName: requiredText(120),
-  email: emailSchema,
+  /** Without one, the server makes a sign-in name from the staff number. */
+  email: emailSchema.nullish(),
+  /** Unique in the organisation, whatever its case. */
+  staffNumber: optionalText(40).nullish(),
+  /** As people type it. Replies give it in E.164 form. */
+  mobile: optionalText(40).nullish(),
   role: roleSchema,
   /** The route, manager and home stop are kept for riders and managers only. */
   routeId: idSchema.nullish(),
@@ -43,6 +48,8 @@ const userFilterSchema = z.object({
   /** Either route of a pair finds the people of both. */
   routeId: z.union([idSchema, z.literal('none')]).optional(),
   managerId: idSchema.optional(),
+  /** Those whom this import added. */
+  importId: idSchema.optional(),
 });
 export type UserFilter = z.infer<typeof userFilterSchema>;
 
@@ -64,6 +71,10 @@ const assignmentSchema = userInputSchema
 export type Assignment = z.infer<typeof assignmentSchema>;
 
 const userSchema = personSchema.extend({
+  staffNumber: z.string().nullable(),
+  mobile: z.string().nullable(),
+  /** Of a temporary password. */
+  passwordExpiresAt: instantSchema.nullable(),
   routeName: z.string().nullable(),
   homeStopName: z.string().nullable(),
   noMailbox: z.boolean(),
@@ -114,7 +125,7 @@ export const usersApi = {
   list: endpoint({
     method: 'get',
     path: '/admin/users',
-    summary: 'People, searched by name or email',
+    summary: 'People, searched by name, email, staff number or mobile',
     roles: ADMINS,
     query: pageQuery([
       'fullName',

@@ -83,6 +83,8 @@ export const changes = {
   field: {
     name: 'name',
     email: 'email',
+    staffNumber: 'staff number',
+    mobile: 'mobile',
     role: 'role',
     route: 'route',
     manager: 'manager',

@@ -42,6 +42,9 @@ export const refusals = {
     shiftDateTooFar: 'Use a shift date within a day of the departure',
     notADriver: '{{name}} isn’t a driver',
     notAManager: '{{name}} isn’t a manager',
+    emailOrStaffNumber: 'Enter an email address or a staff number',
+    mobile:
+      'That isn’t a mobile number. Begin one from abroad with + and its country code',
     ownManager: 'Nobody can be their own manager',
     deactivated: '{{name}} has been deactivated',
     nothingToAssign: 'Give a route or a manager',
@@ -180,6 +183,7 @@ export const refusals = {
     user: 'This email address already has an account',
     firstAdmin: '{{email}} already has an account. Nothing was created.',
   },
+  staff_number_taken: 'Someone else has this staff number',
   deactivated: 'Reactivate {{name}} first',
   no_mailbox: '{{name}} has no mailbox. Issue a temporary password instead.',
   last_admin: 'This is the last admin. Make someone else an admin first.',
