@@ -45,6 +45,7 @@ const SUBJECTS = [
   'notifications',
   'organisations',
   'activity',
+  'bulk',
 ];
 
 const imports = (files, ...bans) => ({

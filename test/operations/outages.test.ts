@@ -119,14 +119,15 @@ test(
   }
 );
 
-test('a database that never answers fails the health check and a start, until it answers again', async () => {
-  const rush = await prepareRush(deployment, 1);
+test('a database that never answers fails the health check, a booking and a start, until it answers again', async () => {
+  const rush = await prepareRush(deployment, 2);
   expect(await healthOf(one)).toBe(200);
 
   one.link.silence();
   onTestFinished(one.link.restore);
   await Promise.all([
     expect(healthOf(one)).resolves.toBe(503),
+    expect(rush.book(1, one)).resolves.toEqual({ code: 'unavailable' }),
     expect(addServer({ DATABASE_URL: one.link.url })).rejects.toThrow(
       'PostgreSQL doesn’t answer at DATABASE_URL'
     ),
@@ -135,6 +136,7 @@ test('a database that never answers fails the health check and a start, until it
   one.link.restore();
   await expect.poll(() => healthOf(one)).toBe(200);
   expect(await rush.book(0, one)).toMatchObject({ code: 'booked' });
+  expect(await rush.heldSeats()).toHaveLength(1);
 });
 
 test('someone deactivated while their server was cut off is signed out once it is back', async () => {

@@ -3,14 +3,19 @@
 import compression from 'compression';
 import express, { type Express } from 'express';
 import { strictTransportSecurity, xContentTypeOptions } from 'helmet';
+import { notFound } from './lib/refusal';
 import { logRequests } from './middleware/logRequests';
 import { replyWithError } from './middleware/replyWithError';
+import { servePhone } from './middleware/servePhone';
 import { servePortal } from './middleware/servePortal';
 import { routeTable } from './routes';
 import type { Context } from './services/context';
-import { notFound } from './lib/refusal';
 
-export function createApp(ctx: Context, portalDirectory?: string): Express {
+export function createApp(
+  ctx: Context,
+  phoneDb: Context['db'],
+  portalDirectory?: string
+): Express {
   const app = express();
   app.disable('x-powered-by');
   app.disable('etag');
@@ -23,9 +28,13 @@ export function createApp(ctx: Context, portalDirectory?: string): Express {
   // A phone's replies are short, and too many to be worth the work.
   app.use(['/admin', '/portal'], compression());
 
+  const phones = { ...ctx, db: phoneDb };
   for (const { endpoint, serve } of routeTable) {
+    const isOffice = endpoint.path.startsWith('/admin/');
     app[endpoint.method](endpoint.path, (request, response) =>
-      serve(ctx, request, response)
+      isOffice
+        ? serve(ctx, request, response)
+        : servePhone(phones, response, own => serve(own, request, response))
     );
   }
 

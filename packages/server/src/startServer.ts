@@ -4,7 +4,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { createApp } from './app';
-import { openDatabase } from './db/dataSource';
+import { openPools } from './db/pools';
 import { allJobs } from './jobs';
 import { startJobs, type Job } from './jobs/scheduler';
 import { createLiveServer } from './live/liveServer';
@@ -15,7 +15,10 @@ const SHUTDOWN_GRACE_MS = 10_000;
 // Longer than a proxy's usual 60 s, so that the proxy closes first.
 const KEEP_ALIVE_MS = 75_000;
 
-interface ServerParts extends Omit<Context, 'db' | 'publish' | 'factHandlers'> {
+interface ServerParts extends Omit<
+  Context,
+  'db' | 'bulkDb' | 'publish' | 'factHandlers'
+> {
   portalDirectory?: string;
   jobs?: readonly Job[];
 }
@@ -33,18 +36,19 @@ export async function startServer({
   ...parts
 }: ServerParts): Promise<RunningServer> {
   const { DATABASE_URL, PORT, HOST } = parts.settings;
-  const dataSource = await openDatabase(DATABASE_URL);
+  const pools = await openPools(DATABASE_URL);
   const live = await createLiveServer(DATABASE_URL, parts.log);
   const ctx: Context = {
     ...parts,
-    db: dataSource.manager,
+    db: pools.office.manager,
+    bulkDb: pools.bulk.manager,
     publish: live.publish,
     factHandlers,
   };
 
   const httpServer = createServer(
     { keepAliveTimeout: KEEP_ALIVE_MS },
-    createApp(ctx, portalDirectory)
+    createApp(ctx, pools.phones.manager, portalDirectory)
   );
   live.attach(httpServer, ctx);
   await once(
@@ -65,7 +69,7 @@ export async function startServer({
       await live.close(stopJobs());
       clearInterval(idle);
       clearTimeout(grace);
-      await dataSource.destroy();
+      await Promise.all(Object.values(pools).map(pool => pool.destroy()));
     },
   };
 }

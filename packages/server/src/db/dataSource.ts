@@ -7,8 +7,8 @@ import { CreateTables } from './migrations/1799366400000-CreateTables';
 import { CountSeats } from './migrations/1799366400001-CountSeats';
 import { KeepTripFacts } from './migrations/1799366400002-KeepTripFacts';
 import { AddStaffDetails } from './migrations/1799366400012-AddStaffDetails';
+import { TrackBulkWork } from './migrations/1799366400011-TrackBulkWork';
 
-const POOL_SIZE = 16;
 const MIGRATION_LOCK = 5_100_510;
 
 const types = new pg.TypeOverrides();
@@ -16,18 +16,26 @@ const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.DATE, String);
 types.setTypeParser(pg.types.builtins.INT8, Number);
 
-export const createDataSource = (url: string): DataSource =>
+export const createDataSource = (
+  url: string,
+  pool?: pg.PoolConfig
+): DataSource =>
   new DataSource({
     type: 'postgres',
     driver: pg,
     url,
     entities,
-    migrations: [CreateTables, CountSeats, KeepTripFacts, AddStaffDetails],
+    migrations: [
+      CreateTables,
+      CountSeats,
+      KeepTripFacts,
+      AddStaffDetails,
+      TrackBulkWork,
+    ],
     // Selects gen_random_uuid(), which PostgreSQL 13 and later have built in.
     uuidExtension: 'pgcrypto',
     installExtensions: false,
     applicationName: 'shiftline',
-    poolSize: POOL_SIZE,
     connectTimeoutMS: 10_000,
     // Compiling a query takes longer than any of ours takes to run.
     extra: {
@@ -37,12 +45,16 @@ export const createDataSource = (url: string): DataSource =>
       // By default, a database host that vanishes is noticed after two hours.
       keepAliveInitialDelayMillis: 10_000,
       idleTimeoutMillis: 300_000,
+      ...pool,
     },
   });
 
 /** Servers that start together take turns under the lock. */
-export async function openDatabase(url: string): Promise<DataSource> {
-  const dataSource = await createDataSource(url).initialize();
+export async function openDatabase(
+  url: string,
+  pool?: pg.PoolConfig
+): Promise<DataSource> {
+  const dataSource = await createDataSource(url, pool).initialize();
   try {
     await dataSource.transaction(async lockHolder => {
       await lockHolder.query('SELECT pg_advisory_xact_lock($1)', [

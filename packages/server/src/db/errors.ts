@@ -14,8 +14,9 @@ export const violates = (error: unknown, constraint: string): boolean =>
 export const isDeadlock = (error: unknown): boolean =>
   fieldsOf(error).code === '40P01';
 
+// With the timeouts of a lock, a statement and an idle transaction.
 const OUTAGE_CODE =
-  /^(08...|57P0.|53300|ECONN\w+|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN)$/;
+  /^(55P03|57014|25P03|08...|57P0.|53300|ECONN\w+|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN)$/;
 // pg and TypeORM give these no code.
 const OUTAGE_TEXT =
   /Connection terminated|not queryable|timeout exceeded when trying to connect|AlreadyReleased/;

@@ -1,17 +1,22 @@
 // Every sweep, and how often it runs.
 
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@shiftline/shared/rules/time';
+import { closeForgottenTrips } from '../services/boarding/runTrip';
+import { forgetOldSeatCalls } from '../services/bookings/bookingQueue';
+import { resumeBulkJobs } from '../services/bulk/bulkJobs';
+import { applyImport } from '../services/imports/confirmImport';
+import { forgetOldImports } from '../services/imports/importJobs';
+import { deleteOldNotifications } from '../services/notifications/inbox';
+import { sweepOutbox } from '../services/notifications/mail/sendMail';
+import { mailUnacknowledged } from '../services/notifications/mailUnacknowledged';
 import { deleteExpiredRateLimits } from '../services/people/auth/rateLimits';
 import { deleteExpiredCodes } from '../services/people/auth/signInCodes';
 import { deleteLapsedSignIns } from '../services/people/auth/signIns';
-import { forgetOldImports } from '../services/imports/importJobs';
-import { sweepOutbox } from '../services/notifications/mail/sendMail';
-import { deleteOldNotifications } from '../services/notifications/inbox';
-import { mailUnacknowledged } from '../services/notifications/mailUnacknowledged';
+import { applyAssignment } from '../services/people/manageUsers';
+import { applyCalendar } from '../services/timetables/applyCalendar';
 import { extendTimetables } from '../services/timetables/extendTimetables';
 import { deleteOldPositions } from '../services/tracking/deleteOldPositions';
 import { learnFromFinishedTrips } from '../services/tracking/learnFromTrips';
-import { closeForgottenTrips } from '../services/boarding/runTrip';
 import type { Job } from './scheduler';
 
 const every = (everyMs: number, name: string, run: Job['run']): Job => ({
@@ -27,7 +32,13 @@ export const allJobs = [
   every(5 * SECOND_MS, 'learn from finished trips', learnFromFinishedTrips),
   every(10 * MINUTE_MS, 'timetables', extendTimetables),
   every(HOUR_MS, 'delete old positions', deleteOldPositions),
+  every(
+    2 * SECOND_MS,
+    'resume bulk jobs',
+    resumeBulkJobs([applyImport, applyCalendar, applyAssignment])
+  ),
   every(HOUR_MS, 'forget old imports', forgetOldImports),
+  every(HOUR_MS, 'forget old seat calls', forgetOldSeatCalls),
   every(HOUR_MS, 'clean up sign-ins', async ctx => {
     await deleteLapsedSignIns(ctx);
     await deleteExpiredCodes(ctx);

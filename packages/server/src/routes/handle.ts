@@ -57,7 +57,8 @@ export function handle<E extends Endpoint>(
       response.setHeader('Cache-Control', 'no-store');
       response.setHeader(SERVER_TIME_HEADER, ctx.clock.now().getTime());
       const result = await answer({
-        ctx,
+        // An office's changes would wait for each other's locks anyway.
+        ctx: ctx.call ? ctx : { ...ctx, queueKey: caller?.orgId },
         caller,
         params: validateIds(request.params),
         query: query && validate(query, request.query),

@@ -9,6 +9,9 @@ import type { Logger } from 'pino';
 import type { EntityManager } from 'typeorm';
 import type { Settings } from '../config/settings';
 import { isDeadlock } from '../db/errors';
+import { memoize } from '../lib/collections';
+import { keyedQueue } from '../lib/keyedQueue';
+import { unavailable } from '../lib/refusal';
 import type { Facts } from './facts';
 
 export interface Caller {
@@ -47,8 +50,22 @@ export type Publish = <Name extends LiveEventName>(
   data: Sendable<LiveEvents[Name]>
 ) => void;
 
+export interface PhoneCall {
+  /** Cut-offs go by this, however long the call then has to wait. */
+  arrivedAt: Date;
+  /** The same on the system's clock, which orders calls across servers. */
+  receivedAt: Date;
+  /** The phone has hung up or is about to, so nothing more may commit. */
+  isAbandoned(): boolean;
+}
+
 export interface Context {
   db: EntityManager;
+  /** The few connections that bulk work shares. See `asBulk`. */
+  bulkDb: EntityManager;
+  call?: PhoneCall;
+  /** Transactions with one key run in order, and wait without a connection. */
+  queueKey?: string;
   clock: Clock;
   mailer: Mailer;
   publish: Publish;
@@ -56,6 +73,14 @@ export interface Context {
   log: Logger;
   factHandlers: FactHandlers;
 }
+
+/** For long work: previews, exports and the steps of services/bulk. */
+export const asBulk = (ctx: Context, queueKey?: string): Context => ({
+  ...ctx,
+  db: ctx.bulkDb,
+  call: undefined,
+  queueKey,
+});
 
 export type Handler<Kind extends keyof Facts> = (
   tx: Tx,
@@ -73,6 +98,10 @@ export interface Tx extends Context {
     kind: Kind,
     facts: readonly Facts[Kind][]
   ): void;
+  /** Runs those knock-on effects now. */
+  handleFacts(): Promise<void>;
+  /** `inTransaction` waits for this too, but without its connection and turn. */
+  afterCommit(work: (ctx: Context) => Promise<unknown>): void;
 }
 
 /** A contract's type before JSON has turned its Dates into text. */
@@ -118,46 +147,75 @@ async function handleFacts(tx: Tx, tenant: Tenant, recorded: Recorded) {
 }
 
 /** Events that only say "read again" go out once, to everyone they named. */
-function mergeEvents(events: Parameters<Publish>[]): Parameters<Publish>[] {
-  const merged = new Map<unknown, Parameters<Publish>>();
-  for (const event of events) {
-    const [audience, name, data] = event;
+export function collectEvents() {
+  const events = new Map<
+    unknown,
+    { event: Parameters<Publish>; userIds: Set<string> }
+  >();
+  const publish: Publish = (...event) => {
+    const [{ userIds = [], adminsOf }, name] = event;
     const key = name.endsWith(':changed') ? name : event;
-    const earlier = merged.get(key)?.[0];
-    const userIds = [
-      ...new Set([earlier?.userIds ?? [], audience.userIds ?? []].flat()),
-    ];
-    merged.set(key, [{ ...earlier, ...audience, userIds }, name, data]);
+    const merged = events.get(key) ?? { event, userIds: new Set<string>() };
+    events.set(key, merged);
+    if (adminsOf) merged.event = event;
+    for (const id of userIds) merged.userIds.add(id);
+  };
+  function sendWith(send: Publish) {
+    for (const {
+      event: [audience, name, data],
+      userIds,
+    } of events.values())
+      send({ ...audience, userIds: [...userIds] }, name, data);
   }
-  return [...merged.values()];
+  return { publish, sendWith };
 }
 
-export const inTransaction = <Result>(
+async function runTransaction<Result>(
   ctx: Context,
   work: (tx: Tx) => Promise<Result>
-): Promise<Result> =>
-  retryDeadlocks(async () => {
-    const events: Parameters<Publish>[] = [];
-    const factsByOrg = new Map<string, Recorded>();
-    const publish: Publish = (...event) => void events.push(event);
-    const record: Tx['record'] = ({ orgId }, kind, facts) => {
-      if (facts.length === 0) return;
-      const recorded = factsByOrg.get(orgId) ?? {};
-      factsByOrg.set(
-        orgId,
-        Object.assign(recorded, {
-          [kind]: [...(recorded[kind] ?? []), ...facts],
-        })
-      );
-    };
+) {
+  const { publish, sendWith } = collectEvents();
+  const factsByOrg = new Map<string, Recorded>();
+  const followUps: Parameters<Tx['afterCommit']>[0][] = [];
+  const record: Tx['record'] = ({ orgId }, kind, facts) => {
+    if (facts.length === 0) return;
+    const recorded = factsByOrg.get(orgId) ?? {};
+    const all = [...(recorded[kind] ?? []), ...facts];
+    factsByOrg.set(orgId, Object.assign(recorded, { [kind]: all }));
+  };
 
-    const result = await ctx.db.transaction(async db => {
-      const tx = { ...ctx, db, publish, record };
-      const outcome = await work(tx);
-      for (const [orgId, recorded] of factsByOrg)
-        await handleFacts(tx, { orgId }, recorded);
-      return outcome;
-    });
-    for (const event of mergeEvents(events)) ctx.publish(...event);
-    return result;
+  const result = await ctx.db.transaction(async db => {
+    const tx: Tx = {
+      ...ctx,
+      db,
+      queueKey: undefined,
+      publish,
+      record,
+      afterCommit: followUp => void followUps.push(followUp),
+      async handleFacts() {
+        for (const [orgId, recorded] of factsByOrg)
+          await handleFacts(tx, { orgId }, recorded);
+      },
+    };
+    const outcome = await work(tx);
+    await tx.handleFacts();
+    if (ctx.call?.isAbandoned()) throw unavailable();
+    return outcome;
   });
+  sendWith(ctx.publish);
+  return { result, followUps };
+}
+
+const queueOf = memoize((_pool: EntityManager) => keyedQueue());
+
+export async function inTransaction<Result>(
+  ctx: Context,
+  work: (tx: Tx) => Promise<Result>
+): Promise<Result> {
+  const run = () => retryDeadlocks(() => runTransaction(ctx, work));
+  const { result, followUps } = await (ctx.queueKey
+    ? queueOf(ctx.db)(ctx.queueKey, run)
+    : run());
+  for (const followUp of followUps) await followUp(ctx);
+  return result;
+}

@@ -31,7 +31,7 @@ import {
   moveRequestStops,
   reopenRequestsOfSeats,
 } from './requests/followChanges';
-import { applyAllTimetables } from './timetables/applySchedule';
+import { applyAllTimetables } from './timetables/applyCalendar';
 import { forgetChangedRoads } from './tracking/routeModels';
 
 export const factHandlers: FactHandlers = {

@@ -2,8 +2,8 @@
 
 import { prepared } from '../../src/db/sql';
 
-/** Events in transit, and the count of sign-in attempts. */
-const NOT_DATA = ['socket_io_attachments', 'allowances'];
+/** Events in transit, the count of sign-in attempts and the order of calls. */
+const NOT_DATA = ['socket_io_attachments', 'allowances', 'seat_calls'];
 
 export async function createCheckpoint({ db }) {
   const tables: string[] = db.dataSource.entityMetadatas

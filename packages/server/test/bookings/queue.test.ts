@@ -1,35 +1,192 @@
-// The queue that places bookings in rounds.
+// A rider's seat changes apply in order, and none after the phone has given up.
 
-import { expect, test } from 'vitest';
-import { bookSeat } from '../../src/services/bookings/ownBookings';
-import { inTransaction } from '../../src/services/context';
+import { bookingsApi } from '@shiftline/shared/contracts/bookings';
+import { expect, onTestFinished, test } from 'vitest';
+import { startRelay } from '../../../../test/operations/support/relay';
 import { lockTrip } from '../../src/services/bookings/lockTrips';
+import {
+  bookSeat,
+  cancelOwnBooking,
+} from '../../src/services/bookings/ownBookings';
+import { releaseBookings } from '../../src/services/bookings/releaseBookings';
+import { inTransaction } from '../../src/services/context';
+import { signAccessToken } from '../../src/services/people/auth/accessTokens';
 import { berlin, createSite } from '../support/site';
 import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
+const { ctx, db, call, countWaiting } = server;
 
-test('a booking that waits for a locked trip holds up none on other trips, and keeps its turn', async () => {
+async function bookedSite() {
   const site = await createSite(server);
-  const locked = await site.addTrip(berlin('2027-01-14 05:00'), {
-    capacity: 1,
-  });
-  const free = await site.addTrip(berlin('2027-01-13 05:00'));
-  const book = (rider, { id, stops }) =>
-    bookSeat(server.ctx, rider, { tripId: id, stopId: stops[0].id });
+  const trip = await site.addTrip(berlin('2027-01-14 05:00'));
+  const params = { id: (await site.addBooking(trip)).id };
+  const body = { tripId: trip.id, stopId: trip.stops[2].id };
+  const isSeated = ({ id: riderId } = site.rider) =>
+    db.existsBy('bookings', { riderId, status: 'booked' });
 
-  let waiting;
-  await inTransaction(server.ctx, async tx => {
-    await lockTrip(tx, site.admin, locked.id);
-    waiting = Promise.allSettled([
-      book(site.rider, locked),
-      book(site.manager, locked),
+  /** Holds up the site's queue with the manager's booking. */
+  const whileQueued = async (meanwhile: () => Promise<{ result }>) =>
+    (
+      await inTransaction(ctx, async tx => {
+        await lockTrip(tx, site.admin, trip.id);
+        void bookSeat(ctx, site.manager, body);
+        await expect.poll(countWaiting).toBe(1);
+        return meanwhile();
+      })
+    ).result;
+  return { ...site, trip, params, body, isSeated, whileQueued };
+}
+
+/** A second server, whose words to the database can be held up on the way. */
+async function addDistantServer() {
+  const link = await startRelay(server.database.url);
+  onTestFinished(link.stop);
+  return { link, via: await server.addServer(link.url) };
+}
+
+test('a booking doesn’t overtake the rider’s own cancellation', async () => {
+  const { rider, params, body, whileQueued, addUser } = await bookedSite();
+  const other = await addUser('rider');
+
+  const [, cancelled, booked] = await whileQueued(async () => ({
+    result: Promise.all([
+      bookSeat(ctx, other, body),
+      cancelOwnBooking(ctx, rider, params.id),
+      bookSeat(ctx, rider, body),
+    ]),
+  }));
+
+  expect(cancelled).toMatchObject({ id: params.id, status: 'cancelled' });
+  expect(await db.findOneBy('bookings', { id: booked.id })).toMatchObject({
+    status: 'booked',
+  });
+});
+
+test('a call that was held up on one server undoes nothing that another has answered', async () => {
+  const { rider, params, body, isSeated } = await bookedSite();
+  const { link, via } = await addDistantServer();
+  async function overtake(earlier, later) {
+    const held = link.holdBack('START TRANSACTION');
+    const first = call(rider, earlier, { params, body, via });
+    await held.reached;
+    await server.ok(rider, later, { params, body });
+    held.release();
+    expect((await first).body.code).toBe('superseded');
+  }
+
+  await overtake(bookingsApi.cancel, bookingsApi.create);
+  expect(await isSeated()).toBe(true);
+  await overtake(bookingsApi.create, bookingsApi.cancel);
+  expect(await isSeated()).toBe(false);
+});
+
+test('a commit that is held up on its way to the database never counts', async () => {
+  const { rider, params, isSeated } = await bookedSite();
+  const { link, via } = await addDistantServer();
+
+  const held = link.holdBack('COMMIT');
+  const { status } = await call(rider, bookingsApi.cancel, { params, via });
+  held.release();
+
+  expect(status).toBe(503);
+  // This waits for the transaction, if it is still open.
+  await db.query('SELECT FROM bookings WHERE id = $1 FOR UPDATE', [params.id]);
+  expect(await isSeated()).toBe(true);
+});
+
+test('a cancellation whose phone has hung up is dropped', async () => {
+  const { admin, rider, manager, trip, params, body, isSeated } =
+    await bookedSite();
+  const hangUp = new AbortController();
+
+  await inTransaction(ctx, async tx => {
+    await lockTrip(tx, admin, trip.id);
+    const cancelling = fetch(`${server.url}/bookings/${params.id}`, {
+      method: 'DELETE',
+      headers: { authorization: `Bearer ${await signAccessToken(ctx, rider)}` },
+      signal: hangUp.signal,
+    });
+    await expect.poll(countWaiting).toBe(1);
+    hangUp.abort();
+    await expect(cancelling).rejects.toThrow();
+    await server.ok(rider, bookingsApi.list);
+  });
+
+  await server.ok(manager, bookingsApi.create, { body });
+  expect(await isSeated()).toBe(true);
+});
+
+test('a call that runs out of time in a round takes no other with it', async () => {
+  const { body, addUser, isSeated, whileQueued } = await bookedSite();
+  const [late, other] = [await addUser('rider'), await addUser('rider')];
+  let looks = 0;
+  const timed = {
+    arrivedAt: ctx.clock.now(),
+    receivedAt: new Date(),
+    isAbandoned: () => looks++ > 0,
+  };
+
+  const answers = await whileQueued(async () => ({
+    result: Promise.allSettled([
+      bookSeat({ ...ctx, call: timed }, late, body),
+      bookSeat(ctx, other, body),
+    ]),
+  }));
+
+  expect(answers).toMatchObject([
+    { reason: { parts: { code: 'unavailable' } } },
+    { value: { status: 'booked' } },
+  ]);
+  expect(await isSeated(late)).toBe(false);
+});
+
+test('booking a seat that is just being released gives a new one', async () => {
+  const { admin, rider, params, body } = await bookedSite();
+
+  const { booking } = await inTransaction(ctx, async tx => {
+    await releaseBookings(tx, admin, { bookingIds: [params.id] }, 'admin');
+    const booking = server.ok(rider, bookingsApi.create, { body });
+    await expect.poll(countWaiting).toBe(1);
+    return { booking };
+  });
+
+  expect(await booking).toMatchObject({ status: 'booked' });
+});
+
+test('cut-offs go by when the call arrived', async () => {
+  const { rider, params, body, addUser, whileQueued } = await bookedSite();
+  const other = await addUser('rider');
+  server.clock.set(berlin('2027-01-14 04:29'));
+
+  const answers = await whileQueued(async () => {
+    const result = Promise.all([
+      bookSeat(ctx, other, body),
+      cancelOwnBooking(ctx, rider, params.id),
     ]);
-    expect(await book(site.rider, free)).toMatchObject({ status: 'booked' });
+    server.clock.set(berlin('2027-01-14 04:46'));
+    return { result };
+  });
+
+  expect(answers).toMatchObject([
+    { status: 'booked' },
+    { status: 'cancelled' },
+  ]);
+});
+
+test('bookings that wait for a locked trip keep their turn', async () => {
+  const { admin, rider, manager, addTrip } = await createSite(server);
+  const trip = await addTrip(berlin('2027-01-14 05:00'), { capacity: 1 });
+  const book = who =>
+    bookSeat(ctx, who, { tripId: trip.id, stopId: trip.stops[0].id });
+
+  const { waiting } = await inTransaction(ctx, async tx => {
+    await lockTrip(tx, admin, trip.id);
+    return { waiting: Promise.allSettled([book(rider), book(manager)]) };
   });
 
   expect(await waiting).toMatchObject([
-    { value: { tripId: locked.id, status: 'booked' } },
+    { value: { tripId: trip.id, status: 'booked' } },
     { reason: { parts: { code: 'trip_full' } } },
   ]);
 });

@@ -14,7 +14,7 @@ import { berlin, createSite } from '../support/site';
 import { startTestServer } from '../support/testServer';
 import { at } from '../support/at';
 
-const { ctx, db, call, ok, listen, clock, countWaiting } =
+const { ctx, db, call, ok, listen, clock, countWaiting, addServer } =
   await startTestServer();
 
 const OFF = { active: false };
@@ -153,13 +153,14 @@ test('the last admin can’t lock the organisation out', async () => {
 test('two admins who deactivate each other at once leave one', async () => {
   const { org, admin, addUser } = await createSite(ctx);
   const second = await addUser('admin');
+  const via = await addServer();
 
   // Neither can write its last row, and so commit, until both are under way.
   const calls = await db.transaction(async gate => {
     await gate.query('LOCK TABLE activities');
     const both = [
       call(admin, usersApi.update, at(second, OFF)),
-      call(second, usersApi.update, at(admin, OFF)),
+      call(second, usersApi.update, { ...at(admin, OFF), via }),
     ];
     await expect.poll(countWaiting).toBe(2);
     return both;

@@ -127,6 +127,7 @@ test('two buses at one time fill in order', async () => {
         await site.addTrip(berlin('2027-01-14 05:00'), {
           capacity: 2,
           vehicleId,
+          plate,
         })
       ).id
     );

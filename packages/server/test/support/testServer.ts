@@ -48,14 +48,23 @@ export async function startTestServer(prepare?: (url: string) => unknown) {
       mailer.sent.push(mail);
     },
   };
-  const { ctx, port, stop } = await startServer({
-    settings: readSettings(settingsSchema, testEnvironment(database.url)),
-    log: createLogger('info', { write: line => logLines.push(line) }),
-    clock,
-    mailer,
-    jobs: [],
-  });
+  const start = (databaseUrl: string) =>
+    startServer({
+      settings: readSettings(settingsSchema, testEnvironment(databaseUrl)),
+      log: createLogger('info', { write: line => logLines.push(line) }),
+      clock,
+      mailer,
+      jobs: [],
+    });
+  const { ctx, port, stop } = await start(database.url);
   const url = `http://127.0.0.1:${port}`;
+
+  /** A second server for this test. Pass its address to `call` as `via`. */
+  async function addServer(databaseUrl = database.url) {
+    const other = await start(databaseUrl);
+    onTestFinished(other.stop);
+    return `http://127.0.0.1:${other.port}`;
+  }
 
   beforeEach(() => {
     clock.set(START);
@@ -78,10 +87,11 @@ export async function startTestServer(prepare?: (url: string) => unknown) {
       query?: object;
       body?: object;
       file?: { name: string; content: Buffer };
+      via?: string;
     } = {}
   ) {
     const token = who && (await tokenOf(who));
-    const request = supertest(url)[endpoint.method](
+    const request = supertest(input.via ?? url)[endpoint.method](
       fillPath(endpoint.path, input.params)
     );
     if (token) request.auth(token, { type: 'bearer' });
@@ -151,5 +161,6 @@ export async function startTestServer(prepare?: (url: string) => unknown) {
     listen,
     countWaiting,
     runJobs,
+    addServer,
   };
 }

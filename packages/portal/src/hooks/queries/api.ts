@@ -7,6 +7,7 @@ import type {
   InputOf,
   ReplyOf,
 } from '@shiftline/shared/contracts/endpoint';
+import { MINUTE_MS } from '@shiftline/shared/rules/time';
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { z } from 'zod';
@@ -56,6 +57,9 @@ export function useApiQuery<E extends Endpoint>(
     ...options,
   });
 }
+
+/** For a call that is answered once its bulk work is done. */
+export const LONG_TIMEOUT = { timeoutMs: 5 * MINUTE_MS };
 
 interface MutationOptions<E extends Endpoint> extends Pick<
   CallOptions,

@@ -1,19 +1,19 @@
 // The calls of an import, with a long timeout for large sheets.
 
+import { useDidUpdate } from '@mantine/hooks';
 import {
   importsApi,
   type ImportKind,
 } from '@shiftline/shared/contracts/admin/imports';
 import type { Endpoint } from '@shiftline/shared/contracts/endpoint';
-import { MINUTE_MS } from '@shiftline/shared/rules/time';
-import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { useIsMutating, useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { z } from 'zod';
 import { api } from '../../services/api';
 import { refreshQueries } from '../../services/queryClient';
-import { call, type Input } from './api';
+import { apiQueryOptions, call, LONG_TIMEOUT, type Input } from './api';
 
-const LONG_TIMEOUT = { timeoutMs: 5 * MINUTE_MS };
+const PROGRESS_EVERY_MS = 1000;
 
 /** A call stays pending until the page has refetched, so no stale preview shows. */
 const REFRESH = {
@@ -36,6 +36,22 @@ export const useImportMutation = <E extends Endpoint>(
 /** True while any call is changing this import. */
 export const useImportBusy = (id: string) =>
   useIsMutating({ mutationKey: [id] }) > 0;
+
+/** Follows an import while it is applied, whoever confirmed it. */
+export function useImport(id: string) {
+  const busy = useImportBusy(id);
+  const query = useQuery({
+    ...apiQueryOptions(importsApi.get, { params: { id } }),
+    refetchInterval: ({ state: { data } }) =>
+      (busy || typeof data?.rowsSaved === 'number') && PROGRESS_EVERY_MS,
+  });
+  // Its rows may have changed by the time that it is done.
+  const isApplying = typeof query.data?.rowsSaved === 'number';
+  useDidUpdate(() => {
+    if (!isApplying) void refreshQueries();
+  }, [isApplying]);
+  return query;
+}
 
 export interface ChosenFile {
   file: File;

@@ -34,8 +34,6 @@ function confirmHint(job: ImportJob): string {
   return `${error > 0 ? skipped : ''} ${KIND_LABELS[job.kind].willNotify}`;
 }
 
-const scrollToTop = () => window.scrollTo({ top: 0 });
-
 export function ImportFooter({ job }: { job: ImportJob }) {
   const { id, status, kind } = job;
   const [discarding, setDiscarding] = useState(false);
@@ -45,7 +43,8 @@ export function ImportFooter({ job }: { job: ImportJob }) {
   const confirm = useImportMutation(importsApi.confirm, id);
   const busy = useImportBusy(id);
   const reasonId = useId();
-  const isPreview = status === 'uploaded' || status === 'validated';
+  const isConfirmed = status === 'applied' || job.rowsSaved !== null;
+  const isPreview = !isConfirmed && status !== 'failed';
   const ready = status === 'validated' ? readyCount(job) : 0;
 
   const checkAgain = () =>
@@ -58,16 +57,12 @@ export function ImportFooter({ job }: { job: ImportJob }) {
       }
     );
 
-  const progress = confirm.isPending
-    ? `Saving ${KIND_LABELS[kind].count(ready)}. This carries on if you leave the page.`
-    : 'Working through the rows…';
-
   return (
     <PageFooter error={isPreview && confirm.error}>
       <Text id={reasonId} size="xs" c="dimmed" flex="1 1 12rem">
-        {busy && isPreview ? progress : confirmHint(job)}
+        {busy && isPreview ? 'Working through the rows…' : confirmHint(job)}
       </Text>
-      {status !== 'applied' && (
+      {!isConfirmed && (
         <Button
           variant="default"
           disabled={busy}
@@ -76,7 +71,7 @@ export function ImportFooter({ job }: { job: ImportJob }) {
           Discard
         </Button>
       )}
-      {status === 'validated' && (
+      {isPreview && status === 'validated' && (
         <Button
           variant="default"
           disabled={busy && !recheck.isPending}
@@ -91,7 +86,11 @@ export function ImportFooter({ job }: { job: ImportJob }) {
           aria-describedby={reasonId}
           disabled={ready === 0 || (busy && !confirm.isPending)}
           loading={confirm.isPending}
-          onClick={() => confirm.mutate(undefined, { onSuccess: scrollToTop })}
+          onClick={() => {
+            confirm.mutate(undefined);
+            // The progress and the result show at the top.
+            window.scrollTo({ top: 0 });
+          }}
         >
           Confirm {ready > 0 && KIND_LABELS[kind].count(ready)}
         </Button>

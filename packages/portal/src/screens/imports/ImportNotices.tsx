@@ -1,11 +1,11 @@
 // The banners above an import's rows: its result, open questions and remarks.
 
-import { Button, Stack } from '@mantine/core';
+import { Button, Progress, Stack } from '@mantine/core';
 import {
   importsApi,
   type ImportJob,
 } from '@shiftline/shared/contracts/admin/imports';
-import { countOf } from '@shiftline/shared/rules/counts';
+import { countOf, formatNumber } from '@shiftline/shared/rules/counts';
 import { useState } from 'react';
 import { Banner } from '../../components/Banner';
 import { ErrorBanner } from '../../components/ErrorBanner';
@@ -13,8 +13,8 @@ import { toastError } from '../../helpers/toast';
 import { useRecord } from '../../hooks/queries/api';
 import { useImportMutation } from '../../hooks/queries/imports';
 import classes from './Import.module.css';
-import { dateOrderLabel, KIND_LABELS, readyCount } from './labels';
 import { PickShiftsDialog } from './PickShiftsDialog';
+import { dateOrderLabel, KIND_LABELS, readyCount } from './labels';
 
 function PickShiftsBanner({ importId }: { importId: string }) {
   const [picking, setPicking] = useState(false);
@@ -80,6 +80,25 @@ function DateOrderBanner({
   );
 }
 
+function ProgressBanner({ job, saved }: { job: ImportJob; saved: number }) {
+  const total = readyCount(job);
+  return (
+    <Banner tone="accent">
+      <b>
+        {formatNumber(saved)} of {KIND_LABELS[job.kind].count(total)} saved.
+      </b>{' '}
+      This carries on if you leave the page.
+      <Progress
+        aria-label="Saved so far"
+        value={(100 * saved) / (total || 1)}
+        bg="var(--colour-card)"
+        transitionDuration={900}
+        mt="xs"
+      />
+    </Banner>
+  );
+}
+
 function ResultBanners({ job }: { job: ImportJob }) {
   const { count, notified } = KIND_LABELS[job.kind];
   const saved = readyCount(job);
@@ -105,6 +124,8 @@ export function ImportNotices({ job }: { job: ImportJob }) {
     <Stack gap="xs" className={classes.notices}>
       {job.status === 'applied' ? (
         <ResultBanners job={job} />
+      ) : job.rowsSaved !== null ? (
+        <ProgressBanner job={job} saved={job.rowsSaved} />
       ) : (
         <>
           {job.ridersWithChoice > 0 && <PickShiftsBanner importId={job.id} />}

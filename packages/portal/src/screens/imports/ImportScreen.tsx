@@ -18,8 +18,7 @@ import { PageHeader } from '../../components/PageHeader';
 import { PagePanel } from '../../components/Panel';
 import { QueryView } from '../../components/QueryView';
 import { StatCards } from '../../components/StatCards';
-import { useRecord } from '../../hooks/queries/api';
-import { useImportMutation } from '../../hooks/queries/imports';
+import { useImport, useImportMutation } from '../../hooks/queries/imports';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { ImportFooter } from './ImportFooter';
 import { ImportNotices } from './ImportNotices';
@@ -115,7 +114,7 @@ function ImportBody({ job }: { job: ImportJob }) {
 
 export function ImportScreen() {
   const { id = '' } = useParams();
-  const query = useRecord(importsApi.get, id);
+  const query = useImport(id);
   const { dayAndTime } = useOrgTime();
   const { data: loaded } = query;
 
@@ -125,7 +124,9 @@ export function ImportScreen() {
     !loaded.failure && countOf(loaded.rowCount, 'row'),
     loaded.appliedAt
       ? `applied ${dayAndTime(loaded.appliedAt)}`
-      : !loaded.failure && 'nothing is applied until you confirm',
+      : !loaded.failure &&
+        loaded.rowsSaved === null &&
+        'nothing is applied until you confirm',
   ];
   return (
     <>
@@ -137,7 +138,11 @@ export function ImportScreen() {
         title={loaded ? KIND_LABELS[loaded.kind].title : 'Import'}
         subtitle={details?.filter(Boolean).join(' · ')}
       >
-        {loaded && <ImportSteps done={STEPS_DONE[loaded.status]} />}
+        {loaded && (
+          <ImportSteps
+            done={loaded.rowsSaved === null ? STEPS_DONE[loaded.status] : 2}
+          />
+        )}
       </PageHeader>
       <QueryView query={query} fillsPage>
         {job => (

@@ -31,9 +31,10 @@ const STATUSES = withFallback<ImportStatus, { tone: Tone; children: string }>(
 );
 
 function describeResult(job: ImportSummary): string {
-  const { status, kind, counts, failure } = job;
-  if (status !== 'applied') return failure ?? 'Nothing applied yet';
+  const { status, kind, counts, failure, rowsSaved } = job;
   const saved = `${KIND_LABELS[kind].count(readyCount(job))} saved`;
+  if (rowsSaved !== null) return `${formatNumber(rowsSaved)} of ${saved}`;
+  if (status !== 'applied') return failure ?? 'Nothing applied yet';
   return counts.error > 0
     ? `${saved}, ${formatNumber(counts.error)} skipped`
     : saved;
@@ -82,7 +83,12 @@ export function PastImports() {
         },
         {
           title: 'Status',
-          render: ({ status }) => <StatusPill {...STATUSES[status]} />,
+          render: ({ status, rowsSaved }) =>
+            rowsSaved === null ? (
+              <StatusPill {...STATUSES[status]} />
+            ) : (
+              <StatusPill tone="accent">Saving</StatusPill>
+            ),
         },
         {
           title: 'Result',

@@ -27,7 +27,7 @@ import { unitSuffix } from '../../components/unitSuffix';
 import { useAccount } from '../../context/SessionContext';
 import { changedFields } from '../../helpers/changedFields';
 import { formatTimezone } from '../../helpers/format';
-import { useApiMutation } from '../../hooks/queries/api';
+import { LONG_TIMEOUT, useApiMutation } from '../../hooks/queries/api';
 import { useDialog } from '../../hooks/useDialog';
 import { useNow } from '../../hooks/useOrgTime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -89,6 +89,7 @@ export function OrganisationScreen() {
   const { id, ...current } = useAccount().organisation;
   const now = useNow();
   const update = useApiMutation(settingsApi.update, {
+    ...LONG_TIMEOUT,
     toast: 'Settings saved',
   });
   const dialog = useDialog();

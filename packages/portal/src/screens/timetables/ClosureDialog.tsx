@@ -10,7 +10,11 @@ import { nameDates } from '@shiftline/shared/rules/names';
 import { addDays } from '@shiftline/shared/rules/time';
 import { useState } from 'react';
 import { FormDialog } from '../../components/FormDialog';
-import { useApiQuery, useIdempotentCall } from '../../hooks/queries/api';
+import {
+  LONG_TIMEOUT,
+  useApiQuery,
+  useIdempotentCall,
+} from '../../hooks/queries/api';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { DateRangeFields } from './DateRangeFields';
@@ -20,7 +24,10 @@ export function ClosureDialog({ onClose }: { onClose: () => void }) {
   const { today } = useOrgTime();
   /** The submitted form, while it is under review. */
   const [body, setBody] = useState<ClosureFields | null>(null);
-  const add = useIdempotentCall(closuresApi.create, { toast: 'Closure added' });
+  const add = useIdempotentCall(closuresApi.create, {
+    ...LONG_TIMEOUT,
+    toast: 'Closure added',
+  });
   const form = useSchemaForm({
     schema: closureFieldsSchema,
     initialValues: { name: '', fromDate: addDays(today, 1), untilDate: null },

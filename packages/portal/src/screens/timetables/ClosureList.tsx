@@ -16,7 +16,7 @@ import { EmptyList } from '../../components/EmptyState';
 import { PagedTable } from '../../components/PagedTable';
 import { StatusPill } from '../../components/StatusPill';
 import { TwoLines } from '../../components/TwoLines';
-import { useApiMutation } from '../../hooks/queries/api';
+import { LONG_TIMEOUT, useApiMutation } from '../../hooks/queries/api';
 import { usePagedList } from '../../hooks/queries/lists';
 import { useOrgTime } from '../../hooks/useOrgTime';
 
@@ -32,6 +32,7 @@ export function ClosureList({ onAdd }: { onAdd: () => void }) {
   const { today } = useOrgTime();
   const [removing, setRemoving] = useState<Closure>();
   const remove = useApiMutation(closuresApi.remove, {
+    ...LONG_TIMEOUT,
     toast: 'Closure removed',
   });
 

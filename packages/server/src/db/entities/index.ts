@@ -1,5 +1,6 @@
 import { ActivityEntity } from './Activity';
 import { BookingEntity } from './Booking';
+import { BulkJobEntity, BulkStepEntity } from './BulkJob';
 import { ClosureEntity } from './Closure';
 import { ExtraRequestEntity } from './ExtraRequest';
 import { IdempotencyKeyEntity } from './IdempotencyKey';
@@ -11,6 +12,7 @@ import { QueuedMailEntity } from './QueuedMail';
 import { RateLimitEntity } from './RateLimit';
 import { RouteEntity } from './Route';
 import { RouteModelEntity } from './RouteModel';
+import { SeatCallEntity } from './SeatCall';
 import { RefreshTokenEntity, SignInEntity } from './SignIn';
 import { SignInCodeEntity } from './SignInCode';
 import { SocketAttachmentEntity } from './SocketAttachment';
@@ -27,6 +29,8 @@ export const entities = [
   ActivityEntity,
   RateLimitEntity,
   BookingEntity,
+  BulkJobEntity,
+  BulkStepEntity,
   ClosureEntity,
   ExtraRequestEntity,
   IdempotencyKeyEntity,
@@ -37,6 +41,7 @@ export const entities = [
   QueuedMailEntity,
   RouteEntity,
   RouteModelEntity,
+  SeatCallEntity,
   SignInEntity,
   RefreshTokenEntity,
   SignInCodeEntity,

@@ -21,7 +21,8 @@ export async function checkIn(
 
   if (!trip) throw conflict('not_booked.scan');
   if (trip.status !== 'started') throw conflict('trip_not_started');
-  if (!isCodeGood(trip, code, now)) throw conflict('code_expired');
+  if (!isCodeGood(trip, code, ctx.call?.arrivedAt ?? now))
+    throw conflict('code_expired');
   if (trip.bookingStatus === 'attended') throw conflict('already_checked_in');
   if (trip.bookingStatus !== 'booked') throw conflict('not_booked.scan');
 

@@ -6,26 +6,173 @@ import type {
   SeatOutcome,
 } from '@shiftline/shared/contracts/bookings';
 import { cancellingClosesAt, hasReached } from '@shiftline/shared/rules/trips';
-import pLimit from 'p-limit';
+import type { Organisation } from '@shiftline/shared/contracts/me';
+import { byId } from '../../lib/collections';
 import { conflict, notFound, Refusal } from '../../lib/refusal';
-import { inTransaction, type Caller, type Context, type Tx } from '../context';
+import type { Caller, Context, Tenant, Tx } from '../context';
 import { readOrganisation } from '../organisations/readOrganisation';
-import { queueBooking } from './bookingQueue';
-import { BY_RIDER, placeBooking } from './placeBookings';
-import { readBooking } from './readBookings';
+import {
+  queueSeatChange,
+  type SeatChange,
+  type SeatChangeKind,
+} from './bookingQueue';
+import { BY_RIDER, placeBookings, type SeatRequest } from './placeBookings';
+import { listBookings, readBookings } from './readBookings';
 import { releaseBookings } from './releaseBookings';
+import { seatRefusal } from './seatRefusals';
 
-// These wait for a trip's lock, which a large import holds for seconds. They
-// share a few connections, so that the rest stay free for scans and positions.
-const inTurn = pLimit(6);
-const changingSeat = (ctx: Context, work: (tx: Tx) => Promise<Booking>) =>
-  inTurn(() => inTransaction(ctx, work));
+type Answer = Booking | Refusal;
+type OfBooking = { bookingId: string };
 
-export const bookSeat = (
-  ctx: Context,
-  { id, orgId }: Caller,
-  choice: SeatChoice
-): Promise<Booking> => queueBooking(ctx, orgId, { ...choice, riderId: id });
+const isChoice = (booking: Booking, choice: SeatChoice) =>
+  booking.tripId === choice.tripId &&
+  booking.stopId === choice.stopId &&
+  booking.dropOffStopId === (choice.dropOffStopId ?? null);
+
+async function place(
+  tx: Tx,
+  tenant: Tenant,
+  requests: SeatRequest[]
+): Promise<Map<SeatRequest, Answer | undefined>> {
+  const placements = await placeBookings(tx, tenant, requests, BY_RIDER);
+  const ids = placements.flatMap(placement =>
+    placement.outcome === 'refused' ? [] : placement.bookingId
+  );
+  const bookings = await readBookings(tx, tenant, ids);
+  // A seat that they held already was released while we waited for its trip.
+  if (bookings.some(({ status }) => status === 'cancelled'))
+    return place(tx, tenant, requests);
+
+  const bookingsById = byId(bookings);
+  const answers = placements.map(placement =>
+    placement.outcome === 'refused'
+      ? seatRefusal(placement.code)
+      : bookingsById.get(placement.bookingId)
+  );
+  return new Map(requests.map((request, index) => [request, answers[index]]));
+}
+
+/** Returns a look-up of each change's booking, which has to be the rider's. */
+async function readOwnBookings(
+  tx: Tx,
+  tenant: Tenant,
+  changes: SeatChange<OfBooking>[]
+) {
+  const ids = changes.map(({ bookingId }) => bookingId);
+  const bookings = byId(await readBookings(tx, tenant, ids));
+  return ({ bookingId, riderId }: SeatChange<OfBooking>): Answer => {
+    const booking = bookings.get(bookingId);
+    return booking?.riderId === riderId ? booking : notFound('booking');
+  };
+}
+
+/** Why a booked seat can no longer be given up, if it can't. */
+function obstacleTo(
+  action: 'cancel' | 'change',
+  { arrivedAt, isSuperseded }: SeatChange<OfBooking>,
+  { departAt }: Booking,
+  settings: Organisation
+): Refusal | undefined {
+  if (isSuperseded) return conflict('superseded');
+  return hasReached(arrivedAt, cancellingClosesAt(departAt, settings))
+    ? conflict(`cancelling_closed.${action}`, {
+        minutes: settings.cancelCutoffMin,
+      })
+    : undefined;
+}
+
+const BOOK: SeatChangeKind<SeatChoice> = {
+  async apply(tx, tenant, changes) {
+    const answers = await place(
+      tx,
+      tenant,
+      changes.filter(({ isSuperseded }) => !isSuperseded)
+    );
+    // One that was overtaken by its own repeat gets the same seat.
+    for (const change of changes.filter(({ isSuperseded }) => isSuperseded)) {
+      const own = await listBookings(tx, {
+        ...tenant,
+        id: change.riderId,
+        role: 'rider',
+      });
+      answers.set(
+        change,
+        own.find(seat => seat.status === 'booked' && isChoice(seat, change))
+      );
+    }
+    return changes.map(change => answers.get(change) ?? conflict('superseded'));
+  },
+};
+
+const CANCEL: SeatChangeKind<OfBooking> = {
+  async apply(tx, tenant, changes) {
+    const settings = await readOrganisation(tx, tenant);
+    const before = await readOwnBookings(tx, tenant, changes);
+    const refusals = changes.map(change => {
+      const booking = before(change);
+      if (booking instanceof Refusal) return booking;
+      return booking.status === 'booked'
+        ? obstacleTo('cancel', change, booking, settings)
+        : undefined;
+    });
+    const bookingIds = changes.flatMap(({ bookingId }, index) =>
+      refusals[index] ? [] : bookingId
+    );
+    await releaseBookings(tx, tenant, { bookingIds }, 'rider');
+
+    // Read again: a check-in may have got to the booking first.
+    const after = await readOwnBookings(tx, tenant, changes);
+    return changes.map((change, index) => {
+      const answer = refusals[index] ?? after(change);
+      if (answer instanceof Refusal) return answer;
+      const { status } = answer;
+      return status === 'attended' || status === 'no_show'
+        ? conflict(`booking_settled.${status}`)
+        : answer;
+    });
+  },
+};
+
+const CHANGE: SeatChangeKind<OfBooking & Partial<SeatChoice>> = {
+  async apply(tx, tenant, changes) {
+    const settings = await readOrganisation(tx, tenant);
+    const before = await readOwnBookings(tx, tenant, changes);
+    const checked = changes.map(
+      (change): { answer: Answer; move?: SeatRequest } => {
+        const booking = before(change);
+        if (booking instanceof Refusal) return { answer: booking };
+        if (booking.status !== 'booked')
+          return { answer: conflict(`booking_settled.${booking.status}`) };
+        const {
+          tripId = booking.tripId,
+          stopId = booking.stopId,
+          dropOffStopId = booking.dropOffStopId,
+        } = change;
+        const move = {
+          ...change,
+          tripId,
+          stopId,
+          dropOffStopId,
+          replaces: booking.id,
+        };
+        if (isChoice(booking, move)) return { answer: booking };
+        const obstacle = obstacleTo('change', change, booking, settings);
+        return obstacle ? { answer: obstacle } : { answer: booking, move };
+      }
+    );
+    const moved = await place(
+      tx,
+      tenant,
+      checked.flatMap(({ move }) => move ?? [])
+    );
+    return checked.map(
+      ({ answer, move }) => (move && moved.get(move)) ?? answer
+    );
+  },
+};
+
+export const bookSeat = (ctx: Context, caller: Caller, choice: SeatChoice) =>
+  queueSeatChange(ctx, caller, BOOK, choice);
 
 export const bookSeats = (
   ctx: Context,
@@ -48,76 +195,15 @@ export const bookSeats = (
     })
   );
 
-async function readOwnBooking(tx: Tx, caller: Caller, id: string) {
-  const booking = await readBooking(tx, caller, id);
-  if (booking.riderId !== caller.id) throw notFound('booking');
-  return booking;
-}
-
-function requireBooked({ status }: Booking) {
-  if (status !== 'booked') throw conflict(`booking_settled.${status}`);
-}
-
-async function requireBeforeCutoff(
-  tx: Tx,
-  caller: Caller,
-  booking: Booking,
-  action: 'cancel' | 'change'
-) {
-  const settings = await readOrganisation(tx, caller);
-  if (
-    !hasReached(tx.clock.now(), cancellingClosesAt(booking.departAt, settings))
-  )
-    return;
-  throw conflict(`cancelling_closed.${action}`, {
-    minutes: settings.cancelCutoffMin,
-  });
-}
-
 export const cancelOwnBooking = (
   ctx: Context,
   caller: Caller,
-  id: string
-): Promise<Booking> =>
-  changingSeat(ctx, async tx => {
-    const booking = await readOwnBooking(tx, caller, id);
-    if (booking.status === 'booked') {
-      await requireBeforeCutoff(tx, caller, booking, 'cancel');
-      await releaseBookings(tx, caller, { bookingIds: [id] }, 'rider');
-    }
-    // Read again: a check-in may have got to the booking first.
-    const result = await readBooking(tx, caller, id);
-    if (result.status !== 'cancelled') requireBooked(result);
-    return result;
-  });
+  bookingId: string
+) => queueSeatChange(ctx, caller, CANCEL, { bookingId });
 
 export const changeOwnBooking = (
   ctx: Context,
   caller: Caller,
-  id: string,
+  bookingId: string,
   change: Partial<SeatChoice>
-): Promise<Booking> =>
-  changingSeat(ctx, async tx => {
-    const booking = await readOwnBooking(tx, caller, id);
-    const {
-      tripId = booking.tripId,
-      stopId = booking.stopId,
-      dropOffStopId = booking.dropOffStopId,
-    } = change;
-    requireBooked(booking);
-    if (
-      tripId === booking.tripId &&
-      stopId === booking.stopId &&
-      dropOffStopId === booking.dropOffStopId
-    )
-      return booking;
-
-    await requireBeforeCutoff(tx, caller, booking, 'change');
-    await placeBooking(
-      tx,
-      caller,
-      { riderId: caller.id, tripId, stopId, dropOffStopId, replaces: id },
-      BY_RIDER
-    );
-    return readBooking(tx, caller, id);
-  });
+) => queueSeatChange(ctx, caller, CHANGE, { ...change, bookingId });

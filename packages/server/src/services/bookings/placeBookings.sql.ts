@@ -19,7 +19,8 @@ import { SEAT_REFUSAL_CODES } from './seatRefusals';
 const REQUESTED = `
   SELECT request.*, rider.*
   FROM json_to_recordset($requests) AS request(index int, "riderId" uuid,
-    "tripId" uuid, "stopId" uuid, "dropOffStopId" uuid, replaces uuid, trades boolean)
+    "tripId" uuid, "stopId" uuid, "dropOffStopId" uuid, replaces uuid, trades boolean,
+    "arrivedAt" timestamptz)
   LEFT JOIN LATERAL (
     SELECT active AND role IN ('rider', 'manager') AS rides, "routeId" AS "ownRouteId"
     FROM users WHERE id = request."riderId" AND "orgId" = $orgId LIMIT 1 FOR SHARE
@@ -30,7 +31,8 @@ const POLICY_REFUSAL = `CASE
   WHEN $ownRouteOnly AND (request."ownRouteId" IN (r.id, r."pairedRouteId")) IS NOT TRUE
     THEN 'not_your_route'
   WHEN NOT $withinBookingWindow THEN NULL
-  WHEN $now >= trip."departAt" - o."bookingCutoffMin" * interval '1 min' THEN 'booking_closed'
+  WHEN coalesce(request."arrivedAt", $now)
+    >= trip."departAt" - o."bookingCutoffMin" * interval '1 min' THEN 'booking_closed'
   WHEN $now < trip."departAt" - interval '${BOOKING_WINDOW_DAYS * 24} hours' THEN 'not_open_yet'
   END`;
 

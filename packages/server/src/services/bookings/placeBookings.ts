@@ -20,6 +20,8 @@ export interface SeatRequest extends SeatChoice {
    * requested trip and stops and keeps its id, or stays as it is if refused.
    */
   replaces?: string;
+  /** The cut-off goes by this, if it is given. */
+  arrivedAt?: Date;
 }
 
 interface PlacementPolicy {
@@ -69,6 +71,7 @@ const REQUEST_FIELDS = [
   'stopId',
   'dropOffStopId',
   'replaces',
+  'arrivedAt',
   'trades',
 ];
 

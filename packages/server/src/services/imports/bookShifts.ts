@@ -1,10 +1,10 @@
-// Checks a shift sheet's good rows once more, books them and tells the riders.
+// Checks a shift sheet's ready rows once more, and books them in steps.
 
 import type { ImportRow } from '@shiftline/shared/contracts/admin/imports';
 import { phrase, type Phrase } from '@shiftline/shared/words/phrase';
 import { Any } from 'typeorm';
 import { BookingEntity } from '../../db/entities/Booking';
-import type { ImportJobEntity } from '../../db/entities/ImportJob';
+import { UserEntity } from '../../db/entities/User';
 import { idsOf } from '../../lib/collections';
 import { lockTrips } from '../bookings/lockTrips';
 import {
@@ -13,9 +13,10 @@ import {
   type Placement,
 } from '../bookings/placeBookings';
 import { seatRefusal } from '../bookings/seatRefusals';
-import type { Caller, Tx } from '../context';
-import { inRounds, inStages } from './bookingOrder';
+import type { Tenant, Tx } from '../context';
+import { splitIntoSteps } from './bookingOrder';
 import { readDirectory } from './directory';
+import { updateRows, type PlanImport } from './importRows';
 import { planShifts, type RowSeatRequest } from './planShifts';
 import { accepted, problem, rejected } from './rowResult';
 
@@ -53,43 +54,55 @@ async function withoutLostSeats(
   return requests.filter(({ replaces = '' }) => !lost.has(replaces));
 }
 
-async function place(tx: Tx, caller: Caller, requests: RowSeatRequest[]) {
-  const tripIds = new Set<string>();
-  for (const { tripId, leaves } of requests)
-    tripIds.add(tripId).add(leaves?.id ?? tripId);
-  await lockTrips(tx, caller, [...tripIds]);
+/** Returns each request's placement, unless its seat was lost. */
+async function place(tx: Tx, tenant: Tenant, requests: RowSeatRequest[]) {
+  // In the order of locks, and before the look at who owns each seat.
+  await tx.db
+    .createQueryBuilder(UserEntity, 'rider')
+    .select('id')
+    .where({ id: Any(requests.map(({ riderId }) => riderId)) })
+    .orderBy('id')
+    .setLock('pessimistic_read')
+    .getRawMany();
+  await lockTrips(
+    tx,
+    tenant,
+    requests.flatMap(({ tripId, leaves }) => [tripId, leaves?.id ?? tripId])
+  );
 
   const placements = new Map<RowSeatRequest, Placement | undefined>();
-  for (const planned of await inRounds(requests)) {
-    const round = await withoutLostSeats(tx, planned);
-    const placed = await placeBookings(tx, caller, round, BY_IMPORT);
+  const kept = await withoutLostSeats(tx, requests);
+  // Moves go first, since new riders count on the seats that they free.
+  for (const round of [
+    kept.filter(({ replaces }) => replaces),
+    kept.filter(({ replaces }) => !replaces),
+  ]) {
+    const placed = await placeBookings(tx, tenant, round, BY_IMPORT);
     round.forEach((request, index) => placements.set(request, placed[index]));
   }
   return placements;
 }
 
-/** Returns what became of each row. */
-export async function bookShifts(
-  tx: Tx,
-  caller: Caller,
-  job: ImportJobEntity,
-  ready: readonly ImportRow[]
-): Promise<ImportRow[]> {
-  const directory = await readDirectory(tx, caller);
+export const planShiftSteps: PlanImport = async (ctx, caller, job, ready) => {
+  const directory = await readDirectory(ctx, caller);
   const { rows, requests } = await planShifts(
-    tx,
+    ctx,
     caller,
     directory,
     ready,
     job
   );
-  const { first, last } = inStages(requests);
-  for (const stage of [first, last]) {
-    const placements = await place(tx, caller, stage);
-    for (const request of stage) {
-      const row = rows[request.position];
-      if (row) rows[request.position] = resultOf(row, placements.get(request));
-    }
-  }
-  return rows;
-}
+  const steps = (await splitIntoSteps(requests)).map(step => ({
+    items: step.flatMap(({ position }) => rows[position]?.row ?? []),
+    async run(tx: Tx) {
+      const placements = await place(tx, caller, step);
+      const revised = step.flatMap(request => {
+        const row = rows[request.position];
+        const result = row && resultOf(row, placements.get(request));
+        return result && result !== row ? result : [];
+      });
+      await updateRows(tx, job, revised);
+    },
+  }));
+  return { rows, steps };
+};

@@ -1,49 +1,75 @@
-// The order in which Confirm books a sheet's seats.
+// Splits the seats of a sheet into steps that can each commit on their own.
 
+import { eachInTurns } from '../../lib/batches';
 import { addToGroup } from '../../lib/collections';
-import { batchesOf, eachInTurns } from '../../lib/batches';
-import type { RowSeatRequest } from './planShifts';
 
-const TRIPS_FILLED_AT_ONCE = 50;
+const SEATS_PER_STEP = 400;
 
-/** Seats move, and so free each other, only within one of these. */
-const legOf = ({ bus }: RowSeatRequest) => bus.shiftDate + bus.direction;
+interface Bus {
+  shiftDate: string;
+  capacity: number;
+  seatsTaken: number;
+}
 
-/**
- * A trip stays locked from its first seat until the commit, and Start and End
- * wait for that lock. So the trips that may be running by then go last.
- */
-export function inStages(requests: readonly RowSeatRequest[]) {
-  const legsWithDueMoves = new Set(
-    requests
-      .filter(({ bus, leaves }) => leaves && (leaves.isDue || bus.isDue))
-      .map(legOf)
-  );
-  const stages: Record<'first' | 'last', RowSeatRequest[]> = {
-    first: [],
-    last: [],
-  };
-  for (const request of requests) {
-    const isLast = request.bus.isDue || legsWithDueMoves.has(legOf(request));
-    stages[isLast ? 'last' : 'first'].push(request);
-  }
-  return stages;
+interface PlannedSeat {
+  riderId: string;
+  bus: Bus;
+  /** The bus of the seat that it replaces. */
+  leaves: Bus | undefined;
 }
 
 /**
- * Moves free seats, so they go first: a leg's all at once, as some may swap.
- * New seats go trip by trip, so that a trip's count is written about once.
+ * A rider's seats for one shift stay together. A step that would overfill a bus
+ * takes in riders who leave it, so full buses can swap. The seats have to fit
+ * once all are placed.
  */
-export async function inRounds(
-  requests: RowSeatRequest[]
-): Promise<RowSeatRequest[][]> {
-  const movesByLeg = new Map<string, RowSeatRequest[]>();
-  const newByTrip = new Map<string, RowSeatRequest[]>();
-  await eachInTurns(requests, request =>
-    request.replaces
-      ? addToGroup(movesByLeg, legOf(request), request)
-      : addToGroup(newByTrip, request.tripId, request)
+export async function splitIntoSteps<Seat extends PlannedSeat>(
+  seats: readonly Seat[],
+  seatsPerStep = SEATS_PER_STEP
+): Promise<Seat[][]> {
+  const shifts = new Map<string, Seat[]>();
+  await eachInTurns(seats, seat =>
+    addToGroup(shifts, seat.riderId + seat.bus.shiftDate, seat)
   );
-  const batches = [...batchesOf([...newByTrip.values()], TRIPS_FILLED_AT_ONCE)];
-  return [...movesByLeg.values(), ...batches.map(trips => trips.flat())];
+
+  // Bus by bus, so that a step locks few trips.
+  const byFirstBus = new Map<Bus | undefined, Seat[][]>();
+  const leaving = new Map<Bus, Seat[][]>();
+  await eachInTurns(shifts.values(), shift => {
+    addToGroup(byFirstBus, shift[0]?.bus, shift);
+    for (const { bus, leaves } of shift)
+      if (leaves && leaves !== bus) addToGroup(leaving, leaves, shift);
+  });
+
+  const counts = new Map<Bus, number>();
+  const seatsTaken = (bus: Bus) => counts.get(bus) ?? bus.seatsTaken;
+  const added = new Set<Seat[]>();
+  const steps: Seat[][] = [];
+  let step: Seat[] = [];
+
+  /** Returns the buses that gain a rider. */
+  function add(shift: Seat[]): Bus[] {
+    if (added.has(shift)) return [];
+    added.add(shift);
+    step.push(...shift);
+    return shift.map(({ bus, leaves }) => {
+      counts.set(bus, seatsTaken(bus) + 1);
+      if (leaves) counts.set(leaves, seatsTaken(leaves) - 1);
+      return bus;
+    });
+  }
+
+  await eachInTurns([...byFirstBus.values()].flat(), shift => {
+    const filled = add(shift);
+    // The loop also visits the buses that it adds.
+    for (const bus of filled) {
+      const leavers = leaving.get(bus) ?? [];
+      while (seatsTaken(bus) > bus.capacity && leavers.length > 0)
+        filled.push(...add(leavers.pop() ?? []));
+    }
+    if (step.length < seatsPerStep) return;
+    steps.push(step);
+    step = [];
+  });
+  return step.length > 0 ? [...steps, step] : steps;
 }

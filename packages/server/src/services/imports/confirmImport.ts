@@ -1,90 +1,85 @@
-// Applies the rows that an import's preview showed as ready, in one transaction.
+// Applies the rows that an import's preview showed as ready, as a bulk job.
 
-import type { ImportRow } from '@shiftline/shared/contracts/admin/imports';
 import { phrase } from '@shiftline/shared/words/phrase';
 import { ImportJobEntity } from '../../db/entities/ImportJob';
-import { batchesOf } from '../../lib/batches';
 import { conflict } from '../../lib/refusal';
 import { recordActivity } from '../activity/recordActivity';
+import { finishBulkJob, startBulkJob } from '../bulk/bulkJobs';
+import type { BulkTask } from '../bulk/runSteps';
 import { inTransaction, type Caller, type Context, type Tx } from '../context';
-import { lockSetup } from '../organisations/lockSetup';
-import { updateUsers } from '../people/updateUsers';
-import { createUsers } from '../people/writeUsers';
-import { bookShifts } from './bookShifts';
-import { readDirectory } from './directory';
-import { lockImport, requirePreview, withErrors } from './importJobs';
-import { readAllRows, saveResults } from './importRows';
-import { planPeople } from './planPeople';
-import { summarise, isReady } from './rowResult';
+import { planShiftSteps } from './bookShifts';
+import {
+  asImportWork,
+  findImport,
+  isConfirmed,
+  lockImport,
+  refuseUnread,
+  withErrors,
+} from './importJobs';
+import { readRows, readSummary, saveResults, updateRows } from './importRows';
+import { problem, rejected } from './rowResult';
+import { planPeopleSteps } from './savePeople';
 
-const PEOPLE_AT_ONCE = 500;
+const PLANNERS = { shifts: planShiftSteps, people: planPeopleSteps };
 
-const isManager = ({ role }: { role: string }) => role === 'manager';
+const readRowsLeft = async (
+  ctx: Context,
+  job: ImportJobEntity,
+  done: ReadonlySet<unknown>
+) => (await readRows(ctx, job, 'ready')).filter(({ row }) => !done.has(row));
 
-async function savePeople(tx: Tx, caller: Caller, ready: readonly ImportRow[]) {
-  const directory = await readDirectory(tx, caller);
-  const { rows, drafts } = await planPeople(tx, caller, directory, ready);
-  const added = drafts.flatMap(({ before, after }) => (before ? [] : after));
-  const changed = drafts.flatMap(({ before, after }) => (before ? after : []));
+/** Its input is the admin who confirmed. */
+export const applyImport: BulkTask<Caller> = {
+  kind: 'import',
 
-  // Managers first, since others may name them.
-  const promoted = changed
-    .filter(isManager)
-    .map(({ id, role }) => ({ id, role }));
-  await updateUsers(tx, caller, promoted);
-  await createUsers(tx, caller, added.filter(isManager));
-  const others = added.filter(person => !isManager(person));
-  for (const people of batchesOf(others, PEOPLE_AT_ONCE))
-    await createUsers(tx, caller, people);
-  for (const people of batchesOf(changed, PEOPLE_AT_ONCE))
-    await updateUsers(tx, caller, people);
-  return rows;
-}
+  async plan(ctx, { id, input: caller }, done) {
+    const job = await findImport(ctx, caller, id);
+    const ready = await readRowsLeft(ctx, job, done);
+    const { rows, steps } = await PLANNERS[job.kind](ctx, caller, job, ready);
+    return [{ run: (tx: Tx) => saveResults(tx, job, ready, rows) }, ...steps];
+  },
 
-async function apply(tx: Tx, caller: Caller, job: ImportJobEntity) {
-  requirePreview(job);
-  if (job.status === 'uploaded')
-    throw conflict('date_order_needed', {
-      example: job.dateQuestion?.example ?? '',
-    });
-
-  const rows = await readAllRows(tx, job);
-  const ready = rows.filter(isReady);
-  const results =
-    job.kind === 'shifts'
-      ? await bookShifts(tx, caller, job, ready)
-      : await savePeople(tx, caller, ready);
-  await saveResults(tx, job, ready, results);
-
-  let next = 0;
-  const final = rows.map(row =>
-    isReady(row) ? (results[next++] ?? row) : row
-  );
-  const applied: ImportJobEntity = {
-    ...job,
-    ...summarise(final, job.columns),
-    status: 'applied',
-    appliedAt: tx.clock.now(),
-    choices: [],
-    failedSincePreview: results.filter(({ problem }) => problem).length,
-  };
-  await tx.db.update(ImportJobEntity, job.id, applied);
-  await recordActivity(tx, caller, 'import.applied', job.id, {
-    file: job.fileName,
-    added: phrase(`imports.added.${job.kind}`, { count: applied.counts.new }),
-    changed: applied.counts.changed,
-    skipped: phrase('imports.rows', { count: applied.counts.error }),
-  });
-  return applied;
-}
-
-/** A second Confirm waits for the first, and gets its result. */
-export const confirmImport = (ctx: Context, caller: Caller, id: string) =>
-  inTransaction(ctx, async tx => {
-    // Two sheets that were checked side by side would count on the same seats.
-    await lockSetup(tx, caller);
+  async finish(tx, { id, input: caller }, gaveUp) {
     const job = await lockImport(tx, caller, id);
-    const applied =
-      job.status === 'applied' ? job : await apply(tx, caller, job);
-    return withErrors(tx, caller, applied);
+    if (gaveUp) {
+      const left = await readRowsLeft(tx, job, gaveUp.done);
+      await updateRows(
+        tx,
+        job,
+        left.map(row => rejected(row, problem('email', 'notSaved')))
+      );
+    }
+    const { counts, errors } = await readSummary(tx, job);
+    await tx.db.update(ImportJobEntity, id, {
+      counts,
+      errors,
+      status: 'applied',
+      appliedAt: tx.clock.now(),
+      choices: [],
+      failedSincePreview: counts.error - job.counts.error,
+    });
+    await recordActivity(tx, caller, 'import.applied', id, {
+      file: job.fileName,
+      added: phrase(`imports.added.${job.kind}`, { count: counts.new }),
+      changed: counts.changed,
+      skipped: phrase('imports.rows', { count: counts.error }),
+    });
+  },
+};
+
+export async function confirmImport(ctx: Context, caller: Caller, id: string) {
+  await inTransaction(asImportWork(ctx, caller), async tx => {
+    const job = await lockImport(tx, caller, id);
+    if (await isConfirmed(tx, job)) return;
+    refuseUnread(job);
+    if (job.status === 'uploaded')
+      throw conflict('date_order_needed', {
+        example: job.dateQuestion?.example ?? '',
+      });
+    const admin = { id: caller.id, orgId: caller.orgId, role: caller.role };
+    await startBulkJob(tx, caller, applyImport, admin, id);
   });
+  // A second Confirm waits for the first, and gets its result.
+  await finishBulkJob(ctx, caller, applyImport, id);
+  return withErrors(ctx, caller, await findImport(ctx, caller, id));
+}

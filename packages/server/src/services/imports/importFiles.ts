@@ -11,8 +11,6 @@ import { dateSchema } from '@shiftline/shared/contracts/fields';
 import type { Route } from '@shiftline/shared/contracts/routes';
 import { ROLE_NAMES } from '@shiftline/shared/rules/roles';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
-import type { Caller, Context } from '../context';
-import { readRoutes } from '../network/readRoutes';
 import { columnLetters } from '../../lib/sheets/grid';
 import type {
   Download,
@@ -20,6 +18,8 @@ import type {
   OutputSheet,
 } from '../../lib/sheets/output';
 import { writeWorkbook } from '../../lib/sheets/writeWorkbook';
+import { asBulk, type Caller, type Context } from '../context';
+import { readRoutes } from '../network/readRoutes';
 import { findImport } from './importJobs';
 import { normaliseCells, rowBatches } from './importRows';
 
@@ -131,7 +131,7 @@ export async function rejectedRowsFile(
     ];
   }
   async function* batches() {
-    for await (const rows of rowBatches(ctx, job, 'error'))
+    for await (const rows of rowBatches(asBulk(ctx), job, 'error'))
       yield rows.map(cellsOf);
   }
 

@@ -8,12 +8,14 @@ import {
 import type { Page, PageQuery } from '@shiftline/shared/contracts/paging';
 import { daysBefore } from '@shiftline/shared/rules/time';
 import { LessThan } from 'typeorm';
+import { BulkJobEntity } from '../../db/entities/BulkJob';
 import { ImportJobEntity } from '../../db/entities/ImportJob';
 import { ImportRowEntity } from '../../db/entities/ImportRow';
 import { UserEntity } from '../../db/entities/User';
 import { readPage } from '../../db/paging';
 import { conflict, found } from '../../lib/refusal';
 import {
+  asBulk,
   inTransaction,
   type Caller,
   type Context,
@@ -30,9 +32,11 @@ const summaries = ({ db }: Context, { orgId }: Caller) =>
   db
     .createQueryBuilder(ImportJobEntity, 'job')
     .innerJoin(UserEntity, 'uploader', 'uploader.id = job.uploadedById')
+    .leftJoin(BulkJobEntity, 'applying', 'applying.id = job.id')
     .select(columns('id', 'orgId', 'kind', 'fileName', 'status', 'failure'))
     .addSelect(columns('rowCount', 'counts', 'uploadedAt', 'appliedAt'))
     .addSelect('uploader.fullName', 'uploadedBy')
+    .addSelect('applying.itemsDone', 'rowsSaved')
     .where({ orgId });
 
 export const listImports = (
@@ -86,10 +90,22 @@ export const lockImport = async ({ db }: Tx, { orgId }: Caller, id: string) =>
     'import'
   );
 
-const alreadyApplied = () => conflict('already_applied');
+/** An organisation's checks and confirmations take one bulk connection in turn. */
+export const asImportWork = (ctx: Context, { orgId }: Caller) =>
+  asBulk(ctx, `imports ${orgId}`);
 
-export function requirePreview({ status, failure }: ImportJobEntity): void {
-  if (status === 'applied') throw alreadyApplied();
+/** Its bulk job has the import's id. */
+export const isConfirmed = async (
+  { db }: Tx,
+  { id, status }: ImportJobEntity
+) => status === 'applied' || db.existsBy(BulkJobEntity, { id });
+
+export async function refuseConfirmed(tx: Tx, job: ImportJobEntity) {
+  if (await isConfirmed(tx, job))
+    throw conflict(`already_applied.${job.appliedAt ? 'done' : 'underWay'}`);
+}
+
+export function refuseUnread({ failure }: ImportJobEntity): void {
   if (failure) throw conflict('import_failed', { failure });
 }
 
@@ -99,9 +115,8 @@ async function deleteImport({ db }: Tx, id: string) {
 }
 
 export const discardImport = (ctx: Context, caller: Caller, id: string) =>
-  inTransaction(ctx, async tx => {
-    const { status } = await lockImport(tx, caller, id);
-    if (status === 'applied') throw alreadyApplied();
+  inTransaction(asImportWork(ctx, caller), async tx => {
+    await refuseConfirmed(tx, await lockImport(tx, caller, id));
     await deleteImport(tx, id);
   });
 
@@ -112,5 +127,5 @@ export async function forgetOldImports(ctx: Context) {
     where: { uploadedAt: LessThan(keptSince) },
   });
   for (const { id } of old)
-    await inTransaction(ctx, tx => deleteImport(tx, id));
+    await inTransaction(asBulk(ctx), tx => deleteImport(tx, id));
 }

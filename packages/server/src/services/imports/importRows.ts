@@ -1,11 +1,12 @@
 // Keeps an import's rows between the preview and Confirm, and afterwards.
 
 import { isDeepStrictEqual } from 'node:util';
-import type {
-  Cells,
-  ImportRow,
-  RowFilter,
-  RowOutcome,
+import {
+  MAX_ERRORS_LISTED,
+  type Cells,
+  type ImportRow,
+  type RowFilter,
+  type RowOutcome,
 } from '@shiftline/shared/contracts/admin/imports';
 import type { Page, PageQuery } from '@shiftline/shared/contracts/paging';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
@@ -13,12 +14,22 @@ import { Any, Between } from 'typeorm';
 import type { ImportJobEntity } from '../../db/entities/ImportJob';
 import { ImportRowEntity } from '../../db/entities/ImportRow';
 import { readPage } from '../../db/paging';
-import { batchesOf, eachInTurns } from '../../lib/batches';
+import { batchesInTurns, eachInTurns, nextTurn } from '../../lib/batches';
 import { parseDate, type DateContext } from '../../lib/sheets/dates';
 import { parseTime } from '../../lib/sheets/times';
 import { parseDirection } from '../../lib/sheets/words';
-import type { Context, Tx } from '../context';
+import type { BulkStep } from '../bulk/runSteps';
+import type { Caller, Context, Tx } from '../context';
 import { insertImportRows, upsertImportRows } from './imports.sql';
+import { summarise } from './rowResult';
+
+/** Checks ready rows again: their results in order, and the steps that apply them. */
+export type PlanImport = (
+  ctx: Context,
+  caller: Caller,
+  job: ImportJobEntity,
+  ready: readonly ImportRow[]
+) => Promise<{ rows: ImportRow[]; steps: BulkStep[] }>;
 
 const ROWS_PER_READ = 2000;
 
@@ -30,7 +41,7 @@ const outcomesOf = (show: RowFilter): RowOutcome[] => {
 const writeWith =
   (write: typeof insertImportRows) =>
   async (tx: Tx, job: ImportJobEntity, rows: readonly ImportRow[]) => {
-    for (const batch of batchesOf(rows))
+    for await (const batch of batchesInTurns(rows))
       await write(tx.db, {
         importId: job.id,
         orgId: job.orgId,
@@ -43,7 +54,7 @@ const writeWith =
   };
 
 export const insertRows = writeWith(insertImportRows);
-const updateRows = writeWith(upsertImportRows);
+export const updateRows = writeWith(upsertImportRows);
 
 const sameResult = (a: ImportRow, b: ImportRow | undefined) =>
   a.outcome === b?.outcome &&
@@ -86,13 +97,32 @@ export async function* rowBatches(
       .getRawMany<ImportRow>();
 }
 
-export async function readAllRows(
+export async function readRows(
   ctx: Context,
-  job: ImportJobEntity
+  job: ImportJobEntity,
+  show: RowFilter
 ): Promise<ImportRow[]> {
   const rows: ImportRow[] = [];
-  for await (const batch of rowBatches(ctx, job, 'all')) rows.push(...batch);
+  for await (const batch of rowBatches(ctx, job, show)) {
+    rows.push(...batch);
+    await nextTurn();
+  }
   return rows;
+}
+
+/** The counts and first errors of the rows as they are stored. */
+export async function readSummary({ db }: Context, job: ImportJobEntity) {
+  const failed = await selectRows(db, job, 'error')
+    .orderBy('line.id')
+    .limit(MAX_ERRORS_LISTED)
+    .getRawMany<ImportRow>();
+  const { counts, errors } = summarise(failed, job.columns);
+  const totals = await selectRows(db, job, 'all')
+    .select('outcome, count(*)')
+    .groupBy('outcome')
+    .getRawMany<{ outcome: RowOutcome; count: number }>();
+  for (const { outcome, count } of totals) counts[outcome] = count;
+  return { counts, errors };
 }
 
 /** Cells in their standard spelling, or as typed where they make no sense. */

@@ -27,7 +27,7 @@ interface PeoplePlan {
   /** One for each row given, in the same order. */
   rows: ImportRow[];
   /** The accounts to make or change. */
-  drafts: Draft[];
+  drafts: RowDraft[];
 }
 
 const FIELD_NAMES: [keyof Person, Phrase][] = [

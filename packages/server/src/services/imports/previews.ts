@@ -10,18 +10,24 @@ import {
   type UploadQuery,
 } from '@shiftline/shared/contracts/admin/imports';
 import { ImportJobEntity } from '../../db/entities/ImportJob';
-import { inTransaction, type Caller, type Context } from '../context';
 import { notFound, Refusal } from '../../lib/refusal';
 import type { Upload } from '../../lib/sheets/openFile';
 import { readInChildProcess } from '../../lib/sheets/readInChildProcess';
 import type { SheetRow } from '../../lib/sheets/readTable';
+import { inTransaction, type Caller, type Context } from '../context';
 import { readDirectory, type Directory } from './directory';
-import { lockImport, requirePreview, withErrors } from './importJobs';
-import { insertRows, readAllRows, saveResults } from './importRows';
+import {
+  asImportWork,
+  lockImport,
+  refuseConfirmed,
+  refuseUnread,
+  withErrors,
+} from './importJobs';
+import { insertRows, readRows, saveResults } from './importRows';
 import { planPeople } from './planPeople';
 import { planShifts } from './planShifts';
-import { withPick } from './shiftChoices';
 import { summarise } from './rowResult';
+import { withPick } from './shiftChoices';
 
 /** The rows' results, and what they make of the job. */
 async function check(
@@ -71,11 +77,12 @@ const newJob = (
 });
 
 export async function previewUpload(
-  ctx: Context,
+  office: Context,
   caller: Caller,
   upload: Upload,
   { dateOrder, ...wanted }: UploadQuery
 ) {
+  const ctx = asImportWork(office, caller);
   const blank = newJob(ctx, caller, wanted.kind, upload.name);
   const options = { ...wanted, uploadedAt: blank.uploadedAt };
   const reading = readInChildProcess(upload, options).catch(
@@ -109,11 +116,12 @@ const checkAgain = (
   id: string,
   answer: (job: ImportJobEntity) => Partial<ImportJobEntity>
 ) =>
-  inTransaction(ctx, async tx => {
+  inTransaction(asImportWork(ctx, caller), async tx => {
     const job = await lockImport(tx, caller, id);
-    requirePreview(job);
+    await refuseConfirmed(tx, job);
+    refuseUnread(job);
     const answered = { ...job, ...answer(job) };
-    const before = await readAllRows(tx, job);
+    const before = await readRows(tx, job, 'all');
     const directory = await readDirectory(tx, caller);
     const { rows, checked } = await check(
       tx,

@@ -3,16 +3,15 @@
 import type { Direction } from '@shiftline/shared/contracts/fields';
 import {
   addDays,
-  addMinutes,
   localDate,
   localTime,
   spanOfDates,
 } from '@shiftline/shared/rules/time';
-import { isTripOver, startOpensAt } from '@shiftline/shared/rules/trips';
+import { isTripOver } from '@shiftline/shared/rules/trips';
 import { Any, Between } from 'typeorm';
 import { BookingEntity } from '../../db/entities/Booking';
 import { TripEntity } from '../../db/entities/Trip';
-import { batchesOf, eachInTurns } from '../../lib/batches';
+import { batchesInTurns, eachInTurns } from '../../lib/batches';
 import { addToGroup, byId, memoize } from '../../lib/collections';
 import type { Caller, Context } from '../context';
 import { readOrganisation } from '../organisations/readOrganisation';
@@ -37,8 +36,6 @@ export interface ScheduledTrip extends TripRow {
   time: string;
   isOver: boolean;
   hasLeft: boolean;
-  /** Its driver may start it before a Confirm is done, or has. */
-  isDue: boolean;
 }
 
 type SeatRow = Pick<
@@ -69,7 +66,6 @@ interface Schedule {
 
 /** How far a shift date may lie from the date of departure. */
 const SHIFT_DATE_SLACK_DAYS = 1;
-const LONGEST_CONFIRM_MIN = 2;
 const TRIPS_PER_READ = 100;
 
 async function readTrips(
@@ -104,7 +100,6 @@ async function readTrips(
     ...local(trip.departAt.getTime()),
     isOver: isTripOver(trip, now),
     hasLeft: trip.status !== 'scheduled' || trip.departAt <= now,
-    isDue: startOpensAt(trip.departAt) <= addMinutes(now, LONGEST_CONFIRM_MIN),
   }));
 }
 
@@ -132,7 +127,7 @@ export async function readSchedule(
   });
 
   const seats = new Map<string, ExistingSeat>();
-  for (const batch of batchesOf(scheduled, TRIPS_PER_READ)) {
+  for await (const batch of batchesInTurns(scheduled, TRIPS_PER_READ)) {
     const trips = byId(batch);
     const rows = await ctx.db
       .createQueryBuilder(BookingEntity, 'booking')

@@ -20,7 +20,7 @@ type News = Facts['tripNews'];
 type TripNotice = Extract<Notice, { kind: News['kind'] }>;
 type Pickup = Pick<
   BookingEntity,
-  'id' | 'pickupAt' | 'stopName' | 'meetingPoint'
+  'id' | 'tripId' | 'status' | 'pickupAt' | 'stopName' | 'meetingPoint'
 >;
 
 const PEOPLE_AT_ONCE = 500;
@@ -35,7 +35,7 @@ async function readFacts(
   const trips = await db.findBy(TripEntity, { id: Any([...tripIds]) });
   const seats = await db
     .createQueryBuilder(BookingEntity, 'seat')
-    .select('id, "pickupAt", "stopName", "meetingPoint"')
+    .select('id, "tripId", status, "pickupAt", "stopName", "meetingPoint"')
     .where({ id: Any(named.flatMap(({ bookingId }) => bookingId ?? [])) })
     .getRawMany<Pickup>();
   const firstStops = await db.find(StopEntity, {
@@ -63,7 +63,10 @@ async function readFacts(
       stopName: stop.name,
       meetingPoint: stop.meetingPoint,
     };
-    return { trip, facts };
+    const stillStands =
+      (seat ?? trip).status !== 'cancelled' &&
+      (!seat || seat.tripId === tripId);
+    return { trip, facts, stillStands };
   };
 }
 
@@ -127,7 +130,9 @@ export const notifyEachPersonOnce: Handler<'tripNews'> = async (
     );
 
     function entryOf(news: News) {
-      const { trip, facts } = lookUp(news);
+      const { trip, facts, stillStands } = lookUp(news);
+      // A bulk job holds its news back, and a later change may have undone it.
+      if (news.kind !== 'trip_cancelled' && !stillStands) return [];
       const { before } = news;
       if (isTripPast(trip, now) && isTripPast(before ?? trip, now)) return [];
       if (news.kind !== 'trip_cancelled' || !before) return { news, facts };

@@ -10,9 +10,21 @@ import type {
 import { isPassenger } from '@shiftline/shared/rules/roles';
 import { realEmailOf } from '@shiftline/shared/rules/signInNames';
 import { joined, phrase } from '@shiftline/shared/words/phrase';
-import { badRequest } from '../../lib/refusal';
+import { Any } from 'typeorm';
+import { UserEntity } from '../../db/entities/User';
+import { batchesOf } from '../../lib/batches';
+import { idsOf } from '../../lib/collections';
+import { badRequest, notFound } from '../../lib/refusal';
 import { describeChanges, recordActivity } from '../activity/recordActivity';
-import { inTransaction, type Caller, type Context, type Tx } from '../context';
+import { startBulkJob } from '../bulk/bulkJobs';
+import type { BulkTask } from '../bulk/runSteps';
+import {
+  inTransaction,
+  type Caller,
+  type Context,
+  type Tenant,
+  type Tx,
+} from '../context';
 import { changeSetup } from '../organisations/lockSetup';
 import { readSeatsLeftBehind } from './commitments';
 import type { UserRevision } from './placeUsers';
@@ -70,6 +82,44 @@ function describeAssignment({ routeId, managerId }: Assignment, example: User) {
   return joined(parts.flat(), 'and');
 }
 
+/** Their rows are locked meanwhile, and their own bookings wait for that. */
+const ASSIGNED_PER_STEP = 500;
+
+type AssignmentChange = Pick<Assignment, 'routeId' | 'managerId'>;
+
+const assign = (
+  tx: Tx,
+  { orgId }: Tenant,
+  ids: string[],
+  change: AssignmentChange
+) =>
+  updateUsers(
+    tx,
+    { orgId },
+    ids.map(id => ({ ...change, id }))
+  );
+
+export const applyAssignment: BulkTask<{
+  ids: string[];
+  change: AssignmentChange;
+}> = {
+  kind: 'assignment',
+  async plan(_ctx, job, done) {
+    const left = job.input.ids.filter(id => !done.has(id));
+    return [...batchesOf(left, ASSIGNED_PER_STEP)].map(ids => ({
+      items: ids,
+      run: tx => assign(tx, job, ids, job.input.change),
+    }));
+  },
+  async finish(tx, { orgId, input }, gaveUp) {
+    if (!gaveUp) return;
+    const count = input.ids.length - gaveUp.done.size;
+    await recordActivity(tx, { orgId }, 'user.notAssigned', null, {
+      people: phrase('common.people', { count }),
+    });
+  },
+};
+
 export async function assignUsers(
   ctx: Context,
   caller: Caller,
@@ -79,11 +129,25 @@ export async function assignUsers(
   if (change.routeId === undefined && change.managerId === undefined)
     throw badRequest('invalid.nothingToAssign');
 
-  return inTransaction(ctx, async tx => {
+  const riders = await changeSetup(ctx, caller, async tx => {
     const ids = matching ? await readUserIds(tx, caller, matching) : userIds;
-    const changes = ids.map(id => ({ ...change, id }));
-    const revisions = await updateUsers(tx, caller, changes);
-    const assigned = revisions.map(({ after }) => after).filter(isPassenger);
+    const people = await tx.db
+      .createQueryBuilder(UserEntity, 'person')
+      .select('id, role, "routeId"')
+      .where({ orgId: caller.orgId, id: Any(ids) })
+      .getRawMany<Pick<UserEntity, 'id' | 'role' | 'routeId'>>();
+    if (people.length < new Set(ids).size) throw notFound('user');
+
+    // The first step meets any refusal, such as a manager named as their own.
+    const assigned = people
+      .filter(isPassenger)
+      .sort(
+        (a, b) => +(b.id === change.managerId) - +(a.id === change.managerId)
+      );
+    const later = idsOf(assigned);
+    await assign(tx, caller, later.splice(0, ASSIGNED_PER_STEP), change);
+    if (later.length > 0)
+      await startBulkJob(tx, caller, applyAssignment, { ids: later, change });
     if (assigned[0]) {
       const example = await readUser(tx, caller, assigned[0].id);
       await recordActivity(tx, caller, 'user.assigned', null, {
@@ -91,11 +155,15 @@ export async function assignUsers(
         people: phrase('common.people', { count: assigned.length }),
       });
     }
-    return {
-      assigned: assigned.length,
-      seatsLeftBehind: await seatsLeftBy(tx, caller, revisions),
-    };
+    return assigned;
   });
+  const rerouted = riders.filter(
+    ({ routeId }) => change.routeId !== undefined && routeId !== change.routeId
+  );
+  return {
+    assigned: riders.length,
+    seatsLeftBehind: await readSeatsLeftBehind(ctx, caller, idsOf(rerouted)),
+  };
 }
 
 const loggedFields = (user: User) => ({

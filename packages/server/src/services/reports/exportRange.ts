@@ -9,11 +9,12 @@ import {
   bookingStatusSchema,
   type BookingStatus,
 } from '@shiftline/shared/contracts/bookings';
+import { batchesInTurns } from '../../lib/batches';
 import { idsOf } from '../../lib/collections';
 import type { Download, OutputSheet } from '../../lib/sheets/output';
 import { writeCsv } from '../../lib/sheets/writeCsv';
 import { writeWorkbook } from '../../lib/sheets/writeWorkbook';
-import type { Caller, Context } from '../context';
+import { asBulk, type Caller, type Context } from '../context';
 import {
   ATTENDANCE_COLUMNS,
   BOOKING_COLUMNS,
@@ -24,6 +25,7 @@ import { selectBookingResults, type TripResult } from './reports.sql';
 import { readTripsOfRange, type TripsOfRange } from './tripResults';
 
 const TRIPS_PER_READ = 25;
+const ROWS_PER_TURN = 200;
 
 async function readBookingResults(
   { db }: Context,
@@ -56,7 +58,11 @@ const table =
       });
     async function* batches() {
       for await (const trips of range.batches(TRIPS_PER_READ))
-        yield (await rowsOf(ctx, trips)).map(cellsOf);
+        for await (const rows of batchesInTurns(
+          await rowsOf(ctx, trips),
+          ROWS_PER_TURN
+        ))
+          yield rows.map(cellsOf);
     }
     return { name, columns, batches: batches() };
   };
@@ -79,7 +85,8 @@ export async function exportRange(
   name: ExportName,
   { format, ...range }: ReportRange & { format: FileFormat }
 ): Promise<Download> {
-  const sheet = TABLES[name](ctx, await readTripsOfRange(ctx, caller, range));
+  const bulk = asBulk(ctx);
+  const sheet = TABLES[name](bulk, await readTripsOfRange(bulk, caller, range));
   return {
     name: `${name}-${range.from}-to-${range.to}.${format}`,
     content: format === 'csv' ? writeCsv(sheet) : writeWorkbook(sheet),

@@ -2,6 +2,7 @@
 
 import type { ScheduleEffect } from '@shiftline/shared/contracts/admin/timetables';
 import { Any } from 'typeorm';
+import { TimetableEntity } from '../../db/entities/Timetable';
 import { TripEntity } from '../../db/entities/Trip';
 import { idsOf } from '../../lib/collections';
 import { lockTrips } from '../bookings/lockTrips';
@@ -15,7 +16,7 @@ import {
   writeRevisions,
   type TripRevision,
 } from '../trips/reviseTrips';
-import type { Calendar } from './departures';
+import { horizonOf, type Calendar } from './departures';
 import { lockCalendar, readTimetables, tripsMadeBy } from './readTimetables';
 import {
   planSchedules,
@@ -60,15 +61,20 @@ export async function applySchedules(
   const trips = await tripsMadeBy(tx, schedules, calendar);
   const outline = planSchedules(schedules, trips, calendar);
   const locked = await lockTrips(tx, tenant, touchedBy(outline));
-  const { cancel, revise, restore } = planSchedules(
-    schedules,
-    locked,
-    calendar
-  );
+  const plan = planSchedules(schedules, locked, calendar);
+  await carryOutPlan(tx, tenant, { ...plan, create: outline.create });
+}
 
+/** The trips that it changes have to be locked. */
+export async function carryOutPlan(
+  tx: Tx,
+  tenant: Tenant,
+  { cancel, revise, create, restore }: SchedulePlan
+): Promise<void> {
   await callOffTrips(tx, tenant, cancel, { cancelledByHand: false });
   await reviseTrips(tx, tenant, revise);
-  await insertTrips(tx, tenant, outline.create);
+  if (create.length > 0) await insertTrips(tx, tenant, create);
+  if (restore.length === 0) return;
 
   await tx.db.update(
     TripEntity,
@@ -87,7 +93,21 @@ export async function applySchedules(
   );
 }
 
-export async function applyAllTimetables(tx: Tx, tenant: Tenant) {
+/** Makes these timetables' trips up to the horizon. */
+export async function addMissingTrips(
+  tx: Tx,
+  tenant: Tenant,
+  timetableIds: string[],
+  options: { notifyDriver: boolean }
+): Promise<void> {
   const calendar = await lockCalendar(tx, tenant);
-  await applySchedules(tx, tenant, await readTimetables(tx, tenant), calendar);
+  const timetables = await readTimetables(tx, tenant, timetableIds);
+  const trips = await tripsMadeBy(tx, timetables, calendar);
+  const { create } = planSchedules(timetables, trips, calendar);
+  await insertTrips(tx, tenant, create, options);
+  await tx.db.update(
+    TimetableEntity,
+    { id: Any(timetableIds) },
+    { madeUntil: horizonOf(calendar) }
+  );
 }

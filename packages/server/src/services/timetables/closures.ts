@@ -8,55 +8,38 @@ import type {
 } from '@shiftline/shared/contracts/admin/timetables';
 import type { Page } from '@shiftline/shared/contracts/paging';
 import { nameDates } from '@shiftline/shared/rules/names';
-import { Between, MoreThan } from 'typeorm';
 import { ClosureEntity } from '../../db/entities/Closure';
-import { TripEntity } from '../../db/entities/Trip';
 import { readPage } from '../../db/paging';
 import { found } from '../../lib/refusal';
 import { recordActivity } from '../activity/recordActivity';
-import { inTransaction, type Caller, type Context, type Tx } from '../context';
+import { startBulkJob } from '../bulk/bulkJobs';
+import { inTransaction, type Caller, type Context } from '../context';
 import { createOnce } from '../idempotency';
 import { changeSetup, lockSetup } from '../organisations/lockSetup';
-import { callOffTrips } from '../trips/cancelTrips';
+import { applyCalendar } from './applyCalendar';
 import { describePlan } from './applySchedule';
-import { emptyPlan, type SchedulePlan } from './schedulePlan';
-
-/** A trip added by hand may be meant for the closed day, so it keeps running. */
-async function planClosure(
-  tx: Tx,
-  { orgId }: Caller,
-  { fromDate, untilDate }: ClosureFields
-): Promise<SchedulePlan> {
-  const trips = await tx.db.find(TripEntity, {
-    where: {
-      orgId,
-      status: 'scheduled',
-      departAt: MoreThan(tx.clock.now()),
-      shiftDate: Between(fromDate, untilDate),
-    },
-    order: { id: 'ASC' },
-    lock: { mode: 'for_no_key_update' },
-  });
-  return {
-    ...emptyPlan(),
-    cancel: trips.filter(({ timetableId }) => timetableId),
-    untouched: trips.filter(({ timetableId }) => !timetableId),
-  };
-}
+import { tripsClosedBy } from './readTimetables';
+import { emptyPlan } from './schedulePlan';
 
 const describeClosure = (closure: ClosureFields) => ({
   name: closure.name,
   dates: nameDates(closure, 'D MMM YYYY'),
 });
 
+/** A trip added by hand may be meant for the closed day, so it keeps running. */
 export const previewClosure = (
   ctx: Context,
   caller: Caller,
   fields: ClosureFields
 ) =>
-  inTransaction(ctx, async tx =>
-    describePlan(tx, caller, await planClosure(tx, caller, fields))
-  );
+  inTransaction(ctx, async tx => {
+    const trips = await tripsClosedBy(tx, caller, fields).getMany();
+    return describePlan(tx, caller, {
+      ...emptyPlan(),
+      cancel: trips.filter(({ timetableId }) => timetableId),
+      untouched: trips.filter(({ timetableId }) => !timetableId),
+    });
+  });
 
 export const addClosure = (
   ctx: Context,
@@ -71,8 +54,7 @@ export const addClosure = (
         ...fields,
         orgId: caller.orgId,
       });
-      const { cancel } = await planClosure(tx, caller, closure);
-      await callOffTrips(tx, caller, cancel, { cancelledByHand: false });
+      await startBulkJob(tx, caller, applyCalendar, { closureId: closure.id });
       await recordActivity(
         tx,
         caller,

@@ -2,25 +2,21 @@
 
 import { OrganisationEntity } from '../../db/entities/Organisation';
 import { TimetableEntity } from '../../db/entities/Timetable';
-import { inTransaction, type Context } from '../context';
-import { insertTrips } from '../trips/addTrips';
-import { lockCalendar, readTimetables, tripsMadeBy } from './readTimetables';
+import { batchesInTurns } from '../../lib/batches';
+import { idsOf } from '../../lib/collections';
+import { asBulk, inTransaction, type Context } from '../context';
+import { TIMETABLES_PER_STEP } from './applyCalendar';
+import { addMissingTrips } from './applySchedule';
 import { horizonOf } from './departures';
-import { planSchedules } from './schedulePlan';
+import { readTimetables } from './readTimetables';
 
-const extendFor = (ctx: Context, orgId: string) =>
-  inTransaction(ctx, async tx => {
-    const calendar = await lockCalendar(tx, { orgId });
-    const timetables = await readTimetables(tx, { orgId });
-    const trips = await tripsMadeBy(tx, timetables, calendar);
-    const { create } = planSchedules(timetables, trips, calendar);
-    await insertTrips(tx, { orgId }, create, { notifyDriver: false });
-    await tx.db.update(
-      TimetableEntity,
-      { orgId },
-      { madeUntil: horizonOf(calendar) }
+async function extendFor(ctx: Context, orgId: string) {
+  const all = idsOf(await readTimetables(ctx, { orgId }));
+  for await (const ids of batchesInTurns(all, TIMETABLES_PER_STEP))
+    await inTransaction(asBulk(ctx), tx =>
+      addMissingTrips(tx, { orgId }, ids, { notifyDriver: false })
     );
-  });
+}
 
 export async function extendTimetables(ctx: Context): Promise<void> {
   const organisations = await ctx.db

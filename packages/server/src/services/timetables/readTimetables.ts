@@ -1,12 +1,13 @@
 // Timetables with the names of their route, bus and driver.
 
 import type {
+  ClosureFields,
   Timetable,
   TimetableListQuery,
 } from '@shiftline/shared/contracts/admin/timetables';
 import type { Page } from '@shiftline/shared/contracts/paging';
 import { localDate } from '@shiftline/shared/rules/time';
-import { Any, MoreThanOrEqual } from 'typeorm';
+import { Any, Between, MoreThan, MoreThanOrEqual } from 'typeorm';
 import { ClosureEntity } from '../../db/entities/Closure';
 import { RouteEntity } from '../../db/entities/Route';
 import { TimetableEntity } from '../../db/entities/Timetable';
@@ -19,6 +20,7 @@ import { idsOf } from '../../lib/collections';
 import { found } from '../../lib/refusal';
 import type { Caller, Context, Tenant, Tx } from '../context';
 import { lockSetup } from '../organisations/lockSetup';
+import { readOrganisation } from '../organisations/readOrganisation';
 import type { Calendar } from './departures';
 
 const EDITABLE = `"vehicleId", "driverId", "departTime", weekdays, "fromDate",
@@ -40,8 +42,10 @@ const selectTimetables = ({ db }: Context, { orgId }: Tenant) =>
     .addSelect(`driver.active AND driver.role = 'driver'`, 'driverActive')
     .where({ orgId });
 
-export const readTimetables = (ctx: Context, tenant: Tenant) =>
-  selectTimetables(ctx, tenant).getRawMany<Timetable>();
+export const readTimetables = (ctx: Context, tenant: Tenant, ids?: string[]) =>
+  selectTimetables(ctx, tenant)
+    .andWhere(ids ? { id: Any(ids) } : 'true')
+    .getRawMany<Timetable>();
 
 export const readTimetable = async (ctx: Context, tenant: Tenant, id: string) =>
   found(
@@ -79,20 +83,40 @@ export const tripsMadeBy = (
   timetables: readonly { id: string }[],
   { now, timezone }: Calendar
 ): Promise<TripEntity[]> =>
-  db.findBy(TripEntity, {
-    timetableId: Any(idsOf(timetables)),
-    timetableDate: MoreThanOrEqual(localDate(now, timezone)),
+  db.find(TripEntity, {
+    where: {
+      timetableId: Any(idsOf(timetables)),
+      timetableDate: MoreThanOrEqual(localDate(now, timezone)),
+    },
+    order: { timetableDate: 'ASC' },
   });
+
+export const tripsClosedBy = (
+  { db, clock }: Context,
+  { orgId }: Tenant,
+  { fromDate, untilDate }: ClosureFields
+) =>
+  db.createQueryBuilder(TripEntity, 'trip').where({
+    orgId,
+    status: 'scheduled',
+    departAt: MoreThan(clock.now()),
+    shiftDate: Between(fromDate, untilDate),
+  });
+
+export async function readCalendar(
+  ctx: Context,
+  { orgId }: Tenant
+): Promise<Calendar> {
+  const { timezone, nightShiftEndsBy } = await readOrganisation(ctx, { orgId });
+  const closures = await ctx.db.findBy(ClosureEntity, { orgId });
+  return { timezone, nightShiftEndsBy, closures, now: ctx.clock.now() };
+}
 
 /**
  * Edits, closures and the sweep take turns under the set-up lock, so
  * that no trip is made for a date that is being closed.
  */
-export async function lockCalendar(
-  tx: Tx,
-  { orgId }: Tenant
-): Promise<Calendar> {
-  const { timezone, nightShiftEndsBy } = await lockSetup(tx, { orgId });
-  const closures = await tx.db.findBy(ClosureEntity, { orgId });
-  return { timezone, nightShiftEndsBy, closures, now: tx.clock.now() };
+export async function lockCalendar(tx: Tx, tenant: Tenant): Promise<Calendar> {
+  await lockSetup(tx, tenant);
+  return readCalendar(tx, tenant);
 }

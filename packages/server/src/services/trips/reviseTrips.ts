@@ -63,7 +63,9 @@ export async function checkRevisions(
  * The double-booking index is checked row by row. So when a week of trips all
  * move to the next shift date, Friday has to make room before Thursday moves.
  */
-function inTurns(revisions: readonly TripRevision[]): TripRevision[][] {
+export function inSafeOrder(
+  revisions: readonly TripRevision[]
+): TripRevision[][] {
   const byDate = (moving: TripRevision[]) =>
     [...new Set(moving.map(({ next }) => next.shiftDate))]
       .sort()
@@ -91,7 +93,7 @@ export async function writeRevisions(
   revisions: readonly TripRevision[]
 ) {
   const now = tx.clock.now().toISOString();
-  for (const turn of inTurns(revisions))
+  for (const turn of inSafeOrder(revisions))
     await updateTripTerms(tx.db, { terms: termsOf(turn), now }).catch(
       explainViolation
     );

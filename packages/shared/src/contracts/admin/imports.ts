@@ -120,6 +120,8 @@ const importSummarySchema = z.object({
   uploadedAt: instantSchema,
   uploadedBy: z.string(),
   appliedAt: instantSchema.nullable(),
+  /** How far a confirmed import has got. Null before that, and once applied. */
+  rowsSaved: z.number().int().nullable(),
 });
 export type ImportSummary = z.infer<typeof importSummarySchema>;
 

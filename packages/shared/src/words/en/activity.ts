@@ -44,6 +44,8 @@ export const activity = {
     reactivated: 'Reactivated {{name}}',
     reactivatedAndChanged: 'Reactivated {{name}}, and changed {{changes}}',
     assigned: 'Set {{assignments}} for {{people}}',
+    notAssigned:
+      'Couldn’t set the route or manager of {{people}}. Assign them again',
     invited: 'Invited {{name}} again',
     passwordIssued: 'Issued a temporary password to {{name}}',
   },
@@ -54,6 +56,8 @@ export const activity = {
       'Changed the timetable of {{route}} at {{time}} ({{driver}}, {{plate}})',
     removed:
       'Removed the timetable of {{route}} at {{time}} ({{driver}}, {{plate}})',
+    partlyApplied:
+      'Couldn’t bring some trips in line with the closures and settings. Check the coming trips',
     closureAdded: 'Added the closure “{{name}}” ({{dates}})',
     closureRemoved: 'Removed the closure “{{name}}” ({{dates}})',
   },

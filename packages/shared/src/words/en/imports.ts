@@ -121,6 +121,10 @@ export const imports = {
     tooLate: problem('Too late to change', 'Their {{seat}} has already left'),
     kept: problem('{{cause}}', 'Their own booking, the {{seat}}, is kept'),
     sincePreview: problem('{{cause}}', 'This changed after the preview'),
+    notSaved: problem(
+      'Not saved',
+      'Something went wrong on our side. Upload this row again'
+    ),
 
     notAnEmail: problem(
       'Not an email address',

@@ -92,6 +92,7 @@ export const refusals = {
   },
   not_your_route: 'This trip isn’t on your route',
   not_a_rider: 'Only active riders and managers can have a seat',
+  superseded: 'A later change to this seat has replaced this one',
   booking_closed: 'Booking has closed for this trip',
   not_open_yet: 'Booking opens {{days}} days before departure',
   already_booked: {
@@ -240,6 +241,9 @@ export const refusals = {
   },
   date_order_needed:
     'Say whether the day or the month comes first in dates such as {{example}}: check or upload the sheet again with a dateOrder of day_first or month_first',
-  already_applied: 'This import has already been applied',
+  already_applied: {
+    done: 'This import has already been applied',
+    underWay: 'This import has been confirmed, and is being applied',
+  },
   import_failed: '{{failure}}',
 } as const;

@@ -1,0 +1,45 @@
+// A server's three pools of connections, so that no kind of work can use up
+// another's: phones, the office with the sweeps, and bulk work.
+
+import { MINUTE_MS, SECOND_MS } from '@shiftline/shared/rules/time';
+import type { Pool, PoolClient } from 'pg';
+import type { PostgresDriver } from 'typeorm/driver/postgres/PostgresDriver.js';
+import { createDataSource, openDatabase } from './dataSource';
+
+/** No commit is sent later than this after a phone's call arrived. */
+export const COMMIT_WITHIN_MS = 10 * SECOND_MS;
+/** PostgreSQL rolls back a transaction whose commit takes longer to reach it. */
+const IDLE_LIMIT_MS = 4 * SECOND_MS;
+/** So a call is settled by now, before the phone gives up at 15 seconds. */
+export const ANSWER_WITHIN_MS = COMMIT_WITHIN_MS + IDLE_LIMIT_MS;
+
+/** A database that hangs enforces no timeout, and would keep the pool empty. */
+function closeOverdueConnections(pool: Pool) {
+  const timers = new WeakMap<PoolClient, NodeJS.Timeout>();
+  pool.on('acquire', client => {
+    timers.set(
+      client,
+      setTimeout(() => void client.end(), ANSWER_WITHIN_MS)
+    );
+  });
+  pool.on('release', (_error, client) => clearTimeout(timers.get(client)));
+}
+
+export async function openPools(url: string) {
+  const office = await openDatabase(url, { max: 7 });
+  const [phones, bulk] = await Promise.all([
+    createDataSource(url, {
+      max: 10,
+      lock_timeout: 5 * SECOND_MS,
+      statement_timeout: COMMIT_WITHIN_MS,
+      idle_in_transaction_session_timeout: IDLE_LIMIT_MS,
+    }).initialize(),
+    // Bulk work queues for a connection, one step or query at a time.
+    createDataSource(url, {
+      max: 3,
+      connectionTimeoutMillis: 5 * MINUTE_MS,
+    }).initialize(),
+  ]);
+  closeOverdueConnections((phones.driver as PostgresDriver).master);
+  return { office, phones, bulk };
+}

@@ -1,0 +1,30 @@
+// Answers a phone before it gives up, and lets nothing commit after that.
+
+import type { Response } from 'express';
+import { ANSWER_WITHIN_MS, COMMIT_WITHIN_MS } from '../db/pools';
+import { asUrgent } from '../lib/batches';
+import { unavailable } from '../lib/refusal';
+import type { Context, PhoneCall } from '../services/context';
+
+export function servePhone(
+  ctx: Context,
+  response: Response,
+  serve: (ctx: Context) => Promise<void>
+): Promise<void> {
+  const commitBy = performance.now() + COMMIT_WITHIN_MS;
+  const call: PhoneCall = {
+    arrivedAt: ctx.clock.now(),
+    receivedAt: new Date(),
+    isAbandoned: () =>
+      performance.now() > commitBy ||
+      (response.destroyed && !response.writableEnded),
+  };
+  return asUrgent(
+    new Promise((resolve, reject) => {
+      const limit = setTimeout(() => reject(unavailable()), ANSWER_WITHIN_MS);
+      serve({ ...ctx, call })
+        .finally(() => clearTimeout(limit))
+        .then(resolve, reject);
+    })
+  );
+}

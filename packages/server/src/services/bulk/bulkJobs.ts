@@ -1,0 +1,94 @@
+// Starts long changes, and sees that one server at a time works on each. An
+// organisation's jobs of one kind run in the order that they were started.
+
+import { randomUUID } from 'node:crypto';
+import { setTimeout as pause } from 'node:timers/promises';
+import { Raw } from 'typeorm';
+import { BulkJobEntity } from '../../db/entities/BulkJob';
+import { asBulk, type Context, type Tenant, type Tx } from '../context';
+import { runSteps, type BulkTask } from './runSteps';
+
+const LEASE = { leasedUntil: () => `now() + interval '10 s'` };
+const RENEW_EVERY_MS = 2000;
+const POLL_MS = 200;
+
+/** Runs the oldest job. False if there is none, or another run has it. */
+async function runOldest(ctx: Context, { orgId }: Tenant, task: BulkTask) {
+  const { db } = ctx;
+  const job = await db.findOne(BulkJobEntity, {
+    select: { id: true },
+    where: { orgId, kind: task.kind },
+    order: { createdAt: 'ASC' },
+  });
+  if (!job) return false;
+  const run = { id: job.id, runId: randomUUID() };
+  const { affected } = await db.update(
+    BulkJobEntity,
+    { id: job.id, leasedUntil: Raw(until => `${until} <= now()`) },
+    { runId: run.runId, ...LEASE }
+  );
+  if (!affected) return false;
+
+  // A lost renewal costs only the lease: each step checks that it still has it.
+  const setLease = (lease: typeof LEASE) =>
+    db.update(BulkJobEntity, run, lease).catch(() => undefined);
+  const renewing = setInterval(() => void setLease(LEASE), RENEW_EVERY_MS);
+  try {
+    await runSteps(asBulk(ctx), run, task);
+    return true;
+  } catch (error) {
+    await setLease({ leasedUntil: () => 'now()' });
+    throw error;
+  } finally {
+    clearInterval(renewing);
+  }
+}
+
+/** Works on the job, or waits for whoever does, until it is finished. */
+export async function finishBulkJob(
+  ctx: Context,
+  tenant: Tenant,
+  task: BulkTask,
+  id: string
+): Promise<void> {
+  while (await ctx.db.existsBy(BulkJobEntity, { id }))
+    if (!(await runOldest(ctx, tenant, task))) await pause(POLL_MS);
+}
+
+/**
+ * The job commits with its cause, and `inTransaction` returns once it is
+ * finished. List the task in jobs/index.ts, so that any server can resume it.
+ */
+export async function startBulkJob<Input extends object>(
+  tx: Tx,
+  { orgId }: Tenant,
+  task: BulkTask<Input>,
+  input: Input,
+  id: string = randomUUID()
+): Promise<void> {
+  await tx.db.insert(BulkJobEntity, {
+    id,
+    orgId,
+    kind: task.kind,
+    input,
+    createdAt: () => 'clock_timestamp()',
+  });
+  tx.afterCommit(ctx => finishBulkJob(ctx, { orgId }, task, id));
+}
+
+/** The sweep that finishes the jobs of servers that have died. */
+export const resumeBulkJobs = (tasks: BulkTask[]) => async (ctx: Context) => {
+  const jobs = await ctx.db.find(BulkJobEntity, {
+    select: { id: true, orgId: true, kind: true },
+  });
+  const runs = tasks.flatMap(task =>
+    jobs
+      .filter(({ kind }) => kind === task.kind)
+      .map(job =>
+        runOldest(ctx, job, task).catch((err: unknown) =>
+          ctx.log.error({ err, job: job.kind }, 'job failed')
+        )
+      )
+  );
+  await Promise.all(runs);
+};

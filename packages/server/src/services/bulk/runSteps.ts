@@ -1,0 +1,163 @@
+// Carries out a bulk job in short transactions. Each records what it finished
+// and holds back its news, so that a person gets one notice at the end.
+
+import { deserialize, serialize } from 'node:v8';
+import { BulkJobEntity, BulkStepEntity } from '../../db/entities/BulkJob';
+import { isDatabaseOutage } from '../../db/errors';
+import { batchesOf, nextTurn } from '../../lib/batches';
+import { addToGroup } from '../../lib/collections';
+import {
+  collectEvents,
+  inTransaction,
+  type Context,
+  type Tenant,
+  type Tx,
+} from '../context';
+import type { Facts } from '../facts';
+
+type ItemKey = string | number;
+
+export interface BulkJob<Input> extends Tenant {
+  id: string;
+  input: Input;
+}
+
+export interface BulkStep {
+  /** What it finishes, for a task that can't tell that from the data. */
+  items?: ItemKey[];
+  /** It should hold its locks for no more than about 100 ms. */
+  run(tx: Tx): unknown;
+}
+
+export interface BulkTask<Input extends object = object> {
+  kind: string;
+  /** The steps that are left. It holds no lock, so each step checks again. */
+  plan(
+    ctx: Context,
+    job: BulkJob<Input>,
+    done: ReadonlySet<ItemKey>
+  ): Promise<BulkStep[]>;
+  /** The last transaction. `gaveUp` is set if some steps kept failing. */
+  finish(
+    tx: Tx,
+    job: BulkJob<Input>,
+    gaveUp?: { done: ReadonlySet<ItemKey> }
+  ): Promise<unknown>;
+}
+
+interface StepRecord {
+  items?: ItemKey[];
+  news: readonly Facts['tripNews'][];
+  notified?: string[];
+}
+
+type Run = { id: string; runId: string };
+type Step = BulkStep & Pick<StepRecord, 'notified'>;
+
+/** A step that fails is set aside, and planned again after the others. */
+const MAX_PASSES = 3;
+const PEOPLE_PER_STEP = 100;
+
+async function readProgress({ db }: Context, jobId: string) {
+  const steps = await db.find(BulkStepEntity, {
+    where: { jobId },
+    order: { id: 'ASC' },
+  });
+  const done = new Set<ItemKey>();
+  const unsent = new Map<string, Facts['tripNews'][]>();
+  for (const step of steps) {
+    const {
+      items = [],
+      news,
+      notified = [],
+    }: StepRecord = deserialize(step.record);
+    for (const item of items) done.add(item);
+    for (const one of news) addToGroup(unsent, one.userId, one);
+    for (const userId of notified) unsent.delete(userId);
+    await nextTurn();
+  }
+  return { done, unsent };
+}
+
+/** Locks the job. False if another run has taken it over. */
+async function advance({ db }: Tx, run: Run, items = 0) {
+  const { affected } = await db.increment(
+    BulkJobEntity,
+    run,
+    'itemsDone',
+    items
+  );
+  return Boolean(affected);
+}
+
+function runStep(ctx: Context, run: Run, { items, notified, run: work }: Step) {
+  let news: StepRecord['news'];
+  const factHandlers: Context['factHandlers'] = notified
+    ? ctx.factHandlers
+    : { ...ctx.factHandlers, tripNews: [(_tx, _tenant, all) => (news = all)] };
+
+  return inTransaction({ ...ctx, factHandlers }, async tx => {
+    if (!(await advance(tx, run, items?.length))) return false;
+    news = [];
+    await work(tx);
+    await tx.handleFacts();
+    const record = serialize({ items, news, notified } satisfies StepRecord);
+    await tx.db.insert(BulkStepEntity, { jobId: run.id, record });
+    return true;
+  });
+}
+
+/** Returns whether every step was done. */
+async function runPasses(ctx: Context, run: Run, plan: () => Promise<Step[]>) {
+  for (let pass = 0; pass < MAX_PASSES; pass++) {
+    let failures = 0;
+    const setAside = (err: unknown) => {
+      if (isDatabaseOutage(err)) throw err;
+      failures++;
+      ctx.log.error({ err, jobId: run.id }, 'bulk step failed');
+    };
+    for (const step of (await plan().catch(setAside)) ?? []) {
+      await nextTurn();
+      if ((await runStep(ctx, run, step).catch(setAside)) === false)
+        return false;
+    }
+    if (failures === 0) return true;
+  }
+  return false;
+}
+
+export async function runSteps(outer: Context, run: Run, task: BulkTask) {
+  // Phones and portals read again once, not after every step.
+  const { publish, sendWith } = collectEvents();
+  const ctx = { ...outer, publish };
+  const job = await ctx.db.findOneBy(BulkJobEntity, run);
+  if (!job) return;
+  const progress = () => readProgress(ctx, job.id);
+
+  try {
+    const isWhole = await runPasses(ctx, run, async () =>
+      task.plan(ctx, job, (await progress()).done)
+    );
+    await runPasses(ctx, run, async () =>
+      [...batchesOf([...(await progress()).unsent], PEOPLE_PER_STEP)].map(
+        people => ({
+          notified: people.map(([userId]) => userId),
+          run: tx =>
+            tx.record(
+              job,
+              'tripNews',
+              people.flatMap(([, news]) => news)
+            ),
+        })
+      )
+    );
+    const gaveUp = isWhole ? undefined : await progress();
+    await inTransaction(ctx, async tx => {
+      if (!(await advance(tx, run))) return;
+      await task.finish(tx, job, gaveUp);
+      await tx.db.delete(BulkJobEntity, job.id);
+    });
+  } finally {
+    sendWith(outer.publish);
+  }
+}

@@ -1,0 +1,279 @@
+// Long changes commit in steps, hold nobody up, and outlive their server.
+
+import { randomUUID } from 'node:crypto';
+import { importsApi } from '@shiftline/shared/contracts/admin/imports';
+import { settingsApi } from '@shiftline/shared/contracts/admin/settings';
+import {
+  closuresApi,
+  timetablesApi,
+} from '@shiftline/shared/contracts/admin/timetables';
+import { usersApi } from '@shiftline/shared/contracts/admin/users';
+import { vehiclesApi } from '@shiftline/shared/contracts/admin/vehicles';
+import { bookingsApi } from '@shiftline/shared/contracts/bookings';
+import { expect, onTestFinished, test } from 'vitest';
+import { csv } from '../sheets/files';
+import { importingSite, shift } from '../sheets/importing';
+import { berlin, createSite } from '../support/site';
+import { startTestServer } from '../support/testServer';
+
+const server = await startTestServer();
+const { db, ok, call, countWaiting } = server;
+const DATES = [13, 14, 15, 16, 17, 18, 19, 20, 21, 22].map(
+  day => `2027-01-${day}`
+);
+
+async function addRiders({ org, toWork }, length: number) {
+  const riders = Array.from({ length }, (_, index) => ({
+    id: randomUUID(),
+    orgId: org.id,
+    role: 'rider',
+    fullName: `Rider ${index}`,
+    email: `${randomUUID()}@example.test`,
+    routeId: toWork.id,
+  }));
+  await db.insert('users', riders);
+  return riders;
+}
+
+/** A daily bus, and a sheet that fills it for ten days: 800 rows, in two steps. */
+async function busySite() {
+  const site = await importingSite(server);
+  const riders = await addRiders(site, 80);
+  await ok(site.admin, timetablesApi.create, {
+    body: {
+      routeId: site.toWork.id,
+      vehicleId: (await site.addVehicle(80)).id,
+      driverId: site.driver.id,
+      departTime: '05:00',
+      weekdays: [1, 2, 3, 4, 5, 6, 7],
+      fromDate: DATES[0],
+      untilDate: DATES.at(-1),
+    },
+  });
+  const job = await site.preview(
+    ...riders.flatMap(who => DATES.map(date => shift(who, date)))
+  );
+  const trips = () =>
+    db.find('trips', {
+      where: { orgId: site.org.id },
+      order: { departAt: 'ASC' },
+    });
+  /** How many trips each notice of this kind names. */
+  const told = async (kind: string) =>
+    (await site.notices())
+      .filter(
+        notice => notice.kind === kind && notice.userId !== site.driver.id
+      )
+      .map(({ payload }) => payload.laterPickups.length + 1);
+  return {
+    ...site,
+    riders,
+    job,
+    trips,
+    told,
+    lastTrip: (await trips()).at(-1),
+  };
+}
+
+/** Starts the work, and holds it up where it needs that row. */
+async function stalledAt(table: string, { id }, start, meanwhile) {
+  const { work } = await db.transaction(async holder => {
+    await holder.query(`SELECT FROM ${table} WHERE id = $1 FOR NO KEY UPDATE`, [
+      id,
+    ]);
+    const work = start();
+    await expect.poll(countWaiting, { timeout: 10_000 }).toBeGreaterThan(0);
+    await meanwhile();
+    return { work };
+  });
+  return work;
+}
+
+test('an import shows its progress, and frees the trips that it has done', async () => {
+  const site = await busySite();
+  const {
+    job,
+    riders: [rider],
+  } = site;
+
+  const applied = await stalledAt(
+    'trips',
+    site.lastTrip,
+    () => site.confirm(job),
+    async () => {
+      expect(await site.on(importsApi.get, job)).toMatchObject({
+        status: 'validated',
+        rowsSaved: 400,
+      });
+      const { items } = await ok(rider, bookingsApi.list);
+      await ok(rider, bookingsApi.cancel, { params: { id: items[0].id } });
+      expect(await site.told('trip_assigned')).toEqual([]);
+      for (const endpoint of [importsApi.discard, importsApi.recheck]) {
+        const reply = await call(site.admin, endpoint, {
+          params: { id: job.id },
+          body: {},
+        });
+        expect(reply.body.code).toBe('already_applied');
+      }
+    }
+  );
+
+  expect(applied).toMatchObject({
+    status: 'applied',
+    rowsSaved: null,
+    counts: { new: 800 },
+  });
+  // The seat that was cancelled meanwhile isn't announced.
+  expect((await site.told('trip_assigned')).sort()).toEqual([
+    ...Array(79).fill(10),
+    9,
+  ]);
+});
+
+test('a server that takes over a stalled import repeats no step and no notice', async () => {
+  const site = await busySite();
+  let resuming;
+
+  const applied = await stalledAt(
+    'trips',
+    site.lastTrip,
+    () => site.confirm(site.job),
+    async () => {
+      // This gets the job's row as soon as the stalled step lets go of it.
+      resuming = db
+        .query(`UPDATE bulk_jobs SET "leasedUntil" = now()`)
+        .then(server.runJobs);
+      await expect.poll(countWaiting).toBeGreaterThan(1);
+    }
+  );
+  await resuming;
+
+  expect(applied.counts).toMatchObject({ new: 800, unchanged: 0 });
+  expect(await site.told('trip_assigned')).toEqual(Array(80).fill(10));
+});
+
+test('an import that loses its database midway is finished by the sweep', async () => {
+  const site = await busySite();
+  const confirm = () =>
+    call(site.admin, importsApi.confirm, { params: { id: site.job.id } });
+
+  const { status } = await stalledAt('trips', site.lastTrip, confirm, () =>
+    db.query(
+      `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+       WHERE datname = current_database() AND wait_event_type = 'Lock'`
+    )
+  );
+  expect(status).toBe(503);
+  expect(await site.bookings()).toHaveLength(400);
+  await server.runJobs();
+
+  expect(await site.on(importsApi.get, site.job)).toMatchObject({
+    status: 'applied',
+    counts: { new: 800 },
+  });
+  expect(await site.told('trip_assigned')).toEqual(Array(80).fill(10));
+});
+
+test('a step that keeps failing is reported, and the others are applied', async () => {
+  const site = await busySite();
+  const [first] = await site.trips();
+  await db.query(
+    `ALTER TABLE bookings ADD CONSTRAINT broken CHECK ("tripId" <> '${first.id}')`
+  );
+  onTestFinished(() => db.query('ALTER TABLE bookings DROP CONSTRAINT broken'));
+
+  const applied = await site.confirm(site.job);
+
+  expect(applied).toMatchObject({
+    counts: { new: 400, error: 400 },
+    failedSincePreview: 400,
+  });
+  expect(applied.errors[0].message).toContain('Not saved');
+  expect(await site.told('trip_assigned')).toEqual(Array(80).fill(5));
+});
+
+test('a people sheet saves managers first, and keeps what an admin changes meanwhile', async () => {
+  const site = await importingSite(server);
+  const riders = await addRiders(site, 201);
+  const boss = `${randomUUID()}@example.test`;
+  const rows = [
+    ...riders.map(({ email }) => ['New Name', email, boss]),
+    ['Ada Boss', boss, ''],
+  ];
+  const job = await site.upload(csv([['Name', 'Email', 'Manager'], ...rows]), {
+    kind: 'people',
+  });
+  const { id } = riders.at(-1);
+
+  const { counts } = await stalledAt(
+    'users',
+    riders[0],
+    () => site.confirm(job),
+    () => db.update('users', id, { active: false })
+  );
+
+  expect(counts).toMatchObject({ new: 1, changed: 201, error: 0 });
+  expect(await db.findOneBy('users', { id })).toMatchObject({
+    fullName: 'New Name',
+    active: false,
+    managerId: expect.any(String),
+  });
+});
+
+test.each([
+  [
+    'a closure',
+    closuresApi.create,
+    { name: 'Flood', fromDate: DATES[0], untilDate: DATES.at(-1) },
+    'trip_cancelled',
+    { status: 'cancelled' },
+  ],
+  [
+    'a new timezone',
+    settingsApi.update,
+    { timezone: 'Europe/London' },
+    'trip_changed',
+    { departAt: berlin('2027-01-13 06:00') },
+  ],
+])(
+  '%s commits in steps, and tells each rider once',
+  async (_, endpoint, body, kind, firstTrip) => {
+    const site = await busySite();
+    await site.confirm(site.job);
+
+    await stalledAt(
+      'trips',
+      site.lastTrip,
+      () => ok(site.admin, endpoint, { body }),
+      async () => expect((await site.trips())[0]).toMatchObject(firstTrip)
+    );
+
+    expect(await site.told(kind)).toEqual(Array(80).fill(10));
+  }
+);
+
+test('a large assignment reaches everyone, or is refused before anyone', async () => {
+  const site = await createSite(server);
+  await addRiders(site, 599);
+  const { id: managerId } = await site.addUser('manager');
+  const assign = matching =>
+    call(site.admin, usersApi.assign, { body: { matching, managerId } });
+
+  expect((await assign({})).body.fields).toHaveProperty('managerId');
+  expect(await db.countBy('users', { managerId })).toBe(0);
+  expect((await assign({ role: 'rider' })).body.assigned).toBe(600);
+  expect(await db.countBy('users', { managerId })).toBe(600);
+});
+
+test('an office’s waiting changes share one connection, and hold up no other office', async () => {
+  const [site, other] = [await createSite(server), await createSite(server)];
+  const addBus = ({ admin }, plate: string) =>
+    ok(admin, vehiclesApi.create, { body: { plate, capacity: 9 } });
+  const addMany = () =>
+    Promise.all(Array.from({ length: 20 }, (_, at) => addBus(site, `B ${at}`)));
+
+  await stalledAt('organisations', site.org, addMany, async () => {
+    await addBus(other, 'C 1');
+    expect(await countWaiting()).toBe(1);
+  });
+});
