@@ -7,6 +7,7 @@ import { createLogger } from './config/logger';
 import { readSettings, settingsSchema } from './config/settings';
 import { createSmtpMailer } from './services/notifications/mail/smtpMailer';
 import { prepareReader } from './lib/sheets/readInChildProcess';
+import { loadWorkbookWriter } from './lib/sheets/writeWorkbook';
 import { startServer } from './startServer';
 
 /** A silent SMTP server or database mustn't hold up a restart for longer. */
@@ -15,6 +16,7 @@ const STOP_LIMIT_MS = 15_000;
 runCommand(async () => {
   const settings = readSettings(settingsSchema, process.env);
   const log = createLogger(settings.LOG_LEVEL);
+  await loadWorkbookWriter();
   const server = await startServer({
     settings,
     log,

@@ -6,8 +6,8 @@ import { entities } from './entities';
 import { CreateTables } from './migrations/1799366400000-CreateTables';
 import { CountSeats } from './migrations/1799366400001-CountSeats';
 import { KeepTripFacts } from './migrations/1799366400002-KeepTripFacts';
-import { AddStaffDetails } from './migrations/1799366400012-AddStaffDetails';
 import { TrackBulkWork } from './migrations/1799366400011-TrackBulkWork';
+import { AddStaffDetails } from './migrations/1799366400012-AddStaffDetails';
 
 const MIGRATION_LOCK = 5_100_510;
 
@@ -29,8 +29,8 @@ export const createDataSource = (
       CreateTables,
       CountSeats,
       KeepTripFacts,
-      AddStaffDetails,
       TrackBulkWork,
+      AddStaffDetails,
     ],
     // Selects gen_random_uuid(), which PostgreSQL 13 and later have built in.
     uuidExtension: 'pgcrypto',

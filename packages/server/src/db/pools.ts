@@ -3,6 +3,7 @@
 
 import { MINUTE_MS, SECOND_MS } from '@shiftline/shared/rules/time';
 import type { Pool, PoolClient } from 'pg';
+import type { DataSource } from 'typeorm';
 import type { PostgresDriver } from 'typeorm/driver/postgres/PostgresDriver.js';
 import { createDataSource, openDatabase } from './dataSource';
 
@@ -12,15 +13,14 @@ export const COMMIT_WITHIN_MS = 10 * SECOND_MS;
 const IDLE_LIMIT_MS = 4 * SECOND_MS;
 /** So a call is settled by now, before the phone gives up at 15 seconds. */
 export const ANSWER_WITHIN_MS = COMMIT_WITHIN_MS + IDLE_LIMIT_MS;
+const LONGEST_USE_MS = 5 * MINUTE_MS;
 
 /** A database that hangs enforces no timeout, and would keep the pool empty. */
-function closeOverdueConnections(pool: Pool) {
+function closeOverdueConnections({ driver }: DataSource, afterMs: number) {
+  const pool: Pool = (driver as PostgresDriver).master;
   const timers = new WeakMap<PoolClient, NodeJS.Timeout>();
   pool.on('acquire', client => {
-    timers.set(
-      client,
-      setTimeout(() => void client.end(), ANSWER_WITHIN_MS)
-    );
+    timers.set(client, setTimeout(() => void client.end(), afterMs).unref());
   });
   pool.on('release', (_error, client) => clearTimeout(timers.get(client)));
 }
@@ -37,9 +37,11 @@ export async function openPools(url: string) {
     // Bulk work queues for a connection, one step or query at a time.
     createDataSource(url, {
       max: 3,
-      connectionTimeoutMillis: 5 * MINUTE_MS,
+      connectionTimeoutMillis: LONGEST_USE_MS,
     }).initialize(),
   ]);
-  closeOverdueConnections((phones.driver as PostgresDriver).master);
+  closeOverdueConnections(phones, ANSWER_WITHIN_MS);
+  for (const pool of [office, bulk])
+    closeOverdueConnections(pool, LONGEST_USE_MS);
   return { office, phones, bulk };
 }

@@ -5,7 +5,7 @@ import { PassThrough, type Readable } from 'node:stream';
 import type { DataValidation, Style, Workbook } from 'exceljs';
 import { columnLetters, EXCEL_LAST_ROW } from './grid';
 import type { OutputCell, OutputColumn, OutputSheet } from './output';
-import { eachInTurns } from '../batches';
+import { eachInTurns, nextTurn } from '../batches';
 
 declare module 'exceljs' {
   // Its types know validation only cell by cell.
@@ -73,9 +73,12 @@ function addPage(workbook: Workbook, name: string, columns: OutputColumn[]) {
   };
 }
 
+/** Loading it blocks the event loop, so a server does that before it listens. */
+export const loadWorkbookWriter = () => import('exceljs');
+
 async function fill(stream: PassThrough, sheets: OutputSheet[]): Promise<void> {
-  // Large, and most days nobody asks for a workbook.
-  const { default: excel } = await import('exceljs');
+  const { default: excel } = await loadWorkbookWriter();
+  await nextTurn();
   const workbook = new excel.stream.xlsx.WorkbookWriter({
     stream,
     useStyles: true,
@@ -100,6 +103,7 @@ async function fill(stream: PassThrough, sheets: OutputSheet[]): Promise<void> {
     }
     page.finish();
   }
+  await nextTurn();
   await workbook.commit();
 }
 
