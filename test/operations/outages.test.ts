@@ -191,19 +191,18 @@ test('without SMTP every call succeeds, and each mail goes out once when it is b
   await api.call(authApi.requestCode, { body: { email: admin.email } });
   await api.call(adminTripsApi.cancel, { params: trips[0] });
   await skipWait('notifications', 'mailDueAt');
-  // A mail under way is claimed for two minutes; a failed one is due sooner.
-  const failed = () =>
-    db.query(
-      `SELECT FROM queued_mails WHERE "orgId" = $1 AND attempts > 0 AND "dueAt" < $2`,
-      [org.id, new Date(Date.now() + 60_000)]
-    );
-  await expect.poll(failed, { timeout: 40_000 }).toHaveLength(4);
+  const waiting = () => db.countBy('queued_mails', { orgId: org.id });
+  await expect.poll(waiting).toBe(4);
+  await expect
+    .poll(() => db.query('SELECT fault FROM mail_relay'), { timeout: 40_000 })
+    .toEqual([{ fault: 'unreachable' }]);
 
   smtp.restore();
-  await skipWait('queued_mails', 'dueAt');
-  await expect
-    .poll(() => db.countBy('queued_mails', { orgId: org.id }))
-    .toBe(0);
+  // A mail under way is claimed for two minutes; a failed one is due sooner.
+  const skipPause = () =>
+    db.query(`UPDATE mail_relay SET "pausedUntil" = NULL;
+      UPDATE queued_mails SET "dueAt" = now() WHERE "dueAt" < now() + interval '1 min'`);
+  await expect.poll(() => skipPause().then(waiting)).toBe(0);
   const lettersTo = ({ email }) => inbox.mails.filter(({ to }) => to === email);
   for (const person of [newcomer, admin, driver, riders[0]])
     expect(lettersTo(person)).toHaveLength(1);

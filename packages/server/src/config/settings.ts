@@ -18,6 +18,12 @@ const proxySchema = z.union([
   z.cidrv6(),
 ]);
 
+const mailLimit = z.coerce
+  .number('must be a number of mails, or 0 for no limit')
+  .int()
+  .min(0)
+  .optional();
+
 export const settingsSchema = z.object({
   DATABASE_URL: address(
     /^postgres(ql)?$/,
@@ -45,6 +51,8 @@ export const settingsSchema = z.object({
   MAIL_FROM: z
     .string('must be a sender such as Shiftline <shuttle@company.example>')
     .includes('@'),
+  MAIL_PER_MINUTE: mailLimit,
+  MAIL_PER_DAY: mailLimit,
   GOOGLE_MAPS_API_KEY: z.string().optional(),
   TRUST_PROXY: z
     .string()

@@ -7,7 +7,11 @@ import { resumeBulkJobs } from '../services/bulk/bulkJobs';
 import { applyImport } from '../services/imports/confirmImport';
 import { forgetOldImports } from '../services/imports/importJobs';
 import { deleteOldNotifications } from '../services/notifications/inbox';
-import { sweepOutbox } from '../services/notifications/mail/sendMail';
+import { deleteOldSentMails } from '../services/notifications/mail/pace';
+import {
+  deleteOldBounces,
+  sweepOutbox,
+} from '../services/notifications/mail/sendMail';
 import { mailUnacknowledged } from '../services/notifications/mailUnacknowledged';
 import { deleteExpiredRateLimits } from '../services/people/auth/rateLimits';
 import { deleteExpiredCodes } from '../services/people/auth/signInCodes';
@@ -39,10 +43,10 @@ export const allJobs = [
   ),
   every(HOUR_MS, 'forget old imports', forgetOldImports),
   every(HOUR_MS, 'forget old seat calls', forgetOldSeatCalls),
-  every(HOUR_MS, 'clean up sign-ins', async ctx => {
-    await deleteLapsedSignIns(ctx);
-    await deleteExpiredCodes(ctx);
-    await deleteExpiredRateLimits(ctx);
-  }),
+  every(HOUR_MS, 'clean up sign-ins', deleteLapsedSignIns),
+  every(HOUR_MS, 'clean up codes', deleteExpiredCodes),
+  every(HOUR_MS, 'clean up rate limits', deleteExpiredRateLimits),
+  every(HOUR_MS, 'clean up sent mail', deleteOldSentMails),
+  every(6 * HOUR_MS, 'clean up bounces', deleteOldBounces),
   every(6 * HOUR_MS, 'clean up notifications', deleteOldNotifications),
 ];

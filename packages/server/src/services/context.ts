@@ -31,10 +31,12 @@ export interface Mail {
   to: string;
   subject: string;
   text: string;
-  html: string;
+  html?: string;
 }
 
 export interface Mailer {
+  /** Tells the servers' mailers apart, since only one may be connected at a time. */
+  id?: string;
   send(mail: Mail): Promise<void>;
 }
 

@@ -66,9 +66,13 @@ export async function startTestServer(prepare?: (url: string) => unknown) {
     return `http://127.0.0.1:${other.port}`;
   }
 
-  beforeEach(() => {
+  beforeEach(async () => {
     clock.set(START);
     Object.assign(mailer, { sent: [], down: false });
+    // The clock goes back, so an earlier test's pause would never end.
+    await ctx.db.query(
+      'UPDATE mail_relay SET fault = NULL, failures = 0, "pausedUntil" = NULL, "heldUntil" = NULL'
+    );
   });
   afterAll(async () => {
     await stop();

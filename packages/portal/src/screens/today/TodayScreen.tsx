@@ -24,6 +24,7 @@ import { AddTripDialog } from '../trips/AddTripDialog';
 import { AttentionList } from './AttentionList';
 import { boardRows, type BoardRow } from './boardRows';
 import { FleetMap } from './FleetMap';
+import { StuckMailBanner } from './StuckMailBanner';
 import classes from './TodayScreen.module.css';
 import { TripBoard } from './TripBoard';
 
@@ -65,6 +66,7 @@ function TodayContent({ today, now }: { today: Today; now: number }) {
     <>
       <TodayStats rows={rows} />
       <AttentionList rows={rows} neverRan={today.neverRan} />
+      {today.stuckMail && <StuckMailBanner mail={today.stuckMail} />}
       {rows.length > 0 ? (
         <div className={classes.columns}>
           <TripBoard rows={rows} tripsToday={today.tripsToday} />

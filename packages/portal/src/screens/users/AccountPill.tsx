@@ -11,6 +11,8 @@ export const STATUS_FILTERS = {
 
 export function AccountPill({ user }: { user: User }) {
   if (!user.active) return <StatusPill tone="neutral">Deactivated</StatusPill>;
+  if (user.bouncedAt && !user.noMailbox)
+    return <StatusPill tone="bad">Email bounced</StatusPill>;
   if (user.mustChangePassword)
     return <StatusPill tone="accent">Password issued</StatusPill>;
   if (user.lastSignInAt) return <StatusPill tone="good">Active</StatusPill>;

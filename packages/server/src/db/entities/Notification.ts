@@ -23,6 +23,9 @@ export class NotificationEntity {
   @ReferenceColumn('users') userId!: string;
   @EnumColumn('notification_kind', KINDS) kind!: NoticeKind;
   @Column('jsonb') payload!: Notice['payload'];
+  /** The trips of the payload's `laterPickups`. */
+  @Column('uuid', { array: true, nullable: true }) laterTripIds!:
+    string[] | null;
   @InstantColumn() sentAt!: Date;
   /** Orders those of one instant. */
   @Column({ type: 'bigint', generated: 'increment' }) seq!: number;

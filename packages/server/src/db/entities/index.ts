@@ -6,6 +6,7 @@ import { ExtraRequestEntity } from './ExtraRequest';
 import { IdempotencyKeyEntity } from './IdempotencyKey';
 import { ImportJobEntity } from './ImportJob';
 import { ImportRowEntity } from './ImportRow';
+import { BounceEntity, MailRelayEntity, SentMailEntity } from './MailRelay';
 import { NotificationEntity } from './Notification';
 import { OrganisationEntity } from './Organisation';
 import { QueuedMailEntity } from './QueuedMail';
@@ -39,6 +40,9 @@ export const entities = [
   NotificationEntity,
   OrganisationEntity,
   QueuedMailEntity,
+  MailRelayEntity,
+  SentMailEntity,
+  BounceEntity,
   RouteEntity,
   RouteModelEntity,
   SeatCallEntity,

@@ -6,10 +6,12 @@ import { AUTO_CLOSE_AFTER_MIN } from '@shiftline/shared/rules/trips';
 import { LessThanOrEqual } from 'typeorm';
 import { BookingEntity } from '../../db/entities/Booking';
 import { TripEntity } from '../../db/entities/Trip';
+import { idsOf } from '../../lib/collections';
 import { nameTrips } from '../activity/names';
 import { recordActivity } from '../activity/recordActivity';
 import { lockTrip } from '../bookings/lockTrips';
 import { inTransaction, type Caller, type Context, type Tx } from '../context';
+import { sweepEach } from '../sweep';
 import { publishStatus } from '../tracking/readProgress';
 import { recordStopTimes } from '../tracking/stopTimes';
 import { readTrackedTrip } from '../tracking/trackedTrips';
@@ -49,19 +51,25 @@ export const endTrip = (
 /** Ends the trips whose drivers forgot to, each in its own transaction. */
 export async function closeForgottenTrips(ctx: Context): Promise<void> {
   const startedBy = addMinutes(ctx.clock.now(), -AUTO_CLOSE_AFTER_MIN);
-  const closeOne = async (tx: Tx) => {
+  const forgotten = {
+    status: 'started',
+    startedAt: LessThanOrEqual(startedBy),
+  } as const;
+  const closeOne = async (tx: Tx, id: string) => {
     const trip = await tx.db.findOne(TripEntity, {
-      where: { status: 'started', startedAt: LessThanOrEqual(startedBy) },
+      where: { id, ...forgotten },
       lock: { mode: 'for_no_key_update', onLocked: 'skip_locked' },
     });
-    if (!trip?.startedAt) return false;
+    if (!trip?.startedAt) return;
     await complete(tx, trip, addMinutes(trip.startedAt, AUTO_CLOSE_AFTER_MIN));
     const system = { orgId: trip.orgId };
     await recordActivity(tx, system, 'trip.autoClosed', trip.id, {
       trips: await nameTrips(tx, system, [trip.id]),
       hours: AUTO_CLOSE_AFTER_MIN / 60,
     });
-    return true;
   };
-  while (await inTransaction(ctx, closeOne));
+  const trips = await ctx.db.findBy(TripEntity, forgotten);
+  await sweepEach(ctx, 'close forgotten trips', idsOf(trips), id =>
+    inTransaction(ctx, tx => closeOne(tx, id))
+  );
 }

@@ -13,6 +13,7 @@ import { ImportJobEntity } from '../../db/entities/ImportJob';
 import { ImportRowEntity } from '../../db/entities/ImportRow';
 import { UserEntity } from '../../db/entities/User';
 import { readPage } from '../../db/paging';
+import { idsOf } from '../../lib/collections';
 import { conflict, found } from '../../lib/refusal';
 import {
   asBulk,
@@ -22,6 +23,7 @@ import {
   type Sendable,
   type Tx,
 } from '../context';
+import { sweepEach } from '../sweep';
 
 type Sort = 'uploadedAt' | 'fileName' | 'rowCount';
 
@@ -126,6 +128,7 @@ export async function forgetOldImports(ctx: Context) {
     select: { id: true },
     where: { uploadedAt: LessThan(keptSince) },
   });
-  for (const { id } of old)
-    await inTransaction(asBulk(ctx), tx => deleteImport(tx, id));
+  await sweepEach(ctx, 'forget old imports', idsOf(old), id =>
+    inTransaction(asBulk(ctx), tx => deleteImport(tx, id))
+  );
 }

@@ -1,25 +1,46 @@
 // Nothing wakes a closed app, so what no phone has shown in time is emailed.
 
+import { Any, LessThanOrEqual } from 'typeorm';
+import { NotificationEntity } from '../../db/entities/Notification';
+import { QueuedMailEntity } from '../../db/entities/QueuedMail';
+import { idsOf } from '../../lib/collections';
 import { inTransaction, type Context, type Tx } from '../context';
+import { sweepBatches } from '../sweep';
 import { queueMail } from './mail/outbox';
-import { mailOf } from './noticeMail';
-import { claimDueNotices } from './notifications.sql';
+import { contentStillTrue, mailOf } from './noticeMail';
+import {
+  claimDueNotices,
+  lockMailOrder,
+  outdateEarlierMails,
+} from './notifications.sql';
 
 const BATCH_SIZE = 500;
 
-/** Returns how many it claimed. */
-async function moveBatchToOutbox(tx: Tx): Promise<number> {
-  const notices = await claimDueNotices(tx.db, {
-    now: tx.clock.now(),
-    limit: BATCH_SIZE,
-  });
+async function moveToOutbox(tx: Tx, noticeIds: string[]) {
+  await lockMailOrder(tx.db, {});
+  const notices = await claimDueNotices(tx.db, { ids: noticeIds });
   const wanted = notices.filter(({ isSettled }) => !isSettled);
-  if (wanted.length > 0) await queueMail(tx, wanted.map(mailOf));
-  return notices.length;
+  const ids = await queueMail(tx, wanted.map(mailOf));
+
+  const untrue: string[] = [];
+  for (const { mailId, topics, ...notice } of await outdateEarlierMails(tx.db, {
+    ids,
+  })) {
+    const content = contentStillTrue(notice, topics);
+    if (content) await tx.db.update(QueuedMailEntity, mailId, { content });
+    else untrue.push(mailId);
+  }
+  await tx.db.delete(QueuedMailEntity, { id: Any(untrue) });
 }
 
 export async function mailUnacknowledged(ctx: Context): Promise<void> {
-  let claimed;
-  do claimed = await inTransaction(ctx, moveBatchToOutbox);
-  while (claimed === BATCH_SIZE);
+  const due = await ctx.db
+    .createQueryBuilder(NotificationEntity, 'notice')
+    .select('id')
+    .where({ mailDueAt: LessThanOrEqual(ctx.clock.now()) })
+    .orderBy('seq')
+    .getRawMany<{ id: string }>();
+  await sweepBatches(ctx, 'mail notifications', idsOf(due), BATCH_SIZE, ids =>
+    inTransaction(ctx, tx => moveToOutbox(tx, ids))
+  );
 }

@@ -10,14 +10,16 @@ import {
   millis,
   type Time,
 } from '@shiftline/shared/rules/time';
-import { OVERDUE_AFTER_MIN } from '@shiftline/shared/rules/trips';
+import { hasReached, OVERDUE_AFTER_MIN } from '@shiftline/shared/rules/trips';
 import { dateAndTime, noticePhrases } from '@shiftline/shared/words/noticeText';
-import { phrase } from '@shiftline/shared/words/phrase';
+import { joined, phrase } from '@shiftline/shared/words/phrase';
 import type { MailContent } from './mail/mailContent';
 import type { OutgoingMail } from './mail/outbox';
 import type { DueNotice } from './notifications.sql';
 
 const ANNOUNCEMENT_LASTS_MIN = 24 * 60;
+/** Any news of travel this soon is urgent. */
+const URGENT_WITHIN_MIN = 3 * 60;
 
 interface Relevance extends Pick<OutgoingMail, 'expiresAt' | 'tripId'> {
   /** The time of travel, for the subject line. */
@@ -87,9 +89,12 @@ function relevanceOf({
   }
 }
 
-function contentOf(notice: DueNotice, at: string | undefined): MailContent {
+function contentOf(
+  notice: DueNotice,
+  at: string | undefined,
+  { title, body } = noticePhrases(notice, notice.timezone)
+): MailContent {
   const { kind, timezone, isForAdmin } = notice;
-  const { title, body } = noticePhrases(notice, timezone);
   const when = at && dateAndTime(at, timezone);
   const content = {
     subject: when ? phrase('mail.notice.subject', { title, when }) : title,
@@ -106,13 +111,55 @@ function contentOf(notice: DueNotice, at: string | undefined): MailContent {
   return { ...content, footnote: phrase('mail.notice.footnote') };
 }
 
+function isUrgent({ kind, payload, sentAt }: DueNotice, at?: string) {
+  if (kind === 'trip_cancelled' || kind === 'trip_changed') return true;
+  if (kind === 'announcement') return payload.tripId !== null;
+  return at && hasReached(addMinutes(sentAt, URGENT_WITHIN_MIN), at);
+}
+
+/** The ids of the trips and the request whose state it tells. */
+function topicsOf({ payload, laterTripIds }: DueNotice): string[] {
+  if ('laterPickups' in payload)
+    return [payload.tripId, ...(laterTripIds ?? [])];
+  if (!('requestId' in payload)) return [];
+  const seat = 'seat' in payload && payload.seat;
+  return seat ? [payload.requestId, seat.tripId] : [payload.requestId];
+}
+
 export function mailOf(notice: DueNotice): OutgoingMail {
   const { at, ...lifetime } = relevanceOf(notice);
   return {
     userId: notice.userId,
     notificationId: notice.id,
+    urgency: isUrgent(notice, at) ? 'urgent' : 'normal',
     turn: notice.seq,
+    topics: topicsOf(notice),
     ...lifetime,
     content: contentOf(notice, at),
   };
+}
+
+/** A waiting mail without the trips that have since been cancelled, if any remain. */
+export function contentStillTrue(
+  notice: DueNotice,
+  tripsLeft: string[]
+): MailContent | null {
+  const { payload, laterTripIds, timezone } = notice;
+  if (!('laterPickups' in payload)) return null;
+  const laterPickups = payload.laterPickups.filter((_, index) => {
+    const tripId = laterTripIds?.[index];
+    return !tripId || tripsLeft.includes(tripId);
+  });
+  if (tripsLeft.includes(payload.tripId)) {
+    const shorter = { ...notice, payload: { ...payload, laterPickups } };
+    return contentOf(shorter as DueNotice, payload.pickupAt);
+  }
+  if (laterPickups.length === 0) return null;
+
+  // Of its later trips, a notice holds only the times.
+  const times = laterPickups.map(pickupAt => dateAndTime(pickupAt, timezone));
+  return contentOf(notice, laterPickups[0], {
+    title: noticePhrases(notice, timezone).title,
+    body: joined([...times, phrase('mail.notice.detailsInApp')], '\n'),
+  });
 }

@@ -10,9 +10,10 @@ import { statement } from '../../db/statement';
 export const insertNotifications = statement({
   params: ['orgId', 'now', 'mailDueAt', 'notices'],
   text: `INSERT INTO notifications
-      ("orgId", "sentAt", "mailDueAt", "userId", kind, payload)
+      ("orgId", "sentAt", "mailDueAt", "userId", kind, payload, "laterTripIds")
     SELECT $orgId, $now, $mailDueAt, notice.* FROM json_to_recordset($notices)
-      AS notice("userId" uuid, kind notification_kind, payload jsonb)`,
+      AS notice("userId" uuid, kind notification_kind, payload jsonb,
+        "laterTripIds" uuid[])`,
 });
 
 /** Prepared: every opening of the app reads it. */
@@ -31,6 +32,7 @@ const dueNoticeSchema = noticeSchema.and(
     seq: z.number(),
     userId: idSchema,
     sentAt: z.date(),
+    laterTripIds: z.array(idSchema).nullable(),
     timezone: z.string(),
     /** When the trip that it names is due at its last stop. */
     finishAt: z.date().nullable(),
@@ -41,27 +43,68 @@ const dueNoticeSchema = noticeSchema.and(
 );
 export type DueNotice = z.infer<typeof dueNoticeSchema>;
 
-/** A write over a set, which skips what another server has locked. */
+const selectDueNotices = (source: string, moreColumns = '') => `
+  SELECT notice.id, seq, "userId", kind, payload, "sentAt", "laterTripIds",
+    timezone, "finishAt", users.role = 'admin' AS "isForAdmin",
+    kind = 'request_submitted' AND EXISTS (
+      SELECT FROM extra_requests
+      WHERE id = (payload ->> 'requestId')::uuid AND status <> 'pending'
+    ) AS "isSettled" ${moreColumns}
+  FROM ${source} notice
+  JOIN users ON users.id = "userId"
+  JOIN organisations ON organisations.id = notice."orgId"
+  LEFT JOIN trips ON trips.id =
+    coalesce(payload ->> 'tripId', payload #>> '{seat,tripId}')::uuid`;
+
+/** Servers take turns, so that each sees all mail that came before its own. */
+export const lockMailOrder = statement({
+  params: [],
+  text: `SELECT FROM pg_advisory_xact_lock(hashtext('mail order'))`,
+});
+
+/** A write over a set. It skips what a phone is acknowledging just now. */
 export const claimDueNotices = statement({
-  params: ['now', 'limit'],
+  params: ['ids'],
   row: dueNoticeSchema,
   text: `WITH due AS (
-      SELECT id FROM notifications WHERE "mailDueAt" <= $now
-      ORDER BY "mailDueAt" LIMIT $limit FOR UPDATE SKIP LOCKED
+      SELECT id FROM notifications WHERE id = ANY($ids) AND "mailDueAt" IS NOT NULL
+      FOR UPDATE SKIP LOCKED
     ),
     claimed AS (
       UPDATE notifications notice SET "mailDueAt" = NULL
       FROM due WHERE notice.id = due.id RETURNING notice.*
     )
-    SELECT notice.id, seq, "userId", kind, payload, "sentAt", timezone, "finishAt",
-      users.role = 'admin' AS "isForAdmin",
-      kind = 'request_submitted' AND EXISTS (
-        SELECT FROM extra_requests
-        WHERE id = (payload ->> 'requestId')::uuid AND status <> 'pending'
-      ) AS "isSettled"
-    FROM claimed notice
-    JOIN users ON users.id = "userId"
-    JOIN organisations ON organisations.id = notice."orgId"
-    LEFT JOIN trips ON trips.id =
-      coalesce(payload ->> 'tripId', payload #>> '{seat,tripId}')::uuid`,
+    ${selectDueNotices('claimed')}`,
+});
+
+/**
+ * A write over a set: waiting mails that share a topic with these new ones. A
+ * cancellation takes the topic from them, and those are returned. Other news
+ * builds on them, so they become as urgent as it is and still go first.
+ */
+export const outdateEarlierMails = statement({
+  params: ['ids'],
+  row: dueNoticeSchema.and(
+    z.object({ mailId: idSchema, topics: z.array(z.string()) })
+  ),
+  text: `WITH shared AS (
+      SELECT earlier.id,
+        min(later.urgency) FILTER (WHERE kind <> 'trip_cancelled') AS urgency,
+        array_agg(topic) FILTER (WHERE kind = 'trip_cancelled') AS cancelled
+      FROM queued_mails later
+      JOIN notifications notice ON notice.id = later."notificationId"
+      JOIN queued_mails earlier
+        ON earlier."userId" = later."userId" AND earlier.turn < later.turn
+      JOIN unnest(later.topics) topic ON topic = ANY(earlier.topics)
+      WHERE later.id = ANY($ids) GROUP BY earlier.id
+    ),
+    outdated AS (
+      UPDATE queued_mails mail SET urgency = least(mail.urgency, shared.urgency),
+        topics = ARRAY(SELECT unnest(topics) EXCEPT SELECT unnest(cancelled))
+      FROM shared, notifications notice
+      WHERE mail.id = shared.id AND notice.id = mail."notificationId"
+      RETURNING notice.*, mail.id AS "mailId", topics, cancelled
+    )
+    ${selectDueNotices('outdated', ', "mailId", topics')}
+    WHERE notice.cancelled IS NOT NULL`,
 });

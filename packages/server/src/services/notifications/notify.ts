@@ -8,7 +8,11 @@ import { insertNotifications } from './notifications.sql';
 /** How long a phone has to acknowledge one before it goes out by mail. */
 const MAIL_AFTER_MIN = 1;
 
-export type AddressedNotice = Sendable<Notice> & { userId: string };
+export type AddressedNotice = Sendable<Notice> & {
+  userId: string;
+  /** The trips of the payload's `laterPickups`. */
+  laterTripIds?: string[];
+};
 
 export async function notify(
   tx: Tx,

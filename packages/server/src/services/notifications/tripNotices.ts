@@ -17,7 +17,9 @@ import type { Facts } from '../facts';
 import { notify } from './notify';
 
 type News = Facts['tripNews'];
-type TripNotice = Extract<Notice, { kind: News['kind'] }>;
+type TripNotice = Extract<Notice, { kind: News['kind'] }> & {
+  laterTripIds: string[];
+};
 type Pickup = Pick<
   BookingEntity,
   'id' | 'tripId' | 'status' | 'pickupAt' | 'stopName' | 'meetingPoint'
@@ -90,11 +92,13 @@ function noticeOfKind(
     entries.map(({ facts }) => [facts.tripId, facts.pickupAt])
   );
   const payload = { ...facts, laterPickups: [...pickups.values()].slice(1) };
+  const laterTripIds = [...pickups.keys()].slice(1);
 
   switch (news.kind) {
     case 'trip_assigned':
       return {
         kind: news.kind,
+        laterTripIds,
         payload: {
           ...payload,
           releasedPickupAt: news.releasedPickupAt?.toISOString(),
@@ -103,13 +107,18 @@ function noticeOfKind(
     case 'trip_cancelled':
       return {
         kind: news.kind,
+        laterTripIds,
         payload: { ...payload, tripRuns: news.tripRuns },
       };
     case 'trip_changed': {
       const changes = entries.flatMap(({ news: other }) =>
         other.tripId === news.tripId && 'changes' in other ? other.changes : []
       );
-      return { kind: news.kind, payload: { ...payload, changes } };
+      return {
+        kind: news.kind,
+        laterTripIds,
+        payload: { ...payload, changes },
+      };
     }
   }
 }

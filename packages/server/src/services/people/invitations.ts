@@ -8,7 +8,6 @@ import { UserEntity } from '../../db/entities/User';
 import type { Tenant } from '../context';
 import { queueMail, type OutboxContext } from '../notifications/mail/outbox';
 
-// Longer than any other mail lasts, so a big import holds up nothing urgent.
 const KEEP_TRYING_MIN = 30 * 24 * 60;
 
 function invitationTo({ role, email }: UserEntity, organisation: string) {
@@ -41,6 +40,8 @@ export async function inviteUsers(
     invitees.map(invitee => ({
       userId: invitee.id,
       content: invitationTo(invitee, org.name),
+      urgency: 'bulk',
+      replaces: 'invitation',
       expiresAt,
     }))
   );

@@ -73,6 +73,10 @@ const selectUsers = ({ db }: Context, { orgId }: Caller) =>
     .addSelect('route.name', 'routeName')
     .addSelect('manager.fullName', 'managerName')
     .addSelect('stop.name', 'homeStopName')
+    .addSelect(
+      '(SELECT "bouncedAt" FROM bounces WHERE address = person.email)',
+      'bouncedAt'
+    )
     .where({ orgId });
 
 export const readUser = async (ctx: Context, caller: Caller, id: string) =>

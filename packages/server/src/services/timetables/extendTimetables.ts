@@ -5,6 +5,7 @@ import { TimetableEntity } from '../../db/entities/Timetable';
 import { batchesInTurns } from '../../lib/batches';
 import { idsOf } from '../../lib/collections';
 import { asBulk, inTransaction, type Context } from '../context';
+import { sweepEach } from '../sweep';
 import { TIMETABLES_PER_STEP } from './applyCalendar';
 import { addMissingTrips } from './applySchedule';
 import { horizonOf } from './departures';
@@ -29,6 +30,8 @@ export async function extendTimetables(ctx: Context): Promise<void> {
     .getRawMany<{ id: string; timezone: string; madeUntil: string }>();
 
   const now = ctx.clock.now();
-  for (const { id, timezone, madeUntil } of organisations)
-    if (madeUntil < horizonOf({ now, timezone })) await extendFor(ctx, id);
+  const due = organisations.filter(
+    ({ timezone, madeUntil }) => madeUntil < horizonOf({ now, timezone })
+  );
+  await sweepEach(ctx, 'timetables', idsOf(due), id => extendFor(ctx, id));
 }

@@ -2,7 +2,9 @@
 
 import { TripEntity } from '../../db/entities/Trip';
 import { TripTrackEntity } from '../../db/entities/TripTrack';
+import { idsOf } from '../../lib/collections';
 import { inTransaction, type Context } from '../context';
+import { sweepEach } from '../sweep';
 import { learn } from './arrivals/learn';
 import { readForecast, reviseModel } from './routeModels';
 import { recordStopTimes } from './stopTimes';
@@ -25,22 +27,18 @@ export function learnFromTrip(ctx: Context, tripId: string): Promise<void> {
   });
 }
 
-/**
- * A finished trip that still has a track hasn't been learned from. The track
- * is deleted first, so a trip that fails is skipped and can't block the rest.
- */
+/** A finished trip that still has a track hasn't been learned from. */
 export async function learnFromFinishedTrips(ctx: Context): Promise<void> {
-  for (;;) {
-    const next = await ctx.db
-      .createQueryBuilder(TripTrackEntity, 'track')
-      .innerJoin(TripEntity, 'trip', 'trip.id = track.tripId')
-      .where(`trip.status = 'completed'`)
-      .orderBy('trip.endedAt')
-      .limit(1)
-      .getOne();
-    if (!next) return;
+  const trips = await ctx.db
+    .createQueryBuilder(TripEntity, 'trip')
+    .innerJoin(TripTrackEntity, 'track', 'trip.id = track.tripId')
+    .select('trip.id', 'id')
+    .where({ status: 'completed' })
+    .orderBy('trip.endedAt')
+    .getRawMany<{ id: string }>();
+  await sweepEach(ctx, 'learn from finished trips', idsOf(trips), async id => {
     // Of two servers, only the one that deletes the track learns from it.
-    const { affected } = await ctx.db.delete(TripTrackEntity, next.tripId);
-    if (affected) await learnFromTrip(ctx, next.tripId);
-  }
+    const { affected } = await ctx.db.delete(TripTrackEntity, id);
+    if (affected) await learnFromTrip(ctx, id);
+  });
 }

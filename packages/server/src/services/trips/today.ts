@@ -25,6 +25,7 @@ import { TripEntity } from '../../db/entities/Trip';
 import { idsOf } from '../../lib/collections';
 import type { Caller, Context, Sendable } from '../context';
 import { readRoutes } from '../network/readRoutes';
+import { readStuckMail } from '../notifications/mail/stuckMail';
 import { readOrganisation } from '../organisations/readOrganisation';
 import { readProgressOfTrips } from '../tracking/readProgress';
 import { selectAdminTrips } from './adminTrips';
@@ -82,5 +83,6 @@ export async function readToday(
     }),
   ]);
   const lines = routes.map(({ id, polyline }) => ({ id, polyline }));
-  return { trips, progress, lines, tripsToday, neverRan };
+  const stuckMail = await readStuckMail(ctx, caller);
+  return { trips, progress, lines, tripsToday, neverRan, stuckMail };
 }

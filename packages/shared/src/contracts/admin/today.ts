@@ -2,11 +2,26 @@
 
 import { z } from 'zod';
 import { ADMINS, endpoint } from '../endpoint';
+import { instantSchema } from '../fields';
 import { routeSchema } from '../routes';
 import { tripProgressSchema } from '../tracking';
 import { adminTripSchema } from './trips';
 
 export const NEVER_RAN_WITHIN_DAYS = 7;
+
+const relayFaultSchema = z.enum(['unreachable', 'login', 'quota', 'refused']);
+export type RelayFault = z.infer<typeof relayFaultSchema>;
+
+const stuckMailSchema = z.object({
+  /** With `deferred` the relay takes other mail. `backlog` is no fault. */
+  cause: z.enum([...relayFaultSchema.options, 'deferred', 'backlog']),
+  count: z.number().int(),
+  /** When the oldest was queued. */
+  since: instantSchema,
+  /** One of the addresses that they go to. */
+  address: z.string(),
+});
+export type StuckMail = z.infer<typeof stuckMailSchema>;
 
 const todaySchema = z.object({
   /** Every trip that is running or should be, and the next ones to leave. */
@@ -19,6 +34,7 @@ const todaySchema = z.object({
   tripsToday: z.number().int(),
   /** Recent trips that nobody started or cancelled, and that are past by now. */
   neverRan: z.number().int(),
+  stuckMail: stuckMailSchema.nullable(),
 });
 export type Today = z.infer<typeof todaySchema>;
 

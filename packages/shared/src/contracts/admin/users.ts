@@ -79,6 +79,8 @@ const userSchema = personSchema.extend({
   homeStopName: z.string().nullable(),
   noMailbox: z.boolean(),
   lastSignInAt: instantSchema.nullable(),
+  /** When the mail server rejected their email, unless mail has reached it since. */
+  bouncedAt: instantSchema.nullable(),
 });
 export type User = z.infer<typeof userSchema>;
 

@@ -34,6 +34,7 @@ export const mail = {
     subject: '{{title}}: {{when}}',
     reviewRequests: 'Review requests',
     decideInApp: 'Decide it under Approvals in the app',
+    detailsInApp: 'The app shows each trip in full',
     footnote:
       'This comes by email because the app on your phone hasn’t shown it.',
   },

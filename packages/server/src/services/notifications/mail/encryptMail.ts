@@ -3,7 +3,7 @@
 import { hkdfSync } from 'node:crypto';
 import { CompactEncrypt, compactDecrypt } from 'jose';
 import type { Context } from '../../context';
-import type { MailContent } from './mailContent';
+import type { MailContent, PlainText } from './mailContent';
 
 export type EncryptedMail = string;
 
@@ -12,7 +12,7 @@ const keyOf = ({ settings }: Context) =>
 
 export const encryptMail = (
   ctx: Context,
-  content: MailContent
+  content: MailContent | PlainText
 ): Promise<EncryptedMail> =>
   new CompactEncrypt(Buffer.from(JSON.stringify(content)))
     .setProtectedHeader({ alg: 'dir', enc: 'A256GCM' })
@@ -20,8 +20,8 @@ export const encryptMail = (
 
 export async function decryptMail(
   ctx: Context,
-  content: MailContent | EncryptedMail
-): Promise<MailContent> {
+  content: MailContent | PlainText | EncryptedMail
+): Promise<MailContent | PlainText> {
   if (typeof content !== 'string') return content;
   const { plaintext } = await compactDecrypt(content, keyOf(ctx));
   return JSON.parse(Buffer.from(plaintext).toString());

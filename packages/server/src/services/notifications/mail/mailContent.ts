@@ -16,6 +16,11 @@ export interface MailContent<Text = Wordable> {
   footnote?: Text;
 }
 
+/** Goes out with no subject, layout or small print, as for an SMS gateway. */
+export interface PlainText {
+  text: Wordable;
+}
+
 export interface Recipient {
   email: string;
   fullName: string;

@@ -4,24 +4,49 @@ import { idSchema } from '@shiftline/shared/contracts/fields';
 import { z } from 'zod';
 import { statement } from '../../../db/statement';
 import type { EncryptedMail } from './encryptMail';
-import type { MailContent } from './mailContent';
+import type { MailContent, PlainText } from './mailContent';
+
+// These three read `mail`, left-joined to its `person`.
+export const ADDRESS = 'coalesce(mail.address, person.email)';
+
+const IS_REACHABLE = `(mail."userId" IS NULL OR person.active
+  AND (mail.address IS NOT NULL OR NOT person."noMailbox"))`;
+
+export const isWantedSql = (now: string) => `(
+  ${IS_REACHABLE} AND mail."expiresAt" > ${now}
+  AND NOT EXISTS (
+    SELECT FROM trips WHERE id = mail."tripId" AND status = 'completed')
+  AND NOT EXISTS (
+    SELECT FROM notifications WHERE id = mail."notificationId" AND acknowledged))`;
 
 export const insertMails = statement({
   params: ['now', 'mails'],
   row: z.object({ id: idSchema }),
-  text: `INSERT INTO queued_mails ("orgId", "dueAt", "userId", letter, "expiresAt",
-      "tripId", "notificationId", turn)
-    SELECT users."orgId", $now, mail.*
-    FROM json_to_recordset($mails) AS mail("userId" uuid, content jsonb,
-      "expiresAt" timestamptz, "tripId" uuid, "notificationId" uuid, turn bigint)
-    JOIN users ON users.id = mail."userId"
-    WHERE users.active AND NOT users."noMailbox"
+  text: `WITH mail AS (
+      SELECT * FROM json_to_recordset($mails) AS given("orgId" uuid,
+        "userId" uuid, address text, content jsonb, urgency mail_urgency,
+        "expiresAt" timestamptz, "tripId" uuid, "notificationId" uuid,
+        turn bigint, topics text[], replaces text)
+    ),
+    replaced AS (
+      DELETE FROM queued_mails earlier USING mail
+      WHERE mail.replaces IS NOT NULL AND earlier."userId" = mail."userId"
+        AND mail.replaces = ANY(earlier.topics)
+    )
+    INSERT INTO queued_mails ("orgId", "userId", address, letter, urgency,
+      "queuedAt", "dueAt", "expiresAt", "tripId", "notificationId", turn, topics)
+    SELECT coalesce(person."orgId", mail."orgId"), "userId", address, content,
+      urgency, $now, $now, "expiresAt", "tripId", "notificationId", turn,
+      array_remove(topics || replaces, NULL)
+    FROM mail LEFT JOIN users person ON person.id = mail."userId"
+    WHERE ${IS_REACHABLE}
     RETURNING id`,
 });
 
 const claimedMailSchema = z.object({
   id: idSchema,
-  content: z.custom<MailContent | EncryptedMail>(),
+  content: z.custom<MailContent | PlainText | EncryptedMail>(),
+  isBulk: z.boolean(),
   attempts: z.number(),
   email: z.string(),
   fullName: z.string(),
@@ -30,27 +55,38 @@ const claimedMailSchema = z.object({
 });
 export type ClaimedMail = z.infer<typeof claimedMailSchema>;
 
+/** `room` says, by urgency, how many mails may go up to and including one of it. */
 export const claimMails = statement({
-  params: ['now', 'until', 'ids', 'limit'],
+  params: [
+    'now',
+    'until',
+    'ids',
+    'limit',
+    'room',
+    'leastUrgent',
+    'leastTriedFirst',
+  ],
   row: claimedMailSchema,
   text: `WITH due AS (
-      SELECT id FROM queued_mails mail
-      WHERE "dueAt" <= $now AND ($ids::uuid[] IS NULL OR id = ANY($ids))
+      SELECT id, "userId", urgency FROM queued_mails mail
+      WHERE "dueAt" <= $now AND urgency <= $leastUrgent
+        AND ($ids::uuid[] IS NULL OR id = ANY($ids))
         AND NOT EXISTS (
           SELECT FROM queued_mails
-          WHERE "userId" = mail."userId" AND turn < mail.turn)
-      ORDER BY "expiresAt", "dueAt" LIMIT $limit
-      FOR UPDATE SKIP LOCKED
-    )
+          WHERE "userId" = mail."userId" AND turn < mail.turn
+            AND urgency <= mail.urgency AND address IS NOT DISTINCT FROM mail.address)
+      ORDER BY CASE WHEN $leastTriedFirst THEN attempts END,
+        urgency, attempts, "expiresAt"
+      LIMIT $limit FOR UPDATE SKIP LOCKED
+    ),
+    numbered AS (SELECT *, row_number() OVER (ORDER BY urgency) AS place FROM due)
     UPDATE queued_mails mail SET "dueAt" = $until, attempts = attempts + 1
-    FROM due, users JOIN organisations ON organisations.id = users."orgId"
-    WHERE mail.id = due.id AND users.id = mail."userId"
-    RETURNING mail.id, letter AS content, attempts, email, "fullName",
-      organisations.name AS organisation,
-      users.active AND NOT "noMailbox" AND "expiresAt" > $now
-        AND NOT EXISTS (
-          SELECT FROM trips WHERE id = mail."tripId" AND status = 'completed')
-        AND NOT EXISTS (
-          SELECT FROM notifications
-          WHERE id = mail."notificationId" AND acknowledged) AS "isWanted"`,
+    FROM organisations org,
+      numbered LEFT JOIN users person ON person.id = numbered."userId"
+    WHERE mail.id = numbered.id AND org.id = mail."orgId"
+      AND place <= ($room::jsonb ->> numbered.urgency::text)::int
+    RETURNING mail.id, letter AS content, mail.urgency = 'bulk' AS "isBulk",
+      attempts, ${ADDRESS} AS email,
+      coalesce(person."fullName", mail.address) AS "fullName",
+      org.name AS organisation, ${isWantedSql('$now')} AS "isWanted"`,
 });

@@ -8,7 +8,7 @@ import {
 import { phrase } from '@shiftline/shared/words/phrase';
 import { word, type Language } from '@shiftline/shared/words/word';
 import type { Mail } from '../../context';
-import type { MailContent, Recipient } from './mailContent';
+import type { MailContent, PlainText, Recipient } from './mailContent';
 
 interface Link {
   label: string;
@@ -72,11 +72,13 @@ ${link ? button(link) : ''}
 </html>`;
 
 export function renderMail(
-  content: MailContent,
+  content: MailContent | PlainText,
   { email, fullName, organisation }: Recipient,
   publicUrl: string,
   language: Language = 'en'
 ): Mail {
+  if ('text' in content)
+    return { to: email, subject: '', text: word(content.text, language) };
   const { code, isList, footnote = '' } = content;
   const subject = word(content.subject, language);
   const heading = word(content.heading, language);

@@ -1,72 +1,142 @@
-// Empties the outbox. A mail is claimed for a while, not held under a lock, so
-// a slow SMTP server ties up no database connection.
+// Empties the outbox, the most urgent mail first.
 
-import { addMinutes } from '@shiftline/shared/rules/time';
+import type { RelayFault } from '@shiftline/shared/contracts/admin/today';
+import { daysBefore } from '@shiftline/shared/rules/time';
+import { Any, LessThan, LessThanOrEqual } from 'typeorm';
+import {
+  BounceEntity,
+  SentMailEntity,
+  type MailRelayEntity,
+} from '../../../db/entities/MailRelay';
 import { QueuedMailEntity } from '../../../db/entities/QueuedMail';
-import type { Context } from '../../context';
+import { idsOf } from '../../../lib/collections';
+import type { Context, Mail } from '../../context';
 import { decryptMail } from './encryptMail';
-import { claimMails, type ClaimedMail } from './outbox.sql';
+import type { ClaimedMail } from './outbox.sql';
+import { claimBatch, releaseRelay, retryTime } from './relay';
 import { renderMail } from './renderMail';
-import { isRecipientRejected } from './smtpMailer';
+import { smtpFaultOf, type SmtpFault } from './smtpFaults';
+import { SMTP_CONNECTIONS } from './smtpMailer';
 
-const BATCH_SIZE = 10;
 // Keeps a sweep short, since a shutdown waits for it.
 const BATCHES_PER_SWEEP = 10;
-/** After this another server takes over, should the claiming one have died. */
-const CLAIM_MIN = 2;
-const FIRST_RETRY_MIN = 0.25;
 const LONGEST_RETRY_MIN = 5;
+const LONGEST_BULK_RETRY_MIN = 60;
+const BOUNCES_KEPT_DAYS = 180;
 
-/** False when it has to be tried again. */
-async function deliver(ctx: Context, mail: ClaimedMail): Promise<boolean> {
+type Outcome = 'sent' | 'unwanted' | SmtpFault;
+type TriedMail = ClaimedMail & { outcome: Outcome };
+
+const leavesOutbox = (outcome: Outcome) =>
+  outcome === 'sent' || outcome === 'bounced' || outcome === 'unwanted';
+
+const stopsAllMail = (outcome: Outcome) =>
+  outcome === 'unreachable' || outcome === 'login' || outcome === 'quota';
+
+async function deliver(ctx: Context, mail: ClaimedMail): Promise<Outcome> {
+  let rendered: Mail | undefined;
   try {
     const content = await decryptMail(ctx, mail.content);
-    await ctx.mailer.send(renderMail(content, mail, ctx.settings.PUBLIC_URL));
-    return true;
+    rendered = renderMail(content, mail, ctx.settings.PUBLIC_URL);
+    await ctx.mailer.send(rendered);
+    return 'sent';
   } catch (err) {
-    const isFinal = isRecipientRejected(err);
+    const fault = rendered ? smtpFaultOf(err) : 'deferred';
     ctx.log.warn(
-      { err, mailId: mail.id, attempts: mail.attempts },
-      isFinal ? 'mail rejected' : 'mail delayed'
+      { err, fault, mailId: mail.id, attempts: mail.attempts },
+      fault === 'bounced' ? 'mail rejected' : 'mail delayed'
     );
-    return isFinal;
+    return fault;
   }
 }
 
-async function settle(ctx: Context, mail: ClaimedMail): Promise<boolean> {
-  if (!mail.isWanted || (await deliver(ctx, mail))) {
-    await ctx.db.delete(QueuedMailEntity, mail.id);
-    return true;
+/** After a fault that stops all mail, the rest share it without being tried. */
+async function deliverAll(ctx: Context, mails: ClaimedMail[]) {
+  const tried: TriedMail[] = [];
+  const waiting = mails.values();
+  let stoppedBy: Outcome | undefined;
+
+  async function sendOnOneConnection() {
+    for (const mail of waiting) {
+      const outcome = mail.isWanted
+        ? (stoppedBy ?? (await deliver(ctx, mail)))
+        : 'unwanted';
+      if (stopsAllMail(outcome)) stoppedBy = outcome;
+      if (leavesOutbox(outcome)) await ctx.db.delete(QueuedMailEntity, mail.id);
+      tried.push({ ...mail, outcome });
+    }
   }
-  const waitMin = Math.min(
-    FIRST_RETRY_MIN * 2 ** (mail.attempts - 1),
-    LONGEST_RETRY_MIN
+  await Promise.all(
+    Array.from({ length: SMTP_CONNECTIONS }, sendOnOneConnection)
   );
-  await ctx.db.update(QueuedMailEntity, mail.id, {
-    dueAt: addMinutes(ctx.clock.now(), waitMin),
-  });
-  return false;
+  return tried;
 }
 
-/** Sends one batch, of these mails or any. True if one left the outbox. */
+/**
+ * "Relaying denied" may hold for all addresses or for a few. It is the relay's
+ * fault unless other mail has gone out since the refused one was first tried.
+ */
+function relayFaultOf(
+  tried: TriedMail[],
+  relay: MailRelayEntity
+): RelayFault | null {
+  const outcomes = tried.map(({ outcome }) => outcome);
+  const refusesAll =
+    !outcomes.includes('sent') &&
+    tried.some(
+      ({ outcome, attempts }) =>
+        outcome === 'refused' && (attempts === 1 || relay.fault)
+    );
+  return outcomes.find(stopsAllMail) ?? (refusesAll ? 'refused' : null);
+}
+
+async function recordBounces({ db, clock }: Context, tried: TriedMail[]) {
+  const addresses = (outcome: Outcome) => [
+    ...new Set(
+      tried.filter(mail => mail.outcome === outcome).map(mail => mail.email)
+    ),
+  ];
+  await db.delete(BounceEntity, { address: Any(addresses('sent')) });
+  for (const address of addresses('bounced'))
+    await db.upsert(BounceEntity, { address, bouncedAt: clock.now() }, [
+      'address',
+    ]);
+}
+
+/** Sends one batch, of these mails or any. True if another may follow at once. */
 export async function sendQueuedMail(
   ctx: Context,
   ids?: readonly string[]
 ): Promise<boolean> {
-  const now = ctx.clock.now();
-  const until = addMinutes(now, CLAIM_MIN);
-  const mails = await claimMails(ctx.db, {
-    now,
-    until,
-    ids,
-    limit: BATCH_SIZE,
-  });
-  const settled = await Promise.all(mails.map(mail => settle(ctx, mail)));
-  return settled.includes(true);
+  const batch = await claimBatch(ctx, ids);
+  if (!batch) return false;
+  const tried = await deliverAll(ctx, batch.mails);
+  const fault = relayFaultOf(tried, batch.relay);
+  const pausedUntil = await releaseRelay(ctx, batch.relay, fault);
+  if (fault) ctx.log.warn({ fault, pausedUntil }, 'mail paused');
+
+  const unsent = tried.filter(({ outcome }) => outcome !== 'sent');
+  await ctx.db.delete(SentMailEntity, { id: Any(idsOf(unsent)) });
+  await recordBounces(ctx, tried);
+  for (const { id, outcome, attempts, isBulk } of unsent) {
+    if (leavesOutbox(outcome)) continue;
+    const longestMin = isBulk ? LONGEST_BULK_RETRY_MIN : LONGEST_RETRY_MIN;
+    const dueAt =
+      pausedUntil ?? retryTime(ctx.clock.now(), attempts, longestMin);
+    await ctx.db.update(QueuedMailEntity, id, { dueAt, isDeferred: !fault });
+  }
+  return !fault;
 }
 
 export async function sweepOutbox(ctx: Context): Promise<void> {
+  const dueAt = LessThanOrEqual(ctx.clock.now());
+  if (!(await ctx.db.existsBy(QueuedMailEntity, { dueAt }))) return;
   for (let batch = 0; batch < BATCHES_PER_SWEEP; batch++) {
     if (!(await sendQueuedMail(ctx))) return;
   }
 }
+
+export const deleteOldBounces = ({ db, clock }: Context) =>
+  db.delete(BounceEntity, {
+    bouncedAt: LessThan(daysBefore(clock.now(), BOUNCES_KEPT_DAYS)),
+  });

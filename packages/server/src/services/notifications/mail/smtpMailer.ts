@@ -1,18 +1,13 @@
 // Sends mail through the SMTP server that the settings name.
 
+import { randomUUID } from 'node:crypto';
 import { createTransport } from 'nodemailer';
-import { z } from 'zod';
 import type { Settings } from '../../../config/settings';
 import type { Mailer } from '../../context';
 
-const rejectedRecipientSchema = z.object({
-  command: z.literal('RCPT TO'),
-  responseCode: z.number().min(550).max(553),
-});
-
-/** The mailbox doesn't exist or takes no mail, so a retry would be no use. */
-export const isRecipientRejected = (error: unknown): boolean =>
-  rejectedRecipientSchema.safeParse(error).success;
+/** The most that Microsoft 365 allows. */
+export const SMTP_CONNECTIONS = 3;
+export const SMTP_IDLE_MS = 2000;
 
 export function createSmtpMailer({
   SMTP_URL,
@@ -22,7 +17,10 @@ export function createSmtpMailer({
     {
       url: SMTP_URL,
       pool: true,
-      maxConnections: 5,
+      maxConnections: SMTP_CONNECTIONS,
+      idleTimeout: SMTP_IDLE_MS,
+      // Enough for a connection that went stale. The outbox does the retrying.
+      maxRequeues: 1,
       dnsTimeout: 10_000,
       connectionTimeout: 10_000,
       greetingTimeout: 10_000,
@@ -31,9 +29,19 @@ export function createSmtpMailer({
     // The header keeps out-of-office replies away.
     { from: MAIL_FROM, headers: { 'Auto-Submitted': 'auto-generated' } }
   );
+  // One mail at a time to an address, so that an older code can't arrive last.
+  const underWay = new Map<string, Promise<unknown>>();
+
   return {
+    id: randomUUID(),
     async send(mail) {
-      await transport.sendMail(mail);
+      const sending = Promise.allSettled([underWay.get(mail.to)]).then(() =>
+        transport.sendMail({ ...mail })
+      );
+      underWay.set(mail.to, sending);
+      await sending.finally(() => {
+        if (underWay.get(mail.to) === sending) underWay.delete(mail.to);
+      });
     },
     close: () => transport.close(),
   };

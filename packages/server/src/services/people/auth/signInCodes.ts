@@ -50,7 +50,9 @@ async function mailCode(ctx: Context, email: string) {
       { userId, hash: hashCode(tx, email, code), triesLeft: TRIES, expiresAt },
       ['userId']
     );
-    return queueMail(tx, [{ userId, content, expiresAt }]);
+    return queueMail(tx, [
+      { userId, content, expiresAt, urgency: 'immediate', replaces: 'code' },
+    ]);
   });
   await sendQueuedMail(ctx, mailIds);
 }
