@@ -1,6 +1,8 @@
-// A rider's own seats and history.
+// Riders' own seats and history, and seats that an admin books, moves or releases.
 
+import { adminBookingsApi } from '@shiftline/shared/contracts/admin/bookings';
 import { bookingsApi } from '@shiftline/shared/contracts/bookings';
+import { bookRider, reseatRiders } from '../services/bookings/adminBookings';
 import {
   bookSeat,
   bookSeats,
@@ -9,28 +11,23 @@ import {
 } from '../services/bookings/ownBookings';
 import { listBookings, listHistory } from '../services/bookings/readBookings';
 import { readUsualWeek } from '../services/trips/usualWeek';
+import { forward, forwardList } from './forward';
 import { asList, handle } from './handle';
 
 export const bookingRoutes = [
-  handle(bookingsApi.list, ({ ctx, caller }) =>
-    asList(listBookings(ctx, caller))
-  ),
-  handle(bookingsApi.create, ({ ctx, caller, body }) =>
-    bookSeat(ctx, caller, body)
-  ),
+  forwardList(bookingsApi.list, listBookings),
+  forward(bookingsApi.create, bookSeat),
   handle(bookingsApi.createMany, ({ ctx, caller, body }) =>
     asList(bookSeats(ctx, caller, body.items))
   ),
-  handle(bookingsApi.change, ({ ctx, caller, params, body }) =>
-    changeOwnBooking(ctx, caller, params.id, body)
-  ),
-  handle(bookingsApi.cancel, ({ ctx, caller, params }) =>
-    cancelOwnBooking(ctx, caller, params.id)
-  ),
-  handle(bookingsApi.usualWeek, ({ ctx, caller }) =>
-    asList(readUsualWeek(ctx, caller))
-  ),
+  forward(bookingsApi.change, changeOwnBooking),
+  forward(bookingsApi.cancel, cancelOwnBooking),
+  forwardList(bookingsApi.usualWeek, readUsualWeek),
   handle(bookingsApi.history, ({ ctx, caller, query }) =>
     asList(listHistory(ctx, caller, query.month))
   ),
+
+  forward(adminBookingsApi.create, bookRider),
+  forwardList(adminBookingsApi.move, reseatRiders),
+  forwardList(adminBookingsApi.release, reseatRiders),
 ];

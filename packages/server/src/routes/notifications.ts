@@ -1,6 +1,11 @@
-// The caller's inbox.
+// The caller's inbox, and admins' announcements.
 
+import { announcementsApi } from '@shiftline/shared/contracts/admin/announcements';
 import { notificationsApi } from '@shiftline/shared/contracts/notifications';
+import {
+  announce,
+  reachOfAnnouncement,
+} from '../services/announcements/announce';
 import {
   acknowledge,
   countUnread,
@@ -8,15 +13,12 @@ import {
   markRead,
   savePushToken,
 } from '../services/notifications/inbox';
-import { asList, handle } from './handle';
+import { forward, forwardList } from './forward';
+import { handle } from './handle';
 
 export const notificationRoutes = [
-  handle(notificationsApi.list, ({ ctx, caller, query }) =>
-    asList(listNotifications(ctx, caller, query))
-  ),
-  handle(notificationsApi.unreadCount, ({ ctx, caller }) =>
-    countUnread(ctx, caller)
-  ),
+  forwardList(notificationsApi.list, listNotifications),
+  forward(notificationsApi.unreadCount, countUnread),
   handle(notificationsApi.acknowledge, ({ ctx, caller, body }) =>
     acknowledge(ctx, caller, body.ids)
   ),
@@ -26,4 +28,7 @@ export const notificationRoutes = [
   handle(notificationsApi.registerPushToken, ({ ctx, caller, body }) =>
     savePushToken(ctx, caller, body.token)
   ),
+
+  forward(announcementsApi.send, announce),
+  forward(announcementsApi.reach, reachOfAnnouncement),
 ];

@@ -1,19 +1,22 @@
-// Trips and routes as riders and drivers read them.
+// Trips and routes as riders and drivers read them, and each bus's position.
 
 import { routesApi } from '@shiftline/shared/contracts/routes';
+import { trackingApi } from '@shiftline/shared/contracts/tracking';
 import { tripsApi } from '@shiftline/shared/contracts/trips';
 import { readRoute } from '../services/network/readRoutes';
+import { readProgress } from '../services/tracking/readProgress';
+import { reportPositions } from '../services/tracking/reportPositions';
 import { listTrips, readTrip } from '../services/trips/readTrips';
-import { asList, handle } from './handle';
+import { forward, forwardList } from './forward';
+import { handle } from './handle';
 
 export const tripRoutes = [
-  handle(tripsApi.list, ({ ctx, caller, query }) =>
-    asList(listTrips(ctx, caller, query))
+  forwardList(tripsApi.list, listTrips),
+  forward(tripsApi.get, readTrip),
+  forward(routesApi.get, readRoute),
+
+  handle(trackingApi.report, ({ ctx, caller, params, body }) =>
+    reportPositions(ctx, caller, params.id, [body].flat())
   ),
-  handle(tripsApi.get, ({ ctx, caller, params }) =>
-    readTrip(ctx, caller, params.id)
-  ),
-  handle(routesApi.get, ({ ctx, caller, params }) =>
-    readRoute(ctx, caller, params.id)
-  ),
+  forward(trackingApi.progress, readProgress),
 ];

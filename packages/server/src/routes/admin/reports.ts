@@ -1,13 +1,16 @@
-// The report and the three exports.
+// The report, the three exports, and the record of admins' changes.
 
+import { activityApi } from '@shiftline/shared/contracts/admin/activity';
 import {
   exportsApi,
   reportsApi,
   type ExportName,
 } from '@shiftline/shared/contracts/admin/reports';
 import { sendFile } from '../../middleware/files';
+import { listActivity } from '../../services/activity/listActivity';
 import { exportRange } from '../../services/reports/exportRange';
 import { readReport } from '../../services/reports/readReport';
+import { forward } from '../forward';
 import { handle } from '../handle';
 
 const exportRoute = (name: ExportName) =>
@@ -16,10 +19,10 @@ const exportRoute = (name: ExportName) =>
   );
 
 export const reportRoutes = [
-  handle(reportsApi.get, ({ ctx, caller, query }) =>
-    readReport(ctx, caller, query)
-  ),
+  forward(reportsApi.get, readReport),
   exportRoute('bookings'),
   exportRoute('attendance'),
   exportRoute('trips'),
+
+  forward(activityApi.list, listActivity),
 ];

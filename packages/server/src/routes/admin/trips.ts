@@ -1,5 +1,6 @@
-// Listing, adding, changing and cancelling trips.
+// The dispatcher's board, and listing, adding, changing and cancelling trips.
 
+import { todayApi } from '@shiftline/shared/contracts/admin/today';
 import { adminTripsApi } from '@shiftline/shared/contracts/admin/trips';
 import { reachOfTrips } from '../../services/notifications/reach';
 import { addTrip, overlapsOfTrip } from '../../services/trips/addTrips';
@@ -10,22 +11,16 @@ import {
 import { cancelTrips } from '../../services/trips/cancelTrips';
 import { editTrip, reassignTrips } from '../../services/trips/editTrips';
 import { listAdminTrips } from '../../services/trips/listAdminTrips';
+import { readToday } from '../../services/trips/today';
 import { readTripRecord } from '../../services/trips/tripRecord';
-import { asList, handle } from '../handle';
+import { forward, forwardList } from '../forward';
+import { handle } from '../handle';
 
 export const adminTripRoutes = [
-  handle(adminTripsApi.list, ({ ctx, caller, query }) =>
-    listAdminTrips(ctx, caller, query)
-  ),
-  handle(adminTripsApi.get, ({ ctx, caller, params }) =>
-    readTripRecord(ctx, caller, params.id)
-  ),
-  handle(adminTripsApi.create, ({ ctx, caller, body }) =>
-    addTrip(ctx, caller, body)
-  ),
-  handle(adminTripsApi.update, ({ ctx, caller, params, body }) =>
-    editTrip(ctx, caller, params.id, body)
-  ),
+  forward(adminTripsApi.list, listAdminTrips),
+  forward(adminTripsApi.get, readTripRecord),
+  forward(adminTripsApi.create, addTrip),
+  forward(adminTripsApi.update, editTrip),
   handle(adminTripsApi.cancel, async ({ ctx, caller, params }) => {
     await cancelTrips(ctx, caller, [params.id]);
     return readAdminTrip(ctx, caller, params.id);
@@ -33,16 +28,12 @@ export const adminTripRoutes = [
   handle(adminTripsApi.cancelMany, ({ ctx, caller, body }) =>
     cancelTrips(ctx, caller, body.tripIds)
   ),
-  handle(adminTripsApi.reassign, ({ ctx, caller, body }) =>
-    reassignTrips(ctx, caller, body)
-  ),
+  forward(adminTripsApi.reassign, reassignTrips),
   handle(adminTripsApi.reach, ({ ctx, caller, body }) =>
     reachOfTrips(ctx, caller, body.tripIds)
   ),
-  handle(adminTripsApi.overlaps, ({ ctx, caller, query }) =>
-    asList(overlapsOfTrip(ctx, caller, query))
-  ),
-  handle(adminTripsApi.alternatives, ({ ctx, caller, params }) =>
-    asList(listAlternatives(ctx, caller, params.id))
-  ),
+  forwardList(adminTripsApi.overlaps, overlapsOfTrip),
+  forwardList(adminTripsApi.alternatives, listAlternatives),
+
+  forward(todayApi.get, readToday),
 ];
