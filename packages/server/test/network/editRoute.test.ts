@@ -15,7 +15,7 @@ import { encodeLine } from '@shiftline/shared/rules/geo';
 import { berlin, createSite } from '../support/site';
 import { startTestServer } from '../support/testServer';
 
-const { ctx, db, call, ok } = await startTestServer();
+const { ctx, db, call, ok, countWaiting } = await startTestServer();
 
 const TOMORROW = berlin('2027-01-13 05:00');
 const LIBRARY = { name: 'Library', lat: 52.045, lng: 10.03, offsetMin: 20 };
@@ -248,4 +248,25 @@ test('of two edits made from the same stops, the later is refused', async () => 
   const [saved, refused] = replies.toSorted((a, b) => a.status - b.status);
   expect(refused.body.code).toBe('stops_changed');
   expect(await read()).toEqual(saved.body);
+});
+
+test('an edit waits for a rider who is booking before it locks their trip', async () => {
+  const { admin, rider, toWork, addTrip } = await createSite(ctx);
+  const trip = await addTrip(TOMORROW);
+  let editing;
+  await db.transaction(async booking => {
+    await booking.query('SELECT FROM users WHERE id = $1 FOR SHARE', [
+      rider.id,
+    ]);
+    editing = ok(
+      admin,
+      adminRoutesApi.update,
+      withStop(toWork, 2, { offsetMin: 21 })
+    );
+    await expect.poll(countWaiting, { timeout: 5000 }).toBe(1);
+    await booking.query('SELECT FROM trips WHERE id = $1 FOR UPDATE NOWAIT', [
+      trip.id,
+    ]);
+  });
+  expect((await editing).stops[2].offsetMin).toBe(21);
 });

@@ -1,9 +1,11 @@
 // Giving many trips to another driver in one call.
 
 import { activityApi } from '@shiftline/shared/contracts/admin/activity';
+import { timetablesApi } from '@shiftline/shared/contracts/admin/timetables';
 import { adminTripsApi } from '@shiftline/shared/contracts/admin/trips';
 import { addDays } from '@shiftline/shared/rules/time';
 import { expect, test } from 'vitest';
+import { TripEntity } from '../../src/db/entities/Trip';
 import { berlin } from '../support/site';
 import { startTestServer } from '../support/testServer';
 import { openDesk } from './desk';
@@ -56,4 +58,30 @@ test('one trip that can’t change leaves all as they were', async () => {
   expect(body.code).toBe('trip_over');
   expect((await desk.tripNow(open)).driverId).toBe(desk.driver.id);
   expect(await desk.toldTo(relief)).toEqual([]);
+});
+
+test('a timetable’s preview counts only the riders who will be told', async () => {
+  const desk = await openDesk(server);
+  const { admin, toWork, driver, vehicle } = desk;
+  const body = {
+    routeId: toWork.id,
+    driverId: driver.id,
+    vehicleId: vehicle.id,
+    departTime: '09:00',
+    weekdays: [1, 2, 3, 4, 5],
+    fromDate: '2027-01-12',
+  };
+  const { id } = await server.ok(admin, timetablesApi.create, { body });
+  const tripOn = timetableDate =>
+    server.db.findOneBy(TripEntity, { timetableId: id, timetableDate });
+  await desk.addBooking(await tripOn('2027-01-12'));
+  await desk.addBooking(await tripOn('2027-01-14'), desk.manager);
+  const preview = change =>
+    server.ok(admin, timetablesApi.preview, {
+      body: { id, fields: { ...body, ...change } },
+    });
+
+  const relief = await desk.addUser('driver');
+  expect((await preview({ driverId: relief.id })).riders.people).toBe(1);
+  expect((await preview({ departTime: '09:10' })).riders.people).toBe(2);
 });

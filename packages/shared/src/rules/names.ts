@@ -1,32 +1,27 @@
-// Names as they read in a sentence.
+// Names as they read in a sentence: as phrases, and in English for the portal.
 
 import type { Route } from '../contracts/routes';
-import { formatNumber } from './counts';
+import { firstFew, phrase } from '../words/phrase';
+import { word } from '../words/word';
 import { formatDate } from './time';
-import { DIRECTION_NAMES } from './trips';
+
+type NamedRoute = Pick<Route, 'name' | 'direction'>;
+type Dates = { fromDate: string; untilDate: string };
 
 /** "North line to work" */
-export const nameRoute = ({
-  name,
-  direction,
-}: Pick<Route, 'name' | 'direction'>): string =>
-  `${name} ${DIRECTION_NAMES[direction].toLowerCase()}`;
+export const routePhrase = ({ name, direction }: NamedRoute) =>
+  phrase(`common.route.${direction}`, { name });
+
+export const nameRoute = (route: NamedRoute) => word(routePhrase(route));
 
 /** "Mon 18 Jan 2027 to Fri 22 Jan 2027", or just the one day */
-export const nameDates = (
-  { fromDate, untilDate }: { fromDate: string; untilDate: string },
-  pattern = 'ddd D MMM YYYY'
-): string =>
-  [...new Set([fromDate, untilDate])]
-    .map(date => formatDate(date, pattern))
-    .join(' to ');
-
-/** "Ana, Ben and Cem", or "Ana, Ben and 12 more" */
-export function listNames(names: readonly string[], most = 10): string {
-  const rest = names.length - most;
-  const parts =
-    rest > 0 ? [...names.slice(0, most), `${formatNumber(rest)} more`] : names;
-  return [parts.slice(0, -1).join(', '), parts.at(-1)]
-    .filter(Boolean)
-    .join(' and ');
+export function datesPhrase(dates: Dates, pattern = 'ddd D MMM YYYY') {
+  const from = formatDate(dates.fromDate, pattern);
+  const until = formatDate(dates.untilDate, pattern);
+  return from === until ? from : phrase('calendar.range', { from, until });
 }
+
+export const nameDates = (dates: Dates) => word(datesPhrase(dates));
+
+export const listNames = (names: readonly string[], most?: number) =>
+  word(firstFew(names, most));

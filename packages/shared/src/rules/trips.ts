@@ -95,6 +95,10 @@ export const isTripPast = (trip: TripState, now: Time) =>
     ? isOverdue(trip.finishAt, now)
     : isTripOver(trip, now);
 
+/** More than 24 hours ahead, a new driver is no news to a trip's riders. */
+export const isDriverNews = (trip: { departAt: Time }, now: Time) =>
+  hasReached(now, daysBefore(trip.departAt, 1));
+
 export type Availability =
   'open' | 'full' | 'closed' | 'not_open_yet' | 'cancelled';
 

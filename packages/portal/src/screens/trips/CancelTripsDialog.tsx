@@ -4,10 +4,12 @@ import { Text } from '@mantine/core';
 import { adminTripsApi } from '@shiftline/shared/contracts/admin/trips';
 import type { Trip } from '@shiftline/shared/contracts/trips';
 import { countOf } from '@shiftline/shared/rules/counts';
+import { isTripPast } from '@shiftline/shared/rules/trips';
 import { Ban } from 'lucide-react';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { QueryView } from '../../components/QueryView';
 import { useApiMutation, useApiQuery } from '../../hooks/queries/api';
+import { useNow } from '../../hooks/useOrgTime';
 import { NoMailboxWarning } from './NoMailboxWarning';
 import { TripNameList } from './TripNameList';
 
@@ -27,6 +29,10 @@ export function CancelTripsDialog({ trips, onClose }: CancelTripsDialogProps) {
   const isOne = trips.length === 1;
   const action = `Cancel ${isOne ? 'this trip' : countOf(trips.length, 'trip')}`;
   const drivers = isOne ? 'the driver' : 'the drivers';
+  const now = useNow();
+  const withoutRiders = trips.some(trip => isTripPast(trip, now))
+    ? 'No rider will be told, and nobody hears of a trip that is over.'
+    : `Nobody has booked, so only ${drivers} will be told.`;
 
   return (
     <ConfirmDialog
@@ -49,7 +55,7 @@ export function CancelTripsDialog({ trips, onClose }: CancelTripsDialogProps) {
                   and {drivers} will be told.
                 </>
               ) : (
-                `Nobody has booked, so only ${drivers} will be told.`
+                withoutRiders
               )}{' '}
               This can’t be undone.
             </Text>

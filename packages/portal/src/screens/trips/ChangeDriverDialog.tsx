@@ -7,10 +7,12 @@ import {
 } from '@shiftline/shared/contracts/admin/trips';
 import type { User } from '@shiftline/shared/contracts/admin/users';
 import { countOf } from '@shiftline/shared/rules/counts';
+import { isDriverNews } from '@shiftline/shared/rules/trips';
 import { useState } from 'react';
 import { FormDialog } from '../../components/FormDialog';
 import { useApiMutation, useApiQuery } from '../../hooks/queries/api';
 import { useDriverOverlaps } from '../../hooks/queries/trips';
+import { useNow } from '../../hooks/useOrgTime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { UserPicker } from '../pickers/UserPicker';
 import { NoMailboxWarning } from './NoMailboxWarning';
@@ -35,9 +37,17 @@ export function ChangeDriverDialog({
   const [driver, setDriver] = useState<User>();
   const count = countOf(trips.length, 'trip');
   const tripIds = trips.map(({ id }) => id);
-  const reach = useApiQuery(adminTripsApi.reach, { body: { tripIds } }).data;
+  const now = useNow();
+  const soon = trips.filter(
+    trip => trip.driverId !== driver?.id && isDriverNews(trip, now)
+  );
+  const { data: reach } = useApiQuery(
+    adminTripsApi.reach,
+    soon.length > 0 ? { body: { tripIds: soon.map(({ id }) => id) } } : null
+  );
   const reassign = useApiMutation(adminTripsApi.reassign, {
-    toast: `${count} given to ${driver?.fullName}`,
+    toast: ({ reassigned }) =>
+      `${countOf(reassigned, 'trip')} given to ${driver?.fullName}`,
   });
   const form = useSchemaForm({
     schema: adminTripsApi.reassign.body,
@@ -66,15 +76,13 @@ export function ChangeDriverDialog({
         }}
       />
       {driver && <Overlaps trips={trips} driver={driver} />}
-      {reach && (
-        <Text size="sm" c="dimmed">
-          {reach.people > 0
-            ? `${countOf(reach.people, 'rider')} and the drivers`
-            : 'The drivers'}{' '}
-          will be told. Later timetable edits will leave these trips alone, so
-          for a lasting change edit the timetable instead.
-        </Text>
-      )}
+      <Text size="sm" c="dimmed">
+        {reach?.people
+          ? `The drivers, and ${countOf(reach.people, 'rider')} leaving within 24 hours,`
+          : 'The drivers'}{' '}
+        will be told. Later timetable edits will leave these trips alone, so for
+        a lasting change edit the timetable instead.
+      </Text>
       <NoMailboxWarning names={reach?.noMailbox} />
     </FormDialog>
   );

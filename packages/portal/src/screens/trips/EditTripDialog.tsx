@@ -107,7 +107,8 @@ function EditTripForm({
         {riders.length > 0
           ? `${countOf(riders.length, 'rider')} and the driver`
           : 'The driver'}{' '}
-        will be told what changed.
+        will be told what changed, unless the trip is over. Riders hear of a new
+        driver only within 24 hours of leaving.
         {trip.timetableId &&
           ' Later timetable edits will leave this trip alone.'}
       </Text>

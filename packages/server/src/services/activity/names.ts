@@ -1,8 +1,12 @@
 // Names trips and riders in refusals and in the activity record.
 
-import { nameRoute } from '@shiftline/shared/rules/names';
-import { formatInZone } from '@shiftline/shared/rules/time';
-import { firstFew, type Wordable } from '@shiftline/shared/words/phrase';
+import { routePhrase } from '@shiftline/shared/rules/names';
+import { localDate, localTime } from '@shiftline/shared/rules/time';
+import {
+  firstFew,
+  phrase,
+  type Wordable,
+} from '@shiftline/shared/words/phrase';
 import { Any } from 'typeorm';
 import { OrganisationEntity } from '../../db/entities/Organisation';
 import { TripEntity } from '../../db/entities/Trip';
@@ -24,9 +28,12 @@ export async function nameTrips(
     where: { orgId, id: Any(ids) },
     order: { departAt: 'ASC', routeName: 'ASC' },
   });
-  const names = trips.map(
-    ({ routeName: name, direction, departAt }) =>
-      `${nameRoute({ name, direction })} (${formatInZone(departAt, timezone, 'ddd D MMM HH:mm')})`
+  const names = trips.map(({ routeName: name, direction, departAt }) =>
+    phrase('common.trip', {
+      route: routePhrase({ name, direction }),
+      date: { date: localDate(departAt, timezone) },
+      time: localTime(departAt, timezone),
+    })
   );
   return firstFew(names, MAX_TRIPS_NAMED);
 }

@@ -3,7 +3,12 @@
 
 import type { Removal } from '@shiftline/shared/contracts/admin/archive';
 import { isTripOverSql } from '@shiftline/shared/rules/trips';
-import { joined, phrase, type KeyUnder } from '@shiftline/shared/words/phrase';
+import {
+  joined,
+  phrase,
+  type KeyUnder,
+  type Wordable,
+} from '@shiftline/shared/words/phrase';
 import { Any, IsNull, MoreThanOrEqual, Or } from 'typeorm';
 import { RouteEntity } from '../../db/entities/Route';
 import { TimetableEntity } from '../../db/entities/Timetable';
@@ -62,7 +67,7 @@ export async function refuseIfReliedOn(
   tx: Tx,
   tenant: Tenant,
   reliance: Reliance,
-  { subject, name }: { subject: KeyUnder<'refusals.in_use'>; name: string }
+  { subject, name }: { subject: KeyUnder<'refusals.in_use'>; name: Wordable }
 ): Promise<void> {
   const trips = selectComingTrips(tx, tenant).andWhere(reliance);
   const counts = [
@@ -93,7 +98,7 @@ export const archiveOrDelete = (
 interface Removable {
   subject: 'route' | 'vehicle';
   id: string;
-  name: string;
+  name: Wordable;
   used: boolean;
 }
 

@@ -4,9 +4,9 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { RouteChange } from '@shiftline/shared/contracts/admin/routes';
 import type { Route } from '@shiftline/shared/contracts/routes';
-import { nameRoute } from '@shiftline/shared/rules/names';
+import { routePhrase } from '@shiftline/shared/rules/names';
 import { firstFew, joined, phrase } from '@shiftline/shared/words/phrase';
-import { Any, Not } from 'typeorm';
+import { Any, In, Not } from 'typeorm';
 import { RouteEntity } from '../../db/entities/Route';
 import { UserEntity } from '../../db/entities/User';
 import { conflict } from '../../lib/refusal';
@@ -82,9 +82,16 @@ export async function editRoute(
     }
     if (edits.length === 0) return;
 
-    recordRoutesChanged(tx, caller, [id, route.pairedRouteId, pairedRouteId]);
+    const routeIds = [id, route.pairedRouteId, pairedRouteId];
+    // Riders are locked before trips, or this would deadlock with a booking.
+    await tx.db.find(UserEntity, {
+      where: { orgId: caller.orgId, routeId: In(routeIds) },
+      order: { id: 'ASC' },
+      lock: { mode: 'for_no_key_update' },
+    });
+    recordRoutesChanged(tx, caller, routeIds);
     await recordActivity(tx, caller, 'route.edited', id, {
-      name: nameRoute(route),
+      name: routePhrase(route),
       edits: joined(edits, '; '),
     });
   });

@@ -3,7 +3,7 @@
 import { randomUUID } from 'node:crypto';
 import type { RouteInput } from '@shiftline/shared/contracts/admin/routes';
 import { oppositeOf } from '@shiftline/shared/rules/directions';
-import { nameRoute } from '@shiftline/shared/rules/names';
+import { routePhrase } from '@shiftline/shared/rules/names';
 import { Any } from 'typeorm';
 import { ExtraRequestEntity } from '../../db/entities/ExtraRequest';
 import { RouteEntity } from '../../db/entities/Route';
@@ -42,7 +42,7 @@ async function insertRoute(tx: Tx, caller: Caller, input: RouteInput) {
     recordRoutesChanged(tx, caller, [pairedRouteId]);
   }
   await recordActivity(tx, caller, 'route.added', route.id, {
-    name: nameRoute(route),
+    name: routePhrase(route),
   });
   return readAdminRoute(tx, caller, route.id);
 }
@@ -54,7 +54,7 @@ export const addReturnRoute = (ctx: Context, caller: Caller, id: string) =>
   changeSetup(ctx, caller, async tx => {
     const route = await lockRoute(tx, caller, id);
     if (route.pairedRouteId)
-      throw conflict('already_paired', { route: nameRoute(route) });
+      throw conflict('already_paired', { route: routePhrase(route) });
     return insertRoute(tx, caller, {
       name: route.name,
       direction: oppositeOf(route.direction),
@@ -71,7 +71,7 @@ async function isNamedInRequests({ db }: Tx, routeId: string) {
 export const removeRoute = (ctx: Context, caller: Caller, id: string) =>
   changeSetup(ctx, caller, async tx => {
     const route = await lockRoute(tx, caller, id);
-    const name = nameRoute(route);
+    const name = routePhrase(route);
     const reliance = { routeId: id };
     await refuseIfReliedOn(tx, caller, reliance, { subject: 'route', name });
 
@@ -101,7 +101,7 @@ export const restoreRoute = (ctx: Context, caller: Caller, id: string) =>
     await refuseTakenName(tx, caller, route);
     await tx.db.update(RouteEntity, id, { archivedAt: null });
     await recordActivity(tx, caller, 'route.restored', id, {
-      name: nameRoute(route),
+      name: routePhrase(route),
     });
     return readAdminRoute(tx, caller, id);
   });

@@ -2,7 +2,7 @@
 // set-up lock.
 
 import type { Route } from '@shiftline/shared/contracts/routes';
-import { nameRoute } from '@shiftline/shared/rules/names';
+import { routePhrase } from '@shiftline/shared/rules/names';
 import { Any, IsNull } from 'typeorm';
 import { RouteEntity } from '../../db/entities/Route';
 import { StopEntity } from '../../db/entities/Stop';
@@ -36,7 +36,7 @@ export async function refuseTakenName(tx: Tx, { orgId }: Caller, route: Named) {
       ({ id, name }) => id !== route.id && name.toLowerCase() === wanted
     )
   )
-    throw conflict('name_taken', { route: nameRoute(route) }).at('name');
+    throw conflict('name_taken', { route: routePhrase(route) }).at('name');
 }
 
 /** Null leaves the route, and its former pair, on their own. */
@@ -57,7 +57,7 @@ export async function pairRoutes(
     if (other.direction === route.direction)
       throw badRequest('invalid.pairRunsSameWay').at('pairedRouteId');
     if (other.pairedRouteId)
-      throw badRequest('invalid.pairTaken', { route: nameRoute(other) }).at(
+      throw badRequest('invalid.pairTaken', { route: routePhrase(other) }).at(
         'pairedRouteId'
       );
     await tx.db.update(RouteEntity, other.id, { pairedRouteId: route.id });

@@ -4,17 +4,13 @@ import {
   ACTIVE_STATUSES,
   wasTakenAway,
 } from '@shiftline/shared/rules/bookings';
-import { addMinutes } from '@shiftline/shared/rules/time';
-import { hasReached } from '@shiftline/shared/rules/trips';
+import { isDriverNews } from '@shiftline/shared/rules/trips';
 import { Any, In } from 'typeorm';
 import { BookingEntity } from '../../db/entities/Booking';
 import { addToGroup } from '../../lib/collections';
 import type { Handler } from '../context';
 import type { Facts } from '../facts';
 import { differences } from './differences';
-
-/** Further ahead, who drives is no news to a rider. */
-const NEW_DRIVER_IS_NEWS_MIN = 24 * 60;
 
 const forRider = ({
   riderId,
@@ -87,11 +83,9 @@ export const newsOfChangedTrips: Handler<'tripsChanged'> = async (
   const seatsByTrip = new Map<string, BookingEntity[]>();
   for (const seat of seats) addToGroup(seatsByTrip, seat.tripId, seat);
 
-  const soon = addMinutes(tx.clock.now(), NEW_DRIVER_IS_NEWS_MIN);
   const news: Facts['tripNews'][] = [];
   for (const { before, after } of trips) {
-    const isSoon =
-      after.status === 'started' || hasReached(soon, after.departAt);
+    const isSoon = isDriverNews(after, tx.clock.now());
     const changes = differences({
       departAt: [before.departAt, after.departAt],
       driver: [before.driverName, after.driverName],

@@ -1,6 +1,7 @@
 // Carries out, or only describes, what timetables and closures ask of trips.
 
 import type { ScheduleEffect } from '@shiftline/shared/contracts/admin/timetables';
+import { isDriverNews } from '@shiftline/shared/rules/trips';
 import { Any } from 'typeorm';
 import { TimetableEntity } from '../../db/entities/Timetable';
 import { TripEntity } from '../../db/entities/Trip';
@@ -11,6 +12,7 @@ import { reachOfTrips } from '../notifications/reach';
 import { insertTrips } from '../trips/addTrips';
 import { callOffTrips } from '../trips/cancelTrips';
 import {
+  changesAnything,
   checkRevisions,
   reviseTrips,
   writeRevisions,
@@ -40,12 +42,17 @@ export async function describePlan(
   overlaps: Sendable<ScheduleEffect>['overlaps'] = []
 ): Promise<Sendable<ScheduleEffect>> {
   await checkRevisions(tx, caller, plan.revise);
+  const revise = plan.revise.filter(
+    ({ trip, next }) =>
+      isDriverNews(next, tx.clock.now()) ||
+      changesAnything({ trip, next: { ...next, driverId: trip.driverId } })
+  );
   return {
     added: plan.create.length + plan.restore.length,
     changed: plan.revise.length,
     cancelled: plan.cancel.length,
     untouched: plan.untouched.length,
-    riders: await reachOfTrips(tx, caller, touchedBy(plan)),
+    riders: await reachOfTrips(tx, caller, touchedBy({ ...plan, revise })),
     overlaps,
   };
 }

@@ -7,7 +7,7 @@ import type {
   ClosureListQuery,
 } from '@shiftline/shared/contracts/admin/timetables';
 import type { Page } from '@shiftline/shared/contracts/paging';
-import { nameDates } from '@shiftline/shared/rules/names';
+import { datesPhrase } from '@shiftline/shared/rules/names';
 import { ClosureEntity } from '../../db/entities/Closure';
 import { readPage } from '../../db/paging';
 import { found } from '../../lib/refusal';
@@ -23,7 +23,7 @@ import { emptyPlan } from './schedulePlan';
 
 const describeClosure = (closure: ClosureFields) => ({
   name: closure.name,
-  dates: nameDates(closure, 'D MMM YYYY'),
+  dates: datesPhrase(closure, 'D MMM YYYY'),
 });
 
 /** A trip added by hand may be meant for the closed day, so it keeps running. */

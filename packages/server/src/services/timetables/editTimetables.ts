@@ -8,7 +8,7 @@ import type {
   TimetableEdit,
   TimetableFields,
 } from '@shiftline/shared/contracts/admin/timetables';
-import { nameRoute } from '@shiftline/shared/rules/names';
+import { routePhrase } from '@shiftline/shared/rules/names';
 import { MoreThan } from 'typeorm';
 import { TimetableEntity } from '../../db/entities/Timetable';
 import { TripEntity } from '../../db/entities/Trip';
@@ -65,7 +65,7 @@ const recordTimetable = (
   { id, routeName, direction, departTime, driverName, plate }: Timetable
 ) =>
   recordActivity(tx, caller, `timetable.${action}`, id, {
-    route: nameRoute({ name: routeName, direction }),
+    route: routePhrase({ name: routeName, direction }),
     time: departTime,
     driver: driverName,
     plate,

@@ -14,6 +14,8 @@ export const common = {
   and: '{{rest}} and {{last}}',
   or: '{{rest}} or {{last}}',
   more: '{{rest, number}} more',
+  route: { to_work: '{{name}} to work', to_home: '{{name}} to home' },
+  trip: '{{route}} ({{date}} {{time}})',
   vehicle: '{{plate}} ({{seats}})',
   ridersNotMoved: '{{riders}} can’t be moved. {{reason}}',
 } as const;
