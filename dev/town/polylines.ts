@@ -9,6 +9,19 @@ export const pairsOf = <Item>(items: readonly Item[]): [Item, Item][] =>
     return next === undefined ? [] : [[item, next]];
   });
 
+export const box = (
+  x: number,
+  y: number,
+  width: number,
+  height: number
+): GridPoint[] => [
+  [x, y],
+  [x + width, y],
+  [x + width, y + height],
+  [x, y + height],
+  [x, y],
+];
+
 /** The same line with a point every `step` blocks, so that it can bend. */
 export const subdivide = (
   line: readonly GridPoint[],

@@ -1,6 +1,7 @@
 // Finds the way along the town's streets.
 
 import { metresBetween, type Point } from '@shiftline/shared/rules/geo';
+import { leastBy } from '../../packages/server/src/services/tracking/arrivals/statistics';
 import { blocksBetween, pointOf, type GridPoint } from './grid';
 import { subdivide, pairsOf, smooth } from './polylines';
 import { MAIN_ROADS } from './plan';
@@ -37,32 +38,18 @@ for (const road of Object.values(MAIN_ROADS))
   for (const ends of pairsOf(subdivide(road))) join(ends, 1);
 for (const ends of SIDE_STREETS) join(ends, SIDE_STREET_COST);
 
-function minBy<Item>(
-  items: Iterable<Item>,
-  score: (item: Item) => number,
-  below = Infinity
-) {
-  let best: Item | undefined;
-  for (const item of items) {
-    const value = score(item);
-    if (value < below) [best, below] = [item, value];
-  }
-  return best;
+function junctionNear(point: Point) {
+  const metresTo = (junction: Junction) => metresBetween(point, junction.point);
+  const nearest = leastBy([...junctions.values()], metresTo);
+  return nearest && metresTo(nearest) < OUT_OF_TOWN_M ? nearest : undefined;
 }
-
-const junctionNear = (point: Point) =>
-  minBy(
-    junctions.values(),
-    junction => metresBetween(point, junction.point),
-    OUT_OF_TOWN_M
-  );
 
 /** Dijkstra's search. Empty if no street leads there. */
 function shortestPath(start: Junction, goal: Junction): GridPoint[] {
   const open = new Set([{ at: start, cost: 0, spots: [start.spot] }]);
   const settled = new Set<Junction>();
   for (;;) {
-    const way = minBy(open, ({ cost }) => cost);
+    const way = leastBy([...open], ({ cost }) => cost);
     if (!way || way.at === goal) return way?.spots ?? [];
     open.delete(way);
     if (settled.has(way.at)) continue;

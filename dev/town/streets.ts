@@ -2,7 +2,7 @@
 
 import { seededRandom } from './seededRandom';
 import { blocksBetween, interpolate, type GridPoint } from './grid';
-import { subdivide, pairsOf } from './polylines';
+import { box, pairsOf } from './polylines';
 import {
   CANAL,
   DISTRICTS,
@@ -28,33 +28,25 @@ const isBuiltUp = (spot: GridPoint) =>
   !RIVER.some(water => blocksBetween(spot, water) < 1) &&
   !CANAL.some(water => blocksBetween(spot, water) < 0.68);
 
-/** The south-west corner of every block with houses. */
-export const BLOCKS: GridPoint[] = subdivide([
-  [-20, 0],
-  [40, 0],
-])
-  .flatMap(([x]) =>
-    subdivide([
-      [x, -10],
-      [x, 40],
-    ])
-  )
-  .map(([x, y]): GridPoint => [Math.round(x), Math.round(y)])
-  .filter(([x, y]) => isBuiltUp([x + 0.5, y + 0.5]));
+/** The south-west corner of each block in an area. */
+export const blocksOf = ({ from: [x, y], to }: Omit<Rectangle, 'name'>) =>
+  Array.from({ length: to[0] - x }, (_, i) =>
+    Array.from({ length: to[1] - y }, (_, j): GridPoint => [x + i, y + j])
+  ).flat();
+
+/** Those with houses. */
+export const BLOCKS = blocksOf({ from: [-20, -10], to: [41, 41] }).filter(
+  ([x, y]) => isBuiltUp([x + 0.5, y + 0.5])
+);
 
 export const keyOf = ([x, y]: GridPoint) =>
   `${Math.round(x * 2)} ${Math.round(y * 2)}`;
 
 export const SIDE_STREETS: [GridPoint, GridPoint][] = [
   ...new Map(
-    BLOCKS.flatMap(([x, y]) =>
-      pairsOf<GridPoint>([
-        [x, y],
-        [x + 1, y],
-        [x + 1, y + 1],
-        [x, y + 1],
-        [x, y],
-      ])
-    ).map(ends => [keyOf(interpolate(...ends, 0.5)), ends])
+    BLOCKS.flatMap(block => pairsOf(box(...block, 1, 1))).map(ends => [
+      keyOf(interpolate(...ends, 0.5)),
+      ends,
+    ])
   ).values(),
 ].filter(ends => seededRandom(...interpolate(...ends, 0.5)) > 0.17);

@@ -2,7 +2,7 @@
 
 import { seededRandom } from '../../town/seededRandom';
 import { interpolate, type GridPoint } from '../../town/grid';
-import { subdivide, pairsOf, smooth } from '../../town/polylines';
+import { box, subdivide, pairsOf, smooth } from '../../town/polylines';
 import {
   CANAL,
   DISTRICTS,
@@ -15,7 +15,7 @@ import {
   type Circle,
   type Rectangle,
 } from '../../town/plan';
-import { BLOCKS, SIDE_STREETS } from '../../town/streets';
+import { BLOCKS, blocksOf, SIDE_STREETS } from '../../town/streets';
 import type { ColourName } from './colours';
 
 export interface ShapeLayer {
@@ -35,19 +35,6 @@ export interface MapLabel {
   colour: ColourName;
   fromZoom: number;
 }
-
-const box = (
-  x: number,
-  y: number,
-  width: number,
-  height: number
-): GridPoint[] => [
-  [x, y],
-  [x + width, y],
-  [x + width, y + height],
-  [x, y + height],
-  [x, y],
-];
 
 const rectangleOutline = ({ from: [x, y], to }: Rectangle) =>
   smooth(
@@ -99,22 +86,15 @@ const housesOf = (block: GridPoint) =>
     )
   );
 
-const hallsOf = ({ from, to }: Rectangle) =>
-  subdivide([from, [to[0] - 1, from[1]]])
-    .flatMap(([x]) =>
-      subdivide([
-        [x, from[1]],
-        [x, to[1] - 1],
-      ])
+const hallsOf = (works: Rectangle) =>
+  blocksOf(works).map(([x, y]) =>
+    box(
+      x + 0.2,
+      y + 0.2,
+      0.4 + seededRandom(x, y) / 4,
+      0.4 + seededRandom(y, x) / 4
     )
-    .map(([x, y]) =>
-      box(
-        x + 0.2,
-        y + 0.2,
-        0.4 + seededRandom(x, y) / 4,
-        0.4 + seededRandom(y, x) / 4
-      )
-    );
+  );
 
 const line = (metres: number, minPixels: number) => ({ metres, minPixels });
 const mainRoads = () =>

@@ -119,14 +119,14 @@ function showModally(dialog: HTMLDialogElement | null) {
 export function DateTimeDialog({
   mode,
   value,
-  minDate,
-  maxDate,
   scheme,
   labels,
   onPick,
   onDismiss,
+  ...limits
 }: DateTimeDialogProps) {
   const [chosen, setChosen] = useState(value);
+  const Grid = mode === 'date' ? MonthGrid : ClockGrid;
 
   return createPortal(
     <dialog
@@ -138,16 +138,7 @@ export function DateTimeDialog({
     >
       <small>{labels.title}</small>
       <h2>{mode === 'date' ? formatDate(chosen) : chosen}</h2>
-      {mode === 'date' ? (
-        <MonthGrid
-          value={chosen}
-          minDate={minDate}
-          maxDate={maxDate}
-          onChange={setChosen}
-        />
-      ) : (
-        <ClockGrid value={chosen} onChange={setChosen} />
-      )}
+      <Grid {...limits} value={chosen} onChange={setChosen} />
       <footer>
         <button onClick={onDismiss}>{labels.dismiss}</button>
         <button onClick={() => onPick(chosen)}>{labels.confirm}</button>

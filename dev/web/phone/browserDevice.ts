@@ -10,7 +10,7 @@ import { gps, signedInApi } from './gps';
 import { storageOf } from './storage';
 import { switches } from './switches';
 import { tray } from './tray';
-import { requestPermission, isAllowed } from './permissions';
+import { requestPermission, isAllowed } from './usage';
 import { usage } from './usage';
 
 function keychain() {

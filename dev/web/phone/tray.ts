@@ -6,7 +6,7 @@ import type {
 } from '../../../packages/mobile/src/device/types';
 import { createStore } from '../../../packages/mobile/src/services/store';
 import { setSwitches } from './switches';
-import { requestPermission, isAllowed } from './permissions';
+import { requestPermission, isAllowed } from './usage';
 
 /** Oldest first. */
 export const trayNotices = createStore<TrayNotice[]>([]);

@@ -1,4 +1,6 @@
-// What the app has asked of the phone since the page loaded.
+// What the app has asked of the phone, and the system's permission prompts.
+
+import { setSwitches, switches } from './switches';
 
 export type PermissionName = 'location' | 'camera' | 'tray';
 
@@ -10,3 +12,15 @@ export const usage = {
   awakeHolds: 0,
   buzzes: [] as string[],
 };
+
+export const isAllowed = (part: PermissionName): boolean =>
+  switches.get()[`${part}Permission`] === 'granted';
+
+export async function requestPermission(
+  part: PermissionName
+): Promise<boolean> {
+  usage.prompts.push(part);
+  if (switches.get()[`${part}Permission`] === 'unasked')
+    setSwitches({ [`${part}Permission`]: 'granted' });
+  return isAllowed(part);
+}

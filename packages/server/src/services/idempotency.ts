@@ -1,7 +1,7 @@
 // Carries out a create call once, however often it is repeated with its key.
 
 import { createHash } from 'node:crypto';
-import type { Repeatable } from '@shiftline/shared/contracts/admin/repeatable';
+import type { WithIdempotencyKey } from '@shiftline/shared/contracts/admin/idempotency';
 import { IdempotencyKeyEntity } from '../db/entities/IdempotencyKey';
 import type { Caller, Tx } from './context';
 
@@ -14,7 +14,7 @@ const UUID_DIGITS = 32;
 export async function createOnce<Id extends string | null>(
   { db }: Tx,
   { id: callerId, orgId }: Caller,
-  input: Repeatable<object>,
+  input: WithIdempotencyKey<object>,
   create: () => Promise<Id>
 ): Promise<Id> {
   if (!input.idempotencyKey) return create();

@@ -72,8 +72,13 @@ test('a timetable’s preview counts only the riders who will be told', async ()
     fromDate: '2027-01-12',
   };
   const { id } = await server.ok(admin, timetablesApi.create, { body });
-  const tripOn = timetableDate =>
-    server.db.findOneBy(TripEntity, { timetableId: id, timetableDate });
+  const tripOn = async timetableDate => ({
+    ...(await server.db.findOneBy(TripEntity, {
+      timetableId: id,
+      timetableDate,
+    })),
+    stops: toWork.stops,
+  });
   await desk.addBooking(await tripOn('2027-01-12'));
   await desk.addBooking(await tripOn('2027-01-14'), desk.manager);
   const preview = change =>

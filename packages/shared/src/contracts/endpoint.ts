@@ -28,6 +28,10 @@ export const RIDERS = ['rider', 'manager'] as const;
 export const ADMINS = ['admin'] as const;
 export const EVERYONE = ['rider', 'driver', 'manager', 'admin'] as const;
 
+export const adminEndpoint = <const E extends Omit<Endpoint, 'roles'>>(
+  description: E
+) => ({ ...description, roles: ADMINS });
+
 type ParamNames<Path> = Path extends `${string}:${infer Name}/${infer Rest}`
   ? Name | ParamNames<Rest>
   : Path extends `${string}:${infer Name}`

@@ -130,3 +130,6 @@ export function defaultShiftDate(
     direction === 'to_home' && localTime(departAt, timezone) < nightShiftEndsBy;
   return endsNightShift ? addDays(date, -1) : date;
 }
+
+export const oppositeOf = (direction: Direction): Direction =>
+  direction === 'to_work' ? 'to_home' : 'to_work';

@@ -17,8 +17,7 @@ import {
   type AdminRoute,
 } from '@shiftline/shared/contracts/admin/routes';
 import { countOf } from '@shiftline/shared/rules/counts';
-import { oppositeOf } from '@shiftline/shared/rules/directions';
-import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
+import { DIRECTION_NAMES, oppositeOf } from '@shiftline/shared/rules/trips';
 import { ArrowLeftRight } from 'lucide-react';
 import { useState } from 'react';
 import { useParams } from 'react-router';

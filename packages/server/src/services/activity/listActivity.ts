@@ -28,12 +28,8 @@ export async function listActivity(
   const builder = ctx.db
     .createQueryBuilder(ActivityEntity, 'activity')
     .leftJoin(UserEntity, 'actor', 'actor.id = activity.actorId')
-    .select('activity.id', 'id')
-    .addSelect('activity.at', 'at')
+    .select('"activity".id, at, subject, "subjectId", summary')
     .addSelect(ACTOR_NAME, 'actorName')
-    .addSelect('activity.subject', 'subject')
-    .addSelect('activity.subjectId', 'subjectId')
-    .addSelect('activity.summary', 'summary')
     .setParameter('system', word(phrase('common.system')));
   whereGiven(builder, { orgId: caller.orgId, subject, subjectId });
   whereDatesAre(builder, 'activity.at', query, timezone);

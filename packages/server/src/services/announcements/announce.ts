@@ -12,11 +12,12 @@ import { UserEntity } from '../../db/entities/User';
 import { conflict } from '../../lib/refusal';
 import { nameTrips } from '../activity/names';
 import { recordActivity } from '../activity/recordActivity';
-import { inTransaction, type Caller, type Context } from '../context';
+import type { Caller, Context } from '../context';
 import { createOnce } from '../idempotency';
 import { readRoute } from '../network/readRoutes';
 import { notify } from '../notifications/notify';
 import { reachOf, ridersOfTrips, type Addressee } from '../notifications/reach';
+import { transactional } from '../transactional';
 
 interface Recipients {
   /** The trip or route, unless it is for everyone. */
@@ -78,18 +79,14 @@ export const reachOfAnnouncement = async (
   listeners: Listeners
 ) => reachOf((await readRecipients(ctx, caller, listeners)).people);
 
-export const announce = (
-  ctx: Context,
-  caller: Caller,
-  announcement: Announcement
-) =>
-  inTransaction(ctx, async tx => {
-    const { name, people } = await readRecipients(tx, caller, announcement);
-    await createOnce(tx, caller, announcement, async () => {
+export const announce = transactional(
+  async (tx, caller, input: Announcement) => {
+    const { name = '', people } = await readRecipients(tx, caller, input);
+    await createOnce(tx, caller, input, async () => {
       if (people.length === 0) throw conflict('nobody_to_tell');
 
-      const { message } = announcement;
-      const tripId = announcement.to === 'trip' ? announcement.tripId : null;
+      const { message } = input;
+      const tripId = input.to === 'trip' ? input.tripId : null;
       await notify(
         tx,
         caller,
@@ -99,15 +96,10 @@ export const announce = (
           payload: { message, tripId },
         }))
       );
-      await (name
-        ? recordActivity(tx, caller, 'announcement.toRiders', tripId, {
-            name,
-            message,
-          })
-        : recordActivity(tx, caller, 'announcement.toEveryone', null, {
-            message,
-          }));
+      const key = name ? 'announcement.toRiders' : 'announcement.toEveryone';
+      await recordActivity(tx, caller, key, tripId, { name, message });
       return null;
     });
     return reachOf(people);
-  });
+  }
+);

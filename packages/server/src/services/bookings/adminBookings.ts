@@ -9,7 +9,8 @@ import type { KeyUnder } from '@shiftline/shared/words/phrase';
 import { conflict, notFound } from '../../lib/refusal';
 import { nameRiders, nameTrips } from '../activity/names';
 import { recordActivity } from '../activity/recordActivity';
-import { inTransaction, type Caller, type Context, type Tx } from '../context';
+import type { Caller, Tx } from '../context';
+import { transactional } from '../transactional';
 import { lockSeats } from './lockTrips';
 import { moveRiders, type Move } from './moveRiders';
 import { BY_ADMIN, placeBooking } from './placeBookings';
@@ -66,25 +67,19 @@ export async function reseat(
   );
 }
 
-export const bookRider = (ctx: Context, caller: Caller, seat: RiderSeat) =>
-  inTransaction(ctx, async tx => {
-    const { outcome, bookingId } = await placeBooking(
-      tx,
-      caller,
-      seat,
-      BY_ADMIN
-    );
-    if (outcome === 'placed') await recordSeats(tx, caller, 'booked', [seat]);
-    return readBooking(tx, caller, bookingId);
-  });
+export const bookRider = transactional(async (tx, caller, seat: RiderSeat) => {
+  const { outcome, bookingId } = await placeBooking(tx, caller, seat, BY_ADMIN);
+  if (outcome === 'placed') await recordSeats(tx, caller, 'booked', [seat]);
+  return readBooking(tx, caller, bookingId);
+});
 
 /** Without a trip to move to, the seats are released. */
-export const reseatRiders = (
-  ctx: Context,
-  caller: Caller,
-  { bookingIds, tripId }: Pick<SeatMove, 'bookingIds'> & Partial<SeatMove>
-) =>
-  inTransaction(ctx, async tx => {
+export const reseatRiders = transactional(
+  async (
+    tx,
+    caller,
+    { bookingIds, tripId }: Pick<SeatMove, 'bookingIds'> & Partial<SeatMove>
+  ) => {
     await lockSeats(tx, caller, bookingIds, tripId ? [tripId] : []);
     const bookings = await readBookings(tx, caller, bookingIds);
     if (bookings.length < new Set(bookingIds).size) throw notFound('booking');
@@ -94,4 +89,5 @@ export const reseatRiders = (
       bookings.map(booking => ({ booking, toTripId: tripId }))
     );
     return readBookings(tx, caller, bookingIds);
-  });
+  }
+);

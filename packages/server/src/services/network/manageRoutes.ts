@@ -2,7 +2,7 @@
 
 import { randomUUID } from 'node:crypto';
 import type { RouteInput } from '@shiftline/shared/contracts/admin/routes';
-import { oppositeOf } from '@shiftline/shared/rules/directions';
+import { oppositeOf } from '@shiftline/shared/rules/trips';
 import { routePhrase } from '@shiftline/shared/rules/names';
 import { Any } from 'typeorm';
 import { ExtraRequestEntity } from '../../db/entities/ExtraRequest';

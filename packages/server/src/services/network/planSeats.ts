@@ -36,13 +36,7 @@ export async function readComingSeats(
   const rows = await selectComingTrips(ctx, tenant)
     .innerJoin('bookings', 'seat', 'seat.tripId = trip.id')
     .select('seat.id', 'id')
-    .addSelect([
-      '"riderId"',
-      '"tripId"',
-      '"departAt"',
-      '"stopId"',
-      '"dropOffStopId"',
-    ])
+    .addSelect('"riderId", "tripId", "departAt", "stopId", "dropOffStopId"')
     .addSelect(`seat.status = 'attended'`, 'onBoard')
     .andWhere({ routeId: route.id })
     .andWhere(isActiveSql('seat'))

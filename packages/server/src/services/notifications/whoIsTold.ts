@@ -85,7 +85,8 @@ export const newsOfChangedTrips: Handler<'tripsChanged'> = async (
 
   const news: Facts['tripNews'][] = [];
   for (const { before, after } of trips) {
-    const isSoon = isDriverNews(after, tx.clock.now());
+    const isSoon =
+      after.status === 'started' || isDriverNews(after, tx.clock.now());
     const changes = differences({
       departAt: [before.departAt, after.departAt],
       driver: [before.driverName, after.driverName],

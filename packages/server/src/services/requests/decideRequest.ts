@@ -12,59 +12,60 @@ import { requireActiveSession } from '../activeSession';
 import { lockTrips } from '../bookings/lockTrips';
 import { BY_REQUEST, placeBooking } from '../bookings/placeBookings';
 import { releaseBookings } from '../bookings/releaseBookings';
-import { inTransaction, type Caller, type Context, type Tx } from '../context';
+import type { Caller, Tx } from '../context';
 import { notify } from '../notifications/notify';
 import { readSeatFacts } from '../notifications/tripNotices';
+import { transactional } from '../transactional';
 import { readTrip } from '../trips/readTrips';
 import {
   alreadySettled,
-  updateRequest,
   lockRequest,
   recordRequest,
+  updateRequest,
 } from './changeRequest';
 import {
+  activeSeatOn,
   matchingTrip,
+  obstacleTo,
   previewApproval,
   refusalFor,
-  obstacleTo,
-  activeSeatOn,
   type Candidate,
   type SeatOptions,
 } from './matching';
-import { toRequestFacts, isWaitingForBus } from './readRequests';
+import { isWaitingForBus, toRequestFacts } from './readRequests';
 import { seatOptionsFor } from './seatOptions';
 
-type Outcome = 'approved' | 'declined';
-
-async function lockForDecision(tx: Tx, caller: Caller, id: string) {
-  const request = await lockRequest(tx, caller, id);
-  await requireActiveSession(tx, caller);
-  if (request.riderId === caller.id) throw forbidden('own_request');
-  if (caller.role !== 'admin' && request.managerId !== caller.id)
-    throw notFound('request');
-  return request;
-}
-
-/** The caller made this very decision before, and its reply was lost. */
-const isRepeat = (tx: Tx, caller: Caller, id: string, status: Outcome) =>
-  tx.db.existsBy(ExtraRequestEntity, { id, status, decidedById: caller.id });
-
-const decided = (tx: Tx, by: Caller, status: Outcome, { note }: Decision) => ({
-  status,
-  note: note || null,
-  decidedAt: tx.clock.now(),
-  decidedById: by.id,
-});
-
-export const approveRequest = (
-  ctx: Context,
-  caller: Caller,
-  id: string,
-  decision: Decision
+/** The steps that both decisions share. `settle` writes `decided` and tells the rider. */
+const decide = (
+  status: 'approved' | 'declined',
+  settle: (
+    tx: Tx,
+    caller: Caller,
+    request: ExtraRequest,
+    decided: Partial<ExtraRequestEntity>
+  ) => Promise<ExtraRequest>
 ) =>
-  inTransaction(ctx, async tx => {
-    const request = await lockForDecision(tx, caller, id);
-    if (await isRepeat(tx, caller, id, 'approved')) return request;
+  transactional(async (tx, caller, id: string, { note }: Decision) => {
+    const request = await lockRequest(tx, caller, id);
+    await requireActiveSession(tx, caller);
+    if (request.riderId === caller.id) throw forbidden('own_request');
+    if (caller.role !== 'admin' && request.managerId !== caller.id)
+      throw notFound('request');
+
+    const own = { status, decidedById: caller.id };
+    // The caller made this very decision before, and its reply was lost.
+    if (await tx.db.existsBy(ExtraRequestEntity, { id, ...own }))
+      return request;
+
+    const decided = { ...own, note: note || null, decidedAt: tx.clock.now() };
+    const settled = await settle(tx, caller, request, decided);
+    await recordRequest(tx, caller, status, request);
+    return settled;
+  });
+
+export const approveRequest = decide(
+  'approved',
+  async (tx, caller, request, decided) => {
     if (request.status !== 'pending') throw alreadySettled(request);
 
     const options = await lockSeatOptions(tx, caller, request);
@@ -76,8 +77,8 @@ export const approveRequest = (
     const seating =
       trip && (await bookRequest(tx, caller, request, trip, options));
 
-    const approved = await updateRequest(tx, caller, id, {
-      ...decided(tx, caller, 'approved', decision),
+    const approved = await updateRequest(tx, caller, request.id, {
+      ...decided,
       ...seating?.link,
     });
     const payload = {
@@ -88,45 +89,29 @@ export const approveRequest = (
     await notify(tx, caller, [
       { userId: request.riderId, kind: 'request_approved', payload },
     ]);
-    await recordRequest(tx, caller, 'approved', request);
     return approved;
-  });
+  }
+);
 
-export const declineRequest = (
-  ctx: Context,
-  caller: Caller,
-  id: string,
-  decision: Decision
-) =>
-  inTransaction(ctx, async tx => {
-    const request = await lockForDecision(tx, caller, id);
-    if (await isRepeat(tx, caller, id, 'declined')) return request;
+export const declineRequest = decide(
+  'declined',
+  async (tx, caller, request, decided) => {
     const isOpen =
       request.status === 'pending' ||
       (caller.role === 'admin' && isWaitingForBus(request));
     if (!isOpen) throw alreadySettled(request);
 
-    const declined = await updateRequest(
-      tx,
-      caller,
-      id,
-      decided(tx, caller, 'declined', decision)
-    );
+    const declined = await updateRequest(tx, caller, request.id, decided);
     const payload = toRequestFacts(declined);
     await notify(tx, caller, [
       { userId: request.riderId, kind: 'request_declined', payload },
     ]);
-    await recordRequest(tx, caller, 'declined', request);
     return declined;
-  });
+  }
+);
 
-export const attachTrip = (
-  ctx: Context,
-  caller: Caller,
-  id: string,
-  tripId: string
-) =>
-  inTransaction(ctx, async tx => {
+export const attachTrip = transactional(
+  async (tx, caller, id: string, tripId: string) => {
     const request = await lockRequest(tx, caller, id);
     if (request.tripId === tripId) return request;
     await readTrip(tx, caller, tripId);
@@ -160,7 +145,8 @@ export const attachTrip = (
     ]);
     await recordRequest(tx, caller, 'seated', request);
     return updateRequest(tx, caller, id, link);
-  });
+  }
+);
 
 /** Locks the trips in question, then reads them as they are under the lock. */
 async function lockSeatOptions(

@@ -11,15 +11,16 @@ import { ExtraRequestEntity } from '../../db/entities/ExtraRequest';
 import { badRequest, conflict, notFound } from '../../lib/refusal';
 import { requireActiveSession } from '../activeSession';
 import { seatRefusal } from '../bookings/seatRefusals';
-import { inTransaction, type Caller, type Context, type Tx } from '../context';
+import type { Caller, Context, Tx } from '../context';
 import { readOwnRoutes } from '../network/readRoutes';
 import { readLocalDate } from '../organisations/readOrganisation';
+import { transactional } from '../transactional';
 import { approverOf, askApprovers } from './approvers';
 import {
   alreadySettled,
-  updateRequest,
   lockRequest,
   lockRequester,
+  updateRequest,
 } from './changeRequest';
 import { previewApproval, refusalFor } from './matching';
 import {
@@ -85,12 +86,8 @@ async function findRepeat(
   return undefined;
 }
 
-export const submitRequest = (
-  ctx: Context,
-  caller: Caller,
-  input: NewRequest
-) =>
-  inTransaction(ctx, async tx => {
+export const submitRequest = transactional(
+  async (tx, caller, input: NewRequest) => {
     await lockRequester(tx, caller.id);
     await requireActiveSession(tx, caller);
     const today = await readLocalDate(tx, caller);
@@ -116,13 +113,13 @@ export const submitRequest = (
     const request = await readRequest(tx, caller, id);
     await askApprovers(tx, caller, [request]);
     return request;
-  });
+  }
+);
 
-export const withdrawRequest = (ctx: Context, caller: Caller, id: string) =>
-  inTransaction(ctx, async tx => {
-    const request = await lockRequest(tx, caller, id);
-    if (request.riderId !== caller.id) throw notFound('request');
-    if (request.status === 'withdrawn') return request;
-    if (request.status !== 'pending') throw alreadySettled(request);
-    return updateRequest(tx, caller, id, { status: 'withdrawn' });
-  });
+export const withdrawRequest = transactional(async (tx, caller, id: string) => {
+  const request = await lockRequest(tx, caller, id);
+  if (request.riderId !== caller.id) throw notFound('request');
+  if (request.status === 'withdrawn') return request;
+  if (request.status !== 'pending') throw alreadySettled(request);
+  return updateRequest(tx, caller, id, { status: 'withdrawn' });
+});

@@ -6,6 +6,7 @@ import { stageOf } from '@shiftline/shared/rules/requests';
 import { instantAt } from '@shiftline/shared/rules/time';
 import { Any, In, IsNull } from 'typeorm';
 import { ExtraRequestEntity } from '../../db/entities/ExtraRequest';
+import { isoText } from '../../db/statement';
 import { found } from '../../lib/refusal';
 import type { Caller, Context, Tenant } from '../context';
 
@@ -17,14 +18,7 @@ export const UNSEATED = {
   bookingId: IsNull(),
 };
 
-export type RequestRow = Omit<
-  ExtraRequest,
-  'desiredAt' | 'createdAt' | 'decidedAt'
-> & {
-  createdAt: Date;
-  decidedAt: Date | null;
-  timezone: string;
-};
+export type RequestRow = Omit<ExtraRequest, 'desiredAt'> & { timezone: string };
 
 export const selectRequests = ({ db }: Context, { orgId }: Tenant) =>
   db
@@ -40,7 +34,7 @@ export const selectRequests = ({ db }: Context, { orgId }: Tenant) =>
       `"request".id, "request"."riderId", "request"."managerId", "request".date,
        "request".direction, "request"."desiredTime", "request"."stopId",
        "request".reason, "request".status, "request".note,
-       "request"."createdAt", "request"."decidedAt"`
+       ${isoText('"request"', 'createdAt', 'decidedAt')}`
     )
     .addSelect('org.timezone', 'timezone')
     .addSelect('rider.fullName', 'riderName')
@@ -65,8 +59,6 @@ export const toRequest = ({
 }: RequestRow): ExtraRequest => ({
   ...row,
   desiredAt: instantAt(row.date, row.desiredTime, timezone).toISOString(),
-  createdAt: row.createdAt.toISOString(),
-  decidedAt: row.decidedAt?.toISOString() ?? null,
   booking: booking && {
     ...booking,
     pickupAt: new Date(booking.pickupAt).toISOString(),

@@ -1,6 +1,6 @@
 // An admin closes shift dates to timetables, or opens them again.
 
-import type { Repeatable } from '@shiftline/shared/contracts/admin/repeatable';
+import type { WithIdempotencyKey } from '@shiftline/shared/contracts/admin/idempotency';
 import type {
   Closure,
   ClosureFields,
@@ -44,7 +44,7 @@ export const previewClosure = (
 export const addClosure = (
   ctx: Context,
   caller: Caller,
-  input: Repeatable<ClosureFields>
+  input: WithIdempotencyKey<ClosureFields>
 ): Promise<Closure> =>
   inTransaction(ctx, async tx => {
     const { idempotencyKey, ...fields } = input;

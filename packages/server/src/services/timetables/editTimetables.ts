@@ -2,7 +2,7 @@
 
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import type { Repeatable } from '@shiftline/shared/contracts/admin/repeatable';
+import type { WithIdempotencyKey } from '@shiftline/shared/contracts/admin/idempotency';
 import type {
   Timetable,
   TimetableEdit,
@@ -15,8 +15,9 @@ import { TripEntity } from '../../db/entities/Trip';
 import { idsOf } from '../../lib/collections';
 import { badRequest, conflict } from '../../lib/refusal';
 import { recordActivity } from '../activity/recordActivity';
-import { inTransaction, type Caller, type Context, type Tx } from '../context';
+import type { Caller, Tx } from '../context';
 import { createOnce } from '../idempotency';
+import { transactional } from '../transactional';
 import { holdCrew } from '../trips/crew';
 import { selectOverlaps } from '../trips/writeTrips.sql';
 import { asCarried, carryTrips, daysCarried } from './acrossMidnight';
@@ -93,12 +94,8 @@ async function writeTimetable(
   return readTimetable(tx, caller, schedule.id);
 }
 
-export const addTimetable = (
-  ctx: Context,
-  caller: Caller,
-  input: Repeatable<TimetableFields>
-) =>
-  inTransaction(ctx, async tx => {
+export const addTimetable = transactional(
+  async (tx, caller, input: WithIdempotencyKey<TimetableFields>) => {
     const { idempotencyKey, ...fields } = input;
     const id = await createOnce(tx, caller, input, async () => {
       const calendar = await lockCalendar(tx, caller);
@@ -107,15 +104,11 @@ export const addTimetable = (
       return added.id;
     });
     return readTimetable(tx, caller, id);
-  });
+  }
+);
 
-export const editTimetable = (
-  ctx: Context,
-  caller: Caller,
-  id: string,
-  { versionRead, ...fields }: TimetableEdit
-) =>
-  inTransaction(ctx, async tx => {
+export const editTimetable = transactional(
+  async (tx, caller, id: string, { versionRead, ...fields }: TimetableEdit) => {
     const calendar = await lockCalendar(tx, caller);
     const saved = await readTimetable(tx, caller, id);
     if (isDeepStrictEqual(saved, { ...saved, ...fields })) return saved;
@@ -126,34 +119,30 @@ export const editTimetable = (
     const edited = await writeTimetable(tx, caller, calendar, { id, fields });
     await recordTimetable(tx, caller, 'changed', edited);
     return edited;
-  });
+  }
+);
 
-export const removeTimetable = (ctx: Context, caller: Caller, id: string) =>
-  inTransaction(ctx, async tx => {
-    const calendar = await lockCalendar(tx, caller);
-    const timetable = await readTimetable(tx, caller, id);
-    await applySchedules(tx, caller, [withoutDepartures(timetable)], calendar);
-    // Its trips that were edited by hand still run, as if added by hand.
-    await tx.db.update(
-      TripEntity,
-      {
-        timetableId: id,
-        status: 'scheduled',
-        departAt: MoreThan(calendar.now),
-      },
-      { timetableId: null }
-    );
-    const madeTrips = await tx.db.existsBy(TripEntity, { timetableId: id });
-    await tx.db[madeTrips ? 'softDelete' : 'delete'](TimetableEntity, id);
-    await recordTimetable(tx, caller, 'removed', timetable);
-  });
+export const removeTimetable = transactional(async (tx, caller, id: string) => {
+  const calendar = await lockCalendar(tx, caller);
+  const timetable = await readTimetable(tx, caller, id);
+  await applySchedules(tx, caller, [withoutDepartures(timetable)], calendar);
+  // Its trips that were edited by hand still run, as if added by hand.
+  await tx.db.update(
+    TripEntity,
+    {
+      timetableId: id,
+      status: 'scheduled',
+      departAt: MoreThan(calendar.now),
+    },
+    { timetableId: null }
+  );
+  const madeTrips = await tx.db.existsBy(TripEntity, { timetableId: id });
+  await tx.db[madeTrips ? 'softDelete' : 'delete'](TimetableEntity, id);
+  await recordTimetable(tx, caller, 'removed', timetable);
+});
 
-export const previewTimetable = (
-  ctx: Context,
-  caller: Caller,
-  change: TimetableChange
-) =>
-  inTransaction(ctx, async tx => {
+export const previewTimetable = transactional(
+  async (tx, caller, change: TimetableChange) => {
     const calendar = await lockCalendar(tx, caller);
     const schedule = await scheduleAfter(tx, caller, change);
     const made = await tripsMadeBy(tx, [schedule], calendar);
@@ -167,4 +156,5 @@ export const previewTimetable = (
       exceptTripIds: idsOf(trips),
     });
     return describePlan(tx, caller, plan, overlaps);
-  });
+  }
+);

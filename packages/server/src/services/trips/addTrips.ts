@@ -1,7 +1,7 @@
 // Adds trips: one by an admin's hand, or many for timetables.
 
 import { randomBytes } from 'node:crypto';
-import type { Repeatable } from '@shiftline/shared/contracts/admin/repeatable';
+import type { WithIdempotencyKey } from '@shiftline/shared/contracts/admin/idempotency';
 import type {
   NewTrip,
   OverlapQuery,
@@ -10,16 +10,11 @@ import { defaultShiftDate } from '@shiftline/shared/rules/trips';
 import { found } from '../../lib/refusal';
 import { nameTrips } from '../activity/names';
 import { recordActivity } from '../activity/recordActivity';
-import {
-  inTransaction,
-  type Caller,
-  type Context,
-  type Tenant,
-  type Tx,
-} from '../context';
+import type { Caller, Context, Tenant, Tx } from '../context';
 import { createOnce } from '../idempotency';
 import { readRoute } from '../network/readRoutes';
 import { readOrganisation } from '../organisations/readOrganisation';
+import { transactional } from '../transactional';
 import { readAdminTrip } from './adminTrips';
 import { holdCrew } from './crew';
 import { checkShiftDate } from './shiftDates';
@@ -74,19 +69,13 @@ async function createTrip(tx: Tx, caller: Caller, input: NewTrip) {
   return id;
 }
 
-export const addTrip = (
-  ctx: Context,
-  caller: Caller,
-  input: Repeatable<NewTrip>
-) =>
-  inTransaction(ctx, async tx => {
+export const addTrip = transactional(
+  async (tx, caller, input: WithIdempotencyKey<NewTrip>) => {
     const create = () => createTrip(tx, caller, input);
-    return readAdminTrip(
-      tx,
-      caller,
-      await createOnce(tx, caller, input, create)
-    );
-  });
+    const id = await createOnce(tx, caller, input, create);
+    return readAdminTrip(tx, caller, id);
+  }
+);
 
 export async function overlapsOfTrip(
   ctx: Context,

@@ -9,13 +9,8 @@ import { nameTrips } from '../activity/names';
 import { recordActivity } from '../activity/recordActivity';
 import { lockTrips } from '../bookings/lockTrips';
 import { releaseBookings } from '../bookings/releaseBookings';
-import {
-  inTransaction,
-  type Caller,
-  type Context,
-  type Tenant,
-  type Tx,
-} from '../context';
+import type { Tenant, Tx } from '../context';
+import { transactional } from '../transactional';
 
 /** The trips have to be scheduled and locked. */
 export async function callOffTrips(
@@ -36,12 +31,8 @@ export async function callOffTrips(
 }
 
 /** All or none. Those that are cancelled already are passed over. */
-export const cancelTrips = (
-  ctx: Context,
-  caller: Caller,
-  tripIds: readonly string[]
-) =>
-  inTransaction(ctx, async tx => {
+export const cancelTrips = transactional(
+  async (tx, caller, tripIds: readonly string[]) => {
     const locked = await lockTrips(tx, caller, tripIds);
     if (locked.length < new Set(tripIds).size) throw notFound('trip');
     const trips = locked.filter(({ status }) => status !== 'cancelled');
@@ -60,4 +51,5 @@ export const cancelTrips = (
         trips: await nameTrips(tx, caller, idsOf(trips)),
       });
     return { cancelled: trips.length };
-  });
+  }
+);

@@ -23,14 +23,11 @@ export async function holdDriver(tx: Tx, { orgId }: Caller, id: string) {
     await tx.db.findOne(UserEntity, { where: { id, orgId }, lock }),
     'driver'
   );
+  const name = driver.fullName;
   if (driver.role !== 'driver')
-    throw badRequest('invalid.notADriver', { name: driver.fullName }).at(
-      'driverId'
-    );
+    throw badRequest('invalid.notADriver', { name }).at('driverId');
   if (!driver.active)
-    throw badRequest('invalid.deactivated', { name: driver.fullName }).at(
-      'driverId'
-    );
+    throw badRequest('invalid.deactivated', { name }).at('driverId');
   return driver;
 }
 

@@ -20,8 +20,9 @@ import { reseat } from '../bookings/adminBookings';
 import { lockSeats, lockTrips } from '../bookings/lockTrips';
 import { readBookings } from '../bookings/readBookings';
 import { seatRefusal } from '../bookings/seatRefusals';
-import { inTransaction, type Caller, type Context, type Tx } from '../context';
+import type { Caller, Tx } from '../context';
 import { readOrganisation } from '../organisations/readOrganisation';
+import { transactional } from '../transactional';
 import { readAdminTrip } from './adminTrips';
 import { holdDriver, holdVehicle } from './crew';
 import { changesAnything, reviseTrips, type TripRevision } from './reviseTrips';
@@ -78,13 +79,8 @@ const factsOf = (trip: AdminTrip, { timezone }: Organisation) => ({
   bus: trip.plate,
 });
 
-export const editTrip = (
-  ctx: Context,
-  caller: Caller,
-  id: string,
-  edit: TripEdit
-) =>
-  inTransaction(ctx, async tx => {
+export const editTrip = transactional(
+  async (tx, caller, id: string, edit: TripEdit) => {
     // A driver or bus that stays isn't checked again: it may be out of use by now.
     const seen = await readAdminTrip(tx, caller, id);
     if (edit.driverId && edit.driverId !== seen.driverId)
@@ -125,15 +121,16 @@ export const editTrip = (
       changes: changes ?? phrase('changes.field.driver'),
     });
     return revised.after;
-  });
+  }
+);
 
 /** All or none. Trips that have this driver already are passed over. */
-export const reassignTrips = (
-  ctx: Context,
-  caller: Caller,
-  { tripIds, driverId }: BodyOf<typeof adminTripsApi.reassign>
-) =>
-  inTransaction(ctx, async tx => {
+export const reassignTrips = transactional(
+  async (
+    tx,
+    caller,
+    { tripIds, driverId }: BodyOf<typeof adminTripsApi.reassign>
+  ) => {
     const driver = await holdDriver(tx, caller, driverId);
     const locked = await lockTrips(tx, caller, tripIds);
     if (locked.length < new Set(tripIds).size) throw notFound('trip');
@@ -151,4 +148,5 @@ export const reassignTrips = (
         driver: driver.fullName,
       });
     return { reassigned: trips.length };
-  });
+  }
+);

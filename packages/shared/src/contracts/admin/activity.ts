@@ -1,7 +1,7 @@
 // Who changed what, and when.
 
 import { z } from 'zod';
-import { ADMINS, endpoint } from '../endpoint';
+import { adminEndpoint } from '../endpoint';
 import { idSchema, instantSchema } from '../fields';
 import { pageOf, pageQuery } from '../paging';
 import { DATE_FILTER, filterDatesInOrder } from './dateFilter';
@@ -39,11 +39,10 @@ const activityQuery = pageQuery(['at', 'actorName', 'subject'], 'desc').extend({
 export type ActivityQuery = z.infer<typeof activityQuery>;
 
 export const activityApi = {
-  list: endpoint({
+  list: adminEndpoint({
     method: 'get',
     path: '/admin/activity',
     summary: 'Admins’ changes, newest first',
-    roles: ADMINS,
     query: activityQuery.check(filterDatesInOrder),
     reply: pageOf(activitySchema),
   }),

@@ -1,10 +1,10 @@
 // A short message from the transport admin to many people at once.
 
 import { z } from 'zod';
-import { ADMINS, endpoint } from '../endpoint';
+import { adminEndpoint } from '../endpoint';
 import { idSchema, requiredText } from '../fields';
 import { reachSchema } from './reach';
-import { REPEATABLE } from './repeatable';
+import { IDEMPOTENCY_KEY } from './idempotency';
 
 export const MAX_ANNOUNCEMENT_LENGTH = 300;
 
@@ -18,25 +18,26 @@ const listenersSchema = z.discriminatedUnion('to', [
 export type Listeners = z.infer<typeof listenersSchema>;
 
 export const announcementSchema = listenersSchema.and(
-  z.object({ message: requiredText(MAX_ANNOUNCEMENT_LENGTH), ...REPEATABLE })
+  z.object({
+    message: requiredText(MAX_ANNOUNCEMENT_LENGTH),
+    ...IDEMPOTENCY_KEY,
+  })
 );
 export type Announcement = z.infer<typeof announcementSchema>;
 
 export const announcementsApi = {
-  send: endpoint({
+  send: adminEndpoint({
     method: 'post',
     path: '/admin/announcements',
     summary: 'Tell the riders of a trip or a route, or everyone',
-    roles: ADMINS,
     body: announcementSchema,
     reply: reachSchema,
     status: 201,
   }),
-  reach: endpoint({
+  reach: adminEndpoint({
     method: 'post',
     path: '/admin/announcements/reach',
     summary: 'Whom an announcement would reach',
-    roles: ADMINS,
     body: listenersSchema,
     reply: reachSchema,
   }),

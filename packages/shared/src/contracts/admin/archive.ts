@@ -2,7 +2,9 @@
 
 import { z } from 'zod';
 
-export const shelfSchema = z.enum(['active', 'archived']).default('active');
+export const archiveStatusSchema = z
+  .enum(['active', 'archived'])
+  .default('active');
 
 export const removalSchema = z.object({
   outcome: z.enum(['archived', 'deleted']),

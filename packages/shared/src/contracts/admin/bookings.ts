@@ -2,7 +2,7 @@
 
 import { z } from 'zod';
 import { bookingSchema, seatChoiceSchema } from '../bookings';
-import { ADMINS, endpoint } from '../endpoint';
+import { adminEndpoint } from '../endpoint';
 import { idSchema, listOf } from '../fields';
 
 export const riderSeatSchema = seatChoiceSchema.extend({ riderId: idSchema });
@@ -19,29 +19,26 @@ export const seatMoveSchema = bookingIdsSchema.extend({ tripId: idSchema });
 export type SeatMove = z.infer<typeof seatMoveSchema>;
 
 export const adminBookingsApi = {
-  create: endpoint({
+  create: adminEndpoint({
     method: 'post',
     path: '/admin/bookings',
     summary: 'Book a rider on a trip that isn’t over, and tell them',
-    roles: ADMINS,
     body: riderSeatSchema,
     reply: bookingSchema,
     status: 201,
   }),
-  move: endpoint({
+  move: adminEndpoint({
     method: 'post',
     path: '/admin/bookings/move',
     summary:
       'Move riders to another trip of that direction and shift date, all or none. On another route each gets the stop of the same name, else the nearest',
-    roles: ADMINS,
     body: seatMoveSchema,
     reply: listOf(bookingSchema),
   }),
-  release: endpoint({
+  release: adminEndpoint({
     method: 'post',
     path: '/admin/bookings/release',
     summary: 'Cancel riders’ seats and tell them. Safe to repeat',
-    roles: ADMINS,
     body: bookingIdsSchema,
     reply: listOf(bookingSchema),
   }),

@@ -3,7 +3,7 @@
 import { z } from 'zod';
 import { fault } from '../../words/fault';
 import { daysBetween } from '../../rules/time';
-import { ADMINS, endpoint } from '../endpoint';
+import { adminEndpoint } from '../endpoint';
 import {
   clockTimeSchema,
   dateSchema,
@@ -66,11 +66,10 @@ const reportSchema = z.object({
 export type Report = z.infer<typeof reportSchema>;
 
 const exportOf = <Name extends string>(name: Name, summary: string) =>
-  endpoint({
+  adminEndpoint({
     method: 'get',
     path: `/admin/exports/${name}`,
     summary,
-    roles: ADMINS,
     query: reportRangeSchema.safeExtend({
       format: fileFormatSchema.default('xlsx'),
     }),
@@ -88,11 +87,10 @@ export const exportsApi = {
 export type ExportName = keyof typeof exportsApi;
 
 export const reportsApi = {
-  get: endpoint({
+  get: adminEndpoint({
     method: 'get',
     path: '/admin/reports',
     summary: 'Ridership, seat use, no-shows and punctuality',
-    roles: ADMINS,
     query: reportRangeSchema,
     reply: reportSchema,
   }),

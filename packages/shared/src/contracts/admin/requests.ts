@@ -2,7 +2,7 @@
 // Admins decide through `requestsApi`.
 
 import { z } from 'zod';
-import { ADMINS, endpoint } from '../endpoint';
+import { adminEndpoint } from '../endpoint';
 import { idSchema, listOf } from '../fields';
 import { pageOf, pageQuery } from '../paging';
 import {
@@ -34,19 +34,17 @@ const attachableTripSchema = seatOfferSchema.extend({
 export type AttachableTrip = z.infer<typeof attachableTripSchema>;
 
 export const adminRequestsApi = {
-  list: endpoint({
+  list: adminEndpoint({
     method: 'get',
     path: '/admin/requests',
     summary: 'Extra requests, with what approving each open one would do',
-    roles: ADMINS,
     query: requestListQuerySchema,
     reply: pageOf(requestToReviewSchema),
   }),
-  counts: endpoint({
+  counts: adminEndpoint({
     method: 'get',
     path: '/admin/requests/counts',
     summary: 'How many requests are waiting',
-    roles: ADMINS,
     reply: z.object({
       pending: z.number().int(),
       /** The pending ones that no manager will decide. */
@@ -54,19 +52,17 @@ export const adminRequestsApi = {
       toSchedule: z.number().int(),
     }),
   }),
-  trips: endpoint({
+  trips: adminEndpoint({
     method: 'get',
     path: '/admin/requests/:id/trips',
     summary:
       'Trips that serve the request’s stop within 12 hours of its time, nearest first',
-    roles: ADMINS,
     reply: listOf(attachableTripSchema),
   }),
-  attach: endpoint({
+  attach: adminEndpoint({
     method: 'post',
     path: '/admin/requests/:id/attach',
     summary: 'Book a request that is waiting for a bus onto a trip',
-    roles: ADMINS,
     body: z.object({ tripId: idSchema }),
     reply: extraRequestSchema,
   }),

@@ -2,7 +2,7 @@
 
 import { z } from 'zod';
 import { fault } from '../../words/fault';
-import { ADMINS, endpoint } from '../endpoint';
+import { adminEndpoint } from '../endpoint';
 import {
   directionSchema,
   idSchema,
@@ -13,7 +13,7 @@ import {
 } from '../fields';
 import { pageOf, pageQuery } from '../paging';
 import { routeSchema } from '../routes';
-import { removalSchema, shelfSchema } from './archive';
+import { removalSchema, archiveStatusSchema } from './archive';
 import { reachSchema } from './reach';
 
 export const MAX_STOPS = 60;
@@ -104,72 +104,67 @@ const adminRouteSchema = routeSchema.extend({
 export type AdminRoute = z.infer<typeof adminRouteSchema>;
 
 export const adminRoutesApi = {
-  list: endpoint({
+  list: adminEndpoint({
     method: 'get',
     path: '/admin/routes',
     summary: 'Routes, searched by their name or a stop’s',
-    roles: ADMINS,
     query: pageQuery([
       'name',
       'durationMin',
       'riderCount',
       'comingTrips',
-    ]).extend({ direction: directionSchema.optional(), status: shelfSchema }),
+    ]).extend({
+      direction: directionSchema.optional(),
+      status: archiveStatusSchema,
+    }),
     reply: pageOf(routeSummarySchema),
   }),
-  get: endpoint({
+  get: adminEndpoint({
     method: 'get',
     path: '/admin/routes/:id',
     summary: 'A route with its stops, and who relies on them',
-    roles: ADMINS,
     reply: adminRouteSchema,
   }),
-  create: endpoint({
+  create: adminEndpoint({
     method: 'post',
     path: '/admin/routes',
     summary: 'Add a route with its stops',
-    roles: ADMINS,
     body: routeInputSchema,
     reply: adminRouteSchema,
     status: 201,
   }),
-  createReturn: endpoint({
+  createReturn: adminEndpoint({
     method: 'post',
     path: '/admin/routes/:id/return',
     summary: 'Add this route’s pair: the same stops the other way round',
-    roles: ADMINS,
     reply: adminRouteSchema,
     status: 201,
   }),
-  update: endpoint({
+  update: adminEndpoint({
     method: 'patch',
     path: '/admin/routes/:id',
     summary:
       'Change a route. `stops` replaces the list. Coming trips follow, and their riders are told',
-    roles: ADMINS,
     body: routeChangeSchema,
     reply: adminRouteSchema,
   }),
-  previewUpdate: endpoint({
+  previewUpdate: adminEndpoint({
     method: 'post',
     path: '/admin/routes/:id/preview',
     summary: 'Whom a change would notify. Changes nothing',
-    roles: ADMINS,
     body: routeChangeSchema,
     reply: reachSchema,
   }),
-  remove: endpoint({
+  remove: adminEndpoint({
     method: 'delete',
     path: '/admin/routes/:id',
     summary: 'Delete a route, or archive it if it has been used',
-    roles: ADMINS,
     reply: removalSchema,
   }),
-  restore: endpoint({
+  restore: adminEndpoint({
     method: 'post',
     path: '/admin/routes/:id/restore',
     summary: 'Bring an archived route back',
-    roles: ADMINS,
     reply: adminRouteSchema,
   }),
 };

@@ -2,7 +2,7 @@
 
 import { z } from 'zod';
 import { fault } from '../../words/fault';
-import { ADMINS, endpoint } from '../endpoint';
+import { adminEndpoint } from '../endpoint';
 import {
   clockTimeSchema,
   dateSchema,
@@ -12,7 +12,7 @@ import {
 } from '../fields';
 import { pageOf, pageQuery } from '../paging';
 import { reachSchema } from './reach';
-import { REPEATABLE } from './repeatable';
+import { IDEMPOTENCY_KEY } from './idempotency';
 import { overlapSchema } from './trips';
 
 const datesInOrder = (dates: { fromDate: string; untilDate: string | null }) =>
@@ -102,44 +102,39 @@ const closureListQuery = pageQuery(['fromDate', 'name'], 'desc');
 export type ClosureListQuery = z.infer<typeof closureListQuery>;
 
 export const timetablesApi = {
-  list: endpoint({
+  list: adminEndpoint({
     method: 'get',
     path: '/admin/timetables',
     summary: 'Timetables, searched by route, driver, plate or time',
-    roles: ADMINS,
     query: timetableListQuery,
     reply: pageOf(timetableSchema),
   }),
-  create: endpoint({
+  create: adminEndpoint({
     method: 'post',
     path: '/admin/timetables',
     summary: 'Add a timetable, and its trips for the next 28 days',
-    roles: ADMINS,
-    body: timetableFieldsSchema.safeExtend(REPEATABLE),
+    body: timetableFieldsSchema.safeExtend(IDEMPOTENCY_KEY),
     reply: timetableSchema,
     status: 201,
   }),
-  update: endpoint({
+  update: adminEndpoint({
     method: 'put',
     path: '/admin/timetables/:id',
     summary:
       'Change a timetable and its future trips, and tell their riders. Its route stays',
-    roles: ADMINS,
     body: timetableEditSchema,
     reply: timetableSchema,
   }),
-  remove: endpoint({
+  remove: adminEndpoint({
     method: 'delete',
     path: '/admin/timetables/:id',
     summary: 'Remove a timetable and cancel its future trips',
-    roles: ADMINS,
   }),
-  preview: endpoint({
+  preview: adminEndpoint({
     method: 'post',
     path: '/admin/timetables/preview',
     summary:
       'What adding (`fields`), changing (both) or removing (`id`) a timetable would do',
-    roles: ADMINS,
     body: z.object({
       id: idSchema.optional(),
       fields: timetableFieldsSchema.optional(),
@@ -149,34 +144,30 @@ export const timetablesApi = {
 };
 
 export const closuresApi = {
-  list: endpoint({
+  list: adminEndpoint({
     method: 'get',
     path: '/admin/closures',
     summary: 'The shift dates that timetables skip',
-    roles: ADMINS,
     query: closureListQuery,
     reply: pageOf(closureSchema),
   }),
-  create: endpoint({
+  create: adminEndpoint({
     method: 'post',
     path: '/admin/closures',
     summary: 'Close shift dates, cancel their timetable trips and tell riders',
-    roles: ADMINS,
-    body: closureFieldsSchema.safeExtend(REPEATABLE),
+    body: closureFieldsSchema.safeExtend(IDEMPOTENCY_KEY),
     reply: closureSchema,
     status: 201,
   }),
-  remove: endpoint({
+  remove: adminEndpoint({
     method: 'delete',
     path: '/admin/closures/:id',
     summary: 'Remove a closure. Its trips come back, without their bookings',
-    roles: ADMINS,
   }),
-  preview: endpoint({
+  preview: adminEndpoint({
     method: 'post',
     path: '/admin/closures/preview',
     summary: 'What adding this closure would do',
-    roles: ADMINS,
     body: closureFieldsSchema,
     reply: scheduleEffectSchema,
   }),

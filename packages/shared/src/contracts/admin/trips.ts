@@ -4,13 +4,13 @@ import { z } from 'zod';
 import { fault } from '../../words/fault';
 import { passengerSchema } from '../boarding';
 import { bookingSourceSchema } from '../bookings';
-import { ADMINS, endpoint } from '../endpoint';
+import { adminEndpoint } from '../endpoint';
 import { dateSchema, idSchema, instantSchema, listOf } from '../fields';
 import { MAX_PAGE_SIZE, pageOf, pageQuery } from '../paging';
 import { tripSchema, tripStatusSchema } from '../trips';
 import { DATE_FILTER, filterDatesInOrder } from './dateFilter';
 import { reachSchema } from './reach';
-import { REPEATABLE } from './repeatable';
+import { IDEMPOTENCY_KEY } from './idempotency';
 
 export const adminTripSchema = tripSchema.extend({
   driverName: z.string(),
@@ -115,84 +115,74 @@ const tripIdsSchema = z.object({
 });
 
 export const adminTripsApi = {
-  list: endpoint({
+  list: adminEndpoint({
     method: 'get',
     path: '/admin/trips',
     summary: 'Trips, searched by route, driver or plate',
-    roles: ADMINS,
     query: tripListQuery.check(filterDatesInOrder),
     reply: pageOf(adminTripSchema),
   }),
-  get: endpoint({
+  get: adminEndpoint({
     method: 'get',
     path: '/admin/trips/:id',
     summary: 'A trip with its passengers and its planned and actual stop times',
-    roles: ADMINS,
     reply: tripRecordSchema,
   }),
-  create: endpoint({
+  create: adminEndpoint({
     method: 'post',
     path: '/admin/trips',
     summary: 'Add a trip, and tell its driver',
-    roles: ADMINS,
-    body: newTripSchema.extend(REPEATABLE),
+    body: newTripSchema.extend(IDEMPOTENCY_KEY),
     reply: adminTripSchema,
     status: 201,
   }),
-  update: endpoint({
+  update: adminEndpoint({
     method: 'patch',
     path: '/admin/trips/:id',
     summary:
       'Change the time of a scheduled trip, or its driver or bus until it ends. Riders and drivers are told',
-    roles: ADMINS,
     body: tripEditSchema,
     reply: adminTripSchema,
   }),
-  cancel: endpoint({
+  cancel: adminEndpoint({
     method: 'post',
     path: '/admin/trips/:id/cancel',
     summary: 'Cancel a scheduled trip and its bookings. Safe to repeat',
-    roles: ADMINS,
     reply: adminTripSchema,
   }),
-  cancelMany: endpoint({
+  cancelMany: adminEndpoint({
     method: 'post',
     path: '/admin/trips/cancel',
     summary: 'Cancel several scheduled trips, all or none',
-    roles: ADMINS,
     body: tripIdsSchema,
     reply: z.object({ cancelled: z.number().int() }),
   }),
-  reassign: endpoint({
+  reassign: adminEndpoint({
     method: 'post',
     path: '/admin/trips/reassign',
     summary:
       'Give several trips to one driver, all or none. Each person is told once',
-    roles: ADMINS,
     body: tripIdsSchema.extend({ driverId: idSchema }),
     reply: z.object({ reassigned: z.number().int() }),
   }),
-  reach: endpoint({
+  reach: adminEndpoint({
     method: 'post',
     path: '/admin/trips/reach',
     summary: 'The riders whom a change to these trips would touch',
-    roles: ADMINS,
     body: tripIdsSchema,
     reply: reachSchema,
   }),
-  overlaps: endpoint({
+  overlaps: adminEndpoint({
     method: 'get',
     path: '/admin/trip-overlaps',
     summary: 'Other trips that need this driver or bus at that time',
-    roles: ADMINS,
     query: overlapQuery,
     reply: listOf(overlapSchema),
   }),
-  alternatives: endpoint({
+  alternatives: adminEndpoint({
     method: 'get',
     path: '/admin/trips/:id/alternatives',
     summary: 'Trips with free seats that this trip’s riders could move to',
-    roles: ADMINS,
     reply: listOf(adminTripSchema),
   }),
 };

@@ -2,10 +2,10 @@
 
 import { z } from 'zod';
 import { fault } from '../../words/fault';
-import { ADMINS, endpoint } from '../endpoint';
+import { adminEndpoint } from '../endpoint';
 import { idSchema, instantSchema, requiredText } from '../fields';
 import { pageOf, pageQuery } from '../paging';
-import { removalSchema, shelfSchema } from './archive';
+import { removalSchema, archiveStatusSchema } from './archive';
 
 export const MAX_SEATS = 80;
 
@@ -30,53 +30,47 @@ const vehicleSchema = z.object({
 export type Vehicle = z.infer<typeof vehicleSchema>;
 
 export const vehiclesApi = {
-  list: endpoint({
+  list: adminEndpoint({
     method: 'get',
     path: '/admin/vehicles',
     summary: 'Vehicles, searched by plate',
-    roles: ADMINS,
     query: pageQuery(['plate', 'capacity', 'comingTrips']).extend({
-      status: shelfSchema,
+      status: archiveStatusSchema,
     }),
     reply: pageOf(vehicleSchema),
   }),
-  get: endpoint({
+  get: adminEndpoint({
     method: 'get',
     path: '/admin/vehicles/:id',
     summary: 'One vehicle',
-    roles: ADMINS,
     reply: vehicleSchema,
   }),
-  create: endpoint({
+  create: adminEndpoint({
     method: 'post',
     path: '/admin/vehicles',
     summary: 'Add a vehicle',
-    roles: ADMINS,
     body: vehicleInputSchema,
     reply: vehicleSchema,
     status: 201,
   }),
-  update: endpoint({
+  update: adminEndpoint({
     method: 'patch',
     path: '/admin/vehicles/:id',
     summary:
       'Change a vehicle and its coming trips. Refused if one has more riders than seats',
-    roles: ADMINS,
     body: vehicleInputSchema.partial(),
     reply: vehicleSchema,
   }),
-  remove: endpoint({
+  remove: adminEndpoint({
     method: 'delete',
     path: '/admin/vehicles/:id',
     summary: 'Delete a vehicle, or archive it if it has been used',
-    roles: ADMINS,
     reply: removalSchema,
   }),
-  restore: endpoint({
+  restore: adminEndpoint({
     method: 'post',
     path: '/admin/vehicles/:id/restore',
     summary: 'Bring an archived vehicle back',
-    roles: ADMINS,
     reply: vehicleSchema,
   }),
 };

@@ -2,7 +2,7 @@
 
 import { requiredText } from '../fields';
 
-export const REPEATABLE = {
+export const IDEMPOTENCY_KEY = {
   idempotencyKey: requiredText(100)
     .optional()
     .describe(
@@ -10,4 +10,4 @@ export const REPEATABLE = {
     ),
 };
 
-export type Repeatable<Input> = Input & { idempotencyKey?: string };
+export type WithIdempotencyKey<Input> = Input & { idempotencyKey?: string };
