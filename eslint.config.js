@@ -113,6 +113,19 @@ export default defineConfig(
     },
   },
   {
+    files: ['packages/server/src/services/**/*.ts'],
+    ignores: ['**/*.sql.ts'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `ImportSpecifier[imported.name=statement], CallExpression[callee.property.name=query]`,
+          message: 'Use TypeORM, or put the SQL in a *.sql.ts file.',
+        },
+      ],
+    },
+  },
+  {
     files: ['packages/{mobile,portal}/**/*.{ts,tsx}', 'dev/**/*.tsx'],
     plugins: { 'react-hooks': reactHooks },
     rules: {

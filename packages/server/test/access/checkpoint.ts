@@ -1,6 +1,7 @@
 // Remembers every row, to tell what a call changed and to take it back.
 
-import { prepared } from '../../src/db/sql';
+import { z } from 'zod';
+import { statement } from '../../src/db/statement';
 
 /** Events in transit, the count of sign-in attempts and the order of calls. */
 const NOT_DATA = ['socket_io_attachments', 'allowances', 'seat_calls'];
@@ -11,13 +12,15 @@ export async function createCheckpoint({ db }) {
     .filter(table => !NOT_DATA.includes(table));
 
   function reader(name: string, valueOf: (table: string) => string) {
-    const select = prepared<{ value: string }>(
+    const select = statement({
       name,
-      tables
+      params: [],
+      row: z.object({ value: z.string().nullable() }),
+      text: tables
         .map(table => `SELECT ${valueOf(table)} AS value FROM ${table} t`)
-        .join(' UNION ALL ')
-    );
-    return async () => (await select(db, [])).map(({ value }) => value);
+        .join(' UNION ALL '),
+    });
+    return async () => (await select(db, {})).map(({ value }) => value);
   }
   const readRows = reader('every-row', table => `'${table} ' || t::text`);
   // Far quicker than the rows: xmin is the transaction that wrote each.
