@@ -4,9 +4,8 @@ import { useState } from 'react';
 import { LOGINS } from '../../demo/logins';
 import { paletteStyle, systemScheme } from '../appearance';
 import logo from '../logo.svg';
-import { BusControls } from './Controls';
+import { BusControls, PhoneControls } from './Controls';
 import { Links } from './Links';
-import { PhoneControls } from './Controls';
 import { PhoneFrame } from './PhoneFrame';
 import { usePhone } from './usePhone';
 

@@ -10,8 +10,7 @@ import { gps, signedInApi } from './gps';
 import { storageOf } from './storage';
 import { switches } from './switches';
 import { tray } from './tray';
-import { requestPermission, isAllowed } from './usage';
-import { usage } from './usage';
+import { requestPermission, isAllowed, usage } from './usage';
 
 function keychain() {
   if (switches.get().secureStoreFails) throw new Error('The phone is locked');

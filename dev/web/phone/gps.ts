@@ -12,8 +12,7 @@ import { createStore } from '../../../packages/mobile/src/services/store';
 import { pointOf } from '../../town/grid';
 import { startAutopilot, type Drive } from './autopilot';
 import { switches } from './switches';
-import { requestPermission, isAllowed } from './usage';
-import { usage } from './usage';
+import { requestPermission, isAllowed, usage } from './usage';
 
 const READING_EVERY_MS = 1000;
 const NEAR_MARKET_SQUARE = pointOf([6.7, 12.4]);
