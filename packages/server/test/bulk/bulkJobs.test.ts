@@ -11,6 +11,8 @@ import { usersApi } from '@shiftline/shared/contracts/admin/users';
 import { vehiclesApi } from '@shiftline/shared/contracts/admin/vehicles';
 import { bookingsApi } from '@shiftline/shared/contracts/bookings';
 import { expect, onTestFinished, test } from 'vitest';
+import { resumeBulkJobs, startBulkJob } from '../../src/services/bulk/bulkJobs';
+import { inTransaction } from '../../src/services/context';
 import { csv } from '../sheets/files';
 import { importingSite, shift } from '../sheets/importing';
 import { berlin, createSite } from '../support/site';
@@ -130,26 +132,31 @@ test('an import shows its progress, and frees the trips that it has done', async
   ]);
 });
 
-test('a server that takes over a stalled import repeats no step and no notice', async () => {
-  const site = await busySite();
-  let resuming;
+test('a server that wakes up after its job was taken over repeats no step', async () => {
+  const { admin } = await createSite(server);
+  const endPlanning = [];
+  const stepsRun = [];
+  const task = {
+    kind: 'counting',
+    async plan() {
+      const run = endPlanning.length;
+      await new Promise(end => endPlanning.push(end));
+      return [{ run: () => stepsRun.push(run) }];
+    },
+    finish: async () => null,
+  };
 
-  const applied = await stalledAt(
-    'trips',
-    site.lastTrip,
-    () => site.confirm(site.job),
-    async () => {
-      // This gets the job's row as soon as the stalled step lets go of it.
-      resuming = db
-        .query(`UPDATE bulk_jobs SET "leasedUntil" = now()`)
-        .then(server.runJobs);
-      await expect.poll(countWaiting).toBeGreaterThan(1);
-    }
+  const first = inTransaction(server.ctx, tx =>
+    startBulkJob(tx, admin, task, {})
   );
-  await resuming;
+  await expect.poll(() => endPlanning.length).toBe(1);
+  await db.query('UPDATE bulk_jobs SET "runId" = NULL, "leasedUntil" = now()');
+  const second = resumeBulkJobs([task])(server.ctx);
+  await expect.poll(() => endPlanning.length).toBe(2);
+  for (const end of endPlanning) end();
+  await Promise.all([first, second]);
 
-  expect(applied.counts).toMatchObject({ new: 800, unchanged: 0 });
-  expect(await site.told('trip_assigned')).toEqual(Array(80).fill(10));
+  expect(stepsRun).toEqual([1]);
 });
 
 test('an import that loses its database midway is finished by the sweep', async () => {
