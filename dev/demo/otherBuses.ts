@@ -32,6 +32,7 @@ async function advanceBus(
     for (let at = began; at < now; at = addMinutes(at, CATCH_UP_STEP_MIN))
       await report(at);
   }
+  if (trip.awaitsTakeOver) await startTrip(ctx, driver, trip.id);
   await report(now);
   if (now > addMinutes(actualTime(trip.finishAt), 1))
     await endTrip(ctx, driver, trip.id);

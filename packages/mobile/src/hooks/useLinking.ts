@@ -1,4 +1,4 @@
-// Opens a link, walking directions or the app's settings, and says if it can't.
+// Opens a link, directions or the app's settings, and says if it can't.
 
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
@@ -15,11 +15,11 @@ export function useOpenLink() {
   };
 }
 
-export function useOpenInMaps() {
+export function useOpenInMaps(mode: 'walking' | 'driving' = 'walking') {
   const openLink = useOpenLink();
   return ({ lat, lng }: Point) =>
     openLink(
-      `https://www.google.com/maps/dir/?api=1&destination=${lat}%2C${lng}&travelmode=walking`
+      `https://www.google.com/maps/dir/?api=1&destination=${lat}%2C${lng}&travelmode=${mode}`
     );
 }
 

@@ -54,6 +54,22 @@ function textKeyOf(booking: Booking, { phase, estimate }: RideStatus) {
   return phase === 'on_board' && estimate?.minutes ? 'riding' : phase;
 }
 
+const UNDER_WAY: RidePhase[] = [
+  'locating',
+  'live',
+  'last_seen',
+  'arriving',
+  'at_stop',
+  'on_board',
+];
+
+/** Until it is there, a relief bus is the news, also for those on board. */
+function reliefKeyOf({ phase, estimate }: RideStatus, progress?: TripProgress) {
+  if (!progress?.relief || !UNDER_WAY.includes(phase)) return null;
+  if (progress.relief === 'awaited') return 'relief_awaited';
+  return phase === 'live' && estimate ? 'relief_due' : 'relief_on_its_way';
+}
+
 export function useRideStatus(booking: Booking | undefined): Ride | null {
   const { t } = useTranslation();
   const format = useFormat();
@@ -70,7 +86,8 @@ export function useRideStatus(booking: Booking | undefined): Ride | null {
   const hasArrived = status.phase === 'arrived';
   // A rider who never checked in keeps the "Passed your stop" advice.
   if (hasArrived && booking.status !== 'attended') status.phase = 'passed';
-  const textKey = textKeyOf(booking, status);
+  const reliefKey = reliefKeyOf(status, progress);
+  const textKey = reliefKey ?? textKeyOf(booking, status);
   const values = {
     minutes: status.estimate?.minutes ?? 0,
     time: status.lastSeenAt ? format.time(status.lastSeenAt) : '',
@@ -81,7 +98,7 @@ export function useRideStatus(booking: Booking | undefined): Ride | null {
     headline: t(`ride.headline.${textKey}`, values),
     label:
       textKey === 'before_start' ? null : t(`ride.pill.${textKey}`, values),
-    tone: TONES[status.phase] ?? 'neutral',
+    tone: reliefKey ? 'warning' : (TONES[status.phase] ?? 'neutral'),
     isOver: status.phase === 'ended' || status.phase === 'cancelled',
     hasArrived,
   };

@@ -3,13 +3,14 @@
 import { DriverRunProvider } from '../context/DriverRunContext';
 import { PasswordScreen } from '../screens/account/PasswordScreen';
 import { DriverProfileScreen } from '../screens/account/ProfileScreen';
+import { DriverMapScreen } from '../screens/driver/DriverMapScreen';
 import { EndTripPrompt } from '../screens/driver/EndTripPrompt';
 import { ShowQrScreen } from '../screens/driver/qr/ShowQrScreen';
 import { DriverTodayScreen } from '../screens/driver/today/DriverTodayScreen';
 import { DriverTripScreen } from '../screens/driver/trip/DriverTripScreen';
 import { InboxScreen } from '../screens/inbox/InboxScreen';
-import { Stack, useStackOptions } from './stack';
 import { Tab, TabsNavigator } from './TabsNavigator';
+import { Stack, useStackOptions } from './stack';
 
 function DriverTabs() {
   return (
@@ -26,6 +27,7 @@ export function DriverNavigator() {
       <Stack.Navigator screenOptions={useStackOptions()}>
         <Stack.Screen name="Tabs" component={DriverTabs} />
         <Stack.Screen name="DriverTrip" component={DriverTripScreen} />
+        <Stack.Screen name="DriverMap" component={DriverMapScreen} />
         <Stack.Screen name="ShowQr" component={ShowQrScreen} />
         <Stack.Screen name="Inbox" component={InboxScreen} />
         <Stack.Screen name="Password" component={PasswordScreen} />

@@ -29,6 +29,7 @@ export type StackParams = {
   SetHome: undefined;
 
   DriverTrip: { tripId: string };
+  DriverMap: { tripId: string };
   ShowQr: { tripId: string };
 };
 

@@ -35,7 +35,10 @@ export function createDriverRun({
   const visits = createOfflineStopVisits(client);
   const sender = createPositionSender({
     api,
-    onProgress: progress => storeProgress(client, progress),
+    onProgress(progress) {
+      storeProgress(client, progress);
+      visits.onFixesSent();
+    },
   });
 
   const sharing = createLocationSharing({

@@ -30,6 +30,14 @@ export function createOfflineStopVisits(client: QueryClient) {
     latest.set(parseJson(saved, visitSchema) ?? null)
   );
 
+  let isFixQueued = false;
+
+  function save(visit: StopVisit | null) {
+    isFixQueued = visit !== null;
+    latest.set(visit);
+    savePreference('stopVisit', JSON.stringify(visit));
+  }
+
   function recordFix(tripId: string, fix: Fix) {
     const trip = client
       .getQueryData<Trip[]>(tripKeys.driven)
@@ -38,14 +46,16 @@ export function createOfflineStopVisits(client: QueryClient) {
     const known = client.getQueryData<TripProgress>(tripKeys.progress(tripId));
     if (!route || !known) return;
     const visit = visitAt(fix, withVisit(known, latest.get()), route.stops);
-    if (!visit) return;
-    latest.set(visit);
-    savePreference('stopVisit', JSON.stringify(visit));
+    if (visit) save(visit);
   }
 
   return {
     /** Undefined until the saved one has been read. */
     latest,
     recordFix,
+    /** The server has now had the same fixes, and judges them better. */
+    onFixesSent() {
+      if (isFixQueued) save(null);
+    },
   };
 }

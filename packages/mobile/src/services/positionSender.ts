@@ -14,7 +14,7 @@ interface Options {
   onProgress(progress: TripProgress): void;
 }
 
-/** `refused` means that the trip is over, or now someone else's. */
+/** `refused` means that the trip is over, or now another phone's. */
 type SendOutcome = 'sent' | 'kept' | 'refused';
 
 export interface PositionSender {
@@ -36,11 +36,19 @@ export function createPositionSender({
       const body = fixes.slice(0, MAX_FIXES_PER_POST);
       try {
         const params = { id: tripId };
-        onProgress(await api.call(trackingApi.report, { params, body }));
+        const { ignored, ...progress } = await api.call(trackingApi.report, {
+          params,
+          body,
+        });
+        onProgress(progress);
+        if (ignored && queue.tripId === tripId) {
+          queue = null;
+          return 'refused';
+        }
       } catch (error) {
         if (!isFinalRefusal(error)) return 'kept';
         // A 400 is about these fixes alone, and mustn't block later ones.
-        if (error.status !== 400 && queue.tripId === tripId) {
+        if (error.status !== 400 && queue?.tripId === tripId) {
           queue = null;
           return 'refused';
         }

@@ -180,14 +180,32 @@ test('on Home, a missed bus gives way to the next trip once it has arrived', asy
   await shows('Next trip · Today · To home');
 });
 
-test('a bus that is hours late is on Home for as long as it reports', async () => {
-  const { open, trip, moveBus } = riderPhone('07:30');
+test('a bus that is hours late stays on Home and on Scan, silent or not', async () => {
+  const { open, site, trip, moveBus } = riderPhone('07:30');
+  site.addBooking(
+    site.addTrip('2027-01-12 14:15', { direction: 'to_home', plate: 'KT 9000' })
+  );
   await open();
-  await shows('No upcoming trips');
   await moveBus(trip, { lateMin: 150 });
   await shows('18 min away');
   await pass(62_000);
-  await shows('No upcoming trips');
+  await shows('Last seen 07:30');
+  await tap('Scan to board');
+  await shows(/KT.4821/);
+  expect(screen.queryByText(/KT.9000/)).toBeNull();
+});
+
+test('a rider hears of a relief bus, with its plate and an estimate', async () => {
+  const { open, trip, booking, bus, moveBus } = riderPhone('05:30');
+  booking.plate = 'KT 9000';
+  bus.relief = 'awaited';
+  await open();
+  await tap('Track bus');
+  await shows('Another driver is taking over');
+  bus.relief = 'on_its_way';
+  await moveBus(trip, { lateMin: 24 });
+  await shows('Relief bus in 12 min');
+  await shows('KT 9000');
 });
 
 test('Home’s card is live, and keeps a late trip that nobody started', async () => {

@@ -22,6 +22,7 @@ export function serveRuns(server: FakeServer, site: FakeSite) {
     arrivals: [] as string[],
     standing: false,
     lateMin: 0,
+    relief: undefined as string | undefined,
   };
   const now = () => new Date(server.now()).toISOString();
   const stopsOf = (trip: Trip) =>
@@ -42,6 +43,7 @@ export function serveRuns(server: FakeServer, site: FakeSite) {
       status: trip.status,
       position,
       lastSeenAt: position?.recordedAt ?? null,
+      relief: bus.relief,
       travelledShare: left / stopsOf(trip).length,
       stops: stopsOf(trip).map((stop, index) => {
         const due = timeAtStop(trip.departAt, stop);
@@ -109,11 +111,16 @@ export function serveRuns(server: FakeServer, site: FakeSite) {
     }) as const;
 
   server.on(boardingApi.start, ({ params }) => {
-    if (site.trips.some(({ status }) => status === 'started'))
+    if (
+      site.trips.some(
+        ({ id, status }) => status === 'started' && id !== params.id
+      )
+    )
       refuse(409, 'other_trip_running', 'End your other trip first');
     return Object.assign(tripOf(params), {
       status: 'started',
-      startedAt: now(),
+      startedAt: tripOf(params).startedAt ?? now(),
+      sharing: 'this_phone',
     });
   });
   server.on(boardingApi.end, ({ params, body }) =>
@@ -146,6 +153,8 @@ export function serveRuns(server: FakeServer, site: FakeSite) {
   server.on(trackingApi.progress, ({ params }) => progressOf(tripOf(params)));
   server.on(trackingApi.report, ({ params, body }) => {
     const trip = runningTrip(params);
+    if (trip.sharing !== 'this_phone')
+      return { ...progressOf(trip), ignored: true };
     bus.fix = [body].flat().at(-1)!;
     return progressOf(trip);
   });

@@ -8,6 +8,7 @@ import { createPhone, pass } from './phone';
 
 export const STARTED: Partial<Trip> = {
   status: 'started',
+  sharing: 'this_phone',
   startedAt: berlin('2027-01-12 04:55').toISOString(),
 };
 

@@ -6,6 +6,7 @@ import { entities } from './entities';
 import { CreateTables } from './migrations/1799366400000-CreateTables';
 import { CountSeats } from './migrations/1799366400001-CountSeats';
 import { KeepTripFacts } from './migrations/1799366400002-KeepTripFacts';
+import { ShareFromOnePhone } from './migrations/1799366400003-ShareFromOnePhone';
 import { PaceMail } from './migrations/1799366400010-PaceMail';
 import { TrackBulkWork } from './migrations/1799366400011-TrackBulkWork';
 import { AddStaffDetails } from './migrations/1799366400012-AddStaffDetails';
@@ -30,6 +31,7 @@ export const createDataSource = (
       CreateTables,
       CountSeats,
       KeepTripFacts,
+      ShareFromOnePhone,
       PaceMail,
       TrackBulkWork,
       AddStaffDetails,

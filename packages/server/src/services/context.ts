@@ -18,6 +18,7 @@ export interface Caller {
   id: string;
   orgId: string;
   role: Role;
+  signInId?: string;
 }
 
 /** Enough to scope a query. A job has this, though it has no caller. */

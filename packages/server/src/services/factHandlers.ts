@@ -33,6 +33,7 @@ import {
 } from './requests/followChanges';
 import { applyAllTimetables } from './timetables/applyCalendar';
 import { forgetChangedRoads } from './tracking/routeModels';
+import { awaitTakeOver } from './tracking/sharing';
 
 export const factHandlers: FactHandlers = {
   calendarChanged: [applyAllTimetables],
@@ -55,7 +56,7 @@ export const factHandlers: FactHandlers = {
 
   tripsAdded: [newsOfAddedTrips, publishToAdmins],
   tripsCancelled: [newsOfCancelledTrips, publishToAdmins],
-  tripsChanged: [newsOfChangedTrips],
+  tripsChanged: [awaitTakeOver, newsOfChangedTrips],
   tripsTouched: [publishTrips],
 
   tripNews: [notifyEachPersonOnce, publishToPeopleTold],

@@ -41,7 +41,8 @@ export const boardingApi = {
   start: endpoint({
     method: 'post',
     path: '/trips/:id/start',
-    summary: 'Start a trip, from 30 minutes before departure. Safe to repeat',
+    summary:
+      'Start a trip, from 30 minutes before departure, or take over a running one. Only this sign-in’s positions then count. Safe to repeat',
     roles: CREW,
     reply: tripSchema,
   }),

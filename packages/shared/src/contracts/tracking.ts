@@ -38,6 +38,8 @@ export const tripProgressSchema = z.object({
   position: fixSchema.nullable(),
   /** When that fix was taken, but never later than the server received it. */
   lastSeenAt: instantSchema.nullable(),
+  /** From a change of driver until their bus is at the first unserved stop. */
+  relief: z.enum(['awaited', 'on_its_way']).optional(),
   /** How much of the route's line lies behind the bus, from 0 to 1. */
   travelledShare: z.number(),
   stops: z.array(stopProgressSchema),
@@ -51,7 +53,10 @@ export const trackingApi = {
     summary: 'Report one position of your running trip, or several',
     roles: ['driver'],
     body: z.union([fixSchema, z.array(fixSchema).max(MAX_FIXES_PER_POST)]),
-    reply: tripProgressSchema,
+    reply: tripProgressSchema.extend({
+      /** This sign-in isn't the one whose positions count. */
+      ignored: z.boolean().optional(),
+    }),
   }),
   progress: endpoint({
     method: 'get',

@@ -37,6 +37,10 @@ export const tripSchema = z.object({
   /** Every booking that wasn't cancelled. */
   seatsTaken: z.number().int(),
   seatsLeft: z.number().int(),
+  /** For its driver: whose positions count while it runs. */
+  sharing: z
+    .enum(['this_phone', 'other_phone', 'no_phone', 'awaits_take_over'])
+    .optional(),
 });
 export type Trip = z.infer<typeof tripSchema>;
 

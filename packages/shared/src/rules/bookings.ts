@@ -1,8 +1,14 @@
 // Which of a rider's bookings still lie ahead.
 
 import type { Booking, BookingStatus } from '../contracts/bookings';
-import { millis, type Time } from './time';
-import { isOpenStatus, isOverdue } from './trips';
+import { addMinutes, millis, type Time } from './time';
+import {
+  AUTO_CLOSE_AFTER_MIN,
+  hasReached,
+  isOpenStatus,
+  isOverdue,
+  startOpensAt,
+} from './trips';
 
 export const ACTIVE_STATUSES: readonly BookingStatus[] = ['booked', 'attended'];
 
@@ -16,16 +22,23 @@ export const isActiveSql = (booking: string) =>
 export const wasTakenAway = (cause: Booking['cancelCause']): boolean =>
   cause === 'trip' || cause === 'admin';
 
-/** Earliest first. A trip stays past its departure, until it ends. */
-export const upcomingBookings = (
+/**
+ * Earliest first. A running trip stays however late it is, until it is time
+ * for the rider's next one: its driver may have forgotten End.
+ */
+export function upcomingBookings(
   bookings: readonly Booking[],
   now: Time
-): Booking[] =>
-  bookings
-    .filter(
-      booking =>
-        isActive(booking) &&
-        isOpenStatus(booking.tripStatus) &&
-        !isOverdue(booking.finishAt, now)
-    )
+): Booking[] {
+  const open = bookings
+    .filter(booking => isActive(booking) && isOpenStatus(booking.tripStatus))
     .sort((a, b) => millis(a.pickupAt) - millis(b.pickupAt));
+  const inTime = open.filter(({ finishAt }) => !isOverdue(finishAt, now));
+  if (inTime.some(({ departAt }) => hasReached(now, startOpensAt(departAt))))
+    return inTime;
+  // A copy saved for offline use may not know that the trip has been closed.
+  const mayStillRun = ({ tripStatus, finishAt }: Booking) =>
+    tripStatus === 'started' &&
+    !isOverdue(addMinutes(finishAt, AUTO_CLOSE_AFTER_MIN), now);
+  return open.filter(seat => inTime.includes(seat) || mayStillRun(seat));
+}

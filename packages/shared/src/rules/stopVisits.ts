@@ -26,16 +26,26 @@ export function withVisit(
     arrivedAt: stop.arrivedAt ?? (index === at ? visit.arrivedAt : null),
     passed: stop.passed || index < at || (index === at && visit.passed),
   }));
-  return { ...progress, stops };
+  const isFurther =
+    progress.stops[at]?.arrivedAt === null && !progress.stops[at].passed;
+  return {
+    ...progress,
+    stops,
+    relief: isFurther ? undefined : progress.relief,
+  };
 }
 
 /**
  * The road may pass near a later stop early. So skip ahead only after half the
- * scheduled time from the last stop reached.
+ * scheduled time from the last stop reached. A relief bus on its way skips none.
  */
-function canSkipTo(stop: StopProgress, { stops }: TripProgress, fix: Fix) {
+function canSkipTo(
+  stop: StopProgress,
+  { stops, relief }: TripProgress,
+  fix: Fix
+) {
   const from = stops.filter(({ arrivedAt }) => arrivedAt).at(-1);
-  if (!from?.arrivedAt) return false;
+  if (relief || !from?.arrivedAt) return false;
   const since = Math.max(millis(from.arrivedAt), millis(from.scheduledAt));
   const allowed = millis(stop.scheduledAt) - millis(from.scheduledAt);
   return millis(fix.recordedAt) - since >= allowed / 2;

@@ -23,6 +23,8 @@ export type TripCondition =
         | 'scheduled'
         | 'not_started'
         | 'running'
+        | 'relief_awaited'
+        | 'relief_on_its_way'
         | 'arrived'
         | 'completed'
         | 'cancelled';
@@ -37,6 +39,7 @@ function conditionOnTheRoad(
   now: Time
 ): TripCondition {
   if (reachedLastStopAt(progress)) return { kind: 'arrived' };
+  if (progress.relief) return { kind: `relief_${progress.relief}` };
   const punctuality = tripPunctuality(progress, now);
   if (punctuality)
     return { kind: punctuality.verdict, minutes: punctuality.minutes };

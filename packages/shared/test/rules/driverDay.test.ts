@@ -57,3 +57,22 @@ test('a trip that nobody started gives way an hour after its last stop', () => {
   expect(dayAt('12 06:44', ...trips).featured).toBe('12 05:00');
   expect(dayAt('12 06:45', ...trips).featured).toBe('13 00:10');
 });
+
+test.each([
+  ['12 13:44', '12 13:00'],
+  ['12 13:45', '12 14:15'],
+  ['12 14:12', '12 14:15'],
+])('with the 13:00 missed, at %s the trip to start is %s', (now, featured) => {
+  expect(dayAt(now, trip('12 13:00'), trip('12 14:15')).featured).toBe(
+    featured
+  );
+});
+
+test('a 23:50 trip stays on the day on which it ended', () => {
+  const night = {
+    ...trip('12 23:50', 'completed'),
+    endedAt: at('13 00:35').toISOString(),
+  };
+  expect(dayAt('13 00:36', night).today).toEqual(['12 23:50']);
+  expect(dayAt('14 00:36', night).today).toEqual([]);
+});

@@ -35,25 +35,27 @@ export function useDriverTrip(tripId: string) {
   };
 }
 
-export function useStartTrip() {
+/** Also takes over a running trip. Then opens it, unless told to `stay`. */
+export function useStartTrip({ stay = false } = {}) {
   const api = useApi();
   const client = useQueryClient();
   const navigation = useNavigation();
   const showError = useErrorToast();
   const askForNotifications = useNotificationPrompt();
-  const { outbox, askForLocation } = useDriverRun();
+  const { outbox, askForLocation, resumeSharing } = useDriverRun();
 
   return useMutation({
     async mutationFn(id: string) {
       // The server allows one running trip, so an unsent End must go first.
       if (!(await outbox.flush())) throw noConnection();
+      resumeSharing();
       return api.call(boardingApi.start, { params: { id } });
     },
     onSuccess(trip) {
       // A phone shows one permission prompt at a time.
       void askForLocation().then(() => askForNotifications());
       storeDriverTrip(client, trip);
-      navigation.navigate('DriverTrip', { tripId: trip.id });
+      if (!stay) navigation.navigate('DriverTrip', { tripId: trip.id });
     },
     onError(error) {
       showError(error);

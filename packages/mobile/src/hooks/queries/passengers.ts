@@ -1,12 +1,13 @@
 // A trip's passenger list as its driver sees it, with their unsent ticks on top.
 
-import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import type { ApiClient } from '@shiftline/shared/client/apiClient';
 import {
   boardingApi,
   type Passenger,
 } from '@shiftline/shared/contracts/boarding';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@shiftline/shared/rules/time';
+import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import { useDriverRun } from '../../context/DriverRunContext';
 import { useLiveEvent } from '../../context/LiveContext';
 import { useApi } from '../../context/SessionContext';
@@ -35,6 +36,15 @@ function withTick(passenger: Passenger, action: DriverAction): Passenger {
       };
 }
 
+export const passengersQuery = (api: ApiClient, id: string) =>
+  queryOptions({
+    queryKey: tripKeys.passengers(id),
+    queryFn: async () =>
+      (await api.call(boardingApi.passengers, { params: { id } })).items,
+    gcTime: HOUR_MS,
+    meta: KEPT_OFFLINE,
+  });
+
 export function usePassengers(id: string) {
   const api = useApi();
   const client = useQueryClient();
@@ -45,16 +55,12 @@ export function usePassengers(id: string) {
   });
 
   return useQuery({
-    queryKey: tripKeys.passengers(id),
-    queryFn: async () =>
-      (await api.call(boardingApi.passengers, { params: { id } })).items,
+    ...passengersQuery(api, id),
     select: useCallback(
       (list: Passenger[]) =>
         list.map(passenger => unsent.reduce(withTick, passenger)),
       [unsent]
     ),
     refetchInterval: running?.id === id ? POLL_WHILE_RUNNING_MS : MINUTE_MS,
-    gcTime: HOUR_MS,
-    meta: KEPT_OFFLINE,
   });
 }

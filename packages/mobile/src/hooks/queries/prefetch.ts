@@ -1,10 +1,12 @@
-// Prefetches the week's trips, this month's history and the route of every
-// booking, so that they are available offline.
+// Prefetches what a rider or a driver may need without signal.
 
-import { useQueries, useQuery } from '@tanstack/react-query';
+import type { Trip } from '@shiftline/shared/contracts/trips';
 import { MINUTE_MS } from '@shiftline/shared/rules/time';
+import { isOpenStatus } from '@shiftline/shared/rules/trips';
+import { useQueries, useQuery } from '@tanstack/react-query';
 import { useApi } from '../../context/SessionContext';
 import { historyQuery, useBookings, useThisMonth } from './bookings';
+import { passengersQuery } from './passengers';
 import { routeQuery, useMyRoutes } from './routes';
 import { weekTripsQuery } from './trips';
 
@@ -25,6 +27,25 @@ function useOtherRouteIds(): string[] {
   return [...booked].filter(id => mine?.every(route => route.id !== id));
 }
 
+/** The stops and passengers of each trip that a driver has still to run. */
+export function useDriverPrefetch(trips: Trip[]) {
+  const api = useApi();
+  const coming = trips.filter(({ status }) => isOpenStatus(status));
+  const routeIds = new Set(coming.map(({ routeId }) => routeId));
+  const queries = [
+    ...[...routeIds].map(id => routeQuery(api, id)),
+    ...coming.map(({ id }) => passengersQuery(api, id)),
+  ];
+  useQueries({
+    queries: queries.map(query => ({
+      ...query,
+      refetchInterval: REFETCH_AFTER_MS,
+      notifyOnChangeProps: [],
+    })),
+  });
+}
+
+/** The week's trips, this month's history and the route of every booking. */
 export function useOfflinePrefetch() {
   const api = useApi();
   useQuery({ ...weekTripsQuery(api), ...PREFETCH_OPTIONS });

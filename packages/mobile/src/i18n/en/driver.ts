@@ -15,6 +15,7 @@ export const driver = {
     stopCount: '{{count}}\u00a0stops',
     from: 'from {{stop}}',
     onBoardCount: '{{count}} on board',
+    missed: 'Not started',
     earlier: 'Earlier today',
     later: 'Later',
     emptyTitle: 'No trips today',
@@ -63,6 +64,23 @@ export const driver = {
     action: 'Start trip',
     opensAt: 'You can start from {{time}}',
     opensOn: 'You can start from {{time}} on {{day}}',
+    question: 'Start the {{time}} trip?',
+    anotherDue: 'Your next trip is the {{time}}, not this one.',
+    pastFinish:
+      'It should have finished at {{time}}. Start it only if you are driving it now.',
+    confirm: 'Start the {{time}} trip',
+    takeOver: 'Take over',
+  },
+  map: {
+    title: 'Route map',
+    bus: 'Last reported position of the bus',
+    next: 'Next stop, {{number}} of {{total}}',
+    stop: 'Stop {{number}} of {{total}}',
+    wholeRoute: 'Show the whole route',
+    pauseTitle: 'This pauses location sharing',
+    pauseMessage:
+      'Riders can’t see the bus while another app is open. Come back to Shiftline at the stop.',
+    pauseConfirm: 'Pause and open maps',
   },
   end: {
     action: 'End trip',
@@ -97,12 +115,18 @@ export const driver = {
         'The phone has no location fix. Check that location is on, and keep the phone near a window.',
       no_signal:
         'No signal, so riders see where the bus last was. Sharing carries on when it’s back.',
-      in_doubt:
+      awaits_take_over:
+        'This trip is now yours. Tap Take over when you set off, so that riders see your bus.',
+      other_phone: 'Another phone is sharing this trip’s location.',
+      no_phone:
+        'This phone isn’t sharing its location. If it is on the bus, share so that riders can follow.',
+      overdue:
         'This trip should be over by now. Resume if you are still driving it, or end it.',
       finished:
         'Sharing has stopped, as the route should be done by now. End the trip to finish.',
     },
     allow: 'Allow',
+    useThisPhone: 'Share from this phone',
     resume: 'Resume sharing',
     pausedTitle: 'Location sharing is paused',
     pausedBody: 'Riders can’t see the bus. Open Shiftline to carry on.',

@@ -1,15 +1,18 @@
 // Pills and notices about a driver's trip: its status, location sharing, and
 // changes that aren't sent yet.
 
+import type { TripStatus } from '@shiftline/shared/contracts/trips';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useTranslation } from 'react-i18next';
-import type { TripStatus } from '@shiftline/shared/contracts/trips';
 import type { Action } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Pill } from '../../components/Pill';
 import { useDriverRun } from '../../context/DriverRunContext';
-import { useDelayedActions } from '../../hooks/queries/driverTrip';
+import {
+  useDelayedActions,
+  useStartTrip,
+} from '../../hooks/queries/driverTrip';
 import { useOpenSettings } from '../../hooks/useLinking';
 import type { Tone } from '../../theme/theme';
 
@@ -24,7 +27,10 @@ const FAULTS = [
   'denied',
   'no_fix',
   'no_signal',
-  'in_doubt',
+  'awaits_take_over',
+  'other_phone',
+  'no_phone',
+  'overdue',
   'finished',
 ] as const;
 
@@ -49,10 +55,12 @@ export function LiveStatusPill({ status }: { status: TripStatus }) {
 
 export function SharingNotice() {
   const { t } = useTranslation();
-  const { sharingStatus, askForLocation, resumeSharing } = useDriverRun();
+  const { running, sharingStatus, askForLocation, resumeSharing } =
+    useDriverRun();
+  const start = useStartTrip({ stay: true });
   const openSettings = useOpenSettings();
   const fault = FAULTS.find(name => name === sharingStatus);
-  if (!fault) return null;
+  if (!fault || !running) return null;
 
   // After a permanent denial the system won't prompt, so open Settings.
   const allow = {
@@ -61,9 +69,15 @@ export function SharingNotice() {
       if (!(await askForLocation())) await openSettings();
     },
   };
+  const shareHere = {
+    label: t('driver.sharing.useThisPhone'),
+    onPress: () => start.mutate(running.id),
+  };
   const actions: Partial<Record<typeof fault, Action>> = {
     denied: allow,
-    in_doubt: { label: t('driver.sharing.resume'), onPress: resumeSharing },
+    other_phone: shareHere,
+    no_phone: shareHere,
+    overdue: { label: t('driver.sharing.resume'), onPress: resumeSharing },
   };
 
   return (

@@ -76,6 +76,14 @@ function useAttentionItems(rows: BoardRow[], neverRan: number) {
             dialog.open(AnnounceDialog, { trips, tripId: trip.id }),
         })
       );
+    else if (condition.kind === 'relief_awaited')
+      running.push(
+        tripItem(
+          'has not been taken over',
+          `Riders can’t see the bus until ${trip.driverName} taps Take over.`,
+          change
+        )
+      );
     else if (condition.kind === 'signal_lost')
       running.push(
         tripItem(

@@ -10,6 +10,8 @@ export const CONDITIONS: Record<TripCondition['kind'], Status> = withFallback(
     scheduled: { name: 'Scheduled', tone: 'accent' },
     not_started: { name: 'Not started', tone: 'bad' },
     running: { name: 'Running', tone: 'good' },
+    relief_awaited: { name: 'Not taken over', tone: 'bad' },
+    relief_on_its_way: { name: 'Relief on its way', tone: 'warning' },
     on_time: { name: 'On time', tone: 'good' },
     early: { name: 'min early', tone: 'accent' },
     late: { name: 'min late', tone: 'warning' },

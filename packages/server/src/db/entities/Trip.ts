@@ -40,6 +40,12 @@ export class TripEntity {
   @ReferenceColumn('users') driverId!: string;
   /** When each earlier driver was replaced on the road, by their id. */
   @Column('jsonb', { default: {} }) relievedAt!: Record<string, string>;
+  /** The sign-in whose positions count. It may have ended since. */
+  @Column('uuid', { nullable: true }) sharingSignInId!: string | null;
+  /** Its driver changed on the road, and the new one hasn't taken over. */
+  @Column('boolean', { default: false }) awaitsTakeOver!: boolean;
+  /** For each take-over, when the last position before it was recorded. */
+  @Column('jsonb', { default: [] }) handovers!: { after: string | null }[];
   @EnumColumn('direction', directionSchema.options) direction!: Direction;
   @InstantColumn() departAt!: Date;
   /** When it is due at its last stop. */

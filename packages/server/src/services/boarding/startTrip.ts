@@ -1,4 +1,4 @@
-// Starts a trip.
+// Starts a trip, or takes over one that is running.
 
 import type { Trip } from '@shiftline/shared/contracts/trips';
 import {
@@ -13,6 +13,7 @@ import { conflict } from '../../lib/refusal';
 import { lockTrip } from '../bookings/lockTrips';
 import { inTransaction, type Caller, type Context, type Tx } from '../context';
 import { publishStatus } from '../tracking/readProgress';
+import { isTheBus, shareFrom } from '../tracking/sharing';
 import { readTrackedTrip } from '../tracking/trackedTrips';
 import { requireCrew, requireRunning } from '../tracking/tripGuards';
 import { readTrip } from '../trips/readTrips';
@@ -37,7 +38,6 @@ async function begin(tx: Tx, caller: Caller, trip: TripEntity) {
     status: 'started',
     startedAt: now,
   });
-  publishStatus(tx, await readTrackedTrip(tx, trip, trip.id));
   await recordAdminAction(tx, caller, trip.id, 'started');
 }
 
@@ -50,8 +50,13 @@ export async function startTrip(
     return await inTransaction(ctx, async tx => {
       const trip = await lockTrip(tx, caller, tripId);
       requireCrew(caller, trip);
-      if (canBecome(trip.status, 'started')) await begin(tx, caller, trip);
+      const begins = canBecome(trip.status, 'started');
+      if (begins) await begin(tx, caller, trip);
       else requireRunning(trip);
+      const takesOver = caller.role === 'driver' && !isTheBus(caller, trip);
+      if (takesOver) await shareFrom(tx, caller, trip);
+      if (begins || takesOver)
+        publishStatus(tx, await readTrackedTrip(tx, trip, tripId));
       return readTrip(tx, caller, tripId);
     });
   } catch (error) {

@@ -11,7 +11,7 @@ import {
   SECOND_MS,
 } from '@shiftline/shared/rules/time';
 import { measureLine, metresOff } from './arrivals/line';
-import { instantAfter, type Outliers, type Track } from './track';
+import { instantAfter, isBefore, type Outliers, type Track } from './track';
 import type { TrackedTrip } from './trackedTrips';
 
 /** Generous: a receiver that finds its satellites corrects itself by kilometres. */
@@ -50,7 +50,8 @@ export const addOutlier = (doubt: Outliers | null, fix: Fix): Outliers => ({
 
 /** The marker may be wrong, so a far fix counts if it is nearer the route or persists. */
 function isImpossiblyDistant(fix: Fix, { trip, track }: FilterContext) {
-  const shown = track.marker?.fix;
+  // Just after a take-over, the marker is still the other bus.
+  const shown = track.run.last && track.marker?.fix;
   if (shown && canReach(shown, fix)) return false;
 
   const line = measureLine(trip.stops);
@@ -98,6 +99,11 @@ export const FIX_FILTERS: readonly FixFilter[] = [
       millis(trip.startedAt ?? trip.departAt) - HOUR_MS,
   },
   { reason: 'taken after sharing ended', refuses: isAfterSharingEnded },
+  {
+    reason: 'dated before the take-over',
+    refuses: (fix, { trip, track }) =>
+      isBefore(fix, trip.handovers[(track.handovers ?? 0) - 1]),
+  },
   {
     reason: 'repeated',
     refuses: (fix, { track }) =>

@@ -8,7 +8,7 @@ import { sweepEach } from '../sweep';
 import { learn } from './arrivals/learn';
 import { readForecast, reviseModel } from './routeModels';
 import { recordStopTimes } from './stopTimes';
-import { timedPointOf } from './track';
+import { isBefore, timedPointOf } from './track';
 import { readTrackedTrip, replayTrip } from './trackedTrips';
 
 export function learnFromTrip(ctx: Context, tripId: string): Promise<void> {
@@ -19,7 +19,11 @@ export function learnFromTrip(ctx: Context, tripId: string): Promise<void> {
     const { track, trace } = await replayTrip(tx, trip, forecast);
     if (trace.length === 0) return;
 
-    const points = trace.map(fix => timedPointOf(fix, trip.departAt));
+    // A relief bus's way to the route is no part of it.
+    const [handover] = trip.handovers;
+    const points = trace
+      .filter(fix => !handover || isBefore(fix, handover))
+      .map(fix => timedPointOf(fix, trip.departAt));
     await reviseModel(tx, trip.routeId, (stops, model) =>
       learn(stops, model, track.run.departure, points)
     );

@@ -31,6 +31,18 @@ function finishedStops(times: NonNullable<TrackedTrip['stopTimes']>): Stops {
   }));
 }
 
+/** A relief driver has taken over, and hasn't reported yet. */
+const isReliefUnseen = ({ handovers, track }: TrackedTrip) =>
+  handovers.length > (track?.handovers ?? 0);
+
+function reliefOf(trip: TrackedTrip): TripProgress['relief'] {
+  const { approach, visits = [] } = trip.track?.run ?? {};
+  if (trip.status !== 'started' || visits.length === trip.stops.length) return;
+  if (trip.awaitsTakeOver) return 'awaited';
+  const isComing = approach?.isRelief && !visits[approach.stop];
+  return isComing || isReliefUnseen(trip) ? 'on_its_way' : undefined;
+}
+
 export function progressOf(
   trip: TrackedTrip,
   now: Date
@@ -41,7 +53,12 @@ export function progressOf(
   const lastSeen =
     marker && Math.min(millis(marker.fix.recordedAt), marker.receivedAt);
   const lastSeenAt = lastSeen ? new Date(lastSeen).toISOString() : null;
-  const isFresh = hasFreshPosition({ lastSeenAt }, now);
+  const relief = reliefOf(trip);
+  const isOtherBus = relief === 'on_its_way' && isReliefUnseen(trip);
+  const isFresh =
+    hasFreshPosition({ lastSeenAt }, now) &&
+    relief !== 'awaited' &&
+    !isOtherBus;
 
   const liveStops = (): Stops =>
     trip.stops.map((stop, index) => {
@@ -52,7 +69,8 @@ export function progressOf(
         stopId: stop.id,
         scheduledAt: timeAtStop(departAt, stop),
         estimatedAt: isExpected ? (estimate > now ? estimate : now) : null,
-        arrivedAt: instantAfter(departAt, arrived),
+        arrivedAt:
+          isOtherBus && !passed ? null : instantAfter(departAt, arrived),
         passed,
       };
     });
@@ -62,6 +80,7 @@ export function progressOf(
     status,
     position: marker?.fix ?? null,
     lastSeenAt,
+    relief,
     travelledShare: track?.travelledShare ?? 0,
     stops: trip.stopTimes ? finishedStops(trip.stopTimes) : liveStops(),
   };

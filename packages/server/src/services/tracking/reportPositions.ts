@@ -4,6 +4,7 @@ import type { Fix } from '@shiftline/shared/contracts/tracking';
 import type { Caller, Context } from '../context';
 import { progressOf } from './readProgress';
 import { readForecast } from './routeModels';
+import { claimSharing, isTheBus } from './sharing';
 import { takeFixes } from './takeFixes';
 import { audienceOf, readTrackedTrip, saveTrack } from './trackedTrips';
 import { requireCrew, requireRunning } from './tripGuards';
@@ -20,7 +21,14 @@ export async function reportPositions(
     requireCrew(caller, trip);
     requireRunning(trip);
 
+    if (!trip.sharingSignInId && !trip.awaitsTakeOver) {
+      await claimSharing(ctx, caller, trip);
+      continue;
+    }
     const now = ctx.clock.now();
+    if (!isTheBus(caller, trip))
+      return { ...progressOf(trip, now), ignored: true };
+
     const forecast = await readForecast(ctx, trip);
     const { track, trace, moved, refused } = takeFixes(
       trip,

@@ -2,13 +2,14 @@
 
 import type { Fix } from '@shiftline/shared/contracts/tracking';
 import { millis } from '@shiftline/shared/rules/time';
+import { handOver } from './arrivals/approach';
 import { shareAt } from './arrivals/course';
 import { follow } from './arrivals/follow';
 import type { Forecast } from './arrivals/forecast';
 import { predict } from './arrivals/predict';
 import { beginRun, timeSlotOf } from './arrivals/run';
 import { addOutlier, FIX_FILTERS } from './fixFilters';
-import { timedPointOf, type Track } from './track';
+import { isBefore, timedPointOf, type Track } from './track';
 import type { TrackedTrip } from './trackedTrips';
 
 const unlessUnknown = (reading: number | null | undefined) =>
@@ -46,6 +47,11 @@ export function takeFixes(
 
   let moved = false;
   for (const fix of inOrder) {
+    const handovers = trip.handovers.filter(one => !isBefore(fix, one)).length;
+    if (handovers > (track.handovers ?? 0)) {
+      const run = handOver(forecast, track.run);
+      track = { ...track, run, handovers, estimates: [] };
+    }
     const filter = FIX_FILTERS.find(({ refuses }) =>
       refuses(fix, { trip, track, now })
     );

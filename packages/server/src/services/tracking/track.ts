@@ -17,6 +17,8 @@ export interface Track {
   /** For each stop, in seconds after the scheduled departure. */
   estimates: number[];
   travelledShare: number;
+  /** How many of the trip's handovers the run has been through. */
+  handovers?: number;
 }
 
 export const timedPointOf = (
@@ -27,6 +29,10 @@ export const timedPointOf = (
   lat,
   lng,
 });
+
+/** Whether the fix is from the time of the bus that was relieved. */
+export const isBefore = (fix: Fix, handover?: { after: string | null }) =>
+  !!handover?.after && millis(fix.recordedAt) <= millis(handover.after);
 
 /** Turns one of the estimator's times back into an instant. */
 export const instantAfter = (

@@ -22,6 +22,9 @@ const trackedTripRow = z.object({
   status: tripStatusSchema,
   departAt: z.date(),
   startedAt: z.date().nullable(),
+  sharingSignInId: idSchema.nullable(),
+  awaitsTakeOver: z.boolean(),
+  handovers: z.array(z.object({ after: z.string().nullable() })),
   timezone: z.string(),
   riderIds: z.array(idSchema),
   stops: z.array(z.custom<PlannedStop & { id: string; name: string }>()),
@@ -40,6 +43,7 @@ const selectTrackedTrips = (name: string, condition: string) =>
     row: trackedTripRow,
     text: `SELECT t.id, t."orgId", t."routeId", t."driverId", t.status, t."departAt",
         t."startedAt", k.track, coalesce(k.revision, 0) AS revision,
+        t."sharingSignInId", t."awaitsTakeOver", t.handovers,
         (SELECT timezone FROM organisations WHERE id = $orgId),
         (SELECT stamp FROM route_models WHERE "routeId" = t."routeId") AS "modelStamp",
         (SELECT coalesce(json_agg("riderId"), '[]') FROM bookings
@@ -55,14 +59,22 @@ const selectTrackedTrips = (name: string, condition: string) =>
 export const selectTrip = selectTrackedTrips('tracked-one', 't.id = $id');
 export const selectTrips = selectTrackedTrips('tracked-all', 't.id = ANY($id)');
 
-/** The lock makes a report that races End land wholly before it, or not at all. */
+/** By the lock, a report that races End or Take over lands before it or not at all. */
 export const upsertTrack = statement({
   name: 'save-track',
-  params: ['id', 'driverId', 'revision', 'track', 'trace'],
+  params: [
+    'id',
+    'sharingSignInId',
+    'awaitsTakeOver',
+    'revision',
+    'track',
+    'trace',
+  ],
   text: `WITH saved AS (
       INSERT INTO trip_tracks AS k ("tripId", "orgId", revision, track)
       SELECT id, "orgId", $revision::int + 1, $track FROM trips
-      WHERE id = $id AND "driverId" = $driverId AND status = 'started' FOR SHARE
+      WHERE id = $id AND status = 'started' AND "awaitsTakeOver" = $awaitsTakeOver
+        AND "sharingSignInId" IS NOT DISTINCT FROM $sharingSignInId FOR SHARE
       ON CONFLICT ("tripId") DO UPDATE
       SET revision = excluded.revision, track = excluded.track
       WHERE k.revision = $revision

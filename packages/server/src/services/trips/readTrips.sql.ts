@@ -11,27 +11,39 @@ export const TRIP_COLUMNS = `t.id, t."routeId", t."routeName", t.direction,
   t."seatsTaken", t.capacity - t."seatsTaken" AS "seatsLeft",
   ${isoText('t', 'departAt', 'finishAt', 'startedAt', 'endedAt')}`;
 
-const SELECT_TRIPS = `SELECT ${TRIP_COLUMNS} FROM trips t WHERE t."orgId" = $orgId`;
+const SHARING = `CASE WHEN t."awaitsTakeOver" THEN 'awaits_take_over'
+  WHEN t."sharingSignInId" IS NULL THEN 'no_phone'
+  WHEN t."sharingSignInId" = $signInId THEN 'this_phone'
+  ELSE 'other_phone' END AS sharing`;
+
+const selectTrips = (audience: Role) =>
+  `SELECT ${TRIP_COLUMNS} ${audience === 'driver' ? `, ${SHARING}` : ''}
+   FROM trips t WHERE t."orgId" = $orgId`;
+
+const callerParams = (audience: Role) =>
+  audience === 'driver'
+    ? (['orgId', 'id', 'signInId'] as const)
+    : (['orgId', 'id'] as const);
 
 const midnightOf = (date: string) =>
   `(SELECT (${date})::timestamp AT TIME ZONE timezone FROM organisations WHERE id = $orgId)`;
 
 /** `isListed` is true of the trips that user `$id` finds in their list. */
-const readsFor = (audience: string, isListed: string) => ({
+const readsFor = (audience: Role, isListed: string) => ({
   between: statement({
     name: `${audience}-trips`,
-    params: ['orgId', 'id', 'from', 'to'],
+    params: [...callerParams(audience), 'from', 'to'],
     row: tripSchema,
-    text: `${SELECT_TRIPS} AND ${isListed}
+    text: `${selectTrips(audience)} AND ${isListed}
       AND t."departAt" >= ${midnightOf('$from::date')}
       AND t."departAt" < ${midnightOf('$to::date + 1')}
       ORDER BY t."departAt", t.id`,
   }),
   one: statement({
     name: `${audience}-trip`,
-    params: ['orgId', 'id', 'tripId'],
+    params: [...callerParams(audience), 'tripId'],
     row: tripSchema,
-    text: `${SELECT_TRIPS} AND t.id = $tripId AND (${isListed}
+    text: `${selectTrips(audience)} AND t.id = $tripId AND (${isListed}
       OR EXISTS (SELECT FROM bookings WHERE "tripId" = $tripId AND "riderId" = $id))`,
   }),
 });

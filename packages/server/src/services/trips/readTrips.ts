@@ -9,6 +9,7 @@ import { BOOKING_WINDOW_DAYS } from '@shiftline/shared/rules/trips';
 import { badRequest, found } from '../../lib/refusal';
 import type { Caller, Context } from '../context';
 import { readLocalDate } from '../organisations/readOrganisation';
+import { signInOf } from '../tracking/sharing';
 import { TRIP_READS } from './readTrips.sql';
 
 export async function listTrips(
@@ -24,14 +25,23 @@ export async function listTrips(
       'to'
     );
   }
-  return TRIP_READS[caller.role].between(ctx.db, { ...caller, from, to });
+  return TRIP_READS[caller.role].between(ctx.db, {
+    ...caller,
+    signInId: signInOf(caller),
+    from,
+    to,
+  });
 }
 
 export async function readTrip(
   { db }: Context,
-  { id, orgId, role }: Caller,
+  caller: Caller,
   tripId: string
 ): Promise<Trip> {
-  const [trip] = await TRIP_READS[role].one(db, { orgId, id, tripId });
+  const [trip] = await TRIP_READS[caller.role].one(db, {
+    ...caller,
+    signInId: signInOf(caller),
+    tripId,
+  });
   return found(trip, 'trip');
 }

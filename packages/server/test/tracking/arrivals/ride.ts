@@ -1,5 +1,6 @@
 // Drives the estimator as the server does, with its state stored between fixes.
 
+import { handOver } from '../../../src/services/tracking/arrivals/approach';
 import { follow } from '../../../src/services/tracking/arrivals/follow';
 import { forecastOf } from '../../../src/services/tracking/arrivals/forecast';
 import { learn } from '../../../src/services/tracking/arrivals/learn';
@@ -33,10 +34,15 @@ export const taught = (stops, traces, { model = {}, hour = 5 } = {}) =>
   );
 
 /** What a rider is told after each fix. */
-export function ride(stops, trace, { model = {}, hour = 5 } = {}) {
+export function ride(
+  stops,
+  trace,
+  { model = {}, hour = 5, handOverAt = NaN } = {}
+) {
   let run = beginRun(departure(14, hour));
   const forecast = forecastOf(stops, stored(model), run.departure);
   return trace.map(fix => {
+    if (fix.t === handOverAt) run = handOver(forecast, run);
     run = follow(forecast, stored(run), fix);
     const passed = run.visits.filter(visit => visit.passed).length;
     return { t: fix.t, run, passed, estimates: predict(forecast, run) };

@@ -1,20 +1,23 @@
 // A driver's home: today's trips, any that still runs, and tomorrow's.
 
 import { useNavigation } from '@react-navigation/native';
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import { useTranslation } from 'react-i18next';
 import type { Trip } from '@shiftline/shared/contracts/trips';
 import { driverDayOf } from '@shiftline/shared/rules/driverDay';
 import { millis, MINUTE_MS } from '@shiftline/shared/rules/time';
+import { conditionOf } from '@shiftline/shared/rules/tripCondition';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/EmptyState';
 import { ListSection } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
+import { Pill } from '../../../components/Pill';
 import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { StatsRow } from '../../../components/StatsRow';
 import { Text } from '../../../components/Text';
 import { useDriverRun } from '../../../context/DriverRunContext';
 import { dotJoin, plateText } from '../../../helpers/text';
+import { useDriverPrefetch } from '../../../hooks/queries/prefetch';
 import { useNow } from '../../../hooks/useClock';
 import { useFormat } from '../../../hooks/useFormat';
 import { InboxBell } from '../../inbox/InboxBell';
@@ -48,6 +51,8 @@ function DayPlan({ trips }: { trips: Trip[] }) {
     now,
     useFormat().timezone
   );
+
+  useDriverPrefetch([...today, ...tomorrow]);
 
   const open = (trip: Trip) =>
     navigation.navigate('DriverTrip', { tripId: trip.id });
@@ -121,6 +126,7 @@ interface TripGroupProps {
 function TripGroup({ title, trips, onOpen }: TripGroupProps) {
   const { t } = useTranslation();
   const format = useFormat();
+  const now = useNow(MINUTE_MS);
 
   return (
     <ListSection title={title}>
@@ -137,7 +143,13 @@ function TripGroup({ title, trips, onOpen }: TripGroupProps) {
             plateText(trip.plate),
             t('driver.today.bookedCount', { count: trip.seatsTaken })
           )}
-          trailing={<TripStatusPill status={trip.status} />}
+          trailing={
+            conditionOf(trip, now).kind === 'not_started' ? (
+              <Pill label={t('driver.today.missed')} tone="warning" />
+            ) : (
+              <TripStatusPill status={trip.status} />
+            )
+          }
           onPress={() => onOpen(trip)}
         />
       ))}

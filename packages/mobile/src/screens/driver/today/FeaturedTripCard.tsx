@@ -1,18 +1,19 @@
 // The trip that is running or comes next, with what to do about it.
 
-import BusFront from 'lucide-react-native/icons/bus-front';
-import { useTranslation } from 'react-i18next';
 import type { Trip } from '@shiftline/shared/contracts/trips';
 import { countCheckedIn } from '@shiftline/shared/rules/passengers';
 import { countdownMinutes } from '@shiftline/shared/rules/progress';
 import { MINUTE_MS } from '@shiftline/shared/rules/time';
+import BusFront from 'lucide-react-native/icons/bus-front';
+import { useTranslation } from 'react-i18next';
 import { FeatureCard } from '../../../components/FeatureCard';
 import { dotJoin, plateText } from '../../../helpers/text';
 import { usePassengers } from '../../../hooks/queries/passengers';
 import { useBusRoute } from '../../../hooks/queries/routes';
 import { useNow } from '../../../hooks/useClock';
 import { useFormat } from '../../../hooks/useFormat';
-import { RunningButtons, StartButton } from '../DriverButtons';
+import { RunningButtons } from '../DriverButtons';
+import { StartButton } from '../StartButton';
 import { LiveStatusPill } from '../TripStatus';
 
 const COUNT_DOWN_FROM_MIN = 60;
@@ -41,7 +42,6 @@ export function FeaturedTripCard({ trip, onPress }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const when = useWhen(trip);
-  // Fetching these here also caches them for a start without signal.
   const stops = useBusRoute(trip.routeId).data?.stops;
   const passengers = usePassengers(trip.id).data;
   const isRunning = trip.status === 'started';

@@ -1,18 +1,20 @@
 // One trip as its driver runs it: start, stops, passengers, the code and End.
 
-import CalendarX from 'lucide-react-native/icons/calendar-x';
-import UserRoundX from 'lucide-react-native/icons/user-round-x';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { Passenger } from '@shiftline/shared/contracts/boarding';
 import type { TripProgress } from '@shiftline/shared/contracts/tracking';
 import type { Trip } from '@shiftline/shared/contracts/trips';
 import { countCheckedIn } from '@shiftline/shared/rules/passengers';
 import { currentStop } from '@shiftline/shared/rules/progress';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import MapIcon from 'lucide-react-native/icons/map';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
+import { IconButton } from '../../../components/IconButton';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
@@ -25,7 +27,8 @@ import { useBusRoute } from '../../../hooks/queries/routes';
 import { useFormat } from '../../../hooks/useFormat';
 import type { StackProps } from '../../../navigation/types';
 import { space, wrappingRow } from '../../../theme/theme';
-import { RunningButtons, StartButton } from '../DriverButtons';
+import { RunningButtons } from '../DriverButtons';
+import { StartButton } from '../StartButton';
 import { LiveStatusPill, SharingNotice, UnsentNotice } from '../TripStatus';
 import { PassengerLists } from './PassengerLists';
 import { StopsCard } from './StopsCard';
@@ -71,6 +74,15 @@ export function DriverTripScreen({
     <Screen
       back
       title={trip ? titleOf(trip) : t('driver.trip.title')}
+      action={
+        trip && (
+          <IconButton
+            icon={MapIcon}
+            label={t('driver.map.title')}
+            onPress={() => navigation.navigate('DriverMap', route.params)}
+          />
+        )
+      }
       footer={footer}
       onRefresh={query.refetch}
     >

@@ -1,6 +1,10 @@
 // Home: the next trip first, then what a rider does most, then later trips.
 
 import { useNavigation } from '@react-navigation/native';
+import type { Booking } from '@shiftline/shared/contracts/bookings';
+import { lostSeat } from '@shiftline/shared/rules/bookingOptions';
+import { upcomingBookings } from '@shiftline/shared/rules/bookings';
+import { MINUTE_MS } from '@shiftline/shared/rules/time';
 import type { LucideIcon } from 'lucide-react-native';
 import BusFront from 'lucide-react-native/icons/bus-front';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
@@ -8,10 +12,6 @@ import ClockPlus from 'lucide-react-native/icons/clock-plus';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Booking } from '@shiftline/shared/contracts/bookings';
-import { lostSeat } from '@shiftline/shared/rules/bookingOptions';
-import { isActive, upcomingBookings } from '@shiftline/shared/rules/bookings';
-import { MINUTE_MS } from '@shiftline/shared/rules/time';
 import type { Action } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconTile } from '../../../components/Icon';
@@ -38,19 +38,11 @@ function partOfDay(clockTime: string) {
   return clockTime < '12:00' ? 'morning' : 'afternoon';
 }
 
-/**
- * Drops a ride once the bus reaches the rider's destination. Keeps an overdue
- * one first while its bus still has an arrival estimate.
- */
+/** Drops a ride once the bus reaches the rider's destination. */
 function useTripsAhead(bookings: Booking[], now: number) {
   const upcoming = upcomingBookings(bookings, now);
   const first = useRideStatus(upcoming[0]);
-  const ahead = upcoming.slice(first?.isOver || first?.hasArrived ? 1 : 0);
-  const overdue = bookings
-    .filter(isActive)
-    .find(seat => seat.tripStatus === 'started' && !upcoming.includes(seat));
-  const isComing = Boolean(useRideStatus(overdue)?.estimate);
-  return overdue && isComing ? [overdue, ...ahead] : ahead;
+  return upcoming.slice(first?.isOver || first?.hasArrived ? 1 : 0);
 }
 
 export function RiderHomeScreen() {

@@ -43,7 +43,7 @@ function useBusMarker({ plate }: Booking, ride: Ride): SceneMarker | null {
     };
 
   const time = format.time(ride.lastSeenAt);
-  const isInHeadline = ride.phase === 'last_seen';
+  const isInHeadline = ride.phase === 'last_seen' && !ride.progress?.relief;
   return {
     ...bus,
     name: t('ride.tracking.busLastSeen', { plate, time }),

@@ -9,7 +9,6 @@ import { unauthorised } from '../../../lib/refusal';
 const LIFETIME_S = 15 * 60;
 
 export interface TokenHolder extends Caller {
-  signInId?: string;
   /** As it stood when the token was signed. */
   mustChangePassword?: boolean;
 }

@@ -41,6 +41,8 @@ interface LegModel {
   /** The road that they agree on, encoded. */
   road: string;
   passages: Passage[];
+  /** On how many trips in a row the bus came back to a stop of this leg. */
+  turnBacks?: number;
 }
 
 export const UNKNOWN_LEG: LegModel = { traces: [], road: '', passages: [] };

@@ -1,6 +1,7 @@
 // Takes a run forward by one fix, noting the stops that it reaches and leaves.
 
 import { metresBetween } from '@shiftline/shared/rules/geo';
+import { followApproach, reopenStop } from './approach';
 import {
   metresAt,
   placeAt,
@@ -8,11 +9,14 @@ import {
   type Course,
   type Leg,
 } from './course';
+import { measureLine, metresOff } from './line';
 import { locate } from './locate';
 import {
   hasMoved,
   isLeap,
+  isShortStep,
   LONG_SILENCE_S,
+  NEAR_M,
   type Run,
   type TimedPoint,
   type Visit,
@@ -51,7 +55,7 @@ const isBesideEnd = (leg: Leg, along: number, fix: TimedPoint) =>
 function advance(course: Course, run: Run, fix: TimedPoint): Run {
   const { along, how, hunch } = locate(course, run, fix);
   const isMoving = hasMoved(run.rest, fix);
-  const next = { ...run, last: fix, rest: isMoving ? fix : run.rest, hunch };
+  const next = { ...run, hunch };
   if (along === null) return next;
   if (how === 'waiting') {
     const arrived = run.visits[0]?.arrived ?? fix.t;
@@ -76,14 +80,47 @@ function advance(course: Course, run: Run, fix: TimedPoint): Run {
   };
 }
 
+/** A stop that is reached by one long step isn't seen: that fix may be wrong. */
+function stopsServed(
+  course: Course,
+  from: Run,
+  visits: Visit[],
+  fix: TimedPoint
+) {
+  const latest = visits.length - 1;
+  const known = from.visits.length - 1;
+  const { seen, halted } = from.served ?? { seen: known, halted: known };
+  const stop = course.stops[latest];
+  const isSeen =
+    stop &&
+    from.last &&
+    isShortStep(from.last, fix) &&
+    metresOff(measureLine([from.last, fix]), stop) <= NEAR_M;
+  const isWaiting = latest === 0 && !visits[0]?.passed;
+  const halts = isWaiting || (isSeen && !hasMoved(from.rest, fix));
+  return {
+    seen: isSeen || halts ? latest : Math.min(seen, latest),
+    halted: halts ? latest : Math.min(halted, latest),
+  };
+}
+
 export function follow(course: Course, run: Run, fix: TimedPoint): Run {
   const leapsFrom = ({ last }: Run) =>
     !last || isLeap(last, fix, fix.t - last.t);
-  const steady = !leapsFrom(run);
-  // One wild fix among good ones mustn't leave stops passed for good.
-  if (!steady && run.beforeLeap && !leapsFrom(run.beforeLeap))
+  // One wild fix among good ones is forgotten at once.
+  if (run.beforeLeap && leapsFrom(run) && !leapsFrom(run.beforeLeap))
     return follow(course, run.beforeLeap, fix);
 
-  const beforeLeap = run.steady && !steady ? run : null;
-  return { ...advance(course, run, fix), steady, beforeLeap };
+  let next = reopenStop(course, run, fix);
+  if (next.approach) next = followApproach(course, next, next.approach, fix);
+  if (!next.approach) next = advance(course, next, fix);
+  const isLongStep = run.last && !isShortStep(run.last, fix);
+  return {
+    ...next,
+    last: fix,
+    rest: hasMoved(run.rest, fix) ? fix : run.rest,
+    served: stopsServed(course, run, next.visits, fix),
+    steady: !run.last || !leapsFrom(run),
+    beforeLeap: run.steady && isLongStep ? { ...run, beforeLeap: null } : null,
+  };
 }

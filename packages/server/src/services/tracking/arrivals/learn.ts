@@ -1,16 +1,20 @@
 // Adds a finished trip to its route's model. The model keeps only the latest
 // few of everything, so it is no larger after a year than after a month.
 
-import { decodeLine, encodeLine } from '@shiftline/shared/rules/geo';
+import {
+  decodeLine,
+  encodeLine,
+  metresBetween,
+} from '@shiftline/shared/rules/geo';
 import {
   layCourse,
   metresAt,
   UNKNOWN_LEG,
   type Course,
-  type TimeSlot,
   type Passage,
   type PlannedStop,
   type RouteModel,
+  type TimeSlot,
 } from './course';
 import { follow } from './follow';
 import { agreedRoad, bendsOf } from './road';
@@ -27,6 +31,10 @@ import { indexAt, valueAt } from './statistics';
 const TRACES_KEPT = 9;
 const PASSAGES_KEPT = 200;
 const STEPS_PER_LEG = 16;
+/** Metres gained for each one driven. Round a right angle it is 0.71 or more. */
+const U_TURN_DIRECTNESS = 0.65;
+/** So many trips in a row show that turning back is the way to the stop. */
+const USUAL_AFTER_TURN_BACKS = 3;
 
 /** False for a stretch with a hole in it, or a jump that no bus could make. */
 const isWhole = (fixes: readonly TimedPoint[]) =>
@@ -36,6 +44,35 @@ const isWhole = (fixes: readonly TimedPoint[]) =>
     const seconds = fix.t - previous.t;
     return !isLeap(previous, fix, seconds > LONG_SILENCE_S ? 0 : seconds);
   });
+
+const hasUTurn = (fixes: readonly TimedPoint[] = []) =>
+  fixes.some((first, index) => {
+    const [turn, last] = fixes.slice(index + 1, index + 3);
+    if (!turn || !last) return false;
+    const driven = metresBetween(first, turn) + metresBetween(turn, last);
+    return metresBetween(first, last) < driven * U_TURN_DIRECTNESS;
+  });
+
+/**
+ * The legs around each stop that was marked passed and came back. Going round
+ * the block to a stop isn't turning back: that is simply its road.
+ */
+function turnedBackLegs(
+  course: Course,
+  departure: TimeSlot,
+  trace: readonly TimedPoint[],
+  stretches: TimedPoint[][]
+): Set<number> {
+  const legs = new Set<number>();
+  let run = beginRun(departure);
+  for (const fix of trace) {
+    const reached = run.visits.length;
+    run = follow(course, run, fix);
+    if (!run.approach) continue;
+    for (let leg = run.approach.stop - 1; leg < reached; leg++) legs.add(leg);
+  }
+  return [...legs].some(leg => hasUTurn(stretches[leg])) ? legs : new Set();
+}
 
 /** The fixes at which the bus was known to be so far along its route. */
 function placeFixes(
@@ -47,7 +84,7 @@ function placeFixes(
   // The last fix counts twice, since the bus stood there to end the trip.
   return [...trace, ...trace.slice(-1)].flatMap(fix => {
     run = follow(course, run, fix);
-    if (run.place === null || run.hunch) return [];
+    if (run.place === null || run.hunch || run.approach) return [];
     return { t: fix.t, along: metresAt(course, run.place) };
   });
 }
@@ -102,18 +139,29 @@ export function learn(
 ): RouteModel {
   const model = keepLegs(stops, known);
   const stretches = splitTrace(stops, trace);
+  const turnedBack = turnedBackLegs(
+    layCourse(stops, model),
+    departure,
+    trace,
+    stretches
+  );
 
   for (const [index, leg] of layCourse(stops, {}).legs.entries()) {
     const stretch = stretches[index] ?? [];
     if (!isWhole(stretch)) continue;
+    const { turnBacks: earlier = 0, ...before } = model[leg.key] ?? UNKNOWN_LEG;
+    const turnBacks = turnedBack.has(index) ? earlier + 1 : undefined;
+    if (turnBacks && turnBacks < USUAL_AFTER_TURN_BACKS) {
+      model[leg.key] = { ...before, turnBacks };
+      continue;
+    }
     const via = stretch
       .slice(1, -1)
       .filter(fix => hasMoved(leg.from, fix) && hasMoved(leg.to, fix));
-    const before = model[leg.key] ?? UNKNOWN_LEG;
     const latest = encodeLine(bendsOf(leg.from, via, leg.to));
     const traces = [...before.traces, latest].slice(-TRACES_KEPT);
     const road = encodeLine(agreedRoad(leg, traces.map(decodeLine)));
-    model[leg.key] = { ...before, traces, road };
+    model[leg.key] = { ...before, traces, road, turnBacks };
   }
 
   // The times come second, to be measured along the road just learned.
@@ -121,7 +169,7 @@ export function learn(
   const driven = passagesOf(course, departure, trace);
   for (const [index, { key }] of course.legs.entries()) {
     const passage = driven[index];
-    if (!passage) continue;
+    if (!passage || turnedBack.has(index)) continue;
     const before = model[key] ?? UNKNOWN_LEG;
     const passages = [...before.passages, passage].slice(-PASSAGES_KEPT);
     model[key] = { ...before, passages };

@@ -15,13 +15,13 @@ import {
   isLeap,
   JITTER_M,
   LONG_SILENCE_S,
-  type SkipGuess,
+  NEAR_M,
   type Run,
+  type SkipGuess,
   type TimedPoint,
 } from './run';
 import { indexAt, leastBy } from './statistics';
 
-const NEAR_M = 100;
 const SKIP_EVIDENCE_M = 300;
 const SKIP_EVIDENCE_UNLEARNED_M = 1500;
 const LAYS_OVER_WITHIN_M = 300;

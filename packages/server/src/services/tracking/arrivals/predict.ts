@@ -7,7 +7,7 @@ import { earlinessAt, type LegForecast, type Forecast } from './forecast';
 import type { Run, TimedPoint } from './run';
 import { clamp, valueAt } from './statistics';
 
-/** As the crow flies, from a depot to the first stop. */
+/** As the crow flies, from a depot to a stop. */
 const APPROACH_SPEED_MPS = 10;
 /** After this much driving, a run's own pace counts as much as the forecast. */
 const PACE_SHOWS_AFTER_S = 3600;
@@ -43,12 +43,17 @@ function paceOf(
   return 1 + lost / (expected + PACE_SHOWS_AFTER_S);
 }
 
-function reachesFirstStop(leg: Leg, fix: TimedPoint, isOnRoute: boolean) {
-  const approach = isOnRoute ? 0 : metresBetween(fix, leg.from);
-  return Math.max(
-    fix.t + approach / APPROACH_SPEED_MPS,
-    plannedSeconds(leg.from)
-  );
+/** To the stop where a bus that isn't in service will take up the route. */
+function secondsToJoin(forecast: Forecast, run: Run, fix: TimedPoint) {
+  const { approach, place, hunch, visits } = run;
+  const index = approach?.stop ?? 0;
+  const stop = forecast.stops[index];
+  const hasJoined = approach ? visits[index] : place !== null || hunch?.fits;
+  if (hasJoined || !stop) return 0;
+  const leg = approach?.isOnRoute && forecast.legs[index - 1];
+  return leg
+    ? secondsToGo(leg, metresAt(forecast, place ?? 0))
+    : metresBetween(fix, stop) / APPROACH_SPEED_MPS;
 }
 
 /**
@@ -60,12 +65,16 @@ export function predict(forecast: Forecast, run: Run): number[] {
   const fix = run.last;
   if (!first || !fix) return forecast.stops.map(plannedSeconds);
 
-  const place = run.hunch?.fits ? run.hunch.place : run.place;
+  const { approach, hunch } = run;
+  const place = approach?.stop ?? (hunch?.fits ? hunch.place : run.place);
   const along = metresAt(forecast, place ?? 0);
   const isUnderWay = along > first.leaveAt;
-  const pace = paceOf(forecast, run, along, fix.t);
+  const pace = approach ? 1 : paceOf(forecast, run, along, fix.t);
 
-  let clock = isUnderWay ? fix.t : reachesFirstStop(first, fix, place !== null);
+  const joinsAt = fix.t + secondsToJoin(forecast, run, fix);
+  let clock = isUnderWay
+    ? joinsAt
+    : Math.max(joinsAt, plannedSeconds(first.from));
   const times = [clock];
   for (const [index, leg] of forecast.legs.entries()) {
     if (along <= leg.leaveAt) {

@@ -16,7 +16,10 @@ import type { TimeSlot } from './course';
 export const LONG_SILENCE_S = 120;
 /** A standing receiver wanders about this much. */
 export const JITTER_M = 20;
+export const NEAR_M = 100;
 const SHORT_HOP_M = 200;
+/** Ten seconds at motorway speed. */
+const SHORT_STEP_M = 300;
 const TOP_SPEED_MPS = 40;
 
 export interface TimedPoint extends Point {
@@ -39,6 +42,18 @@ export interface SkipGuess {
   fits: boolean;
 }
 
+export interface Approach {
+  /** The index of the stop that the bus is making for. */
+  stop: number;
+  isRelief: boolean;
+  /** It is on the leg that leads to the stop. */
+  isOnRoute: boolean;
+  /** Its latest visit there. The approach ends when it drives on. */
+  visit: Visit | null;
+  /** The later stop at which it last stood. */
+  haltedAt: number | null;
+}
+
 export interface Run {
   departure: TimeSlot;
   last: TimedPoint | null;
@@ -46,13 +61,16 @@ export interface Run {
   rest: Point | null;
   /** Whether it could have driven its last step. */
   steady: boolean;
-  /** Kept for one fix after a leap, in case the receiver was wrong. */
+  /** Kept for one fix after a long step, in case the receiver was wrong. */
   beforeLeap: Run | null;
   /** Null until the bus is in service. */
   place: number | null;
   hunch: SkipGuess | null;
   /** One for each stop reached so far. */
   visits: Visit[];
+  /** The last stop that the bus was seen at, and the last that it stood at. */
+  served?: { seen: number; halted: number };
+  approach?: Approach;
 }
 
 export function timeSlotOf(departAt: Time, timezone: string): TimeSlot {
@@ -80,6 +98,10 @@ export const beginRun = (departure: TimeSlot): Run => ({
 /** Further than a bus can go in that many seconds. */
 export const isLeap = (from: Point, to: Point, seconds: number): boolean =>
   metresBetween(from, to) > SHORT_HOP_M + seconds * TOP_SPEED_MPS;
+
+/** Short enough to show which way the bus went. */
+export const isShortStep = (from: TimedPoint, to: TimedPoint): boolean =>
+  metresBetween(from, to) <= SHORT_STEP_M && !isLeap(from, to, to.t - from.t);
 
 export const hasMoved = (from: Point | null, to: Point): boolean =>
   !from || metresBetween(from, to) > JITTER_M;
