@@ -2,6 +2,7 @@
 
 import { usersApi } from '@shiftline/shared/contracts/admin/users';
 import { addMinutes } from '@shiftline/shared/rules/time';
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { queueMail } from '../../src/services/notifications/mail/outbox';
 import { limitsOf } from '../../src/services/notifications/mail/pace';
@@ -74,6 +75,39 @@ test.each([
 ])('a recipient answered with %j is %s', (response, fault) => {
   const error = { code: 'EENVELOPE', command: 'RCPT TO', response };
   expect(smtpFaultOf(error)).toBe(fault);
+});
+
+test('no reply drops a mail unless its enhanced code names the recipient', () => {
+  const words = fc.subarray([
+    'User unknown',
+    'relay',
+    'see 5.1.1',
+    '<a@b.test>',
+  ]);
+  fc.assert(
+    fc.property(
+      fc.constantFrom('MAIL FROM', 'RCPT TO', 'DATA'),
+      fc.integer({ min: 400, max: 599 }),
+      fc.constantFrom(
+        '',
+        '4.1.1',
+        '5.1.0',
+        '5.1.7',
+        '5.1.90',
+        '5.2.121',
+        '5.4.5',
+        '5.7.1'
+      ),
+      words,
+      (command, status, enhanced, text) => {
+        const response = [status, enhanced, ...text].join(' ');
+        return (
+          smtpFaultOf({ code: 'EENVELOPE', command, response }) !== 'bounced'
+        );
+      }
+    ),
+    { seed: 1, numRuns: 500 }
+  );
 });
 
 test('a bounce drops the mail and marks the person until mail gets through', async () => {

@@ -12,6 +12,7 @@ import {
 import { dateSchema } from '@shiftline/shared/contracts/fields';
 import { formatNumber } from '@shiftline/shared/rules/counts';
 import { formatDate } from '@shiftline/shared/rules/time';
+import { withFallback } from '@shiftline/shared/words/unknownValues';
 import { CircleCheck, Download, ListX } from 'lucide-react';
 import { EmailText } from '../../components/EmailText';
 import { EmptyState } from '../../components/EmptyState';
@@ -72,7 +73,10 @@ export function ImportRows({ job }: { job: ImportJob }) {
   const { today } = useOrgTime();
   const { show, search = '' } = list.query;
 
-  const names = { ...outcomeLabels(job), all: 'All rows' };
+  const names = withFallback(
+    { ...outcomeLabels(job), all: 'All rows' },
+    String
+  );
   const filters: RowFilter[] =
     counts.changed > 0
       ? ['error', 'ready', 'changed', 'all']

@@ -6,6 +6,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { Raw } from 'typeorm';
 import { BulkJobEntity } from '../../db/entities/BulkJob';
 import { asBulk, type Context, type Tenant, type Tx } from '../context';
+import { sweepEach } from '../sweep';
 import { runSteps, type BulkTask } from './runSteps';
 
 const LEASE = { leasedUntil: () => `now() + interval '10 s'` };
@@ -85,9 +86,7 @@ export const resumeBulkJobs = (tasks: BulkTask[]) => async (ctx: Context) => {
     jobs
       .filter(({ kind }) => kind === task.kind)
       .map(job =>
-        runOldest(ctx, job, task).catch((err: unknown) =>
-          ctx.log.error({ err, job: job.kind }, 'job failed')
-        )
+        sweepEach(ctx, job.kind, [job.id], () => runOldest(ctx, job, task))
       )
   );
   await Promise.all(runs);

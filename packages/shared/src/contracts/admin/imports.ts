@@ -2,6 +2,7 @@
 
 import { z } from 'zod';
 import { fault } from '../../words/fault';
+import { withFallback } from '../../words/unknownValues';
 import { ADMINS, endpoint } from '../endpoint';
 import { clockTimeSchema, idSchema, instantSchema, listOf } from '../fields';
 import { pageOf, pageQuery } from '../paging';
@@ -49,28 +50,31 @@ const sheetFieldSchema = z.enum([
 export type SheetField = z.infer<typeof sheetFieldSchema>;
 
 /** Each kind's columns, as the preview heads them. The template has no `extra`. */
-export const SHEET_COLUMNS: Record<
+export const SHEET_COLUMNS = withFallback<
   ImportKind,
   { field: SheetField; title: string; extra?: true }[]
-> = {
-  shifts: [
-    { field: 'email', title: 'Employee email' },
-    { field: 'date', title: 'Date' },
-    { field: 'direction', title: 'Direction' },
-    { field: 'route', title: 'Route' },
-    { field: 'stop', title: 'Stop' },
-    { field: 'dropOff', title: 'Drop-off', extra: true },
-    { field: 'time', title: 'Departure' },
-  ],
-  people: [
-    { field: 'name', title: 'Name' },
-    { field: 'email', title: 'Email' },
-    { field: 'role', title: 'Role' },
-    { field: 'route', title: 'Route' },
-    { field: 'stop', title: 'Home stop' },
-    { field: 'manager', title: 'Manager' },
-  ],
-};
+>(
+  {
+    shifts: [
+      { field: 'email', title: 'Employee email' },
+      { field: 'date', title: 'Date' },
+      { field: 'direction', title: 'Direction' },
+      { field: 'route', title: 'Route' },
+      { field: 'stop', title: 'Stop' },
+      { field: 'dropOff', title: 'Drop-off', extra: true },
+      { field: 'time', title: 'Departure' },
+    ],
+    people: [
+      { field: 'name', title: 'Name' },
+      { field: 'email', title: 'Email' },
+      { field: 'role', title: 'Role' },
+      { field: 'route', title: 'Route' },
+      { field: 'stop', title: 'Home stop' },
+      { field: 'manager', title: 'Manager' },
+    ],
+  },
+  () => []
+);
 
 const cellsSchema = z.partialRecord(sheetFieldSchema, z.string());
 export type Cells = z.infer<typeof cellsSchema>;
