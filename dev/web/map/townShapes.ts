@@ -62,15 +62,7 @@ const placedIn = ([x, y]: GridPoint, shapes: GridPoint[][]) =>
 const lanesOf = (block: GridPoint) =>
   placedIn(
     block,
-    [1 / 3, 2 / 3].map(across =>
-      subdivide(
-        [
-          [0, across],
-          [1, across],
-        ],
-        0.5
-      )
-    )
+    [1 / 3, 2 / 3].map(across => [0, 0.5, 1].map(along => [along, across]))
   );
 
 const housesOf = (block: GridPoint) =>
@@ -128,33 +120,24 @@ export const SHAPE_LAYERS: ShapeLayer[] = [
   { colour: 'road', width: line(31, 4), shapes: mainRoads },
 ];
 
-const circleLabel =
+const areaLabel =
   (colour: ColourName) =>
-  ({ name, centre }: Circle): MapLabel => ({
-    text: name,
-    at: centre,
+  (area: Circle | Rectangle): MapLabel => ({
+    text: area.name,
+    at: 'centre' in area ? area.centre : interpolate(area.from, area.to, 0.5),
     colour,
-    fromZoom: 12,
-  });
-
-const rectangleLabel =
-  (colour: ColourName) =>
-  ({ name, from, to }: Rectangle): MapLabel => ({
-    text: name,
-    at: interpolate(from, to, 0.5),
-    colour,
-    fromZoom: 13,
+    fromZoom: 'centre' in area ? 12 : 13,
   });
 
 export const LABELS: MapLabel[] = [
-  ...DISTRICTS.map(circleLabel('name')).map(name => ({
+  ...DISTRICTS.map(areaLabel('name')).map(name => ({
     ...name,
     text: name.text.toUpperCase(),
   })),
-  ...LAKES.map(circleLabel('waterName')),
-  ...WOODS.map(circleLabel('greenName')),
-  ...PARKS.map(rectangleLabel('greenName')),
-  ...WORKS.map(rectangleLabel('name')),
+  ...LAKES.map(areaLabel('waterName')),
+  ...WOODS.map(areaLabel('greenName')),
+  ...PARKS.map(areaLabel('greenName')),
+  ...WORKS.map(areaLabel('name')),
   ...Object.entries(MAIN_ROADS).flatMap(([text, road]) =>
     pairsOf(subdivide(road))
       .filter((_, index) => index % 3 === 1)

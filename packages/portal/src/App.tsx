@@ -10,7 +10,7 @@ import { MantineProvider } from '@mantine/core';
 import { Notifications } from '@mantine/notifications';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { RouterProvider } from 'react-router/dom';
-import { MapViewContext, type MapView } from './context/MapViewContext';
+import { MapViewContext, type MapView } from './components/MapPanel';
 import { router } from './navigation/router';
 import { queryClient } from './services/queryClient';
 import { cssVariables } from './theme/cssVariables';

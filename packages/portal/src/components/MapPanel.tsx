@@ -1,10 +1,10 @@
-// A card with a map, drawn by the map view from MapViewContext.
+// A card with a map, drawn by the component that the entry point passes to App.
 
+import classes from './MapPanel.module.css';
 import { Paper } from '@mantine/core';
 import type { MapScene } from '@shiftline/shared/look/mapScene';
-import { useMapView } from '../context/MapViewContext';
+import { createContext, use, type ComponentType } from 'react';
 import { useColourScheme } from '../theme/usePalette';
-import classes from './MapPanel.module.css';
 
 interface MapPanelProps extends Omit<MapScene, 'scheme'> {
   label: string;
@@ -26,4 +26,15 @@ export function MapPanel({ label, ...scene }: MapPanelProps) {
       </div>
     </Paper>
   );
+}
+
+/** Draws a scene, filling its parent. */
+export type MapView = ComponentType<MapScene>;
+
+export const MapViewContext = createContext<MapView | null>(null);
+
+export function useMapView(): MapView {
+  const view = use(MapViewContext);
+  if (!view) throw new Error('useMapView needs <App map> above it');
+  return view;
 }

@@ -89,8 +89,7 @@ export function PagedTable<Row extends object, Sort extends string>({
                 />
               </Box>
               <Pager
-                page={query.page}
-                pageSize={query.pageSize}
+                {...query}
                 total={total}
                 onChange={page => set({ page })}
               />

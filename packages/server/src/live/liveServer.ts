@@ -1,16 +1,16 @@
 // Sends events to signed-in sockets on any server process. A socket hears what
 // is addressed to its user and can't ask for more.
 
+import pg from 'pg';
+import { createAdapter } from '@socket.io/postgres-adapter';
 import { once } from 'node:events';
 import type { Server as HttpServer } from 'node:http';
-import { createAdapter } from '@socket.io/postgres-adapter';
 import type { Logger } from 'pino';
 import { Server } from 'socket.io';
 import { unauthorised } from '../lib/refusal';
 import { requireActiveSession } from '../services/activeSession';
 import type { Context, Publish } from '../services/context';
 import { readAccessToken } from '../services/people/auth/accessTokens';
-import { createFanOutPool } from './fanOutPool';
 import { staggered } from './staggered';
 
 const userRoom = (id: string) => `user:${id}`;
@@ -82,4 +82,42 @@ export async function createLiveServer(databaseUrl: string, log: Logger) {
   }
 
   return { publish, attach, close };
+}
+
+/**
+ * The connections over which server processes pass events to each other. Emits
+ * 'listening' at the start, and after each gap in which events were lost.
+ */
+function createFanOutPool(connectionString: string, log: Logger): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString,
+    max: 4,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    connectionTimeoutMillis: 10_000,
+    idleTimeoutMillis: 300_000,
+    application_name: 'shiftline-events',
+    // An event needn't outlive a crash, so it doesn't wait for the disk.
+    options: '-c synchronous_commit=off',
+  });
+  const report = (err: Error) => log.warn({ err }, 'event connection lost');
+  const borrowed = new WeakSet<pg.PoolClient>();
+
+  pool.on('error', report);
+  pool.on('acquire', client => borrowed.add(client));
+  pool.on('release', (_error, client) => borrowed.delete(client));
+  // The adapter neither hears errors on the client it listens with, which would
+  // end the process, nor gives that client back when its connection ends.
+  pool.on('connect', client => {
+    client.on('error', report);
+    client.on('end', () =>
+      setImmediate(() => borrowed.has(client) && client.release(true))
+    );
+    // The adapter subscribes and then sends LISTEN, which 'drain' follows.
+    client.addListener('newListener', event => {
+      if (event === 'notification')
+        client.once('drain', () => pool.emit('listening'));
+    });
+  });
+  return pool;
 }

@@ -14,20 +14,13 @@ import {
   savePushToken,
 } from '../services/notifications/inbox';
 import { forward, forwardList } from './forward';
-import { handle } from './handle';
 
 export const notificationRoutes = [
   forwardList(notificationsApi.list, listNotifications),
   forward(notificationsApi.unreadCount, countUnread),
-  handle(notificationsApi.acknowledge, ({ ctx, caller, body }) =>
-    acknowledge(ctx, caller, body.ids)
-  ),
-  handle(notificationsApi.markRead, ({ ctx, caller, body }) =>
-    markRead(ctx, caller, body.ids)
-  ),
-  handle(notificationsApi.registerPushToken, ({ ctx, caller, body }) =>
-    savePushToken(ctx, caller, body.token)
-  ),
+  forward(notificationsApi.acknowledge, acknowledge),
+  forward(notificationsApi.markRead, markRead),
+  forward(notificationsApi.registerPushToken, savePushToken),
 
   forward(announcementsApi.send, announce),
   forward(announcementsApi.reach, reachOfAnnouncement),

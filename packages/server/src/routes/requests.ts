@@ -20,7 +20,6 @@ import {
 } from '../services/requests/ownRequests';
 import { listOwnRequests } from '../services/requests/readRequests';
 import { forward, forwardList } from './forward';
-import { handle } from './handle';
 
 export const requestRoutes = [
   forwardList(requestsApi.list, listOwnRequests),
@@ -34,7 +33,5 @@ export const requestRoutes = [
   forward(adminRequestsApi.list, listAllRequests),
   forward(adminRequestsApi.counts, countOpenRequests),
   forwardList(adminRequestsApi.trips, listAttachableTrips),
-  handle(adminRequestsApi.attach, ({ ctx, caller, params, body }) =>
-    attachTrip(ctx, caller, params.id, body.tripId)
-  ),
+  forward(adminRequestsApi.attach, attachTrip),
 ];

@@ -5,6 +5,7 @@ import { useSearchParams } from 'react-router';
 import { z } from 'zod';
 import { AddButton } from '../../components/AddButton';
 import { PageHeader } from '../../components/PageHeader';
+import { toOptions } from '../../helpers/toOptions';
 import { useAddDialog } from '../../hooks/useAddDialog';
 import { useUrlQuery } from '../../hooks/useUrlQuery';
 import { ClosureDialog } from './ClosureDialog';
@@ -18,13 +19,11 @@ const urlSchema = z.object({
 
 const VIEWS = {
   timetables: {
-    label: 'Timetables',
     addLabel: 'Add timetable',
     List: TimetableList,
     AddDialog: TimetableDialog,
   },
   closures: {
-    label: 'Closures',
     addLabel: 'Add closure',
     List: ClosureList,
     AddDialog: ClosureDialog,
@@ -48,10 +47,7 @@ export function TimetablesScreen() {
       <SegmentedControl
         aria-label="Show"
         mr="auto"
-        data={Object.entries(VIEWS).map(([value, { label }]) => ({
-          value,
-          label,
-        }))}
+        data={toOptions({ timetables: 'Timetables', closures: 'Closures' })}
         value={query.view}
         onChange={view => setSearchParams({ view }, { replace: true })}
       />

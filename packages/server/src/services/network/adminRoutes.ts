@@ -27,9 +27,7 @@ const selectSummaries = ({ db, clock }: Context, { orgId }: Caller) =>
   db
     .createQueryBuilder(RouteEntity, 'route')
     .leftJoin('routes', 'pair', 'pair.id = route.pairedRouteId')
-    .select('route.id', 'id')
-    .addSelect('route.name', 'name')
-    .addSelect('route.direction', 'direction')
+    .select('"route".id, "route".name, "route".direction')
     .addSelect('pair.id', 'pairedRouteId')
     .addSelect('pair.name', 'pairedRouteName')
     .addSelect('route.archivedAt IS NOT NULL', 'archived')

@@ -8,9 +8,8 @@ import type {
 } from '@shiftline/shared/contracts/admin/vehicles';
 import type { QueryOf } from '@shiftline/shared/contracts/endpoint';
 import { phrase } from '@shiftline/shared/words/phrase';
-import { IsNull } from 'typeorm';
 import { VehicleEntity } from '../../db/entities/Vehicle';
-import { whereArchived } from '../../db/filters';
+import { IN_USE, whereArchived } from '../../db/filters';
 import { readPage } from '../../db/paging';
 import { idsOf } from '../../lib/collections';
 import { conflict, found } from '../../lib/refusal';
@@ -51,15 +50,9 @@ async function refuseTakenPlate(
   { orgId }: Caller,
   { id, plate }: { id?: string; plate: string }
 ) {
-  const fleet = await tx.db.findBy(VehicleEntity, {
-    orgId,
-    archivedAt: IsNull(),
-  });
-  if (
-    fleet.some(
-      other => other.id !== id && plateKey(other.plate) === plateKey(plate)
-    )
-  )
+  const fleet = await tx.db.findBy(VehicleEntity, { orgId, ...IN_USE });
+  const others = fleet.filter(other => other.id !== id);
+  if (others.some(other => plateKey(other.plate) === plateKey(plate)))
     throw conflict('plate_taken', { plate }).at('plate');
 }
 

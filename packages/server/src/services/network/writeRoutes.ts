@@ -3,9 +3,10 @@
 
 import type { Route } from '@shiftline/shared/contracts/routes';
 import { routePhrase } from '@shiftline/shared/rules/names';
-import { Any, IsNull } from 'typeorm';
+import { Any, Not } from 'typeorm';
 import { RouteEntity } from '../../db/entities/Route';
 import { StopEntity } from '../../db/entities/Stop';
+import { IN_USE } from '../../db/filters';
 import { idsOf } from '../../lib/collections';
 import { badRequest, conflict, found } from '../../lib/refusal';
 import type { Caller, Tenant, Tx } from '../context';
@@ -26,16 +27,10 @@ export async function lockRoute(tx: Tx, caller: Caller, id: string) {
 
 /** Case doesn't count, since a shift sheet's route is matched without it. */
 export async function refuseTakenName(tx: Tx, { orgId }: Caller, route: Named) {
-  const siblings = await tx.db.find(RouteEntity, {
-    select: { id: true, name: true },
-    where: { orgId, direction: route.direction, archivedAt: IsNull() },
-  });
-  const wanted = route.name.toLowerCase();
-  if (
-    siblings.some(
-      ({ id, name }) => id !== route.id && name.toLowerCase() === wanted
-    )
-  )
+  const { id, name, direction } = route;
+  const where = { orgId, direction, id: Not(id), ...IN_USE };
+  const others = await tx.db.findBy(RouteEntity, where);
+  if (others.some(other => other.name.toLowerCase() === name.toLowerCase()))
     throw conflict('name_taken', { route: routePhrase(route) }).at('name');
 }
 
@@ -52,7 +47,7 @@ export async function pairRoutes(
     { pairedRouteId: null }
   );
   if (pairedRouteId) {
-    const where = { id: pairedRouteId, orgId, archivedAt: IsNull() };
+    const where = { id: pairedRouteId, orgId, ...IN_USE };
     const other = found(await tx.db.findOneBy(RouteEntity, where), 'route');
     if (other.direction === route.direction)
       throw badRequest('invalid.pairRunsSameWay').at('pairedRouteId');

@@ -58,7 +58,7 @@ export async function countUnread({ db }: Context, caller: Caller) {
 export async function acknowledge(
   { db }: Context,
   { id: userId, orgId }: Caller,
-  ids: string[]
+  { ids }: { ids: string[] }
 ): Promise<void> {
   await db.update(NotificationEntity, { orgId, userId, id: Any(ids) }, SEEN);
 }
@@ -67,7 +67,7 @@ export async function acknowledge(
 export async function markRead(
   { db }: Context,
   { id: userId, orgId }: Caller,
-  ids?: string[]
+  { ids }: { ids?: string[] }
 ): Promise<void> {
   await db.update(
     NotificationEntity,
@@ -79,7 +79,7 @@ export async function markRead(
 export async function savePushToken(
   { db }: Context,
   { id, orgId }: Caller,
-  pushToken: string
+  { token: pushToken }: { token: string }
 ): Promise<void> {
   // Each start of the app repeats it, and a write would wait for any import.
   const other = Or(IsNull(), Not(pushToken));

@@ -111,7 +111,7 @@ export const declineRequest = decide(
 );
 
 export const attachTrip = transactional(
-  async (tx, caller, id: string, tripId: string) => {
+  async (tx, caller, id: string, { tripId }: { tripId: string }) => {
     const request = await lockRequest(tx, caller, id);
     if (request.tripId === tripId) return request;
     await readTrip(tx, caller, tripId);

@@ -16,6 +16,7 @@ import { startBulkJob } from '../bulk/bulkJobs';
 import { inTransaction, type Caller, type Context } from '../context';
 import { createOnce } from '../idempotency';
 import { changeSetup, lockSetup } from '../organisations/lockSetup';
+import { transactional } from '../transactional';
 import { applyCalendar } from './applyCalendar';
 import { describePlan } from './applySchedule';
 import { tripsClosedBy } from './readTimetables';
@@ -27,19 +28,16 @@ const describeClosure = (closure: ClosureFields) => ({
 });
 
 /** A trip added by hand may be meant for the closed day, so it keeps running. */
-export const previewClosure = (
-  ctx: Context,
-  caller: Caller,
-  fields: ClosureFields
-) =>
-  inTransaction(ctx, async tx => {
+export const previewClosure = transactional(
+  async (tx, caller, fields: ClosureFields) => {
     const trips = await tripsClosedBy(tx, caller, fields).getMany();
     return describePlan(tx, caller, {
       ...emptyPlan(),
       cancel: trips.filter(({ timetableId }) => timetableId),
       untouched: trips.filter(({ timetableId }) => !timetableId),
     });
-  });
+  }
+);
 
 export const addClosure = (
   ctx: Context,

@@ -1,7 +1,5 @@
 // An admin adds, changes or removes a timetable, or asks what that would do.
 
-import { randomUUID } from 'node:crypto';
-import { isDeepStrictEqual } from 'node:util';
 import type { WithIdempotencyKey } from '@shiftline/shared/contracts/admin/idempotency';
 import type {
   Timetable,
@@ -9,18 +7,21 @@ import type {
   TimetableFields,
 } from '@shiftline/shared/contracts/admin/timetables';
 import { routePhrase } from '@shiftline/shared/rules/names';
-import { MoreThan } from 'typeorm';
+import { addDays } from '@shiftline/shared/rules/time';
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+import { MoreThan, Any } from 'typeorm';
 import { TimetableEntity } from '../../db/entities/Timetable';
 import { TripEntity } from '../../db/entities/Trip';
 import { idsOf } from '../../lib/collections';
 import { badRequest, conflict } from '../../lib/refusal';
 import { recordActivity } from '../activity/recordActivity';
-import type { Caller, Tx } from '../context';
+import { lockTrips } from '../bookings/lockTrips';
+import type { Caller, Tx, Tenant } from '../context';
 import { createOnce } from '../idempotency';
 import { transactional } from '../transactional';
 import { holdCrew } from '../trips/crew';
 import { selectOverlaps } from '../trips/writeTrips.sql';
-import { asCarried, carryTrips, daysCarried } from './acrossMidnight';
 import { applySchedules, describePlan } from './applySchedule';
 import { horizonOf, type Calendar } from './departures';
 import { lockCalendar, readTimetable, tripsMadeBy } from './readTimetables';
@@ -158,3 +159,42 @@ export const previewTimetable = transactional(
     return describePlan(tx, caller, plan, overlaps);
   }
 );
+
+const DAY_MIN = 24 * 60;
+const SAME_BUS_WITHIN_MIN = 6 * 60;
+
+const minuteOfDay = (clockTime: string) =>
+  Number(clockTime.slice(0, 2)) * 60 + Number(clockTime.slice(3));
+
+/**
+ * A 23:50 that becomes 00:10 is the same bus twenty minutes later, not most of a
+ * day earlier, so its trips go over to the next date: 1 then, -1 back, else 0.
+ */
+function daysCarried(from: string, to: string): number {
+  const gap = minuteOfDay(to) - minuteOfDay(from);
+  return DAY_MIN - Math.abs(gap) <= SAME_BUS_WITHIN_MIN ? -Math.sign(gap) : 0;
+}
+
+/** The trip as `carryTrips` would leave it. */
+const asCarried = (trip: TripEntity, days: number): TripEntity => ({
+  ...trip,
+  timetableDate: trip.timetableDate && addDays(trip.timetableDate, days),
+});
+
+async function carryTrips(
+  tx: Tx,
+  tenant: Tenant,
+  timetableId: string,
+  days: number
+): Promise<void> {
+  if (days === 0) return;
+  const ids = idsOf(await tx.db.findBy(TripEntity, { timetableId }));
+  await lockTrips(tx, tenant, ids);
+  // One trip a date is checked row by row, so they leave the timetable meanwhile.
+  await tx.db.update(
+    TripEntity,
+    { id: Any(ids) },
+    { timetableId: null, timetableDate: () => `"timetableDate" + ${days}` }
+  );
+  await tx.db.update(TripEntity, { id: Any(ids) }, { timetableId });
+}

@@ -1,7 +1,7 @@
 // What is on the road now and what leaves next.
 
 import { z } from 'zod';
-import { ADMINS, endpoint } from '../endpoint';
+import { adminEndpoint } from '../endpoint';
 import { instantSchema } from '../fields';
 import { routeSchema } from '../routes';
 import { tripProgressSchema } from '../tracking';
@@ -39,11 +39,10 @@ const todaySchema = z.object({
 export type Today = z.infer<typeof todaySchema>;
 
 export const todayApi = {
-  get: endpoint({
+  get: adminEndpoint({
     method: 'get',
     path: '/admin/today',
     summary: 'Running, overdue and next trips, with each bus’s position',
-    roles: ADMINS,
     reply: todaySchema,
   }),
 };
