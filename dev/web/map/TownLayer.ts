@@ -11,8 +11,8 @@ import {
 } from 'leaflet';
 import type { ColourScheme } from '@shiftline/shared/look/tokens';
 import { pointOf, type GridPoint } from '../../town/grid';
-import { COLOURS } from './colours';
 import {
+  COLOURS,
   SHAPE_LAYERS,
   LABELS,
   type ShapeLayer,

@@ -12,7 +12,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { MapScene, SceneLine } from '@shiftline/shared/look/mapScene';
 import type { Point } from '@shiftline/shared/rules/geo';
 import { pointOf } from '../../town/grid';
-import { COLOURS } from './colours';
+import { COLOURS } from './townShapes';
 import { prefersReducedMotion } from '../appearance';
 import { TownLayer } from './TownLayer';
 import { TownMarker } from './TownMarker';

@@ -1,8 +1,7 @@
 // Turns the town's plan into shapes and labels to paint, lowest layer first.
 
-import { seededRandom } from '../../town/seededRandom';
+import { MAP_COLOURS } from '@shiftline/shared/look/mapColours';
 import { interpolate, type GridPoint } from '../../town/grid';
-import { box, subdivide, pairsOf, smooth } from '../../town/polylines';
 import {
   CANAL,
   DISTRICTS,
@@ -15,8 +14,9 @@ import {
   type Circle,
   type Rectangle,
 } from '../../town/plan';
+import { box, subdivide, pairsOf, smooth } from '../../town/polylines';
+import { seededRandom } from '../../town/seededRandom';
 import { BLOCKS, blocksOf, SIDE_STREETS } from '../../town/streets';
-import type { ColourName } from './colours';
 
 export interface ShapeLayer {
   colour: ColourName;
@@ -150,3 +150,24 @@ export const LABELS: MapLabel[] = [
       }))
   ),
 ];
+
+const light = {
+  ...MAP_COLOURS.light,
+  works: '#E2E2EA',
+  hall: '#D2D3DF',
+  name: '#7A828D',
+  greenName: '#5C8660',
+  waterName: '#5B86B0',
+};
+
+const dark: typeof light = {
+  ...MAP_COLOURS.dark,
+  works: '#2A2D38',
+  hall: '#353947',
+  name: '#858E9C',
+  greenName: '#5F8A6D',
+  waterName: '#587FA6',
+};
+
+export const COLOURS = { light, dark };
+export type ColourName = keyof typeof light;

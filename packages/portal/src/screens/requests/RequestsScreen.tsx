@@ -26,8 +26,7 @@ import { usePagedList } from '../../hooks/queries/lists';
 import { useRequestCounts } from '../../hooks/queries/requests';
 import { useDialog } from '../../hooks/useDialog';
 import { useNow, useOrgTime } from '../../hooks/useOrgTime';
-import { DecideDialog } from './DecideDialog';
-import { ScheduleDialog } from './ScheduleDialog';
+import { DecideDialog, ScheduleDialog } from './RequestDialogs';
 
 type RequestAction = 'approve' | 'decline' | 'schedule';
 

@@ -1,27 +1,33 @@
 // The organisation's vehicles.
 
-import { Text } from '@mantine/core';
+import { Text, NumberInput, TextInput } from '@mantine/core';
 import {
   vehiclesApi,
   type Vehicle,
+  MAX_SEATS,
+  vehicleInputSchema,
 } from '@shiftline/shared/contracts/admin/vehicles';
+import { countOf } from '@shiftline/shared/rules/counts';
 import { BusFront } from 'lucide-react';
 import { AddButton } from '../../components/AddButton';
 import { ArchivedFilter } from '../../components/ArchivedFilter';
+import { Banner } from '../../components/Banner';
 import { actionsColumn } from '../../components/DataTable';
 import { EmptyList } from '../../components/EmptyState';
-import { PagedTable } from '../../components/PagedTable';
+import { FormDialog } from '../../components/FormDialog';
 import { PageHeader } from '../../components/PageHeader';
+import { PagedTable } from '../../components/PagedTable';
 import { EDIT, REMOVE, RESTORE, RowMenu } from '../../components/RowMenu';
 import { TwoLines } from '../../components/TwoLines';
+import { changedFields } from '../../helpers/changedFields';
 import { useApiMutation } from '../../hooks/queries/api';
 import { usePagedList } from '../../hooks/queries/lists';
 import { useAddDialog } from '../../hooks/useAddDialog';
 import { useDialog } from '../../hooks/useDialog';
 import { useOrgTime } from '../../hooks/useOrgTime';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { comingTripsColumn } from '../setup/ComingTripsLink';
 import { RemoveDialog } from '../setup/RemoveDialog';
-import { VehicleDialog } from './VehicleDialog';
 
 export function VehiclesScreen() {
   const list = usePagedList(vehiclesApi.list);
@@ -107,5 +113,62 @@ export function VehiclesScreen() {
       {adding.isOpen && <VehicleDialog onClose={adding.close} />}
       {dialog.element}
     </>
+  );
+}
+
+interface VehicleDialogProps {
+  vehicle?: Vehicle;
+  onClose: () => void;
+}
+
+function VehicleDialog({ vehicle, onClose }: VehicleDialogProps) {
+  const create = useApiMutation(vehiclesApi.create, {
+    toast: ({ plate }) => `${plate} added`,
+  });
+  const update = useApiMutation(vehiclesApi.update, {
+    toast: ({ plate }) => `${plate} saved`,
+  });
+  const form = useSchemaForm({
+    schema: vehicleInputSchema,
+    initialValues: {
+      plate: vehicle?.plate ?? '',
+      capacity: vehicle?.capacity ?? '',
+    },
+    async onSubmit(body) {
+      if (vehicle)
+        await update.mutateAsync({
+          params: { id: vehicle.id },
+          body: changedFields(vehicle, body),
+        });
+      else await create.mutateAsync({ body });
+      onClose();
+    },
+  });
+
+  return (
+    <FormDialog
+      title={vehicle ? `Edit ${vehicle.plate}` : 'Add a vehicle'}
+      submitLabel={vehicle ? 'Save' : 'Add vehicle'}
+      form={form}
+      onClose={onClose}
+    >
+      <TextInput
+        label="Plate"
+        description="Riders look for this on the bus."
+        autoComplete="off"
+        data-autofocus
+        {...form.getInputProps('plate')}
+      />
+      <NumberInput
+        label="Seats"
+        description={`For riders, from 1 to ${MAX_SEATS}.`}
+        {...form.getInputProps('capacity')}
+      />
+      {vehicle && vehicle.comingTrips > 0 && form.isDirty() && (
+        <Banner tone="accent">
+          This also changes its {countOf(vehicle.comingTrips, 'coming trip')}.
+        </Banner>
+      )}
+    </FormDialog>
   );
 }

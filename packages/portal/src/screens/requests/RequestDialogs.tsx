@@ -1,23 +1,111 @@
-// Attaches an approved request to an existing trip or a new one.
+// Approves or declines a request, or attaches it to a trip.
 
-import { Button, Group, Text } from '@mantine/core';
+import { Paper, Text, Textarea, Button, Group } from '@mantine/core';
 import {
   adminRequestsApi,
   type AttachableTrip,
 } from '@shiftline/shared/contracts/admin/requests';
-import type { ExtraRequest } from '@shiftline/shared/contracts/requests';
+import {
+  type ExtraRequest,
+  decisionSchema,
+  requestsApi,
+  type RequestToReview,
+} from '@shiftline/shared/contracts/requests';
 import { routesApi } from '@shiftline/shared/contracts/routes';
 import { countOf } from '@shiftline/shared/rules/counts';
 import { addMinutes, localDate } from '@shiftline/shared/rules/time';
+import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
 import { Plus } from 'lucide-react';
 import { useState } from 'react';
+import { Banner } from '../../components/Banner';
 import { Dialog, DialogActions } from '../../components/Dialog';
+import { FormDialog } from '../../components/FormDialog';
 import { QueryView } from '../../components/QueryView';
 import { TwoLines } from '../../components/TwoLines';
 import { useApiMutation, useRecord } from '../../hooks/queries/api';
 import { useOrgTime } from '../../hooks/useOrgTime';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { AddTripDialog } from '../trips/AddTripDialog';
-import { RequestSummary } from './RequestSummary';
+
+function RequestSummary({ request }: { request: ExtraRequest }) {
+  const { dayAndTime } = useOrgTime();
+  return (
+    <Paper bg="var(--colour-page)" radius="md" p="sm">
+      <TwoLines
+        primary={`${DIRECTION_NAMES[request.direction]} · ${dayAndTime(request.desiredAt)}`}
+        secondary={`${request.routeName} · ${request.stopName}`}
+      />
+      <Text size="sm" mt={6}>
+        “{request.reason}”
+      </Text>
+    </Paper>
+  );
+}
+
+const LABELS = {
+  approve: { verb: 'Approve', toast: 'Request approved' },
+  decline: { verb: 'Decline', toast: 'Request declined' },
+};
+
+interface DecideDialogProps {
+  request: RequestToReview;
+  decision: keyof typeof LABELS;
+  onClose: () => void;
+}
+
+function ApprovalPreview({ outlook }: Pick<RequestToReview, 'outlook'>) {
+  const { dayAndTime } = useOrgTime();
+  if (!outlook?.seat)
+    return (
+      <Banner tone="warning">
+        <b>No trip matches.</b> The request will wait under To schedule until
+        you attach or add one.
+      </Banner>
+    );
+  const { pickupAt, replacesPickupAt } = outlook.seat;
+  return (
+    <Text>
+      This books a seat with pickup on <b>{dayAndTime(pickupAt)}</b>
+      {replacesPickupAt &&
+        `, and releases their seat of ${dayAndTime(replacesPickupAt)}`}
+      .
+    </Text>
+  );
+}
+
+export function DecideDialog({
+  request,
+  decision,
+  onClose,
+}: DecideDialogProps) {
+  const { verb, toast } = LABELS[decision];
+  const decide = useApiMutation(requestsApi[decision], { toast });
+  const form = useSchemaForm({
+    schema: decisionSchema,
+    initialValues: { note: '' },
+    onSubmit: body =>
+      decide.mutateAsync({ params: { id: request.id }, body }).then(onClose),
+  });
+
+  return (
+    <FormDialog
+      title={`${verb} ${request.riderName}’s request?`}
+      submitLabel={verb}
+      danger={decision === 'decline'}
+      form={form}
+      onClose={onClose}
+    >
+      <RequestSummary request={request} />
+      {decision === 'approve' && <ApprovalPreview outlook={request.outlook} />}
+      <Textarea
+        label="Note to the rider (optional)"
+        minRows={2}
+        data-autofocus
+        {...form.getInputProps('note')}
+      />
+    </FormDialog>
+  );
+}
 
 interface ScheduleDialogProps {
   request: ExtraRequest;
