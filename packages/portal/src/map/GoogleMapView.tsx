@@ -1,14 +1,28 @@
 // Draws a scene on Google's map, or says why there is no map.
 
+import classes from './GoogleMapView.module.css';
+import { useReducedMotion } from '@mantine/hooks';
 import { systemApi } from '@shiftline/shared/contracts/system';
+import { createGlider } from '@shiftline/shared/look/glider';
 import { boundsOf, focusKey } from '@shiftline/shared/look/mapFocus';
-import type { MapScene } from '@shiftline/shared/look/mapScene';
-import { APIProvider, Map, Polyline, useMap } from '@vis.gl/react-google-maps';
+import type { MapScene, SceneMarker } from '@shiftline/shared/look/mapScene';
+import {
+  drawMarker,
+  MARKER_LAYERS,
+} from '@shiftline/shared/look/markerDrawing';
+import { palettes, type ColourScheme } from '@shiftline/shared/look/tokens';
+import type { Point } from '@shiftline/shared/rules/geo';
+import {
+  APIProvider,
+  Map,
+  Polyline,
+  useMap,
+  Marker,
+} from '@vis.gl/react-google-maps';
 import { MapPinOff } from 'lucide-react';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { EmptyState } from '../components/EmptyState';
 import { useApiQuery } from '../hooks/queries/api';
-import { GoogleMarker } from './GoogleMarker';
 
 const PADDING_PX = 48;
 
@@ -79,5 +93,59 @@ export function GoogleMapView(scene: MapScene) {
         <GoogleCamera focus={scene.focus} />
       </Map>
     </APIProvider>
+  );
+}
+
+function useAnimatedPoint({ lat, lng }: Point, enabled: boolean): Point {
+  const animated = !useReducedMotion() && enabled;
+  const [shown, setShown] = useState({ lat, lng });
+  const [moveTo] = useState(() => createGlider(shown, setShown));
+  useEffect(() => moveTo({ lat, lng }, animated), [moveTo, lat, lng, animated]);
+  return animated ? shown : { lat, lng };
+}
+
+const LABEL_GAP_PX = 12;
+
+interface GoogleMarkerProps {
+  marker: SceneMarker;
+  scheme: ColourScheme;
+}
+
+/** A classic marker: the advanced kind needs a map id from the Cloud console. */
+function GoogleMarker({ marker, scheme }: GoogleMarkerProps) {
+  const { kind, point, name, label, onPress, onDragEnd } = marker;
+  const position = useAnimatedPoint(point, kind === 'bus');
+  // `google` exists only once the map does.
+  if (!useMap()) return null;
+
+  const palette = palettes[scheme];
+  const { svg, size, anchorY } = drawMarker(marker);
+  return (
+    <Marker
+      position={position}
+      title={name}
+      zIndex={MARKER_LAYERS[kind]}
+      optimized={false}
+      icon={{
+        url: `data:image/svg+xml,${encodeURIComponent(svg)}`,
+        anchor: new google.maps.Point(size / 2, anchorY),
+        labelOrigin: new google.maps.Point(size / 2, -LABEL_GAP_PX),
+      }}
+      label={
+        label
+          ? {
+              text: label,
+              className: classes.label,
+              color: palette.text,
+              fontFamily: 'var(--mantine-font-family)',
+              fontSize: '12px',
+              fontWeight: '600',
+            }
+          : null
+      }
+      draggable={Boolean(onDragEnd)}
+      onClick={onPress}
+      onDragEnd={({ latLng }) => latLng && onDragEnd?.(latLng.toJSON())}
+    />
   );
 }

@@ -3,7 +3,7 @@
 import { z } from 'zod';
 import { fault } from '../../words/fault';
 import { withFallback } from '../../words/unknownValues';
-import { ADMINS, endpoint } from '../endpoint';
+import { adminEndpoint } from '../endpoint';
 import { clockTimeSchema, idSchema, instantSchema, listOf } from '../fields';
 import { pageOf, pageQuery } from '../paging';
 
@@ -185,93 +185,82 @@ export const WHICH_SHEET = 'which_sheet';
 export const sheetChoiceSchema = z.object({ sheets: z.array(z.string()) });
 
 export const importsApi = {
-  upload: endpoint({
+  upload: adminEndpoint({
     method: 'post',
     path: '/admin/imports',
     summary: 'Upload a sheet and get its preview. Nothing is applied',
-    roles: ADMINS,
     upload: true,
     query: uploadQuery,
     reply: checkedImportSchema,
     status: 201,
   }),
-  list: endpoint({
+  list: adminEndpoint({
     method: 'get',
     path: '/admin/imports',
     summary: 'Past imports',
-    roles: ADMINS,
     query: pageQuery(['uploadedAt', 'fileName', 'rowCount'], 'desc'),
     reply: pageOf(importSummarySchema),
   }),
-  template: endpoint({
+  template: adminEndpoint({
     method: 'get',
     path: '/admin/imports/template',
     summary: 'An empty sheet that offers the organisation’s routes and stops',
-    roles: ADMINS,
     query: kindQuery,
     download: true,
   }),
-  get: endpoint({
+  get: adminEndpoint({
     method: 'get',
     path: '/admin/imports/:id',
     summary: 'An import’s preview or result, without its rows',
-    roles: ADMINS,
     reply: importJobSchema,
   }),
-  rows: endpoint({
+  rows: adminEndpoint({
     method: 'get',
     path: '/admin/imports/:id/rows',
     summary: 'The rows of an import, and what becomes of each',
-    roles: ADMINS,
     query: pageQuery(['row', 'email']).extend({
       show: rowFilterSchema.default('all'),
     }),
     reply: pageOf(importRowSchema),
   }),
-  rejected: endpoint({
+  rejected: adminEndpoint({
     method: 'get',
     path: '/admin/imports/:id/rejected',
     summary: 'The rejected rows with their reasons, to mend and upload again',
-    roles: ADMINS,
     download: true,
   }),
-  recheck: endpoint({
+  recheck: adminEndpoint({
     method: 'post',
     path: '/admin/imports/:id/check',
     summary: 'Check a preview again, optionally saying how its dates are meant',
-    roles: ADMINS,
     body: z.object({ dateOrder: dateOrderSchema.optional() }),
     reply: checkedImportSchema,
   }),
-  choices: endpoint({
+  choices: adminEndpoint({
     method: 'get',
     path: '/admin/imports/:id/shifts',
     summary: 'The riders whose rows match several departures',
-    roles: ADMINS,
     reply: listOf(riderChoiceSchema),
   }),
-  pickShift: endpoint({
+  pickShift: adminEndpoint({
     method: 'post',
     path: '/admin/imports/:id/shifts',
     summary: 'Put these riders’ rows without a time on one of these departures',
-    roles: ADMINS,
     body: z.object({
       riderIds: z.array(idSchema).min(1, fault('noRider')),
       times: shiftTimesSchema.partial(),
     }),
     reply: checkedImportSchema,
   }),
-  confirm: endpoint({
+  confirm: adminEndpoint({
     method: 'post',
     path: '/admin/imports/:id/confirm',
     summary: 'Apply the good rows. Safe to repeat',
-    roles: ADMINS,
     reply: checkedImportSchema,
   }),
-  discard: endpoint({
+  discard: adminEndpoint({
     method: 'delete',
     path: '/admin/imports/:id',
     summary: 'Discard an import that wasn’t applied',
-    roles: ADMINS,
   }),
 };
