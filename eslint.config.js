@@ -39,6 +39,7 @@ const SUBJECTS = [
   'requests',
   'boarding',
   'trips',
+  'problems',
   'tracking',
   'bookings',
   'network',

@@ -22,6 +22,7 @@ import { seedSite } from './seedSite';
 import { writeHistory } from './history';
 import { DEMO_ORG_ID as orgId, DEMO_PASSWORD, LOGINS } from './logins';
 import { driveOtherBuses } from './otherBuses';
+import { reportProblems } from './problems';
 import { makeRequests } from './requests';
 
 const HISTORY_DAYS = 32;
@@ -66,8 +67,9 @@ export async function seedDemo(ctx: Context): Promise<void> {
     await extendTimetables(daysAgo(ctx, days));
   await bookSeats(ctx);
   await makeRequests(ctx);
-  await acknowledgeOldNotifications(ctx);
   await writeHistory(ctx);
+  await reportProblems(ctx);
+  await acknowledgeOldNotifications(ctx);
   await offerRide(ctx);
   await driveOtherBuses(ctx);
 }

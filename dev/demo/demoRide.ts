@@ -12,7 +12,7 @@ import { IsNull, LessThanOrEqual } from 'typeorm';
 import { BookingEntity } from '../../packages/server/src/db/entities/Booking';
 import { TripEntity } from '../../packages/server/src/db/entities/Trip';
 import { found } from '../../packages/server/src/lib/refusal';
-import { endTrip } from '../../packages/server/src/services/boarding/runTrip';
+import { endTrip } from '../../packages/server/src/services/boarding/endTrip';
 import {
   BY_ADMIN,
   placeBookings,

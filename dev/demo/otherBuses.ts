@@ -3,7 +3,7 @@
 import { addMinutes } from '@shiftline/shared/rules/time';
 import { In, IsNull, LessThan, Not } from 'typeorm';
 import { TripEntity } from '../../packages/server/src/db/entities/Trip';
-import { endTrip } from '../../packages/server/src/services/boarding/runTrip';
+import { endTrip } from '../../packages/server/src/services/boarding/endTrip';
 import { startTrip } from '../../packages/server/src/services/boarding/startTrip';
 import type { Context } from '../../packages/server/src/services/context';
 import { readRoutes } from '../../packages/server/src/services/network/readRoutes';

@@ -6,6 +6,7 @@ import {
   closuresApi,
   timetablesApi,
 } from '@shiftline/shared/contracts/admin/timetables';
+import { problemsApi } from '@shiftline/shared/contracts/problems';
 import { requestsApi } from '@shiftline/shared/contracts/requests';
 import { test } from 'vitest';
 import { press, visit } from './support/portalForms';
@@ -31,6 +32,10 @@ async function busySite() {
     status: 'completed',
   });
   await site.addBooking(ridden, rider, { status: 'attended' });
+  await product.as(rider).call(problemsApi.report, {
+    params: { id: ridden.id },
+    body: { kind: 'safety', note: LONG_NAME.repeat(5) },
+  });
   await site.addBooking(
     await site.addTrip(berlin('2027-01-12 02:50'), { driverId }),
     rider
@@ -119,6 +124,7 @@ test('axe finds nothing on any page, and none scrolls sideways', async () => {
   for (const list of [
     'Trips',
     'Requests',
+    'Problems',
     'Vehicles',
     'Drivers',
     'Users',

@@ -5,6 +5,7 @@ import { createBrowserRouter, type RouteObject } from 'react-router';
 import { ActivityScreen } from '../screens/activity/ActivityScreen';
 import { ImportScreen } from '../screens/imports/ImportScreen';
 import { ImportsScreen } from '../screens/imports/ImportsScreen';
+import { ProblemsScreen } from '../screens/problems/ProblemsScreen';
 import { ReportsScreen } from '../screens/reports/ReportsScreen';
 import { RequestsScreen } from '../screens/requests/RequestsScreen';
 import { RouteScreen } from '../screens/routes/RouteScreen';
@@ -26,6 +27,7 @@ const pages: RouteObject[] = [
   { path: '/trips', Component: TripsScreen },
   { path: '/trips/:id', Component: TripScreen },
   { path: '/requests', Component: RequestsScreen },
+  { path: '/problems', Component: ProblemsScreen },
   { path: '/import', Component: ImportsScreen },
   { path: '/import/:id', Component: ImportScreen },
   { path: '/routes', Component: RoutesScreen },

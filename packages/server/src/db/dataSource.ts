@@ -7,6 +7,7 @@ import { CreateTables } from './migrations/1799366400000-CreateTables';
 import { CountSeats } from './migrations/1799366400001-CountSeats';
 import { KeepTripFacts } from './migrations/1799366400002-KeepTripFacts';
 import { ShareFromOnePhone } from './migrations/1799366400003-ShareFromOnePhone';
+import { ReportProblems } from './migrations/1799366400005-ReportProblems';
 import { PaceMail } from './migrations/1799366400010-PaceMail';
 import { TrackBulkWork } from './migrations/1799366400011-TrackBulkWork';
 import { AddStaffDetails } from './migrations/1799366400012-AddStaffDetails';
@@ -32,6 +33,7 @@ export const createDataSource = (
       CountSeats,
       KeepTripFacts,
       ShareFromOnePhone,
+      ReportProblems,
       PaceMail,
       TrackBulkWork,
       AddStaffDetails,

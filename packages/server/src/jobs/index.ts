@@ -1,7 +1,7 @@
 // Every sweep, and how often it runs.
 
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@shiftline/shared/rules/time';
-import { closeForgottenTrips } from '../services/boarding/runTrip';
+import { closeForgottenTrips } from '../services/boarding/endTrip';
 import { forgetOldSeatCalls } from '../services/bookings/bookingQueue';
 import { resumeBulkJobs } from '../services/bulk/bulkJobs';
 import { applyImport } from '../services/imports/confirmImport';
@@ -18,6 +18,7 @@ import { deleteExpiredCodes } from '../services/people/auth/signInCodes';
 import { deleteLapsedSignIns } from '../services/people/auth/signIns';
 import { applyAssignment } from '../services/people/manageUsers';
 import { applyCalendar } from '../services/timetables/applyCalendar';
+import { mailLateStarts } from '../services/problems/dutyMail';
 import { extendTimetables } from '../services/timetables/extendTimetables';
 import { deleteOldPositions } from '../services/tracking/deleteOldPositions';
 import { learnFromFinishedTrips } from '../services/tracking/learnFromTrips';
@@ -31,6 +32,7 @@ const every = (everyMs: number, name: string, run: Job['run']): Job => ({
 
 export const allJobs = [
   every(2 * SECOND_MS, 'mail unacknowledged notifications', mailUnacknowledged),
+  every(5 * SECOND_MS, 'mail late starts', mailLateStarts),
   every(SECOND_MS, 'send mail', sweepOutbox),
   every(30 * SECOND_MS, 'close forgotten trips', closeForgottenTrips),
   every(5 * SECOND_MS, 'learn from finished trips', learnFromFinishedTrips),

@@ -5,7 +5,7 @@ import { setAttendance } from '../services/boarding/attendance';
 import { checkIn } from '../services/boarding/checkIn';
 import { listPassengers } from '../services/boarding/passengers';
 import { issueCode } from '../services/boarding/qrCodes';
-import { endTrip } from '../services/boarding/runTrip';
+import { endTrip } from '../services/boarding/endTrip';
 import { startTrip } from '../services/boarding/startTrip';
 import { asList, handle } from './handle';
 
@@ -14,7 +14,7 @@ export const boardingRoutes = [
     startTrip(ctx, caller, params.id)
   ),
   handle(boardingApi.end, ({ ctx, caller, params, body }) =>
-    endTrip(ctx, caller, params.id, body.at)
+    endTrip(ctx, caller, params.id, body)
   ),
   handle(boardingApi.passengers, ({ ctx, caller, params }) =>
     asList(listPassengers(ctx, caller, params.id))

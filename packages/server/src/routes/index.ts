@@ -1,6 +1,7 @@
 // Every route of the API.
 
 import { importRoutes } from './admin/imports';
+import { adminProblemRoutes } from './admin/problems';
 import { reportRoutes } from './admin/reports';
 import { networkRoutes } from './admin/network';
 import { settingsRoutes } from './admin/settings';
@@ -12,6 +13,7 @@ import { boardingRoutes } from './boarding';
 import { bookingRoutes } from './bookings';
 import { meRoutes } from './me';
 import { notificationRoutes } from './notifications';
+import { problemRoutes } from './problems';
 import { requestRoutes } from './requests';
 import { systemRoutes } from './system';
 import { tripRoutes } from './trips';
@@ -21,6 +23,7 @@ const parameterCount = (path: string) => path.split(':').length;
 /** Fixed paths come first, so that an `:id` never swallows one. */
 export const routeTable = [
   ...importRoutes,
+  ...adminProblemRoutes,
   ...reportRoutes,
   ...networkRoutes,
   ...settingsRoutes,
@@ -32,6 +35,7 @@ export const routeTable = [
   ...bookingRoutes,
   ...meRoutes,
   ...notificationRoutes,
+  ...problemRoutes,
   ...requestRoutes,
   ...systemRoutes,
   ...tripRoutes,

@@ -28,6 +28,11 @@ import {
   moveRidersToPair,
 } from './people/followRoutes';
 import {
+  closeBreakdownsOfStartedTrips,
+  closeProblemsOfChangedTrips,
+  closeProblemsOfTrips,
+} from './problems/tripProblems';
+import {
   moveRequestStops,
   reopenRequestsOfSeats,
 } from './requests/followChanges';
@@ -55,8 +60,13 @@ export const factHandlers: FactHandlers = {
   seatsChanged: [newsOfChangedSeats],
 
   tripsAdded: [newsOfAddedTrips, publishToAdmins],
-  tripsCancelled: [newsOfCancelledTrips, publishToAdmins],
-  tripsChanged: [awaitTakeOver, newsOfChangedTrips],
+  tripsStarted: [closeBreakdownsOfStartedTrips],
+  tripsCancelled: [closeProblemsOfTrips, newsOfCancelledTrips, publishToAdmins],
+  tripsChanged: [
+    awaitTakeOver,
+    closeProblemsOfChangedTrips,
+    newsOfChangedTrips,
+  ],
   tripsTouched: [publishTrips],
 
   tripNews: [notifyEachPersonOnce, publishToPeopleTold],

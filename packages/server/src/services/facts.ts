@@ -13,7 +13,7 @@ interface Seat {
   tripId: string;
 }
 
-type DrivenTrip = Pick<AdminTrip, 'id' | 'driverId'>;
+export type DrivenTrip = Pick<AdminTrip, 'id' | 'driverId'>;
 
 export interface Facts {
   /** The timezone, the end of the night shift or the closures. */
@@ -36,7 +36,11 @@ export interface Facts {
   seatsChanged: Seat & { changes: TripChange[] };
 
   tripsAdded: DrivenTrip & { notifyDriver: boolean };
-  tripsCancelled: DrivenTrip;
+  tripsCancelled: DrivenTrip & Pick<AdminTrip, 'problem'>;
+  /** Or taken over. It holds the trip as it was before. */
+  tripsStarted: Pick<AdminTrip, 'id' | 'status' | 'problem'> & {
+    awaitsTakeOver: boolean;
+  };
   /** Its time, shift date, driver or bus. */
   tripsChanged: { before: AdminTrip; after: AdminTrip };
   /** Anything else that screens show of it. */

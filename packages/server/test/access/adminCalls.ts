@@ -51,6 +51,14 @@ export const ADMIN_CALLS: Record<string, (world: World) => object | object[]> =
   {
     'GET /admin/maps-key': plain,
     'GET /admin/today': plain,
+    'GET /admin/settings': plain,
+    'GET /admin/missed-stops': plain,
+    'GET /admin/problems': w => filtered({ tripId: w.running.id }),
+    'GET /admin/problems/:id': w => on(w.problem),
+    'POST /admin/problems/:id/answer': w =>
+      on(w.problem, { answer: 'Thank you', close: true }),
+    'POST /admin/trips/:id/excuse': w =>
+      on(w.pastTrip, { bookingIds: [w.noShow.id] }),
     'GET /admin/checklist': plain,
     'PATCH /admin/settings': () => ({ body: { bookingCutoffMin: 20 } }),
     'GET /admin/activity': w => filtered({ subjectId: w.timetable.id }),

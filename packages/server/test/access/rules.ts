@@ -17,6 +17,7 @@ interface Rule {
 const ALL = ['rider', 'manager', 'driver', 'admin'];
 const PASSENGERS = ['rider', 'manager'];
 const CREW = ['driver', 'admin'] as const;
+const REPORTERS = [...PASSENGERS, 'driver'];
 const DECIDERS = ['manager', 'admin'] as const;
 
 const open = (roles: Rule['roles'], calls?: Rule['calls']): Rule => ({
@@ -119,6 +120,18 @@ export const RULES: Record<string, Rule> = {
   ]),
   'GET /trips/:id/position': owned(['rider', ...CREW], w => on(w.running), ALL),
 
+  'POST /trips/:id/problems': owned(
+    ['rider'],
+    w => on(w.running, { kind: 'other', note: 'Cold on board' }),
+    REPORTERS
+  ),
+  'POST /trips/:id/problems/withdraw': owned(
+    ['rider', 'driver'],
+    w => on(w.running, { kind: 'safety' }),
+    REPORTERS
+  ),
+  'GET /trips/:id/problems': open(PASSENGERS, w => on(w.running)),
+
   'GET /extra-requests': open(PASSENGERS),
   'GET /extra-requests/preview': open(PASSENGERS, w => ({ query: w.journey })),
   'POST /extra-requests': open(PASSENGERS, w => ({
@@ -148,6 +161,7 @@ const MAY_BE_UNKNOWN = {
   'POST /notifications/read': /^body/,
   'POST /bookings/batch': /^body/,
   'GET /admin/activity': /^query/,
+  'GET /admin/problems': /^query/,
   'GET /admin/users': /^query/,
   'GET /admin/trips': /^query/,
   'GET /admin/timetables': /^query/,

@@ -8,6 +8,7 @@ import {
 import { authApi } from '@shiftline/shared/contracts/auth';
 import { boardingApi } from '@shiftline/shared/contracts/boarding';
 import { notificationsApi } from '@shiftline/shared/contracts/notifications';
+import { problemsApi } from '@shiftline/shared/contracts/problems';
 import { requestsApi } from '@shiftline/shared/contracts/requests';
 import { hashPassword } from '../../src/services/people/auth/passwords';
 import { importingSite, shift } from '../sheets/importing';
@@ -56,7 +57,7 @@ export async function createWorld(server) {
   const pastTrip = await site.addTrip(berlin('2027-01-11 05:00'), {
     status: 'completed',
   });
-  await site.addBooking(pastTrip, rider, { status: 'no_show' });
+  const noShow = await site.addBooking(pastTrip, rider, { status: 'no_show' });
   const running = await site.addTrip(berlin('2027-01-12 03:10'));
   const ride = await site.addBooking(running);
   await ok(driver, boardingApi.start, { params: running });
@@ -109,8 +110,13 @@ export async function createWorld(server) {
     refreshToken: session.refreshToken,
     stop,
     pastTrip,
+    noShow,
     running,
     ride,
+    problem: await ok(rider, problemsApi.report, {
+      params: running,
+      body: { kind: 'safety', note: randomUUID() },
+    }),
     code: await ok(driver, boardingApi.qr, { params: running }),
     trip,
     booking: await site.addBooking(trip),

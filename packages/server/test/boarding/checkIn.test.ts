@@ -7,7 +7,7 @@ import { expect, test } from 'vitest';
 import { BookingEntity } from '../../src/db/entities/Booking';
 import { TripEntity } from '../../src/db/entities/Trip';
 import { isCodeGood, signCode } from '../../src/services/boarding/qrCodes';
-import { endTrip } from '../../src/services/boarding/runTrip';
+import { endTrip } from '../../src/services/boarding/endTrip';
 import { at, runningTrip } from '../support/runningTrip';
 import { createSite } from '../support/site';
 import { startTestServer } from '../support/testServer';

@@ -5,7 +5,7 @@ import { trackingApi } from '@shiftline/shared/contracts/tracking';
 import { expect, test } from 'vitest';
 import { ActivityEntity } from '../../src/db/entities/Activity';
 import { TripEntity } from '../../src/db/entities/Trip';
-import { closeForgottenTrips } from '../../src/services/boarding/runTrip';
+import { closeForgottenTrips } from '../../src/services/boarding/endTrip';
 import { at, runningTrip } from '../support/runningTrip';
 import { createSite } from '../support/site';
 import { startTestServer } from '../support/testServer';

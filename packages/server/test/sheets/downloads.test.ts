@@ -43,7 +43,7 @@ test('a trip and check-in at 22:30Z on 31 March are in April’s export, at 00:3
     },
   ]);
   expect(sheet.views).toMatchObject([{ state: 'frozen', ySplit: 1 }]);
-  expect(sheet.autoFilter).toBe('A1:N2');
+  expect(sheet.autoFilter).toBe('A1:O2');
   expect(
     openCsv(await download(site, 'bookings', { ...april, format: 'csv' }))
   ).toMatchObject([
@@ -132,6 +132,8 @@ test('of 14 bookings, 7 attended, 5 no-shows and 2 cancelled, in the report and 
   expect(report.totals).toEqual({
     trips: 3,
     cancelledTrips: 1,
+    cutShortTrips: 0,
+    excusedNoShows: 0,
     seats: 120,
     booked: 13,
     attended: 7,

@@ -49,10 +49,14 @@ export const boardingApi = {
   end: endpoint({
     method: 'post',
     path: '/trips/:id/end',
-    summary: 'End a trip; riders not checked in are no-shows. Safe to repeat',
+    summary:
+      'End a trip. Riders not checked in are no-shows, or with `cutShort` are released and told. Safe to repeat',
     roles: CREW,
     // `at` is when it was tapped, for a call that waited for a signal.
-    body: z.object({ at: instantSchema.optional() }),
+    body: z.object({
+      at: instantSchema.optional(),
+      cutShort: z.boolean().optional(),
+    }),
     reply: tripSchema,
   }),
   passengers: endpoint({

@@ -31,7 +31,7 @@ export const bookingSourceSchema = z.enum([
 ]);
 export type BookingSource = z.infer<typeof bookingSourceSchema>;
 
-/** `trip` is the whole trip; `request` gave the seat up for an extra trip. */
+/** `trip` was cancelled or cut short; `request` took an extra trip instead. */
 export const cancelCauseSchema = z.enum([
   'rider',
   'admin',
@@ -54,6 +54,8 @@ export const bookingSchema = z.object({
   checkedInAt: instantSchema.nullable(),
   checkInMethod: checkInMethodSchema.nullable(),
   cancelCause: cancelCauseSchema.nullable(),
+  /** A no-show that an admin excused, or whose bus had broken down. */
+  excused: z.boolean(),
 
   /** Where the rider boards. */
   stopId: idSchema,
@@ -62,6 +64,8 @@ export const bookingSchema = z.object({
   stopLng: lngSchema,
   meetingPoint: z.string().nullable(),
   pickupAt: instantSchema,
+  /** Known once the trip has ended, if the bus was seen leaving that stop. */
+  busLeftAt: instantSchema.nullable(),
 
   /** Null when the rider stays on to the last stop. */
   dropOffStopId: idSchema.nullable(),
@@ -75,7 +79,7 @@ export const bookingSchema = z.object({
   departAt: instantSchema,
   finishAt: instantSchema,
   tripStatus: tripStatusSchema,
-  plate: z.string(),
+  ...tripSchema.pick({ plate: true, cutShort: true, problem: true }).shape,
 });
 export type Booking = z.infer<typeof bookingSchema>;
 

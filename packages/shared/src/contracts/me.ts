@@ -13,6 +13,13 @@ import {
 } from './fields';
 import { routeSchema } from './routes';
 
+/** Whom to call. A phone keeps these after sign-out, as they name no person. */
+export const helpNumbersSchema = z.object({
+  deskPhone: z.string().nullable(),
+  emergencyPhone: z.string().nullable(),
+});
+export type HelpNumbers = z.infer<typeof helpNumbersSchema>;
+
 export const organisationSchema = z.object({
   id: idSchema,
   name: z.string(),
@@ -22,6 +29,7 @@ export const organisationSchema = z.object({
   /** A trip home that leaves before this time ends the previous day's shift. */
   nightShiftEndsBy: clockTimeSchema,
   positionRetentionDays: z.number().int(),
+  ...helpNumbersSchema.shape,
 });
 export type Organisation = z.infer<typeof organisationSchema>;
 

@@ -9,6 +9,7 @@ import {
   idSchema,
   instantSchema,
 } from './fields';
+import { problemKindSchema, tripProblemSchema } from './problems';
 
 const tripFactsSchema = z.object({
   tripId: idSchema,
@@ -23,6 +24,27 @@ const tripFactsSchema = z.object({
   meetingPoint: z.string().nullable(),
 });
 export type TripFacts = z.infer<typeof tripFactsSchema>;
+
+const rideFactsSchema = tripFactsSchema.pick({
+  bookingId: true,
+  routeName: true,
+  direction: true,
+  pickupAt: true,
+});
+export type RideFacts = z.infer<typeof rideFactsSchema>;
+
+const problemNewsSchema = rideFactsSchema.extend({
+  ...tripProblemSchema.shape,
+  withdrawn: z.boolean(),
+});
+export type ProblemNews = z.infer<typeof problemNewsSchema>;
+
+const reportNewsSchema = rideFactsSchema.extend({
+  id: idSchema,
+  kind: problemKindSchema,
+  answer: z.string().nullable(),
+  closed: z.boolean(),
+});
 
 const tripChangeSchema = z.object({
   /** `departAt` and `pickupAt` hold instants. `place` has no values. */
@@ -75,7 +97,10 @@ export const noticeSchema = z.discriminatedUnion('kind', [
   notice(
     'trip_cancelled',
     // With `tripRuns` the bus still goes, but without this rider or driver.
-    tripNoticeSchema.extend({ tripRuns: z.boolean() })
+    tripNoticeSchema.extend({
+      tripRuns: z.boolean(),
+      cutShort: z.boolean().optional(),
+    })
   ),
   notice('request_submitted', requestFactsSchema),
   notice(
@@ -85,7 +110,14 @@ export const noticeSchema = z.discriminatedUnion('kind', [
   notice('request_declined', requestFactsSchema),
   notice(
     'announcement',
-    z.object({ message: z.string(), tripId: idSchema.nullable() })
+    z.object({
+      message: z.string(),
+      tripId: idSchema.nullable(),
+      /** The message tells of the driver's report. */
+      problem: problemNewsSchema.optional(),
+      /** The message tells what became of the reader's own report. */
+      report: reportNewsSchema.optional(),
+    })
   ),
 ]);
 export type Notice = z.infer<typeof noticeSchema>;

@@ -3,6 +3,7 @@
 import { z } from 'zod';
 import { endpoint, EVERYONE } from './endpoint';
 import { idSchema, instantSchema, latSchema, lngSchema } from './fields';
+import { tripProblemSchema } from './problems';
 import { tripStatusSchema } from './trips';
 
 export const POSITION_INTERVAL_MS = 10_000;
@@ -43,6 +44,8 @@ export const tripProgressSchema = z.object({
   /** How much of the route's line lies behind the bus, from 0 to 1. */
   travelledShare: z.number(),
   stops: z.array(stopProgressSchema),
+  /** While it is a breakdown, no stop has an estimate. */
+  problem: tripProblemSchema.nullable(),
 });
 export type TripProgress = z.infer<typeof tripProgressSchema>;
 

@@ -9,6 +9,7 @@ import {
   instantSchema,
   listOf,
 } from './fields';
+import { tripProblemSchema } from './problems';
 
 export const tripStatusSchema = z.enum([
   'scheduled',
@@ -33,6 +34,9 @@ export const tripSchema = z.object({
   status: tripStatusSchema,
   startedAt: instantSchema.nullable(),
   endedAt: instantSchema.nullable(),
+  /** It ended before its last stop, and those still waiting lost their seats. */
+  cutShort: z.boolean(),
+  problem: tripProblemSchema.nullable(),
   capacity: z.number().int(),
   /** Every booking that wasn't cancelled. */
   seatsTaken: z.number().int(),

@@ -4,6 +4,7 @@ import type { Booking } from '../contracts/bookings';
 import type { Organisation } from '../contracts/me';
 import type { Trip } from '../contracts/trips';
 import { isActive } from './bookings';
+import { canStillPickUp, isStranded, pickupOn } from './stranded';
 import { millis, type Time } from './time';
 import {
   availabilityOf,
@@ -54,16 +55,38 @@ export const lostSeat = (
 
 export const canGiveUp = (seat: Booking, cutoffs: Cutoffs, now: Time) =>
   seat.status === 'booked' &&
-  !hasReached(now, cancellingClosesAt(seat.departAt, cutoffs));
+  (!hasReached(now, cancellingClosesAt(seat.departAt, cutoffs)) ||
+    isStranded(seat, now));
+
+type BookableTrip = Shift &
+  Pick<Trip, 'id' | 'status' | 'departAt' | 'seatsLeft' | 'problem'>;
+
+/** For a rider stranded in its shift, a trip stays open until their pickup. */
+function availabilityFor(
+  trip: BookableTrip,
+  bookings: readonly Booking[],
+  cutoffs: Cutoffs,
+  now: Time
+): Availability {
+  const availability = availabilityOf(trip, cutoffs, now);
+  const staysOpen =
+    availability === 'closed' &&
+    bookingsInShift(trip, bookings).some(
+      seat =>
+        isStranded(seat, now) && canStillPickUp(trip, pickupOn(trip, seat), now)
+    );
+  if (!staysOpen) return availability;
+  return trip.seatsLeft > 0 ? 'open' : 'full';
+}
 
 export function bookingOptionFor(
-  trip: Shift & Pick<Trip, 'id' | 'status' | 'departAt' | 'seatsLeft'>,
+  trip: BookableTrip,
   bookings: readonly Booking[],
   cutoffs: Cutoffs,
   now: Time
 ): BookingOption {
   const held = seatInShift(trip, bookings);
-  const availability = availabilityOf(trip, cutoffs, now);
+  const availability = availabilityFor(trip, bookings, cutoffs, now);
   if (held?.tripId === trip.id && availability !== 'cancelled')
     return { kind: 'booked', held };
   if (availability !== 'open') return { kind: 'none', obstacle: availability };

@@ -6,9 +6,11 @@ export const noFigures = (): Figures => ({
   trips: 0,
   seats: 0,
   cancelledTrips: 0,
+  cutShortTrips: 0,
   booked: 0,
   attended: 0,
   noShows: 0,
+  excusedNoShows: 0,
   cancelled: 0,
   timedTrips: 0,
   punctualTrips: 0,
@@ -38,8 +40,8 @@ const percent = (part: number, whole: number): number | null =>
 
 export const seatUse = ({ booked, seats }: Figures) => percent(booked, seats);
 
-export const noShowRate = ({ noShows, attended }: Figures) =>
-  percent(noShows, attended + noShows);
+export const noShowRate = ({ noShows, excusedNoShows, attended }: Figures) =>
+  percent(noShows - excusedNoShows, attended + noShows - excusedNoShows);
 
 export const punctualRate = ({ punctualTrips, timedTrips }: Figures) =>
   percent(punctualTrips, timedTrips);

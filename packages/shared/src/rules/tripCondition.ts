@@ -11,17 +11,16 @@ import {
   tripPunctuality,
   type Punctuality,
 } from './progress';
-import { addMinutes, millis, type Time } from './time';
-import { hasReached } from './trips';
-
-/** A driver may tap Start while pulling away, so the flag waits this long. */
-export const NOT_STARTED_AFTER_MIN = 2;
+import { isBrokenDown, minutesLateToStart } from './stranded';
+import { millis, type Time } from './time';
 
 export type TripCondition =
   | {
       kind:
         | 'scheduled'
-        | 'not_started'
+        | 'delayed'
+        | 'broken_down'
+        | 'cut_short'
         | 'running'
         | 'relief_awaited'
         | 'relief_on_its_way'
@@ -29,7 +28,7 @@ export type TripCondition =
         | 'completed'
         | 'cancelled';
     }
-  | { kind: Punctuality['verdict']; minutes: number }
+  | { kind: Punctuality['verdict'] | 'not_started'; minutes: number }
   /** Never seen, when the driver's phone has sent no position at all. */
   | { kind: 'signal_lost'; lastSeenAt: string | null };
 
@@ -50,20 +49,38 @@ function conditionOnTheRoad(
     : { kind: 'signal_lost', lastSeenAt: progress.lastSeenAt };
 }
 
-/** Without its progress, a started trip is simply running. */
-export function conditionOf(
-  {
-    status,
-    departAt,
-    startedAt,
-  }: Pick<Trip, 'status' | 'departAt' | 'startedAt'>,
+/** A driver's word that the bus is delayed outweighs these. */
+const UNEVENTFUL = ['scheduled', 'running', 'on_time', 'early', 'late'];
+
+type TripState = Pick<
+  Trip,
+  'status' | 'departAt' | 'startedAt' | 'cutShort' | 'problem'
+>;
+
+function measuredCondition(
+  trip: TripState,
   now: Time,
   progress?: TripProgress
 ): TripCondition {
+  const { status, departAt, startedAt } = trip;
   if (status === 'started')
     return progress
       ? conditionOnTheRoad(startedAt ?? departAt, progress, now)
       : { kind: 'running' };
-  const isDue = hasReached(now, addMinutes(departAt, NOT_STARTED_AFTER_MIN));
-  return { kind: status === 'scheduled' && isDue ? 'not_started' : status };
+  const minutes = minutesLateToStart(trip, now);
+  return minutes ? { kind: 'not_started', minutes } : { kind: status };
+}
+
+/** Without its progress, a started trip is simply running. */
+export function conditionOf(
+  trip: TripState,
+  now: Time,
+  progress?: TripProgress
+): TripCondition {
+  if (trip.cutShort) return { kind: 'cut_short' };
+  if (isBrokenDown(trip)) return { kind: 'broken_down' };
+  const condition = measuredCondition(trip, now, progress);
+  return trip.problem && UNEVENTFUL.includes(condition.kind)
+    ? { kind: 'delayed' }
+    : condition;
 }

@@ -3,7 +3,9 @@
 
 import type {
   Notice,
+  ProblemNews,
   RequestFacts,
+  RideFacts,
   TripChange,
   TripFacts,
 } from '../contracts/notices';
@@ -30,6 +32,15 @@ const tripLines = (trip: TripFacts, timezone: string) => [
   }),
   joined([trip.routeName, phrase(`notices.${trip.direction}`)], ' · '),
 ];
+
+const rideLine = ({ routeName, pickupAt }: RideFacts, timezone: string) =>
+  joined([routeName, dateAndTime(pickupAt, timezone)], ' · ');
+
+function problemKey({ kind, minutes, withdrawn }: ProblemNews) {
+  if (kind === 'broken_down') return withdrawn ? 'goingOn' : 'brokenDown';
+  if (withdrawn) return 'noDelay';
+  return minutes ? 'delayedBy' : 'delayed';
+}
 
 const requestLines = ({
   date,
@@ -113,6 +124,12 @@ export function noticePhrases({ kind, payload }: Notice, timezone: string) {
         laterLine('alsoChanged', payload.laterPickups, timezone),
       ]);
     case 'trip_cancelled': {
+      if (payload.cutShort)
+        return text(phrase('notices.cutShort'), [
+          ...tripLines(payload, timezone),
+          phrase('notices.seatReleased'),
+          phrase('notices.findAnother'),
+        ]);
       const removal = payload.bookingId ? 'seatCancelled' : 'tripReassigned';
       const title = payload.tripRuns ? removal : 'tripCancelled';
       return text(phrase(`notices.${title}`), [
@@ -148,8 +165,30 @@ export function noticePhrases({ kind, payload }: Notice, timezone: string) {
         ...requestLines(payload),
         payload.note && quoted(payload.note),
       ]);
-    case 'announcement':
-      return text(phrase('notices.announcement'), [payload.message]);
+    case 'announcement': {
+      const { problem, report, message } = payload;
+      if (problem) {
+        const key = `notices.problem.${problemKey(problem)}` as const;
+        const values = {
+          minutes: problem.minutes ?? 0,
+          time: localTime(problem.reportedAt, timezone),
+        };
+        return text(phrase(`${key}.title`, values), [
+          rideLine(problem, timezone),
+          phrase(`${key}.advice`, values),
+        ]);
+      }
+      if (!report) return text(phrase('notices.announcement'), [message]);
+      const { answer, closed } = report;
+      return text(
+        phrase(answer ? 'notices.reportAnswered' : 'notices.reportClosed'),
+        [
+          answer && quoted(answer),
+          rideLine(report, timezone),
+          answer && closed && phrase('notices.reportClosed'),
+        ]
+      );
+    }
     default:
       return text(readableName(kind satisfies never), [
         phrase('notices.unknown'),

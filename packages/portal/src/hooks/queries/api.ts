@@ -40,6 +40,8 @@ export const apiQueryOptions = <E extends Endpoint>(
 
 interface QueryOptions {
   refetchInterval?: number | false;
+  /** Zero for a form's initial values, which mustn't come from the cache. */
+  gcTime?: number;
   /** Keeps the previous data while a changed input loads. */
   keepPrevious?: boolean;
 }

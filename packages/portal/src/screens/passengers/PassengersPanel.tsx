@@ -1,20 +1,19 @@
 // A trip's passengers: book, move, release, correct attendance and print.
 
 import { Button, Switch } from '@mantine/core';
+import { adminProblemsApi } from '@shiftline/shared/contracts/admin/problems';
 import type {
   AdminPassenger,
   TripRecord,
 } from '@shiftline/shared/contracts/admin/trips';
 import { boardingApi } from '@shiftline/shared/contracts/boarding';
-import type {
-  BookingStatus,
-  CheckInMethod,
-} from '@shiftline/shared/contracts/bookings';
+import { countsAgainstRider, wasCutOff } from '@shiftline/shared/rules/noShows';
 import { isOpenStatus } from '@shiftline/shared/rules/trips';
-import { withFallback } from '@shiftline/shared/words/unknownValues';
 import {
   ArrowRightLeft,
   Printer,
+  ShieldCheck,
+  ShieldOff,
   UserCheck,
   UserMinus,
   UserPlus,
@@ -31,36 +30,21 @@ import { EmptyState } from '../../components/EmptyState';
 import { Panel } from '../../components/Panel';
 import { RowMenu } from '../../components/RowMenu';
 import { SelectionBar } from '../../components/SelectionBar';
-import { StatusCell, type Status } from '../../components/StatusPill';
 import { TwoLines } from '../../components/TwoLines';
 import { useApiMutation } from '../../hooks/queries/api';
+import { useExcuse } from '../../hooks/queries/problems';
 import { useDialog } from '../../hooks/useDialog';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { useRowSelection } from '../../hooks/useRowSelection';
 import { BookRiderDialog } from './BookRiderDialog';
+import { ExcuseDialog } from './ExcuseDialog';
 import { MoveRidersDialog, ReleaseSeatsDialog } from './MoveReleaseDialogs';
 import classes from './PassengersPanel.module.css';
+import { SeatStatus } from './SeatStatus';
 
-const STATUSES: Record<BookingStatus, Status> = withFallback(
-  {
-    booked: { name: 'Booked', tone: 'accent' },
-    attended: { name: 'Checked in', tone: 'good' },
-    no_show: { name: 'No-show', tone: 'warning' },
-    cancelled: { name: 'Cancelled', tone: 'neutral' },
-  },
-  name => ({ name, tone: 'neutral' })
-);
-
-const METHODS: Record<CheckInMethod, string> = withFallback(
-  {
-    scan: 'Scanned',
-    driver: 'By the driver',
-    admin: 'By an admin',
-  },
-  String
-);
-
-function usePassengerColumns(): Column<AdminPassenger>[] {
+function usePassengerColumns({
+  cutShort,
+}: TripRecord): Column<AdminPassenger>[] {
   const { time } = useOrgTime();
   return [
     {
@@ -82,16 +66,8 @@ function usePassengerColumns(): Column<AdminPassenger>[] {
     },
     {
       title: 'Status',
-      width: 140,
-      render: ({ status, checkInMethod, checkedInAt }) => (
-        <StatusCell
-          {...STATUSES[status]}
-          remark={
-            checkInMethod &&
-            `${METHODS[checkInMethod]} ${checkedInAt ? time(checkedInAt) : ''}`
-          }
-        />
-      ),
+      width: 156,
+      render: seat => <SeatStatus seat={seat} cutShort={cutShort} />,
     },
   ];
 }
@@ -99,7 +75,7 @@ function usePassengerColumns(): Column<AdminPassenger>[] {
 const isWaiting = ({ status }: AdminPassenger) => status === 'booked';
 
 export function PassengersPanel({ trip }: { trip: TripRecord }) {
-  const columns = usePassengerColumns();
+  const columns = usePassengerColumns(trip);
   const [withCancelled, setWithCancelled] = useState(false);
   const [booking, setBooking] = useState(false);
   const dialog = useDialog();
@@ -111,10 +87,18 @@ export function PassengersPanel({ trip }: { trip: TripRecord }) {
     toast: ({ fullName }) => `Attendance recorded for ${fullName}`,
   });
 
+  const excuse = useExcuse();
+  const countAgain = useApiMutation(adminProblemsApi.excuse, {
+    toast: 'The no-show counts again',
+  });
+
   const isOpen = isOpenStatus(trip.status);
-  // All of a cancelled trip's seats are cancelled, and it shows who held them.
+  // A trip that was cancelled or cut short shows who lost their seats.
   const seated = trip.passengers.filter(
-    ({ status }) => status !== 'cancelled' || trip.status === 'cancelled'
+    ({ status, cancelCause }) =>
+      status !== 'cancelled' ||
+      cancelCause === 'trip' ||
+      trip.status === 'cancelled'
   );
   const rows = withCancelled ? trip.passengers : seated;
   const cancelledCount = trip.passengers.length - seated.length;
@@ -122,9 +106,10 @@ export function PassengersPanel({ trip }: { trip: TripRecord }) {
   const selected = selection.rows;
 
   function renderMenu(rider: AdminPassenger) {
-    if (rider.status === 'cancelled') return null;
+    if (rider.status === 'cancelled' && !wasCutOff(rider, trip)) return null;
     const onBoard = rider.status !== 'attended';
     const params = { id: trip.id, bookingId: rider.bookingId };
+    const bookingIds = [rider.bookingId];
     return (
       <>
         <span className={classes.box} />
@@ -136,6 +121,21 @@ export function PassengersPanel({ trip }: { trip: TripRecord }) {
               icon: onBoard ? UserCheck : UserX,
               onClick: () => attendance.run({ params, body: { onBoard } }),
             },
+            countsAgainstRider(rider) && {
+              label: 'Excuse the no-show',
+              icon: ShieldCheck,
+              onClick: () => excuse.run({ params, body: { bookingIds } }),
+            },
+            rider.excused &&
+              countsAgainstRider({ ...rider, excused: false }) && {
+                label: 'Count the no-show again',
+                icon: ShieldOff,
+                onClick: () =>
+                  countAgain.run({
+                    params,
+                    body: { bookingIds, excused: false },
+                  }),
+              },
             isWaiting(rider) && {
               label: 'Move to another trip',
               icon: ArrowRightLeft,
@@ -162,6 +162,15 @@ export function PassengersPanel({ trip }: { trip: TripRecord }) {
           onClick={() => window.print()}
         >
           Print
+        </Button>
+      )}
+      {seated.some(countsAgainstRider) && (
+        <Button
+          variant="light"
+          leftSection={<ShieldCheck size={16} />}
+          onClick={() => dialog.open(ExcuseDialog, { tripId: trip.id })}
+        >
+          Excuse no-shows
         </Button>
       )}
       {isOpen && (

@@ -64,13 +64,15 @@ function RangeField({ range, onChange }: RangeFieldProps) {
 function ReportTotals({ totals }: { totals: Figures }) {
   const { trips, attended, booked, seats, noShows, timedTrips, punctualTrips } =
     totals;
+  const also = (count: number, text: string) =>
+    count > 0 ? `, ${formatNumber(count)} ${text}` : '';
   return (
     <StatCards
       stats={[
         {
           label: 'Rides taken',
           value: attended,
-          hint: `On ${countOf(trips, 'trip')}`,
+          hint: `On ${countOf(trips, 'trip')}${also(totals.cutShortTrips, 'cut short')}`,
         },
         {
           label: 'Seat use',
@@ -80,7 +82,9 @@ function ReportTotals({ totals }: { totals: Figures }) {
         {
           label: 'No-show rate',
           value: formatPercent(noShowRate(totals), 1),
-          hint: countOf(noShows, 'no-show'),
+          hint:
+            countOf(noShows - totals.excusedNoShows, 'no-show') +
+            also(totals.excusedNoShows, 'more excused'),
         },
         {
           label: 'Punctuality',

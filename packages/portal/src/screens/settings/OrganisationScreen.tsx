@@ -1,4 +1,4 @@
-// The organisation's name, clock, cut-offs and how long positions are kept.
+// The organisation's name, clock, transport desk, cut-offs and privacy.
 
 import {
   Button,
@@ -8,6 +8,7 @@ import {
   SimpleGrid,
   Stack,
   Text,
+  Textarea,
   TextInput,
   Title,
 } from '@mantine/core';
@@ -23,11 +24,15 @@ import type { ReactNode } from 'react';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { PageFooter } from '../../components/PageFooter';
 import { PageHeader } from '../../components/PageHeader';
+import { QueryView } from '../../components/QueryView';
 import { unitSuffix } from '../../components/unitSuffix';
-import { useAccount } from '../../context/SessionContext';
 import { changedFields } from '../../helpers/changedFields';
 import { formatTimezone } from '../../helpers/format';
-import { LONG_TIMEOUT, useApiMutation } from '../../hooks/queries/api';
+import {
+  LONG_TIMEOUT,
+  useApiMutation,
+  useApiQuery,
+} from '../../hooks/queries/api';
 import { useDialog } from '../../hooks/useDialog';
 import { useNow } from '../../hooks/useOrgTime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -80,13 +85,26 @@ function SettingsGroup({ title, description, children }: SettingsGroupProps) {
   );
 }
 
+const toValues = (settings: SettingsInput) => ({
+  ...settings,
+  deskPhone: settings.deskPhone ?? '',
+  emergencyPhone: settings.emergencyPhone ?? '',
+  dutyEmails: settings.dutyEmails.join('\n'),
+});
+
+const toInput = (values: ReturnType<typeof toValues>): SettingsInput => ({
+  ...values,
+  deskPhone: values.deskPhone.trim() || null,
+  emergencyPhone: values.emergencyPhone.trim() || null,
+  dutyEmails: values.dutyEmails.split(/[\s,;]+/).filter(Boolean),
+});
+
 const ZONE_OPTIONS = TIMEZONES.map(value => ({
   value,
   label: formatTimezone(value),
 }));
 
-export function OrganisationScreen() {
-  const { id, ...current } = useAccount().organisation;
+function SettingsForm({ current }: { current: SettingsInput }) {
   const now = useNow();
   const update = useApiMutation(settingsApi.update, {
     ...LONG_TIMEOUT,
@@ -96,9 +114,10 @@ export function OrganisationScreen() {
 
   const form = useSchemaForm({
     schema: settingsInputSchema,
-    initialValues: current,
+    initialValues: toValues(current),
+    toInput,
     async onSubmit(settings): Promise<void> {
-      const change = changedFields(form.getInitialValues(), settings);
+      const change = changedFields(toInput(form.getInitialValues()), settings);
       const warnings = changeWarnings(change, current);
       if (warnings.length === 0) return save(change);
       dialog.open(ConfirmDialog, {
@@ -118,10 +137,6 @@ export function OrganisationScreen() {
   return (
     <form noValidate onSubmit={form.submit}>
       <Stack maw={960}>
-        <PageHeader
-          title="Settings"
-          subtitle="These apply to everyone in your organisation"
-        />
         <SettingsGroup
           title="Organisation"
           description="Every time in the app, the portal and the exports is on this clock, wherever the reader is."
@@ -134,6 +149,35 @@ export function OrganisationScreen() {
             nothingFoundMessage="Try the nearest large city"
             data={ZONE_OPTIONS}
             {...form.getInputProps('timezone')}
+          />
+        </SettingsGroup>
+        <SettingsGroup
+          title="Transport desk"
+          description="Riders and drivers can call these numbers from the app, also without mobile data."
+        >
+          <TextInput
+            type="tel"
+            label="Desk’s phone number"
+            description="Without one, the app has no Call button."
+            {...form.getInputProps('deskPhone')}
+          />
+          <TextInput
+            type="tel"
+            label="Emergency number (optional)"
+            description="Such as site security, or 112."
+            {...form.getInputProps('emergencyPhone')}
+          />
+          <Textarea
+            label="Duty email addresses"
+            description="Breakdowns, safety reports and overdue starts are mailed here at once. One address on each line."
+            placeholder="All admins"
+            minRows={2}
+            {...form.getInputProps('dutyEmails')}
+            error={
+              Object.entries(form.errors).find(([path]) =>
+                path.startsWith('dutyEmails')
+              )?.[1]
+            }
           />
         </SettingsGroup>
         <SettingsGroup
@@ -183,5 +227,20 @@ export function OrganisationScreen() {
       </Stack>
       {dialog.element}
     </form>
+  );
+}
+
+export function OrganisationScreen() {
+  const query = useApiQuery(settingsApi.get, undefined, { gcTime: 0 });
+  return (
+    <>
+      <PageHeader
+        title="Settings"
+        subtitle="These apply to everyone in your organisation"
+      />
+      <QueryView query={query} fillsPage>
+        {({ id, ...current }) => <SettingsForm current={current} />}
+      </QueryView>
+    </>
   );
 }

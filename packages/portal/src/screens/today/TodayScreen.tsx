@@ -31,7 +31,9 @@ import { TripBoard } from './TripBoard';
 function TodayStats({ rows }: { rows: BoardRow[] }) {
   const { data: requests } = useRequestCounts();
   const running = rows.filter(({ trip }) => trip.status === 'started');
-  const late = running.filter(({ condition }) => condition.kind === 'late');
+  const late = running.filter(
+    ({ condition }) => condition.kind === 'late' || condition.kind === 'delayed'
+  );
   const total = (field: 'onBoard' | 'seatsTaken') =>
     formatNumber(running.reduce((sum, { trip }) => sum + trip[field], 0));
 

@@ -3,7 +3,6 @@
 import { Button, Text } from '@mantine/core';
 import type { AdminTrip } from '@shiftline/shared/contracts/admin/trips';
 import { boardingApi } from '@shiftline/shared/contracts/boarding';
-import { countOf } from '@shiftline/shared/rules/counts';
 import {
   hasReached,
   isOpenStatus,
@@ -12,7 +11,6 @@ import {
 } from '@shiftline/shared/rules/trips';
 import { Flag, Megaphone, Pencil, Play } from 'lucide-react';
 import { useState } from 'react';
-import { Banner } from '../../components/Banner';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { RowMenu } from '../../components/RowMenu';
 import { useApiMutation } from '../../hooks/queries/api';
@@ -20,14 +18,15 @@ import { useNow, useOrgTime } from '../../hooks/useOrgTime';
 import { AnnounceDialog } from '../announce/AnnounceDialog';
 import { CANCEL_TRIP, CancelTripsDialog } from './CancelTripsDialog';
 import { EditTripDialog } from './EditTripDialog';
+import { EndTripDialog } from './EndTripDialog';
 
-interface StartEndDialogProps {
+interface StartTripDialogProps {
   trip: AdminTrip;
   onClose: () => void;
 }
 
 /** An admin starts or ends a trip when the driver's phone is dead. */
-function StartTripDialog({ trip, onClose }: StartEndDialogProps) {
+function StartTripDialog({ trip, onClose }: StartTripDialogProps) {
   const { dayAndTime } = useOrgTime();
   const start = useApiMutation(boardingApi.start, { toast: 'Trip started' });
   const opensAt = startOpensAt(trip.departAt);
@@ -48,33 +47,6 @@ function StartTripDialog({ trip, onClose }: StartEndDialogProps) {
         their map or have a code to scan, so record who boards on this page. A
         started trip can’t be cancelled.
       </Text>
-    </ConfirmDialog>
-  );
-}
-
-function EndTripDialog({ trip, onClose }: StartEndDialogProps) {
-  const end = useApiMutation(boardingApi.end, { toast: 'Trip ended' });
-  const waiting = trip.seatsTaken - trip.onBoard;
-  return (
-    <ConfirmDialog
-      title={`End this trip for ${trip.driverName}?`}
-      confirmLabel="End trip"
-      danger={waiting > 0}
-      onConfirm={() => end.mutateAsync({ params: { id: trip.id }, body: {} })}
-      onClose={onClose}
-    >
-      <Text>
-        Check-in and location sharing stop. You can still correct attendance
-        afterwards.
-      </Text>
-      {waiting > 0 && (
-        <Banner tone="warning">
-          <b>
-            {countOf(waiting, 'rider')} not checked in will be marked No-show.
-          </b>{' '}
-          After a breakdown, move or release them first.
-        </Banner>
-      )}
     </ConfirmDialog>
   );
 }

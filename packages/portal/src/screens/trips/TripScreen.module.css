@@ -12,23 +12,6 @@
   gap: 1rem;
 }
 
-.details {
-  display: grid;
-  grid-template-columns: repeat(2, minmax(0, 1fr));
-  gap: 0.75rem 1rem;
-  margin: 0;
-
-  & dt {
-    color: var(--colour-muted);
-    font-size: var(--mantine-font-size-xs);
-  }
-
-  & dd {
-    margin: 0;
-    font-weight: 600;
-  }
-}
-
 .stops {
   font-variant-numeric: tabular-nums;
 

@@ -22,15 +22,19 @@ import { conditionOf } from '@shiftline/shared/rules/tripCondition';
 import { DIRECTION_NAMES, isOpenStatus } from '@shiftline/shared/rules/trips';
 import { useParams } from 'react-router';
 import { Banner } from '../../components/Banner';
+import { DetailList } from '../../components/DetailList';
 import { PageHeader } from '../../components/PageHeader';
 import { Panel } from '../../components/Panel';
 import { QueryView } from '../../components/QueryView';
 import { useRecord } from '../../hooks/queries/api';
 import { LIVE_POLL, useLiveProgress } from '../../hooks/queries/live';
+import { useDialog } from '../../hooks/useDialog';
 import { useNow, useOrgTime } from '../../hooks/useOrgTime';
 import { useTripNames } from '../../hooks/useTripNames';
 import { PassengersPanel } from '../passengers/PassengersPanel';
+import { TripProblemsPanel } from '../problems/ProblemsScreen';
 import { FleetMap } from '../today/FleetMap';
+import { BreakdownBanner } from './BreakdownBanner';
 import { ConditionPill, CONDITIONS } from './ConditionPill';
 import { TripActions } from './TripActions';
 import classes from './TripScreen.module.css';
@@ -49,16 +53,7 @@ function TripDetailsPanel({ trip }: { trip: AdminTrip }) {
   };
   return (
     <Panel title="Details">
-      <dl className={classes.details}>
-        {Object.entries(details)
-          .filter(([, value]) => value)
-          .map(([name, value]) => (
-            <div key={name}>
-              <dt>{name}</dt>
-              <dd>{value}</dd>
-            </div>
-          ))}
-      </dl>
+      <DetailList details={details} />
     </Panel>
   );
 }
@@ -128,6 +123,7 @@ function TripPage({ trip }: { trip: TripRecord }) {
   const { timezone } = useOrgTime();
   const { shortName } = useTripNames();
   const now = useNow();
+  const dialog = useDialog();
   const running = trip.status === 'started' ? trip : undefined;
   const { data } = useRecord(trackingApi.progress, running?.id, LIVE_POLL);
   const { data: route } = useRecord(routesApi.get, running?.routeId);
@@ -154,6 +150,9 @@ function TripPage({ trip }: { trip: TripRecord }) {
       >
         <TripActions trip={trip} />
       </PageHeader>
+      {condition.kind === 'broken_down' && (
+        <BreakdownBanner trip={trip} dialog={dialog} />
+      )}
       {condition.kind === 'not_started' && (
         <Banner tone="warning">
           <b>Nobody has started this trip.</b> Change its driver, start it for
@@ -166,6 +165,8 @@ function TripPage({ trip }: { trip: TripRecord }) {
           driver.
         </Banner>
       )}
+      <TripProblemsPanel tripId={trip.id} />
+      {dialog.element}
       <div className={classes.layout}>
         <PassengersPanel trip={trip} />
         <div className={classes.side}>

@@ -43,6 +43,7 @@ import { EnumColumn, InstantColumn, ReferenceColumn } from '../columns';
 @Index('bookings_by_drop_off', ['dropOffStopId'], {
   where: '"dropOffStopId" IS NOT NULL',
 })
+@Index('bookings_excused', ['tripId'], { where: 'excused' })
 export class BookingEntity {
   @PrimaryGeneratedColumn('uuid') id!: string;
   @Column('uuid') orgId!: string;
@@ -77,4 +78,6 @@ export class BookingEntity {
   @InstantColumn({ nullable: true }) cancelledAt!: Date | null;
   @EnumColumn('cancel_cause', cancelCauseSchema.options, { nullable: true })
   cancelCause!: CancelCause | null;
+  /** Matters only while it is a no-show. */
+  @Column('boolean', { default: false }) excused!: boolean;
 }

@@ -11,4 +11,9 @@ export class OrganisationEntity {
   @Column('int', { default: 15 }) cancelCutoffMin!: number;
   @Column('text', { default: '12:00' }) nightShiftEndsBy!: string;
   @Column('int', { default: 30 }) positionRetentionDays!: number;
+  @Column('text', { nullable: true }) deskPhone!: string | null;
+  @Column('text', { nullable: true }) emergencyPhone!: string | null;
+  /** None means the admins. Only admins may read them. */
+  @Column('text', { array: true, default: '{}', select: false })
+  dutyEmails!: string[];
 }

@@ -4,6 +4,7 @@ import {
   directionSchema,
   type Direction,
 } from '@shiftline/shared/contracts/fields';
+import type { TripProblem } from '@shiftline/shared/contracts/problems';
 import {
   tripStatusSchema,
   type TripStatus,
@@ -31,6 +32,7 @@ import { EnumColumn, InstantColumn, ReferenceColumn } from '../columns';
 @Index('trips_once_per_timetable_date', ['timetableId', 'timetableDate'], {
   unique: true,
 })
+@Index('trips_to_start', ['departAt'], { where: `status = 'scheduled'` })
 @Check('trips_not_oversold', '"seatsTaken" BETWEEN 0 AND capacity')
 export class TripEntity {
   @PrimaryGeneratedColumn('uuid') id!: string;
@@ -70,4 +72,9 @@ export class TripEntity {
   @Column('date', { nullable: true }) timetableDate!: string | null;
   @Column('boolean', { default: false }) editedByHand!: boolean;
   @Column('boolean', { default: false }) cancelledByHand!: boolean;
+  @Column('boolean', { default: false }) cutShort!: boolean;
+  /** A copy of the driver's open report, since every position carries it. */
+  @Column('jsonb', { nullable: true }) problem!: TripProblem | null;
+  /** The departure that the transport desk has been told it missed. */
+  @InstantColumn({ nullable: true }) lateStartMailedFor!: Date | null;
 }

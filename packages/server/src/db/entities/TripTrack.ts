@@ -10,5 +10,8 @@ export class TripTrackEntity {
   @Column('uuid') orgId!: string;
   /** Rises with each write, so that two servers can't overwrite each other. */
   @Column('int') revision!: number;
-  @Column('json') track!: object;
+  @Column('json') track!: {
+    estimates: number[];
+    run: { visits: { passed: boolean }[] };
+  };
 }

@@ -9,6 +9,7 @@ import { ImportRowEntity } from './ImportRow';
 import { BounceEntity, MailRelayEntity, SentMailEntity } from './MailRelay';
 import { NotificationEntity } from './Notification';
 import { OrganisationEntity } from './Organisation';
+import { ProblemEntity } from './Problem';
 import { QueuedMailEntity } from './QueuedMail';
 import { RateLimitEntity } from './RateLimit';
 import { RouteEntity } from './Route';
@@ -39,6 +40,7 @@ export const entities = [
   ImportRowEntity,
   NotificationEntity,
   OrganisationEntity,
+  ProblemEntity,
   QueuedMailEntity,
   MailRelayEntity,
   SentMailEntity,

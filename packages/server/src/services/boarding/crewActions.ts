@@ -21,7 +21,7 @@ export async function recordAdminAction(
   tx: Tx,
   caller: Caller,
   tripId: string,
-  action: 'started' | 'ended' | 'markedOnBoard' | 'markedAbsent',
+  action: 'started' | 'ended' | 'cutShort' | 'markedOnBoard' | 'markedAbsent',
   rider = ''
 ): Promise<void> {
   if (caller.role !== 'admin') return;

@@ -47,7 +47,7 @@ export async function startTrip(
   tripId: string
 ): Promise<Trip> {
   try {
-    return await inTransaction(ctx, async tx => {
+    await inTransaction(ctx, async tx => {
       const trip = await lockTrip(tx, caller, tripId);
       requireCrew(caller, trip);
       const begins = canBecome(trip.status, 'started');
@@ -55,10 +55,11 @@ export async function startTrip(
       else requireRunning(trip);
       const takesOver = caller.role === 'driver' && !isTheBus(caller, trip);
       if (takesOver) await shareFrom(tx, caller, trip);
-      if (begins || takesOver)
-        publishStatus(tx, await readTrackedTrip(tx, trip, tripId));
-      return readTrip(tx, caller, tripId);
+      if (!begins && !takesOver) return;
+      publishStatus(tx, await readTrackedTrip(tx, trip, tripId));
+      tx.record(caller, 'tripsStarted', [trip]);
     });
+    return await readTrip(ctx, caller, tripId);
   } catch (error) {
     if (!violates(error, 'trips_one_running')) throw error;
     // Another of the driver's trips started meanwhile. A second look names it.

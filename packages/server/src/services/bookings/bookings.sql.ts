@@ -6,12 +6,18 @@ import { z } from 'zod';
 import { isoText, statement } from '../../db/statement';
 import { runningTime, servedStops } from '../network/stops.sql';
 
+/** Selects when the bus of ended trip `t` left the stop of booking `b`. */
+export const BUS_LEFT_AT = `CASE WHEN t.status = 'completed' THEN (
+  SELECT ${isoText('visit', 'leftAt')} FROM trip_stop_times visit
+  WHERE visit."tripId" = t.id AND visit."stopId" = b."stopId") END`;
+
 /** Selects Bookings from `source`: the table, or rows that a CTE returns. */
 export const selectBookings = (source: string) => `
   SELECT b.id, b."tripId", b."riderId", b.status, b.source, b."checkInMethod",
     b."stopId", b."stopName", s.lat AS "stopLat", s.lng AS "stopLng",
     b."meetingPoint", b."dropOffStopId", b."destinationName", b.direction,
     b."shiftDate", b."cancelCause", t."routeId", t."routeName", t.plate,
+        b.excused, t."cutShort", t.problem, ${BUS_LEFT_AT} AS "busLeftAt",
     t.status AS "tripStatus", ${isoText('t', 'departAt', 'finishAt')},
     ${isoText('b', 'createdAt', 'checkedInAt', 'pickupAt', 'arriveAt')}
   FROM ${source} b JOIN stops s ON s.id = b."stopId" JOIN trips t ON t.id = b."tripId"`;

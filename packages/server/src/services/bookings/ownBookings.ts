@@ -5,7 +5,7 @@ import type {
   SeatChoice,
   SeatOutcome,
 } from '@shiftline/shared/contracts/bookings';
-import { cancellingClosesAt, hasReached } from '@shiftline/shared/rules/trips';
+import { canGiveUp } from '@shiftline/shared/rules/bookingOptions';
 import type { Organisation } from '@shiftline/shared/contracts/me';
 import { byId } from '../../lib/collections';
 import { conflict, notFound, Refusal } from '../../lib/refusal';
@@ -20,6 +20,7 @@ import { BY_RIDER, placeBookings, type SeatRequest } from './placeBookings';
 import { listBookings, readBookings } from './readBookings';
 import { releaseBookings } from './releaseBookings';
 import { seatRefusal } from './seatRefusals';
+import { placeIfStranded } from './strandedRiders';
 
 type Answer = Booking | Refusal;
 type OfBooking = { bookingId: string };
@@ -35,6 +36,15 @@ async function place(
   requests: SeatRequest[]
 ): Promise<Map<SeatRequest, Answer | undefined>> {
   const placements = await placeBookings(tx, tenant, requests, BY_RIDER);
+  for (const [index, request] of requests.entries()) {
+    const placement = placements[index];
+    if (placement?.outcome === 'refused' && placement.code === 'booking_closed')
+      placements.splice(
+        index,
+        1,
+        ...(await placeIfStranded(tx, tenant, request))
+      );
+  }
   const ids = placements.flatMap(placement =>
     placement.outcome === 'refused' ? [] : placement.bookingId
   );
@@ -70,15 +80,14 @@ async function readOwnBookings(
 function obstacleTo(
   action: 'cancel' | 'change',
   { arrivedAt, isSuperseded }: SeatChange<OfBooking>,
-  { departAt }: Booking,
+  booking: Booking,
   settings: Organisation
 ): Refusal | undefined {
   if (isSuperseded) return conflict('superseded');
-  return hasReached(arrivedAt, cancellingClosesAt(departAt, settings))
-    ? conflict(`cancelling_closed.${action}`, {
-        minutes: settings.cancelCutoffMin,
-      })
-    : undefined;
+  if (canGiveUp(booking, settings, arrivedAt)) return undefined;
+  return conflict(`cancelling_closed.${action}`, {
+    minutes: settings.cancelCutoffMin,
+  });
 }
 
 const BOOK: SeatChangeKind<SeatChoice> = {

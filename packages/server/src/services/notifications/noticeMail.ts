@@ -75,6 +75,7 @@ function relevanceOf({
     case 'trip_cancelled':
       return {
         ...ofTrip(payload, finishAt, payload.laterPickups),
+        ...(payload.cutShort && ofAnnouncement(sentAt, finishAt)),
         tripId: null,
       };
     case 'request_approved':

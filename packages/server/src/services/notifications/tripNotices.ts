@@ -143,6 +143,8 @@ export const notifyEachPersonOnce: Handler<'tripNews'> = async (
       // A bulk job holds its news back, and a later change may have undone it.
       if (news.kind !== 'trip_cancelled' && !stillStands) return [];
       const { before } = news;
+      if (news.kind === 'trip_cancelled' && trip.cutShort)
+        return { news, facts: { ...facts, cutShort: true } };
       if (isTripPast(trip, now) && isTripPast(before ?? trip, now)) return [];
       if (news.kind !== 'trip_cancelled' || !before) return { news, facts };
       // A driver who loses a trip knows it by its old time and bus.

@@ -9,7 +9,7 @@ import { Any, In } from 'typeorm';
 import { BookingEntity } from '../../db/entities/Booking';
 import { addToGroup } from '../../lib/collections';
 import type { Handler } from '../context';
-import type { Facts } from '../facts';
+import type { DrivenTrip, Facts } from '../facts';
 import { differences } from './differences';
 
 const forRider = ({
@@ -22,7 +22,7 @@ const forRider = ({
   bookingId,
 });
 
-const forDriver = ({ id, driverId }: Facts['tripsCancelled']) => ({
+const forDriver = ({ id, driverId }: DrivenTrip) => ({
   userId: driverId,
   tripId: id,
   bookingId: null,

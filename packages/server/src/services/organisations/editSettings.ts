@@ -9,7 +9,7 @@ import { badRequest } from '../../lib/refusal';
 import { describeChanges, recordActivity } from '../activity/recordActivity';
 import type { Caller, Context } from '../context';
 import { changeSetup } from './lockSetup';
-import { readOrganisation } from './readOrganisation';
+import { readAdminSettings } from './readOrganisation';
 
 const factsOf = (settings: SettingsInput) => ({
   name: settings.name,
@@ -20,6 +20,9 @@ const factsOf = (settings: SettingsInput) => ({
   cancelCutoff: phrase('common.minutes', { minutes: settings.cancelCutoffMin }),
   nightShiftEnd: settings.nightShiftEndsBy,
   positionRetention: settings.positionRetentionDays,
+  deskPhone: settings.deskPhone,
+  emergencyPhone: settings.emergencyPhone,
+  dutyEmails: settings.dutyEmails.join('; ') || null,
 });
 
 export const editSettings = (
@@ -27,10 +30,11 @@ export const editSettings = (
   caller: Caller,
   change: Partial<SettingsInput>
 ) =>
-  changeSetup(ctx, caller, async (tx, before) => {
+  changeSetup(ctx, caller, async tx => {
+    const before = await readAdminSettings(tx, caller);
     const after = { ...before, ...change };
     const changes = describeChanges(factsOf(before), factsOf(after));
-    if (!changes) return readOrganisation(tx, caller);
+    if (!changes) return readAdminSettings(tx, caller);
 
     const movesZone = after.timezone !== before.timezone;
     if (movesZone) await refuseUnknownZone(tx, after.timezone);
@@ -44,7 +48,7 @@ export const editSettings = (
       where: { orgId: caller.orgId, active: true },
     });
     tx.publish({ userIds: idsOf(everyone) }, 'account:changed', null);
-    return readOrganisation(tx, caller);
+    return readAdminSettings(tx, caller);
   });
 
 export async function refuseUnknownZone(

@@ -14,6 +14,14 @@ export async function readOrganisation(
   return found(organisation, 'organisation');
 }
 
+/** With what only admins may read. */
+export const readAdminSettings = ({ db }: Context, { orgId }: Tenant) =>
+  db
+    .createQueryBuilder(OrganisationEntity, 'organisation')
+    .addSelect('organisation.dutyEmails')
+    .where({ id: orgId })
+    .getOneOrFail();
+
 /** Today's date on the organisation's calendar. */
 export async function readLocalDate(
   ctx: Context,

@@ -6,6 +6,11 @@ import type {
   CheckInMethod,
 } from '@shiftline/shared/contracts/bookings';
 import type { TripStatus } from '@shiftline/shared/contracts/trips';
+import {
+  countsAgainstRider,
+  minutesLeftEarly,
+  wasCutOff,
+} from '@shiftline/shared/rules/noShows';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
 import type { OutputCell, OutputColumn } from '../../lib/sheets/output';
 import type { BookingResult } from './reports.sql';
@@ -82,24 +87,35 @@ const SEAT: ExportColumn<BookingResult>[] = [
   ),
 ];
 
+const REMARK = plain<BookingResult>('Remark', 30, ({ trip, booking }) => {
+  if (wasCutOff(booking, trip)) return 'Trip cut short';
+  if (booking.status !== 'no_show' || countsAgainstRider(booking)) return null;
+  const early = minutesLeftEarly(booking);
+  return early ? `Excused: bus left ${early} min early` : 'Excused';
+});
+
 export const BOOKING_COLUMNS: ExportColumn<BookingResult>[] = [
   ...SEAT,
   plain('Booked by', 18, ({ booking }) => SOURCES[booking.source]),
   moment('Booked at', ({ booking }) => booking.createdAt),
   moment('Cancelled at', ({ booking }) => booking.cancelledAt),
+  REMARK,
 ];
 
 export const ATTENDANCE_COLUMNS: ExportColumn<BookingResult>[] = [
   ...SEAT,
   plain('Recorded by', 26, ({ booking }) => booking.recordedBy),
   VEHICLE,
+  REMARK,
 ];
 
 export const TRIP_RESULT_COLUMNS: ExportColumn<OfTrip>[] = [
   ...TRIP,
   VEHICLE,
   plain('Driver', 26, ({ trip }) => trip.driverName),
-  plain('Status', 12, ({ trip }) => TRIP_STATUSES[trip.status]),
+  plain('Status', 12, ({ trip }) =>
+    trip.cutShort ? 'Cut short' : TRIP_STATUSES[trip.status]
+  ),
   plain('Seats', 10, ({ trip }) => trip.seats),
   plain('Booked', 11, ({ trip }) => trip.booked),
   plain('Attended', 12, ({ trip }) => trip.attended),
@@ -113,4 +129,5 @@ export const TRIP_RESULT_COLUMNS: ExportColumn<OfTrip>[] = [
   plain('Minutes late arriving', 23, ({ trip }) =>
     minutesLate(trip.finishAt, trip.arrivedAt)
   ),
+  plain('Excused no-shows', 20, ({ trip }) => trip.excusedNoShows),
 ];

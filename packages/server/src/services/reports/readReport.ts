@@ -23,10 +23,12 @@ function figuresOf(trip: TripResult): Figures {
   return {
     trips: Number(trip.status !== 'cancelled'),
     cancelledTrips: Number(trip.status === 'cancelled'),
+    cutShortTrips: Number(trip.cutShort),
     seats,
     booked,
     attended,
     noShows,
+    excusedNoShows: trip.excusedNoShows,
     cancelled,
     timedTrips: Number(late !== null),
     punctualTrips: Number(late !== null && late <= PUNCTUAL_WITHIN_MIN),

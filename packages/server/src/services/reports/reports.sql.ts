@@ -3,6 +3,7 @@
 
 import { bookingSchema } from '@shiftline/shared/contracts/bookings';
 import { tripSchema } from '@shiftline/shared/contracts/trips';
+import { leftEarlySql } from '@shiftline/shared/rules/noShows';
 import { z } from 'zod';
 import { statement } from '../../db/statement';
 
@@ -17,6 +18,7 @@ const tripResult = z.object({
   plate,
   shiftDate,
   status,
+  cutShort: z.boolean(),
   departAt: z.date(),
   finishAt: z.date(),
   startedAt: z.date().nullable(),
@@ -27,6 +29,7 @@ const tripResult = z.object({
   booked: z.int(),
   attended: z.int(),
   noShows: z.int(),
+  excusedNoShows: z.int(),
   cancelled: z.int(),
   /** From the first stop. Without positions, when it was started, if later. */
   leftAt: z.date().nullable(),
@@ -35,13 +38,23 @@ const tripResult = z.object({
 });
 export type TripResult = z.infer<typeof tripResult>;
 
+/** The opposite of `countsAgainstRider`, without reading every no-show. */
+const EXCUSED_NO_SHOWS = `
+  (SELECT count(*) FILTER (WHERE status = 'no_show') FROM bookings WHERE "tripId" = t.id AND excused)
+  + (SELECT coalesce(sum((
+      SELECT count(*) FROM bookings WHERE "tripId" = t.id AND status = 'no_show'
+        AND NOT excused AND "stopId" = visit."stopId")), 0)::int
+    FROM trip_stop_times visit
+    WHERE "tripId" = t.id AND ${leftEarlySql('"plannedAt"', '"leftAt"')})`;
+
 export const selectTripResults = statement({
   params: ['tripIds'],
   row: tripResult,
   text: `
     SELECT t.id, t."routeId", t."routeName", t.direction, t.plate, t."shiftDate",
       t.status, t."departAt", t."finishAt", t."startedAt", t."endedAt",
-      d."fullName" AS "driverName", counted.*,
+      d."fullName" AS "driverName", counted.*, t."cutShort",
+      CASE "noShows" WHEN 0 THEN 0 ELSE ${EXCUSED_NO_SHOWS} END AS "excusedNoShows",
       CASE t.status WHEN 'cancelled' THEN 0 ELSE t.capacity END AS seats,
       coalesce(
         (SELECT "leftAt" FROM trip_stop_times WHERE "tripId" = t.id ORDER BY seq LIMIT 1),
@@ -63,13 +76,21 @@ export const selectTripResults = statement({
 });
 
 const bookingResult = bookingSchema
-  .pick({ status: true, source: true, checkInMethod: true })
+  .pick({
+    status: true,
+    source: true,
+    checkInMethod: true,
+    cancelCause: true,
+    excused: true,
+  })
   .extend({
     /** Of its trip in `tripIds`, from 1. */
     position: z.int(),
     stopName: z.string(),
     destinationName: z.string(),
     pickupAt: z.date(),
+    /** Read only for a no-show. */
+    busLeftAt: z.date().nullable(),
     createdAt: z.date(),
     checkedInAt: z.date().nullable(),
     cancelledAt: z.date().nullable(),
@@ -93,6 +114,9 @@ export const selectBookingResults = statement({
     CROSS JOIN LATERAL (
       SELECT b.status, b.source, b."stopName", b."destinationName", b."pickupAt",
         b."createdAt", b."checkedInAt", b."checkInMethod", b."cancelledAt", rider.*,
+        b."cancelCause", b.excused, CASE b.status WHEN 'no_show' THEN (
+          SELECT "leftAt" FROM trip_stop_times WHERE "tripId" = b."tripId" AND "stopId" = b."stopId"
+        ) END AS "busLeftAt",
         (SELECT "fullName" FROM users WHERE id = b."checkedInById") AS "recordedBy"
       FROM bookings b CROSS JOIN LATERAL (
         SELECT "fullName", email FROM users WHERE id = b."riderId" LIMIT 1

@@ -5,6 +5,7 @@ import type {
   TripProgress,
 } from '@shiftline/shared/contracts/tracking';
 import { hasFreshPosition } from '@shiftline/shared/rules/progress';
+import { isBrokenDown } from '@shiftline/shared/rules/stranded';
 import { millis } from '@shiftline/shared/rules/time';
 import { timeAtStop } from '@shiftline/shared/rules/trips';
 import { BookingEntity } from '../../db/entities/Booking';
@@ -64,7 +65,7 @@ export function progressOf(
     trip.stops.map((stop, index) => {
       const { arrived, passed = false } = track?.run.visits[index] ?? {};
       const estimate = instantAfter(departAt, track?.estimates[index]);
-      const isExpected = isFresh && !passed && estimate;
+      const isExpected = isFresh && !passed && !isBrokenDown(trip) && estimate;
       return {
         stopId: stop.id,
         scheduledAt: timeAtStop(departAt, stop),
@@ -83,6 +84,7 @@ export function progressOf(
     relief,
     travelledShare: track?.travelledShare ?? 0,
     stops: trip.stopTimes ? finishedStops(trip.stopTimes) : liveStops(),
+    problem: trip.problem,
   };
 }
 

@@ -1,6 +1,7 @@
 // Tracking's statements. Each report runs one read and one write, prepared.
 
 import { idSchema } from '@shiftline/shared/contracts/fields';
+import { tripProblemSchema } from '@shiftline/shared/contracts/problems';
 import { tripStatusSchema } from '@shiftline/shared/contracts/trips';
 import { z } from 'zod';
 import { statement } from '../../db/statement';
@@ -25,6 +26,7 @@ const trackedTripRow = z.object({
   sharingSignInId: idSchema.nullable(),
   awaitsTakeOver: z.boolean(),
   handovers: z.array(z.object({ after: z.string().nullable() })),
+  problem: tripProblemSchema.nullable(),
   timezone: z.string(),
   riderIds: z.array(idSchema),
   stops: z.array(z.custom<PlannedStop & { id: string; name: string }>()),
@@ -43,7 +45,7 @@ const selectTrackedTrips = (name: string, condition: string) =>
     row: trackedTripRow,
     text: `SELECT t.id, t."orgId", t."routeId", t."driverId", t.status, t."departAt",
         t."startedAt", k.track, coalesce(k.revision, 0) AS revision,
-        t."sharingSignInId", t."awaitsTakeOver", t.handovers,
+        t."sharingSignInId", t."awaitsTakeOver", t.handovers, t.problem,
         (SELECT timezone FROM organisations WHERE id = $orgId),
         (SELECT stamp FROM route_models WHERE "routeId" = t."routeId") AS "modelStamp",
         (SELECT coalesce(json_agg("riderId"), '[]') FROM bookings

@@ -10,7 +10,7 @@ import type {
 } from '@shiftline/shared/contracts/admin/trips';
 import type { Page } from '@shiftline/shared/contracts/paging';
 import { addMinutes, addMonths } from '@shiftline/shared/rules/time';
-import { NOT_STARTED_AFTER_MIN } from '@shiftline/shared/rules/tripCondition';
+import { LATE_START_MIN } from '@shiftline/shared/rules/stranded';
 import { And, LessThan, LessThanOrEqual, MoreThanOrEqual } from 'typeorm';
 import { RouteEntity } from '../../db/entities/Route';
 import { TripEntity } from '../../db/entities/Trip';
@@ -56,7 +56,7 @@ async function selectTrips(ctx: Context, caller: Caller, query: TripListQuery) {
   whereGiven(trips, { orgId, routeId, driverId, vehicleId });
   whereDatesAre(trips, 'trip.departAt', query, timezone);
 
-  const dueBy = addMinutes(ctx.clock.now(), -NOT_STARTED_AFTER_MIN);
+  const dueBy = addMinutes(ctx.clock.now(), -LATE_START_MIN.shown);
   if (status === 'not_started')
     trips.andWhere({ status: 'scheduled', departAt: LessThanOrEqual(dueBy) });
   else whereGiven(trips, { status });

@@ -23,13 +23,14 @@ const readPassengers = ({ db }: Context, tripId: string) =>
       'status, source, "stopId", "stopName", "pickupAt", "checkedInAt"'
     )
     .addSelect('"dropOffStopId", "destinationName", "checkInMethod"')
+    .addSelect('excused, "cancelCause"')
     .where(
       `b.id IN (SELECT DISTINCT ON ("riderId") id FROM bookings WHERE "tripId" = :tripId
         ORDER BY "riderId", status = 'cancelled', "createdAt" DESC)`,
       { tripId }
     )
     .orderBy(`status = 'cancelled', "pickupAt", "fullName"`)
-    .getRawMany<Sendable<AdminPassenger>>();
+    .getRawMany<Omit<Sendable<AdminPassenger>, 'busLeftAt'>>();
 
 /** A finished trip keeps the stops that it had. An open one has the route's. */
 async function readStopTimes(ctx: Context, caller: Caller, tripId: string) {
@@ -48,7 +49,7 @@ export async function readTripRecord(
   id: string
 ): Promise<Sendable<TripRecord>> {
   const trip = await readAdminTrip(ctx, caller, id);
-  const [passengers, visits] = await Promise.all([
+  const [seats, visits] = await Promise.all([
     readPassengers(ctx, id),
     readStopTimes(ctx, caller, id),
   ]);
@@ -57,6 +58,11 @@ export async function readTripRecord(
     name: visit.stopName,
     scheduledAt: visit.plannedAt,
     actualAt: index === 0 ? visit.leftAt : visit.arrivedAt,
+  }));
+  const passengers = seats.map(seat => ({
+    ...seat,
+    busLeftAt:
+      visits.find(({ stopId }) => stopId === seat.stopId)?.leftAt ?? null,
   }));
   return { ...trip, passengers, stops };
 }

@@ -39,10 +39,13 @@ const figuresSchema = z.object({
   trips: count,
   seats: count,
   cancelledTrips: count,
+  cutShortTrips: count,
   /** Bookings that weren't cancelled, whatever became of them. */
   booked: count,
   attended: count,
   noShows: count,
+  /** Those among them that don't count against their riders. */
+  excusedNoShows: count,
   cancelled: count,
   /** Trips whose arrival at the last stop was recorded. */
   timedTrips: count,

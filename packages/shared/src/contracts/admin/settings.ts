@@ -3,8 +3,13 @@
 import { z } from 'zod';
 import { fault } from '../../words/fault';
 import { timezoneNames } from '../../rules/time';
-import { ADMINS, endpoint } from '../endpoint';
-import { clockTimeSchema, requiredText } from '../fields';
+import { adminEndpoint } from '../endpoint';
+import {
+  clockTimeSchema,
+  emailSchema,
+  optionalText,
+  requiredText,
+} from '../fields';
 import { organisationSchema } from '../me';
 
 /** PostgreSQL would read a short name such as CET without its summer time. */
@@ -17,6 +22,14 @@ const cutoffSchema = z
   .min(0)
   .max(1440);
 
+const MAX_DUTY_EMAILS = 20;
+
+/** As it is dialled on site, so short numbers such as 112 are valid. */
+const dialledNumberSchema = optionalText(30)
+  // The zero of "+49 (0)30" isn't dialled.
+  .overwrite(text => text.replace(/^((?:\+|00)\d+)\s*\(0\)\s*/, '$1 '))
+  .regex(/^\(?\+?([\s()./–-]*\d){3,17}$/, fault('dialledNumber'));
+
 export const settingsInputSchema = z.object({
   name: requiredText(120),
   timezone: z.enum(TIMEZONES, fault('timezone')),
@@ -27,8 +40,19 @@ export const settingsInputSchema = z.object({
     .int(fault('days', { limit: 365 }))
     .min(1)
     .max(365),
+  deskPhone: dialledNumberSchema.nullable(),
+  emergencyPhone: dialledNumberSchema.nullable(),
+  /** Where urgent problems are mailed. None means every admin. */
+  dutyEmails: z
+    .array(emailSchema)
+    .max(MAX_DUTY_EMAILS, fault('tooManyEmails', { limit: MAX_DUTY_EMAILS }))
+    .overwrite(emails => [...new Set(emails)]),
 });
 export type SettingsInput = z.infer<typeof settingsInputSchema>;
+
+const settingsSchema = organisationSchema.extend({
+  dutyEmails: z.array(z.string()),
+});
 
 const checklistSchema = z.object({
   route: z.boolean(),
@@ -41,19 +65,23 @@ const checklistSchema = z.object({
 export type Checklist = z.infer<typeof checklistSchema>;
 
 export const settingsApi = {
-  update: endpoint({
+  get: adminEndpoint({
+    method: 'get',
+    path: '/admin/settings',
+    summary: 'The organisation’s settings, with its duty email addresses',
+    reply: settingsSchema,
+  }),
+  update: adminEndpoint({
     method: 'patch',
     path: '/admin/settings',
-    summary: 'Change the organisation’s settings, which `GET /me` returns',
-    roles: ADMINS,
+    summary: 'Change the organisation’s settings',
     body: settingsInputSchema.partial(),
-    reply: organisationSchema,
+    reply: settingsSchema,
   }),
-  checklist: endpoint({
+  checklist: adminEndpoint({
     method: 'get',
     path: '/admin/checklist',
     summary: 'Which steps towards a first bookable trip are done',
-    roles: ADMINS,
     reply: checklistSchema,
   }),
 };

@@ -3,7 +3,7 @@
 import { z } from 'zod';
 import { fault } from '../../words/fault';
 import { passengerSchema } from '../boarding';
-import { bookingSourceSchema } from '../bookings';
+import { bookingSchema } from '../bookings';
 import { adminEndpoint } from '../endpoint';
 import { dateSchema, idSchema, instantSchema, listOf } from '../fields';
 import { MAX_PAGE_SIZE, pageOf, pageQuery } from '../paging';
@@ -25,10 +25,15 @@ export type AdminTrip = z.infer<typeof adminTripSchema>;
 const adminPassengerSchema = passengerSchema.extend({
   email: z.string(),
   noMailbox: z.boolean(),
-  source: bookingSourceSchema,
-  stopName: z.string(),
-  pickupAt: instantSchema,
-  destinationName: z.string(),
+  ...bookingSchema.pick({
+    source: true,
+    stopName: true,
+    pickupAt: true,
+    destinationName: true,
+    busLeftAt: true,
+    excused: true,
+    cancelCause: true,
+  }).shape,
 });
 export type AdminPassenger = z.infer<typeof adminPassengerSchema>;
 

@@ -29,6 +29,9 @@ export const fields = {
 
   noEmail: 'Enter an email address',
   email: 'Enter an email address such as name@company.example',
+  tooManyEmails: 'Use at most {{limit}} addresses',
+  dialledNumber: 'Use a number such as +49 30 5550 140',
+  answerOrClose: 'Write an answer, or close the report',
   password: 'Enter your password',
   newPassword: 'Enter a password',
   code: 'Enter the {{length}} digits from the email',

@@ -30,6 +30,23 @@ export const mail = {
       'Open the portal, enter {{email}} and ask for a sign-in code. You can set a password afterwards.',
     link: 'Open the portal',
   },
+  duty: {
+    broken_down: 'Breakdown: {{trips}}',
+    broken_down_withdrawn: 'Going on after all: {{trips}}',
+    safety: 'Safety report: {{trips}}',
+    safety_withdrawn: 'Safety report taken back: {{trips}}',
+    not_started: 'Not started: {{trips}}',
+    byDriver: 'The driver reported this at {{time}}.',
+    byRider:
+      'A rider reported this at {{time}}. Their name and words are in the portal.',
+    overdue: 'It is {{minutes}} min overdue.',
+    delayReported: 'The driver has reported a delay.',
+    riders: 'Riders waiting: {{waiting}}. On board: {{onBoard}}.',
+    crew: 'Driver: {{driver}}. Vehicle: {{plate}}.',
+    link: 'Open in the portal',
+    footnote:
+      'Urgent problems go to the duty addresses in Settings, or else to every admin.',
+  },
   notice: {
     subject: '{{title}}: {{when}}',
     reviewRequests: 'Review requests',

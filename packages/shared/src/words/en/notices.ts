@@ -35,6 +35,35 @@ export const notices = {
   noBus: 'The bus won’t run',
   findAnother: 'Find another bus under Trips',
 
+  cutShort: 'Your bus isn’t coming',
+  seatReleased: 'Its trip was cut short. This isn’t a no-show',
+  problem: {
+    brokenDown: {
+      title: 'Your bus can’t go on',
+      advice:
+        'The driver reported it at {{time}}. We’ll tell you if a relief bus is sent, or you can switch to another bus now',
+    },
+    goingOn: {
+      title: 'Your bus is coming after all',
+      advice: 'The breakdown reported at {{time}} no longer applies',
+    },
+    delayedBy: {
+      title: 'Your bus is about {{minutes}} min late',
+      advice: 'The driver reported it at {{time}}',
+    },
+    delayed: {
+      title: 'Your bus is delayed',
+      advice: 'The driver reported it at {{time}}',
+    },
+    noDelay: {
+      title: 'The delay was taken back',
+      advice:
+        'Your bus may come sooner than reported at {{time}}. Be at your stop on time',
+    },
+  },
+  reportAnswered: 'The transport desk has answered',
+  reportClosed: 'Your report has been closed',
+
   requested: '{{name}} asks for an extra trip',
   approved: 'Extra trip approved',
   seatBooked: 'Your seat is booked',

@@ -11,6 +11,7 @@ export const refusals = {
     import: 'Import not found',
     manager: 'Manager not found',
     organisation: 'Organisation not found',
+    problem: 'Report not found',
     record: 'Record not found',
     request: 'Request not found',
     rider: 'Rider not found',
@@ -121,6 +122,7 @@ export const refusals = {
   // Boarding
   not_booked: {
     scan: 'Not booked on this bus',
+    report: 'You can report only on a trip that you had a seat on',
     tracking: 'Book a seat to follow this bus',
   },
   trip_not_started: 'Trip not started',
@@ -133,6 +135,12 @@ export const refusals = {
     own: 'End your running trip first',
     drivers: 'End this driver’s running trip first',
   },
+
+  // Problems
+  too_many_reports:
+    'You can make {{limit}} reports about one trip. Call the transport desk',
+  bus_not_coming: 'That bus has broken down or hasn’t left either',
+  not_a_no_show: 'No no-show is recorded for {{riders}}',
 
   // Trips and timetables
   trip_started: {

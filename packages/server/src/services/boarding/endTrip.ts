@@ -1,6 +1,7 @@
 // Ends trips, which settles their bookings and their stop times.
 
 import type { Trip } from '@shiftline/shared/contracts/trips';
+import { isBrokenDown } from '@shiftline/shared/rules/stranded';
 import { addMinutes } from '@shiftline/shared/rules/time';
 import { AUTO_CLOSE_AFTER_MIN } from '@shiftline/shared/rules/trips';
 import { LessThanOrEqual } from 'typeorm';
@@ -10,7 +11,9 @@ import { idsOf } from '../../lib/collections';
 import { nameTrips } from '../activity/names';
 import { recordActivity } from '../activity/recordActivity';
 import { lockTrip } from '../bookings/lockTrips';
+import { releaseBookings } from '../bookings/releaseBookings';
 import { inTransaction, type Caller, type Context, type Tx } from '../context';
+import { closeProblemsOfTrips } from '../problems/tripProblems';
 import { sweepEach } from '../sweep';
 import { publishStatus } from '../tracking/readProgress';
 import { recordStopTimes } from '../tracking/stopTimes';
@@ -19,14 +22,22 @@ import { requireCrew, requireRunning } from '../tracking/tripGuards';
 import { readTrip } from '../trips/readTrips';
 import { recordAdminAction, whenTapped } from './crewActions';
 
-async function complete(tx: Tx, trip: TripEntity, endedAt: Date) {
-  await tx.db.update(TripEntity, trip.id, { status: 'completed', endedAt });
+interface Ending {
+  endedAt: Date;
+  cutShort: boolean;
+}
+
+async function complete(tx: Tx, trip: TripEntity, ending: Ending) {
+  if (ending.cutShort)
+    await releaseBookings(tx, trip, { tripIds: [trip.id] }, 'trip');
+  await tx.db.update(TripEntity, trip.id, { status: 'completed', ...ending });
   await tx.db.update(
     BookingEntity,
     { tripId: trip.id, status: 'booked' },
-    { status: 'no_show' }
+    { status: 'no_show', excused: isBrokenDown(trip) }
   );
   await recordStopTimes(tx, await readTrackedTrip(tx, trip, trip.id));
+  await closeProblemsOfTrips(tx, trip, [trip]);
   publishStatus(tx, await readTrackedTrip(tx, trip, trip.id));
 }
 
@@ -35,15 +46,20 @@ export const endTrip = (
   ctx: Context,
   caller: Caller,
   tripId: string,
-  at?: string
+  { at, cutShort = false }: { at?: string; cutShort?: boolean } = {}
 ): Promise<Trip> =>
   inTransaction(ctx, async tx => {
     const trip = await lockTrip(tx, caller, tripId);
     requireCrew(caller, trip);
     if (trip.status !== 'completed') {
       requireRunning(trip);
-      await complete(tx, trip, whenTapped(tx, trip, at));
-      await recordAdminAction(tx, caller, tripId, 'ended');
+      await complete(tx, trip, { endedAt: whenTapped(tx, trip, at), cutShort });
+      await recordAdminAction(
+        tx,
+        caller,
+        tripId,
+        cutShort ? 'cutShort' : 'ended'
+      );
     }
     return readTrip(tx, caller, tripId);
   });
@@ -61,7 +77,10 @@ export async function closeForgottenTrips(ctx: Context): Promise<void> {
       lock: { mode: 'for_no_key_update', onLocked: 'skip_locked' },
     });
     if (!trip?.startedAt) return;
-    await complete(tx, trip, addMinutes(trip.startedAt, AUTO_CLOSE_AFTER_MIN));
+    await complete(tx, trip, {
+      endedAt: addMinutes(trip.startedAt, AUTO_CLOSE_AFTER_MIN),
+      cutShort: isBrokenDown(trip),
+    });
     const system = { orgId: trip.orgId };
     await recordActivity(tx, system, 'trip.autoClosed', trip.id, {
       trips: await nameTrips(tx, system, [trip.id]),

@@ -1,0 +1,67 @@
+// Seats a rider after the cut-off, if a bus of that shift has failed them.
+
+import {
+  canStillPickUp,
+  hasFailed,
+  isStranded,
+} from '@shiftline/shared/rules/stranded';
+import { addMinutes } from '@shiftline/shared/rules/time';
+import { StopEntity } from '../../db/entities/Stop';
+import { TripEntity } from '../../db/entities/Trip';
+import { TripTrackEntity } from '../../db/entities/TripTrack';
+import type { Tenant, Tx } from '../context';
+import {
+  BY_RIDER,
+  placeBookings,
+  type Placement,
+  type SeatRequest,
+} from './placeBookings';
+import { listBookings } from './readBookings';
+import type { SeatRefusalCode } from './seatRefusals';
+
+async function findObstacle(
+  tx: Tx,
+  tenant: Tenant,
+  { riderId, tripId, stopId }: SeatRequest
+): Promise<SeatRefusalCode | undefined> {
+  const now = tx.clock.now();
+  const seats = await listBookings(tx, {
+    ...tenant,
+    id: riderId,
+    role: 'rider',
+  });
+  const shifts = seats
+    .filter(seat => isStranded(seat, now))
+    .map(({ direction, shiftDate }) => ({ id: tripId, direction, shiftDate }));
+  const trip = shifts.length > 0 && (await tx.db.findOneBy(TripEntity, shifts));
+  if (!trip) return 'booking_closed';
+  if (hasFailed(trip, now)) return 'bus_not_coming';
+
+  const stop = await tx.db.findOneBy(StopEntity, {
+    id: stopId,
+    routeId: trip.routeId,
+  });
+  if (!stop) return 'unknown_stop';
+  // A running bus may be behind its timetable, or ahead of it.
+  const track = (await tx.db.findOneBy(TripTrackEntity, { tripId }))?.track;
+  const seconds = track?.estimates[stop.seq - 1] ?? stop.offsetMin * 60;
+  const visit = track?.run.visits[stop.seq - 1];
+  const isAhead = visit
+    ? !visit.passed
+    : canStillPickUp(trip, addMinutes(trip.departAt, seconds / 60), now);
+  return isAhead ? undefined : 'pickup_passed';
+}
+
+export async function placeIfStranded(
+  tx: Tx,
+  tenant: Tenant,
+  request: SeatRequest
+): Promise<Placement[]> {
+  const code = await findObstacle(tx, tenant, request);
+  return code
+    ? [{ outcome: 'refused', code }]
+    : placeBookings(tx, tenant, [request], {
+        ...BY_RIDER,
+        withinBookingWindow: false,
+      });
+}

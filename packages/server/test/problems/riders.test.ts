@@ -1,0 +1,160 @@
+// Riders report problems, and leave a bus that has failed them.
+
+import { adminProblemsApi } from '@shiftline/shared/contracts/admin/problems';
+import { adminTripsApi } from '@shiftline/shared/contracts/admin/trips';
+import { bookingsApi } from '@shiftline/shared/contracts/bookings';
+import { problemsApi } from '@shiftline/shared/contracts/problems';
+import { expect, test } from 'vitest';
+import { at } from '../support/runningTrip';
+import { startTestServer } from '../support/testServer';
+import { badMorning } from './badMorning';
+
+const server = await startTestServer();
+const { ok, call, clock } = server;
+
+test('an admin answers and closes a report, and its rider is told once', async () => {
+  const { rider, admin, params, ...site } = await badMorning(server);
+  const [other] = await site.addPassengers(1);
+  await site.end();
+  const { body: made } = await site.report(
+    { kind: 'lost_item', note: 'A blue bag' },
+    rider
+  );
+  expect(
+    await site.listed({ view: 'to_answer', search: 'blue mei' })
+  ).toMatchObject([
+    { id: made.id, tripId: params.id, kind: 'lost_item', plate: 'KT 4821' },
+  ]);
+
+  const answer = body =>
+    call(admin, adminProblemsApi.answer, { params: made, body });
+  expect((await answer({ answer: ' ' })).status).toBe(400);
+  const body = { answer: 'It is at the gatehouse', close: true };
+  const [reply] = await Promise.all([answer(body), answer(body)]);
+  expect(reply.body).toMatchObject({
+    booking: { status: 'no_show' },
+    driverNames: ['Tomas Berger'],
+  });
+
+  expect(await site.titles()).toEqual(['The transport desk has answered']);
+  expect((await ok(rider, problemsApi.list, { params })).items).toMatchObject([
+    { status: 'closed', answer: body.answer },
+  ]);
+  expect((await ok(other, problemsApi.list, { params })).items).toEqual([]);
+  expect(await site.listed({ view: 'to_answer' })).toEqual([]);
+  expect(await site.mailsBy('05:01')).toEqual([]);
+});
+
+test('a safety report is mailed without its rider, and the driver learns nothing', async () => {
+  const { rider, driver, params, ...site } = await badMorning(server);
+  const { events } = await server.listen(driver);
+  await site.report({ kind: 'safety', note: 'He was texting' }, rider);
+  await site.report({ kind: 'safety', note: 'He was texting' }, rider);
+
+  const mails = await site.mailsBy('05:00');
+  expect(mails).toMatchObject([
+    { subject: expect.stringMatching(/^Safety report/) },
+  ]);
+  expect(mails[0].text).not.toMatch(/Mei|texting/);
+  expect((await site.reportAt('05:10', site.stops[0])).problem).toBeNull();
+  await expect
+    .poll(() => events.map(({ name }) => name))
+    .toEqual(['trip:position']);
+  expect((await call(driver, problemsApi.list, { params })).status).toBe(403);
+  expect(await site.inbox(driver)).toEqual([]);
+});
+
+test('each role has its own kinds, on its own trips, up to a limit', async () => {
+  const { rider, manager, report } = await badMorning(server);
+  expect((await report({ kind: 'broken_down' }, rider)).status).toBe(403);
+  expect((await report({ kind: 'safety' })).status).toBe(403);
+  expect((await report({ kind: 'safety' }, manager)).body.code).toBe(
+    'not_booked'
+  );
+
+  for (let count = 0; count < 20; count++)
+    await report({ kind: 'other', note: `${count}` }, rider);
+  expect((await report({ kind: 'other' }, rider)).body.code).toBe(
+    'too_many_reports'
+  );
+});
+
+test('after a breakdown a rider can switch to a bus that can still pick them up', async () => {
+  const site = await badMorning(server);
+  const switchTo = async ({ id: tripId }) =>
+    (
+      await call(site.rider, bookingsApi.change, {
+        params: site.booking,
+        body: { tripId },
+      })
+    ).body;
+  const [gone, next, broken] = await Promise.all(
+    ['04:50', '05:20', '05:25'].map(time => site.addTrip(at(time)))
+  );
+  const full = await site.addTrip(at('05:22'), { capacity: 1 });
+  await site.addBooking(full, site.manager);
+  clock.set(at('05:21'));
+  await site.report({ kind: 'delayed', minutes: 30 });
+  expect((await switchTo(next)).code).toBe('cancelling_closed');
+
+  await site.report({ kind: 'broken_down' });
+  await site.report({ kind: 'broken_down' }, site.driver, broken);
+  expect((await switchTo(gone)).code).toBe('bus_not_coming');
+  await server.db.update('trips', gone.id, {
+    status: 'started',
+    driverId: (await site.addUser('driver')).id,
+  });
+  expect((await switchTo(gone)).code).toBe('pickup_passed');
+  expect((await switchTo(broken)).code).toBe('bus_not_coming');
+  expect((await switchTo(full)).code).toBe('trip_full');
+  expect(await switchTo(next)).toMatchObject({
+    tripId: next.id,
+    problem: null,
+  });
+  expect(
+    (await call(site.rider, bookingsApi.cancel, { params: site.booking }))
+      .status
+  ).toBe(409);
+});
+
+test('a seat can be given up once its bus is 10 minutes overdue, and rebooked if that is cancelled', async () => {
+  const { manager, admin, ...site } = await badMorning(server);
+  const late = await site.addTrip(at('05:00'));
+  const params = await site.addBooking(late, manager);
+  const other = await site.addUser('rider');
+  await site.addBooking(late, other);
+
+  clock.set(at('05:09:59'));
+  expect((await call(manager, bookingsApi.cancel, { params })).status).toBe(
+    409
+  );
+  clock.set(at('05:10'));
+  expect((await ok(manager, bookingsApi.cancel, { params })).status).toBe(
+    'cancelled'
+  );
+
+  await ok(admin, adminTripsApi.cancel, { params: late });
+  const body = { tripId: site.trip.id, stopId: site.stops[2].id };
+  expect((await ok(other, bookingsApi.create, { body })).status).toBe('booked');
+  const stranger = await site.addUser('rider');
+  expect((await call(stranger, bookingsApi.create, { body })).body.code).toBe(
+    'booking_closed'
+  );
+});
+
+test('a running bus is judged by where it is, not by its timetable', async () => {
+  const site = await badMorning(server);
+  const broken = await site.addTrip(at('05:05'));
+  await site.report({ kind: 'broken_down' }, site.driver, broken);
+  async function switchAt(stop) {
+    const rider = await site.addUser('rider');
+    const params = await site.addBooking(broken, rider, { stop });
+    const body = { tripId: site.trip.id };
+    return (await call(rider, bookingsApi.change, { params, body })).body;
+  }
+  await site.reportAt('05:06', site.stops[0]);
+  await site.reportAt('05:07', { lat: 52.004, lng: 10.002 });
+  expect((await switchAt(site.stops[0])).code).toBe('pickup_passed');
+  await site.reportAt('05:25', { lat: 52.005, lng: 10.0025 });
+  expect((await switchAt(site.stops[1])).tripId).toBe(site.trip.id);
+});

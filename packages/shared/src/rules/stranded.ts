@@ -1,0 +1,81 @@
+// When a rider's bus has failed them, so that the cut-offs no longer apply.
+
+import type { Booking } from '../contracts/bookings';
+import type { TripProblem } from '../contracts/problems';
+import type { Trip, TripStatus } from '../contracts/trips';
+import { minutesBehind } from './progress';
+import { addMinutes, millis, type Time } from './time';
+import { hasReached, isOpenStatus } from './trips';
+
+/** Minutes after departure from which a trip that hasn't started is… */
+export const LATE_START_MIN = {
+  /** …shown as late. A driver may tap Start while pulling away. */
+  shown: 2,
+  /** …mailed to the transport desk. */
+  mailed: 5,
+  /** …one that its riders may leave. */
+  stranded: 10,
+};
+
+interface TripState {
+  status: TripStatus;
+  departAt: Time;
+  problem: TripProblem | null;
+}
+
+export const isBrokenDown = ({ problem }: Pick<TripState, 'problem'>) =>
+  problem?.kind === 'broken_down';
+
+/** How late a trip that hasn't started is. Null until that is worth saying. */
+export const minutesLateToStart = (
+  { status, departAt }: Omit<TripState, 'problem'>,
+  now: Time,
+  from = LATE_START_MIN.shown
+): number | null =>
+  status === 'scheduled' && hasReached(now, addMinutes(departAt, from))
+    ? minutesBehind(departAt, now)
+    : null;
+
+export const hasFailed = (trip: TripState, now: Time) =>
+  isBrokenDown(trip) ||
+  minutesLateToStart(trip, now, LATE_START_MIN.stranded) !== null;
+
+/** It stays true once the office has cut that trip short or cancelled it. */
+export function isStranded(seat: Booking, now: Time): boolean {
+  if (seat.cancelCause === 'trip')
+    return seat.cutShort || hasFailed({ ...seat, status: 'scheduled' }, now);
+  return (
+    seat.status === 'booked' &&
+    hasFailed({ ...seat, status: seat.tripStatus }, now)
+  );
+}
+
+/** Whether a stranded rider may move to this trip, given a free seat. */
+export const canStillPickUp = (trip: TripState, pickupAt: Time, now: Time) =>
+  isOpenStatus(trip.status) &&
+  !hasFailed(trip, now) &&
+  millis(pickupAt) >= millis(now);
+
+/** When another trip of the seat's route is due at the seat's stop. */
+export const pickupOn = (trip: { departAt: Time }, seat: Booking): Date =>
+  new Date(
+    millis(trip.departAt) + millis(seat.pickupAt) - millis(seat.departAt)
+  );
+
+/** The trips that a stranded rider can switch to at their stop, soonest first. */
+export const nextBusesFor = (
+  seat: Booking,
+  trips: readonly Trip[],
+  now: Time
+): Trip[] =>
+  trips
+    .filter(
+      trip =>
+        isStranded(seat, now) &&
+        trip.id !== seat.tripId &&
+        trip.routeId === seat.routeId &&
+        trip.shiftDate === seat.shiftDate &&
+        trip.seatsLeft > 0 &&
+        canStillPickUp(trip, pickupOn(trip, seat), now)
+    )
+    .sort((a, b) => millis(a.departAt) - millis(b.departAt));
