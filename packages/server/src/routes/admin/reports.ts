@@ -6,6 +6,8 @@ import {
   reportsApi,
   type ExportName,
 } from '@shiftline/shared/contracts/admin/reports';
+import { MINUTE_MS } from '@shiftline/shared/rules/time';
+import { keyedQueue } from '../../lib/keyedQueue';
 import { sendFile } from '../../middleware/files';
 import { listActivity } from '../../services/activity/listActivity';
 import { exportRange } from '../../services/reports/exportRange';
@@ -13,9 +15,16 @@ import { readReport } from '../../services/reports/readReport';
 import { forward } from '../forward';
 import { handle } from '../handle';
 
+const inOrder = keyedQueue();
+
+/** An admin's exports run one at a time, and a stalled download loses its turn. */
 const exportRoute = (name: ExportName) =>
-  handle(exportsApi[name], async ({ ctx, caller, query, response }) =>
-    sendFile(response, await exportRange(ctx, caller, name, query))
+  handle(exportsApi[name], ({ ctx, caller, query, response }) =>
+    inOrder(caller.id, async () => {
+      if (response.destroyed) return;
+      response.setTimeout(2 * MINUTE_MS);
+      await sendFile(response, await exportRange(ctx, caller, name, query));
+    })
   );
 
 export const reportRoutes = [
