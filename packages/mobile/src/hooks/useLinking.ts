@@ -8,10 +8,8 @@ import { useToast } from '../context/ToastContext';
 export function useOpenLink() {
   const { t } = useTranslation();
   const toast = useToast();
-  return (link: string): void => {
-    Linking.openURL(link).catch(() =>
-      toast({ tone: 'bad', message: t('common.linkFailed') })
-    );
+  return (link: string, failure: string = t('common.linkFailed')): void => {
+    Linking.openURL(link).catch(() => toast({ tone: 'bad', message: failure }));
   };
 }
 

@@ -54,9 +54,11 @@ export function RootNavigator() {
       <SignedInScreens />
     </SignedInProvider>
   ) : (
-    <ThemedNavigation>
-      <SignInNavigator />
-    </ThemedNavigation>
+    <ToastProvider>
+      <ThemedNavigation>
+        <SignInNavigator />
+      </ThemedNavigation>
+    </ToastProvider>
   );
 }
 

@@ -7,6 +7,7 @@ export type PreferenceName =
   | 'alertedSeat'
   | 'appearance'
   | 'clockOffset'
+  | 'helpNumbers'
   | 'locationAgreed'
   | 'pushToken'
   | 'stopVisit'

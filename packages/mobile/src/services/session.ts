@@ -8,9 +8,13 @@ import {
   type ServerClock,
 } from '@shiftline/shared/client/serverClock';
 import { authApi, type Credentials } from '@shiftline/shared/contracts/auth';
-import type { Account } from '@shiftline/shared/contracts/me';
+import {
+  helpNumbersSchema,
+  type Account,
+} from '@shiftline/shared/contracts/me';
 import { SECOND_MS } from '@shiftline/shared/rules/time';
 import type { Device } from '../device/types';
+import { parseJson } from '../helpers/parseJson';
 import { readPreference, savePreference } from './preferences';
 import { createSignInStorage, type SavedSignIn } from './signInStorage';
 import { createStore } from './store';
@@ -45,6 +49,10 @@ export async function openSession({
   const storage = createSignInStorage(secureStore);
   const state = createStore<SessionState>({ account: null });
   const reachable = createStore(true);
+  // These outlast a sign-in, for someone who can't get back in.
+  const helpNumbers = createStore(
+    parseJson(await readPreference('helpNumbers'), helpNumbersSchema)
+  );
   let signedIn: SavedSignIn | null = null;
   let accessToken: string | null = null;
 
@@ -77,8 +85,12 @@ export async function openSession({
     save({ user: signedIn.user, refreshToken: tokens.refreshToken });
   }
 
-  function begin(account: Account) {
-    state.set({ account, cache: createUserCache(account.id) });
+  function show(account: Account, cache = createUserCache(account.id)) {
+    // An account that an older version saved has neither number.
+    const { deskPhone = null, emergencyPhone = null } = account.organisation;
+    helpNumbers.set({ deskPhone, emergencyPhone });
+    savePreference('helpNumbers', JSON.stringify(helpNumbers.get()));
+    state.set({ account, cache });
   }
 
   function end(reason?: 'refused') {
@@ -100,7 +112,7 @@ export async function openSession({
     if (saved === 'unreadable')
       return state.set({ account: null, reason: saved });
     signedIn = saved;
-    begin(saved.user);
+    show(saved.user);
   }
 
   await restore();
@@ -109,6 +121,7 @@ export async function openSession({
     api,
     state,
     reachable,
+    helpNumbers,
     restore,
 
     async signIn(credentials: Credentials) {
@@ -117,7 +130,7 @@ export async function openSession({
       });
       accessToken = reply.accessToken;
       save({ user, refreshToken });
-      begin(user);
+      show(user);
     },
 
     signOut() {
@@ -130,7 +143,7 @@ export async function openSession({
       if (!current.account || signedIn?.user.id !== account.id) return;
       if (JSON.stringify(account) === JSON.stringify(current.account)) return;
       save({ user: account, refreshToken: signedIn.refreshToken });
-      state.set({ account, cache: current.cache });
+      show(account, current.cache);
     },
   };
 }

@@ -41,6 +41,7 @@ export function serveRuns(server: FakeServer, site: FakeSite) {
     return {
       tripId: trip.id,
       status: trip.status,
+      problem: trip.problem,
       position,
       lastSeenAt: position?.recordedAt ?? null,
       relief: bus.relief,

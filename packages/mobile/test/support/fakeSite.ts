@@ -18,6 +18,8 @@ const organisation = {
   cancelCutoffMin: 15,
   nightShiftEndsBy: '12:00',
   positionRetentionDays: 30,
+  deskPhone: '+49 (0)30 5550 140',
+  emergencyPhone: '030 5550-112',
 };
 
 const PLACES = [
@@ -104,6 +106,8 @@ export function createFakeSite(fields: Partial<Account> = {}) {
       status: 'scheduled',
       startedAt: null,
       endedAt: null,
+      cutShort: false,
+      problem: null,
       capacity: 40,
       seatsTaken: 40 - (more.seatsLeft ?? 40),
       seatsLeft: 40,
@@ -148,6 +152,8 @@ export function createFakeSite(fields: Partial<Account> = {}) {
       checkedInAt: null,
       checkInMethod: null,
       cancelCause: null,
+      excused: false,
+      busLeftAt: null,
       ...seatFacts({ tripId: trip.id, stopId: usual.id, ...more }),
       ...more,
     });

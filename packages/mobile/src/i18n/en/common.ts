@@ -21,6 +21,12 @@ export const common = {
 
   openInMaps: 'Open in maps',
   linkFailed: 'No app on this phone can open that link.',
+  call: {
+    title: 'Someone to call',
+    deskPhone: 'Call the transport desk',
+    emergencyPhone: 'Call the emergency number',
+    failed: 'This device can’t make calls. The number is {{number}}.',
+  },
   openSettings: 'Open settings',
   settingsFailed: 'Open your phone’s settings and choose Shiftline.',
   noMap: 'This app version has no map.\nStops and times still work.',

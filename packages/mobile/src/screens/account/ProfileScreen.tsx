@@ -7,11 +7,12 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CallRow } from '../../components/CallButton';
 import { Card } from '../../components/Card';
 import { ChoiceSheet } from '../../components/ChoiceSheet';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Footnote } from '../../components/Footnote';
-import { ListCard, SectionTitle } from '../../components/ListCard';
+import { ListCard, ListSection, SectionTitle } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Person } from '../../components/Person';
@@ -90,6 +91,17 @@ function IdentityCard({ detail }: { detail: string | undefined }) {
   );
 }
 
+function HelpNumbers() {
+  const { t } = useTranslation();
+  const { deskPhone, emergencyPhone } = useAccount().organisation;
+  return (
+    <ListSection title={t('common.call.title')}>
+      {Boolean(deskPhone) && <CallRow />}
+      {Boolean(emergencyPhone) && <CallRow line="emergencyPhone" />}
+    </ListSection>
+  );
+}
+
 const currentValue = (text: string) => <Text variant="secondary">{text}</Text>;
 
 function AccountMenu({ signOutWarning }: { signOutWarning?: string }) {
@@ -128,6 +140,7 @@ function AccountMenu({ signOutWarning }: { signOutWarning?: string }) {
           onPress={() => setSheet('signOut')}
         />
       </ListCard>
+      <HelpNumbers />
       <ChoiceSheet
         visible={sheet === 'appearance'}
         title={t('profile.appearance.title')}

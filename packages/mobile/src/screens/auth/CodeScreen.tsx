@@ -1,13 +1,14 @@
 // Takes the emailed code, and signs in as soon as it is complete.
 
 import { zodResolver } from '@hookform/resolvers/zod';
+import { codeSignInSchema } from '@shiftline/shared/contracts/auth';
+import { SECOND_MS } from '@shiftline/shared/rules/time';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { codeSignInSchema } from '@shiftline/shared/contracts/auth';
-import { SECOND_MS } from '@shiftline/shared/rules/time';
 import { Button } from '../../components/Button';
+import { CallButton } from '../../components/CallButton';
 import { FormField } from '../../components/Field';
 import { ErrorNotice, Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
@@ -88,6 +89,7 @@ export function CodeScreen({ route }: StackProps<'Code'>) {
       <Text variant="secondary" centred>
         {t('auth.code.help')}
       </Text>
+      <CallButton variant="plain" size="compact" />
     </AuthLayout>
   );
 }

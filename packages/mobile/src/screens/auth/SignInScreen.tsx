@@ -1,12 +1,13 @@
 // Sign in with a password, or ask for a code. There is no sign-up.
 
 import { zodResolver } from '@hookform/resolvers/zod';
+import { passwordSignInSchema } from '@shiftline/shared/contracts/auth';
 import Lock from 'lucide-react-native/icons/lock';
 import Mail from 'lucide-react-native/icons/mail';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { passwordSignInSchema } from '@shiftline/shared/contracts/auth';
 import { Button } from '../../components/Button';
+import { CallButton } from '../../components/CallButton';
 import { FormField } from '../../components/Field';
 import { ErrorNotice, Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
@@ -86,6 +87,7 @@ export function SignInScreen({ navigation }: StackProps<'SignIn'>) {
       <Text variant="secondary" centred>
         {t('auth.codeHelp')}
       </Text>
+      <CallButton variant="plain" size="compact" />
     </AuthLayout>
   );
 }

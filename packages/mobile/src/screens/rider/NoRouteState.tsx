@@ -4,13 +4,16 @@ import RouteOff from 'lucide-react-native/icons/route-off';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { useAccount } from '../../context/SessionContext';
+import { useCall } from '../../hooks/useCall';
 
 export function NoRouteState() {
   const { t } = useTranslation();
   const { transportAdmin } = useAccount();
+  const call = useCall();
   return (
     <EmptyState
       icon={RouteOff}
+      action={call}
       title={t('booking.noRoute.title')}
       message={
         transportAdmin

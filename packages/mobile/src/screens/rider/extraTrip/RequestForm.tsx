@@ -6,7 +6,7 @@ import {
   usePreventRemove,
   type NavigationAction,
 } from '@react-navigation/native';
-import { isRefusal } from '@shiftline/shared/client/apiError';
+import { hasCode, isRefusal } from '@shiftline/shared/client/apiError';
 import type { Direction } from '@shiftline/shared/contracts/fields';
 import {
   journeySchema,
@@ -22,6 +22,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { CallButton } from '../../../components/CallButton';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { DirectionTabs } from '../../../components/DirectionTabs';
 import { FormField } from '../../../components/Field';
@@ -161,6 +162,7 @@ export function RequestForm({ routes, onPickerError, onSent }: Props) {
           if (!fieldErrors.reason) onPickerError();
         })}
       />
+      {(!route || hasCode(submission.error, 'no_route')) && <CallButton />}
       <DiscardGuard active={values.reason.trim() !== ''} />
     </>
   );
