@@ -41,6 +41,7 @@ export interface NoticeProps {
 }
 
 interface Props extends NoticeProps, Pick<ViewProps, 'style'> {
+  title?: string;
   /** Has a screen reader speak it at once. The default for errors. */
   announced?: boolean;
   /** No background, for use beside tinted buttons, which it would resemble. */
@@ -48,6 +49,7 @@ interface Props extends NoticeProps, Pick<ViewProps, 'style'> {
 }
 
 export function Notice({
+  title,
   message,
   tone = 'neutral',
   icon = ICONS[tone],
@@ -72,7 +74,10 @@ export function Notice({
     >
       <View style={[styles.message, bare && styles.bare, textFlex]}>
         <Icon icon={icon} colour={foreground} />
-        <Text style={styles.text}>{message}</Text>
+        <View style={styles.lines}>
+          {title ? <Text variant="strong">{title}</Text> : null}
+          <Text style={styles.text}>{message}</Text>
+        </View>
       </View>
       {action && <Button {...action} variant="plain" size="compact" />}
     </View>
@@ -89,5 +94,6 @@ const styles = StyleSheet.create({
   box: { ...wrappingRow, justifyContent: 'flex-end', borderRadius: radius.md },
   message: { ...flexRow, gap: 10, padding: space.md },
   bare: { paddingHorizontal: 0, paddingVertical: space.xs },
-  text: { flex: 1, minWidth: 0, fontSize: 14, lineHeight: 20 },
+  lines: { flex: 1, minWidth: 0 },
+  text: { fontSize: 14, lineHeight: 20 },
 });

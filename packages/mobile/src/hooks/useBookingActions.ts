@@ -1,9 +1,11 @@
 // Books or moves a seat, and tells the rider how it went.
 
-import { useTranslation } from 'react-i18next';
 import { hasCode } from '@shiftline/shared/client/apiError';
 import type { Booking, SeatChoice } from '@shiftline/shared/contracts/bookings';
+import { isStranded } from '@shiftline/shared/rules/stranded';
+import { useTranslation } from 'react-i18next';
 import type { Action } from '../components/Button';
+import { useApi } from '../context/SessionContext';
 import { useToast } from '../context/ToastContext';
 import { errorText } from '../helpers/errors';
 import { dotJoin, truncate } from '../helpers/text';
@@ -29,6 +31,7 @@ export function useSeatText() {
 export function useBookingActions() {
   const { t } = useTranslation();
   const format = useFormat();
+  const { clock } = useApi();
   const toast = useToast();
   const seatText = useSeatText();
   const { mutateAsync, isPending } = useBookSeat();
@@ -89,6 +92,8 @@ export function useBookingActions() {
 
     const { tripId, stopId, dropOffStopId } = held;
     if (booking.tripId === tripId) showSuccess('moved', booking);
+    // A bus that has failed takes nobody back.
+    else if (isStranded(held, clock.now())) showSuccess('switched', booking);
     else
       showSuccess('switched', booking, {
         label: t('booking.done.undo'),

@@ -8,7 +8,7 @@ export function useCloseScreen() {
   const toast = useToast();
   return (message?: string) => {
     if (message) toast({ tone: 'good', message });
-    // During a slow call the user may have left already.
-    if (navigation.isFocused()) navigation.goBack();
+    // During a slow call the user may have left already. Home has no way back.
+    if (navigation.isFocused() && navigation.canGoBack()) navigation.goBack();
   };
 }

@@ -1,6 +1,5 @@
 // The live status of a booking's ride, with its headline and pill text.
 
-import { useTranslation } from 'react-i18next';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
 import type { TripProgress } from '@shiftline/shared/contracts/tracking';
 import { isActive } from '@shiftline/shared/rules/bookings';
@@ -9,15 +8,19 @@ import {
   type RidePhase,
   type RideStatus,
 } from '@shiftline/shared/rules/ride';
-import { HOUR_MS, SECOND_MS } from '@shiftline/shared/rules/time';
+import { isStranded } from '@shiftline/shared/rules/stranded';
+import { MINUTE_MS, SECOND_MS } from '@shiftline/shared/rules/time';
 import {
   hasReached,
   isOpenStatus,
   startOpensAt,
 } from '@shiftline/shared/rules/trips';
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import type { Tone } from '../theme/theme';
 import { useTripProgress } from './queries/tracking';
 import { useClockValue, useNow } from './useClock';
-import { useFormat } from './useFormat';
+import { useFormat, type Format } from './useFormat';
 
 const TONES: Partial<Record<RidePhase, 'good' | 'warning'>> = {
   live: 'good',
@@ -28,13 +31,27 @@ const TONES: Partial<Record<RidePhase, 'good' | 'warning'>> = {
   passed: 'warning',
 };
 
+/** What isn't going to plan. Screens lead with it. */
+interface Trouble {
+  title: string;
+  detail: string;
+  /** For a pill, until the trip starts. */
+  label?: string;
+  tone: 'warning' | 'bad';
+}
+
 export interface Ride extends RideStatus {
   progress: TripProgress | undefined;
   /** "Arriving in 4 min" */
   headline: string;
-  /** "4 min away". Null until the trip starts. */
+  /** "4 min away". Null while there is no news. */
   label: string | null;
-  tone: 'good' | 'warning' | 'neutral';
+  tone: Tone;
+  trouble: Trouble | null;
+  /** The bus has broken down, or its trip was cut short. */
+  hasStopped: boolean;
+  /** The rider may take another bus, whatever the cut-offs. */
+  isStranded: boolean;
   /** The trip has ended or is cancelled. */
   isOver: boolean;
   /** The bus has reached the rider's destination, with them or without. */
@@ -70,6 +87,50 @@ function reliefKeyOf({ phase, estimate }: RideStatus, progress?: TripProgress) {
   return phase === 'live' && estimate ? 'relief_due' : 'relief_on_its_way';
 }
 
+function troubleOf(
+  booking: Booking,
+  { phase, problem, lateToStartMin: minutes }: RideStatus,
+  t: TFunction,
+  format: Format
+): Trouble | null {
+  if (phase === 'cut_short') {
+    const where = booking.status === 'attended' ? 'onBoard' : 'waiting';
+    const detail = t(`trouble.cutShort.${where}`, {
+      time: format.time(booking.pickupAt),
+    });
+    return { tone: 'bad', title: t('ride.headline.cut_short'), detail };
+  }
+  if (!problem)
+    return minutes === null
+      ? null
+      : {
+          tone: 'warning',
+          title: t('trouble.notLeft'),
+          detail: t('trouble.lateToLeave', {
+            minutes,
+            time: format.time(booking.departAt),
+          }),
+          label: t('ride.punctuality.late', { minutes }),
+        };
+
+  const detail = t('trouble.reportedAt', {
+    time: format.time(problem.reportedAt),
+  });
+  if (phase === 'broken_down')
+    return { tone: 'bad', title: t('ride.headline.broken_down'), detail };
+  return {
+    tone: 'warning',
+    title: problem.minutes
+      ? t('trouble.delayedBy', { minutes: problem.minutes })
+      : t('trouble.delayed'),
+    detail:
+      minutes === null
+        ? detail
+        : `${detail}\n${t('trouble.notLeftAndLate', { minutes })}`,
+    label: t('trouble.delayedPill'),
+  };
+}
+
 export function useRideStatus(booking: Booking | undefined): Ride | null {
   const { t } = useTranslation();
   const format = useFormat();
@@ -79,7 +140,7 @@ export function useRideStatus(booking: Booking | undefined): Ride | null {
   const progress = useTripProgress(
     isWatched ? booking?.tripId : undefined
   ).data;
-  const now = useNow(progress?.position ? SECOND_MS : HOUR_MS);
+  const now = useNow(progress?.position ? SECOND_MS : MINUTE_MS);
   if (!booking) return null;
 
   const status = rideStatusOf(booking, progress, now);
@@ -92,14 +153,20 @@ export function useRideStatus(booking: Booking | undefined): Ride | null {
     minutes: status.estimate?.minutes ?? 0,
     time: status.lastSeenAt ? format.time(status.lastSeenAt) : '',
   };
+  const trouble = troubleOf(booking, status, t, format);
   return {
     ...status,
     progress,
+    trouble,
     headline: t(`ride.headline.${textKey}`, values),
     label:
-      textKey === 'before_start' ? null : t(`ride.pill.${textKey}`, values),
-    tone: reliefKey ? 'warning' : (TONES[status.phase] ?? 'neutral'),
-    isOver: status.phase === 'ended' || status.phase === 'cancelled',
+      textKey === 'before_start'
+        ? (trouble?.label ?? null)
+        : t(`ride.pill.${textKey}`, values),
+    tone: trouble?.tone ?? (reliefKey ? 'warning' : TONES[status.phase]) ?? 'neutral',
+    isOver: ['ended', 'cut_short', 'cancelled'].includes(status.phase),
+    hasStopped: ['broken_down', 'cut_short'].includes(status.phase),
+    isStranded: isStranded(booking, now),
     hasArrived,
   };
 }

@@ -21,6 +21,7 @@ import { inbox } from './en/inbox';
 import { profile } from './en/profile';
 import { requests } from './en/requests';
 import { ride } from './en/ride';
+import { trouble } from './en/trouble';
 
 const english = {
   translation: {
@@ -35,6 +36,7 @@ const english = {
     profile,
     requests,
     ride,
+    trouble,
   },
 };
 

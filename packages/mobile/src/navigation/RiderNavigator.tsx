@@ -8,7 +8,9 @@ import { SetHomeScreen } from '../screens/account/SetHomeScreen';
 import { InboxScreen } from '../screens/inbox/InboxScreen';
 import { ApprovalsScreen } from '../screens/manager/ApprovalsScreen';
 import { ExtraTripScreen } from '../screens/rider/extraTrip/ExtraTripScreen';
-import { HistoryScreen } from '../screens/rider/HistoryScreen';
+import { HistoryScreen } from '../screens/rider/history/HistoryScreen';
+import { ReportProblemScreen } from '../screens/rider/history/ReportProblemScreen';
+import { RideScreen } from '../screens/rider/history/RideScreen';
 import { RiderHomeScreen } from '../screens/rider/home/RiderHomeScreen';
 import { ScanScreen } from '../screens/rider/scan/ScanScreen';
 import { ArrivalAlert } from '../screens/rider/tracking/ArrivalAlert';
@@ -16,8 +18,8 @@ import { LiveTrackingScreen } from '../screens/rider/tracking/LiveTrackingScreen
 import { TripDetailScreen } from '../screens/rider/tripDetail/TripDetailScreen';
 import { TripsScreen } from '../screens/rider/trips/TripsScreen';
 import { UsualWeekScreen } from '../screens/rider/usualWeek/UsualWeekScreen';
-import { Stack, useStackOptions } from './stack';
 import { Tab, TabsNavigator } from './TabsNavigator';
+import { Stack, useStackOptions } from './stack';
 
 function RiderTabs({ pendingCount }: { pendingCount?: number }) {
   return (
@@ -48,6 +50,8 @@ export function RiderNavigator() {
         <Stack.Screen name="TripDetail" component={TripDetailScreen} />
         <Stack.Screen name="UsualWeek" component={UsualWeekScreen} />
         <Stack.Screen name="LiveTracking" component={LiveTrackingScreen} />
+        <Stack.Screen name="Ride" component={RideScreen} />
+        <Stack.Screen name="ReportProblem" component={ReportProblemScreen} />
         <Stack.Screen name="Scan" component={ScanScreen} />
         <Stack.Screen name="ExtraTrip" component={ExtraTripScreen} />
         <Stack.Screen name="SetHome" component={SetHomeScreen} />

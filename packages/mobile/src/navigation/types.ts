@@ -3,6 +3,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Direction } from '@shiftline/shared/contracts/fields';
+import type { RiderProblemKind } from '@shiftline/shared/contracts/problems';
 
 export type TabParams = {
   Home: undefined;
@@ -23,7 +24,10 @@ export type StackParams = {
 
   TripDetail: { tripId: string };
   UsualWeek: undefined;
-  LiveTracking: { tripId: string };
+  /** With `bookingId`, the screen follows a seat that moves to another trip. */
+  LiveTracking: { tripId: string; bookingId?: string | null };
+  Ride: { tripId: string; bookingId: string | null; pickupAt: string };
+  ReportProblem: { tripId: string; kind: RiderProblemKind; rideName: string };
   Scan: undefined;
   ExtraTrip: { requestId?: string } | undefined;
   SetHome: undefined;

@@ -3,13 +3,14 @@
 import type { Booking } from '../contracts/bookings';
 import type { Organisation } from '../contracts/me';
 import type { Trip } from '../contracts/trips';
-import { isActive } from './bookings';
+import { isActive, wasCutShort } from './bookings';
 import { canStillPickUp, isStranded, pickupOn } from './stranded';
 import { millis, type Time } from './time';
 import {
   availabilityOf,
   cancellingClosesAt,
   hasReached,
+  isOverdue,
   type Availability,
 } from './trips';
 
@@ -38,6 +39,28 @@ export const seatInShift = (
   bookings: readonly Booking[]
 ): Booking | undefined => bookingsInShift(shift, bookings).find(isActive);
 
+/** The rider's seat on a trip or, if they have left that trip, the new seat. */
+export function followSeat(
+  bookings: readonly Booking[],
+  { tripId, bookingId }: { tripId: string; bookingId?: string | null }
+): Booking | undefined {
+  const seats = bookings.filter(
+    seat => seat.tripId === tripId || seat.id === bookingId
+  );
+  const [first] = seats;
+  return (
+    seats.find(({ status }) => status !== 'cancelled') ??
+    (first && (seatInShift(first, bookings) ?? first))
+  );
+}
+
+const isReplaced = (seat: Booking, bookings: readonly Booking[]) =>
+  bookingsInShift(seat, bookings).some(
+    other =>
+      other !== seat &&
+      (isActive(other) || millis(other.createdAt) > millis(seat.createdAt))
+  );
+
 /** The first upcoming seat that an admin cancelled, unless it is rebooked. */
 export const lostSeat = (
   bookings: readonly Booking[],
@@ -46,11 +69,21 @@ export const lostSeat = (
   bookings.find(
     seat =>
       (seat.cancelCause === 'trip' || seat.cancelCause === 'admin') &&
+      !wasCutShort(seat) &&
       !hasReached(now, seat.finishAt) &&
-      !bookingsInShift(seat, bookings).some(
-        other =>
-          isActive(other) || millis(other.createdAt) > millis(seat.createdAt)
-      )
+      !isReplaced(seat, bookings)
+  );
+
+/** A seat whose trip was cut short, while its rider may still need a ride. */
+export const seatCutShort = (
+  bookings: readonly Booking[],
+  now: Time
+): Booking | undefined =>
+  bookings.find(
+    seat =>
+      wasCutShort(seat) &&
+      !isOverdue(seat.finishAt, now) &&
+      !isReplaced(seat, bookings)
   );
 
 export const canGiveUp = (seat: Booking, cutoffs: Cutoffs, now: Time) =>

@@ -22,6 +22,12 @@ export const isActiveSql = (booking: string) =>
 export const wasTakenAway = (cause: Booking['cancelCause']): boolean =>
   cause === 'trip' || cause === 'admin';
 
+/** Not for a rider who had given the seat up by then. */
+export const wasCutShort = (
+  seat: Pick<Booking, 'cutShort' | 'status' | 'cancelCause'>
+): boolean =>
+  seat.cutShort && (seat.status !== 'cancelled' || seat.cancelCause === 'trip');
+
 /**
  * Earliest first. A running trip stays however late it is, until it is time
  * for the rider's next one: its driver may have forgotten End.

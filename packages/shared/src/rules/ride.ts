@@ -2,7 +2,10 @@
 
 import type { Booking } from '../contracts/bookings';
 import type { Instant } from '../contracts/fields';
+import type { TripProblem } from '../contracts/problems';
 import type { StopProgress, TripProgress } from '../contracts/tracking';
+import { wasCutShort } from './bookings';
+import { countsAgainstRider, minutesLeftEarly } from './noShows';
 import {
   countdownMinutes,
   furthestStatus,
@@ -10,6 +13,7 @@ import {
   punctualityOf,
   type Punctuality,
 } from './progress';
+import { isBrokenDown, minutesLateToStart } from './stranded';
 import type { Time } from './time';
 
 const ALERT_WITHIN_MIN = 5;
@@ -28,7 +32,9 @@ export type RidePhase =
   | 'on_board'
   /** The bus reached the rider's destination. */
   | 'arrived'
+  | 'broken_down'
   | 'ended'
+  | 'cut_short'
   | 'cancelled';
 
 interface RideEstimate {
@@ -37,7 +43,7 @@ interface RideEstimate {
   punctuality: Punctuality;
 }
 
-export interface RideStatus {
+interface BusStatus {
   phase: RidePhase;
   /** To the pickup, or once on board to the destination. Needs a fresh fix. */
   estimate: RideEstimate | null;
@@ -45,7 +51,32 @@ export interface RideStatus {
   lastSeenAt: Instant | null;
 }
 
-type Seat = Pick<Booking, 'status' | 'tripStatus' | 'stopId' | 'dropOffStopId'>;
+export interface RideStatus extends BusStatus {
+  /** The driver's report, for as long as it concerns this rider. */
+  problem: TripProblem | null;
+  /** Set once a trip that hasn't started counts as late. */
+  lateToStartMin: number | null;
+}
+
+type Seat = Pick<
+  Booking,
+  | 'status'
+  | 'cancelCause'
+  | 'stopId'
+  | 'dropOffStopId'
+  | 'tripStatus'
+  | 'departAt'
+  | 'problem'
+  | 'cutShort'
+>;
+
+const WAITING: RidePhase[] = ['before_start', 'locating', 'live', 'last_seen'];
+const NEEDS_THE_BUS: RidePhase[] = [
+  ...WAITING,
+  'arriving',
+  'at_stop',
+  'on_board',
+];
 
 export function rideStatusOf(
   seat: Seat,
@@ -56,6 +87,34 @@ export function rideStatusOf(
     seat.tripStatus,
     progress?.status ?? 'scheduled'
   );
+  const bus = busStatusOf(seat, status, progress, now);
+  // Progress comes by event, so it is the newer of the two.
+  const { problem = null } = progress ?? seat;
+  if (isBrokenDown({ problem }) && NEEDS_THE_BUS.includes(bus.phase))
+    return {
+      ...withoutEstimate('broken_down', bus.lastSeenAt),
+      problem,
+      lateToStartMin: null,
+    };
+
+  const isWaiting = seat.status === 'booked' && WAITING.includes(bus.phase);
+  return isWaiting
+    ? {
+        ...bus,
+        problem,
+        lateToStartMin: minutesLateToStart({ ...seat, status }, now),
+      }
+    : { ...bus, problem: null, lateToStartMin: null };
+}
+
+/** Going by the trip's state and the bus's position alone. */
+function busStatusOf(
+  seat: Seat,
+  status: Seat['tripStatus'],
+  progress: TripProgress | undefined,
+  now: Time
+): BusStatus {
+  if (wasCutShort(seat)) return withoutEstimate('cut_short');
   if (seat.status === 'cancelled' || status === 'cancelled')
     return withoutEstimate('cancelled');
   if (seat.status === 'no_show' || status === 'completed')
@@ -87,7 +146,7 @@ export function rideStatusOf(
 const withoutEstimate = (
   phase: RidePhase,
   lastSeenAt: Instant | null = null
-): RideStatus => ({ phase, estimate: null, lastSeenAt });
+): BusStatus => ({ phase, estimate: null, lastSeenAt });
 
 function estimateFor(
   stop: StopProgress | undefined,
@@ -110,7 +169,15 @@ function approachPhase(
 }
 
 /** Whether the bus is at most five minutes from the rider's pickup. */
-export const isBusNear = ({ phase, estimate }: RideStatus): boolean =>
+export const isBusNear = ({ phase, estimate }: BusStatus): boolean =>
   phase !== 'on_board' &&
   estimate !== null &&
   estimate.minutes <= ALERT_WITHIN_MIN;
+
+/** Why a past ride's status isn't the rider's doing, if it isn't. */
+export function remarkOn(seat: Booking) {
+  if (wasCutShort(seat)) return 'cut_short';
+  if (seat.cancelCause === 'trip') return 'trip_cancelled';
+  if (seat.status !== 'no_show' || countsAgainstRider(seat)) return null;
+  return minutesLeftEarly(seat) ? 'left_early' : 'excused';
+}

@@ -9,6 +9,11 @@ export const common = {
   loading: 'Loading',
   showTyped: 'Show what you typed',
   hideTyped: 'Hide what you typed',
+  leaving: {
+    message: 'It hasn’t been sent.',
+    confirm: 'Discard',
+    dismiss: 'Keep editing',
+  },
 
   noConnection: 'No connection',
   checkSignal: 'Check your signal or Wi-Fi.',

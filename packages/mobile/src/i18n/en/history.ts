@@ -5,7 +5,26 @@ export const history = {
   later: 'Next month',
   chooseMonth: 'Choose a month',
   checkedIn: 'Checked in {{time}}',
-  tripCancelled: 'Trip cancelled',
+  remark: {
+    cut_short: 'Trip cut short',
+    trip_cancelled: 'Trip cancelled',
+    left_early: 'The bus left early, so not counted',
+    excused: 'Excused, so not counted',
+  },
+  explained: {
+    cut_short: 'This trip was cut short before its last stop.',
+    trip_cancelled: 'This trip was cancelled.',
+    left_early:
+      'The bus left early, so this no-show isn’t counted against you.',
+    excused: 'This no-show is excused, and isn’t counted against you.',
+  },
+  ride: {
+    status: 'Status',
+    busLeft: 'The bus left your stop',
+    early: '{{time}}, {{minutes}}\u00A0min early',
+    checkedIn: 'Checked in',
+    moved: 'Your seat has moved to another trip.',
+  },
   neverRan: 'Did not run',
   empty: {
     title: 'No trips in {{month}}',

@@ -8,6 +8,7 @@ export const home = {
   },
   nextTrip: 'Next trip · {{day}}\u00A0· {{direction}}',
   pickupAndArrival: 'pickup · arrives {{time}}',
+  scheduledPickup: 'scheduled pickup',
   destination: {
     to_work: 'to {{stop}}',
     to_home: 'get off at {{stop}}',

@@ -33,12 +33,7 @@ export const requests = {
     already_rode:
       'You have already travelled in this direction for that shift.',
   },
-  leaving: {
-    title: 'Discard this request?',
-    message: 'It hasn’t been sent.',
-    confirm: 'Discard',
-    dismiss: 'Keep editing',
-  },
+  discard: 'Discard this request?',
 
   mine: 'My requests',
   noneYet: 'No requests yet',

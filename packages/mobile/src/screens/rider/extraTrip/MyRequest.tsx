@@ -1,15 +1,16 @@
 // One of the rider's requests, as a row and as a sheet with Withdraw.
 
+import type { ExtraRequest } from '@shiftline/shared/contracts/requests';
+import { stageOf, type RequestStage } from '@shiftline/shared/rules/requests';
 import BusFront from 'lucide-react-native/icons/bus-front';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { ExtraRequest } from '@shiftline/shared/contracts/requests';
-import { stageOf, type RequestStage } from '@shiftline/shared/rules/requests';
 import { Button } from '../../../components/Button';
 import { ListRow } from '../../../components/ListRow';
 import { ModalSheet } from '../../../components/ModalSheet';
 import { ErrorNotice, Notice } from '../../../components/Notice';
+import { OutlinedRow } from '../../../components/OutlinedRow';
 import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
 import { useToast } from '../../../context/ToastContext';
@@ -17,8 +18,7 @@ import { dotJoin } from '../../../helpers/text';
 import { useWithdrawRequest } from '../../../hooks/queries/requests';
 import { useClockValue } from '../../../hooks/useClock';
 import { useFormat } from '../../../hooks/useFormat';
-import { createStyles } from '../../../theme/createStyles';
-import { radius, type Tone } from '../../../theme/theme';
+import type { Tone } from '../../../theme/theme';
 
 const TONES: Record<RequestStage, Tone> = {
   pending: 'warning',
@@ -92,7 +92,6 @@ export function RequestSheet({
   onClose,
 }: RequestSheetProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const format = useFormat();
   const toast = useToast();
   const withdrawal = useWithdrawRequest();
@@ -123,19 +122,17 @@ export function RequestSheet({
         announced={false}
       />
       {stage === 'booked' && booking && tripId ? (
-        <View style={styles.seat}>
-          <ListRow
-            chevron
-            icon={BusFront}
-            title={t('requests.yourSeat', {
-              day: format.dayOf(booking.pickupAt),
-              time: format.time(booking.pickupAt),
-            })}
-            subtitle={booking.stopName}
-            note={booking.meetingPoint}
-            onPress={() => onOpenTrip(tripId)}
-          />
-        </View>
+        <OutlinedRow
+          chevron
+          icon={BusFront}
+          title={t('requests.yourSeat', {
+            day: format.dayOf(booking.pickupAt),
+            time: format.time(booking.pickupAt),
+          })}
+          subtitle={booking.stopName}
+          note={booking.meetingPoint}
+          onPress={() => onOpenTrip(tripId)}
+        />
       ) : null}
       {note ? (
         <LabelledText
@@ -159,7 +156,3 @@ export function RequestSheet({
     </ModalSheet>
   );
 }
-
-const useStyles = createStyles(colours => ({
-  seat: { borderWidth: 1, borderRadius: radius.md, borderColor: colours.line },
-}));

@@ -1,11 +1,6 @@
 // Direction, date, time, stop and reason, with what an approval would do.
 
 import { zodResolver } from '@hookform/resolvers/zod';
-import {
-  useNavigation,
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
 import { hasCode, isRefusal } from '@shiftline/shared/client/apiError';
 import type { Direction } from '@shiftline/shared/contracts/fields';
 import {
@@ -17,14 +12,13 @@ import {
 } from '@shiftline/shared/contracts/requests';
 import type { Route } from '@shiftline/shared/contracts/routes';
 import BusFront from 'lucide-react-native/icons/bus-front';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { CallButton } from '../../../components/CallButton';
-import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { DirectionTabs } from '../../../components/DirectionTabs';
+import { DiscardGuard } from '../../../components/DiscardGuard';
 import { FormField } from '../../../components/Field';
 import { Notice } from '../../../components/Notice';
 import { useAccount } from '../../../context/SessionContext';
@@ -163,7 +157,10 @@ export function RequestForm({ routes, onPickerError, onSent }: Props) {
         })}
       />
       {(!route || hasCode(submission.error, 'no_route')) && <CallButton />}
-      <DiscardGuard active={values.reason.trim() !== ''} />
+      <DiscardGuard
+        title={t('requests.discard')}
+        active={values.reason.trim() !== ''}
+      />
     </>
   );
 }
@@ -189,30 +186,6 @@ function OutlookNotice({ verdict, seat }: Outlook) {
       })
     : t('requests.ifApproved.seat', { time });
   return <Notice announced tone="good" icon={BusFront} message={message} />;
-}
-
-/** Asks before leaving the screen would lose what was typed. */
-function DiscardGuard({ active }: { active: boolean }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const [exit, setExit] = useState<NavigationAction | null>(null);
-  usePreventRemove(active, ({ data }) => setExit(data.action));
-
-  return (
-    <ConfirmSheet
-      destructive
-      visible={exit !== null}
-      title={t('requests.leaving.title')}
-      message={t('requests.leaving.message')}
-      confirmLabel={t('requests.leaving.confirm')}
-      dismissLabel={t('requests.leaving.dismiss')}
-      onConfirm={() => {
-        setExit(null);
-        if (exit) navigation.dispatch(exit);
-      }}
-      onClose={() => setExit(null)}
-    />
-  );
 }
 
 const styles = StyleSheet.create({

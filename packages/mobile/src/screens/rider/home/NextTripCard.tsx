@@ -41,9 +41,13 @@ export function NextTripCard({ booking }: { booking: Booking }) {
         />
       }
       time={format.time(pickupAt)}
-      timeNote={t('home.pickupAndArrival', {
-        time: format.time(booking.arriveAt),
-      })}
+      timeNote={
+        ride?.trouble
+          ? t('home.scheduledPickup')
+          : t('home.pickupAndArrival', {
+              time: format.time(booking.arriveAt),
+            })
+      }
       icon={MapPin}
       title={booking.stopName}
       subtitle={booking.meetingPoint}
@@ -65,7 +69,12 @@ export function NextTripCard({ booking }: { booking: Booking }) {
           label={t('home.trackBus')}
           icon={Navigation}
           variant="inverse"
-          onPress={() => navigation.navigate('LiveTracking', { tripId })}
+          onPress={() =>
+            navigation.navigate('LiveTracking', {
+              tripId,
+              bookingId: booking.id,
+            })
+          }
         />
         <Button
           grow

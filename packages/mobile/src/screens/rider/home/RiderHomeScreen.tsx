@@ -2,7 +2,7 @@
 
 import { useNavigation } from '@react-navigation/native';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
-import { lostSeat } from '@shiftline/shared/rules/bookingOptions';
+import { lostSeat, seatCutShort } from '@shiftline/shared/rules/bookingOptions';
 import { upcomingBookings } from '@shiftline/shared/rules/bookings';
 import { MINUTE_MS } from '@shiftline/shared/rules/time';
 import type { LucideIcon } from 'lucide-react-native';
@@ -32,6 +32,7 @@ import { radius, space } from '../../../theme/theme';
 import { InboxBell } from '../../inbox/InboxBell';
 import { SeatRow } from '../SeatRow';
 import { NextTripCard } from './NextTripCard';
+import { TroubleCard } from './TroubleCard';
 
 function partOfDay(clockTime: string) {
   if (clockTime < '03:00' || clockTime >= '18:00') return 'evening';
@@ -64,6 +65,8 @@ export function RiderHomeScreen() {
       onRefresh={query.refetch}
       updatedAt={query.dataUpdatedAt}
     >
+      <TroubleCard booking={seatCutShort(bookings, now)} />
+      <TroubleCard booking={next} />
       <CancelledTripNotice bookings={bookings} now={now} />
       <QueryView query={query}>
         {() =>

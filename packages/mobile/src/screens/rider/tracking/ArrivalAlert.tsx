@@ -123,7 +123,11 @@ function ArrivalBanner({
     >
       <Touchable
         onPress={() =>
-          navigation.navigate('LiveTracking', { tripId }, { pop: true })
+          navigation.navigate(
+            'LiveTracking',
+            { tripId, bookingId: booking.id },
+            { pop: true }
+          )
         }
         style={styles.message}
       >

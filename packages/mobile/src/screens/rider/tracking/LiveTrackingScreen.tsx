@@ -1,6 +1,8 @@
 // Follows the bus of one of the rider's trips. It never reads their location.
 
 import { useNavigation } from '@react-navigation/native';
+import type { Booking } from '@shiftline/shared/contracts/bookings';
+import { followSeat } from '@shiftline/shared/rules/bookingOptions';
 import BusFront from 'lucide-react-native/icons/bus-front';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -10,22 +12,24 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Booking } from '@shiftline/shared/contracts/bookings';
-import type { RidePhase } from '@shiftline/shared/rules/ride';
 import { Button, ButtonRow } from '../../../components/Button';
+import { CallButton } from '../../../components/CallButton';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
 import { MapSheet } from '../../../components/MapSheet';
+import { Notice } from '../../../components/Notice';
 import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { useBookings } from '../../../hooks/queries/bookings';
 import { useBusRoute } from '../../../hooks/queries/routes';
+import { useCall } from '../../../hooks/useCall';
+import { useFormat } from '../../../hooks/useFormat';
 import { useOpenInMaps } from '../../../hooks/useLinking';
 import { useRideStatus, type Ride } from '../../../hooks/useRideStatus';
 import type { StackProps } from '../../../navigation/types';
 import { BoardingPass } from '../scan/BoardingPass';
+import { RideDetails } from './RideDetails';
 import { RideHeader } from './RideHeader';
-import { PickupStop, RideStops } from './RideStops';
 import { useRideScene } from './useRideScene';
 
 export function LiveTrackingScreen({
@@ -34,17 +38,21 @@ export function LiveTrackingScreen({
 }: StackProps<'LiveTracking'>) {
   const { t } = useTranslation();
   const bookings = useBookings();
-  const seats = bookings.data?.filter(
-    ({ tripId }) => tripId === route.params.tripId
-  );
-  const booking =
-    seats?.find(({ status }) => status !== 'cancelled') ?? seats?.[0];
+  const booking = followSeat(bookings.data ?? [], route.params);
   const ride = useRideStatus(booking);
   const findTrip = () =>
     navigation.navigate('Tabs', { screen: 'Trips' }, { pop: true });
 
   if (booking && ride)
-    return <RideMap booking={booking} ride={ride} onFindTrip={findTrip} />;
+    return (
+      <RideMap
+        key={booking.tripId}
+        booking={booking}
+        ride={ride}
+        hasMoved={booking.tripId !== route.params.tripId}
+        onFindTrip={findTrip}
+      />
+    );
 
   return (
     <Screen back title={t('ride.tracking.title')}>
@@ -65,12 +73,15 @@ export function LiveTrackingScreen({
 interface RideMapProps {
   booking: Booking;
   ride: Ride;
+  /** The seat is on another trip than the one that the rider opened. */
+  hasMoved: boolean;
   onFindTrip: () => void;
 }
 
 /** The camera follows the bus until the rider pans. */
-function RideMap({ booking, ride, onFindTrip }: RideMapProps) {
+function RideMap({ booking, ride, hasMoved, onFindTrip }: RideMapProps) {
   const { t } = useTranslation();
+  const format = useFormat();
   const openInMaps = useOpenInMaps();
   const route = useBusRoute(booking.routeId).data;
   const [following, setFollowing] = useState(true);
@@ -106,38 +117,45 @@ function RideMap({ booking, ride, onFindTrip }: RideMapProps) {
       footer={
         <RideButtons
           booking={booking}
-          phase={ride.phase}
+          ride={ride}
           onWalk={walkToStop}
           onFindTrip={onFindTrip}
           onShowPass={() => setShowsPass(true)}
         />
       }
     >
-      {route && !ride.isOver && (
-        <RideStops booking={booking} route={route} ride={ride} />
+      {hasMoved && booking.status === 'booked' && (
+        <Notice
+          tone="accent"
+          message={t('trouble.moved', { time: format.time(booking.pickupAt) })}
+        />
       )}
-      {!route && booking.status === 'booked' && (
-        <PickupStop booking={booking} />
-      )}
+      <RideDetails booking={booking} ride={ride} route={route} />
     </MapSheet>
   );
 }
 
-type Step = 'scan' | 'walk' | 'pass' | 'request' | 'findTrip' | 'done';
+type Step = 'call' | 'scan' | 'walk' | 'pass' | 'request' | 'findTrip' | 'done';
 
 interface RideButtonsProps {
   booking: Booking;
-  phase: RidePhase;
+  ride: Ride;
   onWalk: () => void;
   onFindTrip: () => void;
   onShowPass: () => void;
 }
 
 /** The primary action comes first. */
-function nextSteps({ status }: Booking, phase: RidePhase): Step[] {
+function nextSteps({ status }: Booking, ride: Ride, canCall: boolean): Step[] {
+  const { phase, isOver } = ride;
+  if (
+    canCall &&
+    (ride.hasStopped || (ride.isStranded && phase === 'before_start'))
+  )
+    return ['call'];
   if (status === 'attended')
-    return [phase === 'arrived' || phase === 'ended' ? 'done' : 'pass'];
-  if (phase === 'cancelled' || phase === 'ended') return ['findTrip'];
+    return [phase === 'arrived' || isOver ? 'done' : 'pass'];
+  if (isOver || ride.hasStopped) return ['findTrip'];
   // A missed seat blocks booking another, but an approved request releases it.
   if (phase === 'passed') return ['scan', 'request'];
   return ['scan', 'walk'];
@@ -145,13 +163,14 @@ function nextSteps({ status }: Booking, phase: RidePhase): Step[] {
 
 function RideButtons({
   booking,
-  phase,
+  ride,
   onWalk,
   onFindTrip,
   onShowPass,
 }: RideButtonsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const canCall = useCall() !== undefined;
   const buttons = {
     scan: {
       label: t('common.scanToBoard'),
@@ -179,14 +198,18 @@ function RideButtons({
 
   return (
     <ButtonRow>
-      {nextSteps(booking, phase).map((step, index) => (
-        <Button
-          key={step}
-          {...buttons[step]}
-          variant={index === 0 ? 'primary' : 'tinted'}
-          grow
-        />
-      ))}
+      {nextSteps(booking, ride, canCall).map((step, index) =>
+        step === 'call' ? (
+          <CallButton key={step} variant="primary" grow />
+        ) : (
+          <Button
+            key={step}
+            {...buttons[step]}
+            variant={index === 0 ? 'primary' : 'tinted'}
+            grow
+          />
+        )
+      )}
     </ButtonRow>
   );
 }

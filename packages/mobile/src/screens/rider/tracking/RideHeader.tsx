@@ -13,7 +13,7 @@ import { createStyles } from '../../../theme/createStyles';
 import { radius, space, wrappingRow } from '../../../theme/theme';
 
 /** A longer headline is a sentence, and takes the smaller size. */
-const MAX_LARGE_HEADLINE = 19;
+const MAX_LARGE_HEADLINE = 20;
 
 interface Props {
   booking: Booking;
@@ -50,8 +50,13 @@ export function RideHeader({ booking, ride }: Props) {
   const styles = useStyles();
   const detail = useDetail({ booking, ride });
   const textFlex = useTextFlex(220);
-  const punctuality = ride.estimate?.punctuality;
-  useScreenReaderAlert(useIsFocused() ? ride.headline : undefined);
+  const { trouble, hasStopped } = ride;
+  const heading = trouble?.title ?? ride.headline;
+  // The driver knows of a delay before the estimate does.
+  const measured = ride.estimate?.punctuality;
+  const punctuality =
+    trouble && measured?.verdict !== 'late' ? undefined : measured;
+  useScreenReaderAlert(useIsFocused() ? heading : undefined);
 
   return (
     <View style={styles.header}>
@@ -59,27 +64,39 @@ export function RideHeader({ booking, ride }: Props) {
         <Text
           role="heading"
           variant="heading"
-          style={ride.headline.length <= MAX_LARGE_HEADLINE && styles.large}
+          style={heading.length <= MAX_LARGE_HEADLINE && styles.large}
         >
-          {ride.headline}
+          {heading}
         </Text>
-        <Text colour="muted" style={styles.detail}>
-          {detail}
-          {punctuality && ' · '}
-          {punctuality && (
-            <Text
-              variant="strong"
-              colour={punctuality.verdict === 'on_time' ? 'good' : 'warning'}
-              style={styles.detail}
-            >
-              {t(`ride.punctuality.${punctuality.verdict}`, {
-                minutes: punctuality.minutes,
-              })}
-            </Text>
-          )}
-        </Text>
+        {trouble && (
+          <Text colour={hasStopped ? 'muted' : 'warning'} style={styles.detail}>
+            {trouble.detail}
+          </Text>
+        )}
+        {trouble && !hasStopped && (
+          <Text variant="strong" style={styles.second}>
+            {ride.headline}
+          </Text>
+        )}
+        {!hasStopped && (
+          <Text colour="muted" style={styles.detail}>
+            {detail}
+            {punctuality && ' · '}
+            {punctuality && (
+              <Text
+                variant="strong"
+                colour={punctuality.verdict === 'on_time' ? 'good' : 'warning'}
+                style={styles.detail}
+              >
+                {t(`ride.punctuality.${punctuality.verdict}`, {
+                  minutes: punctuality.minutes,
+                })}
+              </Text>
+            )}
+          </Text>
+        )}
       </View>
-      {!ride.isOver && (
+      {!ride.isOver && !hasStopped && (
         <View style={styles.plate}>
           <Text variant="strong" centred>
             {booking.plate}
@@ -94,6 +111,7 @@ const useStyles = createStyles(colours => ({
   header: { ...wrappingRow, gap: space.sm },
   text: { gap: 2 },
   large: { fontSize: 26, lineHeight: 32 },
+  second: { marginTop: space.sm },
   detail: { fontSize: 14, lineHeight: 19 },
   plate: {
     maxWidth: '100%',

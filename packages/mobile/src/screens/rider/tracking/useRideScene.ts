@@ -38,8 +38,8 @@ function useBusMarker({ plate }: Booking, ride: Ride): SceneMarker | null {
     return {
       ...bus,
       name: t('ride.tracking.bus', { plate }),
-      colour: colours.accentFill,
-      heading: position.heading,
+      colour: ride.hasStopped ? colours.faint : colours.accentFill,
+      heading: ride.hasStopped ? null : position.heading,
     };
 
   const time = format.time(ride.lastSeenAt);

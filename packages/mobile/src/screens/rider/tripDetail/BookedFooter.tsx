@@ -1,20 +1,15 @@
 // Trip detail's footer for the rider's own seat: change stop, or cancel.
 
 import { useNavigation } from '@react-navigation/native';
-import Navigation from 'lucide-react-native/icons/navigation';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
+import Navigation from 'lucide-react-native/icons/navigation';
+import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow } from '../../../components/Button';
-import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { useAccount } from '../../../context/SessionContext';
 import type { TripSummary } from '../../../helpers/tripSummary';
-import { useCancelBooking } from '../../../hooks/queries/bookings';
-import {
-  useBookingActions,
-  useSeatText,
-} from '../../../hooks/useBookingActions';
+import { useBookingActions } from '../../../hooks/useBookingActions';
 import { useCloseScreen } from '../../../hooks/useCloseScreen';
+import { CancelSeatButton } from '../CancelSeatButton';
 import { TripButtons } from './TripButtons';
 import { TripHomeRow } from './TripHomeRow';
 import type { SeatDraft } from './useSeatDraft';
@@ -23,17 +18,15 @@ interface Props {
   trip: TripSummary;
   booking: Booking;
   draft: SeatDraft;
+  hasTrouble: boolean;
 }
 
-export function BookedFooter({ trip, booking, draft }: Props) {
+export function BookedFooter({ trip, booking, draft, hasTrouble }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { cancelCutoffMin: minutes } = useAccount().organisation;
-  const seatText = useSeatText();
   const closeScreen = useCloseScreen();
   const actions = useBookingActions();
-  const cancel = useCancelBooking(() => closeScreen(t('booking.cancel.done')));
-  const [asking, setAsking] = useState(false);
   const { seat, tripHome, editable } = draft;
   const isRunning = trip.status === 'started';
   const lockedReason = booking.status === 'attended' ? 'checkedIn' : 'tooLate';
@@ -60,16 +53,19 @@ export function BookedFooter({ trip, booking, draft }: Props) {
 
   return (
     <>
-      {isRunning && (
+      {(isRunning || hasTrouble) && (
         <Button
           label={t('home.trackBus')}
           icon={Navigation}
           onPress={() =>
-            navigation.navigate('LiveTracking', { tripId: trip.id })
+            navigation.navigate('LiveTracking', {
+              tripId: trip.id,
+              bookingId: booking.id,
+            })
           }
         />
       )}
-      {tripHome && !isRunning && (
+      {tripHome && !isRunning && !hasTrouble && (
         <TripHomeRow
           outbound={trip}
           home={tripHome}
@@ -91,29 +87,14 @@ export function BookedFooter({ trip, booking, draft }: Props) {
           editable ? undefined : t(`booking.why.${lockedReason}`, { minutes })
         }
       >
-        <Button
+        <CancelSeatButton
           grow
+          booking={booking}
           label={t('booking.cancel.action')}
           variant="danger"
           disabled={!editable}
-          onPress={() => {
-            cancel.reset();
-            setAsking(true);
-          }}
         />
       </TripButtons>
-      <ConfirmSheet
-        visible={asking && editable}
-        title={t('booking.cancel.title')}
-        message={seatText(booking)}
-        confirmLabel={t('booking.cancel.confirm')}
-        dismissLabel={t('booking.cancel.keep')}
-        destructive
-        busy={cancel.isPending}
-        error={cancel.error}
-        onConfirm={() => cancel.mutate(booking.id)}
-        onClose={() => setAsking(false)}
-      />
     </>
   );
 }

@@ -41,7 +41,7 @@ export function StopPicker({ trip, route, draft }: Props) {
 
   return (
     <>
-      {hasTwoEnds && draft.editable && (
+      {hasTwoEnds && draft.choosable.length > 0 && (
         <SegmentedControl
           label={t('booking.detail.choosing')}
           options={ENDS.map(value => ({

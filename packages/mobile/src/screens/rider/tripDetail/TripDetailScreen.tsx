@@ -1,13 +1,13 @@
 // Trip detail: the route on a map, its stops with times, and the rider's seat.
 
-import CalendarX from 'lucide-react-native/icons/calendar-x';
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { hasCode } from '@shiftline/shared/client/apiError';
 import type { Stop } from '@shiftline/shared/contracts/routes';
 import type { BookingOption } from '@shiftline/shared/rules/bookingOptions';
 import { timeAtStop } from '@shiftline/shared/rules/trips';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { MapSheet } from '../../../components/MapSheet';
@@ -27,9 +27,11 @@ import { useBusRoute, useMyRoutes } from '../../../hooks/queries/routes';
 import { useTrip } from '../../../hooks/queries/trips';
 import { useFormat } from '../../../hooks/useFormat';
 import { useIsCramped } from '../../../hooks/useLayout';
+import { useRideStatus } from '../../../hooks/useRideStatus';
 import type { StackProps } from '../../../navigation/types';
 import { space, wrappingRow } from '../../../theme/theme';
 import { BookingOptionPill } from '../BookingOptionPill';
+import { ReportProblemButton } from '../history/ReportProblemButton';
 import { BookedFooter } from './BookedFooter';
 import { NotBookedFooter } from './NotBookedFooter';
 import { StopPicker } from './StopPicker';
@@ -83,6 +85,8 @@ function TripSheet(props: TripData) {
   const isCramped = useIsCramped();
   const draft = useSeatDraft(props);
   const { option, stops, myLocation } = draft;
+  const booking = option.kind === 'booked' ? option.held : undefined;
+  const trouble = useRideStatus(booking)?.trouble;
   const isOnlyStop = trip.direction === 'to_work' && !stops.dropOff;
 
   const scene = routeScene(route, colours, {
@@ -96,12 +100,16 @@ function TripSheet(props: TripData) {
     onPressStop: draft.choosable.length > 0 ? draft.choose : undefined,
   });
 
-  const actions =
-    option.kind === 'booked' ? (
-      <BookedFooter trip={trip} booking={option.held} draft={draft} />
-    ) : (
-      <NotBookedFooter trip={trip} draft={draft} />
-    );
+  const actions = booking ? (
+    <BookedFooter
+      trip={trip}
+      booking={booking}
+      draft={draft}
+      hasTrouble={Boolean(trouble)}
+    />
+  ) : (
+    <NotBookedFooter trip={trip} draft={draft} />
+  );
 
   return (
     <MapSheet
@@ -109,6 +117,14 @@ function TripSheet(props: TripData) {
       header={<TripHeading trip={trip} option={option} pickup={stops.pickup} />}
       footer={!isCramped && actions}
     >
+      {trouble && (
+        <Notice
+          announced={false}
+          tone={trouble.tone}
+          title={trouble.title}
+          message={trouble.detail}
+        />
+      )}
       {draft.needsPickup &&
         (myLocation.status && myLocation.status !== 'locating' ? (
           <Notice announced message={t('booking.detail.noLocation')} />
@@ -124,6 +140,7 @@ function TripSheet(props: TripData) {
         ))}
       <StopPicker trip={trip} route={route} draft={draft} />
       {isCramped && actions}
+      {booking && <ReportProblemButton booking={booking} />}
     </MapSheet>
   );
 }

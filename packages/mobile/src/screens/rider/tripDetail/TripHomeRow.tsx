@@ -1,23 +1,20 @@
 // The suggested trip home, as a row with whatever control adds it.
 
+import { timeAtStop } from '@shiftline/shared/rules/trips';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { timeAtStop } from '@shiftline/shared/rules/trips';
 import { Icon } from '../../../components/Icon';
-import { ListRow } from '../../../components/ListRow';
+import { OutlinedRow } from '../../../components/OutlinedRow';
 import { Pill } from '../../../components/Pill';
 import { truncate } from '../../../helpers/text';
 import type { TripSummary } from '../../../helpers/tripSummary';
 import { useFormat } from '../../../hooks/useFormat';
 import type { TripHome } from '../../../hooks/useTripHome';
-import { createStyles } from '../../../theme/createStyles';
 import { directionIcons } from '../../../theme/directionIcons';
-import { radius } from '../../../theme/theme';
 
 const LONGEST_STOP_NAME = 28;
 
-interface Props extends Omit<ComponentProps<typeof ListRow>, 'title'> {
+interface Props extends Omit<ComponentProps<typeof OutlinedRow>, 'title'> {
   outbound: TripSummary;
   home: TripHome;
 }
@@ -25,29 +22,22 @@ interface Props extends Omit<ComponentProps<typeof ListRow>, 'title'> {
 export function TripHomeRow({ outbound, home, ...control }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const styles = useStyles();
   const pickupAt = timeAtStop(home.trip.departAt, home.pickup);
   const date = format.dateOf(pickupAt);
   const time = format.time(pickupAt);
   const isSameDay = date === format.dateOf(outbound.departAt);
 
   return (
-    <View style={styles.frame}>
-      <ListRow
-        leading={<Icon icon={directionIcons.to_home} />}
-        title={t('booking.detail.addTripHome')}
-        subtitle={t('booking.detail.tripHome', {
-          when: isSameDay ? time : `${format.day(date)}, ${time}`,
-          stop: truncate(home.pickup.name, LONGEST_STOP_NAME),
-        })}
-        {...(home.trip.seatsLeft > 0
-          ? control
-          : { trailing: <Pill label={t('booking.obstacle.full')} /> })}
-      />
-    </View>
+    <OutlinedRow
+      leading={<Icon icon={directionIcons.to_home} />}
+      title={t('booking.detail.addTripHome')}
+      subtitle={t('booking.detail.tripHome', {
+        when: isSameDay ? time : `${format.day(date)}, ${time}`,
+        stop: truncate(home.pickup.name, LONGEST_STOP_NAME),
+      })}
+      {...(home.trip.seatsLeft > 0
+        ? control
+        : { trailing: <Pill label={t('booking.obstacle.full')} /> })}
+    />
   );
 }
-
-const useStyles = createStyles(colours => ({
-  frame: { borderWidth: 1, borderRadius: radius.lg, borderColor: colours.line },
-}));

@@ -1,6 +1,5 @@
 // Trip detail's state: what the rider may book, and the stops chosen so far.
 
-import { useState } from 'react';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
 import type { Route, Stop } from '@shiftline/shared/contracts/routes';
 import {
@@ -8,6 +7,8 @@ import {
   canGiveUp,
 } from '@shiftline/shared/rules/bookingOptions';
 import { boardingStops, type StopChoice } from '@shiftline/shared/rules/stops';
+import { isStranded } from '@shiftline/shared/rules/stranded';
+import { useState } from 'react';
 import { useAccount } from '../../../context/SessionContext';
 import {
   homeOf,
@@ -55,7 +56,9 @@ export function useSeatDraft({ trip, route, myRoutes, bookings }: TripData) {
   const starting = startingStops(route, { ...home, point }, held);
   const stops = (editable && edited) || starting;
   const ofEnd = end === 'pickup' ? boardingStops(route) : route.stops.slice(1);
-  const choosable = editable ? ofEnd : [];
+  // A failed bus can be left, but another stop on it is no use.
+  const hasFailed = option.kind === 'booked' && isStranded(option.held, now);
+  const choosable = editable && !hasFailed ? ofEnd : [];
 
   return {
     option,

@@ -1,37 +1,41 @@
 // History: a month's past trips with their outcome, and its totals.
 
+import { useNavigation } from '@react-navigation/native';
+import type { Booking } from '@shiftline/shared/contracts/bookings';
+import { countsAgainstRider } from '@shiftline/shared/rules/noShows';
+import { remarkOn } from '@shiftline/shared/rules/ride';
+import { addMonths } from '@shiftline/shared/rules/time';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import History from 'lucide-react-native/icons/history';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { Booking } from '@shiftline/shared/contracts/bookings';
-import { addMonths } from '@shiftline/shared/rules/time';
-import { Card } from '../../components/Card';
-import { ChoiceSheet } from '../../components/ChoiceSheet';
-import { EmptyState } from '../../components/EmptyState';
-import { IconButton } from '../../components/IconButton';
-import { ListSection } from '../../components/ListCard';
-import { ListRow } from '../../components/ListRow';
-import { Pill } from '../../components/Pill';
-import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
-import { StatsRow } from '../../components/StatsRow';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { groupBy } from '../../helpers/groupBy';
-import { dotJoin, monthText } from '../../helpers/text';
-import { useHistory, useThisMonth } from '../../hooks/queries/bookings';
-import { useFormat } from '../../hooks/useFormat';
-import { flexRow, space } from '../../theme/theme';
+import { Card } from '../../../components/Card';
+import { ChoiceSheet } from '../../../components/ChoiceSheet';
+import { EmptyState } from '../../../components/EmptyState';
+import { IconButton } from '../../../components/IconButton';
+import { ListSection } from '../../../components/ListCard';
+import { ListRow } from '../../../components/ListRow';
+import { QueryView } from '../../../components/QueryView';
+import { Screen } from '../../../components/Screen';
+import { StatsRow } from '../../../components/StatsRow';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { groupBy } from '../../../helpers/groupBy';
+import { dotJoin, monthText } from '../../../helpers/text';
+import { useHistory, useThisMonth } from '../../../hooks/queries/bookings';
+import { useFormat } from '../../../hooks/useFormat';
+import { flexRow, space } from '../../../theme/theme';
+import { OutcomePill } from './OutcomePill';
 
 const TOTALLED = ['attended', 'no_show', 'cancelled'] as const;
-const TONES = {
-  attended: 'good',
-  no_show: 'bad',
-  cancelled: 'neutral',
-} as const;
+
+/** A no-show that wasn't the rider's doing is left out. */
+const totalOf = (bookings: Booking[], total: (typeof TOTALLED)[number]) =>
+  bookings.filter(
+    total === 'no_show' ? countsAgainstRider : ({ status }) => status === total
+  ).length;
 
 export function HistoryScreen() {
   const { t } = useTranslation();
@@ -74,7 +78,7 @@ function MonthOfTrips({ bookings }: { bookings: Booking[] }) {
     <>
       <StatsRow
         stats={TOTALLED.map(total => ({
-          value: bookings.filter(({ status }) => status === total).length,
+          value: totalOf(bookings, total),
           label: t(`common.bookingStatus.${total}`),
         }))}
       />
@@ -92,10 +96,15 @@ function MonthOfTrips({ bookings }: { bookings: Booking[] }) {
 function PastTripRow({ booking }: { booking: Booking }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { status, checkedInAt } = booking;
+  const navigation = useNavigation();
+  const { id: bookingId, tripId, pickupAt, checkedInAt } = booking;
+  const remark = remarkOn(booking);
   return (
     <ListRow
-      accessible
+      chevron
+      onPress={() =>
+        navigation.navigate('Ride', { tripId, bookingId, pickupAt })
+      }
       title={dotJoin(
         format.direction(booking.direction),
         format.time(booking.pickupAt)
@@ -104,19 +113,10 @@ function PastTripRow({ booking }: { booking: Booking }) {
         booking.stopName,
         checkedInAt &&
           t('history.checkedIn', { time: format.time(checkedInAt) }),
-        booking.cancelCause === 'trip' && t('history.tripCancelled')
+        remark && t(`history.remark.${remark}`)
       )}
       note={booking.meetingPoint}
-      trailing={
-        status === 'booked' ? (
-          <Pill tone="warning" label={t('history.neverRan')} />
-        ) : (
-          <Pill
-            tone={TONES[status]}
-            label={t(`common.bookingStatus.${status}`)}
-          />
-        )
-      }
+      trailing={<OutcomePill booking={booking} />}
     />
   );
 }

@@ -1,0 +1,46 @@
+// Cancels the rider's booking, after asking once.
+
+import { useState, type ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Booking } from '@shiftline/shared/contracts/bookings';
+import { Button } from '../../components/Button';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { useCancelBooking } from '../../hooks/queries/bookings';
+import { useSeatText } from '../../hooks/useBookingActions';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
+
+interface Props extends Omit<ComponentProps<typeof Button>, 'onPress'> {
+  booking: Booking;
+}
+
+export function CancelSeatButton({ booking, ...button }: Props) {
+  const { t } = useTranslation();
+  const seatText = useSeatText();
+  const closeScreen = useCloseScreen();
+  const cancel = useCancelBooking(() => closeScreen(t('booking.cancel.done')));
+  const [asking, setAsking] = useState(false);
+
+  return (
+    <>
+      <Button
+        {...button}
+        onPress={() => {
+          cancel.reset();
+          setAsking(true);
+        }}
+      />
+      <ConfirmSheet
+        visible={asking && !button.disabled}
+        title={t('booking.cancel.title')}
+        message={seatText(booking)}
+        confirmLabel={t('booking.cancel.confirm')}
+        dismissLabel={t('booking.cancel.keep')}
+        destructive
+        busy={cancel.isPending}
+        error={cancel.error}
+        onConfirm={() => cancel.mutate(booking.id)}
+        onClose={() => setAsking(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,92 @@
+// The next bus from the stop of a rider whose own has failed them.
+
+import { useNavigation } from '@react-navigation/native';
+import BusFront from 'lucide-react-native/icons/bus-front';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Booking } from '@shiftline/shared/contracts/bookings';
+import type { Trip } from '@shiftline/shared/contracts/trips';
+import { nextBusesFor, pickupOn } from '@shiftline/shared/rules/stranded';
+import { Button } from '../../components/Button';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { Icon } from '../../components/Icon';
+import { OutlinedRow } from '../../components/OutlinedRow';
+import { dotJoin } from '../../helpers/text';
+import { useTrips } from '../../hooks/queries/trips';
+import { useBookingActions } from '../../hooks/useBookingActions';
+import { useNow } from '../../hooks/useClock';
+import { useFormat } from '../../hooks/useFormat';
+
+export function NextBusRow({ booking }: { booking: Booking }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const now = useNow();
+  const trips = useTrips().data;
+  // A seat on somebody else's route: the list says nothing of its buses.
+  if (!trips?.some(({ routeId }) => routeId === booking.routeId)) return null;
+
+  const [next] = nextBusesFor(booking, trips, now);
+  return next ? (
+    <OfferedBus key={next.id} trip={next} booking={booking} />
+  ) : (
+    <OutlinedRow
+      chevron
+      leading={<Icon icon={BusFront} colour="muted" />}
+      title={t('trouble.noNextBus')}
+      subtitle={t('trouble.requestInstead')}
+      onPress={() => navigation.navigate('ExtraTrip')}
+    />
+  );
+}
+
+function OfferedBus({ trip, booking }: { trip: Trip; booking: Booking }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const actions = useBookingActions();
+  const [asking, setAsking] = useState(false);
+  const { stopId, dropOffStopId, stopName } = booking;
+  const seat = { tripId: trip.id, stopId, dropOffStopId };
+  const pickupAt = pickupOn(trip, booking);
+  const time = format.time(pickupAt);
+  const action = booking.status === 'booked' ? 'switch' : 'book';
+
+  return (
+    <>
+      <OutlinedRow
+        leading={<Icon icon={BusFront} />}
+        title={t('trouble.nextBus', { time })}
+        subtitle={dotJoin(
+          t('booking.fromStop', { stop: stopName }),
+          t('booking.seatsLeft', { count: trip.seatsLeft })
+        )}
+        control={
+          <Button
+            label={t(`booking.${action}`)}
+            spokenLabel={t(`booking.spoken.${action}`, {
+              time,
+              day: format.dayOf(pickupAt),
+            })}
+            variant="tinted"
+            size="compact"
+            busy={actions.busy}
+            onPress={() =>
+              action === 'book' ? actions.book(seat) : setAsking(true)
+            }
+          />
+        }
+      />
+      <ConfirmSheet
+        visible={asking}
+        title={t('trouble.switch.title', { time })}
+        message={t('trouble.switch.message')}
+        confirmLabel={t('trouble.switch.confirm')}
+        dismissLabel={t('booking.cancel.keep')}
+        onConfirm={() => {
+          setAsking(false);
+          void actions.move(booking, seat);
+        }}
+        onClose={() => setAsking(false)}
+      />
+    </>
+  );
+}
