@@ -48,7 +48,7 @@ test('a trip that nobody started gives way an hour after its end, by the serverâ
   const { open, site, server } = createPhone({ at: '2027-01-12 05:20' });
   site.addBooking(site.addTrip('2027-01-12 05:10'));
   await open();
-  expect(await nextTrip()).toHaveTextContent(/Booked.*05:28/);
+  expect(await nextTrip()).toHaveTextContent(/10 min late.*05:28/);
 
   server.aheadMs = 2 * HOUR_MS;
   await server.emit('connect');

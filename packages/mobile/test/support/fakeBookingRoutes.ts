@@ -2,6 +2,7 @@
 
 import { bookingsApi } from '@shiftline/shared/contracts/bookings';
 import { tripsApi } from '@shiftline/shared/contracts/trips';
+import { nextBusesFor } from '@shiftline/shared/rules/stranded';
 import { localDate, millis } from '@shiftline/shared/rules/time';
 import { availabilityOf } from '@shiftline/shared/rules/trips';
 import { proposeUsualWeek } from '@shiftline/shared/rules/usualWeek';
@@ -19,13 +20,25 @@ export function serveBookings(server: FakeServer, site: FakeSite) {
   const { trips, bookings } = site;
   const settings = site.account.organisation;
 
+  const listed = () =>
+    byDeparture(bookings).map(booking => {
+      const { status, problem, cutShort } = withId(trips, booking.tripId);
+      return { ...booking, tripStatus: status, problem, cutShort };
+    });
+
   function countSeats(tripId: string, change: number) {
     withId(trips, tripId).seatsTaken += change;
     withId(trips, tripId).seatsLeft -= change;
   }
 
   function takeSeat(tripId: string) {
-    const state = availabilityOf(withId(trips, tripId), settings, server.now());
+    const trip = withId(trips, tripId);
+    const isOffered = listed().some(seat =>
+      nextBusesFor(seat, trips, server.now()).includes(trip)
+    );
+    const state = isOffered
+      ? 'open'
+      : availabilityOf(trip, settings, server.now());
     if (state === 'full') refuse(409, 'trip_full', 'Trip full');
     if (state !== 'open') refuse(409, 'booking_closed', 'Booking has closed');
     countSeats(tripId, 1);
@@ -39,12 +52,7 @@ export function serveBookings(server: FakeServer, site: FakeSite) {
   server.on(tripsApi.list, () => ({ items: byDeparture(trips) }));
   server.on(tripsApi.get, ({ params }) => withId(trips, params.id));
 
-  server.on(bookingsApi.list, () => ({
-    items: byDeparture(bookings).map(booking => ({
-      ...booking,
-      tripStatus: withId(trips, booking.tripId).status,
-    })),
-  }));
+  server.on(bookingsApi.list, () => ({ items: listed() }));
   server.on(bookingsApi.create, ({ body }) => book(body));
   server.on(bookingsApi.createMany, ({ body }) => ({
     items: body.items.map(seat => {

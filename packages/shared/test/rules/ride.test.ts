@@ -150,3 +150,29 @@ describe('a trip’s progress', () => {
     );
   });
 });
+
+test('a bus that has broken down never has a countdown or raises the alert', () => {
+  const problem = {
+    kind: 'broken_down',
+    minutes: null,
+    reportedAt: at('05:11'),
+  };
+  const anywhere = fc.record({
+    passed: fc.nat(3),
+    standing: fc.boolean(),
+    lateMin: fc.integer({ min: -10, max: 60 }),
+  });
+  fc.assert(
+    fc.property(fc.constantFrom(seat, onBoard), anywhere, (held, where) => {
+      const ride = rideStatusOf(
+        held,
+        { ...bus('05:14', where), problem },
+        at('05:14')
+      );
+      expect(ride.estimate).toBeNull();
+      expect(isBusNear(ride)).toBe(false);
+      expect(['broken_down', 'passed', 'arrived']).toContain(ride.phase);
+    }),
+    { seed: 14 }
+  );
+});

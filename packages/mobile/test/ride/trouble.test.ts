@@ -1,0 +1,113 @@
+// What a rider sees, and can do, when the ride doesn't go to plan.
+
+import { screen } from '@testing-library/react-native';
+import { bookingsApi } from '@shiftline/shared/contracts/bookings';
+import { berlin } from '../support/fakeSite';
+import { pass, tap } from '../support/phone';
+import { riderPhone, shows, STARTED } from '../support/runningPhones';
+
+const reportedAt = berlin('2027-01-12 04:50').toISOString();
+const BROKEN = { problem: { kind: 'broken_down', minutes: null, reportedAt } };
+const DELAYED = { problem: { kind: 'delayed', minutes: 20, reportedAt } };
+const CUT_SHORT = { status: 'completed', cutShort: true };
+
+const lacks = (text: string | RegExp) =>
+  expect(screen.queryByText(text)).toBeNull();
+
+test('a delay leads both screens before the start, beside the usual sentence', async () => {
+  const { open, trip, moveBus } = riderPhone('04:55', DELAYED);
+  await open();
+  await shows('Delayed about 20 min');
+  lacks(/arrives 05:45/);
+  await tap('Track bus');
+  await shows('The driver reported it at 04:50');
+  await shows('Tracking starts when the driver departs');
+
+  Object.assign(trip, STARTED);
+  await moveBus(trip);
+  await shows('Arriving in 23 min');
+  lacks(/On time/);
+  await moveBus(trip, { reached: 3, standing: true });
+  await screen.findByRole('heading', { name: 'Your bus is here' });
+  lacks(/Delayed/);
+});
+
+test('a bus that hasn’t left says so from 2 minutes, and can be left from 10', async () => {
+  const { open, booking } = riderPhone('05:01', {});
+  await open();
+  await shows('Booked');
+  await pass(61_000);
+  await shows('Hasn’t left yet');
+  await tap('Track bus');
+  await shows('2 min late · was due to leave at 05:00');
+  await shows('Tracking starts when the driver departs');
+  lacks('Give up my seat');
+
+  jest.setSystemTime(berlin('2027-01-12 05:10'));
+  await pass(1000);
+  await tap('Give up my seat');
+  await tap('Yes, cancel it');
+  expect(booking.status).toBe('cancelled');
+  await shows('No upcoming trips');
+});
+
+test('a breakdown ends the countdown, and Switch takes the next bus past its cut-off', async () => {
+  const { open, site, trip, booking, server, moveBus } = riderPhone('05:10');
+  const next = site.addTrip('2027-01-12 05:20', {
+    plate: 'KT 77',
+    seatsLeft: 16,
+  });
+  await open();
+  await tap('Track bus');
+  await moveBus(trip);
+  await shows('Arriving in 8 min');
+
+  Object.assign(trip, BROKEN);
+  await moveBus(trip);
+  await shows('Your bus can’t go on');
+  lacks(/Arriving|05:18/);
+  await server.emit('trips:changed');
+  await shows('From Market Square · 16 seats left');
+  await tap('Switch to 05:38, Today');
+  await tap('Yes, switch');
+
+  expect(booking.tripId).toBe(next.id);
+  await shows('Your seat is now on this bus, with pickup at 05:38.');
+  await shows('KT 77');
+  lacks('Undo');
+});
+
+test('Live tracking follows a rider who was given a new seat on another bus', async () => {
+  const { open, site, booking, server } = riderPhone('04:40', {});
+  await open();
+  await tap('Track bus');
+  Object.assign(booking, { status: 'cancelled', cancelCause: 'request' });
+  site.addBooking(site.addTrip('2027-01-12 06:00'));
+  await server.emit('trips:changed');
+  await shows('Your seat is now on this bus, with pickup at 06:18.');
+});
+
+test('a rider who was waiting for a trip that is cut short books the next', async () => {
+  const { open, site, booking, server } = riderPhone('05:50', CUT_SHORT);
+  Object.assign(booking, { status: 'cancelled', cancelCause: 'trip' });
+  site.addTrip('2027-01-12 06:00');
+  await open();
+  await shows('Your 05:18 seat is released. This isn’t a no-show.');
+  await tap('Book 06:18, Today');
+  expect(server.callsTo(bookingsApi.create)).toHaveLength(1);
+  await shows('06:18');
+  lacks('Your trip was cut short');
+});
+
+test('one who was on board is sent to the desk, and one who had cancelled is left alone', async () => {
+  const { open, booking, server, scanned } = riderPhone('05:25', CUT_SHORT);
+  Object.assign(booking, scanned());
+  await open();
+  await shows(/It ended before its last stop/);
+  await shows('Call the transport desk');
+
+  Object.assign(booking, { status: 'cancelled', cancelCause: 'rider' });
+  await server.emit('trips:changed');
+  await pass(50);
+  lacks('Your trip was cut short');
+});
