@@ -7,29 +7,37 @@ import { LessThan } from 'typeorm';
 import { NotificationEntity } from '../../packages/server/src/db/entities/Notification';
 import { OrganisationEntity } from '../../packages/server/src/db/entities/Organisation';
 import { UserEntity } from '../../packages/server/src/db/entities/User';
+import { VehicleEntity } from '../../packages/server/src/db/entities/Vehicle';
 import type { Job } from '../../packages/server/src/jobs/scheduler';
-import { hashPassword } from '../../packages/server/src/services/people/auth/passwords';
 import { announce } from '../../packages/server/src/services/announcements/announce';
 import {
   inTransaction,
   type Context,
 } from '../../packages/server/src/services/context';
+import { hashPassword } from '../../packages/server/src/services/people/auth/passwords';
 import { extendTimetables } from '../../packages/server/src/services/timetables/extendTimetables';
 import { daysAgo } from './asOf';
 import { bookSeats } from './bookSeats';
-import { postponeRide, offerRide } from './demoRide';
-import { seedSite } from './seedSite';
+import { offerRide, postponeRide } from './demoRide';
 import { writeHistory } from './history';
-import { DEMO_ORG_ID as orgId, DEMO_PASSWORD, LOGINS } from './logins';
+import {
+  DEMO_ORG_ID as orgId,
+  DEMO_PASSWORD,
+  LOGINS,
+  RELIEF_BUS,
+} from './logins';
 import { driveOtherBuses } from './otherBuses';
 import { reportProblems } from './problems';
 import { makeRequests } from './requests';
+import { seedSite } from './seedSite';
 
 const HISTORY_DAYS = 32;
 const ANNOUNCEMENT =
   'Roadworks at Canal Bridge this month. Buses may run a few minutes late, so follow yours on the map.';
 
 async function restoreLogins({ db }: Context) {
+  await db.save(UserEntity, { ...LOGINS.reliefDriver });
+  await db.save(VehicleEntity, { ...RELIEF_BUS, orgId });
   const passwordHash = await hashPassword(DEMO_PASSWORD);
   for (const { id, email } of Object.values(LOGINS))
     await db.update(UserEntity, id, {

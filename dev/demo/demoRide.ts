@@ -8,7 +8,7 @@ import {
   MINUTE_MS,
 } from '@shiftline/shared/rules/time';
 import { isOverdue } from '@shiftline/shared/rules/trips';
-import { IsNull, LessThanOrEqual } from 'typeorm';
+import { In, IsNull, LessThanOrEqual } from 'typeorm';
 import { BookingEntity } from '../../packages/server/src/db/entities/Booking';
 import { TripEntity } from '../../packages/server/src/db/entities/Trip';
 import { found } from '../../packages/server/src/lib/refusal';
@@ -29,7 +29,7 @@ import { TOWN_TIMEZONE } from '../town/grid';
 import { DEMO_ORG_ID as orgId, LOGINS, SPARE_BUS_ID } from './logins';
 import { readRiders, seatRequestFor } from './riders';
 
-const { rider, driver } = LOGINS;
+const { rider, driver, reliefDriver } = LOGINS;
 const ROUND_TO_MS = 5 * MINUTE_MS;
 const WAITS_MIN = 2;
 const RIDE_LOCK = 5_100_511;
@@ -143,11 +143,12 @@ export async function postponeRide(tx: Tx): Promise<boolean> {
 /** Adds a ride unless one is waiting or under way. */
 export async function offerRide(ctx: Context): Promise<void> {
   const running = await ctx.db.findOneBy(TripEntity, {
-    driverId: driver.id,
+    driverId: In([driver.id, reliefDriver.id]),
     status: 'started',
   });
   if (running && running.finishAt > ctx.clock.now()) return;
-  if (running) await endTrip(ctx, driver, running.id);
+  if (running)
+    await endTrip(ctx, { ...driver, id: running.driverId }, running.id);
   await inTransaction(ctx, async tx => {
     if (await postponeRide(tx)) return;
     await addRide(tx);

@@ -73,6 +73,6 @@ export const LINES: Line[] = [
 ];
 
 /** Takes over from the demo's driver, so that you find him free. */
-export const RELIEF_DRIVER = 'Yusuf Karaca';
+export const COVER_DRIVER = 'Yusuf Karaca';
 
 export const SPARE_BUS = { plate: 'KT 4821', capacity: 24 };

@@ -7,8 +7,10 @@ const demoId = (serial: number) =>
   `00000000-0000-4000-8000-00000000000${serial}`;
 
 export const DEMO_ORG_ID = demoId(0);
-export const RELIEF_DRIVER_ID = demoId(6);
+export const COVER_DRIVER_ID = demoId(6);
 export const SPARE_BUS_ID = demoId(7);
+
+export const RELIEF_BUS = { id: demoId(9), plate: 'KT 7730', capacity: 24 };
 
 export const emailOf = (fullName: string): string =>
   `${fullName
@@ -35,6 +37,8 @@ export const LOGINS = {
   newRider: login(2, 'rider', 'Jonas Okafor'),
   manager: login(3, 'manager', 'Nadia Haddad'),
   driver: login(4, 'driver', 'Tomas Berger'),
+  /** Has no trips, so is free to take one over. */
+  reliefDriver: login(8, 'driver', 'Lena Brauer'),
   admin: login(5, 'admin', 'Petra Lindqvist'),
 };
 

@@ -9,7 +9,7 @@ import type { Context } from '../../packages/server/src/services/context';
 import { readRoutes } from '../../packages/server/src/services/network/readRoutes';
 import { reportPositions } from '../../packages/server/src/services/tracking/reportPositions';
 import { asOf } from './asOf';
-import { DEMO_ORG_ID as orgId, LOGINS, RELIEF_DRIVER_ID } from './logins';
+import { DEMO_ORG_ID as orgId, LOGINS, COVER_DRIVER_ID } from './logins';
 import { boardRiders, simulateRuns, type SimulatedRun } from './simulatedRuns';
 
 const STARTS_EARLY_MIN = 3;
@@ -52,7 +52,7 @@ export async function driveOtherBuses(ctx: Context): Promise<void> {
       status: 'scheduled',
       editedByHand: false,
     },
-    { driverId: RELIEF_DRIVER_ID, editedByHand: true }
+    { driverId: COVER_DRIVER_ID, editedByHand: true }
   );
   if (relieved.affected)
     ctx.publish({ userIds: [LOGINS.driver.id] }, 'trips:changed', null);

@@ -12,19 +12,19 @@ import { VehicleEntity } from '../../packages/server/src/db/entities/Vehicle';
 import { recordActivity } from '../../packages/server/src/services/activity/recordActivity';
 import type { Tx } from '../../packages/server/src/services/context';
 import { pointOf, TOWN_TIMEZONE } from '../town/grid';
-import { LINES, RELIEF_DRIVER, SHIFTS, SPARE_BUS, type Line } from './lines';
+import { LINES, COVER_DRIVER, SHIFTS, SPARE_BUS, type Line } from './lines';
 import {
   DEMO_ORG_ID as orgId,
   emailOf,
   LOGINS,
-  RELIEF_DRIVER_ID,
+  COVER_DRIVER_ID,
   SPARE_BUS_ID,
 } from './logins';
 import { managerOf, ROSTER } from './roster';
 
 const ids = new Map([
   ...Object.values(LOGINS).map(({ fullName, id }) => [fullName, id] as const),
-  [RELIEF_DRIVER, RELIEF_DRIVER_ID],
+  [COVER_DRIVER, COVER_DRIVER_ID],
 ]);
 
 function person(fullName: string, role: Role) {
@@ -105,7 +105,7 @@ export async function seedSite(tx: Tx): Promise<void> {
     timezone: TOWN_TIMEZONE,
   });
   await db.insert(VehicleEntity, { id: SPARE_BUS_ID, orgId, ...SPARE_BUS });
-  const drivers = [...LINES.flatMap(line => line.drivers), RELIEF_DRIVER];
+  const drivers = [...LINES.flatMap(line => line.drivers), COVER_DRIVER];
   await db.insert(UserEntity, [
     person(LOGINS.admin.fullName, 'admin'),
     ...drivers.map(name => person(name, 'driver')),

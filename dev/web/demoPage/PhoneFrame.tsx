@@ -10,6 +10,7 @@ const SCREEN = { width: 390, height: 820 };
 const CHOICES: [label: string, login: Login][] = [
   ['Rider', LOGINS.rider],
   ['Driver', LOGINS.driver],
+  ['Relief driver', LOGINS.reliefDriver],
   ['Manager', LOGINS.manager],
   ['New rider', LOGINS.newRider],
 ];

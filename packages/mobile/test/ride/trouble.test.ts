@@ -92,7 +92,7 @@ test('a rider who was waiting for a trip that is cut short books the next', asyn
   Object.assign(booking, { status: 'cancelled', cancelCause: 'trip' });
   site.addTrip('2027-01-12 06:00');
   await open();
-  await shows('Your 05:18 seat is released. This isn’t a no-show.');
+  await shows('Your 05:18 seat is released. This isn’t a no\u2011show.');
   await tap('Book 06:18, Today');
   expect(server.callsTo(bookingsApi.create)).toHaveLength(1);
   await shows('06:18');

@@ -11,12 +11,12 @@ export const trouble = {
   deskTold: {
     title: 'The transport desk has been told',
     waiting:
-      'We’ll tell you here when another bus is on its way. If none comes, it isn’t counted as a no-show.',
+      'We’ll tell you here when another bus is on its way. If none comes, it isn’t counted as a no\u2011show.',
     onBoard:
       'Follow the driver’s instructions. We’ll tell you here when another bus is on its way.',
   },
   cutShort: {
-    waiting: 'Your {{time}} seat is released. This isn’t a no-show.',
+    waiting: 'Your {{time}} seat is released. This isn’t a no\u2011show.',
     onBoard:
       'It ended before its last stop. If you still need a ride, ask the transport desk.',
   },

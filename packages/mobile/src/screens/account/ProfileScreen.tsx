@@ -115,6 +115,7 @@ function AccountMenu({ signOutWarning }: { signOutWarning?: string }) {
 
   return (
     <>
+      <HelpNumbers />
       <ListCard>
         <ListRow
           plain
@@ -140,7 +141,6 @@ function AccountMenu({ signOutWarning }: { signOutWarning?: string }) {
           onPress={() => setSheet('signOut')}
         />
       </ListCard>
-      <HelpNumbers />
       <ChoiceSheet
         visible={sheet === 'appearance'}
         title={t('profile.appearance.title')}

@@ -1,17 +1,16 @@
 // The next bus from the stop of a rider whose own has failed them.
 
 import { useNavigation } from '@react-navigation/native';
-import BusFront from 'lucide-react-native/icons/bus-front';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
 import type { Trip } from '@shiftline/shared/contracts/trips';
 import { nextBusesFor, pickupOn } from '@shiftline/shared/rules/stranded';
+import BusFront from 'lucide-react-native/icons/bus-front';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Icon } from '../../components/Icon';
 import { OutlinedRow } from '../../components/OutlinedRow';
-import { dotJoin } from '../../helpers/text';
 import { useTrips } from '../../hooks/queries/trips';
 import { useBookingActions } from '../../hooks/useBookingActions';
 import { useNow } from '../../hooks/useClock';
@@ -55,10 +54,8 @@ function OfferedBus({ trip, booking }: { trip: Trip; booking: Booking }) {
       <OutlinedRow
         leading={<Icon icon={BusFront} />}
         title={t('trouble.nextBus', { time })}
-        subtitle={dotJoin(
-          t('booking.fromStop', { stop: stopName }),
-          t('booking.seatsLeft', { count: trip.seatsLeft })
-        )}
+        subtitle={t('booking.fromStop', { stop: stopName })}
+        note={t('booking.seatsLeft', { count: trip.seatsLeft })}
         control={
           <Button
             label={t(`booking.${action}`)}

@@ -1,16 +1,17 @@
 // The tracking sheet's body: the stops ahead, or what to do if the bus has failed.
 
-import Info from 'lucide-react-native/icons/info';
-import { useTranslation } from 'react-i18next';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
 import type { Route } from '@shiftline/shared/contracts/routes';
+import Info from 'lucide-react-native/icons/info';
+import { useTranslation } from 'react-i18next';
 import { ButtonRow } from '../../../components/Button';
 import { CallButton } from '../../../components/CallButton';
 import { Notice } from '../../../components/Notice';
+import { useIsShortScreen } from '../../../hooks/useLayout';
 import type { Ride } from '../../../hooks/useRideStatus';
 import { CancelSeatButton } from '../CancelSeatButton';
-import { ReportProblemButton } from '../history/ReportProblemButton';
 import { NextBusRow } from '../NextBusRow';
+import { ReportProblemButton } from '../history/ReportProblemButton';
 import { PickupStop, RideStops } from './RideStops';
 
 interface Props {
@@ -23,10 +24,14 @@ export function RideDetails({ booking, ride, route }: Props) {
   const { t } = useTranslation();
   const isWaiting = booking.status === 'booked';
   const showsStops = !ride.isOver && !ride.hasStopped;
+  // A short screen has room for one of the notice and the next bus.
+  const isShort = useIsShortScreen();
+  const nextBus = ride.isStranded && <NextBusRow booking={booking} />;
   const report = <ReportProblemButton booking={booking} />;
 
   return (
     <>
+      {isShort && nextBus}
       {ride.phase === 'broken_down' && (
         <Notice
           tone="warning"
@@ -35,7 +40,7 @@ export function RideDetails({ booking, ride, route }: Props) {
           message={t(`trouble.deskTold.${isWaiting ? 'waiting' : 'onBoard'}`)}
         />
       )}
-      {ride.isStranded && <NextBusRow booking={booking} />}
+      {!isShort && nextBus}
       {ride.hasStopped && booking.status === 'attended' && (
         <CallButton line="emergencyPhone" />
       )}
