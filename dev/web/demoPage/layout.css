@@ -40,8 +40,12 @@
       sans-serif;
     letter-spacing: -0.02em;
   }
-  h2 {
-    margin-top: clamp(2px, 8vh - 48px, 28px);
+  .options {
+    --inset: #ffffff1a;
+    --muted: #c3cde0;
+    --card: #fff;
+    --text: var(--featureFrom);
+    margin: 4px 0;
   }
   ol {
     display: grid;
