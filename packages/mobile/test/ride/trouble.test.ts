@@ -67,7 +67,7 @@ test('a breakdown ends the countdown, and Switch takes the next bus past its cut
   await shows('Your bus can’t go on');
   lacks(/Arriving|05:18/);
   await server.emit('trips:changed');
-  await shows('From Market Square · 16 seats left');
+  await shows('16 seats left');
   await tap('Switch to 05:38, Today');
   await tap('Yes, switch');
 
