@@ -92,7 +92,7 @@ test('booking, requests and the account', async () => {
     ['Review', 'Book 1 trip'],
     ['Back'],
     [/Approvals/, 'Stock count'],
-        [/History/, 'Wed 6 Jan'],
+    [/History/, 'Wed 6 Jan'],
     [/05:18.*No-show/, 'Something else'],
     ['I felt unsafe', 'Send report'],
     ['Back'],

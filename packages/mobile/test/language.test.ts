@@ -79,7 +79,7 @@ test('a manager’s tabs, with the names of days and months', async () => {
     ]
   );
   expect(screen.getByText(inCells('January 2027'))).toBeVisible();
-    expect(screen.getByText(inCells('Tue 5 Jan'))).toBeVisible();
+  expect(screen.getByText(inCells('Tue 5 Jan'))).toBeVisible();
   await walk([site, request], ['To\u00A0work', 'I felt unsafe']);
 });
 

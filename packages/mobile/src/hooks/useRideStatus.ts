@@ -17,6 +17,7 @@ import {
 } from '@shiftline/shared/rules/trips';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
+import { plateText } from '../helpers/text';
 import type { Tone } from '../theme/theme';
 import { useTripProgress } from './queries/tracking';
 import { useClockValue, useNow } from './useClock';
@@ -90,6 +91,7 @@ function reliefKeyOf({ phase, estimate }: RideStatus, progress?: TripProgress) {
 function troubleOf(
   booking: Booking,
   { phase, problem, lateToStartMin: minutes }: RideStatus,
+  progress: TripProgress | undefined,
   t: TFunction,
   format: Format
 ): Trouble | null {
@@ -117,7 +119,13 @@ function troubleOf(
     time: format.time(problem.reportedAt),
   });
   if (phase === 'broken_down')
-    return { tone: 'bad', title: t('ride.headline.broken_down'), detail };
+    return {
+      tone: 'bad',
+      title: t('ride.headline.broken_down'),
+      detail: progress?.relief
+        ? t('trouble.reliefSent', { plate: plateText(booking.plate) })
+        : detail,
+    };
   return {
     tone: 'warning',
     title: problem.minutes
@@ -153,7 +161,7 @@ export function useRideStatus(booking: Booking | undefined): Ride | null {
     minutes: status.estimate?.minutes ?? 0,
     time: status.lastSeenAt ? format.time(status.lastSeenAt) : '',
   };
-  const trouble = troubleOf(booking, status, t, format);
+  const trouble = troubleOf(booking, status, progress, t, format);
   return {
     ...status,
     progress,
@@ -163,7 +171,10 @@ export function useRideStatus(booking: Booking | undefined): Ride | null {
       textKey === 'before_start'
         ? (trouble?.label ?? null)
         : t(`ride.pill.${textKey}`, values),
-    tone: trouble?.tone ?? (reliefKey ? 'warning' : TONES[status.phase]) ?? 'neutral',
+    tone:
+      trouble?.tone ??
+      (reliefKey ? 'warning' : TONES[status.phase]) ??
+      'neutral',
     isOver: ['ended', 'cut_short', 'cancelled'].includes(status.phase),
     hasStopped: ['broken_down', 'cut_short'].includes(status.phase),
     isStranded: isStranded(booking, now),

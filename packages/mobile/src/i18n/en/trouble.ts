@@ -8,6 +8,7 @@ export const trouble = {
   lateToLeave: '{{minutes}}\u00A0min late · was due to leave at {{time}}',
   notLeftAndLate: 'Hasn’t left yet · {{minutes}}\u00A0min late',
   reportedAt: 'The driver reported it at {{time}}',
+  reliefSent: 'Relief bus {{plate}} is being sent',
   deskTold: {
     title: 'The transport desk has been told',
     waiting:
