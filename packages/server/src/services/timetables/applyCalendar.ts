@@ -25,7 +25,7 @@ import {
 import { planSchedules, type SchedulePlan } from './schedulePlan';
 
 export const TIMETABLES_PER_STEP = 10;
-const SEATS_PER_STEP = 600;
+const SEATS_PER_STEP = 400;
 /** Changing a trip takes about as long as changing this many seats. */
 const TRIP_IN_SEATS = 5;
 
