@@ -28,7 +28,8 @@ export function BreakdownBanner({ trip, dialog }: BreakdownBannerProps) {
   const { id: tripId, onBoard } = trip;
   const { data } = useProblems({ tripId, kind: 'broken_down', status: 'open' });
   const report = data?.items[0];
-  const hasRelief = report && report.reporterId !== trip.driverId;
+  const hasRelief =
+    trip.status === 'started' && report && report.reporterId !== trip.driverId;
 
   return (
     <Banner
