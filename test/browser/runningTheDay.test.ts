@@ -296,7 +296,7 @@ test('a sick driver’s trips go to another at once, overlaps pointed out', asyn
   await press(page, 'Change driver');
   await fillIn(dialog, { 'New driver': /Ines/ });
   await expect(dialog).toContainText(
-    /05:20 to .*13:00 to .*1 rider and the drivers/
+    /05:20 to .*13:00 to .*The drivers, and 1 rider/
   );
   const writes = [];
   page.on('request', request => {
