@@ -24,6 +24,7 @@ const settings = readSettings(settingsSchema, {
   PUBLIC_URL: process.env.PUBLIC_URL,
   SMTP_URL: process.env.SMTP_URL,
   TOKEN_SECRET: 'only-for-development-0123456789-abcdef',
+  SMS_GATEWAY: '+{number}@sms.northfield.example',
   MAIL_FROM: 'Shiftline <shuttle@northfield.example>',
 });
 const { ctx, port } = await startServer({

@@ -75,7 +75,7 @@ test('bookings that race their rider’s deactivation never stay active', async 
       admin.call(usersApi.update, { params: rider, body: { active: false } }),
       rush.book(index, servers[1]),
     ]);
-    expect(code).toBeOneOf(['booked', 'not_a_rider']);
+    expect(code).toBeOneOf(['booked', 'not_a_rider', 'signed_out']);
   }
   expect(await rush.heldSeats()).toEqual([]);
 });

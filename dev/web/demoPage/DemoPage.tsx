@@ -7,6 +7,7 @@ import { BusControls, PhoneControls } from './Controls';
 import { Guide } from './Guide';
 import { Links } from './Links';
 import { PhoneFrame } from './PhoneFrame';
+import { SlipControl } from './SlipControl';
 import { usePhone } from './usePhone';
 
 export function DemoPage() {
@@ -28,6 +29,7 @@ export function DemoPage() {
         <BusControls phones={phones} />
         <PhoneControls phones={phones} scheme={scheme} onScheme={setScheme} />
         <Links />
+        <SlipControl phones={phones} />
       </aside>
     </div>
   );

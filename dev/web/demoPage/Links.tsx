@@ -17,7 +17,7 @@ export function Links() {
       href: '/mail/',
       Icon: Mail,
       title: 'Mail inbox',
-      note: latest?.subject ?? 'Sign-in codes land here',
+      note: latest?.subject || latest?.text || 'Sign-in codes land here',
     },
   ];
 

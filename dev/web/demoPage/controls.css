@@ -119,3 +119,14 @@
     white-space: nowrap;
   }
 }
+
+.slip {
+  position: sticky;
+  bottom: 0;
+  box-shadow: 0 0 0 1.5px var(--accent);
+
+  > svg {
+    justify-self: center;
+    border-radius: 8px;
+  }
+}

@@ -20,20 +20,22 @@ function MailView({ mail }: { mail: ReceivedMail }) {
     <article>
       <header>
         <div>
-          <h2>{mail.subject}</h2>
+          <h2>{mail.subject || 'Text message'}</h2>
           <small>
             From {mail.from} to {mail.to}
           </small>
         </div>
-        <Options
-          label="Part"
-          options={[
-            ['html', 'As designed'],
-            ['text', 'Plain text'],
-          ]}
-          value={part}
-          onChange={setPart}
-        />
+        {mail.html && (
+          <Options
+            label="Part"
+            options={[
+              ['html', 'As designed'],
+              ['text', 'Plain text'],
+            ]}
+            value={part}
+            onChange={setPart}
+          />
+        )}
       </header>
       {part === 'html' && mail.html ? (
         <iframe
@@ -59,13 +61,13 @@ export function MailPage() {
         <h1>
           <img src={logo} alt="" /> Mail inbox
         </h1>
-        {mails.map(({ id, to, subject, receivedAt }) => (
+        {mails.map(({ id, to, subject, text, receivedAt }) => (
           <button
             key={id}
             aria-current={id === shown?.id}
             onClick={() => setChosenId(id)}
           >
-            <b>{subject}</b>
+            <b>{subject || `Text: ${text}`}</b>
             <small>
               {localTime(receivedAt, TOWN_TIMEZONE)} · {to}
             </small>
@@ -79,8 +81,8 @@ export function MailPage() {
           <MailOpen size={36} />
           <h2>No mail yet</h2>
           <small>
-            Sign-in codes, invitations and missed notifications land here. None
-            leaves this computer.
+            Sign-in codes, invitations and missed notifications land here, and
+            so do text messages. None leaves this computer.
           </small>
         </section>
       )}

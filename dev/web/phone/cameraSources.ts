@@ -23,12 +23,13 @@ function isVisibleCode(drawing: SVGSVGElement) {
   return drawing.parentElement?.contains(top);
 }
 
-function pictureOnOtherPhone() {
-  const drawing = [...parent.document.querySelectorAll('iframe')]
+/** On the demo page, or on its other phone. */
+function pictureNearby() {
+  const otherPhones = [...parent.document.querySelectorAll('iframe')]
     .filter(frame => frame !== frameElement)
-    .flatMap(frame => [
-      ...(frame.contentDocument?.querySelectorAll('svg') ?? []),
-    ])
+    .map(frame => frame.contentDocument);
+  const drawing = [frameElement?.ownerDocument, ...otherPhones]
+    .flatMap(page => [...(page?.querySelectorAll('svg') ?? [])])
     .find(isVisibleCode);
   const markup = drawing && new XMLSerializer().serializeToString(drawing);
   return markup && `data:image/svg+xml,${encodeURIComponent(markup)}`;
@@ -37,7 +38,7 @@ function pictureOnOtherPhone() {
 export async function openNearby(): Promise<CameraSource> {
   return {
     async readFrame() {
-      const src = heldPicture.get() ?? pictureOnOtherPhone();
+      const src = heldPicture.get() ?? pictureNearby();
       if (!src) return null;
       const image = Object.assign(new Image(), { src });
       await image.decode();

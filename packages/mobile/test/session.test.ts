@@ -89,6 +89,29 @@ test('a refresh that is answered after sign-out brings nothing back', async () =
   session.signOut();
 
   await expect(renewal).rejects.toThrow();
+  await jest.advanceTimersByTimeAsync(1000);
   expect(session.api.accessToken()).toBeNull();
   expect(secrets.size).toBe(0);
 });
+
+test.each(['stays open', 'is restarted'])(
+  'a sign-out without signal is sent later if the app %s',
+  async when => {
+    const { session, server, device, secrets } = await start();
+    server.on(authApi.signOut, () => new Promise(() => {}));
+    session.signOut();
+    await jest.advanceTimersByTimeAsync(16_000);
+
+    const signOut = jest.fn(() => null);
+    server.on(authApi.signOut, signOut);
+    if (when === 'is restarted') {
+      jest.clearAllTimers();
+      expect((await openSession(device)).state.get().account).toBeNull();
+    }
+    await jest.advanceTimersByTimeAsync(60_000);
+    expect(signOut.mock.calls).toMatchObject([
+      [{ body: { refreshToken: 'saved' } }],
+    ]);
+    expect(secrets.size).toBe(0);
+  }
+);

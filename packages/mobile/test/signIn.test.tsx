@@ -1,12 +1,14 @@
 // Signing in and being signed out on the phone.
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { authApi } from '@shiftline/shared/contracts/auth';
 import { bookingsApi } from '@shiftline/shared/contracts/bookings';
 import { CODE, PASSWORD } from './support/fakeAccountRoutes';
+import { refuse } from './support/fakeServer';
 import { createPhone, fillIn, openTab, pass, tap } from './support/phone';
+import { givenTo } from './support/runningPhones';
 
 async function signIn(password = PASSWORD) {
   await fillIn('Work email', ' Mei@Example.test');
@@ -25,6 +27,7 @@ test('Sign in offers a password and a code, and no way to sign up', async () => 
     'Show what you typed',
     'Sign in',
     'Email me a code instead',
+    'Scan your sign-in slip',
   ]);
   expect(screen.queryByText(/sign.?up|register|create/i)).toBeNull();
 });
@@ -65,6 +68,68 @@ test('a code can be sent again after a wait, and signs in once complete', async 
   expect(server.callsTo(authApi.signIn)).toEqual([]);
   await fillIn('6-digit code', `${CODE.slice(0, 3)} ${CODE.slice(3)}`);
   await expectHome();
+});
+
+test('someone who may ask for no more codes gets in with the backup code', async () => {
+  const { open, server } = createPhone({ signedIn: false });
+  server.on(authApi.requestCode, () =>
+    refuse(429, 'too_many_attempts', 'Too many attempts')
+  );
+  await open();
+  await fillIn('Work email', 'mei@example.test');
+  await tap('Email me a code instead');
+  await tap('Use the backup code');
+
+  await fillIn('Backup code', '2345-67');
+  await fillIn('Backup code', '2345-67TP 9wfd-h2nb');
+  expect(server.callsTo(authApi.signIn)).toMatchObject([
+    { body: { code: '234567tp9wfdh2nb' } },
+  ]);
+});
+
+test('each slip is tried once, and any other code is sent nowhere', async () => {
+  const { open, server } = createPhone({
+    signedIn: false,
+    mustChangePassword: true,
+  });
+  async function scan(text: string) {
+    await act(async () => void givenTo('scanner').onCode(text));
+    await pass(100);
+  }
+  const slip = (password: string) =>
+    JSON.stringify({ email: 'mei@example.test', password });
+  await open();
+  await tap('Scan your sign-in slip');
+
+  await scan('WIFI:S:Canteen;;');
+  expect(screen.getByText(/isn’t a sign.in slip/)).toBeVisible();
+  await scan(slip('replaced'));
+  await scan(slip('replaced'));
+  expect(await screen.findByText(/didn’t match/)).toBeVisible();
+  expect(server.callsTo(authApi.signIn)).toHaveLength(1);
+
+  await scan(slip(PASSWORD));
+  expect(await screen.findByText('Choose your password')).toBeVisible();
+});
+
+test('changing a password takes the current one, unless the sign-in is fresh', async () => {
+  const { open, server } = createPhone({
+    hasPassword: true,
+    signedInAt: new Date().toISOString(),
+  });
+  await open();
+  await openTab('Profile');
+  await tap(/^Password/);
+  expect(screen.queryByLabelText('Current password')).toBeNull();
+
+  jest.setSystemTime(Date.now() + 15 * 60_000);
+  await pass(1000);
+  await fillIn('Current password', PASSWORD);
+  await fillIn('New password', 'three plain words');
+  await tap('Save password');
+  expect(server.callsTo(authApi.setPassword)).toMatchObject([
+    { body: { currentPassword: PASSWORD } },
+  ]);
 });
 
 test('a temporary password is replaced before anything else loads', async () => {

@@ -1,9 +1,9 @@
 // Chooses the navigator from the session and the user's role.
 
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import type { Account } from '@shiftline/shared/contracts/me';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
-import type { Account } from '@shiftline/shared/contracts/me';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { LiveProvider } from '../context/LiveContext';
 import {
@@ -19,6 +19,7 @@ import { CodeScreen } from '../screens/auth/CodeScreen';
 import { FirstPasswordScreen } from '../screens/auth/FirstPasswordScreen';
 import { PortalLinkScreen } from '../screens/auth/PortalLinkScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
+import { SlipScreen } from '../screens/auth/SlipScreen';
 import { useOpenNotification } from '../screens/inbox/useOpenNotification';
 import type { UserCache } from '../services/userCache';
 import { DriverNavigator } from './DriverNavigator';
@@ -67,6 +68,7 @@ function SignInNavigator() {
     <Stack.Navigator screenOptions={useStackOptions()}>
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="Code" component={CodeScreen} />
+      <Stack.Screen name="Slip" component={SlipScreen} />
     </Stack.Navigator>
   );
 }

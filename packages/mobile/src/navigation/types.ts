@@ -16,7 +16,8 @@ export type TabParams = {
 
 export type StackParams = {
   SignIn: undefined;
-  Code: { email: string };
+  Code: { email: string; backup?: boolean };
+  Slip: undefined;
 
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Inbox: undefined;

@@ -16,7 +16,12 @@ import { SECOND_MS } from '@shiftline/shared/rules/time';
 import type { Device } from '../device/types';
 import { parseJson } from '../helpers/parseJson';
 import { readPreference, savePreference } from './preferences';
-import { createSignInStorage, type SavedSignIn } from './signInStorage';
+import {
+  createSecretStorage,
+  SIGN_IN_KEY,
+  type SavedSignIn,
+} from './signInStorage';
+import { createSignOutQueue } from './signOutQueue';
 import { createStore } from './store';
 import { createUserCache, type UserCache } from './userCache';
 
@@ -46,7 +51,7 @@ export async function openSession({
   serverUrl,
   secureStore,
 }: Pick<Device, 'serverUrl' | 'secureStore'>) {
-  const storage = createSignInStorage(secureStore);
+  const storage = createSecretStorage<SavedSignIn>(secureStore, SIGN_IN_KEY);
   const state = createStore<SessionState>({ account: null });
   const reachable = createStore(true);
   // These outlast a sign-in, for someone who can't get back in.
@@ -66,6 +71,8 @@ export async function openSession({
       onRefused: () => end('refused'),
     },
   });
+
+  const signOuts = createSignOutQueue(api, secureStore);
 
   function save(value: SavedSignIn | null) {
     signedIn = value;
@@ -101,13 +108,9 @@ export async function openSession({
     if (current.account) current.cache.erase();
   }
 
-  /** If this fails, the token still expires on the server. */
-  function revoke(refreshToken: string) {
-    api.call(authApi.signOut, { body: { refreshToken } }).catch(() => null);
-  }
-
   async function restore() {
     const saved = await storage.read();
+    void signOuts.resume();
     if (signedIn || saved === null) return;
     if (saved === 'unreadable')
       return state.set({ account: null, reason: saved });
@@ -134,7 +137,7 @@ export async function openSession({
     },
 
     signOut() {
-      if (signedIn) revoke(signedIn.refreshToken);
+      if (signedIn) signOuts.add(signedIn.refreshToken);
       end();
     },
 

@@ -1,5 +1,5 @@
-// Saves the sign-in in the secure store. That fails while an Android phone is
-// locked, so writes are retried in the background.
+// Saves a sign-in's secrets in the secure store. That fails while an Android
+// phone is locked, so writes are retried in the background.
 
 import type { Account } from '@shiftline/shared/contracts/me';
 import type { SecureStore } from '../device/types';
@@ -12,8 +12,8 @@ export interface SavedSignIn {
   user: Account;
 }
 
-export function createSignInStorage(store: SecureStore) {
-  let latest: SavedSignIn | null = null;
+export function createSecretStorage<Value>(store: SecureStore, key: string) {
+  let latest: Value | null = null;
   let writing = false;
   let retry: ReturnType<typeof setTimeout> | undefined;
 
@@ -24,8 +24,8 @@ export function createSignInStorage(store: SecureStore) {
     writing = true;
     const value = latest;
     try {
-      if (value) await store.write(SIGN_IN_KEY, JSON.stringify(value));
-      else await store.remove(SIGN_IN_KEY);
+      if (value) await store.write(key, JSON.stringify(value));
+      else await store.remove(key);
     } catch {
       retry = setTimeout(flush, RETRY_AFTER_MS);
     }
@@ -34,15 +34,15 @@ export function createSignInStorage(store: SecureStore) {
   }
 
   return {
-    async read(): Promise<SavedSignIn | null | 'unreadable'> {
+    async read(): Promise<Value | null | 'unreadable'> {
       try {
-        const text = await store.read(SIGN_IN_KEY);
+        const text = await store.read(key);
         return text ? JSON.parse(text) : null;
       } catch {
         return 'unreadable';
       }
     },
-    save(value: SavedSignIn | null) {
+    save(value: Value | null) {
       latest = value;
       void flush();
     },

@@ -53,6 +53,13 @@ export const settingsSchema = z.object({
     .includes('@'),
   MAIL_PER_MINUTE: mailLimit,
   MAIL_PER_DAY: mailLimit,
+  SMS_GATEWAY: z
+    .string()
+    .regex(
+      /^[\w.+=-]*\{number\}[\w.+=-]*@[a-z\d.-]+$/i,
+      'must be an address pattern such as {number}@sms.company.example'
+    )
+    .optional(),
   GOOGLE_MAPS_API_KEY: z.string().optional(),
   TRUST_PROXY: z
     .string()

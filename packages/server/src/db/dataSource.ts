@@ -11,6 +11,7 @@ import { ReportProblems } from './migrations/1799366400005-ReportProblems';
 import { PaceMail } from './migrations/1799366400010-PaceMail';
 import { TrackBulkWork } from './migrations/1799366400011-TrackBulkWork';
 import { AddStaffDetails } from './migrations/1799366400012-AddStaffDetails';
+import { GuardAccounts } from './migrations/1799366400013-GuardAccounts';
 
 const MIGRATION_LOCK = 5_100_510;
 
@@ -37,6 +38,7 @@ export const createDataSource = (
       PaceMail,
       TrackBulkWork,
       AddStaffDetails,
+      GuardAccounts,
     ],
     // Selects gen_random_uuid(), which PostgreSQL 13 and later have built in.
     uuidExtension: 'pgcrypto',

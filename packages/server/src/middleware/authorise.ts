@@ -3,14 +3,15 @@
 import { authApi } from '@shiftline/shared/contracts/auth';
 import type { Role } from '@shiftline/shared/contracts/fields';
 import { meApi } from '@shiftline/shared/contracts/me';
+import { isPassenger } from '@shiftline/shared/rules/roles';
 import type { Request } from 'express';
-import { readAccessToken } from '../services/people/auth/accessTokens';
+import { forbidden } from '../lib/refusal';
 import {
-  requireOwnPassword,
   requireActiveSession,
+  requireOwnPassword,
 } from '../services/activeSession';
 import type { Caller, Context } from '../services/context';
-import { forbidden } from '../lib/refusal';
+import { readAccessToken } from '../services/people/auth/accessTokens';
 
 const allowsTemporaryPassword = (request: Request) =>
   [meApi.get, authApi.setPassword].some(
@@ -26,7 +27,10 @@ export async function authorise(
   const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
   const caller = await readAccessToken(ctx, token ?? '');
   if (!roles.includes(caller.role)) throw forbidden('forbidden');
-  if (caller.role === 'admin') await requireActiveSession(ctx, caller);
+  // Only a rider's reads, which show nothing of others, go by the token alone.
+  const isRidersRead =
+    request.method === 'GET' && isPassenger(caller) && roles.includes('rider');
+  if (!isRidersRead) await requireActiveSession(ctx, caller);
   if (caller.mustChangePassword && !allowsTemporaryPassword(request))
     await requireOwnPassword(ctx, caller);
   return caller;

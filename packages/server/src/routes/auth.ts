@@ -62,7 +62,7 @@ export const authRoutes = [
   }),
   handle(authApi.signOut, ({ ctx, body }) => signOut(ctx, body.refreshToken)),
   handle(authApi.setPassword, async ({ ctx, caller, body }) => {
-    await setPassword(ctx, caller, body.password);
+    await setPassword(ctx, caller, body);
     return readAccount(ctx, caller);
   }),
 

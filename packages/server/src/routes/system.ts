@@ -1,4 +1,4 @@
-// The server's health, and the portal's map key.
+// The server's health, and the settings that the portal needs.
 
 import { setTimeout as pause } from 'node:timers/promises';
 import { systemApi } from '@shiftline/shared/contracts/system';
@@ -17,6 +17,9 @@ export const systemRoutes = [
     if (!answer) throw unavailable();
     return { status: 'ok' as const };
   }),
+  handle(systemApi.texts, async ({ ctx }) => ({
+    enabled: Boolean(ctx.settings.SMS_GATEWAY),
+  })),
   handle(systemApi.mapsKey, async ({ ctx }) => ({
     key: ctx.settings.GOOGLE_MAPS_API_KEY ?? null,
   })),

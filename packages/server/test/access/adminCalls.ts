@@ -50,6 +50,7 @@ const announcements = (w: World, words = {}) =>
 export const ADMIN_CALLS: Record<string, (world: World) => object | object[]> =
   {
     'GET /admin/maps-key': plain,
+    'GET /admin/texts': plain,
     'GET /admin/today': plain,
     'GET /admin/settings': plain,
     'GET /admin/missed-stops': plain,
@@ -92,6 +93,8 @@ export const ADMIN_CALLS: Record<string, (world: World) => object | object[]> =
     'GET /admin/drivers': plain,
     'GET /admin/users': w =>
       filtered({ routeId: w.toWork.id, managerId: w.manager.id }),
+    'GET /admin/exports/people': w =>
+      filtered({ routeId: w.toWork.id, managerId: w.manager.id }),
     'POST /admin/users': w => ({
       body: {
         fullName: 'Ada Novak',
@@ -112,6 +115,10 @@ export const ADMIN_CALLS: Record<string, (world: World) => object | object[]> =
     'GET /admin/users/:id/commitments': w => on(w.rider),
     'POST /admin/users/:id/invitation': w => on(w.driver),
     'POST /admin/users/:id/temporary-password': w => on(w.rider),
+    'POST /admin/sign-in-slips': w => ({ body: { userIds: [w.rider.id] } }),
+    'POST /admin/sign-in-slips/preview': w => ({
+      body: { userIds: [w.rider.id] },
+    }),
 
     'GET /admin/trips': w => filtered(w.crew),
     'POST /admin/trips': w => ({ body: { ...w.crew, ...DEPARTURE } }),

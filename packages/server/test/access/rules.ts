@@ -60,8 +60,8 @@ export const RULES: Record<string, Rule> = {
   'POST /auth/portal/logout': open('public'),
 
   'GET /me': open(ALL),
-  'PUT /me/password': open(ALL, () => ({
-    body: { password: 'a-new-password' },
+  'PUT /me/password': open(ALL, w => ({
+    body: { password: 'a-new-password', currentPassword: w.password },
   })),
   'PUT /me/push-token': open(ALL, () => ({ body: { token: 'this-phone' } })),
   'GET /me/routes': open(PASSENGERS),
@@ -163,6 +163,7 @@ const MAY_BE_UNKNOWN = {
   'GET /admin/activity': /^query/,
   'GET /admin/problems': /^query/,
   'GET /admin/users': /^query/,
+  'GET /admin/exports/people': /^query/,
   'GET /admin/trips': /^query/,
   'GET /admin/timetables': /^query/,
   'GET /admin/trip-overlaps': /vehicleId|driverId|exceptTripId/,

@@ -1,5 +1,6 @@
 // Who can open a socket, and what it hears.
 
+import { slipsApi } from '@shiftline/shared/contracts/admin/slips';
 import { announcementsApi } from '@shiftline/shared/contracts/admin/announcements';
 import { adminBookingsApi } from '@shiftline/shared/contracts/admin/bookings';
 import { adminTripsApi } from '@shiftline/shared/contracts/admin/trips';
@@ -172,7 +173,7 @@ describe.each(['rider', 'admin'] as const)(
       ['a change of role', change({ role: 'driver' })],
       [
         'a temporary password',
-        user => ok(theirs.admin, usersApi.issuePassword, { params: user }),
+        user => ok(theirs.admin, slipsApi.issueOne, { params: user }),
       ],
       [
         'a new password set elsewhere',

@@ -18,7 +18,9 @@ import { START } from '../support/testServer';
 /** Digits that occur nowhere else, so that a search can find a leak. */
 const oddFraction = () => `0${randomInt(1e7, 1e8)}1`;
 
-async function addPeople({ db }, site, password: string) {
+const password = randomUUID();
+
+async function addPeople({ db }, site) {
   const { rider, driver, manager, admin, addUser } = site;
   const otherManager = await addUser('manager');
   const people = {
@@ -50,8 +52,8 @@ export async function createWorld(server) {
   const { db, ok } = server;
   const site = await importingSite(server);
   const { admin, driver, manager, rider, toWork } = site;
-  const password = randomUUID();
-  const people = await addPeople(server, site, password);
+
+  const people = await addPeople(server, site);
   const stop = toWork.stops[2];
 
   const pastTrip = await site.addTrip(berlin('2027-01-11 05:00'), {

@@ -152,7 +152,7 @@ describe('booking', () => {
     expect(
       (await book(trip, await site.addUser('rider', { active: false }))).body
         .code
-    ).toBe('not_a_rider');
+    ).toBe('signed_out');
     expect(await seatsLeft(trip)).toBe(40);
   });
 

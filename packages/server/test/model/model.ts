@@ -160,6 +160,7 @@ export function start({ trips }: Model, trip: Trip) {
 export function scan(model: Model, rider: number, trip: Trip) {
   const held = heldIn(model, rider, trip.slot);
   if (
+    model.deactivated.has(rider) ||
     trip.status !== 'started' ||
     held?.trip !== trip ||
     held.status !== 'booked'

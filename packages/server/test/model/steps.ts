@@ -78,8 +78,8 @@ export const STEPS = {
   cancel: {
     weight: 2,
     picks: { seat },
-    take: (_, { server, riders }, { seat }) => [
-      rules.cancel(seat),
+    take: (model, { server, riders }, { seat }) => [
+      !model.deactivated.has(seat.rider) && rules.cancel(seat),
       server.call(riders[seat.rider], bookingsApi.cancel, { params: seat }),
     ],
   },

@@ -56,6 +56,7 @@ test('a changed stop reaches coming trips, tells its riders once, and spares the
   expect(await ok(admin, adminRoutesApi.previewUpdate, edit)).toEqual({
     people: 1,
     noMailbox: ['Mei Tanaka'],
+    toRing: [],
   });
   expect(await noticesOf(rider)).toEqual([]);
   await ok(admin, adminRoutesApi.update, edit);

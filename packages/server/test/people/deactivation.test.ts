@@ -1,13 +1,16 @@
 // What follows from deactivating a user.
 
+import { slipsApi } from '@shiftline/shared/contracts/admin/slips';
 import { usersApi } from '@shiftline/shared/contracts/admin/users';
 import { authApi } from '@shiftline/shared/contracts/auth';
 import { bookingsApi } from '@shiftline/shared/contracts/bookings';
+import { meApi } from '@shiftline/shared/contracts/me';
 import { requestsApi } from '@shiftline/shared/contracts/requests';
 import { expect, test } from 'vitest';
 import { BookingEntity } from '../../src/db/entities/Booking';
 import { ExtraRequestEntity } from '../../src/db/entities/ExtraRequest';
 import { UserEntity } from '../../src/db/entities/User';
+import { routeTable } from '../../src/routes';
 import { startSignIn } from '../../src/services/people/auth/signIns';
 import { inTransaction } from '../../src/services/context';
 import { berlin, createSite } from '../support/site';
@@ -138,6 +141,36 @@ test('a rider who becomes a driver gives up their seats and route', async () => 
   });
 });
 
+test.each([
+  [OFF, null],
+  [{ role: 'driver' }, null],
+  [{ role: 'manager' }, 52.04],
+])('after %o the home point’s latitude is %s', async (change, homeLat) => {
+  const { admin, rider } = await createSite(ctx);
+  await ok(rider, meApi.saveHome, { body: { homeLat: 52.04, homeLng: 10 } });
+  await ok(admin, usersApi.update, at(rider, change));
+  expect(
+    await db.query('SELECT "homeLat", "homeLng" FROM users WHERE id = $1', [
+      rider.id,
+    ])
+  ).toEqual([{ homeLat, homeLng: homeLat && 10 }]);
+});
+
+test('a deactivated person’s token writes nothing, and reads nothing of others', async () => {
+  const site = await createSite(ctx);
+  for (const user of [site.driver, site.manager]) {
+    await ok(site.admin, usersApi.update, at(user, OFF));
+    for (const { endpoint } of routeTable) {
+      const { method, path, roles } = endpoint;
+      const isOwnRead =
+        user === site.manager && method === 'get' && roles.includes('rider');
+      if (!roles.includes(user.role) || isOwnRead) continue;
+      const params = new Proxy({}, { get: () => user.id });
+      expect((await call(user, endpoint, { params })).status, path).toBe(401);
+    }
+  }
+});
+
 test('the last admin can’t lock the organisation out', async () => {
   const { admin } = await createSite(ctx);
   const refusalOf = async change =>
@@ -145,7 +178,7 @@ test('the last admin can’t lock the organisation out', async () => {
   expect(await refusalOf(OFF)).toBe('last_admin');
   expect(await refusalOf({ role: 'manager' })).toBe('last_admin');
   expect(await refusalOf({ noMailbox: true })).toBe('own_account');
-  expect((await call(admin, usersApi.issuePassword, at(admin))).body.code).toBe(
+  expect((await call(admin, slipsApi.issueOne, at(admin))).body.code).toBe(
     'own_account'
   );
 });

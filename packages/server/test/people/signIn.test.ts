@@ -1,6 +1,6 @@
 // Signing in by password or code, and the limits on attempts.
 
-import { usersApi } from '@shiftline/shared/contracts/admin/users';
+import { slipsApi } from '@shiftline/shared/contracts/admin/slips';
 import { authApi, portalAuthApi } from '@shiftline/shared/contracts/auth';
 import { meApi } from '@shiftline/shared/contracts/me';
 import { MINUTE_MS } from '@shiftline/shared/rules/time';
@@ -148,10 +148,43 @@ describe('limits', () => {
     const { id, email } = await addRider({ noMailbox: true });
     await statusesOf(10, () => signIn({ email, password: 'a guess' }));
 
-    const { password } = await server.ok(site.admin, usersApi.issuePassword, {
+    const { password } = await server.ok(site.admin, slipsApi.issueOne, {
       params: { id },
     });
     expect((await signIn({ email, password })).status).toBe(200);
+  });
+
+  test('the backup code gets past all that a colleague can use up, once', async () => {
+    const { email } = await addRider();
+    const backupCodes = [];
+    for (let round = 0; round < 5; round++) {
+      const code = otherThan(await mailedCode(email));
+      await statusesOf(5, () => signIn({ email, code }));
+      backupCodes.push(/(\w{4}-){3}\w{4}/.exec(mailsTo(email).at(-1).text)[0]);
+    }
+    await statusesOf(10, () => signIn({ email, password: 'a guess' }));
+    expect((await requestCode(email)).status).toBe(429);
+
+    const statusOf = async code => (await signIn({ email, code })).status;
+    const newest = backupCodes[4].toUpperCase().replaceAll('-', ' ');
+    expect(await statusOf(backupCodes[3])).toBe(401);
+    server.clock.advance(30 * MINUTE_MS);
+    expect(await statusOf(newest)).toBe(401);
+    server.clock.advance(-1);
+    await server.runJobs();
+    expect([await statusOf(newest), await statusOf(newest)]).toEqual([
+      200, 401,
+    ]);
+  });
+
+  test('a looping client’s refused attempts cost its address nothing', async () => {
+    await server.db.query('DELETE FROM allowances');
+    await statusesOf(30, () => requestCode('looping@example.test'));
+    expect(
+      await server.db.query(
+        `SELECT points FROM allowances WHERE key LIKE 'address:%'`
+      )
+    ).toEqual([{ points: 5 }]);
   });
 
   test('a mailbox can’t be flooded with codes', async () => {

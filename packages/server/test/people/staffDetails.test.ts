@@ -1,10 +1,12 @@
 // Staff numbers, mobiles, and people without an email.
 
+import { exportsApi } from '@shiftline/shared/contracts/admin/reports';
 import { usersApi } from '@shiftline/shared/contracts/admin/users';
+import { boardingApi } from '@shiftline/shared/contracts/boarding';
 import { emailSchema } from '@shiftline/shared/contracts/fields';
 import { expect, test } from 'vitest';
 import { at } from '../support/at';
-import { createSite } from '../support/site';
+import { berlin, createSite } from '../support/site';
 import { startTestServer } from '../support/testServer';
 
 const { ctx, call, ok, mailer, runJobs } = await startTestServer();
@@ -71,6 +73,37 @@ test.each([
   const { body } = await add(admin, { staffNumber: '1', mobile });
   expect(body.mobile).toBe(stored);
   expect(Boolean(body.fields?.mobile)).toBe(stored === undefined);
+});
+
+test('exports hold both numbers, and a driver sees no mobile', async () => {
+  const { admin, driver, addTrip, addBooking } = await createSite(ctx);
+  const { body: ugo } = await add(admin, {
+    staffNumber: '0473',
+    mobile: '0171 3920047',
+  });
+  const trip = await addTrip(berlin('2027-01-12 05:00'));
+  await addBooking(trip, ugo);
+  const rowsOf = async (endpoint, query) =>
+    String(await ok(admin, endpoint, { query: { ...query, format: 'csv' } }))
+      .trim()
+      .split('\r\n')
+      .slice(1);
+
+  expect(await rowsOf(usersApi.export, { search: 'Ugo' })).toEqual([
+    expect.stringMatching(
+      /^0473,Ugo Marchetti,,"?'\+491713920047"?,Rider,,,,Active$/
+    ),
+  ]);
+  expect(
+    await rowsOf(exportsApi.bookings, { from: '2027-01-12', to: '2027-01-12' })
+  ).toEqual([
+    expect.stringMatching(/Ugo Marchetti,,.*,0473,"?'\+491713920047/),
+  ]);
+  const passengers = JSON.stringify(
+    await ok(driver, boardingApi.passengers, at(trip))
+  );
+  expect(passengers).toContain('Ugo');
+  expect(passengers).not.toContain('3920047');
 });
 
 test('people are found by staff number, and by mobile however it is typed', async () => {

@@ -18,8 +18,10 @@ const signInAs = async ({ email }) =>
   (await signIn({ email, password: PASSWORD })).body;
 const signInRider = async (fields = {}) =>
   signInAs(await site.addUser('rider', { passwordHash, ...fields }));
-const setPassword = ({ accessToken }, password: string) =>
-  server.call(accessToken, authApi.setPassword, { body: { password } });
+const setPassword = ({ accessToken }, password: string, currentPassword?) =>
+  server.call(accessToken, authApi.setPassword, {
+    body: { password, currentPassword },
+  });
 
 async function renewed(tokens) {
   const { status, body } = await refresh(tokens);
@@ -119,6 +121,29 @@ describe('setting a password', () => {
     expect(
       (await signIn({ email, password: 'a new long password' })).status
     ).toBe(200);
+  });
+
+  test('takes the current one after 15 minutes, which a refresh doesn’t reset', async () => {
+    const first = await signInRider();
+    server.clock.advance(15 * MINUTE_MS);
+    const phone = await renewed(first);
+    const change = current =>
+      setPassword(phone, 'a new long password', current);
+
+    for (const current of [undefined, 'a guess'])
+      expect(await change(current)).toMatchObject({
+        status: 403,
+        body: { code: 'current_password' },
+      });
+    expect((await change(PASSWORD)).status).toBe(200);
+    expect((await change(PASSWORD)).status, 'after a lost reply').toBe(200);
+
+    const guess = () => setPassword(phone, 'the finder’s password', 'a guess');
+    await Promise.all(Array.from({ length: 10 }, guess));
+    expect((await guess()).status).toBe(429);
+    await server.ok(site.driver, authApi.setPassword, {
+      body: { password: 'their first password' },
+    });
   });
 
   test('a temporary password opens nothing until it is changed', async () => {

@@ -1,5 +1,6 @@
 // Creating and editing users.
 
+import { slipsApi } from '@shiftline/shared/contracts/admin/slips';
 import { usersApi } from '@shiftline/shared/contracts/admin/users';
 import { authApi } from '@shiftline/shared/contracts/auth';
 import { expect, test } from 'vitest';
@@ -57,12 +58,12 @@ test('someone with no mailbox gets no mail, and a password that must be changed'
   expect((await call(admin, usersApi.invite, at(user))).body.code).toBe(
     'no_mailbox'
   );
-  const { password } = await ok(admin, usersApi.issuePassword, at(user));
+  const { password } = await ok(admin, slipsApi.issueOne, at(user));
   const session = await ok(null, authApi.signIn, { body: { email, password } });
   expect(session.user.mustChangePassword).toBe(true);
   expect(await mailTo(email)).toEqual([]);
 
-  await ok(admin, usersApi.issuePassword, at(user));
+  await ok(admin, slipsApi.issueOne, at(user));
   expect((await call(null, authApi.refresh, { body: session })).status).toBe(
     401
   );
@@ -241,8 +242,8 @@ test('drivers are listed with their coming trips', async () => {
 test('another organisation’s people, routes and stops don’t exist', async () => {
   const { admin, rider } = await createSite(ctx);
   const other = await createSite(ctx);
-  const { get, commitments, update, invite, issuePassword } = usersApi;
-  for (const endpoint of [get, commitments, update, invite, issuePassword])
+  const { get, commitments, update, invite } = usersApi;
+  for (const endpoint of [get, commitments, update, invite, slipsApi.issueOne])
     expect((await call(admin, endpoint, at(other.rider))).status).toBe(404);
 
   const newcomer = {

@@ -15,7 +15,8 @@ const CHANGED = {
   /** `old_table: 'new_table'` */
   tables: {},
   /** `old_table: row => the row as migrations leave it` */
-  rows: {},
+  rows: {
+    users: user => (user.active ? user : { ...user, homeLat: null, homeLng: null }),},
   /** `'/path/:id': body => the body as it is answered today` */
   replies: {},
 };

@@ -208,7 +208,7 @@ describe('announcements', () => {
       [{ to: 'route', routeId: desk.toHome.id }, 3],
       [{ to: 'everyone' }, 5],
     ]) {
-      const reach = { people, noMailbox: ['Gus'] };
+      const reach = { people, noMailbox: ['Gus'], toRing: [] };
       expect(await desk.ok(announcementsApi.reach, listeners)).toEqual(reach);
       expect(
         await desk.ok(announcementsApi.send, {

@@ -112,11 +112,15 @@ describe('cancelling', () => {
       'Dee',
       'Eli'
     );
-    await server.db.update(UserEntity, seats[3].riderId, { noMailbox: true });
+    await server.db.update(UserEntity, seats[3].riderId, {
+      noMailbox: true,
+      mobile: '+491713920047',
+    });
 
     expect(await desk.ok(trips.reach, { tripIds: [trip.id] })).toEqual({
       people: 5,
       noMailbox: ['Dee'],
+      toRing: [{ fullName: 'Dee', mobile: '+491713920047' }],
     });
     const replies = await Promise.all(
       [1, 2].map(() => desk.ok(trips.cancel, undefined, trip))

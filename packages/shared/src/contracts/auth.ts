@@ -21,13 +21,19 @@ export const passwordSignInSchema = z.object({
 });
 
 const CODE_FAULT = fault('code', { length: CODE_LENGTH });
+const BACKUP_CODE_FAULT = fault('backupCode');
 
 export const codeSignInSchema = z.object({
   email: emailSchema,
+  /** The 6 digits, or the backup code that came with them. */
   code: z
     .string(CODE_FAULT)
-    .overwrite(code => code.replace(/\s/g, ''))
-    .regex(/^\d{6}$/, CODE_FAULT),
+    .check(atMost(100))
+    .overwrite(code => code.replace(/[\s\p{Pd}]/gu, '').toLowerCase())
+    .regex(/^(\d{6}|[a-z\d]{16})$/, {
+      error: ({ input }) =>
+        /^\d*$/.test(String(input)) ? CODE_FAULT : BACKUP_CODE_FAULT,
+    }),
 });
 
 const credentialsSchema = z
@@ -44,7 +50,10 @@ export const newPasswordSchema = z.object({
     .string(fault('newPassword'))
     .min(MIN_PASSWORD_LENGTH, fault('tooShort', { limit: MIN_PASSWORD_LENGTH }))
     .check(atMost(MAX_PASSWORD_LENGTH)),
+  /** Needed if one is set, unless the sign-in is under 15 minutes old. */
+  currentPassword: z.string().check(atMost(MAX_PASSWORD_LENGTH)).optional(),
 });
+export type NewPassword = z.infer<typeof newPasswordSchema>;
 
 const refreshTokenSchema = z.object({
   refreshToken: z.string().min(1).max(500),
@@ -64,7 +73,7 @@ export const authApi = {
   requestCode: endpoint({
     method: 'post',
     path: '/auth/code',
-    summary: 'Email a one-time code. The reply is the same for any address',
+    summary: 'Send a one-time code. The reply is the same for any address',
     roles: 'public',
     body: z.object({ email: emailSchema }),
     status: 202,

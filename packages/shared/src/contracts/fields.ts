@@ -40,8 +40,15 @@ export const clockTimeSchema = z
   .regex(/^([01]\d|2[0-3]):[0-5]\d(:[0-5]\d)?$/, fault('time'))
   .overwrite(time => time.slice(0, 5));
 
-export const atMost = (limit: number) =>
-  z.maxLength(limit, fault('tooLong', { limit }));
+/** Later checks are skipped, so none of them sees a longer text. */
+export const atMost = (limit: number, statedLimit = limit) =>
+  z.maxLength(limit, {
+    abort: true,
+    error: fault('tooLong', { limit: statedLimit }),
+  });
+
+/** Normalising joins at most this many characters into one. */
+const MAX_DECOMPOSED = 4;
 
 export const emailSchema = z
   .string(fault('noEmail'))
@@ -55,6 +62,8 @@ export const optionalText = (maxLength: number) =>
   z
     .string(fault('required'))
     .trim()
+    // Normalising a run of accents takes quadratic time.
+    .check(atMost(maxLength * MAX_DECOMPOSED, maxLength))
     .normalize()
     .check(atMost(maxLength))
     .refine(text => !/[\0\ud800-\udfff]/u.test(text), fault('unreadable'));

@@ -6,6 +6,7 @@ import { endpoint, EVERYONE, RIDERS } from './endpoint';
 import {
   clockTimeSchema,
   idSchema,
+  instantSchema,
   latSchema,
   listOf,
   lngSchema,
@@ -52,6 +53,8 @@ export const accountSchema = personSchema.extend({
   homeLat: latSchema.nullable(),
   homeLng: lngSchema.nullable(),
   hasPassword: z.boolean(),
+  /** When this phone or browser signed in, if that is known. */
+  signedInAt: instantSchema.nullish(),
   organisation: organisationSchema,
   /** Whom to ask for a route or for help. */
   transportAdmin: z

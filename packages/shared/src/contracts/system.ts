@@ -11,6 +11,13 @@ export const systemApi = {
     roles: 'public',
     reply: z.object({ status: z.literal('ok') }),
   }),
+  texts: endpoint({
+    method: 'get',
+    path: '/admin/texts',
+    summary: 'Whether this server can send text messages',
+    roles: ADMINS,
+    reply: z.object({ enabled: z.boolean() }),
+  }),
   mapsKey: endpoint({
     method: 'get',
     path: '/admin/maps-key',

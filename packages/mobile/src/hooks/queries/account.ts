@@ -1,8 +1,8 @@
 // Signing in, and the changes that people make to their own account.
 
-import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { authApi } from '@shiftline/shared/contracts/auth';
+import { authApi, type NewPassword } from '@shiftline/shared/contracts/auth';
 import { meApi, type Account, type Home } from '@shiftline/shared/contracts/me';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useApi, useSession } from '../../context/SessionContext';
 import { queryKeys } from '../../services/queryKeys';
 import { createQueryClient } from '../../services/userCache';
@@ -37,7 +37,7 @@ function useAccountChange<Input = void>(
 
 export function useSetPassword() {
   const api = useApi();
-  return useAccountChange((body: { password: string }) =>
+  return useAccountChange((body: NewPassword) =>
     api.call(authApi.setPassword, { body })
   );
 }

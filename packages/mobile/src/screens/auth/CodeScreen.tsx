@@ -1,7 +1,11 @@
-// Takes the emailed code, and signs in as soon as it is complete.
+// Takes the code that was sent, and signs in as soon as it is complete.
 
 import { zodResolver } from '@hookform/resolvers/zod';
-import { codeSignInSchema } from '@shiftline/shared/contracts/auth';
+import {
+  CODE_LENGTH,
+  codeSignInSchema,
+} from '@shiftline/shared/contracts/auth';
+import { realEmailOf } from '@shiftline/shared/rules/signInNames';
 import { SECOND_MS } from '@shiftline/shared/rules/time';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -27,6 +31,8 @@ export function CodeScreen({ route }: StackProps<'Code'>) {
   const requestCode = useRequestCode();
   const now = useNow();
   const [sentAt, setSentAt] = useState(now);
+  const [isBackup, setIsBackup] = useState(route.params.backup);
+  const channel = realEmailOf({ email: email.toLowerCase() }) ? 'mail' : 'text';
   const form = useForm({
     resolver: zodResolver(codeSignInSchema),
     defaultValues: { email, code: '' },
@@ -41,7 +47,15 @@ export function CodeScreen({ route }: StackProps<'Code'>) {
   });
 
   function submitIfComplete(code: string) {
-    if (codeSignInSchema.shape.code.safeParse(code).success) void submit();
+    const { data } = codeSignInSchema.shape.code.safeParse(code);
+    // A backup code may begin with six digits.
+    if (data && !(isBackup && data.length === CODE_LENGTH)) void submit();
+  }
+
+  function switchCode() {
+    signIn.reset();
+    form.reset();
+    setIsBackup(!isBackup);
   }
 
   function resend() {
@@ -53,17 +67,25 @@ export function CodeScreen({ route }: StackProps<'Code'>) {
   return (
     <AuthLayout
       back
-      title={t('auth.code.title')}
-      message={t('auth.code.sent', { email })}
+      title={t(`auth.code.${channel}.title`)}
+      message={
+        isBackup
+          ? t('auth.code.backupHelp')
+          : t(`auth.code.${channel}.sent`, { email })
+      }
     >
       <FormField
+        // Remounts, so that the other keyboard opens.
+        key={String(isBackup)}
         control={form.control}
         name="code"
-        label={t('auth.code.label')}
-        inputMode="numeric"
-        autoComplete="one-time-code"
+        label={t(isBackup ? 'auth.code.backupLabel' : 'auth.code.label')}
+        inputMode={isBackup ? 'text' : 'numeric'}
+        autoComplete={isBackup ? 'off' : 'one-time-code'}
+        autoCapitalize="none"
+        autoCorrect={false}
         autoFocus
-        style={styles.digits}
+        style={[styles.digits, isBackup && styles.backup]}
         onChangeText={submitIfComplete}
       />
       <ErrorNotice error={failure} />
@@ -86,8 +108,15 @@ export function CodeScreen({ route }: StackProps<'Code'>) {
         busy={requestCode.isPending}
         onPress={resend}
       />
+      {(isBackup || failure) && (
+        <Button
+          label={t(isBackup ? 'auth.code.useDigits' : 'auth.code.useBackup')}
+          variant="plain"
+          onPress={switchCode}
+        />
+      )}
       <Text variant="secondary" centred>
-        {t('auth.code.help')}
+        {t(`auth.code.${channel}.help`)}
       </Text>
       <CallButton variant="plain" size="compact" />
     </AuthLayout>
@@ -101,4 +130,5 @@ const styles = StyleSheet.create({
     letterSpacing: 10,
     textAlign: 'center',
   },
+  backup: { fontSize: 20, letterSpacing: 1 },
 });

@@ -1,9 +1,11 @@
 // Sign in with a password, or ask for a code. There is no sign-up.
 
 import { zodResolver } from '@hookform/resolvers/zod';
+import { isRefusal } from '@shiftline/shared/client/apiError';
 import { passwordSignInSchema } from '@shiftline/shared/contracts/auth';
 import Lock from 'lucide-react-native/icons/lock';
 import Mail from 'lucide-react-native/icons/mail';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -73,6 +75,18 @@ export function SignInScreen({ navigation }: StackProps<'SignIn'>) {
         onSubmitEditing={() => submit()}
       />
       <ErrorNotice error={failure} />
+      {isRefusal(requestCode.error) && requestCode.error.status === 429 && (
+        <Button
+          label={t('auth.code.useBackup')}
+          variant="neutral"
+          onPress={() =>
+            navigation.navigate('Code', {
+              email: requestCode.variables ?? '',
+              backup: true,
+            })
+          }
+        />
+      )}
       <Button
         label={t('auth.signIn')}
         busy={signIn.isPending}
@@ -83,6 +97,12 @@ export function SignInScreen({ navigation }: StackProps<'SignIn'>) {
         variant="tinted"
         busy={requestCode.isPending}
         onPress={sendCode}
+      />
+      <Button
+        label={t('auth.slip.title')}
+        icon={ScanLine}
+        variant="tinted"
+        onPress={() => navigation.navigate('Slip')}
       />
       <Text variant="secondary" centred>
         {t('auth.codeHelp')}

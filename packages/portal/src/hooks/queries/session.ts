@@ -1,7 +1,7 @@
 // Signing in and out, and keeping the signed-in account current.
 
 import { useWindowEvent } from '@mantine/hooks';
-import { authApi } from '@shiftline/shared/contracts/auth';
+import { authApi, type NewPassword } from '@shiftline/shared/contracts/auth';
 import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 import { api, resumeSession, signIn, signOut } from '../../services/api';
 import { sessionStore } from '../../services/sessionStore';
@@ -11,7 +11,7 @@ const actions = {
   signOut,
   requestCode: (email: string) =>
     api.call(authApi.requestCode, { body: { email } }),
-  async setPassword(body: { password: string }) {
+  async setPassword(body: NewPassword) {
     const account = await api.call(authApi.setPassword, { body });
     sessionStore.update({ account });
   },

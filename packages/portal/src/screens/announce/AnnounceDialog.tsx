@@ -47,7 +47,7 @@ function RecipientCount({ audience }: { audience: Listeners }) {
           </>
         )}
       </Text>
-      <NoMailboxWarning names={data.noMailbox} />
+      <NoMailboxWarning reach={data} />
     </>
   );
 }

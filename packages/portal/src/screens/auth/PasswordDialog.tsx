@@ -1,27 +1,18 @@
 // Sets or changes the admin's own password.
 
-import { newPasswordSchema } from '@shiftline/shared/contracts/auth';
 import { FormDialog } from '../../components/FormDialog';
 import { useAccount } from '../../context/SessionContext';
 import { toastSuccess } from '../../helpers/toast';
-import { useSession } from '../../hooks/queries/session';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { NewPasswordField } from './NewPasswordField';
+import { usePasswordForm } from './usePasswordForm';
 
 export const passwordActionLabel = (hasPassword: boolean) =>
   hasPassword ? 'Change password' : 'Set a password';
 
 export function PasswordDialog({ onClose }: { onClose: () => void }) {
   const { hasPassword } = useAccount();
-  const { setPassword } = useSession();
-  const form = useSchemaForm({
-    schema: newPasswordSchema,
-    initialValues: { password: '' },
-    async onSubmit(body) {
-      await setPassword(body);
-      toastSuccess('Password saved');
-      onClose();
-    },
+  const { form, fields } = usePasswordForm(() => {
+    toastSuccess('Password saved');
+    onClose();
   });
   return (
     <FormDialog
@@ -30,7 +21,7 @@ export function PasswordDialog({ onClose }: { onClose: () => void }) {
       submitLabel="Save password"
       onClose={onClose}
     >
-      <NewPasswordField {...form.getInputProps('password')} />
+      {fields}
     </FormDialog>
   );
 }

@@ -1,6 +1,7 @@
 // Signing in with a password, or asking for a code by email.
 
 import { Button, PasswordInput, Stack, Text, TextInput } from '@mantine/core';
+import { isRefusal } from '@shiftline/shared/client/apiError';
 import {
   authApi,
   passwordSignInSchema,
@@ -39,8 +40,18 @@ export function SignInScreen() {
       return forms[method].submit(event);
     };
 
+  const isLimited =
+    isRefusal(codeRequest.submitError) &&
+    codeRequest.submitError.status === 429;
+
   if (codeSentTo)
-    return <CodeScreen email={codeSentTo} onBack={() => setCodeSentTo(null)} />;
+    return (
+      <CodeScreen
+        email={codeSentTo}
+        startsWithBackup={isLimited}
+        onBack={() => setCodeSentTo(null)}
+      />
+    );
 
   return (
     <AuthLayout
@@ -78,6 +89,14 @@ export function SignInScreen() {
         >
           Email me a code instead
         </Button>
+        {isLimited && (
+          <Button
+            variant="default"
+            onClick={() => setCodeSentTo(form.values.email)}
+          >
+            Use the backup code
+          </Button>
+        )}
       </Stack>
       <Text size="xs" c="dimmed">
         New here, or forgot your password? Sign in with a code. Riders, drivers

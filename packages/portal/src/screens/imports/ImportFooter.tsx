@@ -16,6 +16,7 @@ import {
   useImportBusy,
   useImportMutation,
 } from '../../hooks/queries/imports';
+import { PrintSlipsButton } from '../slips/PrintSlipsButton';
 import { KIND_LABELS, readyCount } from './labels';
 
 function confirmHint(job: ImportJob): string {
@@ -80,6 +81,9 @@ export function ImportFooter({ job }: { job: ImportJob }) {
         >
           Check again
         </Button>
+      )}
+      {status === 'applied' && kind === 'people' && job.counts.new > 0 && (
+        <PrintSlipsButton target={{ matching: { importId: id } }} />
       )}
       {isPreview ? (
         <Button

@@ -8,6 +8,7 @@ import {
 import type { AdminTrip } from '@shiftline/shared/contracts/admin/trips';
 import type { User } from '@shiftline/shared/contracts/admin/users';
 import { routesApi, type Stop } from '@shiftline/shared/contracts/routes';
+import { reachOf } from '@shiftline/shared/rules/reach';
 import { boardingStops, defaultStops } from '@shiftline/shared/rules/stops';
 import { timeAtStop } from '@shiftline/shared/rules/trips';
 import { useState } from 'react';
@@ -16,10 +17,7 @@ import { useApiMutation, useRecord } from '../../hooks/queries/api';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { UserPicker } from '../pickers/UserPicker';
-import {
-  namesWithoutMailbox,
-  NoMailboxWarning,
-} from '../trips/NoMailboxWarning';
+import { NoMailboxWarning } from '../trips/NoMailboxWarning';
 
 const BLANK: Record<'riderId' | 'stopId' | 'dropOffStopId', string | null> = {
   riderId: null,
@@ -107,7 +105,7 @@ export function BookRiderDialog({ trip, onClose }: BookRiderDialogProps) {
       <Text size="sm" c="dimmed">
         The rider will be told. The booking cut-off doesn’t apply to you.
       </Text>
-      {rider && <NoMailboxWarning names={namesWithoutMailbox([rider])} />}
+      {rider && <NoMailboxWarning reach={reachOf([rider])} />}
     </FormDialog>
   );
 }

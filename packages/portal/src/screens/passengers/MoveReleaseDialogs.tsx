@@ -8,6 +8,7 @@ import {
 import type { AdminPassenger } from '@shiftline/shared/contracts/admin/trips';
 import { countOf } from '@shiftline/shared/rules/counts';
 import { listNames } from '@shiftline/shared/rules/names';
+import { reachOf } from '@shiftline/shared/rules/reach';
 import { Banner } from '../../components/Banner';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { ErrorBanner } from '../../components/ErrorBanner';
@@ -16,10 +17,7 @@ import { useApiMutation } from '../../hooks/queries/api';
 import { useReleaseSeats } from '../../hooks/queries/bookings';
 import { useAlternativeTrips } from '../../hooks/queries/trips';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import {
-  namesWithoutMailbox,
-  NoMailboxWarning,
-} from '../trips/NoMailboxWarning';
+import { NoMailboxWarning } from '../trips/NoMailboxWarning';
 
 interface SeatDialogProps {
   riders: AdminPassenger[];
@@ -77,7 +75,7 @@ export function MoveRidersDialog({
           date. Add a trip first.
         </Banner>
       )}
-      <NoMailboxWarning names={namesWithoutMailbox(riders)} />
+      <NoMailboxWarning reach={reachOf(riders)} />
     </FormDialog>
   );
 }
@@ -97,7 +95,7 @@ export function ReleaseSeatsDialog({ riders, onClose }: SeatDialogProps) {
         <b>{riderNames(riders)}</b> will be taken off this trip and told. It
         won’t count as a no-show.
       </Text>
-      <NoMailboxWarning names={namesWithoutMailbox(riders)} />
+      <NoMailboxWarning reach={reachOf(riders)} />
     </ConfirmDialog>
   );
 }

@@ -27,6 +27,7 @@ import {
   type Column,
 } from '../../components/DataTable';
 import { EmptyState } from '../../components/EmptyState';
+import { MobileLink } from '../../components/MobileLink';
 import { Panel } from '../../components/Panel';
 import { RowMenu } from '../../components/RowMenu';
 import { SelectionBar } from '../../components/SelectionBar';
@@ -50,8 +51,23 @@ function usePassengerColumns({
     {
       title: 'Rider',
       width: '32%',
-      render: ({ fullName, noMailbox }) => (
-        <TwoLines primary={fullName} secondary={noMailbox && 'No mailbox'} />
+      render: ({ fullName, staffNumber, noMailbox, mobile }) => (
+        <TwoLines
+          primary={fullName}
+          secondary={
+            (staffNumber || noMailbox) && (
+              <>
+                {[
+                  staffNumber && `No. ${staffNumber}`,
+                  noMailbox && 'No mailbox',
+                ]
+                  .filter(Boolean)
+                  .join(' · ')}{' '}
+                {noMailbox && mobile && <MobileLink mobile={mobile} />}
+              </>
+            )
+          }
+        />
       ),
     },
     {

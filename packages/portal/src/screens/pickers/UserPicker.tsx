@@ -1,6 +1,7 @@
 // Chooses an active person with a given role.
 
 import { usersApi, type User } from '@shiftline/shared/contracts/admin/users';
+import { realEmailOf } from '@shiftline/shared/rules/signInNames';
 import { SearchPicker, type PickerProps } from '../../components/SearchPicker';
 import { usePickerSearch } from './usePickerSearch';
 
@@ -16,12 +17,16 @@ export function UserPicker({ userRole, ...picker }: UserPickerProps) {
   });
   return (
     <SearchPicker<User>
-      placeholder="Search by name or email"
+      placeholder="Search by name, number or email"
       nothingFoundMessage={`No ${userRole} found. Add one under ${userRole === 'driver' ? 'Drivers' : 'Users'}.`}
       {...picker}
       {...search}
       getName={user => user.fullName}
-      getDetail={user => user.email}
+      getDetail={user =>
+        [user.staffNumber && `No. ${user.staffNumber}`, realEmailOf(user)]
+          .filter(Boolean)
+          .join(' · ')
+      }
     />
   );
 }

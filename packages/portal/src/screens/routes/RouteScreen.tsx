@@ -178,7 +178,7 @@ function RouteEditor({ route, onReload }: RouteEditorProps) {
             They keep their seats, and each gets one notice with their new stop,
             time or meeting point. Trips that are over stay as they were.
           </Text>
-          <NoMailboxWarning names={pending.noMailbox} />
+          <NoMailboxWarning reach={pending} />
         </ConfirmDialog>
       )}
     </Flex>

@@ -30,7 +30,7 @@ interface ReviewDialogProps {
 
 function EffectList({ effect }: { effect: ScheduleEffect }) {
   const outcomes = OUTCOMES.filter(([outcome]) => effect[outcome] > 0);
-  const { people, noMailbox } = effect.riders;
+  const { people } = effect.riders;
   if (outcomes.length === 0)
     return (
       <Text>This touches none of the trips that have been made so far.</Text>
@@ -53,7 +53,7 @@ function EffectList({ effect }: { effect: ScheduleEffect }) {
           )}
         </List.Item>
       </List>
-      <NoMailboxWarning names={noMailbox} />
+      <NoMailboxWarning reach={effect.riders} />
       <OverlapWarning overlaps={effect.overlaps} />
     </>
   );

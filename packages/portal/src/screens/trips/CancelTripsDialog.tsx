@@ -46,7 +46,7 @@ export function CancelTripsDialog({ trips, onClose }: CancelTripsDialogProps) {
     >
       <TripNameList trips={trips} />
       <QueryView query={reach}>
-        {({ people, noMailbox }) => (
+        {({ people }) => (
           <>
             <Text>
               {people > 0 ? (
@@ -59,7 +59,7 @@ export function CancelTripsDialog({ trips, onClose }: CancelTripsDialogProps) {
               )}{' '}
               This can’t be undone.
             </Text>
-            <NoMailboxWarning names={noMailbox} />
+            <NoMailboxWarning reach={reach.data} />
           </>
         )}
       </QueryView>

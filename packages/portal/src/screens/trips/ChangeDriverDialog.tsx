@@ -83,7 +83,7 @@ export function ChangeDriverDialog({
         will be told. Later timetable edits will leave these trips alone, so for
         a lasting change edit the timetable instead.
       </Text>
-      <NoMailboxWarning names={reach?.noMailbox} />
+      <NoMailboxWarning reach={reach} />
     </FormDialog>
   );
 }

@@ -10,6 +10,7 @@ import {
 import { vehiclesApi } from '@shiftline/shared/contracts/admin/vehicles';
 import { isActive } from '@shiftline/shared/rules/bookings';
 import { countOf } from '@shiftline/shared/rules/counts';
+import { reachOf } from '@shiftline/shared/rules/reach';
 import { defaultShiftDate } from '@shiftline/shared/rules/trips';
 import { useState } from 'react';
 import { Dialog } from '../../components/Dialog';
@@ -24,7 +25,7 @@ import {
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useTripNames } from '../../hooks/useTripNames';
 import { DisplacedRidersField, type Displaced } from './DisplacedRidersField';
-import { namesWithoutMailbox, NoMailboxWarning } from './NoMailboxWarning';
+import { NoMailboxWarning } from './NoMailboxWarning';
 import { TripFields } from './TripFields';
 import {
   toTripInput,
@@ -112,7 +113,7 @@ function EditTripForm({
         {trip.timetableId &&
           ' Later timetable edits will leave this trip alone.'}
       </Text>
-      <NoMailboxWarning names={namesWithoutMailbox(riders)} />
+      <NoMailboxWarning reach={reachOf(riders)} />
     </FormDialog>
   );
 }

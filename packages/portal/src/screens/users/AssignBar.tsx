@@ -1,4 +1,4 @@
-// Gives the selected people a route or a manager, all at once.
+// Gives the selected people a route, a manager or sign-in slips, all at once.
 
 import { Button } from '@mantine/core';
 import {
@@ -13,6 +13,7 @@ import { useState } from 'react';
 import { SelectionBar } from '../../components/SelectionBar';
 import { useApiQuery } from '../../hooks/queries/api';
 import { useDialog } from '../../hooks/useDialog';
+import { PrintSlipsButton } from '../slips/PrintSlipsButton';
 import { AssignDialog, type Assignable } from './AssignDialog';
 import { OldRouteSeatsDialog } from './OldRouteSeatsDialog';
 
@@ -76,6 +77,7 @@ export function AssignBar({ selection }: { selection: UserSelection }) {
         <Button variant="light" onClick={() => assign('manager')}>
           Assign manager
         </Button>
+        <PrintSlipsButton target={target} />
       </SelectionBar>
       {dialog.element}
     </>

@@ -7,6 +7,7 @@ import {
   type User,
 } from '@shiftline/shared/contracts/admin/users';
 import { countOf } from '@shiftline/shared/rules/counts';
+import { isPassenger } from '@shiftline/shared/rules/roles';
 import { useRef, useState } from 'react';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { QueryView } from '../../components/QueryView';
@@ -72,6 +73,9 @@ export function DeactivateDialog({ user, onClose }: DeactivateDialogProps) {
           <List spacing={6}>
             {[...accountWarnings(ahead), ...reassignWarnings(ahead)].map(
               line => line && <List.Item key={line}>{line}</List.Item>
+            )}
+            {isPassenger(user) && (
+              <List.Item>Any home pin that they saved is erased.</List.Item>
             )}
             <List.Item>
               Their history stays, and you can reactivate them.

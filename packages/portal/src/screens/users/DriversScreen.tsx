@@ -6,13 +6,16 @@ import { IdCard } from 'lucide-react';
 import { AddButton } from '../../components/AddButton';
 import { EmptyList } from '../../components/EmptyState';
 import { FilterSelect } from '../../components/FilterSelect';
-import { PagedTable } from '../../components/PagedTable';
 import { PageHeader } from '../../components/PageHeader';
+import { PagedTable } from '../../components/PagedTable';
+import { SelectionBar } from '../../components/SelectionBar';
 import { StatusPill } from '../../components/StatusPill';
 import { TwoLines } from '../../components/TwoLines';
 import { usePagedList } from '../../hooks/queries/lists';
 import { useOrgTime } from '../../hooks/useOrgTime';
+import { useRowSelection } from '../../hooks/useRowSelection';
 import { comingTripsColumn } from '../setup/ComingTripsLink';
+import { PrintSlipsButton } from '../slips/PrintSlipsButton';
 import { AccountPill, STATUS_FILTERS } from './AccountPill';
 import { useUserActions } from './useUserActions';
 
@@ -26,6 +29,11 @@ function renderStatus(driver: Driver) {
 export function DriversScreen() {
   const list = usePagedList(usersApi.drivers);
   const actions = useUserActions('driver');
+  const selection = useRowSelection(
+    list.result.data?.items,
+    'id',
+    ({ active }) => active
+  );
   const { dayAndTime } = useOrgTime();
 
   const renderNextTrip = ({ nextDepartAt, nextRouteName }: Driver) =>
@@ -59,7 +67,7 @@ export function DriversScreen() {
       <PagedTable<Driver, typeof list.query.sort>
         label="Drivers"
         list={list}
-        searchLabel="Search by name or email"
+        searchLabel="Search by name, number or email"
         filters={
           <FilterSelect
             label="Status"
@@ -69,6 +77,7 @@ export function DriversScreen() {
         }
         filteredBy={{ status: list.query.status }}
         empty={empty}
+        selection={{ ...selection, getName: driver => driver.fullName }}
         onRowClick={actions.showCommitments}
         columns={[
           actions.nameColumn,
@@ -78,6 +87,11 @@ export function DriversScreen() {
           actions.menuColumn,
         ]}
       />
+      <SelectionBar count={selection.rows.length} onClear={selection.clear}>
+        <PrintSlipsButton
+          target={{ userIds: selection.rows.map(({ id }) => id) }}
+        />
+      </SelectionBar>
       {actions.dialog}
     </>
   );

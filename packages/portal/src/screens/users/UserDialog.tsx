@@ -17,7 +17,9 @@ import {
 } from '@shiftline/shared/contracts/admin/users';
 import type { Role } from '@shiftline/shared/contracts/fields';
 import { routesApi } from '@shiftline/shared/contracts/routes';
+import { formatMobile } from '@shiftline/shared/rules/mobiles';
 import { isPassenger, ROLE_NAMES } from '@shiftline/shared/rules/roles';
+import { realEmailOf } from '@shiftline/shared/rules/signInNames';
 import { homeSideStops } from '@shiftline/shared/rules/stops';
 import { Banner } from '../../components/Banner';
 import { FormDialog } from '../../components/FormDialog';
@@ -57,6 +59,15 @@ function changeWarning(
   ]
     .filter(Boolean)
     .join(' ');
+}
+
+function emailHint(typed: Pick<User, 'email' | 'noMailbox'>, user?: User) {
+  if (!typed.email && user && !realEmailOf(user))
+    return `Without one, they sign in as ${user.email}.`;
+  if (!typed.email) return 'Without one, you print them a sign-in slip.';
+  return typed.noMailbox
+    ? 'Only their name for signing in, with a temporary password from you.'
+    : 'Their invitation and sign-in codes go here.';
 }
 
 function HomeStopPicker({
@@ -119,32 +130,41 @@ export function UserDialog({
     toast: ({ fullName }) => `${fullName} saved`,
   });
 
+  const initialValues = {
+    fullName: '',
+    role: newRole,
+    routeId: null,
+    homeStopId: null,
+    managerId: null,
+    ...user,
+    email: (user && realEmailOf(user)) ?? '',
+    noMailbox: Boolean(user?.noMailbox && realEmailOf(user)),
+    staffNumber: user?.staffNumber ?? '',
+    mobile: formatMobile(user?.mobile ?? ''),
+  };
+  const toInput = (values: typeof initialValues) => ({
+    ...values,
+    // Without a staff number, an empty email is a fault to show.
+    email: values.email.trim() || (values.staffNumber.trim() ? null : ''),
+  });
   const form = useSchemaForm({
     schema: userInputSchema,
-    initialValues: {
-      fullName: '',
-      email: '',
-      role: newRole,
-      routeId: null,
-      homeStopId: null,
-      managerId: null,
-      noMailbox: false,
-      ...user,
-    },
+    initialValues,
+    toInput,
     async onSubmit(input) {
       const saved = user
         ? await update.mutateAsync({
             params: { id: user.id },
-            body: changedFields(user, input),
+            body: changedFields(toInput(initialValues), input),
           })
         : await create.mutateAsync({ body: input });
       onClose();
       onSaved(saved);
     },
   });
-  const { role, routeId, noMailbox } = form.values;
+  const { role, routeId, email } = form.values;
   const consequences =
-    user && changeWarning(user, form.values, user.id === self.id);
+    user && changeWarning(initialValues, form.values, user.id === self.id);
   const noun = newRole === 'driver' ? 'driver' : 'user';
 
   return (
@@ -161,21 +181,34 @@ export function UserDialog({
         data-autofocus
         {...form.getInputProps('fullName')}
       />
+      <SimpleGrid cols={{ base: 1, xs: 2 }} spacing="sm">
+        <TextInput
+          label="Staff number"
+          autoComplete="off"
+          description="With one, they need no email."
+          {...form.getInputProps('staffNumber')}
+        />
+        <TextInput
+          label="Mobile"
+          type="tel"
+          autoComplete="off"
+          description="Only admins see it."
+          {...form.getInputProps('mobile')}
+        />
+      </SimpleGrid>
       <TextInput
         label="Work email"
         type="email"
         autoComplete="off"
-        description={
-          noMailbox
-            ? 'Only their name for signing in, with a temporary password from you.'
-            : 'Their invitation and sign-in codes go here.'
-        }
+        description={emailHint(form.values, user)}
         {...form.getInputProps('email')}
       />
-      <Checkbox
-        label="This person has no mailbox"
-        {...form.getInputProps('noMailbox', { type: 'checkbox' })}
-      />
+      {email && (
+        <Checkbox
+          label="This person has no mailbox"
+          {...form.getInputProps('noMailbox', { type: 'checkbox' })}
+        />
+      )}
       {newRole !== 'driver' && (
         <Input.Wrapper
           label="Role"

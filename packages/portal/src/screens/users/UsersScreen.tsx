@@ -3,14 +3,15 @@
 import { Button } from '@mantine/core';
 import { usersApi, type User } from '@shiftline/shared/contracts/admin/users';
 import { isPassenger, ROLE_NAMES } from '@shiftline/shared/rules/roles';
-import { FileUp } from 'lucide-react';
+import { Download, FileUp } from 'lucide-react';
 import { Link } from 'react-router';
 import { AddButton } from '../../components/AddButton';
 import { FilterSelect } from '../../components/FilterSelect';
-import { PagedTable } from '../../components/PagedTable';
 import { PageHeader } from '../../components/PageHeader';
+import { PagedTable } from '../../components/PagedTable';
 import { StatusPill } from '../../components/StatusPill';
 import { TwoLines } from '../../components/TwoLines';
+import { useDownload } from '../../hooks/queries/downloads';
 import { usePagedList } from '../../hooks/queries/lists';
 import { RouteFilter } from '../pickers/RoutePicker';
 import { UserPicker } from '../pickers/UserPicker';
@@ -39,6 +40,8 @@ export function UsersScreen() {
     { ...filters, search },
     list.result.data?.items ?? []
   );
+
+  const download = useDownload(usersApi.export);
 
   const withoutRoute = routeId === 'none';
   const filterFields = (
@@ -87,6 +90,14 @@ export function UsersScreen() {
         subtitle="Nobody signs up by themselves: every account starts here"
       >
         <Button
+          variant="light"
+          leftSection={<Download size={16} />}
+          loading={download.isPending}
+          onClick={() => download.run({ query: { ...filters, search } })}
+        >
+          Export
+        </Button>
+        <Button
           component={Link}
           to="/import?kind=people"
           variant="light"
@@ -99,7 +110,7 @@ export function UsersScreen() {
       <PagedTable
         label="Users"
         list={list}
-        searchLabel="Search by name or email"
+        searchLabel="Search by name, number or email"
         filters={filterFields}
         filteredBy={filters}
         selection={{

@@ -2,6 +2,7 @@
 
 import { usersApi, type User } from '@shiftline/shared/contracts/admin/users';
 import type { Role } from '@shiftline/shared/contracts/fields';
+import { realEmailOf } from '@shiftline/shared/rules/signInNames';
 import { CalendarDays, KeyRound, Mail, UserCheck, UserX } from 'lucide-react';
 import { actionsColumn } from '../../components/DataTable';
 import { EmailText } from '../../components/EmailText';
@@ -11,17 +12,19 @@ import { useAccount } from '../../context/SessionContext';
 import { useApiMutation } from '../../hooks/queries/api';
 import { useAddDialog } from '../../hooks/useAddDialog';
 import { useDialog } from '../../hooks/useDialog';
+import { TemporaryPasswordDialog } from '../slips/TemporaryPasswordDialog';
 import { CommitmentsDialog } from './CommitmentsDialog';
 import { DeactivateDialog } from './DeactivateDialog';
 import { OldRouteSeatsDialog } from './OldRouteSeatsDialog';
-import { TemporaryPasswordDialog } from './TemporaryPasswordDialog';
 import { UserDialog } from './UserDialog';
 
-function renderEmail({ email, noMailbox }: User) {
+function renderIdentity(user: User) {
+  const email = realEmailOf(user);
   return (
     <>
-      <EmailText text={email} />
-      {noMailbox && ' · no mailbox'}
+      {user.staffNumber && `No. ${user.staffNumber} · `}
+      {email ? <EmailText text={email} /> : 'no email'}
+      {email && user.noMailbox && ' · no mailbox'}
     </>
   );
 }
@@ -108,7 +111,7 @@ export function useUserActions(newRole: Role) {
       render: (user: User) => (
         <TwoLines
           primary={user.fullName}
-          secondary={renderEmail(user)}
+          secondary={renderIdentity(user)}
           onClick={() => edit(user)}
         />
       ),

@@ -15,6 +15,8 @@ export class SignInEntity {
   @PrimaryGeneratedColumn('uuid') id!: string;
   @ReferenceColumn('organisations') orgId!: string;
   @ReferenceColumn('users', { onDelete: 'CASCADE' }) userId!: string;
+  /** Null for one that an earlier version started. */
+  @InstantColumn({ nullable: true }) startedAt!: Date | null;
   @InstantColumn() lastUsedAt!: Date;
   /** The newest token used so far. It and its successors still work. */
   @Column('text', { nullable: true }) lastUsedHash!: string | null;

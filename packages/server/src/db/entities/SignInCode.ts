@@ -9,6 +9,7 @@ export class SignInCodeEntity {
   @ForeignKey('users', { onDelete: 'CASCADE' })
   userId!: string;
   @Column('text') hash!: string;
+  @Column('text', { nullable: true }) backupHash!: string | null;
   @Column('int') triesLeft!: number;
   @InstantColumn() expiresAt!: Date;
 }

@@ -8,7 +8,13 @@ const INVISIBLE = /(?![\s\u200c\u200d])[\p{Cc}\p{Cf}\p{Cs}]/gu;
 /** Composed accents, single plain spaces, and nothing that can't be seen. */
 export function tidy(text: string): string {
   const plain = UNTIDY.test(text)
-    ? text.replace(INVISIBLE, '').replace(/\s+/g, ' ').trim().normalize()
+    ? text
+        .replace(INVISIBLE, '')
+        .replace(/\s+/g, ' ')
+        .trim()
+        // Normalising a run of accents takes quadratic time.
+        .slice(0, MAX_CELL_LENGTH * 4)
+        .normalize()
     : text;
   return plain.length > MAX_CELL_LENGTH
     ? tidy(plain.slice(0, MAX_CELL_LENGTH))

@@ -1,26 +1,34 @@
 // Managing people and their access.
 
+import { slipsApi } from '@shiftline/shared/contracts/admin/slips';
 import { usersApi } from '@shiftline/shared/contracts/admin/users';
+import { sendFile } from '../../middleware/files';
 import { readCommitments } from '../../services/people/commitments';
 import {
-  issueTemporaryPassword,
+  issueSlip,
+  issueSlips,
+  previewSlips,
   resendInvitation,
 } from '../../services/people/grantAccess';
-import {
-  listDrivers,
-  listUsers,
-  readUser,
-} from '../../services/people/readUsers';
 import {
   addUser,
   assignUsers,
   editUser,
 } from '../../services/people/manageUsers';
-import { handle } from '../handle';
+import {
+  listDrivers,
+  listUsers,
+  readUser,
+} from '../../services/people/readUsers';
+import { exportPeople } from '../../services/reports/exportPeople';
+import { asList, handle } from '../handle';
 
 export const userRoutes = [
   handle(usersApi.list, ({ ctx, caller, query }) =>
     listUsers(ctx, caller, query)
+  ),
+  handle(usersApi.export, async ({ ctx, caller, query, response }) =>
+    sendFile(response, await exportPeople(ctx, caller, query))
   ),
   handle(usersApi.drivers, ({ ctx, caller, query }) =>
     listDrivers(ctx, caller, query)
@@ -43,7 +51,13 @@ export const userRoutes = [
   handle(usersApi.invite, ({ ctx, caller, params }) =>
     resendInvitation(ctx, caller, params.id)
   ),
-  handle(usersApi.issuePassword, ({ ctx, caller, params }) =>
-    issueTemporaryPassword(ctx, caller, params.id)
+  handle(slipsApi.preview, ({ ctx, caller, body }) =>
+    previewSlips(ctx, caller, body)
+  ),
+  handle(slipsApi.issue, ({ ctx, caller, body }) =>
+    asList(issueSlips(ctx, caller, body.userIds))
+  ),
+  handle(slipsApi.issueOne, ({ ctx, caller, params }) =>
+    issueSlip(ctx, caller, params.id)
   ),
 ];

@@ -5,6 +5,7 @@ import type {
   Listeners,
 } from '@shiftline/shared/contracts/admin/announcements';
 import { isActiveSql } from '@shiftline/shared/rules/bookings';
+import { reachOf } from '@shiftline/shared/rules/reach';
 import { isTripOverSql } from '@shiftline/shared/rules/trips';
 import type { Wordable } from '@shiftline/shared/words/phrase';
 import { In, Not, type FindOperator } from 'typeorm';
@@ -16,7 +17,7 @@ import type { Caller, Context } from '../context';
 import { createOnce } from '../idempotency';
 import { readRoute } from '../network/readRoutes';
 import { notify } from '../notifications/notify';
-import { reachOf, ridersOfTrips, type Addressee } from '../notifications/reach';
+import { ridersOfTrips, type Addressee } from '../notifications/reach';
 import { transactional } from '../transactional';
 
 interface Recipients {
@@ -32,7 +33,7 @@ const activePeople = (
 ) =>
   ctx.db
     .createQueryBuilder(UserEntity, 'person')
-    .select('id, "fullName", "noMailbox"')
+    .select('id, "fullName", "noMailbox", mobile')
     .where({ orgId, active: true, role });
 
 async function ridersOfRoute(

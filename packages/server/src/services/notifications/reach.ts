@@ -1,7 +1,7 @@
-// Counts whom a change or a message would reach, and names those without mail.
+// Finds the riders whom news of some trips would reach.
 
-import type { Reach } from '@shiftline/shared/contracts/admin/reach';
 import { ACTIVE_STATUSES } from '@shiftline/shared/rules/bookings';
+import { reachOf } from '@shiftline/shared/rules/reach';
 import { isTripPast } from '@shiftline/shared/rules/trips';
 import { Any, In } from 'typeorm';
 import { BookingEntity } from '../../db/entities/Booking';
@@ -11,15 +11,10 @@ import { idsOf } from '../../lib/collections';
 import { notFound } from '../../lib/refusal';
 import type { Context, Tenant } from '../context';
 
-export type Addressee = Pick<UserEntity, 'id' | 'fullName' | 'noMailbox'>;
-
-export const reachOf = (people: readonly Addressee[]): Reach => ({
-  people: people.length,
-  noMailbox: people
-    .filter(({ noMailbox }) => noMailbox)
-    .map(({ fullName }) => fullName)
-    .sort((a, b) => a.localeCompare(b)),
-});
+export type Addressee = Pick<
+  UserEntity,
+  'id' | 'fullName' | 'noMailbox' | 'mobile'
+>;
 
 export async function ridersOfTrips(
   { db }: Context,
@@ -32,7 +27,7 @@ export async function ridersOfTrips(
   return db
     .createQueryBuilder(BookingEntity, 'seat')
     .innerJoin(UserEntity, 'rider', 'rider.id = seat.riderId')
-    .select('DISTINCT "rider".id, "fullName", "noMailbox"')
+    .select('DISTINCT "rider".id, "fullName", "noMailbox", mobile')
     .where({
       tripId: Any(idsOf(trips.filter(counts))),
       status: In(ACTIVE_STATUSES),

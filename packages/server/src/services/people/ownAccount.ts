@@ -8,16 +8,17 @@ import { badRequest, found } from '../../lib/refusal';
 import type { Caller, Context } from '../context';
 import { findStop, readOwnRoutes } from '../network/readRoutes';
 import { readOrganisation } from '../organisations/readOrganisation';
+import type { TokenHolder } from './auth/accessTokens';
 import { selectAccount } from './people.sql';
 
 export async function readAccount(
   ctx: Context,
-  user: Pick<Caller, 'id' | 'orgId'>
+  { id, orgId, signInId }: Pick<TokenHolder, 'id' | 'orgId' | 'signInId'>
 ): Promise<Account> {
-  const [account] = await selectAccount(ctx.db, user);
+  const [account] = await selectAccount(ctx.db, { id, orgId, signInId });
   return {
     ...found(account, 'account'),
-    organisation: await readOrganisation(ctx, user),
+    organisation: await readOrganisation(ctx, { orgId }),
   };
 }
 
@@ -40,7 +41,8 @@ export async function saveHome(
 
   await ctx.db.update(
     UserEntity,
-    { id: caller.id, orgId: caller.orgId },
+    // A deactivation may have erased the point since this call was let in.
+    { id: caller.id, role: caller.role, active: true },
     { ...(point && { homeLat, homeLng }), homeStopId: stop?.id ?? null }
   );
   return readAccount(ctx, caller);

@@ -1,13 +1,13 @@
 // People's statements.
 
 import { accountSchema } from '@shiftline/shared/contracts/me';
-import { statement } from '../../db/statement';
+import { isoText, statement } from '../../db/statement';
 import { MANAGED_COLUMNS } from './placeUsers';
 
 /** Prepared: every opening of the app reads it. */
 export const selectAccount = statement({
   name: 'account',
-  params: ['orgId', 'id'],
+  params: ['orgId', 'id', 'signInId'],
   row: accountSchema.omit({ organisation: true }),
   text: `
     SELECT u.id, u."orgId", u.role, u."fullName", u.email, u."routeId",
@@ -17,8 +17,10 @@ export const selectAccount = statement({
         SELECT json_agg(json_build_object('fullName', "fullName", 'email', email)
           ORDER BY "noMailbox", "fullName") -> 0
         FROM users WHERE "orgId" = $orgId AND role = 'admin' AND active
-      ) AS "transportAdmin"
+      ) AS "transportAdmin", ${isoText('sign_in', 'signedInAt')}
     FROM users u LEFT JOIN users manager ON manager.id = u."managerId"
+    LEFT JOIN (SELECT id, "startedAt" AS "signedInAt" FROM sign_ins) sign_in
+      ON sign_in.id = $signInId
     WHERE u."orgId" = $orgId AND u.id = $id`,
 });
 

@@ -5,13 +5,13 @@ import type {
   User,
   UserFilter,
   usersApi,
+  UserSelection,
 } from '@shiftline/shared/contracts/admin/users';
 import { RIDERS, type QueryOf } from '@shiftline/shared/contracts/endpoint';
-import { In, IsNull } from 'typeorm';
+import { Any, In, IsNull } from 'typeorm';
 import { UserEntity } from '../../db/entities/User';
 import { readPage, whereWordsOccur } from '../../db/paging';
-import { idsOf } from '../../lib/collections';
-import { found } from '../../lib/refusal';
+import { found, notFound } from '../../lib/refusal';
 import type { Caller, Context } from '../context';
 import { TRIP_IS_COMING } from '../network/comingWork';
 import { readOrganisation } from '../organisations/readOrganisation';
@@ -105,15 +105,29 @@ function filterUsers(
   return people;
 }
 
-export async function readUserIds(
-  ctx: Context,
-  caller: Caller,
-  filter: UserFilter
-) {
-  const people = filterUsers(ctx, caller, filter).select('person.id', 'id');
+async function searchUsers(ctx: Context, caller: Caller, filter: UserFilter) {
+  const people = filterUsers(ctx, caller, filter);
   const { search = '' } = await withStoredMobile(ctx, caller, filter);
   whereWordsOccur(people, search, SEARCHED);
-  return idsOf(await people.getRawMany<{ id: string }>());
+  return people;
+}
+
+export async function readUserIds(ctx: Context, caller: Caller, filter: UserFilter) {
+  const people = await searchUsers(ctx, caller, filter);
+  return idsOf(await people.select('person.id', 'id').getRawMany<{ id: string }>());
+}
+
+/** By name. Refuses an id that isn't of the caller's organisation. */
+export async function readSelectedUsers(
+  ctx: Context,
+  caller: Caller,
+  { userIds, matching = {} }: UserSelection
+): Promise<User[]> {
+  const people = await searchUsers(ctx, caller, matching);
+  if (userIds) people.andWhere({ id: Any(userIds) });
+  const users = await people.orderBy('person.fullName').getRawMany<User>();
+  if (users.length < new Set(userIds).size) throw notFound('user');
+  return users;
 }
 
 export async function listUsers(

@@ -4,6 +4,7 @@ import type { UserChange } from '@shiftline/shared/contracts/admin/users';
 import type { Role } from '@shiftline/shared/contracts/fields';
 import { isPassenger } from '@shiftline/shared/rules/roles';
 import { Any, IsNull } from 'typeorm';
+import { SignInCodeEntity } from '../../db/entities/SignInCode';
 import { UserEntity } from '../../db/entities/User';
 import { byId } from '../../lib/collections';
 import { conflict, found } from '../../lib/refusal';
@@ -82,6 +83,11 @@ async function applyKnockOnEffects(
   );
 
   const riderIds = userIdsOf(losing(rides, revisions));
+  await tx.db.update(
+    UserEntity,
+    { id: Any(riderIds) },
+    { homeLat: null, homeLng: null }
+  );
   await withdrawRequestsOf(tx, caller, riderIds);
   await followManagers(tx, caller);
   await releaseBookings(tx, caller, { riderIds }, 'deactivation');
@@ -90,6 +96,10 @@ async function applyKnockOnEffects(
     tx,
     userIdsOf(changing(['active', 'role', 'email'], revisions))
   );
+  // A code that went to the old mailbox or mobile must stop working.
+  await tx.db.delete(SignInCodeEntity, {
+    userId: Any(userIdsOf(changing(['noMailbox', 'mobile'], revisions))),
+  });
   await inviteUsers(
     tx,
     caller,

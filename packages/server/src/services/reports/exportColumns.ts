@@ -11,6 +11,7 @@ import {
   minutesLeftEarly,
   wasCutOff,
 } from '@shiftline/shared/rules/noShows';
+import { realEmailOf } from '@shiftline/shared/rules/signInNames';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
 import type { OutputCell, OutputColumn } from '../../lib/sheets/output';
 import type { BookingResult } from './reports.sql';
@@ -74,7 +75,7 @@ const VEHICLE = plain<OfTrip>('Vehicle', 13, ({ trip }) => trip.plate);
 const SEAT: ExportColumn<BookingResult>[] = [
   ...TRIP,
   plain('Employee', 26, ({ booking }) => booking.fullName),
-  plain('Email', 34, ({ booking }) => booking.email),
+  plain('Email', 34, ({ booking }) => realEmailOf(booking)),
   plain('Pickup stop', 22, ({ booking }) => booking.stopName),
   moment('Pickup time', ({ booking }) => booking.pickupAt),
   plain('Drop-off', 22, ({ booking }) => booking.destinationName),
@@ -94,12 +95,18 @@ const REMARK = plain<BookingResult>('Remark', 30, ({ trip, booking }) => {
   return early ? `Excused: bus left ${early} min early` : 'Excused';
 });
 
+const STAFF_DETAILS: ExportColumn<BookingResult>[] = [
+  plain('Staff number', 16, ({ booking }) => booking.staffNumber),
+  plain('Mobile', 18, ({ booking }) => booking.mobile),
+];
+
 export const BOOKING_COLUMNS: ExportColumn<BookingResult>[] = [
   ...SEAT,
   plain('Booked by', 18, ({ booking }) => SOURCES[booking.source]),
   moment('Booked at', ({ booking }) => booking.createdAt),
   moment('Cancelled at', ({ booking }) => booking.cancelledAt),
   REMARK,
+  ...STAFF_DETAILS,
 ];
 
 export const ATTENDANCE_COLUMNS: ExportColumn<BookingResult>[] = [
@@ -107,6 +114,7 @@ export const ATTENDANCE_COLUMNS: ExportColumn<BookingResult>[] = [
   plain('Recorded by', 26, ({ booking }) => booking.recordedBy),
   VEHICLE,
   REMARK,
+  ...STAFF_DETAILS,
 ];
 
 export const TRIP_RESULT_COLUMNS: ExportColumn<OfTrip>[] = [

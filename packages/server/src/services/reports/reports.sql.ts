@@ -96,6 +96,8 @@ const bookingResult = bookingSchema
     cancelledAt: z.date().nullable(),
     fullName: z.string(),
     email: z.string(),
+    staffNumber: z.string().nullable(),
+    mobile: z.string().nullable(),
     recordedBy: z.string().nullable(),
   });
 
@@ -119,7 +121,8 @@ export const selectBookingResults = statement({
         ) END AS "busLeftAt",
         (SELECT "fullName" FROM users WHERE id = b."checkedInById") AS "recordedBy"
       FROM bookings b CROSS JOIN LATERAL (
-        SELECT "fullName", email FROM users WHERE id = b."riderId" LIMIT 1
+        SELECT "fullName", email, "staffNumber", mobile
+        FROM users WHERE id = b."riderId" LIMIT 1
       ) rider
       WHERE b."tripId" = wanted.id AND b.status = ANY($statuses) OFFSET 0
     ) seat

@@ -19,6 +19,7 @@ const readPassengers = ({ db }: Context, tripId: string) =>
     .createQueryBuilder(BookingEntity, 'b')
     .innerJoin(UserEntity, 'rider', 'rider.id = b.riderId')
     .select('b.id AS "bookingId", "riderId", "fullName", email, "noMailbox"')
+    .addSelect('"staffNumber", mobile')
     .addSelect(
       'status, source, "stopId", "stopName", "pickupAt", "checkedInAt"'
     )

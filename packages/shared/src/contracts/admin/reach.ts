@@ -6,5 +6,7 @@ export const reachSchema = z.object({
   people: z.number().int(),
   /** The names of those among them whom no mail can reach. */
   noMailbox: z.array(z.string()),
+  /** Those of them who have a mobile. */
+  toRing: z.array(z.object({ fullName: z.string(), mobile: z.string() })),
 });
 export type Reach = z.infer<typeof reachSchema>;

@@ -29,7 +29,7 @@ export const reportRangeSchema = z
   });
 export type ReportRange = z.infer<typeof reportRangeSchema>;
 
-const fileFormatSchema = z.enum(['xlsx', 'csv']);
+export const fileFormatSchema = z.enum(['xlsx', 'csv']);
 export type FileFormat = z.infer<typeof fileFormatSchema>;
 
 const count = z.number().int();

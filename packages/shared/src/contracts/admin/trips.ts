@@ -25,6 +25,8 @@ export type AdminTrip = z.infer<typeof adminTripSchema>;
 const adminPassengerSchema = passengerSchema.extend({
   email: z.string(),
   noMailbox: z.boolean(),
+  staffNumber: z.string().nullable(),
+  mobile: z.string().nullable(),
   ...bookingSchema.pick({
     source: true,
     stopName: true,

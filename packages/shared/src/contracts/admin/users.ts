@@ -14,6 +14,7 @@ import {
 } from '../fields';
 import { personSchema } from '../me';
 import { MAX_PAGE_SIZE, pageOf, pageQuery } from '../paging';
+import { fileFormatSchema } from './reports';
 
 export const userInputSchema = z.object({
   fullName: requiredText(120),
@@ -53,9 +54,8 @@ const userFilterSchema = z.object({
 });
 export type UserFilter = z.infer<typeof userFilterSchema>;
 
-const assignmentSchema = userInputSchema
-  .pick({ routeId: true, managerId: true })
-  .extend({
+export const userSelectionSchema = z
+  .object({
     userIds: z
       .array(idSchema)
       .min(1)
@@ -68,9 +68,14 @@ const assignmentSchema = userInputSchema
     ({ userIds, matching }) => !userIds !== !matching,
     fault('idsOrFilter')
   );
+export type UserSelection = z.infer<typeof userSelectionSchema>;
+
+const assignmentSchema = userSelectionSchema.safeExtend(
+  userInputSchema.pick({ routeId: true, managerId: true }).shape
+);
 export type Assignment = z.infer<typeof assignmentSchema>;
 
-const userSchema = personSchema.extend({
+export const userSchema = personSchema.extend({
   staffNumber: z.string().nullable(),
   mobile: z.string().nullable(),
   /** Of a temporary password. */
@@ -138,6 +143,16 @@ export const usersApi = {
     ]).extend(userFilterSchema.shape),
     reply: pageOf(userSchema),
   }),
+  export: endpoint({
+    method: 'get',
+    path: '/admin/exports/people',
+    summary: 'The people that the list would find, as a spreadsheet',
+    roles: ADMINS,
+    query: userFilterSchema.extend({
+      format: fileFormatSchema.default('xlsx'),
+    }),
+    download: true,
+  }),
   drivers: endpoint({
     method: 'get',
     path: '/admin/drivers',
@@ -194,12 +209,5 @@ export const usersApi = {
     summary: 'Email the invitation again',
     roles: ADMINS,
     status: 202,
-  }),
-  issuePassword: endpoint({
-    method: 'post',
-    path: '/admin/users/:id/temporary-password',
-    summary: 'Issue a password that must be changed, and end their sign-ins',
-    roles: ADMINS,
-    reply: z.object({ password: z.string() }),
   }),
 };

@@ -35,6 +35,7 @@ export const fields = {
   password: 'Enter your password',
   newPassword: 'Enter a password',
   code: 'Enter the {{length}} digits from the email',
+  backupCode: 'Enter all 16 letters and digits of the backup code',
   passwordOrCode: 'Give either a password or a code',
 
   tooFewStops: 'Add at least two stops',

@@ -6,6 +6,8 @@ export const mail = {
     subject: '{{code}} is your Shiftline code',
     heading: 'Your sign-in code',
     use: 'Enter it in Shiftline within {{minutes}} minutes. It works once.',
+    backup:
+      'If it is refused, use this backup code within {{minutes}} minutes:\n{{backupCode}}',
     warning:
       'If you didn’t ask for it, ignore this email. Never pass a code on, not even to your transport admin.',
   },

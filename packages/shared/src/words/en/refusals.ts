@@ -76,6 +76,13 @@ export const refusals = {
     password:
       'That email and password don’t match. New here? Ask your transport admin for an account',
     code: 'That code is wrong or has expired. New here? Ask your transport admin for an account',
+    expired:
+      'This temporary password has expired. Ask your transport admin for a new one',
+  },
+  current_password: {
+    missing:
+      'Enter your current password. Or sign out, sign in again and set the new one straight away',
+    wrong: 'That isn’t your current password',
   },
   too_many_attempts_one: 'Too many attempts. Try again in a minute',
   too_many_attempts_other: 'Too many attempts. Try again in {{count}} minutes',

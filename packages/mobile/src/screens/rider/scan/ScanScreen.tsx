@@ -20,7 +20,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import type { StackProps } from '../../../navigation/types';
 import { BoardingPass } from './BoardingPass';
 import { RefusalCard } from './RefusalCard';
-import { ScanCamera } from './ScanCamera';
+import { ScanCamera } from '../../../components/ScanCamera';
 
 export function ScanScreen({ navigation }: StackProps<'Scan'>) {
   const { t } = useTranslation();
@@ -44,6 +44,8 @@ export function ScanScreen({ navigation }: StackProps<'Scan'>) {
 
   return (
     <ScanCamera
+      title={t('common.scanToBoard')}
+      texts="ride.scan"
       checking={result?.kind === 'checking'}
       refused={refusal !== null}
       onCode={onCode}

@@ -4,16 +4,16 @@
 import type { Credentials } from '@shiftline/shared/contracts/auth';
 import { SignInCodeEntity } from '../../../db/entities/SignInCode';
 import { UserEntity } from '../../../db/entities/User';
+import { forbidden, unauthorised } from '../../../lib/refusal';
 import {
   inTransaction,
   type Caller,
   type Context,
   type Tx,
 } from '../../context';
-import { forbidden, unauthorised } from '../../../lib/refusal';
-import { resetRateLimit, spendAttempt } from './rateLimits';
 import { matchesPassword } from './passwords';
-import { hashCode, tryCode } from './signInCodes';
+import { resetRateLimit, spendSignInAttempt } from './rateLimits';
+import { isBackupCode, tryCode } from './signInCodes';
 import { startSignIn, type Grant } from './signIns';
 
 interface SignInOptions {
@@ -33,17 +33,19 @@ const lockUser = ({ db }: Tx, where: { id: string; passwordHash?: string }) =>
   });
 
 async function provePassword(
-  { db }: Context,
+  { db, clock }: Context,
   email: string,
   password: string
 ): Promise<Proof | null> {
   const user = await db.findOne(UserEntity, {
-    select: { id: true, passwordHash: true },
+    select: { id: true, passwordHash: true, passwordExpiresAt: true },
     where: { email, active: true },
   });
   const matches = await matchesPassword(user?.passwordHash, password);
   if (!matches || !user?.passwordHash) return null;
-  const { id, passwordHash } = user;
+  const { id, passwordHash, passwordExpiresAt } = user;
+  if (passwordExpiresAt && passwordExpiresAt <= clock.now())
+    throw unauthorised('wrong_credentials.expired');
   return tx => lockUser(tx, { id, passwordHash });
 }
 
@@ -52,9 +54,9 @@ async function proveCode(
   email: string,
   code: string
 ): Promise<Proof | null> {
-  const hash = hashCode(ctx, email, code);
-  const userId = await tryCode(ctx, email, hash);
-  if (!userId) return null;
+  const match = await tryCode(ctx, email, code);
+  if (!match) return null;
+  const { userId, hash } = match;
   return async tx => {
     const user = await lockUser(tx, { id: userId });
     const { affected } = await tx.db.delete(SignInCodeEntity, { userId, hash });
@@ -69,8 +71,8 @@ export async function signIn(
 ): Promise<Grant> {
   const method = code ? 'code' : 'password';
   // Counted first, so that guesses sent all at once are limited too.
-  await spendAttempt(ctx, 'address', address);
-  await spendAttempt(ctx, method, email);
+  if (!isBackupCode(code))
+    await spendSignInAttempt(ctx, method, { email, address });
 
   const proof = await (code
     ? proveCode(ctx, email, code)

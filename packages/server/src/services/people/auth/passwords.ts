@@ -23,11 +23,9 @@ export async function matchesPassword(
   return verify(passwordHash ?? decoy, canonical(password));
 }
 
-/** Such as `k7mq-x3tp-9wfd`, to be handed over in person. */
-export function makeTemporaryPassword(): string {
-  const group = () =>
-    Array.from({ length: 4 }, () => READABLE[randomInt(READABLE.length)]).join(
-      ''
-    );
-  return [group(), group(), group()].join('-');
+/** Groups of four, such as `k7mq-x3tp-9wfd`. Each holds about 20 bits. */
+export function makeReadableSecret(groups: number): string {
+  const character = () => READABLE[randomInt(READABLE.length)];
+  const group = () => Array.from({ length: 4 }, character).join('');
+  return Array.from({ length: groups }, group).join('-');
 }

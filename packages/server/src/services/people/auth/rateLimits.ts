@@ -3,15 +3,15 @@
 import { createHmac } from 'node:crypto';
 import { MINUTE_MS } from '@shiftline/shared/rules/time';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
-import { LessThan } from 'typeorm';
+import { Any, LessThan } from 'typeorm';
 import { RateLimitEntity } from '../../../db/entities/RateLimit';
 import { tooMany } from '../../../lib/refusal';
 import type { Context } from '../../context';
 
-// Passwords and codes are counted apart, so that someone who has forgotten
-// their password, or whose password is being guessed, still gets in by code.
+// Each way in is counted apart, so that guessing at one leaves the others open.
 const RATE_LIMITS = {
   password: { attempts: 10, minutes: 15 },
+  currentPassword: { attempts: 10, minutes: 15 },
   code: { attempts: 15, minutes: 60 },
   codeMail: { attempts: 5, minutes: 15 },
   // A whole site may share one address, and sign in on the same morning.
@@ -37,6 +37,11 @@ const keyOf = ({ settings }: Context, holder: string) =>
     .update(`allowance ${holder}`)
     .digest('base64url');
 
+const tooManyAttempts = ({ msBeforeNext }: RateLimiterRes) =>
+  tooMany('too_many_attempts', {
+    count: Math.max(1, Math.ceil(msBeforeNext / MINUTE_MS)),
+  });
+
 /** `holder` is an email, with or without an account, or a network address. */
 export async function spendAttempt(
   ctx: Context,
@@ -46,18 +51,31 @@ export async function spendAttempt(
   try {
     await limiterOf(ctx, limit).consume(keyOf(ctx, holder));
   } catch (error) {
-    if (!(error instanceof RateLimiterRes)) throw error;
-    throw tooMany('too_many_attempts', {
-      count: Math.max(1, Math.ceil(error.msBeforeNext / MINUTE_MS)),
-    });
+    throw error instanceof RateLimiterRes ? tooManyAttempts(error) : error;
   }
 }
 
-export const resetRateLimit = (
+/** An attempt that one of its two limits refuses doesn't count for the other. */
+export async function spendSignInAttempt(
   ctx: Context,
   limit: RateLimit,
-  holder: string
-) => limiterOf(ctx, limit).delete(keyOf(ctx, holder));
+  { email, address }: { email: string; address: string }
+): Promise<void> {
+  const spent = await limiterOf(ctx, 'address').get(keyOf(ctx, address));
+  if (spent?.remainingPoints === 0) throw tooManyAttempts(spent);
+  await spendAttempt(ctx, limit, email);
+  await spendAttempt(ctx, 'address', address);
+}
+
+export function resetRateLimit(
+  ctx: Context,
+  limit: RateLimit,
+  ...emails: string[]
+) {
+  const limiter = limiterOf(ctx, limit);
+  const keys = emails.map(email => limiter.getKey(keyOf(ctx, email)));
+  return ctx.db.delete(RateLimitEntity, { key: Any(keys) });
+}
 
 export async function deleteExpiredRateLimits({ db }: Context): Promise<void> {
   // The limiter reads the system's clock.

@@ -7,20 +7,15 @@ import { Any, LessThanOrEqual, MoreThan, Not, Raw } from 'typeorm';
 import { RefreshTokenEntity, SignInEntity } from '../../../db/entities/SignIn';
 import { SignInCodeEntity } from '../../../db/entities/SignInCode';
 import { UserEntity } from '../../../db/entities/User';
-import {
-  inTransaction,
-  type Caller,
-  type Context,
-  type Tx,
-} from '../../context';
-import { signAccessToken, signedOut } from './accessTokens';
+import { inTransaction, type Context, type Tx } from '../../context';
+import { signAccessToken, signedOut, type TokenHolder } from './accessTokens';
 
 /** Counted from the last use. */
 export const SIGN_IN_LIFETIME_MS = 60 * DAY_MS;
 
 export interface Grant {
   tokens: Tokens;
-  holder: Caller;
+  holder: TokenHolder;
 }
 
 const hashToken = (token: string) =>
@@ -31,7 +26,7 @@ const expiryCutoff = ({ clock }: Context) =>
 
 async function grantTokens(
   tx: Tx,
-  holder: UserEntity,
+  user: UserEntity,
   signInId: string,
   parentHash: string | null
 ): Promise<Grant> {
@@ -42,7 +37,8 @@ async function grantTokens(
     parentHash,
     issuedAt: tx.clock.now(),
   });
-  const accessToken = await signAccessToken(tx, { ...holder, signInId });
+  const holder = { ...user, signInId };
+  const accessToken = await signAccessToken(tx, holder);
   return { tokens: { accessToken, refreshToken }, holder };
 }
 
@@ -52,6 +48,7 @@ export async function startSignIn(tx: Tx, user: UserEntity): Promise<Grant> {
   const { id } = await tx.db.save(SignInEntity, {
     orgId: user.orgId,
     userId: user.id,
+    startedAt: now,
     lastUsedAt: now,
   });
   return grantTokens(tx, user, id, null);

@@ -3,8 +3,8 @@
 
 import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { useTheme } from '../../../context/ThemeContext';
-import { createStyles } from '../../../theme/createStyles';
+import { useTheme } from '../context/ThemeContext';
+import { createStyles } from '../theme/createStyles';
 
 const SURROUND = 1000;
 const CORNERS =

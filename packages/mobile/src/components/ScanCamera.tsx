@@ -7,29 +7,33 @@ import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Action } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
-import { FullScreen } from '../../../components/FullScreen';
-import { CloseButton, IconButton } from '../../../components/IconButton';
-import { Text, TextScaling } from '../../../components/Text';
-import { useDevice } from '../../../context/DeviceContext';
-import { useForeground } from '../../../hooks/useForeground';
-import { useOpenSettings } from '../../../hooks/useLinking';
-import { useScreenReaderAlert } from '../../../hooks/useScreenReaderAlert';
-import { flexRow, heights, radius, space, themes } from '../../../theme/theme';
+import type { Action } from './Button';
+import { EmptyState } from './EmptyState';
+import { FullScreen } from './FullScreen';
+import { CloseButton, IconButton } from './IconButton';
+import { Text, TextScaling } from './Text';
+import { useDevice } from '../context/DeviceContext';
+import { useForeground } from '../hooks/useForeground';
+import { useOpenSettings } from '../hooks/useLinking';
+import { useScreenReaderAlert } from '../hooks/useScreenReaderAlert';
+import { flexRow, heights, radius, space, themes } from '../theme/theme';
 import { Viewfinder } from './Viewfinder';
 
 /** Room for a refusal, so that the viewfinder holds still when one appears. */
 const FOOTER_HEIGHT = 216;
 
 interface Props extends PropsWithChildren {
+  title: string;
+  /** Where the hints and the reason for needing the camera are worded. */
+  texts: 'ride.scan' | 'auth.slip';
   checking: boolean;
   /** Hides the hint, since the children show a refusal with its own advice. */
   refused: boolean;
   onCode: (text: string) => void;
 }
 
-export function ScanCamera({ checking, refused, onCode, children }: Props) {
+export function ScanCamera(props: Props) {
+  const { title, texts, checking, refused, onCode, children } = props;
   const { t } = useTranslation();
   const { scanner } = useDevice();
   const access = useCameraAccess();
@@ -64,7 +68,7 @@ export function ScanCamera({ checking, refused, onCode, children }: Props) {
             centred
             style={styles.title}
           >
-            {t('common.scanToBoard')}
+            {title}
           </Text>
         </TextScaling>
         <View style={styles.torch}>
@@ -86,7 +90,7 @@ export function ScanCamera({ checking, refused, onCode, children }: Props) {
           <View style={styles.spacer}>
             <View style={styles.footer}>
               <View style={styles.spacer}>
-                {!refused && <Hint checking={checking} />}
+                {!refused && <Hint texts={texts} checking={checking} />}
               </View>
               {children}
             </View>
@@ -97,6 +101,7 @@ export function ScanCamera({ checking, refused, onCode, children }: Props) {
           <View style={styles.middle}>
             {access === 'denied' && (
               <NoCamera
+                texts={texts}
                 cause="denied"
                 action={{
                   label: t('common.openSettings'),
@@ -106,6 +111,7 @@ export function ScanCamera({ checking, refused, onCode, children }: Props) {
             )}
             {unavailable && (
               <NoCamera
+                texts={texts}
                 cause="unavailable"
                 action={{
                   label: t('common.retry'),
@@ -121,9 +127,9 @@ export function ScanCamera({ checking, refused, onCode, children }: Props) {
   );
 }
 
-function Hint({ checking }: Pick<Props, 'checking'>) {
+function Hint({ texts, checking }: Pick<Props, 'texts' | 'checking'>) {
   const { t } = useTranslation();
-  const hint = t(checking ? 'ride.scan.checking' : 'ride.scan.hint');
+  const hint = t(`${texts}.${checking ? 'checking' : 'hint'}`);
   useScreenReaderAlert(hint);
   return (
     <TextScaling value="limited">
@@ -140,15 +146,15 @@ function Hint({ checking }: Pick<Props, 'checking'>) {
   );
 }
 
-interface NoCameraProps {
+interface NoCameraProps extends Pick<Props, 'texts'> {
   cause: 'denied' | 'unavailable';
   action: Action;
 }
 
-function NoCamera({ cause, action }: NoCameraProps) {
+function NoCamera({ texts, cause, action }: NoCameraProps) {
   const { t } = useTranslation();
   const title = t(`ride.scan.${cause}Title`);
-  const message = t(`ride.scan.${cause}Message`);
+  const message = t(`${texts}.${cause}Message`);
   useScreenReaderAlert(`${title}. ${message}`);
   return (
     <EmptyState
