@@ -8,8 +8,6 @@ import { startProduct } from './support/product';
 
 const product = await startProduct();
 
-
-
 test('a rider with only a staff number scans their printed slip', async () => {
   const site = await createSite(product);
   const portal = await product.openPortal(site.admin, { path: '/users' });

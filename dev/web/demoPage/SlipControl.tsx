@@ -31,7 +31,11 @@ export function SlipControl({ phones: [phone] }: { phones: DemoPhone[] }) {
   return (
     <section className="panel slip">
       <h2>{fullName}’s slip</h2>
-      <QRCodeSVG value={JSON.stringify({ email, password })} size={160} marginSize={3} />
+      <QRCodeSVG
+        value={JSON.stringify({ email, password })}
+        size={160}
+        marginSize={3}
+      />
       <small>
         Tap Scan your sign-in slip on the left phone. Later, {email} can ask for
         a code by text.

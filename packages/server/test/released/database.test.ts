@@ -16,7 +16,9 @@ const CHANGED = {
   tables: {},
   /** `old_table: row => the row as migrations leave it` */
   rows: {
-    users: user => (user.active ? user : { ...user, homeLat: null, homeLng: null }),},
+    users: user =>
+      user.active ? user : { ...user, homeLat: null, homeLng: null },
+  },
   /** `'/path/:id': body => the body as it is answered today` */
   replies: {},
 };

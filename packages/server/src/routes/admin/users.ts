@@ -3,6 +3,7 @@
 import { slipsApi } from '@shiftline/shared/contracts/admin/slips';
 import { usersApi } from '@shiftline/shared/contracts/admin/users';
 import { sendFile } from '../../middleware/files';
+import { asBulk } from '../../services/context';
 import { readCommitments } from '../../services/people/commitments';
 import {
   issueSlip,
@@ -28,7 +29,7 @@ export const userRoutes = [
     listUsers(ctx, caller, query)
   ),
   handle(usersApi.export, async ({ ctx, caller, query, response }) =>
-    sendFile(response, await exportPeople(ctx, caller, query))
+    sendFile(response, await exportPeople(asBulk(ctx), caller, query))
   ),
   handle(usersApi.drivers, ({ ctx, caller, query }) =>
     listDrivers(ctx, caller, query)
@@ -55,7 +56,7 @@ export const userRoutes = [
     previewSlips(ctx, caller, body)
   ),
   handle(slipsApi.issue, ({ ctx, caller, body }) =>
-    asList(issueSlips(ctx, caller, body.userIds))
+    asList(issueSlips(asBulk(ctx), caller, body.userIds))
   ),
   handle(slipsApi.issueOne, ({ ctx, caller, params }) =>
     issueSlip(ctx, caller, params.id)

@@ -20,7 +20,10 @@ async function moveToOutbox(tx: Tx, noticeIds: string[]) {
   await lockMailOrder(tx.db, {});
   const notices = await claimDueNotices(tx.db, { ids: noticeIds });
   const wanted = notices.filter(({ isSettled }) => !isSettled);
-  const ids = await queueMail(tx, wanted.map(mailOf));
+  const ids = await queueMail(
+    tx,
+    wanted.map(notice => mailOf(tx, notice))
+  );
 
   const untrue: string[] = [];
   for (const { mailId, topics, ...notice } of await outdateEarlierMails(tx.db, {

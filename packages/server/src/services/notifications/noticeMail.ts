@@ -5,16 +5,20 @@ import type {
   TripFacts,
 } from '@shiftline/shared/contracts/notices';
 import {
+  addDays,
   addMinutes,
   instantAt,
+  localDate,
   millis,
   type Time,
 } from '@shiftline/shared/rules/time';
 import { hasReached, OVERDUE_AFTER_MIN } from '@shiftline/shared/rules/trips';
 import { dateAndTime, noticePhrases } from '@shiftline/shared/words/noticeText';
 import { joined, phrase } from '@shiftline/shared/words/phrase';
-import type { MailContent } from './mail/mailContent';
+import type { Context } from '../context';
+import type { MailContent, PlainText } from './mail/mailContent';
 import type { OutgoingMail } from './mail/outbox';
+import { gatewayAddress } from './mail/sms';
 import type { DueNotice } from './notifications.sql';
 
 const ANNOUNCEMENT_LASTS_MIN = 24 * 60;
@@ -94,7 +98,13 @@ function contentOf(
   notice: DueNotice,
   at: string | undefined,
   { title, body } = noticePhrases(notice, notice.timezone)
-): MailContent {
+): MailContent | PlainText {
+  if (notice.textTo)
+    return {
+      text: phrase('mail.notice.text', { title, body }),
+      endingIfCut: phrase('mail.notice.textEnding'),
+    };
+
   const { kind, timezone, isForAdmin } = notice;
   const when = at && dateAndTime(at, timezone);
   const content = {
@@ -127,10 +137,20 @@ function topicsOf({ payload, laterTripIds }: DueNotice): string[] {
   return seat ? [payload.requestId, seat.tripId] : [payload.requestId];
 }
 
-export function mailOf(notice: DueNotice): OutgoingMail {
+/** Urgent news of a trip today or tomorrow. */
+function isWorthAText(notice: DueNotice, at?: string) {
+  const { sentAt, finishAt, timezone } = notice;
+  const tomorrow = addDays(localDate(sentAt, timezone), 1);
+  const date = localDate(at ?? finishAt ?? sentAt, timezone);
+  return isUrgent(notice, at) && date <= tomorrow;
+}
+
+export function mailOf(ctx: Context, notice: DueNotice): OutgoingMail {
   const { at, ...lifetime } = relevanceOf(notice);
+  const address = gatewayAddress(ctx, notice.textTo);
   return {
     userId: notice.userId,
+    ...(address && isWorthAText(notice, at) && { address }),
     notificationId: notice.id,
     urgency: isUrgent(notice, at) ? 'urgent' : 'normal',
     turn: notice.seq,
@@ -141,10 +161,7 @@ export function mailOf(notice: DueNotice): OutgoingMail {
 }
 
 /** A waiting mail without the trips that have since been cancelled, if any remain. */
-export function contentStillTrue(
-  notice: DueNotice,
-  tripsLeft: string[]
-): MailContent | null {
+export function contentStillTrue(notice: DueNotice, tripsLeft: string[]) {
   const { payload, laterTripIds, timezone } = notice;
   if (!('laterPickups' in payload)) return null;
   const laterPickups = payload.laterPickups.filter((_, index) => {

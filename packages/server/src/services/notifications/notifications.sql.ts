@@ -37,6 +37,8 @@ const dueNoticeSchema = noticeSchema.and(
     /** When the trip that it names is due at its last stop. */
     finishAt: z.date().nullable(),
     isForAdmin: z.boolean(),
+    /** The mobile of someone without a mailbox. */
+    textTo: z.string().nullable(),
     /** It asks for a decision that has since been made. */
     isSettled: z.boolean(),
   })
@@ -46,6 +48,7 @@ export type DueNotice = z.infer<typeof dueNoticeSchema>;
 const selectDueNotices = (source: string, moreColumns = '') => `
   SELECT notice.id, seq, "userId", kind, payload, "sentAt", "laterTripIds",
     timezone, "finishAt", users.role = 'admin' AS "isForAdmin",
+    CASE WHEN users."noMailbox" THEN users.mobile END AS "textTo",
     kind = 'request_submitted' AND EXISTS (
       SELECT FROM extra_requests
       WHERE id = (payload ->> 'requestId')::uuid AND status <> 'pending'

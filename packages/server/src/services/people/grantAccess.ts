@@ -5,6 +5,7 @@ import { SLIP_LIFETIME_DAYS } from '@shiftline/shared/contracts/admin/slips';
 import type { UserSelection } from '@shiftline/shared/contracts/admin/users';
 import { addDays, instantAt, localDate } from '@shiftline/shared/rules/time';
 import { firstFew } from '@shiftline/shared/words/phrase';
+import pLimit from 'p-limit';
 import { UserEntity } from '../../db/entities/User';
 import { idsOf } from '../../lib/collections';
 import { conflict, found } from '../../lib/refusal';
@@ -17,6 +18,9 @@ import { resetRateLimit } from './auth/rateLimits';
 import { endSignIns } from './auth/signIns';
 import { inviteUsers } from './invitations';
 import { readSelectedUsers, readUser } from './readUsers';
+
+/** All slips share one hashing thread, which leaves the rest to sign-ins. */
+const oneAtATime = pLimit(1);
 
 async function readActiveUser(ctx: Context, caller: Caller, id: string) {
   const user = await readUser(ctx, caller, id);
@@ -79,10 +83,10 @@ export async function issueSlips(
   const [first] = slips;
   if (!first) return [];
 
-  // One at a time and before any lock, so that others' calls don't wait.
+  // Before any lock is taken, since this is the slow part.
   const hashes = new Map<string, string>();
   for (const { id, password } of slips)
-    hashes.set(id, await hashPassword(password));
+    hashes.set(id, await oneAtATime(hashPassword, password));
 
   await inTransaction(ctx, async tx => {
     const ids = idsOf(slips).sort();

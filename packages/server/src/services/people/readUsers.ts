@@ -11,6 +11,7 @@ import { RIDERS, type QueryOf } from '@shiftline/shared/contracts/endpoint';
 import { Any, In, IsNull } from 'typeorm';
 import { UserEntity } from '../../db/entities/User';
 import { readPage, whereWordsOccur } from '../../db/paging';
+import { idsOf } from '../../lib/collections';
 import { found, notFound } from '../../lib/refusal';
 import type { Caller, Context } from '../context';
 import { TRIP_IS_COMING } from '../network/comingWork';
@@ -112,9 +113,15 @@ async function searchUsers(ctx: Context, caller: Caller, filter: UserFilter) {
   return people;
 }
 
-export async function readUserIds(ctx: Context, caller: Caller, filter: UserFilter) {
+export async function readUserIds(
+  ctx: Context,
+  caller: Caller,
+  filter: UserFilter
+) {
   const people = await searchUsers(ctx, caller, filter);
-  return idsOf(await people.select('person.id', 'id').getRawMany<{ id: string }>());
+  return idsOf(
+    await people.select('person.id', 'id').getRawMany<{ id: string }>()
+  );
 }
 
 /** By name. Refuses an id that isn't of the caller's organisation. */

@@ -4,7 +4,7 @@ import type { FileFormat } from '@shiftline/shared/contracts/admin/reports';
 import type { UserFilter } from '@shiftline/shared/contracts/admin/users';
 import { ROLE_NAMES } from '@shiftline/shared/rules/roles';
 import { realEmailOf } from '@shiftline/shared/rules/signInNames';
-import { batchesOf } from '../../lib/batches';
+import { batchesInTurns } from '../../lib/batches';
 import { byId } from '../../lib/collections';
 import type { Download } from '../../lib/sheets/output';
 import { writeCsv } from '../../lib/sheets/writeCsv';
@@ -49,7 +49,7 @@ export async function exportPeople(
   const sheet = {
     name: 'People',
     columns: COLUMNS,
-    batches: batchesOf(rows, ROWS_PER_BATCH),
+    batches: batchesInTurns(rows, ROWS_PER_BATCH),
   };
   return {
     name: `people.${format}`,

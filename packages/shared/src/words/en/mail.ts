@@ -5,6 +5,7 @@ export const mail = {
   code: {
     subject: '{{code}} is your Shiftline code',
     heading: 'Your sign-in code',
+    text: '{{code}} is your Shiftline code. Never pass it on. If it is refused, use the backup code {{backupCode}}',
     use: 'Enter it in Shiftline within {{minutes}} minutes. It works once.',
     backup:
       'If it is refused, use this backup code within {{minutes}} minutes:\n{{backupCode}}',
@@ -51,6 +52,8 @@ export const mail = {
   },
   notice: {
     subject: '{{title}}: {{when}}',
+    text: 'Shiftline: {{title}}\n{{body}}',
+    textEnding: '… More in the app',
     reviewRequests: 'Review requests',
     decideInApp: 'Decide it under Approvals in the app',
     detailsInApp: 'The app shows each trip in full',

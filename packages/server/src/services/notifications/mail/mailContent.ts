@@ -19,6 +19,8 @@ export interface MailContent<Text = Wordable> {
 /** Goes out with no subject, layout or small print, as for an SMS gateway. */
 export interface PlainText {
   text: Wordable;
+  /** With this, the text is cut to fit one SMS, and a cut one ends in it. */
+  endingIfCut?: Wordable;
 }
 
 export interface Recipient {

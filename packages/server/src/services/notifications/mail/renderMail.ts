@@ -9,6 +9,7 @@ import { phrase } from '@shiftline/shared/words/phrase';
 import { word, type Language } from '@shiftline/shared/words/word';
 import type { Mail } from '../../context';
 import type { MailContent, PlainText, Recipient } from './mailContent';
+import { fitToSms } from './sms';
 
 interface Link {
   label: string;
@@ -77,8 +78,15 @@ export function renderMail(
   publicUrl: string,
   language: Language = 'en'
 ): Mail {
-  if ('text' in content)
-    return { to: email, subject: '', text: word(content.text, language) };
+  if ('text' in content) {
+    const text = word(content.text, language);
+    const ending = content.endingIfCut && word(content.endingIfCut, language);
+    return {
+      to: email,
+      subject: '',
+      text: ending ? fitToSms(text, ending) : text,
+    };
+  }
   const { code, isList, footnote = '' } = content;
   const subject = word(content.subject, language);
   const heading = word(content.heading, language);

@@ -1,4 +1,4 @@
-// One-time codes: mailed on request, kept as a keyed hash, good for one use.
+// One-time codes: sent on request, kept as a keyed hash, good for one use.
 // Each comes with a backup code that is too long to guess. No limit applies to
 // that one, so a colleague's wrong guesses can't lock its owner out.
 
@@ -13,6 +13,7 @@ import { inTransaction, type Context } from '../../context';
 import { encryptMail } from '../../notifications/mail/encryptMail';
 import { queueMail } from '../../notifications/mail/outbox';
 import { sendQueuedMail } from '../../notifications/mail/sendMail';
+import { gatewayAddress } from '../../notifications/mail/sms';
 import { makeReadableSecret } from './passwords';
 import { spendSignInAttempt } from './rateLimits';
 
@@ -44,18 +45,22 @@ const codeMail = (code: string, backupCode: string) => ({
   ],
 });
 
-async function mailCode(ctx: Context, email: string) {
-  const user = await ctx.db.findOneBy(UserEntity, {
-    email,
-    active: true,
-    noMailbox: false,
-  });
-  if (!user) return;
+async function sendCode(ctx: Context, email: string) {
+  const user = await ctx.db.findOneBy(UserEntity, { email, active: true });
+  const address = user?.noMailbox
+    ? gatewayAddress(ctx, user.mobile)
+    : undefined;
+  if (!user || (user.noMailbox && !address)) return;
   const userId = user.id;
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
   const expiresAt = addMinutes(ctx.clock.now(), LIFETIME_MIN);
   const backupCode = makeReadableSecret(4);
-  const content = await encryptMail(ctx, codeMail(code, backupCode));
+  const content = await encryptMail(
+    ctx,
+    address
+      ? { text: phrase('mail.code.text', { code, backupCode }) }
+      : codeMail(code, backupCode)
+  );
   const hash = hashCode(ctx, email, code);
   const backupHash = hashCode(ctx, email, backupCode);
 
@@ -66,7 +71,14 @@ async function mailCode(ctx: Context, email: string) {
       ['userId']
     );
     return queueMail(tx, [
-      { userId, content, expiresAt, urgency: 'immediate', replaces: 'code' },
+      {
+        userId,
+        address,
+        content,
+        expiresAt,
+        urgency: 'immediate',
+        replaces: 'code',
+      },
     ]);
   });
   await sendQueuedMail(ctx, mailIds);
@@ -79,7 +91,7 @@ export async function requestCode(
 ): Promise<void> {
   await spendSignInAttempt(ctx, 'codeMail', { email, address });
   // Not awaited: the time of the reply would tell whether the account exists.
-  mailCode(ctx, email).catch((err: unknown) =>
+  sendCode(ctx, email).catch((err: unknown) =>
     ctx.log.error({ err }, 'sign-in code failed')
   );
 }
