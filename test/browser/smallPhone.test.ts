@@ -8,6 +8,24 @@ const product = await startProduct();
 const size = { width: 360, height: 640 };
 const HOME_BAR = 26;
 
+test('Show QR keeps its code, count and buttons in view at 320×568', async () => {
+  const site = await bookedTrip(product, '05:00');
+  const { page } = await product.openPhone(site.driver, {
+    size: { width: 320, height: 568 },
+  });
+  await press(page, 'Start trip');
+  await press(page, 'Show QR');
+
+  const code = page.getByRole('img', { name: 'Check-in code' });
+  for (const part of [
+    code,
+    shown(page, '0 of 1 on board'),
+    page.getByRole('button', { name: 'Problem' }),
+  ])
+    await expect(part).toBeInViewport({ ratio: 1 });
+  expect((await code.boundingBox()).width).toBe(284);
+});
+
 test('Submit stays clear of the home bar under what an approval would do', async () => {
   const site = await bookedTrip(product, '03:00');
   const { page, pickTime } = await product.openPhone(site.rider, { size });

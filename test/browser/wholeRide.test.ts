@@ -68,6 +68,7 @@ test('one whole ride: sign in, book, start, track, scan and end', async () => {
   // The trip ends, and the rider who never came is a no-show.
   await tap(driver, 'End trip');
   await expect(driver.getByText('1 rider hasn’t checked in')).toBeVisible();
+  await driver.getByRole('radio', { name: 'Finished' }).click();
   await tap(driver, 'End trip now');
   const historyOf = async user => {
     const { items } = await product

@@ -3,7 +3,7 @@
 import { bookingsApi } from '@shiftline/shared/contracts/bookings';
 import { MINUTE_MS } from '@shiftline/shared/rules/time';
 import { test } from 'vitest';
-import { expect, startProduct } from '../support/product';
+import { berlin, expect, startProduct } from '../support/product';
 import { bookedTrip, photographCode, press, shown } from '../support/ride';
 
 const product = await startProduct();
@@ -59,4 +59,22 @@ test('Acceptance 7: Scan without booking', async () => {
   const { page } = await scan(colleague, await photographCode(driver.page));
   await expect(page.getByRole('alert')).toContainText('Not booked on this bus');
   expect(await bookingsOf(colleague)).toEqual([]);
+});
+
+test('a walk-on: the driver lets on a rider of a later bus, whose screen turns green', async () => {
+  const site = await bookedTrip(product, '05:00');
+  const jonas = await site.addUser('rider', { fullName: 'Jonas Weber' });
+  await site.addBooking(await site.addTrip(berlin('2027-01-12 05:30')), jonas);
+  const { page: driver } = await product.openPhone(site.driver);
+  await press(driver, 'Start trip');
+
+  const { page } = await scan(jonas, await photographCode(driver));
+  await expect(page.getByRole('alert')).toContainText('Not booked on this bus');
+  await expect(shown(driver, 'Their seat moves from the 05:30')).toBeVisible();
+  await press(driver, 'Let on');
+  await expect(shown(page, 'You’re on board')).toBeVisible();
+  await expect(shown(driver, '1 of 2 on board')).toBeVisible();
+  expect(await bookingsOf(jonas)).toMatchObject([
+    { tripId: site.trip.id, status: 'attended' },
+  ]);
 });

@@ -13,6 +13,8 @@ const VARIANTS = {
   primary: { foreground: 'onFill', background: 'accentFill' },
   tinted: tones.accent,
   neutral: { foreground: 'text', background: 'inset' },
+  /** For use on a tinted card. */
+  card: { foreground: 'text', background: 'card' },
   danger: tones.bad,
   inverse: { foreground: 'page', background: 'text' },
   plain: { foreground: 'accent', background: undefined },

@@ -12,7 +12,8 @@ interface Props extends PropsWithChildren {
   background: string;
   /** Fills the screen behind the content. */
   backdrop?: ReactNode;
-  /** Stays in view while the content scrolls. */
+  /** These two stay in view while the content scrolls. */
+  header?: ReactNode;
   footer?: ReactNode;
 }
 
@@ -20,6 +21,7 @@ export function FullScreen({
   theme,
   background,
   backdrop,
+  header,
   footer,
   children,
 }: Props) {
@@ -39,7 +41,13 @@ export function FullScreen({
         <View style={[StyleSheet.absoluteFill, { top: insets.top }]}>
           {backdrop}
         </View>
+        {header ? (
+          <View style={styles.header}>
+            <TextScaling value="limited">{header}</TextScaling>
+          </View>
+        ) : null}
         <ScrollView
+          keyboardShouldPersistTaps="handled"
           bounces={false}
           // Focusable, so that a keyboard can scroll content without controls.
           tabIndex={footer ? 0 : undefined}
@@ -48,7 +56,16 @@ export function FullScreen({
           {children}
         </ScrollView>
         {footer ? (
-          <View style={[styles.footer, bottom]}>
+          <View
+            style={[
+              styles.footer,
+              bottom,
+              Boolean(header) && {
+                borderTopWidth: 1,
+                borderTopColor: themes[theme].colours.line,
+              },
+            ]}
+          >
             <TextScaling value="limited">{footer}</TextScaling>
           </View>
         ) : null}
@@ -66,5 +83,6 @@ const styles = StyleSheet.create({
     paddingTop: space.sm,
     overflow: 'hidden',
   },
-  footer: { paddingHorizontal: space.lg, paddingTop: space.md },
+  header: { paddingHorizontal: space.lg, paddingVertical: space.xs },
+  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.md },
 });

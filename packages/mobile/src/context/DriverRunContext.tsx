@@ -15,10 +15,17 @@ import { useToast } from './ToastContext';
 const NO_ACTIONS: readonly DriverAction[] = [];
 
 /** Why the driver is being asked whether to end a trip. */
-type EndPrompt = { tripId: string } & (
+export type EndPrompt = { tripId: string } & (
   | { cause: 'tapped' | 'last_stop' }
   | { cause: 'starting_another'; nextTripId: string }
 );
+
+/** A stop that the driver opened, and where the bus was at the time. */
+interface TappedStop {
+  tripId: string;
+  stopId: string;
+  busStopId?: string;
+}
 
 function useRunState() {
   const api = useApi();
@@ -28,6 +35,8 @@ function useRunState() {
   const offline = useOffline();
   const driverId = useAccount().id;
   const [endPrompt, setEndPrompt] = useState<EndPrompt | null>(null);
+  const [problemTripId, setProblemTripId] = useState<string | null>(null);
+  const [tappedStop, setTappedStop] = useState<TappedStop>();
   const [run] = useState(() =>
     createDriverRun({
       driverId,
@@ -65,6 +74,10 @@ function useRunState() {
     unsent,
     endPrompt,
     setEndPrompt,
+    problemTripId,
+    setProblemTripId,
+    tappedStop,
+    setTappedStop,
   };
 }
 

@@ -5,6 +5,7 @@ import { PasswordScreen } from '../screens/account/PasswordScreen';
 import { DriverProfileScreen } from '../screens/account/ProfileScreen';
 import { DriverMapScreen } from '../screens/driver/DriverMapScreen';
 import { EndTripPrompt } from '../screens/driver/EndTripPrompt';
+import { ProblemPrompt } from '../screens/driver/ProblemSheet';
 import { ShowQrScreen } from '../screens/driver/qr/ShowQrScreen';
 import { DriverTodayScreen } from '../screens/driver/today/DriverTodayScreen';
 import { DriverTripScreen } from '../screens/driver/trip/DriverTripScreen';
@@ -33,6 +34,7 @@ export function DriverNavigator() {
         <Stack.Screen name="Password" component={PasswordScreen} />
       </Stack.Navigator>
       <EndTripPrompt />
+      <ProblemPrompt />
     </DriverRunProvider>
   );
 }

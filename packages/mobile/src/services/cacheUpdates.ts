@@ -41,27 +41,31 @@ export function initialDataFromList<Item extends { id: string }>(
   };
 }
 
-function replaceInList<Item>(
+function updateList<Item>(
   client: QueryClient,
   queryKey: QueryKey,
-  idField: keyof Item,
-  item: Item
+  update: (list: Item[]) => Item[]
 ) {
-  client.setQueryData<Item[]>(queryKey, list =>
-    list?.map(cached => (cached[idField] === item[idField] ? item : cached))
-  );
+  client.setQueryData<Item[]>(queryKey, list => list && update(list));
   // A fetch in flight started earlier, and would bring the old item back.
   void client.invalidateQueries({ queryKey, fetchStatus: 'fetching' });
 }
 
 export const storeDriverTrip = (client: QueryClient, trip: Trip) =>
-  replaceInList(client, tripKeys.driven, 'id', trip);
+  updateList<Trip>(client, tripKeys.driven, list =>
+    list.map(cached => (cached.id === trip.id ? trip : cached))
+  );
 
 export const storePassenger = (
   client: QueryClient,
   tripId: string,
   passenger: Passenger
-) => replaceInList(client, tripKeys.passengers(tripId), 'bookingId', passenger);
+) =>
+  updateList<Passenger>(client, tripKeys.passengers(tripId), list =>
+    list
+      .filter(({ bookingId }) => bookingId !== passenger.bookingId)
+      .concat(passenger.status === 'cancelled' ? [] : passenger)
+  );
 
 export function storeProgress(client: QueryClient, progress: TripProgress) {
   client.setQueryData<TripProgress>(

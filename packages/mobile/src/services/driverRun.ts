@@ -3,14 +3,20 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { ApiClient } from '@shiftline/shared/client/apiClient';
 import { boardingApi } from '@shiftline/shared/contracts/boarding';
+import { problemsApi } from '@shiftline/shared/contracts/problems';
+import type { Trip } from '@shiftline/shared/contracts/trips';
 import type { Device } from '../device/types';
 import { i18n } from '../i18n/i18n';
 import { storeDriverTrip, storePassenger, storeProgress } from './cacheUpdates';
-import { createDriverOutbox, type DriverAction } from './driverOutbox';
+import {
+  createDriverOutbox,
+  tripAfter,
+  type DriverAction,
+} from './driverOutbox';
 import { createLocationSharing } from './locationSharing';
 import { createOfflineStopVisits } from './offlineStopVisits';
 import { createPositionSender } from './positionSender';
-import { queryKeys } from './queryKeys';
+import { queryKeys, tripKeys } from './queryKeys';
 
 interface Options {
   driverId: string;
@@ -62,11 +68,20 @@ export function createDriverRun({
       });
       return storePassenger(client, id, passenger);
     }
+    if (action.kind !== 'end') {
+      const params = { id };
+      const body = { kind: action.problem, minutes: action.minutes, at };
+      await api.call(problemsApi[action.kind], { params, body });
+      client.setQueryData<Trip[]>(tripKeys.driven, trips =>
+        trips?.map(trip => tripAfter(trip, action))
+      );
+      return rereadTrips();
+    }
     // The server takes no fixes for a trip that has ended.
     await sender.flush();
     const trip = await api.call(boardingApi.end, {
       params: { id },
-      body: { at },
+      body: { at, cutShort: action.cutShort },
     });
     storeDriverTrip(client, trip);
   }
@@ -82,7 +97,12 @@ export function createDriverRun({
               name: action.fullName,
               reason,
             })
-          : i18n.t('driver.end.refused', { reason })
+          : i18n.t(
+              action.kind === 'end'
+                ? 'driver.end.refused'
+                : 'driver.problem.refused',
+              { reason }
+            )
       );
     },
   });

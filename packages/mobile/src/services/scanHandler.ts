@@ -1,8 +1,11 @@
-// Sends each scanned code once, though the camera reports it on every frame.
+// Sends a code once each time it comes into view, though the camera reports it
+// on every frame.
 
 import {
   qrPayloadSchema,
+  scanDetailsSchema,
   type QrPayload,
+  type ScanCause,
 } from '@shiftline/shared/contracts/boarding';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
 import { isFinalRefusal } from '../helpers/errors';
@@ -16,7 +19,13 @@ export type ScanResult =
   | { kind: 'boarded'; booking: Booking }
   /** Some other QR code, such as a Wi-Fi password. */
   | { kind: 'foreign' }
-  | { kind: 'refused'; code: string; reason: string; tripId: string }
+  | {
+      kind: 'refused';
+      code: string;
+      reason: string;
+      cause?: ScanCause;
+      tripId: string;
+    }
   /** The call failed, so the same code may be tried again. */
   | { kind: 'failed'; error: unknown };
 
@@ -24,6 +33,11 @@ interface Options {
   checkIn(payload: QrPayload): Promise<Booking>;
   onResult(result: ScanResult): void;
 }
+
+/** Any other answer can change: a seat is given, or the trip is started. */
+const isPermanent = (result: ScanResult) =>
+  result.kind === 'foreign' ||
+  (result.kind === 'refused' && result.code === 'code_expired');
 
 export function createScanHandler({ checkIn, onResult }: Options) {
   const tried = new Map<string, { seenAt: number; result: ScanResult }>();
@@ -38,7 +52,8 @@ export function createScanHandler({ checkIn, onResult }: Options) {
     } catch (error) {
       if (!isFinalRefusal(error)) return { kind: 'failed', error };
       const { code, message: reason } = error;
-      return { kind: 'refused', code, reason, tripId: payload.tripId };
+      const cause = scanDetailsSchema.safeParse(error.details).data?.cause;
+      return { kind: 'refused', code, reason, cause, tripId: payload.tripId };
     }
   }
 
@@ -53,12 +68,12 @@ export function createScanHandler({ checkIn, onResult }: Options) {
         if (stayedInView) return;
       }
       if (isLocked) return;
-      if (earlier && earlier.result.kind !== 'failed')
+      if (earlier && isPermanent(earlier.result))
         return onResult(earlier.result);
 
       isLocked = true;
       const result = await tryCheckIn(text);
-      isLocked = result.kind === 'boarded';
+      isLocked = false;
       tried.set(text, { seenAt: Date.now(), result });
       onResult(result);
     },

@@ -51,6 +51,7 @@ test('the watch starts with the trip, and runs on any screen', async () => {
 const endings: Record<string, (phone: Phone) => Promise<unknown>> = {
   async 'End, even offline'({ server }) {
     server.network = 'offline';
+    await tap(/Running now/);
     await tap('End trip');
     await tap('End trip now');
   },

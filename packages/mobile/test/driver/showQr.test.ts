@@ -1,8 +1,11 @@
-// The driver's rotating code.
+// Show QR: the rotating code, the stop's riders, walk-ons and leaving early.
 
 import { screen } from '@testing-library/react-native';
-import { pass, tap } from '../support/phone';
-import { driverPhone } from '../support/runningPhones';
+import { randomUUID } from 'node:crypto';
+import { boardingApi } from '@shiftline/shared/contracts/boarding';
+import { refuse } from '../support/fakeServer';
+import { fillIn, pass, tap } from '../support/phone';
+import { driverPhone, shows } from '../support/runningPhones';
 
 const shownCode = () =>
   screen.queryByLabelText('Check-in code')?.props.children.props.value;
@@ -38,7 +41,7 @@ test('a code that can’t be renewed goes when it expires, and comes back', asyn
 
   await pass(2000);
   expect(shownCode()).toBeUndefined();
-  await tap('Passenger list');
+  await tap('Stops and riders');
   expect(screen.getByRole('checkbox', { name: /Luis/ })).toBeOnTheScreen();
 
   await tap('Show QR');
@@ -47,12 +50,144 @@ test('a code that can’t be renewed goes when it expires, and comes back', asyn
   expect(issuedAt()).toBeGreaterThan(JSON.parse(code).issuedAt + 120);
 });
 
-test('it names whoever just boarded, and counts', async () => {
-  const { server, trip, luis, scanned } = await showQr();
-  expect(screen.getByText('0/2')).toBeOnTheScreen();
-  const passenger = Object.assign(luis, scanned());
+const expectRows = (...names: RegExp[]) => {
+  const rows = screen.queryAllByRole('checkbox');
+  expect(rows).toHaveLength(names.length);
+  names.forEach((name, index) => expect(rows[index]).toHaveTextContent(name));
+};
+
+test('it names the stop and whoever just boarded, and no row moves until asked', async () => {
+  const { server, trip, scanned, addPassenger } = await showQr();
+  await shows('Riverside depot');
+  await shows('Leave at 05:00 · 0 of 2 on board');
+  await tap(/Amara/, 'checkbox');
+  const passenger = addPassenger(trip, 'Aaron Late', scanned());
   await server.emit('trip:attendance', { tripId: trip.id, passenger });
+  await shows('Aaron Late is on board');
+  await pass(20_000);
+  await shows('Leave at 05:00 · 2 of 3 on board');
+  expectRows(/Amara/, /Luis/, /Aaron/);
+
+  await tap('Hide ticked');
+  expectRows(/Luis/);
+});
+
+test('a double tap ticks once, and a later tap unticks', async () => {
+  const { luis } = await showQr();
+  await tap(/Luis/, 'checkbox');
+  await tap(/Luis/, 'checkbox');
+  expect(luis.status).toBe('attended');
+  await pass(1000);
+  await tap(/Luis/, 'checkbox');
+  expect(luis.status).toBe('booked');
+});
+
+test('two riders of one name can be told apart', async () => {
+  const { server, trip, luis, addPassenger } = await showQr();
+  luis.namesakeHint = 'lortega';
+  const other = addPassenger(trip, luis.fullName, { namesakeHint: 'luis.o' });
+  await server.emit('trips:changed');
+  await tap(/luis\.o/, 'checkbox');
+  expect([luis.status, other.status]).toEqual(['booked', 'attended']);
+});
+
+test('it says when location isn’t shared', async () => {
+  const { server, receiveFix } = await showQr();
+  await receiveFix();
+  await shows('Sharing');
+  server.network = 'offline';
+  await pass(11_000);
+  await shows('Not sharing');
+});
+
+test('a driver who is early with a rider missing is warned, and again on leaving', async () => {
+  const { site, trip, server, addPassenger, moveBus, device } = await showQr();
+  addPassenger(trip, 'Kaito Demir', { stopId: site.toWork.stops[1].id });
+  await server.emit('trips:changed');
+  jest.setSystemTime(Date.now() + 5 * 60_000);
+  await moveBus(trip, { reached: 2, standing: true });
+  await pass(2000);
+  await shows('4 min early · wait for 1 rider');
+
+  await moveBus(trip, { reached: 2 });
+  await shows(
+    'You left Mill Lane early. 1 rider expects the bus there at 05:09.'
+  );
+  expect(device.haptics.buzz.mock.calls).toEqual([['warning']]);
+  jest.setSystemTime(Date.now() + 3 * 60_000);
+  await pass(6000);
+  expect(screen.queryByText(/early/)).toBeNull();
+});
+
+async function withUnbooked(...names: string[]) {
+  const phone = await showQr();
+  const { server, trip } = phone;
+  let riders = names.map(fullName => ({
+    riderId: randomUUID(),
+    fullName,
+    namesakeHint: null,
+    bookedRouteName: null,
+    bookedDepartAt: null,
+  }));
+  function take(id: string) {
+    const rider = riders.find(({ riderId }) => riderId === id)!;
+    riders = riders.filter(other => other !== rider);
+    return rider;
+  }
+  server.on(boardingApi.findRiders, ({ query }) => ({
+    items: riders.filter(({ fullName }) => fullName.includes(query.name)),
+  }));
+  server.on(boardingApi.declineWalkOn, ({ params }) => take(params.riderId));
+  server.on(boardingApi.letOn, ({ body }) =>
+    phone.addPassenger(trip, take(body.riderId).fullName, {
+      ...body,
+      ...phone.scanned(),
+    })
+  );
+  async function scanAll() {
+    server.on(boardingApi.walkOns, () => ({ items: riders }));
+    await server.emit('trips:changed');
+    await pass(1000);
+  }
+  return { ...phone, scanAll };
+}
+
+test('Let on seats one walk-on, even when tapped twice, and Not now passes over the next', async () => {
+  const { scanAll, server } = await withUnbooked('Jonas Weber', 'Ana Silva');
+  await scanAll();
+  await shows('Jonas Weber isn’t booked. Let on?');
+  await shows('40 seats are free · 1 more waiting');
+  await pass(1000);
+  await tap('Let on');
+  await tap('Let on');
+  expect(server.callsTo(boardingApi.letOn)).toHaveLength(1);
+  expect(screen.getByRole('checkbox', { name: /Jonas/ })).toBeChecked();
+
+  await pass(1000);
+  await tap('Not now');
+  await pass(10_000);
+  expect(screen.queryByText(/Ana Silva/)).toBeNull();
+});
+
+test('a refused Let on says why', async () => {
+  const { scanAll, server } = await withUnbooked('Jonas Weber');
+  await scanAll();
+  await pass(1000);
+  server.on(boardingApi.letOn, () => refuse(409, 'trip_full', 'Trip full'));
+  await tap('Let on');
+  await shows('Trip full');
+});
+
+test('a rider with a dead phone is found by name, unless walk-ons are off', async () => {
+  const { site, server } = await withUnbooked('Jonas Weber', 'Ana Silva');
+  await tap('Let someone on by name');
+  await fillIn('Rider’s name', 'Sil');
+  await tap('Let on Ana Silva');
+  expect(screen.getByRole('checkbox', { name: /Ana/ })).toBeChecked();
+
+  const { account } = site;
+  account.organisation = { ...account.organisation, allowWalkOns: false };
+  await server.emit('account:changed');
   await pass(50);
-  for (const text of ['Luis Ortega', 'Checked in just now', '1/2'])
-    expect(screen.getByText(text)).toBeOnTheScreen();
+  expect(screen.queryByText('Let someone on by name')).toBeNull();
 });

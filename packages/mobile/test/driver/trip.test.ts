@@ -164,6 +164,23 @@ test('a refused tick is taken back with the reason, and blocks nothing', async (
   expect(trip.status).toBe('completed');
 });
 
+test('refused ticks are listed, across a restart, until the driver clears them', async () => {
+  const { server, quit, open } = await openTrip();
+  server.on(boardingApi.setAttendance, () =>
+    refuse(409, 'admin_decided', 'An admin has settled this')
+  );
+  for (const name of [/Amara/, /Jonas/]) await tap(name, 'checkbox');
+  await quit();
+  await open();
+  await shows('Ticked Amara Okafor');
+  expect(
+    screen.getAllByText('Today · 05:00 · An admin has settled this')
+  ).toHaveLength(2);
+
+  await tap('Clear this list');
+  expect(screen.queryByText(/didn’t count/)).toBeNull();
+});
+
 test('7 of 12 scan, and End names the 5 who didn’t', async () => {
   const phone = driverPhone('05:40');
   for (let seat = 0; seat < 10; seat++)

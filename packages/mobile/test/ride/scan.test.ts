@@ -3,8 +3,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Linking } from 'react-native';
 import { boardingApi } from '@shiftline/shared/contracts/boarding';
+import { refuse } from '../support/fakeServer';
 import { pass, tap } from '../support/phone';
-import { givenTo, riderPhone, STARTED } from '../support/runningPhones';
+import { givenTo, riderPhone, shows, STARTED } from '../support/runningPhones';
 
 async function openScanner(phone = riderPhone('05:18')) {
   await phone.open();
@@ -117,6 +118,72 @@ test('a silent server gives No connection, and nothing is resent unasked', async
   await tap('Try again');
   await holdUp(code);
   expect(screen.getByText('You’re on board')).toBeOnTheScreen();
+});
+
+test.each(['shown again', 'still in view'])(
+  'a refused code works once the rider has a seat, when %s',
+  async how => {
+    const { codeOf, site, server } = await openScanner();
+    const other = site.addTrip('2027-01-12 05:05', STARTED);
+    const code = codeOf(other);
+    await holdUp(code);
+    await shows('Not booked on this bus');
+
+    site.addBooking(other);
+    if (how === 'shown again') await pass(4000);
+    else await server.emit('trips:changed');
+    await holdUp(code, 6);
+    await shows('You’re on board');
+  }
+);
+
+test.each([
+  ['not_booked', 'driver_asked', /driver is being asked to let you on/],
+  ['not_booked', 'bus_full', /Every seat on this bus is taken/],
+  ['not_booked', 'admin_decided', /marked you as not on board/],
+  ['trip_not_started', 'trip_over', /This trip is over/],
+])(
+  '%s for the cause %s keeps its message, with true advice',
+  async (code, cause, advice) => {
+    const { codeOf, trip, server } = await openScanner();
+    server.on(boardingApi.checkIn, () =>
+      refuse(409, code, 'The message', { cause })
+    );
+    await holdUp(codeOf(trip));
+    await shows('The message');
+    await shows(advice);
+  }
+);
+
+test('a tick by hand replaces No connection with the pass, and its undoing takes the pass away', async () => {
+  const { codeOf, trip, server, booking, scanned } = await openScanner();
+  server.network = 'offline';
+  await holdUp(codeOf(trip));
+  await shows('No connection');
+
+  Object.assign(booking, scanned(), { checkInMethod: 'driver' });
+  server.network = 'online';
+  await pass(9000);
+  await shows('You’re on board');
+
+  Object.assign(booking, {
+    status: 'booked',
+    checkedInAt: null,
+    checkInMethod: null,
+  });
+  await server.emit('trip:attendance', { tripId: trip.id });
+  await shows(/^Your check-in was taken back/);
+  await holdUp(codeOf(trip));
+  await shows('You’re on board');
+});
+
+test('on a late bus the pass gives the estimate or no time, never the timetable’s', async () => {
+  const { codeOf, trip, moveBus } = await openScanner(riderPhone('06:18'));
+  await holdUp(codeOf(trip));
+  await shows('Checked in at 06:18');
+  await shows('Plant gate 2');
+  await moveBus(trip, { reached: 3, lateMin: 60 });
+  await shows('06:45 at Plant gate 2');
 });
 
 test('a denied camera links to settings, and works on return', async () => {

@@ -88,6 +88,7 @@ export function serveRuns(server: FakeServer, site: FakeSite) {
       bookingId: randomUUID(),
       riderId: randomUUID(),
       fullName,
+      namesakeHint: null,
       stopId: stopsOf(trip)[0].id,
       dropOffStopId: null,
       status: 'booked',
@@ -130,6 +131,7 @@ export function serveRuns(server: FakeServer, site: FakeSite) {
   server.on(boardingApi.passengers, ({ params }) => ({
     items: passengers.filter(({ tripId }) => tripId === params.id),
   }));
+  server.on(boardingApi.walkOns, () => ({ items: [] }));
   server.on(boardingApi.setAttendance, ({ params, body }) => {
     runningTrip(params);
     return Object.assign(

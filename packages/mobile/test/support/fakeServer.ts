@@ -21,8 +21,13 @@ interface Input<E extends Endpoint> {
 
 export type FakeServer = ReturnType<typeof createFakeServer>;
 
-export function refuse(status: number, code: string, message: string): never {
-  throw new ApiError(status, { code, message });
+export function refuse(
+  status: number,
+  code: string,
+  message: string,
+  details?: object
+): never {
+  throw new ApiError(status, { code, message, details });
 }
 
 const patternOf = ({ path }: Endpoint) =>

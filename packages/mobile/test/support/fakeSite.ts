@@ -14,6 +14,7 @@ const organisation = {
   id: randomUUID(),
   name: 'Northfield Works',
   timezone: 'Europe/Berlin',
+  allowWalkOns: true,
   bookingCutoffMin: 30,
   cancelCutoffMin: 15,
   nightShiftEndsBy: '12:00',

@@ -7,6 +7,7 @@ import { CreateTables } from './migrations/1799366400000-CreateTables';
 import { CountSeats } from './migrations/1799366400001-CountSeats';
 import { KeepTripFacts } from './migrations/1799366400002-KeepTripFacts';
 import { ShareFromOnePhone } from './migrations/1799366400003-ShareFromOnePhone';
+import { WalkOns } from './migrations/1799366400004-WalkOns';
 import { ReportProblems } from './migrations/1799366400005-ReportProblems';
 import { PaceMail } from './migrations/1799366400010-PaceMail';
 import { TrackBulkWork } from './migrations/1799366400011-TrackBulkWork';
@@ -34,6 +35,7 @@ export const createDataSource = (
       CountSeats,
       KeepTripFacts,
       ShareFromOnePhone,
+      WalkOns,
       ReportProblems,
       PaceMail,
       TrackBulkWork,

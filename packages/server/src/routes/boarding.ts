@@ -1,12 +1,17 @@
 // Running a trip: start, passengers, the QR code, check-in and end.
 
 import { boardingApi } from '@shiftline/shared/contracts/boarding';
-import { setAttendance } from '../services/boarding/attendance';
+import { letOn, setAttendance } from '../services/boarding/attendance';
 import { checkIn } from '../services/boarding/checkIn';
 import { listPassengers } from '../services/boarding/passengers';
 import { issueCode } from '../services/boarding/qrCodes';
 import { endTrip } from '../services/boarding/endTrip';
 import { startTrip } from '../services/boarding/startTrip';
+import {
+  declineWalkOn,
+  findRiders,
+  listWalkOns,
+} from '../services/boarding/walkOns';
 import { asList, handle } from './handle';
 
 export const boardingRoutes = [
@@ -25,6 +30,18 @@ export const boardingRoutes = [
       bookingId: params.bookingId,
       ...body,
     })
+  ),
+  handle(boardingApi.letOn, ({ ctx, caller, params, body }) =>
+    letOn(ctx, caller, params.id, body.riderId)
+  ),
+  handle(boardingApi.walkOns, ({ ctx, caller, params }) =>
+    asList(listWalkOns(ctx, caller, params.id))
+  ),
+  handle(boardingApi.declineWalkOn, ({ ctx, caller, params }) =>
+    declineWalkOn(ctx, caller, params.id, params.riderId)
+  ),
+  handle(boardingApi.findRiders, ({ ctx, caller, params, query }) =>
+    asList(findRiders(ctx, caller, params.id, query.name))
   ),
   handle(boardingApi.qr, ({ ctx, caller, params }) =>
     issueCode(ctx, caller, params.id)

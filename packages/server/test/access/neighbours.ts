@@ -82,6 +82,12 @@ export async function startNeighbours() {
         mark => !(sent + input.file?.content).includes(mark)
       );
 
+    // A scan without a seat is refused, and puts a question to the driver.
+    const effects =
+      reply.body.details?.cause === 'driver_asked'
+        ? changes.filter(row => !row.startsWith('walk_ons '))
+        : [...changes.filter(row => !FAILED_IMPORT.test(row)), ...published];
+
     const findings = {
       secrets: occurring(secrets, text + overheard),
       hashes: (text + overheard).match(HASH_OR_KEY) ?? [],
@@ -92,10 +98,7 @@ export async function startNeighbours() {
       ],
       foreignRecordsShown: foreignIn(text, JSON.stringify(input.body)),
       foreignRecordsTouched: foreignIn(changes + JSON.stringify(published)),
-      effectsOfRefusal:
-        reply.status >= 400
-          ? [...changes.filter(row => !FAILED_IMPORT.test(row)), ...published]
-          : [],
+      effectsOfRefusal: reply.status >= 400 ? effects : [],
       effectsOfReading: endpoint.method === 'get' ? changes : [],
     };
     const faults = Object.entries(findings).filter(

@@ -112,6 +112,17 @@ export const RULES: Record<string, Rule> = {
     params: { id: w.running.id, bookingId: w.ride.id },
     body: { onBoard: true },
   })),
+  'POST /trips/:id/passengers': owned(['driver'], w =>
+    on(w.running, { riderId: w.otherRider.id })
+  ),
+  'GET /trips/:id/walk-ons': owned(['driver'], w => on(w.running)),
+  'DELETE /trips/:id/walk-ons/:riderId': owned(['driver'], w => ({
+    params: { id: w.running.id, riderId: w.otherRider.id },
+  })),
+  'GET /trips/:id/riders': owned(['driver'], w => ({
+    params: { id: w.running.id },
+    query: { name: 'Nadia' },
+  })),
   'GET /trips/:id/qr': owned(['driver'], w => on(w.running)),
   'POST /checkins': owned(['rider'], w => ({ body: w.code }), PASSENGERS),
   'POST /trips/:id/positions': owned(['driver'], w => [

@@ -1,5 +1,6 @@
 // Attendance set by hand, by a driver or an admin.
 
+import { boardingApi } from '@shiftline/shared/contracts/boarding';
 import { expect, test } from 'vitest';
 import { BookingEntity } from '../../src/db/entities/Booking';
 import { at, runningTrip } from '../support/runningTrip';
@@ -36,13 +37,75 @@ test('a driver neither overwrites nor undoes a scan', async () => {
   expect(await tick(driver, OFF)).toMatchObject(refusal('scanned'));
 });
 
-test('a tick made during the trip mends a no-show; any other is too late', async () => {
+test('a scan after a mistaken tick counts, so the driver’s undo makes no no-show', async () => {
+  const { tick, driver, scan, showCode, end, passengers } =
+    await runningTrip(server);
+  await tick(driver, ON);
+  expect(await scan(await showCode())).toMatchObject(
+    refusal('already_checked_in')
+  );
+  expect(await tick(driver, OFF)).toMatchObject(refusal('scanned'));
+  await end();
+  expect(await passengers()).toMatchObject([
+    { status: 'attended', checkInMethod: 'scan' },
+  ]);
+});
+
+test('a rider can’t scan over an admin’s “not on board”', async () => {
+  const { tick, admin, scan, showCode, passengers } = await runningTrip(server);
+  await scan(await showCode());
+  await tick(admin, OFF);
+  expect((await scan(await showCode())).body).toMatchObject({
+    message: 'Not booked on this bus',
+    details: { cause: 'admin_decided' },
+  });
+  expect(await passengers()).toMatchObject([
+    { status: 'booked', checkInMethod: 'admin' },
+  ]);
+});
+
+test.each([
+  [false, 'no_show'],
+  [true, 'cancelled'],
+])(
+  'ticks count after an admin has ended the trip (cut short: %s)',
+  async (cutShort, absent) => {
+    const { tick, driver, admin, params } = await runningTrip(server);
+    await server.ok(admin, boardingApi.end, { params, body: { cutShort } });
+    clock.set(at('06:00'));
+
+    expect((await tick(driver, { ...ON, at: at('05:28') })).body).toMatchObject(
+      {
+        status: 'attended',
+        checkedInAt: at('05:28').toISOString(),
+      }
+    );
+    expect((await tick(driver, { ...OFF, at: at('05:29') })).body.status).toBe(
+      absent
+    );
+  }
+);
+
+test('only riders who share a name show part of their address', async () => {
+  const { addUser, addBooking, trip, passengers } = await runningTrip(server);
+  for (const mailbox of ['jweber', 'jweber2']) {
+    const email = `${mailbox}@example.test`;
+    await addBooking(
+      trip,
+      await addUser('rider', { fullName: 'Jonas Weber', email })
+    );
+  }
+  const hints = (await passengers()).map(({ namesakeHint }) => namesakeHint);
+  expect(hints.sort()).toEqual(['jweber', 'jweber2', null]);
+});
+
+test('a tick made in the trip’s six hours mends a no-show; any other is too late', async () => {
   const { tick, driver, end } = await runningTrip(server);
   clock.set(at('05:55'));
   await end();
-  clock.set(at('07:00'));
+  clock.set(at('12:00'));
 
-  for (const when of [undefined, at('04:30'), at('06:30')])
+  for (const when of [undefined, at('04:30'), at('11:01')])
     expect(await tick(driver, { ...ON, at: when })).toMatchObject(
       refusal('trip_over')
     );

@@ -121,6 +121,7 @@ test('the first check to fail gives the message', async () => {
 
   await ride.end();
   expect(await ride.scan(good)).toMatchObject(refusal('Trip not started'));
+  expect((await ride.scan(good)).body.details).toEqual({ cause: 'trip_over' });
 });
 
 test('a scan that read a running trip, but writes after End, is refused', async () => {

@@ -28,16 +28,21 @@ export const bookingSourceSchema = z.enum([
   'import',
   'request',
   'admin',
+  'walk_on',
 ]);
 export type BookingSource = z.infer<typeof bookingSourceSchema>;
 
-/** `trip` was cancelled or cut short; `request` took an extra trip instead. */
+/**
+ * `trip` was cancelled or cut short, `request` took an extra trip instead, and
+ * `driver` undid a walk-on.
+ */
 export const cancelCauseSchema = z.enum([
   'rider',
   'admin',
   'trip',
   'request',
   'deactivation',
+  'driver',
 ]);
 export type CancelCause = z.infer<typeof cancelCauseSchema>;
 

@@ -27,6 +27,8 @@ export const organisationSchema = z.object({
   timezone: z.string(),
   bookingCutoffMin: z.number().int(),
   cancelCutoffMin: z.number().int(),
+  /** Whether a driver may seat a rider who hasn't booked that bus. */
+  allowWalkOns: z.boolean(),
   /** A trip home that leaves before this time ends the previous day's shift. */
   nightShiftEndsBy: clockTimeSchema,
   positionRetentionDays: z.number().int(),

@@ -2,7 +2,10 @@
 
 import type { Passenger } from '../contracts/boarding';
 import type { Route } from '../contracts/routes';
-import { millis } from './time';
+import type { TripProgress } from '../contracts/tracking';
+import { minutesLeftEarly } from './noShows';
+import { currentStop } from './progress';
+import { millis, type Time } from './time';
 
 type Passengers = readonly Passenger[];
 
@@ -14,8 +17,8 @@ export const countCheckedIn = (passengers: Passengers): number =>
 
 /** A driver ticks a waiting rider, and undoes no tick but one made by hand. */
 export const canDriverChange = (passenger: Passenger): boolean =>
-  passenger.status === 'booked' ||
-  (isCheckedIn(passenger) && passenger.checkInMethod === 'driver');
+  passenger.checkInMethod === 'driver' ||
+  (passenger.status === 'booked' && !passenger.checkInMethod);
 
 export const latestCheckIn = (passengers: Passengers): Passenger | undefined =>
   passengers
@@ -23,19 +26,15 @@ export const latestCheckIn = (passengers: Passengers): Passenger | undefined =>
     .sort((a, b) => millis(b.checkedInAt ?? 0) - millis(a.checkedInAt ?? 0))[0];
 
 const byName = (a: Passenger, b: Passenger) =>
-  a.fullName.localeCompare(b.fullName);
+  a.fullName.localeCompare(b.fullName) ||
+  a.bookingId.localeCompare(b.bookingId);
 
-/** Those who scanned go last. A tick by hand stays under the driver's thumb. */
+/** By name alone, so that a check-in moves no row. */
 export const boardingAt = (
   stopId: string,
   passengers: Passengers
 ): Passenger[] =>
-  passengers
-    .filter(passenger => passenger.stopId === stopId)
-    .sort(
-      (a, b) =>
-        Number(canDriverChange(b)) - Number(canDriverChange(a)) || byName(a, b)
-    );
+  passengers.filter(passenger => passenger.stopId === stopId).sort(byName);
 
 /** Going to work, nearly everyone stays to the end, which needs no list. */
 export function leavingAt(
@@ -47,4 +46,50 @@ export function leavingAt(
   return passengers
     .filter(({ dropOffStopId }) => (dropOffStopId ?? byDefault) === stopId)
     .sort(byName);
+}
+
+const waitingAt = (stopId: string, passengers: Passengers) =>
+  passengers.filter(
+    rider =>
+      rider.stopId === stopId &&
+      rider.status === 'booked' &&
+      canDriverChange(rider)
+  ).length;
+
+/** The stop that the bus is at or heading for. Undefined until it has been seen. */
+export const busStopOf = (progress: TripProgress | undefined) =>
+  progress &&
+  (progress.position || progress.stops.some(({ arrivedAt }) => arrivedAt))
+    ? currentStop(progress)
+    : undefined;
+
+/** Whether riders wait at a stop that the bus is known not to have reached. */
+export const hasRidersAhead = (
+  progress: TripProgress | undefined,
+  passengers: Passengers
+): boolean =>
+  Boolean(
+    busStopOf(progress) &&
+    progress?.stops.some(
+      ({ stopId, arrivedAt, passed }) =>
+        !arrivedAt && !passed && waitingAt(stopId, passengers) > 0
+    )
+  );
+
+/** The first stop with riders missing that the bus reached over a minute early. */
+export function earlyStopOf(
+  progress: TripProgress | undefined,
+  passengers: Passengers,
+  now: Time
+) {
+  for (const stop of progress?.stops ?? []) {
+    const missing = waitingAt(stop.stopId, passengers);
+    const minutes = minutesLeftEarly({
+      pickupAt: stop.scheduledAt,
+      busLeftAt: now,
+    });
+    if ((stop.arrivedAt || stop.passed) && missing > 0 && minutes)
+      return { ...stop, missing, minutes };
+  }
+  return undefined;
 }

@@ -16,7 +16,7 @@ import {
   type SeatChoice,
 } from '@shiftline/shared/contracts/bookings';
 import { isActive } from '@shiftline/shared/rules/bookings';
-import { millis } from '@shiftline/shared/rules/time';
+import { millis, MINUTE_MS } from '@shiftline/shared/rules/time';
 import { useDevice } from '../../context/DeviceContext';
 import { useApi } from '../../context/SessionContext';
 import { KEPT_OFFLINE, queryKeys } from '../../services/queryKeys';
@@ -27,11 +27,12 @@ const LIST_KEY = [...queryKeys.bookings, 'list'];
 
 const HISTORY_KEY = [...queryKeys.bookings, 'history'];
 
-export function useBookings() {
+export function useBookings(refetchInterval = MINUTE_MS) {
   const api = useApi();
   return useQuery({
     queryKey: LIST_KEY,
     queryFn: async () => (await api.call(bookingsApi.list)).items,
+    refetchInterval,
     meta: KEPT_OFFLINE,
   });
 }

@@ -1,5 +1,5 @@
-// One trip as its driver sees and changes it. Start needs a connection; ticks
-// and End go through the outbox.
+// One trip as its driver sees and changes it. Start needs a connection; ticks,
+// reports and End go through the outbox.
 
 import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
@@ -8,6 +8,7 @@ import {
   boardingApi,
   type Passenger,
 } from '@shiftline/shared/contracts/boarding';
+import type { DriverProblemKind } from '@shiftline/shared/contracts/problems';
 import { millis, SECOND_MS } from '@shiftline/shared/rules/time';
 import { useDriverRun } from '../../context/DriverRunContext';
 import { useApi, useOffline } from '../../context/SessionContext';
@@ -70,7 +71,12 @@ export function useOutboxActions(tripId: string) {
   const tapped = () => ({ tripId, at: new Date(clock.now()).toISOString() });
 
   return {
-    end: () => outbox.add({ kind: 'end', ...tapped() }),
+    end: (cutShort: boolean) =>
+      outbox.add({ kind: 'end', ...tapped(), cutShort: cutShort || undefined }),
+    report: (problem: DriverProblemKind, minutes?: number) =>
+      outbox.add({ kind: 'report', ...tapped(), problem, minutes }),
+    withdraw: (problem: DriverProblemKind) =>
+      outbox.add({ kind: 'withdraw', ...tapped(), problem }),
     tick: ({ bookingId, fullName }: Passenger, onBoard: boolean) =>
       outbox.add({ kind: 'tick', ...tapped(), bookingId, fullName, onBoard }),
   };

@@ -5,6 +5,7 @@ import {
   boardingApi,
   type Passenger,
 } from '@shiftline/shared/contracts/boarding';
+import { isCheckedIn } from '@shiftline/shared/rules/passengers';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@shiftline/shared/rules/time';
 import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
@@ -16,7 +17,7 @@ import type { DriverAction } from '../../services/driverOutbox';
 import { KEPT_OFFLINE, tripKeys } from '../../services/queryKeys';
 
 /** A scan shows within ten seconds even when the socket is down. */
-const POLL_WHILE_RUNNING_MS = 8 * SECOND_MS;
+export const POLL_WHILE_RUNNING_MS = 8 * SECOND_MS;
 
 function withTick(passenger: Passenger, action: DriverAction): Passenger {
   if (action.kind !== 'tick' || action.bookingId !== passenger.bookingId)
@@ -44,6 +45,11 @@ export const passengersQuery = (api: ApiClient, id: string) =>
     gcTime: HOUR_MS,
     meta: KEPT_OFFLINE,
   });
+/** Cutting a trip short releases those who aren't on board. */
+const withAction = (list: Passenger[], action: DriverAction) =>
+  action.kind === 'end' && action.cutShort
+    ? list.filter(isCheckedIn)
+    : list.map(passenger => withTick(passenger, action));
 
 export function usePassengers(id: string) {
   const api = useApi();
@@ -58,8 +64,8 @@ export function usePassengers(id: string) {
     ...passengersQuery(api, id),
     select: useCallback(
       (list: Passenger[]) =>
-        list.map(passenger => unsent.reduce(withTick, passenger)),
-      [unsent]
+        unsent.filter(({ tripId }) => tripId === id).reduce(withAction, list),
+      [unsent, id]
     ),
     refetchInterval: running?.id === id ? POLL_WHILE_RUNNING_MS : MINUTE_MS,
   });

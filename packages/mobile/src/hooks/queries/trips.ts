@@ -7,7 +7,7 @@ import { tripsApi, type Trip } from '@shiftline/shared/contracts/trips';
 import { addDays, localDate } from '@shiftline/shared/rules/time';
 import { useAccount, useApi } from '../../context/SessionContext';
 import { initialDataFromList } from '../../services/cacheUpdates';
-import type { DriverAction } from '../../services/driverOutbox';
+import { tripAfter, type DriverAction } from '../../services/driverOutbox';
 import { KEPT_OFFLINE, queryKeys, tripKeys } from '../../services/queryKeys';
 
 const LIST_KEY = [...queryKeys.trips, 'list'];
@@ -52,14 +52,7 @@ async function readAroundToday(api: ApiClient, timezone: string) {
   return today() === assumed ? trips : readAround(today());
 }
 
-function withUnsentEnd(trip: Trip, unsent: readonly DriverAction[]): Trip {
-  const end = unsent.find(
-    ({ kind, tripId }) => kind === 'end' && tripId === trip.id
-  );
-  return end ? { ...trip, status: 'completed', endedAt: end.at } : trip;
-}
-
-/** A trip whose End is still in the outbox counts as ended. */
+/** As they will be once the outbox has been sent. */
 export function useDriverTrips(unsent: readonly DriverAction[]) {
   const api = useApi();
   const { timezone } = useAccount().organisation;
@@ -68,7 +61,7 @@ export function useDriverTrips(unsent: readonly DriverAction[]) {
     queryKey: tripKeys.driven,
     queryFn: () => readAroundToday(api, timezone),
     select: useCallback(
-      (trips: Trip[]) => trips.map(trip => withUnsentEnd(trip, unsent)),
+      (trips: Trip[]) => trips.map(trip => unsent.reduce(tripAfter, trip)),
       [unsent]
     ),
     meta: KEPT_OFFLINE,

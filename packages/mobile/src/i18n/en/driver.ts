@@ -45,7 +45,7 @@ export const driver = {
     boardingAt: 'Boarding at {{stop}}',
     gettingOffAt: 'Getting off at {{stop}}',
     nobodyHere: 'Nobody boards at {{stop}}.',
-    tickHint: 'Tap a rider who can’t scan to tick them in.',
+
     allRiders: 'Show all riders',
     fewerRiders: 'Show only this stop’s riders',
     allStops: 'Show all {{count}} stops',
@@ -53,11 +53,12 @@ export const driver = {
     showQr: 'Show QR',
   },
   passenger: {
-    waiting: 'Waiting',
+    tapToTick: 'Tap to tick',
+    absentByAdmin: 'Admin: not on board',
     onBoard: 'On board',
     absent: 'Not checked in',
     unsent: 'Not sent yet',
-    byHand: 'By hand · {{time}}',
+    byHand: 'By hand\n{{time}}',
     tickRefused: '{{name}}: {{reason}}',
   },
   start: {
@@ -94,11 +95,95 @@ export const driver = {
       '{{count}} riders haven’t checked in and will be marked no\u2011shows.',
     unknown: 'Riders who haven’t checked in will be marked no\u2011shows.',
     nobodyMissing: 'Nobody is left to check in.',
+    stopsRemain:
+      'The bus hasn’t been seen at the last stop. Is the trip finished, or cut short?',
+    finished: 'Finished',
+    cutShort: 'Cut short',
+    released_one:
+      'The 1 rider who isn’t on board is told, and doesn’t count as a no\u2011show.',
+    released_other:
+      'The {{count}} riders who aren’t on board are told, and don’t count as no\u2011shows.',
+    notReached: 'The bus won’t reach its last stop.',
     confirm: 'End trip now',
     confirmAndStart: 'End it and start this trip',
     keepGoing: 'Keep it running',
     done: 'Trip ended. Location sharing is off.',
     refused: 'The trip couldn’t be ended: {{reason}}',
+  },
+  early: {
+    label_one: '{{minutes}} min early · wait for 1 rider',
+    label_other: '{{minutes}} min early · wait for {{count}} riders',
+    wait_one:
+      'You’re early. Wait at {{stop}} until {{time}}: 1 rider is still to board.',
+    wait_other:
+      'You’re early. Wait at {{stop}} until {{time}}: {{count}} riders are still to board.',
+    left_one:
+      'You left {{stop}} early. 1 rider expects the bus there at {{time}}.',
+    left_other:
+      'You left {{stop}} early. {{count}} riders expect the bus there at {{time}}.',
+  },
+  walkOn: {
+    title: '{{name}} isn’t booked. Let\u00a0on?',
+    seatsFree_one: '1 seat is free',
+    seatsFree_other: '{{count}} seats are free',
+    full: 'No seat is free',
+    otherSeat: 'Their seat moves from the {{time}} {{route}}',
+    behind: '{{count}} more waiting',
+    letOn: 'Let on',
+    letOnNamed: 'Let on {{name}}',
+    notNow: 'Not now',
+    find: 'Let someone on by name',
+    name: 'Rider’s name',
+    nobodyFound:
+      'Nobody of that name on this route needs a seat. Booked riders are under Show all riders.',
+    typeMore: 'There may be others. Type more of the name.',
+  },
+  problem: {
+    action: 'Problem',
+    title: 'What has happened?',
+    delayed: {
+      label: 'Delayed',
+      note: 'Tell waiting riders: 10, 20 or 30 min',
+      question: 'How late will you be?',
+      effect: 'Riders who are still to be picked up are told.',
+    },
+    broken_down: {
+      label: 'The bus can’t go on',
+      note: 'Riders and the transport desk are told',
+      question: 'The bus can’t go on?',
+      effect:
+        'Riders and the transport desk are told, and waiting riders may switch to another bus.',
+      confirm: 'Report it',
+    },
+    minutes: '{{minutes}} min',
+    offline:
+      'No signal. A report is saved and sent when it’s back. A call may still get through.',
+    open: {
+      delayed: 'You reported a delay.',
+      delayedBy: 'You reported a delay of {{minutes}}\u00a0min.',
+      broken_down: 'Reported: the bus can’t go on.',
+    },
+    unsent: {
+      delayed: 'Not sent yet: a delay.',
+      delayedBy: 'Not sent yet: a delay of {{minutes}}\u00a0min.',
+      broken_down: 'Not sent yet: the bus can’t go on.',
+    },
+    sending: 'Your report is on its way.',
+    saved:
+      'Nobody has been told yet. Your report is sent when there is a signal.',
+    withdraw: 'Take back',
+    refused: 'Your report wasn’t accepted: {{reason}}',
+  },
+  refused: {
+    title_one: '1 change didn’t count',
+    title_other: '{{count}} changes didn’t count',
+    advice: 'Your transport admin can correct the record.',
+    tick: 'Ticked {{name}}',
+    untick: 'Unticked {{name}}',
+    end: 'Ended a trip',
+    report: 'Reported a problem',
+    withdraw: 'Took back a report',
+    clear: 'Clear this list',
   },
   unsent_one:
     '1 change is saved on this phone and will be sent when there is a signal.',
@@ -106,6 +191,7 @@ export const driver = {
     '{{count}} changes are saved on this phone and will be sent when there is a signal.',
   sharing: {
     on: 'Sharing location',
+    onBriefly: 'Sharing',
     locating: 'Finding location',
     off: 'Not sharing',
     problem: {
@@ -146,9 +232,14 @@ export const driver = {
       title: 'This trip isn’t running',
       message: 'Riders can check in only while you run the trip.',
     },
-    passengerList: 'Passenger list',
-    nobodyYet: 'Nobody on board yet',
-    waiting: 'Names appear as riders scan',
-    justNow: 'Checked in just now',
+    leaveAt: 'Leave at {{time}}',
+    dueAt: 'Due at {{time}}',
+    headcount: '{{onBoard}} of {{total}} on board',
+    stillToBoard: '{{count}} still to board here',
+    allAboard: 'Everyone here is on board',
+    nobodyHere: 'Nobody is booked from here',
+    hideTicked: 'Hide ticked',
+    justBoarded: '{{name}} is on board',
+    stopsAndRiders: 'Stops and riders',
   },
 } as const;

@@ -90,6 +90,17 @@ export const ride = {
     foreign: 'Not a Shiftline code',
     offline: 'No connection. The driver can tick you in by hand.',
     showPass: 'Show my check-in',
+    undone:
+      'Your check-in was taken back. If you are on this bus, scan its code.',
+    cause: {
+      driver_asked:
+        'The driver is being asked to let you on. This screen turns green if they do.',
+      bus_full: 'Every seat on this bus is taken.',
+      admin_decided:
+        'Your transport admin has marked you as not on board. Only they can change that.',
+      trip_over:
+        'This trip is over. If you were on it, open it under History and report that.',
+    },
     advice: {
       rightBus: 'Your bus is {{plate}}\n{{trip}}',
       rightBusOn: 'Your next bus is {{plate}} on {{day}}\n{{trip}}',
@@ -110,5 +121,6 @@ export const ride = {
     trip: 'Trip',
     bus: 'Bus',
     arrives: 'Arrives',
+    to: 'To',
   },
 } as const;

@@ -1,20 +1,27 @@
 // Asks to confirm the end of a trip, over any screen: on tapping End trip, on
 // reaching the last stop, and on starting a second trip.
 
-import { useEffect } from 'react';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Trip } from '@shiftline/shared/contracts/trips';
-import { countCheckedIn } from '@shiftline/shared/rules/passengers';
+import {
+  countCheckedIn,
+  hasRidersAhead,
+} from '@shiftline/shared/rules/passengers';
 import { reachedLastStopAt } from '@shiftline/shared/rules/progress';
+import { isBrokenDown } from '@shiftline/shared/rules/stranded';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { useDriverRun } from '../../context/DriverRunContext';
+import { useDriverRun, type EndPrompt } from '../../context/DriverRunContext';
 import { useToast } from '../../context/ToastContext';
 import { useOutboxActions, useStartTrip } from '../../hooks/queries/driverTrip';
 import { usePassengers } from '../../hooks/queries/passengers';
 import { useFormat } from '../../hooks/useFormat';
+import { OptionCard } from './OptionCard';
 
 export function EndTripPrompt() {
-  const { running, progress, setEndPrompt } = useDriverRun();
+  const { running, progress, endPrompt, setEndPrompt } = useDriverRun();
   const start = useStartTrip();
   const arrivedTripId =
     progress && reachedLastStopAt(progress) && progress.tripId;
@@ -29,8 +36,10 @@ export function EndTripPrompt() {
   }, [arrivedTripId, setEndPrompt]);
 
   return (
-    running && (
+    running &&
+    endPrompt?.tripId === running.id && (
       <EndTripSheet
+        question={endPrompt}
         trip={running}
         isAtLastStop={arrivedTripId === running.id}
         onStart={start.mutate}
@@ -40,19 +49,27 @@ export function EndTripPrompt() {
 }
 
 interface SheetProps {
+  question: EndPrompt;
   trip: Trip;
   isAtLastStop: boolean;
   onStart: (tripId: string) => void;
 }
 
-function EndTripSheet({ trip, isAtLastStop, onStart }: SheetProps) {
+function EndTripSheet({ question, trip, isAtLastStop, onStart }: SheetProps) {
   const { t } = useTranslation();
   const toast = useToast();
   const format = useFormat();
-  const { endPrompt: question, setEndPrompt } = useDriverRun();
+  const { progress, setEndPrompt } = useDriverRun();
   const { end } = useOutboxActions(trip.id);
   const passengers = usePassengers(trip.id).data;
-  if (question?.tripId !== trip.id) return null;
+  const [choice, setChoice] = useState<'finished' | 'cutShort'>(
+    isBrokenDown(trip) ||
+      (question.cause === 'tapped' &&
+        hasRidersAhead(progress, passengers ?? []))
+      ? 'cutShort'
+      : 'finished'
+  );
+  const cutShort = !isAtLastStop && choice === 'cutShort';
 
   const nextTripId =
     question.cause === 'starting_another' && question.nextTripId;
@@ -66,9 +83,16 @@ function EndTripSheet({ trip, isAtLastStop, onStart }: SheetProps) {
       : t('driver.end.nobodyMissing');
   }
 
+  const notes = {
+    finished: consequence(),
+    cutShort: missing
+      ? t('driver.end.released', { count: missing })
+      : t('driver.end.notReached'),
+  };
+
   async function confirm() {
     setEndPrompt(null);
-    await end();
+    await end(cutShort);
     if (nextTripId) onStart(nextTripId);
     else toast({ tone: 'good', message: t('driver.end.done') });
   }
@@ -79,7 +103,7 @@ function EndTripSheet({ trip, isAtLastStop, onStart }: SheetProps) {
       title={t(`driver.end.title.${question.cause}`, {
         time: format.time(trip.departAt),
       })}
-      message={consequence()}
+      message={isAtLastStop ? notes.finished : t('driver.end.stopsRemain')}
       confirmLabel={t(
         nextTripId ? 'driver.end.confirmAndStart' : 'driver.end.confirm'
       )}
@@ -87,6 +111,20 @@ function EndTripSheet({ trip, isAtLastStop, onStart }: SheetProps) {
       destructive={mayStrandRiders}
       onConfirm={confirm}
       onClose={() => setEndPrompt(null)}
-    />
+    >
+      {!isAtLastStop &&
+        (['finished', 'cutShort'] as const).map(option => (
+          <OptionCard
+            key={option}
+            role="radio"
+            aria-checked={option === choice}
+            icon={option === choice ? CircleCheck : Circle}
+            tone={option === choice ? 'accent' : 'neutral'}
+            label={t(`driver.end.${option}`)}
+            note={notes[option]}
+            onPress={() => setChoice(option)}
+          />
+        ))}
+    </ConfirmSheet>
   );
 }

@@ -1,18 +1,13 @@
-// Pills and notices about a driver's trip: its status, location sharing, and
-// changes that aren't sent yet.
+// Pills and notices about a driver's trip: its status and location sharing.
 
 import type { TripStatus } from '@shiftline/shared/contracts/trips';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useTranslation } from 'react-i18next';
 import type { Action } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Pill } from '../../components/Pill';
 import { useDriverRun } from '../../context/DriverRunContext';
-import {
-  useDelayedActions,
-  useStartTrip,
-} from '../../hooks/queries/driverTrip';
+import { useStartTrip } from '../../hooks/queries/driverTrip';
 import { useOpenSettings } from '../../hooks/useLinking';
 import type { Tone } from '../../theme/theme';
 
@@ -40,12 +35,24 @@ export function TripStatusPill({ status }: { status: TripStatus }) {
 }
 
 /** A running trip shows its location sharing in place of its status. */
-export function LiveStatusPill({ status }: { status: TripStatus }) {
+export function LiveStatusPill({
+  status,
+  brief,
+}: {
+  status: TripStatus;
+  brief?: boolean;
+}) {
   const { t } = useTranslation();
   const { sharingStatus } = useDriverRun();
   if (status !== 'started') return <TripStatusPill status={status} />;
   if (sharingStatus === 'sharing')
-    return <Pill label={t('driver.sharing.on')} tone="good" dot />;
+    return (
+      <Pill
+        label={t(brief ? 'driver.sharing.onBriefly' : 'driver.sharing.on')}
+        tone="good"
+        dot
+      />
+    );
   if (sharingStatus === 'locating')
     return <Pill label={t('driver.sharing.locating')} />;
   return (
@@ -86,19 +93,6 @@ export function SharingNotice() {
       tone="warning"
       message={t(`driver.sharing.problem.${fault}`)}
       action={actions[fault]}
-    />
-  );
-}
-
-export function UnsentNotice() {
-  const { t } = useTranslation();
-  const count = useDelayedActions().length;
-  if (count === 0) return null;
-  return (
-    <Notice
-      tone="accent"
-      icon={CloudUpload}
-      message={t('driver.unsent', { count })}
     />
   );
 }

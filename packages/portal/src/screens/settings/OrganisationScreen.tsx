@@ -7,6 +7,7 @@ import {
   Select,
   SimpleGrid,
   Stack,
+  Switch,
   Text,
   Textarea,
   TextInput,
@@ -193,6 +194,16 @@ function SettingsForm({ current }: { current: SettingsInput }) {
             label="Cancelling closes"
             {...unitSuffix('minutes before')}
             {...form.getInputProps('cancelCutoffMin')}
+          />
+        </SettingsGroup>
+        <SettingsGroup
+          title="Walk-ons"
+          description="A rider may turn up at a bus that they haven’t booked. Letting them on records the ride, and moves their seat from another bus of that shift."
+        >
+          <Switch
+            label="Drivers can let riders on"
+            description="Only while the bus has a free seat."
+            {...form.getInputProps('allowWalkOns', { type: 'checkbox' })}
           />
         </SettingsGroup>
         <SettingsGroup

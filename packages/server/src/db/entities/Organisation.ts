@@ -9,6 +9,7 @@ export class OrganisationEntity {
   @Column('text') timezone!: string;
   @Column('int', { default: 30 }) bookingCutoffMin!: number;
   @Column('int', { default: 15 }) cancelCutoffMin!: number;
+  @Column('boolean', { default: true }) allowWalkOns!: boolean;
   @Column('text', { default: '12:00' }) nightShiftEndsBy!: string;
   @Column('int', { default: 30 }) positionRetentionDays!: number;
   @Column('text', { nullable: true }) deskPhone!: string | null;

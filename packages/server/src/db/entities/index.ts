@@ -26,6 +26,7 @@ import { TripTrackEntity } from './TripTrack';
 import { UserEntity } from './User';
 import { VehicleEntity } from './Vehicle';
 import { VehiclePositionEntity } from './VehiclePosition';
+import { WalkOnEntity } from './WalkOn';
 
 export const entities = [
   ActivityEntity,
@@ -60,4 +61,5 @@ export const entities = [
   UserEntity,
   VehicleEntity,
   VehiclePositionEntity,
+  WalkOnEntity,
 ];

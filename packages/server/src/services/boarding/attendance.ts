@@ -1,17 +1,28 @@
-// Attendance set by hand. A driver ticks riders and can undo only such a tick;
-// an admin can correct anything, and that is final.
+// Attendance set by hand. A driver ticks riders or lets them on, and can undo
+// only that. An admin can correct anything, and that is final.
 
 import type { Passenger } from '@shiftline/shared/contracts/boarding';
-import { CLOCK_SKEW_MS, millis } from '@shiftline/shared/rules/time';
+import { ACTIVE_STATUSES } from '@shiftline/shared/rules/bookings';
+import { wasCutOff } from '@shiftline/shared/rules/noShows';
+import {
+  addMinutes,
+  CLOCK_SKEW_MS,
+  millis,
+} from '@shiftline/shared/rules/time';
+import { AUTO_CLOSE_AFTER_MIN } from '@shiftline/shared/rules/trips';
+import { In } from 'typeorm';
 import { BookingEntity } from '../../db/entities/Booking';
 import type { TripEntity } from '../../db/entities/Trip';
+import { UserEntity } from '../../db/entities/User';
 import { violates } from '../../db/errors';
 import { conflict, found } from '../../lib/refusal';
-import { lockTrip } from '../bookings/lockTrips';
+import { lockTrip, lockTrips } from '../bookings/lockTrips';
 import { inTransaction, type Caller, type Context, type Tx } from '../context';
 import { requireCrew, requireRunning } from '../tracking/tripGuards';
 import { recordAdminAction, whenTapped } from './crewActions';
-import { publishAttendance, readPassenger } from './passengers';
+import { publishAttendance, readCrewTrip, readPassenger } from './passengers';
+import { seatWalkOn, unseatWalkOn } from './walkOnSeats';
+import { requireWalkOns } from './walkOns';
 
 interface Tick {
   tripId: string;
@@ -20,12 +31,12 @@ interface Tick {
   at?: string;
 }
 
-const wasRunningAt = ({ startedAt, endedAt }: TripEntity, at?: string) =>
+/** A driver without signal goes on ticking after an admin has ended the trip. */
+const couldRunAt = ({ startedAt }: TripEntity, at?: string) =>
   at &&
   startedAt &&
-  endedAt &&
   millis(at) >= millis(startedAt) - CLOCK_SKEW_MS &&
-  millis(at) <= millis(endedAt) + CLOCK_SKEW_MS;
+  millis(at) <= millis(addMinutes(startedAt, AUTO_CLOSE_AFTER_MIN));
 
 /** A queued tick may arrive after the trip has gone to another driver. */
 function wasDriverAt({ id }: Caller, { relievedAt }: TripEntity, at?: string) {
@@ -36,7 +47,6 @@ function wasDriverAt({ id }: Caller, { relievedAt }: TripEntity, at?: string) {
 /** Whether the tick changes anything. Throws if the change isn't allowed. */
 function isChange(caller: Caller, booking: BookingEntity, onBoard: boolean) {
   const method = booking.checkInMethod;
-  if (booking.status === 'cancelled') throw conflict('not_booked.scan');
   const agrees = onBoard === (booking.status === 'attended');
   // An admin who confirms a state makes it final. A scan keeps its method.
   if (caller.role === 'admin')
@@ -47,6 +57,23 @@ function isChange(caller: Caller, booking: BookingEntity, onBoard: boolean) {
   return true;
 }
 
+/** What ending the trip made, or will make, of a rider who isn't on board. */
+function absenceOn({ status, cutShort, endedAt }: TripEntity) {
+  if (cutShort)
+    return {
+      status: 'cancelled',
+      cancelCause: 'trip',
+      cancelledAt: endedAt,
+    } as const;
+  return { status: status === 'completed' ? 'no_show' : 'booked' } as const;
+}
+
+const PRESENCE = {
+  status: 'attended',
+  cancelCause: null,
+  cancelledAt: null,
+} as const;
+
 async function writeTick(
   tx: Tx,
   caller: Caller,
@@ -55,12 +82,11 @@ async function writeTick(
   { onBoard, at }: Tick
 ) {
   const isAdmin = caller.role === 'admin';
-  const absent = trip.status === 'completed' ? 'no_show' : 'booked';
   const checkedInAt = booking.checkedInAt ?? whenTapped(tx, trip, at);
   const isAttributed = onBoard || isAdmin;
   try {
     await tx.db.update(BookingEntity, booking.id, {
-      status: onBoard ? 'attended' : absent,
+      ...(onBoard ? PRESENCE : absenceOn(trip)),
       checkedInAt: onBoard ? checkedInAt : null,
       checkInMethod: isAttributed ? (isAdmin ? 'admin' : 'driver') : null,
       checkedInById: isAttributed ? caller.id : null,
@@ -71,32 +97,84 @@ async function writeTick(
   }
 }
 
-export const setAttendance = (
-  ctx: Context,
+async function applyTick(
+  tx: Tx,
   caller: Caller,
+  trip: TripEntity,
   tick: Tick
-): Promise<Passenger> =>
-  inTransaction(ctx, async tx => {
-    const { tripId, bookingId, onBoard } = tick;
-    const trip = await lockTrip(tx, caller, tripId);
-    if (!wasDriverAt(caller, trip, tick.at)) requireCrew(caller, trip);
-    const mayCorrect = caller.role === 'admin' || wasRunningAt(trip, tick.at);
-    if (trip.status !== 'completed' || !mayCorrect) requireRunning(trip);
+): Promise<Passenger> {
+  const { tripId, bookingId, onBoard } = tick;
+  const booking = found(
+    await tx.db.findOne(BookingEntity, {
+      where: { id: bookingId, tripId },
+      lock: { mode: 'for_no_key_update' },
+    }),
+    'booking'
+  );
 
-    const booking = found(
-      await tx.db.findOne(BookingEntity, {
-        where: { id: bookingId, tripId },
+  if (booking.status === 'cancelled' && !wasCutOff(booking, trip))
+    throw conflict('not_booked.scan');
+  if (!isChange(caller, booking, onBoard)) return readPassenger(tx, bookingId);
+
+  await writeTick(tx, caller, trip, booking, tick);
+  const passenger = await readPassenger(tx, bookingId);
+  if (booking.source === 'walk_on' && passenger.status === 'booked') {
+    await unseatWalkOn(tx, booking);
+    passenger.status = 'cancelled';
+  }
+  publishAttendance(tx, trip, passenger);
+  const action = onBoard ? 'markedOnBoard' : 'markedAbsent';
+  await recordAdminAction(tx, caller, tripId, action, passenger.fullName);
+  return passenger;
+}
+
+export const setAttendance = (ctx: Context, caller: Caller, tick: Tick) =>
+  inTransaction(ctx, async tx => {
+    const trip = await lockTrip(tx, caller, tick.tripId);
+    if (!wasDriverAt(caller, trip, tick.at)) requireCrew(caller, trip);
+    const mayCorrect = caller.role === 'admin' || couldRunAt(trip, tick.at);
+    if (trip.status !== 'completed' || !mayCorrect) requireRunning(trip);
+    return applyTick(tx, caller, trip, tick);
+  });
+
+/** Seats the rider and ticks them. One who has a seat here is only ticked. */
+export const letOn = (
+  ctx: Context,
+  driver: Caller,
+  tripId: string,
+  riderId: string
+) =>
+  inTransaction(ctx, async tx => {
+    const { orgId, shiftDate, direction } = await readCrewTrip(
+      tx,
+      driver,
+      tripId
+    );
+    // Whoever books or moves this rider's seats waits for this lock.
+    const rider = found(
+      await tx.db.findOne(UserEntity, {
+        where: { id: riderId, orgId },
         lock: { mode: 'for_no_key_update' },
       }),
-      'booking'
+      'rider'
     );
-    if (!isChange(caller, booking, onBoard))
-      return readPassenger(tx, bookingId);
+    const held = await tx.db.findOneBy(BookingEntity, {
+      riderId,
+      shiftDate,
+      direction,
+      status: In(ACTIVE_STATUSES),
+    });
+    const trips = await lockTrips(tx, driver, [tripId, held?.tripId ?? tripId]);
+    const trip = found(
+      trips.find(({ id }) => id === tripId),
+      'trip'
+    );
+    requireCrew(driver, trip);
+    await requireWalkOns(tx, trip);
 
-    await writeTick(tx, caller, trip, booking, tick);
-    const passenger = await readPassenger(tx, bookingId);
-    publishAttendance(tx, trip, passenger);
-    const action = onBoard ? 'markedOnBoard' : 'markedAbsent';
-    await recordAdminAction(tx, caller, tripId, action, passenger.fullName);
-    return passenger;
+    const bookingId =
+      held?.tripId === tripId
+        ? held.id
+        : await seatWalkOn(tx, trip, rider, held);
+    return applyTick(tx, driver, trip, { tripId, bookingId, onBoard: true });
   });

@@ -1,12 +1,20 @@
 // Checks a rider in with a scanned code, and tells the driver.
 
-import type { QrPayload } from '@shiftline/shared/contracts/boarding';
+import type {
+  QrPayload,
+  ScanCause,
+} from '@shiftline/shared/contracts/boarding';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
 import { conflict } from '../../lib/refusal';
 import type { Caller, Context } from '../context';
 import { markScanned, selectScannedTrip } from './checkIn.sql';
 import { publishAttendance } from './passengers';
 import { isCodeGood } from './qrCodes';
+import { askDriver } from './walkOns';
+
+const because = (cause: ScanCause | undefined) => ({
+  details: cause && { cause },
+});
 
 export async function checkIn(
   ctx: Context,
@@ -20,11 +28,21 @@ export async function checkIn(
   const [trip] = await selectScannedTrip(db, { orgId, tripId, riderId });
 
   if (!trip) throw conflict('not_booked.scan');
-  if (trip.status !== 'started') throw conflict('trip_not_started');
+  if (trip.status === 'scheduled') throw conflict('trip_not_started');
+  if (trip.status !== 'started')
+    throw conflict('trip_not_started').with(because('trip_over'));
   if (!isCodeGood(trip, code, ctx.call?.arrivedAt ?? now))
     throw conflict('code_expired');
-  if (trip.bookingStatus === 'attended') throw conflict('already_checked_in');
-  if (trip.bookingStatus !== 'booked') throw conflict('not_booked.scan');
+
+  const wasOnBoard = trip.bookingStatus === 'attended';
+  if (wasOnBoard && trip.checkInMethod !== 'driver')
+    throw conflict('already_checked_in');
+  if (!wasOnBoard && (!trip.bookingId || trip.checkInMethod)) {
+    const cause = trip.bookingId
+      ? 'admin_decided'
+      : await askDriver(ctx, rider, tripId);
+    throw conflict('not_booked.scan').with(because(cause));
+  }
 
   const { bookingId } = trip;
   const [booking] = await markScanned(db, { bookingId, tripId, now });
@@ -35,11 +53,13 @@ export async function checkIn(
     bookingId: booking.id,
     riderId,
     fullName: trip.fullName,
+    namesakeHint: trip.namesakeHint,
     stopId: booking.stopId,
     dropOffStopId: booking.dropOffStopId,
     status: booking.status,
     checkedInAt: booking.checkedInAt,
     checkInMethod: booking.checkInMethod,
   });
+  if (wasOnBoard) throw conflict('already_checked_in');
   return booking;
 }

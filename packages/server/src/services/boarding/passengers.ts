@@ -9,6 +9,18 @@ import { isoText } from '../../db/statement';
 import { found } from '../../lib/refusal';
 import type { Caller, Context } from '../context';
 import { requireCrew } from '../tracking/tripGuards';
+import { namesakeHint } from './checkIn.sql';
+
+export async function readCrewTrip(
+  { db }: Context,
+  caller: Caller,
+  id: string
+) {
+  const { orgId } = caller;
+  const trip = found(await db.findOneBy(TripEntity, { id, orgId }), 'trip');
+  requireCrew(caller, trip);
+  return trip;
+}
 
 const readPassengers = (
   { db }: Context,
@@ -22,7 +34,8 @@ const readPassengers = (
       '"dropOffStopId", "checkInMethod"',
       isoText('b', 'checkedInAt'),
     ])
-    .where({ ...where, status: Not('cancelled') })
+    .addSelect(namesakeHint('rider'))
+    .where(where)
     .orderBy('"pickupAt", "fullName", b.id')
     .getRawMany<Passenger>();
 
@@ -31,10 +44,8 @@ export async function listPassengers(
   caller: Caller,
   tripId: string
 ): Promise<Passenger[]> {
-  const { orgId } = caller;
-  const trip = await ctx.db.findOneBy(TripEntity, { id: tripId, orgId });
-  requireCrew(caller, found(trip, 'trip'));
-  return readPassengers(ctx, { tripId });
+  await readCrewTrip(ctx, caller, tripId);
+  return readPassengers(ctx, { tripId, status: Not('cancelled') });
 }
 
 export const readPassenger = async (ctx: Context, id: string) =>

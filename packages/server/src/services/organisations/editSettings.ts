@@ -18,6 +18,7 @@ const factsOf = (settings: SettingsInput) => ({
     minutes: settings.bookingCutoffMin,
   }),
   cancelCutoff: phrase('common.minutes', { minutes: settings.cancelCutoffMin }),
+  walkOns: phrase(settings.allowWalkOns ? 'changes.on' : 'changes.off'),
   nightShiftEnd: settings.nightShiftEndsBy,
   positionRetention: settings.positionRetentionDays,
   deskPhone: settings.deskPhone,

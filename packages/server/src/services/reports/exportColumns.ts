@@ -40,6 +40,7 @@ const SOURCES: Record<BookingSource, string> = {
   self: 'Rider',
   import: 'Import',
   request: 'Extra trip request',
+  walk_on: 'Walk-on',
   admin: 'Admin',
 };
 const METHODS: Record<CheckInMethod, string> = {

@@ -35,6 +35,7 @@ export const settingsInputSchema = z.object({
   timezone: z.enum(TIMEZONES, fault('timezone')),
   bookingCutoffMin: cutoffSchema,
   cancelCutoffMin: cutoffSchema,
+  allowWalkOns: z.boolean(),
   nightShiftEndsBy: clockTimeSchema,
   positionRetentionDays: z
     .int(fault('days', { limit: 365 }))

@@ -22,21 +22,23 @@ export const adminTripSchema = tripSchema.extend({
 });
 export type AdminTrip = z.infer<typeof adminTripSchema>;
 
-const adminPassengerSchema = passengerSchema.extend({
-  email: z.string(),
-  noMailbox: z.boolean(),
-  staffNumber: z.string().nullable(),
-  mobile: z.string().nullable(),
-  ...bookingSchema.pick({
-    source: true,
-    stopName: true,
-    pickupAt: true,
-    destinationName: true,
-    busLeftAt: true,
-    excused: true,
-    cancelCause: true,
-  }).shape,
-});
+const adminPassengerSchema = passengerSchema
+  .omit({ namesakeHint: true })
+  .extend({
+    email: z.string(),
+    noMailbox: z.boolean(),
+    staffNumber: z.string().nullable(),
+    mobile: z.string().nullable(),
+    ...bookingSchema.pick({
+      source: true,
+      stopName: true,
+      pickupAt: true,
+      destinationName: true,
+      busLeftAt: true,
+      excused: true,
+      cancelCause: true,
+    }).shape,
+  });
 export type AdminPassenger = z.infer<typeof adminPassengerSchema>;
 
 const stopTimeSchema = z.object({

@@ -161,6 +161,7 @@ export const imports = {
     self: 'The rider chose differently',
     request: 'An approved request differs',
     admin: 'An admin booked differently',
+    walk_on: 'A driver let them on',
   },
   seatLost: 'Their booking was changed or cancelled',
 } as const;

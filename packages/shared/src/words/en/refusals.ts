@@ -136,6 +136,9 @@ export const refusals = {
   code_expired: 'Code expired, rescan',
   already_checked_in: 'Already checked in',
   admin_decided: 'An admin has set this rider’s attendance',
+  walk_ons_off: 'Your organisation doesn’t let riders on without a booking',
+  scan_first:
+    'This rider isn’t on this route. Ask them to scan your code first',
   scanned: 'This rider scanned in. Only an admin can undo it',
   too_early: 'A trip can be started from {{minutes}} minutes before departure',
   other_trip_running: {

@@ -1,5 +1,6 @@
 // The check-in code and its countdown, or what to do when there is none.
 
+import type { LucideIcon } from 'lucide-react-native';
 import QrCodeIcon from 'lucide-react-native/icons/qr-code';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
@@ -12,22 +13,33 @@ import {
 import QRCode from 'react-native-qrcode-svg';
 import { QR_ROTATES_AFTER_S } from '@shiftline/shared/contracts/boarding';
 import { EmptyState } from '../../../components/EmptyState';
+import { Icon } from '../../../components/Icon';
 import { ProgressBar } from '../../../components/ProgressBar';
-import { Text } from '../../../components/Text';
+import { Text, TextScaling } from '../../../components/Text';
 import { useTheme } from '../../../context/ThemeContext';
 import { useBoardingCode } from '../../../hooks/queries/checkIn';
-import { space } from '../../../theme/theme';
+import { flexRow, space, type ColourName } from '../../../theme/theme';
 
 /** A QR code needs a margin of four modules, and ours is about 49 wide. */
 const QUIET_ZONE_SHARE = 4 / 45;
 const MAX_SIZE = 460;
 
-interface Props {
-  tripId: string;
-  onOpenList: () => void;
+/** Fixed, so that the rows below hold still whatever the code's state. */
+const CAPTION_HEIGHT = 40;
+
+export interface Caption {
+  label: string;
+  icon: LucideIcon;
+  colour: ColourName;
 }
 
-export function CodePanel({ tripId, onOpenList }: Props) {
+interface Props {
+  tripId: string;
+  /** Takes the place of the countdown's text. */
+  caption?: Caption;
+}
+
+export function CodePanel({ tripId, caption }: Props) {
   const { t } = useTranslation();
   const { colours } = useTheme();
   const { width, height } = useWindowDimensions();
@@ -36,20 +48,19 @@ export function CodePanel({ tripId, onOpenList }: Props) {
 
   if (code.state === 'withdrawn' || code.state === 'refused')
     return (
-      <View style={[styles.noCode, { minHeight: size }]}>
+      <View style={[styles.noCode, { minHeight: size + CAPTION_HEIGHT }]}>
         <EmptyState
           icon={code.state === 'withdrawn' ? WifiOff : QrCodeIcon}
           tone="warning"
           title={t(`driver.qr.${code.state}.title`)}
           message={t(`driver.qr.${code.state}.message`)}
-          action={{ label: t('driver.qr.passengerList'), onPress: onOpenList }}
         />
       </View>
     );
 
   const shown = 'text' in code ? code : null;
   return (
-    <View style={styles.panel}>
+    <View style={[styles.panel, { height: size + CAPTION_HEIGHT }]}>
       {shown ? (
         <View accessible role="img" aria-label={t('driver.qr.code')}>
           <QRCode
@@ -68,24 +79,40 @@ export function CodePanel({ tripId, onOpenList }: Props) {
           style={{ height: size }}
         />
       )}
-      <View
-        style={[styles.countdown, { width: size / (1 + 2 * QUIET_ZONE_SHARE) }]}
-      >
+      <View style={{ width: size / (1 + 2 * QUIET_ZONE_SHARE) }}>
         <ProgressBar
           share={(shown?.secondsLeft ?? 0) / QR_ROTATES_AFTER_S}
           label={t('driver.qr.timeLeft')}
         />
-        <Text
-          variant="secondary"
-          colour={code.state === 'renewing' ? 'warning' : 'muted'}
-          centred
-          tabular
-        >
-          {shown
-            ? t(`driver.qr.${shown.state}`, { seconds: shown.secondsLeft })
-            : t('driver.qr.loading')}
-        </Text>
       </View>
+      <TextScaling value="limited">
+        <View style={styles.caption}>
+          {caption && code.state !== 'renewing' ? (
+            <>
+              <Icon icon={caption.icon} colour={caption.colour} />
+              <Text
+                variant="label"
+                colour={caption.colour}
+                numberOfLines={1}
+                style={styles.shrink}
+              >
+                {caption.label}
+              </Text>
+            </>
+          ) : (
+            <Text
+              variant="secondary"
+              colour={code.state === 'renewing' ? 'warning' : 'muted'}
+              numberOfLines={1}
+              tabular
+            >
+              {shown
+                ? t(`driver.qr.${shown.state}`, { seconds: shown.secondsLeft })
+                : t('driver.qr.loading')}
+            </Text>
+          )}
+        </View>
+      </TextScaling>
     </View>
   );
 }
@@ -93,5 +120,6 @@ export function CodePanel({ tripId, onOpenList }: Props) {
 const styles = StyleSheet.create({
   panel: { alignItems: 'center' },
   noCode: { justifyContent: 'center' },
-  countdown: { gap: space.sm },
+  caption: { flex: 1, ...flexRow, gap: space.sm, maxWidth: '100%' },
+  shrink: { flexShrink: 1 },
 });

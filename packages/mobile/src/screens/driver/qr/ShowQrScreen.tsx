@@ -1,41 +1,52 @@
-// The code that riders scan. It is on white in both themes, as cameras need.
+// The screen that a driver stays on: the stop, the code that riders scan, and
+// who is still to board. It is white in both themes, as cameras need.
 
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import List from 'lucide-react-native/icons/list';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { Passenger } from '@shiftline/shared/contracts/boarding';
+import type { Trip } from '@shiftline/shared/contracts/trips';
 import {
   countCheckedIn,
   latestCheckIn,
 } from '@shiftline/shared/rules/passengers';
 import { millis, SECOND_MS } from '@shiftline/shared/rules/time';
-import { Card } from '../../../components/Card';
+import { timeAtStop } from '@shiftline/shared/rules/trips';
+import { Button } from '../../../components/Button';
 import { FullScreen } from '../../../components/FullScreen';
-import { Icon } from '../../../components/Icon';
 import { CloseButton } from '../../../components/IconButton';
-import { Text, TextScaling } from '../../../components/Text';
+import { Notice } from '../../../components/Notice';
+import { Text } from '../../../components/Text';
 import { useDevice } from '../../../context/DeviceContext';
-import { useTheme } from '../../../context/ThemeContext';
 import { useDriverTrip } from '../../../hooks/queries/driverTrip';
 import { usePassengers } from '../../../hooks/queries/passengers';
+import { useBusRoute } from '../../../hooks/queries/routes';
 import { useHasReached } from '../../../hooks/useClock';
 import { useFormat } from '../../../hooks/useFormat';
-import { useIsShortScreen } from '../../../hooks/useLayout';
+import { useIsCramped, useIsShortScreen } from '../../../hooks/useLayout';
 import { useScreenReaderAlert } from '../../../hooks/useScreenReaderAlert';
 import type { StackProps } from '../../../navigation/types';
-import { flexRow, heights, space, themes } from '../../../theme/theme';
-import { CodePanel } from './CodePanel';
+import { dotJoin } from '../../../helpers/text';
+import { flexRow, space, themes } from '../../../theme/theme';
+import { ButtonPair, ProblemOrEndButton } from '../DriverButtons';
+import { RefusedActions, UnsentNotice } from '../OutboxNotices';
+import { ProblemNotice } from '../ProblemSheet';
+import { LiveStatusPill, SharingNotice } from '../TripStatus';
+import { useChosenStop } from '../useChosenStop';
+import { useEarlyWarning } from '../useEarlyWarning';
+import { FindRiderButton, WalkOnPrompt } from '../WalkOns';
+import { CodePanel, type Caption } from './CodePanel';
+import { StillToBoard } from './StillToBoard';
 
-const JUST_NOW_MS = 30 * SECOND_MS;
+const JUST_NOW_MS = 8 * SECOND_MS;
 
 export function ShowQrScreen({ route, navigation }: StackProps<'ShowQr'>) {
-  const { t } = useTranslation();
-  const format = useFormat();
   const { keepAwake } = useDevice();
   const { tripId } = route.params;
   const { data: trip, isReassigned } = useDriverTrip(tripId);
-  const isShort = useIsShortScreen();
   const isOver = isReassigned || trip?.status === 'completed';
 
   useEffect(() => keepAwake.hold(), [keepAwake]);
@@ -44,87 +55,131 @@ export function ShowQrScreen({ route, navigation }: StackProps<'ShowQr'>) {
   }, [isOver, navigation, tripId]);
 
   return (
-    <FullScreen theme="light" background={themes.light.colours.card}>
-      {/* Limited, so that the whole code fits without scrolling. */}
-      <TextScaling value="limited">
-        <View>
-          <View style={[styles.heading, !isShort && styles.lowered]}>
+    trip && (
+      <AtTheStop
+        trip={trip}
+        onOpenList={() => navigation.popTo('DriverTrip', { tripId })}
+      />
+    )
+  );
+}
+
+function useJustBoarded(passengers: Passenger[] = []): Caption | undefined {
+  const { t } = useTranslation();
+  const latest = latestCheckIn(passengers);
+  const isOld = useHasReached(millis(latest?.checkedInAt ?? 0) + JUST_NOW_MS);
+  return latest && !isOld
+    ? {
+        label: t('driver.qr.justBoarded', { name: latest.fullName }),
+        icon: CircleCheck,
+        colour: 'good',
+      }
+    : undefined;
+}
+
+function AtTheStop({
+  trip,
+  onOpenList,
+}: {
+  trip: Trip;
+  onOpenList: () => void;
+}) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const isShort = useIsShortScreen();
+  const isCodePinned = !useIsCramped() && !isShort;
+  const route = useBusRoute(trip.routeId).data;
+  const passengers = usePassengers(trip.id).data;
+  const stop = useChosenStop(trip.id, route?.stops, passengers).chosen;
+  const early = useEarlyWarning(trip);
+  const isEarlyHere = early && !early.passed && early.stopId === stop?.id;
+  const caption: Caption | undefined =
+    useJustBoarded(passengers) ??
+    (isEarlyHere
+      ? { label: early.label, icon: Hourglass, colour: 'warning' }
+      : undefined);
+  useScreenReaderAlert(caption?.label);
+
+  const facts = dotJoin(
+    stop &&
+      t(
+        stop === route?.stops.at(-1) ? 'driver.qr.dueAt' : 'driver.qr.leaveAt',
+        {
+          time: format.time(timeAtStop(trip.departAt, stop)),
+        }
+      ),
+    passengers &&
+      t('driver.qr.headcount', {
+        onBoard: countCheckedIn(passengers),
+        total: passengers.length,
+      })
+  );
+  const code = <CodePanel tripId={trip.id} caption={caption} />;
+
+  const header = (
+    <>
+      <View style={styles.row}>
+        <CloseButton />
+        <View style={styles.fill}>
+          <View style={styles.row}>
             <Text
               role="heading"
-              variant={isShort ? 'heading' : 'title'}
-              centred
+              variant={isShort ? 'subheading' : 'heading'}
+              numberOfLines={1}
+              style={styles.fill}
             >
-              {t('common.scanToBoard')}
+              {stop?.name ?? format.tripName(trip)}
             </Text>
-            <Text colour="muted" centred>
-              {trip && format.tripName(trip)}
-            </Text>
+            <LiveStatusPill status={trip.status} brief />
           </View>
-          <View style={styles.close}>
-            <CloseButton />
-          </View>
-          <CodePanel
-            tripId={tripId}
-            onOpenList={() => navigation.popTo('DriverTrip', { tripId })}
-          />
+          <Text variant={isShort ? 'secondary' : 'body'} colour="muted" tabular>
+            {facts}
+          </Text>
         </View>
-        <View style={styles.latest}>
-          <LatestCheckIn tripId={tripId} />
-        </View>
-      </TextScaling>
+      </View>
+      {isCodePinned && code}
+    </>
+  );
+  // What appears by itself stands here or below the rows, so that they hold still.
+  const footer = (
+    <WalkOnPrompt trip={trip}>
+      {early && !isEarlyHere && (
+        <Notice announced tone="warning" message={early.message} />
+      )}
+      <ButtonPair side={<ProblemOrEndButton trip={trip} />}>
+        <Button
+          label={t('driver.qr.stopsAndRiders')}
+          icon={isShort ? undefined : List}
+          size="large"
+          variant="neutral"
+          onPress={onOpenList}
+        />
+      </ButtonPair>
+    </WalkOnPrompt>
+  );
+
+  return (
+    <FullScreen
+      theme="light"
+      background={themes.light.colours.card}
+      header={header}
+      footer={footer}
+    >
+      {!isCodePinned && <View style={styles.flush}>{code}</View>}
+      <ProblemNotice trip={trip} />
+      {stop && route && passengers && (
+        <StillToBoard key={stop.id} {...{ trip, route, passengers, stop }} />
+      )}
+      <FindRiderButton trip={trip} />
+      <SharingNotice />
+      <UnsentNotice />
+      <RefusedActions />
     </FullScreen>
   );
 }
 
-function LatestCheckIn({ tripId }: { tripId: string }) {
-  const { t } = useTranslation();
-  const { colours } = useTheme();
-  const format = useFormat();
-  const passengers = usePassengers(tripId).data;
-  const latest = passengers && latestCheckIn(passengers);
-  const at = millis(latest?.checkedInAt ?? 0);
-  const isJustNow = !useHasReached(at + JUST_NOW_MS);
-  const when = isJustNow
-    ? t('driver.qr.justNow')
-    : t('ride.detail.checkedIn', { time: format.time(at) });
-  useScreenReaderAlert(
-    latest && isJustNow ? `${latest.fullName}. ${when}` : undefined
-  );
-  if (!passengers) return null;
-
-  return (
-    <Card
-      role="status"
-      style={[
-        styles.card,
-        { backgroundColor: isJustNow ? colours.goodTint : colours.page },
-      ]}
-    >
-      <Icon
-        icon={latest ? CircleCheck : CircleDashed}
-        size={32}
-        colour={latest ? 'good' : 'muted'}
-      />
-      <View style={styles.text}>
-        <Text variant="subheading">
-          {latest?.fullName ?? t('driver.qr.nobodyYet')}
-        </Text>
-        <Text variant="secondary">
-          {latest ? when : t('driver.qr.waiting')}
-        </Text>
-      </View>
-      <Text variant="heading" tabular>
-        {`${countCheckedIn(passengers)}/${passengers.length}`}
-      </Text>
-    </Card>
-  );
-}
-
 const styles = StyleSheet.create({
-  heading: { paddingHorizontal: heights.compact, paddingTop: space.xs },
-  lowered: { paddingTop: heights.compact + space.lg },
-  close: { position: 'absolute' },
-  latest: { flexGrow: 1, justifyContent: 'center', marginTop: space.xs },
-  card: { ...flexRow, gap: space.md },
-  text: { flex: 1 },
+  row: { ...flexRow, gap: space.sm },
+  fill: { flex: 1 },
+  flush: { marginTop: -space.sm },
 });

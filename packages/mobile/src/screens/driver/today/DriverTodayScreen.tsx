@@ -21,7 +21,9 @@ import { useDriverPrefetch } from '../../../hooks/queries/prefetch';
 import { useNow } from '../../../hooks/useClock';
 import { useFormat } from '../../../hooks/useFormat';
 import { InboxBell } from '../../inbox/InboxBell';
-import { SharingNotice, TripStatusPill, UnsentNotice } from '../TripStatus';
+import { RefusedActions, UnsentNotice } from '../OutboxNotices';
+import { ProblemNotice } from '../ProblemSheet';
+import { SharingNotice, TripStatusPill } from '../TripStatus';
 import { FeaturedTripCard } from './FeaturedTripCard';
 
 export function DriverTodayScreen() {
@@ -80,7 +82,9 @@ function DayPlan({ trips }: { trips: Trip[] }) {
         />
       )}
       <SharingNotice />
+      {featured && <ProblemNotice trip={featured} />}
       <UnsentNotice />
+      <RefusedActions />
       <TripGroup
         title={t('driver.today.later')}
         trips={others.filter(trip => !isEarlier(trip))}

@@ -1,20 +1,19 @@
 // One trip as its driver runs it: start, stops, passengers, the code and End.
 
 import type { Passenger } from '@shiftline/shared/contracts/boarding';
-import type { TripProgress } from '@shiftline/shared/contracts/tracking';
 import type { Trip } from '@shiftline/shared/contracts/trips';
 import { countCheckedIn } from '@shiftline/shared/rules/passengers';
-import { currentStop } from '@shiftline/shared/rules/progress';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import MapIcon from 'lucide-react-native/icons/map';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
+import { Notice } from '../../../components/Notice';
+import { Pill } from '../../../components/Pill';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
@@ -25,11 +24,23 @@ import { useDriverTrip } from '../../../hooks/queries/driverTrip';
 import { usePassengers } from '../../../hooks/queries/passengers';
 import { useBusRoute } from '../../../hooks/queries/routes';
 import { useFormat } from '../../../hooks/useFormat';
+import { useIsShortScreen } from '../../../hooks/useLayout';
 import type { StackProps } from '../../../navigation/types';
 import { space, wrappingRow } from '../../../theme/theme';
-import { RunningButtons } from '../DriverButtons';
+import {
+  ButtonPair,
+  EndButton,
+  ProblemButton,
+  RunningButtons,
+  useIsTimeToEnd,
+} from '../DriverButtons';
+import { RefusedActions, UnsentNotice } from '../OutboxNotices';
+import { ProblemNotice } from '../ProblemSheet';
 import { StartButton } from '../StartButton';
-import { LiveStatusPill, SharingNotice, UnsentNotice } from '../TripStatus';
+import { LiveStatusPill, SharingNotice } from '../TripStatus';
+import { FindRiderButton, WalkOnPrompt } from '../WalkOns';
+import { useChosenStop } from '../useChosenStop';
+import { useEarlyWarning } from '../useEarlyWarning';
 import { PassengerLists } from './PassengerLists';
 import { StopsCard } from './StopsCard';
 
@@ -64,8 +75,12 @@ export function DriverTripScreen({
   const footer =
     trip &&
     {
-      scheduled: <StartButton trip={trip} variant="primary" />,
-      started: <RunningButtons trip={trip} variant="primary" />,
+      scheduled: (
+        <ButtonPair side={<ProblemButton trip={trip} />}>
+          <StartButton trip={trip} variant="primary" />
+        </ButtonPair>
+      ),
+      started: <RunningFooter trip={trip} />,
       completed: <Button {...backToToday} size="large" variant="tinted" />,
       cancelled: null,
     }[trip.status];
@@ -103,40 +118,53 @@ export function DriverTripScreen({
   );
 }
 
-const hasBeenSeen = ({ position, stops }: TripProgress) =>
-  position !== null || stops.some(({ arrivedAt }) => arrivedAt);
+function RunningFooter({ trip }: { trip: Trip }) {
+  const early = useEarlyWarning(trip);
+  const isBrief = useIsShortScreen() && !early?.passed;
+  return (
+    <WalkOnPrompt trip={trip}>
+      {early && (
+        <Notice
+          tone="warning"
+          message={isBrief ? early.label : early.message}
+        />
+      )}
+      <RunningButtons trip={trip} variant="primary" />
+    </WalkOnPrompt>
+  );
+}
 
-/** The chosen stop follows the bus. A tapped one stays until the bus moves. */
 function TripManifest({ trip }: { trip: Trip }) {
   const run = useDriverRun();
+  const isTimeToEnd = useIsTimeToEnd();
   const routeQuery = useBusRoute(trip.routeId);
   const passengersQuery = usePassengers(trip.id);
-  const [tap, setTap] = useState<{ stopId: string; busStopId?: string }>();
-
   const route = routeQuery.data;
   const passengers = passengersQuery.data;
-  if (!route) return <QueryView query={routeQuery} />;
-  if (!passengers) return <QueryView query={passengersQuery} />;
-
+  const { progress, chosen, choose } = useChosenStop(
+    trip.id,
+    route?.stops,
+    passengers
+  );
   const isRunning = run.running?.id === trip.id;
-  const progress = isRunning ? run.progress : undefined;
-  const busStopId =
-    progress && hasBeenSeen(progress)
-      ? currentStop(progress)?.stopId
-      : undefined;
-  const chosenId =
-    tap && (!busStopId || tap.busStopId === busStopId) ? tap.stopId : busStopId;
-  const chosen =
-    route.stops.find(({ id }) => id === chosenId) ??
-    route.stops.find(({ id }) =>
-      passengers.some(({ stopId }) => stopId === id)
-    ) ??
-    route.stops[0];
+  // Until the footer offers it, End trip stays away from the other buttons.
+  const endButton = isRunning && !isTimeToEnd && (
+    <EndButton trip={trip} variant="plain" />
+  );
+
+  if (!route || !passengers)
+    return (
+      <>
+        <QueryView<unknown> query={route ? passengersQuery : routeQuery} />
+        {endButton}
+      </>
+    );
   const manifest = { trip, route, passengers };
 
   return (
     <>
       <HeadcountCard trip={trip} passengers={passengers} />
+      <ProblemNotice trip={trip} />
       {/* Not for no_signal, which comes and goes and would shift the list. */}
       {isRunning && run.sharingStatus !== 'no_signal' && <SharingNotice />}
       {chosen && (
@@ -145,12 +173,15 @@ function TripManifest({ trip }: { trip: Trip }) {
             {...manifest}
             progress={progress}
             chosen={chosen}
-            onChoose={stop => setTap({ stopId: stop.id, busStopId })}
+            onChoose={choose}
           />
           <PassengerLists {...manifest} chosen={chosen} />
         </>
       )}
+      {isRunning && <FindRiderButton trip={trip} />}
       <UnsentNotice />
+      <RefusedActions />
+      {endButton}
     </>
   );
 }
@@ -185,7 +216,11 @@ function HeadcountCard({ trip, passengers }: HeadcountCardProps) {
             })}
           </Text>
         </Text>
-        <LiveStatusPill status={status} />
+        {trip.cutShort ? (
+          <Pill label={t('driver.end.cutShort')} tone="warning" />
+        ) : (
+          <LiveStatusPill status={status} />
+        )}
       </View>
       {hasRun && (
         <ProgressBar

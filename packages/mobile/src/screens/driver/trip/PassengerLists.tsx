@@ -1,33 +1,23 @@
 // Who gets on and off at the chosen stop. The list expands to all riders, for
 // one who turns up at another stop.
 
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CircleDashed from 'lucide-react-native/icons/circle-dashed';
-import DoorOpen from 'lucide-react-native/icons/door-open';
-import Pointer from 'lucide-react-native/icons/pointer';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Passenger } from '@shiftline/shared/contracts/boarding';
 import type { Route, Stop } from '@shiftline/shared/contracts/routes';
-import type { Trip, TripStatus } from '@shiftline/shared/contracts/trips';
+import type { Trip } from '@shiftline/shared/contracts/trips';
 import {
   boardingAt,
-  canDriverChange,
   isCheckedIn,
   leavingAt,
 } from '@shiftline/shared/rules/passengers';
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
-import { Footnote } from '../../../components/Footnote';
-import { Icon } from '../../../components/Icon';
-import { ListSection } from '../../../components/ListCard';
+import { ListSection, SectionTitle } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
-import {
-  useDelayedActions,
-  useOutboxActions,
-} from '../../../hooks/queries/driverTrip';
-import { useFormat } from '../../../hooks/useFormat';
+import { PassengerRows } from '../PassengerRows';
 
 export interface Manifest {
   trip: Trip;
@@ -44,9 +34,6 @@ export function PassengerLists({ trip, route, passengers, chosen }: Props) {
   const [showsAll, setShowsAll] = useState(false);
   const boarding = boardingAt(chosen.id, passengers);
   const leaving = leavingAt(chosen.id, passengers, route);
-  const isAnyoneWaiting =
-    trip.status === 'started' &&
-    boarding.some(({ status }) => status === 'booked');
   const otherStops = showsAll
     ? route.stops.filter(stop => stop !== chosen)
     : [];
@@ -57,9 +44,6 @@ export function PassengerLists({ trip, route, passengers, chosen }: Props) {
         <Notice message={t('driver.trip.nobodyHere', { stop: chosen.name })} />
       )}
       <BoardingList trip={trip} stop={chosen} passengers={boarding} />
-      {isAnyoneWaiting && (
-        <Footnote icon={Pointer} text={t('driver.trip.tickHint')} />
-      )}
       <LeavingList trip={trip} stop={chosen} passengers={leaving} />
       {otherStops.map(stop => (
         <BoardingList
@@ -91,27 +75,18 @@ interface StopPassengersProps {
 
 function BoardingList({ trip, stop, passengers }: StopPassengersProps) {
   const { t } = useTranslation();
-  const { tick } = useOutboxActions(trip.id);
-  const unsentIds = useDelayedActions().map(
-    action => action.kind === 'tick' && action.bookingId
-  );
-
+  if (passengers.length === 0) return null;
   return (
-    <ListSection title={t('driver.trip.boardingAt', { stop: stop.name })}>
-      {passengers.map(passenger => (
-        <PassengerRow
-          key={passenger.bookingId}
-          passenger={passenger}
-          tripStatus={trip.status}
-          unsent={unsentIds.includes(passenger.bookingId)}
-          onTick={onBoard => tick(passenger, onBoard)}
-        />
-      ))}
-    </ListSection>
+    <>
+      <SectionTitle>
+        {t('driver.trip.boardingAt', { stop: stop.name })}
+      </SectionTitle>
+      <PassengerRows trip={trip} passengers={passengers} />
+    </>
   );
 }
 
-function LeavingList({ trip, stop, passengers }: StopPassengersProps) {
+export function LeavingList({ trip, stop, passengers }: StopPassengersProps) {
   const { t } = useTranslation();
   return (
     <ListSection title={t('driver.trip.gettingOffAt', { stop: stop.name })}>
@@ -135,66 +110,5 @@ function LeavingList({ trip, stop, passengers }: StopPassengersProps) {
         />
       ))}
     </ListSection>
-  );
-}
-
-interface PassengerRowProps {
-  passenger: Passenger;
-  tripStatus: TripStatus;
-  unsent: boolean;
-  onTick: (onBoard: boolean) => void;
-}
-
-function PassengerRow({
-  passenger,
-  tripStatus,
-  unsent,
-  onTick,
-}: PassengerRowProps) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const checkedIn = isCheckedIn(passenger);
-  const canTick = tripStatus === 'started' && canDriverChange(passenger);
-
-  function statusText() {
-    const { status, checkedInAt, checkInMethod } = passenger;
-    if (unsent) return t('driver.passenger.unsent');
-    if (checkedInAt) {
-      const time = format.time(checkedInAt);
-      return checkInMethod === 'scan'
-        ? time
-        : t('driver.passenger.byHand', { time });
-    }
-    if (status !== 'booked' || tripStatus === 'scheduled')
-      return t(`common.bookingStatus.${status}`);
-    return t(
-      tripStatus === 'started'
-        ? 'driver.passenger.waiting'
-        : 'common.bookingStatus.no_show'
-    );
-  }
-
-  return (
-    <ListRow
-      plain
-      accessible
-      role="checkbox"
-      aria-checked={checkedIn}
-      aria-disabled={!canTick}
-      leading={
-        <Icon
-          icon={checkedIn ? CircleCheck : CircleDashed}
-          size={26}
-          colour={checkedIn ? 'good' : 'muted'}
-        />
-      }
-      title={passenger.fullName}
-      trailing={
-        <Text variant="secondary" colour={unsent ? 'warning' : 'muted'}>
-          {statusText()}
-        </Text>
-      }
-      onPress={canTick ? () => onTick(!checkedIn) : undefined}
-    />
   );
 }

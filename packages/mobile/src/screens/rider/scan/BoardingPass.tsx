@@ -4,6 +4,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
+import { punctualityOf } from '@shiftline/shared/rules/progress';
 import { Button } from '../../../components/Button';
 import { FullScreen } from '../../../components/FullScreen';
 import { ListCard } from '../../../components/ListCard';
@@ -12,6 +13,7 @@ import { useAccount } from '../../../context/SessionContext';
 import { ThemeScope } from '../../../context/ThemeContext';
 import { useFormat } from '../../../hooks/useFormat';
 import { useIsShortScreen } from '../../../hooks/useLayout';
+import { useRideStatus } from '../../../hooks/useRideStatus';
 import { useScreenReaderAlert } from '../../../hooks/useScreenReaderAlert';
 import { space, themes } from '../../../theme/theme';
 
@@ -29,10 +31,12 @@ export function BoardingPass({ booking, onDone }: Props) {
   const isShort = useIsShortScreen();
   const title = t('ride.headline.on_board');
   const trip = format.tripName(booking);
-  const arrival = t('ride.detail.expected', {
-    time: format.time(booking.arriveAt),
-    stop: booking.destinationName,
-  });
+  const { pickupAt, checkedInAt, destinationName: stop } = booking;
+  const isLate =
+    punctualityOf(pickupAt, checkedInAt ?? pickupAt).verdict === 'late';
+  // Without an estimate, a late bus's timetable would be untrue.
+  const arriveAt =
+    useRideStatus(booking)?.estimate?.at ?? (isLate ? null : booking.arriveAt);
   useScreenReaderAlert(`${title}. ${trip}`);
 
   return (
@@ -68,7 +72,17 @@ export function BoardingPass({ booking, onDone }: Props) {
           <ListCard>
             <Fact label={t('ride.pass.trip')} value={trip} />
             <Fact label={t('ride.pass.bus')} value={booking.plate} />
-            <Fact label={t('ride.pass.arrives')} value={arrival} />
+            {arriveAt ? (
+              <Fact
+                label={t('ride.pass.arrives')}
+                value={t('ride.detail.expected', {
+                  time: format.time(arriveAt),
+                  stop,
+                })}
+              />
+            ) : (
+              <Fact label={t('ride.pass.to')} value={stop} />
+            )}
           </ListCard>
         </ThemeScope>
       </View>

@@ -1,14 +1,16 @@
 // Why a scan didn't check the rider in, and what to do about it.
 
+import type { Booking } from '@shiftline/shared/contracts/bookings';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Booking } from '@shiftline/shared/contracts/bookings';
 import { Button, type Action } from '../../../components/Button';
+import { CallButton } from '../../../components/CallButton';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
@@ -35,6 +37,8 @@ interface RefusalContent {
   title: string;
   advice?: string;
   action?: Action;
+  /** The advice is to ask the transport admin. */
+  needsDesk?: boolean;
 }
 
 function useRightBusAdvice(seat: Booking | undefined): string {
@@ -85,6 +89,20 @@ function useRefusalContent({
       },
     };
 
+  const { cause } = result;
+  if (cause) {
+    const isWaiting = cause === 'driver_asked';
+    const otherBus =
+      seat && (isWaiting || cause === 'bus_full') ? [rightBus] : [];
+    return {
+      tone: isWaiting ? 'warning' : 'bad',
+      icon: isWaiting ? Hourglass : CircleX,
+      title: result.reason,
+      advice: [t(`ride.scan.cause.${cause}`), ...otherBus].join('\n'),
+      needsDesk: cause === 'admin_decided' || cause === 'bus_full',
+    };
+  }
+
   const advice: Record<string, string> = {
     not_booked: rightBus,
     code_expired: t('ride.scan.advice.currentCode'),
@@ -95,12 +113,20 @@ function useRefusalContent({
     icon: CircleX,
     title: result.reason,
     advice: advice[result.code],
+    needsDesk: result.code === 'not_booked' && !seat,
   };
 }
 
 export function RefusalCard(props: Props) {
   const { colours } = useTheme();
-  const { tone, icon, title, advice = '', action } = useRefusalContent(props);
+  const {
+    tone,
+    icon,
+    title,
+    advice = '',
+    action,
+    needsDesk,
+  } = useRefusalContent(props);
   const { foreground, background } = tones[tone];
   useScreenReaderAlert(`${title}. ${advice}`);
 
@@ -123,6 +149,7 @@ export function RefusalCard(props: Props) {
         </View>
       </View>
       {action && <Button {...action} variant="inverse" />}
+      {needsDesk && <CallButton variant="inverse" />}
     </Card>
   );
 }

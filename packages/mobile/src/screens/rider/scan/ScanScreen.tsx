@@ -1,19 +1,17 @@
 // Scan to board. A refusal leaves the camera running, ready for the next code.
 
-import BusFront from 'lucide-react-native/icons/bus-front';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
 import { upcomingBookings } from '@shiftline/shared/rules/bookings';
 import { MINUTE_MS } from '@shiftline/shared/rules/time';
+import BusFront from 'lucide-react-native/icons/bus-front';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../../components/Icon';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
 import { useOffline } from '../../../context/SessionContext';
 import { plateText } from '../../../helpers/text';
-import { useBookings } from '../../../hooks/queries/bookings';
 import { useScanToCheckIn } from '../../../hooks/queries/checkIn';
 import { useNow } from '../../../hooks/useClock';
 import { useFormat } from '../../../hooks/useFormat';
@@ -24,13 +22,19 @@ import { ScanCamera } from '../../../components/ScanCamera';
 
 export function ScanScreen({ navigation }: StackProps<'Scan'>) {
   const { t } = useTranslation();
-  const { result, resultCount, onCode, tryAgain } = useScanToCheckIn();
-  const bookings = useBookings().data ?? [];
+  const {
+    result,
+    resultCount,
+    bookings,
+    pass,
+    showPass,
+    wasUndone,
+    onCode,
+    tryAgain,
+  } = useScanToCheckIn();
   const [seat] = upcomingBookings(bookings, useNow(MINUTE_MS));
   const offline = useOffline();
-  const [reopened, setReopened] = useState<Booking>();
 
-  const pass = result?.kind === 'boarded' ? result.booking : reopened;
   if (pass) return <BoardingPass booking={pass} onDone={navigation.goBack} />;
 
   const refusal =
@@ -57,10 +61,13 @@ export function ScanScreen({ navigation }: StackProps<'Scan'>) {
           result={refusal}
           seat={seat}
           onTryAgain={tryAgain}
-          onShowPass={earlierCheckIn && (() => setReopened(earlierCheckIn))}
+          onShowPass={earlierCheckIn && (() => showPass(earlierCheckIn.id))}
         />
       ) : (
         <>
+          {wasUndone && (
+            <Notice announced tone="warning" message={t('ride.scan.undone')} />
+          )}
           {offline && (
             <Notice
               announced
