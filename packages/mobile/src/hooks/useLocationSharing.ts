@@ -1,9 +1,9 @@
 // Shares the driver's location while this phone runs their trip.
 
-import { useEffect, useState } from 'react';
 import type { TripProgress } from '@shiftline/shared/contracts/tracking';
 import type { Trip } from '@shiftline/shared/contracts/trips';
 import {
+  hasFreshPosition,
   reachedLastStopAt,
   SHARING_ENDS_AFTER_MIN,
 } from '@shiftline/shared/rules/progress';
@@ -13,6 +13,7 @@ import {
   AUTO_CLOSE_AFTER_MIN,
   hasReached,
 } from '@shiftline/shared/rules/trips';
+import { useEffect, useState } from 'react';
 import { useApi, useOffline } from '../context/SessionContext';
 import type { DriverRun } from '../services/driverRun';
 import { KEPT_OFFLINE } from '../services/queryKeys';
@@ -38,6 +39,9 @@ function reasonNotToShare(
   const closesAt = addMinutes(trip.startedAt ?? now, AUTO_CLOSE_AFTER_MIN);
   if (hasReached(now, closesAt) || (arrivedAt && isLongAgo(arrivedAt, now)))
     return 'finished';
+  // The other sign-in may be a dead phone's, or an earlier one on this phone.
+  const isSilent = progress?.lastSeenAt && !hasFreshPosition(progress, now);
+  if (trip.sharing === 'other_phone' && isSilent) return 'no_phone';
   if (trip.sharing !== 'this_phone') return trip.sharing ?? 'no_phone';
   const times = [trip.finishAt, trip.startedAt, progress?.lastSeenAt, activeAt];
   return times.every(time => isLongAgo(time, now)) && 'overdue';

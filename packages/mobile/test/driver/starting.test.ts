@@ -89,3 +89,12 @@ test('a later trip has its stops and passengers after a restart without signal',
   await shows('Luis Ortega');
   await shows(/Canal Bridge/);
 });
+
+test('a phone that has fallen silent is no longer said to be sharing', async () => {
+  const phone = driverPhone('05:10', { ...STARTED, sharing: 'other_phone' });
+  await phone.open();
+  await phone.moveBus(phone.trip);
+  await shows(/Another phone is sharing/);
+  await pass(62_000);
+  await shows(/This phone isn’t sharing/);
+});

@@ -133,3 +133,11 @@ test('an overshoot teaches its two legs nothing, unless every trip drives it', (
   const always = taught(STRAIGHT, Array(4).fill(OVERSHOOT));
   expect(counts(always, 'traces')).toEqual([4, 2, 2, 4]);
 });
+
+test('a relief bus that sets off from the last stop arrives there only on its return', () => {
+  const relief = along(2000, [12_000, 60], [10_000, 60], 12_000);
+  const told = ride(STRAIGHT, [...along(0, 0, 10_000), ...relief], {
+    handOverAt: 2000,
+  });
+  expect(told.at(-1).run.visits[4].arrived).toEqual(near(2520));
+});

@@ -16,6 +16,7 @@ import {
 import { leastBy } from './statistics';
 
 const LEFT_BEYOND_M = 150;
+const AWAY_M = 300;
 const AT_STOP_M = 60;
 const LOST_GROUND_M = 80;
 /** Of each metre driven, this much must bring the bus nearer to the stop. */
@@ -27,7 +28,14 @@ const makeFor = (run: Run, stop: number, isRelief: boolean): Run => ({
   hunch: null,
   place: Math.min(run.place ?? 0, stop),
   visits: run.visits.slice(0, stop),
-  approach: { stop, isRelief, isOnRoute: false, visit: null, haltedAt: null },
+  approach: {
+    stop,
+    isRelief,
+    isOnRoute: false,
+    hasBeenAway: !isRelief,
+    visit: null,
+    haltedAt: null,
+  },
 });
 
 /** Another bus takes the run on, from the first stop that isn't served. */
@@ -108,6 +116,7 @@ export function followApproach(
 ): Run {
   const { stop: index, visit, haltedAt } = approach;
   const stop = course.stops[index];
+  if (!stop) return run;
   const before = run.visits.slice(0, index);
   const rejoin = (...visits: Visit[]): Run => ({
     ...run,
@@ -117,9 +126,11 @@ export function followApproach(
   });
   const arrival = { arrived: fix.t, left: null, passed: false };
 
-  if (stop && isAtStop(stop, run, index, fix)) {
+  // A relief bus that sets off from the last stop has yet to fetch the riders.
+  const isLast = index === course.legs.length;
+  if (isAtStop(stop, run, index, fix) && (approach.hasBeenAway || !isLast)) {
     const current = run.visits[index] ?? arrival;
-    if (index === course.legs.length) return rejoin(current);
+    if (isLast) return rejoin(current);
     return { ...rejoin(current), approach: { ...approach, visit: current } };
   }
   if (visit && isBeyond(course, index, fix)) return rejoin(visit);
@@ -143,6 +154,7 @@ export function followApproach(
     approach: {
       ...approach,
       isOnRoute: along !== null,
+      hasBeenAway: approach.hasBeenAway || metresBetween(fix, stop) > AWAY_M,
       haltedAt: halts ? later : haltedAt,
     },
   };

@@ -48,6 +48,7 @@ export interface Approach {
   isRelief: boolean;
   /** It is on the leg that leads to the stop. */
   isOnRoute: boolean;
+  hasBeenAway: boolean;
   /** Its latest visit there. The approach ends when it drives on. */
   visit: Visit | null;
   /** The later stop at which it last stood. */
