@@ -20,6 +20,8 @@ export const useTheme = () => useContext(ThemeContext);
 
 const [AppearanceContext, useAppearance] = requiredContext<{
   appearance: Appearance;
+  /** What the choice comes to at present. */
+  scheme: 'light' | 'dark';
   chooseAppearance(appearance: Appearance): void;
 }>('appearance');
 
@@ -37,17 +39,16 @@ export function AppearanceProvider({ children }: PropsWithChildren) {
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
   const [saved, chooseAppearance] = usePreference('appearance');
   const appearance = APPEARANCES.find(name => name === saved) ?? 'system';
+  const scheme = appearance === 'system' ? system : appearance;
   const choice = useMemo(
-    () => ({ appearance, chooseAppearance }),
-    [appearance, chooseAppearance]
+    () => ({ appearance, scheme, chooseAppearance }) as const,
+    [appearance, scheme, chooseAppearance]
   );
   if (saved === undefined) return null;
 
   return (
     <AppearanceContext value={choice}>
-      <ThemeScope name={appearance === 'system' ? system : appearance}>
-        {children}
-      </ThemeScope>
+      <ThemeScope name={scheme}>{children}</ThemeScope>
     </AppearanceContext>
   );
 }

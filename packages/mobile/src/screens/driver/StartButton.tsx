@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { useDriverRun } from '../../context/DriverRunContext';
+import { ThemeScope, useAppearance } from '../../context/ThemeContext';
 import { useStartTrip } from '../../hooks/queries/driverTrip';
 import { useHasReached, useNow } from '../../hooks/useClock';
 import { useFormat } from '../../hooks/useFormat';
@@ -25,6 +26,7 @@ export function StartButton({ trip, variant }: Props) {
   const format = useFormat();
   const { trips, running, setEndPrompt } = useDriverRun();
   const start = useStartTrip();
+  const { scheme } = useAppearance();
   const [asks, setAsks] = useState(false);
   const opensAt = startOpensAt(trip.departAt);
   const isOpen = useHasReached(opensAt);
@@ -66,18 +68,25 @@ export function StartButton({ trip, variant }: Props) {
         disabledReason={isOpen ? undefined : tooEarly}
         onPress={press}
       />
-      <ConfirmSheet
-        visible={asks}
-        title={t('driver.start.question', { time })}
-        message={
-          isAnotherDue
-            ? t('driver.start.anotherDue', { time: format.time(due.departAt) })
-            : t('driver.start.pastFinish', { time: format.time(trip.finishAt) })
-        }
-        confirmLabel={t('driver.start.confirm', { time })}
-        onConfirm={begin}
-        onClose={() => setAsks(false)}
-      />
+      {/* The button may stand on a card that has a theme of its own. */}
+      <ThemeScope name={scheme}>
+        <ConfirmSheet
+          visible={asks}
+          title={t('driver.start.question', { time })}
+          message={
+            isAnotherDue
+              ? t('driver.start.anotherDue', {
+                  time: format.time(due.departAt),
+                })
+              : t('driver.start.pastFinish', {
+                  time: format.time(trip.finishAt),
+                })
+          }
+          confirmLabel={t('driver.start.confirm', { time })}
+          onConfirm={begin}
+          onClose={() => setAsks(false)}
+        />
+      </ThemeScope>
     </>
   );
 }

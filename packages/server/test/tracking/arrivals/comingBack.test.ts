@@ -141,3 +141,10 @@ test('a relief bus that sets off from the last stop arrives there only on its re
   });
   expect(told.at(-1).run.visits[4].arrived).toEqual(near(2520));
 });
+
+test('a wrong fix too near to be a leap is forgotten, and bends no road', () => {
+  const spiked = WHOLE.with(56, { t: 560, ...point([5600, 450]) });
+  expect(ride(STRAIGHT, spiked)[57]).toEqual(ride(STRAIGHT, WHOLE)[57]);
+  const roads = Object.values(taught(STRAIGHT, [spiked])).map(leg => leg.road);
+  expect(roads).toEqual(['', '', '', '']);
+});

@@ -130,7 +130,8 @@ export function followApproach(
   const isLast = index === course.legs.length;
   if (isAtStop(stop, run, index, fix) && (approach.hasBeenAway || !isLast)) {
     const current = run.visits[index] ?? arrival;
-    if (isLast) return rejoin(current);
+    const isBack = !approach.isRelief && metresBetween(fix, stop) <= AT_STOP_M;
+    if (isLast || isBack) return rejoin(current);
     return { ...rejoin(current), approach: { ...approach, visit: current } };
   }
   if (visit && isBeyond(course, index, fix)) return rejoin(visit);

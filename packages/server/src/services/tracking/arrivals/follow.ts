@@ -15,6 +15,7 @@ import {
   hasMoved,
   isLeap,
   isShortStep,
+  isSpike,
   LONG_SILENCE_S,
   NEAR_M,
   type Run,
@@ -108,8 +109,10 @@ export function follow(course: Course, run: Run, fix: TimedPoint): Run {
   const leapsFrom = ({ last }: Run) =>
     !last || isLeap(last, fix, fix.t - last.t);
   // One wild fix among good ones is forgotten at once.
-  if (run.beforeLeap && leapsFrom(run) && !leapsFrom(run.beforeLeap))
-    return follow(course, run.beforeLeap, fix);
+  const { beforeLeap: earlier, last } = run;
+  if (earlier?.last && last && !leapsFrom(earlier))
+    if (leapsFrom(run) || isSpike(earlier.last, last, fix))
+      return follow(course, earlier, fix);
 
   let next = reopenStop(course, run, fix);
   if (next.approach) next = followApproach(course, next, next.approach, fix);

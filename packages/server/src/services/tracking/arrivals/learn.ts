@@ -6,6 +6,7 @@ import {
   encodeLine,
   metresBetween,
 } from '@shiftline/shared/rules/geo';
+import { reopenStop } from './approach';
 import {
   layCourse,
   metresAt,
@@ -22,6 +23,7 @@ import {
   beginRun,
   hasMoved,
   isLeap,
+  isSpike,
   LONG_SILENCE_S,
   type TimedPoint,
 } from './run';
@@ -67,9 +69,10 @@ function turnedBackLegs(
   let run = beginRun(departure);
   for (const fix of trace) {
     const reached = run.visits.length;
+    const { approach } = reopenStop(course, run, fix);
     run = follow(course, run, fix);
-    if (!run.approach) continue;
-    for (let leg = run.approach.stop - 1; leg < reached; leg++) legs.add(leg);
+    if (!approach) continue;
+    for (let leg = approach.stop - 1; leg < reached; leg++) legs.add(leg);
   }
   return [...legs].some(leg => hasUTurn(stretches[leg])) ? legs : new Set();
 }
@@ -135,8 +138,14 @@ export function learn(
   stops: readonly PlannedStop[],
   known: RouteModel,
   departure: TimeSlot,
-  trace: readonly TimedPoint[]
+  fixes: readonly TimedPoint[]
 ): RouteModel {
+  // A leap stays in, since it voids its whole stretch.
+  const trace = fixes.filter((fix, index) => {
+    const [from, to] = [fixes[index - 1], fixes[index + 1]];
+    if (!from || !to || isLeap(from, fix, fix.t - from.t)) return true;
+    return !isSpike(from, fix, to);
+  });
   const model = keepLegs(stops, known);
   const stretches = splitTrace(stops, trace);
   const turnedBack = turnedBackLegs(

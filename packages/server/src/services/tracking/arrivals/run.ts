@@ -21,6 +21,7 @@ const SHORT_HOP_M = 200;
 /** Ten seconds at motorway speed. */
 const SHORT_STEP_M = 300;
 const TOP_SPEED_MPS = 40;
+const TURNING_SPEED_MPS = 15;
 
 export interface TimedPoint extends Point {
   t: number;
@@ -99,6 +100,13 @@ export const beginRun = (departure: TimeSlot): Run => ({
 /** Further than a bus can go in that many seconds. */
 export const isLeap = (from: Point, to: Point, seconds: number): boolean =>
   metresBetween(from, to) > SHORT_HOP_M + seconds * TOP_SPEED_MPS;
+
+/** There and back again, faster than a bus can turn round. */
+export function isSpike(from: TimedPoint, via: TimedPoint, to: TimedPoint) {
+  const detour =
+    metresBetween(from, via) + metresBetween(via, to) - metresBetween(from, to);
+  return detour > SHORT_HOP_M + (to.t - from.t) * TURNING_SPEED_MPS;
+}
 
 /** Short enough to show which way the bus went. */
 export const isShortStep = (from: TimedPoint, to: TimedPoint): boolean =>
