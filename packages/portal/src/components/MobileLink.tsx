@@ -7,6 +7,8 @@ export function MobileLink({ mobile }: { mobile: string }) {
   return (
     <Anchor
       href={`tel:${mobile}`}
+      // A printed passenger list goes to the driver, who sees no mobiles.
+      data-no-print
       inherit
       fw={600}
       style={{ whiteSpace: 'nowrap' }}
