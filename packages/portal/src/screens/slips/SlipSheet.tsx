@@ -5,6 +5,7 @@ import { QRCodeSVG } from 'qrcode.react';
 import { memo } from 'react';
 import { createPortal } from 'react-dom';
 import logo from '../../assets/logo.svg';
+import { EmailText } from '../../components/EmailText';
 import { useAccount } from '../../context/SessionContext';
 import { formatInZone } from '@shiftline/shared/rules/time';
 import classes from './SlipSheet.module.css';
@@ -27,7 +28,9 @@ export const SlipCard = memo(function SlipCard({ slip }: { slip: Slip }) {
       </header>
       <dl>
         <dt>Sign-in name (type it as Work email)</dt>
-        <dd>{email}</dd>
+        <dd>
+          <EmailText text={email} />
+        </dd>
         <dt>Temporary password</dt>
         <dd>
           <output className={classes.password} aria-label="Temporary password">
