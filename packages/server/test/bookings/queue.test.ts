@@ -174,19 +174,61 @@ test('cut-offs go by when the call arrived', async () => {
   ]);
 });
 
-test('bookings that wait for a locked trip keep their turn', async () => {
+const book = (who, { id, stops }) =>
+  bookSeat(ctx, who, { tripId: id, stopId: stops[0].id });
+
+test('bookings that wait for a locked trip keep their turn, and hold up none on other trips', async () => {
   const { admin, rider, manager, addTrip } = await createSite(server);
   const trip = await addTrip(berlin('2027-01-14 05:00'), { capacity: 1 });
-  const book = who =>
-    bookSeat(ctx, who, { tripId: trip.id, stopId: trip.stops[0].id });
+  const free = await addTrip(berlin('2027-01-13 05:00'));
 
   const { waiting } = await inTransaction(ctx, async tx => {
     await lockTrip(tx, admin, trip.id);
-    return { waiting: Promise.allSettled([book(rider), book(manager)]) };
+    const waiting = Promise.allSettled([
+      book(rider, trip),
+      book(manager, trip),
+    ]);
+    expect(await book(rider, free)).toMatchObject({ status: 'booked' });
+    return { waiting };
   });
 
   expect(await waiting).toMatchObject([
     { value: { tripId: trip.id, status: 'booked' } },
     { reason: { parts: { code: 'trip_full' } } },
+  ]);
+});
+
+test('a locked rider holds up no colleague, even on the same trip', async () => {
+  const { manager, trip, addUser } = await bookedSite();
+  const other = await addUser('rider');
+
+  const { waiting } = await inTransaction(ctx, async tx => {
+    await tx.db.update('users', manager.id, { fullName: 'Renamed' });
+    const waiting = book(manager, trip);
+    await expect.poll(countWaiting).toBe(1);
+    expect(await book(other, trip)).toMatchObject({ status: 'booked' });
+    return { waiting };
+  });
+
+  expect(await waiting).toMatchObject({ status: 'booked' });
+});
+
+test('a booking on a free trip stays behind the rider’s cancellation for that shift', async () => {
+  const { rider, params, addTrip, addUser, whileQueued } = await bookedSite();
+  const later = await addTrip(berlin('2027-01-14 13:00'));
+  const other = await addUser('rider');
+
+  const answers = await whileQueued(async () => {
+    const result = Promise.all([
+      cancelOwnBooking(ctx, rider, params.id),
+      book(rider, later),
+    ]);
+    await book(other, later);
+    return { result };
+  });
+
+  expect(answers).toMatchObject([
+    { status: 'cancelled' },
+    { status: 'booked', tripId: later.id },
   ]);
 });

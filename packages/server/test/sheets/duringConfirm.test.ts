@@ -9,10 +9,13 @@ import { importingSite, shift } from './importing';
 
 const server = await startTestServer();
 
-/** Holds Confirm up at its first seats, with the locks that it has by then. */
-async function whileConfirming(site, job, meanwhile: () => Promise<void>) {
+const AT_FIRST_SEATS = `SELECT FROM stops WHERE name = 'Market Square' FOR UPDATE`;
+const AT_FIRST_NOTICES = 'LOCK notifications IN SHARE MODE';
+
+/** Holds Confirm up, with the locks that it has by then. */
+async function whileConfirming(site, job, hold: string, meanwhile) {
   const { confirming } = await inTransaction(server.ctx, async ({ db }) => {
-    await db.query(`SELECT FROM stops WHERE name = 'Market Square' FOR UPDATE`);
+    await db.query(hold);
     const confirming = site.confirm(job);
     await expect.poll(server.countWaiting, { timeout: 10_000 }).toBe(1);
     await meanwhile();
@@ -21,12 +24,37 @@ async function whileConfirming(site, job, meanwhile: () => Promise<void>) {
   return confirming;
 }
 
-test('a trip starts and takes scans during a step of Confirm, however many riders wait to cancel', async () => {
+async function startAndScan({ id }, driver, rider) {
+  await server.ok(driver, boardingApi.start, { params: { id } });
+  const body = await server.ok(driver, boardingApi.qr, { params: { id } });
+  await server.ok(rider, boardingApi.checkIn, { body });
+}
+
+test('a trip in the sheet starts and takes scans before Confirm has finished', async () => {
+  server.clock.set(berlin('2027-01-12 04:50'));
+  const site = await importingSite(server);
+  const { rider, driver } = site;
+  const due = await site.addTrip(berlin('2027-01-12 05:00'));
+  await site.addTrip(berlin('2027-01-13 05:00'));
+  const job = await site.preview(
+    shift(rider, '2027-01-12'),
+    shift(rider, '2027-01-13')
+  );
+
+  const applied = await whileConfirming(site, job, AT_FIRST_NOTICES, () =>
+    startAndScan(due, driver, rider)
+  );
+
+  expect(applied.counts).toMatchObject({ new: 2, error: 0 });
+});
+
+test('other trips take bookings, start and take scans during a step of Confirm, however many riders wait to cancel', async () => {
   server.clock.set(berlin('2027-01-12 04:50'));
   const site = await importingSite(server);
   const { rider, manager, driver } = site;
   const due = await site.addTrip(berlin('2027-01-12 05:00'));
   const later = await site.addTrip(berlin('2027-01-13 05:00'));
+  const unlisted = await site.addTrip(berlin('2027-01-13 13:00'));
   const register = who =>
     server.ok(who, notificationsApi.registerPushToken, {
       body: { token: who.id },
@@ -48,7 +76,7 @@ test('a trip starts and takes scans during a step of Confirm, however many rider
   );
 
   let cancelling;
-  const applied = await whileConfirming(site, job, async () => {
+  const applied = await whileConfirming(site, job, AT_FIRST_SEATS, async () => {
     cancelling = others.map(({ who, params }) =>
       server.ok(who, bookingsApi.cancel, { params })
     );
@@ -56,10 +84,10 @@ test('a trip starts and takes scans during a step of Confirm, however many rider
       .poll(server.countWaiting, { timeout: 10_000 })
       .toBeGreaterThan(1);
     await register(manager);
-    const params = { id: due.id };
-    await server.ok(driver, boardingApi.start, { params });
-    const body = await server.ok(driver, boardingApi.qr, { params });
-    await server.ok(boarding, boardingApi.checkIn, { body });
+    await server.ok(boarding, bookingsApi.create, {
+      body: { tripId: unlisted.id, stopId: unlisted.stops[0].id },
+    });
+    await startAndScan(due, driver, boarding);
   });
 
   await Promise.all(cancelling);

@@ -1,11 +1,14 @@
 // Riders' seat changes wait here in the order that they arrived, and those of a
 // kind go in together as one round. An organisation's riders then need one
-// connection between them, and a lone booking waits for nothing.
+// connection between them, and a lone booking waits for nothing. A change whose
+// trip or rider is locked steps aside into a line for that lock.
 
 import type { Booking } from '@shiftline/shared/contracts/bookings';
 import { HOUR_MS } from '@shiftline/shared/rules/time';
+import pLimit from 'p-limit';
 import { LessThan } from 'typeorm';
 import { SeatCallEntity } from '../../db/entities/SeatCall';
+import { memoize } from '../../lib/collections';
 import { Refusal, unavailable } from '../../lib/refusal';
 import {
   inTransaction,
@@ -15,7 +18,7 @@ import {
   type Tenant,
   type Tx,
 } from '../context';
-import { recordSeatCalls } from './bookingQueue.sql';
+import { openRoundOrSkip, openRoundOrWait } from './bookingQueue.sql';
 
 /** It names the trip of a new seat, or the booking to change. */
 interface SeatInput {
@@ -48,9 +51,13 @@ interface Waiting {
   reject(error: unknown): void;
 }
 
-const MAX_ROUND_SIZE = 200;
+type Blocked = Waiting & { seat: string; waitsFor: string };
 
-const queuesByPool = new WeakMap<Context['db'], Map<string, Waiting[]>>();
+const MAX_ROUND_SIZE = 200;
+/** How many connections one organisation's riders may keep waiting for locks. */
+const MAX_WAITING_ROUNDS = 3;
+
+type OpenRound = (tx: Tx, calls: string) => ReturnType<typeof openRoundOrSkip>;
 
 /** The first in line, and others of its kind that overtake none of their rider's. */
 function takeRound(queue: Waiting[]): Waiting[] {
@@ -69,17 +76,19 @@ function takeRound(queue: Waiting[]): Waiting[] {
   return round;
 }
 
+/** Answers the calls, apart from those that must wait, which it returns. */
 async function runRound(
   ctx: Context,
   tenant: Tenant,
-  waiting: Waiting[]
-): Promise<void> {
+  waiting: Waiting[],
+  open: OpenRound
+): Promise<Blocked[]> {
   const round: Waiting[] = [];
   for (const one of waiting)
     if (one.call.isAbandoned()) one.reject(unavailable());
     else round.push(one);
   const [first] = round;
-  if (!first) return;
+  if (!first) return [];
 
   const isAbandoned = () => round.some(({ call }) => call.isAbandoned());
   const calls = round.map(
@@ -91,34 +100,107 @@ async function runRound(
       receivedAt: call.receivedAt,
     })
   );
-  try {
-    const answers = await inTransaction(
-      { ...ctx, call: { ...first.call, isAbandoned } },
-      async tx => {
-        const superseded = await recordSeatCalls(tx.db, {
-          ...tenant,
-          calls: JSON.stringify(calls),
-        });
-        const changes = round.map(({ input, riderId, call }, index) => ({
-          ...input,
-          riderId,
-          arrivedAt: call.arrivedAt,
-          isSuperseded: superseded.some(other => other.index === index),
-        }));
-        return first.kind.apply(tx, tenant, changes);
+  const applyRound = async (tx: Tx) => {
+    const hindered = await open(tx, JSON.stringify(calls));
+    const blocked: Blocked[] = [];
+    const going: Waiting[] = [];
+    const changes: SeatChange<SeatInput>[] = [];
+    for (const [index, one] of round.entries()) {
+      const hindrance = hindered.find(other => other.index === index);
+      if (hindrance?.waitsFor) {
+        const { seat, waitsFor } = hindrance;
+        blocked.push({ ...one, seat, waitsFor });
+        continue;
       }
+      going.push(one);
+      changes.push({
+        ...one.input,
+        riderId: one.riderId,
+        arrivedAt: one.call.arrivedAt,
+        isSuperseded: hindrance !== undefined,
+      });
+    }
+    const answers =
+      going.length > 0 ? await first.kind.apply(tx, tenant, changes) : [];
+    return { blocked, going, answers };
+  };
+
+  try {
+    const { blocked, going, answers } = await inTransaction(
+      { ...ctx, call: { ...first.call, isAbandoned } },
+      applyRound
     );
     answers.forEach((answer, index) =>
       answer instanceof Refusal
-        ? round[index]?.reject(answer)
-        : round[index]?.resolve(answer)
+        ? going[index]?.reject(answer)
+        : going[index]?.resolve(answer)
     );
+    return blocked;
   } catch (error) {
     // One abandoned call rolls back its round, so the others run without it.
-    if (isAbandoned()) return runRound(ctx, tenant, round);
+    if (isAbandoned()) return runRound(ctx, tenant, round, open);
     for (const { reject } of round) reject(error);
+    return [];
   }
 }
+
+function createQueue(tenant: Tenant) {
+  const mainLine: Waiting[] = [];
+  const lockLines = new Map<string, Waiting[]>();
+  /** Later calls about a seat follow the first into its line, to stay in order. */
+  const seatLines = new Map<string, Waiting[]>();
+  const withConnection = pLimit(MAX_WAITING_ROUNDS);
+  let isRunning = false;
+
+  const skipLocked: OpenRound = ({ db }, calls) =>
+    openRoundOrSkip(db, {
+      ...tenant,
+      calls,
+      waitingSeats: [...seatLines.keys()],
+      lockedIds: [...lockLines.keys()],
+    });
+  const waitForLocks: OpenRound = ({ db }, calls) =>
+    openRoundOrWait(db, {
+      ...tenant,
+      calls,
+      waitingSeats: [],
+      lockedIds: [],
+    });
+
+  async function stepAside(ctx: Context, waiting: Blocked) {
+    const { seat, waitsFor } = waiting;
+    const running = seatLines.get(seat) ?? lockLines.get(waitsFor);
+    const line = running ?? [];
+    line.push(waiting);
+    seatLines.set(seat, line);
+    if (running) return;
+
+    lockLines.set(waitsFor, line);
+    while (line.length > 0)
+      await withConnection(() =>
+        runRound(ctx, tenant, takeRound(line), waitForLocks)
+      );
+    lockLines.delete(waitsFor);
+    for (const [key, other] of seatLines)
+      if (other === line) seatLines.delete(key);
+  }
+
+  return async function join(ctx: Context, waiting: Waiting) {
+    mainLine.push(waiting);
+    if (isRunning) return;
+    isRunning = true;
+    while (mainLine.length > 0) {
+      const round = takeRound(mainLine);
+      for (const blocked of await runRound(ctx, tenant, round, skipLocked))
+        void stepAside(ctx, blocked);
+    }
+    isRunning = false;
+  };
+}
+
+const queuesOf = memoize((_pool: Context['db']) =>
+  memoize((orgId: string) => createQueue({ orgId }))
+);
 
 export function queueSeatChange<Input extends SeatInput>(
   ctx: Context,
@@ -126,25 +208,14 @@ export function queueSeatChange<Input extends SeatInput>(
   kind: SeatChangeKind<Input>,
   input: Input
 ): Promise<Booking> {
-  const queues = queuesByPool.get(ctx.db) ?? new Map<string, Waiting[]>();
-  queuesByPool.set(ctx.db, queues);
+  const join = queuesOf(ctx.db)(orgId);
   const call = ctx.call ?? {
     arrivedAt: ctx.clock.now(),
     receivedAt: new Date(),
     isAbandoned: () => false,
   };
-
-  async function drain(queue: Waiting[]) {
-    queues.set(orgId, queue);
-    while (queue.length > 0) await runRound(ctx, { orgId }, takeRound(queue));
-    queues.delete(orgId);
-  }
-
   return new Promise((resolve, reject) => {
-    const waiting = { kind, input, riderId, call, resolve, reject };
-    const queue = queues.get(orgId);
-    if (queue) queue.push(waiting);
-    else void drain([waiting]);
+    void join(ctx, { kind, input, riderId, call, resolve, reject });
   });
 }
 
