@@ -9,6 +9,7 @@ import { directionSchema } from '@shiftline/shared/contracts/fields';
 import { countOf, formatNumber } from '@shiftline/shared/rules/counts';
 import { sumByKey, seatUse } from '@shiftline/shared/rules/figures';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
+import { useDeferredValue } from 'react';
 import { DataTable } from '../../components/DataTable';
 import { Panel } from '../../components/Panel';
 import { TwoLines } from '../../components/TwoLines';
@@ -47,7 +48,9 @@ function SeatUseBar({ departure }: { departure: DepartureFigures }) {
   );
 }
 
-export function SeatUsePanel({ departures }: Pick<Report, 'departures'>) {
+export function SeatUsePanel(report: Pick<Report, 'departures'>) {
+  // A large site's hundreds of bars are drawn after the totals and the charts.
+  const departures = useDeferredValue(report.departures, []);
   const ran = departures.filter(({ trips }) => trips > 0);
   const routes = new Map<string, RouteFigures>();
   for (const { routeName: name, ...figures } of ran)

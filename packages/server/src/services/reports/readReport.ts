@@ -1,38 +1,38 @@
 // Sums a range's trips by date and by departure.
 
-import {
-  PUNCTUAL_WITHIN_MIN,
-  type Figures,
-  type Report,
-  type ReportRange,
+import type {
+  Report,
+  ReportRange,
 } from '@shiftline/shared/contracts/admin/reports';
 import {
   addFigures,
   noFigures,
   sumByKey,
 } from '@shiftline/shared/rules/figures';
+import {
+  addDays,
+  daysBetween,
+  spanOfDates,
+} from '@shiftline/shared/rules/time';
+import pLimit from 'p-limit';
 import type { Caller, Context } from '../context';
-import type { TripResult } from './reports.sql';
-import { minutesLate, readTripsOfRange } from './tripResults';
+import { readRoute } from '../network/readRoutes';
+import { readOrganisation } from '../organisations/readOrganisation';
+import { selectFigures } from './reports.sql';
 
-const TRIPS_PER_READ = 1000;
+const DAYS_PER_READ = 5;
+/** PostgreSQL gives a read one core. All of a server's reports share these. */
+const READS_AT_ONCE = 3;
 
-function figuresOf(trip: TripResult): Figures {
-  const { seats, booked, attended, noShows, cancelled } = trip;
-  const late = minutesLate(trip.finishAt, trip.arrivedAt);
-  return {
-    trips: Number(trip.status !== 'cancelled'),
-    cancelledTrips: Number(trip.status === 'cancelled'),
-    cutShortTrips: Number(trip.cutShort),
-    seats,
-    booked,
-    attended,
-    noShows,
-    excusedNoShows: trip.excusedNoShows,
-    cancelled,
-    timedTrips: Number(late !== null),
-    punctualTrips: Number(late !== null && late <= PUNCTUAL_WITHIN_MIN),
-  };
+const withConnection = pLimit(READS_AT_ONCE);
+const { compare } = new Intl.Collator('en', { numeric: true });
+
+function* spansOf({ from, to }: ReportRange, timezone: string) {
+  const lastDay = daysBetween(from, to);
+  for (let day = 0; day <= lastDay; day += DAYS_PER_READ) {
+    const until = Math.min(day + DAYS_PER_READ - 1, lastDay);
+    yield spanOfDates(addDays(from, day), addDays(from, until), timezone);
+  }
 }
 
 export async function readReport(
@@ -40,30 +40,38 @@ export async function readReport(
   caller: Caller,
   range: ReportRange
 ): Promise<Report> {
-  const { batches, onLocalClock } = await readTripsOfRange(ctx, caller, range);
-  const totals = noFigures();
-  const days = new Map<string, Report['days'][number]>();
-  const departures = new Map<string, Report['departures'][number]>();
+  const { routeId } = range;
+  if (routeId) await readRoute(ctx, caller, routeId);
+  const { timezone } = await readOrganisation(ctx, caller);
+  // Its own limit too, so that a short report needn't wait behind a year's.
+  const parts = await pLimit(READS_AT_ONCE).map(
+    spansOf(range, timezone),
+    span =>
+      withConnection(() =>
+        selectFigures(ctx.db, { ...caller, ...span, routeId, timezone })
+      )
+  );
 
-  for await (const trips of batches(TRIPS_PER_READ)) {
-    for (const trip of trips) {
-      const { routeId, routeName, direction } = trip;
-      const local = onLocalClock(trip.departAt).toISOString();
-      const [date, time] = [local.slice(0, 10), local.slice(11, 16)];
-      const figures = figuresOf(trip);
-      addFigures(totals, figures);
-      sumByKey(days, date, { date }, figures);
-      const departure = { routeId, routeName, direction, time };
-      sumByKey(departures, routeId + time, departure, figures);
-    }
+  const totals = noFigures();
+  const days: Report['days'] = [];
+  const departures = new Map<string, Report['departures'][number]>();
+  for (const { date, departure, ...figures } of parts.flat()) {
+    if (departure)
+      sumByKey(
+        departures,
+        departure.routeId + departure.time,
+        departure,
+        figures
+      );
+    if (!date) continue;
+    days.push({ date, ...figures });
+    addFigures(totals, figures);
   }
   return {
     totals,
-    days: [...days.values()],
+    days,
     departures: [...departures.values()].sort(
-      (a, b) =>
-        a.routeName.localeCompare(b.routeName, 'en', { numeric: true }) ||
-        a.time.localeCompare(b.time)
+      (a, b) => compare(a.routeName, b.routeName) || compare(a.time, b.time)
     ),
   };
 }

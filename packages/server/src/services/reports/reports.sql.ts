@@ -1,6 +1,11 @@
 // Reads for reports and exports. Both need LATERAL, which the query builder
 // lacks, to look up each trip's bookings by index.
 
+import {
+  figuresSchema,
+  PUNCTUAL_WITHIN_MIN,
+  type Figures,
+} from '@shiftline/shared/contracts/admin/reports';
 import { bookingSchema } from '@shiftline/shared/contracts/bookings';
 import { tripSchema } from '@shiftline/shared/contracts/trips';
 import { leftEarlySql } from '@shiftline/shared/rules/noShows';
@@ -47,13 +52,11 @@ const EXCUSED_NO_SHOWS = `
     FROM trip_stop_times visit
     WHERE "tripId" = t.id AND ${leftEarlySql('"plannedAt"', '"leftAt"')})`;
 
-export const selectTripResults = statement({
-  params: ['tripIds'],
-  row: tripResult,
-  text: `
+/** Selects a TripResult for each trip `t` of `source`. */
+const resultsOf = (source: string) => `
     SELECT t.id, t."routeId", t."routeName", t.direction, t.plate, t."shiftDate",
       t.status, t."departAt", t."finishAt", t."startedAt", t."endedAt",
-      d."fullName" AS "driverName", counted.*, t."cutShort",
+      (SELECT "fullName" FROM users WHERE id = t."driverId") AS "driverName", counted.*, t."cutShort",
       CASE "noShows" WHEN 0 THEN 0 ELSE ${EXCUSED_NO_SHOWS} END AS "excusedNoShows",
       CASE t.status WHEN 'cancelled' THEN 0 ELSE t.capacity END AS seats,
       coalesce(
@@ -62,17 +65,65 @@ export const selectTripResults = statement({
       ) AS "leftAt",
       (SELECT "arrivedAt" FROM trip_stop_times WHERE "tripId" = t.id
        ORDER BY seq DESC LIMIT 1) AS "arrivedAt"
-    FROM unnest($tripIds::uuid[]) WITH ORDINALITY AS wanted(id, position)
-    JOIN trips t ON t.id = wanted.id
-    JOIN users d ON d.id = t."driverId"
+    FROM ${source}
     CROSS JOIN LATERAL (
       SELECT count(*) FILTER (WHERE status <> 'cancelled') AS booked,
         count(*) FILTER (WHERE status = 'attended') AS attended,
         count(*) FILTER (WHERE status = 'no_show') AS "noShows",
         count(*) FILTER (WHERE status = 'cancelled') AS cancelled
       FROM bookings WHERE "tripId" = t.id
-    ) counted
-    ORDER BY position`,
+    ) counted`;
+
+export const selectTripResults = statement({
+  params: ['tripIds'],
+  row: tripResult,
+  text: `${resultsOf(`unnest($tripIds::uuid[]) WITH ORDINALITY AS wanted(id, position)
+    JOIN trips t ON t.id = wanted.id`)} ORDER BY position`,
+});
+
+/** What each trip's result adds to a figure. */
+const FIGURES: Record<keyof Figures, string> = {
+  trips: `status <> 'cancelled'`,
+  cancelledTrips: `status = 'cancelled'`,
+  cutShortTrips: '"cutShort"',
+  seats: 'seats',
+  booked: 'booked',
+  attended: 'attended',
+  noShows: '"noShows"',
+  excusedNoShows: '"excusedNoShows"',
+  cancelled: 'cancelled',
+  timedTrips: '"arrivedAt" IS NOT NULL',
+  // By the clock's minutes, as `minutesBehind` counts.
+  punctualTrips: `date_trunc('minute', "arrivedAt")
+    <= date_trunc('minute', "finishAt") + interval '${PUNCTUAL_WITHIN_MIN} min' IS TRUE`,
+};
+
+const SUMS = Object.entries(FIGURES).map(
+  ([name, share]) => `sum((${share})::int) AS "${name}"`
+);
+
+/** A row for each date, and one for each route and clock time. */
+export const selectFigures = statement({
+  params: ['orgId', 'routeId', 'start', 'end', 'timezone'],
+  row: figuresSchema.extend({
+    date: z.string().nullable(),
+    departure: z
+      .object({ routeId, routeName, direction, time: z.string() })
+      .nullable(),
+  }),
+  // OFFSET 0 has each look-up run once, however many figures use it.
+  text: `
+    SELECT date, ${SUMS.join(', ')}, CASE WHEN date IS NULL THEN json_build_object(
+      'routeId', "routeId", 'direction', direction, 'time', to_char(time, 'HH24:MI'),
+      'routeName', (array_agg("routeName" ORDER BY "departAt"))[1]) END AS departure
+    FROM (${resultsOf('trips t')}
+      WHERE t."orgId" = $orgId AND t."departAt" >= $start AND t."departAt" < $end
+        AND ($routeId::uuid IS NULL OR t."routeId" = $routeId) OFFSET 0
+    ) result, LATERAL (
+      SELECT ("departAt" AT TIME ZONE $timezone)::date AS date,
+        date_trunc('minute', "departAt" AT TIME ZONE $timezone)::time AS time
+    ) clock
+    GROUP BY GROUPING SETS ((date), ("routeId", direction, time)) ORDER BY date`,
 });
 
 const bookingResult = bookingSchema

@@ -34,7 +34,7 @@ export type FileFormat = z.infer<typeof fileFormatSchema>;
 
 const count = z.number().int();
 
-const figuresSchema = z.object({
+export const figuresSchema = z.object({
   /** These two leave cancelled trips out. */
   trips: count,
   seats: count,
