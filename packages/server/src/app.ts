@@ -1,9 +1,11 @@
 // Builds the Express app from the route table. It doesn't listen.
 
+import { isOfficeRoute } from '@shiftline/shared/contracts/reads';
 import compression from 'compression';
 import express, { type Express } from 'express';
 import { strictTransportSecurity, xContentTypeOptions } from 'helmet';
 import { notFound } from './lib/refusal';
+import type { Admission } from './middleware/admit';
 import { logRequests } from './middleware/logRequests';
 import { replyWithError } from './middleware/replyWithError';
 import { servePhone } from './middleware/servePhone';
@@ -14,6 +16,7 @@ import type { Context } from './services/context';
 export function createApp(
   ctx: Context,
   phoneDb: Context['db'],
+  { admitCall }: Admission,
   portalDirectory?: string
 ): Express {
   const app = express();
@@ -29,13 +32,21 @@ export function createApp(
   app.use(['/admin', '/portal'], compression());
 
   const phones = { ...ctx, db: phoneDb };
-  for (const { endpoint, serve } of routeTable) {
-    const isOffice = endpoint.path.startsWith('/admin/');
-    app[endpoint.method](endpoint.path, (request, response) =>
-      isOffice
-        ? serve(ctx, request, response)
-        : servePhone(phones, response, own => serve(own, request, response))
-    );
+  // Express tries routes in order, and most calls come from phones.
+  const phonesFirst = routeTable.toSorted(
+    (a, b) =>
+      Number(isOfficeRoute(a.endpoint)) - Number(isOfficeRoute(b.endpoint))
+  );
+  for (const { endpoint, serve } of phonesFirst) {
+    app[endpoint.method](endpoint.path, (request, response) => {
+      const admit = (own: Context) =>
+        admitCall(own, endpoint, request, response, () =>
+          serve(own, request, response)
+        );
+      return isOfficeRoute(endpoint)
+        ? admit(ctx)
+        : servePhone(phones, response, admit);
+    });
   }
 
   if (portalDirectory) {

@@ -8,6 +8,7 @@ import { openPools } from './db/pools';
 import { allJobs } from './jobs';
 import { startJobs, type Job } from './jobs/scheduler';
 import { createLiveServer } from './live/liveServer';
+import { createAdmission, type Admission } from './middleware/admit';
 import type { Context } from './services/context';
 import { factHandlers } from './services/factHandlers';
 
@@ -21,6 +22,7 @@ interface ServerParts extends Omit<
 > {
   portalDirectory?: string;
   jobs?: readonly Job[];
+  admission?: Admission;
 }
 
 interface RunningServer {
@@ -33,6 +35,7 @@ interface RunningServer {
 export async function startServer({
   portalDirectory,
   jobs = allJobs,
+  admission = createAdmission(),
   ...parts
 }: ServerParts): Promise<RunningServer> {
   const { DATABASE_URL, PORT, HOST } = parts.settings;
@@ -48,9 +51,13 @@ export async function startServer({
 
   const httpServer = createServer(
     { keepAliveTimeout: KEEP_ALIVE_MS },
-    createApp(ctx, pools.phones.manager, portalDirectory)
+    createApp(ctx, pools.phones.manager, admission, portalDirectory)
   );
-  live.attach(httpServer, ctx);
+  live.attach(
+    httpServer,
+    { ...ctx, db: pools.phones.manager },
+    admission.admitSocket
+  );
   await once(
     httpServer.listen({ port: PORT, host: HOST, backlog: 4096 }),
     'listening'

@@ -1,6 +1,6 @@
 // Runs the device's push channel for as long as someone is signed in.
 
-import { useQueryClient } from '@tanstack/react-query';
+import { useQueryClient, type Query } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import type { NotificationRecord } from '@shiftline/shared/contracts/notices';
 import { useDevice } from '../context/DeviceContext';
@@ -8,7 +8,7 @@ import { useLive } from '../context/LiveContext';
 import { useAccount, useSession } from '../context/SessionContext';
 import { noticeText } from '../helpers/text';
 import { readPreference, savePreference } from '../services/preferences';
-import { queryKeys } from '../services/queryKeys';
+import { liveKeys } from '../services/queryKeys';
 
 /** Identifies this installation. It grants no access, so it isn't a secret. */
 async function readPushToken(): Promise<string> {
@@ -19,7 +19,11 @@ async function readPushToken(): Promise<string> {
   return token;
 }
 
-const { bookings, notifications, requests, trips } = queryKeys;
+/** Anything read this recently came in the same reply as the notice. */
+const JUST_READ_MS = 1000;
+
+const isFromBefore = ({ state }: Query) =>
+  Math.abs(Date.now() - state.dataUpdatedAt) > JUST_READ_MS;
 
 export function usePushChannel(onOpen: (record: NotificationRecord) => void) {
   const device = useDevice();
@@ -39,8 +43,11 @@ export function usePushChannel(onOpen: (record: NotificationRecord) => void) {
     });
     const stopOpening = channel.onOpen(record => open(record));
     const stopRefreshing = channel.onMessage(() => {
-      for (const queryKey of [notifications, bookings, trips, requests])
-        void client.invalidateQueries({ queryKey }, { cancelRefetch: false });
+      for (const queryKey of liveKeys)
+        void client.invalidateQueries(
+          { queryKey, predicate: isFromBefore },
+          { cancelRefetch: false }
+        );
     });
     const registration = readPushToken().then(token => channel.register(token));
 

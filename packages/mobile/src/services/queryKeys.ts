@@ -9,6 +9,11 @@ export const queryKeys = {
   trips: ['trips'],
 } as const;
 
+/** The roots of what can change at any moment. */
+export const liveKeys = Object.values(queryKeys).filter(
+  root => root !== queryKeys.account && root !== queryKeys.routes
+);
+
 export const tripKeys = {
   driven: [...queryKeys.trips, 'driven'],
   progress: (tripId: string) => [...queryKeys.trips, tripId, 'progress'],

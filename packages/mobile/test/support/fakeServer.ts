@@ -1,15 +1,18 @@
 // An in-memory server behind axios. It holds requests and replies to the
 // shared contracts, so that it can't drift from the real one.
 
+import { parse as parseQuery } from 'node:querystring';
 import { act } from '@testing-library/react-native';
 import axios, { AxiosError } from 'axios';
 import { ApiError } from '@shiftline/shared/client/apiError';
+import { GATHER_CHANGES_MS } from '@shiftline/shared/client/liveConnection';
 import type {
   BodyOf,
   Endpoint,
   ParamsOf,
   QueryOf,
 } from '@shiftline/shared/contracts/endpoint';
+import { readsApi } from '@shiftline/shared/contracts/reads';
 import { SERVER_TIME_HEADER } from '@shiftline/shared/contracts/refusal';
 import { openSockets } from './fakeSocket';
 
@@ -45,6 +48,8 @@ export function createFakeServer() {
     /** How far its clock is ahead of the phone's. */
     aheadMs: 0,
     accessTokens: new Set<string>(),
+    /** The path of each request. One may hold several calls. */
+    requests: [] as string[],
     now: () => Date.now() + server.aheadMs,
 
     /** Serves a route, in place of any earlier handler. */
@@ -59,8 +64,26 @@ export function createFakeServer() {
 
     /** Sends a live event, or `connect`, to the open sockets. */
     emit: (name: string, data: unknown = null) =>
-      act(async () => openSockets.forEach(socket => socket.emit(name, data))),
+      act(async () => {
+        openSockets.forEach(socket => socket.emit(name, data));
+        if (name.endsWith(':changed'))
+          await jest.advanceTimersByTimeAsync(GATHER_CHANGES_MS);
+      }),
   };
+
+  async function answerReads({ data, headers }) {
+    const items = await Promise.all(
+      JSON.parse(data).paths.map(async (path: string) => {
+        const [url, search] = path.split('?');
+        const params = parseQuery(search);
+        const reply = await replyTo({ method: 'get', url, params, headers });
+        return { status: reply.status, body: reply.data };
+      })
+    );
+    if (items.some(({ status }) => status === 401))
+      refuse(401, 'unauthorised', 'Sign in again');
+    return { items };
+  }
 
   async function answer({ method, url, params, data, headers }) {
     const endpoint = [...handlers.keys()].find(
@@ -82,11 +105,8 @@ export function createFakeServer() {
     return endpoint.reply?.parse(JSON.parse(JSON.stringify(reply)));
   }
 
-  axios.defaults.adapter = async config => {
-    const { network } = server;
-    if (network === 'silent') return new Promise(() => {});
-    if (network === 'offline') throw new AxiosError('Network Error');
-    const { status, data } = await answer(config).then(
+  const replyTo = request =>
+    (request.url === readsApi.many.path ? answerReads : answer)(request).then(
       data => ({ status: 200, data }),
       error => {
         if (!(error instanceof ApiError)) console.error(error);
@@ -94,6 +114,13 @@ export function createFakeServer() {
         return { status, data: { code, message, fields, details } };
       }
     );
+
+  axios.defaults.adapter = async config => {
+    const { network } = server;
+    if (network === 'silent') return new Promise(() => {});
+    if (network === 'offline') throw new AxiosError('Network Error');
+    server.requests.push(config.url);
+    const { status, data } = await replyTo(config);
     if (network === 'lossy') throw new AxiosError('Network Error');
 
     const headers = { [SERVER_TIME_HEADER]: String(server.now()) };

@@ -1,14 +1,17 @@
-// Runs the work of one key in order, and that of different keys side by side.
+// Starts the work of one key in order, and that of different keys side by side.
 
-export function keyedQueue() {
-  const lastOf = new Map<string, Promise<unknown>>();
+import pLimit, { type LimitFunction } from 'p-limit';
+
+export function keyedQueue(atOnce = 1) {
+  const queues = new Map<string, { run: LimitFunction; size: number }>();
   return async <Result>(key: string, work: () => Promise<Result>) => {
-    const own = (lastOf.get(key) ?? Promise.resolve()).then(work, work);
-    lastOf.set(key, own);
+    const queue = queues.get(key) ?? { run: pLimit(atOnce), size: 0 };
+    queues.set(key, queue);
+    queue.size++;
     try {
-      return await own;
+      return await queue.run(work);
     } finally {
-      if (lastOf.get(key) === own) lastOf.delete(key);
+      if (--queue.size === 0) queues.delete(key);
     }
   };
 }

@@ -13,6 +13,9 @@ import type { Context, Publish } from '../services/context';
 import { readAccessToken } from '../services/people/auth/accessTokens';
 import { staggered } from './staggered';
 
+/** Apps that opened together would otherwise renew their tokens together. */
+const RENEWAL_SPREAD = 0.25;
+
 const userRoom = (id: string) => `user:${id}`;
 const adminRoom = (orgId: string) => `admins:${orgId}`;
 
@@ -45,14 +48,18 @@ export async function createLiveServer(databaseUrl: string, log: Logger) {
   };
   const { publish, stopWaiting } = staggered(send);
 
-  function attach(httpServer: HttpServer, ctx: Context) {
+  function attach(
+    httpServer: HttpServer,
+    ctx: Context,
+    admit: (check: () => Promise<void>) => Promise<void>
+  ) {
     io.use((socket, next) => {
       const authenticate = async () => {
         const caller = await readAccessToken(
           ctx,
           String(socket.handshake.auth.token)
         );
-        await requireActiveSession(ctx, caller);
+        await admit(() => requireActiveSession(ctx, caller));
         await socket.join(userRoom(caller.id));
         if (caller.role === 'admin') await socket.join(adminRoom(caller.orgId));
         socket.data.expiresAt = caller.expiresAt;
@@ -62,10 +69,13 @@ export async function createLiveServer(databaseUrl: string, log: Logger) {
         () => next(unauthorised('signed_out'))
       );
     });
-    // `session:ended` can be lost, so a socket also closes when its token expires.
+    // `session:ended` can be lost, so a socket also closes before its token expires.
     io.on('connection', socket => {
       const leftMs = socket.data.expiresAt - ctx.clock.now().getTime();
-      const expiry = setTimeout(() => socket.disconnect(true), leftMs);
+      const expiry = setTimeout(
+        () => socket.disconnect(true),
+        leftMs * (1 - RENEWAL_SPREAD * Math.random())
+      );
       socket.on('disconnect', () => clearTimeout(expiry));
     });
     io.attach(httpServer);

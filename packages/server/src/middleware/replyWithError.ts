@@ -1,7 +1,7 @@
 // Gives every failure the one error shape.
 
 import { SERVER_TIME_HEADER } from '@shiftline/shared/contracts/refusal';
-import type { ErrorRequestHandler } from 'express';
+import type { ErrorRequestHandler, Request } from 'express';
 import { isDatabaseOutage } from '../db/errors';
 import {
   badRequest,
@@ -23,14 +23,24 @@ function toRefusal(error: unknown): Refusal {
   return isDatabaseOutage(error) ? unavailable() : serverError();
 }
 
+/** The reply's status and body. The server's own faults are logged. */
+export function describeFailure(
+  { log }: Context,
+  request: Request,
+  error: unknown
+) {
+  const refusal = toRefusal(error);
+  const { status } = refusal.parts;
+  if (status >= 500)
+    log.error({ err: error, path: request.path }, 'request failed');
+  return { status, body: refusal.toBody() };
+}
+
 export const replyWithError =
-  ({ log, clock }: Context): ErrorRequestHandler =>
+  (ctx: Context): ErrorRequestHandler =>
   (error: unknown, request, response, _next) => {
-    const refusal = toRefusal(error);
-    const { status } = refusal.parts;
-    if (status >= 500)
-      log.error({ err: error, path: request.path }, 'request failed');
+    const { status, body } = describeFailure(ctx, request, error);
     if (response.headersSent) return void response.destroy();
-    response.setHeader(SERVER_TIME_HEADER, clock.now().getTime());
-    response.status(status).json(refusal.toBody());
+    response.setHeader(SERVER_TIME_HEADER, ctx.clock.now().getTime());
+    response.status(status).json(body);
   };

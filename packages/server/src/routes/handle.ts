@@ -9,6 +9,7 @@ import type {
 } from '@shiftline/shared/contracts/endpoint';
 import { SERVER_TIME_HEADER } from '@shiftline/shared/contracts/refusal';
 import type { Request, Response } from 'express';
+import { JsonText } from '../lib/jsonText';
 import { authorise } from '../middleware/authorise';
 import { readJson } from '../middleware/readJson';
 import { validate, validateIds } from '../middleware/validate';
@@ -25,18 +26,32 @@ export interface Call<E extends Endpoint> {
   response: Response;
 }
 
+interface UncheckedCall extends Pick<
+  Call<Endpoint>,
+  'ctx' | 'request' | 'response'
+> {
+  caller?: Caller;
+  params: Record<string, unknown>;
+  query: unknown;
+  body: unknown;
+}
+
 export interface HttpRoute {
   endpoint: Endpoint;
+  /** Checks the input of a caller who is authorised, and gives the reply. */
+  answer(call: UncheckedCall): Promise<unknown>;
   serve(ctx: Context, request: Request, response: Response): Promise<void>;
 }
 
 type Answer<E> = Promise<
-  E extends { reply: unknown } ? Sendable<ReplyOf<E>> : unknown
+  E extends { reply: unknown }
+    ? Sendable<ReplyOf<E>> | JsonText<ReplyOf<E>>
+    : unknown
 >;
 
 export function handle<E extends Endpoint>(
   endpoint: E,
-  answer: (call: Call<E>) => Answer<E>
+  service: (call: Call<E>) => Answer<E>
 ): HttpRoute {
   const {
     roles,
@@ -46,12 +61,20 @@ export function handle<E extends Endpoint>(
     download,
     status = reply ? 200 : 204,
   } = endpoint;
+  const answer: HttpRoute['answer'] = call =>
+    service({
+      ...call,
+      params: validateIds(call.params),
+      query: query && validate(query, call.query),
+      body: body && validate(body, call.body),
+    } as Call<E>);
+
   return {
     endpoint,
+    answer,
     async serve(ctx, request, response) {
       const caller =
         roles === 'public' ? undefined : await authorise(ctx, request, roles);
-      response.locals.userId = caller?.id;
       const json = body && (await readJson(request, response));
 
       response.setHeader('Cache-Control', 'no-store');
@@ -60,14 +83,16 @@ export function handle<E extends Endpoint>(
         // An office's changes would wait for each other's locks anyway.
         ctx: ctx.call ? ctx : { ...ctx, queueKey: caller?.orgId },
         caller,
-        params: validateIds(request.params),
-        query: query && validate(query, request.query),
-        body: body && validate(body, json),
+        params: request.params,
+        query: query && request.query,
+        body: json,
         request,
         response,
-      } as Call<E>);
+      });
 
-      if (reply) response.status(status).json(result);
+      if (result instanceof JsonText)
+        response.status(status).type('json').send(result.text);
+      else if (reply) response.status(status).json(result);
       else if (!download) response.status(status).end();
     },
   };

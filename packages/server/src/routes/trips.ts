@@ -6,12 +6,14 @@ import { tripsApi } from '@shiftline/shared/contracts/trips';
 import { readRoute } from '../services/network/readRoutes';
 import { readProgress } from '../services/tracking/readProgress';
 import { reportPositions } from '../services/tracking/reportPositions';
-import { listTrips, readTrip } from '../services/trips/readTrips';
-import { forward, forwardList } from './forward';
+import { listTripsAsJson, readTrip } from '../services/trips/readTrips';
+import { forward } from './forward';
 import { handle } from './handle';
 
 export const tripRoutes = [
-  forwardList(tripsApi.list, listTrips),
+  handle(tripsApi.list, ({ ctx, caller, query }) =>
+    listTripsAsJson(ctx, caller, query)
+  ),
   forward(tripsApi.get, readTrip),
   forward(routesApi.get, readRoute),
 

@@ -1,11 +1,15 @@
 // Prepared, because it runs before most calls.
 
+import { z } from 'zod';
 import { statement } from '../db/statement';
 
-export const selectActiveSession = statement({
-  name: 'active-session',
-  params: ['id', 'role', 'signInId'],
-  text: `SELECT FROM users
-    WHERE id = $id AND role = $role AND active AND (
-      $signInId::uuid IS NULL OR EXISTS (SELECT FROM sign_ins WHERE id = $signInId))`,
+/** The positions, from 0, of those holders whose account and sign-in stand. */
+export const selectActiveSessions = statement({
+  name: 'active-sessions',
+  params: ['holders'],
+  row: z.object({ index: z.int() }),
+  text: `SELECT index
+    FROM json_to_recordset($holders) AS holder(index int, id uuid, role text, "signInId" uuid)
+    WHERE (SELECT active AND role::text = holder.role FROM users WHERE id = holder.id)
+      AND ("signInId" IS NULL OR (SELECT true FROM sign_ins WHERE id = "signInId"))`,
 });

@@ -11,6 +11,7 @@ import { createLogger } from '../../src/config/logger';
 import { readSettings, settingsSchema } from '../../src/config/settings';
 import { statementResults } from '../../src/db/statement';
 import { allJobs } from '../../src/jobs';
+import { createAdmission, type Admission } from '../../src/middleware/admit';
 import { signAccessToken } from '../../src/services/people/auth/accessTokens';
 import type { Caller, Mail } from '../../src/services/context';
 import { startServer } from '../../src/startServer';
@@ -48,15 +49,20 @@ export async function startTestServer(prepare?: (url: string) => unknown) {
       mailer.sent.push(mail);
     },
   };
-  const start = (databaseUrl: string) =>
+  const start = (databaseUrl: string, admission?: Admission) =>
     startServer({
+      admission,
       settings: readSettings(settingsSchema, testEnvironment(databaseUrl)),
       log: createLogger('info', { write: line => logLines.push(line) }),
       clock,
       mailer,
       jobs: [],
     });
-  const { ctx, port, stop } = await start(database.url);
+  // One user may make thousands of calls in a test. `addServer` has the limit.
+  const { ctx, port, stop } = await start(
+    database.url,
+    createAdmission(Infinity)
+  );
   const url = `http://127.0.0.1:${port}`;
 
   /** A second server for this test. Pass its address to `call` as `via`. */

@@ -8,6 +8,7 @@ import {
   type InputOf,
   type ReplyOf,
 } from '../contracts/endpoint';
+import { canJoinReads, readsApi } from '../contracts/reads';
 import { SERVER_TIME_HEADER } from '../contracts/refusal';
 import {
   isNoConnection,
@@ -15,6 +16,7 @@ import {
   noConnection,
   toApiError,
 } from './apiError';
+import { joinReads } from './joinReads';
 import { createServerClock, type ServerClock } from './serverClock';
 
 export const CALL_TIMEOUT_MS = 15_000;
@@ -63,6 +65,8 @@ interface ClientOptions {
   clock?: ServerClock;
   /** Called after each request with whether our server answered. */
   onReachable?: (reachable: boolean) => void;
+  /** Reads that start together go as one request. */
+  joinsReads?: boolean;
 }
 
 interface Input {
@@ -76,6 +80,7 @@ export function createApiClient({
   tokens,
   clock = createServerClock(),
   onReachable,
+  joinsReads,
 }: ClientOptions): ApiClient {
   const http = axios.create({ baseURL: baseUrl });
   let renewal: Promise<void> | null = null;
@@ -153,14 +158,24 @@ export function createApiClient({
     });
   }
 
+  const read = joinReads(
+    async paths => (await perform(readsApi.many, { body: { paths } })).data
+  );
+
   return {
     baseUrl,
     clock,
     renewToken,
     accessToken: () => tokens.current(),
     async call(endpoint, ...[input, options]) {
-      const { data } = await perform(endpoint, input, options);
-      return endpoint.reply ? data : undefined;
+      async function callAlone() {
+        const { data } = await perform(endpoint, input, options);
+        return endpoint.reply ? data : undefined;
+      }
+      if (!joinsReads || options || !canJoinReads(endpoint)) return callAlone();
+      const { params, query } = (input ?? {}) as Input;
+      const url = fillPath(endpoint.path, params);
+      return read(axios.getUri({ url, params: query }), callAlone);
     },
     async download(endpoint, ...[input, options]) {
       const { data, headers } = await perform(endpoint, input, {

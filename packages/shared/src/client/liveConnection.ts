@@ -5,7 +5,11 @@ import type { LiveEventName, LiveEvents } from '../contracts/live';
 import type { ApiClient } from './apiClient';
 import { isUnauthorised } from './apiError';
 
+/** On average. Each wait is random, so that a site's apps don't return at once. */
+const RECONNECT_AFTER_MS = 2000;
 const RETRY_AFTER_MS = 3000;
+/** One change can send several `:changed` events. They are handled together. */
+export const GATHER_CHANGES_MS = 40;
 
 export interface LiveConnection {
   open(): void;
@@ -23,6 +27,8 @@ export function createLiveConnection(api: ApiClient): LiveConnection {
     transports: ['websocket'],
     autoConnect: false,
     forceNew: true,
+    reconnectionDelay: RECONNECT_AFTER_MS,
+    randomizationFactor: 1,
     auth: send => send({ token: api.accessToken() }),
   });
   let shouldConnect = false;
@@ -40,7 +46,7 @@ export function createLiveConnection(api: ApiClient): LiveConnection {
           () => shouldConnect && socket.connect(),
           (error: unknown) => isUnauthorised(error) || renewAndReconnect()
         ),
-      attempts++ === 0 ? 0 : RETRY_AFTER_MS
+      attempts++ === 0 ? 0 : RETRY_AFTER_MS * (0.5 + Math.random())
     );
   }
   socket.on('connect_error', renewAndReconnect);
@@ -49,9 +55,25 @@ export function createLiveConnection(api: ApiClient): LiveConnection {
     attempts = 0;
   });
 
+  const due = new Set<() => void>();
+  function handleChanges() {
+    const handlers = [...due];
+    due.clear();
+    for (const handler of handlers) handler();
+  }
+
   function listen<Data>(name: string, handler: (data: Data) => void) {
-    socket.on(name, handler);
-    return () => void socket.off(name, handler);
+    const onChange = () => handler(null as Data);
+    function hear(data: Data) {
+      if (!name.endsWith(':changed')) return handler(data);
+      if (due.size === 0) setTimeout(handleChanges, GATHER_CHANGES_MS);
+      due.add(onChange);
+    }
+    socket.on(name, hear);
+    return () => {
+      socket.off(name, hear);
+      due.delete(onChange);
+    };
   }
 
   return {

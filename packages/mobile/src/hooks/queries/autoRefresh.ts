@@ -13,7 +13,7 @@ import { MINUTE_MS, SECOND_MS } from '@shiftline/shared/rules/time';
 import { useLive, useLiveEvent } from '../../context/LiveContext';
 import { useOffline, useSession } from '../../context/SessionContext';
 import { refresh } from '../../services/cacheUpdates';
-import { queryKeys } from '../../services/queryKeys';
+import { liveKeys, queryKeys } from '../../services/queryKeys';
 import { useForeground } from '../useForeground';
 
 /** Prevents a refetch loop when some calls fail and others succeed. */
@@ -22,11 +22,11 @@ const MIN_REFRESH_GAP_MS = 5 * SECOND_MS;
 // API calls show whether the server is reachable, so skip NetInfo's own probe.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
-const { bookings, notifications, requests, trips } = queryKeys;
+const { bookings, requests, trips } = queryKeys;
 
 /** Events may have been missed. Skips rarely changing data that just loaded. */
 function refreshAfterConnect(client: QueryClient) {
-  refresh(client, trips, bookings, requests, notifications);
+  refresh(client, ...liveKeys);
   void client.invalidateQueries(
     {
       predicate: ({ state }) =>
@@ -43,7 +43,8 @@ function useRefreshOnEvents() {
   useLiveEvent('trips:changed', () => refresh(client, trips, bookings));
   useLiveEvent('trip:attendance', () => refresh(client, bookings));
   useLiveEvent('requests:changed', () => refresh(client, requests));
-  useLiveEvent('notifications:changed', () => refresh(client, notifications));
+  // What a notice reports is read in the same request as the notice.
+  useLiveEvent('notifications:changed', () => refresh(client, ...liveKeys));
   useLiveEvent('account:changed', () =>
     refresh(client, ...Object.values(queryKeys))
   );

@@ -44,10 +44,11 @@ export const editSettings = (
       tx.record(caller, 'calendarChanged', [true]);
 
     await recordActivity(tx, caller, 'settings.changed', null, { changes });
-    const everyone = await tx.db.find(UserEntity, {
-      select: { id: true },
-      where: { orgId: caller.orgId, active: true },
-    });
+    const everyone = await tx.db
+      .createQueryBuilder(UserEntity, 'person')
+      .select('id')
+      .where({ orgId: caller.orgId, active: true })
+      .getRawMany();
     tx.publish({ userIds: idsOf(everyone) }, 'account:changed', null);
     return readAdminSettings(tx, caller);
   });

@@ -5,12 +5,13 @@ import { localDate } from '@shiftline/shared/rules/time';
 import { OrganisationEntity } from '../../db/entities/Organisation';
 import { found } from '../../lib/refusal';
 import type { Context, Tenant } from '../context';
+import { selectOrganisation } from './organisations.sql';
 
 export async function readOrganisation(
   { db }: Pick<Context, 'db'>,
   { orgId }: Tenant
 ): Promise<Organisation> {
-  const organisation = await db.findOneBy(OrganisationEntity, { id: orgId });
+  const [organisation] = await selectOrganisation(db, { orgId });
   return found(organisation, 'organisation');
 }
 

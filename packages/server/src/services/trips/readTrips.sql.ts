@@ -2,6 +2,7 @@
 
 import type { Role } from '@shiftline/shared/contracts/fields';
 import { tripSchema } from '@shiftline/shared/contracts/trips';
+import { z } from 'zod';
 import { isoText, statement } from '../../db/statement';
 import { OWN_ROUTE_IDS } from '../network/routes.sql';
 
@@ -33,11 +34,13 @@ const readsFor = (audience: Role, isListed: string) => ({
   between: statement({
     name: `${audience}-trips`,
     params: [...callerParams(audience), 'from', 'to'],
-    row: tripSchema,
-    text: `${selectTrips(audience)} AND ${isListed}
+    // Reading its rows only to print them again would double a call's cost.
+    row: z.object({ json: z.string().nullable() }),
+    text: `SELECT array_to_json(array_agg(trip))::text AS json FROM (
+      ${selectTrips(audience)} AND ${isListed}
       AND t."departAt" >= ${midnightOf('$from::date')}
       AND t."departAt" < ${midnightOf('$to::date + 1')}
-      ORDER BY t."departAt", t.id`,
+      ORDER BY t."departAt", t.id) trip`,
   }),
   one: statement({
     name: `${audience}-trip`,

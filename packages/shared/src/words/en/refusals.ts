@@ -84,6 +84,7 @@ export const refusals = {
       'Enter your current password. Or sign out, sign in again and set the new one straight away',
     wrong: 'That isn’t your current password',
   },
+  too_many_calls: 'Too many requests at once. Try again in a few seconds',
   too_many_attempts_one: 'Too many attempts. Try again in a minute',
   too_many_attempts_other: 'Too many attempts. Try again in {{count}} minutes',
   use_phone:
