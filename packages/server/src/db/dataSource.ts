@@ -13,6 +13,7 @@ import { PaceMail } from './migrations/1799366400010-PaceMail';
 import { TrackBulkWork } from './migrations/1799366400011-TrackBulkWork';
 import { AddStaffDetails } from './migrations/1799366400012-AddStaffDetails';
 import { GuardAccounts } from './migrations/1799366400013-GuardAccounts';
+import { AddRoster } from './migrations/1799366400020-AddRoster';
 
 const MIGRATION_LOCK = 5_100_510;
 
@@ -41,6 +42,7 @@ export const createDataSource = (
       TrackBulkWork,
       AddStaffDetails,
       GuardAccounts,
+      AddRoster,
     ],
     // Selects gen_random_uuid(), which PostgreSQL 13 and later have built in.
     uuidExtension: 'pgcrypto',

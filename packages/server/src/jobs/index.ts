@@ -17,6 +17,8 @@ import { deleteExpiredRateLimits } from '../services/people/auth/rateLimits';
 import { deleteExpiredCodes } from '../services/people/auth/signInCodes';
 import { deleteLapsedSignIns } from '../services/people/auth/signIns';
 import { applyAssignment } from '../services/people/manageUsers';
+import { replanRoster, sweepRosters } from '../services/roster/followChanges';
+import { sendRosterNotices } from '../services/roster/rosterNotices';
 import { applyCalendar } from '../services/timetables/applyCalendar';
 import { mailLateStarts } from '../services/problems/dutyMail';
 import { extendTimetables } from '../services/timetables/extendTimetables';
@@ -37,11 +39,18 @@ export const allJobs = [
   every(30 * SECOND_MS, 'close forgotten trips', closeForgottenTrips),
   every(5 * SECOND_MS, 'learn from finished trips', learnFromFinishedTrips),
   every(10 * MINUTE_MS, 'timetables', extendTimetables),
+  every(MINUTE_MS, 'rosters', sweepRosters),
   every(HOUR_MS, 'delete old positions', deleteOldPositions),
   every(
     2 * SECOND_MS,
     'resume bulk jobs',
-    resumeBulkJobs([applyImport, applyCalendar, applyAssignment])
+    resumeBulkJobs([
+      applyImport,
+      applyCalendar,
+      applyAssignment,
+      replanRoster,
+      sendRosterNotices,
+    ])
   ),
   every(HOUR_MS, 'forget old imports', forgetOldImports),
   every(HOUR_MS, 'forget old seat calls', forgetOldSeatCalls),

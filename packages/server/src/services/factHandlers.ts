@@ -36,6 +36,14 @@ import {
   moveRequestStops,
   reopenRequestsOfSeats,
 } from './requests/followChanges';
+import {
+  keepShiftHours,
+  replanChangedTrips,
+  replanRiders,
+  replanRoutes,
+  replanShifts,
+  replanTrips,
+} from './roster/followChanges';
 import { applyAllTimetables } from './timetables/applyCalendar';
 import { forgetChangedRoads } from './tracking/routeModels';
 import { awaitTakeOver } from './tracking/sharing';
@@ -49,7 +57,10 @@ export const factHandlers: FactHandlers = {
     forgetChangedRoads,
   ],
   routesRemoved: [moveRidersToPair, archiveOrDeleteRoutes],
-  routesChanged: [checkHomeStops, copyRouteNames],
+  routesChanged: [checkHomeStops, copyRouteNames, replanRoutes],
+  shiftsRetimed: [replanShifts],
+  shiftsRemoved: [keepShiftHours],
+  ridersChanged: [replanRiders],
 
   seatsReleased: [
     reopenRequestsOfSeats,
@@ -59,10 +70,16 @@ export const factHandlers: FactHandlers = {
   seatsPlaced: [newsOfPlacedSeats, publishPlacedSeats],
   seatsChanged: [newsOfChangedSeats],
 
-  tripsAdded: [newsOfAddedTrips, publishToAdmins],
+  tripsAdded: [replanTrips, newsOfAddedTrips, publishToAdmins],
   tripsStarted: [closeBreakdownsOfStartedTrips],
-  tripsCancelled: [closeProblemsOfTrips, newsOfCancelledTrips, publishToAdmins],
+  tripsCancelled: [
+    replanTrips,
+    closeProblemsOfTrips,
+    newsOfCancelledTrips,
+    publishToAdmins,
+  ],
   tripsChanged: [
+    replanChangedTrips,
     awaitTakeOver,
     closeProblemsOfChangedTrips,
     newsOfChangedTrips,

@@ -5,6 +5,7 @@ import type { AdminTrip } from '@shiftline/shared/contracts/admin/trips';
 import type { CancelCause } from '@shiftline/shared/contracts/bookings';
 import type { TripChange } from '@shiftline/shared/contracts/notices';
 import type { Route } from '@shiftline/shared/contracts/routes';
+import type { Shift } from '@shiftline/shared/contracts/shifts';
 import type { StopPlan } from './network/planStops';
 
 interface Seat {
@@ -24,6 +25,10 @@ export interface Facts {
   routesRemoved: { route: Route; used: boolean };
   /** `route` still has the old stops. */
   stopsChanged: { route: Route; plan: StopPlan };
+  shiftsRetimed: Shift;
+  shiftsRemoved: Shift;
+  /** Their route or home stop, or whether they ride. */
+  ridersChanged: { id: string };
 
   seatsPlaced: Seat & {
     notifyRider: boolean;

@@ -18,6 +18,15 @@ const exported = (w: World) => [
   { query: { ...RANGE, format: 'csv', routeId: w.toWork.id } },
   { query: RANGE },
 ];
+const LATE = {
+  name: 'Late',
+  codes: ['L'],
+  startTime: '14:00',
+  endTime: '22:00',
+};
+const rosterWeek = (w: World) => ({
+  query: { from: '2027-01-11', routeId: w.toWork.id, managerId: w.manager.id },
+});
 const placement = (w: World) => ({
   routeId: w.toWork.id,
   managerId: w.otherManager.id,
@@ -171,6 +180,20 @@ export const ADMIN_CALLS: Record<string, (world: World) => object | object[]> =
     'POST /admin/closures': w => ({ body: w.holiday }),
     'POST /admin/closures/preview': w => ({ body: w.holiday }),
     'DELETE /admin/closures/:id': w => on(w.closure),
+
+    'GET /admin/shifts': plain,
+    'POST /admin/shifts': () => ({ body: LATE }),
+    'PUT /admin/shifts/:id': w => on(w.shift, LATE),
+    'DELETE /admin/shifts/:id': w => on(w.shift),
+    'GET /admin/roster': rosterWeek,
+    'GET /admin/roster/summary': rosterWeek,
+    'PUT /admin/roster/day': w => ({
+      body: {
+        userId: w.rider.id,
+        date: '2027-01-14',
+        duty: { kind: 'shift', shiftId: w.shift.id },
+      },
+    }),
 
     'GET /admin/requests': plain,
     'GET /admin/requests/counts': plain,

@@ -69,6 +69,11 @@ export const RULES: Record<string, Rule> = {
     body: { homeLat: 52.5, homeLng: 10.5, homeStopId: w.stop.id },
   })),
   'DELETE /me/home': open(PASSENGERS),
+  'GET /me/roster': open(PASSENGERS),
+  'PATCH /me/roster': open(PASSENGERS, () => ({
+    body: { booksRosteredShifts: false },
+  })),
+  'GET /shifts': open(ALL),
 
   'GET /notifications': open(ALL, w => [
     {},
@@ -177,6 +182,8 @@ const MAY_BE_UNKNOWN = {
   'GET /admin/exports/people': /^query/,
   'GET /admin/trips': /^query/,
   'GET /admin/timetables': /^query/,
+  'GET /admin/roster': /^query/,
+  'GET /admin/roster/summary': /^query/,
   'GET /admin/trip-overlaps': /vehicleId|driverId|exceptTripId/,
   'POST /admin/routes': /^body.stops/,
   'POST /admin/routes/:id/preview': /pairedRouteId/,

@@ -10,6 +10,7 @@ import { boardingApi } from '@shiftline/shared/contracts/boarding';
 import { notificationsApi } from '@shiftline/shared/contracts/notifications';
 import { problemsApi } from '@shiftline/shared/contracts/problems';
 import { requestsApi } from '@shiftline/shared/contracts/requests';
+import { adminShiftsApi } from '@shiftline/shared/contracts/shifts';
 import { hashPassword } from '../../src/services/people/auth/passwords';
 import { importingSite, shift } from '../sheets/importing';
 import { berlin } from '../support/site';
@@ -137,6 +138,9 @@ export async function createWorld(server) {
     schedule,
     timetable: await ok(admin, timetablesApi.create, { body: schedule }),
     holiday,
+    shift: await ok(admin, adminShiftsApi.create, {
+      body: { name: 'Early', startTime: '06:00', endTime: '14:00' },
+    }),
     closure: await ok(admin, closuresApi.create, {
       body: { ...holiday, fromDate: '2027-01-20', untilDate: '2027-01-20' },
     }),

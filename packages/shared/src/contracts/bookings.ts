@@ -43,6 +43,7 @@ export const cancelCauseSchema = z.enum([
   'request',
   'deactivation',
   'driver',
+  'roster',
 ]);
 export type CancelCause = z.infer<typeof cancelCauseSchema>;
 

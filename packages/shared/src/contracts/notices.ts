@@ -9,9 +9,10 @@ import {
   idSchema,
   instantSchema,
 } from './fields';
+import { rosterRunSchema } from './roster';
 import { problemKindSchema, tripProblemSchema } from './problems';
 
-const tripFactsSchema = z.object({
+export const tripFactsSchema = z.object({
   tripId: idSchema,
   /** Null for a driver, whose pickup is the first stop. */
   bookingId: idSchema.nullable(),
@@ -83,13 +84,19 @@ export type RequestFacts = z.infer<typeof requestFactsSchema>;
 /** The seat that a request’s rider gave up for the new one. */
 const exchange = { releasedPickupAt: instantSchema.nullish() };
 
+/** With this, the notice tells these days of the rider's roster instead. */
+const rostered = { roster: z.array(rosterRunSchema).optional() };
+
 const notice = <Kind extends string, Payload extends z.ZodType>(
   kind: Kind,
   payload: Payload
 ) => z.object({ kind: z.literal(kind), payload });
 
 export const noticeSchema = z.discriminatedUnion('kind', [
-  notice('trip_assigned', tripNoticeSchema.extend(exchange)),
+  notice(
+    'trip_assigned',
+    tripNoticeSchema.extend({ ...exchange, ...rostered })
+  ),
   notice(
     'trip_changed',
     tripNoticeSchema.extend({ changes: z.array(tripChangeSchema) })
@@ -98,6 +105,7 @@ export const noticeSchema = z.discriminatedUnion('kind', [
     'trip_cancelled',
     // With `tripRuns` the bus still goes, but without this rider or driver.
     tripNoticeSchema.extend({
+      ...rostered,
       tripRuns: z.boolean(),
       cutShort: z.boolean().optional(),
     })
@@ -111,6 +119,7 @@ export const noticeSchema = z.discriminatedUnion('kind', [
   notice(
     'announcement',
     z.object({
+      ...rostered,
       message: z.string(),
       tripId: idSchema.nullable(),
       /** The message tells of the driver's report. */

@@ -62,6 +62,9 @@ export const addMonths = (month: string, months: number): string =>
 export const weekdayOf = (date: string): number =>
   new Date(date).getUTCDay() || 7;
 
+/** Its Monday. */
+export const startOfWeek = (date: string) => addDays(date, 1 - weekdayOf(date));
+
 type CalendarNames = Record<
   'weekdays' | 'weekdaysShort' | 'months' | 'monthsShort',
   string[]

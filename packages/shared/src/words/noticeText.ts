@@ -11,6 +11,7 @@ import type {
 } from '../contracts/notices';
 import { localDate, localTime, type Time } from '../rules/time';
 import { joined, phrase, type Wordable } from './phrase';
+import { rosterLines, rosterTitle } from './rosterText';
 import { readableName } from './unknownValues';
 import { word } from './word';
 
@@ -106,6 +107,14 @@ const text = (
 });
 
 export function noticePhrases({ kind, payload }: Notice, timezone: string) {
+  if ('roster' in payload && payload.roster)
+    return text(rosterTitle(payload.roster), [
+      ...rosterLines(payload.roster),
+      kind === 'trip_assigned' &&
+        payload.direction === 'to_work' &&
+        boardingLine(payload),
+    ]);
+
   switch (kind) {
     case 'trip_assigned': {
       const title = payload.bookingId ? 'seatAssigned' : 'tripAssigned';

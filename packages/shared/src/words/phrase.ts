@@ -34,8 +34,14 @@ export type KeyUnder<
   Key = PhraseKey,
 > = Key extends `${Prefix}.${infer Rest}` ? Rest : never;
 
-/** A string is somebody's own text, and is shown as it is. A `date` is YYYY-MM-DD. */
-export type Wordable = string | number | Phrase | PhraseList | { date: string };
+/** A string is somebody's own text, and is shown as it is. A `date` or `weekday` is YYYY-MM-DD. */
+export type Wordable =
+  | string
+  | number
+  | Phrase
+  | PhraseList
+  | { date: string }
+  | { weekday: string };
 
 export interface Phrase {
   key: PhraseKey;

@@ -26,10 +26,15 @@ export type Translate = (key: string, options?: object) => string;
 
 export function wordWith(t: Translate, text: Wordable): string {
   if (typeof text !== 'object') return String(text);
+  if ('weekday' in text)
+    return (
+      t('calendar.weekdays').split(', ')[new Date(text.weekday).getUTCDay()] ??
+      ''
+    );
   if ('date' in text) {
     const date = new Date(text.date);
     const replace = {
-      weekday: t('calendar.weekdays').split(', ')[date.getUTCDay()],
+      weekday: wordWith(t, { weekday: text.date }),
       day: date.getUTCDate(),
       month: t('calendar.months').split(', ')[date.getUTCMonth()],
     };

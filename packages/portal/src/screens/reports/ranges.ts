@@ -5,9 +5,13 @@ import type {
   Report,
   ReportRange,
 } from '@shiftline/shared/contracts/admin/reports';
-import { sumByKey, noFigures } from '@shiftline/shared/rules/figures';
-import { addDays, daysBetween, formatDate } from '@shiftline/shared/rules/time';
-import { startOfWeek } from '../../helpers/startOfWeek';
+import { noFigures, sumByKey } from '@shiftline/shared/rules/figures';
+import {
+  addDays,
+  daysBetween,
+  formatDate,
+  startOfWeek,
+} from '@shiftline/shared/rules/time';
 
 const firstOfMonth = (date: string) => `${date.slice(0, 7)}-01`;
 

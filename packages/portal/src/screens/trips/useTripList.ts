@@ -5,9 +5,8 @@ import {
   tripListQuery,
 } from '@shiftline/shared/contracts/admin/trips';
 import { dateSchema } from '@shiftline/shared/contracts/fields';
-import { addDays } from '@shiftline/shared/rules/time';
+import { addDays, startOfWeek } from '@shiftline/shared/rules/time';
 import { z } from 'zod';
-import { startOfWeek } from '../../helpers/startOfWeek';
 import { useApiQuery } from '../../hooks/queries/api';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { useUrlQuery } from '../../hooks/useUrlQuery';

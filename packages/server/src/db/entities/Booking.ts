@@ -59,6 +59,8 @@ export class BookingEntity {
   status!: BookingStatus;
   @EnumColumn('booking_source', bookingSourceSchema.options)
   source!: BookingSource;
+  /** The roster day that it was made for, until someone else moves it. */
+  @Column('date', { nullable: true }) rosterDate!: string | null;
   @InstantColumn() createdAt!: Date;
 
   // Copied from the route, and left alone once the trip is over.

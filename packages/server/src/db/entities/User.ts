@@ -33,6 +33,7 @@ export class UserEntity {
   @Column('text', { nullable: true, select: false }) pushToken!: string | null;
   @Column('boolean', { default: true }) active!: boolean;
   @Column('boolean', { default: false }) noMailbox!: boolean;
+  @Column('boolean', { default: true }) booksRosteredShifts!: boolean;
   @Column('text', { nullable: true, select: false }) passwordHash!:
     string | null;
   @Column('boolean', { default: false }) mustChangePassword!: boolean;

@@ -12,9 +12,11 @@ import { OrganisationEntity } from './Organisation';
 import { ProblemEntity } from './Problem';
 import { QueuedMailEntity } from './QueuedMail';
 import { RateLimitEntity } from './RateLimit';
+import { RosterDayEntity } from './RosterDay';
 import { RouteEntity } from './Route';
 import { RouteModelEntity } from './RouteModel';
 import { SeatCallEntity } from './SeatCall';
+import { ShiftEntity } from './Shift';
 import { RefreshTokenEntity, SignInEntity } from './SignIn';
 import { SignInCodeEntity } from './SignInCode';
 import { SocketAttachmentEntity } from './SocketAttachment';
@@ -48,6 +50,8 @@ export const entities = [
   BounceEntity,
   RouteEntity,
   RouteModelEntity,
+  RosterDayEntity,
+  ShiftEntity,
   SeatCallEntity,
   SignInEntity,
   RefreshTokenEntity,

@@ -18,6 +18,7 @@ import {
 } from '../../services/timetables/editTimetables';
 import { listTimetables } from '../../services/timetables/readTimetables';
 import { forward } from '../forward';
+import { rosterRoutes } from '../roster';
 
 export const timetableRoutes = [
   forward(timetablesApi.list, listTimetables),
@@ -30,4 +31,6 @@ export const timetableRoutes = [
   forward(closuresApi.create, addClosure),
   forward(closuresApi.remove, removeClosure),
   forward(closuresApi.preview, previewClosure),
+
+  ...rosterRoutes,
 ];

@@ -20,7 +20,7 @@ const REQUESTED = `
   SELECT request.*, rider.*
   FROM json_to_recordset($requests) AS request(index int, "riderId" uuid,
     "tripId" uuid, "stopId" uuid, "dropOffStopId" uuid, replaces uuid, trades boolean,
-    "arrivedAt" timestamptz)
+    "arrivedAt" timestamptz, "rosterDate" date)
   LEFT JOIN LATERAL (
     SELECT active AND role IN ('rider', 'manager') AS rides, "routeId" AS "ownRouteId"
     FROM users WHERE id = request."riderId" AND "orgId" = $orgId LIMIT 1 FOR SHARE
@@ -93,7 +93,7 @@ const JUDGED = `
   SELECT request.index, request."riderId", request."tripId", request."stopId",
     request."dropOffStopId", trip."shiftDate", trip.direction, trip."driverId",
     coalesce(held.id, gen_random_uuid()) AS "bookingId", held."tripId" AS "heldTripId",
-    "needsSeat", trip.capacity - trip."seatsTaken" AS "seatsLeft",
+        request."rosterDate", "needsSeat", trip.capacity - trip."seatsTaken" AS "seatsLeft",
     stop.name AS "stopName", stop."meetingPoint", destination.name AS "destinationName",
     trip."departAt" + stop."offsetMin" * interval '1 min' AS "pickupAt",
     trip."departAt" + destination."offsetMin" * interval '1 min' AS "arriveAt",
@@ -133,15 +133,17 @@ const journey = (table: string) =>
 
 const WRITTEN = `
   INSERT INTO bookings AS held
-    (id, "orgId", "createdAt", source, "riderId", "shiftDate", direction, ${journey('')})
-  SELECT "bookingId", $orgId, $now, $source::booking_source, "riderId", "shiftDate", direction, ${journey('')}
+    (id, "orgId", "createdAt", source, "rosterDate", "riderId", "shiftDate", direction, ${journey('')})
+  SELECT "bookingId", $orgId, $now, $source::booking_source, "rosterDate",
+    "riderId", "shiftDate", direction, ${journey('')}
   FROM decided WHERE outcome IN ('placed', 'moved')
   ON CONFLICT ("riderId", "shiftDate", direction) WHERE ${isActiveSql('held')}
   DO UPDATE SET (${journey('')}) = (${journey('excluded.')}),
     -- An admin's "not on board" applied to the old trip only.
     ("checkInMethod", "checkedInById") = (
       SELECT held."checkInMethod", held."checkedInById" WHERE held."tripId" = excluded."tripId"),
-    source = CASE WHEN $keepSource THEN held.source ELSE excluded.source END
+    source = CASE WHEN $keepSource THEN held.source ELSE excluded.source END,
+    "rosterDate" = CASE WHEN $keepSource THEN held."rosterDate" ELSE excluded."rosterDate" END
   WHERE held.id = excluded.id AND held.status = 'booked'
   RETURNING id`;
 

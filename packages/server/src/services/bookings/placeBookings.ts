@@ -22,6 +22,8 @@ export interface SeatRequest extends SeatChoice {
   replaces?: string;
   /** The cut-off goes by this, if it is given. */
   arrivedAt?: Date;
+  /** The roster day that asks for it. */
+  rosterDate?: string;
 }
 
 interface PlacementPolicy {
@@ -72,6 +74,7 @@ const REQUEST_FIELDS = [
   'dropOffStopId',
   'replaces',
   'arrivedAt',
+  'rosterDate',
   'trades',
 ];
 

@@ -51,7 +51,12 @@ interface StepRecord {
   notified?: string[];
 }
 
-type Run = { id: string; runId: string };
+interface Run {
+  id: string;
+  runId: string;
+  /** What steps left for after their commit, such as the jobs that they started. */
+  followUps: Parameters<Tx['afterCommit']>[0][];
+}
 type Step = BulkStep & Pick<StepRecord, 'notified'>;
 
 /** A step that fails is set aside, and planned again after the others. */
@@ -80,10 +85,10 @@ async function readProgress({ db }: Context, jobId: string) {
 }
 
 /** Locks the job. False if another run has taken it over. */
-async function advance({ db }: Tx, run: Run, items = 0) {
+async function advance({ db }: Tx, { id, runId }: Run, items = 0) {
   const { affected } = await db.increment(
     BulkJobEntity,
-    run,
+    { id, runId },
     'itemsDone',
     items
   );
@@ -99,6 +104,7 @@ function runStep(ctx: Context, run: Run, { items, notified, run: work }: Step) {
   return inTransaction({ ...ctx, factHandlers }, async tx => {
     if (!(await advance(tx, run, items?.length))) return false;
     news = [];
+    tx.afterCommit = followUp => void run.followUps.push(followUp);
     await work(tx);
     await tx.handleFacts();
     const record = serialize({ items, news, notified } satisfies StepRecord);
@@ -126,12 +132,17 @@ async function runPasses(ctx: Context, run: Run, plan: () => Promise<Step[]>) {
   return false;
 }
 
-export async function runSteps(outer: Context, run: Run, task: BulkTask) {
+export async function runSteps(
+  outer: Context,
+  lease: Omit<Run, 'followUps'>,
+  task: BulkTask
+) {
   // Phones and portals read again once, not after every step.
   const { publish, sendWith } = collectEvents();
   const ctx = { ...outer, publish };
-  const job = await ctx.db.findOneBy(BulkJobEntity, run);
+  const job = await ctx.db.findOneBy(BulkJobEntity, lease);
   if (!job) return;
+  const run: Run = { ...lease, followUps: [] };
   const progress = () => readProgress(ctx, job.id);
 
   try {
@@ -160,4 +171,5 @@ export async function runSteps(outer: Context, run: Run, task: BulkTask) {
   } finally {
     sendWith(outer.publish);
   }
+  for (const followUp of run.followUps) await followUp(outer);
 }

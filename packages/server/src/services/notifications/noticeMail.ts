@@ -169,7 +169,10 @@ export function contentStillTrue(notice: DueNotice, tripsLeft: string[]) {
     return !tripId || tripsLeft.includes(tripId);
   });
   if (tripsLeft.includes(payload.tripId)) {
-    const shorter = { ...notice, payload: { ...payload, laterPickups } };
+    const shorter = {
+      ...notice,
+      payload: { ...payload, laterPickups, roster: undefined },
+    };
     return contentOf(shorter as DueNotice, payload.pickupAt);
   }
   if (laterPickups.length === 0) return null;

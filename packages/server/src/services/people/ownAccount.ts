@@ -5,7 +5,7 @@ import { nearestTo } from '@shiftline/shared/rules/geo';
 import { homeSideStops } from '@shiftline/shared/rules/stops';
 import { UserEntity } from '../../db/entities/User';
 import { badRequest, found } from '../../lib/refusal';
-import type { Caller, Context } from '../context';
+import { inTransaction, type Caller, type Context } from '../context';
 import { findStop, readOwnRoutes } from '../network/readRoutes';
 import { readOrganisation } from '../organisations/readOrganisation';
 import type { TokenHolder } from './auth/accessTokens';
@@ -39,12 +39,15 @@ export async function saveHome(
   if (homeStopId && !stop)
     throw badRequest('invalid.stopNotOnYourRoute').at('homeStopId');
 
-  await ctx.db.update(
-    UserEntity,
-    // A deactivation may have erased the point since this call was let in.
-    { id: caller.id, role: caller.role, active: true },
-    { ...(point && { homeLat, homeLng }), homeStopId: stop?.id ?? null }
-  );
+  await inTransaction(ctx, async tx => {
+    await tx.db.update(
+      UserEntity,
+      // A deactivation may have erased the point since this call was let in.
+      { id: caller.id, role: caller.role, active: true },
+      { ...(point && { homeLat, homeLng }), homeStopId: stop?.id ?? null }
+    );
+    tx.record(caller, 'ridersChanged', [caller]);
+  });
   return readAccount(ctx, caller);
 }
 

@@ -91,6 +91,13 @@ async function applyKnockOnEffects(
   await withdrawRequestsOf(tx, caller, riderIds);
   await followManagers(tx, caller);
   await releaseBookings(tx, caller, { riderIds }, 'deactivation');
+  tx.record(
+    caller,
+    'ridersChanged',
+    changing(['routeId', 'homeStopId', 'active', 'role'], revisions).map(
+      ({ after }) => after
+    )
+  );
 
   await endSignIns(
     tx,

@@ -51,6 +51,7 @@ export const activity = {
     assigned: 'Set {{assignments}} for {{people}}',
     notAssigned:
       'Couldn’t set the route or manager of {{people}}. Assign them again',
+    rostered: 'Changed {{name}}’s roster on {{date}} from {{from}} to {{to}}',
     invited: 'Invited {{name}} again',
     passwordIssued: 'Issued a temporary password to {{name}}',
   },
@@ -63,6 +64,11 @@ export const activity = {
       'Removed the timetable of {{route}} at {{time}} ({{driver}}, {{plate}})',
     partlyApplied:
       'Couldn’t bring some trips in line with the closures and settings. Check the coming trips',
+    rosterPartlyApplied:
+      'Couldn’t bring some seats in line with the roster. Check the coming weeks there',
+    shiftAdded: 'Added the shift {{name}} ({{hours}})',
+    shiftChanged: 'Changed the shift {{name}} ({{hours}})',
+    shiftRemoved: 'Removed the shift {{name}} ({{hours}})',
     closureAdded: 'Added the closure “{{name}}” ({{dates}})',
     closureRemoved: 'Removed the closure “{{name}}” ({{dates}})',
   },

@@ -21,6 +21,7 @@ export const fields = {
   timezone: 'Use a timezone such as Europe/Berlin',
   minutes: 'Use whole minutes from 0 to {{limit}}',
   days: 'Use 1 to {{limit}} days',
+  tooManyCodes: 'Use at most {{limit}} codes',
   noWeekday: 'Choose at least one day',
   untilTooEarly: 'Use the first day or a later one',
   datesOutOfOrder: refusals.invalid.datesOutOfOrder,

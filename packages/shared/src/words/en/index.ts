@@ -8,6 +8,7 @@ import { imports } from './imports';
 import { mail } from './mail';
 import { notices } from './notices';
 import { refusals } from './refusals';
+import { roster } from './roster';
 
 export const english = {
   activity,
@@ -19,4 +20,5 @@ export const english = {
   mail,
   notices,
   refusals,
+  roster,
 };

@@ -16,6 +16,7 @@ export const refusals = {
     request: 'Request not found',
     rider: 'Rider not found',
     route: 'Route not found',
+    shift: 'Shift not found',
     stop: 'Stop not found',
     timetable: 'Timetable not found',
     trip: 'Trip not found',
@@ -197,6 +198,10 @@ export const refusals = {
     driver:
       '{{name}} still has {{work}}. Put another driver in their place before changing their role.',
   },
+
+  // Shifts
+  shift_code_taken: '“{{text}}” already means the shift {{shift}}',
+  too_many_shifts: 'A site can have at most {{limit}} shifts',
 
   // People
   email_taken: {

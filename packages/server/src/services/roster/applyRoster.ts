@@ -1,0 +1,209 @@
+// Stores roster days and makes their seats follow, in steps that are short.
+
+import { isGap } from '@shiftline/shared/rules/roster';
+import { addDays, localDate } from '@shiftline/shared/rules/time';
+import { BOOKING_WINDOW_DAYS } from '@shiftline/shared/rules/trips';
+import type { OpenLeg } from '../../db/entities/RosterDay';
+import { batchesOf, eachInTurns } from '../../lib/batches';
+import { addToGroup } from '../../lib/collections';
+import { BY_IMPORT, placeBookings } from '../bookings/placeBookings';
+import { releaseBookings } from '../bookings/releaseBookings';
+import type { Context, Tenant, Tx } from '../context';
+import { readRoutes } from '../network/readRoutes';
+import { lockSetup } from '../organisations/lockSetup';
+import type { PlannedLeg } from './planLeg';
+import {
+  planRoster,
+  type PlannedDay,
+  type PlanOptions,
+  type RosterInput,
+} from './planRoster';
+import { upsertDays } from './roster.sql';
+import { readRiders } from './rosterSite';
+
+const DAYS_PER_STEP = 250;
+
+// The rider hears of their roster as a whole instead.
+const BY_ROSTER = { ...BY_IMPORT, notifyRider: false };
+
+const openStateOf = ({ state }: PlannedLeg) =>
+  isGap(state) || state === 'later' ? state : undefined;
+
+export const storedStateOf = ({ before }: PlannedDay, leg: PlannedLeg) =>
+  before?.openLegs?.find(({ direction }) => direction === leg.direction)?.state;
+
+export const changesAnything = (day: PlannedDay): boolean =>
+  day.isChanged ||
+  day.legs.some(
+    leg => leg.action || openStateOf(leg) !== storedStateOf(day, leg)
+  );
+
+/** A booking keeps its id only within its shift date. */
+const movesInPlace = ({ held, ride }: PlannedLeg) =>
+  held?.shiftDate === ride?.shiftDate;
+
+const heldIdsOf = (legs: PlannedLeg[]) =>
+  legs.flatMap(({ held }) => held?.id ?? []);
+
+async function release(tx: Tx, tenant: Tenant, legs: PlannedLeg[]) {
+  const bookingIds = heldIdsOf(legs);
+  if (bookingIds.length > 0)
+    await releaseBookings(tx, tenant, { bookingIds }, 'roster');
+}
+
+/** A leg that is refused after all is changed to say so. */
+async function moveSeats(tx: Tx, tenant: Tenant, days: PlannedDay[]) {
+  const acting = days.flatMap(({ userId, date, legs }) =>
+    legs.flatMap(leg =>
+      leg.action ? { leg, riderId: userId, rosterDate: date } : []
+    )
+  );
+  await release(
+    tx,
+    tenant,
+    acting.map(({ leg }) => leg).filter(leg => !movesInPlace(leg))
+  );
+
+  const requests = acting.flatMap(({ leg, ...owner }) => {
+    const replaces = movesInPlace(leg) ? leg.held?.id : undefined;
+    return leg.ride ? { ...leg.ride, ...owner, replaces, leg } : [];
+  });
+  // Moves go first, since new riders count on the seats that they free.
+  for (const isMove of [true, false]) {
+    const round = requests.filter(
+      ({ replaces }) => Boolean(replaces) === isMove
+    );
+    const placements = await placeBookings(tx, tenant, round, BY_ROSTER);
+    const refused = round.flatMap(({ leg }, index) => {
+      const placement = placements[index];
+      if (placement?.outcome !== 'refused') return [];
+      leg.state = placement.code === 'already_booked' ? 'clash' : 'no_trip';
+      leg.action = leg.held ? 'release' : null;
+      leg.ride = undefined;
+      return leg;
+    });
+    await release(tx, tenant, refused);
+  }
+}
+
+/**
+ * Seats booked as the horizon moves on are no news. Gaps found there wait until
+ * the first is a week away, and are then told together.
+ */
+function notifyOn(day: PlannedDay, today: string): string | null {
+  let date = null;
+  for (const leg of day.legs) {
+    const { state, action } = leg;
+    const was = day.isChanged ? undefined : storedStateOf(day, leg);
+    if (state === 'opted_out' || (state === 'no_route' && !action)) continue;
+    if (was === 'later') {
+      if (isGap(state)) date = addDays(day.date, -BOOKING_WINDOW_DAYS);
+      continue;
+    }
+    // A cancelled trip has told its riders already.
+    const isNewGap = !was && isGap(state) && state !== 'trip_cancelled';
+    if (action || isNewGap || (day.isChanged && openStateOf(leg))) return today;
+  }
+  return date;
+}
+
+function toRow(day: PlannedDay, today: string) {
+  const { userId, date, duty, legs } = day;
+  const openLegs = legs.flatMap((leg): OpenLeg[] => {
+    const state = openStateOf(leg);
+    return state
+      ? [
+          {
+            direction: leg.direction,
+            shiftDate: leg.shiftDate,
+            state,
+            tripId: leg.ride?.tripId,
+          },
+        ]
+      : [];
+  });
+  const releasedIds = heldIdsOf(
+    legs.filter(
+      ({ action, state }) => action === 'release' && state !== 'opted_out'
+    )
+  );
+  return {
+    userId,
+    date,
+    duty,
+    openLegs: openLegs.length > 0 ? openLegs : null,
+    releasedIds: releasedIds.length > 0 ? releasedIds : null,
+    notifyOn: notifyOn(day, today),
+  };
+}
+
+/**
+ * Plans the days again under its locks, and returns what it did. Give it one
+ * step of `splitRoster`, and call `startRosterNotices` after the last.
+ */
+export async function applyRoster(
+  tx: Tx,
+  tenant: Tenant,
+  days: readonly RosterInput[],
+  options?: PlanOptions
+): Promise<PlannedDay[]> {
+  const { timezone } = await lockSetup(tx, tenant);
+  const planned = await planRoster(tx, tenant, days, {
+    ...options,
+    lock: true,
+  });
+  const changing = planned.filter(changesAnything);
+  if (changing.length === 0) return planned;
+
+  await moveSeats(tx, tenant, changing);
+  const now = tx.clock.now();
+  const today = localDate(now, timezone);
+  await upsertDays(tx.db, {
+    orgId: tenant.orgId,
+    now,
+    days: JSON.stringify(changing.map(day => toRow(day, today))),
+  });
+  tx.publish({ adminsOf: tenant.orgId }, 'trips:changed', null);
+
+  // The bus for a 00:00 start leaves the day before, and may have been in its way.
+  const unblocked = changing.flatMap(({ userId, date, legs }) => {
+    const freed = legs.find(
+      leg => leg.held && leg.held.shiftDate < date && !movesInPlace(leg)
+    )?.held;
+    return freed ? { userId, date: freed.shiftDate } : [];
+  });
+  if (unblocked.length > 0) await applyRoster(tx, tenant, unblocked);
+  return planned;
+}
+
+/** A line's day is never split, so that its full buses can swap riders. */
+export async function splitRoster<Day extends RosterInput>(
+  ctx: Context,
+  tenant: Tenant,
+  days: readonly Day[]
+): Promise<Day[][]> {
+  const lineIds = new Map<string | null, string>();
+  for (const { id, pairedRouteId } of await readRoutes(ctx, tenant))
+    lineIds.set(id, lineIds.get(pairedRouteId) ?? id);
+  const riders = await readRiders(ctx, tenant, days);
+  const lineOf = new Map(
+    riders.map(({ id, routeId }) => [id, lineIds.get(routeId)])
+  );
+
+  const lineDays = new Map<string, Day[]>();
+  const withoutLine: Day[] = [];
+  await eachInTurns(days, day => {
+    const lineId = lineOf.get(day.userId);
+    if (lineId) addToGroup(lineDays, lineId + day.date, day);
+    else withoutLine.push(day);
+  });
+
+  const steps: Day[][] = [];
+  for (const key of [...lineDays.keys()].sort()) {
+    const group = lineDays.get(key) ?? [];
+    const step = steps.at(-1);
+    if (step && step.length < DAYS_PER_STEP) step.push(...group);
+    else steps.push(group);
+  }
+  return [...steps, ...batchesOf(withoutLine, DAYS_PER_STEP)];
+}

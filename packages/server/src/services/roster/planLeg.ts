@@ -1,0 +1,195 @@
+// Decides what one leg of a roster day needs, before free seats are shared out.
+
+import type { CancelCause } from '@shiftline/shared/contracts/bookings';
+import type { Direction } from '@shiftline/shared/contracts/fields';
+import type { LegState } from '@shiftline/shared/contracts/roster';
+import type { Stop } from '@shiftline/shared/contracts/routes';
+import { isActive } from '@shiftline/shared/rules/bookings';
+import { isPassenger } from '@shiftline/shared/rules/roles';
+import { servesShift } from '@shiftline/shared/rules/shifts';
+import type { Bus, Seat } from './roster.sql';
+import {
+  lastDeparture,
+  type Line,
+  type Rider,
+  type WorkSpan,
+} from './rosterSite';
+
+/** `pickupAt` is in milliseconds. */
+export type Ride = Pick<
+  Seat,
+  'tripId' | 'shiftDate' | 'stopId' | 'stopName' | 'dropOffStopId' | 'pickupAt'
+>;
+
+export interface PlannedLeg {
+  direction: Direction;
+  /** How it stands once the plan is applied. */
+  state: LegState;
+  action: 'book' | 'move' | 'release' | null;
+  /** That of the buses that serve it. */
+  shiftDate: string;
+  /** The seat that they have now. */
+  held?: Seat;
+  /** The seat that they end up with. */
+  ride?: Ride;
+  /** The buses that would do, nearest first. A `full` leg keeps them. */
+  wants?: { buses: Bus[]; pickup: Stop; dropOffStopId: string | null };
+}
+
+export interface DayToPlan {
+  rider: Rider;
+  line: Line | undefined;
+  date: string;
+  span: WorkSpan | undefined;
+  /** The rider's bookings around that day, of any status. */
+  seats: Seat[];
+  isAway: boolean;
+  /** The duty is new or different, or its shift has new hours. */
+  isChanged: boolean;
+  setAt: number;
+  now: number;
+  /** Seats on buses that leave by then stay as they are. */
+  settledUntil: number;
+}
+
+const REFUSED_BY: Partial<Record<CancelCause, LegState>> = {
+  rider: 'cancelled_by_rider',
+  request: 'cancelled_by_rider',
+  admin: 'released_by_admin',
+};
+
+const middleOf = ({ startAt, endAt }: WorkSpan) => (startAt + endAt) / 2;
+
+const isSettled = (seat: Seat, { settledUntil }: DayToPlan) =>
+  seat.status !== 'booked' ||
+  seat.tripStatus !== 'scheduled' ||
+  seat.departAt <= settledUntil;
+
+/** Overtime or leaving early is a choice. Missing half the shift is an oversight. */
+const missesShift = ({ direction, departAt }: Seat, span: WorkSpan) =>
+  direction === 'to_work'
+    ? departAt >= middleOf(span)
+    : departAt <= middleOf(span);
+
+/** Someone whom the roster has brought to work keeps their seat home. */
+const hasSetOut = (day: DayToPlan) =>
+  day.seats.some(
+    seat =>
+      seat.rosterDate === day.date && isActive(seat) && isSettled(seat, day)
+  );
+
+/** Why the person wants no seat, if they don't. */
+function reasonToSkip(day: DayToPlan): LegState | undefined {
+  const { rider } = day;
+  if (!rider.active || !isPassenger(rider)) return 'not_needed';
+  if (day.isAway) return 'away';
+  return rider.booksRosteredShifts || hasSetOut(day) ? undefined : 'opted_out';
+}
+
+/** Sorts the rider's bookings by what they mean for this leg. */
+function seatsOfLeg(day: DayToPlan, direction: Direction, shiftDate: string) {
+  const found: { made?: Seat; chosen?: Seat; refusal?: LegState } = {};
+  for (const seat of day.seats) {
+    if (seat.direction !== direction) continue;
+    const fits = day.span !== undefined && servesShift(seat, day.span);
+    const isSameDate = seat.shiftDate === shiftDate;
+    if (!isActive(seat)) {
+      // Giving up another shift's bus counts only if they knew of this duty.
+      const counts =
+        fits || (isSameDate && (seat.cancelledAt ?? 0) > day.setAt);
+      if (counts && seat.cancelCause)
+        found.refusal ??= REFUSED_BY[seat.cancelCause];
+    } else if (seat.rosterDate) {
+      if (seat.rosterDate === day.date) found.made = seat;
+    } else if (fits || isSameDate) {
+      // A newer word from HR replaces what an earlier sheet booked.
+      const isOutdated = day.isChanged && seat.source === 'import' && !fits;
+      found[isOutdated ? 'made' : 'chosen'] = seat;
+    }
+  }
+  return found;
+}
+
+function whyNoBus(serving: Bus[], isPastHorizon = false): LegState {
+  if (serving.some(({ status }) => status !== 'cancelled')) return 'left';
+  if (serving.length > 0) return 'trip_cancelled';
+  return isPastHorizon ? 'later' : 'no_trip';
+}
+
+/**
+ * A leg that `wants` a bus is returned as it would stand if all were full.
+ * Undefined for a day off with no seat.
+ */
+export function planLeg(
+  day: DayToPlan,
+  direction: Direction
+): PlannedLeg | undefined {
+  const { rider, span, now } = day;
+  const service = day.line?.[direction];
+  const serving = (span && service?.busesFor(span)) ?? [];
+  const shiftDate =
+    serving[0]?.shiftDate ?? span?.shiftDates[direction] ?? day.date;
+  const { made, chosen, refusal } = seatsOfLeg(day, direction, shiftDate);
+
+  const keeping = (held: Seat, state: LegState): PlannedLeg => ({
+    direction,
+    shiftDate,
+    state,
+    action: null,
+    held,
+    ride: held,
+  });
+  const without = (state: LegState): PlannedLeg => ({
+    direction,
+    shiftDate,
+    state,
+    action: made ? 'release' : null,
+    held: made,
+  });
+
+  if (made && isSettled(made, day))
+    return keeping(made, span && servesShift(made, span) ? 'booked' : 'chosen');
+  if (chosen && !made)
+    return keeping(
+      chosen,
+      span && missesShift(chosen, span) ? 'mistimed' : 'chosen'
+    );
+  if (!span) return made && without('not_needed');
+
+  const fits = made && servesShift(made, span);
+  const skipped = reasonToSkip(day) ?? (fits ? undefined : refusal);
+  if (skipped) return without(skipped);
+
+  const isOnLine = made && made.routeId === service?.routeId;
+  // A bus that was retimed is better than none. An old shift's bus isn't.
+  const lacking = (state: LegState) =>
+    isOnLine && !day.isChanged ? keeping(made, 'mistimed') : without(state);
+  const stops = rider.homeStopId
+    ? service?.stopsFor(rider.homeStopId)
+    : undefined;
+  const wanting = (leg: PlannedLeg, buses: Bus[]) => {
+    if (stops?.pickup)
+      leg.wants = {
+        buses,
+        pickup: stops.pickup,
+        dropOffStopId: stops.dropOff?.id ?? null,
+      };
+    return leg;
+  };
+
+  if (isOnLine && fits)
+    return wanting(
+      keeping(made, 'booked'),
+      serving.filter(({ id }) => id === made.tripId)
+    );
+  if (lastDeparture(span, direction) <= now) return lacking('left');
+  if (!day.line) return without('no_route');
+  if (!rider.homeStopId) return lacking('no_stop');
+
+  const buses = serving.filter(
+    ({ status, departAt }) => status === 'scheduled' && departAt > now
+  );
+  return buses.length > 0
+    ? wanting(lacking('full'), buses)
+    : lacking(whyNoBus(serving, service?.isPastHorizon(span)));
+}

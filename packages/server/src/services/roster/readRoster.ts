@@ -1,0 +1,79 @@
+// Roster days as they stand, for a rider and for the rows of the week's grid.
+
+import type { OwnRoster, RosterDay } from '@shiftline/shared/contracts/roster';
+import { addDays, localDate } from '@shiftline/shared/rules/time';
+import { found } from '../../lib/refusal';
+import type { Caller, Context, Sendable, Tenant } from '../context';
+import { readOrganisation } from '../organisations/readOrganisation';
+import { storedStateOf } from './applyRoster';
+import { planRoster, type PlannedDay, type RosterInput } from './planRoster';
+import { selectStoredDays } from './roster.sql';
+import { readRiders, type DateRange } from './rosterSite';
+
+const OWN_DAYS_AHEAD = 35;
+
+/** The planner explains each leg. What it would still do hasn't happened. */
+export async function readStandingDays(
+  ctx: Context,
+  tenant: Tenant,
+  days: readonly RosterInput[]
+): Promise<PlannedDay[]> {
+  const planned = await planRoster(ctx, tenant, days);
+  for (const day of planned)
+    for (const leg of day.legs.filter(({ action }) => action)) {
+      leg.state = leg.held ? 'booked' : (storedStateOf(day, leg) ?? 'later');
+      leg.ride = leg.held;
+    }
+  return planned;
+}
+
+export const toRosterDay = ({
+  date,
+  duty,
+  legs,
+}: PlannedDay): Sendable<RosterDay> => ({
+  date,
+  duty,
+  legs: legs.map(({ direction, state, ride }) => ({
+    direction,
+    state,
+    seat: ride
+      ? {
+          tripId: ride.tripId,
+          pickupAt: new Date(ride.pickupAt),
+          stopName: ride.stopName,
+        }
+      : null,
+  })),
+});
+
+/** Returns a look-up of each person's days, in order. */
+export async function readRosters(
+  ctx: Context,
+  tenant: Tenant,
+  userIds: string[],
+  dates: DateRange
+) {
+  const stored = await selectStoredDays(ctx.db, { userIds, ...dates });
+  stored.sort((a, b) => a.date.localeCompare(b.date));
+  const days = await readStandingDays(ctx, tenant, stored);
+  return (id: string) =>
+    days.filter(({ userId }) => userId === id).map(toRosterDay);
+}
+
+export async function readOwnRoster(
+  ctx: Context,
+  caller: Caller
+): Promise<Sendable<OwnRoster>> {
+  const { timezone } = await readOrganisation(ctx, caller);
+  const today = localDate(ctx.clock.now(), timezone);
+  const [rider] = await readRiders(ctx, caller, [{ userId: caller.id }]);
+  const daysOf = await readRosters(ctx, caller, [caller.id], {
+    from: addDays(today, -1),
+    to: addDays(today, OWN_DAYS_AHEAD),
+  });
+  return {
+    booksRosteredShifts: found(rider, 'account').booksRosteredShifts,
+    days: daysOf(caller.id),
+  };
+}

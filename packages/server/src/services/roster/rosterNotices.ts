@@ -1,0 +1,217 @@
+// Tells riders of the roster days that they haven't heard of, as those stand now.
+// As with trips, seats lost get a notice apart from seats gained.
+
+import { isDeepStrictEqual } from 'node:util';
+import type { Booking } from '@shiftline/shared/contracts/bookings';
+import { tripFactsSchema } from '@shiftline/shared/contracts/notices';
+import type { RosterRun } from '@shiftline/shared/contracts/roster';
+import type { Shift } from '@shiftline/shared/contracts/shifts';
+import { shiftOfDuty } from '@shiftline/shared/rules/roster';
+import {
+  addDays,
+  localDate,
+  localTime,
+  millis,
+  weekdayOf,
+} from '@shiftline/shared/rules/time';
+import { joined } from '@shiftline/shared/words/phrase';
+import { rosterLines } from '@shiftline/shared/words/rosterText';
+import { word } from '@shiftline/shared/words/word';
+import { Any, IsNull, LessThanOrEqual, Not } from 'typeorm';
+import { RosterDayEntity } from '../../db/entities/RosterDay';
+import { UserEntity } from '../../db/entities/User';
+import { batchesOf } from '../../lib/batches';
+import { addToGroup, byId, idsOf, memoize } from '../../lib/collections';
+import { readBookings } from '../bookings/readBookings';
+import { startBulkJob } from '../bulk/bulkJobs';
+import type { BulkTask } from '../bulk/runSteps';
+import type { Context, Tenant, Tx } from '../context';
+import { notify, type AddressedNotice } from '../notifications/notify';
+import { lockSetup } from '../organisations/lockSetup';
+import { readOrganisation } from '../organisations/readOrganisation';
+import { readShifts } from '../shifts/shifts';
+import type { PlannedDay } from './planRoster';
+import { readStandingDays } from './readRoster';
+
+const PEOPLE_PER_STEP = 50;
+
+type Untold = Pick<RosterDayEntity, 'userId' | 'date' | 'releasedIds'>;
+
+interface News {
+  userId: string;
+  kind: 'trip_assigned' | 'trip_cancelled';
+  roster: RosterRun[];
+  /** The seats gained or lost. */
+  seats: { id: string; tripId: string; pickupAt: number }[];
+}
+
+function runsOf(
+  days: PlannedDay[],
+  shifts: Shift[],
+  timeOf: (instant: number) => string
+): RosterRun[] {
+  const runs: RosterRun[] = [];
+  for (const { date, duty, legs: planned } of days) {
+    const shift = shiftOfDuty(duty, shifts)?.name ?? null;
+    const legs = planned.map(({ direction, state, held }) => ({
+      direction,
+      state,
+      pickup: held
+        ? { time: timeOf(held.pickupAt), stop: held.stopName }
+        : null,
+    }));
+    const run = runs.at(-1);
+    const continues =
+      run?.shift === shift &&
+      weekdayOf(date) > 1 &&
+      run.untilDate === addDays(date, -1) &&
+      isDeepStrictEqual(run.legs, legs);
+    if (continues) run.untilDate = date;
+    else runs.push({ fromDate: date, untilDate: date, shift, legs });
+  }
+  return runs;
+}
+
+async function readNews(
+  tx: Tx,
+  tenant: Tenant,
+  untold: Untold[],
+  timezone: string
+) {
+  const shifts = await readShifts(tx, tenant);
+  const timeOf = memoize((instant: number) => localTime(instant, timezone));
+  const releasedIds = new Map(
+    untold.map(day => [day.userId + day.date, day.releasedIds ?? []])
+  );
+  const released = byId(
+    await readBookings(tx, tenant, [...releasedIds.values()].flat())
+  );
+  const lostOn = ({ userId, date }: PlannedDay) =>
+    (releasedIds.get(userId + date) ?? [])
+      .flatMap(id => released.get(id) ?? [])
+      .map(seat => ({ ...seat, pickupAt: millis(seat.pickupAt) }));
+  const now = millis(tx.clock.now());
+  const bookedOn = ({ legs }: PlannedDay) =>
+    legs.flatMap(({ state, held }) =>
+      state === 'booked' && held && held.pickupAt > now ? held : []
+    );
+
+  const people = new Map<string, PlannedDay[]>();
+  for (const day of await readStandingDays(tx, tenant, untold))
+    addToGroup(people, day.userId, day);
+
+  return [...people].flatMap(([userId, days]) => {
+    const newsOf = (
+      kind: News['kind'],
+      some: PlannedDay[],
+      seatsOn: (day: PlannedDay) => News['seats']
+    ): News => ({
+      userId,
+      kind,
+      roster: runsOf(some, shifts, timeOf),
+      seats: some.flatMap(seatsOn).sort((a, b) => a.pickupAt - b.pickupAt),
+    });
+    const losing = days.filter(day => lostOn(day).length > 0);
+    const working = days.filter(day =>
+      losing.includes(day)
+        ? bookedOn(day).length > 0
+        : shiftOfDuty(day.duty, shifts)
+    );
+    return [
+      newsOf('trip_cancelled', losing, lostOn),
+      newsOf('trip_assigned', working, bookedOn),
+    ].filter(({ roster }) => roster.length > 0);
+  });
+}
+
+/** Beside the roster it names its seats, as any notice of its kind does. */
+function toNotice(
+  { userId, kind, roster, seats: [, ...later] }: News,
+  first: Booking | undefined
+): AddressedNotice {
+  if (!first) {
+    const message = word(joined(rosterLines(roster), '\n'));
+    return {
+      userId,
+      kind: 'announcement',
+      payload: { message, tripId: null, roster },
+    };
+  }
+  const payload = {
+    ...tripFactsSchema.parse({ ...first, bookingId: first.id }),
+    laterPickups: later.map(({ pickupAt }) => new Date(pickupAt)),
+    roster,
+  };
+  const address = { userId, laterTripIds: later.map(({ tripId }) => tripId) };
+  return kind === 'trip_assigned'
+    ? { ...address, kind, payload }
+    : { ...address, kind, payload: { ...payload, tripRuns: true } };
+}
+
+async function notifyRiders(tx: Tx, tenant: Tenant, userIds: string[]) {
+  const { timezone } = await lockSetup(tx, tenant);
+  const where = { userId: Any(userIds), notifyOn: Not(IsNull()) };
+  const untold = await tx.db
+    .createQueryBuilder(RosterDayEntity, 'rostered')
+    .select('"userId", date, "releasedIds"')
+    .where(where)
+    .orderBy('date')
+    .getRawMany<Untold>();
+  const news = await readNews(tx, tenant, untold, timezone);
+  const firstIds = news.flatMap(({ seats }) => seats[0]?.id ?? []);
+  const firsts = byId(await readBookings(tx, tenant, firstIds));
+  await notify(
+    tx,
+    tenant,
+    news.map(one => toNotice(one, firsts.get(one.seats[0]?.id ?? '')))
+  );
+  await tx.db.update(RosterDayEntity, where, {
+    notifyOn: null,
+    releasedIds: null,
+  });
+}
+
+async function selectRidersDue(
+  ctx: Context,
+  { orgId }: Tenant,
+  userIds?: string[]
+) {
+  const { timezone } = await readOrganisation(ctx, { orgId });
+  return ctx.db
+    .createQueryBuilder(RosterDayEntity, 'rostered')
+    .select('rostered.userId', 'id')
+    .where({
+      orgId,
+      notifyOn: LessThanOrEqual(localDate(ctx.clock.now(), timezone)),
+      ...(userIds && { userId: Any(userIds) }),
+    });
+}
+
+export const sendRosterNotices: BulkTask<{ userIds?: string[] }> = {
+  kind: 'roster notices',
+  async plan(ctx, job) {
+    // Route by route, so that a step reads few trips.
+    const riders = await (
+      await selectRidersDue(ctx, job, job.input.userIds)
+    )
+      .innerJoin(UserEntity, 'rider', 'rider.id = rostered.userId')
+      .groupBy('rider.routeId, rostered.userId')
+      .orderBy('rider.routeId')
+      .getRawMany<{ id: string }>();
+    return [...batchesOf(idsOf(riders), PEOPLE_PER_STEP)].map(userIds => ({
+      run: tx => notifyRiders(tx, job, userIds),
+    }));
+  },
+  // Days that a failing step left untold stay due, so the sweep tries them again.
+  finish: () => Promise.resolve(),
+};
+
+/** Once the transaction commits, tells these riders, or all, what is due. */
+export async function startRosterNotices(
+  tx: Tx,
+  tenant: Tenant,
+  userIds?: string[]
+) {
+  if (await (await selectRidersDue(tx, tenant, userIds)).limit(1).getRawOne())
+    await startBulkJob(tx, tenant, sendRosterNotices, { userIds });
+}

@@ -1,0 +1,175 @@
+// A week of the roster for admins: its rows, its gaps, and seats needed and offered.
+
+import type {
+  RosterListQuery,
+  RosterRow,
+  RosterSummary,
+  RosterWeekQuery,
+} from '@shiftline/shared/contracts/admin/roster';
+import { RIDERS } from '@shiftline/shared/contracts/endpoint';
+import { directionSchema } from '@shiftline/shared/contracts/fields';
+import type { Duty } from '@shiftline/shared/contracts/roster';
+import { isActiveSql } from '@shiftline/shared/rules/bookings';
+import { addDays, localDate } from '@shiftline/shared/rules/time';
+import { In } from 'typeorm';
+import { RosterDayEntity } from '../../db/entities/RosterDay';
+import { RouteEntity } from '../../db/entities/Route';
+import { UserEntity } from '../../db/entities/User';
+import { whereGiven } from '../../db/filters';
+import { readPage } from '../../db/paging';
+import { addToGroup, idsOf } from '../../lib/collections';
+import type { Caller, Context, Tenant } from '../context';
+import { readOrganisation } from '../organisations/readOrganisation';
+import { readRosters } from './readRoster';
+import { readRosterSite, type Line, type RosterSite } from './rosterSite';
+
+const weekOf = ({ from }: RosterWeekQuery) => ({ from, to: addDays(from, 6) });
+
+/** The week's coming gaps, without those that a seat booked by hand has filled. */
+const GAPS = `(
+  SELECT "userId", leg.state FROM roster_days,
+    jsonb_to_recordset("openLegs") AS leg(direction direction, state text, "shiftDate" date, "tripId" uuid)
+  WHERE "orgId" = :orgId AND "openLegs" IS NOT NULL AND leg.state <> 'later'
+    AND date BETWEEN :from AND :to AND date >= :today
+            AND NOT EXISTS (
+      SELECT FROM bookings seat
+      WHERE "riderId" = "userId" AND seat."shiftDate" = leg."shiftDate"
+        AND seat.direction = leg.direction AND "rosterDate" IS NULL AND ${isActiveSql('seat')}
+              AND seat."tripId" IS DISTINCT FROM leg."tripId"
+      OFFSET 0))`;
+
+async function selectRiders(
+  ctx: Context,
+  { orgId }: Tenant,
+  query: RosterWeekQuery
+) {
+  const { timezone } = await readOrganisation(ctx, { orgId });
+  const today = localDate(ctx.clock.now(), timezone);
+  const { routeId, managerId } = query;
+  const riders = ctx.db
+    .createQueryBuilder(UserEntity, 'rider')
+    .leftJoin(RouteEntity, 'route', 'route.id = rider.routeId')
+    .where({ orgId, active: true, role: In(RIDERS) })
+    .setParameters({ orgId, today, ...weekOf(query) });
+  whereGiven(riders, { managerId });
+  if (routeId)
+    riders.andWhere(':routeId IN (route.id, route.pairedRouteId)', { routeId });
+  return riders;
+}
+
+export async function listRoster(
+  ctx: Context,
+  caller: Caller,
+  query: RosterListQuery
+) {
+  const riders = (await selectRiders(ctx, caller, query))
+    .select('"rider".id, "fullName", "staffNumber"')
+    .addSelect('route.name', 'routeName');
+  if (query.lacking)
+    riders.andWhere(
+      `rider.id IN (SELECT "userId" FROM ${GAPS} gap WHERE :lacking IN ('any', state))`,
+      { lacking: query.lacking }
+    );
+  const { items, total } = await readPage<Omit<RosterRow, 'days'>, 'fullName'>(
+    riders,
+    query,
+    {
+      search: ['rider.fullName', 'rider.staffNumber'],
+      sort: { fullName: 'rider.fullName' },
+    }
+  );
+  const daysOf = await readRosters(ctx, caller, idsOf(items), weekOf(query));
+  return { total, items: items.map(row => ({ ...row, days: daysOf(row.id) })) };
+}
+
+/** The people of one route who work the same hours on one day. */
+interface Crew {
+  date: string;
+  duty: Duty;
+  routeId: string;
+  people: number;
+}
+
+const shiftIdOf = ({ duty }: Crew) =>
+  duty.kind === 'shift' ? duty.shiftId : null;
+
+const sum = (numbers: number[]) => numbers.reduce((a, b) => a + b, 0);
+
+function demandOf(crews: Crew[], site: RosterSite) {
+  const byLine = new Map<Line | undefined, Crew[]>();
+  for (const crew of crews)
+    addToGroup(byLine, site.lines.get(crew.routeId), crew);
+
+  const routes = [...byLine].flatMap(([line, own]) =>
+    directionSchema.options.map(direction => {
+      const service = line?.[direction];
+      const spans = own.flatMap(
+        ({ date, duty }) => site.spanOf(date, duty) ?? []
+      );
+      const buses = [
+        ...new Set(spans.flatMap(span => service?.busesFor(span) ?? [])),
+      ];
+      return {
+        needed: sum(own.map(({ people }) => people)),
+        offered: sum(
+          buses.map(bus => (bus.status === 'cancelled' ? 0 : bus.capacity))
+        ),
+        isKnown:
+          buses.length > 0 || !spans.some(span => service?.isPastHorizon(span)),
+      };
+    })
+  );
+  const known = routes.filter(({ isKnown }) => isKnown);
+  return {
+    needed: sum(routes.map(({ needed }) => needed)),
+    offered:
+      known.length < routes.length
+        ? null
+        : sum(known.map(({ offered }) => offered)),
+    short: sum(
+      known.map(({ needed, offered }) => Math.max(0, needed - offered))
+    ),
+  };
+}
+
+export async function summariseRoster(
+  ctx: Context,
+  caller: Caller,
+  query: RosterWeekQuery
+): Promise<RosterSummary> {
+  const riders = await selectRiders(ctx, caller, query);
+  const [gaps, crews] = await Promise.all([
+    riders
+      .clone()
+      .innerJoin(GAPS, 'gap', 'gap."userId" = rider.id')
+      .select(
+        'state AS reason, count(*) AS legs, count(DISTINCT "userId") AS people'
+      )
+      .groupBy('state')
+      .orderBy('legs', 'DESC')
+      .getRawMany<RosterSummary['gaps'][number]>(),
+    riders
+      .clone()
+      .innerJoin(RosterDayEntity, 'rostered', 'rostered.userId = rider.id')
+      .select('date, duty, "routeId", count(*) AS people')
+      .andWhere(
+        `date BETWEEN :from AND :to AND duty ->> 'kind' NOT IN ('off', 'no_bus')`
+      )
+      .andWhere('"booksRosteredShifts" AND "routeId" IS NOT NULL')
+      .groupBy('date, "routeId", duty')
+      .getRawMany<Crew>(),
+  ]);
+
+  const site = await readRosterSite(ctx, caller, crews, weekOf(query));
+  const cells = new Map<string, Crew[]>();
+  for (const crew of crews)
+    addToGroup(cells, crew.date + shiftIdOf(crew), crew);
+  const demand = [...cells.values()].flatMap(cell =>
+    cell.slice(0, 1).map(crew => ({
+      date: crew.date,
+      shiftId: shiftIdOf(crew),
+      ...demandOf(cell, site),
+    }))
+  );
+  return { gaps, demand: demand.sort((a, b) => a.date.localeCompare(b.date)) };
+}
