@@ -2,7 +2,6 @@
 
 import AxeBuilder from '@axe-core/playwright';
 import { requestsApi } from '@shiftline/shared/contracts/requests';
-import { trackingApi } from '@shiftline/shared/contracts/tracking';
 import { test } from 'vitest';
 import type { Phone } from './support/phone';
 import { berlin, expect, startProduct } from './support/product';
@@ -119,10 +118,7 @@ test('a ride, on the rider’s phone and the driver’s', async () => {
     ['Show QR', 'New code in'],
   ]);
 
-  await product.as(site.driver).call(trackingApi.report, {
-    params: site.params,
-    body: { lat: 52, lng: 10, recordedAt: product.clock.now().toISOString() },
-  });
+  await driver.feedFix({ lat: 52, lng: 10 });
   await walk(rider, [
     ['Track bus', 'Arriving in'],
     ['Scan to board', 'Look for KT 4821'],

@@ -80,7 +80,7 @@ test('a manager’s tabs, with the names of days and months', async () => {
   );
   expect(screen.getByText(inCells('January 2027'))).toBeVisible();
   expect(screen.getByText(inCells('Tue 5 Jan'))).toBeVisible();
-  await walk([site, request], ['To\u00A0work', 'I felt unsafe']);
+  await walk([site, request], ['To work', 'I felt unsafe']);
 });
 
 test('the inbox, the sheets and a lost connection', async () => {

@@ -122,8 +122,8 @@ function troubleOf(
     return {
       tone: 'bad',
       title: t('ride.headline.broken_down'),
-      detail: progress?.relief
-        ? t('trouble.reliefSent', { plate: plateText(booking.plate) })
+      detail: progress?.reliefPlate
+        ? t('trouble.reliefSent', { plate: plateText(progress.reliefPlate) })
         : detail,
     };
   return {

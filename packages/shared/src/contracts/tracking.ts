@@ -41,6 +41,8 @@ export const tripProgressSchema = z.object({
   lastSeenAt: instantSchema.nullable(),
   /** From a change of driver until their bus is at the first unserved stop. */
   relief: z.enum(['awaited', 'on_its_way']).optional(),
+  /** Comes with `relief`, as a phone's booking may still name the old bus. */
+  reliefPlate: z.string().optional(),
   /** How much of the route's line lies behind the bus, from 0 to 1. */
   travelledShare: z.number(),
   stops: z.array(stopProgressSchema),

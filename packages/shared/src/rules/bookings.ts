@@ -1,6 +1,7 @@
 // Which of a rider's bookings still lie ahead.
 
 import type { Booking, BookingStatus } from '../contracts/bookings';
+import { wasCutOff } from './noShows';
 import { addMinutes, millis, type Time } from './time';
 import {
   AUTO_CLOSE_AFTER_MIN,
@@ -26,7 +27,7 @@ export const wasTakenAway = (cause: Booking['cancelCause']): boolean =>
 export const wasCutShort = (
   seat: Pick<Booking, 'cutShort' | 'status' | 'cancelCause'>
 ): boolean =>
-  seat.cutShort && (seat.status !== 'cancelled' || seat.cancelCause === 'trip');
+  seat.status === 'cancelled' ? wasCutOff(seat, seat) : seat.cutShort;
 
 /**
  * Earliest first. A running trip stays however late it is, until it is time

@@ -82,6 +82,7 @@ export function progressOf(
     position: marker?.fix ?? null,
     lastSeenAt,
     relief,
+    reliefPlate: relief && trip.plate,
     travelledShare: track?.travelledShare ?? 0,
     stops: trip.stopTimes ? finishedStops(trip.stopTimes) : liveStops(),
     problem: trip.problem,

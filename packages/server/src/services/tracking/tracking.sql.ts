@@ -20,6 +20,7 @@ const trackedTripRow = z.object({
   orgId: idSchema,
   routeId: idSchema,
   driverId: idSchema,
+  plate: z.string(),
   status: tripStatusSchema,
   departAt: z.date(),
   startedAt: z.date().nullable(),
@@ -45,7 +46,7 @@ const selectTrackedTrips = (name: string, condition: string) =>
     row: trackedTripRow,
     text: `SELECT t.id, t."orgId", t."routeId", t."driverId", t.status, t."departAt",
         t."startedAt", k.track, coalesce(k.revision, 0) AS revision,
-        t."sharingSignInId", t."awaitsTakeOver", t.handovers, t.problem,
+        t."sharingSignInId", t."awaitsTakeOver", t.handovers, t.problem, t.plate,
         (SELECT timezone FROM organisations WHERE id = $orgId),
         (SELECT stamp FROM route_models WHERE "routeId" = t."routeId") AS "modelStamp",
         (SELECT coalesce(json_agg("riderId"), '[]') FROM bookings

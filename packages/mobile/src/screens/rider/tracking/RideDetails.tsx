@@ -32,7 +32,7 @@ export function RideDetails({ booking, ride, route }: Props) {
   return (
     <>
       {isShort && nextBus}
-      {ride.phase === 'broken_down' && (
+      {ride.phase === 'broken_down' && !ride.progress?.relief && (
         <Notice
           tone="warning"
           icon={Info}
