@@ -8,6 +8,7 @@ import { availabilityOf } from '@shiftline/shared/rules/trips';
 import { proposeUsualWeek } from '@shiftline/shared/rules/usualWeek';
 import { refuse, type FakeServer } from './fakeServer';
 import type { FakeSite } from './fakeSite';
+import { serveWaitlist } from './fakeWaitlistRoutes';
 
 const withId = (records, id: string) =>
   records.find(record => record.id === id) ??
@@ -49,6 +50,7 @@ export function serveBookings(server: FakeServer, site: FakeSite) {
     return site.addBooking(withId(trips, seat.tripId), seat);
   }
 
+  serveWaitlist(server, site);
   server.on(tripsApi.list, () => ({ items: byDeparture(trips) }));
   server.on(tripsApi.get, ({ params }) => withId(trips, params.id));
 

@@ -41,6 +41,8 @@ export const tripSchema = z.object({
   /** Every booking that wasn't cancelled. */
   seatsTaken: z.number().int(),
   seatsLeft: z.number().int(),
+  /** How many are on its waiting list. A phone's saved copy may lack it. */
+  waiting: z.number().int().optional(),
   /** For its driver: whose positions count while it runs. */
   sharing: z
     .enum(['this_phone', 'other_phone', 'no_phone', 'awaits_take_over'])

@@ -50,7 +50,7 @@ export const timeAtStop = (departAt: Time, stop: { offsetMin: number }): Date =>
 export const bookingOpensAt = (departAt: Time): Date =>
   daysBefore(departAt, BOOKING_WINDOW_DAYS);
 
-const bookingClosesAt = (
+export const bookingClosesAt = (
   departAt: Time,
   { bookingCutoffMin }: Pick<Organisation, 'bookingCutoffMin'>
 ): Date => addMinutes(departAt, -bookingCutoffMin);
