@@ -5,6 +5,8 @@ import { bookingsApi } from '@shiftline/shared/contracts/bookings';
 import { meApi } from '@shiftline/shared/contracts/me';
 import { tripsApi } from '@shiftline/shared/contracts/trips';
 import { MINUTE_MS } from '@shiftline/shared/rules/time';
+import { createSocketPushChannel } from '../src/services/socketPushChannel';
+import { openSockets } from './support/fakeSocket';
 import { createPhone, openTab, pass, tap } from './support/phone';
 
 test('an event reads again what is on screen, and the rest when it is opened or has aged', async () => {
@@ -52,4 +54,31 @@ test('an event that overtakes the first read is not lost', async () => {
   sendOldReply({ items: [] });
   await pass(100);
   expect(screen.getByText('05:18')).toBeVisible();
+});
+
+test('a change with its notice costs two requests, and a reconnection one', async () => {
+  const { open, server, site, device, addNotice } = createPhone();
+  device.createPushChannel = createSocketPushChannel;
+  await open();
+  await pass(20_000);
+
+  site.addBooking(site.addTrip('2027-01-13 05:00'));
+  const notice = addNotice({
+    kind: 'announcement',
+    payload: { message: 'See your trips', tripId: null },
+  });
+  server.requests.length = 0;
+  for (const socket of openSockets) socket.emit('trips:changed', null);
+  await pass(10);
+  await server.emit('notifications:changed');
+  await pass(1000);
+  expect(server.requests).toEqual(['/reads', '/notifications/ack']);
+  expect(notice.acknowledged).toBe(true);
+  expect(screen.getByText('05:18')).toBeVisible();
+
+  await pass(6000);
+  server.requests.length = 0;
+  await server.emit('connect');
+  await pass(1000);
+  expect(server.requests).toEqual(['/reads']);
 });

@@ -65,6 +65,7 @@ export async function openSession({
     baseUrl: serverUrl,
     clock: await restoreClock(),
     onReachable: reachable.set,
+    joinsReads: true,
     tokens: {
       current: () => accessToken,
       renew,

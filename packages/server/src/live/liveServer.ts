@@ -15,6 +15,8 @@ import { staggered } from './staggered';
 
 /** Apps that opened together would otherwise renew their tokens together. */
 const RENEWAL_SPREAD = 0.25;
+/** After a restart, its apps come back at 125 a second. */
+const RETURN_MS_PER_SOCKET = 8;
 
 const userRoom = (id: string) => `user:${id}`;
 const adminRoom = (orgId: string) => `admins:${orgId}`;
@@ -87,6 +89,10 @@ export async function createLiveServer(databaseUrl: string, log: Logger) {
    */
   async function close(otherWork: Promise<void>) {
     stopWaiting();
+    const { sockets } = io.sockets;
+    const spreadMs = sockets.size * RETURN_MS_PER_SOCKET;
+    for (const socket of sockets.values())
+      socket.emit('server:stopping', { spreadMs });
     await Promise.all([io.close(), otherWork]);
     await pool.end();
   }

@@ -2,6 +2,7 @@
 // Writes, such as scans, positions and bookings, start at once. Reads and
 // sign-ins go a few at a time, and leave them connections and the processor.
 
+import { setTimeout as pause } from 'node:timers/promises';
 import { boardingApi } from '@shiftline/shared/contracts/boarding';
 import type { Endpoint } from '@shiftline/shared/contracts/endpoint';
 import { readsApi } from '@shiftline/shared/contracts/reads';
@@ -17,6 +18,8 @@ import { readAccessToken } from '../services/people/auth/accessTokens';
 /** A person's reads, and apart from those their writes, in each window. */
 const CALLS_PER_WINDOW = 300;
 const WINDOW_MS = 10 * SECOND_MS;
+/** A loop that is refused at once would keep the processor busy with refusals. */
+const REFUSE_AFTER_MS = 200;
 
 // The phones' pool has ten connections.
 const READS_AT_ONCE = 5;
@@ -42,7 +45,7 @@ export function createAdmission(callsPerWindow = CALLS_PER_WINDOW) {
     max: 50_000,
   });
 
-  function countCalls(key: string, calls: number, response: Response) {
+  async function countCalls(key: string, calls: number, response: Response) {
     const now = performance.now();
     let window = windows.get(key);
     if (!window || window.endsAt <= now)
@@ -51,6 +54,7 @@ export function createAdmission(callsPerWindow = CALLS_PER_WINDOW) {
     if (window.calls <= callsPerWindow) return;
     const seconds = Math.ceil((window.endsAt - now) / SECOND_MS);
     response.setHeader('Retry-After', seconds);
+    await pause(REFUSE_AFTER_MS);
     throw tooMany('too_many_calls');
   }
 
@@ -78,7 +82,7 @@ export function createAdmission(callsPerWindow = CALLS_PER_WINDOW) {
     if (role === 'admin')
       return endpoint.download ? serve() : asAdmin(key, inTurn);
 
-    countCalls(key, 1, response);
+    await countCalls(key, 1, response);
     response.locals.countCalls = (calls: number) =>
       countCalls(key, calls, response);
     return inTurn();

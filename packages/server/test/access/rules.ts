@@ -59,6 +59,7 @@ export const RULES: Record<string, Rule> = {
   'POST /auth/portal/refresh': { roles: 'public', only: [] },
   'POST /auth/portal/logout': open('public'),
 
+  'POST /reads': open(ALL, () => ({ body: { paths: ['/me', '/bookings'] } })),
   'GET /me': open(ALL),
   'PUT /me/password': open(ALL, w => ({
     body: { password: 'a-new-password', currentPassword: w.password },

@@ -1,6 +1,5 @@
 // Only one sign-in is the bus: spare phones, relief drivers and admins' starts.
 
-import { randomUUID } from 'node:crypto';
 import { adminTripsApi } from '@shiftline/shared/contracts/admin/trips';
 import { boardingApi } from '@shiftline/shared/contracts/boarding';
 import { trackingApi } from '@shiftline/shared/contracts/tracking';
@@ -23,8 +22,13 @@ async function dueTrip() {
   const params = { id: trip.id };
   clock.set(at('05:10'));
 
-  function phoneOf(driver) {
-    const who = { ...driver, signInId: randomUUID() };
+  async function phoneOf(driver) {
+    const signIn = await db.save('sign_ins', {
+      orgId: driver.orgId,
+      userId: driver.id,
+      lastUsedAt: clock.now(),
+    });
+    const who = { ...driver, signInId: signIn.id };
     /** One fix every ten seconds. */
     function report(...points) {
       const body = points.map(({ lat, lng }) => {
@@ -60,7 +64,7 @@ const marks = ({ stops }) =>
 
 test('positions count only from the sign-in that last called start', async () => {
   const { driver, trip, stops, phoneOf } = await dueTrip();
-  const [first, spare] = [phoneOf(driver), phoneOf(driver)];
+  const [first, spare] = [await phoneOf(driver), await phoneOf(driver)];
   await first.start();
   expect(await spare.report(stops[4])).toMatchObject({
     ignored: true,
@@ -77,7 +81,7 @@ test('positions count only from the sign-in that last called start', async () =>
 test('a trip that an admin started takes one of two sign-ins that report at once', async () => {
   const { admin, driver, params, stops, phoneOf } = await dueTrip();
   await ok(admin, boardingApi.start, { params });
-  const phones = [phoneOf(driver), phoneOf(driver)];
+  const phones = [await phoneOf(driver), await phoneOf(driver)];
   expect(await phones[0].sharing()).toBe('no_phone');
   const replies = await Promise.all(phones.map(one => one.report(stops[0])));
   expect(replies.filter(({ ignored }) => ignored)).toHaveLength(1);
@@ -89,11 +93,11 @@ test('a trip that an admin started takes one of two sign-ins that report at once
 
 test('a relief bus counts from Take over, passes no stop on its way, and teaches no road', async () => {
   const site = await dueTrip();
-  const first = site.phoneOf(site.driver);
+  const first = await site.phoneOf(site.driver);
   await first.start();
   await first.drive(0, 1);
   const driver = await site.addUser('driver');
-  const relief = site.phoneOf(driver);
+  const relief = await site.phoneOf(driver);
   await site.giveTo(driver);
   expect(await relief.sharing()).toBe('awaits_take_over');
   expect(await relief.report(site.stops[4])).toMatchObject({
@@ -128,7 +132,7 @@ test('a relief bus counts from Take over, passes no stop on its way, and teaches
 
 test('a trip that is given back needs the tap, and is no relief bus', async () => {
   const site = await dueTrip();
-  const phone = site.phoneOf(site.driver);
+  const phone = await site.phoneOf(site.driver);
   await phone.start();
   await site.giveTo(await site.addUser('driver'));
   await site.giveTo(site.driver);

@@ -5,8 +5,8 @@ import type { LiveEventName, LiveEvents } from '../contracts/live';
 import type { ApiClient } from './apiClient';
 import { isUnauthorised } from './apiError';
 
-/** On average. Each wait is random, so that a site's apps don't return at once. */
-const RECONNECT_AFTER_MS = 2000;
+/** Each wait is random, so that a site's apps don't return at once. */
+const RECONNECT_WITHIN_MS = 4000;
 const RETRY_AFTER_MS = 3000;
 /** One change can send several `:changed` events. They are handled together. */
 export const GATHER_CHANGES_MS = 40;
@@ -27,7 +27,8 @@ export function createLiveConnection(api: ApiClient): LiveConnection {
     transports: ['websocket'],
     autoConnect: false,
     forceNew: true,
-    reconnectionDelay: RECONNECT_AFTER_MS,
+    reconnectionDelay: RECONNECT_WITHIN_MS / 2,
+    reconnectionDelayMax: RECONNECT_WITHIN_MS,
     randomizationFactor: 1,
     auth: send => send({ token: api.accessToken() }),
   });
@@ -54,6 +55,18 @@ export function createLiveConnection(api: ApiClient): LiveConnection {
   socket.on('connect', () => {
     attempts = 0;
   });
+
+  const reconnectWithin = (ms: number) =>
+    socket.io.reconnectionDelay(ms / 2).reconnectionDelayMax(ms);
+  socket.on(
+    'server:stopping',
+    ({ spreadMs }: LiveEvents['server:stopping']) => {
+      reconnectWithin(Math.max(spreadMs, RECONNECT_WITHIN_MS));
+      socket.io.once('reconnect_attempt', () =>
+        reconnectWithin(RECONNECT_WITHIN_MS)
+      );
+    }
+  );
 
   const due = new Set<() => void>();
   function handleChanges() {

@@ -17,6 +17,8 @@ export interface LiveEvents {
   'account:changed': null;
   /** The server closes these users' sockets after sending it. */
   'session:ended': null;
+  /** Connect again at a random time within this long. */
+  'server:stopping': { spreadMs: number };
 }
 
 export type LiveEventName = keyof LiveEvents;
