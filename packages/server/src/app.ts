@@ -31,8 +31,6 @@ export function createApp(
   // A phone's replies are short, and too many to be worth the work.
   app.use(['/admin', '/portal'], compression());
 
-  // POST /reads answers through the other routes.
-  app.locals.routes = routeTable;
   const phones = { ...ctx, db: phoneDb };
   // Express tries routes in order, and most calls come from phones.
   const phonesFirst = routeTable.toSorted(

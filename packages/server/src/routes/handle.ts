@@ -49,6 +49,14 @@ type Answer<E> = Promise<
     : unknown
 >;
 
+/** Express's `json` would parse and rebuild the content type on every call. */
+function sendJson(response: Response, status: number, value: unknown) {
+  response
+    .status(status)
+    .setHeader('Content-Type', 'application/json; charset=utf-8');
+  response.end(value instanceof JsonText ? value.text : JSON.stringify(value));
+}
+
 export function handle<E extends Endpoint>(
   endpoint: E,
   service: (call: Call<E>) => Answer<E>
@@ -90,9 +98,7 @@ export function handle<E extends Endpoint>(
         response,
       });
 
-      if (result instanceof JsonText)
-        response.status(status).type('json').send(result.text);
-      else if (reply) response.status(status).json(result);
+      if (reply) sendJson(response, status, result);
       else if (!download) response.status(status).end();
     },
   };

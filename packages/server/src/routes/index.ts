@@ -14,6 +14,7 @@ import { bookingRoutes } from './bookings';
 import { meRoutes } from './me';
 import { notificationRoutes } from './notifications';
 import { problemRoutes } from './problems';
+import { readsRoute } from './reads';
 import { requestRoutes } from './requests';
 import { systemRoutes } from './system';
 import { tripRoutes } from './trips';
@@ -21,7 +22,7 @@ import { tripRoutes } from './trips';
 const parameterCount = (path: string) => path.split(':').length;
 
 /** Fixed paths come first, so that an `:id` never swallows one. */
-export const routeTable = [
+const singleRoutes = [
   ...importRoutes,
   ...adminProblemRoutes,
   ...reportRoutes,
@@ -42,3 +43,5 @@ export const routeTable = [
 ].sort(
   (a, b) => parameterCount(a.endpoint.path) - parameterCount(b.endpoint.path)
 );
+
+export const routeTable = [readsRoute(singleRoutes), ...singleRoutes];

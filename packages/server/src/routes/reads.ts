@@ -2,47 +2,44 @@
 
 import { parse as parseQuery } from 'node:querystring';
 import { canJoinReads, readsApi } from '@shiftline/shared/contracts/reads';
-import { memoize } from '../lib/collections';
 import { forbidden, notFound, unavailable } from '../lib/refusal';
 import { describeFailure } from '../middleware/replyWithError';
 import { handle, type Call, type HttpRoute } from './handle';
 
-const readableOf = memoize((routes: HttpRoute[]) =>
-  routes
+export function readsRoute(routes: HttpRoute[]): HttpRoute {
+  const readable = routes
     .filter(({ endpoint }) => canJoinReads(endpoint))
     .map(route => ({
       ...route,
       pattern: new RegExp(
         `^${route.endpoint.path.replace(/:(\w+)/g, '(?<$1>[\\w-]{36})')}(?:\\?(?<search>.*))?$`
       ),
-    }))
-);
+    }));
 
-async function read(call: Call<typeof readsApi.many>, path: string) {
-  const route = readableOf(call.request.app.locals.routes).find(({ pattern }) =>
-    pattern.test(path)
-  );
-  if (!route) throw notFound('address');
-  if (!route.endpoint.roles.includes(call.caller.role))
-    throw forbidden('forbidden');
-  const { search = '', ...params } = route.pattern.exec(path)?.groups ?? {};
-  const query = parseQuery(search);
-  return route.answer({ ...call, params, query, body: undefined });
-}
-
-export const readsRoute = handle(readsApi.many, async call => {
-  const { ctx, body, response } = call;
-  await response.locals.countCalls?.(body.paths.length - 1);
-  const items = [];
-  // One after another, so that the request uses one connection.
-  for (const path of body.paths) {
-    if (ctx.call?.isAbandoned()) throw unavailable();
-    items.push(
-      await read(call, path).then(
-        reply => ({ status: 200, body: reply }),
-        (error: unknown) => describeFailure(ctx, call.request, error)
-      )
-    );
+  async function read(call: Call<typeof readsApi.many>, path: string) {
+    const route = readable.find(({ pattern }) => pattern.test(path));
+    if (!route) throw notFound('address');
+    if (!route.endpoint.roles.includes(call.caller.role))
+      throw forbidden('forbidden');
+    const { search = '', ...params } = route.pattern.exec(path)?.groups ?? {};
+    const query = parseQuery(search);
+    return route.answer({ ...call, params, query, body: undefined });
   }
-  return { items };
-});
+
+  return handle(readsApi.many, async call => {
+    const { ctx, body, response } = call;
+    await response.locals.countCalls?.(body.paths.length - 1);
+    const items = [];
+    // One after another, so that the request uses one connection.
+    for (const path of body.paths) {
+      if (ctx.call?.isAbandoned()) throw unavailable();
+      items.push(
+        await read(call, path).then(
+          reply => ({ status: 200, body: reply }),
+          (error: unknown) => describeFailure(ctx, call.request, error)
+        )
+      );
+    }
+    return { items };
+  });
+}

@@ -1,16 +1,14 @@
-// The server's health, joined reads, and the settings that the portal needs.
+// The server's health, and the settings that the portal needs.
 
 import { setTimeout as pause } from 'node:timers/promises';
 import { systemApi } from '@shiftline/shared/contracts/system';
 import { unavailable } from '../lib/refusal';
 import { handle } from './handle';
-import { readsRoute } from './reads';
 
 /** A database that hangs keeps its connections open, and so raises no error. */
 const ANSWERS_WITHIN_MS = 5000;
 
 export const systemRoutes = [
-  readsRoute,
   handle(systemApi.health, async ({ ctx }) => {
     const answer = await Promise.race([
       ctx.db.query('SELECT 1'),
