@@ -1,0 +1,86 @@
+// Sums up what a change would do to seats, and whom it would reach.
+
+import type {
+  Review,
+  SeatCounts,
+} from '@shiftline/shared/contracts/admin/review';
+import { ACTIVE_STATUSES } from '@shiftline/shared/rules/bookings';
+import { reachOf } from '@shiftline/shared/rules/reach';
+import { localDate, millis, type Time } from '@shiftline/shared/rules/time';
+import { Any, In } from 'typeorm';
+import { BookingEntity } from '../../db/entities/Booking';
+import { UserEntity } from '../../db/entities/User';
+import { byId, idsOf } from '../../lib/collections';
+import type { Context, Tenant } from '../context';
+import { readOrganisation } from '../organisations/readOrganisation';
+
+interface Fate {
+  outcome: keyof SeatCounts;
+  /** Whether the rider gets a notice. */
+  told: boolean;
+}
+
+export type SeatFate = Fate & { riderId: string };
+export type TripFate = Fate & { id: string; departAt: Time };
+
+/** `trips` are all that the change touches, with or without seats. */
+export async function reviewOfSeats(
+  ctx: Context,
+  tenant: Tenant,
+  trips: readonly { departAt: Time }[],
+  seats: readonly SeatFate[]
+): Promise<Review> {
+  const { timezone } = await readOrganisation(ctx, tenant);
+  const ridersOf = (some: readonly SeatFate[]) =>
+    new Set(some.map(({ riderId }) => riderId));
+  const people = await ctx.db.find(UserEntity, {
+    select: { id: true, fullName: true, noMailbox: true, mobile: true },
+    where: { orgId: tenant.orgId, id: Any([...ridersOf(seats)]) },
+    order: { fullName: 'ASC' },
+  });
+  const that = (outcome: Fate['outcome']) =>
+    seats.filter(seat => seat.outcome === outcome);
+  const losing = ridersOf(that('lost'));
+  const told = ridersOf(seats.filter(seat => seat.told));
+  const times = trips.map(trip => millis(trip.departAt)).sort((a, b) => a - b);
+  const [first, last] = [times[0], times.at(-1)];
+  return {
+    dates:
+      first && last
+        ? {
+            fromDate: localDate(first, timezone),
+            untilDate: localDate(last, timezone),
+          }
+        : null,
+    seats: {
+      kept: that('kept').length,
+      moved: that('moved').length,
+      lost: that('lost').length,
+    },
+    losing: people.filter(({ id }) => losing.has(id)).map(one => one.fullName),
+    riders: reachOf(people.filter(({ id }) => told.has(id))),
+  };
+}
+
+/** For a change in which every seat shares the fate of its trip. */
+export async function reviewOfTrips(
+  ctx: Context,
+  tenant: Tenant,
+  trips: readonly TripFate[]
+): Promise<Review> {
+  const fates = byId(trips);
+  const seats = await ctx.db
+    .createQueryBuilder(BookingEntity, 'seat')
+    .select('"riderId", "tripId"')
+    .where({ tripId: Any(idsOf(trips)), status: In(ACTIVE_STATUSES) })
+    .getRawMany<Pick<BookingEntity, 'riderId' | 'tripId'>>();
+  return reviewOfSeats(
+    ctx,
+    tenant,
+    trips,
+    seats.flatMap(({ riderId, tripId }) => {
+      const fate = fates.get(tripId);
+      return fate ? { riderId, outcome: fate.outcome, told: fate.told } : [];
+    })
+  );
+}
