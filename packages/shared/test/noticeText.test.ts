@@ -71,7 +71,7 @@ test.each([
     'Extra trip approved',
     'request_approved',
     { ...request, seat, releasedPickupAt: '2027-04-01T03:18:00Z' },
-    'Booked in place of your 05:18 seat',
+    'Booked in place of your seat on Thu 1 Apr at 05:18',
   ],
   [
     'Approved, waiting for a bus',

@@ -17,6 +17,7 @@ async function openApprovals(...requests: object[]) {
       ...fields,
     });
   const [request] = requests.map(addTeamRequest);
+  phone.server.on(requestsApi.get, () => request);
   await phone.open();
   await openTab('Approvals');
   return { ...phone, request, addTeamRequest };
@@ -41,7 +42,7 @@ test('a request appears by itself, says what approving does, and leaves once app
     'Fri 15 Jan · 18:15 · To home',
     'Stock count',
     'Seat free on the 18:15',
-    'Releases their 14:15 seat',
+    'Releases their 14:15 seat on Fri 15 Jan',
   ])
     expect(screen.getByText(words)).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Approvals, tab.* 1 waiting/)).toBeVisible();
@@ -63,6 +64,47 @@ test('a decline’s note outlasts a lost connection', async () => {
   await tap('Decline request');
   expect(request).toMatchObject({ status: 'declined', note: 'Called off' });
 });
+
+test.each([
+  ['full', /^The 18:15 is full/],
+  ['not_open_yet', 'The 18:15 is booked nearer the day'],
+])('a bus that is %s is named', async (cause, words) => {
+  const unavailable = { cause, pickupAt: berlin('2027-01-15 18:15') };
+  await openApprovals({
+    outlook: { verdict: 'no_trip', seat: null, unavailable },
+  });
+  expect(screen.getByText(words)).toBeOnTheScreen();
+});
+
+test('an approval whose reply was lost is checked, and reported as made', async () => {
+  const { server, request } = await openApprovals({});
+  server.network = 'lossy';
+  server.on(requestsApi.approve, () => {
+    server.network = 'online';
+    return Object.assign(request, { status: 'approved' });
+  });
+  await tap('Approve Amara Okafor’s request');
+  expect(screen.getByText(/^Approved\./)).toBeOnTheScreen();
+  expect(screen.getByText('Nothing to review')).toBeOnTheScreen();
+});
+
+test.each([
+  ['lossy', /^Approved\./],
+  ['offline', /didn’t go through/],
+])(
+  'on a %s network an approval is unconfirmed until it can be checked',
+  async (network, outcome) => {
+    const { server } = await openApprovals({});
+    server.network = network;
+    await tap('Approve Amara Okafor’s request');
+    expect(screen.getByText(/couldn’t be confirmed/)).toBeOnTheScreen();
+
+    server.network = 'online';
+    await server.emit('connect');
+    await pass(50);
+    expect(screen.getByText(outcome)).toBeOnTheScreen();
+  }
+);
 
 test('a manager who comes second is told who decided', async () => {
   const { server, request } = await openApprovals({});

@@ -112,7 +112,9 @@ test('the form names the seat that an approval would release', async () => {
   }));
   await pick('Time', '18:15');
   expect(
-    screen.getByText(/pickup at 18:15 and give up your 14:15 seat/)
+    screen.getByText(
+      /pickup at 18:15 and give up your 14:15 seat on Tue 12 Jan/
+    )
   ).toBeOnTheScreen();
 });
 
@@ -134,7 +136,7 @@ test('typed text survives a failed submit, and leaving asks first', async () => 
   expect(screen.queryByLabelText('Reason')).toBeNull();
 });
 
-test('My requests shows each status and note, and withdraws only a pending one', async () => {
+test('My requests shows each status and note, and asks before withdrawing an approved one', async () => {
   const phone = createPhone();
   phone.addRequest({ date: '2027-01-04' });
   phone.addRequest({
@@ -154,8 +156,13 @@ test('My requests shows each status and note, and withdraws only a pending one',
     expect(screen.getByText(words)).toBeOnTheScreen();
 
   await tap(/Thu 14 Jan/);
-  expect(screen.queryByText('Withdraw request')).toBeNull();
-  await tap('Done');
+  await tap('Withdraw request');
+  expect(screen.getByText(/^No bus will be looked for/)).toBeOnTheScreen();
+  await pass(1000);
+  await tap('Withdraw request');
+  expect(screen.getByRole('button', { name: /Thu 14 Jan/ })).toHaveTextContent(
+    /Withdrawn/
+  );
   await tap(/Fri 15 Jan/);
   await tap('Withdraw request');
   expect(screen.getByRole('button', { name: /Fri 15 Jan/ })).toHaveTextContent(

@@ -14,6 +14,7 @@ import { TrackBulkWork } from './migrations/1799366400011-TrackBulkWork';
 import { AddStaffDetails } from './migrations/1799366400012-AddStaffDetails';
 import { GuardAccounts } from './migrations/1799366400013-GuardAccounts';
 import { AddRoster } from './migrations/1799366400020-AddRoster';
+import { FollowUpRequests } from './migrations/1799366400031-FollowUpRequests';
 
 const MIGRATION_LOCK = 5_100_510;
 
@@ -43,6 +44,7 @@ export const createDataSource = (
       AddStaffDetails,
       GuardAccounts,
       AddRoster,
+      FollowUpRequests,
     ],
     // Selects gen_random_uuid(), which PostgreSQL 13 and later have built in.
     uuidExtension: 'pgcrypto',

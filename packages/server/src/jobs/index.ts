@@ -19,8 +19,9 @@ import { deleteLapsedSignIns } from '../services/people/auth/signIns';
 import { applyAssignment } from '../services/people/manageUsers';
 import { replanRoster, sweepRosters } from '../services/roster/followChanges';
 import { sendRosterNotices } from '../services/roster/rosterNotices';
-import { applyCalendar } from '../services/timetables/applyCalendar';
 import { mailLateStarts } from '../services/problems/dutyMail';
+import { followUpRequests } from '../services/requests/followUpRequests';
+import { applyCalendar } from '../services/timetables/applyCalendar';
 import { extendTimetables } from '../services/timetables/extendTimetables';
 import { deleteOldPositions } from '../services/tracking/deleteOldPositions';
 import { learnFromFinishedTrips } from '../services/tracking/learnFromTrips';
@@ -40,6 +41,7 @@ export const allJobs = [
   every(5 * SECOND_MS, 'learn from finished trips', learnFromFinishedTrips),
   every(10 * MINUTE_MS, 'timetables', extendTimetables),
   every(MINUTE_MS, 'rosters', sweepRosters),
+  every(15 * SECOND_MS, 'follow up requests', followUpRequests),
   every(HOUR_MS, 'delete old positions', deleteOldPositions),
   every(
     2 * SECOND_MS,

@@ -4,13 +4,11 @@ import { adminRequestsApi } from '@shiftline/shared/contracts/admin/requests';
 import { requestsApi } from '@shiftline/shared/contracts/requests';
 import {
   approveRequest,
-  attachTrip,
   declineRequest,
 } from '../services/requests/decideRequest';
 import {
   countOpenRequests,
   listAllRequests,
-  listAttachableTrips,
   listTeamRequests,
 } from '../services/requests/listRequests';
 import {
@@ -18,7 +16,23 @@ import {
   submitRequest,
   withdrawRequest,
 } from '../services/requests/ownRequests';
-import { listOwnRequests } from '../services/requests/readRequests';
+import {
+  listOwnRequests,
+  readRequest,
+} from '../services/requests/readRequests';
+import {
+  addTripForGroup,
+  arrangeTaxi,
+  attachTrip,
+  listAttachableTrips,
+  listTripsForGroup,
+  seatGroup,
+} from '../services/requests/scheduleRequests';
+import {
+  approveTeamRequest,
+  listTeam,
+  previewTeamRequest,
+} from '../services/requests/teamRequests';
 import { forward, forwardList } from './forward';
 
 export const requestRoutes = [
@@ -29,9 +43,17 @@ export const requestRoutes = [
   forwardList(requestsApi.toReview, listTeamRequests),
   forward(requestsApi.approve, approveRequest),
   forward(requestsApi.decline, declineRequest),
+  forwardList(requestsApi.team, listTeam),
+  forwardList(requestsApi.previewTeam, previewTeamRequest),
+  forwardList(requestsApi.approveTeam, approveTeamRequest),
+  forward(requestsApi.get, readRequest),
 
   forward(adminRequestsApi.list, listAllRequests),
   forward(adminRequestsApi.counts, countOpenRequests),
   forwardList(adminRequestsApi.trips, listAttachableTrips),
   forward(adminRequestsApi.attach, attachTrip),
+  forwardList(adminRequestsApi.groupTrips, listTripsForGroup),
+  forwardList(adminRequestsApi.seat, seatGroup),
+  forwardList(adminRequestsApi.addTrip, addTripForGroup),
+  forwardList(adminRequestsApi.taxi, arrangeTaxi),
 ];

@@ -33,6 +33,7 @@ import {
   closeProblemsOfTrips,
 } from './problems/tripProblems';
 import {
+  closeRequestsOfSeats,
   moveRequestStops,
   reopenRequestsOfSeats,
 } from './requests/followChanges';
@@ -67,7 +68,7 @@ export const factHandlers: FactHandlers = {
     newsOfReleasedSeats,
     publishReleasedSeats,
   ],
-  seatsPlaced: [newsOfPlacedSeats, publishPlacedSeats],
+  seatsPlaced: [closeRequestsOfSeats, newsOfPlacedSeats, publishPlacedSeats],
   seatsChanged: [newsOfChangedSeats],
 
   tripsAdded: [replanTrips, newsOfAddedTrips, publishToAdmins],

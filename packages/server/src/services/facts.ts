@@ -34,6 +34,8 @@ export interface Facts {
     notifyRider: boolean;
     /** The rider made the change, so their phone knows of it. */
     byRider: boolean;
+    /** False when only its stops changed. */
+    isNewTrip: boolean;
     /** Of the trip, and of the one that the seat moved from. */
     driverIds: string[];
   };

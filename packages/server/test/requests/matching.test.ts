@@ -39,13 +39,15 @@ const situations = fc.record({
   desiredAt: fc.constant(desiredAt),
   shiftDate: fc.constantFrom(...SHIFT_DATES),
   candidates: trips,
+  timetabled: fc.constant([]),
+  oppositeSeats: fc.constant([]),
   activeSeats: fc.uniqueArray(
     fc
       .record({
         tripId: fc.constant('usual trip'),
         status: fc.constantFrom('booked', 'attended'),
         shiftDate: fc.constantFrom(...SHIFT_DATES),
-        departAt: minutesOff(-481, -480, -240, 480, 481),
+        departAt: minutesOff(-721, -720, -541, -540, -240, 540, 541),
       })
       .map(seat => ({ ...seat, pickupAt: seat.departAt })),
     { selector: seat => seat.shiftDate }
@@ -53,7 +55,24 @@ const situations = fc.record({
 });
 const moments = minutesOff(-600, -25, -1);
 
-function fittingTrips({ direction, candidates, activeSeats }, now: Date) {
+function seatGivenUp({ direction, shiftDate, activeSeats }) {
+  const seats = activeSeats.filter(seat => {
+    const minutes = minutesBetween(desiredAt, seat.pickupAt);
+    const isSameDate = seat.shiftDate === shiftDate;
+    return (
+      seat.status === 'booked' &&
+      (direction === 'to_home'
+        ? minutes <= 540 && (isSameDate || minutes >= -720)
+        : minutes >= -540 && (isSameDate || minutes <= 540))
+    );
+  });
+  return seats.length > 1
+    ? seats.find(seat => seat.shiftDate === shiftDate)
+    : seats[0];
+}
+
+function fittingTrips(situation, now: Date) {
+  const { direction, candidates, activeSeats } = situation;
   const [earliest, latest] = direction === 'to_home' ? [0, 60] : [-60, 0];
   return candidates
     .filter(
@@ -64,11 +83,7 @@ function fittingTrips({ direction, candidates, activeSeats }, now: Date) {
     .filter(trip =>
       activeSeats
         .filter(seat => seat.shiftDate === trip.shiftDate)
-        .every(
-          seat =>
-            seat.status === 'booked' &&
-            Math.abs(minutesBetween(seat.departAt, trip.departAt)) <= 480
-        )
+        .every(seat => seat === seatGivenUp(situation))
     );
 }
 
@@ -92,9 +107,7 @@ test('the outlook names the very trip and seat that approval would exchange', ()
   fc.assert(
     fc.property(situations, moments, (situation, now) => {
       const match = matchingTrip(situation, now);
-      const held = situation.activeSeats.find(
-        seat => seat.shiftDate === match?.shiftDate
-      );
+      const held = match && seatGivenUp(situation);
       const { seat } = previewApproval(situation, now);
       expect(seat?.tripId).toBe(match?.tripId);
       expect(seat?.replacesPickupAt ?? undefined).toBe(held?.pickupAt);

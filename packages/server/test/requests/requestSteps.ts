@@ -1,5 +1,6 @@
 // A site whose rider can ask for Friday's 18:15 home, and the steps that follow.
 
+import { adminRequestsApi } from '@shiftline/shared/contracts/admin/requests';
 import { bookingsApi } from '@shiftline/shared/contracts/bookings';
 import { notificationsApi } from '@shiftline/shared/contracts/notifications';
 import { requestsApi } from '@shiftline/shared/contracts/requests';
@@ -36,6 +37,33 @@ export async function createRequestSite(server) {
         ...fields,
       }),
     addTeamMember: () => site.addUser('rider', { managerId: site.manager.id }),
+    keepLate: (riders, fields = {}, endpoint = requestsApi.approveTeam) =>
+      server.call(site.manager, endpoint, {
+        body: {
+          ...wish,
+          stopId: undefined,
+          riderIds: riders.map(({ id }) => id),
+          ...fields,
+        },
+      }),
+    forGroup: (endpoint, requests, fields = {}) =>
+      server.call(site.admin, endpoint, {
+        body: { requestIds: requests.map(({ id }) => id), ...fields },
+      }),
+    bookedTripsOf: async ({ id } = site.rider) =>
+      (
+        await server.db.find('bookings', {
+          where: { riderId: id, status: 'booked' },
+          order: { pickupAt: 'ASC' },
+        })
+      ).map(({ tripId }) => tripId),
+    async subjectsMailedTo(address = site.admin.email) {
+      await server.runJobs();
+      return server.mailer.sent
+        .filter(({ to }) => to === address)
+        .map(({ subject }) => subject);
+    },
+    counts: () => server.ok(site.admin, adminRequestsApi.counts),
     approve: step(requestsApi.approve, site.manager),
     decline: step(requestsApi.decline, site.manager),
     withdraw: step(requestsApi.withdraw, site.rider),

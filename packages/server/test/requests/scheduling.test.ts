@@ -19,7 +19,7 @@ async function siteWithWaitingRequest() {
     ...site,
     request,
     list: query => server.ok(site.admin, adminRequestsApi.list, { query }),
-    counts: () => server.ok(site.admin, adminRequestsApi.counts),
+
     choices: async () =>
       (await server.ok(site.admin, adminRequestsApi.trips, { params })).items,
     attach: ({ id }) =>
@@ -129,6 +129,83 @@ test('the choices serve the stop, and say why one can’t be taken', async () =>
   expect((await site.attach(wrongWay)).body.code).toBe('unsuitable_trip');
   expect((await site.attach(foreign)).status).toBe(404);
   expect((await site.attach(relief)).body.tripId).toBe(relief.id);
+});
+
+test('a bus that leaves before the rider finishes comes last, and says so', async () => {
+  const site = await siteWithWaitingRequest();
+  const [early, late] = [
+    await site.tripHome('17:15'),
+    await site.tripHome('22:15'),
+  ];
+  expect(await site.choices()).toMatchObject([
+    { tripId: late.id, missesTime: false },
+    { tripId: early.id, missesTime: true },
+  ]);
+});
+
+test('adding and attaching are one step, which leaves no trip behind if refused', async () => {
+  const site = await siteWithWaitingRequest();
+  await site.addBooking(await site.tripHome('14:15'));
+  const add = route =>
+    site.forGroup(adminRequestsApi.addTrip, [site.request], {
+      routeId: route.id,
+      vehicleId: site.vehicle.id,
+      driverId: site.driver.id,
+      departAt: berlin('2027-01-15 22:30'),
+      idempotencyKey: 'once',
+    });
+
+  expect((await add(site.toWork)).body.code).toBe('unsuitable_trip');
+  const { body } = await add(site.toHome);
+  expect((await add(site.toHome)).body).toEqual(body);
+  expect(await site.bookedTripsOf()).toEqual([body.items[0].tripId]);
+  expect(await server.db.countBy('trips', { orgId: site.org.id })).toBe(2);
+});
+
+test('a waiting request can be withdrawn, and then gets no bus or taxi', async () => {
+  const site = await siteWithWaitingRequest();
+  expect((await site.withdraw(site.request)).body.status).toBe('withdrawn');
+  for (const { body } of [
+    await site.attach(await site.tripHome('20:00')),
+    await site.forGroup(adminRequestsApi.taxi, [site.request], {
+      note: 'Gate 2',
+    }),
+  ])
+    expect(body.code).toBe('not_waiting');
+});
+
+test('a bus that the rider books for that shift closes the request, and isn’t replaced', async () => {
+  const site = await siteWithWaitingRequest();
+  const book = ({ id, stops }) =>
+    server.ok(site.rider, bookingsApi.create, {
+      body: { tripId: id, stopId: stops[0].id },
+    });
+  await book(await site.addTrip(berlin('2027-01-15 05:00')));
+  await book(
+    await site.addTrip(berlin('2027-01-14 22:15'), { route: site.toHome })
+  );
+  expect(await site.counts()).toMatchObject({ toSchedule: 1 });
+
+  const { id } = await book(await site.tripHome('22:15'));
+  expect(await site.requestsOf()).toMatchObject([{ booking: { id } }]);
+  expect((await site.noticesOf())[0].title).toBe(
+    'Request closed: you booked a bus'
+  );
+  expect((await site.attach(await site.tripHome('18:15'))).body.code).toBe(
+    'not_waiting'
+  );
+});
+
+test('a change of stop leaves the request waiting', async () => {
+  const site = await siteWithWaitingRequest();
+  const { id, tripId, stopId } = await site.addBooking(
+    await site.tripHome('14:15')
+  );
+  await server.ok(site.rider, bookingsApi.change, {
+    params: { id },
+    body: { tripId, stopId, dropOffStopId: site.wish.stopId },
+  });
+  expect(await site.counts()).toMatchObject({ toSchedule: 1 });
 });
 
 test('an admin, but no manager, can decline one that is waiting', async () => {

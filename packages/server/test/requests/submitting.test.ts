@@ -1,6 +1,7 @@
 // A rider asks for an extra trip.
 
 import { usersApi } from '@shiftline/shared/contracts/admin/users';
+import { meApi } from '@shiftline/shared/contracts/me';
 import { expect, test } from 'vitest';
 import { berlin } from '../support/site';
 import { startTestServer } from '../support/testServer';
@@ -95,17 +96,21 @@ test('at 00:30 on 1 April, a request for 1 April keeps its date', async () => {
   ]);
 });
 
-test('only its rider withdraws a request, and only while it is pending', async () => {
+test('only its rider withdraws a request, and only until it has a seat', async () => {
   const site = await createRequestSite(server);
   const request = await site.ask();
   expect((await site.withdraw(request, site.manager)).status).toBe(404);
   expect((await site.withdraw(request)).body.status).toBe('withdrawn');
   expect((await site.withdraw(request)).status).toBe(200);
+  expect(await site.noticesOf(site.manager)).toMatchObject([
+    { title: 'Mei Tanaka’s request was withdrawn', read: true },
+  ]);
   expect(await site.toReviewBy(site.manager)).toEqual([]);
   expect((await site.approve(request)).body.message).toBe(
     'Mei Tanaka has already withdrawn this request'
   );
 
+  await site.tripHome('18:15');
   const second = await site.ask();
   await site.approve(second);
   expect((await site.withdraw(second)).body.message).toBe(
@@ -123,6 +128,7 @@ test('a deactivated manager’s requests go to the admins, and a rider’s are w
   await site.ask();
 
   await deactivate(site.manager);
+  expect((await server.ok(site.rider, meApi.get)).managerName).toBeNull();
   expect(await site.requestsOf()).toMatchObject([{ managerId: null }]);
   expect(await site.noticesOf(site.admin)).toMatchObject([
     { kind: 'request_submitted' },

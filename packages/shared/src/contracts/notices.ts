@@ -81,6 +81,23 @@ const requestFactsSchema = z.object({
 });
 export type RequestFacts = z.infer<typeof requestFactsSchema>;
 
+/** What became of a request that its reader was asked to decide. */
+const requestOutcomeSchema = z.enum([
+  'approved',
+  'declined',
+  'withdrawn',
+  'expired',
+  'passed_on',
+]);
+export type RequestOutcome = z.infer<typeof requestOutcomeSchema>;
+
+const requestNewsSchema = requestFactsSchema.extend({
+  event: z.enum(['taxi', 'own_seat', 'expired', 'unmet']),
+  /** The seat that a taxi replaces, or else the one that the rider holds. */
+  seatPickupAt: instantSchema.nullable(),
+});
+export type RequestNews = z.infer<typeof requestNewsSchema>;
+
 /** The seat that a request’s rider gave up for the new one. */
 const exchange = { releasedPickupAt: instantSchema.nullish() };
 
@@ -110,12 +127,18 @@ export const noticeSchema = z.discriminatedUnion('kind', [
       cutShort: z.boolean().optional(),
     })
   ),
-  notice('request_submitted', requestFactsSchema),
+  notice(
+    'request_submitted',
+    requestFactsSchema.extend({ outcome: requestOutcomeSchema.optional() })
+  ),
   notice(
     'request_approved',
     requestFactsSchema.extend({ seat: tripFactsSchema.nullable(), ...exchange })
   ),
-  notice('request_declined', requestFactsSchema),
+  notice(
+    'request_declined',
+    requestFactsSchema.extend({ hadTaxi: z.boolean().optional() })
+  ),
   notice(
     'announcement',
     z.object({
@@ -126,6 +149,8 @@ export const noticeSchema = z.discriminatedUnion('kind', [
       problem: problemNewsSchema.optional(),
       /** The message tells what became of the reader's own report. */
       report: reportNewsSchema.optional(),
+      /** The message tells what became of the reader's own request. */
+      request: requestNewsSchema.optional(),
     })
   ),
 ]);

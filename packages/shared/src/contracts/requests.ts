@@ -18,6 +18,8 @@ export const MAX_REASON_LENGTH = 200;
 export const MAX_NOTE_LENGTH = 200;
 export const MAX_REQUEST_DAYS_AHEAD = 90;
 
+export const MAX_TEAM_REQUESTS = 100;
+
 export const requestStatusSchema = z.enum([
   'pending',
   'approved',
@@ -41,6 +43,25 @@ export const newRequestSchema = journeySchema.extend({
 });
 export type NewRequest = z.infer<typeof newRequestSchema>;
 
+const teamJourneySchema = journeySchema.omit({ stopId: true }).extend({
+  /** Earlier ones get the last seats. */
+  riderIds: z.array(idSchema).min(1).max(MAX_TEAM_REQUESTS),
+});
+export type TeamJourney = z.infer<typeof teamJourneySchema>;
+
+export const teamRequestSchema = teamJourneySchema.extend({
+  reason: newRequestSchema.shape.reason,
+});
+export type TeamRequest = z.infer<typeof teamRequestSchema>;
+
+const teamMemberSchema = z.object({
+  id: idSchema,
+  fullName: z.string(),
+  staffNumber: z.string().nullable(),
+  routeName: z.string().nullable(),
+});
+export type TeamMember = z.infer<typeof teamMemberSchema>;
+
 export const decisionSchema = z.object({
   note: optionalText(MAX_NOTE_LENGTH).nullish(),
 });
@@ -63,7 +84,9 @@ export const extraRequestSchema = journeySchema.extend({
   createdAt: instantSchema,
   decidedAt: instantSchema.nullable(),
   decidedByName: z.string().nullable(),
-  /** An approved request without one is waiting for a bus. */
+  /** Set when an admin has arranged a taxi in place of a bus. */
+  taxiNote: z.string().nullish(),
+  /** An approved request without one, or a taxi, is waiting for a bus. */
   tripId: idSchema.nullable(),
   booking: bookingSchema
     .pick({
@@ -90,6 +113,13 @@ export type SeatOffer = z.infer<typeof seatOfferSchema>;
 const outlookSchema = z.object({
   verdict: z.enum(['seat', 'no_trip', 'already_rode', 'time_passed']),
   seat: seatOfferSchema.nullable(),
+  /** With `no_trip`: a bus runs then, but has no seat to give now. */
+  unavailable: z
+    .object({
+      cause: z.enum(['full', 'not_open_yet', 'other_shift']),
+      pickupAt: instantSchema,
+    })
+    .optional(),
 });
 export type Outlook = z.infer<typeof outlookSchema>;
 
@@ -98,6 +128,14 @@ export const requestToReviewSchema = extraRequestSchema.extend({
   outlook: outlookSchema.nullable(),
 });
 export type RequestToReview = z.infer<typeof requestToReviewSchema>;
+
+const teamPreviewSchema = z.object({
+  riderId: idSchema,
+  outlook: outlookSchema,
+  /** One that is already approved for that time. */
+  request: extraRequestSchema.nullable(),
+});
+export type TeamPreview = z.infer<typeof teamPreviewSchema>;
 
 const DECIDERS = ['manager', 'admin'] as const;
 
@@ -130,7 +168,7 @@ export const requestsApi = {
   withdraw: endpoint({
     method: 'post',
     path: '/extra-requests/:id/withdraw',
-    summary: 'Withdraw your pending request. Safe to repeat',
+    summary: 'Withdraw a request of yours that has no seat. Safe to repeat',
     roles: RIDERS,
     reply: extraRequestSchema,
   }),
@@ -141,6 +179,38 @@ export const requestsApi = {
       'Your team’s pending requests that can still be met, soonest first',
     roles: ['manager'],
     reply: listOf(requestToReviewSchema),
+  }),
+  team: endpoint({
+    method: 'get',
+    path: '/extra-requests/team',
+    summary: 'The people whose requests you decide, by name',
+    roles: ['manager'],
+    reply: listOf(teamMemberSchema),
+  }),
+  previewTeam: endpoint({
+    method: 'post',
+    path: '/extra-requests/team/preview',
+    summary: 'Which bus each of these riders would get now',
+    roles: DECIDERS,
+    body: teamJourneySchema,
+    reply: listOf(teamPreviewSchema),
+  }),
+  approveTeam: endpoint({
+    method: 'post',
+    path: '/extra-requests/team',
+    summary:
+      'Make an approved request for each of these riders, all or none. Safe to repeat',
+    roles: DECIDERS,
+    body: teamRequestSchema,
+    reply: listOf(extraRequestSchema),
+    status: 201,
+  }),
+  get: endpoint({
+    method: 'get',
+    path: '/extra-requests/:id',
+    summary: 'A request that is yours, or yours to decide',
+    roles: [...RIDERS, 'admin'],
+    reply: extraRequestSchema,
   }),
   approve: endpoint({
     method: 'post',

@@ -7,7 +7,11 @@ import { hasReached } from './trips';
 /** How far from the desired time an admin may still find a request a bus. */
 export const SCHEDULING_REACH_MIN = 12 * 60;
 
+/** This long before its time, an undecided request goes to the admins too. */
+export const ESCALATE_BEFORE_MIN = 2 * 60;
+
 export type RequestStage =
+  | 'taxi'
   | 'pending'
   | 'expired'
   | 'waiting'
@@ -22,7 +26,8 @@ export function stageOf(
     status,
     desiredAt,
     booking,
-  }: Pick<ExtraRequest, 'status' | 'desiredAt' | 'booking'>,
+    taxiNote,
+  }: Pick<ExtraRequest, 'status' | 'desiredAt' | 'booking' | 'taxiNote'>,
   now: Time
 ): RequestStage {
   if (status === 'pending')
@@ -30,7 +35,12 @@ export function stageOf(
   if (status !== 'approved') return status;
   if (booking)
     return booking.status === 'cancelled' ? 'seat_cancelled' : 'booked';
+  if (taxiNote) return 'taxi';
   return hasReached(now, addMinutes(desiredAt, SCHEDULING_REACH_MIN))
     ? 'unmet'
     : 'waiting';
 }
+
+/** It has been met, or still can be. */
+export const isStanding = (request: ExtraRequest, now: Time): boolean =>
+  ['pending', 'waiting', 'booked', 'taxi'].includes(stageOf(request, now));

@@ -5,6 +5,7 @@ import type {
   Notice,
   ProblemNews,
   RequestFacts,
+  RequestNews,
   RideFacts,
   TripChange,
   TripFacts,
@@ -60,7 +61,7 @@ const boardingLine = ({ bookingId, meetingPoint: place, plate }: TripFacts) =>
 
 const exchangeLine = (pickupAt: string | null | undefined, timezone: string) =>
   pickupAt &&
-  phrase('notices.inPlaceOf', { time: localTime(pickupAt, timezone) });
+  phrase('notices.inPlaceOf', { when: dateAndTime(pickupAt, timezone) });
 
 function laterLine(
   lead: 'also' | 'alsoChanged',
@@ -106,6 +107,19 @@ const text = (
   ),
 });
 
+function requestNewsText(news: RequestNews, timezone: string) {
+  const { event, note, seatPickupAt } = news;
+  const isTaxi = event === 'taxi';
+  return text(phrase(`notices.request.${event}`), [
+    ...requestLines(news),
+    isTaxi ? note && quoted(note) : phrase(`notices.requestAdvice.${event}`),
+    seatPickupAt &&
+      phrase(isTaxi ? 'notices.seatGivenUp' : 'notices.seatHeld', {
+        when: dateAndTime(seatPickupAt, timezone),
+      }),
+  ]);
+}
+
 export function noticePhrases({ kind, payload }: Notice, timezone: string) {
   if ('roster' in payload && payload.roster)
     return text(rosterTitle(payload.roster), [
@@ -149,10 +163,12 @@ export function noticePhrases({ kind, payload }: Notice, timezone: string) {
       ]);
     }
     case 'request_submitted':
-      return text(phrase('notices.requested', { name: payload.riderName }), [
-        ...requestLines(payload),
-        payload.reason && quoted(payload.reason),
-      ]);
+      return text(
+        phrase(`notices.requested.${payload.outcome ?? 'open'}`, {
+          name: payload.riderName,
+        }),
+        [...requestLines(payload), payload.reason && quoted(payload.reason)]
+      );
     case 'request_approved': {
       const { seat, releasedPickupAt, note } = payload;
       return seat
@@ -172,10 +188,12 @@ export function noticePhrases({ kind, payload }: Notice, timezone: string) {
     case 'request_declined':
       return text(phrase('notices.declined'), [
         ...requestLines(payload),
+        payload.hadTaxi && phrase('notices.taxiCalledOff'),
         payload.note && quoted(payload.note),
       ]);
     case 'announcement': {
       const { problem, report, message } = payload;
+      if (payload.request) return requestNewsText(payload.request, timezone);
       if (problem) {
         const key = `notices.problem.${problemKey(problem)}` as const;
         const values = {

@@ -16,6 +16,12 @@ export const common = {
   },
 
   noConnection: 'No connection',
+  lostReply: {
+    checking: 'That couldn’t be confirmed. Checking…',
+    unconfirmed:
+      'That couldn’t be confirmed. We’ll check once you are back online.',
+    notSaved: 'Your last change didn’t go through. Try again.',
+  },
   checkSignal: 'Check your signal or Wi-Fi.',
   loadFailed: 'This didn’t load',
   unexpected: 'Something went wrong. Try again.',

@@ -27,7 +27,12 @@ export const requests = {
   ifApproved: {
     seat: 'If approved, you get a seat with pickup at {{time}}.',
     exchange:
-      'If approved, you get a seat with pickup at {{time}} and give up your {{held}} seat.',
+      'If approved, you get a seat with pickup at {{time}} and give up your {{held}} seat on {{day}}.',
+    full: 'The {{time}} is full. If approved, the transport admin looks for another way.',
+    not_open_yet:
+      'The {{time}} isn’t open that far ahead. If approved, you are booked on it nearer the day, if it has a seat.',
+    other_shift:
+      'The {{time}} clashes with your seat for another shift, which you keep. If approved, the transport admin looks for another way.',
     no_trip:
       'No seat at that time yet. If approved, the transport admin looks for a bus.',
     already_rode:
@@ -44,6 +49,7 @@ export const requests = {
     waiting: 'Approved',
     unmet: 'Expired',
     booked: 'Approved',
+    taxi: 'Approved',
     seat_cancelled: 'Approved',
     declined: 'Declined',
     withdrawn: 'Withdrawn',
@@ -54,6 +60,7 @@ export const requests = {
     waiting: 'Approved, waiting for a bus',
     unmet: 'No bus was found',
     booked: 'Seat booked for {{time}}',
+    taxi: 'Taxi arranged',
     seat_cancelled: 'Seat cancelled',
     declined: '{{reason}}',
     withdrawn: '{{reason}}',
@@ -65,6 +72,7 @@ export const requests = {
       'Approved, waiting for a bus. You keep any seat you have until the transport admin finds one.',
     unmet: 'Approved, but no bus was found in time.',
     booked: 'Approved by {{approver}}.',
+    taxi: 'Approved by {{approver}}. A taxi is arranged in place of a bus.',
     seat_cancelled: 'Approved by {{approver}}. The seat was cancelled later.',
     declined: 'Declined by {{approver}}.',
     withdrawn: 'This request was withdrawn.',
@@ -75,6 +83,44 @@ export const requests = {
   yourSeat: 'Pickup: {{day}}, {{time}}',
   withdraw: 'Withdraw request',
   withdrawn: 'Request withdrawn',
+  yourTaxi: 'Your taxi',
+  withdrawApproved: {
+    title: 'Withdraw this approved request?',
+    waiting: 'No bus will be looked for. You keep any seat that you have.',
+    taxi: 'The transport desk is told to call off your taxi. You get no seat back, so book a bus if you need one.',
+    keep: 'Keep it',
+  },
+
+  team: {
+    title: 'Keep team late',
+    help: 'One approval for several people',
+    usualReason: 'Overtime',
+    search: 'Find a name',
+    noMatch: 'Nobody matches. Check the spelling.',
+    who: 'Your team',
+    everyone: 'Everyone',
+    noRoute: 'Has no route',
+    noneTicked: 'Tick at least one name',
+    chooseLater: 'Choose a later date or time',
+    tooMany: 'Tick up to {{limit}} names at a time',
+    approve_one: 'Approve for {{count}} person',
+    approve_other: 'Approve for {{count}} people',
+    approved_one: 'Approved for {{count}} person',
+    approved_other: 'Approved for {{count}} people',
+    approvedFor: 'Approved for {{day}} at {{time}}',
+    allServed: 'Everyone has a ride, and is being told.',
+    someWait_one:
+      '{{count}} person has no bus yet. They keep any seat they have, and are on the transport admin’s list.',
+    someWait_other:
+      '{{count}} people have no bus yet. They keep any seat they have, and are on the transport admin’s list.',
+    waiting: 'Waiting for a bus',
+    served: 'With a ride',
+    onBus: 'On the {{time}}',
+    noBus: 'No bus yet',
+    discard: 'Leave without approving?',
+    empty: 'Nobody is in your team',
+    emptyHelp: 'Your transport admin chooses each person’s manager.',
+  },
 
   approvals: {
     waiting: '{{count}} waiting',
@@ -87,7 +133,13 @@ export const requests = {
       already_rode: 'Can’t approve: already travelled that shift',
       time_passed: 'Can’t approve: the time has passed',
     },
-    replaces: 'Releases their {{time}} seat',
+    unavailable: {
+      full: 'The {{time}} is full: goes to the transport admin',
+      not_open_yet: 'The {{time}} is booked nearer the day',
+      other_shift:
+        'The {{time}} clashes with another shift’s seat: goes to the transport admin',
+    },
+    replaces: 'Releases their {{time}} seat on {{day}}',
     approve: 'Approve',
     decline: 'Decline',
     approveSpoken: 'Approve {{name}}’s request',

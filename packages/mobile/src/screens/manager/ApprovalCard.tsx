@@ -1,43 +1,35 @@
 // One request: who, when and why, what approving will do, and the two answers.
 
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { hasCode } from '@shiftline/shared/client/apiError';
 import {
   MAX_NOTE_LENGTH,
   type ExtraRequest,
-  type Outlook,
   type RequestToReview,
 } from '@shiftline/shared/contracts/requests';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button, ButtonRow } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Field } from '../../components/Field';
 import { Person } from '../../components/Person';
-import { Pill } from '../../components/Pill';
 import { Text } from '../../components/Text';
-import { useErrorToast, useToast } from '../../context/ToastContext';
+import { useErrorToast } from '../../context/ToastContext';
 import { dotJoin } from '../../helpers/text';
+import { UnconfirmedError } from '../../hooks/queries/confirmedCall';
 import { useDecideRequest } from '../../hooks/queries/requests';
 import { useFormat } from '../../hooks/useFormat';
 import { useNotificationPrompt } from '../../hooks/useNotificationPrompt';
 import { space } from '../../theme/theme';
-
-const TONES = {
-  seat: 'good',
-  no_trip: 'warning',
-  already_rode: 'bad',
-  time_passed: 'bad',
-} as const;
+import { OutlookPills } from './OutlookPills';
 
 export function ApprovalCard({ request }: { request: RequestToReview }) {
   const { id, riderName: name, outlook } = request;
   const { t } = useTranslation();
   const format = useFormat();
-  const toast = useToast();
   const askForNotifications = useNotificationPrompt();
-  const approval = useDecideRequest(id, 'approve');
+  const approval = useDecideRequest(id, 'approved');
   const [declining, setDeclining] = useState(false);
 
   const journey = dotJoin(
@@ -51,16 +43,11 @@ export function ApprovalCard({ request }: { request: RequestToReview }) {
   // Uses toasts, because the card unmounts once the request is decided.
   const showError = useErrorToast();
 
-  function showApproved({ booking }: ExtraRequest) {
-    const message = booking
-      ? t('requests.approvals.seated', {
-          name,
-          time: format.time(booking.pickupAt),
-        })
-      : t('requests.approvals.passedOn', { name });
-    toast({ message, tone: 'good' });
-    askForNotifications();
-  }
+  const approve = () =>
+    approval.mutateAsync({}).then(
+      () => askForNotifications(),
+      error => error instanceof UnconfirmedError || showError(error)
+    );
 
   return (
     <Card style={styles.card}>
@@ -82,7 +69,7 @@ export function ApprovalCard({ request }: { request: RequestToReview }) {
           spokenLabel={t('requests.approvals.approveSpoken', { name })}
           busy={approval.isPending}
           disabled={!canApprove}
-          onPress={() => approval.mutateAsync({}).then(showApproved, showError)}
+          onPress={approve}
         />
       </ButtonRow>
       <DeclineSheet
@@ -92,28 +79,6 @@ export function ApprovalCard({ request }: { request: RequestToReview }) {
         onClose={() => setDeclining(false)}
       />
     </Card>
-  );
-}
-
-function OutlookPills({ verdict, seat }: Outlook) {
-  const { t } = useTranslation();
-  const { time } = useFormat();
-  return (
-    <View style={styles.pills}>
-      <Pill
-        tone={TONES[verdict]}
-        label={t(`requests.approvals.verdict.${verdict}`, {
-          time: seat ? time(seat.pickupAt) : '',
-        })}
-      />
-      {seat?.replacesPickupAt ? (
-        <Pill
-          label={t('requests.approvals.replaces', {
-            time: time(seat.replacesPickupAt),
-          })}
-        />
-      ) : null}
-    </View>
   );
 }
 
@@ -133,16 +98,14 @@ function DeclineSheet({
 }: DeclineSheetProps) {
   const { id, riderName: name } = request;
   const { t } = useTranslation();
-  const toast = useToast();
   const showError = useErrorToast();
-  const decision = useDecideRequest(id, 'decline');
+  const decision = useDecideRequest(id, 'declined');
   const [note, setNote] = useState('');
 
   // Uses toasts, because the sheet unmounts once the request is decided.
   async function decline() {
     try {
       await decision.mutateAsync({ note });
-      toast({ message: t('requests.approvals.declined', { name }) });
     } catch (error) {
       if (hasCode(error, 'already_settled')) showError(error);
     }
@@ -177,5 +140,4 @@ function DeclineSheet({
 
 const styles = StyleSheet.create({
   card: { gap: space.md },
-  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

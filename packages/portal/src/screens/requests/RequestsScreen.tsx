@@ -26,14 +26,18 @@ import { usePagedList } from '../../hooks/queries/lists';
 import { useRequestCounts } from '../../hooks/queries/requests';
 import { useDialog } from '../../hooks/useDialog';
 import { useNow, useOrgTime } from '../../hooks/useOrgTime';
-import { DecideDialog, ScheduleDialog } from './RequestDialogs';
+import { DecideDialog, describeUnavailable } from './DecideDialog';
+import { ScheduleDialog, TaxiDialog } from './ScheduleDialogs';
+import { WaitingGroups } from './WaitingGroups';
 
-type RequestAction = 'approve' | 'decline' | 'schedule';
+type RequestAction = 'approve' | 'decline' | 'schedule' | 'taxi' | 'note';
 
 const ACTION_NAMES: Record<RequestAction, string> = {
   approve: 'Approve',
   decline: 'Decline',
   schedule: 'Find a bus',
+  taxi: 'Taxi',
+  note: 'Change note',
 };
 
 const STAGES: Record<RequestStage, Status> = withFallback(
@@ -43,6 +47,7 @@ const STAGES: Record<RequestStage, Status> = withFallback(
     waiting: { name: 'Waiting for a bus', tone: 'warning' },
     unmet: { name: 'No bus was found', tone: 'neutral' },
     booked: { name: 'Booked', tone: 'good' },
+    taxi: { name: 'Taxi arranged', tone: 'good' },
     seat_cancelled: { name: 'Seat cancelled', tone: 'neutral' },
     declined: { name: 'Declined', tone: 'bad' },
     withdrawn: { name: 'Withdrawn', tone: 'neutral' },
@@ -54,22 +59,24 @@ function availableActions(
   stage: RequestStage,
   { outlook }: RequestToReview
 ): RequestAction[] {
-  if (stage === 'expired' || outlook?.verdict === 'already_rode')
-    return ['decline'];
-  if (stage === 'pending') return ['decline', 'approve'];
-  return stage === 'waiting' ? ['decline', 'schedule'] : [];
+  const hasRidden = outlook?.verdict === 'already_rode';
+  if (stage === 'taxi') return ['decline', 'note'];
+  if (stage === 'waiting')
+    return hasRidden ? ['decline', 'taxi'] : ['decline', 'taxi', 'schedule'];
+  if (stage === 'expired' || hasRidden) return ['decline'];
+  return stage === 'pending' ? ['decline', 'approve'] : [];
 }
 
-function statusRemark({
-  status,
-  outlook,
-  managerName,
-  decidedByName,
-}: RequestToReview) {
+function statusRemark(
+  { status, outlook, managerName, decidedByName }: RequestToReview,
+  time: (instant: string) => string
+) {
   if (outlook?.verdict === 'already_rode')
     return 'Has already travelled that way';
   if (status === 'pending')
     return managerName ? `With ${managerName}` : 'No manager';
+  if (outlook?.unavailable)
+    return describeUnavailable(outlook.unavailable, time);
   const by = status === 'declined' ? 'By' : 'Approved by';
   return decidedByName && `${by} ${decidedByName}`;
 }
@@ -77,7 +84,7 @@ function statusRemark({
 function useRequestColumns(
   onAction: (action: RequestAction, request: RequestToReview) => void
 ): Column<RequestToReview, RequestListQuery['sort']>[] {
-  const { dayAndTime } = useOrgTime();
+  const { time, dayAndTime } = useOrgTime();
   const now = useNow();
   return [
     {
@@ -102,8 +109,12 @@ function useRequestColumns(
     {
       title: 'Reason',
       width: '22%',
-      render: ({ reason, note }) => (
-        <TwoLines plain primary={reason} secondary={note && `Note: ${note}`} />
+      render: ({ reason, note, taxiNote }) => (
+        <TwoLines
+          plain
+          primary={reason}
+          secondary={taxiNote ? `Taxi: ${taxiNote}` : note && `Note: ${note}`}
+        />
       ),
     },
     {
@@ -111,7 +122,10 @@ function useRequestColumns(
       sort: 'status',
       width: '16%',
       render: row => (
-        <StatusCell {...STAGES[stageOf(row, now)]} remark={statusRemark(row)} />
+        <StatusCell
+          {...STAGES[stageOf(row, now)]}
+          remark={statusRemark(row, time)}
+        />
       ),
     },
     {
@@ -179,9 +193,11 @@ export function RequestsScreen() {
   const { data: counts } = useRequestCounts();
   const dialog = useDialog();
   const columns = useRequestColumns((action, request) =>
-    action === 'schedule'
-      ? dialog.open(ScheduleDialog, { request })
-      : dialog.open(DecideDialog, { request, decision: action })
+    action === 'approve' || action === 'decline'
+      ? dialog.open(DecideDialog, { request, decision: action })
+      : dialog.open(action === 'schedule' ? ScheduleDialog : TaxiDialog, {
+          requests: [request],
+        })
   );
   const { view, status } = list.query;
 
@@ -209,6 +225,7 @@ export function RequestsScreen() {
           })
         }
       />
+      {view === 'to_schedule' && <WaitingGroups open={dialog.open} />}
       <PagedTable
         label="Requests"
         list={list}

@@ -163,13 +163,13 @@ function useBacklogItems(
     {
       count: requests?.toSchedule ?? 0,
       nouns: ['approved request has no trip', 'approved requests have no trip'],
-      detail: 'Attach or add one.',
+      detail: 'Find a bus, or arrange a taxi.',
       action: { label: 'Schedule', to: '/requests?view=to_schedule' },
     },
     {
       count: requests?.withoutManager ?? 0,
-      nouns: ['request has no manager', 'requests have no manager'],
-      detail: 'An admin has to decide.',
+      nouns: ['request needs an admin', 'requests need an admin'],
+      detail: 'There is no manager, or they haven’t decided in time.',
       action: { label: 'Decide', to: '/requests?view=pending' },
     },
     {

@@ -2,8 +2,9 @@
 
 import {
   adminTripsApi,
-  type AdminTrip,
+  type NewTrip,
 } from '@shiftline/shared/contracts/admin/trips';
+import type { ReactNode } from 'react';
 import { FormDialog } from '../../components/FormDialog';
 import { useIdempotentCall } from '../../hooks/queries/api';
 import { useOrgTime } from '../../hooks/useOrgTime';
@@ -15,13 +16,16 @@ import { toTripInput, tripFormSchema, type TripValues } from './tripForm';
 
 interface AddTripDialogProps {
   suggested?: Partial<Pick<TripValues, 'routeId' | 'date' | 'time'>>;
-  onAdded?: (trip: AdminTrip) => void;
+  /** Takes the place of the plain call that adds the trip. */
+  save?: (trip: NewTrip) => Promise<unknown>;
+  children?: ReactNode;
   onClose: () => void;
 }
 
 export function AddTripDialog({
   suggested = {},
-  onAdded,
+  save,
+  children,
   onClose,
 }: AddTripDialogProps) {
   const { timezone, today } = useOrgTime();
@@ -41,8 +45,7 @@ export function AddTripDialog({
     schema: tripFormSchema,
     initialValues,
     async onSubmit(values) {
-      const trip = await add(toTripInput(values, timezone));
-      onAdded?.(trip);
+      await (save ?? add)(toTripInput(values, timezone));
       onClose();
     },
   });
@@ -61,6 +64,7 @@ export function AddTripDialog({
         {...form.getInputProps('routeId')}
       />
       <TripFields form={form} />
+      {children}
     </FormDialog>
   );
 }

@@ -11,7 +11,12 @@ import {
 import { Column, Entity, Index, PrimaryGeneratedColumn } from 'typeorm';
 import { EnumColumn, InstantColumn, ReferenceColumn } from '../columns';
 
+/** Undecided or waiting for a bus, as far as the sweep has seen. */
+export const IS_OPEN = `status IN ('pending', 'approved') AND "bookingId" IS NULL
+  AND "taxiNote" IS NULL AND NOT expired`;
+
 @Entity('extra_requests')
+@Index('extra_requests_open', ['riderId'], { where: IS_OPEN })
 @Index('extra_requests_by_date', ['orgId', 'date'])
 @Index('extra_requests_by_rider', ['riderId', 'createdAt'])
 @Index('extra_requests_by_booking', ['bookingId'])
@@ -41,4 +46,12 @@ export class ExtraRequestEntity {
     string | null;
   @ReferenceColumn('bookings', { nullable: true, onDelete: 'SET NULL' })
   bookingId!: string | null;
+  /** Set when a taxi takes the place of a bus. */
+  @Column('text', { nullable: true }) taxiNote!: string | null;
+  /** It was approved for a trip that its timetable had yet to make. */
+  @Column('boolean', { default: false }) awaitsTimetable!: boolean;
+  /** The admins have been asked as well as the manager. */
+  @Column('boolean', { default: false }) escalated!: boolean;
+  /** The sweep has dealt with its expiry. */
+  @Column('boolean', { default: false }) expired!: boolean;
 }

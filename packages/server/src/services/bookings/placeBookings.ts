@@ -139,6 +139,7 @@ export async function placeBookings(
           tripId,
           notifyRider: policy.notifyRider,
           byRider: policy.source === 'self',
+          isNewTrip: heldTripId !== tripId,
           driverIds: trips.flatMap(trip => trip?.driverId ?? []),
         });
       }

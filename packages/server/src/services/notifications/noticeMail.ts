@@ -90,7 +90,10 @@ function relevanceOf({
     case 'request_declined':
       return ofRequest(payload, timezone);
     default:
-      return ofAnnouncement(sentAt, finishAt);
+      return {
+        ...(payload.request && ofRequest(payload.request, timezone)),
+        ...ofAnnouncement(sentAt, finishAt),
+      };
   }
 }
 
@@ -124,7 +127,8 @@ function contentOf(
 
 function isUrgent({ kind, payload, sentAt }: DueNotice, at?: string) {
   if (kind === 'trip_cancelled' || kind === 'trip_changed') return true;
-  if (kind === 'announcement') return payload.tripId !== null;
+  if (kind === 'announcement' && !payload.request)
+    return payload.tripId !== null;
   return at && hasReached(addMinutes(sentAt, URGENT_WITHIN_MIN), at);
 }
 
@@ -132,6 +136,8 @@ function isUrgent({ kind, payload, sentAt }: DueNotice, at?: string) {
 function topicsOf({ payload, laterTripIds }: DueNotice): string[] {
   if ('laterPickups' in payload)
     return [payload.tripId, ...(laterTripIds ?? [])];
+  if ('request' in payload && payload.request)
+    return [payload.request.requestId];
   if (!('requestId' in payload)) return [];
   const seat = 'seat' in payload && payload.seat;
   return seat ? [payload.requestId, seat.tripId] : [payload.requestId];

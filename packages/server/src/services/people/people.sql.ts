@@ -19,6 +19,7 @@ export const selectAccount = statement({
         FROM users WHERE "orgId" = $orgId AND role = 'admin' AND active
       ) AS "transportAdmin", ${isoText('sign_in', 'signedInAt')}
     FROM users u LEFT JOIN users manager ON manager.id = u."managerId"
+      AND manager.active AND manager.role = 'manager'
     LEFT JOIN (SELECT id, "startedAt" AS "signedInAt" FROM sign_ins) sign_in
       ON sign_in.id = $signInId
     WHERE u."orgId" = $orgId AND u.id = $id`,

@@ -29,11 +29,11 @@ async function readRecipients(tx: Tx, { orgId }: Tenant) {
 interface DutyMail {
   subject: Wordable;
   facts: (Wordable | null | false)[];
-  path?: string;
+  path: string;
 }
 
-async function mailDesk(tx: Tx, trip: TripEntity, mail: DutyMail) {
-  const { subject, facts, path = `/trips/${trip.id}` } = mail;
+export async function mailDesk(tx: Tx, tenant: Tenant, mail: DutyMail) {
+  const { subject, facts, path } = mail;
   const content = {
     subject,
     heading: subject,
@@ -43,7 +43,7 @@ async function mailDesk(tx: Tx, trip: TripEntity, mail: DutyMail) {
     footnote: phrase('mail.duty.footnote'),
   };
   const expiresAt = addMinutes(tx.clock.now(), WORTH_SENDING_MIN);
-  const recipients = await readRecipients(tx, trip);
+  const recipients = await readRecipients(tx, tenant);
   await queueMail(
     tx,
     recipients.map(to => ({ ...to, content, expiresAt, urgency: 'immediate' }))
@@ -90,6 +90,7 @@ export async function mailProblem(
         }
       : {
           subject,
+          path: `/trips/${trip.id}`,
           facts: [
             phrase('mail.duty.byDriver', { time }),
             note && phrase('notices.quoted', { text: note }),
@@ -128,6 +129,7 @@ async function mailLateStart(tx: Tx, id: string) {
   const trips = await nameTrips(tx, trip, [trip.id]);
   await mailDesk(tx, trip, {
     subject: phrase('mail.duty.not_started', { trips }),
+    path: `/trips/${trip.id}`,
     facts: [
       phrase('mail.duty.overdue', {
         minutes: minutesBehind(trip.departAt, now),

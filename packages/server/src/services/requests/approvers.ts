@@ -8,6 +8,7 @@ import { idsOf } from '../../lib/collections';
 import type { Tenant, Tx } from '../context';
 import { notify } from '../notifications/notify';
 import { readRequests, selectRequests, toRequestFacts } from './readRequests';
+import { closeApproversNotices } from './requestNews';
 import { APPROVES_FOR_RIDER, updateApprovers } from './requests.sql';
 
 type Parties = Pick<ExtraRequest, 'riderId' | 'managerId'>;
@@ -65,6 +66,7 @@ export async function followManagers(tx: Tx, tenant: Tenant): Promise<void> {
   const moved = await updateApprovers(tx.db, tenant);
   if (moved.length === 0) return;
   publishRequestsChanged(tx, tenant, moved);
+  await closeApproversNotices(tx, tenant, moved, 'passed_on');
   const requests = await readRequests(
     selectRequests(tx, tenant).andWhere({ id: Any(idsOf(moved)) })
   );

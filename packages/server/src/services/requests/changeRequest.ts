@@ -1,50 +1,161 @@
-// The steps that every change of a request shares: lock, update, record.
+// The steps that every change of requests shares: lock, book, update, record.
 
 import type { ExtraRequest } from '@shiftline/shared/contracts/requests';
 import { formatDate } from '@shiftline/shared/rules/time';
-import type { KeyUnder } from '@shiftline/shared/words/phrase';
+import { phrase, type KeyUnder } from '@shiftline/shared/words/phrase';
+import { Any } from 'typeorm';
 import { ExtraRequestEntity } from '../../db/entities/ExtraRequest';
 import { UserEntity } from '../../db/entities/User';
-import { conflict, found } from '../../lib/refusal';
+import { idsOf } from '../../lib/collections';
+import { conflict, found, type Refusal } from '../../lib/refusal';
 import { recordActivity } from '../activity/recordActivity';
-import type { Caller, Tx } from '../context';
+import { lockTrips } from '../bookings/lockTrips';
+import {
+  BY_REQUEST,
+  placeBookings,
+  seatedOrThrow,
+} from '../bookings/placeBookings';
+import { releaseBookings } from '../bookings/releaseBookings';
+import type { Caller, Tenant, Tx } from '../context';
 import { publishRequestsChanged } from './approvers';
-import { readRequest } from './readRequests';
+import {
+  seatOnTrip,
+  seatReplacedBy,
+  type Candidate,
+  type SeatOptions,
+} from './matching';
+import { readRequestsById } from './readRequests';
+import { closeApproversNotices } from './requestNews';
+import { withSeatOptions } from './seatOptions';
 
-const lock = { mode: 'for_no_key_update' } as const;
+const inIdOrder = ({ orgId }: Tenant, ids: readonly string[]) =>
+  ({
+    where: { orgId, id: Any(ids) },
+    order: { id: 'ASC' },
+    lock: { mode: 'for_no_key_update' },
+  }) as const;
 
-/** Also blocks the rider's own bookings while a seat is chosen for them. */
-export async function lockRequester({ db }: Tx, id: string): Promise<void> {
-  await db.findOne(UserEntity, { select: { id: true }, where: { id }, lock });
-}
+/** Also blocks the riders' own bookings while seats are chosen for them. */
+export const lockRequesters = (
+  { db }: Tx,
+  tenant: Tenant,
+  ids: readonly string[]
+) => db.find(UserEntity, inIdOrder(tenant, ids));
 
-/** The request as it is under the lock. */
-export async function lockRequest(
+/** The requests as they are under the lock. */
+export async function lockRequests(
   tx: Tx,
-  caller: Caller,
-  id: string
-): Promise<ExtraRequest> {
-  const where = { id, orgId: caller.orgId };
-  const { riderId } = found(
-    await tx.db.findOneBy(ExtraRequestEntity, where),
-    'request'
+  tenant: Tenant,
+  ids: readonly string[]
+): Promise<ExtraRequest[]> {
+  const locking = inIdOrder(tenant, ids);
+  const rows = await tx.db.findBy(ExtraRequestEntity, locking.where);
+  await lockRequesters(
+    tx,
+    tenant,
+    rows.map(({ riderId }) => riderId)
   );
-  await lockRequester(tx, riderId);
-  await tx.db.findOne(ExtraRequestEntity, { where, lock });
-  return readRequest(tx, caller, id);
+  await tx.db.find(ExtraRequestEntity, locking);
+  return readRequestsById(tx, tenant, ids);
 }
 
-export async function updateRequest(
+export const lockRequest = async (tx: Tx, tenant: Tenant, id: string) =>
+  found((await lockRequests(tx, tenant, [id]))[0], 'request');
+
+/** Locks the trips in question, then reads them as they are under the lock. */
+export async function lockSeatOptions(
   tx: Tx,
-  caller: Caller,
-  id: string,
-  changes: Partial<ExtraRequestEntity>
-): Promise<ExtraRequest> {
-  await tx.db.update(ExtraRequestEntity, id, changes);
-  const request = await readRequest(tx, caller, id);
-  publishRequestsChanged(tx, caller, [request]);
-  return request;
+  tenant: Tenant,
+  requests: readonly ExtraRequest[],
+  reachMin?: number
+) {
+  const read = () => withSeatOptions(tx, tenant, requests, reachMin);
+  const trips = (await read()).flatMap(({ options }) => [
+    ...options.candidates,
+    ...options.activeSeats,
+  ]);
+  await lockTrips(
+    tx,
+    tenant,
+    trips.map(({ tripId }) => tripId)
+  );
+  return read();
 }
+
+export type AllottedRequest = ExtraRequest & {
+  options: SeatOptions;
+  trip?: Candidate;
+};
+
+/** Books those that have a trip, each in place of the seat of its shift. */
+export async function bookRequests(
+  tx: Tx,
+  tenant: Tenant,
+  requests: readonly AllottedRequest[]
+) {
+  const seats = requests.flatMap(({ id, riderId, options, trip }) =>
+    trip
+      ? {
+          ...trip,
+          id,
+          riderId,
+          replaces: seatOnTrip(options, trip)?.id,
+          released: seatReplacedBy(trip, options),
+        }
+      : []
+  );
+  const bookingIds = seats.flatMap(({ released }) => released?.id ?? []);
+  if (bookingIds.length > 0)
+    await releaseBookings(tx, tenant, { bookingIds }, 'request');
+  const placements = await placeBookings(tx, tenant, seats, BY_REQUEST);
+
+  const booked = [];
+  for (const [index, { id, riderId, tripId, released }] of seats.entries()) {
+    const link = {
+      tripId,
+      bookingId: seatedOrThrow(placements[index]).bookingId,
+    };
+    await tx.db.update(ExtraRequestEntity, id, link);
+    booked.push({
+      ...link,
+      id,
+      userId: riderId,
+      releasedPickupAt: released?.pickupAt,
+    });
+  }
+  return booked;
+}
+
+/** Returns them as they are afterwards. */
+export async function updateRequests(
+  tx: Tx,
+  tenant: Tenant,
+  requests: readonly ExtraRequest[],
+  changes: Partial<ExtraRequestEntity>
+): Promise<ExtraRequest[]> {
+  if (requests.length === 0) return [];
+  const ids = idsOf(requests);
+  await tx.db.update(ExtraRequestEntity, { id: Any(ids) }, changes);
+  publishRequestsChanged(tx, tenant, requests);
+  if (changes.status && changes.status !== 'pending')
+    await closeApproversNotices(tx, tenant, requests, changes.status);
+  return readRequestsById(tx, tenant, ids);
+}
+
+/** Of several riders, a refusal says whom it is about. */
+export const naming = (
+  refusal: Refusal,
+  name: string,
+  among: readonly unknown[]
+) =>
+  among.length > 1
+    ? refusal.with({
+        reason: phrase('notices.aboutRider', {
+          name,
+          text: refusal.parts.reason,
+        }),
+      })
+    : refusal;
 
 export const alreadySettled = ({
   status,
@@ -59,16 +170,17 @@ export const alreadySettled = ({
       );
 
 /** Only admins' decisions are listed in the activity record. */
-export async function recordRequest(
+export async function recordRequests(
   tx: Tx,
   caller: Caller,
   action: KeyUnder<'activity.request'>,
-  { id, riderName, date, desiredTime }: ExtraRequest
+  requests: readonly ExtraRequest[]
 ): Promise<void> {
   if (caller.role !== 'admin') return;
-  await recordActivity(tx, caller, `request.${action}`, id, {
-    rider: riderName,
-    date: formatDate(date),
-    time: desiredTime,
-  });
+  for (const { id, riderName, date, desiredTime } of requests)
+    await recordActivity(tx, caller, `request.${action}`, id, {
+      rider: riderName,
+      date: formatDate(date),
+      time: desiredTime,
+    });
 }

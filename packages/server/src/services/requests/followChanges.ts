@@ -1,14 +1,25 @@
-// What happens to requests when their riders leave, or their seats or stops go.
+// What happens to requests when their riders leave or book, or their seats or stops go.
 
 import { wasTakenAway } from '@shiftline/shared/rules/bookings';
+import { stageOf } from '@shiftline/shared/rules/requests';
 import { homeSideStops } from '@shiftline/shared/rules/stops';
 import { Any } from 'typeorm';
 import { ExtraRequestEntity } from '../../db/entities/ExtraRequest';
 import { idsOf } from '../../lib/collections';
 import type { Handler, Tenant, Tx } from '../context';
 import { stopInPlaceOf } from '../network/planStops';
-import { publishRequestsChanged } from './approvers';
-import { readOpenRequests, UNSEATED } from './readRequests';
+import { updateRequests } from './changeRequest';
+import { isOnTime, seatOfShift } from './matching';
+import {
+  readOpenRequests,
+  readRequests,
+  readRequestsById,
+  selectRequests,
+  UNSEATED,
+} from './readRequests';
+import { mailDeskAbout, notifyRequesters } from './requestNews';
+import { selectWaitingIds } from './requests.sql';
+import { withSeatOptions } from './seatOptions';
 
 /** The riders have to be locked. */
 export async function withdrawRequestsOf(
@@ -17,13 +28,42 @@ export async function withdrawRequestsOf(
   riderIds: readonly string[]
 ): Promise<void> {
   const open = await readOpenRequests(tx, tenant, riderIds);
-  await tx.db.update(
-    ExtraRequestEntity,
-    { id: Any(idsOf(open)) },
-    { status: 'withdrawn' }
-  );
-  publishRequestsChanged(tx, tenant, open);
+  await updateRequests(tx, tenant, open, { status: 'withdrawn' });
 }
+
+/**
+ * A request stops waiting once its rider chooses a bus for that shift, or is
+ * given one at the time they asked for.
+ */
+export const closeRequestsOfSeats: Handler<'seatsPlaced'> = async (
+  tx,
+  tenant,
+  placed
+) => {
+  const seats = placed.filter(({ isNewTrip }) => isNewTrip);
+  const ids = idsOf(
+    await selectWaitingIds(tx.db, {
+      riderIds: [...new Set(seats.map(({ riderId }) => riderId))],
+    })
+  );
+  if (ids.length === 0) return;
+  const waiting = await readRequestsById(tx, tenant, ids);
+
+  for (const request of await withSeatOptions(tx, tenant, waiting)) {
+    const seat = seatOfShift(request.options);
+    const placement = seats.find(({ bookingId }) => bookingId === seat?.id);
+    if (!seat || !placement) continue;
+    const isAsAsked = isOnTime(seat, request.options);
+    if (!isAsAsked && !placement.byRider) continue;
+    await updateRequests(tx, tenant, [request], {
+      tripId: seat.tripId,
+      bookingId: seat.id,
+      awaitsTimetable: false,
+    });
+    if (!isAsAsked)
+      await notifyRequesters(tx, tenant, 'own_seat', [{ ...request, seat }]);
+  }
+};
 
 /** A request whose seat was taken away goes back on the list to schedule. */
 export const reopenRequestsOfSeats: Handler<'seatsReleased'> = async (
@@ -34,15 +74,18 @@ export const reopenRequestsOfSeats: Handler<'seatsReleased'> = async (
   const lost = seats.filter(({ cause }) => wasTakenAway(cause));
   if (lost.length === 0) return;
   const where = { bookingId: Any(lost.map(({ bookingId }) => bookingId)) };
-  publishRequestsChanged(
+  const reopened = await updateRequests(
     tx,
     tenant,
-    await tx.db.findBy(ExtraRequestEntity, where)
+    await readRequests(selectRequests(tx, tenant).andWhere(where)),
+    { tripId: null, bookingId: null }
   );
-  await tx.db.update(ExtraRequestEntity, where, {
-    tripId: null,
-    bookingId: null,
-  });
+  await mailDeskAbout(
+    tx,
+    tenant,
+    'needsBus',
+    reopened.filter(request => stageOf(request, tx.clock.now()) === 'waiting')
+  );
 };
 
 export const moveRequestStops: Handler<'stopsChanged'> = async (

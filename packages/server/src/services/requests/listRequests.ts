@@ -7,25 +7,19 @@ import {
   stageOf,
 } from '@shiftline/shared/rules/requests';
 import { addMinutes, localDate, localTime } from '@shiftline/shared/rules/time';
-import { IsNull } from 'typeorm';
 import { readPage } from '../../db/paging';
+import { byId } from '../../lib/collections';
 import type { Caller, Context } from '../context';
 import { readOrganisation } from '../organisations/readOrganisation';
+import { previewApproval } from './matching';
 import {
-  nearestFirst,
-  obstacleTo,
-  toSeatOffer,
-  previewApproval,
-  refusalFor,
-} from './matching';
-import {
-  readRequest,
   readRequests,
   selectRequests,
   toRequest,
+  UNSEATED,
   type RequestRow,
 } from './readRequests';
-import { readSeatOptions, seatOptionsFor } from './seatOptions';
+import { withSeatOptions } from './seatOptions';
 
 const REVIEW_LIST_LENGTH = 200;
 const DESIRED_AT = '"request".date + CAST("request"."desiredTime" AS time)';
@@ -33,7 +27,7 @@ const DESIRED_AT = '"request".date + CAST("request"."desiredTime" AS time)';
 const OPEN_VIEWS = {
   pending: { where: { status: 'pending' }, lastsMin: 0 },
   to_schedule: {
-    where: { status: 'approved', bookingId: IsNull() },
+    where: { ...UNSEATED, status: 'approved' },
     lastsMin: SCHEDULING_REACH_MIN,
   },
 };
@@ -66,9 +60,9 @@ async function withApprovalPreviews(
     request =>
       request.status === 'pending' || stageOf(request, now) === 'waiting'
   );
-  const options = await readSeatOptions(ctx, caller, open);
+  const withOptions = byId(await withSeatOptions(ctx, caller, open));
   return requests.map(request => {
-    const own = options[open.indexOf(request)];
+    const own = withOptions.get(request.id)?.options;
     return { ...request, outlook: own ? previewApproval(own, now) : null };
   });
 }
@@ -114,33 +108,9 @@ export async function countOpenRequests(ctx: Context, caller: Caller) {
   const waiting = await selectView(ctx, caller, 'to_schedule');
   return {
     pending: await pending.getCount(),
-    withoutManager: await pending.andWhere({ managerId: IsNull() }).getCount(),
+    withoutManager: await pending
+      .andWhere('(request.managerId IS NULL OR request.escalated)')
+      .getCount(),
     toSchedule: await waiting.getCount(),
   };
-}
-
-export async function listAttachableTrips(
-  ctx: Context,
-  caller: Caller,
-  id: string
-) {
-  const request = await readRequest(ctx, caller, id);
-  const options = await seatOptionsFor(
-    ctx,
-    caller,
-    request,
-    SCHEDULING_REACH_MIN
-  );
-  return nearestFirst(options).flatMap(trip => {
-    const obstacle = obstacleTo(trip, options, ctx.clock.now());
-    if (obstacle === 'pickup_passed') return [];
-    const { routeName, plate, seatsLeft } = trip;
-    return {
-      ...toSeatOffer(trip, options),
-      routeName,
-      plate,
-      seatsLeft,
-      obstacle: obstacle && refusalFor(obstacle).message,
-    };
-  });
 }

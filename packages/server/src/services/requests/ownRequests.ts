@@ -2,33 +2,45 @@
 
 import {
   MAX_REQUEST_DAYS_AHEAD,
+  type ExtraRequest,
   type Journey,
   type NewRequest,
 } from '@shiftline/shared/contracts/requests';
-import { stageOf } from '@shiftline/shared/rules/requests';
-import { daysBetween } from '@shiftline/shared/rules/time';
+import { isStanding } from '@shiftline/shared/rules/requests';
+import {
+  daysBetween,
+  instantAt,
+  localDate,
+} from '@shiftline/shared/rules/time';
+import { hasReached } from '@shiftline/shared/rules/trips';
+import { Any } from 'typeorm';
 import { ExtraRequestEntity } from '../../db/entities/ExtraRequest';
 import { badRequest, conflict, notFound } from '../../lib/refusal';
 import { requireActiveSession } from '../activeSession';
 import { seatRefusal } from '../bookings/seatRefusals';
-import type { Caller, Context, Tx } from '../context';
+import type { Caller, Context, Tenant, Tx } from '../context';
 import { readOwnRoutes } from '../network/readRoutes';
-import { readLocalDate } from '../organisations/readOrganisation';
+import {
+  readLocalDate,
+  readOrganisation,
+} from '../organisations/readOrganisation';
 import { transactional } from '../transactional';
 import { approverOf, askApprovers } from './approvers';
 import {
   alreadySettled,
   lockRequest,
-  lockRequester,
-  updateRequest,
+  lockRequesters,
+  updateRequests,
 } from './changeRequest';
-import { previewApproval, refusalFor } from './matching';
+import { previewApproval, refusalFor, slackOf } from './matching';
 import {
+  isApprovedWithoutSeat,
   OWN_LIST_LENGTH,
   readRequest,
   readRequests,
   selectRequests,
 } from './readRequests';
+import { mailDeskAbout } from './requestNews';
 import { seatOptionsFor } from './seatOptions';
 
 async function requireOwnStop(
@@ -38,7 +50,7 @@ async function requireOwnStop(
 ) {
   const routes = await readOwnRoutes(ctx, caller);
   const stops = routes.find(route => route.direction === direction)?.stops;
-  if (!stops) throw conflict('no_route');
+  if (!stops) throw conflict('no_route.own');
   if (!stops.some(({ id }) => id === stopId)) throw seatRefusal('unknown_stop');
   if (direction === 'to_work' && stops.at(-1)?.id === stopId)
     throw seatRefusal('last_stop');
@@ -57,58 +69,84 @@ export async function previewRequest(
   return previewApproval(options, ctx.clock.now());
 }
 
-/** The same request, sent before. Refuses a different one for that moment. */
-async function findRepeat(
+export async function requireComingTime(
   tx: Tx,
-  caller: Caller,
-  input: NewRequest,
-  today: string
+  tenant: Tenant,
+  { date, desiredTime }: Omit<Journey, 'stopId'>
+): Promise<void> {
+  const { timezone } = await readOrganisation(tx, tenant);
+  const now = tx.clock.now();
+  if (daysBetween(localDate(now, timezone), date) > MAX_REQUEST_DAYS_AHEAD)
+    throw badRequest('invalid.dateTooFar', { days: MAX_REQUEST_DAYS_AHEAD }).at(
+      'date'
+    );
+  if (hasReached(now, instantAt(date, desiredTime, timezone)))
+    throw badRequest('invalid.timePassed').at('desiredTime');
+}
+
+/** From today on. */
+export async function readStandingRequests(
+  ctx: Context,
+  tenant: Tenant,
+  riderIds: string[]
 ) {
   const coming = await readRequests(
-    selectRequests(tx, caller)
-      .andWhere({ riderId: caller.id })
-      .andWhere('request.date >= :today', { today })
+    selectRequests(ctx, tenant)
+      .andWhere({ riderId: Any(riderIds) })
+      .andWhere('request.date >= :today', {
+        today: await readLocalDate(ctx, tenant),
+      })
   );
-  const open = coming.filter(request =>
-    ['pending', 'waiting', 'booked'].includes(stageOf(request, tx.clock.now()))
+  return coming.filter(request => isStanding(request, ctx.clock.now()));
+}
+
+/** One for the same moment, unless its seat leaves before work ends or arrives too late. */
+export const findTwin = (
+  requests: ExtraRequest[],
+  journey: Journey & { riderId: string }
+) =>
+  requests.find(
+    ({ riderId, date, desiredTime, direction, desiredAt, booking }) =>
+      riderId === journey.riderId &&
+      date === journey.date &&
+      desiredTime === journey.desiredTime &&
+      direction === journey.direction &&
+      (!booking || slackOf(booking, { direction, desiredAt }) >= 0)
   );
-  const twin = open.find(
-    ({ date, desiredTime, direction }) =>
-      date === input.date &&
-      desiredTime === input.desiredTime &&
-      direction === input.direction
-  );
-  if (twin?.stopId === input.stopId && twin.reason === input.reason)
-    return twin;
-  if (twin) throw conflict('already_requested');
-  if (open.length >= OWN_LIST_LENGTH)
-    throw conflict('too_many_requests', { limit: OWN_LIST_LENGTH });
-  return undefined;
+
+export async function insertRequest(
+  tx: Tx,
+  { orgId }: Tenant,
+  request: NewRequest & { riderId: string }
+): Promise<string> {
+  const { id } = await tx.db.save(ExtraRequestEntity, {
+    ...request,
+    orgId,
+    managerId: await approverOf(tx, request.riderId),
+    createdAt: tx.clock.now(),
+  });
+  return id;
 }
 
 export const submitRequest = transactional(
   async (tx, caller, input: NewRequest) => {
-    await lockRequester(tx, caller.id);
+    await lockRequesters(tx, caller, [caller.id]);
     await requireActiveSession(tx, caller);
-    const today = await readLocalDate(tx, caller);
-    if (daysBetween(today, input.date) > MAX_REQUEST_DAYS_AHEAD)
-      throw badRequest('invalid.dateTooFar', {
-        days: MAX_REQUEST_DAYS_AHEAD,
-      }).at('date');
-
+    await requireComingTime(tx, caller, input);
     const { verdict } = await previewRequest(tx, caller, input);
-    if (verdict === 'time_passed')
-      throw badRequest('invalid.timePassed').at('desiredTime');
     if (verdict === 'already_rode') throw refusalFor(verdict);
-    const repeat = await findRepeat(tx, caller, input, today);
-    if (repeat) return repeat;
 
-    const { id } = await tx.db.save(ExtraRequestEntity, {
+    const standing = await readStandingRequests(tx, caller, [caller.id]);
+    const twin = findTwin(standing, { ...input, riderId: caller.id });
+    if (twin?.stopId === input.stopId && twin.reason === input.reason)
+      return twin;
+    if (twin) throw conflict('already_requested');
+    if (standing.length >= OWN_LIST_LENGTH)
+      throw conflict('too_many_requests', { limit: OWN_LIST_LENGTH });
+
+    const id = await insertRequest(tx, caller, {
       ...input,
-      orgId: caller.orgId,
       riderId: caller.id,
-      managerId: await approverOf(tx, caller.id),
-      createdAt: tx.clock.now(),
     });
     const request = await readRequest(tx, caller, id);
     await askApprovers(tx, caller, [request]);
@@ -120,6 +158,10 @@ export const withdrawRequest = transactional(async (tx, caller, id: string) => {
   const request = await lockRequest(tx, caller, id);
   if (request.riderId !== caller.id) throw notFound('request');
   if (request.status === 'withdrawn') return request;
-  if (request.status !== 'pending') throw alreadySettled(request);
-  return updateRequest(tx, caller, id, { status: 'withdrawn' });
+  if (request.status !== 'pending' && !isApprovedWithoutSeat(request))
+    throw alreadySettled(request);
+  await updateRequests(tx, caller, [request], { status: 'withdrawn' });
+  if (request.taxiNote)
+    await mailDeskAbout(tx, caller, 'taxiNotNeeded', [request]);
+  return readRequest(tx, caller, id);
 });

@@ -7,15 +7,17 @@ import { instantAt } from '@shiftline/shared/rules/time';
 import { Any, In, IsNull } from 'typeorm';
 import { ExtraRequestEntity } from '../../db/entities/ExtraRequest';
 import { isoText } from '../../db/statement';
+import { byId } from '../../lib/collections';
 import { found } from '../../lib/refusal';
 import type { Caller, Context, Tenant } from '../context';
 
 export const OWN_LIST_LENGTH = 50;
 
-/** Pending, or approved without a bus. */
+/** Pending, or approved without a bus or a taxi. */
 export const UNSEATED = {
   status: In(['pending', 'approved']),
   bookingId: IsNull(),
+  taxiNote: IsNull(),
 };
 
 export type RequestRow = Omit<ExtraRequest, 'desiredAt'> & { timezone: string };
@@ -33,7 +35,7 @@ export const selectRequests = ({ db }: Context, { orgId }: Tenant) =>
     .select(
       `"request".id, "request"."riderId", "request"."managerId", "request".date,
        "request".direction, "request"."desiredTime", "request"."stopId",
-       "request".reason, "request".status, "request".note,
+       "request".reason, "request".status, "request".note, "request"."taxiNote",
        ${isoText('"request"', 'createdAt', 'decidedAt')}`
     )
     .addSelect('org.timezone', 'timezone')
@@ -68,15 +70,32 @@ export const toRequest = ({
 export const readRequests = async (query: ReturnType<typeof selectRequests>) =>
   (await query.getRawMany<RequestRow>()).map(toRequest);
 
+/** In the order given, each once. */
+export async function readRequestsById(
+  ctx: Context,
+  tenant: Tenant,
+  ids: readonly string[]
+): Promise<ExtraRequest[]> {
+  const requests = byId(
+    await readRequests(selectRequests(ctx, tenant).andWhere({ id: Any(ids) }))
+  );
+  return [...new Set(ids)].map(id => found(requests.get(id), 'request'));
+}
+
+/** For its rider, their manager and the admins. */
 export async function readRequest(
   ctx: Context,
   caller: Caller,
   id: string
 ): Promise<ExtraRequest> {
-  const [request] = await readRequests(
-    selectRequests(ctx, caller).andWhere({ id })
+  const requests = await readRequestsById(ctx, caller, [id]);
+  return found(
+    requests.find(
+      ({ riderId, managerId }) =>
+        caller.role === 'admin' || [riderId, managerId].includes(caller.id)
+    ),
+    'request'
   );
-  return found(request, 'request');
 }
 
 /** These riders' requests that have no seat, and can still get one. */
@@ -104,8 +123,10 @@ export const listOwnRequests = (ctx: Context, caller: Caller) =>
       .limit(OWN_LIST_LENGTH)
   );
 
-export const isWaitingForBus = ({ status, booking }: ExtraRequest): boolean =>
-  status === 'approved' && !booking;
+export const isApprovedWithoutSeat = ({
+  status,
+  booking,
+}: ExtraRequest): boolean => status === 'approved' && !booking;
 
 export const toRequestFacts = (request: ExtraRequest): RequestFacts => ({
   requestId: request.id,

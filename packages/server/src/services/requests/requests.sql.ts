@@ -6,6 +6,7 @@ import { extraRequestSchema } from '@shiftline/shared/contracts/requests';
 import { isActiveSql } from '@shiftline/shared/rules/bookings';
 import { isTripOverSql } from '@shiftline/shared/rules/trips';
 import { z } from 'zod';
+import { IS_OPEN } from '../../db/entities/ExtraRequest';
 import { statement } from '../../db/statement';
 
 /** A manager who was deactivated or given another role counts as none. */
@@ -17,13 +18,35 @@ export const updateApprovers = statement({
   params: ['orgId'],
   row: extraRequestSchema.pick({ id: true, riderId: true, managerId: true }),
   text: `
-    UPDATE extra_requests request SET "managerId" = approver.id
+    UPDATE extra_requests request SET "managerId" = approver.id, escalated = false
     FROM extra_requests earlier,
       users rider LEFT JOIN users approver ON ${APPROVES_FOR_RIDER}
-    WHERE request."orgId" = $orgId AND request.status = 'pending'
+    WHERE request."orgId" = $orgId AND request.status = 'pending' AND NOT request.expired
       AND earlier.id = request.id AND rider.id = request."riderId"
       AND request."managerId" IS DISTINCT FROM approver.id
     RETURNING earlier.id, earlier."riderId", earlier."managerId"`,
+});
+
+/** A write over a set. Only the requests' managers and the admins were asked. */
+export const updateApproversNotices = statement({
+  params: ['orgId', 'ids', 'managerIds', 'outcome'],
+  row: z.object({ userId: idSchema }),
+  text: `
+    UPDATE notifications SET read = true, acknowledged = true, "mailDueAt" = NULL,
+      payload = payload || jsonb_build_object('outcome', $outcome::text)
+    WHERE "userId" = ANY($managerIds::uuid[] ||
+        ARRAY(SELECT id FROM users WHERE "orgId" = $orgId AND role = 'admin'))
+      AND kind = 'request_submitted' AND payload ->> 'requestId' = ANY($ids)
+    RETURNING "userId"`,
+});
+
+/** Prepared: it follows every booking. */
+export const selectWaitingIds = statement({
+  name: 'waiting-requests',
+  params: ['riderIds'],
+  row: z.object({ id: idSchema }),
+  text: `SELECT id FROM extra_requests
+    WHERE "riderId" = ANY($riderIds) AND status = 'approved' AND ${IS_OPEN}`,
 });
 
 const tripOfJourneySchema = z.object({
@@ -71,13 +94,17 @@ export const selectActiveSeats = statement({
   row: tripOfJourneySchema.extend({
     id: idSchema,
     status: bookingStatusSchema,
+    isSameWay: z.boolean(),
+    stopId: idSchema,
+    dropOffStopId: idSchema.nullable(),
   }),
   text: `
     SELECT journey.index, b.id, b."tripId", b.status, b."shiftDate", b."pickupAt",
-      t."departAt"
+      t."departAt", b."stopId", b."dropOffStopId",
+      b.direction = journey.direction AS "isSameWay"
     FROM json_to_recordset($journeys)
       AS journey(index int, "riderId" uuid, direction direction, date date)
-    JOIN bookings b USING ("riderId", direction)
+    JOIN bookings b USING ("riderId")
     JOIN trips t ON t.id = b."tripId"
     WHERE b."shiftDate" BETWEEN journey.date - 2 AND journey.date + 2
       AND ${isActiveSql('b')}`,

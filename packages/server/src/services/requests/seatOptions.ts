@@ -1,6 +1,7 @@
 // Gathers, for many journeys at once, the trips that could serve each and the
 // seats that its rider holds.
 
+import type { Organisation } from '@shiftline/shared/contracts/me';
 import type { Journey } from '@shiftline/shared/contracts/requests';
 import type { Route, Stop } from '@shiftline/shared/contracts/routes';
 import {
@@ -8,20 +9,32 @@ import {
   stopsFromOne,
   twinOf,
 } from '@shiftline/shared/rules/stops';
-import { addMinutes, instantAt } from '@shiftline/shared/rules/time';
+import {
+  addDays,
+  addMinutes,
+  daysBefore,
+  instantAt,
+  localDate,
+} from '@shiftline/shared/rules/time';
 import { defaultShiftDate } from '@shiftline/shared/rules/trips';
 import { Any } from 'typeorm';
+import { ClosureEntity } from '../../db/entities/Closure';
 import { StopEntity } from '../../db/entities/Stop';
+import { TimetableEntity } from '../../db/entities/Timetable';
 import { UserEntity } from '../../db/entities/User';
 import { byId } from '../../lib/collections';
 import { found } from '../../lib/refusal';
-import type { Caller, Context, Tenant } from '../context';
+import type { Context, Tenant } from '../context';
 import { findStop, readRoutePairs, readRoutes } from '../network/readRoutes';
 import { readOrganisation } from '../organisations/readOrganisation';
+import { departuresOf, horizonOf } from '../timetables/departures';
 import { MATCH_WITHIN_MIN, type SeatOptions } from './matching';
 import { selectActiveSeats, selectCandidates } from './requests.sql';
 
 type RidersJourney = Journey & { riderId: string };
+
+export const isRouteOf = ({ routeId }: UserEntity, route: Route) =>
+  routeId !== null && [route.id, route.pairedRouteId].includes(routeId);
 
 /** The ways to make a journey: on the rider's route, or one with that stop. */
 function waysToTravel(
@@ -33,9 +46,7 @@ function waysToTravel(
   const homeStop = findStop(routes, rider.homeStopId);
   return routes.flatMap(route => {
     if (route.direction !== direction) return [];
-    const isOwnRoute =
-      rider.routeId !== null &&
-      [route.id, route.pairedRouteId].includes(rider.routeId);
+    const isOwnRoute = isRouteOf(rider, route);
     // The stop may have been archived since, or the rider given another route.
     const stop = twinOf(
       named,
@@ -54,16 +65,65 @@ function waysToTravel(
   });
 }
 
+type Way = ReturnType<typeof waysToTravel>[number] & {
+  index: number;
+  direction: Journey['direction'];
+  idealDeparture: Date;
+};
+
+/** Pickups around these ways' times that lie beyond the trips made so far. */
+async function readTimetabled(
+  { db, clock }: Context,
+  organisation: Organisation,
+  ways: Way[]
+) {
+  const { id: orgId, timezone } = organisation;
+  const dayAfter = (way: Way) =>
+    addDays(localDate(way.idealDeparture, timezone), 1);
+  const horizon = horizonOf({ now: clock.now(), timezone });
+  const far = ways.filter(way => way.isOwnRoute && dayAfter(way) >= horizon);
+  if (far.length === 0) return [];
+  const timetables = await db.findBy(TimetableEntity, {
+    orgId,
+    routeId: Any(far.map(way => way.routeId)),
+  });
+  const closures = await db.findBy(ClosureEntity, { orgId });
+
+  return far.flatMap(way => {
+    const { index, direction, idealDeparture, offsetMin } = way;
+    const calendar = {
+      ...organisation,
+      closures,
+      now: daysBefore(idealDeparture, 1),
+    };
+    return timetables
+      .filter(({ routeId }) => routeId === way.routeId)
+      .flatMap(timetable =>
+        departuresOf(
+          { ...timetable, direction },
+          calendar,
+          dayAfter(way)
+        ).filter(
+          ({ timetableDate }) => timetableDate > (timetable.madeUntil ?? '')
+        )
+      )
+      .map(({ departAt }) => ({
+        index,
+        pickupAt: addMinutes(departAt, offsetMin),
+      }));
+  });
+}
+
 /**
- * One for each journey, in order. An admin's search gives `reachMin`, counted
+ * Each journey with its options. An admin's search gives `reachMin`, counted
  * from the desired time, and takes in other routes than the rider's.
  */
-export async function readSeatOptions(
+export async function withSeatOptions<Entry extends RidersJourney>(
   ctx: Context,
   { orgId }: Tenant,
-  journeys: readonly RidersJourney[],
+  journeys: readonly Entry[],
   reachMin?: number
-): Promise<SeatOptions[]> {
+): Promise<(Entry & { options: SeatOptions })[]> {
   if (journeys.length === 0) return [];
   const { db } = ctx;
   const among = (key: 'riderId' | 'stopId') => ({
@@ -90,7 +150,9 @@ export async function readSeatOptions(
       desiredAt,
       shiftDate,
       candidates: [],
+      timetabled: [],
       activeSeats: [],
+      oppositeSeats: [],
     });
 
     const rider = found(riders.get(journey.riderId), 'rider');
@@ -98,6 +160,7 @@ export async function readSeatOptions(
     return waysToTravel(routes, rider, stop, journey).map(way => ({
       ...way,
       index,
+      direction,
       idealDeparture: addMinutes(desiredAt, -way.offsetMin),
     }));
   });
@@ -114,16 +177,27 @@ export async function readSeatOptions(
     ),
   });
   for (const trip of candidates) options[trip.index]?.candidates.push(trip);
-  for (const seat of activeSeats) options[seat.index]?.activeSeats.push(seat);
-  return options;
+  for (const seat of activeSeats)
+    options[seat.index]?.[
+      seat.isSameWay ? 'activeSeats' : 'oppositeSeats'
+    ].push(seat);
+  for (const { index, pickupAt } of await readTimetabled(
+    ctx,
+    organisation,
+    ways
+  ))
+    options[index]?.timetabled.push({ pickupAt });
+  return journeys.map((journey, index) => ({
+    ...journey,
+    options: found(options[index], 'request'),
+  }));
 }
 
 export async function seatOptionsFor(
   ctx: Context,
-  caller: Caller,
-  journey: RidersJourney,
-  reachMin?: number
+  tenant: Tenant,
+  journey: RidersJourney
 ): Promise<SeatOptions> {
-  const [options] = await readSeatOptions(ctx, caller, [journey], reachMin);
-  return found(options, 'request');
+  const [entry] = await withSeatOptions(ctx, tenant, [journey]);
+  return found(entry, 'request').options;
 }

@@ -52,7 +52,7 @@ export async function insertTrips(
   return added;
 }
 
-async function createTrip(tx: Tx, caller: Caller, input: NewTrip) {
+export async function createTrip(tx: Tx, caller: Caller, input: NewTrip) {
   const { route } = await holdCrew(tx, caller, input);
   const organisation = await readOrganisation(tx, caller);
   const departAt = new Date(input.departAt);

@@ -25,6 +25,7 @@ export const activity = {
   request: {
     approved: 'Approved {{rider}}’s extra trip on {{date}} at {{time}}',
     declined: 'Declined {{rider}}’s extra trip on {{date}} at {{time}}',
+    taxi: 'Arranged a taxi for {{rider}} on {{date}} at {{time}}',
     seated: 'Booked a seat for {{rider}}’s extra trip on {{date}} at {{time}}',
   },
   route: {

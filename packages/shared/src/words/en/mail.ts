@@ -39,6 +39,12 @@ export const mail = {
     safety: 'Safety report: {{trips}}',
     safety_withdrawn: 'Safety report taken back: {{trips}}',
     not_started: 'Not started: {{trips}}',
+    needsBus_one: '{{count}} rider needs a bus: {{when}}',
+    needsBus_other: '{{count}} riders need a bus: {{when}}',
+    taxiNotNeeded_one: '{{count}} rider no longer needs a taxi: {{when}}',
+    taxiNotNeeded_other: '{{count}} riders no longer need a taxi: {{when}}',
+    riderCount_one: '{{count}} rider',
+    riderCount_other: '{{count}} riders',
     byDriver: 'The driver reported this at {{time}}.',
     byRider:
       'A rider reported this at {{time}}. Their name and words are in the portal.',

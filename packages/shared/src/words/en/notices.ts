@@ -13,7 +13,7 @@ export const notices = {
 
   seatAssigned: 'Seat booked for you',
   tripAssigned: 'New trip to drive',
-  inPlaceOf: 'Booked in place of your {{time}} seat',
+  inPlaceOf: 'Booked in place of your seat on {{when}}',
 
   tripChanged: 'Trip changed',
   departAt: 'Departure',
@@ -64,12 +64,36 @@ export const notices = {
   reportAnswered: 'The transport desk has answered',
   reportClosed: 'Your report has been closed',
 
-  requested: '{{name}} asks for an extra trip',
+  requested: {
+    open: '{{name}} asks for an extra trip',
+    approved: '{{name}}’s request was approved',
+    declined: '{{name}}’s request was declined',
+    withdrawn: '{{name}}’s request was withdrawn',
+    expired: '{{name}}’s request expired undecided',
+    passed_on: '{{name}}’s request has a new approver',
+  },
   approved: 'Extra trip approved',
   seatBooked: 'Your seat is booked',
   waitingForBus: 'Approved, waiting for a bus',
   seatToFollow: 'We’ll tell you as soon as you have a seat',
   declined: 'Extra trip declined',
+  taxiCalledOff: 'Your taxi is called off, and this request gives you no seat',
+  request: {
+    taxi: 'Taxi arranged',
+    own_seat: 'Request closed: you booked a bus',
+    expired: 'Your request has expired',
+    unmet: 'Your request has expired',
+  },
+  requestAdvice: {
+    own_seat:
+      'No other bus will be looked for. Ask again if you still need one',
+    expired:
+      'Nobody decided in time, so no bus is arranged. Look under Trips, or call the transport desk',
+    unmet: 'It was approved, but no bus was found',
+  },
+  seatHeld: 'You have a seat on {{when}}',
+  seatGivenUp: 'Your seat on {{when}} is released',
+  aboutRider: '{{name}}: {{text}}',
 
   announcement: 'From your transport admin',
   unknown: 'Open Shiftline to see what has changed',

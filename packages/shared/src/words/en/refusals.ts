@@ -107,8 +107,8 @@ export const refusals = {
   not_open_yet: 'Booking opens {{days}} days before departure',
   already_booked: {
     inShift: 'Already booked in this direction for that shift',
-    farApart:
-      'Already booked in this direction for that shift, more than 8 hours from this trip',
+    otherShift:
+      'Already booked for another shift with this trip’s shift date. Add a trip with another shift date, or arrange a taxi',
   },
   already_rode: {
     inShift: 'Already travelled in this direction for that shift',
@@ -218,8 +218,11 @@ export const refusals = {
   },
 
   // Extra trips
-  no_route:
-    'You have no route in this direction. Ask your transport admin for one',
+  no_route: {
+    own: 'You have no route in this direction. Ask your transport admin for one',
+    other:
+      '{{name}} has no route in this direction. The transport admin can assign one',
+  },
   already_requested: 'You have already asked for this trip',
   too_many_requests: 'You can have {{limit}} requests open at a time',
   own_request: 'Someone else has to decide your own request',

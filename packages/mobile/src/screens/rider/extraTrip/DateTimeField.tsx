@@ -1,12 +1,13 @@
 // A request's date or time, picked in the phone's own dialog.
 
+import { MAX_REQUEST_DAYS_AHEAD } from '@shiftline/shared/contracts/requests';
+import { space } from '@shiftline/shared/look/tokens';
+import { addDays, formatInZone, HOUR_MS } from '@shiftline/shared/rules/time';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
-import { useState } from 'react';
+import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { MAX_REQUEST_DAYS_AHEAD } from '@shiftline/shared/contracts/requests';
-import { addDays, formatInZone, HOUR_MS } from '@shiftline/shared/rules/time';
+import { StyleSheet, View } from 'react-native';
 import { PickerField } from '../../../components/PickerField';
 import { useDevice } from '../../../context/DeviceContext';
 import { useTheme } from '../../../context/ThemeContext';
@@ -72,3 +73,16 @@ export function DateTimeField({ mode, value, error, onChange }: Props) {
     </View>
   );
 }
+
+export function DateTimeRow({ children }: PropsWithChildren) {
+  return <View style={styles.row}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.sm,
+    rowGap: space.md,
+  },
+});

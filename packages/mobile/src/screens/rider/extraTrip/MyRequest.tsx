@@ -2,11 +2,14 @@
 
 import type { ExtraRequest } from '@shiftline/shared/contracts/requests';
 import { stageOf, type RequestStage } from '@shiftline/shared/rules/requests';
+import { hasReached } from '@shiftline/shared/rules/trips';
 import BusFront from 'lucide-react-native/icons/bus-front';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { ListRow } from '../../../components/ListRow';
 import { ModalSheet } from '../../../components/ModalSheet';
 import { ErrorNotice, Notice } from '../../../components/Notice';
@@ -26,6 +29,7 @@ const TONES: Record<RequestStage, Tone> = {
   waiting: 'accent',
   unmet: 'neutral',
   booked: 'good',
+  taxi: 'good',
   seat_cancelled: 'neutral',
   declined: 'bad',
   withdrawn: 'neutral',
@@ -58,12 +62,14 @@ interface RequestRowProps {
 
 export function RequestRow({ request, onPress }: RequestRowProps) {
   const { t } = useTranslation();
-  const { when, direction, summary, status, tone } = useRequestText(request);
+  const { stage, when, direction, summary, status, tone } =
+    useRequestText(request);
+  const note = (stage === 'taxi' && request.taxiNote) || request.note;
   return (
     <ListRow
       title={when}
       subtitle={dotJoin(direction, summary)}
-      note={request.note && t('requests.quoted', { text: request.note })}
+      note={note && t('requests.quoted', { text: note })}
       maxLines={2}
       trailing={<Pill label={status} tone={tone} />}
       onPress={onPress}
@@ -97,6 +103,8 @@ export function RequestSheet({
   const withdrawal = useWithdrawRequest();
   const { stage, tone, when, direction, details } = useRequestText(request);
   const { booking, tripId, note, decidedByName } = request;
+  const [isConfirming, setConfirming] = useState(false);
+  const isAhead = useClockValue(now => !hasReached(now, request.desiredAt));
   const isOpen = stage === 'pending' || stage === 'waiting';
 
   const withdraw = () =>
@@ -106,6 +114,24 @@ export function RequestSheet({
         toast({ message: t('requests.withdrawn') });
       },
     });
+
+  if (isConfirming)
+    return (
+      <ConfirmSheet
+        visible
+        destructive
+        title={t('requests.withdrawApproved.title')}
+        message={t(
+          `requests.withdrawApproved.${request.taxiNote ? 'taxi' : 'waiting'}`
+        )}
+        confirmLabel={t('requests.withdraw')}
+        dismissLabel={t('requests.withdrawApproved.keep')}
+        busy={withdrawal.isPending}
+        error={withdrawal.error}
+        onConfirm={withdraw}
+        onClose={onClose}
+      />
+    );
 
   return (
     <ModalSheet
@@ -134,6 +160,9 @@ export function RequestSheet({
           onPress={() => onOpenTrip(tripId)}
         />
       ) : null}
+      {stage === 'taxi' && request.taxiNote ? (
+        <LabelledText label={t('requests.yourTaxi')} text={request.taxiNote} />
+      ) : null}
       {note ? (
         <LabelledText
           label={t('requests.noteFrom', {
@@ -144,12 +173,12 @@ export function RequestSheet({
       ) : null}
       <LabelledText label={t('requests.reason')} text={request.reason} />
       <ErrorNotice bare error={withdrawal.error} />
-      {stage === 'pending' && (
+      {(isOpen || (stage === 'taxi' && isAhead)) && (
         <Button
           label={t('requests.withdraw')}
           variant="danger"
           busy={withdrawal.isPending}
-          onPress={withdraw}
+          onPress={stage === 'pending' ? withdraw : () => setConfirming(true)}
         />
       )}
       <Button label={t('common.done')} variant="neutral" onPress={onClose} />

@@ -14,7 +14,7 @@ import type { Route } from '@shiftline/shared/contracts/routes';
 import BusFront from 'lucide-react-native/icons/bus-front';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { Button } from '../../../components/Button';
 import { CallButton } from '../../../components/CallButton';
 import { DirectionTabs } from '../../../components/DirectionTabs';
@@ -31,8 +31,7 @@ import {
 import { useToday } from '../../../hooks/useClock';
 import { useFormat } from '../../../hooks/useFormat';
 import { useNotificationPrompt } from '../../../hooks/useNotificationPrompt';
-import { space } from '../../../theme/theme';
-import { DateTimeField } from './DateTimeField';
+import { DateTimeField, DateTimeRow } from './DateTimeField';
 import { matchingStopId, StopField } from './StopField';
 
 const FIELD_NAMES = newRequestSchema.keyof().options;
@@ -116,7 +115,7 @@ export function RequestForm({ routes, onPickerError, onSent }: Props) {
   return (
     <>
       <DirectionTabs value={values.direction} onChange={changeDirection} />
-      <View style={styles.when}>
+      <DateTimeRow>
         <DateTimeField mode="date" {...pickerProps('date')} />
         <DateTimeField
           mode="time"
@@ -125,7 +124,7 @@ export function RequestForm({ routes, onPickerError, onSent }: Props) {
             error: t('requests.timePassed'),
           })}
         />
-      </View>
+      </DateTimeRow>
       {route && <StopField route={route} {...pickerProps('stopId')} />}
       <FormField
         multiline
@@ -165,7 +164,7 @@ export function RequestForm({ routes, onPickerError, onSent }: Props) {
   );
 }
 
-function OutlookNotice({ verdict, seat }: Outlook) {
+function OutlookNotice({ verdict, seat, unavailable }: Outlook) {
   const { t } = useTranslation();
   const format = useFormat();
   if (verdict === 'no_trip' || verdict === 'already_rode')
@@ -173,7 +172,9 @@ function OutlookNotice({ verdict, seat }: Outlook) {
       <Notice
         announced
         tone={verdict === 'no_trip' ? 'neutral' : 'warning'}
-        message={t(`requests.ifApproved.${verdict}`)}
+        message={t(`requests.ifApproved.${unavailable?.cause ?? verdict}`, {
+          time: unavailable ? format.time(unavailable.pickupAt) : '',
+        })}
       />
     );
   if (!seat) return null;
@@ -183,16 +184,8 @@ function OutlookNotice({ verdict, seat }: Outlook) {
     ? t('requests.ifApproved.exchange', {
         time,
         held: format.time(seat.replacesPickupAt),
+        day: format.day(format.dateOf(seat.replacesPickupAt)),
       })
     : t('requests.ifApproved.seat', { time });
   return <Notice announced tone="good" icon={BusFront} message={message} />;
 }
-
-const styles = StyleSheet.create({
-  when: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: space.sm,
-    rowGap: space.md,
-  },
-});

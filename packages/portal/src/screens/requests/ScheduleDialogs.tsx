@@ -1,0 +1,299 @@
+// Finds a bus or records a taxi for one waiting request, or for a group.
+
+import {
+  Button,
+  Checkbox,
+  Group,
+  Paper,
+  Stack,
+  Text,
+  Textarea,
+} from '@mantine/core';
+import {
+  adminRequestsApi,
+  taxiSchema,
+  type AttachableTrip,
+} from '@shiftline/shared/contracts/admin/requests';
+import type { ExtraRequest } from '@shiftline/shared/contracts/requests';
+import { routesApi } from '@shiftline/shared/contracts/routes';
+import { countOf } from '@shiftline/shared/rules/counts';
+import { addMinutes, localDate } from '@shiftline/shared/rules/time';
+import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
+import { Plus } from 'lucide-react';
+import { useState } from 'react';
+import { Dialog, DialogActions } from '../../components/Dialog';
+import { FormDialog } from '../../components/FormDialog';
+import { QueryView } from '../../components/QueryView';
+import { StatusPill } from '../../components/StatusPill';
+import { TwoLines } from '../../components/TwoLines';
+import {
+  useApiMutation,
+  useApiQuery,
+  useIdempotentCall,
+  useRecord,
+} from '../../hooks/queries/api';
+import { useOrgTime } from '../../hooks/useOrgTime';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { AddTripDialog } from '../trips/AddTripDialog';
+import { RequestSummary } from './DecideDialog';
+
+interface GroupDialogProps {
+  /** All for one time and direction. */
+  requests: ExtraRequest[];
+  onClose: () => void;
+}
+
+const idsOf = (requests: ExtraRequest[]) => requests.map(({ id }) => id);
+
+const nameRiders = ([first, ...others]: ExtraRequest[]) =>
+  first && others.length === 0
+    ? first.riderName
+    : countOf(others.length + 1, 'rider');
+
+const BOOKED = {
+  toast: ({ items }: { items: ExtraRequest[] }) =>
+    `${nameRiders(items)} booked`,
+};
+
+interface RiderChoiceProps {
+  requests: ExtraRequest[];
+  value: string[];
+  onChange: (ids: string[]) => void;
+}
+
+/** At least one rider stays ticked. */
+function RiderChoice({ requests, value, onChange }: RiderChoiceProps) {
+  const { dayAndTime } = useOrgTime();
+  const [first, second] = requests;
+  if (!first) return null;
+  if (!second) return <RequestSummary request={first} />;
+  return (
+    <Paper bg="var(--colour-page)" radius="md" p="sm">
+      <Checkbox.Group
+        label={`${DIRECTION_NAMES[first.direction]} · ${dayAndTime(first.desiredAt)}`}
+        value={value}
+        onChange={ids => ids.length > 0 && onChange(ids)}
+      >
+        <Stack gap="xs" mt="xs" mah={240} style={{ overflowY: 'auto' }}>
+          {requests.map(({ id, riderName, routeName, stopName }) => (
+            <Checkbox
+              key={id}
+              value={id}
+              label={riderName}
+              description={`${routeName} · ${stopName}`}
+            />
+          ))}
+        </Stack>
+      </Checkbox.Group>
+    </Paper>
+  );
+}
+
+function TripOffer({ trip, riders }: { trip: AttachableTrip; riders: number }) {
+  const { dayAndTime } = useOrgTime();
+  const { seats, obstacle } = trip;
+  const replaced = new Set(seats.flatMap(seat => seat.replacesPickupAt ?? []));
+  const facts = [
+    trip.routeName,
+    trip.plate,
+    obstacle ?? `${countOf(trip.seatsLeft, 'seat')} free`,
+    !obstacle &&
+      seats.length < riders &&
+      `takes ${seats.length} of the ${riders}`,
+    replaced.size > 0 &&
+      `replaces their seat of ${[...replaced].map(at => dayAndTime(at)).join(' or ')}`,
+  ];
+  return (
+    <TwoLines
+      primary={`Pickup ${dayAndTime(trip.pickupAt)}`}
+      secondary={facts.filter(Boolean).join(' · ')}
+    />
+  );
+}
+
+function NewTripDialog({
+  requests,
+  onBooked,
+  onClose,
+}: GroupDialogProps & { onBooked: (ids: string[]) => void }) {
+  const { timezone, time } = useOrgTime();
+  const [first] = requests;
+  const route = useRecord(routesApi.get, first?.routeId);
+  const add = useIdempotentCall(adminRequestsApi.addTrip, BOOKED);
+  if (!first || route.isLoading) return null;
+
+  // Going to work, the desired time is the pickup, so the bus leaves earlier.
+  const offsets = (route.data?.stops ?? [])
+    .filter(
+      ({ id }) =>
+        first.direction === 'to_work' &&
+        requests.some(({ stopId }) => stopId === id)
+    )
+    .map(({ offsetMin }) => offsetMin);
+  const departAt = addMinutes(first.desiredAt, -Math.max(0, ...offsets));
+  const requestIds = idsOf(requests);
+  return (
+    <AddTripDialog
+      suggested={{
+        routeId: first.routeId,
+        date: localDate(departAt, timezone),
+        time: time(departAt),
+      }}
+      save={trip =>
+        add({ ...trip, requestIds }).then(() => onBooked(requestIds))
+      }
+      onClose={onClose}
+    >
+      <Text size="sm" c="dimmed">
+        This books {nameRiders(requests)}, in place of any seat that they hold
+        for that shift.
+      </Text>
+    </AddTripDialog>
+  );
+}
+
+export function ScheduleDialog({ requests, onClose }: GroupDialogProps) {
+  const [waiting, setWaiting] = useState(requests);
+  const [requestIds, setRequestIds] = useState(idsOf(requests));
+  const [adding, setAdding] = useState(false);
+  const trips = useApiQuery(
+    adminRequestsApi.groupTrips,
+    { body: { requestIds } },
+    { keepPrevious: true }
+  );
+  const seat = useApiMutation(adminRequestsApi.seat, BOOKED);
+  const goesHome = requests[0]?.direction === 'to_home';
+
+  /** The dialog stays open for those whom that bus didn't take. */
+  function onBooked(ids: string[]) {
+    const rest = waiting.filter(({ id }) => !ids.includes(id));
+    if (rest.length === 0) return onClose();
+    setWaiting(rest);
+    setRequestIds(idsOf(rest));
+  }
+
+  function attach({ tripId, seats }: AttachableTrip) {
+    const ids = seats.map(({ requestId }) => requestId);
+    seat.mutate(
+      { body: { tripId, requestIds: ids } },
+      { onSuccess: () => onBooked(ids), onError: () => void trips.refetch() }
+    );
+  }
+
+  if (adding)
+    return (
+      <NewTripDialog
+        requests={waiting.filter(({ id }) => requestIds.includes(id))}
+        onBooked={onBooked}
+        onClose={() => setAdding(false)}
+      />
+    );
+
+  return (
+    <Dialog
+      title={`Find a bus for ${nameRiders(waiting)}`}
+      size={560}
+      onClose={onClose}
+    >
+      <RiderChoice
+        requests={waiting}
+        value={requestIds}
+        onChange={setRequestIds}
+      />
+      <QueryView query={trips}>
+        {({ items }) =>
+          items.length === 0 ? (
+            <Text>
+              No trip goes their way near that time. Add one, and they are
+              booked on it.
+            </Text>
+          ) : (
+            items.map(trip => (
+              <Group key={trip.tripId} justify="space-between" wrap="nowrap">
+                <Stack id={trip.tripId} gap={4} align="flex-start">
+                  <TripOffer trip={trip} riders={requestIds.length} />
+                  {trip.missesTime && (
+                    <StatusPill tone="warning">
+                      {goesHome
+                        ? 'Leaves before they finish'
+                        : 'Later than asked for'}
+                    </StatusPill>
+                  )}
+                </Stack>
+                <Button
+                  variant={trip.missesTime ? 'default' : 'light'}
+                  flex="none"
+                  aria-describedby={trip.tripId}
+                  disabled={
+                    trip.obstacle !== null ||
+                    trips.isPlaceholderData ||
+                    seat.isPending
+                  }
+                  loading={
+                    seat.isPending && seat.variables.body.tripId === trip.tripId
+                  }
+                  onClick={() => attach(trip)}
+                >
+                  {waiting.length > 1 && !trip.obstacle
+                    ? `Attach ${countOf(trip.seats.length, 'rider')}`
+                    : 'Attach'}
+                </Button>
+              </Group>
+            ))
+          )
+        }
+      </QueryView>
+      <DialogActions error={seat.error}>
+        <Button variant="default" onClick={onClose}>
+          Cancel
+        </Button>
+        <Button
+          leftSection={<Plus size={16} />}
+          onClick={() => setAdding(true)}
+        >
+          Add a new trip
+        </Button>
+      </DialogActions>
+    </Dialog>
+  );
+}
+
+export function TaxiDialog({ requests, onClose }: GroupDialogProps) {
+  const arrange = useApiMutation(adminRequestsApi.taxi, {
+    toast: ({ items }) => `Taxi arranged for ${nameRiders(items)}`,
+  });
+  const form = useSchemaForm({
+    schema: taxiSchema,
+    initialValues: {
+      requestIds: idsOf(requests),
+      note: requests[0]?.taxiNote ?? '',
+    },
+    onSubmit: body => arrange.mutateAsync({ body }).then(onClose),
+  });
+
+  return (
+    <FormDialog
+      title={`Taxi for ${nameRiders(requests)}`}
+      submitLabel="Taxi arranged"
+      form={form}
+      onClose={onClose}
+    >
+      <RiderChoice
+        requests={requests}
+        value={form.values.requestIds}
+        onChange={ids => form.setFieldValue('requestIds', ids)}
+      />
+      <Textarea
+        label="Note"
+        description="The firm, the time and where to wait."
+        minRows={2}
+        data-autofocus
+        {...form.getInputProps('note')}
+      />
+      <Text size="sm" c="dimmed">
+        Order the taxi first: Shiftline doesn’t. They are sent your note, and
+        any seat that they hold that way for the same shift is released.
+      </Text>
+    </FormDialog>
+  );
+}
