@@ -7,6 +7,7 @@ import { RiderProfileScreen } from '../screens/account/ProfileScreen';
 import { SetHomeScreen } from '../screens/account/SetHomeScreen';
 import { InboxScreen } from '../screens/inbox/InboxScreen';
 import { ApprovalsScreen } from '../screens/manager/ApprovalsScreen';
+import { KeepTeamScreen } from '../screens/manager/KeepTeamScreen';
 import { ExtraTripScreen } from '../screens/rider/extraTrip/ExtraTripScreen';
 import { HistoryScreen } from '../screens/rider/history/HistoryScreen';
 import { ReportProblemScreen } from '../screens/rider/history/ReportProblemScreen';
@@ -54,6 +55,7 @@ export function RiderNavigator() {
         <Stack.Screen name="ReportProblem" component={ReportProblemScreen} />
         <Stack.Screen name="Scan" component={ScanScreen} />
         <Stack.Screen name="ExtraTrip" component={ExtraTripScreen} />
+        <Stack.Screen name="KeepTeam" component={KeepTeamScreen} />
         <Stack.Screen name="SetHome" component={SetHomeScreen} />
         <Stack.Screen name="Inbox" component={InboxScreen} />
         <Stack.Screen name="Password" component={PasswordScreen} />

@@ -31,6 +31,7 @@ export type StackParams = {
   ReportProblem: { tripId: string; kind: RiderProblemKind; rideName: string };
   Scan: undefined;
   ExtraTrip: { requestId?: string } | undefined;
+  KeepTeam: undefined;
   SetHome: undefined;
 
   DriverTrip: { tripId: string };

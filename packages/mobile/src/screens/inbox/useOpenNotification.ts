@@ -44,6 +44,22 @@ export function useOpenNotification(from: 'tray' | 'inbox') {
         : navigation.navigate('Ride', ride);
     }
 
+    const request =
+      kind === 'announcement'
+        ? payload.request
+        : 'requestId' in payload && payload;
+    if (
+      request &&
+      kind !== 'request_submitted' &&
+      role !== 'driver' &&
+      (from === 'inbox' || isKnownNotice(record))
+    )
+      return navigation.navigate(
+        'ExtraTrip',
+        { requestId: request.requestId },
+        REUSE
+      );
+
     // The inbox is the only place that shows all of these.
     const isOnlyText = kind === 'announcement' || !isKnownNotice(record);
     if (isOnlyText && from === 'tray') return openInbox();
@@ -51,14 +67,7 @@ export function useOpenNotification(from: 'tray' | 'inbox') {
       return role === 'manager'
         ? navigation.navigate('Tabs', { screen: 'Approvals' }, REUSE)
         : openInbox();
-    if ('requestId' in payload)
-      return role === 'driver'
-        ? openInbox()
-        : navigation.navigate(
-            'ExtraTrip',
-            { requestId: payload.requestId },
-            REUSE
-          );
+    if ('requestId' in payload) return openInbox();
 
     if (!payload.tripId) return;
     const trip = { tripId: payload.tripId };
