@@ -95,19 +95,30 @@ test('a toast stays clear of the buttons under a preview', async () => {
   expect(y + height).toBeLessThan((await button('Discard').boundingBox()).y);
 });
 
-test('a list of people is refused for a missing column, mended, and discarded', async () => {
+test('a missing column leads to the choice of columns, which can be changed again', async () => {
   const { admin } = await createSite(product);
   const page = await product.openPortal(admin, { path: '/import?kind=people' });
+  async function readAs(heading: string, field: string) {
+    await page.getByRole('combobox', { name: `Read ${heading} as` }).click();
+    await page.getByRole('option', { name: field, exact: true }).click();
+    await page.getByRole('button', { name: 'Read it this way' }).click();
+  }
 
-  await uploadSheet(page, csv([['Name'], ['Ana Silva']]));
-  await expect(page.getByRole('alert')).toContainText('no “Email” column');
   await uploadSheet(
     page,
     csv([
-      ['Name', 'Email'],
-      ['Ana Silva', 'ana@example.test'],
+      ['Name', 'Courriel', 'Matricule'],
+      ['Ana Silva', 'ana@example.test', '0815'],
     ])
   );
+  await expect(page.getByRole('dialog')).toContainText('no “Email” column');
+  await readAs('Courriel', 'Email');
+  await expect(
+    page.getByText('“Courriel” as Email · “Matricule” not used')
+  ).toBeVisible();
+  await page.getByRole('button', { name: 'Change columns' }).click();
+  await readAs('Matricule', 'Staff number');
+  await expect(page.getByText('“Matricule” as Staff number')).toBeVisible();
   await expect(
     page.getByRole('button', { name: 'Confirm 1 person' })
   ).toBeEnabled();
@@ -120,6 +131,8 @@ test('a list of people is refused for a missing column, mended, and discarded', 
   const past = page
     .getByRole('table', { name: 'Past imports' })
     .locator('tbody tr');
+  await expect(past).toHaveText([/Not read/]);
+  await page.goBack();
   await expect(past).toHaveText([/Not read/]);
 });
 

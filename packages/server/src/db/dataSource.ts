@@ -13,6 +13,7 @@ import { PaceMail } from './migrations/1799366400010-PaceMail';
 import { TrackBulkWork } from './migrations/1799366400011-TrackBulkWork';
 import { AddStaffDetails } from './migrations/1799366400012-AddStaffDetails';
 import { GuardAccounts } from './migrations/1799366400013-GuardAccounts';
+import { ChooseColumns } from './migrations/1799366400015-ChooseColumns';
 import { AddRoster } from './migrations/1799366400020-AddRoster';
 import { FollowUpRequests } from './migrations/1799366400031-FollowUpRequests';
 
@@ -43,6 +44,7 @@ export const createDataSource = (
       TrackBulkWork,
       AddStaffDetails,
       GuardAccounts,
+      ChooseColumns,
       AddRoster,
       FollowUpRequests,
     ],

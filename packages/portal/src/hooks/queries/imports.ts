@@ -1,10 +1,8 @@
 // The calls of an import, with a long timeout for large sheets.
 
 import { useDidUpdate } from '@mantine/hooks';
-import {
-  importsApi,
-  type ImportKind,
-} from '@shiftline/shared/contracts/admin/imports';
+import { importsApi } from '@shiftline/shared/contracts/admin/imports';
+import type { ImportKind } from '@shiftline/shared/contracts/admin/sheets';
 import type { Endpoint } from '@shiftline/shared/contracts/endpoint';
 import { useIsMutating, useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -42,6 +40,8 @@ export function useImport(id: string) {
   const busy = useImportBusy(id);
   const query = useQuery({
     ...apiQueryOptions(importsApi.get, { params: { id } }),
+    // Back must not show a preview that has been discarded since.
+    gcTime: 0,
     refetchInterval: ({ state: { data } }) =>
       (busy || typeof data?.rowsSaved === 'number') && PROGRESS_EVERY_MS,
   });
@@ -56,22 +56,31 @@ export function useImport(id: string) {
 export interface ChosenFile {
   file: File;
   sheet?: string;
+  columns?: string;
 }
+
+/** The server keeps no upload, so other columns mean sending it again. */
+let lastUpload: { id: string; file: File } | undefined;
+
+export const uploadedFileOf = (id: string) =>
+  lastUpload?.id === id ? lastUpload.file : undefined;
 
 export function useUploadImport(kind: ImportKind) {
   const [progress, setProgress] = useState(0);
   const upload = useMutation({
     ...REFRESH,
-    mutationFn({ file, sheet }: ChosenFile) {
+    async mutationFn({ file, ...choices }: ChosenFile) {
       const form = new FormData();
       form.append('file', file);
       setProgress(0);
-      const input = { query: { kind, sheet } };
-      return api.call(importsApi.upload, input, {
+      const input = { query: { kind, ...choices } };
+      const job = await api.call(importsApi.upload, input, {
         ...LONG_TIMEOUT,
         form,
         onUploadProgress: event => setProgress(event.progress ?? 0),
       });
+      lastUpload = { id: job.id, file };
+      return job;
     },
   });
   return { ...upload, progress };

@@ -33,6 +33,7 @@
 
 .result {
   min-width: 9.5rem;
+  white-space: pre-line;
 }
 
 /* The result column stays in view while a wide sheet scrolls. */

@@ -17,7 +17,7 @@ import {
   useImportMutation,
 } from '../../hooks/queries/imports';
 import { PrintSlipsButton } from '../slips/PrintSlipsButton';
-import { KIND_LABELS, readyCount } from './labels';
+import { isPreview, KIND_LABELS, readyCount } from './labels';
 
 function confirmHint(job: ImportJob): string {
   if (job.status === 'uploaded')
@@ -45,7 +45,7 @@ export function ImportFooter({ job }: { job: ImportJob }) {
   const busy = useImportBusy(id);
   const reasonId = useId();
   const isConfirmed = status === 'applied' || job.rowsSaved !== null;
-  const isPreview = !isConfirmed && status !== 'failed';
+  const isOpen = isPreview(job);
   const ready = status === 'validated' ? readyCount(job) : 0;
 
   const checkAgain = () =>
@@ -59,9 +59,9 @@ export function ImportFooter({ job }: { job: ImportJob }) {
     );
 
   return (
-    <PageFooter error={isPreview && confirm.error}>
+    <PageFooter error={isOpen && confirm.error}>
       <Text id={reasonId} size="xs" c="dimmed" flex="1 1 12rem">
-        {busy && isPreview ? 'Working through the rows…' : confirmHint(job)}
+        {busy && isOpen ? 'Working through the rows…' : confirmHint(job)}
       </Text>
       {!isConfirmed && (
         <Button
@@ -72,7 +72,7 @@ export function ImportFooter({ job }: { job: ImportJob }) {
           Discard
         </Button>
       )}
-      {isPreview && status === 'validated' && (
+      {isOpen && status === 'validated' && (
         <Button
           variant="default"
           disabled={busy && !recheck.isPending}
@@ -85,7 +85,7 @@ export function ImportFooter({ job }: { job: ImportJob }) {
       {status === 'applied' && kind === 'people' && job.counts.new > 0 && (
         <PrintSlipsButton target={{ matching: { importId: id } }} />
       )}
-      {isPreview ? (
+      {isOpen ? (
         <Button
           aria-describedby={reasonId}
           disabled={ready === 0 || (busy && !confirm.isPending)}
@@ -110,7 +110,9 @@ export function ImportFooter({ job }: { job: ImportJob }) {
           confirmLabel="Discard"
           cancelLabel="Keep it"
           onConfirm={() =>
-            discard.mutateAsync().then(() => navigate(`/import?kind=${kind}`))
+            discard
+              .mutateAsync()
+              .then(() => navigate(`/import?kind=${kind}`, { replace: true }))
           }
           onClose={() => setDiscarding(false)}
         >

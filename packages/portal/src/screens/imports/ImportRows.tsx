@@ -3,12 +3,15 @@
 import { Button, SegmentedControl } from '@mantine/core';
 import {
   importsApi,
-  SHEET_COLUMNS,
+  READY_OUTCOMES,
   type ImportJob,
   type ImportRow,
   type RowFilter,
-  type SheetField,
 } from '@shiftline/shared/contracts/admin/imports';
+import {
+  SHEET_COLUMNS,
+  type SheetField,
+} from '@shiftline/shared/contracts/admin/sheets';
 import { dateSchema } from '@shiftline/shared/contracts/fields';
 import { formatNumber } from '@shiftline/shared/rules/counts';
 import { formatDate } from '@shiftline/shared/rules/time';
@@ -77,10 +80,12 @@ export function ImportRows({ job }: { job: ImportJob }) {
     { ...outcomeLabels(job), all: 'All rows' },
     String
   );
-  const filters: RowFilter[] =
-    counts.changed > 0
-      ? ['error', 'ready', 'changed', 'all']
-      : ['error', 'ready', 'all'];
+  const filters: RowFilter[] = [
+    'error',
+    'ready',
+    ...READY_OUTCOMES.filter(outcome => outcome !== 'new' && counts[outcome]),
+    'all',
+  ];
   const columnsInUse = SHEET_COLUMNS[kind].filter(({ field }) =>
     list.result.data?.items.some(
       row => row.cells[field] || row.problem?.field === field

@@ -20,6 +20,7 @@ import { QueryView } from '../../components/QueryView';
 import { StatCards } from '../../components/StatCards';
 import { useImport, useImportMutation } from '../../hooks/queries/imports';
 import { useOrgTime } from '../../hooks/useOrgTime';
+import { ColumnSummary } from './ColumnSummary';
 import { ImportFooter } from './ImportFooter';
 import { ImportNotices } from './ImportNotices';
 import { ImportRows } from './ImportRows';
@@ -81,6 +82,7 @@ const STEPS_DONE: Record<ImportStatus, number> = withFallback(
 const OUTCOME_TONES = [
   ['new', 'good'],
   ['changed', 'accent'],
+  ['deactivated', 'warning'],
   ['unchanged', undefined],
   ['error', 'bad'],
 ] as const;
@@ -100,11 +102,13 @@ function ImportBody({ job }: { job: ImportJob }) {
   return (
     <>
       <StatCards
-        stats={OUTCOME_TONES.map(([outcome, tone]) => ({
-          label: outcomeLabels(job)[outcome],
-          value: job.counts[outcome],
-          tone: job.counts[outcome] > 0 ? tone : undefined,
-        }))}
+        stats={OUTCOME_TONES.filter(([outcome]) => outcome in job.counts).map(
+          ([outcome, tone]) => ({
+            label: outcomeLabels(job)[outcome],
+            value: job.counts[outcome],
+            tone: job.counts[outcome] ? tone : undefined,
+          })
+        )}
       />
       <ImportNotices job={job} />
       <ImportRows job={job} />
@@ -136,7 +140,14 @@ export function ImportScreen() {
           label: 'Import',
         }}
         title={loaded ? KIND_LABELS[loaded.kind].title : 'Import'}
-        subtitle={details?.filter(Boolean).join(' · ')}
+        subtitle={
+          loaded && (
+            <>
+              {details?.filter(Boolean).join(' · ')}
+              <ColumnSummary key={loaded.id} job={loaded} />
+            </>
+          )
+        }
       >
         {loaded && (
           <ImportSteps

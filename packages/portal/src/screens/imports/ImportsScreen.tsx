@@ -9,13 +9,13 @@ import {
   Stack,
   Text,
 } from '@mantine/core';
+import { importsApi } from '@shiftline/shared/contracts/admin/imports';
 import {
   importKindSchema,
-  importsApi,
   templateColumns,
   type Cells,
   type ImportKind,
-} from '@shiftline/shared/contracts/admin/imports';
+} from '@shiftline/shared/contracts/admin/sheets';
 import { Download } from 'lucide-react';
 import { PageHeader } from '../../components/PageHeader';
 import { Panel } from '../../components/Panel';

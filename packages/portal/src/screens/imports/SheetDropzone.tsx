@@ -3,14 +3,21 @@
 import { Button, Progress, Stack, Text, ThemeIcon } from '@mantine/core';
 import { Dropzone, type FileRejection } from '@mantine/dropzone';
 import '@mantine/dropzone/styles.layer.css';
-import { hasCode, isNoConnection } from '@shiftline/shared/client/apiError';
+import {
+  ApiError,
+  hasCode,
+  isNoConnection,
+} from '@shiftline/shared/client/apiError';
 import {
   IMPORT_LIMITS,
   MEGABYTE,
+} from '@shiftline/shared/contracts/admin/imports';
+import {
   sheetChoiceSchema,
+  unreadColumnsSchema,
   WHICH_SHEET,
   type ImportKind,
-} from '@shiftline/shared/contracts/admin/imports';
+} from '@shiftline/shared/contracts/admin/sheets';
 import { formatNumber } from '@shiftline/shared/rules/counts';
 import { phrase } from '@shiftline/shared/words/phrase';
 import { word } from '@shiftline/shared/words/word';
@@ -21,6 +28,7 @@ import { Banner } from '../../components/Banner';
 import { Dialog } from '../../components/Dialog';
 import { errorMessage } from '../../helpers/format';
 import { useUploadImport, type ChosenFile } from '../../hooks/queries/imports';
+import { ColumnsDialog } from './ColumnsDialog';
 import classes from './SheetDropzone.module.css';
 
 interface ChooseSheetDialogProps {
@@ -63,6 +71,11 @@ function ChooseSheetDialog({
 const sheetChoices = (error: unknown) =>
   hasCode(error, WHICH_SHEET)
     ? sheetChoiceSchema.parse(error.details).sheets
+    : undefined;
+
+const unreadColumns = (error: unknown) =>
+  error instanceof ApiError
+    ? unreadColumnsSchema.safeParse(error.details).data
     : undefined;
 
 function UploadProgress({
@@ -126,6 +139,7 @@ export function SheetDropzone({ kind }: { kind: ImportKind }) {
     );
 
   const sheets = sheetChoices(upload.error);
+  const unread = unreadColumns(upload.error);
   return (
     <>
       {upload.isError && sheets && (
@@ -136,7 +150,22 @@ export function SheetDropzone({ kind }: { kind: ImportKind }) {
           onClose={upload.reset}
         />
       )}
-      {upload.isError && !sheets && (
+      {upload.isError && unread && (
+        <ColumnsDialog
+          kind={kind}
+          headings={unread.headings}
+          file={upload.variables.file}
+          onRead={(file, columns) =>
+            send({ file, columns, sheet: unread.sheetName ?? undefined })
+          }
+          onClose={upload.reset}
+        >
+          <Banner tone="warning">
+            {errorMessage(upload.error)}. Or say here what each column holds.
+          </Banner>
+        </ColumnsDialog>
+      )}
+      {upload.isError && !sheets && !unread && (
         <Banner
           tone="bad"
           action={

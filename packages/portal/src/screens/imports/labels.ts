@@ -1,11 +1,12 @@
 // The labels that the import pages share.
 
-import type {
-  DateOrder,
-  DateQuestion,
-  ImportKind,
-  ImportSummary,
+import {
+  READY_OUTCOMES,
+  type DateOrder,
+  type DateQuestion,
+  type ImportSummary,
 } from '@shiftline/shared/contracts/admin/imports';
+import type { ImportKind } from '@shiftline/shared/contracts/admin/sheets';
 import { countOf, countPeople } from '@shiftline/shared/rules/counts';
 import { formatDate } from '@shiftline/shared/rules/time';
 import { withFallback } from '@shiftline/shared/words/unknownValues';
@@ -29,9 +30,9 @@ export const KIND_LABELS = withFallback(
       purpose: 'Add and update accounts from your staff list',
       willAdd: 'Will be added',
       added: 'Added',
-      unchanged: 'Already there',
-      willNotify: 'New people get an invitation by email.',
-      notified: 'Anyone new is invited by email.',
+      unchanged: 'No change',
+      willNotify: 'New people with an email get an invitation.',
+      notified: 'Anyone new with an email is invited.',
       count: countPeople,
     },
   } satisfies Record<ImportKind, object>,
@@ -49,7 +50,11 @@ export const KIND_LABELS = withFallback(
 );
 
 export const readyCount = ({ counts }: ImportSummary): number =>
-  counts.new + counts.changed;
+  READY_OUTCOMES.reduce((sum, outcome) => sum + (counts[outcome] ?? 0), 0);
+
+/** Read, and not yet confirmed. */
+export const isPreview = ({ status, rowsSaved }: ImportSummary): boolean =>
+  (status === 'uploaded' || status === 'validated') && rowsSaved === null;
 
 export function outcomeLabels({ kind, status }: ImportSummary) {
   const { willAdd, added, unchanged } = KIND_LABELS[kind];
@@ -57,6 +62,7 @@ export function outcomeLabels({ kind, status }: ImportSummary) {
     ? {
         new: added,
         changed: 'Changed',
+        deactivated: 'Deactivated',
         unchanged,
         error: 'Skipped',
         ready: 'Applied',
@@ -64,6 +70,7 @@ export function outcomeLabels({ kind, status }: ImportSummary) {
     : {
         new: willAdd,
         changed: 'Will change',
+        deactivated: 'Will be deactivated',
         unchanged,
         error: 'Need attention',
         ready: 'Ready',

@@ -2,17 +2,20 @@
 
 import {
   dateOrderSchema,
-  importKindSchema,
   importStatusSchema,
-  type Cells,
   type DateOrder,
   type DateQuestion,
-  type ImportKind,
+  type ImportCounts,
   type ImportStatus,
   type RiderChoice,
   type RowError,
-  type RowOutcome,
 } from '@shiftline/shared/contracts/admin/imports';
+import {
+  importKindSchema,
+  type Cells,
+  type Heading,
+  type ImportKind,
+} from '@shiftline/shared/contracts/admin/sheets';
 import { Column, Entity, Index, PrimaryGeneratedColumn } from 'typeorm';
 import { EnumColumn, InstantColumn, ReferenceColumn } from '../columns';
 
@@ -33,13 +36,14 @@ export class ImportJobEntity {
   @Column('text', { nullable: true }) sheetName!: string | null;
   /** Each field's column letters in the file. */
   @Column('json') columns!: Cells;
+  @Column('json', { default: [] }) headings!: Heading[];
   @Column('json') remarks!: string[];
   @Column('json', { nullable: true }) dateQuestion!: DateQuestion | null;
   @EnumColumn('date_order', dateOrderSchema.options, { nullable: true })
   dateOrder!: DateOrder | null;
 
   @Column('int') rowCount!: number;
-  @Column('json') counts!: Record<RowOutcome, number>;
+  @Column('json') counts!: ImportCounts;
   @Column('json') errors!: RowError[];
   @Column('json') choices!: RiderChoice[];
   @Column('int') failedSincePreview!: number;

@@ -2,10 +2,10 @@
 
 import {
   rowOutcomeSchema,
-  type Cells,
   type Problem,
   type RowOutcome,
 } from '@shiftline/shared/contracts/admin/imports';
+import type { Cells } from '@shiftline/shared/contracts/admin/sheets';
 import { Column, Entity, PrimaryColumn } from 'typeorm';
 import { EnumColumn } from '../columns';
 
@@ -20,4 +20,6 @@ export class ImportRowEntity {
   @EnumColumn('row_outcome', rowOutcomeSchema.options) outcome!: RowOutcome;
   @Column('json', { nullable: true }) problem!: Problem | null;
   @Column('text', { nullable: true }) note!: string | null;
+  /** What the outcome rests on. Confirm skips the row if that has changed. */
+  @Column('text', { nullable: true }) basis!: string | null;
 }

@@ -21,6 +21,14 @@ export interface Grid {
   text(row: number, column: number, expected?: 'date' | 'time'): string;
 }
 
+const MAX_COLUMNS = 1200;
+
+export const rowTexts = (grid: Grid, row: number): string[] =>
+  Array.from(
+    { length: Math.min(grid.widthOf(row), MAX_COLUMNS) },
+    (_, column) => grid.text(row, column)
+  );
+
 /** 0 is "A" and 26 is "AA". */
 export const columnLetters = (column: number): string =>
   (column >= 26 ? columnLetters(Math.floor(column / 26) - 1) : '') +

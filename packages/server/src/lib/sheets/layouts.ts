@@ -1,76 +1,191 @@
-// The columns of each kind of sheet, and the headings they go by.
+// The headings that each field goes by, and which column has the best of them.
 
-import type {
-  ImportKind,
-  SheetField,
-} from '@shiftline/shared/contracts/admin/imports';
-import { wordKey } from './text';
+import {
+  PERSON_FIELDS,
+  type ImportKind,
+  type SheetField,
+} from '@shiftline/shared/contracts/admin/sheets';
+import { nameKey, wordKey } from './text';
 
-/** `surname` and `status` are read, but not stored with the row. */
-export type LayoutField = SheetField | 'surname' | 'status';
-
-export interface LayoutColumn {
-  field: LayoutField;
-  required: boolean;
+interface Wording {
+  field: SheetField;
   /** Where a sheet has several of these, the earliest wins. */
-  headings: string[];
+  keys: string[];
+  /** Finds it in a longer heading, such as "Contact E-mail". */
+  within?: RegExp;
 }
 
-const column =
-  (required: boolean) =>
-  (field: LayoutField, ...headings: string[]): LayoutColumn => ({
-    field,
-    required,
-    headings: headings.flatMap(list => list.split(', ')).map(wordKey),
-  });
-const required = column(true);
-const optional = column(false);
+const column = (field: SheetField, ...headings: string[]): Wording => ({
+  field,
+  keys: headings.flatMap(list => list.split(', ')).map(wordKey),
+});
 
-const EMAIL =
-  'employee email, employee email address, rider email, staff email, work email, work email address, ' +
-  'company email, user email, email, email address, email id, mail, mail address';
-const ROUTE = 'route name, route, bus route, shuttle route, bus line, line';
+const WHOLE_NAME =
+  'full name, display name, nombre completo, nombre y apellidos, imię i nazwisko, nazwisko i imię';
+const ROUTE =
+  'route name, route, bus route, shuttle route, route no, route number, bus line, line, linie, ruta, trasa';
 const STOP =
   'stop name, stop, bus stop, pickup stop, pickup point, pickup location, ' +
-  'boarding point, boarding stop, pickup drop off, pickup';
+  'boarding point, boarding stop, pickup drop off, pickup, haltestelle, parada, przystanek';
+const STATUS = 'status, estado';
 
-export const LAYOUTS: Record<ImportKind, LayoutColumn[]> = {
-  shifts: [
-    required('email', EMAIL, 'employee, rider'),
-    required(
-      'date',
-      'shift date, date, work date, travel date, trip date, day'
+const numbered = (owners: string) =>
+  owners
+    .split(', ')
+    .map(
+      owner =>
+        `${owner} number, ${owner} no, ${owner} nr, ${owner} id, ${owner} code`
+    );
+
+const PERSON: Wording[] = [
+  column(
+    'staffNumber',
+    ...numbered(
+      'staff, personnel, employee, emp, payroll, worker, pers, personal, badge, clock'
     ),
-    required(
+    'personalnummer, mitarbeiternummer, número de empleado, no empleado, numer pracownika, nr pracownika, nr ewidencyjny'
+  ),
+  {
+    ...column(
+      'email',
+      'employee email, employee email address, rider email, staff email, work email, work email address',
+      'email work, company email, user email, email, email address, email id, mail, mail address'
+    ),
+    within: /\b(e?mail|correo)(adresse)?\b/,
+  },
+  column(
+    'name',
+    'full name, employee name, rider name, staff name, name, names',
+    WHOLE_NAME,
+    'employee, employees, rider, staff, staff member, team member, person, worker, colleague',
+    'name vorname, mitarbeiter, mitarbeiterin, nombre, empleado, trabajador, pracownik'
+  ),
+  column('firstName', 'first name, given name, forename, vorname, imię'),
+  column(
+    'surname',
+    'last name, surname, family name, nachname, familienname, apellidos, apellido, nazwisko'
+  ),
+];
+
+const WORDINGS: Record<ImportKind, Wording[]> = {
+  shifts: [
+    ...PERSON,
+    column('date', 'shift date, date, work date, travel date, trip date, day'),
+    column(
       'direction',
       'direction, trip direction, travel direction, dir, in out, inbound outbound',
       'to from, way, trip type, journey, trip'
     ),
-    required('route', ROUTE),
-    required('stop', STOP, 'home stop'),
-    optional('dropOff', 'drop off, drop off stop, drop off point'),
-    optional('status', 'booking status, status'),
-    optional(
+    column('route', ROUTE),
+    column('stop', STOP, 'home stop'),
+    column('dropOff', 'drop off, drop off stop, drop off point, drop point'),
+    column('status', 'booking status', STATUS),
+    column(
       'time',
       'departure time, departure, departs, departs at, depart at, depart, depart time',
       'dep time, bus time, trip time, time'
     ),
   ],
   people: [
-    required(
-      'name',
-      'full name, employee name, rider name, staff name, first name, given name, forename',
-      'name, display name, employee'
-    ),
-    optional('surname', 'last name, surname, family name'),
-    required('email', EMAIL),
-    optional('role', 'role, user role, account type, user type'),
-    optional('route', ROUTE),
-    optional('stop', 'home stop, home stop name, home pickup', STOP),
-    optional(
-      'manager',
-      'manager email, managers email, line manager email, supervisor email',
-      'manager, line manager, supervisor, reports to, manager name'
+    ...PERSON,
+    {
+      ...column(
+        'mobile',
+        ...numbered('mobile, cell'),
+        'mobile, mobile phone, cell, cell phone, handy, handynummer, mobil, mobilnummer, móvil, celular, komórka'
+      ),
+      within: /\b(mobile|móvil|komórkowy)\b/,
+    },
+    column('role', 'role, user role, account type, user type'),
+    column('route', ROUTE),
+    column('stop', 'home stop, home stop name, home pickup', STOP),
+    {
+      ...column(
+        'manager',
+        'manager email, managers email, line manager email, supervisor email, email manager',
+        ...numbered('manager, supervisor'),
+        'manager, line manager, supervisor, reports to, manager name, vorgesetzter, responsable, przełożony'
+      ),
+      within: /^(?=.*\b(manager|supervisor)).*(mail|name|\b(id|no|number)\b)/,
+    },
+    column(
+      'status',
+      'employment status, employee status, staff status, worker status, account status',
+      STATUS,
+      'active, is active, employed, aktiv, activo, aktywny'
     ),
   ],
 };
+
+/** A sheet needs one field of each group. The first names the group. */
+export const REQUIRED: Record<ImportKind, SheetField[][]> = {
+  shifts: [
+    ['email', ...PERSON_FIELDS],
+    ['date'],
+    ['direction'],
+    ['route'],
+    ['stop'],
+  ],
+  people: [
+    ['name', 'firstName', 'surname'],
+    ['email', 'staffNumber'],
+  ],
+};
+
+const OF_SOMEONE_ELSE =
+  /\b(manager|supervisor|boss|lead|approver|emergency|kin|spouse|partner|vorgesetzt|responsable|przełożon)/;
+const SECOND_BEST = /\b(private?|personal|home|old|former|previous|maiden)\b/;
+const [BY_PATTERN, LAST_RESORT] = [1000, 2000];
+
+/** The lower, the better the heading suits the field. Infinity if it doesn't. */
+function ranker(heading: string): (wording: Wording) => number {
+  const words = nameKey(heading);
+  const whole = wordKey(heading.replace('#', ' no'));
+  // "Date (dd/mm/yyyy)" is a date, but "Email (manager)" isn't their email.
+  const bare = wordKey(heading.replace(/\(.*?\)|\[.*?\]/g, ''));
+  const demotion = SECOND_BEST.test(words) ? LAST_RESORT : 0;
+  return ({ keys, within }) => {
+    if (keys.includes(whole)) return keys.indexOf(whole);
+    if (OF_SOMEONE_ELSE.test(words)) return Infinity;
+    if (keys.includes(bare)) return keys.indexOf(bare) + 0.5 + demotion;
+    return within?.test(words) && !heading.includes('@')
+      ? BY_PATTERN + demotion
+      : Infinity;
+  };
+}
+
+export const isHeadingOf = (
+  kind: ImportKind,
+  field: SheetField,
+  text: string
+) =>
+  WORDINGS[kind].some(
+    wording => wording.field === field && wording.keys.includes(wordKey(text))
+  );
+
+/** The field of each heading. Headings that suit one field equally well share it. */
+export function fieldsOf(kind: ImportKind, headings: string[]) {
+  const rankers = headings.map(ranker);
+  const fields: (SheetField | null)[] = headings.map(() => null);
+  for (const wording of WORDINGS[kind]) {
+    const ranks = rankers.map((rank, at) =>
+      fields[at] ? Infinity : rank(wording)
+    );
+    const best = Math.min(...ranks);
+    ranks.forEach((rank, at) => {
+      if (rank === best && best < Infinity) fields[at] = wording.field;
+    });
+  }
+
+  // Beside only one half of a name, a plain "Name" is the other half.
+  const halves = (['firstName', 'surname'] as const).filter(
+    half => !fields.includes(half)
+  );
+  const otherHalf = halves.length === 1 ? halves[0] : undefined;
+  const { keys: wholeNames } = column('name', WHOLE_NAME);
+  return fields.map((field, at) =>
+    field === 'name' && !wholeNames.includes(wordKey(headings[at] ?? ''))
+      ? (otherHalf ?? field)
+      : field
+  );
+}

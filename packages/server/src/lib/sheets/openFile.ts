@@ -31,7 +31,7 @@ function decode({ name, content }: Upload): string {
   }
 }
 
-/** `fit` counts the wanted columns that a grid has. */
+/** `fit` rates a grid's header. It is under 1 without any wanted column. */
 export async function openFile(
   upload: Upload,
   fit: (grid: Grid) => number
@@ -47,7 +47,7 @@ export async function openFile(
     if (/^\s*<(\?xml|!doctype|html|table)/i.test(text))
       return openWorkbook(text.trim());
     const grid = openCsv(text, fit);
-    if (fit(grid) === 0 && !isCalledText(upload.name)) throw notASpreadsheet();
+    if (fit(grid) < 1 && !isCalledText(upload.name)) throw notASpreadsheet();
     return [grid];
   } catch (error) {
     if (error instanceof Refusal) throw error;

@@ -1,13 +1,16 @@
 // From an uploaded file to the rows of its table.
 
+import type {
+  DateOrder,
+  DateQuestion,
+  UploadQuery,
+} from '@shiftline/shared/contracts/admin/imports';
 import {
   SHEET_COLUMNS,
   type Cells,
-  type DateOrder,
-  type DateQuestion,
+  type Heading,
   type ImportKind,
-  type UploadQuery,
-} from '@shiftline/shared/contracts/admin/imports';
+} from '@shiftline/shared/contracts/admin/sheets';
 import {
   firstFew,
   joined,
@@ -18,27 +21,35 @@ import { word } from '@shiftline/shared/words/word';
 import { badRequest } from '../refusal';
 import { decideDateOrder, type DateContext } from './dates';
 import { emptyFile } from './faults';
-import { findHeader, type Header } from './findHeader';
-import { columnLetters } from './grid';
-import { LAYOUTS } from './layouts';
+import {
+  countUsed,
+  findHeader,
+  likeness,
+  toSavedColumns,
+  type Header,
+  type HeaderOptions,
+  type SavedColumns,
+} from './findHeader';
 import { openFile, type Upload } from './openFile';
-import { readTable, type SheetRow, type Table } from './readTable';
+import { headingsOf, readTable, type SheetRow, type Table } from './readTable';
 import { tidy } from './text';
 
-export type ReadOptions = Pick<UploadQuery, 'kind' | 'sheet'> &
+export type ReadOptions = HeaderOptions &
+  Pick<UploadQuery, 'sheet'> &
   Pick<DateContext, 'uploadedAt'>;
 
 export interface Sheet {
   sheetName: string | null;
   /** Each field's column letters. */
   columns: Cells;
+  headings: Heading[];
+  /** Set if the admin chose the columns. */
+  chosen?: SavedColumns;
   remarks: string[];
   dateOrder: DateOrder | null;
   dateQuestion: DateQuestion | null;
   rows: SheetRow[];
 }
-
-const NOTE_CELLS: Record<ImportKind, number> = { shifts: 2, people: 1 };
 
 const oneOf = (texts: string[]) =>
   joined(
@@ -49,7 +60,9 @@ const oneOf = (texts: string[]) =>
 function missingColumns(kind: ImportKind, headers: Header[]) {
   const [nearest] = headers
     .filter(({ grid }) => grid.height > 0)
-    .sort((a, b) => a.missing.length - b.missing.length);
+    .sort(
+      (a, b) => a.missing.length - b.missing.length || likeness(b) - likeness(a)
+    );
   if (!nearest) return emptyFile();
   const { grid, row, columns, missing } = nearest;
   const place = grid.name
@@ -60,12 +73,18 @@ function missingColumns(kind: ImportKind, headers: Header[]) {
   const titles = SHEET_COLUMNS[kind]
     .filter(({ field }) => missing.includes(field))
     .map(({ title }) => title);
-  return badRequest(`missing_column.${columns.length > 0 ? 'some' : 'all'}`, {
-    place,
-    titles: oneOf(titles),
-    count: titles.length,
-    row: row + 1,
-  });
+  const refusal = badRequest(
+    `missing_column.${countUsed(nearest) > 0 ? 'some' : 'all'}`,
+    {
+      place,
+      titles: oneOf(titles),
+      count: titles.length,
+      row: row + 1,
+    }
+  );
+  // Taking someone's row for the headings would drop them.
+  const hasHeadings = !columns.some(({ text }) => text.includes('@'));
+  return hasHeadings ? refusal.with({ details: headingsOf(nearest) }) : refusal;
 }
 
 function remarkOn(rows: number[], key: KeyUnder<'imports.remarks'>): string[] {
@@ -86,12 +105,14 @@ function remarksOn({ header, rows, notes, cancelled }: Table): string[] {
   ];
 }
 
+const isCalled = (wanted: string, name: string) =>
+  name.toLowerCase() === tidy(wanted).toLowerCase();
+
 /** With a sheet for each week or team, only the admin knows which is meant. */
 function chooseTable(tables: Table[], wanted: string | undefined) {
   const sheets = tables.flatMap(({ header }) => header.grid.name ?? []);
   if (sheets.length <= (wanted ? 0 : 1)) return tables[0];
-  const key = tidy(wanted ?? '').toLowerCase();
-  const chosen = tables[sheets.findIndex(name => name.toLowerCase() === key)];
+  const chosen = tables[sheets.findIndex(name => isCalled(wanted ?? '', name))];
   if (chosen) return chosen;
   throw badRequest(`which_sheet.${wanted ? 'unknown' : 'several'}`, {
     wanted: wanted ?? '',
@@ -99,29 +120,41 @@ function chooseTable(tables: Table[], wanted: string | undefined) {
   }).with({ details: { sheets } });
 }
 
+/** With no heading that we know, the split into the most cells fits best. */
+const fitOf = (header: Header) =>
+  countUsed(header) + 1 - 1 / (1 + likeness(header));
+
 export async function readSheet(
   upload: Upload,
-  { kind, sheet, uploadedAt }: ReadOptions
+  options: ReadOptions
 ): Promise<Sheet> {
-  const layout = LAYOUTS[kind];
-  const grids = await openFile(
-    upload,
-    grid => findHeader(grid, layout).columns.length
+  const { kind, sheet, uploadedAt } = options;
+  const unchosen = { ...options, columns: undefined };
+  const grids = await openFile(upload, grid =>
+    fitOf(findHeader(grid, unchosen))
   );
-  const headers = grids.map(grid => findHeader(grid, layout));
+  const headers = grids.map(grid =>
+    findHeader(
+      grid,
+      sheet && grid.name && !isCalled(sheet, grid.name) ? unchosen : options
+    )
+  );
   const tables = headers
     .filter(({ missing }) => missing.length === 0)
-    .map(header => readTable(header, NOTE_CELLS[kind]))
+    .map(header => readTable(header, kind))
     .filter(({ rows }) => rows.length > 0);
   const table = chooseTable(tables, sheet);
   if (!table) throw missingColumns(kind, headers);
 
   const { header, rows } = table;
   return {
-    sheetName: header.grid.name,
+    ...headingsOf(header),
     columns: Object.fromEntries(
-      header.columns.map(({ field, index }) => [field, columnLetters(index)])
+      header.columns
+        .toReversed()
+        .flatMap(({ field, letters }) => (field ? [[field, letters]] : []))
     ),
+    chosen: options.columns ? toSavedColumns(kind, header.columns) : undefined,
     remarks: remarksOn(table),
     ...decideDateOrder(
       rows.map(({ cells }) => cells.date ?? ''),

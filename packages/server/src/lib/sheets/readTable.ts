@@ -1,14 +1,16 @@
 // Reads the rows under a header, passing over what isn't part of the table.
 
+import { IMPORT_LIMITS } from '@shiftline/shared/contracts/admin/imports';
 import {
-  IMPORT_LIMITS,
+  PERSON_FIELDS,
   type Cells,
-} from '@shiftline/shared/contracts/admin/imports';
+  type ImportKind,
+  type SheetField,
+} from '@shiftline/shared/contracts/admin/sheets';
 import { badRequest } from '../refusal';
 import { tooManyRows } from './faults';
-import { headingKey, type Header } from './findHeader';
-import { columnLetters } from './grid';
-import type { LayoutField } from './layouts';
+import type { Header } from './findHeader';
+import { isHeadingOf } from './layouts';
 
 export interface SheetRow {
   /** As Excel numbers it. */
@@ -26,81 +28,89 @@ export interface Table {
   cancelled: number[];
 }
 
-type ReadCells = Partial<Record<LayoutField, string>>;
-
 const NOTHING = /^(\p{Pd}+|n\/?a|none|null)$/iu;
-const TOTAL = /\b((sub)?totals?|headcount)\b/i;
+const TOTAL = /\b((sub)?totals?|totales|headcount|summe|gesamt|razem)\b/i;
 const CANCELLED = /^cancell?ed/i;
+/** Na and Null are names. */
+const NAMES: SheetField[] = ['name', 'firstName', 'surname'];
+/** A row without an email that fills at most so many cells is a note. */
+const NOTE_CELLS: Record<ImportKind, number> = { shifts: 2, people: 1 };
 
-const expectedIn = (field: LayoutField) =>
+const expectedIn = (field: SheetField) =>
   field === 'date' || field === 'time' ? field : undefined;
 
-function readCells({ grid, row: top, columns }: Header, row: number) {
-  const cells: ReadCells = {};
-  for (const { field, index, twin } of columns) {
-    const own = grid.text(row, index, expectedIn(field));
-    const other = twin ? grid.text(row, twin, expectedIn(field)) : '';
-    if (own && other && own !== other)
-      throw badRequest('repeated_column', {
-        first: columnLetters(index),
-        second: columnLetters(twin ?? index),
-        heading: grid.text(top, index),
+/** What the admin needs in order to choose the columns. */
+export const headingsOf = ({ grid, columns }: Header) => ({
+  sheetName: grid.name,
+  headings: columns.map(({ index, ...heading }) => heading),
+});
+
+function readCells(header: Header, row: number): Cells {
+  const { grid, columns } = header;
+  const cells: Cells = {};
+  for (const { field, index, letters, text: heading } of columns) {
+    const text = field && grid.text(row, index, expectedIn(field));
+    if (!text || (NOTHING.test(text) && !NAMES.includes(field))) continue;
+    if ((cells[field] ??= text) === text) continue;
+    const first = columns.find(column => column.field === field);
+    throw badRequest(
+      `repeated_column.${first?.text === heading ? 'same' : 'alike'}`,
+      {
+        first: first?.letters ?? '',
+        second: letters,
+        firstHeading: first?.text ?? '',
+        heading,
         row: row + 1,
-      });
-    const text = own || other;
-    const isName = field === 'name' || field === 'surname';
-    if (text && (isName || !NOTHING.test(text))) cells[field] = text;
+      }
+    ).with({ details: headingsOf(header) });
   }
   return cells;
 }
 
-/** A name split over two columns becomes one. */
-function keptCells({ surname, status, ...cells }: ReadCells): Cells {
-  if (!surname) return cells;
-  const { name = '' } = cells;
-  const isWhole =
-    name.endsWith(` ${surname}`) || name.startsWith(`${surname},`);
-  return { ...cells, name: isWhole ? name : `${name} ${surname}`.trim() };
-}
+const repeatsHeader = (kind: ImportKind, { columns }: Header, cells: Cells) =>
+  columns.every(({ field, text }) => {
+    const typed = field && cells[field];
+    return !typed || typed === text || isHeadingOf(kind, field, typed);
+  });
 
-const repeatsHeader = ({ columns }: Header, cells: ReadCells) =>
-  columns.every(
-    ({ field, required, headings }) =>
-      !required || headings.includes(headingKey(cells[field] ?? ''))
-  );
+const isTotal = ({ grid }: Header, row: number, cells: Cells) =>
+  [
+    grid.text(row, 0),
+    cells.date,
+    ...PERSON_FIELDS.map(field => cells[field]),
+  ].some((text = '') => TOTAL.test(text));
 
-const isTotal = ({ grid }: Header, row: number, cells: ReadCells) =>
-  [grid.text(row, 0), cells.email, cells.date].some((text = '') =>
-    TOTAL.test(text)
-  );
-
-/** A row that names nobody and fills at most `noteCells` cells is a note. */
-export function readTable(header: Header, noteCells: number): Table {
+export function readTable(header: Header, kind: ImportKind): Table {
   const table: Table = { header, rows: [], notes: [], cancelled: [] };
 
   for (let row = header.row + 1; row < header.grid.height; row++) {
     if (header.grid.widthOf(row) === 0) continue;
     const cells = readCells(header, row);
-    if (!cells.email?.includes('@')) {
+    if (!(cells.email ?? cells.name)?.includes('@')) {
       const filled = new Set(Object.values(cells)).size;
-      if (filled === 0 || repeatsHeader(header, cells)) continue;
-      // A lone name straight under the others is a person who lacks an email.
+      if (filled === 0 || (filled > 1 && repeatsHeader(kind, header, cells)))
+        continue;
+      // A lone name straight under the others is a person who lacks the rest.
       const continues = (table.rows.at(-1)?.row ?? header.row + 1) === row;
-      const isPerson = continues && cells.name && !cells.email;
-      if ((filled <= noteCells && !isPerson) || isTotal(header, row, cells)) {
+      const isPerson =
+        PERSON_FIELDS.some(field => field !== 'email' && cells[field]) &&
+        (kind === 'people'
+          ? continues && !cells.email
+          : filled > 1 && cells.date);
+      if (
+        (filled <= NOTE_CELLS[kind] && !isPerson) ||
+        isTotal(header, row, cells)
+      ) {
         table.notes.push(row + 1);
         continue;
       }
     }
-    if (cells.status && CANCELLED.test(cells.status)) {
+    if (kind === 'shifts' && CANCELLED.test(cells.status ?? '')) {
       table.cancelled.push(row + 1);
       continue;
     }
     if (table.rows.length === IMPORT_LIMITS.rows) throw tooManyRows();
-    table.rows.push({
-      row: row + 1,
-      cells: cells.surname || cells.status ? keptCells(cells) : cells,
-    });
+    table.rows.push({ row: row + 1, cells });
   }
   return table;
 }

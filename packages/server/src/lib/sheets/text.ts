@@ -33,6 +33,22 @@ export const nameKey = (text: string): string =>
     .trim()
     .normalize() || text;
 
+/** Letters that Unicode doesn't split into a base and an accent. */
+const PLAIN_LETTERS: Record<string, string> = {
+  ł: 'l',
+  ø: 'o',
+  đ: 'd',
+  æ: 'ae',
+  œ: 'oe',
+};
+
+/** The words of a name, without their accents. */
+export const nameWords = (text: string): string[] =>
+  nameKey(text)
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]|[łøđæœ]/g, letter => PLAIN_LETTERS[letter] ?? '')
+    .split(' ');
+
 /** For fixed words, where spacing means nothing: "E-mail", "TO_WORK". */
 export const wordKey = (text: string): string =>
   nameKey(text).replaceAll(' ', '');

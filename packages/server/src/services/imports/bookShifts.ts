@@ -1,6 +1,5 @@
 // Checks a shift sheet's ready rows once more, and books them in steps.
 
-import type { ImportRow } from '@shiftline/shared/contracts/admin/imports';
 import { phrase, type Phrase } from '@shiftline/shared/words/phrase';
 import { Any } from 'typeorm';
 import { BookingEntity } from '../../db/entities/Booking';
@@ -18,15 +17,18 @@ import { splitIntoSteps } from './bookingOrder';
 import { readDirectory } from './directory';
 import { updateRows, type PlanImport } from './importRows';
 import { planShifts, type RowSeatRequest } from './planShifts';
-import { accepted, problem, rejected } from './rowResult';
+import { accepted, problem, rejected, type RowResult } from './rowResult';
 
 const sincePreview = (cause: Phrase) =>
   problem('date', 'sincePreview', { cause });
 
 /** A row has no placement if its seat is no longer the sheet's to move. */
-function resultOf(row: ImportRow, placement: Placement | undefined): ImportRow {
+function resultOf(row: RowResult, placement: Placement | undefined): RowResult {
   if (!placement)
-    return rejected(row, sincePreview(phrase('imports.seatLost')));
+    return rejected(
+      row,
+      sincePreview(phrase('imports.sincePreview.seatChanged'))
+    );
   if (placement.outcome === 'refused')
     return rejected(
       row,

@@ -35,7 +35,12 @@ export const applyImport: BulkTask<Caller> = {
   async plan(ctx, { id, input: caller }, done) {
     const job = await findImport(ctx, caller, id);
     const ready = await readRowsLeft(ctx, job, done);
-    const { rows, steps } = await PLANNERS[job.kind](ctx, caller, job, ready);
+    const toCheck = ready.map(shown => ({
+      row: shown.row,
+      cells: shown.cells,
+      shown,
+    }));
+    const { rows, steps } = await PLANNERS[job.kind](ctx, caller, job, toCheck);
     return [{ run: (tx: Tx) => saveResults(tx, job, ready, rows) }, ...steps];
   },
 
@@ -61,7 +66,7 @@ export const applyImport: BulkTask<Caller> = {
     await recordActivity(tx, caller, 'import.applied', id, {
       file: job.fileName,
       added: phrase(`imports.added.${job.kind}`, { count: counts.new }),
-      changed: counts.changed,
+      changed: counts.changed + (counts.deactivated ?? 0),
       skipped: phrase('imports.rows', { count: counts.error }),
     });
   },

@@ -1,6 +1,7 @@
 // The people, routes and stops that a sheet's cells may name.
 
 import type { Problem } from '@shiftline/shared/contracts/admin/imports';
+import type { Organisation } from '@shiftline/shared/contracts/me';
 import type { Route, Stop } from '@shiftline/shared/contracts/routes';
 import { UserEntity } from '../../db/entities/User';
 import { addToGroup, memoize } from '../../lib/collections';
@@ -8,6 +9,8 @@ import { nearMatcher } from '../../lib/sheets/nearMatch';
 import { nameKey, tidy } from '../../lib/sheets/text';
 import type { Caller, Context } from '../context';
 import { readRoutes } from '../network/readRoutes';
+import { readOrganisation } from '../organisations/readOrganisation';
+import { peopleIndex, type PeopleIndex } from './findPeople';
 import { didYouMean, problem } from './rowResult';
 
 export type Person = Pick<
@@ -15,6 +18,10 @@ export type Person = Pick<
   | 'id'
   | 'fullName'
   | 'email'
+  | 'staffNumber'
+  | 'mobile'
+  | 'homeLat'
+  | 'homeLng'
   | 'role'
   | 'active'
   | 'routeId'
@@ -23,21 +30,32 @@ export type Person = Pick<
 >;
 
 export interface Directory {
-  peopleByEmail: Map<string, Person>;
+  organisation: Organisation;
+  everyone: Person[];
+  people: PeopleIndex;
   routes: Route[];
   /** A pair of routes may share a name. */
   routesNamed(name: string): Route[] | Problem;
   stopNamed(route: Route, name: string): Stop | Problem;
 }
 
+/** The route and its pair. The one to work comes first. */
+export const pairOf = (
+  { routes }: Directory,
+  id: string | null | undefined
+): Route[] =>
+  id
+    ? routes.filter(route => [route.id, route.pairedRouteId].includes(id))
+    : [];
+
 export async function readDirectory(
   ctx: Context,
   caller: Caller
 ): Promise<Directory> {
-  const people = await ctx.db
+  const everyone = await ctx.db
     .createQueryBuilder(UserEntity, 'person')
-    .select('id, "fullName", email, role, active')
-    .addSelect('"routeId", "homeStopId", "managerId"')
+    .select('id, "fullName", email, "staffNumber", mobile, role, active')
+    .addSelect('"routeId", "homeStopId", "managerId", "homeLat", "homeLng"')
     .where({ orgId: caller.orgId })
     .getRawMany<Person>();
   const routes = await readRoutes(ctx, caller);
@@ -47,7 +65,9 @@ export async function readDirectory(
   );
 
   return {
-    peopleByEmail: new Map(people.map(person => [person.email, person])),
+    organisation: await readOrganisation(ctx, caller),
+    everyone,
+    people: peopleIndex(everyone),
     routes,
     routesNamed(name) {
       const { matches, suggestion } = findRoutes(name);

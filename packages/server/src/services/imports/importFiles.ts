@@ -1,12 +1,12 @@
 // The workbooks that an admin fills in or mends, and then uploads.
 
+import type { ImportRow } from '@shiftline/shared/contracts/admin/imports';
 import {
   templateColumns,
   type Cells,
   type ImportKind,
-  type ImportRow,
   type SheetField,
-} from '@shiftline/shared/contracts/admin/imports';
+} from '@shiftline/shared/contracts/admin/sheets';
 import { dateSchema } from '@shiftline/shared/contracts/fields';
 import type { Route } from '@shiftline/shared/contracts/routes';
 import { ROLE_NAMES } from '@shiftline/shared/rules/roles';

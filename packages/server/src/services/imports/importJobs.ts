@@ -62,7 +62,7 @@ export async function readImport(
 ): Promise<Sendable<ImportJob>> {
   const job = await summaries(ctx, caller)
     .addSelect(columns('sheetName', 'remarks', 'failedSincePreview'))
-    .addSelect(columns('dateQuestion', 'dateOrder'))
+    .addSelect(columns('headings', 'dateQuestion', 'dateOrder'))
     .addSelect('json_array_length(job.choices)', 'ridersWithChoice')
     .andWhere({ id })
     .getRawOne<Sendable<ImportJob>>();

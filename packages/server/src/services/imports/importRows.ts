@@ -3,11 +3,16 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
   MAX_ERRORS_LISTED,
-  type Cells,
+  READY_OUTCOMES,
+  rowOutcomeSchema,
   type ImportRow,
   type RowFilter,
   type RowOutcome,
 } from '@shiftline/shared/contracts/admin/imports';
+import {
+  PERSON_FIELDS,
+  type Cells,
+} from '@shiftline/shared/contracts/admin/sheets';
 import type { Page, PageQuery } from '@shiftline/shared/contracts/paging';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
 import { Any, Between } from 'typeorm';
@@ -21,26 +26,26 @@ import { parseDirection } from '../../lib/sheets/words';
 import type { BulkStep } from '../bulk/runSteps';
 import type { Caller, Context, Tx } from '../context';
 import { insertImportRows, upsertImportRows } from './imports.sql';
-import { summarise } from './rowResult';
+import { summarise, type RowResult, type RowToCheck } from './rowResult';
 
 /** Checks ready rows again: their results in order, and the steps that apply them. */
 export type PlanImport = (
   ctx: Context,
   caller: Caller,
   job: ImportJobEntity,
-  ready: readonly ImportRow[]
-) => Promise<{ rows: ImportRow[]; steps: BulkStep[] }>;
+  ready: readonly RowToCheck[]
+) => Promise<{ rows: RowResult[]; steps: BulkStep[] }>;
 
 const ROWS_PER_READ = 2000;
 
 const outcomesOf = (show: RowFilter): RowOutcome[] => {
-  if (show === 'all') return ['new', 'changed', 'unchanged', 'error'];
-  return show === 'ready' ? ['new', 'changed'] : [show];
+  if (show === 'all') return rowOutcomeSchema.options;
+  return show === 'ready' ? READY_OUTCOMES : [show];
 };
 
 const writeWith =
   (write: typeof insertImportRows) =>
-  async (tx: Tx, job: ImportJobEntity, rows: readonly ImportRow[]) => {
+  async (tx: Tx, job: ImportJobEntity, rows: readonly RowResult[]) => {
     for await (const batch of batchesInTurns(rows))
       await write(tx.db, {
         importId: job.id,
@@ -50,25 +55,27 @@ const writeWith =
         outcome: batch.map(({ outcome }) => outcome),
         problem: batch.map(({ problem }) => problem),
         note: batch.map(({ note }) => note),
+        basis: batch.map(({ basis }) => basis),
       });
   };
 
 export const insertRows = writeWith(insertImportRows);
 export const updateRows = writeWith(upsertImportRows);
 
-const sameResult = (a: ImportRow, b: ImportRow | undefined) =>
+const sameResult = (a: RowResult, b: RowResult | undefined) =>
   a.outcome === b?.outcome &&
   a.note === b.note &&
+  a.basis === b.basis &&
   isDeepStrictEqual(a.problem, b.problem);
 
 /** Writes the results that differ. Both lists hold the same rows in order. */
 export async function saveResults(
   tx: Tx,
   job: ImportJobEntity,
-  before: readonly ImportRow[],
-  after: readonly ImportRow[]
+  before: readonly RowResult[],
+  after: readonly RowResult[]
 ): Promise<void> {
-  const revised: ImportRow[] = [];
+  const revised: RowResult[] = [];
   await eachInTurns(after.entries(), ([index, row]) => {
     if (!sameResult(row, before[index])) revised.push(row);
   });
@@ -86,23 +93,24 @@ export async function* rowBatches(
   { db }: Context,
   job: ImportJobEntity,
   show: RowFilter
-): AsyncGenerator<ImportRow[]> {
+): AsyncGenerator<RowResult[]> {
   // By spans of row numbers: the planner knows nothing of a fresh import, and
   // would sort all of its rows for each LIMIT.
   const last = await db.maximum(ImportRowEntity, 'id', { importId: job.id });
   for (let after = 0; after < (last ?? 0); after += ROWS_PER_READ)
     yield await selectRows(db, job, show)
+      .addSelect('basis')
       .andWhere({ id: Between(after + 1, after + ROWS_PER_READ) })
       .orderBy('line.id')
-      .getRawMany<ImportRow>();
+      .getRawMany<RowResult>();
 }
 
 export async function readRows(
   ctx: Context,
   job: ImportJobEntity,
   show: RowFilter
-): Promise<ImportRow[]> {
-  const rows: ImportRow[] = [];
+): Promise<RowResult[]> {
+  const rows: RowResult[] = [];
   for await (const batch of rowBatches(ctx, job, show)) {
     rows.push(...batch);
     await nextTurn();
@@ -150,7 +158,7 @@ export async function readRowPage(
     selectRows(db, job, query.show),
     query,
     {
-      search: [cell('email'), cell('name'), cell('route'), cell('stop')],
+      search: [...PERSON_FIELDS.map(cell), cell('route'), cell('stop')],
       sort: { row: 'line.id', email: `lower(${cell('email')})` },
     }
   );

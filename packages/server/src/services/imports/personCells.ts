@@ -1,16 +1,17 @@
 // Turns the cells of a people row into an account. An empty cell changes nothing.
 
 import { randomUUID } from 'node:crypto';
-import type { Cells, Problem } from '@shiftline/shared/contracts/admin/imports';
-import { userInputSchema } from '@shiftline/shared/contracts/admin/users';
+import type { Problem } from '@shiftline/shared/contracts/admin/imports';
+import type { Cells } from '@shiftline/shared/contracts/admin/sheets';
 import type { Role } from '@shiftline/shared/contracts/fields';
-import type { Route } from '@shiftline/shared/contracts/routes';
 import { isPassenger, ROLE_NAMES } from '@shiftline/shared/rules/roles';
 import { homeSideStops } from '@shiftline/shared/rules/stops';
 import { joined } from '@shiftline/shared/words/phrase';
-import { parseEmail, parseRole } from '../../lib/sheets/words';
-import type { Directory, Person } from './directory';
-import { brokenFormula, isProblem, missing, problem } from './rowResult';
+import { parseRole } from '../../lib/sheets/words';
+import { homeStopOf } from '../people/placeUsers';
+import { pairOf, type Directory, type Person } from './directory';
+import { readIdentity } from './matchAccount';
+import { isProblem, personFieldIn, problem } from './rowResult';
 
 export interface Draft {
   /** Undefined for someone new. */
@@ -33,14 +34,6 @@ function roleOf(text: string | undefined, before?: Person): Role | Problem {
     ? role
     : problem('role', 'roleFixed', { role: ROLE_NAMES[before.role] });
 }
-
-const pairOf = (
-  { routes }: Directory,
-  id: string | null | undefined
-): Route[] =>
-  id
-    ? routes.filter(route => [route.id, route.pairedRouteId].includes(id))
-    : [];
 
 function placingOf(
   directory: Directory,
@@ -67,26 +60,24 @@ function placingOf(
   return isProblem(found[0]) ? found[0] : problem('stop', 'notAHomeStop');
 }
 
+const NEWCOMER = {
+  active: true,
+  managerId: null,
+  homeLat: null,
+  homeLng: null,
+};
+
 export function readPerson(
   directory: Directory,
-  cells: Cells
+  cells: Cells,
+  before?: Person
 ): Draft | Problem {
-  const { email: emailRule, fullName: nameRule } = userInputSchema.shape;
-  if (!cells.email) return missing('email');
-  const email = emailRule.safeParse(parseEmail(cells.email)).data;
-  if (!email) return problem('email', 'notAnEmail');
-  const before = directory.peopleByEmail.get(email);
   if (before && !before.active)
-    return problem('email', 'deactivated', { name: before.fullName });
-
-  if (!cells.name && !before) return missing('name');
-  const broken = brokenFormula(cells, 'name');
-  if (broken) return broken;
-  const name = nameRule.safeParse(cells.name ?? before?.fullName);
-  if (!name.success) {
-    const faults = name.error.issues.map(({ message }) => message).join('. ');
-    return problem('name', 'badName', { faults });
-  }
+    return problem(personFieldIn(cells), 'deactivated', {
+      name: before.fullName,
+    });
+  const identity = readIdentity(directory, cells, before);
+  if (isProblem(identity)) return identity;
   const role = roleOf(cells.role, before);
   if (isProblem(role)) return role;
   const placing = placingOf(
@@ -96,9 +87,9 @@ export function readPerson(
   );
   if (isProblem(placing)) return placing;
 
-  const account = before ?? { id: randomUUID(), active: true, managerId: null };
-  return {
-    before,
-    after: { ...account, ...placing, fullName: name.data, email, role },
-  };
+  const account = before ?? { ...NEWCOMER, id: randomUUID() };
+  const after = { ...account, ...identity, ...placing, role };
+  if (before && before.routeId !== after.routeId)
+    after.homeStopId = homeStopOf({ before, after }, directory.routes);
+  return { before, after };
 }

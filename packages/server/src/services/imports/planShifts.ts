@@ -1,7 +1,6 @@
 // Sorts a shift sheet's rows into new, changed, already booked and error.
 
 import type {
-  ImportRow,
   Problem,
   RiderChoice,
 } from '@shiftline/shared/contracts/admin/imports';
@@ -16,7 +15,14 @@ import type { Caller, Context } from '../context';
 import { allotSeats, type Claim } from './allotSeats';
 import type { Directory } from './directory';
 import { matchTrips, nameSeat, timesOf } from './matchTrips';
-import { accepted, isProblem, note, problem, rejected } from './rowResult';
+import {
+  accepted,
+  isProblem,
+  note,
+  problem,
+  rejected,
+  type RowResult,
+} from './rowResult';
 import { journeyKey, readSchedule, type ScheduledTrip } from './schedule';
 import { journeyReader, type Journey } from './shiftCells';
 import { collectChoices } from './shiftChoices';
@@ -31,7 +37,7 @@ export interface RowSeatRequest extends SeatRequest {
 
 interface ShiftPlan {
   /** One for each row given, in the same order. */
-  rows: ImportRow[];
+  rows: RowResult[];
   requests: RowSeatRequest[];
   choices: RiderChoice[];
 }
@@ -89,7 +95,7 @@ export async function planShifts(
   const repeats: { position: number; first: number }[] = [];
   const claims: RowClaim[] = [];
 
-  function check(row: SheetRow, position: number): ImportRow {
+  function check(row: SheetRow, position: number): RowResult {
     const journey = readJourney(row.cells);
     if (isProblem(journey)) return rejected(row, journey);
     const key = journeyKey(journey);
@@ -115,7 +121,7 @@ export async function planShifts(
     return accepted(row, 'new', null);
   }
 
-  const rows: ImportRow[] = [];
+  const rows: RowResult[] = [];
   await eachInTurns(sheetRows, row => rows.push(check(row, rows.length)));
 
   const allotted = await allotSeats(claims);
@@ -137,7 +143,7 @@ export async function planShifts(
 function resultOf(
   { row, buses, moves }: RowClaim,
   bus?: ScheduledTrip
-): ImportRow {
+): RowResult {
   if (!bus) return rejected(row, tripFull(buses));
   const { time } = bus;
   return moves

@@ -1,14 +1,16 @@
 // Makes an import's preview, and makes it anew when the admin answers it.
 
 import { randomUUID } from 'node:crypto';
+import type {
+  DateOrder,
+  ShiftTimes,
+  UploadQuery,
+} from '@shiftline/shared/contracts/admin/imports';
 import {
   WHICH_SHEET,
-  type DateOrder,
   type ImportKind,
-  type ImportRow,
-  type ShiftTimes,
-  type UploadQuery,
-} from '@shiftline/shared/contracts/admin/imports';
+} from '@shiftline/shared/contracts/admin/sheets';
+import { ImportColumnsEntity } from '../../db/entities/ImportColumns';
 import { ImportJobEntity } from '../../db/entities/ImportJob';
 import { notFound, Refusal } from '../../lib/refusal';
 import type { Upload } from '../../lib/sheets/openFile';
@@ -26,7 +28,7 @@ import {
 import { insertRows, readRows, saveResults } from './importRows';
 import { planPeople } from './planPeople';
 import { planShifts } from './planShifts';
-import { summarise } from './rowResult';
+import { summarise, type RowResult } from './rowResult';
 import { withPick } from './shiftChoices';
 
 /** The rows' results, and what they make of the job. */
@@ -36,7 +38,7 @@ async function check(
   directory: Directory,
   job: ImportJobEntity,
   sheetRows: readonly SheetRow[]
-): Promise<{ rows: ImportRow[]; checked: ImportJobEntity }> {
+): Promise<{ rows: RowResult[]; checked: ImportJobEntity }> {
   const { rows, choices } =
     job.kind === 'shifts'
       ? await planShifts(ctx, caller, directory, sheetRows, job)
@@ -68,6 +70,7 @@ const newJob = (
   appliedAt: null,
   sheetName: null,
   columns: {},
+  headings: [],
   remarks: [],
   dateQuestion: null,
   dateOrder: null,
@@ -84,7 +87,9 @@ export async function previewUpload(
 ) {
   const ctx = asImportWork(office, caller);
   const blank = newJob(ctx, caller, wanted.kind, upload.name);
-  const options = { ...wanted, uploadedAt: blank.uploadedAt };
+  const { orgId } = caller;
+  const savedColumns = await ctx.db.findBy(ImportColumnsEntity, { orgId });
+  const options = { ...wanted, savedColumns, uploadedAt: blank.uploadedAt };
   const reading = readInChildProcess(upload, options).catch(
     async (error: unknown) => {
       if (error instanceof Refusal && error.parts.code !== WHICH_SHEET)
@@ -96,7 +101,7 @@ export async function previewUpload(
       throw error;
     }
   );
-  const [{ rows: sheetRows, ...sheet }, directory] = await Promise.all([
+  const [{ rows: sheetRows, chosen, ...sheet }, directory] = await Promise.all([
     reading,
     readDirectory(ctx, caller),
   ]);
@@ -106,6 +111,11 @@ export async function previewUpload(
   await inTransaction(ctx, async tx => {
     await tx.db.insert(ImportJobEntity, checked);
     await insertRows(tx, job, rows);
+    if (chosen)
+      await tx.db.upsert(ImportColumnsEntity, { orgId, ...chosen }, [
+        'orgId',
+        'headingsHash',
+      ]);
   });
   return withErrors(ctx, caller, checked);
 }

@@ -1,24 +1,37 @@
 // The result of checking a row, and the summary of all rows.
 
 import {
-  type Cells,
+  MAX_ERRORS_LISTED,
+  READY_OUTCOMES,
+  type ImportCounts,
   type ImportRow,
   type Problem,
-  type RowOutcome,
-  type SheetField,
-  MAX_ERRORS_LISTED,
   type RowError,
+  type RowOutcome,
 } from '@shiftline/shared/contracts/admin/imports';
-import type { ImportJobEntity } from '../../db/entities/ImportJob';
+import {
+  PERSON_FIELDS,
+  type Cells,
+  type SheetField,
+} from '@shiftline/shared/contracts/admin/sheets';
 import type { imports } from '@shiftline/shared/words/en/imports';
 import {
   phrase,
+  type KeyUnder,
   type Phrase,
   type ValuesArgument,
   type ValuesOf,
 } from '@shiftline/shared/words/phrase';
 import { word } from '@shiftline/shared/words/word';
+import type { ImportJobEntity } from '../../db/entities/ImportJob';
+import { ImportRowEntity } from '../../db/entities/ImportRow';
 import type { SheetRow } from '../../lib/sheets/readTable';
+
+/** What a row does, and the state of things that this rests on. */
+export type Effect = Pick<ImportRowEntity, 'outcome' | 'basis'>;
+export type RowResult = ImportRow & Effect;
+/** At Confirm, `shown` is what the preview said of it. */
+export type RowToCheck = SheetRow & { shown?: Effect };
 
 const MAX_CACHED_TEXTS = 20_000;
 const texts = new Map<string, string>();
@@ -44,7 +57,7 @@ export const problem = <Key extends ProblemKey>(
   hint: wordOnce({ key: `imports.problems.${key}.hint`, values }),
 });
 
-export const note = <Key extends keyof typeof imports.notes>(
+export const note = <Key extends KeyUnder<'imports.notes'>>(
   key: Key,
   values: ValuesOf<`imports.notes.${Key}`>
 ) => wordOnce({ key: `imports.notes.${key}`, values });
@@ -54,6 +67,12 @@ export const isProblem = (value: unknown): value is Problem =>
 
 export const missing = (field: SheetField & keyof typeof imports.fields) =>
   problem(field, 'missing', { field: phrase(`imports.fields.${field}`) });
+
+/** The cell to point at for a fault that concerns the row's person. */
+export const personFieldIn = (cells: Cells) =>
+  cells.email
+    ? 'email'
+    : (PERSON_FIELDS.find(field => cells[field]) ?? 'email');
 
 export const didYouMean = (name: string | undefined, unknown: Problem) =>
   name
@@ -69,22 +88,38 @@ export const brokenFormula = (cells: Cells, field: SheetField) =>
 export const rejected = (
   { row, cells }: SheetRow,
   why: Problem
-): ImportRow => ({
+): RowResult => ({
   row,
   cells,
   outcome: 'error',
   problem: brokenFormula(cells, why.field) ?? why,
   note: null,
+  basis: null,
 });
 
 export const accepted = (
   { row, cells }: SheetRow,
   outcome: Exclude<RowOutcome, 'error'>,
-  note: string | null
-): ImportRow => ({ row, cells, outcome, problem: null, note });
+  note: string | null,
+  basis: string | null = null
+): RowResult => ({ row, cells, outcome, problem: null, note, basis });
 
-export const isReady = ({ outcome }: ImportRow): boolean =>
-  outcome === 'new' || outcome === 'changed';
+export const isReady = ({ outcome }: Effect): boolean =>
+  READY_OUTCOMES.includes(outcome);
+
+/** Confirm does only what its preview showed. */
+export function changedSincePreview(
+  { shown, cells }: RowToCheck,
+  now: Effect,
+  cause: KeyUnder<'imports.sincePreview'>
+): Problem | undefined {
+  if (!shown || !isReady(now)) return undefined;
+  if (shown.outcome === now.outcome && (shown.basis ?? now.basis) === now.basis)
+    return undefined;
+  return problem(personFieldIn(cells), 'sincePreview', {
+    cause: phrase(`imports.sincePreview.${cause}`),
+  });
+}
 
 /** "Cell E209 (“Canal Brige”): Unknown stop. Did you mean Canal Bridge?" */
 function errorMessage(
@@ -107,11 +142,11 @@ export function summarise(
   rows: readonly ImportRow[],
   columns: Cells
 ): Pick<ImportJobEntity, 'rowCount' | 'counts' | 'errors'> {
-  const counts = { new: 0, changed: 0, unchanged: 0, error: 0 };
+  const counts: ImportCounts = { new: 0, changed: 0, unchanged: 0, error: 0 };
   const errors: RowError[] = [];
   for (const line of rows) {
     const { row, outcome, problem } = line;
-    counts[outcome]++;
+    counts[outcome] = (counts[outcome] ?? 0) + 1;
     if (problem && errors.length < MAX_ERRORS_LISTED)
       errors.push({ row, message: errorMessage(line, problem, columns) });
   }

@@ -11,7 +11,8 @@ import { planPeople } from './planPeople';
 
 const PEOPLE_PER_STEP = 200;
 
-const isManager = ({ after }: Draft) => after.role === 'manager';
+const isManager = ({ after }: Draft) =>
+  after.role === 'manager' && after.active;
 
 /** Only what the row changes, so that an admin's edit since the check stands. */
 const changesTo = (before: Person, after: Person) => ({

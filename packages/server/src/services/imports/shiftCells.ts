@@ -1,9 +1,9 @@
 // Turns the cells of a shift row into the journey that it asks for.
 
-import type { Cells, Problem } from '@shiftline/shared/contracts/admin/imports';
+import type { Problem } from '@shiftline/shared/contracts/admin/imports';
+import type { Cells } from '@shiftline/shared/contracts/admin/sheets';
 import type { Direction } from '@shiftline/shared/contracts/fields';
 import type { Route, Stop } from '@shiftline/shared/contracts/routes';
-import { isPassenger } from '@shiftline/shared/rules/roles';
 import { stopsFromOne } from '@shiftline/shared/rules/stops';
 import { formatDate } from '@shiftline/shared/rules/time';
 import { joined, phrase } from '@shiftline/shared/words/phrase';
@@ -15,12 +15,12 @@ import {
   withoutWeekday,
   type DateContext,
 } from '../../lib/sheets/dates';
-import { nearMatcher } from '../../lib/sheets/nearMatch';
 import { parseTime } from '../../lib/sheets/times';
-import { parseDirection, parseEmail } from '../../lib/sheets/words';
+import { parseDirection } from '../../lib/sheets/words';
 import { findStop } from '../network/readRoutes';
 import type { Directory, Person } from './directory';
-import { didYouMean, isProblem, missing, problem } from './rowResult';
+import { riderFinder } from './findPeople';
+import { isProblem, missing, problem } from './rowResult';
 
 export interface Journey {
   rider: Person;
@@ -31,21 +31,6 @@ export interface Journey {
   pickup: Stop;
   dropOff: Stop | undefined;
   time: string | undefined;
-}
-
-function riderFinder({ peopleByEmail }: Directory) {
-  const nearest = nearMatcher(peopleByEmail.keys());
-  return (text: string): Person | Problem => {
-    const email = parseEmail(text);
-    const person = peopleByEmail.get(email);
-    if (!person)
-      return didYouMean(nearest(email), problem('email', 'unknownEmployee'));
-    const { fullName: name, role, active } = person;
-    if (!active) return problem('email', 'deactivated', { name });
-    return isPassenger(person)
-      ? person
-      : problem('email', role === 'admin' ? 'isAdmin' : 'isDriver', { name });
-  };
 }
 
 function routeOf(directory: Directory, name: string, direction: Direction) {
@@ -85,7 +70,7 @@ export function journeyReader(
   directory: Directory,
   dateContext: DateContext
 ): (cells: Cells) => Journey | Problem {
-  const readRider = memoize(riderFinder(directory));
+  const readRider = riderFinder(directory.people);
   const readDate = memoize((text: string) => dateOf(text, dateContext));
   const readDirection = memoize(parseDirection);
   const readTime = memoize(parseTime);
@@ -94,7 +79,7 @@ export function journeyReader(
   );
 
   return cells => {
-    const rider = cells.email ? readRider(cells.email) : missing('email');
+    const rider = readRider(cells);
     if (isProblem(rider)) return rider;
     const shiftDate = cells.date ? readDate(cells.date) : missing('date');
     if (isProblem(shiftDate)) return shiftDate;

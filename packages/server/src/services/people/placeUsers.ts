@@ -48,7 +48,12 @@ function pairOf(routes: Route[], routeId: string): Route[] {
   return routes.filter(({ id }) => id === own.id || id === own.pairedRouteId);
 }
 
-function homeStopOf({ before, after }: UserRevision, routes: Route[]) {
+type Home = Pick<Person, 'routeId' | 'homeStopId' | 'homeLat' | 'homeLng'>;
+
+export function homeStopOf(
+  { before, after }: { before: Home; after: Home },
+  routes: Route[]
+) {
   const pair = after.routeId ? pairOf(routes, after.routeId) : [];
   if (findStop(pair, after.homeStopId)) return after.homeStopId;
   if (after.homeStopId && after.homeStopId !== before.homeStopId) {

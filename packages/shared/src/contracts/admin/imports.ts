@@ -2,18 +2,22 @@
 
 import { z } from 'zod';
 import { fault } from '../../words/fault';
-import { withFallback } from '../../words/unknownValues';
+
 import { adminEndpoint } from '../endpoint';
 import { clockTimeSchema, idSchema, instantSchema, listOf } from '../fields';
 import { pageOf, pageQuery } from '../paging';
+import {
+  cellsSchema,
+  columnChoiceSchema,
+  headingSchema,
+  importKindSchema,
+  sheetFieldSchema,
+} from './sheets';
 
 export const IMPORT_LIMITS = { uploadMb: 20, unpackedMb: 150, rows: 200_000 };
 export const MEGABYTE = 1024 * 1024;
 export const MAX_ERRORS_LISTED = 5000;
 export const IMPORTS_KEPT_DAYS = 180;
-
-export const importKindSchema = z.enum(['shifts', 'people']);
-export type ImportKind = z.infer<typeof importKindSchema>;
 
 /** `uploaded` waits for the order of day and month, `validated` for Confirm. */
 export const importStatusSchema = z.enum([
@@ -32,56 +36,23 @@ export const rowOutcomeSchema = z.enum([
   'changed',
   'unchanged',
   'error',
+  'deactivated',
 ]);
 export type RowOutcome = z.infer<typeof rowOutcomeSchema>;
 
-const sheetFieldSchema = z.enum([
-  'name',
-  'email',
-  'role',
-  'date',
-  'direction',
-  'route',
-  'stop',
-  'dropOff',
-  'time',
-  'manager',
-]);
-export type SheetField = z.infer<typeof sheetFieldSchema>;
+/** Those that Confirm acts on. */
+export const READY_OUTCOMES: RowOutcome[] = ['new', 'changed', 'deactivated'];
 
-/** Each kind's columns, as the preview heads them. The template has no `extra`. */
-export const SHEET_COLUMNS = withFallback<
-  ImportKind,
-  { field: SheetField; title: string; extra?: true }[]
->(
-  {
-    shifts: [
-      { field: 'email', title: 'Employee email' },
-      { field: 'date', title: 'Date' },
-      { field: 'direction', title: 'Direction' },
-      { field: 'route', title: 'Route' },
-      { field: 'stop', title: 'Stop' },
-      { field: 'dropOff', title: 'Drop-off', extra: true },
-      { field: 'time', title: 'Departure' },
-    ],
-    people: [
-      { field: 'name', title: 'Name' },
-      { field: 'email', title: 'Email' },
-      { field: 'role', title: 'Role' },
-      { field: 'route', title: 'Route' },
-      { field: 'stop', title: 'Home stop' },
-      { field: 'manager', title: 'Manager' },
-    ],
-  },
-  () => []
-);
-
-const cellsSchema = z.partialRecord(sheetFieldSchema, z.string());
-export type Cells = z.infer<typeof cellsSchema>;
-
-/** The template's columns, and any `extra` one that a file has. */
-export const templateColumns = (kind: ImportKind, inFile: Cells = {}) =>
-  SHEET_COLUMNS[kind].filter(({ field, extra }) => !extra || inFile[field]);
+const count = z.number().int();
+const countsSchema = z.object({
+  new: count,
+  changed: count,
+  unchanged: count,
+  error: count,
+  /** Left out unless a list of people marks someone as having left. */
+  deactivated: count.optional(),
+});
+export type ImportCounts = z.infer<typeof countsSchema>;
 
 const problemSchema = z.object({
   field: sheetFieldSchema,
@@ -96,7 +67,7 @@ const importRowSchema = z.object({
   cells: cellsSchema,
   outcome: rowOutcomeSchema,
   problem: problemSchema.nullable(),
-  /** What a good row does. */
+  /** What a good row does, with a line for each effect. */
   note: z.string().nullable(),
 });
 export type ImportRow = z.infer<typeof importRowSchema>;
@@ -118,7 +89,7 @@ const importSummarySchema = z.object({
   fileName: z.string(),
   status: importStatusSchema,
   rowCount: z.number().int(),
-  counts: z.record(rowOutcomeSchema, z.number().int()),
+  counts: countsSchema,
   /** Why a `failed` file couldn't be read. */
   failure: z.string().nullable(),
   uploadedAt: instantSchema,
@@ -131,6 +102,8 @@ export type ImportSummary = z.infer<typeof importSummarySchema>;
 
 const importJobSchema = importSummarySchema.extend({
   sheetName: z.string().nullable(),
+  /** The file's columns, and what each was read as. */
+  headings: z.array(headingSchema),
   /** Parts of the file that were passed over. */
   remarks: z.array(z.string()),
   /** Set when the file itself doesn't decide the order of day and month. */
@@ -177,12 +150,10 @@ const uploadQuery = kindQuery.extend({
   dateOrder: dateOrderSchema.optional(),
   /** By name. Needed when several sheets hold rows to import. */
   sheet: z.string().max(300).optional(),
+  /** Remembered for files with the same headings. */
+  columns: columnChoiceSchema.optional(),
 });
 export type UploadQuery = z.infer<typeof uploadQuery>;
-
-/** The refusal of an upload that has to name its `sheet`, and its details. */
-export const WHICH_SHEET = 'which_sheet';
-export const sheetChoiceSchema = z.object({ sheets: z.array(z.string()) });
 
 export const importsApi = {
   upload: adminEndpoint({

@@ -22,10 +22,8 @@ export const imports = {
       'Row {{rows}} was hidden or filtered out, but read like the rest.',
     hidden_other:
       'Rows {{rows}} were hidden or filtered out, but read like the rest.',
-    notes_one:
-      'Row {{rows}} was passed over: a note or a total, with no email.',
-    notes_other:
-      'Rows {{rows}} were passed over: a note or a total, with no email.',
+    notes_one: 'Row {{rows}} was passed over: a note or a total.',
+    notes_other: 'Rows {{rows}} were passed over: a note or a total.',
     cancelled_one:
       'Row {{rows}} was passed over: marked as cancelled. An import cancels no booking.',
     cancelled_other:
@@ -40,14 +38,24 @@ export const imports = {
   fields: {
     name: 'name',
     email: 'email',
-    role: 'role',
+    firstName: 'first name',
+    surname: 'last name',
     date: 'date',
     direction: 'direction',
     route: 'route',
     stop: 'stop',
-    homeStop: 'home stop',
-    manager: 'manager',
   },
+  changedFields: {
+    fullName: 'Name',
+    email: 'Email',
+    staffNumber: 'Staff number',
+    mobile: 'Mobile',
+    role: 'Role',
+    routeId: 'Route',
+    homeStopId: 'Home stop',
+    managerId: 'Manager',
+  },
+  none: 'none',
   numbers: { '2': 'Two', '3': 'Three', '4': 'Four', '5': 'Five', '6': 'Six' },
   way: { to_work: 'to work', to_home: 'to home' },
   seat: {
@@ -58,7 +66,28 @@ export const imports = {
   notes: {
     repeats: 'Repeats row {{row}}',
     invited: 'Invited as {{role}}',
-    updated: 'New {{fields}}',
+    addedWithoutEmail:
+      'Added as {{role}}. With no email, they need a sign-in slip',
+    halfAName: 'They have no {{field}}',
+    ownManager: 'Listed as their own manager, so they have none',
+    unknownStatus: '“{{status}}” is read as still employed',
+    leftBeforeJoining: 'They have left, so they get no account',
+    alreadyLeft: 'Already deactivated',
+    changed: '{{field}}: {{before}} → {{after}}',
+    signedOut: 'They are signed out',
+    invitedAgain: 'They are signed out, and sign in with the new email',
+    teamLosesManager_one: '{{count}} person loses their manager',
+    teamLosesManager_other: '{{count, number}} people lose their manager',
+    seatsOnOldRoute_one: '{{count}} coming seat stays on the old route',
+    seatsOnOldRoute_other: '{{count}} coming seats stay on the old route',
+    seatsAtOldStop_one: '{{count}} coming seat keeps its stop',
+    seatsAtOldStop_other: '{{count}} coming seats keep their stop',
+    seatsReleased_one: '{{count}} coming seat is released',
+    seatsReleased_other: '{{count}} coming seats are released',
+    requestsWithdrawn_one: '{{count}} request is withdrawn',
+    requestsWithdrawn_other: '{{count}} requests are withdrawn',
+    tripsNeedDriver_one: '{{count}} coming trip needs another driver',
+    tripsNeedDriver_other: '{{count}} coming trips need another driver',
     booked: 'On the {{time}}',
     moved: 'On the {{time}}. Was the {{seat}}',
   },
@@ -72,6 +101,16 @@ export const imports = {
     missing: problem('No {{field}}', 'Fill in this cell'),
     formula: problem('Formula error', 'Mend the formula, or type the value'),
     unknownEmployee: problem('Unknown employee', 'No user has this email'),
+    unknownNumber: problem('Unknown employee', 'No user has this staff number'),
+    unknownName: problem('Unknown employee', 'No user has this name'),
+    numberUnclear: problem(
+      'Several staff numbers fit',
+      'Write it with its leading zeros'
+    ),
+    numberOfAnother: problem(
+      'Someone else’s staff number',
+      'It belongs to {{name}}'
+    ),
     deactivated: problem(
       'Deactivated employee',
       'Reactivate {{name}} under Users first'
@@ -135,6 +174,30 @@ export const imports = {
       'This email address already has an account'
     ),
     emailTwice: problem('Listed twice', 'This email is also in row {{row}}'),
+    personTwice: problem('Listed twice', 'This person is also in row {{row}}'),
+    noEmailOrNumber: problem(
+      'No email',
+      'Give them an email or a staff number'
+    ),
+    emailOfAnother: problem('Email in use', 'It belongs to {{name}}'),
+    likelyDuplicate: problem(
+      'Probably has an account',
+      '{{name}} is already here as {{knownAs}}. If that is them, update that account under Users. If not, give both a staff number'
+    ),
+    halfAName: problem(
+      'Half a name',
+      'To rename {{name}}, fill in both the first and the last name'
+    ),
+    badNumber: problem('Not a staff number', 'Use at most 40 characters'),
+    notAMobile: problem(
+      'Not a mobile number',
+      'Write it with its country code, or leave it empty'
+    ),
+    leaverRenumbered: problem(
+      'Another staff number',
+      'Their account has {{number}}. If they have left, deactivate them under Users'
+    ),
+    adminLeaves: problem('An admin’s account', 'Deactivate it under Users'),
     badName: problem('Name not accepted', '{{faults}}'),
     unknownRole: problem('Unknown role', 'Write {{roles}}'),
     roleFixed: problem(
@@ -144,12 +207,18 @@ export const imports = {
     stopNeedsRoute: problem('No route', 'A home stop needs a route'),
     notAHomeStop: problem('Not a home stop', 'This stop is at the workplace'),
     unknownManagerEmail: problem('Unknown manager', 'No user has this email'),
-    unknownManagerName: problem('Unknown manager', 'Nobody has this name'),
+    unknownManagerName: problem(
+      'Unknown manager',
+      'Nobody has this name or staff number'
+    ),
     namesakes: problem(
       'Several people have this name',
-      'Write their email instead'
+      'Give their staff number or email'
     ),
-    ownManager: problem('Their own manager', 'Name someone else'),
+    managerLeft: problem(
+      'Their manager has left',
+      'Row {{row}} says so. Name someone else'
+    ),
     deactivatedManager: problem(
       'Deactivated manager',
       'Name someone other than {{name}}'
@@ -163,5 +232,8 @@ export const imports = {
     admin: 'An admin booked differently',
     walk_on: 'A driver let them on',
   },
-  seatLost: 'Their booking was changed or cancelled',
+  sincePreview: {
+    seatChanged: 'Their booking was changed or cancelled',
+    accountChanged: 'Their account was changed',
+  },
 } as const;

@@ -258,8 +258,11 @@ export const refusals = {
       '{{place}} has no {{titles}} column. Add these headings in row {{row}}, or start from the template',
     all: '{{place}} has no {{titles}} column. Put these headings above the rows, or start from the template',
   },
-  repeated_column:
-    'Columns {{first}} and {{second}} are both headed “{{heading}}”, and differ in row {{row}}. Rename or remove one of them',
+  repeated_column: {
+    same: 'Columns {{first}} and {{second}} are both headed “{{heading}}”, and differ in row {{row}}. Rename or remove one of them',
+    alike:
+      '“{{firstHeading}}” and “{{heading}}” seem to hold the same, but differ in row {{row}}. Rename or remove one of them',
+  },
   which_sheet: {
     several:
       'Several sheets hold rows to import. Upload the workbook with ?sheet= and one of {{sheets}}',
