@@ -24,9 +24,10 @@ import {
 import { readRoutes } from '../../packages/server/src/services/network/readRoutes';
 import { TOWN_TIMEZONE } from '../town/grid';
 import { asOf } from './asOf';
-import { SHIFTS } from './lines';
+import { DEPARTURES } from './lines';
 import { DEMO_ORG_ID as orgId, LOGINS } from './logins';
 import { readRiders, seatRequestFor, type Rider } from './riders';
+import { shiftOn } from './roster';
 
 type Slot = Pick<TripEntity, 'shiftDate' | 'direction'>;
 
@@ -39,6 +40,11 @@ function bookedUntil({ id, workdays, booksDaysAhead }: Rider, today: string) {
         )
       : booksDaysAhead;
   return addDays(today, days ?? BOOKING_WINDOW_DAYS);
+}
+
+function departureOf(rider: Rider, { shiftDate, direction }: Slot) {
+  const shift = shiftOn(rider, shiftDate);
+  return shift && DEPARTURES[shift][direction];
 }
 
 const seatKey = (riderId: string, { shiftDate, direction }: Slot) =>
@@ -67,14 +73,20 @@ export async function bookSeats(ctx: Context): Promise<void> {
     return riders
       .filter(
         rider =>
-          rider.shift &&
-          SHIFTS[rider.shift][trip.direction] === leaves &&
+          departureOf(rider, trip) === leaves &&
           source === (rider.booksDaysAhead ? 'self' : 'import') &&
-          rider.workdays.includes(weekdayOf(trip.shiftDate)) &&
           trip.shiftDate <= bookedUntil(rider, today) &&
           !settled.has(seatKey(rider.id, trip))
       )
-      .flatMap(rider => seatRequestFor(rider, trip, routes));
+      .flatMap(rider =>
+        seatRequestFor(rider, trip, routes).map(request => ({
+          ...request,
+          rosterDate:
+            source === 'import' && rider.isRostered
+              ? trip.shiftDate
+              : undefined,
+        }))
+      );
   }
 
   for (const date of dates) {

@@ -29,6 +29,7 @@ import {
 import { driveOtherBuses } from './otherBuses';
 import { reportProblems } from './problems';
 import { makeRequests } from './requests';
+import { fillRoster } from './rosterWeeks';
 import { seedSite } from './seedSite';
 
 const HISTORY_DAYS = 32;
@@ -74,6 +75,7 @@ export async function seedDemo(ctx: Context): Promise<void> {
   for (const days of [HISTORY_DAYS, HISTORY_DAYS / 2, 0])
     await extendTimetables(daysAgo(ctx, days));
   await bookSeats(ctx);
+  await fillRoster(ctx);
   await makeRequests(ctx);
   await writeHistory(ctx);
   await reportProblems(ctx);
@@ -93,5 +95,9 @@ export const demoJobs: Job[] = [
     everyMs: MINUTE_MS,
     run: ctx => inTransaction(ctx, postponeRide),
   },
-  { name: 'demo bookings', everyMs: 30 * MINUTE_MS, run: bookSeats },
+  {
+    name: 'demo bookings',
+    everyMs: 30 * MINUTE_MS,
+    run: ctx => bookSeats(ctx).then(() => fillRoster(ctx)),
+  },
 ];

@@ -2,13 +2,18 @@
 
 import type { GridPoint } from '../town/grid';
 
-/** When the buses leave for the shifts at 06:00, 14:00 and 22:00. */
 export const SHIFTS = {
+  early: { name: 'Early', codes: ['E'], startTime: '06:00', endTime: '14:00' },
+  late: { name: 'Late', codes: ['L'], startTime: '14:00', endTime: '22:00' },
+  night: { name: 'Night', codes: ['N'], startTime: '22:00', endTime: '06:00' },
+};
+export type Shift = keyof typeof SHIFTS;
+
+export const DEPARTURES = {
   early: { to_work: '05:00', to_home: '14:15' },
   late: { to_work: '13:00', to_home: '22:15' },
   night: { to_work: '21:00', to_home: '06:15' },
 };
-export type Shift = keyof typeof SHIFTS;
 
 export interface Line {
   name: string;

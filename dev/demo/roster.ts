@@ -1,5 +1,10 @@
 // The 120 people who ride: their line, their shift and their habits.
 
+import {
+  daysBetween,
+  startOfWeek,
+  weekdayOf,
+} from '@shiftline/shared/rules/time';
 import { seededRandom } from '../town/seededRandom';
 import { LINES, NORTH_LINE, type Line, type Shift } from './lines';
 import { LOGINS } from './logins';
@@ -21,21 +26,29 @@ const WEEKEND_ROTAS = [
   [1, 2, 3, 6, 7],
 ];
 const ON_CALL_RIDERS = 7;
+const ROTATION = ['early', 'late', 'night'] as const;
+/** The same number on each shift of a line, so that no bus gets fuller. */
+const ROTATING_CREW = 5;
 
 export interface Worker {
   fullName: string;
   line: Line;
   /** Null for those on call, who ride only the demo's extra trip. */
   shift: Shift | null;
+  /** They move on to the next shift each week. */
+  rotates: boolean;
+  isRostered: boolean;
   /** Monday is 1. */
   workdays: number[];
   homeStopIndex: number | null;
-  /** Null for those whose seats come from the shift sheet. */
+  /** Null for those whose seats come from the roster or a shift sheet. */
   booksDaysAhead: number | null;
 }
 
+type Place = Pick<Worker, 'line' | 'shift' | 'rotates'>;
+
 function generateWorker(
-  [line, shift]: [Line, Shift | null],
+  { line, shift, rotates }: Place,
   serial: number
 ): Worker {
   // The lists' lengths are prime, so no name comes twice.
@@ -45,18 +58,27 @@ function generateWorker(
     fullName: `${given} ${family}`,
     line,
     shift,
+    rotates,
+    isRostered: shift !== null,
     workdays: WEEKEND_ROTAS[serial % 5] ?? WEEKDAYS,
     homeStopIndex: (serial + Math.floor(serial / 5)) % (line.stops.length - 1),
-    booksDaysAhead: seededRandom(serial) < 0.4 ? null : 3 + (serial % 4),
+    booksDaysAhead:
+      rotates || seededRandom(serial) < 0.4 ? null : 3 + (serial % 4),
   };
 }
 
 const places = (count: number, line: Line, shift: Shift | null) =>
-  Array.from({ length: count }, (): [Line, Shift | null] => [line, shift]);
+  Array.from({ length: count }, (_, index): Place => ({
+    line,
+    shift,
+    rotates: index >= count - ROTATING_CREW,
+  }));
 
 const earlyNorth = {
   line: NORTH_LINE,
   shift: 'early' as const,
+  rotates: false,
+  isRostered: false,
   workdays: WEEKDAYS,
   booksDaysAhead: null,
 };
@@ -66,7 +88,7 @@ export const ROSTER: Worker[] = [
     ...earlyNorth,
     fullName: LOGINS.manager.fullName,
     homeStopIndex: 1,
-    booksDaysAhead: 3,
+    isRostered: true,
   },
   { ...earlyNorth, fullName: LOGINS.rider.fullName, homeStopIndex: 2 },
   {
@@ -76,13 +98,18 @@ export const ROSTER: Worker[] = [
     workdays: [],
   },
   ...LINES.flatMap(line =>
-    (['early', 'late', 'night'] as const).flatMap(shift =>
-      places(line.riders[shift], line, shift)
-    )
+    ROTATION.flatMap(shift => places(line.riders[shift], line, shift))
   )
     .concat(places(ON_CALL_RIDERS, NORTH_LINE, null))
     .map(generateWorker),
 ];
+
+/** Undefined on a day off. */
+export function shiftOn({ shift, rotates, workdays }: Worker, date: string) {
+  if (!shift || !workdays.includes(weekdayOf(date))) return undefined;
+  const weeks = rotates ? daysBetween('2024-01-01', startOfWeek(date)) / 7 : 0;
+  return ROTATION[(ROTATION.indexOf(shift) + weeks) % ROTATION.length];
+}
 
 /** The first of each shift manages it. */
 export const managerOf = ({ shift }: Worker): Worker | undefined =>

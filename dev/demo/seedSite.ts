@@ -12,12 +12,12 @@ import { VehicleEntity } from '../../packages/server/src/db/entities/Vehicle';
 import { recordActivity } from '../../packages/server/src/services/activity/recordActivity';
 import type { Tx } from '../../packages/server/src/services/context';
 import { pointOf, TOWN_TIMEZONE } from '../town/grid';
-import { LINES, COVER_DRIVER, SHIFTS, SPARE_BUS, type Line } from './lines';
+import { COVER_DRIVER, DEPARTURES, LINES, SPARE_BUS, type Line } from './lines';
 import {
+  COVER_DRIVER_ID,
   DEMO_ORG_ID as orgId,
   emailOf,
   LOGINS,
-  COVER_DRIVER_ID,
   SPARE_BUS_ID,
 } from './logins';
 import { managerOf, ROSTER } from './roster';
@@ -61,7 +61,7 @@ async function addRoute(
   );
   await tx.db.insert(
     TimetableEntity,
-    Object.values(SHIFTS).map(({ [direction]: departTime }) => ({
+    Object.values(DEPARTURES).map(({ [direction]: departTime }) => ({
       orgId,
       routeId,
       vehicleId,

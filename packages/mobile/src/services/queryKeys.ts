@@ -5,6 +5,7 @@ export const queryKeys = {
   bookings: ['bookings'],
   notifications: ['notifications'],
   requests: ['requests'],
+  roster: ['roster'],
   routes: ['routes'],
   trips: ['trips'],
 } as const;

@@ -3,6 +3,7 @@
 import { randomUUID } from 'node:crypto';
 import { authApi } from '@shiftline/shared/contracts/auth';
 import { meApi } from '@shiftline/shared/contracts/me';
+import { ownRosterApi } from '@shiftline/shared/contracts/roster';
 import { routesApi } from '@shiftline/shared/contracts/routes';
 import { refuse, type FakeServer } from './fakeServer';
 import type { FakeSite } from './fakeSite';
@@ -44,6 +45,7 @@ export function serveAccount(server: FakeServer, site: FakeSite) {
   server.on(meApi.get, () => site.account);
   server.on(meApi.saveHome, ({ body }) => update(body));
   server.on(meApi.removeHome, () => update({ homeLat: null, homeLng: null }));
+  server.on(ownRosterApi.get, () => ({ booksRosteredShifts: true, days: [] }));
   server.on(meApi.routes, () => ({
     items: site.account.routeId ? routes : [],
   }));

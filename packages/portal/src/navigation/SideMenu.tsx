@@ -13,11 +13,13 @@ import {
   Route,
   ScrollText,
   Settings,
+  Table2,
   UsersRound,
 } from 'lucide-react';
 import { NavLink } from 'react-router';
 import { Brand } from '../components/Brand';
 import { useAccount } from '../context/SessionContext';
+import { useShifts } from '../hooks/queries/shifts';
 import { AccountMenu, type AccountActions } from './AccountMenu';
 import classes from './SideMenu.module.css';
 
@@ -27,6 +29,7 @@ const MENU_SECTIONS = [
     pages: [
       { to: '/', label: 'Today', icon: Radio },
       { to: '/trips', label: 'Trips', icon: CalendarDays },
+      { to: '/roster', label: 'Roster', icon: Table2 },
       { to: '/requests', label: 'Requests', icon: Inbox },
       { to: '/problems', label: 'Problems', icon: MessageSquareWarning },
       { to: '/import', label: 'Import', icon: FileUp },
@@ -58,6 +61,8 @@ interface SideMenuProps extends AccountActions {
 
 export function SideMenu({ onNavigate, ...actions }: SideMenuProps) {
   const { organisation } = useAccount();
+  const usesRoster = useShifts().data?.usesRoster;
+  const isShown = ({ to }: { to: string }) => to !== '/roster' || usesRoster;
   return (
     <div className={classes.menu}>
       <div className={classes.brand}>
@@ -69,7 +74,7 @@ export function SideMenu({ onNavigate, ...actions }: SideMenuProps) {
             <div className={classes.section} aria-hidden>
               {title}
             </div>
-            {pages.map(({ to, label, icon: Icon }) => (
+            {pages.filter(isShown).map(({ to, label, icon: Icon }) => (
               <NavLink
                 key={to}
                 to={to}

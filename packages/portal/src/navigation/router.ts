@@ -8,6 +8,7 @@ import { ImportsScreen } from '../screens/imports/ImportsScreen';
 import { ProblemsScreen } from '../screens/problems/ProblemsScreen';
 import { ReportsScreen } from '../screens/reports/ReportsScreen';
 import { RequestsScreen } from '../screens/requests/RequestsScreen';
+import { RosterScreen } from '../screens/roster/RosterScreen';
 import { RouteScreen } from '../screens/routes/RouteScreen';
 import { RoutesScreen } from '../screens/routes/RoutesScreen';
 import { OrganisationScreen } from '../screens/settings/OrganisationScreen';
@@ -26,6 +27,7 @@ const pages: RouteObject[] = [
   { path: '/', Component: TodayScreen },
   { path: '/trips', Component: TripsScreen },
   { path: '/trips/:id', Component: TripScreen },
+  { path: '/roster', Component: RosterScreen },
   { path: '/requests', Component: RequestsScreen },
   { path: '/problems', Component: ProblemsScreen },
   { path: '/import', Component: ImportsScreen },

@@ -16,6 +16,7 @@ import { notificationRoutes } from './notifications';
 import { problemRoutes } from './problems';
 import { readsRoute } from './reads';
 import { requestRoutes } from './requests';
+import { rosterRoutes } from './roster';
 import { systemRoutes } from './system';
 import { tripRoutes } from './trips';
 
@@ -38,6 +39,7 @@ const singleRoutes = [
   ...notificationRoutes,
   ...problemRoutes,
   ...requestRoutes,
+  ...rosterRoutes,
   ...systemRoutes,
   ...tripRoutes,
 ].sort(

@@ -9,6 +9,7 @@ import { listRoster, summariseRoster } from '../services/roster/rosterWeek';
 import {
   addShift,
   editShift,
+  listShifts,
   readShifts,
   removeShift,
 } from '../services/shifts/shifts';
@@ -16,7 +17,7 @@ import { forward, forwardList } from './forward';
 
 export const rosterRoutes = [
   forwardList(shiftsApi.list, readShifts),
-  forwardList(adminShiftsApi.list, readShifts),
+  forward(adminShiftsApi.list, listShifts),
   forward(adminShiftsApi.create, addShift),
   forward(adminShiftsApi.update, editShift),
   forward(adminShiftsApi.remove, removeShift),

@@ -170,6 +170,10 @@ export const ADMIN_CALLS: Record<string, (world: World) => object | object[]> =
     'POST /admin/timetables': w => ({
       body: { ...w.schedule, departTime: '13:00' },
     }),
+    'POST /admin/timetables/batch': w => ({
+      body: { items: [{ ...w.schedule, departTime: '13:00' }] },
+    }),
+    'GET /admin/timetables/lines': plain,
     'POST /admin/timetables/preview': w => ({
       body: { id: w.timetable.id, fields: w.schedule },
     }),

@@ -48,7 +48,10 @@ export const adminShiftsApi = {
     method: 'get',
     path: '/admin/shifts',
     summary: 'All shifts, by start time',
-    reply: listOf(shiftSchema),
+    reply: listOf(shiftSchema).extend({
+      /** It has a shift, or a roster of plain hours. */
+      usesRoster: z.boolean(),
+    }),
   }),
   create: adminEndpoint({
     method: 'post',

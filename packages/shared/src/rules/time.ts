@@ -9,6 +9,7 @@ export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+export const DAY_MIN = 24 * 60;
 
 /** How far a phone's corrected clock, or another server's, may be off. */
 export const CLOCK_SKEW_MS = 30 * SECOND_MS;
@@ -34,6 +35,9 @@ export const localDate = (time: Time, timezone: string): string =>
 /** "05:10" */
 export const localTime = (time: Time, timezone: string): string =>
   formatInZone(time, timezone, 'HH:mm');
+
+export const minuteOfDay = (clockTime: string): number =>
+  Number(clockTime.slice(0, 2)) * 60 + Number(clockTime.slice(3));
 
 /** A time that summer time skips moves forward; a repeated one is the first. */
 export const instantAt = (

@@ -22,7 +22,7 @@ const MIN_REFRESH_GAP_MS = 5 * SECOND_MS;
 // API calls show whether the server is reachable, so skip NetInfo's own probe.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
-const { bookings, requests, trips } = queryKeys;
+const { bookings, requests, roster, trips } = queryKeys;
 
 /** Events may have been missed. Skips rarely changing data that just loaded. */
 function refreshAfterConnect(client: QueryClient) {
@@ -40,7 +40,7 @@ function useRefreshOnEvents() {
   const client = useQueryClient();
   const live = useLive();
 
-  useLiveEvent('trips:changed', () => refresh(client, trips, bookings));
+  useLiveEvent('trips:changed', () => refresh(client, trips, bookings, roster));
   useLiveEvent('trip:attendance', () => refresh(client, bookings));
   useLiveEvent('requests:changed', () => refresh(client, requests));
   // What a notice reports is read in the same request as the notice.

@@ -11,6 +11,15 @@ export const profile = {
     light: 'Light',
     dark: 'Dark',
   },
+  roster: {
+    title: 'Book my rostered shifts',
+    on: 'Turn it off if you drive',
+    off: 'You book your own seats',
+    stopTitle: 'Stop booking your shifts?',
+    stopMessage:
+      'The coming seats that your roster booked are given up, except for a shift that is under way. Seats that you chose yourself stay.',
+    stopConfirm: 'Stop booking',
+  },
   signOut: {
     title: 'Sign out?',
     message:

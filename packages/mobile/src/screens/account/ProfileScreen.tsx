@@ -26,6 +26,7 @@ import { dotJoin } from '../../helpers/text';
 import { useMyRoutes } from '../../hooks/queries/routes';
 import { NoRouteState } from '../rider/NoRouteState';
 import { HomePickupCard, RemoveHomeRow } from './HomePickupCard';
+import { RosterSwitch } from './RosterSwitch';
 
 export function RiderProfileScreen() {
   const { t } = useTranslation();
@@ -56,6 +57,7 @@ export function RiderProfileScreen() {
           )
         }
       </QueryView>
+      <RosterSwitch />
       <AccountMenu />
     </Screen>
   );

@@ -88,8 +88,8 @@ export function ClosureList({ onAdd }: { onAdd: () => void }) {
           ) : (
             <Text>
               Timetables will run again for <b>{nameDates(removing)}</b>, and
-              their drivers will be told. Riders whose seats were cancelled have
-              to book again.
+              their drivers will be told. Rostered seats come back, and other
+              riders have to book again.
             </Text>
           )}
         </ConfirmDialog>

@@ -8,13 +8,15 @@ import { PageHeader } from '../../components/PageHeader';
 import { toOptions } from '../../helpers/toOptions';
 import { useAddDialog } from '../../hooks/useAddDialog';
 import { useUrlQuery } from '../../hooks/useUrlQuery';
+import { ShiftCoverage } from '../shifts/ShiftCoverage';
+import { ShiftDialog } from '../shifts/ShiftDialog';
 import { ClosureDialog } from './ClosureDialog';
 import { ClosureList } from './ClosureList';
 import { TimetableDialog } from './TimetableDialog';
 import { TimetableList } from './TimetableList';
 
 const urlSchema = z.object({
-  view: z.enum(['timetables', 'closures']).default('timetables'),
+  view: z.enum(['timetables', 'shifts', 'closures']).default('timetables'),
 });
 
 const VIEWS = {
@@ -22,6 +24,11 @@ const VIEWS = {
     addLabel: 'Add timetable',
     List: TimetableList,
     AddDialog: TimetableDialog,
+  },
+  shifts: {
+    addLabel: 'Add shift',
+    List: ShiftCoverage,
+    AddDialog: ShiftDialog,
   },
   closures: {
     addLabel: 'Add closure',
@@ -47,7 +54,11 @@ export function TimetablesScreen() {
       <SegmentedControl
         aria-label="Show"
         mr="auto"
-        data={toOptions({ timetables: 'Timetables', closures: 'Closures' })}
+        data={toOptions({
+          timetables: 'Timetables',
+          shifts: 'Shifts',
+          closures: 'Closures',
+        })}
         value={query.view}
         onChange={view => setSearchParams({ view }, { replace: true })}
       />

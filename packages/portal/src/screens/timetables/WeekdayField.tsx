@@ -20,17 +20,23 @@ const CHIP_STYLES = {
 };
 
 interface WeekdayFieldProps {
+  label?: string;
   /** Monday is 1. */
   value: number[];
   error?: ReactNode;
   onChange: (days: number[]) => void;
 }
 
-export function WeekdayField({ value, error, onChange }: WeekdayFieldProps) {
+export function WeekdayField({
+  label = 'Days it leaves',
+  value,
+  error,
+  onChange,
+}: WeekdayFieldProps) {
   const labelId = useId();
   return (
     <Input.Wrapper
-      label="Days it leaves"
+      label={label}
       labelElement="div"
       labelProps={{ id: labelId }}
       error={error}

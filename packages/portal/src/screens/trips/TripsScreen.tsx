@@ -1,20 +1,19 @@
 // Trips by day or week: add or open one, or cancel or reassign many.
 
-import { Button, ActionIcon, Group, SegmentedControl } from '@mantine/core';
+import { Button, Group, SegmentedControl } from '@mantine/core';
 import type {
   AdminTrip,
   TripFilter,
   TripListQuery,
 } from '@shiftline/shared/contracts/admin/trips';
 import { countOf } from '@shiftline/shared/rules/counts';
-import { addDays, formatDate } from '@shiftline/shared/rules/time';
 import { conditionOf } from '@shiftline/shared/rules/tripCondition';
 import {
   canBecome,
   DIRECTION_NAMES,
   isOpenStatus,
 } from '@shiftline/shared/rules/trips';
-import { CalendarDays, Pencil, ChevronLeft, ChevronRight } from 'lucide-react';
+import { CalendarDays, Pencil } from 'lucide-react';
 import { useNavigate } from 'react-router';
 import { AddButton } from '../../components/AddButton';
 import { actionsColumn, type Column } from '../../components/DataTable';
@@ -34,7 +33,7 @@ import { useNow, useOrgTime } from '../../hooks/useOrgTime';
 import { useRowSelection } from '../../hooks/useRowSelection';
 import { useTripNames } from '../../hooks/useTripNames';
 import type { QueryChange } from '../../hooks/useUrlQuery';
-import { DateField } from '../pickers/DateField';
+import { DateStepper } from '../pickers/DateStepper';
 import { RouteFilter } from '../pickers/RoutePicker';
 import { UserPicker } from '../pickers/UserPicker';
 import { VehiclePicker } from '../pickers/VehiclePicker';
@@ -44,7 +43,7 @@ import { ChangeDriverDialog } from './ChangeDriverDialog';
 import { ConditionPill, CONDITIONS } from './ConditionPill';
 import { DriverCell } from './DriverCell';
 import { EditTripDialog } from './EditTripDialog';
-import { useTripList, periodDates, type TripPeriod } from './useTripList';
+import { useTripList, type TripPeriod } from './useTripList';
 
 function useTripColumns(): Column<AdminTrip, TripListQuery['sort']>[] {
   const { time, day } = useOrgTime();
@@ -222,16 +221,7 @@ interface PeriodPickerProps {
 }
 
 function PeriodPicker({ period, onChange }: PeriodPickerProps) {
-  const { today } = useOrgTime();
   const { view, date } = period;
-  const { from, to } = periodDates(period);
-  const step = (by: number) =>
-    onChange({ date: addDays(date, view === 'week' ? by * 7 : by) });
-  const name =
-    view === 'week'
-      ? `${formatDate(from, 'D MMM')} – ${formatDate(to, 'D MMM YYYY')}`
-      : formatDate(date, 'ddd D MMM YYYY');
-
   return (
     <Group gap="xs">
       <SegmentedControl
@@ -241,26 +231,11 @@ function PeriodPicker({ period, onChange }: PeriodPickerProps) {
         onChange={chosen => onChange({ view: chosen })}
       />
       {(view === 'day' || view === 'week') && (
-        <Group gap={4}>
-          <ActionIcon aria-label={`Previous ${view}`} onClick={() => step(-1)}>
-            <ChevronLeft size={20} />
-          </ActionIcon>
-          <DateField
-            aria-label={`Choose the ${view}: ${name}`}
-            miw={200}
-            value={date}
-            valueFormatter={() => name}
-            onChange={chosen => onChange({ date: chosen })}
-          />
-          <ActionIcon aria-label={`Next ${view}`} onClick={() => step(1)}>
-            <ChevronRight size={20} />
-          </ActionIcon>
-          {(today < from || today > to) && (
-            <Button variant="subtle" onClick={() => onChange({ date: null })}>
-              Back to today
-            </Button>
-          )}
-        </Group>
+        <DateStepper
+          unit={view}
+          date={date}
+          onChange={chosen => onChange({ date: chosen })}
+        />
       )}
     </Group>
   );

@@ -12,17 +12,20 @@ import {
 } from '../../services/timetables/closures';
 import {
   addTimetable,
+  addTimetables,
   editTimetable,
   previewTimetable,
   removeTimetable,
 } from '../../services/timetables/editTimetables';
+import { listLines } from '../../services/timetables/listLines';
 import { listTimetables } from '../../services/timetables/readTimetables';
-import { forward } from '../forward';
-import { rosterRoutes } from '../roster';
+import { forward, forwardList } from '../forward';
 
 export const timetableRoutes = [
   forward(timetablesApi.list, listTimetables),
   forward(timetablesApi.create, addTimetable),
+  forward(timetablesApi.createMany, addTimetables),
+  forwardList(timetablesApi.lines, listLines),
   forward(timetablesApi.update, editTimetable),
   forward(timetablesApi.remove, removeTimetable),
   forward(timetablesApi.preview, previewTimetable),
@@ -31,6 +34,4 @@ export const timetableRoutes = [
   forward(closuresApi.create, addClosure),
   forward(closuresApi.remove, removeClosure),
   forward(closuresApi.preview, previewClosure),
-
-  ...rosterRoutes,
 ];

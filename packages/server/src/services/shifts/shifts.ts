@@ -7,6 +7,7 @@ import {
   type ShiftFields,
 } from '@shiftline/shared/contracts/shifts';
 import { nameHours } from '@shiftline/shared/rules/shifts';
+import { RosterDayEntity } from '../../db/entities/RosterDay';
 import { ShiftEntity } from '../../db/entities/Shift';
 import { conflict, found } from '../../lib/refusal';
 import { recordActivity } from '../activity/recordActivity';
@@ -23,6 +24,13 @@ export const readShifts = ({ db }: Context, { orgId }: Tenant) =>
     .orderBy('"startTime"')
     .addOrderBy('name')
     .getRawMany<Shift>();
+
+export async function listShifts(ctx: Context, { orgId }: Tenant) {
+  const items = await readShifts(ctx, { orgId });
+  const usesRoster =
+    items.length > 0 || (await ctx.db.existsBy(RosterDayEntity, { orgId }));
+  return { items, usesRoster };
+}
 
 async function lockShifts(tx: Tx, tenant: Tenant, id?: string) {
   await lockSetup(tx, tenant);

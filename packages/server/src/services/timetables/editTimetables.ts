@@ -1,23 +1,24 @@
 // An admin adds, changes or removes a timetable, or asks what that would do.
 
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import type { WithIdempotencyKey } from '@shiftline/shared/contracts/admin/idempotency';
 import type {
   Timetable,
+  TimetableBatch,
   TimetableEdit,
   TimetableFields,
 } from '@shiftline/shared/contracts/admin/timetables';
 import { routePhrase } from '@shiftline/shared/rules/names';
-import { addDays } from '@shiftline/shared/rules/time';
-import { randomUUID } from 'node:crypto';
-import { isDeepStrictEqual } from 'node:util';
-import { MoreThan, Any } from 'typeorm';
+import { addDays, DAY_MIN, minuteOfDay } from '@shiftline/shared/rules/time';
+import { Any, MoreThan } from 'typeorm';
 import { TimetableEntity } from '../../db/entities/Timetable';
 import { TripEntity } from '../../db/entities/Trip';
 import { idsOf } from '../../lib/collections';
 import { badRequest, conflict } from '../../lib/refusal';
 import { recordActivity } from '../activity/recordActivity';
 import { lockTrips } from '../bookings/lockTrips';
-import type { Caller, Tx, Tenant } from '../context';
+import type { Caller, Tenant, Tx } from '../context';
 import { createOnce } from '../idempotency';
 import { transactional } from '../transactional';
 import { holdCrew } from '../trips/crew';
@@ -95,17 +96,34 @@ async function writeTimetable(
   return readTimetable(tx, caller, schedule.id);
 }
 
+async function insertTimetable(
+  tx: Tx,
+  caller: Caller,
+  fields: TimetableFields
+) {
+  const calendar = await lockCalendar(tx, caller);
+  const added = await writeTimetable(tx, caller, calendar, { fields });
+  await recordTimetable(tx, caller, 'added', added);
+  return added.id;
+}
+
 export const addTimetable = transactional(
   async (tx, caller, input: WithIdempotencyKey<TimetableFields>) => {
     const { idempotencyKey, ...fields } = input;
-    const id = await createOnce(tx, caller, input, async () => {
-      const calendar = await lockCalendar(tx, caller);
-      const added = await writeTimetable(tx, caller, calendar, { fields });
-      await recordTimetable(tx, caller, 'added', added);
-      return added.id;
-    });
+    const id = await createOnce(tx, caller, input, () =>
+      insertTimetable(tx, caller, fields)
+    );
     return readTimetable(tx, caller, id);
   }
+);
+
+export const addTimetables = transactional(
+  (tx, caller, batch: TimetableBatch) =>
+    createOnce(tx, caller, batch, async () => {
+      for (const fields of batch.items)
+        await insertTimetable(tx, caller, fields);
+      return null;
+    })
 );
 
 export const editTimetable = transactional(
@@ -160,11 +178,7 @@ export const previewTimetable = transactional(
   }
 );
 
-const DAY_MIN = 24 * 60;
 const SAME_BUS_WITHIN_MIN = 6 * 60;
-
-const minuteOfDay = (clockTime: string) =>
-  Number(clockTime.slice(0, 2)) * 60 + Number(clockTime.slice(3));
 
 /**
  * A 23:50 that becomes 00:10 is the same bus twenty minutes later, not most of a

@@ -8,6 +8,7 @@ import {
   dateSchema,
   directionSchema,
   idSchema,
+  listOf,
   requiredText,
 } from '../fields';
 import { pageOf, pageQuery } from '../paging';
@@ -60,6 +61,31 @@ const timetableSchema = z.object({
   version: z.string(),
 });
 export type Timetable = z.infer<typeof timetableSchema>;
+
+const timetableBatchSchema = z.object({
+  items: z.array(timetableFieldsSchema).min(1).max(50),
+  ...IDEMPOTENCY_KEY,
+});
+export type TimetableBatch = z.infer<typeof timetableBatchSchema>;
+
+const lineRouteSchema = z.object({
+  id: idSchema,
+  direction: directionSchema,
+  /** From the first stop to the last. */
+  runMin: z.int(),
+  departures: z.array(
+    z.object({ departTime: clockTimeSchema, weekdays: z.array(z.int()) })
+  ),
+});
+export type LineRoute = z.infer<typeof lineRouteSchema>;
+
+/** A route and its return, under the id and name of the first. */
+const lineSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  routes: z.array(lineRouteSchema),
+});
+export type Line = z.infer<typeof lineSchema>;
 
 export const closureFieldsSchema = z
   .object({
@@ -116,6 +142,19 @@ export const timetablesApi = {
     body: timetableFieldsSchema.safeExtend(IDEMPOTENCY_KEY),
     reply: timetableSchema,
     status: 201,
+  }),
+  createMany: adminEndpoint({
+    method: 'post',
+    path: '/admin/timetables/batch',
+    summary: 'Add several timetables, all or none',
+    body: timetableBatchSchema,
+  }),
+  lines: adminEndpoint({
+    method: 'get',
+    path: '/admin/timetables/lines',
+    summary:
+      'Each pair of routes, with the departures of its timetables that haven’t ended',
+    reply: listOf(lineSchema),
   }),
   update: adminEndpoint({
     method: 'put',

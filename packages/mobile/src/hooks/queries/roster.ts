@@ -1,0 +1,29 @@
+// The rider's roster, and their choice of whether it books their seats.
+
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { ownRosterApi } from '@shiftline/shared/contracts/roster';
+import { useApi } from '../../context/SessionContext';
+import { refresh } from '../../services/cacheUpdates';
+import { KEPT_OFFLINE, queryKeys } from '../../services/queryKeys';
+
+export function useMyRoster() {
+  const api = useApi();
+  return useQuery({
+    queryKey: queryKeys.roster,
+    queryFn: () => api.call(ownRosterApi.get),
+    meta: KEPT_OFFLINE,
+  });
+}
+
+export function useBookRosteredShifts() {
+  const api = useApi();
+  const client = useQueryClient();
+  const { roster, bookings, trips } = queryKeys;
+  return useMutation({
+    mutationFn: (booksRosteredShifts: boolean) =>
+      api.call(ownRosterApi.update, { body: { booksRosteredShifts } }),
+    onSuccess: saved => client.setQueryData(roster, saved),
+    // Also after a lost reply, when the choice may have been saved.
+    onSettled: () => refresh(client, roster, bookings, trips),
+  });
+}

@@ -1,0 +1,38 @@
+// What each state of a roster day's leg is called.
+
+import type { LegState, RosterDay } from '@shiftline/shared/contracts/roster';
+import { isGap } from '@shiftline/shared/rules/roster';
+import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
+import { withFallback } from '@shiftline/shared/words/unknownValues';
+
+export const LEG_STATES = withFallback<LegState, string>(
+  {
+    booked: 'Booked',
+    chosen: 'Chosen by hand',
+    later: 'Booked once its trips are made',
+    left: 'The bus has left',
+    cancelled_by_rider: 'The rider cancelled',
+    released_by_admin: 'An admin released the seat',
+    away: 'Away',
+    opted_out: 'Books for themselves',
+    not_needed: 'No seat needed',
+    full: 'Bus full',
+    no_trip: 'No bus serves the shift',
+    trip_cancelled: 'Trip cancelled',
+    mistimed: 'Seat doesn’t fit the shift',
+    clash: 'Has another shift’s seat that day',
+    no_stop: 'No home stop',
+    no_route: 'No route',
+  },
+  String
+);
+
+/** "To home: Bus full". Empty when no leg lacks a seat. */
+export const nameGaps = ({ legs }: Pick<RosterDay, 'legs'>) =>
+  legs
+    .filter(({ state }) => isGap(state))
+    .map(
+      ({ direction, state }) =>
+        `${DIRECTION_NAMES[direction]}: ${LEG_STATES[state]}`
+    )
+    .join('. ');

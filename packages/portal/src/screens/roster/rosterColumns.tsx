@@ -1,0 +1,40 @@
+// The columns of a roster's grid: people down, and days across.
+
+import type { RosterRow } from '@shiftline/shared/contracts/admin/roster';
+import { addDays, formatDate } from '@shiftline/shared/rules/time';
+import type { ReactNode } from 'react';
+import type { Column } from '../../components/DataTable';
+import { TwoLines } from '../../components/TwoLines';
+
+export const weekFrom = (first: string) =>
+  Array.from({ length: 7 }, (_, day) => addDays(first, day));
+
+type RenderCell<Row> = (row: Row, date: string) => ReactNode;
+
+export const dayColumns = <Row,>(
+  dates: string[],
+  renderCell: RenderCell<Row>
+): Column<Row, never>[] =>
+  dates.map(date => ({
+    title: formatDate(date, 'ddd D'),
+    width: '11%',
+    render: row => renderCell(row, date),
+  }));
+
+export const rosterColumns = <Row extends Omit<RosterRow, 'days'>>(
+  dates: string[],
+  renderCell: RenderCell<Row>
+): Column<Row, never>[] => [
+  {
+    title: 'Person',
+    render: ({ fullName, staffNumber, routeName }) => (
+      <TwoLines
+        primary={fullName}
+        secondary={[staffNumber, routeName ?? 'No route']
+          .filter(Boolean)
+          .join(' · ')}
+      />
+    ),
+  },
+  ...dayColumns(dates, renderCell),
+];

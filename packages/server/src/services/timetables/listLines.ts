@@ -1,0 +1,35 @@
+// Each pair of routes with the departures of its timetables that haven't ended.
+
+import type { Line } from '@shiftline/shared/contracts/admin/timetables';
+import { localDate } from '@shiftline/shared/rules/time';
+import type { Caller, Context } from '../context';
+import { readRoutes } from '../network/readRoutes';
+import { readOrganisation } from '../organisations/readOrganisation';
+import { readTimetables } from './readTimetables';
+
+export async function listLines(ctx: Context, caller: Caller): Promise<Line[]> {
+  const { timezone } = await readOrganisation(ctx, caller);
+  const today = localDate(ctx.clock.now(), timezone);
+  const timetables = (await readTimetables(ctx, caller)).filter(
+    ({ untilDate }) => (untilDate ?? today) >= today
+  );
+  const lines = new Map<string | null, Line>();
+  for (const { id, name, direction, pairedRouteId, stops } of await readRoutes(
+    ctx,
+    caller
+  )) {
+    const line = lines.get(pairedRouteId) ?? { id, name, routes: [] };
+    lines.set(line.id, line);
+    line.routes.push({
+      id,
+      direction,
+      runMin: stops.at(-1)?.offsetMin ?? 0,
+      departures: timetables
+        .filter(({ routeId }) => routeId === id)
+        .map(({ departTime, weekdays }) => ({ departTime, weekdays })),
+    });
+  }
+  return [...lines.values()].sort((a, b) =>
+    a.name.localeCompare(b.name, 'en', { numeric: true })
+  );
+}

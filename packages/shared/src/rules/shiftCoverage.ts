@@ -1,0 +1,151 @@
+// Holds timetables against shifts. Both repeat by the clock, so this goes by
+// clock times, where rules/shifts.ts matches dated trips by their instants.
+
+import type { LineRoute } from '../contracts/admin/timetables';
+import { directionSchema, type Direction } from '../contracts/fields';
+import type { Hours } from '../contracts/shifts';
+import { endsNextDay, SERVES_WITHIN_MIN } from './shifts';
+import { DAY_MIN, MINUTE_MS, minuteOfDay } from './time';
+
+type Run = Pick<LineRoute, 'direction' | 'runMin'>;
+
+/** The time between the bus and the shift that a suggestion leaves. */
+const USUAL_WAIT_MIN = 15;
+const SHIFT_MIN = { shortest: 4 * 60, usual: 8 * 60, longest: 13 * 60 };
+
+const modulo = (value: number, size: number) => ((value % size) + size) % size;
+const roundDown = (value: number, step: number) => value - modulo(value, step);
+const clockTimeOf = (minute: number) =>
+  new Date(minute * MINUTE_MS).toISOString().slice(11, 16);
+const distinct = <Item>(items: Item[]) => [...new Set(items)].sort();
+
+/** Monday is 1. */
+export const moveWeekdays = (weekdays: readonly number[], days: number) =>
+  weekdays.map(day => modulo(day + days - 1, 7) + 1).sort();
+
+/** The last minute to leave for work, or the first for home, from the shift's day. */
+const departureLimit = ({ direction, runMin }: Run, hours: Hours) =>
+  direction === 'to_work'
+    ? minuteOfDay(hours.startTime) - runMin
+    : minuteOfDay(hours.endTime) + (endsNextDay(hours) ? DAY_MIN : 0);
+
+/** The day that a bus leaves, less the day that the shift starts, if it serves it. */
+export function daysAfterShiftStart(
+  route: Run,
+  departTime: string,
+  hours: Hours
+) {
+  const limit = departureLimit(route, hours);
+  const sign = route.direction === 'to_work' ? -1 : 1;
+  const wait = modulo(sign * (minuteOfDay(departTime) - limit), DAY_MIN);
+  return wait <= SERVES_WITHIN_MIN
+    ? Math.floor((limit + sign * wait) / DAY_MIN)
+    : undefined;
+}
+
+export function suggestDeparture(route: Run, hours: Hours): string {
+  const wait = route.direction === 'to_work' ? -USUAL_WAIT_MIN : USUAL_WAIT_MIN;
+  return clockTimeOf(roundDown(departureLimit(route, hours) + wait, 5));
+}
+
+export interface LegCoverage {
+  direction: Direction;
+  /** Undefined on a line that runs only the other way. */
+  route: LineRoute | undefined;
+  times: string[];
+  /** The shift's weekdays that have a bus only the other way. */
+  missingDays: number[];
+  isGap: boolean;
+}
+
+export function coverageOf(
+  routes: readonly LineRoute[],
+  hours: Hours
+): LegCoverage[] {
+  const legs = directionSchema.options.map(direction => {
+    const route = routes.find(one => one.direction === direction);
+    const serving =
+      route?.departures.flatMap(({ departTime, weekdays }) => {
+        const days = daysAfterShiftStart(route, departTime, hours);
+        return days === undefined
+          ? []
+          : { departTime, days: moveWeekdays(weekdays, -days) };
+      }) ?? [];
+    const times = distinct(serving.map(({ departTime }) => departTime));
+    return {
+      direction,
+      route,
+      times,
+      days: serving.flatMap(({ days }) => days),
+    };
+  });
+  const servedDays = distinct(legs.flatMap(({ days }) => days));
+  return legs.map(({ days, ...leg }) => {
+    const missingDays = servedDays.filter(day => !days.includes(day));
+    return {
+      ...leg,
+      missingDays,
+      isGap: days.length === 0 || missingDays.length > 0,
+    };
+  });
+}
+
+/**
+ * The hours, or else half hours, that these minutes lead up to. Minutes that lead
+ * up to a later one within the serving window make none of their own.
+ */
+function roundedTargets(minutes: number[]): number[] {
+  const targetOf = (minute: number) =>
+    modulo(
+      minute + modulo(-minute, modulo(-minute, 60) <= 30 ? 60 : 30),
+      DAY_MIN
+    );
+  const leadsTo = (minute: number, target: number) =>
+    modulo(target - minute, DAY_MIN);
+  const targets = minutes.map(targetOf);
+  const own = minutes.filter(
+    minute =>
+      !targets.some(
+        target =>
+          leadsTo(minute, target) > leadsTo(minute, targetOf(minute)) &&
+          leadsTo(minute, target) <= SERVES_WITHIN_MIN
+      )
+  );
+  return [...new Set(own.map(targetOf))];
+}
+
+/** Each time that buses arrive for, with the end that makes it nearest 8 hours. */
+export function impliedShifts(routes: readonly LineRoute[]): Hours[] {
+  const atWorkplace = (direction: Direction) =>
+    distinct(
+      routes
+        .filter(route => route.direction === direction)
+        .flatMap(({ runMin, departures }) =>
+          departures.map(
+            ({ departTime }) =>
+              minuteOfDay(departTime) + (direction === 'to_work' ? runMin : 0)
+          )
+        )
+    );
+  // Ends are found as starts are, on a clock that runs backwards.
+  const ends = roundedTargets(
+    atWorkplace('to_home').map(minute => -minute)
+  ).map(minute => -minute);
+  const offUsual = (length: number) => Math.abs(length - SHIFT_MIN.usual);
+
+  return roundedTargets(atWorkplace('to_work'))
+    .sort((a, b) => a - b)
+    .flatMap(start =>
+      ends
+        .map(end => modulo(end - start, DAY_MIN))
+        .filter(
+          length => length >= SHIFT_MIN.shortest && length <= SHIFT_MIN.longest
+        )
+        .sort((a, b) => offUsual(a) - offUsual(b))
+        .slice(0, 1)
+        .map(length => ({
+          startTime: clockTimeOf(start),
+          endTime: clockTimeOf(start + length),
+        }))
+    );
+}
