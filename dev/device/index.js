@@ -6,6 +6,9 @@ import { AppRegistry } from 'react-native';
 import { App } from '../../packages/mobile/App';
 import { name } from '../../packages/mobile/app.json';
 import { createNativeDevice } from '../../packages/mobile/src/device/nativeDevice';
+// Android delivers a tap before any screen exists, and Metro defers a named
+// import until its first use.
+import '../../packages/mobile/src/device/tray';
 import { createPollingPushChannel } from './pollingPushChannel';
 
 function PollingShiftline(buildSettings) {

@@ -5,6 +5,9 @@ import { AppRegistry } from 'react-native';
 import { App } from './App';
 import { name } from './app.json';
 import { createNativeDevice } from './src/device/nativeDevice';
+// Android delivers a tap before any screen exists, and Metro defers a named
+// import until its first use.
+import './src/device/tray';
 import { createSocketPushChannel } from './src/services/socketPushChannel';
 
 function Shiftline(buildSettings) {
