@@ -144,9 +144,10 @@ test('people are filtered in the address, given a route together, and deactivate
     'Their team of 1 will need another manager'
   );
   await press(dialog, 'Deactivate');
-  await press(dialog, 'Reassign team');
+  await press(page, 'Reassign team');
   await fillIn(dialog, { Manager: /Viktor/ });
-  await press(dialog, 'Assign manager');
+  await submit(page, 'Assign manager');
+  await visit(page, 'Users');
   await expect(rows.first()).toHaveText(/Mei Tanaka.*Viktor Ibrahim/);
 });
 

@@ -11,6 +11,7 @@ import {
   type Translate,
 } from '@shiftline/shared/words/word';
 import { auth } from './en/auth';
+import { away } from './en/away';
 import { booking } from './en/booking';
 import { calendar } from './en/calendar';
 import { common } from './en/common';
@@ -26,6 +27,7 @@ import { trouble } from './en/trouble';
 const english = {
   translation: {
     auth,
+    away,
     booking,
     calendar,
     common,

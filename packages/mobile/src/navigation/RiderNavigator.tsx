@@ -2,6 +2,7 @@
 
 import { useAccount } from '../context/SessionContext';
 import { usePendingCount } from '../hooks/queries/requests';
+import { AwayScreen } from '../screens/account/AwayScreen';
 import { PasswordScreen } from '../screens/account/PasswordScreen';
 import { RiderProfileScreen } from '../screens/account/ProfileScreen';
 import { SetHomeScreen } from '../screens/account/SetHomeScreen';
@@ -57,6 +58,7 @@ export function RiderNavigator() {
         <Stack.Screen name="ExtraTrip" component={ExtraTripScreen} />
         <Stack.Screen name="KeepTeam" component={KeepTeamScreen} />
         <Stack.Screen name="SetHome" component={SetHomeScreen} />
+        <Stack.Screen name="Away" component={AwayScreen} />
         <Stack.Screen name="Inbox" component={InboxScreen} />
         <Stack.Screen name="Password" component={PasswordScreen} />
       </Stack.Navigator>

@@ -33,6 +33,7 @@ export type StackParams = {
   ExtraTrip: { requestId?: string } | undefined;
   KeepTeam: undefined;
   SetHome: undefined;
+  Away: undefined;
 
   DriverTrip: { tripId: string };
   DriverMap: { tripId: string };

@@ -1,5 +1,9 @@
 // The fake server's trips and bookings, decided by the shared rules.
 
+import { randomUUID } from 'node:crypto';
+import { absencesApi } from '@shiftline/shared/contracts/absences';
+import { seatsDuring } from '@shiftline/shared/rules/absences';
+import { canGiveUp } from '@shiftline/shared/rules/bookingOptions';
 import { bookingsApi } from '@shiftline/shared/contracts/bookings';
 import { tripsApi } from '@shiftline/shared/contracts/trips';
 import { nextBusesFor } from '@shiftline/shared/rules/stranded';
@@ -51,6 +55,27 @@ export function serveBookings(server: FakeServer, site: FakeSite) {
   }
 
   serveWaitlist(server, site);
+  function release(id: string, cancelCause: string) {
+    const booking = withId(bookings, id);
+    countSeats(booking.tripId, -1);
+    return Object.assign(booking, { status: 'cancelled', cancelCause });
+  }
+
+  const absences = new Map();
+  server.on(absencesApi.list, () => ({ items: [...absences.values()] }));
+  server.on(
+    absencesApi.end,
+    ({ params }) => absences.delete(params.id) && null
+  );
+  server.on(absencesApi.create, ({ body }) => {
+    const absence = { ...body, id: randomUUID(), userId: site.account.id };
+    absences.set(absence.id, absence);
+    const released = seatsDuring(body, listed())
+      .filter(seat => canGiveUp(seat, settings, server.now()))
+      .map(({ id }) => release(id, 'absence'));
+    return { ...absence, released, kept: seatsDuring(body, listed()) };
+  });
+
   server.on(tripsApi.list, () => ({ items: byDeparture(trips) }));
   server.on(tripsApi.get, ({ params }) => withId(trips, params.id));
 
@@ -73,14 +98,7 @@ export function serveBookings(server: FakeServer, site: FakeSite) {
     }
     return Object.assign(booking, site.seatFacts({ ...booking, ...body }));
   });
-  server.on(bookingsApi.cancel, ({ params }) => {
-    const booking = withId(bookings, params.id);
-    countSeats(booking.tripId, -1);
-    return Object.assign(booking, {
-      status: 'cancelled',
-      cancelCause: 'rider',
-    });
-  });
+  server.on(bookingsApi.cancel, ({ params }) => release(params.id, 'rider'));
   server.on(bookingsApi.usualWeek, () => ({
     items: proposeUsualWeek({
       now: server.now(),

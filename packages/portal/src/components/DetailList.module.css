@@ -6,6 +6,10 @@
   gap: 0.75rem 1rem;
   margin: 0;
 
+  &[data-one-column] {
+    grid-template-columns: minmax(0, 1fr);
+  }
+
   & dt {
     color: var(--colour-muted);
     font-size: var(--mantine-font-size-xs);

@@ -5,11 +5,13 @@ import classes from './DetailList.module.css';
 
 export function DetailList({
   details,
+  oneColumn,
 }: {
+  oneColumn?: boolean;
   details: Record<string, ReactNode>;
 }) {
   return (
-    <dl className={classes.details}>
+    <dl className={classes.details} data-one-column={oneColumn}>
       {Object.entries(details)
         .filter(([, value]) => value)
         .map(([name, value]) => (

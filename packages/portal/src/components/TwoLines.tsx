@@ -10,7 +10,7 @@ interface TwoLinesProps {
   secondary?: ReactNode;
   /** The primary line isn't bold. */
   plain?: boolean;
-  to?: string;
+  to?: string | null;
   onClick?: () => void;
 }
 

@@ -28,6 +28,12 @@
   background: var(--colour-card);
 }
 
+.search {
+  flex: 0 1 16rem;
+  min-width: 9rem;
+  margin-left: auto;
+}
+
 .page {
   display: flex;
   flex: 1;

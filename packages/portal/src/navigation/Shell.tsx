@@ -12,6 +12,7 @@ import { useSession } from '../hooks/queries/session';
 import { usePreloadedCharts } from '../screens/reports/LazyReportCharts';
 import { NextStepBanner } from '../screens/setup/SetupChecklist';
 import { useAccountActions } from './AccountMenu';
+import { PersonSearch } from './PersonSearch';
 import classes from './Shell.module.css';
 import { SideMenu } from './SideMenu';
 import { UnsavedGuard } from './UnsavedGuard';
@@ -39,7 +40,7 @@ export function Shell() {
         Skip to the page
       </a>
       <header className={classes.side} data-no-print>
-        <SideMenu {...actions} />
+        <SideMenu search={<PersonSearch />} {...actions} />
       </header>
       <header className={classes.top} data-no-print>
         <Burger
@@ -51,6 +52,7 @@ export function Shell() {
           onClick={drawer.open}
         />
         <Brand caption={organisation.name} />
+        <PersonSearch className={classes.search} />
       </header>
       <Drawer.Root
         opened={drawerOpen}

@@ -11,6 +11,10 @@
   padding: 0.625rem 0.625rem 0.25rem;
 }
 
+.search {
+  margin-top: 0.75rem;
+}
+
 .sections {
   flex: 1;
   padding-bottom: 0.5rem;

@@ -16,6 +16,7 @@ import {
   Table2,
   UsersRound,
 } from 'lucide-react';
+import type { ReactNode } from 'react';
 import { NavLink } from 'react-router';
 import { Brand } from '../components/Brand';
 import { useAccount } from '../context/SessionContext';
@@ -56,10 +57,11 @@ const MENU_SECTIONS = [
 ];
 
 interface SideMenuProps extends AccountActions {
+  search?: ReactNode;
   onNavigate?: () => void;
 }
 
-export function SideMenu({ onNavigate, ...actions }: SideMenuProps) {
+export function SideMenu({ search, onNavigate, ...actions }: SideMenuProps) {
   const { organisation } = useAccount();
   const usesRoster = useShifts().data?.usesRoster;
   const isShown = ({ to }: { to: string }) => to !== '/roster' || usesRoster;
@@ -68,6 +70,7 @@ export function SideMenu({ onNavigate, ...actions }: SideMenuProps) {
       <div className={classes.brand}>
         <Brand caption={organisation.name} />
       </div>
+      {search && <div className={classes.search}>{search}</div>}
       <nav aria-label="Pages" className={classes.sections}>
         {MENU_SECTIONS.map(({ title, pages }) => (
           <div key={title} role="group" aria-label={title}>

@@ -5,6 +5,7 @@ import { createBrowserRouter, type RouteObject } from 'react-router';
 import { ActivityScreen } from '../screens/activity/ActivityScreen';
 import { ImportScreen } from '../screens/imports/ImportScreen';
 import { ImportsScreen } from '../screens/imports/ImportsScreen';
+import { PersonScreen } from '../screens/person/PersonScreen';
 import { ProblemsScreen } from '../screens/problems/ProblemsScreen';
 import { ReportsScreen } from '../screens/reports/ReportsScreen';
 import { RequestsScreen } from '../screens/requests/RequestsScreen';
@@ -38,6 +39,7 @@ const pages: RouteObject[] = [
   { path: '/vehicles', Component: VehiclesScreen },
   { path: '/drivers', Component: DriversScreen },
   { path: '/users', Component: UsersScreen },
+  { path: '/users/:id', Component: PersonScreen },
   { path: '/reports', Component: ReportsScreen },
   { path: '/activity', Component: ActivityScreen },
   { path: '/settings', Component: OrganisationScreen },

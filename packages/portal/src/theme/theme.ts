@@ -1,12 +1,29 @@
 // The Mantine theme: sizes and default props. Colours are in cssVariables.ts.
 
-import { colorsTuple, createTheme, rem } from '@mantine/core';
+import {
+  colorsTuple,
+  createTheme,
+  rem,
+  type OptionsFilter,
+} from '@mantine/core';
 import { lightPalette, radius, space } from '@shiftline/shared/look/tokens';
+import { searchFor } from '@shiftline/shared/rules/search';
 
 /** Each is also a Mantine colour: `color="bad"`, `c="warning"`. */
 export type Tone = 'accent' | 'good' | 'warning' | 'bad' | 'neutral';
 
 const heading = (size: number) => ({ fontSize: rem(size), lineHeight: '1.25' });
+
+const searchOptions: OptionsFilter = ({ options, search }) => {
+  const isFound = searchFor(search);
+  return options.flatMap<(typeof options)[number]>(option => {
+    if (!('group' in option)) return isFound(option.label) ? option : [];
+    return {
+      ...option,
+      items: option.items.filter(({ label }) => isFound(label)),
+    };
+  });
+};
 
 export const theme = createTheme({
   fontFamily: "'Inter Variable', system-ui, sans-serif",
@@ -79,6 +96,7 @@ export const theme = createTheme({
         clearSectionMode: 'clear',
         clearButtonProps: { 'aria-label': 'Clear' },
         comboboxProps: { shadow: 'md', offset: 4 },
+        filter: searchOptions,
         openOnFocus: false,
         withScrollArea: false,
       },

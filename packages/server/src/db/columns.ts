@@ -6,6 +6,10 @@ import { Column, ForeignKey, type ColumnOptions } from 'typeorm';
 export const InstantColumn = (options: ColumnOptions = {}) =>
   Column('timestamptz', options);
 
+/** Text that lists are ordered by. It sorts as `compareNames` does. */
+export const NameColumn = () =>
+  Column({ type: 'text', collation: 'natural_order' });
+
 /** Columns that give the same name share one PostgreSQL enum. */
 export const EnumColumn = (
   enumName: string,

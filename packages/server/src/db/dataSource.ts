@@ -14,6 +14,7 @@ import { TrackBulkWork } from './migrations/1799366400011-TrackBulkWork';
 import { AddStaffDetails } from './migrations/1799366400012-AddStaffDetails';
 import { GuardAccounts } from './migrations/1799366400013-GuardAccounts';
 import { ChooseColumns } from './migrations/1799366400015-ChooseColumns';
+import { AddAbsencesAndNameOrder } from './migrations/1799366400016-AddAbsencesAndNameOrder';
 import { AddRoster } from './migrations/1799366400020-AddRoster';
 import { FollowUpRequests } from './migrations/1799366400031-FollowUpRequests';
 
@@ -45,6 +46,7 @@ export const createDataSource = (
       AddStaffDetails,
       GuardAccounts,
       ChooseColumns,
+      AddAbsencesAndNameOrder,
       AddRoster,
       FollowUpRequests,
     ],

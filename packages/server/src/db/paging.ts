@@ -1,6 +1,7 @@
 // Searches, sorts and pages a query that selects raw columns.
 
 import type { Page, PageQuery } from '@shiftline/shared/contracts/paging';
+import { searchPatterns } from '@shiftline/shared/rules/search';
 import { Any, type ObjectLiteral, type SelectQueryBuilder } from 'typeorm';
 
 type Builder = SelectQueryBuilder<ObjectLiteral>;
@@ -12,19 +13,16 @@ interface Columns<Sort extends string> {
   sort: Record<Sort, string | string[]>;
 }
 
-const containing = (word: string) => `%${word.replace(/[\\%_]/g, '\\$&')}%`;
-
-/** Folds each row's text once. ILIKE would for every word and column. */
 export function whereWordsOccur(
   builder: Builder,
   search: string,
   columns: string[]
 ) {
-  const words = search.match(/\S+/g);
-  if (!words) return;
+  const patterns = searchPatterns(search);
+  if (patterns.length === 0) return;
   builder.andWhere(
-    `lower(concat_ws(' ', ${columns.join(', ')})) LIKE ALL (string_to_array(lower(:searchPatterns), ' '))`,
-    { searchPatterns: words.map(containing).join(' ') }
+    `concat_ws(' ', ${columns.join(', ')}) ~ ALL (:searchPatterns)`,
+    { searchPatterns: patterns }
   );
 }
 

@@ -16,6 +16,7 @@ import { notificationRoutes } from './notifications';
 import { problemRoutes } from './problems';
 import { readsRoute } from './reads';
 import { requestRoutes } from './requests';
+import { riderRoutes } from './riders';
 import { rosterRoutes } from './roster';
 import { systemRoutes } from './system';
 import { tripRoutes } from './trips';
@@ -39,6 +40,7 @@ const singleRoutes = [
   ...notificationRoutes,
   ...problemRoutes,
   ...requestRoutes,
+  ...riderRoutes,
   ...rosterRoutes,
   ...systemRoutes,
   ...tripRoutes,

@@ -1,6 +1,7 @@
 // What a change can record on its transaction. factHandlers.ts lists what
 // follows from each.
 
+import type { AwayDates } from '@shiftline/shared/contracts/absences';
 import type { AdminTrip } from '@shiftline/shared/contracts/admin/trips';
 import type { CancelCause } from '@shiftline/shared/contracts/bookings';
 import type { TripChange } from '@shiftline/shared/contracts/notices';
@@ -62,7 +63,7 @@ export interface Facts {
     before?: AdminTrip;
   } & (
     | { kind: 'trip_assigned'; releasedPickupAt?: Date }
-    | { kind: 'trip_cancelled'; tripRuns: boolean }
+    | { kind: 'trip_cancelled'; tripRuns: boolean; away?: AwayDates }
     | { kind: 'trip_changed'; changes: TripChange[] }
   );
 }

@@ -70,6 +70,9 @@ export const RULES: Record<string, Rule> = {
     body: { homeLat: 52.5, homeLng: 10.5, homeStopId: w.stop.id },
   })),
   'DELETE /me/home': open(PASSENGERS),
+  'GET /me/absences': open(PASSENGERS),
+  'POST /me/absences': open(PASSENGERS, w => ({ body: w.daysAway })),
+  'DELETE /me/absences/:id': owned(['rider'], w => on(w.absence), PASSENGERS),
   'GET /me/roster': open(PASSENGERS),
   'PATCH /me/roster': open(PASSENGERS, () => ({
     body: { booksRosteredShifts: false },

@@ -1,6 +1,7 @@
 // An organisation with one of every kind of record, and the secrets it keeps.
 
 import { randomInt, randomUUID } from 'node:crypto';
+import { absencesApi } from '@shiftline/shared/contracts/absences';
 import {
   closuresApi,
   timetablesApi,
@@ -149,6 +150,10 @@ export async function createWorld(server) {
       shift(manager, '2027-01-13'),
       shift({ email: 'unknown@example.test' }, '2027-01-13')
     ),
+    daysAway: { fromDate: '2027-01-13', untilDate: '2027-01-15' },
+    absence: await ok(rider, absencesApi.create, {
+      body: { fromDate: '2027-03-01', untilDate: '2027-03-05' },
+    }),
     loneRoute: await site.addRoute('South line', 'to_home'),
     oldRoute,
     spareVehicle: await site.addVehicle(20),

@@ -42,6 +42,7 @@ export const cancelCauseSchema = z.enum([
   'trip',
   'request',
   'deactivation',
+  'absence',
   'driver',
   'roster',
 ]);

@@ -50,12 +50,17 @@ export const atMost = (limit: number, statedLimit = limit) =>
 /** Normalising joins at most this many characters into one. */
 const MAX_DECOMPOSED = 4;
 
+/** As zod's own, but a domain may be in any script. */
+const EMAIL =
+  /^[\w'+-]+(\.[\w'+-]+)*@([\p{L}\p{N}][\p{L}\p{M}\p{N}-]*\.)+\p{L}[\p{L}\p{M}\p{N}-]+$/u;
+
 export const emailSchema = z
   .string(fault('noEmail'))
   .trim()
   .toLowerCase()
+  .normalize()
   .check(atMost(254))
-  .check(z.email(fault('email')));
+  .refine(text => EMAIL.test(text), fault('email'));
 
 /** Typed text, which may be empty. PostgreSQL can't store NUL or half a pair. */
 export const optionalText = (maxLength: number) =>

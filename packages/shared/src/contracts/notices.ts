@@ -2,6 +2,7 @@
 // text needs, so it reads the same after the trip or request has changed.
 
 import { z } from 'zod';
+import { awayDatesSchema } from './absences';
 import {
   clockTimeSchema,
   dateSchema,
@@ -104,6 +105,9 @@ const exchange = { releasedPickupAt: instantSchema.nullish() };
 /** With this, the notice tells these days of the rider's roster instead. */
 const rostered = { roster: z.array(rosterRunSchema).optional() };
 
+/** With this, the notice says that an admin has marked the rider as away. */
+const absent = { away: awayDatesSchema.optional() };
+
 const notice = <Kind extends string, Payload extends z.ZodType>(
   kind: Kind,
   payload: Payload
@@ -125,6 +129,7 @@ export const noticeSchema = z.discriminatedUnion('kind', [
       ...rostered,
       tripRuns: z.boolean(),
       cutShort: z.boolean().optional(),
+      ...absent,
     })
   ),
   notice(
@@ -151,6 +156,7 @@ export const noticeSchema = z.discriminatedUnion('kind', [
       report: reportNewsSchema.optional(),
       /** The message tells what became of the reader's own request. */
       request: requestNewsSchema.optional(),
+      ...absent,
     })
   ),
 ]);

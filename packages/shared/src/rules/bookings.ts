@@ -8,6 +8,7 @@ import {
   hasReached,
   isOpenStatus,
   isOverdue,
+  isTripOver,
   startOpensAt,
 } from './trips';
 
@@ -18,6 +19,14 @@ export const isActive = ({ status }: { status: BookingStatus }): boolean =>
 
 export const isActiveSql = (booking: string) =>
   `${booking}.status IN ('${ACTIVE_STATUSES.join("', '")}')`;
+
+/** Those that are held on trips that aren't over. */
+export const comingSeats = (bookings: readonly Booking[], now: Time) =>
+  bookings.filter(
+    seat =>
+      isActive(seat) &&
+      !isTripOver({ status: seat.tripStatus, finishAt: seat.finishAt }, now)
+  );
 
 /** The rider wanted the seat, and the office took it or cancelled its trip. */
 export const wasTakenAway = (cause: Booking['cancelCause']): boolean =>

@@ -21,6 +21,15 @@ export function datesPhrase(dates: Dates, pattern = 'ddd D MMM YYYY') {
   return from === until ? from : phrase('calendar.range', { from, until });
 }
 
+/** "Mon 18 Jan to Fri 22 Jan", or just the one day, in the reader's language */
+export const daysPhrase = ({ fromDate, untilDate }: Dates) =>
+  fromDate === untilDate
+    ? { date: fromDate }
+    : phrase('calendar.range', {
+        from: { date: fromDate },
+        until: { date: untilDate },
+      });
+
 export const nameDates = (dates: Dates) => word(datesPhrase(dates));
 
 export const listNames = (names: readonly string[], most?: number) =>

@@ -5,6 +5,7 @@ import type { Route } from '../contracts/routes';
 import type { TripProgress } from '../contracts/tracking';
 import { minutesLeftEarly } from './noShows';
 import { currentStop } from './progress';
+import { compareNames } from './search';
 import { millis, type Time } from './time';
 
 type Passengers = readonly Passenger[];
@@ -26,7 +27,7 @@ export const latestCheckIn = (passengers: Passengers): Passenger | undefined =>
     .sort((a, b) => millis(b.checkedInAt ?? 0) - millis(a.checkedInAt ?? 0))[0];
 
 const byName = (a: Passenger, b: Passenger) =>
-  a.fullName.localeCompare(b.fullName) ||
+  compareNames(a.fullName, b.fullName) ||
   a.bookingId.localeCompare(b.bookingId);
 
 /** By name alone, so that a check-in moves no row. */

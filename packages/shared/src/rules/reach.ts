@@ -2,13 +2,14 @@
 
 import type { Reach } from '../contracts/admin/reach';
 import type { User } from '../contracts/admin/users';
+import { compareNames } from './search';
 
 export function reachOf(
   people: readonly Pick<User, 'fullName' | 'noMailbox' | 'mobile'>[]
 ): Reach {
   const withoutMail = people
     .filter(({ noMailbox }) => noMailbox)
-    .sort((a, b) => a.fullName.localeCompare(b.fullName));
+    .sort((a, b) => compareNames(a.fullName, b.fullName));
   return {
     people: people.length,
     noMailbox: withoutMail.map(({ fullName }) => fullName),

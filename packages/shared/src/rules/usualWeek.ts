@@ -68,9 +68,13 @@ export function proposeUsualWeek({
       )
       .map(booking => [keyOf(booking), booking])
   );
-  // A cancelled seat isn't proposed again, unless its whole trip was cancelled.
+  // A cancelled seat isn't proposed again, unless it went with its trip or an absence.
   const decided = new Set(
-    bookings.filter(({ cancelCause }) => cancelCause !== 'trip').map(keyOf)
+    bookings
+      .filter(
+        ({ cancelCause }) => cancelCause !== 'trip' && cancelCause !== 'absence'
+      )
+      .map(keyOf)
   );
   const proposals = new Map<string, UsualTrip>();
 

@@ -1,6 +1,7 @@
 // What each notification says, the same in the tray, the inbox and mail. Dates
 // are spelled out, since "tomorrow" is wrong by the time it is read.
 
+import type { AwayDates } from '../contracts/absences';
 import type {
   Notice,
   ProblemNews,
@@ -10,6 +11,7 @@ import type {
   TripChange,
   TripFacts,
 } from '../contracts/notices';
+import { daysPhrase } from '../rules/names';
 import { localDate, localTime, type Time } from '../rules/time';
 import { joined, phrase, type Wordable } from './phrase';
 import { rosterLines, rosterTitle } from './rosterText';
@@ -24,6 +26,9 @@ export const dateAndTime = (instant: Time, timezone: string) =>
     date: { date: localDate(instant, timezone) },
     time: localTime(instant, timezone),
   });
+
+export const awayPhrase = (away: AwayDates) =>
+  phrase('notices.away.dates', { dates: daysPhrase(away) });
 
 const quoted = (text: string) => phrase('notices.quoted', { text });
 
@@ -127,6 +132,16 @@ export function noticePhrases({ kind, payload }: Notice, timezone: string) {
       kind === 'trip_assigned' &&
         payload.direction === 'to_work' &&
         boardingLine(payload),
+    ]);
+
+  if ('away' in payload && payload.away)
+    return text(phrase('notices.away.title'), [
+      awayPhrase(payload.away),
+      kind === 'trip_cancelled' &&
+        phrase('notices.away.released', {
+          count: payload.laterPickups.length + 1,
+        }),
+      phrase('notices.away.backEarly'),
     ]);
 
   switch (kind) {

@@ -25,6 +25,7 @@ import { APPEARANCES, useAppearance } from '../../context/ThemeContext';
 import { dotJoin } from '../../helpers/text';
 import { useMyRoutes } from '../../hooks/queries/routes';
 import { NoRouteState } from '../rider/NoRouteState';
+import { AwayRow } from './AwayScreen';
 import { HomePickupCard, RemoveHomeRow } from './HomePickupCard';
 import { RosterSwitch } from './RosterSwitch';
 
@@ -58,6 +59,9 @@ export function RiderProfileScreen() {
         }
       </QueryView>
       <RosterSwitch />
+      <ListCard>
+        <AwayRow />
+      </ListCard>
       <AccountMenu />
     </Screen>
   );

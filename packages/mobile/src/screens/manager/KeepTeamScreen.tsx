@@ -3,11 +3,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
   MAX_REASON_LENGTH,
+  MAX_REQUEST_DAYS_AHEAD,
   MAX_TEAM_REQUESTS,
   teamRequestSchema,
   type ExtraRequest,
   type TeamRequest,
 } from '@shiftline/shared/contracts/requests';
+import { addDays } from '@shiftline/shared/rules/time';
 import Users from 'lucide-react-native/icons/users';
 import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
@@ -33,13 +35,14 @@ import {
 import { useToday } from '../../hooks/useClock';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useFormat } from '../../hooks/useFormat';
-import { DateTimeField, DateTimeRow } from '../rider/extraTrip/DateTimeField';
+import { DateTimeField, DateTimeRow } from '../rider/DateTimeField';
 import { RequestPill } from './OutlookPills';
 import { TeamList } from './TeamList';
 
 export function KeepTeamScreen() {
   const { t } = useTranslation();
   const team = useTeam();
+  const today = useToday();
   const approval = useApproveTeam();
   const scroller = useRef<ScrollView>(null);
   const form = useForm<TeamRequest>({
@@ -47,7 +50,7 @@ export function KeepTeamScreen() {
     defaultValues: {
       riderIds: [],
       direction: 'to_home',
-      date: useToday(),
+      date: today,
       desiredTime: '',
       reason: t('requests.team.usualReason'),
     },
@@ -115,11 +118,15 @@ export function KeepTeamScreen() {
               <DateTimeRow>
                 <DateTimeField
                   mode="date"
+                  label={t('requests.date')}
+                  minDate={today}
+                  maxDate={addDays(today, MAX_REQUEST_DAYS_AHEAD)}
                   value={date}
                   onChange={value => form.setValue('date', value)}
                 />
                 <DateTimeField
                   mode="time"
+                  label={t('requests.time')}
                   value={desiredTime}
                   {...(lacksTime && {
                     error: t('requests.missing.desiredTime'),

@@ -13,6 +13,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { FilterSelect } from '../../components/FilterSelect';
 import { PageHeader } from '../../components/PageHeader';
 import { PagedTable } from '../../components/PagedTable';
+import { personPath } from '../../components/PersonLink';
 import { StatusPill } from '../../components/StatusPill';
 import { TwoLines } from '../../components/TwoLines';
 import { usePagedList } from '../../hooks/queries/lists';
@@ -42,6 +43,7 @@ const PAGES: Partial<Record<ActivitySubject, string>> = {
   announcement: '/trips',
   import: '/import',
   route: '/routes',
+  user: '/users',
 };
 
 function Summary({ subject, subjectId, summary }: Activity) {
@@ -114,7 +116,13 @@ export function ActivityScreen() {
             title: 'Who',
             sort: 'actorName',
             width: 160,
-            render: row => <TwoLines plain primary={row.actorName} />,
+            render: ({ actorId, actorName }) => (
+              <TwoLines
+                plain
+                primary={actorName}
+                to={actorId && personPath(actorId)}
+              />
+            ),
           },
           {
             title: 'What',

@@ -8,6 +8,7 @@ import {
 } from '@shiftline/shared/contracts/auth';
 import { useState, type SyntheticEvent } from 'react';
 import { Banner } from '../../components/Banner';
+import { EMAIL_INPUT } from '../../components/EmailText';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { useSession } from '../../hooks/queries/session';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -65,7 +66,7 @@ export function SignInScreen() {
       )}
       <TextInput
         label="Work email"
-        type="email"
+        {...EMAIL_INPUT}
         autoComplete="username"
         autoFocus
         {...form.getInputProps('email')}

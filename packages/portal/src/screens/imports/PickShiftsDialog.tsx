@@ -11,6 +11,7 @@ import {
   type Direction,
 } from '@shiftline/shared/contracts/fields';
 import { countOf, formatNumber } from '@shiftline/shared/rules/counts';
+import { searchFor } from '@shiftline/shared/rules/search';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
 import { useState } from 'react';
 import { DataTable, type Column } from '../../components/DataTable';
@@ -132,11 +133,6 @@ const COLUMNS: Column<RiderChoice>[] = [
   })),
 ];
 
-const matchesSearch = (search: string) => (rider: RiderChoice) =>
-  [rider.fullName, rider.email, ...rider.routeNames].some(text =>
-    text.toLowerCase().includes(search.trim().toLowerCase())
-  );
-
 interface PickShiftsDialogProps {
   importId: string;
   riders: RiderChoice[];
@@ -150,7 +146,10 @@ export function PickShiftsDialog({
 }: PickShiftsDialogProps) {
   const [{ search, page }, setView] = useState({ search: '', page: 1 });
   const [selected, setSelected] = useState<RiderChoice[]>([]);
-  const matching = riders.filter(matchesSearch(search));
+  const isFound = searchFor(search);
+  const matching = riders.filter(rider =>
+    isFound(rider.fullName, rider.email, ...rider.routeNames)
+  );
   const waiting = matching.filter(({ openRows }) => openRows > 0);
   const listed = [
     ...waiting,

@@ -19,12 +19,18 @@ import { useAlternativeTrips } from '../../hooks/queries/trips';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { NoMailboxWarning } from '../trips/NoMailboxWarning';
 
+type SeatedRider = Pick<
+  AdminPassenger,
+  'bookingId' | 'riderId' | 'fullName' | 'noMailbox' | 'mobile'
+>;
+
 interface SeatDialogProps {
-  riders: AdminPassenger[];
+  /** One for each seat: a trip's riders, or one rider's trips. */
+  riders: SeatedRider[];
   onClose: () => void;
 }
 
-const riderNames = (riders: AdminPassenger[]) =>
+const riderNames = (riders: SeatedRider[]) =>
   listNames(riders.map(({ fullName }) => fullName));
 
 export function MoveRidersDialog({
@@ -83,6 +89,8 @@ export function MoveRidersDialog({
 export function ReleaseSeatsDialog({ riders, onClose }: SeatDialogProps) {
   const count = countOf(riders.length, 'seat');
   const release = useReleaseSeats(riders);
+  const people = [...new Map(riders.map(one => [one.riderId, one])).values()];
+  const trips = people.length < riders.length ? 'these trips' : 'this trip';
   return (
     <ConfirmDialog
       danger
@@ -92,10 +100,10 @@ export function ReleaseSeatsDialog({ riders, onClose }: SeatDialogProps) {
       onClose={onClose}
     >
       <Text>
-        <b>{riderNames(riders)}</b> will be taken off this trip and told. It
-        won’t count as a no-show.
+        <b>{riderNames(people)}</b> will be taken off {trips} and told. It won’t
+        count as a no-show.
       </Text>
-      <NoMailboxWarning reach={reachOf(riders)} />
+      <NoMailboxWarning reach={reachOf(people)} />
     </ConfirmDialog>
   );
 }

@@ -29,6 +29,7 @@ import {
 import { EmptyState } from '../../components/EmptyState';
 import { MobileLink } from '../../components/MobileLink';
 import { Panel } from '../../components/Panel';
+import { personPath } from '../../components/PersonLink';
 import { RowMenu } from '../../components/RowMenu';
 import { SelectionBar } from '../../components/SelectionBar';
 import { TwoLines } from '../../components/TwoLines';
@@ -51,8 +52,9 @@ function usePassengerColumns({
     {
       title: 'Rider',
       width: '32%',
-      render: ({ fullName, staffNumber, noMailbox, mobile }) => (
+      render: ({ riderId, fullName, staffNumber, noMailbox, mobile }) => (
         <TwoLines
+          to={personPath(riderId)}
           primary={fullName}
           secondary={
             (staffNumber || noMailbox) && (

@@ -15,6 +15,14 @@ const TODAY_MARK = {
   bd: '1px solid var(--colour-accent)',
 } as const;
 
+/** For every calendar, in a field or on its own. */
+export const calendarProps = (today: string) => ({
+  getDayProps: (date: string) => (date === today ? TODAY_MARK : {}),
+  weekendDays: [],
+  hideOutsideDates: true,
+  ariaLabels: { previousMonth: 'Previous month', nextMonth: 'Next month' },
+});
+
 export function DateField<Type extends DatePickerType = 'default'>(
   props: DatePickerInputProps<Type>
 ) {
@@ -30,15 +38,13 @@ export function DateField<Type extends DatePickerType = 'default'>(
       valueFormat="ddd D MMM YYYY"
       placeholder="Choose a date"
       defaultDate={first ?? soonest}
-      getDayProps={date => (date === today ? TODAY_MARK : {})}
-      weekendDays={[]}
-      hideOutsideDates
+      {...calendarProps(today)}
       leftSection={<CalendarDays size={16} />}
       leftSectionPointerEvents="none"
       id={id}
       popoverProps={{ id, shadow: 'md' }}
       clearButtonProps={{ 'aria-label': 'Clear' }}
-      ariaLabels={{ previousMonth: 'Previous month', nextMonth: 'Next month' }}
+
       {...props}
     />
   );

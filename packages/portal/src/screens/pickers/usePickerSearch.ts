@@ -12,17 +12,21 @@ const DEBOUNCE_MS = 100;
 export function usePickerSearch<List extends Endpoint, Get extends Endpoint>(
   { list, get }: { list: List; get: Get },
   id: string | null | undefined,
-  filters?: z.input<List['query']> & object
+  filters?: z.input<List['query']> & object,
+  { needsText = false } = {}
 ) {
   const [typed, onType] = useState<string | null>(null);
   const text = typed ?? '';
   const [search] = useDebouncedValue(text, DEBOUNCE_MS);
   const query = { ...filters, search, pageSize: PAGE_SIZE };
-  const { data, error: searchError } = useApiQuery(list, {
-    query,
-  } as Input<List>);
+  const isIdle = needsText && !search.trim();
+  const { data, error: searchError } = useApiQuery(
+    list,
+    isIdle ? null : ({ query } as Input<List>)
+  );
   const { data: chosen, isError: chosenFailed } = useRecord(get, id);
   // Hides an earlier search's matches, or a quick Enter would pick the wrong one.
-  const matches = search === text ? data : undefined;
+  const found = isIdle ? { items: [], total: 0 } : data;
+  const matches = search === text ? found : undefined;
   return { typed, onType, matches, searchError, chosen, chosenFailed };
 }

@@ -10,9 +10,10 @@ import { MessageSquareWarning } from 'lucide-react';
 import { DataTable, type Column } from '../../components/DataTable';
 import { EmptyState } from '../../components/EmptyState';
 import { FilterSelect } from '../../components/FilterSelect';
-import { PagedTable } from '../../components/PagedTable';
 import { PageHeader } from '../../components/PageHeader';
+import { PagedTable } from '../../components/PagedTable';
 import { Panel } from '../../components/Panel';
+import { personPath } from '../../components/PersonLink';
 import { StatusCell } from '../../components/StatusPill';
 import { TwoLines } from '../../components/TwoLines';
 import { toOptions } from '../../helpers/toOptions';
@@ -24,7 +25,7 @@ import { useTripNames } from '../../hooks/useTripNames';
 import { AnswerDialog } from './AnswerDialog';
 import { PROBLEM_KINDS, problemName, problemStatus } from './labels';
 
-function useProblemTable() {
+export function useProblemTable() {
   const { day, dayAndTime } = useOrgTime();
   const { shortName } = useTripNames();
   const dialog = useDialog();
@@ -52,6 +53,7 @@ function useProblemTable() {
       render: row => (
         <TwoLines
           plain
+          to={personPath(row.reporterId)}
           primary={row.reporterName}
           secondary={dayAndTime(row.reportedAt)}
         />

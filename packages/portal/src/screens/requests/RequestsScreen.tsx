@@ -19,6 +19,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { FilterSelect } from '../../components/FilterSelect';
 import { PageHeader } from '../../components/PageHeader';
 import { PagedTable } from '../../components/PagedTable';
+import { personPath } from '../../components/PersonLink';
 import { StatusCell, type Status } from '../../components/StatusPill';
 import { TwoLines } from '../../components/TwoLines';
 import { toOptions } from '../../helpers/toOptions';
@@ -81,18 +82,28 @@ function statusRemark(
   return decidedByName && `${by} ${decidedByName}`;
 }
 
-function useRequestColumns(
-  onAction: (action: RequestAction, request: RequestToReview) => void
-): Column<RequestToReview, RequestListQuery['sort']>[] {
+export function useRequestTable() {
   const { time, dayAndTime } = useOrgTime();
   const now = useNow();
-  return [
+  const dialog = useDialog();
+  const onAction = (action: RequestAction, request: RequestToReview) =>
+    action === 'approve' || action === 'decline'
+      ? dialog.open(DecideDialog, { request, decision: action })
+      : dialog.open(action === 'schedule' ? ScheduleDialog : TaxiDialog, {
+          requests: [request],
+        });
+
+  const columns: Column<RequestToReview, RequestListQuery['sort']>[] = [
     {
       title: 'Rider',
       sort: 'riderName',
       width: '18%',
       render: row => (
-        <TwoLines primary={row.riderName} secondary={row.routeName} />
+        <TwoLines
+          to={personPath(row.riderId)}
+          primary={row.riderName}
+          secondary={row.routeName}
+        />
       ),
     },
     {
@@ -158,6 +169,7 @@ function useRequestColumns(
       ),
     },
   ];
+  return { columns, dialog };
 }
 
 const STATUSES: Record<RequestStatus, string> = {
@@ -191,14 +203,7 @@ export function RequestsScreen() {
     defaults: { view: 'pending' },
   });
   const { data: counts } = useRequestCounts();
-  const dialog = useDialog();
-  const columns = useRequestColumns((action, request) =>
-    action === 'approve' || action === 'decline'
-      ? dialog.open(DecideDialog, { request, decision: action })
-      : dialog.open(action === 'schedule' ? ScheduleDialog : TaxiDialog, {
-          requests: [request],
-        })
-  );
+  const { columns, dialog } = useRequestTable();
   const { view, status } = list.query;
 
   return (

@@ -67,10 +67,6 @@
   font-size: 13pt;
 }
 
-.sheet {
-  display: none;
-}
-
 @page slips {
   margin: 8mm;
 }
@@ -90,18 +86,6 @@
 
     & .slip:nth-child(even) {
       border-left: 0;
-    }
-  }
-
-  html:has(.sheet) {
-    color-scheme: light !important;
-  }
-
-  body:has(> .sheet) {
-    overflow: visible !important;
-
-    & > :not(.sheet) {
-      display: none !important;
     }
   }
 }

@@ -1,13 +1,13 @@
 // A sign-in slip, and the sheet of them that is printed in place of the page.
 
 import type { Slip } from '@shiftline/shared/contracts/admin/slips';
+import { formatInZone } from '@shiftline/shared/rules/time';
 import { QRCodeSVG } from 'qrcode.react';
 import { memo } from 'react';
-import { createPortal } from 'react-dom';
 import logo from '../../assets/logo.svg';
 import { EmailText } from '../../components/EmailText';
+import { Printout } from '../../components/Printout';
 import { useAccount } from '../../context/SessionContext';
-import { formatInZone } from '@shiftline/shared/rules/time';
 import classes from './SlipSheet.module.css';
 
 export const SLIPS_PER_PAGE = 8;
@@ -63,12 +63,10 @@ export const SlipCard = memo(function SlipCard({ slip }: { slip: Slip }) {
   );
 });
 
-export const SlipSheet = ({ slips }: { slips: Slip[] }) =>
-  createPortal(
-    <div className={classes.sheet}>
-      {slips.map(slip => (
-        <SlipCard key={slip.id} slip={slip} />
-      ))}
-    </div>,
-    document.body
-  );
+export const SlipSheet = ({ slips }: { slips: Slip[] }) => (
+  <Printout className={classes.sheet}>
+    {slips.map(slip => (
+      <SlipCard key={slip.id} slip={slip} />
+    ))}
+  </Printout>
+);

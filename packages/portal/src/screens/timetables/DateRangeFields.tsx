@@ -1,4 +1,4 @@
-// The first and last day of a timetable or a closure.
+// The first and last day of a timetable, a closure or an absence.
 
 import { SimpleGrid } from '@mantine/core';
 import type { GetInputPropsReturnType } from '@mantine/form';
@@ -8,16 +8,18 @@ interface DateRangeFieldsProps {
   inputProps: (field: 'fromDate' | 'untilDate') => GetInputPropsReturnType;
   /** What an empty last day means. */
   noEndLabel: string;
+  minDate?: string;
 }
 
 export function DateRangeFields({
   inputProps,
   noEndLabel,
+  minDate,
 }: DateRangeFieldsProps) {
   const first = inputProps('fromDate');
   return (
     <SimpleGrid cols={2} spacing="sm">
-      <DateField label="First day" {...first} />
+      <DateField label="First day" minDate={minDate} {...first} />
       <DateField
         label="Last day"
         placeholder={noEndLabel}

@@ -70,9 +70,7 @@ const timetableColumns = (
   {
     title: 'Driver',
     sort: 'driverName',
-    render: row => (
-      <DriverCell name={row.driverName} needsReplacing={!row.driverActive} />
-    ),
+    render: row => <DriverCell of={row} needsReplacing={!row.driverActive} />,
   },
   {
     title: 'Vehicle',

@@ -1,18 +1,20 @@
 // A driver's name in a table, flagged when someone else has to take over.
 
 import { Text } from '@mantine/core';
+import { personPath } from '../../components/PersonLink';
 import { TwoLines } from '../../components/TwoLines';
 
 interface DriverCellProps {
-  name: string;
+  of: { driverId: string; driverName: string };
   needsReplacing: boolean;
 }
 
-export function DriverCell({ name, needsReplacing }: DriverCellProps) {
+export function DriverCell({ of, needsReplacing }: DriverCellProps) {
   return (
     <TwoLines
       plain
-      primary={name}
+      to={personPath(of.driverId)}
+      primary={of.driverName}
       secondary={
         needsReplacing && (
           <Text span inherit fw={600} c="bad">

@@ -25,6 +25,7 @@ import { Banner } from '../../components/Banner';
 import { DetailList } from '../../components/DetailList';
 import { PageHeader } from '../../components/PageHeader';
 import { Panel } from '../../components/Panel';
+import { PersonLink } from '../../components/PersonLink';
 import { QueryView } from '../../components/QueryView';
 import { useRecord } from '../../hooks/queries/api';
 import { LIVE_POLL, useLiveProgress } from '../../hooks/queries/live';
@@ -42,7 +43,7 @@ import classes from './TripScreen.module.css';
 function TripDetailsPanel({ trip }: { trip: AdminTrip }) {
   const { time } = useOrgTime();
   const details = {
-    Driver: trip.driverName,
+    Driver: <PersonLink id={trip.driverId} name={trip.driverName} />,
     Vehicle: trip.plate,
     Booked: `${trip.seatsTaken} of ${countOf(trip.capacity, 'seat')}`,
     'Checked in': trip.startedAt && `${trip.onBoard} of ${trip.seatsTaken}`,

@@ -73,7 +73,7 @@ function useTripColumns(): Column<AdminTrip, TripListQuery['sort']>[] {
       sort: 'driverName',
       render: trip => (
         <DriverCell
-          name={trip.driverName}
+          of={trip}
           needsReplacing={!trip.driverActive && isOpenStatus(trip.status)}
         />
       ),

@@ -1,4 +1,4 @@
-// Confirms deactivating a person, then lists what has to be reassigned.
+// Confirms deactivating a person, then opens their page if work needs reassigning.
 
 import { List } from '@mantine/core';
 import {
@@ -8,11 +8,11 @@ import {
 } from '@shiftline/shared/contracts/admin/users';
 import { countOf } from '@shiftline/shared/rules/counts';
 import { isPassenger } from '@shiftline/shared/rules/roles';
-import { useRef, useState } from 'react';
+import { useNavigate } from 'react-router';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { personPath } from '../../components/PersonLink';
 import { QueryView } from '../../components/QueryView';
 import { useApiMutation, useApiQuery } from '../../hooks/queries/api';
-import { CommitmentsDialog } from './CommitmentsDialog';
 
 const accountWarnings = ({ seats, openRequests }: Commitments) => [
   'They are signed out, and can’t sign in again.',
@@ -42,20 +42,13 @@ export function DeactivateDialog({ user, onClose }: DeactivateDialogProps) {
   const update = useApiMutation(usersApi.update, {
     toast: `${user.fullName} deactivated`,
   });
-  const needsReassigning = useRef(false);
-  const [reassigning, setReassigning] = useState(false);
+  const navigate = useNavigate();
 
   async function deactivate() {
     await update.mutateAsync({ params, body: { active: false } });
-    needsReassigning.current = commitments.data
-      ? reassignWarnings(commitments.data).some(Boolean)
-      : false;
+    if (commitments.data && reassignWarnings(commitments.data).some(Boolean))
+      await navigate(personPath(user.id));
   }
-
-  if (reassigning)
-    return (
-      <CommitmentsDialog user={{ ...user, active: false }} onClose={onClose} />
-    );
 
   return (
     <ConfirmDialog
@@ -64,9 +57,7 @@ export function DeactivateDialog({ user, onClose }: DeactivateDialogProps) {
       danger
       loading={commitments.isPending}
       onConfirm={deactivate}
-      onClose={() =>
-        needsReassigning.current ? setReassigning(true) : onClose()
-      }
+      onClose={onClose}
     >
       <QueryView query={commitments}>
         {ahead => (

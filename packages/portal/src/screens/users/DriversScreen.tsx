@@ -78,7 +78,7 @@ export function DriversScreen() {
         filteredBy={{ status: list.query.status }}
         empty={empty}
         selection={{ ...selection, getName: driver => driver.fullName }}
-        onRowClick={actions.showCommitments}
+        onRowClick={actions.open}
         columns={[
           actions.nameColumn,
           { title: 'Next trip', sort: 'nextDepartAt', render: renderNextTrip },

@@ -22,6 +22,7 @@ import { isPassenger, ROLE_NAMES } from '@shiftline/shared/rules/roles';
 import { realEmailOf } from '@shiftline/shared/rules/signInNames';
 import { homeSideStops } from '@shiftline/shared/rules/stops';
 import { Banner } from '../../components/Banner';
+import { EMAIL_INPUT } from '../../components/EmailText';
 import { FormDialog } from '../../components/FormDialog';
 import { useAccount } from '../../context/SessionContext';
 import { changedFields } from '../../helpers/changedFields';
@@ -198,7 +199,7 @@ export function UserDialog({
       </SimpleGrid>
       <TextInput
         label="Work email"
-        type="email"
+        {...EMAIL_INPUT}
         autoComplete="off"
         description={emailHint(form.values, user)}
         {...form.getInputProps('email')}

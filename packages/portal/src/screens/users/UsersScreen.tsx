@@ -9,6 +9,7 @@ import { AddButton } from '../../components/AddButton';
 import { FilterSelect } from '../../components/FilterSelect';
 import { PageHeader } from '../../components/PageHeader';
 import { PagedTable } from '../../components/PagedTable';
+import { personPath } from '../../components/PersonLink';
 import { StatusPill } from '../../components/StatusPill';
 import { TwoLines } from '../../components/TwoLines';
 import { useDownload } from '../../hooks/queries/downloads';
@@ -68,18 +69,14 @@ export function UsersScreen() {
       >
         Without a route
       </Button>
-      {managerId && (
-        <UserPicker
-          userRole="manager"
-          aria-label="Team of"
-          leftSection="Team of"
-          leftSectionWidth={76}
-          fz="sm"
-          w={260}
-          clearable
-          {...list.bind('managerId')}
-        />
-      )}
+      <UserPicker
+        userRole="manager"
+        aria-label="Team of"
+        placeholder="Any manager"
+        w={172}
+        clearable
+        {...list.bind('managerId')}
+      />
     </>
   );
 
@@ -119,7 +116,7 @@ export function UsersScreen() {
           getName: user => user.fullName,
           canSelect: isPassenger,
         }}
-        onRowClick={actions.edit}
+        onRowClick={actions.open}
         columns={[
           { ...actions.nameColumn, width: '28%' },
           {
@@ -131,7 +128,13 @@ export function UsersScreen() {
           {
             title: 'Manager',
             sort: 'managerName',
-            render: user => <TwoLines plain primary={user.managerName} />,
+            render: user => (
+              <TwoLines
+                plain
+                primary={user.managerName}
+                to={user.managerId && personPath(user.managerId)}
+              />
+            ),
           },
           {
             title: 'Status',

@@ -1,11 +1,13 @@
-// The row actions and columns that the Users and Drivers pages share.
+// The row actions and columns that Users, Drivers and a person's page share.
 
 import { usersApi, type User } from '@shiftline/shared/contracts/admin/users';
 import type { Role } from '@shiftline/shared/contracts/fields';
 import { realEmailOf } from '@shiftline/shared/rules/signInNames';
-import { CalendarDays, KeyRound, Mail, UserCheck, UserX } from 'lucide-react';
+import { KeyRound, Mail, UserCheck, UserX } from 'lucide-react';
+import { useNavigate } from 'react-router';
 import { actionsColumn } from '../../components/DataTable';
 import { EmailText } from '../../components/EmailText';
+import { personPath } from '../../components/PersonLink';
 import { EDIT, RowMenu } from '../../components/RowMenu';
 import { TwoLines } from '../../components/TwoLines';
 import { useAccount } from '../../context/SessionContext';
@@ -13,7 +15,6 @@ import { useApiMutation } from '../../hooks/queries/api';
 import { useAddDialog } from '../../hooks/useAddDialog';
 import { useDialog } from '../../hooks/useDialog';
 import { TemporaryPasswordDialog } from '../slips/TemporaryPasswordDialog';
-import { CommitmentsDialog } from './CommitmentsDialog';
 import { DeactivateDialog } from './DeactivateDialog';
 import { OldRouteSeatsDialog } from './OldRouteSeatsDialog';
 import { UserDialog } from './UserDialog';
@@ -33,6 +34,7 @@ export function useUserActions(newRole: Role) {
   const self = useAccount();
   const adding = useAddDialog();
   const dialog = useDialog();
+  const navigate = useNavigate();
   const invite = useApiMutation(usersApi.invite, { toast: 'Invitation sent' });
   const reactivate = useApiMutation(usersApi.update, {
     toast: ({ fullName }) => `${fullName} can sign in again`,
@@ -40,8 +42,7 @@ export function useUserActions(newRole: Role) {
 
   const issuePassword = (user: User) =>
     dialog.open(TemporaryPasswordDialog, { user });
-  const showCommitments = (user: User) =>
-    dialog.open(CommitmentsDialog, { user });
+
   const deactivate = (user: User) => dialog.open(DeactivateDialog, { user });
   const edit = (user: User) =>
     dialog.open(UserDialog, {
@@ -59,11 +60,7 @@ export function useUserActions(newRole: Role) {
         label={`Actions for ${user.fullName}`}
         items={[
           { ...EDIT, onClick: () => edit(user) },
-          user.role !== 'admin' && {
-            label: 'Coming trips',
-            icon: CalendarDays,
-            onClick: () => showCommitments(user),
-          },
+
           active &&
             !noMailbox && {
               label: 'Send invitation again',
@@ -103,7 +100,7 @@ export function useUserActions(newRole: Role) {
   return {
     add: adding.open,
     edit,
-    showCommitments,
+    open: (user: User) => void navigate(personPath(user.id)),
     dialog: dialog.element ?? (adding.isOpen && addDialog),
     nameColumn: {
       title: 'Name',
@@ -112,7 +109,7 @@ export function useUserActions(newRole: Role) {
         <TwoLines
           primary={user.fullName}
           secondary={renderIdentity(user)}
-          onClick={() => edit(user)}
+          to={personPath(user.id)}
         />
       ),
     },

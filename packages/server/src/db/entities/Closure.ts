@@ -1,14 +1,14 @@
 // Shift dates for which timetables make no trips.
 
 import { Column, Entity, Index, PrimaryGeneratedColumn } from 'typeorm';
-import { ReferenceColumn } from '../columns';
+import { NameColumn, ReferenceColumn } from '../columns';
 
 @Entity('closures')
 @Index('closures_by_end', ['orgId', 'untilDate'])
 export class ClosureEntity {
   @PrimaryGeneratedColumn('uuid') id!: string;
   @ReferenceColumn('organisations') orgId!: string;
-  @Column('text') name!: string;
+  @NameColumn() name!: string;
   /** Shift dates, both included. */
   @Column('date') fromDate!: string;
   @Column('date') untilDate!: string;

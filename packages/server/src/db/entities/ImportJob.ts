@@ -17,7 +17,12 @@ import {
   type ImportKind,
 } from '@shiftline/shared/contracts/admin/sheets';
 import { Column, Entity, Index, PrimaryGeneratedColumn } from 'typeorm';
-import { EnumColumn, InstantColumn, ReferenceColumn } from '../columns';
+import {
+  EnumColumn,
+  InstantColumn,
+  NameColumn,
+  ReferenceColumn,
+} from '../columns';
 
 @Entity('import_jobs')
 @Index('import_jobs_by_time', ['orgId', 'uploadedAt'])
@@ -25,7 +30,7 @@ export class ImportJobEntity {
   @PrimaryGeneratedColumn('uuid') id!: string;
   @ReferenceColumn('organisations') orgId!: string;
   @EnumColumn('import_kind', importKindSchema.options) kind!: ImportKind;
-  @Column('text') fileName!: string;
+  @NameColumn() fileName!: string;
   @EnumColumn('import_status', importStatusSchema.options)
   status!: ImportStatus;
   @Column('text', { nullable: true }) failure!: string | null;

@@ -5,7 +5,12 @@ import {
   type Direction,
 } from '@shiftline/shared/contracts/fields';
 import { Column, Entity, Index, PrimaryGeneratedColumn } from 'typeorm';
-import { EnumColumn, InstantColumn, ReferenceColumn } from '../columns';
+import {
+  EnumColumn,
+  InstantColumn,
+  NameColumn,
+  ReferenceColumn,
+} from '../columns';
 
 @Entity('routes')
 @Index('routes_name', ['orgId', 'direction', 'name'], {
@@ -15,7 +20,7 @@ import { EnumColumn, InstantColumn, ReferenceColumn } from '../columns';
 export class RouteEntity {
   @PrimaryGeneratedColumn('uuid') id!: string;
   @ReferenceColumn('organisations') orgId!: string;
-  @Column('text') name!: string;
+  @NameColumn() name!: string;
   @EnumColumn('direction', directionSchema.options) direction!: Direction;
   /** Set on both routes of a pair. */
   @ReferenceColumn('routes', { nullable: true, onDelete: 'SET NULL' })

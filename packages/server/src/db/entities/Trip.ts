@@ -17,7 +17,12 @@ import {
   PrimaryGeneratedColumn,
   Unique,
 } from 'typeorm';
-import { EnumColumn, InstantColumn, ReferenceColumn } from '../columns';
+import {
+  EnumColumn,
+  InstantColumn,
+  NameColumn,
+  ReferenceColumn,
+} from '../columns';
 
 @Entity('trips')
 @Unique('trips_slot', ['id', 'orgId', 'shiftDate', 'direction'])
@@ -60,8 +65,8 @@ export class TripEntity {
   @Column('text', { select: false }) qrSecret!: string;
   @Column('int', { default: 1 }) qrVersion!: number;
   // Copied from the route and the vehicle, and left alone once the trip is over.
-  @Column('text') routeName!: string;
-  @Column('text') plate!: string;
+  @NameColumn() routeName!: string;
+  @NameColumn() plate!: string;
   @Column('int') capacity!: number;
   /** Bookings that aren't cancelled. A trigger keeps it; never write it. */
   @Column({ type: 'int', default: 0, update: false }) seatsTaken!: number;

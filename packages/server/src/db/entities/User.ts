@@ -2,7 +2,12 @@
 
 import { roleSchema, type Role } from '@shiftline/shared/contracts/fields';
 import { Check, Column, Entity, Index, PrimaryGeneratedColumn } from 'typeorm';
-import { EnumColumn, InstantColumn, ReferenceColumn } from '../columns';
+import {
+  EnumColumn,
+  InstantColumn,
+  NameColumn,
+  ReferenceColumn,
+} from '../columns';
 
 @Entity('users')
 @Index('users_email', ['email'], { unique: true })
@@ -17,7 +22,7 @@ export class UserEntity {
   @PrimaryGeneratedColumn('uuid') id!: string;
   @ReferenceColumn('organisations') orgId!: string;
   @EnumColumn('role', roleSchema.options) role!: Role;
-  @Column('text') fullName!: string;
+  @NameColumn() fullName!: string;
   /** Or a sign-in name that the server made: see `realEmailOf`. */
   @Column('text') email!: string;
   @Column('text', { nullable: true }) staffNumber!: string | null;

@@ -1,7 +1,7 @@
 // A bus and its number of seats.
 
 import { Check, Column, Entity, Index, PrimaryGeneratedColumn } from 'typeorm';
-import { InstantColumn, ReferenceColumn } from '../columns';
+import { InstantColumn, NameColumn, ReferenceColumn } from '../columns';
 
 @Entity('vehicles')
 @Index('vehicles_plate', ['orgId', 'plate'], {
@@ -12,7 +12,7 @@ import { InstantColumn, ReferenceColumn } from '../columns';
 export class VehicleEntity {
   @PrimaryGeneratedColumn('uuid') id!: string;
   @ReferenceColumn('organisations') orgId!: string;
-  @Column('text') plate!: string;
+  @NameColumn() plate!: string;
   @Column('int') capacity!: number;
   @InstantColumn({ nullable: true }) archivedAt!: Date | null;
 }

@@ -1,3 +1,4 @@
+import { AbsenceEntity } from './Absence';
 import { ActivityEntity } from './Activity';
 import { BookingEntity } from './Booking';
 import { BulkJobEntity, BulkStepEntity } from './BulkJob';
@@ -31,6 +32,7 @@ import { VehiclePositionEntity } from './VehiclePosition';
 import { WalkOnEntity } from './WalkOn';
 
 export const entities = [
+  AbsenceEntity,
   ActivityEntity,
   RateLimitEntity,
   BookingEntity,

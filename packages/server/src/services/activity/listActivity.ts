@@ -28,7 +28,7 @@ export async function listActivity(
   const builder = ctx.db
     .createQueryBuilder(ActivityEntity, 'activity')
     .leftJoin(UserEntity, 'actor', 'actor.id = activity.actorId')
-    .select('"activity".id, at, subject, "subjectId", summary')
+    .select('"activity".id, at, "actorId", subject, "subjectId", summary')
     .addSelect(ACTOR_NAME, 'actorName')
     .setParameter('system', word(phrase('common.system')));
   whereGiven(builder, { orgId: caller.orgId, subject, subjectId });

@@ -17,7 +17,7 @@ import { BY_ADMIN, placeBooking } from './placeBookings';
 import { readBooking, readBookings } from './readBookings';
 import { releaseBookings } from './releaseBookings';
 
-async function recordSeats(
+export async function recordSeats(
   tx: Tx,
   caller: Caller,
   action: KeyUnder<'activity.booking'>,

@@ -1,10 +1,11 @@
 // Takes trips' locks in id order. Whoever changes a trip or its seats holds it.
 
+import { isPassenger } from '@shiftline/shared/rules/roles';
 import { Any } from 'typeorm';
 import { BookingEntity } from '../../db/entities/Booking';
 import { TripEntity } from '../../db/entities/Trip';
 import { UserEntity } from '../../db/entities/User';
-import { found } from '../../lib/refusal';
+import { conflict, found } from '../../lib/refusal';
 import type { Tenant, Tx } from '../context';
 
 /** The trips as they are under the lock. Unknown ids are left out. */
@@ -26,6 +27,23 @@ export async function lockTrip(
 ): Promise<TripEntity> {
   const [trip] = await lockTrips(tx, tenant, [tripId]);
   return found(trip, 'trip');
+}
+
+/** Nobody else can book them until the commit. Refuses anyone who can't ride. */
+export async function lockRider(
+  tx: Tx,
+  { orgId }: Tenant,
+  id: string
+): Promise<UserEntity> {
+  const user = found(
+    await tx.db.findOne(UserEntity, {
+      where: { id, orgId },
+      lock: { mode: 'for_no_key_update' },
+    }),
+    'user'
+  );
+  if (!user.active || !isPassenger(user)) throw conflict('not_a_rider');
+  return user;
 }
 
 /** Their riders, then their trips along with any that they may move to. */

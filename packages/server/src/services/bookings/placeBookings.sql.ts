@@ -60,6 +60,10 @@ const LOOK_UPS = `
     WHERE "riderId" = request."riderId" AND "shiftDate" = trip."shiftDate"
       AND direction = trip.direction AND ${isActiveSql('bookings')} LIMIT 1
   ) held ON true
+  LEFT JOIN LATERAL (
+    SELECT id FROM absences WHERE $skipsAbsent AND "userId" = request."riderId"
+      AND trip."shiftDate" BETWEEN "fromDate" AND "untilDate" LIMIT 1
+  ) absence ON true
   CROSS JOIN LATERAL (
     SELECT held."tripId" IS DISTINCT FROM trip.id AND request.trades IS NOT TRUE AS "needsSeat"
   ) need`;
@@ -83,6 +87,7 @@ const OBSTACLE = `CASE
   WHEN held.status = 'attended' THEN 'already_rode'
   WHEN held.id IS NOT NULL AND held.id IS DISTINCT FROM request.replaces THEN 'already_booked'
   WHEN held.id IS NULL AND request.replaces IS NOT NULL THEN 'not_movable'
+  WHEN held.id IS NULL AND absence.id IS NOT NULL THEN 'away'
   WHEN NOT "needsSeat" OR trip."seatsTaken" < trip.capacity THEN NULL
   -- The last seat went while we waited, perhaps to this very rider.
   WHEN trip."seatsTaken" <> seen."seatsTaken" THEN 'raced'
@@ -174,6 +179,7 @@ export const judgeAndWrite = statement({
     'source',
     'keepSource',
     'ownRouteOnly',
+    'skipsAbsent',
     'withinBookingWindow',
   ],
   row: resultSchema,

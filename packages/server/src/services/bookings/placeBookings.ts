@@ -32,6 +32,8 @@ interface PlacementPolicy {
   /** A moved booking keeps the source it had. */
   keepSource: boolean;
   ownRouteOnly: boolean;
+  /** Refuses a new seat on a shift date on which the rider is away. */
+  skipsAbsent: boolean;
   /** From 7 days before departure until the cut-off. */
   withinBookingWindow: boolean;
   /** That they have been given the seat. */
@@ -42,10 +44,15 @@ export const BY_ADMIN: PlacementPolicy = {
   source: 'admin',
   keepSource: false,
   ownRouteOnly: false,
+  skipsAbsent: false,
   withinBookingWindow: false,
   notifyRider: true,
 };
-export const BY_IMPORT: PlacementPolicy = { ...BY_ADMIN, source: 'import' };
+export const BY_IMPORT: PlacementPolicy = {
+  ...BY_ADMIN,
+  source: 'import',
+  skipsAbsent: true,
+};
 // The rider hears what changed, or of the approval, instead.
 export const MOVED_BY_ADMIN = { ...BY_ADMIN, notifyRider: false };
 export const BY_REQUEST: PlacementPolicy = {
@@ -56,6 +63,7 @@ export const BY_RIDER: PlacementPolicy = {
   source: 'self',
   keepSource: false,
   ownRouteOnly: true,
+  skipsAbsent: false,
   withinBookingWindow: true,
   notifyRider: false,
 };

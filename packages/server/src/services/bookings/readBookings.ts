@@ -1,6 +1,7 @@
 // Bookings as riders see them.
 
 import type { Booking } from '@shiftline/shared/contracts/bookings';
+import { comingSeats } from '@shiftline/shared/rules/bookings';
 import {
   addMinutes,
   addMonths,
@@ -37,6 +38,9 @@ export const listBookings = (
   from: Date = addMinutes(clock.now(), -LISTED_AFTER_PICKUP_MIN)
 ): Promise<Booking[]> =>
   selectOwnBookings(db, { orgId, id, from, until: 'infinity' });
+
+export const listComingSeats = async (ctx: Context, rider: Caller) =>
+  comingSeats(await listBookings(ctx, rider), ctx.clock.now());
 
 export async function listHistory(
   ctx: Context,

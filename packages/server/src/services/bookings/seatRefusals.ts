@@ -18,6 +18,7 @@ const REFUSALS = {
     badRequest('invalid.dropOffBeforePickup').at('dropOffStopId'),
   not_your_route: () => forbidden('not_your_route'),
   not_a_rider: () => conflict('not_a_rider'),
+  away: () => conflict('away'),
   trip_cancelled: () => conflict('trip_cancelled'),
   trip_over: () => conflict('trip_over.over'),
   trip_full: () => conflict('trip_full'),

@@ -10,6 +10,7 @@ import {
 import { dateSchema } from '@shiftline/shared/contracts/fields';
 import type { Route } from '@shiftline/shared/contracts/routes';
 import { ROLE_NAMES } from '@shiftline/shared/rules/roles';
+import { compareNames } from '@shiftline/shared/rules/search';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
 import { columnLetters } from '../../lib/sheets/grid';
 import type {
@@ -42,7 +43,7 @@ const columnsOf = (kind: ImportKind, inFile: Cells = {}) =>
 
 const namesOf = (items: { name: string }[]) =>
   [...new Set(items.map(({ name }) => name))].sort((a, b) =>
-    a.localeCompare(b, 'en', { numeric: true })
+    compareNames(a, b)
   );
 
 const routeGuide = (routes: Route[]): OutputSheet => ({

@@ -6,6 +6,7 @@ import type {
   ShiftTimes,
 } from '@shiftline/shared/contracts/admin/imports';
 import type { Direction } from '@shiftline/shared/contracts/fields';
+import { compareNames } from '@shiftline/shared/rules/search';
 import type { Person } from './directory';
 import type { ScheduledTrip } from './schedule';
 import type { Journey } from './shiftCells';
@@ -26,8 +27,6 @@ const inOrderOfLeaving = (times: Map<string, boolean>) =>
   [...times]
     .sort(([a, lateA], [b, lateB]) => +lateA - +lateB || (a < b ? -1 : 1))
     .map(([time]) => time);
-
-const BY_NAME = new Intl.Collator('en');
 
 /** `earlier` are the choices of the last check, with their picks. */
 export function collectChoices(earlier: readonly RiderChoice[]) {
@@ -63,7 +62,7 @@ export function collectChoices(earlier: readonly RiderChoice[]) {
           departures: eachWay(direction => inOrderOfLeaving(times[direction])),
           picked: picks.get(id) ?? eachWay(() => []),
         }))
-        .sort((a, b) => BY_NAME.compare(a.fullName, b.fullName)),
+        .sort((a, b) => compareNames(a.fullName, b.fullName)),
   };
 }
 

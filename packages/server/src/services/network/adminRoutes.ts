@@ -61,7 +61,7 @@ export function listRoutes(
       ofStops(`string_agg(name, ' ')`),
     ],
     sort: {
-      name: ['lower(route.name)', 'route.direction'],
+      name: ['route.name', 'route.direction'],
       durationMin: '"durationMin"',
       riderCount: '"riderCount"',
       comingTrips: '"comingTrips"',

@@ -151,7 +151,7 @@ export const listVehicles = (
     {
       search: ['plate', `replace(plate, ' ', '')`],
       sort: {
-        plate: 'lower(plate)',
+        plate: 'plate',
         capacity: 'capacity',
         comingTrips: '"comingTrips"',
       },

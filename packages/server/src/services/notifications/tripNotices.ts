@@ -108,7 +108,7 @@ function noticeOfKind(
       return {
         kind: news.kind,
         laterTripIds,
-        payload: { ...payload, tripRuns: news.tripRuns },
+        payload: { ...payload, tripRuns: news.tripRuns, away: news.away },
       };
     case 'trip_changed': {
       const changes = entries.flatMap(({ news: other }) =>

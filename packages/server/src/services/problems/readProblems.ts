@@ -64,6 +64,17 @@ const selectProblems = ({ db }: Context, { orgId }: Tenant) =>
     .addSelect('admin.fullName', 'answeredByName')
     .where({ orgId });
 
+export const listProblemsBy = (
+  ctx: Context,
+  reporter: Caller,
+  latest: number
+) =>
+  selectProblems(ctx, reporter)
+    .andWhere({ reporterId: reporter.id })
+    .orderBy('p.reportedAt', 'DESC')
+    .limit(latest)
+    .getRawMany<AdminProblem>();
+
 export function listProblems(
   ctx: Context,
   caller: Caller,

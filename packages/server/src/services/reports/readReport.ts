@@ -15,6 +15,7 @@ import {
   spanOfDates,
 } from '@shiftline/shared/rules/time';
 import pLimit from 'p-limit';
+import { compareNames } from '@shiftline/shared/rules/search';
 import type { Caller, Context } from '../context';
 import { readRoute } from '../network/readRoutes';
 import { readOrganisation } from '../organisations/readOrganisation';
@@ -25,7 +26,6 @@ const DAYS_PER_READ = 5;
 const READS_AT_ONCE = 3;
 
 const withConnection = pLimit(READS_AT_ONCE);
-const { compare } = new Intl.Collator('en', { numeric: true });
 
 function* spansOf({ from, to }: ReportRange, timezone: string) {
   const lastDay = daysBetween(from, to);
@@ -71,7 +71,8 @@ export async function readReport(
     totals,
     days,
     departures: [...departures.values()].sort(
-      (a, b) => compare(a.routeName, b.routeName) || compare(a.time, b.time)
+      (a, b) =>
+        compareNames(a.routeName, b.routeName) || compareNames(a.time, b.time)
     ),
   };
 }

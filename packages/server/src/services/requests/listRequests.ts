@@ -50,7 +50,7 @@ async function selectView(
     });
 }
 
-async function withApprovalPreviews(
+export async function withApprovalPreviews(
   ctx: Context,
   caller: Caller,
   requests: ExtraRequest[]

@@ -8,6 +8,7 @@ import { dutyKey } from '@shiftline/shared/rules/roster';
 import { DAY_MS, MINUTE_MS } from '@shiftline/shared/rules/time';
 import { batchesInTurns, eachInTurns } from '../../lib/batches';
 import { addToGroup, byId, memoize } from '../../lib/collections';
+import { readAwayDays } from '../bookings/readAbsences';
 import type { Context, Tenant } from '../context';
 import { readOrganisation } from '../organisations/readOrganisation';
 import { planLeg, type PlannedLeg } from './planLeg';
@@ -159,6 +160,7 @@ export async function* planRosterByLine(
   const { cancelCutoffMin } = await readOrganisation(ctx, tenant);
   const everyone = await readRiders(ctx, tenant, days, lock);
   const site = await readRosterSite(ctx, tenant, everyone, rangeOf(days), lock);
+  const isAway = await readAwayDays(ctx, tenant, rangeOf(days));
   const { now } = site;
   const riders = byId(everyone);
   const startOf = memoize(Date.parse);
@@ -191,7 +193,7 @@ export async function* planRosterByLine(
         date,
         now,
         isChanged,
-        isAway: false,
+        isAway: isAway(userId, date),
         span: site.spanOf(date, duty),
         seats: (seats.get(userId) ?? []).filter(
           ({ departAt }) => Math.abs(departAt - dayStart) < 3 * DAY_MS

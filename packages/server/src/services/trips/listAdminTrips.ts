@@ -11,7 +11,14 @@ import type {
 import type { Page } from '@shiftline/shared/contracts/paging';
 import { addMinutes, addMonths } from '@shiftline/shared/rules/time';
 import { LATE_START_MIN } from '@shiftline/shared/rules/stranded';
-import { And, LessThan, LessThanOrEqual, MoreThanOrEqual } from 'typeorm';
+import { searchPatterns } from '@shiftline/shared/rules/search';
+import {
+  And,
+  LessThan,
+  LessThanOrEqual,
+  MoreThanOrEqual,
+  type SelectQueryBuilder,
+} from 'typeorm';
 import { RouteEntity } from '../../db/entities/Route';
 import { TripEntity } from '../../db/entities/Trip';
 import { whereDatesAre, whereGiven } from '../../db/filters';
@@ -42,11 +49,34 @@ interface Band {
   size: number;
 }
 
-function matchOf(word: string): string {
-  const isIn = (column: string) =>
-    `strpos(lower(${column}), lower(:${word})) > 0`;
-  return `(${isIn(`trip.routeName || ' ' || trip.plate`)} OR trip.driverId IN (
-    SELECT id FROM users WHERE "orgId" = :orgId AND role = 'driver' AND ${isIn('"fullName"')}))`;
+/** Many trips share a few names, so the words are looked for in those. */
+async function whereNamesMatch(
+  trips: SelectQueryBuilder<TripEntity>,
+  orgId: string,
+  search: string
+) {
+  const patterns = searchPatterns(search);
+  if (patterns.length === 0) return;
+  const pairs = await trips
+    .clone()
+    .select('DISTINCT "routeName", plate')
+    .getRawMany<Pick<TripEntity, 'routeName' | 'plate'>>();
+  const names = [
+    ...new Set(pairs.flatMap(({ routeName, plate }) => [routeName, plate])),
+  ];
+
+  for (const [index, pattern] of patterns.entries()) {
+    const word = new RegExp(pattern, 'u');
+    trips.andWhere(
+      `(trip.routeName = ANY(:names${index}) OR trip.plate = ANY(:names${index}) OR trip.driverId IN (
+        SELECT id FROM users WHERE "orgId" = :orgId AND role = 'driver' AND "fullName" ~ :word${index}))`,
+      {
+        orgId,
+        [`word${index}`]: pattern,
+        [`names${index}`]: names.filter(name => word.test(name)),
+      }
+    );
+  }
 }
 
 async function selectTrips(ctx: Context, caller: Caller, query: TripListQuery) {
@@ -61,9 +91,7 @@ async function selectTrips(ctx: Context, caller: Caller, query: TripListQuery) {
     trips.andWhere({ status: 'scheduled', departAt: LessThanOrEqual(dueBy) });
   else whereGiven(trips, { status });
 
-  [...new Set(search.match(/\S+/g))].forEach((word, index) =>
-    trips.andWhere(matchOf(`word${index}`), { orgId, [`word${index}`]: word })
-  );
+  await whereNamesMatch(trips, orgId, search);
   return trips;
 }
 

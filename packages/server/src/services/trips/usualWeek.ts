@@ -1,12 +1,14 @@
 // Gathers what the usual-week rule needs to know of a rider.
 
 import type { UsualTrip } from '@shiftline/shared/contracts/bookings';
+import { isAwayOn } from '@shiftline/shared/rules/absences';
 import { daysBefore } from '@shiftline/shared/rules/time';
 import {
   PATTERN_DAYS,
   proposeUsualWeek,
 } from '@shiftline/shared/rules/usualWeek';
 import { UserEntity } from '../../db/entities/User';
+import { listAbsences } from '../bookings/readAbsences';
 import { listBookings } from '../bookings/readBookings';
 import type { Caller, Context } from '../context';
 import { findStop, readOwnRoutes } from '../network/readRoutes';
@@ -25,10 +27,11 @@ export async function readUsualWeek(
     listTrips(ctx, caller),
     listBookings(ctx, caller, daysBefore(now, PATTERN_DAYS)),
   ]);
+  const absences = await listAbsences(ctx, caller);
   return proposeUsualWeek({
     now,
     routes,
-    trips,
+    trips: trips.filter(({ shiftDate }) => !isAwayOn(shiftDate, absences)),
     bookings,
     settings,
     homeStop: findStop(routes, rider.homeStopId),

@@ -23,6 +23,8 @@ export type ActivitySubject = z.infer<typeof activitySubjectSchema>;
 const activitySchema = z.object({
   id: idSchema,
   at: instantSchema,
+  /** Null for the server's own work. */
+  actorId: idSchema.nullable(),
   actorName: z.string(),
   subject: activitySubjectSchema,
   /** For a booking, its trip's. */

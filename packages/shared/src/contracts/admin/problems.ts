@@ -20,7 +20,7 @@ const tripName = tripSchema.pick({
   departAt: true,
 }).shape;
 
-const adminProblemSchema = problemSchema.extend({
+export const adminProblemSchema = problemSchema.extend({
   ...tripName,
   plate: z.string(),
   reporterId: idSchema,

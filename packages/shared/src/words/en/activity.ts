@@ -53,6 +53,8 @@ export const activity = {
     notAssigned:
       'Couldn’t set the route or manager of {{people}}. Assign them again',
     rostered: 'Changed {{name}}’s roster on {{date}} from {{from}} to {{to}}',
+    away: 'Marked {{name}} as away ({{dates}})',
+    back: 'Ended {{name}}’s absence ({{dates}})',
     invited: 'Invited {{name}} again',
     passwordIssued: 'Issued a temporary password to {{name}}',
   },

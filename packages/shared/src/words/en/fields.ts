@@ -23,6 +23,7 @@ export const fields = {
   days: 'Use 1 to {{limit}} days',
   tooManyCodes: 'Use at most {{limit}} codes',
   noWeekday: 'Choose at least one day',
+  noJourney: 'Choose a bus to work, a bus home or both',
   untilTooEarly: 'Use the first day or a later one',
   datesOutOfOrder: refusals.invalid.datesOutOfOrder,
   endTooEarly: 'End on or after the first date',

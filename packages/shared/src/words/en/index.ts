@@ -8,6 +8,7 @@ import { imports } from './imports';
 import { mail } from './mail';
 import { notices } from './notices';
 import { refusals } from './refusals';
+import { weekSheet } from './weekSheet';
 import { roster } from './roster';
 
 export const english = {
@@ -21,4 +22,5 @@ export const english = {
   notices,
   refusals,
   roster,
+  weekSheet,
 };

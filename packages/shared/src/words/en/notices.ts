@@ -35,6 +35,15 @@ export const notices = {
   noBus: 'The bus won’t run',
   findAnother: 'Find another bus under Trips',
 
+  away: {
+    title: 'You’re marked as away',
+    dates: 'No seat is booked for you while you’re away: {{dates}}',
+    released_one: '{{count}} seat was released',
+    released_other: '{{count}} seats were released',
+    backEarly:
+      'Back sooner? End it under Profile, or tell your transport admin',
+  },
+
   cutShort: 'Your bus isn’t coming',
   seatReleased: 'Its trip was cut short. This isn’t a no-show',
   problem: {

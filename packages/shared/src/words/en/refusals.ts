@@ -3,6 +3,7 @@
 
 export const refusals = {
   not_found: {
+    absence: 'Absence not found',
     account: 'Account not found',
     address: 'Address not found',
     booking: 'Booking not found',
@@ -102,6 +103,8 @@ export const refusals = {
   },
   not_your_route: 'This trip isn’t on your route',
   not_a_rider: 'Only active riders and managers can have a seat',
+  away: 'This rider is away on that day',
+  no_trip: 'No bus leaves at {{time}} on that day',
   superseded: 'A later change to this seat has replaced this one',
   booking_closed: 'Booking has closed for this trip',
   not_open_yet: 'Booking opens {{days}} days before departure',

@@ -6,11 +6,13 @@ import type { Direction } from '@shiftline/shared/contracts/fields';
 import {
   journeySchema,
   MAX_REASON_LENGTH,
+  MAX_REQUEST_DAYS_AHEAD,
   newRequestSchema,
   type NewRequest,
   type Outlook,
 } from '@shiftline/shared/contracts/requests';
 import type { Route } from '@shiftline/shared/contracts/routes';
+import { addDays } from '@shiftline/shared/rules/time';
 import BusFront from 'lucide-react-native/icons/bus-front';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -31,7 +33,7 @@ import {
 import { useToday } from '../../../hooks/useClock';
 import { useFormat } from '../../../hooks/useFormat';
 import { useNotificationPrompt } from '../../../hooks/useNotificationPrompt';
-import { DateTimeField, DateTimeRow } from './DateTimeField';
+import { DateTimeField, DateTimeRow } from '../DateTimeField';
 import { matchingStopId, StopField } from './StopField';
 
 const FIELD_NAMES = newRequestSchema.keyof().options;
@@ -47,6 +49,7 @@ export function RequestForm({ routes, onPickerError, onSent }: Props) {
   const { t } = useTranslation();
   const { homeStopId, managerName } = useAccount();
   const askForNotifications = useNotificationPrompt();
+  const today = useToday();
   const submission = useSubmitRequest();
   const routeTo = (direction: Direction) =>
     routes.find(route => route.direction === direction);
@@ -57,7 +60,7 @@ export function RequestForm({ routes, onPickerError, onSent }: Props) {
     resolver: zodResolver(newRequestSchema),
     defaultValues: {
       direction: defaultDirection,
-      date: useToday(),
+      date: today,
       desiredTime: '',
       stopId: matchingStopId(routeTo(defaultDirection), routes, homeStopId),
       reason: '',
@@ -116,9 +119,16 @@ export function RequestForm({ routes, onPickerError, onSent }: Props) {
     <>
       <DirectionTabs value={values.direction} onChange={changeDirection} />
       <DateTimeRow>
-        <DateTimeField mode="date" {...pickerProps('date')} />
+        <DateTimeField
+          mode="date"
+          label={t('requests.date')}
+          minDate={today}
+          maxDate={addDays(today, MAX_REQUEST_DAYS_AHEAD)}
+          {...pickerProps('date')}
+        />
         <DateTimeField
           mode="time"
+          label={t('requests.time')}
           {...pickerProps('desiredTime')}
           {...(outlook?.verdict === 'time_passed' && {
             error: t('requests.timePassed'),

@@ -1,42 +1,50 @@
-// A request's date or time, picked in the phone's own dialog.
+// A date or a time, picked in the phone's own dialog.
 
-import { MAX_REQUEST_DAYS_AHEAD } from '@shiftline/shared/contracts/requests';
 import { space } from '@shiftline/shared/look/tokens';
-import { addDays, formatInZone, HOUR_MS } from '@shiftline/shared/rules/time';
+import { formatInZone, HOUR_MS } from '@shiftline/shared/rules/time';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { PickerField } from '../../../components/PickerField';
-import { useDevice } from '../../../context/DeviceContext';
-import { useTheme } from '../../../context/ThemeContext';
-import { useClockValue } from '../../../hooks/useClock';
-import { useFormat } from '../../../hooks/useFormat';
-import { useTextFlex } from '../../../hooks/useLayout';
+import { PickerField } from '../../components/PickerField';
+import { useDevice } from '../../context/DeviceContext';
+import { useTheme } from '../../context/ThemeContext';
+import { useClockValue } from '../../hooks/useClock';
+import { useFormat } from '../../hooks/useFormat';
+import { useTextFlex } from '../../hooks/useLayout';
 
 /** At the normal text size. Larger text makes the two fields stack. */
 const WIDTHS = { date: 170, time: 140 };
 
 interface Props {
   mode: 'date' | 'time';
+  label: string;
   value: string;
+  minDate?: string;
+  maxDate?: string;
   error?: string;
   onChange: (value: string) => void;
 }
 
-export function DateTimeField({ mode, value, error, onChange }: Props) {
+export function DateTimeField({
+  mode,
+  label,
+  value,
+  error,
+  onChange,
+  ...limits
+}: Props) {
   const { t } = useTranslation();
   const { DateTimeDialog } = useDevice();
   const { scheme } = useTheme();
   const textFlex = useTextFlex(WIDTHS[mode]);
-  const { timezone, today, day } = useFormat();
+  const { timezone, day } = useFormat();
   const nextHour = useClockValue(now =>
     formatInZone(now + HOUR_MS, timezone, 'HH:00')
   );
   const [picking, setPicking] = useState(false);
   const isDate = mode === 'date';
-  const label = t(`requests.${mode}`);
 
   return (
     <View style={textFlex}>
@@ -53,10 +61,7 @@ export function DateTimeField({ mode, value, error, onChange }: Props) {
           mode={mode}
           value={value || nextHour}
           timezone={timezone}
-          {...(isDate && {
-            minDate: today,
-            maxDate: addDays(today, MAX_REQUEST_DAYS_AHEAD),
-          })}
+          {...limits}
           scheme={scheme}
           labels={{
             title: label,
@@ -74,6 +79,7 @@ export function DateTimeField({ mode, value, error, onChange }: Props) {
   );
 }
 
+/** Two of them side by side. */
 export function DateTimeRow({ children }: PropsWithChildren) {
   return <View style={styles.row}>{children}</View>;
 }

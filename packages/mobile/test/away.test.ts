@@ -1,0 +1,38 @@
+// Days away, from Profile.
+
+import { act, screen } from '@testing-library/react-native';
+import { absencesApi } from '@shiftline/shared/contracts/absences';
+import { createPhone, pass, tap } from './support/phone';
+
+test('says which seat the cut-off keeps, before and after, and can be ended', async () => {
+  const phone = createPhone({ at: '2027-01-12 04:50' });
+  const { site, server } = phone;
+  for (const day of [12, 13, 14])
+    site.addBooking(site.addTrip(`2027-01-${day} 05:00`));
+  await phone.open();
+  await tap(/Profile/, 'tab');
+  await tap(/Days away/);
+  await tap(/^Last day/);
+  await act(async () =>
+    screen.getByTestId('date-time-dialog').props.given.onPick('2027-01-13')
+  );
+  await pass(50);
+
+  const keptSeat = () => [
+    screen.getByText('Too late to release 1 seat'),
+    screen.getByText(/Today.*05:18.*To\swork/),
+  ];
+  expect(screen.getByText('1 seat will be released.')).toBeOnTheScreen();
+  keptSeat().forEach(text => expect(text).toBeOnTheScreen());
+
+  await tap('Mark as away');
+  expect(server.callsTo(absencesApi.create)).toMatchObject([
+    { body: { fromDate: '2027-01-12', untilDate: '2027-01-13' } },
+  ]);
+  expect(screen.getByText('1 seat was released.')).toBeOnTheScreen();
+  keptSeat().forEach(text => expect(text).toBeOnTheScreen());
+
+  await tap('End: Tue 12 Jan to Wed 13 Jan');
+  await tap('End absence');
+  expect(screen.queryByText(/Tue 12 Jan to Wed 13 Jan/)).toBeNull();
+});
