@@ -5,6 +5,7 @@ import { BulkJobEntity, BulkStepEntity } from './BulkJob';
 import { ClosureEntity } from './Closure';
 import { ExtraRequestEntity } from './ExtraRequest';
 import { IdempotencyKeyEntity } from './IdempotencyKey';
+import { ImportColumnsEntity } from './ImportColumns';
 import { ImportJobEntity } from './ImportJob';
 import { ImportRowEntity } from './ImportRow';
 import { BounceEntity, MailRelayEntity, SentMailEntity } from './MailRelay';
@@ -41,6 +42,7 @@ export const entities = [
   ClosureEntity,
   ExtraRequestEntity,
   IdempotencyKeyEntity,
+  ImportColumnsEntity,
   ImportJobEntity,
   ImportRowEntity,
   NotificationEntity,
