@@ -158,7 +158,13 @@ test('a trip doesn’t exist for another driver or another organisation', async 
   const elsewhere = await createSite(server);
   const input = {
     params: { ...ride.params, bookingId: ride.booking.id },
-    body: { onBoard: true, lat: 52, lng: 10, recordedAt: clock.now() },
+    body: {
+      onBoard: true,
+      riderId: ride.rider.id,
+      lat: 52,
+      lng: 10,
+      recordedAt: clock.now(),
+    },
   };
   const endpoints = [
     ...Object.values(boardingApi),

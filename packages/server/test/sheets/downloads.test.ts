@@ -43,7 +43,7 @@ test('a trip and check-in at 22:30Z on 31 March are in April’s export, at 00:3
     },
   ]);
   expect(sheet.views).toMatchObject([{ state: 'frozen', ySplit: 1 }]);
-  expect(sheet.autoFilter).toBe('A1:O2');
+  expect(sheet.autoFilter).toBe('A1:Q2');
   expect(
     openCsv(await download(site, 'bookings', { ...april, format: 'csv' }))
   ).toMatchObject([
