@@ -5,6 +5,7 @@ import { createServer, type Server } from 'node:http';
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 import { ensureDevDatabase } from './demo/devDatabase';
+import { sampleRoster } from './demo/sampleRoster';
 import { startInbox } from './mail/inbox';
 import { listen, LOOPBACK } from './listen';
 import { attachGateway } from './preview/gateway';
@@ -61,6 +62,9 @@ async function start() {
   );
   const { pages, watcher } = await ready;
   pages.get('/mail/inbox', (_request, response) => response.json(inbox.mails));
+  pages.get('/demo/roster.csv', (_request, response) =>
+    response.attachment('sample-roster.csv').send(sampleRoster(new Date()))
+  );
   pages.post('/demo/ride', async (_request, response) => {
     await server.offerRide();
     response.sendStatus(202);

@@ -1,6 +1,6 @@
 // Links to the portal and the mail inbox, and the test logins.
 
-import { ArrowUpRight, LayoutDashboard, Mail } from 'lucide-react';
+import { ArrowUpRight, LayoutDashboard, Mail, Table2 } from 'lucide-react';
 import { DEMO_PASSWORD, LOGINS } from '../../demo/logins';
 import { useMails } from '../mail/useMails';
 
@@ -12,6 +12,12 @@ export function Links() {
       Icon: LayoutDashboard,
       title: 'Admin portal',
       note: `As ${LOGINS.admin.fullName}`,
+    },
+    {
+      href: '/demo/roster.csv',
+      Icon: Table2,
+      title: 'Sample roster',
+      note: 'Upload it under Import',
     },
     {
       href: '/mail/',

@@ -105,7 +105,9 @@ describe.each(ROUTES.filter(({ endpoint }) => fieldsOf(endpoint).length > 0))(
 );
 
 const takesRange = ({ endpoint }) =>
-  fieldsOf(endpoint).some(({ path }) => path.join('.') === 'query.from');
+  ['query.from', 'query.to'].every(name =>
+    fieldsOf(endpoint).some(({ path }) => path.join('.') === name)
+  );
 
 test.for(ROUTES.filter(takesRange))(
   '$name refuses a range that ends before it begins',

@@ -55,7 +55,7 @@ export function DemandTable({ demand, shifts, dates }: DemandTableProps) {
         rows={rows}
         columns={[
           {
-            title: 'Needed of offered',
+            title: 'Seats needed of offered',
             render: row =>
               row.id === null ? 'Other hours' : <ShiftPill shift={row} />,
           },

@@ -50,8 +50,10 @@
   display: flex;
   width: calc(100% + 1rem);
   min-width: 2.75rem;
-  height: 2.75rem;
-  align-items: center;
+  min-height: 2.75rem;
+  flex-direction: column;
+  align-items: flex-start;
+  justify-content: center;
   margin: -0.125rem -0.5rem;
   padding-inline: 0.5rem;
   border-radius: 0.5rem;
@@ -59,6 +61,11 @@
   &:hover {
     background: var(--colour-page);
   }
+}
+
+.cell .reason {
+  padding: 0.125rem 0 0 0.25rem;
+  line-height: 1.1;
 }
 
 /* Seven days have to fit a tablet. */

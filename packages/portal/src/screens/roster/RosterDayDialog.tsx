@@ -21,7 +21,7 @@ import { useApiMutation } from '../../hooks/queries/api';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { TimeField } from '../pickers/TimeField';
-import { LEG_STATES, nameGaps } from './labels';
+import { nameGaps, nameLeg } from './labels';
 import { nameDuty } from './ShiftPill';
 
 const OTHER_DUTIES = [
@@ -30,7 +30,8 @@ const OTHER_DUTIES = [
   { id: 'hours', name: 'Other hours' },
 ];
 
-function LegRow({ direction, state, seat }: RosterLeg) {
+function LegRow(leg: RosterLeg) {
+  const { direction, state, seat } = leg;
   const { dayAndTime } = useOrgTime();
   const calm = seat ? 'good' : 'neutral';
   return (
@@ -44,9 +45,7 @@ function LegRow({ direction, state, seat }: RosterLeg) {
             : 'No seat'
         }
       />
-      <StatusPill tone={isGap(state) ? 'bad' : calm}>
-        {LEG_STATES[state]}
-      </StatusPill>
+      <StatusPill tone={isGap(state) ? 'bad' : calm}>{nameLeg(leg)}</StatusPill>
     </Group>
   );
 }

@@ -27,7 +27,7 @@ import { GapList } from './GapList';
 import classes from './Roster.module.css';
 import { RosterDayDialog } from './RosterDayDialog';
 import { DutyPill, nameDuty } from './ShiftPill';
-import { LEG_STATES, nameGaps } from './labels';
+import { LEG_STATES, nameGaps, shortReasonOf } from './labels';
 import { rosterColumns, weekFrom } from './rosterColumns';
 
 type RosterList = ReturnType<typeof usePagedList<typeof rosterApi.list>>;
@@ -39,11 +39,15 @@ function RosterGrid({ list, shifts }: { list: RosterList; shifts: Shift[] }) {
   function renderCell(person: RosterRow, date: string) {
     const day = person.days.find(one => one.date === date);
     const gaps = day && nameGaps(day);
+    const reason = day && shortReasonOf(day);
     const name = day ? nameDuty(day.duty, shifts) : 'Not rostered';
     return (
       <UnstyledButton
         className={classes.cell}
-        aria-label={[`${person.fullName}, ${formatDate(date)}: ${name}`, gaps]
+        aria-label={[
+          `${person.fullName}, ${formatDate(date)}: ${name}`,
+          gaps || reason,
+        ]
           .filter(Boolean)
           .join('. ')}
         title={gaps || undefined}
@@ -61,6 +65,16 @@ function RosterGrid({ list, shifts }: { list: RosterList; shifts: Shift[] }) {
         ) : (
           <Text span size="xs" c="dimmed">
             –
+          </Text>
+        )}
+        {reason && (
+          <Text
+            span
+            size="xs"
+            c={gaps ? 'bad' : 'dimmed'}
+            className={classes.reason}
+          >
+            {reason}
           </Text>
         )}
       </UnstyledButton>

@@ -1,6 +1,10 @@
 // What each state of a roster day's leg is called.
 
-import type { LegState, RosterDay } from '@shiftline/shared/contracts/roster';
+import type {
+  LegState,
+  RosterDay,
+  RosterLeg,
+} from '@shiftline/shared/contracts/roster';
 import { isGap } from '@shiftline/shared/rules/roster';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
 import { withFallback } from '@shiftline/shared/words/unknownValues';
@@ -27,12 +31,34 @@ export const LEG_STATES = withFallback<LegState, string>(
   String
 );
 
+export const nameLeg = ({ state }: RosterLeg) => LEG_STATES[state];
+
+/** Short enough for a cell of the grid. */
+const SHORT_REASONS: Partial<Record<LegState, string>> = {
+  cancelled_by_rider: 'Cancelled',
+  released_by_admin: 'Released',
+  away: 'Away',
+  opted_out: 'Opted out',
+  full: 'Bus full',
+  no_trip: 'No trip',
+  trip_cancelled: 'Trip off',
+  mistimed: 'Wrong time',
+  clash: 'Clash',
+  no_stop: 'No stop',
+  no_route: 'No route',
+};
+
+/** Why a day has fewer seats than legs. A gap comes before a choice. */
+export function shortReasonOf({ legs }: Pick<RosterDay, 'legs'>) {
+  const leg =
+    legs.find(({ state }) => isGap(state)) ??
+    legs.find(({ state }) => SHORT_REASONS[state]);
+  return leg && SHORT_REASONS[leg.state];
+}
+
 /** "To home: Bus full". Empty when no leg lacks a seat. */
 export const nameGaps = ({ legs }: Pick<RosterDay, 'legs'>) =>
   legs
     .filter(({ state }) => isGap(state))
-    .map(
-      ({ direction, state }) =>
-        `${DIRECTION_NAMES[direction]}: ${LEG_STATES[state]}`
-    )
+    .map(leg => `${DIRECTION_NAMES[leg.direction]}: ${nameLeg(leg)}`)
     .join('. ');

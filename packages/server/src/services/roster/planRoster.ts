@@ -61,7 +61,7 @@ function rangeOf(days: readonly RosterInput[]): DateRange {
 
 async function readSeatsAndDays(
   { db }: Context,
-  days: RosterInput[],
+  days: readonly RosterInput[],
   timezone: string
 ) {
   const dates = rangeOf(days);
@@ -171,12 +171,13 @@ export async function* planRosterByLine(
     if (rider) addToGroup(daysByLine, site.lines.get(rider.routeId), day);
   });
 
+  // A page of the grid has few people on many lines.
+  const readForAll =
+    everyone.length <= PEOPLE_PER_READ &&
+    (await readSeatsAndDays(ctx, days, site.timezone));
   for (const [line, inputs] of daysByLine) {
-    const { seats, stored } = await readSeatsAndDays(
-      ctx,
-      inputs,
-      site.timezone
-    );
+    const { seats, stored } =
+      readForAll || (await readSeatsAndDays(ctx, inputs, site.timezone));
     const planned: PlannedDay[] = [];
     await eachInTurns(inputs, ({ userId, date, duty: given }) => {
       const rider = riders.get(userId);

@@ -1,0 +1,27 @@
+// What the Roster page counts as lacking a seat, and as needing one.
+
+import { rosterApi } from '@shiftline/shared/contracts/admin/roster';
+import { beforeEach, expect, test } from 'vitest';
+import { berlin } from '../support/site';
+import { startTestServer } from '../support/testServer';
+import { MONDAY, openPlant } from './plant';
+
+const server = await startTestServer();
+
+let plant;
+beforeEach(async () => {
+  plant = await openPlant(server, 1);
+});
+const summary = () => plant.ok(rosterApi.summary, { from: MONDAY });
+
+test('a night worker with no seat home is still listed after midnight', async () => {
+  await plant.roster('N');
+  await plant.roster('N', await plant.addRider());
+  await plant.roster('E', await plant.addRider({ homeStopId: null }));
+  expect((await summary()).gaps).toHaveLength(2);
+
+  server.clock.set(berlin('2027-01-19 02:00'));
+  expect((await summary()).gaps).toEqual([
+    { reason: 'full', legs: 1, people: 1 },
+  ]);
+});
