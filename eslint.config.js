@@ -42,6 +42,7 @@ const SUBJECTS = [
   'trips',
   'problems',
   'tracking',
+  'waitlist',
   'bookings',
   'shifts',
   'network',

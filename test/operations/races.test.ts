@@ -2,6 +2,8 @@
 
 import { adminTripsApi } from '@shiftline/shared/contracts/admin/trips';
 import { usersApi } from '@shiftline/shared/contracts/admin/users';
+import { bookingsApi } from '@shiftline/shared/contracts/bookings';
+import { waitlistApi } from '@shiftline/shared/contracts/waitlist';
 import { expect, test } from 'vitest';
 import { startDeployment } from './support/deployment';
 import { bookedIn, codesIn, prepareRush, SEATS } from './support/rush';
@@ -66,6 +68,61 @@ test(
     ).toEqual(bookedIn(outcomes));
   }
 );
+
+/** A full trip, with `extra` riders left over. */
+async function prepareFullTrip(extra: number) {
+  const rush = await prepareRush(deployment, SEATS + extra);
+  const [{ id: tripId, stops }] = rush.trips;
+  const seats = await Promise.all(
+    Array.from({ length: SEATS }, (_, index) => rush.book(index, servers[0]))
+  );
+  const send = async (index: number, server, endpoint, input) =>
+    (await clientOf(rush.riders[index], server)).call(endpoint, input);
+  return {
+    ...rush,
+    cancel: (index: number) =>
+      send(index, servers[0], bookingsApi.cancel, { params: seats[index] }),
+    join: (index: number) =>
+      send(SEATS + index, servers[1], waitlistApi.join, {
+        body: { tripId, stopId: stops[2].id },
+      }),
+    isSeated: (index: number) =>
+      db.existsBy('bookings', {
+        riderId: rush.riders[SEATS + index].id,
+        status: 'booked',
+      }),
+  };
+}
+
+test('freed seats go down the line, however many others grab for them', async () => {
+  const { book, cancel, join, isSeated, heldSeats } = await prepareFullTrip(52);
+  const line = [...Array(12).keys()];
+  for (const place of line) await join(place);
+  const grabs = await Promise.all(
+    Array.from({ length: 40 }, async (_, index) => {
+      if (index < 10) await cancel(index);
+      return book(SEATS + line.length + index, servers[index % 2]);
+    })
+  );
+
+  expect(codesIn(grabs)).toEqual(['trip_full']);
+  expect(await Promise.all(line.map(isSeated))).toEqual(
+    line.map(place => place < 10)
+  );
+  expect(await heldSeats()).toHaveLength(SEATS);
+});
+
+test('a rider who joins as a seat is cancelled never waits beside it', async () => {
+  const { book, cancel, join, isSeated } = await prepareFullTrip(SEATS);
+  for (let index = 0; index < SEATS; index++) {
+    const [{ code }] = await Promise.all([
+      join(index).catch(refusal => refusal),
+      cancel(index),
+    ]);
+    if (code === 'trip_not_full') await book(SEATS + index, servers[1]);
+    expect(await isSeated(index)).toBe(true);
+  }
+});
 
 test('bookings that race their rider’s deactivation never stay active', async () => {
   const rush = await prepareRush(deployment, 15);

@@ -16,6 +16,7 @@ import { GuardAccounts } from './migrations/1799366400013-GuardAccounts';
 import { ChooseColumns } from './migrations/1799366400015-ChooseColumns';
 import { AddAbsencesAndNameOrder } from './migrations/1799366400016-AddAbsencesAndNameOrder';
 import { AddRoster } from './migrations/1799366400020-AddRoster';
+import { AddWaitingLists } from './migrations/1799366400030-AddWaitingLists';
 import { FollowUpRequests } from './migrations/1799366400031-FollowUpRequests';
 
 const MIGRATION_LOCK = 5_100_510;
@@ -48,6 +49,7 @@ export const createDataSource = (
       ChooseColumns,
       AddAbsencesAndNameOrder,
       AddRoster,
+      AddWaitingLists,
       FollowUpRequests,
     ],
     // Selects gen_random_uuid(), which PostgreSQL 13 and later have built in.

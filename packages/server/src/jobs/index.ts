@@ -25,6 +25,7 @@ import { applyCalendar } from '../services/timetables/applyCalendar';
 import { extendTimetables } from '../services/timetables/extendTimetables';
 import { deleteOldPositions } from '../services/tracking/deleteOldPositions';
 import { learnFromFinishedTrips } from '../services/tracking/learnFromTrips';
+import { endOverdueWaits } from '../services/waitlist/fillSeats';
 import type { Job } from './scheduler';
 
 const every = (everyMs: number, name: string, run: Job['run']): Job => ({
@@ -36,6 +37,7 @@ const every = (everyMs: number, name: string, run: Job['run']): Job => ({
 export const allJobs = [
   every(2 * SECOND_MS, 'mail unacknowledged notifications', mailUnacknowledged),
   every(5 * SECOND_MS, 'mail late starts', mailLateStarts),
+  every(5 * SECOND_MS, 'end overdue waits', endOverdueWaits),
   every(SECOND_MS, 'send mail', sweepOutbox),
   every(30 * SECOND_MS, 'close forgotten trips', closeForgottenTrips),
   every(5 * SECOND_MS, 'learn from finished trips', learnFromFinishedTrips),

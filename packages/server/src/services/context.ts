@@ -143,6 +143,7 @@ async function handleFacts(tx: Tx, tenant: Tenant, recorded: Recorded) {
     recorded[kind] = undefined;
     for (const handler of tx.factHandlers[kind])
       await handler(tx, tenant, facts);
+    await handle(kind);
   }
   for (const kind in tx.factHandlers) await handle(kind as keyof Facts);
   if (Object.values(recorded).some(Boolean))

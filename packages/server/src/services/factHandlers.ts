@@ -1,6 +1,6 @@
 // The knock-on effects of each fact. They run from top to bottom before the
 // commit, each once over all that the transaction recorded. A handler may
-// record facts that stand further down.
+// record facts that stand further down, or more of its own kind for another round.
 
 import { moveSeatsToNewStops } from './bookings/retimeTrips';
 import type { FactHandlers } from './context';
@@ -48,6 +48,8 @@ import {
 import { applyAllTimetables } from './timetables/applyCalendar';
 import { forgetChangedRoads } from './tracking/routeModels';
 import { awaitTakeOver } from './tracking/sharing';
+import { endWaitsOfSeated, fillFreeSeats } from './waitlist/fillSeats';
+import { endWaitsOfRiders, moveWaitStops } from './waitlist/followChanges';
 
 export const factHandlers: FactHandlers = {
   calendarChanged: [applyAllTimetables],
@@ -55,14 +57,16 @@ export const factHandlers: FactHandlers = {
     moveHomeStops,
     moveRequestStops,
     moveSeatsToNewStops,
+    moveWaitStops,
     forgetChangedRoads,
   ],
   routesRemoved: [moveRidersToPair, archiveOrDeleteRoutes],
   routesChanged: [checkHomeStops, copyRouteNames, replanRoutes],
   shiftsRetimed: [replanShifts],
   shiftsRemoved: [keepShiftHours],
-  ridersChanged: [replanRiders],
+  ridersChanged: [endWaitsOfRiders, replanRiders],
 
+  waitsAffected: [endWaitsOfSeated, fillFreeSeats],
   seatsReleased: [
     reopenRequestsOfSeats,
     newsOfReleasedSeats,

@@ -31,6 +31,12 @@ export interface Facts {
   /** Their route or home stop, or whether they ride. */
   ridersChanged: { id: string };
 
+  /**
+   * A locked trip that people wait for may have room, or someone who waits for
+   * any trip has a new seat on this one. Where nobody waits it isn't recorded.
+   */
+  waitsAffected: { tripId: string; newSeat?: Seat };
+
   seatsPlaced: Seat & {
     notifyRider: boolean;
     /** The rider made the change, so their phone knows of it. */
@@ -62,7 +68,7 @@ export interface Facts {
     /** The trip before it was changed. */
     before?: AdminTrip;
   } & (
-    | { kind: 'trip_assigned'; releasedPickupAt?: Date }
+    | { kind: 'trip_assigned'; releasedPickupAt?: Date; waited?: true }
     | { kind: 'trip_cancelled'; tripRuns: boolean; away?: AwayDates }
     | { kind: 'trip_changed'; changes: TripChange[] }
   );

@@ -24,6 +24,8 @@ export interface Seat {
 export interface Model {
   trips: Trip[];
   seats: Seat[];
+  /** In line order. */
+  waits: { rider: number; trip: Trip }[];
   deactivated: Set<number>;
   busesArchived: number;
 }
@@ -74,6 +76,48 @@ export function book(model: Model, rider: number, trip: Trip) {
   if (trip.isOverdue || !isOpen(trip) || !hasRoom(model, trip)) return false;
   model.seats.push({ rider, trip, status: 'booked', source: 'self' });
   return true;
+}
+
+export function joinLine(model: Model, rider: number, trip: Trip) {
+  const held = heldIn(model, rider, trip.slot);
+  if (model.deactivated.has(rider) || trip.isOverdue || !isOpen(trip))
+    return false;
+  if (
+    hasRoom(model, trip) ||
+    held?.trip === trip ||
+    held?.status === 'attended'
+  )
+    return false;
+  if (!model.waits.some(wait => wait.rider === rider && wait.trip === trip))
+    model.waits.push({ rider, trip });
+  return true;
+}
+
+const endWaitsIn = (model: Model, rider: number, slot: string) =>
+  (model.waits = model.waits.filter(
+    wait => wait.rider !== rider || wait.trip.slot !== slot
+  ));
+
+/** Follows every step. Returns how many got a seat. */
+export function serveLines(model: Model): number {
+  model.waits = model.waits.filter(
+    ({ rider, trip }) =>
+      !model.deactivated.has(rider) &&
+      !trip.isOverdue &&
+      isOpen(trip) &&
+      heldIn(model, rider, trip.slot)?.trip !== trip
+  );
+  const next = model.waits.find(({ trip }) => hasRoom(model, trip));
+  if (!next) return 0;
+
+  const { rider, trip } = next;
+  const held = heldIn(model, rider, trip.slot);
+  model.waits.splice(model.waits.indexOf(next), 1);
+  if (held?.status === 'attended') return serveLines(model);
+  if (held) switchTo(model, held, trip);
+  else book(model, rider, trip);
+  endWaitsIn(model, rider, trip.slot);
+  return 1 + serveLines(model);
 }
 
 export function switchTo(model: Model, seat: Seat, trip: Trip) {
@@ -130,6 +174,7 @@ export function approve(model: Model, rider: number, slot: string) {
   );
   if (match && match !== held?.trip) {
     if (held) held.status = 'cancelled';
+    endWaitsIn(model, rider, slot);
     model.seats.push({
       rider,
       trip: match,

@@ -35,7 +35,8 @@ export async function createMorning(server) {
       const record = await site.addTrip(berlin(at), {
         route: site[way],
         driverId: drivers[driver].id,
-        capacity: 2,
+        // Small enough to fill, so that lines form.
+        capacity: 1 + driver,
       });
       // The stops that a sheet's row means by Market Square.
       const [pickup, dropOff] =
@@ -60,6 +61,7 @@ export async function createMorning(server) {
     model: {
       trips,
       seats: [],
+      waits: [],
       deactivated: new Set<number>(),
       busesArchived: 0,
     },
@@ -75,11 +77,14 @@ const SEAT_STATES = {
 };
 
 /** What has to hold of the stored rows, whatever the model says. */
-function expectRulesHold(trips, bookings) {
+function expectRulesHold(trips, bookings, waits) {
   for (const trip of trips) {
     const seats = bookings.filter(({ tripId }) => tripId === trip.id);
     const taken = seats.filter(({ status }) => status !== 'cancelled');
     expect(taken.length).toBeLessThanOrEqual(trip.capacity);
+    const line = waits.filter(({ tripId }) => tripId === trip.id);
+    expect(line).toHaveLength(trip.waiting);
+    if (line.length > 0) expect(taken).toHaveLength(trip.capacity);
     for (const { status, checkedInAt } of seats) {
       expect(SEAT_STATES[trip.status]).toContain(status);
       expect(checkedInAt !== null).toBe(status === 'attended');
@@ -94,14 +99,18 @@ function expectRulesHold(trips, bookings) {
 }
 
 export async function expectAgreement(model, { server, org, riders }) {
-  const [trips, bookings] = await Promise.all(
+  const [trips, bookings, waits] = await Promise.all(
     [
-      `SELECT t.id, status, "seatsTaken", v.capacity
+      `SELECT t.id, status, "seatsTaken", waiting, v.capacity
        FROM trips t JOIN vehicles v ON v.id = "vehicleId" WHERE t."orgId" = $1`,
       'SELECT * FROM bookings WHERE "orgId" = $1',
+      `SELECT * FROM waits WHERE "orgId" = $1 AND status = 'waiting' ORDER BY seq`,
     ].map(text => server.db.query(text, [org.id]))
   );
-  expectRulesHold(trips, bookings);
+  expectRulesHold(trips, bookings, waits);
+  expect(waits.map(({ riderId, tripId }) => [riderId, tripId])).toEqual(
+    model.waits.map(({ rider, trip }) => [riders[rider].id, trip.id])
+  );
 
   const lines = (rows, fieldsOf) =>
     rows.map(row => fieldsOf(row).join(' ')).sort();

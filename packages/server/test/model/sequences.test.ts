@@ -3,6 +3,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { startTestServer } from '../support/testServer';
+import { serveLines } from './model';
 import { createMorning, expectAgreement } from './morning';
 import { STEPS } from './steps';
 
@@ -10,6 +11,7 @@ const { MODEL_SEED = 510, MODEL_RUNS = 15 } = process.env;
 
 const server = await startTestServer();
 const tookEffect = new Set<string>();
+let seatedFromLines = 0;
 
 const snapshotOf = model => JSON.stringify([model, [...model.deactivated]]);
 
@@ -28,6 +30,7 @@ const commands = Object.entries(STEPS).flatMap(
           });
           const { status, body } = await replying;
           expect(String(status), body.message).toMatch(isAllowed ? /^2/ : /^4/);
+          seatedFromLines += serveLines(model);
           await expectAgreement(model, real);
           if (snapshotOf(model) !== before) tookEffect.add(name);
         },
@@ -47,5 +50,6 @@ test(
       { seed: Number(MODEL_SEED), numRuns: Number(MODEL_RUNS), unbiased: true }
     );
     expect([...tookEffect].sort()).toEqual(Object.keys(STEPS).sort());
+    expect(seatedFromLines).toBeGreaterThan(3);
   }
 );

@@ -8,8 +8,10 @@ import { vehiclesApi } from '@shiftline/shared/contracts/admin/vehicles';
 import { boardingApi } from '@shiftline/shared/contracts/boarding';
 import { bookingsApi } from '@shiftline/shared/contracts/bookings';
 import { requestsApi } from '@shiftline/shared/contracts/requests';
+import { waitlistApi } from '@shiftline/shared/contracts/waitlist';
 import fc from 'fast-check';
 import { signCode } from '../../src/services/boarding/qrCodes';
+import { endOverdueWaits } from '../../src/services/waitlist/fillSeats';
 import { shift } from '../sheets/importing';
 import { berlin } from '../support/site';
 import * as rules from './model';
@@ -62,6 +64,14 @@ export const STEPS = {
     take: (model, { server, riders }, { rider, trip }) => [
       rules.book(model, rider, trip),
       server.call(riders[rider], bookingsApi.create, { body: trip.choice }),
+    ],
+  },
+  'join a line': {
+    weight: 7,
+    picks: { rider, trip },
+    take: (model, { server, riders }, { rider, trip }) => [
+      rules.joinLine(model, rider, trip),
+      server.call(riders[rider], waitlistApi.join, { body: trip.choice }),
     ],
   },
   switch: {
@@ -158,7 +168,8 @@ export const STEPS = {
         rules.letMorningPass(model)
       )
         server.clock.set(berlin('2027-01-12 07:00'));
-      return [true, { status: 200, body: {} }];
+      const swept = endOverdueWaits(server.ctx);
+      return [true, swept.then(() => ({ status: 200, body: {} }))];
     },
   },
   'archive and restore a bus': {

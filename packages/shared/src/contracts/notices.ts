@@ -48,6 +48,10 @@ const reportNewsSchema = rideFactsSchema.extend({
   closed: z.boolean(),
 });
 
+/** Its `bookingId` is the seat that the rider keeps on another bus. */
+const waitNewsSchema = rideFactsSchema.extend({ tripRuns: z.boolean() });
+export type WaitNews = z.infer<typeof waitNewsSchema>;
+
 const tripChangeSchema = z.object({
   /** `departAt` and `pickupAt` hold instants. `place` has no values. */
   field: z.enum([
@@ -116,7 +120,12 @@ const notice = <Kind extends string, Payload extends z.ZodType>(
 export const noticeSchema = z.discriminatedUnion('kind', [
   notice(
     'trip_assigned',
-    tripNoticeSchema.extend({ ...exchange, ...rostered })
+    tripNoticeSchema.extend({
+      ...exchange,
+      ...rostered,
+      /** The seat came from the waiting list. */
+      waited: z.boolean().optional(),
+    })
   ),
   notice(
     'trip_changed',
@@ -156,6 +165,8 @@ export const noticeSchema = z.discriminatedUnion('kind', [
       report: reportNewsSchema.optional(),
       /** The message tells what became of the reader's own request. */
       request: requestNewsSchema.optional(),
+      /** The message tells that a wait has ended with no seat. */
+      wait: waitNewsSchema.optional(),
       ...absent,
     })
   ),

@@ -53,6 +53,8 @@ export type LegState = z.infer<typeof legStateSchema>;
 const rosterLegSchema = z.object({
   direction: directionSchema,
   state: legStateSchema,
+  /** The bus is `full`, and they are on its waiting list. */
+  waiting: z.boolean().optional(),
   seat: z
     .object({ tripId: idSchema, pickupAt: instantSchema, stopName: z.string() })
     .nullable(),
@@ -78,6 +80,7 @@ export const rosterRunSchema = z.object({
     z.object({
       direction: directionSchema,
       state: legStateSchema,
+      waiting: z.boolean().optional(),
       pickup: z.object({ time: clockTimeSchema, stop: z.string() }).nullable(),
     })
   ),

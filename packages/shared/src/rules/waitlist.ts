@@ -1,11 +1,12 @@
 // How long a rider waits for a seat, and which other buses would do meanwhile.
 
 import type { Direction } from '../contracts/fields';
+import type { Hours } from '../contracts/shifts';
 import type { Trip } from '../contracts/trips';
+import { SERVES_WITHIN_MIN, servesShift, shiftServedBy } from './shifts';
 import { addMinutes, millis, MINUTE_MS, type Time } from './time';
 
 const REST_BEFORE_PICKUP_MIN = 8 * 60;
-const SAME_SHIFT_WITHIN_MIN = 90;
 
 /** So that nobody is booked in their sleep. Null means when booking closes. */
 export const defaultWaitEnd = (direction: Direction, pickupAt: Time) =>
@@ -20,4 +21,22 @@ export const leavesAround = (a: Departure, b: Departure) =>
   a.direction === b.direction &&
   a.shiftDate === b.shiftDate &&
   Math.abs(millis(a.departAt) - millis(b.departAt)) <=
-    SAME_SHIFT_WITHIN_MIN * MINUTE_MS;
+    SERVES_WITHIN_MIN * MINUTE_MS;
+
+/** The route's other buses for a trip's shift, or around its time, nearest first. */
+export function otherBusesFor(
+  full: Pick<Trip, 'id' | 'routeId' | 'finishAt'> & Departure,
+  trips: readonly Trip[],
+  shifts: readonly Hours[],
+  timezone: string
+): Trip[] {
+  const span = shiftServedBy(full, shifts, timezone)?.span;
+  const gap = (trip: Trip) =>
+    Math.abs(millis(trip.departAt) - millis(full.departAt));
+  return trips
+    .filter(({ id, routeId }) => id !== full.id && routeId === full.routeId)
+    .filter(
+      trip => leavesAround(trip, full) && (!span || servesShift(trip, span))
+    )
+    .sort((a, b) => gap(a) - gap(b));
+}

@@ -10,6 +10,7 @@ import type {
   RideFacts,
   TripChange,
   TripFacts,
+  WaitNews,
 } from '../contracts/notices';
 import { daysPhrase } from '../rules/names';
 import { localDate, localTime, type Time } from '../rules/time';
@@ -125,6 +126,13 @@ function requestNewsText(news: RequestNews, timezone: string) {
   ]);
 }
 
+export const noSeatPhrases = (wait: WaitNews, timezone: string) =>
+  text(phrase('notices.wait.noSeat'), [
+    rideLine(wait, timezone),
+    phrase(wait.tripRuns ? 'notices.wait.ended' : 'notices.wait.cancelled'),
+    phrase(wait.bookingId ? 'notices.wait.seatKept' : 'notices.findAnother'),
+  ]);
+
 export function noticePhrases({ kind, payload }: Notice, timezone: string) {
   if ('roster' in payload && payload.roster)
     return text(rosterTitle(payload.roster), [
@@ -146,7 +154,8 @@ export function noticePhrases({ kind, payload }: Notice, timezone: string) {
 
   switch (kind) {
     case 'trip_assigned': {
-      const title = payload.bookingId ? 'seatAssigned' : 'tripAssigned';
+      const seat = payload.waited ? 'wait.seated' : 'seatAssigned';
+      const title = payload.bookingId ? seat : 'tripAssigned';
       return text(phrase(`notices.${title}`), [
         ...tripLines(payload, timezone),
         boardingLine(payload),
@@ -209,6 +218,7 @@ export function noticePhrases({ kind, payload }: Notice, timezone: string) {
     case 'announcement': {
       const { problem, report, message } = payload;
       if (payload.request) return requestNewsText(payload.request, timezone);
+      if (payload.wait) return noSeatPhrases(payload.wait, timezone);
       if (problem) {
         const key = `notices.problem.${problemKey(problem)}` as const;
         const values = {

@@ -11,6 +11,7 @@ import { millis, MINUTE_MS, type Time } from '@shiftline/shared/rules/time';
 import { hasReached } from '@shiftline/shared/rules/trips';
 import { defaultWaitEnd } from '@shiftline/shared/rules/waitlist';
 import { useApi } from '../../context/SessionContext';
+import { i18n } from '../../i18n/i18n';
 import { refresh } from '../../services/cacheUpdates';
 import { KEPT_OFFLINE, queryKeys } from '../../services/queryKeys';
 import { useNotificationPrompt } from '../useNotificationPrompt';
@@ -23,16 +24,41 @@ export function usualUntil(direction: Direction, pickupAt: Time, now: Time) {
   return end && !hasReached(now, end) ? end.toISOString() : null;
 }
 
+const readWaits = async (api: ApiClient) =>
+  (await api.call(waitlistApi.list)).items;
+
 export function useWaits() {
   const api = useApi();
   return useQuery({
     queryKey: WAITS_KEY,
-    queryFn: async () => (await api.call(waitlistApi.list)).items,
+    queryFn: () => readWaits(api),
     // A wait that someone else starts comes with a notification.
     refetchInterval: ({ state }) => (state.data?.length ? MINUTE_MS : false),
     meta: KEPT_OFFLINE,
   });
 }
+
+/** Without those that have run out since they were fetched. */
+export function useOpenWaits(): Wait[] {
+  const now = useNow(MINUTE_MS);
+  const { data: waits = [] } = useWaits();
+  return waits.filter(({ until }) => !hasReached(now, until));
+}
+
+export const useWaitFor = (tripId: string) =>
+  useOpenWaits().find(wait => wait.tripId === tripId);
+
+const isChoice = (wait: Wait, choice: WaitChoice, settings: Organisation) =>
+  wait.tripId === choice.tripId &&
+  wait.stopId === choice.stopId &&
+  millis(wait.until) ===
+    Math.min(
+      millis(choice.until ?? wait.departAt),
+      millis(bookingClosesAt(wait.departAt, settings))
+    );
+
+export const joinedText = ({ place }: Wait) =>
+  i18n.t('waitlist.joined', { place: placeText(place) });
 
 function useWaitMutation<Input, Reply>(
   mutationFn: (input: Input) => Promise<Reply>,
@@ -52,10 +78,17 @@ function useWaitMutation<Input, Reply>(
 /** Safe to repeat. It is refused with `trip_not_full` if a seat is free. */
 export function useJoinWaitlist() {
   const api = useApi();
+  const confirmed = useConfirmedCall();
+  const { organisation } = useAccount();
   const askForNotifications = useNotificationPrompt();
   return useWaitMutation(
     async (body: WaitChoice) => {
-      const wait = await api.call(waitlistApi.join, { body });
+      const wait = await confirmed({
+        send: () => api.call(waitlistApi.join, { body }),
+        check: async () =>
+          (await readWaits(api)).find(one => isChoice(one, body, organisation)),
+        describe: joinedText,
+      });
       void askForNotifications();
       return wait;
     },
@@ -67,10 +100,28 @@ export function useJoinWaitlist() {
   );
 }
 
+function unlessSeated(error: unknown): undefined {
+  if (!hasCode(error, 'already_seated')) throw error;
+}
+
 export function useLeaveWaitlist() {
   const api = useApi();
+  const confirmed = useConfirmedCall();
+  async function leave(id: string) {
+    await api.call(waitlistApi.leave, { params: { id } });
+    return id;
+  }
   return useWaitMutation(
-    (id: string) => api.call(waitlistApi.leave, { params: { id } }),
+    (id: string) =>
+      confirmed({
+        send: () => leave(id),
+        // Once the wait is gone, a repeat changes nothing and tells if it won a seat.
+        check: async () =>
+          (await readWaits(api)).some(wait => wait.id === id)
+            ? undefined
+            : leave(id).catch(unlessSeated),
+        describe: () => i18n.t('waitlist.left'),
+      }),
     (waits, _, id) => waits.filter(wait => wait.id !== id)
   );
 }

@@ -30,6 +30,7 @@ import { TripTrackEntity } from './TripTrack';
 import { UserEntity } from './User';
 import { VehicleEntity } from './Vehicle';
 import { VehiclePositionEntity } from './VehiclePosition';
+import { WaitEntity } from './Wait';
 import { WalkOnEntity } from './WalkOn';
 
 export const entities = [
@@ -69,5 +70,6 @@ export const entities = [
   UserEntity,
   VehicleEntity,
   VehiclePositionEntity,
+  WaitEntity,
   WalkOnEntity,
 ];

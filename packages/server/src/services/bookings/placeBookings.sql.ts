@@ -65,7 +65,9 @@ const LOOK_UPS = `
       AND trip."shiftDate" BETWEEN "fromDate" AND "untilDate" LIMIT 1
   ) absence ON true
   CROSS JOIN LATERAL (
-    SELECT held."tripId" IS DISTINCT FROM trip.id AND request.trades IS NOT TRUE AS "needsSeat"
+    SELECT held."tripId" IS DISTINCT FROM trip.id AND request.trades IS NOT TRUE AS "needsSeat",
+      trip.capacity - trip."seatsTaken"
+        - CASE WHEN $behindWaitingList THEN trip.waiting ELSE 0 END AS "seatsLeft"
   ) need`;
 
 /** Why a request on its own can't be written. The first that applies counts. */
@@ -88,7 +90,7 @@ const OBSTACLE = `CASE
   WHEN held.id IS NOT NULL AND held.id IS DISTINCT FROM request.replaces THEN 'already_booked'
   WHEN held.id IS NULL AND request.replaces IS NOT NULL THEN 'not_movable'
   WHEN held.id IS NULL AND absence.id IS NOT NULL THEN 'away'
-  WHEN NOT "needsSeat" OR trip."seatsTaken" < trip.capacity THEN NULL
+  WHEN NOT "needsSeat" OR "seatsLeft" > 0 THEN NULL
   -- The last seat went while we waited, perhaps to this very rider.
   WHEN trip."seatsTaken" <> seen."seatsTaken" THEN 'raced'
   ELSE 'trip_full'
@@ -98,7 +100,7 @@ const JUDGED = `
   SELECT request.index, request."riderId", request."tripId", request."stopId",
     request."dropOffStopId", trip."shiftDate", trip.direction, trip."driverId",
     coalesce(held.id, gen_random_uuid()) AS "bookingId", held."tripId" AS "heldTripId",
-        request."rosterDate", "needsSeat", trip.capacity - trip."seatsTaken" AS "seatsLeft",
+        request."rosterDate", "needsSeat", "seatsLeft",
     stop.name AS "stopName", stop."meetingPoint", destination.name AS "destinationName",
     trip."departAt" + stop."offsetMin" * interval '1 min' AS "pickupAt",
     trip."departAt" + destination."offsetMin" * interval '1 min' AS "arriveAt",
@@ -167,6 +169,7 @@ const resultSchema = z.object({
   tripId: idSchema,
   driverId: idSchema.nullable(),
   heldTripId: idSchema.nullable(),
+  riderWaits: z.literal(true).nullable(),
 });
 export type PlacementResult = z.infer<typeof resultSchema>;
 
@@ -181,6 +184,7 @@ export const judgeAndWrite = statement({
     'ownRouteOnly',
     'skipsAbsent',
     'withinBookingWindow',
+    'behindWaitingList',
   ],
   row: resultSchema,
   text: `
@@ -188,6 +192,8 @@ export const judgeAndWrite = statement({
       contending AS (${CONTENDING}), decided AS MATERIALIZED (${DECIDED}), written AS (${WRITTEN})
     SELECT index, "bookingId", "riderId", "driverId", "tripId", "heldTripId",
       CASE WHEN outcome IN ('placed', 'moved') AND "bookingId" NOT IN (SELECT id FROM written)
-        THEN 'raced' ELSE outcome END AS outcome
+        THEN 'raced' ELSE outcome END AS outcome,
+      (SELECT true FROM waits WHERE "riderId" = decided."riderId" AND status = 'waiting'
+        LIMIT 1) AS "riderWaits"
     FROM decided`,
 });

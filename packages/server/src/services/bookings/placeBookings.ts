@@ -5,9 +5,11 @@ import type {
   BookingSource,
   SeatChoice,
 } from '@shiftline/shared/contracts/bookings';
+import { TripEntity } from '../../db/entities/Trip';
 import { byId } from '../../lib/collections';
 import type { Tenant, Tx } from '../context';
 import type { Facts } from '../facts';
+import { recordRoomChanged } from '../network/comingWork';
 import { findTrades } from './findTrades';
 import { lockSeats } from './lockTrips';
 import { judgeAndWrite, type PlacementResult } from './placeBookings.sql';
@@ -36,6 +38,8 @@ interface PlacementPolicy {
   skipsAbsent: boolean;
   /** From 7 days before departure until the cut-off. */
   withinBookingWindow: boolean;
+  /** A seat freed earlier in the transaction is kept for those in line. */
+  behindWaitingList: boolean;
   /** That they have been given the seat. */
   notifyRider: boolean;
 }
@@ -46,6 +50,7 @@ export const BY_ADMIN: PlacementPolicy = {
   ownRouteOnly: false,
   skipsAbsent: false,
   withinBookingWindow: false,
+  behindWaitingList: false,
   notifyRider: true,
 };
 export const BY_IMPORT: PlacementPolicy = {
@@ -65,6 +70,7 @@ export const BY_RIDER: PlacementPolicy = {
   ownRouteOnly: true,
   skipsAbsent: false,
   withinBookingWindow: true,
+  behindWaitingList: true,
   notifyRider: false,
 };
 
@@ -111,6 +117,8 @@ export async function placeBookings(
   );
   const placements = new Array<Placement>(requests.length);
   const placed: Facts['seatsPlaced'][] = [];
+  const waiters: Facts['waitsAffected'][] = [];
+  const vacated = new Set<TripEntity>();
   const blockedMoves = new Map<
     string,
     { index: number; from: string; to: string }
@@ -140,7 +148,12 @@ export async function placeBookings(
         blockedMoves.set(bookingId, { index, from: heldTripId, to: tripId });
       if (outcome === 'placed' || outcome === 'moved') {
         blockedMoves.delete(bookingId);
-        const trips = [result, lockedTrips.get(heldTripId ?? '')];
+        const left = lockedTrips.get(heldTripId ?? '');
+        if (heldTripId !== tripId) {
+          if (left) vacated.add(left);
+          if (result.riderWaits) waiters.push({ tripId, newSeat: result });
+        }
+        const trips = [result, left];
         placed.push({
           bookingId,
           riderId,
@@ -160,6 +173,8 @@ export async function placeBookings(
   const trades = findTrades(blockedMoves.values()).map(({ index }) => index);
   if (trades.length > 0) await runRound(trades, true);
 
+  recordRoomChanged(tx, { orgId }, [...vacated]);
+  tx.record({ orgId }, 'waitsAffected', waiters);
   tx.record({ orgId }, 'seatsPlaced', placed);
   return placements;
 }

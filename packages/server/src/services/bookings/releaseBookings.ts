@@ -7,6 +7,7 @@ import { BookingEntity } from '../../db/entities/Booking';
 import { idsOf } from '../../lib/collections';
 import type { Tenant, Tx } from '../context';
 import type { Facts } from '../facts';
+import { recordRoomChanged } from '../network/comingWork';
 import { lockTrips } from './lockTrips';
 
 /** `riderIds` means those riders' seats on trips that aren't over. */
@@ -42,6 +43,7 @@ export async function releaseBookings(
     .where(where)
     .returning('id AS "bookingId", "riderId", "tripId", "cancelCause" AS cause')
     .execute();
+  recordRoomChanged(tx, { orgId }, trips);
   tx.record({ orgId }, 'seatsReleased', released);
   return released;
 }

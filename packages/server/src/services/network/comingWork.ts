@@ -39,6 +39,18 @@ export const lockComingTrips = (tx: Tx, tenant: Tenant, reliance: Reliance) =>
     .setLock('for_no_key_update')
     .getMany();
 
+/** For trips as they were read under their locks, once seats may have freed up. */
+export const recordRoomChanged = (
+  tx: Tx,
+  tenant: Tenant,
+  trips: readonly TripEntity[]
+) =>
+  tx.record(
+    tenant,
+    'waitsAffected',
+    trips.flatMap(({ id, waiting }) => (waiting > 0 ? { tripId: id } : []))
+  );
+
 /** Trips that are over keep the names and seats that they had. */
 export async function copyToTrips(
   tx: Tx,
@@ -47,6 +59,7 @@ export async function copyToTrips(
   copied: Partial<Pick<TripEntity, 'routeName' | 'plate' | 'capacity'>>
 ) {
   await tx.db.update(TripEntity, { id: Any(idsOf(comingTrips)) }, copied);
+  recordRoomChanged(tx, tenant, comingTrips);
   tx.record(tenant, 'tripsTouched', comingTrips);
 }
 

@@ -20,6 +20,7 @@ import {
 } from './planRoster';
 import { upsertDays } from './roster.sql';
 import { readRiders } from './rosterSite';
+import { applyWaits } from './rosterWaits';
 
 const DAYS_PER_STEP = 250;
 
@@ -156,6 +157,7 @@ export async function applyRoster(
   if (changing.length === 0) return planned;
 
   await moveSeats(tx, tenant, changing);
+  await applyWaits(tx, tenant, changing);
   const now = tx.clock.now();
   const today = localDate(now, timezone);
   await upsertDays(tx.db, {

@@ -7,6 +7,7 @@ import type { Stop } from '@shiftline/shared/contracts/routes';
 import { isActive } from '@shiftline/shared/rules/bookings';
 import { isPassenger } from '@shiftline/shared/rules/roles';
 import { servesShift } from '@shiftline/shared/rules/shifts';
+import type { WaitRequest } from '../waitlist/writeWaits';
 import type { Bus, Seat } from './roster.sql';
 import {
   lastDeparture,
@@ -34,6 +35,10 @@ export interface PlannedLeg {
   ride?: Ride;
   /** The buses that would do, nearest first. A `full` leg keeps them. */
   wants?: { buses: Bus[]; pickup: Stop; dropOffStopId: string | null };
+  /** The trip whose waiting list a `full` leg ends up on. */
+  waitsFor?: string;
+  /** Given if they aren't on that list yet. */
+  joins?: WaitRequest;
 }
 
 export interface DayToPlan {

@@ -25,6 +25,7 @@ import {
   type DateRange,
   type Line,
 } from './rosterSite';
+import { planWaits } from './rosterWaits';
 
 export interface RosterInput {
   userId: string;
@@ -81,7 +82,7 @@ async function readSeatsAndDays(
 /**
  * Gives each leg the nearest of its buses with room. All who leave a bus do so
  * first, so that two full buses can swap their crews, and those who had a seat
- * choose before those who had none.
+ * choose before the waiting list, and that before those who had none.
  */
 async function shareOutSeats(days: PlannedDay[], seats: Map<string, Seat[]>) {
   const gained = new Map<string, number>();
@@ -112,8 +113,9 @@ async function shareOutSeats(days: PlannedDay[], seats: Map<string, Seat[]>) {
         shiftDate === kept?.shiftDate || !slots.has(leg.direction + shiftDate)
     );
     const bus = allowed.find(
-      ({ id, seatsTaken, capacity }) =>
-        id === kept?.tripId || seatsTaken + (gained.get(id) ?? 0) < capacity
+      ({ id, seatsTaken, capacity, waiting }) =>
+        id === kept?.tripId ||
+        seatsTaken + (gained.get(id) ?? 0) + (leg.held ? 0 : waiting) < capacity
     );
     if (allowed.length === 0 && !kept) leg.state = 'clash';
     if (bus || leg.state !== 'full') leg.wants = undefined;
@@ -209,6 +211,7 @@ export async function* planRosterByLine(
       planned.push({ userId, date, duty, before, isChanged, legs });
     });
     await shareOutSeats(planned, seats);
+    await planWaits(ctx, tenant, planned);
     yield planned;
   }
 }

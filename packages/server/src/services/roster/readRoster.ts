@@ -20,7 +20,9 @@ export async function readStandingDays(
 ): Promise<PlannedDay[]> {
   const planned = await planRoster(ctx, tenant, days);
   for (const day of planned)
-    for (const leg of day.legs.filter(({ action }) => action)) {
+    for (const leg of day.legs) {
+      if (leg.joins) leg.waitsFor = undefined;
+      if (!leg.action) continue;
       leg.state = leg.held ? 'booked' : (storedStateOf(day, leg) ?? 'later');
       leg.ride = leg.held;
     }
@@ -34,9 +36,10 @@ export const toRosterDay = ({
 }: PlannedDay): Sendable<RosterDay> => ({
   date,
   duty,
-  legs: legs.map(({ direction, state, ride }) => ({
+  legs: legs.map(({ direction, state, ride, waitsFor }) => ({
     direction,
     state,
+    ...(waitsFor && { waiting: true }),
     seat: ride
       ? {
           tripId: ride.tripId,

@@ -42,6 +42,7 @@ const busSchema = journeySchema.extend({
   timetableId: idSchema.nullable(),
   capacity: z.int(),
   seatsTaken: z.int(),
+  waiting: z.int(),
 });
 export type Bus = z.infer<typeof busSchema>;
 
@@ -49,7 +50,7 @@ const BUSES = {
   params: ['routeIds', 'start', 'end'],
   row: busSchema,
   text: `SELECT id, "routeId", direction, "shiftDate", status, "timetableId", capacity,
-      "seatsTaken", ${inMillis('trips', 'departAt', 'finishAt')}
+      "seatsTaken", waiting, ${inMillis('trips', 'departAt', 'finishAt')}
     FROM trips WHERE "routeId" = ANY($routeIds) AND "departAt" BETWEEN $start AND $end
     ORDER BY id`,
 } as const;

@@ -53,9 +53,10 @@ function runsOf(
   const runs: RosterRun[] = [];
   for (const { date, duty, legs: planned } of days) {
     const shift = shiftOfDuty(duty, shifts)?.name ?? null;
-    const legs = planned.map(({ direction, state, held }) => ({
+    const legs = planned.map(({ direction, state, held, waitsFor }) => ({
       direction,
       state,
+      ...(waitsFor && { waiting: true }),
       pickup: held
         ? { time: timeOf(held.pickupAt), stop: held.stopName }
         : null,

@@ -31,7 +31,7 @@ const ENDS_NEXT_DAY = `coalesce(duty ->> 'endTime' <= duty ->> 'startTime',
 
 const weekOf = ({ from }: RosterWeekQuery) => ({ from, to: addDays(from, 6) });
 
-/** The week's coming gaps, without those that a seat booked by hand has filled. */
+/** The week's coming gaps, without those that were since filled by hand or by waiting. */
 const GAPS = `(
   SELECT "userId", leg.state FROM roster_days,
     jsonb_to_recordset("openLegs") AS leg(direction direction, state text, "shiftDate" date, "tripId" uuid)
@@ -41,7 +41,8 @@ const GAPS = `(
     AND NOT EXISTS (
       SELECT FROM bookings seat
       WHERE "riderId" = "userId" AND seat."shiftDate" = leg."shiftDate"
-        AND seat.direction = leg.direction AND "rosterDate" IS NULL AND ${isActiveSql('seat')}
+        AND seat.direction = leg.direction AND ("rosterDate" IS NULL OR leg.state = 'full')
+        AND ${isActiveSql('seat')}
               AND seat."tripId" IS DISTINCT FROM leg."tripId"
       OFFSET 0))`;
 

@@ -8,7 +8,7 @@ import { OWN_ROUTE_IDS } from '../network/routes.sql';
 
 /** A Trip's fields, from trips `t`. */
 export const TRIP_COLUMNS = `t.id, t."routeId", t."routeName", t.direction,
-  t."vehicleId", t.plate, t."driverId", t."shiftDate", t.status, t.capacity,
+  t."vehicleId", t.plate, t."driverId", t."shiftDate", t.status, t.capacity, t.waiting,
   t."seatsTaken", t.capacity - t."seatsTaken" AS "seatsLeft", t."cutShort", t.problem,
   ${isoText('t', 'departAt', 'finishAt', 'startedAt', 'endedAt')}`;
 

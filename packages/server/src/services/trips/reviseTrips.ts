@@ -4,12 +4,13 @@ import { millis } from '@shiftline/shared/rules/time';
 import { firstFew } from '@shiftline/shared/words/phrase';
 import type { TripEntity } from '../../db/entities/Trip';
 import { violates } from '../../db/errors';
-import { byId } from '../../lib/collections';
+import { byId, idsOf } from '../../lib/collections';
 import { conflict } from '../../lib/refusal';
 import { nameTrips } from '../activity/names';
 import { retimeTrips } from '../bookings/retimeTrips';
 import type { Tenant, Tx } from '../context';
 import type { Facts } from '../facts';
+import { recordRoomChanged } from '../network/comingWork';
 import { readAdminTrips } from './adminTrips';
 import {
   selectDoubleBooked,
@@ -97,11 +98,9 @@ export async function writeRevisions(
     await updateTripTerms(tx.db, { terms: termsOf(turn), now }).catch(
       explainViolation
     );
-  return retimeTrips(
-    tx,
-    tenant,
-    revisions.map(({ trip }) => trip.id)
-  );
+  const trips = revisions.map(({ trip }) => trip);
+  recordRoomChanged(tx, tenant, trips);
+  return retimeTrips(tx, tenant, idsOf(trips));
 }
 
 export async function reviseTrips(

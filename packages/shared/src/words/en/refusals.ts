@@ -23,6 +23,7 @@ export const refusals = {
     trip: 'Trip not found',
     user: 'User not found',
     vehicle: 'Vehicle not found',
+    wait: 'You aren’t on that waiting list',
   },
   invalid: {
     fields: '{{faults}}',
@@ -34,6 +35,7 @@ export const refusals = {
     tooManyDays: 'Ask for at most {{days}} days at a time',
     oldTimezone:
       'The name {{timezone}} is out of use. Choose another city in the same timezone',
+    waitHasEnded: 'That time has passed. Wait until a later one',
     stopNotOnRoute: 'That stop isn’t on this route',
     stopNotOnYourRoute: 'That stop isn’t on your route',
     stopNotOnTheirRoute: 'That stop isn’t on their route',
@@ -95,6 +97,8 @@ export const refusals = {
 
   // Seats
   trip_full: 'Trip full',
+  trip_not_full: 'A seat is free on this trip, so you can book it now',
+  already_seated: 'You have been booked on this trip',
   trip_cancelled: 'This trip was cancelled',
   trip_over: {
     over: 'This trip is over',

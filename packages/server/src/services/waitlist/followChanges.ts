@@ -1,0 +1,68 @@
+// What happens to waits when their riders leave or are away, or their stops go.
+
+import { Any } from 'typeorm';
+import { RouteEntity } from '../../db/entities/Route';
+import { UserEntity } from '../../db/entities/User';
+import { WaitEntity } from '../../db/entities/Wait';
+import { idsOf } from '../../lib/collections';
+import type { Handler } from '../context';
+import { lockComingTrips } from '../network/comingWork';
+import { readOpenWaits, selectOpenWaits, type OpenWait } from './readWaits';
+import { leaveLists, notifyOfNoSeat } from './writeWaits';
+
+const IS_AWAY = `EXISTS (SELECT FROM absences WHERE "userId" = w."riderId"
+  AND t."shiftDate" BETWEEN "fromDate" AND "untilDate")`;
+const RIDES = `(rider.active AND rider.role IN ('rider', 'manager') AND NOT ${IS_AWAY})`;
+
+export const endWaitsOfRiders: Handler<'ridersChanged'> = async (
+  tx,
+  tenant,
+  riders
+) => {
+  const waits = await selectOpenWaits(tx, tenant, {
+    riderId: Any(idsOf(riders)),
+  })
+    .innerJoin(UserEntity, 'rider', 'rider.id = w.riderId')
+    .innerJoin(RouteEntity, 'route', 'route.id = t.routeId')
+    .addSelect(RIDES, 'rides')
+    .andWhere(
+      `(${RIDES} AND rider."routeId" IN (route.id, route."pairedRouteId")) IS NOT TRUE`
+    )
+    .getRawMany<OpenWait & { rides: boolean }>();
+  await leaveLists(tx, tenant, waits);
+  // They were given another route. The roster tells of its own days.
+  const moved = waits.filter(({ rides, rosterDate }) => rides && !rosterDate);
+  await notifyOfNoSeat(tx, tenant, moved);
+};
+
+/** A wait follows a stop to its replacement, and ends if there is none. */
+export const moveWaitStops: Handler<'stopsChanged'> = async (
+  tx,
+  tenant,
+  edits
+) => {
+  for (const { route, plan } of edits) {
+    const trips = await lockComingTrips(tx, tenant, { routeId: route.id });
+    const tripId = Any(idsOf(trips));
+    const stranded: OpenWait[] = [];
+    for (const wait of await readOpenWaits(tx, tenant, { tripId })) {
+      const pickup = plan.successors.get(wait.stopId);
+      const dropOff = plan.successors.get(
+        wait.dropOffStopId ?? route.stops.at(-1)?.id ?? ''
+      );
+      if (!pickup || !dropOff || pickup.seq >= dropOff.seq) {
+        stranded.push(wait);
+        continue;
+      }
+      const staysToEnd = !wait.dropOffStopId && dropOff === plan.stops.at(-1);
+      const dropOffStopId = staysToEnd ? null : dropOff.id;
+      if (pickup.id !== wait.stopId || dropOffStopId !== wait.dropOffStopId)
+        await tx.db.update(WaitEntity, wait.id, {
+          stopId: pickup.id,
+          dropOffStopId,
+        });
+    }
+    await leaveLists(tx, tenant, stranded);
+    await notifyOfNoSeat(tx, tenant, stranded);
+  }
+};

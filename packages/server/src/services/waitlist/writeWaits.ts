@@ -1,0 +1,100 @@
+// Starts and ends waits. Their trips have to be locked.
+
+import type { SeatChoice } from '@shiftline/shared/contracts/bookings';
+import { noSeatPhrases } from '@shiftline/shared/words/noticeText';
+import { word } from '@shiftline/shared/words/word';
+import { Any } from 'typeorm';
+import { WaitEntity, type WaitStatus } from '../../db/entities/Wait';
+import { idsOf } from '../../lib/collections';
+import { lockTrips } from '../bookings/lockTrips';
+import type { Tenant, Tx } from '../context';
+import { notify, type AddressedNotice } from '../notifications/notify';
+import { readOrganisation } from '../organisations/readOrganisation';
+import type { OpenWait } from './readWaits';
+import { recountLines, upsertWaits } from './waitlist.sql';
+
+type InLine = Pick<WaitEntity, 'tripId' | 'riderId'>;
+
+export interface WaitRequest extends SeatChoice, InLine {
+  until?: Date | string | null;
+  rosterDate?: string;
+}
+
+/** Everyone on those lists may have a new place. */
+async function recount(tx: Tx, { orgId }: Tenant, waits: readonly InLine[]) {
+  const lines = await recountLines(tx.db, {
+    tripIds: waits.map(({ tripId }) => tripId),
+  });
+  const userIds = [
+    ...waits.map(({ riderId }) => riderId),
+    ...lines.flatMap(({ riderIds }) => riderIds),
+  ];
+  tx.publish({ userIds, adminsOf: orgId }, 'trips:changed', null);
+}
+
+export async function startWaits(
+  tx: Tx,
+  tenant: Tenant,
+  waits: readonly WaitRequest[]
+) {
+  if (waits.length === 0) return;
+  await upsertWaits(tx.db, {
+    orgId: tenant.orgId,
+    now: tx.clock.now(),
+    waits: JSON.stringify(waits),
+  });
+  await recount(tx, tenant, waits);
+}
+
+export async function endWaits(
+  tx: Tx,
+  tenant: Tenant,
+  waits: readonly (InLine & { id: string })[],
+  status: Exclude<WaitStatus, 'waiting'>
+) {
+  if (waits.length === 0) return;
+  const open = { id: Any(idsOf(waits)), status: 'waiting' } as const;
+  await tx.db.update(WaitEntity, open, { status });
+  await recount(tx, tenant, waits);
+}
+
+/** Takes the trips' locks itself. */
+export async function leaveLists(
+  tx: Tx,
+  tenant: Tenant,
+  waits: readonly (InLine & { id: string })[]
+) {
+  if (waits.length === 0) return;
+  await lockTrips(
+    tx,
+    tenant,
+    waits.map(({ tripId }) => tripId)
+  );
+  await endWaits(tx, tenant, waits, 'left');
+}
+
+export async function notifyOfNoSeat(
+  tx: Tx,
+  tenant: Tenant,
+  waits: readonly OpenWait[]
+) {
+  if (waits.length === 0) return;
+  const { timezone } = await readOrganisation(tx, tenant);
+  const notices = waits.map((ended): AddressedNotice => {
+    const { riderId, tripId, routeName, direction, tripRuns } = ended;
+    const wait = {
+      routeName,
+      direction,
+      tripRuns,
+      pickupAt: new Date(ended.pickupAt).toISOString(),
+      bookingId: ended.heldId,
+    };
+    const message = word(noSeatPhrases(wait, timezone).body);
+    return {
+      userId: riderId,
+      kind: 'announcement',
+      payload: { message, tripId, wait },
+    };
+  });
+  await notify(tx, tenant, notices);
+}
