@@ -19,6 +19,7 @@ import { extendTimetables } from '../../packages/server/src/services/timetables/
 import { daysAgo } from './asOf';
 import { bookSeats } from './bookSeats';
 import { offerRide, postponeRide } from './demoRide';
+import { fillOneBus } from './fullBus';
 import { writeHistory } from './history';
 import {
   DEMO_ORG_ID as orgId,
@@ -77,6 +78,7 @@ export async function seedDemo(ctx: Context): Promise<void> {
   await bookSeats(ctx);
   await fillRoster(ctx);
   await makeRequests(ctx);
+  await inTransaction(ctx, fillOneBus);
   await writeHistory(ctx);
   await reportProblems(ctx);
   await acknowledgeOldNotifications(ctx);

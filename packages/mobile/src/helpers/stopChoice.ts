@@ -28,7 +28,7 @@ export const homeOf = (
 export const startingStops = (
   route: Route,
   home: RiderHome,
-  held?: Booking
+  held?: Pick<Booking, 'routeId' | 'stopId' | 'dropOffStopId'>
 ): StopChoice =>
   held?.routeId === route.id
     ? {

@@ -41,6 +41,12 @@ export const noticeText = (record: NotificationRecord, timezone: string) =>
     ? { title: record.title, body: record.body }
     : describeNotice(record, timezone, inWords);
 
+/** "2nd", for a place in line. */
+export const placeText = (place: number) =>
+  place === 1 || place === 2 || place === 3
+    ? i18n.t(`waitlist.place.${place}`)
+    : i18n.t('waitlist.place.later', { place });
+
 export const faultText = (error?: { message?: string }) =>
   error?.message && inWords(faultOf(error.message));
 

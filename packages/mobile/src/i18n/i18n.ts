@@ -23,6 +23,7 @@ import { profile } from './en/profile';
 import { requests } from './en/requests';
 import { ride } from './en/ride';
 import { trouble } from './en/trouble';
+import { waitlist } from './en/waitlist';
 
 const english = {
   translation: {
@@ -39,6 +40,7 @@ const english = {
     requests,
     ride,
     trouble,
+    waitlist,
   },
 };
 

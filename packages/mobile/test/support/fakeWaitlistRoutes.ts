@@ -1,6 +1,7 @@
 // The fake server's waiting lists.
 
 import { randomUUID } from 'node:crypto';
+import { shiftsApi } from '@shiftline/shared/contracts/shifts';
 import { waitlistApi, waitSchema } from '@shiftline/shared/contracts/waitlist';
 import { bookingClosesAt } from '@shiftline/shared/rules/trips';
 import { refuse, type FakeServer } from './fakeServer';
@@ -9,6 +10,7 @@ import type { FakeSite } from './fakeSite';
 export function serveWaitlist(server: FakeServer, site: FakeSite) {
   const waits = new Map();
 
+  server.on(shiftsApi.list, () => ({ items: [] }));
   server.on(waitlistApi.list, () => ({ items: [...waits.values()] }));
   server.on(waitlistApi.join, ({ body }) => {
     const trip = site.trips.find(({ id }) => id === body.tripId)!;

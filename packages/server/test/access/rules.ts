@@ -33,6 +33,12 @@ const owned = (
 const credentials = ({ email }, { password }: World) => ({
   body: { email, password },
 });
+const teamJourney = ({ rider, journey }: World) => ({
+  riderIds: [rider.id],
+  date: journey.date,
+  direction: 'to_home',
+  desiredTime: '18:00',
+});
 const FIX = {
   lat: 52,
   lng: 10,
@@ -114,6 +120,12 @@ export const RULES: Record<string, Rule> = {
   ),
   'DELETE /bookings/:id': owned(['rider'], w => on(w.booking), PASSENGERS),
 
+  'GET /waitlist': open(PASSENGERS),
+  'POST /waitlist': open(PASSENGERS, w => ({
+    body: { ...w.freeSeat, tripId: w.wait.tripId },
+  })),
+  'DELETE /waitlist/:id': owned(['rider'], w => on(w.wait), PASSENGERS),
+
   'POST /trips/:id/start': owned(CREW, w => on(w.running)),
   'POST /trips/:id/end': owned(CREW, w => on(w.running, {})),
   'GET /trips/:id/passengers': owned(CREW, w => on(w.running)),
@@ -163,6 +175,14 @@ export const RULES: Record<string, Rule> = {
     PASSENGERS
   ),
   'GET /extra-requests/to-review': open(['manager']),
+  'GET /extra-requests/team': open(['manager']),
+  'POST /extra-requests/team/preview': owned(DECIDERS, w => ({
+    body: teamJourney(w),
+  })),
+  'POST /extra-requests/team': owned(DECIDERS, w => ({
+    body: { ...teamJourney(w), reason: 'Overtime' },
+  })),
+  'GET /extra-requests/:id': owned(['rider', ...DECIDERS], w => on(w.request)),
   'POST /extra-requests/:id/approve': owned(DECIDERS, w => on(w.request, {})),
   'POST /extra-requests/:id/decline': owned(DECIDERS, w => on(w.request, {})),
 
@@ -185,6 +205,7 @@ const MAY_BE_UNKNOWN = {
   'GET /admin/users': /^query/,
   'GET /admin/exports/people': /^query/,
   'GET /admin/trips': /^query/,
+  'GET /admin/waitlist': /^query/,
   'GET /admin/timetables': /^query/,
   'GET /admin/roster': /^query/,
   'GET /admin/roster/summary': /^query/,

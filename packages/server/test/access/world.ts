@@ -12,6 +12,7 @@ import { notificationsApi } from '@shiftline/shared/contracts/notifications';
 import { problemsApi } from '@shiftline/shared/contracts/problems';
 import { requestsApi } from '@shiftline/shared/contracts/requests';
 import { adminShiftsApi } from '@shiftline/shared/contracts/shifts';
+import { waitlistApi } from '@shiftline/shared/contracts/waitlist';
 import { hashPassword } from '../../src/services/people/auth/passwords';
 import { importingSite, shift } from '../sheets/importing';
 import { berlin } from '../support/site';
@@ -68,6 +69,10 @@ export async function createWorld(server) {
   const trip = await site.addTrip(berlin('2027-01-13 05:00'));
   const laterTrip = await site.addTrip(berlin('2027-01-13 13:00'));
   const emptyTrip = await site.addTrip(berlin('2027-01-14 05:00'));
+  const fullTrip = await site.addTrip(berlin('2027-01-16 05:00'), {
+    capacity: 1,
+  });
+  await site.addBooking(fullTrip, await site.addUser('rider'));
 
   const journey = {
     date: '2027-01-14',
@@ -131,6 +136,9 @@ export async function createWorld(server) {
       stopId: stop.id,
       dropOffStopId: toWork.stops[3].id,
     },
+    wait: await ok(rider, waitlistApi.join, {
+      body: { tripId: fullTrip.id, stopId: stop.id },
+    }),
     journey,
     request: await ask('05:30'),
     waitingRequest,

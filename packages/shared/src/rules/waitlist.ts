@@ -1,10 +1,14 @@
 // How long a rider waits for a seat, and which other buses would do meanwhile.
 
+import type { Booking } from '../contracts/bookings';
 import type { Direction } from '../contracts/fields';
+import type { Organisation } from '../contracts/me';
 import type { Hours } from '../contracts/shifts';
 import type { Trip } from '../contracts/trips';
+import { canGiveUp, seatInShift } from './bookingOptions';
 import { SERVES_WITHIN_MIN, servesShift, shiftServedBy } from './shifts';
 import { addMinutes, millis, MINUTE_MS, type Time } from './time';
+import { availabilityOf } from './trips';
 
 const REST_BEFORE_PICKUP_MIN = 8 * 60;
 
@@ -13,6 +17,20 @@ export const defaultWaitEnd = (direction: Direction, pickupAt: Time) =>
   direction === 'to_work'
     ? addMinutes(pickupAt, -REST_BEFORE_PICKUP_MIN)
     : null;
+
+/** Whether the rider could book the trip, or switch to it, if it weren't full. */
+export function canWaitFor(
+  trip: Departure & Pick<Trip, 'id' | 'status' | 'seatsLeft'>,
+  bookings: readonly Booking[],
+  settings: Organisation,
+  now: Time
+): boolean {
+  const held = seatInShift(trip, bookings);
+  return (
+    availabilityOf(trip, settings, now) === 'full' &&
+    (!held || (held.tripId !== trip.id && canGiveUp(held, settings, now)))
+  );
+}
 
 type Departure = Pick<Trip, 'direction' | 'shiftDate'> & { departAt: Time };
 

@@ -11,13 +11,13 @@ type Legs = RosterRun['legs'];
 function remarksOn(legs: Legs): Wordable[] {
   const [first, second] = legs;
   const isSameBothWays = first?.state === second?.state;
-  return legs.flatMap(({ direction, state, pickup }, index) => {
+  return legs.flatMap(({ direction, state, waiting, pickup }, index) => {
     if (state === 'booked') return [];
     if (state === 'chosen' || state === 'mistimed')
       return pickup ? phrase(`roster.${state}.${direction}`, pickup) : [];
     if (isSameBothWays && index > 0) return [];
     return phrase(`roster.missing.${isSameBothWays ? 'both' : direction}`, {
-      reason: phrase(`roster.reason.${state}`),
+      reason: phrase(`roster.reason.${waiting ? 'waiting' : state}`),
     });
   });
 }

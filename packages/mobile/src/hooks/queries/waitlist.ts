@@ -1,20 +1,26 @@
 // The rider's places on waiting lists, and joining and leaving one.
 
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import type { ApiClient } from '@shiftline/shared/client/apiClient';
+import { hasCode } from '@shiftline/shared/client/apiError';
 import type { Direction } from '@shiftline/shared/contracts/fields';
+import type { Organisation } from '@shiftline/shared/contracts/me';
 import {
   waitlistApi,
   type Wait,
   type WaitChoice,
 } from '@shiftline/shared/contracts/waitlist';
 import { millis, MINUTE_MS, type Time } from '@shiftline/shared/rules/time';
-import { hasReached } from '@shiftline/shared/rules/trips';
+import { bookingClosesAt, hasReached } from '@shiftline/shared/rules/trips';
 import { defaultWaitEnd } from '@shiftline/shared/rules/waitlist';
-import { useApi } from '../../context/SessionContext';
+import { useAccount, useApi } from '../../context/SessionContext';
+import { placeText } from '../../helpers/text';
 import { i18n } from '../../i18n/i18n';
 import { refresh } from '../../services/cacheUpdates';
 import { KEPT_OFFLINE, queryKeys } from '../../services/queryKeys';
+import { useNow } from '../useClock';
 import { useNotificationPrompt } from '../useNotificationPrompt';
+import { useConfirmedCall } from './confirmedCall';
 
 const WAITS_KEY = [...queryKeys.bookings, 'waits'];
 

@@ -21,6 +21,7 @@ import { useNow, useOrgTime } from '../../hooks/useOrgTime';
 import { AnnounceDialog } from '../announce/AnnounceDialog';
 import { SetupChecklist } from '../setup/SetupChecklist';
 import { AddTripDialog } from '../trips/AddTripDialog';
+import { WaitsPanel } from '../waitlist/WaitsPanel';
 import { AttentionList } from './AttentionList';
 import { boardRows, type BoardRow } from './boardRows';
 import { FleetMap } from './FleetMap';
@@ -63,6 +64,7 @@ const CLOCK_STEP_MS = 5000;
 
 function TodayContent({ today, now }: { today: Today; now: number }) {
   const navigate = useNavigate();
+  const { today: date } = useOrgTime();
   const rows = boardRows(today.trips, useLiveProgress(today.progress), now);
   return (
     <>
@@ -92,6 +94,7 @@ function TodayContent({ today, now }: { today: Today; now: number }) {
           </EmptyState>
         </PagePanel>
       )}
+      <WaitsPanel title="Waiting lists" filter={{ from: date }} />
     </>
   );
 }

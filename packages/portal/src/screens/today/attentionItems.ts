@@ -2,9 +2,11 @@
 
 import { adminProblemsApi } from '@shiftline/shared/contracts/admin/problems';
 import { NEVER_RAN_WITHIN_DAYS } from '@shiftline/shared/contracts/admin/today';
+import { adminWaitlistApi } from '@shiftline/shared/contracts/admin/waitlist';
 import { countOf } from '@shiftline/shared/rules/counts';
 import { minutesLeftEarly } from '@shiftline/shared/rules/noShows';
 import { LATE_START_MIN } from '@shiftline/shared/rules/stranded';
+import { addDays } from '@shiftline/shared/rules/time';
 import type { Action } from '../../components/ActionButton';
 import { useApiQuery } from '../../hooks/queries/api';
 import { useProblems } from '../../hooks/queries/problems';
@@ -153,6 +155,21 @@ function useMissedStopItems(dialog: Dialog): AttentionItem[] {
   return [...endedEarly, ...leftEarly];
 }
 
+function useWaitingItems(): AttentionItem[] {
+  const { today, day } = useOrgTime();
+  const { shortName } = useTripNames();
+  const { data } = useApiQuery(adminWaitlistApi.list, {
+    query: { status: 'waiting', to: addDays(today, 1), pageSize: 1 },
+  });
+  if (!data) return [];
+  return data.items.map(first => ({
+    id: 'waiting',
+    headline: `Buses today and tomorrow are ${countOf(data.total, 'seat')} short.`,
+    detail: `The first full bus is ${shortName(first)}, ${day(first.departAt)}.`,
+    action: { label: 'See who waits', to: `/trips/${first.tripId}` },
+  }));
+}
+
 function useBacklogItems(
   neverRan: number,
   shownReports: number
@@ -209,5 +226,6 @@ export function useAttentionItems(
     ...useTripItems(rows, dialog),
     ...useMissedStopItems(dialog),
     ...useBacklogItems(neverRan, safety.length),
+    ...useWaitingItems(),
   ];
 }

@@ -1,6 +1,6 @@
 // One trip: its passengers, its details, and its planned and actual stop times.
 
-import { Group, Table, Text } from '@mantine/core';
+import { Group, Stack, Table, Text } from '@mantine/core';
 import {
   adminTripsApi,
   type AdminTrip,
@@ -35,6 +35,7 @@ import { useTripNames } from '../../hooks/useTripNames';
 import { PassengersPanel } from '../passengers/PassengersPanel';
 import { TripProblemsPanel } from '../problems/ProblemsScreen';
 import { FleetMap } from '../today/FleetMap';
+import { WaitsPanel } from '../waitlist/WaitsPanel';
 import { BreakdownBanner } from './BreakdownBanner';
 import { ConditionPill, CONDITIONS } from './ConditionPill';
 import { TripActions } from './TripActions';
@@ -169,7 +170,10 @@ function TripPage({ trip }: { trip: TripRecord }) {
       <TripProblemsPanel tripId={trip.id} />
       {dialog.element}
       <div className={classes.layout}>
-        <PassengersPanel trip={trip} />
+        <Stack gap="1rem">
+          <WaitsPanel title="Waiting list" filter={{ tripId: trip.id }} />
+          <PassengersPanel trip={trip} />
+        </Stack>
         <div className={classes.side}>
           <TripDetailsPanel trip={trip} />
           <StopTimesPanel

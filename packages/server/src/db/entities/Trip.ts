@@ -70,6 +70,8 @@ export class TripEntity {
   @Column('int') capacity!: number;
   /** Bookings that aren't cancelled. A trigger keeps it; never write it. */
   @Column({ type: 'int', default: 0, update: false }) seatsTaken!: number;
+  /** How many are on its waiting list, so that a trip with none costs no query. */
+  @Column('int', { default: 0 }) waiting!: number;
   /** Rises when its stop times change, so a booking in flight can tell. */
   @Column('int', { default: 0 }) revision!: number;
   @ReferenceColumn('timetables', { nullable: true, onDelete: 'SET NULL' })

@@ -45,7 +45,14 @@ async function refuseUnlessFull(tx: Tx, caller: Caller, choice: WaitChoice) {
     throw conflict('trip_not_full');
 
   const request = { ...choice, riderId: caller.id, replaces: held?.id };
-  const [tried] = await placeBookings(tx, caller, [request], BY_RIDER);
+  // The roster may have put them in line before booking opens.
+  const isInLine = await tx.db.existsBy(WaitEntity, {
+    tripId: trip.id,
+    riderId: caller.id,
+    status: 'waiting',
+  });
+  const policy = { ...BY_RIDER, withinBookingWindow: !isInLine };
+  const [tried] = await placeBookings(tx, caller, [request], policy);
   if (tried?.outcome !== 'refused') throw conflict('trip_not_full');
   if (tried.code !== 'trip_full') throw seatRefusal(tried.code);
   if (held && !canGiveUp(held, settings, now))

@@ -15,6 +15,14 @@ export const notices = {
   tripAssigned: 'New trip to drive',
   inPlaceOf: 'Booked in place of your seat on {{when}}',
 
+  wait: {
+    seated: 'A seat freed up, and it’s yours',
+    noSeat: 'No seat from the waiting list',
+    ended: 'Your wait has ended, and you have no seat on this bus',
+    cancelled: 'The trip that you were waiting for was cancelled',
+    seatKept: 'You keep your seat on the other bus',
+  },
+
   tripChanged: 'Trip changed',
   departAt: 'Departure',
   pickupAt: 'Pickup',

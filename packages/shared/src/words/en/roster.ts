@@ -26,6 +26,7 @@ export const roster = {
   },
   reason: {
     full: 'the bus is full',
+    waiting: 'the bus is full, and you are on its waiting list',
     no_trip: 'no bus runs then',
     trip_cancelled: 'the bus is cancelled',
     clash: 'you have a seat for another shift that day',

@@ -33,6 +33,7 @@ import { InboxBell } from '../../inbox/InboxBell';
 import { SeatRow } from '../SeatRow';
 import { NextTripCard } from './NextTripCard';
 import { TroubleCard } from './TroubleCard';
+import { WaitingList } from './WaitingList';
 
 function partOfDay(clockTime: string) {
   if (clockTime < '03:00' || clockTime >= '18:00') return 'evening';
@@ -83,6 +84,7 @@ export function RiderHomeScreen() {
         }
       </QueryView>
       <Shortcuts onBook={query.data && !next ? undefined : openTrips} />
+      <WaitingList />
       <ListSection title={t('home.upcoming')}>
         {later.map(booking => (
           <SeatRow

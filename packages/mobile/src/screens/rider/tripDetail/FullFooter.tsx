@@ -18,6 +18,7 @@ import type { TripSummary } from '../../../helpers/tripSummary';
 import { UnconfirmedError } from '../../../hooks/queries/confirmedCall';
 import { useTrip } from '../../../hooks/queries/trips';
 import {
+  joinedText,
   useJoinWaitlist,
   useLeaveWaitlist,
   useWaitFor,

@@ -14,7 +14,7 @@ import { useAccount } from '../../../context/SessionContext';
 import { dotJoin } from '../../../helpers/text';
 import type { TripSummary } from '../../../helpers/tripSummary';
 import { useBookings } from '../../../hooks/queries/bookings';
-import { useShifts } from '../../../hooks/queries/roster';
+import { useShifts } from '../../../hooks/queries/shifts';
 import { useTrips } from '../../../hooks/queries/trips';
 import { useBookingActions } from '../../../hooks/useBookingActions';
 import { useNow } from '../../../hooks/useClock';

@@ -33,6 +33,7 @@ import { space, wrappingRow } from '../../../theme/theme';
 import { BookingOptionPill } from '../BookingOptionPill';
 import { ReportProblemButton } from '../history/ReportProblemButton';
 import { BookedFooter } from './BookedFooter';
+import { FullFooter } from './FullFooter';
 import { NotBookedFooter } from './NotBookedFooter';
 import { StopPicker } from './StopPicker';
 import { useSeatDraft, type TripData } from './useSeatDraft';
@@ -100,6 +101,7 @@ function TripSheet(props: TripData) {
     onPressStop: draft.choosable.length > 0 ? draft.choose : undefined,
   });
 
+  const NoSeatFooter = draft.canWait ? FullFooter : NotBookedFooter;
   const actions = booking ? (
     <BookedFooter
       trip={trip}
@@ -108,7 +110,7 @@ function TripSheet(props: TripData) {
       hasTrouble={Boolean(trouble)}
     />
   ) : (
-    <NotBookedFooter trip={trip} draft={draft} />
+    <NoSeatFooter trip={trip} draft={draft} />
   );
 
   return (

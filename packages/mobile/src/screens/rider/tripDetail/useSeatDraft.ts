@@ -5,9 +5,11 @@ import type { Route, Stop } from '@shiftline/shared/contracts/routes';
 import {
   bookingOptionFor,
   canGiveUp,
+  seatInShift,
 } from '@shiftline/shared/rules/bookingOptions';
 import { boardingStops, type StopChoice } from '@shiftline/shared/rules/stops';
 import { isStranded } from '@shiftline/shared/rules/stranded';
+import { canWaitFor } from '@shiftline/shared/rules/waitlist';
 import { useState } from 'react';
 import { useAccount } from '../../../context/SessionContext';
 import {
@@ -19,6 +21,7 @@ import {
 } from '../../../helpers/stopChoice';
 import type { TripSummary } from '../../../helpers/tripSummary';
 import { useTrips } from '../../../hooks/queries/trips';
+import { useWaitFor } from '../../../hooks/queries/waitlist';
 import { useNow } from '../../../hooks/useClock';
 import { useLocationOnce } from '../../../hooks/useLocationOnce';
 import { useTripHome } from '../../../hooks/useTripHome';
@@ -43,17 +46,23 @@ export function useSeatDraft({ trip, route, myRoutes, bookings }: TripData) {
 
   const option = bookingOptionFor(trip, bookings, account.organisation, now);
   const held = 'held' in option ? option.held : undefined;
+  const wait = useWaitFor(trip.id);
+  // The roster joins lists further ahead than a rider can.
+  const canWait =
+    (wait !== undefined && option.kind === 'none') ||
+    canWaitFor(trip, bookings, account.organisation, now);
+  const saved = canWait ? (wait ?? seatInShift(trip, bookings)) : held;
   const editable = held
     ? canGiveUp(held, account.organisation, now)
-    : option.kind === 'book';
+    : option.kind === 'book' || canWait;
 
   const home = homeOf(account, myRoutes);
-  const hasDefault = startingStops(route, home, held).pickup !== undefined;
+  const hasDefault = startingStops(route, home, saved).pickup !== undefined;
   const myLocation = useLocationOnce(
     editable && !hasDefault ? 'if_agreed' : 'never'
   );
   const point = home.point ?? myLocation.point;
-  const starting = startingStops(route, { ...home, point }, held);
+  const starting = startingStops(route, { ...home, point }, saved);
   const stops = (editable && edited) || starting;
   const ofEnd = end === 'pickup' ? boardingStops(route) : route.stops.slice(1);
   // A failed bus can be left, but another stop on it is no use.
@@ -62,6 +71,7 @@ export function useSeatDraft({ trip, route, myRoutes, bookings }: TripData) {
 
   return {
     option,
+    canWait,
     editable,
     myLocation,
     stops,
