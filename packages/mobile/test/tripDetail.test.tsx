@@ -48,8 +48,8 @@ test('losing the trip to work books no trip home', async () => {
   await tap('Book 2 trips');
 
   expect(site.bookings).toEqual([]);
-  expect(button('Book')).toBeDisabled();
-  expect(screen.getByText(/^Every seat is taken/)).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Book' })).toBeNull();
+  expect(screen.getByText('You would be 1st in line')).toBeVisible();
 });
 
 test('losing the trip home keeps the trip to work, and says so', async () => {

@@ -20,6 +20,7 @@ import { riderRoutes } from './riders';
 import { rosterRoutes } from './roster';
 import { systemRoutes } from './system';
 import { tripRoutes } from './trips';
+import { waitlistRoutes } from './waitlist';
 
 const parameterCount = (path: string) => path.split(':').length;
 
@@ -44,6 +45,7 @@ const singleRoutes = [
   ...rosterRoutes,
   ...systemRoutes,
   ...tripRoutes,
+  ...waitlistRoutes,
 ].sort(
   (a, b) => parameterCount(a.endpoint.path) - parameterCount(b.endpoint.path)
 );

@@ -27,6 +27,9 @@ const LATE = {
 const rosterWeek = (w: World) => ({
   query: { from: '2027-01-11', routeId: w.toWork.id, managerId: w.manager.id },
 });
+const forGroup = (w: World, body?: object) => ({
+  body: { ...body, requestIds: [w.waitingRequest.id] },
+});
 const placement = (w: World) => ({
   routeId: w.toWork.id,
   managerId: w.otherManager.id,
@@ -204,6 +207,14 @@ export const ADMIN_CALLS: Record<string, (world: World) => object | object[]> =
     'GET /admin/requests/:id/trips': w => on(w.waitingRequest),
     'POST /admin/requests/:id/attach': w =>
       on(w.waitingRequest, { tripId: w.emptyTrip.id }),
+    'POST /admin/requests/trips': w => forGroup(w),
+    'POST /admin/requests/seat': w => forGroup(w, { tripId: w.emptyTrip.id }),
+    'POST /admin/requests/add-trip': w =>
+      forGroup(w, { ...w.crew, departAt: '2027-01-14T07:30:00Z' }),
+    'POST /admin/requests/taxi': w => forGroup(w, { note: 'At the gate' }),
+
+    'GET /admin/waitlist': w =>
+      filtered({ tripId: w.wait.tripId, routeId: w.toWork.id }),
 
     'GET /admin/imports': plain,
     'POST /admin/imports': w => ({

@@ -1,6 +1,7 @@
 // Rostered riders whose bus is full.
 
 import { rosterApi } from '@shiftline/shared/contracts/admin/roster';
+import { closuresApi } from '@shiftline/shared/contracts/admin/timetables';
 import { ownRosterApi } from '@shiftline/shared/contracts/roster';
 import { waitlistApi } from '@shiftline/shared/contracts/waitlist';
 import { beforeEach, expect, test } from 'vitest';
@@ -47,6 +48,32 @@ test('seats that the roster releases go to them before a newcomer, and stay the 
   await plant.roster('L', waiter);
   expect(await plant.seatsOf(waiter)).toEqual(['Mon 13:18', 'Mon 22:15']);
   expect(await plant.seatsOf(newcomer)).toEqual(['Mon 05:18', 'Mon 14:15']);
+});
+
+test('a closure tells of all their waits at once', async () => {
+  const dates = { fromDate: MONDAY, untilDate: MONDAY };
+  await plant.ok(closuresApi.create, { ...dates, name: 'Works holiday' });
+  await server.runJobs();
+  expect(await waitsOf()).toEqual([]);
+  const told = (await plant.noticesOf(waiter)).filter(n => n.payload.wait);
+  expect(told).toMatchObject([
+    { body: expect.stringMatching(/05:18\nAlso: Mon 18 Jan at 14:15/) },
+  ]);
+});
+
+test('they can choose to wait longer before booking opens', async () => {
+  await plant.roster('E', plant.rider, '2027-01-25');
+  await plant.roster('E', waiter, '2027-01-25');
+  const { tripId, stopId } = (await waitsOf())[2];
+  const body = { tripId, stopId };
+  expect(await server.ok(waiter, waitlistApi.join, { body })).toMatchObject({
+    place: 1,
+    until: berlin('2027-01-25 04:30').toISOString(),
+  });
+  const { body: refusal } = await server.call(plant.manager, waitlistApi.join, {
+    body,
+  });
+  expect(refusal.code).toBe('not_open_yet');
 });
 
 test('a day off ends the waits', async () => {

@@ -49,7 +49,10 @@ const reportNewsSchema = rideFactsSchema.extend({
 });
 
 /** Its `bookingId` is the seat that the rider keeps on another bus. */
-const waitNewsSchema = rideFactsSchema.extend({ tripRuns: z.boolean() });
+const waitNewsSchema = rideFactsSchema.extend({
+  tripRuns: z.boolean(),
+  laterPickups: z.array(instantSchema),
+});
 export type WaitNews = z.infer<typeof waitNewsSchema>;
 
 const tripChangeSchema = z.object({

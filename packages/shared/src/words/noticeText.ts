@@ -129,6 +129,7 @@ function requestNewsText(news: RequestNews, timezone: string) {
 export const noSeatPhrases = (wait: WaitNews, timezone: string) =>
   text(phrase('notices.wait.noSeat'), [
     rideLine(wait, timezone),
+    laterLine('also', wait.laterPickups, timezone),
     phrase(wait.tripRuns ? 'notices.wait.ended' : 'notices.wait.cancelled'),
     phrase(wait.bookingId ? 'notices.wait.seatKept' : 'notices.findAnother'),
   ]);

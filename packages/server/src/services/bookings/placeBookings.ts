@@ -40,6 +40,8 @@ interface PlacementPolicy {
   withinBookingWindow: boolean;
   /** A seat freed earlier in the transaction is kept for those in line. */
   behindWaitingList: boolean;
+  /** The rider is choosing it now, on their phone. */
+  byRider: boolean;
   /** That they have been given the seat. */
   notifyRider: boolean;
 }
@@ -51,6 +53,7 @@ export const BY_ADMIN: PlacementPolicy = {
   skipsAbsent: false,
   withinBookingWindow: false,
   behindWaitingList: false,
+  byRider: false,
   notifyRider: true,
 };
 export const BY_IMPORT: PlacementPolicy = {
@@ -71,6 +74,7 @@ export const BY_RIDER: PlacementPolicy = {
   skipsAbsent: false,
   withinBookingWindow: true,
   behindWaitingList: true,
+  byRider: true,
   notifyRider: false,
 };
 
@@ -159,7 +163,7 @@ export async function placeBookings(
           riderId,
           tripId,
           notifyRider: policy.notifyRider,
-          byRider: policy.source === 'self',
+          byRider: policy.byRider,
           isNewTrip: heldTripId !== tripId,
           driverIds: trips.flatMap(trip => trip?.driverId ?? []),
         });

@@ -17,8 +17,11 @@ import {
 } from '../bookings/placeBookings';
 import { releaseBookings } from '../bookings/releaseBookings';
 import type { Caller, Tenant, Tx } from '../context';
+import { readOpenWaits } from '../waitlist/readWaits';
+import { leaveLists } from '../waitlist/writeWaits';
 import { publishRequestsChanged } from './approvers';
 import {
+  isOfShift,
   seatOnTrip,
   seatReplacedBy,
   type Candidate,
@@ -87,6 +90,25 @@ export type AllottedRequest = ExtraRequest & {
   trip?: Candidate;
 };
 
+/** Once a request has its ride, a seat freed on the usual bus is no use. */
+export async function endWaitsOfShift(
+  tx: Tx,
+  tenant: Tenant,
+  served: readonly AllottedRequest[]
+) {
+  if (served.length === 0) return;
+  const riderId = Any(served.map(request => request.riderId));
+  const waits = (await readOpenWaits(tx, tenant, { riderId })).filter(wait =>
+    served.some(
+      request =>
+        request.riderId === wait.riderId &&
+        request.direction === wait.direction &&
+        isOfShift(wait, request.options)
+    )
+  );
+  await leaveLists(tx, tenant, waits);
+}
+
 /** Books those that have a trip, each in place of the seat of its shift. */
 export async function bookRequests(
   tx: Tx,
@@ -108,6 +130,11 @@ export async function bookRequests(
   if (bookingIds.length > 0)
     await releaseBookings(tx, tenant, { bookingIds }, 'request');
   const placements = await placeBookings(tx, tenant, seats, BY_REQUEST);
+  await endWaitsOfShift(
+    tx,
+    tenant,
+    requests.filter(({ trip }) => trip)
+  );
 
   const booked = [];
   for (const [index, { id, riderId, tripId, released }] of seats.entries()) {

@@ -77,27 +77,33 @@ export const byFit = (options: SeatOptions) => (a: Pickup, b: Pickup) => {
 };
 
 /**
- * The booked seat of the shift that the request extends or shortens. Overtime
- * after a night shift runs into the next shift date, so that alone can't tell.
+ * Whether a ride belongs to the shift that the request extends or shortens.
+ * Overtime after a night shift runs into the next shift date, so that alone can't tell.
  */
-export function seatOfShift(options: SeatOptions): ActiveSeat | undefined {
-  const { direction, shiftDate, activeSeats, oppositeSeats } = options;
+export function isOfShift(
+  ride: Pickup & { shiftDate: string },
+  options: SeatOptions
+): boolean {
+  const { direction, shiftDate, oppositeSeats } = options;
   const extendsBy =
     direction === 'to_home' ? LONGEST_OVERTIME_MIN : SAME_SHIFT_WITHIN_MIN;
-  const seats = activeSeats.filter(seat => {
-    const slack = slackOf(seat, options);
-    const travelsBetween = oppositeSeats.some(other => {
-      const otherSlack = slackOf(other, options);
-      return otherSlack > Math.min(slack, 0) && otherSlack < Math.max(slack, 0);
-    });
-    return (
-      seat.status === 'booked' &&
-      !travelsBetween &&
-      slack <= SAME_SHIFT_WITHIN_MIN &&
-      (slack >= -extendsBy || seat.shiftDate === shiftDate)
-    );
+  const slack = slackOf(ride, options);
+  const travelsBetween = oppositeSeats.some(other => {
+    const otherSlack = slackOf(other, options);
+    return otherSlack > Math.min(slack, 0) && otherSlack < Math.max(slack, 0);
   });
-  return seats.find(seat => seat.shiftDate === shiftDate) ?? seats[0];
+  return (
+    !travelsBetween &&
+    slack <= SAME_SHIFT_WITHIN_MIN &&
+    (slack >= -extendsBy || ride.shiftDate === shiftDate)
+  );
+}
+
+export function seatOfShift(options: SeatOptions): ActiveSeat | undefined {
+  const seats = options.activeSeats.filter(
+    seat => seat.status === 'booked' && isOfShift(seat, options)
+  );
+  return seats.find(seat => seat.shiftDate === options.shiftDate) ?? seats[0];
 }
 
 export const seatReplacedBy = (trip: Candidate, options: SeatOptions) =>

@@ -16,6 +16,7 @@ import { createTrip } from '../trips/addTrips';
 import { readTrip } from '../trips/readTrips';
 import {
   bookRequests,
+  endWaitsOfShift,
   lockRequests,
   lockSeatOptions,
   naming,
@@ -202,6 +203,7 @@ export const arrangeTaxi = transactional(
     }));
     const bookingIds = news.flatMap(({ seat }) => seat?.id ?? []);
     await releaseBookings(tx, caller, { bookingIds }, 'request');
+    await endWaitsOfShift(tx, caller, requests);
     await updateRequests(tx, caller, requests, { taxiNote: note });
     await notifyRequesters(tx, caller, 'taxi', news);
     await recordRequests(tx, caller, 'taxi', requests);

@@ -32,6 +32,7 @@ const FIRST_IN_LINE = {
   ...BY_RIDER,
   withinBookingWindow: false,
   behindWaitingList: false,
+  byRider: false,
 };
 
 const tripIdsOf = (waits: readonly { tripId: string }[]) => [

@@ -1,6 +1,8 @@
 // Starts and ends waits. Their trips have to be locked.
 
 import type { SeatChoice } from '@shiftline/shared/contracts/bookings';
+import type { WaitNews } from '@shiftline/shared/contracts/notices';
+import { millis } from '@shiftline/shared/rules/time';
 import { noSeatPhrases } from '@shiftline/shared/words/noticeText';
 import { word } from '@shiftline/shared/words/word';
 import { Any } from 'typeorm';
@@ -73,28 +75,39 @@ export async function leaveLists(
   await endWaits(tx, tenant, waits, 'left');
 }
 
+/** Waits of one rider that end alike share a notice. */
 export async function notifyOfNoSeat(
   tx: Tx,
   tenant: Tenant,
   waits: readonly OpenWait[]
 ) {
   if (waits.length === 0) return;
+  const news = new Map<string, InLine & { wait: WaitNews }>();
+  const byPickup = [...waits].sort(
+    (a, b) => millis(a.pickupAt) - millis(b.pickupAt)
+  );
+  for (const ended of byPickup) {
+    const { riderId, tripId, routeName, direction, tripRuns, heldId } = ended;
+    const pickupAt = new Date(ended.pickupAt).toISOString();
+    const key = [riderId, tripRuns, !heldId].join();
+    const earlier = news.get(key);
+    if (earlier) {
+      earlier.wait.laterPickups.push(pickupAt);
+      continue;
+    }
+    const ride = { routeName, direction, pickupAt, bookingId: heldId };
+    const wait = { ...ride, tripRuns, laterPickups: [] };
+    news.set(key, { riderId, tripId, wait });
+  }
+
   const { timezone } = await readOrganisation(tx, tenant);
-  const notices = waits.map((ended): AddressedNotice => {
-    const { riderId, tripId, routeName, direction, tripRuns } = ended;
-    const wait = {
-      routeName,
-      direction,
-      tripRuns,
-      pickupAt: new Date(ended.pickupAt).toISOString(),
-      bookingId: ended.heldId,
-    };
-    const message = word(noSeatPhrases(wait, timezone).body);
-    return {
-      userId: riderId,
-      kind: 'announcement',
-      payload: { message, tripId, wait },
-    };
-  });
-  await notify(tx, tenant, notices);
+  await notify(
+    tx,
+    tenant,
+    [...news.values()].map(({ riderId, tripId, wait }): AddressedNotice => {
+      const message = word(noSeatPhrases(wait, timezone).body);
+      const payload = { message, tripId, wait };
+      return { userId: riderId, kind: 'announcement', payload };
+    })
+  );
 }

@@ -1,4 +1,4 @@
-// Trip detail's footer for a full trip: its waiting list, and other buses.
+// Trip detail's footer for a full trip: joining and leaving its waiting list.
 
 import { hasCode } from '@shiftline/shared/client/apiError';
 import {
@@ -26,7 +26,6 @@ import {
 } from '../../../hooks/queries/waitlist';
 import { useNow } from '../../../hooks/useClock';
 import { placeText } from '../../../helpers/text';
-import { OtherBuses } from './OtherBuses';
 import { TripButtons } from './TripButtons';
 import type { SeatDraft } from './useSeatDraft';
 import { WaitCard, type WaitLength } from './WaitCard';
@@ -87,7 +86,6 @@ export function FullFooter({ trip, draft }: Props) {
         closesAt={closesAt}
         onChoose={wait ? join : setChosen}
       />
-      <OtherBuses trip={trip} draft={draft} />
       <TripButtons pickup={stops.pickup} note={note()}>
         {wait && !draft.isChanged ? (
           <LeaveButton waitId={wait.id} />

@@ -35,6 +35,7 @@ import { ReportProblemButton } from '../history/ReportProblemButton';
 import { BookedFooter } from './BookedFooter';
 import { FullFooter } from './FullFooter';
 import { NotBookedFooter } from './NotBookedFooter';
+import { OtherBuses } from './OtherBuses';
 import { StopPicker } from './StopPicker';
 import { useSeatDraft, type TripData } from './useSeatDraft';
 
@@ -140,6 +141,7 @@ function TripSheet(props: TripData) {
             onPress={myLocation.locate}
           />
         ))}
+      {draft.canWait && <OtherBuses trip={trip} draft={draft} />}
       <StopPicker trip={trip} route={route} draft={draft} />
       {isCramped && actions}
       {booking && <ReportProblemButton booking={booking} />}
