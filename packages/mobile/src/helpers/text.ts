@@ -41,11 +41,11 @@ export const noticeText = (record: NotificationRecord, timezone: string) =>
     ? { title: record.title, body: record.body }
     : describeNotice(record, timezone, inWords);
 
+const FIRST_PLACES = ['first', 'second', 'third'] as const;
+
 /** "2nd", for a place in line. */
-export const placeText = (place: number) =>
-  place === 1 || place === 2 || place === 3
-    ? i18n.t(`waitlist.place.${place}`)
-    : i18n.t('waitlist.place.later', { place });
+export const placeText = (place: number): string =>
+  i18n.t(`waitlist.place.${FIRST_PLACES[place - 1] ?? 'later'}`, { place });
 
 export const faultText = (error?: { message?: string }) =>
   error?.message && inWords(faultOf(error.message));

@@ -3,7 +3,7 @@
 export const waitlist = {
   title: 'Waiting for a seat',
   // Hermes has no plural rules for ordinals.
-  place: { 1: '1st', 2: '2nd', 3: '3rd', later: 'no. {{place}}' },
+  place: { first: '1st', second: '2nd', third: '3rd', later: 'no. {{place}}' },
   inLine: '{{place}} in line',
   wouldBe: 'You would be {{place}} in line',
   youAre: 'You are {{place}} in line',
