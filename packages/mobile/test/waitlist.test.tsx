@@ -24,7 +24,7 @@ test('going to work, the wait ends 8 hours before pickup unless the rider choose
   await tap('Join the waiting list');
   expect(lastJoin()?.until).toBe(berlin('2027-01-12 21:18').toISOString());
 
-  await tap(/^You are 2nd in line If/);
+  await tap(/If a seat frees up by 21:18 the day before/);
   await tap(/^Until 04:30/, 'radio');
   expect(lastJoin()?.until).toBeNull();
 });
