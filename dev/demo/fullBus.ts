@@ -11,7 +11,7 @@ import type { Tx } from '../../packages/server/src/services/context';
 import { readRoutes } from '../../packages/server/src/services/network/readRoutes';
 import { startWaits } from '../../packages/server/src/services/waitlist/writeWaits';
 import { TOWN_TIMEZONE } from '../town/grid';
-import { NORTH_LINE, SHIFTS } from './lines';
+import { DEPARTURES, NORTH_LINE } from './lines';
 import { DEMO_ORG_ID as orgId, LOGINS } from './logins';
 import { readRiders, seatRequestFor } from './riders';
 
@@ -24,7 +24,7 @@ export async function fillOneBus(tx: Tx): Promise<void> {
   const trip = await tx.db.findOneBy(TripEntity, {
     orgId,
     routeName: NORTH_LINE.name,
-    departAt: instantAt(date, SHIFTS.early.to_home, TOWN_TIMEZONE),
+    departAt: instantAt(date, DEPARTURES.early.to_home, TOWN_TIMEZONE),
   });
   if (!trip || (await tx.db.existsBy(WaitEntity, { tripId: trip.id }))) return;
 

@@ -102,6 +102,7 @@ function noticeOfKind(
         payload: {
           ...payload,
           releasedPickupAt: news.releasedPickupAt?.toISOString(),
+          waited: news.waited,
         },
       };
     case 'trip_cancelled':
@@ -121,6 +122,14 @@ function noticeOfKind(
       };
     }
   }
+}
+
+/** The bigger bus that gave someone their seat is no change to them. */
+function withoutChangesToWonSeats(own: News[]) {
+  const won = own.flatMap(news => ('waited' in news ? news.bookingId : []));
+  return own.filter(
+    ({ kind, bookingId }) => kind !== 'trip_changed' || !won.includes(bookingId)
+  );
 }
 
 export const notifyEachPersonOnce: Handler<'tripNews'> = async (
@@ -153,7 +162,7 @@ export const notifyEachPersonOnce: Handler<'tripNews'> = async (
     }
 
     const notices = people.flatMap(([userId, own]) => {
-      const entries = own.flatMap(entryOf);
+      const entries = withoutChangesToWonSeats(own).flatMap(entryOf);
       return WORST_FIRST.flatMap(
         kind =>
           noticeOfKind(entries.filter(({ news }) => news.kind === kind)) ?? []
