@@ -194,13 +194,13 @@ export const ADMIN_CALLS: Record<string, (world: World) => object | object[]> =
     'DELETE /admin/shifts/:id': w => on(w.shift),
     'GET /admin/roster': rosterWeek,
     'GET /admin/roster/summary': rosterWeek,
-    'PUT /admin/roster/day': w => ({
-      body: {
-        userId: w.rider.id,
-        date: '2027-01-14',
-        duty: { kind: 'shift', shiftId: w.shift.id },
-      },
-    }),
+    'PUT /admin/roster/day': w =>
+      [
+        { kind: 'shift', shiftId: w.shift.id },
+        { kind: 'hours', startTime: '06:00', endTime: '14:00' },
+      ].map(duty => ({
+        body: { userId: w.rider.id, date: '2027-01-14', duty },
+      })),
 
     'GET /admin/requests': plain,
     'GET /admin/requests/counts': plain,

@@ -1,5 +1,6 @@
 // What the Roster page counts as lacking a seat, and as needing one.
 
+import { adminAbsencesApi } from '@shiftline/shared/contracts/absences';
 import { rosterApi } from '@shiftline/shared/contracts/admin/roster';
 import { beforeEach, expect, test } from 'vitest';
 import { berlin } from '../support/site';
@@ -24,4 +25,26 @@ test('a night worker with no seat home is still listed after midnight', async ()
   expect((await summary()).gaps).toEqual([
     { reason: 'full', legs: 1, people: 1 },
   ]);
+});
+
+test('someone who is away shows so, and needs no seat', async () => {
+  await plant.roster('EE');
+  await plant.ok(
+    adminAbsencesApi.create,
+    { fromDate: MONDAY, untilDate: MONDAY },
+    plant.rider
+  );
+
+  const { items } = await plant.ok(rosterApi.list, {
+    from: MONDAY,
+    search: 'Mei',
+  });
+  expect(items[0].days).toMatchObject([
+    { legs: [{ state: 'away' }, { state: 'away' }] },
+    { legs: [{ state: 'booked' }, { state: 'booked' }] },
+  ]);
+  expect(await summary()).toMatchObject({
+    gaps: [],
+    demand: [{ date: '2027-01-19', needed: 2 }],
+  });
 });

@@ -167,6 +167,10 @@ export async function summariseRoster(
         `date BETWEEN :from AND :to AND duty ->> 'kind' NOT IN ('off', 'no_bus')`
       )
       .andWhere('"booksRosteredShifts" AND "routeId" IS NOT NULL')
+      .andWhere(
+        `NOT EXISTS (SELECT FROM absences away
+          WHERE away."userId" = "rider".id AND date BETWEEN "fromDate" AND "untilDate")`
+      )
       .groupBy('date, "routeId", duty')
       .getRawMany<Crew>(),
   ]);
