@@ -31,7 +31,8 @@ export const LEG_STATES = withFallback<LegState, string>(
   String
 );
 
-export const nameLeg = ({ state }: RosterLeg) => LEG_STATES[state];
+export const nameLeg = ({ state, waiting }: RosterLeg) =>
+  waiting ? 'Bus full, on the waiting list' : LEG_STATES[state];
 
 /** Short enough for a cell of the grid. */
 const SHORT_REASONS: Partial<Record<LegState, string>> = {
@@ -53,7 +54,7 @@ export function shortReasonOf({ legs }: Pick<RosterDay, 'legs'>) {
   const leg =
     legs.find(({ state }) => isGap(state)) ??
     legs.find(({ state }) => SHORT_REASONS[state]);
-  return leg && SHORT_REASONS[leg.state];
+  return leg?.waiting ? 'Waiting' : leg && SHORT_REASONS[leg.state];
 }
 
 /** "To home: Bus full". Empty when no leg lacks a seat. */
