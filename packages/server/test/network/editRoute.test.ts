@@ -53,10 +53,14 @@ test('a changed stop reaches coming trips, tells its riders once, and spares the
     meetingPoint: '',
   });
   await db.update(UserEntity, rider.id, { noMailbox: true });
+  const reach = { people: 1, noMailbox: ['Mei Tanaka'], toRing: [] };
   expect(await ok(admin, adminRoutesApi.previewUpdate, edit)).toEqual({
-    people: 1,
-    noMailbox: ['Mei Tanaka'],
-    toRing: [],
+    ...reach,
+    riders: reach,
+    dates: { fromDate: '2027-01-13', untilDate: '2027-01-14' },
+    seats: { kept: 1, moved: 2, lost: 0 },
+    losing: [],
+    withoutReturn: [],
   });
   expect(await noticesOf(rider)).toEqual([]);
   await ok(admin, adminRoutesApi.update, edit);
@@ -87,7 +91,10 @@ test('a changed stop reaches coming trips, tells its riders once, and spares the
   ]);
   expect(await noticesOf(manager)).toEqual([]);
   expect(await db.findBy(ActivityEntity, { actorId: admin.id })).toMatchObject([
-    { summary: 'Edited route North line to work: changed Market Hall' },
+    {
+      summary:
+        'Edited route North line to work: changed Market Hall (name from Market Square to Market Hall, time from 18 min to 21 min, meeting point from “Outside the pharmacy, north side” to none)',
+    },
   ]);
 });
 

@@ -8,7 +8,6 @@ import {
   SegmentedControl,
   SimpleGrid,
   Stack,
-  Text,
   TextInput,
 } from '@mantine/core';
 import { hasCode } from '@shiftline/shared/client/apiError';
@@ -22,17 +21,22 @@ import { ArrowLeftRight } from 'lucide-react';
 import { useState } from 'react';
 import { useParams } from 'react-router';
 import { Banner } from '../../components/Banner';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { PageHeader } from '../../components/PageHeader';
 import { Panel } from '../../components/Panel';
 import { QueryView } from '../../components/QueryView';
 import { toOptions } from '../../helpers/toOptions';
-import { useApiMutation, useFreshRecord } from '../../hooks/queries/api';
+import {
+  useApiMutation,
+  useFreshRecord,
+  useRecord,
+} from '../../hooks/queries/api';
 import { RoutePicker } from '../pickers/RoutePicker';
-import { NoMailboxWarning } from '../trips/NoMailboxWarning';
+import { MeasuredTimesPanel } from './MeasuredTimesPanel';
 import { ReturnRouteButton } from './ReturnRouteButton';
+import { RouteReviewDialog } from './RouteReviewDialog';
 import classes from './RouteScreen.module.css';
+import { StopClosures } from './StopClosures';
 import { StopList } from './StopList';
 import { StopsMap } from './StopsMap';
 import { useRouteForm, type RouteForm } from './useRouteForm';
@@ -113,7 +117,8 @@ interface RouteEditorProps {
 }
 
 function RouteEditor({ route, onReload }: RouteEditorProps) {
-  const { form, pending } = useRouteForm(route);
+  const { form, pending, submitForReview } = useRouteForm(route);
+  const measured = useRecord(adminRoutesApi.measuredTimes, route?.id).data;
   const editing = useStopEditing(form);
   const lacksReturn = route && !route.pairedRouteId && !route.archived;
 
@@ -144,6 +149,7 @@ function RouteEditor({ route, onReload }: RouteEditorProps) {
         )}
       </PageHeader>
       {route?.archived && <ArchivedBanner id={route.id} />}
+      {route && <StopClosures routeId={route.id} />}
       {onReload && hasCode(form.submitError, 'stops_changed') ? (
         <Banner
           tone="bad"
@@ -160,26 +166,24 @@ function RouteEditor({ route, onReload }: RouteEditorProps) {
           <Fieldset variant="unstyled" disabled={route?.archived} miw={0} m={0}>
             <Stack>
               <RouteDetails form={form} isNew={!route} />
-              <StopList form={form} editing={editing} saved={route} />
+              {route && measured && (
+                <MeasuredTimesPanel
+                  {...{ route, measured, form }}
+                  onUse={submitForReview}
+                />
+              )}
+              <StopList {...{ form, editing, measured }} saved={route} />
             </Stack>
           </Fieldset>
         </div>
         <StopsMap stops={form.values.stops} editing={editing} saved={route} />
       </div>
       {pending && (
-        <ConfirmDialog
-          title={`This changes trips for ${countOf(pending.people, 'rider')}`}
-          confirmLabel="Save and tell them"
-          cancelLabel="Keep editing"
-          onConfirm={pending.confirm}
-          onClose={pending.cancel}
-        >
-          <Text>
-            They keep their seats, and each gets one notice with their new stop,
-            time or meeting point. Trips that are over stay as they were.
-          </Text>
-          <NoMailboxWarning reach={pending} />
-        </ConfirmDialog>
+        <RouteReviewDialog
+          pending={pending}
+          stops={form.values.stops}
+          departures={measured?.departures}
+        />
       )}
     </Flex>
   );

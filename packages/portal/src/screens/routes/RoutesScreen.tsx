@@ -1,11 +1,16 @@
-// The organisation's routes, each pair together.
+// The organisation's lines: one row for each route and its return.
 
-import { Text } from '@mantine/core';
+import { Group, Text } from '@mantine/core';
 import {
   adminRoutesApi,
+  type RoutePair,
   type RouteSummary,
 } from '@shiftline/shared/contracts/admin/routes';
 import type { QueryOf } from '@shiftline/shared/contracts/endpoint';
+import {
+  directionSchema,
+  type Direction,
+} from '@shiftline/shared/contracts/fields';
 import { countOf, formatNumber } from '@shiftline/shared/rules/counts';
 import { nameRoute } from '@shiftline/shared/rules/names';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
@@ -15,7 +20,6 @@ import { AddButton } from '../../components/AddButton';
 import { ArchivedFilter } from '../../components/ArchivedFilter';
 import { actionsColumn, type Column } from '../../components/DataTable';
 import { EmptyList } from '../../components/EmptyState';
-import { FilterSelect } from '../../components/FilterSelect';
 import { PagedTable } from '../../components/PagedTable';
 import { PageHeader } from '../../components/PageHeader';
 import { EDIT, REMOVE, RESTORE, RowMenu } from '../../components/RowMenu';
@@ -23,63 +27,87 @@ import { StatusPill } from '../../components/StatusPill';
 import { TwoLines } from '../../components/TwoLines';
 import { useApiMutation } from '../../hooks/queries/api';
 import { usePagedList } from '../../hooks/queries/lists';
+import { useStopClosures } from '../../hooks/queries/stopClosures';
 import { useDialog } from '../../hooks/useDialog';
-import { comingTripsColumn } from '../setup/ComingTripsLink';
+import { ComingTripsLink } from '../setup/ComingTripsLink';
 import { RemoveDialog } from '../setup/RemoveDialog';
 import { ReturnRouteButton } from './ReturnRouteButton';
 
-function renderReturnRoute(route: RouteSummary) {
-  if (route.pairedRouteName)
-    return <TwoLines plain primary={route.pairedRouteName} />;
-  if (route.archived)
-    return (
+const routesOf = (line: RoutePair): RouteSummary[] =>
+  line.returnRoute ? [line, line.returnRoute] : [line];
+
+function LineCell({ line }: { line: RoutePair }) {
+  const closures = useStopClosures(line.id, line.pairedRouteId);
+  const { name, pairedRouteName: back } = line;
+  return (
+    <Group gap="xs">
+      <TwoLines
+        primary={name}
+        secondary={back && back !== name && `Returns as ${back}`}
+        to={`/routes/${line.id}`}
+      />
+      {closures.length > 0 && (
+        <StatusPill tone="warning">
+          {countOf(closures.length, 'stop closure')}
+        </StatusPill>
+      )}
+    </Group>
+  );
+}
+
+function renderRoute(line: RoutePair, direction: Direction) {
+  const route = routesOf(line).find(one => one.direction === direction);
+  if (!route)
+    return line.archived ? (
       <Text inherit c="dimmed">
         None
       </Text>
+    ) : (
+      <ReturnRouteButton routeId={line.id} size="xs" />
     );
-  return <ReturnRouteButton routeId={route.id} size="xs" />;
+  const { stopNames, durationMin, comingTrips } = route;
+  return (
+    <TwoLines
+      plain
+      primary={`${stopNames[0]} to ${stopNames.at(-1)}`}
+      to={`/routes/${route.id}`}
+      secondary={
+        <>
+          {countOf(stopNames.length, 'stop')} · {durationMin}&nbsp;min ·{' '}
+          {comingTrips > 0 ? (
+            <ComingTripsLink of="route" record={route} />
+          ) : (
+            'no trips'
+          )}{' '}
+          to come
+        </>
+      }
+    />
+  );
 }
 
-const ROUTE_COLUMNS: Column<
-  RouteSummary,
-  QueryOf<typeof adminRoutesApi.list>['sort']
+const COLUMNS: Column<
+  RoutePair,
+  QueryOf<typeof adminRoutesApi.pairs>['sort']
 >[] = [
-  {
-    title: 'Route',
-    sort: 'name',
-    render: ({ id, name, stopNames }) => (
-      <TwoLines
-        primary={name}
-        secondary={`${countOf(stopNames.length, 'stop')}, ${stopNames[0]} to ${stopNames.at(-1)}`}
-        to={`/routes/${id}`}
-      />
-    ),
-  },
-  {
-    title: 'Direction',
-    render: ({ direction }) => (
-      <StatusPill tone={direction === 'to_work' ? 'accent' : 'neutral'}>
-        {DIRECTION_NAMES[direction]}
-      </StatusPill>
-    ),
-  },
-  {
-    title: 'Takes',
-    sort: 'durationMin',
-    render: ({ durationMin }) => <>{durationMin}&nbsp;min</>,
-  },
+  { title: 'Line', sort: 'name', render: line => <LineCell line={line} /> },
+  ...directionSchema.options.map(direction => ({
+    title: DIRECTION_NAMES[direction],
+    render: (line: RoutePair) => renderRoute(line, direction),
+  })),
   {
     title: 'Riders',
     sort: 'riderCount',
     render: ({ riderCount }) => formatNumber(riderCount),
   },
-  comingTripsColumn('route'),
-  { title: 'Return route', width: '20%', render: renderReturnRoute },
 ];
+
+const wayOf = ({ direction }: RouteSummary) =>
+  `the route ${DIRECTION_NAMES[direction].toLowerCase()}`;
 
 export function RoutesScreen() {
   const navigate = useNavigate();
-  const list = usePagedList(adminRoutesApi.list);
+  const list = usePagedList(adminRoutesApi.pairs);
   const restore = useApiMutation(adminRoutesApi.restore, {
     toast: route => `${nameRoute(route)} restored`,
   });
@@ -97,25 +125,33 @@ export function RoutesScreen() {
         `${countOf(route.riderCount, 'rider')} will be left with ${route.pairedRouteId ? 'only its return route' : 'no route'}.`,
     });
 
-  const renderMenu = (route: RouteSummary) => (
+  const renderMenu = (line: RoutePair) => (
     <RowMenu
-      label={`Actions for ${nameRoute(route)}`}
+      label={`Actions for ${line.returnRoute ? line.name : nameRoute(line)}`}
       items={
-        route.archived
+        line.archived
           ? [
               {
                 ...RESTORE,
-                onClick: () => restore.run({ params: { id: route.id } }),
+                onClick: () => restore.run({ params: { id: line.id } }),
               },
             ]
           : [
-              { ...EDIT, onClick: () => open(route) },
+              ...routesOf(line).map(route => ({
+                ...EDIT,
+                label: `Edit ${wayOf(route)}`,
+                onClick: () => open(route),
+              })),
               {
                 label: 'Show its riders',
                 icon: UsersRound,
-                onClick: () => navigate(`/users?routeId=${route.id}`),
+                onClick: () => navigate(`/users?routeId=${line.id}`),
               },
-              { ...REMOVE, onClick: () => remove(route) },
+              ...routesOf(line).map(route => ({
+                ...REMOVE,
+                label: `Remove ${wayOf(route)}`,
+                onClick: () => remove(route),
+              })),
             ]
       }
     />
@@ -136,7 +172,7 @@ export function RoutesScreen() {
     <>
       <PageHeader
         title="Routes"
-        subtitle="A route runs one way. Its riders can book its return too"
+        subtitle="A line is a route to work and its return. Its riders can book both"
       >
         <AddButton onClick={add}>Add route</AddButton>
       </PageHeader>
@@ -144,18 +180,10 @@ export function RoutesScreen() {
         label="Routes"
         list={list}
         searchLabel="Search by route or stop"
-        filters={
-          <FilterSelect
-            label="Direction"
-            options={DIRECTION_NAMES}
-            {...list.bind('direction')}
-          />
-        }
-        filteredBy={{ direction: list.query.direction }}
         actions={<ArchivedFilter {...list.bind('status')} />}
         empty={empty}
         onRowClick={open}
-        columns={[...ROUTE_COLUMNS, actionsColumn(renderMenu)]}
+        columns={[...COLUMNS, actionsColumn(renderMenu)]}
       />
       {dialog.element}
     </>

@@ -4,6 +4,7 @@ import { Select, Text } from '@mantine/core';
 import {
   MAX_STOPS,
   type AdminRoute,
+  type MeasuredTimes,
 } from '@shiftline/shared/contracts/admin/routes';
 import { countOf } from '@shiftline/shared/rules/counts';
 import { nearestTo } from '@shiftline/shared/rules/geo';
@@ -12,7 +13,14 @@ import { AddButton } from '../../components/AddButton';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Panel } from '../../components/Panel';
 import { useDialog } from '../../hooks/useDialog';
-import { stopPoint, stopTitle, type StopDraft } from './routeDraft';
+import { CloseStopDialog } from './CloseStopDialog';
+import {
+  nameWithDistance,
+  replacementsFor,
+  stopPoint,
+  stopTitle,
+  type StopDraft,
+} from './routeDraft';
 import classes from './StopList.module.css';
 import { StopRow } from './StopRow';
 import type { RouteForm } from './useRouteForm';
@@ -21,21 +29,20 @@ import type { StopEditing } from './useStopEditing';
 interface ReplaceStopDialogProps {
   stop: StopDraft;
   stops: StopDraft[];
+  /** Those of them that could take its riders. */
+  others: StopDraft[];
   seats: number;
   homes: number;
   onReplace: (chosenKey?: string) => void;
   onClose: () => void;
 }
 
-/** The nearest stop at the same end of the journey. */
 function suggestReplacement(stop: StopDraft, others: StopDraft[]) {
   const here = stopPoint(stop);
-  const places = others
-    .filter(other => Boolean(other.atWorkplace) === Boolean(stop.atWorkplace))
-    .flatMap(other => {
-      const point = stopPoint(other);
-      return point ? [{ ...point, key: other.key }] : [];
-    });
+  const places = others.flatMap(other => {
+    const point = stopPoint(other);
+    return point ? [{ ...point, key: other.key }] : [];
+  });
   return (here && nearestTo(here, places)?.key) ?? others.at(-1)?.key;
 }
 
@@ -43,12 +50,12 @@ function suggestReplacement(stop: StopDraft, others: StopDraft[]) {
 function ReplaceStopDialog({
   stop,
   stops,
+  others,
   seats,
   homes,
   onReplace,
   onClose,
 }: ReplaceStopDialogProps) {
-  const others = stops.filter(({ key }) => key !== stop.key);
   const [chosenKey, setChosenKey] = useState(suggestReplacement(stop, others));
   const getTitle = (draft: StopDraft) => stopTitle(draft, stops.indexOf(draft));
   const uses = [
@@ -61,20 +68,30 @@ function ReplaceStopDialog({
       title={`Remove ${getTitle(stop)}?`}
       confirmLabel="Remove stop"
       danger
+      blocked={
+        others.length === 0 &&
+        'No other stop can take its riders. Add the new stop first, or change this one’s name and place.'
+      }
       onConfirm={() => onReplace(chosenKey)}
       onClose={onClose}
     >
       <Text>This stop {uses.filter(Boolean).join(' and ')}.</Text>
-      <Select
-        label="Move them to"
-        description="Nothing changes until you save the route. Booked riders are told then."
-        data={others.map(other => ({
-          value: other.key,
-          label: getTitle(other),
-        }))}
-        value={chosenKey}
-        onChange={key => setChosenKey(key ?? chosenKey)}
-      />
+      {others.length > 0 && (
+        <Select
+          label="Move them to"
+          description="This is for good, once you save the route. For roadworks, use “Close for a while” instead."
+          data={others.map(other => ({
+            value: other.key,
+            label: nameWithDistance(
+              getTitle(other),
+              stopPoint(stop),
+              stopPoint(other)
+            ),
+          }))}
+          value={chosenKey}
+          onChange={key => setChosenKey(key ?? chosenKey)}
+        />
+      )}
     </ConfirmDialog>
   );
 }
@@ -83,9 +100,10 @@ interface StopListProps {
   form: RouteForm;
   editing: StopEditing;
   saved?: AdminRoute;
+  measured?: MeasuredTimes;
 }
 
-export function StopList({ form, editing, saved }: StopListProps) {
+export function StopList({ form, editing, saved, measured }: StopListProps) {
   const { stopUse = [], archived = false } = saved ?? {};
   const { stops } = form.values;
   const dialog = useDialog();
@@ -105,7 +123,21 @@ export function StopList({ form, editing, saved }: StopListProps) {
     const { seats, homes } = countUses(stop);
     if (seats + homes === 0) return editing.remove(stop);
     const onReplace = (key?: string) => editing.remove(stop, key);
-    dialog.open(ReplaceStopDialog, { stop, stops, seats, homes, onReplace });
+    const others = replacementsFor(form.values, stop);
+    dialog.open(ReplaceStopDialog, {
+      stop,
+      stops,
+      others,
+      seats,
+      homes,
+      onReplace,
+    });
+  }
+
+  function closerOf({ key }: StopDraft) {
+    const stop = saved?.stops.find(({ id }) => id === key);
+    if (!saved || !stop) return undefined;
+    return () => dialog.open(CloseStopDialog, { route: saved, stop });
   }
 
   return (
@@ -121,7 +153,9 @@ export function StopList({ form, editing, saved }: StopListProps) {
           <StopRow
             key={stop.key}
             {...{ form, editing, stop, index }}
+            measured={measured?.stops.find(({ stopId }) => stopId === stop.key)}
             readOnly={archived}
+            onClose={closerOf(stop)}
             onRemove={() => remove(stop)}
           />
         ))}

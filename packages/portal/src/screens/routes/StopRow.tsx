@@ -8,7 +8,9 @@ import {
   UnstyledButton,
   useMatches,
 } from '@mantine/core';
-import { ArrowDown, ArrowUp, Plus } from 'lucide-react';
+import type { MeasuredTimes } from '@shiftline/shared/contracts/admin/routes';
+import { countOf } from '@shiftline/shared/rules/counts';
+import { ArrowDown, ArrowUp, Construction, Plus } from 'lucide-react';
 import { useEffect, useRef } from 'react';
 import { REMOVE, RowMenu } from '../../components/RowMenu';
 import { StatusPill } from '../../components/StatusPill';
@@ -16,6 +18,7 @@ import { unitSuffix } from '../../components/unitSuffix';
 import { MAX_PASTED_LENGTH } from '../../helpers/coordinates';
 import {
   isAtWorkplace,
+  NO_PLACE,
   stopPoint,
   stopTitle,
   type StopDraft,
@@ -24,7 +27,6 @@ import classes from './StopList.module.css';
 import type { RouteForm } from './useRouteForm';
 import type { StopEditing } from './useStopEditing';
 
-const NO_PLACE = 'Paste a place such as 52.5163, 13.3777';
 const LINK_WITHOUT_PLACE =
   'This link holds no coordinates. Open it, and paste the full address from the browser’s bar.';
 
@@ -103,12 +105,34 @@ function StopFields({ form, editing, stop, index }: StopFieldsProps) {
   );
 }
 
+type MeasuredStop = MeasuredTimes['stops'][number];
+
+function describeUse(stop: MeasuredStop) {
+  const { riders, isMeasured, offsetMin, earlyRuns, runs } = stop;
+  return [
+    riders > 0 && countOf(riders, 'rider'),
+    isMeasured && `measured +${offsetMin} min`,
+    isMeasured && earlyRuns > 0 && `bus early on ${earlyRuns} of ${runs} runs`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
 interface StopRowProps extends StopFieldsProps {
+  measured: MeasuredStop | undefined;
   readOnly: boolean;
+  /** Closes it for some days. A stop that isn't saved yet has none. */
+  onClose: (() => void) | undefined;
   onRemove: () => void;
 }
 
-export function StopRow({ readOnly, onRemove, ...fields }: StopRowProps) {
+export function StopRow({
+  measured,
+  readOnly,
+  onClose,
+  onRemove,
+  ...fields
+}: StopRowProps) {
   const { form, editing, stop, index } = fields;
   const { length } = form.values.stops;
   const title = stopTitle(stop, index);
@@ -149,6 +173,11 @@ export function StopRow({ readOnly, onRemove, ...fields }: StopRowProps) {
                   Needs coordinates
                 </Text>
               ))}
+            {measured && (
+              <Text span size="xs" c="dimmed">
+                {describeUse(measured)}
+              </Text>
+            )}
           </span>
           <span className={classes.details}>
             {length > 1 && isAtWorkplace(form.values, stop) && (
@@ -177,6 +206,11 @@ export function StopRow({ readOnly, onRemove, ...fields }: StopRowProps) {
                 label: 'Add a stop after',
                 icon: Plus,
                 onClick: () => editing.add(index),
+              },
+              onClose !== undefined && {
+                label: 'Close for a while',
+                icon: Construction,
+                onClick: onClose,
               },
               length > 1 && { ...REMOVE, onClick: onRemove },
             ]}

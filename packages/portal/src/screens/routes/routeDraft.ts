@@ -4,8 +4,11 @@ import { randomId } from '@mantine/hooks';
 import type { AdminRoute } from '@shiftline/shared/contracts/admin/routes';
 import type { Direction } from '@shiftline/shared/contracts/fields';
 import type { Stop } from '@shiftline/shared/contracts/routes';
+import { possibleReplacements } from '@shiftline/shared/rules/closedStops';
 import { metresBetween, type Point } from '@shiftline/shared/rules/geo';
 import { formatCoordinates, parseCoordinates } from '../../helpers/coordinates';
+
+export const NO_PLACE = 'Paste a place such as 52.5163, 13.3777';
 
 const DEFAULT_GAP_MIN = 5;
 /** As the crow flies, for a bus in town. */
@@ -41,6 +44,19 @@ export const stopPoint = ({ saved, coordinates }: StopDraft): Point | null =>
 
 export const stopTitle = ({ name }: StopDraft, index: number) =>
   name.trim() || `Stop ${index + 1}`;
+
+export const isRetimed = ({ saved, offsetMin }: StopDraft) =>
+  saved !== undefined && saved.offsetMin !== offsetMin;
+
+/** "Mill Lane, 1.2 km away" */
+export function nameWithDistance(
+  name: string,
+  from: Point | null,
+  to: Point | null
+) {
+  if (!from || !to) return name;
+  return `${name}, ${(metresBetween(from, to) / 1000).toFixed(1)} km away`;
+}
 
 export function isAtWorkplace(
   { direction, stops }: RouteDraft,
@@ -109,6 +125,18 @@ export function swapStops(stops: StopDraft[], from: number, to: number) {
   return stops
     .with(to, { ...moving, offsetMin: displaced.offsetMin })
     .with(from, { ...displaced, offsetMin: moving.offsetMin });
+}
+
+/** The stops that could take this one's riders. */
+export function replacementsFor(draft: RouteDraft, removed: StopDraft) {
+  const stops = draft.stops.map(stop => ({
+    stop,
+    atWorkplace: isAtWorkplace(draft, stop),
+  }));
+  return stops
+    .filter(({ stop }) => stop === removed)
+    .flatMap(own => possibleReplacements({ ...draft, stops }, own))
+    .map(({ stop }) => stop);
 }
 
 /** The replacement takes over the removed stop, and any that this had replaced. */

@@ -1,21 +1,22 @@
 // The route editor's form, and saving it: at once, or after a confirmation when
-// riders would be told.
+// it touches riders or the times of coming trips.
 
-import type { Reach } from '@shiftline/shared/contracts/admin/reach';
 import {
   adminRoutesApi,
   routeInputSchema,
   type AdminRoute,
   type RouteInput,
+  type RouteReview,
 } from '@shiftline/shared/contracts/admin/routes';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useNavigate } from 'react-router';
 import { changedFields } from '../../helpers/changedFields';
-import { useApiMutation } from '../../hooks/queries/api';
+import { LONG_TIMEOUT, useApiMutation } from '../../hooks/queries/api';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { toRouteDraft, toRouteInput } from './routeDraft';
+import { isRetimed, toRouteDraft, toRouteInput } from './routeDraft';
 
-interface PendingSave extends Reach {
+export interface PendingSave {
+  review: RouteReview;
   confirm: () => Promise<void>;
   cancel: () => void;
 }
@@ -26,10 +27,12 @@ export function useRouteForm(route?: AdminRoute) {
     toast: 'Route added',
   });
   const update = useApiMutation(adminRoutesApi.update, {
+    ...LONG_TIMEOUT,
     toast: 'Route saved',
   });
   const preview = useApiMutation(adminRoutesApi.previewUpdate);
   const [pending, setPending] = useState<PendingSave | null>(null);
+  const alwaysReviews = useRef(false);
   const [initialValues] = useState(() => toRouteDraft(route));
 
   const form = useSchemaForm({
@@ -58,12 +61,25 @@ export function useRouteForm(route?: AdminRoute) {
       form.setInitialValues(toRouteDraft(await update.mutateAsync(input)));
       form.reset();
     }
-    const reach = await preview.mutateAsync(input);
-    if (reach.people === 0) await confirm();
-    else setPending({ ...reach, confirm, cancel: () => setPending(null) });
+    const review = await preview.mutateAsync(input);
+    const needsReview =
+      alwaysReviews.current ||
+      review.people > 0 ||
+      review.withoutReturn.length > 0 ||
+      (review.dates && form.getValues().stops.some(isRetimed));
+    if (needsReview)
+      setPending({ review, confirm, cancel: () => setPending(null) });
+    else await confirm();
   }
 
-  return { form, pending };
+  /** For values that the admin didn't type, and so has yet to see. */
+  async function submitForReview() {
+    alwaysReviews.current = true;
+    await form.submit();
+    alwaysReviews.current = false;
+  }
+
+  return { form, pending, submitForReview };
 }
 
 export type RouteForm = ReturnType<typeof useRouteForm>['form'];

@@ -27,5 +27,7 @@ export class RouteEntity {
   pairedRouteId!: string | null;
   /** The road that finished trips have taught, encoded. */
   @Column('text', { nullable: true }) learnedLine!: string | null;
+  /** When its way last changed. Earlier runs count for no measured time. */
+  @InstantColumn({ nullable: true }) reroutedAt!: Date | null;
   @InstantColumn({ nullable: true }) archivedAt!: Date | null;
 }

@@ -17,4 +17,6 @@ export class StopEntity {
   @Column('text', { nullable: true }) meetingPoint!: string | null;
   @Column('boolean', { default: false }) atWorkplace!: boolean;
   @InstantColumn({ nullable: true }) archivedAt!: Date | null;
+  /** The stop that took its seats when it was removed. */
+  @Column('uuid', { nullable: true }) replacedById!: string | null;
 }

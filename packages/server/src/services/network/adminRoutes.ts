@@ -1,5 +1,6 @@
 // Routes as admins see them, with who relies on each.
 
+import { isActiveSql } from '@shiftline/shared/rules/bookings';
 import { createHash } from 'node:crypto';
 import type {
   AdminRoute,
@@ -8,20 +9,20 @@ import type {
 } from '@shiftline/shared/contracts/admin/routes';
 import type { QueryOf } from '@shiftline/shared/contracts/endpoint';
 import type { Route } from '@shiftline/shared/contracts/routes';
-import { In } from 'typeorm';
+import { Any, In } from 'typeorm';
 import { RouteEntity } from '../../db/entities/Route';
 import { UserEntity } from '../../db/entities/User';
 import { whereArchived } from '../../db/filters';
 import { readPage } from '../../db/paging';
+import { byId, idsOf } from '../../lib/collections';
 import { conflict, found } from '../../lib/refusal';
 import type { Caller, Context } from '../context';
-import { TRIP_IS_COMING } from './comingWork';
-import { readComingSeats } from './planSeats';
+import { selectComingTrips, TRIP_IS_COMING } from './comingWork';
 import { readRoute } from './readRoutes';
 import { servedStops } from './stops.sql';
 
-const ofStops = (aggregate: string) =>
-  `(SELECT ${aggregate} FROM ${servedStops('route.id')})`;
+const ofStops = (aggregate: string, route = 'route') =>
+  `(SELECT ${aggregate} FROM ${servedStops(`${route}.id`)})`;
 
 const selectSummaries = ({ db, clock }: Context, { orgId }: Caller) =>
   db
@@ -69,6 +70,34 @@ export function listRoutes(
   });
 }
 
+/** A pair is listed under its route to work. */
+export async function listRoutePairs(
+  ctx: Context,
+  caller: Caller,
+  query: QueryOf<typeof adminRoutesApi.pairs>
+) {
+  const leading = selectSummaries(ctx, caller).andWhere(
+    `(route.direction = 'to_work' OR pair.id IS NULL)`
+  );
+  const page = await readPage<RouteSummary, typeof query.sort>(leading, query, {
+    search: ['route', 'pair'].flatMap(route => [
+      `${route}.name`,
+      ofStops(`string_agg(name, ' ')`, route),
+    ]),
+    sort: SORT_COLUMNS,
+  });
+  const returns = byId(
+    await selectSummaries(ctx, caller)
+      .andWhere({ pairedRouteId: Any(idsOf(page.items)) })
+      .getRawMany<RouteSummary>()
+  );
+  const items = page.items.map(route => ({
+    ...route,
+    returnRoute: returns.get(route.pairedRouteId ?? '') ?? null,
+  }));
+  return { ...page, items };
+}
+
 export async function readAdminRoute(
   ctx: Context,
   caller: Caller,
@@ -78,7 +107,14 @@ export async function readAdminRoute(
   const summary = await selectSummaries(ctx, caller)
     .andWhere({ id })
     .getRawOne<RouteSummary>();
-  const seats = await readComingSeats(ctx, caller, route);
+  const journeys = await selectComingTrips(ctx, caller)
+    .innerJoin('bookings', 'seat', 'seat.tripId = trip.id')
+    .select('"stopId", "dropOffStopId" AS "endId", count(*)')
+    .andWhere({ routeId: id })
+    .andWhere(isActiveSql('seat'))
+    .groupBy('"stopId", "dropOffStopId"')
+    .getRawMany<{ stopId: string; endId: string | null; count: number }>();
+  const lastId = route.stops.at(-1)?.id;
   const homes = await ctx.db
     .createQueryBuilder(UserEntity, 'rider')
     .select('"homeStopId" AS "stopId", count(*)')
@@ -87,9 +123,9 @@ export async function readAdminRoute(
     .getRawMany<{ stopId: string; count: number }>();
   const stopUse = route.stops.map(({ id: stopId }) => ({
     stopId,
-    seats: seats.filter(({ pickup, destination }) =>
-      [pickup.id, destination.id].includes(stopId)
-    ).length,
+    seats: journeys
+      .filter(one => [one.stopId, one.endId ?? lastId].includes(stopId))
+      .reduce((sum, { count }) => sum + count, 0),
     homes: homes.find(home => home.stopId === stopId)?.count ?? 0,
   }));
   const stopsVersion = stopsVersionOf(route);

@@ -1,13 +1,10 @@
 // Changes a route. Its coming trips follow and their riders are told; trips
 // that are over keep the stop names and times they had.
 
-import { isDeepStrictEqual } from 'node:util';
 import type { RouteChange } from '@shiftline/shared/contracts/admin/routes';
-import type { Route } from '@shiftline/shared/contracts/routes';
 import { routePhrase } from '@shiftline/shared/rules/names';
-import { reachOf } from '@shiftline/shared/rules/reach';
-import { firstFew, joined, phrase } from '@shiftline/shared/words/phrase';
-import { Any, In, Not } from 'typeorm';
+import { joined, phrase } from '@shiftline/shared/words/phrase';
+import { In, Not } from 'typeorm';
 import { RouteEntity } from '../../db/entities/Route';
 import { UserEntity } from '../../db/entities/User';
 import { conflict } from '../../lib/refusal';
@@ -16,9 +13,11 @@ import type { Caller, Context, Handler } from '../context';
 import { changeSetup } from '../organisations/lockSetup';
 import { readAdminRoute, refuseStaleStops } from './adminRoutes';
 import { copyToTrips, lockComingTrips, selectComingTrips } from './comingWork';
-import { planSeats } from './planSeats';
-import { planStops, type StopPlan } from './planStops';
-import { readRoute } from './readRoutes';
+import { describeStopEdits } from './describeStopEdits';
+import { notifyOfHomeStops } from './homeStopNews';
+import { planRouteEdit } from './planRouteEdit';
+import { isRerouted, planStops } from './planStops';
+import { ridersToldBy } from './planTripStops';
 import {
   lockRoute,
   pairRoutes,
@@ -26,31 +25,6 @@ import {
   refuseTakenName,
   writeStops,
 } from './writeRoutes';
-
-function describeStopEdits(
-  { stops: old }: Route,
-  { stops, removed }: StopPlan
-) {
-  const formerly = (id: string) => old.find(stop => stop.id === id);
-  const keptOrder = old.filter(stop => !removed.includes(stop));
-  const kept = stops.filter(({ id }) => formerly(id));
-  const edits = [
-    ['changes.stopsAdded', stops.filter(({ id }) => !formerly(id))],
-    ['changes.stopsRemoved', removed],
-    [
-      'changes.stopsChanged',
-      kept.filter(
-        (stop, index) =>
-          !isDeepStrictEqual(stop, { ...keptOrder[index], seq: stop.seq })
-      ),
-    ],
-  ] as const;
-  return edits
-    .filter(([, edited]) => edited.length > 0)
-    .map(([key, edited]) =>
-      phrase(key, { stops: firstFew(edited.map(({ name }) => name)) })
-    );
-}
 
 export async function editRoute(
   ctx: Context,
@@ -64,9 +38,17 @@ export async function editRoute(
     refuseStaleStops(route, change.stopsVersion);
     const { name = route.name, pairedRouteId = route.pairedRouteId } = change;
     const plan = planStops(route, change.stops ?? route.stops);
-    const stopEdits = describeStopEdits(route, plan);
+    const stopEdits = describeStopEdits(route.stops, plan);
     const edits = [...stopEdits];
 
+    if (stopEdits.length > 0) {
+      const { trips, displaced } = await planRouteEdit(tx, caller, route, plan);
+      await notifyOfHomeStops(tx, caller, displaced, ridersToldBy(trips));
+      await writeStops(tx, caller, plan);
+      if (isRerouted(route.stops, plan.stops))
+        await tx.db.update(RouteEntity, id, { reroutedAt: tx.clock.now() });
+      tx.record(caller, 'stopsChanged', [{ route, plan }]);
+    }
     if (name !== route.name) {
       await refuseTakenName(tx, caller, { ...route, name });
       await tx.db.update(RouteEntity, id, { name });
@@ -75,10 +57,6 @@ export async function editRoute(
     if (pairedRouteId !== route.pairedRouteId) {
       await pairRoutes(tx, caller, route, pairedRouteId);
       edits.push(phrase(pairedRouteId ? 'changes.paired' : 'changes.unpaired'));
-    }
-    if (stopEdits.length > 0) {
-      await writeStops(tx, caller, plan);
-      tx.record(caller, 'stopsChanged', [{ route, plan }]);
     }
     if (edits.length === 0) return;
 
@@ -117,18 +95,3 @@ export const copyRouteNames: Handler<'routesChanged'> = async (
       );
   }
 };
-
-export async function previewRouteEdit(
-  ctx: Context,
-  caller: Caller,
-  id: string,
-  change: RouteChange
-) {
-  const route = await readRoute(ctx, caller, id);
-  refuseStaleStops(route, change.stopsVersion);
-  const plan = planStops(route, change.stops ?? route.stops);
-  const told = (await planSeats(ctx, caller, route, plan))
-    .filter(({ changes }) => changes)
-    .map(({ seat }) => seat.riderId);
-  return reachOf(await ctx.db.findBy(UserEntity, { id: Any(told) }));
-}

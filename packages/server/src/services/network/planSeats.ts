@@ -1,133 +1,139 @@
-// Works out what a route's new stops mean for the seats on its coming trips.
+// Works out what a trip's new stops mean for one of its seats. Pure.
 
-import type { SeatChoice } from '@shiftline/shared/contracts/bookings';
 import type { TripChange } from '@shiftline/shared/contracts/notices';
-import type { Route, Stop } from '@shiftline/shared/contracts/routes';
-import { isActiveSql } from '@shiftline/shared/rules/bookings';
+import type { Stop } from '@shiftline/shared/contracts/routes';
+import {
+  divertStops,
+  type HasClosedStops,
+} from '@shiftline/shared/rules/closedStops';
+import { millis } from '@shiftline/shared/rules/time';
 import { timeAtStop } from '@shiftline/shared/rules/trips';
-import type { KeyUnder } from '@shiftline/shared/words/phrase';
-import { byId } from '../../lib/collections';
-import { conflict } from '../../lib/refusal';
-import type { Context, Tenant } from '../context';
+import type { BookingEntity } from '../../db/entities/Booking';
 import { differences } from '../notifications/differences';
-import { selectComingTrips } from './comingWork';
-import type { StopPlan } from './planStops';
 
-interface SeatRow {
-  id: string;
-  riderId: string;
-  tripId: string;
+export const SEAT_STOPS = [
+  'stopId',
+  'dropOffStopId',
+  'usualStopId',
+  'usualDropOffId',
+] as const;
+
+export const SEAT_COLUMNS = [
+  ...SEAT_STOPS,
+  'id',
+  'riderId',
+  'tripId',
+  'status',
+  'stopName',
+  'meetingPoint',
+  'pickupAt',
+  'destinationName',
+  'arriveAt',
+] as const;
+
+export type ComingSeat = Pick<BookingEntity, (typeof SEAT_COLUMNS)[number]>;
+
+export interface TripStops extends HasClosedStops {
   departAt: Date;
-  stopId: string;
-  dropOffStopId: string | null;
-  onBoard: boolean;
+  /** The route's, closed ones included. */
+  stops: Stop[];
+  servedBefore: Stop[];
+  /** That stop as it is now, or the one that replaced it for good. */
+  successorOf(id: string | null | undefined): Stop | undefined;
 }
 
-interface ComingSeat extends SeatRow {
-  pickup: Stop;
-  destination: Stop;
-}
-
-export async function readComingSeats(
-  ctx: Context,
-  tenant: Tenant,
-  route: Route
-): Promise<ComingSeat[]> {
-  const rows = await selectComingTrips(ctx, tenant)
-    .innerJoin('bookings', 'seat', 'seat.tripId = trip.id')
-    .select('seat.id', 'id')
-    .addSelect('"riderId", "tripId", "departAt", "stopId", "dropOffStopId"')
-    .addSelect(`seat.status = 'attended'`, 'onBoard')
-    .andWhere({ routeId: route.id })
-    .andWhere(isActiveSql('seat'))
-    .getRawMany<SeatRow>();
-
-  const stops = byId(route.stops);
-  return rows.flatMap(row => {
-    const pickup = stops.get(row.stopId);
-    const destination = row.dropOffStopId
-      ? stops.get(row.dropOffStopId)
-      : route.stops.at(-1);
-    return pickup && destination ? [{ ...row, pickup, destination }] : [];
-  });
-}
-
-interface SeatPlan {
+export interface SeatPlan {
   seat: ComingSeat;
-  /** Null when the booking keeps its stops. */
-  move: (SeatChoice & { riderId: string; replaces: string }) | null;
-  /** Null when there is nothing to tell the rider. */
-  changes: TripChange[] | null;
+  /** Why the rider would be left without a way to travel. */
+  obstacle?: { why: 'onBoard' | 'booked' | 'order'; stop?: Stop };
+  /** The seat with its new stops, unless it keeps them. */
+  move?: ComingSeat;
+  /** Set if there is something to tell the rider. */
+  changes?: TripChange[];
 }
 
-const inUse = (
-  why: KeyUnder<'refusals.stop_in_use'>,
-  stop: Stop,
-  destination = stop
-) =>
-  conflict(`stop_in_use.${why}`, {
-    stop: stop.name,
-    to: destination.name,
-  }).with({ details: { stopId: stop.id } });
+export const hasMoved = (old: Stop | undefined, next: Stop) =>
+  old !== undefined && (old.lat !== next.lat || old.lng !== next.lng);
 
-const hasMoved = (old: Stop, next: Stop) =>
-  old.lat !== next.lat || old.lng !== next.lng;
-
-function successorOf(
-  stop: Stop,
-  { onBoard }: ComingSeat,
-  plan: StopPlan
-): Stop {
-  const successor = plan.successors.get(stop.id);
-  if (onBoard && successor?.id !== stop.id) throw inUse('onBoard', stop);
-  if (!successor) throw inUse('booked', stop);
-  return successor;
-}
-
-function changesFor(seat: ComingSeat, pickup: Stop, destination: Stop) {
-  const timeAt = (stop: Stop) => timeAtStop(seat.departAt, stop);
-  const changes = differences({
-    pickupAt: [timeAt(seat.pickup), timeAt(pickup)],
-    stop: [seat.pickup.name, pickup.name],
-    meetingPoint: [seat.pickup.meetingPoint, pickup.meetingPoint],
-    dropOff: [seat.destination.name, destination.name],
-  });
-  if (pickup.name === seat.pickup.name && hasMoved(seat.pickup, pickup))
-    changes.push({ field: 'place', from: null, to: null });
-
-  const arrivalChanged =
-    hasMoved(seat.destination, destination) ||
-    seat.destination.offsetMin !== destination.offsetMin;
-  return changes.length > 0 || arrivalChanged ? changes : null;
-}
-
-/** Throws if a rider would be left without a way to travel. */
-function planSeat(seat: ComingSeat, plan: StopPlan): SeatPlan {
-  const pickup = successorOf(seat.pickup, seat, plan);
-  const destination = successorOf(seat.destination, seat, plan);
-  if (pickup.seq >= destination.seq)
-    throw inUse('order', seat.pickup, seat.destination);
-  if (seat.onBoard) return { seat, move: null, changes: null };
-
-  // A stop added at the end must not carry anyone past their own.
-  const staysToEnd = !seat.dropOffStopId && destination === plan.stops.at(-1);
-  const dropOffStopId = staysToEnd ? null : destination.id;
-  const keepsStops =
-    pickup.id === seat.stopId && dropOffStopId === seat.dropOffStopId;
-  const { id: replaces, riderId, tripId } = seat;
+function endsBefore(seat: ComingSeat, { servedBefore }: TripStops) {
+  const withId = (id: string) => servedBefore.find(stop => stop.id === id);
+  // A seat that was booked since the edit has the new last stop's name.
+  const last = servedBefore.at(-1);
+  const end = last?.name === seat.destinationName ? last : undefined;
   return {
-    seat,
-    move: keepsStops
-      ? null
-      : { replaces, riderId, tripId, stopId: pickup.id, dropOffStopId },
-    changes: changesFor(seat, pickup, destination),
+    pickup: withId(seat.stopId),
+    end: seat.dropOffStopId ? withId(seat.dropOffStopId) : end,
   };
 }
 
-export const planSeats = async (
-  ctx: Context,
-  tenant: Tenant,
-  route: Route,
-  plan: StopPlan
-) =>
-  (await readComingSeats(ctx, tenant, route)).map(seat => planSeat(seat, plan));
+/** The stops that the rider would have with none closed. */
+function usualEnds(seat: ComingSeat, trip: TripStops, endBefore?: Stop) {
+  const { successorOf, stops } = trip;
+  const backTo = seat.status === 'attended' ? null : seat.usualStopId;
+  return {
+    pickup: successorOf(backTo) ?? successorOf(seat.stopId),
+    end:
+      successorOf(seat.usualDropOffId) ??
+      successorOf(seat.dropOffStopId ?? (endBefore ?? stops.at(-1))?.id),
+  };
+}
+
+export function planSeat(seat: ComingSeat, trip: TripStops): SeatPlan {
+  const isOnBoard = seat.status === 'attended';
+  const before = endsBefore(seat, trip);
+  const usual = usualEnds(seat, trip, before.end);
+  const removed = [before.pickup, before.end].find(
+    stop => stop && trip.successorOf(stop.id)?.id !== stop.id
+  );
+  if (isOnBoard && removed)
+    return { seat, obstacle: { why: 'onBoard', stop: removed } };
+
+  const { pickup, dropOff: end } = divertStops(trip, trip, {
+    pickup: usual.pickup,
+    dropOff: usual.end,
+  });
+  if (!pickup || !end || !usual.pickup || !usual.end)
+    return { seat, obstacle: { why: 'booked', stop: removed } };
+  if (pickup.seq >= end.seq)
+    return { seat, obstacle: { why: 'order', stop: before.pickup } };
+
+  const usualDropOffId = end.id === usual.end.id ? null : usual.end.id;
+  // A stop added at the end must not carry anyone past their own.
+  const staysToEnd =
+    end.id === trip.stops.at(-1)?.id &&
+    !usualDropOffId &&
+    (!seat.dropOffStopId || (seat.usualDropOffId && end.atWorkplace));
+  const next: ComingSeat = {
+    ...seat,
+    ...(!isOnBoard && {
+      stopId: pickup.id,
+      usualStopId: pickup.id === usual.pickup.id ? null : usual.pickup.id,
+      stopName: pickup.name,
+      meetingPoint: pickup.meetingPoint,
+      pickupAt: timeAtStop(trip.departAt, pickup),
+    }),
+    dropOffStopId: staysToEnd ? null : end.id,
+    usualDropOffId,
+    destinationName: end.name,
+    arriveAt: timeAtStop(trip.departAt, end),
+  };
+
+  const changes = differences({
+    pickupAt: [seat.pickupAt, next.pickupAt],
+    stop: [seat.stopName, next.stopName],
+    meetingPoint: [seat.meetingPoint, next.meetingPoint],
+    dropOff: [seat.destinationName, next.destinationName],
+  });
+  const isSameStop = !isOnBoard && pickup.name === seat.stopName;
+  if (isSameStop && hasMoved(before.pickup, pickup))
+    changes.push({ field: 'place', from: null, to: null });
+  const arrivalChanged =
+    hasMoved(before.end, end) ||
+    (!isOnBoard && millis(seat.arriveAt) !== millis(next.arriveAt));
+
+  return {
+    seat,
+    ...(SEAT_STOPS.some(key => seat[key] !== next[key]) && { move: next }),
+    ...((changes.length > 0 || arrivalChanged) && { changes }),
+  };
+}

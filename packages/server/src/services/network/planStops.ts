@@ -1,10 +1,16 @@
 // Turns the stops that an admin typed into a route's new list. Pure.
 
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import type { StopInput } from '@shiftline/shared/contracts/admin/routes';
 import type { Route, Stop } from '@shiftline/shared/contracts/routes';
+import { metresBetween } from '@shiftline/shared/rules/geo';
 import { twinOf } from '@shiftline/shared/rules/stops';
+import { byId } from '../../lib/collections';
 import { badRequest, found } from '../../lib/refusal';
+
+/** Two pins this close are at one place, such as both sides of a road. */
+export const NEARBY_M = 200;
 
 type RouteStops = Pick<Route, 'id' | 'direction' | 'stops'>;
 
@@ -26,10 +32,19 @@ function knownStop(
       stops.find(({ id }) => id === input.id),
       'stop'
     );
-  return stops.find(
+  const namesakes = stops.filter(
     ({ id, name }) =>
       name === input.name &&
       !inputs.some(other => other.id === id || other.replaces?.includes(id))
+  );
+  // The two ends of a circular route share a name, and each keeps its own id.
+  const isLast = input === inputs.at(-1);
+  const hasTwin = inputs.some(
+    other => other !== input && !other.id && other.name === input.name
+  );
+  return (
+    namesakes.find(stop => (stop === stops.at(-1)) === isLast) ??
+    (hasTwin ? undefined : namesakes[0])
   );
 }
 
@@ -79,6 +94,31 @@ export function planStops(
   const removed = route.stops.filter(({ id }) => successors.get(id)?.id !== id);
   return { stops, removed, successors };
 }
+
+export function compareStops(before: readonly Stop[], after: readonly Stop[]) {
+  const [oldById, nextById] = [byId(before), byId(after)];
+  const oldOrder = before.filter(({ id }) => nextById.has(id));
+  const changed = after
+    .filter(({ id }) => oldById.has(id))
+    .flatMap((next, index) => {
+      const old = oldById.get(next.id) ?? next;
+      const isReordered = oldOrder[index] !== old;
+      const isSame = isDeepStrictEqual(next, { ...old, seq: next.seq });
+      return isReordered || !isSame ? { old, next, isReordered } : [];
+    });
+  return {
+    added: after.filter(({ id }) => !oldById.has(id)),
+    removed: before.filter(({ id }) => !nextById.has(id)),
+    changed,
+  };
+}
+
+/** Whether the bus takes another way, so that earlier runs say little of its times. */
+export const isRerouted = (before: readonly Stop[], after: readonly Stop[]) =>
+  before.length !== after.length ||
+  after.some(
+    (stop, index) => metresBetween(stop, before[index] ?? stop) > NEARBY_M
+  );
 
 /** Of the candidates, a removed stop's replacement, else the nearest to it. */
 export const stopInPlaceOf = (old: Stop, plan: StopPlan, candidates: Stop[]) =>

@@ -1,4 +1,4 @@
-// The stops that a route's coming trips serve, for use inside other statements.
+// A route's stops, closed ones included, for use inside other statements.
 // `IN_USE` is the same rule for entities.
 
 /** Stands after FROM. */

@@ -3,11 +3,11 @@
 
 import type { Route } from '@shiftline/shared/contracts/routes';
 import { routePhrase } from '@shiftline/shared/rules/names';
-import { Any, Not } from 'typeorm';
+import { twinOf } from '@shiftline/shared/rules/stops';
+import { Not } from 'typeorm';
 import { RouteEntity } from '../../db/entities/Route';
 import { StopEntity } from '../../db/entities/Stop';
 import { IN_USE } from '../../db/filters';
-import { idsOf } from '../../lib/collections';
 import { badRequest, conflict, found } from '../../lib/refusal';
 import type { Caller, Tenant, Tx } from '../context';
 import type { StopPlan } from './planStops';
@@ -60,21 +60,22 @@ export async function pairRoutes(
   await tx.db.update(RouteEntity, route.id, { pairedRouteId });
 }
 
-export async function writeStops(
-  tx: Tx,
-  { orgId }: Caller,
-  { stops, removed }: StopPlan
-) {
+export async function writeStops(tx: Tx, { orgId }: Caller, plan: StopPlan) {
+  const { stops, removed } = plan;
   await tx.db.upsert(
     StopEntity,
     stops.map(stop => ({ ...stop, orgId })),
     ['id']
   );
-  await tx.db.update(
-    StopEntity,
-    { id: Any(idsOf(removed)) },
-    { archivedAt: tx.clock.now() }
-  );
+  for (const old of removed) {
+    // The nearest takes a seat that is booked while the edit is being saved.
+    const alike = stops.filter(stop => stop.atWorkplace === old.atWorkplace);
+    const successor = plan.successors.get(old.id) ?? twinOf(old, alike);
+    await tx.db.update(StopEntity, old.id, {
+      archivedAt: tx.clock.now(),
+      replacedById: successor?.id ?? null,
+    });
+  }
 }
 
 export const recordRoutesChanged = (

@@ -5,7 +5,7 @@ import { TripTrackEntity } from '../../db/entities/TripTrack';
 import { idsOf } from '../../lib/collections';
 import { inTransaction, type Context } from '../context';
 import { sweepEach } from '../sweep';
-import { learn } from './arrivals/learn';
+import { keepLegs, learn } from './arrivals/learn';
 import { readForecast, reviseModel } from './routeModels';
 import { recordStopTimes } from './stopTimes';
 import { isBefore, timedPointOf } from './track';
@@ -24,8 +24,16 @@ export function learnFromTrip(ctx: Context, tripId: string): Promise<void> {
     const points = trace
       .filter(fix => !handover || isBefore(fix, handover))
       .map(fix => timedPointOf(fix, trip.departAt));
+    const { departure } = track.run;
+    // The way round a closed stop is learned beside the usual legs, and the
+    // first usual trip drops it again.
     await reviseModel(tx, trip.routeId, (stops, model) =>
-      learn(stops, model, track.run.departure, points)
+      trip.hasClosedStops
+        ? {
+            ...keepLegs(stops, model),
+            ...learn(trip.stops, model, departure, points),
+          }
+        : learn(stops, model, departure, points)
     );
     await recordStopTimes(tx, { ...trip, track });
   });

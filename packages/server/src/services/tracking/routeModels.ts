@@ -7,7 +7,7 @@ import { RouteModelEntity } from '../../db/entities/RouteModel';
 import { TripEntity } from '../../db/entities/Trip';
 import { idsOf } from '../../lib/collections';
 import { lockTrips } from '../bookings/lockTrips';
-import type { Context, Handler, Tx } from '../context';
+import type { Context, Handler, Tenant, Tx } from '../context';
 import { readRoute } from '../network/readRoutes';
 import {
   layCourse,
@@ -72,6 +72,20 @@ export async function reviseModel(
   return route;
 }
 
+/** A track counts stops by their place, so other stops call for a new one. */
+export async function placeBusesAgain(
+  tx: Tx,
+  tenant: Tenant,
+  lockedTrips: readonly Pick<TripEntity, 'id' | 'status'>[]
+) {
+  const running = lockedTrips.filter(({ status }) => status === 'started');
+  for (const trip of await readTrackedTrips(tx, tenant, idsOf(running))) {
+    if (!trip.track) continue;
+    const { track } = await replayTrip(tx, trip, await readForecast(tx, trip));
+    await saveTrack(tx, trip, { ...track, marker: trip.track.marker });
+  }
+}
+
 /**
  * Call after a route's stops have changed. Legs between unmoved stops keep
  * what they have learned, and running buses are placed on the new route.
@@ -82,13 +96,8 @@ export async function forgetChangedLegs(tx: Tx, routeId: string) {
     routeId,
     status: 'started',
   });
-  const ids = idsOf(running);
-  await lockTrips(tx, route, ids);
-  for (const trip of await readTrackedTrips(tx, route, ids)) {
-    if (!trip.track) continue;
-    const { track } = await replayTrip(tx, trip, await readForecast(tx, trip));
-    await saveTrack(tx, trip, { ...track, marker: trip.track.marker });
-  }
+  await lockTrips(tx, route, idsOf(running));
+  await placeBusesAgain(tx, route, running);
 }
 
 export const forgetChangedRoads: Handler<'stopsChanged'> = async (

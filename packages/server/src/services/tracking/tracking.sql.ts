@@ -3,9 +3,9 @@
 import { idSchema } from '@shiftline/shared/contracts/fields';
 import { tripProblemSchema } from '@shiftline/shared/contracts/problems';
 import { tripStatusSchema } from '@shiftline/shared/contracts/trips';
+import { stopsOfTripSql } from '@shiftline/shared/rules/closedStops';
 import { z } from 'zod';
 import { statement } from '../../db/statement';
-import { servedStops } from '../network/stops.sql';
 import type { PlannedStop } from './arrivals/course';
 import type { Track } from './track';
 
@@ -28,6 +28,7 @@ const trackedTripRow = z.object({
   awaitsTakeOver: z.boolean(),
   handovers: z.array(z.object({ after: z.string().nullable() })),
   problem: tripProblemSchema.nullable(),
+  hasClosedStops: z.boolean(),
   timezone: z.string(),
   riderIds: z.array(idSchema),
   stops: z.array(z.custom<PlannedStop & { id: string; name: string }>()),
@@ -47,13 +48,14 @@ const selectTrackedTrips = (name: string, condition: string) =>
     text: `SELECT t.id, t."orgId", t."routeId", t."driverId", t.status, t."departAt",
         t."startedAt", k.track, coalesce(k.revision, 0) AS revision,
         t."sharingSignInId", t."awaitsTakeOver", t.handovers, t.problem, t.plate,
+        t."closedStops" IS NOT NULL AS "hasClosedStops",
         (SELECT timezone FROM organisations WHERE id = $orgId),
         (SELECT stamp FROM route_models WHERE "routeId" = t."routeId") AS "modelStamp",
         (SELECT coalesce(json_agg("riderId"), '[]') FROM bookings
          WHERE "tripId" = t.id AND status <> 'cancelled') AS "riderIds",
         (SELECT coalesce(json_agg(stop ORDER BY seq), '[]') FROM (
            SELECT id, seq, name, lat, lng, "offsetMin"
-           FROM ${servedStops('t."routeId"')}) stop) AS stops,
+           FROM ${stopsOfTripSql('t')}) stop) AS stops,
         (SELECT json_agg(past ORDER BY seq) FROM trip_stop_times past
          WHERE "tripId" = t.id AND t.status = 'completed') AS "stopTimes"
       FROM trips t LEFT JOIN trip_tracks k ON k."tripId" = t.id

@@ -15,9 +15,10 @@ import { pageOf, pageQuery } from '../paging';
 import { routeSchema } from '../routes';
 import { removalSchema, archiveStatusSchema } from './archive';
 import { reachSchema } from './reach';
+import { reviewSchema } from './review';
 
 export const MAX_STOPS = 60;
-const MAX_OFFSET_MIN = 360;
+export const MAX_OFFSET_MIN = 360;
 
 const stopInputSchema = z.object({
   /** Names a stop that the route already has. */
@@ -51,7 +52,10 @@ const stopsSchema = z
         context.addIssue({ code: 'custom', path: [index, field], message });
       if (offsetMin < (earlier.at(-1)?.offsetMin ?? 0))
         refuse('offsetMin', fault('stopTooEarly'));
-      if (earlier.some(stop => stop.name.toLowerCase() === name.toLowerCase()))
+      // A circular route ends where it began.
+      const closesLoop = index > 1 && index === stops.length - 1;
+      const rivals = closesLoop ? earlier.slice(1) : earlier;
+      if (rivals.some(stop => stop.name.toLowerCase() === name.toLowerCase()))
         refuse('name', fault('stopNameTaken'));
       if (id && earlier.some(stop => stop.id === id))
         refuse('id', fault('stopRepeated'));
@@ -103,21 +107,89 @@ const adminRouteSchema = routeSchema.extend({
 });
 export type AdminRoute = z.infer<typeof adminRouteSchema>;
 
+const routePairSchema = routeSummarySchema.extend({
+  returnRoute: routeSummarySchema.nullable(),
+});
+export type RoutePair = z.infer<typeof routePairSchema>;
+
+const routeReviewSchema = reviewSchema.extend({
+  ...reachSchema.shape,
+  /** The riders who could no longer book in `direction`, by their route. */
+  withoutReturn: z.array(
+    z.object({
+      routeName: z.string(),
+      direction: directionSchema,
+      riders: z.number().int(),
+    })
+  ),
+});
+export type RouteReview = z.infer<typeof routeReviewSchema>;
+
+const measuredStopSchema = z.object({
+  stopId: idSchema,
+  /** The time to print. Unless measured, the typed one, kept in order. */
+  offsetMin: z.number().int(),
+  isMeasured: z.boolean(),
+  runs: z.number().int(),
+  /** Those that came to a pickup over a minute before its present time. */
+  earlyRuns: z.number().int(),
+  /** The people with a seat from or to it, from four weeks ago on. */
+  riders: z.number().int(),
+});
+
+const measuredDepartureSchema = z.object({
+  departTime: z.string(),
+  runs: z.number().int(),
+  /** Where it is furthest behind the route's other departures, or ahead. */
+  differs: z
+    .object({ stopName: z.string(), minutes: z.number().int() })
+    .nullable(),
+  /** The one that it brings people to. */
+  shift: z
+    .object({
+      name: z.string(),
+      startTime: z.string(),
+      startsAfterMin: z.number().int(),
+      lateRuns: z.number().int(),
+      isOftenLate: z.boolean(),
+    })
+    .nullable(),
+});
+
+const measuredTimesSchema = z.object({
+  stops: z.array(measuredStopSchema),
+  departures: z.array(measuredDepartureSchema),
+});
+export type MeasuredTimes = z.infer<typeof measuredTimesSchema>;
+
+const routeListQuery = pageQuery([
+  'name',
+  'durationMin',
+  'riderCount',
+  'comingTrips',
+]).extend({ status: archiveStatusSchema });
+
 export const adminRoutesApi = {
   list: adminEndpoint({
     method: 'get',
     path: '/admin/routes',
     summary: 'Routes, searched by their name or a stop’s',
-    query: pageQuery([
-      'name',
-      'durationMin',
-      'riderCount',
-      'comingTrips',
-    ]).extend({
-      direction: directionSchema.optional(),
-      status: archiveStatusSchema,
-    }),
+    query: routeListQuery.extend({ direction: directionSchema.optional() }),
     reply: pageOf(routeSummarySchema),
+  }),
+  pairs: adminEndpoint({
+    method: 'get',
+    path: '/admin/route-pairs',
+    summary: 'The same routes, with each pair as one item',
+    query: routeListQuery,
+    reply: pageOf(routePairSchema),
+  }),
+  measuredTimes: adminEndpoint({
+    method: 'get',
+    path: '/admin/routes/:id/measured-times',
+    summary:
+      'When its buses really reach its stops, and how each departure does',
+    reply: measuredTimesSchema,
   }),
   get: adminEndpoint({
     method: 'get',
@@ -151,9 +223,9 @@ export const adminRoutesApi = {
   previewUpdate: adminEndpoint({
     method: 'post',
     path: '/admin/routes/:id/preview',
-    summary: 'Whom a change would notify. Changes nothing',
+    summary: 'What a change would do to seats, and whom it would notify',
     body: routeChangeSchema,
-    reply: reachSchema,
+    reply: routeReviewSchema,
   }),
   remove: adminEndpoint({
     method: 'delete',

@@ -8,6 +8,7 @@ import {
   metresAt,
   placeAt,
   plannedSeconds,
+  type PlannedStop,
   type Course,
 } from './course';
 import type { Projection } from './line';
@@ -126,11 +127,15 @@ const mayNotHaveLeft = ({ stops }: Course, { visits }: Run) =>
   (visits[0]?.arrived === null && visits.length < stops.length);
 
 /** Well ahead of time, it has pulled up a little beyond the first stop. */
-const isLayingOver = (first: Point, { visits }: Run, { to, moved }: Step) =>
+const isLayingOver = (
+  first: PlannedStop,
+  { visits }: Run,
+  { to, moved }: Step
+) =>
   visits.length === 1 &&
   moved < JITTER_M &&
   metresBetween(to, first) < LAYS_OVER_WITHIN_M &&
-  (to.t < EARLIEST_DEPARTURE_S || !visits[0]?.passed);
+  (to.t - plannedSeconds(first) < EARLIEST_DEPARTURE_S || !visits[0]?.passed);
 
 export function locate(course: Course, run: Run, to: TimedPoint): Location {
   const from = run.last ?? to;
@@ -155,7 +160,9 @@ export function locate(course: Course, run: Run, to: TimedPoint): Location {
   const best = leastBy(open, cost) ?? { along: previous, off: Infinity };
 
   const isOffRoute = best.along < previous || best.off > NEAR_M;
-  const isFalseStart = to.t < 0 || (isOffRoute && mayNotHaveLeft(course, run));
+  const isFalseStart =
+    to.t < plannedSeconds(first.from) ||
+    (isOffRoute && mayNotHaveLeft(course, run));
   if (atStart && isFalseStart && !isLeap(from, to, to.t - from.t))
     return WAITING;
 

@@ -1,0 +1,59 @@
+// Tells riders that their usual stop has closed, opened again or been replaced,
+// when no seat of theirs brings them that news.
+
+import type { HomeStopNews } from '@shiftline/shared/contracts/notices';
+import type { Route } from '@shiftline/shared/contracts/routes';
+import { defaultStops } from '@shiftline/shared/rules/stops';
+import { describeNotice } from '@shiftline/shared/words/noticeText';
+import { Any } from 'typeorm';
+import { UserEntity } from '../../db/entities/User';
+import { idsOf } from '../../lib/collections';
+import type { Context, Tenant, Tx } from '../context';
+import { notify } from '../notifications/notify';
+import { readOrganisation } from '../organisations/readOrganisation';
+import { findStop, readRoutePairs } from './readRoutes';
+
+export interface AddressedStopNews {
+  userId: string;
+  news: HomeStopNews;
+}
+
+/** A line's riders, each with the stops that they get unless they choose. */
+export async function readUsualStops(
+  ctx: Context,
+  { orgId }: Tenant,
+  routeIds: string[]
+) {
+  const line = await readRoutePairs(ctx, { orgId }, routeIds);
+  const riders = await ctx.db.find(UserEntity, {
+    select: { id: true, homeStopId: true },
+    where: { orgId, active: true, routeId: Any(idsOf(line)) },
+  });
+  return riders.map(({ id: userId, homeStopId }) => {
+    const home = findStop(line, homeStopId);
+    const stopsOn = (route: Route) =>
+      Object.values(defaultStops(route, { stop: home })).flatMap(
+        stop => stop ?? []
+      );
+    return { userId, home, stopIds: idsOf(line.flatMap(stopsOn)) };
+  });
+}
+
+export async function notifyOfHomeStops(
+  tx: Tx,
+  tenant: Tenant,
+  people: readonly AddressedStopNews[],
+  toldOtherwise: ReadonlySet<string>
+): Promise<void> {
+  const { timezone } = await readOrganisation(tx, tenant);
+  const kind = 'announcement';
+  const notices = people
+    .filter(({ userId }) => !toldOtherwise.has(userId))
+    .map(({ userId, news }) => {
+      const payload = { homeStop: news, tripId: null, message: '' };
+      const { title, body } = describeNotice({ kind, payload }, timezone);
+      const message = `${title}\n${body}`;
+      return { userId, kind, payload: { ...payload, message } } as const;
+    });
+  await notify(tx, tenant, notices);
+}
