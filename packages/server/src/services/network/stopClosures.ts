@@ -3,11 +3,12 @@
 
 import { randomUUID } from 'node:crypto';
 import type { WithIdempotencyKey } from '@shiftline/shared/contracts/admin/idempotency';
-import type {
-  ClosedSide,
-  StopClosure,
-  StopClosureInput,
-  StopClosureReview,
+import {
+  closedSideSchema,
+  type ClosedSide,
+  type StopClosure,
+  type StopClosureInput,
+  type StopClosureReview,
 } from '@shiftline/shared/contracts/admin/stopClosures';
 import type { Route, Stop } from '@shiftline/shared/contracts/routes';
 import { possibleReplacements } from '@shiftline/shared/rules/closedStops';
@@ -183,7 +184,7 @@ async function reviewChange(
   const { plans, regulars } = await planChange(ctx, caller, change);
   return {
     ...(await reviewOfPlans(ctx, caller, plans, regulars)),
-    stops: sidesOf(change.closure),
+    stops: sidesOf(change.closure).map(side => closedSideSchema.parse(side)),
     busesUnchanged: plans.filter(({ isLeftAsItIs }) => isLeftAsItIs).length,
   };
 }

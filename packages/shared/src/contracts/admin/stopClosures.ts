@@ -48,7 +48,7 @@ export const stopClosureInputSchema = z
   );
 export type StopClosureInput = z.infer<typeof stopClosureInputSchema>;
 
-const closedSideSchema = closedStopSchema
+export const closedSideSchema = closedStopSchema
   .pick({ stopName: true, replacementStopId: true, replacementName: true })
   .extend({
     stopId: idSchema,

@@ -1,0 +1,47 @@
+// What riders and drivers see of a stop that is closed for their trip.
+
+import { screen } from '@testing-library/react-native';
+import type { Stop } from '@shiftline/shared/contracts/routes';
+import { createPhone, tap } from './support/phone';
+import { driverPhone, shows } from './support/runningPhones';
+
+const closing = (stop: Stop, instead: Stop) => ({
+  [stop.id]: {
+    stopName: stop.name,
+    replacementStopId: instead.id,
+    replacementName: instead.name,
+    meetingPoint: null,
+    lat: null,
+    lng: null,
+    reason: 'Roadworks',
+    fromDate: '2027-01-12',
+    untilDate: '2027-01-15',
+  },
+});
+
+test('a rider sees the replacement’s time and the reason, and asks for their usual stop', async () => {
+  const { open, site } = createPhone();
+  const [, mill, market] = site.toWork.stops;
+  site.addTrip('2027-01-12 21:00', { closedStops: closing(market, mill) });
+  await open();
+  await tap('Book');
+  await tap('Pickup 21:09');
+
+  await shows(/Market Square is closed from .* \(Roadworks\)/);
+  await shows('The bus stops at Mill Lane instead');
+  expect(screen.queryByRole('radio', { name: /Market Square/ })).toBeNull();
+  await tap('Book');
+  expect(site.bookings).toMatchObject([{ stopId: market.id }]);
+});
+
+test('a driver whose first stop is closed gets the next one’s time', async () => {
+  const phone = driverPhone('04:50', {});
+  const [depot, mill] = phone.site.toWork.stops;
+  phone.trip.closedStops = closing(depot, mill);
+  await phone.open();
+  await tap(/first stop Mill Lane at 05:09/);
+
+  await shows('The bus stops at Mill Lane instead');
+  expect(screen.queryByRole('radio', { name: /Riverside depot/ })).toBeNull();
+  expect(screen.getByRole('radio', { name: /Mill Lane/ })).toBeOnTheScreen();
+});
