@@ -28,12 +28,12 @@ export const homeOf = (
 export const startingStops = (
   route: Route,
   home: RiderHome,
-  held?: Pick<Booking, 'routeId' | 'stopId' | 'dropOffStopId'>
+  held?: Pick<Booking, 'routeId' | 'stopId' | 'dropOffStopId' | 'usualStopId' | 'usualDropOffId'>
 ): StopChoice =>
   held?.routeId === route.id
     ? {
-        pickup: stopWithId([route], held.stopId),
-        dropOff: stopWithId([route], held.dropOffStopId),
+        pickup: stopWithId([route], held.usualStopId ?? held.stopId),
+        dropOff: stopWithId([route], held.usualDropOffId ?? held.dropOffStopId),
       }
     : defaultStops(route, home);
 

@@ -3,6 +3,7 @@
 import type { SeatChoice } from '@shiftline/shared/contracts/bookings';
 import type { Stop } from '@shiftline/shared/contracts/routes';
 import type { Trip } from '@shiftline/shared/contracts/trips';
+import { divertStops } from '@shiftline/shared/rules/closedStops';
 import { defaultStops } from '@shiftline/shared/rules/stops';
 import { suggestTripHome } from '@shiftline/shared/rules/tripHome';
 import { useAccount, useApi } from '../context/SessionContext';
@@ -45,6 +46,7 @@ export function useTripHome(trips: Trip[] = []): FindTripHome {
     const stop = homeOf(account, routes).stop ?? boardedAt;
     const stops = defaultStops(route, { stop });
     const seat = seatChoiceOf(trip.id, stops);
-    return seat && stops.pickup && { trip, seat, pickup: stops.pickup };
+    const { pickup } = divertStops(route, trip, stops);
+    return seat && pickup && { trip, seat, pickup };
   };
 }

@@ -18,6 +18,7 @@ import { AddAbsencesAndNameOrder } from './migrations/1799366400016-AddAbsencesA
 import { AddRoster } from './migrations/1799366400020-AddRoster';
 import { AddWaitingLists } from './migrations/1799366400030-AddWaitingLists';
 import { FollowUpRequests } from './migrations/1799366400031-FollowUpRequests';
+import { CloseStops } from './migrations/1799366400042-CloseStops';
 
 const MIGRATION_LOCK = 5_100_510;
 
@@ -51,6 +52,7 @@ export const createDataSource = (
       AddRoster,
       AddWaitingLists,
       FollowUpRequests,
+      CloseStops,
     ],
     // Selects gen_random_uuid(), which PostgreSQL 13 and later have built in.
     uuidExtension: 'pgcrypto',

@@ -3,6 +3,7 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@shiftline/shared/rules/time';
 import { closeForgottenTrips } from '../services/boarding/endTrip';
 import { forgetOldSeatCalls } from '../services/bookings/bookingQueue';
+import { applyStops } from '../services/bookings/retimeTrips';
 import { resumeBulkJobs } from '../services/bulk/bulkJobs';
 import { applyImport } from '../services/imports/confirmImport';
 import { forgetOldImports } from '../services/imports/importJobs';
@@ -51,6 +52,7 @@ export const allJobs = [
     resumeBulkJobs([
       applyImport,
       applyCalendar,
+      applyStops,
       applyAssignment,
       replanRoster,
       sendRosterNotices,

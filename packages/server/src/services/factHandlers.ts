@@ -2,7 +2,7 @@
 // commit, each once over all that the transaction recorded. A handler may
 // record facts that stand further down, or more of its own kind for another round.
 
-import { moveSeatsToNewStops } from './bookings/retimeTrips';
+import { divertSeats, moveSeatsToNewStops } from './bookings/retimeTrips';
 import type { FactHandlers } from './context';
 import { copyRouteNames } from './network/editRoute';
 import { archiveOrDeleteRoutes } from './network/manageRoutes';
@@ -18,6 +18,7 @@ import {
   newsOfAddedTrips,
   newsOfCancelledTrips,
   newsOfChangedSeats,
+  newsOfChangedStops,
   newsOfChangedTrips,
   newsOfPlacedSeats,
   newsOfReleasedSeats,
@@ -46,7 +47,7 @@ import {
   replanTrips,
 } from './roster/followChanges';
 import { applyAllTimetables } from './timetables/applyCalendar';
-import { forgetChangedRoads } from './tracking/routeModels';
+import { forgetChangedRoads, placeBusesAgain } from './tracking/routeModels';
 import { awaitTakeOver } from './tracking/sharing';
 import { endWaitsOfSeated, fillFreeSeats } from './waitlist/fillSeats';
 import { endWaitsOfRiders, moveWaitStops } from './waitlist/followChanges';
@@ -60,6 +61,7 @@ export const factHandlers: FactHandlers = {
     moveWaitStops,
     forgetChangedRoads,
   ],
+  stopClosuresChanged: [divertSeats],
   routesRemoved: [moveRidersToPair, archiveOrDeleteRoutes],
   routesChanged: [checkHomeStops, copyRouteNames, replanRoutes],
   shiftsRetimed: [replanShifts],
@@ -89,6 +91,7 @@ export const factHandlers: FactHandlers = {
     closeProblemsOfChangedTrips,
     newsOfChangedTrips,
   ],
+  tripStopsChanged: [placeBusesAgain, newsOfChangedStops],
   tripsTouched: [publishTrips],
 
   tripNews: [notifyEachPersonOnce, publishToPeopleTold],

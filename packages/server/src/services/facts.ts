@@ -4,7 +4,10 @@
 import type { AwayDates } from '@shiftline/shared/contracts/absences';
 import type { AdminTrip } from '@shiftline/shared/contracts/admin/trips';
 import type { CancelCause } from '@shiftline/shared/contracts/bookings';
-import type { TripChange } from '@shiftline/shared/contracts/notices';
+import type {
+  StopEdits,
+  TripChange,
+} from '@shiftline/shared/contracts/notices';
 import type { Route } from '@shiftline/shared/contracts/routes';
 import type { Shift } from '@shiftline/shared/contracts/shifts';
 import type { StopPlan } from './network/planStops';
@@ -26,6 +29,7 @@ export interface Facts {
   routesRemoved: { route: Route; used: boolean };
   /** `route` still has the old stops. */
   stopsChanged: { route: Route; plan: StopPlan };
+  stopClosuresChanged: { routeIds: string[] };
   shiftsRetimed: Shift;
   shiftsRemoved: Shift;
   /** Their route or home stop, or whether they ride. */
@@ -57,6 +61,9 @@ export interface Facts {
   };
   /** Its time, shift date, driver or bus. */
   tripsChanged: { before: AdminTrip; after: AdminTrip };
+  /** The stops that it serves. It is locked. */
+  tripStopsChanged: DrivenTrip &
+    Pick<AdminTrip, 'status'> & { edits: StopEdits };
   /** Anything else that screens show of it. */
   tripsTouched: { id: string };
 
@@ -70,6 +77,6 @@ export interface Facts {
   } & (
     | { kind: 'trip_assigned'; releasedPickupAt?: Date; waited?: true }
     | { kind: 'trip_cancelled'; tripRuns: boolean; away?: AwayDates }
-    | { kind: 'trip_changed'; changes: TripChange[] }
+    | { kind: 'trip_changed'; changes: TripChange[]; stops?: StopEdits }
   );
 }

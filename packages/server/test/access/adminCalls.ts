@@ -52,6 +52,15 @@ function routeEdit(w: World) {
   });
 }
 
+const stopClosure = (w: World) => ({
+  body: {
+    stopId: w.stop.id,
+    replacementStopId: w.toWork.stops[1].id,
+    fromDate: '2027-01-13',
+    untilDate: '2027-01-14',
+  },
+});
+
 const announcements = (w: World, words = {}) =>
   [
     { to: 'trip', tripId: w.trip.id },
@@ -94,6 +103,16 @@ export const ADMIN_CALLS: Record<string, (world: World) => object | object[]> =
     'POST /admin/routes/:id/return': w => on(w.loneRoute),
     'DELETE /admin/routes/:id': w => on(w.loneRoute),
     'POST /admin/routes/:id/restore': w => on(w.oldRoute),
+    'GET /admin/route-pairs': plain,
+    'GET /admin/routes/:id/measured-times': w => on(w.toWork),
+    'GET /admin/stop-closures': plain,
+    'POST /admin/stop-closures': stopClosure,
+    'POST /admin/stop-closures/preview': stopClosure,
+    'PATCH /admin/stop-closures/:id': w =>
+      on(w.stopClosure, { untilDate: '2027-03-02' }),
+    'POST /admin/stop-closures/:id/preview': w =>
+      on(w.stopClosure, { untilDate: '2027-03-02' }),
+    'DELETE /admin/stop-closures/:id': w => on(w.stopClosure),
 
     'GET /admin/vehicles': plain,
     'POST /admin/vehicles': () => ({ body: { plate: 'KT 7', capacity: 16 } }),

@@ -1,5 +1,6 @@
 // An organisation with one of every kind of record, and the secrets it keeps.
 
+import { stopClosuresApi } from '@shiftline/shared/contracts/admin/stopClosures';
 import { randomInt, randomUUID } from 'node:crypto';
 import { absencesApi } from '@shiftline/shared/contracts/absences';
 import {
@@ -152,6 +153,14 @@ export async function createWorld(server) {
     }),
     closure: await ok(admin, closuresApi.create, {
       body: { ...holiday, fromDate: '2027-01-20', untilDate: '2027-01-20' },
+    }),
+    stopClosure: await ok(admin, stopClosuresApi.create, {
+      body: {
+        stopId: toWork.stops[1].id,
+        meetingPoint: 'By the mill',
+        fromDate: '2027-03-01',
+        untilDate: '2027-03-05',
+      },
     }),
     sheet: await site.preview(
       shift(rider, '2027-01-14'),

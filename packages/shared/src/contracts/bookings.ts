@@ -78,6 +78,9 @@ export const bookingSchema = z.object({
   dropOffStopId: idSchema.nullable(),
   destinationName: z.string(),
   arriveAt: instantSchema,
+  /** The closed stops that it was diverted from. It goes back if they open. */
+  usualStopId: idSchema.nullish(),
+  usualDropOffId: idSchema.nullish(),
 
   routeId: idSchema,
   routeName: z.string(),
@@ -86,7 +89,12 @@ export const bookingSchema = z.object({
   departAt: instantSchema,
   finishAt: instantSchema,
   tripStatus: tripStatusSchema,
-  ...tripSchema.pick({ plate: true, cutShort: true, problem: true }).shape,
+  ...tripSchema.pick({
+    plate: true,
+    cutShort: true,
+    problem: true,
+    closedStops: true,
+  }).shape,
 });
 export type Booking = z.infer<typeof bookingSchema>;
 

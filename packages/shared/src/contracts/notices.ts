@@ -3,6 +3,7 @@
 
 import { z } from 'zod';
 import { awayDatesSchema } from './absences';
+import { closedStopSchema } from './closedStops';
 import {
   clockTimeSchema,
   dateSchema,
@@ -24,6 +25,8 @@ export const tripFactsSchema = z.object({
   pickupAt: instantSchema,
   stopName: z.string(),
   meetingPoint: z.string().nullable(),
+  /** Those of the rider's stops or, for a driver, all of the trip's. */
+  closures: z.array(closedStopSchema).optional(),
 });
 export type TripFacts = z.infer<typeof tripFactsSchema>;
 
@@ -71,6 +74,34 @@ const tripChangeSchema = z.object({
   to: z.string().nullable(),
 });
 export type TripChange = z.infer<typeof tripChangeSchema>;
+
+/** For a driver: the names of the stops that differ. */
+const stopEditsSchema = z.object({
+  added: z.array(z.string()),
+  removed: z.array(z.string()),
+  changed: z.array(z.string()),
+});
+export type StopEdits = z.infer<typeof stopEditsSchema>;
+
+const onLineSchema = z.object({
+  routeName: z.string(),
+  /** Null for both. */
+  direction: directionSchema.nullable(),
+});
+
+const homeStopNewsSchema = z.discriminatedUnion('change', [
+  onLineSchema.extend({
+    change: z.literal('closed'),
+    closure: closedStopSchema,
+  }),
+  onLineSchema.extend({ change: z.literal('reopened'), stopName: z.string() }),
+  onLineSchema.extend({
+    change: z.literal('replaced'),
+    stopName: z.string(),
+    newStopName: z.string(),
+  }),
+]);
+export type HomeStopNews = z.infer<typeof homeStopNewsSchema>;
 
 /** One cause tells a person once: their earliest trip, and the later ones. */
 const tripNoticeSchema = tripFactsSchema.extend({
@@ -132,7 +163,10 @@ export const noticeSchema = z.discriminatedUnion('kind', [
   ),
   notice(
     'trip_changed',
-    tripNoticeSchema.extend({ changes: z.array(tripChangeSchema) })
+    tripNoticeSchema.extend({
+      changes: z.array(tripChangeSchema),
+      stops: stopEditsSchema.optional(),
+    })
   ),
   notice(
     'trip_cancelled',
@@ -166,6 +200,8 @@ export const noticeSchema = z.discriminatedUnion('kind', [
       problem: problemNewsSchema.optional(),
       /** The message tells what became of the reader's own report. */
       report: reportNewsSchema.optional(),
+      /** The message tells of the reader's usual stop. */
+      homeStop: homeStopNewsSchema.optional(),
       /** The message tells what became of the reader's own request. */
       request: requestNewsSchema.optional(),
       /** The message tells that a wait has ended with no seat. */

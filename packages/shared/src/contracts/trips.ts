@@ -1,6 +1,7 @@
 // Trips as riders and drivers list them.
 
 import { z } from 'zod';
+import { closedStopsSchema } from './closedStops';
 import { endpoint, EVERYONE } from './endpoint';
 import {
   dateSchema,
@@ -37,6 +38,7 @@ export const tripSchema = z.object({
   /** It ended before its last stop, and those still waiting lost their seats. */
   cutShort: z.boolean(),
   problem: tripProblemSchema.nullable(),
+  closedStops: closedStopsSchema.nullish(),
   capacity: z.number().int(),
   /** Every booking that wasn't cancelled. */
   seatsTaken: z.number().int(),

@@ -57,7 +57,10 @@ export const canStillPickUp = (trip: TripState, pickupAt: Time, now: Time) =>
   millis(pickupAt) >= millis(now);
 
 /** When another trip of the seat's route is due at the seat's stop. */
-export const pickupOn = (trip: { departAt: Time }, seat: Booking): Date =>
+export const pickupOn = (
+  trip: { departAt: Time },
+  seat: Pick<Booking, 'departAt' | 'pickupAt'>
+): Date =>
   new Date(
     millis(trip.departAt) + millis(seat.pickupAt) - millis(seat.departAt)
   );

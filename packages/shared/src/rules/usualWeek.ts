@@ -40,10 +40,12 @@ function habitFor({ shiftDate, direction }: Slot, rides: Map<string, Booking>) {
 /** The habit's stops while the route still has them, else the defaults. */
 function stopsFor(habit: Booking, route: Route, homeStop?: Stop) {
   const usual = defaultStops(route, { stop: homeStop });
+  const stopId = habit.usualStopId ?? habit.stopId;
+  const dropOffId = habit.usualDropOffId ?? habit.dropOffStopId;
   const pickup =
-    boardingStops(route).find(({ id }) => id === habit.stopId) ?? usual.pickup;
+    boardingStops(route).find(({ id }) => id === stopId) ?? usual.pickup;
   const dropOff =
-    route.stops.find(({ id }) => id === habit.dropOffStopId) ?? usual.dropOff;
+    route.stops.find(({ id }) => id === dropOffId) ?? usual.dropOff;
   return (
     pickup && {
       stopId: pickup.id,

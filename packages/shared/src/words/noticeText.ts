@@ -16,6 +16,7 @@ import { daysPhrase } from '../rules/names';
 import { localDate, localTime, type Time } from '../rules/time';
 import { joined, phrase, type Wordable } from './phrase';
 import { rosterLines, rosterTitle } from './rosterText';
+import { closureLines, homeStopLines, stopEditLines } from './stopText';
 import { readableName } from './unknownValues';
 import { word } from './word';
 
@@ -39,6 +40,7 @@ const tripLines = (trip: TripFacts, timezone: string) => [
     stop: trip.stopName,
   }),
   joined([trip.routeName, phrase(`notices.${trip.direction}`)], ' · '),
+  ...(trip.closures ?? []).map(one => joined(closureLines(one), '. ')),
 ];
 
 const rideLine = ({ routeName, pickupAt }: RideFacts, timezone: string) =>
@@ -167,7 +169,10 @@ export function noticePhrases({ kind, payload }: Notice, timezone: string) {
     case 'trip_changed':
       return text(phrase('notices.tripChanged'), [
         ...payload.changes.map(change => changeLine(change, timezone)),
-        payload.changes.length === 0 && phrase('notices.arrivalChanged'),
+        ...(payload.stops ? stopEditLines(payload.stops) : []),
+        payload.changes.length === 0 &&
+          !payload.stops &&
+          phrase('notices.arrivalChanged'),
         ...tripLines(payload, timezone),
         laterLine('alsoChanged', payload.laterPickups, timezone),
       ]);
@@ -220,6 +225,11 @@ export function noticePhrases({ kind, payload }: Notice, timezone: string) {
       const { problem, report, message } = payload;
       if (payload.request) return requestNewsText(payload.request, timezone);
       if (payload.wait) return noSeatPhrases(payload.wait, timezone);
+      if (payload.homeStop)
+        return text(
+          phrase(`stops.${payload.homeStop.change}Title`),
+          homeStopLines(payload.homeStop)
+        );
       if (problem) {
         const key = `notices.problem.${problemKey(problem)}` as const;
         const values = {

@@ -4,7 +4,12 @@ import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { ApiClient } from '@shiftline/shared/client/apiClient';
 import { meApi } from '@shiftline/shared/contracts/me';
 import { routesApi, type Route } from '@shiftline/shared/contracts/routes';
+import {
+  routeOfTrip,
+  type HasClosedStops,
+} from '@shiftline/shared/rules/closedStops';
 import { MINUTE_MS } from '@shiftline/shared/rules/time';
+import { useCallback } from 'react';
 import { useApi } from '../../context/SessionContext';
 import { initialDataFromList } from '../../services/cacheUpdates';
 import { KEPT_OFFLINE, queryKeys, routeKey } from '../../services/queryKeys';
@@ -34,10 +39,23 @@ export const routeQuery = (api: ApiClient, id: string) =>
     ...SELDOM_CHANGES,
   });
 
-export function useBusRoute(id = '') {
+export function useBusRoute(id = '', select?: (route: Route) => Route) {
   return useQuery({
     ...routeQuery(useApi(), id),
     ...initialDataFromList<Route>(useQueryClient(), MINE_KEY, id),
     enabled: id !== '',
+    select,
   });
+}
+
+/** The route as this trip drives it, without the stops that it skips. */
+export function useTripRoute(trip?: HasClosedStops & { routeId: string }) {
+  const closedStops = trip?.closedStops;
+  return useBusRoute(
+    trip?.routeId,
+    useCallback(
+      (route: Route) => routeOfTrip(route, { closedStops }),
+      [closedStops]
+    )
+  );
 }

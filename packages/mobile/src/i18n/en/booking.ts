@@ -13,6 +13,7 @@ export const booking = {
   dayLabel: 'Day',
   pickupAt: 'Pickup {{time}}',
   dropOffAt: 'Drop-off {{time}}',
+  stopClosed: '{{stop}} is closed',
   fromStop: 'From {{stop}}',
   endsNightShift: 'Ends {{weekday}}’s night shift',
   chooseStop: 'Choose your stop',

@@ -21,7 +21,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { pointOf, routeScene } from '../../helpers/routeScene';
 import { dotJoin } from '../../helpers/text';
 import { useDriverTrip } from '../../hooks/queries/driverTrip';
-import { useBusRoute } from '../../hooks/queries/routes';
+import { useTripRoute } from '../../hooks/queries/routes';
 import { useFormat } from '../../hooks/useFormat';
 import { useOpenInMaps } from '../../hooks/useLinking';
 import type { StackProps } from '../../navigation/types';
@@ -32,7 +32,7 @@ export function DriverMapScreen({
   const { t } = useTranslation();
   const tripQuery = useDriverTrip(params.tripId);
   const trip = tripQuery.data;
-  const routeQuery = useBusRoute(trip?.routeId);
+  const routeQuery = useTripRoute(trip);
   if (trip && routeQuery.data)
     return <RouteMap trip={trip} route={routeQuery.data} />;
 

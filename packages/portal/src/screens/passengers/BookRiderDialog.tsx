@@ -8,6 +8,7 @@ import {
 import type { AdminTrip } from '@shiftline/shared/contracts/admin/trips';
 import type { User } from '@shiftline/shared/contracts/admin/users';
 import { routesApi, type Stop } from '@shiftline/shared/contracts/routes';
+import { divertStops, stopsOfTrip } from '@shiftline/shared/rules/closedStops';
 import { reachOf } from '@shiftline/shared/rules/reach';
 import { boardingStops, defaultStops } from '@shiftline/shared/rules/stops';
 import { timeAtStop } from '@shiftline/shared/rules/trips';
@@ -34,7 +35,8 @@ export function BookRiderDialog({ trip, onClose }: BookRiderDialogProps) {
   const { time } = useOrgTime();
   const [rider, setRider] = useState<User>();
   const { data } = useRecord(routesApi.get, trip.routeId);
-  const route = { direction: trip.direction, stops: data?.stops ?? [] };
+  const usual = { direction: trip.direction, stops: data?.stops ?? [] };
+  const route = { ...usual, stops: stopsOfTrip(usual.stops, trip) };
   const book = useApiMutation(adminBookingsApi.create, {
     toast: `${rider?.fullName} booked`,
   });
@@ -45,8 +47,12 @@ export function BookRiderDialog({ trip, onClose }: BookRiderDialogProps) {
   });
 
   function chooseRider(riderId: string | null, chosen?: User) {
-    const stop = route.stops.find(({ name }) => name === chosen?.homeStopName);
-    const { pickup, dropOff } = defaultStops(route, { stop });
+    const stop = usual.stops.find(({ name }) => name === chosen?.homeStopName);
+    const { pickup, dropOff } = divertStops(
+      usual,
+      trip,
+      defaultStops(usual, { stop })
+    );
     setRider(chosen);
     form.setValues({
       riderId,

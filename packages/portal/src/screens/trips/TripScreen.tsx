@@ -12,6 +12,7 @@ import {
   trackingApi,
   type TripProgress,
 } from '@shiftline/shared/contracts/tracking';
+import { stopsOfTrip } from '@shiftline/shared/rules/closedStops';
 import { countOf } from '@shiftline/shared/rules/counts';
 import {
   hasFreshPosition,
@@ -187,7 +188,7 @@ function TripPage({ trip }: { trip: TripRecord }) {
               <FleetMap
                 rows={[{ trip, progress, condition, colourIndex: 0 }]}
                 lines={[route]}
-                stops={route.stops}
+                stops={stopsOfTrip(route.stops, trip)}
               />
             </div>
           )}

@@ -53,6 +53,9 @@ export class BookingEntity {
   @ReferenceColumn('users') riderId!: string;
   @ReferenceColumn('stops') stopId!: string;
   @ReferenceColumn('stops', { nullable: true }) dropOffStopId!: string | null;
+  // The closed stops that it was diverted from.
+  @Column('uuid', { nullable: true }) usualStopId!: string | null;
+  @Column('uuid', { nullable: true }) usualDropOffId!: string | null;
   @EnumColumn('booking_status', bookingStatusSchema.options, {
     default: 'booked',
   })

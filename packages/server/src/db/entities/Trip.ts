@@ -1,5 +1,6 @@
 // One run of a route, with its bus and driver.
 
+import type { ClosedStops } from '@shiftline/shared/contracts/closedStops';
 import {
   directionSchema,
   type Direction,
@@ -68,6 +69,7 @@ export class TripEntity {
   @NameColumn() routeName!: string;
   @NameColumn() plate!: string;
   @Column('int') capacity!: number;
+  @Column('jsonb', { nullable: true }) closedStops!: ClosedStops | null;
   /** Bookings that aren't cancelled. A trigger keeps it; never write it. */
   @Column({ type: 'int', default: 0, update: false }) seatsTaken!: number;
   /** How many are on its waiting list, so that a trip with none costs no query. */

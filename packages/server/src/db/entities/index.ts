@@ -23,6 +23,7 @@ import { RefreshTokenEntity, SignInEntity } from './SignIn';
 import { SignInCodeEntity } from './SignInCode';
 import { SocketAttachmentEntity } from './SocketAttachment';
 import { StopEntity } from './Stop';
+import { StopClosureEntity } from './StopClosure';
 import { TimetableEntity } from './Timetable';
 import { TripEntity } from './Trip';
 import { TripStopTimeEntity } from './TripStopTime';
@@ -63,6 +64,7 @@ export const entities = [
   SignInCodeEntity,
   SocketAttachmentEntity,
   StopEntity,
+  StopClosureEntity,
   TimetableEntity,
   TripEntity,
   TripStopTimeEntity,

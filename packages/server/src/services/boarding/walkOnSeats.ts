@@ -1,6 +1,7 @@
 // Seats a rider whom the driver lets on, and takes that back.
 
 import type { Route, Stop } from '@shiftline/shared/contracts/routes';
+import { routeOfTrip } from '@shiftline/shared/rules/closedStops';
 import { boardingStops, twinOf } from '@shiftline/shared/rules/stops';
 import type { BookingEntity } from '../../db/entities/Booking';
 import { StopEntity } from '../../db/entities/Stop';
@@ -70,7 +71,7 @@ export async function seatWalkOn(
   const stops = await chooseStops(
     tx,
     trip,
-    route,
+    routeOfTrip(route, trip),
     heldStopId ?? rider.homeStopId
   );
   const { bookingId } = await placeBooking(

@@ -2,9 +2,13 @@
 
 import { bookingSchema } from '@shiftline/shared/contracts/bookings';
 import { idSchema } from '@shiftline/shared/contracts/fields';
+import {
+  closedStopSql,
+  pinSql,
+  stopsOfTripSql,
+} from '@shiftline/shared/rules/closedStops';
 import { z } from 'zod';
 import { isoText, statement } from '../../db/statement';
-import { runningTime, servedStops } from '../network/stops.sql';
 
 /** Selects when the bus of ended trip `t` left the stop of booking `b`. */
 export const BUS_LEFT_AT = `CASE WHEN t.status = 'completed' THEN (
@@ -14,7 +18,8 @@ export const BUS_LEFT_AT = `CASE WHEN t.status = 'completed' THEN (
 /** Selects Bookings from `source`: the table, or rows that a CTE returns. */
 export const selectBookings = (source: string) => `
   SELECT b.id, b."tripId", b."riderId", b.status, b.source, b."checkInMethod",
-    b."stopId", b."stopName", s.lat AS "stopLat", s.lng AS "stopLng",
+    b."stopId", b."stopName", b."usualStopId", b."usualDropOffId", t."closedStops",
+    ${pinSql('t', 's', 'lat')} AS "stopLat", ${pinSql('t', 's', 'lng')} AS "stopLng",
     b."meetingPoint", b."dropOffStopId", b."destinationName", b.direction,
     b."shiftDate", b."cancelCause", t."routeId", t."routeName", t.plate,
         b.excused, t."cutShort", t.problem, ${BUS_LEFT_AT} AS "busLeftAt",
@@ -45,6 +50,21 @@ export const selectOwnBookings = statement({
 const pairOf = <Value extends z.ZodType>(value: Value) =>
   z.tuple([value, value]);
 
+/** A write over a set: each trip's closed stops, and the seats that move. */
+export const updateTripStops = statement({
+  params: ['trips', 'seats'],
+  text: `
+    WITH closed AS (
+      UPDATE trips SET "closedStops" = next."closedStops"
+      FROM json_populate_recordset(NULL::trips, $trips) next WHERE trips.id = next.id
+    )
+    UPDATE bookings b SET "stopId" = next."stopId", "usualStopId" = next."usualStopId",
+      "dropOffStopId" = next."dropOffStopId", "usualDropOffId" = next."usualDropOffId",
+      -- updateTripTimes copies the rest, but leaves out riders who are on board.
+      "destinationName" = next."destinationName", "arriveAt" = next."arriveAt"
+    FROM json_populate_recordset(NULL::bookings, $seats) next WHERE b.id = next.id`,
+});
+
 /** A write over a set: all the trips of a timetable or route, and their seats. */
 export const updateTripTimes = statement({
   params: ['orgId', 'tripIds'],
@@ -60,13 +80,15 @@ export const updateTripTimes = statement({
   text: `
     WITH trip AS (
       UPDATE trips SET revision = revision + 1,
-        "finishAt" = "departAt" + ${runningTime('trips."routeId"')}
+        "finishAt" = "departAt" + (
+          SELECT max("offsetMin") * interval '1 min' FROM ${stopsOfTripSql('trips')})
       WHERE "orgId" = $orgId AND id = ANY($tripIds) AND status IN ('scheduled', 'started')
-      RETURNING id, "departAt", (
-        SELECT id FROM ${servedStops('trips."routeId"')} ORDER BY seq DESC LIMIT 1
+      RETURNING id, "departAt", "closedStops", (
+        SELECT id FROM ${stopsOfTripSql('trips')} ORDER BY seq DESC LIMIT 1
       ) AS "lastStopId"
     )
-    UPDATE bookings b SET "stopName" = stop.name, "meetingPoint" = stop."meetingPoint",
+    UPDATE bookings b SET "stopName" = stop.name,
+      "meetingPoint" = coalesce(${closedStopSql('trip', 'stop.id', 'meetingPoint')}, stop."meetingPoint"),
       "pickupAt" = trip."departAt" + stop."offsetMin" * interval '1 min',
       "destinationName" = destination.name,
       "arriveAt" = trip."departAt" + destination."offsetMin" * interval '1 min'

@@ -7,6 +7,10 @@
 import { idSchema } from '@shiftline/shared/contracts/fields';
 import { isActiveSql } from '@shiftline/shared/rules/bookings';
 import {
+  replacementSql,
+  stopsOfTripSql,
+} from '@shiftline/shared/rules/closedStops';
+import {
   BOOKING_WINDOW_DAYS,
   isTripOverSql,
 } from '@shiftline/shared/rules/trips';
@@ -48,11 +52,22 @@ const LOOK_UPS = `
     WHERE t.id = trip.id LIMIT 1
   ) seen ON true
   LEFT JOIN LATERAL (
-    SELECT * FROM ${servedStops('trip."routeId"')} AND id = request."stopId" LIMIT 1
+    SELECT ${replacementSql('trip', 'request."stopId"')} AS "stopId",
+      ${replacementSql('trip', 'stops.id')} AS "dropOffStopId", id AS "askedEndId"
+    FROM ${servedStops('trip."routeId"')} AND trip."closedStops" IS NOT NULL
+      AND id = coalesce(request."dropOffStopId", id)
+    ORDER BY seq DESC LIMIT 1
+  ) diverted ON true
+  CROSS JOIN LATERAL (
+    SELECT coalesce(diverted."stopId", request."stopId") AS "stopId",
+      coalesce(diverted."dropOffStopId", request."dropOffStopId") AS "dropOffStopId"
+  ) ends
+  LEFT JOIN LATERAL (
+    SELECT * FROM ${stopsOfTripSql('trip')} WHERE id = ends."stopId" LIMIT 1
   ) stop ON true
   LEFT JOIN LATERAL (
-    SELECT name, "offsetMin" FROM ${servedStops('trip."routeId"')}
-      AND seq > stop.seq AND id = coalesce(request."dropOffStopId", id)
+    SELECT name, "offsetMin" FROM ${stopsOfTripSql('trip')}
+    WHERE seq > stop.seq AND id = coalesce(ends."dropOffStopId", id)
     ORDER BY seq DESC LIMIT 1
   ) destination ON true
   LEFT JOIN LATERAL (
@@ -78,12 +93,14 @@ const OBSTACLE = `CASE
   WHEN trip.status = 'cancelled' THEN 'trip_cancelled'
   WHEN trip.revision <> seen.revision THEN 'raced'
   WHEN (held."tripId", held."stopId", held."dropOffStopId")
-      IS NOT DISTINCT FROM (trip.id, request."stopId", request."dropOffStopId")
+      IS NOT DISTINCT FROM (trip.id, ends."stopId", ends."dropOffStopId")
     AND held.id = coalesce(request.replaces, held.id) THEN 'unchanged'
   WHEN ${isTripOverSql('trip', '$now')} THEN 'trip_over'
   WHEN held."tripId" IS DISTINCT FROM trip.id AND seen."policyRefusal" IS NOT NULL
     THEN seen."policyRefusal"
   WHEN stop.seq IS NULL THEN 'unknown_stop'
+  WHEN destination.name IS NULL
+    AND coalesce(diverted."stopId", diverted."dropOffStopId") IS NOT NULL THEN 'stop_closed'
   WHEN destination.name IS NULL AND request."dropOffStopId" IS NULL THEN 'last_stop'
   WHEN destination.name IS NULL THEN 'bad_drop_off'
   WHEN held.status = 'attended' THEN 'already_rode'
@@ -96,9 +113,17 @@ const OBSTACLE = `CASE
   ELSE 'trip_full'
   END`;
 
+/** A seat that stays at its replacement stop still goes back to the usual one. */
+const usualStop = (usual: string, end: string, asked: string) => `CASE
+  WHEN diverted."${end}" IS NOT NULL THEN ${asked}
+  WHEN ${replacementSql('trip', `held."${usual}"`)} = ends."${end}" THEN held."${usual}"
+  END AS "${usual}"`;
+
 const JUDGED = `
-  SELECT request.index, request."riderId", request."tripId", request."stopId",
-    request."dropOffStopId", trip."shiftDate", trip.direction, trip."driverId",
+  SELECT request.index, request."riderId", request."tripId", ends.*,
+    ${usualStop('usualStopId', 'stopId', 'request."stopId"')},
+    ${usualStop('usualDropOffId', 'dropOffStopId', '"askedEndId"')},
+    trip."shiftDate", trip.direction, trip."driverId",
     coalesce(held.id, gen_random_uuid()) AS "bookingId", held."tripId" AS "heldTripId",
         request."rosterDate", "needsSeat", "seatsLeft",
     stop.name AS "stopName", stop."meetingPoint", destination.name AS "destinationName",
@@ -129,6 +154,8 @@ const journey = (table: string) =>
     'tripId',
     'stopId',
     'dropOffStopId',
+    'usualStopId',
+    'usualDropOffId',
     'stopName',
     'meetingPoint',
     'pickupAt',

@@ -16,6 +16,7 @@ const REFUSALS = {
   last_stop: () => badRequest('invalid.lastStop').at('stopId'),
   bad_drop_off: () =>
     badRequest('invalid.dropOffBeforePickup').at('dropOffStopId'),
+  stop_closed: () => conflict('stop_closed.noJourney'),
   not_your_route: () => forbidden('not_your_route'),
   not_a_rider: () => conflict('not_a_rider'),
   away: () => conflict('away'),

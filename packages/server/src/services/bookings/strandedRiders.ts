@@ -1,15 +1,16 @@
 // Seats a rider after the cut-off, if a bus of that shift has failed them.
 
+import { stopsOfTrip } from '@shiftline/shared/rules/closedStops';
 import {
   canStillPickUp,
   hasFailed,
   isStranded,
 } from '@shiftline/shared/rules/stranded';
 import { addMinutes } from '@shiftline/shared/rules/time';
-import { StopEntity } from '../../db/entities/Stop';
 import { TripEntity } from '../../db/entities/Trip';
 import { TripTrackEntity } from '../../db/entities/TripTrack';
 import type { Tenant, Tx } from '../context';
+import { readRoute } from '../network/readRoutes';
 import {
   BY_RIDER,
   placeBookings,
@@ -37,15 +38,16 @@ async function findObstacle(
   if (!trip) return 'booking_closed';
   if (hasFailed(trip, now)) return 'bus_not_coming';
 
-  const stop = await tx.db.findOneBy(StopEntity, {
-    id: stopId,
-    routeId: trip.routeId,
-  });
+  const route = await readRoute(tx, tenant, trip.routeId);
+  const stops = stopsOfTrip(route.stops, trip);
+  const usedId = trip.closedStops?.[stopId]?.replacementStopId ?? stopId;
+  const index = stops.findIndex(({ id }) => id === usedId);
+  const stop = stops[index];
   if (!stop) return 'unknown_stop';
   // A running bus may be behind its timetable, or ahead of it.
   const track = (await tx.db.findOneBy(TripTrackEntity, { tripId }))?.track;
-  const seconds = track?.estimates[stop.seq - 1] ?? stop.offsetMin * 60;
-  const visit = track?.run.visits[stop.seq - 1];
+  const seconds = track?.estimates[index] ?? stop.offsetMin * 60;
+  const visit = track?.run.visits[index];
   const isAhead = visit
     ? !visit.passed
     : canStillPickUp(trip, addMinutes(trip.departAt, seconds / 60), now);

@@ -36,7 +36,8 @@ export interface Directory {
   routes: Route[];
   /** A pair of routes may share a name. */
   routesNamed(name: string): Route[] | Problem;
-  stopNamed(route: Route, name: string): Stop | Problem;
+  /** Of a circular route's two ends it gives the first, unless `asEnd`. */
+  stopNamed(route: Route, name: string, asEnd?: boolean): Stop | Problem;
 }
 
 /** The route and its pair. The one to work comes first. */
@@ -74,9 +75,12 @@ export async function readDirectory(
       if (matches.length > 0) return matches;
       return didYouMean(suggestion, problem('route', 'unknownRoute'));
     },
-    stopNamed(route, name) {
+    stopNamed(route, name, asEnd) {
       const { matches, suggestion } = stopFinder(route)(name);
       const values = { route: route.name };
+      const [start, end] = matches;
+      if (end && start === route.stops[0] && end === route.stops.at(-1))
+        return (!asEnd && start) || end;
       if (matches.length > 1) return problem('stop', 'twoStops', values);
       if (matches[0]) return matches[0];
       return didYouMean(suggestion, problem('stop', 'unknownStop', values));

@@ -25,8 +25,9 @@ function hasStops(
   seat: ExistingSeat,
   { route, named, pickup }: Journey
 ): boolean {
-  if (named === pickup) return seat.stopId === pickup.id;
-  return (seat.dropOffStopId ?? route.stops.at(-1)?.id) === named.id;
+  const id = seat.trip.closedStops?.[named.id]?.replacementStopId ?? named.id;
+  if (named === pickup) return seat.stopId === id;
+  return (seat.dropOffStopId ?? route.stops.at(-1)?.id) === id;
 }
 
 /** Why the sheet may not replace this seat, if it may not. */

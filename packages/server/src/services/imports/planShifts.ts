@@ -141,11 +141,20 @@ export async function planShifts(
 }
 
 function resultOf(
-  { row, buses, moves }: RowClaim,
+  { row, buses, moves, journey }: RowClaim,
   bus?: ScheduledTrip
 ): RowResult {
   if (!bus) return rejected(row, tripFull(buses));
   const { time } = bus;
+  const stop = bus.closedStops?.[journey.named.id]?.replacementName;
+  if (stop) {
+    const diverted = note('diverted', {
+      time,
+      stop,
+      closed: journey.named.name,
+    });
+    return accepted(row, moves ? 'changed' : 'new', diverted);
+  }
   return moves
     ? accepted(row, 'changed', note('moved', { time, seat: nameSeat(moves) }))
     : accepted(row, 'new', bookedNote(time));

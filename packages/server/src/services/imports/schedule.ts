@@ -28,6 +28,7 @@ type TripRow = Pick<
   | 'status'
   | 'capacity'
   | 'seatsTaken'
+  | 'closedStops'
 >;
 
 export interface ScheduledTrip extends TripRow {
@@ -84,7 +85,7 @@ async function readTrips(
   const trips = await ctx.db
     .createQueryBuilder(TripEntity, 'trip')
     .select('id, "routeId", direction, "shiftDate", "departAt", "finishAt"')
-    .addSelect('status, capacity, "seatsTaken"')
+    .addSelect('status, capacity, "seatsTaken", "closedStops"')
     .where({ orgId: caller.orgId, shiftDate: Any(shiftDates) })
     .andWhere({ departAt: Between(start, end) })
     .orderBy('"departAt", plate, id')

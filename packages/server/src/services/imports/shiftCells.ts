@@ -59,7 +59,7 @@ function stopsOf(
   if (!dropOffName || route.direction === 'to_work' || named !== pickup)
     return { named, pickup, dropOff };
 
-  const end = directory.stopNamed(route, dropOffName);
+  const end = directory.stopNamed(route, dropOffName, true);
   if (isProblem(end)) return { ...end, field: 'dropOff' };
   return end.seq > pickup.seq
     ? { named: end, pickup, dropOff: end }

@@ -47,6 +47,13 @@ const selectSummaries = ({ db, clock }: Context, { orgId }: Caller) =>
     .where({ orgId })
     .setParameter('now', clock.now());
 
+const SORT_COLUMNS = {
+  name: ['route.name', 'route.direction'],
+  durationMin: '"durationMin"',
+  riderCount: '"riderCount"',
+  comingTrips: '"comingTrips"',
+};
+
 export function listRoutes(
   ctx: Context,
   caller: Caller,
@@ -61,12 +68,7 @@ export function listRoutes(
       `replace(CAST(route.direction AS text), '_', ' ')`,
       ofStops(`string_agg(name, ' ')`),
     ],
-    sort: {
-      name: ['route.name', 'route.direction'],
-      durationMin: '"durationMin"',
-      riderCount: '"riderCount"',
-      comingTrips: '"comingTrips"',
-    },
+    sort: SORT_COLUMNS,
   });
 }
 

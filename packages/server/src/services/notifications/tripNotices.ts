@@ -3,7 +3,9 @@
 // that cancels some trips and changes others sends one of each kind.
 
 import type { Notice, TripFacts } from '@shiftline/shared/contracts/notices';
-import { isTripPast } from '@shiftline/shared/rules/trips';
+import { closuresAt, stopsOfTrip } from '@shiftline/shared/rules/closedStops';
+import { pickupOn } from '@shiftline/shared/rules/stranded';
+import { isTripPast, timeAtStop } from '@shiftline/shared/rules/trips';
 import { Any } from 'typeorm';
 import { BookingEntity } from '../../db/entities/Booking';
 import { StopEntity } from '../../db/entities/Stop';
@@ -23,7 +25,7 @@ type TripNotice = Extract<Notice, { kind: News['kind'] }> & {
 type Pickup = Pick<
   BookingEntity,
   'id' | 'tripId' | 'status' | 'pickupAt' | 'stopName' | 'meetingPoint'
->;
+> & { stopIds: (string | null)[] };
 
 const PEOPLE_AT_ONCE = 500;
 const WORST_FIRST = ['trip_cancelled', 'trip_changed', 'trip_assigned'];
@@ -38,22 +40,37 @@ async function readFacts(
   const seats = await db
     .createQueryBuilder(BookingEntity, 'seat')
     .select('id, "tripId", status, "pickupAt", "stopName", "meetingPoint"')
+    .addSelect(
+      'ARRAY["stopId", "dropOffStopId", "usualStopId", "usualDropOffId"]',
+      'stopIds'
+    )
     .where({ id: Any(named.flatMap(({ bookingId }) => bookingId ?? [])) })
     .getRawMany<Pickup>();
-  const firstStops = await db.find(StopEntity, {
-    where: { routeId: Any(trips.map(trip => trip.routeId)), seq: 1, ...IN_USE },
+  const driven = new Set(
+    named.flatMap(one => (one.bookingId ? [] : one.tripId))
+  );
+  const routeIds = trips.flatMap(trip =>
+    driven.has(trip.id) ? trip.routeId : []
+  );
+  const stops = await db.find(StopEntity, {
+    where: { routeId: Any(routeIds), ...IN_USE },
+    order: { seq: 'ASC' },
   });
+  function firstStopOf(trip: TripEntity) {
+    const own = stops.filter(({ routeId }) => routeId === trip.routeId);
+    const first = found(stopsOfTrip(own, trip)[0], 'stop');
+    const pickupAt = timeAtStop(trip.departAt, first);
+    return { ...first, stopName: first.name, pickupAt };
+  }
   const [tripsById, seatsById] = [byId(trips), byId(seats)];
 
   return ({ tripId, bookingId }: (typeof named)[number]) => {
     const trip = found(tripsById.get(tripId), 'trip');
     const seat = seatsById.get(bookingId ?? '');
-    const stop = seat
-      ? { ...seat, name: seat.stopName }
-      : found(
-          firstStops.find(({ routeId }) => routeId === trip.routeId),
-          'stop'
-        );
+    const stop = seat ?? firstStopOf(trip);
+    const closures = seat
+      ? closuresAt(trip, seat.stopIds)
+      : Object.values(trip.closedStops ?? {});
     const facts: TripFacts = {
       tripId,
       bookingId,
@@ -61,9 +78,10 @@ async function readFacts(
       direction: trip.direction,
       plate: trip.plate,
       departAt: trip.departAt.toISOString(),
-      pickupAt: (seat?.pickupAt ?? trip.departAt).toISOString(),
-      stopName: stop.name,
+      pickupAt: stop.pickupAt.toISOString(),
+      stopName: stop.stopName,
       meetingPoint: stop.meetingPoint,
+      ...(closures.length > 0 && { closures }),
     };
     const stillStands =
       (seat ?? trip).status !== 'cancelled' &&
@@ -118,7 +136,7 @@ function noticeOfKind(
       return {
         kind: news.kind,
         laterTripIds,
-        payload: { ...payload, changes },
+        payload: { ...payload, changes, stops: news.stops },
       };
     }
   }
@@ -158,7 +176,8 @@ export const notifyEachPersonOnce: Handler<'tripNews'> = async (
       if (news.kind !== 'trip_cancelled' || !before) return { news, facts };
       // A driver who loses a trip knows it by its old time and bus.
       const { departAt, plate } = before;
-      return { news, facts: { ...facts, departAt, pickupAt: departAt, plate } };
+      const pickupAt = pickupOn(before, facts).toISOString();
+      return { news, facts: { ...facts, departAt, pickupAt, plate } };
     }
 
     const notices = people.flatMap(([userId, own]) => {

@@ -58,6 +58,13 @@ export const newsOfChangedSeats = newsOf<'seatsChanged'>(seat => ({
   changes: seat.changes,
 }));
 
+export const newsOfChangedStops = newsOf<'tripStopsChanged'>(trip => ({
+  ...forDriver(trip),
+  kind: 'trip_changed',
+  changes: [],
+  stops: trip.edits,
+}));
+
 export const newsOfAddedTrips = newsOf<'tripsAdded'>(
   trip => trip.notifyDriver && { ...forDriver(trip), kind: 'trip_assigned' }
 );

@@ -4,6 +4,7 @@ import { bookingStatusSchema } from '@shiftline/shared/contracts/bookings';
 import { dateSchema, idSchema } from '@shiftline/shared/contracts/fields';
 import { extraRequestSchema } from '@shiftline/shared/contracts/requests';
 import { isActiveSql } from '@shiftline/shared/rules/bookings';
+import { replacementSql } from '@shiftline/shared/rules/closedStops';
 import { isTripOverSql } from '@shiftline/shared/rules/trips';
 import { z } from 'zod';
 import { IS_OPEN } from '../../db/entities/ExtraRequest';
@@ -74,7 +75,9 @@ export const selectCandidates = statement({
     SELECT way.index, way."routeName", way."isOwnRoute", way."stopId",
       way."dropOffStopId", t.id AS "tripId", t."shiftDate", t."departAt", t.plate,
       t.capacity - t."seatsTaken" AS "seatsLeft",
-      t."departAt" + way."offsetMin" * interval '1 min' AS "pickupAt"
+      t."departAt" + coalesce(
+        (SELECT "offsetMin" FROM stops WHERE id = ${replacementSql('t', 'way."stopId"')}),
+        way."offsetMin") * interval '1 min' AS "pickupAt"
     FROM json_to_recordset($ways) AS way(index int, "routeId" uuid, "routeName" text,
       "isOwnRoute" boolean, "stopId" uuid, "dropOffStopId" uuid, "offsetMin" int,
       "idealDeparture" timestamptz)

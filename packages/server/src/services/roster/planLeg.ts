@@ -3,7 +3,7 @@
 import type { CancelCause } from '@shiftline/shared/contracts/bookings';
 import type { Direction } from '@shiftline/shared/contracts/fields';
 import type { LegState } from '@shiftline/shared/contracts/roster';
-import type { Stop } from '@shiftline/shared/contracts/routes';
+import type { Route, Stop } from '@shiftline/shared/contracts/routes';
 import { isActive } from '@shiftline/shared/rules/bookings';
 import { isPassenger } from '@shiftline/shared/rules/roles';
 import { servesShift } from '@shiftline/shared/rules/shifts';
@@ -34,7 +34,12 @@ export interface PlannedLeg {
   /** The seat that they end up with. */
   ride?: Ride;
   /** The buses that would do, nearest first. A `full` leg keeps them. */
-  wants?: { buses: Bus[]; pickup: Stop; dropOffStopId: string | null };
+  wants?: {
+    buses: Bus[];
+    route: Route;
+    pickup: Stop;
+    dropOffStopId: string | null;
+  };
   /** The trip whose waiting list a `full` leg ends up on. */
   waitsFor?: string;
   /** Given if they aren't on that list yet. */
@@ -173,9 +178,10 @@ export function planLeg(
     ? service?.stopsFor(rider.homeStopId)
     : undefined;
   const wanting = (leg: PlannedLeg, buses: Bus[]) => {
-    if (stops?.pickup)
+    if (service && stops?.pickup)
       leg.wants = {
         buses,
+        route: service.route,
         pickup: stops.pickup,
         dropOffStopId: stops.dropOff?.id ?? null,
       };

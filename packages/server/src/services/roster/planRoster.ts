@@ -4,6 +4,7 @@
 import { directionSchema } from '@shiftline/shared/contracts/fields';
 import type { Duty } from '@shiftline/shared/contracts/roster';
 import { isActive } from '@shiftline/shared/rules/bookings';
+import { divertStops } from '@shiftline/shared/rules/closedStops';
 import { dutyKey } from '@shiftline/shared/rules/roster';
 import { DAY_MS, MINUTE_MS } from '@shiftline/shared/rules/time';
 import { batchesInTurns, eachInTurns } from '../../lib/batches';
@@ -105,7 +106,7 @@ async function shareOutSeats(days: PlannedDay[], seats: Map<string, Seat[]>) {
 
   function board(userId: string, leg: PlannedLeg) {
     if (!leg.wants) return;
-    const { buses, pickup, dropOffStopId } = leg.wants;
+    const { buses, route, pickup, dropOffStopId } = leg.wants;
     const kept = leg.action ? undefined : leg.held;
     const slots = slotsOf(userId);
     const allowed = buses.filter(
@@ -119,11 +120,15 @@ async function shareOutSeats(days: PlannedDay[], seats: Map<string, Seat[]>) {
     );
     if (allowed.length === 0 && !kept) leg.state = 'clash';
     if (bus || leg.state !== 'full') leg.wants = undefined;
+    if (!bus) return;
+    const dropOff = route.stops.find(({ id }) => id === dropOffStopId);
+    const used = divertStops(route, bus, { pickup, dropOff });
+    const { id, name: stopName, offsetMin } = used.pickup ?? pickup;
     const isSameSeat =
-      kept?.tripId === bus?.id &&
-      kept?.stopId === pickup.id &&
-      kept.dropOffStopId === dropOffStopId;
-    if (!bus || isSameSeat) return;
+      kept?.tripId === bus.id &&
+      kept.stopId === id &&
+      kept.dropOffStopId === (used.dropOff?.id ?? null);
+    if (isSameSeat) return;
 
     if (kept) leave(kept);
     count(bus.id, 1);
@@ -134,9 +139,9 @@ async function shareOutSeats(days: PlannedDay[], seats: Map<string, Seat[]>) {
       tripId: bus.id,
       shiftDate: bus.shiftDate,
       stopId: pickup.id,
-      stopName: pickup.name,
+      stopName,
       dropOffStopId,
-      pickupAt: bus.departAt + pickup.offsetMin * MINUTE_MS,
+      pickupAt: bus.departAt + offsetMin * MINUTE_MS,
     };
   }
 

@@ -6,6 +6,7 @@ import {
   bookingStatusSchema,
   cancelCauseSchema,
 } from '@shiftline/shared/contracts/bookings';
+import { closedStopsSchema } from '@shiftline/shared/contracts/closedStops';
 import {
   dateSchema,
   directionSchema,
@@ -43,6 +44,7 @@ const busSchema = journeySchema.extend({
   capacity: z.int(),
   seatsTaken: z.int(),
   waiting: z.int(),
+  closedStops: closedStopsSchema.nullable(),
 });
 export type Bus = z.infer<typeof busSchema>;
 
@@ -50,7 +52,7 @@ const BUSES = {
   params: ['routeIds', 'start', 'end'],
   row: busSchema,
   text: `SELECT id, "routeId", direction, "shiftDate", status, "timetableId", capacity,
-      "seatsTaken", waiting, ${inMillis('trips', 'departAt', 'finishAt')}
+      "seatsTaken", waiting, "closedStops", ${inMillis('trips', 'departAt', 'finishAt')}
     FROM trips WHERE "routeId" = ANY($routeIds) AND "departAt" BETWEEN $start AND $end
     ORDER BY id`,
 } as const;

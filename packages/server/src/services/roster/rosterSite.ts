@@ -81,6 +81,7 @@ function serviceOf(
   const madeBefore = millis(spanOfDates(madeUntil, madeUntil, timezone).end);
   return {
     routeId: route.id,
+    route,
     /** The nearest first, cancelled ones included. */
     busesFor: memoize((span: ShiftSpan) =>
       tripsServing(buses, span, route.direction)

@@ -3,13 +3,13 @@
 
 import { Any } from 'typeorm';
 import { ClosureEntity } from '../../db/entities/Closure';
-import type { TripEntity } from '../../db/entities/Trip';
 import { batchesInTurns, batchesOf } from '../../lib/batches';
 import { idsOf } from '../../lib/collections';
 import { recordActivity } from '../activity/recordActivity';
 import { lockTrips } from '../bookings/lockTrips';
 import { startBulkJob } from '../bulk/bulkJobs';
-import type { BulkStep, BulkTask } from '../bulk/runSteps';
+import type { BulkTask } from '../bulk/runSteps';
+import { tripSteps } from '../bulk/tripSteps';
 import type { Context, Tenant, Tx } from '../context';
 import { lockSetup } from '../organisations/lockSetup';
 import { callOffTrips } from '../trips/cancelTrips';
@@ -25,26 +25,6 @@ import {
 import { planSchedules, type SchedulePlan } from './schedulePlan';
 
 export const TIMETABLES_PER_STEP = 10;
-const SEATS_PER_STEP = 400;
-/** Changing a trip takes about as long as changing this many seats. */
-const TRIP_IN_SEATS = 5;
-
-function tripSteps(
-  trips: TripEntity[],
-  run: (tx: Tx, trips: TripEntity[]) => Promise<void>
-): BulkStep[] {
-  const batches: TripEntity[][] = [];
-  let seats = Infinity;
-  for (const trip of trips) {
-    if (seats >= SEATS_PER_STEP) {
-      batches.push([]);
-      seats = 0;
-    }
-    batches.at(-1)?.push(trip);
-    seats += trip.seatsTaken + TRIP_IN_SEATS;
-  }
-  return batches.map(batch => ({ run: tx => run(tx, batch) }));
-}
 
 async function planAllTimetables(ctx: Context, tenant: Tenant) {
   const calendar = await readCalendar(ctx, tenant);

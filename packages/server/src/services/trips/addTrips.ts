@@ -7,9 +7,11 @@ import type {
   OverlapQuery,
 } from '@shiftline/shared/contracts/admin/trips';
 import { defaultShiftDate } from '@shiftline/shared/rules/trips';
+import { idsOf } from '../../lib/collections';
 import { found } from '../../lib/refusal';
 import { nameTrips } from '../activity/names';
 import { recordActivity } from '../activity/recordActivity';
+import { closeStopsOfNewTrips } from '../bookings/retimeTrips';
 import type { Caller, Context, Tenant, Tx } from '../context';
 import { createOnce } from '../idempotency';
 import { readRoute } from '../network/readRoutes';
@@ -44,6 +46,7 @@ export async function insertTrips(
     orgId,
     drafts: JSON.stringify(rows),
   });
+  await closeStopsOfNewTrips(tx, { orgId }, idsOf(added));
   tx.record(
     { orgId },
     'tripsAdded',

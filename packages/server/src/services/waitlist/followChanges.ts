@@ -1,12 +1,13 @@
 // What happens to waits when their riders leave or are away, or their stops go.
 
-import { Any } from 'typeorm';
+import { Any, MoreThan } from 'typeorm';
 import { RouteEntity } from '../../db/entities/Route';
 import { UserEntity } from '../../db/entities/User';
 import { WaitEntity } from '../../db/entities/Wait';
 import { idsOf } from '../../lib/collections';
+import { lockTrips } from '../bookings/lockTrips';
 import type { Handler } from '../context';
-import { lockComingTrips } from '../network/comingWork';
+import { selectComingTrips } from '../network/comingWork';
 import { readOpenWaits, selectOpenWaits, type OpenWait } from './readWaits';
 import { leaveLists, notifyOfNoSeat } from './writeWaits';
 
@@ -42,7 +43,9 @@ export const moveWaitStops: Handler<'stopsChanged'> = async (
   edits
 ) => {
   for (const { route, plan } of edits) {
-    const trips = await lockComingTrips(tx, tenant, { routeId: route.id });
+    const trips = await selectComingTrips(tx, tenant)
+ .andWhere({ routeId: route.id, waiting: MoreThan(0) }).getMany();
+ await lockTrips(tx, tenant, idsOf(trips));
     const tripId = Any(idsOf(trips));
     const stranded: OpenWait[] = [];
     for (const wait of await readOpenWaits(tx, tenant, { tripId })) {

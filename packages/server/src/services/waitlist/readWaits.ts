@@ -6,6 +6,7 @@ import type {
 } from '@shiftline/shared/contracts/admin/waitlist';
 import type { Wait } from '@shiftline/shared/contracts/waitlist';
 import { isActiveSql } from '@shiftline/shared/rules/bookings';
+import { replacementSql } from '@shiftline/shared/rules/closedStops';
 import { In, type ObjectLiteral } from 'typeorm';
 import { BookingEntity } from '../../db/entities/Booking';
 import { OrganisationEntity } from '../../db/entities/Organisation';
@@ -33,7 +34,7 @@ export const selectWaits = ({ db, clock }: Context, where: ObjectLiteral) =>
     .createQueryBuilder(WaitEntity, 'w')
     .innerJoin(TripEntity, 't', 't.id = w.tripId')
     .innerJoin(OrganisationEntity, 'o', 'o.id = w.orgId')
-    .innerJoin(StopEntity, 's', 's.id = w.stopId')
+    .innerJoin(StopEntity, 's', `s.id = coalesce(${replacementSql('t', 'w."stopId"')}, w."stopId")`)
     .leftJoin(
       BookingEntity,
       'held',

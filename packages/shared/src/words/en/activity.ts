@@ -34,6 +34,13 @@ export const activity = {
     archived: 'Archived route {{name}}',
     deleted: 'Deleted route {{name}}',
     restored: 'Restored route {{name}}',
+    stopClosed:
+      'Closed {{stop}} on {{route}} ({{dates}}), with {{instead}} in its place',
+    closureChanged:
+      'Changed the closure of {{stop}} on {{route}}: now {{dates}}, was {{before}}',
+    reopened: 'Removed the closure of {{stop}} on {{route}} ({{dates}})',
+    partlyApplied:
+      'Couldn’t bring some trips in line with their route’s stops. Check its coming trips',
   },
   vehicle: {
     added: 'Added vehicle {{name}}',
@@ -97,6 +104,9 @@ export const changes = {
   stopsAdded: 'added {{stops}}',
   stopsRemoved: 'removed {{stops}}',
   stopsChanged: 'changed {{stops}}',
+  stopReplaced: '{{stop}} (replaced by {{to}})',
+  ofStop: '{{stop}} ({{changes}})',
+  bothWays: '{{name}} in both directions',
   renamed: 'renamed it {{name}}',
   paired: 'chose its return route',
   unpaired: 'unpaired it',
@@ -109,6 +119,11 @@ export const changes = {
     route: 'route',
     manager: 'manager',
     homeStop: 'home stop',
+    stopTime: 'time',
+    meetingPoint: 'meeting point',
+    coordinates: 'coordinates',
+    atWorkplace: 'workplace stop',
+    position: 'number',
     mailbox: 'mailbox',
     departure: 'departure',
     shiftDate: 'shift date',

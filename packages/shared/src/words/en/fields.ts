@@ -44,6 +44,9 @@ export const fields = {
   tooManyStops: 'Use at most {{limit}} stops',
   stopTooEarly: 'Can’t be earlier than the stop before',
   stopNameTaken: 'Another stop on this route has this name',
+  replacementOrMeetingPoint:
+    'Give either a replacement stop or a meeting point',
+  meetingPointPlace: 'Give both coordinates, and only for a meeting point',
   stopRepeated: 'This stop is listed twice',
   seats: 'Use 1 to {{limit}} seats',
   noRider: 'Select a rider',

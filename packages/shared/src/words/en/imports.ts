@@ -89,6 +89,7 @@ export const imports = {
     tripsNeedDriver_one: '{{count}} coming trip needs another driver',
     tripsNeedDriver_other: '{{count}} coming trips need another driver',
     booked: 'On the {{time}}',
+    diverted: 'On the {{time}}, using {{stop}} while {{closed}} is closed',
     moved: 'On the {{time}}. Was the {{seat}}',
   },
   roles: {

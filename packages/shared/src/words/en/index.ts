@@ -8,6 +8,7 @@ import { imports } from './imports';
 import { mail } from './mail';
 import { notices } from './notices';
 import { refusals } from './refusals';
+import { stops } from './stops';
 import { weekSheet } from './weekSheet';
 import { roster } from './roster';
 
@@ -22,5 +23,6 @@ export const english = {
   notices,
   refusals,
   roster,
+  stops,
   weekSheet,
 };

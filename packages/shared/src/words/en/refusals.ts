@@ -41,6 +41,11 @@ export const refusals = {
     stopNotOnTheirRoute: 'That stop isn’t on their route',
     lastStop: 'The trip ends at that stop. Choose an earlier one',
     dropOffBeforePickup: 'Choose a drop-off that comes after the pickup',
+    unfitReplacement:
+      'Choose another stop of this route that the riders of {{stop}} can use',
+    noReturnReplacement:
+      'The return route has no stop to use instead. Close one direction, or give a meeting point',
+    closureIsPast: 'Use today or a later day',
     stopReplacedTwice: '{{name}} can either stay or be replaced by one stop',
     pairRunsSameWay: 'Choose a route that runs the other way',
     pairTaken: '{{route}} already has a return route',
@@ -190,7 +195,14 @@ export const refusals = {
   already_paired: '{{route}} already has a return route',
   archived: 'Restore this route to change it',
   stops_changed: 'These stops have changed since you opened the route',
+  stop_closed: {
+    already:
+      '{{stop}} is already closed ({{dates}}). Change that closure first.',
+    noJourney: 'A stop is closed for this trip, so choose other stops',
+  },
   stop_in_use: {
+    standsIn:
+      '{{replacement}} stands in for {{stop}} ({{dates}}). Change that closure first.',
     onBoard:
       'Riders of {{stop}} are on a bus now. Remove it once that trip has ended.',
     booked: 'Riders are booked at {{stop}}. Choose a stop to replace it.',

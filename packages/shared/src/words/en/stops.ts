@@ -12,6 +12,7 @@ export const stops = {
   replacedTitle: 'Your home stop has changed',
   replaced: 'The bus no longer stops at {{stop}}. Your stop is now {{to}}',
   chooseAnother: 'You can choose another under Profile',
+  firstStop: 'first stop {{stop}} at {{time}}',
   removed: 'No stop at {{stops}}',
   added: 'Now also stops at {{stops}}',
   changed: 'New time, name or place at {{stops}}',

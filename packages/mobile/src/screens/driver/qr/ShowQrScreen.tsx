@@ -23,7 +23,7 @@ import { Text } from '../../../components/Text';
 import { useDevice } from '../../../context/DeviceContext';
 import { useDriverTrip } from '../../../hooks/queries/driverTrip';
 import { usePassengers } from '../../../hooks/queries/passengers';
-import { useBusRoute } from '../../../hooks/queries/routes';
+import { useTripRoute } from '../../../hooks/queries/routes';
 import { useHasReached } from '../../../hooks/useClock';
 import { useFormat } from '../../../hooks/useFormat';
 import { useIsCramped, useIsShortScreen } from '../../../hooks/useLayout';
@@ -88,7 +88,7 @@ function AtTheStop({
   const format = useFormat();
   const isShort = useIsShortScreen();
   const isCodePinned = !useIsCramped() && !isShort;
-  const route = useBusRoute(trip.routeId).data;
+  const route = useTripRoute(trip).data;
   const passengers = usePassengers(trip.id).data;
   const stop = useChosenStop(trip.id, route?.stops, passengers).chosen;
   const early = useEarlyWarning(trip);

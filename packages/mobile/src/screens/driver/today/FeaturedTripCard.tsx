@@ -4,14 +4,17 @@ import type { Trip } from '@shiftline/shared/contracts/trips';
 import { countCheckedIn } from '@shiftline/shared/rules/passengers';
 import { countdownMinutes } from '@shiftline/shared/rules/progress';
 import { MINUTE_MS } from '@shiftline/shared/rules/time';
+import { timeAtStop } from '@shiftline/shared/rules/trips';
+import { phrase } from '@shiftline/shared/words/phrase';
 import BusFront from 'lucide-react-native/icons/bus-front';
 import { useTranslation } from 'react-i18next';
 import { FeatureCard } from '../../../components/FeatureCard';
 import { dotJoin, plateText } from '../../../helpers/text';
 import { usePassengers } from '../../../hooks/queries/passengers';
-import { useBusRoute } from '../../../hooks/queries/routes';
+import { useTripRoute } from '../../../hooks/queries/routes';
 import { useNow } from '../../../hooks/useClock';
 import { useFormat } from '../../../hooks/useFormat';
+import { inWords } from '../../../i18n/i18n';
 import { RunningButtons } from '../DriverButtons';
 import { StartButton } from '../StartButton';
 import { LiveStatusPill } from '../TripStatus';
@@ -42,7 +45,7 @@ export function FeaturedTripCard({ trip, onPress }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const when = useWhen(trip);
-  const stops = useBusRoute(trip.routeId).data?.stops;
+  const stops = useTripRoute(trip).data?.stops;
   const passengers = usePassengers(trip.id).data;
   const isRunning = trip.status === 'started';
 
@@ -52,7 +55,17 @@ export function FeaturedTripCard({ trip, onPress }: Props) {
       ? t('driver.today.onBoardCount', { count: countCheckedIn(passengers) })
       : stops && t('driver.today.stopCount', { count: stops.length })
   );
-  const from = stops?.[0] && t('driver.today.from', { stop: stops[0].name });
+  const first = stops?.[0];
+  const from =
+    first &&
+    (first.offsetMin === 0
+      ? t('driver.today.from', { stop: first.name })
+      : inWords(
+          phrase('stops.firstStop', {
+            stop: first.name,
+            time: format.time(timeAtStop(trip.departAt, first)),
+          })
+        ));
 
   return (
     <FeatureCard

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { ClosedStopNotices } from '../../../components/ClosedStopNotices';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
 import { Notice } from '../../../components/Notice';
@@ -22,7 +23,7 @@ import { useDriverRun } from '../../../context/DriverRunContext';
 import { dotJoin, plateText } from '../../../helpers/text';
 import { useDriverTrip } from '../../../hooks/queries/driverTrip';
 import { usePassengers } from '../../../hooks/queries/passengers';
-import { useBusRoute } from '../../../hooks/queries/routes';
+import { useTripRoute } from '../../../hooks/queries/routes';
 import { useFormat } from '../../../hooks/useFormat';
 import { useIsShortScreen } from '../../../hooks/useLayout';
 import type { StackProps } from '../../../navigation/types';
@@ -137,7 +138,7 @@ function RunningFooter({ trip }: { trip: Trip }) {
 function TripManifest({ trip }: { trip: Trip }) {
   const run = useDriverRun();
   const isTimeToEnd = useIsTimeToEnd();
-  const routeQuery = useBusRoute(trip.routeId);
+  const routeQuery = useTripRoute(trip);
   const passengersQuery = usePassengers(trip.id);
   const route = routeQuery.data;
   const passengers = passengersQuery.data;
@@ -165,6 +166,7 @@ function TripManifest({ trip }: { trip: Trip }) {
     <>
       <HeadcountCard trip={trip} passengers={passengers} />
       <ProblemNotice trip={trip} />
+      <ClosedStopNotices closures={Object.values(trip.closedStops ?? {})} />
       {/* Not for no_signal, which comes and goes and would shift the list. */}
       {isRunning && run.sharingStatus !== 'no_signal' && <SharingNotice />}
       {chosen && (

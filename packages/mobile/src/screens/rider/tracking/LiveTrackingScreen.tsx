@@ -21,7 +21,7 @@ import { Notice } from '../../../components/Notice';
 import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { useBookings } from '../../../hooks/queries/bookings';
-import { useBusRoute } from '../../../hooks/queries/routes';
+import { useTripRoute } from '../../../hooks/queries/routes';
 import { useCall } from '../../../hooks/useCall';
 import { useFormat } from '../../../hooks/useFormat';
 import { useOpenInMaps } from '../../../hooks/useLinking';
@@ -83,7 +83,7 @@ function RideMap({ booking, ride, hasMoved, onFindTrip }: RideMapProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const openInMaps = useOpenInMaps();
-  const route = useBusRoute(booking.routeId).data;
+  const route = useTripRoute(booking).data;
   const [following, setFollowing] = useState(true);
   const [showsPass, setShowsPass] = useState(false);
 

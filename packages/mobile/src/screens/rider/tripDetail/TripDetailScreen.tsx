@@ -9,6 +9,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { ClosedStopNotices } from '../../../components/ClosedStopNotices';
 import { EmptyState } from '../../../components/EmptyState';
 import { MapSheet } from '../../../components/MapSheet';
 import { Notice } from '../../../components/Notice';
@@ -81,12 +82,12 @@ export function TripDetailScreen({
 }
 
 function TripSheet(props: TripData) {
-  const { trip, route } = props;
+  const { trip } = props;
   const { t } = useTranslation();
   const { colours } = useTheme();
   const isCramped = useIsCramped();
   const draft = useSeatDraft(props);
-  const { option, stops, myLocation } = draft;
+  const { route, option, stops, myLocation } = draft;
   const booking = option.kind === 'booked' ? option.held : undefined;
   const trouble = useRideStatus(booking)?.trouble;
   const isOnlyStop = trip.direction === 'to_work' && !stops.dropOff;
@@ -128,6 +129,7 @@ function TripSheet(props: TripData) {
           message={trouble.detail}
         />
       )}
+      <ClosedStopNotices closures={draft.closures.own} />
       {draft.needsPickup &&
         (myLocation.status && myLocation.status !== 'locating' ? (
           <Notice announced message={t('booking.detail.noLocation')} />
@@ -143,6 +145,7 @@ function TripSheet(props: TripData) {
         ))}
       {draft.canWait && <OtherBuses trip={trip} draft={draft} />}
       <StopPicker trip={trip} route={route} draft={draft} />
+      <ClosedStopNotices closures={draft.closures.others} tone="neutral" />
       {isCramped && actions}
       {booking && <ReportProblemButton booking={booking} />}
     </MapSheet>

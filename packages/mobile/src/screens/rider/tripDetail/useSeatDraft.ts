@@ -7,6 +7,11 @@ import {
   canGiveUp,
   seatInShift,
 } from '@shiftline/shared/rules/bookingOptions';
+import {
+  closuresAt,
+  divertStops,
+  routeOfTrip,
+} from '@shiftline/shared/rules/closedStops';
 import { boardingStops, type StopChoice } from '@shiftline/shared/rules/stops';
 import { isStranded } from '@shiftline/shared/rules/stranded';
 import { canWaitFor } from '@shiftline/shared/rules/waitlist';
@@ -62,9 +67,21 @@ export function useSeatDraft({ trip, route, myRoutes, bookings }: TripData) {
     editable && !hasDefault ? 'if_agreed' : 'never'
   );
   const point = home.point ?? myLocation.point;
-  const starting = startingStops(route, { ...home, point }, saved);
-  const stops = (editable && edited) || starting;
-  const ofEnd = end === 'pickup' ? boardingStops(route) : route.stops.slice(1);
+  const usual = startingStops(route, { ...home, point }, saved);
+  // The server gets a closed stop as asked, so the seat goes back if it opens.
+  const asked = (editable && edited) || usual;
+  const starting = divertStops(route, trip, usual);
+  const stops = divertStops(route, trip, asked);
+  const served = routeOfTrip(route, trip);
+  const own = closuresAt(trip, [
+    asked.pickup?.id,
+    (asked.dropOff ?? route.stops.at(-1))?.id,
+  ]);
+  const others = Object.values(trip.closedStops ?? {}).filter(
+    closure => !own.includes(closure)
+  );
+  const ofEnd =
+    end === 'pickup' ? boardingStops(served) : served.stops.slice(1);
   // A failed bus can be left, but another stop on it is no use.
   const hasFailed = option.kind === 'booked' && isStranded(option.held, now);
   const choosable = editable && !hasFailed ? ofEnd : [];
@@ -75,8 +92,10 @@ export function useSeatDraft({ trip, route, myRoutes, bookings }: TripData) {
     editable,
     myLocation,
     stops,
-    seat: seatChoiceOf(trip.id, stops),
-    tripHome: findTripHome(trip, stops.pickup),
+    route: served,
+    closures: { own, others },
+    seat: seatChoiceOf(trip.id, asked),
+    tripHome: findTripHome(trip, asked.pickup),
     needsPickup: editable && !stops.pickup,
     isChanged:
       stops.pickup?.id !== starting.pickup?.id ||
@@ -87,7 +106,7 @@ export function useSeatDraft({ trip, route, myRoutes, bookings }: TripData) {
     choosable,
     choose(stop: Stop) {
       if (choosable.includes(stop))
-        setEdited(withStop(route, stops, end, stop));
+        setEdited(withStop(route, asked, end, stop));
     },
     revert: () => setEdited(undefined),
   };

@@ -1,6 +1,7 @@
 // One trip of the week. Its button books or switches at the rider's own stop.
 
 import { useNavigation } from '@react-navigation/native';
+import { closuresAt, divertStops } from '@shiftline/shared/rules/closedStops';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Stop } from '@shiftline/shared/contracts/routes';
@@ -13,6 +14,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { needsDropOff, seatChoiceOf } from '../../../helpers/stopChoice';
 import { dateText, dotJoin } from '../../../helpers/text';
+import { useMyRoutes } from '../../../hooks/queries/routes';
 import { useBookingActions } from '../../../hooks/useBookingActions';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTextFlex } from '../../../hooks/useLayout';
@@ -34,7 +36,9 @@ export function TripRow({ trip, option, stops, findTripHome }: Props) {
   const actions = useBookingActions();
   const textFlex = useTextFlex(108);
 
-  const { pickup, dropOff } = stops;
+  const route = useMyRoutes().data?.find(({ id }) => id === trip.routeId);
+  const { pickup, dropOff } = route ? divertStops(route, trip, stops) : stops;
+  const [closure] = closuresAt(trip, [stops.pickup?.id, stops.dropOff?.id]);
   const { kind } = option;
   const hasButton = kind === 'book' || kind === 'switch';
   const isDecided = kind !== 'book' || !needsDropOff(trip, stops);
@@ -46,6 +50,7 @@ export function TripRow({ trip, option, stops, findTripHome }: Props) {
     time: format.time(timeAtStop(trip.departAt, stop)),
   });
   const notes = [
+    closure && t('booking.stopClosed', { stop: closure.stopName }),
     option.kind === 'booked' &&
       dotJoin(
         t('booking.fromStop', { stop: option.held.stopName }),

@@ -1,5 +1,6 @@
 // Lists the usual week for the rider to untick, and books the rest.
 
+import { divertStops } from '@shiftline/shared/rules/closedStops';
 import Ban from 'lucide-react-native/icons/ban';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Circle from 'lucide-react-native/icons/circle';
@@ -229,10 +230,12 @@ function proposedSeat(
   { trip, stopId, dropOffStopId }: UsualTrip,
   routes: Route[]
 ): ListedSeat {
-  const pickup = stopWithId(routes, stopId);
-  const destination =
-    stopWithId(routes, dropOffStopId) ??
-    routes.find(({ id }) => id === trip.routeId)?.stops.at(-1);
+  const stops = routes.find(({ id }) => id === trip.routeId)?.stops ?? [];
+  const { pickup, dropOff } = divertStops({ stops }, trip, {
+    pickup: stopWithId(routes, stopId),
+    dropOff: stopWithId(routes, dropOffStopId),
+  });
+  const destination = dropOff ?? stops.at(-1);
   return {
     direction: trip.direction,
     pickupAt: pickup
