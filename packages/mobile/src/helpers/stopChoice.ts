@@ -28,7 +28,10 @@ export const homeOf = (
 export const startingStops = (
   route: Route,
   home: RiderHome,
-  held?: Pick<Booking, 'routeId' | 'stopId' | 'dropOffStopId' | 'usualStopId' | 'usualDropOffId'>
+  held?: Pick<
+    Booking,
+    'routeId' | 'stopId' | 'dropOffStopId' | 'usualStopId' | 'usualDropOffId'
+  >
 ): StopChoice =>
   held?.routeId === route.id
     ? {

@@ -44,8 +44,9 @@ export const moveWaitStops: Handler<'stopsChanged'> = async (
 ) => {
   for (const { route, plan } of edits) {
     const trips = await selectComingTrips(tx, tenant)
- .andWhere({ routeId: route.id, waiting: MoreThan(0) }).getMany();
- await lockTrips(tx, tenant, idsOf(trips));
+      .andWhere({ routeId: route.id, waiting: MoreThan(0) })
+      .getMany();
+    await lockTrips(tx, tenant, idsOf(trips));
     const tripId = Any(idsOf(trips));
     const stranded: OpenWait[] = [];
     for (const wait of await readOpenWaits(tx, tenant, { tripId })) {

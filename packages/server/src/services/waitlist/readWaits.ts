@@ -34,7 +34,11 @@ export const selectWaits = ({ db, clock }: Context, where: ObjectLiteral) =>
     .createQueryBuilder(WaitEntity, 'w')
     .innerJoin(TripEntity, 't', 't.id = w.tripId')
     .innerJoin(OrganisationEntity, 'o', 'o.id = w.orgId')
-    .innerJoin(StopEntity, 's', `s.id = coalesce(${replacementSql('t', 'w."stopId"')}, w."stopId")`)
+    .innerJoin(
+      StopEntity,
+      's',
+      `s.id = coalesce(${replacementSql('t', 'w."stopId"')}, w."stopId")`
+    )
     .leftJoin(
       BookingEntity,
       'held',
