@@ -9,13 +9,21 @@ import type { Mailer } from '../../context';
 export const SMTP_CONNECTIONS = 3;
 export const SMTP_IDLE_MS = 2000;
 
+/** Left alone, nodemailer sends the password to a server that offers no TLS. */
+function withTlsForLogin(address: string) {
+  const url = new URL(address);
+  if (url.password && !url.searchParams.has('requireTLS'))
+    url.searchParams.set('requireTLS', 'true');
+  return url.href;
+}
+
 export function createSmtpMailer({
   SMTP_URL,
   MAIL_FROM,
 }: Pick<Settings, 'SMTP_URL' | 'MAIL_FROM'>): Mailer & { close(): void } {
   const transport = createTransport(
     {
-      url: SMTP_URL,
+      url: withTlsForLogin(SMTP_URL),
       pool: true,
       maxConnections: SMTP_CONNECTIONS,
       idleTimeout: SMTP_IDLE_MS,
