@@ -17,6 +17,6 @@ module.exports = {
     '^lucide-react-native/icons/(.+)$': `${modules}/lucide-react-native/dist/cjs/icons/$1.js`,
   },
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|@notifee|@sayem314|cheap-ruler))',
+    'node_modules/(?!(@?react-native|@react-navigation|@adrianso|@notifee|@sayem314|cheap-ruler))',
   ],
 };

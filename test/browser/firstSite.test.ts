@@ -143,4 +143,12 @@ test('with a key, stops are placed and dragged through Google’s map', async ()
   await expect
     .poll(() => drawn('line'))
     .toMatchObject([{ path: [dropped, clicked] }]);
+
+  const reply = await page.request.get(page.url());
+  expect(reply.headers()['content-security-policy']).toContain(
+    "frame-src 'self' https://*.google.com"
+  );
+  await page.evaluate(() => window.gm_authFailure());
+  await expect(page.getByText('Google refused the map’s key')).toBeVisible();
+  await expect(page.getByLabel('Coordinates')).toHaveValue('18.95, 72.8');
 });

@@ -52,12 +52,22 @@ test('it asks for location only while in use, and has no background mode', () =>
   const reasons = Object.entries(info).filter(([key]) =>
     key.includes('UsageDescription')
   );
+  const [purpose] = captured(
+    readMobile('src/device/locationAccess.ts'),
+    /purposeKey: '(\w+)'/g
+  );
   const sentence = expect.stringMatching(/Shiftline .{40,}\.$/);
   expect(Object.fromEntries(reasons)).toEqual({
     NSCameraUsageDescription: sentence,
     NSLocalNetworkUsageDescription: sentence,
+    NSLocationTemporaryUsageDescriptionDictionary: { [purpose!]: sentence },
     NSLocationWhenInUseUsageDescription: sentence,
+    // Never shown. The camera library holds the call, so Apple wants a text.
+    NSMicrophoneUsageDescription: sentence,
   });
+  expect(readMobile('ios/Podfile')).toContain(
+    "setup_permissions(['LocationAccuracy', 'LocationWhenInUse'])"
+  );
   expect(info).not.toHaveProperty('UIBackgroundModes');
   expect(readMobile('ios/Podfile')).toMatch(/^\$VCEnableLocation = false$/m);
 });

@@ -50,6 +50,12 @@ export const browserDevice: Device = {
       return () => void usage.awakeHolds--;
     },
   },
+  brightness: {
+    raise() {
+      usage.brightnessHolds++;
+      return () => void usage.brightnessHolds--;
+    },
+  },
   createPushChannel(parts) {
     signedInApi.set(parts.api);
     return switches.get().push === 'socket'

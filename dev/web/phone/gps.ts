@@ -49,7 +49,9 @@ function followTheBus(): () => Promise<ManualFix | null> {
 }
 
 export const gps: LocationSource = {
-  requestPermission: () => requestPermission('location'),
+  requestPermission: async needed =>
+    (await requestPermission('location')) &&
+    !(needed === 'precise' && switches.get().gps === 'approximate'),
 
   async readOnce() {
     usage.locationReads++;
@@ -62,7 +64,9 @@ export const gps: LocationSource = {
     async function report() {
       const reading = readingAt(await locate());
       if (!running) return;
-      if (typeof reading === 'string') onFault(reading);
+      const { gps: mode } = switches.get();
+      if (mode === 'approximate' || mode === 'switched_off') onFault(mode);
+      else if (typeof reading === 'string') onFault(reading);
       else onReading(reading);
     }
 

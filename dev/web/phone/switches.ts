@@ -15,7 +15,14 @@ export interface Switches {
   /** Unset follows the browser. */
   appearance?: ColourScheme;
   /** `manual` repeats the last fix that it was given. */
-  gps: 'timetable' | 'fast' | 'parked' | 'lost' | 'manual';
+  gps:
+    | 'timetable'
+    | 'fast'
+    | 'parked'
+    | 'lost'
+    | 'approximate'
+    | 'switched_off'
+    | 'manual';
   /** `nearby` sees a picture held up to it, or the phone beside it. */
   camera: 'nearby' | 'webcam' | 'missing';
   locationPermission: Permission;

@@ -10,6 +10,7 @@ export const usage = {
   watchesStarted: 0,
   watchesRunning: 0,
   awakeHolds: 0,
+  brightnessHolds: 0,
   buzzes: [] as string[],
 };
 

@@ -1,17 +1,8 @@
 // A full map under a bottom sheet. The sheet fits its content and drags down
 // to its header; the footer's buttons stay in view either way.
 
-import BottomSheet, {
-  BottomSheetScrollView,
-  type BottomSheetBackgroundProps,
-} from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
-import {
-  useMemo,
-  useState,
-  type PropsWithChildren,
-  type ReactNode,
-} from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import {
   StyleSheet,
   useWindowDimensions,
@@ -20,13 +11,13 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../theme/createStyles';
-import { heights, radius, space } from '../theme/theme';
+import { heights, space } from '../theme/theme';
+import { DraggableSheet, HANDLE_HEIGHT } from './DraggableSheet';
 import { FooterBar } from './FooterBar';
 import { GoBackButton } from './IconButton';
 import { OfflineBanner } from './OfflineBanner';
 import { SceneMap, type Scene } from './SceneMap';
 
-const HANDLE_HEIGHT = 24;
 /** The map's minimum height, unless the sheet would get under SHEET_SHARE. */
 const MAP_HEIGHT = 250;
 const SHEET_SHARE = 0.58;
@@ -70,7 +61,6 @@ export function MapSheet({
   const paddingBottom = space.md + (footer ? 0 : insets.bottom);
   const open = Math.min(HANDLE_HEIGHT + (contentHeight || limit), limit);
   const low = Math.min(HANDLE_HEIGHT + headerHeight + paddingBottom, open - 1);
-  const snapPoints = useMemo(() => [low, open], [low, open]);
   const covered = {
     top: insets.top + space.sm + heights.compact,
     bottom: collapsed ? low : open,
@@ -89,46 +79,25 @@ export function MapSheet({
           </View>
           <View style={styles.mapAction}>{mapAction}</View>
         </View>
-        <BottomSheet
+        <DraggableSheet
           // Remounts, since at zero height (when covered) it loses its place.
           key={mapAreaHeight === 0 ? 'hidden' : 'shown'}
-          index={collapsed ? 0 : 1}
-          snapPoints={snapPoints}
-          enableDynamicSizing={false}
-          animateOnMount={false}
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          handleComponent={Handle}
-          backgroundComponent={SheetBackground}
-          onChange={index =>
-            navigation.isFocused() && setCollapsed(index === 0)
-          }
+          hasRoom={Boolean(mapAreaHeight)}
+          {...{ low, open, collapsed }}
+          onCollapse={isLow => navigation.isFocused() && setCollapsed(isLow)}
         >
-          <BottomSheetScrollView tabIndex={0}>
-            <View
-              style={[styles.content, { paddingBottom }]}
-              onLayout={measureContent}
-            >
-              <View onLayout={measureHeader}>{header}</View>
-              {children}
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
+          <View
+            style={[styles.content, { paddingBottom }]}
+            onLayout={measureContent}
+          >
+            <View onLayout={measureHeader}>{header}</View>
+            {children}
+          </View>
+        </DraggableSheet>
       </View>
       {footer ? <FooterBar>{footer}</FooterBar> : null}
     </View>
   );
-}
-
-function Handle() {
-  const styles = useStyles();
-  return <View style={styles.handle} />;
-}
-
-function SheetBackground({ style }: BottomSheetBackgroundProps) {
-  const styles = useStyles();
-  return <View style={[style, styles.background]} />;
 }
 
 const useStyles = createStyles(colours => ({
@@ -151,21 +120,5 @@ const useStyles = createStyles(colours => ({
     pointerEvents: 'none',
   },
   mapAction: { width: heights.compact, pointerEvents: 'box-none' },
-  background: {
-    borderTopLeftRadius: radius.xl,
-    borderTopRightRadius: radius.xl,
-    backgroundColor: colours.card,
-    boxShadow: `0 -2px 16px ${colours.shadow}`,
-    pointerEvents: 'none',
-  },
-  handle: {
-    alignSelf: 'center',
-    width: 48,
-    height: 4,
-    marginVertical: (HANDLE_HEIGHT - 4) / 2,
-    borderRadius: 2,
-    backgroundColor: colours.faint,
-    opacity: 0.6,
-  },
   content: { gap: space.md, paddingHorizontal: space.lg },
 }));

@@ -21,6 +21,7 @@ import { GoBackButton } from './IconButton';
 import { OfflineBanner } from './OfflineBanner';
 import { Page } from './Page';
 import { Text, TextScaling } from './Text';
+import { UnsavedSignInNotice } from './UnsavedSignInNotice';
 
 /** Limited because the header is fixed, and a larger greeting would wrap. */
 const MAX_TITLE_SCALE = 1.15;
@@ -91,6 +92,7 @@ export function Screen({
           )
         }
       >
+        <UnsavedSignInNotice />
         {children}
       </ScrollView>
       {footer ? <FooterBar>{footer}</FooterBar> : null}

@@ -68,6 +68,7 @@ function useRunState() {
     running,
     progress,
     sharingStatus: status,
+    isDriving: sharing.isDriving,
     resumeSharing: resume,
     askForLocation: sharing.askPermission,
     outbox,

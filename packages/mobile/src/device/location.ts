@@ -5,7 +5,7 @@ import Geolocation, {
   type GeolocationResponse,
 } from '@react-native-community/geolocation';
 import { MINUTE_MS, SECOND_MS } from '@shiftline/shared/rules/time';
-import { locationAccess } from './locationAccess';
+import { grantedAccuracy, requestAccuracy } from './locationAccess';
 import type { LocationFault, LocationReading, LocationSource } from './types';
 
 const READ_TIMEOUT_MS = 10 * SECOND_MS;
@@ -42,6 +42,10 @@ function readingOf({ coords, timestamp }: GeolocationResponse) {
 const faultOf = (error: GeolocationError): LocationFault =>
   error.code === error.PERMISSION_DENIED ? 'denied' : 'unavailable';
 
+/** On Android only the message tells this from a receiver without a fix. */
+const isSwitchedOff = ({ message }: GeolocationError) =>
+  message === 'No location provider available.';
+
 const read = (source: 'network' | 'satellites') =>
   new Promise<LocationReading | LocationFault>(resolve =>
     Geolocation.getCurrentPosition(
@@ -56,7 +60,7 @@ const read = (source: 'network' | 'satellites') =>
   );
 
 export const location: LocationSource = {
-  requestPermission: locationAccess.request,
+  requestPermission: requestAccuracy,
 
   // Network first: a rider at home is indoors, where GPS often fails.
   async readOnce() {
@@ -91,13 +95,14 @@ export const location: LocationSource = {
 
     async function start() {
       stop();
-      const isAllowed = await locationAccess.allowsWatching();
+      const granted = await grantedAccuracy();
       if (!isActive) return;
       scheduleRestart();
-      if (!isAllowed) return onFault('denied');
+      if (granted !== 'precise') return onFault(granted);
       watchId = Geolocation.watchPosition(
         handlePosition,
-        error => onFault(faultOf(error)),
+        error =>
+          onFault(isSwitchedOff(error) ? 'switched_off' : faultOf(error)),
         // By default a bus that waits would report nothing.
         { enableHighAccuracy: true, distanceFilter: 0 }
       );

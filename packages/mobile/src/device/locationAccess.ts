@@ -1,66 +1,65 @@
-// Permission to read the location while the app is in use.
+// Permission to read the location while the app is in use. The geolocation
+// library can't tell a permission that has lapsed from one that holds.
 
-import Geolocation from '@react-native-community/geolocation';
-import { PermissionsAndroid, Platform } from 'react-native';
+import { Platform } from 'react-native';
+import {
+  check,
+  checkLocationAccuracy,
+  PERMISSIONS,
+  request,
+  requestLocationAccuracy,
+  requestMultiple,
+  type Permission,
+} from 'react-native-permissions';
+import type { LocationAccuracy } from './types';
 
 interface LocationAccess {
-  request(): Promise<boolean>;
   /** Never prompts. */
-  allowsWatching(): Promise<boolean>;
+  granted(): Promise<LocationAccuracy | 'denied'>;
+  /** Shows the prompts that the system still allows. */
+  prompt(needed: LocationAccuracy): Promise<void>;
 }
 
-const PRECISE = 'android.permission.ACCESS_FINE_LOCATION';
-const APPROXIMATE = 'android.permission.ACCESS_COARSE_LOCATION';
+const holds = async (permission: Permission) =>
+  (await check(permission)) === 'granted';
 
-/** Approximate location is enough for a rider's pin, but not for a bus. */
-function androidAccess(): LocationAccess {
-  let needed: typeof PRECISE | typeof APPROXIMATE = APPROXIMATE;
-  return {
-    async request() {
-      if (await PermissionsAndroid.check(needed)) return true;
-      const answers = await PermissionsAndroid.requestMultiple([
-        PRECISE,
-        APPROXIMATE,
-      ]);
-      return answers[needed] === 'granted';
-    },
-    allowsWatching() {
-      needed = PRECISE;
-      return PermissionsAndroid.check(needed);
-    },
-  };
+const { ACCESS_FINE_LOCATION, ACCESS_COARSE_LOCATION } = PERMISSIONS.ANDROID;
+const { LOCATION_WHEN_IN_USE } = PERMISSIONS.IOS;
+
+const android: LocationAccess = {
+  async granted() {
+    if (await holds(ACCESS_FINE_LOCATION)) return 'precise';
+    return (await holds(ACCESS_COARSE_LOCATION)) ? 'approximate' : 'denied';
+  },
+  async prompt() {
+    await requestMultiple([ACCESS_FINE_LOCATION, ACCESS_COARSE_LOCATION]);
+  },
+};
+
+const ios: LocationAccess = {
+  async granted() {
+    if (!(await holds(LOCATION_WHEN_IN_USE))) return 'denied';
+    const accuracy = await checkLocationAccuracy();
+    return accuracy === 'full' ? 'precise' : 'approximate';
+  },
+  async prompt(needed) {
+    const answer = await request(LOCATION_WHEN_IN_USE);
+    if (answer === 'granted' && needed === 'precise')
+      await requestLocationAccuracy({ purposeKey: 'ShareBus' });
+  },
+};
+
+const access = Platform.OS === 'android' ? android : ios;
+
+export const grantedAccuracy = () =>
+  access.granted().catch(() => 'denied' as const);
+
+export async function requestAccuracy(
+  needed: LocationAccuracy = 'approximate'
+) {
+  const isEnough = async () =>
+    ['precise', needed].includes(await grantedAccuracy());
+  if (await isEnough()) return true;
+  // iOS rejects when it declines to show a prompt.
+  return access.prompt(needed).then(isEnough, isEnough);
 }
-
-function iosAccess(): LocationAccess {
-  let hasStarted = false;
-
-  // The library has no permission check. A read fails at once if access is
-  // denied, and otherwise this one times out before it gets a position.
-  function isNotDenied() {
-    hasStarted = true;
-    return new Promise<boolean>(resolve =>
-      Geolocation.getCurrentPosition(
-        () => resolve(true),
-        error => resolve(error.code !== error.PERMISSION_DENIED),
-        { timeout: 1 }
-      )
-    );
-  }
-
-  return {
-    request: () =>
-      new Promise(resolve => {
-        Geolocation.requestAuthorization(
-          () => resolve(true),
-          () => resolve(false)
-        );
-        // Once started, the library calls back only when the status changes.
-        if (hasStarted) void isNotDenied().then(resolve);
-        hasStarted = true;
-      }),
-    allowsWatching: isNotDenied,
-  };
-}
-
-export const locationAccess =
-  Platform.OS === 'android' ? androidAccess() : iosAccess();

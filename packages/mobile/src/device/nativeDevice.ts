@@ -1,6 +1,7 @@
 // Builds the Device of a real phone from the native adapters.
 
 import type { BuildSettings } from '../config/buildSettings';
+import { brightness } from './brightness';
 import { DateTimeDialog } from './DateTimeDialog';
 import { haptics } from './haptics';
 import { keepAwake } from './keepAwake';
@@ -24,6 +25,7 @@ export const createNativeDevice = (
   location,
   haptics,
   keepAwake,
+  brightness,
   tray,
   createPushChannel,
 });

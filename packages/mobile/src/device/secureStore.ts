@@ -28,6 +28,8 @@ export const secureStore: SecureStore = {
     await AsyncStorage.setItem(installMarkerKey(key), 'written');
   },
   async remove(key) {
+    // First, so that a secret which can't be deleted is never read again.
+    await AsyncStorage.removeItem(installMarkerKey(key));
     await deleteItem(key);
   },
 };

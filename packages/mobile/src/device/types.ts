@@ -25,14 +25,20 @@ export interface LocationReading extends Point {
 
 export type LocationFault = 'denied' | 'unavailable';
 
+/** iOS reports location that is switched off as `denied`. */
+export type WatchFault = LocationFault | 'approximate' | 'switched_off';
+
+/** Approximate is enough for a rider's pin, but not for a bus. */
+export type LocationAccuracy = 'approximate' | 'precise';
+
 /** When-in-use only. */
 export interface LocationSource {
-  /** Prompts if the user hasn't decided yet. */
-  requestPermission(): Promise<boolean>;
+  /** Prompts if the user hasn't decided yet, or an "only once" has lapsed. */
+  requestPermission(needed?: LocationAccuracy): Promise<boolean>;
   readOnce(): Promise<LocationReading | LocationFault>;
   watch(
     onReading: (reading: LocationReading) => void,
-    onFault: (fault: LocationFault) => void
+    onFault: (fault: WatchFault) => void
   ): Unsubscribe;
 }
 
@@ -73,6 +79,11 @@ export interface DateTimeDialogProps {
 export interface KeepAwake {
   /** The screen stays on until every hold is released. */
   hold(): Unsubscribe;
+}
+
+export interface Brightness {
+  /** The screen is at its brightest until this is released. */
+  raise(): Unsubscribe;
 }
 
 export interface TrayNotice {
@@ -118,6 +129,7 @@ export interface Device {
   location: LocationSource;
   haptics: Haptics;
   keepAwake: KeepAwake;
+  brightness: Brightness;
   tray: Tray;
   createPushChannel(parts: PushChannelParts): PushChannel;
 }

@@ -21,14 +21,24 @@ export function useOpenInMaps(mode: 'walking' | 'driving' = 'walking') {
     );
 }
 
-export function useOpenSettings() {
+const SETTINGS_PAGES = {
+  app: { open: () => Linking.openSettings(), failure: 'common.settingsFailed' },
+  // Android only: iOS lets an app open no page but its own.
+  location: {
+    open: () => Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS'),
+    failure: 'common.locationSettingsFailed',
+  },
+} as const;
+
+export function useOpenSettings(page: keyof typeof SETTINGS_PAGES = 'app') {
   const { t } = useTranslation();
   const toast = useToast();
+  const { open, failure } = SETTINGS_PAGES[page];
   return async (): Promise<void> => {
     try {
-      await Linking.openSettings();
+      await open();
     } catch {
-      toast({ message: t('common.settingsFailed') });
+      toast({ message: t(failure) });
     }
   };
 }

@@ -3,15 +3,23 @@
 
 import type { ServerClock } from '@shiftline/shared/client/serverClock';
 import type { Fix } from '@shiftline/shared/contracts/tracking';
-import type { Device, Unsubscribe } from '../device/types';
+import type { Device, Unsubscribe, WatchFault } from '../device/types';
 import type { PositionSender } from './positionSender';
 import { createStore } from './store';
 import { watchFixes } from './watchFixes';
 
 const PAUSE_NOTICE_ID = 'sharing-paused';
+/** About 15 km/h. */
+const DRIVING_METRES_A_SECOND = 4;
 
 export type SharingState =
-  'off' | 'paused' | 'locating' | 'sharing' | 'no_signal' | 'no_fix' | 'denied';
+  | 'off'
+  | 'paused'
+  | 'locating'
+  | 'sharing'
+  | 'no_signal'
+  | 'no_fix'
+  | Exclude<WatchFault, 'unavailable'>;
 
 interface Options {
   device: Pick<Device, 'location' | 'keepAwake' | 'tray'>;
@@ -39,9 +47,11 @@ export function createLocationSharing({
   onRefused,
 }: Options) {
   const state = createStore<SharingState>('off');
+  const isDriving = createStore(false);
   let conditions: Conditions = { tripId: null, isForeground: true };
   let refused = false;
-  let hasAsked = false;
+  /** Null when the phone has to be asked first. */
+  let wasAllowed: boolean | null = null;
   let prompt: Promise<boolean> | null = null;
   let stopWatch: Unsubscribe | null = null;
 
@@ -49,8 +59,12 @@ export function createLocationSharing({
     let watching = true;
     const releaseScreen = keepAwake.hold();
     const unwatch = watchFixes(location, clock, {
-      onFault: fault => state.set(fault === 'denied' ? 'denied' : 'no_fix'),
+      onFault(fault) {
+        isDriving.set(false);
+        state.set(fault === 'unavailable' ? 'no_fix' : fault);
+      },
       async onFix(fix) {
+        isDriving.set((fix.speed ?? 0) > DRIVING_METRES_A_SECOND);
         sender.add(tripId, fix);
         const outcome = await sender.flush();
         if (outcome === 'kept') onUnsent(tripId, fix);
@@ -64,6 +78,7 @@ export function createLocationSharing({
     });
     return () => {
       watching = false;
+      isDriving.set(false);
       unwatch();
       releaseScreen();
     };
@@ -84,24 +99,26 @@ export function createLocationSharing({
     void tray.dismiss(PAUSE_NOTICE_ID);
     state.set(isRunning ? 'locating' : 'off');
     if (!isRunning || prompt) return;
-    if (hasAsked) stopWatch = startWatch(tripId);
-    else void askPermission();
+    if (wasAllowed === null) void askPermission();
+    else stopWatch = startWatch(tripId);
   }
 
   function askPermission() {
     prompt ??= location
-      .requestPermission()
+      .requestPermission('precise')
       .catch(() => false)
-      .finally(() => {
+      .then(isAllowed => {
         prompt = null;
-        hasAsked = true;
+        wasAllowed = isAllowed;
         syncWatch();
+        return isAllowed;
       });
     return prompt;
   }
 
   return {
     state,
+    isDriving,
     /** Prompts if the system still allows it, then restarts the watch. */
     askPermission,
     update(next: Conditions) {
@@ -109,6 +126,8 @@ export function createLocationSharing({
       if (next.tripId === tripId && next.isForeground === isForeground) return;
       conditions = next;
       refused = false;
+      // "Allow once" lapses outside the app. A refusal isn't asked about again.
+      if (!next.isForeground && wasAllowed) wasAllowed = null;
       syncWatch();
     },
   };

@@ -126,6 +126,7 @@ export async function openSession({
     state,
     reachable,
     helpNumbers,
+    unsavedWarning: storage.warning,
     restore,
 
     async signIn(credentials: Credentials) {

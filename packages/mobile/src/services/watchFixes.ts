@@ -5,18 +5,14 @@ import {
   POSITION_INTERVAL_MS,
   type Fix,
 } from '@shiftline/shared/contracts/tracking';
-import type {
-  LocationFault,
-  LocationSource,
-  Unsubscribe,
-} from '../device/types';
+import type { LocationSource, Unsubscribe, WatchFault } from '../device/types';
 
 /** A receiver at rest may report only every 20 s. This lets it miss one. */
 const FIX_LOST_AFTER_MS = 45_000;
 
 interface FixHandlers {
   onFix(fix: Fix): void;
-  onFault(fault: LocationFault): void;
+  onFault(fault: WatchFault): void;
 }
 
 /** A timestamp may be GPS time or the phone's time, so try both clocks. */
@@ -30,12 +26,12 @@ export function watchFixes(
 ): Unsubscribe {
   let latest: Fix | null = null;
   let lastReadingAt = Date.now();
-  let denied = false;
+  let isBlocked = false;
   let timer = setInterval(emitLatest, POSITION_INTERVAL_MS);
 
   // A repeated fix keeps its original time, so that it isn't taken as new.
   function emitLatest() {
-    if (denied) return;
+    if (isBlocked) return;
     if (Date.now() - lastReadingAt > FIX_LOST_AFTER_MS) {
       latest = null;
       onFault('unavailable');
@@ -51,15 +47,15 @@ export function watchFixes(
       const recordedAt = new Date(clock.now() - age).toISOString();
       latest = { ...reading, recordedAt };
       lastReadingAt = Date.now() - age;
-      denied = false;
+      isBlocked = false;
       if (!isFirst) return;
       clearInterval(timer);
       timer = setInterval(emitLatest, POSITION_INTERVAL_MS);
       emitLatest();
     },
     fault => {
-      denied = fault === 'denied';
-      if (denied) latest = null;
+      isBlocked = fault !== 'unavailable';
+      if (isBlocked) latest = null;
       // Receivers report brief faults between good readings.
       if (!latest) onFault(fault);
     }

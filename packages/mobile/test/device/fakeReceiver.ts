@@ -1,5 +1,5 @@
-// Fakes the native half of the geolocation library, with the quirks of its
-// Objective-C and Java. The library's own JavaScript runs on top.
+// Fakes the permission library and the native half of the geolocation library,
+// with the quirks of their Objective-C and Java.
 
 type Callback = (value?: unknown) => void;
 type Access = 'undecided' | 'precise' | 'approximate' | 'denied';
@@ -10,19 +10,31 @@ const fault = (name: keyof typeof FAULTS) => ({
   code: FAULTS[name],
 });
 
+/** A fresh adapter, which leaves the app's own modules as they are. */
 export function loadLocation(os: 'ios' | 'android', access: Access) {
-  jest.resetModules();
+  let loaded;
+  jest.isolateModules(() => void (loaded = install(os, access)));
+  return loaded;
+}
+
+const mockPermissions = {
+  PERMISSIONS: {
+    ANDROID: { ACCESS_FINE_LOCATION: 'fine', ACCESS_COARSE_LOCATION: 'coarse' },
+    IOS: { LOCATION_WHEN_IN_USE: 'whenInUse' },
+  },
+};
+jest.mock('react-native-permissions', () => mockPermissions);
+
+function install(os: 'ios' | 'android', access: Access) {
   const {
     DeviceEventEmitter,
     NativeModules,
-    PermissionsAndroid,
     Platform,
   } = require('react-native');
   Platform.OS = os;
 
   const reads = new Set<Callback>();
   let awaitingAnswer: Callback[] = [];
-  let hasManager = false;
 
   const receiver = {
     isSwitchedOn: true,
@@ -33,7 +45,7 @@ export function loadLocation(os: 'ios' | 'android', access: Access) {
       awaitingAnswer.forEach(tell => tell());
       awaitingAnswer = [];
     },
-    fix(coords = {}) {
+    fix(coords = {}, timestamp = 1_800_000_000_000.25) {
       const position = {
         coords: {
           latitude: 52.5,
@@ -43,7 +55,7 @@ export function loadLocation(os: 'ios' | 'android', access: Access) {
           speed: 11,
           ...coords,
         },
-        timestamp: 1_800_000_000_000.25,
+        timestamp,
       };
       if (receiver.isObserving)
         DeviceEventEmitter.emit('geolocationDidChange', position);
@@ -56,18 +68,8 @@ export function loadLocation(os: 'ios' | 'android', access: Access) {
     addListener: jest.fn(),
     removeListeners: jest.fn(),
     setConfiguration: jest.fn(),
-    requestAuthorization(granted: Callback, refused: Callback) {
-      awaitingAnswer.push(() =>
-        access === 'denied' ? refused(fault('PERMISSION_DENIED')) : granted()
-      );
-      if (access === 'undecided') receiver.prompts++;
-      // iOS tells a new manager the status, and after that only changes.
-      else if (!hasManager) receiver.answer(access);
-      hasManager = true;
-    },
     getCurrentPosition: jest.fn(
       ({ timeout }, succeed: Callback, fail: Callback) => {
-        hasManager = true;
         if (access === 'denied') return fail(fault('PERMISSION_DENIED'));
         if (os === 'ios') receiver.isObserving = false;
         reads.add(succeed);
@@ -79,6 +81,13 @@ export function loadLocation(os: 'ios' | 'android', access: Access) {
     ),
     startObserving: jest.fn(() => {
       receiver.isObserving = receiver.isSwitchedOn && access === 'precise';
+      if (os === 'android' && !receiver.isSwitchedOn)
+        setTimeout(() =>
+          DeviceEventEmitter.emit('geolocationError', {
+            ...fault('POSITION_UNAVAILABLE'),
+            message: 'No location provider available.',
+          })
+        );
     }),
     stopObserving() {
       receiver.isObserving = false;
@@ -86,17 +95,35 @@ export function loadLocation(os: 'ios' | 'android', access: Access) {
   };
   NativeModules.RNCGeolocation = native;
 
-  const holds = (permission: string) =>
-    access === 'precise' ||
-    (access === 'approximate' && permission.includes('COARSE'));
-  PermissionsAndroid.check = async (permission: string) => holds(permission);
-  PermissionsAndroid.requestMultiple = async (permissions: string[]) => {
+  function prompt() {
     receiver.prompts++;
-    await new Promise(answered => awaitingAnswer.push(answered));
-    return Object.fromEntries(
-      permissions.map(name => [name, holds(name) ? 'granted' : 'denied'])
-    );
-  };
+    return new Promise(answered => awaitingAnswer.push(answered));
+  }
+  function check(permission: string) {
+    if (access === 'denied') return 'blocked';
+    const isMissing =
+      access === 'undecided' ||
+      (access === 'approximate' && permission === 'fine');
+    return isMissing ? 'denied' : 'granted';
+  }
+  async function checkLocationAccuracy() {
+    if (os === 'android' || check('whenInUse') !== 'granted')
+      throw new Error('cannot_check_location_accuracy');
+    return access === 'precise' ? 'full' : 'reduced';
+  }
+  Object.assign(mockPermissions, {
+    check,
+    checkLocationAccuracy,
+    requestMultiple: prompt,
+    async request(permission: string) {
+      if (access === 'undecided') await prompt();
+      return check(permission);
+    },
+    async requestLocationAccuracy() {
+      if ((await checkLocationAccuracy()) === 'reduced') await prompt();
+      return checkLocationAccuracy();
+    },
+  });
 
   return { ...require('../../src/device/location'), receiver, native };
 }

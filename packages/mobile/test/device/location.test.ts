@@ -127,18 +127,18 @@ test('on Android a watch begins once location is switched on', async () => {
   expect(receiver.isObserving).toBe(true);
 });
 
-test('on Android an approximate location serves a rider, and a driver is asked for more', async () => {
-  const rider = loadLocation('android', 'approximate');
-  expect(await rider.location.requestPermission()).toBe(true);
-  expect(rider.receiver.prompts).toBe(0);
+test.each(['ios', 'android'] as const)(
+  'on %s an approximate location serves a rider, and a driver is asked for more',
+  async os => {
+    const rider = loadLocation(os, 'approximate');
+    expect(await rider.location.requestPermission()).toBe(true);
+    expect(rider.receiver.prompts).toBe(0);
 
-  const { location, receiver, onFault } = await watching(
-    'android',
-    'approximate'
-  );
-  expect(onFault).toHaveBeenCalledWith('denied');
-  const asked = location.requestPermission();
-  await pass(1);
-  receiver.answer('precise');
-  expect([await asked, receiver.prompts]).toEqual([true, 1]);
-});
+    const { location, receiver, onFault } = await watching(os, 'approximate');
+    expect(onFault).toHaveBeenCalledWith('approximate');
+    const asked = location.requestPermission('precise');
+    await pass(1);
+    receiver.answer('precise');
+    expect([await asked, receiver.prompts]).toEqual([true, 1]);
+  }
+);

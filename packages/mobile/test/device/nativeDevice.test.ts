@@ -6,6 +6,7 @@ import { trigger } from 'react-native-haptic-feedback';
 import { getItem } from 'react-native-sensitive-info';
 import { createNativeDevice } from '../../src/device/nativeDevice';
 
+jest.mock('../../src/device/brightness', () => ({}));
 jest.mock('../../src/device/DateTimeDialog', () => ({}));
 jest.mock('../../src/device/location', () => ({}));
 jest.mock('../../src/device/map/GoogleMap', () => ({ GoogleMap: 'GoogleMap' }));

@@ -54,6 +54,7 @@ export function createFakeDevice() {
     },
     haptics: { buzz: jest.fn() },
     keepAwake: { hold: () => holds.listen(() => {}) },
+    brightness: { raise: () => () => {} },
     tray: {
       requestPermission: jest.fn(async () => true),
       show: jest.fn(async () => true),

@@ -16,8 +16,19 @@ jest.mock(
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
+  default({ index, animatedIndex, children }) {
+    animatedIndex.set(index);
+    return children;
+  },
 }));
-jest.mock('react-native-reanimated', () => ({ useReducedMotion: () => true }));
+jest.mock('react-native-reanimated', () => {
+  const { useState } = require('react');
+  const { createStore } = require('../../src/services/store');
+  return {
+    useReducedMotion: () => true,
+    useSharedValue: initial => useState(() => createStore(initial))[0],
+  };
+});
 jest.mock('socket.io-client', () => require('./fakeSocket'));
 
 // Timers are fake, so this counts the app's time and not the machine's.

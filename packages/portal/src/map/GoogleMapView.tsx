@@ -17,10 +17,17 @@ import {
   Map,
   Polyline,
   useMap,
+  useMarkerRef,
   Marker,
 } from '@vis.gl/react-google-maps';
 import { MapPinOff } from 'lucide-react';
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
 import { EmptyState } from '../components/EmptyState';
 import { useApiQuery } from '../hooks/queries/api';
 
@@ -40,12 +47,31 @@ function GoogleCamera({ focus }: Pick<MapScene, 'focus'>) {
 const LIBRARIES = ['marker'];
 const WHOLE_WORLD = { defaultCenter: { lat: 30, lng: 10 }, defaultZoom: 2 };
 
+/** Google calls this global once for a page, and the library doesn't listen. */
+const keyRefusal = new Promise<void>(resolve => {
+  Object.assign(window, { gm_authFailure: resolve });
+});
+
 export function GoogleMapView(scene: MapScene) {
   const { data, error } = useApiQuery(systemApi.mapsKey, undefined);
   const [failed, setFailed] = useState(false);
   // The provider loads Google's script again whenever this changes.
   const onError = useCallback(() => setFailed(true), []);
+  const [isRefused, setIsRefused] = useState(false);
+  useEffect(() => void keyRefusal.then(() => setIsRefused(true)), []);
 
+  if (isRefused) {
+    return (
+      <EmptyState
+        icon={MapPinOff}
+        tone="neutral"
+        title="Google refused the map’s key"
+      >
+        Everything else works without it. Ask whoever runs your server to check
+        the key’s billing, and that it allows {location.host}.
+      </EmptyState>
+    );
+  }
   if (failed || (error && !data)) {
     return (
       <EmptyState icon={MapPinOff} tone="neutral" title="The map didn’t load">
@@ -96,12 +122,20 @@ export function GoogleMapView(scene: MapScene) {
   );
 }
 
-function useAnimatedPoint({ lat, lng }: Point, enabled: boolean): Point {
-  const animated = !useReducedMotion() && enabled;
-  const [shown, setShown] = useState({ lat, lng });
-  const [moveTo] = useState(() => createGlider(shown, setShown));
-  useEffect(() => moveTo({ lat, lng }, animated), [moveTo, lat, lng, animated]);
-  return animated ? shown : { lat, lng };
+/** Moves the marker itself: a render would set its icon and label again. */
+function useGlide(marker: google.maps.Marker | null, { lat, lng }: Point) {
+  const animated = !useReducedMotion();
+  const moveTo = useRef<ReturnType<typeof createGlider>>(null);
+  const place = useEffectEvent(() => {
+    const show = (point: Point) => marker?.setPosition(point);
+    show({ lat, lng });
+    moveTo.current = marker && createGlider({ lat, lng }, show);
+  });
+  useEffect(() => place(), [marker]);
+  useEffect(
+    () => moveTo.current?.({ lat, lng }, animated),
+    [marker, lat, lng, animated]
+  );
 }
 
 const LABEL_GAP_PX = 12;
@@ -114,7 +148,9 @@ interface GoogleMarkerProps {
 /** A classic marker: the advanced kind needs a map id from the Cloud console. */
 function GoogleMarker({ marker, scheme }: GoogleMarkerProps) {
   const { kind, point, name, label, onPress, onDragEnd } = marker;
-  const position = useAnimatedPoint(point, kind === 'bus');
+  const [ref, drawn] = useMarkerRef();
+  const glides = kind === 'bus';
+  useGlide(glides ? drawn : null, point);
   // `google` exists only once the map does.
   if (!useMap()) return null;
 
@@ -122,7 +158,8 @@ function GoogleMarker({ marker, scheme }: GoogleMarkerProps) {
   const { svg, size, anchorY } = drawMarker(marker);
   return (
     <Marker
-      position={position}
+      ref={ref}
+      {...(!glides && { position: point })}
       title={name}
       zIndex={MARKER_LAYERS[kind]}
       optimized={false}

@@ -27,6 +27,7 @@ export function servePortal(directory: string, withMaps: boolean): Router {
             scriptSrc: ["'self'", ...forMaps("'unsafe-eval'", 'blob:')],
             connectSrc: ["'self'", ...forMaps('data:', 'blob:')],
             imgSrc: ["'self'", 'data:', ...forMaps(...MAP_IMAGE_HOSTS)],
+            frameSrc: ["'self'", ...(withMaps ? ['https://*.google.com'] : [])],
             workerSrc: ["'self'", 'blob:'],
             // TLS ends at the proxy, and a first trial run may have none.
             upgradeInsecureRequests: null,

@@ -16,6 +16,8 @@ export const auth = {
     unreadable:
       'Your saved sign\u2011in couldn’t be read. Reopen the app, or sign in again.',
   },
+  unsaved:
+    'This phone can’t save your sign\u2011in. The app works for now, but you may have to sign in again after closing it.',
   code: {
     mail: {
       title: 'Check your email',

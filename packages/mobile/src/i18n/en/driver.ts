@@ -197,6 +197,10 @@ export const driver = {
     problem: {
       denied:
         'Riders can’t see the bus. Allow location while using the app; it is read only while a trip runs.',
+      approximate:
+        'Riders can’t see the bus, as Shiftline gets only an approximate location. Allow precise location.',
+      switched_off:
+        'Location is switched off on this phone, so riders can’t see the bus.',
       no_fix:
         'The phone has no location fix. Check that location is on, and keep the phone near a window.',
       no_signal:

@@ -20,6 +20,8 @@ const TONES: Record<TripStatus, Tone> = {
 
 const FAULTS = [
   'denied',
+  'approximate',
+  'switched_off',
   'no_fix',
   'no_signal',
   'awaits_take_over',
@@ -66,6 +68,7 @@ export function SharingNotice() {
     useDriverRun();
   const start = useStartTrip({ stay: true });
   const openSettings = useOpenSettings();
+  const openLocationSettings = useOpenSettings('location');
   const fault = FAULTS.find(name => name === sharingStatus);
   if (!fault || !running) return null;
 
@@ -82,6 +85,11 @@ export function SharingNotice() {
   };
   const actions: Partial<Record<typeof fault, Action>> = {
     denied: allow,
+    approximate: allow,
+    switched_off: {
+      label: t('common.openSettings'),
+      onPress: openLocationSettings,
+    },
     other_phone: shareHere,
     no_phone: shareHere,
     overdue: { label: t('driver.sharing.resume'), onPress: resumeSharing },

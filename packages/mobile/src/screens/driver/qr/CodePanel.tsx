@@ -1,8 +1,10 @@
 // The check-in code and its countdown, or what to do when there is none.
 
+import { useIsFocused } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import QrCodeIcon from 'lucide-react-native/icons/qr-code';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ActivityIndicator,
@@ -16,8 +18,11 @@ import { EmptyState } from '../../../components/EmptyState';
 import { Icon } from '../../../components/Icon';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Text, TextScaling } from '../../../components/Text';
+import { useDevice } from '../../../context/DeviceContext';
+import { useDriverRun } from '../../../context/DriverRunContext';
 import { useTheme } from '../../../context/ThemeContext';
 import { useBoardingCode } from '../../../hooks/queries/checkIn';
+import { useStore } from '../../../hooks/useStore';
 import { flexRow, space, type ColourName } from '../../../theme/theme';
 
 /** A QR code needs a margin of four modules, and ours is about 49 wide. */
@@ -39,11 +44,22 @@ interface Props {
   caption?: Caption;
 }
 
+/** Not between stops, where a white screen would dazzle the driver at night. */
+function useFullBrightness(hasCode: boolean) {
+  const { brightness } = useDevice();
+  const isDriving = useStore(useDriverRun().isDriving);
+  const isWanted = useIsFocused() && hasCode && !isDriving;
+  useEffect(() => {
+    if (isWanted) return brightness.raise();
+  }, [brightness, isWanted]);
+}
+
 export function CodePanel({ tripId, caption }: Props) {
   const { t } = useTranslation();
   const { colours } = useTheme();
   const { width, height } = useWindowDimensions();
   const code = useBoardingCode(tripId);
+  useFullBrightness('text' in code);
   const size = Math.round(Math.min(width - 2 * space.lg, height / 2, MAX_SIZE));
 
   if (code.state === 'withdrawn' || code.state === 'refused')
