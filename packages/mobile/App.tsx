@@ -4,6 +4,7 @@ import { I18nextProvider } from 'react-i18next';
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { TapShield } from './src/context/TapShield';
 import { DeviceContext } from './src/context/DeviceContext';
 import { SessionProvider } from './src/context/SessionContext';
 import { AppearanceProvider, useTheme } from './src/context/ThemeContext';
@@ -27,6 +28,7 @@ export function App({ device }: { device: Device }) {
               <SessionProvider>
                 <RootNavigator />
               </SessionProvider>
+              <TapShield />
             </AppearanceProvider>
           </DeviceContext>
         </I18nextProvider>

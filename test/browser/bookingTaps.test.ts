@@ -1,6 +1,8 @@
-// How many taps a rider with a home stop needs, counted from Home.
+// How many taps a rider with a home stop needs, counted from Home, and that a
+// tap too many does no harm.
 
 import { bookingsApi } from '@shiftline/shared/contracts/bookings';
+import { requestsApi } from '@shiftline/shared/contracts/requests';
 import { formatInZone } from '@shiftline/shared/rules/time';
 import { test } from 'vitest';
 import { berlin, createSite, expect, startProduct } from './support/product';
@@ -73,10 +75,52 @@ test('booking both ways takes 4 taps through Trip detail', async () => {
   await expect.poll(seats).toEqual(WEDNESDAY);
 });
 
-test('the usual week, both ways, takes 3 taps', async () => {
+test('My week, both ways, takes 3 taps', async () => {
   const { page, tap, seats } = await openHome();
 
   await tap('Book', 'Review', 'Book 4 trips');
   await expect(page.getByRole('alert')).toHaveText('4 trips booked');
   expect(await seats()).toEqual([...WEDNESDAY, ...THURSDAY]);
+});
+
+test('a double tap decides one request, on the phone and in the portal', async () => {
+  const site = await createSite(product);
+  const rider = product.as(site.rider);
+  for (const day of [13, 14, 15])
+    await rider.call(requestsApi.create, {
+      body: {
+        date: `2027-01-${day}`,
+        direction: 'to_home',
+        desiredTime: '18:00',
+        stopId: site.toHome.stops[2].id,
+        reason: 'Stock count',
+      },
+    });
+  const { page } = await product.openPhone(site.manager);
+  await page.getByRole('tab', { name: /Approvals/ }).click();
+  const approve = page.getByRole('button', { name: /^Approve/ });
+  const { x, y } = await approve.first().boundingBox();
+
+  // Time stands still, so that a busy machine can't part the two taps.
+  await page.evaluate(() => {
+    const wait = window.setTimeout;
+    window.setTimeout = (run, ms = 0) => wait(run, ms > 400 ? 60_000 : ms);
+  });
+  await page.mouse.click(x + 40, y + 20);
+  await expect(approve).toHaveCount(2);
+  await page.mouse.click(x + 46, y + 26);
+  await page
+    .getByRole('button', { name: /^Decline/ })
+    .first()
+    .click();
+  await expect(page.getByRole('dialog')).toContainText('Thu 14 Jan');
+
+  const portal = await product.openPortal(site.admin, { path: '/requests' });
+  await portal
+    .getByRole('button', { name: /^Decline/ })
+    .first()
+    .dblclick({ delay: 80 });
+  await expect(portal.getByRole('dialog')).toBeVisible();
+  const { items } = await rider.call(requestsApi.list);
+  expect(items.filter(({ status }) => status === 'pending')).toHaveLength(2);
 });

@@ -84,7 +84,7 @@ test('booking, requests and the account', async () => {
     ['Cancel booking', 'Cancel this booking?'],
     ['Keep my seat'],
     ['Back'],
-    ['Book', 'Book my usual week'],
+    ['Book', 'My week'],
     [/Choose your stop/, 'Tap the stop where you will board'],
     [/^Mill Lane\s*05:09/, 'Add the trip home'],
     ['Back'],

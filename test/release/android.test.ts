@@ -43,6 +43,7 @@ test('it asks for location in the foreground only', () => {
     'CAMERA',
     'INTERNET',
     'POST_NOTIFICATIONS',
+    'RECEIVE_BOOT_COMPLETED',
     'VIBRATE',
   ]);
   expect(namesOf(permissions.filter(isRemoved))).toEqual(
@@ -50,6 +51,7 @@ test('it asks for location in the foreground only', () => {
       'ACCESS_BACKGROUND_LOCATION',
       'FOREGROUND_SERVICE',
       'FOREGROUND_SERVICE_LOCATION',
+      'SCHEDULE_EXACT_ALARM',
     ])
   );
   expect(manifest.application.service.every(isRemoved)).toBe(true);

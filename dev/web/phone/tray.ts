@@ -1,5 +1,6 @@
 // Stands in for the system's notification tray.
 
+import { DAY_MS } from '@shiftline/shared/rules/time';
 import type {
   Tray,
   TrayNotice,
@@ -12,6 +13,8 @@ import { requestPermission, isAllowed } from './usage';
 export const trayNotices = createStore<TrayNotice[]>([]);
 
 const tapHandlers = new Set<(data: Record<string, string>) => void>();
+
+let timers: number[] = [];
 
 const allBut = (id: string) =>
   trayNotices.get().filter(notice => notice.id !== id);
@@ -27,6 +30,13 @@ export const tray: Tray = {
   async show(notice) {
     if (isAllowed('tray')) trayNotices.set([...allBut(notice.id), notice]);
     return isAllowed('tray');
+  },
+  async schedule(notices) {
+    timers.forEach(timer => clearTimeout(timer));
+    timers = notices
+      .map(({ at, ...notice }) => ({ notice, inMs: at - Date.now() }))
+      .filter(({ inMs }) => inMs > 0 && inMs < DAY_MS)
+      .map(({ notice, inMs }) => window.setTimeout(tray.show, inMs, notice));
   },
   dismiss: async id => trayNotices.set(id ? allBut(id) : []),
   onTap(handler) {

@@ -29,3 +29,20 @@ test('History counts by the organisation’s months', async () => {
   await tap('December 2026', 'radio');
   expect(screen.getByText('No trips in December 2026')).toBeVisible();
 });
+
+test('it leaves out coming trips that were cancelled, and says who released a seat', async () => {
+  const { open, site } = createPhone();
+  for (const [day, cancelCause] of [
+    ['11', 'admin'],
+    ['14', 'rider'],
+  ])
+    site.addBooking(site.addTrip(`2027-01-${day} 05:00`), {
+      status: 'cancelled',
+      cancelCause,
+    });
+  await open();
+  await openTab('History');
+
+  expect(screen.getByText(/Released by the transport admin/)).toBeVisible();
+  expect(screen.queryByText('Thu 14 Jan')).toBeNull();
+});

@@ -6,6 +6,7 @@ import { bookingsApi } from '@shiftline/shared/contracts/bookings';
 import { HOUR_MS } from '@shiftline/shared/rules/time';
 import { openSockets } from './support/fakeSocket';
 import { createPhone, pass, tap } from './support/phone';
+import { threeShiftPhone } from './support/threeShifts';
 
 const nextTrip = () => screen.findByRole('button', { name: /Next trip/ });
 
@@ -87,6 +88,31 @@ test('only a seat that was taken away, and not rebooked, is warned of', async ()
 
   expect(screen.getByText(/cancelled/)).toHaveTextContent(
     'Thu 14 Jan: the transport admin cancelled your 05:18 seat to work.'
+  );
+});
+
+test('at 02:00 a night worker reads their shift, their seats by night, and the night with no way home', async () => {
+  const phone = threeShiftPhone({ at: '2027-01-19 02:00', days: [19, 20] });
+  phone.bookShift(18, 'Night')[0].status = 'attended';
+  phone.busesOf(18, 'Night')[0].status = 'completed';
+  phone.bookShift(19, 'Night');
+  phone.site.addBooking(phone.busesOf(20, 'Night')[0]);
+  await phone.open();
+
+  expect(screen.getByRole('heading', { name: 'Night shift' })).toBeVisible();
+  expect(screen.root).toHaveTextContent(
+    /UpcomingTonightNight21:18.*Wed 06:15.*TomorrowNight21:18.*pharmacyNo way home/
+  );
+  await tap('Choose a trip home for Wed 20 Jan');
+  expect(screen.getByLabelText('Thursday 21 January')).toBeSelected();
+});
+
+test('every lost seat is named', async () => {
+  const { open, bookShift } = threeShiftPhone({ days: [] });
+  bookShift(19, 'Early', { status: 'cancelled', cancelCause: 'trip' });
+  await open();
+  expect(screen.getByText(/cancelled/)).toHaveTextContent(
+    /05:18 trip to work was cancelled.*14:15 trip home was cancelled/s
   );
 });
 

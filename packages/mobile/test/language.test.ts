@@ -75,7 +75,8 @@ test('a manager’s tabs, with the names of days and months', async () => {
     [
       ...['Next trip', 'Cancel booking', 'Keep my seat', 'Back'],
       ...['Request extra trip', 'Submit', 'Back', 'Notifications', 'Back'],
-      ...['Trips', 'Approvals', 'Profile', 'Set on map', 'Back', 'History'],
+      ...['Trips', 'Review', 'Back'],
+      ...['Approvals', 'Profile', 'Set on map', 'Back', 'History'],
     ]
   );
   expect(screen.getByText(inCells('January 2027'))).toBeVisible();

@@ -56,6 +56,26 @@ test.each([
   expect(screen.getByText('No connection')).toBeVisible();
 });
 
+test('an old copy claims nothing of a bus, drops a ride that is due to be over, and knows no later days', async () => {
+  const { open, quit, site, server } = createPhone();
+  site.addBooking(site.addTrip('2027-01-14 05:00'));
+  site.addBooking(site.addTrip('2027-01-14 14:15', { direction: 'to_home' }));
+  await open();
+  await quit();
+
+  jest.setSystemTime(berlin('2027-01-14 05:20'));
+  server.network = 'offline';
+  await open();
+  await screen.findByText('No news of your bus');
+  expect(screen.queryByText(/Hasn’t left|min late/)).toBeNull();
+
+  jest.setSystemTime(berlin('2027-01-14 06:18'));
+  await screen.findByText('Next trip · Today · To home');
+  await openTab('Trips');
+  expect(screen.getAllByText('No trips')).toHaveLength(5);
+  expect(screen.getAllByText(/^Not loaded yet/)).toHaveLength(2);
+});
+
 test('a start waits for no server, and remembers how wrong the phone’s clock is', async () => {
   const { open, quit, site, server } = createPhone();
   server.aheadMs = DAY_MS;

@@ -41,6 +41,35 @@ test('Set on map reads the location once, and sends only the dragged pin', async
   expect(device.location.watch).not.toHaveBeenCalled();
 });
 
+test.each([
+  ['stays on the phone', false],
+  ['is saved once the rider says so', true],
+])(
+  'after only picking a stop, the position that was read %s',
+  async (_, saves) => {
+    const { device, server, site } = await openProfile();
+    device.location.readOnce.mockResolvedValue({ lat: 52.001, lng: 10.002 });
+    await tap('Set on map');
+    await tap(/^Home stop/);
+    await tap('Canal Bridge', 'radio');
+    if (saves) await tap('Save the pin as my home point', 'switch');
+    await tap('Save');
+    expect(server.callsTo(meApi.saveHome)[0].body).toEqual({
+      homeStopId: site.toWork.stops[3].id,
+      ...(saves && { homeLat: 52.001, homeLng: 10.002 }),
+    });
+  }
+);
+
+test('an open sheet gives way to the screen that a notice opens', async () => {
+  const { openRecord } = await openProfile();
+  await tap('Sign out');
+  await openRecord({ id: 'n1', read: true, kind: 'announcement', payload: {} });
+  expect(
+    screen.queryByText('Sign out?', { includeHiddenElements: true })
+  ).toBeNull();
+});
+
 test('with location denied the rider picks a stop, which saves no point', async () => {
   const { device, site } = await openProfile({ homeStopId: null });
   device.location.requestPermission.mockResolvedValue(false);
@@ -104,7 +133,7 @@ test('the chosen appearance outlasts a restart', async () => {
   await quit();
   await open();
 
-  expect(screen.getByText('Good morning')).toHaveStyle({
+  expect(screen.getByText('Nothing booked')).toHaveStyle({
     color: darkPalette.text,
   });
 });

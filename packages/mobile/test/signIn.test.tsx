@@ -17,7 +17,7 @@ async function signIn(password = PASSWORD) {
 }
 
 const expectHome = async () =>
-  expect(await screen.findByText('Good morning')).toBeVisible();
+  expect(await screen.findByLabelText(/^Home, tab/)).toBeVisible();
 
 test('Sign in offers a password and a code, and no way to sign up', async () => {
   await createPhone({ signedIn: false }).open();

@@ -11,12 +11,14 @@ import { Notifications } from '@mantine/notifications';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { RouterProvider } from 'react-router/dom';
 import { MapViewContext, type MapView } from './components/MapPanel';
+import { useDoubleClickGuard } from './hooks/useDoubleClickGuard';
 import { router } from './navigation/router';
 import { queryClient } from './services/queryClient';
 import { cssVariables } from './theme/cssVariables';
 import { theme } from './theme/theme';
 
 export function App({ map }: { map: MapView }) {
+  useDoubleClickGuard();
   return (
     <MantineProvider
       theme={theme}

@@ -20,6 +20,7 @@ interface Props extends Action {
   variant?: 'card' | 'floating' | 'inset' | 'plain';
   badge?: number;
   disabled?: boolean;
+  repeats?: boolean;
 }
 
 export function IconButton({
@@ -29,12 +30,14 @@ export function IconButton({
   variant = 'card',
   badge = 0,
   disabled,
+  repeats,
 }: Props) {
   const styles = useStyles();
   return (
     <Touchable
       aria-label={label}
       disabled={disabled}
+      repeats={repeats}
       onPress={onPress}
       style={[styles.button, variant !== 'plain' && styles[variant]]}
     >

@@ -1,6 +1,6 @@
 // A sheet over a dimmed screen, for a question or a short form.
 
-import type { PropsWithChildren } from 'react';
+import { useEffect, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -13,6 +13,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../theme/createStyles';
 import { heights, radius, space } from '../theme/theme';
+import { shieldTap, TapShield } from '../context/TapShield';
 import { Text, TextScaling } from './Text';
 
 export interface ModalSheetProps extends PropsWithChildren {
@@ -21,6 +22,12 @@ export interface ModalSheetProps extends PropsWithChildren {
   message?: string;
   onClose: () => void;
 }
+
+const openSheets = new Set<{ onClose: () => void }>();
+
+/** A sheet lies over every screen, so close it before going to another. */
+export const closeSheets = () =>
+  [...openSheets].forEach(({ onClose }) => onClose());
 
 export function ModalSheet({
   visible,
@@ -34,6 +41,12 @@ export function ModalSheet({
   const insets = useSafeAreaInsets();
   const reducedMotion = useReducedMotion();
   const paddingBottom = Math.max(insets.bottom + space.sm, space.lg);
+
+  useEffect(() => {
+    const sheet = { onClose };
+    if (visible) openSheets.add(sheet);
+    return () => void openSheets.delete(sheet);
+  }, [visible, onClose]);
 
   return (
     <Modal
@@ -49,7 +62,10 @@ export function ModalSheet({
         <Pressable
           role="button"
           aria-label={t('common.close')}
-          onPress={() => onClose()}
+          onPress={event => {
+            shieldTap(event);
+            onClose();
+          }}
           style={[styles.outside, { minHeight: insets.top + heights.compact }]}
         />
         <ScrollView
@@ -69,6 +85,7 @@ export function ModalSheet({
           </TextScaling>
         </ScrollView>
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 }

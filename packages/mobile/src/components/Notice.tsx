@@ -34,6 +34,7 @@ const ICONS: Record<Tone, LucideIcon> = {
 const LONG_MESSAGE = 60;
 
 export interface NoticeProps {
+  title?: string;
   message: string;
   tone?: Tone;
   icon?: LucideIcon;
@@ -41,7 +42,6 @@ export interface NoticeProps {
 }
 
 interface Props extends NoticeProps, Pick<ViewProps, 'style'> {
-  title?: string;
   /** Has a screen reader speak it at once. The default for errors. */
   announced?: boolean;
   /** No background, for use beside tinted buttons, which it would resemble. */

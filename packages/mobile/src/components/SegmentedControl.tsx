@@ -1,4 +1,4 @@
-// A choice between a few options, side by side.
+// A choice between a few options, side by side. More go on further lines.
 
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
@@ -7,6 +7,8 @@ import { flexRow, heights, radius, space } from '../theme/theme';
 import { Icon } from './Icon';
 import { Text, TextScaling } from './Text';
 import { Touchable } from './Touchable';
+
+const MAX_ON_A_LINE = 4;
 
 interface Props<Value> {
   label: string;
@@ -33,7 +35,10 @@ export function SegmentedControl<Value extends string>({
             role="tab"
             aria-selected={chosen}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[
+              styles.target,
+              options.length > MAX_ON_A_LINE && styles.third,
+            ]}
           >
             <View style={[styles.segment, chosen && styles.chosen]}>
               {option.icon && (
@@ -55,10 +60,12 @@ export function SegmentedControl<Value extends string>({
 const useStyles = createStyles(colours => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     borderRadius: radius.md,
     backgroundColor: colours.inset,
   },
   target: { flex: 1, minHeight: heights.compact, padding: 3 },
+  third: { minWidth: '33%' },
   segment: {
     flexGrow: 1,
     ...flexRow,

@@ -7,18 +7,24 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { shieldTap } from '../context/TapShield';
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
   onPress?: () => void;
+  /** Takes taps in quick succession, as a stepper does. */
+  repeats?: boolean;
 }
 
-export function Touchable({ style, onPress, ...rest }: Props) {
+export function Touchable({ style, onPress, repeats, ...rest }: Props) {
   return (
     <Pressable
       role="button"
       {...rest}
-      onPress={() => onPress?.()}
+      onPress={event => {
+        if (!repeats) shieldTap(event);
+        onPress?.();
+      }}
       style={({ pressed }) => [style, pressed && styles.pressed]}
     />
   );

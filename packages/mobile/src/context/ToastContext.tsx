@@ -1,11 +1,12 @@
 // Shows one toast at a time over any screen. A tap dismisses it.
 
-import { useEffect, useState, type PropsWithChildren } from 'react';
+import { useLayoutEffect, useState, type PropsWithChildren } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Notice, type NoticeProps } from '../components/Notice';
+import { shieldLastTap, shieldTap } from './TapShield';
 import { TextScaling } from '../components/Text';
-import { errorText } from '../helpers/errors';
+import { errorText, UnconfirmedError } from '../helpers/errors';
 import { radius, space, themes } from '../theme/theme';
 import { requiredContext } from './requiredContext';
 import { ThemeScope } from './ThemeContext';
@@ -22,7 +23,10 @@ export { useToast };
 
 export function useErrorToast() {
   const toast = useToast();
-  return (error: unknown) => toast({ tone: 'bad', message: errorText(error) });
+  return (error: unknown) => {
+    if (!(error instanceof UnconfirmedError))
+      toast({ tone: 'bad', message: errorText(error) });
+  };
 }
 
 export function ToastProvider({ children }: PropsWithChildren) {
@@ -30,8 +34,9 @@ export function ToastProvider({ children }: PropsWithChildren) {
   const [toast, setToast] = useState<NoticeProps | null>(null);
   const action = toast?.action;
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (!toast) return;
+    shieldLastTap();
     const timer = setTimeout(
       () => setToast(null),
       toast.action ? SHOWN_WITH_ACTION_FOR_MS : SHOWN_FOR_MS
@@ -51,7 +56,10 @@ export function ToastProvider({ children }: PropsWithChildren) {
         <Pressable
           accessible={false}
           tabIndex={-1}
-          onPress={() => setToast(null)}
+          onPress={event => {
+            shieldTap(event);
+            setToast(null);
+          }}
           style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}
         >
           <ThemeScope name="feature">

@@ -1,10 +1,12 @@
 // The system's notification tray, through notifee. No call here rejects.
 
 import notifee, {
+  AlarmType,
   AndroidImportance,
   AndroidStyle,
   AuthorizationStatus,
   EventType,
+  TriggerType,
   type Event,
   type Notification,
   type NotificationSettings,
@@ -12,9 +14,13 @@ import notifee, {
 import { Platform } from 'react-native';
 import { lightPalette } from '@shiftline/shared/look/tokens';
 import { i18n } from '../i18n/i18n';
-import type { Tray, TrayNotice } from './types';
+import type { TimedNotice, Tray, TrayNotice } from './types';
 
 type TapData = Record<string, string>;
+
+const CHANNEL_ID = 'trips';
+/** iOS keeps 64. Later ones follow when the app is next opened. */
+const MAX_SCHEDULED = 60;
 
 const handlers = new Set<(data: TapData) => void>();
 /** The tap that launches the app can be reported in two ways. */
@@ -56,24 +62,29 @@ notifee
 const isAllowed = ({ authorizationStatus }: NotificationSettings) =>
   authorizationStatus >= AuthorizationStatus.AUTHORIZED;
 
-async function show(notice: TrayNotice) {
-  // Showing succeeds even when the system then hides the notice.
-  if (!isAllowed(await notifee.getNotificationSettings())) return false;
-  const channelId = 'trips';
-  await notifee.createChannel({
-    id: channelId,
+const createChannel = () =>
+  notifee.createChannel({
+    id: CHANNEL_ID,
     name: i18n.t('inbox.trayChannel'),
     importance: AndroidImportance.HIGH,
     sound: 'default',
   });
-  if (await notifee.isChannelBlocked(channelId)) return false;
 
-  tappedIds.delete(notice.id);
-  await notifee.displayNotification({
+/** On Android the library reads a title and a body as HTML. */
+function asPlainText(notice: TrayNotice): TrayNotice {
+  if (Platform.OS !== 'android') return notice;
+  const escape = (text: string) =>
+    text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/\n/g, '<br>');
+  return { ...notice, title: escape(notice.title), body: escape(notice.body) };
+}
+
+function toNotification(text: TrayNotice): Notification {
+  const notice = asPlainText(text);
+  return {
     ...notice,
     ios: { sound: 'default' },
     android: {
-      channelId,
+      channelId: CHANNEL_ID,
       smallIcon: 'ic_notification',
       color: lightPalette.accentFill,
       showTimestamp: true,
@@ -86,21 +97,50 @@ async function show(notice: TrayNotice) {
         style: { type: AndroidStyle.BIGTEXT, text: notice.body },
       }),
     },
-  });
+  };
+}
+
+async function show(notice: TrayNotice) {
+  // Showing succeeds even when the system then hides the notice.
+  if (!isAllowed(await notifee.getNotificationSettings())) return false;
+  await createChannel();
+  if (await notifee.isChannelBlocked(CHANNEL_ID)) return false;
+
+  tappedIds.delete(notice.id);
+  await notifee.displayNotification(toNotification(notice));
   return true;
 }
 
-/** On Android the library reads a title and a body as HTML. */
-function asPlainText(notice: TrayNotice): TrayNotice {
-  if (Platform.OS !== 'android') return notice;
-  const escape = (text: string) =>
-    text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/\n/g, '<br>');
-  return { ...notice, title: escape(notice.title), body: escape(notice.body) };
+async function schedule(notices: TimedNotice[]) {
+  await notifee.cancelTriggerNotifications();
+  const coming = notices
+    .filter(({ at }) => at > Date.now())
+    .sort((a, b) => a.at - b.at)
+    .slice(0, MAX_SCHEDULED);
+  if (coming.length > 0) await createChannel();
+  for (const { at, ...notice } of coming)
+    // The library throws on a time that has passed meanwhile.
+    if (at > Date.now())
+      await notifee.createTriggerNotification(toNotification(notice), {
+        type: TriggerType.TIMESTAMP,
+        timestamp: at,
+        // The one kind that wakes a dozing phone without the exact-alarm permission.
+        alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+      });
 }
+
+/** One list at a time, so that the last one stands. */
+let scheduling = Promise.resolve();
 
 export const tray: Tray = {
   requestPermission: () => notifee.requestPermission().then(isAllowed, warn),
-  show: notice => show(asPlainText(notice)).catch(warn),
+  show: notice => show(notice).catch(warn),
+  schedule(notices) {
+    scheduling = scheduling
+      .then(() => schedule(notices))
+      .catch(error => void warn(error));
+    return scheduling;
+  },
   async dismiss(id) {
     const removal = id
       ? notifee.cancelDisplayedNotification(id)

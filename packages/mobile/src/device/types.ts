@@ -94,11 +94,18 @@ export interface TrayNotice {
   data?: Record<string, string>;
 }
 
+export interface TimedNotice extends TrayNotice {
+  /** Unix milliseconds, by the phone's clock. */
+  at: number;
+}
+
 /** The system's notification tray. */
 export interface Tray {
   requestPermission(): Promise<boolean>;
   /** False when the system wouldn't show it. */
   show(notice: TrayNotice): Promise<boolean>;
+  /** Replaces those that wait to be shown. One whose time has passed is dropped. */
+  schedule(notices: TimedNotice[]): Promise<void>;
   /** Removes one notice, or all of the app's. */
   dismiss(id?: string): Promise<void>;
   /** Also reports the tap that launched the app. */

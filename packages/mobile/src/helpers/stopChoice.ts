@@ -70,3 +70,13 @@ export const seatChoiceOf = (
   { pickup, dropOff }: StopChoice
 ): SeatChoice | undefined =>
   pickup && { tripId, stopId: pickup.id, dropOffStopId: dropOff?.id ?? null };
+
+/** A seat's stops as the rider asked for them, on its own trip or another. */
+export const askedSeat = (
+  seat: SeatChoice & Pick<Booking, 'usualStopId' | 'usualDropOffId'>,
+  tripId = seat.tripId
+): SeatChoice => ({
+  tripId,
+  stopId: seat.usualStopId ?? seat.stopId,
+  dropOffStopId: seat.usualDropOffId ?? seat.dropOffStopId,
+});

@@ -2,60 +2,62 @@
 
 import { hasCode } from '@shiftline/shared/client/apiError';
 import type { Booking, SeatChoice } from '@shiftline/shared/contracts/bookings';
-import { isStranded } from '@shiftline/shared/rules/stranded';
+import { canReturnTo, otherLegOf } from '@shiftline/shared/rules/switching';
+import type { Time } from '@shiftline/shared/rules/time';
+import type { RiderWeek } from '@shiftline/shared/rules/weekLegs';
 import { useTranslation } from 'react-i18next';
 import type { Action } from '../components/Button';
-import { useApi } from '../context/SessionContext';
+import { useAsk } from '../context/QuestionContext';
 import { useToast } from '../context/ToastContext';
-import { errorText } from '../helpers/errors';
-import { dotJoin, truncate } from '../helpers/text';
+import { errorText, UnconfirmedError } from '../helpers/errors';
+import { askedSeat } from '../helpers/stopChoice';
 import { useBookSeat } from './queries/bookings';
+import { useCachedWeek } from './queries/week';
 import { useFormat } from './useFormat';
 import type { TripHome } from './useTripHome';
 
-const LONGEST_PLACE = 80;
-
-/** "Tomorrow, pickup 05:18", with the stop and meeting point below. */
-export function useSeatText() {
-  const { t } = useTranslation();
-  const format = useFormat();
-  return ({ pickupAt, stopName, meetingPoint }: Booking) =>
-    t('booking.seat', {
-      day: format.dayOf(pickupAt),
-      time: format.time(pickupAt),
-      place: truncate(dotJoin(stopName, meetingPoint), LONGEST_PLACE),
-    });
-}
+type Outcome = 'booked' | 'both' | 'switched' | 'switchedBoth' | 'moved';
 
 /** Each action resolves to whether the rider now has the seat. */
 export function useBookingActions() {
   const { t } = useTranslation();
   const format = useFormat();
-  const { clock } = useApi();
   const toast = useToast();
-  const seatText = useSeatText();
+  const ask = useAsk();
+  const readWeek = useCachedWeek();
   const { mutateAsync, isPending } = useBookSeat();
 
-  function showSuccess(
-    outcome: 'booked' | 'both' | 'switched' | 'moved',
-    booking: Booking,
-    action?: Action
-  ) {
-    const message = t(`booking.done.${outcome}`, { seat: seatText(booking) });
-    toast({ tone: 'good', message, action });
-  }
+  const textOf = (outcome: Outcome) => (booking: Booking) =>
+    t(`booking.done.${outcome}`, { seat: format.seat(booking) });
+  const showSuccess = (outcome: Outcome, booking: Booking, action?: Action) =>
+    toast({ tone: 'good', message: textOf(outcome)(booking), action });
 
   const tryBooking = (
     input: Parameters<typeof mutateAsync>[0],
     explain = errorText
   ) =>
     mutateAsync(input).catch((error: unknown) => {
-      toast({ tone: 'bad', message: explain(error) });
+      if (!(error instanceof UnconfirmedError))
+        toast({ tone: 'bad', message: explain(error) });
       return null;
     });
+  const tryNew = (seat: SeatChoice, explain?: typeof errorText) =>
+    tryBooking({ seat, describe: textOf('booked') }, explain);
+  const tryMove = (held: Booking, seat: SeatChoice) =>
+    tryBooking(
+      {
+        seat,
+        held,
+        describe: textOf(seat.tripId === held.tripId ? 'moved' : 'switched'),
+      },
+      error =>
+        hasCode(error, 'trip_full')
+          ? t('booking.done.seatKept', { time: format.time(held.departAt) })
+          : errorText(error)
+    );
 
   async function book(seat: SeatChoice, suggested?: TripHome) {
-    const booking = await tryBooking({ seat });
+    const booking = await tryNew(seat);
     const addHome: Action | undefined = suggested?.trip.seatsLeft
       ? {
           label: t('booking.done.addHome', {
@@ -70,37 +72,114 @@ export function useBookingActions() {
 
   /** One after the other, so that nobody is left with only a trip home. */
   async function bookBothWays(seat: SeatChoice, home: SeatChoice) {
-    const booking = await tryBooking({ seat });
+    const booking = await tryNew(seat);
     if (!booking) return false;
-    const back = await tryBooking({ seat: home }, error =>
+    const back = await tryNew(home, error =>
       t('booking.done.onlyOut', { reason: errorText(error) })
     );
     if (back) showSuccess('both', booking);
     return true;
   }
 
-  async function move(held: Booking, seat: SeatChoice) {
-    const booking = await tryBooking({ seat, held }, error =>
-      hasCode(error, 'trip_full')
-        ? t('booking.done.seatKept', {
-            reason: error.message,
-            time: format.time(held.departAt),
-          })
-        : errorText(error)
-    );
-    if (!booking) return false;
-
-    const { tripId, stopId, dropOffStopId } = held;
-    if (booking.tripId === tripId) showSuccess('moved', booking);
-    // A bus that has failed takes nobody back.
-    else if (isStranded(held, clock.now())) showSuccess('switched', booking);
-    else
-      showSuccess('switched', booking, {
-        label: t('booking.done.undo'),
-        onPress: () => void move(booking, { tripId, stopId, dropOffStopId }),
-      });
-    return true;
+  async function changeStop(held: Booking, seat: SeatChoice) {
+    const booking = await tryMove(held, seat);
+    if (booking) showSuccess('moved', booking);
+    return booking !== null;
   }
 
-  return { book, bookBothWays, move, busy: isPending };
+  async function undo(seats: Booking[]) {
+    for (const seat of seats)
+      if (
+        !(await tryBooking(
+          {
+            held: seat,
+            seat: askedSeat(seat),
+            describe: textOf('switched'),
+          },
+          error =>
+            t('booking.done.notUndone', {
+              ...format.dayAndTime(seat.departAt),
+              reason: errorText(error),
+            })
+        ))
+      )
+        return;
+    const [first, second] = seats;
+    if (first) showSuccess(second ? 'switchedBoth' : 'switched', first);
+  }
+
+  /** Offers to switch the day's other seat too, then says how the day stands. */
+  async function followSwitch(
+    week: RiderWeek,
+    held: Booking,
+    booking: Booking
+  ) {
+    const undoOf = (...seats: Booking[]): Action | undefined =>
+      seats.every(seat => canReturnTo(seat, readWeek()))
+        ? { label: t('booking.done.undo'), onPress: () => void undo(seats) }
+        : undefined;
+    const other = otherLegOf(week, held, booking);
+    if (!other) return showSuccess('switched', booking, undoOf(held));
+
+    const { seat, trip, stillFits } = other;
+    const { direction } = seat;
+    const values = {
+      ...format.dayAndTime(seat.departAt),
+      next: trip
+        ? format.timeOn(format.dateOf(seat.departAt), trip.departAt)
+        : '',
+      context: canReturnTo(seat, week) ? undefined : 'final',
+    };
+    const isAgreed =
+      trip &&
+      (await ask({
+        title: t(`booking.otherLeg.title.${direction}`),
+        message: t('booking.otherLeg.message', values),
+        confirmLabel: t('booking.otherLeg.confirm', values),
+        dismissLabel: t('booking.otherLeg.keep', values),
+      }));
+    if (isAgreed) {
+      const moved = await tryBooking(
+        {
+          held: seat,
+          seat: askedSeat(seat, trip.id),
+          describe: textOf('switched'),
+        },
+        error =>
+          t('booking.otherLeg.failed', { ...values, reason: errorText(error) })
+      );
+      if (moved) showSuccess('switchedBoth', booking, undoOf(held, seat));
+    } else if (stillFits) showSuccess('switched', booking, undoOf(held));
+    else
+      toast({
+        tone: 'warning',
+        message: t(`booking.otherLeg.misfit.${direction}`, values),
+        action: undoOf(held),
+      });
+  }
+
+  /**
+   * `shownAt` is the new trip's time as the screen gives it. Asks first if the
+   * seat is another day's, or can't be had back.
+   */
+  async function switchTo(held: Booking, seat: SeatChoice, shownAt: Time) {
+    const week = readWeek();
+    const isFinal = !canReturnTo(held, week);
+    const isAgreed =
+      (!isFinal && format.dateOf(held.departAt) === format.dateOf(shownAt)) ||
+      (await ask({
+        title: t('booking.giveUp.title', { time: format.time(shownAt) }),
+        message: t('booking.giveUp.message', {
+          ...format.dayAndTime(held.departAt),
+          context: isFinal ? 'final' : undefined,
+        }),
+        confirmLabel: t('booking.giveUp.confirm'),
+        dismissLabel: t('booking.cancel.keep'),
+      }));
+    const booking = isAgreed && (await tryMove(held, seat));
+    if (booking) await followSwitch(week, held, booking);
+    return Boolean(booking);
+  }
+
+  return { book, bookBothWays, changeStop, switchTo, busy: isPending };
 }

@@ -2,6 +2,7 @@
 
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Booking } from '@shiftline/shared/contracts/bookings';
 import type { Direction } from '@shiftline/shared/contracts/fields';
 import type { Trip } from '@shiftline/shared/contracts/trips';
 import {
@@ -11,10 +12,11 @@ import {
   type Time,
 } from '@shiftline/shared/rules/time';
 import { useAccount } from '../context/SessionContext';
-import { dateText } from '../helpers/text';
+import { dateText, dotJoin, truncate } from '../helpers/text';
 import { useToday } from './useClock';
 
 const NEAR_DAYS = ['yesterday', 'today', 'tomorrow'] as const;
+const LONGEST_PLACE = 80;
 
 export type Format = ReturnType<typeof useFormat>;
 
@@ -44,6 +46,29 @@ export function useFormat() {
       relativeDay,
       /** `relativeDay` for an instant. */
       dayOf: (instant: Time) => relativeDay(dateOf(instant)),
+      /** "06:15" on that date, and "Wed 06:15" on any other. */
+      timeOn(date: string, instant: Time) {
+        const [on, time] = [dateOf(instant), localTime(instant, timezone)];
+        const weekday = dateText(on, 'shortWeekday');
+        return on === date ? time : t('common.weekdayTime', { weekday, time });
+      },
+      /** The values of a text that names a seat: "Thu 14 Jan" and "05:18". */
+      dayAndTime: (instant: Time) => ({
+        day: dateText(dateOf(instant)),
+        time: localTime(instant, timezone),
+      }),
+      /** "Tomorrow, pickup 05:18", with the stop and meeting point below. */
+      seat: ({ pickupAt, stopName, meetingPoint }: Booking) =>
+        t('booking.seat', {
+          day: relativeDay(dateOf(pickupAt)),
+          time: localTime(pickupAt, timezone),
+          place: truncate(dotJoin(stopName, meetingPoint), LONGEST_PLACE),
+        }),
+      /** "Night shift", also for a shift that is named so in full. */
+      shift: ({ name }: { name: string }) =>
+        name.toLowerCase().includes(t('common.shift.word'))
+          ? name
+          : t('common.shift.named', { name }),
       /** "To work" */
       direction: (direction: Direction) => t(`common.direction.${direction}`),
       /** "North line · 05:00 to work" */

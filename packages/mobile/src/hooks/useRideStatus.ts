@@ -17,6 +17,7 @@ import {
 } from '@shiftline/shared/rules/trips';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
+import { useOffline } from '../context/SessionContext';
 import { plateText } from '../helpers/text';
 import type { Tone } from '../theme/theme';
 import { useTripProgress } from './queries/tracking';
@@ -93,7 +94,8 @@ function troubleOf(
   { phase, problem, lateToStartMin: minutes }: RideStatus,
   progress: TripProgress | undefined,
   t: TFunction,
-  format: Format
+  format: Format,
+  isOffline: boolean
 ): Trouble | null {
   if (phase === 'cut_short') {
     const where = booking.status === 'attended' ? 'onBoard' : 'waiting';
@@ -102,6 +104,14 @@ function troubleOf(
     });
     return { tone: 'bad', title: t('ride.headline.cut_short'), detail };
   }
+  if (!problem && minutes !== null && isOffline)
+    return {
+      tone: 'warning',
+      title: t('trouble.noNews'),
+      detail: t('trouble.noNewsDetail', {
+        time: format.time(booking.departAt),
+      }),
+    };
   if (!problem)
     return minutes === null
       ? null
@@ -142,6 +152,7 @@ function troubleOf(
 export function useRideStatus(booking: Booking | undefined): Ride | null {
   const { t } = useTranslation();
   const format = useFormat();
+  const isOffline = useOffline();
   const isWatched = useClockValue(
     now => booking !== undefined && canBeRunning(booking, now)
   );
@@ -161,7 +172,7 @@ export function useRideStatus(booking: Booking | undefined): Ride | null {
     minutes: status.estimate?.minutes ?? 0,
     time: status.lastSeenAt ? format.time(status.lastSeenAt) : '',
   };
-  const trouble = troubleOf(booking, status, progress, t, format);
+  const trouble = troubleOf(booking, status, progress, t, format, isOffline);
   return {
     ...status,
     progress,

@@ -24,6 +24,7 @@ import { requests } from './en/requests';
 import { ride } from './en/ride';
 import { trouble } from './en/trouble';
 import { waitlist } from './en/waitlist';
+import { week } from './en/week';
 
 const english = {
   translation: {
@@ -41,6 +42,7 @@ const english = {
     ride,
     trouble,
     waitlist,
+    week,
   },
 };
 

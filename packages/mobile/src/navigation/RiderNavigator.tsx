@@ -14,12 +14,13 @@ import { HistoryScreen } from '../screens/rider/history/HistoryScreen';
 import { ReportProblemScreen } from '../screens/rider/history/ReportProblemScreen';
 import { RideScreen } from '../screens/rider/history/RideScreen';
 import { RiderHomeScreen } from '../screens/rider/home/RiderHomeScreen';
+import { MyWeekScreen } from '../screens/rider/myWeek/MyWeekScreen';
+import { PickupReminders } from '../screens/rider/PickupReminders';
 import { ScanScreen } from '../screens/rider/scan/ScanScreen';
 import { ArrivalAlert } from '../screens/rider/tracking/ArrivalAlert';
 import { LiveTrackingScreen } from '../screens/rider/tracking/LiveTrackingScreen';
 import { TripDetailScreen } from '../screens/rider/tripDetail/TripDetailScreen';
 import { TripsScreen } from '../screens/rider/trips/TripsScreen';
-import { UsualWeekScreen } from '../screens/rider/usualWeek/UsualWeekScreen';
 import { Tab, TabsNavigator } from './TabsNavigator';
 import { Stack, useStackOptions } from './stack';
 
@@ -50,7 +51,7 @@ export function RiderNavigator() {
           {() => (isManager ? <ManagerTabs /> : <RiderTabs />)}
         </Stack.Screen>
         <Stack.Screen name="TripDetail" component={TripDetailScreen} />
-        <Stack.Screen name="UsualWeek" component={UsualWeekScreen} />
+        <Stack.Screen name="MyWeek" component={MyWeekScreen} />
         <Stack.Screen name="LiveTracking" component={LiveTrackingScreen} />
         <Stack.Screen name="Ride" component={RideScreen} />
         <Stack.Screen name="ReportProblem" component={ReportProblemScreen} />
@@ -63,6 +64,7 @@ export function RiderNavigator() {
         <Stack.Screen name="Password" component={PasswordScreen} />
       </Stack.Navigator>
       <ArrivalAlert />
+      <PickupReminders />
     </>
   );
 }

@@ -6,6 +6,7 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { LiveProvider } from '../context/LiveContext';
+import { QuestionProvider } from '../context/QuestionContext';
 import {
   AccountContext,
   useAccount,
@@ -117,7 +118,9 @@ function SignedInProvider({ account, cache, children }: SignedInProviderProps) {
         persistOptions={cache.persistOptions}
       >
         <ErrorBoundary onRetry={() => cache.client.clear()}>
-          <ToastProvider>{children}</ToastProvider>
+          <ToastProvider>
+            <QuestionProvider>{children}</QuestionProvider>
+          </ToastProvider>
         </ErrorBoundary>
       </PersistQueryClientProvider>
     </AccountContext>

@@ -7,7 +7,8 @@ import type { RiderProblemKind } from '@shiftline/shared/contracts/problems';
 
 export type TabParams = {
   Home: undefined;
-  Trips: { direction: Direction } | undefined;
+  /** The list jumps to `date`. */
+  Trips: { direction: Direction; date?: string } | undefined;
   Approvals: undefined;
   History: undefined;
   Today: undefined;
@@ -24,7 +25,7 @@ export type StackParams = {
   Password: undefined;
 
   TripDetail: { tripId: string };
-  UsualWeek: undefined;
+  MyWeek: undefined;
   /** With `bookingId`, the screen follows a seat that moves to another trip. */
   LiveTracking: { tripId: string; bookingId?: string | null };
   Ride: { tripId: string; bookingId: string | null; pickupAt: string };

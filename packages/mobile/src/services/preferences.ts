@@ -10,6 +10,7 @@ export type PreferenceName =
   | 'helpNumbers'
   | 'locationAgreed'
   | 'pushToken'
+  | `reminder:${string}`
   | 'stopVisit'
   | 'trayAsked';
 

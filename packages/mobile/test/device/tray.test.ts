@@ -151,3 +151,33 @@ test('the tap that launched the app waits for the first handler, and comes once'
   expect(first.mock.calls).toEqual([[notice.data]]);
   expect(second).not.toHaveBeenCalled();
 });
+
+test.each(['android', 'ios'] as const)(
+  'on %s the last list of reminders stands, as inexact alarms, without past ones',
+  async os => {
+    const SET_AND_ALLOW_WHILE_IDLE = 1;
+    const waiting = new Map();
+    const { tray } = loadTray(os, {
+      cancelTriggerNotifications: async () => waiting.clear(),
+      createTriggerNotification: async ({ id }, trigger) =>
+        waiting.set(id, trigger),
+    });
+    const inMinutes = (minutes: number) => ({
+      ...notice,
+      id: String(minutes),
+      at: Date.now() + minutes * 60_000,
+    });
+    void tray.schedule([inMinutes(500)]);
+    await tray.schedule(
+      Array.from({ length: 70 }, (_, n) => inMinutes(69 - n))
+    );
+
+    expect([...waiting.keys()]).toEqual(
+      Array.from({ length: 60 }, (_, n) => String(n + 1))
+    );
+    expect(waiting.get('1')).toMatchObject({
+      timestamp: Date.now() + 60_000,
+      alarmManager: { type: SET_AND_ALLOW_WHILE_IDLE },
+    });
+  }
+);

@@ -125,8 +125,10 @@ test('typed text survives a failed submit, and leaving asks first', async () => 
   server.network = 'offline';
   await tap('Submit');
   expect(screen.getByText('No connection')).toBeOnTheScreen();
+  // The form's copy goes with an edit, and the toast in its own time.
+  expect(screen.getAllByText(/couldn’t be confirmed/)).toHaveLength(2);
   await pick('Time', '18:30');
-  expect(screen.queryByText('No connection')).toBeNull();
+  expect(screen.getAllByText(/couldn’t be confirmed/)).toHaveLength(1);
 
   await tap('Back');
   await tap('Keep editing');

@@ -6,10 +6,11 @@ import { seatsDuring } from '@shiftline/shared/rules/absences';
 import { canGiveUp } from '@shiftline/shared/rules/bookingOptions';
 import { bookingsApi } from '@shiftline/shared/contracts/bookings';
 import { tripsApi } from '@shiftline/shared/contracts/trips';
+import { weekApi } from '@shiftline/shared/contracts/week';
+import { weekFromHabits } from '@shiftline/shared/rules/habits';
 import { nextBusesFor } from '@shiftline/shared/rules/stranded';
 import { localDate, millis } from '@shiftline/shared/rules/time';
 import { availabilityOf } from '@shiftline/shared/rules/trips';
-import { proposeUsualWeek } from '@shiftline/shared/rules/usualWeek';
 import { refuse, type FakeServer } from './fakeServer';
 import type { FakeSite } from './fakeSite';
 import { serveWaitlist } from './fakeWaitlistRoutes';
@@ -99,17 +100,9 @@ export function serveBookings(server: FakeServer, site: FakeSite) {
     return Object.assign(booking, site.seatFacts({ ...booking, ...body }));
   });
   server.on(bookingsApi.cancel, ({ params }) => release(params.id, 'rider'));
-  server.on(bookingsApi.usualWeek, () => ({
-    items: proposeUsualWeek({
-      now: server.now(),
-      routes: [site.toWork, site.toHome],
-      trips: byDeparture(trips),
-      bookings: byDeparture(bookings),
-      settings,
-      homeStop: site.toWork.stops.find(
-        ({ id }) => id === site.account.homeStopId
-      ),
-    }),
+  server.on(weekApi.outlook, () => ({
+    ...weekFromHabits(byDeparture(bookings), server.now(), settings.timezone),
+    closures: site.closures,
   }));
   server.on(bookingsApi.history, ({ query }) => ({
     items: byDeparture(bookings)

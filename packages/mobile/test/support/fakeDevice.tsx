@@ -2,7 +2,7 @@
 
 import { act } from '@testing-library/react-native';
 import { View } from 'react-native';
-import type { Device } from '../../src/device/types';
+import type { Device, TimedNotice } from '../../src/device/types';
 
 /** `listen` is what the app calls, and `send` what a test does. */
 function channel() {
@@ -58,6 +58,7 @@ export function createFakeDevice() {
     tray: {
       requestPermission: jest.fn(async () => true),
       show: jest.fn(async () => true),
+      schedule: jest.fn(async (_: TimedNotice[]) => {}),
       dismiss: jest.fn(async () => {}),
       onTap: taps.listen,
     },

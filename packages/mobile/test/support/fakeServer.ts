@@ -40,6 +40,8 @@ export function createFakeServer() {
   const handlers = new Map<Endpoint, (input: never) => unknown>();
   const calls: { endpoint: Endpoint; input: unknown }[] = [];
 
+  let losing: { endpoint: Endpoint; atCall: number } | undefined;
+
   const server = {
     /** A newer server's replies needn't fit today's contracts. */
     isNewer: false,
@@ -61,6 +63,14 @@ export function createFakeServer() {
       calls
         .filter(call => call.endpoint === endpoint)
         .map(({ input }) => input as Input<E>),
+
+    /** Does the work of one coming call to a route, and loses its reply. */
+    loseNextReply(endpoint: Endpoint, { after = 0 } = {}) {
+      losing = {
+        endpoint,
+        atCall: server.callsTo(endpoint).length + after + 1,
+      };
+    },
 
     /** Sends a live event, or `connect`, to the open sockets. */
     emit: (name: string, data: unknown = null) =>
@@ -121,7 +131,10 @@ export function createFakeServer() {
     if (network === 'offline') throw new AxiosError('Network Error');
     server.requests.push(config.url);
     const { status, data } = await replyTo(config);
-    if (network === 'lossy') throw new AxiosError('Network Error');
+    const isLost =
+      losing && server.callsTo(losing.endpoint).length === losing.atCall;
+    if (isLost) losing = undefined;
+    if (isLost || network === 'lossy') throw new AxiosError('Network Error');
 
     const headers = { [SERVER_TIME_HEADER]: String(server.now()) };
     const response = { status, statusText: '', data, headers, config };

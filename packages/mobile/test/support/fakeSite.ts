@@ -6,6 +6,7 @@ import type { Direction } from '@shiftline/shared/contracts/fields';
 import type { Account } from '@shiftline/shared/contracts/me';
 import type { Route } from '@shiftline/shared/contracts/routes';
 import type { Trip } from '@shiftline/shared/contracts/trips';
+import type { WeekOutlook } from '@shiftline/shared/contracts/week';
 import { encodeLine } from '@shiftline/shared/rules/geo';
 import { instantAt } from '@shiftline/shared/rules/time';
 import { defaultShiftDate, timeAtStop } from '@shiftline/shared/rules/trips';
@@ -167,6 +168,7 @@ export function createFakeSite(fields: Partial<Account> = {}) {
     toHome,
     trips,
     bookings,
+    closures: [] as WeekOutlook['closures'],
     addTrip,
     addBooking,
     seatFacts,

@@ -2,6 +2,7 @@
 
 import { adminBookingsApi } from '@shiftline/shared/contracts/admin/bookings';
 import { bookingsApi } from '@shiftline/shared/contracts/bookings';
+import { weekApi } from '@shiftline/shared/contracts/week';
 import { bookRider, reseatRiders } from '../services/bookings/adminBookings';
 import {
   bookSeat,
@@ -11,6 +12,7 @@ import {
 } from '../services/bookings/ownBookings';
 import { listBookings, listHistory } from '../services/bookings/readBookings';
 import { readUsualWeek } from '../services/trips/usualWeek';
+import { readWeekOutlook } from '../services/trips/weekOutlook';
 import { forward, forwardList } from './forward';
 import { asList, handle } from './handle';
 
@@ -23,6 +25,7 @@ export const bookingRoutes = [
   forward(bookingsApi.change, changeOwnBooking),
   forward(bookingsApi.cancel, cancelOwnBooking),
   forwardList(bookingsApi.usualWeek, readUsualWeek),
+  forward(weekApi.outlook, readWeekOutlook),
   handle(bookingsApi.history, ({ ctx, caller, query }) =>
     asList(listHistory(ctx, caller, query.month))
   ),

@@ -108,6 +108,7 @@ export const RULES: Record<string, Rule> = {
 
   'GET /bookings': open(PASSENGERS),
   'GET /bookings/usual-week': open(PASSENGERS),
+  'GET /me/week': open(PASSENGERS),
   'GET /history': open(PASSENGERS, () => ({ query: { month: '2027-01' } })),
   'POST /bookings': open(PASSENGERS, w => ({ body: w.freeSeat })),
   'POST /bookings/batch': open(PASSENGERS, w => ({

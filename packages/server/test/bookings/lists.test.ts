@@ -1,5 +1,7 @@
 // What a phone reads: trips, history, the usual week and routes.
 
+import { closuresApi } from '@shiftline/shared/contracts/admin/timetables';
+import { weekApi } from '@shiftline/shared/contracts/week';
 import { bookingsApi } from '@shiftline/shared/contracts/bookings';
 import { meApi } from '@shiftline/shared/contracts/me';
 import { routesApi } from '@shiftline/shared/contracts/routes';
@@ -109,6 +111,29 @@ test('the usual week repeats last week’s departures and stops', async () => {
   expect((await ok(site.rider, bookingsApi.usualWeek)).items).toMatchObject([
     { trip: { id: usual.id }, stopId: usual.stops[1].id },
   ]);
+});
+
+test('a rider’s week starts from their past rides and the site’s closures', async () => {
+  const lastWeek = await site.addTrip(berlin('2027-01-06 13:00'), {
+    status: 'completed',
+  });
+  const { stopId } = await site.addBooking(lastWeek, site.rider, {
+    status: 'attended',
+  });
+  const closures = ['2027-01-15', '2027-02-15'].map(date => ({
+    name: 'Works holiday',
+    fromDate: date,
+    untilDate: date,
+  }));
+  for (const body of closures)
+    await ok(site.admin, closuresApi.create, { body });
+
+  expect(await ok(site.rider, weekApi.outlook)).toMatchObject({
+    rotationWeeks: 1,
+    usualRides: [{ departAt: berlin('2027-01-13 13:00').toISOString() }],
+    lastStopId: stopId,
+    closures: [closures[0]],
+  });
 });
 
 test('a route’s line starts as straight lines through its stops', async () => {

@@ -39,7 +39,7 @@ describe('by password', () => {
     const attempts = [
       { email: (await addRider()).email, password: 'not the password' },
       { email: 'nobody@example.test', password: PASSWORD },
-      { email: (await addRider({ active: false })).email, password: PASSWORD },
+      { email: (await addRider({ active: false })).email, password: 'a guess' },
       { email: site.rider.email, password: PASSWORD },
     ];
     const replies = await Promise.all(attempts.map(signIn));
@@ -48,6 +48,13 @@ describe('by password', () => {
     expect(replies[0].body.message).toContain(
       'Ask your transport admin for an account'
     );
+  });
+
+  test('tells a deactivated person who knows their password', async () => {
+    const { email } = await addRider({ active: false });
+    const { status, body } = await signIn({ email, password: PASSWORD });
+    expect(status).toBe(401);
+    expect(body.message).toMatch(/^Your account is deactivated/);
   });
 });
 

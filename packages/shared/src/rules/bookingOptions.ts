@@ -27,11 +27,11 @@ type Cutoffs = Pick<Organisation, 'bookingCutoffMin' | 'cancelCutoffMin'>;
 
 type Shift = Pick<Trip, 'direction' | 'shiftDate'>;
 
+export const sharesSlot = (a: Shift, b: Shift) =>
+  a.direction === b.direction && a.shiftDate === b.shiftDate;
+
 const bookingsInShift = (shift: Shift, bookings: readonly Booking[]) =>
-  bookings.filter(
-    ({ direction, shiftDate }) =>
-      direction === shift.direction && shiftDate === shift.shiftDate
-  );
+  bookings.filter(booking => sharesSlot(booking, shift));
 
 /** A rider has at most one in each direction on a shift date. */
 export const seatInShift = (
@@ -61,12 +61,9 @@ const isReplaced = (seat: Booking, bookings: readonly Booking[]) =>
       (isActive(other) || millis(other.createdAt) > millis(seat.createdAt))
   );
 
-/** The first upcoming seat that an admin cancelled, unless it is rebooked. */
-export const lostSeat = (
-  bookings: readonly Booking[],
-  now: Time
-): Booking | undefined =>
-  bookings.find(
+/** The upcoming seats that an admin cancelled, unless they are rebooked. */
+export const lostSeats = (bookings: readonly Booking[], now: Time): Booking[] =>
+  bookings.filter(
     seat =>
       (seat.cancelCause === 'trip' || seat.cancelCause === 'admin') &&
       !wasCutShort(seat) &&

@@ -1,6 +1,6 @@
 // Which of a rider's bookings still lie ahead.
 
-import type { Booking, BookingStatus } from '../contracts/bookings';
+import type { Booking, BookingStatus, SeatChoice } from '../contracts/bookings';
 import { wasCutOff } from './noShows';
 import { addMinutes, millis, type Time } from './time';
 import {
@@ -27,6 +27,12 @@ export const comingSeats = (bookings: readonly Booking[], now: Time) =>
       isActive(seat) &&
       !isTripOver({ status: seat.tripStatus, finishAt: seat.finishAt }, now)
   );
+
+/** Whether a seat or a wait is on this trip, between these stops. */
+export const isChoice = (seat: SeatChoice, choice: SeatChoice) =>
+  seat.tripId === choice.tripId &&
+  seat.stopId === choice.stopId &&
+  seat.dropOffStopId === (choice.dropOffStopId ?? null);
 
 /** The rider wanted the seat, and the office took it or cancelled its trip. */
 export const wasTakenAway = (cause: Booking['cancelCause']): boolean =>

@@ -178,6 +178,8 @@ export const isBusNear = ({ phase, estimate }: BusStatus): boolean =>
 export function remarkOn(seat: Booking) {
   if (wasCutShort(seat)) return 'cut_short';
   if (seat.cancelCause === 'trip') return 'trip_cancelled';
+  if (seat.cancelCause && seat.cancelCause !== 'rider')
+    return `released.${seat.cancelCause}` as const;
   if (seat.status !== 'no_show' || countsAgainstRider(seat)) return null;
   return minutesLeftEarly(seat) ? 'left_early' : 'excused';
 }

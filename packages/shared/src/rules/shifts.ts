@@ -57,6 +57,10 @@ export function servesShift(trip: Journey, span: ShiftSpan): boolean {
   return wait >= 0 && wait <= SERVES_WITHIN_MIN * MINUTE_MS;
 }
 
+/** It gets there after the shift starts, or leaves before it ends. */
+export const cutsIntoShift = (trip: Journey, span: ShiftSpan) =>
+  waitMs(trip, span) < 0;
+
 /** The nearest first. */
 export const tripsServing = <Trip extends Journey>(
   trips: readonly Trip[],

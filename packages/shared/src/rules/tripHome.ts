@@ -5,13 +5,14 @@ import type { Organisation } from '../contracts/me';
 import type { Trip } from '../contracts/trips';
 import { isActive } from './bookings';
 import { seatInShift } from './bookingOptions';
-import { HOUR_MS, localTime, millis, type Time } from './time';
+import { localTime, millis, type Time } from './time';
 import { availabilityOf } from './trips';
-
-const SHORTEST_STAY_MS = 3 * HOUR_MS;
-const LONGEST_STAY_MS = 14 * HOUR_MS;
-/** Eight hours, and time to change at both ends. */
-const COMMON_STAY_MS = 8.5 * HOUR_MS;
+import {
+  COMMON_STAY_MS,
+  LONGEST_STAY_MS,
+  SHORTEST_STAY_MS,
+  stayBetween,
+} from './workDays';
 
 interface RiderTrips {
   now: Time;
@@ -22,9 +23,6 @@ interface RiderTrips {
 }
 
 type Leg = Pick<Trip, 'direction' | 'departAt' | 'finishAt'>;
-
-const stayBetween = (out: Leg, back: Leg) =>
-  millis(back.departAt) - millis(out.finishAt);
 
 const returnsFrom = (out: Leg) => (back: Leg) =>
   back.direction === 'to_home' &&

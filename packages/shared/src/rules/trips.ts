@@ -47,6 +47,12 @@ export const isOpenStatus = (status: TripStatus): boolean =>
 export const timeAtStop = (departAt: Time, stop: { offsetMin: number }): Date =>
   addMinutes(departAt, stop.offsetMin);
 
+/** A seven-day window from now covers eight dates. */
+export const bookableDates = (today: string): string[] =>
+  Array.from({ length: BOOKING_WINDOW_DAYS + 1 }, (_, days) =>
+    addDays(today, days)
+  );
+
 export const bookingOpensAt = (departAt: Time): Date =>
   daysBefore(departAt, BOOKING_WINDOW_DAYS);
 

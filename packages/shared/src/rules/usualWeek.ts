@@ -4,12 +4,10 @@ import type { Booking, UsualTrip } from '../contracts/bookings';
 import type { Organisation } from '../contracts/me';
 import type { Route, Stop } from '../contracts/routes';
 import type { Trip } from '../contracts/trips';
+import { habitsOf, slotKey } from './habits';
 import { boardingStops, defaultStops } from './stops';
-import { addDays, localTime, type Time } from './time';
+import { localDate, localTime, type Time } from './time';
 import { availabilityOf } from './trips';
-
-const WEEKS_BACK = [1, 2, 3, 4];
-export const PATTERN_DAYS = 7 * WEEKS_BACK.length + 1;
 
 interface RiderWeek {
   now: Time;
@@ -18,23 +16,8 @@ interface RiderWeek {
   homeStop?: Stop;
   /** The coming trips of the rider's routes, by departure. */
   trips: readonly Trip[];
-  /** Of any status, from PATTERN_DAYS ago on. */
+  /** Of any status, from HABIT_DAYS ago on. */
   bookings: readonly Booking[];
-}
-
-type Slot = Pick<Trip, 'shiftDate' | 'direction'>;
-const keyOf = ({ shiftDate, direction }: Slot) => `${shiftDate} ${direction}`;
-
-/**
- * The latest ride on this weekday, if it was last week's or not the only one.
- * So a week off doesn't end a habit, and an old one-off doesn't make one.
- */
-function habitFor({ shiftDate, direction }: Slot, rides: Map<string, Booking>) {
-  const weeks = WEEKS_BACK.map(back =>
-    rides.get(keyOf({ direction, shiftDate: addDays(shiftDate, -7 * back) }))
-  );
-  const ridden = weeks.filter(ride => ride !== undefined);
-  return weeks[0] ?? (ridden.length > 1 ? ridden[0] : undefined);
 }
 
 /** The habit's stops while the route still has them, else the defaults. */
@@ -63,30 +46,24 @@ export function proposeUsualWeek({
   trips,
   bookings,
 }: RiderWeek): UsualTrip[] {
-  const rides = new Map(
-    bookings
-      .filter(
-        ({ status, source }) => status !== 'cancelled' && source !== 'request'
-      )
-      .map(booking => [keyOf(booking), booking])
-  );
+  const { rideFor } = habitsOf(bookings, localDate(now, settings.timezone));
   // A cancelled seat isn't proposed again, unless it went with its trip or an absence.
   const decided = new Set(
     bookings
       .filter(
         ({ cancelCause }) => cancelCause !== 'trip' && cancelCause !== 'absence'
       )
-      .map(keyOf)
+      .map(seat => slotKey(seat))
   );
   const proposals = new Map<string, UsualTrip>();
 
   for (const trip of trips) {
-    const slot = keyOf(trip);
+    const slot = slotKey(trip);
     const availability = availabilityOf(trip, settings, now);
     if (availability !== 'open' && availability !== 'full') continue;
     if (decided.has(slot) || proposals.get(slot)?.trip.seatsLeft) continue;
 
-    const habit = habitFor(trip, rides);
+    const habit = rideFor(trip);
     const route = routes.find(({ id }) => id === trip.routeId);
     if (!habit || !route) continue;
     if (

@@ -1,11 +1,14 @@
 // Signing in, and the changes that people make to their own account.
 
+import type { ApiClient } from '@shiftline/shared/client/apiClient';
 import { authApi, type NewPassword } from '@shiftline/shared/contracts/auth';
 import { meApi, type Account, type Home } from '@shiftline/shared/contracts/me';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useApi, useSession } from '../../context/SessionContext';
+import { i18n } from '../../i18n/i18n';
 import { queryKeys } from '../../services/queryKeys';
 import { createQueryClient } from '../../services/userCache';
+import { useConfirmedCall } from './confirmedCall';
 
 /** Signed-out mutations need a client, and there is no user cache yet. */
 const signedOutClient = createQueryClient();
@@ -42,12 +45,34 @@ export function useSetPassword() {
   );
 }
 
+/** Reads the account, and gives it if it has these values. */
+async function accountWith(api: ApiClient, values: Partial<Account>) {
+  const account = await api.call(meApi.get);
+  const isSame =
+    JSON.stringify({ ...account, ...values }) === JSON.stringify(account);
+  return isSame ? account : undefined;
+}
+
 export function useSaveHome() {
   const api = useApi();
-  return useAccountChange((body: Home) => api.call(meApi.saveHome, { body }));
+  const confirmed = useConfirmedCall();
+  return useAccountChange((body: Home) =>
+    confirmed({
+      send: () => api.call(meApi.saveHome, { body }),
+      check: () => accountWith(api, body),
+      describe: () => i18n.t('profile.home.saved'),
+    })
+  );
 }
 
 export function useRemoveHome() {
   const api = useApi();
-  return useAccountChange(() => api.call(meApi.removeHome));
+  const confirmed = useConfirmedCall();
+  return useAccountChange(() =>
+    confirmed({
+      send: () => api.call(meApi.removeHome),
+      check: () => accountWith(api, { homeLat: null }),
+      describe: () => i18n.t('profile.home.removed'),
+    })
+  );
 }

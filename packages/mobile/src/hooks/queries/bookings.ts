@@ -1,9 +1,10 @@
-// The rider's bookings: current, past and usual ones, and booking, moving and
+// The rider's bookings: current and past ones, and booking, moving and
 // cancelling. A change fails at once when offline, and is never queued.
 
 import { useIsFocused } from '@react-navigation/native';
 import {
   queryOptions,
+  skipToken,
   useMutation,
   useQuery,
   useQueryClient,
@@ -19,22 +20,32 @@ import { isActive } from '@shiftline/shared/rules/bookings';
 import { millis, MINUTE_MS } from '@shiftline/shared/rules/time';
 import { useDevice } from '../../context/DeviceContext';
 import { useApi } from '../../context/SessionContext';
+import { UnconfirmedError } from '../../helpers/errors';
+import { i18n } from '../../i18n/i18n';
 import { KEPT_OFFLINE, queryKeys } from '../../services/queryKeys';
+import { findPlaced, placeSeat } from '../../services/seatChanges';
 import { useToday } from '../useClock';
 import { useNotificationPrompt } from '../useNotificationPrompt';
+import { useConfirmedCall, type Change } from './confirmedCall';
 
 const LIST_KEY = [...queryKeys.bookings, 'list'];
 
 const HISTORY_KEY = [...queryKeys.bookings, 'history'];
 
-export function useBookings(refetchInterval = MINUTE_MS) {
-  const api = useApi();
-  return useQuery({
+const UNCONFIRMED_KEY = ['unconfirmedAt'];
+
+const readBookings = async (api: ApiClient) =>
+  (await api.call(bookingsApi.list)).items;
+
+export const bookingsQuery = (api: ApiClient) =>
+  queryOptions({
     queryKey: LIST_KEY,
-    queryFn: async () => (await api.call(bookingsApi.list)).items,
-    refetchInterval,
+    queryFn: () => readBookings(api),
     meta: KEPT_OFFLINE,
   });
+
+export function useBookings(refetchInterval = MINUTE_MS) {
+  return useQuery({ ...bookingsQuery(useApi()), refetchInterval });
 }
 
 /** Puts a booking into the cached list, without waiting for a refetch. */
@@ -76,18 +87,29 @@ export const useCachedHistory = (): Booking[] =>
     .getQueriesData<Booking[]>({ queryKey: HISTORY_KEY })
     .flatMap(([, bookings]) => bookings ?? []);
 
-function useSeatMutation<Input, Reply>(
-  mutationFn: (input: Input) => Promise<Reply>,
+/** Whether a change may have been made since the seats were last read. */
+export function useHasUnconfirmedChange(readAt: number): boolean {
+  const { data: changedAt = 0 } = useQuery<number>({
+    queryKey: UNCONFIRMED_KEY,
+    queryFn: skipToken,
+    meta: KEPT_OFFLINE,
+  });
+  return changedAt > readAt;
+}
+
+export function useSeatMutation<Input, Reply>(
+  changeOf: (input: Input) => Change<Reply>,
   bookingsIn: (reply: Reply) => Booking[],
   onDone?: () => void
 ) {
   const client = useQueryClient();
   const { haptics } = useDevice();
+  const confirmed = useConfirmedCall();
   const storeBooking = useStoreBooking();
   const askForNotifications = useNotificationPrompt();
 
   return useMutation({
-    mutationFn,
+    mutationFn: (input: Input) => confirmed(changeOf(input)),
     onSuccess(reply) {
       const bookings = bookingsIn(reply);
       bookings.forEach(storeBooking);
@@ -96,50 +118,46 @@ function useSeatMutation<Input, Reply>(
       haptics.buzz('success');
       void askForNotifications();
     },
-    // Also after a failure: the trip may be full, or only the reply was lost.
-    onSettled() {
+    // Also after a failure: the trip may be full.
+    onSettled(_, error) {
+      if (error instanceof UnconfirmedError)
+        client.setQueryData(UNCONFIRMED_KEY, Date.now());
       void client.invalidateQueries({ queryKey: queryKeys.trips });
       void client.invalidateQueries({ queryKey: queryKeys.bookings });
     },
   });
 }
 
-/** With `held`, moves that booking. If the move fails, the booking is kept. */
+interface SeatChange extends Pick<Change<Booking>, 'describe'> {
+  seat: SeatChoice;
+  /** The booking to move. If the move fails, it is kept. */
+  held?: Booking;
+}
+
 export function useBookSeat() {
   const api = useApi();
   return useSeatMutation(
-    ({ seat, held }: { seat: SeatChoice; held?: Booking }) =>
-      held
-        ? api.call(bookingsApi.change, { params: { id: held.id }, body: seat })
-        : api.call(bookingsApi.create, { body: seat }),
+    ({ seat, held, describe }: SeatChange) => ({
+      send: () => placeSeat(api, seat, held),
+      check: async () => findPlaced(await readBookings(api), seat),
+      describe,
+    }),
     booking => [booking]
-  );
-}
-
-export function useBookSeats() {
-  const api = useApi();
-  return useSeatMutation(
-    async (items: SeatChoice[]) =>
-      (await api.call(bookingsApi.createMany, { body: { items } })).items,
-    outcomes => outcomes.flatMap(({ booking }) => booking ?? [])
   );
 }
 
 export function useCancelBooking(onDone: () => void) {
   const api = useApi();
   return useSeatMutation(
-    (id: string) => api.call(bookingsApi.cancel, { params: { id } }),
+    (id: string) => ({
+      send: () => api.call(bookingsApi.cancel, { params: { id } }),
+      check: async () =>
+        (await readBookings(api)).find(
+          booking => booking.id === id && booking.status === 'cancelled'
+        ),
+      describe: () => i18n.t('booking.cancel.done'),
+    }),
     booking => [booking],
     onDone
   );
-}
-
-export function useUsualWeek() {
-  const api = useApi();
-  return useQuery({
-    queryKey: [...queryKeys.bookings, 'usual'],
-    queryFn: async () => (await api.call(bookingsApi.usualWeek)).items,
-    refetchInterval: false,
-    subscribed: useIsFocused(),
-  });
 }

@@ -1,16 +1,16 @@
 // Settles a change whose reply was lost: says so, finds out what happened, and
 // says that.
 
-import {
-  ApiError,
-  isNoConnection,
-  noConnection,
-} from '@shiftline/shared/client/apiError';
+import { ApiError, isNoConnection } from '@shiftline/shared/client/apiError';
+import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../context/SessionContext';
 import { useToast } from '../../context/ToastContext';
+import { UnconfirmedError } from '../../helpers/errors';
+import { refresh } from '../../services/cacheUpdates';
+import { queryKeys } from '../../services/queryKeys';
 
-interface Change<Reply> {
+export interface Change<Reply> {
   send: () => Promise<Reply>;
   /** Only reads. Gives what `send` would have, or nothing if it took no effect. */
   check: () => Promise<Reply | undefined>;
@@ -18,23 +18,22 @@ interface Change<Reply> {
   describe: (reply: Reply) => string;
 }
 
-/** The check failed too. A toast has said so, and another will tell the outcome. */
-export class UnconfirmedError extends ApiError {
-  constructor() {
-    super(0, noConnection());
-  }
-}
-
 export function useConfirmedCall() {
   const { t } = useTranslation();
   const toast = useToast();
-  const { reachable } = useSession();
+  const client = useQueryClient();
+  const { reachable, state } = useSession();
+  const warn = (message: string) =>
+    toast({ tone: 'warning', title: t('common.noConnection'), message });
 
   function checkOnceOnline<Reply>({ check, describe }: Change<Reply>) {
+    const userId = state.get().account?.id;
     const stop = reachable.subscribe(async () => {
+      if (state.get().account?.id !== userId) return stop();
       if (!reachable.get()) return;
       try {
         const reply = await check();
+        if (reply) refresh(client, ...Object.values(queryKeys));
         toast(
           reply
             ? { tone: 'good', message: describe(reply) }
@@ -48,14 +47,16 @@ export function useConfirmedCall() {
   }
 
   return async <Reply>(change: Change<Reply>): Promise<Reply> => {
+    // A read goes first while offline, so that "No connection" means not sent.
+    if (!reachable.get()) await change.check();
     try {
       return await change.send();
     } catch (error) {
       if (!isNoConnection(error)) throw error;
     }
-    toast({ tone: 'warning', message: t('common.lostReply.checking') });
+    warn(t('common.lostReply.checking'));
     const reply = await change.check().catch(() => {
-      toast({ tone: 'warning', message: t('common.lostReply.unconfirmed') });
+      warn(t('common.lostReply.unconfirmed'));
       checkOnceOnline(change);
       throw new UnconfirmedError();
     });

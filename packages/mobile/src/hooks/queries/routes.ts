@@ -16,7 +16,7 @@ import { KEPT_OFFLINE, queryKeys, routeKey } from '../../services/queryKeys';
 
 const MINE_KEY = [...queryKeys.routes, 'mine'];
 
-const SELDOM_CHANGES = {
+export const SELDOM_CHANGES = {
   staleTime: 10 * MINUTE_MS,
   refetchInterval: 10 * MINUTE_MS,
   meta: KEPT_OFFLINE,

@@ -1,15 +1,17 @@
 // The organisation's shifts.
 
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import type { ApiClient } from '@shiftline/shared/client/apiClient';
 import { shiftsApi } from '@shiftline/shared/contracts/shifts';
 import { useApi } from '../../context/SessionContext';
-import { KEPT_OFFLINE, queryKeys } from '../../services/queryKeys';
+import { queryKeys } from '../../services/queryKeys';
+import { SELDOM_CHANGES } from './routes';
 
-export function useShifts() {
-  const api = useApi();
-  return useQuery({
+export const shiftsQuery = (api: ApiClient) =>
+  queryOptions({
     queryKey: [...queryKeys.routes, 'shifts'],
     queryFn: async () => (await api.call(shiftsApi.list)).items,
-    meta: KEPT_OFFLINE,
+    ...SELDOM_CHANGES,
   });
-}
+
+export const useShifts = () => useQuery(shiftsQuery(useApi()));

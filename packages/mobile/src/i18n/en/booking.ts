@@ -1,4 +1,4 @@
-// The week's trips, a trip's detail, and the usual week.
+// The week's trips, a trip's detail, and switching.
 
 export const booking = {
   book: 'Book',
@@ -6,6 +6,8 @@ export const booking = {
   spoken: {
     book: 'Book {{time}}, {{day}}',
     switch: 'Switch to {{time}}, {{day}}',
+    book_bus: 'Book {{time}}, {{day}}, bus {{plate}}',
+    switch_bus: 'Switch to {{time}}, {{day}}, bus {{plate}}',
     bookHome: 'Book the trip home',
     bookedDay: '{{day}}, booked',
   },
@@ -20,6 +22,7 @@ export const booking = {
   seatsLeft_one: '{{count}} seat left',
   seatsLeft_other: '{{count}} seats left',
   noTripsThatDay: 'No trips',
+  notLoaded: 'Not loaded yet. This day needs a connection.',
   noMoreTrips: 'No more trips today',
   noTrips: {
     title: 'No trips in the next 7 days',
@@ -48,7 +51,7 @@ export const booking = {
   why: {
     full: 'Every seat is taken. One frees up if someone cancels.',
     closed: 'Booking closes {{minutes}} minutes before departure.',
-    not_open_yet: 'Booking opens {{opens}}.',
+    not_open_yet: 'Booking opens {{day}}, {{time}}.',
     cancelled: 'This trip was cancelled. Choose another one.',
     seat_fixed: 'Your other seat for this shift can no longer be changed.',
     already_rode: 'You have already travelled this way for this shift.',
@@ -77,9 +80,35 @@ export const booking = {
     tripHome: '{{when}} from {{stop}}',
     bookTrips_one: 'Book {{count}} trip',
     bookTrips_other: 'Book {{count}} trips',
-    switchNote: 'Replaces your seat on the {{time}}.',
+    switchNote: 'Replaces your seat on the {{time}}, {{day}}.',
+    findAnother: 'Choose another trip',
     changeStop: 'Change stop',
     keepStop: 'Keep my stop',
+  },
+  giveUp: {
+    title: 'Switch to the {{time}}?',
+    message: 'You give up your seat on the {{time}}, {{day}}.',
+    message_final:
+      'You give up your seat on the {{time}}, {{day}}, and can’t switch back.',
+    confirm: 'Yes, switch',
+  },
+  otherLeg: {
+    title: {
+      to_work: 'Switch your trip to work too?',
+      to_home: 'Switch your trip home too?',
+    },
+    message:
+      'You are still on the {{time}}, {{day}}. The {{next}} goes with your new trip.',
+    message_final:
+      'You are still on the {{time}}, {{day}}. The {{next}} goes with your new trip, but you can’t switch back from it.',
+    confirm: 'Switch to the {{next}}',
+    keep: 'Keep the {{time}}',
+    failed:
+      'Switched one way, but you are still on the {{time}}, {{day}}: {{reason}}',
+    misfit: {
+      to_work: 'Switched, but your {{time}} to work on {{day}} no longer fits.',
+      to_home: 'Switched, but your {{time}} home on {{day}} no longer fits.',
+    },
   },
   cancel: {
     action: 'Cancel booking',
@@ -93,32 +122,14 @@ export const booking = {
   done: {
     booked: 'Booked. {{seat}}',
     switched: 'Switched. {{seat}}',
+    switchedBoth: 'Switched both ways. {{seat}}',
     moved: 'Stop changed. {{seat}}',
     both: 'Booked both ways. {{seat}}',
     onlyOut: 'Your trip to work is booked, but not the trip home: {{reason}}',
-    seatKept: '{{reason}}. You keep your seat on the {{time}}.',
+    seatKept: 'Trip full. You keep your seat on the {{time}}.',
     addHome: 'Add {{time}} home',
     undo: 'Undo',
-  },
-
-  usual: {
-    offer: 'Book my usual week',
-    title: 'My usual week',
-    trips_one: '{{count}} trip',
-    trips_other: '{{count}} trips',
-    to_work: '{{time}}\u00A0out',
-    to_home: '{{time}}\u00A0back',
-    review: 'Review',
-    intro: 'Based on your recent weeks. Untick any trip you don’t need.',
-    noneTicked: 'Tick at least one trip.',
-    booked_one: '{{count}} trip booked',
-    booked_other: '{{count}} trips booked',
-    someFailed: '{{booked}} of {{total}} booked',
-    notBooked: 'Not booked',
-    empty: {
-      title: 'Nothing left to book',
-      message:
-        'Trips that repeat your recent weeks show here as they open for booking.',
-    },
+    notUndone:
+      'You didn’t get back your seat on the {{time}}, {{day}}: {{reason}}',
   },
 } as const;

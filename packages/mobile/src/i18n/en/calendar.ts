@@ -5,6 +5,7 @@ export const calendar = {
   pickerLocale: 'en-GB',
   patterns: {
     day: 'ddd D MMM',
+    shortDay: 'ddd D',
     longDay: 'dddd D MMMM',
     dayOfMonth: 'D',
     weekday: 'dddd',

@@ -52,6 +52,9 @@ export const common = {
   yesterday: 'Yesterday',
   today: 'Today',
   tomorrow: 'Tomorrow',
+  weekdayTime: '{{weekday}}\u00A0{{time}}',
+  /** A shift whose own name has `word` in it is shown by that name alone. */
+  shift: { named: '{{name}} shift', word: 'shift' },
 
   tabs: {
     Home: 'Home',

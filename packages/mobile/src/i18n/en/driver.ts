@@ -127,7 +127,7 @@ export const driver = {
     seatsFree_one: '1 seat is free',
     seatsFree_other: '{{count}} seats are free',
     full: 'No seat is free',
-    otherSeat: 'Their seat moves from the {{time}} {{route}}',
+    otherSeat: 'Their seat moves from the {{time}} {{route}}, {{day}}',
     behind: '{{count}} more waiting',
     letOn: 'Let on',
     letOnNamed: 'Let on {{name}}',

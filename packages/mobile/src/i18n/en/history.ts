@@ -10,6 +10,14 @@ export const history = {
     trip_cancelled: 'Trip cancelled',
     left_early: 'The bus left early, so not counted',
     excused: 'Excused, so not counted',
+    released: {
+      admin: 'Released by the transport admin',
+      absence: 'Released while you were away',
+      roster: 'Released by your roster',
+      request: 'Replaced by an extra trip',
+      deactivation: 'Released while your account was off',
+      driver: 'Taken back by the driver',
+    },
   },
   explained: {
     cut_short: 'This trip was cut short before its last stop.',
@@ -17,6 +25,14 @@ export const history = {
     left_early:
       'The bus left early, so this no-show isn’t counted against you.',
     excused: 'This no-show is excused, and isn’t counted against you.',
+    released: {
+      admin: 'The transport admin released this seat.',
+      absence: 'This seat was released because you were away.',
+      roster: 'Your roster no longer needed this seat.',
+      request: 'An approved extra trip replaced this seat.',
+      deactivation: 'This seat was released when your account was deactivated.',
+      driver: 'The driver had let you on, and took that back.',
+    },
   },
   ride: {
     status: 'Status',

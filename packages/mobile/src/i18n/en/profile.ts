@@ -20,6 +20,18 @@ export const profile = {
       'The coming seats that your roster booked are given up, except for a shift that is under way. Seats that you chose yourself stay.',
     stopConfirm: 'Stop booking',
   },
+  reminder: {
+    title: 'Pickup reminder',
+    help: 'It shows even with the app closed. A phone that is saving battery may show it late, so don’t use it as your alarm.',
+    blocked: 'Notifications are off for Shiftline, so no reminder will show.',
+    off: 'Off',
+    before: '{{minutes}}\u00A0min before',
+    notice: {
+      to_work: 'Booked to work: pickup {{time}}',
+      to_home: 'Booked home: pickup {{time}}',
+      body: '{{place}}\nOpen Shiftline to check the live status.',
+    },
+  },
   signOut: {
     title: 'Sign out?',
     message:
@@ -45,6 +57,7 @@ export const profile = {
     removeTitle: 'Remove your home point?',
     removeMessage: 'The pin is deleted. Your home stop stays.',
     removeConfirm: 'Remove',
+    removed: 'Home point removed',
     pin: 'Home',
     instruction: 'Tap where you live, or hold the pin and drag it.',
     locate: 'Use my location',
@@ -57,6 +70,8 @@ export const profile = {
     stop: 'Home stop',
     stopHint: 'Drivers see this stop, never your home point.',
     placeFirst: 'Place the pin or choose a stop first.',
+    savePin: 'Save the pin as my home point',
+    savePin_noMap: 'Save this location as my home point',
     save: 'Save',
     saved: 'Home pickup saved',
   },

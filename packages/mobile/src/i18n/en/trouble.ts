@@ -5,6 +5,8 @@ export const trouble = {
   delayedBy: 'Delayed about {{minutes}}\u00A0min',
   delayedPill: 'Delayed',
   notLeft: 'Hasn’t left yet',
+  noNews: 'No news of your bus',
+  noNewsDetail: 'It was due to leave at {{time}}, and your phone is offline',
   lateToLeave: '{{minutes}}\u00A0min late · was due to leave at {{time}}',
   notLeftAndLate: 'Hasn’t left yet · {{minutes}}\u00A0min late',
   reportedAt: 'The driver reported it at {{time}}',
@@ -25,11 +27,6 @@ export const trouble = {
   nextBus: 'Next bus: {{time}}',
   noNextBus: 'No later bus has a seat',
   requestInstead: 'Request an extra trip',
-  switch: {
-    title: 'Switch to the {{time}}?',
-    message: 'You give up your seat on this bus, and can’t switch back.',
-    confirm: 'Yes, switch',
-  },
   giveUp: 'Give up my seat',
 
   report: {

@@ -27,6 +27,7 @@ import { useMyRoutes } from '../../hooks/queries/routes';
 import { NoRouteState } from '../rider/NoRouteState';
 import { AwayRow } from './AwayScreen';
 import { HomePickupCard, RemoveHomeRow } from './HomePickupCard';
+import { ReminderSetting } from './ReminderSetting';
 import { RosterSwitch } from './RosterSwitch';
 
 export function RiderProfileScreen() {
@@ -58,6 +59,7 @@ export function RiderProfileScreen() {
           )
         }
       </QueryView>
+      <ReminderSetting />
       <RosterSwitch />
       <ListCard>
         <AwayRow />

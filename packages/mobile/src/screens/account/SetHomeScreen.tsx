@@ -16,9 +16,11 @@ import { ChoiceSheet } from '../../components/ChoiceSheet';
 import { IconButton } from '../../components/IconButton';
 import { MapSheet } from '../../components/MapSheet';
 import { ErrorNotice } from '../../components/Notice';
+import { OutlinedRow } from '../../components/OutlinedRow';
 import { PickerField } from '../../components/PickerField';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
+import { SwitchIndicator } from '../../components/SwitchIndicator';
 import { Text } from '../../components/Text';
 import { useDevice } from '../../context/DeviceContext';
 import { useAccount } from '../../context/SessionContext';
@@ -76,7 +78,7 @@ function HomeEditor({ route, saved }: { route: Route; saved: RiderHome }) {
   const submit = () =>
     save.mutate(
       {
-        ...(draft.isPlaced && { homeLat: pin.lat, homeLng: pin.lng }),
+        ...(draft.savesPin && { homeLat: pin.lat, homeLng: pin.lng }),
         homeStopId: stop?.id,
       },
       { onSuccess: () => closeScreen(t('profile.home.saved')) }
@@ -130,6 +132,16 @@ function HomeEditor({ route, saved }: { route: Route; saved: RiderHome }) {
         placeholder={t('booking.chooseStop')}
         onPress={() => setChoosing(true)}
       />
+      {draft.isMoved && (
+        <OutlinedRow
+          plain
+          role="switch"
+          aria-checked={draft.savesPin}
+          title={t('profile.home.savePin', { context })}
+          trailing={<SwitchIndicator on={draft.savesPin} />}
+          onPress={() => draft.setSavesPin(!draft.savesPin)}
+        />
+      )}
       <ChoiceSheet
         visible={choosing}
         title={t('profile.home.stop')}

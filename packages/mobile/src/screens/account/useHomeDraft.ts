@@ -19,6 +19,8 @@ interface Draft {
 export function useHomeDraft(route: Route, saved: RiderHome) {
   const myLocation = useLocationOnce(saved.point ? 'never' : 'always');
   const [edits, setEdits] = useState<Draft>({});
+  // The reading on opening places the pin, but only the rider makes it theirs.
+  const [savesPin, setSavesPin] = useState(false);
   const draft = edits.awaitsLocation && myLocation.point ? {} : edits;
   const stops = homeSideStops(route);
   const moved = draft.point ?? myLocation.point;
@@ -31,9 +33,15 @@ export function useHomeDraft(route: Route, saved: RiderHome) {
     stops,
     stop,
     pin: pin && pointOf(pin),
-    /** False while the pin is at its default position, which isn't saved. */
+    /** False while the pin is at its default position. */
     isPlaced: Boolean(moved ?? saved.point),
-    place: (point: Point) => setEdits({ point }),
+    isMoved: moved !== undefined,
+    savesPin: savesPin && moved !== undefined,
+    setSavesPin,
+    place(point: Point) {
+      setEdits({ point });
+      setSavesPin(true);
+    },
     pickStop: (stopId: string) =>
       setEdits({
         point: draft.point,
@@ -41,6 +49,7 @@ export function useHomeDraft(route: Route, saved: RiderHome) {
       }),
     locate() {
       setEdits({ ...draft, awaitsLocation: true });
+      setSavesPin(true);
       void myLocation.locate();
     },
   };

@@ -54,7 +54,7 @@ function useWalkOnTexts({ seatsLeft: count }: Trip) {
       bookedDepartAt &&
       t('driver.walkOn.otherSeat', {
         route,
-        time: format.time(bookedDepartAt),
+        ...format.dayAndTime(bookedDepartAt),
       }),
   };
 }

@@ -6,6 +6,7 @@ import {
   type NotificationRecord,
 } from '@shiftline/shared/contracts/notices';
 import { DAY_MS, millis } from '@shiftline/shared/rules/time';
+import { closeSheets } from '../../components/ModalSheet';
 import { useAccount, useApi } from '../../context/SessionContext';
 import { useMarkRead } from '../../hooks/queries/notifications';
 
@@ -34,6 +35,7 @@ export function useOpenNotification(from: 'tray' | 'inbox') {
   return (record: NotificationRecord) => {
     const { id, read, kind, payload } = record;
     if (!read) markRead.mutate({ id });
+    closeSheets();
 
     const news = role === 'driver' ? undefined : rideNewsIn(record);
     if (news) {

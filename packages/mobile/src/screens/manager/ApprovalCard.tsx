@@ -17,7 +17,6 @@ import { Person } from '../../components/Person';
 import { Text } from '../../components/Text';
 import { useErrorToast } from '../../context/ToastContext';
 import { dotJoin } from '../../helpers/text';
-import { UnconfirmedError } from '../../hooks/queries/confirmedCall';
 import { useDecideRequest } from '../../hooks/queries/requests';
 import { useFormat } from '../../hooks/useFormat';
 import { useNotificationPrompt } from '../../hooks/useNotificationPrompt';
@@ -44,10 +43,7 @@ export function ApprovalCard({ request }: { request: RequestToReview }) {
   const showError = useErrorToast();
 
   const approve = () =>
-    approval.mutateAsync({}).then(
-      () => askForNotifications(),
-      error => error instanceof UnconfirmedError || showError(error)
-    );
+    approval.mutateAsync({}).then(() => askForNotifications(), showError);
 
   return (
     <Card style={styles.card}>

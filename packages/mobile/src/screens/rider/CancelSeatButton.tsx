@@ -6,8 +6,8 @@ import type { Booking } from '@shiftline/shared/contracts/bookings';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { useCancelBooking } from '../../hooks/queries/bookings';
-import { useSeatText } from '../../hooks/useBookingActions';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
+import { useFormat } from '../../hooks/useFormat';
 
 interface Props extends Omit<ComponentProps<typeof Button>, 'onPress'> {
   booking: Booking;
@@ -15,7 +15,7 @@ interface Props extends Omit<ComponentProps<typeof Button>, 'onPress'> {
 
 export function CancelSeatButton({ booking, ...button }: Props) {
   const { t } = useTranslation();
-  const seatText = useSeatText();
+  const format = useFormat();
   const closeScreen = useCloseScreen();
   const cancel = useCancelBooking(() => closeScreen(t('booking.cancel.done')));
   const [asking, setAsking] = useState(false);
@@ -32,7 +32,7 @@ export function CancelSeatButton({ booking, ...button }: Props) {
       <ConfirmSheet
         visible={asking && !button.disabled}
         title={t('booking.cancel.title')}
-        message={seatText(booking)}
+        message={format.seat(booking)}
         confirmLabel={t('booking.cancel.confirm')}
         dismissLabel={t('booking.cancel.keep')}
         destructive

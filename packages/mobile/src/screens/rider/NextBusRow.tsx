@@ -5,10 +5,8 @@ import type { Booking } from '@shiftline/shared/contracts/bookings';
 import type { Trip } from '@shiftline/shared/contracts/trips';
 import { nextBusesFor, pickupOn } from '@shiftline/shared/rules/stranded';
 import BusFront from 'lucide-react-native/icons/bus-front';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Icon } from '../../components/Icon';
 import { OutlinedRow } from '../../components/OutlinedRow';
 import { useTrips } from '../../hooks/queries/trips';
@@ -42,7 +40,6 @@ function OfferedBus({ trip, booking }: { trip: Trip; booking: Booking }) {
   const { t } = useTranslation();
   const format = useFormat();
   const actions = useBookingActions();
-  const [asking, setAsking] = useState(false);
   const { stopId, dropOffStopId, stopName } = booking;
   const seat = { tripId: trip.id, stopId, dropOffStopId };
   const pickupAt = pickupOn(trip, booking);
@@ -50,40 +47,28 @@ function OfferedBus({ trip, booking }: { trip: Trip; booking: Booking }) {
   const action = booking.status === 'booked' ? 'switch' : 'book';
 
   return (
-    <>
-      <OutlinedRow
-        leading={<Icon icon={BusFront} />}
-        title={t('trouble.nextBus', { time })}
-        subtitle={t('booking.fromStop', { stop: stopName })}
-        note={t('booking.seatsLeft', { count: trip.seatsLeft })}
-        control={
-          <Button
-            label={t(`booking.${action}`)}
-            spokenLabel={t(`booking.spoken.${action}`, {
-              time,
-              day: format.dayOf(pickupAt),
-            })}
-            variant="tinted"
-            size="compact"
-            busy={actions.busy}
-            onPress={() =>
-              action === 'book' ? actions.book(seat) : setAsking(true)
-            }
-          />
-        }
-      />
-      <ConfirmSheet
-        visible={asking}
-        title={t('trouble.switch.title', { time })}
-        message={t('trouble.switch.message')}
-        confirmLabel={t('trouble.switch.confirm')}
-        dismissLabel={t('booking.cancel.keep')}
-        onConfirm={() => {
-          setAsking(false);
-          void actions.move(booking, seat);
-        }}
-        onClose={() => setAsking(false)}
-      />
-    </>
+    <OutlinedRow
+      leading={<Icon icon={BusFront} />}
+      title={t('trouble.nextBus', { time })}
+      subtitle={t('booking.fromStop', { stop: stopName })}
+      note={t('booking.seatsLeft', { count: trip.seatsLeft })}
+      control={
+        <Button
+          label={t(`booking.${action}`)}
+          spokenLabel={t(`booking.spoken.${action}`, {
+            time,
+            day: format.dayOf(pickupAt),
+          })}
+          variant="tinted"
+          size="compact"
+          busy={actions.busy}
+          onPress={() =>
+            action === 'book'
+              ? actions.book(seat)
+              : actions.switchTo(booking, seat, pickupAt)
+          }
+        />
+      }
+    />
   );
 }

@@ -7,7 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { dotJoin } from '../../helpers/text';
 import { useFormat } from '../../hooks/useFormat';
 
-export type ListedSeat = Pick<
+type ListedSeat = Pick<
   Booking,
   'direction' | 'pickupAt' | 'stopName' | 'meetingPoint' | 'destinationName'
 >;

@@ -6,6 +6,7 @@ import type {
   SeatOutcome,
 } from '@shiftline/shared/contracts/bookings';
 import { canGiveUp } from '@shiftline/shared/rules/bookingOptions';
+import { isChoice } from '@shiftline/shared/rules/bookings';
 import type { Organisation } from '@shiftline/shared/contracts/me';
 import { byId } from '../../lib/collections';
 import { conflict, notFound, Refusal } from '../../lib/refusal';
@@ -24,11 +25,6 @@ import { placeIfStranded } from './strandedRiders';
 
 type Answer = Booking | Refusal;
 type OfBooking = { bookingId: string };
-
-const isChoice = (booking: Booking, choice: SeatChoice) =>
-  booking.tripId === choice.tripId &&
-  booking.stopId === choice.stopId &&
-  booking.dropOffStopId === (choice.dropOffStopId ?? null);
 
 async function place(
   tx: Tx,

@@ -2,11 +2,9 @@
 
 import type { UsualTrip } from '@shiftline/shared/contracts/bookings';
 import { isAwayOn } from '@shiftline/shared/rules/absences';
+import { HABIT_DAYS } from '@shiftline/shared/rules/habits';
 import { daysBefore } from '@shiftline/shared/rules/time';
-import {
-  PATTERN_DAYS,
-  proposeUsualWeek,
-} from '@shiftline/shared/rules/usualWeek';
+import { proposeUsualWeek } from '@shiftline/shared/rules/usualWeek';
 import { UserEntity } from '../../db/entities/User';
 import { listAbsences } from '../bookings/readAbsences';
 import { listBookings } from '../bookings/readBookings';
@@ -25,7 +23,7 @@ export async function readUsualWeek(
     readOrganisation(ctx, caller),
     readOwnRoutes(ctx, caller),
     listTrips(ctx, caller),
-    listBookings(ctx, caller, daysBefore(now, PATTERN_DAYS)),
+    listBookings(ctx, caller, daysBefore(now, HABIT_DAYS)),
   ]);
   const absences = await listAbsences(ctx, caller);
   return proposeUsualWeek({

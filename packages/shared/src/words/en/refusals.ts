@@ -87,6 +87,8 @@ export const refusals = {
     code: 'That code is wrong or has expired. New here? Ask your transport admin for an account',
     expired:
       'This temporary password has expired. Ask your transport admin for a new one',
+    deactivated:
+      'Your account is deactivated. Ask your transport admin to turn it back on',
   },
   current_password: {
     missing:

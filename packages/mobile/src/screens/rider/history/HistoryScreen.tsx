@@ -4,7 +4,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
 import { countsAgainstRider } from '@shiftline/shared/rules/noShows';
 import { remarkOn } from '@shiftline/shared/rules/ride';
-import { addMonths } from '@shiftline/shared/rules/time';
+import { addMonths, MINUTE_MS } from '@shiftline/shared/rules/time';
+import { hasReached } from '@shiftline/shared/rules/trips';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import History from 'lucide-react-native/icons/history';
@@ -25,6 +26,7 @@ import { Touchable } from '../../../components/Touchable';
 import { groupBy } from '../../../helpers/groupBy';
 import { dotJoin, monthText } from '../../../helpers/text';
 import { useHistory, useThisMonth } from '../../../hooks/queries/bookings';
+import { useNow } from '../../../hooks/useClock';
 import { useFormat } from '../../../hooks/useFormat';
 import { flexRow, space } from '../../../theme/theme';
 import { OutcomePill } from './OutcomePill';
@@ -42,6 +44,11 @@ export function HistoryScreen() {
   const thisMonth = useThisMonth();
   const [month = thisMonth, setMonth] = useState<string>();
   const query = useHistory(month);
+  const now = useNow(MINUTE_MS);
+  const past = (query.data ?? []).filter(
+    ({ status, departAt }) =>
+      status !== 'cancelled' || hasReached(now, departAt)
+  );
 
   return (
     <Screen
@@ -53,9 +60,9 @@ export function HistoryScreen() {
       updatedAt={query.dataUpdatedAt}
     >
       <QueryView query={query}>
-        {bookings =>
-          bookings.length > 0 ? (
-            <MonthOfTrips bookings={bookings} />
+        {() =>
+          past.length > 0 ? (
+            <MonthOfTrips bookings={past} />
           ) : (
             <EmptyState
               icon={History}
@@ -138,6 +145,7 @@ function MonthPicker({ value, latest, onChange }: MonthPickerProps) {
   return (
     <Card padded={false} style={styles.bar}>
       <IconButton
+        repeats
         icon={ChevronLeft}
         label={t('history.earlier')}
         onPress={() => onChange(addMonths(value, -1))}
@@ -152,6 +160,7 @@ function MonthPicker({ value, latest, onChange }: MonthPickerProps) {
         </Text>
       </Touchable>
       <IconButton
+        repeats
         icon={ChevronRight}
         label={t('history.later')}
         disabled={value >= latest}

@@ -2,9 +2,11 @@
 
 import { useNavigation } from '@react-navigation/native';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
-import { lostSeat, seatCutShort } from '@shiftline/shared/rules/bookingOptions';
-import { upcomingBookings } from '@shiftline/shared/rules/bookings';
-import { MINUTE_MS } from '@shiftline/shared/rules/time';
+import {
+  lostSeats,
+  seatCutShort,
+} from '@shiftline/shared/rules/bookingOptions';
+import { daysBetween, HOUR_MS, MINUTE_MS } from '@shiftline/shared/rules/time';
 import type { LucideIcon } from 'lucide-react-native';
 import BusFront from 'lucide-react-native/icons/bus-front';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
@@ -15,37 +17,31 @@ import { View } from 'react-native';
 import type { Action } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconTile } from '../../../components/Icon';
-import { ListSection } from '../../../components/ListCard';
 import { Notice } from '../../../components/Notice';
 import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { useBookings } from '../../../hooks/queries/bookings';
+import { truncate } from '../../../helpers/text';
+import {
+  useBookings,
+  useHasUnconfirmedChange,
+} from '../../../hooks/queries/bookings';
 import { useOfflinePrefetch } from '../../../hooks/queries/prefetch';
 import { useNow } from '../../../hooks/useClock';
 import { useFormat } from '../../../hooks/useFormat';
-import { useRideStatus } from '../../../hooks/useRideStatus';
+import { useOpenTrips } from '../../../hooks/useOpenTrips';
 import { createStyles } from '../../../theme/createStyles';
-import { directionIcons } from '../../../theme/directionIcons';
 import { radius, space } from '../../../theme/theme';
 import { InboxBell } from '../../inbox/InboxBell';
-import { SeatRow } from '../SeatRow';
 import { NextTripCard } from './NextTripCard';
 import { TroubleCard } from './TroubleCard';
-import { WaitingList } from './WaitingList';
+import { UpcomingDays } from './UpcomingDays';
+import { useComingDays } from './useComingDays';
 
-function partOfDay(clockTime: string) {
-  if (clockTime < '03:00' || clockTime >= '18:00') return 'evening';
-  return clockTime < '12:00' ? 'morning' : 'afternoon';
-}
-
-/** Drops a ride once the bus reaches the rider's destination. */
-function useTripsAhead(bookings: Booking[], now: number) {
-  const upcoming = upcomingBookings(bookings, now);
-  const first = useRideStatus(upcoming[0]);
-  return upcoming.slice(first?.isOver || first?.hasArrived ? 1 : 0);
-}
+const SHIFT_IS_NEAR_MS = 12 * HOUR_MS;
+const LONGEST_HEADLINE = 30;
+const MAX_LOST_ABOVE = 2;
 
 export function RiderHomeScreen() {
   const { t } = useTranslation();
@@ -53,22 +49,52 @@ export function RiderHomeScreen() {
   const format = useFormat();
   const now = useNow(MINUTE_MS);
   const query = useBookings();
-  const bookings = query.data ?? [];
-  const [next, ...later] = useTripsAhead(bookings, now);
+  const { data: bookings = [], dataUpdatedAt } = query;
+  const { next, later, days } = useComingDays(query.data, now, dataUpdatedAt);
+  const isUnconfirmed = useHasUnconfirmedChange(dataUpdatedAt);
   const openTrips = () => navigation.navigate('Tabs', { screen: 'Trips' });
   useOfflinePrefetch();
+
+  const lost = lostSeats(bookings, now);
+  // A long list of later losses mustn't push the next trip out of sight.
+  const lostLeads =
+    lost.length <= MAX_LOST_ABOVE ||
+    lost.some(({ pickupAt }) => !next || pickupAt < next.pickupAt);
+
+  /** The shift that is under way or near, or else when the rider next travels. */
+  function headline() {
+    const { shift } =
+      days.find(
+        ({ span, to_home }) =>
+          now >= span.startAt - SHIFT_IS_NEAR_MS &&
+          (now < span.endAt || (next && to_home === next))
+      ) ?? {};
+    if (shift) return truncate(format.shift(shift), LONGEST_HEADLINE);
+    if (!next) return t(`home.headline.${query.data ? 'none' : 'unknown'}`);
+
+    const daysTo = ({ pickupAt }: Booking) =>
+      Math.max(0, daysBetween(format.today, format.dateOf(pickupAt)));
+    const inDays = daysTo(next);
+    if (inDays > 1) return t('home.headline.later', { count: inDays });
+    return t(`home.headline.${inDays === 0 ? 'today' : 'tomorrow'}`, {
+      count: 1 + later.filter(seat => daysTo(seat) === inDays).length,
+    });
+  }
 
   return (
     <Screen
       eyebrow={format.longDay(format.dateOf(now))}
-      title={t(`home.greeting.${partOfDay(format.time(now))}`)}
+      title={headline()}
       action={<InboxBell />}
       onRefresh={query.refetch}
-      updatedAt={query.dataUpdatedAt}
+      updatedAt={dataUpdatedAt}
     >
       <TroubleCard booking={seatCutShort(bookings, now)} />
       <TroubleCard booking={next} />
-      <CancelledTripNotice bookings={bookings} now={now} />
+      {isUnconfirmed && (
+        <Notice tone="warning" message={t('home.unconfirmed')} />
+      )}
+      {lostLeads && <LostSeatsNotice seats={lost} />}
       <QueryView query={query}>
         {() =>
           next ? (
@@ -83,54 +109,35 @@ export function RiderHomeScreen() {
           )
         }
       </QueryView>
+      {!lostLeads && <LostSeatsNotice seats={lost} />}
       <Shortcuts onBook={query.data && !next ? undefined : openTrips} />
-      <WaitingList />
-      <ListSection title={t('home.upcoming')}>
-        {later.map(booking => (
-          <SeatRow
-            key={booking.id}
-            seat={booking}
-            icon={directionIcons[booking.direction]}
-            chevron
-            onPress={() =>
-              navigation.navigate('TripDetail', { tripId: booking.tripId })
-            }
-          />
-        ))}
-      </ListSection>
+      <UpcomingDays days={days} />
     </Screen>
   );
 }
 
-interface CancelledTripNoticeProps {
-  bookings: Booking[];
-  now: number;
-}
-
-/** Warns of a trip or seat that an admin cancelled, until the rider rebooks. */
-function CancelledTripNotice({ bookings, now }: CancelledTripNoticeProps) {
+/** Names each trip or seat that an admin cancelled, until the rider rebooks. */
+function LostSeatsNotice({ seats }: { seats: Booking[] }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const format = useFormat();
-  const lost = lostSeat(bookings, now);
-  if (!lost) return null;
+  const openTrips = useOpenTrips();
+  const [first] = seats;
+  if (!first) return null;
 
-  const { direction, pickupAt, cancelCause } = lost;
-  const textKey = cancelCause === 'trip' ? 'tripCancelled' : 'seatCancelled';
+  const lines = seats.map(({ direction, pickupAt, cancelCause }) => {
+    const textKey = cancelCause === 'trip' ? 'tripCancelled' : 'seatCancelled';
+    return t(`home.${textKey}.${direction}`, {
+      day: format.dayOf(pickupAt),
+      time: format.time(pickupAt),
+    });
+  });
   return (
     <Notice
       tone="warning"
-      message={t(`home.${textKey}.${direction}`, {
-        day: format.dayOf(pickupAt),
-        time: format.time(pickupAt),
-      })}
+      message={lines.join('\n')}
       action={{
         label: t('home.rebook'),
-        onPress: () =>
-          navigation.navigate('Tabs', {
-            screen: 'Trips',
-            params: { direction },
-          }),
+        onPress: () => openTrips(first.direction, first.departAt),
       }}
     />
   );
@@ -179,10 +186,12 @@ function Shortcut({ icon, label, onPress }: Action & { icon: LucideIcon }) {
 const useStyles = createStyles(colours => ({
   row: { flexDirection: 'row', gap: space.sm },
   shortcut: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '22%',
     alignItems: 'center',
     gap: space.sm,
-    paddingHorizontal: 2,
+    paddingHorizontal: space.sm,
     paddingVertical: space.md,
     borderRadius: radius.lg,
     backgroundColor: colours.card,

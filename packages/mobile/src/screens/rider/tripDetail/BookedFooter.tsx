@@ -39,7 +39,7 @@ export function BookedFooter({ trip, booking, draft, hasTrouble }: Props) {
           label={t('booking.detail.changeStop')}
           busy={actions.busy}
           onPress={async () => {
-            if (await actions.move(booking, seat)) closeScreen();
+            if (await actions.changeStop(booking, seat)) closeScreen();
           }}
         />
         <Button

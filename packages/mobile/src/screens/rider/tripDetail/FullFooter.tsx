@@ -12,10 +12,9 @@ import { Button } from '../../../components/Button';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { useAccount } from '../../../context/SessionContext';
 import { useToast } from '../../../context/ToastContext';
-import { errorText } from '../../../helpers/errors';
+import { errorText, UnconfirmedError } from '../../../helpers/errors';
 import { needsDropOff } from '../../../helpers/stopChoice';
 import type { TripSummary } from '../../../helpers/tripSummary';
-import { UnconfirmedError } from '../../../hooks/queries/confirmedCall';
 import { useTrip } from '../../../hooks/queries/trips';
 import {
   joinedText,

@@ -12,6 +12,7 @@ import type { TripSummary } from '../../../helpers/tripSummary';
 import { useBookingActions } from '../../../hooks/useBookingActions';
 import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { useFormat } from '../../../hooks/useFormat';
+import { useOpenTrips } from '../../../hooks/useOpenTrips';
 import { TripButtons } from './TripButtons';
 import { TripHomeRow } from './TripHomeRow';
 import type { SeatDraft } from './useSeatDraft';
@@ -26,6 +27,7 @@ export function NotBookedFooter({ trip, draft }: Props) {
   const { organisation } = useAccount();
   const format = useFormat();
   const closeScreen = useCloseScreen();
+  const openTrips = useOpenTrips();
   const actions = useBookingActions();
   // Stores the trip's id, so that a new suggestion starts switched off.
   const [tickedId, setTickedId] = useState<string>();
@@ -36,7 +38,8 @@ export function NotBookedFooter({ trip, draft }: Props) {
     home !== undefined && home.trip.id === tickedId && home.trip.seatsLeft > 0;
 
   function bookOrSwitch(chosen: SeatChoice) {
-    if (option.kind === 'switch') return actions.move(option.held, chosen);
+    if (option.kind === 'switch')
+      return actions.switchTo(option.held, chosen, trip.departAt);
     return bothWays
       ? actions.bookBothWays(chosen, home.seat)
       : actions.book(chosen);
@@ -50,21 +53,33 @@ export function NotBookedFooter({ trip, draft }: Props) {
   }
 
   function note() {
-    const opensAt = bookingOpensAt(trip.departAt);
     if (option.kind === 'none')
       return t(`booking.why.${option.obstacle}`, {
         minutes: organisation.bookingCutoffMin,
-        opens: `${format.day(format.dateOf(opensAt))}, ${format.time(opensAt)}`,
+        ...format.dayAndTime(bookingOpensAt(trip.departAt)),
       });
     if (!seat) return t('booking.why.noStop');
     if (option.kind === 'switch')
-      return t('booking.detail.switchNote', {
-        time: format.time(option.held.departAt),
-      });
+      return t(
+        'booking.detail.switchNote',
+        format.dayAndTime(option.held.departAt)
+      );
     return needsDropOff(trip, stops)
       ? t('booking.detail.noDropOff')
       : undefined;
   }
+
+  const obstacle = option.kind === 'none' && option.obstacle;
+  if (obstacle === 'cancelled' || obstacle === 'closed')
+    return (
+      <TripButtons pickup={undefined} note={note()}>
+        <Button
+          grow
+          label={t('booking.detail.findAnother')}
+          onPress={() => openTrips(trip.direction, trip.departAt)}
+        />
+      </TripButtons>
+    );
 
   return (
     <>

@@ -5,46 +5,23 @@ import type { LucideIcon } from 'lucide-react-native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
-import { directionSchema } from '@shiftline/shared/contracts/fields';
 import { Button, type Action } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
-import { dotJoin } from '../../../helpers/text';
-import { useUsualWeek } from '../../../hooks/queries/bookings';
-import { useFormat } from '../../../hooks/useFormat';
 import { createStyles } from '../../../theme/createStyles';
 
-export function UsualWeekCard() {
+export function MyWeekCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const format = useFormat();
-  const trips = (useUsualWeek().data ?? [])
-    .map(({ trip }) => trip)
-    .filter(({ seatsLeft }) => seatsLeft > 0);
-  if (trips.length === 0) return null;
-
-  // Shows a time only if every trip in that direction has it.
-  const habits = directionSchema.options.flatMap(direction => {
-    const [time, other] = new Set(
-      trips
-        .filter(trip => trip.direction === direction)
-        .map(({ departAt }) => format.time(departAt))
-    );
-    return time && !other ? t(`booking.usual.${direction}`, { time }) : [];
-  });
-
   return (
     <SuggestionCard
       icon={Repeat}
-      title={t('booking.usual.offer')}
-      message={dotJoin(
-        t('booking.usual.trips', { count: trips.length }),
-        habits.join(', ')
-      )}
+      title={t('week.title')}
+      message={t('week.offer')}
       action={{
-        label: t('booking.usual.review'),
-        onPress: () => navigation.navigate('UsualWeek'),
+        label: t('week.review'),
+        onPress: () => navigation.navigate('MyWeek'),
       }}
     />
   );

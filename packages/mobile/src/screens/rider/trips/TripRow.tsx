@@ -9,32 +9,51 @@ import type { Trip } from '@shiftline/shared/contracts/trips';
 import type { BookingOption } from '@shiftline/shared/rules/bookingOptions';
 import type { StopChoice } from '@shiftline/shared/rules/stops';
 import { timeAtStop } from '@shiftline/shared/rules/trips';
+import type { NamedHours } from '@shiftline/shared/rules/workDays';
 import { Button } from '../../../components/Button';
-import { Text } from '../../../components/Text';
+import { Text, useTextScale } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { needsDropOff, seatChoiceOf } from '../../../helpers/stopChoice';
-import { dateText, dotJoin } from '../../../helpers/text';
+import { dateText, plateText } from '../../../helpers/text';
 import { useMyRoutes } from '../../../hooks/queries/routes';
 import { useBookingActions } from '../../../hooks/useBookingActions';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTextFlex } from '../../../hooks/useLayout';
 import type { FindTripHome } from '../../../hooks/useTripHome';
-import { flexRow, space, wrappingRow } from '../../../theme/theme';
+import { lookOfShift } from '../../../theme/shiftLooks';
+import { flexRow, space, tones, wrappingRow } from '../../../theme/theme';
 import { BookingOptionPill, isNearlyFull } from '../BookingOptionPill';
+import { PlacePill } from '../PlacePill';
+
+const TIME_WIDTH = 52;
 
 interface Props {
   trip: Trip;
   option: BookingOption;
   stops: StopChoice;
+  shift: NamedHours | undefined;
+  /** The rider's place on its waiting list. */
+  place: number | undefined;
+  /** Another bus leaves at the same time. */
+  hasTwin: boolean;
   findTripHome: FindTripHome;
 }
 
-export function TripRow({ trip, option, stops, findTripHome }: Props) {
+export function TripRow({
+  trip,
+  option,
+  stops,
+  shift,
+  place,
+  hasTwin,
+  findTripHome,
+}: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
   const actions = useBookingActions();
   const textFlex = useTextFlex(108);
+  const timeWidth = TIME_WIDTH * useTextScale();
 
   const route = useMyRoutes().data?.find(({ id }) => id === trip.routeId);
   const { pickup, dropOff } = route ? divertStops(route, trip, stops) : stops;
@@ -49,13 +68,12 @@ export function TripRow({ trip, option, stops, findTripHome }: Props) {
   const at = (stop: Stop) => ({
     time: format.time(timeAtStop(trip.departAt, stop)),
   });
+  const held = kind === 'booked' ? option.held : undefined;
   const notes = [
+    hasTwin && plateText(trip.plate),
     closure && t('booking.stopClosed', { stop: closure.stopName }),
-    option.kind === 'booked' &&
-      dotJoin(
-        t('booking.fromStop', { stop: option.held.stopName }),
-        option.held.meetingPoint
-      ),
+    held && t('booking.fromStop', { stop: held.stopName }),
+    held?.meetingPoint,
     trip.direction === 'to_home' &&
       trip.shiftDate < date &&
       t('booking.endsNightShift', {
@@ -77,44 +95,69 @@ export function TripRow({ trip, option, stops, findTripHome }: Props) {
 
   function bookOrSwitch() {
     if (!seat) open();
-    else if (option.kind === 'switch') void actions.move(option.held, seat);
+    else if (option.kind === 'switch')
+      void actions.switchTo(option.held, seat, trip.departAt);
     else void actions.book(seat, findTripHome(trip, pickup));
   }
 
   return (
     <View style={styles.row}>
       <Touchable onPress={open} style={styles.body}>
-        <View style={styles.line}>
+        <View style={{ minWidth: timeWidth }}>
           <Text variant="subheading" tabular>
             {time}
           </Text>
-          <View style={textFlex}>
-            <Text>{headline}</Text>
-            {secondTime && <Text variant="secondary">{secondTime}</Text>}
-            {trip.status !== 'cancelled' && (
-              <Text
-                variant="secondary"
-                colour={isNearlyFull(trip.seatsLeft) ? 'warning' : 'muted'}
-              >
-                {t('booking.seatsLeft', { count: trip.seatsLeft })}
-              </Text>
-            )}
-          </View>
-          {!hasButton && (
-            <BookingOptionPill option={option} seatsLeft={trip.seatsLeft} />
+          {shift && (
+            <Text
+              variant="caption"
+              colour={tones[lookOfShift(shift).tone].foreground}
+              numberOfLines={2}
+              style={{ maxWidth: 1.4 * timeWidth }}
+            >
+              {shift.name}
+            </Text>
           )}
         </View>
-        {notes.filter(Boolean).map((note, index) => (
-          <Text key={index} variant="secondary">
-            {note}
-          </Text>
-        ))}
+        <View style={[textFlex, styles.details]}>
+          <View style={styles.line}>
+            <View style={textFlex}>
+              <Text>{headline}</Text>
+              {secondTime && <Text variant="secondary">{secondTime}</Text>}
+              {trip.status !== 'cancelled' && (
+                <Text
+                  variant="secondary"
+                  colour={isNearlyFull(trip.seatsLeft) ? 'warning' : 'muted'}
+                >
+                  {t('booking.seatsLeft', { count: trip.seatsLeft })}
+                </Text>
+              )}
+            </View>
+            {!hasButton && (
+              <BookingOptionPill option={option} seatsLeft={trip.seatsLeft} />
+            )}
+          </View>
+          {place !== undefined && (
+            <View style={flexRow}>
+              <PlacePill place={place} />
+            </View>
+          )}
+          {notes.filter(Boolean).map((note, index) => (
+            <Text key={index} variant="secondary">
+              {note}
+            </Text>
+          ))}
+        </View>
       </Touchable>
       {hasButton && (
         <View style={styles.button}>
           <Button
             label={t(`booking.${kind}`)}
-            spokenLabel={t(`booking.spoken.${kind}`, { time, day })}
+            spokenLabel={t(`booking.spoken.${kind}`, {
+              time,
+              day,
+              plate: trip.plate,
+              context: hasTwin ? 'bus' : undefined,
+            })}
             variant={kind === 'book' ? 'tinted' : 'neutral'}
             size="compact"
             busy={actions.busy}
@@ -130,10 +173,13 @@ const styles = StyleSheet.create({
   row: flexRow,
   body: {
     flex: 1,
-    gap: space.xs,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.md,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
+  details: { gap: 2, paddingTop: 2 },
   line: { ...wrappingRow, columnGap: space.md, rowGap: space.xs },
   button: { minWidth: 96, marginLeft: -space.sm, paddingRight: space.lg },
 });

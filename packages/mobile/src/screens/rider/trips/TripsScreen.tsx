@@ -3,6 +3,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
@@ -14,20 +15,27 @@ import {
   seatInShift,
 } from '@shiftline/shared/rules/bookingOptions';
 import { isActive, upcomingBookings } from '@shiftline/shared/rules/bookings';
+import { shiftServedBy } from '@shiftline/shared/rules/shifts';
 import { addDays, MINUTE_MS } from '@shiftline/shared/rules/time';
-import { BOOKING_WINDOW_DAYS, hasReached } from '@shiftline/shared/rules/trips';
+import {
+  bookableDates,
+  BOOKING_WINDOW_DAYS,
+  hasReached,
+} from '@shiftline/shared/rules/trips';
 import { DirectionTabs } from '../../../components/DirectionTabs';
 import { EmptyState } from '../../../components/EmptyState';
 import { ListSection } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { combineQueries, QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
-import { useAccount } from '../../../context/SessionContext';
+import { useAccount, useApi } from '../../../context/SessionContext';
 import { homeOf, startingStops } from '../../../helpers/stopChoice';
 import { dotJoin } from '../../../helpers/text';
 import { useBookings } from '../../../hooks/queries/bookings';
 import { useMyRoutes } from '../../../hooks/queries/routes';
+import { useShifts } from '../../../hooks/queries/shifts';
 import { useTrips } from '../../../hooks/queries/trips';
+import { useOpenWaits } from '../../../hooks/queries/waitlist';
 import { useNow } from '../../../hooks/useClock';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTripHome } from '../../../hooks/useTripHome';
@@ -35,7 +43,7 @@ import type { TabParams } from '../../../navigation/types';
 import { space } from '../../../theme/theme';
 import { NoRouteState } from '../NoRouteState';
 import { DayStrip } from './DayStrip';
-import { HomeStopCard, UsualWeekCard } from './SuggestionCards';
+import { HomeStopCard, MyWeekCard } from './SuggestionCards';
 import { TripRow } from './TripRow';
 import { useSectionScroll } from './useSectionScroll';
 
@@ -44,6 +52,7 @@ type Props = BottomTabScreenProps<TabParams, 'Trips'>;
 export function TripsScreen({ navigation, route }: Props) {
   const { t } = useTranslation();
   const account = useAccount();
+  const { clock } = useApi();
   const format = useFormat();
   const trips = useTrips(useIsFocused());
   const routes = useMyRoutes();
@@ -51,15 +60,23 @@ export function TripsScreen({ navigation, route }: Props) {
   const week = combineQueries({ trips, routes, bookings });
 
   const direction = route.params?.direction ?? 'to_work';
-  // A seven-day window from now covers eight dates.
-  const dates = Array.from({ length: BOOKING_WINDOW_DAYS + 1 }, (_, days) =>
-    addDays(format.today, days)
-  );
+  const dates = bookableDates(format.today);
   const sections = useSectionScroll(dates);
   const hasRoute = routes.data?.length !== 0;
   const bookedDates = (bookings.data ?? [])
     .filter(booking => isActive(booking) && booking.direction === direction)
     .map(({ departAt }) => format.dateOf(departAt));
+  const fetchedOn = format.dateOf(trips.dataUpdatedAt + clock.offsetMs());
+
+  const wantedDate = route.params?.date;
+  const showDate = useEffectEvent((date: string) => {
+    if (dates.includes(date)) sections.jumpTo(date, true);
+    navigation.setParams({ date: undefined });
+  });
+  const isLoaded = week.data !== undefined;
+  useEffect(() => {
+    if (wantedDate && isLoaded) showDate(wantedDate);
+  }, [wantedDate, isLoaded]);
 
   return (
     <Screen
@@ -97,6 +114,7 @@ export function TripsScreen({ navigation, route }: Props) {
             <WeekList
               {...data}
               dates={dates}
+              knownUntil={addDays(fetchedOn, BOOKING_WINDOW_DAYS)}
               direction={direction}
               measureDay={sections.measure}
             />
@@ -114,6 +132,8 @@ interface WeekListProps {
   routes: Route[];
   bookings: Booking[];
   dates: string[];
+  /** A saved list says nothing of later days. */
+  knownUntil: string;
   direction: Direction;
   measureDay: (date: string, event: LayoutChangeEvent) => void;
 }
@@ -123,6 +143,7 @@ function WeekList({
   routes,
   bookings,
   dates,
+  knownUntil,
   direction,
   measureDay,
 }: WeekListProps) {
@@ -132,6 +153,21 @@ function WeekList({
   const format = useFormat();
   const now = useNow(MINUTE_MS);
   const findTripHome = useTripHome(trips);
+  const waits = useOpenWaits();
+  const { data: shifts } = useShifts();
+  const { timezone } = format;
+  const shiftOf = useMemo(
+    () =>
+      new Map(
+        trips
+          .filter(trip => trip.direction === direction)
+          .map(trip => [
+            trip,
+            shifts && shiftServedBy(trip, shifts, timezone)?.shift,
+          ])
+      ),
+    [trips, direction, shifts, timezone]
+  );
 
   const home = homeOf(account, routes);
   const route = routes.find(candidate => candidate.direction === direction);
@@ -142,7 +178,8 @@ function WeekList({
       (!hasReached(now, trip.departAt) || riding.includes(trip.id))
   );
 
-  if (!route || coming.length === 0)
+  const isKnown = (date: string) => date <= knownUntil;
+  if (!route || (coming.length === 0 && dates.every(isKnown)))
     return (
       <EmptyState
         icon={CalendarX}
@@ -166,10 +203,14 @@ function WeekList({
         onLayout={event => measureDay(date, event)}
       >
         {index === 0 && !home.stop && !home.point && <HomeStopCard />}
-        {index === 0 && <UsualWeekCard />}
+        {index === 0 && <MyWeekCard />}
         <ListSection title={[...names].join(', ')}>
           {ofDay.length === 0 && (
-            <ListRow plain colour="muted" title={t(none)} />
+            <ListRow
+              plain
+              colour="muted"
+              title={t(isKnown(date) ? none : 'booking.notLoaded')}
+            />
           )}
           {ofDay.map(trip => (
             <TripRow
@@ -182,6 +223,11 @@ function WeekList({
                 now
               )}
               stops={startingStops(route, home, seatInShift(trip, bookings))}
+              shift={shiftOf.get(trip)}
+              place={waits.find(({ tripId }) => tripId === trip.id)?.place}
+              hasTwin={ofDay.some(
+                other => other !== trip && other.departAt === trip.departAt
+              )}
               findTripHome={findTripHome}
             />
           ))}

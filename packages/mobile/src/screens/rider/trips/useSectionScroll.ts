@@ -18,6 +18,7 @@ export function useSectionScroll(keys: string[]) {
   const ref = useRef<ScrollView>(null);
   const heights = useRef(new Map<string, number>());
   const jumpedAt = useRef(0);
+  const awaitsLayout = useRef(false);
   const [current, setCurrent] = useState<string>();
 
   const topOf = (key: string) =>
@@ -30,6 +31,7 @@ export function useSectionScroll(keys: string[]) {
   function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
     // The last sections can't reach the top, yet stay chosen after a jump.
     if (isJumping()) return;
+    awaitsLayout.current = false;
     const offset = nativeEvent.contentOffset.y + TOP_MARGIN;
     setCurrent(keys.filter(key => topOf(key) <= offset).at(-1));
   }
@@ -39,6 +41,8 @@ export function useSectionScroll(keys: string[]) {
     scroll: { ref, onScroll },
     measure(key: string, { nativeEvent: { layout } }: LayoutChangeEvent) {
       heights.current.set(key, layout.height);
+      if (awaitsLayout.current) jumpedAt.current = Date.now();
+      awaitsLayout.current = false;
       if (current && isJumping())
         ref.current?.scrollTo({ y: topOf(current), animated: false });
     },
@@ -46,7 +50,9 @@ export function useSectionScroll(keys: string[]) {
     hold() {
       jumpedAt.current = Date.now();
     },
-    jumpTo(key: string) {
+    /** A list that `isNew` on screen may take a while to be measured. */
+    jumpTo(key: string, isNew = false) {
+      awaitsLayout.current = isNew;
       jumpedAt.current = Date.now();
       setCurrent(key);
       ref.current?.scrollTo({ y: topOf(key), animated: !reducedMotion });

@@ -1,4 +1,4 @@
-// Signs a user in by password or code. Every failure of one method reads alike,
+// Signs a user in by password or code. Every wrong guess at one reads alike,
 // so nobody can find out who has an account.
 
 import type { Credentials } from '@shiftline/shared/contracts/auth';
@@ -38,12 +38,18 @@ async function provePassword(
   password: string
 ): Promise<Proof | null> {
   const user = await db.findOne(UserEntity, {
-    select: { id: true, passwordHash: true, passwordExpiresAt: true },
-    where: { email, active: true },
+    select: {
+      id: true,
+      active: true,
+      passwordHash: true,
+      passwordExpiresAt: true,
+    },
+    where: { email },
   });
   const matches = await matchesPassword(user?.passwordHash, password);
   if (!matches || !user?.passwordHash) return null;
-  const { id, passwordHash, passwordExpiresAt } = user;
+  const { id, active, passwordHash, passwordExpiresAt } = user;
+  if (!active) throw unauthorised('wrong_credentials.deactivated');
   if (passwordExpiresAt && passwordExpiresAt <= clock.now())
     throw unauthorised('wrong_credentials.expired');
   return tx => lockUser(tx, { id, passwordHash });

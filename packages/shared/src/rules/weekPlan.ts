@@ -1,0 +1,228 @@
+// A rider's coming days. Each starts from their seats, else from their roster,
+// else from their habits.
+
+import type { AwayDates } from '../contracts/absences';
+import type { CancelCause } from '../contracts/bookings';
+import { directionSchema } from '../contracts/fields';
+import type { RosterDay } from '../contracts/roster';
+import type { Shift } from '../contracts/shifts';
+import type { Leg, WeekOutlook } from '../contracts/week';
+import { isAwayOn } from './absences';
+import { canGiveUp, seatInShift } from './bookingOptions';
+import { isActive } from './bookings';
+import {
+  bothWays,
+  patternKey,
+  patternOf,
+  shiftPattern,
+  type DayPattern,
+} from './dayPatterns';
+import { slotKey } from './habits';
+import { shiftOfDuty } from './roster';
+import { weekdayOf } from './time';
+import { availabilityOf } from './trips';
+import { isLegGap, planLeg, type LegPlan, type RiderWeek } from './weekLegs';
+import { groupByShift, type WorkDay } from './workDays';
+
+const FRIDAY = 5;
+
+export interface WeekFacts extends RiderWeek {
+  shifts: readonly Shift[];
+  roster: readonly RosterDay[];
+  absences: readonly AwayDates[];
+  outlook: Pick<WeekOutlook, 'usualRides' | 'closures'>;
+}
+
+export interface DayChoice {
+  ticked: boolean;
+  pattern: DayPattern | undefined;
+}
+
+export interface StartingDay extends DayChoice {
+  date: string;
+  /** The seats that the rider holds or waits for. */
+  own?: WorkDay<Leg>;
+  /** Why a day that isn't ticked needs no bus. */
+  rest?: 'off' | 'no_bus' | 'away' | Extract<CancelCause, 'rider' | 'admin'>;
+  /** Set when the line has no bus all day: to the closure's name, or to ''. */
+  closedFor?: string;
+  /** They have set out, so the day keeps its shift. */
+  isUnderWay: boolean;
+}
+
+export interface DayPlan extends StartingDay {
+  legs: LegPlan[];
+  /** What keeps a working day from being ticked. */
+  hindrance?: LegPlan;
+}
+
+const legsOf = (
+  week: RiderWeek,
+  { date, own }: Pick<StartingDay, 'date' | 'own'>,
+  pattern: DayPattern | undefined
+) =>
+  directionSchema.options.map(direction =>
+    planLeg(week, date, direction, pattern, own?.[direction])
+  );
+
+/** Nobody is booked home with no way in, or in before the way home is open. */
+const hindranceOf = (legs: LegPlan[]) =>
+  legs.find(
+    ({ direction, state }) =>
+      isLegGap(state) && (direction === 'to_work' || state === 'not_open_yet')
+  );
+
+function byDate<Ride extends Leg>(rides: readonly Ride[], week: RiderWeek) {
+  const days = groupByShift(rides, week.shifts, week.timezone);
+  return new Map(days.map(day => [day.date, day]));
+}
+
+/** What the roster says of a day or, if it says nothing, the habit. */
+function expectedOn(
+  facts: WeekFacts,
+  date: string,
+  habit: DayPattern | undefined
+): Pick<StartingDay, 'pattern' | 'rest'> {
+  const day = facts.roster.find(rostered => rostered.date === date);
+  const rest = isAwayOn(date, facts.absences) ? 'away' : undefined;
+  if (!day) return { pattern: habit, rest };
+  const shift = shiftOfDuty(day.duty, facts.shifts);
+  if (shift) return { pattern: shiftPattern(facts, shift), rest };
+  return {
+    pattern: undefined,
+    rest: rest ?? (day.duty.kind === 'no_bus' ? 'no_bus' : 'off'),
+  };
+}
+
+/** The way that their seats lack comes from the expected day, if that fits them. */
+function completed(facts: WeekFacts, own: DayPattern, expected?: DayPattern) {
+  const whole = bothWays(facts, own);
+  const other =
+    expected && patternKey(expected) === patternKey(whole) ? expected : whole;
+  return {
+    shift: own.shift,
+    to_work: own.to_work ?? other.to_work,
+    to_home: own.to_home ?? other.to_home,
+  };
+}
+
+/** The window's first and last day show only if something can be done on them. */
+function isInReach(facts: WeekFacts, { date, own }: StartingDay) {
+  const { dates, trips, cutoffs, now } = facts;
+  return (
+    (date !== dates[0] && date !== dates.at(-1)) ||
+    own !== undefined ||
+    trips.some(
+      trip =>
+        trip.shiftDate === date &&
+        trip.direction === 'to_work' &&
+        ['open', 'full'].includes(availabilityOf(trip, cutoffs, now))
+    )
+  );
+}
+
+export function startingDays(facts: WeekFacts): StartingDay[] {
+  const { bookings, waits, outlook, timezone } = facts;
+  // A wait says better than the seat that it would replace what they want.
+  const owned = new Map<string, Leg>(
+    [...bookings.filter(isActive), ...waits].map(leg => [slotKey(leg), leg])
+  );
+  const ownDays = byDate([...owned.values()], facts);
+  const usualDays = byDate(outlook.usualRides, facts);
+  const givenUpDays = byDate(
+    bookings.filter(({ cancelCause: by }) => by === 'rider' || by === 'admin'),
+    facts
+  );
+
+  function dayOn(date: string): StartingDay {
+    const [own, usual] = [ownDays.get(date), usualDays.get(date)];
+    const givenUp = givenUpDays.get(date);
+    const expected = expectedOn(
+      facts,
+      date,
+      usual && patternOf(usual, timezone)
+    );
+    const seatIn = own?.to_work && seatInShift(own.to_work, bookings);
+    const hasBus = facts.trips.some(
+      ({ shiftDate, status }) => shiftDate === date && status !== 'cancelled'
+    );
+    const closure = outlook.closures.find(
+      ({ fromDate, untilDate }) => fromDate <= date && date <= untilDate
+    );
+    const day = {
+      date,
+      own,
+      closedFor: hasBus ? undefined : (closure?.name ?? ''),
+      isUnderWay: seatIn ? !canGiveUp(seatIn, facts.cutoffs, facts.now) : false,
+    };
+
+    if (own) {
+      const pattern = completed(
+        facts,
+        patternOf(own, timezone),
+        expected.pattern
+      );
+      // What they gave up isn't booked again unasked.
+      for (const direction of directionSchema.options)
+        if (givenUp?.[direction] && !own[direction]) pattern[direction] = null;
+      return { ...day, pattern, ticked: true };
+    }
+    const cause = (givenUp?.to_work ?? givenUp?.to_home)?.cancelCause;
+    const { pattern, rest = cause && (cause === 'admin' ? cause : 'rider') } =
+      expected;
+    const isWanted = pattern !== undefined && !rest;
+    return {
+      ...day,
+      pattern,
+      rest: rest ?? undefined,
+      ticked: isWanted && !hindranceOf(legsOf(facts, day, pattern)),
+    };
+  }
+  return facts.dates.map(dayOn).filter(day => isInReach(facts, day));
+}
+
+export function planDay(
+  week: RiderWeek,
+  start: StartingDay,
+  choice?: DayChoice
+): DayPlan {
+  const day = { ...start, ...choice };
+  const { ticked, pattern, rest } = day;
+  return {
+    ...day,
+    legs: legsOf(week, day, ticked ? pattern : undefined),
+    hindrance:
+      ticked || rest ? undefined : hindranceOf(legsOf(week, day, pattern)),
+  };
+}
+
+/** The legs that the rider needs and can't have, leaving out a closure's. */
+export function gapsOf({ legs, hindrance, closedFor }: DayPlan): LegPlan[] {
+  const lacksBus =
+    hindrance?.state === 'cancelled' || hindrance?.state === 'no_trip';
+  return lacksBus && !closedFor
+    ? [hindrance]
+    : legs.filter(({ state }) => isLegGap(state));
+}
+
+/** Gives the ticked days a pattern. With none ticked, it takes Monday to Friday. */
+export function chooseForWeek(
+  week: RiderWeek,
+  days: readonly StartingDay[],
+  pattern: DayPattern
+): Record<string, DayChoice> {
+  const open = days.filter(({ isUnderWay }) => !isUnderWay);
+  const ticked = open.filter(day => day.ticked);
+  const workdays = open.filter(
+    ({ date, rest }) => weekdayOf(date) <= FRIDAY && !rest
+  );
+  return Object.fromEntries(
+    (ticked.length > 0 ? ticked : workdays).map(day => [
+      day.date,
+      {
+        pattern,
+        ticked: Boolean(day.own) || !hindranceOf(legsOf(week, day, pattern)),
+      },
+    ])
+  );
+}

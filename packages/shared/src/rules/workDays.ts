@@ -1,0 +1,98 @@
+// Pairs a rider's trips to work with their trips home, and finds what is amiss.
+
+import type { Hours } from '../contracts/shifts';
+import type { Leg } from '../contracts/week';
+import { shiftServedBy, type ShiftSpan } from './shifts';
+import { HOUR_MS, millis, type Time } from './time';
+import { hasReached } from './trips';
+
+export const SHORTEST_STAY_MS = 3 * HOUR_MS;
+export const LONGEST_STAY_MS = 14 * HOUR_MS;
+/** Eight hours, and time to change at both ends. */
+export const COMMON_STAY_MS = 8.5 * HOUR_MS;
+const LONGEST_OVERTIME_STAY_MS = 20 * HOUR_MS;
+
+export type NamedHours = Hours & { name: string };
+
+export interface WorkDay<Ride> {
+  /** The day on which the shift starts. */
+  date: string;
+  shift?: NamedHours;
+  /** The shift's hours, or a guess from the rides. */
+  span: ShiftSpan;
+  to_work?: Ride;
+  to_home?: Ride;
+}
+
+export const stayBetween = (
+  out: Pick<Leg, 'finishAt'>,
+  back: Pick<Leg, 'departAt'>
+) => millis(back.departAt) - millis(out.finishAt);
+
+function follows(out: Leg, back: Leg & { source?: string }) {
+  const stay = stayBetween(out, back);
+  const isOvertime = back.source === 'request';
+  return (
+    stay > 0 &&
+    stay <= (isOvertime ? LONGEST_OVERTIME_STAY_MS : LONGEST_STAY_MS)
+  );
+}
+
+const sharesDate = (out: Leg, back: Leg) => out.shiftDate === back.shiftDate;
+
+/** Earliest first. Rides pair by their times, and what is left by shift date. */
+export function groupByShift<Ride extends Leg>(
+  rides: readonly Ride[],
+  shifts: readonly NamedHours[],
+  timezone: string
+): WorkDay<Ride>[] {
+  const inOrder = [...rides].sort(
+    (a, b) => millis(a.departAt) - millis(b.departAt)
+  );
+  const outs = inOrder.filter(({ direction }) => direction === 'to_work');
+  const unpaired = new Set(inOrder.filter(ride => !outs.includes(ride)));
+  const homeOf = new Map<Ride, Ride>();
+  for (const matches of [follows, sharesDate])
+    for (const out of [...outs].reverse()) {
+      const back = [...unpaired].find(home => matches(out, home));
+      if (!back || homeOf.has(out)) continue;
+      homeOf.set(out, back);
+      unpaired.delete(back);
+    }
+
+  return [...outs, ...unpaired]
+    .map(first => {
+      const out = unpaired.has(first) ? undefined : first;
+      const back = out ? homeOf.get(out) : first;
+      const served = shiftServedBy(first, shifts, timezone);
+      const startAt = out
+        ? millis(out.finishAt)
+        : millis(first.departAt) - COMMON_STAY_MS;
+      return {
+        date: first.shiftDate,
+        span: { startAt, endAt: startAt + COMMON_STAY_MS },
+        ...served,
+        to_work: out,
+        to_home: back,
+      };
+    })
+    .sort((a, b) => a.span.startAt - b.span.startAt);
+}
+
+/** What keeps two rides from making a working day, if anything does. */
+export function misfitOf(out: Leg, back: Leg) {
+  const stay = stayBetween(out, back);
+  if (stay <= 0) return 'home_first';
+  if (stay < SHORTEST_STAY_MS) return 'home_early';
+  return follows(out, back) ? undefined : 'home_late';
+}
+
+export type DayFlaw = NonNullable<ReturnType<typeof flawOf>>;
+
+/** A missing ride counts for as long as it could still be of use. */
+export function flawOf({ to_work, to_home, span }: WorkDay<Leg>, now: Time) {
+  if (to_work && to_home)
+    return hasReached(now, span.endAt) ? undefined : misfitOf(to_work, to_home);
+  if (to_work) return hasReached(now, span.endAt) ? undefined : 'no_way_home';
+  return hasReached(now, span.startAt) ? undefined : 'no_way_in';
+}
