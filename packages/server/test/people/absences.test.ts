@@ -6,8 +6,10 @@ import {
 } from '@shiftline/shared/contracts/absences';
 import { bookingsApi } from '@shiftline/shared/contracts/bookings';
 import { notificationsApi } from '@shiftline/shared/contracts/notifications';
+import { waitlistApi } from '@shiftline/shared/contracts/waitlist';
 import { beforeEach, expect, test } from 'vitest';
 import { importsApi } from '@shiftline/shared/contracts/admin/imports';
+import { openPlant } from '../roster/plant';
 import { importingSite, shift } from '../sheets/importing';
 import { berlin } from '../support/site';
 import { startTestServer } from '../support/testServer';
@@ -133,4 +135,35 @@ test('no import books them, even one previewed earlier, until the absence is end
 
   await server.ok(admin, adminAbsencesApi.end, { params: absence });
   expect(await seatsAfter(await preview())).toBe(2);
+});
+
+test('the roster leaves those days unbooked, and books them once the absence is ended', async () => {
+  const plant = await openPlant(server);
+  const rider = await plant.addRider();
+  await plant.roster('EN', rider);
+  const absence = await plant.ok(
+    adminAbsencesApi.create,
+    { fromDate: '2027-01-19', untilDate: '2027-01-20' },
+    rider
+  );
+  await plant.roster('ELL', rider);
+  expect(await plant.seatsOf(rider)).toEqual(['Mon 05:18', 'Mon 14:15']);
+
+  await plant.ok(adminAbsencesApi.end, undefined, absence);
+  expect(await plant.seatsOf(rider)).toHaveLength(6);
+});
+
+test('someone away leaves the waiting list, and a seat of theirs goes to the next in line', async () => {
+  const trip = await desk.addTrip(berlin('2027-01-14 05:00'), { capacity: 1 });
+  const { tripId, stopId } = await desk.addBooking(trip);
+  const [first, second] = [await desk.addUser('rider'), desk.manager];
+  for (const rider of [first, second])
+    await server.ok(rider, waitlistApi.join, { body: { tripId, stopId } });
+
+  for (const rider of [first, desk.rider])
+    await desk.ok(adminAbsencesApi.create, WEEK, rider);
+  expect((await server.ok(first, waitlistApi.list)).items).toEqual([]);
+  expect(
+    await server.db.findBy('bookings', { tripId, status: 'booked' })
+  ).toMatchObject([{ riderId: second.id }]);
 });

@@ -4,6 +4,7 @@ import type {
   TeamMember,
   TeamPreview,
 } from '@shiftline/shared/contracts/requests';
+import { searchFor } from '@shiftline/shared/rules/search';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Search from 'lucide-react-native/icons/search';
@@ -52,9 +53,9 @@ export function TeamList({ members, previews = [], value, onChange }: Props) {
   const { t } = useTranslation();
   const { ofOutlook, ofRequest } = useOutlookText();
   const [search, setSearch] = useState('');
-  const wanted = search.trim().toLowerCase();
+  const isFound = searchFor(search);
   const listed = members.filter(({ fullName, staffNumber }) =>
-    dotJoin(fullName, staffNumber).toLowerCase().includes(wanted)
+    isFound(fullName, staffNumber)
   );
   const everyone = members.flatMap(({ id, routeName }) =>
     routeName ? id : []
@@ -106,7 +107,7 @@ export function TeamList({ members, previews = [], value, onChange }: Props) {
         />
       )}
       <ListSection title={t('requests.team.who')}>
-        {!wanted && everyone.length > 1 && (
+        {!search.trim() && everyone.length > 1 && (
           <TickRow
             plain
             ticked={isEveryone}

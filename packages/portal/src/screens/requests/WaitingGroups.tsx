@@ -5,6 +5,7 @@ import { adminRequestsApi } from '@shiftline/shared/contracts/admin/requests';
 import { MAX_PAGE_SIZE } from '@shiftline/shared/contracts/paging';
 import type { ExtraRequest } from '@shiftline/shared/contracts/requests';
 import { countOf } from '@shiftline/shared/rules/counts';
+import { compareNames } from '@shiftline/shared/rules/search';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
 import { Panel } from '../../components/Panel';
 import { TwoLines } from '../../components/TwoLines';
@@ -31,7 +32,7 @@ export function WaitingGroups({
     byJourney.set(
       journey,
       [...(byJourney.get(journey) ?? []), request].sort((a, b) =>
-        a.riderName.localeCompare(b.riderName)
+        compareNames(a.riderName, b.riderName)
       )
     );
   }

@@ -4,6 +4,7 @@ import type { RosterRow } from '@shiftline/shared/contracts/admin/roster';
 import { addDays, formatDate } from '@shiftline/shared/rules/time';
 import type { ReactNode } from 'react';
 import type { Column } from '../../components/DataTable';
+import { personPath } from '../../components/PersonLink';
 import { TwoLines } from '../../components/TwoLines';
 
 export const weekFrom = (first: string) =>
@@ -27,9 +28,10 @@ export const rosterColumns = <Row extends Omit<RosterRow, 'days'>>(
 ): Column<Row, never>[] => [
   {
     title: 'Person',
-    render: ({ fullName, staffNumber, routeName }) => (
+    render: ({ id, fullName, staffNumber, routeName }) => (
       <TwoLines
         primary={fullName}
+        to={personPath(id)}
         secondary={[staffNumber, routeName ?? 'No route']
           .filter(Boolean)
           .join(' · ')}
