@@ -17,7 +17,7 @@ export const DEPARTURES = {
 
 export interface Line {
   name: string;
-  bus: { plate: string; capacity: number };
+  bus: { plate: string; capacity: number; operator: string };
   /** Before noon, and after. */
   drivers: [string, string];
   riders: Record<Shift, number>;
@@ -33,7 +33,7 @@ export interface Line {
 // prettier-ignore
 export const NORTH_LINE: Line = {
   name: 'North line',
-  bus: { plate: 'KT 2208', capacity: 19 },
+  bus: { plate: 'KT 2208', capacity: 19, operator: 'Kestrel Coaches' },
   drivers: ['Tomas Berger', 'Ilse Brandt'],
   riders: { early: 17, late: 14, night: 9 },
   stops: [
@@ -50,7 +50,7 @@ export const LINES: Line[] = [
   NORTH_LINE,
   {
     name: 'Harbour line',
-    bus: { plate: 'KT 3056', capacity: 16 },
+    bus: { plate: 'KT 3056', capacity: 16, operator: 'Quayside Travel' },
     drivers: ['Marek Sobotka', 'Amara Diallo'],
     riders: { early: 16, late: 12, night: 8 },
     stops: [
@@ -64,7 +64,7 @@ export const LINES: Line[] = [
   },
   {
     name: 'East line',
-    bus: { plate: 'KT 1170', capacity: 19 },
+    bus: { plate: 'KT 1170', capacity: 19, operator: 'Kestrel Coaches' },
     drivers: ['Henrik Vestergaard', 'Rosa Quintero'],
     riders: { early: 15, late: 12, night: 7 },
     stops: [
@@ -80,4 +80,8 @@ export const LINES: Line[] = [
 /** Takes over from the demo's driver, so that you find him free. */
 export const COVER_DRIVER = 'Yusuf Karaca';
 
-export const SPARE_BUS = { plate: 'KT 4821', capacity: 24 };
+export const SPARE_BUS = {
+  plate: 'KT 4821',
+  capacity: 24,
+  operator: 'Kestrel Coaches',
+};

@@ -144,6 +144,9 @@ test('the Reports page agrees with the file that it exports', async () => {
   });
   for (const status of ['attended', 'attended', 'attended', 'no_show'] as const)
     await site.addBooking(trip, await site.addUser('rider'), { status });
+  await site.addBooking(
+    await site.addTrip(berlin('2027-01-12 13:00'), { capacity: 2 })
+  );
   const page = await product.openPortal(site.admin, { path: '/reports' });
 
   await expect(page.getByRole('group', { name: 'Seat use' })).toContainText(
@@ -152,9 +155,25 @@ test('the Reports page agrees with the file that it exports', async () => {
   await expect(page.getByRole('group', { name: 'No-show rate' })).toContainText(
     '25%'
   );
+  await expect(page.getByText('On 1 trip', { exact: true })).toBeVisible();
+  await expect(
+    page.getByRole('table', { name: 'Most no-shows' }).getByRole('link')
+  ).toHaveCount(1);
+
+  const chosen = page.getByRole('dialog', { name: 'All trips · Run' });
+  await page.getByRole('button', { name: 'All trips · Run: 1' }).click();
+  await chosen.getByRole('link', { name: 'Mon 11 Jan, 05:00' }).click();
+  await expect(page).toHaveURL(new RegExp(trip.id));
+  await page.goBack();
+  await chosen.getByRole('button', { name: 'Close' }).click();
+
   await page.getByRole('button', { name: 'Export' }).click();
+  expect(await downloadRows(page, 'Operators as Excel')).toMatchObject([
+    { Line: 'North line', Run: 1, 'Still to run': 1 },
+  ]);
   expect(await downloadRows(page, 'Trips as Excel')).toMatchObject([
     { Seats: 8, Booked: 4, Attended: 3, 'No-shows': 1 },
+    { Seats: 2, Booked: 1 },
   ]);
 
   await page.getByRole('button', { name: 'Dates' }).click();

@@ -67,6 +67,12 @@ export const theme = createTheme({
     ActionIcon: {
       defaultProps: { variant: 'subtle', color: 'neutral', size: 44 },
     },
+    Autocomplete: {
+      defaultProps: {
+        comboboxProps: { shadow: 'md', offset: 4 },
+        filter: searchOptions,
+      },
+    },
     Checkbox: { defaultProps: { radius: 'xs' } },
     InputWrapper: {
       defaultProps: {

@@ -7,8 +7,8 @@ export const InstantColumn = (options: ColumnOptions = {}) =>
   Column('timestamptz', options);
 
 /** Text that lists are ordered by. It sorts as `compareNames` does. */
-export const NameColumn = () =>
-  Column({ type: 'text', collation: 'natural_order' });
+export const NameColumn = (options: ColumnOptions = {}) =>
+  Column({ type: 'text', collation: 'natural_order', ...options });
 
 /** Columns that give the same name share one PostgreSQL enum. */
 export const EnumColumn = (

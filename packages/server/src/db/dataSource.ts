@@ -19,6 +19,7 @@ import { AddRoster } from './migrations/1799366400020-AddRoster';
 import { AddWaitingLists } from './migrations/1799366400030-AddWaitingLists';
 import { FollowUpRequests } from './migrations/1799366400031-FollowUpRequests';
 import { CloseStops } from './migrations/1799366400042-CloseStops';
+import { AddOperators } from './migrations/1799366400044-AddOperators';
 
 const MIGRATION_LOCK = 5_100_510;
 
@@ -53,6 +54,7 @@ export const createDataSource = (
       AddWaitingLists,
       FollowUpRequests,
       CloseStops,
+      AddOperators,
     ],
     // Selects gen_random_uuid(), which PostgreSQL 13 and later have built in.
     uuidExtension: 'pgcrypto',

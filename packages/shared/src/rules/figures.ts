@@ -1,6 +1,11 @@
 // Adds up report figures and turns them into rates.
 
-import type { Figures } from '../contracts/admin/reports';
+import {
+  TALLY_NAMES,
+  type DepartureFigures,
+  type Figures,
+  type Tally,
+} from '../contracts/admin/reports';
 
 export const noFigures = (): Figures => ({
   trips: 0,
@@ -40,8 +45,35 @@ const percent = (part: number, whole: number): number | null =>
 
 export const seatUse = ({ booked, seats }: Figures) => percent(booked, seats);
 
+export const weekdayLoad = (of: DepartureFigures) =>
+  percent(of.booked - of.weekendBooked, of.seats - of.weekendSeats);
+
+export const weekendLoad = (of: DepartureFigures) =>
+  percent(of.weekendBooked, of.weekendSeats);
+
 export const noShowRate = ({ noShows, excusedNoShows, attended }: Figures) =>
   percent(noShows - excusedNoShows, attended + noShows - excusedNoShows);
 
 export const punctualRate = ({ punctualTrips, timedTrips }: Figures) =>
   percent(punctualTrips, timedTrips);
+
+export const TALLY_TITLES: Record<keyof Tally, string> = {
+  planned: 'Planned',
+  extra: 'Extra',
+  run: 'Run',
+  cancelled: 'Cancelled',
+  neverStarted: 'Never started',
+  toRun: 'Still to run',
+  extraRun: 'Extra run',
+  cutShort: 'Cut short',
+  late: 'Late',
+  leftEarly: 'Left early',
+};
+
+export const sumTallies = (tallies: Tally[]) =>
+  Object.fromEntries(
+    TALLY_NAMES.map(name => [
+      name,
+      tallies.reduce((sum, tally) => sum + tally[name], 0),
+    ])
+  ) as Tally;

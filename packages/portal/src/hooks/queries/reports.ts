@@ -1,19 +1,23 @@
 // A range's figures, read once each time it is opened.
 
-import {
+import type {
+  ReportRange,
   reportsApi,
-  type ReportRange,
 } from '@shiftline/shared/contracts/admin/reports';
 import { MINUTE_MS } from '@shiftline/shared/rules/time';
 import { useQuery } from '@tanstack/react-query';
-import { api } from '../../services/api';
-import { FETCH_ONCE } from './api';
+import { call, FETCH_ONCE, type Input } from './api';
 
-export const useReport = (range: ReportRange) =>
+type ReportEndpoint = (typeof reportsApi)['get' | 'stops' | 'noShows'];
+
+export const useReport = <E extends ReportEndpoint>(
+  endpoint: E,
+  range: ReportRange
+) =>
   useQuery({
-    queryKey: [reportsApi.get.path, range],
+    queryKey: [endpoint.path, range],
     queryFn: () =>
-      api.call(reportsApi.get, { query: range }, { timeoutMs: MINUTE_MS }),
+      call(endpoint, { query: range } as Input<E>, { timeoutMs: MINUTE_MS }),
     // Too slow to refetch after every booking, as the other pages do.
     ...FETCH_ONCE,
   });

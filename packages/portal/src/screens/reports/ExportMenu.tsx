@@ -1,11 +1,11 @@
-// Downloads the range's bookings, attendance or trips.
+// Downloads the range's bookings, attendance, trips or operators' counts.
 
 import { Button, Group, Popover, Stack } from '@mantine/core';
 import {
   exportsApi,
   type ExportName,
-  type Figures,
   type FileFormat,
+  type Report,
   type ReportRange,
 } from '@shiftline/shared/contracts/admin/reports';
 import { countOf } from '@shiftline/shared/rules/counts';
@@ -17,7 +17,7 @@ interface ExportFile {
   name: ExportName;
   title: string;
   description: string;
-  rows: (totals: Figures) => number;
+  rows: (report: Report) => number;
 }
 
 const FILES: ExportFile[] = [
@@ -25,19 +25,25 @@ const FILES: ExportFile[] = [
     name: 'bookings',
     title: 'Bookings',
     description: 'Cancelled ones included',
-    rows: ({ booked, cancelled }) => booked + cancelled,
+    rows: ({ totals }) => totals.booked + totals.cancelled,
   },
   {
     name: 'attendance',
     title: 'Attendance',
     description: 'Check-ins and no-shows',
-    rows: ({ attended, noShows }) => attended + noShows,
+    rows: ({ totals }) => totals.attended + totals.noShows,
   },
   {
     name: 'trips',
     title: 'Trips',
     description: 'Seats, riders and lateness',
-    rows: ({ trips, cancelledTrips }) => trips + cancelledTrips,
+    rows: ({ totals }) => totals.trips + totals.cancelledTrips,
+  },
+  {
+    name: 'operators',
+    title: 'Operators',
+    description: 'Trips by line, for the invoice',
+    rows: ({ operators }) => operators.length,
   },
 ];
 
@@ -64,10 +70,10 @@ function ExportButton({ file, range, format }: ExportButtonProps) {
 
 interface ExportMenuProps {
   range: ReportRange;
-  totals: Figures | undefined;
+  report: Report | undefined;
 }
 
-export function ExportMenu({ range, totals }: ExportMenuProps) {
+export function ExportMenu({ range, report }: ExportMenuProps) {
   return (
     <Popover
       position="bottom-end"
@@ -87,7 +93,7 @@ export function ExportMenu({ range, totals }: ExportMenuProps) {
               <TwoLines
                 primary={file.title}
                 secondary={[
-                  totals && countOf(file.rows(totals), 'row'),
+                  report && countOf(file.rows(report), 'row'),
                   file.description,
                 ]
                   .filter(Boolean)

@@ -30,7 +30,7 @@ export function LazyReportCharts(props: ComponentProps<typeof ReportCharts>) {
   return (
     <Suspense
       fallback={
-        <Panel h={560}>
+        <Panel h={290}>
           <LoadingRows />
         </Panel>
       }

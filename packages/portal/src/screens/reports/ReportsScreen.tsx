@@ -1,10 +1,11 @@
-// Ridership, seat use, no-shows and punctuality for a range, and its files.
+// A range's ridership, its trips by operator and departure, and its files.
 
 import type { DatesRangeValue } from '@mantine/dates';
 import {
   PUNCTUAL_WITHIN_MIN,
   reportRangeSchema,
-  type Figures,
+  reportsApi,
+  type Report,
   type ReportRange,
 } from '@shiftline/shared/contracts/admin/reports';
 import { countOf, formatNumber } from '@shiftline/shared/rules/counts';
@@ -12,9 +13,10 @@ import {
   noShowRate,
   punctualRate,
   seatUse,
+  sumTallies,
 } from '@shiftline/shared/rules/figures';
 import { ChartColumn } from 'lucide-react';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { PageHeader } from '../../components/PageHeader';
 import { PagePanel } from '../../components/Panel';
@@ -26,10 +28,14 @@ import { useOrgTime } from '../../hooks/useOrgTime';
 import { useUrlQuery } from '../../hooks/useUrlQuery';
 import { DateField } from '../pickers/DateField';
 import { RouteFilter } from '../pickers/RoutePicker';
+import { WaitsPanel } from '../waitlist/WaitsPanel';
+import { ChosenTripsDialog } from './ChosenTrips';
+import { DeparturesPanel } from './DeparturesPanel';
 import { ExportMenu } from './ExportMenu';
 import { LazyReportCharts } from './LazyReportCharts';
+import { OperatorsPanel } from './OperatorsPanel';
 import { lastDays, presetRanges } from './ranges';
-import { SeatUsePanel } from './SeatUsePanel';
+import { RidershipPanels } from './RidershipPanels';
 
 interface RangeFieldProps {
   range: ReportRange;
@@ -61,9 +67,10 @@ function RangeField({ range, onChange }: RangeFieldProps) {
   );
 }
 
-function ReportTotals({ totals }: { totals: Figures }) {
-  const { trips, attended, booked, seats, noShows, timedTrips, punctualTrips } =
+function ReportTotals({ totals, operators }: Report) {
+  const { attended, booked, seats, noShows, timedTrips, punctualTrips } =
     totals;
+  const { run } = sumTallies(operators);
   const also = (count: number, text: string) =>
     count > 0 ? `, ${formatNumber(count)} ${text}` : '';
   return (
@@ -72,7 +79,7 @@ function ReportTotals({ totals }: { totals: Figures }) {
         {
           label: 'Rides taken',
           value: attended,
-          hint: `On ${countOf(trips, 'trip')}${also(totals.cutShortTrips, 'cut short')}`,
+          hint: `On ${countOf(run, 'trip')}${also(totals.cutShortTrips, 'cut short')}`,
         },
         {
           label: 'Seat use',
@@ -99,23 +106,45 @@ function ReportTotals({ totals }: { totals: Figures }) {
   );
 }
 
+function ReportTables({
+  range,
+  report,
+}: {
+  range: ReportRange;
+  report: Report;
+}) {
+  // The totals and the chart are drawn first.
+  if (!useDeferredValue(true, false)) return null;
+  const { operators, departures } = report;
+  return (
+    <>
+      <OperatorsPanel lines={operators} />
+      <DeparturesPanel departures={departures} />
+      <WaitsPanel title="Left waiting for a seat" filter={range} />
+      {operators.some(({ run }) => run > 0) && (
+        <RidershipPanels range={range} />
+      )}
+    </>
+  );
+}
+
 export function ReportsScreen() {
   const { today } = useOrgTime();
   const [from, to] = lastDays(today, 28);
   const url = useUrlQuery(reportRangeSchema, { from, to });
   const range = url.query;
-  const report = useReport(range);
+  const report = useReport(reportsApi.get, range);
 
   return (
     <>
       <PageHeader title="Reports" subtitle="By the date each trip departs">
         <RangeField range={range} onChange={url.set} />
         <RouteFilter {...url.bind('routeId')} />
-        <ExportMenu range={range} totals={report.data?.totals} />
+        <ExportMenu range={range} report={report.data} />
       </PageHeader>
       <QueryView query={report} fillsPage>
-        {({ totals, days, departures }) =>
-          days.length === 0 ? (
+        {data =>
+          data.days.length === 0 ? (
             <PagePanel>
               <EmptyState icon={ChartColumn} title="No trips on these dates">
                 Choose other dates{range.routeId && ' or another route'} to see
@@ -124,13 +153,14 @@ export function ReportsScreen() {
             </PagePanel>
           ) : (
             <>
-              <ReportTotals totals={totals} />
-              <LazyReportCharts range={range} days={days} />
-              <SeatUsePanel departures={departures} />
+              <ReportTotals {...data} />
+              <LazyReportCharts range={range} days={data.days} />
+              <ReportTables range={range} report={data} />
             </>
           )
         }
       </QueryView>
+      <ChosenTripsDialog range={range} />
     </>
   );
 }

@@ -47,7 +47,7 @@ const DAY = {
 const WEEK = { name: 'week', startOf: startOfWeek, pattern: 'D MMM' };
 const MONTH = { name: 'month', startOf: firstOfMonth, pattern: 'MMM YYYY' };
 
-export type Period = Figures & { label: string };
+type Period = Figures & { label: string };
 
 /** Sums by day, week or month, by the range's length. Empty periods are kept. */
 export function groupByPeriod({ from, to }: ReportRange, days: Report['days']) {

@@ -1,12 +1,13 @@
 // The organisation's vehicles.
 
-import { Text, NumberInput, TextInput } from '@mantine/core';
+import { Autocomplete, NumberInput, Text, TextInput } from '@mantine/core';
 import {
   vehiclesApi,
   type Vehicle,
   MAX_SEATS,
   vehicleInputSchema,
 } from '@shiftline/shared/contracts/admin/vehicles';
+import { MAX_PAGE_SIZE } from '@shiftline/shared/contracts/paging';
 import { countOf } from '@shiftline/shared/rules/counts';
 import { BusFront } from 'lucide-react';
 import { AddButton } from '../../components/AddButton';
@@ -20,7 +21,7 @@ import { PagedTable } from '../../components/PagedTable';
 import { EDIT, REMOVE, RESTORE, RowMenu } from '../../components/RowMenu';
 import { TwoLines } from '../../components/TwoLines';
 import { changedFields } from '../../helpers/changedFields';
-import { useApiMutation } from '../../hooks/queries/api';
+import { useApiMutation, useApiQuery } from '../../hooks/queries/api';
 import { usePagedList } from '../../hooks/queries/lists';
 import { useAddDialog } from '../../hooks/useAddDialog';
 import { useDialog } from '../../hooks/useDialog';
@@ -78,7 +79,7 @@ export function VehiclesScreen() {
       <PagedTable
         label="Vehicles"
         list={list}
-        searchLabel="Search by plate"
+        searchLabel="Search by plate or operator"
         actions={<ArchivedFilter {...list.bind('status')} />}
         empty={empty}
         onRowClick={edit}
@@ -94,6 +95,13 @@ export function VehiclesScreen() {
             title: 'Seats',
             sort: 'capacity',
             render: ({ capacity }) => capacity,
+          },
+          {
+            title: 'Operator',
+            sort: 'operator',
+            render: ({ operator }) => (
+              <TwoLines plain primary={operator ?? '–'} />
+            ),
           },
           {
             title: 'Next trip',
@@ -128,11 +136,16 @@ function VehicleDialog({ vehicle, onClose }: VehicleDialogProps) {
   const update = useApiMutation(vehiclesApi.update, {
     toast: ({ plate }) => `${plate} saved`,
   });
+  const { data: fleet } = useApiQuery(vehiclesApi.list, {
+    query: { sort: 'operator', pageSize: MAX_PAGE_SIZE },
+  });
+  const operators = new Set(fleet?.items.flatMap(bus => bus.operator ?? []));
   const form = useSchemaForm({
     schema: vehicleInputSchema,
     initialValues: {
       plate: vehicle?.plate ?? '',
       capacity: vehicle?.capacity ?? '',
+      operator: vehicle?.operator ?? '',
     },
     async onSubmit(body) {
       if (vehicle)
@@ -163,6 +176,16 @@ function VehicleDialog({ vehicle, onClose }: VehicleDialogProps) {
         label="Seats"
         description={`For riders, from 1 to ${MAX_SEATS}.`}
         {...form.getInputProps('capacity')}
+      />
+      <Autocomplete
+        label="Operator (optional)"
+        description={`The company that runs it, for Reports. ${
+          vehicle?.operator === null
+            ? 'Its past trips that have none get it too.'
+            : 'Finished trips keep theirs.'
+        }`}
+        data={[...operators]}
+        {...form.getInputProps('operator')}
       />
       {vehicle && vehicle.comingTrips > 0 && form.isDirty() && (
         <Banner tone="accent">

@@ -35,8 +35,8 @@ import { EnumColumn, InstantColumn, ReferenceColumn } from '../columns';
   unique: true,
   where: `status IN ('booked', 'attended')`,
 })
-// With the status in it, a report counts without reading the table.
-@Index('bookings_by_trip', ['tripId', 'status'])
+// With the status and the stop in it, a report counts without reading the table.
+@Index('bookings_by_trip', ['tripId', 'status', 'stopId'])
 @Index('bookings_by_rider', ['riderId', 'pickupAt'])
 // Without these, deleting an unused route reads every booking, twice a stop.
 @Index('bookings_by_stop', ['stopId'])

@@ -69,6 +69,7 @@ export class TripEntity {
   @NameColumn() routeName!: string;
   @NameColumn() plate!: string;
   @Column('int') capacity!: number;
+  @NameColumn({ nullable: true }) operator!: string | null;
   @Column('jsonb', { nullable: true }) closedStops!: ClosedStops | null;
   /** Bookings that aren't cancelled. A trigger keeps it; never write it. */
   @Column({ type: 'int', default: 0, update: false }) seatsTaken!: number;

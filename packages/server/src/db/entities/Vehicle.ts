@@ -1,4 +1,4 @@
-// A bus and its number of seats.
+// A bus, its number of seats and the company that runs it.
 
 import { Check, Column, Entity, Index, PrimaryGeneratedColumn } from 'typeorm';
 import { InstantColumn, NameColumn, ReferenceColumn } from '../columns';
@@ -14,5 +14,6 @@ export class VehicleEntity {
   @ReferenceColumn('organisations') orgId!: string;
   @NameColumn() plate!: string;
   @Column('int') capacity!: number;
+  @NameColumn({ nullable: true }) operator!: string | null;
   @InstantColumn({ nullable: true }) archivedAt!: Date | null;
 }

@@ -1,4 +1,4 @@
-// The report, the three exports, and the record of admins' changes.
+// Reports, exports, and the record of admins' changes.
 
 import { activityApi } from '@shiftline/shared/contracts/admin/activity';
 import {
@@ -11,8 +11,13 @@ import { keyedQueue } from '../../lib/keyedQueue';
 import { sendFile } from '../../middleware/files';
 import { listActivity } from '../../services/activity/listActivity';
 import { exportRange } from '../../services/reports/exportRange';
-import { readReport } from '../../services/reports/readReport';
-import { forward } from '../forward';
+import {
+  listBoardings,
+  listNoShowRiders,
+  readReport,
+} from '../../services/reports/readReport';
+import { listReportTrips } from '../../services/reports/tripResults';
+import { forward, forwardList } from '../forward';
 import { handle } from '../handle';
 
 const inOrder = keyedQueue();
@@ -29,9 +34,13 @@ const exportRoute = (name: ExportName) =>
 
 export const reportRoutes = [
   forward(reportsApi.get, readReport),
+  forward(reportsApi.trips, listReportTrips),
+  forwardList(reportsApi.stops, listBoardings),
+  forwardList(reportsApi.noShows, listNoShowRiders),
   exportRoute('bookings'),
   exportRoute('attendance'),
   exportRoute('trips'),
+  exportRoute('operators'),
 
   forward(activityApi.list, listActivity),
 ];

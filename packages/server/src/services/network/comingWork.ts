@@ -56,7 +56,9 @@ export async function copyToTrips(
   tx: Tx,
   tenant: Tenant,
   comingTrips: TripEntity[],
-  copied: Partial<Pick<TripEntity, 'routeName' | 'plate' | 'capacity'>>
+  copied: Partial<
+    Pick<TripEntity, 'routeName' | 'plate' | 'capacity' | 'operator'>
+  >
 ) {
   await tx.db.update(TripEntity, { id: Any(idsOf(comingTrips)) }, copied);
   recordRoomChanged(tx, tenant, comingTrips);

@@ -7,7 +7,9 @@ import type {
   vehiclesApi,
 } from '@shiftline/shared/contracts/admin/vehicles';
 import type { QueryOf } from '@shiftline/shared/contracts/endpoint';
-import { phrase } from '@shiftline/shared/words/phrase';
+import { joined, phrase } from '@shiftline/shared/words/phrase';
+import { IsNull } from 'typeorm';
+import { TripEntity } from '../../db/entities/Trip';
 import { VehicleEntity } from '../../db/entities/Vehicle';
 import { IN_USE, whereArchived } from '../../db/filters';
 import { readPage } from '../../db/paging';
@@ -29,11 +31,13 @@ import {
 
 const plateKey = (plate: string) => plate.replace(/\s/g, '').toLowerCase();
 
-const nameVehicle = ({ plate, capacity }: VehicleInput) =>
-  phrase('common.vehicle', {
+function nameVehicle({ plate, capacity, operator }: VehicleInput) {
+  const seats = phrase('common.seats', { count: capacity });
+  return phrase('common.vehicle', {
     plate,
-    seats: phrase('common.seats', { count: capacity }),
+    seats: operator ? joined([seats, operator], ', ') : seats,
   });
+}
 
 /** Also keeps out a trip that is being given this vehicle. */
 const lockVehicle = async (tx: Tx, { orgId }: Caller, id: string) =>
@@ -59,7 +63,7 @@ async function refuseTakenPlate(
 async function updateComingTrips(
   tx: Tx,
   caller: Caller,
-  { id, plate, capacity }: VehicleEntity
+  { id, plate, capacity, operator }: VehicleEntity
 ) {
   const trips = await lockComingTrips(tx, caller, { vehicleId: id });
   const overfull = trips.filter(({ seatsTaken }) => seatsTaken > capacity);
@@ -70,7 +74,7 @@ async function updateComingTrips(
       trips: names,
     });
   }
-  await copyToTrips(tx, caller, trips, { plate, capacity });
+  await copyToTrips(tx, caller, trips, { plate, capacity, operator });
 }
 
 export const addVehicle = (ctx: Context, caller: Caller, input: VehicleInput) =>
@@ -101,6 +105,13 @@ export const editVehicle = (
     await refuseTakenPlate(tx, caller, after);
     await tx.db.update(VehicleEntity, id, change);
     await updateComingTrips(tx, caller, after);
+    // An operator is often first entered when the month's invoice has come.
+    if (after.operator && !before.operator)
+      await tx.db.update(
+        TripEntity,
+        { vehicleId: id, operator: IsNull() },
+        { operator: after.operator }
+      );
     await recordActivity(tx, caller, 'vehicle.changed', id, { from, to });
     return readVehicle(tx, caller, id);
   });
@@ -133,7 +144,7 @@ const ITS_TRIPS = `FROM trips trip
 const selectVehicles = ({ db, clock }: Context, { orgId }: Caller) =>
   db
     .createQueryBuilder(VehicleEntity, 'vehicle')
-    .select(['id', '"orgId"', 'plate', 'capacity'])
+    .select(['id', '"orgId"', 'plate', 'capacity', 'operator'])
     .addSelect('"archivedAt" IS NOT NULL', 'archived')
     .addSelect(`(SELECT count(*) ${ITS_TRIPS})`, 'comingTrips')
     .addSelect(`(SELECT min("departAt") ${ITS_TRIPS})`, 'nextDepartAt')
@@ -149,10 +160,11 @@ export const listVehicles = (
     selectVehicles(ctx, caller).andWhere(whereArchived(query.status)),
     query,
     {
-      search: ['plate', `replace(plate, ' ', '')`],
+      search: ['plate', `replace(plate, ' ', '')`, 'operator'],
       sort: {
         plate: 'plate',
         capacity: 'capacity',
+        operator: ['operator', 'plate'],
         comingTrips: '"comingTrips"',
       },
     }

@@ -1,11 +1,16 @@
-// The columns of the three exports.
+// The columns of the exports.
 
+import {
+  TALLY_NAMES,
+  type OperatorLine,
+} from '@shiftline/shared/contracts/admin/reports';
 import type {
   BookingSource,
   BookingStatus,
   CheckInMethod,
 } from '@shiftline/shared/contracts/bookings';
 import type { TripStatus } from '@shiftline/shared/contracts/trips';
+import { TALLY_TITLES } from '@shiftline/shared/rules/figures';
 import {
   countsAgainstRider,
   minutesLeftEarly,
@@ -14,7 +19,7 @@ import {
 import { realEmailOf } from '@shiftline/shared/rules/signInNames';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
 import type { OutputCell, OutputColumn } from '../../lib/sheets/output';
-import type { BookingResult } from './reports.sql';
+import type { BookingResult } from './results.sql';
 import { minutesLate } from './tripResults';
 
 export interface ExportColumn<Row> extends OutputColumn {
@@ -139,4 +144,19 @@ export const TRIP_RESULT_COLUMNS: ExportColumn<OfTrip>[] = [
     minutesLate(trip.finishAt, trip.arrivedAt)
   ),
   plain('Excused no-shows', 20, ({ trip }) => trip.excusedNoShows),
+  plain('Operator', 24, ({ trip }) => trip.operator),
+  plain('Counted as', 30, ({ trip }) =>
+    trip.countedAs
+      .filter(name => name !== 'extraRun')
+      .map(name => TALLY_TITLES[name])
+      .join(', ')
+  ),
+];
+
+export const OPERATOR_COLUMNS: ExportColumn<OperatorLine>[] = [
+  plain('Operator', 24, line => line.operator),
+  plain('Line', 22, line => line.routeName),
+  ...TALLY_NAMES.map(name =>
+    plain<OperatorLine>(TALLY_TITLES[name], 15, line => line[name])
+  ),
 ];

@@ -1,4 +1,5 @@
-// Streams a range's bookings, attendance or trips, a few trips at a time.
+// Streams a range's bookings, attendance or trips, a few trips at a time, or
+// its operators' counts.
 
 import type {
   ExportName,
@@ -18,11 +19,13 @@ import { asBulk, type Caller, type Context } from '../context';
 import {
   ATTENDANCE_COLUMNS,
   BOOKING_COLUMNS,
+  OPERATOR_COLUMNS,
   TRIP_RESULT_COLUMNS,
   type ExportColumn,
 } from './exportColumns';
-import { selectBookingResults, type TripResult } from './reports.sql';
-import { readTripsOfRange, type TripsOfRange } from './tripResults';
+import { readReport } from './readReport';
+import { selectBookingResults, type TripResult } from './results.sql';
+import { readTripsOfRange } from './tripResults';
 
 const TRIPS_PER_READ = 25;
 const ROWS_PER_TURN = 200;
@@ -42,13 +45,21 @@ async function readBookingResults(
   });
 }
 
+type Table = (
+  ctx: Context,
+  caller: Caller,
+  dates: ReportRange
+) => Promise<OutputSheet>;
+
 const table =
   <Row>(
     name: string,
     columns: ExportColumn<Row>[],
     rowsOf: (ctx: Context, trips: TripResult[]) => Row[] | Promise<Row[]>
-  ) =>
-  (ctx: Context, range: TripsOfRange): OutputSheet => {
+  ): Table =>
+  async (ctx, caller, dates) => {
+    const bulk = asBulk(ctx);
+    const range = await readTripsOfRange(bulk, caller, dates);
     const cellsOf = (row: Row) =>
       columns.map(({ value, shows }) => {
         const cell = value(row);
@@ -59,7 +70,7 @@ const table =
     async function* batches() {
       for await (const trips of range.batches(TRIPS_PER_READ))
         for await (const rows of batchesInTurns(
-          await rowsOf(ctx, trips),
+          await rowsOf(bulk, trips),
           ROWS_PER_TURN
         ))
           yield rows.map(cellsOf);
@@ -67,7 +78,7 @@ const table =
     return { name, columns, batches: batches() };
   };
 
-const TABLES = {
+const TABLES: Record<ExportName, Table> = {
   bookings: table('Bookings', BOOKING_COLUMNS, (ctx, trips) =>
     readBookingResults(ctx, trips, bookingStatusSchema.options)
   ),
@@ -77,6 +88,14 @@ const TABLES = {
   trips: table('Trips', TRIP_RESULT_COLUMNS, (_ctx, trips) =>
     trips.map(trip => ({ trip }))
   ),
+  async operators(ctx, caller, dates) {
+    const { operators } = await readReport(ctx, caller, dates);
+    const rows = operators.map(line =>
+      OPERATOR_COLUMNS.map(({ value }) => value(line))
+    );
+    const batches = batchesInTurns(rows, ROWS_PER_TURN);
+    return { name: 'Operators', columns: OPERATOR_COLUMNS, batches };
+  },
 };
 
 export async function exportRange(
@@ -85,8 +104,7 @@ export async function exportRange(
   name: ExportName,
   { format, ...range }: ReportRange & { format: FileFormat }
 ): Promise<Download> {
-  const bulk = asBulk(ctx);
-  const sheet = TABLES[name](bulk, await readTripsOfRange(bulk, caller, range));
+  const sheet = await TABLES[name](ctx, caller, range);
   return {
     name: `${name}-${range.from}-to-${range.to}.${format}`,
     content: format === 'csv' ? writeCsv(sheet) : writeWorkbook(sheet),

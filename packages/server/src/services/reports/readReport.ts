@@ -1,38 +1,52 @@
-// Sums a range's trips by date and by departure.
+// Sums a range's trips by date, departure, operator, stop and rider.
 
 import type {
+  NoShowRider,
   Report,
   ReportRange,
+  StopBoardings,
 } from '@shiftline/shared/contracts/admin/reports';
 import {
   addFigures,
   noFigures,
   sumByKey,
+  sumTallies,
 } from '@shiftline/shared/rules/figures';
-import {
-  addDays,
-  daysBetween,
-  spanOfDates,
-} from '@shiftline/shared/rules/time';
-import pLimit from 'p-limit';
 import { compareNames } from '@shiftline/shared/rules/search';
+import { daysBetween } from '@shiftline/shared/rules/time';
+import pLimit from 'p-limit';
+import type { EntityManager } from 'typeorm';
+import { batchesOf } from '../../lib/batches';
 import type { Caller, Context } from '../context';
-import { readRoute } from '../network/readRoutes';
-import { readOrganisation } from '../organisations/readOrganisation';
-import { selectFigures } from './reports.sql';
+import {
+  selectBoardings,
+  selectNoShowRiders,
+  selectReport,
+} from './reports.sql';
+import { readScope, type Scope } from './tripResults';
 
-const DAYS_PER_READ = 5;
+/** Routes times days. */
+const ROUTE_DAYS_PER_READ = 1000;
 /** PostgreSQL gives a read one core. All of a server's reports share these. */
 const READS_AT_ONCE = 3;
 
 const withConnection = pLimit(READS_AT_ONCE);
 
-function* spansOf({ from, to }: ReportRange, timezone: string) {
-  const lastDay = daysBetween(from, to);
-  for (let day = 0; day <= lastDay; day += DAYS_PER_READ) {
-    const until = Math.min(day + DAYS_PER_READ - 1, lastDay);
-    yield spanOfDates(addDays(from, day), addDays(from, until), timezone);
-  }
+/** Reads a few routes at a time, side by side. */
+async function readByRoutes<Row>(
+  ctx: Context,
+  caller: Caller,
+  range: ReportRange,
+  select: (db: EntityManager, scope: Scope) => Promise<Row[]>
+): Promise<Row[]> {
+  const scope = await readScope(ctx, caller, range);
+  const days = daysBetween(range.from, range.to) + 1;
+  // Its own limit too, so that a short report needn't wait behind a year's.
+  const parts = await pLimit(READS_AT_ONCE).map(
+    batchesOf(scope.routeIds, Math.ceil(ROUTE_DAYS_PER_READ / days)),
+    routeIds => withConnection(() => select(ctx.db, { ...scope, routeIds }))
+  );
+  return parts.flat();
 }
 
 export async function readReport(
@@ -40,39 +54,59 @@ export async function readReport(
   caller: Caller,
   range: ReportRange
 ): Promise<Report> {
-  const { routeId } = range;
-  if (routeId) await readRoute(ctx, caller, routeId);
-  const { timezone } = await readOrganisation(ctx, caller);
-  // Its own limit too, so that a short report needn't wait behind a year's.
-  const parts = await pLimit(READS_AT_ONCE).map(
-    spansOf(range, timezone),
-    span =>
-      withConnection(() =>
-        selectFigures(ctx.db, { ...caller, ...span, routeId, timezone })
-      )
-  );
-
+  const parts = await readByRoutes(ctx, caller, range, selectReport);
   const totals = noFigures();
-  const days: Report['days'] = [];
-  const departures = new Map<string, Report['departures'][number]>();
-  for (const { date, departure, ...figures } of parts.flat()) {
-    if (departure)
-      sumByKey(
-        departures,
-        departure.routeId + departure.time,
-        departure,
-        figures
-      );
-    if (!date) continue;
-    days.push({ date, ...figures });
+  const days = new Map<string, Report['days'][number]>();
+  for (const { date, ...figures } of parts.flatMap(part => part.days)) {
+    sumByKey(days, date, { date }, figures);
     addFigures(totals, figures);
   }
+
+  // A line's two routes may be in different parts.
+  const lines = new Map<string, Report['operators'][number]>();
+  for (const line of parts.flatMap(part => part.operators)) {
+    const key = JSON.stringify([line.operator, line.routeName]);
+    const other = lines.get(key);
+    lines.set(key, { ...line, ...(other && sumTallies([line, other])) });
+  }
+
   return {
     totals,
-    days,
-    departures: [...departures.values()].sort(
+    days: [...days.values()].sort((a, b) => a.date.localeCompare(b.date)),
+    departures: parts
+      .flatMap(part => part.departures)
+      .sort(
+        (a, b) =>
+          compareNames(a.routeName, b.routeName) || compareNames(a.time, b.time)
+      ),
+    operators: [...lines.values()].sort(
       (a, b) =>
-        compareNames(a.routeName, b.routeName) || compareNames(a.time, b.time)
+        Number(!a.operator) - Number(!b.operator) ||
+        compareNames(a.operator ?? '', b.operator ?? '') ||
+        compareNames(a.routeName, b.routeName)
     ),
   };
+}
+
+export async function listBoardings(
+  ctx: Context,
+  caller: Caller,
+  range: ReportRange
+): Promise<StopBoardings[]> {
+  const stops = await readByRoutes(ctx, caller, range, selectBoardings);
+  return stops.sort(
+    (a, b) =>
+      b.boardings - a.boardings ||
+      compareNames(a.stopName, b.stopName) ||
+      compareNames(a.routeName, b.routeName)
+  );
+}
+
+export async function listNoShowRiders(
+  ctx: Context,
+  caller: Caller,
+  range: ReportRange
+): Promise<NoShowRider[]> {
+  const scope = await readScope(ctx, caller, range);
+  return withConnection(() => selectNoShowRiders(ctx.db, scope));
 }

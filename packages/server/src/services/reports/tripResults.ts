@@ -1,17 +1,31 @@
 // The trips of a range with their counts. The report and every export start
 // here, which is why their totals agree.
 
-import type { ReportRange } from '@shiftline/shared/contracts/admin/reports';
+import {
+  reportTripSchema,
+  type ReportRange,
+  type ReportTrip,
+  type ReportTripsQuery,
+  type TripChoice,
+} from '@shiftline/shared/contracts/admin/reports';
+import type { Page } from '@shiftline/shared/contracts/paging';
 import { minutesBehind } from '@shiftline/shared/rules/progress';
-import { formatInZone, MINUTE_MS } from '@shiftline/shared/rules/time';
-import { TripEntity } from '../../db/entities/Trip';
-import { whereDatesAre, whereGiven } from '../../db/filters';
+import {
+  formatInZone,
+  MINUTE_MS,
+  spanOfDates,
+} from '@shiftline/shared/rules/time';
+import { RouteEntity } from '../../db/entities/Route';
 import { batchesOf } from '../../lib/batches';
 import { idsOf, memoize } from '../../lib/collections';
 import type { Caller, Context } from '../context';
 import { readRoute } from '../network/readRoutes';
 import { readOrganisation } from '../organisations/readOrganisation';
-import { selectTripResults, type TripResult } from './reports.sql';
+import {
+  selectChosenTrips,
+  selectTripResults,
+  type TripResult,
+} from './results.sql';
 
 export interface TripsOfRange {
   batches(size: number): AsyncIterable<TripResult[]>;
@@ -33,27 +47,65 @@ function localClock(timezone: string) {
   };
 }
 
-export async function readTripsOfRange(
+export type Scope = Awaited<ReturnType<typeof readScope>>;
+
+/** Its routes, archived ones included, keep every statement to the tenant. */
+export async function readScope(
   ctx: Context,
   caller: Caller,
   { from, to, routeId }: ReportRange
-): Promise<TripsOfRange> {
-  if (routeId) await readRoute(ctx, caller, routeId);
+) {
+  const routes = routeId
+    ? [await readRoute(ctx, caller, routeId)]
+    : await ctx.db.find(RouteEntity, {
+        select: { id: true },
+        where: { orgId: caller.orgId },
+      });
   const { timezone } = await readOrganisation(ctx, caller);
-  const trips = ctx.db
-    .createQueryBuilder(TripEntity, 'trip')
-    .select('id')
-    .orderBy('"departAt", "routeName", id');
-  whereGiven(trips, { orgId: caller.orgId, routeId });
-  whereDatesAre(trips, 'trip.departAt', { from, to }, timezone);
-  const ids = idsOf(await trips.getRawMany());
+  return {
+    ...spanOfDates(from, to, timezone),
+    routeIds: idsOf(routes),
+    timezone,
+    now: ctx.clock.now(),
+  };
+}
 
+async function readTripIds({ db }: Context, scope: Scope, choice: TripChoice) {
+  const { countedAs, operator, withoutOperator, routeName, time } = choice;
+  const filters = { countedAs, operator, withoutOperator, routeName, time };
+  return idsOf(await selectChosenTrips(db, { ...scope, ...filters }));
+}
+
+export async function readTripsOfRange(
+  ctx: Context,
+  caller: Caller,
+  range: ReportRange
+): Promise<TripsOfRange> {
+  const scope = await readScope(ctx, caller, range);
+  const ids = await readTripIds(ctx, scope, {});
   return {
     async *batches(size) {
       for (const tripIds of batchesOf(ids, size))
-        yield await selectTripResults(ctx.db, { tripIds });
+        yield await selectTripResults(ctx.db, { ...scope, tripIds });
     },
-    onLocalClock: localClock(timezone),
+    onLocalClock: localClock(scope.timezone),
+  };
+}
+
+export async function listReportTrips(
+  ctx: Context,
+  caller: Caller,
+  { page, pageSize, ...query }: ReportTripsQuery
+): Promise<Page<ReportTrip>> {
+  const scope = await readScope(ctx, caller, query);
+  const ids = await readTripIds(ctx, scope, query);
+  const tripIds = ids.slice((page - 1) * pageSize, page * pageSize);
+  const results = await selectTripResults(ctx.db, { ...scope, tripIds });
+  return {
+    items: results.map(({ departAt, ...result }) =>
+      reportTripSchema.parse({ ...result, departAt: departAt.toISOString() })
+    ),
+    total: ids.length,
   };
 }
 

@@ -15,9 +15,9 @@ export const insertTripDrafts = statement({
   text: `
     INSERT INTO trips ("routeId", "vehicleId", "driverId", "departAt", "shiftDate",
       "timetableId", "timetableDate", "qrSecret", "orgId", direction, "routeName",
-      plate, capacity, "finishAt")
+      plate, capacity, operator, "finishAt")
     SELECT draft.*, route."orgId", route.direction, route.name, vehicle.plate,
-      vehicle.capacity, draft."departAt" + ${runningTime('route.id')}
+      vehicle.capacity, vehicle.operator, draft."departAt" + ${runningTime('route.id')}
     FROM json_to_recordset($drafts) AS draft("routeId" uuid, "vehicleId" uuid,
       "driverId" uuid, "departAt" timestamptz, "shiftDate" date, "timetableId" uuid,
       "timetableDate" date, "qrSecret" text)
@@ -37,7 +37,7 @@ export const updateTripTerms = statement({
   text: `
     UPDATE trips t SET "departAt" = next."departAt", "shiftDate" = next."shiftDate",
       "driverId" = next."driverId", "vehicleId" = vehicle.id,
-      plate = vehicle.plate, capacity = vehicle.capacity,
+      plate = vehicle.plate, capacity = vehicle.capacity, operator = vehicle.operator,
       "routeName" = (SELECT name FROM routes WHERE id = t."routeId"),
       "qrVersion" = "qrVersion" + (t."driverId" <> next."driverId")::int,
       "relievedAt" = "relievedAt" || CASE

@@ -3,11 +3,12 @@
 import { z } from 'zod';
 import { fault } from '../../words/fault';
 import { adminEndpoint } from '../endpoint';
-import { idSchema, instantSchema, requiredText } from '../fields';
+import { idSchema, instantSchema, optionalText, requiredText } from '../fields';
 import { pageOf, pageQuery } from '../paging';
 import { removalSchema, archiveStatusSchema } from './archive';
 
 export const MAX_SEATS = 80;
+export const MAX_OPERATOR_LENGTH = 80;
 
 export const vehicleInputSchema = z.object({
   plate: requiredText(40),
@@ -15,6 +16,11 @@ export const vehicleInputSchema = z.object({
     .int(fault('seats', { limit: MAX_SEATS }))
     .min(1)
     .max(MAX_SEATS),
+  /** The company that runs it. A first one also goes to its past trips. */
+  operator: optionalText(MAX_OPERATOR_LENGTH)
+    .nullable()
+    .overwrite(name => name || null)
+    .optional(),
 });
 export type VehicleInput = z.infer<typeof vehicleInputSchema>;
 
@@ -23,6 +29,7 @@ const vehicleSchema = z.object({
   orgId: idSchema,
   plate: z.string(),
   capacity: z.number().int(),
+  operator: z.string().nullable(),
   archived: z.boolean(),
   comingTrips: z.number().int(),
   nextDepartAt: instantSchema.nullable(),
@@ -33,8 +40,8 @@ export const vehiclesApi = {
   list: adminEndpoint({
     method: 'get',
     path: '/admin/vehicles',
-    summary: 'Vehicles, searched by plate',
-    query: pageQuery(['plate', 'capacity', 'comingTrips']).extend({
+    summary: 'Vehicles, searched by plate or operator',
+    query: pageQuery(['plate', 'capacity', 'comingTrips', 'operator']).extend({
       status: archiveStatusSchema,
     }),
     reply: pageOf(vehicleSchema),
