@@ -51,6 +51,7 @@ test('several days are booked with one notice, and each refusal has its reason',
   ]);
   expect(await desk.ok(ridersApi.bookDays, body, desk.rider)).toEqual(result);
   expect(await desk.toldTo(desk.rider)).toMatchObject([
+    { payload: { away: { fromDate: '2027-01-18' } } },
     { kind: 'trip_assigned' },
   ]);
 });

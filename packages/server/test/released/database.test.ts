@@ -20,7 +20,10 @@ const CHANGED = {
       user.active ? user : { ...user, homeLat: null, homeLng: null },
   },
   /** `'/path/:id': body => the body as it is answered today` */
-  replies: {},
+  replies: {
+    // KT 77 now sorts before KT 4821.
+    '/admin/vehicles': page => ({ ...page, items: page.items.toReversed() }),
+  },
 };
 
 const unchanged = value => value;

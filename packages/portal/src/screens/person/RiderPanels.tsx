@@ -205,9 +205,9 @@ export function RiderPanels({ user }: { user: User }) {
             <ShortTable
               label="Requests"
               rows={record.requests}
-              columns={requests.columns.filter(
-                ({ sort }) => sort !== 'riderName'
-              )}
+              columns={requests.columns
+                .filter(({ sort }) => sort !== 'riderName')
+                .map(column => ({ ...column, width: undefined }))}
               empty="They have asked for no extra trip."
             />
           </Panel>

@@ -20,7 +20,7 @@ import { MAX_OPERATOR_LENGTH } from './vehicles';
 const MAX_REPORT_DAYS = 3660;
 /** A trip that reaches its last stop a second later than this is late. */
 export const PUNCTUAL_WITHIN_MIN = 5;
-export const MAX_NO_SHOW_RIDERS = 100;
+export const MAX_NO_SHOW_RIDERS = 50;
 
 /** Local dates of departure, inclusive. */
 export const reportRangeSchema = z
