@@ -14,6 +14,10 @@ const RANGE = { from: '2027-01-01', to: '2027-01-31' };
 const DEPARTURE = { departAt: '2027-01-13T05:30:00Z', shiftDate: '2027-01-13' };
 
 const filtered = (query: object) => [{}, { query }];
+const reported = (w: World) => [
+  { query: { ...RANGE, routeId: w.toWork.id } },
+  { query: RANGE },
+];
 const exported = (w: World) => [
   { query: { ...RANGE, format: 'csv', routeId: w.toWork.id } },
   { query: RANGE },
@@ -144,6 +148,17 @@ export const ADMIN_CALLS: Record<string, (world: World) => object | object[]> =
     'GET /admin/users/:id': w => on(w.rider),
     'PATCH /admin/users/:id': w => on(w.rider, placement(w)),
     'GET /admin/users/:id/commitments': w => on(w.rider),
+    'GET /admin/users/:id/record': w => on(w.rider),
+    'POST /admin/users/:id/bookings': w =>
+      on(w.rider, {
+        dates: ['2027-01-14'],
+        journeys: [
+          { routeId: w.toWork.id, departTime: '05:00', stopId: w.stop.id },
+        ],
+      }),
+    'GET /admin/users/:id/absences': w => on(w.rider),
+    'POST /admin/users/:id/absences': w => on(w.rider, w.daysAway),
+    'DELETE /admin/absences/:id': w => on(w.absence),
     'POST /admin/users/:id/invitation': w => on(w.driver),
     'POST /admin/users/:id/temporary-password': w => on(w.rider),
     'POST /admin/sign-in-slips': w => ({ body: { userIds: [w.rider.id] } }),
@@ -253,11 +268,12 @@ export const ADMIN_CALLS: Record<string, (world: World) => object | object[]> =
       }),
     'POST /admin/imports/:id/confirm': w => on(w.sheet),
 
-    'GET /admin/reports': w => [
-      { query: { ...RANGE, routeId: w.toWork.id } },
-      { query: RANGE },
-    ],
+    'GET /admin/reports': reported,
+    'GET /admin/reports/trips': reported,
+    'GET /admin/reports/stops': reported,
+    'GET /admin/reports/no-shows': reported,
     'GET /admin/exports/bookings': exported,
     'GET /admin/exports/attendance': exported,
     'GET /admin/exports/trips': exported,
+    'GET /admin/exports/operators': exported,
   };
