@@ -16,6 +16,7 @@ import { GuardAccounts } from './migrations/1799366400013-GuardAccounts';
 import { ChooseColumns } from './migrations/1799366400015-ChooseColumns';
 import { AddAbsencesAndNameOrder } from './migrations/1799366400016-AddAbsencesAndNameOrder';
 import { AddRoster } from './migrations/1799366400020-AddRoster';
+import { ImportRosters } from './migrations/1799366400021-ImportRosters';
 import { AddWaitingLists } from './migrations/1799366400030-AddWaitingLists';
 import { FollowUpRequests } from './migrations/1799366400031-FollowUpRequests';
 import { CloseStops } from './migrations/1799366400042-CloseStops';
@@ -51,6 +52,7 @@ export const createDataSource = (
       ChooseColumns,
       AddAbsencesAndNameOrder,
       AddRoster,
+      ImportRosters,
       AddWaitingLists,
       FollowUpRequests,
       CloseStops,

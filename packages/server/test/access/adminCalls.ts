@@ -258,6 +258,7 @@ export const ADMIN_CALLS: Record<string, (world: World) => object | object[]> =
     'GET /admin/imports/:id': w => on(w.sheet),
     'DELETE /admin/imports/:id': w => on(w.sheet),
     'GET /admin/imports/:id/rows': w => on(w.sheet),
+    'GET /admin/imports/:id/people': w => on(w.sheet),
     'GET /admin/imports/:id/rejected': w => on(w.sheet),
     'POST /admin/imports/:id/check': w => on(w.sheet, {}),
     'GET /admin/imports/:id/shifts': w => on(w.sheet),

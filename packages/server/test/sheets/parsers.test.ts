@@ -144,7 +144,7 @@ test('a time is read in every usual spelling', () => {
 });
 
 test.each([
-  '25:00',
+  '36:00',
   '5:60',
   '13 pm',
   '5.5',

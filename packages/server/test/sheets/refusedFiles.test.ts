@@ -30,13 +30,13 @@ describe('names the cause and the cure', () => {
   test.each([
     [
       'a missing column',
-      () => xlsx(CLEAN.map(row => row.slice(0, 4))),
-      /Sheet “Roster” has no “Stop” column. Add that heading in row 1/,
+      () => xlsx(CLEAN.map(row => row.toSpliced(1, 1))),
+      /Sheet “Roster” has no “Date” column. We read a grid/,
     ],
     [
       'no header',
       () => csv(ROWS),
-      /no “Employee email”, .* or “Stop” column. Put these headings/,
+      /no “Employee email”, .* or “Shift” column. We read a grid/,
     ],
     ['no rows', () => xlsx([SHIFT_HEADER]), /no rows under its headings/],
     ['an empty file', () => text(''), /is empty/],

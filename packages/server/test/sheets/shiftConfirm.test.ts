@@ -35,7 +35,13 @@ test('the same 10 rows twice, with Confirm double-clicked, book 10 seats and tel
   expect(second).toEqual(first);
 
   const again = await site.preview(...rows);
-  expect(again.counts).toEqual({ new: 0, changed: 0, unchanged: 10, error: 0 });
+  expect(again.counts).toEqual({
+    new: 0,
+    changed: 0,
+    unchanged: 10,
+    released: 0,
+    error: 0,
+  });
   await site.confirm(again);
 
   expect((await site.bookings()).map(({ source }) => source)).toEqual(

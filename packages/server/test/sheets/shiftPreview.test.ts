@@ -24,7 +24,7 @@ test('a mistyped cell is pointed to, with what was probably meant', async () => 
     shift(rider, MONDAY, '', { route: 'Nort line' }),
     shift(rider, MONDAY, '', { direction: 'Up' }),
     shift(rider, MONDAY, '', { stop: 'Plant gate 2' }),
-    shift(rider, MONDAY, '', { stop: '' }),
+    shift(site.manager, MONDAY, '', { stop: '' }),
     shift(rider, MONDAY, '06:00'),
     shift(rider, MONDAY, 'early'),
     shift(rider, '30 Feb 2027'),

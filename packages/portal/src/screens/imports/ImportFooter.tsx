@@ -17,19 +17,26 @@ import {
   useImportMutation,
 } from '../../hooks/queries/imports';
 import { PrintSlipsButton } from '../slips/PrintSlipsButton';
-import { isPreview, KIND_LABELS, readyCount } from './labels';
+import {
+  describeReady,
+  isPreview,
+  isRoster,
+  KIND_LABELS,
+  workCount,
+} from './labels';
 
 function confirmHint(job: ImportJob): string {
   if (job.status === 'uploaded')
     return 'Say how the dates are meant before you confirm.';
   if (job.status !== 'validated') return '';
   const { error } = job.counts;
-  if (readyCount(job) === 0)
+  if (workCount(job) === 0)
     return error > 0
       ? 'No row is ready to confirm yet.'
       : 'There is nothing to confirm: no row is new or changed.';
-  const skipped =
-    error === 1
+  const skipped = isRoster(job)
+    ? 'Cells and people that weren’t understood are skipped.'
+    : error === 1
       ? 'The row that needs attention is skipped.'
       : `The ${formatNumber(error)} rows that need attention are skipped.`;
   return `${error > 0 ? skipped : ''} ${KIND_LABELS[job.kind].willNotify}`;
@@ -46,7 +53,7 @@ export function ImportFooter({ job }: { job: ImportJob }) {
   const reasonId = useId();
   const isConfirmed = status === 'applied' || job.rowsSaved !== null;
   const isOpen = isPreview(job);
-  const ready = status === 'validated' ? readyCount(job) : 0;
+  const ready = status === 'validated' ? workCount(job) : 0;
 
   const checkAgain = () =>
     recheck.mutate(
@@ -96,7 +103,7 @@ export function ImportFooter({ job }: { job: ImportJob }) {
             window.scrollTo({ top: 0 });
           }}
         >
-          Confirm {ready > 0 && KIND_LABELS[kind].count(ready)}
+          Confirm {ready > 0 && describeReady(job)}
         </Button>
       ) : (
         <Button component={Link} to={`/import?kind=${kind}`}>

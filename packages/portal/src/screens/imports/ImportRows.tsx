@@ -66,13 +66,32 @@ const NO_ROWS = (
   </EmptyState>
 );
 
+export function RejectedRowsButton({
+  job: { id, counts },
+}: {
+  job: ImportJob;
+}) {
+  const rejected = useDownload(importsApi.rejected);
+  if (counts.error === 0) return null;
+  return (
+    <Button
+      variant="default"
+      leftSection={<Download size={16} />}
+      loading={rejected.isPending}
+      onClick={() => rejected.run({ params: { id } })}
+    >
+      Download these rows
+    </Button>
+  );
+}
+
 export function ImportRows({ job }: { job: ImportJob }) {
   const { id, kind, counts } = job;
   const list = usePagedList(importsApi.rows, {
     params: { id },
     defaults: { show: counts.error > 0 ? 'error' : 'all' },
   });
-  const rejected = useDownload(importsApi.rejected);
+
   const { today } = useOrgTime();
   const { show, search = '' } = list.query;
 
@@ -112,19 +131,7 @@ export function ImportRows({ job }: { job: ImportJob }) {
           />
         </>
       }
-      actions={
-        show === 'error' &&
-        counts.error > 0 && (
-          <Button
-            variant="default"
-            leftSection={<Download size={16} />}
-            loading={rejected.isPending}
-            onClick={() => rejected.run({ params: { id } })}
-          >
-            Download these rows
-          </Button>
-        )
-      }
+      actions={show === 'error' && <RejectedRowsButton job={job} />}
       columns={[
         {
           title: 'Row',

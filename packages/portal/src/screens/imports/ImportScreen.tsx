@@ -1,73 +1,33 @@
 // One import: its preview before Confirm, and its result afterwards.
 
-import { Button, Group, Stack } from '@mantine/core';
 import {
-  dateOrderSchema,
   importsApi,
-  type DateQuestion,
   type ImportJob,
   type ImportStatus,
 } from '@shiftline/shared/contracts/admin/imports';
-import { countOf } from '@shiftline/shared/rules/counts';
+import { countOf, countPeople } from '@shiftline/shared/rules/counts';
+import { nameDates } from '@shiftline/shared/rules/names';
 import { withFallback } from '@shiftline/shared/words/unknownValues';
-import { CalendarSearch, FileX } from 'lucide-react';
+import { FileX } from 'lucide-react';
 import { useParams } from 'react-router';
 import { EmptyState } from '../../components/EmptyState';
-import { ErrorBanner } from '../../components/ErrorBanner';
 import { PageHeader } from '../../components/PageHeader';
 import { PagePanel } from '../../components/Panel';
 import { QueryView } from '../../components/QueryView';
 import { StatCards } from '../../components/StatCards';
-import { useImport, useImportMutation } from '../../hooks/queries/imports';
+import { useImport } from '../../hooks/queries/imports';
 import { useOrgTime } from '../../hooks/useOrgTime';
+import { useUrlQuery } from '../../hooks/useUrlQuery';
+import type { Tone } from '../../theme/theme';
 import { ColumnSummary } from './ColumnSummary';
+import { OpenDateQuestion } from './DateQuestions';
+import { ImportFindings } from './ImportFindings';
 import { ImportFooter } from './ImportFooter';
+import { ImportGrid } from './ImportGrid';
 import { ImportNotices } from './ImportNotices';
 import { ImportRows } from './ImportRows';
 import { ImportSteps } from './ImportSteps';
-import { dateOrderLabel, KIND_LABELS, outcomeLabels } from './labels';
-
-interface DateQuestionPanelProps {
-  importId: string;
-  question: DateQuestion;
-}
-
-/** Asks whether the day or the month comes first in ambiguous dates. */
-function DateQuestionPanel({ importId, question }: DateQuestionPanelProps) {
-  const recheck = useImportMutation(importsApi.recheck, importId);
-  const answers = (
-    <Stack>
-      <Group justify="center" gap="xs">
-        {dateOrderSchema.options.map(dateOrder => (
-          <Button
-            key={dateOrder}
-            variant="light"
-            loading={
-              recheck.isPending && recheck.variables.dateOrder === dateOrder
-            }
-            onClick={() => recheck.mutate({ dateOrder })}
-          >
-            {dateOrderLabel(question, dateOrder)}
-          </Button>
-        ))}
-      </Group>
-      <ErrorBanner error={recheck.error} />
-    </Stack>
-  );
-  return (
-    <PagePanel>
-      <EmptyState
-        icon={CalendarSearch}
-        tone="warning"
-        title={`Which date is ${question.example}?`}
-        control={answers}
-      >
-        The dates in this file don’t show whether the day or the month comes
-        first. Your answer applies to the whole column.
-      </EmptyState>
-    </PagePanel>
-  );
-}
+import { isRoster, KIND_LABELS, outcomeLabels } from './labels';
 
 const STEPS_DONE: Record<ImportStatus, number> = withFallback(
   {
@@ -79,15 +39,43 @@ const STEPS_DONE: Record<ImportStatus, number> = withFallback(
   () => 1
 );
 
-const OUTCOME_TONES = [
-  ['new', 'good'],
-  ['changed', 'accent'],
-  ['deactivated', 'warning'],
-  ['unchanged', undefined],
-  ['error', 'bad'],
-] as const;
+function statsOf(job: ImportJob) {
+  const { counts, otherLegs } = job;
+  const labels = outcomeLabels(job);
+  const stat = (label: string, value = 0, tone?: Tone) => ({
+    label,
+    value,
+    tone: value > 0 ? tone : undefined,
+  });
+  const waiting = otherLegs.find(({ state }) => state === 'full')?.legs;
+  return [
+    stat(labels.new, counts.new, 'good'),
+    stat(labels.changed, counts.changed, 'accent'),
+    isRoster(job) || counts.released
+      ? stat(labels.released, counts.released, 'bad')
+      : [],
+    counts.deactivated
+      ? stat(labels.deactivated, counts.deactivated, 'warning')
+      : [],
+    isRoster(job)
+      ? stat('Waiting for a seat', waiting, 'warning')
+      : stat(labels.unchanged, counts.unchanged),
+    stat(labels.error, counts.error, 'bad'),
+  ].flat();
+}
+
+const titleOf = (job: ImportJob) =>
+  isRoster(job) ? 'Import roster' : KIND_LABELS[job.kind].title;
+
+function describeSize(job: ImportJob): string {
+  const [fromDate, untilDate] = [job.dates[0], job.dates.at(-1)];
+  return isRoster(job) && fromDate && untilDate
+    ? `${countPeople(job.people)} · ${nameDates({ fromDate, untilDate })}`
+    : countOf(job.rowCount, 'row');
+}
 
 function ImportBody({ job }: { job: ImportJob }) {
+  const { show } = useUrlQuery(importsApi.people.query).query;
   if (job.failure)
     return (
       <PagePanel>
@@ -96,22 +84,18 @@ function ImportBody({ job }: { job: ImportJob }) {
         </EmptyState>
       </PagePanel>
     );
-  if (job.dateQuestion && !job.dateOrder)
-    return <DateQuestionPanel importId={job.id} question={job.dateQuestion} />;
+  if (job.status === 'uploaded') return <OpenDateQuestion job={job} />;
 
   return (
     <>
-      <StatCards
-        stats={OUTCOME_TONES.filter(([outcome]) => outcome in job.counts).map(
-          ([outcome, tone]) => ({
-            label: outcomeLabels(job)[outcome],
-            value: job.counts[outcome],
-            tone: job.counts[outcome] ? tone : undefined,
-          })
-        )}
-      />
+      <StatCards stats={statsOf(job)} />
       <ImportNotices job={job} />
-      <ImportRows job={job} />
+      <ImportFindings job={job} />
+      {isRoster(job) || show === 'left_out' ? (
+        <ImportGrid job={job} />
+      ) : (
+        <ImportRows job={job} />
+      )}
     </>
   );
 }
@@ -125,7 +109,7 @@ export function ImportScreen() {
   const details = loaded && [
     loaded.fileName,
     loaded.sheetName && `sheet “${loaded.sheetName}”`,
-    !loaded.failure && countOf(loaded.rowCount, 'row'),
+    !loaded.failure && describeSize(loaded),
     loaded.appliedAt
       ? `applied ${dayAndTime(loaded.appliedAt)}`
       : !loaded.failure &&
@@ -139,7 +123,7 @@ export function ImportScreen() {
           to: loaded ? `/import?kind=${loaded.kind}` : '/import',
           label: 'Import',
         }}
-        title={loaded ? KIND_LABELS[loaded.kind].title : 'Import'}
+        title={loaded ? titleOf(loaded) : 'Import'}
         subtitle={
           loaded && (
             <>

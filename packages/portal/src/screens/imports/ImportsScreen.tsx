@@ -4,6 +4,7 @@ import {
   Box,
   Button,
   Group,
+  Menu,
   SegmentedControl,
   SimpleGrid,
   Stack,
@@ -12,11 +13,9 @@ import {
 import { importsApi } from '@shiftline/shared/contracts/admin/imports';
 import {
   importKindSchema,
-  templateColumns,
-  type Cells,
   type ImportKind,
 } from '@shiftline/shared/contracts/admin/sheets';
-import { Download } from 'lucide-react';
+import { ChevronDown, Download } from 'lucide-react';
 import { PageHeader } from '../../components/PageHeader';
 import { Panel } from '../../components/Panel';
 import { useDownload } from '../../hooks/queries/downloads';
@@ -26,35 +25,42 @@ import { KIND_LABELS } from './labels';
 import { PastImports } from './PastImports';
 import { SheetDropzone } from './SheetDropzone';
 
-const ROW_NOUNS: Record<ImportKind, string> = {
-  shifts: 'seat',
-  people: 'person',
-};
-
-const HINTS: Record<ImportKind, Cells> = {
+const GUIDES: Record<ImportKind, Record<string, Record<string, string>>> = {
   shifts: {
-    email: 'A rider’s or manager’s',
-    date: 'The day the shift starts',
-    direction: 'To work or To home',
-    route: 'By its name',
-    stop: 'The one near their home',
-    time: 'Optional, such as 05:10',
+    'A roster, with people down and days across': {
+      Person: 'Staff number, email or name',
+      Days: 'Dates, or numbers under a month',
+      Shift: 'Its code or name, such as E',
+      Hours: 'Any, such as 0600-1400',
+      Off: 'Releases that day’s seats',
+      Blank: 'Changes nothing unless you say so',
+    },
+    'Or columns, with one row for each seat': {
+      'Employee email': 'Or staff number, or name',
+      Date: 'The day the shift starts',
+      Direction: 'To work or To home',
+      Route: 'Their own if empty',
+      Stop: 'Their home stop if empty',
+      Departure: 'Optional, such as 05:10',
+    },
   },
   people: {
-    name: 'In one column or two',
-    email: 'They sign in with it',
-    role: 'Optional, Rider if empty',
-    route: 'Optional, by its name',
-    stop: 'Optional, on their route',
-    manager: 'Optional, email or name',
+    'Columns, with one row for each person': {
+      Name: 'In one column or two',
+      'Email or staff number': 'Either will do, or both',
+      Role: 'Optional, Rider if empty',
+      'Route and home stop': 'Optional, by their names',
+      Manager: 'Optional: email, number or name',
+      'Mobile and status': 'Optional. Leavers are deactivated',
+    },
   },
 };
 
 function ColumnGuide({ kind }: { kind: ImportKind }) {
-  return (
-    <Box px={4}>
+  return Object.entries(GUIDES[kind]).map(([heading, hints]) => (
+    <Box key={heading} px={4}>
       <Text fz={12} fw={600} c="dimmed" tt="uppercase" lts={0.4} mb={6}>
-        Columns, with one row for each {ROW_NOUNS[kind]}
+        {heading}
       </Text>
       <SimpleGrid
         component="dl"
@@ -62,24 +68,58 @@ function ColumnGuide({ kind }: { kind: ImportKind }) {
         spacing="sm"
         m={0}
       >
-        {templateColumns(kind).map(({ field, title }) => (
-          <div key={field}>
+        {Object.entries(hints).map(([title, hint]) => (
+          <div key={title}>
             <Text component="dt" size="sm" fw={600}>
               {title}
             </Text>
             <Text component="dd" size="xs" c="dimmed">
-              {HINTS[kind][field]}
+              {hint}
             </Text>
           </div>
         ))}
       </SimpleGrid>
     </Box>
+  ));
+}
+
+const TEMPLATES = [
+  { layout: 'grid', name: 'A grid of your people and next week' },
+  { layout: 'table', name: 'A list with a row for each seat' },
+] as const;
+
+function TemplateButton({ kind }: { kind: ImportKind }) {
+  const { run, isPending } = useDownload(importsApi.template);
+  const button = {
+    variant: 'default',
+    leftSection: <Download size={16} />,
+    loading: isPending,
+    children: 'Download template',
+  };
+  if (kind === 'people')
+    return <Button {...button} onClick={() => run({ query: { kind } })} />;
+  return (
+    <Menu position="bottom-end">
+      <Menu.Target>
+        <Button {...button} rightSection={<ChevronDown size={16} />} />
+      </Menu.Target>
+      <Menu.Dropdown>
+        {TEMPLATES.map(({ layout, name }) => (
+          <Menu.Item
+            key={layout}
+            onClick={() => run({ query: { kind, layout } })}
+          >
+            {name}
+          </Menu.Item>
+        ))}
+      </Menu.Dropdown>
+    </Menu>
   );
 }
 
 export function ImportsScreen() {
   const { query, set } = useUrlQuery(importsApi.template.query);
-  const template = useDownload(importsApi.template);
+
   const { kind } = query;
 
   return (
@@ -99,14 +139,7 @@ export function ImportsScreen() {
                 label: KIND_LABELS[value].name,
               }))}
             />
-            <Button
-              variant="default"
-              leftSection={<Download size={16} />}
-              loading={template.isPending}
-              onClick={() => template.run({ query })}
-            >
-              Download template
-            </Button>
+            <TemplateButton kind={kind} />
           </Group>
           <SheetDropzone key={kind} kind={kind} />
           <ColumnGuide kind={kind} />

@@ -18,7 +18,7 @@ import { TwoLines } from '../../components/TwoLines';
 import { usePagedList } from '../../hooks/queries/lists';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import type { Tone } from '../../theme/theme';
-import { KIND_LABELS, readyCount } from './labels';
+import { describeSaved, isRoster, KIND_LABELS } from './labels';
 
 const STATUSES = withFallback<ImportStatus, { tone: Tone; children: string }>(
   {
@@ -31,13 +31,11 @@ const STATUSES = withFallback<ImportStatus, { tone: Tone; children: string }>(
 );
 
 function describeResult(job: ImportSummary): string {
-  const { status, kind, counts, failure, rowsSaved } = job;
-  const saved = `${KIND_LABELS[kind].count(readyCount(job))} saved`;
-  if (rowsSaved !== null) return `${formatNumber(rowsSaved)} of ${saved}`;
+  const { status, counts, failure, rowsSaved } = job;
+  if (rowsSaved !== null) return `${formatNumber(rowsSaved)} saved so far`;
   if (status !== 'applied') return failure ?? 'Nothing applied yet';
-  return counts.error > 0
-    ? `${saved}, ${formatNumber(counts.error)} skipped`
-    : saved;
+  const faults = `, ${formatNumber(counts.error)} ${isRoster(job) ? 'to look at' : 'skipped'}`;
+  return describeSaved(job) + (counts.error > 0 ? faults : '');
 }
 
 export function PastImports() {

@@ -10,8 +10,10 @@ import {
   directionSchema,
   type Direction,
 } from '@shiftline/shared/contracts/fields';
+import type { Shift } from '@shiftline/shared/contracts/shifts';
 import { countOf, formatNumber } from '@shiftline/shared/rules/counts';
 import { searchFor } from '@shiftline/shared/rules/search';
+import { nameHours } from '@shiftline/shared/rules/shifts';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
 import { useState } from 'react';
 import { DataTable, type Column } from '../../components/DataTable';
@@ -21,6 +23,7 @@ import { SearchField } from '../../components/SearchField';
 import { StatusPill } from '../../components/StatusPill';
 import { TwoLines } from '../../components/TwoLines';
 import { useImportMutation } from '../../hooks/queries/imports';
+import { useShifts } from '../../hooks/queries/shifts';
 import { shiftGroups } from './shiftGroups';
 
 interface ShiftFormProps {
@@ -28,15 +31,26 @@ interface ShiftFormProps {
   /** The riders whose departures fill the selects. */
   riders: RiderChoice[];
   riderIds: string[];
+  shifts: Shift[];
   onPicked: () => void;
 }
 
 const groupLabel = (times: string[]) =>
   times.length > 1 ? `${times[0]}–${times.at(-1)}, by route` : times.join();
 
-function ShiftForm({ importId, riders, riderIds, onPicked }: ShiftFormProps) {
+const BY_DEPARTURE = { value: 'departure', label: 'By departure' };
+
+function ShiftForm({
+  importId,
+  riders,
+  riderIds,
+  shifts,
+  onPicked,
+}: ShiftFormProps) {
   const pick = useImportMutation(importsApi.pickShift, importId);
   const [chosen, setChosen] = useState<Partial<ShiftTimes>>({});
+  const [shiftId, setShiftId] = useState<string | null>(null);
+  const isByDeparture = shifts.length === 0 || shiftId === BY_DEPARTURE.value;
   const directions = directionSchema.options
     .map(direction => {
       const groups = shiftGroups(
@@ -48,7 +62,7 @@ function ShiftForm({ importId, riders, riderIds, onPicked }: ShiftFormProps) {
       );
       return { direction, groups, times };
     })
-    .filter(({ groups }) => groups.length > 0);
+    .filter(({ groups }) => isByDeparture && groups.length > 0);
 
   function choose(
     direction: Direction,
@@ -71,14 +85,35 @@ function ShiftForm({ importId, riders, riderIds, onPicked }: ShiftFormProps) {
     const times = Object.fromEntries(
       directions.map(entry => [entry.direction, entry.times])
     );
-    pick.mutate({ riderIds, times }, { onSuccess: onPicked });
+    pick.mutate(
+      shiftId && !isByDeparture ? { riderIds, shiftId } : { riderIds, times },
+      { onSuccess: onPicked }
+    );
   }
 
   const disabledReason =
     (riderIds.length === 0 && 'Select riders first') ||
-    (!directions.some(({ times }) => times) && 'Choose a departure');
+    (isByDeparture
+      ? !directions.some(({ times }) => times) && 'Choose a departure'
+      : !shiftId && 'Choose a shift');
   return (
     <DialogActions error={pick.error}>
+      {shifts.length > 0 && (
+        <Select
+          flex={1}
+          label="Shift"
+          placeholder="Shift"
+          data={[
+            ...shifts.map(shift => ({
+              value: shift.id,
+              label: `${shift.name}, ${nameHours(shift)}`,
+            })),
+            BY_DEPARTURE,
+          ]}
+          value={shiftId}
+          onChange={setShiftId}
+        />
+      )}
       {directions.map(({ direction, groups, times }) => (
         <Select
           key={direction}
@@ -105,7 +140,7 @@ function ShiftForm({ importId, riders, riderIds, onPicked }: ShiftFormProps) {
 
 const PAGE_SIZE = 6;
 
-const COLUMNS: Column<RiderChoice>[] = [
+const columnsWith = (shifts: Shift[]): Column<RiderChoice>[] => [
   {
     title: 'Rider',
     render: ({ fullName, email }) => (
@@ -122,9 +157,12 @@ const COLUMNS: Column<RiderChoice>[] = [
   ...directionSchema.options.map(direction => ({
     title: DIRECTION_NAMES[direction],
     width: '21%',
-    render: ({ picked, departures }: RiderChoice) =>
-      picked[direction].length > 0 ? (
-        <StatusPill tone="good">{picked[direction].join(', ')}</StatusPill>
+    render: ({ picked, departures, shiftId }: RiderChoice) =>
+      shiftId || picked[direction].length > 0 ? (
+        <StatusPill tone="good">
+          {shifts.find(({ id }) => id === shiftId)?.name ??
+            picked[direction].join(', ')}
+        </StatusPill>
       ) : (
         <Text size="xs" c="dimmed">
           {departures[direction].join(', ')}
@@ -147,6 +185,7 @@ export function PickShiftsDialog({
   const [{ search, page }, setView] = useState({ search: '', page: 1 });
   const [selected, setSelected] = useState<RiderChoice[]>([]);
   const isFound = searchFor(search);
+  const shifts = useShifts().data?.items ?? [];
   const matching = riders.filter(rider =>
     isFound(rider.fullName, rider.email, ...rider.routeNames)
   );
@@ -194,7 +233,7 @@ export function PickShiftsDialog({
           <DataTable
             label="Riders"
             rows={listed.slice((page - 1) * PAGE_SIZE, page * PAGE_SIZE)}
-            columns={COLUMNS}
+            columns={columnsWith(shifts)}
             selection={{
               rows: selected,
               onChange: setSelected,
@@ -217,6 +256,7 @@ export function PickShiftsDialog({
         importId={importId}
         riders={selected.length > 0 ? selected : listed}
         riderIds={selected.map(({ id }) => id)}
+        shifts={shifts}
         onPicked={afterPick}
       />
     </Dialog>

@@ -2,13 +2,15 @@
 
 import {
   READY_OUTCOMES,
-  type DateOrder,
-  type DateQuestion,
+  type ImportJob,
   type ImportSummary,
 } from '@shiftline/shared/contracts/admin/imports';
 import type { ImportKind } from '@shiftline/shared/contracts/admin/sheets';
-import { countOf, countPeople } from '@shiftline/shared/rules/counts';
-import { formatDate } from '@shiftline/shared/rules/time';
+import {
+  countOf,
+  countPeople,
+  formatNumber,
+} from '@shiftline/shared/rules/counts';
 import { withFallback } from '@shiftline/shared/words/unknownValues';
 
 export const KIND_LABELS = withFallback(
@@ -16,12 +18,12 @@ export const KIND_LABELS = withFallback(
     shifts: {
       name: 'Shift sheet',
       title: 'Import shift sheet',
-      purpose: 'Book a week of seats from your roster',
+      purpose: 'Upload the roster as you keep it, and the seats follow',
       willAdd: 'Will be booked',
       added: 'Booked',
       unchanged: 'Already booked',
-      willNotify: 'Riders are notified of their new trips.',
-      notified: 'Each rider was sent one notice.',
+      willNotify: 'Riders are told what changes for them.',
+      notified: 'Riders are told what changed for them.',
       count: (count: number) => countOf(count, 'booking'),
     },
     people: {
@@ -56,37 +58,51 @@ export const readyCount = ({ counts }: ImportSummary): number =>
 export const isPreview = ({ status, rowsSaved }: ImportSummary): boolean =>
   (status === 'uploaded' || status === 'validated') && rowsSaved === null;
 
-export function outcomeLabels({ kind, status }: ImportSummary) {
-  const { willAdd, added, unchanged } = KIND_LABELS[kind];
-  return status === 'applied'
+export const isRoster = ({ layout }: ImportSummary) => layout !== 'table';
+
+/** The rows and roster days that Confirm saves. A day may have no seat yet. */
+export const workCount = (job: ImportJob): number =>
+  job.changedDays + (isRoster(job) ? 0 : readyCount(job));
+
+/** What Confirm confirms. */
+export function describeReady(job: ImportSummary): string {
+  if (isRoster(job)) return 'roster';
+  if (job.counts.released > 0 || readyCount(job) === 0) return 'changes';
+  return KIND_LABELS[job.kind].count(readyCount(job));
+}
+
+export function describeSaved(job: ImportSummary): string {
+  const { new: booked, changed, released } = job.counts;
+  if (!isRoster(job) && released === 0)
+    return `${KIND_LABELS[job.kind].count(readyCount(job))} saved`;
+  const seats = Object.entries({ booked, changed, released })
+    .filter(([, count]) => count > 0)
+    .map(
+      ([verb, count], index) =>
+        `${index ? formatNumber(count) : countOf(count, 'seat')} ${verb}`
+    );
+  return seats.join(', ') || 'Roster saved';
+}
+
+export function outcomeLabels(job: ImportSummary) {
+  const { willAdd, added, unchanged } = KIND_LABELS[job.kind];
+  return job.status === 'applied'
     ? {
         new: added,
         changed: 'Changed',
+        released: 'Released',
         deactivated: 'Deactivated',
         unchanged,
-        error: 'Skipped',
+        error: isRoster(job) ? 'Need attention' : 'Skipped',
         ready: 'Applied',
       }
     : {
         new: willAdd,
         changed: 'Will change',
+        released: 'Will be released',
         deactivated: 'Will be deactivated',
         unchanged,
         error: 'Need attention',
         ready: 'Ready',
       };
-}
-
-const DATE_ORDER_LABELS: Record<DateOrder, string> = {
-  day_first: 'Day first',
-  month_first: 'Month first',
-};
-
-/** "Day first: 2 March 2027" */
-export function dateOrderLabel({ readings }: DateQuestion, order: DateOrder) {
-  const date = readings[order];
-  return (
-    DATE_ORDER_LABELS[order] +
-    (date ? `: ${formatDate(date, 'D MMMM YYYY')}` : '')
-  );
 }

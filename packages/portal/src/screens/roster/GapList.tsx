@@ -9,7 +9,7 @@ import { ActionButton, type Action } from '../../components/ActionButton';
 import { Panel } from '../../components/Panel';
 import { LEG_STATES } from './labels';
 
-const REMEDIES: Partial<Record<GapReason, Action>> = {
+export const REMEDIES: Partial<Record<GapReason, Action>> = {
   full: { label: 'Add a bus', to: '/timetables?add=1' },
   no_trip: { label: 'Fill the gaps', to: '/timetables?view=shifts' },
   trip_cancelled: { label: 'Open trips', to: '/trips' },

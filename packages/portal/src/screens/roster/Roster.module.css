@@ -34,6 +34,11 @@
     background: var(--colour-accentTint);
     color: var(--colour-accent);
   }
+  &[data-look='waiting'] {
+    border: 1px dashed;
+    background: none;
+    color: var(--colour-warning);
+  }
   &[data-look='lacking'] {
     border: 1px dashed;
     background: none;

@@ -5,23 +5,38 @@ import type { Duty } from '@shiftline/shared/contracts/roster';
 import type { Shift } from '@shiftline/shared/contracts/shifts';
 import { shiftOfDuty } from '@shiftline/shared/rules/roster';
 import { partOfDay } from '@shiftline/shared/rules/shifts';
-import { CloudSun, MoonStar, Sun, Sunrise, TriangleAlert } from 'lucide-react';
+import {
+  CloudSun,
+  Hourglass,
+  MoonStar,
+  Sun,
+  Sunrise,
+  TriangleAlert,
+} from 'lucide-react';
 import classes from './Roster.module.css';
 
-const ICONS = { early: Sunrise, day: CloudSun, late: Sun, night: MoonStar };
+const ICONS = {
+  early: Sunrise,
+  day: CloudSun,
+  late: Sun,
+  night: MoonStar,
+  waiting: Hourglass,
+  lacking: TriangleAlert,
+  struck: null,
+};
 
 interface ShiftPillProps {
   shift: Pick<Shift, 'name' | 'startTime'>;
-  /** A leg has no seat, or the shift is being taken away. */
-  look?: 'lacking' | 'struck';
+  /** A leg's bus is full, a leg has no bus, or the shift is being taken away. */
+  look?: 'waiting' | 'lacking' | 'struck';
 }
 
 export function ShiftPill({ shift, look }: ShiftPillProps) {
   const part = partOfDay(shift);
-  const Icon = look === 'lacking' ? TriangleAlert : ICONS[part];
+  const Icon = ICONS[look ?? part];
   return (
     <span className={classes.pill} data-look={look ?? part}>
-      {look !== 'struck' && <Icon size={13} />}
+      {Icon && <Icon size={13} />}
       <span>{shift.name}</span>
     </span>
   );

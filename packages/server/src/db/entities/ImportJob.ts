@@ -2,9 +2,15 @@
 
 import {
   dateOrderSchema,
-  importStatusSchema,
+  type Answers,
   type DateOrder,
   type DateQuestion,
+  type Findings,
+  type FirstDayQuestion,
+  type Layout,
+} from '@shiftline/shared/contracts/admin/importQuestions';
+import {
+  importStatusSchema,
   type ImportCounts,
   type ImportStatus,
   type RiderChoice,
@@ -46,6 +52,13 @@ export class ImportJobEntity {
   @Column('json', { nullable: true }) dateQuestion!: DateQuestion | null;
   @EnumColumn('date_order', dateOrderSchema.options, { nullable: true })
   dateOrder!: DateOrder | null;
+  @Column('text', { default: 'table' }) layout!: Layout;
+  @Column('json', { nullable: true })
+  firstDayQuestion!: FirstDayQuestion | null;
+  @Column('json', { default: {} }) answers!: Answers;
+  /** The near matches that the admin took, by the cells that name them. */
+  @Column('json', { default: {} }) peopleMeant!: Record<string, string>;
+  @Column('json', { default: {} }) findings!: Partial<Findings>;
 
   @Column('int') rowCount!: number;
   @Column('json') counts!: ImportCounts;

@@ -17,6 +17,8 @@ export class ImportRowEntity {
   @PrimaryColumn('int') id!: number;
   @Column('uuid') orgId!: string;
   @Column('json') cells!: Cells;
+  /** A grid's cells by day, until it is applied. */
+  @Column('json', { nullable: true }) days!: Record<string, string> | null;
   @EnumColumn('row_outcome', rowOutcomeSchema.options) outcome!: RowOutcome;
   @Column('json', { nullable: true }) problem!: Problem | null;
   @Column('text', { nullable: true }) note!: string | null;

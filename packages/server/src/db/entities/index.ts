@@ -7,6 +7,7 @@ import { ExtraRequestEntity } from './ExtraRequest';
 import { IdempotencyKeyEntity } from './IdempotencyKey';
 import { ImportColumnsEntity } from './ImportColumns';
 import { ImportJobEntity } from './ImportJob';
+import { ImportCodeEntity, ImportPersonEntity } from './ImportPerson';
 import { ImportRowEntity } from './ImportRow';
 import { BounceEntity, MailRelayEntity, SentMailEntity } from './MailRelay';
 import { NotificationEntity } from './Notification';
@@ -45,7 +46,9 @@ export const entities = [
   ExtraRequestEntity,
   IdempotencyKeyEntity,
   ImportColumnsEntity,
+  ImportCodeEntity,
   ImportJobEntity,
+  ImportPersonEntity,
   ImportRowEntity,
   NotificationEntity,
   OrganisationEntity,

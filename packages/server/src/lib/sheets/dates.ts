@@ -3,9 +3,10 @@
 import type {
   DateOrder,
   DateQuestion,
-} from '@shiftline/shared/contracts/admin/imports';
+} from '@shiftline/shared/contracts/admin/importQuestions';
 import { dateSchema } from '@shiftline/shared/contracts/fields';
 import { addDays, DAY_MS, weekdayOf } from '@shiftline/shared/rules/time';
+import { monthNamed, weekdaysNamed } from './calendarNames';
 import { TIME_AFTER_DATE, twoDigits } from './times';
 
 type Readings = DateQuestion['readings'];
@@ -17,22 +18,10 @@ export interface DateContext {
   uploadedAt: Date;
 }
 
-const MONTHS =
-  'january february march april may june july august september october november december'.split(
-    ' '
-  );
-const WEEKDAYS =
-  'monday tuesday wednesday thursday friday saturday sunday'.split(' ');
 const SERIAL_ZERO = '1899-12-30';
 const HALF_YEAR_MS = 183 * DAY_MS;
-const WEEKDAY = /\b(mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
-/** A word before a whole date in figures is a weekday in some language. */
-const OTHER_WEEKDAY = /^\p{L}+[., ]+(?=\d+[./-]\d+[./-]\d+$)/u;
-const FILLER = /\bof\b|(?<=\d)(?:st|nd|rd|th)\b|[年月日]/g;
-
-/** From 1, or 0 if the word begins none of the names. */
-const numberOf = (names: string[], word = '') =>
-  names.findIndex(name => word.length > 2 && name.startsWith(word)) + 1;
+const FILLER = /\b(?:of|de)\b|(?<=\d)(?:st|nd|rd|th| ?r)\b|[年月日]/g;
+const PART = /\d+|[^\d\s,./()\p{Pd}'’]+/gu;
 
 function calendarDate(
   year: string | undefined,
@@ -40,7 +29,7 @@ function calendarDate(
   day: string,
   near: Date
 ): string | null {
-  const rest = `${twoDigits(numberOf(MONTHS, month) || month)}-${twoDigits(day)}`;
+  const rest = `${twoDigits(monthNamed(month) ?? month)}-${twoDigits(day)}`;
   const date = year
     ? `${year.length === 2 ? '20' : ''}${year}-${rest}`
     : [1, 0, -1]
@@ -54,15 +43,9 @@ const eitherWay = (date: string | null): Readings => ({
   month_first: date,
 });
 
-function readingsOfFigures(text: string, near: Date): Readings {
-  if (/^[4-6]\d{4}([.,]\d+)?$/.test(text))
-    return eitherWay(addDays(SERIAL_ZERO, parseInt(text)));
-
-  const parts: string[] =
-    /^(20\d\d)([01]\d)(\d\d)$/.exec(text)?.slice(1) ??
-    text.replace(FILLER, ' ').match(/\d+|[^\d\s,./()\p{Pd}'’]+/gu) ??
-    [];
-  const [a, b, c, extra] = parts;
+function readingsOfParts(parts: string[], near: Date): Readings {
+  const [a, b, c, extra] =
+    /^(20\d\d)([01]\d)(\d\d)$/.exec(parts.join())?.slice(1) ?? parts;
   if (!a || !b || extra) return eitherWay(null);
   if (/^\d{4}$/.test(a)) return eitherWay(calendarDate(a, b, c ?? '', near));
   const [dayFirst, monthFirst] = [
@@ -78,19 +61,50 @@ function readingsOfFigures(text: string, near: Date): Readings {
 export const isUtcInstant = (text: string): boolean =>
   /\d[t ](?!00:00)[\d:.]+z$/i.test(text);
 
-export const withoutWeekday = (text: string): string =>
-  text.toLowerCase().replace(WEEKDAY, ' ').trim();
+/** The word, first or last, that stands for the weekday. */
+function weekdayIn(parts: string[], text: string): string | undefined {
+  const words = parts.filter(part => /\D/.test(part));
+  const figures = parts.length - words.length;
+  return [parts[0], parts.at(-1)].find((word = '') => {
+    if (!words.includes(word)) return false;
+    // Before a whole date in figures it is one in some language.
+    if (figures === 3 && word === parts[0]) return true;
+    // "Mar" is a month, and in Spanish a weekday.
+    const isMonth =
+      words.length === 1 && monthNamed(word) && !/\d[./]\d/.test(text);
+    return !isMonth && weekdaysNamed(word).length > 0;
+  });
+}
+
+/** What the text means under each order, whether or not its weekday fits. */
+export function readTypedDate(
+  typed: string,
+  near: Date
+): { readings: Readings; weekday?: string } {
+  if (isUtcInstant(typed) || !/\d/.test(typed))
+    return { readings: eitherWay(null) };
+  if (/^[4-6]\d{4}([.,]\d+)?$/.test(typed))
+    return { readings: eitherWay(addDays(SERIAL_ZERO, parseInt(typed))) };
+  const text = typed
+    .toLowerCase()
+    .replace(TIME_AFTER_DATE, '')
+    .replace(FILLER, ' ');
+  const parts: string[] = text.match(PART) ?? [];
+  const weekday = weekdayIn(parts, text);
+  if (weekday) parts.splice(parts.indexOf(weekday), 1);
+  return { readings: readingsOfParts(parts, near), weekday };
+}
+
+export function fitsWeekday(date: string, word = ''): boolean {
+  const named = weekdaysNamed(word);
+  return named.length === 0 || named.includes(weekdayOf(date));
+}
 
 /** The date that the text means under each order, or null if it means none. */
 export function dateReadings(text: string, near: Date): Readings {
-  if (isUtcInstant(text)) return eitherWay(null);
-  const figures = withoutWeekday(text)
-    .replace(TIME_AFTER_DATE, '')
-    .replace(OTHER_WEEKDAY, '');
-  const readings = readingsOfFigures(figures, near);
-  const weekday = numberOf(WEEKDAYS, WEEKDAY.exec(text.toLowerCase())?.[1]);
+  const { readings, weekday } = readTypedDate(text, near);
   const ifItFits = (date: string | null) =>
-    date && weekday && weekdayOf(date) !== weekday ? null : date;
+    date && fitsWeekday(date, weekday) ? date : null;
   return {
     day_first: ifItFits(readings.day_first),
     month_first: ifItFits(readings.month_first),

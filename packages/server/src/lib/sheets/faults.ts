@@ -10,6 +10,8 @@ export const unpacksTooLarge = () =>
 export const tooHeavy = () => tooLarge('too_large.heavy');
 export const tooManyRows = () =>
   tooLarge('too_large.rows', { rows: IMPORT_LIMITS.rows });
+export const tooManyDays = () =>
+  tooLarge('too_large.gridCells', { cells: IMPORT_LIMITS.gridCells });
 export const notASpreadsheet = () => badRequest('not_a_spreadsheet');
 export const passwordProtected = () => badRequest('password_protected');
 export const notUtf8 = () => badRequest('not_utf8');

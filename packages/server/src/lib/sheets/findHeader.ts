@@ -4,6 +4,7 @@
 import { hash } from 'node:crypto';
 import {
   chosenField,
+  PERSON_FIELDS,
   type Heading,
   type ImportKind,
   type SheetField,
@@ -100,11 +101,35 @@ export function withFields(
   }));
 }
 
+export const usingOnly = (fields: SheetField[], columns: Column[]): Column[] =>
+  columns.map(column =>
+    column.field && !fields.includes(column.field)
+      ? { ...column, field: null }
+      : column
+  );
+
+const hasAny = (columns: Column[], ...fields: SheetField[]) =>
+  columns.some(({ field }) => field && fields.includes(field));
+
+/** Its rows give shifts, and say nothing of single trips. */
+export const isShiftList = (columns: Column[]) =>
+  hasAny(columns, 'date') &&
+  !hasAny(columns, 'direction', 'time', 'pickupTime') &&
+  (hasAny(columns, 'shift', 'start') || !hasAny(columns, 'route'));
+
+/** The roster books each person's own route and stop. */
+const LIST_FIELDS: SheetField[] = [
+  ...PERSON_FIELDS,
+  'date',
+  'shift',
+  'start',
+  'end',
+  'status',
+];
+
 export const missingFrom = (columns: Column[], required: SheetField[][]) =>
   required
-    .filter(
-      group => !columns.some(({ field }) => field && group.includes(field))
-    )
+    .filter(group => !hasAny(columns, ...group))
     .flatMap(group => group.slice(0, 1));
 
 export const countUsed = ({ columns }: Header): number =>
@@ -138,5 +163,8 @@ export function findHeader(grid: Grid, options: HeaderOptions): Header {
     if (header.missing.length === 0 || likeness(header) > likeness(best))
       best = header;
   }
-  return readAsHeader(grid, best.row, options);
+  const header = readAsHeader(grid, best.row, options);
+  return header.missing.length === 0 && isShiftList(header.columns)
+    ? { ...header, columns: usingOnly(LIST_FIELDS, header.columns) }
+    : header;
 }

@@ -22,11 +22,15 @@ const column = (field: SheetField, ...headings: string[]): Wording => ({
 
 const WHOLE_NAME =
   'full name, display name, nombre completo, nombre y apellidos, imię i nazwisko, nazwisko i imię';
+const WHOLE_NAME_KEYS = column('name', WHOLE_NAME).keys;
 const ROUTE =
   'route name, route, bus route, shuttle route, route no, route number, bus line, line, linie, ruta, trasa';
 const STOP =
   'stop name, stop, bus stop, pickup stop, pickup point, pickup location, ' +
   'boarding point, boarding stop, pickup drop off, pickup, haltestelle, parada, przystanek';
+const SHIFT_DATE = 'shift date, work date';
+const TRAVEL_DATE =
+  'travel date, trip date, date of travel, journey date, departure date, pickup date';
 const STATUS = 'status, estado';
 
 const numbered = (owners: string) =>
@@ -70,7 +74,28 @@ const PERSON: Wording[] = [
 const WORDINGS: Record<ImportKind, Wording[]> = {
   shifts: [
     ...PERSON,
-    column('date', 'shift date, date, work date, travel date, trip date, day'),
+    column(
+      'date',
+      'shift date, date, work date',
+      TRAVEL_DATE,
+      'roster date, datum, fecha, data, day'
+    ),
+    column(
+      'shift',
+      'shift, shift name, shift code, shift type, duty, shift time, shift timing, schicht, dienst, turno, zmiana'
+    ),
+    column(
+      'start',
+      'shift start, start time, start, begin, time in, in, beginn, von, inicio, entrada, początek, od'
+    ),
+    column(
+      'end',
+      'shift end, end time, end, finish, time out, out, ende, bis, fin, salida, koniec, do'
+    ),
+    column(
+      'pickupTime',
+      'pickup time, boarding time, abholzeit, hora de recogida'
+    ),
     column(
       'direction',
       'direction, trip direction, travel direction, dir, in out, inbound outbound',
@@ -122,15 +147,21 @@ export const REQUIRED: Record<ImportKind, SheetField[][]> = {
   shifts: [
     ['email', ...PERSON_FIELDS],
     ['date'],
-    ['direction'],
-    ['route'],
-    ['stop'],
+    ['shift', 'start', 'status', 'direction', 'route', 'time', 'pickupTime'],
   ],
   people: [
     ['name', 'firstName', 'surname'],
     ['email', 'staffNumber'],
   ],
 };
+
+/** What the heading of a column of dates says of them, if anything. */
+export function datesUnder(heading: string): 'shift' | 'travel' | undefined {
+  const suits = (headings: string) =>
+    ranker(heading)(column('date', headings)) < Infinity;
+  if (suits(TRAVEL_DATE)) return 'travel';
+  return suits(SHIFT_DATE) ? 'shift' : undefined;
+}
 
 const OF_SOMEONE_ELSE =
   /\b(manager|supervisor|boss|lead|approver|emergency|kin|spouse|partner|vorgesetzt|responsable|przełożon)/;
@@ -144,9 +175,9 @@ function ranker(heading: string): (wording: Wording) => number {
   // "Date (dd/mm/yyyy)" is a date, but "Email (manager)" isn't their email.
   const bare = wordKey(heading.replace(/\(.*?\)|\[.*?\]/g, ''));
   const demotion = SECOND_BEST.test(words) ? LAST_RESORT : 0;
-  return ({ keys, within }) => {
+  return ({ field, keys, within }) => {
     if (keys.includes(whole)) return keys.indexOf(whole);
-    if (OF_SOMEONE_ELSE.test(words)) return Infinity;
+    if (field !== 'manager' && OF_SOMEONE_ELSE.test(words)) return Infinity;
     if (keys.includes(bare)) return keys.indexOf(bare) + 0.5 + demotion;
     return within?.test(words) && !heading.includes('@')
       ? BY_PATTERN + demotion
@@ -182,9 +213,9 @@ export function fieldsOf(kind: ImportKind, headings: string[]) {
     half => !fields.includes(half)
   );
   const otherHalf = halves.length === 1 ? halves[0] : undefined;
-  const { keys: wholeNames } = column('name', WHOLE_NAME);
+
   return fields.map((field, at) =>
-    field === 'name' && !wholeNames.includes(wordKey(headings[at] ?? ''))
+    field === 'name' && !WHOLE_NAME_KEYS.includes(wordKey(headings[at] ?? ''))
       ? (otherHalf ?? field)
       : field
   );

@@ -34,6 +34,9 @@ const isDateFormat = (format: string | number): boolean =>
 function serialText(serial: number, date1904: boolean): string {
   // To the second: 0.2152777778 is 05:10, and so is 0.2152777777.
   const seconds = Math.round(serial * 86_400);
+  // A time past midnight, such as 25:10, isn't a day in January 1900.
+  if (seconds >= 86_400 && seconds < 2 * 86_400)
+    return XLSX.SSF.format('[h]:mm', seconds / 86_400);
   const parts = [
     seconds >= 86_400 && 'yyyy-mm-dd',
     (seconds % 86_400 > 0 || seconds === 0) &&

@@ -1,10 +1,13 @@
 // From an uploaded file to the rows of its table.
 
 import type {
+  Answers,
   DateOrder,
   DateQuestion,
-  UploadQuery,
-} from '@shiftline/shared/contracts/admin/imports';
+  FirstDayQuestion,
+  Layout,
+} from '@shiftline/shared/contracts/admin/importQuestions';
+import type { UploadQuery } from '@shiftline/shared/contracts/admin/imports';
 import {
   SHEET_COLUMNS,
   type Cells,
@@ -21,6 +24,7 @@ import { word } from '@shiftline/shared/words/word';
 import { badRequest } from '../refusal';
 import { decideDateOrder, type DateContext } from './dates';
 import { emptyFile } from './faults';
+import { findGridHeader, type GridHeader } from './findBlocks';
 import {
   countUsed,
   findHeader,
@@ -30,7 +34,11 @@ import {
   type HeaderOptions,
   type SavedColumns,
 } from './findHeader';
+import type { Grid } from './grid';
+import { resolveDay } from './gridDates';
+import { datesUnder } from './layouts';
 import { openFile, type Upload } from './openFile';
+import { readGrid } from './readGrid';
 import { headingsOf, readTable, type SheetRow, type Table } from './readTable';
 import { tidy } from './text';
 
@@ -43,6 +51,10 @@ export interface Sheet {
   /** Each field's column letters. */
   columns: Cells;
   headings: Heading[];
+  layout: Layout;
+  firstDayQuestion: FirstDayQuestion | null;
+  /** What the headings already answer. */
+  answers: Answers;
   /** Set if the admin chose the columns. */
   chosen?: SavedColumns;
   remarks: string[];
@@ -73,8 +85,9 @@ function missingColumns(kind: ImportKind, headers: Header[]) {
   const titles = SHEET_COLUMNS[kind]
     .filter(({ field }) => missing.includes(field))
     .map(({ title }) => title);
+  const extent = countUsed(nearest) > 0 ? 'some' : 'all';
   const refusal = badRequest(
-    `missing_column.${countUsed(nearest) > 0 ? 'some' : 'all'}`,
+    `missing_column.${kind === 'shifts' ? 'layout' : extent}`,
     {
       place,
       titles: oneOf(titles),
@@ -87,20 +100,34 @@ function missingColumns(kind: ImportKind, headers: Header[]) {
   return hasHeadings ? refusal.with({ details: headingsOf(nearest) }) : refusal;
 }
 
-function remarkOn(rows: number[], key: KeyUnder<'imports.remarks'>): string[] {
+const quoted = (text: string) => word(phrase('imports.quoted', { text }));
+
+function remarkOn(
+  rows: (number | string)[],
+  key: KeyUnder<'imports.remarks'>
+): string[] {
   const values = { rows: firstFew(rows), count: rows.length };
   return rows.length > 0
     ? [word(phrase(`imports.remarks.${key}`, values))]
     : [];
 }
 
-function remarksOn({ header, rows, notes, cancelled }: Table): string[] {
+function remarksOn({
+  header,
+  rows,
+  notes,
+  blank,
+  cancelled,
+  notDays,
+}: Table): string[] {
   const hidden = rows
     .map(({ row }) => row)
     .filter(row => header.grid.isHidden?.(row - 1));
   return [
+    ...remarkOn([...new Set(notDays)].map(quoted), 'notDays'),
     ...remarkOn(hidden, 'hidden'),
     ...remarkOn(notes, 'notes'),
+    ...remarkOn(blank, 'blank'),
     ...remarkOn(cancelled, 'cancelled'),
   ];
 }
@@ -120,9 +147,34 @@ function chooseTable(tables: Table[], wanted: string | undefined) {
   }).with({ details: { sheets } });
 }
 
+/** The commas in "Mon, 18 Jan" split a header, but not the rows under it. */
+const reachesDays = ({ grid, row, blocks }: GridHeader) =>
+  [1, 2, 3].some(
+    below =>
+      grid.widthOf(row + below) > Math.max(1, blocks[0]?.days[0]?.column ?? 0)
+  );
+
 /** With no heading that we know, the split into the most cells fits best. */
-const fitOf = (header: Header) =>
-  countUsed(header) + 1 - 1 / (1 + likeness(header));
+const fitOf = (header: Header | GridHeader) =>
+  ('blocks' in header && reachesDays(header) ? 2 : 0) +
+  countUsed(header) +
+  1 -
+  1 / (1 + likeness(header));
+
+/** A sheet is a grid if it has a row of days and no complete table. */
+function headerOf(grid: Grid, options: ReadOptions): Header | GridHeader {
+  const header = findHeader(grid, options);
+  if (header.missing.length === 0 || options.kind !== 'shifts') return header;
+  return findGridHeader(grid, options, options.uploadedAt) ?? header;
+}
+
+function typedDates(rows: SheetRow[]): Set<string> {
+  const dates = new Set<string>();
+  for (const { cells, days } of rows)
+    for (const label of days ? Object.keys(days) : [cells.date ?? ''])
+      dates.add(label);
+  return new Set([...dates].flatMap(label => resolveDay(label, null) ?? []));
+}
 
 export async function readSheet(
   upload: Upload,
@@ -130,24 +182,38 @@ export async function readSheet(
 ): Promise<Sheet> {
   const { kind, sheet, uploadedAt } = options;
   const unchosen = { ...options, columns: undefined };
-  const grids = await openFile(upload, grid =>
-    fitOf(findHeader(grid, unchosen))
-  );
+  const grids = await openFile(upload, grid => fitOf(headerOf(grid, unchosen)));
   const headers = grids.map(grid =>
-    findHeader(
+    headerOf(
       grid,
       sheet && grid.name && !isCalled(sheet, grid.name) ? unchosen : options
     )
   );
   const tables = headers
     .filter(({ missing }) => missing.length === 0)
-    .map(header => readTable(header, kind))
+    .map(header =>
+      'blocks' in header
+        ? readGrid(header, uploadedAt)
+        : readTable(header, kind)
+    )
     .filter(({ rows }) => rows.length > 0);
   const table = chooseTable(tables, sheet);
   if (!table) throw missingColumns(kind, headers);
 
-  const { header, rows } = table;
+  const { header, rows, layout, firstDayQuestion = null } = table;
+  // Notes and lists follow the roster. A sheet before it may be the real one.
+  const unread = headers
+    .slice(0, sheet ? 0 : headers.indexOf(header))
+    .flatMap(({ grid, missing }) =>
+      missing.length > 0 && grid.height > rows.length
+        ? quoted(grid.name ?? '')
+        : []
+    );
+  const dateHeading = header.columns.find(({ field }) => field === 'date');
   return {
+    layout,
+    firstDayQuestion,
+    answers: { datesAre: datesUnder(dateHeading?.text ?? '') },
     ...headingsOf(header),
     columns: Object.fromEntries(
       header.columns
@@ -155,11 +221,8 @@ export async function readSheet(
         .flatMap(({ field, letters }) => (field ? [[field, letters]] : []))
     ),
     chosen: options.columns ? toSavedColumns(kind, header.columns) : undefined,
-    remarks: remarksOn(table),
-    ...decideDateOrder(
-      rows.map(({ cells }) => cells.date ?? ''),
-      uploadedAt
-    ),
+    remarks: [...remarkOn(unread, 'sheets'), ...remarksOn(table)],
+    ...decideDateOrder(typedDates(rows), uploadedAt),
     rows,
   };
 }

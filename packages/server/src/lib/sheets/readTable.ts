@@ -1,5 +1,9 @@
 // Reads the rows under a header, passing over what isn't part of the table.
 
+import type {
+  FirstDayQuestion,
+  Layout,
+} from '@shiftline/shared/contracts/admin/importQuestions';
 import { IMPORT_LIMITS } from '@shiftline/shared/contracts/admin/imports';
 import {
   PERSON_FIELDS,
@@ -9,7 +13,7 @@ import {
 } from '@shiftline/shared/contracts/admin/sheets';
 import { badRequest } from '../refusal';
 import { tooManyRows } from './faults';
-import type { Header } from './findHeader';
+import { isShiftList, type Header } from './findHeader';
 import { isHeadingOf } from './layouts';
 
 export interface SheetRow {
@@ -17,18 +21,28 @@ export interface SheetRow {
   row: number;
   /** Empty cells are left out. */
   cells: Cells;
+  /** In a grid, the text under each day. `resolveDay` reads the keys. */
+  days?: Record<string, string> | null;
 }
 
 export interface Table {
   header: Header;
+  layout: Layout;
+  firstDayQuestion?: FirstDayQuestion | null;
   rows: SheetRow[];
+  /** Headings that stand among a grid's days and weren't read. */
+  notDays?: string[];
+  /** The numbers of a grid's rows that have nothing under any day. */
+  blank: number[];
   /** The numbers of rows that hold a subheading, a total or a remark. */
   notes: number[];
   /** Those whose status says so, as in an export. */
   cancelled: number[];
 }
 
-const NOTHING = /^(\p{Pd}+|n\/?a|none|null)$/iu;
+export const isNothing = (text: string) =>
+  /^(\p{Pd}+|n\/?a|none|null)$/iu.test(text);
+
 const TOTAL = /\b((sub)?totals?|totales|headcount|summe|gesamt|razem)\b/i;
 const CANCELLED = /^cancell?ed/i;
 /** Na and Null are names. */
@@ -36,8 +50,13 @@ const NAMES: SheetField[] = ['name', 'firstName', 'surname'];
 /** A row without an email that fills at most so many cells is a note. */
 const NOTE_CELLS: Record<ImportKind, number> = { shifts: 2, people: 1 };
 
-const expectedIn = (field: SheetField) =>
-  field === 'date' || field === 'time' ? field : undefined;
+const EXPECTED: Partial<Record<SheetField, 'date' | 'time'>> = {
+  date: 'date',
+  time: 'time',
+  pickupTime: 'time',
+  start: 'time',
+  end: 'time',
+};
 
 /** What the admin needs in order to choose the columns. */
 export const headingsOf = ({ grid, columns }: Header) => ({
@@ -45,12 +64,12 @@ export const headingsOf = ({ grid, columns }: Header) => ({
   headings: columns.map(({ index, ...heading }) => heading),
 });
 
-function readCells(header: Header, row: number): Cells {
+export function readCells(header: Header, row: number): Cells {
   const { grid, columns } = header;
   const cells: Cells = {};
   for (const { field, index, letters, text: heading } of columns) {
-    const text = field && grid.text(row, index, expectedIn(field));
-    if (!text || (NOTHING.test(text) && !NAMES.includes(field))) continue;
+    const text = field && grid.text(row, index, EXPECTED[field]);
+    if (!text || (isNothing(text) && !NAMES.includes(field))) continue;
     if ((cells[field] ??= text) === text) continue;
     const first = columns.find(column => column.field === field);
     throw badRequest(
@@ -73,7 +92,7 @@ const repeatsHeader = (kind: ImportKind, { columns }: Header, cells: Cells) =>
     return !typed || typed === text || isHeadingOf(kind, field, typed);
   });
 
-const isTotal = ({ grid }: Header, row: number, cells: Cells) =>
+export const isTotal = ({ grid }: Header, row: number, cells: Cells) =>
   [
     grid.text(row, 0),
     cells.date,
@@ -81,7 +100,15 @@ const isTotal = ({ grid }: Header, row: number, cells: Cells) =>
   ].some((text = '') => TOTAL.test(text));
 
 export function readTable(header: Header, kind: ImportKind): Table {
-  const table: Table = { header, rows: [], notes: [], cancelled: [] };
+  const layout = isShiftList(header.columns) ? 'list' : 'table';
+  const table: Table = {
+    header,
+    layout,
+    rows: [],
+    blank: [],
+    notes: [],
+    cancelled: [],
+  };
 
   for (let row = header.row + 1; row < header.grid.height; row++) {
     if (header.grid.widthOf(row) === 0) continue;

@@ -15,11 +15,11 @@ function vocabulary<Meaning>(entries: [Meaning, string][]) {
 export const parseDirection = vocabulary<Direction>([
   [
     'to_work',
-    'to work, work, in, inbound, inward, from home, home to work, to office, to site',
+    'to work, work, in, inbound, inward, from home, home to work, to office, to site, pickup, pick, login',
   ],
   [
     'to_home',
-    'to home, home, out, outbound, homeward, return, from work, work to home, from office, from site',
+    'to home, home, out, outbound, homeward, return, from work, work to home, from office, from site, drop, drop off, logout',
   ],
 ]);
 
@@ -28,6 +28,30 @@ export const parseRole = vocabulary<Role>([
   ['driver', 'driver, bus driver'],
   ['manager', 'manager, line manager, supervisor'],
   ['admin', 'admin, transport admin'],
+]);
+
+const wordSet = (words: string) => new Set(nameWords(words));
+const OFF = wordSet(
+  'off dayoff weekoff rest free sick sickness ill leave holiday holidays vacation absent pto ' +
+    'frei krank urlaub feiertag abwesend libre descanso vacaciones baja enfermo enferma permiso festivo ' +
+    'wolne wolny urlop chory chora choroba zwolnienie święto'
+);
+const KINDS_OF_OFF = wordSet(
+  'on day time week weekly rostered annual paid unpaid public bank medical casual maternity paternity parental ' +
+    'compassionate comp día médica dzień wypoczynkowy lekarskie'
+);
+
+/** "Annual leave" is, but "Half day leave" and "Holiday cover" aren't. */
+export function isOff(text: string): boolean {
+  const words = nameWords(text).filter(word => !KINDS_OF_OFF.has(word));
+  return words.length > 0 && words.every(word => OFF.has(word));
+}
+
+export const isWorking = vocabulary([
+  [
+    true,
+    'booked, attended, no show, confirmed, scheduled, planned, published, approved, active, working, work, on, present, ok, yes',
+  ],
 ]);
 
 const HAS_LEFT =

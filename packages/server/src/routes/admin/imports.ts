@@ -13,6 +13,7 @@ import {
   listImports,
   readImport,
 } from '../../services/imports/importJobs';
+import { readPeoplePage } from '../../services/imports/importPeople';
 import { readRowPage } from '../../services/imports/importRows';
 import {
   pickShift,
@@ -28,11 +29,14 @@ export const importRoutes = [
   ),
   forward(importsApi.list, listImports),
   handle(importsApi.template, async ({ ctx, caller, query, response }) =>
-    sendFile(response, await templateFile(ctx, caller, query.kind))
+    sendFile(response, await templateFile(ctx, caller, query))
   ),
   forward(importsApi.get, readImport),
   handle(importsApi.rows, async ({ ctx, caller, params, query }) =>
     readRowPage(ctx, await findImport(ctx, caller, params.id), query)
+  ),
+  handle(importsApi.people, async ({ ctx, caller, params, query }) =>
+    readPeoplePage(ctx, await findImport(ctx, caller, params.id), query)
   ),
   handle(importsApi.rejected, async ({ ctx, caller, params, response }) =>
     sendFile(response, await rejectedRowsFile(ctx, caller, params.id))

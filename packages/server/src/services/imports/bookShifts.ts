@@ -4,20 +4,27 @@ import { phrase, type Phrase } from '@shiftline/shared/words/phrase';
 import { Any } from 'typeorm';
 import { BookingEntity } from '../../db/entities/Booking';
 import { UserEntity } from '../../db/entities/User';
-import { idsOf } from '../../lib/collections';
+import { batchesOf } from '../../lib/batches';
+import { byId, idsOf } from '../../lib/collections';
 import { lockTrips } from '../bookings/lockTrips';
 import {
   BY_IMPORT,
   placeBookings,
   type Placement,
 } from '../bookings/placeBookings';
+import { releaseBookings } from '../bookings/releaseBookings';
 import { seatRefusal } from '../bookings/seatRefusals';
 import type { Tenant, Tx } from '../context';
 import { splitIntoSteps } from './bookingOrder';
 import { readDirectory } from './directory';
 import { updateRows, type PlanImport } from './importRows';
+import { deleteDaysOff } from './imports.sql';
 import { planShifts, type RowSeatRequest } from './planShifts';
 import { accepted, problem, rejected, type RowResult } from './rowResult';
+import type { ExistingSeat } from './schedule';
+import { openSheet } from './sheetRoster';
+
+const RELEASES_PER_STEP = 200;
 
 const sincePreview = (cause: Phrase) =>
   problem('date', 'sincePreview', { cause });
@@ -39,41 +46,74 @@ function resultOf(row: RowResult, placement: Placement | undefined): RowResult {
     : row;
 }
 
-/** The check held no locks, so a seat may since have become the rider's own. */
-async function withoutLostSeats(
-  tx: Tx,
-  requests: RowSeatRequest[]
-): Promise<RowSeatRequest[]> {
-  const moving = requests.flatMap(({ replaces }) => replaces ?? []);
-  if (moving.length === 0) return requests;
-  const seats = await tx.db
-    .createQueryBuilder(BookingEntity, 'booking')
-    .select('id')
-    .where({ id: Any(moving) })
-    .andWhere(`(source <> 'import' OR status <> 'booked')`)
-    .getRawMany<{ id: string }>();
-  const lost = new Set(idsOf(seats));
-  return requests.filter(({ replaces = '' }) => !lost.has(replaces));
-}
+type CheckedSeat = Pick<ExistingSeat, 'id' | 'riderId' | 'tripId'>;
 
-/** Returns each request's placement, unless its seat was lost. */
-async function place(tx: Tx, tenant: Tenant, requests: RowSeatRequest[]) {
-  // In the order of locks, and before the look at who owns each seat.
+/**
+ * Takes the locks, in their order. The check held none, so it returns the ids of
+ * the `seats` that are still an import's, on the trips where it found them.
+ */
+async function lockAndRecheck(
+  tx: Tx,
+  tenant: Tenant,
+  seats: CheckedSeat[],
+  requests: RowSeatRequest[] = []
+): Promise<Set<string>> {
+  const touched = [...seats, ...requests];
   await tx.db
     .createQueryBuilder(UserEntity, 'rider')
     .select('id')
-    .where({ id: Any(requests.map(({ riderId }) => riderId)) })
+    .where({ id: Any(touched.map(({ riderId }) => riderId)) })
     .orderBy('id')
     .setLock('pessimistic_read')
     .getRawMany();
   await lockTrips(
     tx,
     tenant,
-    requests.flatMap(({ tripId, leaves }) => [tripId, leaves?.id ?? tripId])
+    touched.map(({ tripId }) => tripId)
   );
+  if (seats.length === 0) return new Set();
 
+  const checked = byId(seats);
+  const held = await tx.db
+    .createQueryBuilder(BookingEntity, 'booking')
+    .select('id, "tripId"')
+    .where({ id: Any(idsOf(seats)), source: 'import', status: 'booked' })
+    .getRawMany<{ id: string; tripId: string }>();
+  return new Set(
+    idsOf(held.filter(({ id, tripId }) => checked.get(id)?.tripId === tripId))
+  );
+}
+
+/** Releases seats of an old shift, and tells their riders. */
+async function release(tx: Tx, tenant: Tenant, bookingIds: string[]) {
+  if (bookingIds.length === 0) return;
+  const released = await releaseBookings(tx, tenant, { bookingIds }, 'roster');
+  tx.record(
+    tenant,
+    'tripNews',
+    released.map(({ riderId: userId, tripId, bookingId }) => ({
+      kind: 'trip_cancelled' as const,
+      userId,
+      tripId,
+      bookingId,
+      tripRuns: true,
+    }))
+  );
+}
+
+/** Returns each request's placement, unless its seat was lost. */
+async function place(tx: Tx, tenant: Tenant, requests: RowSeatRequest[]) {
+  const seats = requests.flatMap(
+    ({ replaces: id, riderId, leaves, strands }) =>
+      id && leaves
+        ? [{ id, riderId, tripId: leaves.id }, strands ?? []].flat()
+        : []
+  );
+  const own = await lockAndRecheck(tx, tenant, seats, requests);
   const placements = new Map<RowSeatRequest, Placement | undefined>();
-  const kept = await withoutLostSeats(tx, requests);
+  const kept = requests.filter(
+    ({ replaces }) => !replaces || own.has(replaces)
+  );
   // Moves go first, since new riders count on the seats that they free.
   for (const round of [
     kept.filter(({ replaces }) => replaces),
@@ -82,18 +122,51 @@ async function place(tx: Tx, tenant: Tenant, requests: RowSeatRequest[]) {
     const placed = await placeBookings(tx, tenant, round, BY_IMPORT);
     round.forEach((request, index) => placements.set(request, placed[index]));
   }
+  const seated = kept.filter(
+    request => placements.get(request)?.outcome !== 'refused'
+  );
+  await release(
+    tx,
+    tenant,
+    seated.flatMap(({ strands }) =>
+      strands && own.has(strands.id) ? strands.id : []
+    )
+  );
+  await deleteDaysOff(tx.db, {
+    userIds: seated.map(({ riderId }) => riderId),
+    dates: seated.map(({ bus }) => bus.shiftDate),
+  });
   return placements;
 }
 
 export const planShiftSteps: PlanImport = async (ctx, caller, job, ready) => {
   const directory = await readDirectory(ctx, caller);
-  const { rows, requests } = await planShifts(
+  const sheet = await openSheet(ctx, caller, directory, job);
+  const { rows, requests, releases } = await planShifts(
     ctx,
     caller,
-    directory,
-    ready,
-    job
+    sheet,
+    ready
   );
+  const releasing = [...batchesOf(releases, RELEASES_PER_STEP)].map(step => ({
+    items: step.flatMap(({ position }) => rows[position]?.row ?? []),
+    async run(tx: Tx) {
+      const own = await lockAndRecheck(
+        tx,
+        caller,
+        step.map(({ seat }) => seat)
+      );
+      await release(tx, caller, [...own]);
+      const lost = step.flatMap(({ position, seat }) =>
+        own.has(seat.id) ? [] : (rows[position] ?? [])
+      );
+      await updateRows(
+        tx,
+        job,
+        lost.map(row => resultOf(row, undefined))
+      );
+    },
+  }));
   const steps = (await splitIntoSteps(requests)).map(step => ({
     items: step.flatMap(({ position }) => rows[position]?.row ?? []),
     async run(tx: Tx) {
@@ -106,5 +179,5 @@ export const planShiftSteps: PlanImport = async (ctx, caller, job, ready) => {
       await updateRows(tx, job, revised);
     },
   }));
-  return { rows, steps };
+  return { rows, steps: [...releasing, ...steps] };
 };

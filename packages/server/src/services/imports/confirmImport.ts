@@ -2,23 +2,27 @@
 
 import { phrase } from '@shiftline/shared/words/phrase';
 import { ImportJobEntity } from '../../db/entities/ImportJob';
-import { conflict } from '../../lib/refusal';
 import { recordActivity } from '../activity/recordActivity';
 import { finishBulkJob, startBulkJob } from '../bulk/bulkJobs';
 import type { BulkTask } from '../bulk/runSteps';
 import { inTransaction, type Caller, type Context, type Tx } from '../context';
+import { startRosterNotices } from '../roster/rosterNotices';
 import { planShiftSteps } from './bookShifts';
 import {
   asImportWork,
   findImport,
   isConfirmed,
   lockImport,
+  openQuestion,
   refuseUnread,
   withErrors,
 } from './importJobs';
+import { addUpPeople } from './importPeople';
 import { readRows, readSummary, saveResults, updateRows } from './importRows';
+import { forgetCodes } from './imports.sql';
 import { problem, rejected } from './rowResult';
 import { planPeopleSteps } from './savePeople';
+import { markDaysNotSaved, planRosterSteps } from './saveRoster';
 
 const PLANNERS = { shifts: planShiftSteps, people: planPeopleSteps };
 
@@ -26,7 +30,10 @@ const readRowsLeft = async (
   ctx: Context,
   job: ImportJobEntity,
   done: ReadonlySet<unknown>
-) => (await readRows(ctx, job, 'ready')).filter(({ row }) => !done.has(row));
+) =>
+  job.layout === 'table'
+    ? (await readRows(ctx, job, 'ready')).filter(({ row }) => !done.has(row))
+    : [];
 
 /** Its input is the admin who confirmed. */
 export const applyImport: BulkTask<Caller> = {
@@ -41,7 +48,11 @@ export const applyImport: BulkTask<Caller> = {
       shown,
     }));
     const { rows, steps } = await PLANNERS[job.kind](ctx, caller, job, toCheck);
-    return [{ run: (tx: Tx) => saveResults(tx, job, ready, rows) }, ...steps];
+    return [
+      { run: (tx: Tx) => saveResults(tx, job, ready, rows) },
+      ...(await planRosterSteps(ctx, caller, job, done)),
+      ...steps,
+    ];
   },
 
   async finish(tx, { id, input: caller }, gaveUp) {
@@ -53,11 +64,20 @@ export const applyImport: BulkTask<Caller> = {
         job,
         left.map(row => rejected(row, problem('email', 'notSaved')))
       );
+      await markDaysNotSaved(tx, job, gaveUp.done);
     }
-    const { counts, errors } = await readSummary(tx, job);
+    const summary = await readSummary(tx, job);
+    const { counts, findings } = await addUpPeople(tx, job, summary.counts);
+    const codes = (findings.answeredCodes ?? []).flatMap(({ code, meaning }) =>
+      meaning === 'off' ? code.toLowerCase() : []
+    );
+    if (job.layout === 'grid' || codes.length > 0)
+      await forgetCodes(tx.db, { importId: id, codes });
+    if (findings.changedDays > 0) await startRosterNotices(tx, caller);
     await tx.db.update(ImportJobEntity, id, {
       counts,
-      errors,
+      findings,
+      errors: summary.errors,
       status: 'applied',
       appliedAt: tx.clock.now(),
       choices: [],
@@ -77,10 +97,8 @@ export async function confirmImport(ctx: Context, caller: Caller, id: string) {
     const job = await lockImport(tx, caller, id);
     if (await isConfirmed(tx, job)) return;
     refuseUnread(job);
-    if (job.status === 'uploaded')
-      throw conflict('date_order_needed', {
-        example: job.dateQuestion?.example ?? '',
-      });
+    const question = openQuestion(job);
+    if (question) throw question;
     const admin = { id: caller.id, orgId: caller.orgId, role: caller.role };
     await startBulkJob(tx, caller, applyImport, admin, id);
   });

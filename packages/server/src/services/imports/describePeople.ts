@@ -48,9 +48,13 @@ async function readAhead(ctx: Context, caller: Caller, drafts: RowDraft[]) {
   );
   const seats = await selectComingTrips(ctx, caller)
     .innerJoin('bookings', 'seat', 'seat.tripId = trip.id')
-    .select('seat."riderId", trip."routeId"')
+    .select('seat."riderId", seat."rosterDate", trip."routeId"')
     .andWhere(`seat.status = 'booked' AND seat.riderId = ANY(:ids)`, { ids })
-    .getRawMany<{ riderId: string; routeId: string }>();
+    .getRawMany<{
+      riderId: string;
+      rosterDate: string | null;
+      routeId: string;
+    }>();
   const trips = await selectComingTrips(ctx, caller)
     .select('trip."driverId"')
     .andWhere('trip.driverId = ANY(:ids)', { ids })
@@ -105,15 +109,22 @@ export async function peopleDescriber(
       pairOf(directory, routeId).map(route => route.id)
     );
     const seats = seatsOf(id);
-    const onOwnRoute = seats.filter(seat => ownRoutes.has(seat.routeId)).length;
+    const staying = seats.filter(({ rosterDate }) => !rosterDate);
+    const onOwnRoute = staying.filter(seat =>
+      ownRoutes.has(seat.routeId)
+    ).length;
     const counts = active
       ? ([
           ['teamLosesManager', after.role !== 'manager' && teamOf(id).length],
           [
             'seatsOnOldRoute',
-            before.routeId !== routeId && seats.length - onOwnRoute,
+            before.routeId !== routeId && staying.length - onOwnRoute,
           ],
           ['seatsAtOldStop', before.homeStopId !== homeStopId && onOwnRoute],
+          [
+            homeStopId ? 'rosteredSeatsFollow' : 'seatsReleased',
+            seats.length - staying.length,
+          ],
         ] as const)
       : ([
           ['seatsReleased', seats.length],

@@ -7,11 +7,11 @@ import {
 } from '@shiftline/shared/contracts/admin/sheets';
 import { isPassenger } from '@shiftline/shared/rules/roles';
 import { realEmailOf } from '@shiftline/shared/rules/signInNames';
-import { addToGroup } from '../../lib/collections';
+import { addToGroup, byId } from '../../lib/collections';
 import { nearMatcher } from '../../lib/sheets/nearMatch';
 import { nameWords } from '../../lib/sheets/text';
 import { parseEmail } from '../../lib/sheets/words';
-import type { Person } from './directory';
+import type { Directory, Person } from './directory';
 import {
   didYouMean,
   isProblem,
@@ -83,6 +83,27 @@ export function peopleIndex<One extends Named>(people: readonly One[]) {
 
 export type PeopleIndex = ReturnType<typeof peopleIndex<Person>>;
 
+/** A near match is offered, never taken. */
+const offering = (
+  near: Person | undefined,
+  label: string | undefined,
+  unknown: Problem
+): Problem =>
+  near
+    ? {
+        ...didYouMean(label, unknown),
+        meant: { id: near.id, fullName: near.fullName },
+      }
+    : unknown;
+
+/** Also "Ana Vega (team leader)", but not "Ana Vega (Jr)". */
+function withNameOrTitle(people: PeopleIndex, name: string): Person[] {
+  const exact = people.withName(name);
+  return exact.length > 0
+    ? exact
+    : people.withName(name.replace(/\((?!junior|senior\))[^()]{4,}\)$/i, ''));
+}
+
 /** A weaker cell finds someone only if they have no such stronger one of their own. */
 function identify(people: PeopleIndex, cells: Cells): Person | Problem {
   const { staffNumber } = cells;
@@ -109,7 +130,7 @@ function identify(people: PeopleIndex, cells: Cells): Person | Problem {
   const mayHaveNumber = (one: Person) =>
     !staffNumber || !one.staffNumber || numbered.includes(one);
   if (byEmail) return byEmail;
-  const namesakes = name ? people.withName(name) : [];
+  const namesakes = name ? withNameOrTitle(people, name) : [];
   const [byName, another] = namesakes.filter(
     one => mayHaveNumber(one) && !(email && realEmailOf(one))
   );
@@ -117,14 +138,14 @@ function identify(people: PeopleIndex, cells: Cells): Person | Problem {
   if (byName) return byName;
 
   if (numbered.length > 1) return problem('staffNumber', 'numberUnclear');
-  if (email)
-    return didYouMean(
-      (namesakes[0] ?? people.nearestEmail(email))?.email,
-      problem(emailField, 'unknownEmployee')
-    );
+  if (email) {
+    const near = namesakes[0] ?? people.nearestEmail(email);
+    return offering(near, near?.email, problem(emailField, 'unknownEmployee'));
+  }
   if (!name && !staffNumber) return missing('email');
   const near = name ? (namesakes[0] ?? people.nearestName(name)) : undefined;
-  return didYouMean(
+  return offering(
+    near,
     near && [near.fullName, near.staffNumber].filter(Boolean).join(', '),
     staffNumber
       ? problem('staffNumber', 'unknownNumber')
@@ -145,13 +166,18 @@ function asRider(person: Person, cells: Cells): Person | Problem {
 export const personCellsKey = (cells: Cells) =>
   PERSON_FIELDS.map(field => cells[field]).join('\n');
 
-export function riderFinder(people: PeopleIndex) {
+/** `meant` holds the admin's answers: an id for each `personCellsKey`. */
+export function riderFinder(
+  { people, everyone }: Directory,
+  meant: Record<string, string>
+) {
+  const accounts = byId(Object.keys(meant).length > 0 ? everyone : []);
   const known = new Map<string, Person | Problem>();
   return (cells: Cells): Person | Problem => {
     const key = personCellsKey(cells);
     let rider = known.get(key);
     if (!rider) {
-      const person = identify(people, cells);
+      const person = accounts.get(meant[key] ?? '') ?? identify(people, cells);
       known.set(
         key,
         (rider = isProblem(person) ? person : asRider(person, cells))

@@ -1,5 +1,6 @@
 // The workbooks that an admin fills in or mends, and then uploads.
 
+import type { Layout } from '@shiftline/shared/contracts/admin/importQuestions';
 import type { ImportRow } from '@shiftline/shared/contracts/admin/imports';
 import {
   templateColumns,
@@ -9,10 +10,22 @@ import {
 } from '@shiftline/shared/contracts/admin/sheets';
 import { dateSchema } from '@shiftline/shared/contracts/fields';
 import type { Route } from '@shiftline/shared/contracts/routes';
-import { ROLE_NAMES } from '@shiftline/shared/rules/roles';
+import { isPassenger, ROLE_NAMES } from '@shiftline/shared/rules/roles';
 import { compareNames } from '@shiftline/shared/rules/search';
+import { nameHours } from '@shiftline/shared/rules/shifts';
+import { realEmailOf } from '@shiftline/shared/rules/signInNames';
+import {
+  addDays,
+  formatDate,
+  localDate,
+  startOfWeek,
+} from '@shiftline/shared/rules/time';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
+import type { ImportJobEntity } from '../../db/entities/ImportJob';
+import { batchesInTurns } from '../../lib/batches';
+import { byId } from '../../lib/collections';
 import { columnLetters } from '../../lib/sheets/grid';
+import { resolveDay } from '../../lib/sheets/gridDates';
 import type {
   Download,
   OutputColumn,
@@ -21,8 +34,11 @@ import type {
 import { writeWorkbook } from '../../lib/sheets/writeWorkbook';
 import { asBulk, type Caller, type Context } from '../context';
 import { readRoutes } from '../network/readRoutes';
+import { readShifts } from '../shifts/shifts';
+import { readDirectory } from './directory';
 import { findImport } from './importJobs';
 import { normaliseCells, rowBatches } from './importRows';
+import type { RowResult } from './rowResult';
 
 const LOOKS: Partial<Record<SheetField, Partial<OutputColumn>>> = {
   email: { width: 36 },
@@ -64,11 +80,72 @@ const routeGuide = (routes: Route[]): OutputSheet => ({
   ),
 });
 
+/** The site's riders down, and next week's days across. */
+async function gridTemplate(ctx: Context, caller: Caller): Promise<Download> {
+  const { everyone, organisation, routes } = await readDirectory(
+    asBulk(ctx),
+    caller
+  );
+  const shifts = await readShifts(ctx, caller);
+  const monday = addDays(
+    startOfWeek(localDate(ctx.clock.now(), organisation.timezone)),
+    7
+  );
+  const lines = byId(routes);
+  const riders = everyone
+    .filter(person => person.active && isPassenger(person))
+    .sort((a, b) => compareNames(a.fullName, b.fullName))
+    .map(rider => [
+      rider.staffNumber,
+      rider.fullName,
+      realEmailOf(rider),
+      lines.get(rider.routeId ?? '')?.name ?? null,
+    ]);
+  const columns = [
+    ...Object.entries({
+      'Staff number': 16,
+      Name: 26,
+      Email: 34,
+      Route: 20,
+    }).map(([title, width]) => ({ title, width })),
+    ...Array.from({ length: 7 }, (_, day) => ({
+      title: formatDate(addDays(monday, day), 'ddd D MMM YYYY'),
+      width: 19,
+    })),
+  ];
+  return {
+    name: `roster-${monday}.xlsx`,
+    content: writeWorkbook(
+      { name: 'Roster', columns, batches: batchesInTurns(riders) },
+      {
+        name: 'What to write',
+        columns: [
+          { title: 'Write', width: 20 },
+          { title: 'Or', width: 20 },
+          { title: 'For', width: 28 },
+        ],
+        batches: [
+          shifts.map(shift => [
+            shift.name,
+            shift.codes.join(', '),
+            nameHours(shift),
+          ]),
+          [
+            ['06:00-14:00', '0600-1400', 'Any hours'],
+            ['Off', null, 'A day that needs no seats'],
+          ],
+        ],
+      }
+    ),
+  };
+}
+
 export async function templateFile(
   ctx: Context,
   caller: Caller,
-  kind: ImportKind
+  { kind, layout }: { kind: ImportKind; layout?: Layout }
 ): Promise<Download> {
+  if (kind === 'shifts' && layout === 'grid') return gridTemplate(ctx, caller);
   const routes = await readRoutes(ctx, caller);
   const offered: Partial<Record<SheetField, string[]>> = {
     direction: Object.values(DIRECTION_NAMES),
@@ -112,13 +189,42 @@ export async function templateFile(
   };
 }
 
+/** Those with which the rows are read as they were the first time. */
+function rejectedColumns({ kind, layout, columns, answers }: ImportJobEntity) {
+  const inFile =
+    layout === 'grid' ? { ...columns, date: '-', shift: '-' } : columns;
+  return columnsOf(kind, inFile)
+    .filter(({ field }) => layout === 'table' || inFile[field])
+    .map(column =>
+      column.field === 'date' && answers.datesAre === 'travel'
+        ? { ...column, title: 'Travel date' }
+        : column
+    );
+}
+
 export async function rejectedRowsFile(
   ctx: Context,
   caller: Caller,
   id: string
 ): Promise<Download> {
   const job = await findImport(ctx, caller, id);
-  const columns = columnsOf(job.kind, job.columns);
+  const columns = rejectedColumns(job);
+  // A grid comes back as a list, with a row for each filled cell.
+  const asList = ({ days, ...line }: RowResult) =>
+    days
+      ? Object.entries(days).flatMap(([label, shift]) =>
+          shift
+            ? {
+                ...line,
+                cells: {
+                  ...line.cells,
+                  date: resolveDay(label, job.answers.firstDate),
+                  shift,
+                },
+              }
+            : []
+        )
+      : [line];
 
   function cellsOf({ row, cells: typed, problem }: ImportRow) {
     const cells = normaliseCells(typed, job);
@@ -133,7 +239,7 @@ export async function rejectedRowsFile(
   }
   async function* batches() {
     for await (const rows of rowBatches(asBulk(ctx), job, 'error'))
-      yield rows.map(cellsOf);
+      yield rows.flatMap(asList).map(cellsOf);
   }
 
   return {

@@ -1,6 +1,10 @@
 // Finds, lists and removes imports.
 
 import {
+  NO_FINDINGS,
+  type Findings,
+} from '@shiftline/shared/contracts/admin/importQuestions';
+import {
   IMPORTS_KEPT_DAYS,
   type ImportJob,
   type ImportSummary,
@@ -10,6 +14,7 @@ import { daysBefore } from '@shiftline/shared/rules/time';
 import { LessThan } from 'typeorm';
 import { BulkJobEntity } from '../../db/entities/BulkJob';
 import { ImportJobEntity } from '../../db/entities/ImportJob';
+import { ImportPersonEntity } from '../../db/entities/ImportPerson';
 import { ImportRowEntity } from '../../db/entities/ImportRow';
 import { UserEntity } from '../../db/entities/User';
 import { readPage } from '../../db/paging';
@@ -36,7 +41,8 @@ const summaries = ({ db }: Context, { orgId }: Caller) =>
     .innerJoin(UserEntity, 'uploader', 'uploader.id = job.uploadedById')
     .leftJoin(BulkJobEntity, 'applying', 'applying.id = job.id')
     .select(columns('id', 'orgId', 'kind', 'fileName', 'status', 'failure'))
-    .addSelect(columns('rowCount', 'counts', 'uploadedAt', 'appliedAt'))
+    .addSelect(columns('layout', 'rowCount', 'uploadedAt', 'appliedAt'))
+    .addSelect(`'{"released": 0}' || job.counts ::jsonb`, 'counts')
     .addSelect('uploader.fullName', 'uploadedBy')
     .addSelect('applying.itemsDone', 'rowsSaved')
     .where({ orgId });
@@ -63,10 +69,15 @@ export async function readImport(
   const job = await summaries(ctx, caller)
     .addSelect(columns('sheetName', 'remarks', 'failedSincePreview'))
     .addSelect(columns('headings', 'dateQuestion', 'dateOrder'))
+    .addSelect(columns('firstDayQuestion', 'answers', 'findings'))
     .addSelect('json_array_length(job.choices)', 'ridersWithChoice')
     .andWhere({ id })
-    .getRawOne<Sendable<ImportJob>>();
-  return found(job, 'import');
+    .getRawOne<
+      Omit<Sendable<ImportJob>, keyof Findings> &
+        Pick<ImportJobEntity, 'findings'>
+    >();
+  const { findings, ...stored } = found(job, 'import');
+  return { ...stored, ...NO_FINDINGS, ...findings };
 }
 
 /** The answer to an upload, a check or a confirmation. */
@@ -111,9 +122,24 @@ export function refuseUnread({ failure }: ImportJobEntity): void {
   if (failure) throw conflict('import_failed', { failure });
 }
 
+/** The refusal of Confirm while the dates could mean two things. */
+export function openQuestion(job: ImportJobEntity) {
+  const { dateQuestion, firstDayQuestion, findings, answers } = job;
+  if (dateQuestion && !job.dateOrder)
+    return conflict('date_order_needed', { example: dateQuestion.example });
+  if (firstDayQuestion && !answers.firstDate)
+    return conflict('answer_needed.firstDate', {
+      heading: firstDayQuestion.heading,
+    });
+  return findings.nightQuestion && !answers.datesAre
+    ? conflict('answer_needed.datesAre', { name: findings.nightQuestion.name })
+    : undefined;
+}
+
 async function deleteImport({ db }: Tx, id: string) {
   await db.delete(ImportJobEntity, id);
   await db.delete(ImportRowEntity, { importId: id });
+  await db.delete(ImportPersonEntity, { importId: id });
 }
 
 export const discardImport = (ctx: Context, caller: Caller, id: string) =>

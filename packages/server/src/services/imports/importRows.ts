@@ -4,10 +4,8 @@ import { isDeepStrictEqual } from 'node:util';
 import {
   MAX_ERRORS_LISTED,
   READY_OUTCOMES,
-  rowOutcomeSchema,
   type ImportRow,
   type RowFilter,
-  type RowOutcome,
 } from '@shiftline/shared/contracts/admin/imports';
 import {
   PERSON_FIELDS,
@@ -15,18 +13,24 @@ import {
 } from '@shiftline/shared/contracts/admin/sheets';
 import type { Page, PageQuery } from '@shiftline/shared/contracts/paging';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
-import { Any, Between } from 'typeorm';
+import { Any, Between, IsNull, Not } from 'typeorm';
 import type { ImportJobEntity } from '../../db/entities/ImportJob';
 import { ImportRowEntity } from '../../db/entities/ImportRow';
 import { readPage } from '../../db/paging';
 import { batchesInTurns, eachInTurns, nextTurn } from '../../lib/batches';
 import { parseDate, type DateContext } from '../../lib/sheets/dates';
-import { parseTime } from '../../lib/sheets/times';
+import { parseTime, timeAfterDate } from '../../lib/sheets/times';
 import { parseDirection } from '../../lib/sheets/words';
 import type { BulkStep } from '../bulk/runSteps';
 import type { Caller, Context, Tx } from '../context';
 import { insertImportRows, upsertImportRows } from './imports.sql';
-import { summarise, type RowResult, type RowToCheck } from './rowResult';
+import {
+  countRows,
+  noCounts,
+  summarise,
+  type RowResult,
+  type RowToCheck,
+} from './rowResult';
 
 /** Checks ready rows again: their results in order, and the steps that apply them. */
 export type PlanImport = (
@@ -38,10 +42,11 @@ export type PlanImport = (
 
 const ROWS_PER_READ = 2000;
 
-const outcomesOf = (show: RowFilter): RowOutcome[] => {
-  if (show === 'all') return rowOutcomeSchema.options;
-  return show === 'ready' ? READY_OUTCOMES : [show];
-};
+function whereShown(show: RowFilter) {
+  if (show === 'all') return {};
+  if (show === 'error') return { problem: Not(IsNull()) };
+  return { outcome: Any(show === 'ready' ? READY_OUTCOMES : [show]) };
+}
 
 const writeWith =
   (write: typeof insertImportRows) =>
@@ -56,6 +61,7 @@ const writeWith =
         problem: batch.map(({ problem }) => problem),
         note: batch.map(({ note }) => note),
         basis: batch.map(({ basis }) => basis),
+        days: batch.map(({ days }) => days),
       });
   };
 
@@ -87,7 +93,7 @@ const selectRows = (db: Context['db'], job: ImportJobEntity, show: RowFilter) =>
     .createQueryBuilder(ImportRowEntity, 'line')
     .select('line.id', 'row')
     .addSelect(['cells', 'outcome', 'problem', 'note'])
-    .where({ importId: job.id, outcome: Any(outcomesOf(show)) });
+    .where({ importId: job.id, ...whereShown(show) });
 
 export async function* rowBatches(
   { db }: Context,
@@ -99,7 +105,7 @@ export async function* rowBatches(
   const last = await db.maximum(ImportRowEntity, 'id', { importId: job.id });
   for (let after = 0; after < (last ?? 0); after += ROWS_PER_READ)
     yield await selectRows(db, job, show)
-      .addSelect('basis')
+      .addSelect(['basis', 'days'])
       .andWhere({ id: Between(after + 1, after + ROWS_PER_READ) })
       .orderBy('line.id')
       .getRawMany<RowResult>();
@@ -124,13 +130,13 @@ export async function readSummary({ db }: Context, job: ImportJobEntity) {
     .orderBy('line.id')
     .limit(MAX_ERRORS_LISTED)
     .getRawMany<ImportRow>();
-  const { counts, errors } = summarise(failed, job.columns);
-  const totals = await selectRows(db, job, 'all')
-    .select('outcome, count(*)')
-    .groupBy('outcome')
-    .getRawMany<{ outcome: RowOutcome; count: number }>();
-  for (const { outcome, count } of totals) counts[outcome] = count;
-  return { counts, errors };
+  const groups = await selectRows(db, job, 'all')
+    .select('outcome, problem IS NOT NULL AS "hasProblem", count(*)')
+    .groupBy('1, 2')
+    .getRawMany<Parameters<typeof countRows>[2]>();
+  const counts = noCounts();
+  for (const group of groups) countRows(counts, job.layout, group);
+  return { counts, errors: summarise(failed, job).errors };
 }
 
 /** Cells in their standard spelling, or as typed where they make no sense. */
@@ -139,11 +145,15 @@ export const normaliseCells = (
   dateContext: DateContext
 ): Cells => {
   const way = direction && parseDirection(direction);
+  // A date with its time is the day of travel, so neither may be lost.
+  const hasBoth = (text: string) =>
+    ![null, '00:00'].includes(timeAfterDate(text));
   return {
     ...cells,
-    date: date && (parseDate(date, dateContext) ?? date),
+    date:
+      date && !hasBoth(date) ? (parseDate(date, dateContext) ?? date) : date,
     direction: way ? DIRECTION_NAMES[way] : direction,
-    time: time && (parseTime(time) ?? time),
+    time: time && !hasBoth(time) ? (parseTime(time) ?? time) : time,
   };
 };
 

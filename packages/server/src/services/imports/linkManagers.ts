@@ -121,13 +121,11 @@ export async function linkManagers(
   });
 
   // The loop also visits the entries it adds, so it follows a chain of teams.
-  const faultyRows = new Map<RowDraft, SheetRow>();
-  for (const manager of failed.keys()) {
-    const faulty = faultyRows.get(manager) ?? manager.row;
-    for (const member of teams.get(manager) ?? []) {
-      faultyRows.set(member, faulty);
-      failed.set(member, managerRow(faulty));
-    }
+  for (const [manager, fault] of failed) {
+    const own = managerRow(manager.row);
+    // Where the fault lies further up, the whole chain names that row.
+    for (const member of teams.get(manager) ?? [])
+      failed.set(member, fault.cause === own.cause ? fault : own);
   }
   return failed;
 }

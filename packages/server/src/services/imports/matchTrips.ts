@@ -1,9 +1,12 @@
-// Matches one row's journey with the day's trips and the rider's own seat.
+// Matches one row's journey with the day's trips and the rider's own seat, and
+// words the result.
 
 import type { Problem } from '@shiftline/shared/contracts/admin/imports';
 import { joined, phrase } from '@shiftline/shared/words/phrase';
-import { problem } from './rowResult';
-import type { ExistingSeat, ScheduledTrip } from './schedule';
+import { memoize } from '../../lib/collections';
+import { toMinutes } from '../../lib/sheets/times';
+import { note, problem } from './rowResult';
+import type { ExistingSeat, Schedule, ScheduledTrip } from './schedule';
 import type { Journey } from './shiftCells';
 
 type Match =
@@ -11,8 +14,12 @@ type Match =
   | { holds: ExistingSeat }
   /** The admin has to pick one of these times. */
   | { choose: string[] }
-  /** Buses that leave at one time, to be filled in order. */
-  | { buses: ScheduledTrip[]; moves?: ExistingSeat };
+  /** To be filled in order. */
+  | { buses: ScheduledTrip[] };
+
+/** Sheets round a pickup time, or give the time to be at the stop. */
+const PICKUP_SLACK_MIN = 10;
+const DAY_MIN = 24 * 60;
 
 export const timesOf = (trips: ScheduledTrip[]): string[] => [
   ...new Set(trips.map(({ time }) => time)),
@@ -20,6 +27,49 @@ export const timesOf = (trips: ScheduledTrip[]): string[] => [
 
 export const nameSeat = ({ trip, direction, place }: ExistingSeat) =>
   phrase(`imports.seat.${direction}`, { time: trip.time, place });
+
+const SPELLED_OUT = ['2', '3', '4', '5', '6'] as const;
+
+export function severalTrips(times: string[]): Problem {
+  const digit = SPELLED_OUT[times.length - 2];
+  return problem('date', 'severalTrips', {
+    number: digit ? phrase(`imports.numbers.${digit}`) : times.length,
+    times: joined(times, 'or'),
+  });
+}
+
+export const tripFull = (buses: ScheduledTrip[]) =>
+  problem('date', 'tripFull', {
+    count: buses.reduce((sum, { capacity }) => sum + capacity, 0),
+    times: joined(timesOf(buses), 'or'),
+  });
+
+/** Nearly every row has this note, and a day has only 1,440 times. */
+const bookedNote = memoize((time: string) => note('booked', { time }));
+
+/** It says when the bus leaves on another day than the row's. */
+export function busNote(
+  { time, date, closedStops }: ScheduledTrip,
+  { typedDate, named }: Journey,
+  was?: ExistingSeat
+) {
+  const stop = closedStops?.[named.id]?.replacementName;
+  const bus =
+    (stop && note('diverted', { time, stop, closed: named.name })) ||
+    (was ? note('moved', { time, seat: nameSeat(was) }) : bookedNote(time));
+  return date === typedDate
+    ? bus
+    : `${bus}\n${note('leavesOn', { date: { date } })}`;
+}
+
+export const andSeat = (
+  fault: Problem,
+  fate: 'oldSeatKept' | 'oldSeatReleased',
+  seat: ExistingSeat
+) => ({
+  ...fault,
+  hint: note(fate, { hint: fault.hint, seat: nameSeat(seat) }),
+});
 
 function hasStops(
   seat: ExistingSeat,
@@ -30,6 +80,10 @@ function hasStops(
   return (seat.dropOffStopId ?? route.stops.at(-1)?.id) === id;
 }
 
+/** Only such a seat is a sheet's to move or release. */
+export const isMovable = ({ status, source, trip }: ExistingSeat) =>
+  status === 'booked' && source === 'import' && !trip.hasLeft;
+
 /** Why the sheet may not replace this seat, if it may not. */
 function protectionOf(
   seat: ExistingSeat,
@@ -37,7 +91,6 @@ function protectionOf(
 ): Problem | undefined {
   const { status, source, trip } = seat;
   if (status === 'no_show') return undefined;
-  if (status === 'cancelled') return problem('date', 'riderCancelled');
   if (status === 'attended' || trip.hasLeft)
     return problem('date', 'tooLate', { seat: nameSeat(seat) });
   if (source === 'import') return undefined;
@@ -50,40 +103,91 @@ function protectionOf(
   });
 }
 
-/** `wanted` holds the row's own time, or the picked shift, or nothing. */
-export function matchTrips(
+function pickingUpAt(
+  time: string,
+  { pickup }: Journey,
+  trips: ScheduledTrip[]
+) {
+  const minutesOff = (trip: ScheduledTrip) => {
+    const apart = Math.abs(
+      toMinutes(trip.time) + pickup.offsetMin - toMinutes(time)
+    );
+    return Math.min(apart, Math.abs(DAY_MIN - apart));
+  };
+  const nearest = Math.min(PICKUP_SLACK_MIN, ...trips.map(minutesOff));
+  return trips.filter(trip => minutesOff(trip) === nearest);
+}
+
+/** The trips that a row can mean. `picked` are the times that the admin chose for its rider. */
+export function tripsMeant(
+  schedule: Schedule,
   journey: Journey,
-  wanted: string[],
-  trips: ScheduledTrip[],
+  picked: string[]
+): ScheduledTrip[] | Problem {
+  const { route, time, pickupTime, shift } = journey;
+  const way = phrase(`imports.way.${route.direction}`);
+  const orElse = (trips: ScheduledTrip[], fault: () => Problem) =>
+    trips.length > 0 ? trips : fault();
+  if (shift && !time && !pickupTime)
+    return orElse(schedule.tripsServing(journey, shift), () =>
+      problem('shift', 'noTripForShift', {
+        route: route.name,
+        way,
+        shift: shift.name,
+      })
+    );
+
+  const trips = schedule.tripsFor(journey);
+  if (trips.length === 0)
+    return problem('date', 'noTrip', { route: route.name, way });
+  if (pickupTime && !time)
+    return orElse(pickingUpAt(pickupTime, journey, trips), () =>
+      problem('pickupTime', 'noPickupAt', {
+        wanted: pickupTime,
+        times: joined(timesOf(trips), 'and'),
+      })
+    );
+  const wanted = time ? [time] : picked;
+  if (wanted.length === 0) return trips;
+  return orElse(
+    trips.filter(trip => wanted.includes(trip.time)),
+    () =>
+      problem(time ? 'time' : 'date', 'noTripAt', {
+        wanted: joined(wanted, 'or'),
+        times: joined(timesOf(trips), 'or'),
+      })
+  );
+}
+
+export function matchTrips(
+  schedule: Schedule,
+  journey: Journey,
+  meant: ScheduledTrip[],
   seat: ExistingSeat | undefined
 ): Match {
-  const { route } = journey;
-  if (trips.length === 0) {
-    const way = phrase(`imports.way.${route.direction}`);
-    return problem('date', 'noTrip', { route: route.name, way });
-  }
-  const matching =
-    wanted.length > 0
-      ? trips.filter(({ time }) => wanted.includes(time))
-      : trips;
-  if (matching.length === 0)
-    return problem(journey.time ? 'time' : 'date', 'noTripAt', {
-      wanted: joined(wanted, 'or'),
-      times: joined(timesOf(trips), 'or'),
-    });
-
-  const onMatchingTrip =
-    seat && seat.status !== 'cancelled' && matching.includes(seat.trip);
-  if (onMatchingTrip && hasStops(seat, journey)) return { holds: seat };
+  const times = timesOf(meant);
+  const isOpen = times.length > 1 && !journey.shift && !journey.pickupTime;
+  // Their seat settles an open time, but not a shift that we don't know.
+  if (isOpen && journey.hasUnknownShift) return { choose: times };
+  const isOnOne = seat && meant.includes(seat.trip);
+  if (isOnOne && hasStops(seat, journey)) return { holds: seat };
   const protection = seat && protectionOf(seat, journey);
   if (protection) return protection;
+  if (isOnOne && isMovable(seat)) return { buses: [seat.trip] };
+  if (
+    meant.some(({ shiftDate }) => schedule.isAway(journey.rider.id, shiftDate))
+  )
+    return problem('date', 'away');
+  if (isOpen) return { choose: times };
 
-  const moves = seat?.status === 'booked' ? seat : undefined;
-  if (moves && onMatchingTrip) return { buses: [moves.trip], moves };
-  const times = timesOf(matching);
-  if (times.length > 1) return { choose: times };
-  const buses = matching.filter(({ isOver }) => !isOver);
+  const cause = schedule.cancellationOf(journey.rider, meant);
+  if (cause)
+    return problem(
+      'date',
+      cause === 'admin' ? 'adminReleased' : 'riderCancelled'
+    );
+  const buses = meant.filter(({ isOver }) => !isOver);
   return buses.length > 0
-    ? { buses, moves }
+    ? { buses }
     : problem('date', 'tripOver', { time: joined(times, 'or') });
 }

@@ -1,31 +1,46 @@
-// Sorts a shift sheet's rows into new, changed, already booked and error.
+// Sorts the rows of a sheet of single trips into new, changed, already booked,
+// released and error.
 
-import type {
-  Problem,
-  RiderChoice,
-} from '@shiftline/shared/contracts/admin/imports';
-import { joined, phrase } from '@shiftline/shared/words/phrase';
-import type { ImportJobEntity } from '../../db/entities/ImportJob';
+import type { Problem } from '@shiftline/shared/contracts/admin/imports';
+import { HOUR_MS } from '@shiftline/shared/rules/time';
+import { oppositeOf } from '@shiftline/shared/rules/trips';
 import { eachInTurns } from '../../lib/batches';
-import { memoize } from '../../lib/collections';
-import { parseDate, type DateContext } from '../../lib/sheets/dates';
-import type { SheetRow } from '../../lib/sheets/readTable';
 import type { SeatRequest } from '../bookings/placeBookings';
 import type { Caller, Context } from '../context';
 import { allotSeats, type Claim } from './allotSeats';
-import type { Directory } from './directory';
-import { matchTrips, nameSeat, timesOf } from './matchTrips';
+import {
+  andSeat,
+  busNote,
+  isMovable,
+  matchTrips,
+  nameSeat,
+  severalTrips,
+  timesOf,
+  tripFull,
+  tripsMeant,
+} from './matchTrips';
 import {
   accepted,
+  changedSincePreview,
   isProblem,
+  missing,
   note,
+  personFieldIn,
   problem,
   rejected,
   type RowResult,
+  type RowToCheck,
 } from './rowResult';
-import { journeyKey, readSchedule, type ScheduledTrip } from './schedule';
-import { journeyReader, type Journey } from './shiftCells';
+import {
+  readSchedule,
+  seatKey,
+  type ExistingSeat,
+  type ScheduledTrip,
+} from './schedule';
+import type { OpenSheet } from './sheetRoster';
+import { journeyReader, type DayOff, type Journey } from './shiftCells';
 import { collectChoices } from './shiftChoices';
+import { nightQuestion } from './travelDates';
 
 export interface RowSeatRequest extends SeatRequest {
   /** The row's place in `rows`. */
@@ -33,103 +48,228 @@ export interface RowSeatRequest extends SeatRequest {
   bus: ScheduledTrip;
   /** The trip of the seat that it replaces. */
   leaves: ScheduledTrip | undefined;
+  /** The old shift's seat in the other direction, which no row replaces. */
+  strands?: ExistingSeat;
 }
 
-interface ShiftPlan {
-  /** One for each row given, in the same order. */
-  rows: RowResult[];
-  requests: RowSeatRequest[];
-  choices: RiderChoice[];
-}
-
-interface RowJourney {
+/** The first row for a rider's shift date and direction. */
+interface Leg extends Claim {
   position: number;
-  row: SheetRow;
+  row: RowToCheck;
   journey: Journey;
+  /** The `seatKey` of the other direction. */
+  opposite: string;
+  /** They have this seat already. */
+  isHeld?: true;
+  /** Why no trip fits the row. */
+  fault?: Problem;
 }
 
-type RowClaim = RowJourney & Claim;
-type Answers = DateContext & Pick<ImportJobEntity, 'choices'>;
+const SHORTEST_SHIFT_MS = 2 * HOUR_MS;
 
-const SPELLED_OUT = ['2', '3', '4', '5', '6'] as const;
-
-function severalTrips(times: string[]): Problem {
-  const digit = SPELLED_OUT[times.length - 2];
-  return problem('date', 'severalTrips', {
-    number: digit ? phrase(`imports.numbers.${digit}`) : times.length,
-    times: joined(times, 'or'),
-  });
-}
-
-const tripFull = (buses: ScheduledTrip[]) =>
-  problem('date', 'tripFull', {
-    count: buses.reduce((sum, { capacity }) => sum + capacity, 0),
-    times: joined(timesOf(buses), 'or'),
-  });
-
-/** Nearly every row has this note, and a day has only 1,440 times. */
-const bookedNote = memoize((time: string) => note('booked', { time }));
+const basisOf = (seat: ExistingSeat | undefined) =>
+  seat ? [seat.tripId, seat.stopId, seat.dropOffStopId].join() : null;
 
 /** A rider has one trip each way for a shift date, and the earlier row has it. */
-function repeatOf(first: RowJourney, row: SheetRow, journey: Journey) {
-  const { named, time } = first.journey;
+function repeatOf(first: Leg, row: RowToCheck, journey: Journey) {
   const earlier = { row: first.row.row };
-  return named === journey.named && (!journey.time || time === journey.time)
+  const isSame = (['named', 'time', 'pickupTime', 'shift'] as const).every(
+    part => !journey[part] || journey[part] === first.journey[part]
+  );
+  return isSame
     ? accepted(row, 'unchanged', note('repeats', earlier))
-    : rejected(row, problem('email', 'otherJourney', earlier));
+    : rejected(row, problem(personFieldIn(row.cells), 'otherJourney', earlier));
+}
+
+/** The roster releases their seats, unless another row books them that day. */
+function addDayOff(
+  sheet: OpenSheet,
+  row: RowToCheck,
+  { rider, shiftDate: date, duty }: DayOff
+) {
+  const { days, tripRows } = sheet.personFor(rider);
+  const other = tripRows?.get(date);
+  if (other)
+    return rejected(
+      row,
+      problem('status', 'otherDuty', { row: other, date: { date } })
+    );
+  sheet.dates.add(date);
+  if (date >= sheet.firstDate && date <= sheet.lastDate)
+    days.set(date, { date, row: row.row, duty, legs: [] });
+  return accepted(row, 'released', note('off', {}));
 }
 
 export async function planShifts(
   ctx: Context,
   caller: Caller,
-  directory: Directory,
-  sheetRows: readonly SheetRow[],
-  answers: Answers
-): Promise<ShiftPlan> {
-  const typed = new Set(sheetRows.map(({ cells }) => cells.date ?? ''));
-  const dates = [...typed].flatMap(text => parseDate(text, answers) ?? []);
-  const schedule = await readSchedule(ctx, caller, dates);
-  const readJourney = journeyReader(directory, answers);
-  const choices = collectChoices(answers.choices);
-  const firsts = new Map<string, RowJourney>();
+  sheet: OpenSheet,
+  sheetRows: readonly RowToCheck[]
+) {
+  const choices = collectChoices(sheet.job.choices);
+  const readJourneys = journeyReader(sheet, choices.shiftIdFor);
+  const read: ReturnType<typeof readJourneys>[] = [];
+  await eachInTurns(sheetRows, row => read.push(readJourneys(row)));
+  const journeys = read.filter(one => Array.isArray(one)).flat();
+  const schedule = await readSchedule(ctx, caller, journeys);
+  const legs = new Map<string, Leg>();
   const repeats: { position: number; first: number }[] = [];
-  const claims: RowClaim[] = [];
 
-  function check(row: SheetRow, position: number): RowResult {
-    const journey = readJourney(row.cells);
-    if (isProblem(journey)) return rejected(row, journey);
-    const key = journeyKey(journey);
-    const first = firsts.get(key);
-    if (first) {
+  function check(
+    row: RowToCheck,
+    position: number,
+    ways: Journey[]
+  ): RowResult {
+    const tried = ways.map(journey => ({
+      journey,
+      meant: tripsMeant(schedule, journey, choices.pickedFor(journey)),
+    }));
+    // Without a direction, the time may fit only one of them.
+    const [only, another] =
+      tried.length > 1 ? tried.filter(({ meant }) => !isProblem(meant)) : tried;
+    if (!only || another) return rejected(row, missing('direction'));
+    const { journey, meant } = only;
+    const { rider, route } = journey;
+    const shiftDate =
+      (isProblem(meant) ? undefined : meant[0]?.shiftDate) ?? journey.shiftDate;
+    sheet.addTripRow(rider, shiftDate, row.row);
+    const key = seatKey(rider.id, shiftDate, route.direction);
+    const first = legs.get(key);
+    if (first && !first.fault) {
       repeats.push({ position, first: first.position });
       return repeatOf(first, row, journey);
     }
 
-    const trips = schedule.tripsFor(journey);
-    const wanted = journey.time ? [journey.time] : choices.pickedFor(journey);
-    const match = matchTrips(journey, wanted, trips, schedule.seatFor(key));
-    if (!journey.time && timesOf(trips).length > 1)
-      choices.offer(journey, trips, 'choose' in match);
-    if (isProblem(match)) return rejected(row, match);
+    const seat = schedule.seatFor(key);
+    const match = isProblem(meant)
+      ? meant
+      : matchTrips(schedule, journey, meant, seat);
+    if (journey.isOpen && timesOf(schedule.tripsFor(journey)).length > 1)
+      choices.offer(journey, schedule.tripsFor(journey), 'choose' in match);
     if ('choose' in match) return rejected(row, severalTrips(match.choose));
 
-    firsts.set(key, { position, row, journey });
-    if ('holds' in match)
-      return accepted(row, 'unchanged', bookedNote(match.holds.trip.time));
-    const { buses, moves } = match;
-    claims.push({ position, row, journey, buses, moves });
-    return accepted(row, 'new', null);
+    const moves = seat && isMovable(seat) ? seat : undefined;
+    const opposite = seatKey(rider.id, shiftDate, oppositeOf(route.direction));
+    const leg: Leg = { position, row, journey, opposite, moves, buses: [] };
+    if ('holds' in match) {
+      legs.set(key, { ...leg, isHeld: true });
+      return accepted(row, 'unchanged', busNote(match.holds.trip, journey));
+    }
+    const refusal =
+      (!isProblem(meant) && isProblem(match) && match) ||
+      changedSincePreview(
+        row,
+        { outcome: moves ? 'changed' : 'new', basis: basisOf(moves) },
+        'seatChanged'
+      );
+    if (refusal) return rejected(row, refusal);
+    if (isProblem(match)) leg.fault = match;
+    else leg.buses = match.buses;
+    legs.set(key, leg);
+    return leg.fault ? rejected(row, leg.fault) : accepted(row, 'new', null);
   }
 
-  const rows: RowResult[] = [];
-  await eachInTurns(sheetRows, row => rows.push(check(row, rows.length)));
+  /** When a shift changes, the seat of the old one goes even if the new bus has none. */
+  function withoutBus({
+    row,
+    journey,
+    opposite,
+    moves,
+    buses,
+    fault = tripFull(buses),
+  }: Leg): RowResult {
+    if (!moves) return rejected(row, fault);
+    const other = legs.get(opposite);
+    const isNewShift =
+      journey.shift ||
+      (other && !other.isHeld && !other.fault) ||
+      row.shown?.problem;
+    return isNewShift
+      ? {
+          ...accepted(row, 'released', null, basisOf(moves)),
+          problem: andSeat(fault, 'oldSeatReleased', moves),
+        }
+      : rejected(row, andSeat(fault, 'oldSeatKept', moves));
+  }
 
+  function strandedBy(
+    { row, journey, opposite, moves }: Leg,
+    bus: ScheduledTrip
+  ) {
+    const seat =
+      moves && !legs.has(opposite) ? schedule.seatFor(opposite) : undefined;
+    // Confirm sees only the ready rows, so it goes by what the preview found.
+    if (
+      !seat ||
+      !isMovable(seat) ||
+      moves?.trip === bus ||
+      (row.shown && !row.shown.problem)
+    )
+      return undefined;
+    const [toWork, toHome] =
+      seat.direction === 'to_work' ? [seat.trip, bus] : [bus, seat.trip];
+    const fits = journey.shift
+      ? schedule.serves(seat.trip, journey.shift)
+      : +toHome.departAt - +toWork.finishAt >= SHORTEST_SHIFT_MS;
+    return fits ? undefined : seat;
+  }
+
+  const rows = new Array<RowResult>(sheetRows.length);
+  const eachRead = (
+    work: (
+      one: (typeof read)[number],
+      row: RowToCheck,
+      position: number
+    ) => RowResult | undefined
+  ) =>
+    eachInTurns(sheetRows.entries(), ([position, row]) => {
+      const result = work(read[position] ?? [], row, position);
+      if (result) rows[position] = result;
+    });
+  await eachRead((one, row, position) => {
+    if (isProblem(one)) return rejected(row, one);
+    return Array.isArray(one) ? check(row, position, one) : undefined;
+  });
+  await eachRead((one, row) =>
+    'duty' in one ? addDayOff(sheet, row, one) : undefined
+  );
+
+  const claims = [...legs.values()].filter(({ isHeld }) => !isHeld);
   const allotted = await allotSeats(claims);
   const requests: RowSeatRequest[] = [];
-  await eachInTurns(claims, claim => {
-    const bus = allotted.get(claim);
-    rows[claim.position] = resultOf(claim, bus);
-    if (bus) requests.push(seatRequestOf(claim, bus));
+  const releases: { position: number; seat: ExistingSeat }[] = [];
+  await eachInTurns(claims, leg => {
+    const { position, row, journey, moves } = leg;
+    const bus = allotted.get(leg);
+    if (!bus) {
+      const result = (rows[position] = withoutBus(leg));
+      if (moves && result.outcome === 'released')
+        releases.push({ position, seat: moves });
+      return;
+    }
+    const strands = strandedBy(leg, bus);
+    const result = accepted(
+      row,
+      moves ? 'changed' : 'new',
+      busNote(bus, journey, moves),
+      basisOf(moves)
+    );
+    if (strands)
+      result.problem = problem('direction', 'stranded', {
+        seat: nameSeat(strands),
+      });
+    rows[position] = result;
+    requests.push({
+      position,
+      bus,
+      strands,
+      leaves: moves?.trip,
+      riderId: journey.rider.id,
+      tripId: bus.id,
+      stopId: journey.pickup.id,
+      dropOffStopId: journey.dropOff?.id,
+      replaces: moves?.id,
+    });
   });
   // The repeat of a row that found no seat isn't booked either.
   for (const { position, first } of repeats) {
@@ -137,39 +277,6 @@ export async function planShifts(
     if (why && repeat && !repeat.problem)
       rows[position] = rejected(repeat, why);
   }
-  return { rows, requests, choices: choices.list() };
+  const findings = { nightQuestion: await nightQuestion(sheet, journeys) };
+  return { rows, requests, releases, findings, choices: choices.list() };
 }
-
-function resultOf(
-  { row, buses, moves, journey }: RowClaim,
-  bus?: ScheduledTrip
-): RowResult {
-  if (!bus) return rejected(row, tripFull(buses));
-  const { time } = bus;
-  const stop = bus.closedStops?.[journey.named.id]?.replacementName;
-  if (stop) {
-    const diverted = note('diverted', {
-      time,
-      stop,
-      closed: journey.named.name,
-    });
-    return accepted(row, moves ? 'changed' : 'new', diverted);
-  }
-  return moves
-    ? accepted(row, 'changed', note('moved', { time, seat: nameSeat(moves) }))
-    : accepted(row, 'new', bookedNote(time));
-}
-
-const seatRequestOf = (
-  { position, journey, moves }: RowClaim,
-  bus: ScheduledTrip
-): RowSeatRequest => ({
-  position,
-  bus,
-  leaves: moves?.trip,
-  riderId: journey.rider.id,
-  tripId: bus.id,
-  stopId: journey.pickup.id,
-  dropOffStopId: journey.dropOff?.id,
-  replaces: moves?.id,
-});

@@ -1,9 +1,9 @@
 // Makes an import's preview, and makes it anew when the admin answers it.
 
 import { randomUUID } from 'node:crypto';
+import type { ImportCheck } from '@shiftline/shared/contracts/admin/importQuestions';
 import type {
-  DateOrder,
-  ShiftTimes,
+  ShiftPick,
   UploadQuery,
 } from '@shiftline/shared/contracts/admin/imports';
 import {
@@ -12,44 +12,78 @@ import {
 } from '@shiftline/shared/contracts/admin/sheets';
 import { ImportColumnsEntity } from '../../db/entities/ImportColumns';
 import { ImportJobEntity } from '../../db/entities/ImportJob';
-import { notFound, Refusal } from '../../lib/refusal';
+import { ImportPersonEntity } from '../../db/entities/ImportPerson';
+import { ImportRowEntity } from '../../db/entities/ImportRow';
+import { UserEntity } from '../../db/entities/User';
+import { idsOf } from '../../lib/collections';
+import { found, notFound, Refusal } from '../../lib/refusal';
 import type { Upload } from '../../lib/sheets/openFile';
 import { readInChildProcess } from '../../lib/sheets/readInChildProcess';
 import type { SheetRow } from '../../lib/sheets/readTable';
-import { inTransaction, type Caller, type Context } from '../context';
+import { inTransaction, type Caller, type Context, type Tx } from '../context';
+import { readShifts } from '../shifts/shifts';
 import { readDirectory, type Directory } from './directory';
+import { explainCodes, readDuties } from './duties';
+import { personCellsKey } from './findPeople';
 import {
   asImportWork,
   lockImport,
+  openQuestion,
   refuseConfirmed,
   refuseUnread,
   withErrors,
 } from './importJobs';
+import { addUpPeople } from './importPeople';
 import { insertRows, readRows, saveResults } from './importRows';
 import { planPeople } from './planPeople';
 import { planShifts } from './planShifts';
-import { summarise, type RowResult } from './rowResult';
+import { previewRoster } from './previewRoster';
+import { noCounts, summarise, type RowResult } from './rowResult';
+import { gatherDays, openSheet } from './sheetRoster';
 import { withPick } from './shiftChoices';
+
+async function checkShifts(
+  tx: Tx,
+  caller: Caller,
+  directory: Directory,
+  job: ImportJobEntity,
+  sheetRows: readonly SheetRow[]
+) {
+  const sheet = await openSheet(tx, caller, directory, job);
+  const { rows, choices, findings } =
+    job.layout === 'table'
+      ? await planShifts(tx, caller, sheet, sheetRows)
+      : { ...(await gatherDays(sheet, sheetRows)), choices: [] };
+  await tx.db.delete(ImportPersonEntity, { importId: job.id });
+  const ofRoster = await previewRoster(tx, caller, sheet, rows);
+  return {
+    rows,
+    choices,
+    findings: { ...findings, ...ofRoster, ...sheet.duties.findings() },
+  };
+}
 
 /** The rows' results, and what they make of the job. */
 async function check(
-  ctx: Context,
+  tx: Tx,
   caller: Caller,
   directory: Directory,
   job: ImportJobEntity,
   sheetRows: readonly SheetRow[]
 ): Promise<{ rows: RowResult[]; checked: ImportJobEntity }> {
-  const { rows, choices } =
+  const { rows, ...results } =
     job.kind === 'shifts'
-      ? await planShifts(ctx, caller, directory, sheetRows, job)
-      : {
-          ...(await planPeople(ctx, caller, directory, sheetRows)),
-          choices: [],
-        };
-  const status = job.dateQuestion && !job.dateOrder ? 'uploaded' : 'validated';
+      ? await checkShifts(tx, caller, directory, job, sheetRows)
+      : { rows: (await planPeople(tx, caller, directory, sheetRows)).rows };
+  const summed = { ...job, ...results, ...summarise(rows, job) };
+  const status = openQuestion(summed) ? 'uploaded' : 'validated';
   return {
     rows,
-    checked: { ...job, ...summarise(rows, job.columns), choices, status },
+    checked: {
+      ...summed,
+      ...(await addUpPeople(tx, summed, summed.counts)),
+      status,
+    },
   };
 }
 
@@ -74,7 +108,14 @@ const newJob = (
   remarks: [],
   dateQuestion: null,
   dateOrder: null,
-  ...summarise([], {}),
+  layout: 'table',
+  firstDayQuestion: null,
+  answers: {},
+  peopleMeant: {},
+  findings: {},
+  rowCount: 0,
+  counts: noCounts(),
+  errors: [],
   choices: [],
   failedSincePreview: 0,
 });
@@ -107,8 +148,15 @@ export async function previewUpload(
   ]);
 
   const job = { ...blank, ...sheet, dateOrder: dateOrder ?? sheet.dateOrder };
-  const { rows, checked } = await check(ctx, caller, directory, job, sheetRows);
-  await inTransaction(ctx, async tx => {
+  await (await readDuties(ctx, caller)).forgetReasons(sheetRows);
+  return inTransaction(ctx, async tx => {
+    const { rows, checked } = await check(
+      tx,
+      caller,
+      directory,
+      job,
+      sheetRows
+    );
     await tx.db.insert(ImportJobEntity, checked);
     await insertRows(tx, job, rows);
     if (chosen)
@@ -116,21 +164,21 @@ export async function previewUpload(
         'orgId',
         'headingsHash',
       ]);
+    return withErrors(tx, caller, checked);
   });
-  return withErrors(ctx, caller, checked);
 }
 
 const checkAgain = (
   ctx: Context,
   caller: Caller,
   id: string,
-  answer: (job: ImportJobEntity) => Partial<ImportJobEntity>
+  answer: (tx: Tx, job: ImportJobEntity) => Promise<Partial<ImportJobEntity>>
 ) =>
   inTransaction(asImportWork(ctx, caller), async tx => {
     const job = await lockImport(tx, caller, id);
     await refuseConfirmed(tx, job);
     refuseUnread(job);
-    const answered = { ...job, ...answer(job) };
+    const answered = { ...job, ...(await answer(tx, job)) };
     const before = await readRows(tx, job, 'all');
     const directory = await readDirectory(tx, caller);
     const { rows, checked } = await check(
@@ -149,18 +197,47 @@ export const recheckImport = (
   ctx: Context,
   caller: Caller,
   id: string,
-  { dateOrder }: { dateOrder?: DateOrder }
-) => checkAgain(ctx, caller, id, () => (dateOrder ? { dateOrder } : {}));
+  { dateOrder, codes, person, ...answers }: ImportCheck
+) =>
+  checkAgain(ctx, caller, id, async (tx, job) => {
+    const { orgId } = caller;
+    if (codes) await explainCodes(tx, caller, codes);
+    const peopleMeant = { ...job.peopleMeant };
+    if (person) {
+      const row = await tx.db.findOneBy(ImportRowEntity, {
+        importId: id,
+        id: person.row,
+      });
+      const user = await tx.db.findOneBy(UserEntity, {
+        orgId,
+        id: person.userId,
+      });
+      peopleMeant[personCellsKey(found(row, 'user').cells)] = found(
+        user,
+        'user'
+      ).id;
+    }
+    return {
+      dateOrder: dateOrder ?? job.dateOrder,
+      answers: { ...job.answers, ...answers },
+      peopleMeant,
+    };
+  });
 
 export const pickShift = (
   ctx: Context,
   caller: Caller,
   id: string,
-  { riderIds, times }: { riderIds: string[]; times: Partial<ShiftTimes> }
+  pick: ShiftPick
 ) =>
-  checkAgain(ctx, caller, id, ({ choices }) => {
-    const listed = new Set(choices.map(choice => choice.id));
-    if (!riderIds.every(riderId => listed.has(riderId)))
+  checkAgain(ctx, caller, id, async (tx, { choices }) => {
+    const listed = new Set(idsOf(choices));
+    if (!pick.riderIds.every(riderId => listed.has(riderId)))
       throw notFound('rider');
-    return { choices: withPick(choices, riderIds, times) };
+    if (
+      pick.shiftId &&
+      !idsOf(await readShifts(tx, caller)).includes(pick.shiftId)
+    )
+      throw notFound('shift');
+    return { choices: withPick(choices, pick) };
   });

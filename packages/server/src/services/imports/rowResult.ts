@@ -1,5 +1,6 @@
 // The result of checking a row, and the summary of all rows.
 
+import type { Layout } from '@shiftline/shared/contracts/admin/importQuestions';
 import {
   MAX_ERRORS_LISTED,
   READY_OUTCOMES,
@@ -24,14 +25,14 @@ import {
 } from '@shiftline/shared/words/phrase';
 import { word } from '@shiftline/shared/words/word';
 import type { ImportJobEntity } from '../../db/entities/ImportJob';
-import { ImportRowEntity } from '../../db/entities/ImportRow';
+import type { ImportRowEntity } from '../../db/entities/ImportRow';
 import type { SheetRow } from '../../lib/sheets/readTable';
 
 /** What a row does, and the state of things that this rests on. */
 export type Effect = Pick<ImportRowEntity, 'outcome' | 'basis'>;
-export type RowResult = ImportRow & Effect;
+export type RowResult = ImportRow & Effect & SheetRow;
 /** At Confirm, `shown` is what the preview said of it. */
-export type RowToCheck = SheetRow & { shown?: Effect };
+export type RowToCheck = SheetRow & { shown?: RowResult };
 
 const MAX_CACHED_TEXTS = 20_000;
 const texts = new Map<string, string>();
@@ -86,11 +87,12 @@ export const brokenFormula = (cells: Cells, field: SheetField) =>
     : undefined;
 
 export const rejected = (
-  { row, cells }: SheetRow,
+  { row, cells, days }: SheetRow,
   why: Problem
 ): RowResult => ({
   row,
   cells,
+  days,
   outcome: 'error',
   problem: brokenFormula(cells, why.field) ?? why,
   note: null,
@@ -98,11 +100,11 @@ export const rejected = (
 });
 
 export const accepted = (
-  { row, cells }: SheetRow,
+  { row, cells, days }: SheetRow,
   outcome: Exclude<RowOutcome, 'error'>,
   note: string | null,
   basis: string | null = null
-): RowResult => ({ row, cells, outcome, problem: null, note, basis });
+): RowResult => ({ row, cells, days, outcome, problem: null, note, basis });
 
 export const isReady = ({ outcome }: Effect): boolean =>
   READY_OUTCOMES.includes(outcome);
@@ -114,8 +116,10 @@ export function changedSincePreview(
   cause: KeyUnder<'imports.sincePreview'>
 ): Problem | undefined {
   if (!shown || !isReady(now)) return undefined;
-  if (shown.outcome === now.outcome && (shown.basis ?? now.basis) === now.basis)
-    return undefined;
+  const isAsShown = shown.basis
+    ? shown.basis === now.basis
+    : shown.outcome === now.outcome;
+  if (isAsShown) return undefined;
   return problem(personFieldIn(cells), 'sincePreview', {
     cause: phrase(`imports.sincePreview.${cause}`),
   });
@@ -138,15 +142,44 @@ function errorMessage(
   );
 }
 
+export const noCounts = (): ImportCounts => ({
+  new: 0,
+  changed: 0,
+  unchanged: 0,
+  released: 0,
+  error: 0,
+});
+
+/** The seats of roster days aren't counted here, but by `addUpPeople`. */
+export function countRows(
+  counts: ImportCounts,
+  layout: Layout,
+  {
+    outcome,
+    hasProblem,
+    count,
+  }: { outcome: RowOutcome; hasProblem: boolean; count: number }
+) {
+  if (hasProblem) counts.error += count;
+  if (layout !== 'table' || outcome === 'error') return;
+  // A ready row with a problem gives up the seat of an old shift.
+  if (hasProblem) counts.released += count;
+  if (outcome !== 'released') counts[outcome] = (counts[outcome] ?? 0) + count;
+}
+
 export function summarise(
   rows: readonly ImportRow[],
-  columns: Cells
+  { columns, layout }: Pick<ImportJobEntity, 'columns' | 'layout'>
 ): Pick<ImportJobEntity, 'rowCount' | 'counts' | 'errors'> {
-  const counts: ImportCounts = { new: 0, changed: 0, unchanged: 0, error: 0 };
+  const counts = noCounts();
   const errors: RowError[] = [];
   for (const line of rows) {
     const { row, outcome, problem } = line;
-    counts[outcome] = (counts[outcome] ?? 0) + 1;
+    countRows(counts, layout, {
+      outcome,
+      hasProblem: Boolean(problem),
+      count: 1,
+    });
     if (problem && errors.length < MAX_ERRORS_LISTED)
       errors.push({ row, message: errorMessage(line, problem, columns) });
   }

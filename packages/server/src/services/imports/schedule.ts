@@ -1,6 +1,13 @@
 // The trips and seats of the shift dates that a sheet covers.
 
+import type { CancelCause } from '@shiftline/shared/contracts/bookings';
 import type { Direction } from '@shiftline/shared/contracts/fields';
+import type { Hours } from '@shiftline/shared/contracts/shifts';
+import {
+  servesShift,
+  shiftSpan,
+  tripsServing,
+} from '@shiftline/shared/rules/shifts';
 import {
   addDays,
   localDate,
@@ -13,6 +20,7 @@ import { BookingEntity } from '../../db/entities/Booking';
 import { TripEntity } from '../../db/entities/Trip';
 import { batchesInTurns, eachInTurns } from '../../lib/batches';
 import { addToGroup, byId, memoize } from '../../lib/collections';
+import { readAwayDays } from '../bookings/readAbsences';
 import type { Caller, Context } from '../context';
 import { readOrganisation } from '../organisations/readOrganisation';
 import type { Journey } from './shiftCells';
@@ -47,6 +55,7 @@ type SeatRow = Pick<
   | 'direction'
   | 'status'
   | 'source'
+  | 'cancelCause'
   | 'stopId'
   | 'dropOffStopId'
 > & {
@@ -58,11 +67,20 @@ export interface ExistingSeat extends SeatRow {
   trip: ScheduledTrip;
 }
 
-interface Schedule {
+export interface Schedule {
   /** In the order they leave, without the cancelled ones. */
   tripsFor(journey: Journey): ScheduledTrip[];
-  /** The rider's seat, or else the one that they missed or cancelled. */
-  seatFor(journeyKey: string): ExistingSeat | undefined;
+  /** The nearest first. */
+  tripsServing(journey: Journey, shift: Hours): ScheduledTrip[];
+  serves(trip: ScheduledTrip, shift: Hours): boolean;
+  /** The rider's seat, or else the one that they missed. */
+  seatFor(seatKey: string): ExistingSeat | undefined;
+  isAway(riderId: string, shiftDate: string): boolean;
+  /** Who took the rider off one of these trips, if the rider or an admin did. */
+  cancellationOf(
+    rider: { id: string },
+    trips: ScheduledTrip[]
+  ): CancelCause | undefined;
 }
 
 /** How far a shift date may lie from the date of departure. */
@@ -72,11 +90,11 @@ const TRIPS_PER_READ = 100;
 async function readTrips(
   ctx: Context,
   caller: Caller,
-  shiftDates: string[]
+  shiftDates: string[],
+  timezone: string
 ): Promise<ScheduledTrip[]> {
   const [first, ...later] = shiftDates.toSorted();
   if (!first) return [];
-  const { timezone } = await readOrganisation(ctx, caller);
   const { start, end } = spanOfDates(
     addDays(first, -SHIFT_DATE_SLACK_DAYS),
     addDays(later.at(-1) ?? first, SHIFT_DATE_SLACK_DAYS),
@@ -104,21 +122,29 @@ async function readTrips(
   }));
 }
 
-const seatKey = (riderId: string, shiftDate: string, direction: Direction) =>
-  riderId + shiftDate + direction;
-
 /** Rows with one key compete for the same seat. */
-export const journeyKey = ({ rider, shiftDate, route }: Journey): string =>
-  seatKey(rider.id, shiftDate, route.direction);
+export const seatKey = (
+  riderId: string,
+  shiftDate: string,
+  direction: Direction
+) => riderId + shiftDate + direction;
 
-const PRECEDENCE = { cancelled: 0, no_show: 1, booked: 2, attended: 2 };
+const around = (date: string) => [-1, 0, 1].map(days => addDays(date, days));
 
 export async function readSchedule(
   ctx: Context,
   caller: Caller,
-  shiftDates: string[]
+  journeys: Journey[]
 ): Promise<Schedule> {
-  const scheduled = await readTrips(ctx, caller, shiftDates);
+  const datesAround = memoize(around);
+  const shiftDates = new Set<string>();
+  for (const { date, isTravelDate, shift } of journeys)
+    for (const one of isTravelDate || shift ? datesAround(date) : [date])
+      shiftDates.add(one);
+  const { timezone } = await readOrganisation(ctx, caller);
+  const scheduled = await readTrips(ctx, caller, [...shiftDates], timezone);
+  const dates = [...shiftDates].sort();
+  const [from, to] = [dates[0], dates.at(-1)];
   const runningOn = memoize<string, Map<string, ScheduledTrip[]>>(
     () => new Map()
   );
@@ -128,30 +154,60 @@ export async function readSchedule(
   });
 
   const seats = new Map<string, ExistingSeat>();
+  const cancellations = new Map<string, CancelCause>();
   for await (const batch of batchesInTurns(scheduled, TRIPS_PER_READ)) {
     const trips = byId(batch);
     const rows = await ctx.db
       .createQueryBuilder(BookingEntity, 'booking')
       .select(
-        `id, "tripId", "riderId", direction, status, source, "stopId", "dropOffStopId",
+        `id, "tripId", "riderId", direction, status, source, "cancelCause", "stopId", "dropOffStopId",
          CASE direction WHEN 'to_work' THEN "stopName" ELSE "destinationName" END AS place`
       )
       .where({ orgId: caller.orgId, tripId: Any([...trips.keys()]) })
-      .andWhere(`(status <> 'cancelled' OR "cancelCause" = 'rider')`)
+      .andWhere(
+        `(status <> 'cancelled' OR "cancelCause" IN ('rider', 'admin'))`
+      )
       .getRawMany<SeatRow>();
     for (const row of rows) {
       const trip = trips.get(row.tripId);
       if (!trip) continue;
       const key = seatKey(row.riderId, trip.shiftDate, row.direction);
-      const other = seats.get(key);
-      if (!other || PRECEDENCE[row.status] > PRECEDENCE[other.status])
+      if (row.status === 'cancelled')
+        cancellations.set(row.riderId + trip.id, row.cancelCause ?? 'rider');
+      else if (row.status !== 'no_show' || !seats.has(key))
         seats.set(key, Object.assign(row, { trip }));
     }
   }
 
+  const tripsOn = (shiftDate: string, { route }: Journey) =>
+    runningOn(shiftDate).get(route.id) ?? [];
+  const tripsAround = (journey: Journey) =>
+    datesAround(journey.date).flatMap(date => tripsOn(date, journey));
+  const tripsFor = (journey: Journey) =>
+    journey.isTravelDate
+      ? tripsAround(journey).filter(({ date }) => date === journey.date)
+      : tripsOn(journey.date, journey);
+  const spansOf = memoize((shift: Hours) =>
+    memoize((date: string) => shiftSpan(date, shift, timezone))
+  );
+
   return {
-    tripsFor: ({ route, shiftDate }) =>
-      runningOn(shiftDate).get(route.id) ?? [],
+    tripsFor,
+    tripsServing(journey, shift) {
+      const { date, isTravelDate, route } = journey;
+      const trips = isTravelDate ? tripsFor(journey) : tripsAround(journey);
+      return (isTravelDate ? datesAround(date) : [date]).flatMap(start =>
+        tripsServing(trips, spansOf(shift)(start), route.direction)
+      );
+    },
+    serves: (trip, shift) =>
+      datesAround(trip.date).some(start =>
+        servesShift(trip, spansOf(shift)(start))
+      ),
     seatFor: key => seats.get(key),
+    isAway:
+      from && to ? await readAwayDays(ctx, caller, { from, to }) : () => false,
+    cancellationOf: (rider, trips) =>
+      trips.map(({ id }) => cancellations.get(rider.id + id)).find(Boolean),
   };
 }

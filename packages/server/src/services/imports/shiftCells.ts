@@ -3,56 +3,86 @@
 import type { Problem } from '@shiftline/shared/contracts/admin/imports';
 import type { Cells } from '@shiftline/shared/contracts/admin/sheets';
 import type { Direction } from '@shiftline/shared/contracts/fields';
+import type { Duty } from '@shiftline/shared/contracts/roster';
 import type { Route, Stop } from '@shiftline/shared/contracts/routes';
-import { stopsFromOne } from '@shiftline/shared/rules/stops';
-import { formatDate } from '@shiftline/shared/rules/time';
-import { joined, phrase } from '@shiftline/shared/words/phrase';
-import { memoize } from '../../lib/collections';
+import { shiftOfDuty } from '@shiftline/shared/rules/roster';
 import {
-  dateReadings,
-  isUtcInstant,
-  parseDate,
-  withoutWeekday,
-  type DateContext,
-} from '../../lib/sheets/dates';
-import { parseTime } from '../../lib/sheets/times';
+  homeSideStops,
+  stopsFromOne,
+  twinOf,
+} from '@shiftline/shared/rules/stops';
+import { instantAt } from '@shiftline/shared/rules/time';
+import { defaultShiftDate } from '@shiftline/shared/rules/trips';
+import { phrase } from '@shiftline/shared/words/phrase';
+import { memoize } from '../../lib/collections';
+import type { SheetRow } from '../../lib/sheets/readTable';
 import { parseDirection } from '../../lib/sheets/words';
 import { findStop } from '../network/readRoutes';
-import type { Directory, Person } from './directory';
-import { riderFinder } from './findPeople';
+import { pairOf, type Directory, type Person } from './directory';
 import { isProblem, missing, problem } from './rowResult';
+import type { OpenSheet } from './sheetRoster';
+import { timingOf, type Timing } from './travelDates';
 
-export interface Journey {
+export interface DayOff {
   rider: Person;
+  shiftDate: string;
+  duty: Duty;
+}
+
+export interface Journey extends Timing {
+  rider: Person;
+  /** The one that its trip has by default. */
   shiftDate: string;
   route: Route;
   /** The stop in the row: the pickup or, going home, usually the drop-off. */
   named: Stop;
   pickup: Stop;
   dropOff: Stop | undefined;
-  time: string | undefined;
+  /** The row's own, or the one picked for its rider. */
+  shift: ReturnType<typeof shiftOfDuty>;
+  /** The row names one, at a site that defines none. */
+  hasUnknownShift: boolean;
+  /** The row itself doesn't say which departure it means. */
+  isOpen: boolean;
 }
 
-function routeOf(directory: Directory, name: string, direction: Direction) {
-  const routes = directory.routesNamed(name);
+/** One route, or both of a pair if nothing settles the direction yet. */
+function routesOf(
+  directory: Directory,
+  name: string | undefined,
+  ownId: string | null,
+  direction: Direction | undefined
+): Route[] | Problem {
+  const routes = name ? directory.routesNamed(name) : pairOf(directory, ownId);
   if (isProblem(routes)) return routes;
+  const [first] = routes;
+  if (!first) return missing('route');
+  if (!direction) return routes;
   // Naming either route of a pair names both.
   const route =
     routes.find(named => named.direction === direction) ??
-    directory.routes.find(({ id }) => id === routes[0]?.pairedRouteId);
-  if (route) return route;
+    directory.routes.find(({ id }) => id === first.pairedRouteId);
+  if (route) return [route];
   const way = phrase(`imports.way.${direction}`);
-  return problem('direction', 'wrongDirection', { name, way });
+  return problem('direction', 'wrongDirection', {
+    name: name ?? first.name,
+    way,
+  });
 }
 
 function stopsOf(
   directory: Directory,
   route: Route,
-  name: string,
-  dropOffName: string | undefined,
+  { stop: name, dropOff: dropOffName }: Cells,
   home: Stop | undefined
 ): Pick<Journey, 'named' | 'pickup' | 'dropOff'> | Problem {
-  const named = directory.stopNamed(route, name);
+  const livesOnLine =
+    !name &&
+    home &&
+    pairOf(directory, route.id).some(({ stops }) => stops.includes(home));
+  const named = name
+    ? directory.stopNamed(route, name)
+    : (livesOnLine && twinOf(home, homeSideStops(route))) || missing('stop');
   if (isProblem(named)) return named;
   const { pickup = named, dropOff } = stopsFromOne(route, named, home);
   if (pickup === route.stops.at(-1)) return problem('stop', 'lastStop');
@@ -66,62 +96,98 @@ function stopsOf(
     : problem('dropOff', 'earlyDropOff');
 }
 
+/** A row gives a journey for each direction that it can mean. */
 export function journeyReader(
-  directory: Directory,
-  dateContext: DateContext
-): (cells: Cells) => Journey | Problem {
-  const readRider = riderFinder(directory.people);
-  const readDate = memoize((text: string) => dateOf(text, dateContext));
+  sheet: OpenSheet,
+  shiftIdFor: (rider: Person) => string | undefined
+): (row: SheetRow) => Journey[] | DayOff | Problem {
+  const { directory, duties, job } = sheet;
+  const { organisation } = directory;
   const readDirection = memoize(parseDirection);
-  const readTime = memoize(parseTime);
   const homeStop = memoize((id: string | null) =>
     findStop(directory.routes, id)
   );
-
-  return cells => {
-    const rider = readRider(cells);
-    if (isProblem(rider)) return rider;
-    const shiftDate = cells.date ? readDate(cells.date) : missing('date');
-    if (isProblem(shiftDate)) return shiftDate;
-
-    if (!cells.direction) return missing('direction');
-    const direction = readDirection(cells.direction);
-    if (!direction) return problem('direction', 'unknownDirection');
-    if (!cells.route) return missing('route');
-    const route = routeOf(directory, cells.route, direction);
-    if (isProblem(route)) return route;
-
-    if (!cells.stop) return missing('stop');
-    const home = homeStop(rider.homeStopId);
-    const stops = stopsOf(directory, route, cells.stop, cells.dropOff, home);
-    if (isProblem(stops)) return stops;
-    const { named, pickup, dropOff } = stops;
-
-    const time = cells.time ? readTime(cells.time) : undefined;
-    if (time === null) return problem('time', 'notATime');
-    return { rider, shiftDate, route, named, pickup, dropOff, time };
-  };
-}
-
-function dateOf(text: string, context: DateContext): string | Problem {
-  const date = parseDate(text, context);
-  if (date) return date;
-  if (isUtcInstant(text)) return problem('date', 'utcDate');
-  const plain = parseDate(withoutWeekday(text), context);
-  if (plain)
-    return problem('date', 'weekday', {
-      date: formatDate(plain, 'D MMMM YYYY'),
-      weekday: formatDate(plain, 'dddd'),
-    });
-
-  const { dateOrder, uploadedAt } = context;
-  const readings = Object.values(dateReadings(text, uploadedAt)).flatMap(
-    reading => (reading ? formatDate(reading, 'D MMMM') : [])
+  const shiftOf = memoize((duty: Duty) => shiftOfDuty(duty, duties.shifts));
+  const timings = new Map<string, Timing | Problem>();
+  const shiftDatesOf = memoize(
+    ({ date, isTravelDate, pickupTime, time = pickupTime }: Timing) =>
+      memoize((direction: Direction) =>
+        isTravelDate && time
+          ? defaultShiftDate(
+              instantAt(date, time, organisation.timezone),
+              direction,
+              organisation
+            )
+          : date
+      )
   );
-  if (readings.length === 0) return problem('date', 'notADate');
-  return dateOrder
-    ? problem('date', 'swapped', {
-        order: phrase(`imports.order.${dateOrder}`),
-      })
-    : problem('date', 'unclearDate', { dates: joined(readings, 'or') });
+
+  return ({ row, cells }) => {
+    const rider = sheet.riderIn(cells);
+    if (isProblem(rider)) return rider;
+    const when = `${cells.date}\n${cells.time}\n${cells.pickupTime}`;
+    const timing = timings.get(when) ?? timingOf(cells, job);
+    timings.set(when, timing);
+    const direction = cells.direction
+      ? readDirection(cells.direction)
+      : undefined;
+    const shiftDate = isProblem(timing)
+      ? sheet.dateIn(cells.date ?? '')
+      : shiftDatesOf(timing)(direction ?? 'to_work');
+    if (isProblem(shiftDate)) return isProblem(timing) ? timing : shiftDate;
+    /** A faulty row still lists its day, so that its seats don't count as left out. */
+    const faulty = (fault: Problem) => (
+      sheet.addTripRow(rider, shiftDate, row),
+      fault
+    );
+
+    const cell = duties.dutyCell(cells);
+    const hasTime =
+      isProblem(timing) || Boolean(timing.time ?? timing.pickupTime);
+    // A time says it all, and a site with no shifts picks departures instead.
+    const needsCode = !hasTime && duties.shifts.length > 0;
+    const duty = cell && duties.dutyOf(cell.text, needsCode);
+    if (duty && !shiftOf(duty)) return { rider, shiftDate, duty };
+    if (cell && !duty && needsCode)
+      return faulty(problem(cell.field, 'unknownCode', { code: cell.text }));
+    if (cells.direction && !direction)
+      return faulty(problem('direction', 'unknownDirection'));
+    const routes = routesOf(directory, cells.route, rider.routeId, direction);
+    if (isProblem(routes)) return faulty(routes);
+
+    const isOpen = !hasTime && !duty;
+    const pickedId = isOpen ? shiftIdFor(rider) : undefined;
+    const shift = duty
+      ? shiftOf(duty)
+      : duties.shifts.find(({ id }) => id === pickedId);
+    const journeys = routes.map(route => {
+      const stops = stopsOf(
+        directory,
+        route,
+        cells,
+        homeStop(rider.homeStopId)
+      );
+      if (isProblem(stops)) return stops;
+      if (isProblem(timing)) return timing;
+      return {
+        rider,
+        route,
+        typedDate: timing.typedDate,
+        date: timing.date,
+        isTravelDate: timing.isTravelDate,
+        time: timing.time,
+        pickupTime: timing.pickupTime,
+        shiftDate: shiftDatesOf(timing)(route.direction),
+        named: stops.named,
+        pickup: stops.pickup,
+        dropOff: stops.dropOff,
+        shift,
+        hasUnknownShift: Boolean(cell && !duty),
+        isOpen,
+      };
+    });
+    const sound = journeys.filter((one): one is Journey => !isProblem(one));
+    const fault = journeys.find(isProblem);
+    return fault && sound.length === 0 ? faulty(fault) : sound;
+  };
 }

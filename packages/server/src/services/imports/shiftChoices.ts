@@ -3,6 +3,7 @@
 
 import type {
   RiderChoice,
+  ShiftPick,
   ShiftTimes,
 } from '@shiftline/shared/contracts/admin/imports';
 import type { Direction } from '@shiftline/shared/contracts/fields';
@@ -31,9 +32,12 @@ const inOrderOfLeaving = (times: Map<string, boolean>) =>
 /** `earlier` are the choices of the last check, with their picks. */
 export function collectChoices(earlier: readonly RiderChoice[]) {
   const picks = new Map(earlier.map(({ id, picked }) => [id, picked]));
+  const shiftIds = new Map(earlier.map(({ id, shiftId }) => [id, shiftId]));
   const offers = new Map<Person, Offer>();
 
   return {
+    shiftIdFor: ({ id }: Person) => shiftIds.get(id),
+
     pickedFor: ({ rider, route }: Journey): string[] =>
       picks.get(rider.id)?.[route.direction] ?? [],
 
@@ -61,26 +65,27 @@ export function collectChoices(earlier: readonly RiderChoice[]) {
           openRows,
           departures: eachWay(direction => inOrderOfLeaving(times[direction])),
           picked: picks.get(id) ?? eachWay(() => []),
+          shiftId: shiftIds.get(id),
         }))
         .sort((a, b) => compareNames(a.fullName, b.fullName)),
   };
 }
 
-/** Each rider takes those of `times` that their own route offers. */
+/** Each rider takes the shift, or those of `times` that their own route offers. */
 export function withPick(
   choices: readonly RiderChoice[],
-  riderIds: readonly string[],
-  times: Partial<ShiftTimes>
+  { riderIds, times, shiftId }: ShiftPick
 ): RiderChoice[] {
   const selected = new Set(riderIds);
   return choices.map(choice => {
     if (!selected.has(choice.id)) return choice;
+    if (shiftId) return { ...choice, shiftId, picked: eachWay(() => []) };
     const picked = eachWay(direction => {
       const own = choice.departures[direction].filter(time =>
         times[direction]?.includes(time)
       );
       return own.length > 0 ? own : choice.picked[direction];
     });
-    return { ...choice, picked };
+    return { ...choice, picked, shiftId };
   });
 }

@@ -7,6 +7,18 @@ import { adminEndpoint } from '../endpoint';
 import { clockTimeSchema, idSchema, instantSchema, listOf } from '../fields';
 import { pageOf, pageQuery } from '../paging';
 import {
+  answersSchema,
+  checkSchema,
+  dateOrderSchema,
+  dateQuestionSchema,
+  findingsSchema,
+  firstDayQuestionSchema,
+  layoutSchema,
+  nearMatchSchema,
+  peopleFilterSchema,
+  previewPersonSchema,
+} from './importQuestions';
+import {
   cellsSchema,
   columnChoiceSchema,
   headingSchema,
@@ -14,12 +26,17 @@ import {
   sheetFieldSchema,
 } from './sheets';
 
-export const IMPORT_LIMITS = { uploadMb: 20, unpackedMb: 150, rows: 200_000 };
+export const IMPORT_LIMITS = {
+  uploadMb: 20,
+  unpackedMb: 150,
+  rows: 200_000,
+  gridCells: 600_000,
+};
 export const MEGABYTE = 1024 * 1024;
 export const MAX_ERRORS_LISTED = 5000;
 export const IMPORTS_KEPT_DAYS = 180;
 
-/** `uploaded` waits for the order of day and month, `validated` for Confirm. */
+/** `uploaded` waits for an answer about its dates, `validated` for Confirm. */
 export const importStatusSchema = z.enum([
   'uploaded',
   'validated',
@@ -28,26 +45,32 @@ export const importStatusSchema = z.enum([
 ]);
 export type ImportStatus = z.infer<typeof importStatusSchema>;
 
-export const dateOrderSchema = z.enum(['day_first', 'month_first']);
-export type DateOrder = z.infer<typeof dateOrderSchema>;
-
 export const rowOutcomeSchema = z.enum([
   'new',
   'changed',
   'unchanged',
   'error',
   'deactivated',
+  'released',
 ]);
 export type RowOutcome = z.infer<typeof rowOutcomeSchema>;
 
 /** Those that Confirm acts on. */
-export const READY_OUTCOMES: RowOutcome[] = ['new', 'changed', 'deactivated'];
+export const READY_OUTCOMES: RowOutcome[] = [
+  'new',
+  'changed',
+  'released',
+  'deactivated',
+];
 
 const count = z.number().int();
+/** Of seats, or in a list of people of accounts. */
 const countsSchema = z.object({
   new: count,
   changed: count,
   unchanged: count,
+  released: count,
+  /** Faulty rows and cells, and seats that are lacking. */
   error: count,
   /** Left out unless a list of people marks someone as having left. */
   deactivated: count.optional(),
@@ -58,6 +81,8 @@ const problemSchema = z.object({
   field: sheetFieldSchema,
   cause: z.string(),
   hint: z.string(),
+  /** Who was probably meant. Check again with `person` to take them. */
+  meant: nearMatchSchema.optional(),
 });
 export type Problem = z.infer<typeof problemSchema>;
 
@@ -75,17 +100,11 @@ export type ImportRow = z.infer<typeof importRowSchema>;
 const rowErrorSchema = z.object({ row: z.number().int(), message: z.string() });
 export type RowError = z.infer<typeof rowErrorSchema>;
 
-const dateQuestionSchema = z.object({
-  /** A date from the file that shows the difference. */
-  example: z.string(),
-  readings: z.record(dateOrderSchema, z.string().nullable()),
-});
-export type DateQuestion = z.infer<typeof dateQuestionSchema>;
-
 const importSummarySchema = z.object({
   id: idSchema,
   orgId: idSchema,
   kind: importKindSchema,
+  layout: layoutSchema,
   fileName: z.string(),
   status: importStatusSchema,
   rowCount: z.number().int(),
@@ -109,6 +128,10 @@ const importJobSchema = importSummarySchema.extend({
   /** Set when the file itself doesn't decide the order of day and month. */
   dateQuestion: dateQuestionSchema.nullable(),
   dateOrder: dateOrderSchema.nullable(),
+  /** Set when a grid doesn't settle its month or week. */
+  firstDayQuestion: firstDayQuestionSchema.nullable(),
+  answers: answersSchema,
+  ...findingsSchema.shape,
   /** Riders whose rows match several departures, with a shift picked or not. */
   ridersWithChoice: z.number().int(),
   /** Rows that the preview passed and Confirm didn't. */
@@ -138,6 +161,8 @@ const riderChoiceSchema = z.object({
   /** In the order they leave on a shift date, so a morning trip home is last. */
   departures: shiftTimesSchema,
   picked: shiftTimesSchema,
+  /** Picked in place of departures. */
+  shiftId: idSchema.optional(),
 });
 export type RiderChoice = z.infer<typeof riderChoiceSchema>;
 
@@ -154,6 +179,13 @@ const uploadQuery = kindQuery.extend({
   columns: columnChoiceSchema.optional(),
 });
 export type UploadQuery = z.infer<typeof uploadQuery>;
+
+const shiftPickSchema = z.object({
+  riderIds: z.array(idSchema).min(1, fault('noRider')),
+  times: shiftTimesSchema.partial().default({}),
+  shiftId: idSchema.optional(),
+});
+export type ShiftPick = z.infer<typeof shiftPickSchema>;
 
 export const importsApi = {
   upload: adminEndpoint({
@@ -175,8 +207,11 @@ export const importsApi = {
   template: adminEndpoint({
     method: 'get',
     path: '/admin/imports/template',
-    summary: 'An empty sheet that offers the organisation’s routes and stops',
-    query: kindQuery,
+    summary:
+      'An empty sheet that offers the organisation’s routes and stops, or a grid of its riders and next week’s days',
+    query: kindQuery.extend({
+      layout: layoutSchema.exclude(['list']).optional(),
+    }),
     download: true,
   }),
   get: adminEndpoint({
@@ -194,6 +229,15 @@ export const importsApi = {
     }),
     reply: pageOf(importRowSchema),
   }),
+  people: adminEndpoint({
+    method: 'get',
+    path: '/admin/imports/:id/people',
+    summary: 'What an import does to each person’s roster days',
+    query: pageQuery(['id', 'fullName']).extend({
+      show: peopleFilterSchema.default('all'),
+    }),
+    reply: pageOf(previewPersonSchema),
+  }),
   rejected: adminEndpoint({
     method: 'get',
     path: '/admin/imports/:id/rejected',
@@ -203,8 +247,8 @@ export const importsApi = {
   recheck: adminEndpoint({
     method: 'post',
     path: '/admin/imports/:id/check',
-    summary: 'Check a preview again, optionally saying how its dates are meant',
-    body: z.object({ dateOrder: dateOrderSchema.optional() }),
+    summary: 'Check a preview again, with any answers to its questions',
+    body: checkSchema,
     reply: checkedImportSchema,
   }),
   choices: adminEndpoint({
@@ -216,11 +260,9 @@ export const importsApi = {
   pickShift: adminEndpoint({
     method: 'post',
     path: '/admin/imports/:id/shifts',
-    summary: 'Put these riders’ rows without a time on one of these departures',
-    body: z.object({
-      riderIds: z.array(idSchema).min(1, fault('noRider')),
-      times: shiftTimesSchema.partial(),
-    }),
+    summary:
+      'Put these riders’ rows without a time on a shift, or on one of these departures',
+    body: shiftPickSchema,
     reply: checkedImportSchema,
   }),
   confirm: adminEndpoint({

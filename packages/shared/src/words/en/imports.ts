@@ -24,10 +24,20 @@ export const imports = {
       'Rows {{rows}} were hidden or filtered out, but read like the rest.',
     notes_one: 'Row {{rows}} was passed over: a note or a total.',
     notes_other: 'Rows {{rows}} were passed over: a note or a total.',
+    notDays_one:
+      'The column {{rows}} wasn’t read. If it is a day, head it with only its date.',
+    notDays_other:
+      'The columns {{rows}} weren’t read. If they are days, head each with only its date.',
+    sheets_one:
+      'Sheet {{rows}} was passed over: its layout isn’t one that we read.',
+    sheets_other:
+      'Sheets {{rows}} were passed over: their layout isn’t one that we read.',
+    blank_one: 'Row {{rows}} has nothing under any day.',
+    blank_other: 'Rows {{rows}} have nothing under any day.',
     cancelled_one:
-      'Row {{rows}} was passed over: marked as cancelled. An import cancels no booking.',
+      'Row {{rows}} was passed over: marked as cancelled. To release a seat, write Off.',
     cancelled_other:
-      'Rows {{rows}} were passed over: marked as cancelled. An import cancels no booking.',
+      'Rows {{rows}} were passed over: marked as cancelled. To release a seat, write Off.',
   },
   quoted: '“{{text}}”',
   cell: 'Cell {{column}}{{row}}',
@@ -82,6 +92,10 @@ export const imports = {
     seatsOnOldRoute_other: '{{count}} coming seats stay on the old route',
     seatsAtOldStop_one: '{{count}} coming seat keeps its stop',
     seatsAtOldStop_other: '{{count}} coming seats keep their stop',
+    rosteredSeatsFollow_one:
+      '{{count}} rostered seat moves with them, if there is room',
+    rosteredSeatsFollow_other:
+      '{{count}} rostered seats move with them, where there is room',
     seatsReleased_one: '{{count}} coming seat is released',
     seatsReleased_other: '{{count}} coming seats are released',
     requestsWithdrawn_one: '{{count}} request is withdrawn',
@@ -90,6 +104,10 @@ export const imports = {
     tripsNeedDriver_other: '{{count}} coming trips need another driver',
     booked: 'On the {{time}}',
     diverted: 'On the {{time}}, using {{stop}} while {{closed}} is closed',
+    leavesOn: 'It leaves on {{date}}',
+    off: 'Any seat that an import booked for that day is released',
+    oldSeatKept: '{{hint}}. They keep the {{seat}}',
+    oldSeatReleased: '{{hint}}. Their old shift’s {{seat}} is released',
     moved: 'On the {{time}}. Was the {{seat}}',
   },
   roles: {
@@ -138,6 +156,45 @@ export const imports = {
       'This may be {{dates}}. Say which comes first'
     ),
 
+    unclearMonth: problem('Month unclear', 'Say which date the first day is'),
+    otherDay: problem(
+      'Date and time disagree',
+      'This cell holds another day. Write only the time'
+    ),
+    tooFarAhead: problem(
+      'Too far ahead',
+      'A date is in {{year}}. Check the year'
+    ),
+    unknownCode: problem('Unknown code', 'Say what “{{code}}” means'),
+    otherDuty: problem(
+      'Listed twice',
+      'Row {{row}} says something else for {{date}}'
+    ),
+    gap: problem(
+      '{{cause}}',
+      'They have no seat {{way}} for the shift of {{date}}'
+    ),
+    stranded: problem(
+      'No seat the other way',
+      'This row is applied, and their old shift’s {{seat}} is released. Add a row for that direction'
+    ),
+
+    noTripForShift: problem(
+      'No bus for that shift',
+      '{{route}} has no trip {{way}} for {{shift}} that day'
+    ),
+    noPickupAt: problem(
+      'No bus picks up at {{wanted}}',
+      'That day’s buses set off at {{times}}'
+    ),
+    away: problem(
+      'Away that day',
+      'No import books it. If they are back, end the absence on their page'
+    ),
+    adminReleased: problem(
+      'An admin released this seat',
+      'That choice stands. Book it by hand to undo it'
+    ),
     noTrip: problem(
       'No trip that day',
       '{{route}} has no trip {{way}} for this shift date'
@@ -233,7 +290,17 @@ export const imports = {
     admin: 'An admin booked differently',
     walk_on: 'A driver let them on',
   },
+  gaps: {
+    full: 'Trip full',
+    no_trip: 'No bus for that shift',
+    trip_cancelled: 'Trip cancelled',
+    mistimed: 'Their own seat doesn’t fit',
+    clash: 'Two shifts on one shift date',
+    no_stop: 'No home stop',
+    no_route: 'No route',
+  },
   sincePreview: {
+    dayChanged: 'Changed meanwhile',
     seatChanged: 'Their booking was changed or cancelled',
     accountChanged: 'Their account was changed',
   },

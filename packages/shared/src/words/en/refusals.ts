@@ -66,6 +66,8 @@ export const refusals = {
     timePassed: 'That time has passed',
   },
   too_large: {
+    gridCells:
+      'This grid has more than {{cells, number}} cells under its days. Split it by month or by team',
     request: 'The request is larger than 1 MB',
     upload:
       'The file is larger than {{megabytes}} MB. Split it into smaller files',
@@ -273,6 +275,8 @@ export const refusals = {
       '{{place}} has no rows under its headings. Fill it in and upload it again',
   },
   missing_column: {
+    layout:
+      '{{place}} has no {{titles}} column. We read a grid with people down and days across, or a list with a person, a date and a shift or a direction in each row',
     some_one:
       '{{place}} has no {{titles}} column. Add that heading in row {{row}}, or start from the template',
     some_other:
@@ -280,6 +284,7 @@ export const refusals = {
     all: '{{place}} has no {{titles}} column. Put these headings above the rows, or start from the template',
   },
   repeated_column: {
+    day: 'Row {{row}} has the day “{{heading}}” twice. Mend its heading and upload the file again',
     same: 'Columns {{first}} and {{second}} are both headed “{{heading}}”, and differ in row {{row}}. Rename or remove one of them',
     alike:
       '“{{firstHeading}}” and “{{heading}}” seem to hold the same, but differ in row {{row}}. Rename or remove one of them',
@@ -289,6 +294,12 @@ export const refusals = {
       'Several sheets hold rows to import. Upload the workbook with ?sheet= and one of {{sheets}}',
     unknown:
       'No sheet called “{{wanted}}” holds rows to import. Upload the workbook with ?sheet= and one of {{sheets}}',
+  },
+  answer_needed: {
+    firstDate:
+      'Say which date “{{heading}}” is: check the sheet again with a firstDate',
+    datesAre:
+      'The nights of {{name}} pair up only if the dates are days of travel: check the sheet again with a datesAre of travel or shift',
   },
   date_order_needed:
     'Say whether the day or the month comes first in dates such as {{example}}: check or upload the sheet again with a dateOrder of day_first or month_first',

@@ -1,0 +1,205 @@
+// Saves the roster days that a preview showed, unless they have changed since.
+
+import type {
+  PreviewDay,
+  PreviewPerson,
+} from '@shiftline/shared/contracts/admin/importQuestions';
+import type { Problem } from '@shiftline/shared/contracts/admin/imports';
+import type { Duty } from '@shiftline/shared/contracts/roster';
+import { dutyKey } from '@shiftline/shared/rules/roster';
+import { phrase } from '@shiftline/shared/words/phrase';
+import { Any, IsNull } from 'typeorm';
+import { BookingEntity } from '../../db/entities/Booking';
+import type { ImportJobEntity } from '../../db/entities/ImportJob';
+import { ImportPersonEntity } from '../../db/entities/ImportPerson';
+import { ImportRowEntity } from '../../db/entities/ImportRow';
+import { addToGroup, memoize } from '../../lib/collections';
+import type { BulkStep } from '../bulk/runSteps';
+import type { Caller, Context, Tx } from '../context';
+import { lockSetup } from '../organisations/lockSetup';
+import { applyRoster, splitRoster } from '../roster/applyRoster';
+import type { PlannedDay, RosterInput } from '../roster/planRoster';
+import { selectStoredDays } from '../roster/roster.sql';
+import { changingPeople, selectPeople, tallyOf } from './importPeople';
+import { gapIn, toPreviewDay } from './previewRoster';
+import { problem } from './rowResult';
+import { MAX_DAYS_AHEAD } from './sheetRoster';
+
+interface ShownDay extends Required<RosterInput> {
+  personId: number;
+  /** Below zero, apart from the numbers of rows. */
+  item: number;
+  before: string | undefined;
+  /** From `legsKey`. */
+  legs: string;
+}
+
+/** What became of a day, where that isn't what the preview showed. */
+type Revision = { shown: ShownDay } & (
+  { done: PlannedDay } | { fault: Problem }
+);
+
+const legsKey = (legs: PreviewDay['legs']) =>
+  legs
+    .map(({ state, action, fromTripId }) => [state, action, fromTripId].join())
+    .join();
+
+async function readDaysLeft(
+  ctx: Context,
+  job: ImportJobEntity,
+  done: ReadonlySet<unknown>
+) {
+  // Few values recur hundreds of thousands of times, so each is held once.
+  const once = memoize((text: string) => text);
+  const duties = new Map<string, Duty>();
+  const left: ShownDay[] = [];
+  for await (const { id: personId, userId, days } of changingPeople(ctx, job))
+    days.forEach(({ date, duty, before, saves, legs }, index) => {
+      const item = -(personId * 2 * MAX_DAYS_AHEAD + index);
+      if (!userId || !duty || !saves || done.has(item)) return;
+      const known = duties.get(dutyKey(duty)) ?? duty;
+      duties.set(dutyKey(duty), known);
+      left.push({
+        personId,
+        item,
+        userId,
+        date: once(date),
+        duty: known,
+        before: before && once(dutyKey(before)),
+        legs: once(legsKey(legs)),
+      });
+    });
+  return left;
+}
+
+async function revise(tx: Tx, job: ImportJobEntity, revisions: Revision[]) {
+  if (revisions.length === 0) return;
+  const byPerson = new Map<number, Revision[]>();
+  for (const revision of revisions)
+    addToGroup(byPerson, revision.shown.personId, revision);
+  const people = await selectPeople(tx, job, 'all')
+    .andWhere({ id: Any([...byPerson.keys()]) })
+    .getRawMany<PreviewPerson>();
+  const importId = job.id;
+
+  for (const person of people) {
+    const faults = new Map<number, Problem>();
+    const days = person.days.map(day => {
+      const revision = byPerson
+        .get(person.id)
+        ?.find(({ shown }) => shown.date === day.date);
+      if (!revision) return day;
+      const { date, row } = day;
+      const revised =
+        'done' in revision
+          ? toPreviewDay(day, revision.done)
+          : { date, row, unread: revision.fault.cause, legs: [] };
+      const fault = 'done' in revision ? gapIn(revised) : revision.fault;
+      if (row && fault) faults.set(row, fault);
+      return revised;
+    });
+    await tx.db.update(
+      ImportPersonEntity,
+      { importId, id: person.id },
+      { days, tally: tallyOf({ ...person, days }) }
+    );
+    for (const [id, fault] of faults)
+      await tx.db.update(
+        ImportRowEntity,
+        { importId, id },
+        { outcome: 'error', problem: fault, note: null }
+      );
+  }
+}
+
+/** A day replaces only the duty, and takes only the seats, that its preview showed. */
+async function stillAsShown(tx: Tx, caller: Caller, days: ShownDay[]) {
+  await lockSetup(tx, caller);
+  const userIds = [...new Set(days.map(({ userId }) => userId))];
+  const dates = [...new Set(days.map(({ date }) => date))].sort();
+  const stored = await selectStoredDays(tx.db, {
+    userIds,
+    from: dates[0],
+    to: dates.at(-1),
+  });
+  const duties = new Map(
+    stored.map(({ userId, date, duty }) => [userId + date, dutyKey(duty)])
+  );
+  const singleTrips = await tx.db
+    .createQueryBuilder(BookingEntity, 'seat')
+    .select('"riderId", "shiftDate", "tripId"')
+    .where({
+      riderId: Any(userIds),
+      shiftDate: Any(dates),
+      status: 'booked',
+      source: 'import',
+      rosterDate: IsNull(),
+    })
+    .getRawMany<Pick<BookingEntity, 'riderId' | 'shiftDate' | 'tripId'>>();
+  const tripIds = new Map<string, string[]>();
+  for (const { riderId, shiftDate, tripId } of singleTrips)
+    addToGroup(tripIds, riderId + shiftDate, tripId);
+
+  return days.filter(
+    ({ userId, date, duty, before, legs }) =>
+      [before, dutyKey(duty)].includes(duties.get(userId + date)) &&
+      (tripIds.get(userId + date) ?? []).every(id => legs.includes(id))
+  );
+}
+
+async function saveDays(
+  tx: Tx,
+  caller: Caller,
+  job: ImportJobEntity,
+  days: ShownDay[]
+) {
+  const unsaved = new Map(days.map(day => [day.userId + day.date, day]));
+  const saved = await applyRoster(
+    tx,
+    caller,
+    await stillAsShown(tx, caller, days)
+  );
+  const revisions: Revision[] = [];
+  for (const done of saved) {
+    const shown = unsaved.get(done.userId + done.date);
+    unsaved.delete(done.userId + done.date);
+    if (shown && shown.legs !== legsKey(toPreviewDay({}, done, String).legs))
+      revisions.push({ shown, done });
+  }
+  const fault = problem('date', 'sincePreview', {
+    cause: phrase('imports.sincePreview.dayChanged'),
+  });
+  for (const shown of unsaved.values()) revisions.push({ shown, fault });
+  await revise(tx, job, revisions);
+}
+
+export async function planRosterSteps(
+  ctx: Context,
+  caller: Caller,
+  job: ImportJobEntity,
+  done: ReadonlySet<unknown>
+): Promise<BulkStep[]> {
+  const steps = await splitRoster(
+    ctx,
+    caller,
+    await readDaysLeft(ctx, job, done)
+  );
+  return steps.map(days => ({
+    items: days.map(({ item }) => item),
+    run: tx => saveDays(tx, caller, job, days),
+  }));
+}
+
+export async function markDaysNotSaved(
+  tx: Tx,
+  job: ImportJobEntity,
+  done: ReadonlySet<unknown>
+) {
+  const fault = problem('date', 'notSaved');
+  const left = await readDaysLeft(tx, job, done);
+  await revise(
+    tx,
+    job,
+    left.map(shown => ({ shown, fault }))
+  );
+}
