@@ -16,12 +16,15 @@ declare module 'exceljs' {
 
 const LAST_ROW_WITH_CHOICES = 20_000;
 
+// Dates and counts would stand at the right, against the next column's text.
+const alignment = { horizontal: 'left' } as const;
+
 // The writer remembers a style by identity, so cells share these objects.
 const STYLES = {
-  date: { numFmt: 'yyyy-mm-dd' },
-  dateTime: { numFmt: 'yyyy-mm-dd hh:mm' },
-  time: { numFmt: 'hh:mm' },
-  plain: {},
+  date: { numFmt: 'yyyy-mm-dd', alignment },
+  dateTime: { numFmt: 'yyyy-mm-dd hh:mm', alignment },
+  time: { numFmt: 'hh:mm', alignment },
+  plain: { alignment },
   heading: {
     font: { name: 'Calibri', size: 11, bold: true },
     border: { bottom: { style: 'thin' } },
