@@ -19,6 +19,7 @@ function keychain() {
 
 export const browserDevice: Device = {
   serverUrl: location.origin,
+  languages: navigator.languages,
   MapView: TownMap,
   DateTimeDialog,
   location: gps,

@@ -2,11 +2,23 @@
 
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import type { Account } from '@shiftline/shared/contracts/me';
+import type { Device } from '../device/types';
 import { useForeground } from '../hooks/useForeground';
 import { useStore } from '../hooks/useStore';
-import { openSession, type Session } from '../services/session';
+import { followLanguage } from '../services/languageChoice';
+import { openSession } from '../services/session';
 import { useDevice } from './DeviceContext';
 import { requiredContext } from './requiredContext';
+
+async function start(
+  device: Pick<Device, 'serverUrl' | 'secureStore' | 'languages'>
+) {
+  const session = await openSession(device);
+  const chooseLanguage = await followLanguage(session, device.languages);
+  return { ...session, chooseLanguage };
+}
+
+type Session = Awaited<ReturnType<typeof start>>;
 
 const [SessionContext, useSession] = requiredContext<Session>('session');
 
@@ -23,19 +35,19 @@ export const useSessionState = () => useStore(useSession().state);
 export const useOffline = () => !useStore(useSession().reachable);
 
 export function SessionProvider({ children }: PropsWithChildren) {
-  const { serverUrl, secureStore } = useDevice();
+  const { serverUrl, secureStore, languages } = useDevice();
   const isForeground = useForeground();
   const [session, setSession] = useState<Session | null>(null);
 
   useEffect(() => {
     let isMounted = true;
-    void openSession({ serverUrl, secureStore }).then(
+    void start({ serverUrl, secureStore, languages }).then(
       opened => isMounted && setSession(opened)
     );
     return () => {
       isMounted = false;
     };
-  }, [serverUrl, secureStore]);
+  }, [serverUrl, secureStore, languages]);
 
   // The secure store can't be read while the phone is locked, so retry here.
   useEffect(() => {

@@ -1,5 +1,6 @@
 // Builds the Device of a real phone from the native adapters.
 
+import { getLocales } from 'react-native-localize';
 import type { BuildSettings } from '../config/buildSettings';
 import { brightness } from './brightness';
 import { DateTimeDialog } from './DateTimeDialog';
@@ -17,6 +18,7 @@ export const createNativeDevice = (
   createPushChannel: Device['createPushChannel']
 ): Device => ({
   serverUrl: serverUrl.replace(/\/+$/, ''),
+  languages: getLocales().map(({ languageTag }) => languageTag),
   // Google's map crashes the app when it is shown without a key.
   MapView: hasMapsKey ? GoogleMap : null,
   DateTimeDialog,

@@ -128,6 +128,8 @@ export interface PushChannelParts {
 
 export interface Device {
   serverUrl: string;
+  /** As set in the system, the preferred one first: de-AT, en-GB. */
+  languages: readonly string[];
   /** Fills its parent. Null when the build has no Maps key. */
   MapView: ComponentType<MapScene> | null;
   DateTimeDialog: ComponentType<DateTimeDialogProps>;

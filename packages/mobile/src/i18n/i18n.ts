@@ -1,9 +1,12 @@
 // Sets up the app's text. Keys are checked against the English files.
 
+// Hermes has no Intl.PluralRules.
+import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { z } from 'zod';
 import { setCalendarNames } from '@shiftline/shared/rules/time';
-import { english as shared } from '@shiftline/shared/words/en/index';
+import { isLanguage, LANGUAGES } from '@shiftline/shared/words/languages';
 import { phrase, type Wordable } from '@shiftline/shared/words/phrase';
 import {
   I18N_OPTIONS,
@@ -61,17 +64,23 @@ export const inWords = (text: Wordable): string =>
     text
   );
 
-i18n.on('languageChanged', () =>
+i18n.on('languageChanged', language => {
+  if (isLanguage(language)) z.config(LANGUAGES[language].zod);
   setCalendarNames({
     weekdays: i18n.t('calendar.weekdays').split(', '),
     weekdaysShort: inWords(phrase('calendar.weekdays')).split(', '),
-    months: i18n.t('calendar.months').split(', '),
+    months: {
+      standalone: i18n.t('calendar.months').split(', '),
+      format: i18n.t('calendar.monthsAfterDay').split(', '),
+    },
     monthsShort: inWords(phrase('calendar.months')).split(', '),
-  })
-);
+  });
+});
 
 void i18n.use(initReactI18next).init({
   ...I18N_OPTIONS,
   lng: 'en',
-  resources: { en: { translation: { ...english.translation, shared } } },
+  resources: {
+    en: { translation: { ...english.translation, shared: LANGUAGES.en.words } },
+  },
 });

@@ -12,7 +12,8 @@ export type PreferenceName =
   | 'pushToken'
   | `reminder:${string}`
   | 'stopVisit'
-  | 'trayAsked';
+  | 'trayAsked'
+  | 'unsentLanguage';
 
 export const readPreference = (name: PreferenceName): Promise<string | null> =>
   AsyncStorage.getItem(name).catch(() => null);

@@ -15,6 +15,7 @@ import {
 import { SECOND_MS } from '@shiftline/shared/rules/time';
 import type { Device } from '../device/types';
 import { parseJson } from '../helpers/parseJson';
+import { i18n } from '../i18n/i18n';
 import { readPreference, savePreference } from './preferences';
 import {
   createSecretStorage,
@@ -66,6 +67,7 @@ export async function openSession({
     clock: await restoreClock(),
     onReachable: reachable.set,
     joinsReads: true,
+    language: () => i18n.language,
     tokens: {
       current: () => accessToken,
       renew,

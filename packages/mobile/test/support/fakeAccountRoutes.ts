@@ -43,6 +43,7 @@ export function serveAccount(server: FakeServer, site: FakeSite) {
   );
 
   server.on(meApi.get, () => site.account);
+  server.on(meApi.update, ({ body }) => update(body));
   server.on(meApi.saveHome, ({ body }) => update(body));
   server.on(meApi.removeHome, () => update({ homeLat: null, homeLng: null }));
   server.on(ownRosterApi.get, () => ({ booksRosteredShifts: true, days: [] }));

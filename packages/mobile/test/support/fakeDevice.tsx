@@ -32,6 +32,7 @@ export function createFakeDevice() {
 
   const device = {
     serverUrl: 'https://shiftline.example.test',
+    languages: ['en-GB'],
     MapView: viewNamed('map') as Device['MapView'],
     DateTimeDialog: viewNamed('date-time-dialog'),
     scanner: {

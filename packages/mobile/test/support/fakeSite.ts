@@ -20,6 +20,7 @@ const organisation = {
   cancelCutoffMin: 15,
   nightShiftEndsBy: '12:00',
   positionRetentionDays: 30,
+  language: 'en',
   deskPhone: '+49 (0)30 5550 140',
   emergencyPhone: '030 5550-112',
 };
@@ -83,6 +84,7 @@ export function createFakeSite(fields: Partial<Account> = {}) {
     active: true,
     hasPassword: true,
     mustChangePassword: false,
+    language: null,
     organisation,
     transportAdmin: { fullName: 'Petra Lindqvist', email: 'pl@example.test' },
     ...fields,

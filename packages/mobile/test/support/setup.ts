@@ -29,6 +29,7 @@ jest.mock('react-native-reanimated', () => {
     useSharedValue: initial => useState(() => createStore(initial))[0],
   };
 });
+jest.mock('react-native-localize', () => require('react-native-localize/mock'));
 jest.mock('socket.io-client', () => require('./fakeSocket'));
 
 // Timers are fake, so this counts the app's time and not the machine's.

@@ -21,6 +21,7 @@ import { AddWaitingLists } from './migrations/1799366400030-AddWaitingLists';
 import { FollowUpRequests } from './migrations/1799366400031-FollowUpRequests';
 import { CloseStops } from './migrations/1799366400042-CloseStops';
 import { AddOperators } from './migrations/1799366400044-AddOperators';
+import { ChooseLanguages } from './migrations/1799366400045-ChooseLanguages';
 
 const MIGRATION_LOCK = 5_100_510;
 
@@ -57,6 +58,7 @@ export const createDataSource = (
       FollowUpRequests,
       CloseStops,
       AddOperators,
+      ChooseLanguages,
     ],
     // Selects gen_random_uuid(), which PostgreSQL 13 and later have built in.
     uuidExtension: 'pgcrypto',

@@ -5,13 +5,14 @@ import type {
   RefusalCode,
   RefusalKey,
 } from '@shiftline/shared/contracts/refusal';
+import type { Language } from '@shiftline/shared/words/languages';
 import type {
   KeyUnder,
   Phrase,
   ValuesArgument,
   Wordable,
 } from '@shiftline/shared/words/phrase';
-import { word, type Language } from '@shiftline/shared/words/word';
+import { word } from '@shiftline/shared/words/word';
 
 export interface RefusalParts {
   status: number;
@@ -19,6 +20,8 @@ export interface RefusalParts {
   reason: Phrase;
   fields?: Record<string, Wordable>;
   details?: unknown;
+  /** Makes it anew, where some of its words aren't from the catalogue. */
+  remake?: (language: Language) => Refusal;
 }
 
 export class Refusal extends Error {
@@ -35,8 +38,9 @@ export class Refusal extends Error {
     return this.with({ fields: { [field]: this.parts.reason } });
   }
 
-  toBody(language?: Language): RefusalBody {
-    const { code, reason, fields, details } = this.parts;
+  toBody(language: Language = 'en'): RefusalBody {
+    const remade = language === 'en' ? this : this.parts.remake?.(language);
+    const { code, reason, fields, details } = (remade ?? this).parts;
     const faults = Object.entries(fields ?? {}).map(([field, fault]) => [
       field,
       word(fault, language),

@@ -14,7 +14,7 @@ import type { Caller, Context } from '../services/context';
 import { readAccessToken } from '../services/people/auth/accessTokens';
 
 const allowsTemporaryPassword = (request: Request) =>
-  [meApi.get, authApi.setPassword].some(
+  [meApi.get, meApi.update, authApi.setPassword].some(
     ({ method, path }) =>
       method === request.method.toLowerCase() && path === request.path
   );

@@ -1,6 +1,11 @@
 // Gives every failure the one error shape.
 
 import { SERVER_TIME_HEADER } from '@shiftline/shared/contracts/refusal';
+import {
+  isLanguage,
+  LANGUAGE_CODES,
+  type Language,
+} from '@shiftline/shared/words/languages';
 import type { ErrorRequestHandler, Request } from 'express';
 import { isDatabaseOutage } from '../db/errors';
 import {
@@ -11,6 +16,7 @@ import {
   unavailable,
 } from '../lib/refusal';
 import type { Context } from '../services/context';
+import { selectLanguage } from '../services/organisations/language.sql';
 
 function toRefusal(error: unknown): Refusal {
   if (error instanceof Refusal) return error;
@@ -23,23 +29,40 @@ function toRefusal(error: unknown): Refusal {
   return isDatabaseOutage(error) ? unavailable() : serverError();
 }
 
+/** The caller's own, or else the one that the request asks for. */
+async function languageOf(
+  { db }: Context,
+  request: Request,
+  status: number
+): Promise<Language> {
+  const userId: unknown = request.res?.locals.userId;
+  // A flood of calls or an outage must not lead to more queries.
+  const [caller] =
+    userId && status !== 429 && status < 500
+      ? await selectLanguage(db, { userId }).catch(() => [])
+      : [];
+  const language = caller?.language ?? request.acceptsLanguages(LANGUAGE_CODES);
+  return isLanguage(language) ? language : 'en';
+}
+
 /** The reply's status and body. The server's own faults are logged. */
-export function describeFailure(
-  { log }: Context,
+export async function describeFailure(
+  ctx: Context,
   request: Request,
   error: unknown
 ) {
   const refusal = toRefusal(error);
   const { status } = refusal.parts;
   if (status >= 500)
-    log.error({ err: error, path: request.path }, 'request failed');
-  return { status, body: refusal.toBody() };
+    ctx.log.error({ err: error, path: request.path }, 'request failed');
+  const language = await languageOf(ctx, request, status);
+  return { status, body: refusal.toBody(language) };
 }
 
 export const replyWithError =
   (ctx: Context): ErrorRequestHandler =>
-  (error: unknown, request, response, _next) => {
-    const { status, body } = describeFailure(ctx, request, error);
+  async (error: unknown, request, response, _next) => {
+    const { status, body } = await describeFailure(ctx, request, error);
     if (response.headersSent) return void response.destroy();
     response.setHeader(SERVER_TIME_HEADER, ctx.clock.now().getTime());
     response.status(status).json(body);

@@ -2,6 +2,7 @@
 
 import { idSchema } from '@shiftline/shared/contracts/fields';
 import { faultOf } from '@shiftline/shared/words/fault';
+import { LANGUAGES } from '@shiftline/shared/words/languages';
 import { joined, phrase, type Wordable } from '@shiftline/shared/words/phrase';
 import type { z } from 'zod';
 import { badRequest, notFound } from '../lib/refusal';
@@ -22,12 +23,9 @@ function nearestIssues(issue: z.core.$ZodIssue): z.core.$ZodIssue[] {
   );
 }
 
-export function validate(schema: z.ZodType, input: unknown): unknown {
-  const result = schema.safeParse(input);
-  if (result.success) return result.data;
-
+function refusalOf({ issues }: z.ZodError) {
   const fields: Record<string, Wordable> = {};
-  for (const { path, message } of result.error.issues
+  for (const { path, message } of issues
     .flatMap(nearestIssues)
     .slice(0, MAX_FIELDS_NAMED)) {
     fields[path.join('.')] ??= faultOf(message);
@@ -38,7 +36,21 @@ export function validate(schema: z.ZodType, input: unknown): unknown {
       field ? phrase('fields.named', { field, fault }) : fault
     );
   const faults = joined(named, '. ');
-  throw badRequest('invalid.fields', { faults }).with({ fields });
+  return badRequest('invalid.fields', { faults }).with({ fields });
+}
+
+export function validate(schema: z.ZodType, input: unknown): unknown {
+  const result = schema.safeParse(input);
+  if (result.success) return result.data;
+  throw refusalOf(result.error).with({
+    // zod words its own faults while it parses.
+    remake(language) {
+      const error = LANGUAGES[language].zod.localeError;
+      return refusalOf(
+        schema.safeParse(input, { error }).error ?? result.error
+      );
+    },
+  });
 }
 
 export function validateIds(

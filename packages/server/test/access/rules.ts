@@ -67,6 +67,7 @@ export const RULES: Record<string, Rule> = {
 
   'POST /reads': open(ALL, () => ({ body: { paths: ['/me', '/bookings'] } })),
   'GET /me': open(ALL),
+  'PATCH /me': open(ALL, () => ({ body: { language: 'en' } })),
   'PUT /me/password': open(ALL, w => ({
     body: { password: 'a-new-password', currentPassword: w.password },
   })),

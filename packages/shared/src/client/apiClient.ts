@@ -67,6 +67,8 @@ interface ClientOptions {
   onReachable?: (reachable: boolean) => void;
   /** Reads that start together go as one request. */
   joinsReads?: boolean;
+  /** The one on screen, for refusals to a caller whom the server doesn't know. */
+  language?: () => string;
 }
 
 interface Input {
@@ -81,6 +83,7 @@ export function createApiClient({
   clock = createServerClock(),
   onReachable,
   joinsReads,
+  language = () => 'en',
 }: ClientOptions): ApiClient {
   const http = axios.create({ baseURL: baseUrl });
   let renewal: Promise<void> | null = null;
@@ -101,7 +104,10 @@ export function createApiClient({
   async function send(request: AxiosRequestConfig, token: string | null) {
     const sentAt = Date.now();
     try {
-      const headers = token ? { Authorization: `Bearer ${token}` } : {};
+      const headers = {
+        'Accept-Language': language(),
+        ...(token && { Authorization: `Bearer ${token}` }),
+      };
       const response = await http.request({ ...request, headers });
       const serverTime = Number(response.headers[SERVER_TIME_HEADER]);
       if (!serverTime) throw noConnection();

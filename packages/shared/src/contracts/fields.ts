@@ -2,12 +2,15 @@
 
 import { z } from 'zod';
 import { fault } from '../words/fault';
+import { LANGUAGE_CODES } from '../words/languages';
 
 export const roleSchema = z.enum(['rider', 'driver', 'manager', 'admin']);
 export type Role = z.infer<typeof roleSchema>;
 
 export const directionSchema = z.enum(['to_work', 'to_home']);
 export type Direction = z.infer<typeof directionSchema>;
+
+export const languageSchema = z.enum(LANGUAGE_CODES);
 
 export const idSchema = z.guid(fault('choice')).toLowerCase();
 

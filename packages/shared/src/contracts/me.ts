@@ -7,6 +7,7 @@ import {
   clockTimeSchema,
   idSchema,
   instantSchema,
+  languageSchema,
   latSchema,
   listOf,
   lngSchema,
@@ -25,6 +26,8 @@ export const organisationSchema = z.object({
   id: idSchema,
   name: z.string(),
   timezone: z.string(),
+  /** For people who have none of their own. */
+  language: languageSchema,
   bookingCutoffMin: z.number().int(),
   cancelCutoffMin: z.number().int(),
   /** Whether a driver may seat a rider who hasn't booked that bus. */
@@ -43,6 +46,8 @@ export const personSchema = z.object({
   role: roleSchema,
   fullName: z.string(),
   email: z.string(),
+  /** Null follows the organisation’s. Admins are always answered in English. */
+  language: languageSchema.nullable(),
   routeId: idSchema.nullable(),
   managerId: idSchema.nullable(),
   managerName: z.string().nullable(),
@@ -91,6 +96,14 @@ export const meApi = {
     path: '/me',
     summary: 'Your account and your organisation’s settings',
     roles: EVERYONE,
+    reply: accountSchema,
+  }),
+  update: endpoint({
+    method: 'patch',
+    path: '/me',
+    summary: 'Choose the language of your refusals, notifications and mail',
+    roles: EVERYONE,
+    body: personSchema.pick({ language: true }),
     reply: accountSchema,
   }),
   routes: endpoint({

@@ -69,10 +69,13 @@ export const weekdayOf = (date: string): number =>
 /** Its Monday. */
 export const startOfWeek = (date: string) => addDays(date, 1 - weekdayOf(date));
 
-type CalendarNames = Record<
-  'weekdays' | 'weekdaysShort' | 'months' | 'monthsShort',
-  string[]
->;
+interface CalendarNames {
+  weekdays: string[];
+  weekdaysShort: string[];
+  /** `format` follows a day's number: "styczeń", but "14 stycznia". */
+  months: Record<'standalone' | 'format', string[]>;
+  monthsShort: string[];
+}
 
 /** Dates are written with these names from here on. Weeks start on Sunday. */
 export function setCalendarNames(names: CalendarNames): void {

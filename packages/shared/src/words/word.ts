@@ -2,17 +2,18 @@
 // process can answer people in several.
 
 import { createInstance } from 'i18next';
-import { english } from './en/index';
+import { LANGUAGE_CODES, LANGUAGES, type Language } from './languages';
 import type { Wordable } from './phrase';
 import { readableName } from './unknownValues';
 
-const resources = { en: { translation: english } };
-
-export type Language = keyof typeof resources;
+const resources = Object.fromEntries(
+  LANGUAGE_CODES.map(code => [code, { translation: LANGUAGES[code].words }])
+);
 
 /** For this instance and the phone's. */
 export const I18N_OPTIONS = {
   initAsync: false,
+  fallbackLng: 'en',
   parseMissingKeyHandler: readableName,
   // Whatever shows a text escapes it for its own medium.
   interpolation: { escapeValue: false },

@@ -13,6 +13,9 @@ export const calendar = {
     month: 'MMMM YYYY',
   },
   weekdays: 'Sunday, Monday, Tuesday, Wednesday, Thursday, Friday, Saturday',
+  /** Some languages have another form after a day's number. */
+  monthsAfterDay:
+    'January, February, March, April, May, June, July, August, September, October, November, December',
   months:
     'January, February, March, April, May, June, July, August, September, October, November, December',
 } as const;

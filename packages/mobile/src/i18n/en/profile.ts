@@ -5,6 +5,10 @@ export const profile = {
   driver: 'Driver',
   password: 'Password',
   passwordUnset: 'Not set',
+  language: {
+    title: 'Language',
+    message: 'Emails and text messages come in it too.',
+  },
   appearance: {
     title: 'Appearance',
     system: 'System',

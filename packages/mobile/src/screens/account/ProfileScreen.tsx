@@ -27,6 +27,7 @@ import { useMyRoutes } from '../../hooks/queries/routes';
 import { NoRouteState } from '../rider/NoRouteState';
 import { AwayRow } from './AwayScreen';
 import { HomePickupCard, RemoveHomeRow } from './HomePickupCard';
+import { LanguagePicker } from './LanguagePicker';
 import { ReminderSetting } from './ReminderSetting';
 import { RosterSwitch } from './RosterSwitch';
 
@@ -125,6 +126,7 @@ function AccountMenu({ signOutWarning }: { signOutWarning?: string }) {
     <>
       <HelpNumbers />
       <ListCard>
+        <LanguagePicker look="row" />
         <ListRow
           plain
           chevron

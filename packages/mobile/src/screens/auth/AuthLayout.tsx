@@ -8,6 +8,7 @@ import { Page } from '../../components/Page';
 import { Text } from '../../components/Text';
 import { useBottomInset } from '../../hooks/useLayout';
 import { space, themes } from '../../theme/theme';
+import { LanguagePicker } from '../account/LanguagePicker';
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -28,6 +29,9 @@ export function AuthLayout({ title, message, back, children }: Props) {
         ) : (
           <View style={styles.above}>
             <Logo />
+            <View style={styles.language}>
+              <LanguagePicker look="button" />
+            </View>
           </View>
         )}
         <View style={styles.heading}>
@@ -78,6 +82,7 @@ const styles = StyleSheet.create({
     paddingTop: space.sm,
   },
   above: { flexGrow: 1, justifyContent: 'flex-end' },
+  language: { position: 'absolute', top: 0, right: 0 },
   heading: { gap: space.xs },
   form: { flexGrow: 2, gap: 14 },
 });

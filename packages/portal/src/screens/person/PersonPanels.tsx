@@ -5,6 +5,7 @@ import { usersApi, type User } from '@shiftline/shared/contracts/admin/users';
 import { countOf } from '@shiftline/shared/rules/counts';
 import { isPassenger } from '@shiftline/shared/rules/roles';
 import { realEmailOf } from '@shiftline/shared/rules/signInNames';
+import { nameLanguage } from '@shiftline/shared/words/languages';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
 import { Link } from 'react-router';
 import { ActionButton } from '../../components/ActionButton';
@@ -68,6 +69,7 @@ export function DetailsPanel({
           details={{
             'Staff number': user.staffNumber,
             Mobile: mobile && <MobileLink mobile={mobile} />,
+            Language: user.language && nameLanguage(user.language),
             ...placement,
             'Last sign-in': lastSignInAt ? dayAndTime(lastSignInAt) : 'Never',
           }}

@@ -1,6 +1,6 @@
 // Seven days of a rider's seats on one sheet, for someone with no smartphone.
 
-import { Button } from '@mantine/core';
+import { Button, Group } from '@mantine/core';
 import {
   adminAbsencesApi,
   type Absence,
@@ -11,6 +11,7 @@ import type { Booking } from '@shiftline/shared/contracts/bookings';
 import { directionSchema } from '@shiftline/shared/contracts/fields';
 import { isAwayOn } from '@shiftline/shared/rules/absences';
 import { addDays, localDate } from '@shiftline/shared/rules/time';
+import { isLanguage, type Language } from '@shiftline/shared/words/languages';
 import { dateAndTime } from '@shiftline/shared/words/noticeText';
 import { phrase, type Wordable } from '@shiftline/shared/words/phrase';
 import { word } from '@shiftline/shared/words/word';
@@ -24,6 +25,7 @@ import { useAccount } from '../../context/SessionContext';
 import { useRecord } from '../../hooks/queries/api';
 import { useNow, useOrgTime } from '../../hooks/useOrgTime';
 import { DateField } from '../pickers/DateField';
+import { LanguageSelect } from '../pickers/LanguageSelect';
 import classes from './WeekSheet.module.css';
 
 const DAYS = 7;
@@ -59,10 +61,11 @@ interface WeekSheetProps {
   from: string;
   seats: Booking[];
   absences: Absence[];
-  inWords: InWords;
+  language: Language;
 }
 
-function WeekSheet({ user, from, seats, absences, inWords }: WeekSheetProps) {
+function WeekSheet({ user, from, seats, absences, language }: WeekSheetProps) {
+  const inWords: InWords = text => word(text, language);
   const { name, timezone, deskPhone, emergencyPhone } =
     useAccount().organisation;
   const now = useNow();
@@ -94,7 +97,7 @@ function WeekSheet({ user, from, seats, absences, inWords }: WeekSheetProps) {
   }
 
   return (
-    <article className={classes.sheet}>
+    <article className={classes.sheet} lang={language}>
       <header>
         <div>
           <strong>{user.fullName}</strong>
@@ -161,7 +164,11 @@ export function PrintWeekDialog({
   onClose: () => void;
 }) {
   const { today } = useOrgTime();
+  const { organisation } = useAccount();
   const [from, setFrom] = useState(today);
+  const [language, setLanguage] = useState(
+    user.language ?? organisation.language
+  );
   const record = useRecord(ridersApi.record, user.id);
   const absences = useRecord(adminAbsencesApi.list, user.id);
   const sheet = record.data && absences.data && (
@@ -170,19 +177,26 @@ export function PrintWeekDialog({
       from={from}
       seats={[...record.data.seats, ...record.data.rides]}
       absences={absences.data.items}
-      inWords={word}
+      language={language}
     />
   );
 
   return (
     <Dialog title="Print week" size={680} onClose={onClose}>
-      <DateField
-        label="Seven days from"
-        w={220}
-        minDate={today}
-        value={from}
-        onChange={date => date && setFrom(date)}
-      />
+      <Group>
+        <DateField
+          label="Seven days from"
+          w={220}
+          minDate={today}
+          value={from}
+          onChange={date => date && setFrom(date)}
+        />
+        <LanguageSelect
+          w={160}
+          value={language}
+          onChange={code => isLanguage(code) && setLanguage(code)}
+        />
+      </Group>
       {sheet ?? <LoadingOrError query={record.data ? absences : record} />}
       <Printout>{sheet}</Printout>
       <DialogActions>

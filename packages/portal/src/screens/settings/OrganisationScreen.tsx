@@ -37,6 +37,7 @@ import {
 import { useDialog } from '../../hooks/useDialog';
 import { useNow } from '../../hooks/useOrgTime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { LanguageSelect } from '../pickers/LanguageSelect';
 import { TimeField } from '../pickers/TimeField';
 
 function changeWarnings(
@@ -150,6 +151,11 @@ function SettingsForm({ current }: { current: SettingsInput }) {
             nothingFoundMessage="Try the nearest large city"
             data={ZONE_OPTIONS}
             {...form.getInputProps('timezone')}
+          />
+          <LanguageSelect
+            label="Default language"
+            description="For the app, mail and slips of people who have none of their own. The portal stays in English."
+            {...form.getInputProps('language')}
           />
         </SettingsGroup>
         <SettingsGroup

@@ -1,7 +1,9 @@
 // A sign-in slip, and the sheet of them that is printed in place of the page.
 
 import type { Slip } from '@shiftline/shared/contracts/admin/slips';
-import { formatInZone } from '@shiftline/shared/rules/time';
+import { localDate } from '@shiftline/shared/rules/time';
+import { phrase, type Wordable } from '@shiftline/shared/words/phrase';
+import { word } from '@shiftline/shared/words/word';
 import { QRCodeSVG } from 'qrcode.react';
 import { memo } from 'react';
 import logo from '../../assets/logo.svg';
@@ -12,13 +14,31 @@ import classes from './SlipSheet.module.css';
 
 export const SLIPS_PER_PAGE = 8;
 
+/** Holds the place of the bold words in a sentence. */
+const GAP = '\n';
+
 export const SlipCard = memo(function SlipCard({ slip }: { slip: Slip }) {
   const { fullName, email, password, staffNumber, routeName, role } = slip;
-  const { name, timezone } = useAccount().organisation;
-  const details = [staffNumber && `No. ${staffNumber}`, routeName, name];
+  const { organisation } = useAccount();
+  const language =
+    role === 'admin' ? 'en' : (slip.language ?? organisation.language);
+  const inWords = (text: Wordable) => word(text, language);
+  const details = [
+    staffNumber &&
+      inWords(phrase('weekSheet.staffNumber', { number: staffNumber })),
+    routeName,
+    organisation.name,
+  ];
+  const date = localDate(slip.expiresAt, organisation.timezone);
+  const useBy = phrase('slip.date', { date: { date }, year: date.slice(0, 4) });
+  const steps = inWords(phrase('slip.steps', { button: GAP })).split(GAP);
 
   return (
-    <article className={classes.slip} aria-label={`Slip for ${fullName}`}>
+    <article
+      className={classes.slip}
+      lang={language}
+      aria-label={`Slip for ${fullName}`}
+    >
       <header>
         <img src={logo} alt="Shiftline" />
         <div>
@@ -27,18 +47,18 @@ export const SlipCard = memo(function SlipCard({ slip }: { slip: Slip }) {
         </div>
       </header>
       <dl>
-        <dt>Sign-in name (type it as Work email)</dt>
+        <dt>{inWords(phrase('slip.signInName'))}</dt>
         <dd>
           <EmailText text={email} />
         </dd>
-        <dt>Temporary password</dt>
+        <dt>{inWords(phrase('slip.password'))}</dt>
         <dd>
           <output className={classes.password} aria-label="Temporary password">
             {password}
           </output>
         </dd>
-        <dt>Use by</dt>
-        <dd>{formatInZone(slip.expiresAt, timezone, 'ddd D MMM YYYY')}</dd>
+        <dt>{inWords(phrase('slip.useBy'))}</dt>
+        <dd>{inWords(useBy)}</dd>
       </dl>
       {role === 'admin' ? (
         <footer>
@@ -54,8 +74,9 @@ export const SlipCard = memo(function SlipCard({ slip }: { slip: Slip }) {
             marginSize={2}
           />
           <footer>
-            Open the Shiftline app, tap <b>Scan your sign-in slip</b> and choose
-            your own password. Show this slip to nobody else.
+            {steps[0]}
+            <b>{inWords(phrase('slip.button'))}</b>
+            {steps[1]}
           </footer>
         </>
       )}

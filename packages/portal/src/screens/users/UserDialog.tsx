@@ -21,6 +21,7 @@ import { formatMobile } from '@shiftline/shared/rules/mobiles';
 import { isPassenger, ROLE_NAMES } from '@shiftline/shared/rules/roles';
 import { realEmailOf } from '@shiftline/shared/rules/signInNames';
 import { homeSideStops } from '@shiftline/shared/rules/stops';
+import { nameLanguage } from '@shiftline/shared/words/languages';
 import { Banner } from '../../components/Banner';
 import { EMAIL_INPUT } from '../../components/EmailText';
 import { FormDialog } from '../../components/FormDialog';
@@ -29,6 +30,7 @@ import { changedFields } from '../../helpers/changedFields';
 import { toOptions } from '../../helpers/toOptions';
 import { useApiMutation, useRecord } from '../../hooks/queries/api';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { LanguageSelect } from '../pickers/LanguageSelect';
 import { RoutePicker } from '../pickers/RoutePicker';
 import { UserPicker } from '../pickers/UserPicker';
 
@@ -137,6 +139,7 @@ export function UserDialog({
     routeId: null,
     homeStopId: null,
     managerId: null,
+    language: null,
     ...user,
     email: (user && realEmailOf(user)) ?? '',
     noMailbox: Boolean(user?.noMailbox && realEmailOf(user)),
@@ -208,6 +211,13 @@ export function UserDialog({
         <Checkbox
           label="This person has no mailbox"
           {...form.getInputProps('noMailbox', { type: 'checkbox' })}
+        />
+      )}
+      {role !== 'admin' && (
+        <LanguageSelect
+          placeholder={`As the organisation: ${nameLanguage(self.organisation.language)}`}
+          clearable
+          {...form.getInputProps('language')}
         />
       )}
       {newRole !== 'driver' && (

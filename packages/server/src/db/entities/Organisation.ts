@@ -1,5 +1,6 @@
 // A tenant and its settings.
 
+import type { Language } from '@shiftline/shared/words/languages';
 import { Column, Entity, PrimaryGeneratedColumn } from 'typeorm';
 
 @Entity('organisations')
@@ -7,6 +8,7 @@ export class OrganisationEntity {
   @PrimaryGeneratedColumn('uuid') id!: string;
   @Column('text') name!: string;
   @Column('text') timezone!: string;
+  @Column('text', { default: 'en' }) language!: Language;
   @Column('int', { default: 30 }) bookingCutoffMin!: number;
   @Column('int', { default: 15 }) cancelCutoffMin!: number;
   @Column('boolean', { default: true }) allowWalkOns!: boolean;

@@ -1,6 +1,7 @@
 // An account of any role.
 
 import { roleSchema, type Role } from '@shiftline/shared/contracts/fields';
+import type { Language } from '@shiftline/shared/words/languages';
 import { Check, Column, Entity, Index, PrimaryGeneratedColumn } from 'typeorm';
 import {
   EnumColumn,
@@ -28,6 +29,9 @@ export class UserEntity {
   @Column('text', { nullable: true }) staffNumber!: string | null;
   /** In E.164 form. */
   @Column('text', { nullable: true }) mobile!: string | null;
+  @Column('text', { nullable: true }) language!: Language | null;
+  /** What they last set themselves. While it is their language, imports keep it. */
+  @Column('text', { nullable: true }) ownLanguage!: Language | null;
   /** The import that added them. */
   @Column('uuid', { nullable: true }) importId!: string | null;
   @ReferenceColumn('routes', { nullable: true }) routeId!: string | null;

@@ -121,6 +121,11 @@ const WORDINGS: Record<ImportKind, Wording[]> = {
       ),
       within: /\b(mobile|móvil|komórkowy)\b/,
     },
+    column(
+      'language',
+      'app language, preferred language, communication language, correspondence language',
+      'language, language code, lang, locale, sprache, idioma, język'
+    ),
     column('role', 'role, user role, account type, user type'),
     column('route', ROUTE),
     column('stop', 'home stop, home stop name, home pickup', STOP),

@@ -1,6 +1,10 @@
-// Reads emails, directions, roles and statuses as people write them.
+// Reads emails, directions, roles, languages and statuses as people write them.
 
 import type { Direction, Role } from '@shiftline/shared/contracts/fields';
+import {
+  LANGUAGE_CODES,
+  type Language,
+} from '@shiftline/shared/words/languages';
 import { nameWords, wordKey } from './text';
 
 function vocabulary<Meaning>(entries: [Meaning, string][]) {
@@ -53,6 +57,20 @@ export const isWorking = vocabulary([
     'booked, attended, no show, confirmed, scheduled, planned, published, approved, active, working, work, on, present, ok, yes',
   ],
 ]);
+
+/** By its code, or its name in any of our languages. */
+const languageNamed = vocabulary<Language>(
+  LANGUAGE_CODES.map(code => {
+    const names = LANGUAGE_CODES.map(reader =>
+      new Intl.DisplayNames(reader, { type: 'language' }).of(code)
+    );
+    return [code, [code, ...names].join(', ')];
+  })
+);
+
+/** A country after it is ignored, as in "de-AT" and "Spanish (Mexico)". */
+export const parseLanguage = (text: string) =>
+  languageNamed(text.split(/[-_(]/, 1).join(''));
 
 const HAS_LEFT =
   /\b(left|leaver|terminated|inactive|(not|non|no longer) (active|employed)|deactivated|disabled|resigned|retired|dismissed|separated|exited|ended|former|ex employee|deceased|ausgeschieden|ausgetreten|inaktiv|nicht aktiv|inactiv[oa]|cesad[oa]|nieaktywn[ya]|zwolnion[ya])\b|^(no?|false|0|nein|nie)$/;

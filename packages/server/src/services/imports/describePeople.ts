@@ -4,9 +4,13 @@
 import { formatMobile } from '@shiftline/shared/rules/mobiles';
 import { ROLE_NAMES } from '@shiftline/shared/rules/roles';
 import { realEmailOf } from '@shiftline/shared/rules/signInNames';
-import { phrase } from '@shiftline/shared/words/phrase';
+import {
+  LANGUAGE_CODES,
+  nameLanguage,
+} from '@shiftline/shared/words/languages';
+import { joined, phrase } from '@shiftline/shared/words/phrase';
 import { addToGroup, byId } from '../../lib/collections';
-import { parseEmployment } from '../../lib/sheets/words';
+import { parseEmployment, parseLanguage } from '../../lib/sheets/words';
 import type { Caller, Context } from '../context';
 import { selectComingTrips } from '../network/comingWork';
 import { findStop } from '../network/readRoutes';
@@ -21,6 +25,7 @@ const FIELDS = [
   'email',
   'staffNumber',
   'mobile',
+  'language',
   'role',
   'routeId',
   'homeStopId',
@@ -67,6 +72,21 @@ async function readAhead(ctx: Context, caller: Caller, drafts: RowDraft[]) {
   };
 }
 
+/** Says why a row's language isn't taken. */
+function languageNote({ after, row }: RowDraft) {
+  const { language } = row.cells;
+  if (!language || !after.active) return null;
+  const wanted = parseLanguage(language);
+  if (!wanted) {
+    const languages = joined(LANGUAGE_CODES.map(nameLanguage), 'and');
+    return note('unknownLanguage', { language, languages });
+  }
+  const kept = after.language ?? wanted;
+  return (
+    kept !== wanted && note('ownLanguage', { language: nameLanguage(kept) })
+  );
+}
+
 /** `drafts` are those that will be saved. A note has a line for each effect. */
 export async function peopleDescriber(
   ctx: Context,
@@ -86,6 +106,7 @@ export async function peopleDescriber(
     ...person,
     email: realEmailOf(person),
     mobile: person.mobile && formatMobile(person.mobile),
+    language: person.language && nameLanguage(person.language),
     role: ROLE_NAMES[person.role],
     routeId: routes.find(({ id }) => id === person.routeId)?.name,
     homeStopId: findStop(routes, person.homeStopId)?.name,
@@ -157,6 +178,7 @@ export async function peopleDescriber(
       ...(before
         ? [...changes(before, after), ...effects(before, after)]
         : welcome(draft)),
+      languageNote(draft),
       isOwnManager && note('ownManager', {}),
       status && !parseEmployment(status) && note('unknownStatus', { status }),
     ];

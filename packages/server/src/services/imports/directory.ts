@@ -20,6 +20,8 @@ export type Person = Pick<
   | 'email'
   | 'staffNumber'
   | 'mobile'
+  | 'language'
+  | 'ownLanguage'
   | 'homeLat'
   | 'homeLng'
   | 'role'
@@ -57,6 +59,7 @@ export async function readDirectory(
     .createQueryBuilder(UserEntity, 'person')
     .select('id, "fullName", email, "staffNumber", mobile, role, active')
     .addSelect('"routeId", "homeStopId", "managerId", "homeLat", "homeLng"')
+    .addSelect('language, "ownLanguage"')
     .where({ orgId: caller.orgId })
     .getRawMany<Person>();
   const routes = await readRoutes(ctx, caller);

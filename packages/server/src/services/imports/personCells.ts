@@ -7,7 +7,7 @@ import type { Role } from '@shiftline/shared/contracts/fields';
 import { isPassenger, ROLE_NAMES } from '@shiftline/shared/rules/roles';
 import { homeSideStops } from '@shiftline/shared/rules/stops';
 import { joined } from '@shiftline/shared/words/phrase';
-import { parseRole } from '../../lib/sheets/words';
+import { parseLanguage, parseRole } from '../../lib/sheets/words';
 import { homeStopOf } from '../people/placeUsers';
 import { pairOf, type Directory, type Person } from './directory';
 import { readIdentity } from './matchAccount';
@@ -60,9 +60,18 @@ function placingOf(
   return isProblem(found[0]) ? found[0] : problem('stop', 'notAHomeStop');
 }
 
+/** A weekly staff list must not undo what someone set in the app. */
+function languageOf({ language = '' }: Cells, before?: Person) {
+  const current = before?.language ?? null;
+  if (current && current === before?.ownLanguage) return current;
+  return parseLanguage(language) ?? current;
+}
+
 const NEWCOMER = {
   active: true,
   managerId: null,
+  language: null,
+  ownLanguage: null,
   homeLat: null,
   homeLng: null,
 };
@@ -88,7 +97,8 @@ export function readPerson(
   if (isProblem(placing)) return placing;
 
   const account = before ?? { ...NEWCOMER, id: randomUUID() };
-  const after = { ...account, ...identity, ...placing, role };
+  const language = languageOf(cells, before);
+  const after = { ...account, ...identity, ...placing, role, language };
   if (before && before.routeId !== after.routeId)
     after.homeStopId = homeStopOf({ before, after }, directory.routes);
   return { before, after };

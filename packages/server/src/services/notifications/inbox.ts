@@ -6,12 +6,15 @@ import {
   type InboxQuery,
 } from '@shiftline/shared/contracts/notifications';
 import { daysBefore } from '@shiftline/shared/rules/time';
+import type { Language } from '@shiftline/shared/words/languages';
 import { describeNotice } from '@shiftline/shared/words/noticeText';
+import { word } from '@shiftline/shared/words/word';
 import { Any, IsNull, LessThan, MoreThan, Not, Or } from 'typeorm';
 import { NotificationEntity } from '../../db/entities/Notification';
 import { OrganisationEntity } from '../../db/entities/Organisation';
 import { UserEntity } from '../../db/entities/User';
 import type { Caller, Context } from '../context';
+import { READERS_LANGUAGE } from '../organisations/language.sql';
 import { selectUnreadCount } from './notifications.sql';
 
 const KEPT_DAYS = 180;
@@ -25,7 +28,9 @@ export async function listNotifications(
   const page = ctx.db
     .createQueryBuilder(NotificationEntity, 'notice')
     .innerJoin(OrganisationEntity, 'org', 'org.id = notice.orgId')
+    .innerJoin(UserEntity, 'person', 'person.id = notice.userId')
     .select('"notice".id, kind, payload, "sentAt", read, timezone')
+    .addSelect(READERS_LANGUAGE, 'language')
     .where({ orgId, userId })
     .orderBy('"sentAt"', 'DESC')
     .addOrderBy('seq', 'DESC')
@@ -42,11 +47,11 @@ export async function listNotifications(
       { before, userId }
     );
   const rows = await page.getRawMany<
-    NotificationRecord & { timezone: string }
+    NotificationRecord & { timezone: string; language: Language }
   >();
-  return rows.map(({ timezone, ...record }) => ({
+  return rows.map(({ timezone, language, ...record }) => ({
     ...record,
-    ...describeNotice(record, timezone),
+    ...describeNotice(record, timezone, text => word(text, language)),
   }));
 }
 

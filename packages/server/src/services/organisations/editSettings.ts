@@ -1,6 +1,7 @@
 // Changes an organisation's settings, and the timetabled trips that follow them.
 
 import type { SettingsInput } from '@shiftline/shared/contracts/admin/settings';
+import { nameLanguage } from '@shiftline/shared/words/languages';
 import { phrase } from '@shiftline/shared/words/phrase';
 import { OrganisationEntity } from '../../db/entities/Organisation';
 import { UserEntity } from '../../db/entities/User';
@@ -14,6 +15,7 @@ import { readAdminSettings } from './readOrganisation';
 const factsOf = (settings: SettingsInput) => ({
   name: settings.name,
   timezone: settings.timezone,
+  language: nameLanguage(settings.language),
   bookingCutoff: phrase('common.minutes', {
     minutes: settings.bookingCutoffMin,
   }),

@@ -70,13 +70,14 @@ export async function issueSlips(
   );
   const slips = selected
     .filter(canGetSlip(caller))
-    .map(({ id, fullName, email, staffNumber, routeName, role }) => ({
+    .map(({ id, fullName, email, staffNumber, routeName, role, language }) => ({
       id,
       fullName,
       email,
       staffNumber,
       routeName,
       role,
+      language,
       password: makeReadableSecret(3),
       expiresAt,
     }));

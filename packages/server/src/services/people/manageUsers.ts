@@ -9,6 +9,7 @@ import type {
 } from '@shiftline/shared/contracts/admin/users';
 import { isPassenger } from '@shiftline/shared/rules/roles';
 import { realEmailOf } from '@shiftline/shared/rules/signInNames';
+import { nameLanguage } from '@shiftline/shared/words/languages';
 import { joined, phrase } from '@shiftline/shared/words/phrase';
 import { Any } from 'typeorm';
 import { UserEntity } from '../../db/entities/User';
@@ -171,6 +172,7 @@ const loggedFields = (user: User) => ({
   email: realEmailOf(user),
   staffNumber: user.staffNumber,
   mobile: user.mobile,
+  language: user.language && nameLanguage(user.language),
   role: user.role,
   route: user.routeName,
   manager: user.managerName,

@@ -22,6 +22,21 @@ export async function readAccount(
   };
 }
 
+export async function chooseLanguage(
+  ctx: Context,
+  caller: Caller,
+  { language }: Pick<Account, 'language'>
+): Promise<Account> {
+  const { id, orgId } = caller;
+  await ctx.db.update(
+    UserEntity,
+    { id, orgId },
+    { language, ownLanguage: language }
+  );
+  ctx.publish({ userIds: [id] }, 'account:changed', null);
+  return readAccount(ctx, caller);
+}
+
 export async function saveHome(
   ctx: Context,
   caller: Caller,

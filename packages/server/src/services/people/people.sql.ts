@@ -12,7 +12,7 @@ export const selectAccount = statement({
   text: `
     SELECT u.id, u."orgId", u.role, u."fullName", u.email, u."routeId",
       u."managerId", manager."fullName" AS "managerName", u."homeLat",
-      u."homeLng", u."homeStopId", u.active, u."mustChangePassword",
+      u."homeLng", u."homeStopId", u.active, u."mustChangePassword", u.language,
       u."passwordHash" IS NOT NULL AS "hasPassword", (
         SELECT json_agg(json_build_object('fullName', "fullName", 'email', email)
           ORDER BY "noMailbox", "fullName") -> 0

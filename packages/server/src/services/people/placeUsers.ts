@@ -19,6 +19,7 @@ export const MANAGED_COLUMNS = [
   'email',
   'staffNumber',
   'mobile',
+  'language',
   'role',
   'routeId',
   'managerId',

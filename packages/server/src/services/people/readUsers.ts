@@ -54,6 +54,7 @@ const OWN_COLUMNS = [
   'email',
   'staffNumber',
   'mobile',
+  'language',
   'routeId',
   'managerId',
   'homeStopId',

@@ -24,6 +24,7 @@ const NEW_USER_DEFAULTS = {
   email: '',
   staffNumber: null,
   mobile: null,
+  language: null,
   routeId: null,
   managerId: null,
   homeStopId: null,

@@ -4,6 +4,7 @@ import type { FileFormat } from '@shiftline/shared/contracts/admin/reports';
 import type { UserFilter } from '@shiftline/shared/contracts/admin/users';
 import { ROLE_NAMES } from '@shiftline/shared/rules/roles';
 import { realEmailOf } from '@shiftline/shared/rules/signInNames';
+import { nameLanguage } from '@shiftline/shared/words/languages';
 import { batchesInTurns } from '../../lib/batches';
 import { byId } from '../../lib/collections';
 import type { Download } from '../../lib/sheets/output';
@@ -24,6 +25,7 @@ const COLUMNS = Object.entries({
   'Home stop': 22,
   Manager: 34,
   Status: 12,
+  Language: 12,
 }).map(([title, width]) => ({ title, width }));
 
 export async function exportPeople(
@@ -45,6 +47,7 @@ export async function exportPeople(
     person.homeStopName,
     managers.get(person.managerId ?? '')?.email ?? null,
     person.active ? 'Active' : 'Inactive',
+    person.language && nameLanguage(person.language),
   ]);
   const sheet = {
     name: 'People',

@@ -7,6 +7,7 @@ import { adminEndpoint } from '../endpoint';
 import {
   clockTimeSchema,
   emailSchema,
+  languageSchema,
   optionalText,
   requiredText,
 } from '../fields';
@@ -33,6 +34,7 @@ const dialledNumberSchema = optionalText(30)
 export const settingsInputSchema = z.object({
   name: requiredText(120),
   timezone: z.enum(TIMEZONES, fault('timezone')),
+  language: languageSchema,
   bookingCutoffMin: cutoffSchema,
   cancelCutoffMin: cutoffSchema,
   allowWalkOns: z.boolean(),

@@ -17,6 +17,7 @@ const slipSchema = userSchema
     staffNumber: true,
     routeName: true,
     role: true,
+    language: true,
   })
   .extend({ password: z.string(), expiresAt: instantSchema });
 export type Slip = z.infer<typeof slipSchema>;

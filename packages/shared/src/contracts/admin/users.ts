@@ -8,6 +8,7 @@ import {
   emailSchema,
   idSchema,
   instantSchema,
+  languageSchema,
   optionalText,
   requiredText,
   roleSchema,
@@ -24,6 +25,8 @@ export const userInputSchema = z.object({
   staffNumber: optionalText(40).nullish(),
   /** As people type it. Replies give it in E.164 form. */
   mobile: optionalText(40).nullish(),
+  /** Null follows the organisation’s. */
+  language: languageSchema.nullish(),
   role: roleSchema,
   /** The route, manager and home stop are kept for riders and managers only. */
   routeId: idSchema.nullish(),

@@ -115,6 +115,7 @@ export const changes = {
     email: 'email',
     staffNumber: 'staff number',
     mobile: 'mobile',
+    language: 'language',
     role: 'role',
     route: 'route',
     manager: 'manager',

@@ -60,6 +60,7 @@ export const imports = {
     email: 'Email',
     staffNumber: 'Staff number',
     mobile: 'Mobile',
+    language: 'Language',
     role: 'Role',
     routeId: 'Route',
     homeStopId: 'Home stop',
@@ -80,6 +81,9 @@ export const imports = {
       'Added as {{role}}. With no email, they need a sign-in slip',
     halfAName: 'They have no {{field}}',
     ownManager: 'Listed as their own manager, so they have none',
+    unknownLanguage:
+      'The language “{{language}}” is left out. Shiftline has {{languages}}',
+    ownLanguage: 'Keeps {{language}}, which they use in the app',
     unknownStatus: '“{{status}}” is read as still employed',
     leftBeforeJoining: 'They have left, so they get no account',
     alreadyLeft: 'Already deactivated',

@@ -11,6 +11,7 @@ import { refusals } from './refusals';
 import { stops } from './stops';
 import { weekSheet } from './weekSheet';
 import { roster } from './roster';
+import { slip } from './slip';
 
 export const english = {
   activity,
@@ -23,6 +24,7 @@ export const english = {
   notices,
   refusals,
   roster,
+  slip,
   stops,
   weekSheet,
 };

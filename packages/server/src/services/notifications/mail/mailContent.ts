@@ -1,5 +1,6 @@
 // What a mail says, apart from its layout. It is worded when it is sent.
 
+import type { Language } from '@shiftline/shared/words/languages';
 import type { Wordable } from '@shiftline/shared/words/phrase';
 
 export interface MailContent<Text = Wordable> {
@@ -27,4 +28,5 @@ export interface Recipient {
   email: string;
   fullName: string;
   organisation: string;
+  language: Language;
 }

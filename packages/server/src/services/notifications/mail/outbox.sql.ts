@@ -1,8 +1,9 @@
 // The outbox's statements. Both write over a set.
 
-import { idSchema } from '@shiftline/shared/contracts/fields';
+import { idSchema, languageSchema } from '@shiftline/shared/contracts/fields';
 import { z } from 'zod';
 import { statement } from '../../../db/statement';
+import { READERS_LANGUAGE } from '../../organisations/language.sql';
 import type { EncryptedMail } from './encryptMail';
 import type { MailContent, PlainText } from './mailContent';
 
@@ -51,6 +52,7 @@ const claimedMailSchema = z.object({
   email: z.string(),
   fullName: z.string(),
   organisation: z.string(),
+  language: languageSchema,
   isWanted: z.boolean(),
 });
 export type ClaimedMail = z.infer<typeof claimedMailSchema>;
@@ -88,5 +90,6 @@ export const claimMails = statement({
     RETURNING mail.id, letter AS content, mail.urgency = 'bulk' AS "isBulk",
       attempts, ${ADDRESS} AS email,
       coalesce(person."fullName", mail.address) AS "fullName",
-      org.name AS organisation, ${isWantedSql('$now')} AS "isWanted"`,
+      org.name AS organisation, ${READERS_LANGUAGE} AS language,
+      ${isWantedSql('$now')} AS "isWanted"`,
 });

@@ -5,11 +5,12 @@ import {
   darkPalette as dark,
   lightPalette as light,
 } from '@shiftline/shared/look/tokens';
+import type { Language } from '@shiftline/shared/words/languages';
 import { phrase } from '@shiftline/shared/words/phrase';
-import { word, type Language } from '@shiftline/shared/words/word';
+import { word } from '@shiftline/shared/words/word';
 import type { Mail } from '../../context';
 import type { MailContent, PlainText, Recipient } from './mailContent';
-import { fitToSms } from './sms';
+import { fitToSms, inSmsAlphabet } from './sms';
 
 interface Link {
   label: string;
@@ -74,9 +75,8 @@ ${link ? button(link) : ''}
 
 export function renderMail(
   content: MailContent | PlainText,
-  { email, fullName, organisation }: Recipient,
-  publicUrl: string,
-  language: Language = 'en'
+  { email, fullName, organisation, language }: Recipient,
+  publicUrl: string
 ): Mail {
   if ('text' in content) {
     const text = word(content.text, language);
@@ -84,7 +84,7 @@ export function renderMail(
     return {
       to: email,
       subject: '',
-      text: ending ? fitToSms(text, ending) : text,
+      text: ending ? fitToSms(text, ending) : inSmsAlphabet(text),
     };
   }
   const { code, isList, footnote = '' } = content;

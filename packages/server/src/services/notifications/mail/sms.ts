@@ -10,18 +10,27 @@ export const gatewayAddress = ({ settings }: Context, mobile: string | null) =>
     ? settings.SMS_GATEWAY?.replace('{number}', mobile.slice(1))
     : undefined;
 
-/** One typographic mark would switch the whole message to a 70-character form. */
-const plainMarks = (text: string) =>
+/** Latin letters with accents, but for those that GSM 03.38 has. */
+const NOT_IN_SMS = /(?![ÄÅÇÉÑÖÜàäåèéìñòöùü])[À-ž]/g;
+
+/**
+ * One other mark or letter would switch the whole message to a 70-character
+ * form. So "opóźnił" goes as "opoznil", as is usual in Polish texts.
+ */
+export const inSmsAlphabet = (text: string) =>
   text
+    .replace(NOT_IN_SMS, letter => letter.normalize('NFD').charAt(0))
+    .replaceAll('ł', 'l')
+    .replaceAll('Ł', 'L')
     .replace(/[‘’]/g, "'")
-    .replace(/[“”„]/g, '"')
+    .replace(/[“”„«»]/g, '"')
     .replace(/[·\p{Pd}]/gu, '-')
     .replaceAll('…', '...')
     .replace(/[^\S\n]/g, ' ');
 
 /** A text that is too long for one message is cut, and gets `ending`. */
 export function fitToSms(text: string, ending: string): string {
-  const characters = [...plainMarks(text)];
-  const end = characters.length > SMS_LENGTH ? plainMarks(ending) : '';
+  const characters = [...inSmsAlphabet(text)];
+  const end = characters.length > SMS_LENGTH ? inSmsAlphabet(ending) : '';
   return characters.slice(0, SMS_LENGTH - end.length).join('') + end;
 }
