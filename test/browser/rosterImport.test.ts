@@ -60,7 +60,7 @@ test('a month’s grid is loaded with one answer, and a correction moves and rel
   );
   await expect(page.getByText('It is in 10 cells')).toBeVisible();
   await press('Early');
-  await expect(figure('Will be booked')).toContainText('10');
+  await expect(figure('Seats to book')).toContainText('10');
   await press('Confirm roster');
   await expect(page.getByText('10 seats booked')).toBeVisible();
 
@@ -74,9 +74,11 @@ test('a month’s grid is loaded with one answer, and a correction moves and rel
   );
   await press('Mon 1 Feb');
   await press('Yes, that’s them');
-  await expect(figure('Will be released')).toContainText('2');
+  await expect(figure('To release')).toContainText('2');
+  await press('Show the seats');
+  await expect(page.getByRole('radio', { name: 'Left out' })).toBeChecked();
   await press('Release');
-  await expect(figure('Will be released')).toContainText('4');
+  await expect(figure('To release')).toContainText('4');
   await expect(page.getByRole('button', { name: 'Keep' })).toBeEnabled();
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()

@@ -196,6 +196,13 @@ test('a near match is offered and never taken, and other faults are grouped', as
 test('a dropped row is listed, and released only when the admin says so', async () => {
   const plant = await rosterPlant(server);
   await plant.load(...WEEK);
+  const mistyped = await plant.preview(
+    `Name,${DAYS}`,
+    'Ilse Brandt,E,E,',
+    'Jose Nunes,N,N,N'
+  );
+  expect(mistyped.leftOut).toEqual([]);
+
   const job = await plant.preview(...WEEK.slice(0, 4));
   expect(job).toMatchObject({
     counts: { released: 0 },

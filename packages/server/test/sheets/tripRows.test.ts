@@ -117,6 +117,15 @@ test('a Shift column moves seats, and a status of off releases them, again and a
   }
 });
 
+test('off in place of a departure releases the day', async () => {
+  const plant = await rosterPlant(server);
+  await plant.load(...monday('05:00', '14:15'));
+  expect((await plant.load(...monday('Sick', 'Sick'))).counts).toMatchObject({
+    released: 2,
+    error: 0,
+  });
+});
+
 test('a seat of the old shift never stays behind, and the gap is flagged', async () => {
   const plant = await rosterPlant(server, { capacity: 1 });
   await plant.load(...monday('05:00', '14:15'), 'jose@@,2027-01-18,,22:15');
@@ -196,8 +205,12 @@ test('no layout books a day away, even one that is entered after the preview', a
 test('an older preview doesn’t undo a newer sheet', async () => {
   const plant = await rosterPlant(server);
   const older = await plant.preview(...monday('05:00', '14:15'));
+  const olderGrid = await plant.preview('Name,18 Jan,19 Jan', 'Ilse Brandt,E,');
   await plant.load(...monday('13:00', '22:15'));
   expect(await plant.confirm(older)).toMatchObject({ failedSincePreview: 2 });
+  expect(await plant.confirm(olderGrid)).toMatchObject({
+    failedSincePreview: 1,
+  });
   expect(await plant.seatsOf(plant.ilse)).toEqual(['Mon 13:18', 'Mon 22:15']);
 });
 

@@ -76,6 +76,7 @@ export function ColumnSummary({ job }: { job: ImportJob }) {
         <ColumnsDialog
           kind={job.kind}
           headings={job.headings}
+          isGrid={job.layout === 'grid'}
           file={uploadedFileOf(job.id)}
           isReading={upload.isPending}
           error={upload.error}

@@ -2,6 +2,7 @@
 
 import { Button, FileButton, Select, Text } from '@mantine/core';
 import {
+  PERSON_FIELDS,
   SHEET_COLUMNS,
   sheetFieldSchema,
   toColumnChoice,
@@ -16,6 +17,8 @@ import { TwoLines } from '../../components/TwoLines';
 interface ColumnsDialogProps {
   kind: ImportKind;
   headings: Heading[];
+  /** Beside a grid's days, only the person's columns are read. */
+  isGrid?: boolean;
   /** Without it, the admin is asked for the file again. */
   file: File | undefined;
   isReading?: boolean;
@@ -29,6 +32,7 @@ const NOT_USED = { value: 'unused', label: 'Not used' };
 
 export function ColumnsDialog({
   kind,
+  isGrid,
   file,
   isReading,
   error,
@@ -41,10 +45,12 @@ export function ColumnsDialog({
   const columns = toColumnChoice(headings);
   const options = [
     NOT_USED,
-    ...SHEET_COLUMNS[kind].map(({ field, title }) => ({
-      value: field,
-      label: title,
-    })),
+    ...SHEET_COLUMNS[kind]
+      .filter(({ field }) => !isGrid || PERSON_FIELDS.includes(field))
+      .map(({ field, title }) => ({
+        value: field,
+        label: title,
+      })),
   ];
 
   /** Takes the field from any other column that has it. */

@@ -40,7 +40,7 @@ function Problems({ job }: { job: ImportJob }) {
     isGap(state)
       ? {
           cause: LEG_STATES[state],
-          text: `${countOf(legs, 'ride')} of ${countPeople(people)}. Their shifts are kept on the roster.`,
+          text: `${countOf(people, 'person lacks', 'people lack')} ${countOf(legs, 'seat')}. Their shifts are kept on the roster.`,
           remedy: REMEDIES[state],
         }
       : []
@@ -66,9 +66,10 @@ function Problems({ job }: { job: ImportJob }) {
 function notesOn({ otherLegs, pastCells, remarks }: ImportJob): string[] {
   const unbooked = otherLegs
     .filter(({ state }) => !isGap(state))
-    .map(
-      ({ state, legs, people }) =>
-        `${LEG_STATES[state]}: ${countOf(legs, 'ride')} of ${countPeople(people)}.`
+    .map(({ state, legs, people }) =>
+      state === 'later'
+        ? `${countOf(legs, 'more seat')} will be booked as the trips of later days appear.`
+        : `${LEG_STATES[state]}: ${countOf(legs, 'ride')} of ${countPeople(people)}.`
     );
   const past =
     pastCells > 0

@@ -1,6 +1,7 @@
 // A roster's preview: people down, days across, and what changes in each cell.
 
 import { SegmentedControl, Text } from '@mantine/core';
+import { useDidUpdate } from '@mantine/hooks';
 import type {
   PeopleFilter,
   PreviewPerson,
@@ -11,6 +12,7 @@ import {
 } from '@shiftline/shared/contracts/admin/imports';
 import { formatDate } from '@shiftline/shared/rules/time';
 import { CircleCheck } from 'lucide-react';
+import { useRef } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedTable } from '../../components/PagedTable';
 import { personPath } from '../../components/PersonLink';
@@ -69,6 +71,11 @@ export function ImportGrid({ job }: { job: ImportJob }) {
   const known = useShifts();
   const dialog = useDialog();
   const { show, search = '' } = list.query;
+  // The buttons above change the view too, perhaps while it is out of sight.
+  const views = useRef<HTMLDivElement>(null);
+  useDidUpdate(() => {
+    views.current?.scrollIntoView({ block: 'nearest' });
+  }, [show]);
   const shifts = known.data?.items ?? [];
   // A month fits the page as the sheet has it: with a code in each cell.
   const isCompact = job.dates.length > 7;
@@ -117,6 +124,8 @@ export function ImportGrid({ job }: { job: ImportJob }) {
             filters={
               <>
                 <SegmentedControl
+                  ref={views}
+                  style={{ scrollMarginBottom: '20rem' }}
                   aria-label="People to show"
                   value={show}
                   onChange={value => list.set({ show: value })}

@@ -14,6 +14,7 @@ import type { Shift } from '@shiftline/shared/contracts/shifts';
 import { countOf, formatNumber } from '@shiftline/shared/rules/counts';
 import { searchFor } from '@shiftline/shared/rules/search';
 import { nameHours } from '@shiftline/shared/rules/shifts';
+import { realEmailOf } from '@shiftline/shared/rules/signInNames';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
 import { useState } from 'react';
 import { DataTable, type Column } from '../../components/DataTable';
@@ -144,7 +145,7 @@ const columnsWith = (shifts: Shift[]): Column<RiderChoice>[] => [
   {
     title: 'Rider',
     render: ({ fullName, email }) => (
-      <TwoLines primary={fullName} secondary={email} />
+      <TwoLines primary={fullName} secondary={realEmailOf({ email })} />
     ),
   },
   {

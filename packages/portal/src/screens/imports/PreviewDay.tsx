@@ -96,7 +96,11 @@ export function DayDialog({
         <Group key={direction} justify="space-between" gap="xs">
           <TwoLines
             primary={DIRECTION_NAMES[direction]}
-            secondary={pickupAt ? dayAndTime(pickupAt) : 'No seat'}
+            secondary={
+              pickupAt
+                ? `${action === 'release' ? 'Old seat: ' : ''}${dayAndTime(pickupAt)}`
+                : 'No seat'
+            }
           />
           <Group gap={6}>
             {(!action || isGap(state)) && (

@@ -104,5 +104,10 @@ export function outcomeLabels(job: ImportSummary) {
         unchanged,
         error: 'Need attention',
         ready: 'Ready',
+        ...(isRoster(job) && {
+          new: 'Seats to book',
+          changed: 'To change',
+          released: 'To release',
+        }),
       };
 }

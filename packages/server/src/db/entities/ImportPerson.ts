@@ -13,13 +13,13 @@ export type Tally = Partial<
   >
 >;
 
-const PERSON_KEY = { primaryKeyConstraintName: 'import_people_key' };
-
 @Entity('import_people')
 export class ImportPersonEntity {
-  @PrimaryColumn('uuid', PERSON_KEY) importId!: string;
+  @PrimaryColumn('uuid', { primaryKeyConstraintName: 'import_people_key' })
+  importId!: string;
   /** Their place in the sheet. */
-  @PrimaryColumn('int', PERSON_KEY) id!: number;
+  @PrimaryColumn('int', { primaryKeyConstraintName: 'import_people_key' })
+  id!: number;
   @Column('uuid') orgId!: string;
   @Column('uuid', { nullable: true }) userId!: string | null;
   @Column('text') fullName!: string;
@@ -29,15 +29,14 @@ export class ImportPersonEntity {
   @Column('jsonb') tally!: Tally;
 }
 
-const CODE_KEY = { primaryKeyConstraintName: 'import_codes_key' };
-
 @Entity('import_codes')
 export class ImportCodeEntity {
-  @PrimaryColumn('uuid', CODE_KEY)
+  @PrimaryColumn('uuid', { primaryKeyConstraintName: 'import_codes_key' })
   @ForeignKey('organisations', { name: 'import_codes_org' })
   orgId!: string;
   /** In lower case. */
-  @PrimaryColumn('text', CODE_KEY) code!: string;
+  @PrimaryColumn('text', { primaryKeyConstraintName: 'import_codes_key' })
+  code!: string;
   /** A shift's id, `off` or `no_bus`. */
   @Column('text') meaning!: string;
 }

@@ -86,7 +86,7 @@ export const applyImport: BulkTask<Caller> = {
     await recordActivity(tx, caller, 'import.applied', id, {
       file: job.fileName,
       added: phrase(`imports.added.${job.kind}`, { count: counts.new }),
-      changed: counts.changed + (counts.deactivated ?? 0),
+      changed: counts.changed + counts.released + (counts.deactivated ?? 0),
       skipped: phrase('imports.rows', { count: counts.error }),
     });
   },

@@ -88,7 +88,7 @@ export async function readDuties(ctx: Context, { orgId }: Tenant) {
     dutyOf,
 
     /** The cell that says what a row's person works. A status of off outranks the rest. */
-    dutyCell({ shift, start, end, status }: Cells) {
+    dutyCell({ shift, start, end, status, time }: Cells) {
       const hours =
         start &&
         [...new Set([start, end ?? start])]
@@ -96,6 +96,8 @@ export async function readDuties(ctx: Context, { orgId }: Tenant) {
           .join('-');
       if (status && stopsWork(status))
         return { field: 'status', text: status } as const;
+      if (time && plainDuty(time)?.kind === 'off')
+        return { field: 'time', text: time } as const;
       const isOffDay = shift && plainDuty(shift)?.kind === 'off';
       if (hours && !isOffDay && (plainDuty(hours) || !shift))
         return { field: 'start', text: hours } as const;
@@ -108,7 +110,7 @@ export async function readDuties(ctx: Context, { orgId }: Tenant) {
         const texts: Record<string, string | undefined> = days ?? cells;
         for (const key of days
           ? Object.keys(days)
-          : ['shift', 'start', 'end', 'status'])
+          : ['shift', 'start', 'end', 'status', 'time'])
           if (texts[key] && plainDuty(texts[key])?.kind === 'off')
             texts[key] = 'Off';
       }),

@@ -173,16 +173,28 @@ export function riderFinder(
 ) {
   const accounts = byId(Object.keys(meant).length > 0 ? everyone : []);
   const known = new Map<string, Person | Problem>();
-  return (cells: Cells): Person | Problem => {
+  const perhapsListed = new Set<string>();
+
+  function riderIn(cells: Cells): Person | Problem {
     const key = personCellsKey(cells);
-    let rider = known.get(key);
-    if (!rider) {
-      const person = accounts.get(meant[key] ?? '') ?? identify(people, cells);
-      known.set(
-        key,
-        (rider = isProblem(person) ? person : asRider(person, cells))
-      );
-    }
+    const earlier = known.get(key);
+    if (earlier) return earlier;
+    const person = accounts.get(meant[key] ?? '') ?? identify(people, cells);
+    if (isProblem(person))
+      for (const one of [
+        person.meant,
+        people.withEmail(cells.email ?? ''),
+        ...people.withNumber(cells.staffNumber ?? ''),
+        ...withNameOrTitle(people, nameIn(cells) ?? ''),
+      ])
+        if (one) perhapsListed.add(one.id);
+    const rider = isProblem(person) ? person : asRider(person, cells);
+    known.set(key, rider);
     return rider;
+  }
+  return {
+    riderIn,
+    /** The ids of those whom a row that found nobody may mean. */
+    perhapsListed,
   };
 }

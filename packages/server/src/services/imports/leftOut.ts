@@ -29,7 +29,10 @@ async function readDropped(
 ) {
   const others = byId(
     sheet.directory.everyone.filter(
-      one => isPassenger(one) && !sheet.people.has(one)
+      one =>
+        isPassenger(one) &&
+        !sheet.people.has(one) &&
+        !sheet.perhapsListed.has(one.id)
     )
   );
   if (others.size === 0) return [];

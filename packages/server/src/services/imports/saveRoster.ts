@@ -8,18 +8,15 @@ import type { Problem } from '@shiftline/shared/contracts/admin/imports';
 import type { Duty } from '@shiftline/shared/contracts/roster';
 import { dutyKey } from '@shiftline/shared/rules/roster';
 import { phrase } from '@shiftline/shared/words/phrase';
-import { Any, IsNull } from 'typeorm';
-import { BookingEntity } from '../../db/entities/Booking';
+import { Any } from 'typeorm';
 import type { ImportJobEntity } from '../../db/entities/ImportJob';
 import { ImportPersonEntity } from '../../db/entities/ImportPerson';
 import { ImportRowEntity } from '../../db/entities/ImportRow';
 import { addToGroup, memoize } from '../../lib/collections';
 import type { BulkStep } from '../bulk/runSteps';
 import type { Caller, Context, Tx } from '../context';
-import { lockSetup } from '../organisations/lockSetup';
 import { applyRoster, splitRoster } from '../roster/applyRoster';
 import type { PlannedDay, RosterInput } from '../roster/planRoster';
-import { selectStoredDays } from '../roster/roster.sql';
 import { changingPeople, selectPeople, tallyOf } from './importPeople';
 import { gapIn, toPreviewDay } from './previewRoster';
 import { problem } from './rowResult';
@@ -113,39 +110,15 @@ async function revise(tx: Tx, job: ImportJobEntity, revisions: Revision[]) {
 }
 
 /** A day replaces only the duty, and takes only the seats, that its preview showed. */
-async function stillAsShown(tx: Tx, caller: Caller, days: ShownDay[]) {
-  await lockSetup(tx, caller);
-  const userIds = [...new Set(days.map(({ userId }) => userId))];
-  const dates = [...new Set(days.map(({ date }) => date))].sort();
-  const stored = await selectStoredDays(tx.db, {
-    userIds,
-    from: dates[0],
-    to: dates.at(-1),
-  });
-  const duties = new Map(
-    stored.map(({ userId, date, duty }) => [userId + date, dutyKey(duty)])
+const isAsShown = ({ duty, before, legs }: PlannedDay, shown?: ShownDay) =>
+  [shown?.before, dutyKey(duty)].includes(before && dutyKey(before.duty)) &&
+  legs.every(
+    ({ action, held }) =>
+      !action ||
+      !held ||
+      Boolean(held.rosterDate) ||
+      shown?.legs.includes(held.tripId)
   );
-  const singleTrips = await tx.db
-    .createQueryBuilder(BookingEntity, 'seat')
-    .select('"riderId", "shiftDate", "tripId"')
-    .where({
-      riderId: Any(userIds),
-      shiftDate: Any(dates),
-      status: 'booked',
-      source: 'import',
-      rosterDate: IsNull(),
-    })
-    .getRawMany<Pick<BookingEntity, 'riderId' | 'shiftDate' | 'tripId'>>();
-  const tripIds = new Map<string, string[]>();
-  for (const { riderId, shiftDate, tripId } of singleTrips)
-    addToGroup(tripIds, riderId + shiftDate, tripId);
-
-  return days.filter(
-    ({ userId, date, duty, before, legs }) =>
-      [before, dutyKey(duty)].includes(duties.get(userId + date)) &&
-      (tripIds.get(userId + date) ?? []).every(id => legs.includes(id))
-  );
-}
 
 async function saveDays(
   tx: Tx,
@@ -154,11 +127,9 @@ async function saveDays(
   days: ShownDay[]
 ) {
   const unsaved = new Map(days.map(day => [day.userId + day.date, day]));
-  const saved = await applyRoster(
-    tx,
-    caller,
-    await stillAsShown(tx, caller, days)
-  );
+  const saved = await applyRoster(tx, caller, days, {
+    accepts: day => isAsShown(day, unsaved.get(day.userId + day.date)),
+  });
   const revisions: Revision[] = [];
   for (const done of saved) {
     const shown = unsaved.get(done.userId + done.date);

@@ -63,7 +63,7 @@ export async function openSheet(
     job,
     directory,
     duties: await readDuties(ctx, caller),
-    riderIn: riderFinder(directory, job.peopleMeant),
+    ...riderFinder(directory, job.peopleMeant),
     dateIn: memoize((label: string) => {
       const text = resolveDay(label, job.answers.firstDate);
       return text ? dateOf(text, job) : problem('date', 'unclearMonth');

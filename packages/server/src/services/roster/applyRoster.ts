@@ -23,6 +23,8 @@ import { readRiders } from './rosterSite';
 import { applyWaits } from './rosterWaits';
 
 const DAYS_PER_STEP = 250;
+/** No rider can book these days yet, so a longer step holds up no booking. */
+const FAR_DAYS_PER_STEP = 900;
 
 // The rider hears of their roster as a whole instead.
 const BY_ROSTER = { ...BY_IMPORT, notifyRider: false };
@@ -65,9 +67,19 @@ async function moveSeats(tx: Tx, tenant: Tenant, days: PlannedDay[]) {
     acting.map(({ leg }) => leg).filter(leg => !movesInPlace(leg))
   );
 
-  const requests = acting.flatMap(({ leg, ...owner }) => {
+  const requests = acting.flatMap(({ leg, riderId, rosterDate }) => {
     const replaces = movesInPlace(leg) ? leg.held?.id : undefined;
-    return leg.ride ? { ...leg.ride, ...owner, replaces, leg } : [];
+    if (!leg.ride) return [];
+    const { tripId, stopId, dropOffStopId } = leg.ride;
+    return {
+      riderId,
+      rosterDate,
+      tripId,
+      stopId,
+      dropOffStopId,
+      replaces,
+      leg,
+    };
   });
   // Moves go first, since new riders count on the seats that they free.
   for (const isMove of [true, false]) {
@@ -138,6 +150,11 @@ function toRow(day: PlannedDay, today: string) {
   };
 }
 
+interface ApplyOptions extends PlanOptions {
+  /** A day that fails this is left as it is, and isn't returned. */
+  accepts?: (day: PlannedDay) => boolean;
+}
+
 /**
  * Plans the days again under its locks, and returns what it did. Give it one
  * step of `splitRoster`, and call `startRosterNotices` after the last.
@@ -146,13 +163,15 @@ export async function applyRoster(
   tx: Tx,
   tenant: Tenant,
   days: readonly RosterInput[],
-  options?: PlanOptions
+  { accepts, ...options }: ApplyOptions = {}
 ): Promise<PlannedDay[]> {
   const { timezone } = await lockSetup(tx, tenant);
   const planned = await planRoster(tx, tenant, days, {
     ...options,
     lock: true,
   });
+  if (accepts && !planned.every(accepts))
+    return applyRoster(tx, tenant, planned.filter(accepts), options);
   const changing = planned.filter(changesAnything);
   if (changing.length === 0) return planned;
 
@@ -200,11 +219,19 @@ export async function splitRoster<Day extends RosterInput>(
     else withoutLine.push(day);
   });
 
+  // A step locks the buses of the day before too, and this date is in UTC.
+  const lastNear = addDays(
+    localDate(ctx.clock.now(), 'UTC'),
+    BOOKING_WINDOW_DAYS + 2
+  );
+  const isFar = (some: Day[]) => some.every(({ date }) => date > lastNear);
   const steps: Day[][] = [];
   for (const key of [...lineDays.keys()].sort()) {
     const group = lineDays.get(key) ?? [];
     const step = steps.at(-1);
-    if (step && step.length < DAYS_PER_STEP) step.push(...group);
+    const most =
+      step && isFar(step) && isFar(group) ? FAR_DAYS_PER_STEP : DAYS_PER_STEP;
+    if (step && step.length < most) step.push(...group);
     else steps.push(group);
   }
   return [...steps, ...batchesOf(withoutLine, DAYS_PER_STEP)];
