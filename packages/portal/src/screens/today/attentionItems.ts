@@ -164,7 +164,7 @@ function useWaitingItems(): AttentionItem[] {
   if (!data) return [];
   return data.items.map(first => ({
     id: 'waiting',
-    headline: `Buses today and tomorrow are ${countOf(data.total, 'seat')} short.`,
+    headline: `Waiting lists for today and tomorrow hold ${countOf(data.total, 'name')}.`,
     detail: `The first full bus is ${shortName(first)}, ${day(first.departAt)}.`,
     action: { label: 'See who waits', to: `/trips/${first.tripId}` },
   }));
