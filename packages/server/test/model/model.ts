@@ -129,7 +129,9 @@ export function switchTo(model: Model, seat: Seat, trip: Trip) {
 }
 
 export function cancel(seat: Seat) {
-  if (seat.status === 'booked' && !seat.trip.isOverdue)
+  // The cut-off doesn't bind a rider whose bus never started.
+  const isTooLate = seat.trip.isOverdue && seat.trip.status !== 'scheduled';
+  if (seat.status === 'booked' && !isTooLate)
     Object.assign(seat, { status: 'cancelled', cancelledByRider: true });
   return seat.status === 'cancelled';
 }
@@ -172,9 +174,9 @@ export function approve(model: Model, rider: number, slot: string) {
       isOpen(trip) &&
       (trip === held?.trip || hasRoom(model, trip))
   );
+  if (match) endWaitsIn(model, rider, slot);
   if (match && match !== held?.trip) {
     if (held) held.status = 'cancelled';
-    endWaitsIn(model, rider, slot);
     model.seats.push({
       rider,
       trip: match,
