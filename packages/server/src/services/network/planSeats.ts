@@ -121,7 +121,11 @@ export function planSeat(seat: ComingSeat, trip: TripStops): SeatPlan {
   const changes = differences({
     pickupAt: [seat.pickupAt, next.pickupAt],
     stop: [seat.stopName, next.stopName],
-    meetingPoint: [seat.meetingPoint, next.meetingPoint],
+    // Another stop's meeting point wasn't removed or replaced.
+    meetingPoint: [
+      next.stopId === seat.stopId ? seat.meetingPoint : null,
+      next.meetingPoint,
+    ],
     dropOff: [seat.destinationName, next.destinationName],
   });
   const isSameStop = !isOnBoard && pickup.name === seat.stopName;

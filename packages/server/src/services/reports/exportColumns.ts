@@ -138,7 +138,7 @@ export const TRIP_RESULT_COLUMNS: ExportColumn<OfTrip>[] = [
   moment('Started at', ({ trip }) => trip.startedAt),
   moment('Ended at', ({ trip }) => trip.endedAt),
   plain('Minutes late leaving', 22, ({ trip }) =>
-    minutesLate(trip.departAt, trip.leftAt)
+    minutesLate(trip.dueToLeaveAt, trip.leftAt)
   ),
   plain('Minutes late arriving', 23, ({ trip }) =>
     minutesLate(trip.finishAt, trip.arrivedAt)

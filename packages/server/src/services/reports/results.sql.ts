@@ -29,6 +29,8 @@ const tripResult = reportTripSchema.extend({
   cancelled: z.int(),
   /** From the first stop. Without positions, when it was started, if later. */
   leftAt: z.date().nullable(),
+  /** What `leftAt` is judged by. A first stop may come after the departure. */
+  dueToLeaveAt: z.date(),
   /** At the last stop, as its positions show. */
   arrivedAt: z.date().nullable(),
 });
@@ -70,6 +72,10 @@ export const resultsOf = (source: string) => `
         (SELECT "leftAt" FROM trip_stop_times WHERE "tripId" = t.id ORDER BY seq LIMIT 1),
         CASE WHEN t."startedAt" IS NOT NULL THEN greatest(t."startedAt", t."departAt") END
       ) AS "leftAt",
+      coalesce(
+        (SELECT "plannedAt" FROM trip_stop_times
+         WHERE "tripId" = t.id AND seq = 1 AND "leftAt" IS NOT NULL), t."departAt"
+      ) AS "dueToLeaveAt",
       (SELECT "arrivedAt" FROM trip_stop_times WHERE "tripId" = t.id
        ORDER BY seq DESC LIMIT 1) AS "arrivedAt"
     FROM ${source} ${EARLY_STOPS}

@@ -2,6 +2,7 @@
 
 import { useNavigation } from '@react-navigation/native';
 import { closuresAt, divertStops } from '@shiftline/shared/rules/closedStops';
+import { closureLines } from '@shiftline/shared/words/stopText';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Stop } from '@shiftline/shared/contracts/routes';
@@ -20,6 +21,7 @@ import { useBookingActions } from '../../../hooks/useBookingActions';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTextFlex } from '../../../hooks/useLayout';
 import type { FindTripHome } from '../../../hooks/useTripHome';
+import { inWords } from '../../../i18n/i18n';
 import { lookOfShift } from '../../../theme/shiftLooks';
 import { flexRow, space, tones, wrappingRow } from '../../../theme/theme';
 import { BookingOptionPill, isNearlyFull } from '../BookingOptionPill';
@@ -72,6 +74,7 @@ export function TripRow({
   const notes = [
     hasTwin && plateText(trip.plate),
     closure && t('booking.stopClosed', { stop: closure.stopName }),
+    closure && kind !== 'booked' && inWords(closureLines(closure)[1]),
     held && t('booking.fromStop', { stop: held.stopName }),
     held?.meetingPoint,
     trip.direction === 'to_home' &&
