@@ -53,15 +53,18 @@ export const seatOnTrip = ({ activeSeats }: SeatOptions, trip: Candidate) =>
 
 interface Pickup {
   pickupAt: Time;
+  /** At the stop that was asked for, which may be closed. */
+  usualPickupAt?: Time;
 }
 
 /** Minutes to spare. Below zero, it leaves before work ends or arrives too late. */
 export const slackOf = (
-  { pickupAt }: Pickup,
+  { pickupAt, usualPickupAt = pickupAt }: Pickup,
   options: { direction: Direction; desiredAt: Time }
 ) =>
-  (options.direction === 'to_home' ? 1 : -1) *
-  minutesBehind(options.desiredAt, pickupAt);
+  options.direction === 'to_home'
+    ? minutesBehind(options.desiredAt, pickupAt)
+    : minutesBehind(usualPickupAt, options.desiredAt);
 
 export function isOnTime(pickup: Pickup, options: SeatOptions) {
   const slack = slackOf(pickup, options);

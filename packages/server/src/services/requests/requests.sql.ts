@@ -65,6 +65,7 @@ export const selectCandidates = statement({
   row: tripOfJourneySchema.extend({
     routeName: z.string(),
     isOwnRoute: z.boolean(),
+    usualPickupAt: z.date(),
     stopId: idSchema,
     dropOffStopId: idSchema.nullable(),
     plate: z.string(),
@@ -75,6 +76,7 @@ export const selectCandidates = statement({
     SELECT way.index, way."routeName", way."isOwnRoute", way."stopId",
       way."dropOffStopId", t.id AS "tripId", t."shiftDate", t."departAt", t.plate,
       t.capacity - t."seatsTaken" AS "seatsLeft",
+      t."departAt" + way."offsetMin" * interval '1 min' AS "usualPickupAt",
       t."departAt" + coalesce(
         (SELECT "offsetMin" FROM stops WHERE id = ${replacementSql('t', 'way."stopId"')}),
         way."offsetMin") * interval '1 min' AS "pickupAt"
