@@ -8,7 +8,7 @@ import {
   MINUTE_MS,
 } from '@shiftline/shared/rules/time';
 import { isOverdue } from '@shiftline/shared/rules/trips';
-import { In, IsNull, LessThanOrEqual } from 'typeorm';
+import { ArrayContainedBy, In, IsNull, LessThanOrEqual } from 'typeorm';
 import { BookingEntity } from '../../packages/server/src/db/entities/Booking';
 import { TripEntity } from '../../packages/server/src/db/entities/Trip';
 import { found } from '../../packages/server/src/lib/refusal';
@@ -120,7 +120,7 @@ export async function postponeRide(tx: Tx): Promise<boolean> {
       vehicleId: SPARE_BUS_ID,
       timetableId: IsNull(),
       status: 'scheduled',
-      editedByHand: false,
+      pinned: ArrayContainedBy([]),
       departAt: LessThanOrEqual(nextDeparture(tx)),
     },
     lock: { mode: 'pessimistic_write' },

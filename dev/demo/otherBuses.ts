@@ -1,7 +1,7 @@
 // Drives the timetable's buses, so that the portal has a working day to show.
 
 import { addMinutes } from '@shiftline/shared/rules/time';
-import { In, IsNull, LessThan, Not } from 'typeorm';
+import { ArrayContains, In, IsNull, LessThan, Not } from 'typeorm';
 import { TripEntity } from '../../packages/server/src/db/entities/Trip';
 import { endTrip } from '../../packages/server/src/services/boarding/endTrip';
 import { startTrip } from '../../packages/server/src/services/boarding/startTrip';
@@ -50,9 +50,9 @@ export async function driveOtherBuses(ctx: Context): Promise<void> {
       ...leavingWithin(KEPT_FREE_MIN),
       driverId: LOGINS.driver.id,
       status: 'scheduled',
-      editedByHand: false,
+      pinned: Not(ArrayContains(['driverId'])),
     },
-    { driverId: COVER_DRIVER_ID, editedByHand: true }
+    { driverId: COVER_DRIVER_ID, pinned: () => `pinned || '{driverId}'` }
   );
   if (relieved.affected)
     ctx.publish({ userIds: [LOGINS.driver.id] }, 'trips:changed', null);

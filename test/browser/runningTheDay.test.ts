@@ -86,10 +86,9 @@ test('a bad morning: a sick driver, a smaller bus and a cancelled trip', async (
   await fillIn(dialog, { Vehicle: /KT 77/ });
   await press(page, 'Save changes');
   await expect(dialog.getByRole('alert')).toContainText('too few seats');
-  await submit(page, 'Save changes', {
-    'Seat of Ana': /07:00 North line/,
-    'Seat of Ben': /Release the seat/,
-  });
+  await fillIn(dialog, { 'Seat of Ana': /07:00 North line/ });
+  await expect(dialog.getByRole('alert')).toBeHidden();
+  await submit(page, 'Save changes', { 'Seat of Ben': /Release the seat/ });
   await expect(page.getByRole('region', { name: 'Details' })).toContainText(
     'KT 77'
   );

@@ -1,4 +1,4 @@
-// Formats errors, timezones and percentages for display.
+// Formats errors, timezones, percentages and distances for display.
 
 import { ApiError, isNoConnection } from '@shiftline/shared/client/apiError';
 
@@ -16,3 +16,9 @@ export const formatTimezone = (timezone: string) =>
 
 export const formatPercent = (percent: number | null, digits = 0): string =>
   percent === null ? '–' : `${Number(percent.toFixed(digits))}%`;
+
+/** "350 m", "1.2 km" */
+export const formatDistance = (metres: number): string =>
+  metres < 995
+    ? `${Math.round(metres / 10) * 10} m`
+    : `${(metres / 1000).toFixed(1)} km`;

@@ -25,7 +25,11 @@ export function useSchemaForm<Schema extends z.ZodType, Values extends object>({
   const [saving, setSaving] = useState(false);
   /** An error that belongs to no visible field. */
   const [submitError, setSubmitError] = useState<unknown>(null);
-  const form = useForm<Values>({ initialValues });
+  const form = useForm<Values>({
+    initialValues,
+    // It was about the values that were sent.
+    onValuesChange: () => setSubmitError(null),
+  });
   useUnsavedChanges(form.isDirty);
 
   async function send() {

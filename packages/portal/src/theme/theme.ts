@@ -86,13 +86,8 @@ export const theme = createTheme({
         withInitialFocusPlaceholder: false,
       },
     },
-    NumberInput: {
-      defaultProps: {
-        allowDecimal: false,
-        allowNegative: false,
-        hideControls: true,
-      },
-    },
+    // A point or a minus is kept for the form to refuse. Dropped, 7.5 would be 75.
+    NumberInput: { defaultProps: { hideControls: true } },
     Paper: { defaultProps: { radius: 'lg' } },
     SegmentedControl: { defaultProps: { withItemsBorders: false } },
     Select: {

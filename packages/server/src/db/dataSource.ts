@@ -19,6 +19,7 @@ import { AddRoster } from './migrations/1799366400020-AddRoster';
 import { ImportRosters } from './migrations/1799366400021-ImportRosters';
 import { AddWaitingLists } from './migrations/1799366400030-AddWaitingLists';
 import { FollowUpRequests } from './migrations/1799366400031-FollowUpRequests';
+import { DateChanges } from './migrations/1799366400040-DateChanges';
 import { CloseStops } from './migrations/1799366400042-CloseStops';
 import { AddOperators } from './migrations/1799366400044-AddOperators';
 import { ChooseLanguages } from './migrations/1799366400045-ChooseLanguages';
@@ -56,6 +57,7 @@ export const createDataSource = (
       ImportRosters,
       AddWaitingLists,
       FollowUpRequests,
+      DateChanges,
       CloseStops,
       AddOperators,
       ChooseLanguages,

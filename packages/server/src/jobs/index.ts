@@ -22,6 +22,7 @@ import { replanRoster, sweepRosters } from '../services/roster/followChanges';
 import { sendRosterNotices } from '../services/roster/rosterNotices';
 import { mailLateStarts } from '../services/problems/dutyMail';
 import { followUpRequests } from '../services/requests/followUpRequests';
+import { sendPlateNotices } from '../services/network/plateNotices';
 import { applyCalendar } from '../services/timetables/applyCalendar';
 import { extendTimetables } from '../services/timetables/extendTimetables';
 import { deleteOldPositions } from '../services/tracking/deleteOldPositions';
@@ -53,6 +54,7 @@ export const allJobs = [
       applyImport,
       applyCalendar,
       applyStops,
+      sendPlateNotices,
       applyAssignment,
       replanRoster,
       sendRosterNotices,

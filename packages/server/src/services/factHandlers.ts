@@ -47,6 +47,7 @@ import {
   replanTrips,
 } from './roster/followChanges';
 import { applyAllTimetables } from './timetables/applyCalendar';
+import { recloseShifts, refuseClosedShifts } from './timetables/closures';
 import { forgetChangedRoads, placeBusesAgain } from './tracking/routeModels';
 import { awaitTakeOver } from './tracking/sharing';
 import { endWaitsOfSeated, fillFreeSeats } from './waitlist/fillSeats';
@@ -64,8 +65,8 @@ export const factHandlers: FactHandlers = {
   stopClosuresChanged: [divertSeats],
   routesRemoved: [moveRidersToPair, archiveOrDeleteRoutes],
   routesChanged: [checkHomeStops, copyRouteNames, replanRoutes],
-  shiftsRetimed: [replanShifts],
-  shiftsRemoved: [keepShiftHours],
+  shiftsRetimed: [recloseShifts, replanShifts],
+  shiftsRemoved: [refuseClosedShifts, keepShiftHours],
   ridersChanged: [endWaitsOfRiders, replanRiders],
 
   waitsAffected: [endWaitsOfSeated, fillFreeSeats],

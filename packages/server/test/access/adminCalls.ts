@@ -28,6 +28,24 @@ const LATE = {
   startTime: '14:00',
   endTime: '22:00',
 };
+const closures = w => [
+  { body: w.holiday },
+  { body: { ...w.holiday, routeIds: [w.toWork.id], shiftIds: [w.shift.id] } },
+];
+const covers = w =>
+  [
+    ['driver', w.driver, w.otherDriver],
+    ['vehicle', w.vehicle, w.spareVehicle],
+  ].map(([kind, covered, replacement]) => ({
+    body: {
+      kind,
+      coveredId: covered.id,
+      replacementId: replacement.id,
+      fromDate: '2027-01-13',
+      untilDate: null,
+      exceptIds: [w.emptyTrip.id],
+    },
+  }));
 const rosterWeek = (w: World) => ({
   query: { from: '2027-01-11', routeId: w.toWork.id, managerId: w.manager.id },
 });
@@ -168,9 +186,15 @@ export const ADMIN_CALLS: Record<string, (world: World) => object | object[]> =
 
     'GET /admin/trips': w => filtered(w.crew),
     'POST /admin/trips': w => ({ body: { ...w.crew, ...DEPARTURE } }),
-    'POST /admin/trips/cancel': w => ({
-      body: { tripIds: [w.trip.id, w.laterTrip.id] },
-    }),
+    'POST /admin/trips/cancel': w => [
+      { body: { tripIds: [w.trip.id, w.laterTrip.id] } },
+      {
+        body: {
+          tripIds: [w.trip.id],
+          displaced: [{ bookingId: w.booking.id, toTripId: w.laterTrip.id }],
+        },
+      },
+    ],
     'POST /admin/trips/reassign': w => ({
       body: { tripIds: [w.trip.id], driverId: w.driver.id },
     }),
@@ -218,9 +242,12 @@ export const ADMIN_CALLS: Record<string, (world: World) => object | object[]> =
       on(w.timetable, { ...w.schedule, departTime: '05:15' }),
     'DELETE /admin/timetables/:id': w => on(w.timetable),
     'GET /admin/closures': plain,
-    'POST /admin/closures': w => ({ body: w.holiday }),
-    'POST /admin/closures/preview': w => ({ body: w.holiday }),
+    'POST /admin/closures': closures,
+    'POST /admin/closures/preview': closures,
     'DELETE /admin/closures/:id': w => on(w.closure),
+    'POST /admin/covers': covers,
+    'POST /admin/covers/options': covers,
+    'POST /admin/covers/preview': covers,
 
     'GET /admin/shifts': plain,
     'POST /admin/shifts': () => ({ body: LATE }),

@@ -212,6 +212,9 @@ const MAY_BE_UNKNOWN = {
   'GET /admin/roster': /^query/,
   'GET /admin/roster/summary': /^query/,
   'GET /admin/trip-overlaps': /vehicleId|driverId|exceptTripId/,
+  'POST /admin/covers': /exceptIds/,
+  'POST /admin/covers/options': /exceptIds/,
+  'POST /admin/covers/preview': /exceptIds/,
   'POST /admin/routes': /^body.stops/,
   'POST /admin/routes/:id/preview': /pairedRouteId/,
 };

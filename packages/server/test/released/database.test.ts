@@ -16,6 +16,8 @@ const CHANGED = {
   tables: {},
   /** `old_table: row => the row as migrations leave it` */
   rows: {
+    // `pinned` replaces it, field by field.
+    trips: ({ editedByHand, ...trip }) => trip,
     users: user =>
       user.active ? user : { ...user, homeLat: null, homeLng: null },
   },

@@ -9,11 +9,15 @@ import {
 } from '@shiftline/shared/rules/time';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { departuresOf } from '../../src/services/timetables/departures';
+import {
+  departuresOf,
+  draftsOf,
+} from '../../src/services/timetables/departures';
 import {
   emptyPlan,
   planSchedules,
 } from '../../src/services/timetables/schedulePlan';
+import { amend } from '../../src/services/timetables/versions';
 
 fc.configureGlobal({ seed: 510, numRuns: 100 });
 
@@ -42,6 +46,11 @@ const situations = fc
         fromDate: dayNear(now),
         untilDate: fc.option(dayNear(now), { freq: 2 }),
         shiftOffsetDays: fc.constantFrom(null, -1, 0, 1),
+        runMin: fc.constant(45),
+        driverId: fc.constant('driver'),
+        vehicleId: fc.constant('bus'),
+        dayOffset: fc.constant(0),
+        changes: fc.constant([]),
       }),
       calendar: fc.record({
         now: fc.constant(now),
@@ -92,9 +101,16 @@ test('it leaves at the clock time, or later on the one day that skips it', () =>
 
 test('a closure takes away its shift date and nothing else', () => {
   always(({ timetable, calendar, closedDate }) => {
-    const closures = [{ fromDate: closedDate, untilDate: closedDate }];
-    expect(departuresOf(timetable, { ...calendar, closures })).toEqual(
-      departuresOf(timetable, calendar).filter(
+    const closures = [
+      {
+        fromDate: closedDate,
+        untilDate: closedDate,
+        routeIds: [],
+        shiftIds: [],
+      },
+    ];
+    expect(draftsOf([timetable], { ...calendar, closures })).toEqual(
+      draftsOf([timetable], calendar).filter(
         ({ shiftDate }) => shiftDate !== closedDate
       )
     );
@@ -104,11 +120,71 @@ test('a closure takes away its shift date and nothing else', () => {
 test('no trip is made in the past, and a second pass finds nothing to do', () => {
   always(({ timetable, calendar }) => {
     const { create } = planSchedules([timetable], [], calendar);
-    const trips = create.map(draft => ({ ...draft, status: 'scheduled' }));
+    const trips = create.map(draft => ({
+      ...draft,
+      status: 'scheduled',
+      pinned: [],
+    }));
 
     expect(trips.filter(({ departAt }) => departAt <= calendar.now)).toEqual(
       []
     );
     expect(planSchedules([timetable], trips, calendar)).toEqual(emptyPlan());
   });
+});
+
+test('a new time from a date leaves earlier trips, and cancels none of a daily bus', () => {
+  const times = fc.constantFrom('00:10', '02:30', '07:20', '21:00', '23:50');
+  fc.assert(
+    fc.property(
+      situations,
+      times,
+      times,
+      fc.nat(30),
+      (given, from, to, day) => {
+        const { calendar } = given;
+        const today = localDate(calendar.now, calendar.timezone);
+        const before = {
+          ...given.timetable,
+          departTime: from,
+          weekdays: [1, 2, 3, 4, 5, 6, 7],
+          fromDate: '2026-01-01',
+          untilDate: null,
+        };
+        const trips = planSchedules([before], [], calendar).create.map(
+          draft => ({
+            ...draft,
+            status: 'scheduled',
+            pinned: [],
+          })
+        );
+        const fromDate = addDays(today, day);
+        const setTime = (timetable, departTime) =>
+          amend(timetable, { fromDate, untilDate: null }, today, () => ({
+            departTime,
+          }));
+        const after = setTime(before, to);
+
+        const { revise, cancel, create } = planSchedules(
+          [after],
+          trips,
+          calendar
+        );
+        const dateOf = ({ departAt }) => localDate(departAt, calendar.timezone);
+        const touched = [
+          ...create,
+          ...revise.flatMap(({ trip, next }) => [trip, next]),
+        ];
+        expect(cancel).toEqual([]);
+        expect(touched.filter(trip => dateOf(trip) < fromDate)).toEqual([]);
+        const later = trips.filter(
+          trip => from !== to && trip.date > addDays(fromDate, 1)
+        );
+        expect(revise.map(({ trip }) => trip)).toEqual(
+          expect.arrayContaining(later)
+        );
+        expect(setTime(after, from)).toEqual(before);
+      }
+    )
+  );
 });

@@ -1,23 +1,24 @@
 // Server data about trips.
 
+import { todayApi } from '@shiftline/shared/contracts/admin/today';
 import {
   adminTripsApi,
   type AdminTrip,
   type Overlap,
 } from '@shiftline/shared/contracts/admin/trips';
 import { useQueries } from '@tanstack/react-query';
-import { useTripNames } from '../useTripNames';
-import { apiQueryOptions, FETCH_ONCE, useRecord } from './api';
+import { apiQueryOptions, FETCH_ONCE, useApiQuery } from './api';
+import { LIVE_POLL, useLiveProgress } from './live';
 
-export function useAlternativeTrips(tripId: string) {
-  const { optionName } = useTripNames();
-  const { data, error } = useRecord(adminTripsApi.alternatives, tripId);
-  const options = data?.items.map(trip => ({
-    value: trip.id,
-    label: optionName(trip, `${trip.seatsLeft} free`),
-    seatsLeft: trip.seatsLeft,
-  }));
-  return { data: options, error };
+/** The progress that Today shows, so that no list tells another story. */
+export function useRunningTrips(trips: AdminTrip[] = []) {
+  const isAnyRunning = trips.some(({ status }) => status === 'started');
+  const { data } = useApiQuery(
+    todayApi.get,
+    isAnyRunning ? undefined : null,
+    LIVE_POLL
+  );
+  return useLiveProgress(data?.progress ?? []);
 }
 
 const overlapInTime = (a: AdminTrip, b: AdminTrip) =>

@@ -1,11 +1,15 @@
 // Move the chosen riders to another trip, or release their seats.
 
-import { Select, Text } from '@mantine/core';
+import { Stack, Text } from '@mantine/core';
 import {
   adminBookingsApi,
   seatMoveSchema,
 } from '@shiftline/shared/contracts/admin/bookings';
-import type { AdminPassenger } from '@shiftline/shared/contracts/admin/trips';
+import {
+  adminTripsApi,
+  type AdminPassenger,
+  type Alternative,
+} from '@shiftline/shared/contracts/admin/trips';
 import { countOf } from '@shiftline/shared/rules/counts';
 import { listNames } from '@shiftline/shared/rules/names';
 import { reachOf } from '@shiftline/shared/rules/reach';
@@ -13,20 +17,26 @@ import { Banner } from '../../components/Banner';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { FormDialog } from '../../components/FormDialog';
-import { useApiMutation } from '../../hooks/queries/api';
+import { TwoLines } from '../../components/TwoLines';
+import { useApiMutation, useRecord } from '../../hooks/queries/api';
 import { useReleaseSeats } from '../../hooks/queries/bookings';
-import { useAlternativeTrips } from '../../hooks/queries/trips';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { NoMailboxWarning } from '../trips/NoMailboxWarning';
+import {
+  journeyOn,
+  NewStops,
+  OtherTripSelect,
+  type RiderStops,
+} from './OtherTripSelect';
 
 type SeatedRider = Pick<
   AdminPassenger,
   'bookingId' | 'riderId' | 'fullName' | 'noMailbox' | 'mobile'
 >;
 
-interface SeatDialogProps {
+interface SeatDialogProps<Rider = SeatedRider> {
   /** One for each seat: a trip's riders, or one rider's trips. */
-  riders: SeatedRider[];
+  riders: Rider[];
   onClose: () => void;
 }
 
@@ -37,13 +47,13 @@ export function MoveRidersDialog({
   fromTripId,
   riders,
   onClose,
-}: SeatDialogProps & { fromTripId: string }) {
+}: SeatDialogProps<SeatedRider & RiderStops> & { fromTripId: string }) {
   const count = countOf(riders.length, 'rider');
-  const alternatives = useAlternativeTrips(fromTripId);
-  const options = alternatives.data?.map(({ seatsLeft, ...option }) => ({
-    ...option,
-    disabled: seatsLeft < riders.length,
-  }));
+  const alternatives = useRecord(adminTripsApi.alternatives, fromTripId);
+  const trips = alternatives.data?.items ?? [];
+  const canTake = (trip: Alternative) =>
+    trip.seatsLeft >= riders.length &&
+    riders.every(rider => journeyOn(trip, rider));
   const bookingIds = riders.map(({ bookingId }) => bookingId);
   const move = useApiMutation(adminBookingsApi.move, {
     toast: `${count} moved`,
@@ -53,9 +63,11 @@ export function MoveRidersDialog({
     initialValues: { bookingIds, tripId: null },
     onSubmit: body => move.mutateAsync({ body }).then(onClose),
   });
+  const target = trips.find(({ id }) => id === form.values.tripId);
 
   return (
     <FormDialog
+      size={548}
       title="Move to another trip"
       submitLabel={`Move ${count}`}
       form={form}
@@ -64,21 +76,43 @@ export function MoveRidersDialog({
       <Text>
         <b>{riderNames(riders)}</b> will be told of the new pickup.
       </Text>
-      <Select
+      <OtherTripSelect
         searchable
         label="New trip"
         data-autofocus
         placeholder="Choose a trip"
         nothingFoundMessage="No trip found"
         description="On another route, each rider gets the stop nearest to their own."
-        data={options}
+        riders={riders}
+        trips={trips}
+        canTake={canTake}
         {...form.getInputProps('tripId')}
       />
+      {target && (
+        <Stack gap="xs" fz="sm" mah={220} style={{ overflowY: 'auto' }}>
+          {riders.map(rider => {
+            const journey = journeyOn(target, rider);
+            return (
+              <TwoLines
+                key={rider.bookingId}
+                primary={rider.fullName}
+                secondary={
+                  journey ? (
+                    <NewStops journey={journey} />
+                  ) : (
+                    'The bus has passed their stop'
+                  )
+                }
+              />
+            );
+          })}
+        </Stack>
+      )}
       <ErrorBanner error={alternatives.error} />
-      {options?.every(({ disabled }) => disabled) && (
+      {alternatives.data && !trips.some(canTake) && (
         <Banner tone="warning">
-          No other trip in this direction has room for {count} on that shift
-          date. Add a trip first.
+          No other trip of that shift date is still to come with room for{' '}
+          {count}. Add a trip first.
         </Banner>
       )}
       <NoMailboxWarning reach={reachOf(riders)} />

@@ -91,6 +91,8 @@ function usePassengerColumns({
 }
 
 const isWaiting = ({ status }: AdminPassenger) => status === 'booked';
+const canMove = (rider: AdminPassenger) =>
+  isWaiting(rider) || (rider.cancelCause === 'trip' && !rider.rebooked);
 
 export function PassengersPanel({ trip }: { trip: TripRecord }) {
   const columns = usePassengerColumns(trip);
@@ -120,7 +122,7 @@ export function PassengersPanel({ trip }: { trip: TripRecord }) {
   );
   const rows = withCancelled ? trip.passengers : seated;
   const cancelledCount = trip.passengers.length - seated.length;
-  const selection = useRowSelection(seated, 'bookingId', isWaiting);
+  const selection = useRowSelection(seated, 'bookingId', canMove);
   const selected = selection.rows;
 
   function renderMenu(rider: AdminPassenger) {
@@ -154,7 +156,7 @@ export function PassengersPanel({ trip }: { trip: TripRecord }) {
                     body: { bookingIds, excused: false },
                   }),
               },
-            isWaiting(rider) && {
+            canMove(rider) && {
               label: 'Move to another trip',
               icon: ArrowRightLeft,
               onClick: () => move([rider]),
@@ -213,7 +215,7 @@ export function PassengersPanel({ trip }: { trip: TripRecord }) {
           rowKey={({ bookingId }) => bookingId}
           columns={[...columns, actionsColumn(renderMenu)]}
           selection={
-            seated.some(isWaiting)
+            seated.some(canMove)
               ? { ...selection, getName: rider => rider.fullName }
               : undefined
           }
@@ -238,9 +240,11 @@ export function PassengersPanel({ trip }: { trip: TripRecord }) {
       )}
       <SelectionBar count={selected.length} onClear={selection.clear}>
         <Button onClick={() => move(selected)}>Move to another trip</Button>
-        <Button variant="light" color="bad" onClick={() => release(selected)}>
-          Release
-        </Button>
+        {selected.every(isWaiting) && (
+          <Button variant="light" color="bad" onClick={() => release(selected)}>
+            Release
+          </Button>
+        )}
       </SelectionBar>
       {booking && (
         <BookRiderDialog trip={trip} onClose={() => setBooking(false)} />

@@ -42,7 +42,7 @@ type Seat = Pick<
   | 'pickupAt'
   | 'busLeftAt'
   | 'cancelCause'
->;
+> & { rebooked?: boolean };
 
 export function SeatStatus({
   seat,
@@ -54,6 +54,10 @@ export function SeatStatus({
   const { time } = useOrgTime();
   const { status, checkInMethod, checkedInAt } = seat;
 
+  if (seat.rebooked)
+    return (
+      <StatusCell name="Rebooked" tone="neutral" remark="On another trip" />
+    );
   if (wasCutOff(seat, { cutShort }))
     return (
       <StatusCell name="Released" tone="neutral" remark="Trip cut short" />

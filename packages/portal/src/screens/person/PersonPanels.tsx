@@ -21,6 +21,7 @@ import { TwoLines } from '../../components/TwoLines';
 import { useRecord } from '../../hooks/queries/api';
 import { useDialog } from '../../hooks/useDialog';
 import { useOrgTime } from '../../hooks/useOrgTime';
+import { CoverDialog, coverForDriver, FIND_COVER } from '../covers/CoverDialog';
 import { comingTripsPath } from '../setup/ComingTripsLink';
 import { AssignDialog } from '../users/AssignDialog';
 import { NothingYet, ShortTable } from './ShortTable';
@@ -141,11 +142,9 @@ export function TeamPanel({ user: { id, active } }: { user: User }) {
   );
 }
 
-export function DriverTripsPanel({
-  user: { id, fullName, active },
-}: {
-  user: User;
-}) {
+export function DriverTripsPanel({ user }: { user: User }) {
+  const { id, fullName, active } = user;
+  const dialog = useDialog();
   const { dayAndTime } = useOrgTime();
   const commitments = useRecord(usersApi.commitments, id);
   const count = commitments.data?.trips.length ?? 0;
@@ -159,15 +158,24 @@ export function DriverTripsPanel({
       title="Coming trips"
       actions={
         count > 0 && (
-          <ActionButton
-            size="xs"
-            variant={active ? 'light' : 'filled'}
-            label={`${active ? 'Open' : 'Reassign'} ${countOf(count, 'trip')}`}
-            to={comingTripsPath('driver', id)}
-          />
+          <>
+            <ActionButton
+              size="xs"
+              variant="subtle"
+              label={`Open ${countOf(count, 'trip')}`}
+              to={comingTripsPath('driver', id)}
+            />
+            <ActionButton
+              size="xs"
+              variant={active ? 'light' : 'filled'}
+              label={FIND_COVER.label}
+              onClick={() => dialog.open(CoverDialog, coverForDriver(user))}
+            />
+          </>
         )
       }
     >
+      {dialog.element}
       <QueryView query={commitments}>
         {({ trips, timetables }) => (
           <Stack gap="xs">

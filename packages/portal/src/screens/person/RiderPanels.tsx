@@ -80,7 +80,7 @@ function SeatsPanel({ user, seats }: { user: User; seats: Booking[] }) {
   );
   const getName = (seat: Booking) => dayAndTime(seat.pickupAt);
   const ridersOf = (chosen: Booking[]) =>
-    chosen.map(({ id }) => ({ ...user, riderId: user.id, bookingId: id }));
+    chosen.map(seat => ({ ...user, ...seat, bookingId: seat.id }));
   const release = (chosen: Booking[]) =>
     dialog.open(ReleaseSeatsDialog, { riders: ridersOf(chosen) });
   const move = (seat: Booking) =>

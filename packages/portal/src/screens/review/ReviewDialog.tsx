@@ -7,7 +7,7 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { QueryView, type Loadable } from '../../components/QueryView';
 import { SeatReview } from './SeatReview';
 
-interface ReviewDialogProps<Effect> {
+export interface ReviewDialogProps<Effect> {
   title: string;
   confirmLabel: string;
   cancelLabel: string;

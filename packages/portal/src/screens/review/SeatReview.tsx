@@ -15,7 +15,7 @@ const OUTCOMES = [
 
 const MAX_NAMED = 12;
 
-function SeatTotals({ seats }: Pick<Review, 'seats'>) {
+export function SeatTotals({ seats }: Pick<Review, 'seats'>) {
   return (
     <SimpleGrid cols={3} spacing="xs">
       {OUTCOMES.map(([outcome, label, meaning, tone]) => {

@@ -15,55 +15,36 @@ import {
 } from '@mantine/core';
 import {
   settingsApi,
-  settingsInputSchema,
   TIMEZONES,
   type SettingsInput,
 } from '@shiftline/shared/contracts/admin/settings';
-import { countOf } from '@shiftline/shared/rules/counts';
+import { listNames } from '@shiftline/shared/rules/names';
 import { localTime } from '@shiftline/shared/rules/time';
 import type { ReactNode } from 'react';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { PageFooter } from '../../components/PageFooter';
 import { PageHeader } from '../../components/PageHeader';
 import { QueryView } from '../../components/QueryView';
 import { unitSuffix } from '../../components/unitSuffix';
-import { changedFields } from '../../helpers/changedFields';
 import { formatTimezone } from '../../helpers/format';
-import {
-  LONG_TIMEOUT,
-  useApiMutation,
-  useApiQuery,
-} from '../../hooks/queries/api';
-import { useDialog } from '../../hooks/useDialog';
+import { useApiQuery } from '../../hooks/queries/api';
 import { useNow } from '../../hooks/useOrgTime';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { LanguageSelect } from '../pickers/LanguageSelect';
 import { TimeField } from '../pickers/TimeField';
+import { useSettingsForm } from './useSettingsForm';
 
-function changeWarnings(
-  change: Partial<SettingsInput>,
-  current: SettingsInput
-): string[] {
-  const {
-    timezone,
-    nightShiftEndsBy,
-    positionRetentionDays: days = Infinity,
-  } = change;
-  const warnings = [];
-  if (timezone)
-    warnings.push(
-      'Trips from timetables keep their clock time in the new timezone, and their riders and drivers are told. Trips that you added or edited by hand leave at the same moment as before, so their clock time may change.'
-    );
-  if (nightShiftEndsBy)
-    warnings.push(
-      'Coming trips home from timetables get their shift date anew. Trips that you added or edited by hand keep theirs.'
-    );
-  if (days < current.positionRetentionDays)
-    warnings.push(
-      `Bus positions older than ${countOf(days, 'day')} are deleted for good.`
-    );
-  return warnings;
-}
+const LABELS: Record<keyof SettingsInput, string> = {
+  name: 'Name',
+  timezone: 'Timezone',
+  language: 'Default language',
+  deskPhone: 'Desk’s phone number',
+  emergencyPhone: 'Emergency number (optional)',
+  dutyEmails: 'Duty email addresses',
+  bookingCutoffMin: 'Booking closes',
+  cancelCutoffMin: 'Cancelling closes',
+  allowWalkOns: 'Drivers can let riders on',
+  nightShiftEndsBy: 'Night shifts end before',
+  positionRetentionDays: 'Keep bus positions for',
+};
 
 interface SettingsGroupProps {
   title: string;
@@ -87,20 +68,6 @@ function SettingsGroup({ title, description, children }: SettingsGroupProps) {
   );
 }
 
-const toValues = (settings: SettingsInput) => ({
-  ...settings,
-  deskPhone: settings.deskPhone ?? '',
-  emergencyPhone: settings.emergencyPhone ?? '',
-  dutyEmails: settings.dutyEmails.join('\n'),
-});
-
-const toInput = (values: ReturnType<typeof toValues>): SettingsInput => ({
-  ...values,
-  deskPhone: values.deskPhone.trim() || null,
-  emergencyPhone: values.emergencyPhone.trim() || null,
-  dutyEmails: values.dutyEmails.split(/[\s,;]+/).filter(Boolean),
-});
-
 const ZONE_OPTIONS = TIMEZONES.map(value => ({
   value,
   label: formatTimezone(value),
@@ -108,33 +75,10 @@ const ZONE_OPTIONS = TIMEZONES.map(value => ({
 
 function SettingsForm({ current }: { current: SettingsInput }) {
   const now = useNow();
-  const update = useApiMutation(settingsApi.update, {
-    ...LONG_TIMEOUT,
-    toast: 'Settings saved',
-  });
-  const dialog = useDialog();
-
-  const form = useSchemaForm({
-    schema: settingsInputSchema,
-    initialValues: toValues(current),
-    toInput,
-    async onSubmit(settings): Promise<void> {
-      const change = changedFields(toInput(form.getInitialValues()), settings);
-      const warnings = changeWarnings(change, current);
-      if (warnings.length === 0) return save(change);
-      dialog.open(ConfirmDialog, {
-        title: 'Save these settings?',
-        confirmLabel: 'Save and apply',
-        onConfirm: () => save(change),
-        children: warnings.map(text => <Text key={text}>{text}</Text>),
-      });
-    },
-  });
-
-  async function save(body: Partial<SettingsInput>) {
-    await update.mutateAsync({ body });
-    form.resetDirty();
-  }
+  const { form, dialog, changedByOthers } = useSettingsForm(current);
+  const theirs = Object.entries(LABELS).flatMap(([name, label]) =>
+    changedByOthers.includes(name) ? `“${label}”` : []
+  );
 
   return (
     <form noValidate onSubmit={form.submit}>
@@ -143,9 +87,9 @@ function SettingsForm({ current }: { current: SettingsInput }) {
           title="Organisation"
           description="Every time in the app, the portal and the exports is on this clock, wherever the reader is."
         >
-          <TextInput label="Name" {...form.getInputProps('name')} />
+          <TextInput label={LABELS.name} {...form.getInputProps('name')} />
           <Select
-            label="Timezone"
+            label={LABELS.timezone}
             description={`It is ${localTime(now, form.values.timezone)} there now.`}
             searchable
             nothingFoundMessage="Try the nearest large city"
@@ -153,7 +97,7 @@ function SettingsForm({ current }: { current: SettingsInput }) {
             {...form.getInputProps('timezone')}
           />
           <LanguageSelect
-            label="Default language"
+            label={LABELS.language}
             description="For the app, mail and slips of people who have none of their own. The portal stays in English."
             {...form.getInputProps('language')}
           />
@@ -164,18 +108,18 @@ function SettingsForm({ current }: { current: SettingsInput }) {
         >
           <TextInput
             type="tel"
-            label="Desk’s phone number"
+            label={LABELS.deskPhone}
             description="Without one, the app has no Call button."
             {...form.getInputProps('deskPhone')}
           />
           <TextInput
             type="tel"
-            label="Emergency number (optional)"
+            label={LABELS.emergencyPhone}
             description="Such as site security, or 112."
             {...form.getInputProps('emergencyPhone')}
           />
           <Textarea
-            label="Duty email addresses"
+            label={LABELS.dutyEmails}
             description="Breakdowns, safety reports and overdue starts are mailed here at once. One address on each line."
             placeholder="All admins"
             minRows={2}
@@ -192,12 +136,12 @@ function SettingsForm({ current }: { current: SettingsInput }) {
           description="Counted back from a trip’s departure. They bind riders, but not admins, imports or approvals."
         >
           <NumberInput
-            label="Booking closes"
+            label={LABELS.bookingCutoffMin}
             {...unitSuffix('minutes before')}
             {...form.getInputProps('bookingCutoffMin')}
           />
           <NumberInput
-            label="Cancelling closes"
+            label={LABELS.cancelCutoffMin}
             {...unitSuffix('minutes before')}
             {...form.getInputProps('cancelCutoffMin')}
           />
@@ -207,7 +151,7 @@ function SettingsForm({ current }: { current: SettingsInput }) {
           description="A rider may turn up at a bus that they haven’t booked. Letting them on records the ride, and moves their seat from another bus of that shift."
         >
           <Switch
-            label="Drivers can let riders on"
+            label={LABELS.allowWalkOns}
             description="Only while the bus has a free seat."
             {...form.getInputProps('allowWalkOns', { type: 'checkbox' })}
           />
@@ -217,7 +161,7 @@ function SettingsForm({ current }: { current: SettingsInput }) {
           description="A rider gets one seat each way per shift, so a morning trip home has to count towards the right one."
         >
           <TimeField
-            label="Night shifts end before"
+            label={LABELS.nightShiftEndsBy}
             description="A trip home that leaves earlier ends the shift of the day before."
             {...form.getInputProps('nightShiftEndsBy')}
           />
@@ -227,14 +171,20 @@ function SettingsForm({ current }: { current: SettingsInput }) {
           description="Positions come from the driver’s phone during a trip, and never from a rider’s."
         >
           <NumberInput
-            label="Keep bus positions for"
+            label={LABELS.positionRetentionDays}
             description="Older ones are deleted for good. Arrival times at stops stay."
             {...unitSuffix('days')}
             {...form.getInputProps('positionRetentionDays')}
           />
         </SettingsGroup>
         <PageFooter error={form.submitError}>
-          <Text size="xs" c="dimmed" flex={1}>
+          <Text role="status" size="xs" c="dimmed" flex={1}>
+            {theirs.length > 0 && (
+              <Text span inherit fw={600} c="warning">
+                A colleague has changed {listNames(theirs)} since you opened
+                this page.{' '}
+              </Text>
+            )}
             {form.isDirty() && 'Your changes aren’t saved yet.'}
           </Text>
           <Button type="submit" loading={form.saving}>
@@ -242,7 +192,7 @@ function SettingsForm({ current }: { current: SettingsInput }) {
           </Button>
         </PageFooter>
       </Stack>
-      {dialog.element}
+      {dialog}
     </form>
   );
 }
@@ -256,7 +206,7 @@ export function OrganisationScreen() {
         subtitle="These apply to everyone in your organisation"
       />
       <QueryView query={query} fillsPage>
-        {({ id, ...current }) => <SettingsForm current={current} />}
+        {current => <SettingsForm current={current} />}
       </QueryView>
     </>
   );

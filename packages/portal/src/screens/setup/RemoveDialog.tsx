@@ -14,7 +14,7 @@ const KINDS = {
   },
   vehicle: {
     endpoint: vehiclesApi.remove,
-    advice: 'Put another vehicle in its place first.',
+    advice: 'Choose Find cover in its row first.',
   },
 };
 

@@ -1,14 +1,17 @@
-// Closes shift dates, after a review of the trips that this cancels.
+// Closes dates, for all or some lines and shifts, after a review of what it cancels.
 
-import { Text, TextInput } from '@mantine/core';
+import { MultiSelect, Text, TextInput } from '@mantine/core';
 import {
   closureFieldsSchema,
   closuresApi,
+  timetablesApi,
   type ClosureFields,
 } from '@shiftline/shared/contracts/admin/timetables';
-import { nameDates } from '@shiftline/shared/rules/names';
+import { adminShiftsApi } from '@shiftline/shared/contracts/shifts';
+import { listNames, nameDates } from '@shiftline/shared/rules/names';
 import { addDays } from '@shiftline/shared/rules/time';
 import { useState } from 'react';
+import { DetailList } from '../../components/DetailList';
 import { FormDialog } from '../../components/FormDialog';
 import {
   LONG_TIMEOUT,
@@ -18,10 +21,21 @@ import {
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { DateRangeFields } from './DateRangeFields';
-import { ReviewDialog } from './ReviewDialog';
+import { ScheduleReviewDialog } from './ScheduleReviewDialog';
+
+type Named = { id: string; name: string };
+
+const toChoices = (all: Named[]) =>
+  all.map(({ id, name }) => ({ value: id, label: name }));
+
+const nameChosen = (all: Named[], ids: string[] = []) =>
+  ids.length > 0 &&
+  listNames(all.filter(({ id }) => ids.includes(id)).map(({ name }) => name));
 
 export function ClosureDialog({ onClose }: { onClose: () => void }) {
   const { today } = useOrgTime();
+  const lines = useApiQuery(timetablesApi.lines, undefined).data?.items ?? [];
+  const shifts = useApiQuery(adminShiftsApi.list, undefined).data?.items ?? [];
   /** The submitted form, while it is under review. */
   const [body, setBody] = useState<ClosureFields | null>(null);
   const add = useIdempotentCall(closuresApi.create, {
@@ -30,7 +44,13 @@ export function ClosureDialog({ onClose }: { onClose: () => void }) {
   });
   const form = useSchemaForm({
     schema: closureFieldsSchema,
-    initialValues: { name: '', fromDate: addDays(today, 1), untilDate: null },
+    initialValues: {
+      name: '',
+      fromDate: addDays(today, 1),
+      untilDate: null,
+      routeIds: [],
+      shiftIds: [],
+    },
     toInput: values => ({
       ...values,
       untilDate: values.untilDate ?? values.fromDate,
@@ -42,7 +62,7 @@ export function ClosureDialog({ onClose }: { onClose: () => void }) {
 
   if (body)
     return (
-      <ReviewDialog
+      <ScheduleReviewDialog
         title={`Close for ${body.name}?`}
         confirmLabel="Add closure"
         cancelLabel="Back"
@@ -50,8 +70,14 @@ export function ClosureDialog({ onClose }: { onClose: () => void }) {
         onConfirm={() => add(body).then(onClose)}
         onClose={() => setBody(null)}
       >
-        <Text fw={600}>{nameDates(body)}</Text>
-      </ReviewDialog>
+        <DetailList
+          details={{
+            Closed: nameDates(body),
+            Lines: nameChosen(lines, body.routeIds),
+            Shifts: nameChosen(shifts, body.shiftIds),
+          }}
+        />
+      </ScheduleReviewDialog>
     );
 
   return (
@@ -75,6 +101,23 @@ export function ClosureDialog({ onClose }: { onClose: () => void }) {
         These are shift dates, so the night shift before the first day still
         gets home that morning.
       </Text>
+      {lines.length > 1 && (
+        <MultiSelect
+          label="Lines"
+          placeholder={form.values.routeIds.length > 0 ? '' : 'Every line'}
+          searchable
+          data={toChoices(lines)}
+          {...form.getInputProps('routeIds')}
+        />
+      )}
+      {shifts.length > 1 && (
+        <MultiSelect
+          label="Shifts"
+          placeholder={form.values.shiftIds.length > 0 ? '' : 'Every shift'}
+          data={toChoices(shifts)}
+          {...form.getInputProps('shiftIds')}
+        />
+      )}
     </FormDialog>
   );
 }

@@ -6,7 +6,7 @@ import {
   type Closure,
 } from '@shiftline/shared/contracts/admin/timetables';
 import { countOf } from '@shiftline/shared/rules/counts';
-import { nameDates } from '@shiftline/shared/rules/names';
+import { listNames, nameDates } from '@shiftline/shared/rules/names';
 import { daysBetween } from '@shiftline/shared/rules/time';
 import { CalendarOff, Trash2 } from 'lucide-react';
 import { useState } from 'react';
@@ -25,6 +25,19 @@ function ClosureStatus({ fromDate, untilDate }: Closure) {
   if (untilDate < today) return <StatusPill tone="neutral">Past</StatusPill>;
   if (fromDate > today) return <StatusPill tone="accent">Coming</StatusPill>;
   return <StatusPill tone="warning">Closed now</StatusPill>;
+}
+
+function ClosureScope({ routeIds, lineNames, shiftIds, shiftNames }: Closure) {
+  return (
+    <TwoLines
+      plain
+      primary={routeIds.length > 0 ? listNames(lineNames, 3) : 'Every line'}
+      secondary={
+        shiftIds.length > 0 &&
+        `Only ${shiftNames.length > 0 ? listNames(shiftNames) : 'a former shift'}`
+      }
+    />
+  );
 }
 
 export function ClosureList({ onAdd }: { onAdd: () => void }) {
@@ -57,6 +70,7 @@ export function ClosureList({ onAdd }: { onAdd: () => void }) {
             ),
           },
           { title: 'Shift dates', sort: 'fromDate', render: nameDates },
+          { title: 'Closed', render: row => <ClosureScope {...row} /> },
           { title: 'Status', render: row => <ClosureStatus {...row} /> },
           actionsColumn<Closure>(row => (
             <ActionIcon

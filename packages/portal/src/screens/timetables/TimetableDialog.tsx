@@ -1,85 +1,33 @@
-// Adds a timetable, or changes one after a review of the trips it touches.
+// Adds a timetable, or changes one from a date after a review of the trips it touches.
 
 import { SimpleGrid, Text } from '@mantine/core';
 import {
+  timetableEditSchema,
   timetableFieldsSchema,
   timetablesApi,
   type Timetable,
   type TimetableFields,
+  type TimetableTerms,
 } from '@shiftline/shared/contracts/admin/timetables';
-import { MAX_PAGE_SIZE } from '@shiftline/shared/contracts/paging';
 import { countOf } from '@shiftline/shared/rules/counts';
+import { nameRoute } from '@shiftline/shared/rules/names';
+import { pickTerms, termsOn } from '@shiftline/shared/rules/timetables';
 import { useState } from 'react';
 import { Banner } from '../../components/Banner';
 import { FormDialog } from '../../components/FormDialog';
 import { useAccount } from '../../context/SessionContext';
 import { changedFields } from '../../helpers/changedFields';
-import {
-  useApiMutation,
-  useApiQuery,
-  useIdempotentCall,
-} from '../../hooks/queries/api';
+import { useApiQuery, useIdempotentCall } from '../../hooks/queries/api';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { DateField } from '../pickers/DateField';
 import { RoutePicker } from '../pickers/RoutePicker';
 import { TimeField } from '../pickers/TimeField';
 import { DriverVehicleFields } from '../trips/DriverVehicleFields';
 import { OverlapWarning } from '../trips/OverlapWarning';
 import { DateRangeFields } from './DateRangeFields';
-import { ReviewDialog } from './ReviewDialog';
+import { ReviewEditDialog, type DatedEdit } from './ReviewEditDialog';
 import { WeekdayField } from './WeekdayField';
-
-/** The API has no read by id. A timetable never changes route, so that finds it. */
-function useLatestTimetable(opened: Timetable): Timetable {
-  const { data, isFetchedAfterMount } = useApiQuery(timetablesApi.list, {
-    query: { routeId: opened.routeId, pageSize: MAX_PAGE_SIZE },
-  });
-  const latest = data?.items.find(({ id }) => id === opened.id);
-  return isFetchedAfterMount && latest ? latest : opened;
-}
-
-interface ReviewEditDialogProps {
-  /** The timetable that the form began with. */
-  opened: Timetable;
-  edits: Partial<TimetableFields>;
-  onSaved: () => void;
-  onBack: () => void;
-}
-
-/** Applies the edits to the latest version, to keep another admin's changes. */
-function ReviewEditDialog({
-  opened,
-  edits,
-  onSaved,
-  onBack,
-}: ReviewEditDialogProps) {
-  const timetable = useLatestTimetable(opened);
-  const { id, version } = timetable;
-  const fields = { ...timetableFieldsSchema.parse(timetable), ...edits };
-  const preview = useApiQuery(timetablesApi.preview, { body: { id, fields } });
-  const save = useApiMutation(timetablesApi.update, {
-    toast: 'Timetable saved',
-  });
-  const body = { ...fields, versionRead: version };
-  return (
-    <ReviewDialog
-      key={version}
-      title="Change this timetable?"
-      confirmLabel="Save changes"
-      cancelLabel="Back"
-      preview={preview}
-      onConfirm={() => save.mutateAsync({ params: { id }, body }).then(onSaved)}
-      onClose={onBack}
-    >
-      {version !== opened.version && (
-        <Banner tone="warning">
-          <b>This timetable has changed since you opened it.</b> Saving keeps
-          that change, except in the fields that you edited too.
-        </Banner>
-      )}
-    </ReviewDialog>
-  );
-}
 
 interface TimetableDialogProps {
   /** The timetable to edit. */
@@ -99,6 +47,9 @@ const blankTimetable = (fromDate: string): TimetableFields => ({
   untilDate: null,
   shiftOffsetDays: null,
 });
+
+const editedOn = (saved: Timetable, date: string, values: TimetableTerms) =>
+  changedFields(termsOn<TimetableTerms>(saved, date), pickTerms(values));
 
 function NewTripsPreview({ fields }: { fields: TimetableFields }) {
   const { data } = useApiQuery(
@@ -124,48 +75,76 @@ export function TimetableDialog({
 }: TimetableDialogProps) {
   const { today } = useOrgTime();
   const { nightShiftEndsBy } = useAccount().organisation;
-  const [edits, setEdits] = useState<Partial<TimetableFields>>();
+  const [edit, setEdit] = useState<DatedEdit>();
   const add = useIdempotentCall(timetablesApi.create, {
     toast: 'Timetable added',
   });
   const form = useSchemaForm({
-    schema: timetableFieldsSchema,
-    initialValues: timetable ?? { ...blankTimetable(today), ...preset },
-    async onSubmit(input): Promise<void> {
+    schema: timetableEditSchema,
+    initialValues: {
+      ...(timetable ?? { ...blankTimetable(today), ...preset }),
+      applyFrom: today,
+    },
+    async onSubmit({ applyFrom = today, ...input }): Promise<void> {
       if (timetable)
-        return setEdits(changedFields(form.getInitialValues(), input));
+        return setEdit({
+          applyFrom,
+          terms: editedOn(timetable, applyFrom, input),
+        });
       await add(input);
       onClose();
     },
   });
   const { data: fields } = timetableFieldsSchema.safeParse(form.values);
 
-  if (timetable && edits)
+  /** The fields that weren't edited show what is planned for the new date. */
+  function applyFrom(date: string | null) {
+    if (!timetable || !date) return;
+    form.setValues({
+      ...pickTerms(termsOn<TimetableTerms>(timetable, date)),
+      ...editedOn(timetable, form.values.applyFrom, form.values),
+      applyFrom: date,
+    });
+  }
+
+  if (timetable && edit)
     return (
       <ReviewEditDialog
         opened={timetable}
-        edits={edits}
-        onSaved={onClose}
-        onBack={() => setEdits(undefined)}
+        edit={edit}
+        onClose={onClose}
+        onBack={() => setEdit(undefined)}
       />
     );
 
   return (
     <FormDialog
-      title={timetable ? 'Edit the timetable' : 'Add a timetable'}
+      title={
+        timetable
+          ? `Edit ${nameRoute({ ...timetable, name: timetable.routeName })}`
+          : 'Add a timetable'
+      }
       submitLabel={timetable ? 'Review changes' : 'Add timetable'}
       size={548}
       form={form}
       onClose={onClose}
     >
       <SimpleGrid cols={{ base: 1, xs: 2 }} spacing="sm">
-        <RoutePicker
-          label="Route"
-          disabled={Boolean(timetable)}
-          data-autofocus={timetable || preset ? undefined : true}
-          description={timetable && 'A timetable keeps its route.'}
-          {...form.getInputProps('routeId')}
-        />
+        {timetable ? (
+          <DateField
+            label="Apply from"
+            description="Earlier trips stay as they are."
+            minDate={today}
+            {...form.getInputProps('applyFrom')}
+            onChange={applyFrom}
+          />
+        ) : (
+          <RoutePicker
+            label="Route"
+            data-autofocus={preset ? undefined : true}
+            {...form.getInputProps('routeId')}
+          />
+        )}
         <TimeField
           label="Leaves at"
           data-autofocus
@@ -178,6 +157,14 @@ export function TimetableDialog({
         onChange={days => form.setFieldValue('weekdays', days)}
       />
       <DateRangeFields inputProps={form.getInputProps} noEndLabel="No end" />
+      {timetable &&
+        timetable.fromDate <= today &&
+        form.values.fromDate > form.values.applyFrom && (
+          <Banner tone="warning">
+            A later first day cancels the trips before it. To keep them, and
+            change only the later ones, use <b>Apply from</b>.
+          </Banner>
+        )}
       <DriverVehicleFields
         inputProps={form.getInputProps}
         shiftHint={`Automatic counts a trip home before ${nightShiftEndsBy} as the end of the night before.`}

@@ -5,13 +5,14 @@ import {
   timetablesApi,
   type Timetable,
   type TimetableFields,
+  type TimetableTerms,
 } from '@shiftline/shared/contracts/admin/timetables';
 import type { QueryOf } from '@shiftline/shared/contracts/endpoint';
 import { countOf } from '@shiftline/shared/rules/counts';
 import { nameRoute } from '@shiftline/shared/rules/names';
 import { formatDate } from '@shiftline/shared/rules/time';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
-import { CalendarClock, Copy } from 'lucide-react';
+import { CalendarClock, Copy, Undo2 } from 'lucide-react';
 import { Banner } from '../../components/Banner';
 import { actionsColumn, type Column } from '../../components/DataTable';
 import { EmptyList } from '../../components/EmptyState';
@@ -19,13 +20,19 @@ import { PagedTable } from '../../components/PagedTable';
 import { EDIT, REMOVE, RowMenu } from '../../components/RowMenu';
 import { StatusPill } from '../../components/StatusPill';
 import { TwoLines } from '../../components/TwoLines';
-import { useApiMutation, useApiQuery } from '../../hooks/queries/api';
+import {
+  LONG_TIMEOUT,
+  useApiMutation,
+  useApiQuery,
+} from '../../hooks/queries/api';
 import { usePagedList } from '../../hooks/queries/lists';
 import { useDialog } from '../../hooks/useDialog';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { RouteFilter } from '../pickers/RoutePicker';
 import { DriverCell } from '../trips/DriverCell';
-import { ReviewDialog } from './ReviewDialog';
+import { ComingValues } from './plannedChanges';
+import { ReviewEditDialog, undoingEdits } from './ReviewEditDialog';
+import { ScheduleReviewDialog } from './ScheduleReviewDialog';
 import { TimetableDialog } from './TimetableDialog';
 import { formatWeekdays } from './WeekdayField';
 
@@ -43,9 +50,11 @@ function TimetableStatus({ fromDate, untilDate }: Timetable) {
   );
 }
 
+type Sort = QueryOf<typeof timetablesApi.list>['sort'];
+
 const timetableColumns = (
   onOpen: (timetable: Timetable) => void
-): Column<Timetable, QueryOf<typeof timetablesApi.list>['sort']>[] => [
+): Column<Timetable, Sort>[] => [
   {
     title: 'Leaves',
     sort: 'departTime',
@@ -90,6 +99,26 @@ const timetableColumns = (
   },
 ];
 
+const TERMS_OF_COLUMN: Record<Sort, (keyof TimetableTerms)[]> = {
+  departTime: ['departTime', 'weekdays'],
+  routeName: [],
+  driverName: ['driverId'],
+  plate: ['vehicleId'],
+  fromDate: ['fromDate', 'untilDate', 'shiftOffsetDays'],
+};
+
+const withComingValues = (column: Column<Timetable, Sort>) => ({
+  ...column,
+  render: (row: Timetable) => (
+    <>
+      {column.render(row)}
+      {column.sort && (
+        <ComingValues timetable={row} terms={TERMS_OF_COLUMN[column.sort]} />
+      )}
+    </>
+  ),
+});
+
 /** Warns of a route that has riders but no trips, usually the return route. */
 function UnservedRouteBanner({ onAdd }: { onAdd: (routeId: string) => void }) {
   const { data } = useApiQuery(adminRoutesApi.list, {
@@ -133,10 +162,11 @@ function RemoveTimetableDialog({
   const { id } = timetable;
   const preview = useApiQuery(timetablesApi.preview, { body: { id } });
   const remove = useApiMutation(timetablesApi.remove, {
+    ...LONG_TIMEOUT,
     toast: 'Timetable removed',
   });
   return (
-    <ReviewDialog
+    <ScheduleReviewDialog
       title={`Remove the timetable of ${timetableName(timetable)}?`}
       confirmLabel="Remove timetable"
       cancelLabel="Keep it"
@@ -161,6 +191,12 @@ export function TimetableList({ onAdd }: { onAdd: () => void }) {
       label={`Actions for ${timetableName(timetable)}`}
       items={[
         { ...EDIT, onClick: () => edit(timetable) },
+        ...undoingEdits(timetable).map(undoing => ({
+          label: `Undo the change of ${formatDate(undoing.applyFrom)}`,
+          icon: Undo2,
+          onClick: () =>
+            dialog.open(ReviewEditDialog, { opened: timetable, edit: undoing }),
+        })),
         {
           label: 'Copy to a new timetable',
           icon: Copy,
@@ -186,7 +222,10 @@ export function TimetableList({ onAdd }: { onAdd: () => void }) {
         filters={<RouteFilter {...list.bind('routeId')} />}
         filteredBy={{ routeId: list.query.routeId }}
         onRowClick={edit}
-        columns={[...timetableColumns(edit), actionsColumn(renderMenu)]}
+        columns={[
+          ...timetableColumns(edit).map(withComingValues),
+          actionsColumn(renderMenu),
+        ]}
         empty={
           <EmptyList icon={CalendarClock} noun="timetable" onAdd={onAdd}>
             Set a route, a time and the weekdays once, and its trips are made

@@ -15,6 +15,7 @@ import type { useDialog } from '../../hooks/useDialog';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { useTripNames } from '../../hooks/useTripNames';
 import { AnnounceDialog } from '../announce/AnnounceDialog';
+import { CoverDialog, FIND_COVER } from '../covers/CoverDialog';
 import { ExcuseDialog } from '../passengers/ExcuseDialog';
 import { AnswerDialog } from '../problems/AnswerDialog';
 import { describeWaiting } from '../trips/BreakdownBanner';
@@ -52,6 +53,16 @@ function useTripItems(rows: BoardRow[], dialog: Dialog): AttentionItem[] {
       label: 'Change driver or bus',
       onClick: () => dialog.open(EditTripDialog, { tripId }),
     };
+    const cover = {
+      label: FIND_COVER.label,
+      onClick: () =>
+        dialog.open(CoverDialog, {
+          kind: 'driver',
+          id: trip.driverId,
+          name: driverName,
+          forGood: true,
+        }),
+    };
     const open = { label: 'Open the trip', to: `/trips/${tripId}` };
     const delay = problem?.minutes
       ? `a ${problem.minutes} min delay`
@@ -64,7 +75,7 @@ function useTripItems(rows: BoardRow[], dialog: Dialog): AttentionItem[] {
       return item(
         'needs a driver',
         `${driverName} has been deactivated.`,
-        change
+        trip.status === 'started' ? change : cover
       );
     switch (condition.kind) {
       case 'not_started':

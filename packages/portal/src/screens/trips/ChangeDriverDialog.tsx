@@ -80,8 +80,8 @@ export function ChangeDriverDialog({
         {reach?.people
           ? `The drivers, and ${countOf(reach.people, 'rider')} leaving within 24 hours,`
           : 'The drivers'}{' '}
-        will be told. Later timetable edits will leave these trips alone, so for
-        a lasting change edit the timetable instead.
+        will be told. These trips still follow their timetables in all but the
+        driver. For all of a driver’s work, use Find cover under Drivers.
       </Text>
       <NoMailboxWarning reach={reach} />
     </FormDialog>

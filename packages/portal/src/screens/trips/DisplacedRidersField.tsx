@@ -1,25 +1,32 @@
-// Chooses who moves or loses their seat when a trip gets a smaller bus.
+// Chooses what becomes of each rider when a trip is cancelled or gets a smaller bus.
 
-import { Group, Select, Stack } from '@mantine/core';
-import type {
-  AdminPassenger,
-  TripEdit,
-  TripRecord,
+import { Group, Stack } from '@mantine/core';
+import {
+  adminTripsApi,
+  type AdminPassenger,
+  type Alternative,
+  type Displaced,
+  type TripRecord,
 } from '@shiftline/shared/contracts/admin/trips';
 import type { Vehicle } from '@shiftline/shared/contracts/admin/vehicles';
 import { countOf } from '@shiftline/shared/rules/counts';
 import { Banner } from '../../components/Banner';
+import { ErrorBanner } from '../../components/ErrorBanner';
 import { TwoLines } from '../../components/TwoLines';
-import { useAlternativeTrips } from '../../hooks/queries/trips';
+import { useRecord } from '../../hooks/queries/api';
+import {
+  journeyOn,
+  NewStops,
+  OtherTripSelect,
+} from '../passengers/OtherTripSelect';
 
-const STAY = { value: 'stay', label: 'Keeps the seat' };
+const STAY = 'stay';
 const RELEASE = { value: 'release', label: 'Release the seat' };
-
-export type Displaced = NonNullable<TripEdit['displaced']>;
 
 interface DisplacedRidersFieldProps {
   trip: TripRecord;
-  vehicle: Vehicle;
+  /** The smaller bus. Without one the trip is being cancelled. */
+  vehicle?: Vehicle;
   value: Displaced;
   onChange: (displaced: Displaced) => void;
 }
@@ -30,51 +37,74 @@ export function DisplacedRidersField({
   value,
   onChange,
 }: DisplacedRidersFieldProps) {
-  const { data: alternatives = [] } = useAlternativeTrips(trip.id);
+  const alternatives = useRecord(adminTripsApi.alternatives, trip.id);
+  const trips = alternatives.data?.items ?? [];
   const choices = new Map(
     value.map(rider => [rider.bookingId, rider.toTripId ?? RELEASE.value])
   );
   const waiting = trip.passengers.filter(({ status }) => status === 'booked');
   const staying = waiting.filter(({ bookingId }) => !choices.has(bookingId));
   const leaving = waiting.length - staying.length;
-  const tooMany = trip.seatsTaken - leaving - vehicle.capacity;
+  const tooMany = trip.seatsTaken - leaving - (vehicle?.capacity ?? 0);
+  const release = vehicle ? [RELEASE] : [];
+  const stay = {
+    value: STAY,
+    label: vehicle ? 'Keeps the seat' : 'Loses the seat',
+  };
 
-  const tripsWithRoomFor = (count: number) => ({
-    group: 'Move to',
-    items: alternatives.map(({ seatsLeft, ...option }) => {
-      const assigned = value.filter(
-        ({ toTripId }) => toTripId === option.value
-      );
-      return { ...option, disabled: assigned.length + count > seatsLeft };
-    }),
-  });
+  const roomOn = ({ id, seatsLeft }: Alternative) =>
+    seatsLeft - value.filter(({ toTripId }) => toTripId === id).length;
 
-  function decide(riders: AdminPassenger[], choice: string | null) {
-    const ids = riders.map(({ bookingId }) => bookingId);
+  /** Takes the first `count` of the riders whom that choice is open to. */
+  function decide(riders: AdminPassenger[], choice: string | null, count = 1) {
+    const target = trips.find(({ id }) => id === choice);
+    const ids = riders
+      .filter(rider => !target || journeyOn(target, rider))
+      .slice(0, Math.min(count, target ? roomOn(target) : count))
+      .map(({ bookingId }) => bookingId);
     const others = value.filter(({ bookingId }) => !ids.includes(bookingId));
-    const toTripId = choice === RELEASE.value ? null : choice;
-    const decided = ids.map(bookingId => ({ bookingId, toTripId }));
-    onChange(choice === STAY.value ? others : [...others, ...decided]);
+    const decided = ids.map(bookingId => ({ bookingId, toTripId: target?.id }));
+    onChange(choice === STAY ? others : [...others, ...decided]);
   }
 
+  function renderStops(rider: AdminPassenger) {
+    const target = trips.find(({ id }) => id === choices.get(rider.bookingId));
+    const journey = target && journeyOn(target, rider);
+    if (journey) return <NewStops journey={journey} />;
+    return trip.direction === 'to_work'
+      ? rider.stopName
+      : rider.destinationName;
+  }
+
+  if (!vehicle && trips.length === 0)
+    return <ErrorBanner error={alternatives.error} />;
   return (
     <Stack gap="xs">
-      <Banner tone={tooMany > 0 ? 'warning' : 'good'}>
-        <b>
-          {vehicle.plate} has {countOf(vehicle.capacity, 'seat')} for{' '}
-          {countOf(trip.seatsTaken, 'rider')}.
-        </b>{' '}
-        {tooMany > 0
-          ? `Move or release ${tooMany}${leaving > 0 ? ' more' : ''}.`
-          : 'Everyone who stays has a seat.'}
-      </Banner>
-      {tooMany > 2 && (
-        <Select<string>
-          aria-label={`Seats of the first ${tooMany} riders`}
-          placeholder={`Choose for the first ${tooMany} below at once`}
-          data={[RELEASE, tripsWithRoomFor(tooMany)]}
+      {vehicle && (
+        <Banner tone={tooMany > 0 ? 'warning' : 'good'}>
+          <b>
+            {vehicle.plate} has {countOf(vehicle.capacity, 'seat')} for{' '}
+            {countOf(trip.seatsTaken, 'rider')}.
+          </b>{' '}
+          {tooMany > 0
+            ? `Move or release ${tooMany}${leaving > 0 ? ' more' : ''}.`
+            : 'Everyone who stays has a seat.'}
+        </Banner>
+      )}
+      {tooMany > 1 && (
+        <OtherTripSelect
+          aria-label={`Seats of ${tooMany} riders`}
+          placeholder={
+            vehicle
+              ? `Choose for the first ${tooMany} below at once`
+              : `Move all ${tooMany}${leaving > 0 ? ' others' : ''} to another trip`
+          }
+          riders={staying}
+          trips={trips}
+          canTake={other => roomOn(other) > 0}
+          others={release}
           value={null}
-          onChange={choice => decide(staying.slice(0, tooMany), choice)}
+          onChange={choice => decide(staying, choice, tooMany)}
         />
       )}
       <Stack gap="xs" p={1} mah={186} style={{ overflowY: 'auto' }}>
@@ -85,19 +115,15 @@ export function DisplacedRidersField({
             gap="xs"
             wrap="nowrap"
           >
-            <TwoLines
-              primary={rider.fullName}
-              secondary={
-                trip.direction === 'to_work'
-                  ? rider.stopName
-                  : rider.destinationName
-              }
-            />
-            <Select<string>
+            <TwoLines primary={rider.fullName} secondary={renderStops(rider)} />
+            <OtherTripSelect
               aria-label={`Seat of ${rider.fullName}`}
-              flex="0 0 60%"
-              data={[STAY, RELEASE, tripsWithRoomFor(1)]}
-              value={choices.get(rider.bookingId) ?? STAY.value}
+              flex="0 0 55%"
+              riders={[rider]}
+              trips={trips}
+              canTake={other => roomOn(other) > 0}
+              others={[stay, ...release]}
+              value={choices.get(rider.bookingId) ?? STAY}
               onChange={choice => decide([rider], choice)}
             />
           </Group>

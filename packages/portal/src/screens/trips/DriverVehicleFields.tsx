@@ -13,6 +13,9 @@ const SHIFTS = [
   { value: '1', label: 'The day after it leaves' },
 ];
 
+export const nameShiftOffset = (days: number | null) =>
+  SHIFTS.find(({ value }) => value === String(days))?.label ?? 'Automatic';
+
 interface DriverVehicleFieldsProps {
   inputProps: (
     field: 'driverId' | 'vehicleId' | 'shiftOffsetDays'

@@ -4,6 +4,7 @@ import { Text } from '@mantine/core';
 import { useDebouncedValue, useMounted } from '@mantine/hooks';
 import {
   adminTripsApi,
+  type Displaced,
   type TripEdit,
   type TripRecord,
 } from '@shiftline/shared/contracts/admin/trips';
@@ -12,7 +13,6 @@ import { isActive } from '@shiftline/shared/rules/bookings';
 import { countOf } from '@shiftline/shared/rules/counts';
 import { reachOf } from '@shiftline/shared/rules/reach';
 import { defaultShiftDate } from '@shiftline/shared/rules/trips';
-import { useState } from 'react';
 import { Dialog } from '../../components/Dialog';
 import { FormDialog } from '../../components/FormDialog';
 import { LoadingOrError } from '../../components/QueryView';
@@ -24,7 +24,7 @@ import {
 } from '../../hooks/queries/api';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useTripNames } from '../../hooks/useTripNames';
-import { DisplacedRidersField, type Displaced } from './DisplacedRidersField';
+import { DisplacedRidersField } from './DisplacedRidersField';
 import { NoMailboxWarning } from './NoMailboxWarning';
 import { TripFields } from './TripFields';
 import {
@@ -50,13 +50,15 @@ function EditTripForm({
 }) {
   const { organisation } = useAccount();
   const { shortName } = useTripNames();
-  const [displaced, setDisplaced] = useState<Displaced>([]);
   const save = useApiMutation(adminTripsApi.update, {
     toast: saved => `${shortName(saved)} changed`,
   });
   const form = useSchemaForm({
     schema: tripFormSchema,
-    initialValues: toTripValues(trip, organisation),
+    initialValues: {
+      ...toTripValues(trip, organisation),
+      displaced: [] as Displaced,
+    },
     async onSubmit(values) {
       const params = { id: trip.id };
       if (form.isDirty())
@@ -64,6 +66,7 @@ function EditTripForm({
       onClose();
     },
   });
+  const { displaced } = form.values;
   const { data: vehicle } = useRecord(vehiclesApi.get, form.values.vehicleId);
   const isTooSmall = vehicle && vehicle.capacity < trip.seatsTaken;
   const riders = trip.passengers.filter(isActive);
@@ -101,7 +104,7 @@ function EditTripForm({
           trip={trip}
           vehicle={vehicle}
           value={displaced}
-          onChange={setDisplaced}
+          onChange={riders => form.setFieldValue('displaced', riders)}
         />
       )}
       <Text size="sm" c="dimmed">
@@ -111,7 +114,7 @@ function EditTripForm({
         will be told what changed, unless the trip is over. Riders hear of a new
         driver only within 24 hours of leaving.
         {trip.timetableId &&
-          ' Later timetable edits will leave this trip alone.'}
+          ' The trip still follows its timetable in what you don’t change here.'}
       </Text>
       <NoMailboxWarning reach={reachOf(riders)} />
     </FormDialog>

@@ -27,6 +27,7 @@ import { SelectionBar } from '../../components/SelectionBar';
 import { TwoLines } from '../../components/TwoLines';
 import { formatTimezone } from '../../helpers/format';
 import { toOptions } from '../../helpers/toOptions';
+import { useRunningTrips } from '../../hooks/queries/trips';
 import { useAddDialog } from '../../hooks/useAddDialog';
 import { useDialog } from '../../hooks/useDialog';
 import { useNow, useOrgTime } from '../../hooks/useOrgTime';
@@ -45,9 +46,12 @@ import { DriverCell } from './DriverCell';
 import { EditTripDialog } from './EditTripDialog';
 import { useTripList, type TripPeriod } from './useTripList';
 
-function useTripColumns(): Column<AdminTrip, TripListQuery['sort']>[] {
+function useTripColumns(
+  trips?: AdminTrip[]
+): Column<AdminTrip, TripListQuery['sort']>[] {
   const { time, day } = useOrgTime();
   const now = useNow();
+  const progress = useRunningTrips(trips);
   return [
     {
       title: 'Leaves',
@@ -93,7 +97,11 @@ function useTripColumns(): Column<AdminTrip, TripListQuery['sort']>[] {
     {
       title: 'Status',
       sort: 'status',
-      render: trip => <ConditionPill condition={conditionOf(trip, now)} />,
+      render: trip => (
+        <ConditionPill
+          condition={conditionOf(trip, now, progress.get(trip.id))}
+        />
+      ),
     },
   ];
 }
@@ -112,8 +120,8 @@ export function TripsScreen() {
   const navigate = useNavigate();
   const { timezone } = useOrgTime();
   const { fullName } = useTripNames();
-  const columns = useTripColumns();
   const list = useTripList();
+  const columns = useTripColumns(list.result.data?.items);
   const adding = useAddDialog();
   const dialog = useDialog();
   const cancel = (trips: AdminTrip[]) =>

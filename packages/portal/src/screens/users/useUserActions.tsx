@@ -14,6 +14,7 @@ import { useAccount } from '../../context/SessionContext';
 import { useApiMutation } from '../../hooks/queries/api';
 import { useAddDialog } from '../../hooks/useAddDialog';
 import { useDialog } from '../../hooks/useDialog';
+import { CoverDialog, coverForDriver, FIND_COVER } from '../covers/CoverDialog';
 import { TemporaryPasswordDialog } from '../slips/TemporaryPasswordDialog';
 import { DeactivateDialog } from './DeactivateDialog';
 import { OldRouteSeatsDialog } from './OldRouteSeatsDialog';
@@ -60,7 +61,10 @@ export function useUserActions(newRole: Role) {
         label={`Actions for ${user.fullName}`}
         items={[
           { ...EDIT, onClick: () => edit(user) },
-
+          user.role === 'driver' && {
+            ...FIND_COVER,
+            onClick: () => dialog.open(CoverDialog, coverForDriver(user)),
+          },
           active &&
             !noMailbox && {
               label: 'Send invitation again',

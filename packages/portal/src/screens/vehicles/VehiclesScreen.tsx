@@ -27,6 +27,7 @@ import { useAddDialog } from '../../hooks/useAddDialog';
 import { useDialog } from '../../hooks/useDialog';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { CoverDialog, FIND_COVER } from '../covers/CoverDialog';
 import { comingTripsColumn } from '../setup/ComingTripsLink';
 import { RemoveDialog } from '../setup/RemoveDialog';
 
@@ -47,6 +48,15 @@ export function VehiclesScreen() {
       label={`Actions for ${vehicle.plate}`}
       items={[
         { ...EDIT, onClick: () => edit(vehicle) },
+        !vehicle.archived && {
+          ...FIND_COVER,
+          onClick: () =>
+            dialog.open(CoverDialog, {
+              kind: 'vehicle',
+              id: vehicle.id,
+              name: vehicle.plate,
+            }),
+        },
         vehicle.archived
           ? {
               ...RESTORE,
@@ -190,6 +200,8 @@ function VehicleDialog({ vehicle, onClose }: VehicleDialogProps) {
       {vehicle && vehicle.comingTrips > 0 && form.isDirty() && (
         <Banner tone="accent">
           This also changes its {countOf(vehicle.comingTrips, 'coming trip')}.
+          {form.isDirty('plate') &&
+            ' Their riders and drivers are told of a new plate.'}
         </Banner>
       )}
     </FormDialog>

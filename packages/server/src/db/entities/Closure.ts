@@ -12,4 +12,7 @@ export class ClosureEntity {
   /** Shift dates, both included. */
   @Column('date') fromDate!: string;
   @Column('date') untilDate!: string;
+  /** Empty for every line, or every shift. */
+  @Column('uuid', { array: true, default: [] }) routeIds!: string[];
+  @Column('uuid', { array: true, default: [] }) shiftIds!: string[];
 }

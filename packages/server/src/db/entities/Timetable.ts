@@ -1,5 +1,6 @@
 // A departure that repeats each week, and makes its trips ahead.
 
+import type { TimetableTerms } from '@shiftline/shared/contracts/admin/timetables';
 import {
   Column,
   DeleteDateColumn,
@@ -25,6 +26,11 @@ export class TimetableEntity {
   @Column('date', { nullable: true }) untilDate!: string | null;
   /** The shift date less the date of departure. Null follows the settings. */
   @Column('int', { nullable: true }) shiftOffsetDays!: number | null;
+  /** What the columns above become from each date of departure, the soonest first. */
+  @Column('jsonb', { default: [] })
+  changes!: (TimetableTerms & { applyFrom: string })[];
+  /** A trip's date of departure less its `timetableDate`, after moves across midnight. */
+  @Column('int', { default: 0 }) dayOffset!: number;
   /** The last date for which its trips have been made. */
   @Column('date', { nullable: true }) madeUntil!: string | null;
   /** A removed timetable stays for its past trips. TypeORM's reads skip it. */

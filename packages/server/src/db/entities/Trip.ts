@@ -25,6 +25,15 @@ import {
   ReferenceColumn,
 } from '../columns';
 
+/** What a timetable or an admin decides about a trip. */
+export const TRIP_TERMS = [
+  'departAt',
+  'shiftDate',
+  'driverId',
+  'vehicleId',
+] as const;
+export type TripTerm = (typeof TRIP_TERMS)[number];
+
 @Entity('trips')
 @Unique('trips_slot', ['id', 'orgId', 'shiftDate', 'direction'])
 @Index('trips_by_departure', ['orgId', 'departAt'])
@@ -80,7 +89,8 @@ export class TripEntity {
   @ReferenceColumn('timetables', { nullable: true, onDelete: 'SET NULL' })
   timetableId!: string | null;
   @Column('date', { nullable: true }) timetableDate!: string | null;
-  @Column('boolean', { default: false }) editedByHand!: boolean;
+  /** The fields that were set by hand, which its timetable leaves alone. */
+  @Column('text', { array: true, default: [] }) pinned!: TripTerm[];
   @Column('boolean', { default: false }) cancelledByHand!: boolean;
   @Column('boolean', { default: false }) cutShort!: boolean;
   /** A copy of the driver's open report, since every position carries it. */

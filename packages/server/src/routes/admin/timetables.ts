@@ -1,5 +1,6 @@
-// Timetables and closures.
+// Timetables, covers and closures.
 
+import { coversApi } from '@shiftline/shared/contracts/admin/covers';
 import {
   closuresApi,
   timetablesApi,
@@ -10,6 +11,8 @@ import {
   previewClosure,
   removeClosure,
 } from '../../services/timetables/closures';
+import { readCoverOptions } from '../../services/timetables/coverOptions';
+import { addCover, previewCover } from '../../services/timetables/covers';
 import {
   addTimetable,
   addTimetables,
@@ -29,6 +32,10 @@ export const timetableRoutes = [
   forward(timetablesApi.update, editTimetable),
   forward(timetablesApi.remove, removeTimetable),
   forward(timetablesApi.preview, previewTimetable),
+
+  forward(coversApi.options, readCoverOptions),
+  forward(coversApi.preview, previewCover),
+  forward(coversApi.create, addCover),
 
   forward(closuresApi.list, listClosures),
   forward(closuresApi.create, addClosure),

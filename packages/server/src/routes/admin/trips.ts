@@ -4,10 +4,8 @@ import { todayApi } from '@shiftline/shared/contracts/admin/today';
 import { adminTripsApi } from '@shiftline/shared/contracts/admin/trips';
 import { reachOfTrips } from '../../services/notifications/reach';
 import { addTrip, overlapsOfTrip } from '../../services/trips/addTrips';
-import {
-  listAlternatives,
-  readAdminTrip,
-} from '../../services/trips/adminTrips';
+import { readAdminTrip } from '../../services/trips/adminTrips';
+import { listAlternatives } from '../../services/trips/alternatives';
 import { cancelTrips } from '../../services/trips/cancelTrips';
 import { editTrip, reassignTrips } from '../../services/trips/editTrips';
 import { listAdminTrips } from '../../services/trips/listAdminTrips';
@@ -22,12 +20,10 @@ export const adminTripRoutes = [
   forward(adminTripsApi.create, addTrip),
   forward(adminTripsApi.update, editTrip),
   handle(adminTripsApi.cancel, async ({ ctx, caller, params }) => {
-    await cancelTrips(ctx, caller, [params.id]);
+    await cancelTrips(ctx, caller, { tripIds: [params.id] });
     return readAdminTrip(ctx, caller, params.id);
   }),
-  handle(adminTripsApi.cancelMany, ({ ctx, caller, body }) =>
-    cancelTrips(ctx, caller, body.tripIds)
-  ),
+  forward(adminTripsApi.cancelMany, cancelTrips),
   forward(adminTripsApi.reassign, reassignTrips),
   handle(adminTripsApi.reach, ({ ctx, caller, body }) =>
     reachOfTrips(ctx, caller, body.tripIds)

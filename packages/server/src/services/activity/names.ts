@@ -43,6 +43,7 @@ export async function nameRiders(
   seats: readonly { riderId: string }[]
 ): Promise<Wordable> {
   const riders = await db.find(UserEntity, {
+    select: { id: true, fullName: true },
     where: { id: Any(seats.map(({ riderId }) => riderId)) },
     order: { fullName: 'ASC' },
   });

@@ -4,15 +4,22 @@ import type {
   RiderSeat,
   SeatMove,
 } from '@shiftline/shared/contracts/admin/bookings';
+import type { Displaced } from '@shiftline/shared/contracts/admin/trips';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
 import type { KeyUnder } from '@shiftline/shared/words/phrase';
-import { conflict, notFound } from '../../lib/refusal';
+import { byId } from '../../lib/collections';
+import { conflict, found, notFound } from '../../lib/refusal';
 import { nameRiders, nameTrips } from '../activity/names';
 import { recordActivity } from '../activity/recordActivity';
 import type { Caller, Tx } from '../context';
 import { transactional } from '../transactional';
 import { lockSeats } from './lockTrips';
-import { moveRiders, type Move } from './moveRiders';
+import {
+  moveRiders,
+  rebookRiders,
+  wasLostWithTrip,
+  type Move,
+} from './moveRiders';
 import { BY_ADMIN, placeBooking } from './placeBookings';
 import { readBooking, readBookings } from './readBookings';
 import { releaseBookings } from './releaseBookings';
@@ -33,12 +40,15 @@ export async function recordSeats(
   });
 }
 
-/** Moves those with a trip to go to, and releases the rest. */
-export async function reseat(
+/**
+ * Moves those with a trip to go to, and releases the rest. Returns the new id
+ * of each seat that had been lost with its trip.
+ */
+async function reseat(
   tx: Tx,
   caller: Caller,
   seats: readonly { booking: Booking; toTripId?: string | null }[]
-): Promise<void> {
+) {
   const settled = seats
     .map(({ booking }) => booking)
     .filter(({ status }) => status === 'attended' || status === 'no_show');
@@ -56,14 +66,47 @@ export async function reseat(
   const moves = seats.flatMap(({ booking, toTripId }): Move[] =>
     toTripId && toTripId !== booking.tripId ? [{ booking, toTripId }] : []
   );
-  if (moves.length === 0) return;
-  await moveRiders(tx, caller, moves);
+  const lost = moves.filter(({ booking }) => wasLostWithTrip(booking));
+  const held = moves.filter(({ booking }) => !wasLostWithTrip(booking));
+  await moveRiders(tx, caller, held);
+  const rebooked = await rebookRiders(tx, caller, lost);
+  const made = [
+    ...held,
+    ...lost.filter((_, index) => rebooked[index]?.outcome === 'placed'),
+  ];
   await recordSeats(
     tx,
     caller,
     'moved',
-    moves.map(({ booking }) => booking),
-    moves.map(({ toTripId }) => toTripId)
+    made.map(({ booking }) => booking),
+    made.map(({ toTripId }) => toTripId)
+  );
+  return new Map(
+    lost.map(({ booking }, index) => [booking.id, rebooked[index]?.bookingId])
+  );
+}
+
+/** The same for riders of locked trips. One who has left them meanwhile is passed over. */
+export async function reseatFrom(
+  tx: Tx,
+  caller: Caller,
+  tripIds: readonly string[],
+  displaced: Displaced
+) {
+  if (displaced.length === 0) return;
+  const ids = displaced.map(({ bookingId }) => bookingId);
+  const bookings = byId(await readBookings(tx, caller, ids));
+  const seats = displaced.map(({ bookingId, toTripId }) => ({
+    booking: found(bookings.get(bookingId), 'booking'),
+    toTripId,
+  }));
+  await reseat(
+    tx,
+    caller,
+    seats.filter(
+      ({ booking }) =>
+        tripIds.includes(booking.tripId) && booking.status !== 'cancelled'
+    )
   );
 }
 
@@ -83,11 +126,15 @@ export const reseatRiders = transactional(
     await lockSeats(tx, caller, bookingIds, tripId ? [tripId] : []);
     const bookings = await readBookings(tx, caller, bookingIds);
     if (bookings.length < new Set(bookingIds).size) throw notFound('booking');
-    await reseat(
+    const newIds = await reseat(
       tx,
       caller,
       bookings.map(booking => ({ booking, toTripId: tripId }))
     );
-    return readBookings(tx, caller, bookingIds);
+    return readBookings(
+      tx,
+      caller,
+      bookingIds.map(id => newIds.get(id) ?? id)
+    );
   }
 );

@@ -1,21 +1,20 @@
 // Moves riders to other trips, and tells them.
 
 import type { Booking } from '@shiftline/shared/contracts/bookings';
-import type { Route } from '@shiftline/shared/contracts/routes';
-import { boardingStops, twinOf } from '@shiftline/shared/rules/stops';
 import { phrase } from '@shiftline/shared/words/phrase';
 import { byId, idsOf } from '../../lib/collections';
 import { found } from '../../lib/refusal';
 import { nameRiders } from '../activity/names';
 import type { Caller, Tx } from '../context';
-import { findStop, readRoutes } from '../network/readRoutes';
 import { differences } from '../notifications/differences';
 import { lockTrips } from './lockTrips';
 import {
+  BY_ADMIN,
   MOVED_BY_ADMIN,
   placeBookings,
-  type SeatRequest,
+  seatedOrThrow,
 } from './placeBookings';
+import { readMovePlanner } from './planMoves';
 import { readBookings } from './readBookings';
 import { seatRefusal } from './seatRefusals';
 
@@ -24,53 +23,41 @@ export interface Move {
   toTripId: string;
 }
 
-function seatRequestFor(
-  { booking, toTripId }: Move,
-  route: Route,
-  routes: Route[]
-): SeatRequest {
-  const { stopId: id, stopName: name, stopLat: lat, stopLng: lng } = booking;
-  const pickup = found(
-    twinOf({ id, name, lat, lng }, boardingStops(route)),
-    'stop'
-  );
-  const dropOff = findStop(routes, booking.dropOffStopId);
-  const onward = route.stops.filter(({ seq }) => seq > pickup.seq);
-  return {
-    riderId: booking.riderId,
-    replaces: booking.id,
-    tripId: toTripId,
-    stopId: pickup.id,
-    dropOffStopId: dropOff && twinOf(dropOff, onward)?.id,
-  };
-}
-
-async function seatRequestsFor(tx: Tx, caller: Caller, moves: readonly Move[]) {
+/** All or none: a refusal names the riders that it concerns. */
+async function placeMoves(
+  tx: Tx,
+  caller: Caller,
+  moves: readonly Move[],
+  policy: typeof BY_ADMIN
+) {
+  if (moves.length === 0) return [];
   const targets = await lockTrips(
     tx,
     caller,
     moves.map(move => move.toTripId)
   );
-  const routeIds = [...targets, ...moves.map(({ booking }) => booking)].map(
-    ({ routeId }) => routeId
-  );
-  const routes = await readRoutes(tx, caller, routeIds);
-  return moves.map(move => {
-    const target = targets.find(({ id }) => id === move.toTripId);
-    const route = routes.find(({ id }) => id === target?.routeId);
-    return seatRequestFor(move, found(route, 'trip'), routes);
+  const seats = moves.map(({ booking }) => booking);
+  const planMove = await readMovePlanner(tx, caller, seats, targets);
+  const targetsById = byId(targets);
+  const requests = moves.map(({ booking, toTripId: tripId }) => {
+    const trip = found(targetsById.get(tripId), 'trip');
+    const isRebooked =
+      wasLostWithTrip(booking) &&
+      trip.direction === booking.direction &&
+      trip.shiftDate === booking.shiftDate;
+    return {
+      ...planMove(booking, trip),
+      tripId,
+      riderId: booking.riderId,
+      replaces: isRebooked ? undefined : booking.id,
+    };
   });
-}
-
-/** All or none: a refusal names the riders that it concerns. */
-export async function moveRiders(
-  tx: Tx,
-  caller: Caller,
-  moves: readonly Move[]
-): Promise<void> {
-  const requests = await seatRequestsFor(tx, caller, moves);
-  const placements = await placeBookings(tx, caller, requests, MOVED_BY_ADMIN);
-  const codes = placements.map(one => one.outcome === 'refused' && one.code);
+  const placements = await placeBookings(tx, caller, requests, policy);
+  const codes = placements.map((one, index) => {
+    if (one.outcome === 'refused') return one.code;
+    const isMissed = one.outcome !== 'unchanged' && !requests[index]?.isAhead;
+    return isMissed && 'pickup_passed';
+  });
   const code = codes.find(Boolean);
   if (code) {
     const refusal = seatRefusal(code);
@@ -81,7 +68,22 @@ export async function moveRiders(
       reason: phrase('common.ridersNotMoved', { riders, reason }),
     });
   }
+  return placements.map(seatedOrThrow);
+}
 
+export const wasLostWithTrip = (seat: Booking) =>
+  seat.status === 'cancelled' && seat.cancelCause === 'trip';
+
+/** For riders whose trip was cancelled or cut short. */
+export const rebookRiders = (tx: Tx, caller: Caller, moves: readonly Move[]) =>
+  placeMoves(tx, caller, moves, BY_ADMIN);
+
+export async function moveRiders(
+  tx: Tx,
+  caller: Caller,
+  moves: readonly Move[]
+): Promise<void> {
+  await placeMoves(tx, caller, moves, MOVED_BY_ADMIN);
   const earlier = moves.map(({ booking }) => booking);
   const later = byId(await readBookings(tx, caller, idsOf(earlier)));
   const changed = earlier.map(before => {

@@ -9,7 +9,7 @@ import {
   type KeyUnder,
   type Wordable,
 } from '@shiftline/shared/words/phrase';
-import { Any, IsNull, MoreThanOrEqual, Or } from 'typeorm';
+import { Any, IsNull, MoreThanOrEqual, Or, Raw } from 'typeorm';
 import { RouteEntity } from '../../db/entities/Route';
 import { TimetableEntity } from '../../db/entities/Timetable';
 import { TripEntity } from '../../db/entities/Trip';
@@ -65,17 +65,24 @@ export async function copyToTrips(
   tx.record(tenant, 'tripsTouched', comingTrips);
 }
 
+const hasChangeWith = (terms: object) =>
+  Raw(changes => `${changes} @> :planned`, {
+    planned: JSON.stringify([terms]),
+  });
+
 export async function countRunningTimetables(
   ctx: Context,
   tenant: Tenant,
   reliance: Reliance
 ): Promise<number> {
   const today = await readLocalDate(ctx, tenant);
-  return ctx.db.countBy(TimetableEntity, {
-    ...reliance,
-    orgId: tenant.orgId,
-    untilDate: Or(IsNull(), MoreThanOrEqual(today)),
-  });
+  const { orgId } = tenant;
+  return ctx.db.countBy(TimetableEntity, [
+    { ...reliance, orgId, untilDate: Or(IsNull(), MoreThanOrEqual(today)) },
+    'routeId' in reliance
+      ? { ...reliance, orgId, changes: hasChangeWith({}) }
+      : { orgId, changes: hasChangeWith(reliance) },
+  ]);
 }
 
 export async function refuseIfReliedOn(

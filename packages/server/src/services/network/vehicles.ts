@@ -17,6 +17,7 @@ import { idsOf } from '../../lib/collections';
 import { conflict, found } from '../../lib/refusal';
 import { nameTrips } from '../activity/names';
 import { recordActivity } from '../activity/recordActivity';
+import { startBulkJob } from '../bulk/bulkJobs';
 import type { Caller, Context, Tx } from '../context';
 import { changeSetup } from '../organisations/lockSetup';
 import {
@@ -28,6 +29,7 @@ import {
   refuseIfReliedOn,
   TRIP_IS_COMING,
 } from './comingWork';
+import { sendPlateNotices } from './plateNotices';
 
 const plateKey = (plate: string) => plate.replace(/\s/g, '').toLowerCase();
 
@@ -105,6 +107,12 @@ export const editVehicle = (
     await refuseTakenPlate(tx, caller, after);
     await tx.db.update(VehicleEntity, id, change);
     await updateComingTrips(tx, caller, after);
+    if (plateKey(before.plate) !== plateKey(after.plate))
+      await startBulkJob(tx, caller, sendPlateNotices, {
+        vehicleId: id,
+        from: before.plate,
+        to: after.plate,
+      });
     // An operator is often first entered when the month's invoice has come.
     if (after.operator && !before.operator)
       await tx.db.update(

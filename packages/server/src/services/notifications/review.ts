@@ -7,6 +7,11 @@ import type {
 import { ACTIVE_STATUSES } from '@shiftline/shared/rules/bookings';
 import { reachOf } from '@shiftline/shared/rules/reach';
 import { localDate, millis, type Time } from '@shiftline/shared/rules/time';
+import {
+  firstFew,
+  phrase,
+  type Wordable,
+} from '@shiftline/shared/words/phrase';
 import { Any, In } from 'typeorm';
 import { BookingEntity } from '../../db/entities/Booking';
 import { UserEntity } from '../../db/entities/User';
@@ -66,7 +71,8 @@ export async function reviewOfSeats(
 export async function reviewOfTrips(
   ctx: Context,
   tenant: Tenant,
-  trips: readonly TripFate[]
+  trips: readonly TripFate[],
+  added: readonly { departAt: Time }[] = []
 ): Promise<Review> {
   const fates = byId(trips);
   const seats = await ctx.db
@@ -77,10 +83,17 @@ export async function reviewOfTrips(
   return reviewOfSeats(
     ctx,
     tenant,
-    trips,
+    [...trips, ...added],
     seats.flatMap(({ riderId, tripId }) => {
       const fate = fates.get(tripId);
       return fate ? { riderId, outcome: fate.outcome, told: fate.told } : [];
     })
   );
+}
+
+/** Ends a line of the activity record. It is empty if no seat was touched. */
+export function describeSeats({ seats, losing }: Review): Wordable {
+  if (seats.lost > 0)
+    return phrase('changes.seatsLost', { ...seats, riders: firstFew(losing) });
+  return seats.kept + seats.moved > 0 ? phrase('changes.seats', seats) : '';
 }

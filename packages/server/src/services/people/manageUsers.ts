@@ -16,6 +16,7 @@ import { UserEntity } from '../../db/entities/User';
 import { batchesOf } from '../../lib/batches';
 import { idsOf } from '../../lib/collections';
 import { badRequest, notFound } from '../../lib/refusal';
+import { nameRiders } from '../activity/names';
 import { describeChanges, recordActivity } from '../activity/recordActivity';
 import { startBulkJob } from '../bulk/bulkJobs';
 import type { BulkTask } from '../bulk/runSteps';
@@ -153,7 +154,10 @@ export async function assignUsers(
       const example = await readUser(tx, caller, assigned[0].id);
       await recordActivity(tx, caller, 'user.assigned', null, {
         assignments: describeAssignment(assignment, example),
-        people: phrase('common.people', { count: assigned.length }),
+        people: await nameRiders(
+          tx,
+          assigned.map(({ id }) => ({ riderId: id }))
+        ),
       });
     }
     return assigned;

@@ -12,22 +12,20 @@ import {
 import {
   addDays,
   addMinutes,
-  daysBefore,
   instantAt,
   localDate,
 } from '@shiftline/shared/rules/time';
 import { defaultShiftDate } from '@shiftline/shared/rules/trips';
 import { Any } from 'typeorm';
-import { ClosureEntity } from '../../db/entities/Closure';
 import { StopEntity } from '../../db/entities/Stop';
-import { TimetableEntity } from '../../db/entities/Timetable';
 import { UserEntity } from '../../db/entities/User';
 import { byId } from '../../lib/collections';
 import { found } from '../../lib/refusal';
 import type { Context, Tenant } from '../context';
 import { findStop, readRoutePairs, readRoutes } from '../network/readRoutes';
 import { readOrganisation } from '../organisations/readOrganisation';
-import { departuresOf, horizonOf } from '../timetables/departures';
+import { draftsOf, horizonOf } from '../timetables/departures';
+import { readCalendar, readSchedules } from '../timetables/readTimetables';
 import { MATCH_WITHIN_MIN, type SeatOptions } from './matching';
 import { selectActiveSeats, selectCandidates } from './requests.sql';
 
@@ -73,38 +71,27 @@ type Way = ReturnType<typeof waysToTravel>[number] & {
 
 /** Pickups around these ways' times that lie beyond the trips made so far. */
 async function readTimetabled(
-  { db, clock }: Context,
+  ctx: Context,
   organisation: Organisation,
   ways: Way[]
 ) {
   const { id: orgId, timezone } = organisation;
   const dayAfter = (way: Way) =>
     addDays(localDate(way.idealDeparture, timezone), 1);
-  const horizon = horizonOf({ now: clock.now(), timezone });
+  const horizon = horizonOf({ now: ctx.clock.now(), timezone });
   const far = ways.filter(way => way.isOwnRoute && dayAfter(way) >= horizon);
   if (far.length === 0) return [];
-  const timetables = await db.findBy(TimetableEntity, {
-    orgId,
-    routeId: Any(far.map(way => way.routeId)),
-  });
-  const closures = await db.findBy(ClosureEntity, { orgId });
+  const schedules = await readSchedules(ctx, { orgId });
+  const calendar = await readCalendar(ctx, { orgId });
 
   return far.flatMap(way => {
-    const { index, direction, idealDeparture, offsetMin } = way;
-    const calendar = {
-      ...organisation,
-      closures,
-      now: daysBefore(idealDeparture, 1),
-    };
-    return timetables
+    const { index, offsetMin } = way;
+    const [from, until] = [addDays(dayAfter(way), -2), dayAfter(way)];
+    return schedules
       .filter(({ routeId }) => routeId === way.routeId)
-      .flatMap(timetable =>
-        departuresOf(
-          { ...timetable, direction },
-          calendar,
-          dayAfter(way)
-        ).filter(
-          ({ timetableDate }) => timetableDate > (timetable.madeUntil ?? '')
+      .flatMap(schedule =>
+        draftsOf([schedule], calendar, from, until).filter(
+          ({ date }) => date > (schedule.madeUntil ?? '')
         )
       )
       .map(({ departAt }) => ({

@@ -111,8 +111,7 @@ async function readLines(
   const busesByRoute = new Map<string, Bus[]>();
   for (const bus of buses) {
     // A closure cancels its trips step by step, and nobody should move to the next.
-    if (bus.timetableId && isClosed(bus.shiftDate, calendar))
-      bus.status = 'cancelled';
+    if (bus.timetableId && isClosed(bus, calendar)) bus.status = 'cancelled';
     addToGroup(busesByRoute, bus.routeId, bus);
   }
 

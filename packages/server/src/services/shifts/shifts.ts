@@ -8,9 +8,10 @@ import {
 } from '@shiftline/shared/contracts/shifts';
 import { nameHours } from '@shiftline/shared/rules/shifts';
 import { RosterDayEntity } from '../../db/entities/RosterDay';
+import type { Wordable } from '@shiftline/shared/words/phrase';
 import { ShiftEntity } from '../../db/entities/Shift';
 import { conflict, found } from '../../lib/refusal';
-import { recordActivity } from '../activity/recordActivity';
+import { describeChanges, recordActivity } from '../activity/recordActivity';
 import type { Caller, Context, Tenant, Tx } from '../context';
 import { createOnce } from '../idempotency';
 import { lockSetup } from '../organisations/lockSetup';
@@ -66,11 +67,13 @@ async function recordShift(
   tx: Tx,
   caller: Caller,
   action: 'Added' | 'Changed' | 'Removed',
-  shift: Shift
+  shift: Shift,
+  changes: Wordable = ''
 ) {
   await recordActivity(tx, caller, `timetable.shift${action}`, shift.id, {
     name: shift.name,
     hours: nameHours(shift),
+    changes,
   });
   tx.publish({ adminsOf: caller.orgId }, 'trips:changed', null);
 }
@@ -92,6 +95,12 @@ export const addShift = transactional(
   }
 );
 
+const factsOf = (shift: Shift) => ({
+  name: shift.name,
+  hours: nameHours(shift),
+  codes: shift.codes.join(' ') || null,
+});
+
 export const editShift = transactional(
   async (tx, caller, id: string, input: ShiftFields): Promise<Shift> => {
     const { saved, others } = await lockShifts(tx, caller, id);
@@ -100,7 +109,8 @@ export const editShift = transactional(
     await tx.db.update(ShiftEntity, id, after);
     if (nameHours(before) !== nameHours(after))
       tx.record(caller, 'shiftsRetimed', [after]);
-    await recordShift(tx, caller, 'Changed', after);
+    const changes = describeChanges(factsOf(before), factsOf(after));
+    if (changes) await recordShift(tx, caller, 'Changed', before, changes);
     return after;
   }
 );

@@ -1,34 +1,60 @@
-// Carries a closure or a new timezone into every timetable's trips, as a bulk
-// job. Each step locks a few trips, and judges them as things stand by then.
+// Carries a change of timetables, a cover, a closure or a new timezone into the
+// trips, as a bulk job. Each step locks a few trips, and judges them as things
+// stand by then.
 
 import { Any } from 'typeorm';
+import { BulkJobEntity } from '../../db/entities/BulkJob';
 import { ClosureEntity } from '../../db/entities/Closure';
+import { TripEntity } from '../../db/entities/Trip';
 import { batchesInTurns, batchesOf } from '../../lib/batches';
 import { idsOf } from '../../lib/collections';
+import { conflict } from '../../lib/refusal';
+import { nameTrips } from '../activity/names';
 import { recordActivity } from '../activity/recordActivity';
 import { lockTrips } from '../bookings/lockTrips';
 import { startBulkJob } from '../bulk/bulkJobs';
 import type { BulkTask } from '../bulk/runSteps';
 import { tripSteps } from '../bulk/tripSteps';
-import type { Context, Tenant, Tx } from '../context';
+import { inTransaction, type Context, type Tenant, type Tx } from '../context';
 import { lockSetup } from '../organisations/lockSetup';
 import { callOffTrips } from '../trips/cancelTrips';
-import { checkRevisions, inSafeOrder } from '../trips/reviseTrips';
+import { holdDriver, holdVehicle } from '../trips/crew';
+import {
+  checkRevisions,
+  inSafeOrder,
+  reviseByHand,
+} from '../trips/reviseTrips';
 import { addMissingTrips, carryOutPlan } from './applySchedule';
+import { isClosed, type Calendar } from './departures';
 import {
   lockCalendar,
   readCalendar,
-  readTimetables,
-  tripsClosedBy,
+  readSchedules,
+  tripsAround,
   tripsMadeBy,
 } from './readTimetables';
 import { planSchedules, type SchedulePlan } from './schedulePlan';
 
 export const TIMETABLES_PER_STEP = 10;
 
-async function planAllTimetables(ctx: Context, tenant: Tenant) {
+/** The trips of a cover whose driver or bus no timetable decides. */
+interface HandOver {
+  tripIds: string[];
+  term: 'driverId' | 'vehicleId';
+  fromId: string;
+  toId: string;
+}
+
+/** With nothing given, it is every timetable. */
+export interface CalendarWork {
+  closureId?: string;
+  timetableIds?: string[];
+  handOver?: HandOver;
+}
+
+async function planTimetables(ctx: Context, tenant: Tenant, ids?: string[]) {
   const calendar = await readCalendar(ctx, tenant);
-  const all = await readTimetables(ctx, tenant);
+  const all = await readSchedules(ctx, tenant, ids);
   const plans: SchedulePlan[] = [];
   for await (const some of batchesInTurns(all, TIMETABLES_PER_STEP))
     plans.push(
@@ -37,83 +63,144 @@ async function planAllTimetables(ctx: Context, tenant: Tenant) {
   return plans;
 }
 
-async function timetableSteps(ctx: Context, tenant: Tenant) {
-  const plans = await planAllTimetables(ctx, tenant);
+function tripsToChange(plans: SchedulePlan[]) {
   const revisions = [
     ...inSafeOrder(plans.flatMap(({ revise }) => revise)).flat(),
     ...plans.flatMap(({ restore }) => restore),
   ];
-  const changing = [
+  return [
     ...plans.flatMap(({ cancel }) => cancel),
     ...revisions.map(({ trip }) => trip),
   ];
+}
+
+async function timetableSteps(ctx: Context, tenant: Tenant, ids?: string[]) {
+  const plans = await planTimetables(ctx, tenant, ids);
   const lacking = plans
     .flatMap(({ create }) => create)
-    .flatMap(({ timetableId }) => timetableId ?? []);
+    .map(({ timetableId }) => timetableId);
 
   return [
-    ...tripSteps(changing, async (tx, trips) => {
+    ...tripSteps(tripsToChange(plans), async (tx, trips) => {
       const calendar = await lockCalendar(tx, tenant);
-      const ids = trips.flatMap(({ timetableId }) => timetableId ?? []);
-      const timetables = await readTimetables(tx, tenant, ids);
-      // One whose timetable was removed meanwhile runs as if added by hand.
+      const schedules = await readSchedules(
+        tx,
+        tenant,
+        trips.flatMap(({ timetableId }) => timetableId ?? [])
+      );
+      // One that has left its timetable meanwhile runs as if added by hand.
       const locked = (await lockTrips(tx, tenant, idsOf(trips))).filter(
         ({ timetableId }) => timetableId
       );
-      await carryOutPlan(tx, tenant, {
-        ...planSchedules(timetables, locked, calendar),
-        create: [],
-      });
+      const plan = planSchedules(schedules, locked, calendar);
+      await carryOutPlan(tx, tenant, plan);
     }),
-    ...[...batchesOf([...new Set(lacking)], TIMETABLES_PER_STEP)].map(ids => ({
-      run: (tx: Tx) => addMissingTrips(tx, tenant, ids, { notifyDriver: true }),
+    ...[...batchesOf([...new Set(lacking)], TIMETABLES_PER_STEP)].map(some => ({
+      run: (tx: Tx) =>
+        addMissingTrips(tx, tenant, some, { notifyDriver: true }),
     })),
   ];
 }
 
-/** Unlike a timetable, a closure also cancels trips that were edited by hand. */
-async function closureSteps(ctx: Context, tenant: Tenant, closureId: string) {
-  async function selectTrips(scope: Context) {
-    const closure = await scope.db.findOneBy(ClosureEntity, { id: closureId });
-    return (
-      closure &&
-      tripsClosedBy(scope, tenant, closure).andWhere(
-        'trip.timetableId IS NOT NULL'
-      )
+const tripsToHandOver = async ({ db }: Context, handOver?: HandOver) =>
+  handOver
+    ? db.findBy(TripEntity, {
+        id: Any(handOver.tripIds),
+        status: 'scheduled',
+        [handOver.term]: handOver.fromId,
+      })
+    : [];
+
+async function handOverSteps(ctx: Context, tenant: Tenant, work: HandOver) {
+  const { term, toId } = work;
+  return tripSteps(await tripsToHandOver(ctx, work), async (tx, batch) => {
+    await (term === 'driverId' ? holdDriver : holdVehicle)(tx, tenant, toId);
+    const tripIds = idsOf(await lockTrips(tx, tenant, idsOf(batch)));
+    const trips = await tripsToHandOver(tx, { ...work, tripIds });
+    await reviseByHand(
+      tx,
+      tenant,
+      trips.map(trip => ({ trip, next: { ...trip, [term]: toId } }))
     );
-  }
-  const trips = await (
-    await selectTrips(ctx)
-  )
-    ?.orderBy('trip.departAt')
-    .getMany();
-  return tripSteps(trips ?? [], async (tx, batch) => {
-    await lockSetup(tx, tenant);
-    await lockTrips(tx, tenant, idsOf(batch));
-    const closed = await (
-      await selectTrips(tx)
-    )
-      ?.andWhere({ id: Any(idsOf(batch)) })
-      .getMany();
-    await callOffTrips(tx, tenant, closed ?? [], { cancelledByHand: false });
   });
 }
 
-export const applyCalendar: BulkTask<{ closureId?: string }> = {
+/** Unlike a timetable, a closure also cancels trips that were retimed by hand. */
+async function closureSteps(ctx: Context, tenant: Tenant, closureId: string) {
+  const closure = await ctx.db.findOneBy(ClosureEntity, { id: closureId });
+  if (!closure) return [];
+  const closedAmong = (trips: TripEntity[], calendar: Calendar) =>
+    trips.filter(
+      trip =>
+        trip.timetableId &&
+        trip.status === 'scheduled' &&
+        trip.departAt > calendar.now &&
+        isClosed(trip, calendar)
+    );
+  const trips = closedAmong(
+    await tripsAround(ctx, tenant, closure),
+    await readCalendar(ctx, tenant)
+  );
+  return tripSteps(trips, async (tx, batch) => {
+    const calendar = await lockCalendar(tx, tenant);
+    const locked = await lockTrips(tx, tenant, idsOf(batch));
+    await callOffTrips(tx, tenant, closedAmong(locked, calendar), {
+      cancelledByHand: false,
+    });
+  });
+}
+
+export const applyCalendar: BulkTask<CalendarWork> = {
   kind: 'calendar',
-  plan: (ctx, { orgId, input: { closureId } }) =>
-    closureId
-      ? closureSteps(ctx, { orgId }, closureId)
-      : timetableSteps(ctx, { orgId }),
+  async plan(ctx, { orgId, input: { closureId, timetableIds, handOver } }) {
+    if (closureId) return closureSteps(ctx, { orgId }, closureId);
+    return [
+      ...(await timetableSteps(ctx, { orgId }, timetableIds)),
+      ...(handOver ? await handOverSteps(ctx, { orgId }, handOver) : []),
+    ];
+  },
   async finish(tx, { orgId }, gaveUp) {
+    tx.publish({ adminsOf: orgId }, 'trips:changed', null);
     if (gaveUp)
       await recordActivity(tx, { orgId }, 'timetable.partlyApplied', null, {});
   },
 };
 
+/**
+ * Commits a change of timetables, and then brings their trips in line. A seat
+ * booked in between can hold a trip back, which the admin has to hear.
+ */
+export async function changeTimetables<Change extends { work: CalendarWork }>(
+  ctx: Context,
+  { orgId }: Tenant,
+  write: (tx: Tx, calendar: Calendar) => Promise<Change>
+): Promise<Change> {
+  const change = await inTransaction(ctx, async tx => {
+    const written = await write(tx, await lockCalendar(tx, { orgId }));
+    await startBulkJob(tx, { orgId }, applyCalendar, written.work);
+    return written;
+  });
+  await inTransaction(ctx, async tx => {
+    await lockSetup(tx, { orgId });
+    // A colleague's later change would look like trips held back.
+    const { kind } = applyCalendar;
+    if (await tx.db.existsBy(BulkJobEntity, { orgId, kind })) return;
+    const { timetableIds, handOver } = change.work;
+    const behind = [
+      ...tripsToChange(await planTimetables(tx, { orgId }, timetableIds)),
+      ...(await tripsToHandOver(tx, handOver)),
+    ];
+    if (behind.length > 0)
+      throw conflict('partly_applied', {
+        trips: await nameTrips(tx, { orgId }, idsOf(behind)),
+      });
+  });
+  return change;
+}
+
 /** Refuses a change that would book riders twice, before any trip has moved. */
 export async function applyAllTimetables(tx: Tx, tenant: Tenant) {
-  const redated = (await planAllTimetables(tx, tenant))
+  const redated = (await planTimetables(tx, tenant))
     .flatMap(({ revise }) => revise)
     .filter(({ trip, next }) => trip.shiftDate !== next.shiftDate);
   await checkRevisions(tx, tenant, redated);

@@ -2,85 +2,106 @@
 
 import type { ScheduleEffect } from '@shiftline/shared/contracts/admin/timetables';
 import { isDriverNews } from '@shiftline/shared/rules/trips';
-import { Any } from 'typeorm';
+import { Any, Raw } from 'typeorm';
 import { TimetableEntity } from '../../db/entities/Timetable';
 import { TripEntity } from '../../db/entities/Trip';
-import { idsOf } from '../../lib/collections';
-import { lockTrips } from '../bookings/lockTrips';
-import type { Caller, Sendable, Tenant, Tx } from '../context';
-import { reachOfTrips } from '../notifications/reach';
-import { insertTrips } from '../trips/addTrips';
+import { addToGroup, idsOf } from '../../lib/collections';
+import { conflict } from '../../lib/refusal';
+import type { Sendable, Tenant, Tx } from '../context';
+import { reviewOfTrips, type TripFate } from '../notifications/review';
+import { insertTrips, type TripDraft } from '../trips/addTrips';
 import { callOffTrips } from '../trips/cancelTrips';
 import {
-  changesAnything,
   checkRevisions,
   reviseTrips,
+  termsChanged,
   writeRevisions,
   type TripRevision,
 } from '../trips/reviseTrips';
-import { horizonOf, type Calendar } from './departures';
-import { lockCalendar, readTimetables, tripsMadeBy } from './readTimetables';
-import {
-  planSchedules,
-  type Schedule,
-  type SchedulePlan,
-} from './schedulePlan';
+import { selectOverlaps } from '../trips/writeTrips.sql';
+import { horizonOf, type Schedule } from './departures';
+import { lockCalendar, readSchedules, tripsMadeBy } from './readTimetables';
+import { planSchedules, type SchedulePlan } from './schedulePlan';
+import { pickVersions } from './versions';
+
+export type Effect = Sendable<ScheduleEffect>;
 
 const tripIdsOf = (revisions: readonly TripRevision[]) =>
   revisions.map(({ trip }) => trip.id);
 
-const touchedBy = ({ restore, revise, cancel }: SchedulePlan) => [
-  ...tripIdsOf([...restore, ...revise]),
-  ...idsOf(cancel),
-];
+function fateOf({ trip, next }: TripRevision, now: Date): TripFate {
+  const changed = termsChanged(trip, next);
+  return {
+    id: trip.id,
+    departAt: next.departAt,
+    outcome: changed.includes('departAt') ? 'moved' : 'kept',
+    told: changed.some(term =>
+      term === 'driverId' ? isDriverNews(next, now) : term !== 'shiftDate'
+    ),
+  };
+}
 
 /** Throws the refusal that carrying it out would. */
 export async function describePlan(
   tx: Tx,
-  caller: Caller,
-  plan: SchedulePlan,
-  overlaps: Sendable<ScheduleEffect>['overlaps'] = []
-): Promise<Sendable<ScheduleEffect>> {
-  await checkRevisions(tx, caller, plan.revise);
-  const revise = plan.revise.filter(
-    ({ trip, next }) =>
-      isDriverNews(next, tx.clock.now()) ||
-      changesAnything({ trip, next: { ...next, driverId: trip.driverId } })
-  );
+  tenant: Tenant,
+  { create, restore, revise, cancel }: SchedulePlan
+): Promise<Effect> {
+  await checkRevisions(tx, tenant, revise);
+  const added = [...create, ...restore.map(({ next }) => next)];
+  const fates = [
+    ...revise.map(revision => fateOf(revision, tx.clock.now())),
+    ...cancel.map(trip => ({ ...trip, outcome: 'lost' as const, told: true })),
+  ];
   return {
-    added: plan.create.length + plan.restore.length,
-    changed: plan.revise.length,
-    cancelled: plan.cancel.length,
-    untouched: plan.untouched.length,
-    riders: await reachOfTrips(tx, caller, touchedBy({ ...plan, revise })),
-    overlaps,
+    ...(await reviewOfTrips(tx, tenant, fates, added)),
+    added: added.length,
+    changed: revise.length,
+    cancelled: cancel.length,
+    untouched: 0,
+    shared: 0,
+    tooLate: [],
+    replaced: [],
+    overlaps: [],
   };
 }
 
-/** Brings these timetables' future trips in line with them. */
-export async function applySchedules(
+/** The other trips that would need the same driver or bus at the same time. */
+export async function overlapsOfPlan(
   tx: Tx,
-  tenant: Tenant,
-  schedules: readonly Schedule[],
-  calendar: Calendar
-): Promise<void> {
-  // Planned twice, so that only the trips that change are locked against riders.
-  const trips = await tripsMadeBy(tx, schedules, calendar);
-  const outline = planSchedules(schedules, trips, calendar);
-  const locked = await lockTrips(tx, tenant, touchedBy(outline));
-  const plan = planSchedules(schedules, locked, calendar);
-  await carryOutPlan(tx, tenant, { ...plan, create: outline.create });
+  { orgId }: Tenant,
+  { create, restore, revise, cancel }: SchedulePlan
+): Promise<Effect['overlaps']> {
+  const revised = [...restore, ...revise];
+  const byCrew = new Map<string, TripDraft[]>();
+  for (const one of [
+    ...create,
+    ...revised.map(({ trip, next }) => ({ ...next, routeId: trip.routeId })),
+  ])
+    addToGroup(byCrew, one.routeId + one.driverId + one.vehicleId, one);
+
+  const overlaps = new Map<string, Effect['overlaps'][number]>();
+  for (const [crew, ...more] of byCrew.values()) {
+    if (!crew) continue;
+    const found = await selectOverlaps(tx.db, {
+      ...crew,
+      orgId,
+      departures: [crew, ...more].map(({ departAt }) => departAt),
+      exceptTripIds: [...tripIdsOf(revised), ...idsOf(cancel)],
+    });
+    for (const overlap of found) overlaps.set(overlap.tripId, overlap);
+  }
+  return [...overlaps.values()].sort((a, b) => +a.departAt - +b.departAt);
 }
 
 /** The trips that it changes have to be locked. */
 export async function carryOutPlan(
   tx: Tx,
   tenant: Tenant,
-  { cancel, revise, create, restore }: SchedulePlan
+  { cancel, revise, restore }: Omit<SchedulePlan, 'create'>
 ): Promise<void> {
   await callOffTrips(tx, tenant, cancel, { cancelledByHand: false });
   await reviseTrips(tx, tenant, revise);
-  if (create.length > 0) await insertTrips(tx, tenant, create);
   if (restore.length === 0) return;
 
   await tx.db.update(
@@ -100,7 +121,17 @@ export async function carryOutPlan(
   );
 }
 
-/** Makes these timetables' trips up to the horizon. */
+const MAX_CHANGES = 60;
+
+export async function saveVersions(tx: Tx, schedules: readonly Schedule[]) {
+  for (const schedule of schedules) {
+    if (schedule.changes.length > MAX_CHANGES)
+      throw conflict('too_many_changes', { limit: MAX_CHANGES });
+    await tx.db.update(TimetableEntity, schedule.id, pickVersions(schedule));
+  }
+}
+
+/** Makes these timetables' trips up to the horizon, and their due changes the present. */
 export async function addMissingTrips(
   tx: Tx,
   tenant: Tenant,
@@ -108,13 +139,23 @@ export async function addMissingTrips(
   options: { notifyDriver: boolean }
 ): Promise<void> {
   const calendar = await lockCalendar(tx, tenant);
-  const timetables = await readTimetables(tx, tenant, timetableIds);
-  const trips = await tripsMadeBy(tx, timetables, calendar);
-  const { create } = planSchedules(timetables, trips, calendar);
+  const schedules = await readSchedules(tx, tenant, timetableIds);
+  const trips = await tripsMadeBy(tx, schedules, calendar);
+  const { create } = planSchedules(schedules, trips, calendar);
   await insertTrips(tx, tenant, create, options);
-  await tx.db.update(
-    TimetableEntity,
-    { id: Any(timetableIds) },
-    { madeUntil: horizonOf(calendar) }
+
+  const where = { id: Any(timetableIds) };
+  await tx.db.update(TimetableEntity, where, {
+    madeUntil: horizonOf(calendar),
+  });
+  const changing = idsOf(
+    await tx.db.findBy(TimetableEntity, {
+      ...where,
+      changes: Raw(changes => `${changes} <> '[]'`),
+    })
+  );
+  await saveVersions(
+    tx,
+    schedules.filter(({ id }) => changing.includes(id))
   );
 }

@@ -4,96 +4,132 @@ import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import type { WithIdempotencyKey } from '@shiftline/shared/contracts/admin/idempotency';
 import type {
-  Timetable,
+  EditScope,
   TimetableBatch,
   TimetableEdit,
   TimetableFields,
+  TimetablePreview,
 } from '@shiftline/shared/contracts/admin/timetables';
-import { routePhrase } from '@shiftline/shared/rules/names';
-import { addDays, DAY_MIN, minuteOfDay } from '@shiftline/shared/rules/time';
-import { Any, MoreThan } from 'typeorm';
+import { localDate } from '@shiftline/shared/rules/time';
+import { pickTerms, termsThatDiffer } from '@shiftline/shared/rules/timetables';
+import { Any, MoreThan, Not } from 'typeorm';
 import { TimetableEntity } from '../../db/entities/Timetable';
 import { TripEntity } from '../../db/entities/Trip';
 import { idsOf } from '../../lib/collections';
-import { badRequest, conflict } from '../../lib/refusal';
-import { recordActivity } from '../activity/recordActivity';
-import { lockTrips } from '../bookings/lockTrips';
-import type { Caller, Tenant, Tx } from '../context';
+import { badRequest, conflict, notFound } from '../../lib/refusal';
+import type { Caller, Context, Tx } from '../context';
 import { createOnce } from '../idempotency';
+import { readRoute } from '../network/readRoutes';
+import { lockSetup } from '../organisations/lockSetup';
 import { transactional } from '../transactional';
 import { holdCrew } from '../trips/crew';
-import { selectOverlaps } from '../trips/writeTrips.sql';
-import { applySchedules, describePlan } from './applySchedule';
-import { horizonOf, type Calendar } from './departures';
-import { lockCalendar, readTimetable, tripsMadeBy } from './readTimetables';
-import { planSchedules, type Schedule } from './schedulePlan';
+import { changeTimetables } from './applyCalendar';
+import {
+  addMissingTrips,
+  describePlan,
+  overlapsOfPlan,
+  saveVersions,
+} from './applySchedule';
+import type { Calendar, Schedule } from './departures';
+import {
+  lockCalendar,
+  readSchedules,
+  readTimetable,
+  tripsMadeBy,
+  withoutDepartures,
+} from './readTimetables';
+import { findExceptions, planSchedules } from './schedulePlan';
+import { recordEdit, recordTimetable } from './timetableActivity';
+import { amend, includesDate, sharedDates, type Dates } from './versions';
 
-interface TimetableChange {
-  /** Left out for a new timetable. */
-  id?: string;
-  /** Left out to remove it. */
-  fields?: TimetableFields;
+async function readSchedule(tx: Tx, caller: Caller, id: string) {
+  const [schedule] = await readSchedules(tx, caller, [id]);
+  if (!schedule || schedule.removed) throw notFound('timetable');
+  return schedule;
 }
 
-const withoutDepartures = (timetable: Timetable): Schedule => ({
-  ...timetable,
-  weekdays: [],
-});
-
-async function scheduleAfter(
+async function newSchedule(
   tx: Tx,
   caller: Caller,
-  { id, fields }: TimetableChange
-): Promise<Schedule & { carriedDays: number }> {
-  const saved = id ? await readTimetable(tx, caller, id) : undefined;
-  if (!fields) {
-    if (!saved) throw badRequest('invalid.nothingToPreview');
-    return { ...withoutDepartures(saved), carriedDays: 0 };
-  }
-  const { route } = await holdCrew(tx, caller, fields);
-  if (saved && saved.routeId !== route.id)
-    throw badRequest('invalid.timetableKeepsRoute').at('routeId');
+  fields: TimetableFields
+): Promise<Schedule> {
+  await holdCrew(tx, caller, fields);
+  const route = await readRoute(tx, caller, fields.routeId);
   return {
     ...fields,
-    id: id ?? randomUUID(),
+    id: randomUUID(),
+    routeName: route.name,
     direction: route.direction,
-    carriedDays: saved ? daysCarried(saved.departTime, fields.departTime) : 0,
+    runMin: route.stops.at(-1)?.offsetMin ?? 0,
+    changes: [],
+    dayOffset: 0,
   };
 }
 
-const recordTimetable = (
+/** The dates of the planned changes that an edit overrules. */
+function overruledBy(saved: Schedule, dates: Dates, edit: object) {
+  return saved.changes
+    .filter((change, index) => {
+      const planned = termsThatDiffer(
+        saved.changes[index - 1] ?? saved,
+        change
+      );
+      return (
+        includesDate(dates, change.applyFrom) &&
+        termsThatDiffer(change, { ...change, ...edit }).some(term =>
+          planned.includes(term)
+        )
+      );
+    })
+    .map(({ applyFrom }) => applyFrom);
+}
+
+async function editSchedule(
   tx: Tx,
   caller: Caller,
-  action: 'added' | 'changed' | 'removed',
-  { id, routeName, direction, departTime, driverName, plate }: Timetable
-) =>
-  recordActivity(tx, caller, `timetable.${action}`, id, {
-    route: routePhrase({ name: routeName, direction }),
-    time: departTime,
-    driver: driverName,
-    plate,
-  });
+  { now, timezone }: Calendar,
+  saved: Schedule,
+  input: TimetableFields & EditScope
+) {
+  await holdCrew(tx, caller, input);
+  if (saved.routeId !== input.routeId)
+    throw badRequest('invalid.timetableKeepsRoute').at('routeId');
+  const today = localDate(now, timezone);
+  const dates = sharedDates(
+    { fromDate: input.applyFrom ?? today, untilDate: input.applyUntil ?? null },
+    { fromDate: today, untilDate: null }
+  );
+  if (!dates) throw badRequest('invalid.datesOutOfOrder').at('applyUntil');
 
-async function writeTimetable(
+  const edit = pickTerms(input, input.only);
+  const endsBefore = ({ untilDate }: Pick<Dates, 'untilDate'>) =>
+    untilDate !== null && untilDate < dates.fromDate;
+  const versions = [saved, ...saved.changes, { ...saved, ...edit }];
+  if (dates.fromDate > today && versions.every(endsBefore))
+    throw badRequest('invalid.timetableEndsBefore').at('applyFrom');
+  return {
+    dates,
+    edited: amend(saved, dates, today, () => edit),
+    replaced: overruledBy(saved, dates, edit),
+  };
+}
+
+/** Throws the refusal that carrying it out would. */
+async function planEdit(
   tx: Tx,
   caller: Caller,
   calendar: Calendar,
-  change: TimetableChange & { fields: TimetableFields }
-): Promise<Timetable> {
-  const schedule = await scheduleAfter(tx, caller, change);
-  await tx.db.upsert(
-    TimetableEntity,
-    {
-      ...change.fields,
-      id: schedule.id,
-      orgId: caller.orgId,
-      madeUntil: horizonOf(calendar),
-    },
-    ['id']
-  );
-  await carryTrips(tx, caller, schedule.id, schedule.carriedDays);
-  await applySchedules(tx, caller, [schedule], calendar);
-  return readTimetable(tx, caller, schedule.id);
+  [before, after]: [Schedule, Schedule]
+) {
+  const trips = await tripsMadeBy(tx, [after], calendar);
+  const plan = planSchedules([after], trips, calendar);
+  const { byHand, tooLate } = findExceptions([before, after], trips, calendar);
+  const effect = {
+    ...(await describePlan(tx, caller, plan)),
+    untouched: byHand.length,
+    tooLate: tooLate.map(({ departAt }) => departAt),
+  };
+  return { plan, effect };
 }
 
 async function insertTimetable(
@@ -101,10 +137,13 @@ async function insertTimetable(
   caller: Caller,
   fields: TimetableFields
 ) {
-  const calendar = await lockCalendar(tx, caller);
-  const added = await writeTimetable(tx, caller, calendar, { fields });
-  await recordTimetable(tx, caller, 'added', added);
-  return added.id;
+  await lockSetup(tx, caller);
+  const schedule = await newSchedule(tx, caller, fields);
+  const { id } = schedule;
+  await tx.db.insert(TimetableEntity, { ...fields, id, orgId: caller.orgId });
+  await addMissingTrips(tx, caller, [id], { notifyDriver: true });
+  await recordTimetable(tx, caller, 'added', schedule);
+  return id;
 }
 
 export const addTimetable = transactional(
@@ -126,89 +165,93 @@ export const addTimetables = transactional(
     })
 );
 
-export const editTimetable = transactional(
-  async (tx, caller, id: string, { versionRead, ...fields }: TimetableEdit) => {
-    const calendar = await lockCalendar(tx, caller);
-    const saved = await readTimetable(tx, caller, id);
-    if (isDeepStrictEqual(saved, { ...saved, ...fields })) return saved;
+export async function editTimetable(
+  ctx: Context,
+  caller: Caller,
+  id: string,
+  { versionRead, ...input }: TimetableEdit
+) {
+  await changeTimetables(ctx, caller, async (tx, calendar) => {
+    const saved = await readSchedule(tx, caller, id);
+    const edit = await editSchedule(tx, caller, calendar, saved, input);
+    const isNew = !isDeepStrictEqual(saved, edit.edited);
     // An edit replaces every field, so a stale one would undo a colleague's.
-    if (versionRead !== undefined && versionRead !== saved.version)
+    const { version } = await readTimetable(tx, caller, id);
+    if (isNew && (versionRead ?? version) !== version)
       throw conflict('timetable_changed');
 
-    const edited = await writeTimetable(tx, caller, calendar, { id, fields });
-    await recordTimetable(tx, caller, 'changed', edited);
-    return edited;
-  }
-);
+    const { effect } = await planEdit(tx, caller, calendar, [
+      saved,
+      edit.edited,
+    ]);
+    if (isNew) {
+      await saveVersions(tx, [edit.edited]);
+      await recordEdit(tx, caller, { ...edit, saved, effect });
+    }
+    // A repeat still mends the trips that the first try had to leave.
+    return { work: { timetableIds: [id] } };
+  });
+  return readTimetable(ctx, caller, id);
+}
 
-export const removeTimetable = transactional(async (tx, caller, id: string) => {
-  const calendar = await lockCalendar(tx, caller);
-  const timetable = await readTimetable(tx, caller, id);
-  await applySchedules(tx, caller, [withoutDepartures(timetable)], calendar);
-  // Its trips that were edited by hand still run, as if added by hand.
-  await tx.db.update(
-    TripEntity,
-    {
-      timetableId: id,
-      status: 'scheduled',
-      departAt: MoreThan(calendar.now),
-    },
-    { timetableId: null }
-  );
-  const madeTrips = await tx.db.existsBy(TripEntity, { timetableId: id });
-  await tx.db[madeTrips ? 'softDelete' : 'delete'](TimetableEntity, id);
-  await recordTimetable(tx, caller, 'removed', timetable);
-});
+export async function removeTimetable(
+  ctx: Context,
+  caller: Caller,
+  id: string
+) {
+  await changeTimetables(ctx, caller, async (tx, calendar) => {
+    const saved = await readSchedule(tx, caller, id);
+    const { plan, effect } = await planEdit(tx, caller, calendar, [
+      saved,
+      withoutDepartures(saved),
+    ]);
+    // Its trips that were retimed by hand still run, as if added by hand.
+    await tx.db.update(
+      TripEntity,
+      {
+        id: Not(Any(idsOf(plan.cancel))),
+        timetableId: id,
+        status: 'scheduled',
+        departAt: MoreThan(calendar.now),
+      },
+      { timetableId: null }
+    );
+    const madeTrips = await tx.db.existsBy(TripEntity, { timetableId: id });
+    await tx.db[madeTrips ? 'softDelete' : 'delete'](TimetableEntity, id);
+    await recordTimetable(tx, caller, 'removed', saved, effect);
+    return { work: { timetableIds: [id] } };
+  });
+}
+
+async function schedulesToCompare(
+  tx: Tx,
+  caller: Caller,
+  calendar: Calendar,
+  { id, fields, ...scope }: TimetablePreview
+): Promise<{ pair: [Schedule, Schedule]; replaced?: string[] }> {
+  if (!id) {
+    if (!fields) throw badRequest('invalid.nothingToPreview');
+    const added = await newSchedule(tx, caller, fields);
+    return { pair: [withoutDepartures(added), added] };
+  }
+  const saved = await readSchedule(tx, caller, id);
+  if (!fields) return { pair: [saved, withoutDepartures(saved)] };
+  const input = { ...fields, ...scope };
+  const edit = await editSchedule(tx, caller, calendar, saved, input);
+  return { pair: [saved, edit.edited], replaced: edit.replaced };
+}
 
 export const previewTimetable = transactional(
-  async (tx, caller, change: TimetableChange) => {
+  async (tx, caller, change: TimetablePreview) => {
     const calendar = await lockCalendar(tx, caller);
-    const schedule = await scheduleAfter(tx, caller, change);
-    const made = await tripsMadeBy(tx, [schedule], calendar);
-    const trips = made.map(trip => asCarried(trip, schedule.carriedDays));
-    const plan = planSchedules([schedule], trips, calendar);
-    const revised = [...plan.restore, ...plan.revise].map(({ next }) => next);
-    const overlaps = await selectOverlaps(tx.db, {
-      ...schedule,
-      orgId: caller.orgId,
-      departures: [...plan.create, ...revised].map(({ departAt }) => departAt),
-      exceptTripIds: idsOf(trips),
-    });
-    return describePlan(tx, caller, plan, overlaps);
+    const { pair, replaced = [] } = await schedulesToCompare(
+      tx,
+      caller,
+      calendar,
+      change
+    );
+    const { plan, effect } = await planEdit(tx, caller, calendar, pair);
+    const overlaps = await overlapsOfPlan(tx, caller, plan);
+    return { ...effect, replaced, overlaps };
   }
 );
-
-const SAME_BUS_WITHIN_MIN = 6 * 60;
-
-/**
- * A 23:50 that becomes 00:10 is the same bus twenty minutes later, not most of a
- * day earlier, so its trips go over to the next date: 1 then, -1 back, else 0.
- */
-function daysCarried(from: string, to: string): number {
-  const gap = minuteOfDay(to) - minuteOfDay(from);
-  return DAY_MIN - Math.abs(gap) <= SAME_BUS_WITHIN_MIN ? -Math.sign(gap) : 0;
-}
-
-/** The trip as `carryTrips` would leave it. */
-const asCarried = (trip: TripEntity, days: number): TripEntity => ({
-  ...trip,
-  timetableDate: trip.timetableDate && addDays(trip.timetableDate, days),
-});
-
-async function carryTrips(
-  tx: Tx,
-  tenant: Tenant,
-  timetableId: string,
-  days: number
-): Promise<void> {
-  if (days === 0) return;
-  const ids = idsOf(await tx.db.findBy(TripEntity, { timetableId }));
-  await lockTrips(tx, tenant, ids);
-  // One trip a date is checked row by row, so they leave the timetable meanwhile.
-  await tx.db.update(
-    TripEntity,
-    { id: Any(ids) },
-    { timetableId: null, timetableDate: () => `"timetableDate" + ${days}` }
-  );
-  await tx.db.update(TripEntity, { id: Any(ids) }, { timetableId });
-}

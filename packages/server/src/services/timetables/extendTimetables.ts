@@ -9,10 +9,10 @@ import { sweepEach } from '../sweep';
 import { TIMETABLES_PER_STEP } from './applyCalendar';
 import { addMissingTrips } from './applySchedule';
 import { horizonOf } from './departures';
-import { readTimetables } from './readTimetables';
+import { readSchedules } from './readTimetables';
 
 async function extendFor(ctx: Context, orgId: string) {
-  const all = idsOf(await readTimetables(ctx, { orgId }));
+  const all = idsOf(await readSchedules(ctx, { orgId }));
   for await (const ids of batchesInTurns(all, TIMETABLES_PER_STEP))
     await inTransaction(asBulk(ctx), tx =>
       addMissingTrips(tx, { orgId }, ids, { notifyDriver: false })

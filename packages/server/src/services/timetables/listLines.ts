@@ -5,12 +5,12 @@ import { localDate } from '@shiftline/shared/rules/time';
 import type { Caller, Context } from '../context';
 import { readRoutes } from '../network/readRoutes';
 import { readOrganisation } from '../organisations/readOrganisation';
-import { readTimetables } from './readTimetables';
+import { readSchedules } from './readTimetables';
 
 export async function listLines(ctx: Context, caller: Caller): Promise<Line[]> {
   const { timezone } = await readOrganisation(ctx, caller);
   const today = localDate(ctx.clock.now(), timezone);
-  const timetables = (await readTimetables(ctx, caller)).filter(
+  const timetables = (await readSchedules(ctx, caller)).filter(
     ({ untilDate }) => (untilDate ?? today) >= today
   );
   const lines = new Map<string | null, Line>();

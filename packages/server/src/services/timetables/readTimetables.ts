@@ -1,12 +1,11 @@
-// Timetables with the names of their route, bus and driver.
+// Timetables as admins read them and as their trips are planned, and the calendar.
 
 import type {
-  ClosureFields,
   Timetable,
   TimetableListQuery,
 } from '@shiftline/shared/contracts/admin/timetables';
 import type { Page } from '@shiftline/shared/contracts/paging';
-import { localDate } from '@shiftline/shared/rules/time';
+import { addDays, localDate } from '@shiftline/shared/rules/time';
 import { Any, Between, MoreThan, MoreThanOrEqual } from 'typeorm';
 import { ClosureEntity } from '../../db/entities/Closure';
 import { RouteEntity } from '../../db/entities/Route';
@@ -16,51 +15,98 @@ import { UserEntity } from '../../db/entities/User';
 import { VehicleEntity } from '../../db/entities/Vehicle';
 import { whereGiven } from '../../db/filters';
 import { readPage } from '../../db/paging';
-import { idsOf } from '../../lib/collections';
+import { byId, idsOf } from '../../lib/collections';
 import { found } from '../../lib/refusal';
 import type { Caller, Context, Tenant, Tx } from '../context';
+import { servedStops } from '../network/stops.sql';
 import { lockSetup } from '../organisations/lockSetup';
-import { readOrganisation } from '../organisations/readOrganisation';
-import type { Calendar } from './departures';
+import {
+  readLocalDate,
+  readOrganisation,
+} from '../organisations/readOrganisation';
+import { readShifts } from '../shifts/shifts';
+import {
+  SHIFT_WITHIN_DAYS,
+  type Calendar,
+  type ClosedDates,
+  type Schedule,
+} from './departures';
+import { asOf, type Versions } from './versions';
 
-const EDITABLE = `"vehicleId", "driverId", "departTime", weekdays, "fromDate",
+const TERMS = `"vehicleId", "driverId", "departTime", weekdays, "fromDate",
   "untilDate", "shiftOffsetDays"`;
 
-const selectTimetables = ({ db }: Context, { orgId }: Tenant) =>
+const selectVersions = ({ db }: Context, { orgId }: Tenant) =>
   db
     .createQueryBuilder(TimetableEntity, 'timetable')
     .innerJoin(RouteEntity, 'route', 'route.id = timetable.routeId')
-    .innerJoin(VehicleEntity, 'vehicle', 'vehicle.id = timetable.vehicleId')
-    .innerJoin(UserEntity, 'driver', 'driver.id = timetable.driverId')
-    .select(
-      `"timetable".id, "timetable"."routeId", ${EDITABLE},
-       direction, plate, capacity`
-    )
-    .addSelect(`md5(CAST(ROW(${EDITABLE}) AS text))`, 'version')
+    .select(`"timetable".id, "timetable"."routeId", ${TERMS}`)
+    .addSelect('direction, changes, "dayOffset"')
     .addSelect('route.name', 'routeName')
-    .addSelect('driver.fullName', 'driverName')
-    .addSelect(`driver.active AND driver.role = 'driver'`, 'driverActive')
     .where({ orgId });
 
-export const readTimetables = (ctx: Context, tenant: Tenant, ids?: string[]) =>
-  selectTimetables(ctx, tenant)
-    .andWhere(ids ? { id: Any(ids) } : 'true')
-    .getRawMany<Timetable>();
+const selectTimetables = (ctx: Context, tenant: Tenant) =>
+  selectVersions(ctx, tenant)
+    .innerJoin(VehicleEntity, 'vehicle', 'vehicle.id = timetable.vehicleId')
+    .innerJoin(UserEntity, 'driver', 'driver.id = timetable.driverId')
+    .addSelect('plate, capacity')
+    .addSelect(`md5(concat(ROW(${TERMS}), nullif(changes, '[]')))`, 'version')
+    .addSelect('driver.fullName', 'driverName')
+    .addSelect(`driver.active AND driver.role = 'driver'`, 'driverActive');
 
-export const readTimetable = async (ctx: Context, tenant: Tenant, id: string) =>
-  found(
-    await selectTimetables(ctx, tenant).andWhere({ id }).getRawOne<Timetable>(),
-    'timetable'
-  );
+type TimetableRow = Omit<Timetable, 'changes'> & Versions;
 
-export function listTimetables(
+/** Returns the look-up of the names that go with these drivers and buses. */
+export async function readCrewNames(
+  { db }: Context,
+  crews: readonly Pick<Versions, 'driverId' | 'vehicleId'>[]
+) {
+  const among = (key: keyof (typeof crews)[number]) => ({
+    id: Any(crews.map(crew => crew[key])),
+  });
+  const drivers = byId(await db.findBy(UserEntity, among('driverId')));
+  const buses = byId(await db.findBy(VehicleEntity, among('vehicleId')));
+  return ({ driverId, vehicleId }: (typeof crews)[number]) => {
+    const { fullName, active, role } = found(drivers.get(driverId), 'driver');
+    const { plate, capacity } = found(buses.get(vehicleId), 'vehicle');
+    const driverActive = active && role === 'driver';
+    return { driverName: fullName, driverActive, plate, capacity };
+  };
+}
+
+async function toTimetables(
+  ctx: Context,
+  tenant: Tenant,
+  rows: TimetableRow[]
+): Promise<Timetable[]> {
+  const planned = rows.flatMap(({ changes }) => changes);
+  if (planned.length === 0)
+    return rows.map(({ dayOffset, ...row }) => ({ ...row, changes: [] }));
+  const namesOf = await readCrewNames(ctx, planned);
+  const today = await readLocalDate(ctx, tenant);
+  return rows.map(row => {
+    const changes = row.changes.map(one => ({ ...one, ...namesOf(one) }));
+    const { dayOffset, ...timetable } = asOf({ ...row, changes }, today);
+    return timetable;
+  });
+}
+
+export async function readTimetable(ctx: Context, tenant: Tenant, id: string) {
+  const rows = await selectTimetables(ctx, tenant)
+    .andWhere({ id })
+    .getRawMany<TimetableRow>();
+  const [timetable] = await toTimetables(ctx, tenant, rows);
+  return found(timetable, 'timetable');
+}
+
+export async function listTimetables(
   ctx: Context,
   caller: Caller,
   query: TimetableListQuery
 ): Promise<Page<Timetable>> {
   const builder = selectTimetables(ctx, caller);
   whereGiven(builder, { routeId: query.routeId });
-  return readPage(builder, query, {
+  const page = await readPage<TimetableRow, typeof query.sort>(builder, query, {
     search: [
       'route.name',
       'vehicle.plate',
@@ -75,33 +121,74 @@ export function listTimetables(
       fromDate: 'timetable.fromDate',
     },
   });
+  return { ...page, items: await toTimetables(ctx, caller, page.items) };
 }
 
-/** The trips that these timetables have made from today on, of any status. */
-export const tripsMadeBy = (
+type StoredSchedule = Schedule & { madeUntil: string | null; removed: boolean };
+
+/** All that are in use, or the given ones. A removed one asks for no trips. */
+export async function readSchedules(
+  ctx: Context,
+  tenant: Tenant,
+  ids?: readonly string[]
+): Promise<StoredSchedule[]> {
+  const builder = selectVersions(ctx, tenant)
+    .addSelect(
+      `(SELECT coalesce(max("offsetMin"), 0) FROM ${servedStops('route.id')})`,
+      'runMin'
+    )
+    .addSelect('"madeUntil"')
+    .addSelect('"removedAt" IS NOT NULL', 'removed');
+  if (ids) builder.withDeleted().andWhere({ id: Any(ids) });
+  const rows = await builder.getRawMany<StoredSchedule>();
+  const today = await readLocalDate(ctx, tenant);
+  return rows.map(row =>
+    row.removed ? withoutDepartures(row) : asOf(row, today)
+  );
+}
+
+export const withoutDepartures = <Row extends Schedule>(row: Row): Row => ({
+  ...row,
+  weekdays: [],
+  changes: [],
+});
+
+/** The trips that these timetables have made from yesterday on, of any status. */
+export function tripsMadeBy(
   { db }: Context,
-  timetables: readonly { id: string }[],
+  schedules: readonly Schedule[],
   { now, timezone }: Calendar
-): Promise<TripEntity[]> =>
-  db.find(TripEntity, {
+): Promise<TripEntity[]> {
+  const offset = Math.max(0, ...schedules.map(one => one.dayOffset));
+  return db.find(TripEntity, {
     where: {
-      timetableId: Any(idsOf(timetables)),
-      timetableDate: MoreThanOrEqual(localDate(now, timezone)),
+      timetableId: Any(idsOf(schedules)),
+      timetableDate: MoreThanOrEqual(
+        addDays(localDate(now, timezone), -1 - offset)
+      ),
     },
     order: { timetableDate: 'ASC' },
   });
+}
 
-export const tripsClosedBy = (
+/** The coming trips that a closure may concern. `isClosed` decides. */
+export function tripsAround(
   { db, clock }: Context,
   { orgId }: Tenant,
-  { fromDate, untilDate }: ClosureFields
-) =>
-  db.createQueryBuilder(TripEntity, 'trip').where({
-    orgId,
-    status: 'scheduled',
-    departAt: MoreThan(clock.now()),
-    shiftDate: Between(fromDate, untilDate),
+  { fromDate, untilDate, routeIds, shiftIds }: ClosedDates
+): Promise<TripEntity[]> {
+  const days = shiftIds.length > 0 ? SHIFT_WITHIN_DAYS : 0;
+  return db.find(TripEntity, {
+    where: {
+      orgId,
+      status: 'scheduled',
+      departAt: MoreThan(clock.now()),
+      shiftDate: Between(addDays(fromDate, -days), addDays(untilDate, days)),
+      ...(routeIds.length > 0 && { routeId: Any(routeIds) }),
+    },
+    order: { departAt: 'ASC' },
   });
+}
 
 export async function readCalendar(
   ctx: Context,
@@ -109,7 +196,8 @@ export async function readCalendar(
 ): Promise<Calendar> {
   const { timezone, nightShiftEndsBy } = await readOrganisation(ctx, { orgId });
   const closures = await ctx.db.findBy(ClosureEntity, { orgId });
-  return { timezone, nightShiftEndsBy, closures, now: ctx.clock.now() };
+  const shifts = await readShifts(ctx, { orgId });
+  return { timezone, nightShiftEndsBy, closures, shifts, now: ctx.clock.now() };
 }
 
 /**

@@ -1,29 +1,29 @@
 // Compares what timetables ask for with the trips that they have made.
 
-import type { TimetableFields } from '@shiftline/shared/contracts/admin/timetables';
+import { addDays, localDate } from '@shiftline/shared/rules/time';
+import { isTripOver } from '@shiftline/shared/rules/trips';
 import type { TripEntity } from '../../db/entities/Trip';
-import type { TripDraft } from '../trips/addTrips';
-import { changesAnything, type TripRevision } from '../trips/reviseTrips';
 import {
-  departuresOf,
+  changesAnything,
+  termsChanged,
+  type TripRevision,
+} from '../trips/reviseTrips';
+import {
+  draftsOf,
   horizonOf,
   isClosed,
-  PATTERN_FIELDS,
   type Calendar,
-  type Departure,
-  type Pattern,
+  type Draft,
+  type Schedule,
 } from './departures';
-
-export type Schedule = TimetableFields & Pattern & { id: string };
+import { periodsOf } from './versions';
 
 export interface SchedulePlan {
-  create: TripDraft[];
+  create: Draft[];
   /** Trips that a closure or an earlier edit had cancelled. */
   restore: TripRevision[];
   revise: TripRevision[];
   cancel: TripEntity[];
-  /** Trips that were added or edited by hand. */
-  untouched: TripEntity[];
 }
 
 export const emptyPlan = (): SchedulePlan => ({
@@ -31,86 +31,118 @@ export const emptyPlan = (): SchedulePlan => ({
   restore: [],
   revise: [],
   cancel: [],
-  untouched: [],
 });
 
-const slotOf = (trip: TripDraft | TripEntity) =>
+export const slotOf = (trip: Draft | TripEntity) =>
   `${trip.timetableId} ${trip.timetableDate}`;
 
-/** Hundreds of timetables share a few patterns, and timezone sums are slow. */
-function draftsOf(
+/** A new timezone or a move across midnight can leave trips past the horizon. */
+function wantedBySlot(
   schedules: readonly Schedule[],
-  calendar: Calendar,
-  until: string
-): TripDraft[] {
-  const byPattern = new Map<string, Departure[]>();
-  return schedules.flatMap(schedule => {
-    const { id: timetableId, routeId, vehicleId, driverId } = schedule;
-    const pattern = JSON.stringify(schedule, [...PATTERN_FIELDS]);
-    const departures =
-      byPattern.get(pattern) ?? departuresOf(schedule, calendar, until);
-    byPattern.set(pattern, departures);
-    return departures.map(departure => ({
-      ...departure,
-      timetableId,
-      routeId,
-      vehicleId,
-      driverId,
-    }));
-  });
-}
-
-function planScheduled(
-  plan: SchedulePlan,
-  trip: TripEntity,
-  next: TripDraft | undefined,
-  { now }: Calendar
-) {
-  if (trip.departAt <= now) return;
-  if (trip.editedByHand) plan.untouched.push(trip);
-  else if (!next) plan.cancel.push(trip);
-  // Today's trip keeps its time when the new one has gone by already.
-  else if (next.departAt > now && changesAnything({ trip, next }))
-    plan.revise.push({ trip, next });
-}
-
-function planCancelled(
-  plan: SchedulePlan,
-  trip: TripEntity,
-  wanted: TripDraft | undefined,
+  trips: readonly TripEntity[],
   calendar: Calendar
 ) {
-  if (!wanted || trip.cancelledByHand) return;
-  const next = trip.editedByHand ? trip : wanted;
-  if (next.departAt > calendar.now && !isClosed(next.shiftDate, calendar))
-    plan.restore.push({ trip, next });
-}
-
-/** A new timezone or a move across midnight can leave trips past the horizon. */
-const lastDateOf = (trips: readonly TripEntity[], calendar: Calendar) =>
-  trips.reduce(
+  const lastSlot = trips.reduce(
     (last, { timetableDate: date }) => (date && date > last ? date : last),
     horizonOf(calendar)
   );
+  const offsets = schedules.flatMap(periodsOf).map(one => one.dayOffset);
+  const drafts = draftsOf(
+    schedules,
+    calendar,
+    addDays(localDate(calendar.now, calendar.timezone), -1),
+    addDays(lastSlot, Math.max(0, ...offsets))
+  );
+  return new Map(drafts.map(draft => [slotOf(draft), draft]));
+}
 
-/** `trips` are all that these timetables have made from today on. */
+/** What the timetable wants, but for the fields that it may not change. */
+function revisionOf(trip: TripEntity, wanted: Draft, now: Date): TripRevision {
+  const isTooLate =
+    trip.status === 'scheduled' &&
+    (trip.departAt <= now || wanted.departAt <= now);
+  const kept = new Set(trip.pinned);
+  if (isTooLate || kept.has('departAt')) kept.add('departAt').add('shiftDate');
+  const source = (term: TripEntity['pinned'][number]) =>
+    kept.has(term) ? trip : wanted;
+  return {
+    trip,
+    next: {
+      departAt: source('departAt').departAt,
+      shiftDate: source('shiftDate').shiftDate,
+      driverId: source('driverId').driverId,
+      vehicleId: source('vehicleId').vehicleId,
+    },
+  };
+}
+
+/** A trip that was given its own time is wanted whatever the timetable says. */
+const canBeDropped = (trip: TripEntity, now: Date) =>
+  trip.departAt > now && !trip.pinned.includes('departAt');
+
+const awaitsItsStart = (trip: TripEntity, now: Date) =>
+  trip.status === 'scheduled' && !isTripOver(trip, now);
+
+function canComeBack({ trip, next }: TripRevision, calendar: Calendar) {
+  const finishAt = +next.departAt + (+trip.finishAt - +trip.departAt);
+  return (
+    trip.status === 'cancelled' &&
+    !trip.cancelledByHand &&
+    next.departAt > calendar.now &&
+    !isClosed({ ...trip, ...next, finishAt }, calendar)
+  );
+}
+
+/** `trips` are those of `tripsMadeBy`. With only some, `create` means nothing. */
 export function planSchedules(
   schedules: readonly Schedule[],
   trips: readonly TripEntity[],
   calendar: Calendar
 ): SchedulePlan {
-  const until = lastDateOf(trips, calendar);
-  const drafts = draftsOf(schedules, calendar, until);
-  const wanted = new Map(drafts.map(draft => [slotOf(draft), draft]));
+  const { now } = calendar;
+  const wanted = wantedBySlot(schedules, trips, calendar);
   const plan = emptyPlan();
   for (const trip of trips) {
     const draft = wanted.get(slotOf(trip));
     wanted.delete(slotOf(trip));
-    if (trip.status === 'scheduled') planScheduled(plan, trip, draft, calendar);
-    if (trip.status === 'cancelled') planCancelled(plan, trip, draft, calendar);
+    const revision = draft && revisionOf(trip, draft, now);
+    if (revision && canComeBack(revision, calendar))
+      plan.restore.push(revision);
+    if (!awaitsItsStart(trip, now)) continue;
+    if (!revision && canBeDropped(trip, now)) plan.cancel.push(trip);
+    if (revision && changesAnything(revision)) plan.revise.push(revision);
   }
+  const horizon = horizonOf(calendar);
   plan.create = [...wanted.values()].filter(
-    ({ departAt }) => departAt > calendar.now
+    ({ date, departAt }) => departAt > now && date <= horizon
   );
   return plan;
+}
+
+/** The trips that an edit is meant for, and that don't follow it in full. */
+export function findExceptions(
+  [before, after]: [Schedule, Schedule],
+  trips: readonly TripEntity[],
+  calendar: Calendar
+) {
+  const { now } = calendar;
+  const earlier = wantedBySlot([before], trips, calendar);
+  const later = wantedBySlot([after], trips, calendar);
+  const byHand: TripEntity[] = [];
+  const tooLate: TripEntity[] = [];
+  for (const trip of trips.filter(one => awaitsItsStart(one, now))) {
+    const [was, wanted] = [earlier.get(slotOf(trip)), later.get(slotOf(trip))];
+    const edited = was && wanted ? termsChanged(was, wanted) : [];
+    const ignored = wanted
+      ? termsChanged(revisionOf(trip, wanted, now).next, wanted).filter(term =>
+          edited.includes(term)
+        )
+      : [];
+    const outlasts =
+      !wanted && (was || later.size === 0) && !canBeDropped(trip, now);
+    if (outlasts || ignored.includes('departAt'))
+      (trip.pinned.includes('departAt') ? byHand : tooLate).push(trip);
+    else if (ignored.length > 0 && trip.pinned.length > 0) byHand.push(trip);
+  }
+  return { byHand, tooLate };
 }

@@ -2,7 +2,7 @@
 
 import type { AdminTrip } from '@shiftline/shared/contracts/admin/trips';
 import { isTripOverSql } from '@shiftline/shared/rules/trips';
-import { Any, Not } from 'typeorm';
+import { Any } from 'typeorm';
 import { TripEntity } from '../../db/entities/Trip';
 import { UserEntity } from '../../db/entities/User';
 import { found } from '../../lib/refusal';
@@ -37,26 +37,4 @@ export const readAdminTrips = (
 export async function readAdminTrip(ctx: Context, caller: Caller, id: string) {
   const [trip] = await readAdminTrips(ctx, caller, [id]);
   return found(trip, 'trip');
-}
-
-/** Those on the trip's own route come first. */
-export async function listAlternatives(
-  ctx: Context,
-  caller: Caller,
-  id: string
-): Promise<AdminTrip[]> {
-  const { routeId, direction, shiftDate } = await readAdminTrip(
-    ctx,
-    caller,
-    id
-  );
-  const trips = await selectAdminTrips(ctx, caller)
-    .andWhere({ id: Not(id), direction, shiftDate })
-    .andWhere(`NOT ${isTripOverSql('t', ':now')}`, { now: ctx.clock.now() })
-    .andWhere('t.seatsTaken < t.capacity')
-    .getRawMany<AdminTrip>();
-  return [
-    ...trips.filter(trip => trip.routeId === routeId),
-    ...trips.filter(trip => trip.routeId !== routeId),
-  ];
 }

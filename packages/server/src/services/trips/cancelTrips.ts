@@ -1,39 +1,48 @@
 // Cancels scheduled trips with their bookings.
 
+import type { TripCancellation } from '@shiftline/shared/contracts/admin/trips';
 import { canBecome } from '@shiftline/shared/rules/trips';
 import { Any } from 'typeorm';
 import { TripEntity } from '../../db/entities/Trip';
 import { idsOf, onlyIdOf } from '../../lib/collections';
 import { conflict, notFound } from '../../lib/refusal';
-import { nameTrips } from '../activity/names';
+import { nameRiders, nameTrips } from '../activity/names';
 import { recordActivity } from '../activity/recordActivity';
-import { lockTrips } from '../bookings/lockTrips';
+import { reseatFrom } from '../bookings/adminBookings';
+import { lockSeats } from '../bookings/lockTrips';
 import { releaseBookings } from '../bookings/releaseBookings';
 import type { Tenant, Tx } from '../context';
 import { transactional } from '../transactional';
 
-/** The trips have to be scheduled and locked. */
+/** The trips have to be scheduled and locked. Returns the seats that went. */
 export async function callOffTrips(
   tx: Tx,
   tenant: Tenant,
   trips: readonly TripEntity[],
   { cancelledByHand }: Pick<TripEntity, 'cancelledByHand'>
-): Promise<void> {
-  if (trips.length === 0) return;
+) {
+  if (trips.length === 0) return [];
   const tripIds = idsOf(trips);
   await tx.db.update(
     TripEntity,
     { id: Any(tripIds) },
     { status: 'cancelled', cancelledByHand }
   );
-  await releaseBookings(tx, tenant, { tripIds }, 'trip');
+  const seats = await releaseBookings(tx, tenant, { tripIds }, 'trip');
   tx.record(tenant, 'tripsCancelled', trips);
+  return seats;
 }
 
 /** All or none. Those that are cancelled already are passed over. */
 export const cancelTrips = transactional(
-  async (tx, caller, tripIds: readonly string[]) => {
-    const locked = await lockTrips(tx, caller, tripIds);
+  async (tx, caller, { tripIds, displaced = [] }: TripCancellation) => {
+    const withTargets = await lockSeats(
+      tx,
+      caller,
+      displaced.map(({ bookingId }) => bookingId),
+      [...tripIds, ...displaced.flatMap(({ toTripId }) => toTripId ?? [])]
+    );
+    const locked = withTargets.filter(({ id }) => tripIds.includes(id));
     if (locked.length < new Set(tripIds).size) throw notFound('trip');
     const trips = locked.filter(({ status }) => status !== 'cancelled');
 
@@ -45,11 +54,21 @@ export const cancelTrips = transactional(
         trips: await nameTrips(tx, caller, idsOf(started)),
       });
 
-    await callOffTrips(tx, caller, trips, { cancelledByHand: true });
+    await reseatFrom(tx, caller, tripIds, displaced);
+    const seats = await callOffTrips(tx, caller, trips, {
+      cancelledByHand: true,
+    });
     if (trips.length > 0)
-      await recordActivity(tx, caller, 'trip.cancelled', onlyIdOf(trips), {
-        trips: await nameTrips(tx, caller, idsOf(trips)),
-      });
+      await recordActivity(
+        tx,
+        caller,
+        seats.length > 0 ? 'trip.cancelledWithSeats' : 'trip.cancelled',
+        onlyIdOf(trips),
+        {
+          riders: await nameRiders(tx, seats),
+          trips: await nameTrips(tx, caller, idsOf(trips)),
+        }
+      );
     return { cancelled: trips.length };
   }
 );

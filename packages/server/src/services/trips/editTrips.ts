@@ -9,23 +9,20 @@ import {
 import type { BodyOf } from '@shiftline/shared/contracts/endpoint';
 import type { Organisation } from '@shiftline/shared/contracts/me';
 import { formatDate, formatInZone, millis } from '@shiftline/shared/rules/time';
-import { phrase } from '@shiftline/shared/words/phrase';
-import { Any } from 'typeorm';
-import { TripEntity } from '../../db/entities/Trip';
+import { firstFew, phrase } from '@shiftline/shared/words/phrase';
 import { byId, idsOf, onlyIdOf } from '../../lib/collections';
 import { conflict, found, notFound } from '../../lib/refusal';
 import { nameTrips } from '../activity/names';
 import { describeChanges, recordActivity } from '../activity/recordActivity';
-import { reseat } from '../bookings/adminBookings';
+import { reseatFrom } from '../bookings/adminBookings';
 import { lockSeats, lockTrips } from '../bookings/lockTrips';
-import { readBookings } from '../bookings/readBookings';
 import { seatRefusal } from '../bookings/seatRefusals';
 import type { Caller, Tx } from '../context';
 import { readOrganisation } from '../organisations/readOrganisation';
 import { transactional } from '../transactional';
 import { readAdminTrip } from './adminTrips';
 import { holdDriver, holdVehicle } from './crew';
-import { changesAnything, reviseTrips, type TripRevision } from './reviseTrips';
+import { reviseByHand, type TripRevision } from './reviseTrips';
 import { checkShiftDate, shiftDateAfterMove } from './shiftDates';
 
 function checkStillEditable({ trip, next }: TripRevision) {
@@ -35,41 +32,6 @@ function checkStillEditable({ trip, next }: TripRevision) {
     millis(next.departAt) !== millis(trip.departAt) ||
     next.shiftDate !== trip.shiftDate;
   if (trip.status === 'started' && moves) throw conflict('trip_started.move');
-}
-
-async function makeRoom(
-  tx: Tx,
-  caller: Caller,
-  tripId: string,
-  displaced: NonNullable<TripEdit['displaced']>
-) {
-  const ids = displaced.map(({ bookingId }) => bookingId);
-  const bookings = byId(await readBookings(tx, caller, ids));
-  const seats = displaced.map(({ bookingId, toTripId }) => ({
-    booking: found(bookings.get(bookingId), 'booking'),
-    toTripId,
-  }));
-  // A rider who has left the trip in the meantime has made room already.
-  await reseat(
-    tx,
-    caller,
-    seats.filter(
-      ({ booking }) =>
-        booking.tripId === tripId && booking.status !== 'cancelled'
-    )
-  );
-}
-
-/** Their timetable leaves these trips alone from now on. */
-async function reviseByHand(tx: Tx, caller: Caller, revisions: TripRevision[]) {
-  const changed = await reviseTrips(
-    tx,
-    caller,
-    revisions.filter(changesAnything)
-  );
-  const ids = changed.map(({ after }) => after.id);
-  await tx.db.update(TripEntity, { id: Any(ids) }, { editedByHand: true });
-  return changed;
 }
 
 const factsOf = (trip: AdminTrip, { timezone }: Organisation) => ({
@@ -107,7 +69,7 @@ export const editTrip = transactional(
     };
     checkStillEditable({ trip, next });
     checkShiftDate(next, organisation);
-    if (displaced.length > 0) await makeRoom(tx, caller, id, displaced);
+    await reseatFrom(tx, caller, [id], displaced);
 
     const [revised] = await reviseByHand(tx, caller, [{ trip, next }]);
     if (!revised) return readAdminTrip(tx, caller, id);
@@ -141,11 +103,13 @@ export const reassignTrips = transactional(
       next: { ...trip, driverId },
     }));
     revisions.forEach(checkStillEditable);
-    await reviseByHand(tx, caller, revisions);
+    const changed = await reviseByHand(tx, caller, revisions);
+    const former = new Set(changed.map(({ before }) => before.driverName));
     if (trips.length > 0)
       await recordActivity(tx, caller, 'trip.reassigned', onlyIdOf(trips), {
         trips: await nameTrips(tx, caller, idsOf(trips)),
         driver: driver.fullName,
+        former: firstFew([...former]),
       });
     return { reassigned: trips.length };
   }

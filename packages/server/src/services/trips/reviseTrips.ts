@@ -1,10 +1,10 @@
 // Gives locked trips a new time, shift date, driver or bus.
 
-import { millis } from '@shiftline/shared/rules/time';
 import { firstFew } from '@shiftline/shared/words/phrase';
-import type { TripEntity } from '../../db/entities/Trip';
+import { Any } from 'typeorm';
+import { TRIP_TERMS, TripEntity, type TripTerm } from '../../db/entities/Trip';
 import { violates } from '../../db/errors';
-import { byId, idsOf } from '../../lib/collections';
+import { addToGroup, byId, idsOf } from '../../lib/collections';
 import { conflict } from '../../lib/refusal';
 import { nameTrips } from '../activity/names';
 import { retimeTrips } from '../bookings/retimeTrips';
@@ -18,10 +18,7 @@ import {
   updateTripTerms,
 } from './writeTrips.sql';
 
-type TripTerms = Pick<
-  TripEntity,
-  'departAt' | 'shiftDate' | 'driverId' | 'vehicleId'
->;
+type TripTerms = Pick<TripEntity, TripTerm>;
 
 export interface TripRevision {
   /** As it is now, under its lock. */
@@ -32,11 +29,11 @@ export interface TripRevision {
 const termsOf = (revisions: readonly TripRevision[]): string =>
   JSON.stringify(revisions.map(({ trip, next }) => ({ ...next, id: trip.id })));
 
+export const termsChanged = (before: TripTerms, after: TripTerms) =>
+  TRIP_TERMS.filter(term => before[term].valueOf() !== after[term].valueOf());
+
 export const changesAnything = ({ trip, next }: TripRevision): boolean =>
-  millis(trip.departAt) !== millis(next.departAt) ||
-  trip.shiftDate !== next.shiftDate ||
-  trip.driverId !== next.driverId ||
-  trip.vehicleId !== next.vehicleId;
+  termsChanged(trip, next).length > 0;
 
 const CHECKS = [
   [selectSeatless, 'too_few_seats.otherBus'],
@@ -125,4 +122,25 @@ export async function reviseTrips(
   }));
   tx.record(tenant, 'tripsChanged', changed);
   return changed;
+}
+
+/** From now on their timetable leaves alone each field that this changes. */
+export async function reviseByHand(
+  tx: Tx,
+  tenant: Tenant,
+  revisions: readonly TripRevision[]
+) {
+  const changing = revisions.filter(changesAnything);
+  const byPins = new Map<string, string[]>();
+  for (const { trip, next } of changing) {
+    const pins = new Set([...trip.pinned, ...termsChanged(trip, next)]);
+    addToGroup(byPins, JSON.stringify([...pins]), trip.id);
+  }
+  for (const [pins, ids] of byPins)
+    await tx.db.update(
+      TripEntity,
+      { id: Any(ids) },
+      { pinned: JSON.parse(pins) }
+    );
+  return reviseTrips(tx, tenant, changing);
 }

@@ -5,6 +5,7 @@ import type {
   StopTime,
   TripRecord,
 } from '@shiftline/shared/contracts/admin/trips';
+import { isActiveSql } from '@shiftline/shared/rules/bookings';
 import { BookingEntity } from '../../db/entities/Booking';
 import { TripStopTimeEntity } from '../../db/entities/TripStopTime';
 import { UserEntity } from '../../db/entities/User';
@@ -25,6 +26,12 @@ const readPassengers = ({ db }: Context, tripId: string) =>
     )
     .addSelect('"dropOffStopId", "destinationName", "checkInMethod"')
     .addSelect('excused, "cancelCause"')
+    .addSelect(
+      `b.status = 'cancelled' AND EXISTS (SELECT FROM bookings other
+        WHERE other."riderId" = b.riderId AND other."shiftDate" = b.shiftDate
+          AND other.direction = b.direction AND ${isActiveSql('other')})`,
+      'rebooked'
+    )
     .where(
       `b.id IN (SELECT DISTINCT ON ("riderId") id FROM bookings WHERE "tripId" = :tripId
         ORDER BY "riderId", status = 'cancelled', "createdAt" DESC)`,

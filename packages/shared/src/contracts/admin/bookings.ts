@@ -31,7 +31,7 @@ export const adminBookingsApi = {
     method: 'post',
     path: '/admin/bookings/move',
     summary:
-      'Move riders to another trip of that direction and shift date, all or none. On another route each gets the stop of the same name, else the nearest',
+      'Move riders to another trip of that direction and shift date, all or none. On another route each gets the stop of the same name, else the nearest. A seat lost with its trip is booked anew',
     body: seatMoveSchema,
     reply: listOf(bookingSchema),
   }),

@@ -8,17 +8,20 @@ import {
   dateSchema,
   directionSchema,
   idSchema,
+  instantSchema,
   listOf,
   requiredText,
 } from '../fields';
 import { pageOf, pageQuery } from '../paging';
-import { reachSchema } from './reach';
 import { IDEMPOTENCY_KEY } from './idempotency';
+import { reviewSchema } from './review';
 import { overlapSchema } from './trips';
 
-const datesInOrder = (dates: { fromDate: string; untilDate: string | null }) =>
-  dates.untilDate === null || dates.fromDate <= dates.untilDate;
-const DATES_OUT_OF_ORDER = {
+export const datesInOrder = (dates: {
+  fromDate: string;
+  untilDate: string | null;
+}) => dates.untilDate === null || dates.fromDate <= dates.untilDate;
+export const DATES_OUT_OF_ORDER = {
   path: ['untilDate'],
   error: fault('untilTooEarly'),
 };
@@ -43,21 +46,47 @@ export const timetableFieldsSchema = z
   .refine(datesInOrder, DATES_OUT_OF_ORDER);
 export type TimetableFields = z.infer<typeof timetableFieldsSchema>;
 
-const timetableEditSchema = timetableFieldsSchema.safeExtend({
+/** What can change from a date: all but the route. */
+const termsSchema = z
+  .object(timetableFieldsSchema.shape)
+  .omit({ routeId: true });
+export type TimetableTerms = z.infer<typeof termsSchema>;
+export const TIMETABLE_TERMS = termsSchema.keyof().options;
+
+const editScopeSchema = z
+  .object({
+    /** The first date of departure that changes. It is today if left out. */
+    applyFrom: dateSchema,
+    /** The last one. After it the timetable is as it was planned. */
+    applyUntil: dateSchema,
+    /** The fields to set. The rest keep the changes planned for them. */
+    only: z.array(termsSchema.keyof()).max(TIMETABLE_TERMS.length),
+  })
+  .partial();
+export type EditScope = z.infer<typeof editScopeSchema>;
+
+export const timetableEditSchema = timetableFieldsSchema.safeExtend({
+  ...editScopeSchema.shape,
   /** The `version` last read. The edit is refused if that has changed since. */
   versionRead: z.string().max(100).optional(),
 });
 export type TimetableEdit = z.infer<typeof timetableEditSchema>;
 
-const timetableSchema = z.object({
-  ...timetableFieldsSchema.shape,
-  id: idSchema,
-  routeName: z.string(),
-  direction: directionSchema,
+const namedTermsSchema = termsSchema.extend({
   plate: z.string(),
   capacity: z.number().int(),
   driverName: z.string(),
   driverActive: z.boolean(),
+});
+export type NamedTerms = z.infer<typeof namedTermsSchema>;
+
+const timetableSchema = namedTermsSchema.extend({
+  routeId: idSchema,
+  id: idSchema,
+  routeName: z.string(),
+  direction: directionSchema,
+  /** The whole timetable as it will be from each date, the soonest first. */
+  changes: z.array(namedTermsSchema.extend({ applyFrom: dateSchema })),
   version: z.string(),
 });
 export type Timetable = z.infer<typeof timetableSchema>;
@@ -93,6 +122,10 @@ export const closureFieldsSchema = z
     /** Shift dates, both included. */
     fromDate: dateSchema,
     untilDate: dateSchema,
+    /** Only these routes and their pairs. With none it is every line. */
+    routeIds: z.array(idSchema).max(1000).optional(),
+    /** Only the buses of these shifts, by the day on which the shift starts. */
+    shiftIds: z.array(idSchema).max(100).optional(),
   })
   .refine(datesInOrder, DATES_OUT_OF_ORDER);
 export type ClosureFields = z.infer<typeof closureFieldsSchema>;
@@ -100,20 +133,35 @@ export type ClosureFields = z.infer<typeof closureFieldsSchema>;
 const closureSchema = z.object({
   ...closureFieldsSchema.shape,
   id: idSchema,
+  routeIds: z.array(idSchema),
+  shiftIds: z.array(idSchema),
+  lineNames: z.array(z.string()),
+  shiftNames: z.array(z.string()),
 });
 export type Closure = z.infer<typeof closureSchema>;
 
 /** What saving would do to future trips. */
-const scheduleEffectSchema = z.object({
+export const scheduleEffectSchema = reviewSchema.extend({
   added: z.number().int(),
   changed: z.number().int(),
   cancelled: z.number().int(),
-  /** Trips added or edited by hand, which stay as they are. */
+  /** Trips that don't follow, because of what was set by hand. */
   untouched: z.number().int(),
-  riders: reachSchema,
+  /** Trips of a closed shift that keep running for another. */
+  shared: z.number().int(),
+  /** Departures that stay, because the old time or the new one has gone by. */
+  tooLate: z.array(instantSchema),
+  /** The dates of the planned changes that it overrules. */
+  replaced: z.array(dateSchema),
   overlaps: z.array(overlapSchema),
 });
 export type ScheduleEffect = z.infer<typeof scheduleEffectSchema>;
+
+const timetablePreviewSchema = editScopeSchema.extend({
+  id: idSchema.optional(),
+  fields: timetableFieldsSchema.optional(),
+});
+export type TimetablePreview = z.infer<typeof timetablePreviewSchema>;
 
 const timetableListQuery = pageQuery([
   'departTime',
@@ -160,7 +208,7 @@ export const timetablesApi = {
     method: 'put',
     path: '/admin/timetables/:id',
     summary:
-      'Change a timetable and its future trips, and tell their riders. Its route stays',
+      'Change a timetable and its trips from `applyFrom` or today, and tell their riders. Its route stays',
     body: timetableEditSchema,
     reply: timetableSchema,
   }),
@@ -174,10 +222,7 @@ export const timetablesApi = {
     path: '/admin/timetables/preview',
     summary:
       'What adding (`fields`), changing (both) or removing (`id`) a timetable would do',
-    body: z.object({
-      id: idSchema.optional(),
-      fields: timetableFieldsSchema.optional(),
-    }),
+    body: timetablePreviewSchema,
     reply: scheduleEffectSchema,
   }),
 };
@@ -193,7 +238,8 @@ export const closuresApi = {
   create: adminEndpoint({
     method: 'post',
     path: '/admin/closures',
-    summary: 'Close shift dates, cancel their timetable trips and tell riders',
+    summary:
+      'Close shift dates, for all or some lines and shifts. Their timetable trips are cancelled and riders told',
     body: closureFieldsSchema.safeExtend(IDEMPOTENCY_KEY),
     reply: closureSchema,
     status: 201,

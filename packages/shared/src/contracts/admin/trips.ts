@@ -29,6 +29,8 @@ const adminPassengerSchema = passengerSchema
     noMailbox: z.boolean(),
     staffNumber: z.string().nullable(),
     mobile: z.string().nullable(),
+    /** The seat is cancelled, and they have another for that shift. */
+    rebooked: z.boolean(),
     ...bookingSchema.pick({
       source: true,
       stopName: true,
@@ -67,18 +69,22 @@ export const newTripSchema = z.object({
 });
 export type NewTrip = z.infer<typeof newTripSchema>;
 
+/** Riders who leave a trip. With no trip to go to, the seat is released. */
+const displacedSchema = z
+  .array(z.object({ bookingId: idSchema, toTripId: idSchema.nullish() }))
+  .max(MAX_PAGE_SIZE)
+  .refine(
+    riders =>
+      new Set(riders.map(rider => rider.bookingId)).size === riders.length,
+    fault('riderRepeated')
+  );
+export type Displaced = z.infer<typeof displacedSchema>;
+
 const tripEditSchema = newTripSchema
   .omit({ routeId: true })
   .extend({
-    /** Riders who make room on a smaller bus. No trip means released. */
-    displaced: z
-      .array(z.object({ bookingId: idSchema, toTripId: idSchema.nullish() }))
-      .max(MAX_PAGE_SIZE)
-      .refine(
-        riders =>
-          new Set(riders.map(rider => rider.bookingId)).size === riders.length,
-        fault('riderRepeated')
-      ),
+    /** Those who make room on a smaller bus. */
+    displaced: displacedSchema,
   })
   .partial();
 export type TripEdit = z.infer<typeof tripEditSchema>;
@@ -123,6 +129,33 @@ const tripIdsSchema = z.object({
   tripIds: z.array(idSchema).min(1).max(MAX_PAGE_SIZE),
 });
 
+const cancellationSchema = tripIdsSchema.extend({
+  /** Those who move before their trip is cancelled. */
+  displaced: displacedSchema.optional(),
+});
+export type TripCancellation = z.infer<typeof cancellationSchema>;
+
+const newStopSchema = z.object({
+  name: z.string(),
+  /** From the rider's own stop, as the crow flies. */
+  metres: z.int(),
+});
+
+const alternativeSchema = adminTripSchema.extend({
+  /** By the stops that riders have now. Those whose pickup has passed are left out. */
+  journeys: z.array(
+    z.object({
+      stopId: idSchema,
+      dropOffStopId: idSchema.nullable(),
+      pickupAt: instantSchema,
+      pickup: newStopSchema,
+      dropOff: newStopSchema,
+    })
+  ),
+  furthestMetres: z.int(),
+});
+export type Alternative = z.infer<typeof alternativeSchema>;
+
 export const adminTripsApi = {
   list: adminEndpoint({
     method: 'get',
@@ -162,8 +195,9 @@ export const adminTripsApi = {
   cancelMany: adminEndpoint({
     method: 'post',
     path: '/admin/trips/cancel',
-    summary: 'Cancel several scheduled trips, all or none',
-    body: tripIdsSchema,
+    summary:
+      'Cancel scheduled trips, all or none. `displaced` moves riders first',
+    body: cancellationSchema,
     reply: z.object({ cancelled: z.number().int() }),
   }),
   reassign: adminEndpoint({
@@ -191,7 +225,8 @@ export const adminTripsApi = {
   alternatives: adminEndpoint({
     method: 'get',
     path: '/admin/trips/:id/alternatives',
-    summary: 'Trips with free seats that this trip’s riders could move to',
-    reply: listOf(adminTripSchema),
+    summary:
+      'Trips with free seats that this trip’s riders could still catch, with their stops there',
+    reply: listOf(alternativeSchema),
   }),
 };

@@ -1,11 +1,14 @@
 // Lines of the activity record, by subject. Each leaves out who did it.
 
+const COVERED = 'Put {{replacement}} in place of {{name}} {{dates}}: {{work}}';
+
 export const activity = {
   trip: {
     added: 'Added {{trips}}',
     changed: 'Changed {{trips}}: {{changes}}',
-    reassigned: 'Gave {{trips}} to {{driver}}',
+    reassigned: 'Gave {{trips}} to {{driver}} in place of {{former}}',
     cancelled: 'Cancelled {{trips}}',
+    cancelledWithSeats: 'Cancelled {{trips}}, and the seats of {{riders}}',
     started: 'Started {{trips}}',
     ended: 'Ended {{trips}}',
     cutShort: 'Cut {{trips}} short',
@@ -48,6 +51,7 @@ export const activity = {
     archived: 'Archived vehicle {{name}}',
     deleted: 'Deleted vehicle {{name}}',
     restored: 'Restored vehicle {{name}}',
+    covered: COVERED,
   },
   user: {
     added: 'Added {{role}} {{name}}',
@@ -62,6 +66,7 @@ export const activity = {
     rostered: 'Changed {{name}}’s roster on {{date}} from {{from}} to {{to}}',
     away: 'Marked {{name}} as away ({{dates}})',
     back: 'Ended {{name}}’s absence ({{dates}})',
+    covered: COVERED,
     invited: 'Invited {{name}} again',
     passwordIssued: 'Issued a temporary password to {{name}}',
   },
@@ -69,17 +74,17 @@ export const activity = {
     added:
       'Added the timetable of {{route}} at {{time}} ({{driver}}, {{plate}})',
     changed:
-      'Changed the timetable of {{route}} at {{time}} ({{driver}}, {{plate}})',
+      'Changed the timetable of {{route}} at {{time}} {{dates}}: {{changes}}{{seats}}',
     removed:
-      'Removed the timetable of {{route}} at {{time}} ({{driver}}, {{plate}})',
+      'Removed the timetable of {{route}} at {{time}} ({{driver}}, {{plate}}){{seats}}',
     partlyApplied:
       'Couldn’t bring some trips in line with the closures and settings. Check the coming trips',
     rosterPartlyApplied:
       'Couldn’t bring some seats in line with the roster. Check the coming weeks there',
     shiftAdded: 'Added the shift {{name}} ({{hours}})',
-    shiftChanged: 'Changed the shift {{name}} ({{hours}})',
+    shiftChanged: 'Changed the shift {{name}}: {{changes}}',
     shiftRemoved: 'Removed the shift {{name}} ({{hours}})',
-    closureAdded: 'Added the closure “{{name}}” ({{dates}})',
+    closureAdded: 'Added the closure “{{name}}” ({{dates}}){{seats}}',
     closureRemoved: 'Removed the closure “{{name}}” ({{dates}})',
   },
   import: {
@@ -110,6 +115,18 @@ export const changes = {
   renamed: 'renamed it {{name}}',
   paired: 'chose its return route',
   unpaired: 'unpaired it',
+  fromDate: 'from {{date}}',
+  forDates: 'for {{dates}}',
+  replacedPlan: 'replacing the change planned for {{date}}',
+  seats: '. Seats: {{kept, number}} kept, {{moved, number}} moved',
+  seatsLost:
+    '. Seats: {{kept, number}} kept, {{moved, number}} moved, {{lost, number}} lost by {{riders}}',
+  shiftDate: {
+    automatic: 'automatic',
+    dayBefore: 'the day before',
+    sameDay: 'the same day',
+    dayAfter: 'the day after',
+  },
   field: {
     name: 'name',
     email: 'email',
@@ -127,6 +144,11 @@ export const changes = {
     position: 'number',
     mailbox: 'mailbox',
     departure: 'departure',
+    hours: 'hours',
+    codes: 'codes',
+    weekdays: 'days',
+    firstDay: 'first day',
+    lastDay: 'last day',
     shiftDate: 'shift date',
     driver: 'driver',
     bus: 'bus',

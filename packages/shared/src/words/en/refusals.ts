@@ -59,6 +59,8 @@ export const refusals = {
     deactivated: '{{name}} has been deactivated',
     nothingToAssign: 'Give a route or a manager',
     nothingToPreview: 'Give a timetable’s id, its fields or both',
+    timetableEndsBefore: 'The timetable ends before that date',
+    ownCover: 'Choose another one as the cover',
     timetableKeepsRoute:
       'A timetable keeps its route. Add another for that one',
     samePassword: 'Choose a password other than the temporary one',
@@ -189,6 +191,10 @@ export const refusals = {
       'A rider has just booked another seat for that shift. Try again to see who',
     tick: 'This rider has since taken a seat on another trip in this direction',
   },
+  too_many_changes: 'A timetable can have at most {{limit}} changes planned',
+  partly_applied:
+    'The change is saved, but {{trips}} couldn’t follow it, perhaps because a rider booked meanwhile. Save it again to see why',
+  shift_closed: 'The closure “{{name}}” is for this shift. Remove that first',
   timetable_changed:
     'Someone has just changed this timetable. Review your changes again',
   nobody_to_tell: 'There is nobody to send this to',
