@@ -84,6 +84,13 @@ test.each(replies)('$as reads $path as before', async ({ as, path, body }) => {
   expect(await get(await resume(as), path)).toMatchObject(expected);
 });
 
+test('a trip that was changed by hand keeps only that field pinned', () => {
+  const pins = migrated.trips
+    .filter(({ timetableId, pinned }) => timetableId && pinned.length > 0)
+    .map(({ timetableDate, pinned }) => [timetableDate, pinned]);
+  expect(pins).toEqual([['2027-01-13', ['departAt']]]);
+});
+
 test('waiting mail is sent, and the code in it signs in', async () => {
   server.clock.advance(3 * 60_000);
   await server.runJobs();

@@ -6,6 +6,7 @@ import { timetablesApi as timetables } from '@shiftline/shared/contracts/admin/t
 import { usersApi } from '@shiftline/shared/contracts/admin/users';
 import { vehiclesApi } from '@shiftline/shared/contracts/admin/vehicles';
 import { bookingsApi } from '@shiftline/shared/contracts/bookings';
+import { waitlistApi } from '@shiftline/shared/contracts/waitlist';
 import { formatInZone } from '@shiftline/shared/rules/time';
 import { beforeEach, expect, test } from 'vitest';
 import { extendTimetables } from '../../src/services/timetables/extendTimetables';
@@ -177,4 +178,20 @@ test('riders book while a cover is under way, and a trip that they hold back is 
   await setStatus(server.db, 'cancelled');
   await desk.ok(coversApi.create, byVan);
   expect((await desk.tripNow(single)).vehicleId).toBe(van.id);
+});
+
+test('a larger bus seats a waiting rider', async () => {
+  const van = await desk.addTrip(berlin('2027-01-14 09:00'), { capacity: 1 });
+  await desk.seatRiders(van, 'Ana');
+  await server.ok(desk.rider, waitlistApi.join, {
+    body: { tripId: van.id, stopId: van.stops[0].id },
+  });
+
+  await desk.ok(coversApi.create, {
+    ...cover,
+    kind: 'vehicle',
+    coveredId: van.vehicleId,
+    replacementId: desk.vehicle.id,
+  });
+  expect(await desk.tripNow(van)).toMatchObject({ seatsTaken: 2, waiting: 0 });
 });

@@ -126,7 +126,9 @@ export function PassengersPanel({ trip }: { trip: TripRecord }) {
   const selected = selection.rows;
 
   function renderMenu(rider: AdminPassenger) {
-    if (rider.status === 'cancelled' && !wasCutOff(rider, trip)) return null;
+    const couldRide = rider.status !== 'cancelled' || wasCutOff(rider, trip);
+    if (!couldRide && !canMove(rider)) return null;
+    const canMark = couldRide && trip.status !== 'scheduled';
     const onBoard = rider.status !== 'attended';
     const params = { id: trip.id, bookingId: rider.bookingId };
     const bookingIds = [rider.bookingId];
@@ -136,7 +138,7 @@ export function PassengersPanel({ trip }: { trip: TripRecord }) {
         <RowMenu
           label={`Actions for ${rider.fullName}`}
           items={[
-            trip.status !== 'scheduled' && {
+            canMark && {
               label: onBoard ? 'Mark as checked in' : 'Mark as not on board',
               icon: onBoard ? UserCheck : UserX,
               onClick: () => attendance.run({ params, body: { onBoard } }),
