@@ -8,7 +8,6 @@ import {
   type Cover,
 } from '@shiftline/shared/contracts/admin/covers';
 import type { User } from '@shiftline/shared/contracts/admin/users';
-import { nameDates } from '@shiftline/shared/rules/names';
 import { formatDate } from '@shiftline/shared/rules/time';
 import { Replace } from 'lucide-react';
 import { useState } from 'react';
@@ -65,7 +64,7 @@ function CoverReview({
     >
       <Text size="sm" c="dimmed">
         {untilDate
-          ? `The cover is for ${nameDates({ fromDate, untilDate })}. After that the work goes back to ${name} by itself.`
+          ? `After ${formatDate(untilDate)} the work goes back to ${name} by itself.`
           : `The cover is for good, from ${formatDate(fromDate)}.`}
       </Text>
     </ScheduleReviewDialog>

@@ -5,6 +5,7 @@
   grid-template-columns: repeat(auto-fill, minmax(10.5rem, 1fr));
   gap: 0.75rem;
   max-height: 9.5rem;
+  margin-bottom: 0.5rem;
   padding: 0.25rem;
   overflow-y: auto;
 }

@@ -8,6 +8,7 @@ import { LessThanOrEqual, MoreThanOrEqual } from 'typeorm';
 import { ClosureEntity } from '../../db/entities/Closure';
 import { listBookings } from '../bookings/readBookings';
 import type { Caller, Context } from '../context';
+import { readOwnRoutes } from '../network/readRoutes';
 import { readOrganisation } from '../organisations/readOrganisation';
 
 export async function readWeekOutlook(
@@ -17,14 +18,19 @@ export async function readWeekOutlook(
   const now = ctx.clock.now();
   const { timezone } = await readOrganisation(ctx, caller);
   const today = localDate(now, timezone);
-  const [bookings, closures] = await Promise.all([
+  const [bookings, routes, all] = await Promise.all([
     listBookings(ctx, caller, daysBefore(now, HABIT_DAYS)),
+    readOwnRoutes(ctx, caller),
     ctx.db.findBy(ClosureEntity, {
       orgId: caller.orgId,
       fromDate: LessThanOrEqual(addDays(today, BOOKING_WINDOW_DAYS)),
       untilDate: MoreThanOrEqual(today),
     }),
   ]);
+  const closures = all.filter(
+    ({ routeIds }) =>
+      routeIds.length === 0 || routes.some(({ id }) => routeIds.includes(id))
+  );
   return {
     ...weekFromHabits(bookings, now, timezone),
     closures: closures.map(({ name, fromDate, untilDate }) => ({
