@@ -86,6 +86,10 @@ export const theme = createTheme({
         withInitialFocusPlaceholder: false,
       },
     },
+    MultiSelect: {
+      defaultProps: { comboboxProps: { shadow: 'md', offset: 4 } },
+      styles: { input: { display: 'grid', alignItems: 'center' } },
+    },
     // A point or a minus is kept for the form to refuse. Dropped, 7.5 would be 75.
     NumberInput: { defaultProps: { hideControls: true } },
     Paper: { defaultProps: { radius: 'lg' } },

@@ -54,7 +54,7 @@ export function SeatReview({ review, children }: SeatReviewProps) {
   const booked = seats.kept + seats.moved + seats.lost > 0;
   return (
     <>
-      {dates && <Text fw={600}>{nameDates(dates)}</Text>}
+      {dates && <Text fw={600}>Trips of {nameDates(dates)}</Text>}
       {children}
       {booked && <SeatTotals seats={seats} />}
       {losing.length > 0 && (

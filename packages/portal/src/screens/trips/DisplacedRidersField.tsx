@@ -97,7 +97,7 @@ export function DisplacedRidersField({
           placeholder={
             vehicle
               ? `Choose for the first ${tooMany} below at once`
-              : `Move all ${tooMany}${leaving > 0 ? ' others' : ''} to another trip`
+              : `Move ${leaving > 0 ? 'the others' : 'everyone'} to another trip`
           }
           riders={staying}
           trips={trips}

@@ -1,7 +1,6 @@
 // Trips with the driver's name and the number on board, as admins see them.
 
 import type { AdminTrip } from '@shiftline/shared/contracts/admin/trips';
-import { isTripOverSql } from '@shiftline/shared/rules/trips';
 import { Any } from 'typeorm';
 import { TripEntity } from '../../db/entities/Trip';
 import { UserEntity } from '../../db/entities/User';

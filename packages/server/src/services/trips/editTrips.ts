@@ -17,7 +17,6 @@ import { describeChanges, recordActivity } from '../activity/recordActivity';
 import { reseatFrom } from '../bookings/adminBookings';
 import { lockSeats, lockTrips } from '../bookings/lockTrips';
 import { seatRefusal } from '../bookings/seatRefusals';
-import type { Caller, Tx } from '../context';
 import { readOrganisation } from '../organisations/readOrganisation';
 import { transactional } from '../transactional';
 import { readAdminTrip } from './adminTrips';
