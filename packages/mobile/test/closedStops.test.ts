@@ -45,3 +45,16 @@ test('a driver whose first stop is closed gets the next one’s time', async () 
   expect(screen.queryByRole('radio', { name: /Riverside depot/ })).toBeNull();
   expect(screen.getByRole('radio', { name: /Mill Lane/ })).toBeOnTheScreen();
 });
+
+test('My week gives the replacement and its time', async () => {
+  const { open, site } = createPhone();
+  const [, , market, canal] = site.toWork.stops;
+  site.addTrip('2027-01-13 05:00', { closedStops: closing(market, canal) });
+  await open();
+  await tap('Book');
+  await tap('Review');
+  await tap('05:18', 'tab');
+  expect(screen.getByLabelText(/^Change Wed/)).toHaveTextContent(
+    /05:27Market Square is closedFrom Canal BridgeNo bus home$/
+  );
+});

@@ -1,6 +1,7 @@
 // My week: where it starts from, what it says of each gap, and what it saves.
 
 import { fireEvent, screen } from '@testing-library/react-native';
+import { absencesApi } from '@shiftline/shared/contracts/absences';
 import { bookingsApi } from '@shiftline/shared/contracts/bookings';
 import { ownRosterApi } from '@shiftline/shared/contracts/roster';
 import { waitlistApi } from '@shiftline/shared/contracts/waitlist';
@@ -155,4 +156,21 @@ test('after a lost reply it finds out which trips were booked', async () => {
   await tap('Back to my week');
   await tap('Book 1 trip');
   expect(phone.pickups()).toEqual(['Mon 05:18', 'Mon 14:15']);
+});
+
+test('today comes back with a later shift, and days away stay off', async () => {
+  const phone = threeShiftPhone({ days: [18, 19, 20], at: '2027-01-18 09:00' });
+  const away = { fromDate: '2027-01-20', untilDate: '2027-01-20' };
+  const { id } = phone.site.account;
+  phone.server.on(absencesApi.list, () => ({
+    items: [{ ...away, id, userId: id }],
+  }));
+  await openWeek(phone);
+  await tap('Early', 'tab');
+  expect(day('Mon')).toHaveTextContent(/Too late to book 05:18$/);
+  expect(day('Wed')).toHaveTextContent(/Away$/);
+
+  await tap('Late', 'tab');
+  await tap('Book 4 trips');
+  expect(phone.pickups()[0]).toBe('Mon 13:18');
 });

@@ -205,19 +205,19 @@ export function gapsOf({ legs, hindrance, closedFor }: DayPlan): LegPlan[] {
     : legs.filter(({ state }) => isLegGap(state));
 }
 
-/** Gives the ticked days a pattern. With none ticked, it takes Monday to Friday. */
+/** Gives the working days a pattern. With none, it takes Monday to Friday. */
 export function chooseForWeek(
   week: RiderWeek,
-  days: readonly StartingDay[],
+  days: readonly DayPlan[],
   pattern: DayPattern
 ): Record<string, DayChoice> {
   const open = days.filter(({ isUnderWay }) => !isUnderWay);
-  const ticked = open.filter(day => day.ticked);
-  const workdays = open.filter(
+  const working = open.filter(day => day.ticked || day.hindrance);
+  const weekdays = open.filter(
     ({ date, rest }) => weekdayOf(date) <= FRIDAY && !rest
   );
   return Object.fromEntries(
-    (ticked.length > 0 ? ticked : workdays).map(day => [
+    (working.length > 0 ? working : weekdays).map(day => [
       day.date,
       {
         pattern,

@@ -72,7 +72,6 @@ export function useRemoveHome() {
     confirmed({
       send: () => api.call(meApi.removeHome),
       check: () => accountWith(api, { homeLat: null }),
-      describe: () => i18n.t('profile.home.removed'),
     })
   );
 }

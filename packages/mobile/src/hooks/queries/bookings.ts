@@ -34,7 +34,7 @@ const HISTORY_KEY = [...queryKeys.bookings, 'history'];
 
 const UNCONFIRMED_KEY = ['unconfirmedAt'];
 
-const readBookings = async (api: ApiClient) =>
+export const readBookings = async (api: ApiClient) =>
   (await api.call(bookingsApi.list)).items;
 
 export const bookingsQuery = (api: ApiClient) =>

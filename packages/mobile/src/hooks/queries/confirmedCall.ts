@@ -14,8 +14,8 @@ export interface Change<Reply> {
   send: () => Promise<Reply>;
   /** Only reads. Gives what `send` would have, or nothing if it took no effect. */
   check: () => Promise<Reply | undefined>;
-  /** The toast for a success that the check finds. */
-  describe: (reply: Reply) => string;
+  /** The toast for a success that the check finds, if there is more to say. */
+  describe?: (reply: Reply) => string;
 }
 
 export function useConfirmedCall() {
@@ -26,19 +26,22 @@ export function useConfirmedCall() {
   const warn = (message: string) =>
     toast({ tone: 'warning', title: t('common.noConnection'), message });
 
-  function checkOnceOnline<Reply>({ check, describe }: Change<Reply>) {
+  const showSaved = <Reply>({ describe }: Change<Reply>, reply: Reply) =>
+    toast({
+      tone: 'good',
+      message: describe?.(reply) ?? t('common.lostReply.saved'),
+    });
+
+  function checkOnceOnline<Reply>(change: Change<Reply>) {
     const userId = state.get().account?.id;
     const stop = reachable.subscribe(async () => {
       if (state.get().account?.id !== userId) return stop();
       if (!reachable.get()) return;
       try {
-        const reply = await check();
-        if (reply) refresh(client, ...Object.values(queryKeys));
-        toast(
-          reply
-            ? { tone: 'good', message: describe(reply) }
-            : { tone: 'bad', message: t('common.lostReply.notSaved') }
-        );
+        const reply = await change.check();
+        refresh(client, ...Object.values(queryKeys));
+        if (reply) showSaved(change, reply);
+        else toast({ tone: 'bad', message: t('common.lostReply.notSaved') });
       } catch (error) {
         if (isNoConnection(error)) return;
       }
@@ -61,7 +64,7 @@ export function useConfirmedCall() {
       throw new UnconfirmedError();
     });
     if (reply) {
-      toast({ tone: 'good', message: change.describe(reply) });
+      showSaved(change, reply);
       return reply;
     }
     const message = t('common.lostReply.notSaved');

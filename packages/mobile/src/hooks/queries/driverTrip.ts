@@ -9,6 +9,7 @@ import {
   type Passenger,
 } from '@shiftline/shared/contracts/boarding';
 import type { DriverProblemKind } from '@shiftline/shared/contracts/problems';
+import { tripsApi } from '@shiftline/shared/contracts/trips';
 import { millis, SECOND_MS } from '@shiftline/shared/rules/time';
 import { useDriverRun } from '../../context/DriverRunContext';
 import { useApi, useOffline } from '../../context/SessionContext';
@@ -18,6 +19,7 @@ import { queryKeys, tripKeys } from '../../services/queryKeys';
 import { useClockValue } from '../useClock';
 import { useNotificationPrompt } from '../useNotificationPrompt';
 import { useTrip } from './trips';
+import { useConfirmedCall } from './confirmedCall';
 
 const DELAYED_AFTER_MS = 3 * SECOND_MS;
 
@@ -42,6 +44,7 @@ export function useStartTrip({ stay = false } = {}) {
   const client = useQueryClient();
   const navigation = useNavigation();
   const showError = useErrorToast();
+  const confirmed = useConfirmedCall();
   const askForNotifications = useNotificationPrompt();
   const { outbox, askForLocation, resumeSharing } = useDriverRun();
 
@@ -50,7 +53,13 @@ export function useStartTrip({ stay = false } = {}) {
       // The server allows one running trip, so an unsent End must go first.
       if (!(await outbox.flush())) throw noConnection();
       resumeSharing();
-      return api.call(boardingApi.start, { params: { id } });
+      return confirmed({
+        send: () => api.call(boardingApi.start, { params: { id } }),
+        async check() {
+          const trip = await api.call(tripsApi.get, { params: { id } });
+          return trip.sharing === 'this_phone' ? trip : undefined;
+        },
+      });
     },
     onSuccess(trip) {
       // A phone shows one permission prompt at a time.

@@ -64,6 +64,5 @@ export function useWithdrawReport(id: string) {
     send: () =>
       api.call(problemsApi.withdraw, { params: { id }, body: { kind } }),
     check: async () => !(await readReports(api, id)).some(isOpen(kind)),
-    describe: () => i18n.t('trouble.report.status.withdrawn'),
   }));
 }

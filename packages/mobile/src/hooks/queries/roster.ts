@@ -5,6 +5,7 @@ import { ownRosterApi } from '@shiftline/shared/contracts/roster';
 import { useApi } from '../../context/SessionContext';
 import { refresh } from '../../services/cacheUpdates';
 import { KEPT_OFFLINE, queryKeys } from '../../services/queryKeys';
+import { useConfirmedCall } from './confirmedCall';
 
 export function useMyRoster() {
   const api = useApi();
@@ -18,12 +19,21 @@ export function useMyRoster() {
 export function useBookRosteredShifts() {
   const api = useApi();
   const client = useQueryClient();
+  const confirmed = useConfirmedCall();
   const { roster, bookings, trips } = queryKeys;
   return useMutation({
     mutationFn: (booksRosteredShifts: boolean) =>
-      api.call(ownRosterApi.update, { body: { booksRosteredShifts } }),
+      confirmed({
+        send: () =>
+          api.call(ownRosterApi.update, { body: { booksRosteredShifts } }),
+        async check() {
+          const saved = await api.call(ownRosterApi.get);
+          return saved.booksRosteredShifts === booksRosteredShifts
+            ? saved
+            : undefined;
+        },
+      }),
     onSuccess: saved => client.setQueryData(roster, saved),
-    // Also after a lost reply, when the choice may have been saved.
     onSettled: () => refresh(client, roster, bookings, trips),
   });
 }

@@ -13,6 +13,7 @@ import { useAccount, useApi } from '../../context/SessionContext';
 import { refresh, storePassenger } from '../../services/cacheUpdates';
 import { queryKeys } from '../../services/queryKeys';
 import { POLL_WHILE_RUNNING_MS } from './passengers';
+import { useConfirmedCall } from './confirmedCall';
 
 const walkOnsKey = (tripId: string) => [...queryKeys.trips, tripId, 'walkOns'];
 
@@ -63,9 +64,17 @@ export function useRidersNamed(id: string, name: string) {
 export function useLetOn(id: string) {
   const api = useApi();
   const client = useQueryClient();
+  const confirmed = useConfirmedCall();
+  const params = { id };
   return useMutation({
     mutationFn: (riderId: string) =>
-      api.call(boardingApi.letOn, { params: { id }, body: { riderId } }),
+      confirmed({
+        send: () => api.call(boardingApi.letOn, { params, body: { riderId } }),
+        check: async () =>
+          (await api.call(boardingApi.passengers, { params })).items.find(
+            one => one.riderId === riderId && one.status === 'attended'
+          ),
+      }),
     onSuccess(passenger) {
       storePassenger(client, id, passenger);
       return removeWalkOn(client, id, passenger.riderId);

@@ -20,6 +20,7 @@ export const common = {
     checking: 'That couldn’t be confirmed. Checking…',
     unconfirmed:
       'That couldn’t be confirmed. We’ll check once you are back online.',
+    saved: 'Your last change went through.',
     notSaved: 'Your last change didn’t go through. Try again.',
   },
   checkSignal: 'Check your signal or Wi-Fi.',

@@ -61,7 +61,6 @@ export const profile = {
     removeTitle: 'Remove your home point?',
     removeMessage: 'The pin is deleted. Your home stop stays.',
     removeConfirm: 'Remove',
-    removed: 'Home point removed',
     pin: 'Home',
     instruction: 'Tap where you live, or hold the pin and drag it.',
     locate: 'Use my location',

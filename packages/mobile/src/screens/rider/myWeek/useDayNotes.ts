@@ -98,7 +98,8 @@ export function useDayNotes({ stop, days }: WeekDraft) {
       const text = t(`week.note.missesShift.${direction}`);
       notes.push(note(text, TriangleAlert, 'warning'));
     }
-    if (held?.status === 'booked' && (waits || isLegGap(state))) {
+    const keepsSeat = waits || state === 'book' || isLegGap(state);
+    if (held?.status === 'booked' && keepsSeat) {
       const text = t('week.note.keeps', values);
       notes.push(note(text, directionIcons[direction], 'muted'));
     }

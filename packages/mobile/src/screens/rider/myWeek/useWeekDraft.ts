@@ -160,7 +160,8 @@ export function useWeekDraft(data: WeekData) {
     const until = usualUntil(direction, pickupAt, facts.now);
     const step = { date, direction, seat, held, pickupAt, until };
     const moves = stays && stop.isChosen && !isChoice(askedSeat(stays), seat);
-    if (state === 'book' || state === 'switch' || state === 'wait')
+    if (state === 'book') steps.push({ ...step, kind: state, held: undefined });
+    else if (state === 'switch' || state === 'wait')
       steps.push({ ...step, kind: state });
     else if (moves && stays === wait)
       steps.push({ ...step, kind: 'wait', until: wait.until });
