@@ -1,6 +1,7 @@
 // Starting the right trip, taking one over, and finding the way.
 
 import { Linking } from 'react-native';
+import { boardingApi } from '@shiftline/shared/contracts/boarding';
 import { pass, tap } from '../support/phone';
 import { driverPhone, givenTo, shows, STARTED } from '../support/runningPhones';
 
@@ -24,6 +25,16 @@ test.each([
     await shows('Sharing location');
   }
 );
+
+test('a start whose reply is lost is found out, and shares its position', async () => {
+  const phone = driverPhone('04:50', {});
+  await phone.open();
+  phone.server.loseNextReply(boardingApi.start);
+  await tap('Start trip');
+  await shows('Your last change went through.');
+  await phone.receiveFix();
+  await shows('Sharing location');
+});
 
 test('a relief bus without signal reaches no later stop on its way', async () => {
   const phone = driverPhone('05:09');

@@ -57,7 +57,9 @@ export function useStartTrip({ stay = false } = {}) {
         send: () => api.call(boardingApi.start, { params: { id } }),
         async check() {
           const trip = await api.call(tripsApi.get, { params: { id } });
-          return trip.sharing === 'this_phone' ? trip : undefined;
+          const isOurs =
+            trip.status === 'started' && trip.sharing === 'this_phone';
+          return isOurs ? trip : undefined;
         },
       });
     },
