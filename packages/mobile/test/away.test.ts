@@ -2,7 +2,7 @@
 
 import { act, screen } from '@testing-library/react-native';
 import { absencesApi } from '@shiftline/shared/contracts/absences';
-import { createPhone, pass, tap } from './support/phone';
+import { createPhone, openTab, pass, tap } from './support/phone';
 
 test('says which seat the cut-off keeps, before and after, and can be ended', async () => {
   const phone = createPhone({ at: '2027-01-12 04:50' });
@@ -10,7 +10,7 @@ test('says which seat the cut-off keeps, before and after, and can be ended', as
   for (const day of [12, 13, 14])
     site.addBooking(site.addTrip(`2027-01-${day} 05:00`));
   await phone.open();
-  await tap(/Profile/, 'tab');
+  await openTab('Profile');
   await tap(/Days away/);
   await tap(/^Last day/);
   await act(async () =>

@@ -122,7 +122,7 @@ test('a booked week changes its shift, one day and its stop, after naming the se
   await shows('Give up these 4 seats?');
   await shows(/^Mon 18 Jan: 05:18 becomes 13:09.*14:15 is given up$/s);
   await tap('Yes, save my week');
-  await shows('4 seats changed · 2 trips cancelled');
+  await shows('4 seats changed\n2 trips cancelled');
   expect(phone.pickups()).toEqual([
     'Mon 13:09',
     'Mon 22:15',
