@@ -146,12 +146,37 @@ test('a breakdown lasts until the relief driver takes over', async () => {
   expect(await site.listed()).toMatchObject([{ status: 'closed' }]);
 });
 
-test('another bus for the same driver ends a breakdown', async () => {
+test('another bus for the same driver is a relief, which ends the breakdown on Take over', async () => {
+  const { params, admin, stops, ...site } = await badMorning(server);
+  await site.reportAt('05:10', stops[0]);
+  await site.report(BREAKDOWN);
+  const body = { vehicleId: (await site.addVehicle(30, 'KT 77')).id };
+  await ok(admin, adminTripsApi.update, { params, body });
+  expect(await site.reportAt('05:20', stops[3])).toMatchObject({
+    ignored: true,
+    problem: BREAKDOWN,
+    reliefPlate: 'KT 77',
+  });
+
+  await ok(site.driver, boardingApi.start, { params });
+  const coming = await site.reportAt('05:30', stops[3]);
+  expect(coming).toMatchObject({ problem: null, relief: 'on_its_way' });
+  expect(coming.stops.filter(({ passed }) => passed)).toEqual([]);
+});
+
+test('a driver who is given a broken-down bus can take the report back, but no rider’s', async () => {
   const { params, admin, ...site } = await badMorning(server);
   await site.report(BREAKDOWN);
-  const body = { vehicleId: (await site.addVehicle(30)).id };
+  await site.report({ kind: 'safety' }, site.rider);
+  const mechanic = await site.addUser('driver');
+  const body = { driverId: mechanic.id };
   await ok(admin, adminTripsApi.update, { params, body });
+  await site.withdraw(BREAKDOWN, mechanic);
+  await site.withdraw({ kind: 'safety' }, mechanic);
   expect((await site.watch()).problem).toBeNull();
+  expect(await site.listed({ status: 'open' })).toMatchObject([
+    { kind: 'safety' },
+  ]);
 });
 
 test('the duty addresses hear once of a trip with riders that is 5 minutes overdue', async () => {

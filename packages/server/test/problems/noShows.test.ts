@@ -5,6 +5,7 @@ import {
   exportsApi,
   reportsApi,
 } from '@shiftline/shared/contracts/admin/reports';
+import { boardingApi } from '@shiftline/shared/contracts/boarding';
 import { bookingsApi } from '@shiftline/shared/contracts/bookings';
 import {
   countsAgainstRider,
@@ -77,6 +78,66 @@ test('ending a broken-down trip as finished excuses its no-shows', async () => {
   await site.end();
   expect(await site.history()).toMatchObject([
     { status: 'no_show', excused: true },
+  ]);
+});
+
+test('so does finishing one whose breakdown was over by then', async () => {
+  const site = await badMorning(server);
+  await site.report({ kind: 'broken_down' });
+  await site.withdraw({ kind: 'broken_down' });
+  await site.end();
+  expect((await site.history()).map(countsAgainstRider)).toEqual([false]);
+});
+
+test('a cut short that waited for a signal counts after the trip has ended, once', async () => {
+  const { params, ...site } = await badMorning(server);
+  await site.reportAt('05:10', site.stops[0]);
+  clock.set(at('05:40'));
+  await ok(site.admin, boardingApi.end, { params, body: {} });
+  await server.runJobs();
+  const undated = { params, body: { cutShort: true } };
+  expect((await call(site.driver, boardingApi.end, undated)).body.code).toBe(
+    'trip_over'
+  );
+
+  const queued = { cutShort: true, at: at('05:15') };
+  await site.end(queued);
+  expect(await site.end(queued)).toMatchObject({
+    cutShort: true,
+    endedAt: at('05:15').toISOString(),
+  });
+  expect(await site.titles()).toEqual(['Your bus isn’t coming']);
+  expect(await totals(site)).toMatchObject({ cutShortTrips: 1, noShows: 0 });
+  expect((await site.watch()).stops[0].arrivedAt).not.toBeNull();
+  expect((await site.end()).cutShort).toBe(true);
+});
+
+test('a seat released by cut short can be marked as checked in and back, unless it was rebooked', async () => {
+  const { admin, ...site } = await badMorning(server);
+  await site.end({ cutShort: true });
+  await site.tick(admin, { onBoard: true });
+  expect(await site.history()).toMatchObject([
+    { status: 'attended', cancelCause: null },
+  ]);
+  await site.tick(admin, { onBoard: false });
+  expect(await site.history()).toMatchObject([
+    { status: 'cancelled', cancelCause: 'trip' },
+  ]);
+
+  await site.addBooking(await site.addTrip(at('05:20')));
+  expect((await site.tick(admin, { onBoard: true })).body.code).toBe(
+    'double_booked'
+  );
+});
+
+test('a walk-on whose untick arrives after End is no no-show that counts', async () => {
+  const { driver, params, ...site } = await badMorning(server);
+  const body = { riderId: site.manager.id };
+  const { bookingId } = await ok(driver, boardingApi.letOn, { params, body });
+  await site.end();
+  await site.tick(driver, { onBoard: false, at: clock.now() }, bookingId);
+  expect((await site.history(site.manager)).map(countsAgainstRider)).toEqual([
+    false,
   ]);
 });
 

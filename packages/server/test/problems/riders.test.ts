@@ -1,7 +1,9 @@
 // Riders report problems, and leave a bus that has failed them.
 
+import { adminBookingsApi } from '@shiftline/shared/contracts/admin/bookings';
 import { adminProblemsApi } from '@shiftline/shared/contracts/admin/problems';
 import { adminTripsApi } from '@shiftline/shared/contracts/admin/trips';
+import { boardingApi } from '@shiftline/shared/contracts/boarding';
 import { bookingsApi } from '@shiftline/shared/contracts/bookings';
 import { problemsApi } from '@shiftline/shared/contracts/problems';
 import { expect, test } from 'vitest';
@@ -157,4 +159,71 @@ test('a running bus is judged by where it is, not by its timetable', async () =>
   expect((await switchAt(site.stops[0])).code).toBe('pickup_passed');
   await site.reportAt('05:25', { lat: 52.005, lng: 10.0025 });
   expect((await switchAt(site.stops[1])).tripId).toBe(site.trip.id);
+});
+
+const waysOff = {
+  switches: ({ rider, booking }, { id: tripId }) =>
+    call(rider, bookingsApi.change, { params: booking, body: { tripId } }),
+  'is moved by the desk': ({ admin, booking }, { id: tripId }) =>
+    call(admin, adminBookingsApi.move, {
+      body: { bookingIds: [booking.id], tripId },
+    }),
+  'is let on': ({ rider }, params, driver) =>
+    call(driver, boardingApi.letOn, { params, body: { riderId: rider.id } }),
+};
+
+test.each(Object.keys(waysOff))(
+  'a rider on board a broken-down bus %s, and can still report on it',
+  async way => {
+    const site = await badMorning(server);
+    const driver = await site.addUser('driver');
+    const next = await site.addTrip(at('05:20'));
+    await server.db.update('trips', next.id, { driverId: driver.id });
+    await ok(driver, boardingApi.start, { params: next });
+    await site.scan(await site.showCode());
+    const leave = async () => (await waysOff[way](site, next, driver)).status;
+    expect(await leave()).toBe(409);
+
+    await site.report({ kind: 'broken_down' });
+    const code = await ok(driver, boardingApi.qr, { params: next });
+    expect((await site.scan(code)).body.details.cause).toBe('driver_asked');
+    for (const status of await Promise.all([leave(), leave()]))
+      expect(status).toBeLessThan(300);
+    await site.scan(code);
+    const rides = await site.history();
+    expect(
+      rides.toSorted((a, b) => a.status.localeCompare(b.status))
+    ).toMatchObject([
+      { id: site.booking.id, tripId: next.id, status: 'attended' },
+      {
+        tripId: site.trip.id,
+        cancelCause: 'bus_failed',
+        checkInMethod: 'scan',
+      },
+    ]);
+    expect(await site.passengers()).toEqual([]);
+    expect(
+      (await site.report({ kind: 'lost_item' }, site.rider)).body.status
+    ).toBe('open');
+  }
+);
+
+test('a rider on board a trip that was cut short stays checked in until a switch succeeds', async () => {
+  const site = await badMorning(server);
+  await site.scan(await site.showCode());
+  await site.end({ cutShort: true });
+  const full = await site.addTrip(at('05:22'), { capacity: 1 });
+  await site.addBooking(full, site.manager);
+  expect((await waysOff.switches(site, full)).body.code).toBe('trip_full');
+  expect(await site.history()).toMatchObject([{ status: 'attended' }]);
+
+  const { body } = await waysOff.switches(
+    site,
+    await site.addTrip(at('05:20'))
+  );
+  expect(body).toMatchObject({
+    status: 'booked',
+    checkedInAt: null,
+    checkInMethod: null,
+  });
 });

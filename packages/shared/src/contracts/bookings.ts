@@ -33,8 +33,8 @@ export const bookingSourceSchema = z.enum([
 export type BookingSource = z.infer<typeof bookingSourceSchema>;
 
 /**
- * `trip` was cancelled or cut short, `request` took an extra trip instead, and
- * `driver` undid a walk-on.
+ * `trip` was cancelled or cut short, `request` took an extra trip instead,
+ * `driver` undid a walk-on, and `bus_failed` moved to another bus for that reason.
  */
 export const cancelCauseSchema = z.enum([
   'rider',
@@ -45,6 +45,7 @@ export const cancelCauseSchema = z.enum([
   'absence',
   'driver',
   'roster',
+  'bus_failed',
 ]);
 export type CancelCause = z.infer<typeof cancelCauseSchema>;
 

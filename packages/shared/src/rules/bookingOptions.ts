@@ -121,6 +121,7 @@ export function bookingOptionFor(
     return { kind: 'booked', held };
   if (availability !== 'open') return { kind: 'none', obstacle: availability };
   if (!held) return { kind: 'book' };
+  if (isStranded(held, now)) return { kind: 'switch', held };
   if (held.status === 'attended')
     return { kind: 'none', obstacle: 'already_rode' };
   return canGiveUp(held, cutoffs, now)

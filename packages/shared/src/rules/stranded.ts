@@ -21,10 +21,18 @@ interface TripState {
   status: TripStatus;
   departAt: Time;
   problem: TripProblem | null;
+  cutShort?: boolean;
 }
 
 export const isBrokenDown = ({ problem }: Pick<TripState, 'problem'>) =>
   problem?.kind === 'broken_down';
+
+/** Even those on board need another bus. `hasStoppedSql` agrees. */
+export const hasStopped = (trip: Pick<TripState, 'problem' | 'cutShort'>) =>
+  isBrokenDown(trip) || trip.cutShort === true;
+
+export const hasStoppedSql = (trip: string) =>
+  `(${trip}.problem ->> 'kind' = 'broken_down' OR ${trip}."cutShort")`;
 
 /** How late a trip that hasn't started is. Null until that is worth saying. */
 export const minutesLateToStart = (
@@ -37,13 +45,14 @@ export const minutesLateToStart = (
     : null;
 
 export const hasFailed = (trip: TripState, now: Time) =>
-  isBrokenDown(trip) ||
+  hasStopped(trip) ||
   minutesLateToStart(trip, now, LATE_START_MIN.stranded) !== null;
 
 /** It stays true once the office has cut that trip short or cancelled it. */
 export function isStranded(seat: Booking, now: Time): boolean {
   if (seat.cancelCause === 'trip')
-    return seat.cutShort || hasFailed({ ...seat, status: 'scheduled' }, now);
+    return hasFailed({ ...seat, status: 'scheduled' }, now);
+  if (seat.status === 'attended') return hasStopped(seat);
   return (
     seat.status === 'booked' &&
     hasFailed({ ...seat, status: seat.tripStatus }, now)

@@ -7,7 +7,9 @@ import type {
   TripRecord,
 } from '@shiftline/shared/contracts/admin/trips';
 import { boardingApi } from '@shiftline/shared/contracts/boarding';
+import { isActive } from '@shiftline/shared/rules/bookings';
 import { countsAgainstRider, wasCutOff } from '@shiftline/shared/rules/noShows';
+import { hasStopped } from '@shiftline/shared/rules/stranded';
 import { isOpenStatus } from '@shiftline/shared/rules/trips';
 import {
   ArrowRightLeft,
@@ -92,7 +94,7 @@ function usePassengerColumns({
 
 const isWaiting = ({ status }: AdminPassenger) => status === 'booked';
 const canMove = (rider: AdminPassenger) =>
-  isWaiting(rider) || (rider.cancelCause === 'trip' && !rider.rebooked);
+  isWaiting(rider) || (hasStopped(trip) && isActive(rider)) || (rider.cancelCause === 'trip' && !rider.rebooked);
 
 export function PassengersPanel({ trip }: { trip: TripRecord }) {
   const columns = usePassengerColumns(trip);

@@ -2,6 +2,7 @@
 
 import { Button, Group } from '@mantine/core';
 import type { AdminTrip } from '@shiftline/shared/contracts/admin/trips';
+import type { TripProgress } from '@shiftline/shared/contracts/tracking';
 import { countOf } from '@shiftline/shared/rules/counts';
 import { Banner } from '../../components/Banner';
 import { useProblems } from '../../hooks/queries/problems';
@@ -18,18 +19,22 @@ export const describeWaiting = ({ seatsTaken, onBoard }: AdminTrip) =>
 
 interface BreakdownBannerProps {
   trip: AdminTrip;
+  progress: TripProgress | undefined;
   /** The page's, since saving takes this banner away. */
   dialog: ReturnType<typeof useDialog>;
 }
 
-export function BreakdownBanner({ trip, dialog }: BreakdownBannerProps) {
+export function BreakdownBanner({
+  trip,
+  progress,
+  dialog,
+}: BreakdownBannerProps) {
   const { time } = useOrgTime();
   const { shortName } = useTripNames();
   const { id: tripId, onBoard } = trip;
   const { data } = useProblems({ tripId, kind: 'broken_down', status: 'open' });
   const report = data?.items[0];
-  const hasRelief =
-    trip.status === 'started' && report && report.reporterId !== trip.driverId;
+  const hasRelief = progress?.relief === 'awaited';
 
   return (
     <Banner
@@ -64,7 +69,12 @@ export function BreakdownBanner({ trip, dialog }: BreakdownBannerProps) {
       {report?.note && `“${report.note}” `}
       {describeWaiting(trip)}
       {onBoard > 0 && ` ${countOf(onBoard, 'is', 'are')} on board.`}
-      {hasRelief && <b> {trip.driverName} has yet to take over.</b>}
+      {hasRelief && (
+        <b>
+          {' '}
+          {trip.driverName} has yet to take over, in {trip.plate}.
+        </b>
+      )}
     </Banner>
   );
 }

@@ -154,7 +154,7 @@ function TripPage({ trip }: { trip: TripRecord }) {
         <TripActions trip={trip} />
       </PageHeader>
       {condition.kind === 'broken_down' && (
-        <BreakdownBanner trip={trip} dialog={dialog} />
+        <BreakdownBanner trip={trip} progress={progress} dialog={dialog} />
       )}
       {condition.kind === 'not_started' && (
         <Banner tone="warning">

@@ -4,12 +4,7 @@
 import type { Passenger } from '@shiftline/shared/contracts/boarding';
 import { ACTIVE_STATUSES } from '@shiftline/shared/rules/bookings';
 import { wasCutOff } from '@shiftline/shared/rules/noShows';
-import {
-  addMinutes,
-  CLOCK_SKEW_MS,
-  millis,
-} from '@shiftline/shared/rules/time';
-import { AUTO_CLOSE_AFTER_MIN } from '@shiftline/shared/rules/trips';
+import { millis } from '@shiftline/shared/rules/time';
 import { In } from 'typeorm';
 import { BookingEntity } from '../../db/entities/Booking';
 import type { TripEntity } from '../../db/entities/Trip';
@@ -18,8 +13,12 @@ import { violates } from '../../db/errors';
 import { conflict, found } from '../../lib/refusal';
 import { lockTrip, lockTrips } from '../bookings/lockTrips';
 import { inTransaction, type Caller, type Context, type Tx } from '../context';
-import { requireCrew, requireRunning } from '../tracking/tripGuards';
-import { recordAdminAction, whenTapped } from './crewActions';
+import { requireCrew } from '../tracking/tripGuards';
+import {
+  recordAdminAction,
+  requireCorrectable,
+  whenTapped,
+} from './crewActions';
 import { publishAttendance, readCrewTrip, readPassenger } from './passengers';
 import { seatWalkOn, unseatWalkOn } from './walkOnSeats';
 import { requireWalkOns } from './walkOns';
@@ -30,13 +29,6 @@ interface Tick {
   onBoard: boolean;
   at?: string;
 }
-
-/** A driver without signal goes on ticking after an admin has ended the trip. */
-const couldRunAt = ({ startedAt }: TripEntity, at?: string) =>
-  at &&
-  startedAt &&
-  millis(at) >= millis(startedAt) - CLOCK_SKEW_MS &&
-  millis(at) <= millis(addMinutes(startedAt, AUTO_CLOSE_AFTER_MIN));
 
 /** A queued tick may arrive after the trip has gone to another driver. */
 function wasDriverAt({ id }: Caller, { relievedAt }: TripEntity, at?: string) {
@@ -87,6 +79,12 @@ async function writeTick(
   try {
     await tx.db.update(BookingEntity, booking.id, {
       ...(onBoard ? PRESENCE : absenceOn(trip)),
+      // Someone who was let on by mistake never booked this bus.
+      excused:
+        booking.excused ||
+        (!onBoard &&
+          booking.source === 'walk_on' &&
+          trip.status === 'completed'),
       checkedInAt: onBoard ? checkedInAt : null,
       checkInMethod: isAttributed ? (isAdmin ? 'admin' : 'driver') : null,
       checkedInById: isAttributed ? caller.id : null,
@@ -132,8 +130,7 @@ export const setAttendance = (ctx: Context, caller: Caller, tick: Tick) =>
   inTransaction(ctx, async tx => {
     const trip = await lockTrip(tx, caller, tick.tripId);
     if (!wasDriverAt(caller, trip, tick.at)) requireCrew(caller, trip);
-    const mayCorrect = caller.role === 'admin' || couldRunAt(trip, tick.at);
-    if (trip.status !== 'completed' || !mayCorrect) requireRunning(trip);
+    requireCorrectable(caller, trip, tick.at);
     return applyTick(tx, caller, trip, tick);
   });
 

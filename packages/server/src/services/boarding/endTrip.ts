@@ -6,6 +6,7 @@ import { addMinutes } from '@shiftline/shared/rules/time';
 import { AUTO_CLOSE_AFTER_MIN } from '@shiftline/shared/rules/trips';
 import { LessThanOrEqual } from 'typeorm';
 import { BookingEntity } from '../../db/entities/Booking';
+import { ProblemEntity } from '../../db/entities/Problem';
 import { TripEntity } from '../../db/entities/Trip';
 import { idsOf } from '../../lib/collections';
 import { nameTrips } from '../activity/names';
@@ -18,9 +19,13 @@ import { sweepEach } from '../sweep';
 import { publishStatus } from '../tracking/readProgress';
 import { recordStopTimes } from '../tracking/stopTimes';
 import { readTrackedTrip } from '../tracking/trackedTrips';
-import { requireCrew, requireRunning } from '../tracking/tripGuards';
+import { requireCrew } from '../tracking/tripGuards';
 import { readTrip } from '../trips/readTrips';
-import { recordAdminAction, whenTapped } from './crewActions';
+import {
+  recordAdminAction,
+  requireCorrectable,
+  whenTapped,
+} from './crewActions';
 
 interface Ending {
   endedAt: Date;
@@ -28,20 +33,31 @@ interface Ending {
 }
 
 async function complete(tx: Tx, trip: TripEntity, ending: Ending) {
+  const tripId = trip.id;
   if (ending.cutShort)
-    await releaseBookings(tx, trip, { tripIds: [trip.id] }, 'trip');
-  await tx.db.update(TripEntity, trip.id, { status: 'completed', ...ending });
-  await tx.db.update(
-    BookingEntity,
-    { tripId: trip.id, status: 'booked' },
-    { status: 'no_show', excused: isBrokenDown(trip) }
-  );
-  await recordStopTimes(tx, await readTrackedTrip(tx, trip, trip.id));
-  await closeProblemsOfTrips(tx, trip, [trip]);
-  publishStatus(tx, await readTrackedTrip(tx, trip, trip.id));
+    await releaseBookings(tx, trip, { tripIds: [tripId] }, 'trip');
+  await tx.db.update(TripEntity, tripId, { status: 'completed', ...ending });
+  if (trip.status === 'started') {
+    // A rider who heard of a breakdown may have found another way to work.
+    const excused = await tx.db.existsBy(ProblemEntity, {
+      tripId,
+      kind: 'broken_down',
+    });
+    await tx.db.update(
+      BookingEntity,
+      { tripId, status: 'booked' },
+      { status: 'no_show', excused }
+    );
+    await recordStopTimes(tx, await readTrackedTrip(tx, trip, tripId));
+    await closeProblemsOfTrips(tx, trip, [trip]);
+  }
+  publishStatus(tx, await readTrackedTrip(tx, trip, tripId));
 }
 
-/** `at` is when End was tapped, if the call had to wait for a signal. */
+/**
+ * `at` is when End was tapped, if the call had to wait for a signal. Cut short
+ * also counts if the trip has ended as finished meanwhile.
+ */
 export const endTrip = (
   ctx: Context,
   caller: Caller,
@@ -51,9 +67,12 @@ export const endTrip = (
   inTransaction(ctx, async tx => {
     const trip = await lockTrip(tx, caller, tripId);
     requireCrew(caller, trip);
-    if (trip.status !== 'completed') {
-      requireRunning(trip);
-      await complete(tx, trip, { endedAt: whenTapped(tx, trip, at), cutShort });
+    if (trip.status !== 'completed' || (cutShort && !trip.cutShort)) {
+      requireCorrectable(caller, trip, at);
+      const tappedAt = whenTapped(tx, trip, at);
+      const endedAt =
+        trip.endedAt && trip.endedAt < tappedAt ? trip.endedAt : tappedAt;
+      await complete(tx, trip, { endedAt, cutShort });
       await recordAdminAction(
         tx,
         caller,

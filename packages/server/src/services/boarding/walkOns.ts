@@ -9,6 +9,7 @@ import {
 } from '@shiftline/shared/contracts/boarding';
 import { RIDERS } from '@shiftline/shared/contracts/endpoint';
 import { isActiveSql } from '@shiftline/shared/rules/bookings';
+import { hasStoppedSql } from '@shiftline/shared/rules/stranded';
 import { addMinutes } from '@shiftline/shared/rules/time';
 import { In, IsNull, Not } from 'typeorm';
 import { BookingEntity } from '../../db/entities/Booking';
@@ -24,7 +25,7 @@ import { requireRunning } from '../tracking/tripGuards';
 import { namesakeHint } from './checkIn.sql';
 import { readCrewTrip } from './passengers';
 
-/** Leaves out those with a seat here, and those who rode in this shift. */
+/** Leaves out those with a seat here, and those whom another bus has taken. */
 const selectWalkOns = ({ db }: Context, trip: TripEntity) =>
   db
     .createQueryBuilder(UserEntity, 'rider')
@@ -44,7 +45,7 @@ const selectWalkOns = ({ db }: Context, trip: TripEntity) =>
     .addSelect('other.departAt', 'bookedDepartAt')
     .where({ orgId: trip.orgId, active: true, role: In(RIDERS) })
     .andWhere(
-      `(held.id IS NULL OR held.status = 'booked' AND held.tripId <> :tripId)`,
+      `(held.id IS NULL OR held.tripId <> :tripId AND (held.status = 'booked' OR ${hasStoppedSql('other')}))`,
       { tripId: trip.id }
     );
 

@@ -6,6 +6,7 @@ import type {
 } from '@shiftline/shared/contracts/admin/bookings';
 import type { Displaced } from '@shiftline/shared/contracts/admin/trips';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
+import { isStranded } from '@shiftline/shared/rules/stranded';
 import type { KeyUnder } from '@shiftline/shared/words/phrase';
 import { byId } from '../../lib/collections';
 import { conflict, found, notFound } from '../../lib/refusal';
@@ -50,6 +51,10 @@ async function reseat(
   seats: readonly { booking: Booking; toTripId?: string | null }[]
 ) {
   const settled = seats
+    .filter(
+      ({ booking, toTripId }) =>
+        !toTripId || !isStranded(booking, tx.clock.now())
+    )
     .map(({ booking }) => booking)
     .filter(({ status }) => status === 'attended' || status === 'no_show');
   if (settled.length > 0)

@@ -6,7 +6,8 @@ import type {
   SeatOutcome,
 } from '@shiftline/shared/contracts/bookings';
 import { canGiveUp } from '@shiftline/shared/rules/bookingOptions';
-import { isChoice } from '@shiftline/shared/rules/bookings';
+import { isActive, isChoice } from '@shiftline/shared/rules/bookings';
+import { isStranded } from '@shiftline/shared/rules/stranded';
 import type { Organisation } from '@shiftline/shared/contracts/me';
 import { byId } from '../../lib/collections';
 import { conflict, notFound, Refusal } from '../../lib/refusal';
@@ -80,7 +81,8 @@ function obstacleTo(
   settings: Organisation
 ): Refusal | undefined {
   if (isSuperseded) return conflict('superseded');
-  if (canGiveUp(booking, settings, arrivedAt)) return undefined;
+  if (canGiveUp(booking, settings, arrivedAt) || isStranded(booking, arrivedAt))
+    return undefined;
   return conflict(`cancelling_closed.${action}`, {
     minutes: settings.cancelCutoffMin,
   });
@@ -146,7 +148,9 @@ const CHANGE: SeatChangeKind<OfBooking & Partial<SeatChoice>> = {
       (change): { answer: Answer; move?: SeatRequest } => {
         const booking = before(change);
         if (booking instanceof Refusal) return { answer: booking };
-        if (booking.status !== 'booked')
+        const mayLeave =
+          isActive(booking) && isStranded(booking, change.arrivedAt);
+        if (booking.status !== 'booked' && !mayLeave)
           return { answer: conflict(`booking_settled.${booking.status}`) };
         const {
           tripId = booking.tripId,

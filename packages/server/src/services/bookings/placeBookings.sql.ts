@@ -103,7 +103,8 @@ const OBSTACLE = `CASE
     AND coalesce(diverted."stopId", diverted."dropOffStopId") IS NOT NULL THEN 'stop_closed'
   WHEN destination.name IS NULL AND request."dropOffStopId" IS NULL THEN 'last_stop'
   WHEN destination.name IS NULL THEN 'bad_drop_off'
-  WHEN held.status = 'attended' THEN 'already_rode'
+  WHEN held.status = 'attended'
+    AND (held."tripId" = trip.id OR held.id <> ALL($strandedIds::uuid[])) THEN 'already_rode'
   WHEN held.id IS NOT NULL AND held.id IS DISTINCT FROM request.replaces THEN 'already_booked'
   WHEN held.id IS NULL AND request.replaces IS NOT NULL THEN 'not_movable'
   WHEN held.id IS NULL AND absence.id IS NOT NULL THEN 'away'
@@ -173,12 +174,13 @@ const WRITTEN = `
   FROM decided WHERE outcome IN ('placed', 'moved')
   ON CONFLICT ("riderId", "shiftDate", direction) WHERE ${isActiveSql('held')}
   DO UPDATE SET (${journey('')}) = (${journey('excluded.')}),
-    -- An admin's "not on board" applied to the old trip only.
+    -- A check-in, or an admin's "not on board", applied to the old trip only.
+    status = 'booked', "checkedInAt" = NULL,
     ("checkInMethod", "checkedInById") = (
       SELECT held."checkInMethod", held."checkedInById" WHERE held."tripId" = excluded."tripId"),
     source = CASE WHEN $keepSource THEN held.source ELSE excluded.source END,
     "rosterDate" = CASE WHEN $keepSource THEN held."rosterDate" ELSE excluded."rosterDate" END
-  WHERE held.id = excluded.id AND held.status = 'booked'
+  WHERE held.id = excluded.id AND (held.status = 'booked' OR held.id = ANY($strandedIds))
   RETURNING id`;
 
 const resultSchema = z.object({
@@ -205,6 +207,7 @@ export const judgeAndWrite = statement({
   params: [
     'orgId',
     'requests',
+    'strandedIds',
     'now',
     'source',
     'keepSource',

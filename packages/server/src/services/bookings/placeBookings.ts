@@ -5,8 +5,11 @@ import type {
   BookingSource,
   SeatChoice,
 } from '@shiftline/shared/contracts/bookings';
+import { hasFailed } from '@shiftline/shared/rules/stranded';
+import { Any } from 'typeorm';
+import { BookingEntity } from '../../db/entities/Booking';
 import { TripEntity } from '../../db/entities/Trip';
-import { byId } from '../../lib/collections';
+import { byId, idsOf } from '../../lib/collections';
 import type { Tenant, Tx } from '../context';
 import type { Facts } from '../facts';
 import { recordRoomChanged } from '../network/comingWork';
@@ -20,6 +23,7 @@ export interface SeatRequest extends SeatChoice {
   /**
    * The rider's booked seat in the same direction and shift date. It takes the
    * requested trip and stops and keeps its id, or stays as it is if refused.
+   * On a bus that has failed, it may be checked in.
    */
   replaces?: string;
   /** The cut-off goes by this, if it is given. */
@@ -106,6 +110,28 @@ function toPlacement({
     : { outcome: 'refused', code: outcome };
 }
 
+function readStrandedSeats(tx: Tx, ids: string[], trips: TripEntity[]) {
+  const failed = trips.filter(trip => hasFailed(trip, tx.clock.now()));
+  return failed.length > 0
+    ? tx.db.findBy(BookingEntity, { id: Any(ids), tripId: Any(idsOf(failed)) })
+    : [];
+}
+
+/** A failed ride stays in History, where its rider can still report on it. */
+async function keepFailedRides(tx: Tx, seats: BookingEntity[]) {
+  if (seats.length === 0) return;
+  const left = {
+    status: 'cancelled',
+    cancelCause: 'bus_failed',
+    cancelledAt: tx.clock.now(),
+    rosterDate: null,
+  } as const;
+  await tx.db.insert(
+    BookingEntity,
+    seats.map(({ id, ...seat }) => ({ ...seat, ...left }))
+  );
+}
+
 /** One placement for each request, in order. Earlier ones get the last seats. */
 export async function placeBookings(
   tx: Tx,
@@ -119,6 +145,9 @@ export async function placeBookings(
   const lockedTrips = byId(
     moving.length > 0 ? await lockSeats(tx, { orgId }, moving, targets) : []
   );
+  const stranded = await readStrandedSeats(tx, moving, [
+    ...lockedTrips.values(),
+  ]);
   const placements = new Array<Placement>(requests.length);
   const placed: Facts['seatsPlaced'][] = [];
   const waiters: Facts['waitsAffected'][] = [];
@@ -135,6 +164,7 @@ export async function placeBookings(
       ...policy,
       orgId,
       requests: JSON.stringify(round, REQUEST_FIELDS),
+      strandedIds: idsOf(stranded),
       now: tx.clock.now(),
     });
     const seatsFreed = results.some(({ outcome }) => outcome === 'moved');
@@ -177,6 +207,12 @@ export async function placeBookings(
   const trades = findTrades(blockedMoves.values()).map(({ index }) => index);
   if (trades.length > 0) await runRound(trades, true);
 
+  await keepFailedRides(
+    tx,
+    stranded.filter(({ id }) =>
+      placed.some(seat => seat.bookingId === id && seat.isNewTrip)
+    )
+  );
   recordRoomChanged(tx, { orgId }, [...vacated]);
   tx.record({ orgId }, 'waitsAffected', waiters);
   tx.record({ orgId }, 'seatsPlaced', placed);

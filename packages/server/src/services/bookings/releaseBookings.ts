@@ -2,7 +2,7 @@
 
 import type { CancelCause } from '@shiftline/shared/contracts/bookings';
 import { isTripOver } from '@shiftline/shared/rules/trips';
-import { Any, type FindOptionsWhere } from 'typeorm';
+import { Any, In, type FindOptionsWhere } from 'typeorm';
 import { BookingEntity } from '../../db/entities/Booking';
 import { idsOf } from '../../lib/collections';
 import type { Tenant, Tx } from '../context';
@@ -10,13 +10,17 @@ import type { Facts } from '../facts';
 import { recordRoomChanged } from '../network/comingWork';
 import { lockTrips } from './lockTrips';
 
-/** `riderIds` means those riders' seats on trips that aren't over. */
+/**
+ * `tripIds` takes in no-shows, for a trip that is cut short after its end.
+ * `riderIds` means those riders' seats on trips that aren't over.
+ */
 type SeatFilter =
   { bookingIds: string[] } | { tripIds: string[] } | { riderIds: string[] };
 
 function conditionOf(filter: SeatFilter): FindOptionsWhere<BookingEntity> {
   if ('bookingIds' in filter) return { id: Any(filter.bookingIds) };
-  if ('tripIds' in filter) return { tripId: Any(filter.tripIds) };
+  if ('tripIds' in filter)
+    return { tripId: Any(filter.tripIds), status: In(['booked', 'no_show']) };
   return { riderId: Any(filter.riderIds) };
 }
 
@@ -27,7 +31,7 @@ export async function releaseBookings(
   cause: CancelCause
 ): Promise<Facts['seatsReleased'][]> {
   const now = tx.clock.now();
-  const where = { ...conditionOf(filter), orgId, status: 'booked' as const };
+  const where = { status: 'booked' as const, ...conditionOf(filter), orgId };
   const tripIds =
     'tripIds' in filter
       ? filter.tripIds

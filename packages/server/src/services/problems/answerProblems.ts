@@ -13,6 +13,7 @@ import { nameRiders, nameTrips } from '../activity/names';
 import { recordActivity } from '../activity/recordActivity';
 import { lockTrip } from '../bookings/lockTrips';
 import { inTransaction, type Caller, type Context } from '../context';
+import { readOrganisation } from '../organisations/readOrganisation';
 import { notifyOfProblem } from './problemNotices';
 import { findReportersSeat, readProblem } from './readProblems';
 import { publishToReporter } from './reportProblems';
@@ -43,9 +44,10 @@ export const answerProblem = (
     });
     if (closes && kind === trip.problem?.kind)
       await takeBackTripProblem(tx, trip);
+    const { timezone } = await readOrganisation(tx, caller);
     await notifyOfProblem(
       tx,
-      trip,
+      { ...trip, timezone },
       [
         {
           userId: problem.reporterId,

@@ -1,8 +1,35 @@
-// Finds missed stops in a whole day's trips. It is SQL for its window functions.
+// Problems' statements.
 
 import { missedStopSchema } from '@shiftline/shared/contracts/admin/problems';
+import { idSchema } from '@shiftline/shared/contracts/fields';
+import { driverProblemKindSchema } from '@shiftline/shared/contracts/problems';
 import { leftEarlySql } from '@shiftline/shared/rules/noShows';
+import { z } from 'zod';
 import { isoText, statement } from '../../db/statement';
+
+// These two are prepared: a report has to reach riders as fast as a position.
+export const updateTripProblem = statement({
+  name: 'set-trip-problem',
+  params: ['tripId', 'openId', 'shown'],
+  text: `
+    WITH replaced AS (
+      UPDATE problems SET status = 'closed'
+      WHERE "tripId" = $tripId AND status = 'open' AND id IS DISTINCT FROM $openId
+        AND kind IN ('${driverProblemKindSchema.options.join("', '")}')
+    ), outdated AS (
+      -- A position in flight then reads the trip again, and can't undo this news.
+      UPDATE trip_tracks SET revision = revision + 1 WHERE "tripId" = $tripId
+    )
+    UPDATE trips SET problem = $shown WHERE id = $tripId`,
+});
+
+export const selectWaitingSeats = statement({
+  name: 'waiting-seats',
+  params: ['tripId', 'stopIds'],
+  row: z.object({ id: idSchema, riderId: idSchema, pickupAt: z.date() }),
+  text: `SELECT id, "riderId", "pickupAt" FROM bookings
+    WHERE "tripId" = $tripId AND status = 'booked' AND "stopId" = ANY($stopIds)`,
+});
 
 const VISITS = `
   SELECT "stopId", "stopName", "plannedAt" AS "pickupAt", "leftAt" AS "busLeftAt",
@@ -14,6 +41,7 @@ const VISITS = `
 const ENDED_BEFORE = `NOT reached AND ("wasTracked"
   OR t."endedAt" < greatest(t."startedAt", t."departAt") + (visit."pickupAt" - t."departAt"))`;
 
+/** Over a whole day's trips. It is SQL for its window functions. */
 export const selectMissedStops = statement({
   params: ['orgId', 'since', 'until'],
   row: missedStopSchema,

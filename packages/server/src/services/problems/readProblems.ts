@@ -6,6 +6,7 @@ import type {
   ProblemRecord,
 } from '@shiftline/shared/contracts/admin/problems';
 import {
+  driverProblemKindSchema,
   riderProblemKindSchema,
   type Problem,
 } from '@shiftline/shared/contracts/problems';
@@ -30,13 +31,17 @@ export const toProblem = ({
   ...problem
 }: ProblemEntity): Sendable<Problem> => problem;
 
+/** A driver inherits the reports of the trip's earlier drivers. */
 export const readOwnProblems = (
   { db }: Context,
   caller: Caller,
   tripId: string
 ) =>
   db.find(ProblemEntity, {
-    where: { tripId, reporterId: caller.id },
+    where:
+      caller.role === 'driver'
+        ? { tripId, kind: In(driverProblemKindSchema.options) }
+        : { tripId, reporterId: caller.id },
     order: { reportedAt: 'DESC' },
   });
 

@@ -1,5 +1,6 @@
 // Takes drivers' and riders' reports, and lets them be taken back.
 
+import { randomUUID } from 'node:crypto';
 import {
   driverProblemKindSchema,
   type NewProblem,
@@ -76,18 +77,22 @@ export const reportProblem = (
       tappedAt &&
       tappedAt < now &&
       tappedAt > addMinutes(now, -AUTO_CLOSE_AFTER_MIN);
-    const problem = await tx.db.save(
-      tx.db.create(ProblemEntity, {
-        orgId: caller.orgId,
-        tripId,
-        reporterId: caller.id,
-        kind,
-        minutes,
-        note,
-        tappedAt,
-        reportedAt: isBelievable ? tappedAt : now,
-      })
-    );
+    const problem: ProblemEntity = {
+      id: randomUUID(),
+      orgId: caller.orgId,
+      tripId,
+      reporterId: caller.id,
+      kind,
+      minutes,
+      note,
+      tappedAt,
+      reportedAt: isBelievable ? tappedAt : now,
+      status: 'open',
+      answer: null,
+      answeredAt: null,
+      answeredById: null,
+    };
+    await tx.db.insert(ProblemEntity, problem);
     if (driversKind)
       await openTripProblem(tx, trip, { ...problem, kind: driversKind });
     if (kind === 'safety') await mailProblem(tx, trip, 'safety', problem);

@@ -1,65 +1,51 @@
 // The driver's open report, which a trip shows to its riders: how it begins,
 // and each way that it ends. The trip has to be locked.
 
-import {
-  driverProblemKindSchema,
-  type DriverProblemKind,
-  type TripProblem,
+import type {
+  DriverProblemKind,
+  TripProblem,
 } from '@shiftline/shared/contracts/problems';
 import { isBrokenDown } from '@shiftline/shared/rules/stranded';
-import { In, Not } from 'typeorm';
-import { BookingEntity } from '../../db/entities/Booking';
-import { ProblemEntity } from '../../db/entities/Problem';
-import { TripEntity } from '../../db/entities/Trip';
-import { TripTrackEntity } from '../../db/entities/TripTrack';
+import type { ProblemEntity } from '../../db/entities/Problem';
+import type { TripEntity } from '../../db/entities/Trip';
 import type { Handler, Tenant, Tx } from '../context';
 import { progressOf, publishStatus } from '../tracking/readProgress';
-import { readTrackedTrip } from '../tracking/trackedTrips';
+import { readTrackedTrip, type TrackedTrip } from '../tracking/trackedTrips';
 import { mailProblem } from './dutyMail';
 import { notifyOfProblem } from './problemNotices';
+import { selectWaitingSeats, updateTripProblem } from './problems.sql';
 
-/** Closes any other report of the driver's, and returns the trip's progress. */
+/** Closes any other report of the driver's. */
 async function setTripProblem(
   tx: Tx,
   tenant: Tenant,
   tripId: string,
   open?: { id: string; shown: TripProblem }
 ) {
-  await tx.db.update(
-    ProblemEntity,
-    {
-      tripId,
-      status: 'open',
-      kind: In(driverProblemKindSchema.options),
-      ...(open && { id: Not(open.id) }),
-    },
-    { status: 'closed' }
-  );
-  await tx.db.update(TripEntity, tripId, { problem: open?.shown ?? null });
-
-  // A position in flight then reads the trip again, and can't undo this news.
-  await tx.db.increment(TripTrackEntity, { tripId }, 'revision', 1);
-
+  await updateTripProblem(tx.db, {
+    tripId,
+    openId: open?.id,
+    shown: open?.shown,
+  });
   const tracked = await readTrackedTrip(tx, tenant, tripId);
   publishStatus(tx, tracked);
-  return progressOf(tracked, tx.clock.now());
+  return tracked;
 }
 
 async function notifyWaitingRiders(
   tx: Tx,
   trip: TripEntity,
-  { stops }: ReturnType<typeof progressOf>,
+  tracked: TrackedTrip,
   news: TripProblem & { withdrawn: boolean }
 ) {
-  const ahead = stops.filter(stop => !stop.passed).map(stop => stop.stopId);
-  const seats = await tx.db.findBy(BookingEntity, {
+  const { stops } = progressOf(tracked, tx.clock.now());
+  const seats = await selectWaitingSeats(tx.db, {
     tripId: trip.id,
-    status: 'booked',
-    stopId: In(ahead),
+    stopIds: stops.filter(stop => !stop.passed).map(stop => stop.stopId),
   });
   await notifyOfProblem(
     tx,
-    trip,
+    { ...trip, timezone: tracked.timezone },
     seats.map(seat => ({ userId: seat.riderId, seat })),
     facts => ({ problem: { ...facts, ...news } })
   );
@@ -72,11 +58,11 @@ export async function openTripProblem(
 ): Promise<void> {
   const { id, kind, minutes } = problem;
   const shown = { kind, minutes, reportedAt: problem.reportedAt.toISOString() };
-  const progress = await setTripProblem(tx, trip, trip.id, { id, shown });
+  const tracked = await setTripProblem(tx, trip, trip.id, { id, shown });
   // Only its note is new, which riders don't see.
   if (trip.problem?.kind === kind && trip.problem.minutes === minutes) return;
 
-  await notifyWaitingRiders(tx, trip, progress, { ...shown, withdrawn: false });
+  await notifyWaitingRiders(tx, trip, tracked, { ...shown, withdrawn: false });
   if (kind === 'broken_down') await mailProblem(tx, trip, kind, problem);
   else if (isBrokenDown(trip))
     await mailProblem(tx, trip, 'broken_down_withdrawn', problem);
@@ -84,8 +70,8 @@ export async function openTripProblem(
 
 export async function takeBackTripProblem(tx: Tx, trip: TripEntity) {
   if (!trip.problem) return;
-  const progress = await setTripProblem(tx, trip, trip.id);
-  await notifyWaitingRiders(tx, trip, progress, {
+  const tracked = await setTripProblem(tx, trip, trip.id);
+  await notifyWaitingRiders(tx, trip, tracked, {
     ...trip.problem,
     withdrawn: true,
   });
@@ -100,7 +86,7 @@ export async function closeProblemsOfTrips(
     if (problem) await setTripProblem(tx, tenant, id);
 }
 
-/** On the road, a breakdown lasts until the relief driver has taken over. */
+/** On the road, a breakdown lasts until the relief has taken over. */
 export const closeProblemsOfChangedTrips: Handler<'tripsChanged'> = (
   tx,
   tenant,
@@ -111,7 +97,7 @@ export const closeProblemsOfChangedTrips: Handler<'tripsChanged'> = (
     const hasNewBus = before.vehicleId !== after.vehicleId;
     if (!isBrokenDown(after))
       return hasNewDriver || before.departAt !== after.departAt;
-    return hasNewBus && !(hasNewDriver && after.status === 'started');
+    return hasNewBus && after.status !== 'started';
   });
   return closeProblemsOfTrips(
     tx,

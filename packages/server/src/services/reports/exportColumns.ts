@@ -96,6 +96,8 @@ const SEAT: ExportColumn<BookingResult>[] = [
 
 const REMARK = plain<BookingResult>('Remark', 30, ({ trip, booking }) => {
   if (wasCutOff(booking, trip)) return 'Trip cut short';
+  if (booking.cancelCause === 'bus_failed')
+    return 'Bus failed, moved to another';
   if (booking.status !== 'no_show' || countsAgainstRider(booking)) return null;
   const early = minutesLeftEarly(booking);
   return early ? `Excused: bus left ${early} min early` : 'Excused';

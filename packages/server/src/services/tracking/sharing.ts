@@ -1,6 +1,7 @@
 // Which of a driver's sign-ins is the bus: only its positions count.
 
-import { Any, IsNull } from 'typeorm';
+import { isBrokenDown } from '@shiftline/shared/rules/stranded';
+import { IsNull } from 'typeorm';
 import { TripEntity } from '../../db/entities/Trip';
 import type { Caller, Context, Handler, Tx } from '../context';
 import { publishStatus } from './readProgress';
@@ -47,19 +48,29 @@ export async function claimSharing(
   ctx.publish({ userIds: [driver.id] }, 'trips:changed', null);
 }
 
-/** After a change of driver on the road, no position counts until Take over. */
+/**
+ * After a change of driver on the road, or of a bus that has broken down, no
+ * position counts until Take over.
+ */
 export const awaitTakeOver: Handler<'tripsChanged'> = async (
   tx,
   tenant,
   changes
 ) => {
-  const ids = changes.flatMap(({ before, after }) =>
-    after.status === 'started' && after.driverId !== before.driverId
-      ? after.id
-      : []
-  );
+  const ids: string[] = [];
+  for (const { before, after } of changes) {
+    const hasReliefBus =
+      isBrokenDown(after) && after.vehicleId !== before.vehicleId;
+    const isRelieved = hasReliefBus || after.driverId !== before.driverId;
+    if (after.status !== 'started' || !isRelieved) continue;
+    ids.push(after.id);
+    await tx.db.update(TripEntity, after.id, {
+      awaitsTakeOver: true,
+      // Even the same phone will then be on another bus.
+      ...(hasReliefBus && { sharingSignInId: null }),
+    });
+  }
   if (ids.length === 0) return;
-  await tx.db.update(TripEntity, { id: Any(ids) }, { awaitsTakeOver: true });
   for (const trip of await readTrackedTrips(tx, tenant, ids))
     publishStatus(tx, trip);
 };
