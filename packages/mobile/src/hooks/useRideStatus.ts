@@ -188,7 +188,7 @@ export function useRideStatus(booking: Booking | undefined): Ride | null {
       'neutral',
     isOver: ['ended', 'cut_short', 'cancelled'].includes(status.phase),
     hasStopped: ['broken_down', 'cut_short'].includes(status.phase),
-    isStranded: isStranded(booking, now),
+    isStranded: status.phase !== 'arrived' && isStranded(booking, now),
     hasArrived,
   };
 }

@@ -77,6 +77,34 @@ test('a breakdown ends the countdown, and Switch takes the next bus past its cut
   lacks('Undo');
 });
 
+test('a rider on board a broken-down bus is promised no arrival, and is offered the next', async () => {
+  const { open, site, booking, scanned } = riderPhone('05:20', {
+    ...STARTED,
+    ...BROKEN,
+  });
+  Object.assign(booking, scanned(), { checkedInAt: booking.pickupAt });
+  const next = site.addTrip('2027-01-12 05:20');
+  await open();
+  await tap('Track bus');
+  await shows(/Follow the driver’s instructions/);
+  lacks(/05:45|Give up my seat/);
+  await tap('Switch to 05:38, Today');
+  await tap('Yes, switch');
+  expect(booking.tripId).toBe(next.id);
+});
+
+test('the pass that Live tracking shows goes when the tick is undone', async () => {
+  const { open, server, booking, scanned } = riderPhone('05:20');
+  Object.assign(booking, scanned());
+  await open();
+  await tap('Track bus');
+  await tap('Show my check-in');
+  Object.assign(booking, { status: 'booked', checkedInAt: null });
+  await server.emit('trips:changed');
+  await shows('Scan to board');
+  lacks('You’re on board');
+});
+
 test('Live tracking follows a rider who was given a new seat on another bus', async () => {
   const { open, site, booking, server } = riderPhone('04:40', {});
   await open();

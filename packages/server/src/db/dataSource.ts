@@ -23,6 +23,7 @@ import { DateChanges } from './migrations/1799366400040-DateChanges';
 import { CloseStops } from './migrations/1799366400042-CloseStops';
 import { AddOperators } from './migrations/1799366400044-AddOperators';
 import { ChooseLanguages } from './migrations/1799366400045-ChooseLanguages';
+import { KeepFailedRides } from './migrations/1799366400048-KeepFailedRides';
 
 const MIGRATION_LOCK = 5_100_510;
 
@@ -61,6 +62,7 @@ export const createDataSource = (
       CloseStops,
       AddOperators,
       ChooseLanguages,
+      KeepFailedRides,
     ],
     // Selects gen_random_uuid(), which PostgreSQL 13 and later have built in.
     uuidExtension: 'pgcrypto',

@@ -17,6 +17,7 @@ export const history = {
       request: 'Replaced by an extra trip',
       deactivation: 'Released while your account was off',
       driver: 'Taken back by the driver',
+      bus_failed: 'Changed to another bus',
     },
   },
   explained: {
@@ -32,6 +33,7 @@ export const history = {
       request: 'An approved extra trip replaced this seat.',
       deactivation: 'This seat was released when your account was deactivated.',
       driver: 'The driver had let you on, and took that back.',
+      bus_failed: 'This bus couldn’t take you, so your seat moved to another.',
     },
   },
   ride: {

@@ -14,7 +14,7 @@ export const trouble = {
   deskTold: {
     title: 'The transport desk has been told',
     waiting:
-      'We’ll tell you here when another bus is on its way. If none comes, it isn’t counted as a no\u2011show.',
+      'We’ll tell you here when another bus is on its way. This won’t count as a no\u2011show.',
     onBoard:
       'Follow the driver’s instructions. We’ll tell you here when another bus is on its way.',
   },

@@ -3,6 +3,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
 import type { Trip } from '@shiftline/shared/contracts/trips';
+import { isActive } from '@shiftline/shared/rules/bookings';
 import { nextBusesFor, pickupOn } from '@shiftline/shared/rules/stranded';
 import BusFront from 'lucide-react-native/icons/bus-front';
 import { useTranslation } from 'react-i18next';
@@ -23,6 +24,8 @@ export function NextBusRow({ booking }: { booking: Booking }) {
   if (!trips?.some(({ routeId }) => routeId === booking.routeId)) return null;
 
   const [next] = nextBusesFor(booking, trips, now);
+  // A request can't replace a seat that is checked in.
+  if (!next && booking.status === 'attended') return null;
   return next ? (
     <OfferedBus key={next.id} trip={next} booking={booking} />
   ) : (
@@ -44,7 +47,7 @@ function OfferedBus({ trip, booking }: { trip: Trip; booking: Booking }) {
   const seat = { tripId: trip.id, stopId, dropOffStopId };
   const pickupAt = pickupOn(trip, booking);
   const time = format.time(pickupAt);
-  const action = booking.status === 'booked' ? 'switch' : 'book';
+  const action = isActive(booking) ? 'switch' : 'book';
 
   return (
     <OutlinedRow

@@ -32,8 +32,13 @@ export function AttentionList({ rows, neverRan }: AttentionListProps) {
     <>
       {brokenDown.length + items.length > 0 && (
         <section aria-label="Needs attention" className={classes.attention}>
-          {brokenDown.map(({ trip }) => (
-            <BreakdownBanner key={trip.id} trip={trip} dialog={dialog} />
+          {brokenDown.map(({ trip, progress }) => (
+            <BreakdownBanner
+              key={trip.id}
+              trip={trip}
+              progress={progress}
+              dialog={dialog}
+            />
           ))}
           {shown.map(({ id, headline, detail, action, isUrgent }) => (
             <Banner

@@ -38,9 +38,9 @@ const KIND_ICONS: Record<RiderProblemKind, LucideIcon> = {
   other: MessageSquare,
 };
 
-const kindsFor = ({ status }: Booking) =>
+const kindsFor = ({ checkedInAt }: Booking) =>
   riderProblemKindSchema.options.filter(
-    kind => kind !== 'was_on_board' || status !== 'attended'
+    kind => kind !== 'was_on_board' || !checkedInAt
   );
 
 export function RideScreen({ route, navigation }: StackProps<'Ride'>) {
@@ -49,9 +49,11 @@ export function RideScreen({ route, navigation }: StackProps<'Ride'>) {
   const format = useFormat();
   const date = format.dateOf(pickupAt);
   const history = useHistory(date.slice(0, 7));
-  const booking = [...(useBookings().data ?? []), ...(history.data ?? [])].find(
-    seat => seat.id === bookingId && seat.tripId === tripId
+  const seats = [...(useBookings().data ?? []), ...(history.data ?? [])].filter(
+    seat => seat.tripId === tripId
   );
+  // A seat that left a failed bus took its id along.
+  const booking = seats.find(({ id }) => id === bookingId) ?? seats[0];
   const title = dotJoin(
     format.day(date),
     booking && format.direction(booking.direction)

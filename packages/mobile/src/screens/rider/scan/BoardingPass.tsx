@@ -32,11 +32,13 @@ export function BoardingPass({ booking, onDone }: Props) {
   const title = t('ride.headline.on_board');
   const trip = format.tripName(booking);
   const { pickupAt, checkedInAt, destinationName: stop } = booking;
+  const ride = useRideStatus(booking);
   const isLate =
+    ride?.hasStopped ||
+    ride?.progress?.relief ||
     punctualityOf(pickupAt, checkedInAt ?? pickupAt).verdict === 'late';
   // Without an estimate, a late bus's timetable would be untrue.
-  const arriveAt =
-    useRideStatus(booking)?.estimate?.at ?? (isLate ? null : booking.arriveAt);
+  const arriveAt = ride?.estimate?.at ?? (isLate ? null : booking.arriveAt);
   useScreenReaderAlert(`${title}. ${trip}`);
 
   return (

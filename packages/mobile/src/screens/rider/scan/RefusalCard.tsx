@@ -1,6 +1,7 @@
 // Why a scan didn't check the rider in, and what to do about it.
 
 import type { Booking } from '@shiftline/shared/contracts/bookings';
+import { isBrokenDown } from '@shiftline/shared/rules/stranded';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
@@ -93,7 +94,9 @@ function useRefusalContent({
   if (cause) {
     const isWaiting = cause === 'driver_asked';
     const otherBus =
-      seat && (isWaiting || cause === 'bus_full') ? [rightBus] : [];
+      seat && !isBrokenDown(seat) && (isWaiting || cause === 'bus_full')
+        ? [rightBus]
+        : [];
     return {
       tone: isWaiting ? 'warning' : 'bad',
       icon: isWaiting ? Hourglass : CircleX,

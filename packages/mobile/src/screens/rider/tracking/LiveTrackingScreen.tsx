@@ -91,7 +91,7 @@ function RideMap({ booking, ride, hasMoved, onFindTrip }: RideMapProps) {
     openInMaps({ lat: booking.stopLat, lng: booking.stopLng });
   const scene = useRideScene({ booking, ride, route, onPressPin: walkToStop });
 
-  if (showsPass)
+  if (showsPass && booking.status === 'attended')
     return (
       <BoardingPass booking={booking} onDone={() => setShowsPass(false)} />
     );
