@@ -158,6 +158,7 @@ test('a trip doesn’t exist for another driver or another organisation', async 
   const elsewhere = await createSite(server);
   const input = {
     params: { ...ride.params, bookingId: ride.booking.id },
+    query: { name: 'Mei' },
     body: {
       onBoard: true,
       riderId: ride.rider.id,
