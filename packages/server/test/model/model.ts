@@ -124,6 +124,9 @@ export function switchTo(model: Model, seat: Seat, trip: Trip) {
   if (seat.status !== 'booked' || seat.trip.slot !== trip.slot) return false;
   if (seat.trip === trip) return true;
   if (trip.isOverdue || !isOpen(trip) || !hasRoom(model, trip)) return false;
+  const { rider, trip: left, source } = seat;
+  if (left.isOverdue && left.status === 'scheduled')
+    model.seats.push({ rider, trip: left, source, status: 'cancelled' });
   Object.assign(seat, { trip, source: 'self' });
   return true;
 }

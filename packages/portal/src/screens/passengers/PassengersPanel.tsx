@@ -93,8 +93,6 @@ function usePassengerColumns({
 }
 
 const isWaiting = ({ status }: AdminPassenger) => status === 'booked';
-const canMove = (rider: AdminPassenger) =>
-  isWaiting(rider) || (hasStopped(trip) && isActive(rider)) || (rider.cancelCause === 'trip' && !rider.rebooked);
 
 export function PassengersPanel({ trip }: { trip: TripRecord }) {
   const columns = usePassengerColumns(trip);
@@ -124,6 +122,10 @@ export function PassengersPanel({ trip }: { trip: TripRecord }) {
   );
   const rows = withCancelled ? trip.passengers : seated;
   const cancelledCount = trip.passengers.length - seated.length;
+  const canMove = (rider: AdminPassenger) =>
+    isWaiting(rider) ||
+    (hasStopped(trip) && isActive(rider)) ||
+    (rider.cancelCause === 'trip' && !rider.rebooked);
   const selection = useRowSelection(seated, 'bookingId', canMove);
   const selected = selection.rows;
 
