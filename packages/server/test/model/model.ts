@@ -141,8 +141,13 @@ export function cancel(seat: Seat) {
 
 /** A sheet moves only its own seats, and revives no rider's cancellation. */
 export function importRows(model: Model, riders: number[], trip: Trip) {
+  const hasCancelled = (rider: number) =>
+    seatsIn(model, rider, trip.slot).some(
+      seat => seat.trip === trip && seat.cancelledByRider
+    );
   const listed = riders.filter(
-    rider => isOpen(trip) && !model.deactivated.has(rider)
+    rider =>
+      isOpen(trip) && !model.deactivated.has(rider) && !hasCancelled(rider)
   );
   for (const rider of listed) {
     const held = heldIn(model, rider, trip.slot);
@@ -155,11 +160,7 @@ export function importRows(model: Model, riders: number[], trip: Trip) {
       held.trip = trip;
   }
   for (const rider of listed) {
-    const earlier = seatsIn(model, rider, trip.slot);
-    const optedOut =
-      earlier.some(seat => seat.cancelledByRider) &&
-      earlier.every(seat => seat.status === 'cancelled');
-    if (!optedOut && !heldIn(model, rider, trip.slot) && hasRoom(model, trip))
+    if (!heldIn(model, rider, trip.slot) && hasRoom(model, trip))
       model.seats.push({ rider, trip, status: 'booked', source: 'import' });
   }
   return true;
