@@ -186,5 +186,12 @@ export const STEPS = {
     },
   },
   deactivate: { weight: 1, picks: { rider }, take: settingActive(false) },
-  reactivate: { weight: 2, picks: { rider }, take: settingActive(true) },
+  reactivate: {
+    weight: 2,
+    picks: { rider },
+    take(model, real, picked) {
+      const [rider = picked.rider] = model.deactivated;
+      return settingActive(true)(model, real, { rider });
+    },
+  },
 };
