@@ -275,7 +275,11 @@ export const ADMIN_CALLS: Record<string, (world: World) => object | object[]> =
     'POST /admin/requests/taxi': w => forGroup(w, { note: 'At the gate' }),
 
     'GET /admin/waitlist': w =>
-      filtered({ tripId: w.wait.tripId, routeId: w.toWork.id }),
+      filtered({
+        tripId: w.wait.tripId,
+        routeId: w.toWork.id,
+        riderId: w.rider.id,
+      }),
 
     'GET /admin/imports': plain,
     'POST /admin/imports': w => ({

@@ -4,6 +4,7 @@ import {
   absencesApi,
   adminAbsencesApi,
 } from '@shiftline/shared/contracts/absences';
+import { adminWaitlistApi } from '@shiftline/shared/contracts/admin/waitlist';
 import { bookingsApi } from '@shiftline/shared/contracts/bookings';
 import { notificationsApi } from '@shiftline/shared/contracts/notifications';
 import { waitlistApi } from '@shiftline/shared/contracts/waitlist';
@@ -159,6 +160,9 @@ test('someone away leaves the waiting list, and a seat of theirs goes to the nex
   const [first, second] = [await desk.addUser('rider'), desk.manager];
   for (const rider of [first, second])
     await server.ok(rider, waitlistApi.join, { body: { tripId, stopId } });
+  expect(
+    await desk.ok(adminWaitlistApi.list, { riderId: second.id })
+  ).toMatchObject({ items: [{ place: 2 }] });
 
   for (const rider of [first, desk.rider])
     await desk.ok(adminAbsencesApi.create, WEEK, rider);

@@ -33,6 +33,7 @@ import {
 import { SeatStatus } from '../passengers/SeatStatus';
 import { useProblemTable } from '../problems/ProblemsScreen';
 import { useRequestTable } from '../requests/RequestsScreen';
+import { WaitsPanel } from '../waitlist/WaitsPanel';
 import { NothingYet, ShortTable, useFirstRows } from './ShortTable';
 
 /** A working week, both ways. */
@@ -200,6 +201,10 @@ export function RiderPanels({ user }: { user: User }) {
         <>
           <RideTotals {...record} />
           <SeatsPanel user={user} seats={record.seats} />
+          <WaitsPanel
+            title="Waiting for a seat"
+            filter={{ riderId: user.id, status: 'waiting' }}
+          />
           <RidesPanel rides={record.rides} />
           <Panel title="Requests">
             <ShortTable

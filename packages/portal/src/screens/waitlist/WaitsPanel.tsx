@@ -45,17 +45,18 @@ export function WaitsPanel({ title, filter }: WaitsPanelProps) {
       />
     ),
   };
+  const riderColumn: Column<AdminWait> = {
+    title: 'Rider',
+    render: ({ fullName, riderId, stopName }) => (
+      <TwoLines
+        primary={fullName}
+        secondary={`From ${stopName}`}
+        to={personPath(riderId)}
+      />
+    ),
+  };
   const columns: Column<AdminWait>[] = [
-    {
-      title: 'Rider',
-      render: ({ fullName, riderId, stopName }) => (
-        <TwoLines
-          primary={fullName}
-          secondary={`From ${stopName}`}
-          to={personPath(riderId)}
-        />
-      ),
-    },
+    ...(filter.riderId ? [] : [riderColumn]),
     ...(filter.tripId ? [] : [tripColumn]),
     {
       title: 'Wait',

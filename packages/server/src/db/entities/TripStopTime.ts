@@ -1,9 +1,14 @@
 // A finished trip at one stop. It outlives route edits and raw positions.
 
-import { Column, Entity, ForeignKey, PrimaryColumn } from 'typeorm';
+import { leftEarlySql } from '@shiftline/shared/rules/noShows';
+import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
 import { InstantColumn } from '../columns';
 
 @Entity('trip_stop_times')
+// A report finds the stops that were left early without reading the others.
+@Index('stop_times_left_early', ['tripId', 'seq', 'stopId'], {
+  where: leftEarlySql('"plannedAt"', '"leftAt"'),
+})
 export class TripStopTimeEntity {
   @PrimaryColumn('uuid')
   @ForeignKey('trips', { onDelete: 'CASCADE' })

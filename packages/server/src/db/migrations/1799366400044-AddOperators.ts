@@ -10,13 +10,16 @@ export class AddOperators implements MigrationInterface {
       ALTER TABLE vehicles ADD operator text COLLATE natural_order;
       ALTER TABLE trips ADD operator text COLLATE natural_order;
       DROP INDEX bookings_by_trip;
-      CREATE INDEX bookings_by_trip ON bookings ("tripId", status, "stopId")`);
+      CREATE INDEX bookings_by_trip ON bookings ("tripId", status, "stopId");
+      CREATE INDEX stop_times_left_early ON trip_stop_times ("tripId", seq, "stopId")
+        WHERE "plannedAt" - "leftAt" > interval '60 seconds'`);
   }
 
   async down(runner: QueryRunner): Promise<void> {
     await runner.query(`
       DROP INDEX bookings_by_trip;
       CREATE INDEX bookings_by_trip ON bookings ("tripId", status);
+      DROP INDEX stop_times_left_early;
       ALTER TABLE trips DROP operator;
       ALTER TABLE vehicles DROP operator`);
   }

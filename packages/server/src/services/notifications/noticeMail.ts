@@ -109,7 +109,8 @@ function contentOf(
     };
 
   const { kind, timezone, isForAdmin } = notice;
-  const when = at && dateAndTime(at, timezone);
+  const isOfAbsence = 'away' in notice.payload;
+  const when = !isOfAbsence && at && dateAndTime(at, timezone);
   const content = {
     subject: when ? phrase('mail.notice.subject', { title, when }) : title,
     heading: title,

@@ -95,6 +95,7 @@ export const selectBoardings = statement({
     WHERE boardings > 0 OR s."archivedAt" IS NULL AND s."atWorkplace" = (r.direction = 'to_home')`,
 });
 
+// PostgreSQL expects two riders here, and would join by reading every user for each.
 export const selectNoShowRiders = statement({
   params: ['routeIds', 'start', 'end'],
   row: noShowRiderSchema,
@@ -113,8 +114,10 @@ export const selectNoShowRiders = statement({
             AND NOT excused AND "stopId" <> ALL(early.stops) OFFSET 0
         ) missed
         WHERE ${IN_RANGE} GROUP BY 1
-      ) counted JOIN users ON id = "riderId"
-      ORDER BY "noShows" DESC, "fullName", id LIMIT ${MAX_NO_SHOW_RIDERS}
+      ) counted, LATERAL (
+        SELECT "fullName", "staffNumber" FROM users WHERE id = "riderId" LIMIT 1
+      ) rider
+      ORDER BY "noShows" DESC, "fullName", "riderId" LIMIT ${MAX_NO_SHOW_RIDERS}
     ) worst
     ORDER BY "noShows" DESC, attended, "fullName", "riderId"`,
 });

@@ -102,7 +102,7 @@ export async function listWaits(
     )
     // Someone who got on after their wait had ended didn't miss the bus.
     .andWhere('held."tripId" IS DISTINCT FROM t.id');
-  whereGiven(waits, { tripId });
+  whereGiven(waits, { tripId, riderId: query.riderId });
   whereDatesAre(waits, 't.departAt', query, timezone);
   if (routeId) waits.andWhere('t.routeId = :routeId', { routeId });
   return readPage<Sendable<AdminWait>, 'departAt'>(waits, query, {

@@ -27,6 +27,7 @@ const waitListQuery = pageQuery(['departAt'])
     status: shownStatusSchema.optional(),
     tripId: idSchema.optional(),
     routeId: idSchema.optional(),
+    riderId: idSchema.optional(),
   })
   .check(filterDatesInOrder);
 export type WaitListQuery = z.infer<typeof waitListQuery>;
