@@ -11,7 +11,7 @@ import { systemScheme } from '../appearance';
 import { networkTime } from './system';
 import { usage } from './usage';
 import { setSwitches, switches } from './switches';
-import { tapNotice, trayNotices } from './tray';
+import { tapNotice, trayNotices, withoutBanner } from './tray';
 
 /** react-native-web drops what the app tells StatusBar, so look at the page. */
 function contrastColourAt(y: number) {
@@ -60,7 +60,8 @@ export function TrayBanner() {
   const notices = useSyncExternalStore(trayNotices.subscribe, trayNotices.get);
   const [seen, setSeen] = useState<TrayNotice[]>([]);
   const notice = notices.at(-1);
-  if (!notice || seen.includes(notice)) return null;
+  if (!notice || seen.includes(notice) || withoutBanner.has(notice))
+    return null;
 
   // CSS draws the words, so that a search for the app's text never finds them.
   return (

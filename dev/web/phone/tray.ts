@@ -12,6 +12,10 @@ import { requestPermission, isAllowed } from './usage';
 /** Oldest first. */
 export const trayNotices = createStore<TrayNotice[]>([]);
 
+/** Those that arrived while the app held banners back. */
+export const withoutBanner = new WeakSet<TrayNotice>();
+let bannerHolds = 0;
+
 const tapHandlers = new Set<(data: Record<string, string>) => void>();
 
 let timers: number[] = [];
@@ -27,7 +31,12 @@ export function tapNotice({ id, data = {} }: TrayNotice): void {
 
 export const tray: Tray = {
   requestPermission: () => requestPermission('tray'),
+  holdBanners() {
+    bannerHolds++;
+    return () => void bannerHolds--;
+  },
   async show(notice) {
+    if (bannerHolds > 0) withoutBanner.add(notice);
     if (isAllowed('tray')) trayNotices.set([...allBut(notice.id), notice]);
     return isAllowed('tray');
   },

@@ -18,10 +18,25 @@ import type { TimedNotice, Tray, TrayNotice } from './types';
 
 type TapData = Record<string, string>;
 
-const CHANNEL_ID = 'trips';
+/** On Android, a channel's importance decides whether a banner shows. */
+const CHANNELS = {
+  banner: {
+    id: 'trips',
+    name: 'inbox.trayChannel',
+    importance: AndroidImportance.HIGH,
+  },
+  listed: {
+    id: 'boarding',
+    name: 'inbox.boardingChannel',
+    importance: AndroidImportance.DEFAULT,
+  },
+} as const;
+type Channel = (typeof CHANNELS)[keyof typeof CHANNELS];
+
 /** iOS keeps 64. Later ones follow when the app is next opened. */
 const MAX_SCHEDULED = 60;
 
+const bannerHolds = new Set<symbol>();
 const handlers = new Set<(data: TapData) => void>();
 /** The tap that launches the app can be reported in two ways. */
 const tappedIds = new Set<string>();
@@ -62,11 +77,10 @@ notifee
 const isAllowed = ({ authorizationStatus }: NotificationSettings) =>
   authorizationStatus >= AuthorizationStatus.AUTHORIZED;
 
-const createChannel = () =>
+const createChannel = (channel: Channel = CHANNELS.banner) =>
   notifee.createChannel({
-    id: CHANNEL_ID,
-    name: i18n.t('inbox.trayChannel'),
-    importance: AndroidImportance.HIGH,
+    ...channel,
+    name: i18n.t(channel.name),
     sound: 'default',
   });
 
@@ -78,18 +92,24 @@ function asPlainText(notice: TrayNotice): TrayNotice {
   return { ...notice, title: escape(notice.title), body: escape(notice.body) };
 }
 
-function toNotification(text: TrayNotice): Notification {
+function toNotification(
+  text: TrayNotice,
+  channel: Channel = CHANNELS.banner
+): Notification {
   const notice = asPlainText(text);
   return {
     ...notice,
-    ios: { sound: 'default' },
+    ios: {
+      sound: 'default',
+      foregroundPresentationOptions: { banner: channel === CHANNELS.banner },
+    },
     android: {
-      channelId: CHANNEL_ID,
+      channelId: channel.id,
       smallIcon: 'ic_notification',
       color: lightPalette.accentFill,
       showTimestamp: true,
       // Android 7 has no channels to take these two from.
-      importance: AndroidImportance.HIGH,
+      importance: channel.importance,
       sound: 'default',
       // Without it, a tap doesn't open the app.
       pressAction: { id: 'default' },
@@ -103,11 +123,12 @@ function toNotification(text: TrayNotice): Notification {
 async function show(notice: TrayNotice) {
   // Showing succeeds even when the system then hides the notice.
   if (!isAllowed(await notifee.getNotificationSettings())) return false;
-  await createChannel();
-  if (await notifee.isChannelBlocked(CHANNEL_ID)) return false;
+  const channel = bannerHolds.size > 0 ? CHANNELS.listed : CHANNELS.banner;
+  await createChannel(channel);
+  if (await notifee.isChannelBlocked(channel.id)) return false;
 
   tappedIds.delete(notice.id);
-  await notifee.displayNotification(toNotification(notice));
+  await notifee.displayNotification(toNotification(notice, channel));
   return true;
 }
 
@@ -135,6 +156,11 @@ let scheduling = Promise.resolve();
 export const tray: Tray = {
   requestPermission: () => notifee.requestPermission().then(isAllowed, warn),
   show: notice => show(notice).catch(warn),
+  holdBanners() {
+    const hold = Symbol();
+    bannerHolds.add(hold);
+    return () => void bannerHolds.delete(hold);
+  },
   schedule(notices) {
     scheduling = scheduling
       .then(() => schedule(notices))

@@ -104,6 +104,8 @@ export interface Tray {
   requestPermission(): Promise<boolean>;
   /** False when the system wouldn't show it. */
   show(notice: TrayNotice): Promise<boolean>;
+  /** Until it is released, notices sound and are listed, but cover nothing. */
+  holdBanners(): Unsubscribe;
   /** Replaces those that wait to be shown. One whose time has passed is dropped. */
   schedule(notices: TimedNotice[]): Promise<void>;
   /** Removes one notice, or all of the app's. */

@@ -1,26 +1,42 @@
 // Shares the driver's location while this phone runs their trip.
 
+import type { Passenger } from '@shiftline/shared/contracts/boarding';
 import type { TripProgress } from '@shiftline/shared/contracts/tracking';
 import type { Trip } from '@shiftline/shared/contracts/trips';
+import { hasPickupsLeft } from '@shiftline/shared/rules/passengers';
 import {
   hasFreshPosition,
   reachedLastStopAt,
   SHARING_ENDS_AFTER_MIN,
 } from '@shiftline/shared/rules/progress';
 import { withVisit } from '@shiftline/shared/rules/stopVisits';
-import { addMinutes, type Time } from '@shiftline/shared/rules/time';
+import { addMinutes, millis, type Time } from '@shiftline/shared/rules/time';
 import {
   AUTO_CLOSE_AFTER_MIN,
   hasReached,
 } from '@shiftline/shared/rules/trips';
+import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useApi, useOffline } from '../context/SessionContext';
 import type { DriverRun } from '../services/driverRun';
 import { KEPT_OFFLINE } from '../services/queryKeys';
 import { useTripProgress } from './queries/tracking';
+import { passengersQuery } from './queries/trips';
 import { useClockValue } from './useClock';
 import { useForeground } from './useForeground';
 import { useStore } from './useStore';
+
+/** For a bus that never comes to its last stop, say since nobody is going there. */
+const LAST_STOP_GRACE_MIN = 30;
+
+/** When the bus should finish, given how late it was at its latest stop. */
+function expectedFinishOf(trip: Trip, progress: TripProgress | undefined) {
+  const stop = progress?.stops.filter(({ arrivedAt }) => arrivedAt).at(-1);
+  const lateMs =
+    millis(stop?.arrivedAt ?? trip.startedAt ?? trip.departAt) -
+    millis(stop?.scheduledAt ?? trip.departAt);
+  return millis(trip.finishAt) + Math.max(0, lateMs);
+}
 
 const isLongAgo = (time: Time | null | undefined, now: number) =>
   hasReached(now, addMinutes(time ?? 0, SHARING_ENDS_AFTER_MIN));
@@ -32,7 +48,8 @@ const isLongAgo = (time: Time | null | undefined, now: number) =>
 function reasonNotToShare(
   trip: Trip,
   progress: TripProgress | undefined,
-  activeAt: number,
+  passengers: Passenger[],
+  { tappedAt, isWatching }: { tappedAt: number; isWatching: boolean },
   now: number
 ) {
   const arrivedAt = progress && reachedLastStopAt(progress);
@@ -43,15 +60,22 @@ function reasonNotToShare(
   const isSilent = progress?.lastSeenAt && !hasFreshPosition(progress, now);
   if (trip.sharing === 'other_phone' && isSilent) return 'no_phone';
   if (trip.sharing !== 'this_phone') return trip.sharing ?? 'no_phone';
-  const times = [trip.finishAt, trip.startedAt, progress?.lastSeenAt, activeAt];
-  return times.every(time => isLongAgo(time, now)) && 'overdue';
+  const times = [trip.finishAt, trip.startedAt, progress?.lastSeenAt, tappedAt];
+  if (!isWatching && times.every(time => isLongAgo(time, now)))
+    return 'overdue';
+  const dueAt = Math.max(expectedFinishOf(trip, progress), tappedAt);
+  return (
+    hasReached(now, addMinutes(dueAt, LAST_STOP_GRACE_MIN)) &&
+    !hasPickupsLeft(progress, passengers) &&
+    'overdue'
+  );
 }
 
 export function useLocationSharing(
   { sharing, visits }: DriverRun,
   trip: Trip | undefined
 ) {
-  const { clock } = useApi();
+  const api = useApi();
   const isForeground = useForeground();
   const offline = useOffline();
   const state = useStore(sharing.state);
@@ -59,12 +83,22 @@ export function useLocationSharing(
   const [tappedAt, setTappedAt] = useState(0);
   const { data, isFetched } = useTripProgress(trip?.id, KEPT_OFFLINE);
   const progress = data && withVisit(data, visit);
+  const { data: passengers = [] } = useQuery({
+    ...passengersQuery(api, trip?.id ?? ''),
+    enabled: trip !== undefined,
+  });
 
   const isWatching = state !== 'off' && state !== 'paused';
   const reason = useClockValue(
     now =>
       trip !== undefined &&
-      reasonNotToShare(trip, progress, isWatching ? now : tappedAt, now)
+      reasonNotToShare(
+        trip,
+        progress,
+        passengers,
+        { tappedAt, isWatching },
+        now
+      )
   );
   // A trip started long ago may be over, so load its progress before watching.
   const couldBeOver = useClockValue(now => isLongAgo(trip?.startedAt, now));
@@ -83,6 +117,6 @@ export function useLocationSharing(
   return {
     progress,
     status: reason || (offline && state === 'sharing' ? 'no_signal' : state),
-    resume: () => setTappedAt(clock.now()),
+    resume: () => setTappedAt(api.clock.now()),
   } as const;
 }

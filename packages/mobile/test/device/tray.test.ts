@@ -181,3 +181,24 @@ test.each(['android', 'ios'] as const)(
     });
   }
 );
+
+test.each([
+  ['android', { channelId: 'boarding', importance: 3 }, { importance: 4 }],
+  [
+    'ios',
+    { foregroundPresentationOptions: { banner: false, list: true } },
+    { foregroundPresentationOptions: { banner: true } },
+  ],
+] as const)(
+  '%s shows no banner while they are held',
+  async (os, held, free) => {
+    const { tray, native } = loadTray(os);
+    const release = tray.holdBanners();
+    expect(await tray.show(notice)).toBe(true);
+    release();
+    await tray.show(notice);
+    expect(
+      native.displayNotification.mock.calls.map(([shown]) => shown[os])
+    ).toMatchObject([held, free]);
+  }
+);

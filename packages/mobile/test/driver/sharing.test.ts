@@ -136,6 +136,13 @@ describe('with no fix at the last stop, where it is due at 05:45', () => {
     return phone;
   }
 
+  async function withRiderWaiting() {
+    const phone = driverPhone('05:00');
+    const stopId = phone.site.toWork.stops[2].id;
+    phone.addPassenger(phone.trip, 'Amara Okafor', { stopId });
+    return sharing(phone);
+  }
+
   async function keepReporting(phone: Phone, minutes: number) {
     for (let gone = 0; gone < minutes; gone += 5)
       await phone.driveTo({ lat: 52.01, lng: 10 }, 5);
@@ -155,6 +162,20 @@ describe('with no fix at the last stop, where it is due at 05:45', () => {
     }
   );
 
+  test('an app left open stops half an hour after the bus should have arrived, until a tap', async () => {
+    const phone = await onLastLeg();
+    await keepReporting(phone, 45);
+    expect(inUse(phone)).toEqual(SHARING);
+    await keepReporting(phone, 5);
+    expect(inUse(phone)).toEqual(STOPPED);
+
+    await tap('Resume sharing');
+    await keepReporting(phone, 25);
+    expect(inUse(phone)).toEqual(SHARING);
+    await keepReporting(phone, 5);
+    expect(inUse(phone)).toEqual(STOPPED);
+  });
+
   test('a phone that was locked on the way reads nothing at home', async () => {
     const phone = await sharing();
     await phone.setInFront(false);
@@ -164,14 +185,14 @@ describe('with no fix at the last stop, where it is due at 05:45', () => {
   });
 
   test('a bus that is hours late stays on the map for those who wait', async () => {
-    const phone = await sharing();
+    const phone = await withRiderWaiting();
     await phone.moveBus(phone.trip);
     await keepReporting(phone, 180);
     expect(inUse(phone)).toEqual(SHARING);
   });
 
   test.each(['signal', 'fix'])('so does one with no %s', async lack => {
-    const phone = await sharing();
+    const phone = await withRiderWaiting();
     await phone.moveBus(phone.trip);
     if (lack === 'signal') {
       phone.server.network = 'offline';

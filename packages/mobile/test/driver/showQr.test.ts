@@ -98,6 +98,37 @@ test('it says when location isn’t shared', async () => {
   server.network = 'offline';
   await pass(11_000);
   await shows('Not sharing');
+  await tap('No signal');
+  await shows(/riders see where the bus last was/);
+});
+
+test('no banner covers the code while it is on show', async () => {
+  const { device } = await showQr();
+  const [{ value: release }] = device.tray.holdBanners.mock.results;
+  expect(release).not.toHaveBeenCalled();
+  await tap('Stops and riders');
+  expect(release).toHaveBeenCalled();
+});
+
+test('a broken-down bus isn’t early, and a new bus leads its driver to Take over', async () => {
+  const { site, trip, server, addPassenger, moveBus } = await showQr();
+  addPassenger(trip, 'Kaito Demir', { stopId: site.toWork.stops[1].id });
+  await server.emit('trips:changed');
+  await moveBus(trip, { reached: 2 });
+  await shows(/You left Mill Lane early/);
+  trip.problem = {
+    kind: 'broken_down',
+    minutes: null,
+    reportedAt: trip.departAt,
+  };
+  await server.emit('trips:changed');
+  await shows('Take back');
+  expect(screen.queryByText(/early|Leave at/)).toBeNull();
+
+  trip.sharing = 'awaits_take_over';
+  await server.emit('trips:changed');
+  await shows('Take over');
+  expect(screen.queryByText('Take back')).toBeNull();
 });
 
 test('a driver who is early with a rider missing is warned, and again on leaving', async () => {

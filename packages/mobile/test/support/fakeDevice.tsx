@@ -59,6 +59,7 @@ export function createFakeDevice() {
     tray: {
       requestPermission: jest.fn(async () => true),
       show: jest.fn(async () => true),
+      holdBanners: jest.fn(() => jest.fn()),
       schedule: jest.fn(async (_: TimedNotice[]) => {}),
       dismiss: jest.fn(async () => {}),
       onTap: taps.listen,

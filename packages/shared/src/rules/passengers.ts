@@ -77,6 +77,17 @@ export const hasRidersAhead = (
     )
   );
 
+/** Whether a rider is missing at a stop that the bus hasn't left. */
+export const hasPickupsLeft = (
+  progress: TripProgress | undefined,
+  passengers: Passengers
+): boolean =>
+  passengers.some(
+    ({ stopId }) =>
+      waitingAt(stopId, passengers) > 0 &&
+      !progress?.stops.find(stop => stop.stopId === stopId)?.passed
+  );
+
 /** The first stop with riders missing that the bus reached over a minute early. */
 export function earlyStopOf(
   progress: TripProgress | undefined,

@@ -1,20 +1,16 @@
 // A trip's passenger list as its driver sees it, with their unsent ticks on top.
 
-import type { ApiClient } from '@shiftline/shared/client/apiClient';
-import {
-  boardingApi,
-  type Passenger,
-} from '@shiftline/shared/contracts/boarding';
+import type { Passenger } from '@shiftline/shared/contracts/boarding';
 import { isCheckedIn } from '@shiftline/shared/rules/passengers';
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@shiftline/shared/rules/time';
-import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
+import { MINUTE_MS, SECOND_MS } from '@shiftline/shared/rules/time';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useDriverRun } from '../../context/DriverRunContext';
 import { useLiveEvent } from '../../context/LiveContext';
 import { useApi } from '../../context/SessionContext';
 import { storePassenger } from '../../services/cacheUpdates';
 import type { DriverAction } from '../../services/driverOutbox';
-import { KEPT_OFFLINE, tripKeys } from '../../services/queryKeys';
+import { passengersQuery } from './trips';
 
 /** A scan shows within ten seconds even when the socket is down. */
 export const POLL_WHILE_RUNNING_MS = 8 * SECOND_MS;
@@ -37,14 +33,6 @@ function withTick(passenger: Passenger, action: DriverAction): Passenger {
       };
 }
 
-export const passengersQuery = (api: ApiClient, id: string) =>
-  queryOptions({
-    queryKey: tripKeys.passengers(id),
-    queryFn: async () =>
-      (await api.call(boardingApi.passengers, { params: { id } })).items,
-    gcTime: HOUR_MS,
-    meta: KEPT_OFFLINE,
-  });
 /** Cutting a trip short releases those who aren't on board. */
 const withAction = (list: Passenger[], action: DriverAction) =>
   action.kind === 'end' && action.cutShort

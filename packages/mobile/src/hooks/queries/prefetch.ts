@@ -6,9 +6,8 @@ import { isOpenStatus } from '@shiftline/shared/rules/trips';
 import { useQueries, useQuery } from '@tanstack/react-query';
 import { useApi } from '../../context/SessionContext';
 import { historyQuery, useBookings, useThisMonth } from './bookings';
-import { passengersQuery } from './passengers';
 import { routeQuery, useMyRoutes } from './routes';
-import { weekTripsQuery } from './trips';
+import { passengersQuery, weekTripsQuery } from './trips';
 
 const REFETCH_AFTER_MS = 10 * MINUTE_MS;
 

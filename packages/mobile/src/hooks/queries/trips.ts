@@ -3,8 +3,9 @@
 import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import type { ApiClient } from '@shiftline/shared/client/apiClient';
+import { boardingApi } from '@shiftline/shared/contracts/boarding';
 import { tripsApi, type Trip } from '@shiftline/shared/contracts/trips';
-import { addDays, localDate } from '@shiftline/shared/rules/time';
+import { addDays, HOUR_MS, localDate } from '@shiftline/shared/rules/time';
 import { useAccount, useApi } from '../../context/SessionContext';
 import { initialDataFromList } from '../../services/cacheUpdates';
 import { tripAfter, type DriverAction } from '../../services/driverOutbox';
@@ -68,3 +69,12 @@ export function useDriverTrips(unsent: readonly DriverAction[]) {
   });
   return { data, error, refetch, dataUpdatedAt };
 }
+
+export const passengersQuery = (api: ApiClient, id: string) =>
+  queryOptions({
+    queryKey: tripKeys.passengers(id),
+    queryFn: async () =>
+      (await api.call(boardingApi.passengers, { params: { id } })).items,
+    gcTime: HOUR_MS,
+    meta: KEPT_OFFLINE,
+  });

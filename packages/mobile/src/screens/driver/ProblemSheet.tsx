@@ -34,6 +34,7 @@ const LOOKS = {
 export function ProblemNotice({ trip }: { trip: Trip }) {
   const { t } = useTranslation();
   const { withdraw } = useOutboxActions(trip.id);
+  const desk = useCall('deskPhone');
   const isUnsent = useDelayedActions().some(
     ({ kind, tripId }) => kind === 'report' && tripId === trip.id
   );
@@ -48,10 +49,15 @@ export function ProblemNotice({ trip }: { trip: Trip }) {
       message={t(`driver.problem.${isUnsent ? 'unsent' : 'open'}.${report}`, {
         minutes: minutes ?? 0,
       })}
-      action={{
-        label: t('driver.problem.withdraw'),
-        onPress: () => withdraw(kind),
-      }}
+      action={
+        // Once the desk has sent a relief, Take over is what ends the report.
+        trip.sharing === 'awaits_take_over'
+          ? desk
+          : {
+              label: t('driver.problem.withdraw'),
+              onPress: () => withdraw(kind),
+            }
+      }
     />
   );
 }

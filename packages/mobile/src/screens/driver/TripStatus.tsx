@@ -7,6 +7,7 @@ import type { Action } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Pill } from '../../components/Pill';
 import { useDriverRun } from '../../context/DriverRunContext';
+import { plateText } from '../../helpers/text';
 import { useStartTrip } from '../../hooks/queries/driverTrip';
 import { useOpenSettings } from '../../hooks/useLinking';
 import type { Tone } from '../../theme/theme';
@@ -62,14 +63,19 @@ export function LiveStatusPill({
   );
 }
 
+/** Why the running trip's location isn't shared, if it isn't. */
+export function useSharingFault() {
+  const { sharingStatus } = useDriverRun();
+  return FAULTS.find(name => name === sharingStatus);
+}
+
 export function SharingNotice() {
   const { t } = useTranslation();
-  const { running, sharingStatus, askForLocation, resumeSharing } =
-    useDriverRun();
+  const { running, askForLocation, resumeSharing } = useDriverRun();
   const start = useStartTrip({ stay: true });
   const openSettings = useOpenSettings();
   const openLocationSettings = useOpenSettings('location');
-  const fault = FAULTS.find(name => name === sharingStatus);
+  const fault = useSharingFault();
   if (!fault || !running) return null;
 
   // After a permanent denial the system won't prompt, so open Settings.
@@ -99,7 +105,9 @@ export function SharingNotice() {
     <Notice
       announced
       tone="warning"
-      message={t(`driver.sharing.problem.${fault}`)}
+      message={t(`driver.sharing.problem.${fault}`, {
+        plate: plateText(running.plate),
+      })}
       action={actions[fault]}
     />
   );

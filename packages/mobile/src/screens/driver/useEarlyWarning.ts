@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Trip } from '@shiftline/shared/contracts/trips';
 import { earlyStopOf } from '@shiftline/shared/rules/passengers';
+import { isBrokenDown } from '@shiftline/shared/rules/stranded';
 import { SECOND_MS } from '@shiftline/shared/rules/time';
 import { useDevice } from '../../context/DeviceContext';
 import { useDriverRun } from '../../context/DriverRunContext';
@@ -20,7 +21,9 @@ export function useEarlyWarning(trip: Trip) {
   const { progress } = useDriverRun();
   const stops = useBusRoute(trip.routeId).data?.stops;
   const passengers = usePassengers(trip.id).data ?? [];
-  const early = earlyStopOf(progress, passengers, useNow(5 * SECOND_MS));
+  const now = useNow(5 * SECOND_MS);
+  const isUnderWay = !isBrokenDown(trip) && !progress?.relief;
+  const early = isUnderWay ? earlyStopOf(progress, passengers, now) : undefined;
   const leftStopId = useIsFocused() && early?.passed && early.stopId;
 
   useEffect(() => {

@@ -2,6 +2,7 @@
 
 import { useIsFocused } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import QrCodeIcon from 'lucide-react-native/icons/qr-code';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect } from 'react';
@@ -18,10 +19,12 @@ import { EmptyState } from '../../../components/EmptyState';
 import { Icon } from '../../../components/Icon';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Text, TextScaling } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
 import { useDevice } from '../../../context/DeviceContext';
 import { useDriverRun } from '../../../context/DriverRunContext';
 import { useTheme } from '../../../context/ThemeContext';
 import { useBoardingCode } from '../../../hooks/queries/checkIn';
+import { useForeground } from '../../../hooks/useForeground';
 import { useStore } from '../../../hooks/useStore';
 import { flexRow, space, type ColourName } from '../../../theme/theme';
 
@@ -36,6 +39,7 @@ export interface Caption {
   label: string;
   icon: LucideIcon;
   colour: ColourName;
+  onPress?: () => void;
 }
 
 interface Props {
@@ -44,14 +48,42 @@ interface Props {
   caption?: Caption;
 }
 
-/** Not between stops, where a white screen would dazzle the driver at night. */
-function useFullBrightness(hasCode: boolean) {
-  const { brightness } = useDevice();
+/** Keeps the code bright, and clear of the system's banners. */
+function useKeepReadable(hasCode: boolean) {
+  const { brightness, tray } = useDevice();
   const isDriving = useStore(useDriverRun().isDriving);
-  const isWanted = useIsFocused() && hasCode && !isDriving;
+  const isForeground = useForeground();
+  const isShown = useIsFocused() && hasCode;
   useEffect(() => {
-    if (isWanted) return brightness.raise();
-  }, [brightness, isWanted]);
+    if (isShown && isForeground) return tray.holdBanners();
+  }, [tray, isShown, isForeground]);
+  // Not between stops, where a white screen would dazzle the driver at night.
+  useEffect(() => {
+    if (isShown && !isDriving) return brightness.raise();
+  }, [brightness, isShown, isDriving]);
+}
+
+function CaptionLine({ label, icon, colour, onPress }: Caption) {
+  const line = (
+    <>
+      <Icon icon={icon} colour={colour} />
+      <Text
+        variant="label"
+        colour={colour}
+        numberOfLines={1}
+        style={styles.shrink}
+      >
+        {label}
+      </Text>
+    </>
+  );
+  if (!onPress) return line;
+  return (
+    <Touchable hitSlop={space.md} style={styles.link} onPress={onPress}>
+      {line}
+      <Icon icon={ChevronRight} colour={colour} />
+    </Touchable>
+  );
 }
 
 export function CodePanel({ tripId, caption }: Props) {
@@ -59,7 +91,7 @@ export function CodePanel({ tripId, caption }: Props) {
   const { colours } = useTheme();
   const { width, height } = useWindowDimensions();
   const code = useBoardingCode(tripId);
-  useFullBrightness('text' in code);
+  useKeepReadable('text' in code);
   const size = Math.round(Math.min(width - 2 * space.lg, height / 2, MAX_SIZE));
 
   if (code.state === 'withdrawn' || code.state === 'refused')
@@ -104,17 +136,7 @@ export function CodePanel({ tripId, caption }: Props) {
       <TextScaling value="limited">
         <View style={styles.caption}>
           {caption && code.state !== 'renewing' ? (
-            <>
-              <Icon icon={caption.icon} colour={caption.colour} />
-              <Text
-                variant="label"
-                colour={caption.colour}
-                numberOfLines={1}
-                style={styles.shrink}
-              >
-                {caption.label}
-              </Text>
-            </>
+            <CaptionLine {...caption} />
           ) : (
             <Text
               variant="secondary"
@@ -137,5 +159,6 @@ const styles = StyleSheet.create({
   panel: { alignItems: 'center' },
   noCode: { justifyContent: 'center' },
   caption: { flex: 1, ...flexRow, gap: space.sm, maxWidth: '100%' },
+  link: { ...flexRow, flexShrink: 1, alignSelf: 'stretch', gap: space.sm },
   shrink: { flexShrink: 1 },
 });

@@ -4,7 +4,8 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import List from 'lucide-react-native/icons/list';
-import { useEffect } from 'react';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Passenger } from '@shiftline/shared/contracts/boarding';
@@ -13,11 +14,13 @@ import {
   countCheckedIn,
   latestCheckIn,
 } from '@shiftline/shared/rules/passengers';
+import { isBrokenDown } from '@shiftline/shared/rules/stranded';
 import { millis, SECOND_MS } from '@shiftline/shared/rules/time';
 import { timeAtStop } from '@shiftline/shared/rules/trips';
 import { Button } from '../../../components/Button';
 import { FullScreen } from '../../../components/FullScreen';
 import { CloseButton } from '../../../components/IconButton';
+import { ModalSheet } from '../../../components/ModalSheet';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { useDevice } from '../../../context/DeviceContext';
@@ -34,7 +37,7 @@ import { flexRow, space, themes } from '../../../theme/theme';
 import { ButtonPair, ProblemOrEndButton } from '../DriverButtons';
 import { RefusedActions, UnsentNotice } from '../OutboxNotices';
 import { ProblemNotice } from '../ProblemSheet';
-import { LiveStatusPill, SharingNotice } from '../TripStatus';
+import { LiveStatusPill, SharingNotice, useSharingFault } from '../TripStatus';
 import { useChosenStop } from '../useChosenStop';
 import { useEarlyWarning } from '../useEarlyWarning';
 import { FindRiderButton, WalkOnPrompt } from '../WalkOns';
@@ -47,7 +50,10 @@ export function ShowQrScreen({ route, navigation }: StackProps<'ShowQr'>) {
   const { keepAwake } = useDevice();
   const { tripId } = route.params;
   const { data: trip, isReassigned } = useDriverTrip(tripId);
-  const isOver = isReassigned || trip?.status === 'completed';
+  const isOver =
+    isReassigned ||
+    trip?.status === 'completed' ||
+    trip?.sharing === 'awaits_take_over';
 
   useEffect(() => keepAwake.hold(), [keepAwake]);
   useEffect(() => {
@@ -93,15 +99,24 @@ function AtTheStop({
   const stop = useChosenStop(trip.id, route?.stops, passengers).chosen;
   const early = useEarlyWarning(trip);
   const isEarlyHere = early && !early.passed && early.stopId === stop?.id;
+  const fault = useSharingFault();
+  const [explainsFault, setExplainsFault] = useState(false);
+  if (explainsFault && !fault) setExplainsFault(false);
   const caption: Caption | undefined =
     useJustBoarded(passengers) ??
     (isEarlyHere
       ? { label: early.label, icon: Hourglass, colour: 'warning' }
-      : undefined);
+      : fault && {
+          label: t(`driver.sharing.brief.${fault}`),
+          icon: MapPinOff,
+          colour: 'warning',
+          onPress: () => setExplainsFault(true),
+        });
   useScreenReaderAlert(caption?.label);
 
   const facts = dotJoin(
     stop &&
+      !isBrokenDown(trip) &&
       t(
         stop === route?.stops.at(-1) ? 'driver.qr.dueAt' : 'driver.qr.leaveAt',
         {
@@ -171,9 +186,21 @@ function AtTheStop({
         <StillToBoard key={stop.id} {...{ trip, route, passengers, stop }} />
       )}
       <FindRiderButton trip={trip} />
-      <SharingNotice />
       <UnsentNotice />
       <RefusedActions />
+      <ModalSheet
+        visible={explainsFault}
+        title={t('driver.sharing.off')}
+        onClose={() => setExplainsFault(false)}
+      >
+        <SharingNotice />
+        <Button
+          label={t('common.close')}
+          size="large"
+          variant="neutral"
+          onPress={() => setExplainsFault(false)}
+        />
+      </ModalSheet>
     </FullScreen>
   );
 }
