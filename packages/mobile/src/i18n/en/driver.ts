@@ -194,6 +194,18 @@ export const driver = {
     onBriefly: 'Sharing',
     locating: 'Finding location',
     off: 'Not sharing',
+    brief: {
+      denied: 'Location isn’t allowed',
+      approximate: 'Location is only approximate',
+      switched_off: 'Location is switched off',
+      no_fix: 'No location fix',
+      no_signal: 'No signal',
+      awaits_take_over: 'Not taken over yet',
+      other_phone: 'Another phone is sharing',
+      no_phone: 'This phone isn’t sharing',
+      overdue: 'The trip should be over',
+      finished: 'Sharing has stopped',
+    },
     problem: {
       denied:
         'Riders can’t see the bus. Allow location while using the app; it is read only while a trip runs.',
@@ -206,7 +218,7 @@ export const driver = {
       no_signal:
         'No signal, so riders see where the bus last was. Sharing carries on when it’s back.',
       awaits_take_over:
-        'This trip is now yours. Tap Take over when you set off, so that riders see your bus.',
+        'This trip is now yours, in {{plate}}. Tap Take over when you set off, so that riders see your bus.',
       other_phone: 'Another phone is sharing this trip’s location.',
       no_phone:
         'This phone isn’t sharing its location. If it is on the bus, share so that riders can follow.',

@@ -9,5 +9,6 @@ export const inbox = {
   showOlder: 'Show older',
   empty: 'No notifications yet',
   emptyHelp: 'News of your trips appears here.',
+  boardingChannel: 'Updates while the code is shown',
   trayChannel: 'Trip updates',
 } as const;
