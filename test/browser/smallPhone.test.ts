@@ -1,5 +1,6 @@
 // What has to fit on the smallest phone.
 
+import { boardingApi } from '@shiftline/shared/contracts/boarding';
 import { test } from 'vitest';
 import { expect, startProduct } from './support/product';
 import { bookedTrip, press, shown } from './support/ride';
@@ -24,6 +25,15 @@ test('Show QR keeps its code, count and buttons in view at 320×568', async () =
   ])
     await expect(part).toBeInViewport({ ratio: 1 });
   expect((await code.boundingBox()).width).toBe(284);
+
+  const fullName = 'Bartholomew Oluwaseun Adeyemi-Castellanos';
+  const walkOn = product.as(await site.addUser('rider', { fullName }));
+  const body = await product
+    .as(site.driver)
+    .call(boardingApi.qr, { params: site.params });
+  await expect(walkOn.call(boardingApi.checkIn, { body })).rejects.toThrow();
+  await shown(page, fullName).waitFor();
+  await expect(code).toBeInViewport({ ratio: 0.97 });
 });
 
 test('Submit stays clear of the home bar under what an approval would do', async () => {

@@ -21,7 +21,7 @@ async function showQr() {
 }
 
 test('a new code comes every 60 s, with no blank moment', async () => {
-  await showQr();
+  const { receiveFix } = await showQr();
   const first = issuedAt();
   const seen = new Set<number>();
   for (let seconds = 1; seconds <= 125; seconds++) {
@@ -29,6 +29,7 @@ test('a new code comes every 60 s, with no blank moment', async () => {
     seen.add(issuedAt() - first);
   }
   expect([...seen]).toEqual([0, 60, 120]);
+  await receiveFix();
   expect(screen.getByText('New code in 55 s')).toBeOnTheScreen();
 });
 

@@ -162,7 +162,7 @@ function ProblemSheet({
         />
       )}
       <Button
-        label={t(kind ? 'common.back' : 'common.cancel')}
+        label={t(kind ? 'common.back' : 'common.close')}
         size="large"
         variant="neutral"
         onPress={kind ? () => setKind(undefined) : onClose}

@@ -91,6 +91,9 @@ function WalkOnCard({
   const { seats, otherSeat } = useWalkOnTexts(trip);
   const letOn = useLetOn(trip.id);
   const decline = useDeclineWalkOn(trip.id);
+  // On a short screen it has to fit below the code, which others are scanning.
+  const isShort = useIsShortScreen();
+  const size = isShort ? undefined : 'large';
   const title = t('driver.walkOn.title', { name: rider.fullName });
   useScreenReaderAlert(title);
 
@@ -103,12 +106,15 @@ function WalkOnCard({
   }, [haptics]);
 
   return (
-    <Card role="alert" style={styles.card}>
+    <Card role="alert" style={[styles.card, isShort && styles.tight]}>
       <View>
-        <Text variant="subheading" numberOfLines={2}>
+        <Text variant={isShort ? 'strong' : 'subheading'} numberOfLines={2}>
           {title}
         </Text>
-        <Text colour={letOn.error ? 'bad' : 'muted'} numberOfLines={2}>
+        <Text
+          colour={letOn.error ? 'bad' : 'muted'}
+          numberOfLines={isShort && !letOn.error ? 1 : 2}
+        >
           {letOn.error
             ? errorText(letOn.error)
             : dotJoin(
@@ -123,7 +129,7 @@ function WalkOnCard({
           <Button
             grow
             label={t('driver.walkOn.letOn')}
-            size="large"
+            size={size}
             disabled={isNew}
             busy={letOn.isPending}
             onPress={() => letOn.mutate(rider.riderId)}
@@ -132,7 +138,7 @@ function WalkOnCard({
         <Button
           grow
           label={t('driver.walkOn.notNow')}
-          size="large"
+          size={size}
           variant="card"
           disabled={isNew || letOn.isPending}
           onPress={() => decline.mutate(rider.riderId)}
@@ -230,5 +236,6 @@ const useStyles = createStyles(colours => ({
     padding: space.md,
     backgroundColor: colours.warningTint,
   },
+  tight: { gap: space.xs, padding: space.sm },
   flush: { marginHorizontal: -space.lg, marginVertical: -space.xs },
 }));

@@ -159,7 +159,12 @@ function AtTheStop({
   const footer = (
     <WalkOnPrompt trip={trip}>
       {early && !isEarlyHere && (
-        <Notice announced tone="warning" message={early.message} />
+        <Notice
+          announced
+          bare={isShort}
+          tone="warning"
+          message={early.message}
+        />
       )}
       <ButtonPair side={<ProblemOrEndButton trip={trip} />}>
         <Button
