@@ -40,6 +40,7 @@ test('a breakdown: the desk sends a relief bus, and the rider scans its code', a
   await press(portal, 'Send a relief bus');
   await submit(portal, 'Save changes', { Driver: /Ines/, Vehicle: /KT 77/ });
   await expect(shown(rider.page, /KT\s77 is being sent/)).toBeVisible();
+  await expect(shown(portal, 'has yet to take over, in KT 77')).toBeVisible();
 
   // It sets off from beyond the rider's stop, which mustn't count as passed.
   const relief = await product.openPhone(reliefDriver);

@@ -24,6 +24,7 @@ import { CloseStops } from './migrations/1799366400042-CloseStops';
 import { AddOperators } from './migrations/1799366400044-AddOperators';
 import { ChooseLanguages } from './migrations/1799366400045-ChooseLanguages';
 import { KeepFailedRides } from './migrations/1799366400048-KeepFailedRides';
+import { KeepRelievedPlates } from './migrations/1799366400049-KeepRelievedPlates';
 
 const MIGRATION_LOCK = 5_100_510;
 
@@ -63,6 +64,7 @@ export const createDataSource = (
       AddOperators,
       ChooseLanguages,
       KeepFailedRides,
+      KeepRelievedPlates,
     ],
     // Selects gen_random_uuid(), which PostgreSQL 13 and later have built in.
     uuidExtension: 'pgcrypto',

@@ -162,6 +162,9 @@ test('another bus for the same driver is a relief, which ends the breakdown on T
   const coming = await site.reportAt('05:30', stops[3]);
   expect(coming).toMatchObject({ problem: null, relief: 'on_its_way' });
   expect(coming.stops.filter(({ passed }) => passed)).toEqual([]);
+  expect((await ok(site.rider, bookingsApi.list)).items).toMatchObject([
+    { plate: 'KT 77', relievedPlates: ['KT 4821'] },
+  ]);
 });
 
 test('a driver who is given a broken-down bus can take the report back, but no rider’s', async () => {

@@ -62,6 +62,8 @@ export const bookingSchema = z.object({
   checkedInAt: instantSchema.nullable(),
   checkInMethod: checkInMethodSchema.nullable(),
   cancelCause: cancelCauseSchema.nullable(),
+  /** Of the buses that broke down on this trip before `plate` took over. */
+  relievedPlates: z.array(z.string()).nullish(),
   /** A no-show that an admin excused, or whose bus had broken down. */
   excused: z.boolean(),
 

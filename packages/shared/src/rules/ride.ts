@@ -183,3 +183,9 @@ export function remarkOn(seat: Booking) {
   if (seat.status !== 'no_show' || countsAgainstRider(seat)) return null;
   return minutesLeftEarly(seat) ? 'left_early' : 'excused';
 }
+
+/** Each bus that has run the seat's trip, in order. */
+export const platesOf = (seat: Pick<Booking, 'plate' | 'relievedPlates'>) => [
+  ...(seat.relievedPlates ?? []),
+  seat.plate,
+];

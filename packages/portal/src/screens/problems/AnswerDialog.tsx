@@ -10,6 +10,7 @@ import {
 import { boardingApi } from '@shiftline/shared/contracts/boarding';
 import { driverProblemKindSchema } from '@shiftline/shared/contracts/problems';
 import { countsAgainstRider, wasCutOff } from '@shiftline/shared/rules/noShows';
+import { platesOf } from '@shiftline/shared/rules/ride';
 import { Link } from 'react-router';
 import { Banner } from '../../components/Banner';
 import { DetailList } from '../../components/DetailList';
@@ -52,7 +53,7 @@ function RideFacts({ problem }: { problem: ProblemRecord }) {
             {shortName(problem)}, {day(problem.departAt)}
           </Anchor>
         ),
-        Bus: `${problem.plate} · ${problem.driverNames.join(', then ')}`,
+        Bus: `${platesOf(booking ?? problem).join(', then ')} · ${problem.driverNames.join(', then ')}`,
         Pickup: booking && `${time(booking.pickupAt)} ${booking.stopName}`,
         'The bus left that stop':
           booking?.tripStatus === 'completed' &&

@@ -57,9 +57,11 @@ export class TripEntity {
   @ReferenceColumn('users') driverId!: string;
   /** When each earlier driver was replaced on the road, by their id. */
   @Column('jsonb', { default: {} }) relievedAt!: Record<string, string>;
+  /** Of the buses that broke down on the road before `plate` took over. */
+  @Column('jsonb', { nullable: true }) relievedPlates!: string[] | null;
   /** The sign-in whose positions count. It may have ended since. */
   @Column('uuid', { nullable: true }) sharingSignInId!: string | null;
-  /** Its driver changed on the road, and the new one hasn't taken over. */
+  /** It was given a relief on the road, whose driver hasn't taken over. */
   @Column('boolean', { default: false }) awaitsTakeOver!: boolean;
   /** For each take-over, when the last position before it was recorded. */
   @Column('jsonb', { default: [] }) handovers!: { after: string | null }[];

@@ -22,7 +22,7 @@ export const selectBookings = (source: string) => `
     ${pinSql('t', 's', 'lat')} AS "stopLat", ${pinSql('t', 's', 'lng')} AS "stopLng",
     b."meetingPoint", b."dropOffStopId", b."destinationName", b.direction,
     b."shiftDate", b."cancelCause", t."routeId", t."routeName", t.plate,
-        b.excused, t."cutShort", t.problem, ${BUS_LEFT_AT} AS "busLeftAt",
+        t."relievedPlates", b.excused, t."cutShort", t.problem, ${BUS_LEFT_AT} AS "busLeftAt",
     t.status AS "tripStatus", ${isoText('t', 'departAt', 'finishAt')},
     ${isoText('b', 'createdAt', 'checkedInAt', 'pickupAt', 'arriveAt')}
   FROM ${source} b JOIN stops s ON s.id = b."stopId" JOIN trips t ON t.id = b."tripId"`;

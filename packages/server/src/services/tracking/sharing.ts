@@ -64,10 +64,14 @@ export const awaitTakeOver: Handler<'tripsChanged'> = async (
     const isRelieved = hasReliefBus || after.driverId !== before.driverId;
     if (after.status !== 'started' || !isRelieved) continue;
     ids.push(after.id);
+    const trip = await tx.db.findOneByOrFail(TripEntity, { id: after.id });
     await tx.db.update(TripEntity, after.id, {
       awaitsTakeOver: true,
-      // Even the same phone will then be on another bus.
-      ...(hasReliefBus && { sharingSignInId: null }),
+      ...(hasReliefBus && {
+        relievedPlates: [...(trip.relievedPlates ?? []), before.plate],
+        // Even the same phone will then be on another bus.
+        sharingSignInId: null,
+      }),
     });
   }
   if (ids.length === 0) return;

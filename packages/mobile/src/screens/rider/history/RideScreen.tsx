@@ -6,7 +6,7 @@ import {
   type RiderProblemKind,
 } from '@shiftline/shared/contracts/problems';
 import { minutesLeftEarly } from '@shiftline/shared/rules/noShows';
-import { remarkOn } from '@shiftline/shared/rules/ride';
+import { platesOf, remarkOn } from '@shiftline/shared/rules/ride';
 import type { LucideIcon } from 'lucide-react-native';
 import Backpack from 'lucide-react-native/icons/backpack';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -110,8 +110,7 @@ const factRow = (label: string, value: string, colour?: ColourName) => (
 function RideFacts({ booking }: { booking: Booking }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { pickupAt, stopName, checkedInAt, busLeftAt, routeName, plate } =
-    booking;
+  const { pickupAt, stopName, checkedInAt, busLeftAt, routeName } = booking;
   const minutes = minutesLeftEarly(booking);
   const leftAt = busLeftAt && format.time(busLeftAt);
   const remark = remarkOn(booking);
@@ -143,7 +142,10 @@ function RideFacts({ booking }: { booking: Booking }) {
             : factRow(t('history.ride.busLeft'), leftAt))}
         {checkedInAt &&
           factRow(t('history.ride.checkedIn'), format.time(checkedInAt))}
-        {factRow(t('ride.pass.bus'), dotJoin(routeName, plateText(plate)))}
+        {factRow(
+          t('ride.pass.bus'),
+          dotJoin(routeName, platesOf(booking).map(plateText).join(' → '))
+        )}
       </ListCard>
       {remark && <Notice message={t(`history.explained.${remark}`)} />}
     </>
