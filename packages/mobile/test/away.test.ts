@@ -1,8 +1,8 @@
 // Days away, from Profile.
 
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { absencesApi } from '@shiftline/shared/contracts/absences';
-import { createPhone, openTab, pass, tap } from './support/phone';
+import { createPhone, openTab, pick, tap } from './support/phone';
 
 test('says which seat the cut-off keeps, before and after, and can be ended', async () => {
   const phone = createPhone({ at: '2027-01-12 04:50' });
@@ -12,11 +12,7 @@ test('says which seat the cut-off keeps, before and after, and can be ended', as
   await phone.open();
   await openTab('Profile');
   await tap(/Days away/);
-  await tap(/^Last day/);
-  await act(async () =>
-    screen.getByTestId('date-time-dialog').props.given.onPick('2027-01-13')
-  );
-  await pass(50);
+  await pick('Last day', '2027-01-13');
 
   const keptSeat = () => [
     screen.getByText('Too late to release 1 seat'),

@@ -2,6 +2,7 @@
 // the organisation's data or text that went around i18n.
 
 import { screen } from '@testing-library/react-native';
+import { LANGUAGES } from '@shiftline/shared/words/languages';
 import { i18n } from '../src/i18n/i18n';
 import { createPhone, tap } from './support/phone';
 import { driverPhone, riderPhone } from './support/runningPhones';
@@ -21,6 +22,8 @@ beforeAll(async () => {
   texts.calendar.patterns = english.calendar.patterns;
   i18n.addResourceBundle('qaa', 'translation', texts);
   await i18n.changeLanguage('qaa');
+  // As it starts, the app would choose a language that it knows.
+  jest.spyOn(i18n, 'changeLanguage').mockResolvedValue(i18n.t);
 });
 
 function textsIn(node): string[] {
@@ -35,7 +38,7 @@ const wordsIn = (text: string) => text.match(/[A-Za-z]{3,}/g) ?? [];
 
 /** Checks the screen on show, and the one after each tap. */
 async function walk(data: unknown, controls: string[]) {
-  const dataWords = new Set<string>();
+  const dataWords = new Set<string>([LANGUAGES.en.ownName]);
   JSON.stringify(data, (key, value) => {
     if (/name|email|meetingPoint|reason/i.test(key) && value)
       wordsIn(value).forEach(word => dataWords.add(word));

@@ -24,6 +24,7 @@ test('Sign in offers a password and a code, and no way to sign up', async () => 
   const controls = screen.getAllByRole(/button|link/);
 
   expect(controls.map(({ props }) => props.accessibilityLabel)).toEqual([
+    'Language, English',
     'Show what you typed',
     'Sign in',
     'Email me a code instead',

@@ -5,20 +5,12 @@ import { ScrollView } from 'react-native';
 import { ApiError } from '@shiftline/shared/client/apiError';
 import { requestsApi } from '@shiftline/shared/contracts/requests';
 import { berlin } from '../support/fakeSite';
-import { createPhone, fillIn, pass, tap } from '../support/phone';
-
-const dialog = () => screen.getByTestId('date-time-dialog').props.given;
+import { createPhone, dialog, fillIn, pass, pick, tap } from '../support/phone';
 
 async function openForm(phone = createPhone()) {
   await phone.open();
   await tap(/extra trip/i);
   return phone;
-}
-
-async function pick(label: 'Date' | 'Time', value: string) {
-  await tap(new RegExp(`^${label}`));
-  await act(async () => dialog().onPick(value));
-  await pass(50);
 }
 
 test('at 00:30 on 1 April the form sends 1 April and the home stop’s twin', async () => {

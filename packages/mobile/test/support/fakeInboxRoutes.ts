@@ -11,7 +11,10 @@ import {
 } from '@shiftline/shared/contracts/notifications';
 import {
   requestsApi,
+  type Outlook,
   type RequestToReview,
+  type TeamJourney,
+  type TeamMember,
 } from '@shiftline/shared/contracts/requests';
 import { describeNotice } from '@shiftline/shared/words/noticeText';
 import type { FakeServer } from './fakeServer';
@@ -58,6 +61,7 @@ export function serveNotifications(server: FakeServer) {
 
 export function serveRequests(server: FakeServer, site: FakeSite) {
   const requests: RequestToReview[] = [];
+  const team: (TeamMember & { outlook: Outlook })[] = [];
   const { account, toHome } = site;
   const noTrip = { verdict: 'no_trip', seat: null } as const;
 
@@ -95,6 +99,35 @@ export function serveRequests(server: FakeServer, site: FakeSite) {
     return requests[0];
   }
 
+  /** `outlook` is what keeping them late would do, at any time. */
+  function addTeamMember(fullName: string, more?: Partial<(typeof team)[0]>) {
+    team.push({
+      id: randomUUID(),
+      fullName,
+      staffNumber: null,
+      routeName: toHome.name,
+      outlook: noTrip,
+      ...more,
+    });
+    return team.at(-1)!;
+  }
+
+  const previewTeam = ({ riderIds }: TeamJourney) =>
+    riderIds.map(riderId => ({
+      ...team.find(({ id }) => id === riderId)!,
+      riderId,
+      request: requests.find(one => one.riderId === riderId) ?? null,
+    }));
+
+  const bookingFor = ({ seat }: Outlook): RequestToReview['booking'] =>
+    seat && {
+      id: randomUUID(),
+      status: 'booked',
+      pickupAt: seat.pickupAt,
+      stopName: toHome.stops[0].name,
+      meetingPoint: toHome.stops[0].meetingPoint,
+    };
+
   const settleAs =
     (status: string) =>
     ({ params, body }) =>
@@ -118,5 +151,23 @@ export function serveRequests(server: FakeServer, site: FakeSite) {
   server.on(requestsApi.withdraw, settleAs('withdrawn'));
   server.on(requestsApi.approve, settleAs('approved'));
   server.on(requestsApi.decline, settleAs('declined'));
-  return { addRequest };
+  server.on(requestsApi.team, () => ({ items: team }));
+  server.on(requestsApi.previewTeam, ({ body }) => ({
+    items: previewTeam(body),
+  }));
+  server.on(requestsApi.approveTeam, ({ body }) => ({
+    items: previewTeam(body).map(
+      ({ riderId, fullName, outlook, request }) =>
+        request ??
+        addRequest({
+          ...body,
+          riderId,
+          riderName: fullName,
+          status: 'approved',
+          tripId: outlook.seat?.tripId ?? null,
+          booking: bookingFor(outlook),
+        })
+    ),
+  }));
+  return { addRequest, addTeamMember };
 }

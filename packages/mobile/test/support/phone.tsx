@@ -34,6 +34,16 @@ export async function fillIn(label: string, text: string) {
   await pass(50);
 }
 
+/** What the app has handed to the open date or time dialog. */
+export const dialog = () => screen.getByTestId('date-time-dialog').props.given;
+
+/** Chooses a date or a time in the field with this label. */
+export async function pick(label: string, value: string) {
+  await tap(new RegExp(`^${label}`));
+  await act(async () => dialog().onPick(value));
+  await pass(50);
+}
+
 interface Options extends Partial<Account> {
   /** Berlin time. A Tuesday by default. */
   at?: string;

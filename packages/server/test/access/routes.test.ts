@@ -29,7 +29,7 @@ const FORMER_ADMINS = {
   'a deactivated admin': ours.leaver,
   'a demoted admin': { ...ours.otherRider, role: 'admin' },
 };
-const BEFORE_OWN_PASSWORD = ['GET /me', 'PUT /me/password'];
+const BEFORE_OWN_PASSWORD = ['GET /me', 'PATCH /me', 'PUT /me/password'];
 const RIDERS_OWN = [
   ours.rider,
   ours.booking,
