@@ -15,6 +15,7 @@ import {
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { at } from '../support/runningTrip';
+import { createSite } from '../support/site';
 import { startTestServer } from '../support/testServer';
 import { badMorning } from './badMorning';
 
@@ -208,6 +209,45 @@ test('a bus that left early shows on Today, in History and in exports', async ()
     'Excused: bus left 4 min early'
   );
 });
+
+test.each([
+  [
+    'was cut short',
+    false,
+    { cutShort: true },
+    { status: 'cancelled', cancelCause: 'trip' },
+  ],
+  ['never started', false, { status: 'scheduled' }, {}],
+  ['was excused', false, {}, { status: 'no_show', excused: true }],
+  ['was missed', true, {}, { status: 'no_show' }],
+  [
+    'was given up',
+    true,
+    { cutShort: true },
+    { status: 'cancelled', cancelCause: 'rider' },
+  ],
+  ['was taken', true, {}, { status: 'attended' }],
+])(
+  'if the ride to work %s, missing the bus home counts: %s',
+  async (_, counts, trip, seat) => {
+    const site = await createSite(server);
+    await site.addBooking(
+      await site.addTrip(at('05:10'), { status: 'completed', ...trip }),
+      site.rider,
+      seat
+    );
+    const home = await site.addTrip(at('14:15'), { route: site.toHome });
+    await site.addBooking(home);
+    clock.set(at('14:15'));
+    await ok(site.driver, boardingApi.start, { params: home });
+    await ok(site.driver, boardingApi.end, { params: home, body: {} });
+    const [ride] = (await ok(site.rider, bookingsApi.history)).items;
+    expect([ride.status, countsAgainstRider(ride)]).toEqual([
+      'no_show',
+      counts,
+    ]);
+  }
+);
 
 test('SQL and TypeScript agree on what is early', async () => {
   const pickupAt = at('05:28');

@@ -19,5 +19,6 @@ export class WalkOnEntity {
   @InstantColumn({ nullable: true }) askedAt!: Date | null;
   /** The seat that was moved here, to put back if the driver undoes it. */
   @Column('jsonb', { nullable: true })
-  formerSeat!: (SeatChoice & { source: BookingSource }) | null;
+  formerSeat!:
+    (SeatChoice & { source: BookingSource; rosterDate?: string }) | null;
 }

@@ -5,7 +5,6 @@ import { isBrokenDown } from '@shiftline/shared/rules/stranded';
 import { addMinutes } from '@shiftline/shared/rules/time';
 import { AUTO_CLOSE_AFTER_MIN } from '@shiftline/shared/rules/trips';
 import { LessThanOrEqual } from 'typeorm';
-import { BookingEntity } from '../../db/entities/Booking';
 import { ProblemEntity } from '../../db/entities/Problem';
 import { TripEntity } from '../../db/entities/Trip';
 import { idsOf } from '../../lib/collections';
@@ -26,6 +25,7 @@ import {
   requireCorrectable,
   whenTapped,
 } from './crewActions';
+import { markNoShows } from './endTrip.sql';
 
 interface Ending {
   endedAt: Date;
@@ -43,11 +43,7 @@ async function complete(tx: Tx, trip: TripEntity, ending: Ending) {
       tripId,
       kind: 'broken_down',
     });
-    await tx.db.update(
-      BookingEntity,
-      { tripId, status: 'booked' },
-      { status: 'no_show', excused }
-    );
+    await markNoShows(tx.db, { tripId, excused });
     await recordStopTimes(tx, await readTrackedTrip(tx, trip, tripId));
     await closeProblemsOfTrips(tx, trip, [trip]);
   }

@@ -90,6 +90,7 @@ export async function seatWalkOn(
     stopId: held.stopId,
     dropOffStopId: held.dropOffStopId,
     source: held.source,
+    rosterDate: held.rosterDate ?? undefined,
   };
   await tx.db.upsert(WalkOnEntity, { ...key, askedAt: null, formerSeat }, [
     'tripId',
