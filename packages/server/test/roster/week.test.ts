@@ -48,3 +48,12 @@ test('someone who is away shows so, and needs no seat', async () => {
     demand: [{ date: '2027-01-19', needed: 2 }],
   });
 });
+
+test('a gap stops counting once its bus has left', async () => {
+  await plant.roster('E');
+  await plant.roster('E', await plant.addRider());
+  server.clock.set(berlin(`${MONDAY} 05:01`));
+  expect((await summary()).gaps).toMatchObject([{ legs: 1 }]);
+  server.clock.set(berlin(`${MONDAY} 14:16`));
+  expect((await summary()).gaps).toEqual([]);
+});

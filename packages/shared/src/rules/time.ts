@@ -16,7 +16,8 @@ export const CLOCK_SKEW_MS = 30 * SECOND_MS;
 
 const DATE = 'YYYY-MM-DD';
 
-export const millis = (time: Time): number => new Date(time).getTime();
+export const millis = (time: Time): number =>
+  typeof time === 'number' ? time : new Date(time).getTime();
 
 export const addMinutes = (time: Time, minutes: number): Date =>
   new Date(millis(time) + minutes * MINUTE_MS);

@@ -25,7 +25,7 @@ import { useDialog } from '../../hooks/useDialog';
 import { LEG_STATES } from '../roster/labels';
 import classes from './Import.module.css';
 import { RejectedRowsButton } from './ImportRows';
-import { isPreview, isRoster } from './labels';
+import { isRoster } from './labels';
 import { byTheirCodes, DayCell, DayDialog, describeDay } from './PreviewDay';
 
 const VIEWS: Record<PeopleFilter, { label: string; empty: string }> = {
@@ -141,10 +141,7 @@ export function ImportGrid({ job }: { job: ImportJob }) {
                 />
               </>
             }
-            actions={
-              show === 'attention' &&
-              isPreview(job) && <RejectedRowsButton job={job} />
-            }
+            actions={show === 'attention' && <RejectedRowsButton job={job} />}
             columns={[
               { title: 'Person', sort: 'fullName', render: renderPerson },
               ...job.dates.map(dayColumn),

@@ -12,7 +12,9 @@ import { listNames } from '@shiftline/shared/rules/names';
 import { useState } from 'react';
 import { ActionButton } from '../../components/ActionButton';
 import { ErrorBanner } from '../../components/ErrorBanner';
+import { toastError } from '../../helpers/toast';
 import { useRecord } from '../../hooks/queries/api';
+import { useImportBusy, useImportMutation } from '../../hooks/queries/imports';
 import { useShifts } from '../../hooks/queries/shifts';
 import { useUrlQuery } from '../../hooks/useUrlQuery';
 import { PickShiftsDialog } from './PickShiftsDialog';
@@ -161,41 +163,58 @@ const OMISSIONS: Record<Omission, string> = {
 
 export function LeftOutQuestions({ job }: { job: ImportJob }) {
   const { set } = useUrlQuery(importsApi.people.query);
+  const recheck = useImportMutation(importsApi.recheck, job.id);
+  const busy = useImportBusy(job.id);
   const { release = [] } = job.answers;
-  return job.leftOut.map(({ omission, seats, people }) => {
+  const show = () => set({ show: 'left_out' });
+  const listAndShow = () =>
+    recheck.mutate(
+      { listsDropped: true },
+      { onSuccess: show, onError: toastError }
+    );
+
+  return job.leftOut.map(({ omission, seats, people, isListed }) => {
     const others = release.filter(one => one !== omission);
     const isReleased = release.includes(omission);
     return (
       <Question
         key={omission}
-        kind={job.answers.release ? 'answered' : 'open'}
+        kind={job.answers.release || !isListed ? 'answered' : 'open'}
         control={
           <>
-            <Button variant="subtle" onClick={() => set({ show: 'left_out' })}>
+            <Button
+              variant="subtle"
+              loading={!isListed && busy}
+              onClick={isListed ? show : listAndShow}
+            >
               Show the seats
             </Button>
-            <Answers
-              job={job}
-              answers={[
-                {
-                  label: 'Keep',
-                  check: { release: others },
-                  isGiven: !isReleased,
-                },
-                {
-                  label: 'Release',
-                  check: { release: [...others, omission] },
-                  isGiven: isReleased,
-                },
-              ]}
-            />
+            {isListed && (
+              <Answers
+                job={job}
+                answers={[
+                  {
+                    label: 'Keep',
+                    check: { release: others },
+                    isGiven: !isReleased,
+                  },
+                  {
+                    label: 'Release',
+                    check: { release: [...others, omission] },
+                    isGiven: isReleased,
+                  },
+                ]}
+              />
+            )}
           </>
         }
       >
         <b>
           {OMISSIONS[omission]} {countPeople(people)}.
         </b>{' '}
-        Keep their {countOf(seats, 'seat')} from earlier imports?
+        {isListed
+          ? `Keep their ${countOf(seats, 'seat')} from earlier imports?`
+          : `They keep their ${countOf(seats, 'seat')} from earlier imports.`}
       </Question>
     );
   });

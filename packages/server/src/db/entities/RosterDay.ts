@@ -10,6 +10,8 @@ export interface OpenLeg {
   state: GapReason | 'later';
   /** A seat of this shift date would fill it. */
   shiftDate: string;
+  /** When it is too late to fill, in milliseconds. */
+  until: number;
   /** Of the seat that they have, which doesn't fit. */
   tripId?: string;
 }

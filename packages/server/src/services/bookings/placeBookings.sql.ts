@@ -19,12 +19,13 @@ import { statement } from '../../db/statement';
 import { servedStops } from '../network/stops.sql';
 import { SEAT_REFUSAL_CODES } from './seatRefusals';
 
+const REQUEST_COLUMNS = `index int, "riderId" uuid, "tripId" uuid, "stopId" uuid,
+  "dropOffStopId" uuid, replaces uuid, trades boolean, "arrivedAt" timestamptz, "rosterDate" date`;
+
 /** Each request with its rider, who is locked before any trip. */
 const REQUESTED = `
   SELECT request.*, rider.*
-  FROM json_to_recordset($requests) AS request(index int, "riderId" uuid,
-    "tripId" uuid, "stopId" uuid, "dropOffStopId" uuid, replaces uuid, trades boolean,
-    "arrivedAt" timestamptz, "rosterDate" date)
+  FROM json_to_recordset($requests) AS request(${REQUEST_COLUMNS})
   LEFT JOIN LATERAL (
     SELECT active AND role IN ('rider', 'manager') AS rides, "routeId" AS "ownRouteId"
     FROM users WHERE id = request."riderId" AND "orgId" = $orgId LIMIT 1 FOR SHARE
@@ -32,35 +33,42 @@ const REQUESTED = `
 
 /** The rules that a policy turns on. */
 const POLICY_REFUSAL = `CASE
-  WHEN $ownRouteOnly AND (request."ownRouteId" IN (r.id, r."pairedRouteId")) IS NOT TRUE
-    THEN 'not_your_route'
+  WHEN $ownRouteOnly AND (request."ownRouteId" IN (trip."routeId", seen."pairedRouteId"))
+    IS NOT TRUE THEN 'not_your_route'
   WHEN NOT $withinBookingWindow THEN NULL
   WHEN coalesce(request."arrivedAt", $now)
-    >= trip."departAt" - o."bookingCutoffMin" * interval '1 min' THEN 'booking_closed'
+    >= trip."departAt" - seen."bookingCutoffMin" * interval '1 min' THEN 'booking_closed'
   WHEN $now < trip."departAt" - interval '${BOOKING_WINDOW_DAYS * 24} hours' THEN 'not_open_yet'
   END`;
 
-/** `trip` is as it stands under its lock, and `seen` as it was before the wait. */
-const LOOK_UPS = `
+/**
+ * Looked up once for all who ask for the same trip and stops. `trip` is as it
+ * stands under its lock, and `seen` as it was before the wait.
+ */
+const JOURNEYS = `(
+    SELECT "tripId", "stopId", "dropOffStopId", array_agg(requested) AS requests
+    FROM requested GROUP BY 1, 2, 3 ORDER BY 1, 2, 3
+  ) asked
   LEFT JOIN LATERAL (
-    SELECT * FROM trips WHERE id = request."tripId" AND "orgId" = $orgId
+    SELECT * FROM trips WHERE id = asked."tripId" AND "orgId" = $orgId
     LIMIT 1 FOR NO KEY UPDATE
   ) trip ON true
   LEFT JOIN LATERAL (
-    SELECT t.revision, t."seatsTaken", ${POLICY_REFUSAL} AS "policyRefusal"
-    FROM trips t JOIN routes r ON r.id = t."routeId" JOIN organisations o ON o.id = t."orgId"
-    WHERE t.id = trip.id LIMIT 1
+    SELECT revision, "seatsTaken",
+      (SELECT "pairedRouteId" FROM routes WHERE $ownRouteOnly AND id = t."routeId"),
+      (SELECT "bookingCutoffMin" FROM organisations WHERE id = $orgId)
+    FROM trips t WHERE id = trip.id LIMIT 1
   ) seen ON true
   LEFT JOIN LATERAL (
-    SELECT ${replacementSql('trip', 'request."stopId"')} AS "stopId",
+    SELECT ${replacementSql('trip', 'asked."stopId"')} AS "stopId",
       ${replacementSql('trip', 'stops.id')} AS "dropOffStopId", id AS "askedEndId"
     FROM ${servedStops('trip."routeId"')} AND trip."closedStops" IS NOT NULL
-      AND id = coalesce(request."dropOffStopId", id)
+      AND id = coalesce(asked."dropOffStopId", id)
     ORDER BY seq DESC LIMIT 1
   ) diverted ON true
   CROSS JOIN LATERAL (
-    SELECT coalesce(diverted."stopId", request."stopId") AS "stopId",
-      coalesce(diverted."dropOffStopId", request."dropOffStopId") AS "dropOffStopId"
+    SELECT coalesce(diverted."stopId", asked."stopId") AS "stopId",
+      coalesce(diverted."dropOffStopId", asked."dropOffStopId") AS "dropOffStopId"
   ) ends
   LEFT JOIN LATERAL (
     SELECT * FROM ${stopsOfTripSql('trip')} WHERE id = ends."stopId" LIMIT 1
@@ -69,7 +77,11 @@ const LOOK_UPS = `
     SELECT name, "offsetMin" FROM ${stopsOfTripSql('trip')}
     WHERE seq > stop.seq AND id = coalesce(ends."dropOffStopId", id)
     ORDER BY seq DESC LIMIT 1
-  ) destination ON true
+  ) destination ON true`;
+
+const EACH_REQUEST = `
+  CROSS JOIN LATERAL unnest(asked.requests)
+    AS request(${REQUEST_COLUMNS}, rides boolean, "ownRouteId" uuid)
   LEFT JOIN LATERAL (
     SELECT * FROM bookings
     WHERE "riderId" = request."riderId" AND "shiftDate" = trip."shiftDate"
@@ -81,6 +93,7 @@ const LOOK_UPS = `
   ) absence ON true
   CROSS JOIN LATERAL (
     SELECT held."tripId" IS DISTINCT FROM trip.id AND request.trades IS NOT TRUE AS "needsSeat",
+      ${POLICY_REFUSAL} AS "policyRefusal",
       trip.capacity - trip."seatsTaken"
         - CASE WHEN $behindWaitingList THEN trip.waiting ELSE 0 END AS "seatsLeft"
   ) need`;
@@ -96,8 +109,8 @@ const OBSTACLE = `CASE
       IS NOT DISTINCT FROM (trip.id, ends."stopId", ends."dropOffStopId")
     AND held.id = coalesce(request.replaces, held.id) THEN 'unchanged'
   WHEN ${isTripOverSql('trip', '$now')} THEN 'trip_over'
-  WHEN held."tripId" IS DISTINCT FROM trip.id AND seen."policyRefusal" IS NOT NULL
-    THEN seen."policyRefusal"
+  WHEN held."tripId" IS DISTINCT FROM trip.id AND "policyRefusal" IS NOT NULL
+    THEN "policyRefusal"
   WHEN stop.seq IS NULL THEN 'unknown_stop'
   WHEN destination.name IS NULL
     AND coalesce(diverted."stopId", diverted."dropOffStopId") IS NOT NULL THEN 'stop_closed'
@@ -126,12 +139,12 @@ const JUDGED = `
     ${usualStop('usualDropOffId', 'dropOffStopId', '"askedEndId"')},
     trip."shiftDate", trip.direction, trip."driverId",
     coalesce(held.id, gen_random_uuid()) AS "bookingId", held."tripId" AS "heldTripId",
-        request."rosterDate", "needsSeat", "seatsLeft",
+    request."rosterDate", "needsSeat", "seatsLeft",
     stop.name AS "stopName", stop."meetingPoint", destination.name AS "destinationName",
     trip."departAt" + stop."offsetMin" * interval '1 min' AS "pickupAt",
     trip."departAt" + destination."offsetMin" * interval '1 min' AS "arriveAt",
     ${OBSTACLE} AS obstacle
-  FROM (SELECT * FROM requested ORDER BY "tripId") request ${LOOK_UPS}`;
+  FROM ${JOURNEYS} ${EACH_REQUEST}`;
 
 /** Of a rider's requests that exclude each other, the later ones wait a round. */
 const CONTENDING = `

@@ -88,17 +88,18 @@ interface Seated {
 }
 export type Placement = Seated | { outcome: 'refused'; code: SeatRefusalCode };
 
-const REQUEST_FIELDS = [
-  'index',
-  'riderId',
-  'tripId',
-  'stopId',
-  'dropOffStopId',
-  'replaces',
-  'arrivedAt',
-  'rosterDate',
-  'trades',
-];
+/** Only what the statement reads: callers' requests carry much more. */
+const toRow = (index: number, request?: SeatRequest, trades?: true) => ({
+  index,
+  trades,
+  riderId: request?.riderId,
+  tripId: request?.tripId,
+  stopId: request?.stopId,
+  dropOffStopId: request?.dropOffStopId,
+  replaces: request?.replaces,
+  arrivedAt: request?.arrivedAt,
+  rosterDate: request?.rosterDate,
+});
 
 function toPlacement({
   outcome,
@@ -159,11 +160,11 @@ export async function placeBookings(
 
   /** Returns the requests that have to be judged again. */
   async function runRound(indexes: number[], trades?: true) {
-    const round = indexes.map(index => ({ ...requests[index], index, trades }));
+    const round = indexes.map(index => toRow(index, requests[index], trades));
     const results = await judgeAndWrite(tx.db, {
       ...policy,
       orgId,
-      requests: JSON.stringify(round, REQUEST_FIELDS),
+      requests: JSON.stringify(round),
       strandedIds: idsOf(stranded),
       now: tx.clock.now(),
     });

@@ -68,11 +68,8 @@ export const applyImport: BulkTask<Caller> = {
     }
     const summary = await readSummary(tx, job);
     const { counts, findings } = await addUpPeople(tx, job, summary.counts);
-    const codes = (findings.answeredCodes ?? []).flatMap(({ code, meaning }) =>
-      meaning === 'off' ? code.toLowerCase() : []
-    );
-    if (job.layout === 'grid' || codes.length > 0)
-      await forgetCodes(tx.db, { importId: id, codes });
+    if (job.kind === 'shifts')
+      await forgetCodes(tx.db, { importId: id, orgId: job.orgId });
     if (findings.changedDays > 0) await startRosterNotices(tx, caller);
     await tx.db.update(ImportJobEntity, id, {
       counts,

@@ -24,7 +24,8 @@ export function tallyOf({ userId, days }: PreviewPerson): Tally {
   for (const { duty, saves, unread, omission, legs } of days) {
     if (saves) count('saves');
     if (omission) count('omission');
-    if (unread || legs.some(({ state }) => isGap(state))) count('attention');
+    if (unread || (duty && legs.some(({ state }) => isGap(state))))
+      count('attention');
     for (const { action, state } of duty ? legs : []) {
       if (action) count(action);
       if (!action || state !== 'booked') count(state);

@@ -1,5 +1,7 @@
 // Imports' statements.
 
+import { idSchema } from '@shiftline/shared/contracts/fields';
+import { z } from 'zod';
 import { statement } from '../../db/statement';
 
 /** A write over a set, sent by column, which PostgreSQL parses faster than rows. */
@@ -43,13 +45,42 @@ export const insertImportPeople = statement({
       unnest(string_to_array($days, chr(10))::json[])) given`,
 });
 
-/** A write over a set. A code may say why someone is off, so it isn't kept. */
+const withOff = (column: string, isCode = 'true') => `(
+  SELECT json_object_agg(key, CASE WHEN ${isCode} AND lower(value COLLATE natural_order)
+    IN (SELECT code FROM off) THEN 'Off' ELSE value END)
+  FROM json_each_text(${column}))`;
+
+/**
+ * A write over a set. A code may say why someone is off, so it isn't kept. Only
+ * a faulty row keeps its days, for the download.
+ */
 export const forgetCodes = statement({
-  params: ['importId', 'codes'],
+  params: ['importId', 'orgId'],
   text: `
-    UPDATE import_rows SET days = NULL, cells = (cells::jsonb - 'shift' - 'status')::json
-    WHERE "importId" = $importId AND (days IS NOT NULL
-      OR ARRAY[lower(cells ->> 'shift'), lower(cells ->> 'status')] && $codes::text[])`,
+    WITH off AS (SELECT code FROM import_codes WHERE "orgId" = $orgId AND meaning = 'off')
+    UPDATE import_rows SET cells = ${withOff('cells', `key IN ('shift', 'status')`)},
+      days = CASE WHEN problem IS NOT NULL THEN ${withOff('days')} END
+    WHERE "importId" = $importId AND (days IS NOT NULL OR EXISTS (
+      SELECT FROM off WHERE code IN (lower(cells ->> 'shift' COLLATE natural_order),
+        lower(cells ->> 'status' COLLATE natural_order))))`,
+});
+
+/** A count over a set: their coming seats from imports, booked or still to be. */
+export const countImportedSeats = statement({
+  params: ['orgId', 'userIds', 'dates', 'now', 'start', 'end'],
+  row: z.object({ id: idSchema, seats: z.int() }),
+  text: `
+    SELECT id, count(*) AS seats FROM (
+      SELECT "riderId" AS id FROM trips JOIN bookings seat ON seat."tripId" = trips.id
+      WHERE trips."orgId" = $orgId AND "departAt" > $now AND "departAt" BETWEEN $start AND $end
+        AND seat.status = 'booked' AND source = 'import'
+        AND coalesce("rosterDate", seat."shiftDate") = ANY($dates)
+      UNION ALL
+      SELECT "userId" FROM roster_days,
+        jsonb_to_recordset("openLegs") AS leg(until float8, "tripId" uuid)
+      WHERE "orgId" = $orgId AND date = ANY($dates) AND "openLegs" IS NOT NULL
+        AND leg."tripId" IS NULL AND to_timestamp(until / 1000) > $now
+    ) imported WHERE id = ANY($userIds) GROUP BY id`,
 });
 
 /** A write over a set: someone for whom a newer sheet books a trip isn't off. */

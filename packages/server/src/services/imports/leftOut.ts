@@ -6,26 +6,24 @@ import type {
   PreviewDay,
 } from '@shiftline/shared/contracts/admin/importQuestions';
 import { isPassenger } from '@shiftline/shared/rules/roles';
-import { Any, IsNull, Not } from 'typeorm';
-import { RosterDayEntity } from '../../db/entities/RosterDay';
 import { batchesInTurns, eachInTurns } from '../../lib/batches';
-import { byId, idsOf } from '../../lib/collections';
+import { byId } from '../../lib/collections';
 import type { Caller, Context } from '../context';
-import { selectComingTrips } from '../network/comingWork';
 import { selectSeats, selectStoredDays } from '../roster/roster.sql';
 import { travelWindow } from '../roster/rosterSite';
 import type { Person } from './directory';
+import { countImportedSeats } from './imports.sql';
 import type { OpenSheet } from './sheetRoster';
 
 const FEW_PEOPLE = 50;
 const PEOPLE_PER_READ = 100;
 
-/** None if they outnumber those in it: one team's sheet hasn't dropped the other teams. */
 async function readDropped(
   ctx: Context,
   caller: Caller,
   sheet: OpenSheet,
-  dates: string[]
+  dates: string[],
+  window: ReturnType<typeof travelWindow>
 ) {
   const others = byId(
     sheet.directory.everyone.filter(
@@ -36,33 +34,17 @@ async function readDropped(
     )
   );
   if (others.size === 0) return [];
-  const most = Math.max(FEW_PEOPLE, sheet.people.size);
-  const ids = [...others.keys()];
-  const seated = await selectComingTrips(ctx, caller)
-    .innerJoin('bookings', 'seat', 'seat.tripId = trip.id')
-    .select('DISTINCT seat."riderId" AS id')
-    .andWhere({ shiftDate: Any(dates) })
-    .andWhere(
-      `seat.status = 'booked' AND seat.source = 'import' AND seat.riderId = ANY(:ids)`,
-      { ids }
-    )
-    .limit(most + 1)
-    .getRawMany<{ id: string }>();
-  const waiting = await ctx.db
-    .createQueryBuilder(RosterDayEntity, 'rostered')
-    .select('DISTINCT "userId" AS id')
-    .where({
-      orgId: caller.orgId,
-      date: Any(dates),
-      userId: Any(ids),
-      openLegs: Not(IsNull()),
-    })
-    .limit(most + 1)
-    .getRawMany<{ id: string }>();
-  const dropped = new Set(idsOf([...seated, ...waiting]));
-  return dropped.size > most
-    ? []
-    : [...dropped].flatMap(id => others.get(id) ?? []);
+  const counts = await countImportedSeats(ctx.db, {
+    ...window,
+    dates,
+    orgId: caller.orgId,
+    userIds: [...others.keys()],
+    now: ctx.clock.now(),
+  });
+  return counts.flatMap(({ id, seats }) => {
+    const rider = others.get(id);
+    return rider ? { rider, seats } : [];
+  });
 }
 
 /** Adds their days to `sheet.people`. `dates` are in order. */
@@ -79,31 +61,37 @@ export async function addLeftOut(
     const { days, tripRows } = sheet.people.get(rider) ?? {};
     return covered.has(date) && !days?.get(date)?.row && !tripRows?.has(date);
   };
-  const dropped = new Set(await readDropped(ctx, caller, sheet, dates));
+  const window = travelWindow(
+    { from, to },
+    sheet.directory.organisation.timezone
+  );
+  const { release = [], listsDropped } = sheet.job.answers;
+  const absent = await readDropped(ctx, caller, sheet, dates, window);
+  // One team's sheet leaves out all the others, who are only counted until asked for.
+  const isListed =
+    listsDropped ||
+    release.includes('dropped') ||
+    absent.length <= Math.max(FEW_PEOPLE, sheet.people.size);
+  const dropped = new Set(isListed ? absent.map(({ rider }) => rider) : []);
   const riders = byId([...dropped]);
   await eachInTurns(sheet.people.values(), ({ rider }) => {
     if (rider && dates.some(date => isSilent(rider, date)))
       riders.set(rider.id, rider);
   });
 
-  const found = { blank: new Array<string>(), dropped: new Array<string>() };
+  const blank: string[] = [];
   function add(riderId: string, date: string, leg: PreviewDay['legs'][number]) {
     const rider = riders.get(riderId);
     if (!rider || !isSilent(rider, date)) return;
     const omission = dropped.has(rider) ? 'dropped' : 'blank';
     const { days } = sheet.personFor(rider);
     const day: PreviewDay = days.get(date) ?? { date, omission, legs: [] };
-    if (sheet.job.answers.release?.includes(omission))
-      day.duty = { kind: 'off' };
+    if (release.includes(omission)) day.duty = { kind: 'off' };
     day.legs.push(leg);
     days.set(date, day);
-    found[omission].push(riderId);
+    if (omission === 'blank') blank.push(riderId);
   }
 
-  const window = travelWindow(
-    { from, to },
-    sheet.directory.organisation.timezone
-  );
   const now = ctx.clock.now().getTime();
   for await (const userIds of batchesInTurns(
     [...riders.keys()],
@@ -124,17 +112,25 @@ export async function addLeftOut(
       ctx.db,
       { userIds, from, to }
     )) {
-      for (const { direction, state } of openLegs ?? [])
-        if (state === 'later') add(userId, date, { direction, state });
+      for (const { direction, state, until, tripId } of openLegs ?? [])
+        if (until > now && !tripId) add(userId, date, { direction, state });
       const day = sheet.people.get(riders.get(userId) ?? '')?.days.get(date);
       if (day?.omission) day.before = duty;
     }
   }
-  return (['blank', 'dropped'] as const)
-    .map(omission => ({
-      omission,
-      seats: found[omission].length,
-      people: new Set(found[omission]).size,
-    }))
-    .filter(({ seats }) => seats > 0);
+  const leftOut: Findings['leftOut'] = [
+    {
+      omission: 'blank',
+      seats: blank.length,
+      people: new Set(blank).size,
+      isListed: true,
+    },
+    {
+      omission: 'dropped',
+      seats: absent.reduce((sum, { seats }) => sum + seats, 0),
+      people: absent.length,
+      isListed,
+    },
+  ];
+  return leftOut.filter(({ seats }) => seats > 0);
 }

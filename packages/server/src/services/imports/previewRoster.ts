@@ -13,11 +13,8 @@ import { eachInTurns } from '../../lib/batches';
 import { byId } from '../../lib/collections';
 import type { Caller, Tx } from '../context';
 import { changesAnything } from '../roster/applyRoster';
-import {
-  planRosterByLine,
-  type PlannedDay,
-  type RosterInput,
-} from '../roster/planRoster';
+import type { PlannedDay } from '../roster/planLeg';
+import { planRosterByLine, type RosterInput } from '../roster/planRoster';
 import { nameIn } from './findPeople';
 import { insertPeople } from './importPeople';
 import { addLeftOut } from './leftOut';

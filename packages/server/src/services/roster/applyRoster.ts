@@ -11,13 +11,8 @@ import { releaseBookings } from '../bookings/releaseBookings';
 import type { Context, Tenant, Tx } from '../context';
 import { readRoutes } from '../network/readRoutes';
 import { lockSetup } from '../organisations/lockSetup';
-import type { PlannedLeg } from './planLeg';
-import {
-  planRoster,
-  type PlannedDay,
-  type PlanOptions,
-  type RosterInput,
-} from './planRoster';
+import type { PlannedDay, PlannedLeg } from './planLeg';
+import { planRoster, type PlanOptions, type RosterInput } from './planRoster';
 import { upsertDays } from './roster.sql';
 import { readRiders } from './rosterSite';
 import { applyWaits } from './rosterWaits';
@@ -32,14 +27,19 @@ const BY_ROSTER = { ...BY_IMPORT, notifyRider: false };
 const openStateOf = ({ state }: PlannedLeg) =>
   isGap(state) || state === 'later' ? state : undefined;
 
-export const storedStateOf = ({ before }: PlannedDay, leg: PlannedLeg) =>
-  before?.openLegs?.find(({ direction }) => direction === leg.direction)?.state;
+export const storedLegOf = ({ before }: PlannedDay, leg: PlannedLeg) =>
+  before?.openLegs?.find(({ direction }) => direction === leg.direction);
 
 export const changesAnything = (day: PlannedDay): boolean =>
   day.isChanged ||
-  day.legs.some(
-    leg => leg.action || openStateOf(leg) !== storedStateOf(day, leg)
-  );
+  day.legs.some(leg => {
+    const stored = storedLegOf(day, leg);
+    return (
+      leg.action ||
+      openStateOf(leg) !== stored?.state ||
+      (stored && stored.until !== leg.until)
+    );
+  });
 
 /** A booking keeps its id only within its shift date. */
 const movesInPlace = ({ held, ride }: PlannedLeg) =>
@@ -107,7 +107,7 @@ function notifyOn(day: PlannedDay, today: string): string | null {
   let date = null;
   for (const leg of day.legs) {
     const { state, action } = leg;
-    const was = day.isChanged ? undefined : storedStateOf(day, leg);
+    const was = day.isChanged ? undefined : storedLegOf(day, leg)?.state;
     if (state === 'opted_out' || (state === 'no_route' && !action)) continue;
     if (was === 'later') {
       if (isGap(state)) date = addDays(day.date, -BOOKING_WINDOW_DAYS);
@@ -130,6 +130,7 @@ function toRow(day: PlannedDay, today: string) {
             direction: leg.direction,
             shiftDate: leg.shiftDate,
             state,
+            until: leg.until,
             tripId: leg.ride?.tripId,
           },
         ]
@@ -144,8 +145,8 @@ function toRow(day: PlannedDay, today: string) {
     userId,
     date,
     duty,
-    openLegs: openLegs.length > 0 ? openLegs : null,
-    releasedIds: releasedIds.length > 0 ? releasedIds : null,
+    openLegs: openLegs.length > 0 ? openLegs : undefined,
+    releasedIds: releasedIds.length > 0 ? releasedIds : undefined,
     notifyOn: notifyOn(day, today),
   };
 }

@@ -2,13 +2,13 @@
 
 import type { CancelCause } from '@shiftline/shared/contracts/bookings';
 import type { Direction } from '@shiftline/shared/contracts/fields';
-import type { LegState } from '@shiftline/shared/contracts/roster';
+import type { Duty, LegState } from '@shiftline/shared/contracts/roster';
 import type { Route, Stop } from '@shiftline/shared/contracts/routes';
 import { isActive } from '@shiftline/shared/rules/bookings';
 import { isPassenger } from '@shiftline/shared/rules/roles';
 import { servesShift } from '@shiftline/shared/rules/shifts';
 import type { WaitRequest } from '../waitlist/writeWaits';
-import type { Bus, Seat } from './roster.sql';
+import type { Bus, Seat, StoredDay } from './roster.sql';
 import {
   lastDeparture,
   type Line,
@@ -29,6 +29,8 @@ export interface PlannedLeg {
   action: 'book' | 'move' | 'release' | null;
   /** That of the buses that serve it. */
   shiftDate: string;
+  /** From then on, no bus that could serve it is left. */
+  until: number;
   /** The seat that they have now. */
   held?: Seat;
   /** The seat that they end up with. */
@@ -38,12 +40,22 @@ export interface PlannedLeg {
     buses: Bus[];
     route: Route;
     pickup: Stop;
-    dropOffStopId: string | null;
+    dropOff: Stop | undefined;
   };
   /** The trip whose waiting list a `full` leg ends up on. */
   waitsFor?: string;
   /** Given if they aren't on that list yet. */
   joins?: WaitRequest;
+}
+
+export interface PlannedDay {
+  userId: string;
+  date: string;
+  duty: Duty;
+  /** The day as it is stored now, if it is. */
+  before?: StoredDay;
+  isChanged: boolean;
+  legs: PlannedLeg[];
 }
 
 export interface DayToPlan {
@@ -144,6 +156,7 @@ export function planLeg(
   const keeping = (held: Seat, state: LegState): PlannedLeg => ({
     direction,
     shiftDate,
+    until: held.departAt,
     state,
     action: null,
     held,
@@ -152,6 +165,7 @@ export function planLeg(
   const without = (state: LegState): PlannedLeg => ({
     direction,
     shiftDate,
+    until: span ? lastDeparture(span, direction) : now,
     state,
     action: made ? 'release' : null,
     held: made,
@@ -183,7 +197,7 @@ export function planLeg(
         buses,
         route: service.route,
         pickup: stops.pickup,
-        dropOffStopId: stops.dropOff?.id ?? null,
+        dropOff: stops.dropOff,
       };
     return leg;
   };
@@ -200,7 +214,9 @@ export function planLeg(
   const buses = serving.filter(
     ({ status, departAt }) => status === 'scheduled' && departAt > now
   );
-  return buses.length > 0
-    ? wanting(lacking('full'), buses)
-    : lacking(whyNoBus(serving, service?.isPastHorizon(span)));
+  if (buses.length === 0)
+    return lacking(whyNoBus(serving, service?.isPastHorizon(span)));
+  const leg = wanting(lacking('full'), buses);
+  if (!leg.ride) leg.until = Math.max(...buses.map(bus => bus.departAt));
+  return leg;
 }

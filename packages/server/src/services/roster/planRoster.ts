@@ -4,7 +4,6 @@
 import { directionSchema } from '@shiftline/shared/contracts/fields';
 import type { Duty } from '@shiftline/shared/contracts/roster';
 import { isActive } from '@shiftline/shared/rules/bookings';
-import { divertStops } from '@shiftline/shared/rules/closedStops';
 import { dutyKey } from '@shiftline/shared/rules/roster';
 import { DAY_MS, MINUTE_MS } from '@shiftline/shared/rules/time';
 import { batchesInTurns, eachInTurns } from '../../lib/batches';
@@ -12,7 +11,7 @@ import { addToGroup, byId, memoize } from '../../lib/collections';
 import { readAwayDays } from '../bookings/readAbsences';
 import type { Context, Tenant } from '../context';
 import { readOrganisation } from '../organisations/readOrganisation';
-import { planLeg, type PlannedLeg } from './planLeg';
+import { planLeg, type PlannedDay } from './planLeg';
 import {
   selectSeats,
   selectStoredDays,
@@ -27,6 +26,7 @@ import {
   type Line,
 } from './rosterSite';
 import { planWaits } from './rosterWaits';
+import { shareOutSeats } from './shareOutSeats';
 
 export interface RosterInput {
   userId: string;
@@ -34,13 +34,6 @@ export interface RosterInput {
   date: string;
   /** Left out, the stored duty is planned again. */
   duty?: Duty;
-}
-
-export interface PlannedDay extends Required<RosterInput> {
-  /** The day as it is stored now, if it is. */
-  before?: StoredDay;
-  isChanged: boolean;
-  legs: PlannedLeg[];
 }
 
 export interface PlanOptions {
@@ -61,6 +54,7 @@ function rangeOf(days: readonly RosterInput[]): DateRange {
   return range;
 }
 
+/** Returns a look-up of each person's bookings and stored days. */
 async function readSeatsAndDays(
   { db }: Context,
   days: readonly RosterInput[],
@@ -68,88 +62,26 @@ async function readSeatsAndDays(
 ) {
   const dates = rangeOf(days);
   const window = travelWindow(dates, timezone);
-  const seats = new Map<string, Seat[]>();
-  const stored = new Map<string, StoredDay>();
+  const recordOf = memoize((_userId: string) => ({
+    stored: new Map<string, StoredDay>(),
+    seats: new Array<Seat>(),
+    /** A seat that the roster holds concerns only its own day. */
+    rostered: new Map<string, Seat[]>(),
+    others: new Array<Seat>(),
+  }));
   const everyone = [...new Set(days.map(({ userId }) => userId))];
   for await (const userIds of batchesInTurns(everyone, PEOPLE_PER_READ)) {
-    for (const seat of await selectSeats(db, { userIds, ...window }))
-      addToGroup(seats, seat.riderId, seat);
+    for (const seat of await selectSeats(db, { userIds, ...window })) {
+      const { seats, rostered, others } = recordOf(seat.riderId);
+      seats.push(seat);
+      if (seat.rosterDate && isActive(seat))
+        addToGroup(rostered, seat.rosterDate, seat);
+      else others.push(seat);
+    }
     for (const day of await selectStoredDays(db, { userIds, ...dates }))
-      stored.set(day.userId + day.date, day);
+      recordOf(day.userId).stored.set(day.date, day);
   }
-  return { seats, stored };
-}
-
-/**
- * Gives each leg the nearest of its buses with room. All who leave a bus do so
- * first, so that two full buses can swap their crews, and those who had a seat
- * choose before the waiting list, and that before those who had none.
- */
-async function shareOutSeats(days: PlannedDay[], seats: Map<string, Seat[]>) {
-  const gained = new Map<string, number>();
-  const count = (tripId: string, riders: number) =>
-    gained.set(tripId, (gained.get(tripId) ?? 0) + riders);
-  // A rider has one seat for each direction and shift date.
-  const slotsOf = memoize(
-    (userId: string) =>
-      new Set(
-        seats
-          .get(userId)
-          ?.filter(isActive)
-          .map(seat => seat.direction + seat.shiftDate)
-      )
-  );
-  function leave(seat: Seat) {
-    count(seat.tripId, -1);
-    slotsOf(seat.riderId).delete(seat.direction + seat.shiftDate);
-  }
-
-  function board(userId: string, leg: PlannedLeg) {
-    if (!leg.wants) return;
-    const { buses, route, pickup, dropOffStopId } = leg.wants;
-    const kept = leg.action ? undefined : leg.held;
-    const slots = slotsOf(userId);
-    const allowed = buses.filter(
-      ({ shiftDate }) =>
-        shiftDate === kept?.shiftDate || !slots.has(leg.direction + shiftDate)
-    );
-    const bus = allowed.find(
-      ({ id, seatsTaken, capacity, waiting }) =>
-        id === kept?.tripId ||
-        seatsTaken + (gained.get(id) ?? 0) + (leg.held ? 0 : waiting) < capacity
-    );
-    if (allowed.length === 0 && !kept) leg.state = 'clash';
-    if (bus || leg.state !== 'full') leg.wants = undefined;
-    if (!bus) return;
-    const dropOff = route.stops.find(({ id }) => id === dropOffStopId);
-    const used = divertStops(route, bus, { pickup, dropOff });
-    const { id, name: stopName, offsetMin } = used.pickup ?? pickup;
-    const isSameSeat =
-      kept?.tripId === bus.id &&
-      kept.stopId === id &&
-      kept.dropOffStopId === (used.dropOff?.id ?? null);
-    if (isSameSeat) return;
-
-    if (kept) leave(kept);
-    count(bus.id, 1);
-    slots.add(leg.direction + bus.shiftDate);
-    leg.state = 'booked';
-    leg.action = leg.held ? 'move' : 'book';
-    leg.ride = {
-      tripId: bus.id,
-      shiftDate: bus.shiftDate,
-      stopId: pickup.id,
-      stopName,
-      dropOffStopId,
-      pickupAt: bus.departAt + offsetMin * MINUTE_MS,
-    };
-  }
-
-  const eachLeg = (work: (leg: PlannedLeg, userId: string) => unknown) =>
-    eachInTurns(days, day => day.legs.forEach(leg => work(leg, day.userId)));
-  await eachLeg(({ action, held }) => action && held && leave(held));
-  await eachLeg((leg, userId) => leg.held && board(userId, leg));
-  await eachLeg((leg, userId) => !leg.held && board(userId, leg));
+  return recordOf;
 }
 
 /**
@@ -166,8 +98,9 @@ export async function* planRosterByLine(
   if (days.length === 0) return;
   const { cancelCutoffMin } = await readOrganisation(ctx, tenant);
   const everyone = await readRiders(ctx, tenant, days, lock);
-  const site = await readRosterSite(ctx, tenant, everyone, rangeOf(days), lock);
-  const isAway = await readAwayDays(ctx, tenant, rangeOf(days));
+  const dates = rangeOf(days);
+  const site = await readRosterSite(ctx, tenant, everyone, dates, lock);
+  const isAway = await readAwayDays(ctx, tenant, dates);
   const { now } = site;
   const riders = byId(everyone);
   const startOf = memoize(Date.parse);
@@ -183,12 +116,13 @@ export async function* planRosterByLine(
     everyone.length <= PEOPLE_PER_READ &&
     (await readSeatsAndDays(ctx, days, site.timezone));
   for (const [line, inputs] of daysByLine) {
-    const { seats, stored } =
+    const recordOf =
       readForAll || (await readSeatsAndDays(ctx, inputs, site.timezone));
     const planned: PlannedDay[] = [];
     await eachInTurns(inputs, ({ userId, date, duty: given }) => {
       const rider = riders.get(userId);
-      const before = stored.get(userId + date);
+      const { stored, rostered, others } = recordOf(userId);
+      const before = stored.get(date);
       const duty = given ?? before?.duty;
       if (!rider || !duty) return;
       const key = dutyKey(duty);
@@ -203,19 +137,19 @@ export async function* planRosterByLine(
         isChanged,
         isAway: isAway(userId, date),
         span: site.spanOf(date, duty),
-        seats: (seats.get(userId) ?? []).filter(
-          ({ departAt }) => Math.abs(departAt - dayStart) < 3 * DAY_MS
-        ),
+        seats: others
+          .filter(({ departAt }) => Math.abs(departAt - dayStart) < 3 * DAY_MS)
+          .concat(rostered.get(date) ?? []),
         setAt: isSameDuty ? before.setAt : now,
         // Only a changed duty may take a seat after the rider's own cut-off.
         settledUntil: isChanged ? now : now + cancelCutoffMin * MINUTE_MS,
       };
-      const legs = directionSchema.options.flatMap(
-        way => planLeg(day, way) ?? []
-      );
+      const legs = directionSchema.options
+        .map(way => planLeg(day, way))
+        .filter(leg => leg !== undefined);
       planned.push({ userId, date, duty, before, isChanged, legs });
     });
-    await shareOutSeats(planned, seats);
+    await shareOutSeats(ctx, tenant, planned, id => recordOf(id).seats);
     await planWaits(ctx, tenant, planned);
     yield planned;
   }

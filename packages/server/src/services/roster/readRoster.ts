@@ -5,8 +5,9 @@ import { addDays, localDate } from '@shiftline/shared/rules/time';
 import { found } from '../../lib/refusal';
 import type { Caller, Context, Sendable, Tenant } from '../context';
 import { readOrganisation } from '../organisations/readOrganisation';
-import { storedStateOf } from './applyRoster';
-import { planRoster, type PlannedDay, type RosterInput } from './planRoster';
+import { storedLegOf } from './applyRoster';
+import type { PlannedDay } from './planLeg';
+import { planRoster, type RosterInput } from './planRoster';
 import { selectStoredDays } from './roster.sql';
 import { readRiders, type DateRange } from './rosterSite';
 
@@ -23,7 +24,9 @@ export async function readStandingDays(
     for (const leg of day.legs) {
       if (leg.joins) leg.waitsFor = undefined;
       if (!leg.action) continue;
-      leg.state = leg.held ? 'booked' : (storedStateOf(day, leg) ?? 'later');
+      leg.state = leg.held
+        ? 'booked'
+        : (storedLegOf(day, leg)?.state ?? 'later');
       leg.ride = leg.held;
     }
   return planned;

@@ -107,6 +107,7 @@ const storedDaySchema = z.object({
         state: z.enum([...gapReasonSchema.options, 'later']),
         tripId: idSchema.optional(),
         shiftDate: dateSchema,
+        until: z.number(),
       })
     )
     .nullable(),

@@ -30,7 +30,7 @@ import { notify, type AddressedNotice } from '../notifications/notify';
 import { lockSetup } from '../organisations/lockSetup';
 import { readOrganisation } from '../organisations/readOrganisation';
 import { readShifts } from '../shifts/shifts';
-import type { PlannedDay } from './planRoster';
+import type { PlannedDay } from './planLeg';
 import { readStandingDays } from './readRoster';
 
 const PEOPLE_PER_STEP = 50;

@@ -9,20 +9,11 @@ import { eachInTurns } from '../../lib/batches';
 import type { Context, Tenant, Tx } from '../context';
 import { readOrganisation } from '../organisations/readOrganisation';
 import { leaveLists, startWaits } from '../waitlist/writeWaits';
-import type { PlannedLeg } from './planLeg';
-import type { StoredDay } from './roster.sql';
-
-interface Day {
-  userId: string;
-  date: string;
-  before?: StoredDay;
-  isChanged: boolean;
-  legs: PlannedLeg[];
-}
+import type { PlannedDay, PlannedLeg } from './planLeg';
 
 const isFull = ({ state }: Pick<PlannedLeg, 'state'>) => state === 'full';
 
-const readWaitsOf = async ({ db }: Context, days: Day[]) =>
+const readWaitsOf = async ({ db }: Context, days: PlannedDay[]) =>
   days.length === 0
     ? []
     : db.findBy(WaitEntity, {
@@ -31,7 +22,11 @@ const readWaitsOf = async ({ db }: Context, days: Day[]) =>
       });
 
 /** A leg joins when it is first found full, so a rider who left the list stays off it. */
-export async function planWaits(ctx: Context, tenant: Tenant, planned: Day[]) {
+export async function planWaits(
+  ctx: Context,
+  tenant: Tenant,
+  planned: PlannedDay[]
+) {
   const days = planned.filter(({ legs }) => legs.some(isFull));
   if (days.length === 0) return;
   const now = ctx.clock.now();
@@ -62,14 +57,14 @@ export async function planWaits(ctx: Context, tenant: Tenant, planned: Day[]) {
         rosterDate: date,
         tripId: bus.id,
         stopId: wants.pickup.id,
-        dropOffStopId: wants.dropOffStopId,
+        dropOffStopId: wants.dropOff?.id ?? null,
         until,
       };
     }
   });
 }
 
-export async function applyWaits(tx: Tx, tenant: Tenant, days: Day[]) {
+export async function applyWaits(tx: Tx, tenant: Tenant, days: PlannedDay[]) {
   const wereFull = days.filter(({ before }) => before?.openLegs?.some(isFull));
   const legsOn = new Map(
     wereFull.map(day => [day.userId + day.date, day.legs])

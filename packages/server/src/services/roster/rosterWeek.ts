@@ -10,8 +10,7 @@ import { RIDERS } from '@shiftline/shared/contracts/endpoint';
 import { directionSchema } from '@shiftline/shared/contracts/fields';
 import type { Duty } from '@shiftline/shared/contracts/roster';
 import { isActiveSql } from '@shiftline/shared/rules/bookings';
-import { endsNextDay } from '@shiftline/shared/rules/shifts';
-import { addDays, localDate } from '@shiftline/shared/rules/time';
+import { addDays, millis } from '@shiftline/shared/rules/time';
 import { In } from 'typeorm';
 import { RosterDayEntity } from '../../db/entities/RosterDay';
 import { RouteEntity } from '../../db/entities/Route';
@@ -20,30 +19,24 @@ import { whereGiven } from '../../db/filters';
 import { readPage } from '../../db/paging';
 import { addToGroup, idsOf } from '../../lib/collections';
 import type { Caller, Context, Tenant } from '../context';
-import { readOrganisation } from '../organisations/readOrganisation';
-import { readShifts } from '../shifts/shifts';
 import { readRosters } from './readRoster';
 import { readRosterSite, type Line, type RosterSite } from './rosterSite';
-
-/** A night shift's ride home is still to come on the morning after. */
-const ENDS_NEXT_DAY = `coalesce(duty ->> 'endTime' <= duty ->> 'startTime',
-  duty ->> 'shiftId' = ANY(:nightShiftIds), false)`;
 
 const weekOf = ({ from }: RosterWeekQuery) => ({ from, to: addDays(from, 6) });
 
 /** The week's coming gaps, without those that were since filled by hand or by waiting. */
 const GAPS = `(
   SELECT "userId", leg.state FROM roster_days,
-    jsonb_to_recordset("openLegs") AS leg(direction direction, state text, "shiftDate" date, "tripId" uuid)
+    jsonb_to_recordset("openLegs") AS leg(direction direction, state text, "shiftDate" date,
+      "tripId" uuid, until bigint)
   WHERE "orgId" = :orgId AND "openLegs" IS NOT NULL AND leg.state <> 'later'
-    AND date BETWEEN :from AND :to
-    AND date + (leg.direction = 'to_home' AND ${ENDS_NEXT_DAY})::int >= :today
+    AND date BETWEEN :from AND :to AND leg.until > :now
     AND NOT EXISTS (
       SELECT FROM bookings seat
       WHERE "riderId" = "userId" AND seat."shiftDate" = leg."shiftDate"
         AND seat.direction = leg.direction AND ("rosterDate" IS NULL OR leg.state = 'full')
         AND ${isActiveSql('seat')}
-              AND seat."tripId" IS DISTINCT FROM leg."tripId"
+        AND seat."tripId" IS DISTINCT FROM leg."tripId"
       OFFSET 0))`;
 
 async function selectRiders(
@@ -51,17 +44,13 @@ async function selectRiders(
   { orgId }: Tenant,
   query: RosterWeekQuery
 ) {
-  const { timezone } = await readOrganisation(ctx, { orgId });
-  const today = localDate(ctx.clock.now(), timezone);
-  const nightShiftIds = idsOf(
-    (await readShifts(ctx, { orgId })).filter(endsNextDay)
-  );
+  const now = millis(ctx.clock.now());
   const { routeId, managerId } = query;
   const riders = ctx.db
     .createQueryBuilder(UserEntity, 'rider')
     .leftJoin(RouteEntity, 'route', 'route.id = rider.routeId')
     .where({ orgId, active: true, role: In(RIDERS) })
-    .setParameters({ orgId, today, nightShiftIds, ...weekOf(query) });
+    .setParameters({ orgId, now, ...weekOf(query) });
   whereGiven(riders, { managerId });
   if (routeId)
     riders.andWhere(':routeId IN (route.id, route.pairedRouteId)', { routeId });

@@ -49,6 +49,8 @@ export const answersSchema = z
     datesAre: z.enum(['shift', 'travel']),
     /** The seats to release. The others are kept. */
     release: z.array(omissionSchema).max(2),
+    /** Lists those whom the sheet has dropped, however many they are. */
+    listsDropped: z.boolean(),
   })
   .partial();
 export type Answers = z.infer<typeof answersSchema>;
@@ -111,7 +113,13 @@ export const findingsSchema = z.object({
   ),
   /** Seats from earlier imports, on the sheet's dates, of which it says nothing. */
   leftOut: z.array(
-    z.object({ omission: omissionSchema, seats: z.int(), people: z.int() })
+    z.object({
+      omission: omissionSchema,
+      seats: z.int(),
+      people: z.int(),
+      /** They are among the preview's people, not only counted. */
+      isListed: z.boolean(),
+    })
   ),
   /** The dates of the preview's grid. */
   dates: z.array(dateSchema),
