@@ -3,6 +3,7 @@
 import { screen } from '@testing-library/react-native';
 import { absencesApi } from '@shiftline/shared/contracts/absences';
 import { createPhone, openTab, pick, tap } from './support/phone';
+import { threeShiftPhone } from './support/threeShifts';
 
 test('says which seat the cut-off keeps, before and after, and can be ended', async () => {
   const phone = createPhone({ at: '2027-01-12 04:50' });
@@ -31,4 +32,18 @@ test('says which seat the cut-off keeps, before and after, and can be ended', as
   await tap('End: Tue 12 Jan to Wed 13 Jan');
   await tap('End absence');
   expect(screen.queryByText(/Tue 12 Jan to Wed 13 Jan/)).toBeNull();
+});
+
+test('someone who is at work starts from tomorrow, and sees which seats go', async () => {
+  const phone = threeShiftPhone({ at: '2027-01-18 22:30', days: [] });
+  phone.bookShift(18, 'Night')[0].status = 'attended';
+  phone.bookShift(19, 'Night');
+  await phone.open();
+  await openTab('Profile');
+  await tap(/Days away/);
+  expect(screen.getByText(/^Tomorrow.*21:18.*To\swork/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Wed 20 Jan.*06:15.*To\shome/)).toBeOnTheScreen();
+
+  await tap('Mark as away');
+  expect(phone.pickups()).toEqual(['Tue 06:15']);
 });

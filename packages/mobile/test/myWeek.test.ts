@@ -35,6 +35,34 @@ test('a new rider chooses a shift, and gets both ways from Monday to Friday', as
   ]);
 });
 
+test('with no home stop and no past ride, a week takes 4 taps from Home', async () => {
+  const phone = threeShiftPhone({ days: [18], homeStopId: null });
+  await phone.open();
+  await tap('My week');
+  await tap('Late', 'tab');
+  await tap('Canal Bridge', 'radio');
+  await tap('Book 2 trips');
+  expect(phone.pickups()).toEqual(['Mon 13:27', 'Mon 22:15']);
+});
+
+test('a wait begun late at night is short and says so, and leaving it cancels no trip', async () => {
+  const phone = threeShiftPhone({ days: [18] });
+  phone.busesOf(18, 'Early')[0].seatsLeft = 0;
+  await openWeek(phone);
+  await tap('Early', 'tab');
+  expect(day('Mon')).toHaveTextContent(/05:18 is full.*Until 23:30, Sun 17/);
+  await tap('Book 1 trip, wait for 1');
+  expect(phone.server.callsTo(waitlistApi.join)).toMatchObject([
+    { body: { until: berlin('2027-01-17 23:30').toISOString() } },
+  ]);
+
+  await tap('Back to my week');
+  await tap('Late', 'tab');
+  await tap('Save 3 changes');
+  await tap('Yes, save my week');
+  await shows('1 trip booked\n1 seat changed\nStopped waiting for 1 seat');
+});
+
 test('an alternating rider gets the other shift at their new stop, with each gap named', async () => {
   const phone = threeShiftPhone({ days: [18, 19, 20, 22] });
   const { site, busesOf, bookShift } = phone;
@@ -136,6 +164,7 @@ test('with no shifts and no home stop, it works from departures and asks for a s
   phone.site.addTrip('2027-01-18 17:15', { direction: 'to_home' });
   await openWeek(phone);
   await tap('05:00', 'tab');
+  await tap('Cancel');
   expect(screen.getByRole('tab', { name: '14:15' })).toBeSelected();
   await tap('17:15', 'tab');
   await tap('Choose a stop to continue');
@@ -173,4 +202,38 @@ test('today comes back with a later shift, and days away stay off', async () => 
   await tap('Late', 'tab');
   await tap('Book 4 trips');
   expect(phone.pickups()[0]).toBe('Mon 13:18');
+});
+
+test('a taxi counts as the way home, on Home and in My week', async () => {
+  const phone = threeShiftPhone({ days: [18, 19] });
+  for (const night of [18, 19])
+    phone.site.addBooking(phone.busesOf(night, 'Night')[0]);
+  phone.addRequest({
+    date: '2027-01-19',
+    desiredTime: '09:00',
+    status: 'approved',
+    taxiNote: 'City Cabs',
+  });
+  await phone.open();
+  await shows('City Cabs');
+  expect(screen.root).toHaveTextContent(
+    /TomorrowNightTue 09:00 Taxi arrangedCity CabsTue 19Night.*No way home/
+  );
+
+  await openTab('Trips');
+  await tap('Review');
+  expect(day('Mon')).toHaveTextContent(/21:18 bookedTaxi arranged$/);
+  await tap('Book 1 trip');
+  expect(phone.pickups()).toEqual(['Mon 21:18', 'Tue 21:18', 'Wed 06:15']);
+});
+
+test('the last night isn’t booked until its bus home can be', async () => {
+  const phone = threeShiftPhone({ days: [23] });
+  for (const past of [16, 17])
+    phone.bookShift(past, 'Night', { status: 'attended' });
+  phone.site.addTrip('2027-01-24 21:00');
+  await openWeek(phone);
+  expect(day('Sun 24')).toHaveTextContent(/Booking opens Mon 06:15$/);
+  await tap('Book 2 trips');
+  expect(phone.pickups()).toEqual(['Sat 21:18', 'Sun 06:15']);
 });

@@ -148,3 +148,17 @@ test('a driver has no home pickup, and can set a password', async () => {
   expect(screen.getByText('Password saved')).toBeVisible();
   expect(server.callsTo(authApi.setPassword)).toHaveLength(1);
 });
+
+test('a password whose reply is lost is saved again, or said to be in doubt', async () => {
+  const { server } = await openProfile({ hasPassword: false });
+  await tap(/^Password/);
+  await fillIn('New password', 'three plain words');
+  server.network = 'lossy';
+  await tap('Save password');
+  expect(screen.getByText(/your password may have changed/)).toBeVisible();
+
+  server.network = 'online';
+  server.loseNextReply(authApi.setPassword);
+  await tap('Save password');
+  expect(screen.getByText('Password saved')).toBeVisible();
+});

@@ -29,8 +29,19 @@ test('going to work, the wait ends 8 hours before pickup unless the rider choose
   expect(lastJoin()?.until).toBeNull();
 });
 
-test('someone who joins later is told that it lasts until booking closes', async () => {
+test.each([
+  [/^Until 22:30/, berlin('2027-01-12 22:30').toISOString()],
+  [/^Until 04:30/, null],
+])('someone who joins later has to say how long: %s', async (answer, until) => {
   const { lastJoin } = await openFullTrip('2027-01-12 22:00');
+  await tap('Join the waiting list');
+  expect(lastJoin()).toBeUndefined();
+  await tap(answer, 'radio');
+  expect(lastJoin()?.until).toBe(until);
+});
+
+test('someone who joins just before booking closes waits until then', async () => {
+  const { lastJoin } = await openFullTrip('2027-01-13 04:05');
   expect(screen.getByText(/^If a seat frees up by 04:30,/)).toBeVisible();
   await tap('Join the waiting list');
   expect(lastJoin()?.until).toBeNull();

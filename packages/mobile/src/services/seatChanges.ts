@@ -41,6 +41,7 @@ export const STEP_RESULTS = [
   'changed',
   'cancelled',
   'waiting',
+  'left',
   'failed',
 ] as const;
 
@@ -99,7 +100,7 @@ async function runSteps(api: ApiClient, steps: WeekStep[]) {
   async function run(step: WeekStep): Promise<Result> {
     if (step.kind === 'leave') {
       await api.call(waitlistApi.leave, { params: { id: step.wait.id } });
-      return { result: 'cancelled' };
+      return { result: 'left' };
     }
     if (step.kind !== 'cancel')
       return seatOrWait(api, step, batch[items.indexOf(step.seat)]);
@@ -154,13 +155,15 @@ export async function checkWeek(api: ApiClient, steps: WeekStep[]) {
 
   function resultOf(step: WeekStep): Result | false {
     if (step.kind === 'leave' || step.kind === 'cancel') {
-      const { id } = step.kind === 'leave' ? step.wait : step.held;
-      const isGone = [...seats, ...waits].every(one => one.id !== id);
-      return isGone && { result: 'cancelled' };
+      const leaves = step.kind === 'leave';
+      // By trip, since a wait is also gone once it has won its seat.
+      const { tripId } = leaves ? step.wait : step.held;
+      const isGone = [...seats, ...waits].every(one => one.tripId !== tripId);
+      return isGone && { result: leaves ? 'left' : 'cancelled' };
     }
     const booking = findPlaced(seats, step.seat);
     if (booking) return seated(step, booking);
-    const isWaiting = waits.some(({ tripId }) => tripId === step.seat.tripId);
+    const isWaiting = waits.some(wait => isChoice(wait, step.seat));
     return isWaiting && { result: 'waiting' };
   }
 

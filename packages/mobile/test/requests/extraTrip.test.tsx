@@ -80,6 +80,17 @@ test('a time refused as passed is in order again on a later date', async () => {
   expect(screen.queryByText(message)).toBeNull();
 });
 
+test('on a night shift a morning time means tomorrow, unless a date was chosen', async () => {
+  await openForm(createPhone({ at: '2027-01-12 22:30' }));
+  await pick('Time', '08:00');
+  expect(screen.getByLabelText('Date: Wed 13 Jan')).toBeOnTheScreen();
+  await pick('Time', '23:30');
+  expect(screen.getByLabelText('Date: Tue 12 Jan')).toBeOnTheScreen();
+  await pick('Date', '2027-01-15');
+  await pick('Time', '08:00');
+  expect(screen.getByLabelText('Date: Fri 15 Jan')).toBeOnTheScreen();
+});
+
 test('Submit scrolls back up to a missing time', async () => {
   await openForm();
   await fillIn('Reason', 'Stock count');

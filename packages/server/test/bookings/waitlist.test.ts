@@ -216,6 +216,27 @@ test('a wait that runs out is told once, and admins see who got no seat', async 
   ]);
 });
 
+test('those in line hear of a bus added for their shift, and keep their places', async () => {
+  const crew = { driverId: site.driver.id, vehicleId: site.vehicle.id };
+  const addBus = time => {
+    const departAt = berlin(`2027-01-14 ${time}`).toISOString();
+    const body = { ...crew, routeId: site.toWork.id, departAt };
+    return asAdmin(adminTripsApi.create, {}, body);
+  };
+  await addBus('13:00');
+  expect(await noticesOf(first)).toEqual([]);
+
+  const added = await addBus('04:00');
+  expect(await noticesOf(second)).toMatchObject([
+    {
+      title: 'Another bus has been added',
+      body: expect.stringContaining('Thu 14 Jan at 04:18'),
+      payload: { tripId: added.id },
+    },
+  ]);
+  expect([await tripsOf(second), await placesOf(second)]).toEqual([[], [2]]);
+});
+
 test('those in line hear that the trip is cancelled', async () => {
   await asAdmin(adminTripsApi.cancel, full);
   expect([await tripsOf(first), await placesOf(first)]).toEqual([[], []]);

@@ -5,6 +5,7 @@ import { stopClosuresApi } from '@shiftline/shared/contracts/admin/stopClosures'
 import { adminTripsApi } from '@shiftline/shared/contracts/admin/trips';
 import { bookingsApi } from '@shiftline/shared/contracts/bookings';
 import { meApi } from '@shiftline/shared/contracts/me';
+import { requestsApi } from '@shiftline/shared/contracts/requests';
 import { trackingApi } from '@shiftline/shared/contracts/tracking';
 import { expect, test } from 'vitest';
 import { ActivityEntity } from '../../src/db/entities/Activity';
@@ -241,3 +242,19 @@ test.each(['closure', 'route edit'])(
     await changing;
   }
 );
+
+test('the preview of a request names its closed stop, also with no bus yet', async () => {
+  const site = await open();
+  await site.close();
+  const closuresOn = async (date: string, { id: stopId }) => {
+    const query = { date, stopId, direction: 'to_home', desiredTime: '18:00' };
+    return (await ok(site.rider, requestsApi.preview, { query })).closures;
+  };
+  const [, canal, market] = site.toHome.stops;
+
+  expect(await closuresOn('2027-01-14', market)).toMatchObject([
+    { stopName: 'Market Square', replacementName: 'Canal Bridge' },
+  ]);
+  expect(await closuresOn('2027-01-14', canal)).toBeUndefined();
+  expect(await closuresOn('2027-01-15', market)).toBeUndefined();
+});

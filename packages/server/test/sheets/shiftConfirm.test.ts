@@ -1,5 +1,6 @@
 import { importsApi } from '@shiftline/shared/contracts/admin/imports';
 import { bookingsApi } from '@shiftline/shared/contracts/bookings';
+import { waitlistApi } from '@shiftline/shared/contracts/waitlist';
 import { expect, test } from 'vitest';
 import { BookingEntity } from '../../src/db/entities/Booking';
 import { inTransaction } from '../../src/services/context';
@@ -181,6 +182,27 @@ test('two full buses can swap riders, and a mover with no room keeps their seat'
   expect(
     (await site.bookings()).map(({ riderId }) => riderId).slice(2)
   ).toEqual([people[0].id]);
+});
+
+test('a seat that a sheet frees goes to the waiting list before a newcomer', async () => {
+  const site = await importingSite(server);
+  const full = await site.addTrip(berlin('2027-01-14 05:00'), { capacity: 1 });
+  await site.addTrip(berlin('2027-01-14 13:00'));
+  const [mover, waiter, newcomer] = await riders(site, 3);
+  await site.apply(shift(mover, THURSDAY, '05:00'));
+  await server.ok(waiter, waitlistApi.join, {
+    body: { tripId: full.id, stopId: full.stops[2].id },
+  });
+
+  const job = await site.apply(
+    shift(newcomer, THURSDAY, '05:00'),
+    shift(mover, THURSDAY, '13:00')
+  );
+
+  expect(await site.verdicts(job)).toEqual(['Trip full', 'changed']);
+  expect((await server.ok(waiter, bookingsApi.list)).items).toMatchObject([
+    { tripId: full.id, status: 'booked' },
+  ]);
 });
 
 test('Confirm reports what failed since the preview, and books nothing that it showed as skipped', async () => {

@@ -52,10 +52,12 @@ const reportNewsSchema = rideFactsSchema.extend({
 });
 
 /** Its `bookingId` is the seat that the rider keeps on another bus. */
-const waitNewsSchema = rideFactsSchema.extend({
-  tripRuns: z.boolean(),
+const waitedRidesSchema = rideFactsSchema.extend({
   laterPickups: z.array(instantSchema),
 });
+export type WaitedRides = z.infer<typeof waitedRidesSchema>;
+
+const waitNewsSchema = waitedRidesSchema.extend({ tripRuns: z.boolean() });
 export type WaitNews = z.infer<typeof waitNewsSchema>;
 
 const tripChangeSchema = z.object({
@@ -206,6 +208,8 @@ export const noticeSchema = z.discriminatedUnion('kind', [
       request: requestNewsSchema.optional(),
       /** The message tells that a wait has ended with no seat. */
       wait: waitNewsSchema.optional(),
+      /** The message offers a new bus to someone who waits for a full one. */
+      addedBus: waitedRidesSchema.optional(),
       ...absent,
     })
   ),

@@ -2,6 +2,7 @@
 
 import { z } from 'zod';
 import { bookingSchema } from './bookings';
+import { closedStopSchema } from './closedStops';
 import { endpoint, RIDERS } from './endpoint';
 import {
   clockTimeSchema,
@@ -153,7 +154,10 @@ export const requestsApi = {
     summary: 'What the approval of such a request would do now',
     roles: RIDERS,
     query: journeySchema,
-    reply: outlookSchema,
+    reply: outlookSchema.extend({
+      /** Those of the journey's two stops on that date. */
+      closures: z.array(closedStopSchema).optional(),
+    }),
   }),
   create: endpoint({
     method: 'post',

@@ -8,15 +8,35 @@ import type { Trip } from '../contracts/trips';
 import { canGiveUp, seatInShift } from './bookingOptions';
 import { SERVES_WITHIN_MIN, servesShift, shiftServedBy } from './shifts';
 import { addMinutes, millis, MINUTE_MS, type Time } from './time';
-import { availabilityOf } from './trips';
+import { availabilityOf, hasReached } from './trips';
 
 const REST_BEFORE_PICKUP_MIN = 8 * 60;
+const STAYS_AWAKE_MS = 30 * MINUTE_MS;
+const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 
 /** So that nobody is booked in their sleep. Null means when booking closes. */
 export const defaultWaitEnd = (direction: Direction, pickupAt: Time) =>
   direction === 'to_work'
     ? addMinutes(pickupAt, -REST_BEFORE_PICKUP_MIN)
     : null;
+
+/** The same for a rider who joins now, and so is awake for a little longer. */
+export function restedWaitEnd(
+  direction: Direction,
+  { pickupAt, closesAt, now }: Record<'pickupAt' | 'closesAt' | 'now', Time>
+): string | null {
+  const usual = defaultWaitEnd(direction, pickupAt);
+  if (!usual) return null;
+  const quarters = Math.round((millis(now) + STAYS_AWAKE_MS) / QUARTER_HOUR_MS);
+  const end = Math.max(millis(usual), quarters * QUARTER_HOUR_MS);
+  return hasReached(end, closesAt) ? null : new Date(end).toISOString();
+}
+
+/** Whether a wait that ends then runs into the hours of rest. */
+export function isLateWaitEnd(direction: Direction, pickupAt: Time, end: Time) {
+  const usual = defaultWaitEnd(direction, pickupAt);
+  return usual !== null && millis(end) > millis(usual);
+}
 
 /** Whether the rider could book the trip, or switch to it, if it weren't full. */
 export function canWaitFor(
@@ -33,6 +53,7 @@ export function canWaitFor(
 }
 
 type Departure = Pick<Trip, 'direction' | 'shiftDate'> & { departAt: Time };
+type Bus = Departure & Pick<Trip, 'id' | 'routeId'> & { finishAt: Time };
 
 /** Whether one bus can stand in for another, going by their times alone. */
 export const leavesAround = (a: Departure, b: Departure) =>
@@ -42,14 +63,14 @@ export const leavesAround = (a: Departure, b: Departure) =>
     SERVES_WITHIN_MIN * MINUTE_MS;
 
 /** The route's other buses for a trip's shift, or around its time, nearest first. */
-export function otherBusesFor(
-  full: Pick<Trip, 'id' | 'routeId' | 'finishAt'> & Departure,
-  trips: readonly Trip[],
+export function otherBusesFor<Other extends Bus>(
+  full: Bus,
+  trips: readonly Other[],
   shifts: readonly Hours[],
   timezone: string
-): Trip[] {
+): Other[] {
   const span = shiftServedBy(full, shifts, timezone)?.span;
-  const gap = (trip: Trip) =>
+  const gap = (trip: Bus) =>
     Math.abs(millis(trip.departAt) - millis(full.departAt));
   return trips
     .filter(({ id, routeId }) => id !== full.id && routeId === full.routeId)

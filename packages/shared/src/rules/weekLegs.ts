@@ -16,7 +16,8 @@ import {
   type Line,
 } from './dayPatterns';
 import { cutsIntoShift, shiftSpan } from './shifts';
-import { millis, MINUTE_MS, type Time } from './time';
+import { localDate, millis, MINUTE_MS, type Time } from './time';
+import { hasReached } from './trips';
 
 export interface RiderWeek extends Line<Trip> {
   now: Time;
@@ -49,7 +50,7 @@ export interface LegPlan {
   held?: Booking;
   /** Their place in a line. They keep it only while the state is `waiting`. */
   wait?: Wait;
-  /** The wanted departure, if the trip leaves at another time. */
+  /** The wanted departure, if no trip leaves at that time. */
   insteadOf?: Date;
   /** The trip gets there too late for the shift, or leaves too soon. */
   missesShift?: boolean;
@@ -80,6 +81,13 @@ function candidatesFor(
   const least = Math.min(...near.filter(runs).map(offBy));
   const nearest = near.filter(trip => runs(trip) && offBy(trip) === least);
   return nearest.length > 0 ? nearest : [...fitting, ...near];
+}
+
+/** The week lists no bus outside its dates, such as the last night's bus home. */
+function whyNoBus({ dates, timezone, now }: RiderWeek, wantedAt?: Date) {
+  if (!wantedAt || dates.includes(localDate(wantedAt, timezone)))
+    return 'no_trip';
+  return hasReached(now, wantedAt) ? 'closed' : 'not_open_yet';
 }
 
 /** `own` is the seat or the wait that the rider has for this leg. */
@@ -121,7 +129,8 @@ export function planLeg(
     offers.find(({ isOpen }) => isOpen) ??
     offers.find(({ state }) => state === 'full') ??
     offers[0];
-  if (!offer) return { ...leg, state: 'no_trip' };
+  if (!offer)
+    return { ...leg, state: whyNoBus(week, wantedAt), insteadOf: wantedAt };
 
   const { trip } = offer;
   const inTheWay = seatInShift(trip, bookings);

@@ -4,6 +4,7 @@
 import type { AwayDates } from '../contracts/absences';
 import type { CancelCause } from '../contracts/bookings';
 import { directionSchema } from '../contracts/fields';
+import type { ExtraRequest } from '../contracts/requests';
 import type { RosterDay } from '../contracts/roster';
 import type { Shift } from '../contracts/shifts';
 import type { Leg, WeekOutlook } from '../contracts/week';
@@ -22,7 +23,7 @@ import { shiftOfDuty } from './roster';
 import { weekdayOf } from './time';
 import { availabilityOf } from './trips';
 import { isLegGap, planLeg, type LegPlan, type RiderWeek } from './weekLegs';
-import { groupByShift, type WorkDay } from './workDays';
+import { groupByShift, taxiOf, type WorkDay } from './workDays';
 
 const FRIDAY = 5;
 
@@ -30,6 +31,7 @@ export interface WeekFacts extends RiderWeek {
   shifts: readonly Shift[];
   roster: readonly RosterDay[];
   absences: readonly AwayDates[];
+  requests: readonly ExtraRequest[];
   outlook: Pick<WeekOutlook, 'usualRides' | 'closures'>;
 }
 
@@ -42,6 +44,7 @@ export interface StartingDay extends DayChoice {
   date: string;
   /** The seats that the rider holds or waits for. */
   own?: WorkDay<Leg>;
+  taxi?: ExtraRequest;
   /** Why a day that isn't ticked needs no bus. */
   rest?: 'off' | 'no_bus' | 'away' | Extract<CancelCause, 'rider' | 'admin'>;
   /** Set when the line has no bus all day: to the closure's name, or to ''. */
@@ -165,7 +168,9 @@ export function startingDays(facts: WeekFacts): StartingDay[] {
       // What they gave up isn't booked again unasked.
       for (const direction of directionSchema.options)
         if (givenUp?.[direction] && !own[direction]) pattern[direction] = null;
-      return { ...day, pattern, ticked: true };
+      const taxi = taxiOf(own, facts.requests);
+      if (taxi) pattern[taxi.direction] = null;
+      return { ...day, pattern, taxi, ticked: true };
     }
     const cause = (givenUp?.to_work ?? givenUp?.to_home)?.cancelCause;
     const { pattern, rest = cause && (cause === 'admin' ? cause : 'rider') } =

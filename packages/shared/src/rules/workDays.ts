@@ -1,7 +1,10 @@
 // Pairs a rider's trips to work with their trips home, and finds what is amiss.
 
+import type { Direction } from '../contracts/fields';
+import type { ExtraRequest } from '../contracts/requests';
 import type { Hours } from '../contracts/shifts';
 import type { Leg } from '../contracts/week';
+import { stageOf } from './requests';
 import { shiftServedBy, type ShiftSpan } from './shifts';
 import { HOUR_MS, millis, type Time } from './time';
 import { hasReached } from './trips';
@@ -85,6 +88,26 @@ export function misfitOf(out: Leg, back: Leg) {
   if (stay <= 0) return 'home_first';
   if (stay < SHORTEST_STAY_MS) return 'home_early';
   return follows(out, back) ? undefined : 'home_late';
+}
+
+/** The taxi that stands in for a day's missing ride. */
+export function taxiOf(
+  day: WorkDay<Leg>,
+  requests: readonly ExtraRequest[]
+): ExtraRequest | undefined {
+  const { startAt, endAt } = day.span;
+  const stayWith = (direction: Direction, at: Time) =>
+    direction === 'to_home' ? millis(at) - startAt : endAt - millis(at);
+  return requests.find(request => {
+    const { direction, desiredAt } = request;
+    const stay = stayWith(direction, desiredAt);
+    return (
+      !day[direction] &&
+      stageOf(request, desiredAt) === 'taxi' &&
+      stay > 0 &&
+      stay <= LONGEST_OVERTIME_STAY_MS
+    );
+  });
 }
 
 export type DayFlaw = NonNullable<ReturnType<typeof flawOf>>;

@@ -10,6 +10,7 @@ import type {
   RideFacts,
   TripChange,
   TripFacts,
+  WaitedRides,
   WaitNews,
 } from '../contracts/notices';
 import { daysPhrase } from '../rules/names';
@@ -136,6 +137,13 @@ export const noSeatPhrases = (wait: WaitNews, timezone: string) =>
     phrase(wait.bookingId ? 'notices.wait.seatKept' : 'notices.findAnother'),
   ]);
 
+export const addedBusPhrases = (bus: WaitedRides, timezone: string) =>
+  text(phrase('notices.wait.addedBus'), [
+    rideLine(bus, timezone),
+    laterLine('also', bus.laterPickups, timezone),
+    phrase('notices.wait.bookAddedBus'),
+  ]);
+
 export function noticePhrases({ kind, payload }: Notice, timezone: string) {
   if ('roster' in payload && payload.roster)
     return text(rosterTitle(payload.roster), [
@@ -225,6 +233,7 @@ export function noticePhrases({ kind, payload }: Notice, timezone: string) {
       const { problem, report, message } = payload;
       if (payload.request) return requestNewsText(payload.request, timezone);
       if (payload.wait) return noSeatPhrases(payload.wait, timezone);
+      if (payload.addedBus) return addedBusPhrases(payload.addedBus, timezone);
       if (payload.homeStop)
         return text(
           phrase(`stops.${payload.homeStop.change}Title`),

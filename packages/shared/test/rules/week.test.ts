@@ -129,6 +129,7 @@ test('a rostered shift from midnight takes the evening’s bus, and leaves overt
     shifts: [],
     waits: [],
     absences: [],
+    requests: [],
     roster: [{ date: addDays(MONDAY, 2), duty, legs: [] }],
     outlook: { usualRides: [], closures: [] },
   };

@@ -1,6 +1,7 @@
 // Signing in, and the changes that people make to their own account.
 
 import type { ApiClient } from '@shiftline/shared/client/apiClient';
+import { ApiError, isNoConnection } from '@shiftline/shared/client/apiError';
 import { authApi, type NewPassword } from '@shiftline/shared/contracts/auth';
 import { meApi, type Account, type Home } from '@shiftline/shared/contracts/me';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
@@ -38,11 +39,22 @@ function useAccountChange<Input = void>(
   });
 }
 
+/** A password can't be read back, so a lost reply is settled by a repeat. */
 export function useSetPassword() {
-  const api = useApi();
-  return useAccountChange((body: NewPassword) =>
-    api.call(authApi.setPassword, { body })
-  );
+  const { api, reachable } = useSession();
+  return useAccountChange(async (body: NewPassword) => {
+    const trySaving = () =>
+      api.call(authApi.setPassword, { body }).catch((error: unknown) => {
+        if (!isNoConnection(error)) throw error;
+        return null;
+      });
+    // A read goes first while offline, so that "No connection" means not sent.
+    if (!reachable.get()) await api.call(meApi.get);
+    const account = (await trySaving()) ?? (await trySaving());
+    if (account) return account;
+    const message = i18n.t('auth.newPassword.unconfirmed');
+    throw new ApiError(0, { code: 'unavailable', message });
+  });
 }
 
 /** Reads the account, and gives it if it has these values. */

@@ -1,5 +1,6 @@
 // Extra trip requests: a rider's own, and those that a manager decides.
 
+import type { ApiClient } from '@shiftline/shared/client/apiClient';
 import {
   newRequestSchema,
   requestsApi,
@@ -15,6 +16,7 @@ import {
 import { isStanding } from '@shiftline/shared/rules/requests';
 import {
   keepPreviousData,
+  queryOptions,
   skipToken,
   useMutation,
   useQuery,
@@ -31,13 +33,19 @@ import { useConfirmedCall } from './confirmedCall';
 const MINE_KEY = [...queryKeys.requests, 'mine'];
 const TO_REVIEW_KEY = [...queryKeys.requests, 'to-review'];
 
-export function useMyRequests() {
-  const api = useApi();
-  const query = useQuery({
+const myRequestsQuery = (api: ApiClient) =>
+  queryOptions({
     queryKey: MINE_KEY,
     queryFn: async () => (await api.call(requestsApi.list)).items,
     meta: KEPT_OFFLINE,
   });
+
+/** For their taxis. One comes with a notification, so they aren't polled. */
+export const useRequestsWhen = (enabled: boolean) =>
+  useQuery({ ...myRequestsQuery(useApi()), enabled, refetchInterval: false });
+
+export function useMyRequests() {
+  const query = useQuery(myRequestsQuery(useApi()));
   // A request shows its booking, which changes with its trip.
   useLiveEvent('trips:changed', () => void query.refetch());
   return query;

@@ -3,16 +3,15 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { ApiClient } from '@shiftline/shared/client/apiClient';
 import { hasCode } from '@shiftline/shared/client/apiError';
-import type { Direction } from '@shiftline/shared/contracts/fields';
 import type { Organisation } from '@shiftline/shared/contracts/me';
 import {
   waitlistApi,
   type Wait,
   type WaitChoice,
 } from '@shiftline/shared/contracts/waitlist';
-import { millis, MINUTE_MS, type Time } from '@shiftline/shared/rules/time';
+import { isChoice } from '@shiftline/shared/rules/bookings';
+import { millis, MINUTE_MS } from '@shiftline/shared/rules/time';
 import { bookingClosesAt, hasReached } from '@shiftline/shared/rules/trips';
-import { defaultWaitEnd } from '@shiftline/shared/rules/waitlist';
 import { useAccount, useApi } from '../../context/SessionContext';
 import { placeText } from '../../helpers/text';
 import { i18n } from '../../i18n/i18n';
@@ -23,12 +22,6 @@ import { useNotificationPrompt } from '../useNotificationPrompt';
 import { useConfirmedCall } from './confirmedCall';
 
 const WAITS_KEY = [...queryKeys.bookings, 'waits'];
-
-/** Someone who joins after the usual end is awake, and waits until booking closes. */
-export function usualUntil(direction: Direction, pickupAt: Time, now: Time) {
-  const end = defaultWaitEnd(direction, pickupAt);
-  return end && !hasReached(now, end) ? end.toISOString() : null;
-}
 
 const readWaits = async (api: ApiClient) =>
   (await api.call(waitlistApi.list)).items;
@@ -54,9 +47,8 @@ export function useOpenWaits(): Wait[] {
 export const useWaitFor = (tripId: string) =>
   useOpenWaits().find(wait => wait.tripId === tripId);
 
-const isChoice = (wait: Wait, choice: WaitChoice, settings: Organisation) =>
-  wait.tripId === choice.tripId &&
-  wait.stopId === choice.stopId &&
+const isAsChosen = (wait: Wait, choice: WaitChoice, settings: Organisation) =>
+  isChoice(wait, choice) &&
   millis(wait.until) ===
     Math.min(
       millis(choice.until ?? wait.departAt),
@@ -92,7 +84,9 @@ export function useJoinWaitlist() {
       const wait = await confirmed({
         send: () => api.call(waitlistApi.join, { body }),
         check: async () =>
-          (await readWaits(api)).find(one => isChoice(one, body, organisation)),
+          (await readWaits(api)).find(one =>
+            isAsChosen(one, body, organisation)
+          ),
         describe: joinedText,
       });
       void askForNotifications();

@@ -72,5 +72,7 @@ export const auth = {
     hint: 'At least {{count}} characters. A few words are easy to remember.',
     save: 'Save password',
     saved: 'Password saved',
+    unconfirmed:
+      'That couldn’t be confirmed, so your password may have changed. Save it again once you are online.',
   },
 } as const;

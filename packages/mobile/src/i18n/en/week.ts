@@ -82,6 +82,8 @@ export const week = {
     changed_other: '{{count}} seats changed',
     waiting_one: 'Waiting for {{count}} seat',
     waiting_other: 'Waiting for {{count}} seats',
+    left_one: 'Stopped waiting for {{count}} seat',
+    left_other: 'Stopped waiting for {{count}} seats',
     cancelled_one: '{{count}} trip cancelled',
     cancelled_other: '{{count}} trips cancelled',
     failed_one: '{{count}} change not made',

@@ -11,6 +11,7 @@ import { seatsDuring } from '@shiftline/shared/rules/absences';
 import { canGiveUp } from '@shiftline/shared/rules/bookingOptions';
 import { comingSeats } from '@shiftline/shared/rules/bookings';
 import { daysPhrase } from '@shiftline/shared/rules/names';
+import { addDays } from '@shiftline/shared/rules/time';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Moon from 'lucide-react-native/icons/moon';
 import { useState } from 'react';
@@ -61,7 +62,13 @@ export function AwayScreen() {
   const today = useToday();
   const absences = useAbsences();
   const add = useAddAbsence();
-  const [dates, setDates] = useState({ fromDate: today, untilDate: today });
+  // Someone who is at work still needs today's seat home.
+  const isAtWork = useBookings().data?.some(
+    ({ status, shiftDate }) => status === 'attended' && shiftDate === today
+  );
+  const first = isAtWork ? addDays(today, 1) : today;
+  const [dates = { fromDate: first, untilDate: first }, setDates] =
+    useState<AwayDates>();
 
   function choose(fromDate: string, untilDate: string) {
     setDates({
@@ -77,6 +84,18 @@ export function AwayScreen() {
       title={t('away.title')}
       onRefresh={absences.refetch}
       updatedAt={absences.dataUpdatedAt}
+      footer={
+        !add.data && (
+          <>
+            <ErrorNotice error={add.error} />
+            <Button
+              label={t('away.submit')}
+              busy={add.isPending}
+              onPress={() => add.mutate(dates)}
+            />
+          </>
+        )
+      }
     >
       <Text colour="muted">{t('away.intro')}</Text>
       <DateTimeRow>
@@ -96,19 +115,7 @@ export function AwayScreen() {
         />
       </DateTimeRow>
       <Footnote icon={Moon} text={t('away.nightShift')} />
-      {add.data ? (
-        <Outcome absence={add.data} />
-      ) : (
-        <>
-          <Forecast dates={dates} />
-          <ErrorNotice error={add.error} />
-          <Button
-            label={t('away.submit')}
-            busy={add.isPending}
-            onPress={() => add.mutate(dates)}
-          />
-        </>
-      )}
+      {add.data ? <Outcome absence={add.data} /> : <Forecast dates={dates} />}
       <QueryView query={absences}>
         {planned => (
           <ListSection title={t('away.planned')}>
@@ -135,16 +142,19 @@ function Forecast({ dates }: { dates: AwayDates }) {
 
   const seats = seatsDuring(dates, comingSeats(bookings, now));
   const kept = seats.filter(seat => !canGiveUp(seat, organisation, now));
-  const count = seats.length - kept.length;
+  const released = seats.filter(seat => !kept.includes(seat));
   return (
     <>
       {seats.length === 0 && <Notice message={t('away.noSeats')} />}
-      {count > 0 && (
-        <Notice
-          announced
-          tone="accent"
-          message={t('away.releases', { count })}
-        />
+      {released.length > 0 && (
+        <>
+          <Notice
+            announced
+            tone="accent"
+            message={t('away.releases', { count: released.length })}
+          />
+          <SeatList seats={released} />
+        </>
       )}
       <KeptSeats seats={kept} />
     </>
@@ -170,6 +180,16 @@ function Outcome({ absence }: { absence: AddedAbsence }) {
   );
 }
 
+function SeatList({ seats }: { seats: Booking[] }) {
+  return (
+    <ListCard>
+      {seats.map(seat => (
+        <SeatRow key={seat.id} seat={seat} note={null} />
+      ))}
+    </ListCard>
+  );
+}
+
 function KeptSeats({ seats }: { seats: Booking[] }) {
   const { t } = useTranslation();
   const minutes = useAccount().organisation.cancelCutoffMin;
@@ -183,11 +203,7 @@ function KeptSeats({ seats }: { seats: Booking[] }) {
         title={t('away.tooLate', { count })}
         message={t('away.cutOff', { count, minutes })}
       />
-      <ListCard>
-        {seats.map(seat => (
-          <SeatRow key={seat.id} seat={seat} note={null} />
-        ))}
-      </ListCard>
+      <SeatList seats={seats} />
     </>
   );
 }

@@ -23,6 +23,7 @@ import { useDriverRun } from '../../context/DriverRunContext';
 import { useAccount, useSession } from '../../context/SessionContext';
 import { APPEARANCES, useAppearance } from '../../context/ThemeContext';
 import { dotJoin } from '../../helpers/text';
+import { useMyRoster } from '../../hooks/queries/roster';
 import { useMyRoutes } from '../../hooks/queries/routes';
 import { NoRouteState } from '../rider/NoRouteState';
 import { AwayRow } from './AwayScreen';
@@ -35,6 +36,7 @@ export function RiderProfileScreen() {
   const { t } = useTranslation();
   const hasHomePoint = useAccount().homeLat !== null;
   const routes = useMyRoutes();
+  const { data: roster } = useMyRoster();
   return (
     <Screen title={t('common.tabs.Profile')} onRefresh={routes.refetch}>
       <IdentityCard
@@ -60,9 +62,11 @@ export function RiderProfileScreen() {
           )
         }
       </QueryView>
-      <ReminderSetting />
-      <RosterSwitch />
       <ListCard>
+        <ReminderSetting />
+        {roster && (roster.days.length > 0 || !roster.booksRosteredShifts) && (
+          <RosterSwitch isOn={roster.booksRosteredShifts} />
+        )}
         <AwayRow />
       </ListCard>
       <AccountMenu />

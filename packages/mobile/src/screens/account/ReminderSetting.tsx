@@ -4,7 +4,6 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceSheet } from '../../components/ChoiceSheet';
-import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { useDevice } from '../../context/DeviceContext';
@@ -38,16 +37,15 @@ export function ReminderSetting() {
 
   return (
     <>
-      <ListCard>
-        <ListRow
-          plain
-          chevron
-          icon={BellRing}
-          title={t('profile.reminder.title')}
-          trailing={<Text variant="secondary">{labelOf(leadMin)}</Text>}
-          onPress={() => setChoosing(true)}
-        />
-      </ListCard>
+      <ListRow
+        plain
+        chevron
+        icon={BellRing}
+        title={t('profile.reminder.title')}
+        trailing={<Text variant="secondary">{labelOf(leadMin)}</Text>}
+        onPress={() => setChoosing(true)}
+      />
+
       <ChoiceSheet
         visible={choosing}
         title={t('profile.reminder.title')}

@@ -4,20 +4,16 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { SwitchIndicator } from '../../components/SwitchIndicator';
 import { useErrorToast } from '../../context/ToastContext';
-import { useBookRosteredShifts, useMyRoster } from '../../hooks/queries/roster';
+import { useBookRosteredShifts } from '../../hooks/queries/roster';
 
-export function RosterSwitch() {
+export function RosterSwitch({ isOn }: { isOn: boolean }) {
   const { t } = useTranslation();
-  const { data: roster } = useMyRoster();
   const save = useBookRosteredShifts();
   const showError = useErrorToast();
   const [asking, setAsking] = useState(false);
-  const isOn = roster?.booksRosteredShifts ?? true;
-  if (isOn && !roster?.days.length) return null;
   const close = () => setAsking(false);
 
   function toggle() {
@@ -29,20 +25,19 @@ export function RosterSwitch() {
 
   return (
     <>
-      <ListCard>
-        <ListRow
-          plain
-          icon={CalendarCheck}
-          title={t('profile.roster.title')}
-          subtitle={t(isOn ? 'profile.roster.on' : 'profile.roster.off')}
-          role="switch"
-          aria-checked={isOn}
-          trailing={
-            <SwitchIndicator on={save.isPending ? save.variables : isOn} />
-          }
-          onPress={toggle}
-        />
-      </ListCard>
+      <ListRow
+        plain
+        icon={CalendarCheck}
+        title={t('profile.roster.title')}
+        subtitle={t(isOn ? 'profile.roster.on' : 'profile.roster.off')}
+        role="switch"
+        aria-checked={isOn}
+        trailing={
+          <SwitchIndicator on={save.isPending ? save.variables : isOn} />
+        }
+        onPress={toggle}
+      />
+
       <ConfirmSheet
         visible={asking}
         title={t('profile.roster.stopTitle')}

@@ -63,7 +63,8 @@ export function useOpenNotification(from: 'tray' | 'inbox') {
       );
 
     // The inbox is the only place that shows all of these.
-    const isOnlyText = kind === 'announcement' || !isKnownNotice(record);
+    const isOnlyText =
+      (kind === 'announcement' && !payload.addedBus) || !isKnownNotice(record);
     if (isOnlyText && from === 'tray') return openInbox();
     if (kind === 'request_submitted')
       return role === 'manager'

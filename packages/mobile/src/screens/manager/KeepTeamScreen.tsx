@@ -3,13 +3,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
   MAX_REASON_LENGTH,
-  MAX_REQUEST_DAYS_AHEAD,
   MAX_TEAM_REQUESTS,
   teamRequestSchema,
   type ExtraRequest,
   type TeamRequest,
 } from '@shiftline/shared/contracts/requests';
-import { addDays } from '@shiftline/shared/rules/time';
 import Users from 'lucide-react-native/icons/users';
 import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
@@ -35,7 +33,7 @@ import {
 import { useToday } from '../../hooks/useClock';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useFormat } from '../../hooks/useFormat';
-import { DateTimeField, DateTimeRow } from '../rider/DateTimeField';
+import { JourneyTimeFields } from '../rider/JourneyTimeFields';
 import { RequestPill } from './OutlookPills';
 import { TeamList } from './TeamList';
 
@@ -115,26 +113,20 @@ export function KeepTeamScreen() {
                 value={direction}
                 onChange={value => form.setValue('direction', value)}
               />
-              <DateTimeRow>
-                <DateTimeField
-                  mode="date"
-                  label={t('requests.date')}
-                  minDate={today}
-                  maxDate={addDays(today, MAX_REQUEST_DAYS_AHEAD)}
-                  value={date}
-                  onChange={value => form.setValue('date', value)}
-                />
-                <DateTimeField
-                  mode="time"
-                  label={t('requests.time')}
-                  value={desiredTime}
-                  {...(lacksTime && {
+              <JourneyTimeFields
+                date={{
+                  value: date,
+                  onChange: value => form.setValue('date', value),
+                }}
+                time={{
+                  value: desiredTime,
+                  ...(lacksTime && {
                     error: t('requests.missing.desiredTime'),
-                  })}
-                  {...(hasPassed && { error: t('requests.timePassed') })}
-                  onChange={value => form.setValue('desiredTime', value)}
-                />
-              </DateTimeRow>
+                  }),
+                  onChange: value => form.setValue('desiredTime', value),
+                }}
+                hasPassed={hasPassed}
+              />
               <FormField
                 control={form.control}
                 name="reason"

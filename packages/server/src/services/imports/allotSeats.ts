@@ -19,9 +19,11 @@ export async function allotSeats(
     change.set(trip, (change.get(trip) ?? 0) + seats);
 
   function seat(claim: Claim) {
-    const bus = claim.buses.find(
-      trip => trip.seatsTaken + (change.get(trip) ?? 0) < trip.capacity
-    );
+    const bus = claim.buses.find(trip => {
+      // Those in line go before a newcomer, but not before riders who swap buses.
+      const kept = claim.moves ? 0 : trip.waiting;
+      return trip.seatsTaken + (change.get(trip) ?? 0) + kept < trip.capacity;
+    });
     if (!bus) return;
     count(bus, 1);
     allotted.set(claim, bus);

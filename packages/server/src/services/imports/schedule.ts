@@ -36,6 +36,7 @@ type TripRow = Pick<
   | 'status'
   | 'capacity'
   | 'seatsTaken'
+  | 'waiting'
   | 'closedStops'
 >;
 
@@ -103,7 +104,7 @@ async function readTrips(
   const trips = await ctx.db
     .createQueryBuilder(TripEntity, 'trip')
     .select('id, "routeId", direction, "shiftDate", "departAt", "finishAt"')
-    .addSelect('status, capacity, "seatsTaken", "closedStops"')
+    .addSelect('status, capacity, "seatsTaken", waiting, "closedStops"')
     .where({ orgId: caller.orgId, shiftDate: Any(shiftDates) })
     .andWhere({ departAt: Between(start, end) })
     .orderBy('"departAt", plate, id')

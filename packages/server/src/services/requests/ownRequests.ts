@@ -6,7 +6,9 @@ import {
   type Journey,
   type NewRequest,
 } from '@shiftline/shared/contracts/requests';
+import { closuresAt } from '@shiftline/shared/rules/closedStops';
 import { isStanding } from '@shiftline/shared/rules/requests';
+import { stopsFromOne } from '@shiftline/shared/rules/stops';
 import {
   daysBetween,
   instantAt,
@@ -19,7 +21,8 @@ import { badRequest, conflict, notFound } from '../../lib/refusal';
 import { requireActiveSession } from '../activeSession';
 import { seatRefusal } from '../bookings/seatRefusals';
 import type { Caller, Context, Tenant, Tx } from '../context';
-import { readOwnRoutes } from '../network/readRoutes';
+import { findStop, readOwnRoutes } from '../network/readRoutes';
+import { closedStopsFor, readStopClosures } from '../network/readStopClosures';
 import {
   readLocalDate,
   readOrganisation,
@@ -49,11 +52,13 @@ async function requireOwnStop(
   { direction, stopId }: Journey
 ) {
   const routes = await readOwnRoutes(ctx, caller);
-  const stops = routes.find(route => route.direction === direction)?.stops;
-  if (!stops) throw conflict('no_route.own');
-  if (!stops.some(({ id }) => id === stopId)) throw seatRefusal('unknown_stop');
-  if (direction === 'to_work' && stops.at(-1)?.id === stopId)
+  const route = routes.find(own => own.direction === direction);
+  if (!route) throw conflict('no_route.own');
+  const stop = findStop([route], stopId);
+  if (!stop) throw seatRefusal('unknown_stop');
+  if (direction === 'to_work' && route.stops.at(-1) === stop)
     throw seatRefusal('last_stop');
+  return { route, stop };
 }
 
 export async function previewRequest(
@@ -65,8 +70,18 @@ export async function previewRequest(
     ...journey,
     riderId: caller.id,
   });
-  await requireOwnStop(ctx, caller, journey);
-  return previewApproval(options, ctx.clock.now());
+  const { route, stop } = await requireOwnStop(ctx, caller, journey);
+  const outlook = previewApproval(options, ctx.clock.now());
+
+  const departAt = outlook.seat?.departAt ?? options.desiredAt;
+  const closedStops = closedStopsFor(
+    { routeId: route.id, departAt },
+    await readStopClosures(ctx, caller),
+    (await readOrganisation(ctx, caller)).timezone
+  );
+  const { pickup, dropOff = route.stops.at(-1) } = stopsFromOne(route, stop);
+  const closures = closuresAt({ closedStops }, [pickup?.id, dropOff?.id]);
+  return { ...outlook, ...(closures.length > 0 && { closures }) };
 }
 
 export async function requireComingTime(

@@ -1,7 +1,7 @@
 // Starts and ends waits. Their trips have to be locked.
 
 import type { SeatChoice } from '@shiftline/shared/contracts/bookings';
-import type { WaitNews } from '@shiftline/shared/contracts/notices';
+import type { WaitedRides } from '@shiftline/shared/contracts/notices';
 import { millis } from '@shiftline/shared/rules/time';
 import { noSeatPhrases } from '@shiftline/shared/words/noticeText';
 import { word } from '@shiftline/shared/words/word';
@@ -75,39 +75,49 @@ export async function leaveLists(
   await endWaits(tx, tenant, waits, 'left');
 }
 
-/** Waits of one rider that end alike share a notice. */
+/** Waits with one key share a notice: the earliest ride, and the later pickups. */
+export function gatherRides(
+  waits: readonly OpenWait[],
+  keyOf: (wait: OpenWait) => string
+) {
+  const groups = new Map<string, { first: OpenWait; rides: WaitedRides }>();
+  const byPickup = [...waits].sort(
+    (a, b) => millis(a.pickupAt) - millis(b.pickupAt)
+  );
+  for (const wait of byPickup) {
+    const { routeName, direction, heldId: bookingId } = wait;
+    const pickupAt = new Date(wait.pickupAt).toISOString();
+    const ride = { routeName, direction, pickupAt, bookingId };
+    const earlier = groups.get(keyOf(wait))?.rides;
+    if (!earlier)
+      groups.set(keyOf(wait), {
+        first: wait,
+        rides: { ...ride, laterPickups: [] },
+      });
+    else if (![earlier.pickupAt, ...earlier.laterPickups].includes(pickupAt))
+      earlier.laterPickups.push(pickupAt);
+  }
+  return [...groups.values()];
+}
+
 export async function notifyOfNoSeat(
   tx: Tx,
   tenant: Tenant,
   waits: readonly OpenWait[]
 ) {
   if (waits.length === 0) return;
-  const news = new Map<string, InLine & { wait: WaitNews }>();
-  const byPickup = [...waits].sort(
-    (a, b) => millis(a.pickupAt) - millis(b.pickupAt)
-  );
-  for (const ended of byPickup) {
-    const { riderId, tripId, routeName, direction, tripRuns, heldId } = ended;
-    const pickupAt = new Date(ended.pickupAt).toISOString();
-    const key = [riderId, tripRuns, !heldId].join();
-    const earlier = news.get(key);
-    if (earlier) {
-      earlier.wait.laterPickups.push(pickupAt);
-      continue;
-    }
-    const ride = { routeName, direction, pickupAt, bookingId: heldId };
-    const wait = { ...ride, tripRuns, laterPickups: [] };
-    news.set(key, { riderId, tripId, wait });
-  }
-
   const { timezone } = await readOrganisation(tx, tenant);
+  const endedAlike = gatherRides(waits, ({ riderId, tripRuns, heldId }) =>
+    [riderId, tripRuns, !heldId].join()
+  );
   await notify(
     tx,
     tenant,
-    [...news.values()].map(({ riderId, tripId, wait }): AddressedNotice => {
+    endedAlike.map(({ first, rides }): AddressedNotice => {
+      const wait = { ...rides, tripRuns: first.tripRuns };
       const message = word(noSeatPhrases(wait, timezone).body);
-      const payload = { message, tripId, wait };
-      return { userId: riderId, kind: 'announcement', payload };
+      const payload = { message, tripId: first.tripId, wait };
+      return { userId: first.riderId, kind: 'announcement', payload };
     })
   );
 }

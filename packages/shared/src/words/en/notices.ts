@@ -21,6 +21,9 @@ export const notices = {
     ended: 'Your wait has ended, and you have no seat on this bus',
     cancelled: 'The trip that you were waiting for was cancelled',
     seatKept: 'You keep your seat on the other bus',
+    addedBus: 'Another bus has been added',
+    bookAddedBus:
+      'You are waiting for a full bus, and this one has free seats. Book one in the app',
   },
 
   tripChanged: 'Trip changed',

@@ -6,19 +6,18 @@ import type { Direction } from '@shiftline/shared/contracts/fields';
 import {
   journeySchema,
   MAX_REASON_LENGTH,
-  MAX_REQUEST_DAYS_AHEAD,
   newRequestSchema,
   type NewRequest,
   type Outlook,
 } from '@shiftline/shared/contracts/requests';
 import type { Route } from '@shiftline/shared/contracts/routes';
-import { addDays } from '@shiftline/shared/rules/time';
 import BusFront from 'lucide-react-native/icons/bus-front';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Button } from '../../../components/Button';
 import { CallButton } from '../../../components/CallButton';
+import { ClosedStopNotices } from '../../../components/ClosedStopNotices';
 import { DirectionTabs } from '../../../components/DirectionTabs';
 import { DiscardGuard } from '../../../components/DiscardGuard';
 import { FormField } from '../../../components/Field';
@@ -33,7 +32,7 @@ import {
 import { useToday } from '../../../hooks/useClock';
 import { useFormat } from '../../../hooks/useFormat';
 import { useNotificationPrompt } from '../../../hooks/useNotificationPrompt';
-import { DateTimeField, DateTimeRow } from '../DateTimeField';
+import { JourneyTimeFields } from '../JourneyTimeFields';
 import { matchingStopId, StopField } from './StopField';
 
 const FIELD_NAMES = newRequestSchema.keyof().options;
@@ -118,24 +117,13 @@ export function RequestForm({ routes, onPickerError, onSent }: Props) {
   return (
     <>
       <DirectionTabs value={values.direction} onChange={changeDirection} />
-      <DateTimeRow>
-        <DateTimeField
-          mode="date"
-          label={t('requests.date')}
-          minDate={today}
-          maxDate={addDays(today, MAX_REQUEST_DAYS_AHEAD)}
-          {...pickerProps('date')}
-        />
-        <DateTimeField
-          mode="time"
-          label={t('requests.time')}
-          {...pickerProps('desiredTime')}
-          {...(outlook?.verdict === 'time_passed' && {
-            error: t('requests.timePassed'),
-          })}
-        />
-      </DateTimeRow>
+      <JourneyTimeFields
+        date={pickerProps('date')}
+        time={pickerProps('desiredTime')}
+        hasPassed={outlook?.verdict === 'time_passed'}
+      />
       {route && <StopField route={route} {...pickerProps('stopId')} />}
+      <ClosedStopNotices closures={outlook?.closures ?? []} />
       <FormField
         multiline
         control={form.control}

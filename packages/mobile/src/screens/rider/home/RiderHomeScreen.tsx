@@ -11,6 +11,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import BusFront from 'lucide-react-native/icons/bus-front';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import ClockPlus from 'lucide-react-native/icons/clock-plus';
+import Repeat from 'lucide-react-native/icons/repeat';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -143,18 +144,24 @@ function LostSeatsNotice({ seats }: { seats: Booking[] }) {
   );
 }
 
-/** Without `onBook` there is no Book, since the empty state has its own. */
+/** The empty state has its own Book, so without `onBook` My week stands there. */
 function Shortcuts({ onBook }: { onBook: (() => void) | undefined }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
   return (
     <View style={styles.row}>
-      {onBook && (
+      {onBook ? (
         <Shortcut
           icon={CalendarPlus}
           label={t('booking.book')}
           onPress={onBook}
+        />
+      ) : (
+        <Shortcut
+          icon={Repeat}
+          label={t('week.title')}
+          onPress={() => navigation.navigate('MyWeek')}
         />
       )}
       <Shortcut

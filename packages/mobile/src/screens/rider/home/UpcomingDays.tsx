@@ -1,4 +1,4 @@
-// Home's coming seats and waits, by shift, with whatever a day still lacks.
+// Home's coming seats, waits and taxis, by shift, with whatever a day still lacks.
 
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -25,9 +25,51 @@ import { DayHeading } from '../DayHeading';
 import { PlacePill } from '../PlacePill';
 import type { ComingDay } from './useComingDays';
 
+/** A seat, a wait or a taxi. */
+interface Line extends Pick<Booking, 'id' | 'direction' | 'pickupAt'> {
+  title: string;
+  note: string | null | undefined;
+  place?: number;
+  onPress: () => void;
+}
+
 export function UpcomingDays({ days }: { days: ComingDay[] }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const format = useFormat();
+
+  function lineOfRide(ride: Booking | Wait): Line {
+    const { id, tripId, direction, pickupAt, stopName: from } = ride;
+    const onPress = () => navigation.navigate('TripDetail', { tripId });
+    const line = { id, direction, pickupAt, onPress };
+    if ('place' in ride)
+      return {
+        ...line,
+        title: from,
+        note: t('waitlist.title'),
+        place: ride.place,
+      };
+    const title = t(`home.journey.${direction}`, {
+      from,
+      to: ride.destinationName,
+    });
+    return { ...line, title, note: ride.meetingPoint };
+  }
+
+  function linesOf({ rides, taxi }: ComingDay): Line[] {
+    const lines = rides.map(lineOfRide);
+    if (!taxi) return lines;
+    const { id, direction } = taxi;
+    const line = {
+      id,
+      direction,
+      pickupAt: taxi.desiredAt,
+      title: t('requests.summary.taxi'),
+      note: taxi.taxiNote,
+      onPress: () => navigation.navigate('ExtraTrip', { requestId: id }),
+    };
+    return direction === 'to_work' ? [line, ...lines] : [...lines, line];
+  }
 
   function nameOf({ date, shift }: WorkDay<Leg>) {
     const isNight = shift && partOfDay(shift) === 'night';
@@ -43,12 +85,12 @@ export function UpcomingDays({ days }: { days: ComingDay[] }) {
   return (
     <ListSection title={t('home.upcoming')}>
       {days
-        .filter(({ rides, flaw }) => rides.length > 0 || flaw)
+        .filter(({ rides, taxi, flaw }) => rides.length > 0 || taxi || flaw)
         .map(day => (
           <View key={(day.to_work ?? day.to_home)?.id} style={styles.day}>
             <DayHeading day={nameOf(day)} shift={day.shift} />
-            {day.rides.map(ride => (
-              <RideLine key={ride.id} ride={ride} date={day.date} />
+            {linesOf(day).map(({ id, ...line }) => (
+              <RideLine key={id} {...line} date={day.date} />
             ))}
             {day.flaw && <FlawLine day={day} flaw={day.flaw} />}
           </View>
@@ -57,19 +99,10 @@ export function UpcomingDays({ days }: { days: ComingDay[] }) {
   );
 }
 
-function RideLine({ ride, date }: { ride: Booking | Wait; date: string }) {
+function RideLine({ date, ...line }: Omit<Line, 'id'> & { date: string }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const format = useFormat();
-  const { tripId, direction, pickupAt, stopName } = ride;
-  const isWait = 'place' in ride;
-  const stops = isWait
-    ? stopName
-    : t(`home.journey.${direction}`, {
-        from: stopName,
-        to: ride.destinationName,
-      });
-  const note = isWait ? t('waitlist.title') : ride.meetingPoint;
+  const { direction, pickupAt, title, note, place } = line;
 
   return (
     <Touchable
@@ -77,11 +110,11 @@ function RideLine({ ride, date }: { ride: Booking | Wait; date: string }) {
         format.dayOf(pickupAt),
         format.time(pickupAt),
         format.direction(direction),
-        stops,
+        title,
         note,
-        isWait && t('waitlist.inLine', { place: placeText(ride.place) })
+        place !== undefined && t('waitlist.inLine', { place: placeText(place) })
       )}
-      onPress={() => navigation.navigate('TripDetail', { tripId })}
+      onPress={line.onPress}
       style={styles.line}
     >
       <Icon icon={directionIcons[direction]} size={18} colour="muted" />
@@ -91,12 +124,12 @@ function RideLine({ ride, date }: { ride: Booking | Wait; date: string }) {
             {format.timeOn(date, pickupAt)}
           </Text>
           {'  '}
-          {stops}
+          {title}
         </Text>
         {note && <Text variant="secondary">{note}</Text>}
       </View>
-      {isWait ? (
-        <PlacePill place={ride.place} />
+      {place ? (
+        <PlacePill place={place} />
       ) : (
         <Icon icon={ChevronRight} size={18} colour="faint" />
       )}
@@ -138,5 +171,5 @@ const styles = StyleSheet.create({
   },
   line: { ...flexRow, gap: 10, minHeight: heights.compact },
   flaw: { marginVertical: space.xs },
-  text: { flex: 1, paddingVertical: 2 },
+  text: { flex: 1, paddingVertical: space.xs },
 });

@@ -2,6 +2,7 @@
 
 import { useMemo } from 'react';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
+import type { ExtraRequest } from '@shiftline/shared/contracts/requests';
 import type { Wait } from '@shiftline/shared/contracts/waitlist';
 import { sharesSlot } from '@shiftline/shared/rules/bookingOptions';
 import { isActive, upcomingBookings } from '@shiftline/shared/rules/bookings';
@@ -11,10 +12,12 @@ import { hasReached } from '@shiftline/shared/rules/trips';
 import {
   flawOf,
   groupByShift,
+  taxiOf,
   type DayFlaw,
   type WorkDay,
 } from '@shiftline/shared/rules/workDays';
 import { useAccount } from '../../../context/SessionContext';
+import { useRequestsWhen } from '../../../hooks/queries/requests';
 import { useShifts } from '../../../hooks/queries/shifts';
 import { useWaits } from '../../../hooks/queries/waitlist';
 import { useRideStatus } from '../../../hooks/useRideStatus';
@@ -22,11 +25,13 @@ import { useStaleness } from '../../../hooks/useStaleness';
 
 /** How long word that a bus is late holds, once the server is out of reach. */
 const NEWS_HOLDS_MS = 15 * MINUTE_MS;
+const TAXI_SHOWS_FOR_MS = 60 * MINUTE_MS;
 
 export interface ComingDay extends WorkDay<Booking | Wait> {
   /** Its waits, and its seats after the next trip. */
   rides: (Booking | Wait)[];
-  flaw: DayFlaw | undefined;
+  taxi?: ExtraRequest;
+  flaw?: DayFlaw;
 }
 
 /** Drops a ride once it reaches the rider's stop or, with no news, was due to. */
@@ -63,11 +68,18 @@ export function useComingDays(
     };
   }, [bookings, savedWaits, shifts, timezone, now]);
 
+  const { data: requests = [] } = useRequestsWhen(
+    workDays.some(day => !day.to_work || !day.to_home)
+  );
+
   const days = workDays.map((day): ComingDay => {
     const rides = [day.to_work, day.to_home].flatMap(leg =>
       [...later, ...waits].filter(ride => leg && sharesSlot(ride, leg))
     );
-    return { ...day, rides, flaw: flawOf(day, now) };
+    const taxi = taxiOf(day, requests);
+    if (!taxi) return { ...day, rides, flaw: flawOf(day, now) };
+    const isGone = hasReached(now - TAXI_SHOWS_FOR_MS, taxi.desiredAt);
+    return { ...day, rides, taxi: isGone ? undefined : taxi };
   });
   return { next, later, days };
 }

@@ -4,7 +4,11 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { partnersOf, patternKey } from '@shiftline/shared/rules/dayPatterns';
+import {
+  partnersOf,
+  patternKey,
+  type DayPattern,
+} from '@shiftline/shared/rules/dayPatterns';
 import { gapsOf, type DayPlan } from '@shiftline/shared/rules/weekPlan';
 import { ChoiceSheet } from '../../../components/ChoiceSheet';
 import { Footnote } from '../../../components/Footnote';
@@ -17,6 +21,7 @@ import { useAsk } from '../../../context/QuestionContext';
 import { useErrorToast } from '../../../context/ToastContext';
 import { useAbsences } from '../../../hooks/queries/absences';
 import { useBookings } from '../../../hooks/queries/bookings';
+import { useMyRequests } from '../../../hooks/queries/requests';
 import { useMyRoster } from '../../../hooks/queries/roster';
 import { useMyRoutes } from '../../../hooks/queries/routes';
 import { useShifts } from '../../../hooks/queries/shifts';
@@ -49,6 +54,7 @@ export function MyWeekScreen() {
     shifts: useShifts(),
     roster: useMyRoster(),
     absences: useAbsences(),
+    requests: useMyRequests(),
   });
 
   return query.data?.routes.length ? (
@@ -96,6 +102,11 @@ function WeekEditor({ data, onRefresh }: WeekEditorProps) {
     else setSheet(date);
   }
 
+  function chooseForWeek(pattern: DayPattern) {
+    draft.setWeek(pattern);
+    if (!stop.current) setSheet('stop');
+  }
+
   /** A week that is left with gaps doesn't close until the rider has seen them. */
   async function report(outcomes: StepOutcome[]) {
     const problems = [
@@ -139,7 +150,7 @@ function WeekEditor({ data, onRefresh }: WeekEditorProps) {
         />
       }
     >
-      <WeekPickers draft={draft} />
+      <WeekPickers draft={draft} onChange={chooseForWeek} />
       <ListCard>
         <ListRow
           chevron
@@ -192,8 +203,13 @@ function WeekEditor({ data, onRefresh }: WeekEditorProps) {
   );
 }
 
+interface WeekPickersProps {
+  draft: WeekDraft;
+  onChange: (pattern: DayPattern) => void;
+}
+
 /** The shift of the ticked days. Without a shift, the bus home is a choice too. */
-function WeekPickers({ draft }: { draft: WeekDraft }) {
+function WeekPickers({ draft, onChange }: WeekPickersProps) {
   const [first, ...others] = draft.days.flatMap(day =>
     day.ticked && !day.isUnderWay ? (day.pattern ?? []) : []
   );
@@ -208,7 +224,7 @@ function WeekPickers({ draft }: { draft: WeekDraft }) {
 
   return (
     <>
-      <PatternPicker draft={draft} value={shared} onChange={draft.setWeek} />
+      <PatternPicker draft={draft} value={shared} onChange={onChange} />
       {shared && waysHome.length > 1 && (
         <DeparturePicker
           draft={draft}
@@ -219,7 +235,7 @@ function WeekPickers({ draft }: { draft: WeekDraft }) {
               ? shared.to_home
               : null
           }
-          onChange={to_home => draft.setWeek({ ...shared, to_home })}
+          onChange={to_home => onChange({ ...shared, to_home })}
         />
       )}
     </>

@@ -2,6 +2,7 @@
 
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
+import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
 import Coffee from 'lucide-react-native/icons/coffee';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -11,6 +12,7 @@ import type { Direction } from '@shiftline/shared/contracts/fields';
 import { closuresAt, divertStops } from '@shiftline/shared/rules/closedStops';
 import type { Time } from '@shiftline/shared/rules/time';
 import { bookingOpensAt, timeAtStop } from '@shiftline/shared/rules/trips';
+import { isLateWaitEnd } from '@shiftline/shared/rules/waitlist';
 import { isLegGap, type LegPlan } from '@shiftline/shared/rules/weekLegs';
 import type { DayPlan } from '@shiftline/shared/rules/weekPlan';
 import { placeText } from '../../../helpers/text';
@@ -33,7 +35,7 @@ const COLOURS: Partial<Record<LegPlan['state'], ColourName>> = {
   cancel: 'bad',
 };
 
-export function useDayNotes({ stop, days }: WeekDraft) {
+export function useDayNotes({ stop, days, steps }: WeekDraft) {
   const { t } = useTranslation();
   const format = useFormat();
   const hasPlans = days.some(({ pattern }) => pattern);
@@ -47,17 +49,18 @@ export function useDayNotes({ stop, days }: WeekDraft) {
     const stops = route ? divertStops(route, bus, asked) : asked;
     const [closure] = closuresAt(bus, [asked.pickup?.id, asked.dropOff?.id]);
     const timeOf = (at?: Time) => (at ? format.timeOn(date, at) : '');
-    const pickupOn = (departAt?: Time) =>
+    const pickupOn = (leavesAt?: Time) =>
       timeOf(
-        departAt && timeAtStop(departAt, stops.pickup ?? { offsetMin: 0 })
+        leavesAt && timeAtStop(leavesAt, stops.pickup ?? { offsetMin: 0 })
       );
+    const departAt = trip?.departAt ?? insteadOf;
     const values = {
-      time: trip ? pickupOn(trip.departAt) : timeOf(wait?.pickupAt),
+      time: departAt ? pickupOn(departAt) : timeOf(wait?.pickupAt),
       usual: pickupOn(insteadOf),
       held: timeOf(held?.pickupAt),
       place: wait ? placeText(wait.place) : '',
-      opens: trip
-        ? format.timeOn(format.today, bookingOpensAt(trip.departAt))
+      opens: departAt
+        ? format.timeOn(format.today, bookingOpensAt(departAt))
         : '',
     };
     const plainKey = state === 'book' && insteadOf ? 'insteadOf' : state;
@@ -86,6 +89,16 @@ export function useDayNotes({ stop, days }: WeekDraft) {
         COLOURS[state] ?? 'warning'
       ),
     ];
+    for (const step of steps)
+      if (
+        step.kind === 'wait' &&
+        step.seat.tripId === trip?.id &&
+        step.until &&
+        isLateWaitEnd(direction, step.pickupAt, step.until)
+      ) {
+        const text = t('waitlist.howLong.until', format.dayAndTime(step.until));
+        notes.push(note(text, Hourglass, 'warning'));
+      }
     if (closure && (takes || state === 'booked')) {
       const text = t('booking.stopClosed', { stop: closure.stopName });
       notes.push(note(text, TriangleAlert, 'warning'));
@@ -111,9 +124,18 @@ export function useDayNotes({ stop, days }: WeekDraft) {
   }
 
   function dayNotes(day: DayPlan): DayNote[] {
-    const { date, ticked, legs, hindrance, closedFor: name, rest } = day;
+    const { date, ticked, legs, hindrance, closedFor: name, rest, taxi } = day;
     const told = legs.filter(({ held, wait }) => ticked || held || wait);
-    if (told.length > 0) return told.flatMap(leg => legNotes(date, leg));
+    const notes = told.flatMap((leg): DayNote[] => {
+      const { direction, state } = leg;
+      if (taxi?.direction !== direction || state !== 'unwanted')
+        return legNotes(date, leg);
+      const text = t('requests.summary.taxi');
+      return [{ text, direction, icon: CarTaxiFront, colour: 'good' }];
+    });
+    // A stop that is closed both ways is named once.
+    if (notes.length > 0)
+      return [...new Map(notes.map(note => [note.text, note])).values()];
     if (name !== undefined) {
       const text = t(name ? 'week.rest.closure' : 'week.rest.noBuses', {
         name,

@@ -4,6 +4,7 @@ import { useMemo, useState } from 'react';
 import type { AwayDates } from '@shiftline/shared/contracts/absences';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
 import type { Direction } from '@shiftline/shared/contracts/fields';
+import type { ExtraRequest } from '@shiftline/shared/contracts/requests';
 import type { OwnRoster } from '@shiftline/shared/contracts/roster';
 import type { Route } from '@shiftline/shared/contracts/routes';
 import type { Shift } from '@shiftline/shared/contracts/shifts';
@@ -18,7 +19,12 @@ import {
 } from '@shiftline/shared/rules/dayPatterns';
 import { defaultStops, homeSideStops } from '@shiftline/shared/rules/stops';
 import { MINUTE_MS } from '@shiftline/shared/rules/time';
-import { bookableDates, timeAtStop } from '@shiftline/shared/rules/trips';
+import {
+  bookableDates,
+  bookingClosesAt,
+  timeAtStop,
+} from '@shiftline/shared/rules/trips';
+import { restedWaitEnd } from '@shiftline/shared/rules/waitlist';
 import type { LegPlan } from '@shiftline/shared/rules/weekLegs';
 import {
   chooseForWeek,
@@ -35,7 +41,6 @@ import {
   stopWithId,
   withStop,
 } from '../../../helpers/stopChoice';
-import { usualUntil } from '../../../hooks/queries/waitlist';
 import { useNow, useToday } from '../../../hooks/useClock';
 import type { WeekStep } from '../../../services/seatChanges';
 
@@ -47,6 +52,7 @@ export interface WeekData {
   shifts: Shift[];
   roster: OwnRoster;
   absences: AwayDates[];
+  requests: ExtraRequest[];
   outlook: WeekOutlook;
 }
 
@@ -61,6 +67,7 @@ function useStartingWeek({
   shifts,
   roster,
   absences,
+  requests,
   outlook,
 }: WeekData) {
   const { organisation } = useAccount();
@@ -79,6 +86,7 @@ function useStartingWeek({
       bookings,
       waits,
       absences,
+      requests,
       outlook,
       cutoffs: organisation,
       roster: roster.days,
@@ -91,6 +99,7 @@ function useStartingWeek({
     bookings,
     waits,
     absences,
+    requests,
     outlook,
     organisation,
     roster,
@@ -157,7 +166,12 @@ export function useWeekDraft(data: WeekData) {
     if (!seat || stops.pickup?.routeId !== bus.routeId) return steps;
 
     const pickupAt = timeAtStop(bus.departAt, stops.pickup);
-    const until = usualUntil(direction, pickupAt, facts.now);
+    const closesAt = bookingClosesAt(bus.departAt, facts.cutoffs);
+    const until = restedWaitEnd(direction, {
+      pickupAt,
+      closesAt,
+      now: facts.now,
+    });
     const step = { date, direction, seat, held, pickupAt, until };
     const moves = stays && stop.isChosen && !isChoice(askedSeat(stays), seat);
     if (state === 'book') steps.push({ ...step, kind: state, held: undefined });

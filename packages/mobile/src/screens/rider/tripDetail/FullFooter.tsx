@@ -1,19 +1,23 @@
 // Trip detail's footer for a full trip: joining and leaving its waiting list.
 
 import { hasCode } from '@shiftline/shared/client/apiError';
+import type { Time } from '@shiftline/shared/rules/time';
 import {
   bookingClosesAt,
   hasReached,
   timeAtStop,
 } from '@shiftline/shared/rules/trips';
+import { isLateWaitEnd, restedWaitEnd } from '@shiftline/shared/rules/waitlist';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
+import { ChoiceSheet } from '../../../components/ChoiceSheet';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { useAccount } from '../../../context/SessionContext';
-import { useToast } from '../../../context/ToastContext';
+import { useErrorToast, useToast } from '../../../context/ToastContext';
 import { errorText, UnconfirmedError } from '../../../helpers/errors';
 import { needsDropOff } from '../../../helpers/stopChoice';
+import { placeText } from '../../../helpers/text';
 import type { TripSummary } from '../../../helpers/tripSummary';
 import { useTrip } from '../../../hooks/queries/trips';
 import {
@@ -21,13 +25,14 @@ import {
   useJoinWaitlist,
   useLeaveWaitlist,
   useWaitFor,
-  usualUntil,
 } from '../../../hooks/queries/waitlist';
 import { useNow } from '../../../hooks/useClock';
-import { placeText } from '../../../helpers/text';
+import { useFormat } from '../../../hooks/useFormat';
 import { TripButtons } from './TripButtons';
 import type { SeatDraft } from './useSeatDraft';
-import { WaitCard, type WaitLength } from './WaitCard';
+import { WaitCard } from './WaitCard';
+
+type WaitLength = 'rested' | 'closing';
 
 interface Props {
   trip: TripSummary;
@@ -37,21 +42,27 @@ interface Props {
 export function FullFooter({ trip, draft }: Props) {
   const { t } = useTranslation();
   const toast = useToast();
+  const format = useFormat();
   const now = useNow();
   const closesAt = bookingClosesAt(trip.departAt, useAccount().organisation);
   const inLine = useTrip(trip.id).data?.waiting ?? 0;
   const wait = useWaitFor(trip.id);
   const joining = useJoinWaitlist();
-  const [chosen, setChosen] = useState<WaitLength>('rested');
+  const [chosen, setChosen] = useState<WaitLength>();
+  const [asking, setAsking] = useState<'toChoose' | 'toJoin'>();
 
   const { seat, stops } = draft;
   const pickupAt = timeAtStop(trip.departAt, stops.pickup ?? { offsetMin: 0 });
   const ownEnd = wait && !hasReached(wait.until, closesAt) ? wait.until : null;
-  const restAt = ownEnd ?? usualUntil(trip.direction, pickupAt, now);
+  const restAt =
+    ownEnd ?? restedWaitEnd(trip.direction, { pickupAt, closesAt, now });
   const saved = ownEnd ? 'rested' : 'closing';
   const length = wait ? saved : chosen;
+  // This late, neither a short wait nor one through the night can be assumed.
+  const mustChoose =
+    !length && restAt && isLateWaitEnd(trip.direction, pickupAt, restAt);
 
-  async function join(howLong: WaitLength) {
+  async function join(howLong: WaitLength = 'rested') {
     if (!seat) return;
     try {
       const until = howLong === 'rested' ? restAt : null;
@@ -65,6 +76,12 @@ export function FullFooter({ trip, draft }: Props) {
       toast({ tone: isGoodNews ? 'good' : 'bad', message: errorText(error) });
     }
   }
+
+  const option = (value: WaitLength, at: Time) => ({
+    value,
+    label: t('waitlist.howLong.until', format.dayAndTime(at)),
+    note: t(`waitlist.howLong.${value}`),
+  });
 
   function note() {
     if (!seat) return t('booking.why.noStop');
@@ -80,12 +97,20 @@ export function FullFooter({ trip, draft }: Props) {
         title={t(wait ? 'waitlist.youAre' : 'waitlist.wouldBe', {
           place: placeText(wait?.place ?? inLine + 1),
         })}
-        length={length}
-        restAt={restAt}
-        closesAt={closesAt}
-        onChoose={wait ? join : setChosen}
+        endsAt={(length !== 'closing' && restAt) || closesAt}
+        onPress={restAt ? () => setAsking('toChoose') : undefined}
       />
-      <TripButtons pickup={stops.pickup} note={note()}>
+      {restAt && (
+        <ChoiceSheet
+          visible={asking !== undefined}
+          title={t('waitlist.howLong.title')}
+          options={[option('rested', restAt), option('closing', closesAt)]}
+          value={mustChoose ? null : (length ?? 'rested')}
+          onChoose={wait || asking === 'toJoin' ? join : setChosen}
+          onClose={() => setAsking(undefined)}
+        />
+      )}
+      <TripButtons pickup={undefined} note={note()}>
         {wait && !draft.isChanged ? (
           <LeaveButton waitId={wait.id} />
         ) : (
@@ -94,7 +119,7 @@ export function FullFooter({ trip, draft }: Props) {
             label={t(wait ? 'booking.detail.changeStop' : 'waitlist.join')}
             disabled={!seat}
             busy={joining.isPending}
-            onPress={() => join(length)}
+            onPress={() => (mustChoose ? setAsking('toJoin') : join(length))}
           />
         )}
       </TripButtons>
@@ -106,6 +131,7 @@ export function FullFooter({ trip, draft }: Props) {
 function LeaveButton({ waitId }: { waitId: string }) {
   const { t } = useTranslation();
   const toast = useToast();
+  const showError = useErrorToast();
   const leaving = useLeaveWaitlist();
   const [asking, setAsking] = useState(false);
 
@@ -115,8 +141,7 @@ function LeaveButton({ waitId }: { waitId: string }) {
       await leaving.mutateAsync(waitId);
       toast({ tone: 'good', message: t('waitlist.left') });
     } catch (error) {
-      if (!(error instanceof UnconfirmedError))
-        toast({ tone: 'bad', message: errorText(error) });
+      showError(error);
     }
     setAsking(false);
   }

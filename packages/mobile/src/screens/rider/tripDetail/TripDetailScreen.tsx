@@ -3,6 +3,7 @@
 import { hasCode } from '@shiftline/shared/client/apiError';
 import type { Stop } from '@shiftline/shared/contracts/routes';
 import type { BookingOption } from '@shiftline/shared/rules/bookingOptions';
+import { shiftServedBy } from '@shiftline/shared/rules/shifts';
 import { timeAtStop } from '@shiftline/shared/rules/trips';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
@@ -25,6 +26,7 @@ import {
 } from '../../../helpers/tripSummary';
 import { useBookings } from '../../../hooks/queries/bookings';
 import { useBusRoute, useMyRoutes } from '../../../hooks/queries/routes';
+import { useShifts } from '../../../hooks/queries/shifts';
 import { useTrip } from '../../../hooks/queries/trips';
 import { useFormat } from '../../../hooks/useFormat';
 import { useIsCramped } from '../../../hooks/useLayout';
@@ -162,6 +164,8 @@ function TripHeading({ trip, option, pickup }: TripHeadingProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const { departAt, routeName, direction, plate } = trip;
+  const { data: shifts = [] } = useShifts();
+  const shift = shiftServedBy(trip, shifts, format.timezone)?.shift;
   return (
     <>
       <View style={styles.top}>
@@ -179,7 +183,12 @@ function TripHeading({ trip, option, pickup }: TripHeadingProps) {
         </Text>
       )}
       <Text variant="secondary">
-        {dotJoin(routeName, format.direction(direction), plateText(plate))}
+        {dotJoin(
+          routeName,
+          format.direction(direction),
+          shift && format.shift(shift),
+          plateText(plate)
+        )}
       </Text>
     </>
   );
