@@ -52,6 +52,7 @@ import { forgetChangedRoads, placeBusesAgain } from './tracking/routeModels';
 import { awaitTakeOver } from './tracking/sharing';
 import { endWaitsOfSeated, fillFreeSeats } from './waitlist/fillSeats';
 import { endWaitsOfRiders, moveWaitStops } from './waitlist/followChanges';
+import { offerAddedBuses } from './waitlist/offerAddedBuses';
 
 export const factHandlers: FactHandlers = {
   calendarChanged: [applyAllTimetables],
@@ -78,7 +79,7 @@ export const factHandlers: FactHandlers = {
   seatsPlaced: [closeRequestsOfSeats, newsOfPlacedSeats, publishPlacedSeats],
   seatsChanged: [newsOfChangedSeats],
 
-  tripsAdded: [replanTrips, newsOfAddedTrips, publishToAdmins],
+  tripsAdded: [replanTrips, offerAddedBuses, newsOfAddedTrips, publishToAdmins],
   tripsStarted: [closeBreakdownsOfStartedTrips],
   tripsCancelled: [
     replanTrips,
