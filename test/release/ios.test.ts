@@ -3,6 +3,7 @@
 import { spawnSync } from 'node:child_process';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
+import { LANGUAGE_CODES } from '@shiftline/shared/words/languages';
 import { parse } from 'plist';
 import { expect, test } from 'vitest';
 import xcode from 'xcode';
@@ -26,7 +27,10 @@ const { objects } = project.hash.project;
 
 /** The path of each of our own files under a group, by its id. */
 function pathsUnder(id: string, folder: string): [string, string][] {
-  const item = objects.PBXGroup[id] ?? objects.PBXFileReference[id];
+  const item =
+    objects.PBXGroup[id] ??
+    objects.PBXVariantGroup[id] ??
+    objects.PBXFileReference[id];
   if (item.sourceTree !== '"<group>"' || item.path === 'Pods') return [];
   const path = join(folder, item.path?.replaceAll('"', '') ?? '');
   return (
@@ -42,9 +46,8 @@ const paths = new Map(
 function filesBuiltAs(phase: 'Sources' | 'Resources'): string[] {
   const [{ files }] = Object.values(objects[`PBX${phase}BuildPhase`]);
   return files
-    .map(({ value }: Reference) =>
-      basename(paths.get(objects.PBXBuildFile[value].fileRef)!)
-    )
+    .map(({ value }: Reference) => objects.PBXBuildFile[value].fileRef)
+    .map(id => objects.PBXVariantGroup[id]?.name ?? basename(paths.get(id)!))
     .sort();
 }
 
@@ -70,6 +73,25 @@ test('it asks for location only while in use, and has no background mode', () =>
   );
   expect(info).not.toHaveProperty('UIBackgroundModes');
   expect(readMobile('ios/Podfile')).toMatch(/^\$VCEnableLocation = false$/m);
+});
+
+test.each(LANGUAGE_CODES)('each permission prompt ships in %s', code => {
+  const english = {
+    ...Object.fromEntries(
+      Object.entries(info).filter(([key]) => key.endsWith('UsageDescription'))
+    ),
+    ...info.NSLocationTemporaryUsageDescriptionDictionary,
+  };
+  const file = `${APP}/${code}.lproj/InfoPlist.strings`;
+  const lines = readMobile(file).matchAll(/^"(\w+)" = "([^"]+)";$/gm);
+  const prompts = Object.fromEntries([...lines].map(line => line.slice(1)));
+
+  expect(Object.keys(prompts).sort()).toEqual(Object.keys(english).sort());
+  for (const key in english)
+    expect(prompts[key] === english[key], key).toBe(code === 'en');
+  expect([...paths.values()]).toContain(inMobile(file));
+  expect(filesBuiltAs('Resources')).toContain('InfoPlist.strings');
+  expect(project.getFirstProject().firstProject.knownRegions).toContain(code);
 });
 
 test('the privacy manifest ships, names location and declares no tracking', () => {

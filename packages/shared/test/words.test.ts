@@ -3,9 +3,12 @@
 import { expect, test } from 'vitest';
 import { requiredText } from '../src/contracts/fields';
 import { canBecome, DIRECTION_NAMES } from '../src/rules/trips';
-import { english } from '../src/words/en/index';
+import { APP_WORDS } from '../src/words/appWords';
+import { english } from '../src/words/en/admin/index';
 import { faultOf } from '../src/words/fault';
+import { LANGUAGE_CODES, LANGUAGES } from '../src/words/languages';
 import { describeNotice } from '../src/words/noticeText';
+import { faultsOf } from '../src/words/translation';
 import { word, wordWith } from '../src/words/word';
 import { checkValuesStayText } from './support/valuesStayText';
 
@@ -32,6 +35,32 @@ test('a date follows the language that words it', () => {
     })[key] ?? `${replace.weekday}, ${replace.day}. ${replace.month}`;
   expect(wordWith(t, { date: '2027-03-02' })).toBe('Di., 2. März');
   expect(word({ date: '2027-03-02' })).toBe('Tue 2 Mar');
+});
+
+test('a language is held to the English keys, placeholders and its own plural forms', () => {
+  const model = {
+    stop: { at: '{{time}} at {{stop}}', none: 'No stop' },
+    seats_one: 'A seat',
+    seats_other: '{{count}} seats',
+  };
+  const polish = {
+    stop: { at: '{{time}}, {{przystanek}}', old: 'Stary' },
+    seats_one: 'Miejsce',
+    seats_many: '{{count}} miejsc',
+  };
+  expect(faultsOf('de', model, model)).toEqual([]);
+  expect(faultsOf('pl', polish, model)).toEqual([
+    'pl: stop.at needs {{stop}} {{time}}',
+    'pl: stop.none is missing',
+    'pl: seats_few is missing',
+    "pl: stop.old isn't used",
+  ]);
+});
+
+test.each(LANGUAGE_CODES)('a slip in %s names the app’s own labels', code => {
+  const [{ slip }, { auth }] = [LANGUAGES[code].words, APP_WORDS[code]];
+  expect(slip.button).toBe(auth.slip.title);
+  expect(slip.signInName).toContain(auth.email);
 });
 
 test('a value from a newer server is shown by its name', () => {

@@ -5,9 +5,9 @@ import {
   type NotificationRecord,
 } from '@shiftline/shared/contracts/notices';
 import { formatDate } from '@shiftline/shared/rules/time';
+import type { calendar } from '@shiftline/shared/words/en/app/calendar';
 import { faultOf } from '@shiftline/shared/words/fault';
 import { describeNotice } from '@shiftline/shared/words/noticeText';
-import type { calendar } from '../i18n/en/calendar';
 import { i18n, inWords } from '../i18n/i18n';
 
 /** Anything longer is a description of the bus, and may need to wrap. */

@@ -6,52 +6,22 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { z } from 'zod';
 import { setCalendarNames } from '@shiftline/shared/rules/time';
-import { isLanguage, LANGUAGES } from '@shiftline/shared/words/languages';
+import { APP_WORDS } from '@shiftline/shared/words/appWords';
+import {
+  isLanguage,
+  LANGUAGE_CODES,
+  LANGUAGES,
+} from '@shiftline/shared/words/languages';
 import { phrase, type Wordable } from '@shiftline/shared/words/phrase';
 import {
   I18N_OPTIONS,
   wordWith,
   type Translate,
 } from '@shiftline/shared/words/word';
-import { auth } from './en/auth';
-import { away } from './en/away';
-import { booking } from './en/booking';
-import { calendar } from './en/calendar';
-import { common } from './en/common';
-import { driver } from './en/driver';
-import { history } from './en/history';
-import { home } from './en/home';
-import { inbox } from './en/inbox';
-import { profile } from './en/profile';
-import { requests } from './en/requests';
-import { ride } from './en/ride';
-import { trouble } from './en/trouble';
-import { waitlist } from './en/waitlist';
-import { week } from './en/week';
-
-const english = {
-  translation: {
-    auth,
-    away,
-    booking,
-    calendar,
-    common,
-    driver,
-    history,
-    home,
-    inbox,
-    profile,
-    requests,
-    ride,
-    trouble,
-    waitlist,
-    week,
-  },
-};
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: typeof english;
+    resources: { translation: typeof APP_WORDS.en };
   }
 }
 
@@ -80,7 +50,10 @@ i18n.on('languageChanged', language => {
 void i18n.use(initReactI18next).init({
   ...I18N_OPTIONS,
   lng: 'en',
-  resources: {
-    en: { translation: { ...english.translation, shared: LANGUAGES.en.words } },
-  },
+  resources: Object.fromEntries(
+    LANGUAGE_CODES.map(code => [
+      code,
+      { translation: { ...APP_WORDS[code], shared: LANGUAGES[code].words } },
+    ])
+  ),
 });

@@ -3,6 +3,7 @@
 
 import { fillPath, type Endpoint } from '@shiftline/shared/contracts/endpoint';
 import { refusalSchema } from '@shiftline/shared/contracts/refusal';
+import { refusals } from '@shiftline/shared/words/en/refusals';
 import { io } from 'socket.io-client';
 import supertest from 'supertest';
 import { afterAll, beforeEach, expect, onTestFinished } from 'vitest';
@@ -25,6 +26,10 @@ statementResults.subscribe(({ text, row, rows }) => {
   for (const one of rows.slice(0, 50))
     expect(one, text).toEqual(row ? row.parse(one) : {});
 });
+
+const TRANSLATED_CODES = Object.keys(refusals).map(key =>
+  key.replace(/_(one|other)$/, '')
+);
 
 function createClock() {
   let now = START;
@@ -119,6 +124,9 @@ export async function startTestServer(prepare?: (url: string) => unknown) {
     ).not.toBe(500);
     const contract = reply.ok ? endpoint.reply : refusalSchema;
     if (contract) expect(body).toEqual(contract.parse(body));
+    // A refusal that reaches a phone has to be among the translated ones.
+    if (!reply.ok && who?.role && who.role !== 'admin')
+      expect(TRANSLATED_CODES).toContain(body.code);
     return { status, headers, body };
   }
 

@@ -1,6 +1,6 @@
 // A text that has yet to be worded: a key of the catalogue, and its values.
 
-import type { english } from './en/index';
+import type { english } from './en/admin/index';
 
 type Singular<Key> = Key extends `${infer Stem}_${'one' | 'other'}`
   ? Stem

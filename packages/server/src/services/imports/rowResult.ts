@@ -15,7 +15,7 @@ import {
   type Cells,
   type SheetField,
 } from '@shiftline/shared/contracts/admin/sheets';
-import type { imports } from '@shiftline/shared/words/en/imports';
+import type { imports } from '@shiftline/shared/words/en/admin/imports';
 import {
   phrase,
   type KeyUnder,
