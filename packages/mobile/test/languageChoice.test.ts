@@ -30,7 +30,7 @@ test.each([
 ])(
   'a phone in $phone, a site in $site and an account in $own give $shown',
   async given => {
-    const { open, site, device, secrets } = createPhone({
+    const { open, site, device, secrets, server } = createPhone({
       language: given.own,
     });
     site.account.organisation = {
@@ -42,6 +42,7 @@ test.each([
       JSON.stringify({ refreshToken: 'saved', user: site.account })
     );
     device.languages = given.phone;
+    server.isNewer = given.own === 'fr';
     await open();
 
     expect(

@@ -64,7 +64,13 @@ const useStyles = createStyles(colours => ({
     borderRadius: radius.md,
     backgroundColor: colours.inset,
   },
-  target: { flex: 1, minHeight: heights.compact, padding: 3 },
+  // By its label's width, so that a long word gets the room that it needs.
+  target: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    minHeight: heights.compact,
+    padding: 3,
+  },
   third: { minWidth: '33%' },
   segment: {
     flexGrow: 1,

@@ -179,12 +179,20 @@ export function UserDialog({
       form={form}
       onClose={onClose}
     >
-      <TextInput
-        label="Full name"
-        autoComplete="off"
-        data-autofocus
-        {...form.getInputProps('fullName')}
-      />
+      <SimpleGrid cols={{ base: 1, xs: 2 }} spacing="sm">
+        <TextInput
+          label="Full name"
+          autoComplete="off"
+          data-autofocus
+          {...form.getInputProps('fullName')}
+        />
+        <LanguageSelect
+          placeholder={`Default: ${nameLanguage(role === 'admin' ? 'en' : self.organisation.language)}`}
+          clearable
+          disabled={role === 'admin'}
+          {...form.getInputProps('language')}
+        />
+      </SimpleGrid>
       <SimpleGrid cols={{ base: 1, xs: 2 }} spacing="sm">
         <TextInput
           label="Staff number"
@@ -211,13 +219,6 @@ export function UserDialog({
         <Checkbox
           label="This person has no mailbox"
           {...form.getInputProps('noMailbox', { type: 'checkbox' })}
-        />
-      )}
-      {role !== 'admin' && (
-        <LanguageSelect
-          placeholder={`As the organisation: ${nameLanguage(self.organisation.language)}`}
-          clearable
-          {...form.getInputProps('language')}
         />
       )}
       {newRole !== 'driver' && (

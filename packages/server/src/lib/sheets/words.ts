@@ -58,19 +58,21 @@ export const isWorking = vocabulary([
   ],
 ]);
 
+const unaccented = (text = '') => nameWords(text).join(' ');
+
 /** By its code, or its name in any of our languages. */
 const languageNamed = vocabulary<Language>(
   LANGUAGE_CODES.map(code => {
     const names = LANGUAGE_CODES.map(reader =>
       new Intl.DisplayNames(reader, { type: 'language' }).of(code)
     );
-    return [code, [code, ...names].join(', ')];
+    return [code, [code, ...names].map(unaccented).join(', ')];
   })
 );
 
 /** A country after it is ignored, as in "de-AT" and "Spanish (Mexico)". */
 export const parseLanguage = (text: string) =>
-  languageNamed(text.split(/[-_(]/, 1).join(''));
+  languageNamed(unaccented(text.split(/[-_(]/, 1)[0]));
 
 const HAS_LEFT =
   /\b(left|leaver|terminated|inactive|(not|non|no longer) (active|employed)|deactivated|disabled|resigned|retired|dismissed|separated|exited|ended|former|ex employee|deceased|ausgeschieden|ausgetreten|inaktiv|nicht aktiv|inactiv[oa]|cesad[oa]|nieaktywn[ya]|zwolnion[ya])\b|^(no?|false|0|nein|nie)$/;

@@ -54,7 +54,7 @@ export function TripRow({
   const navigation = useNavigation();
   const format = useFormat();
   const actions = useBookingActions();
-  const textFlex = useTextFlex(108);
+  const textFlex = useTextFlex(100);
   const timeWidth = TIME_WIDTH * useTextScale();
 
   const route = useMyRoutes().data?.find(({ id }) => id === trip.routeId);
@@ -114,7 +114,8 @@ export function TripRow({
             <Text
               variant="caption"
               colour={tones[lookOfShift(shift).tone].foreground}
-              numberOfLines={2}
+              // A long word is cut short, not broken.
+              numberOfLines={shift.name.includes(' ') ? 2 : 1}
               style={{ maxWidth: 1.4 * timeWidth }}
             >
               {shift.name}
