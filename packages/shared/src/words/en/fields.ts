@@ -1,7 +1,5 @@
 // What is wrong with a field of a form or request.
 
-import { refusals } from './refusals';
-
 export const fields = {
   named: '{{field}}: {{fault}}',
   required: 'Fill this in',
@@ -18,39 +16,13 @@ export const fields = {
   year: 'Use a year from 2000 to 2099',
   time: 'Use a time such as 05:10',
   instant: 'Use a time such as 2027-01-18T04:10:00Z',
-  timezone: 'Use a timezone such as Europe/Berlin',
-  minutes: 'Use whole minutes from 0 to {{limit}}',
-  days: 'Use 1 to {{limit}} days',
-  tooManyCodes: 'Use at most {{limit}} codes',
-  noWeekday: 'Choose at least one day',
-  noJourney: 'Choose a bus to work, a bus home or both',
   untilTooEarly: 'Use the first day or a later one',
-  datesOutOfOrder: refusals.invalid.datesOutOfOrder,
-  endTooEarly: 'End on or after the first date',
-  rangeTooLong: 'Choose ten years or less',
 
   noEmail: 'Enter an email address',
   email: 'Enter an email address such as name@company.example',
-  tooManyEmails: 'Use at most {{limit}} addresses',
-  dialledNumber: 'Use a number such as +49 30 5550 140',
-  answerOrClose: 'Write an answer, or close the report',
   password: 'Enter your password',
   newPassword: 'Enter a password',
   code: 'Enter the {{length}} digits from the email',
   backupCode: 'Enter all 16 letters and digits of the backup code',
   passwordOrCode: 'Give either a password or a code',
-
-  tooFewStops: 'Add at least two stops',
-  tooManyStops: 'Use at most {{limit}} stops',
-  stopTooEarly: 'Can’t be earlier than the stop before',
-  stopNameTaken: 'Another stop on this route has this name',
-  replacementOrMeetingPoint:
-    'Give either a replacement stop or a meeting point',
-  meetingPointPlace: 'Give both coordinates, and only for a meeting point',
-  stopRepeated: 'This stop is listed twice',
-  seats: 'Use 1 to {{limit}} seats',
-  noRider: 'Select a rider',
-  riderRepeated: 'Name each rider once',
-  tooManyPeople: 'Tick at most {{limit}} people, or select all',
-  idsOrFilter: 'Give either userIds or matching',
 } as const;

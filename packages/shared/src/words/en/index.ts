@@ -1,25 +1,21 @@
-// The catalogue in English, which every key and value is checked against.
+// What the server, notices and printouts say to riders, drivers and managers.
+// Every language has these texts, and those in app/.
 
-import { activity, changes } from './activity';
 import { calendar } from './calendar';
 import { common } from './common';
 import { fields } from './fields';
-import { imports } from './imports';
 import { mail } from './mail';
 import { notices } from './notices';
 import { refusals } from './refusals';
-import { stops } from './stops';
-import { weekSheet } from './weekSheet';
 import { roster } from './roster';
 import { slip } from './slip';
+import { stops } from './stops';
+import { weekSheet } from './weekSheet';
 
-export const english = {
-  activity,
+export const words = {
   calendar,
-  changes,
   common,
   fields,
-  imports,
   mail,
   notices,
   refusals,

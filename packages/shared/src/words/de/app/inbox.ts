@@ -1,0 +1,16 @@
+// The inbox, in German.
+
+import type { AppWords } from '../../translation';
+
+export const inbox: AppWords['inbox'] = {
+  title: 'Mitteilungen',
+  bell: 'Mitteilungen',
+  bellWithUnread: 'Mitteilungen, {{count}} ungelesen',
+  unread: 'Ungelesen',
+  markAllRead: 'Alle gelesen',
+  showOlder: 'Ältere anzeigen',
+  empty: 'Noch keine Mitteilungen',
+  emptyHelp: 'Hier erscheint Neues zu Ihren Fahrten.',
+  boardingChannel: 'Neues, während der Code gezeigt wird',
+  trayChannel: 'Neues zu Fahrten',
+};

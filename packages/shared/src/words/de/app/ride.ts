@@ -1,0 +1,125 @@
+// Following and boarding the bus, in German.
+
+import type { AppWords } from '../../translation';
+
+export const ride: AppWords['ride'] = {
+  headline: {
+    before_start: 'Live-Position ab Abfahrt des Busses',
+    locating: 'Die Fahrt hat begonnen',
+    live: 'Kommt in {{minutes}}\u00A0Min.',
+    on_its_way: 'Ihr Bus ist unterwegs',
+    relief_awaited: 'Eine Ablösung übernimmt',
+    relief_on_its_way: 'Ein Ersatzbus ist unterwegs',
+    relief_due: 'Ersatzbus in {{minutes}}\u00A0Min.',
+    last_seen: 'Zuletzt gesehen {{time}}',
+    arriving: 'Kommt jetzt',
+    at_stop: 'Ihr Bus ist da',
+    passed: 'Schon vorbeigefahren',
+    on_board: 'Sie sind an Bord',
+    riding: 'Noch {{minutes}} Min.',
+    arrived: 'Sie sind am Ziel',
+    broken_down: 'Ihr Bus kann nicht weiter',
+    ended: 'Die Fahrt ist beendet',
+    cut_short: 'Fahrt abgebrochen',
+    cancelled: 'Diese Fahrt fällt aus',
+    released: 'Ihre Buchung ist storniert',
+  },
+  pill: {
+    locating: 'Gestartet',
+    live: 'In {{minutes}} Min.',
+    on_its_way: 'Unterwegs',
+    relief_awaited: 'Ablösung',
+    relief_on_its_way: 'Ersatzbus kommt',
+    relief_due: 'Ersatz · {{minutes}}\u00A0Min.',
+    last_seen: 'Zuletzt {{time}}',
+    arriving: 'Kommt jetzt',
+    at_stop: 'Bus ist da',
+    passed: 'Vorbeigefahren',
+    on_board: 'An Bord',
+    riding: 'An Bord · {{minutes}}\u00A0Min.',
+    arrived: 'Am Ziel',
+    broken_down: 'Panne',
+    ended: 'Beendet',
+    cut_short: 'Abgebrochen',
+    cancelled: 'Fällt aus',
+    released: 'Storniert',
+  },
+  detail: {
+    expected: '{{time}}, {{stop}}',
+    scheduled: 'Einstieg laut Plan um {{time}}',
+    scheduledOn: '{{day}} · Einstieg laut Plan um\u00A0{{time}}',
+    scheduledArrival: '{{stop}}: laut Plan um {{time}}',
+    locating: 'Noch keine Position\nEinstieg laut Plan um {{time}}',
+    passed: 'An Bord? Bitte einchecken.\nVerpasst? Spätere Fahrt beantragen.',
+    checkedIn: 'Eingecheckt um {{time}}',
+    notCheckedIn: 'Sie waren nicht eingecheckt',
+    cancelled: 'Ihr Platz ist freigegeben',
+  },
+  punctuality: {
+    on_time: 'Pünktlich',
+    late: '{{minutes}}\u00A0Min.\u00A0später',
+    early: '{{minutes}}\u00A0Min.\u00A0früher',
+  },
+  tracking: {
+    title: 'Live-Position',
+    bus: 'Bus {{plate}}',
+    busLastSeen: 'Bus {{plate}}, zuletzt gesehen {{time}}',
+    pickupPin: 'Fußweg zur Haltestelle {{stop}}',
+    follow: 'Dem Bus folgen',
+    busHere: 'Der Bus ist hier',
+    getOff: 'Ihr Ausstieg',
+    moreStops: '{{count}} weitere Haltestellen',
+    requestTrip: 'Fahrt beantragen',
+    findTrip: 'Fahrt suchen',
+    noSeatTitle: 'Kein Platz auf dieser Fahrt',
+    noSeatMessage:
+      'Sie können einen Bus verfolgen, sobald Sie ihn gebucht haben.',
+  },
+  lookFor: 'Ihr Bus: {{plate}}',
+  lookForOn: '{{day}} · Ihr Bus: {{plate}}',
+  alert: {
+    title: 'Ihr Bus kommt in {{minutes}}\u00A0Min.',
+    dismiss: 'Schließen',
+  },
+  tripName: {
+    to_work: '{{route}} · {{time}} zur Arbeit',
+    to_home: '{{route}} · {{time}} nach Hause',
+  },
+  scan: {
+    hint: 'Scannen Sie den Code vorn im Bus',
+    checking: 'Check-in läuft',
+    torchOn: 'Licht einschalten',
+    torchOff: 'Licht ausschalten',
+    foreign: 'Kein Shiftline-Code',
+    offline: 'Keine Verbindung. Das Fahrpersonal kann Sie von Hand einchecken.',
+    showPass: 'Meinen Check-in zeigen',
+    undone:
+      'Ihr Check-in wurde zurückgenommen. Wenn Sie in diesem Bus sind, scannen Sie den Code.',
+    cause: {
+      driver_asked:
+        'Das Fahrpersonal wird gefragt, ob Sie mitfahren können. Wenn ja, wird diese Anzeige grün.',
+      bus_full: 'In diesem Bus sind alle Plätze belegt.',
+      admin_decided:
+        'Der Fahrdienst hat Sie als nicht an Bord eingetragen. Nur er kann das ändern.',
+      trip_over:
+        'Die Fahrt ist vorbei. Wenn Sie mitgefahren sind, öffnen Sie sie im Verlauf und melden Sie das.',
+    },
+    advice: {
+      rightBus: 'Ihr Bus ist {{plate}}\n{{trip}}',
+      rightBusOn: 'Ihr nächster Bus: {{plate}}, {{day}}\n{{trip}}',
+      noSeat: 'Fragen Sie den Fahrdienst nach einem Platz.',
+      currentCode: 'Scannen Sie den Code, der jetzt im Bus angezeigt wird.',
+      notStarted:
+        'Bitten Sie das Fahrpersonal, die Fahrt zu starten, und scannen Sie erneut.',
+      alreadyIn: 'Bitte nehmen Sie Platz.',
+      failed: 'Das Fahrpersonal kann Sie von Hand einchecken.',
+    },
+    deniedTitle: 'Kein Zugriff auf die Kamera',
+    deniedMessage:
+      'Shiftline braucht die Kamera, um den Code im Bus zu lesen, und macht keine Fotos. Ohne sie checkt das Fahrpersonal Sie ein.',
+    unavailableTitle: 'Kamera nicht verfügbar',
+    unavailableMessage:
+      'Schließen Sie andere Kamera-Apps und versuchen Sie es erneut, oder lassen Sie sich vom Fahrpersonal einchecken.',
+  },
+  pass: { trip: 'Fahrt', bus: 'Bus', arrives: 'Ankunft', to: 'Ziel' },
+};

@@ -1,0 +1,97 @@
+// My week, in German.
+
+import type { AppWords } from '../../translation';
+
+export const week: AppWords['week'] = {
+  title: 'Meine Woche',
+  offer: 'Jeden Tag, hin und zurück',
+  review: 'Planen',
+  shift: 'Schicht',
+  noBus: 'Kein Bus',
+  source: {
+    roster: 'Nach Ihrem Schichtplan. Zum Ändern Tag antippen.',
+    habit: 'Nach Ihren letzten Wochen. Zum Ändern Tag antippen.',
+    rotation:
+      'Ihre Schichten wiederholen sich wohl alle {{weeks}} Wochen. Zum Ändern Tag antippen.',
+    none: 'Zum Ändern Tag antippen.',
+  },
+  spoken: { day: '{{day}} ändern: {{legs}}', leg: '{{direction}}, {{text}}' },
+
+  leg: {
+    booked: '{{held}} gebucht',
+    waiting: '{{time}}: Warteliste {{place}}',
+    book: '{{time}}',
+    insteadOf: '{{time}} statt {{usual}}',
+    switch: '{{time}} ersetzt {{held}}',
+    wait: '{{time}} ist voll: Warteliste',
+    cancel: 'Storniert {{held}}',
+    cancelled: '{{time}} fällt aus',
+    closed: '{{time}} nicht mehr buchbar',
+    not_open_yet: 'Buchbar ab {{opens}}',
+    seat_fixed: 'Zu spät zum Umbuchen auf {{time}}',
+    already_rode: 'Schon gefahren',
+    clash: '{{time}} überschneidet sich mit anderer Buchung',
+    no_trip_to_work: 'Kein Bus zur Arbeit',
+    no_trip_to_home: 'Kein Bus nach Hause',
+    unwanted_to_work: 'Keine Hinfahrt',
+    unwanted_to_home: 'Keine Heimfahrt',
+  },
+  note: {
+    keeps: '{{held}} bleibt gebucht',
+    leaves: 'Verlässt die Warteliste für {{time}}',
+    otherStop: { to_work: 'Ab {{stop}}', to_home: 'Bis {{stop}}' },
+    missesShift: {
+      to_work: 'Ankunft nach Schichtbeginn',
+      to_home: 'Abfahrt vor Schichtende',
+    },
+  },
+  rest: {
+    off: 'Frei',
+    unbooked: 'Nichts gebucht',
+    no_bus: 'Kein Bus nötig',
+    away: 'Abwesend',
+    rider: 'Von Ihnen storniert',
+    admin: 'Vom Fahrdienst storniert',
+    noBuses: 'Kein Busverkehr',
+    closure: 'Kein Busverkehr: {{name}}',
+  },
+
+  action: {
+    choose: 'Wählen Sie oben Schicht oder Bus.',
+    stop: 'Wählen Sie eine Haltestelle',
+    tick: 'Wählen Sie die Tage, an denen Sie den Bus brauchen.',
+    bookAndWait_one: '{{count}} Fahrt buchen, {{waits}}× Warteliste',
+    bookAndWait_other: '{{count}} Fahrten buchen, {{waits}}× Warteliste',
+    wait_one: 'Auf {{count}} Platz warten',
+    wait_other: 'Auf {{count}} Plätze warten',
+    save_one: '{{count}} Änderung speichern',
+    save_other: '{{count}} Änderungen speichern',
+  },
+  giveUp: {
+    title_one: 'Diesen Platz aufgeben?',
+    title_other: 'Diese {{count}} Plätze aufgeben?',
+    cancel: '{{day}}: {{time}} wird storniert',
+    switch: '{{day}}: {{next}} statt {{time}}',
+    confirm: 'Ja, Woche speichern',
+  },
+  done: {
+    booked_one: '{{count}} Fahrt gebucht',
+    booked_other: '{{count}} Fahrten gebucht',
+    changed_one: '{{count}} Platz umgebucht',
+    changed_other: '{{count}} Plätze umgebucht',
+    waiting_one: 'Sie warten auf {{count}} Platz',
+    waiting_other: 'Sie warten auf {{count}} Plätze',
+    cancelled_one: '{{count}} Fahrt storniert',
+    cancelled_other: '{{count}} Fahrten storniert',
+    failed_one: '{{count}} Änderung nicht gespeichert',
+    failed_other: '{{count}} Änderungen nicht gespeichert',
+  },
+  problem: {
+    intro: 'Noch zu klären:',
+    review: 'Zurück zu meiner Woche',
+    to_work: '{{day}}, Hinfahrt: {{reason}}',
+    to_home: '{{day}}, Heimfahrt: {{reason}}',
+    skipped: 'Unverändert, wie die Hinfahrt',
+    notSaved: 'Wurde nicht gespeichert',
+  },
+};

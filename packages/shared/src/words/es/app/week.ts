@@ -1,0 +1,97 @@
+// My week, in Spanish.
+
+import type { AppWords } from '../../translation';
+
+export const week: AppWords['week'] = {
+  title: 'Mi semana',
+  offer: 'Cada día, ida y vuelta',
+  review: 'Revisar',
+  shift: 'Turno',
+  noBus: 'Sin bus',
+  source: {
+    roster: 'Según tu cuadrante. Toca un día para cambiarlo.',
+    habit: 'Según tus últimas semanas. Toca un día para cambiarlo.',
+    rotation:
+      'Parece que tus turnos se repiten cada {{weeks}} semanas. Toca un día para cambiarlo.',
+    none: 'Toca un día para cambiarlo.',
+  },
+  spoken: { day: 'Cambiar {{day}}: {{legs}}', leg: '{{direction}}, {{text}}' },
+
+  leg: {
+    booked: '{{held}} reservado',
+    waiting: '{{time}}: en espera, {{place}}',
+    book: '{{time}}',
+    insteadOf: '{{time}} en vez de {{usual}}',
+    switch: '{{time}} sustituye a {{held}}',
+    wait: '{{time}} completo: esperar plaza',
+    cancel: 'Se anula {{held}}',
+    cancelled: '{{time}} cancelado',
+    closed: '{{time}} ya no admite reservas',
+    not_open_yet: 'Reservas desde {{opens}}',
+    seat_fixed: 'Ya no puedes cambiar a {{time}}',
+    already_rode: 'Ya has viajado',
+    clash: '{{time}} coincide con otra plaza tuya',
+    no_trip_to_work: 'No hay bus de ida',
+    no_trip_to_home: 'No hay bus de vuelta',
+    unwanted_to_work: 'Sin ida',
+    unwanted_to_home: 'Sin vuelta',
+  },
+  note: {
+    keeps: 'Conservas {{held}}',
+    leaves: 'Dejas la espera de {{time}}',
+    otherStop: { to_work: 'Desde {{stop}}', to_home: 'Hasta {{stop}}' },
+    missesShift: {
+      to_work: 'Llega con tu turno empezado',
+      to_home: 'Sale antes de acabar tu turno',
+    },
+  },
+  rest: {
+    off: 'Libre',
+    unbooked: 'Sin reservas',
+    no_bus: 'No necesitas bus',
+    away: 'Ausente',
+    rider: 'Lo has anulado',
+    admin: 'Anulado por la oficina de transporte',
+    noBuses: 'Sin servicio',
+    closure: 'Sin servicio: {{name}}',
+  },
+
+  action: {
+    choose: 'Elige arriba tu turno o tu bus.',
+    stop: 'Elige una parada para continuar',
+    tick: 'Marca los días en que necesitas el bus.',
+    bookAndWait_one: 'Reservar {{count}} viaje, esperar {{waits}}',
+    bookAndWait_other: 'Reservar {{count}} viajes, esperar {{waits}}',
+    wait_one: 'Esperar {{count}} plaza',
+    wait_other: 'Esperar {{count}} plazas',
+    save_one: 'Guardar {{count}} cambio',
+    save_other: 'Guardar {{count}} cambios',
+  },
+  giveUp: {
+    title_one: '¿Dejar esta plaza?',
+    title_other: '¿Dejar estas {{count}} plazas?',
+    cancel: '{{day}}: se anula {{time}}',
+    switch: '{{day}}: {{time}} pasa a {{next}}',
+    confirm: 'Sí, guardar mi semana',
+  },
+  done: {
+    booked_one: '{{count}} viaje reservado',
+    booked_other: '{{count}} viajes reservados',
+    changed_one: '{{count}} plaza cambiada',
+    changed_other: '{{count}} plazas cambiadas',
+    waiting_one: 'Esperas {{count}} plaza',
+    waiting_other: 'Esperas {{count}} plazas',
+    cancelled_one: '{{count}} viaje anulado',
+    cancelled_other: '{{count}} viajes anulados',
+    failed_one: '{{count}} cambio sin hacer',
+    failed_other: '{{count}} cambios sin hacer',
+  },
+  problem: {
+    intro: 'Queda por resolver:',
+    review: 'Volver a mi semana',
+    to_work: '{{day}}, ida: {{reason}}',
+    to_home: '{{day}}, vuelta: {{reason}}',
+    skipped: 'Queda como estaba, igual que la ida',
+    notSaved: 'No se ha guardado',
+  },
+};
