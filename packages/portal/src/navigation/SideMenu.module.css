@@ -27,6 +27,16 @@
   font-weight: 600;
   letter-spacing: 0.04em;
   text-transform: uppercase;
+
+  /* On a laptop, the account menu has to stay in view. */
+  @media (height < 54em) {
+    padding-block: 0.625rem 0.25rem;
+  }
+
+  @media (height < 47em) {
+    padding-block: 0.25rem;
+    font-size: 0;
+  }
 }
 
 .link {
@@ -50,6 +60,11 @@
     background: var(--colour-accentTint);
     color: var(--colour-accent);
     font-weight: 600;
+  }
+
+  @media (height < 54em) {
+    min-height: 2rem;
+    padding-block: 0.25rem;
   }
 
   @media (pointer: coarse) {

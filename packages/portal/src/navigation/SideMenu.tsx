@@ -17,9 +17,10 @@ import {
   UsersRound,
 } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { NavLink } from 'react-router';
+import { NavLink, useLocation } from 'react-router';
 import { Brand } from '../components/Brand';
 import { useAccount } from '../context/SessionContext';
+import { useProblems } from '../hooks/queries/problems';
 import { useShifts } from '../hooks/queries/shifts';
 import { AccountMenu, type AccountActions } from './AccountMenu';
 import classes from './SideMenu.module.css';
@@ -63,8 +64,13 @@ interface SideMenuProps extends AccountActions {
 
 export function SideMenu({ search, onNavigate, ...actions }: SideMenuProps) {
   const { organisation } = useAccount();
-  const usesRoster = useShifts().data?.usesRoster;
-  const isShown = ({ to }: { to: string }) => to !== '/roster' || usesRoster;
+  const { pathname } = useLocation();
+  // These two appear once the site has something to put on them.
+  const isUnused: Record<string, boolean> = {
+    '/roster': !useShifts().data?.usesRoster,
+    '/problems': !useProblems({ pageSize: 1 }).data?.total,
+  };
+  const isShown = ({ to }: { to: string }) => !isUnused[to] || to === pathname;
   return (
     <div className={classes.menu}>
       <div className={classes.brand}>

@@ -198,6 +198,9 @@ export const ADMIN_CALLS: Record<string, (world: World) => object | object[]> =
     'POST /admin/trips/reassign': w => ({
       body: { tripIds: [w.trip.id], driverId: w.driver.id },
     }),
+    'POST /admin/trips/cancel/preview': w => ({
+      body: { tripIds: [w.laterTrip.id] },
+    }),
     'POST /admin/trips/reach': w => ({ body: { tripIds: [w.trip.id] } }),
     'GET /admin/trip-overlaps': w => ({
       query: {

@@ -140,3 +140,35 @@ test('the database diverts a booking just as the phone says it will', async () =
     { seed: 19, numRuns: 60 }
   );
 });
+
+test.each([
+  ['closed', 'Market Square is closed', site => site.close()],
+  [
+    'replaced',
+    'Your stop is now Canal Bridge',
+    ({ admin, toWork, market, canal }) =>
+      ok(admin, adminRoutesApi.update, {
+        params: toWork,
+        body: {
+          stops: toWork.stops.toSpliced(2, 2, {
+            ...canal,
+            replaces: [market.id],
+          }),
+        },
+      }),
+  ],
+])(
+  'someone who waits for a seat hears that their stop is %s',
+  async (_, text, change) => {
+    const site = roadworks(server, await createSite(server));
+    const trip = await site.addTrip(WEDNESDAY, { capacity: 1 });
+    await site.addBooking(trip);
+    const visitor = await site.addUser('rider', { homeStopId: site.mill.id });
+    const body = { tripId: trip.id, stopId: site.market.id };
+    await ok(visitor, waitlistApi.join, { body });
+    await change(site);
+    expect(await site.textsOf(visitor)).toEqual([
+      expect.stringContaining(text),
+    ]);
+  }
+);

@@ -59,6 +59,7 @@ test('a changed stop reaches coming trips, tells its riders once, and spares the
     riders: reach,
     dates: { fromDate: '2027-01-13', untilDate: '2027-01-14' },
     seats: { kept: 1, moved: 2, lost: 0 },
+    movedByRoster: 0,
     losing: [],
     withoutReturn: [],
   });
@@ -93,7 +94,7 @@ test('a changed stop reaches coming trips, tells its riders once, and spares the
   expect(await db.findBy(ActivityEntity, { actorId: admin.id })).toMatchObject([
     {
       summary:
-        'Edited route North line to work: changed Market Hall (name from Market Square to Market Hall, time from 18 min to 21 min, meeting point from “Outside the pharmacy, north side” to none)',
+        'Edited route North line to work: changed Market Hall (name from Market Square to Market Hall, time from 18 min to 21 min, meeting point from “Outside the pharmacy, north side” to none). Seats: 1 kept, 2 moved',
     },
   ]);
 });

@@ -57,7 +57,7 @@ test('a closure moves the seats of its dates both ways, and tells everyone once'
   expect(await db.findBy(ActivityEntity, { actorId: admin.id })).toMatchObject([
     {
       summary:
-        'Closed Market Square on North line in both directions (13 Jan 2027 to 14 Jan 2027), with Canal Bridge in its place',
+        'Closed Market Square on North line in both directions (13 Jan 2027 to 14 Jan 2027), with Canal Bridge in its place. Seats: 1 kept, 2 moved',
     },
   ]);
 });

@@ -5,6 +5,7 @@ import {
   reportsApi,
   TALLY_NAMES,
 } from '@shiftline/shared/contracts/admin/reports';
+import { adminRoutesApi } from '@shiftline/shared/contracts/admin/routes';
 import { adminTripsApi } from '@shiftline/shared/contracts/admin/trips';
 import { vehiclesApi } from '@shiftline/shared/contracts/admin/vehicles';
 import { addMinutes } from '@shiftline/shared/rules/time';
@@ -223,4 +224,21 @@ test('most no-shows leaves out the excused, and agrees with the total', async ()
     noShows: 5,
     excusedNoShows: 2,
   });
+});
+
+test('a line is one row of the invoice, whatever its routes are or were called', async () => {
+  await ran('04 05:00');
+  await ran('04 14:15', { route: desk.toHome });
+  await planned('20 05:00');
+  const routeName = 'Line 1';
+  await desk.ok(adminRoutesApi.update, { name: routeName }, desk.toWork);
+  expect((await desk.ok(reportsApi.get, JANUARY)).operators).toMatchObject([
+    { routeName, planned: 3, run: 2 },
+  ]);
+  const { items } = await desk.ok(reportsApi.trips, { ...JANUARY, routeName });
+  expect(items.map(trip => trip.routeName)).toEqual([
+    'North line',
+    'North line',
+    'Line 1',
+  ]);
 });

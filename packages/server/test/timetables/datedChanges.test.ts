@@ -1,9 +1,13 @@
 // A timetable that changes from a date, and trips that were changed by hand.
 
 import { activityApi } from '@shiftline/shared/contracts/admin/activity';
-import { timetablesApi as timetables } from '@shiftline/shared/contracts/admin/timetables';
+import {
+  closuresApi,
+  timetablesApi as timetables,
+} from '@shiftline/shared/contracts/admin/timetables';
 import { adminTripsApi } from '@shiftline/shared/contracts/admin/trips';
 import { vehiclesApi } from '@shiftline/shared/contracts/admin/vehicles';
+import { coverageOverTime } from '@shiftline/shared/rules/shiftCoverage';
 import { localTime } from '@shiftline/shared/rules/time';
 import { beforeEach, expect, test } from 'vitest';
 import { extendTimetables } from '../../src/services/timetables/extendTimetables';
@@ -192,4 +196,36 @@ test('rostered seats follow from the date', async () => {
     'Tue 14:15',
   ]);
   expect(await plant.noticesOf()).toHaveLength(2);
+});
+
+test('a trip that was moved off a closed day stays, until its weekday is dropped', async () => {
+  const departAt = iso('2027-01-17 20:00');
+  await desk.ok(adminTripsApi.update, { departAt }, await tripOn(MONDAY));
+  const holiday = { name: 'Holiday', fromDate: MONDAY, untilDate: MONDAY };
+  await desk.ok(closuresApi.create, holiday);
+  await edit({ departTime: '05:30' });
+  expect(await tripOn(MONDAY)).toMatchObject({
+    status: 'scheduled',
+    departAt: new Date(departAt),
+  });
+  await edit({ weekdays: [2, 3] });
+  expect((await tripOn(MONDAY)).status).toBe('cancelled');
+});
+
+test('the search and the shifts’ coverage know of a planned change', async () => {
+  const ines = await desk.addUser('driver', { fullName: 'Ines Duarte' });
+  await edit({ departTime: '05:30', driverId: ines.id, applyFrom: MONDAY });
+  for (const [search, total] of Object.entries({
+    'ines 05:30': 1,
+    tomas: 1,
+    '05:40': 0,
+  }))
+    expect(await desk.ok(timetables.list, { search })).toMatchObject({ total });
+
+  const [{ routes }] = (await desk.ok(timetables.lines)).items;
+  const early = { startTime: '06:00', endTime: '14:00' };
+  expect(coverageOverTime(routes, early, '2027-01-12')[0]).toMatchObject([
+    { times: ['05:10'], isGap: false },
+    { fromDate: MONDAY, times: [], isGap: true },
+  ]);
 });

@@ -214,7 +214,7 @@ describe('editing', () => {
     }
   });
 
-  test('removing it cancels its future trips, but for those edited by hand', async () => {
+  test('removing it cancels its future trips, also one that was retimed by hand', async () => {
     const timetable = await desk.ok(timetables.create, daily);
     const edited = await tripOn('2027-01-14');
     await desk.ok(
@@ -225,8 +225,8 @@ describe('editing', () => {
 
     expect(
       await desk.ok(timetables.preview, { id: timetable.id })
-    ).toMatchObject({ cancelled: 28, untouched: 1 });
+    ).toMatchObject({ cancelled: 29, untouched: 0 });
     await desk.ok(timetables.remove, undefined, timetable);
-    expect(await scheduled()).toMatchObject([{ id: edited.id }]);
+    expect(await scheduled()).toEqual([]);
   });
 });

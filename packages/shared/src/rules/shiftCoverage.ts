@@ -5,7 +5,8 @@ import type { LineRoute } from '../contracts/admin/timetables';
 import { directionSchema, type Direction } from '../contracts/fields';
 import type { Hours } from '../contracts/shifts';
 import { endsNextDay, SERVES_WITHIN_MIN } from './shifts';
-import { DAY_MIN, MINUTE_MS, minuteOfDay } from './time';
+import { addDays, DAY_MIN, MINUTE_MS, minuteOfDay } from './time';
+import { includesDate } from './timetables';
 
 type Run = Pick<LineRoute, 'direction' | 'runMin'>;
 
@@ -88,6 +89,36 @@ export function coverageOf(
       isGap: days.length === 0 || missingDays.length > 0,
     };
   });
+}
+
+export type DatedCoverage = LegCoverage & { fromDate: string };
+
+/** For each leg, how it is served today and then from each date that changes it. */
+export function coverageOverTime(
+  routes: readonly LineRoute[],
+  hours: Hours,
+  today: string
+): DatedCoverage[][] {
+  const changeDates = routes
+    .flatMap(({ departures }) => departures)
+    .flatMap(({ fromDate, untilDate }) =>
+      untilDate ? [fromDate, addDays(untilDate, 1)] : fromDate
+    )
+    .filter(date => date > today);
+  const stages = distinct([today, ...changeDates]).flatMap(fromDate => {
+    const running = routes.map(route => ({
+      ...route,
+      departures: route.departures.filter(one => includesDate(one, fromDate)),
+    }));
+    return coverageOf(running, hours).map(leg => ({ ...leg, fromDate }));
+  });
+  const keyOf = (leg?: LegCoverage) =>
+    leg && String([leg.times, leg.times.length > 0 && leg.missingDays]);
+  return directionSchema.options.map(direction =>
+    stages
+      .filter(leg => leg.direction === direction)
+      .filter((leg, index, all) => keyOf(leg) !== keyOf(all[index - 1]))
+  );
 }
 
 /**

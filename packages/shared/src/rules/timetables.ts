@@ -25,3 +25,9 @@ export const termsOn = <Terms extends TimetableTerms>(
 ): Terms =>
   timetable.changes.filter(({ applyFrom }) => applyFrom <= date).at(-1) ??
   timetable;
+
+/** Dates of departure, both included. */
+export type Dates = Pick<TimetableTerms, 'fromDate' | 'untilDate'>;
+
+export const includesDate = ({ fromDate, untilDate }: Dates, date: string) =>
+  fromDate <= date && date <= (untilDate ?? date);

@@ -2,6 +2,7 @@
 
 import { randomId } from '@mantine/hooks';
 import type { CallOptions } from '@shiftline/shared/client/apiClient';
+import { hasCode } from '@shiftline/shared/client/apiError';
 import type {
   Endpoint,
   InputOf,
@@ -76,7 +77,16 @@ export function useApiMutation<E extends Endpoint>(
   { toast, timeoutMs }: MutationOptions<E> = {}
 ) {
   const mutation = useMutation({
-    mutationFn: (input: Input<E>) => call(endpoint, input, { timeoutMs }),
+    mutationFn: (input: Input<E>) =>
+      call(endpoint, input, { timeoutMs }).catch(error => {
+        // A colleague, or a first try whose reply was lost, has removed it.
+        const isGone =
+          endpoint.method === 'delete' &&
+          !endpoint.reply &&
+          hasCode(error, 'not_found');
+        if (!isGone) throw error;
+        return undefined as ReplyOf<E>;
+      }),
     onSuccess(reply) {
       if (toast) toastSuccess(typeof toast === 'string' ? toast : toast(reply));
     },

@@ -86,7 +86,14 @@ export function StandInField({ kind, options, ...field }: StandInFieldProps) {
     name.toLowerCase().includes(search.trim().toLowerCase())
   );
   return (
-    <Radio.Group label="Covered by" {...field}>
+    <Radio.Group
+      label="Covered by"
+      description={
+        options.searchedUntil &&
+        `Checked up to ${formatDate(options.searchedUntil)}. Later trips may still clash.`
+      }
+      {...field}
+    >
       {options.standIns.length >= SEARCH_FROM && (
         <TextInput
           aria-label={`Search ${kind}s`}

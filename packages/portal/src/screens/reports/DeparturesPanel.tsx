@@ -84,7 +84,7 @@ const COLUMNS: SortedColumn<DepartureFigures>[] = [
   },
   {
     title: 'Left waiting',
-    sortBy: row => row.leftWaiting,
+    sortBy: row => row.leftWaiting || null,
     render: row => (
       <FigureLink
         count={row.leftWaiting}

@@ -98,7 +98,7 @@ export function RidershipPanels({ range }: { range: ReportRange }) {
       </ReportPanel>
       <ReportPanel
         title="Most no-shows"
-        description={`${isCapped ? `The ${MAX_NO_SHOW_RIDERS} with most seats` : 'Seats'} booked and not taken. Excused ones are left out.`}
+        description={`Seats booked and not taken. Excused ones are left out.${isCapped ? ` Only the top ${MAX_NO_SHOW_RIDERS} people are listed: the Attendance export has everyone.` : ''}`}
       >
         <QueryView query={riders}>
           {({ items }) =>

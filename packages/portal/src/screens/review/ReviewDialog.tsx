@@ -11,6 +11,7 @@ export interface ReviewDialogProps<Effect> {
   title: string;
   confirmLabel: string;
   cancelLabel: string;
+  size?: number;
   preview: Loadable<Effect>;
   /** For a change that has more to say than SeatReview does. */
   show?: (effect: Effect) => ReactNode;
@@ -32,8 +33,8 @@ export function ReviewDialog<Effect extends Review>({
   const blockedReason = isRefusal(preview.error) && preview.error.message;
   return (
     <ConfirmDialog
-      {...dialog}
       size={548}
+      {...dialog}
       danger={danger || Boolean(preview.data?.seats.lost)}
       blocked={blockedReason || !preview.data}
     >

@@ -15,7 +15,7 @@ const OUTCOMES = [
 
 const MAX_NAMED = 12;
 
-export function SeatTotals({ seats }: Pick<Review, 'seats'>) {
+function SeatTotals({ seats }: Pick<Review, 'seats'>) {
   return (
     <SimpleGrid cols={3} spacing="xs">
       {OUTCOMES.map(([outcome, label, meaning, tone]) => {
@@ -50,13 +50,19 @@ interface SeatReviewProps {
 }
 
 export function SeatReview({ review, children }: SeatReviewProps) {
-  const { dates, seats, losing, riders } = review;
+  const { dates, seats, movedByRoster, losing, riders } = review;
   const booked = seats.kept + seats.moved + seats.lost > 0;
   return (
     <>
       {dates && <Text fw={600}>Trips of {nameDates(dates)}</Text>}
       {children}
       {booked && <SeatTotals seats={seats} />}
+      {movedByRoster > 0 && (
+        <Text size="sm">
+          The roster books <b>{countOf(movedByRoster, 'seat')}</b> on another
+          bus of the same shift.
+        </Text>
+      )}
       {losing.length > 0 && (
         <Text size="sm">
           <b>Losing a seat:</b> {listNames(losing, MAX_NAMED)}.
@@ -65,8 +71,7 @@ export function SeatReview({ review, children }: SeatReviewProps) {
       <Text size="sm">
         {riders.people > 0 && (
           <>
-            <b>{countOf(riders.people, booked ? 'booked rider' : 'rider')}</b>{' '}
-            will be told.
+            <b>{countOf(riders.people, 'rider')}</b> will be told.
           </>
         )}
         {riders.people === 0 &&

@@ -7,6 +7,7 @@ import type { Stop } from '@shiftline/shared/contracts/routes';
 import { possibleReplacements } from '@shiftline/shared/rules/closedStops';
 import { metresBetween, type Point } from '@shiftline/shared/rules/geo';
 import { formatCoordinates, parseCoordinates } from '../../helpers/coordinates';
+import { formatDistance } from '../../helpers/format';
 
 export const NO_PLACE = 'Paste a place such as 52.5163, 13.3777';
 
@@ -55,7 +56,7 @@ export function nameWithDistance(
   to: Point | null
 ) {
   if (!from || !to) return name;
-  return `${name}, ${(metresBetween(from, to) / 1000).toFixed(1)} km away`;
+  return `${name}, ${formatDistance(metresBetween(from, to))} away`;
 }
 
 export function isAtWorkplace(

@@ -9,11 +9,12 @@ import {
 import type { Shift } from '@shiftline/shared/contracts/shifts';
 import { countOf } from '@shiftline/shared/rules/counts';
 import {
-  coverageOf,
+  coverageOverTime,
   daysAfterShiftStart,
   moveWeekdays,
   suggestDeparture,
 } from '@shiftline/shared/rules/shiftCoverage';
+import { formatDate } from '@shiftline/shared/rules/time';
 import { z } from 'zod';
 import { FormDialog } from '../../components/FormDialog';
 import {
@@ -29,11 +30,14 @@ import { VehiclePicker } from '../pickers/VehiclePicker';
 import { formatWeekdays, WeekdayField } from '../timetables/WeekdayField';
 import { OverlapWarning } from '../trips/OverlapWarning';
 
-export const gapsOf = (line: Line, shifts: Shift[]) =>
+/** Those that no planned change closes, each from the date on which it opens. */
+export const gapsOf = (line: Line, shifts: Shift[], today: string) =>
   shifts.flatMap(shift =>
-    coverageOf(line.routes, shift).flatMap(({ route, isGap, missingDays }) =>
-      route && isGap ? { shift, route, missingDays } : []
-    )
+    coverageOverTime(line.routes, shift, today)
+      .flatMap(stages => stages.slice(-1))
+      .flatMap(({ route, isGap, missingDays, fromDate }) =>
+        route && isGap ? { shift, route, missingDays, fromDate } : []
+      )
   );
 
 const toRow = (gap: ReturnType<typeof gapsOf>[number]) => ({
@@ -47,11 +51,10 @@ const toRow = (gap: ReturnType<typeof gapsOf>[number]) => ({
 type Row = ReturnType<typeof toRow>;
 
 /** Its trips count for the day on which the shift starts, whenever they leave. */
-function toTimetable(row: Row, shiftDays: number[], fromDate: string) {
+function toTimetable(row: Row, shiftDays: number[]) {
   const days = daysAfterShiftStart(row.route, row.departTime, row.shift);
   return {
     ...row,
-    fromDate,
     routeId: row.route.id,
     weekdays: moveWeekdays(
       row.missingDays.length > 0 ? row.missingDays : shiftDays,
@@ -102,9 +105,7 @@ export function FillGapsDialog({ line, gaps, onClose }: FillGapsDialogProps) {
     initialValues: { weekdays: [1, 2, 3, 4, 5], rows: gaps.map(toRow) },
     toInput: ({ weekdays, rows }) => ({
       weekdays,
-      rows: rows.map(row =>
-        row.isWanted ? toTimetable(row, weekdays, today) : null
-      ),
+      rows: rows.map(row => (row.isWanted ? toTimetable(row, weekdays) : null)),
     }),
     async onSubmit({ rows }) {
       await add({ items: rows.filter(row => row !== null) });
@@ -140,7 +141,7 @@ export function FillGapsDialog({ line, gaps, onClose }: FillGapsDialogProps) {
         />
       )}
       {rows.map((row, index) => {
-        const timetable = toTimetable(row, weekdays, today);
+        const timetable = toTimetable(row, weekdays);
         const disabled = !row.isWanted;
         return (
           <Stack key={row.name} role="group" aria-label={row.name} gap="xs">
@@ -148,7 +149,12 @@ export function FillGapsDialog({ line, gaps, onClose }: FillGapsDialogProps) {
               <Grid.Col span={{ base: 7, sm: 3 }}>
                 <Checkbox
                   label={row.name}
-                  description={formatWeekdays(timetable.weekdays)}
+                  description={
+                    formatWeekdays(timetable.weekdays) +
+                    (row.fromDate > today
+                      ? `, from ${formatDate(row.fromDate)}`
+                      : '')
+                  }
                   {...form.getInputProps(`rows.${index}.isWanted`, {
                     type: 'checkbox',
                   })}

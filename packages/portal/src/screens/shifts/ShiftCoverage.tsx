@@ -8,10 +8,11 @@ import {
 import { adminShiftsApi, type Shift } from '@shiftline/shared/contracts/shifts';
 import { countOf } from '@shiftline/shared/rules/counts';
 import {
-  coverageOf,
-  type LegCoverage,
+  coverageOverTime,
+  type DatedCoverage,
 } from '@shiftline/shared/rules/shiftCoverage';
 import { nameHours, SERVES_WITHIN_MIN } from '@shiftline/shared/rules/shifts';
+import { formatDate } from '@shiftline/shared/rules/time';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
 import { Factory, House } from 'lucide-react';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
@@ -24,6 +25,7 @@ import { TwoLines } from '../../components/TwoLines';
 import { useApiMutation, useApiQuery } from '../../hooks/queries/api';
 import { useShifts } from '../../hooks/queries/shifts';
 import { useDialog } from '../../hooks/useDialog';
+import { useOrgTime } from '../../hooks/useOrgTime';
 import { ShiftPill } from '../roster/ShiftPill';
 import { formatWeekdays } from '../timetables/WeekdayField';
 import { FillGapsDialog, gapsOf } from './FillGapsDialog';
@@ -56,7 +58,15 @@ function RemoveShiftDialog({
   );
 }
 
-function LegLine({ direction, route, times, missingDays, isGap }: LegCoverage) {
+function LegLine({
+  direction,
+  route,
+  times,
+  missingDays,
+  isGap,
+  fromDate,
+}: DatedCoverage) {
+  const { today } = useOrgTime();
   const Icon = direction === 'to_work' ? Factory : House;
   const gap =
     times.length > 0 ? `Not ${formatWeekdays(missingDays)}` : 'No bus';
@@ -70,6 +80,11 @@ function LegLine({ direction, route, times, missingDays, isGap }: LegCoverage) {
       />
       {times.join(', ')}
       {isGap && <StatusPill tone="bad">{route ? gap : 'No route'}</StatusPill>}
+      {fromDate > today && (
+        <Text span size="xs" c="accent">
+          from {formatDate(fromDate)}
+        </Text>
+      )}
     </Group>
   );
 }
@@ -78,6 +93,7 @@ export function ShiftCoverage({ onAdd }: { onAdd: () => void }) {
   const shiftsQuery = useShifts();
   const linesQuery = useApiQuery(timetablesApi.lines, undefined);
   const dialog = useDialog();
+  const { today } = useOrgTime();
   const [shifts, lines] = [shiftsQuery.data?.items, linesQuery.data?.items];
   if (!shifts?.length || !lines)
     return (
@@ -91,7 +107,7 @@ export function ShiftCoverage({ onAdd }: { onAdd: () => void }) {
     );
 
   const renderAction = (line: Line) => {
-    const gaps = gapsOf(line, shifts);
+    const gaps = gapsOf(line, shifts, today);
     const label = `Fill ${countOf(gaps.length, 'gap')}`;
     return (
       gaps.length > 0 && (
@@ -155,9 +171,11 @@ export function ShiftCoverage({ onAdd }: { onAdd: () => void }) {
               title: shift.name,
               render: ({ routes }: Line) => (
                 <Stack gap={4}>
-                  {coverageOf(routes, shift).map(leg => (
-                    <LegLine key={leg.direction} {...leg} />
-                  ))}
+                  {coverageOverTime(routes, shift, today)
+                    .flat()
+                    .map(leg => (
+                      <LegLine key={leg.direction + leg.fromDate} {...leg} />
+                    ))}
                 </Stack>
               ),
             })),

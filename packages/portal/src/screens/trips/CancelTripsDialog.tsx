@@ -1,6 +1,6 @@
-// Cancels one trip or many. The riders of one can be moved in the same step.
+// Cancels one trip or many. Their riders can be moved in the same step.
 
-import { Text } from '@mantine/core';
+import { Accordion, Text } from '@mantine/core';
 import {
   adminTripsApi,
   type Displaced,
@@ -10,17 +10,19 @@ import { countOf } from '@shiftline/shared/rules/counts';
 import { isTripPast } from '@shiftline/shared/rules/trips';
 import { Ban } from 'lucide-react';
 import { useState } from 'react';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { QueryView } from '../../components/QueryView';
+import { TwoLines } from '../../components/TwoLines';
 import {
+  LONG_TIMEOUT,
   useApiMutation,
   useApiQuery,
   useRecord,
 } from '../../hooks/queries/api';
 import { useNow } from '../../hooks/useOrgTime';
-import { SeatTotals } from '../review/SeatReview';
+import { useTripNames } from '../../hooks/useTripNames';
+import { ReviewDialog } from '../review/ReviewDialog';
+import { SeatReview } from '../review/SeatReview';
 import { DisplacedRidersField } from './DisplacedRidersField';
-import { NoMailboxWarning } from './NoMailboxWarning';
 import { TripNameList } from './TripNameList';
 
 export const CANCEL_TRIP = { label: 'Cancel trip', icon: Ban, danger: true };
@@ -31,73 +33,88 @@ interface CancelTripsDialogProps {
 }
 
 export function CancelTripsDialog({ trips, onClose }: CancelTripsDialogProps) {
-  const body = { tripIds: trips.map(({ id }) => id) };
-  const reach = useApiQuery(adminTripsApi.reach, { body });
-  const cancel = useApiMutation(adminTripsApi.cancelMany, {
-    toast: ({ cancelled }) => `${countOf(cancelled, 'trip')} cancelled`,
-  });
-  const isOne = trips.length === 1;
-  const { data: record } = useRecord(
-    adminTripsApi.get,
-    isOne ? trips[0]?.id : null
-  );
-  const [displaced, setDisplaced] = useState<Displaced>([]);
-  const moved = displaced.length;
-  const seats = (record ? [record] : trips).reduce(
-    (sum, trip) => sum + trip.seatsTaken,
-    0
-  );
-  const action = `Cancel ${isOne ? 'this trip' : countOf(trips.length, 'trip')}`;
-  const drivers = isOne ? 'the driver' : 'the drivers';
   const now = useNow();
-  const withoutRiders = trips.some(trip => isTripPast(trip, now))
-    ? 'No rider will be told, and nobody hears of a trip that is over.'
-    : `Nobody has booked, so only ${drivers} will be told.`;
+  const { fullName } = useTripNames();
+  const tripIds = trips.map(({ id }) => id);
+  const isOne = trips.length === 1;
+  const [displaced, setDisplaced] = useState<Displaced>([]);
+  const [openId, setOpenId] = useState(isOne ? tripIds[0] : null);
+  const opened = useRecord(adminTripsApi.get, openId);
+  const body = { tripIds, displaced };
+  const preview = useApiQuery(
+    adminTripsApi.previewCancel,
+    { body },
+    { keepPrevious: true }
+  );
+  const cancel = useApiMutation(adminTripsApi.cancelMany, {
+    ...LONG_TIMEOUT,
+    toast: `${countOf(trips.length, 'trip')} cancelled`,
+  });
+  const action = `Cancel ${isOne ? 'this trip' : countOf(trips.length, 'trip')}`;
+  const folded = trips.filter(({ seatsTaken }) => !isOne && seatsTaken > 0);
+  const listed = trips.filter(trip => !folded.includes(trip));
+
+  const riders = (
+    <QueryView query={opened}>
+      {trip => (
+        <DisplacedRidersField
+          trip={trip}
+          exceptTripIds={tripIds}
+          value={displaced}
+          onChange={setDisplaced}
+        />
+      )}
+    </QueryView>
+  );
 
   return (
-    <ConfirmDialog
+    <ReviewDialog
       danger
       size={620}
       title={`${action}?`}
       confirmLabel={action}
       cancelLabel={isOne ? 'Keep it' : 'Keep them'}
-      blocked={!reach.data}
-      onConfirm={() => cancel.mutateAsync({ body: { ...body, displaced } })}
+      preview={preview}
+      show={review => (
+        <>
+          <SeatReview review={{ ...review, dates: null }} />
+          <Text size="sm" c="dimmed">
+            {trips.some(trip => isTripPast(trip, now))
+              ? 'Nobody hears of a trip that is over.'
+              : `${isOne ? 'The driver' : 'The drivers'} will be told.`}{' '}
+            This can’t be undone.
+          </Text>
+        </>
+      )}
+      onConfirm={() => cancel.mutateAsync({ body })}
       onClose={onClose}
     >
-      <TripNameList trips={trips} />
-      {record && seats > 0 && (
-        <DisplacedRidersField
-          trip={record}
-          value={displaced}
-          onChange={setDisplaced}
-        />
+      {folded.length > 0 && (
+        <Accordion
+          variant="contained"
+          radius="md"
+          mah={360}
+          style={{ overflowY: 'auto' }}
+          value={openId}
+          onChange={setOpenId}
+        >
+          {folded.map(trip => (
+            <Accordion.Item key={trip.id} value={trip.id} bg="transparent">
+              <Accordion.Control fz="sm">
+                <TwoLines
+                  primary={fullName(trip)}
+                  secondary={`${countOf(trip.seatsTaken, 'rider')} · Open to move them`}
+                />
+              </Accordion.Control>
+              <Accordion.Panel fz="sm">
+                {trip.id === openId && riders}
+              </Accordion.Panel>
+            </Accordion.Item>
+          ))}
+        </Accordion>
       )}
-      {seats > 0 && (
-        <SeatTotals seats={{ kept: 0, moved, lost: seats - moved }} />
-      )}
-      <QueryView query={reach}>
-        {({ people }) => (
-          <>
-            <Text>
-              {people > 0 ? (
-                <>
-                  <b>
-                    {people > moved
-                      ? countOf(people - moved, 'rider')
-                      : 'No rider'}
-                  </b>{' '}
-                  will lose their seat. The riders and {drivers} will be told.
-                </>
-              ) : (
-                withoutRiders
-              )}{' '}
-              This can’t be undone.
-            </Text>
-            <NoMailboxWarning reach={reach.data} />
-          </>
-        )}
-      </QueryView>
-    </ConfirmDialog>
+      {listed.length > 0 && <TripNameList trips={listed} />}
+      {isOne && riders}
+    </ReviewDialog>
   );
 }

@@ -1,6 +1,6 @@
 // Chooses what becomes of each rider when a trip is cancelled or gets a smaller bus.
 
-import { Group, Stack } from '@mantine/core';
+import { Group, Stack, Text } from '@mantine/core';
 import {
   adminTripsApi,
   type AdminPassenger,
@@ -27,6 +27,8 @@ interface DisplacedRidersFieldProps {
   trip: TripRecord;
   /** The smaller bus. Without one the trip is being cancelled. */
   vehicle?: Vehicle;
+  /** Those that are being cancelled with it. */
+  exceptTripIds?: string[];
   value: Displaced;
   onChange: (displaced: Displaced) => void;
 }
@@ -34,11 +36,14 @@ interface DisplacedRidersFieldProps {
 export function DisplacedRidersField({
   trip,
   vehicle,
+  exceptTripIds = [],
   value,
   onChange,
 }: DisplacedRidersFieldProps) {
   const alternatives = useRecord(adminTripsApi.alternatives, trip.id);
-  const trips = alternatives.data?.items ?? [];
+  const trips = (alternatives.data?.items ?? []).filter(
+    ({ id }) => !exceptTripIds.includes(id)
+  );
   const choices = new Map(
     value.map(rider => [rider.bookingId, rider.toTripId ?? RELEASE.value])
   );
@@ -76,8 +81,15 @@ export function DisplacedRidersField({
       : rider.destinationName;
   }
 
+  if (!vehicle && waiting.length === 0) return null;
   if (!vehicle && trips.length === 0)
-    return <ErrorBanner error={alternatives.error} />;
+    return alternatives.data ? (
+      <Text size="sm" c="dimmed">
+        No other trip of that shift date is still to come with a free seat.
+      </Text>
+    ) : (
+      <ErrorBanner error={alternatives.error} />
+    );
   return (
     <Stack gap="xs">
       {vehicle && (

@@ -13,7 +13,7 @@ import { BusFront } from 'lucide-react';
 import { AddButton } from '../../components/AddButton';
 import { ArchivedFilter } from '../../components/ArchivedFilter';
 import { Banner } from '../../components/Banner';
-import { actionsColumn } from '../../components/DataTable';
+import { actionsColumn, type Column } from '../../components/DataTable';
 import { EmptyList } from '../../components/EmptyState';
 import { FormDialog } from '../../components/FormDialog';
 import { PageHeader } from '../../components/PageHeader';
@@ -21,7 +21,11 @@ import { PagedTable } from '../../components/PagedTable';
 import { EDIT, REMOVE, RESTORE, RowMenu } from '../../components/RowMenu';
 import { TwoLines } from '../../components/TwoLines';
 import { changedFields } from '../../helpers/changedFields';
-import { useApiMutation, useApiQuery } from '../../hooks/queries/api';
+import {
+  LONG_TIMEOUT,
+  useApiMutation,
+  useApiQuery,
+} from '../../hooks/queries/api';
 import { usePagedList } from '../../hooks/queries/lists';
 import { useAddDialog } from '../../hooks/useAddDialog';
 import { useDialog } from '../../hooks/useDialog';
@@ -30,6 +34,12 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { CoverDialog, FIND_COVER } from '../covers/CoverDialog';
 import { comingTripsColumn } from '../setup/ComingTripsLink';
 import { RemoveDialog } from '../setup/RemoveDialog';
+
+const OPERATOR_COLUMN: Column<Vehicle, 'operator'> = {
+  title: 'Operator',
+  sort: 'operator',
+  render: ({ operator }) => <TwoLines plain primary={operator ?? '–'} />,
+};
 
 export function VehiclesScreen() {
   const list = usePagedList(vehiclesApi.list);
@@ -106,13 +116,10 @@ export function VehiclesScreen() {
             sort: 'capacity',
             render: ({ capacity }) => capacity,
           },
-          {
-            title: 'Operator',
-            sort: 'operator',
-            render: ({ operator }) => (
-              <TwoLines plain primary={operator ?? '–'} />
-            ),
-          },
+          ...(list.result.data?.items.some(({ operator }) => operator) ||
+          list.query.sort === 'operator'
+            ? [OPERATOR_COLUMN]
+            : []),
           {
             title: 'Next trip',
             render: ({ nextDepartAt }) =>
@@ -144,6 +151,7 @@ function VehicleDialog({ vehicle, onClose }: VehicleDialogProps) {
     toast: ({ plate }) => `${plate} added`,
   });
   const update = useApiMutation(vehiclesApi.update, {
+    ...LONG_TIMEOUT,
     toast: ({ plate }) => `${plate} saved`,
   });
   const { data: fleet } = useApiQuery(vehiclesApi.list, {

@@ -9,6 +9,7 @@ import { listAlternatives } from '../../services/trips/alternatives';
 import { cancelTrips } from '../../services/trips/cancelTrips';
 import { editTrip, reassignTrips } from '../../services/trips/editTrips';
 import { listAdminTrips } from '../../services/trips/listAdminTrips';
+import { previewCancellation } from '../../services/trips/reviewTrips';
 import { readToday } from '../../services/trips/today';
 import { readTripRecord } from '../../services/trips/tripRecord';
 import { forward, forwardList } from '../forward';
@@ -24,6 +25,7 @@ export const adminTripRoutes = [
     return readAdminTrip(ctx, caller, params.id);
   }),
   forward(adminTripsApi.cancelMany, cancelTrips),
+  forward(adminTripsApi.previewCancel, previewCancellation),
   forward(adminTripsApi.reassign, reassignTrips),
   handle(adminTripsApi.reach, ({ ctx, caller, body }) =>
     reachOfTrips(ctx, caller, body.tripIds)

@@ -3,13 +3,14 @@
 
 import type { RouteChange } from '@shiftline/shared/contracts/admin/routes';
 import { routePhrase } from '@shiftline/shared/rules/names';
-import { joined, phrase } from '@shiftline/shared/words/phrase';
+import { joined, phrase, type Wordable } from '@shiftline/shared/words/phrase';
 import { In, Not } from 'typeorm';
 import { RouteEntity } from '../../db/entities/Route';
 import { UserEntity } from '../../db/entities/User';
 import { conflict } from '../../lib/refusal';
 import { recordActivity } from '../activity/recordActivity';
 import type { Caller, Context, Handler } from '../context';
+import { describeSeats } from '../notifications/review';
 import { changeSetup } from '../organisations/lockSetup';
 import { readAdminRoute, refuseStaleStops } from './adminRoutes';
 import { copyToTrips, lockComingTrips, selectComingTrips } from './comingWork';
@@ -17,7 +18,7 @@ import { describeStopEdits } from './describeStopEdits';
 import { notifyOfHomeStops } from './homeStopNews';
 import { planRouteEdit } from './planRouteEdit';
 import { isRerouted, planStops } from './planStops';
-import { ridersToldBy } from './planTripStops';
+import { reviewOfPlans, ridersToldBy } from './planTripStops';
 import {
   lockRoute,
   pairRoutes,
@@ -40,10 +41,12 @@ export async function editRoute(
     const plan = planStops(route, change.stops ?? route.stops);
     const stopEdits = describeStopEdits(route.stops, plan);
     const edits = [...stopEdits];
+    let seats: Wordable = '';
 
     if (stopEdits.length > 0) {
       const { trips, displaced } = await planRouteEdit(tx, caller, route, plan);
       await notifyOfHomeStops(tx, caller, displaced, ridersToldBy(trips));
+      seats = describeSeats(await reviewOfPlans(tx, caller, trips, []));
       await writeStops(tx, caller, plan);
       if (isRerouted(route.stops, plan.stops))
         await tx.db.update(RouteEntity, id, { reroutedAt: tx.clock.now() });
@@ -71,6 +74,7 @@ export async function editRoute(
     await recordActivity(tx, caller, 'route.edited', id, {
       name: routePhrase(route),
       edits: joined(edits, '; '),
+      seats,
     });
   });
   return readAdminRoute(ctx, caller, id);

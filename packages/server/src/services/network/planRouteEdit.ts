@@ -9,6 +9,7 @@ import { datesPhrase } from '@shiftline/shared/rules/names';
 import { homeSideStops, twinOf } from '@shiftline/shared/rules/stops';
 import { oppositeOf } from '@shiftline/shared/rules/trips';
 import { BookingEntity } from '../../db/entities/Booking';
+import type { TripEntity } from '../../db/entities/Trip';
 import { UserEntity } from '../../db/entities/User';
 import { conflict } from '../../lib/refusal';
 import type { Caller, Context } from '../context';
@@ -46,24 +47,28 @@ function refuseStranding(trips: TripPlan[]) {
       }).with({ details: { stopId: obstacle.stop?.id ?? seat.stopId } });
 }
 
-/** Those whose usual stop on this route goes, with the one that they get. */
+/** Those whose usual or waited-for stop on this route goes, with the one that they get. */
 async function readDisplacedRiders(
   ctx: Context,
   caller: Caller,
   route: Route,
-  plan: StopPlan
+  plan: StopPlan,
+  coming: TripEntity[]
 ): Promise<AddressedStopNews[]> {
   const gone = plan.removed.filter(({ atWorkplace }) => !atWorkplace);
   if (gone.length === 0) return [];
   const candidates = homeSideStops({ ...route, ...plan });
-  const riders = await readUsualStops(ctx, caller, [route.id]);
-  return riders.flatMap(({ userId, home, stopIds }) => {
-    const old = gone.find(({ id }) => stopIds.includes(id));
-    if (!old || !home) return [];
-    const next =
-      home.id === old.id
-        ? stopInPlaceOf(old, plan, candidates)
-        : twinOf(home, candidates);
+  const riders = await readUsualStops(ctx, caller, [route.id], coming);
+  return riders.flatMap(({ userId, home, stopIds, waitStopIds }) => {
+    const usual = home && gone.find(({ id }) => stopIds.includes(id));
+    const old = usual ?? gone.find(({ id }) => waitStopIds.includes(id));
+    if (!old) return [];
+    let next = plan.successors.get(old.id);
+    if (usual)
+      next =
+        home.id === old.id
+          ? stopInPlaceOf(old, plan, candidates)
+          : twinOf(home, candidates);
     if (!next) return [];
     const news = {
       change: 'replaced',
@@ -90,7 +95,7 @@ export async function planRouteEdit(
   const change = { before: route.stops, draft: plan };
   const trips = await planTripStops(ctx, caller, coming, change);
   refuseStranding(trips);
-  const displaced = await readDisplacedRiders(ctx, caller, route, plan);
+  const displaced = await readDisplacedRiders(ctx, caller, route, plan, coming);
   return { trips, displaced };
 }
 

@@ -22,6 +22,7 @@ import { badRequest, conflict, found } from '../../lib/refusal';
 import { recordActivity } from '../activity/recordActivity';
 import { inTransaction, type Caller, type Context, type Tx } from '../context';
 import { createOnce } from '../idempotency';
+import { describeSeats } from '../notifications/review';
 import { changeSetup, lockSetup } from '../organisations/lockSetup';
 import { readLocalDate } from '../organisations/readOrganisation';
 import { selectComingTrips } from './comingWork';
@@ -159,9 +160,10 @@ async function planChange(
 
   const isOver =
     isRemoved || closure.untilDate < (await readLocalDate(ctx, caller));
-  const riders = await readUsualStops(ctx, caller, routeIds);
-  const regulars = riders.flatMap(({ userId, stopIds }) => {
-    const side = sidesOf(closure).find(one => stopIds.includes(one.stopId));
+  const riders = await readUsualStops(ctx, caller, routeIds, trips);
+  const regulars = riders.flatMap(({ userId, stopIds, waitStopIds }) => {
+    const used = [...stopIds, ...waitStopIds];
+    const side = sidesOf(closure).find(one => used.includes(one.stopId));
     if (!side) return [];
     const news: AddressedStopNews['news'] = {
       routeName: side.routeName,
@@ -189,13 +191,14 @@ async function reviewChange(
   };
 }
 
-/** Trips and seats follow in a bulk job, which starts from the fact. */
+/** Trips follow in a bulk job. Returns what Activity says of their seats. */
 async function startChange(tx: Tx, caller: Caller, change: ClosureChange) {
   const routeIds = routeIdsOf(change.closure);
   for (const id of routeIds) await lockRoute(tx, caller, id);
   const { plans, regulars } = await planChange(tx, caller, change);
   await notifyOfHomeStops(tx, caller, regulars, ridersToldBy(plans));
   tx.record(caller, 'stopClosuresChanged', [{ routeIds }]);
+  return describeSeats(await reviewOfPlans(tx, caller, plans, []));
 }
 
 const describe = (closure: StopClosure) => ({
@@ -223,10 +226,11 @@ export const closeStop = (
     const id = await createOnce(tx, caller, input, async () => {
       await lockSetup(tx, caller);
       const { row, closure } = await draftClosure(tx, caller, input);
-      await startChange(tx, caller, { closure });
+      const seats = await startChange(tx, caller, { closure });
       await tx.db.insert(StopClosureEntity, row);
       await recordActivity(tx, caller, 'route.stopClosed', closure.routeId, {
         ...describe(closure),
+        seats,
         instead:
           closure.replacementName ??
           phrase('notices.quoted', { text: closure.meetingPoint ?? '' }),
@@ -262,10 +266,11 @@ export const changeStopClosure = (
     const before = await readClosure(tx, caller, id);
     if (before.untilDate === untilDate) return before;
     const closure = endingOn(before, untilDate);
-    await startChange(tx, caller, { closure });
+    const seats = await startChange(tx, caller, { closure });
     await tx.db.update(StopClosureEntity, id, { untilDate });
     await recordActivity(tx, caller, 'route.closureChanged', closure.routeId, {
       ...describe(closure),
+      seats,
       before: describe(before).dates,
     });
     return closure;
@@ -274,8 +279,8 @@ export const changeStopClosure = (
 export const reopenStop = (ctx: Context, caller: Caller, id: string) =>
   changeSetup(ctx, caller, async tx => {
     const closure = await readClosure(tx, caller, id);
-    await startChange(tx, caller, { closure, isRemoved: true });
+    const seats = await startChange(tx, caller, { closure, isRemoved: true });
     await tx.db.delete(StopClosureEntity, id);
-    const values = describe(closure);
+    const values = { ...describe(closure), seats };
     await recordActivity(tx, caller, 'route.reopened', closure.routeId, values);
   });

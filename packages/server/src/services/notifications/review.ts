@@ -4,7 +4,6 @@ import type {
   Review,
   SeatCounts,
 } from '@shiftline/shared/contracts/admin/review';
-import { ACTIVE_STATUSES } from '@shiftline/shared/rules/bookings';
 import { reachOf } from '@shiftline/shared/rules/reach';
 import { localDate, millis, type Time } from '@shiftline/shared/rules/time';
 import {
@@ -12,21 +11,18 @@ import {
   phrase,
   type Wordable,
 } from '@shiftline/shared/words/phrase';
-import { Any, In } from 'typeorm';
-import { BookingEntity } from '../../db/entities/Booking';
+import { Any } from 'typeorm';
 import { UserEntity } from '../../db/entities/User';
-import { byId, idsOf } from '../../lib/collections';
 import type { Context, Tenant } from '../context';
 import { readOrganisation } from '../organisations/readOrganisation';
 
-interface Fate {
+export interface Fate {
   outcome: keyof SeatCounts;
   /** Whether the rider gets a notice. */
   told: boolean;
 }
 
-export type SeatFate = Fate & { riderId: string };
-export type TripFate = Fate & { id: string; departAt: Time };
+export type SeatFate = Fate & { riderId: string; byRoster?: boolean };
 
 /** `trips` are all that the change touches, with or without seats. */
 export async function reviewOfSeats(
@@ -62,33 +58,10 @@ export async function reviewOfSeats(
       moved: that('moved').length,
       lost: that('lost').length,
     },
+    movedByRoster: seats.filter(({ byRoster }) => byRoster).length,
     losing: people.filter(({ id }) => losing.has(id)).map(one => one.fullName),
     riders: reachOf(people.filter(({ id }) => told.has(id))),
   };
-}
-
-/** For a change in which every seat shares the fate of its trip. */
-export async function reviewOfTrips(
-  ctx: Context,
-  tenant: Tenant,
-  trips: readonly TripFate[],
-  added: readonly { departAt: Time }[] = []
-): Promise<Review> {
-  const fates = byId(trips);
-  const seats = await ctx.db
-    .createQueryBuilder(BookingEntity, 'seat')
-    .select('"riderId", "tripId"')
-    .where({ tripId: Any(idsOf(trips)), status: In(ACTIVE_STATUSES) })
-    .getRawMany<Pick<BookingEntity, 'riderId' | 'tripId'>>();
-  return reviewOfSeats(
-    ctx,
-    tenant,
-    [...trips, ...added],
-    seats.flatMap(({ riderId, tripId }) => {
-      const fate = fates.get(tripId);
-      return fate ? { riderId, outcome: fate.outcome, told: fate.told } : [];
-    })
-  );
 }
 
 /** Ends a line of the activity record. It is empty if no seat was touched. */

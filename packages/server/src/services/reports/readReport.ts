@@ -35,11 +35,10 @@ const withConnection = pLimit(READS_AT_ONCE);
 /** Reads a few routes at a time, side by side. */
 async function readByRoutes<Row>(
   ctx: Context,
-  caller: Caller,
+  scope: Scope,
   range: ReportRange,
   select: (db: EntityManager, scope: Scope) => Promise<Row[]>
 ): Promise<Row[]> {
-  const scope = await readScope(ctx, caller, range);
   const days = daysBetween(range.from, range.to) + 1;
   // Its own limit too, so that a short report needn't wait behind a year's.
   const parts = await pLimit(READS_AT_ONCE).map(
@@ -54,7 +53,8 @@ export async function readReport(
   caller: Caller,
   range: ReportRange
 ): Promise<Report> {
-  const parts = await readByRoutes(ctx, caller, range, selectReport);
+  const scope = await readScope(ctx, caller, range);
+  const parts = await readByRoutes(ctx, scope, range, selectReport);
   const totals = noFigures();
   const days = new Map<string, Report['days'][number]>();
   for (const { date, ...figures } of parts.flatMap(part => part.days)) {
@@ -62,9 +62,9 @@ export async function readReport(
     addFigures(totals, figures);
   }
 
-  // A line's two routes may be in different parts.
   const lines = new Map<string, Report['operators'][number]>();
-  for (const line of parts.flatMap(part => part.operators)) {
+  for (const { routeId, ...tally } of parts.flatMap(part => part.operators)) {
+    const line = { ...tally, routeName: scope.lineNameOf(routeId) };
     const key = JSON.stringify([line.operator, line.routeName]);
     const other = lines.get(key);
     lines.set(key, { ...line, ...(other && sumTallies([line, other])) });
@@ -93,7 +93,8 @@ export async function listBoardings(
   caller: Caller,
   range: ReportRange
 ): Promise<StopBoardings[]> {
-  const stops = await readByRoutes(ctx, caller, range, selectBoardings);
+  const scope = await readScope(ctx, caller, range);
+  const stops = await readByRoutes(ctx, scope, range, selectBoardings);
   return stops.sort(
     (a, b) =>
       b.boardings - a.boardings ||

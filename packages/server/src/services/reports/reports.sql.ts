@@ -3,10 +3,13 @@
 import {
   MAX_NO_SHOW_RIDERS,
   noShowRiderSchema,
+  operatorLineSchema,
   reportSchema,
   stopBoardingsSchema,
   type Figures,
 } from '@shiftline/shared/contracts/admin/reports';
+import { idSchema } from '@shiftline/shared/contracts/fields';
+import { z } from 'zod';
 import { statement } from '../../db/statement';
 import {
   COUNTS_AS,
@@ -47,7 +50,11 @@ const asList = (rows: string) =>
 /** One row. `daily` holds each departure on each date. */
 export const selectReport = statement({
   params: ['routeIds', 'start', 'end', 'timezone', 'now'],
-  row: reportSchema.omit({ totals: true }),
+  row: reportSchema.omit({ totals: true }).extend({
+    operators: z.array(
+      operatorLineSchema.omit({ routeName: true }).extend({ routeId: idSchema })
+    ),
+  }),
   text: `
     WITH result AS MATERIALIZED (
       SELECT "routeId", "routeName", direction, operator, "shiftDate", status, "departAt",
@@ -71,7 +78,7 @@ export const selectReport = statement({
           count(*) FILTER (WHERE trips > 0 AND booked >= seats) AS "daysFull",
           sum("leftWaiting") AS "leftWaiting"
         FROM daily GROUP BY "routeId", direction, leaves::time`)} AS departures,
-      ${asList(`SELECT operator, "routeName", ${TALLIES.join()} FROM result GROUP BY 1, 2`)} AS operators`,
+      ${asList(`SELECT operator, "routeId", ${TALLIES.join()} FROM result GROUP BY 1, 2`)} AS operators`,
 });
 
 /** With the unused stops at which a route's riders would usually get on. */

@@ -138,7 +138,6 @@ export const selectChosenTrips = statement({
     'countedAs',
     'operator',
     'withoutOperator',
-    'routeName',
     'time',
   ],
   row: tripResult.pick({ id: true }),
@@ -147,7 +146,6 @@ export const selectChosenTrips = statement({
     WHERE CASE $countedAs::text ${CHOICES.join(' ')} ELSE true END
       AND ($operator::text IS NULL OR operator = $operator)
       AND ($withoutOperator::boolean IS NULL OR operator IS NULL)
-      AND ($routeName::text IS NULL OR "routeName" = $routeName)
       AND ($time::text IS NULL OR to_char("departAt" AT TIME ZONE $timezone, 'HH24:MI') = $time)
     ORDER BY "departAt", "routeName", id`,
 });

@@ -17,9 +17,9 @@ import {
 } from '@shiftline/shared/rules/time';
 import { RouteEntity } from '../../db/entities/Route';
 import { batchesOf } from '../../lib/batches';
-import { idsOf, memoize } from '../../lib/collections';
+import { byId, idsOf, memoize } from '../../lib/collections';
+import { found } from '../../lib/refusal';
 import type { Caller, Context } from '../context';
-import { readRoute } from '../network/readRoutes';
 import { readOrganisation } from '../organisations/readOrganisation';
 import {
   selectChosenTrips,
@@ -55,16 +55,23 @@ export async function readScope(
   caller: Caller,
   { from, to, routeId }: ReportRange
 ) {
-  const routes = routeId
-    ? [await readRoute(ctx, caller, routeId)]
-    : await ctx.db.find(RouteEntity, {
-        select: { id: true },
-        where: { orgId: caller.orgId },
-      });
+  const routes = await ctx.db.find(RouteEntity, {
+    select: { id: true, name: true, direction: true, pairedRouteId: true },
+    where: { orgId: caller.orgId },
+  });
+  const routesById = byId(routes);
+  const routeWith = (id: string) => found(routesById.get(id), 'route');
   const { timezone } = await readOrganisation(ctx, caller);
   return {
     ...spanOfDates(from, to, timezone),
-    routeIds: idsOf(routes),
+    routeIds: idsOf(routeId ? [routeWith(routeId)] : routes),
+    /** A line goes by the name that its route to work has today. */
+    lineNameOf(id: string) {
+      const { name, direction, pairedRouteId } = routeWith(id);
+      return direction === 'to_home' && pairedRouteId
+        ? routeWith(pairedRouteId).name
+        : name;
+    },
     timezone,
     now: ctx.clock.now(),
   };
@@ -72,7 +79,10 @@ export async function readScope(
 
 async function readTripIds({ db }: Context, scope: Scope, choice: TripChoice) {
   const { countedAs, operator, withoutOperator, routeName, time } = choice;
-  const filters = { countedAs, operator, withoutOperator, routeName, time };
+  const routeIds = scope.routeIds.filter(
+    id => !routeName || scope.lineNameOf(id) === routeName
+  );
+  const filters = { countedAs, operator, withoutOperator, routeIds, time };
   return idsOf(await selectChosenTrips(db, { ...scope, ...filters }));
 }
 

@@ -18,7 +18,7 @@ import { byId } from '../../lib/collections';
 import { found } from '../../lib/refusal';
 import { inTransaction, type Context, type Tenant, type Tx } from '../context';
 import { sweepEach } from '../sweep';
-import { horizonOf } from '../timetables/departures';
+import { horizonOf } from '../shifts/calendar';
 import { askApprovers } from './approvers';
 import { lockRequest, lockSeatOptions, updateRequests } from './changeRequest';
 import {

@@ -24,8 +24,9 @@ import { found } from '../../lib/refusal';
 import type { Context, Tenant } from '../context';
 import { findStop, readRoutePairs, readRoutes } from '../network/readRoutes';
 import { readOrganisation } from '../organisations/readOrganisation';
-import { draftsOf, horizonOf } from '../timetables/departures';
-import { readCalendar, readSchedules } from '../timetables/readTimetables';
+import { horizonOf, readCalendar } from '../shifts/calendar';
+import { draftsOf } from '../timetables/departures';
+import { readSchedules } from '../timetables/readTimetables';
 import { MATCH_WITHIN_MIN, type SeatOptions } from './matching';
 import { selectActiveSeats, selectCandidates } from './requests.sql';
 

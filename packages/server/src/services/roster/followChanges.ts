@@ -27,7 +27,7 @@ import {
 import { readRoutePairs } from '../network/readRoutes';
 import { readOrganisation } from '../organisations/readOrganisation';
 import { sweepEach } from '../sweep';
-import { horizonOf } from '../timetables/departures';
+import { horizonOf } from '../shifts/calendar';
 import { recordActivity } from '../activity/recordActivity';
 import { applyRoster, changesAnything, splitRoster } from './applyRoster';
 import { planRosterByLine, type RosterInput } from './planRoster';

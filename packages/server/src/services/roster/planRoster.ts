@@ -24,6 +24,7 @@ import {
   travelWindow,
   type DateRange,
   type Line,
+  type Supposition,
 } from './rosterSite';
 import { planWaits } from './rosterWaits';
 import { shareOutSeats } from './shareOutSeats';
@@ -41,6 +42,7 @@ export interface PlanOptions {
   retimedShiftId?: string;
   /** Locks the riders and their buses, so that the plan stays true. */
   lock?: boolean;
+  supposing?: Supposition;
 }
 
 const PEOPLE_PER_READ = 100;
@@ -58,7 +60,8 @@ function rangeOf(days: readonly RosterInput[]): DateRange {
 async function readSeatsAndDays(
   { db }: Context,
   days: readonly RosterInput[],
-  timezone: string
+  timezone: string,
+  supposing?: Supposition
 ) {
   const dates = rangeOf(days);
   const window = travelWindow(dates, timezone);
@@ -72,6 +75,7 @@ async function readSeatsAndDays(
   const everyone = [...new Set(days.map(({ userId }) => userId))];
   for await (const userIds of batchesInTurns(everyone, PEOPLE_PER_READ)) {
     for (const seat of await selectSeats(db, { userIds, ...window })) {
+      if (supposing?.cancelledTripIds.has(seat.tripId)) continue;
       const { seats, rostered, others } = recordOf(seat.riderId);
       seats.push(seat);
       if (seat.rosterDate && isActive(seat))
@@ -93,13 +97,20 @@ export async function* planRosterByLine(
   ctx: Context,
   tenant: Tenant,
   days: readonly RosterInput[],
-  { retimedShiftId, lock }: PlanOptions = {}
+  { retimedShiftId, lock, supposing }: PlanOptions = {}
 ): AsyncGenerator<PlannedDay[]> {
   if (days.length === 0) return;
   const { cancelCutoffMin } = await readOrganisation(ctx, tenant);
   const everyone = await readRiders(ctx, tenant, days, lock);
   const dates = rangeOf(days);
-  const site = await readRosterSite(ctx, tenant, everyone, dates, lock);
+  const site = await readRosterSite(
+    ctx,
+    tenant,
+    everyone,
+    dates,
+    lock,
+    supposing
+  );
   const isAway = await readAwayDays(ctx, tenant, dates);
   const { now } = site;
   const riders = byId(everyone);
@@ -114,10 +125,11 @@ export async function* planRosterByLine(
   // A page of the grid has few people on many lines.
   const readForAll =
     everyone.length <= PEOPLE_PER_READ &&
-    (await readSeatsAndDays(ctx, days, site.timezone));
+    (await readSeatsAndDays(ctx, days, site.timezone, supposing));
   for (const [line, inputs] of daysByLine) {
     const recordOf =
-      readForAll || (await readSeatsAndDays(ctx, inputs, site.timezone));
+      readForAll ||
+      (await readSeatsAndDays(ctx, inputs, site.timezone, supposing));
     const planned: PlannedDay[] = [];
     await eachInTurns(inputs, ({ userId, date, duty: given }) => {
       const rider = riders.get(userId);

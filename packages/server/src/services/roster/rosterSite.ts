@@ -24,9 +24,13 @@ import { UserEntity } from '../../db/entities/User';
 import { addToGroup, idsOf, memoize } from '../../lib/collections';
 import type { Context, Tenant } from '../context';
 import { findStop, readRoutePairs } from '../network/readRoutes';
+import {
+  horizonOf,
+  isClosed,
+  readCalendar,
+  type Calendar,
+} from '../shifts/calendar';
 import { readShifts } from '../shifts/shifts';
-import { horizonOf, isClosed, type Calendar } from '../timetables/departures';
-import { readCalendar } from '../timetables/readTimetables';
 import { lockBuses, selectBuses, type Bus } from './roster.sql';
 
 export type Rider = Pick<
@@ -131,12 +135,20 @@ async function readLines(
   return lines;
 }
 
+/** A change that hasn't been made, to plan as if it had. */
+export interface Supposition {
+  cancelledTripIds: ReadonlySet<string>;
+  /** The new trip of each rider whom an admin moves. */
+  movedTo: readonly string[];
+}
+
 export async function readRosterSite(
   ctx: Context,
   tenant: Tenant,
   riders: readonly Pick<Rider, 'routeId'>[],
   dates: DateRange,
-  lock = false
+  lock = false,
+  supposing?: Supposition
 ) {
   const calendar = await readCalendar(ctx, tenant);
   const shifts = await readShifts(ctx, tenant);
@@ -146,6 +158,11 @@ export async function readRosterSite(
     routeIds: idsOf(routes),
     ...travelWindow(dates, calendar.timezone),
   });
+  if (supposing)
+    for (const bus of buses) {
+      if (supposing.cancelledTripIds.has(bus.id)) bus.status = 'cancelled';
+      bus.seatsTaken += supposing.movedTo.filter(id => id === bus.id).length;
+    }
 
   function workSpan(date: string, duty: Duty): WorkSpan | undefined {
     const hours = shiftOfDuty(duty, shifts);

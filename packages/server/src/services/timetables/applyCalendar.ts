@@ -17,6 +17,12 @@ import type { BulkTask } from '../bulk/runSteps';
 import { tripSteps } from '../bulk/tripSteps';
 import { inTransaction, type Context, type Tenant, type Tx } from '../context';
 import { lockSetup } from '../organisations/lockSetup';
+import {
+  isClosed,
+  lockCalendar,
+  readCalendar,
+  type Calendar,
+} from '../shifts/calendar';
 import { callOffTrips } from '../trips/cancelTrips';
 import { holdDriver, holdVehicle } from '../trips/crew';
 import {
@@ -25,14 +31,7 @@ import {
   reviseByHand,
 } from '../trips/reviseTrips';
 import { addMissingTrips, carryOutPlan } from './applySchedule';
-import { isClosed, type Calendar } from './departures';
-import {
-  lockCalendar,
-  readCalendar,
-  readSchedules,
-  tripsAround,
-  tripsMadeBy,
-} from './readTimetables';
+import { readSchedules, tripsAround, tripsMadeBy } from './readTimetables';
 import { planSchedules, type SchedulePlan } from './schedulePlan';
 
 export const TIMETABLES_PER_STEP = 10;
@@ -88,10 +87,7 @@ async function timetableSteps(ctx: Context, tenant: Tenant, ids?: string[]) {
         tenant,
         trips.flatMap(({ timetableId }) => timetableId ?? [])
       );
-      // One that has left its timetable meanwhile runs as if added by hand.
-      const locked = (await lockTrips(tx, tenant, idsOf(trips))).filter(
-        ({ timetableId }) => timetableId
-      );
+      const locked = await lockTrips(tx, tenant, idsOf(trips));
       const plan = planSchedules(schedules, locked, calendar);
       await carryOutPlan(tx, tenant, plan);
     }),
@@ -125,7 +121,7 @@ async function handOverSteps(ctx: Context, tenant: Tenant, work: HandOver) {
   });
 }
 
-/** Unlike a timetable, a closure also cancels trips that were retimed by hand. */
+/** A trip that was retimed by hand goes by the shift date that it has now. */
 async function closureSteps(ctx: Context, tenant: Tenant, closureId: string) {
   const closure = await ctx.db.findOneBy(ClosureEntity, { id: closureId });
   if (!closure) return [];

@@ -8,9 +8,10 @@ import { TripEntity } from '../../db/entities/Trip';
 import { addToGroup, idsOf } from '../../lib/collections';
 import { conflict } from '../../lib/refusal';
 import type { Sendable, Tenant, Tx } from '../context';
-import { reviewOfTrips, type TripFate } from '../notifications/review';
+import { horizonOf, lockCalendar } from '../shifts/calendar';
 import { insertTrips, type TripDraft } from '../trips/addTrips';
 import { callOffTrips } from '../trips/cancelTrips';
+import { reviewOfTrips, type TripFate } from '../trips/reviewTrips';
 import {
   checkRevisions,
   reviseTrips,
@@ -19,8 +20,8 @@ import {
   type TripRevision,
 } from '../trips/reviseTrips';
 import { selectOverlaps } from '../trips/writeTrips.sql';
-import { horizonOf, type Schedule } from './departures';
-import { lockCalendar, readSchedules, tripsMadeBy } from './readTimetables';
+import type { Schedule } from './departures';
+import { readSchedules, tripsMadeBy } from './readTimetables';
 import { planSchedules, type SchedulePlan } from './schedulePlan';
 import { pickVersions } from './versions';
 

@@ -24,12 +24,17 @@ import { readRoutePairs } from '../network/readRoutes';
 import { describeSeats } from '../notifications/review';
 import { changeSetup, lockSetup } from '../organisations/lockSetup';
 import { readLocalDate } from '../organisations/readOrganisation';
+import {
+  closedShiftsOf,
+  isClosed,
+  readCalendar,
+  type ClosedDates,
+} from '../shifts/calendar';
 import { readShifts } from '../shifts/shifts';
 import { transactional } from '../transactional';
 import { applyAllTimetables, applyCalendar } from './applyCalendar';
 import { describePlan } from './applySchedule';
-import { closedShiftsOf, isClosed, type ClosedDates } from './departures';
-import { readCalendar, tripsAround } from './readTimetables';
+import { tripsAround } from './readTimetables';
 import { emptyPlan } from './schedulePlan';
 
 type ClosureRow = Omit<ClosureEntity, 'orgId'>;

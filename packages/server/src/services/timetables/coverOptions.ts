@@ -11,6 +11,7 @@ import {
   localTime,
   spanOfDates,
 } from '@shiftline/shared/rules/time';
+import { includesDate } from '@shiftline/shared/rules/timetables';
 import { Between, In } from 'typeorm';
 import { TripEntity } from '../../db/entities/Trip';
 import { UserEntity } from '../../db/entities/User';
@@ -18,10 +19,9 @@ import { VehicleEntity } from '../../db/entities/Vehicle';
 import { IN_USE } from '../../db/filters';
 import { eachInTurns } from '../../lib/batches';
 import type { Caller, Context } from '../context';
+import { horizonOf, readCalendar } from '../shifts/calendar';
 import { readCoveredWork } from './covers';
-import { draftsOf, horizonOf } from './departures';
-import { readCalendar } from './readTimetables';
-import { includesDate } from './versions';
+import { draftsOf } from './departures';
 
 async function readCandidates(
   { db }: Context,
@@ -129,6 +129,7 @@ export async function readCoverOptions(
       })),
     ],
     trips: toCover.length,
+    searchedUntil: untilDate === dates.untilDate ? null : untilDate,
     seatsNeeded,
     runningTripId: running?.id ?? null,
     standIns,

@@ -6,6 +6,7 @@ import type {
   CoverNeed,
 } from '@shiftline/shared/contracts/admin/covers';
 import { addDays, localDate } from '@shiftline/shared/rules/time';
+import { includesDate } from '@shiftline/shared/rules/timetables';
 import { joined, phrase } from '@shiftline/shared/words/phrase';
 import { UserEntity } from '../../db/entities/User';
 import { VehicleEntity } from '../../db/entities/Vehicle';
@@ -15,15 +16,16 @@ import { badRequest, found } from '../../lib/refusal';
 import { recordActivity } from '../activity/recordActivity';
 import type { Caller, Context, Tenant, Tx } from '../context';
 import { selectComingTrips } from '../network/comingWork';
+import { horizonOf, lockCalendar, type Calendar } from '../shifts/calendar';
 import { transactional } from '../transactional';
 import { holdDriver, holdVehicle } from '../trips/crew';
 import { changeTimetables } from './applyCalendar';
 import { describePlan, overlapsOfPlan, saveVersions } from './applySchedule';
-import { draftsOf, horizonOf, type Calendar } from './departures';
-import { lockCalendar, readSchedules, tripsMadeBy } from './readTimetables';
+import { draftsOf } from './departures';
+import { readSchedules, tripsMadeBy } from './readTimetables';
 import { planSchedules, slotOf } from './schedulePlan';
 import { describeDates } from './timetableActivity';
-import { amend, includesDate, periodsOf, sharedDates } from './versions';
+import { amend, periodsOf, sharedDates } from './versions';
 
 async function readName(
   { db }: Context,

@@ -2,9 +2,6 @@
 
 import type { TimetableTerms } from '@shiftline/shared/contracts/admin/timetables';
 import type { Direction } from '@shiftline/shared/contracts/fields';
-import type { Organisation } from '@shiftline/shared/contracts/me';
-import type { Shift } from '@shiftline/shared/contracts/shifts';
-import { shiftServedBy } from '@shiftline/shared/rules/shifts';
 import {
   addDays,
   addMinutes,
@@ -12,14 +9,12 @@ import {
   instantAt,
   localDate,
   weekdayOf,
-  type Time,
 } from '@shiftline/shared/rules/time';
+import { includesDate } from '@shiftline/shared/rules/timetables';
 import { defaultShiftDate } from '@shiftline/shared/rules/trips';
-import type { ClosureEntity } from '../../db/entities/Closure';
+import { horizonOf, isClosed, type Calendar } from '../shifts/calendar';
 import type { TripDraft } from '../trips/addTrips';
-import { includesDate, periodsOf, type Versions } from './versions';
-
-const DAYS_AHEAD = 28;
+import { periodsOf, type Versions } from './versions';
 
 const PATTERN_FIELDS = [
   'direction',
@@ -45,81 +40,14 @@ export interface Schedule extends Versions {
   runMin: number;
 }
 
-export type ClosedDates = Pick<
-  ClosureEntity,
-  'fromDate' | 'untilDate' | 'routeIds' | 'shiftIds'
->;
-
-/** All that decides, besides the timetable, when its buses leave. */
-export interface Calendar extends Pick<
-  Organisation,
-  'timezone' | 'nightShiftEndsBy'
-> {
-  now: Date;
-  closures: ClosedDates[];
-  shifts: Shift[];
-}
-
 interface Departure {
   date: string;
   departAt: Date;
   shiftDate: string;
 }
 
-interface Run {
-  routeId: string;
-  direction: Direction;
-  shiftDate: string;
-  departAt: Time;
-  finishAt: Time;
-}
-
 export type Draft = Required<TripDraft> &
   Departure & { direction: Direction; finishAt: Date };
-
-export const horizonOf = ({
-  now,
-  timezone,
-}: Pick<Calendar, 'now' | 'timezone'>): string =>
-  addDays(localDate(now, timezone), DAYS_AHEAD);
-
-/** A shift starts within this many days of the shift date of its buses. */
-export const SHIFT_WITHIN_DAYS = 2;
-
-/** Of each shift that a trip serves, whether it is closed. Empty far from any closure. */
-export function closedShiftsOf(trip: Run, calendar: Calendar): boolean[] {
-  const closures = closuresOfLine(trip, calendar).filter(
-    ({ shiftIds, fromDate, untilDate }) =>
-      shiftIds.length > 0 &&
-      daysBetween(trip.shiftDate, fromDate) <= SHIFT_WITHIN_DAYS &&
-      daysBetween(untilDate, trip.shiftDate) <= SHIFT_WITHIN_DAYS
-  );
-  if (closures.length === 0) return [];
-  return calendar.shifts
-    .flatMap(shift => shiftServedBy(trip, [shift], calendar.timezone) ?? [])
-    .map(({ shift, date }) =>
-      closures.some(
-        closure =>
-          closure.shiftIds.includes(shift.id) && includesDate(closure, date)
-      )
-    );
-}
-
-const closuresOfLine = ({ routeId }: Run, { closures }: Calendar) =>
-  closures.filter(
-    ({ routeIds }) => routeIds.length === 0 || routeIds.includes(routeId)
-  );
-
-/** A bus that a closed shift shares with a working one keeps running. */
-export function isClosed(trip: Run, calendar: Calendar): boolean {
-  const isDayClosed = closuresOfLine(trip, calendar).some(
-    closure =>
-      closure.shiftIds.length === 0 && includesDate(closure, trip.shiftDate)
-  );
-  if (isDayClosed) return true;
-  const closed = closedShiftsOf(trip, calendar);
-  return closed.length > 0 && closed.every(Boolean);
-}
 
 /** Closures aside. It begins with the start of today unless told otherwise. */
 export function departuresOf(

@@ -11,16 +11,20 @@ import type {
   TimetablePreview,
 } from '@shiftline/shared/contracts/admin/timetables';
 import { localDate } from '@shiftline/shared/rules/time';
-import { pickTerms, termsThatDiffer } from '@shiftline/shared/rules/timetables';
-import { Any, MoreThan, Not } from 'typeorm';
+import {
+  includesDate,
+  pickTerms,
+  termsThatDiffer,
+  type Dates,
+} from '@shiftline/shared/rules/timetables';
 import { TimetableEntity } from '../../db/entities/Timetable';
 import { TripEntity } from '../../db/entities/Trip';
-import { idsOf } from '../../lib/collections';
 import { badRequest, conflict, notFound } from '../../lib/refusal';
 import type { Caller, Context, Tx } from '../context';
 import { createOnce } from '../idempotency';
 import { readRoute } from '../network/readRoutes';
 import { lockSetup } from '../organisations/lockSetup';
+import { lockCalendar, type Calendar } from '../shifts/calendar';
 import { transactional } from '../transactional';
 import { holdCrew } from '../trips/crew';
 import { changeTimetables } from './applyCalendar';
@@ -30,9 +34,8 @@ import {
   overlapsOfPlan,
   saveVersions,
 } from './applySchedule';
-import type { Calendar, Schedule } from './departures';
+import type { Schedule } from './departures';
 import {
-  lockCalendar,
   readSchedules,
   readTimetable,
   tripsMadeBy,
@@ -40,7 +43,7 @@ import {
 } from './readTimetables';
 import { findExceptions, planSchedules } from './schedulePlan';
 import { recordEdit, recordTimetable } from './timetableActivity';
-import { amend, includesDate, sharedDates, type Dates } from './versions';
+import { amend, sharedDates } from './versions';
 
 async function readSchedule(tx: Tx, caller: Caller, id: string) {
   const [schedule] = await readSchedules(tx, caller, [id]);
@@ -201,21 +204,10 @@ export async function removeTimetable(
 ) {
   await changeTimetables(ctx, caller, async (tx, calendar) => {
     const saved = await readSchedule(tx, caller, id);
-    const { plan, effect } = await planEdit(tx, caller, calendar, [
+    const { effect } = await planEdit(tx, caller, calendar, [
       saved,
       withoutDepartures(saved),
     ]);
-    // Its trips that were retimed by hand still run, as if added by hand.
-    await tx.db.update(
-      TripEntity,
-      {
-        id: Not(Any(idsOf(plan.cancel))),
-        timetableId: id,
-        status: 'scheduled',
-        departAt: MoreThan(calendar.now),
-      },
-      { timetableId: null }
-    );
     const madeTrips = await tx.db.existsBy(TripEntity, { timetableId: id });
     await tx.db[madeTrips ? 'softDelete' : 'delete'](TimetableEntity, id);
     await recordTimetable(tx, caller, 'removed', saved, effect);

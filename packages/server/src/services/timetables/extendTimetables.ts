@@ -5,10 +5,10 @@ import { TimetableEntity } from '../../db/entities/Timetable';
 import { batchesInTurns } from '../../lib/batches';
 import { idsOf } from '../../lib/collections';
 import { asBulk, inTransaction, type Context } from '../context';
+import { horizonOf } from '../shifts/calendar';
 import { sweepEach } from '../sweep';
 import { TIMETABLES_PER_STEP } from './applyCalendar';
 import { addMissingTrips } from './applySchedule';
-import { horizonOf } from './departures';
 import { readSchedules } from './readTimetables';
 
 async function extendFor(ctx: Context, orgId: string) {

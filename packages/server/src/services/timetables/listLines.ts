@@ -2,17 +2,17 @@
 
 import type { Line } from '@shiftline/shared/contracts/admin/timetables';
 import { localDate } from '@shiftline/shared/rules/time';
+import { pickTerms } from '@shiftline/shared/rules/timetables';
 import type { Caller, Context } from '../context';
 import { readRoutes } from '../network/readRoutes';
 import { readOrganisation } from '../organisations/readOrganisation';
 import { readSchedules } from './readTimetables';
+import { periodsOf } from './versions';
 
 export async function listLines(ctx: Context, caller: Caller): Promise<Line[]> {
   const { timezone } = await readOrganisation(ctx, caller);
   const today = localDate(ctx.clock.now(), timezone);
-  const timetables = (await readSchedules(ctx, caller)).filter(
-    ({ untilDate }) => (untilDate ?? today) >= today
-  );
+  const timetables = await readSchedules(ctx, caller);
   const lines = new Map<string | null, Line>();
   for (const { id, name, direction, pairedRouteId, stops } of await readRoutes(
     ctx,
@@ -26,7 +26,11 @@ export async function listLines(ctx: Context, caller: Caller): Promise<Line[]> {
       runMin: stops.at(-1)?.offsetMin ?? 0,
       departures: timetables
         .filter(({ routeId }) => routeId === id)
-        .map(({ departTime, weekdays }) => ({ departTime, weekdays })),
+        .flatMap(periodsOf)
+        .filter(({ untilDate }) => (untilDate ?? today) >= today)
+        .map(period =>
+          pickTerms(period, ['departTime', 'weekdays', 'fromDate', 'untilDate'])
+        ),
     });
   }
   return [...lines.values()].sort((a, b) =>

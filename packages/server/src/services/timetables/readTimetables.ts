@@ -1,4 +1,4 @@
-// Timetables as admins read them and as their trips are planned, and the calendar.
+// Timetables as admins read them and as their trips are planned.
 
 import type {
   Timetable,
@@ -7,7 +7,6 @@ import type {
 import type { Page } from '@shiftline/shared/contracts/paging';
 import { addDays, localDate } from '@shiftline/shared/rules/time';
 import { Any, Between, MoreThan, MoreThanOrEqual } from 'typeorm';
-import { ClosureEntity } from '../../db/entities/Closure';
 import { RouteEntity } from '../../db/entities/Route';
 import { TimetableEntity } from '../../db/entities/Timetable';
 import { TripEntity } from '../../db/entities/Trip';
@@ -17,20 +16,15 @@ import { whereGiven } from '../../db/filters';
 import { readPage } from '../../db/paging';
 import { byId, idsOf } from '../../lib/collections';
 import { found } from '../../lib/refusal';
-import type { Caller, Context, Tenant, Tx } from '../context';
+import type { Caller, Context, Tenant } from '../context';
 import { servedStops } from '../network/stops.sql';
-import { lockSetup } from '../organisations/lockSetup';
-import {
-  readLocalDate,
-  readOrganisation,
-} from '../organisations/readOrganisation';
-import { readShifts } from '../shifts/shifts';
+import { readLocalDate } from '../organisations/readOrganisation';
 import {
   SHIFT_WITHIN_DAYS,
   type Calendar,
   type ClosedDates,
-  type Schedule,
-} from './departures';
+} from '../shifts/calendar';
+import type { Schedule } from './departures';
 import { asOf, type Versions } from './versions';
 
 const TERMS = `"vehicleId", "driverId", "departTime", weekdays, "fromDate",
@@ -99,6 +93,13 @@ export async function readTimetable(ctx: Context, tenant: Tenant, id: string) {
   return found(timetable, 'timetable');
 }
 
+/** The times, drivers and plates of its planned changes, which its row shows too. */
+const PLANNED_NAMES = `(
+  SELECT string_agg(concat_ws(' ', planned."departTime",
+    (SELECT "fullName" FROM users WHERE id = planned."driverId"),
+    (SELECT plate FROM vehicles WHERE id = planned."vehicleId")), ' ')
+  FROM jsonb_to_recordset(changes) AS planned("departTime" text, "driverId" uuid, "vehicleId" uuid))`;
+
 export async function listTimetables(
   ctx: Context,
   caller: Caller,
@@ -112,6 +113,7 @@ export async function listTimetables(
       'vehicle.plate',
       'driver.fullName',
       'timetable.departTime',
+      PLANNED_NAMES,
     ],
     sort: {
       departTime: ['timetable.departTime', 'route.name'],
@@ -188,23 +190,4 @@ export function tripsAround(
     },
     order: { departAt: 'ASC' },
   });
-}
-
-export async function readCalendar(
-  ctx: Context,
-  { orgId }: Tenant
-): Promise<Calendar> {
-  const { timezone, nightShiftEndsBy } = await readOrganisation(ctx, { orgId });
-  const closures = await ctx.db.findBy(ClosureEntity, { orgId });
-  const shifts = await readShifts(ctx, { orgId });
-  return { timezone, nightShiftEndsBy, closures, shifts, now: ctx.clock.now() };
-}
-
-/**
- * Edits, closures and the sweep take turns under the set-up lock, so
- * that no trip is made for a date that is being closed.
- */
-export async function lockCalendar(tx: Tx, tenant: Tenant): Promise<Calendar> {
-  await lockSetup(tx, tenant);
-  return readCalendar(tx, tenant);
 }

@@ -3,19 +3,13 @@
 import { addDays, localDate } from '@shiftline/shared/rules/time';
 import { isTripOver } from '@shiftline/shared/rules/trips';
 import type { TripEntity } from '../../db/entities/Trip';
+import { horizonOf, isClosed, type Calendar } from '../shifts/calendar';
 import {
   changesAnything,
   termsChanged,
   type TripRevision,
 } from '../trips/reviseTrips';
-import {
-  draftsOf,
-  horizonOf,
-  isClosed,
-  type Calendar,
-  type Draft,
-  type Schedule,
-} from './departures';
+import { draftsOf, type Draft, type Schedule } from './departures';
 import { periodsOf } from './versions';
 
 export interface SchedulePlan {
@@ -49,11 +43,24 @@ function wantedBySlot(
   const offsets = schedules.flatMap(periodsOf).map(one => one.dayOffset);
   const drafts = draftsOf(
     schedules,
-    calendar,
+    { ...calendar, closures: [] },
     addDays(localDate(calendar.now, calendar.timezone), -1),
     addDays(lastSlot, Math.max(0, ...offsets))
   );
-  return new Map(drafts.map(draft => [slotOf(draft), draft]));
+  // A trip that was moved off a closed day isn't closed with it.
+  const moved = new Set(
+    trips
+      .filter(
+        ({ pinned }) =>
+          pinned.includes('departAt') || pinned.includes('shiftDate')
+      )
+      .map(slotOf)
+  );
+  return new Map(
+    drafts
+      .filter(draft => moved.has(slotOf(draft)) || !isClosed(draft, calendar))
+      .map(draft => [slotOf(draft), draft])
+  );
 }
 
 /** What the timetable wants, but for the fields that it may not change. */
@@ -75,10 +82,6 @@ function revisionOf(trip: TripEntity, wanted: Draft, now: Date): TripRevision {
     },
   };
 }
-
-/** A trip that was given its own time is wanted whatever the timetable says. */
-const canBeDropped = (trip: TripEntity, now: Date) =>
-  trip.departAt > now && !trip.pinned.includes('departAt');
 
 const awaitsItsStart = (trip: TripEntity, now: Date) =>
   trip.status === 'scheduled' && !isTripOver(trip, now);
@@ -109,7 +112,7 @@ export function planSchedules(
     if (revision && canComeBack(revision, calendar))
       plan.restore.push(revision);
     if (!awaitsItsStart(trip, now)) continue;
-    if (!revision && canBeDropped(trip, now)) plan.cancel.push(trip);
+    if (!revision && trip.departAt > now) plan.cancel.push(trip);
     if (revision && changesAnything(revision)) plan.revise.push(revision);
   }
   const horizon = horizonOf(calendar);
@@ -138,10 +141,10 @@ export function findExceptions(
           edited.includes(term)
         )
       : [];
-    const outlasts =
-      !wanted && (was || later.size === 0) && !canBeDropped(trip, now);
-    if (outlasts || ignored.includes('departAt'))
-      (trip.pinned.includes('departAt') ? byHand : tooLate).push(trip);
+    const outlasts = !wanted && was && trip.departAt <= now;
+    const missesTime =
+      ignored.includes('departAt') && !trip.pinned.includes('departAt');
+    if (outlasts || missesTime) tooLate.push(trip);
     else if (ignored.length > 0 && trip.pinned.length > 0) byHand.push(trip);
   }
   return { byHand, tooLate };

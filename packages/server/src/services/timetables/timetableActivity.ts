@@ -4,14 +4,13 @@ import type { Review } from '@shiftline/shared/contracts/admin/review';
 import type { TimetableTerms } from '@shiftline/shared/contracts/admin/timetables';
 import { datesPhrase, routePhrase } from '@shiftline/shared/rules/names';
 import { addDays, formatDate, startOfWeek } from '@shiftline/shared/rules/time';
-import { termsOn } from '@shiftline/shared/rules/timetables';
+import { termsOn, type Dates } from '@shiftline/shared/rules/timetables';
 import { joined, phrase } from '@shiftline/shared/words/phrase';
 import { describeChanges, recordActivity } from '../activity/recordActivity';
 import type { Caller, Tx } from '../context';
 import { describeSeats } from '../notifications/review';
 import type { Schedule } from './departures';
 import { readCrewNames } from './readTimetables';
-import type { Dates } from './versions';
 
 const DAY = 'D MMM YYYY';
 const SHIFT_DATES = ['dayBefore', 'sameDay', 'dayAfter'] as const;

@@ -3,20 +3,16 @@
 import type { TimetableTerms } from '@shiftline/shared/contracts/admin/timetables';
 import { addDays, DAY_MIN, minuteOfDay } from '@shiftline/shared/rules/time';
 import {
+  includesDate,
   pickTerms,
   termsOn,
   termsThatDiffer,
+  type Dates,
 } from '@shiftline/shared/rules/timetables';
 import type { TimetableEntity } from '../../db/entities/Timetable';
 
 export type Versions = TimetableTerms &
   Pick<TimetableEntity, 'changes' | 'dayOffset'>;
-
-/** Dates of departure, both included. */
-export type Dates = Pick<TimetableTerms, 'fromDate' | 'untilDate'>;
-
-export const includesDate = ({ fromDate, untilDate }: Dates, date: string) =>
-  fromDate <= date && date <= (untilDate ?? date);
 
 /** Undefined if they share no date. */
 export function sharedDates(a: Dates, b: Dates): Dates | undefined {

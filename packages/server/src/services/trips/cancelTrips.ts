@@ -11,7 +11,8 @@ import { recordActivity } from '../activity/recordActivity';
 import { reseatFrom } from '../bookings/adminBookings';
 import { lockSeats } from '../bookings/lockTrips';
 import { releaseBookings } from '../bookings/releaseBookings';
-import type { Tenant, Tx } from '../context';
+import { seatRefusal } from '../bookings/seatRefusals';
+import type { Context, Tenant, Tx } from '../context';
 import { transactional } from '../transactional';
 
 /** The trips have to be scheduled and locked. Returns the seats that went. */
@@ -33,6 +34,25 @@ export async function callOffTrips(
   return seats;
 }
 
+/** Of the chosen trips that were found, returns those still to cancel. */
+export async function checkCancellation(
+  ctx: Context,
+  tenant: Tenant,
+  chosen: readonly TripEntity[],
+  { tripIds, displaced = [] }: TripCancellation
+) {
+  if (chosen.length < new Set(tripIds).size) throw notFound('trip');
+  if (displaced.some(({ toTripId }) => toTripId && tripIds.includes(toTripId)))
+    throw seatRefusal('trip_cancelled');
+  const trips = chosen.filter(({ status }) => status !== 'cancelled');
+  const started = trips.filter(({ status }) => !canBecome(status, 'cancelled'));
+  if (started.length > 0)
+    throw conflict('trip_started.cancel', {
+      trips: await nameTrips(ctx, tenant, idsOf(started)),
+    });
+  return trips;
+}
+
 /** All or none. Those that are cancelled already are passed over. */
 export const cancelTrips = transactional(
   async (tx, caller, { tripIds, displaced = [] }: TripCancellation) => {
@@ -43,16 +63,10 @@ export const cancelTrips = transactional(
       [...tripIds, ...displaced.flatMap(({ toTripId }) => toTripId ?? [])]
     );
     const locked = withTargets.filter(({ id }) => tripIds.includes(id));
-    if (locked.length < new Set(tripIds).size) throw notFound('trip');
-    const trips = locked.filter(({ status }) => status !== 'cancelled');
-
-    const started = trips.filter(
-      ({ status }) => !canBecome(status, 'cancelled')
-    );
-    if (started.length > 0)
-      throw conflict('trip_started.cancel', {
-        trips: await nameTrips(tx, caller, idsOf(started)),
-      });
+    const trips = await checkCancellation(tx, caller, locked, {
+      tripIds,
+      displaced,
+    });
 
     await reseatFrom(tx, caller, tripIds, displaced);
     const seats = await callOffTrips(tx, caller, trips, {

@@ -62,6 +62,8 @@ const coverOptionsSchema = z.object({
   work: z.array(coveredWorkSchema),
   /** The trips that were searched for clashes. */
   trips: z.int(),
+  /** Set if the cover goes on after the last day that was searched. */
+  searchedUntil: dateSchema.nullable(),
   /** On the fullest trip. */
   seatsNeeded: z.int(),
   /** A trip that is on the road isn't covered. */

@@ -83,6 +83,7 @@ export const TALLY_NAMES = tallyNameSchema.options;
 
 export const operatorLineSchema = tallySchema.extend({
   operator: z.string().nullable(),
+  /** The name that the line has today. Its trips keep the one that they had. */
   routeName: z.string(),
 });
 export type OperatorLine = z.infer<typeof operatorLineSchema>;

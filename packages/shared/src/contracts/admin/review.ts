@@ -18,6 +18,8 @@ export const reviewSchema = z.object({
   dates: z.object({ fromDate: dateSchema, untilDate: dateSchema }).nullable(),
   /** The seats on those trips. */
   seats: seatCountsSchema,
+  /** The moved seats whose trip is cancelled, and that the roster books on another. */
+  movedByRoster: z.int(),
   /** The names of those who lose a seat. */
   losing: z.array(z.string()),
   /** Those who will be told. */

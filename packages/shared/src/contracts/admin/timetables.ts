@@ -102,8 +102,14 @@ const lineRouteSchema = z.object({
   direction: directionSchema,
   /** From the first stop to the last. */
   runMin: z.int(),
+  /** One for each timetable, and one more for each change planned for it. */
   departures: z.array(
-    z.object({ departTime: clockTimeSchema, weekdays: z.array(z.int()) })
+    termsSchema.pick({
+      departTime: true,
+      weekdays: true,
+      fromDate: true,
+      untilDate: true,
+    })
   ),
 });
 export type LineRoute = z.infer<typeof lineRouteSchema>;

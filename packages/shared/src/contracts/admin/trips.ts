@@ -11,6 +11,7 @@ import { tripSchema, tripStatusSchema } from '../trips';
 import { DATE_FILTER, filterDatesInOrder } from './dateFilter';
 import { reachSchema } from './reach';
 import { IDEMPOTENCY_KEY } from './idempotency';
+import { reviewSchema } from './review';
 
 export const adminTripSchema = tripSchema.extend({
   driverName: z.string(),
@@ -199,6 +200,13 @@ export const adminTripsApi = {
       'Cancel scheduled trips, all or none. `displaced` moves riders first',
     body: cancellationSchema,
     reply: z.object({ cancelled: z.number().int() }),
+  }),
+  previewCancel: adminEndpoint({
+    method: 'post',
+    path: '/admin/trips/cancel/preview',
+    summary: 'What cancelling these trips would do to their seats',
+    body: cancellationSchema,
+    reply: reviewSchema,
   }),
   reassign: adminEndpoint({
     method: 'post',

@@ -33,15 +33,16 @@ export const activity = {
   },
   route: {
     added: 'Added route {{name}}',
-    edited: 'Edited route {{name}}: {{edits}}',
+    edited: 'Edited route {{name}}: {{edits}}{{seats}}',
     archived: 'Archived route {{name}}',
     deleted: 'Deleted route {{name}}',
     restored: 'Restored route {{name}}',
     stopClosed:
-      'Closed {{stop}} on {{route}} ({{dates}}), with {{instead}} in its place',
+      'Closed {{stop}} on {{route}} ({{dates}}), with {{instead}} in its place{{seats}}',
     closureChanged:
-      'Changed the closure of {{stop}} on {{route}}: now {{dates}}, was {{before}}',
-    reopened: 'Removed the closure of {{stop}} on {{route}} ({{dates}})',
+      'Changed the closure of {{stop}} on {{route}}: now {{dates}}, was {{before}}{{seats}}',
+    reopened:
+      'Removed the closure of {{stop}} on {{route}} ({{dates}}){{seats}}',
     partlyApplied:
       'Couldn’t bring some trips in line with their route’s stops. Check its coming trips',
   },
