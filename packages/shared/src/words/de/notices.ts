@@ -23,6 +23,9 @@ export const notices: Words['notices'] = {
     ended: 'Die Wartezeit ist vorbei. Sie haben keinen Platz in diesem Bus',
     cancelled: 'Die Fahrt, auf die Sie gewartet haben, fällt aus',
     seatKept: 'Ihr Platz im anderen Bus bleibt gebucht',
+    addedBus: 'Ein zusätzlicher Bus fährt',
+    bookAddedBus:
+      'Sie warten auf einen vollen Bus. In diesem sind Plätze frei. Buchen Sie in der App',
   },
 
   tripChanged: 'Fahrt geändert',

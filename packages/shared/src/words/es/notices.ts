@@ -23,6 +23,9 @@ export const notices: Words['notices'] = {
     ended: 'La espera ha terminado y no tienes plaza en este bus',
     cancelled: 'Se ha cancelado el viaje que esperabas',
     seatKept: 'Conservas tu plaza en el otro bus',
+    addedBus: 'Se ha añadido otro bus',
+    bookAddedBus:
+      'Esperas un bus completo, y este tiene plazas libres. Reserva una en la app',
   },
 
   tripChanged: 'Cambio en el viaje',

@@ -23,6 +23,9 @@ export const notices: Words['notices'] = {
     ended: 'Czas oczekiwania minął. Nie masz miejsca w tym autobusie',
     cancelled: 'Kurs, na który czekasz, został odwołany',
     seatKept: 'Zachowujesz miejsce w drugim autobusie',
+    addedBus: 'Dodano kolejny autobus',
+    bookAddedBus:
+      'Czekasz na pełny autobus, a w tym są wolne miejsca. Zarezerwuj w aplikacji',
   },
 
   tripChanged: 'Zmiana w kursie',

@@ -73,5 +73,7 @@ export const auth: AppWords['auth'] = {
     hint: 'Mindestens {{count}} Zeichen. Ein paar Wörter merkt man sich leicht.',
     save: 'Passwort speichern',
     saved: 'Passwort gespeichert',
+    unconfirmed:
+      'Keine Bestätigung erhalten. Ihr Passwort wurde vielleicht geändert. Speichern Sie es erneut, sobald Sie online sind.',
   },
 };

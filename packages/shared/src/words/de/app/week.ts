@@ -81,6 +81,8 @@ export const week: AppWords['week'] = {
     changed_other: '{{count}} Plätze umgebucht',
     waiting_one: 'Sie warten auf {{count}} Platz',
     waiting_other: 'Sie warten auf {{count}} Plätze',
+    left_one: '{{count}} Warteliste verlassen',
+    left_other: '{{count}} Wartelisten verlassen',
     cancelled_one: '{{count}} Fahrt storniert',
     cancelled_other: '{{count}} Fahrten storniert',
     failed_one: '{{count}} Änderung nicht gespeichert',

@@ -73,5 +73,7 @@ export const auth: AppWords['auth'] = {
     hint: 'Al menos {{count}} caracteres. Unas pocas palabras se recuerdan bien.',
     save: 'Guardar contraseña',
     saved: 'Contraseña guardada',
+    unconfirmed:
+      'No se ha podido confirmar, y puede que tu contraseña haya cambiado. Guárdala de nuevo cuando tengas conexión.',
   },
 };

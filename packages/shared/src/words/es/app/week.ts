@@ -81,6 +81,8 @@ export const week: AppWords['week'] = {
     changed_other: '{{count}} plazas cambiadas',
     waiting_one: 'Esperas {{count}} plaza',
     waiting_other: 'Esperas {{count}} plazas',
+    left_one: 'Ya no esperas {{count}} plaza',
+    left_other: 'Ya no esperas {{count}} plazas',
     cancelled_one: '{{count}} viaje anulado',
     cancelled_other: '{{count}} viajes anulados',
     failed_one: '{{count}} cambio sin hacer',

@@ -73,5 +73,7 @@ export const auth: AppWords['auth'] = {
     hint: 'Co najmniej {{count}} znaków. Kilka słów łatwo zapamiętać.',
     save: 'Zapisz hasło',
     saved: 'Hasło zapisane',
+    unconfirmed:
+      'Brak potwierdzenia, więc hasło mogło się zmienić. Zapisz je ponownie, gdy wróci połączenie.',
   },
 };
