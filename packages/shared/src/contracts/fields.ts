@@ -60,6 +60,7 @@ const EMAIL =
 export const emailSchema = z
   .string(fault('noEmail'))
   .trim()
+  .check(atMost(254 * MAX_DECOMPOSED, 254))
   .toLowerCase()
   .normalize()
   .check(atMost(254))
