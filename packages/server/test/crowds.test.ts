@@ -1,6 +1,7 @@
 // Reads in one request, the limit on calls, and who waits for whom.
 
 import { randomUUID } from 'node:crypto';
+import { request } from 'node:http';
 import { activityApi } from '@shiftline/shared/contracts/admin/activity';
 import { settingsApi } from '@shiftline/shared/contracts/admin/settings';
 import { authApi } from '@shiftline/shared/contracts/auth';
@@ -11,8 +12,10 @@ import { notificationsApi } from '@shiftline/shared/contracts/notifications';
 import { MAX_READS, readsApi } from '@shiftline/shared/contracts/reads';
 import { trackingApi } from '@shiftline/shared/contracts/tracking';
 import { tripsApi } from '@shiftline/shared/contracts/trips';
-import { expect, test } from 'vitest';
+import { waitlistApi } from '@shiftline/shared/contracts/waitlist';
+import { expect, onTestFinished, test } from 'vitest';
 import { requireActiveSession } from '../src/services/activeSession';
+import { signAccessToken } from '../src/services/people/auth/accessTokens';
 import { berlin, createSite } from './support/site';
 import { startTestServer } from './support/testServer';
 
@@ -120,6 +123,50 @@ test('a scan and a position pass crowds of reads and sign-ins, and an admin pass
   expect(await crowds).toEqual(
     [200, 200, 401].map(status => Array(20).fill(status))
   );
+});
+
+test('calls whose bodies are stuck on the way hold up nobody', async () => {
+  const { rider, manager } = await createSite(server);
+  const headers = {
+    authorization: `Bearer ${await signAccessToken(ctx, rider)}`,
+    'content-type': 'application/json',
+    'content-length': 100,
+    expect: '100-continue',
+  };
+  const sendHeaders = ({ path }) =>
+    new Promise(arrived => {
+      const stuck = request(server.url + path, { method: 'POST', headers });
+      stuck.on('continue', arrived).on('error', arrived).flushHeaders();
+      onTestFinished(() => void stuck.destroy());
+    });
+  for (const endpoint of [readsApi.many, authApi.signIn, waitlistApi.join])
+    await Promise.all(Array(6).fill(endpoint).map(sendHeaders));
+
+  await ok(manager, meApi.get);
+  await ok(manager, meApi.removeHome);
+  const body = { email: rider.email, password: 'not-known' };
+  expect((await call(null, authApi.signIn, { body })).status).toBe(401);
+});
+
+test('riders who wait for a locked trip leave connections to everyone else', async () => {
+  const [site, other] = [await createSite(server), await createSite(server)];
+  const trip = await site.addTrip(berlin('2027-01-14 05:00'), { capacity: 1 });
+  await site.addBooking(trip);
+  const body = { tripId: trip.id, stopId: trip.stops[0].id };
+  const riders = await Promise.all(
+    Array.from({ length: 15 }, () => site.addUser('rider'))
+  );
+
+  const { joined } = await ctx.bulkDb.transaction(async tx => {
+    await tx.query('SELECT FROM trips WHERE id = $1 FOR UPDATE', [trip.id]);
+    const joined = many(15, at => call(riders[at], waitlistApi.join, { body }));
+    await expect.poll(countWaiting, { timeout: 4000 }).toBeGreaterThan(2);
+    await ok(other.rider, meApi.removeHome);
+    expect(await countWaiting()).toBe(3);
+    return { joined };
+  });
+
+  expect(await joined).toEqual(Array(15).fill(201));
 });
 
 test('sign-ins that are checked together each get their own answer', async () => {

@@ -1,9 +1,10 @@
 // Decides when each call may start, so that no crowd or loop holds up a bus.
-// Writes, such as scans, positions and bookings, start at once. Reads and
-// sign-ins go a few at a time, and leave them connections and the processor.
+// Scans, seat changes and drivers' writes start at once. Other calls go a few at
+// a time, and leave them connections and the processor.
 
 import { setTimeout as pause } from 'node:timers/promises';
 import { boardingApi } from '@shiftline/shared/contracts/boarding';
+import { bookingsApi } from '@shiftline/shared/contracts/bookings';
 import type { Endpoint } from '@shiftline/shared/contracts/endpoint';
 import { readsApi } from '@shiftline/shared/contracts/reads';
 import { SECOND_MS } from '@shiftline/shared/rules/time';
@@ -14,6 +15,7 @@ import { keyedQueue } from '../lib/keyedQueue';
 import { tooMany, unavailable } from '../lib/refusal';
 import type { Context } from '../services/context';
 import { readAccessToken } from '../services/people/auth/accessTokens';
+import { readJson } from './readJson';
 
 /** A person's reads, and apart from those their writes, in each window. */
 const CALLS_PER_WINDOW = 300;
@@ -23,6 +25,8 @@ const REFUSE_AFTER_MS = 200;
 
 // The phones' pool has ten connections.
 const READS_AT_ONCE = 5;
+// For each organisation, since an approval or an absence may wait for a locked trip.
+const RIDERS_WRITES_AT_ONCE = 3;
 // Node hashes passwords on four threads, and checks new tokens on the same ones.
 const SIGN_INS_AT_ONCE = 3;
 const SOCKETS_AT_ONCE = 2;
@@ -36,16 +40,23 @@ const isRead = (endpoint: Endpoint) =>
   // Scans fail once the driver's code has expired.
   (endpoint.method === 'get' && endpoint !== boardingApi.qr);
 
+/** Seat changes have a queue of their own. */
+const RIDERS_URGENT_CALLS = new Set<Endpoint>([
+  boardingApi.checkIn,
+  ...Object.values(bookingsApi),
+]);
+
 export function createAdmission(callsPerWindow = CALLS_PER_WINDOW) {
   const asRead = pLimit(READS_AT_ONCE);
   const asSignIn = pLimit(SIGN_INS_AT_ONCE);
   const asSocket = pLimit(SOCKETS_AT_ONCE);
+  const asRidersWrite = keyedQueue(RIDERS_WRITES_AT_ONCE);
   const asAdmin = keyedQueue(ADMIN_CALLS_AT_ONCE);
   const windows = new LRUCache<string, { calls: number; endsAt: number }>({
     max: 50_000,
   });
 
-  async function countCalls(key: string, calls: number, response: Response) {
+  function countCalls(key: string, calls: number, response: Response) {
     const now = performance.now();
     let window = windows.get(key);
     if (!window || window.endsAt <= now)
@@ -54,7 +65,6 @@ export function createAdmission(callsPerWindow = CALLS_PER_WINDOW) {
     if (window.calls <= callsPerWindow) return;
     const seconds = Math.ceil((window.endsAt - now) / SECOND_MS);
     response.setHeader('Retry-After', seconds);
-    await pause(REFUSE_AFTER_MS);
     throw tooMany('too_many_calls');
   }
 
@@ -67,25 +77,39 @@ export function createAdmission(callsPerWindow = CALLS_PER_WINDOW) {
   ) {
     const start = () =>
       ctx.call?.isAbandoned() ? Promise.reject(unavailable()) : serve();
+    // A body that is still on its way, over a weak signal, must hold no place.
+    const receiveBody = () =>
+      endpoint.body && readJson(request, response).catch(() => undefined);
     if (endpoint.roles === 'public') {
       if (endpoint.method === 'get') return serve();
+      await receiveBody();
       return (endpoint.path.endsWith('/login') ? asSignIn : asRead)(start);
     }
 
     const token = request.headers.authorization?.slice('Bearer '.length);
-    const { id, role } = await readAccessToken(ctx, token ?? '');
+    const { id, orgId, role } = await readAccessToken(ctx, token ?? '');
     response.locals.userId = id;
     const reads = isRead(endpoint);
     const key = reads ? `${id} reads` : id;
     const inTurn = reads && ctx.call ? () => asRead(start) : start;
-    // A download lasts as long as its receiver likes, so it takes no place.
-    if (role === 'admin')
+    if (role === 'admin') {
+      await receiveBody();
+      // A download lasts as long as its receiver likes, so it takes no place.
       return endpoint.download ? serve() : asAdmin(key, inTurn);
+    }
 
-    await countCalls(key, 1, response);
     response.locals.countCalls = (calls: number) =>
       countCalls(key, calls, response);
-    return inTurn();
+    try {
+      countCalls(key, 1, response);
+      await receiveBody();
+      await (reads || role === 'driver' || RIDERS_URGENT_CALLS.has(endpoint)
+        ? inTurn()
+        : asRidersWrite(orgId, start));
+    } catch (error) {
+      if (response.hasHeader('Retry-After')) await pause(REFUSE_AFTER_MS);
+      throw error;
+    }
   }
 
   return {

@@ -28,7 +28,7 @@ export function readsRoute(routes: HttpRoute[]): HttpRoute {
 
   return handle(readsApi.many, async call => {
     const { ctx, body, response } = call;
-    await response.locals.countCalls?.(body.paths.length - 1);
+    response.locals.countCalls?.(body.paths.length - 1);
     const items = [];
     // One after another, so that the request uses one connection.
     for (const path of body.paths) {
