@@ -3,7 +3,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { createApp } from './app';
+import { createApp, messageClassesFor } from './app';
 import { openPools } from './db/pools';
 import { allJobs } from './jobs';
 import { startJobs, type Job } from './jobs/scheduler';
@@ -49,9 +49,10 @@ export async function startServer({
     factHandlers,
   };
 
+  const app = createApp(ctx, pools.phones.manager, admission, portalDirectory);
   const httpServer = createServer(
-    { keepAliveTimeout: KEEP_ALIVE_MS },
-    createApp(ctx, pools.phones.manager, admission, portalDirectory)
+    { ...messageClassesFor(app), keepAliveTimeout: KEEP_ALIVE_MS },
+    app
   );
   live.attach(
     httpServer,

@@ -18,9 +18,13 @@ const SHARING = `CASE WHEN t."awaitsTakeOver" THEN 'awaits_take_over'
   WHEN t."sharingSignInId" = $signInId THEN 'this_phone'
   ELSE 'other_phone' END AS sharing`;
 
+const IN_ORG = 't."orgId" = $orgId';
+/** Or the cached plan may read the whole organisation's week for one person's. */
+const IN_ORG_WITHOUT_INDEX = `(${IN_ORG}) IS TRUE`;
+
 const selectTrips = (audience: Role) =>
   `SELECT ${TRIP_COLUMNS} ${audience === 'driver' ? `, ${SHARING}` : ''}
-   FROM trips t WHERE t."orgId" = $orgId`;
+   FROM trips t WHERE ${audience === 'admin' ? IN_ORG : IN_ORG_WITHOUT_INDEX}`;
 
 const callerParams = (audience: Role) =>
   audience === 'driver'

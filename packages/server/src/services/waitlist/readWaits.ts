@@ -18,6 +18,7 @@ import { whereDatesAre, whereGiven } from '../../db/filters';
 import { readPage } from '../../db/paging';
 import type { Caller, Context, Sendable, Tenant } from '../context';
 import { readOrganisation } from '../organisations/readOrganisation';
+import { selectAnyWait } from './waitlist.sql';
 
 // Worked out on reading, so that it follows a retimed trip or a new cut-off.
 const ENDS_AT = `least(w.until, t."departAt" - o."bookingCutoffMin" * interval '1 min')`;
@@ -80,12 +81,14 @@ export const selectOpenWaits = (
 export const readOpenWaits = (...input: Parameters<typeof selectOpenWaits>) =>
   selectOpenWaits(...input).getRawMany<OpenWait>();
 
-export const listOwnWaits = (ctx: Context, { id, orgId }: Caller) =>
-  selectWaits(ctx, { orgId, riderId: id })
+export async function listOwnWaits(ctx: Context, { id, orgId }: Caller) {
+  if ((await selectAnyWait(ctx.db, { id })).length === 0) return [];
+  return selectWaits(ctx, { orgId, riderId: id })
     .addSelect(PLACE, 'place')
     .andWhere(`NOT ${IS_OVER}`)
     .orderBy('"pickupAt"')
     .getRawMany<Sendable<Wait>>();
+}
 
 export async function listWaits(
   ctx: Context,

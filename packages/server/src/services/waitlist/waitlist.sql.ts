@@ -1,4 +1,4 @@
-// The waiting list's writes over a set: a roster puts many on it at once.
+// The waiting list's statements. A roster puts many on it at once.
 
 import { idSchema } from '@shiftline/shared/contracts/fields';
 import { z } from 'zod';
@@ -29,4 +29,11 @@ export const recountLines = statement({
   row: z.object({ riderIds: z.array(idSchema) }),
   text: `UPDATE trips SET waiting = (SELECT count(*) ${IN_LINE}) WHERE id = ANY($tripIds)
     RETURNING ARRAY(SELECT "riderId"::text ${IN_LINE}) AS "riderIds"`,
+});
+
+/** Prepared: every open app asks on each event, and few riders wait. */
+export const selectAnyWait = statement({
+  name: 'any-wait',
+  params: ['id'],
+  text: `SELECT FROM waits WHERE "riderId" = $id AND status = 'waiting' LIMIT 1`,
 });
