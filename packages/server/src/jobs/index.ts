@@ -4,7 +4,7 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@shiftline/shared/rules/time';
 import { closeForgottenTrips } from '../services/boarding/endTrip';
 import { forgetOldSeatCalls } from '../services/bookings/bookingQueue';
 import { applyStops } from '../services/bookings/retimeTrips';
-import { resumeBulkJobs } from '../services/bulk/bulkJobs';
+import { resumeBulkJobs, sendNews } from '../services/bulk/bulkJobs';
 import { applyImport } from '../services/imports/confirmImport';
 import { forgetOldImports } from '../services/imports/importJobs';
 import { deleteOldNotifications } from '../services/notifications/inbox';
@@ -58,6 +58,7 @@ export const allJobs = [
       applyAssignment,
       replanRoster,
       sendRosterNotices,
+      sendNews,
     ])
   ),
   every(HOUR_MS, 'forget old imports', forgetOldImports),

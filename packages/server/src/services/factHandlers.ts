@@ -3,6 +3,7 @@
 // record facts that stand further down, or more of its own kind for another round.
 
 import { divertSeats, moveSeatsToNewStops } from './bookings/retimeTrips';
+import { inStepsIfMany } from './bulk/bulkJobs';
 import type { FactHandlers } from './context';
 import { copyRouteNames } from './network/editRoute';
 import { archiveOrDeleteRoutes } from './network/manageRoutes';
@@ -96,5 +97,5 @@ export const factHandlers: FactHandlers = {
   tripStopsChanged: [placeBusesAgain, newsOfChangedStops],
   tripsTouched: [publishTrips],
 
-  tripNews: [notifyEachPersonOnce, publishToPeopleTold],
+  tripNews: [inStepsIfMany(notifyEachPersonOnce, publishToPeopleTold)],
 };

@@ -22,6 +22,7 @@ import { conflict, notFound } from '../../lib/refusal';
 import type { Caller, Context, Sendable } from '../context';
 import { readOrganisation } from '../organisations/readOrganisation';
 import { requireRunning } from '../tracking/tripGuards';
+import { transactional } from '../transactional';
 import { namesakeHint } from './checkIn.sql';
 import { readCrewTrip } from './passengers';
 
@@ -90,21 +91,18 @@ export async function listWalkOns(
     .getRawMany<Sendable<WalkOn>>();
 }
 
-export async function declineWalkOn(
-  ctx: Context,
-  driver: Caller,
-  tripId: string,
-  riderId: string
-): Promise<void> {
-  await readCrewTrip(ctx, driver, tripId);
-  const rider = { id: riderId, orgId: driver.orgId };
-  if (!(await ctx.db.existsBy(UserEntity, rider))) throw notFound('rider');
-  await ctx.db.delete(WalkOnEntity, {
-    tripId,
-    riderId,
-    askedAt: Not(IsNull()),
-  });
-}
+export const declineWalkOn = transactional(
+  async (tx, driver, tripId: string, riderId: string) => {
+    await readCrewTrip(tx, driver, tripId);
+    const rider = { id: riderId, orgId: driver.orgId };
+    if (!(await tx.db.existsBy(UserEntity, rider))) throw notFound('rider');
+    await tx.db.delete(WalkOnEntity, {
+      tripId,
+      riderId,
+      askedAt: Not(IsNull()),
+    });
+  }
+);
 
 export async function findRiders(
   ctx: Context,

@@ -65,7 +65,17 @@ export const updateTripStops = statement({
     FROM json_populate_recordset(NULL::bookings, $seats) next WHERE b.id = next.id`,
 });
 
-/** A write over a set: all the trips of a timetable or route, and their seats. */
+const copiedColumns = (table: string) =>
+  ['stopName', 'meetingPoint', 'pickupAt', 'destinationName', 'arriveAt']
+    .map(column => `${table}"${column}"`)
+    .join(', ');
+
+const COPIED_VALUES = `stop.name,
+  coalesce(${closedStopSql('trip', 'stop.id', 'meetingPoint')}, stop."meetingPoint"),
+  trip."departAt" + stop."offsetMin" * interval '1 min', destination.name,
+  trip."departAt" + destination."offsetMin" * interval '1 min'`;
+
+/** A write over a set: many trips, and those of their seats that change. */
 export const updateTripTimes = statement({
   params: ['orgId', 'tripIds'],
   row: z.object({
@@ -87,16 +97,13 @@ export const updateTripTimes = statement({
         SELECT id FROM ${stopsOfTripSql('trips')} ORDER BY seq DESC LIMIT 1
       ) AS "lastStopId"
     )
-    UPDATE bookings b SET "stopName" = stop.name,
-      "meetingPoint" = coalesce(${closedStopSql('trip', 'stop.id', 'meetingPoint')}, stop."meetingPoint"),
-      "pickupAt" = trip."departAt" + stop."offsetMin" * interval '1 min',
-      "destinationName" = destination.name,
-      "arriveAt" = trip."departAt" + destination."offsetMin" * interval '1 min'
+    UPDATE bookings b SET (${copiedColumns('')}) = (${COPIED_VALUES})
     FROM trip
     JOIN bookings was ON was."tripId" = trip.id
     JOIN stops stop ON stop.id = was."stopId"
     JOIN stops destination ON destination.id = coalesce(was."dropOffStopId", trip."lastStopId")
     WHERE b.id = was.id AND b.status = 'booked'
+      AND (${copiedColumns('was.')}) IS DISTINCT FROM (${COPIED_VALUES})
     RETURNING b.id AS "bookingId", b."riderId", b."tripId",
       ARRAY[was."pickupAt", b."pickupAt"] AS "pickupAt",
       ARRAY[was."stopName", b."stopName"] AS stop,

@@ -5,13 +5,20 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 import { Raw } from 'typeorm';
 import { BulkJobEntity } from '../../db/entities/BulkJob';
-import { asBulk, type Context, type Tenant, type Tx } from '../context';
+import {
+  asBulk,
+  type Context,
+  type Handler,
+  type Tenant,
+  type Tx,
+} from '../context';
 import { sweepEach } from '../sweep';
-import { runSteps, type BulkTask } from './runSteps';
+import { PEOPLE_PER_STEP, runSteps, saveStep, type BulkTask } from './runSteps';
 
 const LEASE = { leasedUntil: () => `now() + interval '10 s'` };
 const RENEW_EVERY_MS = 2000;
 const POLL_MS = 200;
+const PHONE_WAITS_MS = 2000;
 
 /** Runs the oldest job. False if there is none, or another run has it. */
 async function runOldest(ctx: Context, { orgId }: Tenant, task: BulkTask) {
@@ -56,6 +63,21 @@ export async function finishBulkJob(
     if (!(await runOldest(ctx, tenant, task))) await pause(POLL_MS);
 }
 
+/** A phone's change stands once it has committed, so no job may cost it its answer. */
+function finishOrLeaveRunning(
+  ctx: Context,
+  ...job: [tenant: Tenant, task: BulkTask, id: string]
+) {
+  const finishing = finishBulkJob(ctx, ...job);
+  if (!ctx.call) return finishing;
+  return Promise.race([
+    finishing.catch((err: unknown) =>
+      ctx.log.error({ err }, 'bulk job left to the sweep')
+    ),
+    pause(PHONE_WAITS_MS, undefined, { ref: false }),
+  ]);
+}
+
 /**
  * The job commits with its cause, and `inTransaction` returns once it is
  * finished. List the task in jobs/index.ts, so that any server can resume it.
@@ -74,8 +96,28 @@ export async function startBulkJob<Input extends object>(
     input,
     createdAt: () => 'clock_timestamp()',
   });
-  tx.afterCommit(ctx => finishBulkJob(ctx, { orgId }, task, id));
+  tx.afterCommit(ctx => finishOrLeaveRunning(ctx, { orgId }, task, id));
 }
+
+/** It has nothing to do but to send the news that it starts with. */
+export const sendNews: BulkTask = {
+  kind: 'news',
+  plan: async () => [],
+  finish: async () => undefined,
+};
+
+/** News for more people than one step tells goes out after the commit, with no trip locked. */
+export const inStepsIfMany =
+  (...handlers: Handler<'tripNews'>[]): Handler<'tripNews'> =>
+  async (tx, tenant, news) => {
+    if (new Set(news.map(({ userId }) => userId)).size <= PEOPLE_PER_STEP) {
+      for (const handler of handlers) await handler(tx, tenant, news);
+      return;
+    }
+    const id = randomUUID();
+    await startBulkJob(tx, tenant, sendNews, {}, id);
+    await saveStep(tx, id, { news });
+  };
 
 /** The sweep that finishes the jobs of servers that have died. */
 export const resumeBulkJobs = (tasks: BulkTask[]) => async (ctx: Context) => {

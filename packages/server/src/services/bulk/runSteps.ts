@@ -61,7 +61,10 @@ type Step = BulkStep & Pick<StepRecord, 'notified'>;
 
 /** A step that fails is set aside, and planned again after the others. */
 const MAX_PASSES = 3;
-const PEOPLE_PER_STEP = 100;
+export const PEOPLE_PER_STEP = 100;
+
+export const saveStep = ({ db }: Tx, jobId: string, record: StepRecord) =>
+  db.insert(BulkStepEntity, { jobId, record: serialize(record) });
 
 async function readProgress({ db }: Context, jobId: string) {
   const steps = await db.find(BulkStepEntity, {
@@ -107,8 +110,7 @@ function runStep(ctx: Context, run: Run, { items, notified, run: work }: Step) {
     tx.afterCommit = followUp => void run.followUps.push(followUp);
     await work(tx);
     await tx.handleFacts();
-    const record = serialize({ items, news, notified } satisfies StepRecord);
-    await tx.db.insert(BulkStepEntity, { jobId: run.id, record });
+    await saveStep(tx, run.id, { items, news, notified });
     return true;
   });
 }

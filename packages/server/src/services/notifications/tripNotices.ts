@@ -11,7 +11,6 @@ import { BookingEntity } from '../../db/entities/Booking';
 import { StopEntity } from '../../db/entities/Stop';
 import { TripEntity } from '../../db/entities/Trip';
 import { IN_USE } from '../../db/filters';
-import { batchesOf } from '../../lib/batches';
 import { addToGroup, byId } from '../../lib/collections';
 import { found } from '../../lib/refusal';
 import type { Handler, Tx } from '../context';
@@ -27,7 +26,6 @@ type Pickup = Pick<
   'id' | 'tripId' | 'status' | 'pickupAt' | 'stopName' | 'meetingPoint'
 > & { stopIds: (string | null)[] };
 
-const PEOPLE_AT_ONCE = 500;
 const WORST_FIRST = ['trip_cancelled', 'trip_changed', 'trip_assigned'];
 
 /** Reads the trips and seats that some news names, and returns their look-up. */
@@ -158,38 +156,32 @@ export const notifyEachPersonOnce: Handler<'tripNews'> = async (
   const now = tx.clock.now();
   const byPerson = new Map<string, News[]>();
   for (const news of allNews) addToGroup(byPerson, news.userId, news);
+  const lookUp = await readFacts(tx, allNews);
 
-  for (const people of batchesOf([...byPerson], PEOPLE_AT_ONCE)) {
-    const lookUp = await readFacts(
-      tx,
-      people.flatMap(([, news]) => news)
-    );
-
-    function entryOf(news: News) {
-      const { trip, facts, stillStands } = lookUp(news);
-      // A bulk job holds its news back, and a later change may have undone it.
-      if (news.kind !== 'trip_cancelled' && !stillStands) return [];
-      const { before } = news;
-      if (news.kind === 'trip_cancelled' && trip.cutShort)
-        return { news, facts: { ...facts, cutShort: true } };
-      if (isTripPast(trip, now) && isTripPast(before ?? trip, now)) return [];
-      if (news.kind !== 'trip_cancelled' || !before) return { news, facts };
-      // A driver who loses a trip knows it by its old time and bus.
-      const { departAt, plate } = before;
-      const pickupAt = pickupOn(before, facts).toISOString();
-      return { news, facts: { ...facts, departAt, pickupAt, plate } };
-    }
-
-    const notices = people.flatMap(([userId, own]) => {
-      const entries = withoutChangesToWonSeats(own).flatMap(entryOf);
-      return WORST_FIRST.flatMap(
-        kind =>
-          noticeOfKind(entries.filter(({ news }) => news.kind === kind)) ?? []
-      ).map(notice => ({
-        ...notice,
-        userId,
-      }));
-    });
-    await notify(tx, tenant, notices);
+  function entryOf(news: News) {
+    const { trip, facts, stillStands } = lookUp(news);
+    // A bulk job holds its news back, and a later change may have undone it.
+    if (news.kind !== 'trip_cancelled' && !stillStands) return [];
+    const { before } = news;
+    if (news.kind === 'trip_cancelled' && trip.cutShort)
+      return { news, facts: { ...facts, cutShort: true } };
+    if (isTripPast(trip, now) && isTripPast(before ?? trip, now)) return [];
+    if (news.kind !== 'trip_cancelled' || !before) return { news, facts };
+    // A driver who loses a trip knows it by its old time and bus.
+    const { departAt, plate } = before;
+    const pickupAt = pickupOn(before, facts).toISOString();
+    return { news, facts: { ...facts, departAt, pickupAt, plate } };
   }
+
+  const notices = [...byPerson].flatMap(([userId, own]) => {
+    const entries = withoutChangesToWonSeats(own).flatMap(entryOf);
+    return WORST_FIRST.flatMap(
+      kind =>
+        noticeOfKind(entries.filter(({ news }) => news.kind === kind)) ?? []
+    ).map(notice => ({
+      ...notice,
+      userId,
+    }));
+  });
+  await notify(tx, tenant, notices);
 };

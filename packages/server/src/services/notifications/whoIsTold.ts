@@ -80,14 +80,15 @@ export const newsOfChangedTrips: Handler<'tripsChanged'> = async (
   tenant,
   trips
 ) => {
-  const seats = await tx.db.find(BookingEntity, {
-    select: { id: true, riderId: true, tripId: true },
-    where: {
+  const seats = await tx.db
+    .createQueryBuilder(BookingEntity, 'seat')
+    .select('id, "riderId", "tripId"')
+    .where({
       tripId: Any(trips.map(({ after }) => after.id)),
       status: In(ACTIVE_STATUSES),
-    },
-  });
-  const seatsByTrip = new Map<string, BookingEntity[]>();
+    })
+    .getRawMany<Pick<BookingEntity, 'id' | 'riderId' | 'tripId'>>();
+  const seatsByTrip = new Map<string, typeof seats>();
   for (const seat of seats) addToGroup(seatsByTrip, seat.tripId, seat);
 
   const news: Facts['tripNews'][] = [];

@@ -8,6 +8,7 @@ import { badRequest, found } from '../../lib/refusal';
 import { inTransaction, type Caller, type Context } from '../context';
 import { findStop, readOwnRoutes } from '../network/readRoutes';
 import { readOrganisation } from '../organisations/readOrganisation';
+import { transactional } from '../transactional';
 import type { TokenHolder } from './auth/accessTokens';
 import { selectAccount } from './people.sql';
 
@@ -22,20 +23,18 @@ export async function readAccount(
   };
 }
 
-export async function chooseLanguage(
-  ctx: Context,
-  caller: Caller,
-  { language }: Pick<Account, 'language'>
-): Promise<Account> {
-  const { id, orgId } = caller;
-  await ctx.db.update(
-    UserEntity,
-    { id, orgId },
-    { language, ownLanguage: language }
-  );
-  ctx.publish({ userIds: [id] }, 'account:changed', null);
-  return readAccount(ctx, caller);
-}
+export const chooseLanguage = transactional(
+  async (tx, caller, { language }: Pick<Account, 'language'>) => {
+    const { id, orgId } = caller;
+    await tx.db.update(
+      UserEntity,
+      { id, orgId },
+      { language, ownLanguage: language }
+    );
+    tx.publish({ userIds: [id] }, 'account:changed', null);
+    return readAccount(tx, caller);
+  }
+);
 
 export async function saveHome(
   ctx: Context,
@@ -66,14 +65,11 @@ export async function saveHome(
   return readAccount(ctx, caller);
 }
 
-export async function removeHome(
-  ctx: Context,
-  caller: Caller
-): Promise<Account> {
-  await ctx.db.update(
+export const removeHome = transactional(async (tx, caller) => {
+  await tx.db.update(
     UserEntity,
     { id: caller.id, orgId: caller.orgId },
     { homeLat: null, homeLng: null }
   );
-  return readAccount(ctx, caller);
-}
+  return readAccount(tx, caller);
+});

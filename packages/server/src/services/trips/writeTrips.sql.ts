@@ -64,6 +64,7 @@ export const selectSeatless = statement({
           ORDER BY b.status = 'booked', b."createdAt", b.id) AS seat
       FROM ${NEXT_TERMS}
       JOIN vehicles vehicle ON vehicle.id = next."vehicleId"
+      JOIN trips t ON t.id = next.id AND t."seatsTaken" > vehicle.capacity
       JOIN bookings b ON b."tripId" = next.id AND b.status <> 'cancelled'
       JOIN users rider ON rider.id = b."riderId"
     ) seated WHERE seat > capacity ORDER BY "fullName"`,
