@@ -5,6 +5,7 @@ import { createSite } from '../../packages/server/test/support/site';
 import { expect } from './support/browser';
 import { press } from './support/portalForms';
 import { startProduct } from './support/product';
+import { csv, uploadSheet } from './support/sheets';
 
 const product = await startProduct();
 
@@ -38,4 +39,23 @@ test('a rider with only a staff number scans their printed slip', async () => {
   await page.getByLabel('New password').fill('three plain words');
   await press(page, 'Save password');
   await expect(page.getByRole('tab', { name: 'Trips' })).toBeVisible();
+});
+
+test('a staff list’s result prints slips for those it added', async () => {
+  const site = await createSite(product);
+  const portal = await product.openPortal(site.admin, {
+    path: '/import?kind=people',
+  });
+  await uploadSheet(
+    portal,
+    csv([
+      ['Staff no', 'Name', 'Email'],
+      ['0031', 'Ines Kovac', ''],
+      ['0032', site.rider.fullName, site.rider.email],
+    ])
+  );
+  await press(portal, 'Confirm 2 people');
+  await press(portal, 'Print sign-in slips');
+  await press(portal, 'Make 1 slip');
+  await expect(portal.getByRole('dialog')).toContainText('Ines Kovac');
 });

@@ -1,5 +1,6 @@
 // The demo site that `npm run dev` lays out.
 
+import { importsApi } from '@shiftline/shared/contracts/admin/imports';
 import { boardingApi } from '@shiftline/shared/contracts/boarding';
 import { bookingsApi } from '@shiftline/shared/contracts/bookings';
 import { meApi } from '@shiftline/shared/contracts/me';
@@ -10,6 +11,8 @@ import { expect, test } from 'vitest';
 import { seedDemo } from '../../dev/demo/demo';
 import { offerRide } from '../../dev/demo/demoRide';
 import { LOGINS } from '../../dev/demo/logins';
+import { sampleRoster } from '../../dev/demo/sampleRoster';
+import { text } from '../../packages/server/test/sheets/files';
 import { berlin } from '../../packages/server/test/support/site';
 import { startTestServer } from '../../packages/server/test/support/testServer';
 
@@ -48,6 +51,22 @@ test('the first run makes a site with a month behind it', async () => {
   expect((await ok(manager, requestsApi.toReview)).items).toHaveLength(2);
   for (const { polyline, stops } of (await ok(rider, meApi.routes)).items)
     expect(decodeLine(polyline).length).toBeGreaterThan(2 * stops.length);
+});
+
+test('the sample roster asks only what TR means', async () => {
+  await runDemoAt('2027-03-26 23:40');
+  const file = text(sampleRoster(clock.now()));
+  const job = await ok(LOGINS.admin, importsApi.upload, { file });
+
+  expect(job).toMatchObject({
+    status: 'validated',
+    unknownCodes: [{ code: 'TR', cells: 1 }],
+    causes: [],
+    leftOut: [],
+    remarks: [],
+  });
+  for (const outcome of ['new', 'changed', 'released'])
+    expect(job.counts[outcome]).toBeGreaterThan(0);
 });
 
 test('a rerun keeps what the user did and adds nothing twice', async () => {

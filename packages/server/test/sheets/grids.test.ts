@@ -83,6 +83,36 @@ test.each([
     'Week 3 from 18 Jan | Name,Mon,Tue | Ana,E, | Week 4 | Name,Mon,Tue | Ana,L,',
     ['01-18 E', '01-25 L'],
   ],
+  [
+    'weeks that skip one, and go back',
+    'KW 3 18.01.2027 | Name,Mo,Di | Ana,E, | KW 5 | Name,Mo,Di | Ana,L, | KW 2 | Name,Mo,Di | Ana,N,',
+    ['01-18 E', '02-01 L', '01-11 N'],
+  ],
+  [
+    'codes that are also weekdays’ initials',
+    'Nombre,18 ene,19 ene | Ana,M,M | Bo,F,S | Nombre,20 ene,21 ene | ,X,J | Ana,T,',
+    ['01-18 M', '01-19 M', '01-18 F', '01-19 S', '01-20 T'],
+  ],
+  [
+    'initials that spell a week',
+    'January | Name,18,19,20,21,22 | Day,M,T,W,T,F | Ana,E',
+    ['01-18 E'],
+  ],
+  [
+    'job titles that are also headings',
+    'Name,Job,18 Jan,19 Jan | Ana,Worker,E, | Bo,Team member,1,2',
+    ['01-18 E', '01-18 1', '01-19 2'],
+  ],
+  [
+    'codes that count up',
+    'January | Name,18,19,20,21,22,23,24 | Ana,1,2,3,4,5,X,X',
+    [...'12345XX'].map((code, day) => `01-${18 + day} ${code}`),
+  ],
+  [
+    'a row of starts over a row of ends',
+    'Name,18 Jan,19 Jan | Ana,06:00,Off | ,18:00, | Bo,Off,14:00 | Bo,Off,22:00',
+    ['01-18 06:00-18:00', '01-19 Off', '01-18 Off', '01-19 14:00-22:00'],
+  ],
 ])('reads %s', async (_, sheet, cells) =>
   expect(await cellsOf(lines(sheet))).toEqual(cells)
 );
@@ -113,6 +143,8 @@ test.each([
   'Staff list | Name,18,19,20 | Ana,E,L,N',
   'January | Name,30,31,1,2 | Ana,E,L,N,N',
   'January 2027 | Name,Tu 18,We 19 | Ana,E,L',
+  'Plan KW 4,Stand:,18.01.2027 | Name,Mo,Di | Ana,E,L',
+  'Issued 8 January 2027 | Name,13,14,15 | Ana,E,L,N',
 ])('asks for the first day of “%s”', async sheet =>
   expect((await readSheet(lines(sheet), TERMS)).firstDayQuestion).not.toBeNull()
 );
@@ -120,6 +152,7 @@ test.each([
 test.each([
   'Date,Early,Late | 18/01/2027,Ana,Bo | 19/01/2027,Bo,Ana',
   'Name,First day,Last day | Ana,18/01/2027,22/01/2027 | Bo,19/01/2027,23/01/2027',
+  'Name,From,To,Shift | Ana,18/01/2027,22/01/2027,E',
 ])('says what it can read in place of “%s”', sheet =>
   expect(readSheet(lines(sheet), TERMS)).rejects.toThrow(
     /people down and days across/
@@ -197,6 +230,8 @@ test.each([
   ['10pm to 6am', '22:00 06:00'],
   ['6-14', '06:00 14:00'],
   ['16.00 – 24.00', '16:00 00:00'],
+  ['22:00 06:00', '22:00 06:00'],
+  ['24:00-08:00', ''],
   ['2-10', ''],
   ['10:00 12:00-12:00 20:45', ''],
   ['06:00-until 14:00', ''],

@@ -68,6 +68,28 @@ test('someone dropped who only waits for a seat is asked about too', async () =>
   expect(await plant.seatsOf(plant.jose)).toEqual([]);
 });
 
+test('an export with dated starts is a list, and what can’t be a code isn’t asked about', async () => {
+  const plant = await rosterPlant(server);
+  await plant.load(
+    'Employee,Start,End',
+    'Ilse Brandt,2027-01-18 22:00,2027-01-19 06:00'
+  );
+  expect(await plant.seatsOf(plant.ilse)).toEqual(['Mon 21:18', 'Tue 06:15']);
+
+  const job = await plant.preview(
+    'Name,Date,Shift',
+    'Ilse Brandt,2027-01-18,24:00-08:00',
+    'Ilse Brandt,2027-01-19,#REF!',
+    ',2027-01-20,E'
+  );
+  expect(job).toMatchObject({ unknownCodes: [], changedDays: 0, remarks: [] });
+  expect(job.causes.map(({ cause }) => cause)).toEqual([
+    'Day unclear',
+    expect.stringMatching(/formula/i),
+    expect.stringMatching(/name/i),
+  ]);
+});
+
 test.each([
   [HEADER, 'new@@,N,Ärztlich'],
   [

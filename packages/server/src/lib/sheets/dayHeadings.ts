@@ -55,6 +55,9 @@ function readWithoutMonth(text: string): Reading {
     : undefined;
 }
 
+const isNextWorkday = (from: number, to: number) =>
+  to === from + 1 || (to === 1 && from >= 5);
+
 /** A roster may leave out weekends, and one with plain dates any days. */
 function follows(a: DayHeading, b: DayHeading): boolean {
   const isPlain = a.isPlain && b.isPlain;
@@ -72,9 +75,22 @@ function follows(a: DayHeading, b: DayHeading): boolean {
   if (a.number || b.number) return false;
   return weekdaysNamed(a.weekday ?? '').some(from =>
     weekdaysNamed(b.weekday ?? '').some(
-      to => isPlain || to === from + 1 || (to === 1 && from >= 5)
+      to => isPlain || isNextWorkday(from, to)
     )
   );
+}
+
+/** "M T W T F" is a week, but "M M M M M" is someone's mornings. */
+export function spellsAWeek({ days }: DayRow): boolean {
+  const [first = [], ...rest] = days.map(day =>
+    weekdaysNamed(day.weekday ?? '')
+  );
+  const ends = rest.reduce(
+    (before, named) =>
+      named.filter(to => before.some(from => isNextWorkday(from, to))),
+    first
+  );
+  return days.length >= UNMISTAKABLE_RUN && ends.length > 0;
 }
 
 /** The longest run of days in a row. A merged heading counts once. */

@@ -3,10 +3,11 @@
 
 import { PERSON_FIELDS } from '@shiftline/shared/contracts/admin/sheets';
 import { memoize } from '../collections';
-import { weekdaysNamed } from './calendarNames';
+import { monthsIn, weekdaysNamed } from './calendarNames';
 import {
   readDayHeading,
   readDayRow,
+  spellsAWeek,
   type DayHeading,
   type DayRow,
 } from './dayHeadings';
@@ -106,6 +107,14 @@ function findBlocks(grid: Grid, near: Date): Block[] {
   const isPersonHeading = memoize(headsPeople);
   const namesPeople = (row: number) =>
     rowTexts(grid, row).some(text => isPersonHeading(text));
+  /** The row has someone under a heading for people, whatever their codes or job title look like. */
+  const listsSomeone = (row: number, headerRows: number[]) =>
+    rowTexts(grid, row).some(
+      (text, column) =>
+        text &&
+        !isPersonHeading(text) &&
+        headerRows.some(header => isPersonHeading(grid.text(header, column)))
+    );
   const blocks: Block[] = [];
 
   for (let row = 0; row < grid.height; row++) {
@@ -117,6 +126,12 @@ function findBlocks(grid: Grid, near: Date): Block[] {
     const isPossible =
       found.days.length > 1 || (first.dates && first.isPlain && !last);
     if (!found.isCertain && !(isPossible && namesPeople(row))) continue;
+    const isSomeones =
+      last &&
+      !first.isPlain &&
+      listsSomeone(row, range(last.top, last.bottom + 1)) &&
+      !(found.isCertain && headsABlock(rowTexts(grid, row), found, last));
+    if (isSomeones) continue;
     // Dates beside the days, such as those of a contract, start no block.
     const isAside =
       last &&
@@ -125,8 +140,16 @@ function findBlocks(grid: Grid, near: Date): Block[] {
       );
     if (isAside && last.days.length >= found.days.length) continue;
 
+    const holdsCodes = (other: number, letters = dayRowAt(other)) =>
+      letters &&
+      isWeekdayRow(letters) &&
+      !letters.days.every(({ isPlain }) => isPlain) &&
+      !spellsAWeek(letters) &&
+      (!namesPeople(other) || listsSomeone(other, [row])) &&
+      rowTexts(grid, other).slice(0, first.column).some(Boolean);
     const belongs = (other: number) =>
       other > (last?.bottom ?? -1) &&
+      !holdsCodes(other) &&
       found.days.every(({ column }) =>
         dayRowAt(other)?.days.some(day => day.column === column)
       ) &&
@@ -158,7 +181,12 @@ function findBlocks(grid: Grid, near: Date): Block[] {
       hasParts ? under : []
     );
     const endsBelow =
-      hasParts || (namesPeople(next) && !dayRowAt(next)?.isCertain);
+      hasParts ||
+      (namesPeople(next) &&
+        !dayRowAt(next)?.isCertain &&
+        !(
+          listsSomeone(next, rows) && days.some(({ column }) => under[column])
+        ));
     row = endsBelow ? next : next - 1;
     blocks.push({ top: Math.min(...rows), bottom: row, days });
   }
@@ -180,6 +208,11 @@ function findBlocks(grid: Grid, near: Date): Block[] {
     !namesPeople(first.top);
   return isTitle ? blocks.slice(1) : blocks;
 }
+
+/** Codes may count up for a few days, but then give way to others. */
+const headsABlock = (texts: string[], { days }: DayRow, last: Block) =>
+  texts.some(text => monthsIn(text).length > 0) ||
+  last.days.filter(({ column }) => texts[column]).length <= 1.25 * days.length;
 
 const isWeekdayRow = (row: DayRow | undefined) =>
   !row?.days.some(({ dates, number }) => dates || number);
@@ -209,6 +242,9 @@ export function findGridHeader(
   const [block] = blocks;
   if (!block) return undefined;
   const { top, bottom, days } = block;
+  // A table's only row may hold two dates.
+  if (bottom === grid.height - 1 && days.length === 2 && top > 0)
+    return undefined;
   const [above = [], ...rows] = range(top - 1, bottom + 1).map(row =>
     rowTexts(grid, row)
   );

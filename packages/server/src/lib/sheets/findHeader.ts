@@ -12,6 +12,7 @@ import {
 import { columnLetters, HEADER_SEARCH_ROWS, rowTexts, type Grid } from './grid';
 import { fieldsOf, REQUIRED } from './layouts';
 import { wordKey } from './text';
+import { timeAfterDate } from './times';
 
 export type Column = Heading & { index: number };
 
@@ -113,7 +114,7 @@ const hasAny = (columns: Column[], ...fields: SheetField[]) =>
 
 /** Its rows give shifts, and say nothing of single trips. */
 export const isShiftList = (columns: Column[]) =>
-  hasAny(columns, 'date') &&
+  hasAny(columns, 'date', 'start') &&
   !hasAny(columns, 'direction', 'time', 'pickupTime') &&
   (hasAny(columns, 'shift', 'start') || !hasAny(columns, 'route'));
 
@@ -144,12 +145,14 @@ function readAsHeader(grid: Grid, row: number, options: HeaderOptions): Header {
     columnsUnder(grid, row, rowTexts(grid, row)),
     options
   );
-  return {
-    grid,
-    row,
-    columns,
-    missing: missingFrom(columns, REQUIRED[options.kind]),
-  };
+  // Planning programs export a shift's start with its date.
+  const [start, another] = columns.filter(({ field }) => field === 'start');
+  const startsAreDated =
+    start && !another && timeAfterDate(grid.text(row + 1, start.index, 'time'));
+  const missing = missingFrom(columns, REQUIRED[options.kind]).filter(
+    field => field !== 'date' || !startsAreDated
+  );
+  return { grid, row, columns, missing };
 }
 
 /** The first complete header, or else the row that comes nearest to one. */

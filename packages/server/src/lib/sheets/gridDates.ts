@@ -16,11 +16,19 @@ export interface DatedBlock {
 }
 
 /** "+1/18" is the 18th of the month after the first day's, and "+3" three days after it. */
-const RELATIVE = /\+(\d+)(?:\/(\d+))?$/;
+const RELATIVE = /\+(-?\d+)(?:\/(\d+))?$/;
 const WEEK_NUMBER = /\b(?:week|wk|kw|woche|semana|tydzień)\W*(\d\d?)\b/i;
 const DATE_IN_TITLE =
   /\d{4}-\d\d-\d\d|\d\d?[./-]\d\d?[./-]\d{2,4}|\d\d?(?:st|nd|rd|th|\.)? \p{L}{3,}(?: 20\d\d)?/gu;
+/** The day on which a sheet was made says nothing of the days that it covers. */
+const DATE_OF_ISSUE = new RegExp(
+  '\\b(?:printed|issued|updated|revised|created|exported|generated|published|stand|erstellt|gedruckt|ge(?:ä|ae)ndert|' +
+    'actualizado|impreso|emitido|wydrukowano|sporządzono|aktualizacja)' +
+    `\\D{1,16}(?:${DATE_IN_TITLE.source}|\\d\\d?, 20\\d\\d)`,
+  'giu'
+);
 const WHOLE_MONTH = 20;
+const HALF_A_YEAR_WEEKS = 26;
 
 /** The label as a typed date. Undefined while the first day is unknown. */
 export function resolveDay(
@@ -183,10 +191,13 @@ const weekNumberOf = ({ titles }: DatedBlock) =>
 export function dayLabeller(near: Date) {
   const known = new Map<string, string[]>();
   let question: FirstDayQuestion | null = null;
-  let run: { firstDate?: string; last?: Place } | undefined;
+  let run: { firstDate?: string; last?: Place; week?: number } | undefined;
 
-  function label(block: DatedBlock): string[] {
-    const { days } = block;
+  function label({ days, titles }: DatedBlock): string[] {
+    const block = {
+      days,
+      titles: titles.join('\n').replace(DATE_OF_ISSUE, '').split('\n'),
+    };
     if (days[0]?.dates) return withYear(block, near);
     const firstDate = settleFirstDate(block, near);
     const heading = days
@@ -204,6 +215,12 @@ export function dayLabeller(near: Date) {
 
     if (!run && !firstDate) question = questionOn(block, near);
     if (!run || firstDate) run = { firstDate };
+    // Numbered weeks may skip some, or count down. A new year starts them again.
+    const weeksOn = week && run.week ? week - run.week : 1;
+    if (run.last && weeksOn !== 0 && Math.abs(weeksOn) < HALF_A_YEAR_WEEKS)
+      run.last = { ...run.last, offset: run.last.offset + 7 * (weeksOn - 1) };
+    // A longer block spans weeks that its number doesn't count.
+    run.week = (days.length <= 7 && week) || undefined;
     const places = countOn(days, run.last);
     run.last = places.at(-1);
     const labels = labelsOf(days, places).map(

@@ -33,6 +33,24 @@ function readDay(grid: Grid, row: number, { columns }: Day): string {
   return [first, ...(endsWithSum ? others.slice(0, -1) : others)].join('-');
 }
 
+const isClockTime = (text = '') => /[:.]\d\d/.test(text) && parseTime(text);
+
+/** Someone may have a row of starts, and under it one of ends. Undefined if not. */
+function joinHours(starts: string[], ends: string[]): string[] | undefined {
+  const isEnd = (text = '', day: number) => text && text !== starts[day];
+  const fits =
+    ends.some(isEnd) &&
+    ends.every(
+      (end, day) =>
+        !isEnd(end, day) || (isClockTime(starts[day]) && isClockTime(end))
+    );
+  return fits
+    ? starts.map((start, day) =>
+        isEnd(ends[day], day) ? `${start}-${ends[day]}` : start
+      )
+    : undefined;
+}
+
 /** The text around a block's days, down from the row after the last person's. */
 function titlesOf(
   grid: Grid,
@@ -91,6 +109,8 @@ export function readGrid(header: GridHeader, near: Date): Table {
         heading: again.text,
         row: block.top + 1,
       });
+    const byDay = (texts: string[]) =>
+      Object.fromEntries(labels.map((day, at) => [day, texts[at] ?? '']));
 
     for (
       let row = block.bottom + 1;
@@ -100,8 +120,24 @@ export function readGrid(header: GridHeader, near: Date): Table {
       if (grid.widthOf(row) === 0) continue;
       const cells = readCells(header, row);
       const texts = block.days.map(day => readDay(grid, row, day));
-      const [person] = Object.values(cells);
-      const isFilled = texts.some(text => text && text !== person);
+      const names = Object.values(cells);
+      const above = table.rows.at(-1);
+      const hours =
+        above?.row === row &&
+        names.every(name => Object.values(above.cells).includes(name)) &&
+        joinHours(
+          labels.map(day => above.days?.[day] ?? ''),
+          texts
+        );
+      if (hours) {
+        above.days = byDay(hours);
+        continue;
+      }
+      const [person] = names;
+      // A subheading may be merged across the days.
+      const isFilled = texts.some(
+        text => text && (!person || names.some(name => name !== text))
+      );
       const isEntry = person && !isTotal(header, row, cells);
       if (!isEntry || !isFilled) {
         const isMonth = [person, ...texts].some(
@@ -113,9 +149,7 @@ export function readGrid(header: GridHeader, near: Date): Table {
       if (!isEntry) continue;
       if ((dayCount += texts.length) > IMPORT_LIMITS.gridCells)
         throw tooManyDays();
-      const days = Object.fromEntries(
-        labels.map((day, at) => [day, (isFilled && texts[at]) || ''])
-      );
+      const days = byDay(isFilled ? texts : []);
       (isFilled ? table.rows : unfilled).push({ row: row + 1, cells, days });
     }
   });

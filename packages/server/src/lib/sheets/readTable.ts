@@ -15,6 +15,7 @@ import { badRequest } from '../refusal';
 import { tooManyRows } from './faults';
 import { isShiftList, type Header } from './findHeader';
 import { isHeadingOf } from './layouts';
+import { TIME_AFTER_DATE } from './times';
 
 export interface SheetRow {
   /** As Excel numbers it. */
@@ -69,7 +70,9 @@ export function readCells(header: Header, row: number): Cells {
   const cells: Cells = {};
   for (const { field, index, letters, text: heading } of columns) {
     const text = field && grid.text(row, index, EXPECTED[field]);
-    if (!text || (isNothing(text) && !NAMES.includes(field))) continue;
+    if (!text) continue;
+    if (isNothing(text) && !(NAMES.includes(field) && /^\w+$/.test(text)))
+      continue;
     if ((cells[field] ??= text) === text) continue;
     const first = columns.find(column => column.field === field);
     throw badRequest(
@@ -109,10 +112,13 @@ export function readTable(header: Header, kind: ImportKind): Table {
     notes: [],
     cancelled: [],
   };
+  const hasDates = header.columns.some(({ field }) => field === 'date');
 
   for (let row = header.row + 1; row < header.grid.height; row++) {
     if (header.grid.widthOf(row) === 0) continue;
     const cells = readCells(header, row);
+    if (!hasDates && cells.start)
+      cells.date = cells.start.toLowerCase().replace(TIME_AFTER_DATE, '');
     if (!(cells.email ?? cells.name)?.includes('@')) {
       const filled = new Set(Object.values(cells)).size;
       if (filled === 0 || (filled > 1 && repeatsHeader(kind, header, cells)))
@@ -124,8 +130,10 @@ export function readTable(header: Header, kind: ImportKind): Table {
         (kind === 'people'
           ? continues && !cells.email
           : filled > 1 && cells.date);
+      // A CSV keeps a merged name only in its first row.
+      const isShift = filled > 1 && cells.date && (cells.shift ?? cells.start);
       if (
-        (filled <= NOTE_CELLS[kind] && !isPerson) ||
+        (filled <= NOTE_CELLS[kind] && !isPerson && !isShift) ||
         isTotal(header, row, cells)
       ) {
         table.notes.push(row + 1);

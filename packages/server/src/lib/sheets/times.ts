@@ -53,13 +53,23 @@ export const onTheClock = (time: string) =>
 
 const RANGE = /^(\d.*?) ?(?:\p{Pd}|\bto\b|\bbis\b| a | do ) ?(\d.*)$/iu;
 
+/** A cell may also hold its two times on two lines. */
+const endsOf = (text: string) =>
+  (RANGE.exec(text) ?? /^(\d\d?:\d\d)[ /]+(\d\d?:\d\d)$/.exec(text))?.slice(
+    1
+  ) ?? [];
+
+/** Under Monday, "24:00-08:00" may begin that day or end it. */
+export const startsPastMidnight = (text: string) =>
+  (parseTime(endsOf(text)[0] ?? '') ?? '') >= '24';
+
 /** From "0600-1400" or "10pm – 6am". Null for "2-10", which may be morning or afternoon. */
 export function parseHours(
   text: string
 ): { startTime: string; endTime: string } | null {
-  const ends = RANGE.exec(text)?.slice(1) ?? [];
+  const ends = endsOf(text);
   const [start, end] = ends.map(parseTime);
-  if (!start || !end) return null;
+  if (!start || !end || startsPastMidnight(text)) return null;
   const [startTime, endTime] = [onTheClock(start), onTheClock(end)];
   const hours = ((toMinutes(endTime) - toMinutes(startTime)) / 60 + 24) % 24;
   const halves = ends.filter(one => /[ap]/i.test(one)).length;

@@ -2,7 +2,10 @@
 // word for off, or a code that an admin has explained.
 
 import { MAX_CODES_LISTED } from '@shiftline/shared/contracts/admin/importQuestions';
-import type { Cells } from '@shiftline/shared/contracts/admin/sheets';
+import type {
+  Cells,
+  SheetField,
+} from '@shiftline/shared/contracts/admin/sheets';
 import type { Duty } from '@shiftline/shared/contracts/roster';
 import { nameHours } from '@shiftline/shared/rules/shifts';
 import { ImportCodeEntity } from '../../db/entities/ImportPerson';
@@ -11,15 +14,35 @@ import { memoize, onlyIdOf } from '../../lib/collections';
 import { found } from '../../lib/refusal';
 import type { SheetRow } from '../../lib/sheets/readTable';
 import { tidy } from '../../lib/sheets/text';
-import { parseHours, parseTime, timeAfterDate } from '../../lib/sheets/times';
+import {
+  parseHours,
+  parseTime,
+  startsPastMidnight,
+  timeAfterDate,
+} from '../../lib/sheets/times';
 import { isOff, isWorking } from '../../lib/sheets/words';
 import type { Context, Tenant, Tx } from '../context';
 import { readShifts } from '../shifts/shifts';
+import { brokenFormula, problem } from './rowResult';
 
 /** Punctuation counts, since "/" and "(/)" are codes too. */
 const codeKey = (text: string) => tidy(text).toLowerCase();
 
 const MAX_STATUSES_LISTED = 10;
+
+/** A workbook gives midnight as a plain date. */
+const withoutDate = (text: string) =>
+  timeAfterDate(text) ?? text.replace(/^\d{4}-\d\d-\d\d$/, '00:00');
+
+/** Set for a text that no answer of the admin's could settle. */
+const faultIn = (field: SheetField, text: string) =>
+  startsPastMidnight(text)
+    ? problem(field, 'startsPastMidnight', { hours: text })
+    : brokenFormula({ [field]: text }, field);
+
+/** Why `dutyOf` gave nothing for it. */
+export const whyUnread = (field: SheetField, code: string) =>
+  faultIn(field, code) ?? problem(field, 'unknownCode', { code });
 
 export async function readDuties(ctx: Context, { orgId }: Tenant) {
   const shifts = await readShifts(ctx, { orgId });
@@ -90,10 +113,7 @@ export async function readDuties(ctx: Context, { orgId }: Tenant) {
     /** The cell that says what a row's person works. A status of off outranks the rest. */
     dutyCell({ shift, start, end, status, time }: Cells) {
       const hours =
-        start &&
-        [...new Set([start, end ?? start])]
-          .map(text => timeAfterDate(text) ?? text)
-          .join('-');
+        start && [...new Set([start, end ?? start])].map(withoutDate).join('-');
       if (status && stopsWork(status))
         return { field: 'status', text: status } as const;
       if (time && plainDuty(time)?.kind === 'off')
@@ -117,7 +137,7 @@ export async function readDuties(ctx: Context, { orgId }: Tenant) {
 
     findings() {
       const used = [...uses.values()]
-        .filter(({ cells }) => cells > 0)
+        .filter(({ code, cells }) => cells > 0 && !faultIn('shift', code))
         .sort((a, b) => b.cells - a.cells);
       return {
         unknownCodes: used

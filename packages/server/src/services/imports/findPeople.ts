@@ -7,6 +7,7 @@ import {
 } from '@shiftline/shared/contracts/admin/sheets';
 import { isPassenger } from '@shiftline/shared/rules/roles';
 import { realEmailOf } from '@shiftline/shared/rules/signInNames';
+import type { ImportJobEntity } from '../../db/entities/ImportJob';
 import { addToGroup, byId } from '../../lib/collections';
 import { nearMatcher } from '../../lib/sheets/nearMatch';
 import { nameWords } from '../../lib/sheets/text';
@@ -142,7 +143,6 @@ function identify(people: PeopleIndex, cells: Cells): Person | Problem {
     const near = namesakes[0] ?? people.nearestEmail(email);
     return offering(near, near?.email, problem(emailField, 'unknownEmployee'));
   }
-  if (!name && !staffNumber) return missing('email');
   const near = name ? (namesakes[0] ?? people.nearestName(name)) : undefined;
   return offering(
     near,
@@ -166,10 +166,10 @@ function asRider(person: Person, cells: Cells): Person | Problem {
 export const personCellsKey = (cells: Cells) =>
   PERSON_FIELDS.map(field => cells[field]).join('\n');
 
-/** `meant` holds the admin's answers: an id for each `personCellsKey`. */
+/** `peopleMeant` holds the admin's answers: an id for each `personCellsKey`. */
 export function riderFinder(
   { people, everyone }: Directory,
-  meant: Record<string, string>
+  { peopleMeant: meant, columns }: ImportJobEntity
 ) {
   const accounts = byId(Object.keys(meant).length > 0 ? everyone : []);
   const known = new Map<string, Person | Problem>();
@@ -179,6 +179,7 @@ export function riderFinder(
     const key = personCellsKey(cells);
     const earlier = known.get(key);
     if (earlier) return earlier;
+    if (!key.trim()) return missing(columns.email ? 'email' : 'name');
     const person = accounts.get(meant[key] ?? '') ?? identify(people, cells);
     if (isProblem(person))
       for (const one of [

@@ -15,7 +15,7 @@ import { resolveDay } from '../../lib/sheets/gridDates';
 import type { SheetRow } from '../../lib/sheets/readTable';
 import type { Caller, Context } from '../context';
 import type { Directory, Person } from './directory';
-import { readDuties } from './duties';
+import { readDuties, whyUnread } from './duties';
 import { personCellsKey, riderFinder } from './findPeople';
 import {
   accepted,
@@ -63,7 +63,7 @@ export async function openSheet(
     job,
     directory,
     duties: await readDuties(ctx, caller),
-    ...riderFinder(directory, job.peopleMeant),
+    ...riderFinder(directory, job),
     dateIn: memoize((label: string) => {
       const text = resolveDay(label, job.answers.firstDate);
       return text ? dateOf(text, job) : problem('date', 'unclearMonth');
@@ -92,6 +92,9 @@ export async function gatherDays(
   sheetRows: readonly SheetRow[]
 ) {
   const { duties } = sheet;
+  const unread = memoize((field: SheetField) =>
+    memoize((text: string) => whyUnread(field, text))
+  );
   let pastCells = 0;
 
   function addDay(
@@ -126,7 +129,7 @@ export async function gatherDays(
       unread: duty ? undefined : text,
       legs: NO_LEGS,
     });
-    return duty ? undefined : problem(field, 'unknownCode', { code: text });
+    return duty ? undefined : unread(field)(text);
   }
 
   function check(line: SheetRow): RowResult {

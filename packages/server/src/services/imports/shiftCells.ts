@@ -19,6 +19,7 @@ import type { SheetRow } from '../../lib/sheets/readTable';
 import { parseDirection } from '../../lib/sheets/words';
 import { findStop } from '../network/readRoutes';
 import { pairOf, type Directory, type Person } from './directory';
+import { whyUnread } from './duties';
 import { isProblem, missing, problem } from './rowResult';
 import type { OpenSheet } from './sheetRoster';
 import { timingOf, type Timing } from './travelDates';
@@ -149,7 +150,7 @@ export function journeyReader(
     const duty = cell && duties.dutyOf(cell.text, needsCode);
     if (duty && !shiftOf(duty)) return { rider, shiftDate, duty };
     if (cell && !duty && needsCode)
-      return faulty(problem(cell.field, 'unknownCode', { code: cell.text }));
+      return faulty(whyUnread(cell.field, cell.text));
     if (cells.direction && !direction)
       return faulty(problem('direction', 'unknownDirection'));
     const routes = routesOf(directory, cells.route, rider.routeId, direction);

@@ -170,6 +170,10 @@ export const imports = {
       'A date is in {{year}}. Check the year'
     ),
     unknownCode: problem('Unknown code', 'Say what “{{code}}” means'),
+    startsPastMidnight: problem(
+      'Day unclear',
+      'Write “{{hours}}” as a clock shows it, under the day on which it starts'
+    ),
     otherDuty: problem(
       'Listed twice',
       'Row {{row}} says something else for {{date}}'
