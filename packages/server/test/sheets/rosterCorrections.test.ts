@@ -90,6 +90,20 @@ test('an export with dated starts is a list, and what can’t be a code isn’t 
   ]);
 });
 
+test('a staff number that an export has mangled makes no second account', async () => {
+  const plant = await rosterPlant(server);
+  const job = await server.ok(plant.admin, importsApi.upload, {
+    query: { kind: 'people' },
+    file: text(
+      'Staff no,First name,Last name\n21.0,-,Brandt\n1.23457E+11,Kim,Park'
+    ),
+  });
+  expect(job).toMatchObject({
+    counts: { new: 0, unchanged: 1 },
+    errors: [{ message: expect.stringContaining('Rounded by Excel') }],
+  });
+});
+
 test.each([
   [HEADER, 'new@@,N,Ärztlich'],
   [

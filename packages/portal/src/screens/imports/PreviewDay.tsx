@@ -9,7 +9,7 @@ import { Dialog } from '../../components/Dialog';
 import { StatusPill } from '../../components/StatusPill';
 import { TwoLines } from '../../components/TwoLines';
 import { useOrgTime } from '../../hooks/useOrgTime';
-import { LEG_STATES } from '../roster/labels';
+import { gapLookOf, LEG_STATES } from '../roster/labels';
 import { DutyPill, nameDuty, ShiftPill } from '../roster/ShiftPill';
 import classes from './Import.module.css';
 
@@ -50,8 +50,7 @@ export function DayCell({ day, shifts }: DayProps) {
     return <small>{LEG_STATES.away}</small>;
 
   const replaced = replacedIn(day);
-  const gap = legs.find(({ state }) => isGap(state));
-  const look = gap && (gap.state === 'full' ? 'waiting' : 'lacking');
+  const look = gapLookOf(legs);
   const dropped =
     (replaced && shiftOfDuty(replaced, shifts)) ??
     (legs.some(({ action }) => action) && { name: 'Seat', startTime: '00:00' });

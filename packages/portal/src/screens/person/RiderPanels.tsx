@@ -216,9 +216,9 @@ export function RiderPanels({ user }: { user: User }) {
               empty="They have asked for no extra trip."
             />
           </Panel>
-          <Panel title="Reports">
+          <Panel title="Problems reported">
             <ShortTable
-              label="Reports"
+              label="Problems reported"
               rows={record.reports}
               columns={reports.columns.filter(
                 ({ sort }) => sort !== 'reportedAt'

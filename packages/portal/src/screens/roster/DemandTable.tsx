@@ -6,7 +6,6 @@ import type { Shift } from '@shiftline/shared/contracts/shifts';
 import { formatNumber } from '@shiftline/shared/rules/counts';
 import { DataTable } from '../../components/DataTable';
 import { Panel } from '../../components/Panel';
-import { TwoLines } from '../../components/TwoLines';
 import { dayColumns } from './rosterColumns';
 import { ShiftPill } from './ShiftPill';
 
@@ -15,25 +14,21 @@ type Row = Shift | { id: null };
 
 function DemandCell({ needed, offered, short }: Demand) {
   return (
-    <TwoLines
-      primary={
-        <>
-          {formatNumber(needed)}{' '}
-          {offered !== null && (
-            <Text span size="xs" c="dimmed" fw={400}>
-              of&nbsp;{formatNumber(offered)}
-            </Text>
-          )}
-        </>
-      }
-      secondary={
-        short > 0 && (
-          <Text inherit c="bad" fw={600}>
-            {formatNumber(short)} short
+    <>
+      <Text inherit fw={600}>
+        {formatNumber(needed)}{' '}
+        {offered !== null && (
+          <Text span size="xs" c="dimmed" fw={400}>
+            of&nbsp;{formatNumber(offered)}
           </Text>
-        )
-      }
-    />
+        )}
+      </Text>
+      {short > 0 && (
+        <Text size="xs" c="bad" fw={600}>
+          {formatNumber(short)} short
+        </Text>
+      )}
+    </>
   );
 }
 

@@ -10,6 +10,7 @@ import { formatDate, startOfWeek } from '@shiftline/shared/rules/time';
 import { FileUp, Table2, UsersRound } from 'lucide-react';
 import { Link } from 'react-router';
 import { EmptyState } from '../../components/EmptyState';
+import { ErrorBanner } from '../../components/ErrorBanner';
 import { PageHeader } from '../../components/PageHeader';
 import { PagedTable } from '../../components/PagedTable';
 import { PagePanel } from '../../components/Panel';
@@ -27,10 +28,12 @@ import { GapList } from './GapList';
 import classes from './Roster.module.css';
 import { RosterDayDialog } from './RosterDayDialog';
 import { DutyPill, nameDuty } from './ShiftPill';
-import { LEG_STATES, nameGaps, shortReasonOf } from './labels';
+import { gapLookOf, LEG_STATES, nameGaps, shortReasonOf } from './labels';
 import { rosterColumns, weekFrom } from './rosterColumns';
 
 type RosterList = ReturnType<typeof usePagedList<typeof rosterApi.list>>;
+
+const REASON_COLOURS = { waiting: 'warning', lacking: 'bad' };
 
 function RosterGrid({ list, shifts }: { list: RosterList; shifts: Shift[] }) {
   const dialog = useDialog();
@@ -39,6 +42,7 @@ function RosterGrid({ list, shifts }: { list: RosterList; shifts: Shift[] }) {
   function renderCell(person: RosterRow, date: string) {
     const day = person.days.find(one => one.date === date);
     const gaps = day && nameGaps(day);
+    const look = day && gapLookOf(day.legs);
     const reason = day && shortReasonOf(day);
     const name = day ? nameDuty(day.duty, shifts) : 'Not rostered';
     return (
@@ -57,11 +61,7 @@ function RosterGrid({ list, shifts }: { list: RosterList; shifts: Shift[] }) {
         }
       >
         {day ? (
-          <DutyPill
-            duty={day.duty}
-            shifts={shifts}
-            look={gaps ? 'lacking' : undefined}
-          />
+          <DutyPill duty={day.duty} shifts={shifts} look={look} />
         ) : (
           <Text span size="xs" c="dimmed">
             –
@@ -71,7 +71,7 @@ function RosterGrid({ list, shifts }: { list: RosterList; shifts: Shift[] }) {
           <Text
             span
             size="xs"
-            c={gaps ? 'bad' : 'dimmed'}
+            c={look ? REASON_COLOURS[look] : 'dimmed'}
             className={classes.reason}
           >
             {reason}
@@ -138,7 +138,7 @@ export function RosterScreen() {
     defaults: { from: startOfWeek(today) },
   });
   const { from, routeId, managerId } = list.query;
-  const { data: summary } = useApiQuery(
+  const { data: summary, error } = useApiQuery(
     rosterApi.summary,
     { query: { from, routeId, managerId } },
     { keepPrevious: true }
@@ -167,6 +167,7 @@ export function RosterScreen() {
         {({ items, usesRoster }) =>
           usesRoster ? (
             <>
+              {!list.result.error && <ErrorBanner error={error} />}
               <GapList
                 gaps={summary?.gaps ?? []}
                 onShow={lacking => list.set({ lacking })}

@@ -57,6 +57,13 @@ export function shortReasonOf({ legs }: Pick<RosterDay, 'legs'>) {
   return leg?.waiting ? 'Waiting' : leg && SHORT_REASONS[leg.state];
 }
 
+/** How a day's pill looks if a leg lacks a seat. */
+export function gapLookOf(legs: readonly Pick<RosterLeg, 'state'>[]) {
+  const gaps = legs.filter(({ state }) => isGap(state));
+  if (gaps.length === 0) return undefined;
+  return gaps.every(({ state }) => state === 'full') ? 'waiting' : 'lacking';
+}
+
 /** "To home: Bus full". Empty when no leg lacks a seat. */
 export const nameGaps = ({ legs }: Pick<RosterDay, 'legs'>) =>
   legs

@@ -86,6 +86,8 @@ export function readCells(header: Header, row: number): Cells {
       }
     ).with({ details: headingsOf(header) });
   }
+  // Some exports write every number as a decimal.
+  cells.staffNumber &&= cells.staffNumber.replace(/^(\d+)\.0$/, '$1');
   return cells;
 }
 

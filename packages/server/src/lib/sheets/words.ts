@@ -75,7 +75,7 @@ export const parseLanguage = (text: string) =>
   languageNamed(unaccented(text.split(/[-_(]/, 1)[0]));
 
 const HAS_LEFT =
-  /\b(left|leaver|terminated|inactive|(not|non|no longer) (active|employed)|deactivated|disabled|resigned|retired|dismissed|separated|exited|ended|former|ex employee|deceased|ausgeschieden|ausgetreten|inaktiv|nicht aktiv|inactiv[oa]|cesad[oa]|nieaktywn[ya]|zwolnion[ya])\b|^(no?|false|0|nein|nie)$/;
+  /\b(left|leaver|terminated|inactive|(not|non|no longer) (active|employed)|deactivated|disabled|resigned|quit|withdrawn|retired|dismissed|separated|exited|ended|former|ex employee|deceased|ausgeschieden|ausgetreten|austritt|dad[oa] de baja|inaktiv|nicht aktiv|inactiv[oa]|cesad[oa]|nieaktywn[ya]|zwolnion[ya])\b|^(no?|false|0|nein|nie)$/;
 const IS_EMPLOYED =
   /\b(activ[eoa]|aktiv|aktywn[ya]|employed|current)\b|^(y|yes|true|1|ja|si|tak)$/;
 

@@ -33,6 +33,8 @@ export function matchAccount(
   if (!staffNumber && !email) return problem('email', 'noEmailOrNumber');
   const broken = brokenFormula(cells, 'staffNumber');
   if (broken) return broken;
+  if (/^\d([.,]\d+)?E\+\d+$/.test(staffNumber ?? ''))
+    return problem('staffNumber', 'roundedNumber');
   const name = nameIn(cells);
   const isStranger = ({ fullName }: Person) =>
     name && !shareAWord(name, fullName);

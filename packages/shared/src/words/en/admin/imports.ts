@@ -225,7 +225,10 @@ export const imports = {
     ),
     tooLate: problem('Too late to change', 'Their {{seat}} has already left'),
     kept: problem('{{cause}}', 'Their own booking, the {{seat}}, is kept'),
-    sincePreview: problem('{{cause}}', 'This changed after the preview'),
+    sincePreview: problem(
+      '{{cause}}',
+      'This changed after the preview. Upload the row again if it still holds'
+    ),
     notSaved: problem(
       'Not saved',
       'Something went wrong on our side. Upload this row again'
@@ -255,6 +258,10 @@ export const imports = {
       'To rename {{name}}, fill in both the first and the last name'
     ),
     badNumber: problem('Not a staff number', 'Use at most 40 characters'),
+    roundedNumber: problem(
+      'Rounded by Excel',
+      'Format the column as text, and enter the numbers again'
+    ),
     notAMobile: problem(
       'Not a mobile number',
       'Write it with its country code, or leave it empty'
