@@ -1,4 +1,5 @@
 // What release 721e019 saved on a phone opens whole in today's app, offline.
+// The fixture is what that app left in the keychain and AsyncStorage under Jest.
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';

@@ -1,4 +1,6 @@
-// Answers a phone before it gives up, and lets nothing commit after that.
+// Answers a phone before it gives up, and lets no transaction commit after that.
+// A scan, a position, a seen notice and a sign-out count even if late, so they
+// are written outside `inTransaction`.
 
 import type { Response } from 'express';
 import { ANSWER_WITHIN_MS, COMMIT_WITHIN_MS } from '../db/pools';

@@ -1,4 +1,5 @@
 // Today's API still has all that release 721e019 published, and demands no more.
+// The fixture is its docs/openapi.json, without descriptions and limits.
 
 import { expect, test } from 'vitest';
 import { openApiJson } from '../../../../dev/openapi/document';

@@ -1,5 +1,7 @@
 // A database written by release 721e019 opens whole on today's server. The tests
 // share it, so those that only read come first.
+// The fixtures are two organisations filled through that release's API and saved
+// with `pg_dump --rows-per-insert`, and the replies and tokens that it gave.
 
 import { readFileSync } from 'node:fs';
 import { isDeepStrictEqual } from 'node:util';
