@@ -15,8 +15,8 @@ import { staggered } from './staggered';
 
 /** Apps that opened together would otherwise renew their tokens together. */
 const RENEWAL_SPREAD = 0.25;
-/** After a restart, its apps come back at 125 a second. */
-const RETURN_MS_PER_SOCKET = 8;
+/** After a restart, its apps come back at 100 a second. */
+const RETURN_MS_PER_SOCKET = 10;
 
 const userRoom = (id: string) => `user:${id}`;
 const adminRoom = (orgId: string) => `admins:${orgId}`;

@@ -15,7 +15,7 @@ import { OrganisationEntity } from '../../db/entities/Organisation';
 import { UserEntity } from '../../db/entities/User';
 import type { Caller, Context } from '../context';
 import { READERS_LANGUAGE } from '../organisations/language.sql';
-import { selectUnreadCount } from './notifications.sql';
+import { selectAnyUnseen, selectUnreadCount } from './notifications.sql';
 
 const KEPT_DAYS = 180;
 const SEEN = { acknowledged: true, mailDueAt: null };
@@ -25,6 +25,9 @@ export async function listNotifications(
   { id: userId, orgId }: Caller,
   { before, only }: InboxQuery
 ) {
+  const since = daysBefore(ctx.clock.now(), 1);
+  if (only && (await selectAnyUnseen(ctx.db, { userId, since })).length === 0)
+    return [];
   const page = ctx.db
     .createQueryBuilder(NotificationEntity, 'notice')
     .innerJoin(OrganisationEntity, 'org', 'org.id = notice.orgId')
@@ -35,11 +38,7 @@ export async function listNotifications(
     .orderBy('"sentAt"', 'DESC')
     .addOrderBy('seq', 'DESC')
     .limit(INBOX_PAGE_SIZE);
-  if (only)
-    page.andWhere({
-      acknowledged: false,
-      sentAt: MoreThan(daysBefore(ctx.clock.now(), 1)),
-    });
+  if (only) page.andWhere({ acknowledged: false, sentAt: MoreThan(since) });
   if (before)
     page.andWhere(
       `("sentAt", seq) < (SELECT "sentAt", seq FROM notifications

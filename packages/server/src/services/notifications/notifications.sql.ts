@@ -26,6 +26,14 @@ export const selectUnreadCount = statement({
     LIMIT ${MAX_UNREAD_COUNT}) unread`,
 });
 
+/** Prepared: every app asks on reconnecting, and few have missed one. */
+export const selectAnyUnseen = statement({
+  name: 'any-unseen',
+  params: ['userId', 'since'],
+  text: `SELECT FROM notifications
+    WHERE "userId" = $userId AND "sentAt" > $since AND NOT acknowledged LIMIT 1`,
+});
+
 const dueNoticeSchema = noticeSchema.and(
   z.object({
     id: idSchema,
