@@ -42,6 +42,7 @@ import {
 import {
   keepShiftHours,
   replanChangedTrips,
+  replanExtraTrips,
   replanRiders,
   replanRoutes,
   replanShifts,
@@ -79,9 +80,11 @@ export const factHandlers: FactHandlers = {
   ],
   seatsPlaced: [closeRequestsOfSeats, newsOfPlacedSeats, publishPlacedSeats],
   seatsChanged: [newsOfChangedSeats],
+  extraTripsChanged: [replanExtraTrips],
 
   tripsAdded: [replanTrips, offerAddedBuses, newsOfAddedTrips, publishToAdmins],
   tripsStarted: [closeBreakdownsOfStartedTrips],
+  tripsCutShort: [replanTrips],
   tripsCancelled: [
     replanTrips,
     closeProblemsOfTrips,

@@ -52,9 +52,12 @@ export interface Facts {
   };
   seatsReleased: Seat & { cause: CancelCause };
   seatsChanged: Seat & { changes: TripChange[] };
+  /** One that is approved, or was until now. */
+  extraTripsChanged: { riderId: string; date: string };
 
   tripsAdded: DrivenTrip & { notifyDriver: boolean };
   tripsCancelled: DrivenTrip & Pick<AdminTrip, 'problem'>;
+  tripsCutShort: { id: string };
   /** Or taken over. It holds the trip as it was before. */
   tripsStarted: Pick<AdminTrip, 'id' | 'status' | 'problem'> & {
     awaitsTakeOver: boolean;

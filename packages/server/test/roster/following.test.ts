@@ -6,6 +6,7 @@ import {
 } from '@shiftline/shared/contracts/admin/timetables';
 import { adminTripsApi } from '@shiftline/shared/contracts/admin/trips';
 import { usersApi } from '@shiftline/shared/contracts/admin/users';
+import { boardingApi } from '@shiftline/shared/contracts/boarding';
 import { meApi } from '@shiftline/shared/contracts/me';
 import { ownRosterApi } from '@shiftline/shared/contracts/roster';
 import { adminShiftsApi } from '@shiftline/shared/contracts/shifts';
@@ -164,4 +165,35 @@ test('a closure tells once, and lifting it brings the seats back', async () => {
     'trip_cancelled',
     'trip_assigned',
   ]);
+});
+
+async function startTrip(time: string) {
+  const params = await plant.tripAt(`${MONDAY} ${time}`);
+  server.clock.set(params.departAt);
+  await server.ok(plant.driver, boardingApi.start, { params });
+  return params;
+}
+
+test('a trip that is cut short leaves a gap, or its rider gets the next bus', async () => {
+  await plant.roster('E');
+  await addTrip('05:10');
+  const body = { cutShort: true };
+  await plant.ok(boardingApi.end, body, await startTrip('05:00'));
+  expect((await plant.seatsOf())[0]).toBe('Mon 05:28');
+  await plant.ok(boardingApi.end, body, await startTrip('05:10'));
+  expect(await plant.statesOf()).toEqual(['trip_cancelled', 'booked']);
+});
+
+test('a seat that a driver moved by mistake and put back is still the roster’s', async () => {
+  await plant.roster('L');
+  const params = await startTrip('05:00');
+  const { bookingId } = await server.ok(plant.driver, boardingApi.letOn, {
+    params,
+    body: { riderId: plant.rider.id },
+  });
+  await server.ok(plant.driver, boardingApi.setAttendance, {
+    params: { ...params, bookingId },
+    body: { onBoard: false },
+  });
+  expect(await plant.statesOf()).toEqual(['booked', 'booked']);
 });

@@ -1,10 +1,14 @@
 // Rostered riders whose bus is full.
 
+import { adminRequestsApi } from '@shiftline/shared/contracts/admin/requests';
 import { rosterApi } from '@shiftline/shared/contracts/admin/roster';
 import { closuresApi } from '@shiftline/shared/contracts/admin/timetables';
+import { usersApi } from '@shiftline/shared/contracts/admin/users';
+import { requestsApi } from '@shiftline/shared/contracts/requests';
 import { ownRosterApi } from '@shiftline/shared/contracts/roster';
 import { waitlistApi } from '@shiftline/shared/contracts/waitlist';
 import { beforeEach, expect, test } from 'vitest';
+import { idsOf } from '../../src/lib/collections';
 import { berlin } from '../support/site';
 import { startTestServer } from '../support/testServer';
 import { MONDAY, openPlant } from './plant';
@@ -86,4 +90,89 @@ test('the same roster again leaves a rider off a list that they left', async () 
   await plant.roster('E', waiter);
   const { days } = await server.ok(waiter, ownRosterApi.get);
   expect(days[0].legs.map(({ waiting }) => waiting)).toEqual([undefined, true]);
+});
+
+const lastTold = async () => (await plant.noticesOf(waiter))[0].body;
+
+test('they hear when a day off ends their waits', async () => {
+  await plant.roster('-', waiter);
+  expect(await lastTold()).toContain('Mon: No bus needed');
+});
+
+test('they hear when a lifted closure puts them back in line', async () => {
+  const dates = { fromDate: MONDAY, untilDate: MONDAY };
+  const closure = await plant.ok(closuresApi.create, {
+    ...dates,
+    name: 'Holiday',
+  });
+  server.clock.advance(1000);
+  await plant.roster('-', waiter);
+  await plant.roster('E', waiter);
+  await plant.ok(closuresApi.remove, undefined, closure);
+  expect(await waitsOf()).toHaveLength(2);
+  expect(await lastTold()).toContain('you are on its waiting list');
+});
+
+test('their waits follow them to another full line and back, and they hear of it', async () => {
+  const route = await plant.addRoute('South line', 'to_work');
+  const south = await plant.addTrip(berlin(`${MONDAY} 05:05`), {
+    route,
+    capacity: 1,
+  });
+  await plant.addBooking(south, plant.manager);
+  const assign = ({ id }) =>
+    plant.ok(usersApi.assign, { userIds: [waiter.id], routeId: id });
+
+  await assign(route);
+  expect(await waitsOf()).toMatchObject([{ tripId: south.id }]);
+  expect(await lastTold()).toContain('No seat home: no bus runs then');
+  await assign(plant.toWork);
+  expect(await waitsOf()).toHaveLength(2);
+});
+
+test('once the wait has ended, the roster doesn’t book them in their sleep', async () => {
+  server.clock.set(berlin('2027-01-17 23:00'));
+  await server.runJobs();
+  await plant.roster('-');
+  await plant.roster('E', waiter);
+  expect(await plant.seatsOf(waiter)).toEqual(['Mon 14:15']);
+});
+
+test('a taxi takes the place of their leg, until it is called off', async () => {
+  const { items } = await plant.ok(requestsApi.approveTeam, {
+    riderIds: [plant.rider.id, waiter.id],
+    date: MONDAY,
+    direction: 'to_home',
+    desiredTime: '16:00',
+    reason: 'Rush order',
+  });
+  await plant.ok(adminRequestsApi.taxi, {
+    requestIds: idsOf(items),
+    note: 'At the gate',
+  });
+  await plant.roster('E', waiter);
+  expect(await plant.statesOf()).toEqual(['booked', 'extra_trip']);
+  expect(await plant.statesOf(waiter)).toEqual(['full', 'extra_trip']);
+  expect(
+    (await plant.ok(rosterApi.summary, { from: MONDAY })).gaps
+  ).toMatchObject([{ legs: 1 }]);
+
+  await server.ok(plant.rider, requestsApi.withdraw, {
+    params: items.find(({ riderId }) => riderId === plant.rider.id),
+  });
+  expect(await plant.seatsOf()).toEqual(['Mon 05:18', 'Mon 14:15']);
+});
+
+test('a leaver hears nothing of a gap that was still to be told', async () => {
+  for (const rider of [plant.rider, waiter]) {
+    await plant.roster('E', rider, '2027-02-10');
+    server.clock.advance(1000);
+  }
+  server.clock.set(berlin('2027-01-15 03:00'));
+  await server.runJobs();
+  await plant.ok(usersApi.update, { active: false }, waiter);
+  const told = await plant.noticesOf(waiter);
+  server.clock.set(berlin('2027-02-04 03:00'));
+  await server.runJobs();
+  expect(await plant.noticesOf(waiter)).toEqual(told);
 });

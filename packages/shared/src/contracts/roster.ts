@@ -43,6 +43,8 @@ export const legStateSchema = z.enum([
   'left',
   'cancelled_by_rider',
   'released_by_admin',
+  // A taxi, or the bus that a request was given, takes its place.
+  'extra_trip',
   'away',
   'opted_out',
   'not_needed',

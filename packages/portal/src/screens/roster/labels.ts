@@ -17,6 +17,7 @@ export const LEG_STATES = withFallback<LegState, string>(
     left: 'The bus has left',
     cancelled_by_rider: 'The rider cancelled',
     released_by_admin: 'An admin released the seat',
+    extra_trip: 'Has an extra trip instead',
     away: 'Away',
     opted_out: 'Books for themselves',
     not_needed: 'No seat needed',
@@ -38,6 +39,7 @@ export const nameLeg = ({ state, waiting }: RosterLeg) =>
 const SHORT_REASONS: Partial<Record<LegState, string>> = {
   cancelled_by_rider: 'Cancelled',
   released_by_admin: 'Released',
+  extra_trip: 'Extra trip',
   away: 'Away',
   opted_out: 'Opted out',
   full: 'Bus full',

@@ -34,8 +34,10 @@ interface Ending {
 
 async function complete(tx: Tx, trip: TripEntity, ending: Ending) {
   const tripId = trip.id;
-  if (ending.cutShort)
+  if (ending.cutShort) {
     await releaseBookings(tx, trip, { tripIds: [tripId] }, 'trip');
+    tx.record(trip, 'tripsCutShort', [trip]);
+  }
   await tx.db.update(TripEntity, tripId, { status: 'completed', ...ending });
   if (trip.status === 'started') {
     // A rider who heard of a breakdown may have found another way to work.

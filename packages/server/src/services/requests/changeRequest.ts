@@ -164,6 +164,13 @@ export async function updateRequests(
   const ids = idsOf(requests);
   await tx.db.update(ExtraRequestEntity, { id: Any(ids) }, changes);
   publishRequestsChanged(tx, tenant, requests);
+  tx.record(
+    tenant,
+    'extraTripsChanged',
+    requests.filter(({ status }) =>
+      [status, changes.status].includes('approved')
+    )
+  );
   if (changes.status && changes.status !== 'pending')
     await closeApproversNotices(tx, tenant, requests, changes.status);
   return readRequestsById(tx, tenant, ids);

@@ -32,10 +32,12 @@ export const storedLegOf = ({ before }: PlannedDay, leg: PlannedLeg) =>
 
 export const changesAnything = (day: PlannedDay): boolean =>
   day.isChanged ||
+  Boolean(day.endsWaits?.length) ||
   day.legs.some(leg => {
     const stored = storedLegOf(day, leg);
     return (
       leg.action ||
+      leg.joins ||
       openStateOf(leg) !== stored?.state ||
       (stored && stored.until !== leg.until)
     );
@@ -104,6 +106,8 @@ async function moveSeats(tx: Tx, tenant: Tenant, days: PlannedDay[]) {
  * the first is a week away, and are then told together.
  */
 function notifyOn(day: PlannedDay, today: string): string | null {
+  const hasOptedOut = day.legs.some(({ state }) => state === 'opted_out');
+  if (day.endsWaits?.length && !hasOptedOut) return today;
   let date = null;
   for (const leg of day.legs) {
     const { state, action } = leg;
@@ -115,7 +119,8 @@ function notifyOn(day: PlannedDay, today: string): string | null {
     }
     // A cancelled trip has told its riders already.
     const isNewGap = !was && isGap(state) && state !== 'trip_cancelled';
-    if (action || isNewGap || (day.isChanged && openStateOf(leg))) return today;
+    if (action || leg.joins || isNewGap || (day.isChanged && openStateOf(leg)))
+      return today;
   }
   return date;
 }

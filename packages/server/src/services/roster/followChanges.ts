@@ -134,20 +134,44 @@ export const keepShiftHours: Handler<'shiftsRemoved'> = async (
     );
 };
 
-async function replanAround(
+async function replanDates(
   tx: Tx,
   tenant: Tenant,
-  trips: Pick<TripEntity, 'routeId' | 'shiftDate'>[]
+  dates: string[],
+  scope: Scope
 ) {
-  const dates = trips.map(({ shiftDate }) => shiftDate).sort();
-  const [first, last] = [dates[0], dates.at(-1)];
+  const [first, last] = [dates.sort()[0], dates.at(-1)];
   if (!first || !last) return;
   await replan(tx, tenant, {
-    routeIds: [...new Set(trips.map(({ routeId }) => routeId))],
+    ...scope,
     from: addDays(first, -1),
     to: addDays(last, 1),
   });
 }
+
+export const replanExtraTrips: Handler<'extraTripsChanged'> = (
+  tx,
+  tenant,
+  requests
+) =>
+  replanDates(
+    tx,
+    tenant,
+    requests.map(({ date }) => date),
+    { userIds: requests.map(({ riderId }) => riderId) }
+  );
+
+const replanAround = (
+  tx: Tx,
+  tenant: Tenant,
+  trips: Pick<TripEntity, 'routeId' | 'shiftDate'>[]
+) =>
+  replanDates(
+    tx,
+    tenant,
+    trips.map(({ shiftDate }) => shiftDate),
+    { routeIds: [...new Set(trips.map(({ routeId }) => routeId))] }
+  );
 
 export async function replanTrips(
   tx: Tx,

@@ -7,7 +7,9 @@ import type { Route, Stop } from '@shiftline/shared/contracts/routes';
 import { isActive } from '@shiftline/shared/rules/bookings';
 import { isPassenger } from '@shiftline/shared/rules/roles';
 import { servesShift } from '@shiftline/shared/rules/shifts';
+import type { WaitEntity } from '../../db/entities/Wait';
 import type { WaitRequest } from '../waitlist/writeWaits';
+import { hasReplaced, isRideOf, type ExtraTrip } from './extraTrips';
 import type { Bus, Seat, StoredDay } from './roster.sql';
 import {
   lastDeparture,
@@ -41,6 +43,8 @@ export interface PlannedLeg {
     route: Route;
     pickup: Stop;
     dropOff: Stop | undefined;
+    /** Those of them that they no longer wait for. */
+    givenUp?: Bus[];
   };
   /** The trip whose waiting list a `full` leg ends up on. */
   waitsFor?: string;
@@ -56,6 +60,8 @@ export interface PlannedDay {
   before?: StoredDay;
   isChanged: boolean;
   legs: PlannedLeg[];
+  /** The waits that it made and no longer wants. */
+  endsWaits?: WaitEntity[];
 }
 
 export interface DayToPlan {
@@ -65,6 +71,7 @@ export interface DayToPlan {
   span: WorkSpan | undefined;
   /** The rider's bookings around that day, of any status. */
   seats: Seat[];
+  extraTrips: ExtraTrip[] | undefined;
   isAway: boolean;
   /** The duty is new or different, or its shift has new hours. */
   isChanged: boolean;
@@ -76,7 +83,6 @@ export interface DayToPlan {
 
 const REFUSED_BY: Partial<Record<CancelCause, LegState>> = {
   rider: 'cancelled_by_rider',
-  request: 'cancelled_by_rider',
   admin: 'released_by_admin',
 };
 
@@ -111,9 +117,12 @@ function reasonToSkip(day: DayToPlan): LegState | undefined {
 /** Sorts the rider's bookings by what they mean for this leg. */
 function seatsOfLeg(day: DayToPlan, direction: Direction, shiftDate: string) {
   const found: { made?: Seat; chosen?: Seat; refusal?: LegState } = {};
+  const { span } = day;
+  const extra = day.extraTrips?.filter(trip => trip.direction === direction);
+  let hasExtraTrip = span && extra?.some(trip => isRideOf(trip, span));
   for (const seat of day.seats) {
     if (seat.direction !== direction) continue;
-    const fits = day.span !== undefined && servesShift(seat, day.span);
+    const fits = span !== undefined && servesShift(seat, span);
     const isSameDate = seat.shiftDate === shiftDate;
     if (!isActive(seat)) {
       // Giving up another shift's bus counts only if they knew of this duty.
@@ -121,6 +130,7 @@ function seatsOfLeg(day: DayToPlan, direction: Direction, shiftDate: string) {
         fits || (isSameDate && (seat.cancelledAt ?? 0) > day.setAt);
       if (counts && seat.cancelCause)
         found.refusal ??= REFUSED_BY[seat.cancelCause];
+      hasExtraTrip ||= fits && extra?.some(trip => hasReplaced(trip, seat));
     } else if (seat.rosterDate) {
       if (seat.rosterDate === day.date) found.made = seat;
     } else if (fits || isSameDate) {
@@ -129,6 +139,7 @@ function seatsOfLeg(day: DayToPlan, direction: Direction, shiftDate: string) {
       found[isOutdated ? 'made' : 'chosen'] = seat;
     }
   }
+  if (hasExtraTrip) found.refusal ??= 'extra_trip';
   return found;
 }
 

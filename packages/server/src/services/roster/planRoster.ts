@@ -11,6 +11,7 @@ import { addToGroup, byId, memoize } from '../../lib/collections';
 import { readAwayDays } from '../bookings/readAbsences';
 import type { Context, Tenant } from '../context';
 import { readOrganisation } from '../organisations/readOrganisation';
+import { readExtraTrips } from './extraTrips';
 import { planLeg, type PlannedDay } from './planLeg';
 import {
   selectSeats,
@@ -26,7 +27,7 @@ import {
   type Line,
   type Supposition,
 } from './rosterSite';
-import { planWaits } from './rosterWaits';
+import { noteEndedWaits, planWaits } from './rosterWaits';
 import { shareOutSeats } from './shareOutSeats';
 
 export interface RosterInput {
@@ -112,6 +113,7 @@ export async function* planRosterByLine(
     supposing
   );
   const isAway = await readAwayDays(ctx, tenant, dates);
+  const extraTrips = await readExtraTrips(ctx, tenant, dates, site.timezone);
   const { now } = site;
   const riders = byId(everyone);
   const startOf = memoize(Date.parse);
@@ -148,6 +150,7 @@ export async function* planRosterByLine(
         now,
         isChanged,
         isAway: isAway(userId, date),
+        extraTrips: extraTrips.get(userId),
         span: site.spanOf(date, duty),
         seats: others
           .filter(({ departAt }) => Math.abs(departAt - dayStart) < 3 * DAY_MS)
@@ -161,6 +164,7 @@ export async function* planRosterByLine(
         .filter(leg => leg !== undefined);
       planned.push({ userId, date, duty, before, isChanged, legs });
     });
+    await noteEndedWaits(ctx, planned);
     await shareOutSeats(ctx, tenant, planned, id => recordOf(id).seats);
     await planWaits(ctx, tenant, planned);
     yield planned;

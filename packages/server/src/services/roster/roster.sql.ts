@@ -51,7 +51,8 @@ export type Bus = z.infer<typeof busSchema>;
 const BUSES = {
   params: ['routeIds', 'start', 'end'],
   row: busSchema,
-  text: `SELECT id, "routeId", direction, "shiftDate", status, "timetableId", capacity,
+  text: `SELECT id, "routeId", direction, "shiftDate", "timetableId",
+      CASE WHEN "cutShort" THEN 'cancelled' ELSE status END AS status, capacity,
       "seatsTaken", waiting, "closedStops", ${inMillis('trips', 'departAt', 'finishAt')}
     FROM trips WHERE "routeId" = ANY($routeIds) AND "departAt" BETWEEN $start AND $end
     ORDER BY id`,

@@ -112,12 +112,13 @@ async function readNews(
       roster: runsOf(some, shifts, timeOf),
       seats: some.flatMap(seatsOn).sort((a, b) => a.pickupAt - b.pickupAt),
     });
-    const losing = days.filter(day => lostOn(day).length > 0);
-    const working = days.filter(day =>
-      losing.includes(day)
-        ? bookedOn(day).length > 0
-        : shiftOfDuty(day.duty, shifts)
-    );
+    const loses = (day: PlannedDay) => lostOn(day).length > 0;
+    const gains = (day: PlannedDay) => bookedOn(day).length > 0;
+    // A day that does neither is no reason for a second notice.
+    const losing = days.some(loses)
+      ? days.filter(day => loses(day) || !gains(day))
+      : [];
+    const working = days.filter(day => gains(day) || !losing.includes(day));
     return [
       newsOf('trip_cancelled', losing, lostOn),
       newsOf('trip_assigned', working, bookedOn),
@@ -156,6 +157,7 @@ async function notifyRiders(tx: Tx, tenant: Tenant, userIds: string[]) {
     .createQueryBuilder(RosterDayEntity, 'rostered')
     .select('"userId", date, "releasedIds"')
     .where(where)
+    .andWhere('(SELECT active FROM users WHERE id = "userId")')
     .orderBy('date')
     .getRawMany<Untold>();
   const news = await readNews(tx, tenant, untold, timezone);

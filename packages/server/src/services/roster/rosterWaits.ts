@@ -3,9 +3,10 @@
 import { MINUTE_MS } from '@shiftline/shared/rules/time';
 import { bookingClosesAt, hasReached } from '@shiftline/shared/rules/trips';
 import { defaultWaitEnd } from '@shiftline/shared/rules/waitlist';
-import { Any } from 'typeorm';
+import { Any, In } from 'typeorm';
 import { WaitEntity } from '../../db/entities/Wait';
 import { eachInTurns } from '../../lib/batches';
+import { addToGroup, idsOf } from '../../lib/collections';
 import type { Context, Tenant, Tx } from '../context';
 import { readOrganisation } from '../organisations/readOrganisation';
 import { leaveLists, startWaits } from '../waitlist/writeWaits';
@@ -13,39 +14,55 @@ import type { PlannedDay, PlannedLeg } from './planLeg';
 
 const isFull = ({ state }: Pick<PlannedLeg, 'state'>) => state === 'full';
 
-const readWaitsOf = async ({ db }: Context, days: PlannedDay[]) =>
-  days.length === 0
-    ? []
-    : db.findBy(WaitEntity, {
-        status: 'waiting',
-        riderId: Any([...new Set(days.map(({ userId }) => userId))]),
-      });
+/** Someone whose wait has ended has made other plans, or is asleep by now. */
+export async function noteEndedWaits({ db }: Context, planned: PlannedDay[]) {
+  const lacking = planned.flatMap(({ userId, before, isChanged, legs }) =>
+    isChanged || !before?.openLegs
+      ? []
+      : before.openLegs.filter(isFull).flatMap(({ direction }) => {
+          const wants = legs.find(leg => leg.direction === direction)?.wants;
+          return wants ? { userId, wants } : [];
+        })
+  );
+  if (lacking.length === 0) return;
+  const tripIds = new Set(lacking.flatMap(({ wants }) => idsOf(wants.buses)));
+  const waits = await db.findBy(WaitEntity, {
+    status: In(['left', 'missed']),
+    tripId: Any([...tripIds]),
+  });
+  const ended = new Set(waits.map(wait => wait.riderId + wait.tripId));
+  for (const { userId, wants } of lacking)
+    wants.givenUp = wants.buses.filter(({ id }) => ended.has(userId + id));
+}
 
-/** A leg joins when it is first found full, so a rider who left the list stays off it. */
 export async function planWaits(
   ctx: Context,
   tenant: Tenant,
   planned: PlannedDay[]
 ) {
-  const days = planned.filter(({ legs }) => legs.some(isFull));
+  const days = planned.filter(
+    ({ legs, before }) => legs.some(isFull) || before?.openLegs?.some(isFull)
+  );
   if (days.length === 0) return;
   const now = ctx.clock.now();
   const settings = await readOrganisation(ctx, tenant);
-  const standing = new Set(
-    (await readWaitsOf(ctx, days)).map(wait => wait.riderId + wait.tripId)
-  );
+  const byRider = new Map<string, WaitEntity[]>();
+  for (const wait of await ctx.db.findBy(WaitEntity, {
+    status: 'waiting',
+    riderId: Any([...new Set(days.map(({ userId }) => userId))]),
+  }))
+    addToGroup(byRider, wait.riderId, wait);
 
-  await eachInTurns(days, ({ userId, date, before, isChanged, legs }) => {
+  await eachInTurns(days, day => {
+    const { userId, date, legs } = day;
+    const standing = byRider.get(userId) ?? [];
     for (const leg of legs.filter(isFull)) {
       const { direction, wants } = leg;
       const bus = wants?.buses[0];
       leg.waitsFor = wants?.buses.find(({ id }) =>
-        standing.has(userId + id)
+        standing.some(({ tripId }) => tripId === id)
       )?.id;
-      const wasFull = before?.openLegs?.some(
-        open => open.direction === direction && isFull(open)
-      );
-      if (!bus || leg.waitsFor || (wasFull && !isChanged)) continue;
+      if (!bus || leg.waitsFor || wants.givenUp?.length) continue;
 
       const pickupAt = bus.departAt + wants.pickup.offsetMin * MINUTE_MS;
       const until = defaultWaitEnd(direction, pickupAt);
@@ -61,20 +78,19 @@ export async function planWaits(
         until,
       };
     }
+    day.endsWaits = standing.filter(
+      ({ rosterDate, tripId }) =>
+        rosterDate === date && legs.every(leg => leg.waitsFor !== tripId)
+    );
   });
 }
 
 export async function applyWaits(tx: Tx, tenant: Tenant, days: PlannedDay[]) {
-  const wereFull = days.filter(({ before }) => before?.openLegs?.some(isFull));
-  const legsOn = new Map(
-    wereFull.map(day => [day.userId + day.date, day.legs])
-  );
-  const outdated = (await readWaitsOf(tx, wereFull)).filter(wait =>
-    legsOn
-      .get(wait.riderId + wait.rosterDate)
-      ?.every(({ waitsFor }) => waitsFor !== wait.tripId)
-  );
+  const outdated = days.flatMap(({ endsWaits }) => endsWaits ?? []);
   await leaveLists(tx, tenant, outdated);
+  // Kept, they would read as waits that their riders had given up.
+  if (outdated.length > 0)
+    await tx.db.delete(WaitEntity, { id: Any(idsOf(outdated)) });
 
   const joining = days.flatMap(day => day.legs.flatMap(leg => leg.joins ?? []));
   await startWaits(tx, tenant, joining);

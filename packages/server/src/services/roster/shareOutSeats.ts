@@ -40,13 +40,14 @@ export async function shareOutSeats(
 
   function board(userId: string, leg: PlannedLeg) {
     if (!leg.wants) return;
-    const { buses, route, pickup, dropOff } = leg.wants;
+    const { buses, givenUp, route, pickup, dropOff } = leg.wants;
     const kept = leg.action ? undefined : leg.held;
     const taken = datesTaken(userId)[leg.direction];
     const isAllowed = ({ shiftDate }: Bus) =>
       shiftDate === kept?.shiftDate || !taken.has(shiftDate);
+    const isOpen = (one: Bus) => hasRoom(one) && !givenUp?.includes(one);
     const bus = buses.find(
-      one => isAllowed(one) && (one.id === kept?.tripId || hasRoom(one))
+      one => isAllowed(one) && (one.id === kept?.tripId || isOpen(one))
     );
     if (!bus && !kept && !buses.some(isAllowed)) leg.state = 'clash';
     if (bus || leg.state !== 'full') leg.wants = undefined;

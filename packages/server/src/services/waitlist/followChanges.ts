@@ -30,10 +30,14 @@ export const endWaitsOfRiders: Handler<'ridersChanged'> = async (
       `(${RIDES} AND rider."routeId" IN (route.id, route."pairedRouteId")) IS NOT TRUE`
     )
     .getRawMany<OpenWait & { rides: boolean }>();
-  await leaveLists(tx, tenant, waits);
-  // They were given another route. The roster tells of its own days.
-  const moved = waits.filter(({ rides, rosterDate }) => rides && !rosterDate);
-  await notifyOfNoSeat(tx, tenant, moved);
+  // Those who still ride have another route. The roster moves its own waits.
+  const ended = waits.filter(({ rides, rosterDate }) => !rides || !rosterDate);
+  await leaveLists(tx, tenant, ended);
+  await notifyOfNoSeat(
+    tx,
+    tenant,
+    ended.filter(({ rides }) => rides)
+  );
 };
 
 /** A wait follows a stop to its replacement, and ends if there is none. */

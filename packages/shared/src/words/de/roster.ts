@@ -8,7 +8,7 @@ export const roster: Words['roster'] = {
   week: 'Woche ab {{date}}',
   line: '{{days}}: {{text}}',
   duty: { off: 'frei', no_bus: 'kein Bus' },
-  released: 'Kein Bus nötig, Ihre Plätze aus dem Schichtplan sind freigegeben',
+  released: 'Kein Bus nötig, Plätze und Wartelistenplätze aus dem Schichtplan sind freigegeben',
   booked: { to_work: '{{time}} ab {{stop}}', to_home: 'Heimfahrt {{time}}' },
   chosen: {
     to_work: 'Ihre Hinfahrt um {{time}} bleibt gebucht',
@@ -35,6 +35,7 @@ export const roster: Words['roster'] = {
     left: 'Der Bus ist abgefahren',
     cancelled_by_rider: 'Sie haben storniert',
     released_by_admin: 'Der Fahrdienst hat storniert',
+    extra_trip: 'Sie haben stattdessen eine Sonderfahrt',
     away: 'Sie sind abwesend',
     opted_out: 'Sie buchen selbst',
     not_needed: 'nicht nötig',

@@ -6,7 +6,7 @@ export const roster = {
   week: 'Week of {{date}}',
   line: '{{days}}: {{text}}',
   duty: { off: 'off', no_bus: 'no bus' },
-  released: 'No bus needed, so your rostered seats are released',
+  released: 'No bus needed, so any rostered seat or wait is given up',
   booked: {
     to_work: '{{time}} from {{stop}}',
     to_home: 'bus home {{time}}',
@@ -36,6 +36,7 @@ export const roster = {
     left: 'the bus has left',
     cancelled_by_rider: 'you cancelled',
     released_by_admin: 'your transport admin cancelled',
+    extra_trip: 'your extra trip takes its place',
     away: 'you are away',
     opted_out: 'you book for yourself',
     not_needed: 'none is needed',

@@ -8,7 +8,7 @@ export const roster: Words['roster'] = {
   week: 'Semana del {{date}}',
   line: '{{days}}: {{text}}',
   duty: { off: 'libre', no_bus: 'sin bus' },
-  released: 'No necesitas bus, así que se liberan las plazas del cuadrante',
+  released: 'No necesitas bus, así que se anula cualquier plaza o espera del cuadrante',
   booked: { to_work: '{{time}} desde {{stop}}', to_home: 'vuelta {{time}}' },
   chosen: {
     to_work: 'Conservas tu ida de las {{time}}',
@@ -35,6 +35,7 @@ export const roster: Words['roster'] = {
     left: 'el bus ya ha salido',
     cancelled_by_rider: 'has anulado la reserva',
     released_by_admin: 'la oficina de transporte ha anulado la reserva',
+    extra_trip: 'tienes un viaje extra en su lugar',
     away: 'estás ausente',
     opted_out: 'reservas por tu cuenta',
     not_needed: 'no hace falta',

@@ -8,7 +8,8 @@ export const roster: Words['roster'] = {
   week: 'Tydzień od {{date}}',
   line: '{{days}}: {{text}}',
   duty: { off: 'wolne', no_bus: 'bez autobusu' },
-  released: 'Autobus niepotrzebny, miejsca z grafiku zwolniono',
+  released:
+    'Autobus niepotrzebny, miejsca z grafiku zwolniono, także te w kolejce',
   booked: {
     to_work: '{{time}}, przystanek {{stop}}',
     to_home: 'powrót {{time}}',
@@ -38,6 +39,7 @@ export const roster: Words['roster'] = {
     left: 'autobus już odjechał',
     cancelled_by_rider: 'anulowane przez Ciebie',
     released_by_admin: 'anulowane przez dział transportu',
+    extra_trip: 'masz zamiast tego dodatkowy kurs',
     away: 'masz nieobecność',
     opted_out: 'rezerwujesz samodzielnie',
     not_needed: 'nie ma potrzeby',
