@@ -32,7 +32,7 @@ export interface Facts {
   stopClosuresChanged: { routeIds: string[] };
   shiftsRetimed: Shift;
   shiftsRemoved: Shift;
-  /** Their route or home stop, or whether they ride. */
+  /** Their route or home stop, whether they ride, or a rostered seat lost by mistake. */
   ridersChanged: { id: string };
 
   /**

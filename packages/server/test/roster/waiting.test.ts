@@ -4,6 +4,7 @@ import { adminRequestsApi } from '@shiftline/shared/contracts/admin/requests';
 import { rosterApi } from '@shiftline/shared/contracts/admin/roster';
 import { closuresApi } from '@shiftline/shared/contracts/admin/timetables';
 import { usersApi } from '@shiftline/shared/contracts/admin/users';
+import { boardingApi } from '@shiftline/shared/contracts/boarding';
 import { requestsApi } from '@shiftline/shared/contracts/requests';
 import { ownRosterApi } from '@shiftline/shared/contracts/roster';
 import { waitlistApi } from '@shiftline/shared/contracts/waitlist';
@@ -175,4 +176,25 @@ test('a leaver hears nothing of a gap that was still to be told', async () => {
   server.clock.set(berlin('2027-02-04 03:00'));
   await server.runJobs();
   expect(await plant.noticesOf(waiter)).toEqual(told);
+});
+
+test('a rider whose seat went to them through a driver’s mistake waits in turn', async () => {
+  await plant.roster('N');
+  await plant.roster('N', waiter);
+  const params = await plant.tripAt(`${MONDAY} 05:00`);
+  server.clock.set(params.departAt);
+  await server.ok(plant.driver, boardingApi.start, { params });
+  const { bookingId } = await server.ok(plant.driver, boardingApi.letOn, {
+    params,
+    body: { riderId: plant.rider.id },
+  });
+  await server.ok(plant.driver, boardingApi.setAttendance, {
+    params: { ...params, bookingId },
+    body: { onBoard: false },
+  });
+  expect(await plant.seatsOf(waiter)).toEqual(['Mon 21:18']);
+  expect(await waitsOf(plant.rider)).toHaveLength(1);
+  expect((await plant.ok(rosterApi.summary, { from: MONDAY })).gaps).toEqual([
+    { reason: 'full', legs: 2, people: 2 },
+  ]);
 });

@@ -120,4 +120,5 @@ export async function unseatWalkOn(tx: Tx, seat: BookingEntity): Promise<void> {
     { bookingIds: [id] },
     former ? 'admin' : 'driver'
   );
+  if (former?.rosterDate) tx.record(seat, 'ridersChanged', [{ id: riderId }]);
 }

@@ -128,7 +128,8 @@ function seatsOfLeg(day: DayToPlan, direction: Direction, shiftDate: string) {
       // Giving up another shift's bus counts only if they knew of this duty.
       const counts =
         fits || (isSameDate && (seat.cancelledAt ?? 0) > day.setAt);
-      if (counts && seat.cancelCause)
+      // Nobody chose to give up a walk-on that the driver took back.
+      if (counts && seat.cancelCause && seat.source !== 'walk_on')
         found.refusal ??= REFUSED_BY[seat.cancelCause];
       hasExtraTrip ||= fits && extra?.some(trip => hasReplaced(trip, seat));
     } else if (seat.rosterDate) {

@@ -8,7 +8,8 @@ export const roster: Words['roster'] = {
   week: 'Woche ab {{date}}',
   line: '{{days}}: {{text}}',
   duty: { off: 'frei', no_bus: 'kein Bus' },
-  released: 'Kein Bus nötig, Plätze und Wartelistenplätze aus dem Schichtplan sind freigegeben',
+  released:
+    'Kein Bus nötig, Plätze und Wartelistenplätze aus dem Schichtplan sind freigegeben',
   booked: { to_work: '{{time}} ab {{stop}}', to_home: 'Heimfahrt {{time}}' },
   chosen: {
     to_work: 'Ihre Hinfahrt um {{time}} bleibt gebucht',

@@ -8,7 +8,8 @@ export const roster: Words['roster'] = {
   week: 'Semana del {{date}}',
   line: '{{days}}: {{text}}',
   duty: { off: 'libre', no_bus: 'sin bus' },
-  released: 'No necesitas bus, así que se anula cualquier plaza o espera del cuadrante',
+  released:
+    'No necesitas bus, así que se anula cualquier plaza o espera del cuadrante',
   booked: { to_work: '{{time}} desde {{stop}}', to_home: 'vuelta {{time}}' },
   chosen: {
     to_work: 'Conservas tu ida de las {{time}}',
