@@ -10,14 +10,14 @@ import { createPhone, pass, tap } from './support/phone';
 const button = (name: string) => screen.getByRole('button', { name });
 
 async function openNightShift() {
-  const { open, site } = createPhone();
+  const { open, site, server } = createPhone();
   const out = site.addTrip('2027-01-12 21:00');
   site.addTrip('2027-01-12 22:15', { direction: 'to_home' });
   const back = site.addTrip('2027-01-13 06:15', { direction: 'to_home' });
   await open();
   await tap('Book');
   await tap('Pickup 21:18');
-  return { site, out, back };
+  return { site, server, out, back };
 }
 
 test('the trip home is offered across midnight, and never ticked for the rider', async () => {
@@ -60,6 +60,17 @@ test('losing the trip home keeps the trip to work, and says so', async () => {
 
   expect(site.bookings).toMatchObject([{ tripId: out.id }]);
   expect(screen.getByText(/but not the trip home: Trip full/)).toBeVisible();
+});
+
+test('a full trip home leads to its waiting list, and back', async () => {
+  const { server, back } = await openNightShift();
+  back.seatsLeft = 0;
+  await server.emit('trips:changed');
+  await tap(/Add the trip home/);
+  await tap('Join the waiting list');
+  expect(screen.getByText('You are 1st in line')).toBeVisible();
+  await tap('Back');
+  expect(screen.getByRole('button', { name: 'Book' })).toBeVisible();
 });
 
 test('both ends of a trip home can change, also in a build without a map', async () => {

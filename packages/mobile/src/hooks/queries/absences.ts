@@ -8,6 +8,7 @@ import {
 } from '@shiftline/shared/contracts/absences';
 import { isAwayOn, seatsDuring } from '@shiftline/shared/rules/absences';
 import { useApi } from '../../context/SessionContext';
+import { refresh } from '../../services/cacheUpdates';
 import { KEPT_OFFLINE, queryKeys } from '../../services/queryKeys';
 import { readBookings } from './bookings';
 import { useConfirmedCall } from './confirmedCall';
@@ -27,10 +28,7 @@ export function useAbsences() {
 
 function useRefreshSeats() {
   const client = useQueryClient();
-  return () => {
-    for (const queryKey of [queryKeys.bookings, queryKeys.trips])
-      void client.invalidateQueries({ queryKey });
-  };
+  return () => refresh(client, queryKeys.bookings, queryKeys.trips);
 }
 
 /** The absence that covers these dates, with what became of their seats. */

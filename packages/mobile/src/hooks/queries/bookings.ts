@@ -22,6 +22,7 @@ import { useDevice } from '../../context/DeviceContext';
 import { useApi } from '../../context/SessionContext';
 import { UnconfirmedError } from '../../helpers/errors';
 import { i18n } from '../../i18n/i18n';
+import { refresh } from '../../services/cacheUpdates';
 import { KEPT_OFFLINE, queryKeys } from '../../services/queryKeys';
 import { findPlaced, placeSeat } from '../../services/seatChanges';
 import { useToday } from '../useClock';
@@ -122,8 +123,7 @@ export function useSeatMutation<Input, Reply>(
     onSettled(_, error) {
       if (error instanceof UnconfirmedError)
         client.setQueryData(UNCONFIRMED_KEY, Date.now());
-      void client.invalidateQueries({ queryKey: queryKeys.trips });
-      void client.invalidateQueries({ queryKey: queryKeys.bookings });
+      refresh(client, queryKeys.trips, queryKeys.bookings);
     },
   });
 }

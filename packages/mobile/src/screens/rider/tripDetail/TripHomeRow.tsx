@@ -1,5 +1,7 @@
-// The suggested trip home, as a row with whatever control adds it.
+// The suggested trip home, as a row with whatever control adds it. A full one
+// opens instead, for its waiting list and other buses.
 
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { timeAtStop } from '@shiftline/shared/rules/trips';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,6 +23,7 @@ interface Props extends Omit<ComponentProps<typeof OutlinedRow>, 'title'> {
 
 export function TripHomeRow({ outbound, home, ...control }: Props) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const format = useFormat();
   const pickupAt = timeAtStop(home.trip.departAt, home.pickup);
   const date = format.dateOf(pickupAt);
@@ -37,7 +40,14 @@ export function TripHomeRow({ outbound, home, ...control }: Props) {
       })}
       {...(home.trip.seatsLeft > 0
         ? control
-        : { trailing: <Pill label={t('booking.obstacle.full')} /> })}
+        : {
+            chevron: true,
+            trailing: <Pill label={t('booking.obstacle.full')} />,
+            onPress: () =>
+              navigation.dispatch(
+                StackActions.push('TripDetail', { tripId: home.trip.id })
+              ),
+          })}
     />
   );
 }
