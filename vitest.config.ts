@@ -1,5 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
+import { slowFirst } from './test/slowFirst';
 
 export default defineConfig({
   test: {
@@ -11,6 +12,17 @@ export default defineConfig({
     isolate: false,
     // More than four would use up PostgreSQL's default 100 connections.
     maxWorkers: Math.min(availableParallelism(), 4),
+    sequence: {
+      sequencer: slowFirst([
+        'operations/month',
+        'access/malformed',
+        'access/routes',
+        'operations/outages',
+        'operations/killedServer',
+        'operations/demo',
+        'model/sequences',
+      ]),
+    },
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 15_000 } },

@@ -14,6 +14,26 @@ const MAC_APPS = ['Chromium', 'Google Chrome'].map(
   name => `/Applications/${name}.app/Contents/MacOS/${name}`
 );
 
+const DISABLED_FEATURES = [
+  // Each new window would spend a second of CPU on its address bar's popups.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // This list replaces Playwright's, so it repeats the features that call
+  // Google or disturb a test.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 export function launchChromium() {
   const onPath = (process.env.PATH ?? '')
     .split(delimiter)
@@ -26,6 +46,11 @@ export function launchChromium() {
     );
   return chromium.launch({
     executablePath,
-    args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'],
+    args: [
+      '--disable-gpu',
+      '--disable-quic',
+      '--font-render-hinting=none',
+      `--disable-features=${DISABLED_FEATURES.join()}`,
+    ],
   });
 }
