@@ -1,6 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
-import { slowFirst } from './test/slowFirst';
+import { slowFirst } from './test/slowFirst.ts';
 
 export default defineConfig({
   test: {

@@ -1,15 +1,18 @@
 // `npm run test:browser`: Vitest runs the tests, and Playwright drives Chromium.
 
+import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
+import { slowFirst } from '../slowFirst.ts';
 
 export default defineConfig({
   root: fileURLToPath(new URL('../..', import.meta.url)),
   test: {
     include: ['test/browser/**/*.test.ts'],
     globalSetup: 'test/browser/support/pageBuilder.ts',
-    // Much of a test is waiting for the next position, so two share two cores.
-    maxWorkers: 2,
+    // Much of a test is waiting, so a core has room for a server and a browser.
+    maxWorkers: Math.min(availableParallelism(), 4),
+    sequence: { sequencer: slowFirst(['phoneAccess', 'acceptance/tracking']) },
     // The sheet reader is a child process, which inherits these.
     execArgv: ['--import', 'tsx'],
     // A shared CI machine can stall a page. The report marks each retry.

@@ -19,7 +19,8 @@ export const occurring = (needles: unknown[], text: string) =>
 const homePointsOf = (...people): number[] =>
   people.flatMap(({ homeLat, homeLng }) => [homeLat, homeLng]);
 
-async function textOf(body: unknown): Promise<string> {
+/** A workbook gives its cells, since its bytes hold the time of writing. */
+export async function textOf(body: unknown): Promise<string> {
   if (!Buffer.isBuffer(body)) return JSON.stringify(body);
   if (body.toString('latin1', 0, 2) !== 'PK') return body.toString();
   const { worksheets } = await openXlsx(body);

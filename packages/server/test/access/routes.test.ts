@@ -6,7 +6,7 @@ import { describe, expect, test } from 'vitest';
 import { signAccessToken } from '../../src/services/people/auth/accessTokens';
 import { START } from '../support/testServer';
 import { idPathsOf, indexUsing, valueAt, withValue } from './fields';
-import { occurring, startNeighbours } from './neighbours';
+import { occurring, startNeighbours, textOf } from './neighbours';
 import { ROUTES, RULES } from './rules';
 
 const { server, ours, theirs, attempt } = await startNeighbours();
@@ -126,7 +126,7 @@ describe.each(ROUTES)('$name', route => {
           body:
             status === 201
               ? 'created'
-              : JSON.stringify(body).replaceAll(id, 'id'),
+              : (await textOf(body)).replaceAll(id, 'id'),
         };
       };
 
