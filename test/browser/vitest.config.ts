@@ -12,7 +12,9 @@ export default defineConfig({
     globalSetup: 'test/browser/support/pageBuilder.ts',
     // Much of a test is waiting, so a core has room for a server and a browser.
     maxWorkers: Math.min(availableParallelism(), 4),
-    sequence: { sequencer: slowFirst(['phoneAccess', 'acceptance/tracking']) },
+    // Loading the server for each file would take a quarter of the run.
+    isolate: false,
+    sequence: { sequencer: slowFirst(['phoneAccess']) },
     // The sheet reader is a child process, which inherits these.
     execArgv: ['--import', 'tsx'],
     // A shared CI machine can stall a page. The report marks each retry.

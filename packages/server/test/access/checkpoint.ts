@@ -12,15 +12,17 @@ export async function createCheckpoint({ db }) {
     .filter(table => !NOT_DATA.includes(table));
 
   function reader(name: string, valueOf: (table: string) => string) {
+    const selects = tables.map(
+      table => `SELECT ${valueOf(table)} FROM ${table} t`
+    );
     const select = statement({
       name,
       params: [],
-      row: z.object({ value: z.string().nullable() }),
-      text: tables
-        .map(table => `SELECT ${valueOf(table)} AS value FROM ${table} t`)
-        .join(' UNION ALL '),
+      row: z.object({ list: z.array(z.string().nullable()) }),
+      // One row, because the test server checks each against its schema.
+      text: `SELECT ARRAY(${selects.join(' UNION ALL ')})::text[] AS list`,
     });
-    return async () => (await select(db, {})).map(({ value }) => value);
+    return async () => (await select(db, {}))[0].list;
   }
   const readRows = reader('every-row', table => `'${table} ' || t::text`);
   // Far quicker than the rows: xmin is the transaction that wrote each.

@@ -172,7 +172,7 @@ test('of removing a route and adding a trip to it, only one succeeds', async () 
 test('another organisation’s routes and stops don’t exist', async () => {
   const { admin, toWork } = await createSite(ctx);
   const other = await createSite(ctx);
-  const { list, create, ...byId } = adminRoutesApi;
+  const { list, pairs, create, ...byId } = adminRoutesApi;
   const stolen = { ...EAST.stops[0], id: other.toWork.stops[0].id };
   const replies = await Promise.all([
     ...Object.values(byId).map(endpoint =>
@@ -186,4 +186,5 @@ test('another organisation’s routes and stops don’t exist', async () => {
   ]);
   expect(new Set(replies.map(({ status }) => status))).toEqual(new Set([404]));
   expect((await ok(admin, list)).total).toBe(2);
+  expect((await ok(admin, pairs)).total).toBe(1);
 });

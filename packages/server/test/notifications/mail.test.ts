@@ -201,6 +201,9 @@ test('template syntax in a name or note stays text everywhere', async () => {
   const admin = await site.addUser('admin', { fullName: `Ada ${odd}` });
   const rider = await site.addUser('rider', { fullName: `Mei ${odd}` });
   const request = await site.ask({}, rider);
+  expect(await site.noticesOf(admin)).toMatchObject([
+    { title: `Mei ${odd} asks for an extra trip` },
+  ]);
   await site.decline(request, admin, { note: odd });
   const refusal = await site.approve(request, site.admin);
   await sweepAfter(1);
@@ -209,7 +212,7 @@ test('template syntax in a name or note stays text everywhere', async () => {
     `Ada ${odd} has already declined this request`
   );
   expect(await site.noticesOf(admin)).toMatchObject([
-    { title: `Mei ${odd} asks for an extra trip` },
+    { title: `Mei ${odd}’s request was declined` },
   ]);
   expect(await site.noticesOf(rider)).toMatchObject([
     { body: `Fri 15 Jan at 18:15\nTo home · Market Square\n“${odd}”` },

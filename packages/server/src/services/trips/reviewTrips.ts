@@ -13,6 +13,7 @@ import { BookingEntity } from '../../db/entities/Booking';
 import { RosterDayEntity } from '../../db/entities/RosterDay';
 import { TripEntity } from '../../db/entities/Trip';
 import { byId, idsOf } from '../../lib/collections';
+import { notFound } from '../../lib/refusal';
 import type { Context, Tenant } from '../context';
 import {
   reviewOfSeats,
@@ -83,9 +84,12 @@ export async function previewCancellation(
   { orgId }: Tenant,
   cancellation: TripCancellation
 ): Promise<Review> {
-  const { tripIds, displaced } = cancellation;
+  const { tripIds, displaced = [] } = cancellation;
   const chosen = await ctx.db.findBy(TripEntity, { orgId, id: Any(tripIds) });
   const trips = await checkCancellation(ctx, { orgId }, chosen, cancellation);
+  const ids = displaced.map(({ bookingId }) => bookingId);
+  const known = await ctx.db.countBy(BookingEntity, { orgId, id: Any(ids) });
+  if (known < new Set(ids).size) throw notFound('booking');
   const fates = trips.map((trip): TripFate => ({
     ...trip,
     outcome: 'lost',
