@@ -3,6 +3,7 @@
 import { settingsApi } from '@shiftline/shared/contracts/admin/settings';
 import { timetablesApi } from '@shiftline/shared/contracts/admin/timetables';
 import { test } from 'vitest';
+import { loseNextReply } from './support/loseNextReply';
 import {
   chooseAction,
   fillIn,
@@ -18,7 +19,7 @@ const product = await startProduct();
 test('a new time from Monday and a day’s cover show in the list, and can be undone', async () => {
   const site = await createSite(product);
   await site.addUser('driver', { fullName: 'Ines Duarte' });
-  await product.as(site.admin).call(timetablesApi.create, {
+  const timetable = await product.as(site.admin).call(timetablesApi.create, {
     body: {
       routeId: site.toWork.id,
       driverId: site.driver.id,
@@ -54,6 +55,12 @@ test('a new time from Monday and a day’s cover show in the list, and can be un
   await submit(page, 'Save changes');
   await expect(row).not.toContainText('07:20');
   await expect(row).toContainText('Tomas Berger from Wed 13 Jan');
+
+  await chooseAction(page, 'North line 07:00', 'Remove');
+  await loseNextReply(page, `/admin/timetables/${timetable.id}`);
+  await press(dialog, 'Remove timetable');
+  await expect(dialog).toContainText('No connection');
+  await submit(page, 'Remove timetable');
 });
 
 test('a cancelled trip’s riders move with it or afterwards, and a silent bus says so', async () => {
@@ -82,6 +89,27 @@ test('a cancelled trip’s riders move with it or afterwards, and a silent bus s
   await chooseAction(page, 'Nadia Haddad', 'Move to another trip');
   await submit(page, 'Move 1 rider', { 'New trip': /North line/ });
   await expect(rowWith(page, 'Nadia Haddad')).toContainText('Rebooked');
+});
+
+test('riders of several cancelled trips move, and not onto one of those', async () => {
+  const site = await createSite(product);
+  const tripAt = (time: string) => site.addTrip(berlin(`2027-01-12 ${time}`));
+  await site.addBooking(await tripAt('06:00'));
+  await site.addBooking(await tripAt('06:30'), site.manager);
+  await tripAt('07:00');
+  const page = await product.openPortal(site.admin, { path: '/trips' });
+  const dialog = page.getByRole('dialog');
+  const riders = { '06:00': 'Mei Tanaka', '06:30': 'Nadia Haddad' };
+  for (const time in riders)
+    await rowWith(page, time).getByRole('checkbox').check();
+  await press(page, 'Cancel 2 trips');
+  for (const [time, name] of Object.entries(riders)) {
+    await dialog.getByRole('button', { name: time }).click();
+    await fillIn(dialog, { [`Seat of ${name}`]: /North line/ });
+  }
+  await expect(dialog).toContainText(/Seats moved2.*Seats lost0/);
+  await submit(page, 'Cancel 2 trips');
+  await expect(rowWith(page, '07:00')).toContainText('2/40');
 });
 
 test('Settings shows a colleague’s change, and refuses half a minute', async () => {

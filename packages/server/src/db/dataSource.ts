@@ -25,6 +25,7 @@ import { AddOperators } from './migrations/1799366400044-AddOperators';
 import { ChooseLanguages } from './migrations/1799366400045-ChooseLanguages';
 import { KeepFailedRides } from './migrations/1799366400048-KeepFailedRides';
 import { KeepRelievedPlates } from './migrations/1799366400049-KeepRelievedPlates';
+import { TimeFirstStops } from './migrations/1799366400059-TimeFirstStops';
 
 const MIGRATION_LOCK = 5_100_510;
 
@@ -65,6 +66,7 @@ export const createDataSource = (
       ChooseLanguages,
       KeepFailedRides,
       KeepRelievedPlates,
+      TimeFirstStops,
     ],
     // Selects gen_random_uuid(), which PostgreSQL 13 and later have built in.
     uuidExtension: 'pgcrypto',

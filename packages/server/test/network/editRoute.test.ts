@@ -259,6 +259,18 @@ test('of two edits made from the same stops, the later is refused', async () => 
   expect(await read()).toEqual(saved.body);
 });
 
+test('an edit that is sent again after a lost reply isn’t taken for a colleague’s', async () => {
+  const { admin, toWork: params } = await createSite(ctx);
+  const { stops, stopsVersion } = await ok(admin, adminRoutesApi.get, {
+    params,
+  });
+  const { id, ...market } = stops[2];
+  const library = { ...market, name: 'Library', replaces: [id] };
+  const body = { stops: stops.with(2, library), stopsVersion };
+  const save = () => ok(admin, adminRoutesApi.update, { params, body });
+  expect(await save()).toEqual(await save());
+});
+
 test('an edit waits for a rider who is booking before it locks their trip', async () => {
   const { admin, rider, toWork, addTrip } = await createSite(ctx);
   const trip = await addTrip(TOMORROW);

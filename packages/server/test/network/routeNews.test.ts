@@ -1,6 +1,10 @@
 // What drivers, riders without seats and the admin learn of a route edit.
 
 import { adminRoutesApi } from '@shiftline/shared/contracts/admin/routes';
+import { adminTripsApi } from '@shiftline/shared/contracts/admin/trips';
+import { bookingsApi } from '@shiftline/shared/contracts/bookings';
+import { isStranded } from '@shiftline/shared/rules/stranded';
+import { conditionOf } from '@shiftline/shared/rules/tripCondition';
 import { expect, test } from 'vitest';
 import { openPlant } from '../roster/plant';
 import { importingSite, shift } from '../sheets/importing';
@@ -26,6 +30,45 @@ test('without the first stop, the driver and the riders get one time for the nex
       expect.stringContaining('Wed 13 Jan at 07:09 from Mill Lane'),
     ]);
 });
+
+test.each(['removed', 'closed'])(
+  'with the first stop %s, a start is late only after the time of the next',
+  async how => {
+    const site = roadworks(server, await createSite(server));
+    const { admin, rider } = site;
+    const params = await site.addTrip(berlin('2027-01-13 07:00'));
+    await site.addBooking(params);
+    const [depot, mill, ...rest] = site.toWork.stops;
+    await (how === 'removed'
+      ? edit(site, { stops: [mill, ...rest] })
+      : site.close({ stopId: depot.id, replacementStopId: mill.id }));
+
+    async function alarmsAt(time: string) {
+      const now = berlin(`2027-01-13 ${time}`);
+      server.clock.set(now);
+      await server.runJobs();
+      const query = { status: 'not_started' };
+      return [
+        conditionOf(await ok(admin, adminTripsApi.get, { params }), now),
+        (await ok(admin, adminTripsApi.list, { query })).total,
+        server.mailer.sent.filter(({ to }) => to === admin.email).length,
+        isStranded((await ok(rider, bookingsApi.list)).items[0], now),
+      ];
+    }
+    expect(await alarmsAt('07:10')).toEqual([
+      { kind: 'scheduled' },
+      0,
+      0,
+      false,
+    ]);
+    expect(await alarmsAt('07:19')).toEqual([
+      { kind: 'not_started', minutes: 10 },
+      1,
+      1,
+      true,
+    ]);
+  }
+);
 
 test('a driver on the road and a rider with no seat hear of a replaced stop', async () => {
   const site = roadworks(server, await runningTrip(server));

@@ -242,3 +242,18 @@ test('a line is one row of the invoice, whatever its routes are or were called',
     'Line 1',
   ]);
 });
+
+test('a bus that never came isn’t turned into the office’s cancellation by tidying up', async () => {
+  const trips = [
+    await planned('11 05:00'),
+    await planned('12 02:45'),
+    await planned('12 05:00'),
+  ];
+  await desk.ok(adminTripsApi.cancelMany, {
+    tripIds: trips.map(({ id }) => id),
+  });
+  expect(await desk.ok(reportsApi.get, JANUARY)).toMatchObject({
+    totals: { cancelledTrips: 3 },
+    operators: [{ neverStarted: 2, cancelled: 1 }],
+  });
+});

@@ -229,3 +229,26 @@ test('the search and the shifts’ coverage know of a planned change', async () 
     { fromDate: MONDAY, times: [], isGap: true },
   ]);
 });
+
+test('a script retimes from a date and closes a stop, with only the promised fields', async () => {
+  const seats = [];
+  for (const day of [17, 18, 19, 20])
+    seats.push(await desk.addBooking(await tripOn(`2027-01-${day}`)));
+  await desk.ok(
+    { method: 'put', path: `/admin/timetables/${timetable.id}` },
+    { ...daily, departTime: '05:30', applyFrom: '2027-01-18' }
+  );
+  const closure = {
+    stopId: desk.toWork.stops[2].id,
+    replacementStopId: desk.toWork.stops[3].id,
+    fromDate: '2027-01-19',
+    untilDate: '2027-01-19',
+  };
+  expect(
+    await desk.ok({ method: 'post', path: '/admin/stop-closures' }, closure)
+  ).toMatchObject({ ...closure, id: expect.any(String) });
+  const pickups = (await Promise.all(seats.map(desk.seatNow))).map(seat =>
+    localTime(seat.pickupAt, 'Europe/Berlin')
+  );
+  expect(pickups).toEqual(['05:28', '05:48', '05:57', '05:48']);
+});

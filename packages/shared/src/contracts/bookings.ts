@@ -94,6 +94,7 @@ export const bookingSchema = z.object({
   tripStatus: tripStatusSchema,
   ...tripSchema.pick({
     plate: true,
+    firstStopMin: true,
     cutShort: true,
     problem: true,
     closedStops: true,

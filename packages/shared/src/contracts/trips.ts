@@ -29,6 +29,8 @@ export const tripSchema = z.object({
   plate: z.string(),
   driverId: idSchema,
   departAt: instantSchema,
+  /** From then to its first stop, usually 0. A phone's saved copy may lack it. */
+  firstStopMin: z.number().int().optional(),
   /** When it is due at its last stop. */
   finishAt: instantSchema,
   shiftDate: dateSchema,

@@ -66,6 +66,7 @@ type Seat = Pick<
   | 'dropOffStopId'
   | 'tripStatus'
   | 'departAt'
+  | 'firstStopMin'
   | 'problem'
   | 'cutShort'
 >;

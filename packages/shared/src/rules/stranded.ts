@@ -7,7 +7,7 @@ import { minutesBehind } from './progress';
 import { addMinutes, millis, type Time } from './time';
 import { hasReached, isOpenStatus } from './trips';
 
-/** Minutes after departure from which a trip that hasn't started is… */
+/** Minutes after `dueToStart` from which a trip that hasn't started is… */
 export const LATE_START_MIN = {
   /** …shown as late. A driver may tap Start while pulling away. */
   shown: 2,
@@ -20,6 +20,7 @@ export const LATE_START_MIN = {
 interface TripState {
   status: TripStatus;
   departAt: Time;
+  firstStopMin?: number;
   problem: TripProblem | null;
   cutShort?: boolean;
 }
@@ -34,14 +35,23 @@ export const hasStopped = (trip: Pick<TripState, 'problem' | 'cutShort'>) =>
 export const hasStoppedSql = (trip: string) =>
   `(${trip}.problem ->> 'kind' = 'broken_down' OR ${trip}."cutShort")`;
 
+/** Its time at its first stop. `dueToStartSql` agrees. */
+export const dueToStart = (
+  trip: Pick<TripState, 'departAt' | 'firstStopMin'>
+) => addMinutes(trip.departAt, trip.firstStopMin ?? 0);
+
+export const dueToStartSql = (trip: string) =>
+  `(${trip}."departAt" + ${trip}."firstStopMin" * interval '1 min')`;
+
 /** How late a trip that hasn't started is. Null until that is worth saying. */
 export const minutesLateToStart = (
-  { status, departAt }: Omit<TripState, 'problem'>,
+  trip: Omit<TripState, 'problem'>,
   now: Time,
   from = LATE_START_MIN.shown
 ): number | null =>
-  status === 'scheduled' && hasReached(now, addMinutes(departAt, from))
-    ? minutesBehind(departAt, now)
+  trip.status === 'scheduled' &&
+  hasReached(now, addMinutes(dueToStart(trip), from))
+    ? minutesBehind(dueToStart(trip), now)
     : null;
 
 export const hasFailed = (trip: TripState, now: Time) =>

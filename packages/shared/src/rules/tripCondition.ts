@@ -54,7 +54,7 @@ const UNEVENTFUL = ['scheduled', 'running', 'on_time', 'early', 'late'];
 
 type TripState = Pick<
   Trip,
-  'status' | 'departAt' | 'startedAt' | 'cutShort' | 'problem'
+  'status' | 'departAt' | 'firstStopMin' | 'startedAt' | 'cutShort' | 'problem'
 >;
 
 function measuredCondition(

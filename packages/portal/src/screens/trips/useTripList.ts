@@ -19,7 +19,7 @@ const urlSchema = tripListQuery.omit({ from: true, to: true }).extend({
 });
 export type TripPeriod = Pick<z.infer<typeof urlSchema>, 'view' | 'date'>;
 
-export function periodDates({ view, date }: TripPeriod) {
+function periodDates({ view, date }: TripPeriod) {
   if (view !== 'week') return { from: date, to: date };
   const monday = startOfWeek(date);
   return { from: monday, to: addDays(monday, 6) };

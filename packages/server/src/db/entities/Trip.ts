@@ -67,8 +67,12 @@ export class TripEntity {
   @Column('jsonb', { default: [] }) handovers!: { after: string | null }[];
   @EnumColumn('direction', directionSchema.options) direction!: Direction;
   @InstantColumn() departAt!: Date;
+  /** Above 0 when the stop that it used to leave from is removed or closed. */
+  @Column('int', { default: 0 }) firstStopMin!: number;
   /** When it is due at its last stop. */
   @InstantColumn() finishAt!: Date;
+  /** When it was last cancelled. */
+  @InstantColumn({ nullable: true }) cancelledAt!: Date | null;
   @Column('date') shiftDate!: string;
   @EnumColumn('trip_status', tripStatusSchema.options, { default: 'scheduled' })
   status!: TripStatus;

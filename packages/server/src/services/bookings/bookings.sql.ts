@@ -23,7 +23,7 @@ export const selectBookings = (source: string) => `
     b."meetingPoint", b."dropOffStopId", b."destinationName", b.direction,
     b."shiftDate", b."cancelCause", t."routeId", t."routeName", t.plate,
         t."relievedPlates", b.excused, t."cutShort", t.problem, ${BUS_LEFT_AT} AS "busLeftAt",
-    t.status AS "tripStatus", ${isoText('t', 'departAt', 'finishAt')},
+    t.status AS "tripStatus", t."firstStopMin", ${isoText('t', 'departAt', 'finishAt')},
     ${isoText('b', 'createdAt', 'checkedInAt', 'pickupAt', 'arriveAt')}
   FROM ${source} b JOIN stops s ON s.id = b."stopId" JOIN trips t ON t.id = b."tripId"`;
 
@@ -90,6 +90,7 @@ export const updateTripTimes = statement({
   text: `
     WITH trip AS (
       UPDATE trips SET revision = revision + 1,
+        "firstStopMin" = (SELECT min("offsetMin") FROM ${stopsOfTripSql('trips')}),
         "finishAt" = "departAt" + (
           SELECT max("offsetMin") * interval '1 min' FROM ${stopsOfTripSql('trips')})
       WHERE "orgId" = $orgId AND id = ANY($tripIds) AND status IN ('scheduled', 'started')

@@ -10,7 +10,7 @@ import {
 } from '@shiftline/shared/rules/closedStops';
 import { metresBetween } from '@shiftline/shared/rules/geo';
 import { boardingStops, twinOf } from '@shiftline/shared/rules/stops';
-import { hasFailed } from '@shiftline/shared/rules/stranded';
+import { dueToStart, hasFailed } from '@shiftline/shared/rules/stranded';
 import { addMinutes, millis } from '@shiftline/shared/rules/time';
 import { timeAtStop } from '@shiftline/shared/rules/trips';
 import { Any } from 'typeorm';
@@ -24,7 +24,7 @@ type Target = Pick<
   Sendable<Trip>,
   'id' | 'routeId' | 'status' | 'departAt' | 'startedAt'
 > &
-  Pick<Trip, 'problem'> &
+  Pick<Trip, 'problem' | 'firstStopMin'> &
   HasClosedStops;
 
 /** An estimate is as old as the last position. */
@@ -41,10 +41,10 @@ function isStillToCome(
   const visit = track?.run.visits[index];
   if (visit) return !visit.passed;
   const seconds = track?.estimates[index];
-  const leftAt = Math.max(millis(trip.departAt), millis(trip.startedAt ?? 0));
+  const lateMs = millis(trip.startedAt ?? 0) - millis(dueToStart(trip));
   const dueAt = seconds
     ? addMinutes(trip.departAt, seconds / 60)
-    : timeAtStop(leftAt, stop);
+    : timeAtStop(millis(trip.departAt) + Math.max(0, lateMs), stop);
   return addMinutes(dueAt, ESTIMATE_HOLDS_MIN) >= now;
 }
 

@@ -5,10 +5,12 @@ import { createHash } from 'node:crypto';
 import type {
   AdminRoute,
   adminRoutesApi,
+  RouteChange,
   RouteSummary,
+  StopInput,
 } from '@shiftline/shared/contracts/admin/routes';
 import type { QueryOf } from '@shiftline/shared/contracts/endpoint';
-import type { Route } from '@shiftline/shared/contracts/routes';
+import type { Route, Stop } from '@shiftline/shared/contracts/routes';
 import { Any, In } from 'typeorm';
 import { RouteEntity } from '../../db/entities/Route';
 import { UserEntity } from '../../db/entities/User';
@@ -134,10 +136,28 @@ export async function readAdminRoute(
   return { ...route, ...found(summary, 'route'), stopsVersion, stopUse };
 }
 
-export const stopsVersionOf = ({ stops }: Route): string =>
+const stopsVersionOf = ({ stops }: Route): string =>
   createHash('sha256').update(JSON.stringify(stops)).digest('base64url');
 
-export function refuseStaleStops(route: Route, versionRead?: string): void {
-  if (versionRead !== undefined && versionRead !== stopsVersionOf(route))
-    throw conflict('stops_changed');
+const isSavedAs = (input: StopInput, stop: Stop | undefined) =>
+  (
+    ['name', 'lat', 'lng', 'offsetMin', 'meetingPoint', 'atWorkplace'] as const
+  ).every(
+    field =>
+      input[field] === undefined ||
+      (input[field] || null) === (stop?.[field] || null)
+  );
+
+/** Refuses stops that were edited from an old version, unless they are the saved ones. */
+export function stopsToSave(
+  route: Route,
+  { stops, stopsVersion }: RouteChange
+): StopInput[] {
+  if (stopsVersion === undefined || stopsVersion === stopsVersionOf(route))
+    return stops ?? route.stops;
+  const isRepeat =
+    stops?.length === route.stops.length &&
+    stops.every((input, index) => isSavedAs(input, route.stops[index]));
+  if (!isRepeat) throw conflict('stops_changed');
+  return route.stops;
 }

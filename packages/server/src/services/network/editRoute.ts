@@ -12,7 +12,7 @@ import { recordActivity } from '../activity/recordActivity';
 import type { Caller, Context, Handler } from '../context';
 import { describeSeats } from '../notifications/review';
 import { changeSetup } from '../organisations/lockSetup';
-import { readAdminRoute, refuseStaleStops } from './adminRoutes';
+import { readAdminRoute, stopsToSave } from './adminRoutes';
 import { copyToTrips, lockComingTrips, selectComingTrips } from './comingWork';
 import { describeStopEdits } from './describeStopEdits';
 import { notifyOfHomeStops } from './homeStopNews';
@@ -36,9 +36,8 @@ export async function editRoute(
   await changeSetup(ctx, caller, async tx => {
     const route = await lockRoute(tx, caller, id);
     if (route.archived) throw conflict('archived');
-    refuseStaleStops(route, change.stopsVersion);
     const { name = route.name, pairedRouteId = route.pairedRouteId } = change;
-    const plan = planStops(route, change.stops ?? route.stops);
+    const plan = planStops(route, stopsToSave(route, change));
     const stopEdits = describeStopEdits(route.stops, plan);
     const edits = [...stopEdits];
     let seats: Wordable = '';

@@ -13,7 +13,7 @@ import type { TripEntity } from '../../db/entities/Trip';
 import { UserEntity } from '../../db/entities/User';
 import { conflict } from '../../lib/refusal';
 import type { Caller, Context } from '../context';
-import { refuseStaleStops } from './adminRoutes';
+import { stopsToSave } from './adminRoutes';
 import { selectComingTrips } from './comingWork';
 import { readUsualStops, type AddressedStopNews } from './homeStopNews';
 import { planStops, stopInPlaceOf, type StopPlan } from './planStops';
@@ -129,8 +129,7 @@ export async function previewRouteEdit(
   change: RouteChange
 ): Promise<RouteReview> {
   const route = await readRoute(ctx, caller, id);
-  refuseStaleStops(route, change.stopsVersion);
-  const plan = planStops(route, change.stops ?? route.stops);
+  const plan = planStops(route, stopsToSave(route, change));
   const { trips, displaced } = await planRouteEdit(ctx, caller, route, plan);
 
   const withoutReturn: RouteReview['withoutReturn'] = [];

@@ -1,6 +1,11 @@
 // Mails the transport desk at once about breakdowns, safety and overdue starts.
 
-import { isBrokenDown, LATE_START_MIN } from '@shiftline/shared/rules/stranded';
+import {
+  dueToStart,
+  dueToStartSql,
+  isBrokenDown,
+  LATE_START_MIN,
+} from '@shiftline/shared/rules/stranded';
 import { minutesBehind } from '@shiftline/shared/rules/progress';
 import { addMinutes, localTime } from '@shiftline/shared/rules/time';
 import { isTripOverSql } from '@shiftline/shared/rules/trips';
@@ -108,6 +113,7 @@ const selectLateStarts = ({ db }: Context, now: Date) =>
       since: addMinutes(now, -WORTH_SENDING_MIN),
       dueBy: addMinutes(now, -LATE_START_MIN.mailed),
     })
+    .andWhere(`${dueToStartSql('t')} <= :dueBy`)
     .andWhere(`NOT ${isTripOverSql('t', ':now')}`, { now })
     .andWhere('t.lateStartMailedFor IS DISTINCT FROM t.departAt');
 
@@ -132,7 +138,7 @@ async function mailLateStart(tx: Tx, id: string) {
     path: `/trips/${trip.id}`,
     facts: [
       phrase('mail.duty.overdue', {
-        minutes: minutesBehind(trip.departAt, now),
+        minutes: minutesBehind(dueToStart(trip), now),
       }),
       trip.problem && phrase('mail.duty.delayReported'),
       ...(await describeTrip(tx, trip)),

@@ -22,7 +22,7 @@ import {
 /** What each trip's result adds to a figure. */
 const FIGURES: Record<keyof Figures, string> = {
   trips: `status <> 'cancelled'`,
-  cancelledTrips: COUNTS_AS.cancelled,
+  cancelledTrips: `status = 'cancelled'`,
   cutShortTrips: COUNTS_AS.cutShort,
   seats: 'seats',
   booked: 'booked',
@@ -59,7 +59,7 @@ export const selectReport = statement({
     WITH result AS MATERIALIZED (
       SELECT "routeId", "routeName", direction, operator, "shiftDate", status, "departAt",
         "finishAt", "arrivedAt", "cutShort", "isExtra", "leftEarly", seats, booked, attended,
-        "noShows", "excusedNoShows", cancelled, "leftWaiting"
+        "noShows", "excusedNoShows", cancelled, "leftWaiting", "wasGivenUp"
       FROM (${resultsOf('trips t')} WHERE ${IN_RANGE}) whole
     ), daily AS (
       SELECT "routeId", direction, date_trunc('minute', "departAt" AT TIME ZONE $timezone) AS leaves,

@@ -10,6 +10,10 @@ import { bookingSchema } from '@shiftline/shared/contracts/bookings';
 import { tripSchema } from '@shiftline/shared/contracts/trips';
 import { isActiveSql } from '@shiftline/shared/rules/bookings';
 import { leftEarlySql } from '@shiftline/shared/rules/noShows';
+import {
+  dueToStartSql,
+  LATE_START_MIN,
+} from '@shiftline/shared/rules/stranded';
 import { isTripOverSql } from '@shiftline/shared/rules/trips';
 import { z } from 'zod';
 import { statement } from '../../db/statement';
@@ -18,6 +22,8 @@ const tripResult = reportTripSchema.extend({
   ...tripSchema.pick({ shiftDate: true, status: true }).shape,
   cutShort: z.boolean(),
   isExtra: z.boolean(),
+  /** It was cancelled only once its bus had failed to come. */
+  wasGivenUp: z.boolean(),
   leftEarly: z.boolean(),
   departAt: z.date(),
   finishAt: z.date(),
@@ -58,6 +64,8 @@ export const resultsOf = (source: string) => `
     SELECT t.id, t."routeId", t."routeName", t.direction, t.plate, t.operator, t."shiftDate",
       t.status, t."departAt", t."finishAt", t."startedAt", t."endedAt", t."cutShort",
       t."timetableDate" IS NULL AS "isExtra", counted.*,
+      t.status = 'cancelled' AND (t."cancelledAt" >= ${dueToStartSql('t')}
+        + interval '${LATE_START_MIN.stranded} min') IS TRUE AS "wasGivenUp",
       t."driverId", (SELECT "fullName" FROM users WHERE id = t."driverId") AS "driverName",
       CASE "noShows" WHEN 0 THEN 0 ELSE ${EXCUSED_NO_SHOWS} END AS "excusedNoShows",
       CASE t.status WHEN 'cancelled' THEN 0 ELSE t.capacity END AS seats,
@@ -70,11 +78,11 @@ export const resultsOf = (source: string) => `
         OR EXISTS (SELECT ${AT_EARLY_STOPS} AND status <> 'cancelled') END AS "leftEarly",
       coalesce(
         (SELECT "leftAt" FROM trip_stop_times WHERE "tripId" = t.id ORDER BY seq LIMIT 1),
-        CASE WHEN t."startedAt" IS NOT NULL THEN greatest(t."startedAt", t."departAt") END
+        CASE WHEN t."startedAt" IS NOT NULL THEN greatest(t."startedAt", ${dueToStartSql('t')}) END
       ) AS "leftAt",
       coalesce(
         (SELECT "plannedAt" FROM trip_stop_times
-         WHERE "tripId" = t.id AND seq = 1 AND "leftAt" IS NOT NULL), t."departAt"
+         WHERE "tripId" = t.id AND seq = 1 AND "leftAt" IS NOT NULL), ${dueToStartSql('t')}
       ) AS "dueToLeaveAt",
       (SELECT "arrivedAt" FROM trip_stop_times WHERE "tripId" = t.id
        ORDER BY seq DESC LIMIT 1) AS "arrivedAt"
@@ -95,8 +103,8 @@ export const COUNTS_AS: Record<keyof Tally, string> = {
   planned: 'NOT "isExtra"',
   extra: '"isExtra"',
   run: HAS_RUN,
-  cancelled: `status = 'cancelled'`,
-  neverStarted: `status = 'scheduled' AND ${IS_OVER}`,
+  cancelled: `status = 'cancelled' AND NOT "wasGivenUp"`,
+  neverStarted: `(status = 'scheduled' AND ${IS_OVER} OR "wasGivenUp")`,
   toRun: `status = 'scheduled' AND NOT ${IS_OVER}`,
   extraRun: `"isExtra" AND ${HAS_RUN}`,
   cutShort: '"cutShort"',

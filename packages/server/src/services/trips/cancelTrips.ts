@@ -27,7 +27,7 @@ export async function callOffTrips(
   await tx.db.update(
     TripEntity,
     { id: Any(tripIds) },
-    { status: 'cancelled', cancelledByHand }
+    { status: 'cancelled', cancelledByHand, cancelledAt: tx.clock.now() }
   );
   const seats = await releaseBookings(tx, tenant, { tripIds }, 'trip');
   tx.record(tenant, 'tripsCancelled', trips);

@@ -10,7 +10,10 @@ import type {
 } from '@shiftline/shared/contracts/admin/trips';
 import type { Page } from '@shiftline/shared/contracts/paging';
 import { addMinutes, addMonths } from '@shiftline/shared/rules/time';
-import { LATE_START_MIN } from '@shiftline/shared/rules/stranded';
+import {
+  dueToStartSql,
+  LATE_START_MIN,
+} from '@shiftline/shared/rules/stranded';
 import { searchPatterns } from '@shiftline/shared/rules/search';
 import {
   And,
@@ -88,7 +91,9 @@ async function selectTrips(ctx: Context, caller: Caller, query: TripListQuery) {
 
   const dueBy = addMinutes(ctx.clock.now(), -LATE_START_MIN.shown);
   if (status === 'not_started')
-    trips.andWhere({ status: 'scheduled', departAt: LessThanOrEqual(dueBy) });
+    trips
+      .andWhere({ status: 'scheduled', departAt: LessThanOrEqual(dueBy) })
+      .andWhere(`${dueToStartSql('trip')} <= :dueBy`, { dueBy });
   else whereGiven(trips, { status });
 
   await whereNamesMatch(trips, orgId, search);

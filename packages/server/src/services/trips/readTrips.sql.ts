@@ -10,7 +10,7 @@ import { OWN_ROUTE_IDS } from '../network/routes.sql';
 export const TRIP_COLUMNS = `t.id, t."routeId", t."routeName", t.direction,
   t."vehicleId", t.plate, t."driverId", t."shiftDate", t.status, t.capacity, t.waiting,
   t."seatsTaken", t.capacity - t."seatsTaken" AS "seatsLeft", t."cutShort", t.problem,
-  t."closedStops",
+  t."closedStops", t."firstStopMin",
   ${isoText('t', 'departAt', 'finishAt', 'startedAt', 'endedAt')}`;
 
 const SHARING = `CASE WHEN t."awaitsTakeOver" THEN 'awaits_take_over'

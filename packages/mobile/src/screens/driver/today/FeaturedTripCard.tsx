@@ -3,6 +3,7 @@
 import type { Trip } from '@shiftline/shared/contracts/trips';
 import { countCheckedIn } from '@shiftline/shared/rules/passengers';
 import { countdownMinutes } from '@shiftline/shared/rules/progress';
+import { dueToStart } from '@shiftline/shared/rules/stranded';
 import { MINUTE_MS } from '@shiftline/shared/rules/time';
 import { timeAtStop } from '@shiftline/shared/rules/trips';
 import { phrase } from '@shiftline/shared/words/phrase';
@@ -26,14 +27,14 @@ interface Props {
   onPress: () => void;
 }
 
-function useWhen({ status, departAt }: Trip): string {
+function useWhen(trip: Trip): string {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow(MINUTE_MS);
-  const minutes = countdownMinutes(departAt, now);
-  const minutesAgo = countdownMinutes(now, departAt);
+  const minutes = countdownMinutes(dueToStart(trip), now);
+  const minutesAgo = countdownMinutes(now, dueToStart(trip));
 
-  if (status === 'started') return t('driver.today.running');
+  if (trip.status === 'started') return t('driver.today.running');
   if (minutesAgo > 0) return t('driver.today.overdue', { minutes: minutesAgo });
   if (minutes === 0) return t('driver.today.leavesNow');
   if (minutes <= COUNT_DOWN_FROM_MIN)
