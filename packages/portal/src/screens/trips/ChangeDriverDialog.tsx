@@ -46,8 +46,7 @@ export function ChangeDriverDialog({
     soon.length > 0 ? { body: { tripIds: soon.map(({ id }) => id) } } : null
   );
   const reassign = useApiMutation(adminTripsApi.reassign, {
-    toast: ({ reassigned }) =>
-      `${countOf(reassigned, 'trip')} given to ${driver?.fullName}`,
+    toast: `${count} given to ${driver?.fullName}`,
   });
   const form = useSchemaForm({
     schema: adminTripsApi.reassign.body,

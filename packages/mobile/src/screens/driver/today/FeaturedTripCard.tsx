@@ -39,7 +39,7 @@ function useWhen(trip: Trip): string {
   if (minutes === 0) return t('driver.today.leavesNow');
   if (minutes <= COUNT_DOWN_FROM_MIN)
     return t('driver.today.leavesIn', { minutes });
-  return t('driver.today.next', { day: format.dayOf(departAt) });
+  return t('driver.today.next', { day: format.dayOf(trip.departAt) });
 }
 
 export function FeaturedTripCard({ trip, onPress }: Props) {
