@@ -24,6 +24,7 @@ export type ReaderReply =
 
 const HEAP_LIMIT_MB = 640;
 const LARGE_FILE = 2 * MEGABYTE;
+const LARGE_IMPORT_MS = 5 * MINUTE_MS;
 const TIME_LIMIT_MS = 2 * MINUTE_MS;
 
 let reader: ChildProcess | undefined;
@@ -66,9 +67,9 @@ async function run(task: ReaderTask): Promise<Sheet> {
     }
   } finally {
     clearTimeout(timeLimit);
-    // A large file leaves it holding memory that checking the rows now needs.
+    // A large file leaves it holding memory that the rest of the import needs.
     if (task.upload.content.length > LARGE_FILE && child.kill('SIGKILL'))
-      prepareReader();
+      setTimeout(prepareReader, LARGE_IMPORT_MS).unref();
   }
   // Running out of time or of memory both end it with a signal.
   throw child.signalCode

@@ -26,6 +26,7 @@ import {
 import { word } from '@shiftline/shared/words/word';
 import type { ImportJobEntity } from '../../db/entities/ImportJob';
 import type { ImportRowEntity } from '../../db/entities/ImportRow';
+import { createCache } from '../../lib/collections';
 import type { SheetRow } from '../../lib/sheets/readTable';
 
 /** What a row does, and the state of things that this rests on. */
@@ -34,17 +35,11 @@ export type RowResult = ImportRow & Effect & SheetRow;
 /** At Confirm, `shown` is what the preview said of it. */
 export type RowToCheck = SheetRow & { shown?: RowResult };
 
-const MAX_CACHED_TEXTS = 20_000;
-const texts = new Map<string, string>();
+const cachedText = createCache<string>(20_000);
 
 /** A sheet repeats few texts many times, and i18next is slow beside a look-up. */
-function wordOnce(text: Phrase): string {
-  const id = text.key + JSON.stringify(text.values);
-  if (texts.size > MAX_CACHED_TEXTS) texts.clear();
-  let worded = texts.get(id);
-  if (!worded) texts.set(id, (worded = word(text)));
-  return worded;
-}
+const wordOnce = (text: Phrase) =>
+  cachedText(text.key + JSON.stringify(text.values), () => word(text));
 
 type ProblemKey = keyof typeof imports.problems;
 

@@ -3,6 +3,7 @@
 import type { Direction } from '@shiftline/shared/contracts/fields';
 import type { Duty } from '@shiftline/shared/contracts/roster';
 import type { Route } from '@shiftline/shared/contracts/routes';
+import type { Hours } from '@shiftline/shared/contracts/shifts';
 import { dutyKey, shiftOfDuty } from '@shiftline/shared/rules/roster';
 import {
   SERVES_WITHIN_MIN,
@@ -21,7 +22,7 @@ import { defaultShiftDate } from '@shiftline/shared/rules/trips';
 import { Any } from 'typeorm';
 import { TimetableEntity } from '../../db/entities/Timetable';
 import { UserEntity } from '../../db/entities/User';
-import { addToGroup, idsOf, memoize } from '../../lib/collections';
+import { addToGroup, createCache, idsOf, memoize } from '../../lib/collections';
 import type { Context, Tenant } from '../context';
 import { findStop, readRoutePairs } from '../network/readRoutes';
 import {
@@ -30,7 +31,6 @@ import {
   readCalendar,
   type Calendar,
 } from '../shifts/calendar';
-import { readShifts } from '../shifts/shifts';
 import { lockBuses, selectBuses, type Bus } from './roster.sql';
 
 export type Rider = Pick<
@@ -73,6 +73,28 @@ export const lastDeparture = (span: ShiftSpan, direction: Direction) =>
   direction === 'to_work'
     ? span.startAt
     : span.endAt + SERVES_WITHIN_MIN * MINUTE_MS;
+
+const cachedSpan = createCache<WorkSpan>(5000);
+
+/** Timezone sums are slow, and each step of an import needs the same ones. */
+function workSpan(date: string, hours: Hours, calendar: Calendar) {
+  const { timezone, nightShiftEndsBy } = calendar;
+  const key = [
+    date,
+    hours.startTime,
+    hours.endTime,
+    timezone,
+    nightShiftEndsBy,
+  ];
+  return cachedSpan(key.join(), () => {
+    const span = shiftSpan(date, hours, timezone);
+    const shiftDates = {
+      to_work: defaultShiftDate(span.startAt - MINUTE_MS, 'to_work', calendar),
+      to_home: defaultShiftDate(span.endAt, 'to_home', calendar),
+    };
+    return { ...span, shiftDates };
+  });
+}
 
 /** One direction of a line. Its look-ups are worked out once for everyone. */
 function serviceOf(
@@ -151,7 +173,6 @@ export async function readRosterSite(
   supposing?: Supposition
 ) {
   const calendar = await readCalendar(ctx, tenant);
-  const shifts = await readShifts(ctx, tenant);
   const routeIds = new Set(riders.flatMap(({ routeId }) => routeId ?? []));
   const routes = await readRoutePairs(ctx, tenant, [...routeIds]);
   const buses = await (lock ? lockBuses : selectBuses)(ctx.db, {
@@ -164,17 +185,9 @@ export async function readRosterSite(
       bus.seatsTaken += supposing.movedTo.filter(id => id === bus.id).length;
     }
 
-  function workSpan(date: string, duty: Duty): WorkSpan | undefined {
-    const hours = shiftOfDuty(duty, shifts);
-    if (!hours) return undefined;
-    const span = shiftSpan(date, hours, calendar.timezone);
-    const shiftDates = {
-      to_work: defaultShiftDate(span.startAt - MINUTE_MS, 'to_work', calendar),
-      to_home: defaultShiftDate(span.endAt, 'to_home', calendar),
-    };
-    return { ...span, shiftDates };
-  }
-  const spans = new Map<string, WorkSpan | undefined>();
+  const spansOn = memoize(
+    (_date: string) => new Map<string, WorkSpan | undefined>()
+  );
 
   return {
     now: millis(calendar.now),
@@ -183,8 +196,11 @@ export async function readRosterSite(
     lines: await readLines(ctx, routes, buses, calendar),
     /** The same object for everyone who works those hours on that day. */
     spanOf(date: string, duty: Duty) {
-      const key = date + dutyKey(duty);
-      if (!spans.has(key)) spans.set(key, workSpan(date, duty));
+      const [spans, key] = [spansOn(date), dutyKey(duty)];
+      if (!spans.has(key)) {
+        const hours = shiftOfDuty(duty, calendar.shifts);
+        spans.set(key, hours && workSpan(date, hours, calendar));
+      }
       return spans.get(key);
     },
   };
