@@ -23,7 +23,9 @@ function codeOn(worker: Worker, date: string) {
 export function sampleRoster(now: Date): string {
   const monday = addDays(startOfWeek(localDate(now, TOWN_TIMEZONE)), 7);
   const dates = Array.from({ length: 14 }, (_, day) => addDays(monday, day));
-  const rows = ROSTER.filter(({ isRostered }) => isRostered)
+  const rows = ROSTER.filter(
+    ({ shift, workdays }) => shift && workdays.length > 0
+  )
     .sort((a, b) => Number(b.rotates) - Number(a.rotates))
     .map((worker, row) => [
       worker.fullName,
