@@ -127,13 +127,16 @@ function WeekEditor({ data, onRefresh }: WeekEditorProps) {
       );
     if (problems.length === 0) return closeScreen(outcomeText(outcomes));
 
-    const isDone = await ask({
+    // Failed changes can be tried again, so going back is the main button.
+    const canRetry = outcomes.some(({ result }) => result === 'failed');
+    const [done, back] = [t('common.done'), t('week.problem.review')];
+    const choseMain = await ask({
       title: outcomeText(outcomes),
       message: [t('week.problem.intro'), ...problems].join('\n'),
-      confirmLabel: t('common.done'),
-      dismissLabel: t('week.problem.review'),
+      confirmLabel: canRetry ? back : done,
+      dismissLabel: canRetry ? done : back,
     });
-    if (isDone) closeScreen();
+    if (canRetry ? !choseMain : choseMain) closeScreen();
   }
 
   return (
