@@ -63,6 +63,7 @@ export async function startNeighbours() {
     const logStart = server.logLines.length;
     const reply = await server.call(who, endpoint, input).catch(async error => {
       await rollBack();
+      events.length = 0;
       throw new Error(`${label}: ${error.message}`, { cause: error });
     });
     const changes = await rollBack();

@@ -91,7 +91,7 @@ test('exports hold both numbers, and a driver sees no mobile', async () => {
 
   expect(await rowsOf(usersApi.export, { search: 'Ugo' })).toEqual([
     expect.stringMatching(
-      /^0473,Ugo Marchetti,,"?'\+491713920047"?,Rider,,,,Active$/
+      /^0473,Ugo Marchetti,,"?'\+491713920047"?,Rider,,,,Active,$/
     ),
   ]);
   expect(

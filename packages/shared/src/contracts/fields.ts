@@ -33,6 +33,9 @@ export const dateSchema = z.iso
   .date({ abort: true, error: fault('date') })
   .refine(inThisCentury, fault('year'));
 
+/** The latest that `dateSchema` takes. People type it to mean "no end". */
+export const LAST_DATE = '2099-12-31';
+
 export const monthSchema = z
   .string()
   .regex(/^20\d\d-(0[1-9]|1[0-2])$/, fault('month'));

@@ -5,8 +5,8 @@ import type { LineRoute } from '../contracts/admin/timetables';
 import { directionSchema, type Direction } from '../contracts/fields';
 import type { Hours } from '../contracts/shifts';
 import { endsNextDay, SERVES_WITHIN_MIN } from './shifts';
-import { addDays, DAY_MIN, MINUTE_MS, minuteOfDay } from './time';
-import { includesDate } from './timetables';
+import { DAY_MIN, MINUTE_MS, minuteOfDay } from './time';
+import { edgesOf, includesDate } from './timetables';
 
 type Run = Pick<LineRoute, 'direction' | 'runMin'>;
 
@@ -101,9 +101,7 @@ export function coverageOverTime(
 ): DatedCoverage[][] {
   const changeDates = routes
     .flatMap(({ departures }) => departures)
-    .flatMap(({ fromDate, untilDate }) =>
-      untilDate ? [fromDate, addDays(untilDate, 1)] : fromDate
-    )
+    .flatMap(edgesOf)
     .filter(date => date > today);
   const stages = distinct([today, ...changeDates]).flatMap(fromDate => {
     const running = routes.map(route => ({

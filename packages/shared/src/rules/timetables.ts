@@ -4,6 +4,8 @@ import {
   TIMETABLE_TERMS,
   type TimetableTerms,
 } from '../contracts/admin/timetables';
+import { LAST_DATE } from '../contracts/fields';
+import { addDays } from './time';
 
 type Term = keyof TimetableTerms;
 
@@ -28,6 +30,12 @@ export const termsOn = <Terms extends TimetableTerms>(
 
 /** Dates of departure, both included. */
 export type Dates = Pick<TimetableTerms, 'fromDate' | 'untilDate'>;
+
+/** The first of the dates and, if they end, the day after the last. */
+export const edgesOf = ({ fromDate, untilDate }: Dates) =>
+  untilDate && untilDate < LAST_DATE
+    ? [fromDate, addDays(untilDate, 1)]
+    : [fromDate];
 
 export const includesDate = ({ fromDate, untilDate }: Dates, date: string) =>
   fromDate <= date && date <= (untilDate ?? date);

@@ -5,6 +5,7 @@ import {
   type CoverNeed,
   type CoverOptions,
 } from '@shiftline/shared/contracts/admin/covers';
+import { LAST_DATE } from '@shiftline/shared/contracts/fields';
 import {
   addDays,
   localDate,
@@ -52,7 +53,7 @@ export async function readCoverOptions(
 
   const lastSearched = addDays(dates.fromDate, CLASHES_WITHIN_DAYS);
   const [untilDate = lastSearched] = [
-    dates.untilDate ?? lastSearched,
+    dates.untilDate ?? LAST_DATE,
     lastSearched,
   ].sort();
   // A day more at each end takes in the trips that run across midnight.

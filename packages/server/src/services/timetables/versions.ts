@@ -3,6 +3,7 @@
 import type { TimetableTerms } from '@shiftline/shared/contracts/admin/timetables';
 import { addDays, DAY_MIN, minuteOfDay } from '@shiftline/shared/rules/time';
 import {
+  edgesOf,
   includesDate,
   pickTerms,
   termsOn,
@@ -77,8 +78,7 @@ export function amend<Timetable extends Versions>(
 ): Timetable {
   const starts = new Set([
     ...timetable.changes.map(({ applyFrom }) => applyFrom),
-    dates.fromDate,
-    ...(dates.untilDate ? [addDays(dates.untilDate, 1)] : []),
+    ...edgesOf(dates),
   ]);
   const changes = [...starts]
     .sort()
