@@ -1,6 +1,7 @@
 /* The two lists of the cover dialog, which scroll when they are long. */
 
 .work {
+  overflow-wrap: anywhere;
   display: grid;
   grid-template-columns: repeat(auto-fill, minmax(10.5rem, 1fr));
   gap: 0.75rem;

@@ -54,7 +54,7 @@ export function DisplacedRidersField({
   const release = vehicle ? [RELEASE] : [];
   const stay = {
     value: STAY,
-    label: vehicle ? 'Keeps the seat' : 'Loses the seat',
+    label: vehicle ? 'Keeps the seat' : 'No trip chosen',
   };
 
   const roomOn = ({ id, seatsLeft }: Alternative) =>
