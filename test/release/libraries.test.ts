@@ -1,8 +1,8 @@
 // What the app relies on in its native libraries, as they are installed.
 
-import { readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
-import { inRoot } from './projectFiles';
+import { captured, inRoot } from './projectFiles';
 
 const read = (...path: string[]) => readFileSync(inRoot(...path), 'utf8');
 const androidSource = (library: string, file: string) =>
@@ -23,6 +23,19 @@ test('a line is patched to return to the map with its latest points', () => {
   expect(
     androidSource('react-native-maps', 'rnmaps/maps/MapPolyline.java')
   ).toContain('addPolyline(createPolylineOptions())');
+});
+
+test('no library compiles against an Android older than AndroidX allows', () => {
+  const { dependencies } = JSON.parse(read('packages/mobile/package.json'));
+  const tooOld = Object.keys(dependencies)
+    .map(library => `node_modules/${library}/android/build.gradle`)
+    .filter(file => existsSync(inRoot(file)))
+    .filter(file =>
+      captured(read(file), /compileSdk(?:Version)?[ =]+(\d+)/g).some(
+        level => Number(level) < 34
+      )
+    );
+  expect(tooOld).toEqual([]);
 });
 
 test('Android words switched-off location as the adapter expects', () => {

@@ -3,7 +3,7 @@
 import { screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 import { createPhone, openTab, tap } from './support/phone';
-import { threeShiftPhone } from './support/threeShifts';
+import { SHIFTS, threeShiftPhone } from './support/threeShifts';
 
 const row = (pickup: string) =>
   screen.getByRole('button', { name: `Pickup ${pickup}` });
@@ -94,6 +94,15 @@ test('a trip names its shift, and its plate where two buses leave together', asy
   await tap('Book 13:00, Mon 18 Jan, bus KT 77');
   expect(site.bookings).toMatchObject([{ plate: 'KT 77' }]);
   expect(screen.getByText('KT 4821')).toBeVisible();
+});
+
+test('a shift’s long name is shown whole', async () => {
+  const name = 'Wochenendfrühschicht';
+  const shifts = [{ ...SHIFTS[0], name }];
+  await threeShiftPhone({ days: [18], shifts }).open();
+  await tap('Book');
+
+  expect(screen.getByText(name)).not.toHaveProp('numberOfLines');
 });
 
 test('a cancelled trip leads to the others of its day', async () => {

@@ -51,10 +51,6 @@ export function createDriverRun({
     device,
     sender,
     clock: api.clock,
-    pauseNotice: {
-      title: i18n.t('driver.sharing.pausedTitle'),
-      body: i18n.t('driver.sharing.pausedBody'),
-    },
     onUnsent: visits.recordFix,
     onRefused: rereadTrips,
   });

@@ -4,6 +4,7 @@
 import type { ServerClock } from '@shiftline/shared/client/serverClock';
 import type { Fix } from '@shiftline/shared/contracts/tracking';
 import type { Device, Unsubscribe, WatchFault } from '../device/types';
+import { i18n } from '../i18n/i18n';
 import type { PositionSender } from './positionSender';
 import { createStore } from './store';
 import { watchFixes } from './watchFixes';
@@ -12,7 +13,7 @@ const PAUSE_NOTICE_ID = 'sharing-paused';
 /** About 15 km/h. */
 const DRIVING_METRES_A_SECOND = 4;
 
-export type SharingState =
+type SharingState =
   | 'off'
   | 'paused'
   | 'locating'
@@ -25,7 +26,6 @@ interface Options {
   device: Pick<Device, 'location' | 'keepAwake' | 'tray'>;
   clock: ServerClock;
   sender: PositionSender;
-  pauseNotice: { title: string; body: string };
   /** A fix couldn't be sent, and is queued. */
   onUnsent(tripId: string, fix: Fix): void;
   /** The server no longer takes this driver's positions for the trip. */
@@ -42,7 +42,6 @@ export function createLocationSharing({
   device: { location, keepAwake, tray },
   clock,
   sender,
-  pauseNotice,
   onUnsent,
   onRefused,
 }: Options) {
@@ -93,7 +92,11 @@ export function createLocationSharing({
     // Android reports its own permission prompt as leaving the app.
     if (isRunning && !isForeground && !prompt) {
       state.set('paused');
-      void tray.show({ id: PAUSE_NOTICE_ID, ...pauseNotice });
+      void tray.show({
+        id: PAUSE_NOTICE_ID,
+        title: i18n.t('driver.sharing.pausedTitle'),
+        body: i18n.t('driver.sharing.pausedBody'),
+      });
       return;
     }
     void tray.dismiss(PAUSE_NOTICE_ID);

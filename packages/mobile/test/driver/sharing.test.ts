@@ -1,9 +1,10 @@
 // When a driver's phone shares its location, and when it stops.
 
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { trackingApi } from '@shiftline/shared/contracts/tracking';
 import { millis, MINUTE_MS } from '@shiftline/shared/rules/time';
+import { i18n } from '../../src/i18n/i18n';
 import { berlin } from '../support/fakeSite';
 import { openTab, pass, tap } from '../support/phone';
 import { driverPhone, STARTED } from '../support/runningPhones';
@@ -229,6 +230,14 @@ describe('with no fix at the last stop, where it is due at 05:45', () => {
     await sharing(phone);
     expect(posts(phone)).toHaveLength(1);
   });
+});
+
+test('the notice on leaving is in the language chosen since signing in', async () => {
+  const phone = await sharing();
+  await act(() => i18n.changeLanguage('de'));
+  await phone.setInFront(false);
+  const [[notice]] = phone.device.tray.show.mock.calls;
+  expect(notice.title).toBe('Standortfreigabe pausiert');
 });
 
 test('leaving posts a notice; coming back or restarting resumes', async () => {

@@ -28,6 +28,8 @@ import { BookingOptionPill, isNearlyFull } from '../BookingOptionPill';
 import { PlacePill } from '../PlacePill';
 
 const TIME_WIDTH = 52;
+/** A longer shift name goes above the pickup, where it has room. */
+const LONGEST_NAME_UNDER_TIME = 9;
 
 interface Props {
   trip: Trip;
@@ -83,6 +85,12 @@ export function TripRow({
         weekday: dateText(trip.shiftDate, 'weekday'),
       }),
   ];
+  const fitsUnderTime = shift && shift.name.length <= LONGEST_NAME_UNDER_TIME;
+  const shiftName = shift && (
+    <Text variant="caption" colour={tones[lookOfShift(shift).tone].foreground}>
+      {shift.name}
+    </Text>
+  );
   const open = () => navigation.navigate('TripDetail', { tripId: trip.id });
 
   function stopTimes() {
@@ -110,19 +118,10 @@ export function TripRow({
           <Text variant="subheading" tabular>
             {time}
           </Text>
-          {shift && (
-            <Text
-              variant="caption"
-              colour={tones[lookOfShift(shift).tone].foreground}
-              // A long word is cut short, not broken.
-              numberOfLines={shift.name.includes(' ') ? 2 : 1}
-              style={{ maxWidth: 1.4 * timeWidth }}
-            >
-              {shift.name}
-            </Text>
-          )}
+          {fitsUnderTime && shiftName}
         </View>
         <View style={[textFlex, styles.details]}>
+          {!fitsUnderTime && shiftName}
           <View style={styles.line}>
             <View style={textFlex}>
               <Text>{headline}</Text>
