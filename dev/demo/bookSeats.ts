@@ -1,4 +1,4 @@
-// Books the seats that the roster's riders would have taken by now.
+// Books the seats that the demo's riders would have taken by now.
 
 import {
   addDays,
@@ -27,7 +27,7 @@ import { asOf } from './asOf';
 import { DEPARTURES } from './lines';
 import { DEMO_ORG_ID as orgId, LOGINS } from './logins';
 import { readRiders, seatRequestFor, type Rider } from './riders';
-import { shiftOn } from './roster';
+import { shiftOn } from './workers';
 
 type Slot = Pick<TripEntity, 'shiftDate' | 'direction'>;
 

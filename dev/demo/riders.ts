@@ -8,14 +8,14 @@ import type { Context } from '../../packages/server/src/services/context';
 import { findStop } from '../../packages/server/src/services/network/readRoutes';
 import type { SeatRequest } from '../../packages/server/src/services/bookings/placeBookings';
 import { DEMO_ORG_ID as orgId, emailOf } from './logins';
-import { ROSTER, type Worker } from './roster';
+import { WORKERS, type Worker } from './workers';
 
 export type Rider = Worker & UserEntity;
 
 export async function readRiders({ db }: Context): Promise<Rider[]> {
   const users = await db.findBy(UserEntity, { orgId, active: true });
   const byEmail = new Map(users.map(user => [user.email, user]));
-  return ROSTER.flatMap(worker => {
+  return WORKERS.flatMap(worker => {
     const user = byEmail.get(emailOf(worker.fullName));
     return user ? { ...worker, ...user } : [];
   });

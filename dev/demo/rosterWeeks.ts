@@ -17,7 +17,7 @@ import { TOWN_TIMEZONE } from '../town/grid';
 import { SHIFTS } from './lines';
 import { DEMO_ORG_ID as orgId } from './logins';
 import { readRiders, type Rider } from './riders';
-import { shiftOn } from './roster';
+import { shiftOn } from './workers';
 
 async function addShifts({ db }: Context, riders: Rider[]) {
   if (await db.existsBy(RosterDayEntity, { orgId })) return;

@@ -10,7 +10,7 @@ import {
 import { TOWN_TIMEZONE } from '../town/grid';
 import { SHIFTS } from './lines';
 import { emailOf } from './logins';
-import { ROSTER, shiftOn, type Worker } from './roster';
+import { WORKERS, shiftOn, type Worker } from './workers';
 
 /** Next week's first days for the first rows. The preview has to ask what TR means. */
 const CORRECTIONS = [['Sick', 'Sick'], ['L', 'L', 'L'], ['TR'], ['OFF']];
@@ -23,7 +23,7 @@ function codeOn(worker: Worker, date: string) {
 export function sampleRoster(now: Date): string {
   const monday = addDays(startOfWeek(localDate(now, TOWN_TIMEZONE)), 7);
   const dates = Array.from({ length: 14 }, (_, day) => addDays(monday, day));
-  const rows = ROSTER.filter(
+  const rows = WORKERS.filter(
     ({ shift, workdays }) => shift && workdays.length > 0
   )
     .sort((a, b) => Number(b.rotates) - Number(a.rotates))

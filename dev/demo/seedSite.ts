@@ -20,7 +20,7 @@ import {
   LOGINS,
   SPARE_BUS_ID,
 } from './logins';
-import { managerOf, ROSTER } from './roster';
+import { managerOf, WORKERS } from './workers';
 
 const ids = new Map([
   ...Object.values(LOGINS).map(({ fullName, id }) => [fullName, id] as const),
@@ -85,7 +85,7 @@ async function addLine(tx: Tx, line: Line) {
     name: line.name,
   });
 
-  return ROSTER.filter(worker => worker.line === line).map(worker => {
+  return WORKERS.filter(worker => worker.line === line).map(worker => {
     const manager = managerOf(worker) ?? worker;
     return {
       ...person(worker.fullName, manager === worker ? 'manager' : 'rider'),

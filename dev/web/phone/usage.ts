@@ -2,7 +2,7 @@
 
 import { setSwitches, switches } from './switches';
 
-export type PermissionName = 'location' | 'camera' | 'tray';
+type PermissionName = 'location' | 'camera' | 'tray';
 
 export const usage = {
   prompts: [] as PermissionName[],

@@ -16,7 +16,7 @@ import { ListCard } from './ListCard';
 
 const ROWS = 3;
 
-export interface Loadable<Data> extends Pick<UseQueryResult, 'error'> {
+interface Loadable<Data> extends Pick<UseQueryResult, 'error'> {
   data: Data | undefined;
   refetch(): unknown;
 }

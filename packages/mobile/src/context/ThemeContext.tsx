@@ -20,7 +20,7 @@ export const useTheme = () => useContext(ThemeContext);
 
 const [AppearanceContext, useAppearance] = requiredContext<{
   appearance: Appearance;
-  /** What the choice comes to at present. */
+  /** The scheme in use, once `system` is resolved. */
   scheme: 'light' | 'dark';
   chooseAppearance(appearance: Appearance): void;
 }>('appearance');

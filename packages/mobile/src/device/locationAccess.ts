@@ -20,7 +20,7 @@ interface LocationAccess {
   prompt(needed: LocationAccuracy): Promise<void>;
 }
 
-const holds = async (permission: Permission) =>
+const isGranted = async (permission: Permission) =>
   (await check(permission)) === 'granted';
 
 const { ACCESS_FINE_LOCATION, ACCESS_COARSE_LOCATION } = PERMISSIONS.ANDROID;
@@ -28,8 +28,8 @@ const { LOCATION_WHEN_IN_USE } = PERMISSIONS.IOS;
 
 const android: LocationAccess = {
   async granted() {
-    if (await holds(ACCESS_FINE_LOCATION)) return 'precise';
-    return (await holds(ACCESS_COARSE_LOCATION)) ? 'approximate' : 'denied';
+    if (await isGranted(ACCESS_FINE_LOCATION)) return 'precise';
+    return (await isGranted(ACCESS_COARSE_LOCATION)) ? 'approximate' : 'denied';
   },
   async prompt() {
     await requestMultiple([ACCESS_FINE_LOCATION, ACCESS_COARSE_LOCATION]);
@@ -38,7 +38,7 @@ const android: LocationAccess = {
 
 const ios: LocationAccess = {
   async granted() {
-    if (!(await holds(LOCATION_WHEN_IN_USE))) return 'denied';
+    if (!(await isGranted(LOCATION_WHEN_IN_USE))) return 'denied';
     const accuracy = await checkLocationAccuracy();
     return accuracy === 'full' ? 'precise' : 'approximate';
   },

@@ -20,7 +20,7 @@ const languageOf = (account: Account, ofPhone?: Language) =>
     account.organisation.language,
   ].find(isLanguage);
 
-/** Gives the function that makes a choice. */
+/** Resolves to the function that the language picker calls. */
 export async function followLanguage(
   { api, state, reachable, updateAccount }: Session,
   phoneLanguages: readonly string[]

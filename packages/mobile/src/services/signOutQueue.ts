@@ -34,7 +34,7 @@ export function createSignOutQueue(api: ApiClient, secureStore: SecureStore) {
 
   return {
     add,
-    /** Takes up those that an earlier run of the app left. */
+    /** Resumes the sign-outs that an earlier run of the app left unsent. */
     async resume() {
       const saved = await storage.read();
       if (Array.isArray(saved)) add(...saved);

@@ -6,12 +6,18 @@ import type { MapScene } from '@shiftline/shared/look/mapScene';
 import { createContext, use, type ComponentType } from 'react';
 import { useColourScheme } from '../theme/usePalette';
 
+/** Draws a scene, filling its parent. */
+export type MapView = ComponentType<MapScene>;
+
+export const MapViewContext = createContext<MapView | null>(null);
+
 interface MapPanelProps extends Omit<MapScene, 'scheme'> {
   label: string;
 }
 
 export function MapPanel({ label, ...scene }: MapPanelProps) {
-  const MapView = useMapView();
+  const MapView = use(MapViewContext);
+  if (!MapView) throw new Error('MapPanel needs <App map> above it');
   const scheme = useColourScheme();
   return (
     <Paper
@@ -26,15 +32,4 @@ export function MapPanel({ label, ...scene }: MapPanelProps) {
       </div>
     </Paper>
   );
-}
-
-/** Draws a scene, filling its parent. */
-export type MapView = ComponentType<MapScene>;
-
-export const MapViewContext = createContext<MapView | null>(null);
-
-export function useMapView(): MapView {
-  const view = use(MapViewContext);
-  if (!view) throw new Error('useMapView needs <App map> above it');
-  return view;
 }

@@ -1,3 +1,5 @@
+/* A page's buttons, which stay in view while it scrolls. */
+
 .footer {
   position: sticky;
   bottom: 0;

@@ -2,8 +2,7 @@
 
 import { Anchor } from '@mantine/core';
 import { Link } from 'react-router';
-
-export const personPath = (id: string) => `/users/${id}`;
+import { personPath } from '../helpers/paths';
 
 export function PersonLink({ id, name }: { id: string; name: string }) {
   return (

@@ -1,4 +1,4 @@
-// Formats errors, timezones, percentages and distances for display.
+// Formats errors, figures and small pieces of text for display.
 
 import { ApiError, isNoConnection } from '@shiftline/shared/client/apiError';
 
@@ -22,3 +22,9 @@ export const formatDistance = (metres: number): string =>
   metres < 995
     ? `${Math.round(metres / 10) * 10} m`
     : `${(metres / 1000).toFixed(1)} km`;
+
+/** "0473 · North line". Skips empty parts. */
+export const dotJoin = (...parts: (string | false | null | undefined)[]) =>
+  parts.filter(Boolean).join(' · ');
+
+export const formatStaffNumber = (number: string) => `No.\u00a0${number}`;

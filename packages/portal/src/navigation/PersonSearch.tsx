@@ -6,18 +6,17 @@ import { ROLE_NAMES } from '@shiftline/shared/rules/roles';
 import { Search } from 'lucide-react';
 import { useId } from 'react';
 import { useNavigate } from 'react-router';
-import { personPath } from '../components/PersonLink';
 import { SearchPicker } from '../components/SearchPicker';
+import { dotJoin, formatStaffNumber } from '../helpers/format';
+import { personPath } from '../helpers/paths';
 import { usePickerSearch } from '../screens/pickers/usePickerSearch';
 
 const describe = ({ active, role, staffNumber, routeName }: User) =>
-  [
+  dotJoin(
     active ? ROLE_NAMES[role] : 'Deactivated',
-    staffNumber && `No.\u00a0${staffNumber}`,
-    routeName,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+    staffNumber && formatStaffNumber(staffNumber),
+    routeName
+  );
 
 export function PersonSearch({ className }: { className?: string }) {
   const id = useId();

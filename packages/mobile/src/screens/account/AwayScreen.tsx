@@ -40,7 +40,7 @@ import { SeatRow } from '../rider/SeatRow';
 
 const datesText = (dates: AwayDates) => inWords(daysPhrase(dates));
 
-/** Profile's way in. */
+/** The row in Profile that opens this screen. */
 export function AwayRow() {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -14,6 +14,7 @@ import { useState } from 'react';
 import { Banner } from '../../components/Banner';
 import { FormDialog } from '../../components/FormDialog';
 import { QueryView } from '../../components/QueryView';
+import { tripPath } from '../../helpers/paths';
 import { toOptions } from '../../helpers/toOptions';
 import {
   LONG_TIMEOUT,
@@ -163,7 +164,7 @@ export function CoverDialog({
                 tone="warning"
                 action={{
                   label: 'Open it',
-                  to: `/trips/${found.runningTripId}`,
+                  to: tripPath(found.runningTripId),
                 }}
               >
                 The trip that is on the road now stays with {name}.

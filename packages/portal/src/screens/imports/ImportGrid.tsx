@@ -15,10 +15,11 @@ import { CircleCheck } from 'lucide-react';
 import { useRef } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedTable } from '../../components/PagedTable';
-import { personPath } from '../../components/PersonLink';
 import { QueryView } from '../../components/QueryView';
 import { SearchField } from '../../components/SearchField';
 import { TwoLines } from '../../components/TwoLines';
+import { dotJoin } from '../../helpers/format';
+import { personPath } from '../../helpers/paths';
 import { usePagedList } from '../../hooks/queries/lists';
 import { useShifts } from '../../hooks/queries/shifts';
 import { useDialog } from '../../hooks/useDialog';
@@ -53,7 +54,7 @@ const renderPerson = ({
     to={userId ? personPath(userId) : undefined}
     secondary={
       userId ? (
-        [staffNumber, routeName ?? 'No route'].filter(Boolean).join(' · ')
+        dotJoin(staffNumber, routeName ?? 'No route')
       ) : (
         <Text inherit c="bad">
           Not matched to a rider

@@ -15,6 +15,7 @@ import { PageHeader } from '../../components/PageHeader';
 import { PagePanel } from '../../components/Panel';
 import { QueryView } from '../../components/QueryView';
 import { StatCards } from '../../components/StatCards';
+import { dotJoin } from '../../helpers/format';
 import { useImport } from '../../hooks/queries/imports';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { useUrlQuery } from '../../hooks/useUrlQuery';
@@ -127,7 +128,7 @@ export function ImportScreen() {
         subtitle={
           loaded && (
             <>
-              {details?.filter(Boolean).join(' · ')}
+              {details && dotJoin(...details)}
               <ColumnSummary key={loaded.id} job={loaded} />
             </>
           )

@@ -1,3 +1,5 @@
+/* The area that a sheet is dropped on. */
+
 .zone {
   display: grid;
   min-height: 12rem;

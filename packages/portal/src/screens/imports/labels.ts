@@ -51,7 +51,7 @@ export const KIND_LABELS = withFallback(
   })
 );
 
-export const readyCount = ({ counts }: ImportSummary): number =>
+const readyCount = ({ counts }: ImportSummary): number =>
   READY_OUTCOMES.reduce((sum, outcome) => sum + (counts[outcome] ?? 0), 0);
 
 /** Read, and not yet confirmed. */

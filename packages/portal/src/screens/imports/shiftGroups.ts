@@ -1,16 +1,12 @@
 // Routes leave at slightly different times for one shift. This gathers those
 // times, so that one choice serves riders of several routes.
 
-import { MINUTE_MS } from '@shiftline/shared/rules/time';
+import { DAY_MIN, minuteOfDay } from '@shiftline/shared/rules/time';
 
 const SAME_SHIFT_WITHIN_MIN = 90;
-const DAY_MIN = 24 * 60;
-
-const toMinutes = (time: string) =>
-  Date.parse(`1970-01-01T${time}Z`) / MINUTE_MS;
 
 function minutesApart(a: string, b: string): number {
-  const gap = Math.abs(toMinutes(a) - toMinutes(b));
+  const gap = Math.abs(minuteOfDay(a) - minuteOfDay(b));
   return Math.min(gap, DAY_MIN - gap);
 }
 

@@ -31,10 +31,11 @@ import {
 import { EmptyState } from '../../components/EmptyState';
 import { MobileLink } from '../../components/MobileLink';
 import { Panel } from '../../components/Panel';
-import { personPath } from '../../components/PersonLink';
 import { RowMenu } from '../../components/RowMenu';
 import { SelectionBar } from '../../components/SelectionBar';
 import { TwoLines } from '../../components/TwoLines';
+import { dotJoin, formatStaffNumber } from '../../helpers/format';
+import { personPath } from '../../helpers/paths';
 import { useApiMutation } from '../../hooks/queries/api';
 import { useExcuse } from '../../hooks/queries/problems';
 import { useDialog } from '../../hooks/useDialog';
@@ -61,12 +62,10 @@ function usePassengerColumns({
           secondary={
             (staffNumber || noMailbox) && (
               <>
-                {[
-                  staffNumber && `No. ${staffNumber}`,
-                  noMailbox && 'No mailbox',
-                ]
-                  .filter(Boolean)
-                  .join(' · ')}{' '}
+                {dotJoin(
+                  staffNumber && formatStaffNumber(staffNumber),
+                  noMailbox && 'No mailbox'
+                )}{' '}
                 {noMailbox && mobile && <MobileLink mobile={mobile} />}
               </>
             )

@@ -18,6 +18,7 @@ import { PersonLink } from '../../components/PersonLink';
 import { QueryView } from '../../components/QueryView';
 import { StatusPill } from '../../components/StatusPill';
 import { TwoLines } from '../../components/TwoLines';
+import { tripPath } from '../../helpers/paths';
 import { useRecord } from '../../hooks/queries/api';
 import { useDialog } from '../../hooks/useDialog';
 import { useOrgTime } from '../../hooks/useOrgTime';
@@ -199,7 +200,7 @@ export function DriverTripsPanel({ user }: { user: User }) {
                   render: trip => (
                     <TwoLines
                       primary={dayAndTime(trip.departAt)}
-                      to={`/trips/${trip.tripId}`}
+                      to={tripPath(trip.tripId)}
                     />
                   ),
                 },

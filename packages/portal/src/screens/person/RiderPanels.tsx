@@ -22,6 +22,7 @@ import { QueryView } from '../../components/QueryView';
 import { SelectionBar } from '../../components/SelectionBar';
 import { StatCards } from '../../components/StatCards';
 import { TwoLines } from '../../components/TwoLines';
+import { tripPath } from '../../helpers/paths';
 import { useRecord } from '../../hooks/queries/api';
 import { useDialog } from '../../hooks/useDialog';
 import { useOrgTime } from '../../hooks/useOrgTime';
@@ -46,7 +47,7 @@ function useSeatColumns(): Column<Booking>[] {
       title: 'Pickup',
       render: seat => (
         <TwoLines
-          to={`/trips/${seat.tripId}`}
+          to={tripPath(seat.tripId)}
           primary={dayAndTime(seat.pickupAt)}
           secondary={`${DIRECTION_NAMES[seat.direction]} · ${seat.routeName}`}
         />

@@ -3,6 +3,7 @@
 import { usersApi, type User } from '@shiftline/shared/contracts/admin/users';
 import { realEmailOf } from '@shiftline/shared/rules/signInNames';
 import { SearchPicker, type PickerProps } from '../../components/SearchPicker';
+import { dotJoin, formatStaffNumber } from '../../helpers/format';
 import { usePickerSearch } from './usePickerSearch';
 
 interface UserPickerProps extends PickerProps<User> {
@@ -23,9 +24,10 @@ export function UserPicker({ userRole, ...picker }: UserPickerProps) {
       {...search}
       getName={user => user.fullName}
       getDetail={user =>
-        [user.staffNumber && `No. ${user.staffNumber}`, realEmailOf(user)]
-          .filter(Boolean)
-          .join(' · ')
+        dotJoin(
+          user.staffNumber && formatStaffNumber(user.staffNumber),
+          realEmailOf(user)
+        )
       }
     />
   );

@@ -16,6 +16,7 @@ import { Banner } from '../../components/Banner';
 import { DetailList } from '../../components/DetailList';
 import { FormDialog } from '../../components/FormDialog';
 import { QueryView } from '../../components/QueryView';
+import { tripPath } from '../../helpers/paths';
 import { useApiMutation, useRecord } from '../../hooks/queries/api';
 import { useExcuse } from '../../hooks/queries/problems';
 import { useOrgTime } from '../../hooks/useOrgTime';
@@ -49,7 +50,7 @@ function RideFacts({ problem }: { problem: ProblemRecord }) {
     <DetailList
       details={{
         Trip: (
-          <Anchor component={Link} to={`/trips/${problem.tripId}`} inherit>
+          <Anchor component={Link} to={tripPath(problem.tripId)} inherit>
             {shortName(problem)}, {day(problem.departAt)}
           </Anchor>
         ),

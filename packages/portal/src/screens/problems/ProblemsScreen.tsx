@@ -13,9 +13,9 @@ import { FilterSelect } from '../../components/FilterSelect';
 import { PageHeader } from '../../components/PageHeader';
 import { PagedTable } from '../../components/PagedTable';
 import { Panel } from '../../components/Panel';
-import { personPath } from '../../components/PersonLink';
 import { StatusCell } from '../../components/StatusPill';
 import { TwoLines } from '../../components/TwoLines';
+import { personPath, tripPath } from '../../helpers/paths';
 import { toOptions } from '../../helpers/toOptions';
 import { usePagedList } from '../../hooks/queries/lists';
 import { useProblems } from '../../hooks/queries/problems';
@@ -64,7 +64,7 @@ export function useProblemTable() {
       sort: 'departAt',
       render: row => (
         <TwoLines
-          to={`/trips/${row.tripId}`}
+          to={tripPath(row.tripId)}
           primary={shortName(row)}
           secondary={`${day(row.departAt)} · ${row.plate}`}
         />

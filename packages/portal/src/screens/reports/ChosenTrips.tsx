@@ -22,6 +22,7 @@ import { QueryView } from '../../components/QueryView';
 import { SeatMeter } from '../../components/SeatMeter';
 import { StatusPill } from '../../components/StatusPill';
 import { TwoLines } from '../../components/TwoLines';
+import { tripPath } from '../../helpers/paths';
 import { useApiQuery } from '../../hooks/queries/api';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import type { Tone } from '../../theme/theme';
@@ -117,7 +118,7 @@ function useTripColumns(): Column<ReportTrip>[] {
       title: 'Trip',
       render: trip => (
         <TwoLines
-          to={`/trips/${trip.id}`}
+          to={tripPath(trip.id)}
           primary={dayAndTime(trip.departAt)}
           secondary={`${trip.routeName} · ${DIRECTION_NAMES[trip.direction]}`}
         />

@@ -11,6 +11,7 @@ import {
 import { countOf } from '@shiftline/shared/rules/counts';
 import { Download } from 'lucide-react';
 import { TwoLines } from '../../components/TwoLines';
+import { dotJoin } from '../../helpers/format';
 import { useDownload } from '../../hooks/queries/downloads';
 
 interface ExportFile {
@@ -92,12 +93,10 @@ export function ExportMenu({ range, report }: ExportMenuProps) {
             <Group key={file.name} justify="space-between" gap="lg">
               <TwoLines
                 primary={file.title}
-                secondary={[
+                secondary={dotJoin(
                   report && countOf(file.rows(report), 'row'),
-                  file.description,
-                ]
-                  .filter(Boolean)
-                  .join(' · ')}
+                  file.description
+                )}
               />
               <Group gap="xs">
                 <ExportButton file={file} range={range} format="xlsx" />

@@ -10,10 +10,10 @@ import {
 } from '@shiftline/shared/contracts/admin/reports';
 import { formatNumber } from '@shiftline/shared/rules/counts';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
-import { personPath } from '../../components/PersonLink';
 import { QueryView } from '../../components/QueryView';
 import { TwoLines } from '../../components/TwoLines';
-import { formatPercent } from '../../helpers/format';
+import { formatPercent, formatStaffNumber } from '../../helpers/format';
+import { personPath } from '../../helpers/paths';
 import { useReport } from '../../hooks/queries/reports';
 import { NothingYet } from '../person/ShortTable';
 import { ReportPanel, SortedTable, type SortedColumn } from './ReportPanel';
@@ -54,7 +54,7 @@ const RIDER_COLUMNS: SortedColumn<NoShowRider>[] = [
       <TwoLines
         to={personPath(riderId)}
         primary={fullName}
-        secondary={staffNumber && `No.\u00a0${staffNumber}`}
+        secondary={staffNumber && formatStaffNumber(staffNumber)}
       />
     ),
   },

@@ -19,9 +19,9 @@ import { EmptyState } from '../../components/EmptyState';
 import { FilterSelect } from '../../components/FilterSelect';
 import { PageHeader } from '../../components/PageHeader';
 import { PagedTable } from '../../components/PagedTable';
-import { personPath } from '../../components/PersonLink';
 import { StatusCell, type Status } from '../../components/StatusPill';
 import { TwoLines } from '../../components/TwoLines';
+import { personPath, tripPath } from '../../helpers/paths';
 import { toOptions } from '../../helpers/toOptions';
 import { usePagedList } from '../../hooks/queries/lists';
 import { useRequestCounts } from '../../hooks/queries/requests';
@@ -160,7 +160,7 @@ export function useRequestTable() {
               size="xs"
               variant="subtle"
               component={Link}
-              to={`/trips/${row.tripId}`}
+              to={tripPath(row.tripId)}
             >
               Open the trip
             </Button>

@@ -26,6 +26,7 @@ import { FormDialog } from '../../components/FormDialog';
 import { QueryView } from '../../components/QueryView';
 import { StatusPill } from '../../components/StatusPill';
 import { TwoLines } from '../../components/TwoLines';
+import { dotJoin } from '../../helpers/format';
 import {
   useApiMutation,
   useApiQuery,
@@ -106,7 +107,7 @@ function TripOffer({ trip, riders }: { trip: AttachableTrip; riders: number }) {
   return (
     <TwoLines
       primary={`Pickup ${dayAndTime(trip.pickupAt)}`}
-      secondary={facts.filter(Boolean).join(' · ')}
+      secondary={dotJoin(...facts)}
     />
   );
 }

@@ -17,6 +17,7 @@ import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
 import { FormDialog } from '../../components/FormDialog';
 import { StatusPill } from '../../components/StatusPill';
 import { TwoLines } from '../../components/TwoLines';
+import { tripPath } from '../../helpers/paths';
 import { useApiMutation } from '../../hooks/queries/api';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -38,7 +39,7 @@ function LegRow(leg: RosterLeg) {
     <Group justify="space-between" gap="xs">
       <TwoLines
         primary={DIRECTION_NAMES[direction]}
-        to={seat ? `/trips/${seat.tripId}` : undefined}
+        to={seat ? tripPath(seat.tripId) : undefined}
         secondary={
           seat
             ? `${dayAndTime(seat.pickupAt)} from ${seat.stopName}`

@@ -4,8 +4,9 @@ import type { RosterRow } from '@shiftline/shared/contracts/admin/roster';
 import { addDays, formatDate } from '@shiftline/shared/rules/time';
 import type { ReactNode } from 'react';
 import type { Column } from '../../components/DataTable';
-import { personPath } from '../../components/PersonLink';
 import { TwoLines } from '../../components/TwoLines';
+import { dotJoin } from '../../helpers/format';
+import { personPath } from '../../helpers/paths';
 
 export const weekFrom = (first: string) =>
   Array.from({ length: 7 }, (_, day) => addDays(first, day));
@@ -32,9 +33,7 @@ export const rosterColumns = <Row extends Omit<RosterRow, 'days'>>(
       <TwoLines
         primary={fullName}
         to={personPath(id)}
-        secondary={[staffNumber, routeName ?? 'No route']
-          .filter(Boolean)
-          .join(' · ')}
+        secondary={dotJoin(staffNumber, routeName ?? 'No route')}
       />
     ),
   },

@@ -57,7 +57,7 @@ function ReplaceStopDialog({
   onClose,
 }: ReplaceStopDialogProps) {
   const [chosenKey, setChosenKey] = useState(suggestReplacement(stop, others));
-  const getTitle = (draft: StopDraft) => stopTitle(draft, stops.indexOf(draft));
+  const titleOf = (draft: StopDraft) => stopTitle(draft, stops.indexOf(draft));
   const uses = [
     seats > 0 && `has ${countOf(seats, 'booking')} on coming trips`,
     homes > 0 && `is the home stop of ${countOf(homes, 'rider')}`,
@@ -65,7 +65,7 @@ function ReplaceStopDialog({
 
   return (
     <ConfirmDialog
-      title={`Remove ${getTitle(stop)}?`}
+      title={`Remove ${titleOf(stop)}?`}
       confirmLabel="Remove stop"
       danger
       blocked={
@@ -83,7 +83,7 @@ function ReplaceStopDialog({
           data={others.map(other => ({
             value: other.key,
             label: nameWithDistance(
-              getTitle(other),
+              titleOf(other),
               stopPoint(stop),
               stopPoint(other)
             ),

@@ -16,6 +16,7 @@ import { REMOVE, RowMenu } from '../../components/RowMenu';
 import { StatusPill } from '../../components/StatusPill';
 import { unitSuffix } from '../../components/unitSuffix';
 import { MAX_PASTED_LENGTH } from '../../helpers/coordinates';
+import { dotJoin } from '../../helpers/format';
 import {
   isAtWorkplace,
   NO_PLACE,
@@ -109,13 +110,11 @@ type MeasuredStop = MeasuredTimes['stops'][number];
 
 function describeUse(stop: MeasuredStop) {
   const { riders, isMeasured, offsetMin, earlyRuns, runs } = stop;
-  return [
+  return dotJoin(
     riders > 0 && countOf(riders, 'rider'),
     isMeasured && `measured +${offsetMin} min`,
-    isMeasured && earlyRuns > 0 && `bus early on ${earlyRuns} of ${runs} runs`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+    isMeasured && earlyRuns > 0 && `bus early on ${earlyRuns} of ${runs} runs`
+  );
 }
 
 interface StopRowProps extends StopFieldsProps {

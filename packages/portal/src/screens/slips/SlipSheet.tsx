@@ -11,6 +11,7 @@ import { EmailText } from '../../components/EmailText';
 import { Printout } from '../../components/Printout';
 import { useAccount } from '../../context/SessionContext';
 import classes from './SlipSheet.module.css';
+import { dotJoin } from '../../helpers/format';
 
 export const SLIPS_PER_PAGE = 8;
 
@@ -43,7 +44,7 @@ export const SlipCard = memo(function SlipCard({ slip }: { slip: Slip }) {
         <img src={logo} alt="Shiftline" />
         <div>
           <strong>{fullName}</strong>
-          <small>{details.filter(Boolean).join(' · ')}</small>
+          <small>{dotJoin(...details)}</small>
         </div>
       </header>
       <dl>

@@ -14,6 +14,7 @@ import { PagePanel } from '../../components/Panel';
 import { QueryView } from '../../components/QueryView';
 import { StatCards } from '../../components/StatCards';
 import { formatTimezone } from '../../helpers/format';
+import { tripPath } from '../../helpers/paths';
 import { useApiQuery } from '../../hooks/queries/api';
 import { LIVE_POLL, useLiveProgress } from '../../hooks/queries/live';
 import { useRequestCounts } from '../../hooks/queries/requests';
@@ -77,7 +78,7 @@ function TodayContent({ today, now }: { today: Today; now: number }) {
           <FleetMap
             rows={rows}
             lines={today.lines}
-            onPressBus={id => navigate(`/trips/${id}`)}
+            onPressBus={id => navigate(tripPath(id))}
           />
         </div>
       ) : (

@@ -9,6 +9,7 @@ import { Link, useNavigate } from 'react-router';
 import { DataTable, type Column } from '../../components/DataTable';
 import { SeatMeter } from '../../components/SeatMeter';
 import { TwoLines } from '../../components/TwoLines';
+import { tripPath } from '../../helpers/paths';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { routeColour } from '../../theme/routeColours';
 import { useColourScheme } from '../../theme/usePalette';
@@ -38,7 +39,7 @@ function RouteCell({ trip, colourIndex }: ShownRow) {
   const scheme = useColourScheme();
   return (
     <TwoLines
-      to={`/trips/${trip.id}`}
+      to={tripPath(trip.id)}
       primary={trip.routeName}
       secondary={
         <>
@@ -79,7 +80,7 @@ interface TripBoardProps {
 export function TripBoard({ rows, tripsToday }: TripBoardProps) {
   const navigate = useNavigate();
   const open = useCallback(
-    ({ trip }: ShownRow) => navigate(`/trips/${trip.id}`),
+    ({ trip }: ShownRow) => navigate(tripPath(trip.id)),
     [navigate]
   );
 

@@ -8,6 +8,7 @@ import { minutesLeftEarly } from '@shiftline/shared/rules/noShows';
 import { LATE_START_MIN } from '@shiftline/shared/rules/stranded';
 import { addDays } from '@shiftline/shared/rules/time';
 import type { Action } from '../../components/ActionButton';
+import { tripPath } from '../../helpers/paths';
 import { useApiQuery } from '../../hooks/queries/api';
 import { useProblems } from '../../hooks/queries/problems';
 import { useRequestCounts } from '../../hooks/queries/requests';
@@ -63,7 +64,7 @@ function useTripItems(rows: BoardRow[], dialog: Dialog): AttentionItem[] {
           forGood: true,
         }),
     };
-    const open = { label: 'Open the trip', to: `/trips/${tripId}` };
+    const open = { label: 'Open the trip', to: tripPath(tripId) };
     const delay = problem?.minutes
       ? `a ${problem.minutes} min delay`
       : 'a delay';
@@ -161,7 +162,7 @@ function useMissedStopItems(dialog: Dialog): AttentionItem[] {
     id: `${stop.tripId} ${stop.stopName}`,
     headline: `${shortName(stop)} left ${stop.stopName} ${minutesLeftEarly(stop)} min early.`,
     detail: `${countOf(stop.riders, 'rider')} didn’t check in there. It won’t count against them.`,
-    action: { label: 'Open the trip', to: `/trips/${stop.tripId}` },
+    action: { label: 'Open the trip', to: tripPath(stop.tripId) },
   }));
   return [...endedEarly, ...leftEarly];
 }
@@ -177,7 +178,7 @@ function useWaitingItems(): AttentionItem[] {
     id: 'waiting',
     headline: `Waiting lists for today and tomorrow hold ${countOf(data.total, 'name')}.`,
     detail: `The first full bus is ${shortName(first)}, ${day(first.departAt)}.`,
-    action: { label: 'See who waits', to: `/trips/${first.tripId}` },
+    action: { label: 'See who waits', to: tripPath(first.tripId) },
   }));
 }
 

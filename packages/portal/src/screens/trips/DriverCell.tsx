@@ -1,8 +1,8 @@
 // A driver's name in a table, flagged when someone else has to take over.
 
 import { Text } from '@mantine/core';
-import { personPath } from '../../components/PersonLink';
 import { TwoLines } from '../../components/TwoLines';
+import { personPath } from '../../helpers/paths';
 
 interface DriverCellProps {
   of: { driverId: string; driverName: string };

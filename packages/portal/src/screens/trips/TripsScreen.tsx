@@ -26,6 +26,7 @@ import { SeatMeter } from '../../components/SeatMeter';
 import { SelectionBar } from '../../components/SelectionBar';
 import { TwoLines } from '../../components/TwoLines';
 import { formatTimezone } from '../../helpers/format';
+import { tripPath } from '../../helpers/paths';
 import { toOptions } from '../../helpers/toOptions';
 import { useRunningTrips } from '../../hooks/queries/trips';
 import { useAddDialog } from '../../hooks/useAddDialog';
@@ -66,7 +67,7 @@ function useTripColumns(
       width: '20%',
       render: trip => (
         <TwoLines
-          to={`/trips/${trip.id}`}
+          to={tripPath(trip.id)}
           primary={trip.routeName}
           secondary={DIRECTION_NAMES[trip.direction]}
         />
@@ -204,7 +205,7 @@ export function TripsScreen() {
         filters={filters}
         filteredBy={{ routeId, status, driverId, vehicleId }}
         empty={empty}
-        onRowClick={({ id }) => navigate(`/trips/${id}`)}
+        onRowClick={({ id }) => navigate(tripPath(id))}
         selection={{ ...selection, getName: fullName }}
       />
       <SelectionBar count={selected.length} onClear={clear}>

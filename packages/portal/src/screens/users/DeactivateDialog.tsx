@@ -10,8 +10,8 @@ import { countOf } from '@shiftline/shared/rules/counts';
 import { isPassenger } from '@shiftline/shared/rules/roles';
 import { useNavigate } from 'react-router';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { personPath } from '../../components/PersonLink';
 import { QueryView } from '../../components/QueryView';
+import { personPath } from '../../helpers/paths';
 import { useApiMutation, useApiQuery } from '../../hooks/queries/api';
 
 const accountWarnings = ({ seats, openRequests }: Commitments) => [

@@ -1,3 +1,5 @@
+/* A scrolling list of trips in a dialog. */
+
 .lines {
   display: grid;
   gap: 0.75rem;

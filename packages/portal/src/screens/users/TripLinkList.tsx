@@ -5,6 +5,7 @@ import type { HeldSeat } from '@shiftline/shared/contracts/admin/users';
 import { formatNumber } from '@shiftline/shared/rules/counts';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
 import { TwoLines } from '../../components/TwoLines';
+import { tripPath } from '../../helpers/paths';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import classes from './TripLinkList.module.css';
 
@@ -33,7 +34,7 @@ export function TripLinkList<Trip extends PlannedTrip>({
           <TwoLines
             primary={dayAndTime(trip.departAt)}
             secondary={`${trip.routeName} · ${DIRECTION_NAMES[trip.direction]}`}
-            to={`/trips/${trip.tripId}`}
+            to={tripPath(trip.tripId)}
           />
           <Text size="sm" c="dimmed" ta="right">
             {getNote(trip)}

@@ -7,10 +7,11 @@ import { KeyRound, Mail, UserCheck, UserX } from 'lucide-react';
 import { useNavigate } from 'react-router';
 import { actionsColumn } from '../../components/DataTable';
 import { EmailText } from '../../components/EmailText';
-import { personPath } from '../../components/PersonLink';
 import { EDIT, RowMenu } from '../../components/RowMenu';
 import { TwoLines } from '../../components/TwoLines';
 import { useAccount } from '../../context/SessionContext';
+import { formatStaffNumber } from '../../helpers/format';
+import { personPath } from '../../helpers/paths';
 import { useApiMutation } from '../../hooks/queries/api';
 import { useAddDialog } from '../../hooks/useAddDialog';
 import { useDialog } from '../../hooks/useDialog';
@@ -24,7 +25,7 @@ function renderIdentity(user: User) {
   const email = realEmailOf(user);
   return (
     <>
-      {user.staffNumber && `No. ${user.staffNumber} · `}
+      {user.staffNumber && `${formatStaffNumber(user.staffNumber)} · `}
       {email ? <EmailText text={email} /> : 'no email'}
       {email && user.noMailbox && ' · no mailbox'}
     </>

@@ -10,9 +10,9 @@ import { useState } from 'react';
 import { DataTable, type Column } from '../../components/DataTable';
 import { Pager } from '../../components/Pager';
 import { Panel } from '../../components/Panel';
-import { personPath } from '../../components/PersonLink';
 import { StatusCell } from '../../components/StatusPill';
 import { TwoLines } from '../../components/TwoLines';
+import { personPath, tripPath } from '../../helpers/paths';
 import { useApiQuery } from '../../hooks/queries/api';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { useTripNames } from '../../hooks/useTripNames';
@@ -41,7 +41,7 @@ export function WaitsPanel({ title, filter }: WaitsPanelProps) {
       <TwoLines
         primary={shortName(wait)}
         secondary={`${DIRECTION_NAMES[wait.direction]} · ${day(wait.departAt)}`}
-        to={`/trips/${wait.tripId}`}
+        to={tripPath(wait.tripId)}
       />
     ),
   };

@@ -52,7 +52,7 @@ export function RideScreen({ route, navigation }: StackProps<'Ride'>) {
   const seats = [...(useBookings().data ?? []), ...(history.data ?? [])].filter(
     seat => seat.tripId === tripId
   );
-  // A seat that left a failed bus took its id along.
+  // The id may have moved to another trip, with a seat that left a failed bus.
   const booking = seats.find(({ id }) => id === bookingId) ?? seats[0];
   const title = dotJoin(
     format.day(date),

@@ -23,7 +23,7 @@ import { useWaits } from '../../../hooks/queries/waitlist';
 import { useRideStatus } from '../../../hooks/useRideStatus';
 import { useStaleness } from '../../../hooks/useStaleness';
 
-/** How long word that a bus is late holds, once the server is out of reach. */
+/** How long a known delay is trusted once the server is unreachable. */
 const NEWS_HOLDS_MS = 15 * MINUTE_MS;
 const TAXI_SHOWS_FOR_MS = 60 * MINUTE_MS;
 

@@ -28,7 +28,7 @@ export const auth: AppWords['auth'] = {
     },
     text: {
       title: 'Code per SMS',
-      sent: 'Wenn Ihr Standort SMS versendet und Ihre Handynummer kennt, ist ein Code unterwegs. Er gilt 10 Minuten.',
+      sent: 'Wenn Ihr Betrieb SMS versendet und Ihre Handynummer kennt, ist ein Code unterwegs. Er gilt 10 Minuten.',
       help: 'Keine SMS? Der Fahrdienst gibt Ihnen einen Anmeldezettel.',
     },
     label: '6-stelliger Code',

@@ -69,7 +69,7 @@ export const driver: AppWords['driver'] = {
     question: 'Fahrt um {{time}} starten?',
     anotherDue: 'Ihre nächste Fahrt ist die um {{time}}, nicht diese.',
     pastFinish:
-      'Sie sollte um {{time}} enden. Starten Sie nur, wenn Sie sie jetzt fahren.',
+      'Die Fahrt sollte um {{time}} enden. Starten Sie nur, wenn Sie sie jetzt fahren.',
     confirm: 'Fahrt um {{time}} starten',
     takeOver: 'Übernehmen',
   },

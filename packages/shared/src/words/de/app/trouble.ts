@@ -24,7 +24,7 @@ export const trouble: AppWords['trouble'] = {
     waiting:
       'Ihr Platz um {{time}} ist freigegeben. Die Fahrt gilt nicht als versäumt.',
     onBoard:
-      'Sie endete vor der Endhaltestelle. Für die Weiterfahrt wenden Sie sich an die Leitstelle.',
+      'Die Fahrt endete vor der Endhaltestelle. Für die Weiterfahrt wenden Sie sich an die Leitstelle.',
   },
   moved: 'Ihr Platz ist jetzt in diesem Bus, Einstieg um {{time}}.',
   nextBus: 'Nächster: {{time}}',
@@ -38,7 +38,7 @@ export const trouble: AppWords['trouble'] = {
       not_picked_up: 'Ich wurde nicht abgeholt',
       was_on_board: 'Ich war in diesem Bus',
       lost_item: 'Ich habe etwas liegen lassen',
-      safety: 'Ich fühlte mich unsicher',
+      safety: 'Ich fühlte mich nicht sicher',
       other: 'Etwas anderes',
     },
     question: {

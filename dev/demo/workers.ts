@@ -83,7 +83,7 @@ const earlyNorth = {
   booksDaysAhead: null,
 };
 
-export const ROSTER: Worker[] = [
+export const WORKERS: Worker[] = [
   {
     ...earlyNorth,
     fullName: LOGINS.manager.fullName,
@@ -113,4 +113,4 @@ export function shiftOn({ shift, rotates, workdays }: Worker, date: string) {
 
 /** The first of each shift manages it. */
 export const managerOf = ({ shift }: Worker): Worker | undefined =>
-  ROSTER.find(other => other.shift === (shift ?? 'early'));
+  WORKERS.find(other => other.shift === (shift ?? 'early'));
