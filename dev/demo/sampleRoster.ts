@@ -13,7 +13,7 @@ import { emailOf } from './logins';
 import { WORKERS, shiftOn, type Worker } from './workers';
 
 /** Next week's first days for the first rows. The preview has to ask what TR means. */
-const CORRECTIONS = [['Sick', 'Sick'], ['L', 'L', 'L'], ['TR'], ['OFF']];
+const CORRECTIONS = [['Sick', 'Sick'], ['E', 'L', 'N'], ['TR'], ['OFF']];
 
 function codeOn(worker: Worker, date: string) {
   const shift = shiftOn(worker, date);
