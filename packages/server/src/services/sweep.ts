@@ -2,6 +2,7 @@
 // for a minute, and the rest go on.
 
 import { MINUTE_MS } from '@shiftline/shared/rules/time';
+import { OrganisationEntity } from '../db/entities/Organisation';
 import { batchesOf } from '../lib/batches';
 import type { Context } from './context';
 
@@ -25,7 +26,7 @@ export async function sweepBatches(
       await work(batch);
     } catch (err) {
       // This throws if the database is away, which is no record's fault.
-      await ctx.db.query('SELECT');
+      await ctx.db.exists(OrganisationEntity);
       if (batch.length > 1) {
         await sweepBatches(ctx, job, batch, 1, work);
       } else {
