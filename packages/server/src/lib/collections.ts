@@ -33,6 +33,15 @@ export function addToGroup<Key, Item>(
   else groups.set(key, [item]);
 }
 
+export function groupBy<Key, Item>(
+  items: Iterable<Item>,
+  keyOf: (item: Item) => Key
+): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) addToGroup(groups, keyOf(item), item);
+  return groups;
+}
+
 interface Identified {
   id: string;
 }

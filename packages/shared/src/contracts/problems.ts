@@ -58,7 +58,7 @@ const withdrawalSchema = z.object({
 });
 export type ProblemWithdrawal = z.infer<typeof withdrawalSchema>;
 
-export const newProblemSchema = withdrawalSchema.extend({
+const newProblemSchema = withdrawalSchema.extend({
   minutes: z.int().min(1).max(MAX_DELAY_MIN).nullish(),
   note: optionalText(MAX_PROBLEM_NOTE_LENGTH).nullish(),
 });

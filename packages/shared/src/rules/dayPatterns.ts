@@ -3,7 +3,14 @@
 import type { Direction } from '../contracts/fields';
 import type { Leg } from '../contracts/week';
 import { shiftSpan, tripsServing } from './shifts';
-import { addDays, formatInZone, instantAt, MINUTE_MS, type Time } from './time';
+import {
+  addDays,
+  DAY_MIN,
+  formatInZone,
+  instantAt,
+  MINUTE_MS,
+  type Time,
+} from './time';
 import {
   COMMON_STAY_MS,
   LONGEST_STAY_MS,
@@ -14,7 +21,6 @@ import {
 
 /** A bus that leaves this near the wanted time is that bus, retimed. */
 export const RETIMED_WITHIN_MIN = 45;
-const DAY_MIN = 24 * 60;
 const COMMON_RIDE_MIN = 45;
 
 /**

@@ -16,3 +16,6 @@ export const ROLE_NAMES: Record<Role, string> = withFallback(
 
 export const isPassenger = ({ role }: { role: Role }): boolean =>
   RIDERS.some(riding => riding === role);
+
+export const isActivePassenger = (person: { role: Role; active: boolean }) =>
+  person.active && isPassenger(person);

@@ -15,6 +15,10 @@ export interface StopChoice {
 export const boardingStops = (route: RouteStops): Stop[] =>
   route.stops.slice(0, -1);
 
+/** From the first stop to the last. */
+export const runMinutesOf = (stops: readonly Stop[]): number =>
+  stops.at(-1)?.offsetMin ?? 0;
+
 /** The stops at the home end of a journey on this route. */
 export function homeSideStops(route: RouteStops): Stop[] {
   const usable =

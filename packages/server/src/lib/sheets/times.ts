@@ -1,5 +1,7 @@
 // Reads typed times of day.
 
+import { minuteOfDay } from '@shiftline/shared/rules/time';
+
 export const TIME_AFTER_DATE =
   /(?:(?<=\d)t|,? (?:at )?)(\d{1,2}:\d\d)(?::\d\d(?:\.\d+)?)?( ?[ap]\.?m\.?)?(z|[+-]\d\d:?\d\d)?$/;
 const CLOCK =
@@ -44,9 +46,6 @@ export function parseTime(typed: string): string | null {
   return parseClock(text.replace(LOST_ZERO, '$&0')) ?? timeAfterDate(text);
 }
 
-export const toMinutes = (time: string) =>
-  Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
-
 /** 25:10 as a clock shows it. */
 export const onTheClock = (time: string) =>
   twoDigits(Number(time.slice(0, 2)) % 24) + time.slice(2);
@@ -71,7 +70,8 @@ export function parseHours(
   const [start, end] = ends.map(parseTime);
   if (!start || !end || startsPastMidnight(text)) return null;
   const [startTime, endTime] = [onTheClock(start), onTheClock(end)];
-  const hours = ((toMinutes(endTime) - toMinutes(startTime)) / 60 + 24) % 24;
+  const hours =
+    ((minuteOfDay(endTime) - minuteOfDay(startTime)) / 60 + 24) % 24;
   const halves = ends.filter(one => /[ap]/i.test(one)).length;
   const isOn24HourClock =
     start >= '13' ||

@@ -4,6 +4,7 @@ import type {
   Announcement,
   Listeners,
 } from '@shiftline/shared/contracts/admin/announcements';
+import { RIDERS } from '@shiftline/shared/contracts/endpoint';
 import { isActiveSql } from '@shiftline/shared/rules/bookings';
 import { reachOf } from '@shiftline/shared/rules/reach';
 import { isTripOverSql } from '@shiftline/shared/rules/trips';
@@ -42,7 +43,7 @@ async function ridersOfRoute(
   routeId: string
 ): Promise<Recipients> {
   const { name, pairedRouteId } = await readRoute(ctx, caller, routeId);
-  const people = await activePeople(ctx, caller, In(['rider', 'manager']))
+  const people = await activePeople(ctx, caller, In(RIDERS))
     .andWhere(
       `(person.routeId = ANY(:routeIds) OR person.id IN (
         SELECT b."riderId" FROM trips t JOIN bookings b ON b."tripId" = t.id

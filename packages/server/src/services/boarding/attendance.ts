@@ -14,6 +14,7 @@ import { conflict, found } from '../../lib/refusal';
 import { lockTrip, lockTrips } from '../bookings/lockTrips';
 import { inTransaction, type Caller, type Context, type Tx } from '../context';
 import { requireCrew } from '../tracking/tripGuards';
+import { transactional } from '../transactional';
 import {
   recordAdminAction,
   requireCorrectable,
@@ -126,13 +127,12 @@ async function applyTick(
   return passenger;
 }
 
-export const setAttendance = (ctx: Context, caller: Caller, tick: Tick) =>
-  inTransaction(ctx, async tx => {
-    const trip = await lockTrip(tx, caller, tick.tripId);
-    if (!wasDriverAt(caller, trip, tick.at)) requireCrew(caller, trip);
-    requireCorrectable(caller, trip, tick.at);
-    return applyTick(tx, caller, trip, tick);
-  });
+export const setAttendance = transactional(async (tx, caller, tick: Tick) => {
+  const trip = await lockTrip(tx, caller, tick.tripId);
+  if (!wasDriverAt(caller, trip, tick.at)) requireCrew(caller, trip);
+  requireCorrectable(caller, trip, tick.at);
+  return applyTick(tx, caller, trip, tick);
+});
 
 /** Seats the rider and ticks them. One who has a seat here is only ticked. */
 export const letOn = (

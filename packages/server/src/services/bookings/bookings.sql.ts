@@ -11,7 +11,7 @@ import { z } from 'zod';
 import { isoText, statement } from '../../db/statement';
 
 /** Selects when the bus of ended trip `t` left the stop of booking `b`. */
-export const BUS_LEFT_AT = `CASE WHEN t.status = 'completed' THEN (
+const BUS_LEFT_AT = `CASE WHEN t.status = 'completed' THEN (
   SELECT ${isoText('visit', 'leftAt')} FROM trip_stop_times visit
   WHERE visit."tripId" = t.id AND visit."stopId" = b."stopId") END`;
 

@@ -1,5 +1,7 @@
 // Riders who swap between full buses need no free seat if they all move at once.
 
+import { groupBy } from '../../lib/collections';
+
 interface Move {
   from: string;
   to: string;
@@ -7,9 +9,7 @@ interface Move {
 
 /** The moves that form rings, so that each trip gains as many as it loses. */
 export function findTrades<M extends Move>(moves: Iterable<M>): M[] {
-  const leaving = new Map<string, M[]>();
-  for (const move of moves)
-    leaving.set(move.from, [...(leaving.get(move.from) ?? []), move]);
+  const leaving = groupBy(moves, ({ from }) => from);
 
   const trades: M[] = [];
   for (const start of leaving.keys()) {

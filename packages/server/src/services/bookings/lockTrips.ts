@@ -1,6 +1,6 @@
 // Takes trips' locks in id order. Whoever changes a trip or its seats holds it.
 
-import { isPassenger } from '@shiftline/shared/rules/roles';
+import { isActivePassenger } from '@shiftline/shared/rules/roles';
 import { Any } from 'typeorm';
 import { BookingEntity } from '../../db/entities/Booking';
 import { TripEntity } from '../../db/entities/Trip';
@@ -42,7 +42,7 @@ export async function lockRider(
     }),
     'user'
   );
-  if (!user.active || !isPassenger(user)) throw conflict('not_a_rider');
+  if (!isActivePassenger(user)) throw conflict('not_a_rider');
   return user;
 }
 

@@ -5,7 +5,7 @@ import { isAwayOn } from '@shiftline/shared/rules/absences';
 import { defaultShiftDate } from '@shiftline/shared/rules/trips';
 import { LessThanOrEqual, MoreThanOrEqual } from 'typeorm';
 import { AbsenceEntity } from '../../db/entities/Absence';
-import { addToGroup } from '../../lib/collections';
+import { groupBy } from '../../lib/collections';
 import type { Caller, Context, Tenant } from '../context';
 import { readOrganisation } from '../organisations/readOrganisation';
 
@@ -37,8 +37,7 @@ export async function readAwayDays(
   const absences = await selectAbsences(ctx, tenant, from)
     .andWhere({ fromDate: LessThanOrEqual(to) })
     .getRawMany<Absence>();
-  const byUser = new Map<string, Absence[]>();
-  for (const absence of absences) addToGroup(byUser, absence.userId, absence);
+  const byUser = groupBy(absences, ({ userId }) => userId);
   return (userId: string, shiftDate: string) =>
     isAwayOn(shiftDate, byUser.get(userId) ?? []);
 }

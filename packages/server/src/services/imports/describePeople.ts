@@ -9,13 +9,13 @@ import {
   nameLanguage,
 } from '@shiftline/shared/words/languages';
 import { joined, phrase } from '@shiftline/shared/words/phrase';
-import { addToGroup, byId } from '../../lib/collections';
+import { byId, groupBy } from '../../lib/collections';
 import { parseEmployment, parseLanguage } from '../../lib/sheets/words';
 import type { Caller, Context } from '../context';
 import { selectComingTrips } from '../network/comingWork';
-import { findStop } from '../network/readRoutes';
+import { findStop, pairOf } from '../network/readRoutes';
 import { readOpenRequests } from '../requests/readRequests';
-import { pairOf, type Directory, type Person } from './directory';
+import type { Directory, Person } from './directory';
 import type { RowDraft } from './linkManagers';
 import { emptyHalf } from './matchAccount';
 import { note } from './rowResult';
@@ -35,9 +35,8 @@ const FIELDS = [
 export const differences = (a: Person, b: Person) =>
   FIELDS.filter(field => a[field] !== b[field]);
 
-function groupBy<Item>(items: Iterable<Item>, keyOf: (item: Item) => unknown) {
-  const groups = new Map<unknown, Item[]>();
-  for (const item of items) addToGroup(groups, keyOf(item), item);
+function lookUpBy<Item>(items: Iterable<Item>, keyOf: (item: Item) => unknown) {
+  const groups = groupBy(items, keyOf);
   return (key: string) => groups.get(key) ?? [];
 }
 
@@ -66,9 +65,9 @@ async function readAhead(ctx: Context, caller: Caller, drafts: RowDraft[]) {
     .getRawMany<{ driverId: string }>();
   const requests = await readOpenRequests(ctx, caller, ids);
   return {
-    seatsOf: groupBy(seats, ({ riderId }) => riderId),
-    tripsOf: groupBy(trips, ({ driverId }) => driverId),
-    requestsOf: groupBy(requests, ({ riderId }) => riderId),
+    seatsOf: lookUpBy(seats, ({ riderId }) => riderId),
+    tripsOf: lookUpBy(trips, ({ driverId }) => driverId),
+    requestsOf: lookUpBy(requests, ({ riderId }) => riderId),
   };
 }
 
@@ -100,7 +99,10 @@ export async function peopleDescriber(
     ...directory.everyone,
     ...drafts.map(({ after }) => after),
   ]);
-  const teamOf = groupBy(everyone.values(), one => one.active && one.managerId);
+  const teamOf = lookUpBy(
+    everyone.values(),
+    one => one.active && one.managerId
+  );
 
   const valuesOf = (person: Person) => ({
     ...person,
@@ -127,7 +129,7 @@ export async function peopleDescriber(
   function effects(before: Person, after: Person) {
     const { id, active, routeId, homeStopId } = after;
     const ownRoutes = new Set(
-      pairOf(directory, routeId).map(route => route.id)
+      pairOf(directory.routes, routeId).map(route => route.id)
     );
     const seats = seatsOf(id);
     const staying = seats.filter(({ rosterDate }) => !rosterDate);

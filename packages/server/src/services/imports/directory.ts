@@ -4,7 +4,7 @@ import type { Problem } from '@shiftline/shared/contracts/admin/imports';
 import type { Organisation } from '@shiftline/shared/contracts/me';
 import type { Route, Stop } from '@shiftline/shared/contracts/routes';
 import { UserEntity } from '../../db/entities/User';
-import { addToGroup, memoize } from '../../lib/collections';
+import { groupBy, memoize } from '../../lib/collections';
 import { nearMatcher } from '../../lib/sheets/nearMatch';
 import { nameKey, tidy } from '../../lib/sheets/text';
 import type { Caller, Context } from '../context';
@@ -41,15 +41,6 @@ export interface Directory {
   /** Of a circular route's two ends it gives the first, unless `asEnd`. */
   stopNamed(route: Route, name: string, asEnd?: boolean): Stop | Problem;
 }
-
-/** The route and its pair. The one to work comes first. */
-export const pairOf = (
-  { routes }: Directory,
-  id: string | null | undefined
-): Route[] =>
-  id
-    ? routes.filter(route => [route.id, route.pairedRouteId].includes(id))
-    : [];
 
 export async function readDirectory(
   ctx: Context,
@@ -97,13 +88,11 @@ interface Found<Item> {
   suggestion?: string;
 }
 
-export function nameFinder<Item>(
+function nameFinder<Item>(
   items: readonly Item[],
   nameOf: (item: Item) => string
 ): (typed: string) => Found<Item> {
-  const byKey = new Map<string, Item[]>();
-  for (const item of items)
-    addToGroup(byKey, nameKey(tidy(nameOf(item))), item);
+  const byKey = groupBy(items, item => nameKey(tidy(nameOf(item))));
   const nearest = nearMatcher(byKey.keys());
 
   return memoize((typed: string) => {

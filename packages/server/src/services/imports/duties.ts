@@ -156,8 +156,6 @@ export async function readDuties(ctx: Context, { orgId }: Tenant) {
   };
 }
 
-export type Duties = Awaited<ReturnType<typeof readDuties>>;
-
 export async function explainCodes(
   tx: Tx,
   { orgId }: Tenant,

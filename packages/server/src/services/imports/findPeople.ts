@@ -8,7 +8,7 @@ import {
 import { isPassenger } from '@shiftline/shared/rules/roles';
 import { realEmailOf } from '@shiftline/shared/rules/signInNames';
 import type { ImportJobEntity } from '../../db/entities/ImportJob';
-import { addToGroup, byId } from '../../lib/collections';
+import { byId, groupBy } from '../../lib/collections';
 import { nearMatcher } from '../../lib/sheets/nearMatch';
 import { nameWords } from '../../lib/sheets/text';
 import { parseEmail } from '../../lib/sheets/words';
@@ -27,7 +27,7 @@ type Named = Pick<Person, 'fullName' | 'email' | 'staffNumber' | 'active'>;
 export const numberKey = (staffNumber: string) =>
   staffNumber.toLowerCase().replace(/^0+(?=\d+$)/, '');
 
-export const personKey = (name: string) => nameWords(name).sort().join(' ');
+const personKey = (name: string) => nameWords(name).sort().join(' ');
 
 export const containsName = (whole: string, part: string) => {
   const words = nameWords(whole);
@@ -53,8 +53,7 @@ export const nameFieldIn = ({ name, firstName, surname }: Cells) =>
 /** Built when first used: most sheets need only one kind of key. */
 function indexBy<One>(people: readonly One[], keyOf: (one: One) => string) {
   function build() {
-    const groups = new Map<string, One[]>();
-    for (const person of people) addToGroup(groups, keyOf(person), person);
+    const groups = groupBy(people, keyOf);
     groups.delete('');
     return { groups, nearestKey: nearMatcher(groups.keys()) };
   }

@@ -10,7 +10,7 @@ import {
 } from '@shiftline/shared/contracts/admin/sheets';
 import { dateSchema } from '@shiftline/shared/contracts/fields';
 import type { Route } from '@shiftline/shared/contracts/routes';
-import { isPassenger, ROLE_NAMES } from '@shiftline/shared/rules/roles';
+import { isActivePassenger, ROLE_NAMES } from '@shiftline/shared/rules/roles';
 import { compareNames } from '@shiftline/shared/rules/search';
 import { nameHours } from '@shiftline/shared/rules/shifts';
 import { realEmailOf } from '@shiftline/shared/rules/signInNames';
@@ -93,7 +93,7 @@ async function gridTemplate(ctx: Context, caller: Caller): Promise<Download> {
   );
   const lines = byId(routes);
   const riders = everyone
-    .filter(person => person.active && isPassenger(person))
+    .filter(isActivePassenger)
     .sort((a, b) => compareNames(a.fullName, b.fullName))
     .map(rider => [
       rider.staffNumber,

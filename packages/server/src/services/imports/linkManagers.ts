@@ -1,7 +1,7 @@
 // Gives each imported person their manager, who may be in the same sheet.
 
 import type { Problem } from '@shiftline/shared/contracts/admin/imports';
-import { isPassenger } from '@shiftline/shared/rules/roles';
+import { isActivePassenger } from '@shiftline/shared/rules/roles';
 import { eachInTurns } from '../../lib/batches';
 import { addToGroup, memoize } from '../../lib/collections';
 import type { SheetRow } from '../../lib/sheets/readTable';
@@ -101,7 +101,7 @@ export async function linkManagers(
 
   await eachInTurns(drafts.values(), draft => {
     const { after, row } = draft;
-    if (!row.cells.manager || !isPassenger(after) || !after.active) return;
+    if (!row.cells.manager || !isActivePassenger(after)) return;
     const manager = findManager(row.cells.manager);
     if (isProblem(manager)) return failed.set(draft, manager);
     // That is how staff lists mark the head of a site.

@@ -2,9 +2,9 @@
 // words the result.
 
 import type { Problem } from '@shiftline/shared/contracts/admin/imports';
+import { DAY_MIN, minuteOfDay } from '@shiftline/shared/rules/time';
 import { joined, phrase } from '@shiftline/shared/words/phrase';
 import { memoize } from '../../lib/collections';
-import { toMinutes } from '../../lib/sheets/times';
 import { note, problem } from './rowResult';
 import type { ExistingSeat, Schedule, ScheduledTrip } from './schedule';
 import type { Journey } from './shiftCells';
@@ -19,7 +19,6 @@ type Match =
 
 /** Sheets round a pickup time, or give the time to be at the stop. */
 const PICKUP_SLACK_MIN = 10;
-const DAY_MIN = 24 * 60;
 
 export const timesOf = (trips: ScheduledTrip[]): string[] => [
   ...new Set(trips.map(({ time }) => time)),
@@ -110,7 +109,7 @@ function pickingUpAt(
 ) {
   const minutesOff = (trip: ScheduledTrip) => {
     const apart = Math.abs(
-      toMinutes(trip.time) + pickup.offsetMin - toMinutes(time)
+      minuteOfDay(trip.time) + pickup.offsetMin - minuteOfDay(time)
     );
     return Math.min(apart, Math.abs(DAY_MIN - apart));
   };

@@ -8,8 +8,9 @@ import { isPassenger, ROLE_NAMES } from '@shiftline/shared/rules/roles';
 import { homeSideStops } from '@shiftline/shared/rules/stops';
 import { joined } from '@shiftline/shared/words/phrase';
 import { parseLanguage, parseRole } from '../../lib/sheets/words';
+import { pairOf } from '../network/readRoutes';
 import { homeStopOf } from '../people/placeUsers';
-import { pairOf, type Directory, type Person } from './directory';
+import type { Directory, Person } from './directory';
 import { readIdentity } from './matchAccount';
 import { isProblem, personFieldIn, problem } from './rowResult';
 
@@ -42,7 +43,7 @@ function placingOf(
 ): Placing | Problem {
   const named = cells.route ? directory.routesNamed(cells.route) : [];
   if (isProblem(named)) return named;
-  const pair = pairOf(directory, named[0]?.id ?? before?.routeId);
+  const pair = pairOf(directory.routes, named[0]?.id ?? before?.routeId);
   const kept = pair.some(({ id }) => id === before?.routeId)
     ? before
     : undefined;

@@ -12,7 +12,7 @@ import { Any } from 'typeorm';
 import type { ImportJobEntity } from '../../db/entities/ImportJob';
 import { ImportPersonEntity } from '../../db/entities/ImportPerson';
 import { ImportRowEntity } from '../../db/entities/ImportRow';
-import { addToGroup, memoize } from '../../lib/collections';
+import { groupBy, memoize } from '../../lib/collections';
 import type { BulkStep } from '../bulk/runSteps';
 import type { Caller, Context, Tx } from '../context';
 import { applyRoster, splitRoster } from '../roster/applyRoster';
@@ -72,9 +72,7 @@ async function readDaysLeft(
 
 async function revise(tx: Tx, job: ImportJobEntity, revisions: Revision[]) {
   if (revisions.length === 0) return;
-  const byPerson = new Map<number, Revision[]>();
-  for (const revision of revisions)
-    addToGroup(byPerson, revision.shown.personId, revision);
+  const byPerson = groupBy(revisions, ({ shown }) => shown.personId);
   const people = await selectPeople(tx, job, 'all')
     .andWhere({ id: Any([...byPerson.keys()]) })
     .getRawMany<PreviewPerson>();

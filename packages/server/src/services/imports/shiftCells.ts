@@ -17,8 +17,8 @@ import { phrase } from '@shiftline/shared/words/phrase';
 import { memoize } from '../../lib/collections';
 import type { SheetRow } from '../../lib/sheets/readTable';
 import { parseDirection } from '../../lib/sheets/words';
-import { findStop } from '../network/readRoutes';
-import { pairOf, type Directory, type Person } from './directory';
+import { findStop, pairOf } from '../network/readRoutes';
+import type { Directory, Person } from './directory';
 import { whyUnread } from './duties';
 import { isProblem, missing, problem } from './rowResult';
 import type { OpenSheet } from './sheetRoster';
@@ -54,7 +54,9 @@ function routesOf(
   ownId: string | null,
   direction: Direction | undefined
 ): Route[] | Problem {
-  const routes = name ? directory.routesNamed(name) : pairOf(directory, ownId);
+  const routes = name
+    ? directory.routesNamed(name)
+    : pairOf(directory.routes, ownId);
   if (isProblem(routes)) return routes;
   const [first] = routes;
   if (!first) return missing('route');
@@ -80,7 +82,9 @@ function stopsOf(
   const livesOnLine =
     !name &&
     home &&
-    pairOf(directory, route.id).some(({ stops }) => stops.includes(home));
+    pairOf(directory.routes, route.id).some(({ stops }) =>
+      stops.includes(home)
+    );
   const named = name
     ? directory.stopNamed(route, name)
     : (livesOnLine && twinOf(home, homeSideStops(route))) || missing('stop');

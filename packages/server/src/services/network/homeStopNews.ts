@@ -4,14 +4,13 @@
 import type { HomeStopNews } from '@shiftline/shared/contracts/notices';
 import type { Route } from '@shiftline/shared/contracts/routes';
 import { defaultStops } from '@shiftline/shared/rules/stops';
-import { describeNotice } from '@shiftline/shared/words/noticeText';
 import { Any } from 'typeorm';
 import type { TripEntity } from '../../db/entities/Trip';
 import { UserEntity } from '../../db/entities/User';
 import { WaitEntity } from '../../db/entities/Wait';
 import { addToGroup, idsOf } from '../../lib/collections';
 import type { Context, Tenant, Tx } from '../context';
-import { notify } from '../notifications/notify';
+import { announcementText, notify } from '../notifications/notify';
 import { readOrganisation } from '../organisations/readOrganisation';
 import { findStop, readRoutePairs } from './readRoutes';
 
@@ -66,14 +65,15 @@ export async function notifyOfHomeStops(
   toldOtherwise: ReadonlySet<string>
 ): Promise<void> {
   const { timezone } = await readOrganisation(tx, tenant);
-  const kind = 'announcement';
   const notices = people
     .filter(({ userId }) => !toldOtherwise.has(userId))
     .map(({ userId, news }) => {
-      const payload = { homeStop: news, tripId: null, message: '' };
-      const { title, body } = describeNotice({ kind, payload }, timezone);
-      const message = `${title}\n${body}`;
-      return { userId, kind, payload: { ...payload, message } } as const;
+      const details = { homeStop: news, tripId: null };
+      const payload = {
+        ...details,
+        message: announcementText(details, timezone),
+      };
+      return { userId, kind: 'announcement', payload } as const;
     });
   await notify(tx, tenant, notices);
 }

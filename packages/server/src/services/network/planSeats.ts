@@ -11,7 +11,7 @@ import { timeAtStop } from '@shiftline/shared/rules/trips';
 import type { BookingEntity } from '../../db/entities/Booking';
 import { differences } from '../notifications/differences';
 
-export const SEAT_STOPS = [
+const SEAT_STOPS = [
   'stopId',
   'dropOffStopId',
   'usualStopId',

@@ -5,7 +5,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { StopInput } from '@shiftline/shared/contracts/admin/routes';
 import type { Route, Stop } from '@shiftline/shared/contracts/routes';
 import { metresBetween } from '@shiftline/shared/rules/geo';
-import { twinOf } from '@shiftline/shared/rules/stops';
+import { runMinutesOf, twinOf } from '@shiftline/shared/rules/stops';
 import { byId } from '../../lib/collections';
 import { badRequest, found } from '../../lib/refusal';
 
@@ -129,7 +129,7 @@ export const stopInPlaceOf = (old: Stop, plan: StopPlan, candidates: Stop[]) =>
  * they describe one side of the road.
  */
 export function reverseStops(stops: readonly Stop[]): StopInput[] {
-  const duration = stops.at(-1)?.offsetMin ?? 0;
+  const duration = runMinutesOf(stops);
   return stops
     .toReversed()
     .map(({ name, lat, lng, offsetMin, atWorkplace }) => ({

@@ -18,7 +18,7 @@ import type { TripEntity } from '../../db/entities/Trip';
 import { TripTrackEntity } from '../../db/entities/TripTrack';
 import { UserEntity } from '../../db/entities/User';
 import { nextTurn } from '../../lib/batches';
-import { addToGroup, byId, idsOf } from '../../lib/collections';
+import { byId, groupBy, idsOf } from '../../lib/collections';
 import { found } from '../../lib/refusal';
 import type { Context, Tenant } from '../context';
 import { reviewOfSeats, type SeatFate } from '../notifications/review';
@@ -59,9 +59,7 @@ async function readSeatsByTrip({ db }: Context, trips: readonly TripEntity[]) {
     .where({ tripId: Any(idsOf(trips)) })
     .andWhere(isActiveSql('seat'))
     .getRawMany<ComingSeat>();
-  const byTrip = new Map<string, ComingSeat[]>();
-  for (const seat of seats) addToGroup(byTrip, seat.tripId, seat);
-  return byTrip;
+  return groupBy(seats, ({ tripId }) => tripId);
 }
 
 /** By its positions or else the timetable, and by who has got on. */

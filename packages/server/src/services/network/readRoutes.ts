@@ -54,6 +54,15 @@ export const readOwnRoutes = (
   user: Pick<Caller, 'id' | 'orgId'>
 ): Promise<Route[]> => withLines(selectOwnRoutes(ctx.db, user));
 
+/** Whether it is the route with that id, or that route's pair. */
+export const isOfPair = (route: Route, id: string | null | undefined) =>
+  Boolean(id) && (route.id === id || route.pairedRouteId === id);
+
+export const pairOf = (
+  routes: readonly Route[],
+  id: string | null | undefined
+): Route[] => routes.filter(route => isOfPair(route, id));
+
 export const findStop = (
   routes: readonly Route[],
   stopId: string | null | undefined

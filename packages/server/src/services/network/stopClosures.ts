@@ -20,11 +20,12 @@ import { Any } from 'typeorm';
 import { StopClosureEntity } from '../../db/entities/StopClosure';
 import { badRequest, conflict, found } from '../../lib/refusal';
 import { recordActivity } from '../activity/recordActivity';
-import { inTransaction, type Caller, type Context, type Tx } from '../context';
+import { type Caller, type Context, type Tx } from '../context';
 import { createOnce } from '../idempotency';
 import { describeSeats } from '../notifications/review';
 import { changeSetup, lockSetup } from '../organisations/lockSetup';
 import { readLocalDate } from '../organisations/readOrganisation';
+import { transactional } from '../transactional';
 import { selectComingTrips } from './comingWork';
 import {
   notifyOfHomeStops,
@@ -217,12 +218,8 @@ export async function previewStopClosure(
   return reviewChange(ctx, caller, await draftClosure(ctx, caller, input));
 }
 
-export const closeStop = (
-  ctx: Context,
-  caller: Caller,
-  input: WithIdempotencyKey<StopClosureInput>
-) =>
-  inTransaction(ctx, async tx => {
+export const closeStop = transactional(
+  async (tx, caller, input: WithIdempotencyKey<StopClosureInput>) => {
     const id = await createOnce(tx, caller, input, async () => {
       await lockSetup(tx, caller);
       const { row, closure } = await draftClosure(tx, caller, input);
@@ -238,7 +235,8 @@ export const closeStop = (
       return row.id;
     });
     return readClosure(tx, caller, id);
-  });
+  }
+);
 
 export async function previewStopClosureChange(
   ctx: Context,

@@ -2,6 +2,7 @@
 
 import type { Notice } from '@shiftline/shared/contracts/notices';
 import { addMinutes } from '@shiftline/shared/rules/time';
+import { describeNotice } from '@shiftline/shared/words/noticeText';
 import type { Sendable, Tenant, Tx } from '../context';
 import { insertNotifications } from './notifications.sql';
 
@@ -13,6 +14,24 @@ export type AddressedNotice = Sendable<Notice> & {
   /** The trips of the payload's `laterPickups`. */
   laterTripIds?: string[];
 };
+
+export type AnnouncementDetails = Omit<
+  Extract<Notice, { kind: 'announcement' }>['payload'],
+  'message'
+>;
+
+/** An announcement's `message`, for apps that don't know the rest of its payload. */
+export function announcementText(
+  details: AnnouncementDetails,
+  timezone: string
+): string {
+  const payload = { ...details, message: '' };
+  const { title, body } = describeNotice(
+    { kind: 'announcement', payload },
+    timezone
+  );
+  return `${title}\n${body}`;
+}
 
 export async function notify(
   tx: Tx,

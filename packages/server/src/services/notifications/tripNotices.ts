@@ -11,7 +11,7 @@ import { BookingEntity } from '../../db/entities/Booking';
 import { StopEntity } from '../../db/entities/Stop';
 import { TripEntity } from '../../db/entities/Trip';
 import { IN_USE } from '../../db/filters';
-import { addToGroup, byId } from '../../lib/collections';
+import { byId, groupBy } from '../../lib/collections';
 import { found } from '../../lib/refusal';
 import type { Handler, Tx } from '../context';
 import type { Facts } from '../facts';
@@ -154,8 +154,7 @@ export const notifyEachPersonOnce: Handler<'tripNews'> = async (
   allNews
 ) => {
   const now = tx.clock.now();
-  const byPerson = new Map<string, News[]>();
-  for (const news of allNews) addToGroup(byPerson, news.userId, news);
+  const byPerson = groupBy(allNews, ({ userId }) => userId);
   const lookUp = await readFacts(tx, allNews);
 
   function entryOf(news: News) {

@@ -20,14 +20,9 @@ import { nameRiders } from '../activity/names';
 import { describeChanges, recordActivity } from '../activity/recordActivity';
 import { startBulkJob } from '../bulk/bulkJobs';
 import type { BulkTask } from '../bulk/runSteps';
-import {
-  inTransaction,
-  type Caller,
-  type Context,
-  type Tenant,
-  type Tx,
-} from '../context';
+import { type Caller, type Context, type Tenant, type Tx } from '../context';
 import { changeSetup } from '../organisations/lockSetup';
+import { transactional } from '../transactional';
 import { readSeatsLeftBehind } from './commitments';
 import type { UserRevision } from './placeUsers';
 import { readUser, readUserIds } from './readUsers';
@@ -43,16 +38,15 @@ const seatsLeftBy = (tx: Tx, caller: Caller, revisions: UserRevision[]) =>
       .map(({ after }) => after.id)
   );
 
-export const addUser = (ctx: Context, caller: Caller, input: UserInput) =>
-  inTransaction(ctx, async tx => {
-    const id = randomUUID();
-    await createUsers(tx, caller, [{ ...input, id }]);
-    await recordActivity(tx, caller, 'user.added', id, {
-      role: input.role,
-      name: input.fullName,
-    });
-    return readUser(tx, caller, id);
+export const addUser = transactional(async (tx, caller, input: UserInput) => {
+  const id = randomUUID();
+  await createUsers(tx, caller, [{ ...input, id }]);
+  await recordActivity(tx, caller, 'user.added', id, {
+    role: input.role,
+    name: input.fullName,
   });
+  return readUser(tx, caller, id);
+});
 
 export const editUser = (
   ctx: Context,

@@ -8,9 +8,9 @@ import { homeSideStops, twinOf } from '@shiftline/shared/rules/stops';
 import { Any } from 'typeorm';
 import { OrganisationEntity } from '../../db/entities/Organisation';
 import { UserEntity } from '../../db/entities/User';
-import { badRequest, found } from '../../lib/refusal';
+import { badRequest, found, notFound } from '../../lib/refusal';
 import type { Tenant, Tx } from '../context';
-import { findStop, readRoutes } from '../network/readRoutes';
+import { findStop, pairOf, readRoutes } from '../network/readRoutes';
 import { settleContactDetails } from './contactDetails';
 
 /** The columns that an admin decides. */
@@ -40,22 +40,14 @@ export interface UserRevision {
 
 const UNPLACED = { routeId: null, managerId: null, homeStopId: null };
 
-/** The one to work comes first. */
-function pairOf(routes: Route[], routeId: string): Route[] {
-  const own = found(
-    routes.find(({ id }) => id === routeId),
-    'route'
-  );
-  return routes.filter(({ id }) => id === own.id || id === own.pairedRouteId);
-}
-
 type Home = Pick<Person, 'routeId' | 'homeStopId' | 'homeLat' | 'homeLng'>;
 
 export function homeStopOf(
   { before, after }: { before: Home; after: Home },
   routes: Route[]
 ) {
-  const pair = after.routeId ? pairOf(routes, after.routeId) : [];
+  const pair = pairOf(routes, after.routeId);
+  if (after.routeId && pair.length === 0) throw notFound('route');
   if (findStop(pair, after.homeStopId)) return after.homeStopId;
   if (after.homeStopId && after.homeStopId !== before.homeStopId) {
     found(findStop(routes, after.homeStopId), 'stop');

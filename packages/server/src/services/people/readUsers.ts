@@ -17,6 +17,7 @@ import type { Caller, Context } from '../context';
 import { TRIP_IS_COMING } from '../network/comingWork';
 import { readOrganisation } from '../organisations/readOrganisation';
 import { readMobile } from './contactDetails';
+import { MANAGED_COLUMNS } from './placeUsers';
 
 const SEARCHED = [
   'person."fullName"',
@@ -49,17 +50,7 @@ const STATUSES = {
 const OWN_COLUMNS = [
   'id',
   'orgId',
-  'role',
-  'fullName',
-  'email',
-  'staffNumber',
-  'mobile',
-  'language',
-  'routeId',
-  'managerId',
-  'homeStopId',
-  'active',
-  'noMailbox',
+  ...MANAGED_COLUMNS,
   'mustChangePassword',
   'passwordExpiresAt',
   'lastSignInAt',

@@ -2,7 +2,7 @@
 
 import type { UserChange } from '@shiftline/shared/contracts/admin/users';
 import type { Role } from '@shiftline/shared/contracts/fields';
-import { isPassenger } from '@shiftline/shared/rules/roles';
+import { isActivePassenger } from '@shiftline/shared/rules/roles';
 import { Any, IsNull } from 'typeorm';
 import { SignInCodeEntity } from '../../db/entities/SignInCode';
 import { UserEntity } from '../../db/entities/User';
@@ -32,7 +32,6 @@ const is =
   (role: Role): Trait =>
   person =>
     person.role === role;
-const rides: Trait = person => person.active && isPassenger(person);
 const administers: Trait = person => person.active && person.role === 'admin';
 
 const losing = (trait: Trait, revisions: UserRevision[]) =>
@@ -70,7 +69,7 @@ async function refuseLockOut(tx: Tx, caller: Actor, revisions: UserRevision[]) {
     throw conflict('own_account.mailbox');
 }
 
-async function applyKnockOnEffects(
+async function onUsersChanged(
   tx: Tx,
   caller: Actor,
   revisions: UserRevision[]
@@ -82,7 +81,7 @@ async function applyKnockOnEffects(
     { managerId: null }
   );
 
-  const riderIds = userIdsOf(losing(rides, revisions));
+  const riderIds = userIdsOf(losing(isActivePassenger, revisions));
   await tx.db.update(
     UserEntity,
     { id: Any(riderIds) },
@@ -149,7 +148,7 @@ export async function updateUsers(
       people: toUserRows(revisions),
     }).catch(refuseDuplicate);
     await refuseLockOut(tx, caller, revisions);
-    await applyKnockOnEffects(tx, caller, revisions);
+    await onUsersChanged(tx, caller, revisions);
   }
   return placed;
 }

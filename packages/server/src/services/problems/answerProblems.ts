@@ -12,20 +12,15 @@ import { conflict, notFound } from '../../lib/refusal';
 import { nameRiders, nameTrips } from '../activity/names';
 import { recordActivity } from '../activity/recordActivity';
 import { lockTrip } from '../bookings/lockTrips';
-import { inTransaction, type Caller, type Context } from '../context';
 import { readOrganisation } from '../organisations/readOrganisation';
+import { transactional } from '../transactional';
 import { notifyOfProblem } from './problemNotices';
 import { findReportersSeat, readProblem } from './readProblems';
 import { publishToReporter } from './reportProblems';
 import { takeBackTripProblem } from './tripProblems';
 
-export const answerProblem = (
-  ctx: Context,
-  caller: Caller,
-  id: string,
-  input: Answer
-) =>
-  inTransaction(ctx, async tx => {
+export const answerProblem = transactional(
+  async (tx, caller, id: string, input: Answer) => {
     const { tripId, reporterName } = await readProblem(tx, caller, id);
     const trip = await lockTrip(tx, caller, tripId);
     const problem = await tx.db.findOneByOrFail(ProblemEntity, { id });
@@ -70,15 +65,11 @@ export const answerProblem = (
     if (closes)
       await recordActivity(tx, caller, 'trip.reportClosed', tripId, names);
     return readProblem(tx, caller, id);
-  });
+  }
+);
 
-export const excuseNoShows = (
-  ctx: Context,
-  caller: Caller,
-  tripId: string,
-  { bookingIds, excused }: Excuse
-) =>
-  inTransaction(ctx, async tx => {
+export const excuseNoShows = transactional(
+  async (tx, caller, tripId: string, { bookingIds, excused }: Excuse) => {
     const trip = await lockTrip(tx, caller, tripId);
     const seats = await tx.db.findBy(BookingEntity, {
       tripId,
@@ -100,4 +91,5 @@ export const excuseNoShows = (
       });
     }
     return { changed: changed.length };
-  });
+  }
+);

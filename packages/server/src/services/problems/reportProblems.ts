@@ -15,8 +15,9 @@ import { BookingEntity } from '../../db/entities/Booking';
 import { ProblemEntity } from '../../db/entities/Problem';
 import { conflict, forbidden } from '../../lib/refusal';
 import { lockTrip } from '../bookings/lockTrips';
-import { inTransaction, type Caller, type Context, type Tx } from '../context';
+import { type Caller, type Tx } from '../context';
 import { requireCrew } from '../tracking/tripGuards';
+import { transactional } from '../transactional';
 import { mailProblem } from './dutyMail';
 import { readOwnProblems, toProblem } from './readProblems';
 import { openTripProblem, takeBackTripProblem } from './tripProblems';
@@ -43,13 +44,8 @@ export const publishToReporter = (
 ) =>
   tx.publish({ userIds: [reporterId], adminsOf: orgId }, 'trips:changed', null);
 
-export const reportProblem = (
-  ctx: Context,
-  caller: Caller,
-  tripId: string,
-  { kind, at, ...said }: NewProblem
-) =>
-  inTransaction(ctx, async tx => {
+export const reportProblem = transactional(
+  async (tx, caller, tripId: string, { kind, at, ...said }: NewProblem) => {
     const { trip, own } = await lockOwnProblems(tx, caller, tripId);
     const { data: driversKind } = driverProblemKindSchema.safeParse(kind);
     if ((caller.role === 'driver') !== Boolean(driversKind))
@@ -98,15 +94,11 @@ export const reportProblem = (
     if (kind === 'safety') await mailProblem(tx, trip, 'safety', problem);
     publishToReporter(tx, problem);
     return toProblem(problem);
-  });
+  }
+);
 
-export const withdrawProblem = (
-  ctx: Context,
-  caller: Caller,
-  tripId: string,
-  { kind, at }: ProblemWithdrawal
-) =>
-  inTransaction(ctx, async tx => {
+export const withdrawProblem = transactional(
+  async (tx, caller, tripId: string, { kind, at }: ProblemWithdrawal) => {
     const { trip, own } = await lockOwnProblems(tx, caller, tripId);
     // A repeated call mustn't take back a report that was made after it.
     const meant = own.filter(
@@ -125,4 +117,5 @@ export const withdrawProblem = (
         });
       publishToReporter(tx, problem);
     }
-  });
+  }
+);

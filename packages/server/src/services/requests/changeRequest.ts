@@ -177,7 +177,7 @@ export async function updateRequests(
 }
 
 /** Of several riders, a refusal says whom it is about. */
-export const naming = (
+export const withRiderName = (
   refusal: Refusal,
   name: string,
   among: readonly unknown[]

@@ -17,7 +17,7 @@ import {
   bookRequests,
   lockRequest,
   lockSeatOptions,
-  naming,
+  withRiderName,
   recordRequests,
   updateRequests,
 } from './changeRequest';
@@ -54,7 +54,7 @@ export async function approveAll(
     const { verdict } = previewApproval(options, now);
     if (verdict === 'time_passed') throw conflict(verdict);
     if (verdict === 'already_rode')
-      throw naming(refusalFor(verdict), riderName, requests);
+      throw withRiderName(refusalFor(verdict), riderName, requests);
     return matchingTrip(options, now);
   });
   const booked = byId(await bookRequests(tx, caller, allotted));

@@ -116,7 +116,7 @@ export async function readStandingRequests(
 }
 
 /** One for the same moment, unless its seat leaves before work ends or arrives too late. */
-export const findTwin = (
+export const findSameRequest = (
   requests: ExtraRequest[],
   journey: Journey & { riderId: string }
 ) =>
@@ -152,10 +152,10 @@ export const submitRequest = transactional(
     if (verdict === 'already_rode') throw refusalFor(verdict);
 
     const standing = await readStandingRequests(tx, caller, [caller.id]);
-    const twin = findTwin(standing, { ...input, riderId: caller.id });
-    if (twin?.stopId === input.stopId && twin.reason === input.reason)
-      return twin;
-    if (twin) throw conflict('already_requested');
+    const same = findSameRequest(standing, { ...input, riderId: caller.id });
+    if (same?.stopId === input.stopId && same.reason === input.reason)
+      return same;
+    if (same) throw conflict('already_requested');
     if (standing.length >= OWN_LIST_LENGTH)
       throw conflict('too_many_requests', { limit: OWN_LIST_LENGTH });
 

@@ -5,20 +5,16 @@ import type {
   RequestOutcome,
 } from '@shiftline/shared/contracts/notices';
 import type { ExtraRequest } from '@shiftline/shared/contracts/requests';
-import {
-  dateAndTime,
-  describeNotice,
-} from '@shiftline/shared/words/noticeText';
+import { dateAndTime } from '@shiftline/shared/words/noticeText';
 import { joined, phrase } from '@shiftline/shared/words/phrase';
 import { idsOf } from '../../lib/collections';
 import type { Tenant, Tx } from '../context';
-import { notify } from '../notifications/notify';
+import { announcementText, notify } from '../notifications/notify';
 import { readOrganisation } from '../organisations/readOrganisation';
 import { mailDesk } from '../problems/dutyMail';
 import { toRequestFacts } from './readRequests';
 import { updateApproversNotices } from './requests.sql';
 
-/** An announcement, whose message says it all for apps that don't know the rest. */
 export async function notifyRequesters(
   tx: Tx,
   tenant: Tenant,
@@ -27,17 +23,17 @@ export async function notifyRequesters(
 ): Promise<void> {
   if (requests.length === 0) return;
   const { timezone } = await readOrganisation(tx, tenant);
-  const kind = 'announcement';
   const notices = requests.map(request => {
     const seatPickupAt = request.seat?.pickupAt.toISOString() ?? null;
-    const payload = {
+    const details = {
       tripId: null,
-      message: '',
       request: { ...toRequestFacts(request), event, seatPickupAt },
     };
-    const { title, body } = describeNotice({ kind, payload }, timezone);
-    payload.message = `${title}\n${body}`;
-    return { userId: request.riderId, kind, payload } as const;
+    const payload = {
+      ...details,
+      message: announcementText(details, timezone),
+    };
+    return { userId: request.riderId, kind: 'announcement', payload } as const;
   });
   await notify(tx, tenant, notices);
 }

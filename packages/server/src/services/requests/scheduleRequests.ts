@@ -19,7 +19,7 @@ import {
   endWaitsOfShift,
   lockRequests,
   lockSeatOptions,
-  naming,
+  withRiderName,
   recordRequests,
   updateRequests,
   type AllottedRequest,
@@ -124,7 +124,7 @@ async function seatOn(
   );
   const allotted = allotSeats(locked, request => {
     const refuse = (refusal: Refusal) =>
-      naming(refusal, request.riderName, group);
+      withRiderName(refusal, request.riderName, group);
     if (!isApprovedWithoutSeat(request) || request.taxiNote)
       throw refuse(conflict('not_waiting'));
     const trip = candidateOf(request.options, tripId);
@@ -189,7 +189,7 @@ export const arrangeTaxi = transactional(
     const group = await lockRequests(tx, caller, requestIds);
     const settled = group.find(request => !isApprovedWithoutSeat(request));
     if (settled)
-      throw naming(conflict('not_waiting'), settled.riderName, group);
+      throw withRiderName(conflict('not_waiting'), settled.riderName, group);
 
     const requests = await lockSeatOptions(
       tx,

@@ -22,7 +22,12 @@ import { UserEntity } from '../../db/entities/User';
 import { byId } from '../../lib/collections';
 import { found } from '../../lib/refusal';
 import type { Context, Tenant } from '../context';
-import { findStop, readRoutePairs, readRoutes } from '../network/readRoutes';
+import {
+  findStop,
+  isOfPair,
+  readRoutePairs,
+  readRoutes,
+} from '../network/readRoutes';
 import { readOrganisation } from '../organisations/readOrganisation';
 import { horizonOf, readCalendar } from '../shifts/calendar';
 import { draftsOf } from '../timetables/departures';
@@ -31,9 +36,6 @@ import { MATCH_WITHIN_MIN, type SeatOptions } from './matching';
 import { selectActiveSeats, selectCandidates } from './requests.sql';
 
 type RidersJourney = Journey & { riderId: string };
-
-export const isRouteOf = ({ routeId }: UserEntity, route: Route) =>
-  routeId !== null && [route.id, route.pairedRouteId].includes(routeId);
 
 /** The ways to make a journey: on the rider's route, or one with that stop. */
 function waysToTravel(
@@ -45,7 +47,7 @@ function waysToTravel(
   const homeStop = findStop(routes, rider.homeStopId);
   return routes.flatMap(route => {
     if (route.direction !== direction) return [];
-    const isOwnRoute = isRouteOf(rider, route);
+    const isOwnRoute = isOfPair(route, rider.routeId);
     // The stop may have been archived since, or the rider given another route.
     const stop = twinOf(
       named,

@@ -15,7 +15,7 @@ import { byId } from '../../lib/collections';
 import { conflict, forbidden, found } from '../../lib/refusal';
 import { requireActiveSession } from '../activeSession';
 import type { Caller, Context } from '../context';
-import { findStop, readRoutePairs } from '../network/readRoutes';
+import { findStop, isOfPair, readRoutePairs } from '../network/readRoutes';
 import { transactional } from '../transactional';
 import { lockRequesters, lockRequests, lockSeatOptions } from './changeRequest';
 import { approveAll } from './decideRequest';
@@ -26,14 +26,14 @@ import {
   seatOfShift,
 } from './matching';
 import {
-  findTwin,
+  findSameRequest,
   insertRequest,
   readStandingRequests,
   requireComingTime,
 } from './ownRequests';
 import { readRequestsById } from './readRequests';
 import { bookWaitingRequests } from './scheduleRequests';
-import { isRouteOf, withSeatOptions } from './seatOptions';
+import { withSeatOptions } from './seatOptions';
 
 /** An admin can act for any rider. */
 const teamOf = ({ id, orgId, role }: Caller) => ({
@@ -74,7 +74,7 @@ async function readJourneys(
   const fromHome = [...new Set(riderIds)].map(riderId => {
     const rider = found(ridersById.get(riderId), 'rider');
     const route = routes.find(
-      route => route.direction === direction && isRouteOf(rider, route)
+      route => route.direction === direction && isOfPair(route, rider.routeId)
     );
     if (!route) throw conflict('no_route.other', { name: rider.fullName });
     const { pickup, dropOff } = defaultStops(route, {
@@ -108,7 +108,7 @@ export async function previewTeamRequest(
   const approved = standing.filter(({ status }) => status === 'approved');
   const entries = journeys.map(journey => ({
     ...journey,
-    request: findTwin(approved, journey) ?? null,
+    request: findSameRequest(approved, journey) ?? null,
   }));
   return allotSeats(entries, ({ options, request }) =>
     request && stageOf(request, now) !== 'waiting'
@@ -132,9 +132,9 @@ export const approveTeamRequest = transactional(
     const standing = await readStandingRequests(tx, caller, input.riderIds);
     const ids = [];
     for (const journey of journeys) {
-      const twin = findTwin(standing, journey);
+      const same = findSameRequest(standing, journey);
       ids.push(
-        twin?.id ??
+        same?.id ??
           (await insertRequest(tx, caller, {
             ...journey,
             reason: input.reason,

@@ -2,7 +2,7 @@
 
 import type { RosterEntry } from '@shiftline/shared/contracts/admin/roster';
 import type { Duty, RosterChoice } from '@shiftline/shared/contracts/roster';
-import { isPassenger } from '@shiftline/shared/rules/roles';
+import { isActivePassenger } from '@shiftline/shared/rules/roles';
 import { shiftOfDuty } from '@shiftline/shared/rules/roster';
 import { phrase } from '@shiftline/shared/words/phrase';
 import { UserEntity } from '../../db/entities/User';
@@ -32,7 +32,7 @@ export const setRosterDay = (
         ? phrase(`roster.duty.${duty.kind}`)
         : found(shiftOfDuty(duty, shifts), 'shift').name;
     const to = nameDuty(entry.duty);
-    if (!rider.active || !isPassenger(rider)) throw conflict('not_a_rider');
+    if (!isActivePassenger(rider)) throw conflict('not_a_rider');
 
     const day = found((await applyRoster(tx, caller, [entry]))[0], 'rider');
     if (day.isChanged)

@@ -1,6 +1,6 @@
 // Plans coming roster days again when something that they rest on has changed.
 
-import { addDays, localDate } from '@shiftline/shared/rules/time';
+import { addDays } from '@shiftline/shared/rules/time';
 import {
   Any,
   JsonContains,
@@ -25,7 +25,10 @@ import {
   type Tx,
 } from '../context';
 import { readRoutePairs } from '../network/readRoutes';
-import { readOrganisation } from '../organisations/readOrganisation';
+import {
+  readLocalDate,
+  readOrganisation,
+} from '../organisations/readOrganisation';
 import { sweepEach } from '../sweep';
 import { horizonOf } from '../shifts/calendar';
 import { recordActivity } from '../activity/recordActivity';
@@ -45,9 +48,9 @@ interface Scope {
 
 async function selectDays(ctx: Context, { orgId }: Tenant, scope: Scope) {
   const { userIds, routeIds, retimedShiftId: shiftId, from, to } = scope;
-  const { timezone } = await readOrganisation(ctx, { orgId });
+  const today = await readLocalDate(ctx, { orgId });
   // Last night's shift may still need its bus home.
-  const yesterday = addDays(localDate(ctx.clock.now(), timezone), -1);
+  const yesterday = addDays(today, -1);
   const days = ctx.db
     .createQueryBuilder(RosterDayEntity, 'rostered')
     .select('"userId", date')

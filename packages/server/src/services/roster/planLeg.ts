@@ -5,7 +5,7 @@ import type { Direction } from '@shiftline/shared/contracts/fields';
 import type { Duty, LegState } from '@shiftline/shared/contracts/roster';
 import type { Route, Stop } from '@shiftline/shared/contracts/routes';
 import { isActive } from '@shiftline/shared/rules/bookings';
-import { isPassenger } from '@shiftline/shared/rules/roles';
+import { isActivePassenger } from '@shiftline/shared/rules/roles';
 import { servesShift } from '@shiftline/shared/rules/shifts';
 import type { WaitEntity } from '../../db/entities/Wait';
 import type { WaitRequest } from '../waitlist/writeWaits';
@@ -109,7 +109,7 @@ const hasSetOut = (day: DayToPlan) =>
 /** Why the person wants no seat, if they don't. */
 function reasonToSkip(day: DayToPlan): LegState | undefined {
   const { rider } = day;
-  if (!rider.active || !isPassenger(rider)) return 'not_needed';
+  if (!isActivePassenger(rider)) return 'not_needed';
   if (day.isAway) return 'away';
   return rider.booksRosteredShifts || hasSetOut(day) ? undefined : 'opted_out';
 }

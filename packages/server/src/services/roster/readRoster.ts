@@ -1,10 +1,10 @@
 // Roster days as they stand, for a rider and for the rows of the week's grid.
 
 import type { OwnRoster, RosterDay } from '@shiftline/shared/contracts/roster';
-import { addDays, localDate } from '@shiftline/shared/rules/time';
+import { addDays } from '@shiftline/shared/rules/time';
 import { found } from '../../lib/refusal';
 import type { Caller, Context, Sendable, Tenant } from '../context';
-import { readOrganisation } from '../organisations/readOrganisation';
+import { readLocalDate } from '../organisations/readOrganisation';
 import { storedLegOf } from './applyRoster';
 import type { PlannedDay } from './planLeg';
 import { planRoster, type RosterInput } from './planRoster';
@@ -71,8 +71,7 @@ export async function readOwnRoster(
   ctx: Context,
   caller: Caller
 ): Promise<Sendable<OwnRoster>> {
-  const { timezone } = await readOrganisation(ctx, caller);
-  const today = localDate(ctx.clock.now(), timezone);
+  const today = await readLocalDate(ctx, caller);
   const [rider] = await readRiders(ctx, caller, [{ userId: caller.id }]);
   const daysOf = await readRosters(ctx, caller, [caller.id], {
     from: addDays(today, -1),

@@ -9,7 +9,6 @@ import type { Shift } from '@shiftline/shared/contracts/shifts';
 import { shiftOfDuty } from '@shiftline/shared/rules/roster';
 import {
   addDays,
-  localDate,
   localTime,
   millis,
   weekdayOf,
@@ -21,14 +20,14 @@ import { Any, IsNull, LessThanOrEqual, Not } from 'typeorm';
 import { RosterDayEntity } from '../../db/entities/RosterDay';
 import { UserEntity } from '../../db/entities/User';
 import { batchesOf } from '../../lib/batches';
-import { addToGroup, byId, idsOf, memoize } from '../../lib/collections';
+import { byId, groupBy, idsOf, memoize } from '../../lib/collections';
 import { readBookings } from '../bookings/readBookings';
 import { startBulkJob } from '../bulk/bulkJobs';
 import type { BulkTask } from '../bulk/runSteps';
 import type { Context, Tenant, Tx } from '../context';
 import { notify, type AddressedNotice } from '../notifications/notify';
 import { lockSetup } from '../organisations/lockSetup';
-import { readOrganisation } from '../organisations/readOrganisation';
+import { readLocalDate } from '../organisations/readOrganisation';
 import { readShifts } from '../shifts/shifts';
 import type { PlannedDay } from './planLeg';
 import { readStandingDays } from './readRoster';
@@ -97,9 +96,10 @@ async function readNews(
       state === 'booked' && held && held.pickupAt > now ? held : []
     );
 
-  const people = new Map<string, PlannedDay[]>();
-  for (const day of await readStandingDays(tx, tenant, untold))
-    addToGroup(people, day.userId, day);
+  const people = groupBy(
+    await readStandingDays(tx, tenant, untold),
+    ({ userId }) => userId
+  );
 
   return [...people].flatMap(([userId, days]) => {
     const newsOf = (
@@ -179,13 +179,13 @@ async function selectRidersDue(
   { orgId }: Tenant,
   userIds?: string[]
 ) {
-  const { timezone } = await readOrganisation(ctx, { orgId });
+  const today = await readLocalDate(ctx, { orgId });
   return ctx.db
     .createQueryBuilder(RosterDayEntity, 'rostered')
     .select('rostered.userId', 'id')
     .where({
       orgId,
-      notifyOn: LessThanOrEqual(localDate(ctx.clock.now(), timezone)),
+      notifyOn: LessThanOrEqual(today),
       ...(userIds && { userId: Any(userIds) }),
     });
 }

@@ -6,7 +6,7 @@ import { defaultWaitEnd } from '@shiftline/shared/rules/waitlist';
 import { Any, In } from 'typeorm';
 import { WaitEntity } from '../../db/entities/Wait';
 import { eachInTurns } from '../../lib/batches';
-import { addToGroup, idsOf } from '../../lib/collections';
+import { groupBy, idsOf } from '../../lib/collections';
 import type { Context, Tenant, Tx } from '../context';
 import { readOrganisation } from '../organisations/readOrganisation';
 import { leaveLists, startWaits } from '../waitlist/writeWaits';
@@ -46,12 +46,11 @@ export async function planWaits(
   if (days.length === 0) return;
   const now = ctx.clock.now();
   const settings = await readOrganisation(ctx, tenant);
-  const byRider = new Map<string, WaitEntity[]>();
-  for (const wait of await ctx.db.findBy(WaitEntity, {
+  const waits = await ctx.db.findBy(WaitEntity, {
     status: 'waiting',
     riderId: Any([...new Set(days.map(({ userId }) => userId))]),
-  }))
-    addToGroup(byRider, wait.riderId, wait);
+  });
+  const byRider = groupBy(waits, ({ riderId }) => riderId);
 
   await eachInTurns(days, day => {
     const { userId, date, legs } = day;

@@ -17,10 +17,10 @@ import { RouteEntity } from '../../db/entities/Route';
 import { UserEntity } from '../../db/entities/User';
 import { whereGiven } from '../../db/filters';
 import { readPage } from '../../db/paging';
-import { addToGroup, idsOf } from '../../lib/collections';
+import { groupBy, idsOf } from '../../lib/collections';
 import type { Caller, Context, Tenant } from '../context';
 import { readRosters } from './readRoster';
-import { readRosterSite, type Line, type RosterSite } from './rosterSite';
+import { readRosterSite, type RosterSite } from './rosterSite';
 
 const weekOf = ({ from }: RosterWeekQuery) => ({ from, to: addDays(from, 6) });
 
@@ -83,22 +83,20 @@ export async function listRoster(
 }
 
 /** The people of one route who work the same hours on one day. */
-interface Crew {
+interface Headcount {
   date: string;
   duty: Duty;
   routeId: string;
   people: number;
 }
 
-const shiftIdOf = ({ duty }: Crew) =>
+const shiftIdOf = ({ duty }: Headcount) =>
   duty.kind === 'shift' ? duty.shiftId : null;
 
 const sum = (numbers: number[]) => numbers.reduce((a, b) => a + b, 0);
 
-function demandOf(crews: Crew[], site: RosterSite) {
-  const byLine = new Map<Line | undefined, Crew[]>();
-  for (const crew of crews)
-    addToGroup(byLine, site.lines.get(crew.routeId), crew);
+function demandOf(headcounts: Headcount[], site: RosterSite) {
+  const byLine = groupBy(headcounts, ({ routeId }) => site.lines.get(routeId));
 
   const routes = [...byLine].flatMap(([line, own]) =>
     directionSchema.options.map(direction => {
@@ -138,7 +136,7 @@ export async function summariseRoster(
   query: RosterWeekQuery
 ): Promise<RosterSummary> {
   const riders = await selectRiders(ctx, caller, query);
-  const [gaps, crews] = await Promise.all([
+  const [gaps, headcounts] = await Promise.all([
     riders
       .clone()
       .innerJoin(GAPS, 'gap', 'gap."userId" = rider.id')
@@ -161,17 +159,18 @@ export async function summariseRoster(
           WHERE away."userId" = "rider".id AND date BETWEEN "fromDate" AND "untilDate")`
       )
       .groupBy('date, "routeId", duty')
-      .getRawMany<Crew>(),
+      .getRawMany<Headcount>(),
   ]);
 
-  const site = await readRosterSite(ctx, caller, crews, weekOf(query));
-  const cells = new Map<string, Crew[]>();
-  for (const crew of crews)
-    addToGroup(cells, crew.date + shiftIdOf(crew), crew);
+  const site = await readRosterSite(ctx, caller, headcounts, weekOf(query));
+  const cells = groupBy(
+    headcounts,
+    headcount => headcount.date + shiftIdOf(headcount)
+  );
   const demand = [...cells.values()].flatMap(cell =>
-    cell.slice(0, 1).map(crew => ({
-      date: crew.date,
-      shiftId: shiftIdOf(crew),
+    cell.slice(0, 1).map(headcount => ({
+      date: headcount.date,
+      shiftId: shiftIdOf(headcount),
       ...demandOf(cell, site),
     }))
   );

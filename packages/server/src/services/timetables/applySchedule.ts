@@ -5,7 +5,7 @@ import { isDriverNews } from '@shiftline/shared/rules/trips';
 import { Any, Raw } from 'typeorm';
 import { TimetableEntity } from '../../db/entities/Timetable';
 import { TripEntity } from '../../db/entities/Trip';
-import { addToGroup, idsOf } from '../../lib/collections';
+import { groupBy, idsOf } from '../../lib/collections';
 import { conflict } from '../../lib/refusal';
 import type { Sendable, Tenant, Tx } from '../context';
 import { horizonOf, lockCalendar } from '../shifts/calendar';
@@ -74,12 +74,14 @@ export async function overlapsOfPlan(
   { create, restore, revise, cancel }: SchedulePlan
 ): Promise<Effect['overlaps']> {
   const revised = [...restore, ...revise];
-  const byCrew = new Map<string, TripDraft[]>();
-  for (const one of [
+  const drafts: TripDraft[] = [
     ...create,
     ...revised.map(({ trip, next }) => ({ ...next, routeId: trip.routeId })),
-  ])
-    addToGroup(byCrew, one.routeId + one.driverId + one.vehicleId, one);
+  ];
+  const byCrew = groupBy(
+    drafts,
+    one => one.routeId + one.driverId + one.vehicleId
+  );
 
   const overlaps = new Map<string, Effect['overlaps'][number]>();
   for (const [crew, ...more] of byCrew.values()) {

@@ -6,6 +6,7 @@ import {
   type CoverOptions,
 } from '@shiftline/shared/contracts/admin/covers';
 import { LAST_DATE } from '@shiftline/shared/contracts/fields';
+import { compareNames } from '@shiftline/shared/rules/search';
 import {
   addDays,
   localDate,
@@ -105,7 +106,7 @@ export async function readCoverOptions(
       (a, b) =>
         isTooSmall(a) - isTooSmall(b) ||
         a.clashes - b.clashes ||
-        a.name.localeCompare(b.name, 'en', { numeric: true })
+        compareNames(a.name, b.name)
     );
 
   return {

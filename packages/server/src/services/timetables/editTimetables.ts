@@ -1,5 +1,6 @@
 // An admin adds, changes or removes a timetable, or asks what that would do.
 
+import { runMinutesOf } from '@shiftline/shared/rules/stops';
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import type { WithIdempotencyKey } from '@shiftline/shared/contracts/admin/idempotency';
@@ -63,7 +64,7 @@ async function newSchedule(
     id: randomUUID(),
     routeName: route.name,
     direction: route.direction,
-    runMin: route.stops.at(-1)?.offsetMin ?? 0,
+    runMin: runMinutesOf(route.stops),
     changes: [],
     dayOffset: 0,
   };

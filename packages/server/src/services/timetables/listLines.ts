@@ -1,17 +1,17 @@
 // Each pair of routes with the departures of its timetables that haven't ended.
 
 import type { Line } from '@shiftline/shared/contracts/admin/timetables';
-import { localDate } from '@shiftline/shared/rules/time';
+import { compareNames } from '@shiftline/shared/rules/search';
+import { runMinutesOf } from '@shiftline/shared/rules/stops';
 import { pickTerms } from '@shiftline/shared/rules/timetables';
 import type { Caller, Context } from '../context';
 import { readRoutes } from '../network/readRoutes';
-import { readOrganisation } from '../organisations/readOrganisation';
+import { readLocalDate } from '../organisations/readOrganisation';
 import { readSchedules } from './readTimetables';
 import { periodsOf } from './versions';
 
 export async function listLines(ctx: Context, caller: Caller): Promise<Line[]> {
-  const { timezone } = await readOrganisation(ctx, caller);
-  const today = localDate(ctx.clock.now(), timezone);
+  const today = await readLocalDate(ctx, caller);
   const timetables = await readSchedules(ctx, caller);
   const lines = new Map<string | null, Line>();
   for (const { id, name, direction, pairedRouteId, stops } of await readRoutes(
@@ -23,7 +23,7 @@ export async function listLines(ctx: Context, caller: Caller): Promise<Line[]> {
     line.routes.push({
       id,
       direction,
-      runMin: stops.at(-1)?.offsetMin ?? 0,
+      runMin: runMinutesOf(stops),
       departures: timetables
         .filter(({ routeId }) => routeId === id)
         .flatMap(periodsOf)
@@ -33,7 +33,5 @@ export async function listLines(ctx: Context, caller: Caller): Promise<Line[]> {
         ),
     });
   }
-  return [...lines.values()].sort((a, b) =>
-    a.name.localeCompare(b.name, 'en', { numeric: true })
-  );
+  return [...lines.values()].sort((a, b) => compareNames(a.name, b.name));
 }

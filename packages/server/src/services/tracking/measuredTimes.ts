@@ -18,7 +18,7 @@ import { BookingEntity } from '../../db/entities/Booking';
 import { RouteEntity } from '../../db/entities/Route';
 import { TripEntity } from '../../db/entities/Trip';
 import { TripStopTimeEntity } from '../../db/entities/TripStopTime';
-import { addToGroup } from '../../lib/collections';
+import { groupBy } from '../../lib/collections';
 import type { Caller, Context } from '../context';
 import { selectComingTrips } from '../network/comingWork';
 import { readRoute } from '../network/readRoutes';
@@ -126,9 +126,7 @@ async function readDepartures(
     .andWhere({ routeId: route.id })
     .orderBy('trip.departAt', 'DESC')
     .getMany();
-  const runsByTime = new Map<string, Run[]>();
-  for (const run of runs)
-    addToGroup(runsByTime, localTime(run.departAt, timezone), run);
+  const runsByTime = groupBy(runs, run => localTime(run.departAt, timezone));
   const departures = [
     ...new Map(coming.map(trip => [localTime(trip.departAt, timezone), trip])),
   ]

@@ -1,5 +1,6 @@
 // What happens to waits when their riders leave or are away, or their stops go.
 
+import { RIDERS } from '@shiftline/shared/contracts/endpoint';
 import { Any, MoreThan } from 'typeorm';
 import { RouteEntity } from '../../db/entities/Route';
 import { UserEntity } from '../../db/entities/User';
@@ -13,7 +14,7 @@ import { leaveLists, notifyOfNoSeat } from './writeWaits';
 
 const IS_AWAY = `EXISTS (SELECT FROM absences WHERE "userId" = w."riderId"
   AND t."shiftDate" BETWEEN "fromDate" AND "untilDate")`;
-const RIDES = `(rider.active AND rider.role IN ('rider', 'manager') AND NOT ${IS_AWAY})`;
+const RIDES = `(rider.active AND rider.role IN ('${RIDERS.join("', '")}') AND NOT ${IS_AWAY})`;
 
 export const endWaitsOfRiders: Handler<'ridersChanged'> = async (
   tx,

@@ -35,7 +35,7 @@ export const firstDayQuestionSchema = z.object({
 export type FirstDayQuestion = z.infer<typeof firstDayQuestionSchema>;
 
 /** A shift's id, or a day that needs no seat. */
-export const codeMeaningSchema = z.union([idSchema, z.enum(['off', 'no_bus'])]);
+const codeMeaningSchema = z.union([idSchema, z.enum(['off', 'no_bus'])]);
 
 /** A day that the sheet leaves `blank` for someone, or whose person it has `dropped`. */
 const omissionSchema = z.enum(['blank', 'dropped']);

@@ -40,7 +40,7 @@ export type FileFormat = z.infer<typeof fileFormatSchema>;
 
 const count = z.number().int();
 
-export const figuresSchema = z.object({
+const figuresSchema = z.object({
   /** These two leave cancelled trips out. */
   trips: count,
   seats: count,
@@ -60,7 +60,7 @@ export const figuresSchema = z.object({
 export type Figures = z.infer<typeof figuresSchema>;
 
 /** planned + extra = run + cancelled + neverStarted + toRun */
-export const tallySchema = z.object({
+const tallySchema = z.object({
   /** Made by a timetable. */
   planned: count,
   /** Added by hand. */

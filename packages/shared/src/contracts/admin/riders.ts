@@ -15,7 +15,7 @@ import { requestToReviewSchema } from '../requests';
 import { adminProblemSchema } from './problems';
 
 export const RECENT_RIDE_DAYS = 90;
-export const MAX_DAYS_AT_ONCE = 31;
+const MAX_DAYS_AT_ONCE = 31;
 
 const riderRecordSchema = z.object({
   /** On trips that aren't over, earliest first. */

@@ -3,7 +3,7 @@
 import { clamp, valueAt } from './statistics';
 
 /** A bus that comes more than this ahead of its printed time is early. */
-export const EARLY_AFTER_S = 60;
+const EARLY_AFTER_S = 60;
 const EARLY_SHARE_ALLOWED = 0.05;
 const RUNS_USED = 40;
 /** Fewer say too little of a stop or a departure. */
