@@ -2,11 +2,10 @@
 
 import type { AwayDates } from '../contracts/absences';
 import type { Booking } from '../contracts/bookings';
+import { includesDate } from './time';
 
 export const isAwayOn = (shiftDate: string, absences: readonly AwayDates[]) =>
-  absences.some(
-    ({ fromDate, untilDate }) => fromDate <= shiftDate && shiftDate <= untilDate
-  );
+  absences.some(absence => includesDate(absence, shiftDate));
 
 /** Those that an absence would release. A rider who is on board keeps theirs. */
 export const seatsDuring = (dates: AwayDates, seats: readonly Booking[]) =>

@@ -5,8 +5,8 @@ import type { LineRoute } from '../contracts/admin/timetables';
 import { directionSchema, type Direction } from '../contracts/fields';
 import type { Hours } from '../contracts/shifts';
 import { endsNextDay, SERVES_WITHIN_MIN } from './shifts';
-import { DAY_MIN, MINUTE_MS, minuteOfDay } from './time';
-import { edgesOf, includesDate } from './timetables';
+import { DAY_MIN, includesDate, MINUTE_MS, minuteOfDay } from './time';
+import { edgesOf } from './timetables';
 
 type Run = Pick<LineRoute, 'direction' | 'runMin'>;
 

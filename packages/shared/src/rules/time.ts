@@ -60,6 +60,12 @@ export const addDays = (date: string, days: number): string =>
 export const daysBetween = (from: string, to: string): number =>
   (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
+/** Both ends count. With no `untilDate` there is no end. */
+export const includesDate = (
+  { fromDate, untilDate }: { fromDate: string; untilDate: string | null },
+  date: string
+) => fromDate <= date && date <= (untilDate ?? date);
+
 export const addMonths = (month: string, months: number): string =>
   moment.utc(month, 'YYYY-MM').add(months, 'months').format('YYYY-MM');
 

@@ -36,6 +36,3 @@ export const edgesOf = ({ fromDate, untilDate }: Dates) =>
   untilDate && untilDate < LAST_DATE
     ? [fromDate, addDays(untilDate, 1)]
     : [fromDate];
-
-export const includesDate = ({ fromDate, untilDate }: Dates, date: string) =>
-  fromDate <= date && date <= (untilDate ?? date);

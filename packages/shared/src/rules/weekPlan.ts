@@ -20,7 +20,7 @@ import {
 } from './dayPatterns';
 import { slotKey } from './habits';
 import { shiftOfDuty } from './roster';
-import { weekdayOf } from './time';
+import { includesDate, weekdayOf } from './time';
 import { availabilityOf } from './trips';
 import { isLegGap, planLeg, type LegPlan, type RiderWeek } from './weekLegs';
 import { groupByShift, taxiOf, type WorkDay } from './workDays';
@@ -149,9 +149,7 @@ export function startingDays(facts: WeekFacts): StartingDay[] {
     const hasBus = facts.trips.some(
       ({ shiftDate, status }) => shiftDate === date && status !== 'cancelled'
     );
-    const closure = outlook.closures.find(
-      ({ fromDate, untilDate }) => fromDate <= date && date <= untilDate
-    );
+    const closure = outlook.closures.find(dates => includesDate(dates, date));
     const day = {
       date,
       own,

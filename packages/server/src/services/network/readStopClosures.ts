@@ -10,7 +10,12 @@ import {
   type ClosedStops,
 } from '@shiftline/shared/contracts/closedStops';
 import type { Route } from '@shiftline/shared/contracts/routes';
-import { daysBefore, localDate, type Time } from '@shiftline/shared/rules/time';
+import {
+  daysBefore,
+  includesDate,
+  localDate,
+  type Time,
+} from '@shiftline/shared/rules/time';
 import { MoreThanOrEqual } from 'typeorm';
 import { StopClosureEntity } from '../../db/entities/StopClosure';
 import type { Context, Tenant } from '../context';
@@ -91,7 +96,7 @@ export function closedStopsFor(
 ): ClosedStops | null {
   const date = localDate(trip.departAt, timezone);
   const entries = closures
-    .filter(({ fromDate, untilDate }) => fromDate <= date && date <= untilDate)
+    .filter(closure => includesDate(closure, date))
     .flatMap(closure =>
       sidesOf(closure)
         .filter(({ routeId }) => routeId === trip.routeId)

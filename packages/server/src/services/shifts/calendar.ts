@@ -7,10 +7,10 @@ import { shiftServedBy } from '@shiftline/shared/rules/shifts';
 import {
   addDays,
   daysBetween,
+  includesDate,
   localDate,
   type Time,
 } from '@shiftline/shared/rules/time';
-import { includesDate } from '@shiftline/shared/rules/timetables';
 import { ClosureEntity } from '../../db/entities/Closure';
 import type { Context, Tenant, Tx } from '../context';
 import { lockSetup } from '../organisations/lockSetup';

@@ -9,11 +9,11 @@ import { LAST_DATE } from '@shiftline/shared/contracts/fields';
 import { compareNames } from '@shiftline/shared/rules/search';
 import {
   addDays,
+  includesDate,
   localDate,
   localTime,
   spanOfDates,
 } from '@shiftline/shared/rules/time';
-import { includesDate } from '@shiftline/shared/rules/timetables';
 import { Between, In } from 'typeorm';
 import { TripEntity } from '../../db/entities/Trip';
 import { UserEntity } from '../../db/entities/User';

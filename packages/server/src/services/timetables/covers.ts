@@ -5,8 +5,7 @@ import type {
   Cover,
   CoverNeed,
 } from '@shiftline/shared/contracts/admin/covers';
-import { addDays, localDate } from '@shiftline/shared/rules/time';
-import { includesDate } from '@shiftline/shared/rules/timetables';
+import { addDays, includesDate, localDate } from '@shiftline/shared/rules/time';
 import { joined, phrase } from '@shiftline/shared/words/phrase';
 import { UserEntity } from '../../db/entities/User';
 import { VehicleEntity } from '../../db/entities/Vehicle';

@@ -6,11 +6,11 @@ import {
   addDays,
   addMinutes,
   daysBetween,
+  includesDate,
   instantAt,
   localDate,
   weekdayOf,
 } from '@shiftline/shared/rules/time';
-import { includesDate } from '@shiftline/shared/rules/timetables';
 import { defaultShiftDate } from '@shiftline/shared/rules/trips';
 import { horizonOf, isClosed, type Calendar } from '../shifts/calendar';
 import type { TripDraft } from '../trips/addTrips';

@@ -11,9 +11,8 @@ import type {
   TimetableFields,
   TimetablePreview,
 } from '@shiftline/shared/contracts/admin/timetables';
-import { localDate } from '@shiftline/shared/rules/time';
+import { includesDate, localDate } from '@shiftline/shared/rules/time';
 import {
-  includesDate,
   pickTerms,
   termsThatDiffer,
   type Dates,

@@ -1,10 +1,14 @@
 // A timetable's present terms and the changes that are planned for it.
 
 import type { TimetableTerms } from '@shiftline/shared/contracts/admin/timetables';
-import { addDays, DAY_MIN, minuteOfDay } from '@shiftline/shared/rules/time';
+import {
+  addDays,
+  DAY_MIN,
+  includesDate,
+  minuteOfDay,
+} from '@shiftline/shared/rules/time';
 import {
   edgesOf,
-  includesDate,
   pickTerms,
   termsOn,
   termsThatDiffer,
