@@ -8,11 +8,10 @@ import { millis } from '@shiftline/shared/rules/time';
 import { In } from 'typeorm';
 import { BookingEntity } from '../../db/entities/Booking';
 import type { TripEntity } from '../../db/entities/Trip';
-import { UserEntity } from '../../db/entities/User';
 import { violates } from '../../db/errors';
 import { conflict, found } from '../../lib/refusal';
-import { lockTrip, lockTrips } from '../bookings/lockTrips';
-import { inTransaction, type Caller, type Context, type Tx } from '../context';
+import { lockTrip, lockTrips, lockUser } from '../bookings/lockTrips';
+import { type Caller, type Tx } from '../context';
 import { requireCrew } from '../tracking/tripGuards';
 import { transactional } from '../transactional';
 import {
@@ -135,26 +134,14 @@ export const setAttendance = transactional(async (tx, caller, tick: Tick) => {
 });
 
 /** Seats the rider and ticks them. One who has a seat here is only ticked. */
-export const letOn = (
-  ctx: Context,
-  driver: Caller,
-  tripId: string,
-  riderId: string
-) =>
-  inTransaction(ctx, async tx => {
+export const letOn = transactional(
+  async (tx, driver, tripId: string, riderId: string) => {
     const { orgId, shiftDate, direction } = await readCrewTrip(
       tx,
       driver,
       tripId
     );
-    // Whoever books or moves this rider's seats waits for this lock.
-    const rider = found(
-      await tx.db.findOne(UserEntity, {
-        where: { id: riderId, orgId },
-        lock: { mode: 'for_no_key_update' },
-      }),
-      'rider'
-    );
+    const rider = found(await lockUser(tx, { orgId }, riderId), 'rider');
     const held = await tx.db.findOneBy(BookingEntity, {
       riderId,
       shiftDate,
@@ -174,4 +161,5 @@ export const letOn = (
         ? held.id
         : await seatWalkOn(tx, trip, rider, held);
     return applyTick(tx, driver, trip, { tripId, bookingId, onBoard: true });
-  });
+  }
+);

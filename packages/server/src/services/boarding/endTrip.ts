@@ -12,13 +12,14 @@ import { nameTrips } from '../activity/names';
 import { recordActivity } from '../activity/recordActivity';
 import { lockTrip } from '../bookings/lockTrips';
 import { releaseBookings } from '../bookings/releaseBookings';
-import { inTransaction, type Caller, type Context, type Tx } from '../context';
+import { inTransaction, type Context, type Tx } from '../context';
 import { closeProblemsOfTrips } from '../problems/tripProblems';
 import { sweepEach } from '../sweep';
 import { publishStatus } from '../tracking/readProgress';
 import { recordStopTimes } from '../tracking/stopTimes';
 import { readTrackedTrip } from '../tracking/trackedTrips';
 import { requireCrew } from '../tracking/tripGuards';
+import { transactional } from '../transactional';
 import { readTrip } from '../trips/readTrips';
 import {
   recordAdminAction,
@@ -56,13 +57,13 @@ async function complete(tx: Tx, trip: TripEntity, ending: Ending) {
  * `at` is when End was tapped, if the call had to wait for a signal. Cut short
  * also counts if the trip has ended as finished meanwhile.
  */
-export const endTrip = (
-  ctx: Context,
-  caller: Caller,
-  tripId: string,
-  { at, cutShort = false }: { at?: string; cutShort?: boolean } = {}
-): Promise<Trip> =>
-  inTransaction(ctx, async tx => {
+export const endTrip = transactional(
+  async (
+    tx,
+    caller,
+    tripId: string,
+    { at, cutShort = false }: { at?: string; cutShort?: boolean } = {}
+  ): Promise<Trip> => {
     const trip = await lockTrip(tx, caller, tripId);
     requireCrew(caller, trip);
     if (trip.status !== 'completed' || (cutShort && !trip.cutShort)) {
@@ -79,7 +80,8 @@ export const endTrip = (
       );
     }
     return readTrip(tx, caller, tripId);
-  });
+  }
+);
 
 /** Ends the trips whose drivers forgot to, each in its own transaction. */
 export async function closeForgottenTrips(ctx: Context): Promise<void> {

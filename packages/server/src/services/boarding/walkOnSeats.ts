@@ -16,7 +16,7 @@ import {
 } from '../bookings/placeBookings';
 import { releaseBookings } from '../bookings/releaseBookings';
 import type { Tx } from '../context';
-import { readRoutes } from '../network/readRoutes';
+import { isOfPair, readRoute } from '../network/readRoutes';
 import { progressOf } from '../tracking/readProgress';
 import { readTrackedTrip } from '../tracking/trackedTrips';
 
@@ -61,9 +61,8 @@ export async function seatWalkOn(
   const hasScanned = Boolean(
     (await tx.db.findOneBy(WalkOnEntity, key))?.askedAt
   );
-  const route = found((await readRoutes(tx, trip, [trip.routeId]))[0], 'route');
-  const isOwnRoute =
-    rider.routeId && [route.id, route.pairedRouteId].includes(rider.routeId);
+  const route = await readRoute(tx, trip, trip.routeId);
+  const isOwnRoute = isOfPair(route, rider.routeId);
   if (!hasScanned && !isOwnRoute) throw conflict('scan_first');
 
   const heldStopId =

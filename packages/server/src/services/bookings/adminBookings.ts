@@ -91,7 +91,21 @@ async function reseat(
   );
 }
 
-/** The same for riders of locked trips. One who has left them meanwhile is passed over. */
+/** Returns these trips, along with those that their riders move to. */
+export const lockWithDisplaced = (
+  tx: Tx,
+  caller: Caller,
+  tripIds: readonly string[],
+  displaced: Displaced
+) =>
+  lockSeats(
+    tx,
+    caller,
+    displaced.map(({ bookingId }) => bookingId),
+    [...tripIds, ...displaced.flatMap(({ toTripId }) => toTripId ?? [])]
+  );
+
+/** Reseats riders of locked trips. One who has left them meanwhile is passed over. */
 export async function reseatFrom(
   tx: Tx,
   caller: Caller,

@@ -47,7 +47,7 @@ export const selectOwnBookings = statement({
     ORDER BY b."pickupAt", b."createdAt" DESC`,
 });
 
-const pairOf = <Value extends z.ZodType>(value: Value) =>
+const beforeAndAfter = <Value extends z.ZodType>(value: Value) =>
   z.tuple([value, value]);
 
 /** A write over a set: each trip's closed stops, and the seats that move. */
@@ -82,10 +82,10 @@ export const updateTripTimes = statement({
     bookingId: idSchema,
     riderId: idSchema,
     tripId: idSchema,
-    pickupAt: pairOf(z.date()),
-    stop: pairOf(z.string()),
-    meetingPoint: pairOf(z.string().nullable()),
-    dropOff: pairOf(z.string()),
+    pickupAt: beforeAndAfter(z.date()),
+    stop: beforeAndAfter(z.string()),
+    meetingPoint: beforeAndAfter(z.string().nullable()),
+    dropOff: beforeAndAfter(z.string()),
   }),
   text: `
     WITH trip AS (

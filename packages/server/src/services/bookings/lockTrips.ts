@@ -29,19 +29,20 @@ export async function lockTrip(
   return found(trip, 'trip');
 }
 
-/** Nobody else can book them until the commit. Refuses anyone who can't ride. */
+/** Nobody else can book them or move their seats until the commit. */
+export const lockUser = ({ db }: Tx, { orgId }: Tenant, id: string) =>
+  db.findOne(UserEntity, {
+    where: { id, orgId },
+    lock: { mode: 'for_no_key_update' },
+  });
+
+/** Also refuses anyone who can't ride. */
 export async function lockRider(
   tx: Tx,
   { orgId }: Tenant,
   id: string
 ): Promise<UserEntity> {
-  const user = found(
-    await tx.db.findOne(UserEntity, {
-      where: { id, orgId },
-      lock: { mode: 'for_no_key_update' },
-    }),
-    'user'
-  );
+  const user = found(await lockUser(tx, { orgId }, id), 'user');
   if (!isActivePassenger(user)) throw conflict('not_a_rider');
   return user;
 }

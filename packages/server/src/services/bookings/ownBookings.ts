@@ -97,11 +97,7 @@ const BOOK: SeatChangeKind<SeatChoice> = {
     );
     // One that was overtaken by its own repeat gets the same seat.
     for (const change of changes.filter(({ isSuperseded }) => isSuperseded)) {
-      const own = await listBookings(tx, {
-        ...tenant,
-        id: change.riderId,
-        role: 'rider',
-      });
+      const own = await listBookings(tx, { ...tenant, id: change.riderId });
       answers.set(
         change,
         own.find(seat => seat.status === 'booked' && isChoice(seat, change))

@@ -34,7 +34,7 @@ export async function readBooking(
 
 export const listBookings = (
   { db, clock }: Context,
-  { id, orgId }: Caller,
+  { id, orgId }: Pick<Caller, 'id' | 'orgId'>,
   from: Date = addMinutes(clock.now(), -LISTED_AFTER_PICKUP_MIN)
 ): Promise<Booking[]> =>
   selectOwnBookings(db, { orgId, id, from, until: 'infinity' });

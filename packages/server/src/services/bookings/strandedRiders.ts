@@ -26,11 +26,7 @@ async function findObstacle(
   { riderId, tripId, stopId }: SeatRequest
 ): Promise<SeatRefusalCode | undefined> {
   const now = tx.clock.now();
-  const seats = await listBookings(tx, {
-    ...tenant,
-    id: riderId,
-    role: 'rider',
-  });
+  const seats = await listBookings(tx, { ...tenant, id: riderId });
   const shifts = seats
     .filter(seat => isStranded(seat, now))
     .map(({ direction, shiftDate }) => ({ id: tripId, direction, shiftDate }));

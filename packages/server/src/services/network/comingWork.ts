@@ -85,6 +85,12 @@ export async function countRunningTimetables(
   ]);
 }
 
+/** "3 timetables". A count of none is left out. */
+export const workPhrases = (counts: ['comingTrips' | 'timetables', number][]) =>
+  counts.flatMap(([kind, count]) =>
+    count > 0 ? phrase(`common.${kind}`, { count }) : []
+  );
+
 export async function refuseIfReliedOn(
   tx: Tx,
   tenant: Tenant,
@@ -92,13 +98,10 @@ export async function refuseIfReliedOn(
   { subject, name }: { subject: KeyUnder<'refusals.in_use'>; name: Wordable }
 ): Promise<void> {
   const trips = selectComingTrips(tx, tenant).andWhere(reliance);
-  const counts = [
-    ['common.comingTrips', await trips.getCount()],
-    ['common.timetables', await countRunningTimetables(tx, tenant, reliance)],
-  ] as const;
-  const work = counts.flatMap(([key, count]) =>
-    count > 0 ? phrase(key, { count }) : []
-  );
+  const work = workPhrases([
+    ['comingTrips', await trips.getCount()],
+    ['timetables', await countRunningTimetables(tx, tenant, reliance)],
+  ]);
   if (work.length > 0)
     throw conflict(`in_use.${subject}`, { name, work: joined(work, 'and') });
 }

@@ -7,7 +7,7 @@ import {
 import { isDriverNews } from '@shiftline/shared/rules/trips';
 import { Any, In } from 'typeorm';
 import { BookingEntity } from '../../db/entities/Booking';
-import { addToGroup } from '../../lib/collections';
+import { groupBy } from '../../lib/collections';
 import type { Handler } from '../context';
 import type { DrivenTrip, Facts } from '../facts';
 import { differences } from './differences';
@@ -88,8 +88,7 @@ export const newsOfChangedTrips: Handler<'tripsChanged'> = async (
       status: In(ACTIVE_STATUSES),
     })
     .getRawMany<Pick<BookingEntity, 'id' | 'riderId' | 'tripId'>>();
-  const seatsByTrip = new Map<string, typeof seats>();
-  for (const seat of seats) addToGroup(seatsByTrip, seat.tripId, seat);
+  const seatsByTrip = groupBy(seats, ({ tripId }) => tripId);
 
   const news: Facts['tripNews'][] = [];
   for (const { before, after } of trips) {

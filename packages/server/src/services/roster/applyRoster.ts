@@ -10,6 +10,7 @@ import { BY_IMPORT, placeBookings } from '../bookings/placeBookings';
 import { releaseBookings } from '../bookings/releaseBookings';
 import type { Context, Tenant, Tx } from '../context';
 import { readRoutes } from '../network/readRoutes';
+import { publishToAdmins } from '../notifications/tripEvents';
 import { lockSetup } from '../organisations/lockSetup';
 import type { PlannedDay, PlannedLeg } from './planLeg';
 import { planRoster, type PlanOptions, type RosterInput } from './planRoster';
@@ -190,7 +191,7 @@ export async function applyRoster(
     now,
     days: JSON.stringify(changing.map(day => toRow(day, today))),
   });
-  tx.publish({ adminsOf: tenant.orgId }, 'trips:changed', null);
+  publishToAdmins(tx, tenant);
 
   // The bus for a 00:00 start leaves the day before, and may have been in its way.
   const unblocked = changing.flatMap(({ userId, date, legs }) => {

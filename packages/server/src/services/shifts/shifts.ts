@@ -14,6 +14,7 @@ import { conflict, found } from '../../lib/refusal';
 import { describeChanges, recordActivity } from '../activity/recordActivity';
 import type { Caller, Context, Tenant, Tx } from '../context';
 import { createOnce } from '../idempotency';
+import { publishToAdmins } from '../notifications/tripEvents';
 import { lockSetup } from '../organisations/lockSetup';
 import { transactional } from '../transactional';
 
@@ -75,7 +76,7 @@ async function recordShift(
     hours: nameHours(shift),
     changes,
   });
-  tx.publish({ adminsOf: caller.orgId }, 'trips:changed', null);
+  publishToAdmins(tx, caller);
 }
 
 export const addShift = transactional(

@@ -16,6 +16,7 @@ import { startBulkJob } from '../bulk/bulkJobs';
 import type { BulkTask } from '../bulk/runSteps';
 import { tripSteps } from '../bulk/tripSteps';
 import { inTransaction, type Context, type Tenant, type Tx } from '../context';
+import { publishToAdmins } from '../notifications/tripEvents';
 import { lockSetup } from '../organisations/lockSetup';
 import {
   isClosed,
@@ -156,7 +157,7 @@ export const applyCalendar: BulkTask<CalendarWork> = {
     ];
   },
   async finish(tx, { orgId }, gaveUp) {
-    tx.publish({ adminsOf: orgId }, 'trips:changed', null);
+    publishToAdmins(tx, { orgId });
     if (gaveUp)
       await recordActivity(tx, { orgId }, 'timetable.partlyApplied', null, {});
   },

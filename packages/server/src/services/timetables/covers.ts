@@ -6,7 +6,7 @@ import type {
   CoverNeed,
 } from '@shiftline/shared/contracts/admin/covers';
 import { addDays, includesDate, localDate } from '@shiftline/shared/rules/time';
-import { joined, phrase } from '@shiftline/shared/words/phrase';
+import { joined } from '@shiftline/shared/words/phrase';
 import { UserEntity } from '../../db/entities/User';
 import { VehicleEntity } from '../../db/entities/Vehicle';
 import { whereDatesAre } from '../../db/filters';
@@ -14,7 +14,7 @@ import { idsOf } from '../../lib/collections';
 import { badRequest, found } from '../../lib/refusal';
 import { recordActivity } from '../activity/recordActivity';
 import type { Caller, Context, Tenant, Tx } from '../context';
-import { selectComingTrips } from '../network/comingWork';
+import { selectComingTrips, workPhrases } from '../network/comingWork';
 import { horizonOf, lockCalendar, type Calendar } from '../shifts/calendar';
 import { transactional } from '../transactional';
 import { holdDriver, holdVehicle } from '../trips/crew';
@@ -145,13 +145,10 @@ export async function addCover(ctx: Context, caller: Caller, cover: Cover) {
       cover
     );
     await saveVersions(tx, schedules);
-    const counts = [
-      ['common.timetables', schedules.length],
-      ['common.comingTrips', effect.changed],
-    ] as const;
-    const work = counts.flatMap(([key, count]) =>
-      count > 0 ? phrase(key, { count }) : []
-    );
+    const work = workPhrases([
+      ['timetables', schedules.length],
+      ['comingTrips', effect.changed],
+    ]);
     if (work.length > 0)
       await recordActivity(
         tx,

@@ -24,6 +24,7 @@ import {
   type Calendar,
   type ClosedDates,
 } from '../shifts/calendar';
+import { DRIVER_IS_ACTIVE } from '../trips/adminTrips';
 import type { Schedule } from './departures';
 import { asOf, type Versions } from './versions';
 
@@ -46,7 +47,7 @@ const selectTimetables = (ctx: Context, tenant: Tenant) =>
     .addSelect('plate, capacity')
     .addSelect(`md5(concat(ROW(${TERMS}), nullif(changes, '[]')))`, 'version')
     .addSelect('driver.fullName', 'driverName')
-    .addSelect(`driver.active AND driver.role = 'driver'`, 'driverActive');
+    .addSelect(DRIVER_IS_ACTIVE, 'driverActive');
 
 type TimetableRow = Omit<Timetable, 'changes'> & Versions;
 

@@ -8,6 +8,9 @@ import { found } from '../../lib/refusal';
 import type { Caller, Context, Tenant } from '../context';
 import { TRIP_COLUMNS } from './readTrips.sql';
 
+/** Of a user named `driver`. */
+export const DRIVER_IS_ACTIVE = `driver.active AND driver.role = 'driver'`;
+
 /** By departure, under the alias `t`. */
 export const selectAdminTrips = ({ db }: Context, { orgId }: Tenant) =>
   db
@@ -16,7 +19,7 @@ export const selectAdminTrips = ({ db }: Context, { orgId }: Tenant) =>
     .select(TRIP_COLUMNS)
     .addSelect('t.timetableId', 'timetableId')
     .addSelect('driver.fullName', 'driverName')
-    .addSelect(`driver.active AND driver.role = 'driver'`, 'driverActive')
+    .addSelect(DRIVER_IS_ACTIVE, 'driverActive')
     .addSelect(
       `(SELECT count(*) FROM bookings WHERE "tripId" = t.id AND status = 'attended')`,
       'onBoard'

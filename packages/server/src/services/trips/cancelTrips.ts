@@ -8,8 +8,7 @@ import { idsOf, onlyIdOf } from '../../lib/collections';
 import { conflict, notFound } from '../../lib/refusal';
 import { nameRiders, nameTrips } from '../activity/names';
 import { recordActivity } from '../activity/recordActivity';
-import { reseatFrom } from '../bookings/adminBookings';
-import { lockSeats } from '../bookings/lockTrips';
+import { lockWithDisplaced, reseatFrom } from '../bookings/adminBookings';
 import { releaseBookings } from '../bookings/releaseBookings';
 import { seatRefusal } from '../bookings/seatRefusals';
 import type { Context, Tenant, Tx } from '../context';
@@ -56,12 +55,7 @@ export async function checkCancellation(
 /** All or none. Those that are cancelled already are passed over. */
 export const cancelTrips = transactional(
   async (tx, caller, { tripIds, displaced = [] }: TripCancellation) => {
-    const withTargets = await lockSeats(
-      tx,
-      caller,
-      displaced.map(({ bookingId }) => bookingId),
-      [...tripIds, ...displaced.flatMap(({ toTripId }) => toTripId ?? [])]
-    );
+    const withTargets = await lockWithDisplaced(tx, caller, tripIds, displaced);
     const locked = withTargets.filter(({ id }) => tripIds.includes(id));
     const trips = await checkCancellation(tx, caller, locked, {
       tripIds,

@@ -14,8 +14,8 @@ import { byId, idsOf, onlyIdOf } from '../../lib/collections';
 import { conflict, found, notFound } from '../../lib/refusal';
 import { nameTrips } from '../activity/names';
 import { describeChanges, recordActivity } from '../activity/recordActivity';
-import { reseatFrom } from '../bookings/adminBookings';
-import { lockSeats, lockTrips } from '../bookings/lockTrips';
+import { lockWithDisplaced, reseatFrom } from '../bookings/adminBookings';
+import { lockTrips } from '../bookings/lockTrips';
 import { seatRefusal } from '../bookings/seatRefusals';
 import { readOrganisation } from '../organisations/readOrganisation';
 import { transactional } from '../transactional';
@@ -50,12 +50,7 @@ export const editTrip = transactional(
       await holdVehicle(tx, caller, edit.vehicleId);
 
     const { displaced = [] } = edit;
-    const locked = await lockSeats(
-      tx,
-      caller,
-      displaced.map(({ bookingId }) => bookingId),
-      [id, ...displaced.flatMap(({ toTripId }) => toTripId ?? [])]
-    );
+    const locked = await lockWithDisplaced(tx, caller, [id], displaced);
     const trip = found(byId(locked).get(id), 'trip');
     const organisation = await readOrganisation(tx, caller);
     const departAt = new Date(edit.departAt ?? trip.departAt);
