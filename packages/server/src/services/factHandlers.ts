@@ -55,6 +55,7 @@ import { awaitTakeOver } from './tracking/sharing';
 import { endWaitsOfSeated, fillFreeSeats } from './waitlist/fillSeats';
 import { endWaitsOfRiders, moveWaitStops } from './waitlist/followChanges';
 import { offerAddedBuses } from './waitlist/offerAddedBuses';
+import { notifyOfNoSeat } from './waitlist/writeWaits';
 
 export const factHandlers: FactHandlers = {
   calendarChanged: [applyAllTimetables],
@@ -100,5 +101,7 @@ export const factHandlers: FactHandlers = {
   tripStopsChanged: [placeBusesAgain, newsOfChangedStops],
   tripsTouched: [publishTrips],
 
-  tripNews: [inStepsIfMany(notifyEachPersonOnce, publishToPeopleTold)],
+  tripNews: [
+    inStepsIfMany(notifyOfNoSeat, notifyEachPersonOnce, publishToPeopleTold),
+  ],
 };

@@ -10,6 +10,7 @@ import type {
 } from '@shiftline/shared/contracts/notices';
 import type { Route } from '@shiftline/shared/contracts/routes';
 import type { Shift } from '@shiftline/shared/contracts/shifts';
+import type { Wait } from '@shiftline/shared/contracts/waitlist';
 import type { StopPlan } from './network/planStops';
 
 interface Seat {
@@ -17,6 +18,14 @@ interface Seat {
   riderId: string;
   tripId: string;
 }
+
+export type EndedWait = Pick<Wait, 'tripId' | 'routeName' | 'direction'> & {
+  riderId: string;
+  pickupAt: Date | string;
+  /** Their seat on another bus. */
+  heldId: string | null;
+  tripRuns: boolean;
+};
 
 export type DrivenTrip = Pick<AdminTrip, 'id' | 'driverId'>;
 
@@ -81,5 +90,6 @@ export interface Facts {
     | { kind: 'trip_assigned'; releasedPickupAt?: Date; waited?: true }
     | { kind: 'trip_cancelled'; tripRuns: boolean; away?: AwayDates }
     | { kind: 'trip_changed'; changes: TripChange[]; stops?: StopEdits }
+    | { kind: 'wait_ended'; wait: EndedWait }
   );
 }

@@ -198,3 +198,14 @@ test('a rider whose seat went to them through a driver’s mistake waits in turn
     { reason: 'full', legs: 2, people: 2 },
   ]);
 });
+
+test('a closure that takes several steps still tells of their waits once', async () => {
+  for (const rider of [plant.rider, waiter])
+    await plant.roster('E', rider, '2027-02-05');
+  const dates = { fromDate: MONDAY, untilDate: '2027-02-05' };
+  await plant.ok(closuresApi.create, { ...dates, name: 'Shutdown' });
+  const told = (await plant.noticesOf(waiter)).filter(n => n.payload.wait);
+  expect(told.map(({ payload }) => payload.wait.laterPickups.length)).toEqual([
+    3,
+  ]);
+});

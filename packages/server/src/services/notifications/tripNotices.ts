@@ -17,7 +17,7 @@ import type { Handler, Tx } from '../context';
 import type { Facts } from '../facts';
 import { notify } from './notify';
 
-type News = Facts['tripNews'];
+type News = Exclude<Facts['tripNews'], { kind: 'wait_ended' }>;
 type TripNotice = Extract<Notice, { kind: News['kind'] }> & {
   laterTripIds: string[];
 };
@@ -151,8 +151,9 @@ function withoutChangesToWonSeats(own: News[]) {
 export const notifyEachPersonOnce: Handler<'tripNews'> = async (
   tx,
   tenant,
-  allNews
+  recorded
 ) => {
+  const allNews = recorded.filter(news => news.kind !== 'wait_ended');
   const now = tx.clock.now();
   const byPerson = groupBy(allNews, ({ userId }) => userId);
   const lookUp = await readFacts(tx, allNews);

@@ -23,7 +23,7 @@ import {
   selectWaits,
   type OpenWait,
 } from './readWaits';
-import { endWaits, leaveLists, notifyOfNoSeat } from './writeWaits';
+import { endWaits, leaveLists, recordNoSeat } from './writeWaits';
 
 const TRIPS_PER_SWEEP = 20;
 
@@ -160,7 +160,7 @@ export const fillFreeSeats: Handler<'waitsAffected'> = async (
   const seated = next.length > 0 ? await seatRiders(tx, tenant, next) : [];
   const missed = [...over, ...next.filter(wait => !seated.includes(wait))];
   await endWaits(tx, tenant, missed, 'missed');
-  await notifyOfNoSeat(tx, tenant, missed);
+  recordNoSeat(tx, tenant, missed);
   // The seat of someone who couldn't take it goes to the one behind them.
   if (seated.length < next.length) tx.record(tenant, 'waitsAffected', next);
   if (seated.length === 0) return;

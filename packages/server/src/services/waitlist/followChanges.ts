@@ -10,7 +10,7 @@ import { lockTrips } from '../bookings/lockTrips';
 import type { Handler } from '../context';
 import { selectComingTrips } from '../network/comingWork';
 import { readOpenWaits, selectOpenWaits, type OpenWait } from './readWaits';
-import { leaveLists, notifyOfNoSeat } from './writeWaits';
+import { leaveLists, recordNoSeat } from './writeWaits';
 
 const IS_AWAY = `EXISTS (SELECT FROM absences WHERE "userId" = w."riderId"
   AND t."shiftDate" BETWEEN "fromDate" AND "untilDate")`;
@@ -34,7 +34,7 @@ export const endWaitsOfRiders: Handler<'ridersChanged'> = async (
   // Those who still ride have another route. The roster moves its own waits.
   const ended = waits.filter(({ rides, rosterDate }) => !rides || !rosterDate);
   await leaveLists(tx, tenant, ended);
-  await notifyOfNoSeat(
+  recordNoSeat(
     tx,
     tenant,
     ended.filter(({ rides }) => rides)
@@ -72,6 +72,6 @@ export const moveWaitStops: Handler<'stopsChanged'> = async (
         });
     }
     await leaveLists(tx, tenant, stranded);
-    await notifyOfNoSeat(tx, tenant, stranded);
+    recordNoSeat(tx, tenant, stranded);
   }
 };

@@ -10,9 +10,9 @@ import { WaitEntity, type WaitStatus } from '../../db/entities/Wait';
 import { idsOf } from '../../lib/collections';
 import { lockTrips } from '../bookings/lockTrips';
 import type { Tenant, Tx } from '../context';
+import type { EndedWait, Facts } from '../facts';
 import { notify, type AddressedNotice } from '../notifications/notify';
 import { readOrganisation } from '../organisations/readOrganisation';
-import type { OpenWait } from './readWaits';
 import { recountLines, upsertWaits } from './waitlist.sql';
 
 type InLine = Pick<WaitEntity, 'tripId' | 'riderId'>;
@@ -77,10 +77,10 @@ export async function leaveLists(
 
 /** Waits with one key share a notice: the earliest ride, and the later pickups. */
 export function gatherRides(
-  waits: readonly OpenWait[],
-  keyOf: (wait: OpenWait) => string
+  waits: readonly EndedWait[],
+  keyOf: (wait: EndedWait) => string
 ) {
-  const groups = new Map<string, { first: OpenWait; rides: WaitedRides }>();
+  const groups = new Map<string, { first: EndedWait; rides: WaitedRides }>();
   const byPickup = [...waits].sort(
     (a, b) => millis(a.pickupAt) - millis(b.pickupAt)
   );
@@ -100,11 +100,32 @@ export function gatherRides(
   return [...groups.values()];
 }
 
+/** As news, which a bulk job holds back until its last step. */
+export const recordNoSeat = (
+  tx: Tx,
+  tenant: Tenant,
+  waits: readonly EndedWait[]
+) =>
+  tx.record(
+    tenant,
+    'tripNews',
+    waits.map(wait => ({
+      kind: 'wait_ended' as const,
+      userId: wait.riderId,
+      tripId: wait.tripId,
+      bookingId: null,
+      wait,
+    }))
+  );
+
 export async function notifyOfNoSeat(
   tx: Tx,
   tenant: Tenant,
-  waits: readonly OpenWait[]
+  news: readonly Facts['tripNews'][]
 ) {
+  const waits = news.flatMap(one =>
+    one.kind === 'wait_ended' ? one.wait : []
+  );
   if (waits.length === 0) return;
   const { timezone } = await readOrganisation(tx, tenant);
   const endedAlike = gatherRides(waits, ({ riderId, tripRuns, heldId }) =>
