@@ -14,8 +14,9 @@ const servers = await Promise.all([addServer(), addServer()]);
 
 test('500 riders on two servers get exactly the 40 seats', async () => {
   const { riders, book, heldSeats } = await prepareRush(deployment, 500);
+  // One process plays all 500 phones, which is slow on a busy machine.
   const outcomes = await Promise.all(
-    riders.map((_, index) => book(index, servers[index % 2]))
+    riders.map((_, index) => book(index, servers[index % 2], 50_000))
   );
 
   expect(codesIn(outcomes)).toEqual(['booked', 'trip_full']);

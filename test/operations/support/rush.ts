@@ -33,13 +33,17 @@ export async function prepareRush(
   await db.insert('users', riders);
 
   /** Resolves to the booking's `id`, or the failure's `code`. */
-  async function book(index: number, server) {
+  async function book(index: number, server, timeoutMs?: number) {
     const api = await clientOf(riders[index], server);
     const trip = trips[index % tripCount];
     return api
-      .call(bookingsApi.create, {
-        body: { tripId: trip.id, stopId: trip.stops[2].id },
-      })
+      .call(
+        bookingsApi.create,
+        {
+          body: { tripId: trip.id, stopId: trip.stops[2].id },
+        },
+        { timeoutMs }
+      )
       .then(
         ({ id }) => ({ id, code: 'booked' }),
         ({ code }) => ({ code })
