@@ -41,6 +41,23 @@ test('Open in maps gives the walk to whichever stop is chosen', async () => {
   );
 });
 
+test.each([
+  ['is full', '2027-01-13 03:30', { seatsLeft: 0 }],
+  ['has closed', '2027-01-12 03:30', {}],
+])('Open in maps is also on a trip that %s', async (_, departure, trip) => {
+  jest.mocked(Linking.openURL).mockClear().mockResolvedValue(undefined);
+  const { open, site } = createPhone();
+  site.addTrip(departure, trip);
+  await open();
+  await tap('Book');
+  await tap('Pickup 03:48');
+  await tap('Open in maps');
+
+  expect(Linking.openURL).toHaveBeenCalledWith(
+    expect.stringContaining('travelmode=walking')
+  );
+});
+
 test('losing the trip to work books no trip home', async () => {
   const { site, out } = await openNightShift();
   await tap(/Add the trip home/, 'switch');

@@ -110,7 +110,7 @@ export function FullFooter({ trip, draft }: Props) {
           onClose={() => setAsking(undefined)}
         />
       )}
-      <TripButtons pickup={undefined} note={note()}>
+      <TripButtons pickup={stops.pickup} note={note()}>
         {wait && !draft.isChanged ? (
           <LeaveButton waitId={wait.id} />
         ) : (

@@ -72,7 +72,7 @@ export function NotBookedFooter({ trip, draft }: Props) {
   const obstacle = option.kind === 'none' && option.obstacle;
   if (obstacle === 'cancelled' || obstacle === 'closed')
     return (
-      <TripButtons pickup={undefined} note={note()}>
+      <TripButtons pickup={stops.pickup} note={note()}>
         <Button
           grow
           label={t('booking.detail.findAnother')}
