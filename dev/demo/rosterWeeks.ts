@@ -1,7 +1,11 @@
 // Gives the demo its shifts, and keeps its roster filled to the end of next week.
 
 import type { Duty } from '@shiftline/shared/contracts/roster';
-import { addDays, localDate, startOfWeek } from '@shiftline/shared/rules/time';
+import {
+  datesFrom,
+  localDate,
+  startOfWeek,
+} from '@shiftline/shared/rules/time';
 import { Any, MoreThanOrEqual } from 'typeorm';
 import { RosterDayEntity } from '../../packages/server/src/db/entities/RosterDay';
 import { ShiftEntity } from '../../packages/server/src/db/entities/Shift';
@@ -52,9 +56,7 @@ export async function fillRoster(ctx: Context): Promise<void> {
     if (shift) return { kind: 'shift', shiftId: shift.id };
     return { kind: 'off' };
   }
-  const days = Array.from({ length: 14 }, (_, day) =>
-    addDays(monday, day)
-  ).flatMap(date =>
+  const days = datesFrom(monday, 14).flatMap(date =>
     riders
       .filter(({ id }) => !known.has(id + date))
       .map(rider => ({ userId: rider.id, date, duty: dutyOn(rider, date) }))

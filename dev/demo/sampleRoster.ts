@@ -3,6 +3,7 @@
 
 import {
   addDays,
+  datesFrom,
   formatDate,
   localDate,
   startOfWeek,
@@ -22,7 +23,7 @@ function codeOn(worker: Worker, date: string) {
 
 export function sampleRoster(now: Date): string {
   const monday = addDays(startOfWeek(localDate(now, TOWN_TIMEZONE)), 7);
-  const dates = Array.from({ length: 14 }, (_, day) => addDays(monday, day));
+  const dates = datesFrom(monday, 14);
   const rows = WORKERS.filter(
     ({ shift, workdays }) => shift && workdays.length > 0
   )

@@ -57,6 +57,9 @@ export const spanOfDates = (from: string, to: string, timezone: string) => ({
 export const addDays = (date: string, days: number): string =>
   new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
 
+export const datesFrom = (first: string, length: number): string[] =>
+  Array.from({ length }, (_, days) => addDays(first, days));
+
 export const daysBetween = (from: string, to: string): number =>
   (Date.parse(to) - Date.parse(from)) / DAY_MS;
 

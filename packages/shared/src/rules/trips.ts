@@ -6,6 +6,7 @@ import type { TripStatus } from '../contracts/trips';
 import { withFallback } from '../words/unknownValues';
 import {
   addDays,
+  datesFrom,
   addMinutes,
   daysBefore,
   localDate,
@@ -49,9 +50,7 @@ export const timeAtStop = (departAt: Time, stop: { offsetMin: number }): Date =>
 
 /** A seven-day window from now covers eight dates. */
 export const bookableDates = (today: string): string[] =>
-  Array.from({ length: BOOKING_WINDOW_DAYS + 1 }, (_, days) =>
-    addDays(today, days)
-  );
+  datesFrom(today, BOOKING_WINDOW_DAYS + 1);
 
 export const bookingOpensAt = (departAt: Time): Date =>
   daysBefore(departAt, BOOKING_WINDOW_DAYS);

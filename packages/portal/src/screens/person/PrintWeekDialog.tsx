@@ -10,7 +10,7 @@ import type { User } from '@shiftline/shared/contracts/admin/users';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
 import { directionSchema } from '@shiftline/shared/contracts/fields';
 import { isAwayOn } from '@shiftline/shared/rules/absences';
-import { addDays, localDate } from '@shiftline/shared/rules/time';
+import { addDays, datesFrom, localDate } from '@shiftline/shared/rules/time';
 import { isLanguage, type Language } from '@shiftline/shared/words/languages';
 import { dateAndTime } from '@shiftline/shared/words/noticeText';
 import { phrase, type Wordable } from '@shiftline/shared/words/phrase';
@@ -126,11 +126,7 @@ function WeekSheet({ user, from, seats, absences, language }: WeekSheetProps) {
             ))}
           </tr>
         </thead>
-        <tbody>
-          {Array.from({ length: DAYS }, (_, day) =>
-            renderDay(addDays(from, day))
-          )}
-        </tbody>
+        <tbody>{datesFrom(from, DAYS).map(renderDay)}</tbody>
       </table>
       <footer>
         <span>{inWords(phrase('weekSheet.advice'))}</span>

@@ -1,15 +1,14 @@
 // The columns of a roster's grid: people down, and days across.
 
 import type { RosterRow } from '@shiftline/shared/contracts/admin/roster';
-import { addDays, formatDate } from '@shiftline/shared/rules/time';
+import { datesFrom, formatDate } from '@shiftline/shared/rules/time';
 import type { ReactNode } from 'react';
 import type { Column } from '../../components/DataTable';
 import { TwoLines } from '../../components/TwoLines';
 import { dotJoin } from '../../helpers/format';
 import { personPath } from '../../helpers/paths';
 
-export const weekFrom = (first: string) =>
-  Array.from({ length: 7 }, (_, day) => addDays(first, day));
+export const weekFrom = (first: string) => datesFrom(first, 7);
 
 type RenderCell<Row> = (row: Row, date: string) => ReactNode;
 
