@@ -186,6 +186,17 @@ test.each([
   }
 );
 
+test('a start at the first stop’s own time isn’t taken for a delay', async () => {
+  const site = await badMorning(server);
+  await server.db.update('trips', site.trip.id, {
+    firstStopMin: 40,
+    startedAt: at('05:40'),
+  });
+  clock.set(at('05:55'));
+  await site.end();
+  expect(await missedStops(site)).toEqual([]);
+});
+
 test('a bus that left early shows on Today, in History and in exports', async () => {
   const site = await badMorning(server);
   const early = await site.addUser('rider');

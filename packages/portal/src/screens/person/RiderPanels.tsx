@@ -207,26 +207,28 @@ export function RiderPanels({ user }: { user: User }) {
             filter={{ riderId: user.id, status: 'waiting' }}
           />
           <RidesPanel rides={record.rides} />
-          <Panel title="Requests">
-            <ShortTable
-              label="Requests"
-              rows={record.requests}
-              columns={requests.columns
-                .filter(({ sort }) => sort !== 'riderName')
-                .map(column => ({ ...column, width: undefined }))}
-              empty="They have asked for no extra trip."
-            />
-          </Panel>
-          <Panel title="Problems reported">
-            <ShortTable
-              label="Problems reported"
-              rows={record.reports}
-              columns={reports.columns.filter(
-                ({ sort }) => sort !== 'reportedAt'
-              )}
-              empty="They have reported no problem."
-            />
-          </Panel>
+          {record.requests.length > 0 && (
+            <Panel title="Requests">
+              <ShortTable
+                label="Requests"
+                rows={record.requests}
+                columns={requests.columns
+                  .filter(({ sort }) => sort !== 'riderName')
+                  .map(column => ({ ...column, width: undefined }))}
+              />
+            </Panel>
+          )}
+          {record.reports.length > 0 && (
+            <Panel title="Problems reported">
+              <ShortTable
+                label="Problems reported"
+                rows={record.reports}
+                columns={reports.columns.filter(
+                  ({ sort }) => sort !== 'reportedAt'
+                )}
+              />
+            </Panel>
+          )}
           {requests.dialog.element}
           {reports.dialog.element}
         </>

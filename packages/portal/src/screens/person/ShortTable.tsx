@@ -16,7 +16,7 @@ export function useFirstRows<Row>(all: Row[], count: number) {
   return { rows, showAllButton };
 }
 
-export const NothingYet = ({ children }: { children: string }) => (
+export const NothingYet = ({ children }: { children?: string }) => (
   <Text size="sm" c="dimmed">
     {children}
   </Text>
@@ -25,7 +25,7 @@ export const NothingYet = ({ children }: { children: string }) => (
 interface ShortTableProps<Row> extends TableProps<Row, string> {
   rows: Row[];
   shown?: number;
-  empty: string;
+  empty?: string;
 }
 
 export function ShortTable<Row extends object>({

@@ -4,6 +4,7 @@ import { missedStopSchema } from '@shiftline/shared/contracts/admin/problems';
 import { idSchema } from '@shiftline/shared/contracts/fields';
 import { driverProblemKindSchema } from '@shiftline/shared/contracts/problems';
 import { leftEarlySql } from '@shiftline/shared/rules/noShows';
+import { dueToStartSql } from '@shiftline/shared/rules/stranded';
 import { z } from 'zod';
 import { isoText, statement } from '../../db/statement';
 
@@ -39,7 +40,7 @@ const VISITS = `
 
 /** Without positions, a trip that ran long enough is taken to have got there. */
 const ENDED_BEFORE = `NOT reached AND ("wasTracked"
-  OR t."endedAt" < greatest(t."startedAt", t."departAt") + (visit."pickupAt" - t."departAt"))`;
+  OR t."endedAt" < visit."pickupAt" + greatest(t."startedAt" - ${dueToStartSql('t')}, '0'))`;
 
 /** Over a whole day's trips. It is SQL for its window functions. */
 export const selectMissedStops = statement({
