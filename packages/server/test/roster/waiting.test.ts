@@ -209,3 +209,13 @@ test('a closure that takes several steps still tells of their waits once', async
     3,
   ]);
 });
+
+test('a seat that they win is at the home stop that they have by then', async () => {
+  await plant.ok(
+    usersApi.update,
+    { homeStopId: plant.toWork.stops[1].id },
+    waiter
+  );
+  await plant.roster('-');
+  expect(await plant.seatsOf(waiter)).toEqual(['Mon 05:09', 'Mon 14:15']);
+});

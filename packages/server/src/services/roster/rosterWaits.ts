@@ -1,5 +1,6 @@
 // Puts rostered riders whose buses are all full on the nearest one's waiting list.
 
+import { isChoice } from '@shiftline/shared/rules/bookings';
 import { MINUTE_MS } from '@shiftline/shared/rules/time';
 import { bookingClosesAt, hasReached } from '@shiftline/shared/rules/trips';
 import { defaultWaitEnd } from '@shiftline/shared/rules/waitlist';
@@ -58,24 +59,31 @@ export async function planWaits(
     for (const leg of legs.filter(isFull)) {
       const { direction, wants } = leg;
       const bus = wants?.buses[0];
-      leg.waitsFor = wants?.buses.find(({ id }) =>
-        standing.some(({ tripId }) => tripId === id)
-      )?.id;
-      if (!bus || leg.waitsFor || wants.givenUp?.length) continue;
+      if (!bus) continue;
+      const asked = {
+        riderId: userId,
+        rosterDate: date,
+        stopId: wants.pickup.id,
+        dropOffStopId: wants.dropOff?.id ?? null,
+      };
+      const wait = standing.find(({ tripId }) =>
+        wants.buses.some(({ id }) => id === tripId)
+      );
+      if (wait) {
+        // With a new home stop they keep their place in line.
+        const moved = { ...asked, tripId: wait.tripId, until: wait.until };
+        leg.waitsFor = wait.tripId;
+        if (wait.rosterDate === date && !isChoice(wait, moved))
+          leg.joins = moved;
+      }
+      if (wait || wants.givenUp?.length) continue;
 
       const pickupAt = bus.departAt + wants.pickup.offsetMin * MINUTE_MS;
       const until = defaultWaitEnd(direction, pickupAt);
       const ends = [until, bookingClosesAt(bus.departAt, settings)];
       if (ends.some(end => end && hasReached(now, end))) continue;
       leg.waitsFor = bus.id;
-      leg.joins = {
-        riderId: userId,
-        rosterDate: date,
-        tripId: bus.id,
-        stopId: wants.pickup.id,
-        dropOffStopId: wants.dropOff?.id ?? null,
-        until,
-      };
+      leg.joins = { ...asked, tripId: bus.id, until };
     }
     day.endsWaits = standing.filter(
       ({ rosterDate, tripId }) =>
