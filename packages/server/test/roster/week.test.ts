@@ -57,3 +57,13 @@ test('a gap stops counting once its bus has left', async () => {
   server.clock.set(berlin(`${MONDAY} 14:16`));
   expect((await summary()).gaps).toEqual([]);
 });
+
+test('a seat home that doesn’t fit the shift is still a gap once its bus has left', async () => {
+  const early = await plant.tripAt(`${MONDAY} 14:15`);
+  await plant.addBooking({ ...early, stops: plant.toHome.stops });
+  await plant.roster('N');
+  server.clock.set(berlin('2027-01-19 02:00'));
+  expect((await summary()).gaps).toEqual([
+    { reason: 'mistimed', legs: 1, people: 1 },
+  ]);
+});

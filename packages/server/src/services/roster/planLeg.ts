@@ -168,7 +168,11 @@ export function planLeg(
   const keeping = (held: Seat, state: LegState): PlannedLeg => ({
     direction,
     shiftDate,
-    until: held.departAt,
+    // A bus home that went too soon leaves them without one.
+    until:
+      span && direction === 'to_home'
+        ? lastDeparture(span, direction)
+        : held.departAt,
     state,
     action: null,
     held,
