@@ -25,13 +25,13 @@ export const notices: Words['notices'] = {
     seatKept: 'Ihr Platz im anderen Bus bleibt gebucht',
     addedBus: 'Ein zusätzlicher Bus fährt',
     bookAddedBus:
-      'Sie warten auf einen vollen Bus. In diesem sind Plätze frei. Buchen Sie in der App',
+      'Ihr gewünschter Bus ist voll, im zusätzlichen sind Plätze frei. Buchen Sie in der App',
   },
 
   tripChanged: 'Fahrt geändert',
   departAt: 'Abfahrt',
   pickupAt: 'Einstieg',
-  driver: 'Am Steuer',
+  driver: 'Fahrpersonal',
   vehicle: 'Fahrzeug',
   stop: 'Ihre Haltestelle',
   dropOff: 'Ihr Ausstieg',
@@ -79,7 +79,7 @@ export const notices: Words['notices'] = {
       advice: 'Um {{time}} aus dem Bus gemeldet',
     },
     noDelay: {
-      title: 'Die Verspätung wurde zurückgenommen',
+      title: 'Verspätungsmeldung aufgehoben',
       advice:
         'Ihr Bus kann früher kommen als um {{time}} gemeldet. Seien Sie pünktlich an der Haltestelle',
     },

@@ -28,14 +28,14 @@ export const refusals: Words['refusals'] = {
     unreadable: 'Die Anfrage ist nicht lesbar',
     datesOutOfOrder: 'Das letzte Datum liegt vor dem ersten',
     tooManyDays: 'Fragen Sie höchstens {{days}} Tage auf einmal ab',
-    waitHasEnded: 'Diese Zeit ist vorbei. Wählen Sie eine spätere',
+    waitHasEnded: 'Dieser Zeitpunkt ist vorbei. Wählen Sie einen späteren',
     stopNotOnRoute: 'Diese Haltestelle liegt nicht auf der Linie',
     stopNotOnYourRoute: 'Diese Haltestelle liegt nicht auf Ihrer Linie',
     lastStop: 'Dort endet die Fahrt. Wählen Sie eine frühere Haltestelle',
     dropOffBeforePickup: 'Der Ausstieg muss nach dem Einstieg liegen',
     samePassword: 'Wählen Sie ein anderes Passwort als das vorläufige',
     dateTooFar: 'Wählen Sie ein Datum in den nächsten {{days}} Tagen',
-    timePassed: 'Diese Zeit ist vorbei',
+    timePassed: 'Dieser Zeitpunkt ist vorbei',
   },
   too_large: { request: 'Die Anfrage ist größer als 1 MB' },
   unavailable: 'Shiftline ist kurz nicht erreichbar. Versuchen Sie es erneut',
@@ -79,7 +79,7 @@ export const refusals: Words['refusals'] = {
   no_trip: 'An diesem Tag fährt um {{time}} kein Bus',
   superseded: 'Für diesen Platz gilt bereits eine neuere Änderung',
   booking_closed: 'Der Buchungsschluss für diese Fahrt ist vorbei',
-  not_open_yet: 'Die Buchung öffnet {{days}} Tage vor Abfahrt',
+  not_open_yet: 'Buchen ist frühestens {{days}} Tage vor Abfahrt möglich',
   already_booked: {
     inShift: 'Für diese Schicht und Richtung ist schon ein Platz gebucht',
     otherShift:
@@ -142,6 +142,6 @@ export const refusals: Words['refusals'] = {
     declined: '{{name}} hat den Antrag schon abgelehnt',
     withdrawn: '{{name}} hat den Antrag schon zurückgezogen',
   },
-  time_passed: 'Die beantragte Zeit ist vorbei',
+  time_passed: 'Der beantragte Zeitpunkt ist vorbei',
   pickup_passed: 'Die Einstiegszeit ist vorbei',
 };

@@ -9,7 +9,7 @@ export const roster: Words['roster'] = {
   line: '{{days}}: {{text}}',
   duty: { off: 'frei', no_bus: 'kein Bus' },
   released:
-    'Kein Bus nötig, Plätze und Wartelistenplätze aus dem Schichtplan sind freigegeben',
+    'Kein Bus nötig. Buchungen und Wartelistenplätze aus dem Schichtplan entfallen',
   booked: { to_work: '{{time}} ab {{stop}}', to_home: 'Heimfahrt {{time}}' },
   chosen: {
     to_work: 'Ihre Hinfahrt um {{time}} bleibt gebucht',

@@ -10,7 +10,7 @@ export const weekSheet: Words['weekSheet'] = {
   noSeat: 'Nicht gebucht',
   away: 'Abwesend',
   advice:
-    'Seien Sie fünf Minuten früher an der Haltestelle. Nennen Sie beim Einsteigen Ihren Namen, dann werden Sie eingecheckt.',
+    'Seien Sie fünf Minuten vorher an der Haltestelle. Nennen Sie beim Einsteigen Ihren Namen, dann werden Sie eingecheckt.',
   changesByPhone:
     'Zum Umbuchen oder Stornieren rufen Sie die Leitstelle an: {{phone}}',
   changesInPerson:

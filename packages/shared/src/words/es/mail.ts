@@ -8,9 +8,9 @@ export const mail: Words['mail'] = {
     subject: '{{code}} es tu código de Shiftline',
     heading: 'Tu código de acceso',
     text: '{{code}} es tu código de Shiftline. No lo compartas. Si no funciona, usa el código de respaldo {{backupCode}}',
-    use: 'Escríbelo en Shiftline antes de {{minutes}} minutos. Solo sirve una vez.',
+    use: 'Escríbelo en Shiftline en un plazo de {{minutes}} minutos. Solo sirve una vez.',
     backup:
-      'Si no funciona, usa este código de respaldo antes de {{minutes}} minutos:\n{{backupCode}}',
+      'Si no funciona, usa este código de respaldo en un plazo de {{minutes}} minutos:\n{{backupCode}}',
     warning:
       'Si no lo has pedido, ignora este correo. No des nunca un código a nadie, ni a la oficina de transporte.',
   },

@@ -19,19 +19,19 @@ export const notices: Words['notices'] = {
 
   wait: {
     seated: 'Ha quedado una plaza libre y es tuya',
-    noSeat: 'Sin plaza en la lista de espera',
+    noSeat: 'Tu espera termina sin plaza',
     ended: 'La espera ha terminado y no tienes plaza en este bus',
     cancelled: 'Se ha cancelado el viaje que esperabas',
     seatKept: 'Conservas tu plaza en el otro bus',
     addedBus: 'Se ha añadido otro bus',
     bookAddedBus:
-      'Esperas un bus completo, y este tiene plazas libres. Reserva una en la app',
+      'El bus que esperas está lleno, pero el nuevo tiene plazas. Reserva una en la app',
   },
 
   tripChanged: 'Cambio en el viaje',
   departAt: 'Salida',
   pickupAt: 'Recogida',
-  driver: 'Conduce',
+  driver: 'Al volante',
   vehicle: 'Vehículo',
   stop: 'Tu parada',
   dropOff: 'Tu bajada',
@@ -54,7 +54,7 @@ export const notices: Words['notices'] = {
     released_one: 'Se ha liberado {{count}} plaza',
     released_other: 'Se han liberado {{count}} plazas',
     backEarly:
-      '¿Vuelves antes? Finalízala en Perfil o avisa a la oficina de transporte',
+      '¿Vuelves antes? Finaliza la ausencia en Perfil o avisa a la oficina de transporte',
   },
 
   cutShort: 'Tu bus no va a llegar',

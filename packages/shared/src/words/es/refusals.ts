@@ -61,7 +61,7 @@ export const refusals: Words['refusals'] = {
   too_many_attempts_other: 'Demasiados intentos. Espera {{count}} minutos',
   password_change_required: 'Elige tu propia contraseña para continuar',
 
-  trip_full: 'Viaje completo',
+  trip_full: 'No quedan plazas',
   trip_not_full: 'Hay una plaza libre en este viaje. Ya puedes reservarla',
   already_seated: 'Ya tienes plaza en este viaje',
   trip_cancelled: 'Este viaje se ha cancelado',
@@ -127,7 +127,7 @@ export const refusals: Words['refusals'] = {
 
   too_many_reports:
     'Puedes comunicar {{limit}} incidencias por viaje. Llama a la central',
-  bus_not_coming: 'Ese bus también está averiado o sin salir',
+  bus_not_coming: 'Ese bus también está averiado o aún no ha salido',
 
   no_route: {
     own: 'No tienes línea en este sentido. Pídela a la oficina de transporte',
@@ -136,7 +136,7 @@ export const refusals: Words['refusals'] = {
   },
   already_requested: 'Ya has pedido este viaje',
   too_many_requests: 'Puedes tener {{limit}} solicitudes abiertas a la vez',
-  own_request: 'Tu propia solicitud debe decidirla otra persona',
+  own_request: 'Tu propia solicitud debe resolverla otra persona',
   already_settled: {
     approved: '{{name}} ya ha aprobado esta solicitud',
     declined: '{{name}} ya ha rechazado esta solicitud',

@@ -25,7 +25,7 @@ export const notices: Words['notices'] = {
     seatKept: 'Zachowujesz miejsce w drugim autobusie',
     addedBus: 'Dodano kolejny autobus',
     bookAddedBus:
-      'Czekasz na pełny autobus, a w tym są wolne miejsca. Zarezerwuj w aplikacji',
+      'Wybrany autobus jest pełny, ale w dodatkowym są miejsca. Zarezerwuj w aplikacji',
   },
 
   tripChanged: 'Zmiana w kursie',
@@ -55,7 +55,7 @@ export const notices: Words['notices'] = {
     released_few: 'Zwolniono {{count}} miejsca',
     released_many: 'Zwolniono {{count}} miejsc',
     backEarly:
-      'Wracasz wcześniej? Zakończ ją w Profilu lub powiadom dział transportu',
+      'Wracasz wcześniej? Zakończ nieobecność w Profilu lub powiadom dział transportu',
   },
 
   cutShort: 'Twój autobus nie przyjedzie',
@@ -79,7 +79,7 @@ export const notices: Words['notices'] = {
       advice: 'Zgłoszenie kierowcy z {{time}}',
     },
     noDelay: {
-      title: 'Opóźnienie odwołane',
+      title: 'Wycofano zgłoszenie opóźnienia',
       advice:
         'Autobus może przyjechać wcześniej, niż zgłoszono o {{time}}. Bądź na przystanku punktualnie',
     },

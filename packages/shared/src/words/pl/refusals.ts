@@ -75,7 +75,7 @@ export const refusals: Words['refusals'] = {
   not_a_rider: 'Miejsce mogą mieć tylko aktywni pasażerowie i przełożeni',
   away: 'Na ten dzień wpisano nieobecność',
   no_trip: 'Tego dnia nie ma kursu o {{time}}',
-  superseded: 'Tę rezerwację już później zmieniono',
+  superseded: 'Tę rezerwację w międzyczasie zmieniono',
   booking_closed: 'Rezerwacja na ten kurs jest zamknięta',
   not_open_yet: 'Rezerwacja rusza {{days}} dni przed odjazdem',
   already_booked: {
@@ -86,7 +86,7 @@ export const refusals: Words['refusals'] = {
   already_rode: {
     inShift: 'Przejazd w tym kierunku na tej zmianie już się odbył',
     request:
-      'Przejazd w tym kierunku na tej zmianie już się odbył. Na zmianę przypada jeden w każdą stronę',
+      'Przejazd w tym kierunku na tej zmianie już się odbył. Na jedną zmianę przysługuje jeden w każdą stronę',
   },
   not_movable:
     'Przenieść można tylko aktywną rezerwację, na kurs w tym samym kierunku i na tej samej zmianie',
@@ -102,7 +102,7 @@ export const refusals: Words['refusals'] = {
   },
   stop_closed: {
     noJourney:
-      'Na tym kursie przystanek jest nieczynny. Wybierz inne przystanki',
+      'Jeden z przystanków jest na tym kursie nieczynny. Wybierz inne',
   },
 
   not_booked: {

@@ -40,7 +40,7 @@ export const roster: Words['roster'] = {
     cancelled_by_rider: 'anulowane przez Ciebie',
     released_by_admin: 'anulowane przez dział transportu',
     extra_trip: 'masz zamiast tego dodatkowy kurs',
-    away: 'masz nieobecność',
+    away: 'masz wpisaną nieobecność',
     opted_out: 'rezerwujesz samodzielnie',
     not_needed: 'nie ma potrzeby',
   },

@@ -16,7 +16,7 @@ export const stops: Words['stops'] = {
     'Przystanek {{stop}} nie jest już obsługiwany. Twój nowy przystanek: {{to}}',
   chooseAnother: 'Inny możesz wybrać w Profilu',
   firstStop: 'pierwszy przystanek {{stop}} o {{time}}',
-  removed: 'Bez zatrzymania: {{stops}}',
-  added: 'Dodatkowe zatrzymanie: {{stops}}',
+  removed: 'Autobus pomija: {{stops}}',
+  added: 'Autobus obsługuje też: {{stops}}',
   changed: 'Nowa godzina, nazwa lub miejsce: {{stops}}',
 };

@@ -17,8 +17,8 @@ export const away: AppWords['away'] = {
   noneReleased: 'Es wurde kein Platz freigegeben.',
   released_one: '{{count}} Platz wurde freigegeben.',
   released_other: '{{count}} Plätze wurden freigegeben.',
-  tooLate_one: 'Zu spät für {{count}} Platz',
-  tooLate_other: 'Zu spät für {{count}} Plätze',
+  tooLate_one: '{{count}} Platz nicht mehr stornierbar',
+  tooLate_other: '{{count}} Plätze nicht mehr stornierbar',
   cutOff_one:
     'Stornieren ist nur bis {{minutes}} Min. vor Abfahrt möglich, der Platz bleibt also gebucht. Die Leitstelle kann ihn noch freigeben.',
   cutOff_other:

@@ -15,10 +15,10 @@ export const history: AppWords['history'] = {
     released: {
       admin: 'Vom Fahrdienst storniert',
       absence: 'Wegen Abwesenheit storniert',
-      roster: 'Laut Schichtplan storniert',
+      roster: 'Durch Schichtplan storniert',
       request: 'Durch Sonderfahrt ersetzt',
       deactivation: 'Storniert, Konto war deaktiviert',
-      driver: 'Im Bus zurückgenommen',
+      driver: 'Mitnahme zurückgenommen',
       bus_failed: 'Auf anderen Bus umgebucht',
     },
   },

@@ -41,9 +41,9 @@ export const profile: AppWords['profile'] = {
     message:
       'Ihre Fahrten bleiben bestehen. Zum erneuten Anmelden brauchen Sie eine Verbindung.',
     unsent_one:
-      '{{count}} Änderung ohne Empfang ist noch nicht gesendet. Das geschieht bei Ihrer nächsten Anmeldung auf diesem Handy.',
+      '{{count}} Offline-Änderung ist noch nicht gesendet. Das geschieht bei Ihrer nächsten Anmeldung auf diesem Handy.',
     unsent_other:
-      '{{count}} Änderungen ohne Empfang sind noch nicht gesendet. Das geschieht bei Ihrer nächsten Anmeldung auf diesem Handy.',
+      '{{count}} Offline-Änderungen sind noch nicht gesendet. Das geschieht bei Ihrer nächsten Anmeldung auf diesem Handy.',
     confirm: 'Ja, abmelden',
     stay: 'Angemeldet bleiben',
   },
@@ -56,7 +56,7 @@ export const profile: AppWords['profile'] = {
     unsetHint: 'Wählen und schneller buchen',
     distance: '{{distance}} von Ihrem Wohnort',
     privacy:
-      'Ihr Standort wird einmal gelesen, solange die Karte offen ist. Gesendet wird nur die Markierung, die Sie speichern.',
+      'Ihr Standort wird einmal abgefragt, während die Karte offen ist. Gesendet wird nur die Markierung, die Sie speichern.',
     remove: 'Wohnort entfernen',
     removeTitle: 'Wohnort entfernen?',
     removeMessage:

@@ -18,7 +18,7 @@ export const requests: AppWords['requests'] = {
   goesToAdmin: 'Der Fahrdienst entscheidet über den Antrag',
   submit: 'Absenden',
   sent: 'Antrag gesendet. Wir melden uns mit der Antwort.',
-  timePassed: 'Diese Zeit ist vorbei',
+  timePassed: 'Uhrzeit schon vorbei',
   missing: {
     date: 'Datum wählen',
     desiredTime: 'Uhrzeit wählen',
@@ -99,7 +99,7 @@ export const requests: AppWords['requests'] = {
     title: 'Team bleibt länger',
     help: 'Eine Genehmigung für mehrere',
     usualReason: 'Überstunden',
-    search: 'Name suchen',
+    search: 'Namen suchen',
     noMatch: 'Kein Treffer. Prüfen Sie die Schreibweise.',
     who: 'Ihr Team',
     everyone: 'Alle',
@@ -114,9 +114,9 @@ export const requests: AppWords['requests'] = {
     approvedFor: 'Genehmigt für {{day}}, {{time}}',
     allServed: 'Alle haben eine Fahrt und werden informiert.',
     someWait_one:
-      '{{count}} Person hat noch keinen Bus. Sie behält gebuchte Plätze und steht auf der Liste des Fahrdienstes.',
+      '{{count}} Person hat noch keinen Bus und steht auf der Liste des Fahrdienstes. Gebuchte Plätze bleiben.',
     someWait_other:
-      '{{count}} Personen haben noch keinen Bus. Sie behalten gebuchte Plätze und stehen auf der Liste des Fahrdienstes.',
+      '{{count}} Personen haben noch keinen Bus und stehen auf der Liste des Fahrdienstes. Gebuchte Plätze bleiben.',
     waiting: 'Bus wird gesucht',
     served: 'Mit Fahrt',
     onBus: 'Fahrt um {{time}}',
@@ -134,7 +134,7 @@ export const requests: AppWords['requests'] = {
       seat: 'Platz frei um {{time}}',
       no_trip: 'Noch keine Fahrt: geht an den Fahrdienst',
       already_rode: 'Nicht möglich: für diese Schicht schon gefahren',
-      time_passed: 'Nicht möglich: Die Zeit ist vorbei',
+      time_passed: 'Nicht möglich: Zeitpunkt ist vorbei',
     },
     unavailable: {
       full: '{{time}} ausgebucht: geht an den Fahrdienst',

@@ -24,7 +24,7 @@ export const week: AppWords['week'] = {
     insteadOf: '{{time}} statt {{usual}}',
     switch: '{{time}} ersetzt {{held}}',
     wait: '{{time}} ist voll: Warteliste',
-    cancel: 'Storniert {{held}}',
+    cancel: '{{held}} wird storniert',
     cancelled: '{{time}} fällt aus',
     closed: '{{time}} nicht mehr buchbar',
     not_open_yet: 'Buchbar ab {{opens}}',
@@ -38,7 +38,7 @@ export const week: AppWords['week'] = {
   },
   note: {
     keeps: '{{held}} bleibt gebucht',
-    leaves: 'Verlässt die Warteliste für {{time}}',
+    leaves: 'Sie warten nicht mehr auf {{time}}',
     otherStop: { to_work: 'Ab {{stop}}', to_home: 'Bis {{stop}}' },
     missesShift: {
       to_work: 'Ankunft nach Schichtbeginn',

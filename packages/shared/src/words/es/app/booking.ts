@@ -131,7 +131,7 @@ export const booking: AppWords['booking'] = {
     moved: 'Parada cambiada: {{seat}}',
     both: 'Ida y vuelta reservadas: {{seat}}',
     onlyOut: 'La ida está reservada, pero la vuelta no: {{reason}}',
-    seatKept: 'Viaje completo. Conservas tu plaza de las {{time}}.',
+    seatKept: 'No quedan plazas. Conservas la tuya de las {{time}}.',
     addHome: '+ vuelta {{time}}',
     undo: 'Deshacer',
     notUndone:

@@ -216,14 +216,14 @@ export const driver: AppWords['driver'] = {
       no_fix:
         'El móvil no encuentra su posición. Comprueba que la ubicación está activada y déjalo junto a una ventana.',
       no_signal:
-        'Sin cobertura. Se ve la última posición del bus hasta que vuelva.',
+        'Sin cobertura. Hasta que la recuperes, se ve la última posición del bus.',
       awaits_take_over:
         'Este viaje ahora es tuyo, con el {{plate}}. Toca Tomar el relevo al salir para que se vea tu bus.',
       other_phone: 'Otro móvil envía la ubicación de este viaje.',
       no_phone:
         'Este móvil no envía su ubicación. Si va en el bus, envíala para que puedan seguirlo.',
       overdue:
-        'Este viaje ya debería haber terminado. Reanuda el envío si sigues en ruta, o finalízalo.',
+        'Este viaje ya debería haber terminado. Reanuda el envío si sigues en ruta, o finaliza el viaje.',
       finished:
         'Ya no se envía la ubicación porque el recorrido debería haber acabado. Finaliza el viaje.',
     },

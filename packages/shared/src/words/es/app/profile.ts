@@ -6,7 +6,7 @@ export const profile: AppWords['profile'] = {
   noRoute: 'Aún sin línea',
   driver: 'Personal de conducción',
   password: 'Contraseña',
-  passwordUnset: 'Sin crear',
+  passwordUnset: 'Sin definir',
   language: {
     title: 'Idioma',
     message: 'También se usa en los correos y SMS.',

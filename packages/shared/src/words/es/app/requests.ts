@@ -14,8 +14,8 @@ export const requests: AppWords['requests'] = {
   boardAt: 'Subes en {{stop}}',
   reason: 'Motivo',
   reasonExample: 'Horas extra, turno de tarde, fin de semana…',
-  goesTo: '{{name}} decide esta solicitud',
-  goesToAdmin: 'La oficina de transporte decide esta solicitud',
+  goesTo: '{{name}} decide sobre esta solicitud',
+  goesToAdmin: 'La oficina de transporte decide sobre esta solicitud',
   submit: 'Enviar',
   sent: 'Solicitud enviada. Te avisaremos de la respuesta.',
   timePassed: 'Esa hora ya ha pasado',
@@ -35,7 +35,7 @@ export const requests: AppWords['requests'] = {
     not_open_yet:
       'El de las {{time}} aún no admite reservas. Si se aprueba, se te reservará más adelante si hay plaza.',
     other_shift:
-      'El de las {{time}} coincide con tu plaza de otro turno, que conservas. Si se aprueba, la oficina de transporte buscará otra opción.',
+      'El de las {{time}} se solapa con tu plaza de otro turno, que conservas. Si se aprueba, la oficina de transporte buscará otra opción.',
     no_trip:
       'Aún no hay plaza a esa hora. Si se aprueba, la oficina de transporte buscará un bus.',
     already_rode: 'Ya has viajado en este sentido en ese turno.',
@@ -61,7 +61,7 @@ export const requests: AppWords['requests'] = {
     expired: 'Sin respuesta a tiempo',
     waiting: 'Aprobada, pendiente de bus',
     unmet: 'No se encontró bus',
-    booked: 'Plaza reservada a las {{time}}',
+    booked: 'Tienes plaza para las {{time}}',
     taxi: 'Taxi reservado',
     seat_cancelled: 'Plaza anulada',
     declined: '{{reason}}',
@@ -94,8 +94,8 @@ export const requests: AppWords['requests'] = {
   },
 
   team: {
-    title: 'El equipo sale tarde',
-    help: 'Aprueba a varias personas',
+    title: 'Alargar la jornada',
+    help: 'Para varias personas a la vez',
     usualReason: 'Horas extra',
     search: 'Buscar un nombre',
     noMatch: 'Sin resultados. Revisa cómo se escribe.',
@@ -138,7 +138,7 @@ export const requests: AppWords['requests'] = {
       full: '{{time}} completo: pasa a la oficina de transporte',
       not_open_yet: 'El de las {{time}} se reserva más adelante',
       other_shift:
-        '{{time}} coincide con otro turno: pasa a la oficina de transporte',
+        '{{time}} se solapa con otro turno: pasa a la oficina de transporte',
     },
     replaces: 'Libera su plaza de las {{time}} ({{day}})',
     approve: 'Aprobar',

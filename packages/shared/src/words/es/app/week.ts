@@ -30,7 +30,7 @@ export const week: AppWords['week'] = {
     not_open_yet: 'Reservas desde {{opens}}',
     seat_fixed: 'Ya no puedes cambiar a {{time}}',
     already_rode: 'Ya has viajado',
-    clash: '{{time}} coincide con otra plaza tuya',
+    clash: '{{time}} se solapa con otra plaza tuya',
     no_trip_to_work: 'No hay bus de ida',
     no_trip_to_home: 'No hay bus de vuelta',
     unwanted_to_work: 'Sin ida',

@@ -171,7 +171,7 @@ export const driver: AppWords['driver'] = {
     },
     minutes: '{{minutes}} min',
     offline:
-      'Brak zasięgu. Zgłoszenie zapiszemy i wyślemy, gdy wróci. Może uda się zadzwonić.',
+      'Brak zasięgu. Zgłoszenie zapiszemy i wyślemy, gdy zasięg wróci. Może uda się zadzwonić.',
     open: {
       delayed: 'Zgłoszono opóźnienie.',
       delayedBy: 'Zgłoszono {{minutes}}\u00A0min opóźnienia.',
@@ -238,7 +238,7 @@ export const driver: AppWords['driver'] = {
       no_phone:
         'Ten telefon nie wysyła lokalizacji. Jeśli jest w autobusie, włącz wysyłanie dla pasażerów.',
       overdue:
-        'Ten kurs powinien się już skończyć. Wznów wysyłanie, jeśli nadal jedziesz, albo go zakończ.',
+        'Ten kurs powinien się już skończyć. Wznów wysyłanie, jeśli nadal jedziesz, albo zakończ kurs.',
       finished:
         'Lokalizacja nie jest już wysyłana, bo trasa powinna być przejechana. Zakończ kurs.',
     },

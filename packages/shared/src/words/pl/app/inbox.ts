@@ -7,7 +7,7 @@ export const inbox: AppWords['inbox'] = {
   bell: 'Wiadomości',
   bellWithUnread: 'Wiadomości, nieprzeczytane: {{count}}',
   unread: 'Nieprzeczytana',
-  markAllRead: 'Przeczytane',
+  markAllRead: 'Oznacz wszystkie',
   showOlder: 'Pokaż starsze',
   empty: 'Brak wiadomości',
   emptyHelp: 'Tu pojawią się informacje o Twoich kursach.',

@@ -37,7 +37,7 @@ export const profile: AppWords['profile'] = {
     },
   },
   signOut: {
-    title: 'Wylogować?',
+    title: 'Wylogować się?',
     message:
       'Twoje kursy zostają. Do ponownego zalogowania potrzebne jest połączenie.',
     unsent_one:
@@ -75,7 +75,7 @@ export const profile: AppWords['profile'] = {
       'Shiftline nie ma dostępu do lokalizacji. Wybierz przystanek.',
     unavailable_noMap: 'Lokalizacja jest niedostępna. Wybierz przystanek.',
     stop: 'Stały przystanek',
-    stopHint: 'Kierowcy widzą ten przystanek, nigdy Twój dom.',
+    stopHint: 'Kierowcy widzą tylko ten przystanek, a nie Twój dom.',
     placeFirst: 'Najpierw ustaw pinezkę lub wybierz przystanek.',
     savePin: 'Zapisz pinezkę jako mój dom',
     savePin_noMap: 'Zapisz tę lokalizację jako mój dom',

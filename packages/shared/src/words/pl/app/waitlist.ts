@@ -38,8 +38,8 @@ export const waitlist: AppWords['waitlist'] = {
     closing: 'Do końca rezerwacji. Miejsce może się zwolnić, gdy śpisz',
   },
   otherBus: {
-    to_work: 'Dojedziesz też o\u00A0{{time}}',
-    to_home: 'Wrócisz też o\u00A0{{time}}',
+    to_work: 'Inny kurs o\u00A0{{time}}',
+    to_home: 'Inny powrót o\u00A0{{time}}',
     arrives: 'Przyjazd {{time}}',
   },
 };
