@@ -42,6 +42,11 @@ export function groupBy<Key, Item>(
   return groups;
 }
 
+export const sumOf = <Item>(
+  items: readonly Item[],
+  measure: (item: Item) => number
+): number => items.reduce((total, item) => total + measure(item), 0);
+
 interface Identified {
   id: string;
 }

@@ -13,6 +13,7 @@ import type { ImportJobEntity } from '../../db/entities/ImportJob';
 import { ImportPersonEntity, type Tally } from '../../db/entities/ImportPerson';
 import { readPage } from '../../db/paging';
 import { batchesInTurns, nextTurn } from '../../lib/batches';
+import { sumOf } from '../../lib/collections';
 import type { Context, Tx } from '../context';
 import { insertImportPeople } from './imports.sql';
 
@@ -114,11 +115,7 @@ export async function addUpPeople(
     .groupBy('tally')
     .getRawMany<{ tally: Tally; count: number }>();
   const sum = (key: keyof Tally, most = Infinity) =>
-    people.reduce(
-      (total, { tally, count }) =>
-        total + count * Math.min(tally[key] ?? 0, most),
-      0
-    );
+    sumOf(people, one => one.count * Math.min(one.tally[key] ?? 0, most));
   return {
     counts: {
       ...rows,

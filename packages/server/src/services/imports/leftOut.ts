@@ -7,7 +7,7 @@ import type {
 } from '@shiftline/shared/contracts/admin/importQuestions';
 import { isPassenger } from '@shiftline/shared/rules/roles';
 import { batchesInTurns, eachInTurns } from '../../lib/batches';
-import { byId } from '../../lib/collections';
+import { byId, sumOf } from '../../lib/collections';
 import type { Caller, Context } from '../context';
 import { selectSeats, selectStoredDays } from '../roster/roster.sql';
 import { travelWindow } from '../roster/rosterSite';
@@ -127,7 +127,7 @@ export async function addLeftOut(
     },
     {
       omission: 'dropped',
-      seats: absent.reduce((sum, { seats }) => sum + seats, 0),
+      seats: sumOf(absent, ({ seats }) => seats),
       people: absent.length,
       isListed,
     },

@@ -4,7 +4,7 @@
 import type { Problem } from '@shiftline/shared/contracts/admin/imports';
 import { DAY_MIN, minuteOfDay } from '@shiftline/shared/rules/time';
 import { joined, phrase } from '@shiftline/shared/words/phrase';
-import { memoize } from '../../lib/collections';
+import { memoize, sumOf } from '../../lib/collections';
 import { note, problem } from './rowResult';
 import type { ExistingSeat, Schedule, ScheduledTrip } from './schedule';
 import type { Journey } from './shiftCells';
@@ -39,7 +39,7 @@ export function severalTrips(times: string[]): Problem {
 
 export const tripFull = (buses: ScheduledTrip[]) =>
   problem('date', 'tripFull', {
-    count: buses.reduce((sum, { capacity }) => sum + capacity, 0),
+    count: sumOf(buses, ({ capacity }) => capacity),
     times: joined(timesOf(buses), 'or'),
   });
 

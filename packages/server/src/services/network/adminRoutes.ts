@@ -16,7 +16,7 @@ import { RouteEntity } from '../../db/entities/Route';
 import { UserEntity } from '../../db/entities/User';
 import { whereArchived } from '../../db/filters';
 import { readPage } from '../../db/paging';
-import { byId, idsOf } from '../../lib/collections';
+import { byId, idsOf, sumOf } from '../../lib/collections';
 import { conflict, found } from '../../lib/refusal';
 import type { Caller, Context } from '../context';
 import { selectComingTrips, TRIP_IS_COMING } from './comingWork';
@@ -127,9 +127,9 @@ export async function readAdminRoute(
     .getRawMany<{ stopId: string; count: number }>();
   const stopUse = route.stops.map(({ id: stopId }) => ({
     stopId,
-    seats: journeys
-      .filter(one => [one.stopId, one.endId ?? lastId].includes(stopId))
-      .reduce((sum, { count }) => sum + count, 0),
+    seats: sumOf(journeys, one =>
+      [one.stopId, one.endId ?? lastId].includes(stopId) ? one.count : 0
+    ),
     homes: homes.find(home => home.stopId === stopId)?.count ?? 0,
   }));
   const stopsVersion = stopsVersionOf(route);

@@ -17,7 +17,7 @@ import { RouteEntity } from '../../db/entities/Route';
 import { UserEntity } from '../../db/entities/User';
 import { whereGiven } from '../../db/filters';
 import { readPage } from '../../db/paging';
-import { groupBy, idsOf } from '../../lib/collections';
+import { groupBy, idsOf, sumOf } from '../../lib/collections';
 import type { Caller, Context, Tenant } from '../context';
 import { readRosters } from './readRoster';
 import { readRosterSite, type RosterSite } from './rosterSite';
@@ -93,8 +93,6 @@ interface Headcount {
 const shiftIdOf = ({ duty }: Headcount) =>
   duty.kind === 'shift' ? duty.shiftId : null;
 
-const sum = (numbers: number[]) => numbers.reduce((a, b) => a + b, 0);
-
 function demandOf(headcounts: Headcount[], site: RosterSite) {
   const byLine = groupBy(headcounts, ({ routeId }) => site.lines.get(routeId));
 
@@ -108,9 +106,9 @@ function demandOf(headcounts: Headcount[], site: RosterSite) {
         ...new Set(spans.flatMap(span => service?.busesFor(span) ?? [])),
       ];
       return {
-        needed: sum(own.map(({ people }) => people)),
-        offered: sum(
-          buses.map(bus => (bus.status === 'cancelled' ? 0 : bus.capacity))
+        needed: sumOf(own, ({ people }) => people),
+        offered: sumOf(buses, bus =>
+          bus.status === 'cancelled' ? 0 : bus.capacity
         ),
         isKnown:
           buses.length > 0 || !spans.some(span => service?.isPastHorizon(span)),
@@ -119,14 +117,12 @@ function demandOf(headcounts: Headcount[], site: RosterSite) {
   );
   const known = routes.filter(({ isKnown }) => isKnown);
   return {
-    needed: sum(routes.map(({ needed }) => needed)),
+    needed: sumOf(routes, ({ needed }) => needed),
     offered:
       known.length < routes.length
         ? null
-        : sum(known.map(({ offered }) => offered)),
-    short: sum(
-      known.map(({ needed, offered }) => Math.max(0, needed - offered))
-    ),
+        : sumOf(known, ({ offered }) => offered),
+    short: sumOf(known, ({ needed, offered }) => Math.max(0, needed - offered)),
   };
 }
 

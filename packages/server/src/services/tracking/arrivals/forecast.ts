@@ -1,6 +1,7 @@
 // What to expect of each leg for one departure, going by the trips most like
 // it. The timetable counts as one trip, so with no history it is the forecast.
 
+import { sumOf } from '../../../lib/collections';
 import {
   layCourse,
   plannedSeconds,
@@ -12,7 +13,7 @@ import {
   type PlannedStop,
   type RouteModel,
 } from './course';
-import { clamp, meanOf, sumOf, typicalSeconds } from './statistics';
+import { clamp, meanOf, typicalSeconds } from './statistics';
 
 const RECENT_HOURS = 2;
 const SAME_TIME_HOURS = 1.5;

@@ -1,9 +1,9 @@
 // Finds the road between two stops from several traces of it.
 
 import { metresBetween, type Point } from '@shiftline/shared/rules/geo';
+import { sumOf } from '../../../lib/collections';
 import { measureLine, metresOff, offsetsFrom } from './line';
 import { JITTER_M } from './run';
-import { sumOf } from './statistics';
 
 /** Smaller bends aren't worth a point. */
 const DETAIL_M = 10;

@@ -1,5 +1,7 @@
 // The small numeric tools of the estimator.
 
+import { sumOf } from '../../../lib/collections';
+
 /** Times scatter by about this many times the root of their length. */
 const SCATTER = 2;
 /** Hold-ups seldom repeat, so long times count for less. */
@@ -8,11 +10,6 @@ const REFINEMENTS = 4;
 
 export const clamp = (value: number, low: number, high: number): number =>
   Math.min(high, Math.max(low, value));
-
-export const sumOf = <Item>(
-  items: readonly Item[],
-  measure: (item: Item) => number
-): number => items.reduce((total, item) => total + measure(item), 0);
 
 /** The first of the items that measure least. */
 export function leastBy<Item>(
