@@ -19,3 +19,6 @@ export const isPassenger = ({ role }: { role: Role }): boolean =>
 
 export const isActivePassenger = (person: { role: Role; active: boolean }) =>
   person.active && isPassenger(person);
+
+export const isActivePassengerSql = (person: string) =>
+  `(${person}.active AND ${person}.role IN ('${RIDERS.join("', '")}'))`;

@@ -10,6 +10,7 @@ import {
   replacementSql,
   stopsOfTripSql,
 } from '@shiftline/shared/rules/closedStops';
+import { isActivePassengerSql } from '@shiftline/shared/rules/roles';
 import {
   BOOKING_WINDOW_DAYS,
   isTripOverSql,
@@ -27,7 +28,7 @@ const REQUESTED = `
   SELECT request.*, rider.*
   FROM json_to_recordset($requests) AS request(${REQUEST_COLUMNS})
   LEFT JOIN LATERAL (
-    SELECT active AND role IN ('rider', 'manager') AS rides, "routeId" AS "ownRouteId"
+    SELECT ${isActivePassengerSql('users')} AS rides, "routeId" AS "ownRouteId"
     FROM users WHERE id = request."riderId" AND "orgId" = $orgId LIMIT 1 FOR SHARE
   ) rider ON true`;
 

@@ -1,6 +1,6 @@
 // What happens to waits when their riders leave or are away, or their stops go.
 
-import { RIDERS } from '@shiftline/shared/contracts/endpoint';
+import { isActivePassengerSql } from '@shiftline/shared/rules/roles';
 import { Any, MoreThan } from 'typeorm';
 import { RouteEntity } from '../../db/entities/Route';
 import { UserEntity } from '../../db/entities/User';
@@ -14,7 +14,7 @@ import { leaveLists, recordNoSeat } from './writeWaits';
 
 const IS_AWAY = `EXISTS (SELECT FROM absences WHERE "userId" = w."riderId"
   AND t."shiftDate" BETWEEN "fromDate" AND "untilDate")`;
-const RIDES = `(rider.active AND rider.role IN ('${RIDERS.join("', '")}') AND NOT ${IS_AWAY})`;
+const RIDES = `(${isActivePassengerSql('rider')} AND NOT ${IS_AWAY})`;
 
 export const endWaitsOfRiders: Handler<'ridersChanged'> = async (
   tx,
