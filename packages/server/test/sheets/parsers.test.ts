@@ -8,7 +8,7 @@ import {
 } from '../../src/lib/sheets/dates';
 import { columnLetters } from '../../src/lib/sheets/grid';
 import { nearMatcher } from '../../src/lib/sheets/nearMatch';
-import { nameKey, tidy } from '../../src/lib/sheets/text';
+import { nameKey, nameWords, tidy } from '../../src/lib/sheets/text';
 import { parseTime } from '../../src/lib/sheets/times';
 import { NOW } from './files';
 
@@ -173,6 +173,14 @@ test('names match whatever their case, but different names stay apart', () => {
   expect(nameKey('İZMİR – KAPI')).toBe(nameKey('İzmir - kapı'));
   expect(nameKey('Line 1.1')).not.toBe(nameKey('Line 11'));
 });
+
+test.each([
+  ['Łukasz Sørensen', 'lukasz sorensen'],
+  ['Guðrún Þórsdóttir', 'gudrun thorsdottir'],
+  ['Ħabib Yıldız', 'habib yildiz'],
+])('%s matches %s', (name, typed) =>
+  expect(nameWords(name).join(' ')).toBe(typed)
+);
 
 test('one slip in an email among 15,000 finds its owner', () => {
   const word = fc.stringMatching(/^[a-z]{6,9}$/);

@@ -39,13 +39,14 @@ const MAX_WORDS = 30;
 const ACCENT = new RegExp(`[${ACCENTS}]`, 'g');
 const PUNCTUATION_RUN = new RegExp(`[ ${PUNCTUATION}]+`);
 
+/** For text in lower case: "ł" becomes "l", and "æ" becomes "ae". */
+export const withPlainLetters = (text: string) =>
+  text.replace(/[^ -~]/g, letter => PLAIN_LETTERS[letter] ?? letter);
+
 const plain = (text: string) =>
-  text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(ACCENT, '')
-    .replace(/./g, letter => PLAIN_LETTERS[letter] ?? letter)
-    .normalize();
+  withPlainLetters(
+    text.normalize('NFKD').toLowerCase().replace(ACCENT, '')
+  ).normalize();
 
 let accentedForms: Map<string, string> | undefined;
 

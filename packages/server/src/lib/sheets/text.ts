@@ -1,5 +1,7 @@
 // Normalises typed text, so that different spellings compare equal.
 
+import { withPlainLetters } from '@shiftline/shared/rules/search';
+
 const MAX_CELL_LENGTH = 300;
 const UNTIDY = /[^ -~]| {2}|^ | $/;
 // Joiners stay: Persian and Indic names are spelled with them.
@@ -33,20 +35,10 @@ export const nameKey = (text: string): string =>
     .trim()
     .normalize() || text;
 
-/** Letters that Unicode doesn't split into a base and an accent. */
-const PLAIN_LETTERS: Record<string, string> = {
-  ł: 'l',
-  ø: 'o',
-  đ: 'd',
-  æ: 'ae',
-  œ: 'oe',
-};
-
 /** The words of a name, without their accents. */
 export const nameWords = (text: string): string[] =>
-  nameKey(text)
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]|[łøđæœ]/g, letter => PLAIN_LETTERS[letter] ?? '')
+  withPlainLetters(nameKey(text).normalize('NFD'))
+    .replace(/[\u0300-\u036f]/g, '')
     .split(' ');
 
 /** For fixed words, where spacing means nothing: "E-mail", "TO_WORK". */
