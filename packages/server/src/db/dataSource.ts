@@ -26,6 +26,7 @@ import { ChooseLanguages } from './migrations/1799366400045-ChooseLanguages';
 import { KeepFailedRides } from './migrations/1799366400048-KeepFailedRides';
 import { KeepRelievedPlates } from './migrations/1799366400049-KeepRelievedPlates';
 import { TimeFirstStops } from './migrations/1799366400059-TimeFirstStops';
+import { KeepFormerWaits } from './migrations/1799366400060-KeepFormerWaits';
 
 const MIGRATION_LOCK = 5_100_510;
 
@@ -67,6 +68,7 @@ export const createDataSource = (
       KeepFailedRides,
       KeepRelievedPlates,
       TimeFirstStops,
+      KeepFormerWaits,
     ],
     // Selects gen_random_uuid(), which PostgreSQL 13 and later have built in.
     uuidExtension: 'pgcrypto',

@@ -4,6 +4,7 @@ import { settingsApi } from '@shiftline/shared/contracts/admin/settings';
 import { boardingApi } from '@shiftline/shared/contracts/boarding';
 import { bookingsApi } from '@shiftline/shared/contracts/bookings';
 import { notificationsApi } from '@shiftline/shared/contracts/notifications';
+import { waitlistApi } from '@shiftline/shared/contracts/waitlist';
 import { expect, test } from 'vitest';
 import { at, runningTrip } from '../support/runningTrip';
 import { startTestServer } from '../support/testServer';
@@ -109,6 +110,49 @@ test('someone let on by mistake doesn’t become a no-show', async () => {
     { status: 'cancelled', cancelCause: 'driver' },
   ]);
   expect(await letOn(jonas)).toMatchObject(refusal('trip_over'));
+});
+
+const placesOf = async rider =>
+  (await ok(rider, waitlistApi.list)).items.map(({ place }) => place);
+
+/** A full bus, with Jonas first in line and someone else behind him. */
+async function waitFor(time, { addTrip, addUser, addBooking, trip, jonas }) {
+  const { shiftDate } = trip;
+  const full = await addTrip(at(time), { capacity: 1, shiftDate });
+  const { stopId } = await addBooking(full, await addUser('rider'));
+  const second = await addUser('rider');
+  for (const rider of [jonas, second])
+    await ok(rider, waitlistApi.join, { body: { tripId: full.id, stopId } });
+  return second;
+}
+
+test.each(['before', 'after'])(
+  'an undo %s End gives a waiting rider their place in line back',
+  async when => {
+    const ride = await busAtStop();
+    const second = await waitFor('13:10', ride);
+    const { bookingId } = (await ride.letOn(ride.jonas)).body;
+    expect(await placesOf(ride.jonas)).toEqual([]);
+    expect(await placesOf(second)).toEqual([1]);
+
+    if (when === 'after') await ride.end();
+    const undo = { onBoard: false, at: clock.now() };
+    await ride.tick(ride.driver, undo, bookingId);
+    expect(await placesOf(ride.jonas)).toEqual([1]);
+    expect(await placesOf(second)).toEqual([2]);
+  }
+);
+
+test('a seat that an undo puts back ends no wait', async () => {
+  const ride = await busAtStop();
+  const { shiftDate } = ride.trip;
+  const late = await ride.addTrip(at('13:10'), { shiftDate });
+  const { id } = await ride.addBooking(late, ride.jonas);
+  await waitFor('06:30', ride);
+  await ride.letOn(ride.jonas);
+  await ride.tick(ride.driver, { onBoard: false }, id);
+  expect(await seatsOf(ride.jonas)).toMatchObject([{ id, tripId: late.id }]);
+  expect(await placesOf(ride.jonas)).toEqual([1]);
 });
 
 test('the last seat goes to one of several, and the next rider reads that the bus is full', async () => {

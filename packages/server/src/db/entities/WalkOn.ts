@@ -21,4 +21,7 @@ export class WalkOnEntity {
   @Column('jsonb', { nullable: true })
   formerSeat!:
     (SeatChoice & { source: BookingSource; rosterDate?: string }) | null;
+  /** The waits that this seat ended, to resume if the driver undoes it. */
+  @Column('uuid', { array: true, nullable: true })
+  formerWaitIds!: string[] | null;
 }

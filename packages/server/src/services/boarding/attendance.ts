@@ -20,7 +20,7 @@ import {
   whenTapped,
 } from './crewActions';
 import { publishAttendance, readCrewTrip, readPassenger } from './passengers';
-import { seatWalkOn, unseatWalkOn } from './walkOnSeats';
+import { restoreWaits, seatWalkOn, unseatWalkOn } from './walkOnSeats';
 import { requireWalkOns } from './walkOns';
 
 interface Tick {
@@ -120,6 +120,7 @@ async function applyTick(
     await unseatWalkOn(tx, booking);
     passenger.status = 'cancelled';
   }
+  if (booking.source === 'walk_on' && !onBoard) await restoreWaits(tx, booking);
   publishAttendance(tx, trip, passenger);
   const action = onBoard ? 'markedOnBoard' : 'markedAbsent';
   await recordAdminAction(tx, caller, tripId, action, passenger.fullName);

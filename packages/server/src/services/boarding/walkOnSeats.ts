@@ -8,6 +8,7 @@ import { StopEntity } from '../../db/entities/Stop';
 import type { TripEntity } from '../../db/entities/Trip';
 import type { UserEntity } from '../../db/entities/User';
 import { WalkOnEntity } from '../../db/entities/WalkOn';
+import { idsOf } from '../../lib/collections';
 import { conflict, found } from '../../lib/refusal';
 import {
   BY_ADMIN,
@@ -19,6 +20,8 @@ import type { Tx } from '../context';
 import { isOfPair, readRoute } from '../network/readRoutes';
 import { progressOf } from '../tracking/readProgress';
 import { readTrackedTrip } from '../tracking/trackedTrips';
+import { readWaitsEndedBy } from '../waitlist/fillSeats';
+import { resumeWaits } from '../waitlist/writeWaits';
 
 /** From the stop that the bus last reached, to the rider's usual one. */
 async function chooseStops(
@@ -91,10 +94,14 @@ export async function seatWalkOn(
     source: held.source,
     rosterDate: held.rosterDate ?? undefined,
   };
-  await tx.db.upsert(WalkOnEntity, { ...key, askedAt: null, formerSeat }, [
-    'tripId',
-    'riderId',
-  ]);
+  const formerWaitIds = idsOf(
+    await readWaitsEndedBy(tx, trip, [{ bookingId, riderId: rider.id }])
+  );
+  await tx.db.upsert(
+    WalkOnEntity,
+    { ...key, askedAt: null, formerSeat, formerWaitIds },
+    ['tripId', 'riderId']
+  );
   return bookingId;
 }
 
@@ -108,7 +115,7 @@ export async function unseatWalkOn(tx: Tx, seat: BookingEntity): Promise<void> {
       tx,
       seat,
       [{ ...former, riderId, replaces: id }],
-      { ...BY_ADMIN, source: former.source }
+      { ...BY_ADMIN, source: former.source, keepsWaits: true }
     );
     if (placement?.outcome === 'moved') return;
   }
@@ -120,4 +127,15 @@ export async function unseatWalkOn(tx: Tx, seat: BookingEntity): Promise<void> {
     former ? 'admin' : 'driver'
   );
   if (former?.rosterDate) tx.record(seat, 'ridersChanged', [{ id: riderId }]);
+}
+
+/** Gives back the places in line that being let on took from the rider. */
+export async function restoreWaits(tx: Tx, seat: BookingEntity): Promise<void> {
+  const key = { tripId: seat.tripId, riderId: seat.riderId };
+  const ids = (await tx.db.findOneBy(WalkOnEntity, key))?.formerWaitIds ?? [];
+  if (ids.length === 0) return;
+  await tx.db.update(WalkOnEntity, key, { formerWaitIds: null });
+  await resumeWaits(tx, seat, ids);
+  // They may have a new route, shift or absence by now.
+  tx.record(seat, 'ridersChanged', [{ id: seat.riderId }]);
 }

@@ -48,6 +48,8 @@ interface PlacementPolicy {
   byRider: boolean;
   /** That they have been given the seat. */
   notifyRider: boolean;
+  /** A seat that is only put back is no change of plan, and ends no wait. */
+  keepsWaits?: boolean;
 }
 
 export const BY_ADMIN: PlacementPolicy = {
@@ -186,7 +188,8 @@ export async function placeBookings(
         const left = lockedTrips.get(heldTripId ?? '');
         if (heldTripId !== tripId) {
           if (left) vacated.add(left);
-          if (result.riderWaits) waiters.push({ tripId, newSeat: result });
+          if (result.riderWaits && !policy.keepsWaits)
+            waiters.push({ tripId, newSeat: result });
         }
         const trips = [result, left];
         placed.push({

@@ -55,20 +55,20 @@ const readHeldSeats = async (tx: Tx, tenant: Tenant, waits: OpenWait[]) =>
  * A seat on a bus of the same shift is a fallback, and its rider waits on. Any
  * other is a change of plan, which a freed seat must not undo.
  */
-export const endWaitsOfSeated: Handler<'waitsAffected'> = async (
-  tx,
-  tenant,
-  facts
-) => {
-  const seats = facts.flatMap(({ newSeat }) => newSeat ?? []);
-  if (seats.length === 0) return;
+export async function readWaitsEndedBy(
+  tx: Tx,
+  tenant: Tenant,
+  seats: readonly { bookingId: string; riderId: string }[]
+): Promise<OpenWait[]> {
+  if (seats.length === 0) return [];
   const newIds = new Set<string | null>(seats.map(seat => seat.bookingId));
   const riderId = Any(seats.map(seat => seat.riderId));
   const waits = (await readOpenWaits(tx, tenant, { riderId })).filter(wait =>
     newIds.has(wait.heldId)
   );
+  if (waits.length === 0) return [];
   const held = await readHeldSeats(tx, tenant, waits);
-  const needless = waits.filter(wait => {
+  return waits.filter(wait => {
     const seat = held.get(wait.heldId ?? '');
     const isFallback =
       seat &&
@@ -78,7 +78,15 @@ export const endWaitsOfSeated: Handler<'waitsAffected'> = async (
     // The roster asks for no more than a seat on any bus.
     return wait.rosterDate || !isFallback;
   });
-  await leaveLists(tx, tenant, needless);
+}
+
+export const endWaitsOfSeated: Handler<'waitsAffected'> = async (
+  tx,
+  tenant,
+  facts
+) => {
+  const seats = facts.flatMap(({ newSeat }) => newSeat ?? []);
+  await leaveLists(tx, tenant, await readWaitsEndedBy(tx, tenant, seats));
 };
 
 /** As many from the front of each line as it has seats, and nobody twice. */

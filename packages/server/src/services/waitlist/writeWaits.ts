@@ -75,6 +75,22 @@ export async function leaveLists(
   await endWaits(tx, tenant, waits, 'left');
 }
 
+/**
+ * Undoes `leaveLists` for buses that are still to leave. Each wait has its old
+ * place, and one whose time has run out meanwhile ends with the usual notice.
+ */
+export async function resumeWaits(tx: Tx, tenant: Tenant, ids: string[]) {
+  const left = await tx.db.findBy(WaitEntity, { id: Any(ids), status: 'left' });
+  const tripIds = left.map(({ tripId }) => tripId);
+  const trips = await lockTrips(tx, tenant, tripIds);
+  const coming = idsOf(trips.filter(trip => trip.departAt > tx.clock.now()));
+  const waits = left.filter(({ tripId }) => coming.includes(tripId));
+  if (waits.length === 0) return;
+  await tx.db.update(WaitEntity, idsOf(waits), { status: 'waiting' });
+  await recount(tx, tenant, waits);
+  tx.record(tenant, 'waitsAffected', waits);
+}
+
 /** Waits with one key share a notice: the earliest ride, and the later pickups. */
 export function gatherRides(
   waits: readonly EndedWait[],
