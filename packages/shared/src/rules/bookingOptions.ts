@@ -3,7 +3,7 @@
 import type { Booking } from '../contracts/bookings';
 import type { Organisation } from '../contracts/me';
 import type { Trip } from '../contracts/trips';
-import { isActive, wasCutShort } from './bookings';
+import { isActive, wasCutShort, wasTakenAway } from './bookings';
 import { canStillPickUp, isStranded, pickupOn } from './stranded';
 import { millis, type Time } from './time';
 import {
@@ -65,7 +65,7 @@ const isReplaced = (seat: Booking, bookings: readonly Booking[]) =>
 export const lostSeats = (bookings: readonly Booking[], now: Time): Booking[] =>
   bookings.filter(
     seat =>
-      (seat.cancelCause === 'trip' || seat.cancelCause === 'admin') &&
+      wasTakenAway(seat.cancelCause) &&
       !wasCutShort(seat) &&
       !hasReached(now, seat.finishAt) &&
       !isReplaced(seat, bookings)
