@@ -12,18 +12,13 @@ import {
   findRiders,
   listWalkOns,
 } from '../services/boarding/walkOns';
+import { forward, forwardList } from './forward';
 import { asList, handle } from './handle';
 
 export const boardingRoutes = [
-  handle(boardingApi.start, ({ ctx, caller, params }) =>
-    startTrip(ctx, caller, params.id)
-  ),
-  handle(boardingApi.end, ({ ctx, caller, params, body }) =>
-    endTrip(ctx, caller, params.id, body)
-  ),
-  handle(boardingApi.passengers, ({ ctx, caller, params }) =>
-    asList(listPassengers(ctx, caller, params.id))
-  ),
+  forward(boardingApi.start, startTrip),
+  forward(boardingApi.end, endTrip),
+  forwardList(boardingApi.passengers, listPassengers),
   handle(boardingApi.setAttendance, ({ ctx, caller, params, body }) =>
     setAttendance(ctx, caller, {
       tripId: params.id,
@@ -34,19 +29,13 @@ export const boardingRoutes = [
   handle(boardingApi.letOn, ({ ctx, caller, params, body }) =>
     letOn(ctx, caller, params.id, body.riderId)
   ),
-  handle(boardingApi.walkOns, ({ ctx, caller, params }) =>
-    asList(listWalkOns(ctx, caller, params.id))
-  ),
+  forwardList(boardingApi.walkOns, listWalkOns),
   handle(boardingApi.declineWalkOn, ({ ctx, caller, params }) =>
     declineWalkOn(ctx, caller, params.id, params.riderId)
   ),
   handle(boardingApi.findRiders, ({ ctx, caller, params, query }) =>
     asList(findRiders(ctx, caller, params.id, query.name))
   ),
-  handle(boardingApi.qr, ({ ctx, caller, params }) =>
-    issueCode(ctx, caller, params.id)
-  ),
-  handle(boardingApi.checkIn, ({ ctx, caller, body }) =>
-    checkIn(ctx, caller, body)
-  ),
+  forward(boardingApi.qr, issueCode),
+  forward(boardingApi.checkIn, checkIn),
 ];

@@ -6,16 +6,10 @@ import {
   reportProblem,
   withdrawProblem,
 } from '../services/problems/reportProblems';
-import { asList, handle } from './handle';
+import { forward, forwardList } from './forward';
 
 export const problemRoutes = [
-  handle(problemsApi.report, ({ ctx, caller, params, body }) =>
-    reportProblem(ctx, caller, params.id, body)
-  ),
-  handle(problemsApi.withdraw, ({ ctx, caller, params, body }) =>
-    withdrawProblem(ctx, caller, params.id, body)
-  ),
-  handle(problemsApi.list, ({ ctx, caller, params }) =>
-    asList(listOwnProblems(ctx, caller, params.id))
-  ),
+  forward(problemsApi.report, reportProblem),
+  forward(problemsApi.withdraw, withdrawProblem),
+  forwardList(problemsApi.list, listOwnProblems),
 ];

@@ -10,22 +10,12 @@ import {
   listProblems,
   readProblem,
 } from '../../services/problems/readProblems';
-import { asList, handle } from '../handle';
+import { forward, forwardList } from '../forward';
 
 export const adminProblemRoutes = [
-  handle(adminProblemsApi.list, ({ ctx, caller, query }) =>
-    listProblems(ctx, caller, query)
-  ),
-  handle(adminProblemsApi.get, ({ ctx, caller, params }) =>
-    readProblem(ctx, caller, params.id)
-  ),
-  handle(adminProblemsApi.answer, ({ ctx, caller, params, body }) =>
-    answerProblem(ctx, caller, params.id, body)
-  ),
-  handle(adminProblemsApi.missedStops, ({ ctx, caller }) =>
-    asList(listMissedStops(ctx, caller))
-  ),
-  handle(adminProblemsApi.excuse, ({ ctx, caller, params, body }) =>
-    excuseNoShows(ctx, caller, params.id, body)
-  ),
+  forward(adminProblemsApi.list, listProblems),
+  forward(adminProblemsApi.get, readProblem),
+  forward(adminProblemsApi.answer, answerProblem),
+  forwardList(adminProblemsApi.missedStops, listMissedStops),
+  forward(adminProblemsApi.excuse, excuseNoShows),
 ];
