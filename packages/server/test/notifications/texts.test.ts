@@ -6,6 +6,7 @@ import { authApi } from '@shiftline/shared/contracts/auth';
 import { MINUTE_MS } from '@shiftline/shared/rules/time';
 import { beforeEach, expect, test } from 'vitest';
 import { settingsSchema } from '../../src/config/settings';
+import { inSmsAlphabet } from '../../src/services/notifications/mail/sms';
 import { berlin, createSite } from '../support/site';
 import { startTestServer } from '../support/testServer';
 
@@ -82,4 +83,11 @@ test('without a gateway nothing is texted, and a pattern needs its {number}', as
   expect(
     settingsSchema.shape.SMS_GATEWAY.safeParse('all@sms.example.test').success
   ).toBe(false);
+});
+
+test('letters that an SMS lacks go plain, and those that it has stay', () => {
+  expect(inSmsAlphabet('Łódź, Đakovo, İzmir Kapı, Sacré-Cœur')).toBe(
+    'Lodz, Dakovo, Izmir Kapi, Sacré-Coeur'
+  );
+  expect(inSmsAlphabet('Größe, Ærø')).toBe('Größe, Ærø');
 });

@@ -1,5 +1,6 @@
 // Text messages, which go out as mail to the operator's mail-to-SMS gateway.
 
+import { withPlainLetters } from '@shiftline/shared/rules/search';
 import type { Context } from '../../context';
 
 const SMS_LENGTH = 160;
@@ -11,7 +12,13 @@ export const gatewayAddress = ({ settings }: Context, mobile: string | null) =>
     : undefined;
 
 /** Latin letters with accents, but for those that GSM 03.38 has. */
-const NOT_IN_SMS = /(?![ÄÅÇÉÑÖÜàäåèéìñòöùü])[À-ž]/g;
+const NOT_IN_SMS = /(?![ÄÅÆÇÉÑÖØÜßàäåæèéìñòöøùü])[À-ž]/g;
+
+function plainFormOf(letter: string): string {
+  const lower = letter.toLowerCase();
+  const plain = withPlainLetters(lower.normalize('NFD').charAt(0));
+  return letter === lower ? plain : plain.toUpperCase();
+}
 
 /**
  * One other mark or letter would switch the whole message to a 70-character
@@ -19,9 +26,7 @@ const NOT_IN_SMS = /(?![ÄÅÇÉÑÖÜàäåèéìñòöùü])[À-ž]/g;
  */
 export const inSmsAlphabet = (text: string) =>
   text
-    .replace(NOT_IN_SMS, letter => letter.normalize('NFD').charAt(0))
-    .replaceAll('ł', 'l')
-    .replaceAll('Ł', 'L')
+    .replace(NOT_IN_SMS, plainFormOf)
     .replace(/[‘’]/g, "'")
     .replace(/[“”„«»]/g, '"')
     .replace(/[·\p{Pd}]/gu, '-')
