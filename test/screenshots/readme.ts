@@ -80,7 +80,9 @@ test('the README’s pictures', async () => {
   await expect(portal.getByText('Buses running')).toBeVisible();
   await stillPicture(portal, `${FOLDER}/portal.png`);
 
-  const code = await photographCode(await open(seat.driverId));
+  const driver = await open(seat.driverId);
+  await press(driver, 'Share from this phone');
+  const code = await photographCode(driver);
   await saveSideBySide(
     portal,
     [home, trips, tracking, code],
