@@ -61,7 +61,7 @@ export async function openPlant(server, capacity = 40) {
     }));
 
   async function apply(days) {
-    for (const step of await splitRoster(ctx, desk.admin, days))
+    for (const step of (await splitRoster(ctx, desk.admin, days)).flat())
       await inTransaction(ctx, tx => applyRoster(tx, desk.admin, step));
     await inTransaction(ctx, tx => startRosterNotices(tx, desk.admin));
   }

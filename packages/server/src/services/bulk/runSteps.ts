@@ -31,12 +31,15 @@ export interface BulkStep {
 
 export interface BulkTask<Input extends object = object> {
   kind: string;
-  /** The steps that are left. It holds no lock, so each step checks again. */
+  /**
+   * The steps that are left. It holds no lock, so each step checks again. Those
+   * in an inner list run side by side, so that one computes while another writes.
+   */
   plan(
     ctx: Context,
     job: BulkJob<Input>,
     done: ReadonlySet<ItemKey>
-  ): Promise<BulkStep[]>;
+  ): Promise<(BulkStep | BulkStep[])[]>;
   /** The last transaction. `gaveUp` is set if some steps kept failing. */
   finish(
     tx: Tx,
@@ -98,6 +101,9 @@ async function advance({ db }: Tx, { id, runId }: Run, items = 0) {
   return Boolean(affected);
 }
 
+/** Rolls back a step whose job another run has taken over. */
+class TakenOver extends Error {}
+
 function runStep(ctx: Context, run: Run, { items, notified, run: work }: Step) {
   let news: StepRecord['news'];
   const factHandlers: Context['factHandlers'] = notified
@@ -105,31 +111,41 @@ function runStep(ctx: Context, run: Run, { items, notified, run: work }: Step) {
     : { ...ctx.factHandlers, tripNews: [(_tx, _tenant, all) => (news = all)] };
 
   return inTransaction({ ...ctx, factHandlers }, async tx => {
-    if (!(await advance(tx, run, items?.length))) return false;
+    const { id, runId } = run;
+    if (!(await tx.db.existsBy(BulkJobEntity, { id, runId })))
+      throw new TakenOver();
     news = [];
     tx.afterCommit = followUp => void run.followUps.push(followUp);
     await work(tx);
     await tx.handleFacts();
+    // Locked only now, or steps couldn't run side by side.
+    if (!(await advance(tx, run, items?.length))) throw new TakenOver();
     await saveStep(tx, run.id, { items, news, notified });
-    return true;
   });
 }
 
 /** Returns whether every step was done. */
-async function runPasses(ctx: Context, run: Run, plan: () => Promise<Step[]>) {
+async function runPasses(
+  ctx: Context,
+  run: Run,
+  plan: () => Promise<(Step | Step[])[]>
+) {
   for (let pass = 0; pass < MAX_PASSES; pass++) {
-    let failures = 0;
+    const failures: unknown[] = [];
     const setAside = (err: unknown) => {
       if (isDatabaseOutage(err)) throw err;
-      failures++;
-      ctx.log.error({ err, jobId: run.id }, 'bulk step failed');
+      failures.push(err);
+      if (!(err instanceof TakenOver))
+        ctx.log.error({ err, jobId: run.id }, 'bulk step failed');
     };
-    for (const step of (await plan().catch(setAside)) ?? []) {
+    for (const steps of (await plan().catch(setAside)) ?? []) {
       await nextTurn();
-      if ((await runStep(ctx, run, step).catch(setAside)) === false)
-        return false;
+      await Promise.all(
+        [steps].flat().map(step => runStep(ctx, run, step).catch(setAside))
+      );
+      if (failures.some(err => err instanceof TakenOver)) return false;
     }
-    if (failures === 0) return true;
+    if (failures.length === 0) return true;
   }
   return false;
 }

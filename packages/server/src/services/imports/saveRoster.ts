@@ -127,6 +127,7 @@ async function saveDays(
 ) {
   const unsaved = new Map(days.map(day => [day.userId + day.date, day]));
   const saved = await applyRoster(tx, caller, days, {
+    sideBySide: true,
     accepts: day => isAsShown(day, unsaved.get(day.userId + day.date)),
   });
   const revisions: Revision[] = [];
@@ -148,16 +149,18 @@ export async function planRosterSteps(
   caller: Caller,
   job: ImportJobEntity,
   done: ReadonlySet<unknown>
-): Promise<BulkStep[]> {
-  const steps = await splitRoster(
+): Promise<BulkStep[][]> {
+  const pairs = await splitRoster(
     ctx,
     caller,
     await readDaysLeft(ctx, job, done)
   );
-  return steps.map(days => ({
-    items: days.map(({ item }) => item),
-    run: tx => saveDays(tx, caller, job, days),
-  }));
+  return pairs.map(pair =>
+    pair.map(days => ({
+      items: days.map(({ item }) => item),
+      run: tx => saveDays(tx, caller, job, days),
+    }))
+  );
 }
 
 export async function markDaysNotSaved(

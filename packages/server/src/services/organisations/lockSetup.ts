@@ -11,10 +11,11 @@ import {
   type Tx,
 } from '../context';
 
-export const lockSetup = (tx: Tx, { orgId }: Tenant) =>
+/** Transactions that hold it `shared` keep out all but each other. */
+export const lockSetup = (tx: Tx, { orgId }: Tenant, shared = false) =>
   tx.db.findOneOrFail(OrganisationEntity, {
     where: { id: orgId },
-    lock: { mode: 'for_no_key_update' },
+    lock: { mode: shared ? 'pessimistic_read' : 'for_no_key_update' },
   });
 
 export const changeSetup = <Result>(

@@ -5,7 +5,7 @@ import { addDays, localDate } from '@shiftline/shared/rules/time';
 import { BOOKING_WINDOW_DAYS } from '@shiftline/shared/rules/trips';
 import type { OpenLeg } from '../../db/entities/RosterDay';
 import { batchesOf, eachInTurns } from '../../lib/batches';
-import { addToGroup } from '../../lib/collections';
+import { addToGroup, memoize } from '../../lib/collections';
 import { BY_IMPORT, placeBookings } from '../bookings/placeBookings';
 import { releaseBookings } from '../bookings/releaseBookings';
 import type { Context, Tenant, Tx } from '../context';
@@ -160,6 +160,8 @@ function toRow(day: PlannedDay, today: string) {
 interface ApplyOptions extends PlanOptions {
   /** A day that fails this is left as it is, and isn't returned. */
   accepts?: (day: PlannedDay) => boolean;
+  /** Lets the steps of a pair run at once. Only one kind of job may do so. */
+  sideBySide?: boolean;
 }
 
 /**
@@ -172,7 +174,7 @@ export async function applyRoster(
   days: readonly RosterInput[],
   { accepts, ...options }: ApplyOptions = {}
 ): Promise<PlannedDay[]> {
-  const { timezone } = await lockSetup(tx, tenant);
+  const { timezone } = await lockSetup(tx, tenant, options.sideBySide);
   const planned = await planRoster(tx, tenant, days, {
     ...options,
     lock: true,
@@ -200,16 +202,22 @@ export async function applyRoster(
     )?.held;
     return freed ? { userId, date: freed.shiftDate } : [];
   });
-  if (unblocked.length > 0) await applyRoster(tx, tenant, unblocked);
+  if (unblocked.length > 0)
+    await applyRoster(tx, tenant, unblocked, {
+      sideBySide: options.sideBySide,
+    });
   return planned;
 }
 
-/** A line's day is never split, so that its full buses can swap riders. */
+/**
+ * Steps in pairs that share no line. A line's day is never split, so that its
+ * full buses can swap riders.
+ */
 export async function splitRoster<Day extends RosterInput>(
   ctx: Context,
   tenant: Tenant,
   days: readonly Day[]
-): Promise<Day[][]> {
+): Promise<Day[][][]> {
   const lineIds = new Map<string | null, string>();
   for (const { id, pairedRouteId } of await readRoutes(ctx, tenant))
     lineIds.set(id, lineIds.get(pairedRouteId) ?? id);
@@ -218,11 +226,13 @@ export async function splitRoster<Day extends RosterInput>(
     riders.map(({ id, routeId }) => [id, lineIds.get(routeId)])
   );
 
-  const lineDays = new Map<string, Day[]>();
+  const halves = [new Map<string, Day[]>(), new Map<string, Day[]>()] as const;
+  let lines = 0;
+  const halfOf = memoize((_lineId: string) => halves[lines++ % 2 ? 1 : 0]);
   const withoutLine: Day[] = [];
   await eachInTurns(days, day => {
     const lineId = lineOf.get(day.userId);
-    if (lineId) addToGroup(lineDays, lineId + day.date, day);
+    if (lineId) addToGroup(halfOf(lineId), lineId + day.date, day);
     else withoutLine.push(day);
   });
 
@@ -232,14 +242,19 @@ export async function splitRoster<Day extends RosterInput>(
     BOOKING_WINDOW_DAYS + 2
   );
   const isFar = (some: Day[]) => some.every(({ date }) => date > lastNear);
-  const steps: Day[][] = [];
-  for (const key of [...lineDays.keys()].sort()) {
-    const group = lineDays.get(key) ?? [];
-    const step = steps.at(-1);
-    const most =
-      step && isFar(step) && isFar(group) ? FAR_DAYS_PER_STEP : DAYS_PER_STEP;
-    if (step && step.length < most) step.push(...group);
-    else steps.push(group);
+  const pairs: Day[][][] = [];
+  for (const lineDays of halves) {
+    const steps: Day[][] = [];
+    for (const key of [...lineDays.keys()].sort()) {
+      const group = lineDays.get(key) ?? [];
+      const step = steps.at(-1);
+      const most =
+        step && isFar(step) && isFar(group) ? FAR_DAYS_PER_STEP : DAYS_PER_STEP;
+      if (step && step.length < most) step.push(...group);
+      else steps.push(group);
+    }
+    steps.forEach((step, index) => (pairs[index] ??= []).push(step));
   }
-  return [...steps, ...batchesOf(withoutLine, DAYS_PER_STEP)];
+  for (const step of batchesOf(withoutLine, DAYS_PER_STEP)) pairs.push([step]);
+  return pairs;
 }

@@ -101,8 +101,7 @@ export const refusals: Words['refusals'] = {
       'Rezerwację można zmienić do {{minutes}} min przed początkiem kursu',
   },
   stop_closed: {
-    noJourney:
-      'Jeden z przystanków jest na tym kursie nieczynny. Wybierz inne',
+    noJourney: 'Jeden z przystanków jest na tym kursie nieczynny. Wybierz inne',
   },
 
   not_booked: {
