@@ -41,8 +41,8 @@ const myRequestsQuery = (api: ApiClient) =>
   });
 
 /** For their taxis. One comes with a notification, so they aren't polled. */
-export const useRequestsWhen = (enabled: boolean) =>
-  useQuery({ ...myRequestsQuery(useApi()), enabled, refetchInterval: false });
+export const useRequestsForHome = () =>
+  useQuery({ ...myRequestsQuery(useApi()), refetchInterval: false });
 
 export function useMyRequests() {
   const query = useQuery(myRequestsQuery(useApi()));

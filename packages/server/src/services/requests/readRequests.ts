@@ -115,13 +115,17 @@ export async function readOpenRequests(
   );
 }
 
-export const listOwnRequests = (ctx: Context, caller: Caller) =>
-  readRequests(
+export async function listOwnRequests(ctx: Context, caller: Caller) {
+  const own = { orgId: caller.orgId, riderId: caller.id };
+  // Every rider's Home asks, most have none, and the joins are slow to plan.
+  if (!(await ctx.db.existsBy(ExtraRequestEntity, own))) return [];
+  return readRequests(
     selectRequests(ctx, caller)
-      .andWhere({ riderId: caller.id })
+      .andWhere(own)
       .orderBy('request.createdAt', 'DESC')
       .limit(OWN_LIST_LENGTH)
   );
+}
 
 export const isApprovedWithoutSeat = ({
   status,

@@ -17,7 +17,7 @@ import {
   type WorkDay,
 } from '@shiftline/shared/rules/workDays';
 import { useAccount } from '../../../context/SessionContext';
-import { useRequestsWhen } from '../../../hooks/queries/requests';
+import { useRequestsForHome } from '../../../hooks/queries/requests';
 import { useShifts } from '../../../hooks/queries/shifts';
 import { useWaits } from '../../../hooks/queries/waitlist';
 import { useRideStatus } from '../../../hooks/useRideStatus';
@@ -68,9 +68,7 @@ export function useComingDays(
     };
   }, [bookings, savedWaits, shifts, timezone, now]);
 
-  const { data: requests = [] } = useRequestsWhen(
-    workDays.some(day => !day.to_work || !day.to_home)
-  );
+  const { data: requests = [] } = useRequestsForHome();
 
   const days = workDays.map((day): ComingDay => {
     const rides = [day.to_work, day.to_home].flatMap(leg =>
