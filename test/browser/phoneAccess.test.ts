@@ -115,10 +115,11 @@ test('a ride, on the rider’s phone and the driver’s', async () => {
     [/Profile/, 'Appearance'],
     [/Today/],
     ['Start trip', 'Mei Tanaka'],
-    ['Show QR', 'New code in'],
+    ['Show QR', 'No location fix'],
   ]);
 
   await driver.feedFix({ lat: 52, lng: 10 });
+  await audit(driver, 'New code in');
   await walk(rider, [
     ['Track bus', 'Arriving in'],
     ['Scan to board', 'Look for KT 4821'],

@@ -53,6 +53,7 @@ test('a stop is placed and dragged on the map, and takes over the riders of anot
   await press(page, 'Save route');
   await expect(page.getByText('This changes trips for 1 rider')).toBeVisible();
   await press(page, 'Save and tell them');
+  await expect(page.getByText('Route saved')).toBeVisible();
 
   await expect.poll(seat).toMatchObject({
     stopName: 'Library',

@@ -132,3 +132,17 @@ test('in the background the socket closes and nothing is polled', async () => {
   expect(await nextTrip()).toHaveTextContent(/05:18/);
   expect(openSockets.size).toBe(1);
 });
+
+test('while Home loads it shows no Book that could turn into My week', async () => {
+  const { open, server } = createPhone();
+  let reply;
+  server.on(bookingsApi.list, () => new Promise(send => (reply = send)));
+  await open();
+  expect(screen.getByRole('button', { name: 'Scan to board' })).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Book' })).toBeNull();
+
+  reply({ items: [] });
+  await pass(100);
+  for (const name of ['Book', 'My week'])
+    expect(screen.getByRole('button', { name })).toBeVisible();
+});

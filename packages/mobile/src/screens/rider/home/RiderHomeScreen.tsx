@@ -13,6 +13,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import ClockPlus from 'lucide-react-native/icons/clock-plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 import ScanLine from 'lucide-react-native/icons/scan-line';
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Action } from '../../../components/Button';
@@ -111,7 +112,24 @@ export function RiderHomeScreen() {
         }
       </QueryView>
       {!lostLeads && <LostSeatsNotice seats={lost} />}
-      <Shortcuts onBook={query.data && !next ? undefined : openTrips} />
+      <Shortcuts>
+        {/* The empty state has its own Book. No tile may change under a finger. */}
+        {query.data && !next ? (
+          <Shortcut
+            icon={Repeat}
+            label={t('week.title')}
+            onPress={() => navigation.navigate('MyWeek')}
+          />
+        ) : (
+          !query.isLoading && (
+            <Shortcut
+              icon={CalendarPlus}
+              label={t('booking.book')}
+              onPress={openTrips}
+            />
+          )
+        )}
+      </Shortcuts>
       <UpcomingDays days={days} />
     </Screen>
   );
@@ -144,26 +162,13 @@ function LostSeatsNotice({ seats }: { seats: Booking[] }) {
   );
 }
 
-/** The empty state has its own Book, so without `onBook` My week stands there. */
-function Shortcuts({ onBook }: { onBook: (() => void) | undefined }) {
+function Shortcuts({ children }: PropsWithChildren) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
   return (
     <View style={styles.row}>
-      {onBook ? (
-        <Shortcut
-          icon={CalendarPlus}
-          label={t('booking.book')}
-          onPress={onBook}
-        />
-      ) : (
-        <Shortcut
-          icon={Repeat}
-          label={t('week.title')}
-          onPress={() => navigation.navigate('MyWeek')}
-        />
-      )}
+      {children}
       <Shortcut
         icon={ScanLine}
         label={t('common.scanToBoard')}
