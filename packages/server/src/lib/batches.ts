@@ -53,25 +53,6 @@ export function* batchesOf<Item>(items: readonly Item[], size = BATCH_SIZE) {
     yield items.slice(start, start + size);
 }
 
-/** A batch is full once its items weigh `most` together. */
-export function batchesByWeight<Item>(
-  items: Iterable<Item>,
-  most: number,
-  weightOf: (item: Item) => number
-): Item[][] {
-  const batches: Item[][] = [];
-  let weight = Infinity;
-  for (const item of items) {
-    if (weight >= most) {
-      batches.push([]);
-      weight = 0;
-    }
-    batches.at(-1)?.push(item);
-    weight += weightOf(item);
-  }
-  return batches;
-}
-
 /** One batch a turn. */
 export async function* batchesInTurns<Item>(
   items: readonly Item[],

@@ -6,7 +6,6 @@ import { on } from 'node:events';
 import { MEGABYTE } from '@shiftline/shared/contracts/admin/imports';
 import { MINUTE_MS } from '@shiftline/shared/rules/time';
 import pLimit from 'p-limit';
-import { nextTurn } from '../batches';
 import { Refusal, type RefusalParts } from '../refusal';
 import { tooHeavy } from './faults';
 import type { Upload } from './openFile';
@@ -65,7 +64,6 @@ async function run(task: ReaderTask): Promise<Sheet> {
       if ('rowsJson' in reply) rows.push(...JSON.parse(reply.rowsJson));
       else if ('sheet' in reply) return { ...reply.sheet, rows };
       else throw new Refusal(reply.refusal);
-      await nextTurn();
     }
   } finally {
     clearTimeout(timeLimit);

@@ -4,7 +4,7 @@
 import { deserialize, serialize } from 'node:v8';
 import { BulkJobEntity, BulkStepEntity } from '../../db/entities/BulkJob';
 import { isDatabaseOutage } from '../../db/errors';
-import { batchesByWeight, nextTurn } from '../../lib/batches';
+import { batchesOf, nextTurn } from '../../lib/batches';
 import { addToGroup } from '../../lib/collections';
 import {
   collectEvents,
@@ -65,8 +65,6 @@ type Step = BulkStep & Pick<StepRecord, 'notified'>;
 /** A step that fails is set aside, and planned again after the others. */
 const MAX_PASSES = 3;
 export const PEOPLE_PER_STEP = 100;
-/** So much news counts as one person: a driver may hear of a hundred trips. */
-const NEWS_PER_PERSON = 4;
 
 export const saveStep = ({ db }: Tx, jobId: string, record: StepRecord) =>
   db.insert(BulkStepEntity, { jobId, record: serialize(record) });
@@ -170,17 +168,17 @@ export async function runSteps(
       task.plan(ctx, job, (await progress()).done)
     );
     await runPasses(ctx, run, async () =>
-      batchesByWeight((await progress()).unsent, PEOPLE_PER_STEP, ([, news]) =>
-        Math.ceil(news.length / NEWS_PER_PERSON)
-      ).map(people => ({
-        notified: people.map(([userId]) => userId),
-        run: tx =>
-          tx.record(
-            job,
-            'tripNews',
-            people.flatMap(([, news]) => news)
-          ),
-      }))
+      [...batchesOf([...(await progress()).unsent], PEOPLE_PER_STEP)].map(
+        people => ({
+          notified: people.map(([userId]) => userId),
+          run: tx =>
+            tx.record(
+              job,
+              'tripNews',
+              people.flatMap(([, news]) => news)
+            ),
+        })
+      )
     );
     const gaveUp = isWhole ? undefined : await progress();
     await inTransaction(ctx, async tx => {

@@ -1,7 +1,6 @@
 // Splits work on trips into steps that each hold their locks briefly.
 
 import type { TripEntity } from '../../db/entities/Trip';
-import { batchesByWeight } from '../../lib/batches';
 import { idsOf } from '../../lib/collections';
 import type { Tx } from '../context';
 import type { BulkStep } from './runSteps';
@@ -14,11 +13,16 @@ export function tripSteps(
   trips: TripEntity[],
   run: (tx: Tx, trips: TripEntity[]) => Promise<void>
 ): BulkStep[] {
-  const batches = batchesByWeight(
-    trips,
-    SEATS_PER_STEP,
-    ({ seatsTaken }) => seatsTaken + TRIP_IN_SEATS
-  );
+  const batches: TripEntity[][] = [];
+  let seats = Infinity;
+  for (const trip of trips) {
+    if (seats >= SEATS_PER_STEP) {
+      batches.push([]);
+      seats = 0;
+    }
+    batches.at(-1)?.push(trip);
+    seats += trip.seatsTaken + TRIP_IN_SEATS;
+  }
   return batches.map(batch => ({
     items: idsOf(batch),
     run: tx => run(tx, batch),
