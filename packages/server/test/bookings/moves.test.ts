@@ -106,3 +106,18 @@ test('the riders of a cancelled trip are rebooked together, once', async () => {
     { rebooked: true },
   ]);
 });
+
+test('a rider who is moved to another line hears of its meeting point', async () => {
+  const [, , market, , plant] = desk.toWork.stops.map(
+    ({ name, lat, lng, offsetMin }) => ({ name, lat, lng, offsetMin })
+  );
+  const route = await desk.addRoute('South line', 'to_work', [
+    { ...market, meetingPoint: 'By the fountain' },
+    plant,
+  ]);
+  await moveTo(await desk.addTrip(today('06:00'), { route }));
+  const [{ payload }] = await desk.toldTo(ana.rider);
+  expect(payload.changes).toEqual([
+    { field: 'meetingPoint', from: ana.meetingPoint, to: 'By the fountain' },
+  ]);
+});

@@ -1,5 +1,6 @@
 // What follows from deactivating a user.
 
+import { adminRequestsApi } from '@shiftline/shared/contracts/admin/requests';
 import { slipsApi } from '@shiftline/shared/contracts/admin/slips';
 import { usersApi } from '@shiftline/shared/contracts/admin/users';
 import { authApi } from '@shiftline/shared/contracts/auth';
@@ -17,8 +18,18 @@ import { berlin, createSite } from '../support/site';
 import { startTestServer } from '../support/testServer';
 import { at } from '../support/at';
 
-const { ctx, db, call, ok, listen, clock, countWaiting, addServer } =
-  await startTestServer();
+const {
+  ctx,
+  db,
+  call,
+  ok,
+  listen,
+  clock,
+  countWaiting,
+  addServer,
+  runJobs,
+  mailer,
+} = await startTestServer();
 
 const OFF = { active: false };
 
@@ -68,6 +79,25 @@ test('deactivating a rider does what the preview said, and signs them out', asyn
   const back = await ok(admin, usersApi.update, at(rider, { active: true }));
   expect(back).toMatchObject({ active: true, homeStopName: 'Market Square' });
   await ok(rider, bookingsApi.create, { body: seat });
+});
+
+test('the desk hears that a leaver’s taxi isn’t needed', async () => {
+  const { admin, rider } = await createSite(ctx);
+  const request = await askForTrip(rider);
+  await ok(admin, requestsApi.approve, at(request, {}));
+  await ok(admin, adminRequestsApi.taxi, {
+    body: { requestIds: [request.id], note: 'City Cabs' },
+  });
+  await ok(admin, usersApi.update, at(rider, OFF));
+  await runJobs();
+
+  expect((await storedRequest(request)).status).toBe('withdrawn');
+  expect(mailer.sent).toContainEqual(
+    expect.objectContaining({
+      to: admin.email,
+      subject: expect.stringContaining('no longer needs a taxi'),
+    })
+  );
 });
 
 test('a request that had expired isn’t rewritten as withdrawn', async () => {

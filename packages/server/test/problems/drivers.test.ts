@@ -223,3 +223,17 @@ test('riders get the numbers to call, and not the duty addresses', async () => {
   for (const deskPhone of ['ask Petra', '12', '030 5550 ext 4', '*21#123'])
     expect((await save({ deskPhone })).body.fields).toHaveProperty('deskPhone');
 });
+
+test('closing the breakdown of a bus that never ran tells its riders nothing', async () => {
+  const { manager, ...site } = await badMorning(server);
+  const broken = await site.addTrip(at('05:20'));
+  await site.addBooking(broken, manager);
+  const { body: params } = await site.report(BREAKDOWN, site.driver, broken);
+
+  clock.set(at('09:00'));
+  await ok(site.admin, adminProblemsApi.answer, {
+    params,
+    body: { close: true },
+  });
+  expect(await site.titles(manager)).toEqual(['Your bus can’t go on']);
+});

@@ -113,6 +113,15 @@ test('a cut short that waited for a signal counts after the trip has ended, once
   expect((await site.end()).cutShort).toBe(true);
 });
 
+test('a cut short that arrives hours later clears the no-shows, and alerts nobody', async () => {
+  const site = await badMorning(server);
+  clock.set(at('13:00'));
+  await server.runJobs();
+  await site.end({ cutShort: true, at: at('05:15') });
+  expect(await totals(site)).toMatchObject({ cutShortTrips: 1, noShows: 0 });
+  expect(await site.titles()).toEqual([]);
+});
+
 test('a seat released by cut short can be marked as checked in and back, unless it was rebooked', async () => {
   const { admin, ...site } = await badMorning(server);
   await site.end({ cutShort: true });

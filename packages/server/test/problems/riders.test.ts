@@ -227,3 +227,45 @@ test('a rider on board a trip that was cut short stays checked in until a switch
     checkInMethod: null,
   });
 });
+
+test('a rider whose broken-down bus is cancelled before it leaves can still take the next', async () => {
+  const { manager, admin, ...site } = await badMorning(server);
+  const broken = await site.addTrip(at('05:20'));
+  await site.addBooking(broken, manager);
+  const next = await site.addTrip(at('05:25'));
+  await site.report({ kind: 'broken_down' }, site.driver, broken);
+  await ok(admin, adminTripsApi.cancel, { params: broken });
+
+  const body = { tripId: next.id, stopId: site.stops[0].id };
+  expect((await call(manager, bookingsApi.create, { body })).status).toBe(201);
+});
+
+test.each([
+  ['has yet to start', {}],
+  ['started late', { status: 'started', startedAt: at('05:26') }],
+] as const)(
+  'a rider can switch to a bus that is past its time and %s',
+  async (_, state) => {
+    const { manager, ...site } = await badMorning(server);
+    const booking = await site.addBooking(site.trip, manager, {
+      stop: site.stops[0],
+    });
+    const { id: driverId } = await site.addUser('driver');
+    const late = await site.addTrip(at('05:20'), { ...state, driverId });
+    await site.report({ kind: 'broken_down' });
+    clock.set(at('05:26'));
+    const { body } = await waysOff.switches({ rider: manager, booking }, late);
+    expect(body.tripId).toBe(late.id);
+  }
+);
+
+test('the desk is offered other buses for those on board a broken-down one', async () => {
+  const { admin, params, ...site } = await badMorning(server);
+  const next = await site.addTrip(at('05:20'));
+  await site.scan(await site.showCode());
+  await site.report({ kind: 'broken_down' });
+  const { items } = await ok(admin, adminTripsApi.alternatives, { params });
+  expect(items).toMatchObject([
+    { id: next.id, journeys: [{ stopId: site.booking.stopId }] },
+  ]);
+});

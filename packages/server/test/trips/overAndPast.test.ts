@@ -11,8 +11,23 @@ import {
   bookingsApi,
   bookingStatusSchema,
 } from '@shiftline/shared/contracts/bookings';
+import { roleSchema } from '@shiftline/shared/contracts/fields';
 import { tripStatusSchema } from '@shiftline/shared/contracts/trips';
 import { isActive, isActiveSql } from '@shiftline/shared/rules/bookings';
+import {
+  stopsOfTrip,
+  stopsOfTripSql,
+} from '@shiftline/shared/rules/closedStops';
+import {
+  isActivePassenger,
+  isActivePassengerSql,
+} from '@shiftline/shared/rules/roles';
+import {
+  dueToStart,
+  dueToStartSql,
+  hasStopped,
+  hasStoppedSql,
+} from '@shiftline/shared/rules/stranded';
 import { addMinutes } from '@shiftline/shared/rules/time';
 import { isTripOver, isTripOverSql } from '@shiftline/shared/rules/trips';
 import fc from 'fast-check';
@@ -69,6 +84,67 @@ test('each rule says the same in SQL as in TypeScript', async () => {
       order: { seq: 'ASC' },
     })
   ).toMatchObject(inSql);
+});
+
+test('so do the rules for a failed bus and for who rides', async () => {
+  const row = fc.record({
+    problem: fc.constantFrom(
+      null,
+      { kind: 'delayed' },
+      { kind: 'broken_down' }
+    ),
+    cutShort: fc.boolean(),
+    departAt: fc.constant(START),
+    firstStopMin: fc.nat(30),
+    role: fc.constantFrom(...roleSchema.options),
+    active: fc.boolean(),
+  });
+  const agree = async fields => {
+    const rows = await server.db.query(
+      `SELECT ${hasStoppedSql('t')} IS TRUE AS stopped, ${dueToStartSql('t')} AS due,
+         ${isActivePassengerSql('u')} AS rides
+       FROM json_populate_record(NULL::trips, $1) t, json_populate_record(NULL::users, $1) u`,
+      [JSON.stringify(fields)]
+    );
+    expect(rows).toEqual([
+      {
+        stopped: hasStopped(fields),
+        due: dueToStart(fields),
+        rides: isActivePassenger(fields),
+      },
+    ]);
+  };
+  await fc.assert(fc.asyncProperty(row, agree), { seed: 510 });
+});
+
+test('so does the rule for the stops that a trip serves', async () => {
+  const { id: routeId, stops } = desk.toWork;
+  const open = {
+    replacementStopId: null,
+    meetingPoint: null,
+    lat: null,
+    lng: null,
+  };
+  const closures = fc.dictionary(
+    fc.constantFrom(...stops.map(({ id }) => id as string)),
+    fc.constantFrom(
+      { ...open, replacementStopId: stops[0].id },
+      { ...open, meetingPoint: 'Across the road' },
+      { ...open, meetingPoint: 'Car park', lat: 52.5, lng: 10.5 }
+    )
+  );
+  const agree = async closedStops => {
+    const rows = await server.db.query(
+      `SELECT served.* FROM json_populate_record(NULL::trips, $1) t,
+         LATERAL ${stopsOfTripSql('t')} ORDER BY seq`,
+      [JSON.stringify({ routeId, closedStops })]
+    );
+    expect(stopsOfTrip(stops, { closedStops })).toMatchObject(rows);
+  };
+  await fc.assert(fc.asyncProperty(closures, agree), {
+    seed: 510,
+    numRuns: 30,
+  });
 });
 
 test('a running trip isn’t over, however late it is', async () => {
@@ -182,4 +258,17 @@ test('the activity record says when the server ended a forgotten trip', async ()
       summary: expect.stringMatching(/^Ended .* running for 6 hours$/),
     },
   ]);
+});
+
+test('archiving a route or a bus again changes nothing', async () => {
+  await desk.addTrip(berlin('2027-01-07 05:00'), { status: 'completed' });
+  for (let tap = 0; tap < 2; tap++)
+    for (const [api, record] of [
+      [vehiclesApi, desk.vehicle],
+      [adminRoutesApi, desk.toWork],
+    ])
+      expect(await desk.ok(api.remove, undefined, record)).toEqual({
+        outcome: 'archived',
+      });
+  expect((await desk.ok(activityApi.list)).total).toBe(2);
 });

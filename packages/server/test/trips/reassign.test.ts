@@ -90,3 +90,25 @@ test('a timetable’s preview counts only the riders who will be told', async ()
   expect((await preview({ driverId: relief.id })).riders.people).toBe(1);
   expect((await preview({ departTime: '09:10' })).riders.people).toBe(2);
 });
+
+test('a driver who loses some trips to a colleague isn’t told that none of them runs', async () => {
+  const desk = await openDesk(server);
+  const fields = {
+    ...desk.crew,
+    departTime: '09:00',
+    weekdays: [2, 3],
+    fromDate: '2027-01-12',
+  };
+  const timetable = await desk.ok(timetablesApi.create, fields);
+  const { id: driverId } = await desk.addUser('driver');
+  await desk.ok(
+    timetablesApi.update,
+    { ...fields, weekdays: [3], driverId },
+    timetable
+  );
+
+  const notices = await desk.toldTo(desk.driver);
+  expect(notices.filter(({ kind }) => kind === 'trip_cancelled')).toMatchObject(
+    [{ payload: { tripRuns: true } }]
+  );
+});

@@ -21,6 +21,7 @@ interface TripState {
   status: TripStatus;
   departAt: Time;
   firstStopMin?: number;
+  startedAt?: Time | null;
   problem: TripProblem | null;
   cutShort?: boolean;
 }
@@ -58,10 +59,9 @@ export const hasFailed = (trip: TripState, now: Time) =>
   hasStopped(trip) ||
   minutesLateToStart(trip, now, LATE_START_MIN.stranded) !== null;
 
-/** It stays true once the office has cut that trip short or cancelled it. */
+/** Also true once the seat's trip is cut short or cancelled. */
 export function isStranded(seat: Booking, now: Time): boolean {
-  if (seat.cancelCause === 'trip')
-    return hasFailed({ ...seat, status: 'scheduled' }, now);
+  if (seat.cancelCause === 'trip') return true;
   if (seat.status === 'attended') return hasStopped(seat);
   return (
     seat.status === 'booked' &&
@@ -69,11 +69,18 @@ export function isStranded(seat: Booking, now: Time): boolean {
   );
 }
 
+/** Whether a bus has yet to make a pickup, going by how late it started. */
+export function isPickupAhead(trip: TripState, pickupAt: Time, now: Time) {
+  if (trip.status === 'scheduled' && !hasFailed(trip, now)) return true;
+  const lateMs = millis(trip.startedAt ?? 0) - millis(dueToStart(trip));
+  return millis(pickupAt) + Math.max(0, lateMs) >= millis(now);
+}
+
 /** Whether a stranded rider may move to this trip, given a free seat. */
 export const canStillPickUp = (trip: TripState, pickupAt: Time, now: Time) =>
   isOpenStatus(trip.status) &&
   !hasFailed(trip, now) &&
-  millis(pickupAt) >= millis(now);
+  isPickupAhead(trip, pickupAt, now);
 
 /** When another trip of the seat's route is due at the seat's stop. */
 export const pickupOn = (

@@ -6,7 +6,7 @@ import { byId, idsOf } from '../../lib/collections';
 import { found } from '../../lib/refusal';
 import { nameRiders } from '../activity/names';
 import type { Caller, Tx } from '../context';
-import { differences } from '../notifications/differences';
+import { differences, seatDifferences } from '../notifications/differences';
 import { lockTrips } from './lockTrips';
 import {
   BY_ADMIN,
@@ -88,12 +88,10 @@ export async function moveRiders(
   const later = byId(await readBookings(tx, caller, idsOf(earlier)));
   const changed = earlier.map(before => {
     const after = later.get(before.id) ?? before;
-    const changes = differences({
-      pickupAt: [before.pickupAt, after.pickupAt],
-      stop: [before.stopName, after.stopName],
-      dropOff: [before.destinationName, after.destinationName],
-      vehicle: [before.plate, after.plate],
-    });
+    const changes = [
+      ...seatDifferences(before, after),
+      ...differences({ vehicle: [before.plate, after.plate] }),
+    ];
     return { ...after, bookingId: after.id, changes };
   });
   tx.record(caller, 'seatsChanged', changed);

@@ -10,8 +10,8 @@ import {
 } from '@shiftline/shared/rules/closedStops';
 import { metresBetween } from '@shiftline/shared/rules/geo';
 import { boardingStops, twinOf } from '@shiftline/shared/rules/stops';
-import { dueToStart, hasFailed } from '@shiftline/shared/rules/stranded';
-import { addMinutes, millis } from '@shiftline/shared/rules/time';
+import { isPickupAhead } from '@shiftline/shared/rules/stranded';
+import { addMinutes } from '@shiftline/shared/rules/time';
 import { timeAtStop } from '@shiftline/shared/rules/trips';
 import { Any } from 'typeorm';
 import { TripTrackEntity } from '../../db/entities/TripTrack';
@@ -30,22 +30,19 @@ type Target = Pick<
 /** An estimate is as old as the last position. */
 const ESTIMATE_HOLDS_MIN = 2;
 
-function isStillToCome(
+/** By the bus's positions, or else the timetable. `index` is among the trip's stops. */
+export function isStillToCome(
   trip: Target,
   track: TripTrackEntity['track'] | undefined,
   [stop, index]: [Stop, number],
   now: Date
 ): boolean {
-  if (trip.status === 'scheduled')
-    return !hasFailed(trip, now) || timeAtStop(trip.departAt, stop) >= now;
   const visit = track?.run.visits[index];
   if (visit) return !visit.passed;
   const seconds = track?.estimates[index];
-  const lateMs = millis(trip.startedAt ?? 0) - millis(dueToStart(trip));
-  const dueAt = seconds
-    ? addMinutes(trip.departAt, seconds / 60)
-    : timeAtStop(millis(trip.departAt) + Math.max(0, lateMs), stop);
-  return addMinutes(dueAt, ESTIMATE_HOLDS_MIN) >= now;
+  return seconds === undefined
+    ? isPickupAhead(trip, timeAtStop(trip.departAt, stop), now)
+    : addMinutes(trip.departAt, seconds / 60 + ESTIMATE_HOLDS_MIN) >= now;
 }
 
 /** Returns what plans the move of any of these seats to any of these trips. */

@@ -1,12 +1,7 @@
 // Seats a rider after the cut-off, if a bus of that shift has failed them.
 
 import { stopsOfTrip } from '@shiftline/shared/rules/closedStops';
-import {
-  canStillPickUp,
-  hasFailed,
-  isStranded,
-} from '@shiftline/shared/rules/stranded';
-import { addMinutes } from '@shiftline/shared/rules/time';
+import { hasFailed, isStranded } from '@shiftline/shared/rules/stranded';
 import { TripEntity } from '../../db/entities/Trip';
 import { TripTrackEntity } from '../../db/entities/TripTrack';
 import type { Tenant, Tx } from '../context';
@@ -17,6 +12,7 @@ import {
   type Placement,
   type SeatRequest,
 } from './placeBookings';
+import { isStillToCome } from './planMoves';
 import { listBookings } from './readBookings';
 import type { SeatRefusalCode } from './seatRefusals';
 
@@ -40,14 +36,10 @@ async function findObstacle(
   const index = stops.findIndex(({ id }) => id === usedId);
   const stop = stops[index];
   if (!stop) return 'unknown_stop';
-  // A running bus may be behind its timetable, or ahead of it.
   const track = (await tx.db.findOneBy(TripTrackEntity, { tripId }))?.track;
-  const seconds = track?.estimates[index] ?? stop.offsetMin * 60;
-  const visit = track?.run.visits[index];
-  const isAhead = visit
-    ? !visit.passed
-    : canStillPickUp(trip, addMinutes(trip.departAt, seconds / 60), now);
-  return isAhead ? undefined : 'pickup_passed';
+  return isStillToCome(trip, track, [stop, index], now)
+    ? undefined
+    : 'pickup_passed';
 }
 
 export async function placeIfStranded(

@@ -71,6 +71,7 @@ async function isNamedInRequests({ db }: Tx, routeId: string) {
 export const removeRoute = (ctx: Context, caller: Caller, id: string) =>
   changeSetup(ctx, caller, async tx => {
     const route = await lockRoute(tx, caller, id);
+    if (route.archived) return { outcome: 'archived' as const };
     const name = routePhrase(route);
     const reliance = { routeId: id };
     await refuseIfReliedOn(tx, caller, reliance, { subject: 'route', name });

@@ -9,7 +9,7 @@ import {
 import { millis } from '@shiftline/shared/rules/time';
 import { timeAtStop } from '@shiftline/shared/rules/trips';
 import type { BookingEntity } from '../../db/entities/Booking';
-import { differences } from '../notifications/differences';
+import { seatDifferences } from '../notifications/differences';
 
 const SEAT_STOPS = [
   'stopId',
@@ -118,16 +118,7 @@ export function planSeat(seat: ComingSeat, trip: TripStops): SeatPlan {
     arriveAt: timeAtStop(trip.departAt, end),
   };
 
-  const changes = differences({
-    pickupAt: [seat.pickupAt, next.pickupAt],
-    stop: [seat.stopName, next.stopName],
-    // Another stop's meeting point wasn't removed or replaced.
-    meetingPoint: [
-      next.stopId === seat.stopId ? seat.meetingPoint : null,
-      next.meetingPoint,
-    ],
-    dropOff: [seat.destinationName, next.destinationName],
-  });
+  const changes = seatDifferences(seat, next);
   const isSameStop = !isOnBoard && pickup.name === seat.stopName;
   if (isSameStop && hasMoved(before.pickup, pickup))
     changes.push({ field: 'place', from: null, to: null });

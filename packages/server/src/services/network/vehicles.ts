@@ -126,7 +126,8 @@ export const editVehicle = (
 
 export const removeVehicle = (ctx: Context, caller: Caller, id: string) =>
   changeSetup(ctx, caller, async tx => {
-    const { plate: name } = await lockVehicle(tx, caller, id);
+    const { plate: name, archivedAt } = await lockVehicle(tx, caller, id);
+    if (archivedAt) return { outcome: 'archived' as const };
     const reliance = { vehicleId: id };
     await refuseIfReliedOn(tx, caller, reliance, { subject: 'vehicle', name });
     const used = await hasBeenUsed(tx, reliance);

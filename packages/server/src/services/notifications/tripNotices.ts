@@ -5,7 +5,11 @@
 import type { Notice, TripFacts } from '@shiftline/shared/contracts/notices';
 import { closuresAt, stopsOfTrip } from '@shiftline/shared/rules/closedStops';
 import { pickupOn } from '@shiftline/shared/rules/stranded';
-import { isTripPast, timeAtStop } from '@shiftline/shared/rules/trips';
+import {
+  isOverdue,
+  isTripPast,
+  timeAtStop,
+} from '@shiftline/shared/rules/trips';
 import { Any } from 'typeorm';
 import { BookingEntity } from '../../db/entities/Booking';
 import { StopEntity } from '../../db/entities/Stop';
@@ -125,7 +129,14 @@ function noticeOfKind(
       return {
         kind: news.kind,
         laterTripIds,
-        payload: { ...payload, tripRuns: news.tripRuns, away: news.away },
+        payload: {
+          ...payload,
+          // "The bus won't run" has to hold for every trip that is named.
+          tripRuns: entries.some(
+            ({ news }) => 'tripRuns' in news && news.tripRuns
+          ),
+          away: news.away,
+        },
       };
     case 'trip_changed': {
       const changes = entries.flatMap(({ news: other }) =>
@@ -148,6 +159,10 @@ function withoutChangesToWonSeats(own: News[]) {
   );
 }
 
+/** A driver's Cut short may wait for a signal until the next morning. */
+const isLongOver = ({ finishAt, endedAt }: TripEntity, now: Date) =>
+  isOverdue(finishAt, now) && isOverdue(endedAt ?? now, now);
+
 export const notifyEachPersonOnce: Handler<'tripNews'> = async (
   tx,
   tenant,
@@ -164,7 +179,9 @@ export const notifyEachPersonOnce: Handler<'tripNews'> = async (
     if (news.kind !== 'trip_cancelled' && !stillStands) return [];
     const { before } = news;
     if (news.kind === 'trip_cancelled' && trip.cutShort)
-      return { news, facts: { ...facts, cutShort: true } };
+      return isLongOver(trip, now)
+        ? []
+        : { news, facts: { ...facts, cutShort: true } };
     if (isTripPast(trip, now) && isTripPast(before ?? trip, now)) return [];
     if (news.kind !== 'trip_cancelled' || !before) return { news, facts };
     // A driver who loses a trip knows it by its old time and bus.

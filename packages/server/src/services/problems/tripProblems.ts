@@ -6,6 +6,7 @@ import type {
   TripProblem,
 } from '@shiftline/shared/contracts/problems';
 import { isBrokenDown } from '@shiftline/shared/rules/stranded';
+import { isTripOver } from '@shiftline/shared/rules/trips';
 import type { ProblemEntity } from '../../db/entities/Problem';
 import type { TripEntity } from '../../db/entities/Trip';
 import type { Handler, Tenant, Tx } from '../context';
@@ -38,7 +39,10 @@ async function notifyWaitingRiders(
   tracked: TrackedTrip,
   news: TripProblem & { withdrawn: boolean }
 ) {
-  const { stops } = progressOf(tracked, tx.clock.now());
+  const now = tx.clock.now();
+  // The report on a trip that never started may be closed days later.
+  if (isTripOver(trip, now)) return;
+  const { stops } = progressOf(tracked, now);
   const seats = await selectWaitingSeats(tx.db, {
     tripId: trip.id,
     stopIds: stops.filter(stop => !stop.passed).map(stop => stop.stopId),

@@ -28,7 +28,7 @@ import {
   type SeatOptions,
 } from './matching';
 import { readRequestsById } from './readRequests';
-import { closeApproversNotices } from './requestNews';
+import { closeApproversNotices, mailDeskAbout } from './requestNews';
 import { withSeatOptions } from './seatOptions';
 
 const inIdOrder = ({ orgId }: Tenant, ids: readonly string[]) =>
@@ -174,6 +174,17 @@ export async function updateRequests(
   if (changes.status && changes.status !== 'pending')
     await closeApproversNotices(tx, tenant, requests, changes.status);
   return readRequestsById(tx, tenant, ids);
+}
+
+/** The transport desk hears of the taxis that it can call off. */
+export async function withdrawRequests(
+  tx: Tx,
+  tenant: Tenant,
+  requests: readonly ExtraRequest[]
+): Promise<void> {
+  await updateRequests(tx, tenant, requests, { status: 'withdrawn' });
+  const withTaxi = requests.filter(({ taxiNote }) => taxiNote);
+  await mailDeskAbout(tx, tenant, 'taxiNotNeeded', withTaxi);
 }
 
 /** Of several riders, a refusal says whom it is about. */

@@ -8,7 +8,7 @@ import { ExtraRequestEntity } from '../../db/entities/ExtraRequest';
 import { idsOf } from '../../lib/collections';
 import type { Handler, Tenant, Tx } from '../context';
 import { stopInPlaceOf } from '../network/planStops';
-import { updateRequests } from './changeRequest';
+import { updateRequests, withdrawRequests } from './changeRequest';
 import { isOnTime, seatOfShift } from './matching';
 import {
   readOpenRequests,
@@ -28,7 +28,7 @@ export async function withdrawRequestsOf(
   riderIds: readonly string[]
 ): Promise<void> {
   const open = await readOpenRequests(tx, tenant, riderIds);
-  await updateRequests(tx, tenant, open, { status: 'withdrawn' });
+  await withdrawRequests(tx, tenant, open);
 }
 
 /**

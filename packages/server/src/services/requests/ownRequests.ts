@@ -33,7 +33,7 @@ import {
   alreadySettled,
   lockRequest,
   lockRequesters,
-  updateRequests,
+  withdrawRequests,
 } from './changeRequest';
 import { previewApproval, refusalFor, slackOf } from './matching';
 import {
@@ -43,7 +43,6 @@ import {
   readRequests,
   selectRequests,
 } from './readRequests';
-import { mailDeskAbout } from './requestNews';
 import { seatOptionsFor } from './seatOptions';
 
 async function requireOwnStop(
@@ -175,8 +174,6 @@ export const withdrawRequest = transactional(async (tx, caller, id: string) => {
   if (request.status === 'withdrawn') return request;
   if (request.status !== 'pending' && !isApprovedWithoutSeat(request))
     throw alreadySettled(request);
-  await updateRequests(tx, caller, [request], { status: 'withdrawn' });
-  if (request.taxiNote)
-    await mailDeskAbout(tx, caller, 'taxiNotNeeded', [request]);
+  await withdrawRequests(tx, caller, [request]);
   return readRequest(tx, caller, id);
 });

@@ -2,8 +2,9 @@
 
 import type { RequestFacts } from '@shiftline/shared/contracts/notices';
 import type { ExtraRequest } from '@shiftline/shared/contracts/requests';
-import { stageOf } from '@shiftline/shared/rules/requests';
+import { isStanding } from '@shiftline/shared/rules/requests';
 import { instantAt } from '@shiftline/shared/rules/time';
+import { hasReached } from '@shiftline/shared/rules/trips';
 import { Any, In, IsNull } from 'typeorm';
 import { ExtraRequestEntity } from '../../db/entities/ExtraRequest';
 import { isoText } from '../../db/statement';
@@ -98,7 +99,7 @@ export async function readRequest(
   );
 }
 
-/** These riders' requests that have no seat, and can still get one. */
+/** These riders' requests that can still get a seat, or whose taxi is yet to come. */
 export async function readOpenRequests(
   ctx: Context,
   tenant: Tenant,
@@ -106,12 +107,16 @@ export async function readOpenRequests(
 ): Promise<ExtraRequest[]> {
   const unseated = await readRequests(
     selectRequests(ctx, tenant).andWhere({
-      ...UNSEATED,
+      status: UNSEATED.status,
+      bookingId: IsNull(),
       riderId: Any(riderIds),
     })
   );
+  const now = ctx.clock.now();
   return unseated.filter(request =>
-    ['pending', 'waiting'].includes(stageOf(request, ctx.clock.now()))
+    request.taxiNote
+      ? !hasReached(now, request.desiredAt)
+      : isStanding(request, now)
   );
 }
 

@@ -4,10 +4,11 @@ import type {
   AdminTrip,
   Alternative,
 } from '@shiftline/shared/contracts/admin/trips';
-import { hasFailed } from '@shiftline/shared/rules/stranded';
+import { ACTIVE_STATUSES } from '@shiftline/shared/rules/bookings';
+import { hasFailed, hasStopped } from '@shiftline/shared/rules/stranded';
 import { millis } from '@shiftline/shared/rules/time';
 import { isTripOverSql } from '@shiftline/shared/rules/trips';
-import { Not } from 'typeorm';
+import { In, Not } from 'typeorm';
 import { BookingEntity } from '../../db/entities/Booking';
 import { idsOf } from '../../lib/collections';
 import { readMovePlanner } from '../bookings/planMoves';
@@ -16,11 +17,12 @@ import type { Caller, Context, Sendable } from '../context';
 import { readAdminTrip, selectAdminTrips } from './adminTrips';
 
 /** One seat for each pair of stops among those that can move. */
-async function readJourneys(ctx: Context, caller: Caller, tripId: string) {
+async function readJourneys(ctx: Context, caller: Caller, trip: AdminTrip) {
+  const tripId = trip.id;
   const movable = await ctx.db.find(BookingEntity, {
     select: { id: true },
     where: [
-      { tripId, status: 'booked' },
+      { tripId, status: hasStopped(trip) ? In(ACTIVE_STATUSES) : 'booked' },
       { tripId, cancelCause: 'trip' },
     ],
   });
@@ -46,7 +48,7 @@ export async function listAlternatives(
     .andWhere(`NOT ${isTripOverSql('t', ':now')}`, { now })
     .andWhere('t.seatsTaken < t.capacity')
     .getRawMany<AdminTrip>();
-  const seats = await readJourneys(ctx, caller, id);
+  const seats = await readJourneys(ctx, caller, own);
   const planMove = await readMovePlanner(ctx, caller, seats, trips);
 
   const alternatives = trips.flatMap(trip => {
