@@ -1,6 +1,7 @@
 // Every route, called by those who may not use it.
 
 import { randomUUID } from 'node:crypto';
+import { readsApi } from '@shiftline/shared/contracts/reads';
 import { addMinutes } from '@shiftline/shared/rules/time';
 import { describe, expect, test } from 'vitest';
 import { signAccessToken } from '../../src/services/people/auth/accessTokens';
@@ -82,6 +83,20 @@ describe.each(ROUTES)('$name', route => {
       BEFORE_OWN_PASSWORD.includes(name) ? /^20/ : /^403 password_change/
     );
   });
+
+  // Some writes make this check in their own first read.
+  if (endpoint.method !== 'get' && endpoint !== readsApi.many)
+    test('turns away a token whose sign-in or role has ended', async () => {
+      const who = ours[only?.[0] ?? roles[0]];
+      const other = who.role === 'rider' ? ours.driver : ours.rider;
+      for (const [label, holder] of Object.entries({
+        'an ended sign-in': { ...who, signInId: randomUUID() },
+        'a former role': { ...other, role: who.role },
+      })) {
+        const token = await signAccessToken(ctx, holder);
+        await expectOutcome(label, token, calls[0], /^401 signed_out/);
+      }
+    });
 
   test('admits only those it is for', async () => {
     expect([...endpoint.roles].sort()).toEqual(roles.toSorted());

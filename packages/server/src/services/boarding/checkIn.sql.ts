@@ -10,6 +10,7 @@ import { tripStatusSchema } from '@shiftline/shared/contracts/trips';
 import { isActiveSql } from '@shiftline/shared/rules/bookings';
 import { z } from 'zod';
 import { statement } from '../../db/statement';
+import { callerCheck } from '../activeSession.sql';
 import { selectBookings } from '../bookings/bookings.sql';
 
 /** A driver sees this only where the name alone is ambiguous. */
@@ -19,9 +20,10 @@ export const namesakeHint = (user: string) => `(
     AND namesake.id <> ${user}.id AND namesake.active LIMIT 1
 ) AS "namesakeHint"`;
 
+/** No row for a rider whose sign-in has ended. */
 export const selectScannedTrip = statement({
   name: 'scanned-trip',
-  params: ['orgId', 'tripId', 'riderId'],
+  params: ['orgId', 'tripId', ...callerCheck.params],
   row: z.object({
     id: idSchema,
     orgId: idSchema,
@@ -39,10 +41,10 @@ export const selectScannedTrip = statement({
     SELECT t.id, t."orgId", t."driverId", t.status, t."qrVersion", t."qrSecret",
       b.id AS "bookingId", b.status AS "bookingStatus", b."checkInMethod",
       rider."fullName", ${namesakeHint('rider')}
-    FROM trips t JOIN users rider ON rider.id = $riderId
-    LEFT JOIN bookings b ON b."tripId" = t.id AND b."riderId" = $riderId
+    FROM trips t JOIN users rider ON rider.id = $callerId
+    LEFT JOIN bookings b ON b."tripId" = t.id AND b."riderId" = $callerId
       AND b."shiftDate" = t."shiftDate" AND b.direction = t.direction AND ${isActiveSql('b')}
-    WHERE t."orgId" = $orgId AND t.id = $tripId`,
+    WHERE t."orgId" = $orgId AND t.id = $tripId AND ${callerCheck.condition}`,
 });
 
 // Ending the trip also updates booked rows, so only one of the two wins. A scan

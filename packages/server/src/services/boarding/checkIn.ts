@@ -6,6 +6,7 @@ import type {
 } from '@shiftline/shared/contracts/boarding';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
 import { conflict } from '../../lib/refusal';
+import { callerCheck } from '../activeSession.sql';
 import type { Caller, Context } from '../context';
 import { markScanned, selectScannedTrip } from './checkIn.sql';
 import { publishAttendance } from './passengers';
@@ -24,8 +25,11 @@ export async function checkIn(
   const { db } = ctx;
   const now = ctx.clock.now();
   const { tripId } = code;
-  const { orgId, id: riderId } = rider;
-  const [trip] = await selectScannedTrip(db, { orgId, tripId, riderId });
+  const [trip] = await selectScannedTrip(db, {
+    tripId,
+    orgId: rider.orgId,
+    ...callerCheck.valuesFor(rider),
+  });
 
   if (!trip) throw conflict('not_booked.scan');
   if (trip.status === 'scheduled') throw conflict('trip_not_started');
@@ -51,7 +55,7 @@ export async function checkIn(
 
   publishAttendance(ctx, trip, {
     bookingId: booking.id,
-    riderId,
+    riderId: rider.id,
     fullName: trip.fullName,
     namesakeHint: trip.namesakeHint,
     stopId: booking.stopId,

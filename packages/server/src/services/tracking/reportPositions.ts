@@ -6,7 +6,7 @@ import { progressOf } from './readProgress';
 import { readForecast } from './routeModels';
 import { claimSharing, isTheBus } from './sharing';
 import { takeFixes } from './takeFixes';
-import { audienceOf, readTrackedTrip, saveTrack } from './trackedTrips';
+import { audienceOf, readTripIfSignedIn, saveTrack } from './trackedTrips';
 import { requireCrew, requireRunning } from './tripGuards';
 
 export async function reportPositions(
@@ -17,7 +17,7 @@ export async function reportPositions(
 ) {
   // A write fails only because another succeeded, so this ends.
   for (;;) {
-    const trip = await readTrackedTrip(ctx, caller, tripId);
+    const trip = await readTripIfSignedIn(ctx, caller, tripId);
     requireCrew(caller, trip);
     requireRunning(trip);
 

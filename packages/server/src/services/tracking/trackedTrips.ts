@@ -3,7 +3,8 @@
 import type { Fix } from '@shiftline/shared/contracts/tracking';
 import { VehiclePositionEntity } from '../../db/entities/VehiclePosition';
 import { found } from '../../lib/refusal';
-import type { Audience, Context, Tenant } from '../context';
+import { callerCheck } from '../activeSession.sql';
+import type { Audience, Caller, Context, Tenant } from '../context';
 import type { Forecast } from './arrivals/forecast';
 import { takeFixes } from './takeFixes';
 import type { Track } from './track';
@@ -20,6 +21,15 @@ export const readTrackedTrip = async (
   { orgId }: Tenant,
   id: string
 ) => found((await sql.selectTrip(db, { orgId, id }))[0], 'trip');
+
+export async function readTripIfSignedIn(
+  { db }: Reader,
+  caller: Caller,
+  id: string
+) {
+  const values = { id, orgId: caller.orgId, ...callerCheck.valuesFor(caller) };
+  return found((await sql.selectTripIfSignedIn(db, values))[0], 'trip');
+}
 
 export const readTrackedTrips = (
   { db }: Reader,

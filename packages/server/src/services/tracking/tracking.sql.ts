@@ -6,6 +6,7 @@ import { tripStatusSchema } from '@shiftline/shared/contracts/trips';
 import { stopsOfTripSql } from '@shiftline/shared/rules/closedStops';
 import { z } from 'zod';
 import { statement } from '../../db/statement';
+import { callerCheck } from '../activeSession.sql';
 import type { PlannedStop } from './arrivals/course';
 import type { Track } from './track';
 
@@ -40,10 +41,14 @@ const trackedTripRow = z.object({
 });
 export type TrackedTrip = z.infer<typeof trackedTripRow>;
 
-const selectTrackedTrips = (name: string, condition: string) =>
+const selectTrackedTrips = <Param extends string = never>(
+  name: string,
+  condition: string,
+  params: readonly Param[] = []
+) =>
   statement({
     name,
-    params: ['orgId', 'id'],
+    params: ['orgId', 'id', ...params],
     row: trackedTripRow,
     text: `SELECT t.id, t."orgId", t."routeId", t."driverId", t.status, t."departAt",
         t."startedAt", k.track, coalesce(k.revision, 0) AS revision,
@@ -63,6 +68,11 @@ const selectTrackedTrips = (name: string, condition: string) =>
   });
 export const selectTrip = selectTrackedTrips('tracked-one', 't.id = $id');
 export const selectTrips = selectTrackedTrips('tracked-all', 't.id = ANY($id)');
+export const selectTripIfSignedIn = selectTrackedTrips(
+  'tracked-if-signed-in',
+  `t.id = $id AND ${callerCheck.condition}`,
+  callerCheck.params
+);
 
 /** By the lock, a report that races End or Take over lands before it or not at all. */
 export const upsertTrack = statement({
