@@ -27,6 +27,7 @@ import { KeepFailedRides } from './migrations/1799366400048-KeepFailedRides';
 import { KeepRelievedPlates } from './migrations/1799366400049-KeepRelievedPlates';
 import { TimeFirstStops } from './migrations/1799366400059-TimeFirstStops';
 import { KeepFormerWaits } from './migrations/1799366400060-KeepFormerWaits';
+import { IndexTripNames } from './migrations/1799366400062-IndexTripNames';
 
 const MIGRATION_LOCK = 5_100_510;
 
@@ -69,6 +70,7 @@ export const createDataSource = (
       KeepRelievedPlates,
       TimeFirstStops,
       KeepFormerWaits,
+      IndexTripNames,
     ],
     // Selects gen_random_uuid(), which PostgreSQL 13 and later have built in.
     uuidExtension: 'pgcrypto',

@@ -20,15 +20,16 @@ export function whereWordsOccur(
 ) {
   const patterns = searchPatterns(search);
   if (patterns.length === 0) return;
+  // The patterns spell out each letter, and a name's collation only slows them.
   builder.andWhere(
-    `concat_ws(' ', ${columns.join(', ')}) ~ ALL (:searchPatterns)`,
+    `concat_ws(' ', ${columns.join(', ')}) COLLATE "C" ~ ALL (:searchPatterns)`,
     { searchPatterns: patterns }
   );
 }
 
 /**
  * Finds the page's ids first. PostgreSQL then leaves out the other columns, and
- * their joins, for all the rows that it sorts and skips.
+ * their joins if those are left joins, for all the rows that it sorts and skips.
  */
 async function readRows<Row>(
   sorted: Builder,

@@ -119,6 +119,10 @@ test('the trip list is filtered by local date, searched, sorted and paged', asyn
   expect(await listed({ status: 'cancelled' })).toEqual([2]);
   expect(await listed({ status: 'not_started' })).toEqual([0]);
   expect(await listed({ search: 'north INES 4821' })).toEqual([2]);
+  // Its driver has other routes too, and each word has to be of the same trip.
+  expect(await listed({ search: 'harbour' })).toEqual([1]);
+  expect(await listed({ search: 'harbour ines' })).toEqual([]);
+  expect(await listed({ search: 'north', sort: 'plate' })).toEqual([0, 2, 3]);
   expect(await listed({ search: '%' })).toEqual([]);
   expect(await listed({ sort: 'routeName' })).toEqual([1, 0, 2, 3]);
   expect(await listed({ sort: 'routeName', pageSize: 2, page: 2 })).toEqual([

@@ -40,6 +40,7 @@ export type TripTerm = (typeof TRIP_TERMS)[number];
 @Index('trips_by_route', ['routeId', 'departAt'])
 @Index('trips_by_driver', ['driverId', 'departAt'])
 @Index('trips_by_vehicle', ['vehicleId', 'departAt'])
+@Index('trips_by_names', ['orgId', 'driverId', 'routeName', 'plate'])
 @Index('trips_one_running', ['driverId'], {
   unique: true,
   where: `status = 'started'`,

@@ -157,7 +157,10 @@ export const normaliseCells = (
   };
 };
 
-const cell = (field: keyof Cells) => `"line"."cells" ->> '${field}'`;
+const SEARCHED = [...PERSON_FIELDS, 'route', 'stop'].map(field => `"${field}"`);
+/** Parses each row's cells once, where `->>` would for every field. */
+const SEARCHED_CELLS = `(SELECT concat_ws(' ', ${SEARCHED.join()})
+  FROM json_to_record(cells) AS cell(${SEARCHED.map(field => `${field} text`).join()}))`;
 
 export async function readRowPage(
   { db }: Context,
@@ -168,8 +171,8 @@ export async function readRowPage(
     selectRows(db, job, query.show),
     query,
     {
-      search: [...PERSON_FIELDS.map(cell), cell('route'), cell('stop')],
-      sort: { row: 'line.id', email: `lower(${cell('email')})` },
+      search: [SEARCHED_CELLS],
+      sort: { row: 'line.id', email: `lower(cells ->> 'email')` },
     }
   );
   return {

@@ -23,13 +23,14 @@ export const UNSEATED = {
 
 export type RequestRow = Omit<ExtraRequest, 'desiredAt'> & { timezone: string };
 
+/** Left joins all, so that a count or a sort can leave out those it doesn't use. */
 export const selectRequests = ({ db }: Context, { orgId }: Tenant) =>
   db
     .createQueryBuilder(ExtraRequestEntity, 'request')
-    .innerJoin('organisations', 'org', 'org.id = request.orgId')
-    .innerJoin('users', 'rider', 'rider.id = request.riderId')
-    .innerJoin('stops', 'stop', 'stop.id = request.stopId')
-    .innerJoin('routes', 'route', 'route.id = stop.routeId')
+    .leftJoin('organisations', 'org', 'org.id = request.orgId')
+    .leftJoin('users', 'rider', 'rider.id = request.riderId')
+    .leftJoin('stops', 'stop', 'stop.id = request.stopId')
+    .leftJoin('routes', 'route', 'route.id = stop.routeId')
     .leftJoin('users', 'manager', 'manager.id = request.managerId')
     .leftJoin('users', 'decider', 'decider.id = request.decidedById')
     .leftJoin('bookings', 'seat', 'seat.id = request.bookingId')

@@ -1,22 +1,23 @@
 // The admin's list of trips, a page at a time.
 //
 // A large site has 200,000 trips a year, too many to sort for every page. So
-// they are first counted in bands, each of one month and one value of the sort
-// column, and only the bands that the page falls into are sorted.
+// they are first counted in bands, each of one value of the sort column, and
+// only the bands that the page falls into are sorted.
 
 import type {
   AdminTrip,
   TripListQuery,
 } from '@shiftline/shared/contracts/admin/trips';
 import type { Page } from '@shiftline/shared/contracts/paging';
-import { addMinutes, addMonths } from '@shiftline/shared/rules/time';
+import { addMinutes, DAY_MS } from '@shiftline/shared/rules/time';
 import {
   dueToStartSql,
   LATE_START_MIN,
 } from '@shiftline/shared/rules/stranded';
-import { searchPatterns } from '@shiftline/shared/rules/search';
+import { searchFor } from '@shiftline/shared/rules/search';
 import {
   And,
+  Any,
   LessThan,
   LessThanOrEqual,
   MoreThanOrEqual,
@@ -30,61 +31,78 @@ import { readOrganisation } from '../organisations/readOrganisation';
 import { idsOf } from '../../lib/collections';
 import { readAdminTrips } from './adminTrips';
 
-const MONTH = `date_trunc('month', trip.departAt AT TIME ZONE interval '0')`;
+const WEEK_MS = 7 * DAY_MS;
+const WEEK = `floor(date_part('epoch', trip.departAt) * 1000 / ${WEEK_MS})`;
+const DRIVER_NAME = '(SELECT "fullName" FROM users WHERE id = trip.driverId)';
+/** The index `trips_by_names` holds these, so no trip is read for them. */
+const NAMES = '"trip"."driverId", "trip"."routeName", "trip"."plate"';
 
-/** An id column sorts by the name that it stands for. */
-const SORTS: Record<
-  TripListQuery['sort'],
-  { column: keyof TripEntity; name?: string }
-> = {
-  departAt: { column: 'orgId' },
-  seatsTaken: { column: 'seatsTaken' },
-  status: { column: 'status' },
+interface Sort {
+  column: keyof TripEntity;
+  /** An id column sorts by the name that it stands for. */
+  name?: string;
+  /** Most trips may share one value, so its band is split into weeks. */
+  byWeek?: true;
+}
+
+const SORTS: Record<TripListQuery['sort'], Sort> = {
+  departAt: { column: 'orgId', byWeek: true },
+  seatsTaken: { column: 'seatsTaken', byWeek: true },
+  status: { column: 'status', byWeek: true },
   routeName: { column: 'routeName' },
-  driverName: { column: 'driverId', name: '"fullName" FROM users' },
+  driverName: { column: 'driverId', name: DRIVER_NAME },
   plate: { column: 'plate' },
 };
 
 interface Band {
   value: unknown;
-  /** YYYY-MM, in UTC. */
-  month: string;
+  /** Counted from 1970. */
+  week?: number;
   size: number;
 }
 
-/** Many trips share a few names, so the words are looked for in those. */
+type Names = Pick<TripEntity, 'driverId' | 'routeName' | 'plate'> & {
+  driverName: string;
+};
+
+/** Many trips share their driver, route and bus, so each such set is searched once. */
 async function whereNamesMatch(
   trips: SelectQueryBuilder<TripEntity>,
-  orgId: string,
   search: string
 ) {
-  const patterns = searchPatterns(search);
-  if (patterns.length === 0) return;
-  const pairs = await trips
+  const sets = await trips
     .clone()
-    .select('DISTINCT "routeName", plate')
-    .getRawMany<Pick<TripEntity, 'routeName' | 'plate'>>();
-  const names = [
-    ...new Set(pairs.flatMap(({ routeName, plate }) => [routeName, plate])),
-  ];
+    .select(NAMES)
+    .addSelect(DRIVER_NAME, 'driverName')
+    .groupBy(NAMES)
+    .getRawMany<Names>();
+  const isFound = searchFor(search);
+  const found = new Set(
+    sets.filter(set => isFound(set.routeName, set.plate, set.driverName))
+  );
+  if (found.size === sets.length) return;
 
-  for (const [index, pattern] of patterns.entries()) {
-    const word = new RegExp(pattern, 'u');
-    trips.andWhere(
-      `(trip.routeName = ANY(:names${index}) OR trip.plate = ANY(:names${index}) OR trip.driverId IN (
-        SELECT id FROM users WHERE "orgId" = :orgId AND role = 'driver' AND "fullName" ~ :word${index}))`,
-      {
-        orgId,
-        [`word${index}`]: pattern,
-        [`names${index}`]: names.filter(name => word.test(name)),
-      }
-    );
-  }
+  // By driver first, because PostgreSQL can tell how many trips that leaves.
+  const driverIds = new Set([...found].map(({ driverId }) => driverId));
+  trips.andWhere({ driverId: Any([...driverIds]) });
+  const others = sets.filter(
+    set => driverIds.has(set.driverId) && !found.has(set)
+  );
+  if (others.length === 0) return;
+  trips.andWhere(
+    `(${NAMES}) NOT IN (SELECT * FROM unnest(
+      CAST(:drivers AS uuid[]), CAST(:routes AS text[]), CAST(:plates AS text[])))`,
+    {
+      drivers: others.map(({ driverId }) => driverId),
+      routes: others.map(({ routeName }) => routeName),
+      plates: others.map(({ plate }) => plate),
+    }
+  );
 }
 
 async function selectTrips(ctx: Context, caller: Caller, query: TripListQuery) {
   const { id: orgId, timezone } = await readOrganisation(ctx, caller);
-  const { routeId, driverId, vehicleId, status, search = '' } = query;
+  const { routeId, driverId, vehicleId, status, search } = query;
   const trips = ctx.db.createQueryBuilder(TripEntity, 'trip');
   whereGiven(trips, { orgId, routeId, driverId, vehicleId });
   whereDatesAre(trips, 'trip.departAt', query, timezone);
@@ -96,7 +114,7 @@ async function selectTrips(ctx: Context, caller: Caller, query: TripListQuery) {
       .andWhere(`${dueToStartSql('trip')} <= :dueBy`, { dueBy });
   else whereGiven(trips, { status });
 
-  await whereNamesMatch(trips, orgId, search);
+  if (search) await whereNamesMatch(trips, search);
   return trips;
 }
 
@@ -119,22 +137,23 @@ export async function listAdminTrips(
   caller: Caller,
   query: TripListQuery
 ): Promise<Page<AdminTrip>> {
-  const { column, name } = SORTS[query.sort];
+  const { column, name, byWeek } = SORTS[query.sort];
   const direction = query.order === 'asc' ? 'ASC' : 'DESC';
   const sorted = await selectTrips(ctx, caller, query);
-  if (name)
-    sorted.orderBy(`(SELECT ${name} WHERE id = trip.${column})`, direction);
+  if (name) sorted.orderBy(name, direction);
   sorted.addOrderBy(`trip.${column}`, direction);
 
-  const bands = await sorted
+  const counted = sorted
     .clone()
     .select(`trip.${column}`, 'value')
-    .addSelect(`to_char(${MONTH}, 'YYYY-MM')`, 'month')
     .addSelect('count(*)', 'size')
-    .groupBy(`trip.${column}`)
-    .addGroupBy(MONTH)
-    .addOrderBy('month', direction)
-    .getRawMany<Band>();
+    .groupBy(`trip.${column}`);
+  if (byWeek)
+    counted
+      .addSelect(WEEK, 'week')
+      .addGroupBy('week')
+      .addOrderBy('week', direction);
+  const bands = await counted.getRawMany<Band>();
   const { holding, skip, total } = locatePage(bands, query);
   if (holding.length === 0) return { items: [], total };
 
@@ -142,12 +161,14 @@ export async function listAdminTrips(
     .leftJoin(RouteEntity, 'route', 'route.id = trip.routeId')
     .select('trip.id', 'id')
     .andWhere(
-      holding.map(({ value, month }) => ({
+      holding.map(({ value, week }) => ({
         [column]: value,
-        departAt: And(
-          MoreThanOrEqual(new Date(month)),
-          LessThan(new Date(addMonths(month, 1)))
-        ),
+        ...(week !== undefined && {
+          departAt: And(
+            MoreThanOrEqual(new Date(week * WEEK_MS)),
+            LessThan(new Date((week + 1) * WEEK_MS))
+          ),
+        }),
       }))
     )
     .addOrderBy('trip.departAt', direction)
