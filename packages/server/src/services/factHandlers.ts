@@ -54,8 +54,7 @@ import { forgetChangedRoads, placeBusesAgain } from './tracking/routeModels';
 import { awaitTakeOver } from './tracking/sharing';
 import { endWaitsOfSeated, fillFreeSeats } from './waitlist/fillSeats';
 import { endWaitsOfRiders, moveWaitStops } from './waitlist/followChanges';
-import { offerAddedBuses } from './waitlist/offerAddedBuses';
-import { notifyOfNoSeat } from './waitlist/writeWaits';
+import { notifyOfNoSeat, offerAddedBuses } from './waitlist/waitNotices';
 
 export const factHandlers: FactHandlers = {
   calendarChanged: [applyAllTimetables],

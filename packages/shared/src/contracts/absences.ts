@@ -1,18 +1,14 @@
 // Days on which a rider is away. No reason is asked for or stored.
 
 import { z } from 'zod';
-import { fault } from '../words/fault';
 import { bookingSchema } from './bookings';
 import { adminEndpoint, endpoint, RIDERS } from './endpoint';
-import { dateSchema, idSchema, listOf } from './fields';
+import { dateSchema, datesInOrder, idSchema, listOf } from './fields';
 
 /** Shift dates, both included. */
 export const awayDatesSchema = z
   .object({ fromDate: dateSchema, untilDate: dateSchema })
-  .refine(({ fromDate, untilDate }) => fromDate <= untilDate, {
-    path: ['untilDate'],
-    error: fault('untilTooEarly'),
-  });
+  .check(datesInOrder);
 export type AwayDates = z.infer<typeof awayDatesSchema>;
 
 const absenceSchema = z.object({

@@ -36,6 +36,14 @@ export const dateSchema = z.iso
 /** The latest that `dateSchema` takes. People type it to mean "no end". */
 export const LAST_DATE = '2099-12-31';
 
+export const datesInOrder = z.refine<{
+  fromDate: string;
+  untilDate: string | null;
+}>(({ fromDate, untilDate }) => untilDate === null || fromDate <= untilDate, {
+  path: ['untilDate'],
+  error: fault('untilTooEarly'),
+});
+
 export const monthSchema = z
   .string()
   .regex(/^20\d\d-(0[1-9]|1[0-2])$/, fault('month'));

@@ -5,10 +5,11 @@ import type { Leg } from '../contracts/week';
 import { shiftSpan, tripsServing } from './shifts';
 import {
   addDays,
+  clockOf,
   DAY_MIN,
-  formatInZone,
   instantAt,
   MINUTE_MS,
+  wallClockMs,
   type Time,
 } from './time';
 import {
@@ -42,13 +43,7 @@ export interface Line<Trip extends Leg = Leg> {
 }
 
 export const minuteOn = (date: string, time: Time, timezone: string) =>
-  (Date.parse(formatInZone(time, timezone, 'YYYY-MM-DDTHH:mm[Z]')) -
-    Date.parse(date)) /
-  MINUTE_MS;
-
-/** "06:15" */
-export const clockOf = (minute: number) =>
-  new Date(minute * MINUTE_MS).toISOString().slice(11, 16);
+  (wallClockMs(time, timezone) - Date.parse(date)) / MINUTE_MS;
 
 export const instantOn = (date: string, minute: number, timezone: string) =>
   instantAt(

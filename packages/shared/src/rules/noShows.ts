@@ -4,7 +4,8 @@ import type { Booking, BookingStatus } from '../contracts/bookings';
 import { minutesBehind } from './progress';
 import { millis, SECOND_MS, type Time } from './time';
 
-const EARLY_BEYOND_S = 60;
+/** A bus that is more than this ahead of its printed time is early. */
+export const EARLY_BEYOND_S = 60;
 
 interface Pickup {
   pickupAt: Time;

@@ -5,7 +5,7 @@ import type { LineRoute } from '../contracts/admin/timetables';
 import { directionSchema, type Direction } from '../contracts/fields';
 import type { Hours } from '../contracts/shifts';
 import { endsNextDay, SERVES_WITHIN_MIN } from './shifts';
-import { DAY_MIN, includesDate, MINUTE_MS, minuteOfDay } from './time';
+import { clockOf, DAY_MIN, includesDate, minuteOfDay } from './time';
 import { edgesOf } from './timetables';
 
 type Run = Pick<LineRoute, 'direction' | 'runMin'>;
@@ -16,8 +16,6 @@ const SHIFT_MIN = { shortest: 4 * 60, usual: 8 * 60, longest: 13 * 60 };
 
 const modulo = (value: number, size: number) => ((value % size) + size) % size;
 const roundDown = (value: number, step: number) => value - modulo(value, step);
-const clockTimeOf = (minute: number) =>
-  new Date(minute * MINUTE_MS).toISOString().slice(11, 16);
 const distinct = <Item>(items: Item[]) => [...new Set(items)].sort();
 
 /** Monday is 1. */
@@ -46,7 +44,7 @@ export function daysAfterShiftStart(
 
 export function suggestDeparture(route: Run, hours: Hours): string {
   const wait = route.direction === 'to_work' ? -USUAL_WAIT_MIN : USUAL_WAIT_MIN;
-  return clockTimeOf(roundDown(departureLimit(route, hours) + wait, 5));
+  return clockOf(roundDown(departureLimit(route, hours) + wait, 5));
 }
 
 export interface LegCoverage {
@@ -173,8 +171,8 @@ export function impliedShifts(routes: readonly LineRoute[]): Hours[] {
         .sort((a, b) => offUsual(a) - offUsual(b))
         .slice(0, 1)
         .map(length => ({
-          startTime: clockTimeOf(start),
-          endTime: clockTimeOf(start + length),
+          startTime: clockOf(start),
+          endTime: clockOf(start + length),
         }))
     );
 }

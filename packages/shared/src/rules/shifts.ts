@@ -96,7 +96,7 @@ export function shiftServedBy<Shift extends Hours>(
 export const nameHours = ({ startTime, endTime }: Hours) =>
   `${startTime}–${endTime}`;
 
-export type PartOfDay = 'early' | 'day' | 'late' | 'night';
+type PartOfDay = 'early' | 'day' | 'late' | 'night';
 
 /** Decides a shift's icon and colour. */
 export function partOfDay({ startTime }: Pick<Hours, 'startTime'>): PartOfDay {

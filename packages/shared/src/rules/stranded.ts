@@ -85,7 +85,7 @@ export const canStillPickUp = (trip: TripState, pickupAt: Time, now: Time) =>
 /** When another trip of the seat's route is due at the seat's stop. */
 export const pickupOn = (
   trip: { departAt: Time },
-  seat: Pick<Booking, 'departAt' | 'pickupAt'>
+  seat: Record<'departAt' | 'pickupAt', Time>
 ): Date =>
   new Date(
     millis(trip.departAt) + millis(seat.pickupAt) - millis(seat.departAt)

@@ -40,6 +40,14 @@ export const localTime = (time: Time, timezone: string): string =>
 export const minuteOfDay = (clockTime: string): number =>
   Number(clockTime.slice(0, 2)) * 60 + Number(clockTime.slice(3));
 
+/** "06:15" for 375, and for that minute of any other day. */
+export const clockOf = (minute: number): string =>
+  new Date(minute * MINUTE_MS).toISOString().slice(11, 16);
+
+/** What the zone's clocks show, to the minute, counted as if it were UTC. */
+export const wallClockMs = (time: Time, timezone: string): number =>
+  Date.parse(formatInZone(time, timezone, 'YYYY-MM-DDTHH:mm[Z]'));
+
 /** A time that summer time skips moves forward; a repeated one is the first. */
 export const instantAt = (
   date: string,

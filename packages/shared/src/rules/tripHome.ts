@@ -22,16 +22,17 @@ interface RiderTrips {
   bookings: readonly Booking[];
 }
 
-type Leg = Pick<Trip, 'direction' | 'departAt' | 'finishAt'>;
+type TripTimes = Pick<Trip, 'direction' | 'departAt' | 'finishAt'>;
 
-const returnsFrom = (out: Leg) => (back: Leg) =>
+const returnsFrom = (out: TripTimes) => (back: TripTimes) =>
   back.direction === 'to_home' &&
   stayBetween(out, back) >= SHORTEST_STAY_MS &&
   stayBetween(out, back) <= LONGEST_STAY_MS;
 
 /** The median stay after this same departure. Overtime requests don't count. */
-function usualStay(outbound: Leg, { bookings, settings }: RiderTrips) {
-  const clockTime = (leg: Leg) => localTime(leg.departAt, settings.timezone);
+function usualStay(outbound: TripTimes, { bookings, settings }: RiderTrips) {
+  const clockTime = (leg: TripTimes) =>
+    localTime(leg.departAt, settings.timezone);
   const rides = bookings.filter(
     booking => isActive(booking) && booking.source !== 'request'
   );
@@ -50,7 +51,7 @@ function usualStay(outbound: Leg, { bookings, settings }: RiderTrips) {
  * is never offered in its place.
  */
 export function suggestTripHome(
-  outbound: Leg,
+  outbound: TripTimes,
   rider: RiderTrips
 ): Trip | undefined {
   const { now, settings, trips, bookings } = rider;

@@ -9,7 +9,7 @@ import { boardingStops, defaultStops } from './stops';
 import { localDate, localTime, type Time } from './time';
 import { availabilityOf } from './trips';
 
-interface RiderWeek {
+interface UsualWeekFacts {
   now: Time;
   settings: Pick<Organisation, 'timezone' | 'bookingCutoffMin'>;
   routes: readonly Route[];
@@ -45,7 +45,7 @@ export function proposeUsualWeek({
   homeStop,
   trips,
   bookings,
-}: RiderWeek): UsualTrip[] {
+}: UsualWeekFacts): UsualTrip[] {
   const { rideFor } = habitsOf(bookings, localDate(now, settings.timezone));
   // A cancelled seat isn't proposed again, unless it went with its trip or an absence.
   const decided = new Set(

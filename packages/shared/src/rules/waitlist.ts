@@ -40,7 +40,7 @@ export function isLateWaitEnd(direction: Direction, pickupAt: Time, end: Time) {
 
 /** Whether the rider could book the trip, or switch to it, if it weren't full. */
 export function canWaitFor(
-  trip: Departure & Pick<Trip, 'id' | 'status' | 'seatsLeft'>,
+  trip: TripTime & Pick<Trip, 'id' | 'status' | 'seatsLeft'>,
   bookings: readonly Booking[],
   settings: Organisation,
   now: Time
@@ -52,11 +52,11 @@ export function canWaitFor(
   );
 }
 
-type Departure = Pick<Trip, 'direction' | 'shiftDate'> & { departAt: Time };
-type Bus = Departure & Pick<Trip, 'id' | 'routeId'> & { finishAt: Time };
+type TripTime = Pick<Trip, 'direction' | 'shiftDate'> & { departAt: Time };
+type Bus = TripTime & Pick<Trip, 'id' | 'routeId'> & { finishAt: Time };
 
 /** Whether one bus can stand in for another, going by their times alone. */
-export const leavesAround = (a: Departure, b: Departure) =>
+export const leavesAround = (a: TripTime, b: TripTime) =>
   a.direction === b.direction &&
   a.shiftDate === b.shiftDate &&
   Math.abs(millis(a.departAt) - millis(b.departAt)) <=

@@ -36,7 +36,7 @@ const GAPS = [
   // Another day's seat is their one for that direction and shift date.
   'clash',
 ] as const;
-export type LegGap = (typeof GAPS)[number];
+type LegGap = (typeof GAPS)[number];
 
 export interface LegPlan {
   direction: Direction;

@@ -1,7 +1,6 @@
 // What each notification says, the same in the tray, the inbox and mail. Dates
 // are spelled out, since "tomorrow" is wrong by the time it is read.
 
-import type { AwayDates } from '../contracts/absences';
 import type {
   Notice,
   ProblemNews,
@@ -29,9 +28,6 @@ export const dateAndTime = (instant: Time, timezone: string) =>
     date: { date: localDate(instant, timezone) },
     time: localTime(instant, timezone),
   });
-
-export const awayPhrase = (away: AwayDates) =>
-  phrase('notices.away.dates', { dates: daysPhrase(away) });
 
 const quoted = (text: string) => phrase('notices.quoted', { text });
 
@@ -129,7 +125,7 @@ function requestNewsText(news: RequestNews, timezone: string) {
   ]);
 }
 
-export const noSeatPhrases = (wait: WaitNews, timezone: string) =>
+const noSeatPhrases = (wait: WaitNews, timezone: string) =>
   text(phrase('notices.wait.noSeat'), [
     rideLine(wait, timezone),
     laterLine('also', wait.laterPickups, timezone),
@@ -137,7 +133,7 @@ export const noSeatPhrases = (wait: WaitNews, timezone: string) =>
     phrase(wait.bookingId ? 'notices.wait.seatKept' : 'notices.findAnother'),
   ]);
 
-export const addedBusPhrases = (bus: WaitedRides, timezone: string) =>
+const addedBusPhrases = (bus: WaitedRides, timezone: string) =>
   text(phrase('notices.wait.addedBus'), [
     rideLine(bus, timezone),
     laterLine('also', bus.laterPickups, timezone),
@@ -155,7 +151,7 @@ export function noticePhrases({ kind, payload }: Notice, timezone: string) {
 
   if ('away' in payload && payload.away)
     return text(phrase('notices.away.title'), [
-      awayPhrase(payload.away),
+      phrase('notices.away.dates', { dates: daysPhrase(payload.away) }),
       kind === 'trip_cancelled' &&
         phrase('notices.away.released', {
           count: payload.laterPickups.length + 1,

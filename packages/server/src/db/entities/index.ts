@@ -1,3 +1,5 @@
+// Every entity, for the data source.
+
 import { AbsenceEntity } from './Absence';
 import { ActivityEntity } from './Activity';
 import { BookingEntity } from './Booking';

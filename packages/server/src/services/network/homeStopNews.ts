@@ -10,7 +10,7 @@ import { UserEntity } from '../../db/entities/User';
 import { WaitEntity } from '../../db/entities/Wait';
 import { addToGroup, idsOf } from '../../lib/collections';
 import type { Context, Tenant, Tx } from '../context';
-import { announcementText, notify } from '../notifications/notify';
+import { announcementTo, notify } from '../notifications/notify';
 import { readOrganisation } from '../organisations/readOrganisation';
 import { findStop, readRoutePairs } from './readRoutes';
 
@@ -67,13 +67,8 @@ export async function notifyOfHomeStops(
   const { timezone } = await readOrganisation(tx, tenant);
   const notices = people
     .filter(({ userId }) => !toldOtherwise.has(userId))
-    .map(({ userId, news }) => {
-      const details = { homeStop: news, tripId: null };
-      const payload = {
-        ...details,
-        message: announcementText(details, timezone),
-      };
-      return { userId, kind: 'announcement', payload } as const;
-    });
+    .map(({ userId, news }) =>
+      announcementTo(userId, { homeStop: news, tripId: null }, timezone)
+    );
   await notify(tx, tenant, notices);
 }

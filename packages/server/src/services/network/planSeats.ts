@@ -33,7 +33,7 @@ export const SEAT_COLUMNS = [
 
 export type ComingSeat = Pick<BookingEntity, (typeof SEAT_COLUMNS)[number]>;
 
-export interface TripStops extends HasClosedStops {
+interface TripStops extends HasClosedStops {
   departAt: Date;
   /** The route's, closed ones included. */
   stops: Stop[];
@@ -52,7 +52,7 @@ export interface SeatPlan {
   changes?: TripChange[];
 }
 
-export const hasMoved = (old: Stop | undefined, next: Stop) =>
+const pinHasMoved = (old: Stop | undefined, next: Stop) =>
   old !== undefined && (old.lat !== next.lat || old.lng !== next.lng);
 
 function endsBefore(seat: ComingSeat, { servedBefore }: TripStops) {
@@ -120,10 +120,10 @@ export function planSeat(seat: ComingSeat, trip: TripStops): SeatPlan {
 
   const changes = seatDifferences(seat, next);
   const isSameStop = !isOnBoard && pickup.name === seat.stopName;
-  if (isSameStop && hasMoved(before.pickup, pickup))
+  if (isSameStop && pinHasMoved(before.pickup, pickup))
     changes.push({ field: 'place', from: null, to: null });
   const arrivalChanged =
-    hasMoved(before.end, end) ||
+    pinHasMoved(before.end, end) ||
     (!isOnBoard && millis(seat.arriveAt) !== millis(next.arriveAt));
 
   return {

@@ -33,6 +33,16 @@ export function announcementText(
   return `${title}\n${body}`;
 }
 
+export const announcementTo = (
+  userId: string,
+  details: AnnouncementDetails,
+  timezone: string
+): AddressedNotice => ({
+  userId,
+  kind: 'announcement',
+  payload: { ...details, message: announcementText(details, timezone) },
+});
+
 export async function notify(
   tx: Tx,
   { orgId }: Tenant,

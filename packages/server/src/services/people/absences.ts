@@ -7,8 +7,6 @@ import type {
 import { seatsDuring } from '@shiftline/shared/rules/absences';
 import { canGiveUp } from '@shiftline/shared/rules/bookingOptions';
 import { datesPhrase } from '@shiftline/shared/rules/names';
-import { awayPhrase } from '@shiftline/shared/words/noticeText';
-import { word } from '@shiftline/shared/words/word';
 import { Between, MoreThanOrEqual } from 'typeorm';
 import { AbsenceEntity } from '../../db/entities/Absence';
 import { BookingEntity } from '../../db/entities/Booking';
@@ -22,7 +20,7 @@ import { listComingSeats, readBookings } from '../bookings/readBookings';
 import { releaseBookings } from '../bookings/releaseBookings';
 import type { Caller, Context, Tx } from '../context';
 import type { Facts } from '../facts';
-import { notify } from '../notifications/notify';
+import { announcementTo, notify } from '../notifications/notify';
 import { readOrganisation } from '../organisations/readOrganisation';
 import { transactional } from '../transactional';
 import { readUser } from './readUsers';
@@ -62,8 +60,10 @@ async function notifyRider(
     seats.map(({ tripId, bookingId }) => ({ ...news, tripId, bookingId }))
   );
   if (seats.length > 0) return;
-  const payload = { message: word(awayPhrase(away)), tripId: null, away };
-  await notify(tx, { orgId }, [{ userId, kind: 'announcement', payload }]);
+  const { timezone } = await readOrganisation(tx, { orgId });
+  await notify(tx, { orgId }, [
+    announcementTo(userId, { tripId: null, away }, timezone),
+  ]);
 }
 
 /** Read back, so that the repeat of a call whose reply was lost says the same. */

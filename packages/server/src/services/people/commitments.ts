@@ -55,8 +55,7 @@ export async function readCommitments(
     selectSeats(ctx, caller, [id]).getRawMany<HeldSeat>(),
     readOpenRequests(ctx, caller, [id]),
     selectPlannedTrips(ctx, caller)
-      .innerJoin('vehicles', 'vehicle', 'vehicle.id = trip.vehicleId')
-      .addSelect('vehicle.plate', 'plate')
+      .addSelect('trip.plate', 'plate')
       .addSelect('trip.seatsTaken', 'seatsTaken')
       .andWhere({ driverId: id })
       .getRawMany<Commitments['trips'][number]>(),

@@ -11,9 +11,9 @@ import {
 import type { Page } from '@shiftline/shared/contracts/paging';
 import { minutesBehind } from '@shiftline/shared/rules/progress';
 import {
-  formatInZone,
   MINUTE_MS,
   spanOfDates,
+  wallClockMs,
 } from '@shiftline/shared/rules/time';
 import { RouteEntity } from '../../db/entities/Route';
 import { batchesOf } from '../../lib/batches';
@@ -27,7 +27,7 @@ import {
   type TripResult,
 } from './results.sql';
 
-export interface TripsOfRange {
+interface TripsOfRange {
   batches(size: number): AsyncIterable<TripResult[]>;
   /** The organisation's clock time, in a Date's UTC fields. */
   onLocalClock(time: Date): Date;
@@ -37,10 +37,7 @@ export interface TripsOfRange {
 const QUARTER_MS = 15 * MINUTE_MS;
 
 function localClock(timezone: string) {
-  const offsetAt = memoize(
-    (ms: number) =>
-      Date.parse(formatInZone(ms, timezone, 'YYYY-MM-DDTHH:mm[Z]')) - ms
-  );
+  const offsetAt = memoize((ms: number) => wallClockMs(ms, timezone) - ms);
   return (time: Date) => {
     const ms = time.getTime();
     return new Date(ms + offsetAt(ms - (ms % QUARTER_MS)));

@@ -9,7 +9,7 @@ import { dateAndTime } from '@shiftline/shared/words/noticeText';
 import { joined, phrase } from '@shiftline/shared/words/phrase';
 import { idsOf } from '../../lib/collections';
 import type { Tenant, Tx } from '../context';
-import { announcementText, notify } from '../notifications/notify';
+import { announcementTo, notify } from '../notifications/notify';
 import { readOrganisation } from '../organisations/readOrganisation';
 import { mailDesk } from '../problems/dutyMail';
 import { toRequestFacts } from './readRequests';
@@ -29,11 +29,7 @@ export async function notifyRequesters(
       tripId: null,
       request: { ...toRequestFacts(request), event, seatPickupAt },
     };
-    const payload = {
-      ...details,
-      message: announcementText(details, timezone),
-    };
-    return { userId: request.riderId, kind: 'announcement', payload } as const;
+    return announcementTo(request.riderId, details, timezone);
   });
   await notify(tx, tenant, notices);
 }

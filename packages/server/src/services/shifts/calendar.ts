@@ -34,7 +34,7 @@ export interface Calendar extends Pick<
   shifts: Shift[];
 }
 
-interface Run {
+interface PlannedTrip {
   routeId: string;
   direction: Direction;
   shiftDate: string;
@@ -52,7 +52,10 @@ export const horizonOf = ({
 export const SHIFT_WITHIN_DAYS = 2;
 
 /** Of each shift that a trip serves, whether it is closed. Empty far from any closure. */
-export function closedShiftsOf(trip: Run, calendar: Calendar): boolean[] {
+export function closedShiftsOf(
+  trip: PlannedTrip,
+  calendar: Calendar
+): boolean[] {
   const closures = closuresOfLine(trip, calendar).filter(
     ({ shiftIds, fromDate, untilDate }) =>
       shiftIds.length > 0 &&
@@ -70,13 +73,13 @@ export function closedShiftsOf(trip: Run, calendar: Calendar): boolean[] {
     );
 }
 
-const closuresOfLine = ({ routeId }: Run, { closures }: Calendar) =>
+const closuresOfLine = ({ routeId }: PlannedTrip, { closures }: Calendar) =>
   closures.filter(
     ({ routeIds }) => routeIds.length === 0 || routeIds.includes(routeId)
   );
 
 /** A bus that a closed shift shares with a working one keeps running. */
-export function isClosed(trip: Run, calendar: Calendar): boolean {
+export function isClosed(trip: PlannedTrip, calendar: Calendar): boolean {
   const isDayClosed = closuresOfLine(trip, calendar).some(
     closure =>
       closure.shiftIds.length === 0 && includesDate(closure, trip.shiftDate)

@@ -39,7 +39,10 @@ async function readCandidates(
   ).map(({ id, fullName }) => ({ id, name: fullName, capacity: null }));
 }
 
-type Run = Pick<TripEntity, 'driverId' | 'vehicleId' | 'departAt' | 'finishAt'>;
+type CrewedTrip = Pick<
+  TripEntity,
+  'driverId' | 'vehicleId' | 'departAt' | 'finishAt'
+>;
 
 export async function readCoverOptions(
   ctx: Context,
@@ -68,7 +71,7 @@ export async function readCoverOptions(
       status: In(['scheduled', 'started']),
       departAt: Between(start, end),
     })
-    .getRawMany<Run>();
+    .getRawMany<CrewedTrip>();
   const firstUnmade = [first, addDays(horizonOf(calendar), 1)].sort()[1];
   const unmade = draftsOf(all, calendar, firstUnmade, last);
 

@@ -36,7 +36,7 @@ const DAYS_OF_RUNS = 56;
 const DAYS_OF_RIDERS = 28;
 const OFTEN_LATE_SHARE = 0.25;
 
-interface Run {
+interface MeasuredRun {
   departAt: Date;
   /** Seconds after that, by the id of each stop where the bus was seen. */
   arrivals: Record<string, number>;
@@ -64,7 +64,7 @@ async function readRuns({ db, clock }: Context, routeId: string) {
     .andWhere('visit.seq > 1 AND visit.arrivedAt IS NOT NULL')
     .groupBy('trip.id')
     .orderBy('trip.departAt')
-    .getRawMany<Run>();
+    .getRawMany<MeasuredRun>();
 }
 
 async function readRiderCounts({ db, clock }: Context, route: Route) {
@@ -85,7 +85,7 @@ async function readRiderCounts({ db, clock }: Context, route: Route) {
   });
 }
 
-const arrivalsByStop = ({ stops }: Route, runs: readonly Run[] = []) =>
+const arrivalsByStop = ({ stops }: Route, runs: readonly MeasuredRun[] = []) =>
   stops.map(({ id }) => runs.flatMap(({ arrivals }) => arrivals[id] ?? []));
 
 function shiftOf(
@@ -118,7 +118,7 @@ async function readDepartures(
   ctx: Context,
   caller: Caller,
   route: Route,
-  runs: Run[]
+  runs: MeasuredRun[]
 ): Promise<MeasuredTimes['departures']> {
   const { timezone } = await readOrganisation(ctx, caller);
   const shifts = await readShifts(ctx, caller);

@@ -23,7 +23,8 @@ import {
   selectWaits,
   type OpenWait,
 } from './readWaits';
-import { endWaits, leaveLists, recordNoSeat } from './writeWaits';
+import { recordNoSeat } from './waitNotices';
+import { endWaits, leaveLists } from './writeWaits';
 
 const TRIPS_PER_SWEEP = 20;
 

@@ -10,7 +10,8 @@ import { lockTrips } from '../bookings/lockTrips';
 import type { Handler } from '../context';
 import { selectComingTrips } from '../network/comingWork';
 import { readOpenWaits, selectOpenWaits, type OpenWait } from './readWaits';
-import { leaveLists, recordNoSeat } from './writeWaits';
+import { recordNoSeat } from './waitNotices';
+import { leaveLists } from './writeWaits';
 
 const IS_AWAY = `EXISTS (SELECT FROM absences WHERE "userId" = w."riderId"
   AND t."shiftDate" BETWEEN "fromDate" AND "untilDate")`;

@@ -5,14 +5,11 @@ import { adminEndpoint } from '../endpoint';
 import {
   clockTimeSchema,
   dateSchema,
+  datesInOrder,
   directionSchema,
   idSchema,
 } from '../fields';
-import {
-  DATES_OUT_OF_ORDER,
-  datesInOrder,
-  scheduleEffectSchema,
-} from './timetables';
+import { scheduleEffectSchema } from './timetables';
 
 /** How many of a cover's days are searched for clashes. */
 export const CLASHES_WITHIN_DAYS = 28;
@@ -28,7 +25,7 @@ export const coverNeedSchema = z
     /** The timetables and single trips that stay as they are. */
     exceptIds: z.array(idSchema).max(MAX_EXCEPTIONS).default([]),
   })
-  .refine(datesInOrder, DATES_OUT_OF_ORDER);
+  .check(datesInOrder);
 export type CoverNeed = z.infer<typeof coverNeedSchema>;
 
 export const coverSchema = coverNeedSchema.safeExtend({

@@ -6,6 +6,7 @@ import { closedStopSchema } from '../closedStops';
 import { adminEndpoint } from '../endpoint';
 import {
   dateSchema,
+  datesInOrder,
   directionSchema,
   idSchema,
   latSchema,
@@ -33,10 +34,7 @@ export const stopClosureInputSchema = z
     fromDate: dateSchema,
     untilDate: dateSchema,
   })
-  .refine(({ fromDate, untilDate }) => fromDate <= untilDate, {
-    path: ['untilDate'],
-    error: fault('untilTooEarly'),
-  })
+  .check(datesInOrder)
   .refine(input => !input.replacementStopId !== !input.meetingPoint, {
     path: ['replacementStopId'],
     error: fault('replacementOrMeetingPoint'),

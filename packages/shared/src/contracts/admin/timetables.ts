@@ -6,6 +6,7 @@ import { adminEndpoint } from '../endpoint';
 import {
   clockTimeSchema,
   dateSchema,
+  datesInOrder,
   directionSchema,
   idSchema,
   instantSchema,
@@ -16,15 +17,6 @@ import { pageOf, pageQuery } from '../paging';
 import { IDEMPOTENCY_KEY } from './idempotency';
 import { reviewSchema } from './review';
 import { overlapSchema } from './trips';
-
-export const datesInOrder = (dates: {
-  fromDate: string;
-  untilDate: string | null;
-}) => dates.untilDate === null || dates.fromDate <= dates.untilDate;
-export const DATES_OUT_OF_ORDER = {
-  path: ['untilDate'],
-  error: fault('untilTooEarly'),
-};
 
 export const timetableFieldsSchema = z
   .object({
@@ -43,7 +35,7 @@ export const timetableFieldsSchema = z
     /** The shift date less the date of departure. Null follows the settings. */
     shiftOffsetDays: z.number().int().min(-1).max(1).nullable().default(null),
   })
-  .refine(datesInOrder, DATES_OUT_OF_ORDER);
+  .check(datesInOrder);
 export type TimetableFields = z.infer<typeof timetableFieldsSchema>;
 
 /** What can change from a date: all but the route. */
@@ -133,7 +125,7 @@ export const closureFieldsSchema = z
     /** Only the buses of these shifts, by the day on which the shift starts. */
     shiftIds: z.array(idSchema).max(100).optional(),
   })
-  .refine(datesInOrder, DATES_OUT_OF_ORDER);
+  .check(datesInOrder);
 export type ClosureFields = z.infer<typeof closureFieldsSchema>;
 
 const closureSchema = z.object({

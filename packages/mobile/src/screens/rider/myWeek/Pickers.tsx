@@ -1,9 +1,9 @@
 // My week's choices of a shift, and of a departure.
 
+import { clockOf } from '@shiftline/shared/rules/time';
 import { useTranslation } from 'react-i18next';
 import type { Direction } from '@shiftline/shared/contracts/fields';
 import {
-  clockOf,
   patternKey,
   type DayPattern,
   type Wanted,

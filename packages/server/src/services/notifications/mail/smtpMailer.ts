@@ -3,6 +3,7 @@
 import { randomUUID } from 'node:crypto';
 import { createTransport } from 'nodemailer';
 import type { Settings } from '../../../config/settings';
+import { keyedQueue } from '../../../lib/keyedQueue';
 import type { Mailer } from '../../context';
 
 /** The most that Microsoft 365 allows. */
@@ -38,18 +39,12 @@ export function createSmtpMailer({
     { from: MAIL_FROM, headers: { 'Auto-Submitted': 'auto-generated' } }
   );
   // One mail at a time to an address, so that an older code can't arrive last.
-  const underWay = new Map<string, Promise<unknown>>();
+  const inOrder = keyedQueue();
 
   return {
     id: randomUUID(),
     async send(mail) {
-      const sending = Promise.allSettled([underWay.get(mail.to)]).then(() =>
-        transport.sendMail({ ...mail })
-      );
-      underWay.set(mail.to, sending);
-      await sending.finally(() => {
-        if (underWay.get(mail.to) === sending) underWay.delete(mail.to);
-      });
+      await inOrder(mail.to, () => transport.sendMail({ ...mail }));
     },
     close: () => transport.close(),
   };

@@ -1,8 +1,9 @@
 // Signs and checks the short-lived token that every call carries.
 
-import { subtle, type webcrypto } from 'node:crypto';
+import { subtle } from 'node:crypto';
 import { errors, jwtVerify, SignJWT } from 'jose';
 import { LRUCache } from 'lru-cache';
+import { memoize } from '../../../lib/collections';
 import type { Caller, Context } from '../../context';
 import { unauthorised } from '../../../lib/refusal';
 
@@ -22,21 +23,16 @@ type Signer = Pick<Context, 'clock'> & {
 export const signedOut = () => unauthorised('signed_out');
 
 // Importing the key costs more than checking a signature.
-const keys = new Map<string, Promise<webcrypto.CryptoKey>>();
-
-function keyOf({ settings: { TOKEN_SECRET: secret } }: Signer) {
-  const key =
-    keys.get(secret) ??
-    subtle.importKey(
-      'raw',
-      Buffer.from(secret),
-      { name: 'HMAC', hash: 'SHA-256' },
-      false,
-      ['sign', 'verify']
-    );
-  keys.set(secret, key);
-  return key;
-}
+const keyFrom = memoize((secret: string) =>
+  subtle.importKey(
+    'raw',
+    Buffer.from(secret),
+    { name: 'HMAC', hash: 'SHA-256' },
+    false,
+    ['sign', 'verify']
+  )
+);
+const keyOf = ({ settings }: Signer) => keyFrom(settings.TOKEN_SECRET);
 
 export async function signAccessToken(
   signer: Signer,

@@ -1,9 +1,8 @@
 // The minutes to print for a route's stops, going by when its buses reached them.
 
+import { EARLY_BEYOND_S } from '@shiftline/shared/rules/noShows';
 import { clamp, valueAt } from './statistics';
 
-/** A bus that comes more than this ahead of its printed time is early. */
-const EARLY_AFTER_S = 60;
 const EARLY_SHARE_ALLOWED = 0.05;
 const RUNS_USED = 40;
 /** Fewer say too little of a stop or a departure. */
@@ -28,7 +27,7 @@ export const recent = (arrivals: readonly number[]) =>
   arrivals.slice(-RUNS_USED);
 
 export const isEarly = (arrival: number, offsetMin: number) =>
-  arrival < offsetMin * 60 - EARLY_AFTER_S;
+  arrival < offsetMin * 60 - EARLY_BEYOND_S;
 
 /** For a pickup, the latest minute for which only one bus in 20 was early. */
 function minuteFor({ arrivals, isSetDownOnly }: MeasuredStop): number {
@@ -36,7 +35,7 @@ function minuteFor({ arrivals, isSetDownOnly }: MeasuredStop): number {
   const soonest = quantile(recent(arrivals), EARLY_SHARE_ALLOWED);
   return isSetDownOnly
     ? usual
-    : Math.min(usual, Math.floor((soonest + EARLY_AFTER_S) / 60));
+    : Math.min(usual, Math.floor((soonest + EARLY_BEYOND_S) / 60));
 }
 
 /** They never fall. The first stop, and any with too few runs, keep theirs if they can. */

@@ -7,6 +7,7 @@ import {
   localDate,
   localTime,
   millis,
+  minuteOfDay,
   weekdayOf,
   type Time,
 } from '@shiftline/shared/rules/time';
@@ -76,12 +77,9 @@ export interface Run {
 }
 
 export function timeSlotOf(departAt: Time, timezone: string): TimeSlot {
-  const [hours = 0, minutes = 0] = localTime(departAt, timezone)
-    .split(':')
-    .map(Number);
   return {
     hour: millis(departAt) / HOUR_MS,
-    hourOfDay: hours + minutes / 60,
+    hourOfDay: minuteOfDay(localTime(departAt, timezone)) / 60,
     weekend: weekdayOf(localDate(departAt, timezone)) > 5,
   };
 }
