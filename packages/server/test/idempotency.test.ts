@@ -2,11 +2,14 @@
 
 import { activityApi } from '@shiftline/shared/contracts/admin/activity';
 import { announcementsApi } from '@shiftline/shared/contracts/admin/announcements';
+import { adminRoutesApi } from '@shiftline/shared/contracts/admin/routes';
 import {
   closuresApi,
   timetablesApi,
 } from '@shiftline/shared/contracts/admin/timetables';
 import { adminTripsApi } from '@shiftline/shared/contracts/admin/trips';
+import { usersApi } from '@shiftline/shared/contracts/admin/users';
+import { vehiclesApi } from '@shiftline/shared/contracts/admin/vehicles';
 import { expect, test } from 'vitest';
 import { startTestServer } from './support/testServer';
 import { iso, openDesk } from './trips/desk';
@@ -35,6 +38,41 @@ test.each([
   expect((await desk.ok(api.list)).items).toEqual([first]);
   expect((await desk.ok(activityApi.list)).total).toBe(1);
 });
+
+test.each([
+  ['vehicle', vehiclesApi, { plate: 'KT 1', capacity: 9 }],
+  [
+    'person',
+    usersApi,
+    { fullName: 'Ravi Nair', role: 'driver', staffNumber: '900' },
+  ],
+  [
+    'route',
+    adminRoutesApi,
+    {
+      name: 'East line',
+      direction: 'to_work',
+      stops: [
+        { name: 'Depot', lat: 52, lng: 10, offsetMin: 0 },
+        { name: 'Gate', lat: 52.1, lng: 10, offsetMin: 20 },
+      ],
+    },
+  ],
+])(
+  'a %s sent again isn’t refused as its own duplicate',
+  async (_, api, fields) => {
+    const desk = await openDesk(server);
+    const body = { ...fields, idempotencyKey: 'one' };
+
+    const [first, repeat] = await Promise.all(
+      [1, 2].map(() => desk.ok(api.create, body))
+    );
+
+    expect(repeat).toEqual(first);
+    expect((await desk.ok(activityApi.list)).total).toBe(1);
+    expect(await desk.call(api.create, fields)).toMatchObject({ status: 409 });
+  }
+);
 
 test('an announcement sent again tells nobody twice', async () => {
   const desk = await openDesk(server);

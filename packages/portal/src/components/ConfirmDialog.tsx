@@ -47,7 +47,7 @@ export function ConfirmDialog({
     <Dialog {...dialog}>
       <Stack gap="sm">{children}</Stack>
       {blocked && blocked !== true && <Banner tone="warning">{blocked}</Banner>}
-      <DialogActions error={error}>
+      <DialogActions error={!blocked && error}>
         <Button variant="default" data-autofocus onClick={dialog.onClose}>
           {cancelLabel}
         </Button>

@@ -121,3 +121,26 @@ test('a rider who is moved to another line hears of its meeting point', async ()
     { field: 'meetingPoint', from: ana.meetingPoint, to: 'By the fountain' },
   ]);
 });
+
+test('a seat that a colleague has moved meanwhile is neither released nor moved on', async () => {
+  const next = await desk.addTrip(today('07:00'));
+  const later = await desk.addTrip(today('08:00'));
+  const seen = { bookingIds: [ana.id, ben.id], fromTripIds: [trip.id] };
+  const move = { ...seen, bookingIds: [ana.id], tripId: next.id };
+  await desk.ok(adminBookingsApi.move, move);
+  // Its own repeat is no such change.
+  await desk.ok(adminBookingsApi.move, move);
+
+  for (const { body } of [
+    await desk.call(adminBookingsApi.release, seen),
+    await desk.call(adminBookingsApi.move, { ...seen, tripId: later.id }),
+  ])
+    expect(body).toMatchObject({
+      code: 'seat_moved',
+      message: expect.stringMatching(/moved Ana to .*07:00/),
+    });
+  expect([await desk.seatNow(ana), await desk.seatNow(ben)]).toMatchObject([
+    { status: 'booked', tripId: next.id },
+    { status: 'booked', tripId: trip.id },
+  ]);
+});

@@ -120,6 +120,10 @@ test('a new route picks the home stop anew, lists the seats left behind and show
     homeStopName: 'Foundry Road',
     seatsLeftBehind: [{ bookingId: seat.id, routeName: 'North line' }],
   });
+  // As after a lost reply.
+  expect(
+    await ok(admin, usersApi.update, at(rider, { routeId: east.id }))
+  ).toEqual(moved);
   expect(JSON.stringify([moved, await ok(admin, usersApi.list)])).not.toMatch(
     /52\.123456|homeLat/
   );

@@ -48,6 +48,11 @@ test('admins list, search, sort and count requests', async () => {
   expect(await site.list({ view: 'to_schedule' })).toMatchObject({
     items: [{ id: site.request.id, outlook: { verdict: 'no_trip' } }],
   });
+  const { id, date, desiredTime } = site.request;
+  expect((await site.list({ date, desiredTime })).items).toMatchObject([
+    { id },
+  ]);
+  expect((await site.list({ date, desiredTime: '23:59' })).total).toBe(0);
   expect(await site.list({ search: 'nadia maint' })).toMatchObject({
     total: 1,
   });

@@ -195,3 +195,12 @@ test('a larger bus seats a waiting rider', async () => {
   });
   expect(await desk.tripNow(van)).toMatchObject({ seatsTaken: 2, waiting: 0 });
 });
+
+test('just after midnight, a cover doesn’t claim the trips that are due to be made', async () => {
+  server.clock.set(berlin('2027-01-13 00:05'));
+  expect(await desk.ok(coversApi.preview, cover)).toMatchObject({
+    changed: 2,
+    added: 0,
+    dates: { fromDate: cover.fromDate, untilDate: cover.untilDate },
+  });
+});

@@ -34,7 +34,7 @@ type SeatedRider = Pick<
   'bookingId' | 'riderId' | 'fullName' | 'noMailbox' | 'mobile'
 >;
 
-interface SeatDialogProps<Rider = SeatedRider> {
+interface SeatDialogProps<Rider> {
   /** One for each seat: a trip's riders, or one rider's trips. */
   riders: Rider[];
   onClose: () => void;
@@ -60,7 +60,7 @@ export function MoveRidersDialog({
   });
   const form = useSchemaForm({
     schema: seatMoveSchema,
-    initialValues: { bookingIds, tripId: null },
+    initialValues: { bookingIds, fromTripIds: [fromTripId], tripId: null },
     onSubmit: body => move.mutateAsync({ body }).then(onClose),
   });
   const target = trips.find(({ id }) => id === form.values.tripId);
@@ -120,7 +120,10 @@ export function MoveRidersDialog({
   );
 }
 
-export function ReleaseSeatsDialog({ riders, onClose }: SeatDialogProps) {
+export function ReleaseSeatsDialog({
+  riders,
+  onClose,
+}: SeatDialogProps<SeatedRider & { tripId: string }>) {
   const count = countOf(riders.length, 'seat');
   const release = useReleaseSeats(riders);
   const people = [...new Map(riders.map(one => [one.riderId, one])).values()];

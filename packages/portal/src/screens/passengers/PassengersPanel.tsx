@@ -101,7 +101,9 @@ export function PassengersPanel({ trip }: { trip: TripRecord }) {
   const move = (riders: AdminPassenger[]) =>
     dialog.open(MoveRidersDialog, { fromTripId: trip.id, riders });
   const release = (riders: AdminPassenger[]) =>
-    dialog.open(ReleaseSeatsDialog, { riders });
+    dialog.open(ReleaseSeatsDialog, {
+      riders: riders.map(rider => ({ ...rider, tripId: trip.id })),
+    });
   const attendance = useApiMutation(boardingApi.setAttendance, {
     toast: ({ fullName }) => `Attendance recorded for ${fullName}`,
   });

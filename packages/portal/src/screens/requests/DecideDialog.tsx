@@ -13,8 +13,10 @@ import { Banner } from '../../components/Banner';
 import { FormDialog } from '../../components/FormDialog';
 import { TwoLines } from '../../components/TwoLines';
 import { useApiMutation } from '../../hooks/queries/api';
+import { useLatestRequests } from '../../hooks/queries/requests';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { ChangedRequests } from './stages';
 
 const UNAVAILABLE = {
   full: 'is full',
@@ -43,7 +45,13 @@ export function RequestSummary({ request }: { request: ExtraRequest }) {
 }
 
 const LABELS = {
-  approve: { verb: 'Approve', toast: 'Request approved' },
+  approve: {
+    verb: 'Approve',
+    toast: ({ booking }: ExtraRequest) =>
+      booking
+        ? 'Request approved, and its seat booked'
+        : 'Request approved. It has no bus yet, and waits under To schedule',
+  },
   decline: { verb: 'Decline', toast: 'Request declined' },
 };
 
@@ -77,10 +85,11 @@ function ApprovalPreview({ outlook }: Pick<RequestToReview, 'outlook'>) {
 }
 
 export function DecideDialog({
-  request,
+  request: opened,
   decision,
   onClose,
 }: DecideDialogProps) {
+  const [request = opened] = useLatestRequests([opened]);
   const { verb, toast } = LABELS[decision];
   const decide = useApiMutation(requestsApi[decision], { toast });
   const form = useSchemaForm({
@@ -99,7 +108,16 @@ export function DecideDialog({
       onClose={onClose}
     >
       <RequestSummary request={request} />
-      {decision === 'approve' && <ApprovalPreview outlook={request.outlook} />}
+      {!form.saving && <ChangedRequests opened={[opened]} latest={[request]} />}
+      {decision === 'approve' && request.status === 'pending' && (
+        <ApprovalPreview outlook={request.outlook} />
+      )}
+      {decision === 'decline' && request.taxiNote && (
+        <Text size="sm">
+          The rider is told that their taxi is off. Cancel it yourself:
+          Shiftline doesn’t.
+        </Text>
+      )}
       <Textarea
         label="Note to the rider (optional)"
         minRows={2}

@@ -11,7 +11,6 @@ import type {
 } from '@shiftline/shared/contracts/requests';
 import { stageOf, type RequestStage } from '@shiftline/shared/rules/requests';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
-import { withFallback } from '@shiftline/shared/words/unknownValues';
 import { Inbox } from 'lucide-react';
 import { Link } from 'react-router';
 import type { Column } from '../../components/DataTable';
@@ -19,7 +18,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { FilterSelect } from '../../components/FilterSelect';
 import { PageHeader } from '../../components/PageHeader';
 import { PagedTable } from '../../components/PagedTable';
-import { StatusCell, type Status } from '../../components/StatusPill';
+import { StatusCell } from '../../components/StatusPill';
 import { TwoLines } from '../../components/TwoLines';
 import { personPath, tripPath } from '../../helpers/paths';
 import { toOptions } from '../../helpers/toOptions';
@@ -28,7 +27,9 @@ import { useRequestCounts } from '../../hooks/queries/requests';
 import { useDialog } from '../../hooks/useDialog';
 import { useNow, useOrgTime } from '../../hooks/useOrgTime';
 import { DecideDialog, describeUnavailable } from './DecideDialog';
-import { ScheduleDialog, TaxiDialog } from './ScheduleDialogs';
+import { ScheduleDialog } from './ScheduleDialog';
+import { STAGES } from './stages';
+import { TaxiDialog } from './TaxiDialog';
 import { WaitingGroups } from './WaitingGroups';
 
 type RequestAction = 'approve' | 'decline' | 'schedule' | 'taxi' | 'note';
@@ -40,21 +41,6 @@ const ACTION_NAMES: Record<RequestAction, string> = {
   taxi: 'Taxi',
   note: 'Change note',
 };
-
-const STAGES: Record<RequestStage, Status> = withFallback(
-  {
-    pending: { name: 'Pending', tone: 'accent' },
-    expired: { name: 'Time has passed', tone: 'neutral' },
-    waiting: { name: 'Waiting for a bus', tone: 'warning' },
-    unmet: { name: 'No bus was found', tone: 'neutral' },
-    booked: { name: 'Booked', tone: 'good' },
-    taxi: { name: 'Taxi arranged', tone: 'good' },
-    seat_cancelled: { name: 'Seat cancelled', tone: 'neutral' },
-    declined: { name: 'Declined', tone: 'bad' },
-    withdrawn: { name: 'Withdrawn', tone: 'neutral' },
-  },
-  name => ({ name, tone: 'neutral' })
-);
 
 function availableActions(
   stage: RequestStage,

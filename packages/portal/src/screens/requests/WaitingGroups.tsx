@@ -12,7 +12,8 @@ import { TwoLines } from '../../components/TwoLines';
 import { useApiQuery } from '../../hooks/queries/api';
 import type { useDialog } from '../../hooks/useDialog';
 import { useOrgTime } from '../../hooks/useOrgTime';
-import { ScheduleDialog, TaxiDialog } from './ScheduleDialogs';
+import { ScheduleDialog } from './ScheduleDialog';
+import { TaxiDialog } from './TaxiDialog';
 
 const listEach = (
   requests: ExtraRequest[],

@@ -6,8 +6,10 @@ import {
   type RosterRow,
 } from '@shiftline/shared/contracts/admin/roster';
 import type { Shift } from '@shiftline/shared/contracts/shifts';
+import { dutyKey } from '@shiftline/shared/rules/roster';
 import { formatDate, startOfWeek } from '@shiftline/shared/rules/time';
 import { FileUp, Table2, UsersRound } from 'lucide-react';
+import { useState } from 'react';
 import { Link } from 'react-router';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorBanner } from '../../components/ErrorBanner';
@@ -18,7 +20,6 @@ import { QueryView } from '../../components/QueryView';
 import { useApiQuery } from '../../hooks/queries/api';
 import { usePagedList } from '../../hooks/queries/lists';
 import { useShifts } from '../../hooks/queries/shifts';
-import { useDialog } from '../../hooks/useDialog';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { DateStepper } from '../pickers/DateStepper';
 import { RoutePicker } from '../pickers/RoutePicker';
@@ -36,8 +37,26 @@ type RosterList = ReturnType<typeof usePagedList<typeof rosterApi.list>>;
 const REASON_COLOURS = { waiting: 'warning', lacking: 'bad' };
 
 function RosterGrid({ list, shifts }: { list: RosterList; shifts: Shift[] }) {
-  const dialog = useDialog();
+  const [opened, setOpened] = useState<{ person: RosterRow; date: string }>();
   const { from, routeId, managerId, lacking } = list.query;
+
+  /** It starts afresh when a colleague or an import changes that day. */
+  function renderDialog(clicked: RosterRow, date: string) {
+    const person =
+      list.result.data?.items.find(({ id }) => id === clicked.id) ?? clicked;
+    const day = [...person.days, ...clicked.days].find(
+      one => one.date === date
+    );
+    return (
+      <RosterDayDialog
+        key={day && dutyKey(day.duty)}
+        {...{ person, date, day, shifts }}
+        onClose={() =>
+          setOpened(shown => (shown === opened ? undefined : shown))
+        }
+      />
+    );
+  }
 
   function renderCell(person: RosterRow, date: string) {
     const day = person.days.find(one => one.date === date);
@@ -56,9 +75,7 @@ function RosterGrid({ list, shifts }: { list: RosterList; shifts: Shift[] }) {
           .join('. ')}
         title={gaps || undefined}
         disabled={list.result.isPlaceholderData}
-        onClick={() =>
-          dialog.open(RosterDayDialog, { person, date, day, shifts })
-        }
+        onClick={() => setOpened({ person, date })}
       >
         {day ? (
           <DutyPill duty={day.duty} shifts={shifts} look={look} />
@@ -86,7 +103,7 @@ function RosterGrid({ list, shifts }: { list: RosterList; shifts: Shift[] }) {
       <PagedTable
         label="Roster"
         list={list}
-        searchLabel="Search by name or number"
+        searchLabel="Search people"
         filteredBy={{ routeId, managerId, lacking }}
         filters={
           <>
@@ -126,7 +143,7 @@ function RosterGrid({ list, shifts }: { list: RosterList; shifts: Shift[] }) {
           />
         }
       />
-      {dialog.element}
+      {opened && renderDialog(opened.person, opened.date)}
     </>
   );
 }

@@ -4,7 +4,7 @@ import { List, Text } from '@mantine/core';
 import type { MeasuredTimes } from '@shiftline/shared/contracts/admin/routes';
 import { countOf } from '@shiftline/shared/rules/counts';
 import { Banner } from '../../components/Banner';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { ReviewDialog } from '../review/ReviewDialog';
 import { SeatReview } from '../review/SeatReview';
 import { isRetimed, type StopDraft } from './routeDraft';
 import type { PendingSave } from './useRouteForm';
@@ -18,24 +18,48 @@ interface RouteReviewDialogProps {
 }
 
 export function RouteReviewDialog({
-  pending: { review, confirm, cancel },
+  pending: { review, refetch, confirm, cancel },
   stops,
   departures = [],
 }: RouteReviewDialogProps) {
   const { people, withoutReturn } = review;
   const durationMin = Number(stops.at(-1)?.offsetMin);
   const retimed = stops.filter(isRetimed);
+  const effects = (
+    <>
+      {' '}
+      <SeatReview review={review}>
+        {retimed.length > 0 && (
+          <List spacing={2}>
+            {retimed.map(({ key, name, offsetMin, saved }) => (
+              <List.Item key={key}>
+                {name}: <b>+{offsetMin} min</b>, was +{saved?.offsetMin}
+              </List.Item>
+            ))}
+          </List>
+        )}
+      </SeatReview>
+      {review.dates && (
+        <Text size="sm" c="dimmed">
+          Drivers hear of changed stops too. Trips that are over stay as they
+          were.
+        </Text>
+      )}
+    </>
+  );
   return (
-    <ConfirmDialog
+    <ReviewDialog
       title={
         people > 0
           ? `This changes trips for ${countOf(people, 'rider')}`
           : 'Save this route?'
       }
-      size={548}
+
       confirmLabel={people > 0 ? 'Save and tell them' : 'Save'}
       cancelLabel="Keep editing"
       danger={withoutReturn.length > 0}
+      preview={{ data: review, error: null, refetch }}
+      show={() => effects}
       onConfirm={confirm}
       onClose={cancel}
     >
@@ -62,23 +86,6 @@ export function RouteReviewDialog({
             </Banner>
           )
       )}
-      <SeatReview review={review}>
-        {retimed.length > 0 && (
-          <List spacing={2}>
-            {retimed.map(({ key, name, offsetMin, saved }) => (
-              <List.Item key={key}>
-                {name}: <b>+{offsetMin} min</b>, was +{saved?.offsetMin}
-              </List.Item>
-            ))}
-          </List>
-        )}
-      </SeatReview>
-      {review.dates && (
-        <Text size="sm" c="dimmed">
-          Drivers hear of changed stops too. Trips that are over stay as they
-          were.
-        </Text>
-      )}
-    </ConfirmDialog>
+    </ReviewDialog>
   );
 }

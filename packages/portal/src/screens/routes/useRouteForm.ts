@@ -11,26 +11,32 @@ import {
 import { useRef, useState } from 'react';
 import { useNavigate } from 'react-router';
 import { changedFields } from '../../helpers/changedFields';
-import { LONG_TIMEOUT, useApiMutation } from '../../hooks/queries/api';
+import {
+  LONG_TIMEOUT,
+  call,
+  useApiMutation,
+  useIdempotentCall,
+} from '../../hooks/queries/api';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import type { Preview } from '../review/ReviewDialog';
 import { isRetimed, toRouteDraft, toRouteInput } from './routeDraft';
 
 export interface PendingSave {
   review: RouteReview;
+  refetch: Preview<RouteReview>['refetch'];
   confirm: () => Promise<void>;
   cancel: () => void;
 }
 
 export function useRouteForm(route?: AdminRoute) {
   const navigate = useNavigate();
-  const create = useApiMutation(adminRoutesApi.create, {
+  const create = useIdempotentCall(adminRoutesApi.create, {
     toast: 'Route added',
   });
   const update = useApiMutation(adminRoutesApi.update, {
     ...LONG_TIMEOUT,
     toast: 'Route saved',
   });
-  const preview = useApiMutation(adminRoutesApi.previewUpdate);
   const [pending, setPending] = useState<PendingSave | null>(null);
   const alwaysReviews = useRef(false);
   const [initialValues] = useState(() => toRouteDraft(route));
@@ -44,7 +50,7 @@ export function useRouteForm(route?: AdminRoute) {
   });
 
   async function add(body: RouteInput) {
-    const { id } = await create.mutateAsync({ body });
+    const { id } = await create(body);
     form.resetDirty();
     await navigate(`/routes/${id}`, { replace: true });
   }
@@ -61,14 +67,20 @@ export function useRouteForm(route?: AdminRoute) {
       form.setInitialValues(toRouteDraft(await update.mutateAsync(input)));
       form.reset();
     }
-    const review = await preview.mutateAsync(input);
+    const preview = () => call(adminRoutesApi.previewUpdate, input);
+    async function refetch() {
+      const data = await preview();
+      setPending(shown => shown && { ...shown, review: data });
+      return { data };
+    }
+    const review = await preview();
     const needsReview =
       alwaysReviews.current ||
       review.people > 0 ||
       review.withoutReturn.length > 0 ||
       (review.dates && form.getValues().stops.some(isRetimed));
     if (needsReview)
-      setPending({ review, confirm, cancel: () => setPending(null) });
+      setPending({ review, refetch, confirm, cancel: () => setPending(null) });
     else await confirm();
   }
 

@@ -1,9 +1,11 @@
 // Confirms deleting or archiving a route or a vehicle.
 
 import { Text } from '@mantine/core';
+import { hasCode } from '@shiftline/shared/client/apiError';
 import { adminRoutesApi } from '@shiftline/shared/contracts/admin/routes';
 import { vehiclesApi } from '@shiftline/shared/contracts/admin/vehicles';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { toastSuccess } from '../../helpers/toast';
 import { useApiMutation } from '../../hooks/queries/api';
 import { ComingTripsLink } from './ComingTripsLink';
 
@@ -37,6 +39,11 @@ export function RemoveDialog({
   const remove = useApiMutation(endpoint, {
     toast: ({ outcome }) => `${name} ${outcome}`,
   });
+  const removeUnlessGone = () =>
+    remove.mutateAsync({ params: { id: record.id } }).catch(error => {
+      if (!hasCode(error, 'not_found')) throw error;
+      toastSuccess(`${name} deleted`);
+    });
   return (
     <ConfirmDialog
       title={`Remove ${name}?`}
@@ -50,7 +57,7 @@ export function RemoveDialog({
           </>
         )
       }
-      onConfirm={() => remove.mutateAsync({ params: { id: record.id } })}
+      onConfirm={removeUnlessGone}
       onClose={onClose}
     >
       <Text>

@@ -1,20 +1,50 @@
 // Adds a shift, or changes one.
 
 import { SimpleGrid, TextInput } from '@mantine/core';
+import { timetablesApi } from '@shiftline/shared/contracts/admin/timetables';
 import {
   adminShiftsApi,
+  hoursSchema,
   shiftFieldsSchema,
+  type Hours,
   type Shift,
+  type ShiftFields,
 } from '@shiftline/shared/contracts/shifts';
+import { listNames, nameRoute } from '@shiftline/shared/rules/names';
+import { coverageOf } from '@shiftline/shared/rules/shiftCoverage';
 import { Banner } from '../../components/Banner';
 import { FormDialog } from '../../components/FormDialog';
+import { changedFields } from '../../helpers/changedFields';
 import {
   LONG_TIMEOUT,
+  call,
   useApiMutation,
+  useApiQuery,
   useIdempotentCall,
 } from '../../hooks/queries/api';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { TimeField } from '../pickers/TimeField';
+
+/** Names the lines whose buses serve the old hours, but not the new. */
+function NewHoursWarning({ old, typed }: { old: Hours; typed: Hours }) {
+  const lines = useApiQuery(timetablesApi.lines, undefined).data?.items ?? [];
+  const next = hoursSchema.safeParse(typed).data ?? old;
+  const unserved = lines.flatMap(({ name, routes }) => {
+    const before = coverageOf(routes, old);
+    return coverageOf(routes, next)
+      .filter(({ times }, leg) => times.length === 0 && before[leg]?.times[0])
+      .map(({ direction }) => nameRoute({ name, direction }));
+  });
+  return (
+    <Banner tone="warning">
+      {unserved.length > 0 && (
+        <b>No bus serves the new hours on {listNames(unserved)}. </b>
+      )}
+      Rostered seats move to the buses for the new hours. Where there is none
+      yet, they are released until you add one. Riders are told.
+    </Banner>
+  );
+}
 
 interface ShiftDialogProps {
   shift?: Shift;
@@ -29,6 +59,17 @@ export function ShiftDialog({ shift, onClose }: ShiftDialogProps) {
     ...LONG_TIMEOUT,
     toast: 'Shift saved',
   });
+
+  /** On top of the latest version, so that a colleague's change is kept. */
+  async function saveEdited(opened: Shift, fields: ShiftFields) {
+    const { items } = await call(adminShiftsApi.list, undefined);
+    const latest = items.find(({ id }) => id === opened.id) ?? opened;
+    await update.mutateAsync({
+      params: { id: opened.id },
+      body: { ...latest, ...changedFields(opened, fields) },
+    });
+  }
+
   const form = useSchemaForm({
     schema: shiftFieldsSchema,
     initialValues: {
@@ -43,9 +84,7 @@ export function ShiftDialog({ shift, onClose }: ShiftDialogProps) {
       codes: values.codes.split(',').filter(code => code.trim()),
     }),
     async onSubmit(body) {
-      await (shift
-        ? update.mutateAsync({ params: { id: shift.id }, body })
-        : add(body));
+      await (shift ? saveEdited(shift, body) : add(body));
       onClose();
     },
   });
@@ -74,10 +113,7 @@ export function ShiftDialog({ shift, onClose }: ShiftDialogProps) {
         {...form.getInputProps('codes')}
       />
       {shift && (form.isDirty('startTime') || form.isDirty('endTime')) && (
-        <Banner tone="warning">
-          Rostered seats move to the buses for the new hours. Where there is
-          none yet, they are released until you add one. Riders are told.
-        </Banner>
+        <NewHoursWarning old={shift} typed={form.values} />
       )}
     </FormDialog>
   );

@@ -145,6 +145,7 @@ export function ReviewEditDialog({
     toast: 'Timetable saved',
   });
   const body = { ...fields, ...scope, versionRead: version };
+  const isSaved = termsThatDiffer(old, fields).length === 0;
   const day = dates.applyFrom > today ? formatDate(dates.applyFrom) : 'today';
   return (
     <ScheduleReviewDialog
@@ -157,9 +158,11 @@ export function ReviewEditDialog({
       onClose={onBack ?? onClose}
     >
       {version !== opened.version && !save.isPending && (
-        <Banner tone="warning">
-          <b>This timetable has changed since you opened it.</b> Saving keeps
-          that change, except in the fields that you edited too.
+        <Banner tone={isSaved ? 'good' : 'warning'}>
+          <b>This timetable has changed since you opened it.</b>{' '}
+          {isSaved
+            ? 'It already has your edit.'
+            : 'Saving keeps that change, except in the fields that you edited too.'}
         </Banner>
       )}
       <OldAndNew old={old} next={fields} />

@@ -1,20 +1,31 @@
 // Ends a trip for its driver, as finished or as cut short.
 
 import { Radio, Stack, Text } from '@mantine/core';
-import type { AdminTrip } from '@shiftline/shared/contracts/admin/trips';
+import {
+  adminTripsApi,
+  type AdminTrip,
+} from '@shiftline/shared/contracts/admin/trips';
 import { boardingApi } from '@shiftline/shared/contracts/boarding';
+import { trackingApi } from '@shiftline/shared/contracts/tracking';
 import { countOf } from '@shiftline/shared/rules/counts';
 import { isBrokenDown } from '@shiftline/shared/rules/stranded';
 import { useState } from 'react';
+import { Banner } from '../../components/Banner';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { useApiMutation } from '../../hooks/queries/api';
+import {
+  useApiMutation,
+  useFreshRecord,
+  useRecord,
+} from '../../hooks/queries/api';
 
 interface EndTripDialogProps {
   trip: AdminTrip;
   onClose: () => void;
 }
 
-export function EndTripDialog({ trip, onClose }: EndTripDialogProps) {
+export function EndTripDialog({ trip: opened, onClose }: EndTripDialogProps) {
+  const trip = useFreshRecord(adminTripsApi.get, opened.id).data ?? opened;
+  const progress = useRecord(trackingApi.progress, opened.id).data;
   const [cutShort, setCutShort] = useState(isBrokenDown(trip));
   const end = useApiMutation(boardingApi.end, {
     toast: ended => (ended.cutShort ? 'Trip cut short' : 'Trip ended'),
@@ -34,6 +45,14 @@ export function EndTripDialog({ trip, onClose }: EndTripDialogProps) {
       }
       onClose={onClose}
     >
+      {progress?.relief && (
+        <Banner tone="warning">
+          <b>
+            {trip.driverName} has been sent as relief, in {trip.plate}.
+          </b>{' '}
+          Ending the trip calls that off.
+        </Banner>
+      )}
       <Text>
         Check-in and location sharing stop. You can still correct attendance
         afterwards.

@@ -28,7 +28,11 @@ import { FormDialog } from '../../components/FormDialog';
 import { useAccount } from '../../context/SessionContext';
 import { changedFields } from '../../helpers/changedFields';
 import { toOptions } from '../../helpers/toOptions';
-import { useApiMutation, useRecord } from '../../hooks/queries/api';
+import {
+  useApiMutation,
+  useIdempotentCall,
+  useRecord,
+} from '../../hooks/queries/api';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { LanguageSelect } from '../pickers/LanguageSelect';
 import { RoutePicker } from '../pickers/RoutePicker';
@@ -125,7 +129,7 @@ export function UserDialog({
   onClose,
 }: UserDialogProps) {
   const self = useAccount();
-  const create = useApiMutation(usersApi.create, {
+  const create = useIdempotentCall(usersApi.create, {
     toast: ({ fullName, noMailbox }) =>
       `${fullName} added${noMailbox ? '' : ' and invited'}`,
   });
@@ -161,7 +165,7 @@ export function UserDialog({
             params: { id: user.id },
             body: changedFields(toInput(initialValues), input),
           })
-        : await create.mutateAsync({ body: input });
+        : await create(input);
       onClose();
       onSaved(saved);
     },

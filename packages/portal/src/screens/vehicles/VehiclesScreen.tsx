@@ -25,6 +25,7 @@ import {
   LONG_TIMEOUT,
   useApiMutation,
   useApiQuery,
+  useIdempotentCall,
 } from '../../hooks/queries/api';
 import { usePagedList } from '../../hooks/queries/lists';
 import { useAddDialog } from '../../hooks/useAddDialog';
@@ -147,7 +148,7 @@ interface VehicleDialogProps {
 }
 
 function VehicleDialog({ vehicle, onClose }: VehicleDialogProps) {
-  const create = useApiMutation(vehiclesApi.create, {
+  const create = useIdempotentCall(vehiclesApi.create, {
     toast: ({ plate }) => `${plate} added`,
   });
   const update = useApiMutation(vehiclesApi.update, {
@@ -171,7 +172,7 @@ function VehicleDialog({ vehicle, onClose }: VehicleDialogProps) {
           params: { id: vehicle.id },
           body: changedFields(vehicle, body),
         });
-      else await create.mutateAsync({ body });
+      else await create(body);
       onClose();
     },
   });

@@ -140,11 +140,30 @@ export const reseatRiders = transactional(
   async (
     tx,
     caller,
-    { bookingIds, tripId }: Pick<SeatMove, 'bookingIds'> & Partial<SeatMove>
+    {
+      bookingIds,
+      fromTripIds,
+      tripId,
+    }: Pick<SeatMove, 'bookingIds'> & Partial<SeatMove>
   ) => {
     await lockSeats(tx, caller, bookingIds, tripId ? [tripId] : []);
     const bookings = await readBookings(tx, caller, bookingIds);
     if (bookings.length < new Set(bookingIds).size) throw notFound('booking');
+    const elsewhere = bookings.filter(
+      seat =>
+        fromTripIds &&
+        seat.tripId !== tripId &&
+        !fromTripIds.includes(seat.tripId)
+    );
+    if (elsewhere.length > 0)
+      throw conflict('seat_moved', {
+        riders: await nameRiders(tx, elsewhere),
+        trips: await nameTrips(
+          tx,
+          caller,
+          elsewhere.map(seat => seat.tripId)
+        ),
+      });
     const newIds = await reseat(
       tx,
       caller,

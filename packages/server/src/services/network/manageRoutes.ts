@@ -1,5 +1,6 @@
 // An admin adds a route or its return, retires one, or brings one back.
 
+import type { WithIdempotencyKey } from '@shiftline/shared/contracts/admin/idempotency';
 import { randomUUID } from 'node:crypto';
 import type { RouteInput } from '@shiftline/shared/contracts/admin/routes';
 import { oppositeOf } from '@shiftline/shared/rules/trips';
@@ -12,7 +13,9 @@ import { idsOf } from '../../lib/collections';
 import { conflict } from '../../lib/refusal';
 import { recordActivity } from '../activity/recordActivity';
 import type { Caller, Context, Handler, Tx } from '../context';
-import { changeSetup } from '../organisations/lockSetup';
+import { createOnce } from '../idempotency';
+import { changeSetup, lockSetup } from '../organisations/lockSetup';
+import { transactional } from '../transactional';
 import { readAdminRoute } from './adminRoutes';
 import {
   archiveOrDelete,
@@ -44,23 +47,31 @@ async function insertRoute(tx: Tx, caller: Caller, input: RouteInput) {
   await recordActivity(tx, caller, 'route.added', route.id, {
     name: routePhrase(route),
   });
-  return readAdminRoute(tx, caller, route.id);
+  return route.id;
 }
 
-export const addRoute = (ctx: Context, caller: Caller, input: RouteInput) =>
-  changeSetup(ctx, caller, tx => insertRoute(tx, caller, input));
+export const addRoute = transactional(
+  async (tx, caller, input: WithIdempotencyKey<RouteInput>) => {
+    const id = await createOnce(tx, caller, input, async () => {
+      await lockSetup(tx, caller);
+      return insertRoute(tx, caller, input);
+    });
+    return readAdminRoute(tx, caller, id);
+  }
+);
 
 export const addReturnRoute = (ctx: Context, caller: Caller, id: string) =>
   changeSetup(ctx, caller, async tx => {
     const route = await lockRoute(tx, caller, id);
     if (route.pairedRouteId)
       throw conflict('already_paired', { route: routePhrase(route) });
-    return insertRoute(tx, caller, {
+    const returnId = await insertRoute(tx, caller, {
       name: route.name,
       direction: oppositeOf(route.direction),
       pairedRouteId: id,
       stops: reverseStops(route.stops),
     });
+    return readAdminRoute(tx, caller, returnId);
   });
 
 async function isNamedInRequests({ db }: Tx, routeId: string) {

@@ -1,5 +1,6 @@
 // Lists, adds, changes and retires vehicles.
 
+import type { WithIdempotencyKey } from '@shiftline/shared/contracts/admin/idempotency';
 import { isDeepStrictEqual } from 'node:util';
 import type {
   Vehicle,
@@ -19,7 +20,9 @@ import { nameTrips } from '../activity/names';
 import { recordActivity } from '../activity/recordActivity';
 import { startBulkJob } from '../bulk/bulkJobs';
 import type { Caller, Context, Tx } from '../context';
-import { changeSetup } from '../organisations/lockSetup';
+import { createOnce } from '../idempotency';
+import { changeSetup, lockSetup } from '../organisations/lockSetup';
+import { transactional } from '../transactional';
 import {
   archiveOrDelete,
   copyToTrips,
@@ -79,18 +82,23 @@ async function updateComingTrips(
   await copyToTrips(tx, caller, trips, { plate, capacity, operator });
 }
 
-export const addVehicle = (ctx: Context, caller: Caller, input: VehicleInput) =>
-  changeSetup(ctx, caller, async tx => {
-    await refuseTakenPlate(tx, caller, input);
-    const { id } = await tx.db.save(VehicleEntity, {
-      ...input,
-      orgId: caller.orgId,
+export const addVehicle = transactional(
+  async (tx, caller, input: WithIdempotencyKey<VehicleInput>) => {
+    const vehicleId = await createOnce(tx, caller, input, async () => {
+      await lockSetup(tx, caller);
+      await refuseTakenPlate(tx, caller, input);
+      const { id } = await tx.db.save(VehicleEntity, {
+        ...input,
+        orgId: caller.orgId,
+      });
+      await recordActivity(tx, caller, 'vehicle.added', id, {
+        name: nameVehicle(input),
+      });
+      return id;
     });
-    await recordActivity(tx, caller, 'vehicle.added', id, {
-      name: nameVehicle(input),
-    });
-    return readVehicle(tx, caller, id);
-  });
+    return readVehicle(tx, caller, vehicleId);
+  }
+);
 
 export const editVehicle = (
   ctx: Context,

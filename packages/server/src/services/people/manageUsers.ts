@@ -1,5 +1,6 @@
 // An admin adds a person, changes one, or assigns many at once.
 
+import type { WithIdempotencyKey } from '@shiftline/shared/contracts/admin/idempotency';
 import { randomUUID } from 'node:crypto';
 import type {
   Assignment,
@@ -21,32 +22,29 @@ import { describeChanges, recordActivity } from '../activity/recordActivity';
 import { startBulkJob } from '../bulk/bulkJobs';
 import type { BulkTask } from '../bulk/runSteps';
 import { type Caller, type Context, type Tenant, type Tx } from '../context';
+import { createOnce } from '../idempotency';
 import { changeSetup } from '../organisations/lockSetup';
 import { transactional } from '../transactional';
 import { readSeatsLeftBehind } from './commitments';
-import type { UserRevision } from './placeUsers';
 import { readUser, readUserIds } from './readUsers';
 import { updateUsers } from './updateUsers';
 import { createUsers } from './writeUsers';
 
-const seatsLeftBy = (tx: Tx, caller: Caller, revisions: UserRevision[]) =>
-  readSeatsLeftBehind(
-    tx,
-    caller,
-    revisions
-      .filter(({ before, after }) => before.routeId !== after.routeId)
-      .map(({ after }) => after.id)
-  );
-
-export const addUser = transactional(async (tx, caller, input: UserInput) => {
-  const id = randomUUID();
-  await createUsers(tx, caller, [{ ...input, id }]);
-  await recordActivity(tx, caller, 'user.added', id, {
-    role: input.role,
-    name: input.fullName,
-  });
-  return readUser(tx, caller, id);
-});
+export const addUser = transactional(
+  async (tx, caller, input: WithIdempotencyKey<UserInput>) => {
+    const { idempotencyKey, ...fields } = input;
+    const userId = await createOnce(tx, caller, input, async () => {
+      const id = randomUUID();
+      await createUsers(tx, caller, [{ ...fields, id }]);
+      await recordActivity(tx, caller, 'user.added', id, {
+        role: input.role,
+        name: input.fullName,
+      });
+      return id;
+    });
+    return readUser(tx, caller, userId);
+  }
+);
 
 export const editUser = (
   ctx: Context,
@@ -56,12 +54,14 @@ export const editUser = (
 ) =>
   changeSetup(ctx, caller, async tx => {
     const before = await readUser(tx, caller, id);
-    const revisions = await updateUsers(tx, caller, [{ ...change, id }]);
+    await updateUsers(tx, caller, [{ ...change, id }]);
     const after = await readUser(tx, caller, id);
     await recordUserChange(tx, caller, before, after);
+    // By the route sent, not the change, so that a repeat lists the seats too.
+    const rerouted = change.routeId === undefined ? [] : [id];
     return {
       ...after,
-      seatsLeftBehind: await seatsLeftBy(tx, caller, revisions),
+      seatsLeftBehind: await readSeatsLeftBehind(tx, caller, rerouted),
     };
   });
 

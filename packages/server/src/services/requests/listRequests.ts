@@ -83,7 +83,8 @@ export async function listAllRequests(
   query: RequestListQuery
 ) {
   const selection = await selectView(ctx, caller, query.view);
-  if (query.status) selection.andWhere({ status: query.status });
+  for (const field of ['status', 'date', 'desiredTime'] as const)
+    if (query[field]) selection.andWhere({ [field]: query[field] });
   const { items, total } = await readPage<RequestRow, RequestListQuery['sort']>(
     selection,
     query,

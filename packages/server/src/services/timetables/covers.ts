@@ -116,7 +116,8 @@ async function planCover(
     );
   const singles = work.singles.filter(isChosen);
   const made = await tripsMadeBy(tx, schedules, calendar);
-  const plan = planSchedules(schedules, made, calendar);
+  // After midnight another day's trips are due, with or without the cover.
+  const plan = { ...planSchedules(schedules, made, calendar), create: [] };
   plan.revise.push(
     ...singles.map(trip => ({ trip, next: { ...trip, [term]: toId } }))
   );

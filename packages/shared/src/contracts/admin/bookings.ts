@@ -13,6 +13,13 @@ const MAX_SEATS_AT_ONCE = 25_000;
 
 const bookingIdsSchema = z.object({
   bookingIds: z.array(idSchema).min(1).max(MAX_SEATS_AT_ONCE),
+  fromTripIds: z
+    .array(idSchema)
+    .max(MAX_SEATS_AT_ONCE)
+    .optional()
+    .describe(
+      'The trips that you saw them on. If a seat has since moved to another, nothing is done'
+    ),
 });
 
 export const seatMoveSchema = bookingIdsSchema.extend({ tripId: idSchema });

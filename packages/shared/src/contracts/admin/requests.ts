@@ -3,7 +3,13 @@
 
 import { z } from 'zod';
 import { adminEndpoint } from '../endpoint';
-import { idSchema, listOf, requiredText } from '../fields';
+import {
+  clockTimeSchema,
+  dateSchema,
+  idSchema,
+  listOf,
+  requiredText,
+} from '../fields';
 import { MAX_PAGE_SIZE, pageOf, pageQuery } from '../paging';
 import {
   MAX_NOTE_LENGTH,
@@ -24,6 +30,8 @@ const requestListQuerySchema = pageQuery([
   /** `pending` and `to_schedule` leave out those that can no longer be met. */
   view: z.enum(['all', 'pending', 'to_schedule']).default('all'),
   status: requestStatusSchema.optional(),
+  date: dateSchema.optional(),
+  desiredTime: clockTimeSchema.optional(),
 });
 export type RequestListQuery = z.infer<typeof requestListQuerySchema>;
 

@@ -14,6 +14,7 @@ import {
 import { pageOf, pageQuery } from '../paging';
 import { routeSchema } from '../routes';
 import { removalSchema, archiveStatusSchema } from './archive';
+import { IDEMPOTENCY_KEY } from './idempotency';
 import { reachSchema } from './reach';
 import { reviewSchema } from './review';
 
@@ -201,7 +202,7 @@ export const adminRoutesApi = {
     method: 'post',
     path: '/admin/routes',
     summary: 'Add a route with its stops',
-    body: routeInputSchema,
+    body: routeInputSchema.extend(IDEMPOTENCY_KEY),
     reply: adminRouteSchema,
     status: 201,
   }),

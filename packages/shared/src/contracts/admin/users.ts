@@ -15,6 +15,7 @@ import {
 } from '../fields';
 import { personSchema } from '../me';
 import { MAX_PAGE_SIZE, pageOf, pageQuery } from '../paging';
+import { IDEMPOTENCY_KEY } from './idempotency';
 import { fileFormatSchema } from './reports';
 
 export const userInputSchema = z.object({
@@ -185,7 +186,7 @@ export const usersApi = {
     path: '/admin/users',
     summary: 'Add a person and email their invitation',
     roles: ADMINS,
-    body: userInputSchema,
+    body: userInputSchema.extend(IDEMPOTENCY_KEY),
     reply: userSchema,
     status: 201,
   }),

@@ -6,6 +6,7 @@ import { adminEndpoint } from '../endpoint';
 import { idSchema, instantSchema, optionalText, requiredText } from '../fields';
 import { pageOf, pageQuery } from '../paging';
 import { removalSchema, archiveStatusSchema } from './archive';
+import { IDEMPOTENCY_KEY } from './idempotency';
 
 export const MAX_SEATS = 80;
 export const MAX_OPERATOR_LENGTH = 80;
@@ -56,7 +57,7 @@ export const vehiclesApi = {
     method: 'post',
     path: '/admin/vehicles',
     summary: 'Add a vehicle',
-    body: vehicleInputSchema,
+    body: vehicleInputSchema.extend(IDEMPOTENCY_KEY),
     reply: vehicleSchema,
     status: 201,
   }),

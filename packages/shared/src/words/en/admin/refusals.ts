@@ -61,6 +61,8 @@ export const refusals = {
 
   // Seats
   attendance_recorded: 'Attendance is already recorded for {{riders}}',
+  seat_moved:
+    'Nothing was changed, because someone has meanwhile moved {{riders}} to {{trips}}',
 
   // Boarding
   other_trip_running: {

@@ -1,28 +1,17 @@
-// Finds a bus or records a taxi for one waiting request, or for a group.
+// Finds a bus for one waiting request, or for a group.
 
-import {
-  Button,
-  Checkbox,
-  Group,
-  Paper,
-  Stack,
-  Text,
-  Textarea,
-} from '@mantine/core';
+import { Button, Group, Stack, Text } from '@mantine/core';
 import {
   adminRequestsApi,
-  taxiSchema,
   type AttachableTrip,
 } from '@shiftline/shared/contracts/admin/requests';
 import type { ExtraRequest } from '@shiftline/shared/contracts/requests';
 import { routesApi } from '@shiftline/shared/contracts/routes';
 import { countOf } from '@shiftline/shared/rules/counts';
 import { addMinutes, localDate } from '@shiftline/shared/rules/time';
-import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
 import { Plus } from 'lucide-react';
 import { useState } from 'react';
 import { Dialog, DialogActions } from '../../components/Dialog';
-import { FormDialog } from '../../components/FormDialog';
 import { QueryView } from '../../components/QueryView';
 import { StatusPill } from '../../components/StatusPill';
 import { TwoLines } from '../../components/TwoLines';
@@ -34,61 +23,18 @@ import {
   useRecord,
 } from '../../hooks/queries/api';
 import { useOrgTime } from '../../hooks/useOrgTime';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { AddTripDialog } from '../trips/AddTripDialog';
-import { RequestSummary } from './DecideDialog';
-
-interface GroupDialogProps {
-  /** All for one time and direction. */
-  requests: ExtraRequest[];
-  onClose: () => void;
-}
-
-const idsOf = (requests: ExtraRequest[]) => requests.map(({ id }) => id);
-
-const nameRiders = ([first, ...others]: ExtraRequest[]) =>
-  first && others.length === 0
-    ? first.riderName
-    : countOf(others.length + 1, 'rider');
+import {
+  idsOf,
+  nameRiders,
+  RiderChoice,
+  type GroupDialogProps,
+} from './RiderChoice';
 
 const BOOKED = {
   toast: ({ items }: { items: ExtraRequest[] }) =>
     `${nameRiders(items)} booked`,
 };
-
-interface RiderChoiceProps {
-  requests: ExtraRequest[];
-  value: string[];
-  onChange: (ids: string[]) => void;
-}
-
-/** At least one rider stays ticked. */
-function RiderChoice({ requests, value, onChange }: RiderChoiceProps) {
-  const { dayAndTime } = useOrgTime();
-  const [first, second] = requests;
-  if (!first) return null;
-  if (!second) return <RequestSummary request={first} />;
-  return (
-    <Paper bg="var(--colour-page)" radius="md" p="sm">
-      <Checkbox.Group
-        label={`${DIRECTION_NAMES[first.direction]} · ${dayAndTime(first.desiredAt)}`}
-        value={value}
-        onChange={ids => ids.length > 0 && onChange(ids)}
-      >
-        <Stack gap="xs" mt="xs" mah={240} style={{ overflowY: 'auto' }}>
-          {requests.map(({ id, riderName, routeName, stopName }) => (
-            <Checkbox
-              key={id}
-              value={id}
-              label={riderName}
-              description={`${routeName} · ${stopName}`}
-            />
-          ))}
-        </Stack>
-      </Checkbox.Group>
-    </Paper>
-  );
-}
 
 function TripOffer({ trip, riders }: { trip: AttachableTrip; riders: number }) {
   const { dayAndTime } = useOrgTime();
@@ -256,45 +202,5 @@ export function ScheduleDialog({ requests, onClose }: GroupDialogProps) {
         </Button>
       </DialogActions>
     </Dialog>
-  );
-}
-
-export function TaxiDialog({ requests, onClose }: GroupDialogProps) {
-  const arrange = useApiMutation(adminRequestsApi.taxi, {
-    toast: ({ items }) => `Taxi arranged for ${nameRiders(items)}`,
-  });
-  const form = useSchemaForm({
-    schema: taxiSchema,
-    initialValues: {
-      requestIds: idsOf(requests),
-      note: requests[0]?.taxiNote ?? '',
-    },
-    onSubmit: body => arrange.mutateAsync({ body }).then(onClose),
-  });
-
-  return (
-    <FormDialog
-      title={`Taxi for ${nameRiders(requests)}`}
-      submitLabel="Taxi arranged"
-      form={form}
-      onClose={onClose}
-    >
-      <RiderChoice
-        requests={requests}
-        value={form.values.requestIds}
-        onChange={ids => form.setFieldValue('requestIds', ids)}
-      />
-      <Textarea
-        label="Note"
-        description="The firm, the time and where to wait."
-        minRows={2}
-        data-autofocus
-        {...form.getInputProps('note')}
-      />
-      <Text size="sm" c="dimmed">
-        Order the taxi first: Shiftline doesn’t. They are sent your note, and
-        any seat that they hold that way for the same shift is released.
-      </Text>
-    </FormDialog>
   );
 }
