@@ -65,6 +65,14 @@
   }
 }
 
+.town-closed {
+  width: 22px;
+  height: 22px;
+  border: 2px solid #fff;
+  border-radius: 50%;
+  background: linear-gradient(#fff 0 0) center / 10px 3px no-repeat currentColor;
+}
+
 .town-pin {
   width: 36px;
   height: 48px;

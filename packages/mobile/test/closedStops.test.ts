@@ -4,6 +4,7 @@ import { screen } from '@testing-library/react-native';
 import type { Stop } from '@shiftline/shared/contracts/routes';
 import { createPhone, tap } from './support/phone';
 import { driverPhone, shows } from './support/runningPhones';
+import { givenTo } from './support/runningPhones';
 
 const closing = (stop: Stop, instead: Stop) => ({
   [stop.id]: {
@@ -30,6 +31,15 @@ test('a rider sees the replacement’s time and the reason, and asks for their u
   await shows(/Market Square is closed from .* \(Roadworks\)/);
   await shows('The bus stops at Mill Lane instead');
   expect(screen.queryByRole('radio', { name: /Market Square/ })).toBeNull();
+  expect(
+    givenTo('map').markers.filter(({ kind }) => kind === 'closed')
+  ).toMatchObject([
+    {
+      name: 'Market Square: Closed',
+      label: 'Closed',
+      point: { lat: market.lat, lng: market.lng },
+    },
+  ]);
   await tap('Book');
   expect(site.bookings).toMatchObject([{ stopId: market.id }]);
 });

@@ -11,8 +11,8 @@ export interface SceneLine {
 
 export interface SceneMarker {
   id: string;
-  /** A small ring, a teardrop, or a bus that glides to each new point. */
-  kind: 'stop' | 'pin' | 'bus';
+  /** A small ring, a no-entry sign, a teardrop, or a bus that glides along. */
+  kind: 'stop' | 'closed' | 'pin' | 'bus';
   point: Point;
   colour: string;
   /** What a screen reader calls it. */

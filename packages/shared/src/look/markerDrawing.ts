@@ -1,5 +1,6 @@
 // Draws each kind of marker as a square SVG image.
 
+import type { Stop } from '../contracts/routes';
 import type { SceneMarker } from './mapScene';
 import { lightPalette } from './tokens';
 
@@ -8,7 +9,19 @@ const { onFill } = lightPalette;
 type MarkerStyle = Pick<SceneMarker, 'kind' | 'colour' | 'heading'>;
 
 /** Higher is drawn on top. */
-export const MARKER_LAYERS = { stop: 1, pin: 2, bus: 3 };
+export const MARKER_LAYERS = { stop: 1, closed: 1, pin: 2, bus: 3 };
+
+export const closedStopMarker = (
+  { id, name, lat, lng }: Pick<Stop, 'id' | 'name' | 'lat' | 'lng'>,
+  label: string
+): SceneMarker => ({
+  id: `closed ${id}`,
+  kind: 'closed',
+  point: { lat, lng },
+  colour: lightPalette.bad,
+  name: `${name}: ${label}`,
+  label,
+});
 
 const headingArrow = ({ colour, heading }: MarkerStyle) =>
   heading == null
@@ -24,6 +37,15 @@ function markerShape(marker: MarkerStyle) {
         anchorY: 12,
         parts: [
           `<circle cx="12" cy="12" r="6" fill="${onFill}" stroke="${colour}" stroke-width="3"/>`,
+        ],
+      };
+    case 'closed':
+      return {
+        size: 24,
+        anchorY: 12,
+        parts: [
+          `<circle cx="12" cy="12" r="10" fill="${colour}" stroke="${onFill}" stroke-width="2"/>`,
+          `<path d="M7 12h10" stroke="${onFill}" stroke-width="3"/>`,
         ],
       };
     case 'pin':

@@ -50,14 +50,23 @@ export const stopsOfTripSql = (trip: string) => `(
   FROM stops WHERE stops."routeId" = ${trip}."routeId" AND "archivedAt" IS NULL
     AND ${replacementSql(trip, 'stops.id')} IS NULL) served`;
 
+export interface TripRoute extends Route {
+  /** The closed stops at whose usual place the bus doesn't stop. */
+  skippedStops?: Stop[];
+}
+
 /** The route as this trip drives it. */
-export function routeOfTrip(route: Route, trip: HasClosedStops): Route {
+export function routeOfTrip(route: Route, trip: HasClosedStops): TripRoute {
   if (!trip.closedStops) return route;
   const stops = stopsOfTrip(route.stops, trip);
   const isLearned = route.polyline !== encodeLine(route.stops);
   return {
     ...route,
     stops,
+    skippedStops: route.stops.filter(({ id }) => {
+      const closed = trip.closedStops?.[id];
+      return closed && (closed.replacementStopId || closed.lat !== null);
+    }),
     polyline: isLearned ? route.polyline : encodeLine(stops),
   };
 }

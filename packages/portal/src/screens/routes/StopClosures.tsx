@@ -5,12 +5,13 @@ import {
   stopClosuresApi,
   type StopClosure,
 } from '@shiftline/shared/contracts/admin/stopClosures';
+import type { ClosedStop } from '@shiftline/shared/contracts/closedStops';
 import { nameDates } from '@shiftline/shared/rules/names';
 import { formatDate } from '@shiftline/shared/rules/time';
 import { closureLines } from '@shiftline/shared/words/stopText';
 import { word } from '@shiftline/shared/words/word';
 import { CalendarDays } from 'lucide-react';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Banner } from '../../components/Banner';
 import { FormDialog } from '../../components/FormDialog';
 import { REMOVE, RowMenu } from '../../components/RowMenu';
@@ -118,6 +119,21 @@ function ReopenDialog({ closure, onClose }: ClosureDialogProps) {
   );
 }
 
+interface ClosedStopBannerProps {
+  closure: ClosedStop & Partial<Pick<StopClosure, 'returnStop'>>;
+  control?: ReactNode;
+}
+
+export function ClosedStopBanner({ closure, control }: ClosedStopBannerProps) {
+  const [closed, instead] = closureLines(closure);
+  return (
+    <Banner tone="warning" control={control}>
+      <b>{word(closed)}</b>
+      {closure.returnStop && ', in both directions'}. {word(instead)}.
+    </Banner>
+  );
+}
+
 export function StopClosures({ routeId }: { routeId: string }) {
   const dialog = useDialog();
   const closures = useStopClosures(routeId).map(closure =>
@@ -146,15 +162,13 @@ export function StopClosures({ routeId }: { routeId: string }) {
 
   return (
     <>
-      {closures.map(closure => {
-        const [closed, instead] = closureLines(closure);
-        return (
-          <Banner key={closure.id} tone="warning" control={menuOf(closure)}>
-            <b>{word(closed)}</b>
-            {closure.returnStop && ', in both directions'}. {word(instead)}.
-          </Banner>
-        );
-      })}
+      {closures.map(closure => (
+        <ClosedStopBanner
+          key={closure.id}
+          closure={closure}
+          control={menuOf(closure)}
+        />
+      ))}
       {dialog.element}
     </>
   );

@@ -12,6 +12,7 @@ import { useState } from 'react';
 import { AddButton } from '../../components/AddButton';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Panel } from '../../components/Panel';
+import { useClosedStopIds } from '../../hooks/queries/stopClosures';
 import { useDialog } from '../../hooks/useDialog';
 import { CloseStopDialog } from './CloseStopDialog';
 import {
@@ -107,6 +108,7 @@ export function StopList({ form, editing, saved, measured }: StopListProps) {
   const { stopUse = [], archived = false } = saved ?? {};
   const { stops } = form.values;
   const dialog = useDialog();
+  const closedIds = useClosedStopIds(saved?.id);
 
   const countUses = ({ key, replaces }: StopDraft) =>
     stopUse
@@ -155,6 +157,7 @@ export function StopList({ form, editing, saved, measured }: StopListProps) {
             {...{ form, editing, stop, index }}
             measured={measured?.stops.find(({ stopId }) => stopId === stop.key)}
             readOnly={archived}
+            isClosed={closedIds.includes(stop.key)}
             onClose={closerOf(stop)}
             onRemove={() => remove(stop)}
           />

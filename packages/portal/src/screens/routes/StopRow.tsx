@@ -120,6 +120,7 @@ function describeUse(stop: MeasuredStop) {
 interface StopRowProps extends StopFieldsProps {
   measured: MeasuredStop | undefined;
   readOnly: boolean;
+  isClosed: boolean;
   /** Closes it for some days. A stop that isn't saved yet has none. */
   onClose: (() => void) | undefined;
   onRemove: () => void;
@@ -128,6 +129,7 @@ interface StopRowProps extends StopFieldsProps {
 export function StopRow({
   measured,
   readOnly,
+  isClosed,
   onClose,
   onRemove,
   ...fields
@@ -179,6 +181,7 @@ export function StopRow({
             )}
           </span>
           <span className={classes.details}>
+            {isClosed && <StatusPill tone="warning">Closed</StatusPill>}
             {length > 1 && isAtWorkplace(form.values, stop) && (
               <StatusPill tone="neutral">Workplace</StatusPill>
             )}

@@ -2,8 +2,10 @@
 
 import type { AdminRoute } from '@shiftline/shared/contracts/admin/routes';
 import type { SceneMarker } from '@shiftline/shared/look/mapScene';
+import { closedStopMarker } from '@shiftline/shared/look/markerDrawing';
 import { decodeLine, encodeLine } from '@shiftline/shared/rules/geo';
 import { MapPanel } from '../../components/MapPanel';
+import { useClosedStopIds } from '../../hooks/queries/stopClosures';
 import { usePalette } from '../../theme/usePalette';
 import { stopPoint, stopTitle, type StopDraft } from './routeDraft';
 import type { StopEditing } from './useStopEditing';
@@ -19,6 +21,7 @@ interface StopsMapProps {
 
 export function StopsMap({ stops, editing, saved }: StopsMapProps) {
   const { accentFill: colour } = usePalette();
+  const closedIds = useClosedStopIds(saved?.id);
   const canEdit = !saved?.archived;
   const labelEvery = Math.ceil(stops.length / MAX_LABELS);
   const markers = stops.flatMap((stop, index): SceneMarker[] => {
@@ -26,6 +29,7 @@ export function StopsMap({ stops, editing, saved }: StopsMapProps) {
     if (!point) return [];
     const name = stopTitle(stop, index);
     const isOpen = stop.key === editing.openKey;
+    const isClosed = !isOpen && closedIds.includes(stop.key);
     const number = index % labelEvery === 0 ? String(index + 1) : undefined;
     return [
       {
@@ -35,6 +39,8 @@ export function StopsMap({ stops, editing, saved }: StopsMapProps) {
         colour,
         name,
         label: isOpen ? name : number,
+        ...(isClosed &&
+          closedStopMarker({ ...point, id: stop.key, name }, 'Closed')),
         onPress: () => editing.open(stop.key),
         ...(canEdit && {
           onDragEnd(dropped) {

@@ -2,8 +2,9 @@
 
 import { Box, Button } from '@mantine/core';
 import type { Today } from '@shiftline/shared/contracts/admin/today';
-import type { Stop } from '@shiftline/shared/contracts/routes';
 import type { SceneMarker } from '@shiftline/shared/look/mapScene';
+import { closedStopMarker } from '@shiftline/shared/look/markerDrawing';
+import type { TripRoute } from '@shiftline/shared/rules/closedStops';
 import { decodeLine, type Point } from '@shiftline/shared/rules/geo';
 import { splitLine } from '@shiftline/shared/rules/splitLine';
 import { useMemo, useState } from 'react';
@@ -19,7 +20,8 @@ const MAX_LABELLED = 8;
 interface FleetMapProps {
   rows: BoardRow[];
   lines: Today['lines'];
-  stops?: Stop[];
+  /** One trip's, whose stops are then drawn too. */
+  route?: TripRoute;
   onPressBus?: (tripId: string) => void;
 }
 
@@ -32,12 +34,7 @@ function boundingBox(points: Point[]): Point[] {
   return points.length > 0 ? [corner(Math.min), corner(Math.max)] : [];
 }
 
-export function FleetMap({
-  rows,
-  lines,
-  stops = [],
-  onPressBus,
-}: FleetMapProps) {
+export function FleetMap({ rows, lines, route, onPressBus }: FleetMapProps) {
   const scheme = useColourScheme();
   const palette = usePalette();
   const { shortName } = useTripNames();
@@ -87,6 +84,10 @@ export function FleetMap({
       };
     }
   );
+  const { stops = [], skippedStops = [] } = route ?? {};
+  const closedMarkers = skippedStops.map(stop =>
+    closedStopMarker(stop, 'Closed')
+  );
   const stopMarkers = stops.map(({ id, name, lat, lng }): SceneMarker => ({
     id,
     name,
@@ -111,7 +112,7 @@ export function FleetMap({
             colour,
           })),
         ].filter(({ points }) => points.length > 1)}
-        markers={[...stopMarkers, ...busMarkers]}
+        markers={[...closedMarkers, ...stopMarkers, ...busMarkers]}
         focus={
           panned ? null : boundingBox(drawn.flatMap(({ corners }) => corners))
         }

@@ -12,7 +12,7 @@ import {
   trackingApi,
   type TripProgress,
 } from '@shiftline/shared/contracts/tracking';
-import { stopsOfTrip } from '@shiftline/shared/rules/closedStops';
+import { routeOfTrip } from '@shiftline/shared/rules/closedStops';
 import { countOf } from '@shiftline/shared/rules/counts';
 import {
   hasFreshPosition,
@@ -35,6 +35,7 @@ import { useNow, useOrgTime } from '../../hooks/useOrgTime';
 import { useTripNames } from '../../hooks/useTripNames';
 import { PassengersPanel } from '../passengers/PassengersPanel';
 import { TripProblemsPanel } from '../problems/ProblemsScreen';
+import { ClosedStopBanner } from '../routes/StopClosures';
 import { FleetMap } from '../today/FleetMap';
 import { WaitsPanel } from '../waitlist/WaitsPanel';
 import { BreakdownBanner } from './BreakdownBanner';
@@ -168,6 +169,9 @@ function TripPage({ trip }: { trip: TripRecord }) {
           driver.
         </Banner>
       )}
+      {Object.entries(trip.closedStops ?? {}).map(([stopId, closure]) => (
+        <ClosedStopBanner key={stopId} closure={closure} />
+      ))}
       <TripProblemsPanel tripId={trip.id} />
       {dialog.element}
       <div className={classes.layout}>
@@ -188,7 +192,7 @@ function TripPage({ trip }: { trip: TripRecord }) {
               <FleetMap
                 rows={[{ trip, progress, condition, colourIndex: 0 }]}
                 lines={[route]}
-                stops={stopsOfTrip(route.stops, trip)}
+                route={routeOfTrip(route, trip)}
               />
             </div>
           )}

@@ -5,6 +5,7 @@ import type { Words } from '../translation';
 export const stops: Words['stops'] = {
   closed: 'Die Haltestelle {{stop}} ist von {{from}} bis {{until}} gesperrt',
   closedOneDay: 'Die Haltestelle {{stop}} ist am {{date}} gesperrt',
+  closedLabel: 'Gesperrt',
   because: '{{closed}} ({{reason}})',
   useInstead: 'Ersatzhaltestelle: {{stop}}',
   meetInstead: 'Vorübergehender Treffpunkt: {{place}}',

@@ -3,6 +3,7 @@
 export const stops = {
   closed: '{{stop}} is closed from {{from}} to {{until}}',
   closedOneDay: '{{stop}} is closed on {{date}}',
+  closedLabel: 'Closed',
   because: '{{closed}} ({{reason}})',
   useInstead: 'The bus stops at {{stop}} instead',
   meetInstead: 'Temporary meeting point: {{place}}',

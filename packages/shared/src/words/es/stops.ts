@@ -5,6 +5,7 @@ import type { Words } from '../translation';
 export const stops: Words['stops'] = {
   closed: 'La parada {{stop}} está cerrada del {{from}} al {{until}}',
   closedOneDay: 'La parada {{stop}} está cerrada el {{date}}',
+  closedLabel: 'Cerrada',
   because: '{{closed}} ({{reason}})',
   useInstead: 'Parada alternativa: {{stop}}',
   meetInstead: 'Punto de encuentro provisional: {{place}}',

@@ -5,6 +5,7 @@ import type { Words } from '../translation';
 export const stops: Words['stops'] = {
   closed: 'Przystanek {{stop}} jest nieczynny od {{from}} do {{until}}',
   closedOneDay: 'Przystanek {{stop}} jest nieczynny: {{date}}',
+  closedLabel: 'Nieczynny',
   because: '{{closed}} ({{reason}})',
   useInstead: 'Przystanek zastępczy: {{stop}}',
   meetInstead: 'Tymczasowe miejsce zbiórki: {{place}}',
