@@ -5,6 +5,7 @@ import { hash } from 'node:crypto';
 import {
   chosenField,
   PERSON_FIELDS,
+  sheetFieldSchema,
   type Heading,
   type ImportKind,
   type SheetField,
@@ -122,11 +123,13 @@ export const isShiftList = (columns: Column[]) =>
 const LIST_FIELDS: SheetField[] = [
   ...PERSON_FIELDS,
   'date',
+  'endDate',
   'shift',
   'start',
   'end',
   'status',
 ];
+const TABLE_FIELDS = sheetFieldSchema.exclude(['endDate']).options;
 
 export const missingFrom = (columns: Column[], required: SheetField[][]) =>
   required
@@ -167,7 +170,7 @@ export function findHeader(grid: Grid, options: HeaderOptions): Header {
       best = header;
   }
   const header = readAsHeader(grid, best.row, options);
-  return header.missing.length === 0 && isShiftList(header.columns)
-    ? { ...header, columns: usingOnly(LIST_FIELDS, header.columns) }
-    : header;
+  if (header.missing.length > 0) return header;
+  const fields = isShiftList(header.columns) ? LIST_FIELDS : TABLE_FIELDS;
+  return { ...header, columns: usingOnly(fields, header.columns) };
 }

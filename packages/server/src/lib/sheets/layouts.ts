@@ -81,6 +81,10 @@ const WORDINGS: Record<ImportKind, Wording[]> = {
       'roster date, datum, fecha, data, day'
     ),
     column(
+      'endDate',
+      'end date, last day, to date, date to, until, enddatum, datum bis, bis datum, fecha fin, fecha de fin, data do'
+    ),
+    column(
       'shift',
       'shift, shift name, shift code, shift type, duty, shift time, shift timing, schicht, dienst, turno, zmiana'
     ),

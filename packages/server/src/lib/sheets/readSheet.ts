@@ -10,6 +10,7 @@ import type {
 import type { UploadQuery } from '@shiftline/shared/contracts/admin/imports';
 import {
   SHEET_COLUMNS,
+  type SheetField,
   type Cells,
   type Heading,
   type ImportKind,
@@ -36,11 +37,12 @@ import {
 } from './findHeader';
 import type { Grid } from './grid';
 import { resolveDay } from './gridDates';
-import { datesUnder } from './layouts';
+import { datesUnder, isHeadingOf } from './layouts';
 import { openFile, type Upload } from './openFile';
 import { readGrid } from './readGrid';
 import { headingsOf, readTable, type SheetRow, type Table } from './readTable';
 import { tidy } from './text';
+import { isOff, parseEmployment } from './words';
 
 export type ReadOptions = HeaderOptions &
   Pick<UploadQuery, 'sheet'> &
@@ -114,6 +116,7 @@ function remarkOn(
 
 function remarksOn({
   header,
+  layout,
   rows,
   notes,
   blank,
@@ -123,7 +126,28 @@ function remarksOn({
   const hidden = rows
     .map(({ row }) => row)
     .filter(row => header.grid.isHidden?.(row - 1));
+  const unused = (field: SheetField) =>
+    header.columns.filter(
+      column => !column.field && isHeadingOf('shifts', field, column.text)
+    );
+  // A grid's status has no date: someone who is sick today may work next week.
+  const notWorking = unused('status').flatMap(({ index }) =>
+    rows.flatMap(({ row, days }) => {
+      const status = header.grid.text(row - 1, index);
+      const works = Object.values(days ?? {}).some(day => day && !isOff(day));
+      return works && (isOff(status) || parseEmployment(status) === 'left')
+        ? row
+        : [];
+    })
+  );
+  const endDates =
+    layout === 'table' && rows[0]?.cells.date ? unused('endDate') : [];
   return [
+    ...remarkOn(notWorking, 'notWorking'),
+    ...remarkOn(
+      endDates.map(({ text }) => quoted(text)),
+      'endDate'
+    ),
     ...remarkOn([...new Set(notDays)].map(quoted), 'notDays'),
     ...remarkOn(hidden, 'hidden'),
     ...remarkOn(notes, 'notes'),
@@ -171,7 +195,9 @@ function headerOf(grid: Grid, options: ReadOptions): Header | GridHeader {
 function typedDates(rows: SheetRow[]): Set<string> {
   const dates = new Set<string>();
   for (const { cells, days } of rows)
-    for (const label of days ? Object.keys(days) : [cells.date ?? ''])
+    for (const label of days
+      ? Object.keys(days)
+      : [cells.date ?? '', cells.endDate ?? ''])
       dates.add(label);
   return new Set([...dates].flatMap(label => resolveDay(label, null) ?? []));
 }

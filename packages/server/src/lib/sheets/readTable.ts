@@ -53,6 +53,7 @@ const NOTE_CELLS: Record<ImportKind, number> = { shifts: 2, people: 1 };
 
 const EXPECTED: Partial<Record<SheetField, 'date' | 'time'>> = {
   date: 'date',
+  endDate: 'date',
   time: 'time',
   pickupTime: 'time',
   start: 'time',

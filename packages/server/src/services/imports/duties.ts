@@ -99,8 +99,10 @@ export async function readDuties(ctx: Context, { orgId }: Tenant) {
     return use.duty;
   }
 
+  const knownDuty = (text: string) => plainDuty(text) ?? useOf(text).duty;
+
   const stopsWork = memoize((status: string) => {
-    const { kind } = plainDuty(status) ?? useOf(status).duty ?? {};
+    const { kind } = knownDuty(status) ?? {};
     if (!kind && !isWorking(status)) unknownStatuses.add(status);
     return kind === 'off' || kind === 'no_bus';
   });
@@ -109,6 +111,7 @@ export async function readDuties(ctx: Context, { orgId }: Tenant) {
     shifts,
     dutyMeant,
     dutyOf,
+    knownDuty,
 
     /** The cell that says what a row's person works. A status of off outranks the rest. */
     dutyCell({ shift, start, end, status, time }: Cells) {

@@ -14,6 +14,7 @@ import { memoize } from '../../lib/collections';
 import { resolveDay } from '../../lib/sheets/gridDates';
 import type { SheetRow } from '../../lib/sheets/readTable';
 import type { Caller, Context } from '../context';
+import { readDateRanges } from './dateRanges';
 import type { Directory, Person } from './directory';
 import { readDuties, whyUnread } from './duties';
 import { personCellsKey, riderFinder } from './findPeople';
@@ -95,15 +96,15 @@ export async function gatherDays(
   const unread = memoize((field: SheetField) =>
     memoize((text: string) => whyUnread(field, text))
   );
+  const ranges = await readDateRanges(sheet, sheetRows);
   let pastCells = 0;
 
   function addDay(
     { days }: SheetPerson,
     row: number,
-    label: string,
+    date: string | Problem,
     { field, text }: { field: SheetField; text: string }
   ): Problem | undefined {
-    const date = sheet.dateIn(label);
     if (isProblem(date)) return text ? date : undefined;
     if (date > sheet.lastDate)
       return problem('date', 'tooFarAhead', { year: date.slice(0, 4) });
@@ -132,6 +133,16 @@ export async function gatherDays(
     return duty ? undefined : unread(field)(text);
   }
 
+  function addListed(person: SheetPerson, { row, cells }: SheetRow) {
+    if (!cells.date) return [missing('date')];
+    const cell = duties.dutyCell(cells) ?? {
+      field: 'status',
+      text: cells.status ?? '',
+    };
+    const dates = ranges.get(row) ?? [sheet.dateIn(cells.date)];
+    return dates.map(date => addDay(person, row, date, cell));
+  }
+
   function check(line: SheetRow): RowResult {
     const { row, cells, days } = line;
     const rider = sheet.riderIn(cells);
@@ -141,21 +152,9 @@ export async function gatherDays(
     const person = sheet.personFor(isProblem(rider) ? undefined : rider, cells);
     const problems = days
       ? Object.entries(days).map(([label, text]) =>
-          addDay(person, row, label, { field: 'shift', text })
+          addDay(person, row, sheet.dateIn(label), { field: 'shift', text })
         )
-      : [
-          cells.date
-            ? addDay(
-                person,
-                row,
-                cells.date,
-                duties.dutyCell(cells) ?? {
-                  field: 'status',
-                  text: cells.status ?? '',
-                }
-              )
-            : missing('date'),
-        ];
+      : addListed(person, line);
     const fault = [rider, ...problems].find(isProblem);
     return fault ? rejected(line, fault) : accepted(line, 'unchanged', null);
   }

@@ -28,6 +28,14 @@ export const imports = {
       'The column {{rows}} wasn’t read. If it is a day, head it with only its date.',
     notDays_other:
       'The columns {{rows}} weren’t read. If they are days, head each with only its date.',
+    notWorking_one:
+      'The status in row {{rows}} says off or left, but its days are booked as written. Write Off under those that need no seat.',
+    notWorking_other:
+      'The status in rows {{rows}} says off or left, but their days are booked as written. Write Off under those that need no seat.',
+    endDate_one:
+      'The column {{rows}} wasn’t read, so each row books only its first day. For several days, list shifts instead of trips.',
+    endDate_other:
+      'The columns {{rows}} weren’t read, so each row books only its first day. For several days, list shifts instead of trips.',
     sheets_one:
       'Sheet {{rows}} was passed over: its layout isn’t one that we read.',
     sheets_other:
@@ -168,6 +176,10 @@ export const imports = {
     tooFarAhead: problem(
       'Too far ahead',
       'A date is in {{year}}. Check the year'
+    ),
+    endsBeforeStart: problem(
+      'Dates out of order',
+      'The end date is before the date'
     ),
     unknownCode: problem('Unknown code', 'Say what “{{code}}” means'),
     startsPastMidnight: problem(
