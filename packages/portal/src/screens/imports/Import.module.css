@@ -151,11 +151,19 @@ table:has(.day[data-compact]) tr > * {
   white-space: pre-line;
 }
 
+/* A person's result lists each old and new value. */
+@media (width >= 62em) {
+  .result[data-kind='people'] {
+    min-width: 15rem;
+  }
+}
+
 /* The result column stays in view while a wide sheet scrolls. */
 table:has(.result) tr > :last-child {
   position: sticky;
   right: 0;
   background: var(--colour-card);
+  box-shadow: inset 1px 0 var(--colour-line);
 }
 
 @media (width >= 80em) {

@@ -34,12 +34,16 @@ function confirmHint(job: ImportJob): string {
     return error > 0
       ? 'No row is ready to confirm yet.'
       : 'There is nothing to confirm: no row is new or changed.';
+  // A roster's rows also need attention when they only lack a seat.
+  const skips = isRoster(job)
+    ? job.causes.length + job.unknownCodes.length > 0
+    : error > 0;
   const skipped = isRoster(job)
     ? 'Cells and people that weren’t understood are skipped.'
     : error === 1
       ? 'The row that needs attention is skipped.'
       : `The ${formatNumber(error)} rows that need attention are skipped.`;
-  return `${error > 0 ? skipped : ''} ${KIND_LABELS[job.kind].willNotify}`;
+  return `${skips ? skipped : ''} ${KIND_LABELS[job.kind].willNotify}`;
 }
 
 export function ImportFooter({ job }: { job: ImportJob }) {

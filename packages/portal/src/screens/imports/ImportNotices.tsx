@@ -3,6 +3,7 @@
 import { Progress } from '@mantine/core';
 import type { ImportJob } from '@shiftline/shared/contracts/admin/imports';
 import { countOf } from '@shiftline/shared/rules/counts';
+import { startOfWeek } from '@shiftline/shared/rules/time';
 import { Banner } from '../../components/Banner';
 import {
   describeSaved,
@@ -44,8 +45,11 @@ export function ImportNotices({ job }: { job: ImportJob }) {
         <Banner
           tone="good"
           action={
-            isRoster(job)
-              ? { label: 'Open the roster', to: '/roster' }
+            isRoster(job) && job.dates[0]
+              ? {
+                  label: 'Open the roster',
+                  to: `/roster?from=${startOfWeek(job.dates[0])}`,
+                }
               : undefined
           }
         >

@@ -150,7 +150,7 @@ export function ImportRows({ job }: { job: ImportJob }) {
           title: show === 'error' ? 'Problem' : 'Result',
           width: '24%',
           render: ({ problem, outcome, note }) => (
-            <div className={classes.result}>
+            <div className={classes.result} data-kind={kind}>
               <TwoLines
                 primary={problem?.cause ?? names[outcome]}
                 secondary={problem ? <EmailText text={problem.hint} /> : note}

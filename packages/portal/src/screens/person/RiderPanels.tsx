@@ -192,6 +192,11 @@ function RideTotals({ seats, rides }: RiderRecord) {
   );
 }
 
+const REASON_COLUMN: Column<RiderRecord['requests'][number], never> = {
+  title: 'Reason',
+  render: ({ reason }) => <TwoLines plain primary={reason} />,
+};
+
 export function RiderPanels({ user }: { user: User }) {
   const query = useRecord(ridersApi.record, user.id);
   const requests = useRequestTable();
@@ -212,9 +217,7 @@ export function RiderPanels({ user }: { user: User }) {
               <ShortTable
                 label="Requests"
                 rows={record.requests}
-                columns={requests.columns
-                  .filter(({ sort }) => sort !== 'riderName')
-                  .map(column => ({ ...column, width: undefined }))}
+                columns={requests.columns.with(0, REASON_COLUMN)}
               />
             </Panel>
           )}

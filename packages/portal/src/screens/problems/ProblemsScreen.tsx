@@ -33,7 +33,7 @@ export function useProblemTable() {
     {
       title: 'Problem',
       sort: 'kind',
-      width: '34%',
+      width: '30%',
       render: row => (
         <TwoLines
           primary={problemName(row)}
@@ -62,6 +62,7 @@ export function useProblemTable() {
     {
       title: 'Trip',
       sort: 'departAt',
+      width: '24%',
       render: row => (
         <TwoLines
           to={tripPath(row.tripId)}

@@ -1,6 +1,6 @@
 // Each operator's trips by line, to hold against its invoice.
 
-import { Anchor, Box, Button, Group } from '@mantine/core';
+import { Anchor, Box, Button } from '@mantine/core';
 import {
   TALLY_NAMES,
   type OperatorLine,
@@ -72,14 +72,14 @@ const NAME_COLUMN: Column<Row> = {
 const figureColumn = (name: keyof Tally): Column<Row> => ({
   title: TALLY_TITLES[name],
   render: row => (
-    <Group gap={6} align="baseline" wrap="nowrap">
+    <>
       <Box fw={row.choice.routeName ? 400 : 600}>{renderFigure(row, name)}</Box>
       {name === 'extra' && row.extraRun < row.extra && (
-        <Box fz="xs" c="dimmed" flex="none">
+        <Box fz="xs" c="dimmed" style={{ whiteSpace: 'nowrap' }}>
           ({renderFigure(row, 'extraRun', 'run')})
         </Box>
       )}
-    </Group>
+    </>
   ),
 });
 

@@ -20,6 +20,7 @@ import { PageHeader } from '../../components/PageHeader';
 import { PagedTable } from '../../components/PagedTable';
 import { StatusCell } from '../../components/StatusPill';
 import { TwoLines } from '../../components/TwoLines';
+import { dotJoin } from '../../helpers/format';
 import { personPath, tripPath } from '../../helpers/paths';
 import { toOptions } from '../../helpers/toOptions';
 import { usePagedList } from '../../hooks/queries/lists';
@@ -83,45 +84,39 @@ export function useRequestTable() {
     {
       title: 'Rider',
       sort: 'riderName',
-      width: '18%',
+      width: '32%',
       render: row => (
         <TwoLines
           to={personPath(row.riderId)}
           primary={row.riderName}
-          secondary={row.routeName}
+          secondary={`“${row.reason}”`}
         />
       ),
     },
     {
       title: 'Journey',
       sort: 'desiredAt',
-      width: '24%',
+      width: '28%',
       render: row => (
         <TwoLines
           primary={dayAndTime(row.desiredAt)}
-          secondary={`${DIRECTION_NAMES[row.direction]} · ${row.stopName}`}
-        />
-      ),
-    },
-    {
-      title: 'Reason',
-      width: '22%',
-      render: ({ reason, note, taxiNote }) => (
-        <TwoLines
-          plain
-          primary={reason}
-          secondary={taxiNote ? `Taxi: ${taxiNote}` : note && `Note: ${note}`}
+          secondary={`${DIRECTION_NAMES[row.direction]} · ${row.routeName} · ${row.stopName}`}
         />
       ),
     },
     {
       title: 'Status',
       sort: 'status',
-      width: '16%',
+      width: '22%',
       render: row => (
         <StatusCell
           {...STAGES[stageOf(row, now)]}
-          remark={statusRemark(row, time)}
+          remark={dotJoin(
+            statusRemark(row, time),
+            row.taxiNote
+              ? `Taxi: ${row.taxiNote}`
+              : row.note && `Note: ${row.note}`
+          )}
         />
       ),
     },

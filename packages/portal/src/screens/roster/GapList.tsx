@@ -13,7 +13,7 @@ export const REMEDIES: Partial<Record<GapReason, Action>> = {
   full: { label: 'Add a bus', to: '/timetables?add=1' },
   no_trip: { label: 'Fill the gaps', to: '/timetables?view=shifts' },
   trip_cancelled: { label: 'Open trips', to: '/trips' },
-  no_stop: { label: 'Choose stops', to: '/users' },
+  no_stop: { label: 'Choose stops', to: '/users?homeStopId=none' },
   no_route: { label: 'Assign routes', to: '/users?routeId=none' },
 };
 

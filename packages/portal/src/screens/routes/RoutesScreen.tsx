@@ -90,7 +90,12 @@ const COLUMNS: Column<
   RoutePair,
   QueryOf<typeof adminRoutesApi.pairs>['sort']
 >[] = [
-  { title: 'Line', sort: 'name', render: line => <LineCell line={line} /> },
+  {
+    title: 'Line',
+    sort: 'name',
+    width: '22%',
+    render: line => <LineCell line={line} />,
+  },
   ...directionSchema.options.map(direction => ({
     title: DIRECTION_NAMES[direction],
     render: (line: RoutePair) => renderRoute(line, direction),

@@ -55,7 +55,7 @@ const isComplete = ({ returnRoute, ...required }: Checklist) =>
   Object.values(required).every(Boolean);
 
 /** Null once there is nothing left to set up. */
-function useSetupProgress() {
+export function useSetupProgress() {
   const { data: done } = useApiQuery(settingsApi.checklist, undefined);
   if (!done || isComplete(done)) return null;
 

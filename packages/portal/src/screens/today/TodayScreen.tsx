@@ -20,7 +20,7 @@ import { LIVE_POLL, useLiveProgress } from '../../hooks/queries/live';
 import { useRequestCounts } from '../../hooks/queries/requests';
 import { useNow, useOrgTime } from '../../hooks/useOrgTime';
 import { AnnounceDialog } from '../announce/AnnounceDialog';
-import { SetupChecklist } from '../setup/SetupChecklist';
+import { SetupChecklist, useSetupProgress } from '../setup/SetupChecklist';
 import { AddTripDialog } from '../trips/AddTripDialog';
 import { WaitsPanel } from '../waitlist/WaitsPanel';
 import { AttentionList } from './AttentionList';
@@ -67,9 +67,10 @@ function TodayContent({ today, now }: { today: Today; now: number }) {
   const navigate = useNavigate();
   const { today: date } = useOrgTime();
   const rows = boardRows(today.trips, useLiveProgress(today.progress), now);
+  const isBeingSetUp = useSetupProgress() !== null && today.tripsToday === 0;
   return (
     <>
-      <TodayStats rows={rows} />
+      {!isBeingSetUp && <TodayStats rows={rows} />}
       <AttentionList rows={rows} neverRan={today.neverRan} />
       {today.stuckMail && <StuckMailBanner mail={today.stuckMail} />}
       {rows.length > 0 ? (
@@ -82,18 +83,20 @@ function TodayContent({ today, now }: { today: Today; now: number }) {
           />
         </div>
       ) : (
-        <PagePanel>
-          <EmptyState
-            icon={Bus}
-            title={
-              today.tripsToday > 0 ? 'No more trips today' : 'No trips today'
-            }
-            action={{ label: 'See coming trips', to: '/trips?view=coming' }}
-          >
-            Trips appear here on the day, and on a live map once their drivers
-            start them.
-          </EmptyState>
-        </PagePanel>
+        !isBeingSetUp && (
+          <PagePanel>
+            <EmptyState
+              icon={Bus}
+              title={
+                today.tripsToday > 0 ? 'No more trips today' : 'No trips today'
+              }
+              action={{ label: 'See coming trips', to: '/trips?view=coming' }}
+            >
+              Trips appear here on the day, and on a live map once their drivers
+              start them.
+            </EmptyState>
+          </PagePanel>
+        )
       )}
       <WaitsPanel title="Waiting lists" filter={{ from: date }} />
     </>

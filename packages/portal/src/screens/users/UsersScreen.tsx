@@ -35,8 +35,8 @@ function renderRoute(user: User) {
 export function UsersScreen() {
   const list = usePagedList(usersApi.list);
   const actions = useUserActions('rider');
-  const { search, role, status, routeId, managerId } = list.query;
-  const filters = { role, status, routeId, managerId };
+  const { search, role, status, routeId, homeStopId, managerId } = list.query;
+  const filters = { role, status, routeId, homeStopId, managerId };
   const selection = useUserSelection(
     { ...filters, search },
     list.result.data?.items ?? []
@@ -69,6 +69,11 @@ export function UsersScreen() {
       >
         Without a route
       </Button>
+      {homeStopId && (
+        <Button aria-pressed onClick={() => list.set({ homeStopId: null })}>
+          Without a stop
+        </Button>
+      )}
       <UserPicker
         userRole="manager"
         aria-label="Team of"

@@ -8,7 +8,7 @@ import type {
   UserSelection,
 } from '@shiftline/shared/contracts/admin/users';
 import { RIDERS, type QueryOf } from '@shiftline/shared/contracts/endpoint';
-import { Any, In, IsNull } from 'typeorm';
+import { Any, In, IsNull, Not } from 'typeorm';
 import { UserEntity } from '../../db/entities/User';
 import { readPage, whereWordsOccur } from '../../db/paging';
 import { idsOf } from '../../lib/collections';
@@ -81,12 +81,14 @@ export const readUser = async (ctx: Context, caller: Caller, id: string) =>
 function filterUsers(
   ctx: Context,
   caller: Caller,
-  { role, status, routeId, managerId, importId }: UserFilter
+  { role, status, routeId, homeStopId, managerId, importId }: UserFilter
 ) {
   const people = selectUsers(ctx, caller);
   if (role) people.andWhere({ role: role === 'passenger' ? In(RIDERS) : role });
   if (status) people.andWhere(STATUSES[status]);
   if (managerId) people.andWhere({ managerId });
+  if (homeStopId)
+    people.andWhere({ homeStopId: IsNull(), routeId: Not(IsNull()) });
   if (importId) people.andWhere({ importId });
   if (routeId === 'none') {
     people.andWhere({ routeId: IsNull(), role: In(RIDERS) });

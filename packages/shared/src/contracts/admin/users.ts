@@ -53,6 +53,8 @@ const userFilterSchema = z.object({
   /** Either route of a pair finds the people of both. */
   routeId: z.union([idSchema, z.literal('none')]).optional(),
   managerId: idSchema.optional(),
+  /** Those who have a route, but no stop on it. */
+  homeStopId: z.literal('none').optional(),
   /** Those whom this import added. */
   importId: idSchema.optional(),
 });
