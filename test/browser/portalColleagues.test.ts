@@ -4,6 +4,7 @@ import { adminRoutesApi } from '@shiftline/shared/contracts/admin/routes';
 import { timetablesApi } from '@shiftline/shared/contracts/admin/timetables';
 import { adminTripsApi } from '@shiftline/shared/contracts/admin/trips';
 import { vehiclesApi } from '@shiftline/shared/contracts/admin/vehicles';
+import { adminShiftsApi } from '@shiftline/shared/contracts/shifts';
 import { test } from 'vitest';
 import {
   chooseAction,
@@ -90,4 +91,35 @@ test('a colleague’s change to a route, vehicle, timetable or trip is kept', as
   await expect(dialog.getByRole('combobox', { name: 'Driver' })).toHaveValue(
     'Ines Duarte'
   );
+});
+
+test('a dialog that was left open undoes no shift’s hours, and takes no seat unseen', async () => {
+  const site = await createSite(product);
+  const colleague = product.as(await site.addUser('admin'));
+  const trip = await site.addTrip(berlin('2027-01-12 09:00'));
+  const shift = await colleague.call(adminShiftsApi.create, {
+    body: { name: 'Night', startTime: '22:00', endTime: '06:00' },
+  });
+  const page = await product.openPortal(site.admin, {
+    path: '/timetables?view=shifts',
+  });
+  const dialog = page.getByRole('dialog');
+
+  await chooseAction(page, 'Night', 'Edit');
+  await colleague.call(adminShiftsApi.update, {
+    params: shift,
+    body: { ...shift, startTime: '22:30' },
+  });
+  await submit(page, 'Save', { Codes: 'N' });
+  await expect(page.getByRole('main')).toContainText(
+    '22:30–06:00In rosters: N'
+  );
+
+  await visit(page, 'Trips');
+  await chooseAction(page, 'North line 09:00', 'Cancel trip');
+  await expect(dialog).toContainText('No rider’s seat is touched');
+  await site.addBooking(trip);
+  await press(dialog, 'Cancel this trip');
+  await expect(dialog).toContainText(/Losing a seat: Mei.*Nothing was saved/);
+  await submit(page, 'Cancel this trip');
 });

@@ -189,6 +189,9 @@ test('people are searched, filtered, sorted and paged', async () => {
   expect(await names({ search: 'tanaka MEI' })).toEqual(['Mei Tanaka']);
   expect(await names({ search: '%' })).toEqual(['100% Zoe']);
   expect(await names({ routeId: 'none' })).toEqual(['100% Zoe']);
+  expect(await names({ homeStopId: 'none', status: 'active' })).toEqual([
+    'Nadia Haddad',
+  ]);
   expect(await names({ managerId: manager.id })).toEqual(['Mei Tanaka']);
   expect(await names({ routeId: toHome.id, status: 'deactivated' })).toEqual([
     'Olaf Gone',
