@@ -3,8 +3,7 @@
 import { screen } from '@testing-library/react-native';
 import type { Stop } from '@shiftline/shared/contracts/routes';
 import { createPhone, tap } from './support/phone';
-import { driverPhone, shows } from './support/runningPhones';
-import { givenTo } from './support/runningPhones';
+import { driverPhone, givenTo, shows } from './support/runningPhones';
 
 const closing = (stop: Stop, instead: Stop) => ({
   [stop.id]: {
