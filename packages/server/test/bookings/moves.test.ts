@@ -2,7 +2,9 @@
 
 import { activityApi } from '@shiftline/shared/contracts/admin/activity';
 import { adminBookingsApi } from '@shiftline/shared/contracts/admin/bookings';
+import { todayApi } from '@shiftline/shared/contracts/admin/today';
 import { adminTripsApi as trips } from '@shiftline/shared/contracts/admin/trips';
+import { boardingApi } from '@shiftline/shared/contracts/boarding';
 import { beforeEach, expect, test } from 'vitest';
 import { berlin } from '../support/site';
 import { startTestServer } from '../support/testServer';
@@ -143,4 +145,22 @@ test('a seat that a colleague has moved meanwhile is neither released nor moved 
     { status: 'booked', tripId: next.id },
     { status: 'booked', tripId: trip.id },
   ]);
+});
+
+test('Today keeps a trip that was cut short for a while, until its riders have other seats', async () => {
+  const next = await desk.addTrip(today('07:00'));
+  const flagged = async () => (await desk.ok(todayApi.get)).cutShort;
+  const move = ({ id }) =>
+    desk.ok(adminBookingsApi.move, { tripId: next.id, bookingIds: [id] });
+  server.clock.set(today('06:00'));
+  await desk.ok(boardingApi.start, undefined, trip);
+  await desk.ok(boardingApi.end, { cutShort: true }, trip);
+  await move(ana);
+  expect(await flagged()).toMatchObject([{ id: trip.id, riders: 1 }]);
+
+  server.clock.set(today('09:01'));
+  expect(await flagged()).toEqual([]);
+  server.clock.set(today('06:10'));
+  await move(ben);
+  expect(await flagged()).toEqual([]);
 });

@@ -238,6 +238,9 @@ test('those in line hear of a bus added for their shift, and keep their places',
 });
 
 test('those in line hear that the trip is cancelled', async () => {
+  expect(
+    await asAdmin(adminTripsApi.previewCancel, {}, { tripIds: [full.id] })
+  ).toMatchObject({ seats: { lost: 1 }, riders: { people: 3 } });
   await asAdmin(adminTripsApi.cancel, full);
   expect([await tripsOf(first), await placesOf(first)]).toEqual([[], []]);
   expect((await noticesOf(second))[0].body).toContain('was cancelled');

@@ -52,7 +52,10 @@ function CoverReview({
   const preview = useApiQuery(coversApi.preview, { body });
   const save = useApiMutation(coversApi.create, {
     ...LONG_TIMEOUT,
-    toast: `${standIn} covers for ${name}`,
+    toast: ({ isNew }) =>
+      isNew
+        ? `${standIn} covers for ${name}`
+        : `${name}’s work on those days had been handed over already. See who has it under Trips.`,
   });
   return (
     <ScheduleReviewDialog

@@ -213,8 +213,8 @@ export function LeftOutQuestions({ job }: { job: ImportJob }) {
           {OMISSIONS[omission]} {countPeople(people)}.
         </b>{' '}
         {isListed
-          ? `Keep their ${countOf(seats, 'seat')} from earlier imports?`
-          : `They keep their ${countOf(seats, 'seat')} from earlier imports.`}
+          ? `Keep the ${countOf(seats, 'seat')} that earlier imports asked for?`
+          : `They keep the ${countOf(seats, 'seat')} that earlier imports asked for.`}
       </Question>
     );
   });

@@ -1,6 +1,7 @@
 // Books a rider onto a trip, proposing the stops that suit their home stop.
 
 import { Select, SimpleGrid, Text } from '@mantine/core';
+import { adminAbsencesApi } from '@shiftline/shared/contracts/absences';
 import {
   adminBookingsApi,
   riderSeatSchema,
@@ -8,11 +9,13 @@ import {
 import type { AdminTrip } from '@shiftline/shared/contracts/admin/trips';
 import type { User } from '@shiftline/shared/contracts/admin/users';
 import { routesApi, type Stop } from '@shiftline/shared/contracts/routes';
+import { isAwayOn } from '@shiftline/shared/rules/absences';
 import { divertStops, stopsOfTrip } from '@shiftline/shared/rules/closedStops';
 import { reachOf } from '@shiftline/shared/rules/reach';
 import { boardingStops, defaultStops } from '@shiftline/shared/rules/stops';
 import { timeAtStop } from '@shiftline/shared/rules/trips';
 import { useState } from 'react';
+import { Banner } from '../../components/Banner';
 import { FormDialog } from '../../components/FormDialog';
 import { useApiMutation, useRecord } from '../../hooks/queries/api';
 import { useOrgTime } from '../../hooks/useOrgTime';
@@ -35,6 +38,8 @@ export function BookRiderDialog({ trip, onClose }: BookRiderDialogProps) {
   const { time } = useOrgTime();
   const [rider, setRider] = useState<User>();
   const { data } = useRecord(routesApi.get, trip.routeId);
+  const absences =
+    useRecord(adminAbsencesApi.list, rider?.id).data?.items ?? [];
   const usual = { direction: trip.direction, stops: data?.stops ?? [] };
   const route = { ...usual, stops: stopsOfTrip(usual.stops, trip) };
   const book = useApiMutation(adminBookingsApi.create, {
@@ -108,6 +113,11 @@ export function BookRiderDialog({ trip, onClose }: BookRiderDialogProps) {
           {...form.getInputProps('dropOffStopId')}
         />
       </SimpleGrid>
+      {isAwayOn(trip.shiftDate, absences) && (
+        <Banner tone="warning">
+          {rider?.fullName} is marked as away on that shift date.
+        </Banner>
+      )}
       <Text size="sm" c="dimmed">
         The rider will be told. The booking cut-off doesn’t apply to you.
       </Text>

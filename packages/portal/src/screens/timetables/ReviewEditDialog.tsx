@@ -6,15 +6,11 @@ import {
   timetablesApi,
   type NamedTerms,
   type Timetable,
-  type TimetableFields,
   type TimetableTerms,
 } from '@shiftline/shared/contracts/admin/timetables';
 import { usersApi } from '@shiftline/shared/contracts/admin/users';
 import { vehiclesApi } from '@shiftline/shared/contracts/admin/vehicles';
 import { MAX_PAGE_SIZE } from '@shiftline/shared/contracts/paging';
-import { listNames } from '@shiftline/shared/rules/names';
-import { daysAfterShiftStart } from '@shiftline/shared/rules/shiftCoverage';
-import { nameHours } from '@shiftline/shared/rules/shifts';
 import { addDays, formatDate } from '@shiftline/shared/rules/time';
 import {
   pickTerms,
@@ -29,8 +25,8 @@ import {
   useApiQuery,
   useRecord,
 } from '../../hooks/queries/api';
-import { useShifts } from '../../hooks/queries/shifts';
 import { useOrgTime } from '../../hooks/useOrgTime';
+import { MissedShiftWarning } from '../shifts/MissedShiftWarning';
 import { plannedChanges, TERM_LABELS, wordTerms } from './plannedChanges';
 import { ScheduleReviewDialog } from './ScheduleReviewDialog';
 
@@ -84,37 +80,6 @@ function OldAndNew({ old, next }: { old: NamedTerms; next: TimetableTerms }) {
   return <DetailList details={Object.fromEntries(details)} />;
 }
 
-function MissedShiftWarning({
-  old,
-  next,
-}: {
-  old: TimetableTerms;
-  next: TimetableFields;
-}) {
-  const shifts = useShifts().data?.items ?? [];
-  const isRetimed = shifts.length > 0 && old.departTime !== next.departTime;
-  const route = useApiQuery(timetablesApi.lines, isRetimed ? undefined : null)
-    .data?.items.flatMap(({ routes }) => routes)
-    .find(({ id }) => id === next.routeId);
-  if (!route) return null;
-  const shiftsOf = ({ departTime }: TimetableTerms) =>
-    shifts.filter(
-      shift => daysAfterShiftStart(route, departTime, shift) !== undefined
-    );
-  const missed = shiftsOf(old)
-    .filter(shift => !shiftsOf(next).includes(shift))
-    .map(shift => `${shift.name} (${nameHours(shift)})`);
-  if (missed.length === 0) return null;
-  return (
-    <Banner tone="warning">
-      <b>
-        At {next.departTime} this bus no longer serves {listNames(missed)}.
-      </b>{' '}
-      The roster books no more seats on it for that shift.
-    </Banner>
-  );
-}
-
 interface ReviewEditDialogProps {
   /** The timetable that the edit began with. */
   opened: Timetable;
@@ -166,7 +131,11 @@ export function ReviewEditDialog({
         </Banner>
       )}
       <OldAndNew old={old} next={fields} />
-      <MissedShiftWarning old={old} next={fields} />
+      <MissedShiftWarning
+        routeId={routeId}
+        from={old.departTime}
+        to={fields.departTime}
+      />
     </ScheduleReviewDialog>
   );
 }

@@ -1,6 +1,7 @@
 // Today's problems, each with the action that fixes it.
 
 import { Button } from '@mantine/core';
+import type { Today } from '@shiftline/shared/contracts/admin/today';
 import { useState } from 'react';
 import { Banner } from '../../components/Banner';
 import { useDialog } from '../../hooks/useDialog';
@@ -14,12 +15,12 @@ const SHOWN_AT_FIRST = 3;
 
 interface AttentionListProps {
   rows: BoardRow[];
-  neverRan: number;
+  today: Today;
 }
 
-export function AttentionList({ rows, neverRan }: AttentionListProps) {
+export function AttentionList({ rows, today }: AttentionListProps) {
   const dialog = useDialog();
-  const items = useAttentionItems(rows, neverRan, dialog);
+  const items = useAttentionItems(rows, today, dialog);
   const [expanded, setExpanded] = useState(false);
   const brokenDown = rows.filter(row => row.condition.kind === 'broken_down');
   const others = items.filter(({ isUrgent }) => !isUrgent);

@@ -71,7 +71,7 @@ function TodayContent({ today, now }: { today: Today; now: number }) {
   return (
     <>
       {!isBeingSetUp && <TodayStats rows={rows} />}
-      <AttentionList rows={rows} neverRan={today.neverRan} />
+      <AttentionList rows={rows} today={today} />
       {today.stuckMail && <StuckMailBanner mail={today.stuckMail} />}
       {rows.length > 0 ? (
         <div className={classes.columns}>

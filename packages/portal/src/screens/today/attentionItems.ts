@@ -2,6 +2,7 @@
 
 import { adminProblemsApi } from '@shiftline/shared/contracts/admin/problems';
 import { NEVER_RAN_WITHIN_DAYS } from '@shiftline/shared/contracts/admin/today';
+import type { Today } from '@shiftline/shared/contracts/admin/today';
 import { adminWaitlistApi } from '@shiftline/shared/contracts/admin/waitlist';
 import { countOf } from '@shiftline/shared/rules/counts';
 import { minutesLeftEarly } from '@shiftline/shared/rules/noShows';
@@ -167,6 +168,16 @@ function useMissedStopItems(dialog: Dialog): AttentionItem[] {
   return [...endedEarly, ...leftEarly];
 }
 
+function useCutShortItems(trips: Today['cutShort']): AttentionItem[] {
+  const { shortName } = useTripNames();
+  return trips.map(trip => ({
+    id: `${trip.id} cut short`,
+    headline: `${shortName(trip)} was cut short.`,
+    detail: `${countOf(trip.riders, 'rider has', 'riders have')} no other seat.`,
+    action: { label: 'Move its riders', to: tripPath(trip.id) },
+  }));
+}
+
 function useWaitingItems(): AttentionItem[] {
   const { today, day } = useOrgTime();
   const { shortName } = useTripNames();
@@ -229,13 +240,14 @@ function useBacklogItems(
 
 export function useAttentionItems(
   rows: BoardRow[],
-  neverRan: number,
+  { neverRan, cutShort }: Today,
   dialog: Dialog
 ) {
   const safety = useSafetyItems(dialog);
   return [
     ...safety,
     ...useTripItems(rows, dialog),
+    ...useCutShortItems(cutShort),
     ...useMissedStopItems(dialog),
     ...useBacklogItems(neverRan, safety.length),
     ...useWaitingItems(),

@@ -101,6 +101,7 @@ export function DisplacedRidersField({
           {tooMany > 0
             ? `Move or release ${tooMany}${leaving > 0 ? ' more' : ''}.`
             : 'Everyone who stays has a seat.'}
+          {tooMany < 0 && <b> There is room for {-tooMany} more to stay.</b>}
         </Banner>
       )}
       {tooMany > 1 && (

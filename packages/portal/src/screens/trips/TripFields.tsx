@@ -13,6 +13,7 @@ import { useApiQuery } from '../../hooks/queries/api';
 import { useNow, useOrgTime } from '../../hooks/useOrgTime';
 import { DateField } from '../pickers/DateField';
 import { TimeField } from '../pickers/TimeField';
+import { MissedShiftWarning } from '../shifts/MissedShiftWarning';
 import { DriverVehicleFields } from './DriverVehicleFields';
 import { OverlapWarning } from './OverlapWarning';
 import { toTripInput, tripFormSchema, type TripValues } from './tripForm';
@@ -37,7 +38,7 @@ function Overlaps(query: OverlapQuery) {
 }
 
 export function TripFields({ form, trip }: TripFieldsProps) {
-  const { timezone } = useOrgTime();
+  const { timezone, time } = useOrgTime();
   const now = useNow();
   const { data: values } = tripFormSchema.safeParse(form.values);
   const planned = values && toTripInput(values, timezone);
@@ -62,6 +63,13 @@ export function TripFields({ form, trip }: TripFieldsProps) {
       />
       {planned && isNewTime && hasReached(now, planned.departAt) && (
         <Banner tone="warning">That time has already passed.</Banner>
+      )}
+      {trip && values && (
+        <MissedShiftWarning
+          routeId={trip.routeId}
+          from={time(trip.departAt)}
+          to={values.time}
+        />
       )}
       {planned && <Overlaps {...planned} exceptTripId={trip?.id} />}
     </>

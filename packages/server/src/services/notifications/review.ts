@@ -29,20 +29,24 @@ export async function reviewOfSeats(
   ctx: Context,
   tenant: Tenant,
   trips: readonly { departAt: Time }[],
-  seats: readonly SeatFate[]
+  seats: readonly SeatFate[],
+  endedWaits: readonly { riderId: string }[] = []
 ): Promise<Review> {
   const { timezone } = await readOrganisation(ctx, tenant);
-  const ridersOf = (some: readonly SeatFate[]) =>
+  const ridersOf = (some: readonly { riderId: string }[]) =>
     new Set(some.map(({ riderId }) => riderId));
   const people = await ctx.db.find(UserEntity, {
     select: { id: true, fullName: true, noMailbox: true, mobile: true },
-    where: { orgId: tenant.orgId, id: Any([...ridersOf(seats)]) },
+    where: {
+      orgId: tenant.orgId,
+      id: Any([...ridersOf([...seats, ...endedWaits])]),
+    },
     order: { fullName: 'ASC' },
   });
   const that = (outcome: Fate['outcome']) =>
     seats.filter(seat => seat.outcome === outcome);
   const losing = ridersOf(that('lost'));
-  const told = ridersOf(seats.filter(seat => seat.told));
+  const told = ridersOf([...seats.filter(seat => seat.told), ...endedWaits]);
   const times = trips.map(trip => millis(trip.departAt)).sort((a, b) => a - b);
   const [first, last] = [times[0], times.at(-1)];
   return {

@@ -163,7 +163,10 @@ export async function addCover(ctx: Context, caller: Caller, cover: Cover) {
           work: joined(work, 'and'),
         }
       );
-    return { effect, work: { timetableIds: idsOf(schedules), handOver } };
+    return {
+      effect: { ...effect, isNew: work.length > 0 },
+      work: { timetableIds: idsOf(schedules), handOver },
+    };
   });
   return done.effect;
 }

@@ -21,6 +21,7 @@ import {
   type SeatFate,
 } from '../notifications/review';
 import { foreseeRebookings, type LostSeat } from '../roster/foreseeSeats';
+import { readOpenWaits } from '../waitlist/readWaits';
 import { checkCancellation } from './cancelTrips';
 
 export type TripFate = Fate & { id: string; departAt: Time };
@@ -65,6 +66,13 @@ export async function reviewOfTrips(
       movedTo: seats.flatMap(({ id }) => targets.get(id) ?? []),
     }
   );
+  const announced = idsOf(
+    trips.filter(({ outcome, told }) => outcome === 'lost' && told)
+  );
+  const waits =
+    announced.length > 0
+      ? await readOpenWaits(ctx, tenant, { tripId: Any(announced) })
+      : [];
   return reviewOfSeats(
     ctx,
     tenant,
@@ -75,7 +83,8 @@ export async function reviewOfTrips(
       const byRoster = rebooked.has(id);
       const outcome = byRoster || targets.get(id) ? 'moved' : fate.outcome;
       return [{ riderId, outcome, byRoster, told: fate.told }];
-    })
+    }),
+    waits
   );
 }
 

@@ -21,6 +21,7 @@ import {
   MoreThanOrEqual,
   Not,
 } from 'typeorm';
+import { BookingEntity } from '../../db/entities/Booking';
 import { TripEntity } from '../../db/entities/Trip';
 import { idsOf } from '../../lib/collections';
 import type { Caller, Context, Sendable } from '../context';
@@ -33,6 +34,38 @@ import { selectAdminTrips } from './adminTrips';
 const NEXT_TRIPS_SHOWN = 40;
 /** Late in the evening, the board looks past midnight. */
 const LOOKS_AHEAD_HOURS = 8;
+
+/** After this long its riders have found their own way. */
+const CUT_SHORT_SHOWN_MIN = 3 * 60;
+
+function readCutShortTrips({ db, clock }: Context, { orgId }: Caller) {
+  const since = addMinutes(clock.now(), -CUT_SHORT_SHOWN_MIN);
+  return db
+    .createQueryBuilder(TripEntity, 't')
+    .innerJoin(
+      BookingEntity,
+      'lost',
+      `lost.tripId = t.id AND lost.cancelCause = 'trip' AND lost.status = 'cancelled'`
+    )
+    .leftJoin(
+      BookingEntity,
+      'other',
+      `other.riderId = lost.riderId AND other.direction = lost.direction
+        AND other.shiftDate = lost.shiftDate AND other.status <> 'cancelled'`
+    )
+    .select('t.id, t."routeName", t."departAt"')
+    .addSelect('count(*)', 'riders')
+    .where({
+      orgId,
+      cutShort: true,
+      endedAt: MoreThan(since),
+      departAt: Between(daysBefore(since, 1), daysBefore(since, -1)),
+    })
+    .andWhere('other.id IS NULL')
+    .groupBy('t.id')
+    .orderBy('t.departAt')
+    .getRawMany<Today['cutShort'][number]>();
+}
 
 export async function readToday(
   ctx: Context,
@@ -63,7 +96,7 @@ export async function readToday(
     )
     .getRawMany<AdminTrip>();
   const running = trips.filter(({ status }) => status === 'started');
-  const [progress, routes, tripsToday, neverRan] = await Promise.all([
+  const [progress, routes, tripsToday, neverRan, cutShort] = await Promise.all([
     readProgressOfTrips(ctx, caller, idsOf(running)),
     readRoutes(
       ctx,
@@ -81,8 +114,9 @@ export async function readToday(
       departAt: Between(daysBefore(now, NEVER_RAN_WITHIN_DAYS), now),
       finishAt: LessThanOrEqual(overdueIfDueBy(now)),
     }),
+    readCutShortTrips(ctx, caller),
   ]);
   const lines = routes.map(({ id, polyline }) => ({ id, polyline }));
   const stuckMail = await readStuckMail(ctx, caller);
-  return { trips, progress, lines, tripsToday, neverRan, stuckMail };
+  return { trips, progress, lines, tripsToday, neverRan, cutShort, stuckMail };
 }

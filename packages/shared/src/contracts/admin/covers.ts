@@ -91,6 +91,9 @@ export const coversApi = {
     summary:
       'Give a driver’s or a bus’s timetables and trips to another, for some dates or for good. Safe to repeat',
     body: coverSchema,
-    reply: scheduleEffectSchema,
+    reply: scheduleEffectSchema.extend({
+      /** False if no work was left to hand over. */
+      isNew: z.boolean(),
+    }),
   }),
 };

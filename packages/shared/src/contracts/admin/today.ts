@@ -34,6 +34,12 @@ const todaySchema = z.object({
   tripsToday: z.number().int(),
   /** Recent trips that nobody started or cancelled, and that are past by now. */
   neverRan: z.number().int(),
+  /** Trips that were lately cut short, with how many of their riders have no other seat. */
+  cutShort: z.array(
+    adminTripSchema
+      .pick({ id: true, routeName: true, departAt: true })
+      .extend({ riders: z.int() })
+  ),
   stuckMail: stuckMailSchema.nullable(),
 });
 export type Today = z.infer<typeof todaySchema>;
