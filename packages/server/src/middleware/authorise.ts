@@ -22,7 +22,8 @@ const allowsTemporaryPassword = (request: Request) =>
 export async function authorise(
   ctx: Context,
   request: Request,
-  roles: readonly Role[]
+  roles: readonly Role[],
+  checksSignIn: boolean
 ): Promise<Caller> {
   const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
   const caller = await readAccessToken(ctx, token ?? '');
@@ -30,7 +31,7 @@ export async function authorise(
   // Only a rider's reads, which show nothing of others, go by the token alone.
   const isRidersRead =
     request.method === 'GET' && isPassenger(caller) && roles.includes('rider');
-  if (!isRidersRead) await requireActiveSession(ctx, caller);
+  if (!isRidersRead && !checksSignIn) await requireActiveSession(ctx, caller);
   if (caller.mustChangePassword && !allowsTemporaryPassword(request))
     await requireOwnPassword(ctx, caller);
   return caller;

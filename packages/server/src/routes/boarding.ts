@@ -37,5 +37,9 @@ export const boardingRoutes = [
     asList(findRiders(ctx, caller, params.id, query.name))
   ),
   forward(boardingApi.qr, issueCode),
-  forward(boardingApi.checkIn, checkIn),
+  handle(
+    boardingApi.checkIn,
+    ({ ctx, caller, body }) => checkIn(ctx, caller, body),
+    { checksSignIn: true }
+  ),
 ];

@@ -10,9 +10,11 @@ import type {
 import { SERVER_TIME_HEADER } from '@shiftline/shared/contracts/refusal';
 import type { Request, Response } from 'express';
 import { JsonText } from '../lib/jsonText';
+import { Refusal } from '../lib/refusal';
 import { authorise } from '../middleware/authorise';
 import { readJson } from '../middleware/readJson';
 import { validate, validateIds } from '../middleware/validate';
+import { requireActiveSession } from '../services/activeSession';
 import type { Caller, Context, Sendable } from '../services/context';
 
 export interface Call<E extends Endpoint> {
@@ -57,9 +59,15 @@ function sendJson(response: Response, status: number, value: unknown) {
   response.end(value instanceof JsonText ? value.text : JSON.stringify(value));
 }
 
+interface Options {
+  /** The service's first read has `callerCheck`, and is refused if that fails. */
+  checksSignIn?: boolean;
+}
+
 export function handle<E extends Endpoint>(
   endpoint: E,
-  service: (call: Call<E>) => Answer<E>
+  service: (call: Call<E>) => Answer<E>,
+  { checksSignIn = false }: Options = {}
 ): HttpRoute {
   const {
     roles,
@@ -82,24 +90,33 @@ export function handle<E extends Endpoint>(
     answer,
     async serve(ctx, request, response) {
       const caller =
-        roles === 'public' ? undefined : await authorise(ctx, request, roles);
-      const json = body && (await readJson(request, response));
+        roles === 'public'
+          ? undefined
+          : await authorise(ctx, request, roles, checksSignIn);
+      try {
+        const json = body && (await readJson(request, response));
 
-      response.setHeader('Cache-Control', 'no-store');
-      response.setHeader(SERVER_TIME_HEADER, ctx.clock.now().getTime());
-      const result = await answer({
-        // An office's changes would wait for each other's locks anyway.
-        ctx: ctx.call ? ctx : { ...ctx, queueKey: caller?.orgId },
-        caller,
-        params: request.params,
-        query: query && request.query,
-        body: json,
-        request,
-        response,
-      });
+        response.setHeader('Cache-Control', 'no-store');
+        response.setHeader(SERVER_TIME_HEADER, ctx.clock.now().getTime());
+        const result = await answer({
+          // An office's changes would wait for each other's locks anyway.
+          ctx: ctx.call ? ctx : { ...ctx, queueKey: caller?.orgId },
+          caller,
+          params: request.params,
+          query: query && request.query,
+          body: json,
+          request,
+          response,
+        });
 
-      if (reply) sendJson(response, status, result);
-      else if (!download) response.status(status).end();
+        if (reply) sendJson(response, status, result);
+        else if (!download) response.status(status).end();
+      } catch (error) {
+        // An ended sign-in comes before any other reason to refuse.
+        if (checksSignIn && caller && error instanceof Refusal)
+          await requireActiveSession(ctx, caller);
+        throw error;
+      }
     },
   };
 }

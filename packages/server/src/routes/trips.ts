@@ -17,8 +17,11 @@ export const tripRoutes = [
   forward(tripsApi.get, readTrip),
   forward(routesApi.get, readRoute),
 
-  handle(trackingApi.report, ({ ctx, caller, params, body }) =>
-    reportPositions(ctx, caller, params.id, [body].flat())
+  handle(
+    trackingApi.report,
+    ({ ctx, caller, params, body }) =>
+      reportPositions(ctx, caller, params.id, [body].flat()),
+    { checksSignIn: true }
   ),
   forward(trackingApi.progress, readProgress),
 ];
