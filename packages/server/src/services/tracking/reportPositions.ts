@@ -37,7 +37,9 @@ export async function reportPositions(
       now
     );
     const hasChanged = track !== trip.track || trace.length > 0;
-    if (hasChanged && !(await saveTrack(ctx, trip, track, trace))) continue;
+    // The next fix makes up for a lost one. Nothing would for a backlog.
+    const options = { fixes: trace, waitsForDisk: trace.length > 1 };
+    if (hasChanged && !(await saveTrack(ctx, trip, track, options))) continue;
 
     if (refused.length > 0) ctx.log.debug({ tripId, refused }, 'fixes refused');
     const progress = progressOf({ ...trip, track }, now);

@@ -42,15 +42,22 @@ export const audienceOf = (trip: TrackedTrip): Audience => ({
   adminsOf: trip.orgId,
 });
 
+interface SaveOptions {
+  fixes?: readonly Fix[];
+  /** If false, a crash of PostgreSQL in the next moment undoes the whole transaction. */
+  waitsForDisk?: boolean;
+}
+
 /** False if the trip or its track has changed since it was read. */
 export async function saveTrack(
   { db }: Reader,
   trip: TrackedTrip,
   track: Track,
-  fixes: readonly Fix[] = []
+  { fixes = [], waitsForDisk = true }: SaveOptions = {}
 ): Promise<boolean> {
   const trace = JSON.stringify(fixes);
-  return (await sql.upsertTrack(db, { ...trip, track, trace })).length > 0;
+  const values = { ...trip, track, trace, waitsForDisk };
+  return (await sql.upsertTrack(db, values)).length > 0;
 }
 
 /** Works the track out afresh from every stored position, late ones included. */

@@ -84,6 +84,7 @@ export const upsertTrack = statement({
     'revision',
     'track',
     'trace',
+    'waitsForDisk',
   ],
   text: `WITH saved AS (
       INSERT INTO trip_tracks AS k ("tripId", "orgId", revision, track)
@@ -101,7 +102,8 @@ export const upsertTrack = statement({
         lng float8, heading float8, speed float8, "recordedAt" timestamptz)
       ON CONFLICT DO NOTHING
     )
-    SELECT FROM saved`,
+    SELECT FROM saved WHERE CASE WHEN $waitsForDisk THEN true
+      ELSE set_config('synchronous_commit', 'off', true) = 'off' END`,
 });
 
 /** A write over a set, with a different age for each organisation. */
