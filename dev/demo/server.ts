@@ -9,7 +9,7 @@ import {
 import { allJobs } from '../../packages/server/src/jobs';
 import { startJobs } from '../../packages/server/src/jobs/scheduler';
 import { createSmtpMailer } from '../../packages/server/src/services/notifications/mail/smtpMailer';
-import { startServer } from '../../packages/server/src/startServer';
+import { startOneThreadServer } from '../oneThreadServer';
 import { LOOPBACK } from '../listen';
 import { demoJobs, seedDemo } from './demo';
 import { offerRide } from './demoRide';
@@ -27,7 +27,7 @@ const settings = readSettings(settingsSchema, {
   SMS_GATEWAY: '+{number}@sms.northfield.example',
   MAIL_FROM: 'Shiftline <shuttle@northfield.example>',
 });
-const { ctx, port } = await startServer({
+const { ctx, port } = await startOneThreadServer({
   settings,
   log: createLogger('warn'),
   clock: { now: () => new Date() },

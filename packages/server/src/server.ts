@@ -5,9 +5,7 @@ import { fileURLToPath } from 'node:url';
 import { runCommand } from './commands/runCommand';
 import { createLogger } from './config/logger';
 import { readSettings, settingsSchema } from './config/settings';
-import { createSmtpMailer } from './services/notifications/mail/smtpMailer';
-import { prepareReader } from './lib/sheets/readInChildProcess';
-import { loadWorkbookWriter } from './lib/sheets/writeWorkbook';
+import { startOfficeThread } from './office/officeThread';
 import { startServer } from './startServer';
 
 /** A silent SMTP server or database mustn't hold up a restart for longer. */
@@ -16,18 +14,14 @@ const STOP_LIMIT_MS = 15_000;
 runCommand(async () => {
   const settings = readSettings(settingsSchema, process.env);
   const log = createLogger(settings.LOG_LEVEL);
-  await loadWorkbookWriter();
-  const server = await startServer({
-    settings,
-    log,
-    clock: { now: () => new Date() },
-    mailer: createSmtpMailer(settings),
-    portalDirectory: fileURLToPath(
-      new URL('../../portal/dist', import.meta.url)
-    ),
-  });
+  const portalDirectory = fileURLToPath(
+    new URL('../../portal/dist', import.meta.url)
+  );
+  const server = await startServer(
+    { settings, log, clock: { now: () => new Date() }, portalDirectory },
+    publish => startOfficeThread(settings, publish)
+  );
   log.info({ port: server.port }, 'listening');
-  prepareReader();
 
   const signal = await new Promise(resolve => {
     process.once('SIGTERM', resolve).once('SIGINT', resolve);

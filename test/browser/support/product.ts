@@ -27,7 +27,7 @@ import {
   type Caller,
 } from '../../../packages/server/src/services/context';
 import { createSmtpMailer } from '../../../packages/server/src/services/notifications/mail/smtpMailer';
-import { startServer } from '../../../packages/server/src/startServer';
+import { startOneThreadServer } from '../../../dev/oneThreadServer';
 import { testEnvironment } from '../../../packages/server/test/support/environment';
 import { berlin } from '../../../packages/server/test/support/site';
 import type { Switches } from '../../../dev/web/phone/switches';
@@ -72,7 +72,7 @@ export async function startProduct() {
     PUBLIC_URL: url,
     SMTP_URL: inbox.smtpUrl,
   });
-  const { ctx, port, stop } = await startServer({
+  const { ctx, port, stop } = await startOneThreadServer({
     settings,
     clock,
     log: createLogger('error'),

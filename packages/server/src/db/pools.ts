@@ -1,5 +1,5 @@
-// A server's three pools of connections, so that no kind of work can use up
-// another's: phones, the office with the sweeps, and bulk work.
+// A server's pools of connections, so that no kind of work can use up another's:
+// phones, the office with the sweeps, and the bulk work of each.
 
 import { MINUTE_MS, SECOND_MS } from '@shiftline/shared/rules/time';
 import type { Pool, PoolClient } from 'pg';
@@ -25,23 +25,35 @@ function closeOverdueConnections({ driver }: DataSource, afterMs: number) {
   pool.on('release', (_error, client) => clearTimeout(timers.get(client)));
 }
 
-export async function openPools(url: string) {
-  const office = await openDatabase(url, { max: 7 });
-  const [phones, bulk] = await Promise.all([
-    createDataSource(url, {
-      max: 10,
-      lock_timeout: 5 * SECOND_MS,
-      statement_timeout: COMMIT_WITHIN_MS,
-      idle_in_transaction_session_timeout: IDLE_LIMIT_MS,
-    }).initialize(),
-    // Bulk work queues for a connection, one step or query at a time.
-    createDataSource(url, {
-      max: 3,
-      connectionTimeoutMillis: LONGEST_USE_MS,
-    }).initialize(),
-  ]);
-  closeOverdueConnections(phones, ANSWER_WITHIN_MS);
-  for (const pool of [office, bulk])
-    closeOverdueConnections(pool, LONGEST_USE_MS);
-  return { office, phones, bulk };
+// Bulk work queues for a connection, one step or query at a time.
+const openBulkPool = (url: string, max: number) =>
+  createDataSource(url, {
+    max,
+    connectionTimeoutMillis: LONGEST_USE_MS,
+  }).initialize();
+
+function poolsOf(own: DataSource, longestUseMs: number, bulk: DataSource) {
+  closeOverdueConnections(own, longestUseMs);
+  closeOverdueConnections(bulk, LONGEST_USE_MS);
+  return {
+    db: own.manager,
+    bulkDb: bulk.manager,
+    close: () => Promise.all([own.destroy(), bulk.destroy()]),
+  };
+}
+
+export async function openOfficePools(url: string) {
+  const office = await openDatabase(url, { max: 6 });
+  return poolsOf(office, LONGEST_USE_MS, await openBulkPool(url, 3));
+}
+
+/** A phone starts only small jobs, such as moving one rider's rostered seats. */
+export async function openPhonePools(url: string) {
+  const phones = await createDataSource(url, {
+    max: 10,
+    lock_timeout: 5 * SECOND_MS,
+    statement_timeout: COMMIT_WITHIN_MS,
+    idle_in_transaction_session_timeout: IDLE_LIMIT_MS,
+  }).initialize();
+  return poolsOf(phones, ANSWER_WITHIN_MS, await openBulkPool(url, 1));
 }

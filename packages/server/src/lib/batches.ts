@@ -1,38 +1,17 @@
-// Splits long loops into turns. All of them together get one turn at a time, and
-// a third of the event loop while a phone is waiting for an answer.
+// Splits long loops into turns, so that other admins' calls get in between. All
+// loops together get one turn at a time.
 
 import { setImmediate as nextIteration } from 'node:timers/promises';
 import pLimit from 'p-limit';
 
 const TURN_MS = 4;
-const LONGEST_PAUSE_MS = 8;
 /** Reading the clock costs about as much as a light item. */
 const ITEMS_PER_LOOK = 16;
 const BATCH_SIZE = 2000;
 
 const oneAtATime = pLimit(1);
-let urgentCalls = 0;
-let endPause: (() => void) | undefined;
 
-/** Long loops pause for as long as this runs. */
-export async function asUrgent<Result>(work: Promise<Result>): Promise<Result> {
-  urgentCalls++;
-  try {
-    return await work;
-  } finally {
-    if (--urgentCalls === 0) endPause?.();
-  }
-}
-
-export const nextTurn = (): Promise<void> =>
-  oneAtATime(async () => {
-    await nextIteration();
-    if (urgentCalls > 0)
-      await new Promise<void>(resume => {
-        endPause = resume;
-        setTimeout(resume, LONGEST_PAUSE_MS);
-      });
-  });
+export const nextTurn = (): Promise<void> => oneAtATime(() => nextIteration());
 
 export async function eachInTurns<Item>(
   items: Iterable<Item>,

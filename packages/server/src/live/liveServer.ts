@@ -85,15 +85,16 @@ export async function createLiveServer(databaseUrl: string, log: Logger) {
 
   /**
    * Closes the HTTP server too. Events still reach other servers until its open
-   * requests are answered and `otherWork` is done.
+   * requests are answered and `finishOtherWork` has run after them.
    */
-  async function close(otherWork: Promise<void>) {
+  async function close(finishOtherWork: () => Promise<void>) {
     stopWaiting();
     const { sockets } = io.sockets;
     const spreadMs = sockets.size * RETURN_MS_PER_SOCKET;
     for (const socket of sockets.values())
       socket.emit('server:stopping', { spreadMs });
-    await Promise.all([io.close(), otherWork]);
+    await io.close();
+    await finishOtherWork();
     await pool.end();
   }
 

@@ -4,7 +4,6 @@
 
 import type { Response } from 'express';
 import { ANSWER_WITHIN_MS, COMMIT_WITHIN_MS } from '../db/pools';
-import { asUrgent } from '../lib/batches';
 import { unavailable } from '../lib/refusal';
 import type { Context, PhoneCall } from '../services/context';
 
@@ -21,12 +20,10 @@ export function servePhone(
       performance.now() > commitBy ||
       (response.destroyed && !response.writableEnded),
   };
-  return asUrgent(
-    new Promise((resolve, reject) => {
-      const limit = setTimeout(() => reject(unavailable()), ANSWER_WITHIN_MS);
-      serve({ ...ctx, call })
-        .finally(() => clearTimeout(limit))
-        .then(resolve, reject);
-    })
-  );
+  return new Promise((resolve, reject) => {
+    const limit = setTimeout(() => reject(unavailable()), ANSWER_WITHIN_MS);
+    serve({ ...ctx, call })
+      .finally(() => clearTimeout(limit))
+      .then(resolve, reject);
+  });
 }

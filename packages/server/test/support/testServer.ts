@@ -15,7 +15,7 @@ import { allJobs } from '../../src/jobs';
 import { createAdmission, type Admission } from '../../src/middleware/admit';
 import { signAccessToken } from '../../src/services/people/auth/accessTokens';
 import type { Caller, Mail } from '../../src/services/context';
-import { startServer } from '../../src/startServer';
+import { startOneThreadServer } from '../../../../dev/oneThreadServer';
 import { testEnvironment } from './environment';
 
 /** Tuesday 12 January 2027, 03:00 in Berlin. Each test starts here. */
@@ -55,7 +55,7 @@ export async function startTestServer(prepare?: (url: string) => unknown) {
     },
   };
   const start = (databaseUrl: string, admission?: Admission) =>
-    startServer({
+    startOneThreadServer({
       admission,
       settings: readSettings(settingsSchema, testEnvironment(databaseUrl)),
       log: createLogger('info', { write: line => logLines.push(line) }),

@@ -76,7 +76,7 @@ function addPage(workbook: Workbook, name: string, columns: OutputColumn[]) {
   };
 }
 
-/** Loading it blocks the event loop, so a server does that before it listens. */
+/** Loading it blocks the event loop, so the office does that before it listens. */
 export const loadWorkbookWriter = () => import('exceljs');
 
 async function fill(stream: PassThrough, sheets: OutputSheet[]): Promise<void> {
