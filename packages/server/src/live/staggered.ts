@@ -23,21 +23,23 @@ function watchWorkload() {
 }
 
 export function staggered(send: Publish, isBusy = watchWorkload()) {
-  const waiting = new Map<string, Set<LiveEventName>>();
+  const waiting = new Set<string>();
+  const waitingFor = new Map<LiveEventName, Set<string>>();
   let timer: NodeJS.Timeout | undefined;
   let skipped = 0;
   let isStopping = false;
 
   function sendNext(count: number) {
-    let sent = 0;
-    const usersByEvent = new Map<LiveEventName, string[]>();
-    for (const [userId, names] of waiting) {
-      if (sent++ === count) break;
+    const next: string[] = [];
+    for (const userId of waiting) {
+      if (next.length === count) break;
       waiting.delete(userId);
-      for (const name of names)
-        usersByEvent.set(name, [...(usersByEvent.get(name) ?? []), userId]);
+      next.push(userId);
     }
-    for (const [name, userIds] of usersByEvent) send({ userIds }, name, null);
+    for (const [name, users] of waitingFor) {
+      const userIds = next.filter(userId => users.delete(userId));
+      if (userIds.length > 0) send({ userIds }, name, null);
+    }
     if (waiting.size > 0) return;
     clearInterval(timer);
     timer = undefined;
@@ -55,8 +57,12 @@ export function staggered(send: Publish, isBusy = watchWorkload()) {
     if (userIds.length <= MAX_SENT_AT_ONCE || !canWait)
       return send(audience, name, data);
     send({ adminsOf }, name, data);
-    for (const id of userIds)
-      waiting.set(id, new Set(waiting.get(id)).add(name));
+    const users = waitingFor.get(name) ?? new Set();
+    waitingFor.set(name, users);
+    for (const id of userIds) {
+      users.add(id);
+      waiting.add(id);
+    }
     timer ??= setInterval(tick, TICK_MS);
   };
 

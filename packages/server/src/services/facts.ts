@@ -30,7 +30,7 @@ export type EndedWait = Pick<Wait, 'tripId' | 'routeName' | 'direction'> & {
 export type DrivenTrip = Pick<AdminTrip, 'id' | 'driverId'>;
 
 export interface Facts {
-  /** The timezone, the end of the night shift or the closures. */
+  /** The timezone, or the end of the night shift. */
   calendarChanged: true;
   /** Its name, pair or stops. */
   routesChanged: { routeId: string };
@@ -56,6 +56,8 @@ export interface Facts {
     byRider: boolean;
     /** False when only its stops changed. */
     isNewTrip: boolean;
+    /** The rider has asked for an extra trip, and has no seat for it yet. */
+    hasOpenRequest: boolean;
     /** Of the trip, and of the one that the seat moved from. */
     driverIds: string[];
   };

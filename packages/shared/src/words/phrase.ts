@@ -71,8 +71,12 @@ export const joined = (
 ): Wordable => ({ items, joinedBy });
 
 /** "Ana, Ben and Cem", or "Ana, Ben and 12 more" */
-export function firstFew(items: readonly Wordable[], most = 10): Wordable {
-  const rest = items.length - most;
+export function firstFew(
+  items: readonly Wordable[],
+  most = 10,
+  count = items.length
+): Wordable {
+  const rest = count - most;
   const more = rest > 0 ? [phrase('common.more', { rest })] : [];
   return joined([...items.slice(0, most), ...more], 'and');
 }

@@ -14,6 +14,7 @@ import { UserEntity } from '../../db/entities/User';
 import type { Context, Tenant } from '../context';
 
 const MAX_TRIPS_NAMED = 3;
+const MAX_RIDERS_NAMED = 10;
 
 /** "North line to work (Wed 13 Jan 05:00)" */
 export async function nameTrips(
@@ -24,9 +25,10 @@ export async function nameTrips(
   const { timezone } = await db.findOneByOrFail(OrganisationEntity, {
     id: orgId,
   });
-  const trips = await db.find(TripEntity, {
+  const [trips, count] = await db.findAndCount(TripEntity, {
     where: { orgId, id: Any(ids) },
     order: { departAt: 'ASC', routeName: 'ASC' },
+    take: MAX_TRIPS_NAMED,
   });
   const names = trips.map(({ routeName: name, direction, departAt }) =>
     phrase('common.trip', {
@@ -35,17 +37,19 @@ export async function nameTrips(
       time: localTime(departAt, timezone),
     })
   );
-  return firstFew(names, MAX_TRIPS_NAMED);
+  return firstFew(names, MAX_TRIPS_NAMED, count);
 }
 
 export async function nameRiders(
   { db }: Context,
   seats: readonly { riderId: string }[]
 ): Promise<Wordable> {
-  const riders = await db.find(UserEntity, {
+  const [riders, count] = await db.findAndCount(UserEntity, {
     select: { id: true, fullName: true },
     where: { id: Any(seats.map(({ riderId }) => riderId)) },
     order: { fullName: 'ASC' },
+    take: MAX_RIDERS_NAMED,
   });
-  return firstFew(riders.map(({ fullName }) => fullName));
+  const names = riders.map(({ fullName }) => fullName);
+  return firstFew(names, MAX_RIDERS_NAMED, count);
 }

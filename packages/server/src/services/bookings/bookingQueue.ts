@@ -3,6 +3,7 @@
 // connection between them, and a lone booking waits for nothing. A change whose
 // trip or rider is locked steps aside into a line for that lock.
 
+import { setImmediate as nextIteration } from 'node:timers/promises';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
 import { HOUR_MS } from '@shiftline/shared/rules/time';
 import pLimit from 'p-limit';
@@ -54,6 +55,7 @@ interface Waiting {
 type Blocked = Waiting & { seat: string; waitsFor: string };
 
 const MAX_ROUND_SIZE = 200;
+const ANSWERS_AT_ONCE = 8;
 /** How many connections one organisation's riders may keep waiting for locks. */
 const MAX_WAITING_ROUNDS = 3;
 
@@ -74,6 +76,15 @@ function takeRound(queue: Waiting[]): Waiting[] {
     if (!joins || input.bookingId) mustWait.add(riderId);
   }
   return round;
+}
+
+/** A few at a time, so that the database works on the next round meanwhile. */
+async function answerAll(round: Waiting[], answers: (Booking | Refusal)[]) {
+  for (const [index, answer] of answers.entries()) {
+    if (answer instanceof Refusal) round[index]?.reject(answer);
+    else round[index]?.resolve(answer);
+    if (index % ANSWERS_AT_ONCE === 0) await nextIteration();
+  }
 }
 
 /** Answers the calls, apart from those that must wait, which it returns. */
@@ -130,11 +141,7 @@ async function runRound(
       { ...ctx, call: { ...first.call, isAbandoned } },
       applyRound
     );
-    answers.forEach((answer, index) =>
-      answer instanceof Refusal
-        ? going[index]?.reject(answer)
-        : going[index]?.resolve(answer)
-    );
+    void answerAll(going, answers);
     return blocked;
   } catch (error) {
     // One abandoned call rolls back its round, so the others run without it.

@@ -16,6 +16,7 @@ import {
   isTripOverSql,
 } from '@shiftline/shared/rules/trips';
 import { z } from 'zod';
+import { IS_OPEN } from '../../db/entities/ExtraRequest';
 import { statement } from '../../db/statement';
 import { servedStops } from '../network/stops.sql';
 import { SEAT_REFUSAL_CODES } from './seatRefusals';
@@ -212,7 +213,9 @@ const resultSchema = z.object({
   tripId: idSchema,
   driverId: idSchema.nullable(),
   heldTripId: idSchema.nullable(),
+  // These two spare most bookings a query each.
   riderWaits: z.literal(true).nullable(),
+  hasOpenRequest: z.literal(true).nullable(),
 });
 export type PlacementResult = z.infer<typeof resultSchema>;
 
@@ -238,6 +241,8 @@ export const judgeAndWrite = statement({
       CASE WHEN outcome IN ('placed', 'moved') AND "bookingId" NOT IN (SELECT id FROM written)
         THEN 'raced' ELSE outcome END AS outcome,
       (SELECT true FROM waits WHERE "riderId" = decided."riderId" AND status = 'waiting'
-        LIMIT 1) AS "riderWaits"
+        LIMIT 1) AS "riderWaits",
+      (SELECT true FROM extra_requests WHERE "riderId" = decided."riderId" AND ${IS_OPEN}
+        LIMIT 1) AS "hasOpenRequest"
     FROM decided`,
 });

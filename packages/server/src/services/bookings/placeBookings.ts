@@ -199,6 +199,7 @@ export async function placeBookings(
           notifyRider: policy.notifyRider,
           byRider: policy.byRider,
           isNewTrip: heldTripId !== tripId,
+          hasOpenRequest: result.hasOpenRequest ?? false,
           driverIds: trips.flatMap(trip => trip?.driverId ?? []),
         });
       }

@@ -72,14 +72,10 @@ export async function retimeTrips(
   { orgId }: Tenant,
   tripIds: readonly string[]
 ): Promise<Facts['seatsChanged'][]> {
+  if (tripIds.length === 0) return [];
   // A new departure may fall on another date.
   await copyClosures(tx, { orgId }, tripIds);
   const seats = await updateTripTimes(tx.db, { orgId, tripIds });
-  tx.record(
-    { orgId },
-    'tripsTouched',
-    tripIds.map(id => ({ id }))
-  );
   return seats.flatMap(({ bookingId, riderId, tripId, ...values }) => {
     const changes = differences(values);
     return changes.length > 0 ? { bookingId, riderId, tripId, changes } : [];

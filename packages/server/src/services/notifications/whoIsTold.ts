@@ -80,18 +80,7 @@ export const newsOfChangedTrips: Handler<'tripsChanged'> = async (
   tenant,
   trips
 ) => {
-  const seats = await tx.db
-    .createQueryBuilder(BookingEntity, 'seat')
-    .select('id, "riderId", "tripId"')
-    .where({
-      tripId: Any(trips.map(({ after }) => after.id)),
-      status: In(ACTIVE_STATUSES),
-    })
-    .getRawMany<Pick<BookingEntity, 'id' | 'riderId' | 'tripId'>>();
-  const seatsByTrip = groupBy(seats, ({ tripId }) => tripId);
-
-  const news: Facts['tripNews'][] = [];
-  for (const { before, after } of trips) {
+  const changedTrips = trips.map(({ before, after }) => {
     const isSoon =
       after.status === 'started' || isDriverNews(after, tx.clock.now());
     const changes = differences({
@@ -99,6 +88,21 @@ export const newsOfChangedTrips: Handler<'tripsChanged'> = async (
       driver: [before.driverName, after.driverName],
       vehicle: [before.plate, after.plate],
     }).filter(({ field }) => field !== 'driver' || isSoon);
+    return { before, after, changes };
+  });
+  const withNews = changedTrips.filter(({ changes }) => changes.length > 0);
+  const seats = await tx.db
+    .createQueryBuilder(BookingEntity, 'seat')
+    .select('id, "riderId", "tripId"')
+    .where({
+      tripId: Any(withNews.map(({ after }) => after.id)),
+      status: In(ACTIVE_STATUSES),
+    })
+    .getRawMany<Pick<BookingEntity, 'id' | 'riderId' | 'tripId'>>();
+  const seatsByTrip = groupBy(seats, ({ tripId }) => tripId);
+
+  const news: Facts['tripNews'][] = [];
+  for (const { before, after, changes } of changedTrips) {
     const changed = { kind: 'trip_changed', changes, before } as const;
 
     const hasNewDriver = before.driverId !== after.driverId;

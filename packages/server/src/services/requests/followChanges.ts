@@ -5,7 +5,6 @@ import { stageOf } from '@shiftline/shared/rules/requests';
 import { homeSideStops } from '@shiftline/shared/rules/stops';
 import { Any } from 'typeorm';
 import { ExtraRequestEntity } from '../../db/entities/ExtraRequest';
-import { idsOf } from '../../lib/collections';
 import type { Handler, Tenant, Tx } from '../context';
 import { stopInPlaceOf } from '../network/planStops';
 import { updateRequests, withdrawRequests } from './changeRequest';
@@ -13,12 +12,10 @@ import { isOnTime, seatOfShift } from './matching';
 import {
   readOpenRequests,
   readRequests,
-  readRequestsById,
   selectRequests,
   UNSEATED,
 } from './readRequests';
 import { mailDeskAbout, notifyRequesters } from './requestNews';
-import { selectWaitingIds } from './requests.sql';
 import { withSeatOptions } from './seatOptions';
 
 /** The riders have to be locked. */
@@ -40,14 +37,17 @@ export const closeRequestsOfSeats: Handler<'seatsPlaced'> = async (
   tenant,
   placed
 ) => {
-  const seats = placed.filter(({ isNewTrip }) => isNewTrip);
-  const ids = idsOf(
-    await selectWaitingIds(tx.db, {
-      riderIds: [...new Set(seats.map(({ riderId }) => riderId))],
+  const seats = placed.filter(seat => seat.isNewTrip && seat.hasOpenRequest);
+  if (seats.length === 0) return;
+  const riderId = Any(seats.map(seat => seat.riderId));
+  const waiting = await readRequests(
+    selectRequests(tx, tenant).andWhere({
+      ...UNSEATED,
+      status: 'approved',
+      expired: false,
+      riderId,
     })
   );
-  if (ids.length === 0) return;
-  const waiting = await readRequestsById(tx, tenant, ids);
 
   for (const request of await withSeatOptions(tx, tenant, waiting)) {
     const seat = seatOfShift(request.options);

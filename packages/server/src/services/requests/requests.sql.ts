@@ -7,7 +7,6 @@ import { isActiveSql } from '@shiftline/shared/rules/bookings';
 import { replacementSql } from '@shiftline/shared/rules/closedStops';
 import { isTripOverSql } from '@shiftline/shared/rules/trips';
 import { z } from 'zod';
-import { IS_OPEN } from '../../db/entities/ExtraRequest';
 import { statement } from '../../db/statement';
 
 /** A manager who was deactivated or given another role counts as none. */
@@ -39,15 +38,6 @@ export const updateApproversNotices = statement({
         ARRAY(SELECT id FROM users WHERE "orgId" = $orgId AND role = 'admin'))
       AND kind = 'request_submitted' AND payload ->> 'requestId' = ANY($ids)
     RETURNING "userId"`,
-});
-
-/** Prepared: it follows every booking. */
-export const selectWaitingIds = statement({
-  name: 'waiting-requests',
-  params: ['riderIds'],
-  row: z.object({ id: idSchema }),
-  text: `SELECT id FROM extra_requests
-    WHERE "riderId" = ANY($riderIds) AND status = 'approved' AND ${IS_OPEN}`,
 });
 
 const tripOfJourneySchema = z.object({

@@ -11,7 +11,7 @@ import {
 import { BulkJobEntity } from '../../db/entities/BulkJob';
 import { OrganisationEntity } from '../../db/entities/Organisation';
 import { RosterDayEntity } from '../../db/entities/RosterDay';
-import { TripEntity } from '../../db/entities/Trip';
+import { TRIP_TERMS, TripEntity } from '../../db/entities/Trip';
 import { UserEntity } from '../../db/entities/User';
 import { idsOf } from '../../lib/collections';
 import { startBulkJob } from '../bulk/bulkJobs';
@@ -189,6 +189,7 @@ export async function replanTrips(
   await replanAround(tx, { orgId }, dated);
 }
 
+/** Who drives makes no difference to a seat. */
 export const replanChangedTrips: Handler<'tripsChanged'> = (
   tx,
   tenant,
@@ -197,7 +198,13 @@ export const replanChangedTrips: Handler<'tripsChanged'> = (
   replanAround(
     tx,
     tenant,
-    trips.flatMap(({ before, after }) => [before, after])
+    trips.flatMap(({ before, after }) =>
+      TRIP_TERMS.some(
+        term => term !== 'driverId' && before[term] !== after[term]
+      )
+        ? [before, after]
+        : []
+    )
   );
 
 /** Finds days that the horizon has passed with no bus, and news that is due. */

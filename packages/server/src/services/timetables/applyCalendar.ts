@@ -36,6 +36,7 @@ import { readSchedules, tripsAround, tripsMadeBy } from './readTimetables';
 import { planSchedules, type SchedulePlan } from './schedulePlan';
 
 export const TIMETABLES_PER_STEP = 10;
+const TIMETABLES_PER_PLAN = 50;
 
 /** The trips of a cover whose driver or bus no timetable decides. */
 interface HandOver {
@@ -56,7 +57,7 @@ async function planTimetables(ctx: Context, tenant: Tenant, ids?: string[]) {
   const calendar = await readCalendar(ctx, tenant);
   const all = await readSchedules(ctx, tenant, ids);
   const plans: SchedulePlan[] = [];
-  for await (const some of batchesInTurns(all, TIMETABLES_PER_STEP))
+  for await (const some of batchesInTurns(all, TIMETABLES_PER_PLAN))
     plans.push(
       planSchedules(some, await tripsMadeBy(ctx, some, calendar), calendar)
     );

@@ -135,7 +135,7 @@ export const removeClosure = (ctx: Context, caller: Caller, id: string) =>
       'closure'
     );
     await tx.db.delete(ClosureEntity, id);
-    tx.record(caller, 'calendarChanged', [true]);
+    await startBulkJob(tx, caller, applyCalendar, {});
     await recordActivity(
       tx,
       caller,

@@ -8,7 +8,7 @@ import {
 } from '@shiftline/shared/contracts/admin/trips';
 import type { BodyOf } from '@shiftline/shared/contracts/endpoint';
 import type { Organisation } from '@shiftline/shared/contracts/me';
-import { formatDate, formatInZone, millis } from '@shiftline/shared/rules/time';
+import { formatDate, formatInZone } from '@shiftline/shared/rules/time';
 import { firstFew, phrase } from '@shiftline/shared/words/phrase';
 import { byId, idsOf, onlyIdOf } from '../../lib/collections';
 import { conflict, found, notFound } from '../../lib/refusal';
@@ -21,16 +21,14 @@ import { readOrganisation } from '../organisations/readOrganisation';
 import { transactional } from '../transactional';
 import { readAdminTrip } from './adminTrips';
 import { holdDriver, holdVehicle } from './crew';
-import { reviseByHand, type TripRevision } from './reviseTrips';
+import { isMoved, reviseByHand, type TripRevision } from './reviseTrips';
 import { checkShiftDate, shiftDateAfterMove } from './shiftDates';
 
 function checkStillEditable({ trip, next }: TripRevision) {
   if (trip.status === 'cancelled') throw seatRefusal('trip_cancelled');
   if (trip.status === 'completed') throw seatRefusal('trip_over');
-  const moves =
-    millis(next.departAt) !== millis(trip.departAt) ||
-    next.shiftDate !== trip.shiftDate;
-  if (trip.status === 'started' && moves) throw conflict('trip_started.move');
+  if (trip.status === 'started' && isMoved(trip, next))
+    throw conflict('trip_started.move');
 }
 
 const factsOf = (trip: AdminTrip, { timezone }: Organisation) => ({

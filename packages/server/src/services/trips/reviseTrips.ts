@@ -4,7 +4,7 @@ import { firstFew } from '@shiftline/shared/words/phrase';
 import { Any } from 'typeorm';
 import { TRIP_TERMS, TripEntity, type TripTerm } from '../../db/entities/Trip';
 import { violates } from '../../db/errors';
-import { addToGroup, byId, idsOf } from '../../lib/collections';
+import { addToGroup, byId } from '../../lib/collections';
 import { conflict } from '../../lib/refusal';
 import { nameTrips } from '../activity/names';
 import { retimeTrips } from '../bookings/retimeTrips';
@@ -27,10 +27,18 @@ export interface TripRevision {
 }
 
 const termsOf = (revisions: readonly TripRevision[]): string =>
-  JSON.stringify(revisions.map(({ trip, next }) => ({ ...next, id: trip.id })));
+  JSON.stringify(
+    revisions.map(({ trip, next }) => ({ ...next, id: trip.id })),
+    ['id', ...TRIP_TERMS]
+  );
 
 export const termsChanged = (before: TripTerms, after: TripTerms) =>
   TRIP_TERMS.filter(term => before[term].valueOf() !== after[term].valueOf());
+
+export const isMoved = (before: TripTerms, after: TripTerms) =>
+  termsChanged(before, after).some(
+    term => term === 'departAt' || term === 'shiftDate'
+  );
 
 export const changesAnything = ({ trip, next }: TripRevision): boolean =>
   termsChanged(trip, next).length > 0;
@@ -97,7 +105,12 @@ export async function writeRevisions(
     );
   const trips = revisions.map(({ trip }) => trip);
   recordRoomChanged(tx, tenant, trips);
-  return retimeTrips(tx, tenant, idsOf(trips));
+  tx.record(tenant, 'tripsTouched', trips);
+  // One that comes back from being cancelled has missed its route's edits.
+  const retimed = revisions.flatMap(({ trip, next }) =>
+    trip.status === 'cancelled' || isMoved(trip, next) ? trip.id : []
+  );
+  return retimeTrips(tx, tenant, retimed);
 }
 
 export async function reviseTrips(
