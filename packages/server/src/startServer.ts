@@ -25,9 +25,9 @@ export async function startServer<RunningOffice extends Office>(
   startOffice: (publish: Publish) => Promise<RunningOffice>
 ) {
   const { DATABASE_URL, PORT, HOST } = parts.settings;
+  const { close, ...pools } = await openPhonePools(DATABASE_URL);
   const live = await createLiveServer(DATABASE_URL, parts.log);
   const office = await startOffice(live.publish);
-  const { close, ...pools } = await openPhonePools(DATABASE_URL);
   const ctx: Context = {
     ...parts,
     ...pools,

@@ -32,8 +32,9 @@ export async function startDeployment() {
     return starting;
   }
 
+  const tokenOf = user => signAccessToken(ctx, user);
   async function clientOf(user, { url }: { url: string }) {
-    const token = await signAccessToken(ctx, user);
+    const token = await tokenOf(user);
     return createApiClient({ baseUrl: url, tokens: { current: () => token } });
   }
 
@@ -94,6 +95,7 @@ export async function startDeployment() {
   return {
     db,
     database,
+    tokenOf,
     clientOf,
     openApp,
     stallWritesTo,

@@ -43,7 +43,7 @@ function poolsOf(own: DataSource, longestUseMs: number, bulk: DataSource) {
 }
 
 export async function openOfficePools(url: string) {
-  const office = await openDatabase(url, { max: 6 });
+  const office = await openDatabase(url, { max: 7 });
   return poolsOf(office, LONGEST_USE_MS, await openBulkPool(url, 3));
 }
 

@@ -108,7 +108,7 @@ export async function createLiveServer(databaseUrl: string, log: Logger) {
 function createFanOutPool(connectionString: string, log: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionString,
-    max: 4,
+    max: 3,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
     connectionTimeoutMillis: 10_000,

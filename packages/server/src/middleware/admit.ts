@@ -30,7 +30,7 @@ const RIDERS_WRITES_AT_ONCE = 3;
 // Node hashes passwords on four threads, and checks new tokens on the same ones.
 const SIGN_INS_AT_ONCE = 3;
 const SOCKETS_AT_ONCE = 2;
-// The office has six connections, and a paged list takes two.
+// The office has seven connections, and a paged list takes two.
 const ADMIN_CALLS_AT_ONCE = 3;
 
 export type Admission = ReturnType<typeof createAdmission>;

@@ -8,7 +8,7 @@ import { unavailable } from '../lib/refusal';
 import type { Context, PhoneCall } from '../services/context';
 
 export function servePhone(
-  ctx: Context,
+  ctx: Omit<Context, 'call'>,
   response: Response,
   serve: (ctx: Context) => Promise<void>
 ): Promise<void> {
@@ -22,7 +22,7 @@ export function servePhone(
   };
   return new Promise((resolve, reject) => {
     const limit = setTimeout(() => reject(unavailable()), ANSWER_WITHIN_MS);
-    serve({ ...ctx, call })
+    serve({ call, ...ctx })
       .finally(() => clearTimeout(limit))
       .then(resolve, reject);
   });

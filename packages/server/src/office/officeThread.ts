@@ -7,6 +7,9 @@ import type { Settings } from '../config/settings';
 import type { Mail, Publish } from '../services/context';
 import type { Office } from './startOffice';
 
+/** From 2 GB on, V8 lets a heap grow to four times what is in use. */
+const HEAP_LIMIT_MB = 1536;
+
 export interface OfficeData {
   settings: Settings;
   /** Carries the arguments of each `publish`, since the sockets are out here. */
@@ -31,6 +34,7 @@ export async function startOfficeThread(
   const worker = new Worker(new URL('./office.worker.js', import.meta.url), {
     workerData: { settings, events } satisfies OfficeData,
     transferList: [events],
+    resourceLimits: { maxOldGenerationSizeMb: HEAP_LIMIT_MB },
   });
   const [started] = await once(worker, 'message');
   const { port, mailerId }: OfficeStarted = started;

@@ -125,10 +125,10 @@ async function runRound(
       }
       going.push(one);
       changes.push({
-        ...one.input,
         riderId: one.riderId,
         arrivedAt: one.call.arrivedAt,
         isSuperseded: hindrance !== undefined,
+        ...one.input,
       });
     }
     const answers =

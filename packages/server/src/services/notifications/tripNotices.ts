@@ -43,7 +43,7 @@ async function readFacts(
     .createQueryBuilder(BookingEntity, 'seat')
     .select('id, "tripId", status, "pickupAt", "stopName", "meetingPoint"')
     .addSelect(
-      'ARRAY["stopId", "dropOffStopId", "usualStopId", "usualDropOffId"]',
+      'json_build_array("stopId", "dropOffStopId", "usualStopId", "usualDropOffId")',
       'stopIds'
     )
     .where({ id: Any(named.flatMap(({ bookingId }) => bookingId ?? [])) })

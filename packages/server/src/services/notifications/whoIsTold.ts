@@ -40,22 +40,22 @@ const newsOf =
     );
 
 export const newsOfPlacedSeats = newsOf<'seatsPlaced'>(
-  seat => seat.notifyRider && { ...forRider(seat), kind: 'trip_assigned' }
+  seat => seat.notifyRider && { kind: 'trip_assigned', ...forRider(seat) }
 );
 
 export const newsOfReleasedSeats = newsOf<'seatsReleased'>(
   seat =>
     wasTakenAway(seat.cause) && {
-      ...forRider(seat),
       kind: 'trip_cancelled',
       tripRuns: seat.cause === 'admin',
+      ...forRider(seat),
     }
 );
 
 export const newsOfChangedSeats = newsOf<'seatsChanged'>(seat => ({
-  ...forRider(seat),
   kind: 'trip_changed',
   changes: seat.changes,
+  ...forRider(seat),
 }));
 
 export const newsOfChangedStops = newsOf<'tripStopsChanged'>(trip => ({
@@ -118,8 +118,8 @@ export const newsOfChangedTrips: Handler<'tripsChanged'> = async (
       );
     if (changes.length === 0) continue;
     if (!hasNewDriver) news.push({ ...forDriver(after), ...changed });
-    for (const seat of seatsByTrip.get(after.id) ?? [])
-      news.push({ ...forRider({ ...seat, bookingId: seat.id }), ...changed });
+    for (const { id, riderId, tripId } of seatsByTrip.get(after.id) ?? [])
+      news.push({ userId: riderId, tripId, bookingId: id, ...changed });
   }
   tx.record(tenant, 'tripNews', news);
 };
