@@ -14,6 +14,7 @@ test('says which seat the cut-off keeps, before and after, and can be ended', as
   await openTab('Profile');
   await tap(/Days away/);
   await pick('Last day', '2027-01-13');
+  expect(screen.queryByText(/night shift/)).toBeNull();
 
   const keptSeat = () => [
     screen.getByText('Too late to release 1 seat'),
@@ -41,6 +42,7 @@ test('someone who is at work starts from tomorrow, and sees which seats go', asy
   await phone.open();
   await openTab('Profile');
   await tap(/Days away/);
+  expect(screen.getByText(/^A night shift counts/)).toBeOnTheScreen();
   expect(screen.getByText(/^Tomorrow.*21:18.*To\swork/)).toBeOnTheScreen();
   expect(screen.getByText(/^Wed 20 Jan.*06:15.*To\shome/)).toBeOnTheScreen();
 

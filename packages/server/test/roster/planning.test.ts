@@ -1,5 +1,6 @@
 // What roster days book, move and release, and what they leave alone.
 
+import { absencesApi } from '@shiftline/shared/contracts/absences';
 import { adminBookingsApi } from '@shiftline/shared/contracts/admin/bookings';
 import { rosterApi } from '@shiftline/shared/contracts/admin/roster';
 import { bookingsApi } from '@shiftline/shared/contracts/bookings';
@@ -165,6 +166,27 @@ test('plain hours from 00:00 ride in the evening before, and clash with that day
   expect((await plant.setDay(plant.duties.E)).legs[0].state).toBe('clash');
   await plant.setDay({ kind: 'no_bus' }, '2027-01-19');
   expect(await plant.seatsOf()).toEqual(['Mon 05:18', 'Mon 14:15']);
+});
+
+test('a day away releases one shift from 00:00, the one that it names', async () => {
+  await plant.addTimetable(plant.toWork, '23:00');
+  await plant.addTimetable(plant.toHome, '08:15');
+  const duty = { kind: 'hours', startTime: '00:00', endTime: '08:00' };
+  for (const date of ['2027-01-19', '2027-01-20'])
+    await plant.setDay(duty, date);
+
+  const absence = await server.ok(plant.rider, absencesApi.create, {
+    body: { fromDate: '2027-01-19', untilDate: '2027-01-19' },
+  });
+  expect(absence.released).toHaveLength(2);
+  expect(await plant.seatsOf()).toEqual(['Mon 23:18', 'Tue 08:15']);
+  expect((await plant.setDay(duty, '2027-01-20')).legs).toMatchObject([
+    { state: 'away' },
+    { state: 'away' },
+  ]);
+
+  await server.ok(plant.rider, absencesApi.end, at(absence));
+  expect(await plant.seatsOf()).toHaveLength(4);
 });
 
 test('a bus that has left is neither booked nor given up', async () => {

@@ -20,7 +20,7 @@ import {
 } from './dayPatterns';
 import { slotKey } from './habits';
 import { shiftOfDuty } from './roster';
-import { includesDate, weekdayOf } from './time';
+import { addDays, includesDate, weekdayOf } from './time';
 import { availabilityOf } from './trips';
 import { isLegGap, planLeg, type LegPlan, type RiderWeek } from './weekLegs';
 import { groupByShift, taxiOf, type WorkDay } from './workDays';
@@ -87,14 +87,14 @@ function expectedOn(
   habit: DayPattern | undefined
 ): Pick<StartingDay, 'pattern' | 'rest'> {
   const day = facts.roster.find(rostered => rostered.date === date);
-  const rest = isAwayOn(date, facts.absences) ? 'away' : undefined;
-  if (!day) return { pattern: habit, rest };
-  const shift = shiftOfDuty(day.duty, facts.shifts);
-  if (shift) return { pattern: shiftPattern(facts, shift), rest };
-  return {
-    pattern: undefined,
-    rest: rest ?? (day.duty.kind === 'no_bus' ? 'no_bus' : 'off'),
-  };
+  const shift = day && shiftOfDuty(day.duty, facts.shifts);
+  const pattern = day ? shift && shiftPattern(facts, shift) : habit;
+  // Absences go by shift date, which for a shift from midnight is the day before.
+  const leavesTheDayBefore = Number(pattern?.to_work) < 0;
+  if (isAwayOn(addDays(date, leavesTheDayBefore ? -1 : 0), facts.absences))
+    return { pattern, rest: 'away' };
+  if (!day || shift) return { pattern };
+  return { pattern, rest: day.duty.kind === 'no_bus' ? 'no_bus' : 'off' };
 }
 
 /** The way that their seats lack comes from the expected day, if that fits them. */

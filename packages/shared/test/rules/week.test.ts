@@ -138,4 +138,12 @@ test('a rostered shift from midnight takes the evening’s bus, and leaves overt
     { state: 'book', trip: { id: '1 23:00' } },
     { state: 'clash', trip: { id: '2 08:15' } },
   ]);
+
+  const restIfAway = (day: string) =>
+    startingDays({
+      ...facts,
+      absences: [{ fromDate: day, untilDate: day }],
+    }).find(({ date }) => date === start.date).rest;
+  expect(restIfAway(addDays(start.date, -1))).toBe('away');
+  expect(restIfAway(start.date)).toBeUndefined();
 });

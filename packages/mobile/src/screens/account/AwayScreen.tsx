@@ -11,6 +11,7 @@ import { seatsDuring } from '@shiftline/shared/rules/absences';
 import { canGiveUp } from '@shiftline/shared/rules/bookingOptions';
 import { comingSeats } from '@shiftline/shared/rules/bookings';
 import { daysPhrase } from '@shiftline/shared/rules/names';
+import { partOfDay } from '@shiftline/shared/rules/shifts';
 import { addDays } from '@shiftline/shared/rules/time';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Moon from 'lucide-react-native/icons/moon';
@@ -33,7 +34,9 @@ import {
   useEndAbsence,
 } from '../../hooks/queries/absences';
 import { useBookings } from '../../hooks/queries/bookings';
-import { useNow, useToday } from '../../hooks/useClock';
+import { useShifts } from '../../hooks/queries/shifts';
+import { useNow } from '../../hooks/useClock';
+import { useFormat } from '../../hooks/useFormat';
 import { inWords } from '../../i18n/i18n';
 import { DateTimeField, DateTimeRow } from '../rider/DateTimeField';
 import { SeatRow } from '../rider/SeatRow';
@@ -59,11 +62,16 @@ export function AwayRow() {
 
 export function AwayScreen() {
   const { t } = useTranslation();
-  const today = useToday();
+  const { today, dateOf } = useFormat();
   const absences = useAbsences();
   const add = useAddAbsence();
+  const { data: seats = [] } = useBookings();
+  const { data: shifts = [] } = useShifts();
+  const hasNights =
+    shifts.some(shift => partOfDay(shift) === 'night') ||
+    seats.some(({ shiftDate, pickupAt }) => shiftDate !== dateOf(pickupAt));
   // Someone who is at work still needs today's seat home.
-  const isAtWork = useBookings().data?.some(
+  const isAtWork = seats.some(
     ({ status, shiftDate }) => status === 'attended' && shiftDate === today
   );
   const first = isAtWork ? addDays(today, 1) : today;
@@ -114,7 +122,7 @@ export function AwayScreen() {
           onChange={date => choose(dates.fromDate, date)}
         />
       </DateTimeRow>
-      <Footnote icon={Moon} text={t('away.nightShift')} />
+      {hasNights && <Footnote icon={Moon} text={t('away.nightShift')} />}
       {add.data ? <Outcome absence={add.data} /> : <Forecast dates={dates} />}
       <QueryView query={absences}>
         {planned => (

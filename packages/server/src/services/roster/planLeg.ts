@@ -86,6 +86,16 @@ const REFUSED_BY: Partial<Record<CancelCause, LegState>> = {
   admin: 'released_by_admin',
 };
 
+/** That of its buses: the day before, for a shift that starts at midnight. */
+export const shiftDateOf = (
+  { line, span, date }: Pick<DayToPlan, 'line' | 'span' | 'date'>,
+  direction: Direction
+) =>
+  span
+    ? (line?.[direction]?.busesFor(span)[0]?.shiftDate ??
+      span.shiftDates[direction])
+    : date;
+
 const middleOf = ({ startAt, endAt }: WorkSpan) => (startAt + endAt) / 2;
 
 const isSettled = (seat: Seat, { settledUntil }: DayToPlan) =>
@@ -161,8 +171,7 @@ export function planLeg(
   const { rider, span, now } = day;
   const service = day.line?.[direction];
   const serving = (span && service?.busesFor(span)) ?? [];
-  const shiftDate =
-    serving[0]?.shiftDate ?? span?.shiftDates[direction] ?? day.date;
+  const shiftDate = shiftDateOf(day, direction);
   const { made, chosen, refusal } = seatsOfLeg(day, direction, shiftDate);
 
   const keeping = (held: Seat, state: LegState): PlannedLeg => ({

@@ -5,14 +5,14 @@ import { directionSchema } from '@shiftline/shared/contracts/fields';
 import type { Duty } from '@shiftline/shared/contracts/roster';
 import { isActive } from '@shiftline/shared/rules/bookings';
 import { dutyKey } from '@shiftline/shared/rules/roster';
-import { DAY_MS, MINUTE_MS } from '@shiftline/shared/rules/time';
+import { addDays, DAY_MS, MINUTE_MS } from '@shiftline/shared/rules/time';
 import { batchesInTurns, eachInTurns } from '../../lib/batches';
 import { addToGroup, byId, memoize } from '../../lib/collections';
 import { readAwayDays } from '../bookings/readAbsences';
 import type { Context, Tenant } from '../context';
 import { readOrganisation } from '../organisations/readOrganisation';
 import { readExtraTrips } from './extraTrips';
-import { planLeg, type PlannedDay } from './planLeg';
+import { planLeg, shiftDateOf, type PlannedDay } from './planLeg';
 import {
   selectSeats,
   selectStoredDays,
@@ -112,7 +112,10 @@ export async function* planRosterByLine(
     lock,
     supposing
   );
-  const isAway = await readAwayDays(ctx, tenant, dates);
+  const isAway = await readAwayDays(ctx, tenant, {
+    ...dates,
+    from: addDays(dates.from, -1),
+  });
   const extraTrips = await readExtraTrips(ctx, tenant, dates, site.timezone);
   const { now } = site;
   const riders = byId(everyone);
@@ -142,6 +145,7 @@ export async function* planRosterByLine(
       const key = dutyKey(duty);
       const isSameDuty = before && dutyKey(before.duty) === key;
       const isChanged = !isSameDuty || key === retimedShiftId;
+      const span = site.spanOf(date, duty);
       const dayStart = startOf(date);
       const day = {
         rider,
@@ -149,9 +153,9 @@ export async function* planRosterByLine(
         date,
         now,
         isChanged,
-        isAway: isAway(userId, date),
+        isAway: isAway(userId, shiftDateOf({ line, span, date }, 'to_work')),
         extraTrips: extraTrips.get(userId),
-        span: site.spanOf(date, duty),
+        span,
         seats: others
           .filter(({ departAt }) => Math.abs(departAt - dayStart) < 3 * DAY_MS)
           .concat(rostered.get(date) ?? []),

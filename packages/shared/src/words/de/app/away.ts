@@ -8,7 +8,7 @@ export const away: AppWords['away'] = {
     'Ihre Plätze an diesen Tagen gehen an andere, und der Schichtplan bucht nichts für Sie. Einen Grund müssen Sie nicht nennen.',
   firstDay: 'Erster Tag',
   lastDay: 'Letzter Tag',
-  nightShift: 'Eine Nachtschicht zählt zu dem Tag, an dem sie beginnt.',
+  nightShift: 'Eine Nachtschicht zählt zum Tag der Hinfahrt.',
   noSeats: 'An diesen Tagen haben Sie keine Plätze.',
   releases_one: '{{count}} Platz wird freigegeben.',
   releases_other: '{{count}} Plätze werden freigegeben.',

@@ -6,7 +6,7 @@ export const away = {
     'Your seats on these days go to others, and no shift sheet books you. You don’t need to say why.',
   firstDay: 'First day',
   lastDay: 'Last day',
-  nightShift: 'A night shift counts on the day that it starts.',
+  nightShift: 'A night shift counts on the day that you set out for it.',
   noSeats: 'You have no seats on these days.',
   releases_one: '{{count}} seat will be released.',
   releases_other: '{{count}} seats will be released.',

@@ -8,7 +8,7 @@ export const away: AppWords['away'] = {
     'Tus plazas de esos días pasan a otras personas y el cuadrante no te reserva ninguna. No hace falta dar el motivo.',
   firstDay: 'Primer día',
   lastDay: 'Último día',
-  nightShift: 'El turno de noche cuenta el día en que empieza.',
+  nightShift: 'El turno de noche cuenta el día del viaje de ida.',
   noSeats: 'No tienes plazas esos días.',
   releases_one: 'Se liberará {{count}} plaza.',
   releases_other: 'Se liberarán {{count}} plazas.',

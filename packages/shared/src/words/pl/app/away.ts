@@ -8,7 +8,7 @@ export const away: AppWords['away'] = {
     'Twoje miejsca w te dni trafią do innych, a grafik niczego Ci nie zarezerwuje. Nie musisz podawać powodu.',
   firstDay: 'Pierwszy dzień',
   lastDay: 'Ostatni dzień',
-  nightShift: 'Nocna zmiana liczy się do dnia, w którym się zaczyna.',
+  nightShift: 'Nocna zmiana liczy się do dnia wyjazdu do pracy.',
   noSeats: 'W te dni nie masz rezerwacji.',
   releases_one: 'Zwolnimy {{count}} miejsce.',
   releases_few: 'Zwolnimy {{count}} miejsca.',
