@@ -2,6 +2,7 @@
 // on the demo site at 05:14.
 
 import type { Page } from '@playwright/test';
+import { trackingApi } from '@shiftline/shared/contracts/tracking';
 import { test } from 'vitest';
 import { seedDemo } from '../../dev/demo/demo';
 import { LOGINS } from '../../dev/demo/logins';
@@ -46,21 +47,17 @@ test('the README’s pictures', async () => {
   await seedDemo(ctx);
   await db.query('UPDATE notifications SET acknowledged = true');
   const [seat] = await db.query(
-    `SELECT "riderId", "driverId" FROM bookings b JOIN trips t ON t.id = "tripId"
+    `SELECT "riderId", "driverId", "tripId" FROM bookings b JOIN trips t ON t.id = "tripId"
      WHERE t.status = 'started' AND b.status = 'booked' AND "stopName" = 'Market Square'`
   );
+  const userWith = (id: string) => db.findOneByOrFail(UserEntity, { id });
   const open = async (id: string) =>
-    (
-      await product.openPhone(await db.findOneByOrFail(UserEntity, { id }), {
-        context,
-      })
-    ).page;
+    product.openPhone(await userWith(id), { context });
 
-  const rider = await open(seat.riderId);
-  const portal = await product.openPortal(
-    await db.findOneByOrFail(UserEntity, { id: LOGINS.admin.id }),
-    { context }
-  );
+  const { page: rider } = await open(seat.riderId);
+  const portal = await product.openPortal(await userWith(LOGINS.admin.id), {
+    context,
+  });
   rewind();
   await driveOtherBuses(ctx);
   await Promise.all([rider.reload(), portal.reload()]);
@@ -81,8 +78,13 @@ test('the README’s pictures', async () => {
   await stillPicture(portal, `${FOLDER}/portal.png`);
 
   const driver = await open(seat.driverId);
-  await press(driver, 'Share from this phone');
-  const code = await photographCode(driver);
+  const { position } = await product
+    .as(await userWith(seat.driverId))
+    .call(trackingApi.progress, { params: { id: seat.tripId } });
+  await driver.feedFix(position);
+  await press(driver.page, 'Share from this phone');
+  await expect(shown(driver.page, 'Sharing location')).toBeVisible();
+  const code = await photographCode(driver.page);
   await saveSideBySide(
     portal,
     [home, trips, tracking, code],

@@ -56,20 +56,27 @@ export function createLocationSharing({
 
   function startWatch(tripId: string): Unsubscribe {
     let watching = true;
+    let hasFix = false;
     const releaseScreen = keepAwake.hold();
     const unwatch = watchFixes(location, clock, {
       onFault(fault) {
+        hasFix = false;
         isDriving.set(false);
         state.set(fault === 'unavailable' ? 'no_fix' : fault);
       },
       async onFix(fix) {
+        if (!hasFix) state.set('locating');
+        hasFix = true;
         isDriving.set((fix.speed ?? 0) > DRIVING_METRES_A_SECOND);
         sender.add(tripId, fix);
         const outcome = await sender.flush();
         if (outcome === 'kept') onUnsent(tripId, fix);
         if (!watching) return;
-        if (outcome !== 'refused')
-          return state.set(outcome === 'sent' ? 'sharing' : 'no_signal');
+        if (outcome !== 'refused') {
+          // A slow reply mustn't cover a fault that came in the meantime.
+          if (hasFix) state.set(outcome === 'sent' ? 'sharing' : 'no_signal');
+          return;
+        }
         refused = true;
         syncWatch();
         onRefused();

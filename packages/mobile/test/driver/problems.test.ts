@@ -65,6 +65,8 @@ test('with riders ahead End proposes cut short, which also waits for a signal', 
   server.network = 'offline';
   await tap('End trip');
   expect(screen.getByRole('radio', { name: /^Cut short/ })).toBeChecked();
+  await pass(11_000);
+  await shows(/^No signal, so riders aren’t told/);
   await tap('End trip now');
   await shows('Cut short');
   expect(screen.queryByText('No-show')).toBeNull();

@@ -12,8 +12,11 @@ import {
 } from '@shiftline/shared/rules/passengers';
 import { reachedLastStopAt } from '@shiftline/shared/rules/progress';
 import { isBrokenDown } from '@shiftline/shared/rules/stranded';
+import { CallButton } from '../../components/CallButton';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { Notice } from '../../components/Notice';
 import { useDriverRun, type EndPrompt } from '../../context/DriverRunContext';
+import { useOffline } from '../../context/SessionContext';
 import { useToast } from '../../context/ToastContext';
 import { useOutboxActions, useStartTrip } from '../../hooks/queries/driverTrip';
 import { usePassengers } from '../../hooks/queries/passengers';
@@ -58,6 +61,7 @@ interface SheetProps {
 function EndTripSheet({ question, trip, isAtLastStop, onStart }: SheetProps) {
   const { t } = useTranslation();
   const toast = useToast();
+  const offline = useOffline();
   const format = useFormat();
   const { progress, setEndPrompt } = useDriverRun();
   const { end } = useOutboxActions(trip.id);
@@ -125,6 +129,12 @@ function EndTripSheet({ question, trip, isAtLastStop, onStart }: SheetProps) {
             onPress={() => setChoice(option)}
           />
         ))}
+      {offline && cutShort && missing !== 0 && (
+        <>
+          <Notice bare tone="warning" message={t('driver.end.untold')} />
+          <CallButton />
+        </>
+      )}
     </ConfirmSheet>
   );
 }

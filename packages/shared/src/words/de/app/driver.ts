@@ -106,6 +106,8 @@ export const driver: AppWords['driver'] = {
       '1 Fahrgast ist nicht an Bord und wird informiert. Die Fahrt gilt nicht als versäumt.',
     released_other:
       '{{count}} Fahrgäste sind nicht an Bord und werden informiert. Die Fahrt gilt nicht als versäumt.',
+    untold:
+      'Kein Empfang. Die Fahrgäste erfahren es erst, wenn er wieder da ist. Ein Anruf kommt vielleicht durch.',
     notReached: 'Der Bus erreicht die Endhaltestelle nicht.',
     confirm: 'Jetzt beenden',
     confirmAndStart: 'Beenden und diese starten',
@@ -194,7 +196,7 @@ export const driver: AppWords['driver'] = {
     '{{count}} Änderungen sind auf dem Handy gespeichert und werden gesendet, sobald Empfang da ist.',
   sharing: {
     on: 'Standort an',
-    onBriefly: 'Standort an',
+    onBriefly: 'Sendet',
     locating: 'Ortung läuft',
     off: 'Standort aus',
     brief: {
@@ -259,6 +261,6 @@ export const driver: AppWords['driver'] = {
     nobodyHere: 'Ab hier hat niemand gebucht',
     hideTicked: 'Nur Offene',
     justBoarded: '{{name}} ist an Bord',
-    stopsAndRiders: 'Halte und Fahrgäste',
+    stopsAndRiders: 'Fahrgastliste',
   },
 };

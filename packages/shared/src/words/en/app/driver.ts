@@ -103,6 +103,8 @@ export const driver = {
       'The 1 rider who isn’t on board is told, and doesn’t count as a no\u2011show.',
     released_other:
       'The {{count}} riders who aren’t on board are told, and don’t count as no\u2011shows.',
+    untold:
+      'No signal, so riders aren’t told until it’s back. A call may still get through.',
     notReached: 'The bus won’t reach its last stop.',
     confirm: 'End trip now',
     confirmAndStart: 'End it and start this trip',

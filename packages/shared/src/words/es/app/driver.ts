@@ -104,6 +104,8 @@ export const driver: AppWords['driver'] = {
       'Se avisa a la persona que no está a bordo y no cuenta como falta.',
     released_other:
       'Se avisa a las {{count}} personas que no están a bordo y no cuenta como falta.',
+    untold:
+      'Sin cobertura: no se avisa a los pasajeros hasta que vuelva. Quizá puedas llamar.',
     notReached: 'El bus no llegará a la última parada.',
     confirm: 'Finalizar ahora',
     confirmAndStart: 'Finalizarlo e iniciar este',

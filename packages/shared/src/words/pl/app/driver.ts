@@ -111,6 +111,8 @@ export const driver: AppWords['driver'] = {
       'Powiadomimy {{count}} osoby, których nie ma w autobusie. Kurs nie policzy się jako opuszczony.',
     released_many:
       'Powiadomimy {{count}} osób, których nie ma w autobusie. Kurs nie policzy się jako opuszczony.',
+    untold:
+      'Brak zasięgu. Pasażerowie dowiedzą się dopiero, gdy zasięg wróci. Może uda się zadzwonić.',
     notReached: 'Autobus nie dojedzie do ostatniego przystanku.',
     confirm: 'Zakończ teraz',
     confirmAndStart: 'Zakończ go i rozpocznij ten',
