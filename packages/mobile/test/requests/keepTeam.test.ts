@@ -68,6 +68,7 @@ test('shows each person’s bus before and after, and leaves out someone with no
   expect(rowOf('Bruno')).toHaveTextContent(/The 18:15 is full/);
   expect(rowOf('Chen')).toHaveTextContent(/Has no route/);
   expect(rowOf('Chen')).toBeDisabled();
+  expect(screen.getByText('No seat yet for 1 of 2')).toBeVisible();
   expect(approvals()).toEqual([]);
 
   await tap('Approve for 2 people');

@@ -37,6 +37,9 @@ import { JourneyTimeFields } from '../rider/JourneyTimeFields';
 import { RequestPill } from './OutlookPills';
 import { TeamList } from './TeamList';
 
+const hasRide = ({ booking, taxiNote }: ExtraRequest) =>
+  Boolean(booking ?? taxiNote);
+
 export function KeepTeamScreen() {
   const { t } = useTranslation();
   const team = useTeam();
@@ -65,9 +68,25 @@ export function KeepTeamScreen() {
 
   const hasPassed = preview.data?.[0]?.outlook.verdict === 'time_passed';
   const lacksTime = form.formState.isSubmitted && !desiredTime;
+  const previews = preview.data ?? [];
+  const lacking = previews.filter(
+    ({ outlook, request }) =>
+      outlook.verdict === 'no_trip' && !(request && hasRide(request))
+  ).length;
+
   const footer = (
     <>
       <ErrorNotice error={approval.error ?? preview.error} />
+      {lacking ? (
+        <Notice
+          bare
+          tone="warning"
+          message={t('requests.team.withoutSeat', {
+            lacking,
+            total: previews.length,
+          })}
+        />
+      ) : null}
       <Button
         label={
           count > 0
@@ -153,9 +172,7 @@ function TeamResult({ requests }: { requests: ExtraRequest[] }) {
   const format = useFormat();
   const closeScreen = useCloseScreen();
   const [first] = requests;
-  const waiting = requests.filter(
-    ({ booking, taxiNote }) => !booking && !taxiNote
-  );
+  const waiting = requests.filter(request => !hasRide(request));
   const count = waiting.length;
   const toRow = (request: ExtraRequest) => (
     <ListRow

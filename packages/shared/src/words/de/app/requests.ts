@@ -107,6 +107,7 @@ export const requests: AppWords['requests'] = {
     noneTicked: 'Wählen Sie mindestens eine Person',
     chooseLater: 'Wählen Sie einen späteren Zeitpunkt',
     tooMany: 'Wählen Sie höchstens {{limit}} Personen auf einmal',
+    withoutSeat: 'Noch kein Platz für {{lacking}} von {{total}}',
     approve_one: 'Für {{count}} Person genehmigen',
     approve_other: 'Für {{count}} Personen genehmigen',
     approved_one: 'Für {{count}} Person genehmigt',

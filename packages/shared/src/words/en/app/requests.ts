@@ -103,6 +103,7 @@ export const requests = {
     noneTicked: 'Tick at least one name',
     chooseLater: 'Choose a later date or time',
     tooMany: 'Tick up to {{limit}} names at a time',
+    withoutSeat: 'No seat yet for {{lacking}} of {{total}}',
     approve_one: 'Approve for {{count}} person',
     approve_other: 'Approve for {{count}} people',
     approved_one: 'Approved for {{count}} person',

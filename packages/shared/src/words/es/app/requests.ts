@@ -105,6 +105,7 @@ export const requests: AppWords['requests'] = {
     noneTicked: 'Marca al menos un nombre',
     chooseLater: 'Elige una fecha u hora posterior',
     tooMany: 'Marca hasta {{limit}} nombres cada vez',
+    withoutSeat: 'Aún sin plaza: {{lacking}} de {{total}}',
     approve_one: 'Aprobar para {{count}} persona',
     approve_other: 'Aprobar para {{count}} personas',
     approved_one: 'Aprobado para {{count}} persona',

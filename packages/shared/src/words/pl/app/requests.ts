@@ -105,6 +105,7 @@ export const requests: AppWords['requests'] = {
     noneTicked: 'Zaznacz co najmniej jedną osobę',
     chooseLater: 'Wybierz późniejszą datę lub godzinę',
     tooMany: 'Limit osób naraz: {{limit}}',
+    withoutSeat: 'Jeszcze bez miejsca: {{lacking}} z {{total}}',
     approve_one: 'Zatwierdź dla {{count}} osoby',
     approve_few: 'Zatwierdź dla {{count}} osób',
     approve_many: 'Zatwierdź dla {{count}} osób',
