@@ -78,7 +78,7 @@ test('booking both ways takes 4 taps through Trip detail', async () => {
 test('My week, both ways, takes 3 taps', async () => {
   const { page, tap, seats } = await openHome();
 
-  await tap('Book', 'Review', 'Book 4 trips');
+  await tap('Book', 'My week', 'Book 4 trips');
   await expect(page.getByRole('alert')).toHaveText('4 trips booked');
   expect(await seats()).toEqual([...WEDNESDAY, ...THURSDAY]);
 });

@@ -7,6 +7,7 @@ body,
   margin: 0;
   overflow: hidden;
   -webkit-font-smoothing: antialiased;
+  user-select: none;
 }
 
 #root {

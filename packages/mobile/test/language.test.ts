@@ -78,7 +78,7 @@ test('a manager’s tabs, with the names of days and months', async () => {
     [
       ...['Next trip', 'Cancel booking', 'Keep my seat', 'Back'],
       ...['Request extra trip', 'Submit', 'Back', 'Notifications', 'Back'],
-      ...['Trips', 'Review', 'Back'],
+      ...['Trips', 'My week', 'Back'],
       ...['Approvals', 'Profile', 'Set on map', 'Back', 'History'],
     ]
   );

@@ -16,7 +16,7 @@ const day = (name: string) =>
 async function openWeek({ open }) {
   await open();
   await openTab('Trips');
-  await tap('Review');
+  await tap('My week');
 }
 
 test('a new rider chooses a shift, and gets both ways from Monday to Friday', async () => {
@@ -43,6 +43,18 @@ test('with no home stop and no past ride, a week takes 4 taps from Home', async 
   await tap('Canal Bridge', 'radio');
   await tap('Book 2 trips');
   expect(phone.pickups()).toEqual(['Mon 13:27', 'Mon 22:15']);
+});
+
+test('a line with one bus each way and no shifts opens ready to book', async () => {
+  const phone = threeShiftPhone({ days: [], shifts: [] });
+  for (const date of [21, 22, 23]) phone.busesOf(date, 'Early');
+  await openWeek(phone);
+  await screen.findByRole('button', { name: 'Book 4 trips' });
+  expect(screen.queryByRole('tab')).toBeNull();
+
+  await tap('Sat 23 Jan', 'checkbox');
+  await tap('Book 6 trips');
+  expect(phone.pickups()).toHaveLength(6);
 });
 
 test('a wait begun late at night is short and says so, and leaving it cancels no trip', async () => {
@@ -221,7 +233,7 @@ test('a taxi counts as the way home, on Home and in My week', async () => {
   );
 
   await openTab('Trips');
-  await tap('Review');
+  await tap('My week');
   expect(day('Mon')).toHaveTextContent(/21:18 bookedTaxi arranged$/);
   await tap('Book 1 trip');
   expect(phone.pickups()).toEqual(['Mon 21:18', 'Tue 21:18', 'Wed 06:15']);

@@ -132,7 +132,7 @@ test('with no home stop a trip home asks where to get off, until one is set', as
   expect(site.bookings).toEqual([]);
 
   await tap('Back');
-  await tap('Set');
+  await tap(/^Set your home stop/);
   await tap(/^Home stop/);
   await tap('Mill Lane', 'radio');
   await tap('Save');

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
 import type { Direction } from '@shiftline/shared/contracts/fields';
 import type { Trip } from '@shiftline/shared/contracts/trips';
+import { eveningOf } from '@shiftline/shared/rules/shifts';
 import {
   daysBetween,
   localDate,
@@ -31,6 +32,11 @@ export function useFormat() {
       const near = NEAR_DAYS[daysBetween(today, date) + 1];
       return near ? t(`common.${near}`) : dateText(date);
     }
+    const isTonight = (instant: Time) =>
+      dateOf(instant) > today && eveningOf(instant, timezone) === today;
+    const dayOf = (instant: Time): string =>
+      isTonight(instant) ? t('home.tonight') : relativeDay(dateOf(instant));
+
     return {
       timezone,
       today,
@@ -44,8 +50,10 @@ export function useFormat() {
       longDay: (date: string) => dateText(date, 'longDay'),
       /** "Today", "Tomorrow" or "Thu 14 Jan" */
       relativeDay,
-      /** `relativeDay` for an instant. */
-      dayOf: (instant: Time) => relativeDay(dateOf(instant)),
+      /** Soon after the coming midnight, which "tomorrow" makes sound far off. */
+      isTonight,
+      /** `relativeDay` for an instant, or "Tonight". */
+      dayOf,
       /** "06:15" on that date, and "Wed 06:15" on any other. */
       timeOn(date: string, instant: Time) {
         const [on, time] = [dateOf(instant), localTime(instant, timezone)];
@@ -60,7 +68,7 @@ export function useFormat() {
       /** "Tomorrow, pickup 05:18", with the stop and meeting point below. */
       seat: ({ pickupAt, stopName, meetingPoint }: Booking) =>
         t('booking.seat', {
-          day: relativeDay(dateOf(pickupAt)),
+          day: dayOf(pickupAt),
           time: localTime(pickupAt, timezone),
           place: truncate(dotJoin(stopName, meetingPoint), LONGEST_PLACE),
         }),

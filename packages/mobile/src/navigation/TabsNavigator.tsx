@@ -89,6 +89,9 @@ const useStyles = createStyles(colours => ({
     fontWeight: 'normal',
     fontSize: 11,
     lineHeight: 15,
+    // Takes the tab's padding, which one of five tabs needs on a narrow phone.
+    marginHorizontal: -5,
+    maxWidth: '120%',
   },
   badge: {
     end: -9,

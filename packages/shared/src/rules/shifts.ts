@@ -7,6 +7,7 @@ import {
   addDays,
   instantAt,
   localDate,
+  localTime,
   millis,
   MINUTE_MS,
   type Time,
@@ -96,11 +97,20 @@ export function shiftServedBy<Shift extends Hours>(
 export const nameHours = ({ startTime, endTime }: Hours) =>
   `${startTime}–${endTime}`;
 
+const MORNING_FROM = '03:00';
+
+/** The date, with the small hours counted to the evening before. */
+export const eveningOf = (time: Time, timezone: string) =>
+  addDays(
+    localDate(time, timezone),
+    localTime(time, timezone) < MORNING_FROM ? -1 : 0
+  );
+
 type PartOfDay = 'early' | 'day' | 'late' | 'night';
 
 /** Decides a shift's icon and colour. */
 export function partOfDay({ startTime }: Pick<Hours, 'startTime'>): PartOfDay {
-  if (startTime < '03:00' || startTime >= '18:00') return 'night';
+  if (startTime < MORNING_FROM || startTime >= '18:00') return 'night';
   if (startTime < '08:00') return 'early';
   return startTime < '12:00' ? 'day' : 'late';
 }

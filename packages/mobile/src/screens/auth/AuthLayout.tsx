@@ -6,7 +6,7 @@ import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { GoBackButton } from '../../components/IconButton';
 import { Page } from '../../components/Page';
 import { Text } from '../../components/Text';
-import { useBottomInset } from '../../hooks/useLayout';
+import { useBottomInset, useIsShortScreen } from '../../hooks/useLayout';
 import { space, themes } from '../../theme/theme';
 import { LanguagePicker } from '../account/LanguagePicker';
 
@@ -18,17 +18,19 @@ interface Props extends PropsWithChildren {
 
 export function AuthLayout({ title, message, back, children }: Props) {
   const paddingBottom = useBottomInset() + space.xl;
+  const isShort = useIsShortScreen();
+  const gap = isShort ? space.md : space.xl;
   return (
     <Page>
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, { paddingBottom }]}
+        contentContainerStyle={[styles.content, { gap, paddingBottom }]}
       >
         {back ? (
           <GoBackButton />
         ) : (
           <View style={styles.above}>
-            <Logo />
+            <Logo size={isShort ? 44 : 68} />
             <View style={styles.language}>
               <LanguagePicker look="button" />
             </View>
@@ -48,10 +50,10 @@ export function AuthLayout({ title, message, back, children }: Props) {
 
 const { accentFill, onFill } = themes.light.colours;
 
-function Logo() {
+function Logo({ size }: { size: number }) {
   return (
     <View aria-hidden>
-      <Svg width={68} height={68} viewBox="0 0 64 64">
+      <Svg width={size} height={size} viewBox="0 0 64 64">
         <Rect width={64} height={64} rx={15} fill={accentFill} />
         <Path
           d="M44 18H28a7 7 0 0 0 0 14h8a7 7 0 0 1 0 14H20"
@@ -77,7 +79,6 @@ function Logo() {
 const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
-    gap: space.xl,
     paddingHorizontal: space.xl,
     paddingTop: space.sm,
   },

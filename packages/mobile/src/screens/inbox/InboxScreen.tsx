@@ -10,6 +10,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
+import CheckCheck from 'lucide-react-native/icons/check-check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
@@ -19,6 +20,7 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconTile } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
 import { ListSection } from '../../components/ListCard';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
@@ -82,7 +84,6 @@ function InboxDays({ records }: { records: NotificationRecord[] }) {
 
 export function InboxScreen() {
   const { t } = useTranslation();
-  const styles = useStyles();
   const inbox = useInbox();
   const hasUnread = useUnreadCount() > 0;
   const markRead = useMarkRead();
@@ -94,15 +95,12 @@ export function InboxScreen() {
       title={t('inbox.title')}
       action={
         hasUnread && (
-          <View style={styles.action}>
-            <Button
-              variant="plain"
-              size="compact"
-              label={t('inbox.markAllRead')}
-              busy={markRead.isPending}
-              onPress={() => markRead.mutate({}, { onError })}
-            />
-          </View>
+          <IconButton
+            icon={CheckCheck}
+            label={t('inbox.markAllRead')}
+            disabled={markRead.isPending}
+            onPress={() => markRead.mutate({}, { onError })}
+          />
         )
       }
       onRefresh={inbox.refetch}
@@ -170,8 +168,6 @@ function InboxRow({ record, format, onPress }: InboxRowProps) {
 }
 
 const useStyles = createStyles(colours => ({
-  // Aligns the button's label, not its padding, with the cards.
-  action: { marginRight: -space.md },
   row: {
     flexDirection: 'row',
     gap: space.md,

@@ -32,7 +32,7 @@ export function ApprovalCard({ request }: { request: RequestToReview }) {
   const [declining, setDeclining] = useState(false);
 
   const journey = dotJoin(
-    format.relativeDay(request.date),
+    format.dayOf(request.desiredAt),
     request.desiredTime,
     format.direction(request.direction)
   );

@@ -47,7 +47,7 @@ function useRequestText(request: ExtraRequest) {
   return {
     stage,
     tone: TONES[stage],
-    when: dotJoin(format.relativeDay(request.date), request.desiredTime),
+    when: dotJoin(format.dayOf(request.desiredAt), request.desiredTime),
     direction: format.direction(request.direction),
     status: t(`requests.status.${stage}`),
     summary: t(`requests.summary.${stage}`, { reason, time }),

@@ -49,6 +49,7 @@ export function RiderHomeScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
+  const styles = useStyles();
   const now = useNow(MINUTE_MS);
   const query = useBookings();
   const { data: bookings = [], dataUpdatedAt } = query;
@@ -73,6 +74,7 @@ export function RiderHomeScreen() {
       ) ?? {};
     if (shift) return truncate(format.shift(shift), LONGEST_HEADLINE);
     if (!next) return t(`home.headline.${query.data ? 'none' : 'unknown'}`);
+    if (format.isTonight(next.pickupAt)) return t('home.tonight');
 
     const daysTo = ({ pickupAt }: Booking) =>
       Math.max(0, daysBetween(format.today, format.dateOf(pickupAt)));
@@ -81,6 +83,29 @@ export function RiderHomeScreen() {
     return t(`home.headline.${inDays === 0 ? 'today' : 'tomorrow'}`, {
       count: 1 + later.filter(seat => daysTo(seat) === inDays).length,
     });
+  }
+
+  /** The empty state has its own Book. No tile may change under a finger. */
+  function firstShortcut() {
+    if (query.isPending)
+      return (
+        <View style={styles.shortcut}>
+          <View style={styles.blankIcon} />
+        </View>
+      );
+    return query.data && !next ? (
+      <Shortcut
+        icon={Repeat}
+        label={t('week.title')}
+        onPress={() => navigation.navigate('MyWeek')}
+      />
+    ) : (
+      <Shortcut
+        icon={CalendarPlus}
+        label={t('booking.book')}
+        onPress={openTrips}
+      />
+    );
   }
 
   return (
@@ -112,24 +137,7 @@ export function RiderHomeScreen() {
         }
       </QueryView>
       {!lostLeads && <LostSeatsNotice seats={lost} />}
-      <Shortcuts>
-        {/* The empty state has its own Book. No tile may change under a finger. */}
-        {query.data && !next ? (
-          <Shortcut
-            icon={Repeat}
-            label={t('week.title')}
-            onPress={() => navigation.navigate('MyWeek')}
-          />
-        ) : (
-          !query.isLoading && (
-            <Shortcut
-              icon={CalendarPlus}
-              label={t('booking.book')}
-              onPress={openTrips}
-            />
-          )
-        )}
-      </Shortcuts>
+      <Shortcuts>{firstShortcut()}</Shortcuts>
       <UpcomingDays days={days} />
     </Screen>
   );
@@ -197,6 +205,12 @@ function Shortcut({ icon, label, onPress }: Action & { icon: LucideIcon }) {
 
 const useStyles = createStyles(colours => ({
   row: { flexDirection: 'row', gap: space.sm },
+  blankIcon: {
+    width: 40,
+    height: 40,
+    borderRadius: radius.md,
+    backgroundColor: colours.inset,
+  },
   shortcut: {
     flexGrow: 1,
     flexShrink: 1,

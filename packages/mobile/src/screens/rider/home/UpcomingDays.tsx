@@ -9,7 +9,7 @@ import type { Booking } from '@shiftline/shared/contracts/bookings';
 import type { Direction } from '@shiftline/shared/contracts/fields';
 import type { Wait } from '@shiftline/shared/contracts/waitlist';
 import type { Leg } from '@shiftline/shared/contracts/week';
-import { partOfDay } from '@shiftline/shared/rules/shifts';
+import { eveningOf, partOfDay } from '@shiftline/shared/rules/shifts';
 import type { DayFlaw, WorkDay } from '@shiftline/shared/rules/workDays';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
@@ -71,8 +71,15 @@ export function UpcomingDays({ days }: { days: ComingDay[] }) {
     return direction === 'to_work' ? [line, ...lines] : [...lines, line];
   }
 
-  function nameOf({ date, shift }: WorkDay<Leg>) {
-    const isNight = shift && partOfDay(shift) === 'night';
+  /** A shift from midnight is tonight's on the day before. */
+  function dateOf({ date, shift, span }: WorkDay<Leg>) {
+    const evening = eveningOf(span.startAt, format.timezone);
+    return shift && evening <= format.today ? evening : date;
+  }
+
+  function nameOf(day: WorkDay<Leg>) {
+    const date = dateOf(day);
+    const isNight = day.shift && partOfDay(day.shift) === 'night';
     if (date < format.today) return t('home.thisShift');
     if (date === format.today && isNight) return t('home.tonight');
     const name = format.relativeDay(date);
@@ -90,7 +97,7 @@ export function UpcomingDays({ days }: { days: ComingDay[] }) {
           <View key={(day.to_work ?? day.to_home)?.id} style={styles.day}>
             <DayHeading day={nameOf(day)} shift={day.shift} />
             {linesOf(day).map(({ id, ...line }) => (
-              <RideLine key={id} {...line} date={day.date} />
+              <RideLine key={id} {...line} date={dateOf(day)} />
             ))}
             {day.flaw && <FlawLine day={day} flaw={day.flaw} />}
           </View>

@@ -97,7 +97,7 @@ function WeekEditor({ data, onRefresh }: WeekEditorProps) {
   function toggle({ date, ticked, pattern: own }: DayPlan) {
     const others = days.filter(day => day.ticked);
     const model = others.filter(day => day.date < date).at(-1) ?? others[0];
-    const pattern = own ?? model?.pattern;
+    const pattern = own ?? model?.pattern ?? draft.onlyPattern;
     if (pattern) draft.setDay(date, { pattern, ticked: !ticked });
     else setSheet(date);
   }

@@ -32,7 +32,7 @@ interface PatternPickerProps {
 export function PatternPicker({ draft, value, onChange }: PatternPickerProps) {
   const { t } = useTranslation();
   const chosenKey = value ? patternKey(value) : '';
-  if (draft.patterns.length === 0) return null;
+  if (draft.patterns.every(one => patternKey(one) === chosenKey)) return null;
 
   return (
     <SegmentedControl

@@ -148,7 +148,16 @@ function useWeekStop({ routes, outlook }: WeekData) {
 export function useWeekDraft(data: WeekData) {
   const { facts, patterns, starts } = useStartingWeek(data);
   const stop = useWeekStop(data);
-  const [choices, setChoices] = useState<Record<string, DayChoice>>({});
+  const onlyPattern = patterns.length === 1 ? patterns[0] : undefined;
+  const [choices, setChoices] = useState<Record<string, DayChoice>>(() =>
+    onlyPattern && !starts.some(({ pattern }) => pattern)
+      ? chooseForWeek(
+          facts,
+          starts.map(day => planDay(facts, day)),
+          onlyPattern
+        )
+      : {}
+  );
   const days = starts.map(day => planDay(facts, day, choices[day.date]));
 
   function stepsOf(date: string, leg: LegPlan): WeekStep[] {
@@ -187,6 +196,8 @@ export function useWeekDraft(data: WeekData) {
   return {
     line: facts,
     patterns,
+    /** A line with one regular bus leaves nothing to choose. */
+    onlyPattern,
     days,
     stop,
     steps: days.flatMap(({ date, legs }) =>

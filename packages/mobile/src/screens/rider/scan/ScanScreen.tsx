@@ -95,7 +95,7 @@ function SeatCard({ seat }: { seat: Booking }) {
         title={format.tripName(seat)}
         subtitle={t(date > format.today ? 'ride.lookForOn' : 'ride.lookFor', {
           plate: plateText(seat.plate),
-          day: format.relativeDay(date),
+          day: format.dayOf(seat.departAt),
         })}
       />
     </ListCard>

@@ -39,10 +39,9 @@ function useDetail({ booking, ride: { phase, estimate } }: Props): string {
   if (onBoard) return t('ride.detail.scheduledArrival', { time, stop });
   if (phase === 'locating') return t('ride.detail.locating', { time });
 
-  const date = format.dateOf(pickupAt);
-  return date === format.today
+  return format.dateOf(pickupAt) === format.today
     ? t('ride.detail.scheduled', { time })
-    : t('ride.detail.scheduledOn', { time, day: format.relativeDay(date) });
+    : t('ride.detail.scheduledOn', { time, day: format.dayOf(pickupAt) });
 }
 
 export function RideHeader({ booking, ride }: Props) {

@@ -28,6 +28,7 @@ import {
 } from '../../../hooks/queries/waitlist';
 import { useNow } from '../../../hooks/useClock';
 import { useFormat } from '../../../hooks/useFormat';
+import { useIsShortScreen } from '../../../hooks/useLayout';
 import { TripButtons } from './TripButtons';
 import type { SeatDraft } from './useSeatDraft';
 import { WaitCard } from './WaitCard';
@@ -44,6 +45,7 @@ export function FullFooter({ trip, draft }: Props) {
   const toast = useToast();
   const format = useFormat();
   const now = useNow();
+  const isShort = useIsShortScreen();
   const closesAt = bookingClosesAt(trip.departAt, useAccount().organisation);
   const inLine = useTrip(trip.id).data?.waiting ?? 0;
   const wait = useWaitFor(trip.id);
@@ -110,7 +112,7 @@ export function FullFooter({ trip, draft }: Props) {
           onClose={() => setAsking(undefined)}
         />
       )}
-      <TripButtons pickup={stops.pickup} note={note()}>
+      <TripButtons pickup={stops.pickup} note={note()} brief={isShort}>
         {wait && !draft.isChanged ? (
           <LeaveButton waitId={wait.id} />
         ) : (

@@ -164,20 +164,21 @@ function TripHeading({ trip, option, pickup }: TripHeadingProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const { departAt, routeName, direction, plate } = trip;
+  const date = format.dateOf(departAt);
   const { data: shifts = [] } = useShifts();
   const shift = shiftServedBy(trip, shifts, format.timezone)?.shift;
   return (
     <>
       <View style={styles.top}>
         <Text role="heading" variant="heading">
-          {dotJoin(format.day(format.dateOf(departAt)), format.time(departAt))}
+          {dotJoin(format.day(date), format.time(departAt))}
         </Text>
         <BookingOptionPill option={option} seatsLeft={trip.seatsLeft} />
       </View>
       {pickup && (
         <Text>
           {t('booking.detail.summary', {
-            time: format.time(timeAtStop(departAt, pickup)),
+            time: format.timeOn(date, timeAtStop(departAt, pickup)),
             stop: pickup.name,
           })}
         </Text>

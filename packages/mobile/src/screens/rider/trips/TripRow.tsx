@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Stop } from '@shiftline/shared/contracts/routes';
 import type { Trip } from '@shiftline/shared/contracts/trips';
 import type { BookingOption } from '@shiftline/shared/rules/bookingOptions';
+import { partOfDay } from '@shiftline/shared/rules/shifts';
 import type { StopChoice } from '@shiftline/shared/rules/stops';
 import { timeAtStop } from '@shiftline/shared/rules/trips';
 import type { NamedHours } from '@shiftline/shared/rules/workDays';
@@ -70,9 +71,10 @@ export function TripRow({
   const date = format.dateOf(trip.departAt);
   const day = format.day(date);
   const at = (stop: Stop) => ({
-    time: format.time(timeAtStop(trip.departAt, stop)),
+    time: format.timeOn(date, timeAtStop(trip.departAt, stop)),
   });
   const held = kind === 'booked' ? option.held : undefined;
+  const isNight = !shift || partOfDay(shift) === 'night';
   const notes = [
     hasTwin && plateText(trip.plate),
     closure && t('booking.stopClosed', { stop: closure.stopName }),
@@ -81,7 +83,7 @@ export function TripRow({
     held?.meetingPoint,
     trip.direction === 'to_home' &&
       trip.shiftDate < date &&
-      t('booking.endsNightShift', {
+      t(isNight ? 'booking.endsNightShift' : 'booking.endsShift', {
         weekday: dateText(trip.shiftDate, 'weekday'),
       }),
   ];

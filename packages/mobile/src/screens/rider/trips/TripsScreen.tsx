@@ -22,6 +22,7 @@ import {
   BOOKING_WINDOW_DAYS,
   hasReached,
 } from '@shiftline/shared/rules/trips';
+import { Button } from '../../../components/Button';
 import { DirectionTabs } from '../../../components/DirectionTabs';
 import { EmptyState } from '../../../components/EmptyState';
 import { ListSection } from '../../../components/ListCard';
@@ -43,7 +44,7 @@ import type { TabParams } from '../../../navigation/types';
 import { space } from '../../../theme/theme';
 import { NoRouteState } from '../NoRouteState';
 import { DayStrip } from './DayStrip';
-import { HomeStopCard, MyWeekCard } from './SuggestionCards';
+import { HomeStopCard } from './HomeStopCard';
 import { TripRow } from './TripRow';
 import { useSectionScroll } from './useSectionScroll';
 
@@ -85,6 +86,7 @@ export function TripsScreen({ navigation, route }: Props) {
         homeOf(account, routes.data ?? []).stop?.name
       )}
       title={t('common.tabs.Trips')}
+      action={hasRoute && <MyWeekButton />}
       pinned={
         hasRoute && (
           <>
@@ -124,6 +126,18 @@ export function TripsScreen({ navigation, route }: Props) {
         <NoRouteState />
       )}
     </Screen>
+  );
+}
+
+function MyWeekButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Button
+      label={t('week.title')}
+      size="compact"
+      onPress={() => navigation.navigate('MyWeek')}
+    />
   );
 }
 
@@ -203,7 +217,6 @@ function WeekList({
         onLayout={event => measureDay(date, event)}
       >
         {index === 0 && !home.stop && !home.point && <HomeStopCard />}
-        {index === 0 && <MyWeekCard />}
         <ListSection title={[...names].join(', ')}>
           {ofDay.length === 0 && (
             <ListRow

@@ -19,6 +19,7 @@ export const booking: AppWords['booking'] = {
   dropOffAt: 'Ausstieg {{time}}',
   stopClosed: '{{stop}}: gesperrt',
   fromStop: 'Ab {{stop}}',
+  endsShift: 'Schicht von {{weekday}}',
   endsNightShift: 'Nachtschicht von {{weekday}}',
   chooseStop: 'Haltestelle wählen',
   seatsLeft_one: '{{count}} Platz frei',
@@ -31,9 +32,8 @@ export const booking: AppWords['booking'] = {
     message: 'Bei Bedarf können Sie eine Sonderfahrt beantragen.',
   },
   homeStop: {
-    title: 'Ihre Haltestelle',
+    title: 'Ihre Haltestelle festlegen',
     message: 'Danach buchen Sie per Fingertipp',
-    action: 'Wählen',
   },
   noRoute: {
     title: 'Sie haben noch keine Linie',

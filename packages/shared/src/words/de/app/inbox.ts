@@ -7,7 +7,7 @@ export const inbox: AppWords['inbox'] = {
   bell: 'Mitteilungen',
   bellWithUnread: 'Mitteilungen, {{count}} ungelesen',
   unread: 'Ungelesen',
-  markAllRead: 'Alle gelesen',
+  markAllRead: 'Alle als gelesen markieren',
   showOlder: 'Ältere anzeigen',
   empty: 'Noch keine Mitteilungen',
   emptyHelp: 'Hier erscheint Neues zu Ihren Fahrten.',

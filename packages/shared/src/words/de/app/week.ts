@@ -4,8 +4,6 @@ import type { AppWords } from '../../translation';
 
 export const week: AppWords['week'] = {
   title: 'Meine Woche',
-  offer: 'Jeden Tag, hin und zurück',
-  review: 'Planen',
   shift: 'Schicht',
   noBus: 'Kein Bus',
   source: {

@@ -17,6 +17,7 @@ export const booking = {
   dropOffAt: 'Drop-off {{time}}',
   stopClosed: '{{stop}} is closed',
   fromStop: 'From {{stop}}',
+  endsShift: 'Ends {{weekday}}’s shift',
   endsNightShift: 'Ends {{weekday}}’s night shift',
   chooseStop: 'Choose your stop',
   seatsLeft_one: '{{count}} seat left',
@@ -31,7 +32,6 @@ export const booking = {
   homeStop: {
     title: 'Set your home stop',
     message: 'Then a booking takes one tap',
-    action: 'Set',
   },
   noRoute: {
     title: 'You have no route yet',

@@ -2,8 +2,6 @@
 
 export const week = {
   title: 'My week',
-  offer: 'Every day, both ways',
-  review: 'Review',
   shift: 'Shift',
   noBus: 'No bus',
   source: {

@@ -19,6 +19,7 @@ export const booking: AppWords['booking'] = {
   dropOffAt: 'Bajada {{time}}',
   stopClosed: '{{stop}}: parada cerrada',
   fromStop: 'Desde {{stop}}',
+  endsShift: 'Tras el turno del {{weekday}}',
   endsNightShift: 'Tras el turno de noche del {{weekday}}',
   chooseStop: 'Elige tu parada',
   seatsLeft_one: '{{count}} plaza libre',
@@ -31,9 +32,8 @@ export const booking: AppWords['booking'] = {
     message: 'Si necesitas viajar, pide un viaje extra.',
   },
   homeStop: {
-    title: 'Tu parada habitual',
+    title: 'Elige tu parada habitual',
     message: 'Para reservar con un toque',
-    action: 'Elegir',
   },
   noRoute: {
     title: 'Aún no tienes línea',

@@ -33,7 +33,7 @@ export const common: AppWords['common'] = {
   updatedAt: '{{state}}, datos de las {{time}}',
   updatedOn: '{{state}}, datos del {{day}}, {{time}}',
 
-  openInMaps: 'Cómo llegar',
+  openInMaps: 'Navegar',
   linkFailed: 'Ninguna app de este móvil puede abrir el enlace.',
   call: {
     title: 'Teléfonos de ayuda',

@@ -7,7 +7,7 @@ export const inbox: AppWords['inbox'] = {
   bell: 'Avisos',
   bellWithUnread: 'Avisos, {{count}} sin leer',
   unread: 'Sin leer',
-  markAllRead: 'Marcar leídos',
+  markAllRead: 'Marcar todos como leídos',
   showOlder: 'Ver anteriores',
   empty: 'Aún no hay avisos',
   emptyHelp: 'Aquí verás las novedades de tus viajes.',

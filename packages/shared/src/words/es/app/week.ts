@@ -4,8 +4,6 @@ import type { AppWords } from '../../translation';
 
 export const week: AppWords['week'] = {
   title: 'Mi semana',
-  offer: 'Cada día, ida y vuelta',
-  review: 'Revisar',
   shift: 'Turno',
   noBus: 'Sin bus',
   source: {

@@ -19,6 +19,7 @@ export const booking: AppWords['booking'] = {
   dropOffAt: 'Wysiadasz {{time}}',
   stopClosed: 'Przystanek {{stop}} nieczynny',
   fromStop: 'Wsiadasz: {{stop}}',
+  endsShift: 'Po zmianie ({{weekday}})',
   endsNightShift: 'Po nocnej zmianie ({{weekday}})',
   chooseStop: 'Wybierz przystanek',
   seatsLeft_one: '{{count}} wolne miejsce',
@@ -32,9 +33,8 @@ export const booking: AppWords['booking'] = {
     message: 'Jeśli musisz jechać, poproś o dodatkowy kurs.',
   },
   homeStop: {
-    title: 'Stały przystanek',
+    title: 'Ustaw stały przystanek',
     message: 'Rezerwuj jednym dotknięciem',
-    action: 'Ustaw',
   },
   noRoute: {
     title: 'Nie masz jeszcze linii',

@@ -7,7 +7,7 @@ export const inbox: AppWords['inbox'] = {
   bell: 'Wiadomości',
   bellWithUnread: 'Wiadomości, nieprzeczytane: {{count}}',
   unread: 'Nieprzeczytana',
-  markAllRead: 'Oznacz wszystkie',
+  markAllRead: 'Oznacz wszystkie jako przeczytane',
   showOlder: 'Pokaż starsze',
   empty: 'Brak wiadomości',
   emptyHelp: 'Tu pojawią się informacje o Twoich kursach.',

@@ -4,8 +4,6 @@ import type { AppWords } from '../../translation';
 
 export const week: AppWords['week'] = {
   title: 'Mój tydzień',
-  offer: 'Tam i z powrotem',
-  review: 'Zaplanuj',
   shift: 'Zmiana',
   noBus: 'Nie jadę',
   source: {

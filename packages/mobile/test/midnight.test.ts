@@ -1,0 +1,52 @@
+// How days are named around midnight, also in an app that stays open across it.
+
+import { screen } from '@testing-library/react-native';
+import { MINUTE_MS } from '@shiftline/shared/rules/time';
+import { createPhone, openTab, pass, tap } from './support/phone';
+import { SHIFTS, threeShiftPhone } from './support/threeShifts';
+
+const shifts = [
+  { ...SHIFTS[1], startTime: '16:00', endTime: '00:00' },
+  { ...SHIFTS[2], startTime: '00:00', endTime: '08:00' },
+];
+const home = { direction: 'to_home' } as const;
+
+test('a pickup just after midnight is tonight, and then today', async () => {
+  const { open, site } = createPhone({ at: '2027-01-12 23:59' });
+  site.addBooking(site.addTrip('2027-01-13 00:15', home));
+  await open();
+  expect(screen.root).toHaveTextContent(/Next trip · Tonight.*00:15/);
+  expect(screen.root).not.toHaveTextContent(/tomorrow/i);
+
+  await pass(MINUTE_MS + 1000);
+  expect(screen.root).toHaveTextContent(
+    /Wednesday 13 January.*Next trip · Today.*00:15/
+  );
+});
+
+test('a shift from 00:00 is this shift once it has begun, and the next is tonight’s', async () => {
+  const at = '2027-01-13 07:00';
+  const { open, site } = threeShiftPhone({ at, days: [], shifts });
+  site.addBooking(site.addTrip('2027-01-12 23:00', { status: 'completed' }), {
+    status: 'attended',
+  });
+  site.addBooking(site.addTrip('2027-01-13 23:00'));
+  site.addBooking(site.addTrip('2027-01-14 08:15', home));
+  await open();
+  expect(screen.root).toHaveTextContent(
+    /This shiftNightNo way home.*TonightNightThu 08:15/
+  );
+});
+
+test('Trips dates a pickup after midnight, and calls no late shift a night', async () => {
+  const at = '2027-01-13 00:05';
+  const { open, site } = threeShiftPhone({ at, days: [], shifts });
+  site.addTrip('2027-01-13 23:50');
+  site.addTrip('2027-01-14 00:15', home);
+  await open();
+  await openTab('Trips');
+  expect(screen.getByText('Pickup Thu 00:08')).toBeVisible();
+
+  await tap('To home', 'tab');
+  expect(screen.getByText('Ends Wednesday’s shift')).toBeVisible();
+});
