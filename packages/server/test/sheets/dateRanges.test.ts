@@ -1,6 +1,7 @@
 // Lists whose rows have an end date, and what a preview says of columns that
 // could change who rides.
 
+import { activityApi } from '@shiftline/shared/contracts/admin/activity';
 import { importsApi } from '@shiftline/shared/contracts/admin/imports';
 import { expect, test } from 'vitest';
 import { startTestServer } from '../support/testServer';
@@ -30,6 +31,12 @@ test.each(['csv', 'xlsx'])(
 
     await plant.load(HEADER, '21,2026-11-02,2027-01-20,Sick');
     expect(await plant.seatsOf(plant.ilse)).toEqual(['Thu 13:18', 'Thu 22:15']);
+    const { items } = await server.ok(plant.admin, activityApi.list, {
+      query: { subject: 'import' },
+    });
+    expect(items.map(({ summary }) => summary)).toContainEqual(
+      expect.stringContaining('0 changed, 6 released, 0 rows to look at')
+    );
   }
 );
 

@@ -52,6 +52,8 @@ export interface LegCoverage {
   /** Undefined on a line that runs only the other way. */
   route: LineRoute | undefined;
   times: string[];
+  /** The shift's weekdays that have a bus either way. */
+  servedDays: number[];
   /** The shift's weekdays that have a bus only the other way. */
   missingDays: number[];
   isGap: boolean;
@@ -83,6 +85,7 @@ export function coverageOf(
     const missingDays = servedDays.filter(day => !days.includes(day));
     return {
       ...leg,
+      servedDays,
       missingDays,
       isGap: days.length === 0 || missingDays.length > 0,
     };

@@ -56,7 +56,7 @@ test('a 06:15 from Monday to Friday leaves Friday’s night shift at work', () =
   expect(
     coverageOf(line, { startTime: '22:00', endTime: '06:00' })
   ).toMatchObject([
-    { times: ['21:00'], missingDays: [7] },
+    { times: ['21:00'], servedDays: [1, 2, 3, 4, 5, 7], missingDays: [7] },
     { times: ['06:15'], missingDays: [5], isGap: true },
   ]);
 });

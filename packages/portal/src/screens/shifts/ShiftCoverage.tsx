@@ -62,6 +62,7 @@ function LegLine({
   direction,
   route,
   times,
+  servedDays,
   missingDays,
   isGap,
   fromDate,
@@ -79,6 +80,11 @@ function LegLine({
         aria-label={DIRECTION_NAMES[direction]}
       />
       {times.join(', ')}
+      {!isGap && servedDays.length < 7 && (
+        <Text span size="xs" c="dimmed">
+          {formatWeekdays(servedDays)}
+        </Text>
+      )}
       {isGap && <StatusPill tone="bad">{route ? gap : 'No route'}</StatusPill>}
       {fromDate > today && (
         <Text span size="xs" c="accent">
@@ -163,6 +169,7 @@ export function ShiftCoverage({ onAdd }: { onAdd: () => void }) {
           columns={[
             {
               title: 'Line',
+              width: '22%',
               render: ({ id, name }) => (
                 <TwoLines primary={name} to={`/routes/${id}`} />
               ),
@@ -185,7 +192,8 @@ export function ShiftCoverage({ onAdd }: { onAdd: () => void }) {
         <Text size="xs" c="dimmed">
           A bus serves a shift if it arrives in the {SERVES_WITHIN_MIN} minutes
           before its start, or leaves in the {SERVES_WITHIN_MIN} after its end.
-          Weekdays are those on which the shift starts.
+          Weekdays are those on which the shift starts. For more days, edit its
+          timetables.
         </Text>
       </PagePanel>
       {dialog.element}

@@ -83,8 +83,11 @@ export const applyImport: BulkTask<Caller> = {
     await recordActivity(tx, caller, 'import.applied', id, {
       file: job.fileName,
       added: phrase(`imports.added.${job.kind}`, { count: counts.new }),
-      changed: counts.changed + counts.released + (counts.deactivated ?? 0),
-      skipped: phrase('imports.rows', { count: counts.error }),
+      changed: counts.changed,
+      ended: phrase(`imports.ended.${job.kind}`, {
+        total: counts.released + (counts.deactivated ?? 0),
+      }),
+      faulty: phrase('imports.rows', { count: counts.error }),
     });
   },
 };

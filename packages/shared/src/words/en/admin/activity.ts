@@ -90,7 +90,7 @@ export const activity = {
   },
   import: {
     applied:
-      'Imported {{file}}: {{added}}, {{changed, number}} changed, {{skipped}} skipped',
+      'Imported {{file}}: {{added}}, {{changed, number}} changed, {{ended}}, {{faulty}} to look at',
   },
   announcement: {
     toRiders: 'Announced to the riders of {{name}}: “{{message}}”',

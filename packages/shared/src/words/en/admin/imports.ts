@@ -17,6 +17,10 @@ export const imports = {
     people_one: '{{count}} new person',
     people_other: '{{count, number}} new people',
   },
+  ended: {
+    shifts: '{{total, number}} released',
+    people: '{{total, number}} deactivated',
+  },
   remarks: {
     hidden_one:
       'Row {{rows}} was hidden or filtered out, but read like the rest.',
