@@ -22,6 +22,7 @@ import {
   useIdempotentCall,
   useRecord,
 } from '../../hooks/queries/api';
+import { useLatestRequests } from '../../hooks/queries/requests';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { AddTripDialog } from '../trips/AddTripDialog';
 import {
@@ -30,6 +31,7 @@ import {
   RiderChoice,
   type GroupDialogProps,
 } from './RiderChoice';
+import { ChangedRequests } from './stages';
 
 const BOOKED = {
   toast: ({ items }: { items: ExtraRequest[] }) =>
@@ -108,6 +110,7 @@ export function ScheduleDialog({ requests, onClose }: GroupDialogProps) {
     { body: { requestIds } },
     { keepPrevious: true }
   );
+  const latest = useLatestRequests(waiting);
   const seat = useApiMutation(adminRequestsApi.seat, BOOKED);
   const goesHome = requests[0]?.direction === 'to_home';
 
@@ -147,6 +150,7 @@ export function ScheduleDialog({ requests, onClose }: GroupDialogProps) {
         value={requestIds}
         onChange={setRequestIds}
       />
+      {!seat.isPending && <ChangedRequests opened={waiting} latest={latest} />}
       <QueryView query={trips}>
         {({ items }) =>
           items.length === 0 ? (

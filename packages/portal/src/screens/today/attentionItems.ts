@@ -173,7 +173,7 @@ function useCutShortItems(trips: Today['cutShort']): AttentionItem[] {
   return trips.map(trip => ({
     id: `${trip.id} cut short`,
     headline: `${shortName(trip)} was cut short.`,
-    detail: `${countOf(trip.riders, 'rider has', 'riders have')} no other seat.`,
+    detail: `${countOf(trip.riders, 'waiting rider has', 'waiting riders have')} no other seat.`,
     action: { label: 'Move its riders', to: tripPath(trip.id) },
   }));
 }
