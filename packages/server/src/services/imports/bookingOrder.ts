@@ -1,7 +1,7 @@
 // Splits the seats of a sheet into steps that can each commit on their own.
 
 import { eachInTurns } from '../../lib/batches';
-import { addToGroup } from '../../lib/collections';
+import { addToGroup, memoize } from '../../lib/collections';
 
 const SEATS_PER_STEP = 400;
 
@@ -27,15 +27,20 @@ export async function splitIntoSteps<Seat extends PlannedSeat>(
   seats: readonly Seat[],
   seatsPerStep = SEATS_PER_STEP
 ): Promise<Seat[][]> {
-  const shifts = new Map<string, Seat[]>();
-  await eachInTurns(seats, seat =>
-    addToGroup(shifts, seat.riderId + seat.bus.shiftDate, seat)
-  );
+  const shifts: Seat[][] = [];
+  const placesOn = memoize((_shiftDate: string) => new Map<string, number>());
+  await eachInTurns(seats, seat => {
+    const places = placesOn(seat.bus.shiftDate);
+    const place = places.get(seat.riderId) ?? shifts.length;
+    places.set(seat.riderId, place);
+    // A list that is pushed to takes room for 17.
+    shifts[place] = shifts[place]?.concat(seat) ?? [seat];
+  });
 
   // Bus by bus, so that a step locks few trips.
   const byFirstBus = new Map<Bus | undefined, Seat[][]>();
   const leaving = new Map<Bus, Seat[][]>();
-  await eachInTurns(shifts.values(), shift => {
+  await eachInTurns(shifts, shift => {
     addToGroup(byFirstBus, shift[0]?.bus, shift);
     for (const { bus, leaves } of shift)
       if (leaves && leaves !== bus) addToGroup(leaving, leaves, shift);

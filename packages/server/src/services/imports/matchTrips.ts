@@ -20,7 +20,7 @@ type Match =
 /** Sheets round a pickup time, or give the time to be at the stop. */
 const PICKUP_SLACK_MIN = 10;
 
-export const timesOf = (trips: ScheduledTrip[]): string[] => [
+export const timesOf = (trips: readonly ScheduledTrip[]): string[] => [
   ...new Set(trips.map(({ time }) => time)),
 ];
 
@@ -37,7 +37,7 @@ export function severalTrips(times: string[]): Problem {
   });
 }
 
-export const tripFull = (buses: ScheduledTrip[]) =>
+export const tripFull = (buses: readonly ScheduledTrip[]) =>
   problem('date', 'tripFull', {
     count: sumOf(buses, ({ capacity }) => capacity),
     times: joined(timesOf(buses), 'or'),
@@ -149,7 +149,9 @@ export function tripsMeant(
   const wanted = time ? [time] : picked;
   if (wanted.length === 0) return trips;
   return orElse(
-    trips.filter(trip => wanted.includes(trip.time)),
+    time
+      ? schedule.tripsAt(journey, time)
+      : trips.filter(trip => picked.includes(trip.time)),
     () =>
       problem(time ? 'time' : 'date', 'noTripAt', {
         wanted: joined(wanted, 'or'),
@@ -164,10 +166,12 @@ export function matchTrips(
   meant: ScheduledTrip[],
   seat: ExistingSeat | undefined
 ): Match {
-  const times = timesOf(meant);
-  const isOpen = times.length > 1 && !journey.shift && !journey.pickupTime;
+  const isOpen =
+    !journey.shift &&
+    !journey.pickupTime &&
+    meant.some(({ time }) => time !== meant[0]?.time);
   // Their seat settles an open time, but not a shift that we don't know.
-  if (isOpen && journey.hasUnknownShift) return { choose: times };
+  if (isOpen && journey.hasUnknownShift) return { choose: timesOf(meant) };
   const isOnOne = seat && meant.includes(seat.trip);
   if (isOnOne && hasStops(seat, journey)) return { holds: seat };
   const protection = seat && protectionOf(seat, journey);
@@ -177,7 +181,7 @@ export function matchTrips(
     meant.some(({ shiftDate }) => schedule.isAway(journey.rider.id, shiftDate))
   )
     return problem('date', 'away');
-  if (isOpen) return { choose: times };
+  if (isOpen) return { choose: timesOf(meant) };
 
   const cause = schedule.cancellationOf(journey.rider, meant);
   if (cause)
@@ -185,8 +189,9 @@ export function matchTrips(
       'date',
       cause === 'admin' ? 'adminReleased' : 'riderCancelled'
     );
+  if (!meant.some(({ isOver }) => isOver)) return { buses: meant };
   const buses = meant.filter(({ isOver }) => !isOver);
   return buses.length > 0
     ? { buses }
-    : problem('date', 'tripOver', { time: joined(times, 'or') });
+    : problem('date', 'tripOver', { time: joined(timesOf(meant), 'or') });
 }

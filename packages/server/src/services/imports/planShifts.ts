@@ -2,12 +2,13 @@
 // released and error.
 
 import type { Problem } from '@shiftline/shared/contracts/admin/imports';
+import type { Direction } from '@shiftline/shared/contracts/fields';
 import { HOUR_MS } from '@shiftline/shared/rules/time';
 import { oppositeOf } from '@shiftline/shared/rules/trips';
 import { eachInTurns } from '../../lib/batches';
 import type { SeatRequest } from '../bookings/placeBookings';
 import type { Caller, Context } from '../context';
-import { allotSeats, type Claim } from './allotSeats';
+import { shareOutSeats, type Claim } from '../roster/shareOutSeats';
 import {
   andSeat,
   busNote,
@@ -33,14 +34,13 @@ import {
 } from './rowResult';
 import {
   readSchedule,
-  seatKey,
+  seatTable,
   type ExistingSeat,
   type ScheduledTrip,
 } from './schedule';
 import type { OpenSheet } from './sheetRoster';
 import { journeyReader, type DayOff, type Journey } from './shiftCells';
 import { collectChoices } from './shiftChoices';
-import { nightQuestion } from './travelDates';
 
 export interface RowSeatRequest extends SeatRequest {
   /** The row's place in `rows`. */
@@ -53,16 +53,16 @@ export interface RowSeatRequest extends SeatRequest {
 }
 
 /** The first row for a rider's shift date and direction. */
-interface Leg extends Claim {
+interface Leg extends Claim<ScheduledTrip> {
   position: number;
   row: RowToCheck;
   journey: Journey;
-  /** The `seatKey` of the other direction. */
-  opposite: string;
+  shiftDate: string;
+  held: ExistingSeat | undefined;
   /** They have this seat already. */
-  isHeld?: true;
+  isBooked: boolean;
   /** Why no trip fits the row. */
-  fault?: Problem;
+  fault: Problem | undefined;
 }
 
 const SHORTEST_SHIFT_MS = 2 * HOUR_MS;
@@ -109,17 +109,25 @@ export async function planShifts(
   const choices = collectChoices(sheet.job.choices);
   const readJourneys = journeyReader(sheet, choices.shiftIdFor);
   const read: ReturnType<typeof readJourneys>[] = [];
-  await eachInTurns(sheetRows, row => read.push(readJourneys(row)));
-  const journeys = read.filter(one => Array.isArray(one)).flat();
+  const journeys: Journey[] = [];
+  await eachInTurns(sheetRows, row => {
+    const one = readJourneys(row);
+    read.push(one);
+    if (Array.isArray(one)) journeys.push(...one);
+  });
   const schedule = await readSchedule(ctx, caller, journeys);
-  const legs = new Map<string, Leg>();
+  const legsOn = seatTable<Leg>();
+  const wanting: Leg[] = [];
+  const legOf = ({ riderId, shiftDate }: Leg, direction: Direction) =>
+    legsOn(shiftDate)[direction].get(riderId);
   const repeats: { position: number; first: number }[] = [];
 
+  /** Undefined for a row that has yet to be given a bus. */
   function check(
     row: RowToCheck,
     position: number,
     ways: Journey[]
-  ): RowResult {
+  ): RowResult | undefined {
     const tried = ways.map(journey => ({
       journey,
       meant: tripsMeant(schedule, journey, choices.pickedFor(journey)),
@@ -133,14 +141,14 @@ export async function planShifts(
     const shiftDate =
       (isProblem(meant) ? undefined : meant[0]?.shiftDate) ?? journey.shiftDate;
     sheet.addTripRow(rider, shiftDate, row.row);
-    const key = seatKey(rider.id, shiftDate, route.direction);
-    const first = legs.get(key);
+    const legs = legsOn(shiftDate)[route.direction];
+    const first = legs.get(rider.id);
     if (first && !first.fault) {
       repeats.push({ position, first: first.position });
       return repeatOf(first, row, journey);
     }
 
-    const seat = schedule.seatFor(key);
+    const seat = schedule.seatFor(rider.id, shiftDate, route.direction);
     const match = isProblem(meant)
       ? meant
       : matchTrips(schedule, journey, meant, seat);
@@ -149,10 +157,21 @@ export async function planShifts(
     if ('choose' in match) return rejected(row, severalTrips(match.choose));
 
     const moves = seat && isMovable(seat) ? seat : undefined;
-    const opposite = seatKey(rider.id, shiftDate, oppositeOf(route.direction));
-    const leg: Leg = { position, row, journey, opposite, moves, buses: [] };
+    const leg: Leg = {
+      position,
+      row,
+      journey,
+      shiftDate,
+      riderId: rider.id,
+      buses: 'buses' in match ? match.buses : [],
+      held: moves,
+      releases: false,
+      bus: undefined,
+      isBooked: 'holds' in match,
+      fault: isProblem(match) ? match : undefined,
+    };
     if ('holds' in match) {
-      legs.set(key, { ...leg, isHeld: true });
+      legs.set(rider.id, leg);
       return accepted(row, 'unchanged', busNote(match.holds.trip, journey));
     }
     const refusal =
@@ -163,26 +182,19 @@ export async function planShifts(
         'seatChanged'
       );
     if (refusal) return rejected(row, refusal);
-    if (isProblem(match)) leg.fault = match;
-    else leg.buses = match.buses;
-    legs.set(key, leg);
-    return leg.fault ? rejected(row, leg.fault) : accepted(row, 'new', null);
+    legs.set(rider.id, leg);
+    wanting.push(leg);
+    return leg.fault && rejected(row, leg.fault);
   }
 
   /** When a shift changes, the seat of the old one goes even if the new bus has none. */
-  function withoutBus({
-    row,
-    journey,
-    opposite,
-    moves,
-    buses,
-    fault = tripFull(buses),
-  }: Leg): RowResult {
+  function withoutBus(leg: Leg): RowResult {
+    const { row, journey, held: moves, buses, fault = tripFull(buses) } = leg;
     if (!moves) return rejected(row, fault);
-    const other = legs.get(opposite);
+    const other = legOf(leg, oppositeOf(journey.route.direction));
     const isNewShift =
       journey.shift ||
-      (other && !other.isHeld && !other.fault) ||
+      (other && !other.isBooked && !other.fault) ||
       row.shown?.problem;
     return isNewShift
       ? {
@@ -192,12 +204,13 @@ export async function planShifts(
       : rejected(row, andSeat(fault, 'oldSeatKept', moves));
   }
 
-  function strandedBy(
-    { row, journey, opposite, moves }: Leg,
-    bus: ScheduledTrip
-  ) {
+  function strandedBy(leg: Leg, bus: ScheduledTrip) {
+    const { row, journey, riderId, shiftDate, held: moves } = leg;
+    const opposite = oppositeOf(journey.route.direction);
     const seat =
-      moves && !legs.has(opposite) ? schedule.seatFor(opposite) : undefined;
+      moves && !legOf(leg, opposite)
+        ? schedule.seatFor(riderId, shiftDate, opposite)
+        : undefined;
     // Confirm sees only the ready rows, so it goes by what the preview found.
     if (
       !seat ||
@@ -234,13 +247,15 @@ export async function planShifts(
     'duty' in one ? addDayOff(sheet, row, one) : undefined
   );
 
-  const claims = [...legs.values()].filter(({ isHeld }) => !isHeld);
-  const allotted = await allotSeats(claims);
+  // A later row takes the place of a faulty one.
+  const claims = wanting.filter(
+    leg => !leg.fault || legOf(leg, leg.journey.route.direction) === leg
+  );
+  await shareOutSeats(ctx, caller, claims);
   const requests: RowSeatRequest[] = [];
   const releases: { position: number; seat: ExistingSeat }[] = [];
   await eachInTurns(claims, leg => {
-    const { position, row, journey, moves } = leg;
-    const bus = allotted.get(leg);
+    const { position, row, journey, held: moves, bus } = leg;
     if (!bus) {
       const result = (rows[position] = withoutBus(leg));
       if (moves && result.outcome === 'released')
@@ -277,6 +292,5 @@ export async function planShifts(
     if (why && repeat && !repeat.problem)
       rows[position] = rejected(repeat, why);
   }
-  const findings = { nightQuestion: await nightQuestion(sheet, journeys) };
-  return { rows, requests, releases, findings, choices: choices.list() };
+  return { rows, requests, releases, journeys, choices: choices.list() };
 }

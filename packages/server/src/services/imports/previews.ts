@@ -39,8 +39,25 @@ import { planPeople } from './planPeople';
 import { planShifts } from './planShifts';
 import { previewRoster } from './previewRoster';
 import { noCounts, summarise, type RowResult } from './rowResult';
-import { gatherDays, openSheet } from './sheetRoster';
+import { gatherDays, openSheet, type OpenSheet } from './sheetRoster';
 import { withPick } from './shiftChoices';
+import { nightQuestion } from './travelDates';
+
+async function checkTrips(
+  tx: Tx,
+  caller: Caller,
+  sheet: OpenSheet,
+  sheetRows: readonly SheetRow[]
+) {
+  const { rows, choices, journeys } = await planShifts(
+    tx,
+    caller,
+    sheet,
+    sheetRows
+  );
+  const findings = { nightQuestion: await nightQuestion(sheet, journeys) };
+  return { rows, choices, findings };
+}
 
 async function checkShifts(
   tx: Tx,
@@ -52,7 +69,7 @@ async function checkShifts(
   const sheet = await openSheet(tx, caller, directory, job);
   const { rows, choices, findings } =
     job.layout === 'table'
-      ? await planShifts(tx, caller, sheet, sheetRows)
+      ? await checkTrips(tx, caller, sheet, sheetRows)
       : { ...(await gatherDays(sheet, sheetRows)), choices: [] };
   await tx.db.delete(ImportPersonEntity, { importId: job.id });
   const ofRoster = await previewRoster(tx, caller, sheet, rows);

@@ -2,6 +2,7 @@
 
 import type { CancelCause } from '@shiftline/shared/contracts/bookings';
 import type { Direction } from '@shiftline/shared/contracts/fields';
+import type { Route } from '@shiftline/shared/contracts/routes';
 import type { Hours } from '@shiftline/shared/contracts/shifts';
 import {
   servesShift,
@@ -19,7 +20,7 @@ import { Any, Between } from 'typeorm';
 import { BookingEntity } from '../../db/entities/Booking';
 import { TripEntity } from '../../db/entities/Trip';
 import { batchesInTurns, eachInTurns } from '../../lib/batches';
-import { addToGroup, byId, memoize } from '../../lib/collections';
+import { addToGroup, byId, groupBy, memoize } from '../../lib/collections';
 import { readAwayDays } from '../bookings/readAbsences';
 import type { Caller, Context } from '../context';
 import { readOrganisation } from '../organisations/readOrganisation';
@@ -71,11 +72,17 @@ export interface ExistingSeat extends SeatRow {
 export interface Schedule {
   /** In the order they leave, without the cancelled ones. */
   tripsFor(journey: Journey): ScheduledTrip[];
+  /** Those of `tripsFor` that leave then. */
+  tripsAt(journey: Journey, time: string): ScheduledTrip[];
   /** The nearest first. */
   tripsServing(journey: Journey, shift: Hours): ScheduledTrip[];
   serves(trip: ScheduledTrip, shift: Hours): boolean;
   /** The rider's seat, or else the one that they missed. */
-  seatFor(seatKey: string): ExistingSeat | undefined;
+  seatFor(
+    riderId: string,
+    shiftDate: string,
+    direction: Direction
+  ): ExistingSeat | undefined;
   isAway(riderId: string, shiftDate: string): boolean;
   /** Who took the rider off one of these trips, if the rider or an admin did. */
   cancellationOf(
@@ -115,20 +122,21 @@ async function readTrips(
     date: localDate(ms, timezone),
     time: localTime(ms, timezone),
   }));
+  // With a spread first, V8 would give each trip a shape of its own, slow to read.
   return trips.map(trip => ({
-    ...trip,
-    ...local(trip.departAt.getTime()),
     isOver: isTripOver(trip, now),
     hasLeft: trip.status !== 'scheduled' || trip.departAt <= now,
+    ...local(trip.departAt.getTime()),
+    ...trip,
   }));
 }
 
-/** Rows with one key compete for the same seat. */
-export const seatKey = (
-  riderId: string,
-  shiftDate: string,
-  direction: Direction
-) => riderId + shiftDate + direction;
+/** For each shift date and direction, a map by rider: they have one seat there. */
+export const seatTable = <Value>() =>
+  memoize((_shiftDate: string): Record<Direction, Map<string, Value>> => ({
+    to_work: new Map(),
+    to_home: new Map(),
+  }));
 
 const around = (date: string) => [-1, 0, 1].map(days => addDays(date, days));
 
@@ -154,8 +162,10 @@ export async function readSchedule(
       addToGroup(runningOn(trip.shiftDate), trip.routeId, trip);
   });
 
-  const seats = new Map<string, ExistingSeat>();
-  const cancellations = new Map<string, CancelCause>();
+  const seatsOn = seatTable<ExistingSeat>();
+  const cancellationsOn = memoize(
+    (_trip: ScheduledTrip) => new Map<string, CancelCause>()
+  );
   for await (const batch of batchesInTurns(scheduled, TRIPS_PER_READ)) {
     const trips = byId(batch);
     const rows = await ctx.db
@@ -172,31 +182,38 @@ export async function readSchedule(
     for (const row of rows) {
       const trip = trips.get(row.tripId);
       if (!trip) continue;
-      const key = seatKey(row.riderId, trip.shiftDate, row.direction);
+      const seats = seatsOn(trip.shiftDate)[row.direction];
       if (row.status === 'cancelled')
-        cancellations.set(row.riderId + trip.id, row.cancelCause ?? 'rider');
-      else if (row.status !== 'no_show' || !seats.has(key))
-        seats.set(key, Object.assign(row, { trip }));
+        cancellationsOn(trip).set(row.riderId, row.cancelCause ?? 'rider');
+      else if (row.status !== 'no_show' || !seats.has(row.riderId))
+        seats.set(row.riderId, { trip, ...row });
     }
   }
 
-  const tripsOn = (shiftDate: string, { route }: Journey) =>
+  const tripsOn = (shiftDate: string, route: Route) =>
     runningOn(shiftDate).get(route.id) ?? [];
-  const tripsAround = (journey: Journey) =>
-    datesAround(journey.date).flatMap(date => tripsOn(date, journey));
-  const tripsFor = (journey: Journey) =>
-    journey.isTravelDate
-      ? tripsAround(journey).filter(({ date }) => date === journey.date)
-      : tripsOn(journey.date, journey);
+  const tripsAround = (date: string, route: Route) =>
+    datesAround(date).flatMap(shiftDate => tripsOn(shiftDate, route));
+  const leavingOn = memoize((date: string) =>
+    memoize((route: Route) =>
+      tripsAround(date, route).filter(trip => trip.date === date)
+    )
+  );
+  const tripsFor = ({ date, route, isTravelDate }: Journey) =>
+    isTravelDate ? leavingOn(date)(route) : tripsOn(date, route);
+  const byTime = memoize((trips: ScheduledTrip[]) =>
+    groupBy(trips, ({ time }) => time)
+  );
   const spansOf = memoize((shift: Hours) =>
     memoize((date: string) => shiftSpan(date, shift, timezone))
   );
 
   return {
     tripsFor,
+    tripsAt: (journey, time) => byTime(tripsFor(journey)).get(time) ?? [],
     tripsServing(journey, shift) {
       const { date, isTravelDate, route } = journey;
-      const trips = isTravelDate ? tripsFor(journey) : tripsAround(journey);
+      const trips = isTravelDate ? tripsFor(journey) : tripsAround(date, route);
       return (isTravelDate ? datesAround(date) : [date]).flatMap(start =>
         tripsServing(trips, spansOf(shift)(start), route.direction)
       );
@@ -205,10 +222,11 @@ export async function readSchedule(
       datesAround(trip.date).some(start =>
         servesShift(trip, spansOf(shift)(start))
       ),
-    seatFor: key => seats.get(key),
+    seatFor: (riderId, shiftDate, direction) =>
+      seatsOn(shiftDate)[direction].get(riderId),
     isAway:
       from && to ? await readAwayDays(ctx, caller, { from, to }) : () => false,
     cancellationOf: (rider, trips) =>
-      trips.map(({ id }) => cancellations.get(rider.id + id)).find(Boolean),
+      trips.map(trip => cancellationsOn(trip).get(rider.id)).find(Boolean),
   };
 }

@@ -14,10 +14,10 @@ import {
 import { instantAt } from '@shiftline/shared/rules/time';
 import { defaultShiftDate } from '@shiftline/shared/rules/trips';
 import { phrase } from '@shiftline/shared/words/phrase';
-import { memoize } from '../../lib/collections';
+import { byId, memoize } from '../../lib/collections';
 import type { SheetRow } from '../../lib/sheets/readTable';
 import { parseDirection } from '../../lib/sheets/words';
-import { findStop, pairOf } from '../network/readRoutes';
+import { pairOf } from '../network/readRoutes';
 import type { Directory, Person } from './directory';
 import { whyUnread } from './duties';
 import { isProblem, missing, problem } from './rowResult';
@@ -101,6 +101,8 @@ function stopsOf(
     : problem('dropOff', 'earlyDropOff');
 }
 
+const isSound = (one: Journey | Problem): one is Journey => !isProblem(one);
+
 /** A row gives a journey for each direction that it can mean. */
 export function journeyReader(
   sheet: OpenSheet,
@@ -109,11 +111,15 @@ export function journeyReader(
   const { directory, duties, job } = sheet;
   const { organisation } = directory;
   const readDirection = memoize(parseDirection);
-  const homeStop = memoize((id: string | null) =>
-    findStop(directory.routes, id)
-  );
+  const stopsById = byId(directory.routes.flatMap(({ stops }) => stops));
   const shiftOf = memoize((duty: Duty) => shiftOfDuty(duty, duties.shifts));
-  const timings = new Map<string, Timing | Problem>();
+  const timingIn = memoize((date: Cells['date']) =>
+    memoize((time: Cells['time']) =>
+      memoize((pickupTime: Cells['pickupTime']) =>
+        timingOf({ date, time, pickupTime }, job)
+      )
+    )
+  );
   const shiftDatesOf = memoize(
     ({ date, isTravelDate, pickupTime, time = pickupTime }: Timing) =>
       memoize((direction: Direction) =>
@@ -130,9 +136,7 @@ export function journeyReader(
   return ({ row, cells }) => {
     const rider = sheet.riderIn(cells);
     if (isProblem(rider)) return rider;
-    const when = `${cells.date}\n${cells.time}\n${cells.pickupTime}`;
-    const timing = timings.get(when) ?? timingOf(cells, job);
-    timings.set(when, timing);
+    const timing = timingIn(cells.date)(cells.time)(cells.pickupTime);
     const direction = cells.direction
       ? readDirection(cells.direction)
       : undefined;
@@ -170,7 +174,7 @@ export function journeyReader(
         directory,
         route,
         cells,
-        homeStop(rider.homeStopId)
+        stopsById.get(rider.homeStopId ?? '')
       );
       if (isProblem(stops)) return stops;
       if (isProblem(timing)) return timing;
@@ -191,7 +195,8 @@ export function journeyReader(
         isOpen,
       };
     });
-    const sound = journeys.filter((one): one is Journey => !isProblem(one));
+    if (journeys.every(isSound)) return journeys;
+    const sound = journeys.filter(isSound);
     const fault = journeys.find(isProblem);
     return fault && sound.length === 0 ? faulty(fault) : sound;
   };

@@ -98,14 +98,14 @@ export async function nightQuestion(
   rides: Ride[]
 ): Promise<Findings['nightQuestion']> {
   if (job.answers.datesAre) return job.findings.nightQuestion ?? null;
-  const evenings = new Set<string>();
+  const goingInOn = memoize((_date: string) => new Set<Person>());
   const mornings = new Map<Person, { date: string; time: string }[]>();
   await eachInTurns(
     rides,
     ({ rider, route, date, isTravelDate, pickupTime, time = pickupTime }) => {
       if (!time || isTravelDate) return;
       if (route.direction === 'to_work' && time >= '15:00')
-        evenings.add(rider.id + date);
+        goingInOn(date).add(rider);
       if (
         route.direction === 'to_home' &&
         time < directory.organisation.nightShiftEndsBy
@@ -114,14 +114,14 @@ export async function nightQuestion(
     }
   );
   const dayBefore = memoize((date: string) => addDays(date, -1));
-  for (const [{ id, fullName: name }, all] of mornings) {
-    const unpaired = all.filter(({ date }) => !evenings.has(id + date));
+  for (const [rider, all] of mornings) {
+    const unpaired = all.filter(({ date }) => !goingInOn(date).has(rider));
     const asTravel = all.filter(({ date }) =>
-      evenings.has(id + dayBefore(date))
+      goingInOn(dayBefore(date)).has(rider)
     );
     const [example] = asTravel;
     if (example && asTravel.length > all.length - unpaired.length)
-      return { name, ...example };
+      return { name: rider.fullName, ...example };
   }
   return null;
 }

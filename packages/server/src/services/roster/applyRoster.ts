@@ -226,15 +226,18 @@ export async function splitRoster<Day extends RosterInput>(
     riders.map(({ id, routeId }) => [id, lineIds.get(routeId)])
   );
 
-  const halves = [new Map<string, Day[]>(), new Map<string, Day[]>()] as const;
-  let lines = 0;
-  const halfOf = memoize((_lineId: string) => halves[lines++ % 2 ? 1 : 0]);
+  const datesOf = memoize((_lineId: string) => new Map<string, Day[]>());
   const withoutLine: Day[] = [];
   await eachInTurns(days, day => {
     const lineId = lineOf.get(day.userId);
-    if (lineId) addToGroup(halfOf(lineId), lineId + day.date, day);
+    if (lineId) addToGroup(datesOf(lineId), day.date, day);
     else withoutLine.push(day);
   });
+  // In the order of their names, so that ids decide nothing.
+  const lines = [...new Set(lineIds.values())]
+    .map(datesOf)
+    .filter(({ size }) => size > 0)
+    .map(dates => [...dates.keys()].sort().map(date => dates.get(date) ?? []));
 
   // A step locks the buses of the day before too, and this date is in UTC.
   const lastNear = addDays(
@@ -243,10 +246,9 @@ export async function splitRoster<Day extends RosterInput>(
   );
   const isFar = (some: Day[]) => some.every(({ date }) => date > lastNear);
   const pairs: Day[][][] = [];
-  for (const lineDays of halves) {
+  for (const half of [0, 1]) {
     const steps: Day[][] = [];
-    for (const key of [...lineDays.keys()].sort()) {
-      const group = lineDays.get(key) ?? [];
+    for (const group of lines.filter((_, at) => at % 2 === half).flat()) {
       const step = steps.at(-1);
       const most =
         step && isFar(step) && isFar(group) ? FAR_DAYS_PER_STEP : DAYS_PER_STEP;

@@ -53,6 +53,7 @@ async function selectDays(ctx: Context, { orgId }: Tenant, scope: Scope) {
   const yesterday = addDays(today, -1);
   const days = ctx.db
     .createQueryBuilder(RosterDayEntity, 'rostered')
+    .innerJoin(UserEntity, 'rider', 'rider.id = rostered.userId')
     .select('"userId", date')
     .where({ orgId, date: MoreThanOrEqual(yesterday) });
   if (from) days.andWhere({ date: MoreThanOrEqual(from) });
@@ -61,11 +62,9 @@ async function selectDays(ctx: Context, { orgId }: Tenant, scope: Scope) {
   if (shiftId) days.andWhere({ duty: JsonContains({ shiftId }) });
   if (scope.awaitsTrips) days.andWhere(`"openLegs" @> '[{"state": "later"}]'`);
   if (routeIds)
-    days
-      .innerJoin(UserEntity, 'rider', 'rider.id = rostered.userId')
-      .andWhere('rider.routeId = ANY(:routeIds)', {
-        routeIds: idsOf(await readRoutePairs(ctx, { orgId }, routeIds)),
-      });
+    days.andWhere('rider.routeId = ANY(:routeIds)', {
+      routeIds: idsOf(await readRoutePairs(ctx, { orgId }, routeIds)),
+    });
   return days;
 }
 
@@ -77,8 +76,8 @@ export const replanRoster: BulkTask<Scope> = {
     const days = await (
       await selectDays(ctx, job, job.input)
     )
-      .orderBy('"setAt"')
-      .addOrderBy('"userId"')
+      // Whoever was rostered first gets the last seat.
+      .orderBy('"setAt", "fullName", "staffNumber", email, date')
       .getRawMany<RosterInput>();
     const changing: RosterInput[] = [];
     for await (const line of planRosterByLine(ctx, job, days, options))

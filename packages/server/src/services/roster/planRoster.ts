@@ -28,7 +28,7 @@ import {
   type Supposition,
 } from './rosterSite';
 import { noteEndedWaits, planWaits } from './rosterWaits';
-import { shareOutSeats } from './shareOutSeats';
+import { seatLegs } from './seatLegs';
 
 export interface RosterInput {
   userId: string;
@@ -169,7 +169,7 @@ export async function* planRosterByLine(
       planned.push({ userId, date, duty, before, isChanged, legs });
     });
     await noteEndedWaits(ctx, planned);
-    await shareOutSeats(ctx, tenant, planned, id => recordOf(id).seats);
+    await seatLegs(ctx, tenant, planned, id => recordOf(id).seats);
     await planWaits(ctx, tenant, planned);
     yield planned;
   }

@@ -41,6 +41,7 @@ const journeySchema = z.object({
 const busSchema = journeySchema.extend({
   status: tripStatusSchema,
   timetableId: idSchema.nullable(),
+  plate: z.string(),
   capacity: z.int(),
   seatsTaken: z.int(),
   waiting: z.int(),
@@ -51,7 +52,7 @@ export type Bus = z.infer<typeof busSchema>;
 const BUSES = {
   params: ['routeIds', 'start', 'end'],
   row: busSchema,
-  text: `SELECT id, "routeId", direction, "shiftDate", "timetableId",
+  text: `SELECT id, "routeId", direction, "shiftDate", "timetableId", plate,
       CASE WHEN "cutShort" THEN 'cancelled' ELSE status END AS status, capacity,
       "seatsTaken", waiting, "closedStops", ${inMillis('trips', 'departAt', 'finishAt')}
     FROM trips WHERE "routeId" = ANY($routeIds) AND "departAt" BETWEEN $start AND $end

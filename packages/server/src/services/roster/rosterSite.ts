@@ -2,9 +2,10 @@
 
 import type { Direction } from '@shiftline/shared/contracts/fields';
 import type { Duty } from '@shiftline/shared/contracts/roster';
-import type { Route } from '@shiftline/shared/contracts/routes';
+import type { Route, Stop } from '@shiftline/shared/contracts/routes';
 import type { Hours } from '@shiftline/shared/contracts/shifts';
 import { dutyKey, shiftOfDuty } from '@shiftline/shared/rules/roster';
+import { compareNames } from '@shiftline/shared/rules/search';
 import {
   SERVES_WITHIN_MIN,
   shiftSpan,
@@ -22,9 +23,15 @@ import { defaultShiftDate } from '@shiftline/shared/rules/trips';
 import { Any } from 'typeorm';
 import { TimetableEntity } from '../../db/entities/Timetable';
 import { UserEntity } from '../../db/entities/User';
-import { addToGroup, createCache, idsOf, memoize } from '../../lib/collections';
+import {
+  addToGroup,
+  byId,
+  createCache,
+  idsOf,
+  memoize,
+} from '../../lib/collections';
 import type { Context, Tenant } from '../context';
-import { findStop, readRoutePairs } from '../network/readRoutes';
+import { readRoutePairs } from '../network/readRoutes';
 import {
   horizonOf,
   isClosed,
@@ -99,7 +106,7 @@ function workSpan(date: string, hours: Hours, calendar: Calendar) {
 /** One direction of a line. Its look-ups are worked out once for everyone. */
 function serviceOf(
   route: Route,
-  routes: Route[],
+  stops: Map<string, Stop>,
   buses: Bus[],
   madeUntil: string,
   { timezone }: Calendar
@@ -115,7 +122,7 @@ function serviceOf(
     isPastHorizon: (span: ShiftSpan) =>
       lastDeparture(span, route.direction) > madeBefore,
     stopsFor: memoize((homeStopId: string) =>
-      defaultStops(route, { stop: findStop(routes, homeStopId) })
+      defaultStops(route, { stop: stops.get(homeStopId) })
     ),
   };
 }
@@ -141,14 +148,18 @@ async function readLines(
     addToGroup(busesByRoute, bus.routeId, bus);
   }
 
+  const stops = byId(routes.flatMap(route => route.stops));
   const lines = new Map<string | null, Line>();
   for (const route of routes) {
     const line = lines.get(route.pairedRouteId) ?? {};
     const until = made.find(({ routeId }) => routeId === route.id)?.until;
     line[route.direction] = serviceOf(
       route,
-      routes,
-      busesByRoute.get(route.id) ?? [],
+      stops,
+      // Of two buses that are equally near, the first by plate fills first.
+      (busesByRoute.get(route.id) ?? []).sort(
+        (a, b) => a.departAt - b.departAt || compareNames(a.plate, b.plate)
+      ),
       until ?? horizonOf(calendar),
       calendar
     );

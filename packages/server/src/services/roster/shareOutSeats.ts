@@ -1,112 +1,96 @@
-// Gives each planned leg the nearest of its buses with room.
+// Shares out free seats among the roster's legs, or a sheet's rows, that want one.
 
-import { isActive } from '@shiftline/shared/rules/bookings';
-import { divertStops } from '@shiftline/shared/rules/closedStops';
-import { MINUTE_MS } from '@shiftline/shared/rules/time';
 import { Any } from 'typeorm';
 import { eachInTurns } from '../../lib/batches';
-import { addToGroup, memoize } from '../../lib/collections';
+import { groupBy } from '../../lib/collections';
 import type { Context, Tenant } from '../context';
-import { readOpenWaits } from '../waitlist/readWaits';
-import type { PlannedDay, PlannedLeg } from './planLeg';
-import type { Bus, Seat } from './roster.sql';
+import { readOpenWaits, type OpenWait } from '../waitlist/readWaits';
+import type { Bus } from './roster.sql';
+
+type Room = Pick<Bus, 'id' | 'capacity' | 'seatsTaken' | 'waiting'>;
+
+export interface Claim<Trip extends Room = Room> {
+  riderId: string;
+  /** Those that would do, the best first. */
+  buses: readonly Trip[];
+  /** The seat that it replaces. */
+  held: { tripId: string } | undefined;
+  /** That seat goes even if no bus has room. */
+  releases: boolean;
+  /** The one that it gets. */
+  bus: Trip | undefined;
+}
+
+interface Rules<One extends Claim> {
+  allows?: (claim: One, bus: One['buses'][number]) => boolean;
+  /** Its rider has no claim on the bus, and is about to leave the list. */
+  endsWait?: (wait: OpenWait) => boolean;
+}
 
 /**
- * All who leave a bus do so first, so that two full buses can swap their crews.
- * Those who had a seat choose before the waiting list, and that before the rest.
+ * Sets each claim's `bus`. Those who had a seat choose before the waiting list,
+ * and that before the rest. Among equals, earlier claims get the last seats.
  */
-export async function shareOutSeats(
+export async function shareOutSeats<One extends Claim>(
   ctx: Context,
   tenant: Tenant,
-  days: PlannedDay[],
-  seatsOf: (userId: string) => Seat[]
+  claims: readonly One[],
+  { allows = () => true, endsWait }: Rules<One> = {}
 ) {
   const gained = new Map<string, number>();
   const count = (tripId: string, riders: number) =>
     gained.set(tripId, (gained.get(tripId) ?? 0) + riders);
-  const hasRoom = ({ id, seatsTaken, capacity }: Bus) =>
+  const hasRoom = ({ id, seatsTaken, capacity }: Room) =>
     seatsTaken + (gained.get(id) ?? 0) < capacity;
-  // A rider has one seat for each direction and shift date.
-  const datesTaken = memoize((userId: string) => {
-    const taken = { to_work: new Set<string>(), to_home: new Set<string>() };
-    for (const seat of seatsOf(userId))
-      if (isActive(seat)) taken[seat.direction].add(seat.shiftDate);
-    return taken;
-  });
-  function leave(seat: Seat) {
-    count(seat.tripId, -1);
-    datesTaken(seat.riderId)[seat.direction].delete(seat.shiftDate);
+
+  function board(claim: One) {
+    if (claim.bus) return;
+    claim.bus = claim.buses.find(bus => hasRoom(bus) && allows(claim, bus));
+    if (claim.bus) count(claim.bus.id, 1);
   }
 
-  function board(userId: string, leg: PlannedLeg) {
-    if (!leg.wants) return;
-    const { buses, givenUp, route, pickup, dropOff } = leg.wants;
-    const kept = leg.action ? undefined : leg.held;
-    const taken = datesTaken(userId)[leg.direction];
-    const isAllowed = ({ shiftDate }: Bus) =>
-      shiftDate === kept?.shiftDate || !taken.has(shiftDate);
-    const isOpen = (one: Bus) => hasRoom(one) && !givenUp?.includes(one);
-    const bus = buses.find(
-      one => isAllowed(one) && (one.id === kept?.tripId || isOpen(one))
-    );
-    if (!bus && !kept && !buses.some(isAllowed)) leg.state = 'clash';
-    if (bus || leg.state !== 'full') leg.wants = undefined;
-    if (!bus) return;
-    const used = divertStops(route, bus, { pickup, dropOff });
-    const { id, name: stopName, offsetMin } = used.pickup ?? pickup;
-    const isSameSeat =
-      kept?.tripId === bus.id &&
-      kept.stopId === id &&
-      kept.dropOffStopId === (used.dropOff?.id ?? null);
-    if (isSameSeat) return;
-
-    if (kept) leave(kept);
-    count(bus.id, 1);
-    taken.add(bus.shiftDate);
-    leg.state = 'booked';
-    leg.action = leg.held ? 'move' : 'book';
-    leg.ride = {
-      tripId: bus.id,
-      shiftDate: bus.shiftDate,
-      stopId: pickup.id,
-      stopName,
-      dropOffStopId: dropOff?.id ?? null,
-      pickupAt: bus.departAt + offsetMin * MINUTE_MS,
-    };
+  let movers: One[] = [];
+  for (const claim of claims) {
+    const { held, buses } = claim;
+    claim.bus = held && buses.find(({ id }) => id === held.tripId);
+    if (held && !claim.bus) movers.push(claim);
+  }
+  // All movers leave first, so that two full buses can swap riders. One who
+  // finds no room and keeps their seat may in turn shut out another.
+  for (;;) {
+    gained.clear();
+    for (const mover of movers) {
+      mover.bus = undefined;
+      if (mover.held) count(mover.held.tripId, -1);
+    }
+    await eachInTurns(movers, board);
+    const leaving = movers.filter(({ bus, releases }) => bus ?? releases);
+    if (leaving.length === movers.length) break;
+    movers = leaving;
   }
 
-  /** Someone whose planned day no longer wants the bus leaves its list. */
-  async function serveWaitingLists() {
-    const buses = new Map<string, Bus>();
-    const daysOf = new Map<string, PlannedDay[]>();
-    await eachLeg(({ state, wants }) => {
-      for (const bus of (state === 'full' && wants?.buses) || [])
-        if (bus.waiting > 0 && hasRoom(bus)) buses.set(bus.id, bus);
-    });
-    if (buses.size === 0) return;
-    await eachInTurns(days, day => addToGroup(daysOf, day.userId, day));
-    const tripId = Any([...buses.keys()]);
-
+  const lacksSeat = ({ bus, held, releases }: One) =>
+    !bus && (!held || releases);
+  const contested = new Map<string, Room>();
+  for (const claim of claims)
+    for (const bus of claim.buses)
+      if (bus.waiting > 0 && lacksSeat(claim) && hasRoom(bus))
+        contested.set(bus.id, bus);
+  if (contested.size > 0) {
+    const byRider = groupBy(claims, ({ riderId }) => riderId);
+    const tripId = Any([...contested.keys()]);
     await eachInTurns(await readOpenWaits(ctx, tenant, { tripId }), wait => {
-      const bus = buses.get(wait.tripId);
+      const bus = contested.get(wait.tripId);
       if (!bus || wait.isOver || !hasRoom(bus)) return;
-      const own = daysOf.get(wait.riderId) ?? [];
-      const leg = own
-        .flatMap(({ legs }) => legs)
-        .find(
-          ({ wants, ride }) =>
-            wants?.buses.includes(bus) || ride?.tripId === bus.id
+      const claim = byRider
+        .get(wait.riderId)
+        ?.find(one =>
+          lacksSeat(one) ? one.buses.includes(bus) : one.bus === bus
         );
-      if (leg) board(wait.riderId, leg);
-      else if (!own.some(({ date }) => date === wait.rosterDate))
-        count(bus.id, 1);
+      if (claim) board(claim);
+      else if (!endsWait?.(wait)) count(bus.id, 1);
     });
   }
 
-  const eachLeg = (work: (leg: PlannedLeg, userId: string) => unknown) =>
-    eachInTurns(days, day => day.legs.forEach(leg => work(leg, day.userId)));
-  await eachLeg(({ action, held }) => action && held && leave(held));
-  await eachLeg((leg, userId) => leg.held && board(userId, leg));
-  await serveWaitingLists();
-  await eachLeg((leg, userId) => !leg.held && board(userId, leg));
+  await eachInTurns(claims, claim => claim.held ?? board(claim));
 }
