@@ -61,7 +61,9 @@ const writeWith =
         problem: batch.map(({ problem }) => problem),
         note: batch.map(({ note }) => note),
         basis: batch.map(({ basis }) => basis),
-        days: batch.map(({ days }) => days),
+        days: batch
+          .map(({ days }) => (days ? JSON.stringify(days) : ''))
+          .join('\n'),
       });
   };
 

@@ -23,7 +23,7 @@ const writeRows = (onConflict: string) =>
       SELECT $importId, $orgId, given.* FROM ROWS FROM (
         unnest($id::int[]), json_array_elements($cells), unnest($outcome::row_outcome[]),
         unnest($problem::json[]), unnest($note::text[]), unnest($basis::text[]),
-        unnest($days::json[])) given ${onConflict}`,
+        unnest(string_to_array($days, chr(10), '')::json[])) given ${onConflict}`,
   });
 
 export const insertImportRows = writeRows('');

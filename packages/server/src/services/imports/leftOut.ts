@@ -9,7 +9,7 @@ import { isPassenger } from '@shiftline/shared/rules/roles';
 import { batchesInTurns, eachInTurns } from '../../lib/batches';
 import { byId, sumOf } from '../../lib/collections';
 import type { Caller, Context } from '../context';
-import { selectSeats, selectStoredDays } from '../roster/roster.sql';
+import { readSeats, readStoredDays } from '../roster/readStored';
 import { travelWindow } from '../roster/rosterSite';
 import type { Person } from './directory';
 import { countImportedSeats } from './imports.sql';
@@ -97,7 +97,7 @@ export async function addLeftOut(
     [...riders.keys()],
     PEOPLE_PER_READ
   )) {
-    for (const seat of await selectSeats(ctx.db, { userIds, ...window }))
+    for (const seat of await readSeats(ctx, userIds, window))
       if (
         seat.source === 'import' &&
         seat.status === 'booked' &&
@@ -108,10 +108,8 @@ export async function addLeftOut(
           state: 'booked',
           pickupAt: sheet.instantText(seat.pickupAt),
         });
-    for (const { userId, date, duty, openLegs } of await selectStoredDays(
-      ctx.db,
-      { userIds, from, to }
-    )) {
+    const stored = await readStoredDays(ctx, userIds, { from, to });
+    for (const { userId, date, duty, openLegs } of stored) {
       for (const { direction, state, until, tripId } of openLegs ?? [])
         if (until > now && !tripId) add(userId, date, { direction, state });
       const day = sheet.people.get(riders.get(userId) ?? '')?.days.get(date);

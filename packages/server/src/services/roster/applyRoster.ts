@@ -160,7 +160,7 @@ function toRow(day: PlannedDay, today: string) {
 interface ApplyOptions extends PlanOptions {
   /** A day that fails this is left as it is, and isn't returned. */
   accepts?: (day: PlannedDay) => boolean;
-  /** Lets the steps of a pair run at once. Only one kind of job may do so. */
+  /** Lets the steps of a pair run at once. Only one kind of job may place seats so. */
   sideBySide?: boolean;
 }
 

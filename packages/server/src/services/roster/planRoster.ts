@@ -13,12 +13,8 @@ import type { Context, Tenant } from '../context';
 import { readOrganisation } from '../organisations/readOrganisation';
 import { readExtraTrips } from './extraTrips';
 import { planLeg, shiftDateOf, type PlannedDay } from './planLeg';
-import {
-  selectSeats,
-  selectStoredDays,
-  type Seat,
-  type StoredDay,
-} from './roster.sql';
+import { readSeats, readStoredDays } from './readStored';
+import type { Seat, StoredDay } from './roster.sql';
 import {
   readRiders,
   readRosterSite,
@@ -46,7 +42,7 @@ export interface PlanOptions {
   supposing?: Supposition;
 }
 
-const PEOPLE_PER_READ = 100;
+const PEOPLE_PER_READ = 250;
 
 function rangeOf(days: readonly RosterInput[]): DateRange {
   const range = { from: '9999', to: '' };
@@ -59,7 +55,7 @@ function rangeOf(days: readonly RosterInput[]): DateRange {
 
 /** Returns a look-up of each person's bookings and stored days. */
 async function readSeatsAndDays(
-  { db }: Context,
+  ctx: Context,
   days: readonly RosterInput[],
   timezone: string,
   supposing?: Supposition
@@ -75,7 +71,7 @@ async function readSeatsAndDays(
   }));
   const everyone = [...new Set(days.map(({ userId }) => userId))];
   for await (const userIds of batchesInTurns(everyone, PEOPLE_PER_READ)) {
-    for (const seat of await selectSeats(db, { userIds, ...window })) {
+    for (const seat of await readSeats(ctx, userIds, window)) {
       if (supposing?.cancelledTripIds.has(seat.tripId)) continue;
       const { seats, rostered, others } = recordOf(seat.riderId);
       seats.push(seat);
@@ -83,7 +79,7 @@ async function readSeatsAndDays(
         addToGroup(rostered, seat.rosterDate, seat);
       else others.push(seat);
     }
-    for (const day of await selectStoredDays(db, { userIds, ...dates }))
+    for (const day of await readStoredDays(ctx, userIds, dates))
       recordOf(day.userId).stored.set(day.date, day);
   }
   return recordOf;

@@ -8,7 +8,7 @@ import { readLocalDate } from '../organisations/readOrganisation';
 import { storedLegOf } from './applyRoster';
 import type { PlannedDay } from './planLeg';
 import { planRoster, type RosterInput } from './planRoster';
-import { selectStoredDays } from './roster.sql';
+import { readStoredDays } from './readStored';
 import { readRiders, type DateRange } from './rosterSite';
 
 const OWN_DAYS_AHEAD = 35;
@@ -60,8 +60,7 @@ export async function readRosters(
   userIds: string[],
   dates: DateRange
 ) {
-  const stored = await selectStoredDays(ctx.db, { userIds, ...dates });
-  stored.sort((a, b) => a.date.localeCompare(b.date));
+  const stored = await readStoredDays(ctx, userIds, dates);
   const days = await readStandingDays(ctx, tenant, stored);
   return (id: string) =>
     days.filter(({ userId }) => userId === id).map(toRosterDay);

@@ -81,20 +81,31 @@ const seatSchema = journeySchema.extend({
 export type Seat = z.infer<typeof seatSchema>;
 
 // OFFSET 0 pins these two to each person's index, whatever the statistics say
-// of a table that an import is just filling.
-export const selectSeats = statement({
+// of a table that an import is just filling. Colleagues' seats and days are
+// mostly alike, so each kind comes once, with its people's places in `userIds`.
+const PEOPLE =
+  'unnest($userIds::uuid[]) WITH ORDINALITY AS asked(person, place)';
+const places = z.array(z.int());
+
+export const selectSeatGroups = statement({
   params: ['userIds', 'start', 'end'],
-  row: seatSchema,
-  text: `SELECT b.id, b."riderId", b."tripId", b.direction, b."shiftDate", b.status,
+  row: seatSchema
+    .omit({ id: true, riderId: true })
+    .extend({ ids: z.array(idSchema), places }),
+  text: `SELECT ids, places, b."tripId", t.direction, t."shiftDate", b.status,
       b.source, b."rosterDate", b."stopId", b."stopName", b."dropOffStopId",
       b."cancelCause", t."routeId", t.status AS "tripStatus",
       ${inMillis('b', 'pickupAt', 'cancelledAt')}, ${inMillis('t', 'departAt', 'finishAt')}
-    FROM unnest($userIds::uuid[]) person
-    CROSS JOIN LATERAL (
-      SELECT * FROM bookings
-      WHERE "riderId" = person AND "pickupAt" BETWEEN $start AND $end OFFSET 0
+    FROM (
+      SELECT "tripId", status, source, "rosterDate", "stopId", "stopName", "dropOffStopId",
+        "cancelCause", "pickupAt", "cancelledAt", json_agg(id) AS ids, json_agg(place - 1) AS places
+      FROM ${PEOPLE} CROSS JOIN LATERAL (
+        SELECT * FROM bookings
+        WHERE "riderId" = person AND "pickupAt" BETWEEN $start AND $end OFFSET 0
+      ) own GROUP BY 1, 2, 3, 4, 5, 6, 7, 8, 9, 10
     ) b
-    CROSS JOIN LATERAL (SELECT * FROM trips WHERE id = b."tripId" OFFSET 0) t`,
+    CROSS JOIN LATERAL (SELECT * FROM trips WHERE id = b."tripId" OFFSET 0) t
+    ORDER BY b."pickupAt", b."cancelledAt"`,
 });
 
 const storedDaySchema = z.object({
@@ -116,15 +127,15 @@ const storedDaySchema = z.object({
 });
 export type StoredDay = z.infer<typeof storedDaySchema>;
 
-export const selectStoredDays = statement({
+export const selectDayGroups = statement({
   params: ['userIds', 'from', 'to'],
-  row: storedDaySchema,
-  text: `SELECT "userId", date, duty, "openLegs", ${inMillis('stored', 'setAt')}
-    FROM unnest($userIds::uuid[]) person
-    CROSS JOIN LATERAL (
+  row: storedDaySchema.omit({ userId: true }).extend({ places }),
+  text: `SELECT date, duty, "openLegs", ${inMillis('stored', 'setAt')}, json_agg(place - 1) AS places
+    FROM ${PEOPLE} CROSS JOIN LATERAL (
       SELECT * FROM roster_days
       WHERE "userId" = person AND date BETWEEN $from AND $to OFFSET 0
-    ) stored`,
+    ) stored
+    GROUP BY date, duty, "openLegs", stored."setAt" ORDER BY date`,
 });
 
 /** News that the rider has yet to hear is added to, never replaced. */
@@ -140,4 +151,34 @@ export const upsertDays = statement({
       "openLegs" = excluded."openLegs",
       "notifyOn" = least(stored."notifyOn", excluded."notifyOn"),
       "releasedIds" = stored."releasedIds" || excluded."releasedIds"`,
+});
+
+const untoldSchema = z.object({
+  userId: idSchema,
+  dates: z.array(dateSchema),
+  /** By date. */
+  releasedIds: z.record(dateSchema, z.array(idSchema)).nullable(),
+});
+export type Untold = z.infer<typeof untoldSchema>;
+
+/**
+ * Marks their days as told, and returns those of active people. A day that a
+ * step is just changing stays due, and the step's job tells of it.
+ */
+export const takeUntoldDays = statement({
+  params: ['userIds'],
+  row: untoldSchema,
+  text: `WITH due AS MATERIALIZED (
+      SELECT own.* FROM unnest($userIds::uuid[]) person CROSS JOIN LATERAL (
+        SELECT "userId", date, "releasedIds" FROM roster_days
+        WHERE "userId" = person AND "notifyOn" IS NOT NULL FOR NO KEY UPDATE SKIP LOCKED
+      ) own
+    ),
+    told AS (
+      UPDATE roster_days stored SET "notifyOn" = NULL, "releasedIds" = NULL FROM due
+      WHERE stored."userId" = ANY($userIds) AND (stored."userId", stored.date) = (due."userId", due.date)
+    )
+    SELECT "userId", json_agg(date ORDER BY date) AS dates,
+      json_object_agg(date, "releasedIds") FILTER (WHERE "releasedIds" IS NOT NULL) AS "releasedIds"
+    FROM due GROUP BY 1 HAVING (SELECT active FROM users WHERE id = "userId")`,
 });

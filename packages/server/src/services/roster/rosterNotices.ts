@@ -1,14 +1,13 @@
 // Tells riders of the roster days that they haven't heard of, as those stand now.
 // As with trips, seats lost get a notice apart from seats gained.
 
-import { isDeepStrictEqual } from 'node:util';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
 import { tripFactsSchema } from '@shiftline/shared/contracts/notices';
 import type { RosterRun } from '@shiftline/shared/contracts/roster';
 import type { Shift } from '@shiftline/shared/contracts/shifts';
 import { shiftOfDuty } from '@shiftline/shared/rules/roster';
 import {
-  addDays,
+  daysBetween,
   localTime,
   millis,
   weekdayOf,
@@ -16,7 +15,7 @@ import {
 import { joined } from '@shiftline/shared/words/phrase';
 import { rosterLines } from '@shiftline/shared/words/rosterText';
 import { word } from '@shiftline/shared/words/word';
-import { Any, IsNull, LessThanOrEqual, Not } from 'typeorm';
+import { Any, LessThanOrEqual } from 'typeorm';
 import { RosterDayEntity } from '../../db/entities/RosterDay';
 import { UserEntity } from '../../db/entities/User';
 import { batchesOf } from '../../lib/batches';
@@ -29,12 +28,11 @@ import { notify, type AddressedNotice } from '../notifications/notify';
 import { lockSetup } from '../organisations/lockSetup';
 import { readLocalDate } from '../organisations/readOrganisation';
 import { readShifts } from '../shifts/shifts';
-import type { PlannedDay } from './planLeg';
+import type { PlannedDay, PlannedLeg } from './planLeg';
 import { readStandingDays } from './readRoster';
+import { takeUntoldDays, type Seat, type Untold } from './roster.sql';
 
 const PEOPLE_PER_STEP = 50;
-
-type Untold = Pick<RosterDayEntity, 'userId' | 'date' | 'releasedIds'>;
 
 interface News {
   userId: string;
@@ -43,6 +41,15 @@ interface News {
   /** The seats gained or lost. */
   seats: { id: string; tripId: string; pickupAt: number }[];
 }
+
+type RunLeg = RosterRun['legs'][number];
+
+const isSameLeg = (a: RunLeg, b: RunLeg | undefined) =>
+  a.direction === b?.direction &&
+  a.state === b.state &&
+  a.waiting === b.waiting &&
+  a.pickup?.time === b.pickup?.time &&
+  a.pickup?.stop === b.pickup?.stop;
 
 function runsOf(
   days: PlannedDay[],
@@ -63,9 +70,10 @@ function runsOf(
     const run = runs.at(-1);
     const continues =
       run?.shift === shift &&
+      daysBetween(run.untilDate, date) === 1 &&
       weekdayOf(date) > 1 &&
-      run.untilDate === addDays(date, -1) &&
-      isDeepStrictEqual(run.legs, legs);
+      run.legs.length === legs.length &&
+      run.legs.every((leg, index) => isSameLeg(leg, legs[index]));
     if (continues) run.untilDate = date;
     else runs.push({ fromDate: date, untilDate: date, shift, legs });
   }
@@ -80,24 +88,29 @@ async function readNews(
 ) {
   const shifts = await readShifts(tx, tenant);
   const timeOf = memoize((instant: number) => localTime(instant, timezone));
-  const releasedIds = new Map(
-    untold.map(day => [day.userId + day.date, day.releasedIds ?? []])
-  );
+  const releasedIds = new Map(untold.map(one => [one.userId, one.releasedIds]));
   const released = byId(
-    await readBookings(tx, tenant, [...releasedIds.values()].flat())
+    await readBookings(
+      tx,
+      tenant,
+      untold.flatMap(one => Object.values(one.releasedIds ?? {}).flat())
+    )
   );
   const lostOn = ({ userId, date }: PlannedDay) =>
-    (releasedIds.get(userId + date) ?? [])
+    (releasedIds.get(userId)?.[date] ?? [])
       .flatMap(id => released.get(id) ?? [])
       .map(seat => ({ ...seat, pickupAt: millis(seat.pickupAt) }));
   const now = millis(tx.clock.now());
+  const isComing = (leg: PlannedLeg): leg is PlannedLeg & { held: Seat } =>
+    leg.state === 'booked' && leg.held !== undefined && leg.held.pickupAt > now;
   const bookedOn = ({ legs }: PlannedDay) =>
-    legs.flatMap(({ state, held }) =>
-      state === 'booked' && held && held.pickupAt > now ? held : []
-    );
+    legs.filter(isComing).map(({ held }) => held);
 
+  const asked = untold.flatMap(({ userId, dates }) =>
+    dates.map(date => ({ userId, date }))
+  );
   const people = groupBy(
-    await readStandingDays(tx, tenant, untold),
+    await readStandingDays(tx, tenant, asked),
     ({ userId }) => userId
   );
 
@@ -113,7 +126,7 @@ async function readNews(
       seats: some.flatMap(seatsOn).sort((a, b) => a.pickupAt - b.pickupAt),
     });
     const loses = (day: PlannedDay) => lostOn(day).length > 0;
-    const gains = (day: PlannedDay) => bookedOn(day).length > 0;
+    const gains = (day: PlannedDay) => day.legs.some(isComing);
     // A day that does neither is no reason for a second notice.
     const losing = days.some(loses)
       ? days.filter(day => loses(day) || !gains(day))
@@ -129,7 +142,8 @@ async function readNews(
 /** Beside the roster it names its seats, as any notice of its kind does. */
 function toNotice(
   { userId, kind, roster, seats: [, ...later] }: News,
-  first: Booking | undefined
+  first: Booking | undefined,
+  instantText: (ms: number) => string
 ): AddressedNotice {
   if (!first) {
     const message = word(joined(rosterLines(roster), '\n'));
@@ -141,7 +155,7 @@ function toNotice(
   }
   const payload = {
     ...tripFactsSchema.parse({ ...first, bookingId: first.id }),
-    laterPickups: later.map(({ pickupAt }) => new Date(pickupAt)),
+    laterPickups: later.map(({ pickupAt }) => instantText(pickupAt)),
     roster,
   };
   const address = { userId, laterTripIds: later.map(({ tripId }) => tripId) };
@@ -151,27 +165,19 @@ function toNotice(
 }
 
 async function notifyRiders(tx: Tx, tenant: Tenant, userIds: string[]) {
-  const { timezone } = await lockSetup(tx, tenant);
-  const where = { userId: Any(userIds), notifyOn: Not(IsNull()) };
-  const untold = await tx.db
-    .createQueryBuilder(RosterDayEntity, 'rostered')
-    .select('"userId", date, "releasedIds"')
-    .where(where)
-    .andWhere('(SELECT active FROM users WHERE id = "userId")')
-    .orderBy('date')
-    .getRawMany<Untold>();
+  const { timezone } = await lockSetup(tx, tenant, true);
+  const untold = await takeUntoldDays(tx.db, { userIds });
   const news = await readNews(tx, tenant, untold, timezone);
   const firstIds = news.flatMap(({ seats }) => seats[0]?.id ?? []);
   const firsts = byId(await readBookings(tx, tenant, firstIds));
+  const instantText = memoize((ms: number) => new Date(ms).toISOString());
   await notify(
     tx,
     tenant,
-    news.map(one => toNotice(one, firsts.get(one.seats[0]?.id ?? '')))
+    news.map(one =>
+      toNotice(one, firsts.get(one.seats[0]?.id ?? ''), instantText)
+    )
   );
-  await tx.db.update(RosterDayEntity, where, {
-    notifyOn: null,
-    releasedIds: null,
-  });
 }
 
 async function selectRidersDue(
@@ -193,17 +199,18 @@ async function selectRidersDue(
 export const sendRosterNotices: BulkTask<{ userIds?: string[] }> = {
   kind: 'roster notices',
   async plan(ctx, job) {
-    // Route by route, so that a step reads few trips.
+    // Stop by stop, so that a step reads few trips, and seats that are alike.
     const riders = await (
       await selectRidersDue(ctx, job, job.input.userIds)
     )
       .innerJoin(UserEntity, 'rider', 'rider.id = rostered.userId')
-      .groupBy('rider.routeId, rostered.userId')
-      .orderBy('rider.routeId')
+      .groupBy('rider.routeId, rider.homeStopId, rostered.userId')
+      .orderBy('rider.routeId, rider.homeStopId')
       .getRawMany<{ id: string }>();
-    return [...batchesOf(idsOf(riders), PEOPLE_PER_STEP)].map(userIds => ({
-      run: tx => notifyRiders(tx, job, userIds),
-    }));
+    const steps = [...batchesOf(idsOf(riders), PEOPLE_PER_STEP)].map(
+      userIds => ({ run: (tx: Tx) => notifyRiders(tx, job, userIds) })
+    );
+    return [...batchesOf(steps, 2)];
   },
   // Days that a failing step left untold stay due, so the sweep tries them again.
   finish: () => Promise.resolve(),
