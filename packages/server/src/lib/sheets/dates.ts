@@ -30,6 +30,8 @@ function calendarDate(
   near: Date
 ): string | null {
   const rest = `${twoDigits(monthNamed(month) ?? month)}-${twoDigits(day)}`;
+  // Most cells of a grid end here, and a refusal by the schema is slow.
+  if (!/^\d\d-\d\d$/.test(rest)) return null;
   const date = year
     ? `${year.length === 2 ? '20' : ''}${year}-${rest}`
     : [1, 0, -1]

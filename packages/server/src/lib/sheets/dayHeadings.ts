@@ -116,7 +116,7 @@ export function readDayRow(
   headings.forEach((heading, column) => {
     if (!heading || (hasDates && !heading.dates)) return;
     const { text } = heading;
-    const [day, last] = [{ ...heading, column }, run.at(-1)];
+    const [day, last] = [{ column, ...heading }, run.at(-1)];
     // Saturday and Sunday may both be "S".
     if (
       last?.text === text &&

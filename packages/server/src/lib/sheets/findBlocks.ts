@@ -115,11 +115,20 @@ function findBlocks(grid: Grid, near: Date): Block[] {
         !isPersonHeading(text) &&
         headerRows.some(header => isPersonHeading(grid.text(header, column)))
     );
+  /** Lone letters such as L and N are days only beside a heading for people. */
+  function mayBeHeader(row: number) {
+    const days = rowTexts(grid, row).map(text => read(text));
+    return (
+      days.some(day => day?.isPlain || day?.dates || day?.number) ||
+      (days.some(Boolean) && namesPeople(row))
+    );
+  }
   const blocks: Block[] = [];
 
   for (let row = 0; row < grid.height; row++) {
     const last = blocks.at(-1);
     if (!last && row === HEADER_SEARCH_ROWS) break;
+    if (!mayBeHeader(row)) continue;
     const found = dayRowAt(row);
     const [first] = found?.days ?? [];
     if (!found || !first) continue;

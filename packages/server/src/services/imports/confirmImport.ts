@@ -18,7 +18,7 @@ import {
   withErrors,
 } from './importJobs';
 import { addUpPeople } from './importPeople';
-import { readRows, readSummary, saveResults, updateRows } from './importRows';
+import { readRows, readSummary, revisedRows, updateRows } from './importRows';
 import { forgetCodes } from './imports.sql';
 import { problem, rejected } from './rowResult';
 import { planPeopleSteps } from './savePeople';
@@ -48,8 +48,9 @@ export const applyImport: BulkTask<Caller> = {
       shown,
     }));
     const { rows, steps } = await PLANNERS[job.kind](ctx, caller, job, toCheck);
+    const revised = revisedRows(ready, rows);
     return [
-      { run: (tx: Tx) => saveResults(tx, job, ready, rows) },
+      { run: (tx: Tx) => updateRows(tx, job, revised) },
       ...(await planRosterSteps(ctx, caller, job, done)),
       ...steps,
     ];

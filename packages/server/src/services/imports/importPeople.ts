@@ -45,9 +45,10 @@ export async function insertPeople(
       importId,
       orgId,
       people: JSON.stringify(
-        batch.map(({ days, ...person }) => ({
+        batch.map(person => ({
+          tally: tallyOf(person),
           ...person,
-          tally: tallyOf({ ...person, days }),
+          days: undefined,
         }))
       ),
       days: batch.map(({ days }) => JSON.stringify(days)).join('\n'),

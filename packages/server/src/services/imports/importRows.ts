@@ -17,7 +17,7 @@ import { Any, Between, IsNull, Not } from 'typeorm';
 import type { ImportJobEntity } from '../../db/entities/ImportJob';
 import { ImportRowEntity } from '../../db/entities/ImportRow';
 import { readPage } from '../../db/paging';
-import { batchesInTurns, eachInTurns, nextTurn } from '../../lib/batches';
+import { batchesInTurns, nextTurn } from '../../lib/batches';
 import { parseDate, type DateContext } from '../../lib/sheets/dates';
 import { parseTime, timeAfterDate } from '../../lib/sheets/times';
 import { parseDirection } from '../../lib/sheets/words';
@@ -76,19 +76,11 @@ const sameResult = (a: RowResult, b: RowResult | undefined) =>
   a.basis === b.basis &&
   isDeepStrictEqual(a.problem, b.problem);
 
-/** Writes the results that differ. Both lists hold the same rows in order. */
-export async function saveResults(
-  tx: Tx,
-  job: ImportJobEntity,
+/** The results that differ. Both lists hold the same rows in order. */
+export const revisedRows = (
   before: readonly RowResult[],
   after: readonly RowResult[]
-): Promise<void> {
-  const revised: RowResult[] = [];
-  await eachInTurns(after.entries(), ([index, row]) => {
-    if (!sameResult(row, before[index])) revised.push(row);
-  });
-  await updateRows(tx, job, revised);
-}
+) => after.filter((row, index) => !sameResult(row, before[index]));
 
 const selectRows = (db: Context['db'], job: ImportJobEntity, show: RowFilter) =>
   db

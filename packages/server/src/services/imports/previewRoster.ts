@@ -117,7 +117,7 @@ export async function previewRoster(
     const { rider, days } = person;
     if (days.size === 0 && (rider || job.layout === 'table')) return;
     const id = unsaved.size + 1;
-    unsaved.set(rider?.id ?? `${id}`, { ...person, id });
+    unsaved.set(rider?.id ?? `${id}`, { id, ...person });
     for (const { date, duty } of days.values())
       if (rider && duty) inputs.push({ userId: rider.id, date, duty });
   });

@@ -34,7 +34,7 @@ import {
   withErrors,
 } from './importJobs';
 import { addUpPeople } from './importPeople';
-import { insertRows, readRows, saveResults } from './importRows';
+import { insertRows, readRows, revisedRows, updateRows } from './importRows';
 import { planPeople } from './planPeople';
 import { planShifts } from './planShifts';
 import { previewRoster } from './previewRoster';
@@ -205,7 +205,7 @@ const checkAgain = (
       answered,
       before
     );
-    await saveResults(tx, job, before, rows);
+    await updateRows(tx, job, revisedRows(before, rows));
     await tx.db.update(ImportJobEntity, id, checked);
     return withErrors(tx, caller, checked);
   });

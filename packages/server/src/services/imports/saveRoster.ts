@@ -38,9 +38,11 @@ type Revision = { shown: ShownDay } & (
 );
 
 const legsKey = (legs: PreviewDay['legs']) =>
-  legs
-    .map(({ state, action, fromTripId }) => [state, action, fromTripId].join())
-    .join();
+  legs.reduce(
+    (key, { state, action, fromTripId }) =>
+      `${key} ${state} ${action} ${fromTripId}`,
+    ''
+  );
 
 async function readDaysLeft(
   ctx: Context,
@@ -125,22 +127,25 @@ async function saveDays(
   job: ImportJobEntity,
   days: ShownDay[]
 ) {
-  const unsaved = new Map(days.map(day => [day.userId + day.date, day]));
+  const unsavedOn = memoize((_date: string) => new Map<string, ShownDay>());
+  for (const day of days) unsavedOn(day.date).set(day.userId, day);
+  const unsaved = ({ date, userId }: RosterInput) =>
+    unsavedOn(date).get(userId);
   const saved = await applyRoster(tx, caller, days, {
     sideBySide: true,
-    accepts: day => isAsShown(day, unsaved.get(day.userId + day.date)),
+    accepts: day => isAsShown(day, unsaved(day)),
   });
   const revisions: Revision[] = [];
   for (const done of saved) {
-    const shown = unsaved.get(done.userId + done.date);
-    unsaved.delete(done.userId + done.date);
-    if (shown && shown.legs !== legsKey(toPreviewDay({}, done, String).legs))
+    const shown = unsaved(done);
+    unsavedOn(done.date).delete(done.userId);
+    if (shown && shown.legs !== legsKey(toPreviewDay({}, done, () => '').legs))
       revisions.push({ shown, done });
   }
   const fault = problem('date', 'sincePreview', {
     cause: phrase('imports.sincePreview.dayChanged'),
   });
-  for (const shown of unsaved.values()) revisions.push({ shown, fault });
+  for (const shown of days.filter(unsaved)) revisions.push({ shown, fault });
   await revise(tx, job, revisions);
 }
 

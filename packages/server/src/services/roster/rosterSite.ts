@@ -99,7 +99,7 @@ function workSpan(date: string, hours: Hours, calendar: Calendar) {
       to_work: defaultShiftDate(span.startAt - MINUTE_MS, 'to_work', calendar),
       to_home: defaultShiftDate(span.endAt, 'to_home', calendar),
     };
-    return { ...span, shiftDates };
+    return { shiftDates, ...span };
   });
 }
 
