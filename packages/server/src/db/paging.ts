@@ -9,7 +9,7 @@ type Builder = SelectQueryBuilder<ObjectLiteral>;
 interface Columns<Sort extends string> {
   /** Each typed word has to occur in one of these. */
   search: string[];
-  /** Of several, the later ones break ties. */
+  /** Expressions, never aliases. Of several, the later ones break ties. */
   sort: Record<Sort, string | string[]>;
 }
 
@@ -28,23 +28,18 @@ export function whereWordsOccur(
 }
 
 /**
- * Finds the page's ids first. PostgreSQL then leaves out the other columns, and
- * their joins if those are left joins, for all the rows that it sorts and skips.
+ * Finds the page's ids first, so that the rows which are sorted and skipped
+ * carry no other column, and PostgreSQL drops the left joins for those.
  */
 async function readRows<Row>(
   sorted: Builder,
   { page, pageSize }: PageQuery
 ): Promise<Row[]> {
-  const window = sorted
-    .clone()
-    .addSelect(`"${sorted.alias}"."id"`, 'pageKey')
-    .offset((page - 1) * pageSize)
-    .limit(pageSize);
   const keys = await sorted
-    .createQueryBuilder()
-    .select('"pageKey"')
-    .from(`(${window.getQuery()})`, 'page')
-    .setParameters(window.getParameters())
+    .clone()
+    .select(`"${sorted.alias}"."id"`, 'pageKey')
+    .offset((page - 1) * pageSize)
+    .limit(pageSize)
     .getRawMany<{ pageKey: unknown }>();
   return sorted
     .andWhere({ id: Any(keys.map(({ pageKey }) => pageKey)) })

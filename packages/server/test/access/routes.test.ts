@@ -45,6 +45,29 @@ test('every route has a rule, and every rule a route', () => {
   );
 });
 
+test('every list holds the same records in each of its orders', async () => {
+  const lists = ROUTES.filter(({ endpoint }) => endpoint.query?.shape?.sort);
+  expect(lists.length).toBeGreaterThan(10);
+  for (const { name, endpoint, callsIn } of lists) {
+    const [call] = callsIn(ours);
+    const readings = new Set<string>();
+    for (const sort of endpoint.query.shape.sort.unwrap().options) {
+      const query = { ...call.query, sort };
+      const { items } = await server.ok(ours.admin, endpoint, {
+        ...call,
+        query,
+      });
+      readings.add(
+        items
+          .map(item => JSON.stringify(item))
+          .sort()
+          .join()
+      );
+    }
+    expect(readings.size, name).toBe(1);
+  }
+});
+
 describe.each(ROUTES)('$name', route => {
   const { name, endpoint, roles, only, mayBeUnknown } = route;
   const calls = route.callsIn(ours);

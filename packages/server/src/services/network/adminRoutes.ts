@@ -26,6 +26,15 @@ import { servedStops } from './stops.sql';
 const ofStops = (aggregate: string, route = 'route') =>
   `(SELECT ${aggregate} FROM ${servedStops(`${route}.id`)})`;
 
+const SORT_COLUMNS = {
+  name: ['route.name', 'route.direction'],
+  durationMin: ofStops('max("offsetMin")'),
+  riderCount: `(SELECT count(*) FROM users
+    WHERE active AND "routeId" IN (route.id, route."pairedRouteId"))`,
+  comingTrips: `(SELECT count(*) FROM trips trip
+    WHERE trip."routeId" = route.id AND ${TRIP_IS_COMING})`,
+};
+
 const selectSummaries = ({ db, clock }: Context, { orgId }: Caller) =>
   db
     .createQueryBuilder(RouteEntity, 'route')
@@ -35,26 +44,11 @@ const selectSummaries = ({ db, clock }: Context, { orgId }: Caller) =>
     .addSelect('pair.name', 'pairedRouteName')
     .addSelect('route.archivedAt IS NOT NULL', 'archived')
     .addSelect(ofStops('array_agg(name ORDER BY seq)'), 'stopNames')
-    .addSelect(ofStops('max("offsetMin")'), 'durationMin')
-    .addSelect(
-      `(SELECT count(*) FROM users
-        WHERE active AND "routeId" IN (route.id, route."pairedRouteId"))`,
-      'riderCount'
-    )
-    .addSelect(
-      `(SELECT count(*) FROM trips trip
-        WHERE trip."routeId" = route.id AND ${TRIP_IS_COMING})`,
-      'comingTrips'
-    )
+    .addSelect(SORT_COLUMNS.durationMin, 'durationMin')
+    .addSelect(SORT_COLUMNS.riderCount, 'riderCount')
+    .addSelect(SORT_COLUMNS.comingTrips, 'comingTrips')
     .where({ orgId })
     .setParameter('now', clock.now());
-
-const SORT_COLUMNS = {
-  name: ['route.name', 'route.direction'],
-  durationMin: '"durationMin"',
-  riderCount: '"riderCount"',
-  comingTrips: '"comingTrips"',
-};
 
 export function listRoutes(
   ctx: Context,

@@ -157,13 +157,14 @@ export const restoreVehicle = (ctx: Context, caller: Caller, id: string) =>
 
 const ITS_TRIPS = `FROM trips trip
   WHERE trip."vehicleId" = vehicle.id AND ${TRIP_IS_COMING}`;
+const COMING_TRIPS = `(SELECT count(*) ${ITS_TRIPS})`;
 
 const selectVehicles = ({ db, clock }: Context, { orgId }: Caller) =>
   db
     .createQueryBuilder(VehicleEntity, 'vehicle')
     .select(['id', '"orgId"', 'plate', 'capacity', 'operator'])
     .addSelect('"archivedAt" IS NOT NULL', 'archived')
-    .addSelect(`(SELECT count(*) ${ITS_TRIPS})`, 'comingTrips')
+    .addSelect(COMING_TRIPS, 'comingTrips')
     .addSelect(`(SELECT min("departAt") ${ITS_TRIPS})`, 'nextDepartAt')
     .where({ orgId })
     .setParameter('now', clock.now());
@@ -182,7 +183,7 @@ export const listVehicles = (
         plate: 'plate',
         capacity: 'capacity',
         operator: ['operator', 'plate'],
-        comingTrips: '"comingTrips"',
+        comingTrips: COMING_TRIPS,
       },
     }
   );

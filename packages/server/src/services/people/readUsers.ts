@@ -154,6 +154,8 @@ const THEIR_TRIPS = `FROM trips trip
   WHERE trip."driverId" = person.id AND ${TRIP_IS_COMING}`;
 const ofNextTrip = (column: string) =>
   `(SELECT ${column} ${THEIR_TRIPS} ORDER BY trip."departAt" LIMIT 1)`;
+const COMING_TRIPS = `(SELECT count(*) ${THEIR_TRIPS})`;
+const NEXT_DEPARTURE = ofNextTrip('trip."departAt"');
 
 export async function listDrivers(
   ctx: Context,
@@ -162,8 +164,8 @@ export async function listDrivers(
 ) {
   const query = await withStoredMobile(ctx, caller, typed);
   const drivers = selectUsers(ctx, caller)
-    .addSelect(`(SELECT count(*) ${THEIR_TRIPS})`, 'comingTrips')
-    .addSelect(ofNextTrip('trip."departAt"'), 'nextDepartAt')
+    .addSelect(COMING_TRIPS, 'comingTrips')
+    .addSelect(NEXT_DEPARTURE, 'nextDepartAt')
     .addSelect(
       ofNextTrip('(SELECT name FROM routes WHERE id = trip."routeId")'),
       'nextRouteName'
@@ -179,8 +181,8 @@ export async function listDrivers(
     search: SEARCHED,
     sort: {
       fullName: 'person.fullName',
-      nextDepartAt: '"nextDepartAt"',
-      comingTrips: '"comingTrips"',
+      nextDepartAt: NEXT_DEPARTURE,
+      comingTrips: COMING_TRIPS,
     },
   });
 }
