@@ -50,3 +50,12 @@ test('Trips dates a pickup after midnight, and calls no late shift a night', asy
   await tap('To home', 'tab');
   expect(screen.getByText('Ends Wednesday’s shift')).toBeVisible();
 });
+
+test('a rider whose bus never left is told of the one just after midnight', async () => {
+  const { open, site } = createPhone({ at: '2027-01-13 00:05' });
+  site.addBooking(site.addTrip('2027-01-12 23:50'));
+  site.addTrip('2027-01-13 00:20');
+  await open();
+  expect(await screen.findByText('Next bus: 00:38')).toBeVisible();
+  expect(screen.queryByText('No later bus has a seat')).toBeNull();
+});

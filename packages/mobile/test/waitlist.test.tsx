@@ -54,6 +54,7 @@ test('Home shows a wait, which keeps its stop and is left only after a question'
   await quit();
   await open();
   await openTab('Home');
+  expect(screen.queryByText('No upcoming trips')).toBeNull();
   await tap('2nd in line');
   expect(screen.getByRole('radio', { name: /Mill Lane/ })).toBeChecked();
 

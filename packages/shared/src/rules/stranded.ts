@@ -4,7 +4,8 @@ import type { Booking } from '../contracts/bookings';
 import type { TripProblem } from '../contracts/problems';
 import type { Trip, TripStatus } from '../contracts/trips';
 import { minutesBehind } from './progress';
-import { addMinutes, millis, type Time } from './time';
+import { SERVES_WITHIN_MIN } from './shifts';
+import { addDays, addMinutes, millis, type Time } from './time';
 import { hasReached, isOpenStatus } from './trips';
 
 /** Minutes after `dueToStart` from which a trip that hasn't started is… */
@@ -108,3 +109,17 @@ export const nextBusesFor = (
         canStillPickUp(trip, pickupOn(trip, seat), now)
     )
     .sort((a, b) => millis(a.departAt) - millis(b.departAt));
+
+/** When a bus follows soon that has the next shift date, so takes no switch. */
+export function pickupAfterMidnight(
+  seat: Booking,
+  trips: readonly Trip[],
+  now: Time
+): Date | undefined {
+  const shiftDate = addDays(seat.shiftDate, 1);
+  const [next] = nextBusesFor({ ...seat, shiftDate }, trips, now);
+  return next &&
+    minutesBehind(seat.departAt, next.departAt) <= SERVES_WITHIN_MIN
+    ? pickupOn(next, seat)
+    : undefined;
+}

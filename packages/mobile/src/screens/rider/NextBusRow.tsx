@@ -4,7 +4,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
 import type { Trip } from '@shiftline/shared/contracts/trips';
 import { isActive } from '@shiftline/shared/rules/bookings';
-import { nextBusesFor, pickupOn } from '@shiftline/shared/rules/stranded';
+import {
+  nextBusesFor,
+  pickupAfterMidnight,
+  pickupOn,
+} from '@shiftline/shared/rules/stranded';
 import BusFront from 'lucide-react-native/icons/bus-front';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -18,12 +22,22 @@ import { useFormat } from '../../hooks/useFormat';
 export function NextBusRow({ booking }: { booking: Booking }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const format = useFormat();
   const now = useNow();
   const trips = useTrips().data;
   // A seat on somebody else's route: the list says nothing of its buses.
   if (!trips?.some(({ routeId }) => routeId === booking.routeId)) return null;
 
   const [next] = nextBusesFor(booking, trips, now);
+  const pickupAt = !next && pickupAfterMidnight(booking, trips, now);
+  if (pickupAt)
+    return (
+      <OutlinedRow
+        leading={<Icon icon={BusFront} />}
+        title={t('trouble.nextBus', { time: format.time(pickupAt) })}
+        subtitle={t('trouble.nextDaysBus')}
+      />
+    );
   // A request can't replace a seat that is checked in.
   if (!next && booking.status === 'attended') return null;
   return next ? (

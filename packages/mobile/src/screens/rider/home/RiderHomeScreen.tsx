@@ -58,6 +58,7 @@ export function RiderHomeScreen() {
   const openTrips = () => navigation.navigate('Tabs', { screen: 'Trips' });
   useOfflinePrefetch();
 
+  const isEmpty = !next && !days.some(day => day.taxi ?? day.rides.length);
   const lost = lostSeats(bookings, now);
   // A long list of later losses mustn't push the next trip out of sight.
   const lostLeads =
@@ -73,7 +74,8 @@ export function RiderHomeScreen() {
           (now < span.endAt || (next && to_home === next))
       ) ?? {};
     if (shift) return truncate(format.shift(shift), LONGEST_HEADLINE);
-    if (!next) return t(`home.headline.${query.data ? 'none' : 'unknown'}`);
+    if (!next)
+      return t(`home.headline.${query.data && isEmpty ? 'none' : 'unknown'}`);
     if (format.isTonight(next.pickupAt)) return t('home.tonight');
 
     const daysTo = ({ pickupAt }: Booking) =>
@@ -93,7 +95,7 @@ export function RiderHomeScreen() {
           <View style={styles.blankIcon} />
         </View>
       );
-    return query.data && !next ? (
+    return query.data && isEmpty ? (
       <Shortcut
         icon={Repeat}
         label={t('week.title')}
@@ -127,12 +129,14 @@ export function RiderHomeScreen() {
           next ? (
             <NextTripCard booking={next} />
           ) : (
-            <EmptyState
-              icon={BusFront}
-              title={t('home.empty.title')}
-              message={t('home.empty.message')}
-              action={{ label: t('booking.book'), onPress: openTrips }}
-            />
+            isEmpty && (
+              <EmptyState
+                icon={BusFront}
+                title={t('home.empty.title')}
+                message={t('home.empty.message')}
+                action={{ label: t('booking.book'), onPress: openTrips }}
+              />
+            )
           )
         }
       </QueryView>

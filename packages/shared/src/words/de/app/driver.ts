@@ -116,8 +116,8 @@ export const driver: AppWords['driver'] = {
     refused: 'Die Fahrt wurde nicht beendet: {{reason}}',
   },
   early: {
-    label_one: '{{minutes}} Min. zu früh · 1 Fahrgast fehlt',
-    label_other: '{{minutes}} Min. zu früh · {{count}} Fahrgäste fehlen',
+    label_one: '{{minutes}} Min. zu früh · 1 fehlt noch',
+    label_other: '{{minutes}} Min. zu früh · {{count}} fehlen noch',
     wait_one:
       'Sie sind zu früh. Warten Sie am Halt {{stop}} bis {{time}}: 1 Fahrgast fehlt noch.',
     wait_other:

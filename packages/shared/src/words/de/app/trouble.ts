@@ -28,6 +28,8 @@ export const trouble: AppWords['trouble'] = {
   },
   moved: 'Ihr Platz ist jetzt in diesem Bus, Einstieg um {{time}}.',
   nextBus: 'Nächster: {{time}}',
+  nextDaysBus:
+    'Umbuchen auf den Bus des nächsten Tages geht nicht. Fragen Sie im Bus oder bei der Leitstelle.',
   noNextBus: 'Kein späterer Bus hat Platz',
   requestInstead: 'Sonderfahrt beantragen',
   giveUp: 'Platz freigeben',

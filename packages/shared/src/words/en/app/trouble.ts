@@ -25,6 +25,8 @@ export const trouble = {
   },
   moved: 'Your seat is now on this bus, with pickup at {{time}}.',
   nextBus: 'Next bus: {{time}}',
+  nextDaysBus:
+    'Your seat can’t move to the next day’s bus. Ask its driver or the transport desk.',
   noNextBus: 'No later bus has a seat',
   requestInstead: 'Request an extra trip',
   giveUp: 'Give up my seat',

@@ -26,6 +26,8 @@ export const trouble: AppWords['trouble'] = {
   },
   moved: 'Ahora tu plaza es de este bus, con recogida a las {{time}}.',
   nextBus: 'Próximo: {{time}}',
+  nextDaysBus:
+    'Tu plaza no puede pasar al bus del día siguiente. Pregunta en el bus o a la central.',
   noNextBus: 'No hay plaza en buses posteriores',
   requestInstead: 'Pedir un viaje extra',
   giveUp: 'Dejar mi plaza',

@@ -28,6 +28,8 @@ export const trouble: AppWords['trouble'] = {
   },
   moved: 'Masz teraz miejsce w tym autobusie. Wsiadasz o\u00A0{{time}}.',
   nextBus: 'Następny: {{time}}',
+  nextDaysBus:
+    'Miejsca nie można przenieść na kurs z następnego dnia. Zapytaj kierowcę lub dyspozytornię.',
   noNextBus: 'Na późniejsze kursy brak miejsc',
   requestInstead: 'Poproś o dodatkowy kurs',
   giveUp: 'Oddaj miejsce',
