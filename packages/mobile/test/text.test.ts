@@ -32,3 +32,9 @@ test('whatever a value holds, each of the app’s texts shows it as it is', () =
   const texts = i18n.getResourceBundle('en', 'translation');
   expect(checkValuesStayText(texts, i18n.t)).toBeGreaterThan(200);
 });
+
+test('the app’s Spanish gives a time its article', () => {
+  const at = time => i18n.t('driver.start.question', { time, lng: 'es' });
+  expect(at('01:18')).toBe('¿Iniciar el viaje de la 01:18?');
+  expect(at('05:10')).toBe('¿Iniciar el viaje de las 05:10?');
+});

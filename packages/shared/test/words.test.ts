@@ -63,6 +63,15 @@ test.each(LANGUAGE_CODES)('a slip in %s names the app’s own labels', code => {
   expect(slip.signInName).toContain(auth.email);
 });
 
+test('in Spanish, one o’clock takes “la” and any other hour “las”', () => {
+  const at = time => word({ key: 'refusals.no_trip', values: { time } }, 'es');
+  expect(at('01:18')).toMatch(/ a la 01:18$/);
+  expect(at('11:01')).toMatch(/ a las 11:01$/);
+  expect(JSON.stringify([LANGUAGES.es.words, APP_WORDS.es])).not.toMatch(
+    /\blas?\s{{(time|held)/i
+  );
+});
+
 test('a value from a newer server is shown by its name', () => {
   expect(word({ key: 'notices.loadingBay' })).toBe('Loading bay');
   expect(DIRECTION_NAMES['between_sites']).toBe('Between sites');

@@ -14,6 +14,7 @@ import {
 } from '@shiftline/shared/words/languages';
 import { phrase, type Wordable } from '@shiftline/shared/words/phrase';
 import {
+  addFormats,
   I18N_OPTIONS,
   wordWith,
   type Translate,
@@ -57,3 +58,4 @@ void i18n.use(initReactI18next).init({
     ])
   ),
 });
+addFormats(i18n);

@@ -25,7 +25,9 @@ const entriesOf = (texts: object, prefix = ''): [string, string][] =>
   );
 
 const placeholdersOf = (text: string) =>
-  [...new Set(text.match(/{{.*?}}/g))].sort().join(' ');
+  [...new Set(text.replaceAll(', article}}', '}}').match(/{{.*?}}/g))]
+    .sort()
+    .join(' ');
 
 /** Each key that the language needs, with the English text that it stands for. */
 function wantedIn(language: string, english: object) {

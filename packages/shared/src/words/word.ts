@@ -1,7 +1,7 @@
 // Words a phrase with i18next. Each call names its language, so that one
 // process can answer people in several.
 
-import { createInstance } from 'i18next';
+import { createInstance, type i18n as I18n } from 'i18next';
 import { LANGUAGE_CODES, LANGUAGES, type Language } from './languages';
 import type { Wordable } from './phrase';
 import { readableName } from './unknownValues';
@@ -19,8 +19,16 @@ export const I18N_OPTIONS = {
   interpolation: { escapeValue: false },
 };
 
+/** In Spanish, `{{time, article}}` gives "las 05:10", but "la 01:18". Call after `init`. */
+export const addFormats = ({ services }: I18n) =>
+  services.formatter?.add(
+    'article',
+    time => `${/^01:/.test(time) ? 'la' : 'las'} ${time}`
+  );
+
 const i18n = createInstance({ ...I18N_OPTIONS, resources });
 void i18n.init();
+addFormats(i18n);
 
 /** i18next's `t`, untyped: `Phrase` has checked the key. */
 export type Translate = (key: string, options?: object) => string;

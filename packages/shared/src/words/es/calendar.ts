@@ -4,7 +4,7 @@ import type { Words } from '../translation';
 
 export const calendar: Words['calendar'] = {
   date: '{{weekday}} {{day}} {{month}}',
-  dateAndTime: '{{date}} a las {{time}}',
+  dateAndTime: '{{date}} a {{time, article}}',
   range: '{{from}} a {{until}}',
   weekdays: 'dom, lun, mar, mié, jue, vie, sáb',
   months: 'ene, feb, mar, abr, may, jun, jul, ago, sep, oct, nov, dic',

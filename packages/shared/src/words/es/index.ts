@@ -5,6 +5,7 @@
 // request: solicitud, report: incidencia, no-show: falta, slip: hoja de acceso,
 // transport admin: oficina de transporte, transport desk: central.
 // A seat is “anulada”, and a trip “cancelado”.
+// `{{time, article}}` puts “la” or “las” before a time.
 
 import { calendar } from './calendar';
 import { common } from './common';

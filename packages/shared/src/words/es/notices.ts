@@ -63,24 +63,24 @@ export const notices: Words['notices'] = {
     brokenDown: {
       title: 'Tu bus no puede continuar',
       advice:
-        'Aviso del bus a las {{time}}. Te diremos si sale un bus de relevo. También puedes cambiar ya de bus',
+        'Aviso del bus a {{time, article}}. Te diremos si sale un bus de relevo. También puedes cambiar ya de bus',
     },
     goingOn: {
       title: 'Tu bus sí viene',
-      advice: 'El aviso de avería de las {{time}} queda anulado',
+      advice: 'El aviso de avería de {{time, article}} queda anulado',
     },
     delayedBy: {
       title: 'Tu bus lleva unos {{minutes}} min de retraso',
-      advice: 'Aviso del bus a las {{time}}',
+      advice: 'Aviso del bus a {{time, article}}',
     },
     delayed: {
       title: 'Tu bus lleva retraso',
-      advice: 'Aviso del bus a las {{time}}',
+      advice: 'Aviso del bus a {{time, article}}',
     },
     noDelay: {
       title: 'Se retira el aviso de retraso',
       advice:
-        'Tu bus puede llegar antes de lo avisado a las {{time}}. Acude puntual a tu parada',
+        'Tu bus puede llegar antes de lo avisado a {{time, article}}. Acude puntual a tu parada',
     },
   },
   reportAnswered: 'La central ha respondido',

@@ -73,7 +73,7 @@ export const refusals: Words['refusals'] = {
   not_your_route: 'Este viaje no es de tu línea',
   not_a_rider: 'Solo hay plaza para pasajeros y responsables con cuenta activa',
   away: 'Hay una ausencia registrada ese día',
-  no_trip: 'Ese día no sale ningún bus a las {{time}}',
+  no_trip: 'Ese día no sale ningún bus a {{time, article}}',
   superseded: 'Ya hay un cambio más reciente para esta plaza',
   booking_closed: 'Las reservas de este viaje están cerradas',
   not_open_yet: 'Las reservas se abren {{days}} días antes de la salida',

@@ -12,12 +12,12 @@ export const roster: Words['roster'] = {
     'No necesitas bus, así que se anula cualquier plaza o espera del cuadrante',
   booked: { to_work: '{{time}} desde {{stop}}', to_home: 'vuelta {{time}}' },
   chosen: {
-    to_work: 'Conservas tu ida de las {{time}}',
-    to_home: 'Conservas tu vuelta de las {{time}}',
+    to_work: 'Conservas tu ida de {{time, article}}',
+    to_home: 'Conservas tu vuelta de {{time, article}}',
   },
   mistimed: {
-    to_work: 'Tu ida de las {{time}} no encaja con el turno',
-    to_home: 'Tu vuelta de las {{time}} no encaja con el turno',
+    to_work: 'Tu ida de {{time, article}} no encaja con el turno',
+    to_home: 'Tu vuelta de {{time, article}} no encaja con el turno',
   },
   missing: {
     to_work: 'Sin plaza de ida: {{reason}}',

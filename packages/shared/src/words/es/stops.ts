@@ -15,7 +15,7 @@ export const stops: Words['stops'] = {
   replacedTitle: 'Tu parada habitual ha cambiado',
   replaced: 'El bus ya no para en {{stop}}. Tu parada es ahora {{to}}',
   chooseAnother: 'Puedes elegir otra en Perfil',
-  firstStop: 'primera parada {{stop}} a las {{time}}',
+  firstStop: 'primera parada {{stop}} a {{time, article}}',
   removed: 'No para en {{stops}}',
   added: 'Ahora también para en {{stops}}',
   changed: 'Cambio de hora, nombre o lugar: {{stops}}',

@@ -7,9 +7,9 @@ export const booking: AppWords['booking'] = {
   switch: 'Cambiar',
   spoken: {
     book: 'Reservar {{time}}, {{day}}',
-    switch: 'Cambiar a las {{time}}, {{day}}',
+    switch: 'Cambiar a {{time, article}}, {{day}}',
     book_bus: 'Reservar {{time}}, {{day}}, bus {{plate}}',
-    switch_bus: 'Cambiar a las {{time}}, {{day}}, bus {{plate}}',
+    switch_bus: 'Cambiar a {{time, article}}, {{day}}, bus {{plate}}',
     bookHome: 'Reservar la vuelta',
     bookedDay: '{{day}}, con reserva',
   },
@@ -83,16 +83,16 @@ export const booking: AppWords['booking'] = {
     tripHome: '{{when}} desde {{stop}}',
     bookTrips_one: 'Reservar {{count}} viaje',
     bookTrips_other: 'Reservar {{count}} viajes',
-    switchNote: 'Sustituye a tu plaza de las {{time}}, {{day}}.',
+    switchNote: 'Sustituye a tu plaza de {{time, article}}, {{day}}.',
     findAnother: 'Elegir otro viaje',
     changeStop: 'Cambiar parada',
     keepStop: 'Mantener parada',
   },
   giveUp: {
-    title: '¿Cambiar al de las {{time}}?',
-    message: 'Dejas tu plaza de las {{time}}, {{day}}.',
+    title: '¿Cambiar al de {{time, article}}?',
+    message: 'Dejas tu plaza de {{time, article}}, {{day}}.',
     message_final:
-      'Dejas tu plaza de las {{time}}, {{day}}, y no podrás recuperarla.',
+      'Dejas tu plaza de {{time, article}}, {{day}}, y no podrás recuperarla.',
     confirm: 'Sí, cambiar',
   },
   otherLeg: {
@@ -101,18 +101,18 @@ export const booking: AppWords['booking'] = {
       to_home: '¿Cambiar también la vuelta?',
     },
     message:
-      'Sigues en el de las {{time}}, {{day}}. Con tu nuevo viaje encaja este: {{next}}.',
+      'Sigues en el de {{time, article}}, {{day}}. Con tu nuevo viaje encaja este: {{next}}.',
     message_final:
-      'Sigues en el de las {{time}}, {{day}}. Con tu nuevo viaje encaja este: {{next}}. No podrás deshacer el cambio.',
+      'Sigues en el de {{time, article}}, {{day}}. Con tu nuevo viaje encaja este: {{next}}. No podrás deshacer el cambio.',
     confirm: 'Cambiar a {{next}}',
     keep: 'Mantener {{time}}',
     failed:
-      'Se ha cambiado un sentido, pero sigues en el de las {{time}}, {{day}}: {{reason}}',
+      'Se ha cambiado un sentido, pero sigues en el de {{time, article}}, {{day}}: {{reason}}',
     misfit: {
       to_work:
-        'Cambio hecho, pero tu ida de las {{time}} ({{day}}) ya no encaja.',
+        'Cambio hecho, pero tu ida de {{time, article}} ({{day}}) ya no encaja.',
       to_home:
-        'Cambio hecho, pero tu vuelta de las {{time}} ({{day}}) ya no encaja.',
+        'Cambio hecho, pero tu vuelta de {{time, article}} ({{day}}) ya no encaja.',
     },
   },
   cancel: {
@@ -131,10 +131,10 @@ export const booking: AppWords['booking'] = {
     moved: 'Parada cambiada: {{seat}}',
     both: 'Ida y vuelta reservadas: {{seat}}',
     onlyOut: 'La ida está reservada, pero la vuelta no: {{reason}}',
-    seatKept: 'No quedan plazas. Conservas la tuya de las {{time}}.',
+    seatKept: 'No quedan plazas. Conservas la tuya de {{time, article}}.',
     addHome: '+ vuelta {{time}}',
     undo: 'Deshacer',
     notUndone:
-      'No has recuperado tu plaza de las {{time}}, {{day}}: {{reason}}',
+      'No has recuperado tu plaza de {{time, article}}, {{day}}: {{reason}}',
   },
 };

@@ -30,7 +30,7 @@ export const common: AppWords['common'] = {
   unexpected: 'Algo ha fallado. Vuelve a intentarlo.',
   offline: 'Sin conexión',
   connecting: 'Conectando',
-  updatedAt: '{{state}}, datos de las {{time}}',
+  updatedAt: '{{state}}, datos de {{time, article}}',
   updatedOn: '{{state}}, datos del {{day}}, {{time}}',
 
   openInMaps: 'Navegar',

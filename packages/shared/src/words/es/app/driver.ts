@@ -65,13 +65,13 @@ export const driver: AppWords['driver'] = {
   },
   start: {
     action: 'Iniciar viaje',
-    opensAt: 'Puedes iniciarlo desde las {{time}}',
-    opensOn: 'Puedes iniciarlo el {{day}} desde las {{time}}',
-    question: '¿Iniciar el viaje de las {{time}}?',
-    anotherDue: 'Tu próximo viaje es el de las {{time}}, no este.',
+    opensAt: 'Puedes iniciarlo desde {{time, article}}',
+    opensOn: 'Puedes iniciarlo el {{day}} desde {{time, article}}',
+    question: '¿Iniciar el viaje de {{time, article}}?',
+    anotherDue: 'Tu próximo viaje es el de {{time, article}}, no este.',
     pastFinish:
-      'Debía terminar a las {{time}}. Inícialo solo si lo estás haciendo ahora.',
-    confirm: 'Iniciar el de las {{time}}',
+      'Debía terminar a {{time, article}}. Inícialo solo si lo estás haciendo ahora.',
+    confirm: 'Iniciar el de {{time, article}}',
     takeOver: 'Tomar el relevo',
   },
   map: {
@@ -90,7 +90,7 @@ export const driver: AppWords['driver'] = {
     title: {
       tapped: '¿Finalizar este viaje?',
       last_stop: 'Última parada. ¿Finalizar el viaje?',
-      starting_another: 'Tu viaje de las {{time}} sigue en curso',
+      starting_another: 'Tu viaje de {{time, article}} sigue en curso',
     },
     missing_one: '1 persona no ha validado y constará como falta.',
     missing_other: '{{count}} personas no han validado y constarán como falta.',
@@ -117,20 +117,20 @@ export const driver: AppWords['driver'] = {
     label_one: '{{minutes}} min antes · falta 1 persona',
     label_other: '{{minutes}} min antes · faltan {{count}} personas',
     wait_one:
-      'Vas con adelanto. Espera en {{stop}} hasta las {{time}}: falta 1 persona.',
+      'Vas con adelanto. Espera en {{stop}} hasta {{time, article}}: falta 1 persona.',
     wait_other:
-      'Vas con adelanto. Espera en {{stop}} hasta las {{time}}: faltan {{count}} personas.',
+      'Vas con adelanto. Espera en {{stop}} hasta {{time, article}}: faltan {{count}} personas.',
     left_one:
-      '{{stop}}: has salido antes de hora. 1 persona espera allí el bus a las {{time}}.',
+      '{{stop}}: has salido antes de hora. 1 persona espera allí el bus a {{time, article}}.',
     left_other:
-      '{{stop}}: has salido antes de hora. {{count}} personas esperan allí el bus a las {{time}}.',
+      '{{stop}}: has salido antes de hora. {{count}} personas esperan allí el bus a {{time, article}}.',
   },
   walkOn: {
     title: '{{name}} no tiene reserva. ¿Sube?',
     seatsFree_one: 'Hay 1 plaza libre',
     seatsFree_other: 'Hay {{count}} plazas libres',
     full: 'No hay plazas libres',
-    otherSeat: 'Deja su plaza de las {{time}}, {{route}}, {{day}}',
+    otherSeat: 'Deja su plaza de {{time, article}}, {{route}}, {{day}}',
     behind: '{{count}} más en espera',
     letOn: 'Dejar subir',
     letOnNamed: 'Dejar subir a {{name}}',

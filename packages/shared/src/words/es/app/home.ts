@@ -37,14 +37,14 @@ export const home: AppWords['home'] = {
     'Puede que tu último cambio se haya guardado, pero aquí aún no se ve.',
   journey: { to_work: '{{from}}', to_home: '{{from}} – {{to}}' },
   tripCancelled: {
-    to_work: '{{day}}: se ha cancelado tu ida de las {{time}}.',
-    to_home: '{{day}}: se ha cancelado tu vuelta de las {{time}}.',
+    to_work: '{{day}}: se ha cancelado tu ida de {{time, article}}.',
+    to_home: '{{day}}: se ha cancelado tu vuelta de {{time, article}}.',
   },
   seatCancelled: {
     to_work:
-      '{{day}}: la oficina de transporte ha anulado tu ida de las {{time}}.',
+      '{{day}}: la oficina de transporte ha anulado tu ida de {{time, article}}.',
     to_home:
-      '{{day}}: la oficina de transporte ha anulado tu vuelta de las {{time}}.',
+      '{{day}}: la oficina de transporte ha anulado tu vuelta de {{time, article}}.',
   },
   rebook: 'Buscar otro',
   empty: {

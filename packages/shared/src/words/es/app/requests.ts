@@ -28,14 +28,14 @@ export const requests: AppWords['requests'] = {
     'No tienes línea en este sentido. Consulta a la oficina de transporte.',
 
   ifApproved: {
-    seat: 'Si se aprueba, tendrás plaza con recogida a las {{time}}.',
+    seat: 'Si se aprueba, tendrás plaza con recogida a {{time, article}}.',
     exchange:
-      'Si se aprueba, tendrás plaza con recogida a las {{time}} y dejarás la de las {{held}} ({{day}}).',
-    full: 'El de las {{time}} está completo. Si se aprueba, la oficina de transporte buscará otra opción.',
+      'Si se aprueba, tendrás plaza con recogida a {{time, article}} y dejarás la de {{held, article}} ({{day}}).',
+    full: 'El de {{time, article}} está completo. Si se aprueba, la oficina de transporte buscará otra opción.',
     not_open_yet:
-      'El de las {{time}} aún no admite reservas. Si se aprueba, se te reservará más adelante si hay plaza.',
+      'El de {{time, article}} aún no admite reservas. Si se aprueba, se te reservará más adelante si hay plaza.',
     other_shift:
-      'El de las {{time}} se solapa con tu plaza de otro turno, que conservas. Si se aprueba, la oficina de transporte buscará otra opción.',
+      'El de {{time, article}} se solapa con tu plaza de otro turno, que conservas. Si se aprueba, la oficina de transporte buscará otra opción.',
     no_trip:
       'Aún no hay plaza a esa hora. Si se aprueba, la oficina de transporte buscará un bus.',
     already_rode: 'Ya has viajado en este sentido en ese turno.',
@@ -61,7 +61,7 @@ export const requests: AppWords['requests'] = {
     expired: 'Sin respuesta a tiempo',
     waiting: 'Aprobada, pendiente de bus',
     unmet: 'No se encontró bus',
-    booked: 'Tienes plaza para las {{time}}',
+    booked: 'Tienes plaza para {{time, article}}',
     taxi: 'Taxi reservado',
     seat_cancelled: 'Plaza anulada',
     declined: '{{reason}}',
@@ -118,7 +118,7 @@ export const requests: AppWords['requests'] = {
       '{{count}} personas aún no tienen bus. Conservan las plazas que tengan y están en la lista de la oficina de transporte.',
     waiting: 'Pendientes de bus',
     served: 'Con transporte',
-    onBus: 'Bus de las {{time}}',
+    onBus: 'Bus de {{time, article}}',
     noBus: 'Aún sin bus',
     discard: '¿Salir sin aprobar?',
     empty: 'No hay nadie en tu equipo',
@@ -130,18 +130,18 @@ export const requests: AppWords['requests'] = {
     empty: 'Nada que revisar',
     emptyHelp: 'Aquí verás los viajes extra que pida tu equipo.',
     verdict: {
-      seat: 'Hay plaza a las {{time}}',
+      seat: 'Hay plaza a {{time, article}}',
       no_trip: 'Aún sin viaje: pasa a la oficina de transporte',
       already_rode: 'No se puede aprobar: ya viajó en ese turno',
       time_passed: 'No se puede aprobar: la hora ya pasó',
     },
     unavailable: {
       full: '{{time}} completo: pasa a la oficina de transporte',
-      not_open_yet: 'El de las {{time}} se reserva más adelante',
+      not_open_yet: 'El de {{time, article}} se reserva más adelante',
       other_shift:
         '{{time}} se solapa con otro turno: pasa a la oficina de transporte',
     },
-    replaces: 'Libera su plaza de las {{time}} ({{day}})',
+    replaces: 'Libera su plaza de {{time, article}} ({{day}})',
     approve: 'Aprobar',
     decline: 'Rechazar',
     approveSpoken: 'Aprobar la solicitud de {{name}}',
@@ -150,7 +150,7 @@ export const requests: AppWords['requests'] = {
     note: 'Nota (opcional)',
     noteHint: 'La verá junto a tu respuesta',
     confirmDecline: 'Rechazar solicitud',
-    seated: 'Aprobada. {{name}} tiene plaza a las {{time}}',
+    seated: 'Aprobada. {{name}} tiene plaza a {{time, article}}',
     passedOn: 'Aprobada. La oficina de transporte buscará un bus para {{name}}',
     declined: 'Rechazada. Se avisará a {{name}}',
   },

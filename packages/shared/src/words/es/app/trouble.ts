@@ -8,10 +8,10 @@ export const trouble: AppWords['trouble'] = {
   delayedPill: 'Con retraso',
   notLeft: 'Aún no ha salido',
   noNews: 'Sin noticias de tu bus',
-  noNewsDetail: 'Debía salir a las {{time}} y tu móvil no tiene conexión',
-  lateToLeave: '{{minutes}}\u00A0min tarde · debía salir a las {{time}}',
+  noNewsDetail: 'Debía salir a {{time, article}} y tu móvil no tiene conexión',
+  lateToLeave: '{{minutes}}\u00A0min tarde · debía salir a {{time, article}}',
   notLeftAndLate: 'Sin salir · {{minutes}}\u00A0min tarde',
-  reportedAt: 'Aviso del bus a las {{time}}',
+  reportedAt: 'Aviso del bus a {{time, article}}',
   reliefSent: 'Se envía el bus de relevo {{plate}}',
   deskTold: {
     title: 'La central ya lo sabe',
@@ -20,11 +20,12 @@ export const trouble: AppWords['trouble'] = {
       'Sigue las indicaciones de quien conduce. Te avisaremos aquí cuando venga otro bus.',
   },
   cutShort: {
-    waiting: 'Se ha liberado tu plaza de las {{time}}. No cuenta como falta.',
+    waiting:
+      'Se ha liberado tu plaza de {{time, article}}. No cuenta como falta.',
     onBoard:
       'Terminó antes de la última parada. Si aún necesitas transporte, consulta a la central.',
   },
-  moved: 'Ahora tu plaza es de este bus, con recogida a las {{time}}.',
+  moved: 'Ahora tu plaza es de este bus, con recogida a {{time, article}}.',
   nextBus: 'Próximo: {{time}}',
   nextDaysBus:
     'Tu plaza no puede pasar al bus del día siguiente. Pregunta en el bus o a la central.',

@@ -15,13 +15,13 @@ export const waitlist: AppWords['waitlist'] = {
   youAre: 'Tienes el {{place}} de la lista',
   promise: {
     sameDay:
-      'Si se libera una plaza antes de las {{time}}, la reservamos y te avisamos.',
+      'Si se libera una plaza antes de {{time, article}}, la reservamos y te avisamos.',
     dayBefore:
-      'Si se libera una plaza antes de las {{time}} del día anterior, la reservamos y te avisamos.',
+      'Si se libera una plaza antes de {{time, article}} del día anterior, la reservamos y te avisamos.',
     earlier:
-      'Si se libera una plaza antes de las {{time}} del {{day}}, la reservamos y te avisamos.',
+      'Si se libera una plaza antes de {{time, article}} del {{day}}, la reservamos y te avisamos.',
   },
-  replaces: 'Mientras, conservas tu plaza de las {{time}}, {{day}}.',
+  replaces: 'Mientras, conservas tu plaza de {{time, article}}, {{day}}.',
   join: 'Esperar plaza',
   leave: {
     action: 'Salir de la lista',
@@ -33,13 +33,13 @@ export const waitlist: AppWords['waitlist'] = {
   left: 'Has salido de la lista de espera',
   howLong: {
     title: '¿Hasta cuándo quieres esperar?',
-    until: 'Hasta las {{time}}, {{day}}',
+    until: 'Hasta {{time, article}}, {{day}}',
     rested: 'Sabrás antes de dormir si tienes plaza',
     closing: 'Al cierre de reservas. La plaza puede llegar mientras duermes',
   },
   otherBus: {
-    to_work: 'Otra ida a las {{time}}',
-    to_home: 'Otra vuelta a las {{time}}',
+    to_work: 'Otra ida a {{time, article}}',
+    to_home: 'Otra vuelta a {{time, article}}',
     arrives: 'Llega {{time}}',
   },
 };
