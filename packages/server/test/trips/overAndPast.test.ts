@@ -33,7 +33,7 @@ import { isTripOver, isTripOverSql } from '@shiftline/shared/rules/trips';
 import fc from 'fast-check';
 import { beforeEach, expect, test } from 'vitest';
 import { IN_USE } from '../../src/db/filters';
-import { servedStops } from '../../src/services/network/stops.sql';
+import { stopsOfRouteSql } from '../../src/services/network/stops.sql';
 import { berlin } from '../support/site';
 import { START, startTestServer } from '../support/testServer';
 import { openDesk } from './desk';
@@ -74,7 +74,7 @@ test('each rule says the same in SQL as in TypeScript', async () => {
   const { id: routeId, stops } = desk.toWork;
   await server.db.update('stops', stops[1].id, { archivedAt: START });
   const inSql = await server.db.query(
-    `SELECT id FROM ${servedStops('$1')} ORDER BY seq`,
+    `SELECT id FROM ${stopsOfRouteSql('$1')} ORDER BY seq`,
     [routeId]
   );
   expect(inSql).toHaveLength(stops.length - 1);

@@ -35,7 +35,7 @@ export const countdownMinutes = (until: Time, now: Time): number =>
   Math.max(0, Math.round((millis(until) - millis(now)) / MINUTE_MS));
 
 export interface Punctuality {
-  verdict: 'early' | 'on_time' | 'late';
+  kind: 'early' | 'on_time' | 'late';
   /** How far from the timetable, in either direction. */
   minutes: number;
 }
@@ -49,8 +49,8 @@ export function minutesBehind(scheduledAt: Time, actualAt: Time): number {
 export function punctualityOf(scheduledAt: Time, actualAt: Time): Punctuality {
   const behind = minutesBehind(scheduledAt, actualAt);
   const minutes = Math.abs(behind);
-  if (minutes <= ON_TIME_WITHIN_MIN) return { verdict: 'on_time', minutes };
-  return { verdict: behind > 0 ? 'late' : 'early', minutes };
+  if (minutes <= ON_TIME_WITHIN_MIN) return { kind: 'on_time', minutes };
+  return { kind: behind > 0 ? 'late' : 'early', minutes };
 }
 
 /** At the bus's current stop. Null, never "on time", with no fresh position. */

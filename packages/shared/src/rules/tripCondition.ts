@@ -28,7 +28,7 @@ export type TripCondition =
         | 'completed'
         | 'cancelled';
     }
-  | { kind: Punctuality['verdict'] | 'not_started'; minutes: number }
+  | { kind: Punctuality['kind'] | 'not_started'; minutes: number }
   /** Never seen, when the driver's phone has sent no position at all. */
   | { kind: 'signal_lost'; lastSeenAt: string | null };
 
@@ -41,7 +41,7 @@ function conditionOnTheRoad(
   if (progress.relief) return { kind: `relief_${progress.relief}` };
   const punctuality = tripPunctuality(progress, now);
   if (punctuality)
-    return { kind: punctuality.verdict, minutes: punctuality.minutes };
+    return { kind: punctuality.kind, minutes: punctuality.minutes };
   const justStarted =
     millis(now) - millis(startedAt) <= POSITION_STALE_AFTER_MS;
   return justStarted || hasFreshPosition(progress, now)

@@ -74,7 +74,7 @@ describe('a ride’s phase', () => {
     expect(rideStatusOf(seat, progress, at('05:14')).estimate).toEqual({
       at: at('05:21'),
       minutes: 7,
-      punctuality: { verdict: 'late', minutes: 3 },
+      punctuality: { kind: 'late', minutes: 3 },
     });
     const riding = rideStatusOf(onBoard, progress, at('05:14'));
     expect(riding.estimate?.minutes).toBe(34);
@@ -119,9 +119,9 @@ describe('a trip’s progress', () => {
     ['05:20:00', 'late', 2],
     ['05:17:00', 'on_time', 1],
     ['05:16:59', 'early', 2],
-  ])('%s for 05:18 is %s', (actual, verdict, minutes) => {
+  ])('%s for 05:18 is %s', (actual, kind, minutes) => {
     expect(punctualityOf(at('05:18'), at(actual))).toEqual({
-      verdict,
+      kind,
       minutes,
     });
   });

@@ -82,12 +82,11 @@ function StopTimesPanel({ trip, progress }: StopTimesPanelProps) {
         </Text>
       );
     }
-    const { verdict, minutes } = punctualityOf(scheduledAt, actualAt);
+    const { kind, minutes } = punctualityOf(scheduledAt, actualAt);
     return (
-      <Text span size="sm" fw={600} c={CONDITIONS[verdict].tone}>
+      <Text span size="sm" fw={600} c={CONDITIONS[kind].tone}>
         {time(actualAt)}
-        {verdict !== 'on_time' &&
-          ` (${verdict === 'late' ? '+' : '−'}${minutes})`}
+        {kind !== 'on_time' && ` (${kind === 'late' ? '+' : '−'}${minutes})`}
       </Text>
     );
   }

@@ -18,7 +18,7 @@ import {
 import { z } from 'zod';
 import { IS_OPEN } from '../../db/entities/ExtraRequest';
 import { statement } from '../../db/statement';
-import { servedStops } from '../network/stops.sql';
+import { stopsOfRouteSql } from '../network/stops.sql';
 import { SEAT_REFUSAL_CODES } from './seatRefusals';
 
 const REQUEST_COLUMNS = `index int, "riderId" uuid, "tripId" uuid, "stopId" uuid,
@@ -64,7 +64,7 @@ const JOURNEYS = `(
   LEFT JOIN LATERAL (
     SELECT ${replacementSql('trip', 'asked."stopId"')} AS "stopId",
       ${replacementSql('trip', 'stops.id')} AS "dropOffStopId", id AS "askedEndId"
-    FROM ${servedStops('trip."routeId"')} AND trip."closedStops" IS NOT NULL
+    FROM ${stopsOfRouteSql('trip."routeId"')} AND trip."closedStops" IS NOT NULL
       AND id = coalesce(asked."dropOffStopId", id)
     ORDER BY seq DESC LIMIT 1
   ) diverted ON true

@@ -21,10 +21,10 @@ import { conflict, found } from '../../lib/refusal';
 import type { Caller, Context } from '../context';
 import { selectComingTrips, TRIP_IS_COMING } from './comingWork';
 import { readRoute } from './readRoutes';
-import { servedStops } from './stops.sql';
+import { stopsOfRouteSql } from './stops.sql';
 
 const ofStops = (aggregate: string, route = 'route') =>
-  `(SELECT ${aggregate} FROM ${servedStops(`${route}.id`)})`;
+  `(SELECT ${aggregate} FROM ${stopsOfRouteSql(`${route}.id`)})`;
 
 const SORT_COLUMNS = {
   name: ['route.name', 'route.direction'],

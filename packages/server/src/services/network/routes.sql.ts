@@ -3,7 +3,7 @@
 import { routeSchema } from '@shiftline/shared/contracts/routes';
 import { z } from 'zod';
 import { statement } from '../../db/statement';
-import { servedStops } from './stops.sql';
+import { stopsOfRouteSql } from './stops.sql';
 
 /** Selects the ids of user `$id`'s route and its pair. */
 export const OWN_ROUTE_IDS = `
@@ -23,7 +23,7 @@ const routesWhere = <Param extends string>(
       SELECT id, "orgId", name, direction, "pairedRouteId", "learnedLine" AS polyline, (
         SELECT coalesce(json_agg(stop ORDER BY seq), '[]') FROM (
           SELECT id, "routeId", seq, name, lat, lng, "offsetMin", "meetingPoint", "atWorkplace"
-          FROM ${servedStops('r.id')}) stop
+          FROM ${stopsOfRouteSql('r.id')}) stop
       ) AS stops
       FROM routes r WHERE "orgId" = $orgId AND ${condition} ORDER BY direction, name`,
   });

@@ -17,7 +17,7 @@ import { readPage } from '../../db/paging';
 import { byId, idsOf } from '../../lib/collections';
 import { found } from '../../lib/refusal';
 import type { Caller, Context, Tenant } from '../context';
-import { servedStops } from '../network/stops.sql';
+import { stopsOfRouteSql } from '../network/stops.sql';
 import { readLocalDate } from '../organisations/readOrganisation';
 import {
   SHIFT_WITHIN_DAYS,
@@ -137,7 +137,7 @@ export async function readSchedules(
 ): Promise<StoredSchedule[]> {
   const builder = selectVersions(ctx, tenant)
     .addSelect(
-      `(SELECT coalesce(max("offsetMin"), 0) FROM ${servedStops('route.id')})`,
+      `(SELECT coalesce(max("offsetMin"), 0) FROM ${stopsOfRouteSql('route.id')})`,
       'runMin'
     )
     .addSelect('"madeUntil"')

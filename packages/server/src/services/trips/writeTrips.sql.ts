@@ -6,7 +6,7 @@ import { idSchema } from '@shiftline/shared/contracts/fields';
 import { isActiveSql } from '@shiftline/shared/rules/bookings';
 import { z } from 'zod';
 import { statement } from '../../db/statement';
-import { runningTime, servedStops } from '../network/stops.sql';
+import { runningTime, stopsOfRouteSql } from '../network/stops.sql';
 
 /** A timetable's date that has its trip already is skipped. */
 export const insertTripDrafts = statement({
@@ -18,7 +18,7 @@ export const insertTripDrafts = statement({
       plate, capacity, operator, "finishAt", "firstStopMin")
     SELECT draft.*, route."orgId", route.direction, route.name, vehicle.plate,
       vehicle.capacity, vehicle.operator, draft."departAt" + ${runningTime('route.id')},
-      (SELECT min("offsetMin") FROM ${servedStops('route.id')})
+      (SELECT min("offsetMin") FROM ${stopsOfRouteSql('route.id')})
     FROM json_to_recordset($drafts) AS draft("routeId" uuid, "vehicleId" uuid,
       "driverId" uuid, "departAt" timestamptz, "shiftDate" date, "timetableId" uuid,
       "timetableDate" date, "qrSecret" text)

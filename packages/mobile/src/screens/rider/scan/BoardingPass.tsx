@@ -36,7 +36,7 @@ export function BoardingPass({ booking, onDone }: Props) {
   const isLate =
     ride?.hasStopped ||
     ride?.progress?.relief ||
-    punctualityOf(pickupAt, checkedInAt ?? pickupAt).verdict === 'late';
+    punctualityOf(pickupAt, checkedInAt ?? pickupAt).kind === 'late';
   // Without an estimate, a late bus's timetable would be untrue.
   const arriveAt = ride?.estimate?.at ?? (isLate ? null : booking.arriveAt);
   useScreenReaderAlert(`${title}. ${trip}`);

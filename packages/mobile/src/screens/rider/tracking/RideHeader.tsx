@@ -54,7 +54,7 @@ export function RideHeader({ booking, ride }: Props) {
   // The driver knows of a delay before the estimate does.
   const measured = ride.estimate?.punctuality;
   const punctuality =
-    trouble && measured?.verdict !== 'late' ? undefined : measured;
+    trouble && measured?.kind !== 'late' ? undefined : measured;
   useScreenReaderAlert(useIsFocused() ? heading : undefined);
 
   return (
@@ -84,10 +84,10 @@ export function RideHeader({ booking, ride }: Props) {
             {punctuality && (
               <Text
                 variant="strong"
-                colour={punctuality.verdict === 'on_time' ? 'good' : 'warning'}
+                colour={punctuality.kind === 'on_time' ? 'good' : 'warning'}
                 style={styles.detail}
               >
-                {t(`ride.punctuality.${punctuality.verdict}`, {
+                {t(`ride.punctuality.${punctuality.kind}`, {
                   minutes: punctuality.minutes,
                 })}
               </Text>
