@@ -10,6 +10,7 @@ import {
 } from '@shiftline/shared/contracts/admin/trips';
 import type { Vehicle } from '@shiftline/shared/contracts/admin/vehicles';
 import { countOf } from '@shiftline/shared/rules/counts';
+import { listNames } from '@shiftline/shared/rules/names';
 import { Banner } from '../../components/Banner';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { TwoLines } from '../../components/TwoLines';
@@ -49,6 +50,14 @@ export function DisplacedRidersField({
   );
   const waiting = trip.passengers.filter(({ status }) => status === 'booked');
   const staying = waiting.filter(({ bookingId }) => !choices.has(bookingId));
+  const misplaced = waiting.filter(({ bookingId }) =>
+    value.some(
+      one =>
+        one.bookingId === bookingId &&
+        one.toTripId &&
+        !trips.some(({ id }) => id === one.toTripId)
+    )
+  );
   const leaving = waiting.length - staying.length;
   const tooMany = trip.seatsTaken - leaving - (vehicle?.capacity ?? 0);
   const release = vehicle ? [RELEASE] : [];
@@ -82,7 +91,7 @@ export function DisplacedRidersField({
   }
 
   if (!vehicle && waiting.length === 0) return null;
-  if (!vehicle && trips.length === 0)
+  if (!vehicle && trips.length + misplaced.length === 0)
     return alternatives.data ? (
       <Text size="sm" c="dimmed">
         No other trip of that shift date is still to come with a free seat.
@@ -102,6 +111,16 @@ export function DisplacedRidersField({
             ? `Move or release ${tooMany}${leaving > 0 ? ' more' : ''}.`
             : 'Everyone who stays has a seat.'}
           {tooMany < 0 && <b> There is room for {-tooMany} more to stay.</b>}
+        </Banner>
+      )}
+      {alternatives.data && misplaced.length > 0 && (
+        <Banner tone="warning">
+          <b>
+            The trip chosen for{' '}
+            {listNames(misplaced.map(({ fullName }) => fullName))} is now full,
+            cancelled or gone.
+          </b>{' '}
+          Choose again.
         </Banner>
       )}
       {tooMany > 1 && (

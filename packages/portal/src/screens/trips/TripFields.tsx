@@ -7,6 +7,7 @@ import {
   type OverlapQuery,
 } from '@shiftline/shared/contracts/admin/trips';
 import type { Trip } from '@shiftline/shared/contracts/trips';
+import { HOUR_MS, millis } from '@shiftline/shared/rules/time';
 import { hasReached } from '@shiftline/shared/rules/trips';
 import { Banner } from '../../components/Banner';
 import { useApiQuery } from '../../hooks/queries/api';
@@ -17,6 +18,9 @@ import { MissedShiftWarning } from '../shifts/MissedShiftWarning';
 import { DriverVehicleFields } from './DriverVehicleFields';
 import { OverlapWarning } from './OverlapWarning';
 import { toTripInput, tripFormSchema, type TripValues } from './tripForm';
+
+/** A 22:15 that becomes 00:10 needs the next date too. */
+const DOUBTFUL_MOVE_HOURS = 12;
 
 interface TripFieldsProps {
   form: {
@@ -44,6 +48,10 @@ export function TripFields({ form, trip }: TripFieldsProps) {
   const planned = values && toTripInput(values, timezone);
   const canMove = trip?.status !== 'started';
   const isNewTime = !trip || form.isDirty('date') || form.isDirty('time');
+  const hoursLater =
+    trip && planned && isNewTime
+      ? Math.round((millis(planned.departAt) - millis(trip.departAt)) / HOUR_MS)
+      : 0;
 
   return (
     <>
@@ -63,6 +71,15 @@ export function TripFields({ form, trip }: TripFieldsProps) {
       />
       {planned && isNewTime && hasReached(now, planned.departAt) && (
         <Banner tone="warning">That time has already passed.</Banner>
+      )}
+      {Math.abs(hoursLater) >= DOUBTFUL_MOVE_HOURS && (
+        <Banner tone="warning">
+          <b>
+            That is {Math.abs(hoursLater)} hours{' '}
+            {hoursLater > 0 ? 'later' : 'earlier'}.
+          </b>{' '}
+          Check the date.
+        </Banner>
       )}
       {trip && values && (
         <MissedShiftWarning

@@ -5,6 +5,7 @@ import {
   type Today,
 } from '@shiftline/shared/contracts/admin/today';
 import type { AdminTrip } from '@shiftline/shared/contracts/admin/trips';
+import { ACTIVE_STATUSES } from '@shiftline/shared/rules/bookings';
 import {
   addMinutes,
   daysBefore,
@@ -51,7 +52,8 @@ function readCutShortTrips({ db, clock }: Context, { orgId }: Caller) {
       BookingEntity,
       'other',
       `other.riderId = lost.riderId AND other.direction = lost.direction
-        AND other.shiftDate = lost.shiftDate AND other.status <> 'cancelled'`
+        AND other.shiftDate = lost.shiftDate AND other.status IN (:...active)`,
+      { active: ACTIVE_STATUSES }
     )
     .select('t.id, t."routeName", t."departAt"')
     .addSelect('count(*)', 'riders')
