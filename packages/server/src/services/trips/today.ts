@@ -5,7 +5,7 @@ import {
   type Today,
 } from '@shiftline/shared/contracts/admin/today';
 import type { AdminTrip } from '@shiftline/shared/contracts/admin/trips';
-import { ACTIVE_STATUSES } from '@shiftline/shared/rules/bookings';
+import { isActiveSql } from '@shiftline/shared/rules/bookings';
 import {
   addMinutes,
   daysBefore,
@@ -52,8 +52,7 @@ function readCutShortTrips({ db, clock }: Context, { orgId }: Caller) {
       BookingEntity,
       'other',
       `other.riderId = lost.riderId AND other.direction = lost.direction
-        AND other.shiftDate = lost.shiftDate AND other.status IN (:...active)`,
-      { active: ACTIVE_STATUSES }
+        AND other.shiftDate = lost.shiftDate AND ${isActiveSql('other')}`
     )
     .select('t.id, t."routeName", t."departAt"')
     .addSelect('count(*)', 'riders')
