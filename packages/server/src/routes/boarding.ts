@@ -37,9 +37,5 @@ export const boardingRoutes = [
     asList(findRiders(ctx, caller, params.id, query.name))
   ),
   forward(boardingApi.qr, issueCode),
-  handle(
-    boardingApi.checkIn,
-    ({ ctx, caller, body }) => checkIn(ctx, caller, body),
-    { checksSignIn: true }
-  ),
+  forward(boardingApi.checkIn, checkIn, { checksSignIn: true }),
 ];

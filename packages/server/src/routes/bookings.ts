@@ -18,12 +18,12 @@ import { asList, handle } from './handle';
 
 export const bookingRoutes = [
   forwardList(bookingsApi.list, listBookings),
-  forward(bookingsApi.create, bookSeat),
+  forward(bookingsApi.create, bookSeat, { checksSignIn: true }),
   handle(bookingsApi.createMany, ({ ctx, caller, body }) =>
     asList(bookSeats(ctx, caller, body.items))
   ),
-  forward(bookingsApi.change, changeOwnBooking),
-  forward(bookingsApi.cancel, cancelOwnBooking),
+  forward(bookingsApi.change, changeOwnBooking, { checksSignIn: true }),
+  forward(bookingsApi.cancel, cancelOwnBooking, { checksSignIn: true }),
   forwardList(bookingsApi.usualWeek, readUsualWeek),
   forward(weekApi.outlook, readWeekOutlook),
   handle(bookingsApi.history, ({ ctx, caller, query }) =>

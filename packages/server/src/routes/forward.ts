@@ -8,7 +8,7 @@ import type {
   ReplyOf,
 } from '@shiftline/shared/contracts/endpoint';
 import type { Caller, Context, Sendable } from '../services/context';
-import { asList, handle } from './handle';
+import { asList, handle, type RouteOptions } from './handle';
 
 /** After the caller come the path's id, then the body or the query, if any. */
 type Service<E extends Endpoint, Result> = (
@@ -25,12 +25,17 @@ export const forward = <E extends Endpoint>(
   service: Service<
     E,
     E extends { reply: unknown } ? Sendable<ReplyOf<E>> : unknown
-  >
+  >,
+  options?: RouteOptions
 ) =>
-  handle<Endpoint>(endpoint, ({ ctx, caller, params, body, query }) => {
-    const input = [ctx, caller, ...Object.values(params), body ?? query];
-    return service(...(input as Parameters<typeof service>));
-  });
+  handle<Endpoint>(
+    endpoint,
+    ({ ctx, caller, params, body, query }) => {
+      const input = [ctx, caller, ...Object.values(params), body ?? query];
+      return service(...(input as Parameters<typeof service>));
+    },
+    options
+  );
 
 /** For a service that returns the reply's `items`. */
 export const forwardList = <E extends Endpoint>(

@@ -59,15 +59,15 @@ function sendJson(response: Response, status: number, value: unknown) {
   response.end(value instanceof JsonText ? value.text : JSON.stringify(value));
 }
 
-interface Options {
-  /** The service's first read has `callerCheck`, and is refused if that fails. */
+export interface RouteOptions {
+  /** The service's first statement checks the sign-in, and refuses if it has ended. */
   checksSignIn?: boolean;
 }
 
 export function handle<E extends Endpoint>(
   endpoint: E,
   service: (call: Call<E>) => Answer<E>,
-  { checksSignIn = false }: Options = {}
+  { checksSignIn = false }: RouteOptions = {}
 ): HttpRoute {
   const {
     roles,

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { statement } from '../db/statement';
 import type { Caller } from './context';
 
-const isSignedIn = (id: string, role: string, signInId: string) => `
+export const isSignedIn = (id: string, role: string, signInId: string) => `
   (SELECT active AND role::text = ${role} FROM users WHERE id = ${id})
   AND (${signInId} IS NULL OR (SELECT true FROM sign_ins WHERE id = ${signInId}))`;
 

@@ -70,7 +70,7 @@ export const joined = (
   joinedBy: PhraseList['joinedBy']
 ): Wordable => ({ items, joinedBy });
 
-/** "Ana, Ben and Cem", or "Ana, Ben and 12 more" */
+/** "Ana, Ben and Cem", or "Ana, Ben and 12 more". `items` may be the first of `count`. */
 export function firstFew(
   items: readonly Wordable[],
   most = 10,

@@ -25,7 +25,7 @@ export async function nameTrips(
   const { timezone } = await db.findOneByOrFail(OrganisationEntity, {
     id: orgId,
   });
-  const [trips, count] = await db.findAndCount(TripEntity, {
+  const trips = await db.find(TripEntity, {
     where: { orgId, id: Any(ids) },
     order: { departAt: 'ASC', routeName: 'ASC' },
     take: MAX_TRIPS_NAMED,
@@ -37,19 +37,20 @@ export async function nameTrips(
       time: localTime(departAt, timezone),
     })
   );
-  return firstFew(names, MAX_TRIPS_NAMED, count);
+  return firstFew(names, MAX_TRIPS_NAMED, new Set(ids).size);
 }
 
 export async function nameRiders(
   { db }: Context,
   seats: readonly { riderId: string }[]
 ): Promise<Wordable> {
-  const [riders, count] = await db.findAndCount(UserEntity, {
+  const ids = [...new Set(seats.map(({ riderId }) => riderId))];
+  const riders = await db.find(UserEntity, {
     select: { id: true, fullName: true },
-    where: { id: Any(seats.map(({ riderId }) => riderId)) },
+    where: { id: Any(ids) },
     order: { fullName: 'ASC' },
     take: MAX_RIDERS_NAMED,
   });
   const names = riders.map(({ fullName }) => fullName);
-  return firstFew(names, MAX_RIDERS_NAMED, count);
+  return firstFew(names, MAX_RIDERS_NAMED, ids.length);
 }

@@ -3,13 +3,15 @@
 import { idSchema } from '@shiftline/shared/contracts/fields';
 import { z } from 'zod';
 import { statement } from '../../db/statement';
+import { isSignedIn } from '../activeSession.sql';
 
 /** A seat is a rider's shift date and direction. A move touches two trips. */
 const GIVEN = `
   SELECT given.index, given."riderId", given."receivedAt", trip.*,
     coalesce(given."tripId", trip."tripId") AS "toTripId",
-    concat_ws(' ', given."riderId", trip."shiftDate", trip.direction) AS seat
-  FROM json_to_recordset($calls) AS given(index int, "riderId" uuid,
+    concat_ws(' ', given."riderId", trip."shiftDate", trip.direction) AS seat,
+    (${isSignedIn('given."riderId"', 'given.role', 'given."signInId"')}) IS TRUE AS "isSignedIn"
+  FROM json_to_recordset($calls) AS given(index int, "riderId" uuid, role text, "signInId" uuid,
     "tripId" uuid, "bookingId" uuid, "receivedAt" timestamptz)
   CROSS JOIN LATERAL (
     SELECT id AS "tripId", "shiftDate", direction FROM trips WHERE "orgId" = $orgId AND id = CASE
@@ -39,6 +41,7 @@ const openRound = (name: string, onLock: '' | 'SKIP LOCKED') =>
       seat: z.string(),
       /** The locked trip or rider. */
       waitsFor: idSchema.nullable(),
+      isSignedIn: z.boolean(),
     }),
     text: `
     WITH given AS MATERIALIZED (${GIVEN}), skipped AS MATERIALIZED (
@@ -55,19 +58,20 @@ const openRound = (name: string, onLock: '' | 'SKIP LOCKED') =>
     ), latest AS (
       INSERT INTO seat_calls AS stored ("riderId", "shiftDate", direction, "receivedAt")
       SELECT "riderId", "shiftDate", direction, max("receivedAt") FROM judged
-      WHERE "waitsFor" IS NULL GROUP BY 1, 2, 3 ORDER BY 1, 2, 3
+      WHERE "waitsFor" IS NULL AND "isSignedIn" GROUP BY 1, 2, 3 ORDER BY 1, 2, 3
       ON CONFLICT ("riderId", "shiftDate", direction)
       DO UPDATE SET "receivedAt" = excluded."receivedAt"
       WHERE stored."receivedAt" <= excluded."receivedAt"
       RETURNING "riderId", "shiftDate", direction
     )
-    SELECT index, seat, "waitsFor" FROM judged
-    WHERE ("riderId", "shiftDate", direction) NOT IN (SELECT * FROM latest)`,
+    SELECT index, seat, "waitsFor", "isSignedIn" FROM judged
+    WHERE NOT "isSignedIn" OR ("riderId", "shiftDate", direction) NOT IN (SELECT * FROM latest)`,
   });
 
 /**
  * Each locks the riders and then their trips, and notes when each call arrived.
- * It returns the calls that must wait, and those that a later one has overtaken.
+ * It returns the calls that must wait, those that a later one has overtaken, and
+ * those whose sign-in has ended.
  */
 export const openRoundOrSkip = openRound('open-round-or-skip', 'SKIP LOCKED');
 export const openRoundOrWait = openRound('open-round-or-wait', '');

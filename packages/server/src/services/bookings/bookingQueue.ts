@@ -10,7 +10,7 @@ import pLimit from 'p-limit';
 import { LessThan } from 'typeorm';
 import { SeatCallEntity } from '../../db/entities/SeatCall';
 import { memoize } from '../../lib/collections';
-import { Refusal, unavailable } from '../../lib/refusal';
+import { Refusal, unauthorised, unavailable } from '../../lib/refusal';
 import {
   inTransaction,
   type Caller,
@@ -46,7 +46,7 @@ export interface SeatChangeKind<Input extends SeatInput = SeatInput> {
 interface Waiting {
   kind: SeatChangeKind;
   input: SeatInput;
-  riderId: string;
+  rider: Caller;
   call: PhoneCall;
   resolve(booking: Booking): void;
   reject(error: unknown): void;
@@ -66,14 +66,14 @@ function takeRound(queue: Waiting[]): Waiting[] {
   const round: Waiting[] = [];
   const mustWait = new Set<string>();
   for (const waiting of queue.splice(0)) {
-    const { kind, riderId, input } = waiting;
+    const { kind, rider, input } = waiting;
     const joins =
       kind === (round[0] ?? waiting).kind &&
       round.length < MAX_ROUND_SIZE &&
-      !mustWait.has(riderId);
+      !mustWait.has(rider.id);
     (joins ? round : queue).push(waiting);
     // A change to a booking starts from what the one before has left.
-    if (!joins || input.bookingId) mustWait.add(riderId);
+    if (!joins || input.bookingId) mustWait.add(rider.id);
   }
   return round;
 }
@@ -103,9 +103,11 @@ async function runRound(
 
   const isAbandoned = () => round.some(({ call }) => call.isAbandoned());
   const calls = round.map(
-    ({ input: { tripId, bookingId }, riderId, call }, index) => ({
+    ({ input: { tripId, bookingId }, rider, call }, index) => ({
       index,
-      riderId,
+      riderId: rider.id,
+      role: rider.role,
+      signInId: rider.signInId,
       tripId,
       bookingId,
       receivedAt: call.receivedAt,
@@ -118,6 +120,10 @@ async function runRound(
     const changes: SeatChange<SeatInput>[] = [];
     for (const [index, one] of round.entries()) {
       const hindrance = hindered.find(other => other.index === index);
+      if (hindrance?.isSignedIn === false) {
+        one.reject(unauthorised('signed_out'));
+        continue;
+      }
       if (hindrance?.waitsFor) {
         const { seat, waitsFor } = hindrance;
         blocked.push({ ...one, seat, waitsFor });
@@ -125,7 +131,7 @@ async function runRound(
       }
       going.push(one);
       changes.push({
-        riderId: one.riderId,
+        riderId: one.rider.id,
         arrivedAt: one.call.arrivedAt,
         isSuperseded: hindrance !== undefined,
         ...one.input,
@@ -211,18 +217,18 @@ const queuesOf = memoize((_pool: Context['db']) =>
 
 export function queueSeatChange<Input extends SeatInput>(
   ctx: Context,
-  { id: riderId, orgId }: Caller,
+  rider: Caller,
   kind: SeatChangeKind<Input>,
   input: Input
 ): Promise<Booking> {
-  const join = queuesOf(ctx.db)(orgId);
+  const join = queuesOf(ctx.db)(rider.orgId);
   const call = ctx.call ?? {
     arrivedAt: ctx.clock.now(),
     receivedAt: new Date(),
     isAbandoned: () => false,
   };
   return new Promise((resolve, reject) => {
-    void join(ctx, { kind, input, riderId, call, resolve, reject });
+    void join(ctx, { kind, input, rider, call, resolve, reject });
   });
 }
 

@@ -1,10 +1,13 @@
 // Gives locked trips a new time, shift date, driver or bus.
 
 import { firstFew } from '@shiftline/shared/words/phrase';
-import { Any } from 'typeorm';
-import { TRIP_TERMS, TripEntity, type TripTerm } from '../../db/entities/Trip';
+import {
+  TRIP_TERMS,
+  type TripEntity,
+  type TripTerm,
+} from '../../db/entities/Trip';
 import { violates } from '../../db/errors';
-import { addToGroup, byId } from '../../lib/collections';
+import { byId } from '../../lib/collections';
 import { conflict } from '../../lib/refusal';
 import { nameTrips } from '../activity/names';
 import { retimeTrips } from '../bookings/retimeTrips';
@@ -28,8 +31,12 @@ export interface TripRevision {
 
 const termsOf = (revisions: readonly TripRevision[]): string =>
   JSON.stringify(
-    revisions.map(({ trip, next }) => ({ ...next, id: trip.id })),
-    ['id', ...TRIP_TERMS]
+    revisions.map(({ trip: { id, pinned }, next }) => ({
+      ...next,
+      id,
+      pinned,
+    })),
+    ['id', 'pinned', ...TRIP_TERMS]
   );
 
 export const termsChanged = (before: TripTerms, after: TripTerms) =>
@@ -138,22 +145,16 @@ export async function reviseTrips(
 }
 
 /** From now on their timetable leaves alone each field that this changes. */
-export async function reviseByHand(
+export const reviseByHand = (
   tx: Tx,
   tenant: Tenant,
   revisions: readonly TripRevision[]
-) {
-  const changing = revisions.filter(changesAnything);
-  const byPins = new Map<string, string[]>();
-  for (const { trip, next } of changing) {
-    const pins = new Set([...trip.pinned, ...termsChanged(trip, next)]);
-    addToGroup(byPins, JSON.stringify([...pins]), trip.id);
-  }
-  for (const [pins, ids] of byPins)
-    await tx.db.update(
-      TripEntity,
-      { id: Any(ids) },
-      { pinned: JSON.parse(pins) }
-    );
-  return reviseTrips(tx, tenant, changing);
-}
+) =>
+  reviseTrips(
+    tx,
+    tenant,
+    revisions.filter(changesAnything).map(({ trip, next }) => {
+      const pins = new Set([...trip.pinned, ...termsChanged(trip, next)]);
+      return { trip: { ...trip, pinned: [...pins] }, next };
+    })
+  );

@@ -30,14 +30,14 @@ export const insertTripDrafts = statement({
     RETURNING id, "driverId"`,
 });
 
-const NEXT_TERMS = `json_to_recordset($terms) AS next(id uuid,
+const NEXT_TERMS = `json_to_recordset($terms) AS next(id uuid, pinned text[],
   "departAt" timestamptz, "shiftDate" date, "driverId" uuid, "vehicleId" uuid)`;
 
 export const updateTripTerms = statement({
   params: ['terms', 'now'],
   text: `
     UPDATE trips t SET "departAt" = next."departAt", "shiftDate" = next."shiftDate",
-      "driverId" = next."driverId", "vehicleId" = vehicle.id,
+      "driverId" = next."driverId", "vehicleId" = vehicle.id, pinned = next.pinned,
       plate = vehicle.plate, capacity = vehicle.capacity, operator = vehicle.operator,
       "routeName" = (SELECT name FROM routes WHERE id = t."routeId"),
       "qrVersion" = "qrVersion" + (t."driverId" <> next."driverId")::int,
@@ -75,16 +75,18 @@ export const selectDoubleBooked = statement({
   params: ['terms'],
   row: clashSchema,
   text: `
-    WITH revised AS (SELECT * FROM ${NEXT_TERMS})
+    WITH revised AS MATERIALIZED (
+      SELECT next.* FROM ${NEXT_TERMS}
+      JOIN trips t ON t.id = next.id AND t."shiftDate" <> next."shiftDate"
+    )
     SELECT b."tripId", b.id AS "bookingId", rider."fullName"
     FROM revised
-    JOIN bookings b ON b."tripId" = revised.id AND b."shiftDate" <> revised."shiftDate"
+    JOIN bookings b ON b."tripId" = revised.id
     JOIN bookings other ON other."riderId" = b."riderId"
       AND other."shiftDate" = revised."shiftDate" AND other.direction = b.direction
     JOIN users rider ON rider.id = b."riderId"
     WHERE ${isActiveSql('b')} AND ${isActiveSql('other')}
-      AND NOT EXISTS (SELECT FROM revised leaving
-        WHERE leaving.id = other."tripId" AND leaving."shiftDate" <> other."shiftDate")
+      AND other."tripId" NOT IN (SELECT id FROM revised)
     ORDER BY rider."fullName"`,
 });
 
