@@ -33,7 +33,7 @@ import { sweepEach } from '../sweep';
 import { horizonOf } from '../shifts/calendar';
 import { recordActivity } from '../activity/recordActivity';
 import { applyRoster, changesAnything, splitRoster } from './applyRoster';
-import { planRosterByLine, type RosterInput } from './planRoster';
+import { planRosterByLine, ROSTER_ORDER, type RosterInput } from './planRoster';
 import { startRosterNotices } from './rosterNotices';
 
 /** Each field that is given narrows the days. */
@@ -76,8 +76,7 @@ export const replanRoster: BulkTask<Scope> = {
     const days = await (
       await selectDays(ctx, job, job.input)
     )
-      // Whoever was rostered first gets the last seat.
-      .orderBy('"setAt", "fullName", "staffNumber", email, date')
+      .orderBy(ROSTER_ORDER)
       .getRawMany<RosterInput>();
     const changing: RosterInput[] = [];
     for await (const line of planRosterByLine(ctx, job, days, options))

@@ -42,6 +42,9 @@ export interface PlanOptions {
   supposing?: Supposition;
 }
 
+/** Over stored days and their riders: whoever was rostered first gets the last seat. */
+export const ROSTER_ORDER = '"setAt", "fullName", "staffNumber", email, date';
+
 const PEOPLE_PER_READ = 250;
 
 function rangeOf(days: readonly RosterInput[]): DateRange {

@@ -11,6 +11,7 @@ import { isTripPast } from '@shiftline/shared/rules/trips';
 import { Any, In } from 'typeorm';
 import { BookingEntity } from '../../db/entities/Booking';
 import { RosterDayEntity } from '../../db/entities/RosterDay';
+import { UserEntity } from '../../db/entities/User';
 import { TripEntity } from '../../db/entities/Trip';
 import { byId, idsOf } from '../../lib/collections';
 import { notFound } from '../../lib/refusal';
@@ -21,6 +22,7 @@ import {
   type SeatFate,
 } from '../notifications/review';
 import { foreseeRebookings, type LostSeat } from '../roster/foreseeSeats';
+import { ROSTER_ORDER } from '../roster/planRoster';
 import { readOpenWaits } from '../waitlist/readWaits';
 import { checkCancellation } from './cancelTrips';
 
@@ -30,6 +32,7 @@ export type TripFate = Fate & { id: string; departAt: Time };
 const readSeats = ({ db }: Context, tripIds: string[]) =>
   db
     .createQueryBuilder(BookingEntity, 'seat')
+    .innerJoin(UserEntity, 'rider', 'rider.id = seat.riderId')
     .leftJoin(
       RosterDayEntity,
       'rostered',
@@ -37,8 +40,7 @@ const readSeats = ({ db }: Context, tripIds: string[]) =>
     )
     .select('"seat".id, "riderId", "tripId", direction, "rosterDate"')
     .where({ tripId: Any(tripIds), status: In(ACTIVE_STATUSES) })
-    .orderBy('"setAt"')
-    .addOrderBy('"riderId"')
+    .orderBy(ROSTER_ORDER)
     .getRawMany<LostSeat>();
 
 /** A seat shares the fate of its trip, unless an admin or the roster moves it. */

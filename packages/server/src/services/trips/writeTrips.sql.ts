@@ -62,7 +62,7 @@ export const selectSeatless = statement({
     SELECT "tripId", "bookingId", "fullName" FROM (
       SELECT b."tripId", b.id AS "bookingId", rider."fullName", vehicle.capacity,
         row_number() OVER (PARTITION BY b."tripId"
-          ORDER BY b.status = 'booked', b."createdAt", b.id) AS seat
+          ORDER BY b.status = 'booked', b."createdAt", "fullName", "staffNumber", email) AS seat
       FROM ${NEXT_TERMS}
       JOIN vehicles vehicle ON vehicle.id = next."vehicleId"
       JOIN trips t ON t.id = next.id AND t."seatsTaken" > vehicle.capacity
