@@ -1,21 +1,14 @@
 // A user's own notifications: listing, acknowledging and reading them.
 
-import type { NotificationRecord } from '@shiftline/shared/contracts/notices';
-import {
-  INBOX_PAGE_SIZE,
-  type InboxQuery,
-} from '@shiftline/shared/contracts/notifications';
+import type { InboxQuery } from '@shiftline/shared/contracts/notifications';
 import { daysBefore } from '@shiftline/shared/rules/time';
-import type { Language } from '@shiftline/shared/words/languages';
 import { describeNotice } from '@shiftline/shared/words/noticeText';
 import { word } from '@shiftline/shared/words/word';
-import { Any, IsNull, LessThan, MoreThan, Not, Or } from 'typeorm';
+import { Any, IsNull, LessThan, Not, Or } from 'typeorm';
 import { NotificationEntity } from '../../db/entities/Notification';
-import { OrganisationEntity } from '../../db/entities/Organisation';
 import { UserEntity } from '../../db/entities/User';
 import type { Caller, Context } from '../context';
-import { READERS_LANGUAGE } from '../organisations/language.sql';
-import { selectAnyUnseen, selectUnreadCount } from './notifications.sql';
+import { selectInboxPage, selectUnreadCount } from './notifications.sql';
 
 const KEPT_DAYS = 180;
 const SEEN = { acknowledged: true, mailDueAt: null };
@@ -25,29 +18,13 @@ export async function listNotifications(
   { id: userId, orgId }: Caller,
   { before, only }: InboxQuery
 ) {
-  const since = daysBefore(ctx.clock.now(), 1);
-  if (only && (await selectAnyUnseen(ctx.db, { userId, since })).length === 0)
-    return [];
-  const page = ctx.db
-    .createQueryBuilder(NotificationEntity, 'notice')
-    .innerJoin(OrganisationEntity, 'org', 'org.id = notice.orgId')
-    .innerJoin(UserEntity, 'person', 'person.id = notice.userId')
-    .select('"notice".id, kind, payload, "sentAt", read, timezone')
-    .addSelect(READERS_LANGUAGE, 'language')
-    .where({ orgId, userId })
-    .orderBy('"sentAt"', 'DESC')
-    .addOrderBy('seq', 'DESC')
-    .limit(INBOX_PAGE_SIZE);
-  if (only) page.andWhere({ acknowledged: false, sentAt: MoreThan(since) });
-  if (before)
-    page.andWhere(
-      `("sentAt", seq) < (SELECT "sentAt", seq FROM notifications
-        WHERE id = :before AND "userId" = :userId)`,
-      { before, userId }
-    );
-  const rows = await page.getRawMany<
-    NotificationRecord & { timezone: string; language: Language }
-  >();
+  const rows = await selectInboxPage(ctx.db, {
+    orgId,
+    userId,
+    before,
+    since: only ? daysBefore(ctx.clock.now(), 1) : '-infinity',
+    withAcknowledged: !only,
+  });
   return rows.map(({ timezone, language, ...record }) => ({
     ...record,
     ...describeNotice(record, timezone, text => word(text, language)),

@@ -2,9 +2,14 @@
 
 import { idSchema } from '@shiftline/shared/contracts/fields';
 import { noticeSchema } from '@shiftline/shared/contracts/notices';
-import { MAX_UNREAD_COUNT } from '@shiftline/shared/contracts/notifications';
+import {
+  INBOX_PAGE_SIZE,
+  MAX_UNREAD_COUNT,
+} from '@shiftline/shared/contracts/notifications';
+import { LANGUAGE_CODES } from '@shiftline/shared/words/languages';
 import { z } from 'zod';
 import { statement } from '../../db/statement';
+import { READERS_LANGUAGE } from '../organisations/language.sql';
 
 /** A write over a set: an import or an announcement notifies thousands. */
 export const insertNotifications = statement({
@@ -26,12 +31,33 @@ export const selectUnreadCount = statement({
     LIMIT ${MAX_UNREAD_COUNT}) unread`,
 });
 
-/** Prepared: every app asks on reconnecting, and few have missed one. */
-export const selectAnyUnseen = statement({
-  name: 'any-unseen',
-  params: ['userId', 'since'],
-  text: `SELECT FROM notifications
-    WHERE "userId" = $userId AND "sentAt" > $since AND NOT acknowledged LIMIT 1`,
+/**
+ * Prepared: every app asks on reconnecting and on each notice. `since` is compared
+ * as a row, or the plan may go by the age index through everyone's new notices.
+ */
+export const selectInboxPage = statement({
+  name: 'inbox-page',
+  params: ['orgId', 'userId', 'since', 'before', 'withAcknowledged'],
+  row: noticeSchema.and(
+    z.object({
+      id: idSchema,
+      sentAt: z.date(),
+      read: z.boolean(),
+      timezone: z.string(),
+      language: z.enum(LANGUAGE_CODES),
+    })
+  ),
+  text: `SELECT notice.id, kind, payload, "sentAt", read, timezone,
+      ${READERS_LANGUAGE} AS language
+    FROM notifications notice
+    JOIN organisations org ON org.id = notice."orgId"
+    JOIN users person ON person.id = "userId"
+    WHERE org.id = $orgId AND "userId" = $userId
+      AND ("userId", "sentAt") > ($userId, $since)
+      AND ($withAcknowledged OR NOT acknowledged)
+      AND ($before::uuid IS NULL OR ("sentAt", seq) < (
+        SELECT "sentAt", seq FROM notifications WHERE id = $before AND "userId" = $userId))
+    ORDER BY "sentAt" DESC, seq DESC LIMIT ${INBOX_PAGE_SIZE}`,
 });
 
 const dueNoticeSchema = noticeSchema.and(

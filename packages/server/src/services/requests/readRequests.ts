@@ -11,6 +11,7 @@ import { isoText } from '../../db/statement';
 import { byId } from '../../lib/collections';
 import { found } from '../../lib/refusal';
 import type { Caller, Context, Tenant } from '../context';
+import { selectAnyRequest } from './requests.sql';
 
 export const OWN_LIST_LENGTH = 50;
 
@@ -123,8 +124,7 @@ export async function readOpenRequests(
 
 export async function listOwnRequests(ctx: Context, caller: Caller) {
   const own = { orgId: caller.orgId, riderId: caller.id };
-  // Every rider's Home asks, most have none, and the joins are slow to plan.
-  if (!(await ctx.db.existsBy(ExtraRequestEntity, own))) return [];
+  if ((await selectAnyRequest(ctx.db, caller)).length === 0) return [];
   return readRequests(
     selectRequests(ctx, caller)
       .andWhere(own)

@@ -40,6 +40,13 @@ export const updateApproversNotices = statement({
     RETURNING "userId"`,
 });
 
+/** Prepared: every rider's Home asks, most have none, and the list's joins are slow to plan. */
+export const selectAnyRequest = statement({
+  name: 'any-request',
+  params: ['id'],
+  text: 'SELECT FROM extra_requests WHERE "riderId" = $id LIMIT 1',
+});
+
 const tripOfJourneySchema = z.object({
   /** The journey's place in the list. */
   index: z.number(),
