@@ -89,7 +89,7 @@ test('Home doubts its seat until a lost switch has been looked into', async () =
   const phone = threeShiftPhone({ days: [18] });
   phone.site.addBooking(phone.busesOf(18, 'Early')[0]);
   await openTrips(phone);
-  phone.server.network = 'lossy';
+  phone.server.loseNextReply(bookingsApi.change, { andSignal: true });
   await tap(/^Switch to 13:00/);
   await shows(/couldn’t be confirmed/);
   await openTab('Home');

@@ -18,6 +18,9 @@ import type { TripHome } from './useTripHome';
 
 type Outcome = 'booked' | 'both' | 'switched' | 'switchedBoth' | 'moved';
 
+/** A seat before and after a switch. */
+type Switch = [before: Booking, after: Booking];
+
 /** Each action resolves to whether the rider now has the seat. */
 export function useBookingActions() {
   const { t } = useTranslation();
@@ -37,8 +40,10 @@ export function useBookingActions() {
     explain = errorText
   ) =>
     mutateAsync(input).catch((error: unknown) => {
+      // `explain` would name a seat that the rider no longer has.
+      const describe = hasCode(error, 'superseded') ? errorText : explain;
       if (!(error instanceof UnconfirmedError))
-        toast({ tone: 'bad', message: explain(error) });
+        toast({ tone: 'bad', message: describe(error) });
       return null;
     });
   const tryNew = (seat: SeatChoice, explain?: typeof errorText) =>
@@ -87,12 +92,12 @@ export function useBookingActions() {
     return booking !== null;
   }
 
-  async function undo(seats: Booking[]) {
-    for (const seat of seats)
+  async function undo(switches: Switch[]) {
+    for (const [seat, held] of switches)
       if (
         !(await tryBooking(
           {
-            held: seat,
+            held,
             seat: askedSeat(seat),
             describe: textOf('switched'),
           },
@@ -104,8 +109,8 @@ export function useBookingActions() {
         ))
       )
         return;
-    const [first, second] = seats;
-    if (first) showSuccess(second ? 'switchedBoth' : 'switched', first);
+    const [first, second] = switches;
+    if (first) showSuccess(second ? 'switchedBoth' : 'switched', first[0]);
   }
 
   /** Offers to switch the day's other seat too, then says how the day stands. */
@@ -114,12 +119,13 @@ export function useBookingActions() {
     held: Booking,
     booking: Booking
   ) {
-    const undoOf = (...seats: Booking[]): Action | undefined =>
-      seats.every(seat => canReturnTo(seat, readWeek()))
-        ? { label: t('booking.done.undo'), onPress: () => void undo(seats) }
+    const made: Switch = [held, booking];
+    const undoOf = (...switches: Switch[]): Action | undefined =>
+      switches.every(([seat]) => canReturnTo(seat, readWeek()))
+        ? { label: t('booking.done.undo'), onPress: () => void undo(switches) }
         : undefined;
     const other = otherLegOf(week, held, booking);
-    if (!other) return showSuccess('switched', booking, undoOf(held));
+    if (!other) return showSuccess('switched', booking, undoOf(made));
 
     const { seat, trip, stillFits } = other;
     const { direction } = seat;
@@ -148,13 +154,14 @@ export function useBookingActions() {
         error =>
           t('booking.otherLeg.failed', { ...values, reason: errorText(error) })
       );
-      if (moved) showSuccess('switchedBoth', booking, undoOf(held, seat));
-    } else if (stillFits) showSuccess('switched', booking, undoOf(held));
+      if (moved)
+        showSuccess('switchedBoth', booking, undoOf(made, [seat, moved]));
+    } else if (stillFits) showSuccess('switched', booking, undoOf(made));
     else
       toast({
         tone: 'warning',
         message: t(`booking.otherLeg.misfit.${direction}`, values),
-        action: undoOf(held),
+        action: undoOf(made),
       });
   }
 

@@ -4,6 +4,7 @@ import type { Booking } from '@shiftline/shared/contracts/bookings';
 import type { TripProgress } from '@shiftline/shared/contracts/tracking';
 import { isActive } from '@shiftline/shared/rules/bookings';
 import {
+  reportedDelayOf,
   rideStatusOf,
   type RidePhase,
   type RideStatus,
@@ -50,6 +51,8 @@ export interface Ride extends RideStatus {
   label: string | null;
   tone: Tone;
   trouble: Trouble | null;
+  /** The driver expects to be later than the times shown. */
+  mayBeLater: boolean;
   /** The bus has broken down, or its trip was cut short. */
   hasStopped: boolean;
   /** The rider may take another bus, whatever the cut-offs. */
@@ -66,10 +69,15 @@ const canBeRunning = (booking: Booking, now: number) =>
   (booking.tripStatus === 'started' ||
     hasReached(now, startOpensAt(booking.departAt)));
 
-function textKeyOf(booking: Booking, { phase, estimate }: RideStatus) {
+function textKeyOf(
+  booking: Booking,
+  { phase, estimate }: RideStatus,
+  mayBeLater: boolean
+) {
   if (booking.status === 'cancelled' && booking.tripStatus !== 'cancelled')
     return 'released';
   if (phase === 'live' && !estimate) return 'on_its_way';
+  if (phase === 'live' && mayBeLater) return 'earliest';
   return phase === 'on_board' && estimate?.minutes ? 'riding' : phase;
 }
 
@@ -83,20 +91,27 @@ const UNDER_WAY: RidePhase[] = [
 ];
 
 /** Until it is there, a relief bus is the news, also for those on board. */
-function reliefKeyOf({ phase, estimate }: RideStatus, progress?: TripProgress) {
+function reliefKeyOf(
+  { phase, estimate }: RideStatus,
+  mayBeLater: boolean,
+  progress?: TripProgress
+) {
   if (!progress?.relief || !UNDER_WAY.includes(phase)) return null;
   if (progress.relief === 'awaited') return 'relief_awaited';
-  return phase === 'live' && estimate ? 'relief_due' : 'relief_on_its_way';
+  return phase === 'live' && estimate && !mayBeLater
+    ? 'relief_due'
+    : 'relief_on_its_way';
 }
 
 function troubleOf(
   booking: Booking,
-  { phase, problem, lateToStartMin: minutes }: RideStatus,
+  status: RideStatus,
   progress: TripProgress | undefined,
   t: TFunction,
   format: Format,
   isOffline: boolean
 ): Trouble | null {
+  const { phase, problem, lateToStartMin: minutes } = status;
   if (phase === 'cut_short') {
     const where = booking.status === 'attended' ? 'onBoard' : 'waiting';
     const detail = t(`trouble.cutShort.${where}`, {
@@ -138,9 +153,10 @@ function troubleOf(
     };
   return {
     tone: 'warning',
-    title: problem.minutes
-      ? t('trouble.delayedBy', { minutes: problem.minutes })
-      : t('trouble.delayed'),
+    title:
+      problem.minutes && reportedDelayOf(status) !== 'exceeded'
+        ? t('trouble.delayedBy', { minutes: problem.minutes })
+        : t('trouble.delayed'),
     detail:
       minutes === null
         ? detail
@@ -166,8 +182,9 @@ export function useRideStatus(booking: Booking | undefined): Ride | null {
   const hasArrived = status.phase === 'arrived';
   // A rider who never checked in keeps the "Passed your stop" advice.
   if (hasArrived && booking.status !== 'attended') status.phase = 'passed';
-  const reliefKey = reliefKeyOf(status, progress);
-  const textKey = reliefKey ?? textKeyOf(booking, status);
+  const mayBeLater = reportedDelayOf(status) === 'ahead';
+  const reliefKey = reliefKeyOf(status, mayBeLater, progress);
+  const textKey = reliefKey ?? textKeyOf(booking, status, mayBeLater);
   const values = {
     minutes: status.estimate?.minutes ?? 0,
     time: status.lastSeenAt ? format.time(status.lastSeenAt) : '',
@@ -177,6 +194,7 @@ export function useRideStatus(booking: Booking | undefined): Ride | null {
     ...status,
     progress,
     trouble,
+    mayBeLater,
     headline: t(`ride.headline.${textKey}`, values),
     label:
       textKey === 'before_start'

@@ -25,11 +25,36 @@ test('a delay leads both screens before the start, beside the usual sentence', a
 
   Object.assign(trip, STARTED);
   await moveBus(trip);
-  await shows('Arriving in 23 min');
+  await shows('Arriving in 23 min at the earliest');
+  await shows('05:18 to about 05:38 at Market Square');
+  await shows('from 05:18');
   lacks(/On time/);
   await moveBus(trip, { reached: 3, standing: true });
   await screen.findByRole('heading', { name: 'Your bus is here' });
   lacks(/Delayed/);
+});
+
+test('a reported delay and the estimate never contradict each other', async () => {
+  const { open, trip, moveBus } = riderPhone('05:10', {
+    ...STARTED,
+    ...DELAYED,
+  });
+  await open();
+  await moveBus(trip, { lateMin: 6 });
+  await shows('14 min or more');
+  await tap('Track bus');
+  await shows('05:24 to about 05:38 at Market Square');
+  lacks(/6 min late/);
+
+  await moveBus(trip, { lateMin: 19 });
+  await shows('Delayed about 20 min');
+  await shows('Arriving in 27 min');
+  await shows('05:37');
+
+  await moveBus(trip, { lateMin: 35 });
+  await shows('Your bus is delayed');
+  await shows('35 min late');
+  lacks(/about 20/);
 });
 
 test('a bus that hasn’t left says so from 2 minutes, and can be left from 10', async () => {

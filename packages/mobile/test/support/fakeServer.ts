@@ -40,7 +40,8 @@ export function createFakeServer() {
   const handlers = new Map<Endpoint, (input: never) => unknown>();
   const calls: { endpoint: Endpoint; input: unknown }[] = [];
 
-  let losing: { endpoint: Endpoint; atCall: number } | undefined;
+  let losing:
+    { endpoint: Endpoint; atCall: number; andSignal: boolean } | undefined;
 
   const server = {
     /** A newer server's replies needn't fit today's contracts. */
@@ -65,9 +66,10 @@ export function createFakeServer() {
         .map(({ input }) => input as Input<E>),
 
     /** Does the work of one coming call to a route, and loses its reply. */
-    loseNextReply(endpoint: Endpoint, { after = 0 } = {}) {
+    loseNextReply(endpoint: Endpoint, { after = 0, andSignal = false } = {}) {
       losing = {
         endpoint,
+        andSignal,
         atCall: server.callsTo(endpoint).length + after + 1,
       };
     },
@@ -133,6 +135,7 @@ export function createFakeServer() {
     const { status, data } = await replyTo(config);
     const isLost =
       losing && server.callsTo(losing.endpoint).length === losing.atCall;
+    if (isLost && losing?.andSignal) server.network = 'offline';
     if (isLost) losing = undefined;
     if (isLost || network === 'lossy') throw new AxiosError('Network Error');
 

@@ -3,7 +3,7 @@
 import type { Booking } from '../contracts/bookings';
 import type { Organisation } from '../contracts/me';
 import type { Trip } from '../contracts/trips';
-import { isActive, wasCutShort, wasTakenAway } from './bookings';
+import { isActive, isChoice, wasCutShort, wasTakenAway } from './bookings';
 import { canStillPickUp, isStranded, pickupOn } from './stranded';
 import { millis, type Time } from './time';
 import {
@@ -52,6 +52,15 @@ export function followSeat(
     seats.find(({ status }) => status !== 'cancelled') ??
     (first && (seatInShift(first, bookings) ?? first))
   );
+}
+
+/** The seat that has taken the place of one read earlier, if any has. */
+export function changedSince(
+  shown: Booking,
+  bookings: readonly Booking[]
+): Booking | undefined {
+  const seat = seatInShift(shown, bookings);
+  return seat?.id === shown.id && isChoice(seat, shown) ? undefined : seat;
 }
 
 const isReplaced = (seat: Booking, bookings: readonly Booking[]) =>

@@ -17,6 +17,8 @@ import { isBrokenDown, minutesLateToStart } from './stranded';
 import type { Time } from './time';
 
 const ALERT_WITHIN_MIN = 5;
+/** How far a bus may be from its driver's "about 20 min late". */
+const DELAY_HOLDS_WITHIN_MIN = 3;
 
 export type RidePhase =
   | 'before_start'
@@ -167,6 +169,26 @@ function approachPhase(
 ): RidePhase {
   if (pickup?.arrivedAt) return 'at_stop';
   return estimate?.minutes === 0 ? 'arriving' : 'live';
+}
+
+/**
+ * A driver knows of a delay before the bus's position shows it. While it is
+ * `ahead`, the estimate is only the earliest that the bus can come.
+ */
+export function reportedDelayOf({
+  problem,
+  estimate,
+  lateToStartMin,
+}: RideStatus): 'ahead' | 'met' | 'exceeded' | null {
+  if (problem?.kind !== 'delayed') return null;
+  if (problem.minutes === null) return 'ahead';
+  const seenMin =
+    estimate?.punctuality.kind === 'late'
+      ? estimate.punctuality.minutes
+      : (lateToStartMin ?? 0);
+  if (Math.abs(seenMin - problem.minutes) <= DELAY_HOLDS_WITHIN_MIN)
+    return 'met';
+  return seenMin < problem.minutes ? 'ahead' : 'exceeded';
 }
 
 /** Whether the bus is at most five minutes from the rider's pickup. */

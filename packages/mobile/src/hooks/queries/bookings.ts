@@ -11,11 +11,13 @@ import {
 } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import type { ApiClient } from '@shiftline/shared/client/apiClient';
+import { ApiError } from '@shiftline/shared/client/apiError';
 import {
   bookingsApi,
   type Booking,
   type SeatChoice,
 } from '@shiftline/shared/contracts/bookings';
+import { changedSince } from '@shiftline/shared/rules/bookingOptions';
 import { isActive } from '@shiftline/shared/rules/bookings';
 import { millis, MINUTE_MS } from '@shiftline/shared/rules/time';
 import { useDevice } from '../../context/DeviceContext';
@@ -26,6 +28,7 @@ import { refresh } from '../../services/cacheUpdates';
 import { KEPT_OFFLINE, queryKeys } from '../../services/queryKeys';
 import { findPlaced, placeSeat } from '../../services/seatChanges';
 import { useToday } from '../useClock';
+import { useFormat } from '../useFormat';
 import { useNotificationPrompt } from '../useNotificationPrompt';
 import { useConfirmedCall, type Change } from './confirmedCall';
 
@@ -98,19 +101,44 @@ export function useHasUnconfirmedChange(readAt: number): boolean {
   return changedAt > readAt;
 }
 
+interface ChangeOfSeats<Reply> extends Change<Reply> {
+  /** The seats that it moves or gives up, as the rider saw them. */
+  shown: Booking[];
+}
+
 export function useSeatMutation<Input, Reply>(
-  changeOf: (input: Input) => Change<Reply>,
+  changeOf: (input: Input) => ChangeOfSeats<Reply>,
   bookingsIn: (reply: Reply) => Booking[],
   onDone?: () => void
 ) {
+  const api = useApi();
   const client = useQueryClient();
+  const format = useFormat();
   const { haptics } = useDevice();
   const confirmed = useConfirmedCall();
   const storeBooking = useStoreBooking();
   const askForNotifications = useNotificationPrompt();
 
+  // A seat keeps its id when another phone switches it, and no event says so.
+  async function refuseIfChanged(shown: Booking[]) {
+    if (shown.length === 0) return;
+    const bookings = await readBookings(api);
+    const [changed] = shown.flatMap(seat => changedSince(seat, bookings) ?? []);
+    if (changed)
+      throw new ApiError(409, {
+        code: 'superseded',
+        message: i18n.t('booking.done.outdated', {
+          seat: format.seat(changed),
+        }),
+      });
+  }
+
   return useMutation({
-    mutationFn: (input: Input) => confirmed(changeOf(input)),
+    async mutationFn(input: Input) {
+      const change = changeOf(input);
+      await refuseIfChanged(change.shown);
+      return confirmed(change);
+    },
     onSuccess(reply) {
       const bookings = bookingsIn(reply);
       bookings.forEach(storeBooking);
@@ -138,6 +166,7 @@ export function useBookSeat() {
   const api = useApi();
   return useSeatMutation(
     ({ seat, held, describe }: SeatChange) => ({
+      shown: held ? [held] : [],
       send: () => placeSeat(api, seat, held),
       check: async () => findPlaced(await readBookings(api), seat),
       describe,
@@ -149,11 +178,12 @@ export function useBookSeat() {
 export function useCancelBooking(onDone: () => void) {
   const api = useApi();
   return useSeatMutation(
-    (id: string) => ({
-      send: () => api.call(bookingsApi.cancel, { params: { id } }),
+    (held: Booking) => ({
+      shown: [held],
+      send: () => api.call(bookingsApi.cancel, { params: { id: held.id } }),
       check: async () =>
         (await readBookings(api)).find(
-          booking => booking.id === id && booking.status === 'cancelled'
+          booking => booking.id === held.id && booking.status === 'cancelled'
         ),
       describe: () => i18n.t('booking.cancel.done'),
     }),

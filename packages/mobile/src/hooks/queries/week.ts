@@ -58,6 +58,7 @@ export function useSaveWeek() {
   const api = useApi();
   return useSeatMutation(
     (steps: WeekStep[]) => ({
+      shown: steps.flatMap(step => ('held' in step && step.held) || []),
       send: () => saveWeek(api, steps),
       check: () => checkWeek(api, steps),
       describe: outcomeText,

@@ -110,7 +110,10 @@ function ArrivalBanner({
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const { tripId, plate } = booking;
-  const minutes = ride.phase === 'live' ? ride.estimate?.minutes : undefined;
+  const minutes =
+    ride.phase === 'live' && !ride.mayBeLater
+      ? ride.estimate?.minutes
+      : undefined;
   const title = minutes ? t('ride.alert.title', { minutes }) : ride.headline;
   const lookFor = t('ride.lookFor', { plate: plateText(plate) });
   useScreenReaderAlert(`${title}. ${lookFor}`);

@@ -4,6 +4,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
+import { addMinutes } from '@shiftline/shared/rules/time';
 import { Text } from '../../../components/Text';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTextFlex } from '../../../hooks/useLayout';
@@ -20,15 +21,24 @@ interface Props {
   ride: Ride;
 }
 
-function useDetail({ booking, ride: { phase, estimate } }: Props): string {
+function useDetail({ booking, ride }: Props): string {
   const { t } = useTranslation();
   const format = useFormat();
+  const { phase, estimate, problem } = ride;
   const { checkedInAt, destinationName, stopName, pickupAt, arriveAt } =
     booking;
   const onBoard = booking.status === 'attended';
   const stop = onBoard ? destinationName : stopName;
   const time = format.time(estimate?.at ?? (onBoard ? arriveAt : pickupAt));
 
+  if (estimate && ride.mayBeLater)
+    return problem?.minutes
+      ? t('ride.detail.between', {
+          time,
+          until: format.time(addMinutes(pickupAt, problem.minutes)),
+          stop,
+        })
+      : t('ride.detail.orLater', { time, stop });
   if (estimate) return t('ride.detail.expected', { time, stop });
   if (phase === 'cancelled' || phase === 'passed')
     return t(`ride.detail.${phase}`);
@@ -51,10 +61,7 @@ export function RideHeader({ booking, ride }: Props) {
   const textFlex = useTextFlex(220);
   const { trouble, hasStopped } = ride;
   const heading = trouble?.title ?? ride.headline;
-  // The driver knows of a delay before the estimate does.
-  const measured = ride.estimate?.punctuality;
-  const punctuality =
-    trouble && measured?.kind !== 'late' ? undefined : measured;
+  const punctuality = ride.mayBeLater ? undefined : ride.estimate?.punctuality;
   useScreenReaderAlert(useIsFocused() ? heading : undefined);
 
   return (

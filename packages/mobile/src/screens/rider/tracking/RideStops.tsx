@@ -53,15 +53,17 @@ export function RideStops({ booking, route, ride }: Props) {
     const isLive = ride.lastSeenAt === null;
     const isBusHere = isLive && report?.arrivedAt && !report.passed;
     const busNote = isBusHere ? t('ride.tracking.busHere') : null;
-    const time =
+    const time = format.time(
       (isLive ? report?.estimatedAt : null) ??
-      report?.arrivedAt ??
-      timeAtStop(booking.departAt, stop);
+        report?.arrivedAt ??
+        timeAtStop(booking.departAt, stop)
+    );
+    const isEarliest = ride.mayBeLater && !report?.arrivedAt && !report?.passed;
     return {
       id: stop.id,
       name: stop.name,
       note: (stop.id === targetId && targetNote) || busNote,
-      value: format.time(time),
+      value: isEarliest ? t('ride.tracking.earliest', { time }) : time,
       passed: report?.passed,
       highlighted: stop.id === targetId,
     };

@@ -133,6 +133,8 @@ export const booking: AppWords['booking'] = {
     both: 'Hin und zurück gebucht. {{seat}}',
     onlyOut: 'Die Hinfahrt ist gebucht, die Heimfahrt nicht: {{reason}}',
     seatKept: 'Ausgebucht. Sie behalten Ihren Platz um {{time}}.',
+    outdated:
+      'Nicht ausgeführt, weil sich Ihre Buchung geändert hat. Jetzt gilt: {{seat}}',
     addHome: '+ Heimfahrt {{time}}',
     undo: 'Rückgängig',
     notUndone:

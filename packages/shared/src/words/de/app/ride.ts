@@ -7,6 +7,7 @@ export const ride: AppWords['ride'] = {
     before_start: 'Live-Position ab Abfahrt des Busses',
     locating: 'Die Fahrt hat begonnen',
     live: 'Kommt in {{minutes}}\u00A0Min.',
+    earliest: 'Kommt frühestens in {{minutes}}\u00A0Min.',
     on_its_way: 'Ihr Bus ist unterwegs',
     relief_awaited: 'Eine Ablösung übernimmt',
     relief_on_its_way: 'Ein Ersatzbus ist unterwegs',
@@ -27,6 +28,7 @@ export const ride: AppWords['ride'] = {
   pill: {
     locating: 'Gestartet',
     live: 'In {{minutes}} Min.',
+    earliest: 'Frühestens in {{minutes}} Min.',
     on_its_way: 'Unterwegs',
     relief_awaited: 'Ablösung',
     relief_on_its_way: 'Ersatzbus kommt',
@@ -46,6 +48,8 @@ export const ride: AppWords['ride'] = {
   },
   detail: {
     expected: '{{time}}, {{stop}}',
+    between: '{{time}} bis ca. {{until}}, {{stop}}',
+    orLater: '{{time}} oder später, {{stop}}',
     scheduled: 'Einstieg laut Plan um {{time}}',
     scheduledOn: '{{day}} · Einstieg laut Plan um\u00A0{{time}}',
     scheduledArrival: '{{stop}}: laut Plan um {{time}}',
@@ -67,6 +71,7 @@ export const ride: AppWords['ride'] = {
     pickupPin: 'Fußweg zur Haltestelle {{stop}}',
     follow: 'Dem Bus folgen',
     busHere: 'Der Bus ist hier',
+    earliest: 'ab {{time}}',
     getOff: 'Ihr Ausstieg',
     moreStops: '{{count}} weitere Haltestellen',
     requestTrip: 'Fahrt beantragen',

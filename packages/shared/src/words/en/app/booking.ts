@@ -127,6 +127,8 @@ export const booking = {
     both: 'Booked both ways. {{seat}}',
     onlyOut: 'Your trip to work is booked, but not the trip home: {{reason}}',
     seatKept: 'Trip full. You keep your seat on the {{time}}.',
+    outdated:
+      'Nothing was done, because your booking has changed. It is now: {{seat}}',
     addHome: 'Add {{time}} home',
     undo: 'Undo',
     notUndone:

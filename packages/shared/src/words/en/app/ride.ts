@@ -5,6 +5,7 @@ export const ride = {
     before_start: 'Tracking starts when the driver departs',
     locating: 'The trip has started',
     live: 'Arriving in {{minutes}}\u00a0min',
+    earliest: 'Arriving in {{minutes}}\u00a0min at the earliest',
     on_its_way: 'Your bus is on its way',
     relief_awaited: 'Another driver is taking over',
     relief_on_its_way: 'A relief bus is on its way',
@@ -25,6 +26,7 @@ export const ride = {
   pill: {
     locating: 'Started',
     live: '{{minutes}} min away',
+    earliest: '{{minutes}} min or more',
     on_its_way: 'On its way',
     relief_awaited: 'Changing driver',
     relief_on_its_way: 'Relief bus coming',
@@ -44,6 +46,8 @@ export const ride = {
   },
   detail: {
     expected: '{{time}} at {{stop}}',
+    between: '{{time}} to about {{until}} at {{stop}}',
+    orLater: '{{time}} or later at {{stop}}',
     scheduled: 'Scheduled at your stop for {{time}}',
     scheduledOn: '{{day}} · scheduled at your stop for {{time}}',
     scheduledArrival: 'Scheduled at {{stop}} for {{time}}',
@@ -65,6 +69,7 @@ export const ride = {
     pickupPin: 'Walking directions to {{stop}}',
     follow: 'Follow the bus',
     busHere: 'The bus is here',
+    earliest: 'from {{time}}',
     getOff: 'You get off here',
     moreStops: '{{count}} more stops',
     requestTrip: 'Request a trip',

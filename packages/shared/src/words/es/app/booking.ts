@@ -132,6 +132,8 @@ export const booking: AppWords['booking'] = {
     both: 'Ida y vuelta reservadas: {{seat}}',
     onlyOut: 'La ida está reservada, pero la vuelta no: {{reason}}',
     seatKept: 'No quedan plazas. Conservas la tuya de {{time, article}}.',
+    outdated:
+      'No se ha hecho nada, porque tu reserva ha cambiado. Ahora es: {{seat}}',
     addHome: '+ vuelta {{time}}',
     undo: 'Deshacer',
     notUndone:

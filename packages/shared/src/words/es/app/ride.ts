@@ -7,6 +7,7 @@ export const ride: AppWords['ride'] = {
     before_start: 'El seguimiento empieza al salir el bus',
     locating: 'El viaje ha empezado',
     live: 'Llega en {{minutes}}\u00A0min',
+    earliest: 'Llega en {{minutes}}\u00A0min como pronto',
     on_its_way: 'Tu bus está en camino',
     relief_awaited: 'Hay un relevo al volante',
     relief_on_its_way: 'Viene un bus de relevo',
@@ -27,6 +28,7 @@ export const ride: AppWords['ride'] = {
   pill: {
     locating: 'Iniciado',
     live: 'A {{minutes}} min',
+    earliest: 'A {{minutes}} min o más',
     on_its_way: 'En camino',
     relief_awaited: 'Relevo',
     relief_on_its_way: 'Viene otro bus',
@@ -46,6 +48,8 @@ export const ride: AppWords['ride'] = {
   },
   detail: {
     expected: '{{time}} en {{stop}}',
+    between: 'Entre {{time, article}} y {{until, article}} aprox. en {{stop}}',
+    orLater: '{{time}} o más tarde en {{stop}}',
     scheduled: 'Previsto en tu parada a {{time, article}}',
     scheduledOn: '{{day}} · previsto en tu parada a {{time, article}}',
     scheduledArrival: 'Previsto en {{stop}} a {{time, article}}',
@@ -67,6 +71,7 @@ export const ride: AppWords['ride'] = {
     pickupPin: 'Cómo llegar a pie: {{stop}}',
     follow: 'Seguir el bus',
     busHere: 'El bus está aquí',
+    earliest: 'desde {{time, article}}',
     getOff: 'Bajas aquí',
     moreStops: '{{count}} paradas más',
     requestTrip: 'Pedir un viaje',

@@ -132,6 +132,8 @@ export const booking: AppWords['booking'] = {
     both: 'Zarezerwowano w obie strony: {{seat}}',
     onlyOut: 'Zarezerwowano kurs do pracy, ale nie powrót: {{reason}}',
     seatKept: 'Brak miejsc. Zachowujesz miejsce na kurs o\u00A0{{time}}.',
+    outdated:
+      'Nic nie zrobiono, bo Twoja rezerwacja się zmieniła. Teraz masz: {{seat}}',
     addHome: '+ powrót {{time}}',
     undo: 'Cofnij',
     notUndone:

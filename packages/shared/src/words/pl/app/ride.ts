@@ -7,6 +7,7 @@ export const ride: AppWords['ride'] = {
     before_start: 'Śledzenie ruszy razem z autobusem',
     locating: 'Kurs się rozpoczął',
     live: 'Będzie za {{minutes}}\u00A0min',
+    earliest: 'Będzie najwcześniej za {{minutes}}\u00A0min',
     on_its_way: 'Autobus jest w drodze',
     relief_awaited: 'Trwa zmiana kierowcy',
     relief_on_its_way: 'Jedzie autobus zastępczy',
@@ -27,6 +28,7 @@ export const ride: AppWords['ride'] = {
   pill: {
     locating: 'Wyjechał',
     live: 'Za {{minutes}} min',
+    earliest: 'Za {{minutes}} min lub później',
     on_its_way: 'W drodze',
     relief_awaited: 'Zmiana kierowcy',
     relief_on_its_way: 'Jedzie zastępczy',
@@ -46,6 +48,8 @@ export const ride: AppWords['ride'] = {
   },
   detail: {
     expected: '{{time}}, {{stop}}',
+    between: 'Od {{time}} do ok. {{until}}, {{stop}}',
+    orLater: '{{time}} lub później, {{stop}}',
     scheduled: 'Planowo wsiadasz o\u00A0{{time}}',
     scheduledOn: '{{day}} · planowo wsiadasz o\u00A0{{time}}',
     scheduledArrival: '{{stop}}: planowo o\u00A0{{time}}',
@@ -67,6 +71,7 @@ export const ride: AppWords['ride'] = {
     pickupPin: 'Dojście do przystanku {{stop}}',
     follow: 'Śledź autobus',
     busHere: 'Tu jest autobus',
+    earliest: 'od {{time}}',
     getOff: 'Tu wysiadasz',
     moreStops: 'Przystanki po drodze: {{count}}',
     requestTrip: 'Poproś o kurs',
