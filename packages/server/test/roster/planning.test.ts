@@ -184,9 +184,23 @@ test('a day away releases one shift from 00:00, the one that it names', async ()
     { state: 'away' },
     { state: 'away' },
   ]);
+  expect(await plant.ok(rosterApi.summary, { from: MONDAY })).toMatchObject({
+    demand: [{ date: '2027-01-19', needed: 2 }],
+  });
 
   await server.ok(plant.rider, absencesApi.end, at(absence));
   expect(await plant.seatsOf()).toHaveLength(4);
+});
+
+test('the shift after a day away keeps its bus home, though that has the earlier shift date', async () => {
+  await plant.addTimetable(plant.toHome, '10:15');
+  const duty = { kind: 'hours', startTime: '06:00', endTime: '10:00' };
+  for (const date of [MONDAY, '2027-01-19']) await plant.setDay(duty, date);
+
+  await server.ok(plant.rider, absencesApi.create, {
+    body: { fromDate: MONDAY, untilDate: MONDAY },
+  });
+  expect(await plant.seatsOf()).toEqual(['Tue 05:18', 'Tue 10:15']);
 });
 
 test('a bus that has left is neither booked nor given up', async () => {

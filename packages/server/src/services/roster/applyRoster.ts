@@ -22,8 +22,9 @@ const DAYS_PER_STEP = 250;
 /** No rider can book these days yet, so a longer step holds up no booking. */
 const FAR_DAYS_PER_STEP = 900;
 
-// The rider hears of their roster as a whole instead.
-const BY_ROSTER = { ...BY_IMPORT, notifyRider: false };
+// The rider hears of their roster as a whole instead. The plan judges an absence
+// by the whole shift, whose two legs may differ in shift date.
+const BY_ROSTER = { ...BY_IMPORT, notifyRider: false, skipsAbsent: false };
 
 const openStateOf = ({ state }: PlannedLeg) =>
   isGap(state) || state === 'later' ? state : undefined;

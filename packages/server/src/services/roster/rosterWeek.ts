@@ -18,7 +18,9 @@ import { UserEntity } from '../../db/entities/User';
 import { whereGiven } from '../../db/filters';
 import { readPage } from '../../db/paging';
 import { groupBy, idsOf, sumOf } from '../../lib/collections';
+import { readAwayDays } from '../bookings/readAbsences';
 import type { Caller, Context, Tenant } from '../context';
+import { shiftDateOf } from './planLeg';
 import { readRosters } from './readRoster';
 import { readRosterSite, type RosterSite } from './rosterSite';
 
@@ -88,7 +90,14 @@ interface Headcount {
   duty: Duty;
   routeId: string;
   people: number;
+  /** Someone with an absence around that week is counted alone. */
+  absenteeId: string | null;
 }
+
+const ABSENTEE_ID = `CASE WHEN "rider".id IN (
+  SELECT away."userId" FROM absences away
+  WHERE away."orgId" = :orgId AND "fromDate" <= :to AND "untilDate" >= :dayBefore
+) THEN "rider".id END`;
 
 const shiftIdOf = ({ duty }: Headcount) =>
   duty.kind === 'shift' ? duty.shiftId : null;
@@ -132,6 +141,8 @@ export async function summariseRoster(
   query: RosterWeekQuery
 ): Promise<RosterSummary> {
   const riders = await selectRiders(ctx, caller, query);
+  const week = weekOf(query);
+  const dayBefore = addDays(week.from, -1);
   const [gaps, headcounts] = await Promise.all([
     riders
       .clone()
@@ -146,21 +157,25 @@ export async function summariseRoster(
       .clone()
       .innerJoin(RosterDayEntity, 'rostered', 'rostered.userId = rider.id')
       .select('date, duty, "routeId", count(*) AS people')
+      .addSelect(ABSENTEE_ID, 'absenteeId')
+      .setParameters({ dayBefore })
       .andWhere(
         `date BETWEEN :from AND :to AND duty ->> 'kind' NOT IN ('off', 'no_bus')`
       )
       .andWhere('"booksRosteredShifts" AND "routeId" IS NOT NULL')
-      .andWhere(
-        `NOT EXISTS (SELECT FROM absences away
-          WHERE away."userId" = "rider".id AND date BETWEEN "fromDate" AND "untilDate")`
-      )
-      .groupBy('date, "routeId", duty')
+      .groupBy('date, "routeId", duty, "absenteeId"')
       .getRawMany<Headcount>(),
   ]);
 
-  const site = await readRosterSite(ctx, caller, headcounts, weekOf(query));
+  const site = await readRosterSite(ctx, caller, headcounts, week);
+  const isAway = await readAwayDays(ctx, caller, { ...week, from: dayBefore });
+  const riding = headcounts.filter(({ absenteeId, routeId, date, duty }) => {
+    if (!absenteeId) return true;
+    const [line, span] = [site.lines.get(routeId), site.spanOf(date, duty)];
+    return !isAway(absenteeId, shiftDateOf({ line, span, date }, 'to_work'));
+  });
   const cells = groupBy(
-    headcounts,
+    riding,
     headcount => headcount.date + shiftIdOf(headcount)
   );
   const demand = [...cells.values()].flatMap(cell =>
