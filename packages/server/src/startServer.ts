@@ -31,6 +31,7 @@ export async function startServer<RunningOffice extends Office>(
   const ctx: Context = {
     ...parts,
     ...pools,
+    isPhonesThread: true,
     mailer: office.mailer,
     publish: live.publish,
     factHandlers,

@@ -112,8 +112,9 @@ export function handle<E extends Endpoint>(
         if (reply) sendJson(response, status, result);
         else if (!download) response.status(status).end();
       } catch (error) {
-        // An ended sign-in comes before any other reason to refuse.
-        if (checksSignIn && caller && error instanceof Refusal)
+        // An ended sign-in comes before any other fault of the caller's.
+        const isRefused = error instanceof Refusal && error.parts.status < 500;
+        if (checksSignIn && caller && isRefused)
           await requireActiveSession(ctx, caller);
         throw error;
       }

@@ -67,6 +67,8 @@ export interface Context {
   /** The few connections that bulk work shares. See `asBulk`. */
   bulkDb: EntityManager;
   call?: PhoneCall;
+  /** Unlike `call`, it stays set for the bulk work that a call starts. */
+  isPhonesThread?: true;
   /** Transactions with one key run in order, and wait without a connection. */
   queueKey?: string;
   clock: Clock;

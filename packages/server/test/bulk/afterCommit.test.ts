@@ -72,3 +72,23 @@ test('a rider is answered while the office’s roster job runs, and their seats 
   expect(await plant.seatsOf()).toEqual(seats);
   expect(seats).toHaveLength(2);
 });
+
+test('a phone leaves an older job, which may be large, to the office', async () => {
+  const plant = await openPlant(server);
+  await plant.roster('E');
+  const { id } = await ok(plant.rider, absencesApi.create, {
+    body: { fromDate: MONDAY, untilDate: MONDAY },
+  });
+  await db.query(
+    `INSERT INTO bulk_jobs (id, "orgId", kind, input, "createdAt", "leasedUntil")
+     VALUES (gen_random_uuid(), $1, 'roster', '{}', now(), now())`,
+    [plant.org.id]
+  );
+
+  await ok(plant.rider, absencesApi.end, { params: { id } });
+  expect(await db.count('bulk_jobs')).toBe(2);
+
+  await server.runJobs();
+  await expect.poll(() => db.count('bulk_jobs'), { timeout: 10_000 }).toBe(0);
+  expect(await plant.seatsOf()).toHaveLength(2);
+});

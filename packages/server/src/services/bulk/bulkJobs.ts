@@ -20,15 +20,21 @@ const RENEW_EVERY_MS = 2000;
 const POLL_MS = 200;
 const PHONE_WAITS_MS = 2000;
 
-/** Runs the oldest job. False if there is none, or another run has it. */
-async function runOldest(ctx: Context, { orgId }: Tenant, task: BulkTask) {
+/** Runs this job, or the oldest before it. False if that is left to another run. */
+async function runOldest(
+  ctx: Context,
+  { orgId }: Tenant,
+  task: BulkTask,
+  id: string
+) {
   const { db } = ctx;
   const job = await db.findOne(BulkJobEntity, {
     select: { id: true },
     where: { orgId, kind: task.kind },
     order: { createdAt: 'ASC' },
   });
-  if (!job) return false;
+  // An older job may be a whole plant's, which the office will see to.
+  if (!job || (ctx.isPhonesThread && job.id !== id)) return false;
   const run = { id: job.id, runId: randomUUID() };
   const { affected } = await db.update(
     BulkJobEntity,
@@ -60,7 +66,7 @@ export async function finishBulkJob(
   id: string
 ): Promise<void> {
   while (await ctx.db.existsBy(BulkJobEntity, { id }))
-    if (!(await runOldest(ctx, tenant, task))) await pause(POLL_MS);
+    if (!(await runOldest(ctx, tenant, task, id))) await pause(POLL_MS);
 }
 
 /** A phone's change stands once it has committed, so no job may cost it its answer. */
@@ -128,7 +134,9 @@ export const resumeBulkJobs = (tasks: BulkTask[]) => async (ctx: Context) => {
     jobs
       .filter(({ kind }) => kind === task.kind)
       .map(job =>
-        sweepEach(ctx, job.kind, [job.id], () => runOldest(ctx, job, task))
+        sweepEach(ctx, job.kind, [job.id], () =>
+          runOldest(ctx, job, task, job.id)
+        )
       )
   );
   await Promise.all(runs);
