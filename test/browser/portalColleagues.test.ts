@@ -121,5 +121,18 @@ test('a dialog that was left open undoes no shift’s hours, and takes no seat u
   await site.addBooking(trip);
   await press(dialog, 'Cancel this trip');
   await expect(dialog).toContainText(/Losing a seat: Mei.*Nothing was saved/);
+
+  // After a refusal, too, it looks again.
+  const json = { code: 'invalid', message: 'That bus is full' };
+  await page.route(
+    `**${adminTripsApi.cancelMany.path}`,
+    route => route.fulfill({ status: 409, json }),
+    { times: 1 }
+  );
+  await press(dialog, 'Cancel this trip');
+  await expect(dialog).toContainText(json.message);
+  await site.addBooking(trip, site.manager);
+  await press(dialog, 'Cancel this trip');
+  await expect(dialog).toContainText(/Nadia.*Nothing was saved/);
   await submit(page, 'Cancel this trip');
 });

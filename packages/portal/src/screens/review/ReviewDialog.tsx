@@ -43,19 +43,23 @@ export function ReviewDialog<Effect extends Review>({
   ...dialog
 }: ReviewDialogProps<Effect>) {
   const blockedReason = isRefusal(preview.error) && preview.error.message;
-  const wasSent = useRef(false);
+  const mayBeSaved = useRef(false);
 
   /** Riders go on booking while the review is open, so it is read once more. */
   async function confirm() {
     // After a lost reply the change may be made, and its preview refused.
-    if (!wasSent.current) {
+    if (!mayBeSaved.current) {
       const { data: latest, error } = await preview.refetch();
       if (error) throw error;
       if (latest && preview.data && goesFurther(latest, preview.data))
         throw OUTDATED;
     }
-    wasSent.current = true;
-    await onConfirm();
+    try {
+      await onConfirm();
+    } catch (error) {
+      mayBeSaved.current = !isRefusal(error);
+      throw error;
+    }
   }
 
   return (

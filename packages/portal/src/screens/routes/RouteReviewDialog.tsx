@@ -27,7 +27,6 @@ export function RouteReviewDialog({
   const retimed = stops.filter(isRetimed);
   const effects = (
     <>
-      {' '}
       <SeatReview review={review}>
         {retimed.length > 0 && (
           <List spacing={2}>
@@ -54,7 +53,6 @@ export function RouteReviewDialog({
           ? `This changes trips for ${countOf(people, 'rider')}`
           : 'Save this route?'
       }
-
       confirmLabel={people > 0 ? 'Save and tell them' : 'Save'}
       cancelLabel="Keep editing"
       danger={withoutReturn.length > 0}
