@@ -44,3 +44,6 @@ export function stageOf(
 /** It has been met, or still can be. */
 export const isStanding = (request: ExtraRequest, now: Time): boolean =>
   ['pending', 'waiting', 'booked', 'taxi'].includes(stageOf(request, now));
+
+export const hasRide = ({ booking, taxiNote }: ExtraRequest) =>
+  Boolean(booking ?? taxiNote);

@@ -8,6 +8,7 @@ import {
   type ExtraRequest,
   type TeamRequest,
 } from '@shiftline/shared/contracts/requests';
+import { hasRide } from '@shiftline/shared/rules/requests';
 import Users from 'lucide-react-native/icons/users';
 import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
@@ -36,9 +37,6 @@ import { useFormat } from '../../hooks/useFormat';
 import { JourneyTimeFields } from '../rider/JourneyTimeFields';
 import { RequestPill } from './OutlookPills';
 import { TeamList } from './TeamList';
-
-const hasRide = ({ booking, taxiNote }: ExtraRequest) =>
-  Boolean(booking ?? taxiNote);
 
 export function KeepTeamScreen() {
   const { t } = useTranslation();

@@ -4,6 +4,7 @@ import type {
   TeamMember,
   TeamPreview,
 } from '@shiftline/shared/contracts/requests';
+import { hasRide } from '@shiftline/shared/rules/requests';
 import { searchFor } from '@shiftline/shared/rules/search';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -67,7 +68,7 @@ export function TeamList({ members, previews = [], value, onChange }: Props) {
     const preview = ticked && previews.find(({ riderId }) => riderId === id);
     const request = preview && preview.request;
     const text =
-      request && (request.booking ?? request.taxiNote)
+      request && hasRide(request)
         ? ofRequest(request)
         : preview && ofOutlook(preview.outlook);
     return (

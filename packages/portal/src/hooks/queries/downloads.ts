@@ -5,7 +5,7 @@ import { MINUTE_MS } from '@shiftline/shared/rules/time';
 import { useMutation } from '@tanstack/react-query';
 import { toastError } from '../../helpers/toast';
 import { api } from '../../services/api';
-import type { Input } from './api';
+import { LONG_TIMEOUT, type Input } from './api';
 
 /** The name in a Content-Disposition header. */
 function parseFileName(disposition: string): string {
@@ -34,9 +34,11 @@ const download = api.download as (
 export function useDownload<E extends Endpoint>(endpoint: E) {
   const { mutate, isPending } = useMutation({
     async mutationFn(input: Input<E>) {
-      const { file, disposition } = await download(endpoint, input, {
-        timeoutMs: 5 * MINUTE_MS,
-      });
+      const { file, disposition } = await download(
+        endpoint,
+        input,
+        LONG_TIMEOUT
+      );
       saveFile(file, parseFileName(disposition));
     },
     onError: toastError,

@@ -7,7 +7,6 @@ import {
   timetablesApi,
   type ClosureFields,
 } from '@shiftline/shared/contracts/admin/timetables';
-import { adminShiftsApi } from '@shiftline/shared/contracts/shifts';
 import { listNames, nameDates } from '@shiftline/shared/rules/names';
 import { addDays } from '@shiftline/shared/rules/time';
 import { useState } from 'react';
@@ -18,6 +17,7 @@ import {
   useApiQuery,
   useIdempotentCall,
 } from '../../hooks/queries/api';
+import { useShifts } from '../../hooks/queries/shifts';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { DateRangeFields } from './DateRangeFields';
@@ -35,7 +35,7 @@ const nameChosen = (all: Named[], ids: string[] = []) =>
 export function ClosureDialog({ onClose }: { onClose: () => void }) {
   const { today } = useOrgTime();
   const lines = useApiQuery(timetablesApi.lines, undefined).data?.items ?? [];
-  const shifts = useApiQuery(adminShiftsApi.list, undefined).data?.items ?? [];
+  const shifts = useShifts().data?.items ?? [];
   /** The submitted form, while it is under review. */
   const [body, setBody] = useState<ClosureFields | null>(null);
   const add = useIdempotentCall(closuresApi.create, {
