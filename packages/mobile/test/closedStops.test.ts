@@ -43,6 +43,19 @@ test('a rider sees the replacement’s time and the reason, and asks for their u
   expect(site.bookings).toMatchObject([{ stopId: market.id }]);
 });
 
+test('Home says why the next trip leaves from another stop', async () => {
+  const { open, site } = createPhone();
+  const [, mill, market] = site.toWork.stops;
+  const closedStops = closing(market, mill);
+  site.addBooking(site.addTrip('2027-01-12 05:00', { closedStops }), {
+    stopId: mill.id,
+    usualStopId: market.id,
+  });
+  await open();
+  await shows('Mill Lane');
+  await shows('Market Square is closed');
+});
+
 test('a driver whose first stop is closed gets the next one’s time', async () => {
   const phone = driverPhone('04:50', {});
   const [depot, mill] = phone.site.toWork.stops;

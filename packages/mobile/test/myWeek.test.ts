@@ -239,6 +239,27 @@ test('a taxi counts as the way home, on Home and in My week', async () => {
   expect(phone.pickups()).toEqual(['Mon 21:18', 'Tue 21:18', 'Wed 06:15']);
 });
 
+test('a taxi on a day with no seat shows on Home, and no bus is booked beside it', async () => {
+  const phone = threeShiftPhone({ days: [18] });
+  phone.addRequest({
+    date: '2027-01-18',
+    direction: 'to_work',
+    desiredTime: '03:30',
+    status: 'approved',
+    taxiNote: 'City Cabs',
+  });
+  await phone.open();
+  await shows('City Cabs');
+  expect(screen.queryByText(/Nothing booked|No upcoming/)).toBeNull();
+
+  await openTab('Trips');
+  await tap('My week');
+  await tap('Early', 'tab');
+  expect(day('Mon')).toHaveTextContent(/Taxi arranged14:15$/);
+  await tap('Book 1 trip');
+  expect(phone.pickups()).toEqual(['Mon 14:15']);
+});
+
 test('the last night isn’t booked until its bus home can be', async () => {
   const phone = threeShiftPhone({ days: [23] });
   for (const past of [16, 17])

@@ -213,6 +213,21 @@ test('starting another trip offers to end the open one', async () => {
   expect(runningWatches()).toBe(1);
 });
 
+test('starting another trip midway makes no no-show of a rider who is still waiting', async () => {
+  const { site, trip, open, server, moveBus, addPassenger } =
+    driverPhone('05:05');
+  addPassenger(trip, 'Mei Tanaka', { stopId: site.toWork.stops[2].id });
+  site.addTrip('2027-01-12 05:20');
+  await open();
+  await moveBus(trip);
+  await tap(/05:20/);
+  await tap('Start trip');
+  await tap('End it and start this trip');
+  expect(server.callsTo(boardingApi.end)).toMatchObject([
+    { body: { cutShort: true } },
+  ]);
+});
+
 test('a reassigned trip shows its passengers no more', async () => {
   const { site, server } = await openTrip();
   site.trips.length = 0;

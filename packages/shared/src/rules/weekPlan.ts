@@ -184,16 +184,31 @@ export function startingDays(facts: WeekFacts): StartingDay[] {
   return facts.dates.map(dayOn).filter(day => isInReach(facts, day));
 }
 
+/** The taxi that would go with one of these trips, were it booked. */
+const taxiBeside = (facts: WeekFacts, legs: LegPlan[]) =>
+  legs
+    .flatMap(({ trip }) =>
+      trip ? groupByShift([trip], facts.shifts, facts.timezone) : []
+    )
+    .map(day => taxiOf(day, facts.requests))
+    .find(Boolean);
+
 export function planDay(
-  week: RiderWeek,
+  week: WeekFacts,
   start: StartingDay,
   choice?: DayChoice
 ): DayPlan {
   const day = { ...start, ...choice };
   const { ticked, pattern, rest } = day;
+  const legs = legsOf(week, day, ticked ? pattern : undefined);
+  const taxi = !day.own && week.requests.length > 0 && taxiBeside(week, legs);
+  if (taxi && pattern) {
+    const oneWay = { ...pattern, [taxi.direction]: null };
+    return { ...day, taxi, legs: legsOf(week, day, oneWay) };
+  }
   return {
     ...day,
-    legs: legsOf(week, day, ticked ? pattern : undefined),
+    legs,
     hindrance:
       ticked || rest ? undefined : hindranceOf(legsOf(week, day, pattern)),
   };

@@ -90,6 +90,9 @@ export function misfitOf(out: Leg, back: Leg) {
   return follows(out, back) ? undefined : 'home_late';
 }
 
+const isTaxi = (request: ExtraRequest) =>
+  stageOf(request, request.desiredAt) === 'taxi';
+
 /** The taxi that stands in for a day's missing ride. */
 export function taxiOf(
   day: WorkDay<Leg>,
@@ -103,11 +106,31 @@ export function taxiOf(
     const stay = stayWith(direction, desiredAt);
     return (
       !day[direction] &&
-      stageOf(request, desiredAt) === 'taxi' &&
+      isTaxi(request) &&
       stay > 0 &&
       stay <= LONGEST_OVERTIME_STAY_MS
     );
   });
+}
+
+/** Each day with its taxi. A taxi that goes with no seat is a day of its own. */
+export function withTaxis<Ride extends Leg>(
+  days: readonly WorkDay<Ride>[],
+  requests: readonly ExtraRequest[]
+): (WorkDay<Ride> & { taxi?: ExtraRequest })[] {
+  const served = days.map(day => ({ ...day, taxi: taxiOf(day, requests) }));
+  const others = requests
+    .filter(
+      request => isTaxi(request) && !served.some(({ taxi }) => taxi === request)
+    )
+    .map(taxi => {
+      const startAt =
+        millis(taxi.desiredAt) -
+        (taxi.direction === 'to_home' ? COMMON_STAY_MS : 0);
+      const span = { startAt, endAt: startAt + COMMON_STAY_MS };
+      return { date: taxi.date, span, taxi };
+    });
+  return [...served, ...others].sort((a, b) => a.span.startAt - b.span.startAt);
 }
 
 export type DayFlaw = NonNullable<ReturnType<typeof flawOf>>;

@@ -20,6 +20,7 @@ import { useOffline } from '../../context/SessionContext';
 import { useToast } from '../../context/ToastContext';
 import { useOutboxActions, useStartTrip } from '../../hooks/queries/driverTrip';
 import { usePassengers } from '../../hooks/queries/passengers';
+import { useHasReached } from '../../hooks/useClock';
 import { useFormat } from '../../hooks/useFormat';
 import { OptionCard } from './OptionCard';
 
@@ -66,10 +67,12 @@ function EndTripSheet({ question, trip, isAtLastStop, onStart }: SheetProps) {
   const { progress, setEndPrompt } = useDriverRun();
   const { end } = useOutboxActions(trip.id);
   const passengers = usePassengers(trip.id).data;
+  // A trip left open past its end was probably finished, with its phone silent.
+  const isForgotten =
+    useHasReached(trip.finishAt) && question.cause !== 'tapped';
   const [choice, setChoice] = useState<'finished' | 'cutShort'>(
     isBrokenDown(trip) ||
-      (question.cause === 'tapped' &&
-        hasRidersAhead(progress, passengers ?? []))
+      (!isForgotten && hasRidersAhead(progress, passengers ?? []))
       ? 'cutShort'
       : 'finished'
   );

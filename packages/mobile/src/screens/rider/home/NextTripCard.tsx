@@ -2,17 +2,20 @@
 
 import { useNavigation } from '@react-navigation/native';
 import BusFront from 'lucide-react-native/icons/bus-front';
+import Construction from 'lucide-react-native/icons/construction';
 import Footprints from 'lucide-react-native/icons/footprints';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
+import { closuresAt } from '@shiftline/shared/rules/closedStops';
 import { Button, ButtonRow } from '../../../components/Button';
 import { FeatureCard } from '../../../components/FeatureCard';
 import { Icon } from '../../../components/Icon';
 import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
+import { askedSeat } from '../../../helpers/stopChoice';
 import { plateText } from '../../../helpers/text';
 import { useFormat } from '../../../hooks/useFormat';
 import { useOpenInMaps } from '../../../hooks/useLinking';
@@ -26,6 +29,8 @@ export function NextTripCard({ booking }: { booking: Booking }) {
   const openInMaps = useOpenInMaps();
   const ride = useRideStatus(booking);
   const { tripId, direction, pickupAt, stopLat, stopLng } = booking;
+  // A regular reads only the time, and would walk to their usual stop.
+  const [closure] = closuresAt(booking, [askedSeat(booking).stopId]);
 
   return (
     <FeatureCard
@@ -53,9 +58,19 @@ export function NextTripCard({ booking }: { booking: Booking }) {
       subtitle={booking.meetingPoint}
       onPress={() => navigation.navigate('TripDetail', { tripId })}
     >
-      <View style={styles.bus}>
+      {closure && (
+        <View style={styles.row}>
+          <Icon icon={Construction} size={22} colour="warning" />
+          <Text variant="secondary" colour="warning" style={styles.text}>
+            {closure.replacementStopId
+              ? t('booking.stopClosed', { stop: closure.stopName })
+              : t('home.temporaryPlace')}
+          </Text>
+        </View>
+      )}
+      <View style={[styles.row, styles.last]}>
         <Icon icon={BusFront} size={22} colour="accent" />
-        <Text variant="secondary" style={styles.busText}>
+        <Text variant="secondary" style={styles.text}>
           <Text variant="strong">{plateText(booking.plate)}</Text>
           {'\u00A0· '}
           {t(`home.destination.${direction}`, {
@@ -89,6 +104,7 @@ export function NextTripCard({ booking }: { booking: Booking }) {
 }
 
 const styles = StyleSheet.create({
-  bus: { ...flexRow, gap: space.md, marginBottom: space.xs },
-  busText: { flex: 1, minWidth: 0 },
+  row: { ...flexRow, gap: space.md },
+  last: { marginBottom: space.xs },
+  text: { flex: 1, minWidth: 0 },
 });

@@ -94,7 +94,10 @@ export function UpcomingDays({ days }: { days: ComingDay[] }) {
       {days
         .filter(({ rides, taxi, flaw }) => rides.length > 0 || taxi || flaw)
         .map(day => (
-          <View key={(day.to_work ?? day.to_home)?.id} style={styles.day}>
+          <View
+            key={(day.to_work ?? day.to_home ?? day.taxi)?.id}
+            style={styles.day}
+          >
             <DayHeading day={nameOf(day)} shift={day.shift} />
             {linesOf(day).map(({ id, ...line }) => (
               <RideLine key={id} {...line} date={dateOf(day)} />

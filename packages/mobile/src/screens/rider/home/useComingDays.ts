@@ -12,7 +12,7 @@ import { hasReached } from '@shiftline/shared/rules/trips';
 import {
   flawOf,
   groupByShift,
-  taxiOf,
+  withTaxis,
   type DayFlaw,
   type WorkDay,
 } from '@shiftline/shared/rules/workDays';
@@ -70,11 +70,11 @@ export function useComingDays(
 
   const { data: requests = [] } = useRequestsForHome();
 
-  const days = workDays.map((day): ComingDay => {
+  const days = withTaxis(workDays, requests).map((day): ComingDay => {
     const rides = [day.to_work, day.to_home].flatMap(leg =>
       [...later, ...waits].filter(ride => leg && sharesSlot(ride, leg))
     );
-    const taxi = taxiOf(day, requests);
+    const { taxi } = day;
     if (!taxi) return { ...day, rides, flaw: flawOf(day, now) };
     const isGone = hasReached(now - TAXI_SHOWS_FOR_MS, taxi.desiredAt);
     return { ...day, rides, taxi: isGone ? undefined : taxi };

@@ -16,6 +16,7 @@ export const home: AppWords['home'] = {
   nextTrip: '{{day}}\u00A0· {{direction}}',
   pickupAndArrival: 'Einstieg · an {{time}}',
   scheduledPickup: 'Einstieg laut Plan',
+  temporaryPlace: 'Vorübergehender Treffpunkt',
   destination: { to_work: 'bis {{stop}}', to_home: 'Ausstieg: {{stop}}' },
   trackBus: 'Bus live',
   requestExtra: 'Sonderfahrt',

@@ -14,6 +14,7 @@ export const home = {
   nextTrip: 'Next trip · {{day}}\u00A0· {{direction}}',
   pickupAndArrival: 'pickup · arrives {{time}}',
   scheduledPickup: 'scheduled pickup',
+  temporaryPlace: 'Temporary meeting point',
   destination: {
     to_work: 'to {{stop}}',
     to_home: 'get off at {{stop}}',

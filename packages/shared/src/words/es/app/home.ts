@@ -16,6 +16,7 @@ export const home: AppWords['home'] = {
   nextTrip: '{{day}}\u00A0· {{direction}}',
   pickupAndArrival: 'recogida · llega {{time}}',
   scheduledPickup: 'recogida prevista',
+  temporaryPlace: 'Punto de encuentro provisional',
   destination: { to_work: 'hasta {{stop}}', to_home: 'bajas en {{stop}}' },
   trackBus: 'Seguir bus',
   requestExtra: 'Pedir viaje extra',

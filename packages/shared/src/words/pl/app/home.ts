@@ -19,6 +19,7 @@ export const home: AppWords['home'] = {
   nextTrip: '{{day}}\u00A0· {{direction}}',
   pickupAndArrival: 'odjazd · u celu {{time}}',
   scheduledPickup: 'planowy odjazd',
+  temporaryPlace: 'Tymczasowe miejsce zbiórki',
   destination: { to_work: 'cel: {{stop}}', to_home: 'wysiadasz: {{stop}}' },
   trackBus: 'Śledź kurs',
   requestExtra: 'Dodatkowy kurs',
