@@ -49,6 +49,33 @@ test('someone who is away shows so, and needs no seat', async () => {
   });
 });
 
+test.each([
+  ['2027-01-17', '2027-01-19'],
+  [MONDAY, MONDAY],
+])(
+  'away on %s, a 00:00 worker needs seats on the day that has them',
+  async (away, date) => {
+    await plant.addTimetable(plant.toWork, '23:00');
+    await plant.addTimetable(plant.toHome, '08:15');
+    for (const day of [MONDAY, '2027-01-19'])
+      await plant.setDay(
+        { kind: 'hours', startTime: '00:00', endTime: '08:00' },
+        day
+      );
+    await plant.ok(
+      adminAbsencesApi.create,
+      { fromDate: away, untilDate: away },
+      plant.rider
+    );
+
+    expect(await plant.bookingsOf()).toMatchObject([
+      { rosterDate: date },
+      { rosterDate: date },
+    ]);
+    expect((await summary()).demand).toMatchObject([{ date, needed: 2 }]);
+  }
+);
+
 test('a gap stops counting once its bus has left', async () => {
   await plant.roster('E');
   await plant.roster('E', await plant.addRider());

@@ -50,12 +50,17 @@ test('one trip that can’t change leaves all as they were', async () => {
     status: 'completed',
   });
 
+  const cancelled = await desk.addTrip(berlin('2027-01-14 05:00'), {
+    status: 'cancelled',
+  });
+
   const { body } = await desk.call(adminTripsApi.reassign, {
-    tripIds: [open.id, ended.id],
+    tripIds: [open.id, ended.id, cancelled.id],
     driverId: relief.id,
   });
 
   expect(body.code).toBe('trip_over');
+  expect(body.message.match(/\d+(?=\sJan)/g)).toEqual(['11', '14']);
   expect((await desk.tripNow(open)).driverId).toBe(desk.driver.id);
   expect(await desk.toldTo(relief)).toEqual([]);
 });

@@ -42,6 +42,19 @@ export function daysAfterShiftStart(
     : undefined;
 }
 
+/** Those that a bus serves at its old time, and not at its new one. */
+export const shiftsMissed = <Shift extends Hours>(
+  route: Run,
+  shifts: readonly Shift[],
+  oldTime: string,
+  newTime: string
+) =>
+  shifts.filter(
+    shift =>
+      daysAfterShiftStart(route, oldTime, shift) !== undefined &&
+      daysAfterShiftStart(route, newTime, shift) === undefined
+  );
+
 export function suggestDeparture(route: Run, hours: Hours): string {
   const wait = route.direction === 'to_work' ? -USUAL_WAIT_MIN : USUAL_WAIT_MIN;
   return clockOf(roundDown(departureLimit(route, hours) + wait, 5));
@@ -90,6 +103,19 @@ export function coverageOf(
       isGap: days.length === 0 || missingDays.length > 0,
     };
   });
+}
+
+/** The directions in which a line has a bus for the old hours, and none for the new. */
+export function legsLost(
+  routes: readonly LineRoute[],
+  old: Hours,
+  next: Hours
+): Direction[] {
+  const served = (hours: Hours) =>
+    coverageOf(routes, hours).flatMap(({ direction, times }) =>
+      times.length > 0 ? direction : []
+    );
+  return served(old).filter(direction => !served(next).includes(direction));
 }
 
 export type DatedCoverage = LegCoverage & { fromDate: string };

@@ -6,6 +6,8 @@ import {
   coverageOf,
   daysAfterShiftStart,
   impliedShifts,
+  legsLost,
+  shiftsMissed,
   suggestDeparture,
 } from '../../src/rules/shiftCoverage';
 import { nameHours, shiftServedBy } from '../../src/rules/shifts';
@@ -77,4 +79,30 @@ test.each([
     route('to_home', back),
   ]);
   expect(implied.map(nameHours).join(' ')).toBe(shifts);
+});
+
+const EARLY = { startTime: '06:00', endTime: '14:00' };
+const LATE = { startTime: '14:00', endTime: '23:00' };
+
+test.each([
+  ['to_work', '05:00', '05:15', []],
+  ['to_work', '05:00', '05:16', [EARLY]],
+  ['to_work', '05:00', '13:00', [EARLY]],
+  ['to_work', '09:00', '10:00', []],
+  ['to_home', '23:15', '00:30', []],
+  ['to_home', '23:15', '00:31', [LATE]],
+])('a bus %s moved from %s to %s misses %j', (direction, from, to, missed) => {
+  expect(shiftsMissed(route(direction, from), [EARLY, LATE], from, to)).toEqual(
+    missed
+  );
+});
+
+test('new hours lose only the legs that had a bus', () => {
+  const line = [route('to_work', '05:00'), route('to_home', '14:15')];
+  const lost = (change, routes = line) =>
+    legsLost(routes, EARLY, { ...EARLY, ...change });
+  expect(lost({ startTime: '06:30' })).toEqual([]);
+  expect(lost({ startTime: '08:00' })).toEqual(['to_work']);
+  expect(lost(LATE)).toEqual(['to_work', 'to_home']);
+  expect(lost(LATE, line.slice(1))).toEqual(['to_home']);
 });

@@ -134,6 +134,15 @@ table:has(.day[data-compact]) tr > * {
   font-variant-numeric: normal;
   overflow-wrap: break-word;
 
+  &:has(> small) {
+    font-size: var(--mantine-font-size-xs);
+  }
+
+  & > small {
+    color: var(--colour-muted);
+    font-size: inherit;
+  }
+
   &:is([data-field='date'], [data-field='direction']) {
     width: max-content;
     max-width: 7rem;

@@ -32,10 +32,15 @@ interface SheetCellProps {
   row: ImportRow;
   field: SheetField;
   today: string;
+  /** For a cell that stands under another column's heading. */
+  label?: string;
 }
 
+const hasCell = (row: ImportRow, field: SheetField) =>
+  Boolean(row.cells[field]) || row.problem?.field === field;
+
 /** Highlights the cell that caused its row's error. */
-function SheetCell({ row, field, today }: SheetCellProps) {
+function SheetCell({ row, field, today, label }: SheetCellProps) {
   const typed = row.cells[field] ?? '';
   const isDate = field === 'date' && dateSchema.safeParse(typed).success;
   // A year other than this one is shown, because it is often the mistake.
@@ -46,12 +51,55 @@ function SheetCell({ row, field, today }: SheetCellProps) {
   const content = <EmailText text={text} />;
   return (
     <div className={classes.cell} data-field={field}>
+      {label && <small>{label} </small>}
       {row.problem?.field === field ? (
         <mark className={classes.invalid}>{text ? content : 'Empty'}</mark>
       ) : (
         content
       )}
     </div>
+  );
+}
+
+/** With more, a laptop would scroll sideways, so related ones share a column. */
+const MAX_COLUMNS = 6;
+const RELATED_FIELDS: SheetField[][] = [
+  ['name', 'firstName', 'surname', 'staffNumber'],
+  ['email', 'mobile', 'language'],
+  ['role', 'manager', 'status'],
+  ['date', 'endDate', 'shift', 'start', 'end'],
+  ['direction', 'time', 'pickupTime'],
+  ['route', 'stop', 'dropOff'],
+];
+
+function sheetColumns(inUse: (typeof SHEET_COLUMNS)['people'], today: string) {
+  const groups =
+    inUse.length > MAX_COLUMNS
+      ? RELATED_FIELDS.map(fields =>
+          fields.flatMap(field => inUse.filter(one => one.field === field))
+        )
+      : inUse.map(column => [column]);
+  return groups.flatMap(([first, ...others]) =>
+    first
+      ? {
+          title: first.title,
+          sort: first.field === 'email' ? first.field : undefined,
+          render: (row: ImportRow) => (
+            <>
+              <SheetCell row={row} field={first.field} today={today} />
+              {others
+                .filter(({ field }) => hasCell(row, field))
+                .map(({ field, title }) => (
+                  <SheetCell
+                    key={field}
+                    label={title}
+                    {...{ row, field, today }}
+                  />
+                ))}
+            </>
+          ),
+        }
+      : []
   );
 }
 
@@ -106,9 +154,7 @@ export function ImportRows({ job }: { job: ImportJob }) {
     'all',
   ];
   const columnsInUse = SHEET_COLUMNS[kind].filter(({ field }) =>
-    list.result.data?.items.some(
-      row => row.cells[field] || row.problem?.field === field
-    )
+    list.result.data?.items.some(row => hasCell(row, field))
   );
 
   return (
@@ -139,13 +185,7 @@ export function ImportRows({ job }: { job: ImportJob }) {
           width: 64,
           render: ({ row }) => formatNumber(row),
         },
-        ...columnsInUse.map(({ field, title }) => ({
-          title,
-          sort: field === 'email' ? field : undefined,
-          render: (row: ImportRow) => (
-            <SheetCell row={row} field={field} today={today} />
-          ),
-        })),
+        ...sheetColumns(columnsInUse, today),
         {
           title: show === 'error' ? 'Problem' : 'Result',
           width: '24%',

@@ -5,6 +5,7 @@ import type { ExtraRequest } from '@shiftline/shared/contracts/requests';
 import { countOf } from '@shiftline/shared/rules/counts';
 import { DIRECTION_NAMES } from '@shiftline/shared/rules/trips';
 import { useOrgTime } from '../../hooks/useOrgTime';
+import { useFirstRows } from '../person/ShortTable';
 import { RequestSummary } from './DecideDialog';
 
 export interface GroupDialogProps {
@@ -20,6 +21,8 @@ export const nameRiders = ([first, ...others]: ExtraRequest[]) =>
     ? first.riderName
     : countOf(others.length + 1, 'rider');
 
+const RIDERS_SHOWN = 20;
+
 interface RiderChoiceProps {
   requests: ExtraRequest[];
   value: string[];
@@ -29,6 +32,7 @@ interface RiderChoiceProps {
 /** At least one rider stays ticked. */
 export function RiderChoice({ requests, value, onChange }: RiderChoiceProps) {
   const { dayAndTime } = useOrgTime();
+  const { rows, showAllButton } = useFirstRows(requests, RIDERS_SHOWN);
   const [first, second] = requests;
   if (!first) return null;
   if (!second) return <RequestSummary request={first} />;
@@ -40,7 +44,7 @@ export function RiderChoice({ requests, value, onChange }: RiderChoiceProps) {
         onChange={ids => ids.length > 0 && onChange(ids)}
       >
         <Stack gap="xs" mt="xs" mah={240} style={{ overflowY: 'auto' }}>
-          {requests.map(({ id, riderName, routeName, stopName }) => (
+          {rows.map(({ id, riderName, routeName, stopName }) => (
             <Checkbox
               key={id}
               value={id}
@@ -50,6 +54,7 @@ export function RiderChoice({ requests, value, onChange }: RiderChoiceProps) {
           ))}
         </Stack>
       </Checkbox.Group>
+      {showAllButton}
     </Paper>
   );
 }

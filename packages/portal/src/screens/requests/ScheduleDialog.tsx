@@ -24,6 +24,7 @@ import {
 } from '../../hooks/queries/api';
 import { useLatestRequests } from '../../hooks/queries/requests';
 import { useOrgTime } from '../../hooks/useOrgTime';
+import { useFirstRows } from '../person/ShortTable';
 import { AddTripDialog } from '../trips/AddTripDialog';
 import {
   idsOf,
@@ -32,6 +33,9 @@ import {
   type GroupDialogProps,
 } from './RiderChoice';
 import { ChangedRequests } from './stages';
+
+/** A large group comes from every line, and each has several trips. */
+const TRIPS_SHOWN = 8;
 
 const BOOKED = {
   toast: ({ items }: { items: ExtraRequest[] }) =>
@@ -110,6 +114,10 @@ export function ScheduleDialog({ requests, onClose }: GroupDialogProps) {
     { body: { requestIds } },
     { keepPrevious: true }
   );
+  const { rows, showAllButton } = useFirstRows(
+    trips.data?.items ?? [],
+    TRIPS_SHOWN
+  );
   const latest = useLatestRequests(waiting);
   const seat = useApiMutation(adminRequestsApi.seat, BOOKED);
   const goesHome = requests[0]?.direction === 'to_home';
@@ -159,7 +167,7 @@ export function ScheduleDialog({ requests, onClose }: GroupDialogProps) {
               booked on it.
             </Text>
           ) : (
-            items.map(trip => (
+            rows.map(trip => (
               <Group key={trip.tripId} justify="space-between" wrap="nowrap">
                 <Stack id={trip.tripId} gap={4} align="flex-start">
                   <TripOffer trip={trip} riders={requestIds.length} />
@@ -194,6 +202,7 @@ export function ScheduleDialog({ requests, onClose }: GroupDialogProps) {
           )
         }
       </QueryView>
+      {showAllButton}
       <DialogActions error={seat.error}>
         <Button variant="default" onClick={onClose}>
           Cancel

@@ -2,7 +2,7 @@
 
 import { timetablesApi } from '@shiftline/shared/contracts/admin/timetables';
 import { listNames } from '@shiftline/shared/rules/names';
-import { daysAfterShiftStart } from '@shiftline/shared/rules/shiftCoverage';
+import { shiftsMissed } from '@shiftline/shared/rules/shiftCoverage';
 import { nameHours } from '@shiftline/shared/rules/shifts';
 import { Banner } from '../../components/Banner';
 import { useApiQuery } from '../../hooks/queries/api';
@@ -26,13 +26,9 @@ export function MissedShiftWarning({
     .data?.items.flatMap(({ routes }) => routes)
     .find(({ id }) => id === routeId);
   if (!route) return null;
-  const shiftsAt = (time: string) =>
-    shifts.filter(
-      shift => daysAfterShiftStart(route, time, shift) !== undefined
-    );
-  const missed = shiftsAt(from)
-    .filter(shift => !shiftsAt(to).includes(shift))
-    .map(shift => `${shift.name} (${nameHours(shift)})`);
+  const missed = shiftsMissed(route, shifts, from, to).map(
+    shift => `${shift.name} (${nameHours(shift)})`
+  );
   if (missed.length === 0) return null;
   return (
     <Banner tone="warning">

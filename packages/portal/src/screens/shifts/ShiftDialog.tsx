@@ -11,7 +11,7 @@ import {
   type ShiftFields,
 } from '@shiftline/shared/contracts/shifts';
 import { listNames, nameRoute } from '@shiftline/shared/rules/names';
-import { coverageOf } from '@shiftline/shared/rules/shiftCoverage';
+import { legsLost } from '@shiftline/shared/rules/shiftCoverage';
 import { Banner } from '../../components/Banner';
 import { FormDialog } from '../../components/FormDialog';
 import { changedFields } from '../../helpers/changedFields';
@@ -29,12 +29,9 @@ import { TimeField } from '../pickers/TimeField';
 function NewHoursWarning({ old, typed }: { old: Hours; typed: Hours }) {
   const lines = useApiQuery(timetablesApi.lines, undefined).data?.items ?? [];
   const next = hoursSchema.safeParse(typed).data ?? old;
-  const unserved = lines.flatMap(({ name, routes }) => {
-    const before = coverageOf(routes, old);
-    return coverageOf(routes, next)
-      .filter(({ times }, leg) => times.length === 0 && before[leg]?.times[0])
-      .map(({ direction }) => nameRoute({ name, direction }));
-  });
+  const unserved = lines.flatMap(({ name, routes }) =>
+    legsLost(routes, old, next).map(direction => nameRoute({ name, direction }))
+  );
   return (
     <Banner tone="warning">
       {unserved.length > 0 && (

@@ -7,7 +7,6 @@ import {
   type OverlapQuery,
 } from '@shiftline/shared/contracts/admin/trips';
 import type { Trip } from '@shiftline/shared/contracts/trips';
-import { HOUR_MS, millis } from '@shiftline/shared/rules/time';
 import { hasReached } from '@shiftline/shared/rules/trips';
 import { Banner } from '../../components/Banner';
 import { useApiQuery } from '../../hooks/queries/api';
@@ -17,10 +16,12 @@ import { TimeField } from '../pickers/TimeField';
 import { MissedShiftWarning } from '../shifts/MissedShiftWarning';
 import { DriverVehicleFields } from './DriverVehicleFields';
 import { OverlapWarning } from './OverlapWarning';
-import { toTripInput, tripFormSchema, type TripValues } from './tripForm';
-
-/** A 22:15 that becomes 00:10 needs the next date too. */
-const DOUBTFUL_MOVE_HOURS = 12;
+import {
+  doubtfulMoveHours,
+  toTripInput,
+  tripFormSchema,
+  type TripValues,
+} from './tripForm';
 
 interface TripFieldsProps {
   form: {
@@ -50,7 +51,7 @@ export function TripFields({ form, trip }: TripFieldsProps) {
   const isNewTime = !trip || form.isDirty('date') || form.isDirty('time');
   const hoursLater =
     trip && planned && isNewTime
-      ? Math.round((millis(planned.departAt) - millis(trip.departAt)) / HOUR_MS)
+      ? doubtfulMoveHours(trip.departAt, planned.departAt)
       : 0;
 
   return (
@@ -72,7 +73,7 @@ export function TripFields({ form, trip }: TripFieldsProps) {
       {planned && isNewTime && hasReached(now, planned.departAt) && (
         <Banner tone="warning">That time has already passed.</Banner>
       )}
-      {Math.abs(hoursLater) >= DOUBTFUL_MOVE_HOURS && (
+      {hoursLater !== 0 && (
         <Banner tone="warning">
           <b>
             That is {Math.abs(hoursLater)} hours{' '}

@@ -10,9 +10,11 @@ import type { Trip } from '@shiftline/shared/contracts/trips';
 import {
   addDays,
   daysBetween,
+  HOUR_MS,
   instantAt,
   localDate,
   localTime,
+  millis,
 } from '@shiftline/shared/rules/time';
 import { defaultShiftDate } from '@shiftline/shared/rules/trips';
 import { z } from 'zod';
@@ -56,3 +58,12 @@ export const toTripInput = (
   shiftDate:
     shiftOffsetDays === null ? undefined : addDays(date, shiftOffsetDays),
 });
+
+/** A 22:15 that becomes 00:10 needs the next date too. */
+const DOUBTFUL_MOVE_HOURS = 12;
+
+/** How much later a trip would leave, if that suggests a wrong date, or else 0. */
+export function doubtfulMoveHours(from: string, to: string): number {
+  const hours = Math.round((millis(to) - millis(from)) / HOUR_MS);
+  return Math.abs(hours) >= DOUBTFUL_MOVE_HOURS ? hours : 0;
+}

@@ -7,6 +7,7 @@ import type { NewTrip } from '@shiftline/shared/contracts/admin/trips';
 import type { ExtraRequest } from '@shiftline/shared/contracts/requests';
 import { SCHEDULING_REACH_MIN } from '@shiftline/shared/rules/requests';
 import { hasReached } from '@shiftline/shared/rules/trips';
+import { addToGroup } from '../../lib/collections';
 import { conflict, found, Refusal } from '../../lib/refusal';
 import { releaseBookings } from '../bookings/releaseBookings';
 import type { Caller, Context, Tenant, Tx } from '../context';
@@ -57,16 +58,25 @@ export async function listTripsForGroup(
   );
   // A trip is described as the first rider whom it serves would take it.
   const served = new Map<string, { trip: Candidate; options: SeatOptions }>();
-  for (const { options } of requests)
-    for (const trip of options.candidates)
+  const requestsFor = new Map<string, typeof requests>();
+  for (const request of requests) {
+    const { options } = request;
+    for (const trip of options.candidates) {
+      addToGroup(requestsFor, trip.tripId, {
+        ...request,
+        options: { ...options, candidates: [trip] },
+      });
       if (!served.has(trip.tripId) && !hasReached(now, trip.pickupAt))
         served.set(trip.tripId, { trip, options });
+    }
+  }
   const compare = byFit(found(requests[0], 'request').options);
 
   return [...served.values()]
     .sort((a, b) => compare(a.trip, b.trip))
     .map(({ trip, options }) => {
-      const seats = allotSeats(requests, request => {
+      const onItsWay = requestsFor.get(trip.tripId) ?? [];
+      const seats = allotSeats(onItsWay, request => {
         const own = candidateOf(request.options, trip.tripId);
         return own && !obstacleTo(own, request.options, now) ? own : undefined;
       }).flatMap(request =>

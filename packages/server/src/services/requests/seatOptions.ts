@@ -48,6 +48,8 @@ function waysToTravel(
   return routes.flatMap(route => {
     if (route.direction !== direction) return [];
     const isOwnRoute = isOfPair(route, rider.routeId);
+    if (!isOwnRoute && !route.stops.some(({ name }) => name === named.name))
+      return [];
     // The stop may have been archived since, or the rider given another route.
     const stop = twinOf(
       named,

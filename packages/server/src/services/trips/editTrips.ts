@@ -9,6 +9,7 @@ import {
 import type { BodyOf } from '@shiftline/shared/contracts/endpoint';
 import type { Organisation } from '@shiftline/shared/contracts/me';
 import { formatDate, formatInZone } from '@shiftline/shared/rules/time';
+import { isOpenStatus } from '@shiftline/shared/rules/trips';
 import { firstFew, phrase } from '@shiftline/shared/words/phrase';
 import { byId, idsOf, onlyIdOf } from '../../lib/collections';
 import { conflict, found, notFound } from '../../lib/refusal';
@@ -90,11 +91,16 @@ export const reassignTrips = transactional(
     if (locked.length < new Set(tripIds).size) throw notFound('trip');
 
     const trips = locked.filter(trip => trip.driverId !== driverId);
+    const closed = trips.filter(({ status }) => !isOpenStatus(status));
+    if (closed.length > 0)
+      throw conflict('trip_over.reassign', {
+        trips: await nameTrips(tx, caller, idsOf(closed)),
+      });
     const revisions = trips.map(trip => ({
       trip,
       next: { ...trip, driverId },
     }));
-    revisions.forEach(checkStillEditable);
+
     const changed = await reviseByHand(tx, caller, revisions);
     const former = new Set(changed.map(({ before }) => before.driverName));
     if (trips.length > 0)

@@ -74,6 +74,11 @@ export const refusals = {
   not_a_no_show: 'No no-show is recorded for {{riders}}',
 
   // Trips and timetables
+  trip_over: {
+    ...everyones.trip_over,
+    reassign:
+      'Nothing was changed, because a trip that is cancelled or over can’t get another driver: {{trips}}',
+  },
   trip_started: {
     cancel: 'A trip that has started can’t be cancelled: {{trips}}',
     move: 'This trip has started, so only its driver and bus can change',
