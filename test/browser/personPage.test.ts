@@ -31,7 +31,7 @@ test('she is booked for several days, moved, marked as away and given her week o
 
   await press(page, 'Book');
   for (const day of [13, 14, 15]) await press(dialog, `${day} January 2027`);
-  await fillIn(dialog, { 'To work': /21:00/, 'To home': /06:15/ });
+  await fillIn(dialog, { 'To work': /21:00/, 'To home': /06:15 the next day/ });
   await press(dialog, 'Book 3 days');
   await expect(dialog).toContainText(
     /Booked 5 of 6 seats.*Fri 15 Jan.*No bus leaves at 06:15/

@@ -7,6 +7,7 @@ import {
   MINUTE_MS,
   type Time,
 } from '@shiftline/shared/rules/time';
+import { defaultShiftDate } from '@shiftline/shared/rules/trips';
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { useAccount } from '../context/SessionContext';
 import { api } from '../services/api';
@@ -22,6 +23,14 @@ export function useNow(everyMs = 10_000): number {
   const [now, setNow] = useState(api.clock.now);
   useEffect(() => every(everyMs, () => setNow(api.clock.now())), [everyMs]);
   return now;
+}
+
+/** Yesterday for as long as its night shift may have a bus home ahead, then today. */
+export function useFirstOpenShiftDate(): string {
+  const { organisation } = useAccount();
+  return useSyncExternalStore(everyMinute, () =>
+    defaultShiftDate(api.clock.now(), 'to_home', organisation)
+  );
 }
 
 export function useOrgTime() {

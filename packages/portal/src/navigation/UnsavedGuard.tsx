@@ -23,7 +23,10 @@ export function DiscardDialog({
         <Button variant="default" data-autofocus onClick={onClose}>
           Keep editing
         </Button>
-        <Button color="bad" onClick={onDiscard}>
+        <Button
+          color="bad"
+          onClick={({ detail: clicks }) => clicks <= 1 && onDiscard()}
+        >
           Discard
         </Button>
       </DialogActions>

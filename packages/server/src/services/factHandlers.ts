@@ -48,6 +48,7 @@ import {
   replanShifts,
   replanTrips,
 } from './roster/followChanges';
+import { refuseSplitNights } from './shifts/shifts';
 import { applyAllTimetables } from './timetables/applyCalendar';
 import { recloseShifts, refuseClosedShifts } from './timetables/closures';
 import { forgetChangedRoads, placeBusesAgain } from './tracking/routeModels';
@@ -57,7 +58,7 @@ import { endWaitsOfRiders, moveWaitStops } from './waitlist/followChanges';
 import { notifyOfNoSeat, offerAddedBuses } from './waitlist/waitNotices';
 
 export const factHandlers: FactHandlers = {
-  calendarChanged: [applyAllTimetables],
+  calendarChanged: [refuseSplitNights, applyAllTimetables],
   stopsChanged: [
     moveHomeStops,
     moveRequestStops,

@@ -31,7 +31,7 @@ export type DrivenTrip = Pick<AdminTrip, 'id' | 'driverId'>;
 
 export interface Facts {
   /** The timezone, or the end of the night shift. */
-  calendarChanged: true;
+  calendarChanged: { formerNightEnd: string };
   /** Its name, pair or stops. */
   routesChanged: { routeId: string };
   /** One that is `used` is archived, and any other deleted. */

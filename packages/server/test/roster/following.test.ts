@@ -1,5 +1,6 @@
 // Rostered seats follow people, shifts and trips as those change.
 
+import { settingsApi } from '@shiftline/shared/contracts/admin/settings';
 import {
   closuresApi,
   timetablesApi,
@@ -196,4 +197,15 @@ test('a seat that a driver moved by mistake and put back is still the roster’s
     body: { onBoard: false },
   });
   expect(await plant.statesOf()).toEqual(['booked', 'booked']);
+});
+
+test('the settings can’t give a night’s bus home to the next day', async () => {
+  const { body } = await plant.call(settingsApi.update, {
+    nightShiftEndsBy: '06:00',
+  });
+  expect(body.fields.nightShiftEndsBy).toMatch(/after 07:30.* Night /);
+  expect((await plant.ok(settingsApi.get)).nightShiftEndsBy).toBe('12:00');
+
+  await plant.ok(settingsApi.update, { nightShiftEndsBy: '07:31' });
+  expect((await plant.tripAt('2027-01-19 06:15')).shiftDate).toBe(MONDAY);
 });

@@ -72,21 +72,29 @@ interface MutationOptions<E extends Endpoint> extends Pick<
   toast?: string | ((reply: ReplyOf<E>) => string);
 }
 
+/** Removing something that is gone already succeeds. */
+export const callToChange = <E extends Endpoint>(
+  endpoint: E,
+  input: Input<E>,
+  options?: CallOptions
+) =>
+  call(endpoint, input, options).catch(error => {
+    // A colleague, or a first try whose reply was lost, has removed it.
+    const isGone =
+      endpoint.method === 'delete' &&
+      !endpoint.reply &&
+      hasCode(error, 'not_found');
+    if (!isGone) throw error;
+    return undefined as ReplyOf<E>;
+  });
+
 export function useApiMutation<E extends Endpoint>(
   endpoint: E,
   { toast, timeoutMs }: MutationOptions<E> = {}
 ) {
   const mutation = useMutation({
     mutationFn: (input: Input<E>) =>
-      call(endpoint, input, { timeoutMs }).catch(error => {
-        // A colleague, or a first try whose reply was lost, has removed it.
-        const isGone =
-          endpoint.method === 'delete' &&
-          !endpoint.reply &&
-          hasCode(error, 'not_found');
-        if (!isGone) throw error;
-        return undefined as ReplyOf<E>;
-      }),
+      callToChange(endpoint, input, { timeoutMs }),
     onSuccess(reply) {
       if (toast) toastSuccess(typeof toast === 'string' ? toast : toast(reply));
     },

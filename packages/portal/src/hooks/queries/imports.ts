@@ -1,15 +1,26 @@
 // The calls of an import, with a long timeout for large sheets.
 
 import { useDidUpdate } from '@mantine/hooks';
-import { importsApi } from '@shiftline/shared/contracts/admin/imports';
+import { ApiError } from '@shiftline/shared/client/apiError';
+import {
+  importsApi,
+  type ImportJob,
+} from '@shiftline/shared/contracts/admin/imports';
 import type { ImportKind } from '@shiftline/shared/contracts/admin/sheets';
 import type { Endpoint } from '@shiftline/shared/contracts/endpoint';
 import { useIsMutating, useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { z } from 'zod';
+import { isOutdatedPreview } from '../../helpers/isOutdatedPreview';
 import { api } from '../../services/api';
 import { refreshQueries } from '../../services/queryClient';
-import { apiQueryOptions, call, LONG_TIMEOUT, type Input } from './api';
+import {
+  apiQueryOptions,
+  call,
+  callToChange,
+  LONG_TIMEOUT,
+  type Input,
+} from './api';
 
 const PROGRESS_EVERY_MS = 1000;
 
@@ -19,7 +30,7 @@ const REFRESH = {
   onError: () => void refreshQueries(),
 };
 
-/** For a call that changes the import: recheck, pickShift or confirm. */
+/** For a call that changes the import: recheck or pickShift. */
 export const useImportMutation = <E extends Endpoint>(
   endpoint: E,
   id: string
@@ -29,6 +40,25 @@ export const useImportMutation = <E extends Endpoint>(
     mutationKey: [id],
     mutationFn: (body: z.input<E['body']>) =>
       call(endpoint, { params: { id }, body } as Input<E>, LONG_TIMEOUT),
+  });
+
+const OUTDATED = new ApiError(409, {
+  code: 'invalid',
+  message:
+    'Nothing was applied, because this preview has changed since you saw it. Look it over, then confirm.',
+});
+
+/** A colleague may have answered its questions, so it is read once more. */
+export const useConfirmImport = (id: string) =>
+  useMutation({
+    ...REFRESH,
+    mutationKey: [id],
+    async mutationFn(seen: ImportJob) {
+      const input = { params: { id } };
+      if (isOutdatedPreview(seen, await call(importsApi.get, input)))
+        throw OUTDATED;
+      return call(importsApi.confirm, input, LONG_TIMEOUT);
+    },
   });
 
 /** True while any call is changing this import. */
@@ -89,5 +119,5 @@ export function useUploadImport(kind: ImportKind) {
 /** Doesn't refetch, because the discarded import would be a 404. */
 export const useDiscardImport = (id: string) =>
   useMutation({
-    mutationFn: () => api.call(importsApi.discard, { params: { id } }),
+    mutationFn: () => callToChange(importsApi.discard, { params: { id } }),
   });

@@ -134,6 +134,10 @@ table:has(.day[data-compact]) tr > * {
   font-variant-numeric: normal;
   overflow-wrap: break-word;
 
+  & > small + mark {
+    margin-left: 0;
+  }
+
   &:has(> small) {
     font-size: var(--mantine-font-size-xs);
   }
@@ -153,6 +157,12 @@ table:has(.day[data-compact]) tr > * {
     min-width: 4rem;
     overflow-wrap: anywhere;
   }
+}
+
+.shared > .cell {
+  width: auto;
+  min-width: 7.5rem;
+  overflow-wrap: anywhere;
 }
 
 .result {

@@ -12,6 +12,7 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { PageFooter } from '../../components/PageFooter';
 import { toastError, toastSuccess } from '../../helpers/toast';
 import {
+  useConfirmImport,
   useDiscardImport,
   useImportBusy,
   useImportMutation,
@@ -52,7 +53,7 @@ export function ImportFooter({ job }: { job: ImportJob }) {
   const navigate = useNavigate();
   const discard = useDiscardImport(id);
   const recheck = useImportMutation(importsApi.recheck, id);
-  const confirm = useImportMutation(importsApi.confirm, id);
+  const confirm = useConfirmImport(id);
   const busy = useImportBusy(id);
   const reasonId = useId();
   const isConfirmed = status === 'applied' || job.rowsSaved !== null;
@@ -101,8 +102,10 @@ export function ImportFooter({ job }: { job: ImportJob }) {
           aria-describedby={reasonId}
           disabled={ready === 0 || (busy && !confirm.isPending)}
           loading={confirm.isPending}
-          onClick={() => {
-            confirm.mutate(undefined);
+          onClick={({ detail: clicks }) => {
+            // The first click may have brought up a changed preview.
+            if (clicks > 1) return;
+            confirm.mutate(job);
             // The progress and the result show at the top.
             window.scrollTo({ top: 0 });
           }}

@@ -64,12 +64,10 @@ function SheetCell({ row, field, today, label }: SheetCellProps) {
 /** With more, a laptop would scroll sideways, so related ones share a column. */
 const MAX_COLUMNS = 6;
 const RELATED_FIELDS: SheetField[][] = [
-  ['name', 'firstName', 'surname', 'staffNumber'],
+  ['name', 'firstName', 'surname', 'staffNumber', 'role', 'status'],
   ['email', 'mobile', 'language'],
-  ['role', 'manager', 'status'],
-  ['date', 'endDate', 'shift', 'start', 'end'],
-  ['direction', 'time', 'pickupTime'],
-  ['route', 'stop', 'dropOff'],
+  ['date', 'endDate', 'shift', 'start', 'end', 'direction', 'time'],
+  ['route', 'stop', 'pickupTime', 'dropOff', 'manager'],
 ];
 
 function sheetColumns(inUse: (typeof SHEET_COLUMNS)['people'], today: string) {
@@ -85,7 +83,7 @@ function sheetColumns(inUse: (typeof SHEET_COLUMNS)['people'], today: string) {
           title: first.title,
           sort: first.field === 'email' ? first.field : undefined,
           render: (row: ImportRow) => (
-            <>
+            <div className={others.length > 0 ? classes.shared : undefined}>
               <SheetCell row={row} field={first.field} today={today} />
               {others
                 .filter(({ field }) => hasCell(row, field))
@@ -96,7 +94,7 @@ function sheetColumns(inUse: (typeof SHEET_COLUMNS)['people'], today: string) {
                     {...{ row, field, today }}
                   />
                 ))}
-            </>
+            </div>
           ),
         }
       : []

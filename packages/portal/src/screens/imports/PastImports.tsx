@@ -53,6 +53,7 @@ export function PastImports() {
         {
           title: 'File',
           sort: 'fileName',
+          width: '26%',
           render: ({ id, fileName, kind }) => (
             <TwoLines
               primary={fileName}
@@ -64,7 +65,7 @@ export function PastImports() {
         {
           title: 'Uploaded',
           sort: 'uploadedAt',
-          width: 160,
+          width: 140,
           render: job => (
             <TwoLines
               plain
@@ -90,7 +91,7 @@ export function PastImports() {
         },
         {
           title: 'Result',
-          width: '30%',
+          width: '27%',
           render: job => (
             <Text size="xs" c="dimmed">
               {describeResult(job)}

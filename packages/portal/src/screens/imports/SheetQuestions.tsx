@@ -213,8 +213,8 @@ export function LeftOutQuestions({ job }: { job: ImportJob }) {
           {OMISSIONS[omission]} {countPeople(people)}.
         </b>{' '}
         {isListed
-          ? `Keep the ${countOf(seats, 'seat')} that earlier imports asked for?`
-          : `They keep the ${countOf(seats, 'seat')} that earlier imports asked for.`}
+          ? `Keep the ${countOf(seats, 'seat')} from the roster or earlier imports?`
+          : `They keep the ${countOf(seats, 'seat')} from the roster or earlier imports.`}
       </Question>
     );
   });

@@ -7,19 +7,28 @@ import {
   type Absence,
   type AwayDates,
 } from '@shiftline/shared/contracts/absences';
-import { ridersApi } from '@shiftline/shared/contracts/admin/riders';
+import {
+  ridersApi,
+  type RiderRecord,
+} from '@shiftline/shared/contracts/admin/riders';
 import type { User } from '@shiftline/shared/contracts/admin/users';
-import { seatsDuring } from '@shiftline/shared/rules/absences';
+import { isAwayOn, seatsDuring } from '@shiftline/shared/rules/absences';
 import { countOf } from '@shiftline/shared/rules/counts';
-import { nameDates } from '@shiftline/shared/rules/names';
+import { listNames, nameDates } from '@shiftline/shared/rules/names';
 import { reachOf } from '@shiftline/shared/rules/reach';
-import { addDays } from '@shiftline/shared/rules/time';
+import { isStanding } from '@shiftline/shared/rules/requests';
+import { defaultShiftDate } from '@shiftline/shared/rules/trips';
 import { Banner } from '../../components/Banner';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { FormDialog } from '../../components/FormDialog';
+import { useAccount } from '../../context/SessionContext';
 import { useApiMutation, useRecord } from '../../hooks/queries/api';
 import { useDialog } from '../../hooks/useDialog';
-import { useOrgTime } from '../../hooks/useOrgTime';
+import {
+  useFirstOpenShiftDate,
+  useNow,
+  useOrgTime,
+} from '../../hooks/useOrgTime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { DateRangeFields } from '../timetables/DateRangeFields';
 import { NoMailboxWarning } from '../trips/NoMailboxWarning';
@@ -37,8 +46,51 @@ const toDates = (values: {
   untilDate: values.untilDate ?? values.fromDate,
 });
 
+function AbsenceEffects({
+  dates,
+  record,
+}: {
+  dates: AwayDates;
+  record: RiderRecord;
+}) {
+  const { organisation } = useAccount();
+  const { dayAndTime } = useOrgTime();
+  const now = useNow();
+  const pickups = seatsDuring(dates, record.seats).map(({ pickupAt }) =>
+    dayAndTime(pickupAt)
+  );
+  const requested = record.requests
+    .filter(request => !request.booking && isStanding(request, now))
+    .filter(({ desiredAt, direction }) =>
+      isAwayOn(defaultShiftDate(desiredAt, direction, organisation), [dates])
+    )
+    .map(({ desiredAt }) => dayAndTime(desiredAt));
+  return (
+    <>
+      <Banner tone={pickups.length > 0 ? 'accent' : 'neutral'}>
+        <b>
+          {pickups.length > 0
+            ? `${countOf(pickups.length, 'seat')} will be released.`
+            : 'They have no seat on these days.'}
+        </b>{' '}
+        {pickups.length === 1 && `It is for ${pickups[0]}. `}
+        {pickups.length > 1 &&
+          `The first is for ${pickups[0]} and the last for ${pickups.at(-1)}. `}
+        They get one notice, and no import books them while they are away.
+      </Banner>
+      {requested.length > 0 && (
+        <Banner tone="warning">
+          <b>They have asked for an extra trip on {listNames(requested)}.</b>{' '}
+          That stands until you decline it under Requests.
+        </Banner>
+      )}
+    </>
+  );
+}
+
 export function AwayDialog({ user, onClose }: AwayDialogProps) {
   const { today } = useOrgTime();
+  const firstOpenDate = useFirstOpenShiftDate();
   const { data: record } = useRecord(ridersApi.record, user.id);
   const add = useApiMutation(adminAbsencesApi.create, {
     toast: ({ released }) =>
@@ -53,8 +105,6 @@ export function AwayDialog({ user, onClose }: AwayDialogProps) {
     onSubmit: body =>
       add.mutateAsync({ params: { id: user.id }, body }).then(onClose),
   });
-  const count =
-    record && seatsDuring(toDates(form.values), record.seats).length;
 
   return (
     <FormDialog
@@ -66,18 +116,11 @@ export function AwayDialog({ user, onClose }: AwayDialogProps) {
     >
       <DateRangeFields
         inputProps={form.getInputProps}
-        minDate={addDays(today, -1)}
+        minDate={firstOpenDate}
         noEndLabel="The same day"
       />
-      {count !== undefined && (
-        <Banner tone={count > 0 ? 'accent' : 'neutral'}>
-          <b>
-            {count > 0
-              ? `${countOf(count, 'seat')} will be released.`
-              : 'They have no seat on these days.'}
-          </b>{' '}
-          They get one notice, and no import books them while they are away.
-        </Banner>
+      {record && (
+        <AbsenceEffects dates={toDates(form.values)} record={record} />
       )}
       <Text size="sm" c="dimmed">
         These are shift dates, so the night shift before the first day keeps its
@@ -105,8 +148,8 @@ function EndAbsenceDialog({
     >
       <Text fw={600}>{nameDates(absence)}</Text>
       <Text>
-        Rostered shifts are booked again where there is room. Other released
-        seats don’t come back.
+        Rostered shifts are booked again where there is room, unless another
+        absence covers them. Other released seats don’t come back.
       </Text>
     </ConfirmDialog>
   );

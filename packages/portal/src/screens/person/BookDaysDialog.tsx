@@ -24,7 +24,7 @@ import { FormDialog } from '../../components/FormDialog';
 import { TwoLines } from '../../components/TwoLines';
 import { toastSuccess } from '../../helpers/toast';
 import { useApiMutation, useRecord } from '../../hooks/queries/api';
-import { useOrgTime } from '../../hooks/useOrgTime';
+import { useFirstOpenShiftDate, useOrgTime } from '../../hooks/useOrgTime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { calendarProps } from '../pickers/DateField';
 import { RoutePicker } from '../pickers/RoutePicker';
@@ -47,6 +47,7 @@ function ChooseDays({
   onBooked,
 }: BookDaysDialogProps & { onBooked: (result: BookedDays) => void }) {
   const { today } = useOrgTime();
+  const firstOpenDate = useFirstOpenShiftDate();
   const absences = useRecord(adminAbsencesApi.list, user.id).data?.items ?? [];
   const book = useApiMutation(ridersApi.bookDays);
   const initialValues: Choices = {
@@ -96,7 +97,7 @@ function ChooseDays({
             {...calendarProps(today)}
             type="multiple"
             defaultDate={today}
-            minDate={today}
+            minDate={firstOpenDate}
             excludeDate={date => isAwayOn(date, absences)}
             aria-invalid={Boolean(form.errors.dates)}
             tabIndex={-1}

@@ -161,12 +161,18 @@ export function PrintWeekDialog({
 }) {
   const { today } = useOrgTime();
   const { organisation } = useAccount();
-  const [from, setFrom] = useState(today);
+  const [chosenFrom, setFrom] = useState<string>();
   const [language, setLanguage] = useState(
     user.language ?? organisation.language
   );
   const record = useRecord(ridersApi.record, user.id);
   const absences = useRecord(adminAbsencesApi.list, user.id);
+  // After midnight, this morning's bus home is on yesterday's row.
+  const hasNightLeft = record.data?.seats.some(
+    ({ shiftDate }) => shiftDate < today
+  );
+  const firstDate = hasNightLeft ? addDays(today, -1) : today;
+  const from = chosenFrom ?? firstDate;
   const sheet = record.data && absences.data && (
     <WeekSheet
       user={user}
@@ -183,7 +189,7 @@ export function PrintWeekDialog({
         <DateField
           label="Seven days from"
           w={220}
-          minDate={today}
+          minDate={firstDate}
           value={from}
           onChange={date => date && setFrom(date)}
         />

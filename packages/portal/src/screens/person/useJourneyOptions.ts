@@ -9,7 +9,7 @@ import {
   type Stop,
 } from '@shiftline/shared/contracts/routes';
 import { defaultStops, homeSideStops } from '@shiftline/shared/rules/stops';
-import { addDays } from '@shiftline/shared/rules/time';
+import { addDays, localDate } from '@shiftline/shared/rules/time';
 import { isOpenStatus, timeAtStop } from '@shiftline/shared/rules/trips';
 import { useApiQuery, useRecord } from '../../hooks/queries/api';
 import { useOrgTime } from '../../hooks/useOrgTime';
@@ -20,7 +20,7 @@ function useDepartures(
   dates: string[],
   homeStop?: Stop
 ) {
-  const { today, time } = useOrgTime();
+  const { today, time, timezone } = useOrgTime();
   const sorted = dates.toSorted();
   const query = {
     routeId: route?.id,
@@ -46,7 +46,9 @@ function useDepartures(
     const atStop = pickup?.offsetMin
       ? `, pickup ${time(timeAtStop(departAt, pickup))}`
       : '';
-    labels.set(time(departAt), time(departAt) + atStop);
+    const nextDay =
+      localDate(departAt, timezone) > shiftDate ? ' the next day' : '';
+    labels.set(time(departAt), time(departAt) + nextDay + atStop);
   }
   const journeyAt = (departTime: string): Partial<DailyJourney> => ({
     routeId: route.id,

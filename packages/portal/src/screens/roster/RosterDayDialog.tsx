@@ -22,7 +22,7 @@ import { useApiMutation } from '../../hooks/queries/api';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { TimeField } from '../pickers/TimeField';
-import { nameGaps, nameLeg } from './labels';
+import { nameLeg, nameUnseated } from './labels';
 import { nameDuty } from './ShiftPill';
 
 const OTHER_DUTIES = [
@@ -70,7 +70,7 @@ export function RosterDayDialog({
     toast: saved =>
       [
         `${person.fullName}: ${nameDuty(saved.duty, shifts)} on ${formatDate(date)}`,
-        nameGaps(saved),
+        nameUnseated(saved),
       ]
         .filter(Boolean)
         .join('. '),

@@ -66,9 +66,19 @@ export function gapLookOf(legs: readonly Pick<RosterLeg, 'state'>[]) {
   return gaps.every(({ state }) => state === 'full') ? 'waiting' : 'lacking';
 }
 
-/** "To home: Bus full". Empty when no leg lacks a seat. */
-export const nameGaps = ({ legs }: Pick<RosterDay, 'legs'>) =>
+const nameLegs = (legs: RosterLeg[]) =>
   legs
-    .filter(({ state }) => isGap(state))
     .map(leg => `${DIRECTION_NAMES[leg.direction]}: ${nameLeg(leg)}`)
     .join('. ');
+
+/** "To home: Bus full". Empty when no leg lacks a seat. */
+export const nameGaps = ({ legs }: Pick<RosterDay, 'legs'>) =>
+  nameLegs(legs.filter(({ state }) => isGap(state)));
+
+/** The gaps, and the legs that have no seat for any other reason. */
+export const nameUnseated = ({ legs }: Pick<RosterDay, 'legs'>) =>
+  nameLegs(
+    legs.filter(
+      ({ state, seat }) => isGap(state) || (!seat && state !== 'not_needed')
+    )
+  );

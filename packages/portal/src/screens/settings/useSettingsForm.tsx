@@ -8,9 +8,12 @@ import {
   type SettingsInput,
 } from '@shiftline/shared/contracts/admin/settings';
 import { countOf } from '@shiftline/shared/rules/counts';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { changedFields } from '../../helpers/changedFields';
+import {
+  changedFields,
+  fieldsChangedByOthers,
+} from '../../helpers/changedFields';
 import { toastSuccess } from '../../helpers/toast';
 import { LONG_TIMEOUT, useApiMutation } from '../../hooks/queries/api';
 import { useDialog } from '../../hooks/useDialog';
@@ -60,6 +63,8 @@ export function useSettingsForm(current: SettingsInput) {
   const dialog = useDialog();
   const [changedByOthers, setChangedByOthers] = useState<string[]>([]);
 
+  /** What was sent and has had no reply, but may be stored. */
+  const unanswered = useRef<Partial<SettingsInput>>({});
   const form = useSchemaForm({
     schema: settingsInputSchema,
     initialValues: toValues(current),
@@ -84,7 +89,11 @@ export function useSettingsForm(current: SettingsInput) {
     since = form.getInitialValues()
   ) {
     const values = toValues(stored);
-    const theirs = Object.keys(changedFields(form.getInitialValues(), values));
+    const theirs = fieldsChangedByOthers(
+      toInput(form.getInitialValues()),
+      unanswered.current,
+      stored
+    );
     const typed = changedFields(since, form.getValues());
     form.setValues({ ...values, ...typed });
     form.resetDirty(values);
@@ -96,7 +105,9 @@ export function useSettingsForm(current: SettingsInput) {
   /** With no edits it still asks, since the page may be out of date. */
   async function save(body: Partial<SettingsInput>) {
     const submitted = form.getValues();
+    unanswered.current = body;
     follow(await update.mutateAsync({ body }), body, submitted);
+    unanswered.current = {};
     const isEdited = Object.keys(body).length > 0;
     toastSuccess(isEdited ? 'Settings saved' : 'You have no changes to save');
   }

@@ -38,6 +38,7 @@ export function ClosureDialog({ onClose }: { onClose: () => void }) {
   const shifts = useShifts().data?.items ?? [];
   /** The submitted form, while it is under review. */
   const [body, setBody] = useState<ClosureFields | null>(null);
+  const [isAdded, setIsAdded] = useState(false);
   const add = useIdempotentCall(closuresApi.create, {
     ...LONG_TIMEOUT,
     toast: 'Closure added',
@@ -60,6 +61,8 @@ export function ClosureDialog({ onClose }: { onClose: () => void }) {
 
   const preview = useApiQuery(closuresApi.preview, body && { body });
 
+  // The address closes this a moment later, and the form mustn't come back meanwhile.
+  if (isAdded) return null;
   if (body)
     return (
       <ScheduleReviewDialog
@@ -67,7 +70,11 @@ export function ClosureDialog({ onClose }: { onClose: () => void }) {
         confirmLabel="Add closure"
         cancelLabel="Back"
         preview={preview}
-        onConfirm={() => add(body).then(onClose)}
+        onConfirm={() =>
+          add(body)
+            .then(() => setIsAdded(true))
+            .then(onClose)
+        }
         onClose={() => setBody(null)}
       >
         <DetailList

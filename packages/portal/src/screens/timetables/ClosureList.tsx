@@ -18,11 +18,13 @@ import { StatusPill } from '../../components/StatusPill';
 import { TwoLines } from '../../components/TwoLines';
 import { LONG_TIMEOUT, useApiMutation } from '../../hooks/queries/api';
 import { usePagedList } from '../../hooks/queries/lists';
-import { useOrgTime } from '../../hooks/useOrgTime';
+import { useFirstOpenShiftDate, useOrgTime } from '../../hooks/useOrgTime';
 
 function ClosureStatus({ fromDate, untilDate }: Closure) {
   const { today } = useOrgTime();
-  if (untilDate < today) return <StatusPill tone="neutral">Past</StatusPill>;
+  const firstOpenDate = useFirstOpenShiftDate();
+  if (untilDate < firstOpenDate)
+    return <StatusPill tone="neutral">Past</StatusPill>;
   if (fromDate > today) return <StatusPill tone="accent">Coming</StatusPill>;
   return <StatusPill tone="warning">Closed now</StatusPill>;
 }
@@ -42,7 +44,7 @@ function ClosureScope({ routeIds, lineNames, shiftIds, shiftNames }: Closure) {
 
 export function ClosureList({ onAdd }: { onAdd: () => void }) {
   const list = usePagedList(closuresApi.list);
-  const { today } = useOrgTime();
+  const firstOpenDate = useFirstOpenShiftDate();
   const [removing, setRemoving] = useState<Closure>();
   const remove = useApiMutation(closuresApi.remove, {
     ...LONG_TIMEOUT,
@@ -95,7 +97,7 @@ export function ClosureList({ onAdd }: { onAdd: () => void }) {
           onConfirm={() => remove.mutateAsync({ params: { id: removing.id } })}
           onClose={() => setRemoving(undefined)}
         >
-          {removing.untilDate < today ? (
+          {removing.untilDate < firstOpenDate ? (
             <Text>
               It is over, so the trips that it cancelled stay cancelled.
             </Text>

@@ -43,7 +43,9 @@ export const editSettings = (
     if (movesZone) await refuseUnknownZone(tx, after.timezone);
     await tx.db.update(OrganisationEntity, caller.orgId, change);
     if (movesZone || after.nightShiftEndsBy !== before.nightShiftEndsBy)
-      tx.record(caller, 'calendarChanged', [true]);
+      tx.record(caller, 'calendarChanged', [
+        { formerNightEnd: before.nightShiftEndsBy },
+      ]);
 
     await recordActivity(tx, caller, 'settings.changed', null, { changes });
     const everyone = await tx.db

@@ -6,16 +6,22 @@ import {
   type Shift,
   type ShiftFields,
 } from '@shiftline/shared/contracts/shifts';
-import { nameHours } from '@shiftline/shared/rules/shifts';
+import {
+  endsNextDay,
+  nameHours,
+  SERVES_WITHIN_MIN,
+} from '@shiftline/shared/rules/shifts';
+import { clockOf, minuteOfDay } from '@shiftline/shared/rules/time';
 import { RosterDayEntity } from '../../db/entities/RosterDay';
 import type { Wordable } from '@shiftline/shared/words/phrase';
 import { ShiftEntity } from '../../db/entities/Shift';
-import { conflict, found } from '../../lib/refusal';
+import { badRequest, conflict, found } from '../../lib/refusal';
 import { describeChanges, recordActivity } from '../activity/recordActivity';
-import type { Caller, Context, Tenant, Tx } from '../context';
+import type { Caller, Context, Handler, Tenant, Tx } from '../context';
 import { createOnce } from '../idempotency';
 import { publishToAdmins } from '../notifications/tripEvents';
 import { lockSetup } from '../organisations/lockSetup';
+import { readOrganisation } from '../organisations/readOrganisation';
 import { transactional } from '../transactional';
 
 export const readShifts = ({ db }: Context, { orgId }: Tenant) =>
@@ -122,3 +128,25 @@ export const removeShift = transactional(async (tx, caller, id: string) => {
   tx.record(caller, 'shiftsRemoved', [shift]);
   await recordShift(tx, caller, 'Removed', shift);
 });
+
+/** Otherwise a closure or an absence would take the bus home from the night before. */
+export const refuseSplitNights: Handler<'calendarChanged'> = async (
+  tx,
+  tenant,
+  [change]
+) => {
+  const { nightShiftEndsBy } = await readOrganisation(tx, tenant);
+  if (!change || nightShiftEndsBy >= change.formerNightEnd) return;
+  for (const shift of await readShifts(tx, tenant)) {
+    const lastBus = minuteOfDay(shift.endTime) + SERVES_WITHIN_MIN;
+    if (
+      endsNextDay(shift) &&
+      shift.endTime < change.formerNightEnd &&
+      lastBus >= minuteOfDay(nightShiftEndsBy)
+    )
+      throw badRequest('invalid.splitsNight', {
+        shift: shift.name,
+        time: clockOf(lastBus),
+      }).at('nightShiftEndsBy');
+  }
+};

@@ -18,6 +18,8 @@ export const refusals = {
     noFile: 'Send one file as multipart form data, in the field “file”',
     oldTimezone:
       'The name {{timezone}} is out of use. Choose another city in the same timezone',
+    splitsNight:
+      'Choose a time after {{time}}, or a bus home from {{shift}} could count towards the next day',
     stopNotOnTheirRoute: 'That stop isn’t on their route',
     unfitReplacement:
       'Choose another stop of this route that the riders of {{stop}} can use',
