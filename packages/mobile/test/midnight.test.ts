@@ -2,7 +2,9 @@
 
 import { screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '@shiftline/shared/rules/time';
+import { serveRuns } from './support/fakeRunRoutes';
 import { createPhone, openTab, pass, tap } from './support/phone';
+import { shows } from './support/runningPhones';
 import { SHIFTS, threeShiftPhone } from './support/threeShifts';
 
 const shifts = [
@@ -58,4 +60,17 @@ test('a rider whose bus never left is told of the one just after midnight', asyn
   await open();
   expect(await screen.findByText('Next bus: 00:38')).toBeVisible();
   expect(screen.queryByText('No later bus has a seat')).toBeNull();
+});
+
+test('a ride that runs past midnight isn’t yesterday’s', async () => {
+  const { site, server, open } = createPhone({ at: '2027-01-13 00:10' });
+  serveRuns(server, site);
+  site.addBooking(
+    site.addTrip('2027-01-12 23:50', {
+      direction: 'to_home',
+      status: 'started',
+    })
+  );
+  await open();
+  await shows(/^Next trip · Tonight/);
 });

@@ -3,6 +3,7 @@
 import type { Booking } from '@shiftline/shared/contracts/bookings';
 import type { TripProgress } from '@shiftline/shared/contracts/tracking';
 import { isActive } from '@shiftline/shared/rules/bookings';
+import { punctualityOf } from '@shiftline/shared/rules/progress';
 import {
   reportedDelayOf,
   rideStatusOf,
@@ -53,6 +54,8 @@ export interface Ride extends RideStatus {
   trouble: Trouble | null;
   /** The driver expects to be later than the times shown. */
   mayBeLater: boolean;
+  /** At the destination. Null if only the timetable says, and it is outdated. */
+  arriveAt: string | null;
   /** The bus has broken down, or its trip was cut short. */
   hasStopped: boolean;
   /** The rider may take another bus, whatever the cut-offs. */
@@ -165,6 +168,17 @@ function troubleOf(
   };
 }
 
+function arrivalOf(
+  { status, pickupAt, checkedInAt, arriveAt }: Booking,
+  { estimate }: RideStatus,
+  isDisrupted: boolean,
+  now: number
+) {
+  if (status === 'attended' && estimate) return estimate.at;
+  const { kind } = punctualityOf(pickupAt, checkedInAt ?? estimate?.at ?? now);
+  return isDisrupted || kind === 'late' ? null : arriveAt;
+}
+
 export function useRideStatus(booking: Booking | undefined): Ride | null {
   const { t } = useTranslation();
   const format = useFormat();
@@ -195,6 +209,7 @@ export function useRideStatus(booking: Booking | undefined): Ride | null {
     progress,
     trouble,
     mayBeLater,
+    arriveAt: arrivalOf(booking, status, Boolean(trouble ?? reliefKey), now),
     headline: t(`ride.headline.${textKey}`, values),
     label:
       textKey === 'before_start'

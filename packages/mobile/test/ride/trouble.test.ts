@@ -118,6 +118,34 @@ test('a rider on board a broken-down bus is promised no arrival, and is offered 
   expect(booking.tripId).toBe(next.id);
 });
 
+test('a rider who has been carried on is offered the next bus from where they are', async () => {
+  const { open, site, trip, booking, scanned, moveBus } = riderPhone('05:35', {
+    ...STARTED,
+    ...BROKEN,
+  });
+  Object.assign(booking, scanned());
+  const next = site.addTrip('2027-01-12 05:20', STARTED);
+  await moveBus(trip, { reached: 4 });
+  await open();
+  await shows('From Canal Bridge');
+  await tap('Switch to 05:47, Today');
+  await tap('Yes, switch');
+  expect(booking).toMatchObject({ tripId: next.id, stopName: 'Canal Bridge' });
+});
+
+test('Home gives no timetabled arrival for a bus that is late', async () => {
+  const { open, trip, booking, scanned, server, moveBus } = riderPhone('05:10');
+  await open();
+  await moveBus(trip);
+  await shows('pickup · arrives 05:45');
+  await moveBus(trip, { lateMin: 12 });
+  await shows('scheduled pickup');
+
+  Object.assign(booking, scanned());
+  await server.emit('trips:changed');
+  await shows('pickup · arrives 05:57');
+});
+
 test('the pass that Live tracking shows goes when the tick is undone', async () => {
   const { open, server, booking, scanned } = riderPhone('05:20');
   Object.assign(booking, scanned());

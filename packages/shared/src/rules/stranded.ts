@@ -2,11 +2,13 @@
 
 import type { Booking } from '../contracts/bookings';
 import type { TripProblem } from '../contracts/problems';
+import type { Stop } from '../contracts/routes';
+import type { StopProgress } from '../contracts/tracking';
 import type { Trip, TripStatus } from '../contracts/trips';
 import { minutesBehind } from './progress';
 import { SERVES_WITHIN_MIN } from './shifts';
 import { addDays, addMinutes, millis, type Time } from './time';
-import { hasReached, isOpenStatus } from './trips';
+import { hasReached, isOpenStatus, timeAtStop } from './trips';
 
 /** Minutes after `dueToStart` from which a trip that hasn't started is… */
 export const LATE_START_MIN = {
@@ -91,6 +93,28 @@ export const pickupOn = (
   new Date(
     millis(trip.departAt) + millis(seat.pickupAt) - millis(seat.departAt)
   );
+
+/** What is left of a ride: from the last stop that the bus took its rider to. */
+export function restOfRide(
+  seat: Booking,
+  stops: readonly Stop[],
+  visits: readonly StopProgress[]
+): Booking {
+  const isReached = ({ id }: Stop) =>
+    visits.some(
+      visit => visit.stopId === id && (visit.passed || visit.arrivedAt)
+    );
+  const from = stops.findIndex(({ id }) => id === seat.stopId);
+  // With no drop-off this is -1, the last stop.
+  const to = stops.findIndex(({ id }) => id === seat.dropOffStopId);
+  const stop = stops
+    .slice(from + 1, to)
+    .filter(isReached)
+    .at(-1);
+  if (!stop || seat.status !== 'attended') return seat;
+  const pickupAt = timeAtStop(seat.departAt, stop).toISOString();
+  return { ...seat, stopId: stop.id, stopName: stop.name, pickupAt };
+}
 
 /** The trips that a stranded rider can switch to at their stop, soonest first. */
 export const nextBusesFor = (

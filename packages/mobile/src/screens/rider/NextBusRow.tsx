@@ -8,12 +8,15 @@ import {
   nextBusesFor,
   pickupAfterMidnight,
   pickupOn,
+  restOfRide,
 } from '@shiftline/shared/rules/stranded';
 import BusFront from 'lucide-react-native/icons/bus-front';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { OutlinedRow } from '../../components/OutlinedRow';
+import { useTripRoute } from '../../hooks/queries/routes';
+import { useTripProgress } from '../../hooks/queries/tracking';
 import { useTrips } from '../../hooks/queries/trips';
 import { useBookingActions } from '../../hooks/useBookingActions';
 import { useNow } from '../../hooks/useClock';
@@ -25,11 +28,21 @@ export function NextBusRow({ booking }: { booking: Booking }) {
   const format = useFormat();
   const now = useNow();
   const trips = useTrips().data;
+  const route = useTripRoute(booking).data;
+  const progress = useTripProgress(
+    booking.status === 'attended' ? booking.tripId : undefined
+  );
+  if (progress.isLoading) return null;
   // A seat on somebody else's route: the list says nothing of its buses.
   if (!trips?.some(({ routeId }) => routeId === booking.routeId)) return null;
 
-  const [next] = nextBusesFor(booking, trips, now);
-  const pickupAt = !next && pickupAfterMidnight(booking, trips, now);
+  const rest = restOfRide(
+    booking,
+    route?.stops ?? [],
+    progress.data?.stops ?? []
+  );
+  const [next] = nextBusesFor(rest, trips, now);
+  const pickupAt = !next && pickupAfterMidnight(rest, trips, now);
   if (pickupAt)
     return (
       <OutlinedRow
@@ -41,7 +54,7 @@ export function NextBusRow({ booking }: { booking: Booking }) {
   // A request can't replace a seat that is checked in.
   if (!next && booking.status === 'attended') return null;
   return next ? (
-    <OfferedBus key={next.id} trip={next} booking={booking} />
+    <OfferedBus key={next.id} trip={next} booking={booking} rest={rest} />
   ) : (
     <OutlinedRow
       chevron
@@ -53,13 +66,20 @@ export function NextBusRow({ booking }: { booking: Booking }) {
   );
 }
 
-function OfferedBus({ trip, booking }: { trip: Trip; booking: Booking }) {
+interface OfferedBusProps {
+  trip: Trip;
+  booking: Booking;
+  /** The part of the booking that is still to be ridden. */
+  rest: Booking;
+}
+
+function OfferedBus({ trip, booking, rest }: OfferedBusProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const actions = useBookingActions();
-  const { stopId, dropOffStopId, stopName } = booking;
+  const { stopId, dropOffStopId, stopName } = rest;
   const seat = { tripId: trip.id, stopId, dropOffStopId };
-  const pickupAt = pickupOn(trip, booking);
+  const pickupAt = pickupOn(trip, rest);
   const time = format.time(pickupAt);
   const action = isActive(booking) ? 'switch' : 'book';
 

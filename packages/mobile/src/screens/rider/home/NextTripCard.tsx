@@ -29,13 +29,14 @@ export function NextTripCard({ booking }: { booking: Booking }) {
   const openInMaps = useOpenInMaps();
   const ride = useRideStatus(booking);
   const { tripId, direction, pickupAt, stopLat, stopLng } = booking;
+  const runsPastMidnight = format.dateOf(pickupAt) < format.today;
   // A regular reads only the time, and would walk to their usual stop.
   const [closure] = closuresAt(booking, [askedSeat(booking).stopId]);
 
   return (
     <FeatureCard
       eyebrow={t('home.nextTrip', {
-        day: format.dayOf(pickupAt),
+        day: runsPastMidnight ? t('home.tonight') : format.dayOf(pickupAt),
         direction: format.direction(direction),
       })}
       status={
@@ -47,11 +48,9 @@ export function NextTripCard({ booking }: { booking: Booking }) {
       }
       time={format.time(pickupAt)}
       timeNote={
-        ride?.trouble
-          ? t('home.scheduledPickup')
-          : t('home.pickupAndArrival', {
-              time: format.time(booking.arriveAt),
-            })
+        ride?.arriveAt
+          ? t('home.pickupAndArrival', { time: format.time(ride.arriveAt) })
+          : t('home.scheduledPickup')
       }
       icon={MapPin}
       title={booking.stopName}

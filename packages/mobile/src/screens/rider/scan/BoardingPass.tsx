@@ -4,7 +4,6 @@ import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
-import { punctualityOf } from '@shiftline/shared/rules/progress';
 import { Button } from '../../../components/Button';
 import { FullScreen } from '../../../components/FullScreen';
 import { ListCard } from '../../../components/ListCard';
@@ -31,14 +30,8 @@ export function BoardingPass({ booking, onDone }: Props) {
   const isShort = useIsShortScreen();
   const title = t('ride.headline.on_board');
   const trip = format.tripName(booking);
-  const { pickupAt, checkedInAt, destinationName: stop } = booking;
-  const ride = useRideStatus(booking);
-  const isLate =
-    ride?.hasStopped ||
-    ride?.progress?.relief ||
-    punctualityOf(pickupAt, checkedInAt ?? pickupAt).kind === 'late';
-  // Without an estimate, a late bus's timetable would be untrue.
-  const arriveAt = ride?.estimate?.at ?? (isLate ? null : booking.arriveAt);
+  const stop = booking.destinationName;
+  const arriveAt = useRideStatus(booking)?.arriveAt;
   useScreenReaderAlert(`${title}. ${trip}`);
 
   return (
