@@ -196,7 +196,7 @@ test('keeps the styled runs that follow plain text in one cell', async () => {
     .replace(/<\?.*?>/, '')
     .replace(
       '<t>North line</t>',
-      '<t>Nor</t><r><rPr><b/></rPr><t>th</t></r><r><t> line</t></r>'
+      '<t>Nor</t><r><rPr><b/></rPr><t>th</t></r><r><t> l&#105;n&#x65;</t></r>'
     );
   CFB.utils.cfb_add(archive, '/xl/sharedStrings.xml', xml(mixed));
   const content = CFB.write(archive, { type: 'buffer', fileType: 'zip' });

@@ -103,15 +103,21 @@ const WORDINGS: Record<ImportKind, Wording[]> = {
     column(
       'direction',
       'direction, trip direction, travel direction, dir, in out, inbound outbound',
-      'to from, way, trip type, journey, trip'
+      'to from, way, trip type, journey, trip, richtung, fahrtrichtung, sentido, kierunek'
     ),
     column('route', ROUTE),
     column('stop', STOP, 'home stop'),
-    column('dropOff', 'drop off, drop off stop, drop off point, drop point'),
+    column(
+      'dropOff',
+      'drop off, drop off stop, drop off point, drop point',
+      'ausstieg, ausstiegshaltestelle, parada de bajada, bajada, przystanek docelowy'
+    ),
     column('status', 'booking status', STATUS),
     column(
       'time',
       'departure time, departure, departs, departs at, depart at, depart, depart time',
+      // "Hora de salida" is when a shift ends.
+      'abfahrt, abfahrtszeit, salida del bus, salida del autobús, odjazd, godzina odjazdu',
       'dep time, bus time, trip time, time'
     ),
   ],
@@ -130,7 +136,10 @@ const WORDINGS: Record<ImportKind, Wording[]> = {
       'app language, preferred language, communication language, correspondence language',
       'language, language code, lang, locale, sprache, idioma, język'
     ),
-    column('role', 'role, user role, account type, user type'),
+    column(
+      'role',
+      'role, user role, account type, user type, rolle, rol, rola'
+    ),
     column('route', ROUTE),
     column('stop', 'home stop, home stop name, home pickup', STOP),
     {
@@ -173,7 +182,7 @@ export function datesUnder(heading: string): 'shift' | 'travel' | undefined {
 }
 
 const OF_SOMEONE_ELSE =
-  /\b(manager|supervisor|boss|lead|approver|emergency|kin|spouse|partner|vorgesetzt|responsable|przełożon)/;
+  /\b(manager|supervisor|boss|lead(er)?s?\b|approver|emergency|kins?\b|spouse|partner|vorgesetzt|responsable|przełożon)/;
 const SECOND_BEST = /\b(private?|personal|home|old|former|previous|maiden)\b/;
 const [BY_PATTERN, LAST_RESORT] = [1000, 2000];
 

@@ -18,6 +18,13 @@ const ENTITIES: Record<string, string> = {
   '&apos;': "'",
 };
 
+const LAST_CODE_POINT = 0x10ffff;
+
+const decodeEntity = (entity: string, number: string | undefined) =>
+  number
+    ? String.fromCodePoint(Math.min(Number(`0${number}`), LAST_CODE_POINT))
+    : (ENTITIES[entity] ?? entity);
+
 /** Where plain text goes on in styled runs, the library stops at the first. */
 function laterRuns(richText: unknown): string {
   if (typeof richText !== 'string' || !richText.includes('<r>')) return '';
@@ -25,7 +32,7 @@ function laterRuns(richText: unknown): string {
   return [...richText.matchAll(/>([^<>]*)<\/t>\s*<\/r>/g)]
     .map(([, text]) => text)
     .join('')
-    .replace(/&\w+;/g, entity => ENTITIES[entity] ?? entity);
+    .replace(/&(?:#(\d+|x[\da-f]+)|\w+);/gi, decodeEntity);
 }
 
 const isDateFormat = (format: string | number): boolean =>

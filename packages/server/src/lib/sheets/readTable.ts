@@ -45,7 +45,8 @@ export const isNothing = (text: string) =>
   /^(\p{Pd}+|n\/?a|none|null)$/iu.test(text);
 
 const TOTAL = /\b((sub)?totals?|totales|headcount|summe|gesamt|razem)\b/i;
-const CANCELLED = /^cancell?ed/i;
+const CANCELLED =
+  /^(cancell?ed|storniert|abgesagt|(cancel|anul)ad[oa]|anulowan|odwołan)/i;
 /** Na and Null are names. */
 const NAMES: SheetField[] = ['name', 'firstName', 'surname'];
 /** A row without an email that fills at most so many cells is a note. */

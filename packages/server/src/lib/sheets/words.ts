@@ -19,18 +19,31 @@ function vocabulary<Meaning>(entries: [Meaning, string][]) {
 export const parseDirection = vocabulary<Direction>([
   [
     'to_work',
-    'to work, work, in, inbound, inward, from home, home to work, to office, to site, pickup, pick, login',
+    'to work, work, in, inbound, inward, from home, home to work, to office, to site, pickup, pick, login, ' +
+      'zur arbeit, hin, hinfahrt, al trabajo, ida, entrada, do pracy, dojazd',
   ],
   [
     'to_home',
-    'to home, home, out, outbound, homeward, return, from work, work to home, from office, from site, drop, drop off, logout',
+    'to home, home, out, outbound, homeward, return, from work, work to home, from office, from site, drop, drop off, logout, ' +
+      'nach hause, rück, zurück, rückfahrt, heimfahrt, a casa, vuelta, regreso, salida, do domu, z pracy, powrót',
   ],
 ]);
 
 export const parseRole = vocabulary<Role>([
-  ['rider', 'rider, employee, passenger, staff, worker'],
-  ['driver', 'driver, bus driver'],
-  ['manager', 'manager, line manager, supervisor'],
+  [
+    'rider',
+    'rider, employee, passenger, staff, worker, fahrgast, mitarbeiter, mitarbeiterin, ' +
+      'pasajero, pasajera, empleado, empleada, pasażer, pasażerka, pracownik, pracownica',
+  ],
+  [
+    'driver',
+    'driver, bus driver, fahrer, fahrerin, busfahrer, busfahrerin, conductor, conductora, chófer, chofer, kierowca',
+  ],
+  [
+    'manager',
+    'manager, line manager, supervisor, vorgesetzter, vorgesetzte, führungskraft, ' +
+      'responsable, supervisora, przełożony, przełożona, kierownik, kierowniczka',
+  ],
   ['admin', 'admin, transport admin'],
 ]);
 
@@ -54,7 +67,9 @@ export function isOff(text: string): boolean {
 export const isWorking = vocabulary([
   [
     true,
-    'booked, attended, no show, confirmed, scheduled, planned, published, approved, active, working, work, on, present, ok, yes',
+    'booked, attended, no show, confirmed, scheduled, planned, published, approved, active, working, work, on, present, ok, yes, ' +
+      'gebucht, bestätigt, geplant, aktiv, anwesend, ja, reservado, reservada, confirmado, confirmada, ' +
+      'programado, programada, activo, activa, sí, potwierdzony, potwierdzona, zaplanowany, zaplanowana, aktywny, aktywna, tak',
   ],
 ]);
 
