@@ -12,17 +12,6 @@ export function memoize<Key, Value>(
   };
 }
 
-/** For results that outlive a call. It starts afresh once it holds `most`. */
-export function createCache<Value extends object | string>(most: number) {
-  const known = new Map<string, Value>();
-  return (key: string, work: () => Value): Value => {
-    if (known.size > most) known.clear();
-    let value = known.get(key);
-    if (!value) known.set(key, (value = work()));
-    return value;
-  };
-}
-
 export function addToGroup<Key, Item>(
   groups: Map<Key, Item[]>,
   key: Key,

@@ -6,7 +6,7 @@ import type { LegState } from '@shiftline/shared/contracts/roster';
 import { Column, Entity, ForeignKey, PrimaryColumn } from 'typeorm';
 
 /** Legs by their action or, with none, by their state; and days of each kind. */
-export type Tally = Partial<
+export type PersonTally = Partial<
   Record<
     'book' | 'move' | 'release' | LegState | 'saves' | 'attention' | 'omission',
     number
@@ -26,7 +26,7 @@ export class ImportPersonEntity {
   @Column('text', { nullable: true }) staffNumber!: string | null;
   @Column('text', { nullable: true }) routeName!: string | null;
   @Column('json') days!: PreviewDay[];
-  @Column('jsonb') tally!: Tally;
+  @Column('jsonb') tally!: PersonTally;
 }
 
 @Entity('import_codes')

@@ -2,7 +2,7 @@
 
 import {
   rowOutcomeSchema,
-  type Problem,
+  type RowProblem,
   type RowOutcome,
 } from '@shiftline/shared/contracts/admin/imports';
 import type { Cells } from '@shiftline/shared/contracts/admin/sheets';
@@ -20,7 +20,7 @@ export class ImportRowEntity {
   /** A grid's cells by day, until it is applied. */
   @Column('json', { nullable: true }) days!: Record<string, string> | null;
   @EnumColumn('row_outcome', rowOutcomeSchema.options) outcome!: RowOutcome;
-  @Column('json', { nullable: true }) problem!: Problem | null;
+  @Column('json', { nullable: true }) problem!: RowProblem | null;
   @Column('text', { nullable: true }) note!: string | null;
   /** What the outcome rests on. Confirm skips the row if that has changed. */
   @Column('text', { nullable: true }) basis!: string | null;

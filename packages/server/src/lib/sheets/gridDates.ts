@@ -10,7 +10,7 @@ import { readDayHeading, type DayHeading } from './dayHeadings';
 import { twoDigits } from './times';
 
 /** The days of one header, and the other text in and above it. */
-export interface DatedBlock {
+interface DatedBlock {
   days: DayHeading[];
   titles: string[];
 }
@@ -107,7 +107,10 @@ const labelsOf = (days: DayHeading[], places: Place[]) =>
   );
 
 /** The dates of a block that begins on `first`, if they exist and fit their weekdays. */
-function datesFrom(first: string, days: DayHeading[]): string[] | undefined {
+function datesStartingOn(
+  first: string,
+  days: DayHeading[]
+): string[] | undefined {
   if (!dateSchema.safeParse(first).success) return undefined;
   const dates = labelsOf(days, countOn(days)).map(
     label => resolveDay(label, first)?.slice(-10) ?? ''
@@ -135,7 +138,7 @@ function settleFirstDate(
     ),
   ]);
   const rated = [...candidates].flatMap(first => {
-    const dates = datesFrom(first, days);
+    const dates = datesStartingOn(first, days);
     if (!dates) return [];
     const inMonths = months.map(
       month => dates.filter(date => date.startsWith(month)).length
@@ -162,7 +165,7 @@ function questionOn({ days }: DatedBlock, near: Date): FirstDayQuestion {
   return {
     heading: [weekday, number].filter(Boolean).join(' '),
     dates: nearby
-      .filter(first => (datesFrom(first, days)?.at(-1) ?? '') >= today)
+      .filter(first => (datesStartingOn(first, days)?.at(-1) ?? '') >= today)
       .slice(0, 4),
   };
 }

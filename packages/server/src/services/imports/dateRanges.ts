@@ -2,7 +2,7 @@
 
 import {
   IMPORT_LIMITS,
-  type Problem,
+  type RowProblem,
 } from '@shiftline/shared/contracts/admin/imports';
 import type { Cells } from '@shiftline/shared/contracts/admin/sheets';
 import { shiftOfDuty } from '@shiftline/shared/rules/roster';
@@ -58,7 +58,7 @@ export async function readDateRanges(
 
   const calendar =
     spans.size > 0 ? datesFrom(firstDate, dayNumber(lastDate) + 1) : [];
-  const ranges = new Map<number, (string | Problem)[]>();
+  const ranges = new Map<number, (string | RowProblem)[]>();
   let dayCount = 0;
   for (const [row, span] of spans) {
     if (isProblem(span)) {

@@ -1,6 +1,6 @@
 // The people, routes and stops that a sheet's cells may name.
 
-import type { Problem } from '@shiftline/shared/contracts/admin/imports';
+import type { RowProblem } from '@shiftline/shared/contracts/admin/imports';
 import type { Organisation } from '@shiftline/shared/contracts/me';
 import type { Route, Stop } from '@shiftline/shared/contracts/routes';
 import { UserEntity } from '../../db/entities/User';
@@ -37,9 +37,9 @@ export interface Directory {
   people: PeopleIndex;
   routes: Route[];
   /** A pair of routes may share a name. */
-  routesNamed(name: string): Route[] | Problem;
+  routesNamed(name: string): Route[] | RowProblem;
   /** Of a circular route's two ends it gives the first, unless `asEnd`. */
-  stopNamed(route: Route, name: string, asEnd?: boolean): Stop | Problem;
+  stopNamed(route: Route, name: string, asEnd?: boolean): Stop | RowProblem;
 }
 
 export async function readDirectory(

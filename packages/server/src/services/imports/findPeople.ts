@@ -1,6 +1,6 @@
 // Finds the people that a sheet names: by staff number, email or name.
 
-import type { Problem } from '@shiftline/shared/contracts/admin/imports';
+import type { RowProblem } from '@shiftline/shared/contracts/admin/imports';
 import {
   PERSON_FIELDS,
   type Cells,
@@ -87,8 +87,8 @@ export type PeopleIndex = ReturnType<typeof peopleIndex<Person>>;
 const offering = (
   near: Person | undefined,
   label: string | undefined,
-  unknown: Problem
-): Problem =>
+  unknown: RowProblem
+): RowProblem =>
   near
     ? {
         ...didYouMean(label, unknown),
@@ -105,7 +105,7 @@ function withNameOrTitle(people: PeopleIndex, name: string): Person[] {
 }
 
 /** A weaker cell finds someone only if they have no such stronger one of their own. */
-function identify(people: PeopleIndex, cells: Cells): Person | Problem {
+function identify(people: PeopleIndex, cells: Cells): Person | RowProblem {
   const { staffNumber } = cells;
   // A column headed "Employee" may hold emails.
   const emailField =
@@ -152,7 +152,7 @@ function identify(people: PeopleIndex, cells: Cells): Person | Problem {
   );
 }
 
-function asRider(person: Person, cells: Cells): Person | Problem {
+function asRider(person: Person, cells: Cells): Person | RowProblem {
   const { fullName: name, role, active } = person;
   const field = personFieldIn(cells);
   if (!active) return problem(field, 'deactivated', { name });
@@ -171,10 +171,10 @@ export function riderFinder(
   { peopleMeant: meant, columns }: ImportJobEntity
 ) {
   const accounts = byId(Object.keys(meant).length > 0 ? everyone : []);
-  const known = new Map<string, Person | Problem>();
+  const known = new Map<string, Person | RowProblem>();
   const perhapsListed = new Set<string>();
 
-  function riderIn(cells: Cells): Person | Problem {
+  function riderIn(cells: Cells): Person | RowProblem {
     const key = personCellsKey(cells);
     const earlier = known.get(key);
     if (earlier) return earlier;

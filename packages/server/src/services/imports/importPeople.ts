@@ -10,7 +10,10 @@ import { legStateSchema } from '@shiftline/shared/contracts/roster';
 import { isGap } from '@shiftline/shared/rules/roster';
 import { Between } from 'typeorm';
 import type { ImportJobEntity } from '../../db/entities/ImportJob';
-import { ImportPersonEntity, type Tally } from '../../db/entities/ImportPerson';
+import {
+  ImportPersonEntity,
+  type PersonTally,
+} from '../../db/entities/ImportPerson';
 import { readPage } from '../../db/paging';
 import { batchesInTurns, nextTurn } from '../../lib/batches';
 import { sumOf } from '../../lib/collections';
@@ -19,9 +22,10 @@ import { insertImportPeople } from './imports.sql';
 
 const PEOPLE_PER_BATCH = 50;
 
-export function tallyOf({ userId, days }: PreviewPerson): Tally {
-  const tally: Tally = userId ? {} : { attention: 1 };
-  const count = (key: keyof Tally) => (tally[key] = (tally[key] ?? 0) + 1);
+export function tallyOf({ userId, days }: PreviewPerson): PersonTally {
+  const tally: PersonTally = userId ? {} : { attention: 1 };
+  const count = (key: keyof PersonTally) =>
+    (tally[key] = (tally[key] ?? 0) + 1);
   for (const { duty, saves, unread, omission, legs } of days) {
     if (saves) count('saves');
     if (omission) count('omission');
@@ -59,7 +63,7 @@ const FILTERS = {
   changes: 'saves',
   attention: 'attention',
   left_out: 'omission',
-} satisfies Record<string, keyof Tally>;
+} satisfies Record<string, keyof PersonTally>;
 
 export function selectPeople(
   { db }: Context,
@@ -114,8 +118,8 @@ export async function addUpPeople(
     .select('tally, count(*)')
     .where({ importId: job.id })
     .groupBy('tally')
-    .getRawMany<{ tally: Tally; count: number }>();
-  const sum = (key: keyof Tally, most = Infinity) =>
+    .getRawMany<{ tally: PersonTally; count: number }>();
+  const sum = (key: keyof PersonTally, most = Infinity) =>
     sumOf(people, one => one.count * Math.min(one.tally[key] ?? 0, most));
   return {
     counts: {

@@ -1,6 +1,6 @@
 // Gives each imported person their manager, who may be in the same sheet.
 
-import type { Problem } from '@shiftline/shared/contracts/admin/imports';
+import type { RowProblem } from '@shiftline/shared/contracts/admin/imports';
 import { isActivePassenger } from '@shiftline/shared/rules/roles';
 import { eachInTurns } from '../../lib/batches';
 import { addToGroup, memoize } from '../../lib/collections';
@@ -57,7 +57,7 @@ function managerFinder(
   ]);
   const unsaved = peopleIndex(settled.map(rowAsPerson));
 
-  return memoize((text: string): Person | Problem => {
+  return memoize((text: string): Person | RowProblem => {
     const [manager, another] = search(everyone, text);
     if (manager) return another ? problem('manager', 'namesakes') : manager;
     // The team's rows may still have the email or name that the sheet changes.
@@ -80,7 +80,10 @@ function managerFinder(
   });
 }
 
-function obstacleTo(manager: Person, { before }: Draft): Problem | undefined {
+function obstacleTo(
+  manager: Person,
+  { before }: Draft
+): RowProblem | undefined {
   const { id, fullName: name, active, role } = manager;
   if (!active && before?.managerId !== id)
     return problem('manager', 'deactivatedManager', { name });
@@ -94,9 +97,9 @@ export async function linkManagers(
   directory: Directory,
   drafts: Map<string, RowDraft>,
   settled: RowResult[]
-): Promise<Map<RowDraft, Problem>> {
+): Promise<Map<RowDraft, RowProblem>> {
   const findManager = managerFinder(directory, drafts, settled);
-  const failed = new Map<RowDraft, Problem>();
+  const failed = new Map<RowDraft, RowProblem>();
   const teams = new Map<RowDraft, RowDraft[]>();
 
   await eachInTurns(drafts.values(), draft => {

@@ -1,6 +1,6 @@
 // Finds the account that a row of a staff list is about, and reads who they are.
 
-import type { Problem } from '@shiftline/shared/contracts/admin/imports';
+import type { RowProblem } from '@shiftline/shared/contracts/admin/imports';
 import type { Cells } from '@shiftline/shared/contracts/admin/sheets';
 import { userInputSchema } from '@shiftline/shared/contracts/admin/users';
 import { parseEmail } from '../../lib/sheets/words';
@@ -28,7 +28,7 @@ export const hasOtherNumber = (
 export function matchAccount(
   { people }: Directory,
   cells: Cells
-): Person | Problem | undefined {
+): Person | RowProblem | undefined {
   const { staffNumber, email } = cells;
   if (!staffNumber && !email) return problem('email', 'noEmailOrNumber');
   const broken = brokenFormula(cells, 'staffNumber');
@@ -70,7 +70,7 @@ export const emptyHalf = ({
       : 'firstName';
 
 /** An empty half of a name leaves that half as it was. */
-function wholeName(cells: Cells, before?: Person): string | Problem {
+function wholeName(cells: Cells, before?: Person): string | RowProblem {
   const [typed, empty] = [nameIn(cells), emptyHalf(cells)];
   if (!before) return typed ?? missing('name');
   if (!typed) return before.fullName;
@@ -87,7 +87,7 @@ export function readIdentity(
   { organisation }: Directory,
   cells: Cells,
   before?: Person
-): Identity | Problem {
+): Identity | RowProblem {
   const email = cells.email
     ? RULES.email.safeParse(parseEmail(cells.email)).data
     : (before?.email ?? '');

@@ -1,7 +1,7 @@
 // Matches one row's journey with the day's trips and the rider's own seat, and
 // words the result.
 
-import type { Problem } from '@shiftline/shared/contracts/admin/imports';
+import type { RowProblem } from '@shiftline/shared/contracts/admin/imports';
 import { DAY_MIN, minuteOfDay } from '@shiftline/shared/rules/time';
 import { joined, phrase } from '@shiftline/shared/words/phrase';
 import { memoize, sumOf } from '../../lib/collections';
@@ -10,7 +10,7 @@ import type { ExistingSeat, Schedule, ScheduledTrip } from './schedule';
 import type { Journey } from './shiftCells';
 
 type Match =
-  | Problem
+  | RowProblem
   | { holds: ExistingSeat }
   /** The admin has to pick one of these times. */
   | { choose: string[] }
@@ -29,7 +29,7 @@ export const nameSeat = ({ trip, direction, place }: ExistingSeat) =>
 
 const SPELLED_OUT = ['2', '3', '4', '5', '6'] as const;
 
-export function severalTrips(times: string[]): Problem {
+export function severalTrips(times: string[]): RowProblem {
   const digit = SPELLED_OUT[times.length - 2];
   return problem('date', 'severalTrips', {
     number: digit ? phrase(`imports.numbers.${digit}`) : times.length,
@@ -62,7 +62,7 @@ export function busNote(
 }
 
 export const andSeat = (
-  fault: Problem,
+  fault: RowProblem,
   fate: 'oldSeatKept' | 'oldSeatReleased',
   seat: ExistingSeat
 ) => ({
@@ -87,7 +87,7 @@ export const isMovable = ({ status, source, trip }: ExistingSeat) =>
 function protectionOf(
   seat: ExistingSeat,
   journey: Journey
-): Problem | undefined {
+): RowProblem | undefined {
   const { status, source, trip } = seat;
   if (status === 'no_show') return undefined;
   if (status === 'attended' || trip.hasLeft)
@@ -122,10 +122,10 @@ export function tripsMeant(
   schedule: Schedule,
   journey: Journey,
   picked: string[]
-): ScheduledTrip[] | Problem {
+): ScheduledTrip[] | RowProblem {
   const { route, time, pickupTime, shift } = journey;
   const way = phrase(`imports.way.${route.direction}`);
-  const orElse = (trips: ScheduledTrip[], fault: () => Problem) =>
+  const orElse = (trips: ScheduledTrip[], fault: () => RowProblem) =>
     trips.length > 0 ? trips : fault();
   if (shift && !time && !pickupTime)
     return orElse(schedule.tripsServing(journey, shift), () =>

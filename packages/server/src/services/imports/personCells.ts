@@ -1,7 +1,7 @@
 // Turns the cells of a people row into an account. An empty cell changes nothing.
 
 import { randomUUID } from 'node:crypto';
-import type { Problem } from '@shiftline/shared/contracts/admin/imports';
+import type { RowProblem } from '@shiftline/shared/contracts/admin/imports';
 import type { Cells } from '@shiftline/shared/contracts/admin/sheets';
 import type { Role } from '@shiftline/shared/contracts/fields';
 import { isPassenger, ROLE_NAMES } from '@shiftline/shared/rules/roles';
@@ -22,7 +22,7 @@ export interface Draft {
 
 type Placing = Pick<Person, 'routeId' | 'homeStopId'>;
 
-function roleOf(text: string | undefined, before?: Person): Role | Problem {
+function roleOf(text: string | undefined, before?: Person): Role | RowProblem {
   const role = text ? parseRole(text) : (before?.role ?? 'rider');
   if (!role) {
     const roles = joined(Object.values(ROLE_NAMES), 'or');
@@ -40,7 +40,7 @@ function placingOf(
   directory: Directory,
   cells: Cells,
   before?: Placing
-): Placing | Problem {
+): Placing | RowProblem {
   const named = cells.route ? directory.routesNamed(cells.route) : [];
   if (isProblem(named)) return named;
   const pair = pairOf(directory.routes, named[0]?.id ?? before?.routeId);
@@ -81,7 +81,7 @@ export function readPerson(
   directory: Directory,
   cells: Cells,
   before?: Person
-): Draft | Problem {
+): Draft | RowProblem {
   if (before && !before.active)
     return problem(personFieldIn(cells), 'deactivated', {
       name: before.fullName,

@@ -1,6 +1,6 @@
 // Sorts a list of people into new, changed, deactivated, unchanged and error.
 
-import type { Problem } from '@shiftline/shared/contracts/admin/imports';
+import type { RowProblem } from '@shiftline/shared/contracts/admin/imports';
 import { realEmailOf } from '@shiftline/shared/rules/signInNames';
 import { Any, Not } from 'typeorm';
 import { UserEntity } from '../../db/entities/User';
@@ -91,7 +91,7 @@ export async function planPeople(
   sheetRows: readonly RowToCheck[]
 ): Promise<PeoplePlan> {
   const usedElsewhere = await readEmailsUsedElsewhere(ctx, caller, sheetRows);
-  const accounts = new Map<SheetRow, Person | Problem | undefined>();
+  const accounts = new Map<SheetRow, Person | RowProblem | undefined>();
   /** The row of each account that the sheet lists as still employed. */
   const staying = new Map<unknown, number>();
   await eachInTurns(sheetRows, row => {
@@ -103,7 +103,7 @@ export async function planPeople(
   function readLeaver(
     row: SheetRow,
     before?: Person
-  ): Draft | Problem | RowResult {
+  ): Draft | RowProblem | RowResult {
     if (!before?.active)
       return accepted(
         row,

@@ -1,7 +1,7 @@
 // Sorts the rows of a sheet of single trips into new, changed, already booked,
 // released and error.
 
-import type { Problem } from '@shiftline/shared/contracts/admin/imports';
+import type { RowProblem } from '@shiftline/shared/contracts/admin/imports';
 import type { Direction } from '@shiftline/shared/contracts/fields';
 import { HOUR_MS } from '@shiftline/shared/rules/time';
 import { oppositeOf } from '@shiftline/shared/rules/trips';
@@ -62,7 +62,7 @@ interface Leg extends Claim<ScheduledTrip> {
   /** They have this seat already. */
   isBooked: boolean;
   /** Why no trip fits the row. */
-  fault: Problem | undefined;
+  fault: RowProblem | undefined;
 }
 
 const SHORTEST_SHIFT_MS = 2 * HOUR_MS;

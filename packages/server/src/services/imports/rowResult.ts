@@ -6,7 +6,7 @@ import {
   READY_OUTCOMES,
   type ImportCounts,
   type ImportRow,
-  type Problem,
+  type RowProblem,
   type RowError,
   type RowOutcome,
 } from '@shiftline/shared/contracts/admin/imports';
@@ -24,9 +24,9 @@ import {
   type ValuesOf,
 } from '@shiftline/shared/words/phrase';
 import { word } from '@shiftline/shared/words/word';
+import { LRUCache } from 'lru-cache';
 import type { ImportJobEntity } from '../../db/entities/ImportJob';
 import type { ImportRowEntity } from '../../db/entities/ImportRow';
-import { createCache } from '../../lib/collections';
 import type { SheetRow } from '../../lib/sheets/readTable';
 
 /** What a row does, and the state of things that this rests on. */
@@ -35,11 +35,14 @@ export type RowResult = ImportRow & Effect & SheetRow;
 /** At Confirm, `shown` is what the preview said of it. */
 export type RowToCheck = SheetRow & { shown?: RowResult };
 
-const cachedText = createCache<string>(20_000);
+const texts = new LRUCache<string, string, Phrase>({
+  max: 20_000,
+  memoMethod: (_key, _stale, { context }) => word(context),
+});
 
 /** A sheet repeats few texts many times, and i18next is slow beside a look-up. */
 const wordOnce = (text: Phrase) =>
-  cachedText(text.key + JSON.stringify(text.values), () => word(text));
+  texts.memo(text.key + JSON.stringify(text.values), { context: text });
 
 type ProblemKey = keyof typeof imports.problems;
 
@@ -47,7 +50,7 @@ export const problem = <Key extends ProblemKey>(
   field: SheetField,
   key: Key,
   ...[values]: ValuesArgument<`imports.problems.${Key}.${'cause' | 'hint'}`>
-): Problem => ({
+): RowProblem => ({
   field,
   cause: wordOnce({ key: `imports.problems.${key}.cause`, values }),
   hint: wordOnce({ key: `imports.problems.${key}.hint`, values }),
@@ -58,7 +61,7 @@ export const note = <Key extends KeyUnder<'imports.notes'>>(
   values: ValuesOf<`imports.notes.${Key}`>
 ) => wordOnce({ key: `imports.notes.${key}`, values });
 
-export const isProblem = (value: unknown): value is Problem =>
+export const isProblem = (value: unknown): value is RowProblem =>
   typeof value === 'object' && value !== null && 'cause' in value;
 
 export const missing = (field: SheetField & keyof typeof imports.fields) =>
@@ -70,7 +73,7 @@ export const personFieldIn = (cells: Cells) =>
     ? 'email'
     : (PERSON_FIELDS.find(field => cells[field]) ?? 'email');
 
-export const didYouMean = (name: string | undefined, unknown: Problem) =>
+export const didYouMean = (name: string | undefined, unknown: RowProblem) =>
   name
     ? { ...unknown, hint: wordOnce(phrase('imports.didYouMean', { name })) }
     : unknown;
@@ -83,7 +86,7 @@ export const brokenFormula = (cells: Cells, field: SheetField) =>
 
 export const rejected = (
   { row, cells, days }: SheetRow,
-  why: Problem
+  why: RowProblem
 ): RowResult => ({
   row,
   cells,
@@ -109,7 +112,7 @@ export function changedSincePreview(
   { shown, cells }: RowToCheck,
   now: Effect,
   cause: KeyUnder<'imports.sincePreview'>
-): Problem | undefined {
+): RowProblem | undefined {
   if (!shown || !isReady(now)) return undefined;
   const isAsShown = shown.basis
     ? shown.basis === now.basis
@@ -123,7 +126,7 @@ export function changedSincePreview(
 /** "Cell E209 (“Canal Brige”): Unknown stop. Did you mean Canal Bridge?" */
 function errorMessage(
   { row, cells }: ImportRow,
-  { field, cause, hint }: Problem,
+  { field, cause, hint }: RowProblem,
   columns: Cells
 ): string {
   const [column, value] = [columns[field], cells[field]];

@@ -4,7 +4,7 @@ import type {
   PreviewDay,
   PreviewPerson,
 } from '@shiftline/shared/contracts/admin/importQuestions';
-import type { Problem } from '@shiftline/shared/contracts/admin/imports';
+import type { RowProblem } from '@shiftline/shared/contracts/admin/imports';
 import type { Duty } from '@shiftline/shared/contracts/roster';
 import { dutyKey } from '@shiftline/shared/rules/roster';
 import { phrase } from '@shiftline/shared/words/phrase';
@@ -34,7 +34,7 @@ interface ShownDay extends Required<RosterInput> {
 
 /** What became of a day, where that isn't what the preview showed. */
 type Revision = { shown: ShownDay } & (
-  { done: PlannedDay } | { fault: Problem }
+  { done: PlannedDay } | { fault: RowProblem }
 );
 
 const legsKey = (legs: PreviewDay['legs']) =>
@@ -81,7 +81,7 @@ async function revise(tx: Tx, job: ImportJobEntity, revisions: Revision[]) {
   const importId = job.id;
 
   for (const person of people) {
-    const faults = new Map<number, Problem>();
+    const faults = new Map<number, RowProblem>();
     const days = person.days.map(day => {
       const revision = byPerson
         .get(person.id)

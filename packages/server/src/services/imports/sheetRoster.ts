@@ -1,7 +1,7 @@
 // Gathers what a grid or a list says of each person's days.
 
 import type { PreviewDay } from '@shiftline/shared/contracts/admin/importQuestions';
-import type { Problem } from '@shiftline/shared/contracts/admin/imports';
+import type { RowProblem } from '@shiftline/shared/contracts/admin/imports';
 import type {
   Cells,
   SheetField,
@@ -102,9 +102,9 @@ export async function gatherDays(
   function addDay(
     { days }: SheetPerson,
     row: number,
-    date: string | Problem,
+    date: string | RowProblem,
     { field, text }: { field: SheetField; text: string }
-  ): Problem | undefined {
+  ): RowProblem | undefined {
     if (isProblem(date)) return text ? date : undefined;
     if (date > sheet.lastDate)
       return problem('date', 'tooFarAhead', { year: date.slice(0, 4) });

@@ -1,6 +1,6 @@
 // Turns the cells of a shift row into the journey that it asks for.
 
-import type { Problem } from '@shiftline/shared/contracts/admin/imports';
+import type { RowProblem } from '@shiftline/shared/contracts/admin/imports';
 import type { Cells } from '@shiftline/shared/contracts/admin/sheets';
 import type { Direction } from '@shiftline/shared/contracts/fields';
 import type { Duty } from '@shiftline/shared/contracts/roster';
@@ -53,7 +53,7 @@ function routesOf(
   name: string | undefined,
   ownId: string | null,
   direction: Direction | undefined
-): Route[] | Problem {
+): Route[] | RowProblem {
   const routes = name
     ? directory.routesNamed(name)
     : pairOf(directory.routes, ownId);
@@ -78,7 +78,7 @@ function stopsOf(
   route: Route,
   { stop: name, dropOff: dropOffName }: Cells,
   home: Stop | undefined
-): Pick<Journey, 'named' | 'pickup' | 'dropOff'> | Problem {
+): Pick<Journey, 'named' | 'pickup' | 'dropOff'> | RowProblem {
   const livesOnLine =
     !name &&
     home &&
@@ -101,13 +101,13 @@ function stopsOf(
     : problem('dropOff', 'earlyDropOff');
 }
 
-const isSound = (one: Journey | Problem): one is Journey => !isProblem(one);
+const isSound = (one: Journey | RowProblem): one is Journey => !isProblem(one);
 
 /** A row gives a journey for each direction that it can mean. */
 export function journeyReader(
   sheet: OpenSheet,
   shiftIdFor: (rider: Person) => string | undefined
-): (row: SheetRow) => Journey[] | DayOff | Problem {
+): (row: SheetRow) => Journey[] | DayOff | RowProblem {
   const { directory, duties, job } = sheet;
   const { organisation } = directory;
   const readDirection = memoize(parseDirection);
@@ -145,7 +145,7 @@ export function journeyReader(
       : shiftDatesOf(timing)(direction ?? 'to_work');
     if (isProblem(shiftDate)) return isProblem(timing) ? timing : shiftDate;
     /** A faulty row still lists its day, so that its seats don't count as left out. */
-    const faulty = (fault: Problem) => (
+    const faulty = (fault: RowProblem) => (
       sheet.addTripRow(rider, shiftDate, row),
       fault
     );

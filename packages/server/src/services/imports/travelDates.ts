@@ -2,7 +2,7 @@
 // a time in its cell or an hour past 24 makes it the day of travel.
 
 import type { Findings } from '@shiftline/shared/contracts/admin/importQuestions';
-import type { Problem } from '@shiftline/shared/contracts/admin/imports';
+import type { RowProblem } from '@shiftline/shared/contracts/admin/imports';
 import type { Cells } from '@shiftline/shared/contracts/admin/sheets';
 import { addDays, daysBetween, formatDate } from '@shiftline/shared/rules/time';
 import { joined, phrase } from '@shiftline/shared/words/phrase';
@@ -20,7 +20,10 @@ import { onTheClock, parseTime, timeAfterDate } from '../../lib/sheets/times';
 import type { Directory, Person } from './directory';
 import { isProblem, missing, problem } from './rowResult';
 
-export function dateOf(text: string, context: DateContext): string | Problem {
+export function dateOf(
+  text: string,
+  context: DateContext
+): string | RowProblem {
   const date = parseDate(text, context);
   if (date) return date;
   if (isUtcInstant(text)) return problem('date', 'utcDate');
@@ -58,7 +61,10 @@ export interface Timing {
   pickupTime: string | undefined;
 }
 
-export function timingOf(cells: Cells, job: ImportJobEntity): Timing | Problem {
+export function timingOf(
+  cells: Cells,
+  job: ImportJobEntity
+): Timing | RowProblem {
   const typedDate = cells.date ? dateOf(cells.date, job) : missing('date');
   if (isProblem(typedDate)) return typedDate;
   const field = cells.time || !cells.pickupTime ? 'time' : 'pickupTime';

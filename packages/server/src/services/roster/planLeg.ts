@@ -64,7 +64,7 @@ export interface PlannedDay {
   endsWaits?: WaitEntity[];
 }
 
-export interface DayToPlan {
+interface DayToPlan {
   rider: Rider;
   line: Line | undefined;
   date: string;

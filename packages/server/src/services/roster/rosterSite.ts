@@ -20,16 +20,11 @@ import {
   spanOfDates,
 } from '@shiftline/shared/rules/time';
 import { defaultShiftDate } from '@shiftline/shared/rules/trips';
+import { LRUCache } from 'lru-cache';
 import { Any } from 'typeorm';
 import { TimetableEntity } from '../../db/entities/Timetable';
 import { UserEntity } from '../../db/entities/User';
-import {
-  addToGroup,
-  byId,
-  createCache,
-  idsOf,
-  memoize,
-} from '../../lib/collections';
+import { addToGroup, byId, idsOf, memoize } from '../../lib/collections';
 import type { Context, Tenant } from '../context';
 import { readRoutePairs } from '../network/readRoutes';
 import {
@@ -81,7 +76,7 @@ export const lastDeparture = (span: ShiftSpan, direction: Direction) =>
     ? span.startAt
     : span.endAt + SERVES_WITHIN_MIN * MINUTE_MS;
 
-const cachedSpan = createCache<WorkSpan>(5000);
+const spans = new LRUCache<string, WorkSpan>({ max: 5000 });
 
 /** Timezone sums are slow, and each step of an import needs the same ones. */
 function workSpan(date: string, hours: Hours, calendar: Calendar) {
@@ -92,15 +87,18 @@ function workSpan(date: string, hours: Hours, calendar: Calendar) {
     hours.endTime,
     timezone,
     nightShiftEndsBy,
-  ];
-  return cachedSpan(key.join(), () => {
-    const span = shiftSpan(date, hours, timezone);
-    const shiftDates = {
-      to_work: defaultShiftDate(span.startAt - MINUTE_MS, 'to_work', calendar),
-      to_home: defaultShiftDate(span.endAt, 'to_home', calendar),
-    };
-    return { shiftDates, ...span };
-  });
+  ].join();
+  const known = spans.get(key);
+  if (known) return known;
+
+  const span = shiftSpan(date, hours, timezone);
+  const shiftDates = {
+    to_work: defaultShiftDate(span.startAt - MINUTE_MS, 'to_work', calendar),
+    to_home: defaultShiftDate(span.endAt, 'to_home', calendar),
+  };
+  const found = { shiftDates, ...span };
+  spans.set(key, found);
+  return found;
 }
 
 /** One direction of a line. Its look-ups are worked out once for everyone. */

@@ -77,21 +77,21 @@ const countsSchema = z.object({
 });
 export type ImportCounts = z.infer<typeof countsSchema>;
 
-const problemSchema = z.object({
+const rowProblemSchema = z.object({
   field: sheetFieldSchema,
   cause: z.string(),
   hint: z.string(),
   /** Who was probably meant. Check again with `person` to take them. */
   meant: nearMatchSchema.optional(),
 });
-export type Problem = z.infer<typeof problemSchema>;
+export type RowProblem = z.infer<typeof rowProblemSchema>;
 
 const importRowSchema = z.object({
   /** As Excel numbers it. */
   row: z.number().int(),
   cells: cellsSchema,
   outcome: rowOutcomeSchema,
-  problem: problemSchema.nullable(),
+  problem: rowProblemSchema.nullable(),
   /** What a good row does, with a line for each effect. */
   note: z.string().nullable(),
 });
