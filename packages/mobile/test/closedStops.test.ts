@@ -2,7 +2,8 @@
 
 import { screen } from '@testing-library/react-native';
 import type { Stop } from '@shiftline/shared/contracts/routes';
-import { createPhone, tap } from './support/phone';
+import { berlin } from './support/fakeSite';
+import { createPhone, openTab, tap } from './support/phone';
 import { driverPhone, givenTo, shows } from './support/runningPhones';
 
 const closing = (stop: Stop, instead: Stop) => ({
@@ -54,6 +55,28 @@ test('Home says why the next trip leaves from another stop', async () => {
   await open();
   await shows('Mill Lane');
   await shows('Market Square is closed');
+});
+
+test('once Home knows of a new stop and time, so does every screen without a signal', async () => {
+  const { open, site, server } = createPhone();
+  const [, mill, market] = site.toWork.stops;
+  const trip = site.addTrip('2027-01-12 05:00');
+  const booking = site.addBooking(trip);
+  await open();
+  trip.closedStops = closing(market, mill);
+  trip.departAt = berlin('2027-01-12 04:45').toISOString();
+  Object.assign(booking, site.seatFacts({ ...booking, stopId: mill.id }), {
+    usualStopId: market.id,
+  });
+  await server.emit('trips:changed');
+  await shows('04:54');
+
+  server.network = 'offline';
+  await tap(/Next trip/);
+  await shows('Pickup 04:54 at Mill Lane');
+  await tap('Back');
+  await openTab('Trips');
+  await shows('Pickup 04:54');
 });
 
 test('a driver whose first stop is closed gets the next one’s time', async () => {

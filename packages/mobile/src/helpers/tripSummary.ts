@@ -10,11 +10,20 @@ export type TripSummary = Pick<
   (keyof Trip & keyof Booking) | 'seatsLeft'
 >;
 
-export function bookedTripSummary(
+/** Bookings follow every change, while a saved trip may be from before one. */
+export const withBookedFacts = (
+  trip: Trip,
+  { departAt, finishAt, plate, closedStops }: Booking
+): Trip => ({ ...trip, departAt, finishAt, plate, closedStops });
+
+export function tripSummaryOf(
   id: string,
+  trip: Trip | undefined,
   bookings: readonly Booking[] = []
 ): TripSummary | undefined {
   const held = bookings.filter(isActive).find(({ tripId }) => tripId === id);
+  if (!held) return trip;
+  if (trip) return withBookedFacts(trip, held);
   // The seats left aren't known, and aren't shown to someone who has one.
-  return held && { ...held, id, status: held.tripStatus, seatsLeft: 0 };
+  return { ...held, id, status: held.tripStatus, seatsLeft: 0 };
 }

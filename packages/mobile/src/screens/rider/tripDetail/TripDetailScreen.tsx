@@ -20,10 +20,7 @@ import { Text } from '../../../components/Text';
 import { useTheme } from '../../../context/ThemeContext';
 import { routeScene } from '../../../helpers/routeScene';
 import { dotJoin, plateText } from '../../../helpers/text';
-import {
-  bookedTripSummary,
-  type TripSummary,
-} from '../../../helpers/tripSummary';
+import { tripSummaryOf, type TripSummary } from '../../../helpers/tripSummary';
 import { useBookings } from '../../../hooks/queries/bookings';
 import { useBusRoute, useMyRoutes } from '../../../hooks/queries/routes';
 import { useShifts } from '../../../hooks/queries/shifts';
@@ -51,7 +48,7 @@ export function TripDetailScreen({
   const bookings = useBookings();
   const { data, error, refetch } = useTrip(tripId);
   const trip = {
-    data: data ?? bookedTripSummary(tripId, bookings.data),
+    data: tripSummaryOf(tripId, data, bookings.data),
     error,
     refetch,
   };

@@ -17,6 +17,7 @@ import { Text, useTextScale } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { needsDropOff, seatChoiceOf } from '../../../helpers/stopChoice';
 import { dateText, plateText } from '../../../helpers/text';
+import { withBookedFacts } from '../../../helpers/tripSummary';
 import { useMyRoutes } from '../../../hooks/queries/routes';
 import { useBookingActions } from '../../../hooks/useBookingActions';
 import { useFormat } from '../../../hooks/useFormat';
@@ -45,7 +46,7 @@ interface Props {
 }
 
 export function TripRow({
-  trip,
+  trip: listed,
   option,
   stops,
   shift,
@@ -60,6 +61,8 @@ export function TripRow({
   const textFlex = useTextFlex(100);
   const timeWidth = TIME_WIDTH * useTextScale();
 
+  const held = option.kind === 'booked' ? option.held : undefined;
+  const trip = held ? withBookedFacts(listed, held) : listed;
   const route = useMyRoutes().data?.find(({ id }) => id === trip.routeId);
   const { pickup, dropOff } = route ? divertStops(route, trip, stops) : stops;
   const [closure] = closuresAt(trip, [stops.pickup?.id, stops.dropOff?.id]);
@@ -73,7 +76,6 @@ export function TripRow({
   const at = (stop: Stop) => ({
     time: format.timeOn(date, timeAtStop(trip.departAt, stop)),
   });
-  const held = kind === 'booked' ? option.held : undefined;
   const isNight = !shift || partOfDay(shift) === 'night';
   const notes = [
     hasTwin && plateText(trip.plate),
