@@ -7,8 +7,12 @@ import type { Settings } from '../config/settings';
 import type { Mail, Publish } from '../services/context';
 import type { Office } from './startOffice';
 
-/** From 2 GB on, V8 lets a heap grow to four times what is in use. */
-const HEAP_LIMIT_MB = 1536;
+const HEAP_LIMITS = {
+  // From 2 GB on, V8 lets a heap grow to four times what is in use.
+  maxOldGenerationSizeMb: 1536,
+  // Half the default, which the thread would hold on to while idle.
+  maxYoungGenerationSizeMb: 24,
+};
 
 export interface OfficeData {
   settings: Settings;
@@ -34,7 +38,7 @@ export async function startOfficeThread(
   const worker = new Worker(new URL('./office.worker.js', import.meta.url), {
     workerData: { settings, events } satisfies OfficeData,
     transferList: [events],
-    resourceLimits: { maxOldGenerationSizeMb: HEAP_LIMIT_MB },
+    resourceLimits: HEAP_LIMITS,
   });
   const [started] = await once(worker, 'message');
   const { port, mailerId }: OfficeStarted = started;
