@@ -61,8 +61,8 @@ export async function openPlant(server, capacity = 40) {
     }));
 
   async function apply(days) {
-    for (const step of (await splitRoster(ctx, desk.admin, days)).flat())
-      await inTransaction(ctx, tx => applyRoster(tx, desk.admin, step));
+    for (const step of await splitRoster(ctx, desk.admin, days))
+      await inTransaction(ctx, tx => applyRoster(tx, desk.admin, step.days));
     await inTransaction(ctx, tx => startRosterNotices(tx, desk.admin));
   }
   const bookingsOf = ({ id } = desk.rider) =>

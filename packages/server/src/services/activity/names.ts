@@ -22,20 +22,27 @@ export async function nameTrips(
   { orgId }: Tenant,
   ids: readonly string[]
 ): Promise<Wordable> {
-  const { timezone } = await db.findOneByOrFail(OrganisationEntity, {
-    id: orgId,
-  });
-  const trips = await db.find(TripEntity, {
-    where: { orgId, id: Any(ids) },
-    order: { departAt: 'ASC', routeName: 'ASC' },
-    take: MAX_TRIPS_NAMED,
-  });
-  const names = trips.map(({ routeName: name, direction, departAt }) =>
-    phrase('common.trip', {
-      route: routePhrase({ name, direction }),
-      date: { date: localDate(departAt, timezone) },
-      time: localTime(departAt, timezone),
-    })
+  if (ids.length === 0) return '';
+  const trips = await db
+    .createQueryBuilder(TripEntity, 'trip')
+    .innerJoin(OrganisationEntity, 'org', 'org.id = trip.orgId')
+    .select('"routeName", direction, "departAt", timezone')
+    .where({ orgId, id: Any(ids) })
+    .orderBy('"departAt", "routeName"')
+    .limit(MAX_TRIPS_NAMED)
+    .getRawMany<
+      Pick<
+        TripEntity & OrganisationEntity,
+        'routeName' | 'direction' | 'departAt' | 'timezone'
+      >
+    >();
+  const names = trips.map(
+    ({ routeName: name, direction, departAt, timezone }) =>
+      phrase('common.trip', {
+        route: routePhrase({ name, direction }),
+        date: { date: localDate(departAt, timezone) },
+        time: localTime(departAt, timezone),
+      })
   );
   return firstFew(names, MAX_TRIPS_NAMED, new Set(ids).size);
 }

@@ -2,6 +2,7 @@
 // and holds back its news, so that a person gets one notice at the end.
 
 import { deserialize, serialize } from 'node:v8';
+import pLimit from 'p-limit';
 import { BulkJobEntity, BulkStepEntity } from '../../db/entities/BulkJob';
 import { isDatabaseOutage } from '../../db/errors';
 import { batchesOf, nextTurn } from '../../lib/batches';
@@ -25,21 +26,23 @@ export interface BulkJob<Input> extends Tenant {
 export interface BulkStep {
   /** What it finishes, for a task that can't tell that from the data. */
   items?: ItemKey[];
+  /**
+   * A lane's steps run in order, and lanes two at a time, so that one computes
+   * while the other writes. A step with none runs alone, after all before it.
+   */
+  lane?: ItemKey;
   /** It should hold its locks for no more than about 100 ms. */
   run(tx: Tx): unknown;
 }
 
 export interface BulkTask<Input extends object = object> {
   kind: string;
-  /**
-   * The steps that are left. It holds no lock, so each step checks again. Those
-   * in an inner list run side by side, so that one computes while another writes.
-   */
+  /** The steps that are left. It holds no lock, so each step checks again. */
   plan(
     ctx: Context,
     job: BulkJob<Input>,
     done: ReadonlySet<ItemKey>
-  ): Promise<(BulkStep | BulkStep[])[]>;
+  ): Promise<BulkStep[]>;
   /** The last transaction. `gaveUp` is set if some steps kept failing. */
   finish(
     tx: Tx,
@@ -64,6 +67,8 @@ type Step = BulkStep & Pick<StepRecord, 'notified'>;
 
 /** A step that fails is set aside, and planned again after the others. */
 const MAX_PASSES = 3;
+/** That leaves one of the three bulk connections to other jobs. */
+const LANES_AT_ONCE = 2;
 export const PEOPLE_PER_STEP = 100;
 
 export const saveStep = ({ db }: Tx, jobId: string, record: StepRecord) =>
@@ -124,27 +129,43 @@ function runStep(ctx: Context, run: Run, { items, notified, run: work }: Step) {
   });
 }
 
+const endsRun = (err: unknown) =>
+  err instanceof TakenOver || isDatabaseOutage(err);
+
+function groupIntoLanes(steps: Step[]) {
+  const groups: Map<Step['lane'], Step[]>[] = [];
+  for (const step of steps) {
+    const last = groups.at(-1);
+    const runsAlone = step.lane === undefined;
+    if (last && last.has(undefined) === runsAlone)
+      addToGroup(last, step.lane, step);
+    else groups.push(new Map([[step.lane, [step]]]));
+  }
+  return groups;
+}
+
 /** Returns whether every step was done. */
-async function runPasses(
-  ctx: Context,
-  run: Run,
-  plan: () => Promise<(Step | Step[])[]>
-) {
+async function runPasses(ctx: Context, run: Run, plan: () => Promise<Step[]>) {
   for (let pass = 0; pass < MAX_PASSES; pass++) {
     const failures: unknown[] = [];
     const setAside = (err: unknown) => {
-      if (isDatabaseOutage(err)) throw err;
       failures.push(err);
-      if (!(err instanceof TakenOver))
+      if (!endsRun(err))
         ctx.log.error({ err, jobId: run.id }, 'bulk step failed');
     };
-    for (const steps of (await plan().catch(setAside)) ?? []) {
-      await nextTurn();
-      await Promise.all(
-        [steps].flat().map(step => runStep(ctx, run, step).catch(setAside))
-      );
-      if (failures.some(err => err instanceof TakenOver)) return false;
+    async function runLane(steps: Step[]) {
+      for (const step of steps) {
+        await nextTurn();
+        if (failures.some(endsRun)) return;
+        await runStep(ctx, run, step).catch(setAside);
+      }
     }
+    for (const lanes of groupIntoLanes((await plan().catch(setAside)) ?? []))
+      await pLimit(LANES_AT_ONCE).map(lanes.values(), runLane);
+
+    const ending = failures.find(endsRun);
+    if (ending instanceof TakenOver) return false;
+    if (ending) throw ending;
     if (failures.length === 0) return true;
   }
   return false;
@@ -169,7 +190,8 @@ export async function runSteps(
     );
     await runPasses(ctx, run, async () =>
       [...batchesOf([...(await progress()).unsent], PEOPLE_PER_STEP)].map(
-        people => ({
+        (people, lane) => ({
+          lane,
           notified: people.map(([userId]) => userId),
           run: tx =>
             tx.record(

@@ -5,7 +5,7 @@ import { Any } from 'typeorm';
 import { BookingEntity } from '../../db/entities/Booking';
 import { UserEntity } from '../../db/entities/User';
 import { batchesOf } from '../../lib/batches';
-import { byId, idsOf } from '../../lib/collections';
+import { byId, groupBy, idsOf } from '../../lib/collections';
 import { lockTrips } from '../bookings/lockTrips';
 import {
   BY_IMPORT,
@@ -167,7 +167,11 @@ export const planShiftSteps: PlanImport = async (ctx, caller, job, ready) => {
       );
     },
   }));
-  const steps = (await splitIntoSteps(requests)).map(step => ({
+  // No bus serves two shift dates, so each date is a lane.
+  const dates = groupBy(requests, ({ bus }) => bus.shiftDate).values();
+  const split = await Promise.all([...dates].map(some => splitIntoSteps(some)));
+  const steps = split.flat().map(step => ({
+    lane: step[0]?.bus.shiftDate,
     items: step.flatMap(({ position }) => rows[position]?.row ?? []),
     async run(tx: Tx) {
       const placements = await place(tx, caller, step);

@@ -154,18 +154,17 @@ export async function planRosterSteps(
   caller: Caller,
   job: ImportJobEntity,
   done: ReadonlySet<unknown>
-): Promise<BulkStep[][]> {
-  const pairs = await splitRoster(
+): Promise<BulkStep[]> {
+  const steps = await splitRoster(
     ctx,
     caller,
     await readDaysLeft(ctx, job, done)
   );
-  return pairs.map(pair =>
-    pair.map(days => ({
-      items: days.map(({ item }) => item),
-      run: tx => saveDays(tx, caller, job, days),
-    }))
-  );
+  return steps.map(({ lane, days }) => ({
+    lane,
+    items: days.map(({ item }) => item),
+    run: tx => saveDays(tx, caller, job, days),
+  }));
 }
 
 export async function markDaysNotSaved(

@@ -54,12 +54,17 @@ async function readFacts(
   const routeIds = trips.flatMap(trip =>
     driven.has(trip.id) ? trip.routeId : []
   );
-  const stops = await db.find(StopEntity, {
-    where: { routeId: Any(routeIds), ...IN_USE },
-    order: { seq: 'ASC' },
-  });
+  const stops = groupBy(
+    routeIds.length > 0
+      ? await db.find(StopEntity, {
+          where: { routeId: Any([...new Set(routeIds)]), ...IN_USE },
+          order: { seq: 'ASC' },
+        })
+      : [],
+    ({ routeId }) => routeId
+  );
   function firstStopOf(trip: TripEntity) {
-    const own = stops.filter(({ routeId }) => routeId === trip.routeId);
+    const own = stops.get(trip.routeId) ?? [];
     const first = found(stopsOfTrip(own, trip)[0], 'stop');
     const pickupAt = timeAtStop(trip.departAt, first);
     return { ...first, stopName: first.name, pickupAt };

@@ -161,7 +161,7 @@ function toRow(day: PlannedDay, today: string) {
 interface ApplyOptions extends PlanOptions {
   /** A day that fails this is left as it is, and isn't returned. */
   accepts?: (day: PlannedDay) => boolean;
-  /** Lets the steps of a pair run at once. Only one kind of job may place seats so. */
+  /** Lets steps of different lanes run at once. Only one kind of job may place seats so. */
   sideBySide?: boolean;
 }
 
@@ -211,14 +211,14 @@ export async function applyRoster(
 }
 
 /**
- * Steps in pairs that share no line. A line's day is never split, so that its
+ * Steps in two lanes that share no line. A line's day is never split, so that its
  * full buses can swap riders.
  */
 export async function splitRoster<Day extends RosterInput>(
   ctx: Context,
   tenant: Tenant,
   days: readonly Day[]
-): Promise<Day[][][]> {
+): Promise<{ lane?: number; days: Day[] }[]> {
   const lineIds = new Map<string | null, string>();
   for (const { id, pairedRouteId } of await readRoutes(ctx, tenant))
     lineIds.set(id, lineIds.get(pairedRouteId) ?? id);
@@ -246,18 +246,17 @@ export async function splitRoster<Day extends RosterInput>(
     BOOKING_WINDOW_DAYS + 2
   );
   const isFar = (some: Day[]) => some.every(({ date }) => date > lastNear);
-  const pairs: Day[][][] = [];
-  for (const half of [0, 1]) {
+  const inLanes = [0, 1].flatMap(lane => {
     const steps: Day[][] = [];
-    for (const group of lines.filter((_, at) => at % 2 === half).flat()) {
+    for (const group of lines.filter((_, at) => at % 2 === lane).flat()) {
       const step = steps.at(-1);
       const most =
         step && isFar(step) && isFar(group) ? FAR_DAYS_PER_STEP : DAYS_PER_STEP;
       if (step && step.length < most) step.push(...group);
       else steps.push(group);
     }
-    steps.forEach((step, index) => (pairs[index] ??= []).push(step));
-  }
-  for (const step of batchesOf(withoutLine, DAYS_PER_STEP)) pairs.push([step]);
-  return pairs;
+    return steps.map(step => ({ lane, days: step }));
+  });
+  const last = [...batchesOf(withoutLine, DAYS_PER_STEP)];
+  return [...inLanes, ...last.map(step => ({ days: step }))];
 }

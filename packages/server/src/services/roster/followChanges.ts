@@ -82,8 +82,8 @@ export const replanRoster: BulkTask<Scope> = {
     for await (const line of planRosterByLine(ctx, job, days, options))
       for (const { userId, date } of line.filter(changesAnything))
         changing.push({ userId, date });
-    return (await splitRoster(ctx, job, changing)).flat().map(step => ({
-      run: tx => applyRoster(tx, job, step, options),
+    return (await splitRoster(ctx, job, changing)).map(step => ({
+      run: tx => applyRoster(tx, job, step.days, options),
     }));
   },
 

@@ -207,10 +207,12 @@ export const sendRosterNotices: BulkTask<{ userIds?: string[] }> = {
       .groupBy('rider.routeId, rider.homeStopId, rostered.userId')
       .orderBy('rider.routeId, rider.homeStopId')
       .getRawMany<{ id: string }>();
-    const steps = [...batchesOf(idsOf(riders), PEOPLE_PER_STEP)].map(
-      userIds => ({ run: (tx: Tx) => notifyRiders(tx, job, userIds) })
+    return [...batchesOf(idsOf(riders), PEOPLE_PER_STEP)].map(
+      (userIds, lane) => ({
+        lane,
+        run: (tx: Tx) => notifyRiders(tx, job, userIds),
+      })
     );
-    return [...batchesOf(steps, 2)];
   },
   // Days that a failing step left untold stay due, so the sweep tries them again.
   finish: () => Promise.resolve(),
