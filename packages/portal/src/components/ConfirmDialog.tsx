@@ -1,7 +1,7 @@
 // A confirmation dialog that shows the action's progress and error.
 
 import { Button, Stack } from '@mantine/core';
-import { useState, type MouseEvent, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Banner } from './Banner';
 import { Dialog, DialogActions, type DialogProps } from './Dialog';
 
@@ -30,9 +30,7 @@ export function ConfirmDialog({
   const [working, setWorking] = useState(false);
   const [error, setError] = useState<unknown>(null);
 
-  async function confirm({ detail: clicks }: MouseEvent) {
-    // A double click mustn't confirm what its first click has only just brought up.
-    if (clicks > 1) return;
+  async function confirm() {
     setWorking(true);
     setError(null);
     try {

@@ -1,10 +1,14 @@
-// Drops the second click of a double click if the first one brought something
-// else under the pointer, such as a dialog or the next row.
+// Drops the second click of a double click on a button with a label, and on
+// whatever the first one brought under the pointer, such as a dialog.
 
 import { useEffect } from 'react';
 
 const controlOf = ({ target }: MouseEvent) =>
   (target instanceof Element && target.closest('button, a')) || target;
+
+/** Arrows that step through dates or pages are meant to be clicked quickly. */
+const isLabelledButton = (control: EventTarget | null) =>
+  control instanceof Element && control.matches('.mantine-Button-root');
 
 export function useDoubleClickGuard() {
   useEffect(() => {
@@ -12,7 +16,7 @@ export function useDoubleClickGuard() {
     let isStray = false;
     function onDown(event: MouseEvent) {
       if (event.detail <= 1) first = controlOf(event);
-      isStray = controlOf(event) !== first;
+      isStray = controlOf(event) !== first || isLabelledButton(first);
     }
     function onClick(event: MouseEvent) {
       if (!isStray || event.detail <= 1) return;

@@ -23,10 +23,7 @@ export function DiscardDialog({
         <Button variant="default" data-autofocus onClick={onClose}>
           Keep editing
         </Button>
-        <Button
-          color="bad"
-          onClick={({ detail: clicks }) => clicks <= 1 && onDiscard()}
-        >
+        <Button color="bad" onClick={onDiscard}>
           Discard
         </Button>
       </DialogActions>

@@ -23,8 +23,24 @@ import {
   isPreview,
   isRoster,
   KIND_LABELS,
+  skipsEveryFault,
   workCount,
 } from './labels';
+
+function describeSkipped(job: ImportJob): string {
+  const { error } = job.counts;
+  // A roster's rows also need attention when they only lack a seat.
+  if (isRoster(job))
+    return job.causes.length + job.unknownCodes.length > 0
+      ? 'Cells and people that weren’t understood are skipped.'
+      : '';
+  if (error === 0) return '';
+  if (!skipsEveryFault(job))
+    return 'A row that needs attention is skipped, unless it says that it is applied.';
+  return error === 1
+    ? 'The row that needs attention is skipped.'
+    : `The ${formatNumber(error)} rows that need attention are skipped.`;
+}
 
 function confirmHint(job: ImportJob): string {
   if (job.status === 'uploaded')
@@ -35,16 +51,7 @@ function confirmHint(job: ImportJob): string {
     return error > 0
       ? 'No row is ready to confirm yet.'
       : 'There is nothing to confirm: no row is new or changed.';
-  // A roster's rows also need attention when they only lack a seat.
-  const skips = isRoster(job)
-    ? job.causes.length + job.unknownCodes.length > 0
-    : error > 0;
-  const skipped = isRoster(job)
-    ? 'Cells and people that weren’t understood are skipped.'
-    : error === 1
-      ? 'The row that needs attention is skipped.'
-      : `The ${formatNumber(error)} rows that need attention are skipped.`;
-  return `${skips ? skipped : ''} ${KIND_LABELS[job.kind].willNotify}`;
+  return `${describeSkipped(job)} ${KIND_LABELS[job.kind].willNotify}`;
 }
 
 export function ImportFooter({ job }: { job: ImportJob }) {
@@ -102,9 +109,7 @@ export function ImportFooter({ job }: { job: ImportJob }) {
           aria-describedby={reasonId}
           disabled={ready === 0 || (busy && !confirm.isPending)}
           loading={confirm.isPending}
-          onClick={({ detail: clicks }) => {
-            // The first click may have brought up a changed preview.
-            if (clicks > 1) return;
+          onClick={() => {
             confirm.mutate(job);
             // The progress and the result show at the top.
             window.scrollTo({ top: 0 });

@@ -18,7 +18,7 @@ import { TwoLines } from '../../components/TwoLines';
 import { usePagedList } from '../../hooks/queries/lists';
 import { useOrgTime } from '../../hooks/useOrgTime';
 import type { Tone } from '../../theme/theme';
-import { describeSaved, isRoster, KIND_LABELS } from './labels';
+import { describeSaved, KIND_LABELS, skipsEveryFault } from './labels';
 
 const STATUSES = withFallback<ImportStatus, { tone: Tone; children: string }>(
   {
@@ -34,7 +34,7 @@ function describeResult(job: ImportSummary): string {
   const { status, counts, failure, rowsSaved } = job;
   if (rowsSaved !== null) return `${formatNumber(rowsSaved)} saved so far`;
   if (status !== 'applied') return failure ?? 'Nothing applied yet';
-  const faults = `, ${formatNumber(counts.error)} ${isRoster(job) ? 'to look at' : 'skipped'}`;
+  const faults = `, ${formatNumber(counts.error)} ${skipsEveryFault(job) ? 'skipped' : 'to look at'}`;
   return describeSaved(job) + (counts.error > 0 ? faults : '');
 }
 

@@ -60,6 +60,10 @@ export const isPreview = ({ status, rowsSaved }: ImportSummary): boolean =>
 
 export const isRoster = ({ layout }: ImportSummary) => layout !== 'table';
 
+/** A row is also applied, and needs attention, if it leaves someone without a seat. */
+export const skipsEveryFault = (job: ImportSummary) =>
+  !isRoster(job) && job.counts.released === 0;
+
 /** The rows and roster days that Confirm saves. A day may have no seat yet. */
 export const workCount = (job: ImportJob): number =>
   job.changedDays + (isRoster(job) ? 0 : readyCount(job));
@@ -93,7 +97,7 @@ export function outcomeLabels(job: ImportSummary) {
         released: 'Released',
         deactivated: 'Deactivated',
         unchanged,
-        error: isRoster(job) ? 'Need attention' : 'Skipped',
+        error: skipsEveryFault(job) ? 'Skipped' : 'Need attention',
         ready: 'Applied',
       }
     : {

@@ -43,6 +43,14 @@ interface SeatDialogProps<Rider> {
 const riderNames = (riders: SeatedRider[]) =>
   listNames(riders.map(({ fullName }) => fullName));
 
+const hasLeft = ({ bookingId }: SeatedRider, passengers: AdminPassenger[]) =>
+  !passengers.some(
+    seat =>
+      seat.bookingId === bookingId &&
+      !seat.rebooked &&
+      (seat.status !== 'cancelled' || seat.cancelCause === 'trip')
+  );
+
 export function MoveRidersDialog({
   fromTripId,
   riders,
@@ -63,6 +71,14 @@ export function MoveRidersDialog({
     initialValues: { bookingIds, fromTripIds: [fromTripId], tripId: null },
     onSubmit: body => move.mutateAsync({ body }).then(onClose),
   });
+  const { data: from } = useRecord(adminTripsApi.get, fromTripId);
+  // Journeys are worked out only for the seats that the trip still has.
+  const gone = riders.filter(
+    rider =>
+      from &&
+      hasLeft(rider, from.passengers) &&
+      !trips.some(trip => journeyOn(trip, rider))
+  );
   const target = trips.find(({ id }) => id === form.values.tripId);
 
   return (
@@ -88,7 +104,12 @@ export function MoveRidersDialog({
         canTake={canTake}
         {...form.getInputProps('tripId')}
       />
-      {target && (
+      {gone.length > 0 && (
+        <Banner tone="warning">
+          <b>No longer on this trip:</b> {riderNames(gone)}.
+        </Banner>
+      )}
+      {target && gone.length === 0 && (
         <Stack gap="xs" fz="sm" mah={220} style={{ overflowY: 'auto' }}>
           {riders.map(rider => {
             const journey = journeyOn(target, rider);
@@ -109,7 +130,7 @@ export function MoveRidersDialog({
         </Stack>
       )}
       <ErrorBanner error={alternatives.error} />
-      {alternatives.data && !trips.some(canTake) && (
+      {alternatives.data && gone.length === 0 && !trips.some(canTake) && (
         <Banner tone="warning">
           No other trip of that shift date is still to come with room for{' '}
           {count}. Add a trip first.
