@@ -1,6 +1,9 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { splitIntoSteps } from '../../src/services/imports/bookingOrder';
+import {
+  splitIntoLanes,
+  splitIntoSteps,
+} from '../../src/services/imports/bookingOrder';
 
 const leg = fc.record({ from: fc.option(fc.nat(3)), to: fc.nat(3) });
 
@@ -45,4 +48,30 @@ test('no step overfills a bus or parts a rider’s two legs', async () => {
     }
   );
   await fc.assert(splitsWell, { seed: 15, numRuns: 200 });
+});
+
+test('a large sheet’s lanes share no bus, and lose no seat', async () => {
+  const buses = [14, 15, 16, 17, 18].map(day => ({
+    shiftDate: `2027-01-${day}`,
+    seatsTaken: 0,
+    capacity: 1000,
+  }));
+  const seats = Array.from({ length: 1000 }, (_, rider) =>
+    buses.map(bus => ({ riderId: `rider ${rider}`, bus }))
+  ).flat();
+
+  const steps = await splitIntoLanes(seats);
+
+  const lanesOf = bus =>
+    steps.flatMap(({ lane, step }) =>
+      step.some(seat => seat.bus === bus) ? lane : []
+    );
+  expect(buses.map(bus => [...new Set(lanesOf(bus))])).toEqual([
+    [0],
+    [0],
+    [1],
+    [1],
+    [2],
+  ]);
+  expect(new Set(steps.flatMap(({ step }) => step)).size).toBe(seats.length);
 });

@@ -5,7 +5,7 @@ import { Any } from 'typeorm';
 import { BookingEntity } from '../../db/entities/Booking';
 import { UserEntity } from '../../db/entities/User';
 import { batchesOf } from '../../lib/batches';
-import { byId, groupBy, idsOf } from '../../lib/collections';
+import { byId, idsOf } from '../../lib/collections';
 import { lockTrips } from '../bookings/lockTrips';
 import {
   BY_IMPORT,
@@ -15,7 +15,7 @@ import {
 import { releaseBookings } from '../bookings/releaseBookings';
 import { seatRefusal } from '../bookings/seatRefusals';
 import type { Tenant, Tx } from '../context';
-import { splitIntoSteps } from './bookingOrder';
+import { splitIntoLanes } from './bookingOrder';
 import { readDirectory } from './directory';
 import { updateRows, type PlanImport } from './importRows';
 import { deleteDaysOff } from './imports.sql';
@@ -167,11 +167,8 @@ export const planShiftSteps: PlanImport = async (ctx, caller, job, ready) => {
       );
     },
   }));
-  // No bus serves two shift dates, so each date is a lane.
-  const dates = groupBy(requests, ({ bus }) => bus.shiftDate).values();
-  const split = await Promise.all([...dates].map(some => splitIntoSteps(some)));
-  const steps = split.flat().map(step => ({
-    lane: step[0]?.bus.shiftDate,
+  const steps = (await splitIntoLanes(requests)).map(({ lane, step }) => ({
+    lane,
     items: step.flatMap(({ position }) => rows[position]?.row ?? []),
     async run(tx: Tx) {
       const placements = await place(tx, caller, step);

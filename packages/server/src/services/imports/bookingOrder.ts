@@ -1,9 +1,10 @@
 // Splits the seats of a sheet into steps that can each commit on their own.
 
 import { eachInTurns } from '../../lib/batches';
-import { addToGroup, memoize } from '../../lib/collections';
+import { addToGroup, groupBy, memoize } from '../../lib/collections';
 
 const SEATS_PER_STEP = 400;
+const SEATS_PER_LANE = 5 * SEATS_PER_STEP;
 
 interface Bus {
   shiftDate: string;
@@ -77,4 +78,19 @@ export async function splitIntoSteps<Seat extends PlannedSeat>(
     step = [];
   });
   return step.length > 0 ? [...steps, step] : steps;
+}
+
+/** A lane has whole shift dates, so no two lanes share a bus. */
+export async function splitIntoLanes<Seat extends PlannedSeat>(
+  seats: readonly Seat[]
+): Promise<{ lane: number; step: Seat[] }[]> {
+  const lanes: Seat[][] = [];
+  for (const ofDate of groupBy(seats, ({ bus }) => bus.shiftDate).values()) {
+    const last = lanes.at(-1);
+    if (last && last.length < SEATS_PER_LANE)
+      lanes.splice(-1, 1, last.concat(ofDate));
+    else lanes.push(ofDate);
+  }
+  const split = await Promise.all(lanes.map(some => splitIntoSteps(some)));
+  return split.flatMap((steps, lane) => steps.map(step => ({ lane, step })));
 }
