@@ -27,7 +27,8 @@ test('many riders are told with no trip locked, also if their server fails first
     const cancelling = call(site.admin, adminTripsApi.cancelMany, {
       body: { tripIds },
     });
-    await expect.poll(countWaiting, { timeout: 10_000 }).toBe(1);
+    // 111 people are told in two steps, side by side.
+    await expect.poll(countWaiting, { timeout: 10_000 }).toBe(2);
     expect(
       await db.query(
         'SELECT status FROM trips WHERE id = ANY($1) FOR NO KEY UPDATE NOWAIT',
