@@ -1,7 +1,10 @@
 // What an applied import calls the rows that needed attention.
 
 import { expect, test } from 'vitest';
-import { outcomeLabels } from '../src/screens/imports/labels';
+import {
+  describeLateFaults,
+  outcomeLabels,
+} from '../src/screens/imports/labels';
 
 test.each([
   ['table', 0, 'Skipped'],
@@ -15,4 +18,12 @@ test.each([
     counts: { released },
   };
   expect(outcomeLabels(job).error).toBe(label);
+});
+
+test.each([
+  ['table', /could no longer be applied$/],
+  ['grid', /could no longer be applied in full$/],
+])('a %s whose bus was cancelled after the preview', (layout, text) => {
+  const job = { layout, counts: { released: 0 }, failedSincePreview: 1 };
+  expect(describeLateFaults(job)).toMatch(text);
 });

@@ -6,6 +6,7 @@ import { bookingsApi } from '@shiftline/shared/contracts/bookings';
 import { isStranded } from '@shiftline/shared/rules/stranded';
 import { conditionOf } from '@shiftline/shared/rules/tripCondition';
 import { expect, test } from 'vitest';
+import { BookingEntity } from '../../src/db/entities/Booking';
 import { openPlant } from '../roster/plant';
 import { importingSite, shift } from '../sheets/importing';
 import { runningTrip } from '../support/runningTrip';
@@ -104,6 +105,39 @@ test('the review of a cleared return counts who can’t book home, and the seats
   await edit(plant, body);
   expect(await plant.seatsOf()).toEqual(['Mon 05:18', 'Tue 05:18']);
 });
+
+test.each([
+  ['Mill Lane', 4],
+  ['Library', 2],
+])(
+  'the review of a home stop replaced by %s counts the %i seats that move, both ways',
+  async (name, moved) => {
+    const plant = await openPlant(server);
+    await plant.roster('EE');
+    const [depot, mill, market, ...rest] = plant.toWork.stops;
+    const replaces = [market.id];
+    // The library is where the market was, so the stop on the way home stays.
+    const middle =
+      name === mill.name
+        ? [{ ...mill, replaces }]
+        : [mill, { ...market, id: undefined, name, replaces }];
+    const body = { stops: [depot, ...middle, ...rest] };
+    const review = await ok(plant.admin, adminRoutesApi.previewUpdate, {
+      params: plant.toWork,
+      body,
+    });
+    expect(review.seats).toEqual({ kept: 0, moved, lost: 0 });
+
+    await edit(plant, body);
+    const seat = { orgId: plant.admin.orgId, status: 'booked' } as const;
+    expect(
+      await server.ctx.db.countBy(BookingEntity, [
+        { ...seat, stopName: name },
+        { ...seat, dropOffStopId: plant.toHome.stops[3].id },
+      ])
+    ).toBe(moved);
+  }
+);
 
 test('a circular route ends at its first stop’s name, and no other stop may', async () => {
   const site = await importingSite(server);

@@ -273,11 +273,15 @@ test('the grid template holds the riders and next week, and is read once filled 
       query: { layout: 'grid' },
     })
   );
+  const save = async () =>
+    text(Buffer.from(await workbook.xlsx.writeBuffer()), 'roster.xlsx');
+  const unfilled = await server.call(plant.admin, importsApi.upload, {
+    file: await save(),
+  });
+  expect(unfilled.body.message).toMatch(/^Sheet “Roster” has no day filled in/);
+
   workbook.worksheets[0].getCell('E2').value = 'Late';
-  const file = text(
-    Buffer.from(await workbook.xlsx.writeBuffer()),
-    'roster.xlsx'
-  );
+  const file = await save();
 
   await plant.confirm(
     await server.ok(plant.admin, importsApi.upload, { file })

@@ -2,10 +2,10 @@
 
 import { Progress } from '@mantine/core';
 import type { ImportJob } from '@shiftline/shared/contracts/admin/imports';
-import { countOf } from '@shiftline/shared/rules/counts';
 import { startOfWeek } from '@shiftline/shared/rules/time';
 import { Banner } from '../../components/Banner';
 import {
+  describeLateFaults,
   describeSaved,
   isRoster,
   KIND_LABELS,
@@ -60,8 +60,7 @@ export function ImportNotices({ job }: { job: ImportJob }) {
       )}
       {job.failedSincePreview > 0 && (
         <Banner tone="warning">
-          {countOf(job.failedSincePreview, 'row')} passed the preview but could
-          no longer be applied. See why under {outcomeLabels(job).error}.
+          {describeLateFaults(job)}. See why under {outcomeLabels(job).error}.
         </Banner>
       )}
     </>

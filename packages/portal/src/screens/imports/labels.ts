@@ -88,6 +88,12 @@ export function describeSaved(job: ImportSummary): string {
   return seats.join(', ') || 'Roster saved';
 }
 
+/** Of the rows that passed the preview, and had a fault by the time they were saved. */
+export function describeLateFaults(job: ImportJob): string {
+  const fate = skipsEveryFault(job) ? 'be applied' : 'be applied in full';
+  return `${countOf(job.failedSincePreview, 'row')} passed the preview but could no longer ${fate}`;
+}
+
 export function outcomeLabels(job: ImportSummary) {
   const { willAdd, added, unchanged } = KIND_LABELS[job.kind];
   return job.status === 'applied'

@@ -67,7 +67,9 @@ export function EndTripDialog({ trip: opened, onClose }: EndTripDialogProps) {
             value="finished"
             label="Finished"
             description={ridersWillBe(
-              isBrokenDown(trip) ? 'excused, but not told' : 'marked No-show'
+              isBrokenDown(trip)
+                ? 'excused, but not told'
+                : 'marked No-show, or excused if a bus failed them'
             )}
           />
           <Radio

@@ -82,7 +82,10 @@ function missingColumns(kind: ImportKind, headers: Header[]) {
   const place = grid.name
     ? phrase('imports.sheet', { name: grid.name })
     : phrase('imports.file');
-  if (missing.length === 0) return badRequest('empty.table', { place });
+  if (missing.length === 0)
+    return badRequest(`empty.${'blocks' in nearest ? 'days' : 'table'}`, {
+      place,
+    });
 
   const titles = SHEET_COLUMNS[kind]
     .filter(({ field }) => missing.includes(field))

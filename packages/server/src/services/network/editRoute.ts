@@ -43,9 +43,16 @@ export async function editRoute(
     let seats: Wordable = '';
 
     if (stopEdits.length > 0) {
-      const { trips, displaced } = await planRouteEdit(tx, caller, route, plan);
+      const { trips, displaced, moved } = await planRouteEdit(
+        tx,
+        caller,
+        route,
+        plan
+      );
       await notifyOfHomeStops(tx, caller, displaced, ridersToldBy(trips));
-      seats = describeSeats(await reviewOfPlans(tx, caller, trips, []));
+      seats = describeSeats(
+        await reviewOfPlans(tx, caller, trips, [], { moved })
+      );
       await writeStops(tx, caller, plan);
       if (isRerouted(route.stops, plan.stops))
         await tx.db.update(RouteEntity, id, { reroutedAt: tx.clock.now() });

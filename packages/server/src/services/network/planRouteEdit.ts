@@ -11,13 +11,19 @@ import { oppositeOf } from '@shiftline/shared/rules/trips';
 import { BookingEntity } from '../../db/entities/Booking';
 import type { TripEntity } from '../../db/entities/Trip';
 import { UserEntity } from '../../db/entities/User';
+import { idsOf } from '../../lib/collections';
 import { conflict } from '../../lib/refusal';
 import type { Caller, Context } from '../context';
 import { stopsToSave } from './adminRoutes';
 import { selectComingTrips } from './comingWork';
 import { readUsualStops, type AddressedStopNews } from './homeStopNews';
 import { planStops, stopInPlaceOf, type StopPlan } from './planStops';
-import { planTripStops, reviewOfPlans, type TripPlan } from './planTripStops';
+import {
+  planTripStops,
+  reviewOfPlans,
+  type ReturnSeat,
+  type TripPlan,
+} from './planTripStops';
 import { readRoute } from './readRoutes';
 import { listStopClosures, sidesOf } from './readStopClosures';
 
@@ -81,6 +87,33 @@ async function readDisplacedRiders(
   });
 }
 
+const selectRosteredReturns = (ctx: Context, caller: Caller, route: Route) =>
+  selectComingTrips(ctx, caller)
+    .innerJoin(BookingEntity, 'seat', 'seat.tripId = trip.id')
+    .innerJoin(UserEntity, 'rider', 'rider.id = seat.riderId')
+    .select('seat.id AS id, "riderId", "departAt"')
+    .andWhere({ routeId: route.pairedRouteId, status: 'scheduled' })
+    .andWhere(`seat.status = 'booked' AND seat.rosterDate IS NOT NULL`);
+
+/** The roster's seats on the return follow a home stop that is replaced. */
+async function readMovedReturns(
+  ctx: Context,
+  caller: Caller,
+  route: Route,
+  plan: StopPlan
+): Promise<ReturnSeat[]> {
+  if (!route.pairedRouteId || plan.removed.length === 0) return [];
+  const back = homeSideStops(await readRoute(ctx, caller, route.pairedRouteId));
+  const candidates = homeSideStops({ ...route, ...plan });
+  const replaced = plan.removed.filter(old => {
+    const next = stopInPlaceOf(old, plan, candidates);
+    return next && twinOf(next, back) !== twinOf(old, back);
+  });
+  return selectRosteredReturns(ctx, caller, route)
+    .andWhere('rider.homeStopId = ANY(:stopIds)', { stopIds: idsOf(replaced) })
+    .getRawMany<ReturnSeat>();
+}
+
 /** It takes no lock on trips, which follow in short steps once the edit is saved. */
 export async function planRouteEdit(
   ctx: Context,
@@ -96,7 +129,8 @@ export async function planRouteEdit(
   const trips = await planTripStops(ctx, caller, coming, change);
   refuseStranding(trips);
   const displaced = await readDisplacedRiders(ctx, caller, route, plan, coming);
-  return { trips, displaced };
+  const moved = await readMovedReturns(ctx, caller, route, plan);
+  return { trips, displaced, moved };
 }
 
 /** The routes of a pair that a new pairing leaves with no return. */
@@ -113,14 +147,9 @@ async function readUnpaired(
 
 /** The roster gives up the seats that it booked on a rider's former return. */
 const readRosteredReturns = (ctx: Context, caller: Caller, route: Route) =>
-  selectComingTrips(ctx, caller)
-    .innerJoin(BookingEntity, 'seat', 'seat.tripId = trip.id')
-    .innerJoin(UserEntity, 'rider', 'rider.id = seat.riderId')
-    .select('seat.id AS id, "riderId", "departAt"')
-    .andWhere({ routeId: route.pairedRouteId, status: 'scheduled' })
-    .andWhere(`seat.status = 'booked' AND seat.rosterDate IS NOT NULL`)
+  selectRosteredReturns(ctx, caller, route)
     .andWhere('rider.routeId = :own', { own: route.id })
-    .getRawMany<{ id: string; riderId: string; departAt: Date }>();
+    .getRawMany<ReturnSeat>();
 
 export async function previewRouteEdit(
   ctx: Context,
@@ -130,7 +159,12 @@ export async function previewRouteEdit(
 ): Promise<RouteReview> {
   const route = await readRoute(ctx, caller, id);
   const plan = planStops(route, stopsToSave(route, change));
-  const { trips, displaced } = await planRouteEdit(ctx, caller, route, plan);
+  const { trips, displaced, moved } = await planRouteEdit(
+    ctx,
+    caller,
+    route,
+    plan
+  );
 
   const withoutReturn: RouteReview['withoutReturn'] = [];
   const lost = [];
@@ -142,12 +176,9 @@ export async function previewRouteEdit(
     withoutReturn.push({ routeName: alone.name, direction, riders });
     lost.push(await readRosteredReturns(ctx, caller, alone));
   }
-  const review = await reviewOfPlans(
-    ctx,
-    caller,
-    trips,
-    displaced,
-    lost.flat()
-  );
+  const review = await reviewOfPlans(ctx, caller, trips, displaced, {
+    lost: lost.flat(),
+    moved,
+  });
   return { ...review, ...review.riders, withoutReturn };
 }

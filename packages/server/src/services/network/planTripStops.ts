@@ -205,13 +205,19 @@ export const ridersToldBy = (plans: readonly TripPlan[]) =>
       .flatMap(({ riderId, told }) => (told ? riderId : []))
   );
 
-/** `alsoTold` hear of it for their home stop. */
+export interface ReturnSeat {
+  id: string;
+  riderId: string;
+  departAt: Date;
+}
+
+/** `alsoTold` hear of it for their home stop. `lost` and `moved` are on the route's return. */
 export async function reviewOfPlans(
   ctx: Context,
   tenant: Tenant,
   plans: readonly TripPlan[],
   alsoTold: readonly { userId: string }[],
-  lost: readonly { id: string; riderId: string; departAt: Date }[] = []
+  { lost = [], moved = [] }: { lost?: ReturnSeat[]; moved?: ReturnSeat[] } = {}
 ): Promise<Review> {
   const touched = plans.filter(({ edits }) => edits);
   const lostIds = new Set(idsOf(lost));
@@ -219,9 +225,12 @@ export async function reviewOfPlans(
     ...touched
       .flatMap(plan => plan.seats.filter(({ seat }) => !lostIds.has(seat.id)))
       .map(fateOf),
+    ...moved
+      .filter(({ id }) => !lostIds.has(id))
+      .map(seat => ({ ...seat, outcome: 'moved' as const, told: true })),
     ...lost.map(seat => ({ ...seat, outcome: 'lost' as const, told: true })),
   ];
-  const trips = [...touched.map(({ trip }) => trip), ...lost];
+  const trips = [...touched.map(({ trip }) => trip), ...moved, ...lost];
   const told = new Set([
     ...seats.flatMap(seat => (seat.told ? seat.riderId : [])),
     ...alsoTold.map(({ userId }) => userId),

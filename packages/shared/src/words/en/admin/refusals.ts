@@ -172,6 +172,7 @@ export const refusals = {
     file: 'This file is empty. Fill in the template and upload it',
     table:
       '{{place}} has no rows under its headings. Fill it in and upload it again',
+    days: '{{place}} has no day filled in for anyone. Write each person’s shifts under the days and upload it again',
   },
   missing_column: {
     layout:
