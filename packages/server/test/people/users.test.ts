@@ -4,6 +4,7 @@ import { slipsApi } from '@shiftline/shared/contracts/admin/slips';
 import { usersApi } from '@shiftline/shared/contracts/admin/users';
 import { authApi } from '@shiftline/shared/contracts/auth';
 import { expect, test } from 'vitest';
+import { ActivityEntity } from '../../src/db/entities/Activity';
 import { UserEntity } from '../../src/db/entities/User';
 import { berlin, createSite } from '../support/site';
 import { startTestServer } from '../support/testServer';
@@ -147,6 +148,23 @@ test('many people get a route at once, or none of them does', async () => {
     { id: rider.id, homeStopName: 'Old Mill', managerId: manager.id },
     { id: manager.id, homeStopName: null },
   ]);
+});
+
+test('a route that is given again after a lost reply lists the old seats, and is logged once', async () => {
+  const { org, admin, rider, addRoute, addTrip, addBooking } =
+    await createSite(ctx);
+  const trip = await addTrip(berlin('2027-01-13 07:00'));
+  await addBooking(trip, rider);
+  const east = await addRoute('East line', 'to_work', EAST_STOPS);
+  const assign = () =>
+    ok(admin, usersApi.assign, {
+      body: { userIds: [rider.id], routeId: east.id },
+    });
+
+  const first = await assign();
+  expect(first.seatsLeftBehind).toMatchObject([{ tripId: trip.id }]);
+  expect(await assign()).toEqual(first);
+  expect(await ctx.db.countBy(ActivityEntity, { orgId: org.id })).toBe(1);
 });
 
 test('a route is given to everyone that a filter finds, however many', async () => {

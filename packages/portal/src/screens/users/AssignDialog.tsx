@@ -14,6 +14,7 @@ import { useApiMutation } from '../../hooks/queries/api';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { RoutePicker } from '../pickers/RoutePicker';
 import { UserPicker } from '../pickers/UserPicker';
+import { NewRouteWarning } from './NewRouteWarning';
 
 export type Assignable = 'route' | 'manager';
 
@@ -74,6 +75,7 @@ export function AssignDialog({
           {...form.getInputProps('id')}
         />
       )}
+      {field === 'route' && <NewRouteWarning />}
     </FormDialog>
   );
 }

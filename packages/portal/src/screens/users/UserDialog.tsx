@@ -37,6 +37,7 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { LanguageSelect } from '../pickers/LanguageSelect';
 import { RoutePicker } from '../pickers/RoutePicker';
 import { UserPicker } from '../pickers/UserPicker';
+import { NewRouteWarning } from './NewRouteWarning';
 
 const ROLE_DESCRIPTIONS: Record<Role, string> = {
   rider: 'Books seats and follows the bus in the phone app.',
@@ -265,6 +266,7 @@ export function UserDialog({
               {...form.getInputProps('homeStopId')}
             />
           </SimpleGrid>
+          {user?.routeId && user.routeId !== routeId && <NewRouteWarning />}
           <UserPicker
             userRole="manager"
             label="Manager"

@@ -125,13 +125,17 @@ export async function assignUsers(
   if (change.routeId === undefined && change.managerId === undefined)
     throw badRequest('invalid.nothingToAssign');
 
+  const differsIn =
+    (field: keyof AssignmentChange) => (person: AssignmentChange) =>
+      change[field] !== undefined && person[field] !== change[field];
+
   const riders = await changeSetup(ctx, caller, async tx => {
     const ids = matching ? await readUserIds(tx, caller, matching) : userIds;
     const people = await tx.db
       .createQueryBuilder(UserEntity, 'person')
-      .select('id, role, "routeId"')
+      .select('id, role, "routeId", "managerId"')
       .where({ orgId: caller.orgId, id: Any(ids) })
-      .getRawMany<Pick<UserEntity, 'id' | 'role' | 'routeId'>>();
+      .getRawMany<Pick<UserEntity, 'id' | 'role' | keyof AssignmentChange>>();
     if (people.length < new Set(ids).size) throw notFound('user');
 
     // The first step meets any refusal, such as a manager named as their own.
@@ -144,7 +148,10 @@ export async function assignUsers(
     await assign(tx, caller, later.splice(0, ASSIGNED_PER_STEP), change);
     if (later.length > 0)
       await startBulkJob(tx, caller, applyAssignment, { ids: later, change });
-    if (assigned[0]) {
+    const isNew =
+      assigned.some(differsIn('routeId')) ||
+      assigned.some(differsIn('managerId'));
+    if (isNew && assigned[0]) {
       const example = await readUser(tx, caller, assigned[0].id);
       await recordActivity(tx, caller, 'user.assigned', null, {
         assignments: describeAssignment(assignment, example),
@@ -156,12 +163,16 @@ export async function assignUsers(
     }
     return assigned;
   });
-  const rerouted = riders.filter(
-    ({ routeId }) => change.routeId !== undefined && routeId !== change.routeId
-  );
+  const rerouted = riders.filter(differsIn('routeId'));
+  // A repeat after a lost reply finds everyone moved, and still lists the seats.
+  const isRepeat = change.routeId !== undefined && rerouted.length === 0;
   return {
     assigned: riders.length,
-    seatsLeftBehind: await readSeatsLeftBehind(ctx, caller, idsOf(rerouted)),
+    seatsLeftBehind: await readSeatsLeftBehind(
+      ctx,
+      caller,
+      idsOf(isRepeat ? riders : rerouted)
+    ),
   };
 }
 
