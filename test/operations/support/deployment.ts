@@ -35,7 +35,14 @@ export async function startDeployment() {
   const tokenOf = user => signAccessToken(ctx, user);
   async function clientOf(user, { url }: { url: string }) {
     const token = await tokenOf(user);
-    return createApiClient({ baseUrl: url, tokens: { current: () => token } });
+    return createApiClient({
+      baseUrl: url,
+      tokens: {
+        current: () => token,
+        renew: () => Promise.resolve(),
+        onRefused: () => undefined,
+      },
+    });
   }
 
   /** A signed-in app, which reads its inbox on connecting and on each event. */

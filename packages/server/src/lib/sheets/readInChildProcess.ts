@@ -37,7 +37,7 @@ function runningReader(...args: string[]): ChildProcess {
       ...process.execArgv,
       `--max-old-space-size=${HEAP_LIMIT_MB}`,
       // It mostly waits, and would hold on to a larger young heap meanwhile.
-      '--max-semi-space-size=2',
+      '--max-semi-space-size=8',
     ],
     serialization: 'advanced',
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],

@@ -33,11 +33,14 @@ const REQUESTED = `
     FROM users WHERE id = request."riderId" AND "orgId" = $orgId LIMIT 1 FOR SHARE
   ) rider ON true`;
 
+/** Hidden from the planner, which would otherwise plan each call anew to drop the rules that are off. */
+const policy = (flag: string) => `(SELECT $${flag}::boolean)`;
+
 /** The rules that a policy turns on. */
 const POLICY_REFUSAL = `CASE
-  WHEN $ownRouteOnly AND (request."ownRouteId" IN (trip."routeId", seen."pairedRouteId"))
+  WHEN ${policy('ownRouteOnly')} AND (request."ownRouteId" IN (trip."routeId", seen."pairedRouteId"))
     IS NOT TRUE THEN 'not_your_route'
-  WHEN NOT $withinBookingWindow THEN NULL
+  WHEN NOT ${policy('withinBookingWindow')} THEN NULL
   WHEN coalesce(request."arrivedAt", $now)
     >= trip."departAt" - seen."bookingCutoffMin" * interval '1 min' THEN 'booking_closed'
   WHEN $now < trip."departAt" - interval '${BOOKING_WINDOW_DAYS * 24} hours' THEN 'not_open_yet'
@@ -57,7 +60,7 @@ const JOURNEYS = `(
   ) trip ON true
   LEFT JOIN LATERAL (
     SELECT revision, "seatsTaken",
-      (SELECT "pairedRouteId" FROM routes WHERE $ownRouteOnly AND id = t."routeId"),
+      (SELECT "pairedRouteId" FROM routes WHERE ${policy('ownRouteOnly')} AND id = t."routeId"),
       (SELECT "bookingCutoffMin" FROM organisations WHERE id = $orgId)
     FROM trips t WHERE id = trip.id LIMIT 1
   ) seen ON true
@@ -90,14 +93,14 @@ const EACH_REQUEST = `
       AND direction = trip.direction AND ${isActiveSql('bookings')} LIMIT 1
   ) held ON true
   LEFT JOIN LATERAL (
-    SELECT id FROM absences WHERE $skipsAbsent AND "userId" = request."riderId"
+    SELECT id FROM absences WHERE ${policy('skipsAbsent')} AND "userId" = request."riderId"
       AND trip."shiftDate" BETWEEN "fromDate" AND "untilDate" LIMIT 1
   ) absence ON true
   CROSS JOIN LATERAL (
     SELECT held."tripId" IS DISTINCT FROM trip.id AND request.trades IS NOT TRUE AS "needsSeat",
       ${POLICY_REFUSAL} AS "policyRefusal",
       trip.capacity - trip."seatsTaken"
-        - CASE WHEN $behindWaitingList THEN trip.waiting ELSE 0 END AS "seatsLeft"
+        - CASE WHEN ${policy('behindWaitingList')} THEN trip.waiting ELSE 0 END AS "seatsLeft"
   ) need`;
 
 /** Why a request on its own can't be written. The first that applies counts. */
@@ -193,8 +196,8 @@ const WRITTEN = `
     status = 'booked', "checkedInAt" = NULL,
     ("checkInMethod", "checkedInById") = (
       SELECT held."checkInMethod", held."checkedInById" WHERE held."tripId" = excluded."tripId"),
-    source = CASE WHEN $keepSource THEN held.source ELSE excluded.source END,
-    "rosterDate" = CASE WHEN $keepSource THEN held."rosterDate" ELSE excluded."rosterDate" END
+    source = CASE WHEN ${policy('keepSource')} THEN held.source ELSE excluded.source END,
+    "rosterDate" = CASE WHEN ${policy('keepSource')} THEN held."rosterDate" ELSE excluded."rosterDate" END
   WHERE held.id = excluded.id AND (held.status = 'booked' OR held.id = ANY($strandedIds))
   RETURNING id`;
 

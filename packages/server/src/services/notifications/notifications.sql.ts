@@ -13,6 +13,7 @@ import { READERS_LANGUAGE } from '../organisations/language.sql';
 
 /** A write over a set: an import or an announcement notifies thousands. */
 export const insertNotifications = statement({
+  name: 'insert-notifications',
   params: ['orgId', 'now', 'mailDueAt', 'notices'],
   text: `INSERT INTO notifications
       ("orgId", "sentAt", "mailDueAt", "userId", kind, payload, "laterTripIds")

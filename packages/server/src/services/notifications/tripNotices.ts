@@ -30,6 +30,21 @@ type Pickup = Pick<
   'id' | 'tripId' | 'status' | 'pickupAt' | 'stopName' | 'meetingPoint'
 > & { stopIds: (string | null)[] };
 
+const TRIP_FIELDS = [
+  'id',
+  'routeId',
+  'routeName',
+  'direction',
+  'plate',
+  'status',
+  'cutShort',
+  'closedStops',
+  'departAt',
+  'finishAt',
+  'endedAt',
+] as const;
+type NamedTrip = Pick<TripEntity, (typeof TRIP_FIELDS)[number]>;
+
 const WORST_FIRST = ['trip_cancelled', 'trip_changed', 'trip_assigned'];
 
 /** Reads the trips and seats that some news names, and returns their look-up. */
@@ -38,7 +53,11 @@ async function readFacts(
   named: readonly Pick<News, 'tripId' | 'bookingId'>[]
 ) {
   const tripIds = new Set(named.map(({ tripId }) => tripId));
-  const trips = await db.findBy(TripEntity, { id: Any([...tripIds]) });
+  const trips = await db
+    .createQueryBuilder(TripEntity, 'trip')
+    .select(TRIP_FIELDS.map(field => `"${field}"`))
+    .where({ id: Any([...tripIds]) })
+    .getRawMany<NamedTrip>();
   const seats = await db
     .createQueryBuilder(BookingEntity, 'seat')
     .select('id, "tripId", status, "pickupAt", "stopName", "meetingPoint"')
@@ -63,7 +82,7 @@ async function readFacts(
       : [],
     ({ routeId }) => routeId
   );
-  function firstStopOf(trip: TripEntity) {
+  function firstStopOf(trip: NamedTrip) {
     const own = stops.get(trip.routeId) ?? [];
     const first = found(stopsOfTrip(own, trip)[0], 'stop');
     const pickupAt = timeAtStop(trip.departAt, first);
@@ -165,7 +184,7 @@ function withoutChangesToWonSeats(own: News[]) {
 }
 
 /** A driver's Cut short may wait for a signal until the next morning. */
-const isLongOver = ({ finishAt, endedAt }: TripEntity, now: Date) =>
+const isLongOver = ({ finishAt, endedAt }: NamedTrip, now: Date) =>
   isOverdue(finishAt, now) && isOverdue(endedAt ?? now, now);
 
 export const notifyEachPersonOnce: Handler<'tripNews'> = async (
