@@ -53,6 +53,8 @@ test('Keep team late ends in a bus for one and a taxi for two', async () => {
 
   await rider.tapNotice(/^Taxi arranged.*Tue 12 Jan at 14:15 is released/s);
   await expect(
-    rider.page.getByText('City Cabs, 18:10 at gate 2', { exact: true })
+    rider.page
+      .getByRole('dialog')
+      .getByText('City Cabs, 18:10 at gate 2', { exact: true })
   ).toBeVisible();
 });
