@@ -13,6 +13,7 @@ import { bookingsApi } from '@shiftline/shared/contracts/bookings';
 import { expect, onTestFinished, test } from 'vitest';
 import { resumeBulkJobs, startBulkJob } from '../../src/services/bulk/bulkJobs';
 import { inTransaction } from '../../src/services/context';
+import { changeSetup } from '../../src/services/organisations/lockSetup';
 import { csv } from '../sheets/files';
 import { importingSite, shift } from '../sheets/importing';
 import { berlin, createSite } from '../support/site';
@@ -199,6 +200,41 @@ test('a step that keeps failing is reported, and the others are applied', async 
   expect(await site.told('trip_assigned')).toEqual(Array(80).fill(5));
 });
 
+test('a step that fails once is still done before those that count on it', async () => {
+  const { admin } = await createSite(server);
+  const tried = [];
+  const run = (item: string) => () => {
+    tried.push(item);
+    if (tried.length === 1) throw new Error('Lost three deadlocks');
+  };
+  const task = {
+    kind: 'in order',
+    plan: async (_ctx, _job, done) =>
+      ['free a seat', 'take it']
+        .filter(item => !done.has(item))
+        .map(item => ({ items: [item], run: run(item) })),
+    finish: async () => null,
+  };
+
+  await inTransaction(server.ctx, tx => startBulkJob(tx, admin, task, {}));
+
+  expect(tried).toEqual(['free a seat', 'free a seat', 'take it']);
+});
+
+test('a notice that can’t be made costs nobody else theirs', async () => {
+  const site = await busySite();
+  await db.query(
+    `ALTER TABLE notifications ADD CONSTRAINT broken CHECK ("userId" <> '${site.riders[0].id}')`
+  );
+  onTestFinished(() =>
+    db.query('ALTER TABLE notifications DROP CONSTRAINT broken')
+  );
+
+  await site.confirm(site.job);
+
+  expect(await site.told('trip_assigned')).toEqual(Array(79).fill(10));
+});
+
 test('a people sheet saves managers first, and keeps what an admin changes meanwhile', async () => {
   const site = await importingSite(server);
   const riders = await addRiders(site, 201);
@@ -279,8 +315,12 @@ test('an office’s waiting changes share one connection, and hold up no other o
   const addMany = () =>
     Promise.all(Array.from({ length: 20 }, (_, at) => addBus(site, `B ${at}`)));
 
-  await stalledAt('organisations', site.org, addMany, async () => {
+  const { adding } = await changeSetup(server.ctx, site.admin, async () => {
+    const adding = addMany();
+    await expect.poll(countWaiting, { timeout: 10_000 }).toBeGreaterThan(0);
     await addBus(other, 'C 1');
     expect(await countWaiting()).toBe(1);
+    return { adding };
   });
+  await adding;
 });

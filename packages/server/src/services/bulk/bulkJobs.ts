@@ -85,8 +85,9 @@ function finishOrLeaveRunning(
 }
 
 /**
- * The job commits with its cause, and `inTransaction` returns once it is
- * finished. List the task in jobs/index.ts, so that any server can resume it.
+ * The job commits with its cause, and `inTransaction` waits for it, though only
+ * briefly for a phone. List the task in jobs/index.ts, so that any server can
+ * resume it.
  */
 export async function startBulkJob<Input extends object>(
   tx: Tx,

@@ -65,9 +65,12 @@ interface Run {
 }
 type Step = BulkStep & Pick<StepRecord, 'notified'>;
 
-/** A step that fails is set aside, and planned again after the others. */
+/**
+ * Later steps may count on an earlier one, so the first failure has all that is
+ * left planned again. After that a failing step is set aside.
+ */
 const MAX_PASSES = 3;
-/** That leaves one of the three bulk connections to other jobs. */
+/** That leaves one of the office's three bulk connections to other jobs. */
 const LANES_AT_ONCE = 2;
 export const PEOPLE_PER_STEP = 100;
 
@@ -145,8 +148,12 @@ function groupIntoLanes(steps: Step[]) {
 }
 
 /** Returns whether every step was done. */
-async function runPasses(ctx: Context, run: Run, plan: () => Promise<Step[]>) {
-  for (let pass = 0; pass < MAX_PASSES; pass++) {
+async function runPasses(
+  ctx: Context,
+  run: Run,
+  plan: (isLastPass: boolean) => Promise<Step[]>
+) {
+  for (let pass = 1; pass <= MAX_PASSES; pass++) {
     const failures: unknown[] = [];
     const setAside = (err: unknown) => {
       failures.push(err);
@@ -156,11 +163,12 @@ async function runPasses(ctx: Context, run: Run, plan: () => Promise<Step[]>) {
     async function runLane(steps: Step[]) {
       for (const step of steps) {
         await nextTurn();
-        if (failures.some(endsRun)) return;
+        if (failures.some(err => pass === 1 || endsRun(err))) return;
         await runStep(ctx, run, step).catch(setAside);
       }
     }
-    for (const lanes of groupIntoLanes((await plan().catch(setAside)) ?? []))
+    const steps = await plan(pass === MAX_PASSES).catch(setAside);
+    for (const lanes of groupIntoLanes(steps ?? []))
       await pLimit(LANES_AT_ONCE).map(lanes.values(), runLane);
 
     const ending = failures.find(endsRun);
@@ -188,20 +196,21 @@ export async function runSteps(
     const isWhole = await runPasses(ctx, run, async () =>
       task.plan(ctx, job, (await progress()).done)
     );
-    await runPasses(ctx, run, async () =>
-      [...batchesOf([...(await progress()).unsent], PEOPLE_PER_STEP)].map(
-        (people, lane) => ({
-          lane,
-          notified: people.map(([userId]) => userId),
-          run: tx =>
-            tx.record(
-              job,
-              'tripNews',
-              people.flatMap(([, news]) => news)
-            ),
-        })
-      )
-    );
+    await runPasses(ctx, run, async isLastPass => {
+      const { unsent } = await progress();
+      // In the end one by one, so that a faulty notice takes no others with it.
+      const size = isLastPass ? 1 : PEOPLE_PER_STEP;
+      return [...batchesOf([...unsent], size)].map((people, lane) => ({
+        lane,
+        notified: people.map(([userId]) => userId),
+        run: tx =>
+          tx.record(
+            job,
+            'tripNews',
+            people.flatMap(([, news]) => news)
+          ),
+      }));
+    });
     const gaveUp = isWhole ? undefined : await progress();
     await inTransaction(ctx, async tx => {
       if (!(await advance(tx, run))) return;

@@ -50,8 +50,9 @@ export const applyImport: BulkTask<Caller> = {
     const { rows, steps } = await PLANNERS[job.kind](ctx, caller, job, toCheck);
     const revised = revisedRows(ready, rows);
     return [
-      { run: (tx: Tx) => updateRows(tx, job, revised) },
       ...(await planRosterSteps(ctx, caller, job, done)),
+      // With no lane, it also keeps the roster's lanes apart from the rows'.
+      { run: (tx: Tx) => updateRows(tx, job, revised) },
       ...steps,
     ];
   },
@@ -71,7 +72,7 @@ export const applyImport: BulkTask<Caller> = {
     const { counts, findings } = await addUpPeople(tx, job, summary.counts);
     if (job.kind === 'shifts')
       await forgetCodes(tx.db, { importId: id, orgId: job.orgId });
-    if (findings.changedDays > 0) await startRosterNotices(tx, caller);
+    await startRosterNotices(tx, caller);
     await tx.db.update(ImportJobEntity, id, {
       counts,
       findings,

@@ -10,13 +10,13 @@ import {
   type Tenant,
   type Tx,
 } from '../context';
+import { lockOrganisation } from './organisations.sql';
 
 /** Transactions that hold it `shared` keep out all but each other. */
-export const lockSetup = (tx: Tx, { orgId }: Tenant, shared = false) =>
-  tx.db.findOneOrFail(OrganisationEntity, {
-    where: { id: orgId },
-    lock: { mode: shared ? 'pessimistic_read' : 'for_no_key_update' },
-  });
+export async function lockSetup({ db }: Tx, { orgId }: Tenant, shared = false) {
+  await lockOrganisation(db, { orgId, shared });
+  return db.findOneByOrFail(OrganisationEntity, { id: orgId });
+}
 
 export const changeSetup = <Result>(
   ctx: Context,

@@ -96,8 +96,9 @@ export const replanRoster: BulkTask<Scope> = {
         null,
         {}
       );
-    // Of the jobs that one action starts, the last tells the riders.
-    const others = { orgId, kind: replanRoster.kind, id: Not(id) };
+    // Of the jobs that are changing the roster, the last tells the riders.
+    const kind = Any([replanRoster.kind, 'import']);
+    const others = { orgId, kind, id: Not(id) };
     if (userIds || !(await tx.db.existsBy(BulkJobEntity, others)))
       await startRosterNotices(tx, { orgId }, userIds);
   },
