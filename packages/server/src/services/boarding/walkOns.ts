@@ -27,7 +27,10 @@ import { namesakeHint } from './checkIn.sql';
 import { readCrewTrip } from './passengers';
 
 /** Leaves out those with a seat here, and those whom another bus has taken. */
-const selectWalkOns = ({ db }: Context, trip: TripEntity) =>
+const selectWalkOns = (
+  { db }: Context,
+  trip: Pick<TripEntity, 'id' | 'orgId' | 'shiftDate' | 'direction'>
+) =>
   db
     .createQueryBuilder(UserEntity, 'rider')
     .leftJoin(
@@ -50,7 +53,10 @@ const selectWalkOns = ({ db }: Context, trip: TripEntity) =>
       { tripId: trip.id }
     );
 
-export async function requireWalkOns(ctx: Context, trip: TripEntity) {
+export async function requireWalkOns(
+  ctx: Context,
+  trip: Pick<TripEntity, 'orgId' | 'status'>
+) {
   requireRunning(trip);
   const { allowWalkOns } = await readOrganisation(ctx, trip);
   if (!allowWalkOns) throw conflict('walk_ons_off');
@@ -82,8 +88,9 @@ export async function listWalkOns(
   tripId: string
 ) {
   const trip = await readCrewTrip(ctx, driver, tripId);
-  if (trip.status !== 'started') return [];
   const since = addMinutes(ctx.clock.now(), -WALK_ON_LAPSES_AFTER_MIN);
+  const isAsked = trip.lastAskedAt !== null && trip.lastAskedAt > since;
+  if (trip.status !== 'started' || !isAsked) return [];
   return selectWalkOns(ctx, trip)
     .innerJoin(WalkOnEntity, 'ask', 'ask.riderId = rider.id')
     .andWhere('ask.tripId = :tripId AND ask.askedAt > :since', { since })
