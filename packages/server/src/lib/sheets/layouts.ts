@@ -193,9 +193,10 @@ function ranker(heading: string): (wording: Wording) => number {
   // "Date (dd/mm/yyyy)" is a date, but "Email (manager)" isn't their email.
   const bare = wordKey(heading.replace(/\(.*?\)|\[.*?\]/g, ''));
   const demotion = SECOND_BEST.test(words) ? LAST_RESORT : 0;
+  const isSomeoneElses = OF_SOMEONE_ELSE.test(words);
   return ({ field, keys, within }) => {
     if (keys.includes(whole)) return keys.indexOf(whole);
-    if (field !== 'manager' && OF_SOMEONE_ELSE.test(words)) return Infinity;
+    if (field !== 'manager' && isSomeoneElses) return Infinity;
     if (keys.includes(bare)) return keys.indexOf(bare) + 0.5 + demotion;
     return within?.test(words) && !heading.includes('@')
       ? BY_PATTERN + demotion
