@@ -63,6 +63,29 @@ test('a booking doesn’t overtake the rider’s own cancellation', async () => 
   });
 });
 
+test('a rush goes on beside a slow round, without the later calls of that round’s riders', async () => {
+  const { rider, trip, params, addUser, addTrip } = await bookedSite();
+  const later = await addTrip(berlin('2027-01-14 13:00'), { capacity: 40 });
+  const body = { tripId: later.id, stopId: trip.stops[2].id };
+  const crowd = await Promise.all(
+    Array.from({ length: 20 }, () => addUser('rider'))
+  );
+
+  const calls = await db.transaction(async holder => {
+    await holder.query('SELECT FROM bookings WHERE id = $1 FOR UPDATE', [
+      params.id,
+    ]);
+    const cancelling = cancelOwnBooking(ctx, rider, params.id);
+    await expect.poll(countWaiting).toBe(1);
+    const booking = [rider, ...crowd].map(one => bookSeat(ctx, one, body));
+    expect(await booking[1]).toMatchObject({ status: 'booked' });
+    return [cancelling, ...booking];
+  });
+
+  const statuses = (await Promise.all(calls)).map(({ status }) => status);
+  expect(statuses).toEqual(['cancelled', ...Array(21).fill('booked')]);
+});
+
 test('a call that was held up on one server undoes nothing that another has answered', async () => {
   const { rider, params, body, isSeated } = await bookedSite();
   const { link, via } = await addDistantServer();

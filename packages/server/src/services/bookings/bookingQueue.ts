@@ -1,7 +1,7 @@
 // Riders' seat changes wait here in the order that they arrived, and those of a
 // kind go in together as one round. An organisation's riders then need one
-// connection between them, and a lone booking waits for nothing. A change whose
-// trip or rider is locked steps aside into a line for that lock.
+// connection between them, or two in a rush, and a lone booking waits for nothing.
+// A change whose trip or rider is locked steps aside into a line for that lock.
 
 import { setImmediate as nextIteration } from 'node:timers/promises';
 import type { Booking } from '@shiftline/shared/contracts/bookings';
@@ -55,22 +55,29 @@ interface Waiting {
 type Blocked = Waiting & { seat: string; waitsFor: string };
 
 const MAX_ROUND_SIZE = 200;
+/** With this many in line, a second round runs beside the first. */
+const RUSH = 16;
 const ANSWERS_AT_ONCE = 8;
 /** How many connections one organisation's riders may keep waiting for locks. */
 const MAX_WAITING_ROUNDS = 3;
 
 type OpenRound = (tx: Tx, calls: string) => ReturnType<typeof openRoundOrSkip>;
 
-/** The first in line, and others of its kind that overtake none of their rider's. */
-function takeRound(queue: Waiting[]): Waiting[] {
+/**
+ * The first in line, and others of its kind that overtake none of their rider's.
+ * It leaves those whose rider or trip has a change under way.
+ */
+function takeRound(queue: Waiting[], underWay: Waiting[] = []): Waiting[] {
   const round: Waiting[] = [];
-  const mustWait = new Set<string>();
+  const mustWait = new Set(underWay.map(({ rider }) => rider.id));
+  const busyTrips = new Set(underWay.map(({ input }) => input.tripId));
   for (const waiting of queue.splice(0)) {
     const { kind, rider, input } = waiting;
     const joins =
       kind === (round[0] ?? waiting).kind &&
       round.length < MAX_ROUND_SIZE &&
-      !mustWait.has(rider.id);
+      !mustWait.has(rider.id) &&
+      !(input.tripId && busyTrips.has(input.tripId));
     (joins ? round : queue).push(waiting);
     // A change to a booking starts from what the one before has left.
     if (!joins || input.bookingId) mustWait.add(rider.id);
@@ -163,7 +170,7 @@ function createQueue(tenant: Tenant) {
   /** Later calls about a seat follow the first into its line, to stay in order. */
   const seatLines = new Map<string, Waiting[]>();
   const withConnection = pLimit(MAX_WAITING_ROUNDS);
-  let isRunning = false;
+  const rounds = new Set<Waiting[]>();
 
   const skipLocked: OpenRound = ({ db }, calls) =>
     openRoundOrSkip(db, {
@@ -200,14 +207,14 @@ function createQueue(tenant: Tenant) {
 
   return async function join(ctx: Context, waiting: Waiting) {
     mainLine.push(waiting);
-    if (isRunning) return;
-    isRunning = true;
-    while (mainLine.length > 0) {
-      const round = takeRound(mainLine);
+    while (rounds.size < (mainLine.length < RUSH ? 1 : 2)) {
+      const round = takeRound(mainLine, [...rounds].flat());
+      if (round.length === 0) return;
+      rounds.add(round);
       for (const blocked of await runRound(ctx, tenant, round, skipLocked))
         void stepAside(ctx, blocked);
+      rounds.delete(round);
     }
-    isRunning = false;
   };
 }
 
