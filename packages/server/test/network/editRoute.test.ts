@@ -271,7 +271,7 @@ test('an edit that is sent again after a lost reply isn’t taken for a colleagu
   expect(await save()).toEqual(await save());
 });
 
-test('an edit waits for a rider who is booking before it locks their trip', async () => {
+test('an edit waits for a rider who is booking and locks neither their trip nor their stop', async () => {
   const { admin, rider, toWork, addTrip } = await createSite(ctx);
   const trip = await addTrip(TOMORROW);
   let editing;
@@ -288,6 +288,10 @@ test('an edit waits for a rider who is booking before it locks their trip', asyn
     await booking.query('SELECT FROM trips WHERE id = $1 FOR UPDATE NOWAIT', [
       trip.id,
     ]);
+    await booking.query(
+      'SELECT FROM stops WHERE id = $1 FOR KEY SHARE NOWAIT',
+      [toWork.stops[2].id]
+    );
   });
   expect((await editing).stops[2].offsetMin).toBe(21);
 });

@@ -1,7 +1,7 @@
 // The steps that adding, editing and retiring a route share. Each needs the
 // set-up lock.
 
-import type { Route } from '@shiftline/shared/contracts/routes';
+import { stopSchema, type Route } from '@shiftline/shared/contracts/routes';
 import { routePhrase } from '@shiftline/shared/rules/names';
 import { twinOf } from '@shiftline/shared/rules/stops';
 import { Not } from 'typeorm';
@@ -60,13 +60,17 @@ export async function pairRoutes(
   await tx.db.update(RouteEntity, route.id, { pairedRouteId });
 }
 
+const EDITED_COLUMNS = Object.keys(stopSchema.omit({ id: true }).shape);
+
 export async function writeStops(tx: Tx, { orgId }: Caller, plan: StopPlan) {
   const { stops, removed } = plan;
-  await tx.db.upsert(
-    StopEntity,
-    stops.map(stop => ({ ...stop, orgId })),
-    ['id']
-  );
+  // `upsert` sets the id too, and that lock would deadlock with a booking.
+  await tx.db
+    .createQueryBuilder(StopEntity, 'stop')
+    .insert()
+    .values(stops.map(stop => ({ ...stop, orgId })))
+    .orUpdate(EDITED_COLUMNS, ['id'])
+    .execute();
   for (const old of removed) {
     // The nearest takes a seat that is booked while the edit is being saved.
     const alike = stops.filter(stop => stop.atWorkplace === old.atWorkplace);
