@@ -104,6 +104,16 @@ async function moveSeats(tx: Tx, tenant: Tenant, days: PlannedDay[]) {
 }
 
 /**
+ * Nobody is told of having no route. A stored gap may have been filled since, by
+ * hand or from a waiting list, so one with another seat is a new one.
+ */
+function knowsOfGap({ state, ride, lostSeat }: PlannedLeg, stored?: OpenLeg) {
+  if (state === 'trip_cancelled' && lostSeat) return true;
+  if (!stored || stored.state === 'no_route') return false;
+  return !ride || ride.tripId === stored.tripId;
+}
+
+/**
  * Seats booked as the horizon moves on are no news. Gaps found there wait until
  * the first is a week away, and are then told together.
  */
@@ -113,14 +123,13 @@ function notifyOn(day: PlannedDay, today: string): string | null {
   let date = null;
   for (const leg of day.legs) {
     const { state, action } = leg;
-    const was = day.isChanged ? undefined : storedLegOf(day, leg)?.state;
+    const stored = day.isChanged ? undefined : storedLegOf(day, leg);
     if (state === 'opted_out' || (state === 'no_route' && !action)) continue;
-    if (was === 'later') {
+    if (stored?.state === 'later') {
       if (isGap(state)) date = addDays(day.date, -BOOKING_WINDOW_DAYS);
       continue;
     }
-    // A cancelled trip has told its riders already.
-    const isNewGap = !was && isGap(state) && state !== 'trip_cancelled';
+    const isNewGap = isGap(state) && !knowsOfGap(leg, stored);
     if (action || leg.joins || isNewGap || (day.isChanged && openStateOf(leg)))
       return today;
   }

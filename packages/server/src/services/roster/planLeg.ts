@@ -35,6 +35,8 @@ export interface PlannedLeg {
   until: number;
   /** The seat that they have now. */
   held?: Seat;
+  /** The trip on which they had a seat was cancelled. */
+  lostSeat?: boolean;
   /** The seat that they end up with. */
   ride?: Ride;
   /** The buses that would do, nearest first. A `full` leg keeps them. */
@@ -126,7 +128,12 @@ function reasonToSkip(day: DayToPlan): LegState | undefined {
 
 /** Sorts the rider's bookings by what they mean for this leg. */
 function seatsOfLeg(day: DayToPlan, direction: Direction, shiftDate: string) {
-  const found: { made?: Seat; chosen?: Seat; refusal?: LegState } = {};
+  const found: {
+    made?: Seat;
+    chosen?: Seat;
+    refusal?: LegState;
+    lostSeat?: boolean;
+  } = {};
   const { span } = day;
   const extra = day.extraTrips?.filter(trip => trip.direction === direction);
   let hasExtraTrip = span && extra?.some(trip => isRideOf(trip, span));
@@ -141,6 +148,7 @@ function seatsOfLeg(day: DayToPlan, direction: Direction, shiftDate: string) {
       // Nobody chose to give up a walk-on that the driver took back.
       if (counts && seat.cancelCause && seat.source !== 'walk_on')
         found.refusal ??= REFUSED_BY[seat.cancelCause];
+      found.lostSeat ||= counts && seat.cancelCause === 'trip';
       hasExtraTrip ||= fits && extra?.some(trip => hasReplaced(trip, seat));
     } else if (seat.rosterDate) {
       if (seat.rosterDate === day.date) found.made = seat;
@@ -172,7 +180,11 @@ export function planLeg(
   const service = day.line?.[direction];
   const serving = (span && service?.busesFor(span)) ?? [];
   const shiftDate = shiftDateOf(day, direction);
-  const { made, chosen, refusal } = seatsOfLeg(day, direction, shiftDate);
+  const { made, chosen, refusal, lostSeat } = seatsOfLeg(
+    day,
+    direction,
+    shiftDate
+  );
 
   const keeping = (held: Seat, state: LegState): PlannedLeg => ({
     direction,
@@ -194,6 +206,7 @@ export function planLeg(
     state,
     action: made ? 'release' : null,
     held: made,
+    lostSeat,
   });
 
   if (made && isSettled(made, day))
