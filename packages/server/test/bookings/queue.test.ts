@@ -63,10 +63,15 @@ test('a booking doesn’t overtake the rider’s own cancellation', async () => 
   });
 });
 
-test('a rush goes on beside a slow round, without the later calls of that round’s riders', async () => {
+test('a rush goes on beside a slow round, and takes no seat from a call that waits for it', async () => {
   const { rider, trip, params, addUser, addTrip } = await bookedSite();
-  const later = await addTrip(berlin('2027-01-14 13:00'), { capacity: 40 });
-  const body = { tripId: later.id, stopId: trip.stops[2].id };
+  const seatOn = async (time: string, capacity: number) => ({
+    tripId: (await addTrip(berlin(time), { capacity })).id,
+    stopId: trip.stops[2].id,
+  });
+  const lastSeat = await seatOn('2027-01-14 13:00', 1);
+  const anySeat = await seatOn('2027-01-14 21:00', 40);
+  const rival = await addUser('rider');
   const crowd = await Promise.all(
     Array.from({ length: 20 }, () => addUser('rider'))
   );
@@ -77,13 +82,20 @@ test('a rush goes on beside a slow round, without the later calls of that round�
     ]);
     const cancelling = cancelOwnBooking(ctx, rider, params.id);
     await expect.poll(countWaiting).toBe(1);
-    const booking = [rider, ...crowd].map(one => bookSeat(ctx, one, body));
-    expect(await booking[1]).toMatchObject({ status: 'booked' });
-    return [cancelling, ...booking];
+    const contest = [rider, rival].map(one =>
+      bookSeat(ctx, one, lastSeat).catch(() => ({ status: 'refused' }))
+    );
+    const rush = crowd.map(one => bookSeat(ctx, one, anySeat));
+    expect(await rush[0]).toMatchObject({ status: 'booked' });
+    return [cancelling, ...contest, ...rush];
   });
 
-  const statuses = (await Promise.all(calls)).map(({ status }) => status);
-  expect(statuses).toEqual(['cancelled', ...Array(21).fill('booked')]);
+  expect((await Promise.all(calls)).map(({ status }) => status)).toEqual([
+    'cancelled',
+    'booked',
+    'refused',
+    ...Array(20).fill('booked'),
+  ]);
 });
 
 test('a call that was held up on one server undoes nothing that another has answered', async () => {

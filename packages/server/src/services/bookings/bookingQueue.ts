@@ -64,8 +64,8 @@ const MAX_WAITING_ROUNDS = 3;
 type OpenRound = (tx: Tx, calls: string) => ReturnType<typeof openRoundOrSkip>;
 
 /**
- * The first in line, and others of its kind that overtake none of their rider's.
- * It leaves those whose rider or trip has a change under way.
+ * The first in line, and others of its kind that overtake no call of their rider
+ * or for their trip, whether that is in line or under way.
  */
 function takeRound(queue: Waiting[], underWay: Waiting[] = []): Waiting[] {
   const round: Waiting[] = [];
@@ -79,6 +79,7 @@ function takeRound(queue: Waiting[], underWay: Waiting[] = []): Waiting[] {
       !mustWait.has(rider.id) &&
       !(input.tripId && busyTrips.has(input.tripId));
     (joins ? round : queue).push(waiting);
+    if (!joins) busyTrips.add(input.tripId);
     // A change to a booking starts from what the one before has left.
     if (!joins || input.bookingId) mustWait.add(rider.id);
   }
