@@ -1,5 +1,6 @@
 // Stores roster days and makes their seats follow, in steps that are short.
 
+import type { LegState } from '@shiftline/shared/contracts/roster';
 import { isGap } from '@shiftline/shared/rules/roster';
 import { addDays, localDate } from '@shiftline/shared/rules/time';
 import { BOOKING_WINDOW_DAYS } from '@shiftline/shared/rules/trips';
@@ -103,13 +104,15 @@ async function moveSeats(tx: Tx, tenant: Tenant, days: PlannedDay[]) {
   }
 }
 
-/**
- * Nobody is told of having no route. A stored gap may have been filled since, by
- * hand or from a waiting list, so one with another seat is a new one.
- */
-function knowsOfGap({ state, ride, lostSeat }: PlannedLeg, stored?: OpenLeg) {
-  if (state === 'trip_cancelled' && lostSeat) return true;
-  if (!stored || stored.state === 'no_route') return false;
+/** Whoever has got past one of these expects a seat. */
+const OBSTACLES = new Set<LegState>(['no_route', 'no_stop', 'clash']);
+const GIVEN_UP = new Set<LegState>(['cancelled_by_rider', 'released_by_admin']);
+
+function knowsOfGap({ state, ride, lostTo }: PlannedLeg, stored?: OpenLeg) {
+  if (state === 'trip_cancelled' && lostTo === 'trip') return true;
+  if (!stored) return false;
+  if (OBSTACLES.has(stored.state)) return state === stored.state;
+  // It may have been filled since, by hand or from a waiting list.
   return !ride || ride.tripId === stored.tripId;
 }
 
@@ -124,13 +127,16 @@ function notifyOn(day: PlannedDay, today: string): string | null {
   for (const leg of day.legs) {
     const { state, action } = leg;
     const stored = day.isChanged ? undefined : storedLegOf(day, leg);
-    if (state === 'opted_out' || (state === 'no_route' && !action)) continue;
+    if (state === 'opted_out') continue;
     if (stored?.state === 'later') {
       if (isGap(state)) date = addDays(day.date, -BOOKING_WINDOW_DAYS);
       continue;
     }
+    // HR's roster also lists those who never take a bus.
+    if (state === 'no_route' && !action) continue;
     const isNewGap = isGap(state) && !knowsOfGap(leg, stored);
-    if (action || leg.joins || isNewGap || (day.isChanged && openStateOf(leg)))
+    const isUnseated = openStateOf(leg) ?? GIVEN_UP.has(state);
+    if (action || leg.joins || isNewGap || (day.isChanged && isUnseated))
       return today;
   }
   return date;

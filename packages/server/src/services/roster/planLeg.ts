@@ -7,6 +7,7 @@ import type { Route, Stop } from '@shiftline/shared/contracts/routes';
 import { isActive } from '@shiftline/shared/rules/bookings';
 import { isActivePassenger } from '@shiftline/shared/rules/roles';
 import { servesShift } from '@shiftline/shared/rules/shifts';
+import { hasReached, startOpensAt } from '@shiftline/shared/rules/trips';
 import type { WaitEntity } from '../../db/entities/Wait';
 import type { WaitRequest } from '../waitlist/writeWaits';
 import { hasReplaced, isRideOf, type ExtraTrip } from './extraTrips';
@@ -35,8 +36,8 @@ export interface PlannedLeg {
   until: number;
   /** The seat that they have now. */
   held?: Seat;
-  /** The trip on which they had a seat was cancelled. */
-  lostSeat?: boolean;
+  /** What took the last seat that they had for it. */
+  lostTo?: CancelCause;
   /** The seat that they end up with. */
   ride?: Ride;
   /** The buses that would do, nearest first. A `full` leg keeps them. */
@@ -128,27 +129,26 @@ function reasonToSkip(day: DayToPlan): LegState | undefined {
 
 /** Sorts the rider's bookings by what they mean for this leg. */
 function seatsOfLeg(day: DayToPlan, direction: Direction, shiftDate: string) {
-  const found: {
-    made?: Seat;
-    chosen?: Seat;
-    refusal?: LegState;
-    lostSeat?: boolean;
-  } = {};
+  const found: { made?: Seat; chosen?: Seat } = {};
   const { span } = day;
   const extra = day.extraTrips?.filter(trip => trip.direction === direction);
   let hasExtraTrip = span && extra?.some(trip => isRideOf(trip, span));
+  // Only the last seat that they lost counts, since they may have booked again.
+  let lostAt = 0;
+  let lostTo: CancelCause | undefined;
   for (const seat of day.seats) {
     if (seat.direction !== direction) continue;
     const fits = span !== undefined && servesShift(seat, span);
     const isSameDate = seat.shiftDate === shiftDate;
     if (!isActive(seat)) {
+      const cancelledAt = seat.cancelledAt ?? 0;
       // Giving up another shift's bus counts only if they knew of this duty.
-      const counts =
-        fits || (isSameDate && (seat.cancelledAt ?? 0) > day.setAt);
+      const counts = fits || (isSameDate && cancelledAt > day.setAt);
       // Nobody chose to give up a walk-on that the driver took back.
-      if (counts && seat.cancelCause && seat.source !== 'walk_on')
-        found.refusal ??= REFUSED_BY[seat.cancelCause];
-      found.lostSeat ||= counts && seat.cancelCause === 'trip';
+      if (counts && cancelledAt > lostAt && seat.source !== 'walk_on') {
+        lostAt = cancelledAt;
+        lostTo = seat.cancelCause ?? undefined;
+      }
       hasExtraTrip ||= fits && extra?.some(trip => hasReplaced(trip, seat));
     } else if (seat.rosterDate) {
       if (seat.rosterDate === day.date) found.made = seat;
@@ -158,9 +158,17 @@ function seatsOfLeg(day: DayToPlan, direction: Direction, shiftDate: string) {
       found[isOutdated ? 'made' : 'chosen'] = seat;
     }
   }
-  if (hasExtraTrip) found.refusal ??= 'extra_trip';
-  return found;
+  const refusal: LegState | undefined =
+    (lostTo && REFUSED_BY[lostTo]) ?? (hasExtraTrip ? 'extra_trip' : undefined);
+  return { made: found.made, chosen: found.chosen, refusal, lostTo };
 }
+
+/** Their duty changed too late to move the seat, and they can't have a second. */
+const blocksNewShift = (seat: Seat, span: WorkSpan, day: DayToPlan) =>
+  !servesShift(seat, span) &&
+  hasReached(day.setAt, startOpensAt(seat.departAt)) &&
+  lastDeparture(span, seat.direction) > day.now &&
+  !reasonToSkip(day);
 
 function whyNoBus(serving: Bus[], isPastHorizon = false): LegState {
   if (serving.some(({ status }) => status !== 'cancelled')) return 'left';
@@ -180,7 +188,7 @@ export function planLeg(
   const service = day.line?.[direction];
   const serving = (span && service?.busesFor(span)) ?? [];
   const shiftDate = shiftDateOf(day, direction);
-  const { made, chosen, refusal, lostSeat } = seatsOfLeg(
+  const { made, chosen, refusal, lostTo } = seatsOfLeg(
     day,
     direction,
     shiftDate
@@ -206,11 +214,13 @@ export function planLeg(
     state,
     action: made ? 'release' : null,
     held: made,
-    lostSeat,
+    lostTo,
   });
 
   if (made && isSettled(made, day))
-    return keeping(made, span && servesShift(made, span) ? 'booked' : 'chosen');
+    return span && !refusal && blocksNewShift(made, span, day)
+      ? { ...without('clash'), action: null }
+      : keeping(made, span && servesShift(made, span) ? 'booked' : 'chosen');
   if (chosen && !made)
     return keeping(
       chosen,
