@@ -27,7 +27,7 @@ export interface BulkStep {
   /** What it finishes, for a task that can't tell that from the data. */
   items?: ItemKey[];
   /**
-   * A lane's steps run in order, and lanes two at a time, so that one computes
+   * A lane's steps run in order. Lanes take turns, two at a time, so that one computes
    * while the other writes. A step with none runs alone, after all before it.
    */
   lane?: ItemKey;
@@ -71,7 +71,7 @@ type Step = BulkStep & Pick<StepRecord, 'notified'>;
  */
 const MAX_PASSES = 3;
 /** That leaves one of the office's three bulk connections to other jobs. */
-const LANES_AT_ONCE = 2;
+const STEPS_AT_ONCE = 2;
 export const PEOPLE_PER_STEP = 100;
 
 export const saveStep = ({ db }: Tx, jobId: string, record: StepRecord) =>
@@ -160,16 +160,18 @@ async function runPasses(
       if (!endsRun(err))
         ctx.log.error({ err, jobId: run.id }, 'bulk step failed');
     };
+    const inTurn = pLimit(STEPS_AT_ONCE);
     async function runLane(steps: Step[]) {
-      for (const step of steps) {
-        await nextTurn();
-        if (failures.some(err => pass === 1 || endsRun(err))) return;
-        await runStep(ctx, run, step).catch(setAside);
-      }
+      for (const step of steps)
+        await inTurn(async () => {
+          await nextTurn();
+          if (failures.some(err => pass === 1 || endsRun(err))) return;
+          await runStep(ctx, run, step).catch(setAside);
+        });
     }
     const steps = await plan(pass === MAX_PASSES).catch(setAside);
     for (const lanes of groupIntoLanes(steps ?? []))
-      await pLimit(LANES_AT_ONCE).map(lanes.values(), runLane);
+      await Promise.all([...lanes.values()].map(runLane));
 
     const ending = failures.find(endsRun);
     if (ending instanceof TakenOver) return false;
