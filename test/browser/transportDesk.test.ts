@@ -103,3 +103,17 @@ test('a trip that ended too soon: a report is answered, and its no-shows excused
   await chooseAction(page, 'Nadia Haddad', 'Count the no-show again');
   await expect(rowWith(page, 'Excused')).toHaveCount(1);
 });
+
+test('Reports’ chart gives a day’s counts to the keyboard and to the mouse', async () => {
+  const site = await createSite(product);
+  await site.addBooking(await site.addTrip(berlin('2027-01-12 05:00')));
+  const page = await product.openPortal(site.admin);
+  await visit(page, 'Reports');
+  const chart = page.getByRole('application', { name: /^Chart/ });
+
+  await chart.press('ArrowRight');
+  await expect(chart).toHaveText('Thu 17 DecAttended0No-show0Still booked0');
+  const { width } = await chart.boundingBox();
+  await chart.hover({ position: { x: width - 2, y: 20 } });
+  await expect(chart).toHaveText('Tue 12 JanAttended0No-show0Still booked1');
+});

@@ -9,7 +9,6 @@ import { Brand } from '../components/Brand';
 import { useAccount } from '../context/SessionContext';
 import { useLiveRefresh } from '../hooks/queries/live';
 import { useSession } from '../hooks/queries/session';
-import { usePreloadedCharts } from '../screens/reports/LazyReportCharts';
 import { NextStepBanner } from '../screens/setup/SetupChecklist';
 import { useAccountActions } from './AccountMenu';
 import { PersonSearch } from './PersonSearch';
@@ -19,7 +18,6 @@ import { UnsavedGuard } from './UnsavedGuard';
 
 export function Shell() {
   useLiveRefresh();
-  usePreloadedCharts();
   const { organisation } = useAccount();
   const { reachable } = useSession();
   const [drawerOpen, drawer] = useDisclosure();

@@ -32,9 +32,9 @@ import { WaitsPanel } from '../waitlist/WaitsPanel';
 import { ChosenTripsDialog } from './ChosenTrips';
 import { DeparturesPanel } from './DeparturesPanel';
 import { ExportMenu } from './ExportMenu';
-import { LazyReportCharts } from './LazyReportCharts';
 import { OperatorsPanel } from './OperatorsPanel';
 import { lastDays, presetRanges } from './ranges';
+import { RidershipChart } from './RidershipChart';
 import { RidershipPanels } from './RidershipPanels';
 
 interface RangeFieldProps {
@@ -154,7 +154,7 @@ export function ReportsScreen() {
           ) : (
             <>
               <ReportTotals {...data} />
-              <LazyReportCharts range={range} days={data.days} />
+              <RidershipChart range={range} days={data.days} />
               <ReportTables range={range} report={data} />
             </>
           )

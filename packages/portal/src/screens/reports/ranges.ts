@@ -1,4 +1,4 @@
-// A report's preset date ranges, and the grouping of its days for charts.
+// A report's preset date ranges, and the periods and scale of its chart.
 
 import type {
   Figures,
@@ -47,7 +47,7 @@ const DAY = {
 const WEEK = { name: 'week', startOf: startOfWeek, pattern: 'D MMM' };
 const MONTH = { name: 'month', startOf: firstOfMonth, pattern: 'MMM YYYY' };
 
-type Period = Figures & { label: string };
+export type Period = Figures & { label: string };
 
 /** Sums by day, week or month, by the range's length. Empty periods are kept. */
 export function groupByPeriod({ from, to }: ReportRange, days: Report['days']) {
@@ -62,4 +62,15 @@ export function groupByPeriod({ from, to }: ReportRange, days: Report['days']) {
     sumByKey(periods, start, label, byDate.get(date) ?? noFigures());
   }
   return { step: name, periods: [...periods.values()] };
+}
+
+const SCALE_STEPS = 5;
+
+/** From 0 in a few steps of 1, 2 or 5 times a power of ten. */
+export function scaleUpTo(highest: number): number[] {
+  const least = Math.max(1, highest / SCALE_STEPS);
+  const power = 10 ** Math.floor(Math.log10(least));
+  const step = power * ([1, 2, 5].find(times => times * power >= least) ?? 10);
+  const length = Math.max(1, Math.ceil(highest / step)) + 1;
+  return Array.from({ length }, (_, index) => index * step);
 }
