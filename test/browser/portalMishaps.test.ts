@@ -19,6 +19,7 @@ test('Reports, first opened without a connection, fills in later', async () => {
   const site = await createSite(product);
   await site.addTrip(berlin('2027-01-12 05:00'));
   const page = await product.openPortal(site.admin);
+  await expect(page.getByRole('link', { name: 'Reports' })).toBeVisible();
 
   await page.context().setOffline(true);
   await visit(page, 'Reports');
