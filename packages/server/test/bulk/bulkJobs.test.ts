@@ -10,6 +10,7 @@ import {
 import { usersApi } from '@shiftline/shared/contracts/admin/users';
 import { vehiclesApi } from '@shiftline/shared/contracts/admin/vehicles';
 import { bookingsApi } from '@shiftline/shared/contracts/bookings';
+import { addDays } from '@shiftline/shared/rules/time';
 import { expect, onTestFinished, test } from 'vitest';
 import { resumeBulkJobs, startBulkJob } from '../../src/services/bulk/bulkJobs';
 import { inTransaction } from '../../src/services/context';
@@ -21,8 +22,8 @@ import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
 const { db, ok, call, countWaiting } = server;
-const DATES = [13, 14, 15, 16, 17, 18, 19, 20, 21, 22].map(
-  day => `2027-01-${day}`
+const DATES = Array.from({ length: 20 }, (_, days) =>
+  addDays('2027-01-13', days)
 );
 
 async function addRiders({ org, toWork }, length: number) {
@@ -38,7 +39,7 @@ async function addRiders({ org, toWork }, length: number) {
   return riders;
 }
 
-/** A daily bus, and a sheet that fills it for ten days: 800 rows, in two steps. */
+/** A daily bus, and a sheet that fills it for 20 days: 1,600 rows, in two steps. */
 async function busySite() {
   const site = await importingSite(server);
   const riders = await addRiders(site, 80);
@@ -106,7 +107,7 @@ test('an import shows its progress, and frees the trips that it has done', async
     async () => {
       expect(await site.on(importsApi.get, job)).toMatchObject({
         status: 'validated',
-        rowsSaved: 400,
+        rowsSaved: 800,
       });
       const { items } = await ok(rider, bookingsApi.list);
       await ok(rider, bookingsApi.cancel, { params: { id: items[0].id } });
@@ -124,12 +125,12 @@ test('an import shows its progress, and frees the trips that it has done', async
   expect(applied).toMatchObject({
     status: 'applied',
     rowsSaved: null,
-    counts: { new: 800 },
+    counts: { new: 1600 },
   });
   // The seat that was cancelled meanwhile isn't announced.
   expect((await site.told('trip_assigned')).sort()).toEqual([
-    ...Array(79).fill(10),
-    9,
+    19,
+    ...Array(79).fill(20),
   ]);
 });
 
@@ -172,14 +173,14 @@ test('an import that loses its database midway is finished by the sweep', async 
     )
   );
   expect(status).toBe(503);
-  expect(await site.bookings()).toHaveLength(400);
+  expect(await site.bookings()).toHaveLength(800);
   await server.runJobs();
 
   expect(await site.on(importsApi.get, site.job)).toMatchObject({
     status: 'applied',
-    counts: { new: 800 },
+    counts: { new: 1600 },
   });
-  expect(await site.told('trip_assigned')).toEqual(Array(80).fill(10));
+  expect(await site.told('trip_assigned')).toEqual(Array(80).fill(20));
 });
 
 test('a step that keeps failing is reported, and the others are applied', async () => {
@@ -193,11 +194,11 @@ test('a step that keeps failing is reported, and the others are applied', async 
   const applied = await site.confirm(site.job);
 
   expect(applied).toMatchObject({
-    counts: { new: 400, error: 400 },
-    failedSincePreview: 400,
+    counts: { new: 800, error: 800 },
+    failedSincePreview: 800,
   });
   expect(applied.errors[0].message).toContain('Not saved');
-  expect(await site.told('trip_assigned')).toEqual(Array(80).fill(5));
+  expect(await site.told('trip_assigned')).toEqual(Array(80).fill(10));
 });
 
 test('a step that fails once is still done before those that count on it', async () => {
@@ -232,7 +233,7 @@ test('a notice that can’t be made costs nobody else theirs', async () => {
 
   await site.confirm(site.job);
 
-  expect(await site.told('trip_assigned')).toEqual(Array(79).fill(10));
+  expect(await site.told('trip_assigned')).toEqual(Array(79).fill(20));
 });
 
 test('a people sheet saves managers first, and keeps what an admin changes meanwhile', async () => {
@@ -291,7 +292,7 @@ test.each([
       async () => expect((await site.trips())[0]).toMatchObject(firstTrip)
     );
 
-    expect(await site.told(kind)).toEqual(Array(80).fill(10));
+    expect(await site.told(kind)).toEqual(Array(80).fill(20));
   }
 );
 

@@ -31,7 +31,7 @@ export interface BulkStep {
    * while the other writes. A step with none runs alone, after all before it.
    */
   lane?: ItemKey;
-  /** It should hold its locks for no more than about 100 ms. */
+  /** It should hold its locks for no more than about 150 ms. */
   run(tx: Tx): unknown;
 }
 

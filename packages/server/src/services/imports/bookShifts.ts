@@ -62,7 +62,7 @@ async function lockAndRecheck(
   await tx.db
     .createQueryBuilder(UserEntity, 'rider')
     .select('id')
-    .where({ id: Any(touched.map(({ riderId }) => riderId)) })
+    .where({ id: Any([...new Set(touched.map(({ riderId }) => riderId))]) })
     .orderBy('id')
     .setLock('pessimistic_read')
     .getRawMany();

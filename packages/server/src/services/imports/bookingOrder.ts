@@ -3,8 +3,8 @@
 import { eachInTurns } from '../../lib/batches';
 import { addToGroup, groupBy, memoize } from '../../lib/collections';
 
-const SEATS_PER_STEP = 400;
-const SEATS_PER_LANE = 5 * SEATS_PER_STEP;
+const SEATS_PER_STEP = 800;
+const SEATS_PER_LANE = 2000;
 
 interface Bus {
   shiftDate: string;

@@ -15,7 +15,7 @@ import { BookingEntity } from '../../db/entities/Booking';
 import { StopEntity } from '../../db/entities/Stop';
 import { TripEntity } from '../../db/entities/Trip';
 import { IN_USE } from '../../db/filters';
-import { byId, groupBy } from '../../lib/collections';
+import { byId, groupBy, memoize } from '../../lib/collections';
 import { found } from '../../lib/refusal';
 import type { Handler, Tx } from '../context';
 import type { Facts } from '../facts';
@@ -89,6 +89,7 @@ async function readFacts(
     return { ...first, stopName: first.name, pickupAt };
   }
   const [tripsById, seatsById] = [byId(trips), byId(seats)];
+  const instantText = memoize((ms: number) => new Date(ms).toISOString());
 
   return ({ tripId, bookingId }: (typeof named)[number]) => {
     const trip = found(tripsById.get(tripId), 'trip');
@@ -103,8 +104,8 @@ async function readFacts(
       routeName: trip.routeName,
       direction: trip.direction,
       plate: trip.plate,
-      departAt: trip.departAt.toISOString(),
-      pickupAt: stop.pickupAt.toISOString(),
+      departAt: instantText(+trip.departAt),
+      pickupAt: instantText(+stop.pickupAt),
       stopName: stop.stopName,
       meetingPoint: stop.meetingPoint,
       ...(closures.length > 0 && { closures }),
