@@ -51,7 +51,7 @@ export async function openOfficePools(url: string) {
 export async function openPhonePools(url: string) {
   const phones = await createDataSource(url, {
     max: 10,
-    // A rush follows hours of quiet, and shouldn't wait for new connections.
+    // Once opened they stay open, since a rush follows hours of quiet.
     min: 10,
     lock_timeout: 5 * SECOND_MS,
     statement_timeout: COMMIT_WITHIN_MS,

@@ -174,3 +174,24 @@ test('a cancellation that they took back leaves no gap', async () => {
     });
   expect(await toldBy(await goAway())).toEqual(['booked', 'booked']);
 });
+
+test('booking another shift’s bus takes no cancellation back', async () => {
+  await plant.roster('E');
+  const [, params] = await plant.bookingsOf();
+  await server.ok(plant.rider, bookingsApi.cancel, { params });
+  const { id: tripId } = await plant.tripAt(`${MONDAY} 22:15`);
+  const body = { tripId, stopId: params.stopId };
+  await server.ok(plant.rider, bookingsApi.create, { body });
+  expect(await toldBy(await goAway())).toEqual([
+    'booked',
+    'cancelled_by_rider',
+  ]);
+});
+
+test('someone who is at work already needs no bus for the next shift', async () => {
+  await plant.roster('E');
+  server.clock.set(berlin(`${MONDAY} 10:00`));
+  const setLate = () => plant.setDay(plant.duties.L);
+  expect(await toldBy(setLate)).toEqual(['chosen', 'booked']);
+  expect(await gapsOnRoster()).toEqual([]);
+});

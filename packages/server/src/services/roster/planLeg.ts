@@ -7,6 +7,7 @@ import type { Route, Stop } from '@shiftline/shared/contracts/routes';
 import { isActive } from '@shiftline/shared/rules/bookings';
 import { isActivePassenger } from '@shiftline/shared/rules/roles';
 import { servesShift } from '@shiftline/shared/rules/shifts';
+import { HOUR_MS } from '@shiftline/shared/rules/time';
 import { hasReached, startOpensAt } from '@shiftline/shared/rules/trips';
 import type { WaitEntity } from '../../db/entities/Wait';
 import type { WaitRequest } from '../waitlist/writeWaits';
@@ -127,27 +128,32 @@ function reasonToSkip(day: DayToPlan): LegState | undefined {
   return rider.booksRosteredShifts || hasSetOut(day) ? undefined : 'opted_out';
 }
 
+const lostAt = (seat?: Seat) => seat?.cancelledAt ?? 0;
+
+const refusalOf = (seat?: Seat) =>
+  seat?.cancelCause ? REFUSED_BY[seat.cancelCause] : undefined;
+
 /** Sorts the rider's bookings by what they mean for this leg. */
 function seatsOfLeg(day: DayToPlan, direction: Direction, shiftDate: string) {
   const found: { made?: Seat; chosen?: Seat } = {};
   const { span } = day;
   const extra = day.extraTrips?.filter(trip => trip.direction === direction);
   let hasExtraTrip = span && extra?.some(trip => isRideOf(trip, span));
-  // Only the last seat that they lost counts, since they may have booked again.
-  let lostAt = 0;
-  let lostTo: CancelCause | undefined;
+  let lastLost: Seat | undefined;
+  // Booking a bus of this shift again takes a refusal back. Another shift's doesn't.
+  let lastWord: Seat | undefined;
   for (const seat of day.seats) {
     if (seat.direction !== direction) continue;
     const fits = span !== undefined && servesShift(seat, span);
     const isSameDate = seat.shiftDate === shiftDate;
     if (!isActive(seat)) {
-      const cancelledAt = seat.cancelledAt ?? 0;
       // Giving up another shift's bus counts only if they knew of this duty.
-      const counts = fits || (isSameDate && cancelledAt > day.setAt);
+      const counts = fits || (isSameDate && lostAt(seat) > day.setAt);
       // Nobody chose to give up a walk-on that the driver took back.
-      if (counts && cancelledAt > lostAt && seat.source !== 'walk_on') {
-        lostAt = cancelledAt;
-        lostTo = seat.cancelCause ?? undefined;
+      if (counts && seat.source !== 'walk_on') {
+        if (lostAt(seat) > lostAt(lastLost)) lastLost = seat;
+        if ((fits || refusalOf(seat)) && lostAt(seat) > lostAt(lastWord))
+          lastWord = seat;
       }
       hasExtraTrip ||= fits && extra?.some(trip => hasReplaced(trip, seat));
     } else if (seat.rosterDate) {
@@ -159,13 +165,19 @@ function seatsOfLeg(day: DayToPlan, direction: Direction, shiftDate: string) {
     }
   }
   const refusal: LegState | undefined =
-    (lostTo && REFUSED_BY[lostTo]) ?? (hasExtraTrip ? 'extra_trip' : undefined);
+    refusalOf(lastWord) ?? (hasExtraTrip ? 'extra_trip' : undefined);
+  const lostTo = lastLost?.cancelCause ?? undefined;
   return { made: found.made, chosen: found.chosen, refusal, lostTo };
 }
+
+/** Someone may stay on for the next shift, but goes home before the one after. */
+const isThereFor = ({ direction, finishAt }: Seat, { startAt }: WorkSpan) =>
+  direction === 'to_work' && startAt - finishAt < 12 * HOUR_MS;
 
 /** Their duty changed too late to move the seat, and they can't have a second. */
 const blocksNewShift = (seat: Seat, span: WorkSpan, day: DayToPlan) =>
   !servesShift(seat, span) &&
+  !isThereFor(seat, span) &&
   hasReached(day.setAt, startOpensAt(seat.departAt)) &&
   lastDeparture(span, seat.direction) > day.now &&
   !reasonToSkip(day);
