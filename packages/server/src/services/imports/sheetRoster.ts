@@ -11,6 +11,7 @@ import { addDays, localDate } from '@shiftline/shared/rules/time';
 import type { ImportJobEntity } from '../../db/entities/ImportJob';
 import { eachInTurns } from '../../lib/batches';
 import { memoize } from '../../lib/collections';
+import { cachedInstantText } from '../../lib/instantText';
 import { resolveDay } from '../../lib/sheets/gridDates';
 import type { SheetRow } from '../../lib/sheets/readTable';
 import type { Caller, Context } from '../context';
@@ -72,7 +73,7 @@ export async function openSheet(
     /** Last night's shift may still need its bus home. */
     firstDate: addDays(today, -1),
     lastDate: addDays(today, MAX_DAYS_AHEAD),
-    instantText: memoize((ms: number) => new Date(ms).toISOString()),
+    instantText: cachedInstantText(),
     dates,
     people,
     personFor,

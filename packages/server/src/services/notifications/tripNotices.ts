@@ -15,7 +15,8 @@ import { BookingEntity } from '../../db/entities/Booking';
 import { StopEntity } from '../../db/entities/Stop';
 import { TripEntity } from '../../db/entities/Trip';
 import { IN_USE } from '../../db/filters';
-import { byId, groupBy, memoize } from '../../lib/collections';
+import { byId, groupBy } from '../../lib/collections';
+import { cachedInstantText } from '../../lib/instantText';
 import { found } from '../../lib/refusal';
 import type { Handler, Tx } from '../context';
 import type { Facts } from '../facts';
@@ -89,7 +90,7 @@ async function readFacts(
     return { ...first, stopName: first.name, pickupAt };
   }
   const [tripsById, seatsById] = [byId(trips), byId(seats)];
-  const instantText = memoize((ms: number) => new Date(ms).toISOString());
+  const instantText = cachedInstantText();
 
   return ({ tripId, bookingId }: (typeof named)[number]) => {
     const trip = found(tripsById.get(tripId), 'trip');

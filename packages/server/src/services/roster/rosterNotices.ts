@@ -20,6 +20,7 @@ import { RosterDayEntity } from '../../db/entities/RosterDay';
 import { UserEntity } from '../../db/entities/User';
 import { batchesOf } from '../../lib/batches';
 import { byId, groupBy, idsOf, memoize } from '../../lib/collections';
+import { cachedInstantText } from '../../lib/instantText';
 import { readBookings } from '../bookings/readBookings';
 import { startBulkJob } from '../bulk/bulkJobs';
 import type { BulkTask } from '../bulk/runSteps';
@@ -170,7 +171,7 @@ async function notifyRiders(tx: Tx, tenant: Tenant, userIds: string[]) {
   const news = await readNews(tx, tenant, untold, timezone);
   const firstIds = news.flatMap(({ seats }) => seats[0]?.id ?? []);
   const firsts = byId(await readBookings(tx, tenant, firstIds));
-  const instantText = memoize((ms: number) => new Date(ms).toISOString());
+  const instantText = cachedInstantText();
   await notify(
     tx,
     tenant,
